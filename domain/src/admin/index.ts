@@ -1,0 +1,3 @@
+export * from './adminCallables';
+export * from './organizationSettings';
+export * from './rosterEntry';

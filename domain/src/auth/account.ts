@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { timestampSchema } from '../time';
+
+export const accountSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  status: z.enum(['onboarding', 'active', 'suspended']),
+  isOrganizationAdmin: z.boolean(),
+  groupIds: z.array(z.string()),
+  adminGroupIds: z.array(z.string()),
+  termsAcceptedAt: timestampSchema.nullable(),
+});
+
+export type Account = z.infer<typeof accountSchema>;

@@ -1,0 +1,12 @@
+import type { z } from 'zod';
+
+/** `onboarding` admits accounts that are onboarding or active. */
+export type AccessLevel = 'public' | 'onboarding' | 'active' | 'organizationAdmin';
+
+export interface CallableContract {
+  access: AccessLevel;
+  input: z.ZodType;
+  output: z.ZodType;
+}
+
+export type CallableContracts = Record<string, CallableContract>;

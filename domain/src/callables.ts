@@ -1,0 +1,29 @@
+import type { z } from 'zod';
+import { adminCallables } from './admin/adminCallables';
+import { authCallables } from './auth/authCallables';
+import { deletionCallables } from './deletion/deletionCallables';
+import { eventCallables } from './events/eventCallables';
+import { feedCallables } from './feed/feedCallables';
+import { groupCallables } from './groups/groupCallables';
+import { mediaCallables } from './media/mediaCallables';
+import { memberCallables } from './members/memberCallables';
+import { pushCallables } from './push/pushCallables';
+
+export const callableContracts = {
+  ...adminCallables,
+  ...authCallables,
+  ...deletionCallables,
+  ...eventCallables,
+  ...feedCallables,
+  ...groupCallables,
+  ...mediaCallables,
+  ...memberCallables,
+  ...pushCallables,
+};
+
+type Contracts = typeof callableContracts;
+
+export type CallableName = keyof Contracts;
+export type CallableInput<TName extends CallableName> = z.input<Contracts[TName]['input']>;
+export type ParsedCallableInput<TName extends CallableName> = z.output<Contracts[TName]['input']>;
+export type CallableOutput<TName extends CallableName> = z.output<Contracts[TName]['output']>;

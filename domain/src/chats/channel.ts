@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { attachmentSchema } from '../media/attachment';
+import { timestampSchema } from '../time';
+
+/** A summary of the newest undeleted message. `attachment` is its first attachment. */
+const lastMessageSchema = z.object({
+  id: z.string(),
+  senderId: z.string(),
+  text: z.string(),
+  attachment: attachmentSchema.pick({ kind: true, fileName: true }).nullable(),
+  createdAt: timestampSchema,
+});
+
+export const channelSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['direct', 'group']),
+  memberIds: z.array(z.string()).nullable(),
+  groupId: z.string().nullable(),
+  lastMessage: lastMessageSchema.nullable(),
+  updatedAt: timestampSchema,
+});
+
+export type LastMessage = z.infer<typeof lastMessageSchema>;
+export type Channel = z.infer<typeof channelSchema>;
+
+export function getDirectChannelId(memberId: string, otherMemberId: string): string {
+  return ['dm', ...[memberId, otherMemberId].sort()].join('_');
+}
+
+/** Returns the two participants of a direct `channelId`, or null for a group's channel. */
+export function getDirectMemberIds(channelId: string): string[] | null {
+  return channelId.startsWith('dm_') ? channelId.split('_').slice(1) : null;
+}
+
+/** Returns the participant other than `memberId`, or null for a group's channel. */
+export function getOtherMemberId(channelId: string, memberId: string): string | null {
+  return getDirectMemberIds(channelId)?.find((id) => id !== memberId) ?? null;
+}

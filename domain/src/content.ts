@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { attachmentSchema } from './media/attachment';
+import { timestampSchema } from './time';
+
+/** The fields that posts, comments and messages share. */
+export const contentSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  attachments: z.array(attachmentSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  editedAt: timestampSchema.nullable(),
+  deletedAt: timestampSchema.nullable(),
+});
+
+/** The Firestore path of a post, comment or message. */
+export const contentPathSchema = z
+  .string()
+  .regex(/^(posts|comments|channels\/[\w-]{36,76}\/messages)\/[\da-f-]{36}$/);
+
+export type Content = z.infer<typeof contentSchema>;

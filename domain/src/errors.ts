@@ -1,0 +1,52 @@
+import { ADMIN_ERROR_CODES } from './admin/adminCallables';
+import { AUTH_ERROR_CODES } from './auth/authCallables';
+import { DELETION_ERROR_CODES } from './deletion/deletionCallables';
+import { EVENT_ERROR_CODES } from './events/eventCallables';
+import { FEED_ERROR_CODES } from './feed/feedCallables';
+import { GROUP_ERROR_CODES } from './groups/groupCallables';
+import { MEDIA_ERROR_CODES } from './media/mediaCallables';
+import { MEMBER_ERROR_CODES } from './members/memberCallables';
+import { PUSH_ERROR_CODES } from './push/pushCallables';
+
+const ERROR_CODES = [
+  'unknown',
+  'offline',
+  'timeout',
+  'unavailable',
+  'storage_full',
+  'unauthenticated',
+  'permission_denied',
+  'not_found',
+  'rate_limited',
+  'invalid_input',
+  'invalid_email',
+  'too_long',
+  'too_short',
+  'last_admin',
+  ...ADMIN_ERROR_CODES,
+  ...AUTH_ERROR_CODES,
+  ...DELETION_ERROR_CODES,
+  ...EVENT_ERROR_CODES,
+  ...FEED_ERROR_CODES,
+  ...GROUP_ERROR_CODES,
+  ...MEDIA_ERROR_CODES,
+  ...MEMBER_ERROR_CODES,
+  ...PUSH_ERROR_CODES,
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+export function isErrorCode(value: unknown): value is ErrorCode {
+  return ERROR_CODES.some((code) => code === value);
+}
+
+/** An expected failure. The app shows the translation of `code`; `details` is for logs. */
+export class DomainError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, details?: string) {
+    super(details === undefined ? code : `${code}: ${details}`);
+    this.name = 'DomainError';
+    this.code = code;
+  }
+}

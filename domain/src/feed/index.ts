@@ -1,0 +1,2 @@
+export * from './feedCallables';
+export * from './post';

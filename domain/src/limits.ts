@@ -1,0 +1,12 @@
+export const MAX_TEXT_LENGTH = 2000;
+export const MIN_NAME_LENGTH = 2;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+/** Applies to group names and event titles. */
+export const MAX_TITLE_LENGTH = 100;
+
+export const MAX_FILE_SIZE_BYTES = 100_000_000;
+export const MAX_RECORDING_DURATION_SECONDS = 180;
+
+export const MAX_MEMBER_COUNT = 50_000;
+export const MAX_GROUPS_PER_MEMBER = 200;
+export const MAX_BULK_MEMBER_COUNT = 200;

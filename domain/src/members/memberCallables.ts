@@ -1,0 +1,5 @@
+import type { CallableContracts } from '../callableContract';
+
+export const MEMBER_ERROR_CODES = [] as const;
+
+export const memberCallables = {} satisfies CallableContracts;

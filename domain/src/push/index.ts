@@ -1,0 +1,2 @@
+export * from './pushCallables';
+export * from './pushTarget';

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+/** The `data` of a push: what the app opens when the member taps it. */
+export const pushTargetSchema = z.object({
+  type: z.enum([
+    'channel',
+    'group',
+    'groupRequests',
+    'post',
+    'event',
+    'reports',
+    'deletionRequests',
+  ]),
+  /** Empty for `reports` and `deletionRequests`. */
+  id: z.string(),
+});
+
+export type PushTarget = z.infer<typeof pushTargetSchema>;

@@ -1,0 +1,33 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { MailSender } from '../services/MailSender';
+import type { ObjectStorage } from '../services/ObjectStorage';
+import type { PushSender } from '../services/PushSender';
+
+export interface FunctionsConfig {
+  organizationName: string;
+  supportEmail: string;
+  bootstrapAdminEmail: string;
+  /** Origin of public pages and app links, without a trailing slash. */
+  linkBaseUrl: string;
+  /** `<team id>.<bundle identifier>`. */
+  appleAppId: string;
+  androidPackageName: string;
+  /** SHA-256 of each signing certificate, as colon-separated hexadecimal. */
+  androidCertificateFingerprints: string[];
+  /** The passkeys' web origin. Its host name is the relying party id. */
+  passkeyOrigin: string;
+}
+
+export interface FunctionsServices {
+  /** Called inside handlers only: settings are absent while a deploy discovers the functions. */
+  getConfig: () => FunctionsConfig;
+  mailSender: MailSender;
+  pushSender: PushSender;
+  objectStorage: ObjectStorage;
+}
+
+export interface FunctionsContext extends FunctionsServices {
+  auth: Auth;
+  firestore: Firestore;
+}

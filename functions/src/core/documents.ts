@@ -1,0 +1,28 @@
+import { toTimestampParts } from '@clubroom/domain';
+import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+import type { z } from 'zod';
+
+/** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
+export function parseDocument<T>(
+  snapshot: DocumentSnapshot | undefined,
+  schema: z.ZodType<T>,
+): T | null {
+  if (!snapshot?.exists) return null;
+  const result = schema.safeParse({ ...snapshot.data(), id: snapshot.id });
+  if (result.success) return result.data;
+  warn(`Skipped malformed document ${snapshot.ref.path}: ${result.error.message}`);
+  return null;
+}
+
+/** Parses `snapshots` and omits the missing and the malformed. */
+export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodType<T>): T[] {
+  return snapshots
+    .map((snapshot) => parseDocument(snapshot, schema))
+    .filter((data) => data !== null);
+}
+
+export function toTimestamp(epochMs: number): Timestamp {
+  const { seconds, nanoseconds } = toTimestampParts(epochMs);
+  return new Timestamp(seconds, nanoseconds);
+}

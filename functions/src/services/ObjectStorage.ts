@@ -1,0 +1,19 @@
+export interface UploadRequest {
+  objectKey: string;
+  mime: string;
+  sizeBytes: number;
+}
+
+export interface SignedUpload {
+  uploadUrl: string;
+  headers: Record<string, string>;
+}
+
+export interface ObjectStorage {
+  /** The scheme of stable references: `<urlScheme>://<objectKey>`. */
+  urlScheme: string;
+  signUpload: (request: UploadRequest) => Promise<SignedUpload>;
+  signDownload: (objectKey: string) => Promise<string>;
+  listObjectKeys: (prefix: string) => Promise<string[]>;
+  deleteObjects: (objectKeys: string[]) => Promise<void>;
+}

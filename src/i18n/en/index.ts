@@ -1,0 +1,46 @@
+import type { ErrorCode } from '@clubroom/domain';
+import { admin } from './admin';
+import { auth } from './auth';
+import { chats } from './chats';
+import { common } from './common';
+import { deletion } from './deletion';
+import { events } from './events';
+import { feed } from './feed';
+import { groups } from './groups';
+import { media } from './media';
+import { members } from './members';
+import { messages } from './messages';
+import { push } from './push';
+import { search } from './search';
+import { sharing } from './sharing';
+
+const errors = {
+  ...common.errors,
+  ...admin.errors,
+  ...auth.errors,
+  ...deletion.errors,
+  ...events.errors,
+  ...feed.errors,
+  ...groups.errors,
+  ...media.errors,
+  ...members.errors,
+  ...push.errors,
+} as const satisfies Record<ErrorCode, string>;
+
+export const en = {
+  admin,
+  auth,
+  chats,
+  common,
+  deletion,
+  events,
+  feed,
+  groups,
+  media,
+  members,
+  messages,
+  push,
+  search,
+  sharing,
+  errors,
+} as const;

@@ -1,0 +1,3 @@
+import type { RouteDefinitions } from '../RouteDefinition';
+
+export const mediaRoutes = {} satisfies Partial<RouteDefinitions>;

@@ -1,0 +1,3 @@
+export type AuthRoutes = {
+  Passkeys: undefined;
+};

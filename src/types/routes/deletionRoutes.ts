@@ -1,0 +1,4 @@
+export type DeletionRoutes = {
+  DataDeletion: undefined;
+  DeletionRequests: undefined;
+};

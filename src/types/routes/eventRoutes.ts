@@ -1,0 +1,4 @@
+export type EventRoutes = {
+  Events: undefined;
+  EventDetail: { eventId: string };
+};

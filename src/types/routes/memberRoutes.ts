@@ -1,0 +1,6 @@
+export type MemberRoutes = {
+  Directory: undefined;
+  MemberProfile: { memberId: string };
+  OwnProfile: undefined;
+  EditProfile: undefined;
+};

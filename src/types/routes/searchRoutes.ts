@@ -1,0 +1,3 @@
+export type SearchRoutes = {
+  ChatSearch: { channelId?: string };
+};
