@@ -1,2 +1,5 @@
+export * from './directoryShard';
+export * from './joinDate';
 export * from './member';
 export * from './memberCallables';
+export * from './profile';

@@ -1,1 +1,3 @@
-export {};
+export * from './createSearchIndex';
+export * from './findHighlightRanges';
+export * from './normalizeSearchText';

@@ -1,0 +1,31 @@
+import { DAY_MS } from '../time';
+import type { Member } from './member';
+
+export const NEW_MEMBER_PERIOD_DAYS = 90;
+
+interface JoinDateSources extends Pick<Member, 'joinYear' | 'createdAt'> {
+  /** The roster's date, as `YYYY-MM-DD`. */
+  memberSince: string | null;
+}
+
+/** Returns `joinedAt` in epoch ms. A roster date or a join year starts at midnight UTC. */
+export function getJoinedAt({ memberSince, joinYear, createdAt }: JoinDateSources): number {
+  if (memberSince !== null) return Date.parse(`${memberSince}T00:00:00Z`);
+  const isEarlierYear = joinYear !== null && joinYear < new Date(createdAt).getUTCFullYear();
+  return isEarlierYear ? Date.UTC(joinYear, 0, 1) : createdAt;
+}
+
+/** Returns true if `joinedAt` derives from `joinYear`, so that its month and day are unknown. */
+export function hasJoinYearOnly({
+  joinedAt,
+  joinYear,
+  createdAt,
+}: Pick<Member, 'joinedAt' | 'joinYear' | 'createdAt'>): boolean {
+  return (
+    joinedAt !== createdAt && joinedAt === getJoinedAt({ memberSince: null, joinYear, createdAt })
+  );
+}
+
+export function isNewMember(joinedAt: number, nowMs: number): boolean {
+  return nowMs - joinedAt <= NEW_MEMBER_PERIOD_DAYS * DAY_MS;
+}

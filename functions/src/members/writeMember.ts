@@ -1,0 +1,54 @@
+import { encodeDirectoryEntry, getDirectoryShardIndex, type Member } from '@clubroom/domain';
+import { groupBy } from 'es-toolkit';
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type SetOptions,
+} from 'firebase-admin/firestore';
+import { toTimestamp } from '../core/documents';
+
+type MemberWrite = Omit<Member, 'updatedAt'> | { id: string; status: 'deleted' };
+
+/** A `Transaction` or a `WriteBatch`. */
+interface AtomicWriter {
+  set: (reference: DocumentReference, data: DocumentData, options: SetOptions) => unknown;
+}
+
+function toDocumentData(member: MemberWrite): DocumentData {
+  if (member.status === 'deleted') return { status: member.status };
+  const { authId, displayName, photoUrl, bio, joinYear, badges, status } = member;
+  const joinedAt = toTimestamp(member.joinedAt);
+  const createdAt = toTimestamp(member.createdAt);
+  return { authId, displayName, photoUrl, bio, joinYear, badges, status, joinedAt, createdAt };
+}
+
+/** Replaces the documents of `members` and their directory entries, with one write per shard. */
+export function writeMembers(
+  firestore: Firestore,
+  writer: AtomicWriter,
+  members: MemberWrite[],
+): void {
+  const updatedAt = FieldValue.serverTimestamp();
+  for (const member of members) {
+    const data = { ...toDocumentData(member), updatedAt };
+    writer.set(firestore.doc(`members/${member.id}`), data, { merge: false });
+  }
+  const membersByShardIndex = groupBy(members, (member) => getDirectoryShardIndex(member.id));
+  for (const [shardIndex, shardMembers] of Object.entries(membersByShardIndex)) {
+    const entries = Object.fromEntries(
+      shardMembers.map((member) => [
+        member.id,
+        member.status === 'deleted' ? FieldValue.delete() : encodeDirectoryEntry(member),
+      ]),
+    );
+    const shardReference = firestore.doc(`directoryShards/${shardIndex}`);
+    writer.set(shardReference, { entries, updatedAt }, { merge: true });
+  }
+}
+
+/** Replaces the document of `member` and its directory entry. It reads nothing. */
+export function writeMember(firestore: Firestore, writer: AtomicWriter, member: MemberWrite): void {
+  writeMembers(firestore, writer, [member]);
+}
