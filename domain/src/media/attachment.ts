@@ -1,8 +1,12 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
+
+/** In stored order: the rules limit photos by checking that none sits past the last photo index. */
+const ATTACHMENT_KINDS = ['photo', 'video', 'file'] as const;
 
 export const attachmentSchema = z.object({
   id: z.string(),
-  kind: z.enum(['photo', 'video', 'file']),
+  kind: z.enum(ATTACHMENT_KINDS),
   url: z.string(),
   mime: z.string(),
   sizeBytes: z.number(),
@@ -21,3 +25,39 @@ export const draftAttachmentSchema = attachmentSchema.extend({
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type DraftAttachment = z.infer<typeof draftAttachmentSchema>;
+export type AttachmentKind = Attachment['kind'];
+export type AttachmentOwnerType = 'post' | 'comment' | 'message';
+
+export const ATTACHMENT_LIMITS: Record<AttachmentOwnerType, Record<AttachmentKind, number>> = {
+  post: { photo: 10, video: 1, file: 5 },
+  message: { photo: 10, video: 1, file: 5 },
+  comment: { photo: 4, video: 0, file: 0 },
+};
+
+/** Returns how many more attachments of `kind` fit beside `attachments`. */
+export function getRemainingAttachmentCount(
+  ownerType: AttachmentOwnerType,
+  attachments: readonly { kind: AttachmentKind }[],
+  kind: AttachmentKind,
+): number {
+  const count = attachments.filter((attachment) => attachment.kind === kind).length;
+  return Math.max(ATTACHMENT_LIMITS[ownerType][kind] - count, 0);
+}
+
+/** Sorts `attachments` into photos, video and files, stably, and sets each `order` to its index. */
+export function orderAttachments<T extends Pick<Attachment, 'kind' | 'order'>>(
+  attachments: readonly T[],
+): T[] {
+  return sortBy(attachments, [({ kind }) => ATTACHMENT_KINDS.indexOf(kind)]).map(
+    (attachment, order) => ({ ...attachment, order }),
+  );
+}
+
+/** Returns `drafts` in their stored form. Throws if the `url` of one is still null. */
+export function toAttachments(drafts: readonly DraftAttachment[]): Attachment[] {
+  return orderAttachments(drafts.map((draft) => attachmentSchema.parse(draft)));
+}
+
+export function toDraftAttachments(attachments: readonly Attachment[]): DraftAttachment[] {
+  return attachments.map((attachment) => ({ ...attachment, localUri: null }));
+}

@@ -1,2 +1,5 @@
 export * from './attachment';
+export * from './fileName';
+export * from './fileType';
 export * from './mediaCallables';
+export * from './mediaUrl';

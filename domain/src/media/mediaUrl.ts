@@ -1,0 +1,43 @@
+export type ObjectNamespace = 'uploads' | 'avatars';
+
+export interface MediaObject {
+  objectKey: string;
+  namespace: ObjectNamespace;
+  memberId: string;
+}
+
+const MEDIA_URL_PATTERN = /^[a-z\d]{1,16}:\/\/((uploads|avatars)\/([\da-f-]{36})\/[\da-f-]{36})$/;
+
+/** Returns the prefix of every object key of `memberId` in `namespace`, with its trailing slash. */
+export function getObjectKeyPrefix(namespace: ObjectNamespace, memberId: string): string {
+  return `${namespace}/${memberId}/`;
+}
+
+/** Parses the stable reference `<scheme>://<namespace>/<memberId>/<uuid>`, or returns null. */
+export function parseMediaUrl(url: string): MediaObject | null {
+  const [, objectKey, namespace, memberId] = MEDIA_URL_PATTERN.exec(url) ?? [];
+  if (objectKey === undefined || memberId === undefined) return null;
+  return { objectKey, namespace: namespace === 'avatars' ? 'avatars' : 'uploads', memberId };
+}
+
+/**
+ * Returns the object key of `url` if `memberId` owns it in `namespace`, else null. Clients write
+ * attachment URLs themselves, so this check precedes every signature and every deletion.
+ */
+export function getOwnedObjectKey(
+  url: string,
+  namespace: ObjectNamespace,
+  memberId: string,
+): string | null {
+  const object = parseMediaUrl(url);
+  return object?.namespace === namespace && object.memberId === memberId ? object.objectKey : null;
+}
+
+/** Lists the object and thumbnail references of `attachments`. */
+export function listAttachmentUrls(
+  attachments: readonly { url: string; thumbnailUrl: string | null }[],
+): string[] {
+  return attachments.flatMap(({ url, thumbnailUrl }) =>
+    thumbnailUrl === null ? [url] : [url, thumbnailUrl],
+  );
+}

@@ -1,0 +1,35 @@
+import { getDirectMemberIds, groupSchema, type Account } from '@clubroom/domain';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { readContent, type ContentRecord } from './readContent';
+
+type Context = Pick<FunctionsContext, 'firestore'>;
+
+/** Mirrors the read conditions of firestore.rules, which the Admin SDK bypasses. */
+async function canReadContent(
+  { firestore }: Context,
+  account: Account,
+  record: ContentRecord,
+): Promise<boolean> {
+  const { groupId } = record;
+  if (groupId !== null && account.groupIds.includes(groupId)) return true;
+  if (record.kind === 'message') {
+    return getDirectMemberIds(record.content.channelId)?.includes(account.id) ?? false;
+  }
+  if (groupId === null) return true;
+  const group = parseDocument(await firestore.doc(`groups/${groupId}`).get(), groupSchema);
+  return group?.visibility === 'public';
+}
+
+/**
+ * Reads the post, comment or message at `documentPath` for the active `account`. Missing and
+ * forbidden content both return null, so the result does not reveal that hidden content exists.
+ */
+export async function readAccessibleContent(
+  context: Context,
+  account: Account,
+  documentPath: string,
+): Promise<ContentRecord | null> {
+  const record = await readContent(context, documentPath);
+  return record !== null && (await canReadContent(context, account, record)) ? record : null;
+}

@@ -1,0 +1,50 @@
+import {
+  commentSchema,
+  getDirectMemberIds,
+  messageSchema,
+  postSchema,
+  type Comment,
+  type Message,
+  type Post,
+} from '@clubroom/domain';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+
+/** `groupId` is null for news, comments on news and direct messages. */
+export type ContentRecord = { authorId: string; groupId: string | null } & (
+  | { kind: 'post'; content: Post }
+  | { kind: 'comment'; content: Comment }
+  | { kind: 'message'; content: Message }
+);
+
+/** Reads the post, comment or message at `documentPath` with no access check, or returns null. */
+export async function readContent(
+  { firestore }: Pick<FunctionsContext, 'firestore'>,
+  documentPath: string,
+): Promise<ContentRecord | null> {
+  const snapshot = await firestore.doc(documentPath).get();
+  switch (snapshot.ref.parent.id) {
+    case 'posts': {
+      const post = parseDocument(snapshot, postSchema);
+      return (
+        post && { kind: 'post', content: post, authorId: post.authorId, groupId: post.groupId }
+      );
+    }
+    case 'comments': {
+      const content = parseDocument(snapshot, commentSchema);
+      if (content === null) return null;
+      const post = parseDocument(await firestore.doc(`posts/${content.postId}`).get(), postSchema);
+      return (
+        post && { kind: 'comment', content, authorId: content.authorId, groupId: post.groupId }
+      );
+    }
+    case 'messages': {
+      const content = parseDocument(snapshot, messageSchema);
+      if (content === null) return null;
+      const groupId = getDirectMemberIds(content.channelId) === null ? content.channelId : null;
+      return { kind: 'message', content, authorId: content.senderId, groupId };
+    }
+    default:
+      return null;
+  }
+}

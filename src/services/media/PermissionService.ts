@@ -1,0 +1,10 @@
+export type PermissionKind = 'camera' | 'microphone' | 'photos' | 'calendar' | 'notifications';
+
+export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
+
+export interface PermissionService {
+  getStatus: (kind: PermissionKind) => Promise<PermissionStatus>;
+  /** Shows the system prompt where the system still allows one, and returns the status after it. */
+  request: (kind: PermissionKind) => Promise<PermissionStatus>;
+  openSettings: () => Promise<void>;
+}
