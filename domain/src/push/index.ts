@@ -1,2 +1,3 @@
+export * from './memberSettings';
 export * from './pushCallables';
 export * from './pushTarget';

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+export const blockSchema = z.object({ memberId: z.string(), blockedMemberId: z.string() });
+
+export function getBlockPath(memberId: string, blockedMemberId: string): string {
+  return `blocks/${memberId}_${blockedMemberId}`;
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+const enabledByDefaultSchema = z.boolean().default(true);
+
+const notificationPreferencesSchema = z.object({
+  directMessages: enabledByDefaultSchema,
+  groupMessages: enabledByDefaultSchema,
+  groupActivity: enabledByDefaultSchema,
+  news: enabledByDefaultSchema,
+  posts: enabledByDefaultSchema,
+  comments: enabledByDefaultSchema,
+  events: enabledByDefaultSchema,
+  administration: enabledByDefaultSchema,
+});
+
+/** Every field has a default: the document is absent until the member changes a setting. */
+export const memberSettingsSchema = z.object({
+  notificationPreferences: notificationPreferencesSchema.prefault({}),
+  isMessagePreviewEnabled: enabledByDefaultSchema,
+  isReadReceiptEnabled: enabledByDefaultSchema,
+});
+
+export type MemberSettings = z.infer<typeof memberSettingsSchema>;
+export type NotificationKind = keyof MemberSettings['notificationPreferences'];
+
+export const DEFAULT_MEMBER_SETTINGS: MemberSettings = memberSettingsSchema.parse({});

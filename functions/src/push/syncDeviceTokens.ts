@@ -1,0 +1,30 @@
+import { isEqual } from 'es-toolkit';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { readTokenSettings, tokenSettingsSchema } from './deviceTokens';
+
+/**
+ * Copies the current groups and settings of `memberId` to their tokens, or deletes the tokens if
+ * the account is not active. Triggers call it after every change; a callable that revokes access
+ * also awaits it, so that no push is sent between its response and the trigger.
+ */
+export async function syncDeviceTokens(
+  { firestore }: FunctionsContext,
+  memberId: string,
+): Promise<void> {
+  const tokensQuery = firestore.collection('deviceTokens').where('memberId', '==', memberId);
+  // Read outside the transaction: a token registered later reads the current settings itself.
+  const references = (await tokensQuery.select().get()).docs.map(({ ref }) => ref);
+  if (references.length === 0) return;
+  await firestore.runTransaction(async (transaction) => {
+    const settings = await readTokenSettings(firestore, transaction, memberId);
+    const snapshots = await transaction.getAll(...references);
+    for (const snapshot of snapshots.filter((token) => token.get('memberId') === memberId)) {
+      if (settings === null) {
+        transaction.delete(snapshot.ref);
+      } else if (!isEqual(parseDocument(snapshot, tokenSettingsSchema), settings)) {
+        transaction.update(snapshot.ref, settings);
+      }
+    }
+  });
+}

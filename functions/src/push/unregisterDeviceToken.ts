@@ -1,0 +1,15 @@
+import type { CallableInvocation } from '../core/createCallable';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { getDeviceTokenReference } from './deviceTokens';
+
+/** Deletes the token unless another member has registered it since. */
+export async function unregisterDeviceToken(
+  { firestore }: FunctionsContext,
+  { input }: CallableInvocation<'unregisterDeviceToken'>,
+): Promise<void> {
+  const reference = getDeviceTokenReference(firestore, input.token);
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (snapshot.get('memberId') === input.memberId) transaction.delete(reference);
+  });
+}
