@@ -1,1 +1,4 @@
 export * from './message';
+export * from './outboxMessage';
+export * from './participantState';
+export * from './reaction';

@@ -9,3 +9,7 @@ export const messageSchema = contentSchema.extend({
 });
 
 export type Message = z.infer<typeof messageSchema>;
+
+export function getMessagePath(channelId: string, messageId: string): string {
+  return `channels/${channelId}/messages/${messageId}`;
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import type { Message } from './message';
+
+export const REACTION_EMOJIS = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
+
+export const reactionSchema = z.object({
+  messageId: z.string(),
+  memberId: z.string(),
+  emoji: z.enum(REACTION_EMOJIS),
+});
+
+export type Reaction = z.infer<typeof reactionSchema>;
+export type ReactionEmoji = Reaction['emoji'];
+export type ReactionCounts = Message['reactionCounts'];
+
+/** Builds `reactionCounts` from `getCount`, without the emojis whose count is not positive. */
+export function createReactionCounts(
+  getCount: (emoji: ReactionEmoji, index: number) => number,
+): ReactionCounts {
+  const entries = REACTION_EMOJIS.map((emoji, index) => [emoji, getCount(emoji, index)] as const);
+  return Object.fromEntries(entries.filter(([, count]) => count > 0));
+}
+
+/** Returns `counts` after one member changes their reaction from `previousEmoji` to `nextEmoji`. */
+export function applyReactionChange(
+  counts: ReactionCounts,
+  previousEmoji: ReactionEmoji | null,
+  nextEmoji: ReactionEmoji | null,
+): ReactionCounts {
+  return createReactionCounts(
+    (emoji) => (counts[emoji] ?? 0) - Number(emoji === previousEmoji) + Number(emoji === nextEmoji),
+  );
+}
