@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { timestampSchema } from '../time';
+import { MAX_TITLE_LENGTH } from '../limits';
+import { createNameSchema, createTextSchema } from '../text';
+import { DAY_MS, timestampSchema } from '../time';
 
+const WIDENING_NOTICE_DURATION_MS = 7 * DAY_MS;
+
+/** Ordered from the widest audience to the narrowest. */
 export const groupVisibilitySchema = z.enum(['public', 'request', 'hidden']);
 
 export const groupSchema = z.object({
@@ -13,7 +18,41 @@ export const groupSchema = z.object({
   memberCount: z.number(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  /** Set while the latest change of `visibility` is a widening. */
+  visibilityWidenedAt: timestampSchema.nullish(),
+});
+
+/** The fields that an admin edits, shared by the forms and the callables. */
+export const groupDetailsSchema = z.object({
+  name: createNameSchema(MAX_TITLE_LENGTH),
+  description: createTextSchema(),
+  visibility: z.enum(groupVisibilitySchema.options, 'visibility_required'),
 });
 
 export type GroupVisibility = z.infer<typeof groupVisibilitySchema>;
 export type Group = z.infer<typeof groupSchema>;
+export type GroupDetails = z.infer<typeof groupDetailsSchema>;
+
+export function isVisibilityWidened(from: GroupVisibility, to: GroupVisibility): boolean {
+  const { options } = groupVisibilitySchema;
+  return options.indexOf(to) < options.indexOf(from);
+}
+
+/** Members who receive no pushes learn of a widening from a notice on the group's page. */
+export function isRecentlyWidened({ visibilityWidenedAt }: Group, nowMs: number): boolean {
+  return nowMs < (visibilityWidenedAt ?? -Infinity) + WIDENING_NOTICE_DURATION_MS;
+}
+
+/** Phone keyboards capitalize words and replace straight quotes while the admin types. */
+function normalizeTypedName(name: string): string {
+  return name
+    .normalize()
+    .toLowerCase()
+    .replace(/[‘’“”"]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function isGroupNameConfirmed(groupName: string, typedName: string): boolean {
+  return normalizeTypedName(groupName) === normalizeTypedName(typedName);
+}

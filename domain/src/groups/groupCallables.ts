@@ -1,5 +1,88 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
+import { idSchema } from '../id';
+import { MAX_BULK_MEMBER_COUNT } from '../limits';
+import { createTextSchema } from '../text';
+import { groupDetailsSchema, groupVisibilitySchema } from './group';
+import { groupAdminActionSchema } from './membershipTransitions';
 
-export const GROUP_ERROR_CODES = [] as const;
+export const GROUP_ERROR_CODES = [
+  'banned_from_group',
+  'request_cooldown',
+  'group_limit_reached',
+  'group_member_unavailable',
+  'group_not_empty',
+  'group_name_mismatch',
+  'visibility_conflict',
+  'visibility_required',
+  'no_member_selected',
+  'too_many_members_selected',
+] as const;
 
-export const groupCallables = {} satisfies CallableContracts;
+const memberIdsSchema = z
+  .array(idSchema)
+  .min(1, 'no_member_selected')
+  .max(MAX_BULK_MEMBER_COUNT, 'too_many_members_selected')
+  .overwrite(uniq);
+
+const groupReferenceSchema = z.object({ groupId: idSchema });
+
+/** A member who becomes admin in the same transaction, so that the last admin can be replaced. */
+const successorIdSchema = idSchema.nullish();
+
+export const newGroupSchema = groupDetailsSchema.extend({ adminIds: memberIdsSchema });
+
+/** A member in neither list needed no change, as after a repeated tap. */
+const membershipChangeResultSchema = z.object({
+  changedMemberIds: z.array(z.string()),
+  rejectedMemberIds: z.array(z.string()),
+});
+
+export type NewGroup = z.infer<typeof newGroupSchema>;
+export type MembershipChangeResult = z.infer<typeof membershipChangeResultSchema>;
+
+export const groupCallables = {
+  createGroup: {
+    access: 'organizationAdmin',
+    input: newGroupSchema.extend({ idempotencyKey: idSchema }),
+    output: groupReferenceSchema,
+  },
+  updateGroup: {
+    access: 'active',
+    input: groupReferenceSchema.extend({
+      name: groupDetailsSchema.shape.name.nullish(),
+      description: groupDetailsSchema.shape.description.nullish(),
+      /** `from` is the visibility that the admin saw when confirming the change. */
+      visibilityChange: z
+        .object({ from: groupVisibilitySchema, to: groupVisibilitySchema })
+        .nullish(),
+    }),
+    output: z.null(),
+  },
+  deleteGroup: {
+    access: 'active',
+    input: groupReferenceSchema.extend({ typedName: createTextSchema() }),
+    output: z.null(),
+  },
+  joinGroup: {
+    access: 'active',
+    input: groupReferenceSchema.extend({ requestNote: createTextSchema().nullish() }),
+    output: z.object({ status: z.enum(['active', 'pending']) }),
+  },
+  withdrawGroupRequest: { access: 'active', input: groupReferenceSchema, output: z.null() },
+  leaveGroup: {
+    access: 'active',
+    input: groupReferenceSchema.extend({ successorId: successorIdSchema }),
+    output: z.null(),
+  },
+  manageGroupMembers: {
+    access: 'active',
+    input: groupReferenceSchema.extend({
+      action: groupAdminActionSchema,
+      memberIds: memberIdsSchema,
+      successorId: successorIdSchema,
+    }),
+    output: membershipChangeResultSchema,
+  },
+} satisfies CallableContracts;

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { timestampSchema } from '../time';
+
+const auditActionSchema = z.enum([
+  // A group's details. `targetId` is null.
+  'group_created',
+  'group_renamed',
+  'group_description_changed',
+  'group_made_public',
+  'group_made_request',
+  'group_made_hidden',
+  // A group's members. `targetId` is the member.
+  'member_joined',
+  'member_left',
+  'member_added',
+  'member_removed',
+  'member_banned',
+  'member_unbanned',
+  'request_sent',
+  'request_withdrawn',
+  'request_approved',
+  'request_declined',
+  'group_admin_assigned',
+  'group_admin_removed',
+  'group_successor_assigned',
+  // Moderation. `targetId` is the content's author, or the reported member.
+  'post_removed',
+  'comment_removed',
+  'message_removed',
+  'profile_cleared',
+  'report_dismissed',
+  // The organization's members. `targetId` is the member.
+  'organization_admin_assigned',
+  'organization_admin_removed',
+  'company_badge_assigned',
+  'company_badge_removed',
+  'member_suspended',
+  'member_reinstated',
+  'member_deleted',
+  // The roster. `targetId` is the entry's member, or null before their first sign-in.
+  'roster_entry_added',
+  'roster_entry_changed',
+  'roster_entry_removed',
+  'roster_imported',
+  'roster_exported',
+  'sign_up_opened',
+  'sign_up_restricted',
+]);
+
+/** Holds ids only, so a member's deletion leaves no name or e-mail address in the log. */
+export const auditEntrySchema = z.object({
+  id: z.string(),
+  /** Null for the organization's log. */
+  groupId: z.string().nullable(),
+  /** Null when the server acted by itself. */
+  actorId: z.string().nullable(),
+  action: auditActionSchema,
+  targetId: z.string().nullable(),
+  createdAt: timestampSchema,
+  /** Equals `createdAt`. Paginated lists listen on this field. */
+  updatedAt: timestampSchema,
+});
+
+export type AuditAction = z.infer<typeof auditActionSchema>;
+export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { DAY_MS, timestampSchema } from '../time';
+
+export const REQUEST_COOLDOWN_DAYS = 7;
+
+export const groupMembershipSchema = z.object({
+  id: z.string(),
+  groupId: z.string(),
+  memberId: z.string(),
+  role: z.enum(['member', 'admin']),
+  status: z.enum(['pending', 'active', 'declined', 'banned']),
+  /** When `status` last changed: the time of joining, or of the request, refusal or ban. */
+  joinedAt: timestampSchema,
+  declinedAt: timestampSchema.nullable(),
+  requestNote: z.string().nullable(),
+});
+
+export type GroupMembership = z.infer<typeof groupMembershipSchema>;
+
+export function getMembershipPath(groupId: string, memberId: string): string {
+  return `groupMemberships/${groupId}_${memberId}`;
+}
+
+/** Returns when a declined member may ask again (epoch ms), or null if they may at `nowMs`. */
+export function getRequestCooldownEnd(
+  membership: GroupMembership | null,
+  nowMs: number,
+): number | null {
+  if (membership?.status !== 'declined' || membership.declinedAt === null) return null;
+  const cooldownEndMs = membership.declinedAt + REQUEST_COOLDOWN_DAYS * DAY_MS;
+  return cooldownEndMs > nowMs ? cooldownEndMs : null;
+}

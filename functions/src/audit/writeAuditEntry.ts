@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import type { AuditEntry } from '@clubroom/domain';
+import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
+import type { FunctionsContext } from '../core/FunctionsContext';
+
+/** A `Transaction` or a `WriteBatch`. */
+interface AtomicWriter {
+  create: (reference: DocumentReference, data: DocumentData) => unknown;
+}
+
+/** Adds `entry` to `writer`, so that it commits together with the change that it records. */
+export function writeAuditEntry(
+  { firestore }: FunctionsContext,
+  writer: AtomicWriter,
+  entry: Pick<AuditEntry, 'groupId' | 'actorId' | 'action' | 'targetId'>,
+): void {
+  writer.create(firestore.doc(`auditEntries/${randomUUID()}`), {
+    ...entry,
+    createdAt: FieldValue.serverTimestamp(),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}

@@ -1,0 +1,64 @@
+import { DomainError, type Account } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import {
+  runGroupTransaction,
+  type GroupAuthorization,
+  type GroupTransaction,
+} from './groupTransaction';
+import { findActiveMemberId } from './membershipQueries';
+import {
+  planMembershipChanges,
+  type AcceptedChange,
+  type MembershipChange,
+  type MembershipPlan,
+} from './planMembershipChanges';
+import { getMemberCountDelta, writeMembershipChanges } from './writeMembershipChanges';
+
+async function assertAdminRemains(
+  context: FunctionsContext,
+  { transaction, group }: GroupTransaction,
+  changes: AcceptedChange[],
+): Promise<void> {
+  const excludedMemberIds = changes
+    .filter(({ from }) => from === 'admin')
+    .map(({ memberId }) => memberId);
+  if (excludedMemberIds.length === 0 || changes.some(({ to }) => to === 'admin')) return;
+  const filter = { groupId: group.id, role: 'admin', excludedMemberIds } as const;
+  if ((await findActiveMemberId(context, transaction, filter)) === null) {
+    throw new DomainError('last_admin', 'no admin with an active account would remain');
+  }
+}
+
+/** Writes `changes` and the group's new `memberCount`. */
+export async function commitMembershipChanges(
+  context: FunctionsContext,
+  scope: GroupTransaction,
+  changes: AcceptedChange[],
+): Promise<void> {
+  await writeMembershipChanges(context, scope, changes);
+  const memberCountDelta = getMemberCountDelta(changes);
+  // Every member listens to the group's document, so each write of it is billed per member.
+  if (memberCountDelta === 0) return;
+  scope.transaction.update(context.firestore.doc(`groups/${scope.group.id}`), {
+    memberCount: scope.group.memberCount + memberCountDelta,
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+/**
+ * Changes memberships of one group in one transaction. `getChanges` runs inside it and returns at
+ * most one change per member. Throws `last_admin` if no admin with an active account would remain.
+ */
+export async function changeMemberships(
+  context: FunctionsContext,
+  authorization: GroupAuthorization,
+  getChanges: (group: GroupTransaction['group'], actor: Account) => MembershipChange[],
+): Promise<MembershipPlan> {
+  return runGroupTransaction(context, authorization, async (scope, actor) => {
+    const plan = await planMembershipChanges(context, scope, getChanges(scope.group, actor));
+    await assertAdminRemains(context, scope, plan.accepted);
+    await commitMembershipChanges(context, scope, plan.accepted);
+    return plan;
+  });
+}

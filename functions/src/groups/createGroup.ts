@@ -1,0 +1,75 @@
+import { createHash } from 'node:crypto';
+import { DomainError, type NewGroup } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import type { CallableHandler } from '../core/createCallable';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { planMembershipChanges } from './planMembershipChanges';
+import { writeMembershipChanges } from './writeMembershipChanges';
+
+/**
+ * A retried call derives the same id and creates nothing. Accepting the id itself from the client
+ * would let an organization admin probe for hidden groups.
+ */
+function deriveGroupId(actorId: string, idempotencyKey: string): string {
+  return createHash('sha256')
+    .update(`${actorId}_${idempotencyKey}`)
+    .digest('hex')
+    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+}
+
+/** Creates the group `groupId` with its channel and its first admins, unless it exists. */
+export async function writeNewGroup(
+  context: FunctionsContext,
+  { groupId, actorId, adminIds, ...details }: NewGroup & { groupId: string; actorId: string },
+): Promise<void> {
+  const { firestore } = context;
+  const reference = firestore.doc(`groups/${groupId}`);
+  const group = { ...details, id: groupId, memberCount: adminIds.length };
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).exists) return [];
+    const scope = { transaction, group, actorId };
+    const { accepted, rejected } = await planMembershipChanges(
+      context,
+      scope,
+      adminIds.map((memberId) => ({ memberId, action: 'assignFirstAdmin' })),
+    );
+    if (rejected.length > 0) {
+      throw new DomainError(
+        'group_member_unavailable',
+        'adminIds has a member who cannot be added',
+      );
+    }
+    await writeMembershipChanges(context, scope, accepted);
+    const now = FieldValue.serverTimestamp();
+    transaction.create(reference, {
+      ...group,
+      chatChannelId: groupId,
+      createdBy: actorId,
+      createdAt: now,
+      updatedAt: now,
+      visibilityWidenedAt: null,
+    });
+    transaction.set(firestore.doc(`channels/${groupId}`), {
+      kind: 'group',
+      memberIds: null,
+      groupId,
+      lastMessage: null,
+      updatedAt: now,
+    });
+    writeAuditEntry(context, transaction, {
+      groupId,
+      actorId,
+      action: 'group_created',
+      targetId: null,
+    });
+    return accepted;
+  });
+}
+
+export const createGroup: CallableHandler<'createGroup'> = async (context, { input, caller }) => {
+  const { idempotencyKey, ...newGroup } = input;
+  const groupId = deriveGroupId(caller.id, idempotencyKey);
+  await writeNewGroup(context, { ...newGroup, groupId, actorId: caller.id });
+  return { groupId };
+};

@@ -1,0 +1,57 @@
+import {
+  accountSchema,
+  canSeeGroup,
+  DomainError,
+  groupSchema,
+  isGroupAdmin,
+  type Account,
+  type Group,
+} from '@clubroom/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+
+/** Changes of one group contend for its document; the SDK's default is 5 attempts. */
+export const GROUP_TRANSACTION_OPTIONS = { maxAttempts: 10 };
+
+export interface GroupTransaction {
+  transaction: Transaction;
+  group: Pick<Group, 'id' | 'name' | 'description' | 'visibility' | 'memberCount'>;
+  /** Null when the server acts by itself. */
+  actorId: string | null;
+}
+
+export interface GroupAuthorization {
+  groupId: string;
+  actorId: string;
+  isAdminRequired: boolean;
+}
+
+/**
+ * Runs `update` in a transaction that also authorizes `actorId`, so an admin who is demoted or
+ * suspended concurrently cannot act. A hidden group fails for a non-member as a missing one does.
+ */
+export function runGroupTransaction<T>(
+  { firestore }: FunctionsContext,
+  { groupId, actorId, isAdminRequired }: GroupAuthorization,
+  update: (scope: GroupTransaction, actor: Account) => Promise<T> | T,
+): Promise<T> {
+  return firestore.runTransaction(async (transaction) => {
+    const [groupSnapshot, actorSnapshot] = await transaction.getAll(
+      firestore.doc(`groups/${groupId}`),
+      firestore.doc(`accounts/${actorId}`),
+    );
+    const group = parseDocument(groupSnapshot, groupSchema);
+    const actor = parseDocument(actorSnapshot, accountSchema);
+    if (actor?.status !== 'active') {
+      throw new DomainError('permission_denied', 'the account of actorId is not active');
+    }
+    if (group === null || !canSeeGroup(actor, group)) {
+      throw new DomainError('not_found', 'groupId matches no group');
+    }
+    if (isAdminRequired && !isGroupAdmin(actor, groupId)) {
+      throw new DomainError('permission_denied', 'the group admin role is required');
+    }
+    return update({ transaction, group, actorId }, actor);
+  }, GROUP_TRANSACTION_OPTIONS);
+}

@@ -1,0 +1,48 @@
+import { accountSchema, groupMembershipSchema, type GroupMembership } from '@clubroom/domain';
+import type { Query, Transaction } from 'firebase-admin/firestore';
+import { parseDocuments } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+
+/** Nearly every account is active, so the first page almost always holds a match. */
+const CANDIDATE_PAGE_SIZE = 10;
+
+export function queryMemberships(
+  { firestore }: FunctionsContext,
+  groupId: string,
+  status: GroupMembership['status'],
+): Query {
+  return firestore
+    .collection('groupMemberships')
+    .where('groupId', '==', groupId)
+    .where('status', '==', status);
+}
+
+interface CandidateFilter {
+  groupId: string;
+  role: GroupMembership['role'];
+  excludedMemberIds: string[];
+}
+
+/** Returns the longest-standing holder of `role` whose account is active, or null. */
+export async function findActiveMemberId(
+  context: FunctionsContext,
+  transaction: Transaction,
+  { groupId, role, excludedMemberIds }: CandidateFilter,
+): Promise<string | null> {
+  let query = queryMemberships(context, groupId, 'active')
+    .where('role', '==', role)
+    .orderBy('joinedAt')
+    .limit(CANDIDATE_PAGE_SIZE);
+  for (;;) {
+    const { docs } = await transaction.get(query);
+    const references = parseDocuments(docs, groupMembershipSchema)
+      .filter(({ memberId }) => !excludedMemberIds.includes(memberId))
+      .map(({ memberId }) => context.firestore.doc(`accounts/${memberId}`));
+    const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+    const match = parseDocuments(snapshots, accountSchema).find(
+      ({ status }) => status === 'active',
+    );
+    if (match || docs.length < CANDIDATE_PAGE_SIZE) return match?.id ?? null;
+    query = query.startAfter(docs.at(-1));
+  }
+}

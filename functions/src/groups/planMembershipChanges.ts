@@ -1,0 +1,116 @@
+import {
+  accountSchema,
+  getMembershipPath,
+  getMembershipState,
+  getMembershipTransition,
+  getRequestCooldownEnd,
+  groupMembershipSchema,
+  isActiveMembershipState,
+  MAX_GROUPS_PER_MEMBER,
+  type Account,
+  type AuditAction,
+  type ErrorCode,
+  type GroupMembership,
+  type MembershipAction,
+  type MembershipState,
+} from '@clubroom/domain';
+import { keyBy } from 'es-toolkit';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import type { GroupTransaction } from './groupTransaction';
+
+export interface MembershipChange {
+  memberId: string;
+  action: MembershipAction;
+  requestNote?: string | null;
+}
+
+export interface AcceptedChange extends MembershipChange {
+  from: MembershipState;
+  to: MembershipState;
+  auditAction: AuditAction;
+  account: Account | null;
+}
+
+export interface MembershipPlan {
+  accepted: AcceptedChange[];
+  rejected: { memberId: string; code: ErrorCode }[];
+}
+
+interface ChangeTarget extends MembershipChange {
+  membership: GroupMembership | null;
+  account: Account | null;
+  hasBlockedActor: boolean;
+}
+
+/** Actions that put a member into a group that they did not ask to join. */
+const BLOCKABLE_ACTIONS: MembershipAction[] = ['add', 'assignFirstAdmin'];
+const ACTIONS_REJECTED_BY_BAN: MembershipAction[] = ['join', 'request', 'add'];
+
+async function readTargets(
+  { firestore }: FunctionsContext,
+  { transaction, group, actorId }: GroupTransaction,
+  changes: MembershipChange[],
+): Promise<ChangeTarget[]> {
+  const getBlockPath = (memberId: string): string => `blocks/${memberId}_${String(actorId)}`;
+  const paths = changes.flatMap(({ memberId, action }) => [
+    getMembershipPath(group.id, memberId),
+    `accounts/${memberId}`,
+    ...(BLOCKABLE_ACTIONS.includes(action) ? [getBlockPath(memberId)] : []),
+  ]);
+  if (paths.length === 0) return [];
+  const snapshots = await transaction.getAll(...paths.map((path) => firestore.doc(path)));
+  const snapshotsByPath = keyBy(snapshots, (snapshot) => snapshot.ref.path);
+  return changes.map((change) => ({
+    ...change,
+    membership: parseDocument(
+      snapshotsByPath[getMembershipPath(group.id, change.memberId)],
+      groupMembershipSchema,
+    ),
+    account: parseDocument(snapshotsByPath[`accounts/${change.memberId}`], accountSchema),
+    hasBlockedActor: snapshotsByPath[getBlockPath(change.memberId)]?.exists ?? false,
+  }));
+}
+
+function getRejectionCode(
+  { action, membership, account, hasBlockedActor }: ChangeTarget,
+  to: MembershipState,
+): ErrorCode | null {
+  if (to !== 'pending' && !isActiveMembershipState(to)) return null;
+  // One code for both causes: an admin must not learn who has blocked them.
+  if (account?.status !== 'active' || hasBlockedActor) return 'group_member_unavailable';
+  if (action === 'request' && getRequestCooldownEnd(membership, Date.now()) !== null) {
+    return 'request_cooldown';
+  }
+  // A successor may exceed the limit: the alternative is a group without an admin.
+  const isLimited = membership?.status !== 'active' && action !== 'assignSuccessor';
+  return isLimited && account.groupIds.length >= MAX_GROUPS_PER_MEMBER
+    ? 'group_limit_reached'
+    : null;
+}
+
+/** Reads what `changes` affect and decides each one. A change that is not needed is omitted. */
+export async function planMembershipChanges(
+  context: FunctionsContext,
+  scope: GroupTransaction,
+  changes: MembershipChange[],
+): Promise<MembershipPlan> {
+  const plan: MembershipPlan = { accepted: [], rejected: [] };
+  for (const target of await readTargets(context, scope, changes)) {
+    const { memberId, action, account } = target;
+    const from = getMembershipState(target.membership);
+    if (from === 'banned' && ACTIONS_REJECTED_BY_BAN.includes(action)) {
+      plan.rejected.push({ memberId, code: 'banned_from_group' });
+      continue;
+    }
+    const transition = getMembershipTransition(from, action);
+    // A ban's document would tell a non-member that a hidden group exists.
+    const isBanOmitted =
+      action === 'ban' && from === 'none' && (scope.group.visibility === 'hidden' || !account);
+    if (transition === null || isBanOmitted) continue;
+    const code = getRejectionCode(target, transition.to);
+    if (code === null) plan.accepted.push({ ...target, from, ...transition });
+    else plan.rejected.push({ memberId, code });
+  }
+  return plan;
+}
