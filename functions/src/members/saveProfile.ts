@@ -1,0 +1,67 @@
+import {
+  accountSchema,
+  DomainError,
+  getJoinedAt,
+  getOwnedObjectKey,
+  memberSchema,
+  rosterEntrySchema,
+} from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { CallableInvocation } from '../core/createCallable';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
+import { writeMember } from './writeMember';
+
+function assertOwnAvatar(context: FunctionsContext, memberId: string, photoUrl: string): void {
+  const objectKey = getOwnedObjectKey(photoUrl, 'avatars', memberId);
+  if (objectKey === null || photoUrl !== `${context.objectStorage.urlScheme}://${objectKey}`) {
+    throw new DomainError('invalid_profile_photo', `photoUrl must be under avatars/${memberId}/`);
+  }
+}
+
+/** Creates or updates the caller's member document. The first call activates the account. */
+export async function saveProfile(
+  context: FunctionsContext,
+  { input: { hasAcceptedTerms, ...profile }, caller: { id } }: CallableInvocation<'saveProfile'>,
+): Promise<void> {
+  const { firestore } = context;
+  if (profile.photoUrl !== null) assertOwnAvatar(context, id, profile.photoUrl);
+
+  const accountReference = firestore.doc(`accounts/${id}`);
+  const previousPhotoUrl = await firestore.runTransaction(async (transaction) => {
+    const [[accountSnapshot, memberSnapshot], rosterSnapshot] = await Promise.all([
+      transaction.getAll(accountReference, firestore.doc(`members/${id}`)),
+      transaction.get(firestore.collection('rosterEntries').where('memberId', '==', id).limit(1)),
+    ]);
+    // Checked again, so that a save cannot undo a concurrent suspension or deletion.
+    const account = parseDocument(accountSnapshot, accountSchema);
+    if (!account || account.status === 'suspended' || memberSnapshot?.get('status') === 'deleted') {
+      throw new DomainError('permission_denied', `account ${id} is suspended or deleted`);
+    }
+    if (account.status === 'onboarding') {
+      if (!hasAcceptedTerms) throw new DomainError('terms_not_accepted');
+      const termsAcceptedAt = FieldValue.serverTimestamp();
+      transaction.update(accountReference, { status: 'active', termsAcceptedAt });
+    }
+
+    const member = parseDocument(memberSnapshot, memberSchema);
+    const rosterEntry = parseDocument(rosterSnapshot.docs[0], rosterEntrySchema);
+    const memberSince = rosterEntry?.memberSince ?? null;
+    const createdAt = member?.createdAt ?? Date.now();
+    writeMember(firestore, transaction, {
+      ...profile,
+      id,
+      authId: id,
+      badges: member?.badges ?? (account.isOrganizationAdmin ? ['admin'] : []),
+      status: 'active',
+      joinedAt: getJoinedAt({ memberSince, joinYear: profile.joinYear, createdAt }),
+      createdAt,
+    });
+    return member?.photoUrl ?? null;
+  });
+
+  if (previousPhotoUrl !== null && previousPhotoUrl !== profile.photoUrl) {
+    await deleteOwnedObjects(context, 'avatars', id, [previousPhotoUrl]);
+  }
+}
