@@ -1,3 +1,4 @@
 export * from './block';
 export * from './channel';
 export * from './chatPref';
+export * from './summarizeMessage';

@@ -16,3 +16,6 @@ export const pushTargetSchema = z.object({
 });
 
 export type PushTarget = z.infer<typeof pushTargetSchema>;
+
+/** The app creates this channel, and the server names it in every Android push. */
+export const ANDROID_NOTIFICATION_CHANNEL_ID = 'default';

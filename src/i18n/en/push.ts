@@ -1,1 +1,4 @@
-export const push = { errors: {} } as const;
+export const push = {
+  androidChannelName: 'Messages and updates',
+  errors: {},
+} as const;

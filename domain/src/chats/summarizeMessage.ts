@@ -1,0 +1,19 @@
+import type { Attachment } from '../media/attachment';
+import { truncateText } from '../text';
+import type { LastMessage } from './channel';
+
+const MAX_PREVIEW_LENGTH = 160;
+
+export type MessageSummary = Pick<LastMessage, 'text' | 'attachment'>;
+
+/** Reduces a message or draft to one line of text and its first attachment. */
+export function summarizeMessage(content: {
+  text: string;
+  attachments: readonly Pick<Attachment, 'kind' | 'fileName'>[];
+}): MessageSummary {
+  const [attachment] = content.attachments;
+  return {
+    text: truncateText(content.text.replace(/\s+/g, ' ').trim(), MAX_PREVIEW_LENGTH),
+    attachment: attachment ? { kind: attachment.kind, fileName: attachment.fileName } : null,
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  channelSchema,
+  getDirectMemberIds,
+  messageSchema,
+  summarizeMessage,
+  type LastMessage,
+} from '@clubroom/domain';
+import { isEqual, pick } from 'es-toolkit';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { parseDocument, toTimestamp } from '../core/documents';
+import { retryOnConflict } from './retryOnConflict';
+
+/** Firestore breaks a `createdAt` tie by id. A malformed message is skipped, as in the app. */
+async function readLastMessage(channelReference: DocumentReference): Promise<LastMessage | null> {
+  let query = channelReference
+    .collection('messages')
+    .where('deletedAt', '==', null)
+    .orderBy('createdAt', 'desc')
+    .limit(1);
+  for (;;) {
+    const [snapshot] = (await query.get()).docs;
+    if (snapshot === undefined) return null;
+    const message = parseDocument(snapshot, messageSchema);
+    if (message !== null) {
+      return { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) };
+    }
+    query = query.startAfter(snapshot);
+  }
+}
+
+/**
+ * Derives `lastMessage` from the current messages and advances `updatedAt` to `committedAt`, the
+ * commit time of a message write. The result is independent of the order and number of calls.
+ * A precondition guards the write: a transaction per message aborts under a burst.
+ */
+export function updateChannel(
+  firestore: Firestore,
+  channelId: string,
+  committedAt: number,
+): Promise<void> {
+  const reference = firestore.doc(`channels/${channelId}`);
+  const memberIds = getDirectMemberIds(channelId);
+  return retryOnConflict(async () => {
+    // The channel is read first, so that its precondition also covers the message query.
+    const snapshot = await reference.get();
+    const lastMessage = await readLastMessage(reference);
+    const channel = parseDocument(snapshot, channelSchema);
+    const updatedAt = Math.max(committedAt, channel?.updatedAt ?? 0);
+    if (channel?.updatedAt === updatedAt && isEqual(channel.lastMessage, lastMessage)) return;
+
+    const fields = {
+      lastMessage: lastMessage && { ...lastMessage, createdAt: toTimestamp(lastMessage.createdAt) },
+      updatedAt: toTimestamp(updatedAt),
+    };
+    if (snapshot.exists) {
+      await reference.update(fields, { lastUpdateTime: snapshot.updateTime });
+    } else if (memberIds !== null) {
+      // Direct channels only: a missing group channel was deleted with its group.
+      await reference.create({ kind: 'direct', memberIds, groupId: null, ...fields });
+    }
+  });
+}

@@ -1,0 +1,81 @@
+import {
+  ANDROID_NOTIFICATION_CHANNEL_ID,
+  pushDeviceSchema,
+  pushTargetSchema,
+  type PushDevice,
+  type PushTarget,
+} from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import * as Notifications from 'expo-notifications';
+import { t } from 'i18next';
+import type { PushService } from '../push/PushService';
+
+/** Returns undefined for a target type that only a later version of the app supports. */
+function parseTarget({ request }: Notifications.Notification): PushTarget | undefined {
+  return pushTargetSchema.safeParse(request.content.data).data;
+}
+
+function parseDevice({ type, data }: Notifications.DevicePushToken): PushDevice {
+  return pushDeviceSchema.parse({ platform: type, token: data as unknown });
+}
+
+export function createPushService(): PushService {
+  return {
+    async register() {
+      await Notifications.setNotificationChannelAsync(ANDROID_NOTIFICATION_CHANNEL_ID, {
+        name: t('push.androidChannelName'),
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+      return parseDevice(await Notifications.getDevicePushTokenAsync());
+    },
+
+    unregister: Notifications.unregisterForNotificationsAsync,
+
+    onTokenChange(listener) {
+      const subscription = Notifications.addPushTokenListener((token) => {
+        listener(parseDevice(token));
+      });
+      return () => subscription.remove();
+    },
+
+    onReceive(listener) {
+      Notifications.setNotificationHandler({
+        handleNotification(notification) {
+          const target = parseTarget(notification);
+          const shouldShow = target === undefined || listener(target);
+          return Promise.resolve({
+            shouldShowBanner: shouldShow,
+            shouldShowList: shouldShow,
+            shouldPlaySound: shouldShow,
+            shouldSetBadge: false,
+          });
+        },
+      });
+      return () => Notifications.setNotificationHandler(null);
+    },
+
+    onOpen(listener) {
+      const handleResponse = (response: Notifications.NotificationResponse): void => {
+        // Otherwise the next subscriber, possibly another member, would open it again.
+        Notifications.clearLastNotificationResponse();
+        const target = parseTarget(response.notification);
+        if (target !== undefined) listener(target);
+      };
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+
+    async dismiss(target) {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      await Promise.all(
+        notifications
+          .filter((notification) => isEqual(parseTarget(notification), target))
+          .map(({ request }) => Notifications.dismissNotificationAsync(request.identifier)),
+      );
+    },
+
+    dismissAll: Notifications.dismissAllNotificationsAsync,
+  };
+}

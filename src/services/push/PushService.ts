@@ -1,0 +1,18 @@
+import type { PushDevice, PushTarget } from '@clubroom/domain';
+
+type Unsubscribe = () => void;
+
+export interface PushService {
+  /** Returns this installation's token. It never prompts for the permission. */
+  register: () => Promise<PushDevice>;
+  /** Invalidates the token on the device. Android needs a connection for it. */
+  unregister: () => Promise<void>;
+  onTokenChange: (listener: (device: PushDevice) => void) => Unsubscribe;
+  /** Reports each push that arrives in the foreground. It is shown if `listener` returns true. */
+  onReceive: (listener: (target: PushTarget) => boolean) => Unsubscribe;
+  /** Reports each tapped push once, including the one that launched the app. */
+  onOpen: (listener: (target: PushTarget) => void) => Unsubscribe;
+  /** Removes the delivered notifications of `target` from the notification centre. */
+  dismiss: (target: PushTarget) => Promise<void>;
+  dismissAll: () => Promise<void>;
+}
