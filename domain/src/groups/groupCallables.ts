@@ -68,7 +68,7 @@ export const groupCallables = {
   joinGroup: {
     access: 'active',
     input: groupReferenceSchema.extend({ requestNote: createTextSchema().nullish() }),
-    output: z.object({ status: z.enum(['active', 'pending']) }),
+    output: z.null(),
   },
   withdrawGroupRequest: { access: 'active', input: groupReferenceSchema, output: z.null() },
   leaveGroup: {

@@ -1,4 +1,4 @@
-import { DomainError, type Account } from '@clubroom/domain';
+import { DomainError } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import {
@@ -13,6 +13,7 @@ import {
   type MembershipChange,
   type MembershipPlan,
 } from './planMembershipChanges';
+import { sendMembershipPushes } from './sendMembershipPushes';
 import { getMemberCountDelta, writeMembershipChanges } from './writeMembershipChanges';
 
 async function assertAdminRemains(
@@ -28,6 +29,18 @@ async function assertAdminRemains(
   if ((await findActiveMemberId(context, transaction, filter)) === null) {
     throw new DomainError('last_admin', 'no admin with an active account would remain');
   }
+}
+
+/** Adds the promotion of `successorId` to `changes`, so that both commit or neither does. */
+export function addSuccessorChange(
+  changes: MembershipChange[],
+  successorId: string | null | undefined,
+): MembershipChange[] {
+  if (!successorId) return changes;
+  if (changes.some(({ memberId }) => memberId === successorId)) {
+    throw new DomainError('invalid_input', 'successorId must differ from the changed members');
+  }
+  return [{ memberId: successorId, action: 'promote' }, ...changes];
 }
 
 /** Writes `changes` and the group's new `memberCount`. */
@@ -53,12 +66,14 @@ export async function commitMembershipChanges(
 export async function changeMemberships(
   context: FunctionsContext,
   authorization: GroupAuthorization,
-  getChanges: (group: GroupTransaction['group'], actor: Account) => MembershipChange[],
+  getChanges: (group: GroupTransaction['group']) => MembershipChange[],
 ): Promise<MembershipPlan> {
-  return runGroupTransaction(context, authorization, async (scope, actor) => {
-    const plan = await planMembershipChanges(context, scope, getChanges(scope.group, actor));
+  const result = await runGroupTransaction(context, authorization, async (scope) => {
+    const plan = await planMembershipChanges(context, scope, getChanges(scope.group));
     await assertAdminRemains(context, scope, plan.accepted);
     await commitMembershipChanges(context, scope, plan.accepted);
     return plan;
   });
+  await sendMembershipPushes(context, authorization, result.accepted);
+  return result;
 }

@@ -5,6 +5,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { planMembershipChanges } from './planMembershipChanges';
+import { sendMembershipPushes } from './sendMembershipPushes';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
 /**
@@ -26,7 +27,7 @@ export async function writeNewGroup(
   const { firestore } = context;
   const reference = firestore.doc(`groups/${groupId}`);
   const group = { ...details, id: groupId, memberCount: adminIds.length };
-  await firestore.runTransaction(async (transaction) => {
+  const changes = await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return [];
     const scope = { transaction, group, actorId };
     const { accepted, rejected } = await planMembershipChanges(
@@ -65,6 +66,7 @@ export async function writeNewGroup(
     });
     return accepted;
   });
+  await sendMembershipPushes(context, { groupId, actorId }, changes);
 }
 
 export const createGroup: CallableHandler<'createGroup'> = async (context, { input, caller }) => {

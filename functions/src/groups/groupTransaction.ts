@@ -4,7 +4,6 @@ import {
   DomainError,
   groupSchema,
   isGroupAdmin,
-  type Account,
   type Group,
 } from '@clubroom/domain';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -34,7 +33,7 @@ export interface GroupAuthorization {
 export function runGroupTransaction<T>(
   { firestore }: FunctionsContext,
   { groupId, actorId, isAdminRequired }: GroupAuthorization,
-  update: (scope: GroupTransaction, actor: Account) => Promise<T> | T,
+  update: (scope: GroupTransaction) => Promise<T> | T,
 ): Promise<T> {
   return firestore.runTransaction(async (transaction) => {
     const [groupSnapshot, actorSnapshot] = await transaction.getAll(
@@ -52,6 +51,6 @@ export function runGroupTransaction<T>(
     if (isAdminRequired && !isGroupAdmin(actor, groupId)) {
       throw new DomainError('permission_denied', 'the group admin role is required');
     }
-    return update({ transaction, group, actorId }, actor);
+    return update({ transaction, group, actorId });
   }, GROUP_TRANSACTION_OPTIONS);
 }

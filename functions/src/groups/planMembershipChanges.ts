@@ -1,5 +1,6 @@
 import {
   accountSchema,
+  getBlockPath,
   getMembershipPath,
   getMembershipState,
   getMembershipTransition,
@@ -52,11 +53,12 @@ async function readTargets(
   { transaction, group, actorId }: GroupTransaction,
   changes: MembershipChange[],
 ): Promise<ChangeTarget[]> {
-  const getBlockPath = (memberId: string): string => `blocks/${memberId}_${String(actorId)}`;
   const paths = changes.flatMap(({ memberId, action }) => [
     getMembershipPath(group.id, memberId),
     `accounts/${memberId}`,
-    ...(BLOCKABLE_ACTIONS.includes(action) ? [getBlockPath(memberId)] : []),
+    ...(actorId !== null && BLOCKABLE_ACTIONS.includes(action)
+      ? [getBlockPath(memberId, actorId)]
+      : []),
   ]);
   if (paths.length === 0) return [];
   const snapshots = await transaction.getAll(...paths.map((path) => firestore.doc(path)));
@@ -68,7 +70,8 @@ async function readTargets(
       groupMembershipSchema,
     ),
     account: parseDocument(snapshotsByPath[`accounts/${change.memberId}`], accountSchema),
-    hasBlockedActor: snapshotsByPath[getBlockPath(change.memberId)]?.exists ?? false,
+    hasBlockedActor:
+      actorId !== null && snapshotsByPath[getBlockPath(change.memberId, actorId)]?.exists === true,
   }));
 }
 

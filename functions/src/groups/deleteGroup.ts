@@ -1,0 +1,37 @@
+import { DomainError, isGroupNameConfirmed } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { CallableHandler } from '../core/createCallable';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
+import { planMembershipChanges, type AcceptedChange } from './planMembershipChanges';
+import { writeMembershipChanges } from './writeMembershipChanges';
+
+/**
+ * Deletes the group together with its last member's departure, which ends all access to its
+ * content. The `groupDeletions` document triggers `deleteGroupContent` and outlives its failures.
+ */
+export async function startGroupDeletion(
+  context: FunctionsContext,
+  scope: GroupTransaction,
+  departures: AcceptedChange[],
+): Promise<void> {
+  const { transaction, group } = scope;
+  await writeMembershipChanges(context, scope, departures);
+  transaction.delete(context.firestore.doc(`groups/${group.id}`));
+  transaction.set(context.firestore.doc(`groupDeletions/${group.id}`), {
+    createdAt: FieldValue.serverTimestamp(),
+  });
+}
+
+export const deleteGroup: CallableHandler<'deleteGroup'> = async (context, { input, caller }) => {
+  const authorization = { groupId: input.groupId, actorId: caller.id, isAdminRequired: true };
+  await runGroupTransaction(context, authorization, async (scope) => {
+    const { name, memberCount } = scope.group;
+    if (memberCount > 1) throw new DomainError('group_not_empty', `memberCount is ${memberCount}`);
+    if (!isGroupNameConfirmed(name, input.typedName)) throw new DomainError('group_name_mismatch');
+    const { accepted } = await planMembershipChanges(context, scope, [
+      { memberId: caller.id, action: 'leave' },
+    ]);
+    await startGroupDeletion(context, scope, accepted);
+  });
+};

@@ -1,0 +1,16 @@
+import { DomainError } from '@clubroom/domain';
+import type { CallableHandler } from '../core/createCallable';
+import { changeMemberships } from './changeMemberships';
+
+/** Joins a public group, or creates a pending request for any other. */
+export const joinGroup: CallableHandler<'joinGroup'> = async (context, { input, caller }) => {
+  const { groupId, requestNote } = input;
+  const { rejected } = await changeMemberships(
+    context,
+    { groupId, actorId: caller.id, isAdminRequired: false },
+    ({ visibility }) => [
+      { memberId: caller.id, action: visibility === 'public' ? 'join' : 'request', requestNote },
+    ],
+  );
+  if (rejected[0]) throw new DomainError(rejected[0].code);
+};

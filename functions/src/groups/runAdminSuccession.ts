@@ -1,0 +1,64 @@
+import { groupSchema } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { commitMembershipChanges } from './changeMemberships';
+import { startGroupDeletion } from './deleteGroup';
+import { GROUP_TRANSACTION_OPTIONS, type GroupTransaction } from './groupTransaction';
+import { findActiveMemberId } from './membershipQueries';
+import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
+import { sendMembershipPushes } from './sendMembershipPushes';
+import { getMemberCountDelta } from './writeMembershipChanges';
+
+/** Returns null if the group has another active admin, or nobody may take it over. */
+async function findSuccessorId(
+  context: FunctionsContext,
+  { transaction, group }: GroupTransaction,
+  departingMemberId: string | null,
+): Promise<string | null> {
+  const filter = { groupId: group.id, excludedMemberIds: compact([departingMemberId]) };
+  if (await findActiveMemberId(context, transaction, { ...filter, role: 'admin' })) return null;
+  const memberId = await findActiveMemberId(context, transaction, { ...filter, role: 'member' });
+  if (memberId !== null || group.visibility === 'hidden') return memberId;
+  const organizationAdmins = await transaction.get(
+    context.firestore
+      .collection('accounts')
+      .where('isOrganizationAdmin', '==', true)
+      .where('status', '==', 'active')
+      .limit(2),
+  );
+  return organizationAdmins.docs.find(({ id }) => id !== departingMemberId)?.id ?? null;
+}
+
+/**
+ * Removes `departingMemberId`, if given, and assigns a successor if `groupId` then has no admin
+ * with an active account. A hidden group is deleted when its last member departs.
+ */
+export async function runAdminSuccession(
+  context: FunctionsContext,
+  groupId: string,
+  departingMemberId: string | null,
+): Promise<void> {
+  const { firestore } = context;
+  const changes = await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(firestore.doc(`groups/${groupId}`));
+    const group = parseDocument(snapshot, groupSchema);
+    if (group === null) return [];
+    const scope = { transaction, group, actorId: null };
+    const successorId = await findSuccessorId(context, scope, departingMemberId);
+    const { accepted } = await planMembershipChanges(
+      context,
+      scope,
+      compact<MembershipChange | false>([
+        successorId !== null && { memberId: successorId, action: 'assignSuccessor' },
+        departingMemberId !== null && { memberId: departingMemberId, action: 'leave' },
+      ]),
+    );
+    const isEmpty = group.memberCount + getMemberCountDelta(accepted) === 0;
+    if (isEmpty && group.visibility === 'hidden')
+      await startGroupDeletion(context, scope, accepted);
+    else await commitMembershipChanges(context, scope, accepted);
+    return accepted;
+  }, GROUP_TRANSACTION_OPTIONS);
+  await sendMembershipPushes(context, { groupId, actorId: null }, changes);
+}

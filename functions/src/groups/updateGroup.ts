@@ -1,0 +1,103 @@
+import {
+  DomainError,
+  groupMembershipSchema,
+  isVisibilityWidened,
+  MAX_BULK_MEMBER_COUNT,
+  MAX_MEMBER_COUNT,
+  type AuditAction,
+  type ParsedCallableInput,
+} from '@clubroom/domain';
+import { chunk, compact } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import type { CallableHandler } from '../core/createCallable';
+import { parseDocuments } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { sendPush } from '../push/sendPush';
+import { changeMemberships } from './changeMemberships';
+import {
+  runGroupTransaction,
+  type GroupAuthorization,
+  type GroupTransaction,
+} from './groupTransaction';
+import { queryMemberships } from './membershipQueries';
+
+const PUBLIC_NOTICE =
+  'This group is now public. All members can read its posts, and join to read its chat.';
+const REQUEST_NOTICE = 'This group is no longer hidden. All members can find it and ask to join.';
+
+function writeDetails(
+  context: FunctionsContext,
+  { transaction, group, actorId }: GroupTransaction,
+  input: ParsedCallableInput<'updateGroup'>,
+): { isWidened: boolean } {
+  const name = input.name ?? group.name;
+  const description = input.description ?? group.description;
+  const visibility = input.visibilityChange?.to ?? group.visibility;
+  const isVisibilityChanged = visibility !== group.visibility;
+  if (isVisibilityChanged && input.visibilityChange?.from !== group.visibility) {
+    throw new DomainError('visibility_conflict', 'visibilityChange.from is out of date');
+  }
+  const isWidened = isVisibilityWidened(group.visibility, visibility);
+  const actions = compact<AuditAction | false>([
+    name !== group.name && 'group_renamed',
+    description !== group.description && 'group_description_changed',
+    isVisibilityChanged && `group_made_${visibility}`,
+  ]);
+  if (actions.length === 0) return { isWidened };
+  const now = FieldValue.serverTimestamp();
+  transaction.update(context.firestore.doc(`groups/${group.id}`), {
+    name,
+    description,
+    visibility,
+    updatedAt: now,
+    ...(isVisibilityChanged && { visibilityWidenedAt: isWidened ? now : null }),
+  });
+  for (const action of actions) {
+    writeAuditEntry(context, transaction, { groupId: group.id, actorId, action, targetId: null });
+  }
+  return { isWidened };
+}
+
+/** Each batch follows the visibility that it reads, in case another admin has changed it again. */
+async function resolvePendingRequests(
+  context: FunctionsContext,
+  authorization: GroupAuthorization,
+): Promise<void> {
+  const { docs } = await queryMemberships(context, authorization.groupId, 'pending')
+    .limit(MAX_MEMBER_COUNT)
+    .get();
+  for (const requests of chunk(
+    parseDocuments(docs, groupMembershipSchema),
+    MAX_BULK_MEMBER_COUNT,
+  )) {
+    await changeMemberships(context, authorization, ({ visibility }) => {
+      if (visibility === 'request') return [];
+      const action = visibility === 'public' ? 'approve' : 'decline';
+      return requests.map(({ memberId }) => ({ memberId, action }));
+    });
+  }
+}
+
+/** Repeating an interrupted call resolves the requests that are still pending. */
+export const updateGroup: CallableHandler<'updateGroup'> = async (context, { input, caller }) => {
+  const { groupId, visibilityChange } = input;
+  const authorization = { groupId, actorId: caller.id, isAdminRequired: true };
+  const { isWidened } = await runGroupTransaction(context, authorization, (scope) =>
+    writeDetails(context, scope, input),
+  );
+  if (!visibilityChange) return;
+  if (isWidened) {
+    const body = visibilityChange.to === 'public' ? PUBLIC_NOTICE : REQUEST_NOTICE;
+    await sendPush(context, {
+      audience: { groupId },
+      kind: 'groupActivity',
+      actorId: caller.id,
+      groupId,
+      target: { type: 'group', id: groupId },
+      collapseId: `visibility_${groupId}`,
+      createText: ({ groupName }) => ({ title: groupName, body }),
+    });
+  }
+  if (visibilityChange.to !== 'request') await resolvePendingRequests(context, authorization);
+};
