@@ -1,5 +1,92 @@
+import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
+import { idSchema } from '../id';
+import { MAX_BULK_MEMBER_COUNT } from '../limits';
+import { badgeSchema } from '../members/member';
+import { organizationSettingsSchema } from './organizationSettings';
+import { reportablePathSchema, reportFormSchema } from './report';
+import { rosterFieldsSchema, rosterListEntrySchema } from './rosterEntry';
+import { rosterFileSchema, rosterPreviewSchema } from './rosterImport';
 
-export const ADMIN_ERROR_CODES = [] as const;
+export const ADMIN_ERROR_CODES = [
+  'invalid_date',
+  'email_in_use',
+  'email_locked',
+  'membership_number_in_use',
+  'roster_full',
+  'roster_file_too_large',
+  'roster_file_not_utf8',
+  'roster_import_running',
+  'roster_entry_required',
+  'account_not_active',
+] as const;
 
-export const adminCallables = {} satisfies CallableContracts;
+const bulkIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_MEMBER_COUNT);
+
+export const adminCallables = {
+  listRosterEntries: {
+    access: 'organizationAdmin',
+    input: z.object({}),
+    output: z.array(rosterListEntrySchema),
+  },
+  saveRosterEntry: {
+    access: 'organizationAdmin',
+    input: rosterFieldsSchema.extend({ entryId: idSchema.nullable() }),
+    output: rosterListEntrySchema,
+  },
+  removeRosterEntries: {
+    access: 'organizationAdmin',
+    input: z.object({ entryIds: bulkIdsSchema }),
+    output: z.null(),
+  },
+  previewRosterImport: {
+    access: 'organizationAdmin',
+    input: rosterFileSchema,
+    output: rosterPreviewSchema,
+  },
+  importRoster: {
+    access: 'organizationAdmin',
+    input: rosterFileSchema,
+    output: z.object({ addedCount: z.number(), changedCount: z.number() }),
+  },
+  exportRoster: {
+    access: 'organizationAdmin',
+    input: z.object({}),
+    output: z.object({ text: z.string() }),
+  },
+  setSignUpPolicy: {
+    access: 'organizationAdmin',
+    input: organizationSettingsSchema,
+    output: z.null(),
+  },
+  setMemberBadge: {
+    access: 'organizationAdmin',
+    input: z.object({ memberId: idSchema, badge: badgeSchema, isAssigned: z.boolean() }),
+    output: z.null(),
+  },
+  suspendMembers: {
+    access: 'organizationAdmin',
+    input: z.object({ memberIds: bulkIdsSchema }),
+    output: z.null(),
+  },
+  reinstateMember: {
+    access: 'organizationAdmin',
+    input: z.object({ memberId: idSchema }),
+    output: z.null(),
+  },
+  reportContent: {
+    access: 'active',
+    input: reportFormSchema.extend({ documentPath: reportablePathSchema }),
+    output: z.null(),
+  },
+  /** With neither flag set, the report is dismissed. */
+  resolveReport: {
+    access: 'organizationAdmin',
+    input: z.object({
+      reportId: idSchema,
+      shouldRemoveContent: z.boolean(),
+      shouldSuspendAuthor: z.boolean(),
+    }),
+    output: z.null(),
+  },
+} satisfies CallableContracts;

@@ -1,3 +1,6 @@
 export * from './adminCallables';
+export * from './decodeRosterFile';
 export * from './organizationSettings';
+export * from './report';
 export * from './rosterEntry';
+export * from './rosterImport';

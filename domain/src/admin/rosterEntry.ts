@@ -1,16 +1,70 @@
 import { z } from 'zod';
+import { emailSchema } from '../email';
+import { MAX_TITLE_LENGTH } from '../limits';
+import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
 
-export const rosterEntrySchema = z.object({
-  id: z.string(),
+export const MAX_ROSTER_NAME_LENGTH = MAX_TITLE_LENGTH;
+export const MAX_MEMBERSHIP_NUMBER_LENGTH = 40;
+const MIN_MEMBER_SINCE_YEAR = 1900;
+
+/** A membership may be recorded before it starts. */
+export function getMaxMemberSinceYear(): number {
+  return new Date().getUTCFullYear() + 1;
+}
+
+/** Accepts one line of at most `maxLength` code points, and parses a blank one to null. */
+function createOptionalLineSchema(maxLength: number): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').normalize())
+    .pipe(createTextSchema(maxLength))
+    .transform((text) => text || null)
+    .nullable();
+}
+
+const memberSinceSchema = z.iso.date('invalid_date').refine((date) => {
+  const year = Number.parseInt(date, 10);
+  return year >= MIN_MEMBER_SINCE_YEAR && year <= getMaxMemberSinceYear();
+}, 'invalid_date');
+
+/** The fields that an admin enters, by hand or by import. */
+export const rosterFieldsSchema = z.object({
+  email: emailSchema,
+  name: createOptionalLineSchema(MAX_ROSTER_NAME_LENGTH),
+  memberSince: memberSinceSchema.nullable(),
+  membershipNumber: createOptionalLineSchema(MAX_MEMBERSHIP_NUMBER_LENGTH),
+});
+
+export const storedRosterFieldsSchema = z.object({
   email: z.string(),
   name: z.string().nullable(),
   /** `YYYY-MM-DD`. */
   memberSince: z.string().nullable(),
   membershipNumber: z.string().nullable(),
+});
+
+export const ROSTER_FIELD_NAMES = storedRosterFieldsSchema.keyof().options;
+
+export const rosterEntrySchema = storedRosterFieldsSchema.extend({
+  id: z.string(),
   /** Null until the first sign-in. */
   memberId: z.string().nullable(),
   updatedAt: timestampSchema,
 });
 
+/** An entry with the state of its account, which admins cannot read directly. */
+export const rosterListEntrySchema = rosterEntrySchema
+  .omit({ updatedAt: true })
+  .extend({ isSuspended: z.boolean() });
+
+export type RosterFields = z.infer<typeof storedRosterFieldsSchema>;
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
+export type RosterListEntry = z.infer<typeof rosterListEntrySchema>;
+
+export function getChangedRosterFields(
+  before: RosterFields,
+  after: RosterFields,
+): (keyof RosterFields)[] {
+  return ROSTER_FIELD_NAMES.filter((fieldName) => before[fieldName] !== after[fieldName]);
+}

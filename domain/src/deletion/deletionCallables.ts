@@ -1,5 +1,19 @@
+import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
+import { idSchema } from '../id';
 
-export const DELETION_ERROR_CODES = [] as const;
+export const DELETION_ERROR_CODES = ['deletion_started'] as const;
 
-export const deletionCallables = {} satisfies CallableContracts;
+export const deletionCallables = {
+  requestDeletion: {
+    access: 'active',
+    input: z.object({ shouldDeleteContent: z.boolean() }),
+    output: z.null(),
+  },
+  cancelDeletion: { access: 'active', input: z.object({}), output: z.null() },
+  completeDeletion: {
+    access: 'organizationAdmin',
+    input: z.object({ memberId: idSchema }),
+    output: z.null(),
+  },
+} satisfies CallableContracts;

@@ -1,1 +1,2 @@
 export * from './deletionCallables';
+export * from './deletionRequest';

@@ -1,0 +1,21 @@
+import type { RosterListEntry } from '@clubroom/domain';
+import Papa from 'papaparse';
+
+const HEADINGS = ['E-mail', 'Name', 'Member since', 'Membership number', 'Status'];
+
+function getStatusLabel({ memberId, isSuspended }: RosterListEntry): string {
+  if (isSuspended) return 'Suspended';
+  return memberId === null ? 'Never signed in' : 'Signed in';
+}
+
+/** Formats `entries` for a spreadsheet. Excel needs the byte-order mark to read UTF-8. */
+export function formatRosterCsv(entries: RosterListEntry[]): string {
+  const rows = entries.map((entry) => [
+    entry.email,
+    entry.name,
+    entry.memberSince,
+    entry.membershipNumber,
+    getStatusLabel(entry),
+  ]);
+  return `\uFEFF${Papa.unparse([HEADINGS, ...rows], { escapeFormulae: true, quotes: true })}\r\n`;
+}
