@@ -1,0 +1,34 @@
+import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { randomUUID } from 'node:crypto';
+import { PROJECT_ID } from '../../dev/endpoints/endpoints';
+import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+
+// The SDK logs every denied write, which tests provoke on purpose.
+setLogLevel('silent');
+
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+/** Returns Firebase clients of their own, signed in as `member` if one is given. */
+export async function createTestClient(member?: { id: string }) {
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const auth = getAuth(app);
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app);
+  connectAuthEmulator(auth, endpoints.authUrl, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, endpoints.host, endpoints.ports.firestore);
+  connectFunctionsEmulator(functions, endpoints.host, endpoints.ports.functions);
+  if (member) await signInWithCustomToken(auth, JSON.stringify({ uid: member.id }));
+
+  /** A `DomainError` rejects with `{ details: { code } }`. */
+  async function call<TName extends CallableName>(name: TName, input: CallableInput<TName>) {
+    return (await httpsCallable<unknown, CallableOutput<TName>>(functions, name)(input)).data;
+  }
+
+  return { auth, firestore, functions, call };
+}
+
+export type TestClient = Awaited<ReturnType<typeof createTestClient>>;

@@ -1,0 +1,39 @@
+import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+import type { ReceivedMail } from '../../dev/mail/ReceivedMail';
+import { fakeObjectStorage } from '../../dev/media/fakeObjectStorage';
+import { fetchJson, sendRequest } from '../../dev/server/sendRequest';
+import type { PushNotification } from '../../functions/src/services/PushSender';
+
+export { storeObject } from '../../dev/media/storeObject';
+
+function getUrl(collectionPath: string, key: string) {
+  return `${endpoints.devServerUrl}/${collectionPath}/${encodeURIComponent(key)}`;
+}
+
+async function setFailure(service: string, key: string, shouldFail: boolean) {
+  await sendRequest(shouldFail ? 'PUT' : 'DELETE', getUrl(`${service}/failures`, key));
+}
+
+/** Returns the mail that `address` received, oldest first. */
+export const readMails = (address: string) =>
+  fetchJson<ReceivedMail[]>(getUrl('inbox/mails', address));
+
+/** Returns the notifications that were sent to the device `token`, oldest first. */
+export const readPushes = (token: string) =>
+  fetchJson<PushNotification[]>(getUrl('push/notifications', token));
+
+export const { listObjectKeys } = fakeObjectStorage;
+
+export async function readObject(objectKey: string) {
+  const response = await sendRequest('GET', await fakeObjectStorage.signDownload(objectKey));
+  return Buffer.from(await response.arrayBuffer());
+}
+
+export const setMailFailure = (address: string, shouldFail: boolean) =>
+  setFailure('inbox', address, shouldFail);
+
+export const setPushFailure = (token: string, shouldFail: boolean) =>
+  setFailure('push', token, shouldFail);
+
+export const setUploadFailure = (memberId: string, shouldFail: boolean) =>
+  setFailure('media', memberId, shouldFail);

@@ -1,0 +1,60 @@
+import type { Account } from '@clubroom/domain';
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { setLogLevel, type DocumentData, type Firestore } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { RULES_PROJECT_ID } from '../../dev/endpoints/endpoints';
+import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+
+let environment: RulesTestEnvironment;
+
+// The SDK logs every denied write, which these tests provoke on purpose.
+setLogLevel('silent');
+
+beforeAll(async () => {
+  const { host, ports } = endpoints;
+  environment = await initializeTestEnvironment({
+    projectId: RULES_PROJECT_ID,
+    firestore: { host, port: ports.firestore, rules: readFileSync('firestore.rules', 'utf8') },
+  });
+});
+
+afterAll(() => environment.cleanup());
+
+/** Writes `documents` (path → data), bypassing the rules. Timestamps are `Date`s or the client SDK's. */
+export function seedDocuments(documents: Record<string, DocumentData>) {
+  return environment.withSecurityRulesDisabled(async (context) => {
+    const firestore = context.firestore();
+    const batch = firestore.batch();
+    for (const [path, data] of Object.entries(documents)) batch.set(firestore.doc(path), data);
+    await batch.commit();
+  });
+}
+
+/** Returns a client that is signed in as `memberId`, or signed out for null. */
+export function getFirestoreAs(memberId: string | null) {
+  const context =
+    memberId === null
+      ? environment.unauthenticatedContext()
+      : environment.authenticatedContext(memberId);
+  return context.firestore() as unknown as Firestore;
+}
+
+/** Stores an account, active by default, and returns its id with a client that is signed in as it. */
+export async function createRulesMember({
+  id = randomUUID(),
+  ...overrides
+}: Partial<Account> = {}) {
+  await seedDocuments({
+    [`accounts/${id}`]: {
+      email: `${id}@example.org`,
+      status: 'active',
+      isOrganizationAdmin: false,
+      groupIds: [],
+      adminGroupIds: [],
+      termsAcceptedAt: new Date(),
+      ...overrides,
+    },
+  });
+  return { id, firestore: getFirestoreAs(id) };
+}

@@ -1,0 +1,35 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { CommandError } from './CommandError';
+import { ROOT_DIRECTORY } from './paths';
+import { addCleanup } from './runCommand';
+
+const SHUTDOWN_TIMEOUT_MS = 70_000;
+
+/** Interrupts `child` when the command ends. Resolves to its exit code, null after a signal. */
+export function superviseProcess(child: ChildProcess): Promise<number | null> {
+  const exitCode = once(child, 'exit').then(() => child.exitCode);
+  addCleanup(async () => {
+    child.kill('SIGINT');
+    const timer = setTimeout(() => child.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
+    await Promise.allSettled([exitCode]);
+    clearTimeout(timer);
+  });
+  return exitCode;
+}
+
+/** Runs `executable` on this terminal and rejects unless its exit code is 0. */
+export async function runProcess(
+  executable: string,
+  args: string[],
+  environment: Record<string, string> = {},
+): Promise<void> {
+  const env = { ...process.env, ...environment };
+  const child = spawn(executable, args, { cwd: ROOT_DIRECTORY, stdio: 'inherit', env });
+  const exitCode = await superviseProcess(child);
+  if (exitCode !== 0) {
+    throw new CommandError(
+      `${executable} ended with ${child.signalCode ?? `code ${String(exitCode)}`}.`,
+    );
+  }
+}

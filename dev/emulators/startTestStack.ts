@@ -1,0 +1,39 @@
+import { pick } from 'es-toolkit';
+import { build } from 'esbuild';
+import { assertPortsFree, isPortFree } from '../cli/prerequisites';
+import { addCleanup } from '../cli/runCommand';
+import { endpoints } from '../endpoints/nodeEndpoints';
+import { fetchJson } from '../server/sendRequest';
+import { startDevServer } from '../server/startDevServer';
+import { clearEmulatorData } from './clearEmulatorData';
+import {
+  assertFunctionsLoaded,
+  FUNCTIONS_BUILD_OPTIONS,
+  FUNCTIONS_DIRECTORY,
+} from './functionsBundle';
+import { runWithoutTriggers } from './runWithoutTriggers';
+import { startEmulators } from './startEmulators';
+
+/** Returns true if `npm run test:stack` runs the emulators of this checkout. */
+async function canReuseEmulators(): Promise<boolean> {
+  if ((await isPortFree(endpoints.ports.hub)) || (await isPortFree(endpoints.ports.functions))) {
+    return false;
+  }
+  const { backends } = await fetchJson<{ backends: { directory: string }[] }>(
+    new URL('/backends', endpoints.functionsUrl).href,
+  );
+  return backends.some(({ directory }) => directory === FUNCTIONS_DIRECTORY);
+}
+
+/** Provides the dev server and emulators, with current code and no data, until the command ends. */
+export async function startTestStack(): Promise<void> {
+  await assertPortsFree(pick(endpoints.ports, ['app', 'devServer', 'smtp']));
+  addCleanup(await startDevServer());
+  await build(FUNCTIONS_BUILD_OPTIONS);
+  if (await canReuseEmulators()) {
+    await runWithoutTriggers(clearEmulatorData);
+    await assertFunctionsLoaded();
+  } else {
+    await startEmulators({ shouldWatchFunctions: false });
+  }
+}

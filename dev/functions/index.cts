@@ -1,0 +1,14 @@
+import { onRequest } from 'firebase-functions/https';
+import { statSync } from 'node:fs';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { devFunctionsServices } from './devFunctionsServices';
+
+const builtAtMs = statSync(__filename).mtimeMs;
+
+export = {
+  ...createFunctions(devFunctionsServices),
+  /** The CLI reports readiness even if this bundle failed to load, so the scripts call this. */
+  getBuildTime: onRequest((_request, response) => {
+    response.json(builtAtMs);
+  }),
+};

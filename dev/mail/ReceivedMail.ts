@@ -1,0 +1,8 @@
+export interface ReceivedMail {
+  /** The envelope recipients. */
+  to: string[];
+  from: string;
+  subject: string;
+  text: string;
+  receivedAt: number;
+}

@@ -1,0 +1,9 @@
+import type { PushSender } from '../../functions/src/services/PushSender';
+import { endpoints } from '../endpoints/nodeEndpoints';
+import { sendRequest } from '../server/sendRequest';
+
+export const fakePushSender: PushSender = {
+  send: async (notifications) => {
+    await sendRequest('POST', `${endpoints.devServerUrl}/push/notifications`, notifications);
+  },
+};
