@@ -1,0 +1,28 @@
+import { DomainError, HOUR_MS, timestampSchema } from '@clubroom/domain';
+import { z } from 'zod';
+import { parseDocument, toTimestamp } from './documents';
+import type { FunctionsContext } from './FunctionsContext';
+
+const counterSchema = z.object({ count: z.number(), expiresAt: timestampSchema });
+
+/**
+ * Counts one use of `key`, the id of a `rateLimits` document, and throws `rate_limited` if it
+ * exceeds `maxCountPerHour`. The hour starts at the first use.
+ */
+export async function consumeRateLimit(
+  { firestore }: FunctionsContext,
+  key: string,
+  maxCountPerHour: number,
+): Promise<void> {
+  const reference = firestore.collection('rateLimits').doc(key);
+  await firestore.runTransaction(async (transaction) => {
+    const nowMs = Date.now();
+    const stored = parseDocument(await transaction.get(reference), counterSchema);
+    const { count, expiresAt } =
+      stored && stored.expiresAt > nowMs ? stored : { count: 0, expiresAt: nowMs + HOUR_MS };
+    if (count >= maxCountPerHour) {
+      throw new DomainError('rate_limited', `at most ${maxCountPerHour} requests an hour`);
+    }
+    transaction.set(reference, { count: count + 1, expiresAt: toTimestamp(expiresAt) });
+  });
+}

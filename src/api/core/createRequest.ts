@@ -1,0 +1,44 @@
+import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
+import { httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
+import type { AppServices } from '../../services/AppServices';
+import type { AppError } from '../../types/AppError';
+import type { StoreServices } from '../StoreServices';
+import { toAppError } from './toAppError';
+
+interface RequestEndpoint<TResult, TArgument> {
+  queryFn: (argument: TArgument, api: { extra: unknown }) => Promise<{ data: TResult } | { error: AppError }>;
+}
+
+/** Defines a one-time query or a mutation. What `sendRequest` throws becomes an `AppError`. */
+export function createRequest<TResult, TArgument>(
+  sendRequest: (services: StoreServices, argument: TArgument) => Promise<TResult>,
+): RequestEndpoint<TResult, TArgument> {
+  return {
+    queryFn: async (argument, { extra }) => {
+      try {
+        // RTK Query rejects `undefined` as data.
+        return { data: ((await sendRequest(extra as StoreServices, argument)) ?? null) as TResult };
+      } catch (error) {
+        return { error: toAppError(error) };
+      }
+    },
+  };
+}
+
+export async function callFunction<TName extends CallableName>(
+  { firebase }: Pick<AppServices, 'firebase'>,
+  name: TName,
+  input: CallableInput<TName>,
+  options?: HttpsCallableOptions,
+): Promise<CallableOutput<TName>> {
+  const callable = httpsCallable<unknown, CallableOutput<TName>>(firebase.functions, name, options);
+  return (await callable(input)).data;
+}
+
+/** Defines a mutation that calls the function `name`, typed by its contract. */
+export function createCallableMutation<TName extends CallableName>(
+  name: TName,
+  options?: HttpsCallableOptions,
+): RequestEndpoint<CallableOutput<TName>, CallableInput<TName>> {
+  return createRequest((services, input) => callFunction(services, name, input, options));
+}

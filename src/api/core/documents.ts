@@ -1,0 +1,41 @@
+import { toTimestampParts } from '@clubroom/domain';
+import {
+  getDocFromServer,
+  getDocsFromServer,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Query,
+} from 'firebase/firestore';
+import type { z } from 'zod';
+import { withTimeout } from './withTimeout';
+
+/** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
+export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T | null {
+  const data = snapshot.data({ serverTimestamps: 'estimate' });
+  if (data === undefined) return null;
+  const result = schema.safeParse({ ...data, id: snapshot.id });
+  if (result.success) return result.data;
+  console.warn(`Skipped malformed document ${snapshot.ref.path}: ${result.error.message}`);
+  return null;
+}
+
+/** Parses `snapshots` and omits the malformed. */
+export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodType<T>): T[] {
+  return snapshots.map((snapshot) => parseDocument(snapshot, schema)).filter((data) => data !== null);
+}
+
+/** Reads `reference` from the server once, with a timeout. */
+export async function readDocument<T>(reference: DocumentReference, schema: z.ZodType<T>): Promise<T | null> {
+  return parseDocument(await withTimeout(getDocFromServer(reference)), schema);
+}
+
+/** Runs `query` on the server once, with a timeout. */
+export async function readQuery<T>(query: Query, schema: z.ZodType<T>): Promise<T[]> {
+  return parseDocuments((await withTimeout(getDocsFromServer(query))).docs, schema);
+}
+
+export function toTimestamp(epochMs: number): Timestamp {
+  const { seconds, nanoseconds } = toTimestampParts(epochMs);
+  return new Timestamp(seconds, nanoseconds);
+}

@@ -1,0 +1,197 @@
+import { compareCursors, SECOND_MS, type Cursor } from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import type { z } from 'zod';
+import type { AppError } from '../../../types/AppError';
+import { readQuery, toTimestamp } from '../documents';
+import type { LiveController, LiveState, PageDirection } from '../LiveController';
+import { isTransientError, toAppError } from '../toAppError';
+import type { ListItem, ListPage } from './ListItem';
+import { PageReader } from './PageReader';
+import { watchChanges } from './watchChanges';
+
+const RETRY_DELAY_MS = 10 * SECOND_MS;
+
+interface ListOptions<TItem> {
+  sources: Query[];
+  schema: z.ZodType<TItem>;
+  pageSize: number;
+  anchor: Cursor | null;
+  cachedPage: ListPage<TItem> | undefined;
+  publishState: (state: LiveState<ListPage<TItem>>) => void;
+  /** Receives the items after each change from the server, and null when access is denied. */
+  storeItems: (items: TItem[] | null) => void;
+}
+
+/** Merges pages and live changes by id, and publishes the range that is known to have no gap. */
+export class PaginatedListController<TItem extends ListItem> implements LiveController {
+  private readonly itemsById = new Map<string, TItem>();
+  private readonly requestedDirections = new Set<PageDirection>();
+  private readonly staleSources = new Set<Query>();
+  /** Null until the first page has loaded. */
+  private readers: Record<PageDirection, PageReader<TItem>> | null = null;
+  private items: TItem[] | undefined;
+  private error: AppError | null = null;
+  private unsubscribers: (() => void)[] = [];
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private isReading = false;
+  private isClosed = false;
+
+  constructor(private readonly options: ListOptions<TItem>) {
+    this.items = options.cachedPage?.items;
+    void this.readRequestedPages();
+  }
+
+  loadPage(direction: PageDirection): void {
+    if (this.requestedDirections.has(direction) || !this.hasMore(direction)) return;
+    this.requestedDirections.add(direction);
+    this.publishState();
+    if (this.error === null) void this.readRequestedPages();
+  }
+
+  retry(): void {
+    if (this.error === null) return;
+    this.error = null;
+    this.publishState();
+    void this.readRequestedPages();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    clearTimeout(this.retryTimer);
+    this.stopWatching();
+  }
+
+  private async readRequestedPages(): Promise<void> {
+    if (this.isReading) return;
+    this.isReading = true;
+    clearTimeout(this.retryTimer);
+    try {
+      if (this.readers === null) await this.readFirstPage();
+      for (const direction of this.requestedDirections) {
+        await this.readUntil(this.readers, direction, this.getItemCount() + this.options.pageSize);
+        this.requestedDirections.delete(direction);
+        if (this.readers !== null) this.error = null;
+        this.publishItems();
+      }
+    } catch (error) {
+      this.handleError(error);
+    } finally {
+      this.isReading = false;
+    }
+  }
+
+  private async readFirstPage(): Promise<void> {
+    const { sources, schema, pageSize, anchor } = this.options;
+    const previousItems = new Map(this.items?.map((item) => [item.id, item]));
+    const addItems = (items: TItem[]): void => {
+      for (const item of items) {
+        if (item.updatedAt <= (this.itemsById.get(item.id)?.updatedAt ?? -1)) continue;
+        const previousItem = previousItems.get(item.id);
+        this.itemsById.set(item.id, previousItem && isEqual(previousItem, item) ? previousItem : item);
+      }
+    };
+    this.itemsById.clear();
+    const readers = {
+      older: new PageReader(sources, schema, 'older', pageSize, anchor, addItems),
+      newer: new PageReader(anchor ? sources : [], schema, 'newer', pageSize, anchor, addItems),
+    };
+    // Changes are watched from the newest `createdAt`, because the device's clock may be wrong.
+    // The filter excludes this device's unconfirmed documents.
+    const readNewestItems = (source: Query): Promise<TItem[]> =>
+      readQuery(query(source, where('createdAt', '>', toTimestamp(0)), orderBy('createdAt', 'desc'), limit(1)), schema);
+    const [newestItems] = await Promise.all([
+      Promise.all(anchor ? sources.map(readNewestItems) : []),
+      readers.older.readAllSources(),
+      readers.newer.readAllSources(),
+    ]);
+    const knownItems = [...this.itemsById.values(), ...newestItems.flat()];
+    const sinceMs = Math.max(0, ...knownItems.map(({ createdAt }) => createdAt));
+    await this.readUntil(readers, 'older', pageSize);
+    if (this.isClosed) return;
+    this.readers = readers;
+    this.error = null;
+    this.unsubscribers = sources.map((source) => this.watchSource(source, sinceMs));
+    this.publishItems();
+  }
+
+  private async readUntil(readers: typeof this.readers, direction: PageDirection, itemCount: number): Promise<void> {
+    while (!this.isClosed && readers?.[direction].hasMore && this.getRange(readers).length < itemCount) {
+      await readers[direction].readLimitingSource();
+    }
+  }
+
+  private watchSource(source: Query, sinceMs: number): () => void {
+    return watchChanges(
+      source,
+      this.options.schema,
+      sinceMs,
+      ({ items, isSynchronized }) => {
+        const wasSynchronized = !this.staleSources.delete(source);
+        if (!isSynchronized) this.staleSources.add(source);
+        const changedItems = items.filter((item) => !isEqual(item, this.itemsById.get(item.id)));
+        for (const item of changedItems) this.itemsById.set(item.id, item);
+        if (changedItems.length > 0) this.publishItems();
+        else if (isSynchronized !== wasSynchronized) this.publishState();
+      },
+      (error) => {
+        this.stopWatching();
+        this.handleError(error);
+      },
+    );
+  }
+
+  private stopWatching(): void {
+    for (const unsubscribe of this.unsubscribers.splice(0)) unsubscribe();
+    this.staleSources.clear();
+    this.readers = null;
+  }
+
+  private handleError(cause: unknown): void {
+    if (this.isClosed) return;
+    this.error = toAppError(cause);
+    if (isTransientError(this.error)) {
+      this.retryTimer = setTimeout(() => void this.readRequestedPages(), RETRY_DELAY_MS);
+    } else if (this.error.code === 'permission_denied') {
+      this.stopWatching();
+      this.items = undefined;
+      this.options.storeItems(null);
+    }
+    this.publishState();
+  }
+
+  private hasMore(direction: PageDirection): boolean {
+    if (this.readers) return this.readers[direction].hasMore;
+    return direction === 'older' && this.getItemCount() >= this.options.pageSize;
+  }
+
+  private getItemCount(): number {
+    return this.items?.length ?? 0;
+  }
+
+  private getRange({ older, newer }: NonNullable<typeof this.readers>): TItem[] {
+    return [...this.itemsById.values()].filter((item) => older.hasReached(item) && newer.hasReached(item));
+  }
+
+  private publishItems(): void {
+    if (this.readers === null) return;
+    this.items = this.getRange(this.readers).sort((left, right) => compareCursors(right, left));
+    this.publishState();
+    if (!this.hasMore('newer')) this.options.storeItems(this.items);
+  }
+
+  private publishState(): void {
+    const { items, error } = this;
+    this.options.publishState({
+      value: items && {
+        items,
+        hasOlder: this.hasMore('older'),
+        hasNewer: this.hasMore('newer'),
+        isLoadingOlder: error === null && this.requestedDirections.has('older'),
+        isLoadingNewer: error === null && this.requestedDirections.has('newer'),
+      },
+      isStale: this.readers === null || this.staleSources.size > 0,
+      error,
+    });
+  }
+}

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import type { AppServices } from '../services/AppServices';
+
+export const ServicesContext = createContext<AppServices | null>(null);

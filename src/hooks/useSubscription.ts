@@ -1,0 +1,53 @@
+import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useEffect, useMemo } from 'react';
+import type { LiveData } from '../api/core/createLiveEndpoint';
+import type { LiveState } from '../api/core/LiveController';
+import { isTransientError } from '../api/core/toAppError';
+import { retryLiveData } from '../store/liveControllers';
+import type { AppError } from '../types/AppError';
+import { useAppDispatch } from './useAppStore';
+import { useIsOnline } from './useIsOnline';
+
+const OFFLINE_ERROR: AppError = { code: 'offline' };
+
+export interface LiveEndpointHooks<TValue, TArgument> {
+  Types: { QueryArg: TArgument; ResultType: LiveData<TValue> };
+  useQuery: (argument: NoInfer<TArgument> | SkipToken) => object;
+}
+
+export interface Subscription<TValue> extends LiveState<TValue> {
+  /** True while there is neither a value nor an error. */
+  isLoading: boolean;
+  retry: () => void;
+}
+
+/** Offline, a cached value shows without an error: the banner already explains it. */
+function getVisibleError(state: LiveState<unknown> | undefined, isOnline: boolean): AppError | null {
+  if (state === undefined) return null;
+  if (isOnline || (state.error && !isTransientError(state.error))) return state.error;
+  return state.value === undefined ? OFFLINE_ERROR : null;
+}
+
+export function useSubscription<TValue, TArgument>(
+  endpoint: LiveEndpointHooks<TValue, TArgument>,
+  argument: NoInfer<TArgument> | SkipToken,
+): Subscription<TValue> & { controllerId: string | undefined } {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const { currentData } = endpoint.useQuery(argument) as { currentData?: LiveData<TValue> };
+  const controllerId = currentData?.controllerId;
+  const isSkipped = argument === skipToken;
+
+  const retry = useCallback(() => {
+    if (controllerId !== undefined) dispatch(retryLiveData(controllerId));
+  }, [dispatch, controllerId]);
+  // An entry that failed for an earlier screen is still in the store.
+  useEffect(retry, [retry]);
+
+  return useMemo(() => {
+    const value = currentData?.value;
+    const error = getVisibleError(currentData, isOnline);
+    const isLoading = !isSkipped && value === undefined && error === null;
+    return { value, isLoading, isStale: currentData?.isStale ?? true, error, retry, controllerId };
+  }, [currentData, isOnline, isSkipped, retry, controllerId]);
+}

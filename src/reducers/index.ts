@@ -1,0 +1,24 @@
+import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+import { baseApi } from '../api/baseApi';
+import { connectivityReducer } from './connectivity.reducer';
+import { directoryReducer } from './directory.reducer';
+import { draftsReducer } from './drafts.reducer';
+import { outboxReducer } from './outbox.reducer';
+import { memberChanged, sessionReducer } from './session.reducer';
+
+const combinedReducer = combineReducers({
+  [baseApi.reducerPath]: baseApi.reducer,
+  connectivity: connectivityReducer,
+  directory: directoryReducer,
+  drafts: draftsReducer,
+  outbox: outboxReducer,
+  session: sessionReducer,
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Resets every slice that holds a member's data when the signed-in member changes. */
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  const isReset = state !== undefined && memberChanged.match(action);
+  return combinedReducer(isReset ? { api: state.api, connectivity: state.connectivity } : state, action);
+}

@@ -1,0 +1,48 @@
+import type { Account } from '@clubroom/domain';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createInitialLiveState, type LiveState } from '../api/core/LiveController';
+
+export const appStarted = createAction('session/appStarted');
+export const appStopped = createAction('session/appStopped');
+/** The account is active: at launch, after sign-in or profile setup, or on reinstatement. */
+export const memberActivated = createAction<{ memberId: string }>('session/memberActivated');
+/** Follows each `memberActivated`: at sign-out, expiry, suspension, deletion or `appStopped`. */
+export const memberDeactivated = createAction<{ memberId: string }>('session/memberDeactivated');
+export const groupsLost = createAction<{ memberId: string; groupIds: string[] }>('session/groupsLost');
+
+interface SessionState {
+  isRestoring: boolean;
+  memberId: string | null;
+  account: LiveState<Account | null>;
+}
+
+const initialState: SessionState = {
+  isRestoring: true,
+  memberId: null,
+  account: createInitialLiveState(),
+};
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    memberChanged: (_state, { payload: memberId }: PayloadAction<string | null>) => ({
+      ...initialState,
+      isRestoring: false,
+      memberId,
+    }),
+    accountChanged: (state, { payload }: PayloadAction<LiveState<Account | null>>) => {
+      state.account = payload;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(appStopped, () => initialState),
+  selectors: {
+    selectSession: (state) => state,
+    selectAccount: (state) => state.account.value ?? null,
+  },
+});
+
+export const sessionReducer = sessionSlice.reducer;
+export const { memberChanged, accountChanged } = sessionSlice.actions;
+export const { selectSession, selectAccount } = sessionSlice.selectors;
+

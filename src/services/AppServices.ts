@@ -1,0 +1,34 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+import type { ConnectivityService } from './ConnectivityService';
+import type { PasskeyService } from './PasskeyService';
+import type { ShareService } from './ShareService';
+import type { KeyValueStorage } from './storage/KeyValueStorage';
+
+export interface AppConfig {
+  organizationName: string;
+  supportEmail: string;
+  termsUrl: string;
+  privacyUrl: string;
+  /** Origin of public pages and app links, without a trailing slash. */
+  linkBaseUrl: string;
+}
+
+export interface FirebaseClients {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+/** Everything that an entry point passes to `App`. */
+export interface AppServices {
+  config: AppConfig;
+  firebase: FirebaseClients;
+  storage: KeyValueStorage;
+  connectivity: ConnectivityService;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  share: ShareService;
+  passkeys: PasskeyService;
+}

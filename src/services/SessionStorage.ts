@@ -1,0 +1,6 @@
+/** Holds Firebase Authentication's session, which includes the refresh token. */
+export interface SessionStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}

@@ -1,0 +1,50 @@
+import { DomainError } from '@clubroom/domain';
+import type { z } from 'zod';
+import type { KeyValueStorage } from './KeyValueStorage';
+import { parseStoredJson } from './parseStoredJson';
+
+const FORMAT_VERSION = 1;
+
+function getKeyPrefix(...segments: string[]): string {
+  return `data/v${FORMAT_VERSION}/${segments.join('/')}/`;
+}
+
+/** A member's records that exist only on this device, such as drafts and the outbox. */
+export class DurableStorage {
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  /** Returns the records of `collection` by id. */
+  async readAll<T>(memberId: string, collection: string, schema: z.ZodType<T>): Promise<Record<string, T>> {
+    const prefix = getKeyPrefix(memberId, collection);
+    const records: Record<string, T> = {};
+    const readRecord = async (key: string): Promise<void> => {
+      const json = await this.storage.getItem(key);
+      const record = json === null ? undefined : parseStoredJson(key, json, schema);
+      if (record !== undefined) records[key.slice(prefix.length)] = record;
+    };
+    await Promise.all((await this.listKeys(prefix)).map(readRecord));
+    return records;
+  }
+
+  /** Throws `storage_full` if the device rejects the write. */
+  async write(memberId: string, collection: string, id: string, record: unknown): Promise<void> {
+    try {
+      await this.storage.setItem(getKeyPrefix(memberId, collection) + id, JSON.stringify(record));
+    } catch (error) {
+      throw new DomainError('storage_full', `cannot write ${collection}/${id}: ${String(error)}`);
+    }
+  }
+
+  remove(memberId: string, collection: string, id: string): Promise<void> {
+    return this.storage.multiRemove([getKeyPrefix(memberId, collection) + id]);
+  }
+
+  async clear(memberId: string): Promise<void> {
+    const keys = await this.listKeys(getKeyPrefix(memberId));
+    if (keys.length > 0) await this.storage.multiRemove(keys);
+  }
+
+  private async listKeys(prefix: string): Promise<string[]> {
+    return (await this.storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  }
+}

@@ -1,0 +1,36 @@
+import type { StoreServices } from '../../api/StoreServices';
+import {
+  draftChanged,
+  draftSchema,
+  draftStorageChanged,
+  isDraftEmpty,
+  selectDraft,
+  selectHasDraftStorageFailed,
+  type Draft,
+} from '../../reducers/drafts.reducer';
+import { selectSession } from '../../reducers/session.reducer';
+import type { AppStartListening } from '../storeTypes';
+
+const COLLECTION = 'drafts';
+
+export function readDrafts({ durableStorage }: StoreServices, memberId: string): Promise<Record<string, Draft>> {
+  return durableStorage.readAll(memberId, COLLECTION, draftSchema);
+}
+
+export function registerDraftListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: draftChanged,
+    effect: async ({ payload: { key } }, { dispatch, getState, extra: { durableStorage } }) => {
+      const { memberId } = selectSession(getState());
+      if (memberId === null) return;
+      const draft = selectDraft(getState(), key);
+      const [{ status }] = await Promise.allSettled([
+        isDraftEmpty(draft)
+          ? durableStorage.remove(memberId, COLLECTION, key)
+          : durableStorage.write(memberId, COLLECTION, key, draft),
+      ]);
+      const hasFailed = status === 'rejected';
+      if (hasFailed !== selectHasDraftStorageFailed(getState())) dispatch(draftStorageChanged({ hasFailed }));
+    },
+  });
+}

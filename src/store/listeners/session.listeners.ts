@@ -1,0 +1,114 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { difference } from 'es-toolkit';
+import { baseApi } from '../../api/baseApi';
+import { createInitialLiveState } from '../../api/core/LiveController';
+import { accountSource, watchMemberId } from '../../api/session.api';
+import type { RootState } from '../../reducers';
+import { draftsLoaded } from '../../reducers/drafts.reducer';
+import {
+  accountChanged,
+  appStarted,
+  appStopped,
+  groupsLost,
+  memberActivated,
+  memberChanged,
+  memberDeactivated,
+  selectAccount,
+  selectSession,
+} from '../../reducers/session.reducer';
+import { ACCOUNT_CONTROLLER_ID } from '../liveControllers';
+import { signOut } from '../signOut';
+import type { AppListenerApi, AppStartListening } from '../storeTypes';
+import { readDrafts } from './drafts.listeners';
+
+const isSessionBoundary = isAnyOf(memberChanged, appStopped);
+
+function getActiveMemberId(state: RootState): string | null {
+  const account = selectAccount(state);
+  return account?.status === 'active' ? account.id : null;
+}
+
+async function watchAuthentication({ dispatch, getState, extra, take }: AppListenerApi): Promise<void> {
+  const stopped = take(appStopped.match);
+  const unsubscribe = await watchMemberId(extra, (memberId) => {
+    const session = selectSession(getState());
+    if (!session.isRestoring && session.memberId === memberId) return;
+    // An expired sign-in keeps the drafts and the outbox for when the member returns.
+    if (session.memberId !== null) void extra.offlineCache.clear(session.memberId);
+    dispatch(memberChanged(memberId));
+  });
+  await stopped;
+  unsubscribe();
+}
+
+/** Drafts load before the account does, so no screen can open ahead of its draft. */
+async function watchAccount(memberId: string, { dispatch, extra, signal }: AppListenerApi): Promise<void> {
+  void extra.offlineCache.open(memberId);
+  const [drafts, cachedAccount] = await Promise.all([
+    readDrafts(extra, memberId),
+    accountSource.readCache(extra, { memberId }),
+  ]);
+  if (signal.aborted) return;
+  const aborted = new Promise((resolve) => { signal.addEventListener('abort', resolve); });
+  dispatch(draftsLoaded(drafts));
+  dispatch(accountChanged(createInitialLiveState(cachedAccount ?? undefined)));
+  const controller = accountSource.open(extra, { memberId }, cachedAccount, (state) => {
+    if (!signal.aborted) dispatch(accountChanged(state));
+  });
+  extra.liveControllers.set(ACCOUNT_CONTROLLER_ID, controller);
+  await aborted;
+  extra.liveControllers.delete(ACCOUNT_CONTROLLER_ID);
+  controller.close();
+}
+
+function publishActivation(previousId: string | null, currentId: string | null, { dispatch }: AppListenerApi): void {
+  if (previousId !== null) {
+    dispatch(memberDeactivated({ memberId: previousId }));
+    dispatch(baseApi.util.resetApiState());
+  }
+  if (currentId !== null) dispatch(memberActivated({ memberId: currentId }));
+}
+
+/** Removes from the device what the changed account may no longer read. */
+function revokeLostAccess({ dispatch, getState, getOriginalState, extra }: AppListenerApi): void {
+  const previous = selectAccount(getOriginalState());
+  const account = selectSession(getState()).account.value;
+  if (account === null) void dispatch(signOut());
+  if (!account) return;
+  if (account.status === 'suspended' && previous?.status !== 'suspended') {
+    void extra.offlineCache.clear(account.id);
+    void extra.offlineCache.open(account.id);
+  }
+  const groupIds = difference(previous?.groupIds ?? [], account.groupIds);
+  if (groupIds.length > 0) {
+    void extra.offlineCache.removeReferences(account.id, groupIds);
+    dispatch(groupsLost({ memberId: account.id, groupIds }));
+  }
+}
+
+export function registerSessionListeners(startListening: AppStartListening): void {
+  startListening({ actionCreator: appStarted, effect: (_action, api) => watchAuthentication(api) });
+
+  startListening({
+    predicate: (_action, state, previousState) => getActiveMemberId(state) !== getActiveMemberId(previousState),
+    effect: (_action, api) => {
+      publishActivation(getActiveMemberId(api.getOriginalState()), getActiveMemberId(api.getState()), api);
+    },
+  });
+
+  startListening({
+    matcher: isSessionBoundary,
+    effect: async (_action, api) => {
+      api.cancelActiveListeners();
+      const { memberId } = selectSession(api.getState());
+      if (memberId !== null) await watchAccount(memberId, api);
+    },
+  });
+
+  startListening({
+    actionCreator: accountChanged,
+    effect: (_action, api) => {
+      revokeLostAccess(api);
+    },
+  });
+}
