@@ -6,6 +6,8 @@ const FOLDABLE_CHARACTER_PATTERN = /[`\u0080-\uFFFF]/;
 const ACCENT_PATTERN =
   /[\u0300-\u036F\u0591-\u05BD\u05BF\u05C1\u05C2\u05C7\u064B-\u065F\u0670\u1AB0-\u1AFF\u1DC0-\u1DFF]|\u0640/g;
 const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
+/** Typed for an apostrophe. NFKD would turn it into a space and a combining accent. */
+const SPACING_ACUTE_PATTERN = /[\u00B4\u1FFD]/g;
 const APOSTROPHE_PATTERN = /[`\u02B9\u02BB\u02BC\u2018\u2019\u201B\u2032]/g;
 /** Letters such as ß, ø and ł, which have no Unicode decomposition. */
 const EXTENDED_LATIN_PATTERN = /[\u00DF-\u017F]/g;
@@ -17,7 +19,7 @@ const EXTENDED_LATIN_PATTERN = /[\u00DF-\u017F]/g;
 export function normalizeSearchText(text: string): string {
   if (!FOLDABLE_CHARACTER_PATTERN.test(text)) return text.toLowerCase();
   return text
-    .replaceAll('´', "'") // NFKD would turn it into a space and a combining accent.
+    .replace(SPACING_ACUTE_PATTERN, "'")
     .normalize('NFKD')
     .toLowerCase()
     .replace(ACCENT_PATTERN, '')
