@@ -1,0 +1,72 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { createStyles, useTheme, type AvatarSize, type TintName } from '../../theme';
+import { Icon } from './Icon';
+
+const AVATAR_TINTS = ['blue', 'green', 'amber', 'pink', 'violet'] as const;
+const INITIALS_SIZE_RATIO = 0.36;
+const SQUARE_RADIUS_RATIO = 0.27;
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
+
+interface AvatarProps {
+  /** Selects the tint. */
+  id: string;
+  /** Without letters in the name, the avatar shows an icon. */
+  name: string;
+  size?: AvatarSize;
+  shape?: 'round' | 'square';
+  /** An image, which covers the initials once it has loaded. */
+  children?: ReactNode;
+}
+
+export function getTintName(id: string): TintName {
+  const checksum = sumBy([...id], (character) => character.charCodeAt(0));
+  return AVATAR_TINTS[checksum % AVATAR_TINTS.length] ?? 'neutral';
+}
+
+function getInitials(name: string): string {
+  const [first = '', ...others] = name
+    .split(' ')
+    .flatMap((word) => word.match(LETTER_OR_DIGIT_PATTERN) ?? []);
+  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
+}
+
+export function Avatar({
+  id,
+  name,
+  size = 'md',
+  shape = 'round',
+  children,
+}: AvatarProps): ReactElement {
+  const styles = useStyles();
+  const { avatarSizes, tints } = useTheme();
+  const initials = getInitials(name);
+  const { background, foreground } = tints[initials ? getTintName(id) : 'neutral'];
+  const width = avatarSizes[size];
+  const borderRadius = shape === 'round' ? width : width * SQUARE_RADIUS_RATIO;
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.avatar, { width, height: width, borderRadius, backgroundColor: background }]}
+    >
+      {initials ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, { color: foreground, fontSize: width * INITIALS_SIZE_RATIO }]}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon name={shape === 'round' ? 'person' : 'people'} size={size} tint="neutral" />
+      )}
+      {!!children && <View style={StyleSheet.absoluteFill}>{children}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ fonts }) => ({
+  avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  initials: { fontFamily: fonts.semibold },
+}));

@@ -1,0 +1,125 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../../theme';
+import { AppText } from './AppText';
+
+const ENTRANCE_TIMING = { animationDuration: 180, animationTimingFunction: 'ease-out' } as const;
+const FADE_IN = { ...ENTRANCE_TIMING, animationName: { from: { opacity: 0 } } };
+const SLIDE_IN = {
+  ...ENTRANCE_TIMING,
+  animationName: { from: { transform: [{ translateY: 96 }] } },
+};
+
+interface BottomSheetProps {
+  isVisible: boolean;
+  onClose: () => void;
+  title?: string;
+  /** `scroll` fits and scrolls the content. `fill` takes the full height, for a virtualized list. */
+  layout?: 'scroll' | 'fill';
+  /** Adds the padding and gaps of a form. */
+  isPadded?: boolean;
+  /** iOS only: the sheet has left the screen. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  isVisible,
+  onClose,
+  title,
+  layout = 'scroll',
+  isPadded,
+  onDismiss,
+  children,
+}: BottomSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isVisible}
+      aria-label={title ?? t('common.moreOptions')}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, FADE_IN]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { paddingTop: insets.top }]}
+      >
+        <Animated.View
+          style={[
+            styles.sheet,
+            layout === 'fill' && styles.fill,
+            { paddingBottom: insets.bottom },
+            SLIDE_IN,
+          ]}
+        >
+          <View style={styles.handle} />
+          {!!title && (
+            <AppText role="heading" variant="headline" style={styles.title}>
+              {title}
+            </AppText>
+          )}
+          {layout === 'fill' ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={[styles.content, isPadded && styles.padded]}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  container: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    marginTop: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    width: spacing.xxl,
+    height: spacing.xs,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  content: { paddingBottom: spacing.lg },
+  padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

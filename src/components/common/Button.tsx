@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createStyles, type ColorName } from '../../theme';
+import type { IconName } from '../../types/icon';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+
+const LABEL_COLORS = {
+  primary: 'onPrimary',
+  secondary: 'primaryText',
+  text: 'primaryText',
+  danger: 'onPrimary',
+  dangerText: 'danger',
+  header: 'header',
+} as const satisfies Record<string, ColorName>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  /** `secondary` is outlined. `header` is white, for the indigo header. */
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: IconName;
+  isCompact?: boolean;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Disables the button offline. A full-size button says why beneath its label. */
+  requiresConnection?: boolean;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isCompact = false,
+  isLoading = false,
+  disabled = false,
+  requiresConnection = false,
+  'aria-label': accessibleLabel = label,
+  style,
+}: ButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isBlockedOffline = !useIsOnline() && requiresConnection;
+  const isUnavailable = disabled || isBlockedOffline;
+  const color = LABEL_COLORS[variant];
+
+  return (
+    <AppPressable
+      aria-label={accessibleLabel}
+      aria-busy={isLoading}
+      accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : undefined}
+      disabled={isUnavailable || isLoading}
+      onPress={() => void onPress()}
+      style={[styles.target, style]}
+    >
+      <View
+        style={[
+          styles.pill,
+          styles[variant],
+          isCompact && styles.compact,
+          isUnavailable && styles.disabled,
+        ]}
+      >
+        {isLoading ? (
+          <Spinner color={color} />
+        ) : (
+          icon && <Icon name={icon} size={isCompact ? 'sm' : 'md'} color={color} />
+        )}
+        <AppText
+          variant={isCompact ? 'small' : 'body'}
+          weight="semibold"
+          color={color}
+          isCentered
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+      {isBlockedOffline && !isCompact && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('common.requiresConnection')}
+        </AppText>
+      )}
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes, spacing }) => ({
+  target: { justifyContent: 'center', gap: spacing.xs },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.pill,
+  },
+  compact: { minHeight: sizes.touchTarget - spacing.sm, paddingHorizontal: spacing.lg },
+  label: { flexShrink: 1 },
+  disabled: { opacity: opacities.disabled },
+  primary: { backgroundColor: colors.primary },
+  secondary: { borderWidth: borderWidths.thin, borderColor: colors.primaryBorder },
+  text: { paddingHorizontal: spacing.md },
+  danger: { backgroundColor: colors.dangerFill },
+  dangerText: { paddingHorizontal: spacing.md },
+  header: { backgroundColor: colors.onHeader, marginHorizontal: spacing.sm },
+}));

@@ -1,0 +1,32 @@
+import { countCodePoints, MAX_TEXT_LENGTH } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatCount } from '../../utils/formatNumber';
+import { AppText } from './AppText';
+
+interface CharacterCounterProps {
+  text: string;
+  maxLength?: number;
+}
+
+export function CharacterCounter({
+  text,
+  maxLength = MAX_TEXT_LENGTH,
+}: CharacterCounterProps): ReactElement {
+  const { t } = useTranslation();
+  const length = countCodePoints(text);
+  const isOverLimit = length > maxLength;
+  return (
+    <AppText
+      variant="caption"
+      weight={isOverLimit ? 'semibold' : 'regular'}
+      color={isOverLimit ? 'danger' : 'textSecondary'}
+      aria-live={isOverLimit ? 'polite' : 'off'}
+    >
+      {t('common.characterCount', {
+        length: formatCount(length),
+        maxLength: formatCount(maxLength),
+      })}
+    </AppText>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createStyles } from '../../theme';
+import type { IconName } from '../../types/icon';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon } from './Icon';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size="xl" color="primaryText" />
+      </View>
+      <AppText variant="headline" isCentered style={styles.text}>
+        {title}
+      </AppText>
+      {!!message && (
+        <AppText variant="small" color="textSecondary" isCentered style={styles.text}>
+          {message}
+        </AppText>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ avatarSizes, colors, radii, sizes, spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  iconCircle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: avatarSizes.lg,
+    height: avatarSizes.lg,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primarySoft,
+  },
+  text: { maxWidth: sizes.promptMaxWidth },
+  action: { marginTop: spacing.md },
+}));

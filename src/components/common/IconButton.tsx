@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createStyles, type ColorName, type IconSize } from '../../theme';
+import type { IconName } from '../../types/icon';
+import { showToast } from '../../utils/toast';
+import { AppPressable } from './AppPressable';
+import { Icon } from './Icon';
+
+export interface IconAction {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  disabled?: boolean;
+  /** Offline, dims the button, and a press says why it is unavailable. */
+  requiresConnection?: boolean;
+}
+
+interface IconButtonProps extends IconAction {
+  color?: ColorName;
+  size?: IconSize;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  disabled = false,
+  requiresConnection = false,
+  color = 'textSecondary',
+  size,
+  style,
+}: IconButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isBlockedOffline = !useIsOnline() && requiresConnection;
+  return (
+    <AppPressable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() =>
+        isBlockedOffline ? showToast(t('common.requiresConnection')) : void onPress()
+      }
+      style={[styles.button, style, (disabled || isBlockedOffline) && styles.disabled]}
+    >
+      <Icon name={icon} color={color} size={size} />
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ opacities, radii }) => ({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  disabled: { opacity: opacities.disabled },
+}));

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { createStyles, useTheme, type TintName } from '../../theme';
+import type { IconName } from '../../types/icon';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface NoticeProps extends Pick<ViewProps, 'role' | 'style'> {
+  message: string;
+  icon?: IconName;
+  tint?: TintName;
+  action?: { label: string; onPress: () => unknown };
+}
+
+/** A tinted box with one message and at most one action. */
+export function Notice({
+  message,
+  icon = 'information-circle-outline',
+  tint = 'indigo',
+  action,
+  role,
+  style,
+}: NoticeProps): ReactElement {
+  const styles = useStyles();
+  const { background, foreground } = useTheme().tints[tint];
+  return (
+    <View role={role} style={[styles.notice, { backgroundColor: background }, style]}>
+      <Icon name={icon} size="md" tint={tint} />
+      <AppText variant="small" style={[styles.message, { color: foreground }]}>
+        {message}
+      </AppText>
+      {action && (
+        <AppPressable onPress={() => void action.onPress()} style={styles.action}>
+          <AppText variant="small" weight="bold" style={{ color: foreground }}>
+            {action.label}
+          </AppText>
+        </AppPressable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, spacing }) => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+}));

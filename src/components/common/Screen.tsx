@@ -1,0 +1,77 @@
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenFrameContext } from '../../context/ScreenContext';
+import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
+import { createStyles, useTheme } from '../../theme';
+import { FloatingButton } from './FloatingButton';
+import type { IconAction } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenLayoutProps extends ScreenHeaderProps {
+  /** `background` under cards, `surface` under rows and forms, `mediaBackground` for viewers. */
+  background?: 'background' | 'surface' | 'mediaBackground';
+  /** A floating button, which moves into the header in the split layout. */
+  primaryAction?: IconAction;
+  offlineMessage?: string;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Screen({
+  background = 'background',
+  primaryAction,
+  offlineMessage,
+  footer,
+  children,
+  actions = [],
+  onBack,
+  ...headerProps
+}: ScreenLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isSplit = useIsSplitLayout();
+  const { edges, goBack } = useContext(ScreenFrameContext);
+  const sideInsets = {
+    paddingLeft: edges.left ? insets.left : 0,
+    paddingRight: edges.right ? insets.right : 0,
+  };
+  const headerColor = colors[background === 'mediaBackground' ? background : 'header'];
+
+  // The bottom inset is outside KeyboardAvoidingView, so the keyboard covers it and leaves no gap.
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: colors[footer ? 'surface' : background],
+          paddingBottom: edges.bottom ? insets.bottom : 0,
+        },
+      ]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[sideInsets, { paddingTop: insets.top, backgroundColor: headerColor }]}>
+          <ScreenHeader
+            {...headerProps}
+            actions={primaryAction && isSplit ? [...actions, primaryAction] : actions}
+            onBack={onBack === undefined ? goBack : onBack}
+          />
+        </View>
+        <OfflineBanner message={offlineMessage} />
+        <View style={[styles.fill, sideInsets, { backgroundColor: colors[background] }]}>
+          <View style={styles.fill}>
+            {children}
+            {primaryAction && !isSplit && <FloatingButton {...primaryAction} />}
+          </View>
+        </View>
+        <View style={sideInsets}>{footer}</View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({ fill: { flex: 1 } }));

@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { IconButton, type IconAction } from './IconButton';
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** For the root screen of a tab. */
+  hasLargeTitle?: boolean;
+  /** An avatar before the title. */
+  leading?: ReactNode;
+  /** Badges after the title. */
+  titleAccessory?: ReactNode;
+  onTitlePress?: () => void;
+  actions?: readonly IconAction[];
+  /** After the actions, such as a compact `header` button. */
+  trailing?: ReactNode;
+  /** Replaces the navigator's back action. Null hides the button. */
+  onBack?: (() => void) | null;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  hasLargeTitle,
+  leading,
+  titleAccessory,
+  onTitlePress,
+  actions = [],
+  trailing,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+  const heading = (
+    <>
+      {leading}
+      <View style={styles.titles}>
+        {!!title && (
+          <View style={styles.titleRow}>
+            <AppText
+              role="heading"
+              variant={hasLargeTitle ? 'title' : 'headline'}
+              color="onHeader"
+              style={styles.title}
+              {...lineProps}
+            >
+              {title}
+            </AppText>
+            {titleAccessory}
+          </View>
+        )}
+        {!!subtitle && (
+          <AppText variant="caption" color="onHeaderSecondary" {...lineProps}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <View style={[styles.header, !onBack && styles.withoutBackButton]}>
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          label={t('common.back')}
+          color="onHeader"
+          onPress={onBack}
+        />
+      )}
+      {onTitlePress ? (
+        <AppPressable onPress={onTitlePress} style={styles.heading}>
+          {heading}
+        </AppPressable>
+      ) : (
+        <View style={styles.heading}>{heading}</View>
+      )}
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} color="onHeader" />
+      ))}
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.xs,
+  },
+  withoutBackButton: { paddingLeft: spacing.lg },
+  heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexShrink: 1 },
+}));

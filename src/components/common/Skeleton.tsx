@@ -1,0 +1,66 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../theme';
+import { Card } from './Card';
+
+interface SkeletonProps {
+  variant?: 'rows' | 'cards';
+  count?: number;
+}
+
+export function Skeleton({
+  variant = 'rows',
+  count = variant === 'rows' ? 7 : 3,
+}: SkeletonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const row = (
+    <View style={styles.row}>
+      <View style={styles.avatar} />
+      <View style={styles.lines}>
+        <View style={[styles.line, styles.shortLine]} />
+        <View style={[styles.line, styles.mediumLine]} />
+      </View>
+    </View>
+  );
+
+  return (
+    <View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.container, styles[variant]]}
+    >
+      {range(count).map((index) =>
+        variant === 'rows' ? (
+          <View key={index}>{row}</View>
+        ) : (
+          <Card key={index} style={styles.card}>
+            {row}
+            <View style={styles.line} />
+            <View style={[styles.line, styles.mediumLine]} />
+          </Card>
+        ),
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ avatarSizes, colors, radii, spacing }) => ({
+  container: { flexShrink: 1, overflow: 'hidden' },
+  rows: { gap: spacing.xl, padding: spacing.lg },
+  cards: { gap: spacing.md, padding: spacing.md },
+  card: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  avatar: {
+    width: avatarSizes.md,
+    height: avatarSizes.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  lines: { flex: 1, gap: spacing.sm },
+  line: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.border },
+  shortLine: { width: '45%' },
+  mediumLine: { width: '70%' },
+}));

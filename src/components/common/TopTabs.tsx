@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { createStyles } from '../../theme';
+import { formatCount } from '../../utils/formatNumber';
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
+
+interface TopTabsProps<TKey extends string> {
+  /** `count` follows the label ("New · 18"). `badgeCount` is an accent badge. */
+  tabs: readonly { key: TKey; label: string; count?: number; badgeCount?: number }[];
+  selectedKey: TKey;
+  onSelect: (key: NoInfer<TKey>) => void;
+}
+
+export function TopTabs<TKey extends string>({
+  tabs,
+  selectedKey,
+  onSelect,
+}: TopTabsProps<TKey>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <ScrollView
+        horizontal
+        role="tablist"
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.tabs}
+      >
+        {tabs.map(({ key, label, count, badgeCount = 0 }) => (
+          <AppPressable
+            key={key}
+            role="tab"
+            aria-selected={key === selectedKey}
+            feedback="highlight"
+            onPress={() => onSelect(key)}
+            style={[styles.tab, key === selectedKey && styles.selectedTab]}
+          >
+            <AppText
+              variant="small"
+              weight="semibold"
+              color={key === selectedKey ? 'primaryText' : 'textSecondary'}
+            >
+              {count === undefined
+                ? label
+                : t('common.labelWithCount', { label, formattedCount: formatCount(count) })}
+            </AppText>
+            <CountBadge count={badgeCount} />
+          </AppPressable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
+  bar: {
+    borderBottomWidth: borderWidths.thin,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderBottomWidth: borderWidths.indicator,
+    borderColor: colors.transparent,
+  },
+  selectedTab: { borderColor: colors.primaryText },
+}));

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ActionSheetOptions, SheetAction } from '../../../context/DialogContext';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { createStyles } from '../../../theme';
+import { ListRow } from '../ListRow';
+
+interface ActionListProps extends ActionSheetOptions {
+  onSelect: (action: SheetAction) => void;
+  onClose: () => void;
+}
+
+export function ActionList({ header, actions, onSelect, onClose }: ActionListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!!header && (
+        <View style={styles.header}>{typeof header === 'function' ? header(onClose) : header}</View>
+      )}
+      {actions.map((action, index) => {
+        const isBlockedOffline = !isOnline && action.requiresConnection === true;
+        return (
+          <ListRow
+            key={index}
+            title={action.label}
+            subtitle={isBlockedOffline ? t('common.requiresConnection') : action.description}
+            icon={action.icon}
+            isDestructive={action.isDestructive}
+            disabled={isBlockedOffline || action.disabled}
+            onPress={() => onSelect(action)}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
+  header: {
+    marginBottom: spacing.sm,
+    borderBottomWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+}));

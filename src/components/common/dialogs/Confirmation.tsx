@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ConfirmOptions } from '../../../context/DialogContext';
+import { createStyles } from '../../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+
+interface ConfirmationProps extends ConfirmOptions {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+export function Confirmation({
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: ConfirmationProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.content}>
+      {!!message && <AppText color="textSecondary">{message}</AppText>}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => onAnswer(true)}
+        style={styles.confirmButton}
+      />
+      {cancelLabel !== null && (
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="secondary"
+          onPress={() => onAnswer(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  confirmButton: { marginTop: spacing.sm },
+}));

@@ -1,0 +1,74 @@
+import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { DialogContext, type Dialogs } from '../../../context/DialogContext';
+import { showErrorToast } from '../../../utils/toast';
+import { BottomSheet } from '../BottomSheet';
+import { ActionList } from './ActionList';
+import { Confirmation } from './Confirmation';
+
+interface Dialog {
+  title?: string;
+  content: ReactElement;
+  cancel: () => void;
+}
+
+/** Hosts every confirmation and action sheet in one modal. */
+export function DialogProvider({ children }: PropsWithChildren): ReactElement {
+  const [dialog, setDialog] = useState<Dialog | null>(null);
+  const [isVisible, setIsVisible] = useState(false);
+  const onDismissRef = useRef<(() => void) | null>(null);
+
+  const dialogs = useMemo<Dialogs>(() => {
+    /** Resolves with the value passed to `close`, or with undefined after a cancellation. */
+    function openDialog<TResult>(
+      title: string | undefined,
+      renderContent: (close: (result?: TResult) => void) => ReactElement,
+    ): Promise<TResult | undefined> {
+      return new Promise((resolve) => {
+        function close(result?: TResult): void {
+          setIsVisible(false);
+          // iOS cannot present a picker, share sheet or modal until this one has been dismissed.
+          if (Platform.OS === 'ios') onDismissRef.current = () => resolve(result);
+          else resolve(result);
+        }
+        Keyboard.dismiss();
+        setDialog({ title, content: renderContent(close), cancel: () => close() });
+        setIsVisible(true);
+      });
+    }
+
+    return {
+      confirm: async (options) =>
+        (await openDialog<boolean>(options.title, (close) => (
+          <Confirmation {...options} onAnswer={close} />
+        ))) ?? false,
+      showActionSheet: (options) => {
+        openDialog<() => unknown>(options.title, (close) => (
+          <ActionList
+            {...options}
+            onSelect={({ onPress }) => close(onPress)}
+            onClose={() => close()}
+          />
+        ))
+          .then((onPress) => onPress?.())
+          .catch(showErrorToast);
+      },
+    };
+  }, []);
+
+  return (
+    <DialogContext value={dialogs}>
+      {children}
+      {dialog && (
+        <BottomSheet
+          isVisible={isVisible}
+          title={dialog.title}
+          onClose={dialog.cancel}
+          onDismiss={() => onDismissRef.current?.()}
+        >
+          {dialog.content}
+        </BottomSheet>
+      )}
+    </DialogContext>
+  );
+}

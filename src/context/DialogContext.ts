@@ -1,0 +1,37 @@
+import { createContext, type ReactNode } from 'react';
+import type { IconName } from '../types/icon';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** Defaults to "Cancel". Null leaves one button, for a notice. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+export interface SheetAction {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  /** Disables the action offline and says why. */
+  requiresConnection?: boolean;
+  /** Runs after the sheet has closed, so it may open another sheet or a system picker. */
+  onPress: () => unknown;
+}
+
+export interface ActionSheetOptions {
+  title?: string;
+  /** Rendered outside the navigator. A function receives `close`, for controls in the header. */
+  header?: ReactNode | ((close: () => void) => ReactNode);
+  actions: readonly SheetAction[];
+}
+
+export interface Dialogs {
+  confirm: (options: ConfirmOptions) => Promise<boolean>;
+  showActionSheet: (options: ActionSheetOptions) => void;
+}
+
+export const DialogContext = createContext<Dialogs | null>(null);

@@ -1,0 +1,5 @@
+export type { ColorName, TintName } from './colors';
+export { createStyles } from './createStyles';
+export { MAX_BAR_FONT_SCALE, type AvatarSize, type IconSize } from './scales';
+export type { Theme } from './theme';
+export { ThemeProvider, useTheme } from './ThemeProvider';
