@@ -10,3 +10,6 @@ export const MAX_RECORDING_DURATION_SECONDS = 180;
 export const MAX_MEMBER_COUNT = 50_000;
 export const MAX_GROUPS_PER_MEMBER = 200;
 export const MAX_BULK_MEMBER_COUNT = 200;
+
+/** The number of values that Firestore accepts in one `in` filter. */
+export const MAX_IN_FILTER_SIZE = 30;

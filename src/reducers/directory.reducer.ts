@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const directoryReducer = createSlice({
+  name: 'directory',
+  initialState: {},
+  reducers: {},
+}).reducer;

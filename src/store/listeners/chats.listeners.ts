@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function registerChatListeners(_startListening: AppStartListening): void {}

@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function registerEventListeners(_startListening: AppStartListening): void {}

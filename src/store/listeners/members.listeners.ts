@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function registerMemberListeners(_startListening: AppStartListening): void {}

@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function registerMessageListeners(_startListening: AppStartListening): void {}

@@ -1,0 +1,3 @@
+import type { AppStartListening } from '../storeTypes';
+
+export function registerPushListeners(_startListening: AppStartListening): void {}
