@@ -1,0 +1,41 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
+import { UiProviders } from './src/components/common/UiProviders';
+import { ServicesContext } from './src/context/ServicesContext';
+import { Index } from './src/Index';
+import { useDeepLinks } from './src/navigations/useDeepLinks';
+import type { AppServices } from './src/services/AppServices';
+import { createAppStore } from './src/store/createAppStore';
+import { useAppFonts } from './src/theme/useAppFonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: AppServices }): ReactElement | null {
+  const [store] = useState(() => createAppStore(services));
+  const areFontsReady = useAppFonts();
+  useDeepLinks(services.config.linkBaseUrl);
+
+  useEffect(() => {
+    if (areFontsReady) SplashScreen.hide();
+  }, [areFontsReady]);
+
+  if (!areFontsReady) return null;
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <StatusBar style="light" />
+          <UiProviders>
+            <AppErrorBoundary>
+              <Index />
+            </AppErrorBoundary>
+          </UiProviders>
+        </SafeAreaProvider>
+      </Provider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,24 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { i18n } from '../../i18n';
+import { ThemeProvider } from '../../theme';
+import { DialogProvider } from './dialogs/DialogProvider';
+import { ToastHost } from './ToastHost';
+
+/** The providers and overlays that the shared components need. */
+export function UiProviders({ children }: PropsWithChildren): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider>
+            <DialogProvider>{children}</DialogProvider>
+            <ToastHost />
+          </ThemeProvider>
+        </I18nextProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

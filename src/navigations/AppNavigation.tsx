@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
+import { useTheme } from '../theme';
+import type { TabParamList } from '../types/navigation';
+import { navigationRef, openPendingRoute } from './openRoute';
+import { TabBar } from './TabBar';
+import { TAB_DEFINITIONS } from './tabDefinitions';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const tabScreens = TAB_DEFINITIONS.map(({ name, rootRouteName }) => (
+  <Tabs.Screen key={name} name={name}>
+    {() => <TabStack rootRouteName={rootRouteName} />}
+  </Tabs.Screen>
+));
+
+export function AppNavigation(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const isSplit = useIsSplitLayout();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    // In portrait the list pane shows through the detail pane's native stack.
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.transparent } };
+  }, [colors, isDark]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }} onReady={openPendingRoute}>
+      <Tabs.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: isSplit ? 'left' : 'bottom' }}
+      >
+        {tabScreens}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

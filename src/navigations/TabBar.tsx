@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppPressable } from '../components/common/AppPressable';
+import { AppText } from '../components/common/AppText';
+import { CountBadge } from '../components/common/CountBadge';
+import { Icon } from '../components/common/Icon';
+import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../theme';
+import { getRouteLayout } from './getRouteLayout';
+import { TAB_DEFINITIONS } from './tabDefinitions';
+import { useTabBadgeCounts } from './useTabBadgeCounts';
+
+/** The bottom tab bar, or the rail in the split layout. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isRail = useIsSplitLayout();
+  const badgeCounts = useTabBadgeCounts();
+  const selectedTab = state.routes[state.index];
+  const { isTabBarHidden, pane } = getRouteLayout(getFocusedRouteNameFromRoute(selectedTab ?? {}) ?? '');
+  if (isTabBarHidden && (!isRail || pane === 'full')) return null;
+
+  const sideInsets = isRail ? { paddingTop: insets.top } : { paddingRight: insets.right };
+  return (
+    <View role="tablist" style={[styles.container, isRail ? styles.rail : styles.bar, { ...sideInsets, paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
+      {TAB_DEFINITIONS.map(({ name, icon, selectedIcon }) => {
+        const isSelected = name === selectedTab?.name;
+        const color = isSelected ? 'activeTab' : 'textSecondary';
+        const hasBadge = name === 'ChatsTab' || name === 'GroupsTab';
+        const count = hasBadge ? badgeCounts[name] : 0;
+        const label = t(`common.tabs.${name}`);
+        return (
+          <AppPressable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={hasBadge && count > 0 ? t(`common.tabBadges.${name}`, { count }) : label}
+            style={[styles.tab, isRail && styles.railTab]}
+            onPress={() =>
+              isSelected
+                ? navigation.emit({ type: 'tabPress', target: selectedTab.key, canPreventDefault: true })
+                : navigation.navigate(name)
+            }
+          >
+            <View>
+              <Icon name={isSelected ? selectedIcon : icon} color={color} />
+              <View style={styles.badge}>
+                <CountBadge count={count} />
+              </View>
+            </View>
+            <AppText variant="caption" weight={isSelected ? 'semibold' : 'regular'} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+              {label}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
+  container: { justifyContent: 'center', borderColor: colors.border, backgroundColor: colors.surface },
+  bar: { flexDirection: 'row', borderTopWidth: borderWidths.thin },
+  rail: { borderRightWidth: borderWidths.thin },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+  railTab: { width: sizes.rail, maxHeight: sizes.rail },
+  badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg, width: sizes.touchTarget, alignItems: 'flex-start', pointerEvents: 'none' },
+}));

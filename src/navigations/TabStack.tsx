@@ -1,0 +1,18 @@
+import type { ComponentType, ReactElement } from 'react';
+import type { RouteName } from '../types/routes';
+import { getRouteLayout } from './getRouteLayout';
+import { routeDefinitions } from './routes';
+import { SplitStack } from './splitStack/SplitStack';
+
+/** One tab's stack, in which every route can open. */
+export function TabStack({ rootRouteName }: { rootRouteName: RouteName }): ReactElement | null {
+  if (!(rootRouteName in routeDefinitions)) return null;
+  return (
+    <SplitStack.Navigator initialRouteName={rootRouteName} getRouteLayout={getRouteLayout}>
+      {Object.entries(routeDefinitions).map(([name, { component }]) => (
+        // `RouteDefinitions` checks each component against its route; `entries` loses the pairing.
+        <SplitStack.Screen key={name} name={name} component={component as ComponentType} />
+      ))}
+    </SplitStack.Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { AppErrorBoundary } from '../../components/common/AppErrorBoundary';
+import { ScreenFrameContext, ScreenVisibilityContext, SelectedRouteContext } from '../../context/ScreenContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { RouteLayout } from '../RouteDefinition';
+
+interface RouteFrameProps {
+  layout: RouteLayout;
+  isSplit: boolean;
+  isVisible: boolean;
+  hasBackButton: boolean;
+  selectedRoute: { name: string; params?: object } | null;
+  children: ReactNode;
+}
+
+/** Tells a screen where it lies in the layout, and contains its render errors. */
+export function RouteFrame({ layout, isSplit, isVisible, hasBackButton, selectedRoute, children }: RouteFrameProps): ReactElement {
+  const navigation = useAppNavigation();
+  const frame = useMemo(
+    () => ({
+      goBack: hasBackButton ? () => navigation.goBack() : null,
+      edges: {
+        left: !isSplit || (layout.pane === 'full' && layout.isTabBarHidden === true),
+        right: !isSplit || layout.pane !== 'list',
+        bottom: isSplit || layout.isTabBarHidden === true,
+      },
+    }),
+    [hasBackButton, isSplit, layout, navigation],
+  );
+
+  return (
+    <ScreenFrameContext value={frame}>
+      <ScreenVisibilityContext value={isVisible}>
+        <SelectedRouteContext value={selectedRoute}>
+          <AppErrorBoundary>{children}</AppErrorBoundary>
+        </SelectedRouteContext>
+      </ScreenVisibilityContext>
+    </ScreenFrameContext>
+  );
+}

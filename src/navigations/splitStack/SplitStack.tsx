@@ -1,0 +1,56 @@
+import {
+  createNavigatorFactory,
+  StackActions,
+  useNavigation,
+  useNavigationBuilder,
+  type ParamListBase,
+  type StackActionHelpers,
+  type TypedNavigator,
+} from '@react-navigation/native';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import type {
+  NativeStackNavigationEventMap,
+  NativeStackNavigationOptions,
+  NativeStackNavigationProp,
+} from '@react-navigation/native-stack';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { createSplitStackRouter, type SplitStackRouterOptions, type StackState } from './createSplitStackRouter';
+import { SplitStackView } from './SplitStackView';
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+
+function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>): ReactElement {
+  const { state, describe, descriptors, navigation, render } = useNavigationBuilder<
+    StackState,
+    SplitStackRouterOptions,
+    StackActionHelpers<ParamListBase>,
+    NativeStackNavigationOptions,
+    NativeStackNavigationEventMap
+  >(createSplitStackRouter, { ...props, children: props.children, screenOptions: SCREEN_OPTIONS });
+  const tabNavigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+
+  useEffect(
+    () =>
+      tabNavigation.addListener('tabPress', () => {
+        if (navigation.getState().index > 0) navigation.dispatch(StackActions.popToTop());
+      }),
+    [navigation, tabNavigation],
+  );
+
+  return render(
+    <SplitStackView state={state} describe={describe} descriptors={descriptors} navigation={navigation} getRouteLayout={props.getRouteLayout} />,
+  );
+}
+
+export const SplitStack: TypedNavigator<
+  {
+    ParamList: ParamListBase;
+    NavigatorID: undefined;
+    State: StackState;
+    ScreenOptions: NativeStackNavigationOptions;
+    EventMap: NativeStackNavigationEventMap;
+    NavigationList: Record<string, NativeStackNavigationProp<ParamListBase>>;
+    Navigator: typeof SplitStackNavigator;
+  },
+  undefined
+> = createNavigatorFactory(SplitStackNavigator)();

@@ -1,0 +1,99 @@
+import { useIsFocused } from '@react-navigation/native';
+import { NativeStackView } from '@react-navigation/native-stack';
+import { mapValues } from 'es-toolkit';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/common/Screen';
+import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
+import { createStyles } from '../../theme';
+import type { RouteLayout } from '../RouteDefinition';
+import { RouteFrame } from './RouteFrame';
+
+interface SplitStackViewProps extends ComponentProps<typeof NativeStackView> {
+  getRouteLayout: (routeName: string) => RouteLayout;
+}
+
+const EMPTY_DETAIL_LAYOUT: RouteLayout = { pane: 'detail' };
+
+/**
+ * Shows one stack in two native stack views. The list pane holds the list routes. The detail pane
+ * holds the other routes, and a placeholder for each list route. In portrait the placeholder is
+ * transparent and the detail pane lies over the list pane, so rotation changes only styles.
+ */
+export function SplitStackView({ getRouteLayout, ...viewProps }: SplitStackViewProps): ReactElement {
+  const { state, descriptors } = viewProps;
+  const styles = useStyles();
+  const isSplit = useIsSplitLayout();
+  const isTabSelected = useIsFocused();
+
+  const panes = state.routes.map((route) => getRouteLayout(route.name).pane);
+  const listRoutes = state.routes.filter((_, index) => panes[index] === 'list');
+  const listIndex = panes.lastIndexOf('list');
+  const areBothPanesVisible = isSplit && panes.at(-1) !== 'full';
+  const isListVisible = areBothPanesVisible || listIndex === state.index;
+  const isDetailVisible = areBothPanesVisible || listIndex !== state.index;
+
+  function renderFrame(routeKey: string, layout: RouteLayout, children: ReactNode): ReactElement {
+    const index = state.routes.findIndex((route) => route.key === routeKey);
+    const isPlaceholder = layout === EMPTY_DETAIL_LAYOUT;
+    const isBesideList = isSplit && layout.pane === 'detail' && panes[index - 1] === 'list';
+    const isUncovered = index === listIndex ? isListVisible : index === state.index;
+    return (
+      <RouteFrame
+        layout={layout}
+        isSplit={isSplit}
+        isVisible={isTabSelected && isUncovered && !isPlaceholder}
+        hasBackButton={index > 0 && !isBesideList && !isPlaceholder}
+        selectedRoute={(isSplit && layout.pane === 'list' && state.routes[index + 1]) || null}
+      >
+        {children}
+      </RouteFrame>
+    );
+  }
+
+  const screenDescriptors = mapValues(descriptors, ({ route, options, render, navigation }) => ({
+    route,
+    navigation,
+    options: { ...options, contentStyle: styles.opaqueContent },
+    render: () => renderFrame(route.key, getRouteLayout(route.name), render()),
+  }));
+
+  const detailDescriptors = mapValues(screenDescriptors, (descriptor) => {
+    const { pane, emptyDetail: EmptyDetail } = getRouteLayout(descriptor.route.name);
+    if (pane !== 'list') return descriptor;
+    const prompt = isSplit && <Screen>{EmptyDetail && <EmptyDetail />}</Screen>;
+    return {
+      ...descriptor,
+      options: { headerShown: false, animation: 'none' as const },
+      render: () => renderFrame(descriptor.route.key, EMPTY_DETAIL_LAYOUT, prompt),
+    };
+  });
+
+  return (
+    <View style={styles.container}>
+      <View
+        collapsable={false}
+        aria-hidden={!isListVisible}
+        style={[styles.listPane, isSplit && styles.splitListPane, !isListVisible && styles.inactivePane]}
+      >
+        <NativeStackView {...viewProps} state={{ ...state, routes: listRoutes, index: listRoutes.length - 1 }} descriptors={screenDescriptors} />
+      </View>
+      <View
+        collapsable={false}
+        aria-hidden={!isDetailVisible}
+        style={[StyleSheet.absoluteFill, areBothPanesVisible && styles.splitDetailPane, !isDetailVisible && styles.inactivePane]}
+      >
+        <NativeStackView {...viewProps} descriptors={detailDescriptors} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ borderWidths, colors, sizes }) => ({
+  container: { flex: 1, backgroundColor: colors.background },
+  opaqueContent: { backgroundColor: colors.background },
+  listPane: { flex: 1 },
+  splitListPane: { width: sizes.listPane, borderRightWidth: borderWidths.thin, borderColor: colors.border },
+  splitDetailPane: { left: sizes.listPane },
+  inactivePane: { pointerEvents: 'none' },
+}));

@@ -1,0 +1,7 @@
+export function useTabBadgeCounts(): Record<'ChatsTab' | 'GroupsTab', number> {
+  return {
+    ChatsTab: 0,
+
+    GroupsTab: 0,
+  };
+}
