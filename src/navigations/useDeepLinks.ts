@@ -9,7 +9,7 @@ import { routeDefinitions } from './routes';
 /** Listens above the session gate, so that a link opened while signed out opens after sign-in. */
 export function useDeepLinks(linkBaseUrl: string): void {
   useEffect(() => {
-    const prefixes = ['clubroom://', createURL('/'), `${linkBaseUrl.replace(/\/$/, '')}/`];
+    const prefixes = ['clubroom://', createURL('/'), `${linkBaseUrl}/`];
     function openLink(url: string | null): void {
       const target = url && parseDeepLink(url, prefixes, routeDefinitions);
       if (target) openRouteTarget(target);
