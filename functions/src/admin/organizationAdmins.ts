@@ -1,0 +1,53 @@
+import { DomainError, type Account } from '@clubroom/domain';
+import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import type { PushText } from '../push/PushRequest';
+import { sendPush } from '../push/sendPush';
+
+function createActiveAdminsQuery(firestore: Firestore): Query {
+  return firestore
+    .collection('accounts')
+    .where('isOrganizationAdmin', '==', true)
+    .where('status', '==', 'active')
+    .select();
+}
+
+/**
+ * Throws `last_admin` if no organization admin remains without `departingAccounts`. An admin whose
+ * own deletion is pending does not count, or two admins could both request theirs.
+ */
+export async function assertAdminRemains(
+  firestore: Firestore,
+  transaction: Transaction,
+  departingAccounts: Account[],
+): Promise<void> {
+  const departingIds = departingAccounts
+    .filter((account) => account.isOrganizationAdmin && account.status === 'active')
+    .map(({ id }) => id);
+  if (departingIds.length === 0) return;
+  const { docs } = await transaction.get(createActiveAdminsQuery(firestore));
+  for (const { id } of docs.filter((admin) => !departingIds.includes(admin.id))) {
+    const deletionRequest = await transaction.get(firestore.doc(`deletionRequests/${id}`));
+    if (!deletionRequest.exists) return;
+  }
+  throw new DomainError('last_admin', 'the organization needs another active admin');
+}
+
+/** Sends a push that opens the admins' `queue`. Its text names nobody. */
+export async function notifyOrganizationAdmins(
+  context: FunctionsContext,
+  queue: 'reports' | 'deletionRequests',
+  text: PushText,
+  excludedIds: string[] = [],
+): Promise<void> {
+  const { docs } = await createActiveAdminsQuery(context.firestore).get();
+  await sendPush(context, {
+    audience: { memberIds: docs.map(({ id }) => id).filter((id) => !excludedIds.includes(id)) },
+    kind: 'administration',
+    actorId: null,
+    groupId: null,
+    target: { type: queue, id: '' },
+    collapseId: queue,
+    createText: () => text,
+  });
+}

@@ -1,0 +1,35 @@
+import { DomainError } from '@clubroom/domain';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import type { CallableInvocation } from '../core/createCallable';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { readUnstartedDeletionRequest } from '../deletion/deletionRequests';
+import { ensureGroupAdmins } from '../groups/ensureGroupAdmins';
+import { writeMember } from '../members/writeMember';
+import { findRosterEntry } from '../roster/rosterQueries';
+import { readAccountAndMember } from './readAccountAndMember';
+
+export async function reinstateMember(
+  context: FunctionsContext,
+  { input: { memberId }, caller }: CallableInvocation<'reinstateMember'>,
+): Promise<void> {
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const { account, member } = await readAccountAndMember(firestore, transaction, memberId);
+    if (account.status !== 'suspended') return;
+    await readUnstartedDeletionRequest(firestore, transaction, memberId);
+    if (!(await findRosterEntry(firestore, transaction, 'memberId', memberId))) {
+      throw new DomainError('roster_entry_required', `memberId ${memberId} has no roster entry`);
+    }
+
+    const status = member ? 'active' : 'onboarding';
+    transaction.update(firestore.doc(`accounts/${memberId}`), { status });
+    if (member) writeMember(firestore, transaction, { ...member, status: 'active' });
+    writeAuditEntry(context, transaction, {
+      groupId: null,
+      actorId: caller.id,
+      action: 'member_reinstated',
+      targetId: memberId,
+    });
+  });
+  await ensureGroupAdmins(context, memberId);
+}

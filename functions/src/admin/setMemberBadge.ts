@@ -1,0 +1,43 @@
+import { badgeSchema, DomainError, type AuditAction, type Badge } from '@clubroom/domain';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import type { CallableInvocation } from '../core/createCallable';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { writeMember } from '../members/writeMember';
+import { assertAdminRemains } from './organizationAdmins';
+import { readAccountAndMember } from './readAccountAndMember';
+
+const AUDIT_ACTIONS: Record<Badge, { assigned: AuditAction; removed: AuditAction }> = {
+  admin: { assigned: 'organization_admin_assigned', removed: 'organization_admin_removed' },
+  company: { assigned: 'company_badge_assigned', removed: 'company_badge_removed' },
+};
+
+/** Assigns or removes a badge. The `admin` badge and the organization admin role change together. */
+export async function setMemberBadge(
+  context: FunctionsContext,
+  { input: { memberId, badge, isAssigned }, caller }: CallableInvocation<'setMemberBadge'>,
+): Promise<void> {
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const { account, member } = await readAccountAndMember(firestore, transaction, memberId);
+    if (!member || (isAssigned && account.status !== 'active')) {
+      throw new DomainError('account_not_active', `account ${memberId} is ${account.status}`);
+    }
+    if (badge === 'admin') {
+      if (!isAssigned) await assertAdminRemains(firestore, transaction, [account]);
+      const accountReference = firestore.doc(`accounts/${memberId}`);
+      transaction.update(accountReference, { isOrganizationAdmin: isAssigned });
+    }
+    if (member.badges.includes(badge) === isAssigned) return;
+
+    const badges = badgeSchema.options.filter((candidate) =>
+      candidate === badge ? isAssigned : member.badges.includes(candidate),
+    );
+    writeMember(firestore, transaction, { ...member, badges });
+    writeAuditEntry(context, transaction, {
+      groupId: null,
+      actorId: caller.id,
+      action: AUDIT_ACTIONS[badge][isAssigned ? 'assigned' : 'removed'],
+      targetId: memberId,
+    });
+  });
+}

@@ -1,0 +1,62 @@
+import {
+  DELETION_PERIOD_DAYS,
+  deletionRequestSchema,
+  DomainError,
+  type DeletionRequest,
+} from '@clubroom/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { assertAdminRemains, notifyOrganizationAdmins } from '../admin/organizationAdmins';
+import { readAccountAndMember } from '../admin/readAccountAndMember';
+import { parseDocument, toTimestamp } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+
+/** Returns the request of `memberId`, or null. Throws `deletion_started` if it is in progress. */
+export async function readUnstartedDeletionRequest(
+  firestore: Firestore,
+  transaction: Transaction,
+  memberId: string,
+): Promise<DeletionRequest | null> {
+  const snapshot = await transaction.get(firestore.doc(`deletionRequests/${memberId}`));
+  const request = parseDocument(snapshot, deletionRequestSchema);
+  if (request?.startedAt) throw new DomainError('deletion_started', `memberId ${memberId}`);
+  return request;
+}
+
+/** Stores the request of `memberId`. Repeating it changes `shouldDeleteContent`, not the due date. */
+export async function requestDeletion(
+  context: FunctionsContext,
+  memberId: string,
+  shouldDeleteContent: boolean,
+): Promise<DeletionRequest> {
+  const { firestore } = context;
+  const nowMs = Date.now();
+  const deletionRequestedAt = await firestore.runTransaction(async (transaction) => {
+    const { account } = await readAccountAndMember(firestore, transaction, memberId);
+    const storedRequest = await readUnstartedDeletionRequest(firestore, transaction, memberId);
+    await assertAdminRemains(firestore, transaction, [account]);
+    const requestedAt = storedRequest?.deletionRequestedAt ?? nowMs;
+    transaction.set(firestore.doc(`deletionRequests/${memberId}`), {
+      deletionRequestedAt: toTimestamp(requestedAt),
+      shouldDeleteContent,
+      startedAt: null,
+    });
+    return requestedAt;
+  });
+  if (deletionRequestedAt === nowMs) {
+    const body = `A member asked for their data to be deleted within ${DELETION_PERIOD_DAYS} days.`;
+    await notifyOrganizationAdmins(
+      context,
+      'deletionRequests',
+      { title: 'Deletion request', body },
+      [memberId],
+    );
+  }
+  return { id: memberId, deletionRequestedAt, shouldDeleteContent, startedAt: null };
+}
+
+export function cancelDeletion({ firestore }: FunctionsContext, memberId: string): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    await readUnstartedDeletionRequest(firestore, transaction, memberId);
+    transaction.delete(firestore.doc(`deletionRequests/${memberId}`));
+  });
+}

@@ -1,0 +1,56 @@
+import {
+  isRosterFileError,
+  ROSTER_FIELD_NAMES,
+  type RosterError,
+  type RosterListEntry,
+  type RosterPreview,
+} from '@clubroom/domain';
+import { compact, pick, sortBy } from 'es-toolkit';
+import type { CallableInvocation } from '../core/createCallable';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { parseRosterRows } from './parseRosterCsv';
+import { createRowError } from './parseRosterRow';
+import { planRosterImport } from './planRosterImport';
+import { assertRosterCapacity, readRoster } from './rosterQueries';
+
+/** A rejected row counts as a mention, so a typing error never proposes a suspension. */
+function findAbsentEntries(
+  entries: RosterListEntry[],
+  mentions: Pick<RosterError, 'email' | 'membershipNumber'>[],
+): RosterListEntry[] {
+  const emails = new Set(mentions.map(({ email }) => email));
+  const numbers = new Set(compact(mentions.map(({ membershipNumber }) => membershipNumber)));
+  return entries.filter(
+    ({ email, membershipNumber }) => !emails.has(email) && !numbers.has(membershipNumber ?? ''),
+  );
+}
+
+/** Returns what `importRoster` would do with the same input. It writes nothing. */
+export async function previewRosterImport(
+  { firestore }: FunctionsContext,
+  { input: { text, dateOrder }, caller }: CallableInvocation<'previewRosterImport'>,
+): Promise<RosterPreview> {
+  const { rows, errors } = parseRosterRows(text, { dateOrder });
+  if (errors.some(isRosterFileError)) {
+    return { additions: [], changes: [], errors, unchangedCount: 0, absentEntries: [] };
+  }
+  const { entries } = await readRoster(firestore);
+  const { additions, changes, rejections, unchangedCount } = planRosterImport(rows, entries);
+  assertRosterCapacity(entries.length, additions.length);
+
+  const planErrors = rejections.map(({ row, code }) => createRowError(row, code, row.email));
+  const absentEntries = findAbsentEntries(entries, [...rows, ...errors]).filter(
+    ({ isSuspended, memberId }) => !isSuspended && memberId !== caller.id,
+  );
+  return {
+    additions: additions.map(({ rowNumber, ...after }) => ({ rowNumber, after })),
+    changes: changes.map(({ row: { rowNumber }, before, after }) => ({
+      rowNumber,
+      before: pick(before, ROSTER_FIELD_NAMES),
+      after,
+    })),
+    errors: sortBy([...errors, ...planErrors], ['rowNumber']),
+    unchangedCount,
+    absentEntries: sortBy(absentEntries, ['email']),
+  };
+}

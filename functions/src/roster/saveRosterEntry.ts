@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import {
+  DomainError,
+  getChangedRosterFields,
+  rosterEntrySchema,
+  type RosterEntry,
+  type RosterFields,
+  type RosterListEntry,
+} from '@clubroom/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import type { CallableInvocation } from '../core/createCallable';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { assertRosterCapacity, findRosterEntry } from './rosterQueries';
+import { writeRosterEntries } from './writeRosterEntries';
+
+async function assertIdentifiersAvailable(
+  firestore: Firestore,
+  transaction: Transaction,
+  storedEntry: RosterEntry | null,
+  { email, membershipNumber }: RosterFields,
+): Promise<void> {
+  if (email !== storedEntry?.email) {
+    if (storedEntry?.memberId) throw new DomainError('email_locked');
+    if (await findRosterEntry(firestore, transaction, 'email', email)) {
+      throw new DomainError('email_in_use');
+    }
+  }
+  if (membershipNumber === null || membershipNumber === storedEntry?.membershipNumber) return;
+  if (await findRosterEntry(firestore, transaction, 'membershipNumber', membershipNumber)) {
+    throw new DomainError('membership_number_in_use');
+  }
+}
+
+/** Replaces the fields of the entry `entryId`, or adds an entry if `entryId` is null. */
+export async function saveRosterEntry(
+  context: FunctionsContext,
+  { input: { entryId, ...fields }, caller }: CallableInvocation<'saveRosterEntry'>,
+): Promise<RosterListEntry> {
+  const { firestore } = context;
+  const id = entryId ?? randomUUID();
+  if (entryId === null) {
+    const countSnapshot = await firestore.collection('rosterEntries').count().get();
+    assertRosterCapacity(countSnapshot.data().count, 1);
+  }
+
+  return firestore.runTransaction(async (transaction) => {
+    const [entrySnapshot, accounts] = await Promise.all([
+      transaction.get(firestore.doc(`rosterEntries/${id}`)),
+      transaction.get(firestore.collection('accounts').where('email', '==', fields.email).limit(1)),
+    ]);
+    const storedEntry = parseDocument(entrySnapshot, rosterEntrySchema);
+    if (entryId !== null && !storedEntry) throw new DomainError('not_found', `entryId ${entryId}`);
+    await assertIdentifiersAvailable(firestore, transaction, storedEntry, fields);
+
+    const [account] = accounts.docs;
+    const entry = { ...fields, id, memberId: storedEntry?.memberId ?? account?.id ?? null };
+    if (!storedEntry || getChangedRosterFields(storedEntry, fields).length > 0) {
+      await writeRosterEntries(firestore, transaction, [entry]);
+      writeAuditEntry(context, transaction, {
+        groupId: null,
+        actorId: caller.id,
+        action: storedEntry ? 'roster_entry_changed' : 'roster_entry_added',
+        targetId: entry.memberId,
+      });
+    }
+    return { ...entry, isSuspended: account?.get('status') === 'suspended' };
+  });
+}
