@@ -1,11 +1,12 @@
 import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
+import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 import { PROJECT_ID } from '../../dev/endpoints/endpoints';
 import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+import { signInAsMember } from '../../dev/testLogins/signInAsMember';
 
 // The SDK logs every denied write, which tests provoke on purpose.
 setLogLevel('silent');
@@ -21,7 +22,7 @@ export async function createTestClient(member?: { id: string }) {
   connectAuthEmulator(auth, endpoints.authUrl, { disableWarnings: true });
   connectFirestoreEmulator(firestore, endpoints.host, endpoints.ports.firestore);
   connectFunctionsEmulator(functions, endpoints.host, endpoints.ports.functions);
-  if (member) await signInWithCustomToken(auth, JSON.stringify({ uid: member.id }));
+  if (member) await signInAsMember(auth, member.id);
 
   /** A `DomainError` rejects with `{ details: { code } }`. */
   async function call<TName extends CallableName>(name: TName, input: CallableInput<TName>) {

@@ -37,6 +37,7 @@ export async function startEmulators(options: { shouldWatchFunctions: boolean })
   );
   await assertPortsFree(omit(endpoints.ports, ['app', 'devServer', 'smtp']));
 
+  console.log('Starting the Firebase emulators…');
   await mkdir(STACK_DIRECTORY, { recursive: true });
   await writeFile(
     path.join(STACK_DIRECTORY, 'firebase.json'),

@@ -1,3 +1,6 @@
+/** A URL parameter that holds the id of the member to sign in as. */
+export const SIGN_IN_PARAMETER = 'signInAs';
+
 export interface TestLogin {
   id: string;
   role: string;

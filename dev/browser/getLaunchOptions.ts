@@ -1,0 +1,22 @@
+import type { LaunchOptions } from '@playwright/test';
+import { findExecutable } from '../cli/prerequisites';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function getLaunchOptions(): LaunchOptions {
+  const { CHROMIUM_PATH } = process.env;
+  return {
+    executablePath: findExecutable(
+      CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES,
+      'Install Chromium, or set CHROMIUM_PATH to its executable.',
+    ),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      // Firestore's web transport probes an outside host when a connection drops.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
+    ],
+  };
+}

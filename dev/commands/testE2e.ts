@@ -1,0 +1,8 @@
+import { startBrowserStack } from '../browser/startBrowserStack';
+import { runProcess } from '../cli/processes';
+import { runCommand } from '../cli/runCommand';
+
+runCommand(async (args) => {
+  await startBrowserStack();
+  await runProcess('playwright', ['test', ...args, '--project=e2e']);
+});

@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { use, type ReactNode } from 'react';
+import { App } from '../App';
+import { createDevServices } from './services/createDevServices';
+import { applyLaunchOptions } from './testLogins/applyLaunchOptions';
+import { TestLoginBar } from './testLogins/TestLoginBar';
+
+const services = createDevServices();
+const launchOptions = applyLaunchOptions(services.firebase.auth);
+
+// Browser tests and the developer console reach the fakes through this global.
+Object.assign(globalThis, { devServices: services });
+
+function DevApp(): ReactNode {
+  const { isTestLoginBarEnabled } = use(launchOptions);
+  return (
+    <>
+      <App services={services} />
+      {isTestLoginBarEnabled && <TestLoginBar auth={services.firebase.auth} />}
+    </>
+  );
+}
+
+registerRootComponent(DevApp);

@@ -1,0 +1,5 @@
+import type { SeedData } from './SeedData';
+
+export function seedFeed(_seedData: SeedData): Promise<void> {
+  return Promise.resolve();
+}
