@@ -1,5 +1,56 @@
+import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
+import { emailSchema } from '../email';
+import { idSchema } from '../id';
+import { emailCodeSchema } from './emailCode';
+import { passkeySummarySchema } from './passkey';
 
-export const AUTH_ERROR_CODES = [] as const;
+const MAX_WEBAUTHN_RESPONSE_LENGTH = 20_000;
 
-export const authCallables = {} satisfies CallableContracts;
+export const AUTH_ERROR_CODES = [
+  'code_malformed',
+  'code_incorrect',
+  'code_expired',
+  'mail_unavailable',
+  'passkey_rejected',
+  'passkey_unavailable',
+  'too_many_passkeys',
+] as const;
+
+const customTokenSchema = z.object({ token: z.string() });
+const challengeSchema = z.object({ challengeId: z.string(), optionsJson: z.string() });
+const challengeResponseSchema = z.object({
+  challengeId: idSchema,
+  responseJson: z.string().max(MAX_WEBAUTHN_RESPONSE_LENGTH, 'too_long'),
+});
+
+export const authCallables = {
+  requestSignInCode: {
+    access: 'public',
+    input: z.object({ email: emailSchema }),
+    output: z.null(),
+  },
+  verifySignInCode: {
+    access: 'public',
+    input: z.object({ email: emailSchema, code: emailCodeSchema }),
+    output: customTokenSchema,
+  },
+  startPasskeySignIn: { access: 'public', input: z.object({}), output: challengeSchema },
+  verifyPasskeySignIn: {
+    access: 'public',
+    input: challengeResponseSchema,
+    output: customTokenSchema,
+  },
+  startPasskeyRegistration: { access: 'active', input: z.object({}), output: challengeSchema },
+  verifyPasskeyRegistration: {
+    access: 'active',
+    input: challengeResponseSchema.extend({ platform: passkeySummarySchema.shape.platform }),
+    output: z.null(),
+  },
+  listPasskeys: { access: 'active', input: z.object({}), output: z.array(passkeySummarySchema) },
+  removePasskey: {
+    access: 'active',
+    input: z.object({ passkeyId: z.hash('sha256') }),
+    output: z.null(),
+  },
+} satisfies CallableContracts;

@@ -1,2 +1,4 @@
 export * from './account';
 export * from './authCallables';
+export * from './emailCode';
+export * from './passkey';

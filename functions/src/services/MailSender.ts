@@ -6,4 +6,6 @@ export interface Mail {
 
 export interface MailSender {
   send: (mail: Mail) => Promise<void>;
+  /** Connects and authenticates without sending. It fails whenever the server is unusable. */
+  verifyConnection: () => Promise<void>;
 }

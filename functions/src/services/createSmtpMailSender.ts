@@ -31,5 +31,8 @@ export function createSmtpMailSender(getSettings: () => SmtpSettings): MailSende
     send: async (mail) => {
       await getTransporter().sendMail(mail);
     },
+    verifyConnection: async () => {
+      await getTransporter().verify();
+    },
   };
 }

@@ -1,0 +1,122 @@
+import { randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+import {
+  DomainError,
+  EMAIL_CODE_LENGTH,
+  EMAIL_CODE_LIFETIME_MINUTES,
+  MAX_EMAIL_CODE_ATTEMPTS,
+  MAX_EMAIL_CODES_PER_ADDRESS,
+  MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
+  MINUTE_MS,
+  timestampSchema,
+} from '@clubroom/domain';
+import { delay } from 'es-toolkit';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { z } from 'zod';
+import { consumeRateLimit } from '../core/consumeRateLimit';
+import { parseDocument, toTimestamp } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { createCodeMail, EMAIL_CODE_PURPOSES, type EmailCodePurpose } from './createCodeMail';
+import { hashToDocumentId } from './hashToDocumentId';
+
+/** Longer than a usual SMTP delivery, so that the response time does not show whether one ran. */
+const MIN_DELIVERY_DURATION_MS = 800;
+
+const storedCodeSchema = z.object({
+  codeHash: z.string(),
+  salt: z.string(),
+  attemptCount: z.number(),
+  expiresAt: timestampSchema,
+});
+
+interface CodeIdentity {
+  email: string;
+  purpose: EmailCodePurpose;
+}
+
+function getCodeReference(
+  { firestore }: FunctionsContext,
+  { email, purpose }: CodeIdentity,
+): DocumentReference {
+  return firestore.doc(`signInCodes/${purpose}_${hashToDocumentId(email)}`);
+}
+
+/** Uses scrypt, because all 10^8 codes could be tried against a fast hash in seconds. */
+function hashCode(code: string, salt: string): Promise<Buffer> {
+  return promisify<string, string, number, Buffer>(scrypt)(code, salt, 32);
+}
+
+/**
+ * Replaces the code of `email` and mails it if `isEligible`. An ineligible address gets the same
+ * limits, errors and stored state, so that no response reveals who is a member.
+ */
+export async function sendEmailCode(
+  context: FunctionsContext,
+  request: CodeIdentity & { ipAddress: string; isEligible: boolean },
+): Promise<void> {
+  const { email, purpose, ipAddress, isEligible } = request;
+  await consumeRateLimit(
+    context,
+    `codeIp_${hashToDocumentId(ipAddress)}`,
+    MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
+  );
+  await consumeRateLimit(
+    context,
+    `codeEmail_${hashToDocumentId(email)}`,
+    MAX_EMAIL_CODES_PER_ADDRESS,
+  );
+
+  const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  const salt = randomUUID();
+  await getCodeReference(context, request).set({
+    codeHash: (await hashCode(code, salt)).toString('hex'),
+    salt,
+    attemptCount: 0,
+    expiresAt: toTimestamp(Date.now() + EMAIL_CODE_LIFETIME_MINUTES * MINUTE_MS),
+  });
+
+  const { mailSender, getConfig } = context;
+  const [delivery] = await Promise.allSettled([
+    isEligible
+      ? mailSender.send(createCodeMail(getConfig(), purpose, email, code))
+      : mailSender.verifyConnection(),
+    delay(MIN_DELIVERY_DURATION_MS),
+  ]);
+  if (delivery.status === 'rejected') {
+    logError(`Cannot send a ${purpose} code`, delivery.reason);
+    throw new DomainError('mail_unavailable');
+  }
+}
+
+/** Deletes the stored code if `code` matches it. Otherwise counts the attempt and throws. */
+export async function consumeEmailCode(
+  context: FunctionsContext,
+  request: CodeIdentity & { code: string },
+): Promise<void> {
+  const reference = getCodeReference(context, request);
+  const isCorrect = await context.firestore.runTransaction(async (transaction) => {
+    const stored = parseDocument(await transaction.get(reference), storedCodeSchema);
+    if (
+      !stored ||
+      stored.expiresAt <= Date.now() ||
+      stored.attemptCount >= MAX_EMAIL_CODE_ATTEMPTS
+    ) {
+      throw new DomainError('code_expired');
+    }
+    const isMatch = timingSafeEqual(
+      await hashCode(request.code, stored.salt),
+      Buffer.from(stored.codeHash, 'hex'),
+    );
+    if (isMatch) transaction.delete(reference);
+    else transaction.update(reference, { attemptCount: stored.attemptCount + 1 });
+    return isMatch;
+  });
+  if (!isCorrect) throw new DomainError('code_incorrect');
+}
+
+export async function deleteEmailCodes(context: FunctionsContext, email: string): Promise<void> {
+  await Promise.all(
+    EMAIL_CODE_PURPOSES.map((purpose) => getCodeReference(context, { email, purpose }).delete()),
+  );
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { accountSchema, DomainError, memberSchema, type RosterEntry } from '@clubroom/domain';
+import { union } from 'es-toolkit';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { writeMember } from '../members/writeMember';
+import { readSignInEligibility } from './readSignInEligibility';
+
+function createAccount(
+  firestore: Firestore,
+  transaction: Transaction,
+  { email, isOrganizationAdmin }: { email: string; isOrganizationAdmin: boolean },
+  rosterEntry: RosterEntry | null,
+): string {
+  const memberId = randomUUID();
+  transaction.create(firestore.doc(`accounts/${memberId}`), {
+    email,
+    status: 'onboarding',
+    isOrganizationAdmin,
+    groupIds: [],
+    adminGroupIds: [],
+    termsAcceptedAt: null,
+  });
+  const { id, ...entry } = rosterEntry ?? {
+    id: randomUUID(),
+    email,
+    name: null,
+    memberSince: null,
+    membershipNumber: null,
+  };
+  transaction.set(
+    firestore.doc(`rosterEntries/${id}`),
+    { ...entry, memberId, updatedAt: FieldValue.serverTimestamp() },
+    { merge: true },
+  );
+  return memberId;
+}
+
+async function promoteFirstAdmin(
+  firestore: Firestore,
+  transaction: Transaction,
+  memberId: string,
+): Promise<void> {
+  const member = parseDocument(
+    await transaction.get(firestore.doc(`members/${memberId}`)),
+    memberSchema,
+  );
+  transaction.update(firestore.doc(`accounts/${memberId}`), { isOrganizationAdmin: true });
+  if (member)
+    writeMember(firestore, transaction, { ...member, badges: union(['admin'], member.badges) });
+}
+
+/** Returns the member id for the verified `email`, and creates its account at the first sign-in. */
+export function ensureAccount(context: FunctionsContext, email: string): Promise<string> {
+  const { firestore } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const [{ isEligible, isFirstAdmin, rosterEntry }, accounts] = await Promise.all([
+      readSignInEligibility(context, transaction, email),
+      transaction.get(firestore.collection('accounts').where('email', '==', email).limit(1)),
+    ]);
+    if (!isEligible) throw new DomainError('code_expired');
+    const account = parseDocument(accounts.docs[0], accountSchema);
+    if (account === null) {
+      return createAccount(
+        firestore,
+        transaction,
+        { email, isOrganizationAdmin: isFirstAdmin },
+        rosterEntry,
+      );
+    }
+    if (isFirstAdmin && account.status !== 'suspended')
+      await promoteFirstAdmin(firestore, transaction, account.id);
+    return account.id;
+  });
+}

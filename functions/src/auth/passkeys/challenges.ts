@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { DomainError, MINUTE_MS, timestampSchema } from '@clubroom/domain';
+import { z } from 'zod';
+import { parseDocument, toTimestamp } from '../../core/documents';
+import type { FunctionsContext } from '../../core/FunctionsContext';
+import { getPasskeyOrigins, getRelyingPartyId } from './relyingParty';
+
+const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
+
+const storedChallengeSchema = z.object({
+  challenge: z.string(),
+  memberId: z.string().nullable(),
+  expiresAt: timestampSchema,
+});
+
+interface Expectations {
+  expectedChallenge: string;
+  expectedOrigin: string[];
+  expectedRPID: string;
+  requireUserVerification: true;
+}
+
+/** Stores the challenge of `options`. `memberId` is the registering member, or null for a sign-in. */
+export async function storeChallenge(
+  { firestore }: FunctionsContext,
+  options: { challenge: string },
+  memberId: string | null,
+): Promise<{ challengeId: string; optionsJson: string }> {
+  const challengeId = randomUUID();
+  await firestore.doc(`passkeyChallenges/${challengeId}`).create({
+    challenge: options.challenge,
+    memberId,
+    expiresAt: toTimestamp(Date.now() + CHALLENGE_LIFETIME_MS),
+  });
+  return { challengeId, optionsJson: JSON.stringify(options) };
+}
+
+/** Deletes the challenge `challengeId` and returns what a response to it must match. */
+export async function consumeChallenge(
+  { firestore, getConfig }: FunctionsContext,
+  challengeId: string,
+  memberId: string | null,
+): Promise<Expectations> {
+  const reference = firestore.doc(`passkeyChallenges/${challengeId}`);
+  const expectedChallenge = await firestore.runTransaction(async (transaction) => {
+    const stored = parseDocument(await transaction.get(reference), storedChallengeSchema);
+    if (stored?.memberId !== memberId || stored.expiresAt <= Date.now()) {
+      throw new DomainError(
+        'passkey_rejected',
+        `challengeId ${challengeId} is unknown, used or expired`,
+      );
+    }
+    transaction.delete(reference);
+    return stored.challenge;
+  });
+  return {
+    expectedChallenge,
+    expectedOrigin: getPasskeyOrigins(getConfig()),
+    expectedRPID: getRelyingPartyId(getConfig()),
+    requireUserVerification: true,
+  };
+}

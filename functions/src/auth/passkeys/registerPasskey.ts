@@ -1,0 +1,67 @@
+import { DomainError, MAX_PASSKEYS_PER_MEMBER, type CallableOutput } from '@clubroom/domain';
+import {
+  generateRegistrationOptions,
+  verifyRegistrationResponse,
+  type RegistrationResponseJSON,
+} from '@simplewebauthn/server';
+import { FieldValue, type QuerySnapshot } from 'firebase-admin/firestore';
+import type { CallableInvocation } from '../../core/createCallable';
+import { parseDocuments } from '../../core/documents';
+import type { FunctionsContext } from '../../core/FunctionsContext';
+import { consumeChallenge, storeChallenge } from './challenges';
+import { getRelyingPartyId } from './relyingParty';
+import { parseResponse, rejectResponse } from './responses';
+import { getPasskeyReference, queryPasskeys, storedPasskeySchema } from './storedPasskeys';
+
+function assertBelowLimit(passkeys: QuerySnapshot): void {
+  if (passkeys.size >= MAX_PASSKEYS_PER_MEMBER) {
+    throw new DomainError('too_many_passkeys', `a member has at most ${MAX_PASSKEYS_PER_MEMBER}`);
+  }
+}
+
+export async function startPasskeyRegistration(
+  context: FunctionsContext,
+  { caller }: CallableInvocation<'startPasskeyRegistration'>,
+): Promise<CallableOutput<'startPasskeyRegistration'>> {
+  const passkeys = await queryPasskeys(context.firestore, caller.id).get();
+  assertBelowLimit(passkeys);
+  const options = await generateRegistrationOptions({
+    rpName: context.getConfig().organizationName,
+    rpID: getRelyingPartyId(context.getConfig()),
+    userID: new TextEncoder().encode(caller.id),
+    userName: caller.email,
+    userDisplayName: caller.email,
+    excludeCredentials: parseDocuments(passkeys.docs, storedPasskeySchema).map(
+      ({ credentialId }) => ({ id: credentialId }),
+    ),
+    authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
+  });
+  return storeChallenge(context, options, caller.id);
+}
+
+export async function verifyPasskeyRegistration(
+  context: FunctionsContext,
+  { input, caller }: CallableInvocation<'verifyPasskeyRegistration'>,
+): Promise<void> {
+  const { firestore } = context;
+  const expectations = await consumeChallenge(context, input.challengeId, caller.id);
+  const response = parseResponse(input.responseJson) as RegistrationResponseJSON;
+  const result = await verifyRegistrationResponse({ ...expectations, response }).catch(
+    rejectResponse,
+  );
+  if (!result.verified) rejectResponse('the attestation does not match');
+
+  const { credential } = result.registrationInfo;
+  await firestore.runTransaction(async (transaction) => {
+    assertBelowLimit(await transaction.get(queryPasskeys(firestore, caller.id)));
+    transaction.create(getPasskeyReference(firestore, credential.id), {
+      memberId: caller.id,
+      credentialId: credential.id,
+      publicKey: Buffer.from(credential.publicKey).toString('base64url'),
+      counter: credential.counter,
+      platform: input.platform,
+      createdAt: FieldValue.serverTimestamp(),
+      lastUsedAt: null,
+    });
+  });
+}

@@ -1,0 +1,58 @@
+import { MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS, type CallableOutput } from '@clubroom/domain';
+import {
+  generateAuthenticationOptions,
+  verifyAuthenticationResponse,
+  type AuthenticationResponseJSON,
+} from '@simplewebauthn/server';
+import { FieldValue } from 'firebase-admin/firestore';
+import { consumeRateLimit } from '../../core/consumeRateLimit';
+import type { CallableInvocation } from '../../core/createCallable';
+import { parseDocument } from '../../core/documents';
+import type { FunctionsContext } from '../../core/FunctionsContext';
+import { hashToDocumentId } from '../hashToDocumentId';
+import { consumeChallenge, storeChallenge } from './challenges';
+import { getRelyingPartyId } from './relyingParty';
+import { parseResponse, rejectResponse } from './responses';
+import { getPasskeyReference, storedPasskeySchema } from './storedPasskeys';
+
+export async function startPasskeySignIn(
+  context: FunctionsContext,
+  { ipAddress }: CallableInvocation<'startPasskeySignIn'>,
+): Promise<CallableOutput<'startPasskeySignIn'>> {
+  await consumeRateLimit(
+    context,
+    `passkeyIp_${hashToDocumentId(ipAddress)}`,
+    MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
+  );
+  const options = await generateAuthenticationOptions({
+    rpID: getRelyingPartyId(context.getConfig()),
+    userVerification: 'required',
+  });
+  return storeChallenge(context, options, null);
+}
+
+export async function verifyPasskeySignIn(
+  context: FunctionsContext,
+  { input }: CallableInvocation<'verifyPasskeySignIn'>,
+): Promise<CallableOutput<'verifyPasskeySignIn'>> {
+  const expectations = await consumeChallenge(context, input.challengeId, null);
+  const response = parseResponse(input.responseJson) as AuthenticationResponseJSON;
+  const reference = getPasskeyReference(context.firestore, response.id);
+  const passkey = parseDocument(await reference.get(), storedPasskeySchema);
+  if (passkey === null) rejectResponse('the credential is unknown');
+
+  const publicKey = new Uint8Array(Buffer.from(passkey.publicKey, 'base64url'));
+  const credential = { id: passkey.credentialId, publicKey, counter: passkey.counter };
+  const result = await verifyAuthenticationResponse({
+    ...expectations,
+    response,
+    credential,
+  }).catch(rejectResponse);
+  if (!result.verified) rejectResponse('the signature does not match');
+
+  await reference.update({
+    counter: result.authenticationInfo.newCounter,
+    lastUsedAt: FieldValue.serverTimestamp(),
+  });
+  return { token: await context.auth.createCustomToken(passkey.memberId) };
+}

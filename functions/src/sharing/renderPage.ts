@@ -1,0 +1,47 @@
+import type { FunctionsConfig } from '../core/FunctionsContext';
+import { html, type Html } from './html';
+import { PAGE_STYLES } from './pageStyles';
+
+export interface Page {
+  title: string;
+  body: Html;
+  /** The Open Graph description that link previews show. */
+  description?: string;
+  url?: string;
+}
+
+/** No script runs, and nothing is cached, so that turning a preview off takes effect at once. */
+export const PAGE_HEADERS = {
+  'Content-Security-Policy':
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; frame-ancestors 'none'",
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+  'X-Content-Type-Options': 'nosniff',
+  'X-Robots-Tag': 'noindex',
+};
+
+/** Returns the complete document for `page`. Send it with `PAGE_HEADERS`. */
+export function renderPage(
+  { organizationName, supportEmail }: FunctionsConfig,
+  page: Page,
+): string {
+  return html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${page.title}</title>
+        <link rel="icon" href="data:," />
+        <meta property="og:type" content="website" />
+        <meta property="og:site_name" content="${organizationName}" />
+        <meta property="og:title" content="${page.title}" />
+        ${page.description ? html`<meta property="og:description" content="${page.description}" />` : null}
+        ${page.url ? html`<meta property="og:url" content="${page.url}" />` : null} ${PAGE_STYLES}
+      </head>
+      <body>
+        <header><strong>Clubroom</strong>For members of ${organizationName}</header>
+        <main>${page.body}</main>
+        <footer>Questions? Write to <a href="mailto:${supportEmail}">${supportEmail}</a>.</footer>
+      </body>
+    </html>`.markup;
+}
