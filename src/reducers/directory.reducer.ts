@@ -1,7 +1,48 @@
-import { createSlice } from '@reduxjs/toolkit';
+import {
+  createSearchIndex,
+  decodeDirectoryEntry,
+  sortDirectoryEntries,
+  type DirectoryEntries,
+  type DirectoryEntry,
+} from '@clubroom/domain';
+import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
+import { attempt, compact } from 'es-toolkit';
+import { createInitialLiveState } from '../api/core/LiveController';
+import type { DirectoryState } from '../api/directory/DirectoryController';
 
-export const directoryReducer = createSlice({
+const initialState: DirectoryState = createInitialLiveState();
+
+const directorySlice = createSlice({
   name: 'directory',
-  initialState: {},
-  reducers: {},
-}).reducer;
+  initialState,
+  reducers: {
+    directoryChanged: (_state, { payload }: PayloadAction<DirectoryState>) => payload,
+  },
+  selectors: { selectDirectory: (state) => state, selectShards: (state) => state.value },
+});
+
+export const directoryReducer = directorySlice.reducer;
+export const { directoryChanged } = directorySlice.actions;
+export const { selectDirectory, selectShards } = directorySlice.selectors;
+
+/** Returns null for a malformed `encodedEntry`. */
+export function parseDirectoryEntry(memberId: string, encodedEntry: string): DirectoryEntry | null {
+  const [error, entry] = attempt(() => decodeDirectoryEntry(memberId, encodedEntry));
+  if (entry === null) console.warn(`Skipped malformed directory entry ${memberId}`, error);
+  return entry;
+}
+
+/** Entries stay encoded until a list needs them, and a change decodes only its own shard again. */
+const parseShard = weakMapMemoize((entries: DirectoryEntries) =>
+  compact(
+    Object.entries(entries).map(([id, encodedEntry]) => parseDirectoryEntry(id, encodedEntry)),
+  ),
+);
+
+/** Indexes the active and the inactive members, in alphabetical order. */
+export const selectMemberSearchIndex = createSelector([selectShards], (shards = []) =>
+  createSearchIndex(
+    sortDirectoryEntries(shards.flatMap((shard) => parseShard(shard))),
+    (entry) => entry.displayName,
+  ),
+);

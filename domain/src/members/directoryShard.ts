@@ -1,7 +1,8 @@
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { timestampSchema } from '../time';
 import { hasJoinYearOnly } from './joinDate';
-import { badgeSchema, type Member } from './member';
+import { badgeSchema, type Member, type MemberDocument } from './member';
 
 export const DIRECTORY_SHARD_COUNT = 32;
 
@@ -54,4 +55,21 @@ export function decodeDirectoryEntry(id: string, encodedEntry: string): Director
     entryTupleSchema.parse(JSON.parse(encodedEntry));
   const status = isActive ? 'active' : 'inactive';
   return { id, displayName, photoUrl, badges, status, joinedAt, isJoinYearOnly };
+}
+
+/** Returns `shards` with the entries of `members` replaced. What is unchanged keeps its identity. */
+export function applyMemberChanges(
+  shards: DirectoryEntries[],
+  members: MemberDocument[],
+): DirectoryEntries[] {
+  const nextShards = [...shards];
+  for (const member of members) {
+    const shardIndex = getDirectoryShardIndex(member.id);
+    const entries = nextShards[shardIndex] ?? {};
+    const entry = member.status === 'deleted' ? undefined : encodeDirectoryEntry(member);
+    if (entries[member.id] === entry) continue;
+    nextShards[shardIndex] =
+      entry === undefined ? omit(entries, [member.id]) : { ...entries, [member.id]: entry };
+  }
+  return nextShards.every((entries, index) => entries === shards[index]) ? shards : nextShards;
 }

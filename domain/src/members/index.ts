@@ -1,3 +1,4 @@
+export * from './directoryOrder';
 export * from './directoryShard';
 export * from './joinDate';
 export * from './member';

@@ -1,0 +1,140 @@
+import {
+  applyMemberChanges,
+  MINUTE_MS,
+  SECOND_MS,
+  type DirectoryEntries,
+  type MemberDocument,
+} from '@clubroom/domain';
+import {
+  createInitialLiveState,
+  type LiveController,
+  type LiveState,
+} from '../core/LiveController';
+import { isTransientError, toAppError } from '../core/toAppError';
+import type { StoreServices } from '../StoreServices';
+import { DirectoryCache, type DirectorySnapshot } from './DirectoryCache';
+import { readDirectoryShards, watchMemberChanges, type MemberChanges } from './directoryQueries';
+
+export const DIRECTORY_CONTROLLER_ID = 'directory';
+/** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
+const CURSOR_OVERLAP_MS = MINUTE_MS;
+/** Spaces the reloads during a burst of changes, and the retries after a failure. */
+const MIN_LOAD_INTERVAL_MS = 5 * SECOND_MS;
+
+export type DirectoryState = LiveState<DirectoryEntries[]>;
+
+/** Keeps the whole directory on the device: the shards once, then the changed members. */
+export class DirectoryController implements LiveController {
+  private readonly cache: DirectoryCache;
+  private state: DirectoryState = createInitialLiveState();
+  private cursor: number | null = null;
+  private changedMembers: MemberDocument[] = [];
+  private unsubscribe: (() => void) | undefined;
+  /** Defined from when a load is scheduled until it settles. */
+  private loadTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastLoadAt = -Infinity;
+  private isClosed = false;
+
+  constructor(
+    private readonly services: StoreServices,
+    memberId: string,
+    private readonly publishState: (state: DirectoryState) => void,
+  ) {
+    this.cache = new DirectoryCache(services, memberId);
+  }
+
+  async open(): Promise<void> {
+    const cached = await this.cache.read();
+    this.cursor = cached?.cursor ?? null;
+    this.setState({ value: cached?.shards });
+    this.synchronize();
+  }
+
+  retry(): void {
+    if (this.state.error === null) return;
+    this.stopSynchronizing();
+    this.lastLoadAt = -Infinity;
+    this.setState({ error: null });
+    this.synchronize();
+  }
+
+  close(): void {
+    this.isClosed = true;
+    this.stopSynchronizing();
+  }
+
+  private synchronize(): void {
+    if (this.isClosed) return;
+    if (this.cursor === null) {
+      this.scheduleLoad();
+      return;
+    }
+    this.unsubscribe ??= watchMemberChanges(
+      this.services.firebase.firestore,
+      this.cursor - CURSOR_OVERLAP_MS,
+      (changes) => this.applyChanges(changes),
+      (error) => this.setState({ isStale: true, error: toAppError(error) }),
+    );
+  }
+
+  private stopSynchronizing(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = undefined;
+    clearTimeout(this.loadTimer);
+    this.loadTimer = undefined;
+  }
+
+  private applyChanges({ members, isLimitReached, isFromCache }: MemberChanges): void {
+    if (isFromCache) {
+      this.setState({ isStale: true });
+      return;
+    }
+    const cursor = this.cursor ?? 0;
+    const newestAt = members[0]?.updatedAt ?? cursor;
+    const oldestAt = members.at(-1)?.updatedAt ?? cursor;
+    // A full result that does not reach back to the cursor may have displaced unseen changes.
+    const hasGap = isLimitReached && newestAt > cursor && oldestAt > cursor - CURSOR_OVERLAP_MS;
+    this.changedMembers = members;
+    const shards = applyMemberChanges(this.state.value ?? [], members);
+    this.commitSnapshot({ shards, cursor: hasGap ? cursor : Math.max(cursor, newestAt) }, hasGap);
+    if (hasGap) this.scheduleLoad();
+  }
+
+  private scheduleLoad(): void {
+    const delayMs = Math.max(0, this.lastLoadAt + MIN_LOAD_INTERVAL_MS - performance.now());
+    this.loadTimer ??= setTimeout(() => void this.loadShards(), delayMs);
+  }
+
+  private async loadShards(): Promise<void> {
+    try {
+      const { shards, cursor } = await readDirectoryShards(
+        this.services.firebase.firestore,
+      ).finally(() => {
+        this.loadTimer = undefined;
+        this.lastLoadAt = performance.now();
+      });
+      const laterMembers = this.changedMembers.filter(({ updatedAt }) => updatedAt > cursor);
+      this.commitSnapshot({ shards: applyMemberChanges(shards, laterMembers), cursor }, false);
+      this.synchronize();
+    } catch (cause) {
+      if (this.isClosed) return;
+      const error = toAppError(cause);
+      this.setState({ isStale: true, error });
+      if (isTransientError(error)) this.scheduleLoad();
+    }
+  }
+
+  private commitSnapshot(snapshot: DirectorySnapshot, isStale: boolean): void {
+    if (this.isClosed) return;
+    if (snapshot.shards !== this.state.value || snapshot.cursor !== this.cursor) {
+      this.cache.write(snapshot);
+    }
+    this.cursor = snapshot.cursor;
+    this.setState({ value: snapshot.shards, isStale, error: null });
+  }
+
+  private setState(changes: Partial<DirectoryState>): void {
+    this.state = { ...this.state, ...changes };
+    if (!this.isClosed) this.publishState(this.state);
+  }
+}

@@ -1,0 +1,38 @@
+import { getDirectoryShardIndex, type DirectoryEntries } from '@clubroom/domain';
+import { i18n } from '../../i18n';
+import type { RootState } from '../../reducers';
+import { selectIsOnline } from '../../reducers/connectivity.reducer';
+import { parseDirectoryEntry, selectDirectory } from '../../reducers/directory.reducer';
+import type { MemberSummary } from '../../types/MemberSummary';
+
+/** Returns true while an id that the directory lacks may still belong to a newcomer. */
+export function selectIsDirectoryPending(state: RootState): boolean {
+  const { value, isStale, error } = selectDirectory(state);
+  return value === undefined || (isStale && error === null && selectIsOnline(state));
+}
+
+export function findEncodedEntry(
+  shards: DirectoryEntries[] | undefined,
+  memberId: string,
+): string | undefined {
+  return shards?.[getDirectoryShardIndex(memberId)]?.[memberId];
+}
+
+export function createMemberSummary(
+  memberId: string,
+  encodedEntry: string | undefined,
+  isPending: boolean,
+): MemberSummary {
+  const entry = encodedEntry === undefined ? null : parseDirectoryEntry(memberId, encodedEntry);
+  return (
+    entry ?? {
+      id: memberId,
+      displayName: i18n.t(isPending ? 'members.unknownMember' : 'members.formerMember'),
+      photoUrl: null,
+      badges: [],
+      status: isPending ? 'loading' : 'deleted',
+      joinedAt: null,
+      isJoinYearOnly: false,
+    }
+  );
+}

@@ -1,0 +1,20 @@
+import type { DirectoryEntries } from '@clubroom/domain';
+import { DIRECTORY_CONTROLLER_ID } from '../../api/directory/DirectoryController';
+import { selectDirectory } from '../../reducers/directory.reducer';
+import { retryLiveData } from '../../store/liveControllers';
+import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useIsOnline } from '../useIsOnline';
+import type { Subscription } from '../useSubscription';
+
+/** Returns the loading state of the directory, for `AsyncContent`. */
+export function useDirectoryStatus(): Subscription<DirectoryEntries[]> {
+  const dispatch = useAppDispatch();
+  const directory = useAppSelector(selectDirectory);
+  const error = useIsOnline() ? directory.error : null;
+  return {
+    ...directory,
+    error,
+    isLoading: directory.value === undefined && error === null,
+    retry: () => dispatch(retryLiveData(DIRECTORY_CONTROLLER_ID)),
+  };
+}
