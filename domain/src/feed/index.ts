@@ -1,2 +1,5 @@
+export * from './contentInput';
 export * from './feedCallables';
+export * from './feedPermissions';
+export * from './getTextPreview';
 export * from './post';

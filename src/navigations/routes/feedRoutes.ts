@@ -1,3 +1,7 @@
+import { FeedScreen } from '../../screens/feed/FeedScreen/FeedScreen';
+import { PostSelectionPrompt } from '../../screens/feed/FeedScreen/PostSelectionPrompt';
 import type { RouteDefinitions } from '../RouteDefinition';
 
-export const feedRoutes = {} satisfies Partial<RouteDefinitions>;
+export const feedRoutes = {
+  Feed: { component: FeedScreen, pane: 'list', emptyDetail: PostSelectionPrompt },
+} satisfies Partial<RouteDefinitions>;

@@ -1,0 +1,25 @@
+import type { Account } from '../auth/account';
+import { isGroupAdmin, isGroupMember } from '../groups/groupPermissions';
+import type { Comment, Post } from './post';
+
+/** Editing needs the same standing as publishing: membership, or for news the admin role. */
+export function canEditPost(account: Account, { authorId, groupId, deletedAt }: Post): boolean {
+  const canPublish =
+    groupId === null ? account.isOrganizationAdmin : isGroupMember(account, groupId);
+  return authorId === account.id && deletedAt === null && canPublish;
+}
+
+export function canCommentOnPost(account: Account, { groupId, deletedAt }: Post): boolean {
+  return deletedAt === null && (groupId === null || isGroupMember(account, groupId));
+}
+
+export function canEditComment(account: Account, comment: Comment, post: Post): boolean {
+  return (
+    comment.authorId === account.id && comment.deletedAt === null && canCommentOnPost(account, post)
+  );
+}
+
+/** Returns true if `account` may remove what others wrote in `groupId`, which is null for news. */
+export function canModerateContent(account: Account, groupId: string | null): boolean {
+  return account.isOrganizationAdmin || (groupId !== null && isGroupAdmin(account, groupId));
+}

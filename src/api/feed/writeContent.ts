@@ -1,0 +1,39 @@
+import { contentSchema, type ContentInput } from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import { serverTimestamp, setDoc, updateDoc, type DocumentReference } from 'firebase/firestore';
+import { readDocument } from '../core/documents';
+import { toAppError } from '../core/toAppError';
+import { withTimeout } from '../core/withTimeout';
+
+export function updateContent(reference: DocumentReference, fields: object): Promise<void> {
+  return withTimeout(updateDoc(reference, { ...fields, updatedAt: serverTimestamp() }));
+}
+
+export function editContent(reference: DocumentReference, content: ContentInput): Promise<void> {
+  return updateContent(reference, { ...content, editedAt: serverTimestamp() });
+}
+
+export function deleteContent(reference: DocumentReference): Promise<void> {
+  return updateContent(reference, { text: '', attachments: [], deletedAt: serverTimestamp() });
+}
+
+/**
+ * Creates a post or comment. The rules deny a second creation, so a denial may mean that an
+ * earlier attempt arrived. That counts as success, and changes made since then become an edit.
+ */
+export async function createContent(
+  reference: DocumentReference,
+  content: ContentInput,
+  fixedFields: object,
+): Promise<void> {
+  const now = serverTimestamp();
+  const timestamps = { createdAt: now, updatedAt: now, editedAt: null, deletedAt: null };
+  try {
+    await withTimeout(setDoc(reference, { ...content, ...fixedFields, ...timestamps }));
+  } catch (error) {
+    if (toAppError(error).code !== 'permission_denied') throw error;
+    const stored = await readDocument(reference, contentSchema.loose());
+    if (stored === null) throw error;
+    if (!isEqual({ ...stored, ...content }, stored)) await editContent(reference, content);
+  }
+}
