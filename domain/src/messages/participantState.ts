@@ -7,6 +7,8 @@ export const TYPING_THROTTLE_MS = 4 * SECOND_MS;
 export const TYPING_TIMEOUT_MS = 7 * SECOND_MS;
 
 export const participantStateSchema = z.object({
+  /** The participant's member id. */
+  id: z.string(),
   /** `createdAt` of the newest message that the participant has read. */
   readAt: timestampSchema.nullable().default(null),
   typingAt: timestampSchema.nullable().default(null),

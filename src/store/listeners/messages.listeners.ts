@@ -1,3 +1,93 @@
-import type { AppStartListening } from '../storeTypes';
+import { outboxMessageSchema, SECOND_MS, type OutboxMessage } from '@clubroom/domain';
+import { isAnyOf } from '@reduxjs/toolkit';
+import { uniqBy } from 'es-toolkit';
+import { resetConnection } from '../../api/network.api';
+import { deliverMessage } from '../../api/outbox.api';
+import type { RootState } from '../../reducers';
+import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
+import {
+  outboxMessageRemoved,
+  outboxMessageSaved,
+  outboxRestored,
+  selectUnsentMessages,
+} from '../../reducers/outbox.reducer';
+import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
+import { OUTBOX_COLLECTION } from '../outbox';
+import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
-export function registerMessageListeners(_startListening: AppStartListening): void {}
+const INITIAL_RETRY_DELAY_MS = SECOND_MS;
+const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
+/** The acknowledgement can precede the listener's copy; the row must not vanish between them. */
+const SENT_RETENTION_MS = 30 * SECOND_MS;
+
+function selectPendingMessages(state: RootState): OutboxMessage[] {
+  return selectUnsentMessages(state).filter(({ status }) => status === 'pending');
+}
+
+function settleMessage(message: OutboxMessage, api: AppListenerApi): void {
+  const { id, senderId, status } = message;
+  const { durableStorage } = api.extra;
+  api.dispatch(outboxMessageSaved(message));
+  const storageUpdate =
+    status === 'sent'
+      ? durableStorage.remove(senderId, OUTBOX_COLLECTION, id)
+      : durableStorage.write(senderId, OUTBOX_COLLECTION, id, message);
+  // The stored record then stays pending, and the next launch settles it again.
+  storageUpdate.catch((error: unknown) =>
+    console.warn(`Cannot settle outbox message ${id}`, error),
+  );
+  if (status !== 'sent') return;
+  api.fork(async ({ delay }) => {
+    await delay(SENT_RETENTION_MS);
+    api.dispatch(outboxMessageRemoved(id));
+  });
+}
+
+async function deliverWithBackoff(message: OutboxMessage, api: AppListenerApi): Promise<void> {
+  for (
+    let delayMs = INITIAL_RETRY_DELAY_MS;
+    ;
+    delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
+  ) {
+    while (!selectIsOnline(api.getState())) await api.take(connectivityChanged.match);
+    const status = await api.pause(deliverMessage(api.extra, message));
+    if (status !== 'pending') return settleMessage({ ...message, status }, api);
+    if (!selectIsOnline(api.getState())) continue;
+    // No answer while online suggests a half-open connection, which the SDK does not detect.
+    void resetConnection(api.extra, true);
+    await api.take(connectivityChanged.match, delayMs);
+  }
+}
+
+/** Restores the outbox, then delivers one message at a time per channel until it is cancelled. */
+async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> {
+  const records = api.extra.durableStorage.readAll(
+    memberId,
+    OUTBOX_COLLECTION,
+    outboxMessageSchema,
+  );
+  api.dispatch(outboxRestored(Object.values(await api.pause(records))));
+
+  const startedMessages = new WeakSet<OutboxMessage>();
+  for (;;) {
+    for (const message of uniqBy(
+      selectPendingMessages(api.getState()),
+      ({ channelId }) => channelId,
+    )) {
+      if (startedMessages.has(message)) continue;
+      startedMessages.add(message);
+      api.fork(() => deliverWithBackoff(message, api));
+    }
+    await api.take(outboxMessageSaved.match);
+  }
+}
+
+export function registerMessageListeners(startListening: AppStartListening): void {
+  startListening({
+    matcher: isAnyOf(memberActivated, memberDeactivated),
+    effect: async (action, api) => {
+      api.cancelActiveListeners();
+      if (memberActivated.match(action)) await runOutbox(action.payload.memberId, api);
+    },
+  });
+}

@@ -1,0 +1,70 @@
+import { reactionSchema, type ReactionEmoji } from '@clubroom/domain';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  limit,
+  query,
+  setDoc,
+  where,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase/firestore';
+import { baseApi } from './baseApi';
+import { createRequest } from './core/createRequest';
+import { createSubscription } from './core/createSubscription';
+import { observeDocument, observeQuery } from './core/observe';
+import { withTimeout } from './core/withTimeout';
+import type { MessageArgument } from './messages.api';
+import type { MemberArgument } from './StoreServices';
+
+const MAX_LISTED_REACTION_COUNT = 30;
+
+type ReactionArgument = MemberArgument & MessageArgument;
+
+function getReactionReference(
+  firestore: Firestore,
+  { channelId, messageId, memberId }: ReactionArgument,
+): DocumentReference {
+  return doc(firestore, 'channels', channelId, 'reactions', `${messageId}_${memberId}`);
+}
+
+export const reactionsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getOwnReaction: build.query(
+      createSubscription({
+        observe: (firestore, argument: ReactionArgument) =>
+          observeDocument(getReactionReference(firestore, argument), reactionSchema),
+      }),
+    ),
+
+    listReactions: build.query(
+      createSubscription({
+        observe: (firestore, { channelId, messageId }: ReactionArgument) =>
+          observeQuery(
+            query(
+              collection(firestore, 'channels', channelId, 'reactions'),
+              where('messageId', '==', messageId),
+              limit(MAX_LISTED_REACTION_COUNT),
+            ),
+            reactionSchema,
+          ),
+      }),
+    ),
+
+    /** A null `emoji` removes the member's reaction. */
+    setReaction: build.mutation(
+      createRequest(
+        ({ firebase }, argument: ReactionArgument & { emoji: ReactionEmoji | null }) => {
+          const { messageId, memberId, emoji } = argument;
+          const reference = getReactionReference(firebase.firestore, argument);
+          return withTimeout(
+            emoji === null
+              ? deleteDoc(reference)
+              : setDoc(reference, { messageId, memberId, emoji }),
+          );
+        },
+      ),
+    ),
+  }),
+});
