@@ -21,6 +21,9 @@ export const ADMIN_ERROR_CODES = [
   'account_not_active',
 ] as const;
 
+/** The timeout of callables that process the whole roster or all of a member's data. */
+export const BULK_TIMEOUT_SECONDS = 540;
+
 const bulkIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_MEMBER_COUNT);
 
 export const adminCallables = {

@@ -1,3 +1,4 @@
+import { BULK_TIMEOUT_SECONDS } from '@clubroom/domain';
 import { createCallable } from '../core/createCallable';
 import type { FunctionExports } from '../core/FunctionExports';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -14,7 +15,7 @@ import { setMemberBadge } from './setMemberBadge';
 import { setSignUpPolicy } from './setSignUpPolicy';
 import { suspendMembers } from './suspendMembers';
 
-const BULK_OPTIONS = { timeoutSeconds: 540, memory: '1GiB' } as const;
+const BULK_OPTIONS = { timeoutSeconds: BULK_TIMEOUT_SECONDS, memory: '1GiB' } as const;
 
 export function createAdminFunctions(context: FunctionsContext): FunctionExports {
   return {

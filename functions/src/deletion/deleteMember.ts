@@ -1,0 +1,71 @@
+import {
+  DAY_MS,
+  deletionRequestSchema,
+  DomainError,
+  getDeletionDueAt,
+  HOUR_MS,
+  type DeletionRequest,
+} from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { readAccountAndMember } from '../admin/readAccountAndMember';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { DELETION_STEPS, type DeletionSubject } from './deletionSteps';
+import { sendDeletionConfirmation } from './sendDeletionConfirmation';
+
+/** The interval of the daily function, plus a margin for a late start. */
+const FINAL_PERIOD_MS = DAY_MS + HOUR_MS;
+
+/** Returns true if `request` would be overdue at the next daily run. */
+export function isDeletionDue(request: DeletionRequest, nowMs: number): boolean {
+  return getDeletionDueAt(request) - nowMs <= FINAL_PERIOD_MS;
+}
+
+/** Ends the member's access, so that nothing is written behind the steps, and prevents cancelling. */
+function startDeletion(
+  { firestore }: FunctionsContext,
+  memberId: string,
+): Promise<DeletionSubject> {
+  const requestReference = firestore.doc(`deletionRequests/${memberId}`);
+  return firestore.runTransaction(async (transaction) => {
+    const request = parseDocument(await transaction.get(requestReference), deletionRequestSchema);
+    if (!request)
+      throw new DomainError('not_found', `memberId ${memberId} has no deletion request`);
+    const { account } = await readAccountAndMember(firestore, transaction, memberId);
+    transaction.update(firestore.doc(`accounts/${memberId}`), { status: 'suspended' });
+    transaction.update(requestReference, { startedAt: FieldValue.serverTimestamp() });
+    return { ...request, email: account.email };
+  });
+}
+
+/**
+ * Carries out the request of `memberId`. The request and the account, which holds the address for
+ * the confirmation, are deleted last, so the call can be repeated after a failure at any step.
+ */
+export async function deleteMember(
+  context: FunctionsContext,
+  actorId: string | null,
+  memberId: string,
+): Promise<void> {
+  const { firestore } = context;
+  const subject = await startDeletion(context, memberId);
+  for (const runStep of DELETION_STEPS) await runStep(context, subject);
+  try {
+    await sendDeletionConfirmation(context, subject);
+  } catch (error) {
+    // A closed mailbox must not keep its address stored past the due date.
+    if (!isDeletionDue(subject, Date.now())) throw error;
+    logError(`Deletion confirmation for member ${memberId} was not delivered`, error);
+  }
+
+  await firestore.runTransaction(async (transaction) => {
+    const request = await transaction.get(firestore.doc(`deletionRequests/${memberId}`));
+    if (!request.exists) return;
+    transaction.delete(request.ref);
+    transaction.delete(firestore.doc(`accounts/${memberId}`));
+    const action = 'member_deleted';
+    writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId: memberId });
+  });
+}

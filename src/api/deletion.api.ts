@@ -1,0 +1,42 @@
+import { deletionRequestSchema } from '@clubroom/domain';
+import { collection, doc, limit, orderBy, query } from 'firebase/firestore';
+import { baseApi } from './baseApi';
+import { createCallableMutation } from './core/createRequest';
+import { createSubscription } from './core/createSubscription';
+import { observeDocument, observeQuery } from './core/observe';
+import { BULK_CALL_OPTIONS, patchRoster } from './roster.api';
+
+/** Completing a request deletes it, so later ones move into this window. */
+const REQUEST_QUEUE_SIZE = 100;
+
+export const deletionApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getOwnDeletionRequest: build.query(
+      createSubscription({
+        observe: (firestore, { memberId }) =>
+          observeDocument(doc(firestore, 'deletionRequests', memberId), deletionRequestSchema),
+        cache: { getKey: () => 'deletionRequest', schema: deletionRequestSchema.nullable() },
+      }),
+    ),
+    listDeletionRequests: build.query(
+      createSubscription({
+        observe: (firestore) =>
+          observeQuery(
+            query(
+              collection(firestore, 'deletionRequests'),
+              orderBy('deletionRequestedAt'),
+              limit(REQUEST_QUEUE_SIZE),
+            ),
+            deletionRequestSchema,
+          ),
+      }),
+    ),
+    requestDeletion: build.mutation(createCallableMutation('requestDeletion')),
+    cancelDeletion: build.mutation(createCallableMutation('cancelDeletion')),
+    completeDeletion: build.mutation({
+      ...createCallableMutation('completeDeletion', BULK_CALL_OPTIONS),
+      onQueryStarted: ({ memberId }, lifecycle) =>
+        patchRoster(lifecycle, (entries) => entries.filter((entry) => entry.memberId !== memberId)),
+    }),
+  }),
+});

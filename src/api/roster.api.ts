@@ -1,0 +1,111 @@
+import {
+  BULK_TIMEOUT_SECONDS,
+  ORGANIZATION_SETTINGS_PATH,
+  organizationSettingsSchema,
+  ROSTER_IMPORT_PROGRESS_PATH,
+  rosterImportProgressSchema,
+  SECOND_MS,
+  type RosterListEntry,
+} from '@clubroom/domain';
+import { original, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { doc } from 'firebase/firestore';
+import { baseApi } from './baseApi';
+import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createSubscription } from './core/createSubscription';
+import { observeDocument } from './core/observe';
+
+export const BULK_CALL_OPTIONS = { timeout: BULK_TIMEOUT_SECONDS * SECOND_MS };
+
+/** The roster holds every address, so it stays in memory and never enters the offline cache. */
+const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).injectEndpoints({
+  endpoints: (build) => ({
+    listRosterEntries: build.query<RosterListEntry[], undefined>({
+      ...createRequest((services) => callFunction(services, 'listRosterEntries', {})),
+      providesTags: ['Roster'],
+    }),
+  }),
+});
+
+interface MutationLifecycle<TResult> {
+  dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+  queryFulfilled: Promise<{ data: TResult }>;
+}
+
+/** Applies a successful mutation to the loaded roster, because a reload reads every entry. */
+export async function patchRoster<TResult>(
+  { dispatch, queryFulfilled }: MutationLifecycle<TResult>,
+  getEntries: (entries: RosterListEntry[], result: TResult) => RosterListEntry[],
+): Promise<void> {
+  const [outcome] = await Promise.allSettled([queryFulfilled]);
+  // The caller of the mutation receives the error.
+  if (outcome.status === 'rejected') return;
+  dispatch(
+    rosterListApi.util.updateQueryData('listRosterEntries', undefined, (entries) =>
+      getEntries(original(entries) ?? entries, outcome.value.data),
+    ),
+  );
+}
+
+export function setSuspended(
+  entries: RosterListEntry[],
+  memberIds: (string | null)[],
+  isSuspended: boolean,
+): RosterListEntry[] {
+  const changedIds = new Set(memberIds);
+  return entries.map((entry) =>
+    changedIds.has(entry.memberId) ? { ...entry, isSuspended } : entry,
+  );
+}
+
+export const rosterApi = rosterListApi.injectEndpoints({
+  endpoints: (build) => ({
+    saveRosterEntry: build.mutation({
+      ...createCallableMutation('saveRosterEntry'),
+      onQueryStarted: (_input, lifecycle) =>
+        patchRoster(lifecycle, (entries, savedEntry) => [
+          ...entries.filter(({ id }) => id !== savedEntry.id),
+          savedEntry,
+        ]),
+    }),
+    removeRosterEntries: build.mutation({
+      ...createCallableMutation('removeRosterEntries', BULK_CALL_OPTIONS),
+      onQueryStarted: ({ entryIds }, lifecycle) =>
+        patchRoster(lifecycle, (entries) => {
+          const removedIds = new Set(entryIds);
+          return entries.filter(({ id }) => !removedIds.has(id));
+        }),
+    }),
+    suspendMembers: build.mutation({
+      ...createCallableMutation('suspendMembers', BULK_CALL_OPTIONS),
+      onQueryStarted: ({ memberIds }, lifecycle) =>
+        patchRoster(lifecycle, (entries) => setSuspended(entries, memberIds, true)),
+    }),
+    reinstateMember: build.mutation({
+      ...createCallableMutation('reinstateMember'),
+      onQueryStarted: ({ memberId }, lifecycle) =>
+        patchRoster(lifecycle, (entries) => setSuspended(entries, [memberId], false)),
+    }),
+    setMemberBadge: build.mutation(createCallableMutation('setMemberBadge')),
+    previewRosterImport: build.mutation(
+      createCallableMutation('previewRosterImport', BULK_CALL_OPTIONS),
+    ),
+    importRoster: build.mutation({
+      ...createCallableMutation('importRoster', BULK_CALL_OPTIONS),
+      invalidatesTags: ['Roster'],
+    }),
+    exportRoster: build.mutation(createCallableMutation('exportRoster', BULK_CALL_OPTIONS)),
+    getRosterImportProgress: build.query(
+      createSubscription({
+        observe: (firestore) =>
+          observeDocument(doc(firestore, ROSTER_IMPORT_PROGRESS_PATH), rosterImportProgressSchema),
+      }),
+    ),
+    getOrganizationSettings: build.query(
+      createSubscription({
+        observe: (firestore) =>
+          observeDocument(doc(firestore, ORGANIZATION_SETTINGS_PATH), organizationSettingsSchema),
+      }),
+    ),
+    setSignUpPolicy: build.mutation(createCallableMutation('setSignUpPolicy')),
+  }),
+});

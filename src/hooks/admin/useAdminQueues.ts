@@ -1,0 +1,22 @@
+import type { DeletionRequest, Report } from '@clubroom/domain';
+import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
+import { deletionApi } from '../../api/deletion.api';
+import { reportsApi } from '../../api/reports.api';
+import type { MemberArgument } from '../../api/StoreServices';
+import { useAccount } from '../useAccount';
+import { useSubscription, type Subscription } from '../useSubscription';
+
+function useAdminArgument(): MemberArgument | SkipToken {
+  const { id, isOrganizationAdmin } = useAccount();
+  return isOrganizationAdmin ? { memberId: id } : skipToken;
+}
+
+/** Returns the open reports about other members, oldest first. */
+export function useReports(): Subscription<Report[]> {
+  return useSubscription(reportsApi.endpoints.listReports, useAdminArgument());
+}
+
+/** Returns the pending deletion requests, earliest due date first. */
+export function useDeletionRequests(): Subscription<DeletionRequest[]> {
+  return useSubscription(deletionApi.endpoints.listDeletionRequests, useAdminArgument());
+}
