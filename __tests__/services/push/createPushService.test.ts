@@ -1,0 +1,93 @@
+import * as Notifications from 'expo-notifications';
+import { createPushService } from '../../../src/services/device/createPushService';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const notifications = jest.mocked(Notifications);
+const target = { type: 'channel', id: 'channel-1' } as const;
+
+function buildNotification(data: object, identifier = 'notification-1') {
+  return { request: { identifier, content: { data } } } as Notifications.Notification;
+}
+
+function buildResponse(data: object) {
+  return { actionIdentifier: 'default', notification: buildNotification(data) };
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('register creates the Android channel and returns the native token', async () => {
+  notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'fcm-token' });
+
+  expect(await createPushService().register()).toEqual({ platform: 'android', token: 'fcm-token' });
+  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
+    'default',
+    expect.objectContaining({ importance: 6 }),
+  );
+});
+
+test('onTokenChange reports a rotated token', () => {
+  const listener = jest.fn();
+  createPushService().onTokenChange(listener);
+
+  notifications.addPushTokenListener.mock.lastCall?.[0]({ type: 'ios', data: 'apns-token' });
+
+  expect(listener).toHaveBeenCalledWith({ platform: 'ios', token: 'apns-token' });
+});
+
+test.each([true, false])('onReceive applies the listener result %s', async (shouldShow) => {
+  const listener = jest.fn(() => shouldShow);
+  createPushService().onReceive(listener);
+
+  const handler = notifications.setNotificationHandler.mock.lastCall?.[0];
+
+  expect(await handler?.handleNotification(buildNotification(target))).toMatchObject({
+    shouldShowBanner: shouldShow,
+    shouldShowList: shouldShow,
+    shouldPlaySound: shouldShow,
+  });
+  expect(listener).toHaveBeenCalledWith(target);
+});
+
+test('onOpen reports and clears the push that launched the app', () => {
+  notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse(target));
+  const listener = jest.fn();
+
+  createPushService().onOpen(listener);
+
+  expect(listener.mock.calls).toEqual([[target]]);
+  expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('onOpen reports later taps and skips an unknown target', () => {
+  const listener = jest.fn();
+  createPushService().onOpen(listener);
+  const emitResponse = notifications.addNotificationResponseReceivedListener.mock.lastCall?.[0];
+
+  emitResponse?.(buildResponse({ type: 'poll', id: 'poll-1' }));
+  emitResponse?.(buildResponse(target));
+
+  expect(listener.mock.calls).toEqual([[target]]);
+});
+
+test("dismiss removes only the target's notifications", async () => {
+  notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    buildNotification(target, 'matching'),
+    buildNotification({ ...target, id: 'channel-2' }, 'other'),
+  ]);
+
+  await createPushService().dismiss(target);
+
+  expect(notifications.dismissNotificationAsync.mock.calls).toEqual([['matching']]);
+});
