@@ -25,6 +25,8 @@ export const draftAttachmentSchema = attachmentSchema.extend({
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type DraftAttachment = z.infer<typeof draftAttachmentSchema>;
+/** An uploaded attachment. In a queued message it still has its `localUri`. */
+export type StoredAttachment = Attachment & { localUri?: string | null };
 export type AttachmentKind = Attachment['kind'];
 export type AttachmentOwnerType = 'post' | 'comment' | 'message';
 

@@ -12,6 +12,10 @@ export function getFileExtension(fileName: string): string {
   return EXTENSION_PATTERN.exec(fileName)?.[1] ?? '';
 }
 
+export function replaceFileExtension(fileName: string, extension: string): string {
+  return `${fileName.replace(EXTENSION_PATTERN, '')}.${extension}`;
+}
+
 /** Returns `fileName` as one visible path segment that is safe to display and to create. */
 export function sanitizeFileName(fileName: string): string {
   const visibleName = fileName

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** Every photo, thumbnail and avatar is re-encoded to this type. */
-export const PHOTO_MIME = 'image/jpeg';
+/** Every photo, thumbnail and avatar is re-encoded to one of these. WebP keeps transparency. */
+export const PHOTO_MIMES = ['image/jpeg', 'image/webp'];
 export const PDF_MIME = 'application/pdf';
 export const BINARY_MIME = 'application/octet-stream';
 

@@ -3,3 +3,4 @@ export * from './fileName';
 export * from './fileType';
 export * from './mediaCallables';
 export * from './mediaUrl';
+export * from './validateFile';

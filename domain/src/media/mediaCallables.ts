@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { contentPathSchema } from '../content';
 import { MAX_FILE_SIZE_BYTES } from '../limits';
-import { mimeSchema, PHOTO_MIME } from './fileType';
+import { mimeSchema, PHOTO_MIMES } from './fileType';
 
 export const MEDIA_ERROR_CODES = [
   'file_too_large',
@@ -37,7 +37,7 @@ export const mediaCallables = {
       }),
       z.object({
         namespace: z.literal('avatars'),
-        mime: mimeSchema.pipe(z.literal(PHOTO_MIME)),
+        mime: z.enum(PHOTO_MIMES),
         sizeBytes: createSizeSchema(MAX_AVATAR_SIZE_BYTES),
       }),
     ]),

@@ -1,6 +1,12 @@
+import { createCallable } from '../core/createCallable';
 import type { FunctionExports } from '../core/FunctionExports';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { createDownloadUrls } from './createDownloadUrls';
+import { createUploadUrl } from './createUploadUrl';
 
-export function createMediaFunctions(_context: FunctionsContext): FunctionExports {
-  return {};
+export function createMediaFunctions(context: FunctionsContext): FunctionExports {
+  return {
+    createUploadUrl: createCallable(context, 'createUploadUrl', createUploadUrl),
+    createDownloadUrls: createCallable(context, 'createDownloadUrls', createDownloadUrls),
+  };
 }

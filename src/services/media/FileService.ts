@@ -1,11 +1,12 @@
 import type { PickedFile } from './LocalFile';
 
-export interface DownloadRequest {
-  downloadUrl: string;
-  /** Identifies the cached copy. */
-  objectKey: string;
+interface DownloadRequest {
+  /** The stable reference, which identifies the cached copy. */
+  url: string;
+  /** Called only if there is no cached copy. */
+  getDownloadUrl: () => Promise<string>;
   fileName: string;
-  onProgress: (fraction: number) => void;
+  onProgress: (receivedBytes: number) => void;
   signal: AbortSignal;
 }
 
@@ -19,6 +20,10 @@ export interface FileService {
   /** Hands the file at `uri` to the system, to open or save. */
   shareFile: (file: { uri: string; fileName: string; mime: string }) => Promise<void>;
   shareTextFile: (file: { text: string; fileName: string; mime: string }) => Promise<void>;
-  /** Deletes downloaded files and cached images. */
-  clearCache: () => Promise<void>;
+  /** Returns the local URI of the image cached under the stable reference `url`, or null. */
+  findCachedImage: (url: string) => Promise<string | null>;
+  /** Deletes cached images and downloaded files. */
+  clearDownloads: () => Promise<void>;
+  /** Deletes the copies of picked and recorded files, which drafts refer to. */
+  clearPickedFiles: () => Promise<void>;
 }

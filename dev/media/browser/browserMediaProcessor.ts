@@ -1,0 +1,29 @@
+import { DomainError } from '@clubroom/domain';
+import { encodeImage, encodePhoto } from '../../../src/services/device/media/encodeImage';
+import type { MediaProcessor } from '../../../src/services/media/MediaProcessor';
+import { eraseVideoMetadata } from '../../../src/services/media/video/eraseVideoMetadata';
+import { createMemoryFile } from '../createMemoryFile';
+import { browserFileService } from './browserFileService';
+
+export const browserMediaProcessor: MediaProcessor = {
+  encodePhoto,
+
+  async removeVideoMetadata({ uri, mime }) {
+    const bytes = new Uint8Array(await browserFileService.readBytes(uri));
+    eraseVideoMetadata(createMemoryFile(bytes));
+    return { uri: URL.createObjectURL(new Blob([bytes], { type: mime })), mime };
+  },
+
+  async extractVideoFrame({ uri }, variant) {
+    const video = Object.assign(document.createElement('video'), { src: uri, muted: true });
+    await new Promise((resolve, reject) => {
+      // A detached element has a drawable frame only after a seek.
+      video.onloadeddata = () => (video.currentTime = 0);
+      video.onseeked = resolve;
+      video.onerror = () => reject(new DomainError('unsupported_video', video.error?.message));
+    });
+    const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
+    canvas.getContext('2d')?.drawImage(video, 0, 0);
+    return encodeImage(URL.createObjectURL(await canvas.convertToBlob()), variant);
+  },
+};

@@ -1,0 +1,85 @@
+import { AnnotationMode, getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
+import type { PdfEvent, PdfOptions } from '../src/services/media/pdfPage';
+
+/** Defined by build.ts. `RESOURCES` maps the file name of a font or CMap to its Base64 content. */
+declare const WORKER_SOURCE: string;
+declare const RESOURCES: Record<string, string>;
+/** Injected by react-native-webview. */
+declare const ReactNativeWebView: { postMessage: (message: string) => void };
+
+/** The viewer keeps 10 pages rendered, which must stay below WebKit's canvas memory limit. */
+const MAX_CANVAS_PIXELS = 4_000_000;
+
+function postEvent(event: PdfEvent): void {
+  ReactNativeWebView.postMessage(JSON.stringify(event));
+}
+
+function readResource(fileName: string): Uint8Array {
+  const base64 = RESOURCES[fileName];
+  if (base64 === undefined) throw new Error(`fileName ${fileName} is not bundled`);
+  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+}
+
+class BundledCMapFactory {
+  async fetch({ name }: { name: string }): Promise<unknown> {
+    return { cMapData: readResource(`${name}.bcmap`), isCompressed: true };
+  }
+}
+
+class BundledFontFactory {
+  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    return readResource(filename);
+  }
+}
+
+async function renderPdf({ downloadUrl, backgroundColor }: PdfOptions): Promise<void> {
+  document.body.style.backgroundColor = backgroundColor;
+  const container = document.querySelector('div');
+  if (container === null) throw new Error('The page has no container element');
+
+  const workerUrl = URL.createObjectURL(new Blob([WORKER_SOURCE], { type: 'text/javascript' }));
+  GlobalWorkerOptions.workerPort = new Worker(workerUrl);
+
+  const eventBus = new EventBus();
+  const linkService = new PDFLinkService({ eventBus, ignoreDestinationZoom: true });
+  linkService.externalLinkEnabled = false;
+  const viewer = new PDFViewer({
+    container,
+    eventBus,
+    linkService,
+    annotationMode: AnnotationMode.ENABLE,
+    maxCanvasPixels: MAX_CANVAS_PIXELS,
+    removePageBorders: true,
+  });
+  linkService.setViewer(viewer);
+
+  const postPageEvent = (): void =>
+    postEvent({ type: 'page', pageNumber: viewer.currentPageNumber, pageCount: viewer.pagesCount });
+  eventBus.on('pagechanging', postPageEvent);
+  eventBus.on('pagesinit', () => {
+    new ResizeObserver(() => {
+      viewer.currentScaleValue = 'page-width';
+      viewer.update();
+    }).observe(container);
+    postPageEvent();
+  });
+
+  const pdfDocument = await getDocument({
+    url: downloadUrl,
+    isEvalSupported: false,
+    useWorkerFetch: false,
+    CMapReaderFactory: BundledCMapFactory,
+    StandardFontDataFactory: BundledFontFactory,
+  }).promise;
+  viewer.setDocument(pdfDocument);
+  linkService.setDocument(pdfDocument);
+}
+
+function openPdf(options: PdfOptions): void {
+  renderPdf(options).catch((error: unknown) =>
+    postEvent({ type: 'error', message: String(error) }),
+  );
+}
+
+Object.assign(window, { openPdf });

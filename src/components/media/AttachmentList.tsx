@@ -1,0 +1,54 @@
+import {
+  getDisplayKind,
+  type Attachment,
+  type DraftAttachment,
+  type StoredAttachment,
+} from '@clubroom/domain';
+import { groupBy } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles } from '../../theme';
+import type { AttachmentContextProps } from './attachmentProps';
+import { FileRow } from './FileRow';
+import { PhotoGrid } from './PhotoGrid';
+import { VideoPreview } from './VideoPreview';
+
+interface AttachmentListProps extends AttachmentContextProps {
+  attachments: readonly (Attachment | DraftAttachment)[];
+}
+
+/** The photos, video and files of a post, comment or message. Each opens its viewer. */
+export const AttachmentList = memo(function AttachmentList({
+  attachments,
+  ...contextProps
+}: AttachmentListProps): ReactElement | null {
+  const styles = useStyles();
+  if (attachments.length === 0) return null;
+
+  const stored = attachments.filter(
+    (attachment): attachment is StoredAttachment => attachment.url !== null,
+  );
+  const {
+    photo: photos = [],
+    video: videos = [],
+    file: files = [],
+  } = groupBy(stored, getDisplayKind);
+  const isInBubble = (contextProps.variant ?? 'card') !== 'card';
+
+  return (
+    <View style={[styles.list, isInBubble && stored.length > files.length && styles.bubbleMedia]}>
+      {photos.length > 0 && <PhotoGrid photos={photos} {...contextProps} />}
+      {videos.map((video) => (
+        <VideoPreview key={video.id} attachment={video} {...contextProps} />
+      ))}
+      {files.map((file) => (
+        <FileRow key={file.id} attachment={file} {...contextProps} />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  list: { gap: spacing.sm, maxWidth: sizes.formMaxWidth },
+  bubbleMedia: { width: sizes.touchTarget * 6, maxWidth: '100%' },
+}));

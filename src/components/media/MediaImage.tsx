@@ -1,0 +1,37 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useImageUri, type ImageReference } from '../../hooks/media/useImageUri';
+
+interface MediaImageProps extends ImageReference, Pick<ImageProps, 'style' | 'contentFit'> {
+  /** Without a label the image is decorative. */
+  label?: string;
+  /** Replaces the image after a failure. By default it stays transparent. */
+  renderFailure?: (retry: () => void) => ReactNode;
+}
+
+/** Shows a stored image. It is transparent until loaded, so its parent draws the placeholder. */
+export function MediaImage({
+  url,
+  documentPath,
+  localUri,
+  label,
+  renderFailure,
+  ...imageProps
+}: MediaImageProps): ReactNode {
+  const { uri, hasFailed, reportFailure, retry } = useImageUri({ url, documentPath, localUri });
+  if (hasFailed && renderFailure) return renderFailure(retry);
+
+  // The local original differs from the stored object, so it must not take the object's cache key.
+  const cacheKey = url === null || uri === localUri ? undefined : url;
+  return (
+    <Image
+      {...imageProps}
+      source={uri === undefined ? null : { uri, cacheKey }}
+      recyclingKey={localUri ?? url}
+      cachePolicy="memory-disk"
+      accessible={label !== undefined}
+      accessibilityLabel={label ?? ''}
+      onError={reportFailure}
+    />
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  ATTACHMENT_LIMITS,
+  getRemainingAttachmentCount,
+  type AttachmentKind,
+} from '@clubroom/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PickedFile } from '../../services/media/LocalFile';
+import type { PermissionKind } from '../../services/media/PermissionService';
+import type { IconName } from '../../types/icon';
+import { showErrorToast } from '../../utils/toast';
+import { useServices } from '../useServices';
+import type { AttachmentUploads } from './useAttachmentUploads';
+import { usePermissionRequest } from './usePermissionRequest';
+
+interface AttachmentSource {
+  name: 'choosePhotos' | 'takePhoto' | 'chooseVideo' | 'recordVideo' | 'chooseFiles';
+  icon: IconName;
+  kind: AttachmentKind;
+  permissions: PermissionKind[];
+  pickFiles: (maxCount: number) => Promise<PickedFile[]>;
+}
+
+interface Recorder {
+  /** Receives null if the member closes the recorder without a video. */
+  onClose: (video: PickedFile | null) => void;
+}
+
+interface AttachmentSources {
+  actions: {
+    label: string;
+    icon: IconName;
+    requiresConnection: true;
+    onPress: () => Promise<void>;
+  }[];
+  /** The props of the `VideoRecorder` while it is open, else null. */
+  recorder: Recorder | null;
+}
+
+/** Returns one action for each source of the attachment kinds that `uploads` accepts. */
+export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSources {
+  const { t } = useTranslation();
+  const { files, mediaPicker } = useServices();
+  const requestPermission = usePermissionRequest();
+  const [recorder, setRecorder] = useState<Recorder | null>(null);
+
+  async function recordVideo(): Promise<PickedFile[]> {
+    const video = await new Promise<PickedFile | null>((onClose) => setRecorder({ onClose }));
+    setRecorder(null);
+    return video ? [video] : [];
+  }
+
+  const sources: AttachmentSource[] = [
+    {
+      name: 'choosePhotos',
+      icon: 'images-outline',
+      kind: 'photo',
+      permissions: ['photos'],
+      pickFiles: (maxCount) => mediaPicker.pickPhotos('library', maxCount),
+    },
+    {
+      name: 'takePhoto',
+      icon: 'camera-outline',
+      kind: 'photo',
+      permissions: ['camera'],
+      pickFiles: () => mediaPicker.pickPhotos('camera', 1),
+    },
+    {
+      name: 'chooseVideo',
+      icon: 'film-outline',
+      kind: 'video',
+      permissions: ['photos'],
+      pickFiles: mediaPicker.pickVideo,
+    },
+    {
+      name: 'recordVideo',
+      icon: 'videocam-outline',
+      kind: 'video',
+      permissions: ['camera', 'microphone'],
+      pickFiles: recordVideo,
+    },
+    {
+      name: 'chooseFiles',
+      icon: 'document-attach-outline',
+      kind: 'file',
+      permissions: [],
+      pickFiles: () => files.pickFiles({ isMultiple: true }),
+    },
+  ];
+
+  async function attachFromSource({
+    kind,
+    permissions,
+    pickFiles,
+  }: AttachmentSource): Promise<void> {
+    const remainingCount = getRemainingAttachmentCount(
+      uploads.ownerType,
+      uploads.attachments,
+      kind,
+    );
+    if (remainingCount === 0) return uploads.showLimit(kind);
+    for (const permission of permissions) {
+      if (!(await requestPermission(permission))) return;
+    }
+    uploads.addFiles(kind, await pickFiles(remainingCount));
+  }
+
+  return {
+    recorder,
+    actions: sources
+      .filter(({ kind }) => ATTACHMENT_LIMITS[uploads.ownerType][kind] > 0)
+      .map((source) => ({
+        label: t(`media.sources.${source.name}`),
+        icon: source.icon,
+        requiresConnection: true,
+        onPress: () => attachFromSource(source).catch(showErrorToast),
+      })),
+  };
+}

@@ -1,0 +1,114 @@
+import {
+  ATTACHMENT_LIMITS,
+  getRemainingAttachmentCount,
+  orderAttachments,
+  validateFile,
+  type AttachmentKind,
+  type AttachmentOwnerType,
+  type DraftAttachment,
+} from '@clubroom/domain';
+import { partition } from 'es-toolkit';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
+import { selectUpload, uploadRemoved } from '../../reducers/uploads.reducer';
+import type { PickedFile } from '../../services/media/LocalFile';
+import { startUploads } from '../../store/startUploads';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useServices } from '../useServices';
+import { applyUpload, createDraftAttachment } from './draftAttachments';
+
+interface AttachmentUploadOptions {
+  ownerType: AttachmentOwnerType;
+  attachments: readonly DraftAttachment[];
+  onChange: (attachments: DraftAttachment[]) => void;
+}
+
+export interface AttachmentUploads extends Omit<AttachmentUploadOptions, 'onChange'> {
+  /** False while an attachment is uploading or has failed. */
+  isComplete: boolean;
+  /** Adds and uploads the valid `files` that fit, and tells the member about the others. */
+  addFiles: (kind: AttachmentKind, files: PickedFile[]) => void;
+  removeAttachment: (id: string) => void;
+  retryUploads: (attachments: readonly DraftAttachment[]) => void;
+  showLimit: (kind: AttachmentKind) => void;
+}
+
+/**
+ * Uploads each of `attachments` that has no `url` and passes the results to `onChange`. The store
+ * runs the uploads, so they outlive the screen, and a restored draft resumes where it stopped.
+ */
+export function useAttachmentUploads(options: AttachmentUploadOptions): AttachmentUploads {
+  const { ownerType, attachments } = options;
+  const { t } = useTranslation();
+  const { generateId } = useServices();
+  const dispatch = useAppDispatch();
+
+  // Uploads complete while a picker is open, so a change applies to the list as it is by then.
+  const latestOptionsRef = useRef(options);
+  useLayoutEffect(() => {
+    latestOptionsRef.current = options;
+  });
+
+  function changeAttachments(changed: readonly DraftAttachment[]): void {
+    const ordered = orderAttachments(changed);
+    latestOptionsRef.current = { ...latestOptionsRef.current, attachments: ordered };
+    latestOptionsRef.current.onChange(ordered);
+  }
+
+  useEffect(() => dispatch(startUploads(attachments, undefined)), [attachments, dispatch]);
+
+  // Progress is not selected here, so it does not render the calling screen.
+  const completedUploads = useAppSelector(
+    (state) =>
+      Object.fromEntries(
+        attachments
+          .filter(({ id, url }) => url === null && selectUpload(state, id)?.status === 'complete')
+          .map(({ id }) => [id, selectUpload(state, id)]),
+      ),
+    shallowEqual,
+  );
+  const applyUploads = useEffectEvent((uploads: typeof completedUploads) => {
+    const current = latestOptionsRef.current.attachments;
+    changeAttachments(current.map((attachment) => applyUpload(attachment, uploads[attachment.id])));
+  });
+  useEffect(() => {
+    if (Object.keys(completedUploads).length > 0) applyUploads(completedUploads);
+  }, [completedUploads]);
+
+  function showLimit(kind: AttachmentKind): void {
+    showToast(t(`media.limits.${kind}`, { count: ATTACHMENT_LIMITS[ownerType][kind] }));
+  }
+
+  return {
+    ownerType,
+    attachments,
+    isComplete: attachments.every(({ url }) => url !== null),
+    showLimit,
+
+    addFiles(kind, files) {
+      const current = latestOptionsRef.current.attachments;
+      const remainingCount = getRemainingAttachmentCount(ownerType, current, kind);
+      const [validFiles, [invalidFile]] = partition(
+        files,
+        (file) => validateFile(file, kind) === null,
+      );
+      if (invalidFile) showErrorToast({ code: validateFile(invalidFile, kind) });
+      else if (validFiles.length > remainingCount) showLimit(kind);
+      const added = validFiles
+        .slice(0, remainingCount)
+        .map((file) => createDraftAttachment(generateId(), kind, file));
+      if (added.length > 0) changeAttachments([...current, ...added]);
+    },
+
+    removeAttachment(id) {
+      changeAttachments(
+        latestOptionsRef.current.attachments.filter((attachment) => attachment.id !== id),
+      );
+      dispatch(uploadRemoved({ id }));
+    },
+
+    retryUploads: (failedAttachments) => dispatch(startUploads(failedAttachments, 'failed')),
+  };
+}

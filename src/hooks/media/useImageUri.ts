@@ -1,0 +1,48 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { IMAGE_URI_MAX_AGE_SECONDS, useGetImageUriQuery } from '../../api/media.api';
+import { useIsOnline } from '../useIsOnline';
+
+export interface ImageReference {
+  /** Null until the upload completes. */
+  url: string | null;
+  documentPath?: string;
+  /** Preferred to `url` for as long as it loads. */
+  localUri?: string | null;
+}
+
+interface ImageUri {
+  uri: string | undefined;
+  hasFailed: boolean;
+  reportFailure: () => void;
+  retry: () => void;
+}
+
+export function useImageUri({ url, documentPath, localUri }: ImageReference): ImageUri {
+  const isOnline = useIsOnline();
+  const [failedUris, setFailedUris] = useState<readonly (string | undefined)[]>([]);
+  const isLocal = !!localUri && !failedUris.includes(localUri);
+  const { currentData, isError, isUninitialized, refetch } = useGetImageUriQuery(
+    isLocal || url === null ? skipToken : { url, documentPath },
+    { refetchOnMountOrArgChange: IMAGE_URI_MAX_AGE_SECONDS },
+  );
+  const uri = isLocal ? localUri : currentData;
+  const hasFailed = uri === undefined ? isError : failedUris.includes(uri);
+
+  function retry(): void {
+    setFailedUris([]);
+    if (!isUninitialized) void refetch();
+  }
+
+  const retryIfFailed = useEffectEvent(() => hasFailed && retry());
+  useEffect(() => {
+    if (isOnline) retryIfFailed();
+  }, [isOnline]);
+
+  return {
+    uri: hasFailed ? undefined : uri,
+    hasFailed,
+    reportFailure: () => setFailedUris((uris) => [...uris, uri]),
+    retry,
+  };
+}

@@ -1,0 +1,70 @@
+import { DomainError, parseMediaUrl, sanitizeFileName } from '@clubroom/domain';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
+import type { FileService } from '../../media/FileService';
+import { getExistingFile } from './getExistingFile';
+import { pickFiles } from './pickFiles';
+
+const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
+/** The pickers, the camera and the image encoder write their copies to these cache directories. */
+const PICKED_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+/** `sanitizeFileName` never returns a leading dot, so this name cannot collide. */
+const PARTIAL_FILE_NAME = '.partial';
+
+function createCacheFile(directoryName: string, fileName: string): File {
+  const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, directoryName);
+  directory.create({ intermediates: true, idempotent: true });
+  return new File(directory, sanitizeFileName(fileName));
+}
+
+function deleteCacheDirectory(directoryName: string): void {
+  const directory = new Directory(Paths.cache, directoryName);
+  if (directory.exists) directory.delete();
+}
+
+const shareFile: FileService['shareFile'] = ({ uri, fileName, mime }) =>
+  shareAsync(uri, { mimeType: mime, dialogTitle: fileName });
+
+export const deviceFileService: FileService = {
+  pickFiles,
+  shareFile,
+  readBytes: async (uri) => getExistingFile(uri).bytes(),
+
+  async downloadFile({ url, getDownloadUrl, fileName, onProgress, signal }) {
+    const object = parseMediaUrl(url);
+    if (object === null) throw new DomainError('not_found', `url ${url} is not a media reference`);
+    const file = createCacheFile(object.objectKey.replaceAll('/', '_'), fileName);
+    if (file.exists) return file.uri;
+
+    // Android leaves an interrupted download at its destination, where it would pass as complete.
+    const partialFile = new File(file.parentDirectory, PARTIAL_FILE_NAME);
+    await File.downloadFileAsync(await getDownloadUrl(), partialFile, {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+    }).catch((error: unknown) => {
+      throw new DomainError('download_failed', String(error));
+    });
+    await partialFile.move(file);
+    return file.uri;
+  },
+
+  async shareTextFile({ text, fileName, mime }) {
+    const file = createCacheFile('exports', fileName);
+    file.write(text);
+    await shareFile({ uri: file.uri, fileName, mime });
+  },
+
+  async findCachedImage(url) {
+    const path = await Image.getCachePathAsync(url);
+    return path && `file://${path}`;
+  },
+
+  async clearDownloads() {
+    deleteCacheDirectory(DOWNLOAD_DIRECTORY_NAME);
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+
+  clearPickedFiles: async () => PICKED_DIRECTORY_NAMES.forEach(deleteCacheDirectory),
+};

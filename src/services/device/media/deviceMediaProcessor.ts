@@ -1,0 +1,59 @@
+import { DomainError, SECOND_MS } from '@clubroom/domain';
+import { withTimeout } from 'es-toolkit';
+import { FileMode } from 'expo-file-system';
+import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import type { MediaProcessor } from '../../media/MediaProcessor';
+import { eraseVideoMetadata } from '../../media/video/eraseVideoMetadata';
+import { encodeImage, encodePhoto } from './encodeImage';
+import { getExistingFile } from './getExistingFile';
+
+const VIDEO_LOAD_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** On iOS a player returns no thumbnails until its source has loaded. */
+function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status, error }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new DomainError('unsupported_video', error?.message));
+    });
+    player.replaceAsync(uri).catch(reject);
+  });
+}
+
+export const deviceMediaProcessor: MediaProcessor = {
+  encodePhoto,
+
+  /** Edits in place: the picker and the camera both return a copy in the app's cache. */
+  async removeVideoMetadata(video) {
+    const file = getExistingFile(video.uri);
+    const handle = file.open(FileMode.ReadWrite);
+    try {
+      eraseVideoMetadata({
+        sizeBytes: file.size,
+        readBytes(offset, length) {
+          handle.offset = offset;
+          return handle.readBytes(length);
+        },
+        writeBytes(offset, bytes) {
+          handle.offset = offset;
+          handle.writeBytes(bytes);
+        },
+      });
+      return video;
+    } finally {
+      handle.close();
+    }
+  },
+
+  async extractVideoFrame({ uri }, variant) {
+    const player = createVideoPlayer(null);
+    try {
+      await withTimeout(() => loadVideo(player, uri), VIDEO_LOAD_TIMEOUT_MS);
+      const [frame] = await player.generateThumbnailsAsync([0]);
+      if (frame === undefined) throw new DomainError('unsupported_video', 'no frame at time 0');
+      return await encodeImage(frame, variant).finally(() => frame.release());
+    } finally {
+      player.release();
+    }
+  },
+};

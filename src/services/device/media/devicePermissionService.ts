@@ -1,0 +1,29 @@
+import type { PermissionResponse } from 'expo';
+import { getCalendarPermissionsAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Camera } from 'expo-camera';
+import {
+  getMediaLibraryPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
+import type { PermissionKind, PermissionService } from '../../media/PermissionService';
+
+type PermissionMethods = Record<'get' | 'request', () => Promise<PermissionResponse>>;
+
+const METHODS_BY_KIND: Record<PermissionKind, PermissionMethods> = {
+  camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+  microphone: {
+    get: Camera.getMicrophonePermissionsAsync,
+    request: Camera.requestMicrophonePermissionsAsync,
+  },
+  photos: { get: getMediaLibraryPermissionsAsync, request: requestMediaLibraryPermissionsAsync },
+  calendar: { get: getCalendarPermissionsAsync, request: requestCalendarPermissionsAsync },
+  notifications: { get: getPermissionsAsync, request: requestPermissionsAsync },
+};
+
+export const devicePermissionService: PermissionService = {
+  getStatus: async (kind) => (await METHODS_BY_KIND[kind].get()).status,
+  request: async (kind) => (await METHODS_BY_KIND[kind].request()).status,
+  openSettings: () => Linking.openSettings(),
+};

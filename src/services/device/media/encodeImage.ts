@@ -1,0 +1,58 @@
+import { DomainError } from '@clubroom/domain';
+import { Mutex } from 'es-toolkit';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { LocalFile, LocalImage } from '../../media/LocalFile';
+import type { ImageVariant } from '../../media/MediaProcessor';
+
+type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
+
+const COMPRESSION_QUALITY = 0.8;
+/** JPEG would fill the transparent pixels of these types with black. */
+const TRANSPARENT_MIMES = ['image/png', 'image/webp', 'image/gif'];
+
+/** A decoded 48-megapixel photo takes about 200 MB, so only one is decoded at a time. */
+const decoderMutex = new Mutex();
+
+/** Decodes `source`, which applies its EXIF orientation, and encodes only its pixels. */
+export async function encodeImage(
+  source: ImageSource,
+  { maxEdgePx, isSquare = false }: ImageVariant,
+  format: SaveFormat = SaveFormat.JPEG,
+): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(source);
+  const nativeObjects: { release: () => void }[] = [context];
+  try {
+    const original = await context.renderAsync();
+    nativeObjects.push(original);
+    const shortEdge = Math.min(original.width, original.height);
+    const { width, height } = isSquare ? { width: shortEdge, height: shortEdge } : original;
+    if (isSquare) {
+      const originX = Math.floor((original.width - width) / 2);
+      const originY = Math.floor((original.height - height) / 2);
+      context.crop({ originX, originY, width, height });
+    }
+    const scale = maxEdgePx / Math.max(width, height);
+    if (scale < 1) {
+      const scaleEdge = (edgePx: number): number => Math.max(Math.round(edgePx * scale), 1);
+      context.resize({ width: scaleEdge(width), height: scaleEdge(height) });
+    }
+    const rendered = await context.renderAsync();
+    nativeObjects.push(rendered);
+    const saved = await rendered.saveAsync({ format, compress: COMPRESSION_QUALITY });
+    return { uri: saved.uri, width: saved.width, height: saved.height, mime: `image/${format}` };
+  } finally {
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
+  }
+}
+
+export async function encodePhoto(file: LocalFile, variant: ImageVariant): Promise<LocalImage> {
+  const format = TRANSPARENT_MIMES.includes(file.mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
+  await decoderMutex.acquire();
+  try {
+    return await encodeImage(file.uri, variant, format);
+  } catch (error) {
+    throw new DomainError('unsupported_photo', `cannot encode ${file.mime}: ${String(error)}`);
+  } finally {
+    decoderMutex.release();
+  }
+}

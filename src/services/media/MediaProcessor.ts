@@ -1,0 +1,17 @@
+import type { LocalFile, LocalImage } from './LocalFile';
+
+export interface ImageVariant {
+  /** Images are scaled down to this longest edge, never up. */
+  maxEdgePx: number;
+  /** Crops to the central square. */
+  isSquare?: boolean;
+}
+
+export interface MediaProcessor {
+  /** Writes an upright copy of `file` without metadata. Throws `unsupported_photo`. */
+  encodePhoto: (file: LocalFile, variant: ImageVariant) => Promise<LocalImage>;
+  /** Returns the video without location metadata. Throws `unsupported_video`. */
+  removeVideoMetadata: (file: LocalFile) => Promise<LocalFile>;
+  /** Writes the first frame of the video as an image. */
+  extractVideoFrame: (file: LocalFile, variant: ImageVariant) => Promise<LocalImage>;
+}

@@ -1,0 +1,90 @@
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { differenceBy, Semaphore } from 'es-toolkit';
+import { toAppError } from '../../api/core/toAppError';
+import type { RootState } from '../../reducers';
+import { draftChanged, selectDraft } from '../../reducers/drafts.reducer';
+import {
+  appStopped,
+  groupsLost,
+  memberChanged,
+  selectAccount,
+  selectSession,
+} from '../../reducers/session.reducer';
+import {
+  uploadChanged,
+  uploadRemoved,
+  uploadRequested,
+  type UploadState,
+} from '../../reducers/uploads.reducer';
+import { uploadMedia } from '../../services/media/uploadMedia';
+import type { AppStartListening } from '../storeTypes';
+
+const MAX_CONCURRENT_UPLOAD_COUNT = 3;
+
+const isSessionEnd = isAnyOf(memberChanged, appStopped);
+const isUploadReplacement = isAnyOf(uploadRemoved, uploadRequested);
+
+function hasLostAccess(action: UnknownAction, state: RootState, previousState: RootState): boolean {
+  const isSuspended = (rootState: RootState): boolean =>
+    selectAccount(rootState)?.status === 'suspended';
+  return (
+    groupsLost.match(action) ||
+    (memberChanged.match(action) && selectSession(previousState).memberId !== null) ||
+    (isSuspended(state) && !isSuspended(previousState))
+  );
+}
+
+export function registerMediaListeners(startListening: AppStartListening): void {
+  const uploadSlots = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);
+
+  startListening({
+    actionCreator: uploadRequested,
+    effect: async ({ payload: { id, ...request } }, { dispatch, extra }) => {
+      const controller = new AbortController();
+      const { signal } = controller;
+      const stopListening = startListening({
+        predicate: (action) =>
+          isSessionEnd(action) || (isUploadReplacement(action) && action.payload.id === id),
+        effect: () => controller.abort(),
+      });
+
+      function publishState(upload: UploadState): void {
+        if (!signal.aborted) dispatch(uploadChanged({ id, upload }));
+      }
+
+      function publishProgress(fraction: number): void {
+        publishState({ status: 'uploading', percent: Math.floor(fraction * 100) });
+      }
+
+      await uploadSlots.acquire();
+      try {
+        if (signal.aborted) return;
+        publishState({
+          status: 'complete',
+          result: await uploadMedia(extra, request, publishProgress, signal),
+        });
+      } catch (error) {
+        publishState({ status: 'failed', error: toAppError(error) });
+      } finally {
+        uploadSlots.release();
+        stopListening();
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: draftChanged,
+    effect: ({ payload: { key } }, { dispatch, getState, getOriginalState }) => {
+      const previous = selectDraft(getOriginalState(), key).attachments;
+      const current = selectDraft(getState(), key).attachments;
+      differenceBy(previous, current, ({ id }) => id).forEach(({ id }) =>
+        dispatch(uploadRemoved({ id })),
+      );
+    },
+  });
+
+  startListening({
+    predicate: hasLostAccess,
+    effect: (_action, { extra }) => extra.files.clearDownloads(),
+  });
+}
