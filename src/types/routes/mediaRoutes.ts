@@ -1,11 +1,11 @@
-import type { Attachment } from '@clubroom/domain';
+import type { StoredAttachment } from '@clubroom/domain';
 
-export type ViewerPhoto = Pick<Attachment, 'url'> &
-  Partial<Pick<Attachment, 'thumbnailUrl' | 'width' | 'height'>> & { localUri?: string | null };
+/** An attachment, or a profile photo, which is square. */
+export type ViewerPhoto = StoredAttachment | { url: string };
 
 interface AttachmentParams {
   documentPath: string;
-  attachment: Attachment;
+  attachment: StoredAttachment;
 }
 
 export type MediaRoutes = {

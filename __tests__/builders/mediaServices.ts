@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import type { MediaServices } from '../../src/services/media/MediaServices';
+
+const IMAGE_SIZE = { width: 800, height: 600 };
+
+/** Media services without a device: pickers are cancelled, permissions granted, uploads succeed. */
+export function createTestMediaServices(): MediaServices {
+  return {
+    mediaStore: {
+      upload: async ({ mime }, _onProgress, { namespace = 'uploads' } = {}) => ({
+        url: `fake://${namespace}/${randomUUID()}/${randomUUID()}`,
+        mime,
+        sizeBytes: 1000,
+      }),
+      resolveUrls: async (references) =>
+        Object.fromEntries(
+          references.map(({ url }) => [url, url.replace('fake://', 'https://media.example.org/')]),
+        ),
+    },
+    mediaPicker: {
+      pickPhotos: async () => [],
+      pickProfilePhoto: async () => [],
+      pickVideo: async () => [],
+    },
+    mediaProcessor: {
+      encodePhoto: async ({ uri }) => ({ uri, mime: 'image/jpeg', ...IMAGE_SIZE }),
+      removeVideoMetadata: async (file) => file,
+      extractVideoFrame: async ({ uri }) => ({
+        uri: `${uri}.jpg`,
+        mime: 'image/jpeg',
+        ...IMAGE_SIZE,
+      }),
+    },
+    files: {
+      pickFiles: async () => [],
+      readBytes: async () => new Uint8Array(),
+      downloadFile: async ({ fileName }) => `file:///cache/${fileName}`,
+      shareFile: async () => undefined,
+      shareTextFile: async () => undefined,
+      findCachedImage: async () => null,
+      clearDownloads: async () => undefined,
+      clearPickedFiles: async () => undefined,
+    },
+    permissions: {
+      getStatus: async () => 'granted',
+      request: async () => 'granted',
+      openSettings: async () => undefined,
+    },
+    CameraPreview: () => null,
+    PdfView: () => null,
+  };
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { fitContainer } from 'react-native-zoom-toolkit';
+import { Spinner } from '../../../components/common/Spinner';
+import { MediaFailure } from '../../../components/media/MediaFailure';
+import { MediaImage } from '../../../components/media/MediaImage';
+import type { ViewerPhoto } from '../../../types/routes/mediaRoutes';
+import { getAspectRatio } from '../../../utils/media/photoLayout';
+
+interface PhotoPageProps {
+  photo: ViewerPhoto;
+  documentPath: string | undefined;
+  frame: LayoutRectangle;
+  isCurrent: boolean;
+}
+
+/** Layers the photo over its thumbnail, which the list has already cached. */
+export function PhotoPage({ photo, documentPath, frame, isCurrent }: PhotoPageProps): ReactElement {
+  const { t } = useTranslation();
+  const attachment = 'id' in photo ? photo : undefined;
+  const imageProps = {
+    documentPath,
+    contentFit: 'contain',
+    style: StyleSheet.absoluteFill,
+  } as const;
+
+  return (
+    <View aria-hidden={!isCurrent} style={fitContainer(getAspectRatio(attachment ?? {}), frame)}>
+      {attachment?.thumbnailUrl ? (
+        <MediaImage {...imageProps} url={attachment.thumbnailUrl} />
+      ) : (
+        <Spinner color="onMedia" style={StyleSheet.absoluteFill} />
+      )}
+      <MediaImage
+        {...imageProps}
+        url={photo.url}
+        localUri={attachment?.localUri}
+        label={t('media.viewer.photo')}
+        renderFailure={(retry) => (
+          <MediaFailure message={t('media.viewer.photoFailed')} onRetry={retry} />
+        )}
+      />
+    </View>
+  );
+}

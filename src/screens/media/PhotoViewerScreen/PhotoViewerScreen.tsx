@@ -1,0 +1,82 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type LayoutRectangle } from 'react-native';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { IconButton } from '../../../components/common/IconButton';
+import { Screen } from '../../../components/common/Screen';
+import { SaveFileButton } from '../../../components/media/SaveFileButton';
+import { useTheme } from '../../../theme';
+import type { ScreenProps } from '../../../types/navigation';
+import { PhotoPage } from './PhotoPage';
+import { useStyles } from './styles';
+
+const MAX_ZOOM_SCALE = 4;
+
+export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
+  const { photos, initialIndex = 0, documentPath, title } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { spacing } = useTheme();
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(initialIndex);
+  const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const photo = photos[index];
+  const count = photos.length;
+
+  return (
+    <Screen
+      background="mediaBackground"
+      title={
+        title ??
+        (count > 1
+          ? t('media.photoPosition', { position: index + 1, count })
+          : t('media.viewer.photo'))
+      }
+      trailing={
+        photo && 'id' in photo && <SaveFileButton attachment={photo} documentPath={documentPath} />
+      }
+    >
+      <View style={styles.gallery} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+        {frame && (
+          <Gallery
+            ref={galleryRef}
+            data={photos}
+            initialIndex={initialIndex}
+            renderItem={(item, itemIndex) => (
+              <PhotoPage
+                photo={item}
+                documentPath={documentPath}
+                frame={frame}
+                isCurrent={itemIndex === index}
+              />
+            )}
+            maxScale={MAX_ZOOM_SCALE}
+            gap={spacing.lg}
+            windowSize={3}
+            tapOnEdgeToItem={false}
+            onIndexChange={setIndex}
+            onSwipe={(direction) => direction === 'down' && navigation.goBack()}
+          />
+        )}
+        {index > 0 && (
+          <IconButton
+            icon="chevron-back"
+            label={t('media.viewer.previous')}
+            color="onMedia"
+            onPress={() => galleryRef.current?.setIndex(index - 1)}
+            style={styles.previousButton}
+          />
+        )}
+        {index < count - 1 && (
+          <IconButton
+            icon="chevron-forward"
+            label={t('media.viewer.next')}
+            color="onMedia"
+            onPress={() => galleryRef.current?.setIndex(index + 1)}
+            style={styles.nextButton}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}

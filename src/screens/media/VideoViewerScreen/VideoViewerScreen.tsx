@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AttachmentViewer } from '../../../components/media/AttachmentViewer';
+import { VideoPlayer } from '../../../components/media/VideoPlayer';
+import type { ScreenProps } from '../../../types/navigation';
+
+export function VideoViewerScreen({ route }: ScreenProps<'VideoViewer'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AttachmentViewer
+      {...route.params}
+      title={t('media.video')}
+      failureMessage={t('media.viewer.videoFailed')}
+    >
+      {(downloadUrl, reportFailure) => <VideoPlayer uri={downloadUrl} onError={reportFailure} />}
+    </AttachmentViewer>
+  );
+}
