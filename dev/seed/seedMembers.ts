@@ -1,8 +1,49 @@
+import { DAY_MS, getJoinedAt, normalizeSearchText } from '@clubroom/domain';
+import { range } from 'es-toolkit';
+import {
+  FAMILY_NAMES,
+  FEATURED_PROFILES,
+  GIVEN_NAMES,
+  INTERESTS,
+  INTRODUCTIONS,
+  type SampleProfile,
+} from './sampleProfiles';
 import { createTestMembers, type TestMember } from './testMembers';
 
-const DISPLAY_NAMES = ['Ada Sample', 'Tom Tester', 'Renée Example', 'Søren Tester', 'Kofi Example'];
+const GENERATED_MEMBER_COUNT = 133;
+/** Members who joined before the sample organization adopted the app gave only a join year. */
+const APP_AGE_DAYS = 1200;
+
+function getCyclicItem(items: string[], index: number): string {
+  return items[index % items.length] ?? '';
+}
+
+/** The lists have coprime lengths, so no name repeats. */
+function generateProfile(index: number): SampleProfile {
+  const isNewcomer = index % 12 === 0;
+  const hasBio = index % 5 !== 4;
+  return {
+    displayName: `${getCyclicItem(GIVEN_NAMES, index)} ${getCyclicItem(FAMILY_NAMES, index)}`,
+    bio: hasBio ? `${getCyclicItem(INTRODUCTIONS, index)} ${getCyclicItem(INTERESTS, index)}` : '',
+    joinedDaysAgo: isNewcomer ? 11 + index / 2 : 120 + ((index * 37) % 97) ** 2,
+  };
+}
+
+function toMemberOverrides({ joinedDaysAgo, ...profile }: SampleProfile): Partial<TestMember> {
+  const joinYear = new Date(Date.now() - joinedDaysAgo * DAY_MS).getUTCFullYear();
+  const createdAt = Date.now() - Math.min(joinedDaysAgo, APP_AGE_DAYS) * DAY_MS;
+  const localPart = normalizeSearchText(profile.displayName).replace(/[^a-z]+/g, '.');
+  return {
+    email: `${localPart}@example.org`,
+    joinYear,
+    createdAt,
+    joinedAt: getJoinedAt({ memberSince: null, joinYear, createdAt }),
+    ...profile,
+  };
+}
 
 /** Creates every member other than the test logins. */
 export function seedMembers(): Promise<TestMember[]> {
-  return createTestMembers(DISPLAY_NAMES.map((displayName) => ({ displayName })));
+  const profiles = [...FEATURED_PROFILES, ...range(GENERATED_MEMBER_COUNT).map(generateProfile)];
+  return createTestMembers(profiles.map(toMemberOverrides));
 }

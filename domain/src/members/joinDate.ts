@@ -3,6 +3,8 @@ import type { Member } from './member';
 
 export const NEW_MEMBER_PERIOD_DAYS = 90;
 
+type MemberDates = Pick<Member, 'joinedAt' | 'joinYear' | 'createdAt'>;
+
 interface JoinDateSources extends Pick<Member, 'joinYear' | 'createdAt'> {
   /** The roster's date, as `YYYY-MM-DD`. */
   memberSince: string | null;
@@ -15,15 +17,14 @@ export function getJoinedAt({ memberSince, joinYear, createdAt }: JoinDateSource
   return isEarlierYear ? Date.UTC(joinYear, 0, 1) : createdAt;
 }
 
+/** Returns true if `joinedAt` derives from the roster, so that `joinYear` has no effect. */
+export function hasRosterDate({ joinedAt, joinYear, createdAt }: MemberDates): boolean {
+  return joinedAt !== getJoinedAt({ memberSince: null, joinYear, createdAt });
+}
+
 /** Returns true if `joinedAt` derives from `joinYear`, so that its month and day are unknown. */
-export function hasJoinYearOnly({
-  joinedAt,
-  joinYear,
-  createdAt,
-}: Pick<Member, 'joinedAt' | 'joinYear' | 'createdAt'>): boolean {
-  return (
-    joinedAt !== createdAt && joinedAt === getJoinedAt({ memberSince: null, joinYear, createdAt })
-  );
+export function hasJoinYearOnly(member: MemberDates): boolean {
+  return member.joinedAt !== member.createdAt && !hasRosterDate(member);
 }
 
 export function isNewMember(joinedAt: number, nowMs: number): boolean {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { MAX_DISPLAY_NAME_LENGTH } from '../limits';
 import { createNameSchema, createTextSchema } from '../text';
 import { HOUR_MS } from '../time';
+import type { Member } from './member';
 
-export const MIN_JOIN_YEAR = 1900;
+const MIN_JOIN_YEAR = 1900;
 /** The new year begins this much earlier in the easternmost time zone than on the server. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
@@ -18,4 +19,25 @@ export const profileSchema = z.object({
   joinYear: z.int('invalid_join_year').refine(isValidJoinYear, 'invalid_join_year').nullable(),
 });
 
-export type Profile = z.infer<typeof profileSchema>;
+/** The form holds the join year as typed. */
+export const profileFormSchema = profileSchema.extend({
+  joinYear: z
+    .string()
+    .trim()
+    .regex(/^\d*$/, 'invalid_join_year')
+    .transform((digits) => (digits === '' ? null : Number(digits)))
+    .pipe(profileSchema.shape.joinYear),
+  hasAcceptedTerms: z.boolean().refine(Boolean, 'terms_not_accepted'),
+});
+
+export type ProfileFormValues = z.input<typeof profileFormSchema>;
+export type ProfileFormOutput = z.output<typeof profileFormSchema>;
+
+export function toProfileFormValues({
+  displayName,
+  photoUrl,
+  bio,
+  joinYear,
+}: Member): ProfileFormValues {
+  return { displayName, photoUrl, bio, joinYear: String(joinYear ?? ''), hasAcceptedTerms: true };
+}

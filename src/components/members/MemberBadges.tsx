@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '../common/Tag';
 
-const BADGE_APPEARANCES = {
+export const BADGE_APPEARANCES = {
   admin: { icon: 'shield-checkmark', tint: 'indigo' },
   company: { icon: 'business', tint: 'green' },
 } as const;

@@ -15,7 +15,7 @@ function getJoinDay(joinedAt: number): Moment {
 }
 
 /** "Member since March 2024", or "Member since 1998". Empty if `joinedAt` is null. */
-export function formatMemberSince({ joinedAt, isJoinYearOnly }: JoinDate): string {
+function formatMemberSince({ joinedAt, isJoinYearOnly }: JoinDate): string {
   if (joinedAt === null) return '';
   const date = getJoinDay(joinedAt).format(isJoinYearOnly ? 'YYYY' : 'MMMM YYYY');
   return i18n.t('members.joinDate.since', { date });

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+
+export function DirectoryEmptyDetail(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title={t('members.directory.emptyDetail')}
+      message={t('members.directory.emptyDetailHint')}
+    />
+  );
+}

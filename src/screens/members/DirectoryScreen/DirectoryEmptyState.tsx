@@ -1,0 +1,49 @@
+import { NEW_MEMBER_PERIOD_DAYS } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { formatCount } from '../../../utils/formatNumber';
+import type { DirectoryFilter } from './useDirectoryListing';
+
+interface DirectoryEmptyStateProps {
+  filter: DirectoryFilter;
+  matchCountInAll: number;
+  onChange: (changes: Partial<DirectoryFilter>) => void;
+}
+
+/** Offers to lift whichever filter hides the members. */
+export function DirectoryEmptyState({
+  filter: { query, badge },
+  matchCountInAll: count,
+  onChange,
+}: DirectoryEmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  const isNarrowed = query.trim() !== '' || badge !== null;
+
+  if (count > 0) {
+    const key = isNarrowed ? 'noNewMatches' : 'noNewMembers';
+    const label = isNarrowed
+      ? t('members.directory.showMatchesInAll', { count, formattedCount: formatCount(count) })
+      : t('members.directory.showAll');
+    return (
+      <EmptyState
+        icon={isNarrowed ? 'search' : 'people-outline'}
+        title={t(`members.directory.${key}`)}
+        message={t(`members.directory.${key}Hint`, { dayCount: NEW_MEMBER_PERIOD_DAYS })}
+        action={{ label, onPress: () => onChange({ tab: 'all' }) }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title={t('members.noMatches')}
+      message={t(badge ? `members.directory.badgeFilterHints.${badge}` : 'members.noMatchesHint')}
+      action={
+        badge
+          ? { label: t('members.directory.removeFilter'), onPress: () => onChange({ badge: null }) }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { getDirectChannelId, type DirectoryEntry } from '@clubroom/domain';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { IconButton } from '../../../components/common/IconButton';
+import { MemberRow } from '../../../components/members/MemberRow';
+import { NewMemberTag } from '../../../components/members/NewMemberTag';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { formatJoinDate } from '../../../utils/members/formatJoinDate';
+
+interface DirectoryRowProps {
+  member: DirectoryEntry;
+  query: string;
+  nowMs: number;
+  style: StyleProp<ViewStyle>;
+}
+
+export const DirectoryRow = memo(function DirectoryRow({
+  member,
+  query,
+  nowMs,
+  style,
+}: DirectoryRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const ownId = useMemberId();
+  const isSelected = useIsRouteSelected('MemberProfile', { memberId: member.id });
+  const isOwnRow = member.id === ownId;
+  const joinDate = formatJoinDate(member, nowMs);
+
+  return (
+    <MemberRow
+      memberId={member.id}
+      query={query}
+      tags={<NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />}
+      subtitle={isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
+      isSelected={isSelected}
+      onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
+      action={
+        !isOwnRow && (
+          <IconButton
+            icon="chatbubble-outline"
+            color="primaryText"
+            label={t('members.directory.messageMember', { name: member.displayName })}
+            onPress={() =>
+              navigation.navigate('Conversation', {
+                channelId: getDirectChannelId(ownId, member.id),
+              })
+            }
+          />
+        )
+      }
+      style={style}
+    />
+  );
+});

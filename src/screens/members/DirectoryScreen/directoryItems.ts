@@ -1,0 +1,43 @@
+import { getIndexLetter, type DirectoryEntry } from '@clubroom/domain';
+import { formatJoinPeriod } from '../../../utils/members/formatJoinDate';
+
+/** A string is a heading. */
+export type DirectoryItem = DirectoryEntry | string;
+
+export interface DirectorySection {
+  heading: string;
+  /** The index of the heading in `items`. */
+  itemIndex: number;
+}
+
+export interface DirectoryListing {
+  items: DirectoryItem[];
+  sections: DirectorySection[];
+}
+
+function insertHeadings(
+  members: DirectoryEntry[],
+  getHeading: (member: DirectoryEntry) => string,
+): DirectoryListing {
+  const items: DirectoryItem[] = [];
+  const sections: DirectorySection[] = [];
+  for (const member of members) {
+    const heading = getHeading(member);
+    if (heading !== sections.at(-1)?.heading) {
+      sections.push({ heading, itemIndex: items.length });
+      items.push(heading);
+    }
+    items.push(member);
+  }
+  return { items, sections };
+}
+
+/** `members` must be in alphabetical order. */
+export function listByLetter(members: DirectoryEntry[]): DirectoryListing {
+  return insertHeadings(members, ({ displayName }) => getIndexLetter(displayName));
+}
+
+export function listByJoinDate(members: DirectoryEntry[], nowMs: number): DirectoryListing {
+  const newestFirst = [...members].sort((left, right) => right.joinedAt - left.joinedAt);
+  return insertHeadings(newestFirst, ({ joinedAt }) => formatJoinPeriod(joinedAt, nowMs));
+}

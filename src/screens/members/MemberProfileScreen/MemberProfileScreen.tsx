@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { GroupsInCommon } from '../../../components/groups/GroupsInCommon';
+import { ProfileLayout } from '../../../components/members/ProfileLayout';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { useMemberId } from '../../../hooks/useAccount';
+import type { ScreenProps } from '../../../types/navigation';
+import { ProfileAction } from './ProfileAction';
+import { useProfileMenu } from './useProfileMenu';
+
+export function MemberProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'MemberProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const member = useMemberSummary(route.params.memberId);
+  const isOwnProfile = useMemberId() === member.id;
+  const menuAction = useProfileMenu(member, isOwnProfile);
+
+  if (member.status === 'deleted') {
+    return (
+      <Screen title={member.displayName}>
+        <EmptyState
+          icon="person-outline"
+          title={t('members.profile.unavailable')}
+          message={t('members.profile.unavailableHint')}
+          action={{
+            label: t('members.profile.browseMembers'),
+            onPress: () => navigation.navigate('Directory'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen actions={[menuAction]}>
+      <ProfileLayout memberId={member.id} action={<ProfileAction member={member} />}>
+        {!isOwnProfile && <GroupsInCommon memberId={member.id} />}
+      </ProfileLayout>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { EditProfileButton } from '../../../components/members/EditProfileButton';
+import { LegalLinks } from '../../../components/members/LegalLinks';
+import { ProfileLayout } from '../../../components/members/ProfileLayout';
+import { useSignOut } from '../../../hooks/chats/useSignOut';
+import { useAccount } from '../../../hooks/useAccount';
+import { useServices } from '../../../hooks/useServices';
+import { openUrl } from '../../../utils/openUrl';
+import { RouteRow } from './RouteRow';
+
+export function OwnProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { supportEmail } = useServices().config;
+  const signOut = useSignOut();
+
+  return (
+    <Screen title={t('members.ownProfile.title')} hasLargeTitle>
+      <ProfileLayout memberId={account.id} action={<EditProfileButton />}>
+        {account.isOrganizationAdmin && (
+          <Card isPadded={false}>
+            <RouteRow routeName="Administration" icon="shield-checkmark-outline" />
+          </Card>
+        )}
+        <View>
+          <SectionHeading title={t('members.ownProfile.settings')} isPadded={false} />
+          <Card isPadded={false}>
+            <RouteRow routeName="NotificationSettings" icon="notifications-outline" />
+            <RouteRow routeName="PrivacySettings" icon="lock-closed-outline" />
+            <RouteRow routeName="BlockedMembers" icon="ban-outline" />
+            <RouteRow routeName="Passkeys" icon="key-outline" />
+          </Card>
+        </View>
+        <View>
+          <SectionHeading title={t('members.ownProfile.account')} isPadded={false} />
+          <Card isPadded={false}>
+            <ListRow
+              icon="help-circle-outline"
+              title={t('members.ownProfile.support')}
+              onPress={() => openUrl(`mailto:${supportEmail}`)}
+            />
+            <RouteRow routeName="DataDeletion" icon="trash-outline" />
+            <ListRow
+              icon="log-out-outline"
+              title={t('members.ownProfile.signOut')}
+              isDestructive
+              onPress={() => void signOut()}
+            />
+          </Card>
+        </View>
+        <LegalLinks />
+      </ProfileLayout>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ProfileFormValues } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { InlineError } from '../../../components/common/InlineError';
+import { Screen } from '../../../components/common/Screen';
+import { ProfileFields } from '../../../components/members/ProfileFields';
+import { useProfileForm } from '../../../hooks/members/useProfileForm';
+import { useServices } from '../../../hooks/useServices';
+import { useStyles } from './styles';
+import { TermsField } from './TermsField';
+import { useLeaveSetup } from './useLeaveSetup';
+
+const EMPTY_PROFILE: ProfileFormValues = {
+  displayName: '',
+  photoUrl: null,
+  bio: '',
+  joinYear: '',
+  hasAcceptedTerms: false,
+};
+
+/** Saving activates the account, and the session gate then replaces this screen with the tabs. */
+export function ProfileSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { organizationName } = useServices().config;
+  const form = useProfileForm(EMPTY_PROFILE);
+  const leaveSetup = useLeaveSetup(form.isDirty);
+
+  return (
+    <Screen
+      title={t('members.setup.title')}
+      background="surface"
+      actions={[
+        { icon: 'log-out-outline', label: t('members.ownProfile.signOut'), onPress: leaveSetup },
+      ]}
+    >
+      <FormScrollView>
+        <View style={styles.introduction}>
+          <AppText variant="title" isCentered>
+            {t('members.setup.welcome', { organizationName })}
+          </AppText>
+          <AppText variant="small" color="textSecondary" isCentered>
+            {t('members.setup.introduction')}
+          </AppText>
+        </View>
+        <ProfileFields form={form} />
+        <TermsField control={form.control} />
+        <InlineError error={form.saveError} onRetry={() => form.submit()} />
+        <Button
+          label={t('members.setup.submit')}
+          disabled={form.isPhotoPending}
+          isLoading={form.isSaving}
+          requiresConnection
+          onPress={() => form.submit()}
+        />
+      </FormScrollView>
+    </Screen>
+  );
+}
