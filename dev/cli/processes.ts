@@ -6,11 +6,14 @@ import { addCleanup } from './runCommand';
 
 const SHUTDOWN_TIMEOUT_MS = 70_000;
 
-/** Interrupts `child` when the command ends. Resolves to its exit code, null after a signal. */
-export function superviseProcess(child: ChildProcess): Promise<number | null> {
+/** Sends `signal` to `child` when the command ends. Resolves to its exit code. */
+export function superviseProcess(
+  child: ChildProcess,
+  signal: NodeJS.Signals = 'SIGINT',
+): Promise<number | null> {
   const exitCode = once(child, 'exit').then(() => child.exitCode);
   addCleanup(async () => {
-    child.kill('SIGINT');
+    child.kill(signal);
     const timer = setTimeout(() => child.kill('SIGKILL'), SHUTDOWN_TIMEOUT_MS);
     await Promise.allSettled([exitCode]);
     clearTimeout(timer);

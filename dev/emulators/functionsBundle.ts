@@ -10,7 +10,7 @@ export const FUNCTIONS_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/functions');
 const BUNDLE_PATH = path.join(FUNCTIONS_DIRECTORY, 'lib/index.js');
 
 export const FUNCTIONS_BUILD_OPTIONS: BuildOptions = {
-  entryPoints: [path.join(FUNCTIONS_DIRECTORY, 'index.cts')],
+  entryPoints: [path.join(FUNCTIONS_DIRECTORY, 'index.ts')],
   outfile: BUNDLE_PATH,
   bundle: true,
   platform: 'node',

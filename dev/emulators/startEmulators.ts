@@ -1,15 +1,14 @@
 import { omit } from 'es-toolkit';
 import { spawn } from 'node:child_process';
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { CommandError } from '../cli/CommandError';
+import { createTemporaryDirectory } from '../cli/createTemporaryDirectory';
 import { EMULATOR_LOG_PATH, STACK_DIRECTORY } from '../cli/paths';
 import { assertPortsFree, findExecutable } from '../cli/prerequisites';
 import { superviseProcess } from '../cli/processes';
-import { addCleanup } from '../cli/runCommand';
 import { LOOPBACK_HOST, PROJECT_ID } from '../endpoints/endpoints';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { createEmulatorConfig } from './createEmulatorConfig';
@@ -44,8 +43,7 @@ export async function startEmulators(options: { shouldWatchFunctions: boolean })
     JSON.stringify(createEmulatorConfig(options.shouldWatchFunctions), null, 2),
   );
   // The CLI keeps one hub locator file per project id in the temporary directory.
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'clubroom-'));
-  addCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
+  const temporaryDirectory = await createTemporaryDirectory();
 
   const cli = spawn(cliPath, getCliArguments(), {
     cwd: STACK_DIRECTORY,

@@ -6,6 +6,7 @@ export * from './email';
 export * from './errors';
 export * from './id';
 export * from './limits';
+export * from './settings';
 export * from './text';
 export * from './time';
 

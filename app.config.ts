@@ -1,0 +1,52 @@
+// Expo transpiles only this file; the hook lets it import other TypeScript modules.
+import 'tsx/cjs';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseProductionConfig } from './config/parseProductionConfig';
+
+const APP_LINK_PATH_PREFIXES = ['/posts/', '/events/'];
+
+export default function createExpoConfig({
+  config,
+  projectRoot,
+}: ConfigContext): Partial<ExpoConfig> {
+  const configPath = path.resolve(
+    projectRoot,
+    process.env.CLUBROOM_CONFIG ?? 'config/production.json',
+  );
+  if (!existsSync(configPath)) {
+    throw new Error(
+      `${configPath} does not exist. Copy config/production.sample.json and edit it.`,
+    );
+  }
+  const settings = parseProductionConfig(JSON.parse(readFileSync(configPath, 'utf8')));
+  const { host } = new URL(settings.linkBaseUrl);
+
+  return {
+    ...config,
+    extra: settings,
+    ios: {
+      ...config.ios,
+      bundleIdentifier: settings.iosBundleIdentifier,
+      associatedDomains: [`applinks:${host}`, `webcredentials:${host}`],
+    },
+    android: {
+      ...config.android,
+      package: settings.androidPackageName,
+      googleServicesFile: './config/google-services.json',
+      intentFilters: [
+        {
+          action: 'VIEW',
+          autoVerify: true,
+          category: ['BROWSABLE', 'DEFAULT'],
+          data: APP_LINK_PATH_PREFIXES.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
+        },
+      ],
+    },
+    plugins: [
+      ...(config.plugins ?? []),
+      ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    ],
+  };
+}

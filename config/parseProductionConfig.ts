@@ -1,0 +1,22 @@
+import {
+  httpsUrlSchema,
+  parseSettings,
+  requiredSettingSchema,
+  sharedSettingsSchema,
+} from '@clubroom/domain';
+import { z } from 'zod';
+
+const productionConfigSchema = sharedSettingsSchema.extend({
+  termsUrl: httpsUrlSchema,
+  privacyUrl: httpsUrlSchema,
+  iosBundleIdentifier: requiredSettingSchema,
+  firebase: z.object({
+    apiKey: requiredSettingSchema,
+    projectId: requiredSettingSchema,
+    appId: requiredSettingSchema,
+  }),
+});
+
+export function parseProductionConfig(settings: unknown): z.infer<typeof productionConfigSchema> {
+  return parseSettings(productionConfigSchema, settings);
+}
