@@ -1,6 +1,6 @@
 import type { Account } from '@clubroom/domain';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { createInitialLiveState, type LiveState } from '../api/core/LiveController';
+import type { LiveState } from '../api/core/LiveController';
 
 export const appStarted = createAction('session/appStarted');
 export const appStopped = createAction('session/appStopped');
@@ -13,13 +13,16 @@ export const groupsLost = createAction<{ memberId: string; groupIds: string[] }>
 interface SessionState {
   isRestoring: boolean;
   memberId: string | null;
-  account: LiveState<Account | null>;
+  /** Undefined until the offline cache has been read. A null value is a deleted account. */
+  account: LiveState<Account | null> | undefined;
+  isPasskeyOffered: boolean;
 }
 
 const initialState: SessionState = {
   isRestoring: true,
   memberId: null,
-  account: createInitialLiveState(),
+  account: undefined,
+  isPasskeyOffered: false,
 };
 
 const sessionSlice = createSlice({
@@ -32,17 +35,21 @@ const sessionSlice = createSlice({
       memberId,
     }),
     accountChanged: (state, { payload }: PayloadAction<LiveState<Account | null>>) => {
+      state.isPasskeyOffered ||= state.account?.value?.status === 'onboarding';
       state.account = payload;
+    },
+    passkeyOfferAnswered: (state) => {
+      state.isPasskeyOffered = false;
     },
   },
   extraReducers: (builder) => builder.addCase(appStopped, () => initialState),
   selectors: {
     selectSession: (state) => state,
-    selectAccount: (state) => state.account.value ?? null,
+    selectAccount: (state) => state.account?.value ?? null,
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { memberChanged, accountChanged } = sessionSlice.actions;
+export const { memberChanged, accountChanged, passkeyOfferAnswered } = sessionSlice.actions;
 export const { selectSession, selectAccount } = sessionSlice.selectors;
 

@@ -3,6 +3,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ConnectivityService } from './ConnectivityService';
 import type { PasskeyService } from './PasskeyService';
+import type { PushService } from './push/PushService';
 import type { ShareService } from './ShareService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
@@ -31,4 +32,5 @@ export interface AppServices {
   generateId: () => string;
   share: ShareService;
   passkeys: PasskeyService;
+  push: PushService;
 }

@@ -1,3 +1,6 @@
+import { PasskeysScreen } from '../../screens/auth/PasskeysScreen/PasskeysScreen';
 import type { RouteDefinitions } from '../RouteDefinition';
 
-export const authRoutes = {} satisfies Partial<RouteDefinitions>;
+export const authRoutes = {
+  Passkeys: { component: PasskeysScreen, pane: 'detail' },
+} satisfies Partial<RouteDefinitions>;

@@ -72,7 +72,7 @@ function publishActivation(previousId: string | null, currentId: string | null, 
 /** Removes from the device what the changed account may no longer read. */
 function revokeLostAccess({ dispatch, getState, getOriginalState, extra }: AppListenerApi): void {
   const previous = selectAccount(getOriginalState());
-  const account = selectSession(getState()).account.value;
+  const account = selectSession(getState()).account?.value;
   if (account === null) void dispatch(signOut());
   if (!account) return;
   if (account.status === 'suspended' && previous?.status !== 'suspended') {

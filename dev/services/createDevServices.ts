@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { browserLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import type { AppConfig, AppServices } from '../../src/services/AppServices';
+import { createDeviceServices } from '../../src/services/device/createDeviceServices';
+import { createSecurePersistence } from '../../src/services/firebase/createSecurePersistence';
+import { endpoints } from '../endpoints/appEndpoints';
+import { createFakePush } from '../FakePush';
+import { ORGANIZATION } from '../organization';
+import { browserConnectivity } from './browserConnectivity';
+import { browserPasskeys } from './browserPasskeys';
+import { clipboardShare } from './clipboardShare';
+import { createEmulatorClients } from './createEmulatorClients';
+
+const config: AppConfig = { ...ORGANIZATION, linkBaseUrl: endpoints.devServerUrl };
+
+/** Returns the emulators and fakes, with a phone's own services or the browser's stand-ins. */
+export function createDevServices(): AppServices {
+  const isBrowser = Platform.OS === 'web';
+  const firebase = createEmulatorClients(isBrowser ? browserLocalPersistence : createSecurePersistence());
+  const fakes = { push: createFakePush(endpoints.devServerUrl) };
+  if (!isBrowser) return { ...createDeviceServices(config, firebase), ...fakes };
+  return {
+    ...fakes,
+    config,
+    firebase,
+    storage: AsyncStorage,
+    generateId: randomUUID,
+    connectivity: browserConnectivity,
+    share: clipboardShare,
+    passkeys: browserPasskeys,
+  };
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useAppSelector } from './hooks/useAppStore';
+import { useDraftStorageWarning } from './hooks/useDraftStorageWarning';
+import { useIsOnline } from './hooks/useIsOnline';
+import { getVisibleError } from './hooks/useSubscription';
+import { AppNavigation } from './navigations/AppNavigation';
+import { selectSession } from './reducers/session.reducer';
+import { AccountErrorScreen } from './screens/auth/AccountErrorScreen/AccountErrorScreen';
+import { LaunchScreen } from './screens/auth/LaunchScreen/LaunchScreen';
+import { SignInScreen } from './screens/auth/SignInScreen/SignInScreen';
+import { SuspendedScreen } from './screens/auth/SuspendedScreen/SuspendedScreen';
+import { ProfileSetupScreen } from './screens/members/ProfileSetupScreen/ProfileSetupScreen';
+
+/** Selects the screen that the session and the account's status allow. */
+export function Index(): ReactElement {
+  const { isRestoring, memberId, account } = useAppSelector(selectSession);
+  const error = getVisibleError(account, useIsOnline());
+  useDraftStorageWarning();
+
+  if (isRestoring) return <LaunchScreen />;
+  if (memberId === null) return <SignInScreen />;
+  switch (account?.value?.status) {
+    case 'onboarding':
+      return <ProfileSetupScreen />;
+    case 'active':
+      return <AppNavigation key={memberId} />;
+    case 'suspended':
+      return <SuspendedScreen />;
+    case undefined:
+      return error ? <AccountErrorScreen error={error} /> : <LaunchScreen />;
+  }
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
+import { createStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { AppLogo } from './AppLogo';
+
+interface AuthLayoutProps {
+  title: string;
+  children: ReactNode;
+}
+
+/** The logo on indigo, with a sheet below it or, in the split layout, a card beside it. */
+export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
+  const styles = useStyles();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const isSplit = useIsSplitLayout();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, isSplit && styles.splitContent]}>
+        <View style={isSplit ? styles.splitLogo : styles.content}>
+          <AppLogo />
+        </View>
+        <View style={[styles.sheet, isSplit ? styles.card : { paddingBottom: bottom }]}>
+          <View style={styles.form}>
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            {children}
+          </View>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.header },
+  content: { flexGrow: 1 },
+  splitContent: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  splitLogo: { flex: 1, maxWidth: sizes.formMaxWidth },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  card: { flex: 1, borderRadius: radii.sheet },
+  form: { gap: spacing.md, padding: spacing.xl },
+}));

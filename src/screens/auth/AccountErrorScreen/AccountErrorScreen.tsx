@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AuthLayout } from '../../../components/auth/AuthLayout';
+import { Button } from '../../../components/common/Button';
+import { InlineError } from '../../../components/common/InlineError';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useSignOut } from '../../../hooks/useSignOut';
+import { ACCOUNT_CONTROLLER_ID, retryLiveData } from '../../../store/liveControllers';
+import type { AppError } from '../../../types/AppError';
+
+export function AccountErrorScreen({ error }: { error: AppError }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const signOut = useSignOut();
+  return (
+    <AuthLayout title={t('auth.accountUnavailable')}>
+      <InlineError error={error} onRetry={() => dispatch(retryLiveData(ACCOUNT_CONTROLLER_ID))} />
+      <Button variant="secondary" label={t('auth.signOut')} onPress={signOut} />
+    </AuthLayout>
+  );
+}

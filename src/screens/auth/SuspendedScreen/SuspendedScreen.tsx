@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AuthLayout } from '../../../components/auth/AuthLayout';
+import { Button } from '../../../components/common/Button';
+import { LinkedText } from '../../../components/common/LinkedText';
+import { useServices } from '../../../hooks/useServices';
+import { useSignOut } from '../../../hooks/useSignOut';
+
+export function SuspendedScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { organizationName, supportEmail } = useServices().config;
+  const signOut = useSignOut();
+  return (
+    <AuthLayout title={t('auth.suspendedTitle')}>
+      <LinkedText color="textSecondary" shouldLinkEmails text={t('auth.suspendedMessage', { organizationName, supportEmail })} />
+      <Button variant="secondary" label={t('auth.signOut')} onPress={signOut} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import type { AppConfig, AppServices, FirebaseClients } from '../AppServices';
+import { createConnectivityService } from './createConnectivityService';
+import { createPasskeyService } from './createPasskeyService';
+import { createPushService } from './createPushService';
+import { createShareService } from './createShareService';
+
+/** Creates the services of a phone. */
+export function createDeviceServices(config: AppConfig, firebase: FirebaseClients): AppServices {
+  return {
+    config,
+    firebase,
+    storage: AsyncStorage,
+    generateId: randomUUID,
+    connectivity: createConnectivityService(),
+    share: createShareService(),
+    passkeys: createPasskeyService(),
+    push: createPushService(),
+  };
+}

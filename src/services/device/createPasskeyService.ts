@@ -1,0 +1,27 @@
+import { DomainError } from '@clubroom/domain';
+import { create, get, isSupported } from 'react-native-passkeys';
+import type { PasskeyService } from '../PasskeyService';
+
+/** Android puts `UserCancelled` in the message; iOS sets the code `ERR_USER_CANCELLED`. */
+function isCancellation(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  return /user_?cancelled/i.test(`${code} ${String(error)}`);
+}
+
+async function serializeResponse(request: Promise<object | null>): Promise<string | null> {
+  try {
+    const response = await request;
+    return response && JSON.stringify(response);
+  } catch (error) {
+    if (isCancellation(error)) return null;
+    throw new DomainError('passkey_unavailable', String(error));
+  }
+}
+
+export function createPasskeyService(): PasskeyService {
+  return {
+    isSupported,
+    createCredential: (optionsJson) => serializeResponse(create(JSON.parse(optionsJson) as Parameters<typeof create>[0])),
+    getCredential: (optionsJson) => serializeResponse(get(JSON.parse(optionsJson) as Parameters<typeof get>[0])),
+  };
+}
