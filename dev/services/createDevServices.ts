@@ -7,6 +7,7 @@ import { createDeviceServices } from '../../src/services/device/createDeviceServ
 import { createSecurePersistence } from '../../src/services/firebase/createSecurePersistence';
 import { endpoints } from '../endpoints/appEndpoints';
 import { createFakePush } from '../FakePush';
+import { createBrowserMediaServices } from '../media/browser/createBrowserMediaServices';
 import { ORGANIZATION } from '../organization';
 import { browserConnectivity } from './browserConnectivity';
 import { browserPasskeys } from './browserPasskeys';
@@ -18,11 +19,14 @@ const config: AppConfig = { ...ORGANIZATION, linkBaseUrl: endpoints.devServerUrl
 /** Returns the emulators and fakes, with a phone's own services or the browser's stand-ins. */
 export function createDevServices(): AppServices {
   const isBrowser = Platform.OS === 'web';
-  const firebase = createEmulatorClients(isBrowser ? browserLocalPersistence : createSecurePersistence());
+  const firebase = createEmulatorClients(
+    isBrowser ? browserLocalPersistence : createSecurePersistence(),
+  );
   const fakes = { push: createFakePush(endpoints.devServerUrl) };
   if (!isBrowser) return { ...createDeviceServices(config, firebase), ...fakes };
   return {
     ...fakes,
+    ...createBrowserMediaServices(firebase.functions),
     config,
     firebase,
     storage: AsyncStorage,

@@ -31,7 +31,9 @@ export async function watchMemberId(
   if (lastMemberId) onChange(lastMemberId);
   return onAuthStateChanged(firebase.auth, (user) => {
     onChange(user?.uid ?? null);
-    const update = user ? storage.setItem(MEMBER_ID_KEY, user.uid) : storage.multiRemove([MEMBER_ID_KEY]);
+    const update = user
+      ? storage.setItem(MEMBER_ID_KEY, user.uid)
+      : storage.multiRemove([MEMBER_ID_KEY]);
     update.catch(logStorageError);
   });
 }

@@ -9,7 +9,12 @@ interface QueryResult<TValue> {
 }
 
 /** Gives the result of a one-time query the shape of a subscription, for `AsyncContent`. */
-export function toAsyncResult<TValue>({ currentData, error, isFetching, refetch }: QueryResult<TValue>): Subscription<TValue> {
+export function toAsyncResult<TValue>({
+  currentData,
+  error,
+  isFetching,
+  refetch,
+}: QueryResult<TValue>): Subscription<TValue> {
   return {
     value: currentData,
     isLoading: isFetching && currentData === undefined,

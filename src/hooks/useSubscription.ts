@@ -22,7 +22,10 @@ export interface Subscription<TValue> extends LiveState<TValue> {
 }
 
 /** Offline, a cached value shows without an error: the banner already explains it. */
-export function getVisibleError(state: LiveState<unknown> | undefined, isOnline: boolean): AppError | null {
+export function getVisibleError(
+  state: LiveState<unknown> | undefined,
+  isOnline: boolean,
+): AppError | null {
   if (state === undefined) return null;
   if (isOnline || (state.error && !isTransientError(state.error))) return state.error;
   return state.value === undefined ? OFFLINE_ERROR : null;

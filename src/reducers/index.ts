@@ -5,6 +5,7 @@ import { directoryReducer } from './directory.reducer';
 import { draftsReducer } from './drafts.reducer';
 import { outboxReducer } from './outbox.reducer';
 import { memberChanged, sessionReducer } from './session.reducer';
+import { uploadsReducer } from './uploads.reducer';
 
 const combinedReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
@@ -13,6 +14,7 @@ const combinedReducer = combineReducers({
   drafts: draftsReducer,
   outbox: outboxReducer,
   session: sessionReducer,
+  uploads: uploadsReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;
@@ -20,5 +22,8 @@ export type RootState = ReturnType<typeof combinedReducer>;
 /** Resets every slice that holds a member's data when the signed-in member changes. */
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const isReset = state !== undefined && memberChanged.match(action);
-  return combinedReducer(isReset ? { api: state.api, connectivity: state.connectivity } : state, action);
+  return combinedReducer(
+    isReset ? { api: state.api, connectivity: state.connectivity } : state,
+    action,
+  );
 }

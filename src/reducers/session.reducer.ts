@@ -8,7 +8,9 @@ export const appStopped = createAction('session/appStopped');
 export const memberActivated = createAction<{ memberId: string }>('session/memberActivated');
 /** Follows each `memberActivated`: at sign-out, expiry, suspension, deletion or `appStopped`. */
 export const memberDeactivated = createAction<{ memberId: string }>('session/memberDeactivated');
-export const groupsLost = createAction<{ memberId: string; groupIds: string[] }>('session/groupsLost');
+export const groupsLost = createAction<{ memberId: string; groupIds: string[] }>(
+  'session/groupsLost',
+);
 
 interface SessionState {
   isRestoring: boolean;
@@ -52,4 +54,3 @@ const sessionSlice = createSlice({
 export const sessionReducer = sessionSlice.reducer;
 export const { memberChanged, accountChanged, passkeyOfferAnswered } = sessionSlice.actions;
 export const { selectSession, selectAccount } = sessionSlice.selectors;
-

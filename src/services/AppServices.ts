@@ -2,6 +2,7 @@ import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { ConnectivityService } from './ConnectivityService';
+import type { MediaServices } from './media/MediaServices';
 import type { PasskeyService } from './PasskeyService';
 import type { PushService } from './push/PushService';
 import type { ShareService } from './ShareService';
@@ -23,7 +24,7 @@ export interface FirebaseClients {
 }
 
 /** Everything that an entry point passes to `App`. */
-export interface AppServices {
+export interface AppServices extends MediaServices {
   config: AppConfig;
   firebase: FirebaseClients;
   storage: KeyValueStorage;

@@ -26,7 +26,11 @@ export function createAppStore(services: AppServices): AppStore {
     reducer: rootReducer,
     // Both development checks would traverse the whole directory at every action.
     middleware: (getDefaultMiddleware) =>
-      getDefaultMiddleware({ thunk: { extraArgument: extra }, immutableCheck: false, serializableCheck: false })
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
         .prepend(listeners.middleware)
         .concat(baseApi.middleware),
     // The default batching would delay each incoming message by a frame.

@@ -9,5 +9,6 @@ export function retryLiveData(controllerId: string): AppThunk {
 }
 
 export function loadListPage(controllerId: string, direction: PageDirection): AppThunk {
-  return (_dispatch, _getState, { liveControllers }) => liveControllers.get(controllerId)?.loadPage?.(direction);
+  return (_dispatch, _getState, { liveControllers }) =>
+    liveControllers.get(controllerId)?.loadPage?.(direction);
 }

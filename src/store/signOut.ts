@@ -10,7 +10,10 @@ export function signOut(): AppThunk<Promise<void>> {
     // Listeners close before the credentials go, so that none of them reports a denial.
     dispatch(memberChanged(null));
     try {
-      await Promise.all([services.offlineCache.clear(memberId), services.durableStorage.clear(memberId)]);
+      await Promise.all([
+        services.offlineCache.clear(memberId),
+        services.durableStorage.clear(memberId),
+      ]);
     } finally {
       await endAuthSession(services);
     }

@@ -1,5 +1,8 @@
 export const APP_URL_SCHEME = 'clubroom';
 
+/** The paths of the link domain that open in the app. */
+export const APP_LINK_PATH_PREFIXES = ['/posts/', '/events/', '/groups/', '/members/'];
+
 /** Returns the public link of a post or event. It opens the app where that is installed. */
 export function getShareUrl(
   linkBaseUrl: string,

@@ -17,7 +17,7 @@ interface ListDefinition<TItem, TArgument> {
   /** Filtered queries without order or limit. Their results are merged. */
   getSources: (firestore: Firestore, argument: TArgument) => Query[];
   /** The offline cache holds the newest `pageSize` items, newest first, under this key. */
-  getCacheKey?: (argument: TArgument) => string;
+  getCacheKey?: (argument: NoInfer<TArgument>) => string;
 }
 
 /** Defines a query for a live list that is ordered by `(createdAt, id)` and read in pages. */
@@ -31,10 +31,12 @@ export function createPaginatedList<TItem extends ListItem, TArgument extends Li
   return createLiveEndpoint<ListPage<TItem>, TArgument>({
     readCache: async ({ offlineCache }, argument) => {
       const { memberId, anchor } = argument;
-      const items = getCacheKey && (await offlineCache.read(memberId, getCacheKey(argument), cacheSchema));
+      const items =
+        getCacheKey && (await offlineCache.read(memberId, getCacheKey(argument), cacheSchema));
       if (items === undefined) return undefined;
       const hasOlder = items.length >= pageSize;
-      const isAnchorMissing = anchor && hasOlder && items.every((item) => compareCursors(item, anchor) > 0);
+      const isAnchorMissing =
+        anchor && hasOlder && items.every((item) => compareCursors(item, anchor) > 0);
       return isAnchorMissing ? undefined : { ...EMPTY_LIST_PAGE, items, hasOlder };
     },
 

@@ -6,7 +6,10 @@ import type { StoreServices } from '../StoreServices';
 import { toAppError } from './toAppError';
 
 interface RequestEndpoint<TResult, TArgument> {
-  queryFn: (argument: TArgument, api: { extra: unknown }) => Promise<{ data: TResult } | { error: AppError }>;
+  queryFn: (
+    argument: TArgument,
+    api: { extra: unknown },
+  ) => Promise<{ data: TResult } | { error: AppError }>;
 }
 
 /** Defines a one-time query or a mutation. What `sendRequest` throws becomes an `AppError`. */

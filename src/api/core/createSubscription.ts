@@ -11,7 +11,7 @@ import { REQUEST_TIMEOUT_MS } from './withTimeout';
 interface SubscriptionDefinition<TValue, TArgument> {
   observe: (firestore: Firestore, argument: TArgument) => Observable<TValue>;
   /** Omitted for data that is not kept on the device. */
-  cache?: { getKey: (argument: TArgument) => string; schema: z.ZodType<NoInfer<TValue>> };
+  cache?: { getKey: (argument: NoInfer<TArgument>) => string; schema: z.ZodType<NoInfer<TValue>> };
 }
 
 export function createSubscriptionSource<TValue, TArgument extends MemberArgument>({

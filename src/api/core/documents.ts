@@ -22,11 +22,16 @@ export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T
 
 /** Parses `snapshots` and omits the malformed. */
 export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodType<T>): T[] {
-  return snapshots.map((snapshot) => parseDocument(snapshot, schema)).filter((data) => data !== null);
+  return snapshots
+    .map((snapshot) => parseDocument(snapshot, schema))
+    .filter((data) => data !== null);
 }
 
 /** Reads `reference` from the server once, with a timeout. */
-export async function readDocument<T>(reference: DocumentReference, schema: z.ZodType<T>): Promise<T | null> {
+export async function readDocument<T>(
+  reference: DocumentReference,
+  schema: z.ZodType<T>,
+): Promise<T | null> {
   return parseDocument(await withTimeout(getDocFromServer(reference)), schema);
 }
 

@@ -19,7 +19,10 @@ export type Observable<TValue> = (
 export const INCLUDE_METADATA = { includeMetadataChanges: true };
 
 /** Emits the parsed document, or null while it is missing. */
-export function observeDocument<T>(reference: DocumentReference, schema: z.ZodType<T>): Observable<T | null> {
+export function observeDocument<T>(
+  reference: DocumentReference,
+  schema: z.ZodType<T>,
+): Observable<T | null> {
   return (onValue, onError) =>
     onSnapshot(
       reference,
@@ -44,7 +47,10 @@ export function observeQuery<T>(query: Query, schema: z.ZodType<T>): Observable<
           if (!isEqual(item, itemsById.get(doc.id))) itemsById.set(doc.id, item);
         }
         const items = snapshot.docs.map(({ id }) => itemsById.get(id) ?? null);
-        onValue(items.filter((item) => item !== null), snapshot.metadata);
+        onValue(
+          items.filter((item) => item !== null),
+          snapshot.metadata,
+        );
       },
       onError,
     );

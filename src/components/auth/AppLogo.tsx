@@ -28,7 +28,13 @@ export function AppLogo(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  logo: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.xl },
+  logo: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xl,
+  },
   mark: {
     marginBottom: spacing.md,
     padding: spacing.lg + spacing.xs,

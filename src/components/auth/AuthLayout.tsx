@@ -18,8 +18,15 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isSplit = useIsSplitLayout();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, isSplit && styles.splitContent]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isSplit && styles.splitContent]}
+      >
         <View style={isSplit ? styles.splitLogo : styles.content}>
           <AppLogo />
         </View>
@@ -39,7 +46,12 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
-  splitContent: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl, padding: spacing.xl },
+  splitContent: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
+  },
   splitLogo: { flex: 1, maxWidth: sizes.formMaxWidth },
   sheet: {
     alignSelf: 'center',

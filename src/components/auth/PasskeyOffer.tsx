@@ -35,8 +35,19 @@ export function PasskeyOffer(): ReactElement | null {
         {t('auth.passkeys.explanation')}
       </AppText>
       <View style={styles.row}>
-        <Button isCompact label={t('auth.passkeys.add')} onPress={acceptOffer} isLoading={isAdding} requiresConnection />
-        <Button isCompact variant="text" label={t('auth.passkeys.notNow')} onPress={() => dispatch(passkeyOfferAnswered())} />
+        <Button
+          isCompact
+          label={t('auth.passkeys.add')}
+          onPress={acceptOffer}
+          isLoading={isAdding}
+          requiresConnection
+        />
+        <Button
+          isCompact
+          variant="text"
+          label={t('auth.passkeys.notNow')}
+          onPress={() => dispatch(passkeyOfferAnswered())}
+        />
       </View>
     </Card>
   );

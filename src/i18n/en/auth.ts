@@ -1,4 +1,8 @@
-import { EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES, MAX_PASSKEYS_PER_MEMBER } from '@clubroom/domain';
+import {
+  EMAIL_CODE_LENGTH,
+  EMAIL_CODE_LIFETIME_MINUTES,
+  MAX_PASSKEYS_PER_MEMBER,
+} from '@clubroom/domain';
 
 export const auth = {
   appName: 'Clubroom',
@@ -19,11 +23,13 @@ export const auth = {
   codeHelp: 'No e-mail? Check your spam folder, or write to {{supportEmail}}.',
   accountUnavailable: 'We can’t open your account',
   suspendedTitle: 'Your account is suspended',
-  suspendedMessage: 'You can’t use Clubroom at the moment. To find out more, write to {{organizationName}} at {{supportEmail}}.',
+  suspendedMessage:
+    'You can’t use Clubroom at the moment. To find out more, write to {{organizationName}} at {{supportEmail}}.',
   draftNotSaved: 'Your phone is out of storage, so this draft is lost if you close the app.',
   passkeys: {
     title: 'Passkeys',
-    explanation: 'A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for.',
+    explanation:
+      'A passkey signs you in with your face, fingerprint or screen lock, with no code to wait for.',
     offerTitle: 'Sign in faster next time',
     notNow: 'Not now',
     empty: 'No passkeys yet',
@@ -35,7 +41,8 @@ export const auth = {
     remove: 'Remove',
     removeLabel: 'Remove the passkey for {{name}}',
     removeTitle: 'Remove this passkey?',
-    removeMessage: '“{{name}}”, added {{date}}, will no longer sign you in. You can still sign in with an e-mailed code.',
+    removeMessage:
+      '“{{name}}”, added {{date}}, will no longer sign you in. You can still sign in with an e-mailed code.',
   },
   errors: {
     code_malformed: `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`,

@@ -5,10 +5,12 @@ import { createConnectivityService } from './createConnectivityService';
 import { createPasskeyService } from './createPasskeyService';
 import { createPushService } from './createPushService';
 import { createShareService } from './createShareService';
+import { createDeviceMediaServices } from './media/createDeviceMediaServices';
 
 /** Creates the services of a phone. */
 export function createDeviceServices(config: AppConfig, firebase: FirebaseClients): AppServices {
   return {
+    ...createDeviceMediaServices(firebase.functions),
     config,
     firebase,
     storage: AsyncStorage,

@@ -21,7 +21,9 @@ async function serializeResponse(request: Promise<object | null>): Promise<strin
 export function createPasskeyService(): PasskeyService {
   return {
     isSupported,
-    createCredential: (optionsJson) => serializeResponse(create(JSON.parse(optionsJson) as Parameters<typeof create>[0])),
-    getCredential: (optionsJson) => serializeResponse(get(JSON.parse(optionsJson) as Parameters<typeof get>[0])),
+    createCredential: (optionsJson) =>
+      serializeResponse(create(JSON.parse(optionsJson) as Parameters<typeof create>[0])),
+    getCredential: (optionsJson) =>
+      serializeResponse(get(JSON.parse(optionsJson) as Parameters<typeof get>[0])),
   };
 }

@@ -18,7 +18,9 @@ async function readChunkKeys(key: string): Promise<string[] | null> {
 
 /** `manifest` is a generation (`a` or `b`) followed by the chunk count. */
 function toChunkKeys(key: string, manifest: string): string[] {
-  return range(Number(manifest.slice(1))).map((index) => `${encodeKey(key)}.${index}${manifest.charAt(0)}`);
+  return range(Number(manifest.slice(1))).map(
+    (index) => `${encodeKey(key)}.${index}${manifest.charAt(0)}`,
+  );
 }
 
 async function deleteKeys(keys: string[]): Promise<void> {
@@ -28,7 +30,9 @@ async function deleteKeys(keys: string[]): Promise<void> {
 async function getItem(key: string): Promise<string | null> {
   const chunkKeys = await readChunkKeys(key);
   if (chunkKeys === null) return null;
-  const chunks = await Promise.all(chunkKeys.map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS)));
+  const chunks = await Promise.all(
+    chunkKeys.map((chunkKey) => SecureStore.getItemAsync(chunkKey, OPTIONS)),
+  );
   return chunks.includes(null) ? null : chunks.join('');
 }
 

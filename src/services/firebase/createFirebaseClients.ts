@@ -4,7 +4,10 @@ import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { FirebaseClients } from '../AppServices';
 
-export function createFirebaseClients(options: FirebaseOptions, persistence: Persistence): FirebaseClients {
+export function createFirebaseClients(
+  options: FirebaseOptions,
+  persistence: Persistence,
+): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),

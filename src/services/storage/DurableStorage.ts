@@ -14,7 +14,11 @@ export class DurableStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Returns the records of `collection` by id. */
-  async readAll<T>(memberId: string, collection: string, schema: z.ZodType<T>): Promise<Record<string, T>> {
+  async readAll<T>(
+    memberId: string,
+    collection: string,
+    schema: z.ZodType<T>,
+  ): Promise<Record<string, T>> {
     const prefix = getKeyPrefix(memberId, collection);
     const records: Record<string, T> = {};
     const readRecord = async (key: string): Promise<void> => {

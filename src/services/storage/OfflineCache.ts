@@ -63,7 +63,10 @@ export class OfflineCache {
       this.index.set(key, json.length);
       await this.removeEntries(memberId, this.getKeysToEvict());
       if (isNewEntry) {
-        await this.storage.setItem(getStorageKey(memberId, INDEX_KEY), JSON.stringify([...this.index]));
+        await this.storage.setItem(
+          getStorageKey(memberId, INDEX_KEY),
+          JSON.stringify([...this.index]),
+        );
       }
       await this.storage.setItem(getStorageKey(memberId, key), json);
     });
@@ -97,7 +100,9 @@ export class OfflineCache {
   private async listKeys(memberId: string): Promise<string[]> {
     const prefix = getStorageKey(memberId, '');
     const storageKeys = await this.storage.getAllKeys();
-    return storageKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    return storageKeys
+      .filter((key) => key.startsWith(prefix))
+      .map((key) => key.slice(prefix.length));
   }
 
   private async removeEntries(memberId: string, keys: string[]): Promise<void> {

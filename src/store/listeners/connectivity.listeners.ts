@@ -10,7 +10,8 @@ export function registerConnectivityListeners(startListening: AppStartListening)
       const unsubscribe = services.connectivity.onChange((isOnline) => {
         void resetConnection(services, isOnline);
         dispatch(connectivityChanged(isOnline));
-        if (isOnline) for (const controller of services.liveControllers.values()) controller.retry();
+        if (isOnline)
+          for (const controller of services.liveControllers.values()) controller.retry();
       });
       await take(appStopped.match);
       unsubscribe();

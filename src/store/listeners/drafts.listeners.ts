@@ -13,7 +13,10 @@ import type { AppStartListening } from '../storeTypes';
 
 const COLLECTION = 'drafts';
 
-export function readDrafts({ durableStorage }: StoreServices, memberId: string): Promise<Record<string, Draft>> {
+export function readDrafts(
+  { durableStorage }: StoreServices,
+  memberId: string,
+): Promise<Record<string, Draft>> {
   return durableStorage.readAll(memberId, COLLECTION, draftSchema);
 }
 
@@ -30,7 +33,8 @@ export function registerDraftListeners(startListening: AppStartListening): void 
           : durableStorage.write(memberId, COLLECTION, key, draft),
       ]);
       const hasFailed = status === 'rejected';
-      if (hasFailed !== selectHasDraftStorageFailed(getState())) dispatch(draftStorageChanged({ hasFailed }));
+      if (hasFailed !== selectHasDraftStorageFailed(getState()))
+        dispatch(draftStorageChanged({ hasFailed }));
     },
   });
 }

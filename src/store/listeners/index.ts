@@ -3,6 +3,7 @@ import { registerChatListeners } from './chats.listeners';
 import { registerConnectivityListeners } from './connectivity.listeners';
 import { registerDraftListeners } from './drafts.listeners';
 import { registerEventListeners } from './events.listeners';
+import { registerMediaListeners } from './media.listeners';
 import { registerMemberListeners } from './members.listeners';
 import { registerMessageListeners } from './messages.listeners';
 import { registerPushListeners } from './push.listeners';
@@ -14,6 +15,7 @@ export function registerListeners(startListening: AppStartListening): void {
   registerSessionListeners(startListening);
   registerChatListeners(startListening);
   registerEventListeners(startListening);
+  registerMediaListeners(startListening);
   registerMemberListeners(startListening);
   registerMessageListeners(startListening);
   registerPushListeners(startListening);

@@ -28,7 +28,12 @@ function getActiveMemberId(state: RootState): string | null {
   return account?.status === 'active' ? account.id : null;
 }
 
-async function watchAuthentication({ dispatch, getState, extra, take }: AppListenerApi): Promise<void> {
+async function watchAuthentication({
+  dispatch,
+  getState,
+  extra,
+  take,
+}: AppListenerApi): Promise<void> {
   const stopped = take(appStopped.match);
   const unsubscribe = await watchMemberId(extra, (memberId) => {
     const session = selectSession(getState());
@@ -42,14 +47,19 @@ async function watchAuthentication({ dispatch, getState, extra, take }: AppListe
 }
 
 /** Drafts load before the account does, so no screen can open ahead of its draft. */
-async function watchAccount(memberId: string, { dispatch, extra, signal }: AppListenerApi): Promise<void> {
+async function watchAccount(
+  memberId: string,
+  { dispatch, extra, signal }: AppListenerApi,
+): Promise<void> {
   void extra.offlineCache.open(memberId);
   const [drafts, cachedAccount] = await Promise.all([
     readDrafts(extra, memberId),
     accountSource.readCache(extra, { memberId }),
   ]);
   if (signal.aborted) return;
-  const aborted = new Promise((resolve) => { signal.addEventListener('abort', resolve); });
+  const aborted = new Promise((resolve) => {
+    signal.addEventListener('abort', resolve);
+  });
   dispatch(draftsLoaded(drafts));
   dispatch(accountChanged(createInitialLiveState(cachedAccount ?? undefined)));
   const controller = accountSource.open(extra, { memberId }, cachedAccount, (state) => {
@@ -61,7 +71,11 @@ async function watchAccount(memberId: string, { dispatch, extra, signal }: AppLi
   controller.close();
 }
 
-function publishActivation(previousId: string | null, currentId: string | null, { dispatch }: AppListenerApi): void {
+function publishActivation(
+  previousId: string | null,
+  currentId: string | null,
+  { dispatch }: AppListenerApi,
+): void {
   if (previousId !== null) {
     dispatch(memberDeactivated({ memberId: previousId }));
     dispatch(baseApi.util.resetApiState());
@@ -90,9 +104,14 @@ export function registerSessionListeners(startListening: AppStartListening): voi
   startListening({ actionCreator: appStarted, effect: (_action, api) => watchAuthentication(api) });
 
   startListening({
-    predicate: (_action, state, previousState) => getActiveMemberId(state) !== getActiveMemberId(previousState),
+    predicate: (_action, state, previousState) =>
+      getActiveMemberId(state) !== getActiveMemberId(previousState),
     effect: (_action, api) => {
-      publishActivation(getActiveMemberId(api.getOriginalState()), getActiveMemberId(api.getState()), api);
+      publishActivation(
+        getActiveMemberId(api.getOriginalState()),
+        getActiveMemberId(api.getState()),
+        api,
+      );
     },
   });
 

@@ -46,7 +46,8 @@ export class PageReader<TItem extends Cursor> {
   ) {
     const start = anchor ? [getAnchorStart(anchor, direction)] : [];
     this.positions = sources.map((source) => ({ source, cursor: anchor ?? NEWEST_CURSOR, start }));
-    this.batchSize = sources.length > 1 ? Math.ceil(pageSize / sources.length) + MERGE_MARGIN : pageSize;
+    this.batchSize =
+      sources.length > 1 ? Math.ceil(pageSize / sources.length) + MERGE_MARGIN : pageSize;
   }
 
   get hasMore(): boolean {

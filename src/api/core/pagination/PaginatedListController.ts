@@ -88,7 +88,10 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
       for (const item of items) {
         if (item.updatedAt <= (this.itemsById.get(item.id)?.updatedAt ?? -1)) continue;
         const previousItem = previousItems.get(item.id);
-        this.itemsById.set(item.id, previousItem && isEqual(previousItem, item) ? previousItem : item);
+        this.itemsById.set(
+          item.id,
+          previousItem && isEqual(previousItem, item) ? previousItem : item,
+        );
       }
     };
     this.itemsById.clear();
@@ -99,7 +102,15 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     // Changes are watched from the newest `createdAt`, because the device's clock may be wrong.
     // The filter excludes this device's unconfirmed documents.
     const readNewestItems = (source: Query): Promise<TItem[]> =>
-      readQuery(query(source, where('createdAt', '>', toTimestamp(0)), orderBy('createdAt', 'desc'), limit(1)), schema);
+      readQuery(
+        query(
+          source,
+          where('createdAt', '>', toTimestamp(0)),
+          orderBy('createdAt', 'desc'),
+          limit(1),
+        ),
+        schema,
+      );
     const [newestItems] = await Promise.all([
       Promise.all(anchor ? sources.map(readNewestItems) : []),
       readers.older.readAllSources(),
@@ -115,8 +126,16 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     this.publishItems();
   }
 
-  private async readUntil(readers: typeof this.readers, direction: PageDirection, itemCount: number): Promise<void> {
-    while (!this.isClosed && readers?.[direction].hasMore && this.getRange(readers).length < itemCount) {
+  private async readUntil(
+    readers: typeof this.readers,
+    direction: PageDirection,
+    itemCount: number,
+  ): Promise<void> {
+    while (
+      !this.isClosed &&
+      readers?.[direction].hasMore &&
+      this.getRange(readers).length < itemCount
+    ) {
       await readers[direction].readLimitingSource();
     }
   }
@@ -170,7 +189,9 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
   }
 
   private getRange({ older, newer }: NonNullable<typeof this.readers>): TItem[] {
-    return [...this.itemsById.values()].filter((item) => older.hasReached(item) && newer.hasReached(item));
+    return [...this.itemsById.values()].filter(
+      (item) => older.hasReached(item) && newer.hasReached(item),
+    );
   }
 
   private publishItems(): void {

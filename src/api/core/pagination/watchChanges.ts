@@ -43,9 +43,14 @@ export function watchChanges<TItem>(
     const { fromCache } = snapshot.metadata;
     const isFull = snapshot.size === WINDOW_SIZE;
     const changes = snapshot.docChanges(INCLUDE_METADATA);
-    const written = changes.filter(({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites);
+    const written = changes.filter(
+      ({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites,
+    );
     onChanges({
-      items: parseDocuments(written.map(({ doc }) => doc), schema),
+      items: parseDocuments(
+        written.map(({ doc }) => doc),
+        schema,
+      ),
       isSynchronized: !fromCache && !isFull,
     });
     if (!isFull || fromCache) return;

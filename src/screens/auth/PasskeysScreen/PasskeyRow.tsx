@@ -35,7 +35,13 @@ export function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactEleme
       title={name}
       subtitle={details.join('\n')}
       action={
-        <IconButton icon="trash-outline" label={t('auth.passkeys.removeLabel', { name })} onPress={confirmRemoval} disabled={isLoading} requiresConnection />
+        <IconButton
+          icon="trash-outline"
+          label={t('auth.passkeys.removeLabel', { name })}
+          onPress={confirmRemoval}
+          disabled={isLoading}
+          requiresConnection
+        />
       }
     />
   );

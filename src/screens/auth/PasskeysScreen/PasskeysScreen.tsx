@@ -28,7 +28,14 @@ export function PasskeysScreen(): ReactElement {
     <Screen title={t('auth.passkeys.title')}>
       <AsyncContent
         result={result}
-        empty={<EmptyState icon="key-outline" title={t('auth.passkeys.empty')} message={t('auth.passkeys.explanation')} action={addAction} />}
+        empty={
+          <EmptyState
+            icon="key-outline"
+            title={t('auth.passkeys.empty')}
+            message={t('auth.passkeys.explanation')}
+            action={addAction}
+          />
+        }
       >
         {(passkeys) => (
           <FormScrollView>

@@ -62,14 +62,26 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
         autoFocus
         onSubmitEditing={() => void submitCode()}
       />
-      <InlineError error={signIn.error} onRetry={signIn.error?.code === 'code_expired' ? resendCode : submitCode} />
+      <InlineError
+        error={signIn.error}
+        onRetry={signIn.error?.code === 'code_expired' ? resendCode : submitCode}
+      />
       <InlineError error={codeRequest.error} onRetry={resendCode} />
-      <Button label={t('auth.signIn')} onPress={submitCode} isLoading={signIn.isLoading} requiresConnection />
+      <Button
+        label={t('auth.signIn')}
+        onPress={submitCode}
+        isLoading={signIn.isLoading}
+        requiresConnection
+      />
       <View style={styles.secondaryActions}>
         <Button
           variant="text"
           isCompact
-          label={secondsUntilResend > 0 ? t('auth.resendIn', { seconds: secondsUntilResend }) : t('auth.resend')}
+          label={
+            secondsUntilResend > 0
+              ? t('auth.resendIn', { seconds: secondsUntilResend })
+              : t('auth.resend')
+          }
           onPress={resendCode}
           disabled={secondsUntilResend > 0}
           isLoading={codeRequest.isLoading}
@@ -77,7 +89,13 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
         />
         <Button variant="text" isCompact label={t('auth.changeEmail')} onPress={onChangeEmail} />
       </View>
-      <LinkedText variant="caption" color="textSecondary" isCentered shouldLinkEmails text={t('auth.codeHelp', { supportEmail })} />
+      <LinkedText
+        variant="caption"
+        color="textSecondary"
+        isCentered
+        shouldLinkEmails
+        text={t('auth.codeHelp', { supportEmail })}
+      />
     </>
   );
 }

@@ -55,7 +55,12 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
       />
       <InlineError error={codeRequest.error} onRetry={sendCode} />
       <InlineError error={passkeySignIn.error} onRetry={startPasskeySignIn} />
-      <Button label={t('auth.sendCode')} onPress={sendCode} isLoading={codeRequest.isLoading} requiresConnection />
+      <Button
+        label={t('auth.sendCode')}
+        onPress={sendCode}
+        isLoading={codeRequest.isLoading}
+        requiresConnection
+      />
       {passkeys.isSupported() && (
         <Button
           variant="secondary"

@@ -12,7 +12,10 @@ export function SignInScreen(): ReactElement {
       {isCodeSent ? (
         <CodeForm email={email} onChangeEmail={() => setRequest({ email, isCodeSent: false })} />
       ) : (
-        <EmailForm initialEmail={email} onCodeSent={(recipient) => setRequest({ email: recipient, isCodeSent: true })} />
+        <EmailForm
+          initialEmail={email}
+          onCodeSent={(recipient) => setRequest({ email: recipient, isCodeSent: true })}
+        />
       )}
     </AuthLayout>
   );

@@ -12,7 +12,11 @@ export function SuspendedScreen(): ReactElement {
   const signOut = useSignOut();
   return (
     <AuthLayout title={t('auth.suspendedTitle')}>
-      <LinkedText color="textSecondary" shouldLinkEmails text={t('auth.suspendedMessage', { organizationName, supportEmail })} />
+      <LinkedText
+        color="textSecondary"
+        shouldLinkEmails
+        text={t('auth.suspendedMessage', { organizationName, supportEmail })}
+      />
       <Button variant="secondary" label={t('auth.signOut')} onPress={signOut} />
     </AuthLayout>
   );

@@ -1,0 +1,45 @@
+import type { Response } from 'express';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { createAppleAppSiteAssociation, createAssetLinks } from './associationFiles';
+import { createEventCalendar } from './createEventCalendar';
+import { readPublicEvent, readPublicPost } from './readPublicContent';
+import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
+import { createEventPage, createMembersOnlyPage, createPostPage } from './sharePages';
+
+const CONTENT_PATH_PATTERN = /^\/(posts|events)\/([\da-f-]{36})\/?$/;
+/** Outside `/events/`, so that a phone downloads the file instead of opening the app. */
+const CALENDAR_PATH_PATTERN = /^\/calendar\/([\da-f-]{36})\.ics$/;
+
+async function readSharedPage(
+  { firestore, getConfig }: FunctionsContext,
+  path: string,
+): Promise<Page | null> {
+  const [, collection, id] = CONTENT_PATH_PATTERN.exec(path) ?? [];
+  if (id === undefined) return null;
+  if (collection === 'posts') {
+    const post = await readPublicPost(firestore, id);
+    return post && createPostPage(getConfig(), post);
+  }
+  const event = await readPublicEvent(firestore, id);
+  return event && createEventPage(event);
+}
+
+/** Answers a request for `path` on the link domain. */
+export async function servePublicPage(
+  context: FunctionsContext,
+  path: string,
+  response: Response,
+): Promise<Response> {
+  const config = context.getConfig();
+  if (path === '/.well-known/apple-app-site-association')
+    return response.json(createAppleAppSiteAssociation(config));
+  if (path === '/.well-known/assetlinks.json') return response.json(createAssetLinks(config));
+
+  response.set(PAGE_HEADERS);
+  const eventId = CALENDAR_PATH_PATTERN.exec(path)?.[1];
+  const event = eventId && (await readPublicEvent(context.firestore, eventId));
+  if (event) return response.attachment('event.ics').send(createEventCalendar(config, event));
+
+  const page = (await readSharedPage(context, path)) ?? createMembersOnlyPage(config, path);
+  return response.send(renderPage(config, { ...page, url: config.linkBaseUrl + path }));
+}

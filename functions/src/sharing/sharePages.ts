@@ -1,0 +1,69 @@
+import { APP_URL_SCHEME, truncateText, type OrganizationEvent, type Post } from '@clubroom/domain';
+import moment from 'moment-timezone';
+import type { FunctionsConfig } from '../core/FunctionsContext';
+import { html, type Html } from './html';
+import type { Page } from './renderPage';
+
+const MAX_DESCRIPTION_LENGTH = 200;
+const DATE_TIME_FORMAT = 'dddd, D MMMM YYYY, HH:mm';
+
+function renderOpenButton(path: string): Html {
+  return html`<a class="button" href="${APP_URL_SCHEME}:/${path}">Open in Clubroom</a>`;
+}
+
+function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): string {
+  const start = moment.tz(startsAt, timezone);
+  const end = moment.tz(endsAt, timezone);
+  const endText = end.format(end.isSame(start, 'day') ? 'HH:mm' : DATE_TIME_FORMAT);
+  return `${start.format(DATE_TIME_FORMAT)} – ${endText} (${timezone.replaceAll('_', ' ')})`;
+}
+
+/** The one page for private, removed and unknown content, so that a link reveals nothing. */
+export function createMembersOnlyPage({ organizationName }: FunctionsConfig, path: string): Page {
+  const description = `Members of ${organizationName} can open this link in the app.`;
+  return {
+    title: `${organizationName} on Clubroom`,
+    description,
+    body: html`<h1>Shared with members</h1>
+      <p class="secondary">${description}</p>
+      ${renderOpenButton(path)}`,
+  };
+}
+
+export function createPostPage({ organizationName }: FunctionsConfig, post: Post): Page {
+  const title = `${post.isNews ? 'News' : 'A post'} from ${organizationName}`;
+  return {
+    title,
+    description: truncateText(post.text, MAX_DESCRIPTION_LENGTH),
+    body: html`<h1>${title}</h1>
+      <p class="text">${post.text}</p>
+      ${post.attachments.length > 0 && html`<p class="secondary">Members can see the attachments in the app.</p>`}
+      ${renderOpenButton(`/posts/${post.id}`)}`,
+  };
+}
+
+export function createEventPage(event: OrganizationEvent): Page {
+  const time = formatEventTime(event);
+  const isCancelled = event.cancelledAt !== null;
+  return {
+    title: isCancelled ? `Cancelled: ${event.title}` : event.title,
+    description: truncateText(
+      [time, event.location].filter(Boolean).join(' · '),
+      MAX_DESCRIPTION_LENGTH,
+    ),
+    body: html`<p class="category">${isCancelled ? 'Cancelled' : 'Event'}</p>
+      <h1>${event.title}</h1>
+      <dl>
+        <dt>When</dt>
+        <dd>${time}</dd>
+        ${
+          event.location &&
+          html`<dt>Where</dt>
+            <dd>${event.location}</dd>`
+        }
+      </dl>
+      <p class="text">${event.description}</p>
+      ${renderOpenButton(`/events/${event.id}`)}
+      ${!isCancelled && html`<a class="button outline" href="/calendar/${event.id}.ics">Add to calendar</a>`}`,
+  };
+}
