@@ -27,7 +27,12 @@ export function AppNavigation(): ReactElement {
   }, [colors, isDark]);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }} onReady={openPendingRoute}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={openPendingRoute}
+    >
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: isSplit ? 'left' : 'bottom' }}

@@ -20,12 +20,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const isRail = useIsSplitLayout();
   const badgeCounts = useTabBadgeCounts();
   const selectedTab = state.routes[state.index];
-  const { isTabBarHidden, pane } = getRouteLayout(getFocusedRouteNameFromRoute(selectedTab ?? {}) ?? '');
+  const { isTabBarHidden, pane } = getRouteLayout(
+    getFocusedRouteNameFromRoute(selectedTab ?? {}) ?? '',
+  );
   if (isTabBarHidden && (!isRail || pane === 'full')) return null;
 
   const sideInsets = isRail ? { paddingTop: insets.top } : { paddingRight: insets.right };
   return (
-    <View role="tablist" style={[styles.container, isRail ? styles.rail : styles.bar, { ...sideInsets, paddingLeft: insets.left, paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.container,
+        isRail ? styles.rail : styles.bar,
+        { ...sideInsets, paddingLeft: insets.left, paddingBottom: insets.bottom },
+      ]}
+    >
       {TAB_DEFINITIONS.map(({ name, icon, selectedIcon }) => {
         const isSelected = name === selectedTab?.name;
         const color = isSelected ? 'activeTab' : 'textSecondary';
@@ -41,7 +50,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={[styles.tab, isRail && styles.railTab]}
             onPress={() =>
               isSelected
-                ? navigation.emit({ type: 'tabPress', target: selectedTab.key, canPreventDefault: true })
+                ? navigation.emit({
+                    type: 'tabPress',
+                    target: selectedTab.key,
+                    canPreventDefault: true,
+                  })
                 : navigation.navigate(name)
             }
           >
@@ -51,7 +64,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 <CountBadge count={count} />
               </View>
             </View>
-            <AppText variant="caption" weight={isSelected ? 'semibold' : 'regular'} color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            <AppText
+              variant="caption"
+              weight={isSelected ? 'semibold' : 'regular'}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {label}
             </AppText>
           </AppPressable>
@@ -62,10 +81,27 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
-  container: { justifyContent: 'center', borderColor: colors.border, backgroundColor: colors.surface },
+  container: {
+    justifyContent: 'center',
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   bar: { flexDirection: 'row', borderTopWidth: borderWidths.thin },
   rail: { borderRightWidth: borderWidths.thin },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
   railTab: { width: sizes.rail, maxHeight: sizes.rail },
-  badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg, width: sizes.touchTarget, alignItems: 'flex-start', pointerEvents: 'none' },
+  badge: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: spacing.lg,
+    width: sizes.touchTarget,
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
+  },
 }));

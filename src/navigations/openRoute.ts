@@ -1,4 +1,8 @@
-import { CommonActions, createNavigationContainerRef, type NavigationAction } from '@react-navigation/native';
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  type NavigationAction,
+} from '@react-navigation/native';
 import type { TabName, TabParamList } from '../types/navigation';
 import type { RouteName, StackParamList } from '../types/routes';
 
@@ -25,6 +29,10 @@ export function openRouteTarget({ tab, name, params }: RouteTarget): void {
 }
 
 /** Opens a route from outside a screen. Before sign-in, the latest request waits for the navigator. */
-export function openRoute<TName extends RouteName>(tab: TabName, name: TName, params?: StackParamList[TName]): void {
+export function openRoute<TName extends RouteName>(
+  tab: TabName,
+  name: TName,
+  params?: StackParamList[TName],
+): void {
   openRouteTarget({ tab, name, params });
 }

@@ -6,7 +6,11 @@ import type { RouteLayout } from './RouteDefinition';
 const SAFE_PATH_PATTERN = /^[\w/-]{1,200}$/;
 
 /** Returns the route that `url` links to, or null if it has none of `prefixes` or matches no route. */
-export function parseDeepLink(url: string, prefixes: readonly string[], layouts: Record<string, RouteLayout>): RouteTarget | null {
+export function parseDeepLink(
+  url: string,
+  prefixes: readonly string[],
+  layouts: Record<string, RouteLayout>,
+): RouteTarget | null {
   const prefix = prefixes.find((candidate) => url.startsWith(candidate));
   if (prefix === undefined) return null;
   const [path = ''] = url.slice(prefix.length).split(/[?#]/);

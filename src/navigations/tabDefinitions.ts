@@ -12,7 +12,22 @@ interface TabDefinition {
 export const TAB_DEFINITIONS: readonly TabDefinition[] = [
   { name: 'FeedTab', rootRouteName: 'Feed', icon: 'newspaper-outline', selectedIcon: 'newspaper' },
   { name: 'GroupsTab', rootRouteName: 'Groups', icon: 'people-outline', selectedIcon: 'people' },
-  { name: 'ChatsTab', rootRouteName: 'Chats', icon: 'chatbubbles-outline', selectedIcon: 'chatbubbles' },
-  { name: 'EventsTab', rootRouteName: 'Events', icon: 'calendar-outline', selectedIcon: 'calendar' },
-  { name: 'ProfileTab', rootRouteName: 'OwnProfile', icon: 'person-circle-outline', selectedIcon: 'person-circle' },
+  {
+    name: 'ChatsTab',
+    rootRouteName: 'Chats',
+    icon: 'chatbubbles-outline',
+    selectedIcon: 'chatbubbles',
+  },
+  {
+    name: 'EventsTab',
+    rootRouteName: 'Events',
+    icon: 'calendar-outline',
+    selectedIcon: 'calendar',
+  },
+  {
+    name: 'ProfileTab',
+    rootRouteName: 'OwnProfile',
+    icon: 'person-circle-outline',
+    selectedIcon: 'person-circle',
+  },
 ];

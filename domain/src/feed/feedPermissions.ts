@@ -2,11 +2,17 @@ import type { Account } from '../auth/account';
 import { isGroupAdmin, isGroupMember } from '../groups/groupPermissions';
 import type { Comment, Post } from './post';
 
-/** Editing needs the same standing as publishing: membership, or for news the admin role. */
+/** `groupId` is null for news. */
+export function canPublishPost(account: Account, groupId: string | null): boolean {
+  return groupId === null ? account.isOrganizationAdmin : isGroupMember(account, groupId);
+}
+
+export function canPublishAnywhere(account: Account): boolean {
+  return canPublishPost(account, null) || account.groupIds.length > 0;
+}
+
 export function canEditPost(account: Account, { authorId, groupId, deletedAt }: Post): boolean {
-  const canPublish =
-    groupId === null ? account.isOrganizationAdmin : isGroupMember(account, groupId);
-  return authorId === account.id && deletedAt === null && canPublish;
+  return authorId === account.id && deletedAt === null && canPublishPost(account, groupId);
 }
 
 export function canCommentOnPost(account: Account, { groupId, deletedAt }: Post): boolean {

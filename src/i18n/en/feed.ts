@@ -62,6 +62,7 @@ export const feed = {
     noMatchingGroup: 'No group has this name',
     noGroups: 'Join a group to write a post',
     audience: {
+      none: 'Where should this post appear?',
       news: 'Every member sees it in their feed',
       public: 'Every member can read it',
       request: 'Only the group can read it',

@@ -1,6 +1,10 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { AppErrorBoundary } from '../../components/common/AppErrorBoundary';
-import { ScreenFrameContext, ScreenVisibilityContext, SelectedRouteContext } from '../../context/ScreenContext';
+import {
+  ScreenFrameContext,
+  ScreenVisibilityContext,
+  SelectedRouteContext,
+} from '../../context/ScreenContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RouteLayout } from '../RouteDefinition';
 
@@ -14,7 +18,14 @@ interface RouteFrameProps {
 }
 
 /** Tells a screen where it lies in the layout, and contains its render errors. */
-export function RouteFrame({ layout, isSplit, isVisible, hasBackButton, selectedRoute, children }: RouteFrameProps): ReactElement {
+export function RouteFrame({
+  layout,
+  isSplit,
+  isVisible,
+  hasBackButton,
+  selectedRoute,
+  children,
+}: RouteFrameProps): ReactElement {
   const navigation = useAppNavigation();
   const frame = useMemo(
     () => ({

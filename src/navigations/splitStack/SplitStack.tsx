@@ -14,7 +14,11 @@ import type {
   NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { createSplitStackRouter, type SplitStackRouterOptions, type StackState } from './createSplitStackRouter';
+import {
+  createSplitStackRouter,
+  type SplitStackRouterOptions,
+  type StackState,
+} from './createSplitStackRouter';
 import { SplitStackView } from './SplitStackView';
 
 const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
@@ -38,7 +42,13 @@ function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>):
   );
 
   return render(
-    <SplitStackView state={state} describe={describe} descriptors={descriptors} navigation={navigation} getRouteLayout={props.getRouteLayout} />,
+    <SplitStackView
+      state={state}
+      describe={describe}
+      descriptors={descriptors}
+      navigation={navigation}
+      getRouteLayout={props.getRouteLayout}
+    />,
   );
 }
 

@@ -20,7 +20,10 @@ const EMPTY_DETAIL_LAYOUT: RouteLayout = { pane: 'detail' };
  * holds the other routes, and a placeholder for each list route. In portrait the placeholder is
  * transparent and the detail pane lies over the list pane, so rotation changes only styles.
  */
-export function SplitStackView({ getRouteLayout, ...viewProps }: SplitStackViewProps): ReactElement {
+export function SplitStackView({
+  getRouteLayout,
+  ...viewProps
+}: SplitStackViewProps): ReactElement {
   const { state, descriptors } = viewProps;
   const styles = useStyles();
   const isSplit = useIsSplitLayout();
@@ -74,14 +77,26 @@ export function SplitStackView({ getRouteLayout, ...viewProps }: SplitStackViewP
       <View
         collapsable={false}
         aria-hidden={!isListVisible}
-        style={[styles.listPane, isSplit && styles.splitListPane, !isListVisible && styles.inactivePane]}
+        style={[
+          styles.listPane,
+          isSplit && styles.splitListPane,
+          !isListVisible && styles.inactivePane,
+        ]}
       >
-        <NativeStackView {...viewProps} state={{ ...state, routes: listRoutes, index: listRoutes.length - 1 }} descriptors={screenDescriptors} />
+        <NativeStackView
+          {...viewProps}
+          state={{ ...state, routes: listRoutes, index: listRoutes.length - 1 }}
+          descriptors={screenDescriptors}
+        />
       </View>
       <View
         collapsable={false}
         aria-hidden={!isDetailVisible}
-        style={[StyleSheet.absoluteFill, areBothPanesVisible && styles.splitDetailPane, !isDetailVisible && styles.inactivePane]}
+        style={[
+          StyleSheet.absoluteFill,
+          areBothPanesVisible && styles.splitDetailPane,
+          !isDetailVisible && styles.inactivePane,
+        ]}
       >
         <NativeStackView {...viewProps} descriptors={detailDescriptors} />
       </View>
@@ -93,7 +108,11 @@ const useStyles = createStyles(({ borderWidths, colors, sizes }) => ({
   container: { flex: 1, backgroundColor: colors.background },
   opaqueContent: { backgroundColor: colors.background },
   listPane: { flex: 1 },
-  splitListPane: { width: sizes.listPane, borderRightWidth: borderWidths.thin, borderColor: colors.border },
+  splitListPane: {
+    width: sizes.listPane,
+    borderRightWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
   splitDetailPane: { left: sizes.listPane },
   inactivePane: { pointerEvents: 'none' },
 }));

@@ -19,24 +19,37 @@ function truncateStack(state: StackState, index: number): StackState {
 }
 
 /** A stack router in which a list route stays usable while the details above it are open. */
-export function createSplitStackRouter({ getRouteLayout, ...options }: SplitStackRouterOptions): ReturnType<typeof StackRouter> {
+export function createSplitStackRouter({
+  getRouteLayout,
+  ...options
+}: SplitStackRouterOptions): ReturnType<typeof StackRouter> {
   const router = StackRouter(options);
   const isList = (route: { name: string }): boolean => getRouteLayout(route.name).pane === 'list';
 
   return {
     ...router,
     getStateForAction(state, action, config) {
-      const sourceListIndex = state.routes.findIndex((route) => route.key === action.source && isList(route));
+      const isSourceClosed =
+        action.source !== undefined && state.routes.every(({ key }) => key !== action.source);
+      const sourceListIndex = state.routes.findIndex(
+        (route) => route.key === action.source && isList(route),
+      );
 
-      if (action.type === 'GO_BACK' && sourceListIndex > 0) return truncateStack(state, sourceListIndex - 1);
+      if (action.type === 'GO_BACK' && sourceListIndex > 0)
+        return truncateStack(state, sourceListIndex - 1);
+      // A save may finish after the member has closed its screen. It must not close another one.
+      if (action.type === 'GO_BACK' && isSourceClosed) return state;
       if (action.type !== 'NAVIGATE') return router.getStateForAction(state, action, config);
 
       const { name, params } = action.payload;
       const [rootRoute] = state.routes;
-      if (name === rootRoute?.name) return { ...state, index: 0, routes: [{ ...rootRoute, params }] };
+      if (name === rootRoute?.name)
+        return { ...state, index: 0, routes: [{ ...rootRoute, params }] };
 
       // A route beneath the visible list is not reused: returning to it would close that list.
-      const openIndex = state.routes.findLastIndex((route) => route.name === name && isEqual(route.params ?? {}, params ?? {}));
+      const openIndex = state.routes.findLastIndex(
+        (route) => route.name === name && isEqual(route.params ?? {}, params ?? {}),
+      );
       if (openIndex >= state.routes.findLastIndex(isList)) return truncateStack(state, openIndex);
 
       const shouldReplaceDetails = sourceListIndex >= 0 && getRouteLayout(name).pane !== 'full';

@@ -1,0 +1,52 @@
+import type { Account } from '@clubroom/domain';
+import { configureStore } from '@reduxjs/toolkit';
+import { render } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Provider } from 'react-redux';
+import { baseApi } from '../../src/api/baseApi';
+import { UiProviders } from '../../src/components/common/UiProviders';
+import { ServicesContext } from '../../src/context/ServicesContext';
+import { rootReducer } from '../../src/reducers';
+import { connectivityChanged } from '../../src/reducers/connectivity.reducer';
+import { accountChanged, memberChanged } from '../../src/reducers/session.reducer';
+import type { AppServices } from '../../src/services/AppServices';
+
+interface RenderOptions {
+  account?: Account;
+  isOnline?: boolean;
+  /** Only the services that the component uses. */
+  services?: Partial<AppServices>;
+}
+
+/** Renders `element` with the real reducers and no store listeners, so nothing reaches Firebase. */
+export function renderWithProviders(
+  element: ReactElement,
+  { account, isOnline = true, services = {} }: RenderOptions = {},
+) {
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
+  });
+  store.dispatch(connectivityChanged(isOnline));
+  if (account) {
+    store.dispatch(memberChanged(account.id));
+    store.dispatch(accountChanged({ value: account, isStale: false, error: null }));
+  }
+
+  function Providers({ children }: PropsWithChildren) {
+    return (
+      <ServicesContext value={services as AppServices}>
+        <Provider store={store}>
+          <UiProviders>{children}</UiProviders>
+        </Provider>
+      </ServicesContext>
+    );
+  }
+
+  return { store, ...render(element, { wrapper: Providers }) };
+}

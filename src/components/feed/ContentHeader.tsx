@@ -1,0 +1,79 @@
+import type { Comment, Post } from '@clubroom/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SheetAction } from '../../context/DialogContext';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDialogs } from '../../hooks/useDialogs';
+import { useNow } from '../../hooks/useNow';
+import { createStyles, type AvatarSize } from '../../theme';
+import { formatRelativeTime } from '../../utils/formatDate';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { MemberName } from '../members/MemberName';
+
+const SEPARATOR = ' · ';
+
+interface ContentHeaderProps {
+  content: Post | Comment;
+  avatarSize: AvatarSize;
+  /** The group's name or "News". */
+  source?: ReactNode;
+  menuLabel: string;
+  menuActions: SheetAction[];
+}
+
+/** The author, time and menu of a post or comment. */
+export function ContentHeader({
+  content: { authorId, createdAt, editedAt },
+  avatarSize,
+  source,
+  menuLabel,
+  menuActions,
+}: ContentHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { showActionSheet } = useDialogs();
+  const { displayName, status } = useMemberSummary(authorId);
+  const nowMs = useNow();
+
+  return (
+    <View style={styles.header}>
+      <AppPressable
+        aria-label={t('feed.viewProfile', { name: displayName })}
+        disabled={status === 'deleted'}
+        onPress={() => navigation.navigate('MemberProfile', { memberId: authorId })}
+        style={styles.avatar}
+      >
+        <MemberAvatar memberId={authorId} size={avatarSize} />
+      </AppPressable>
+      <View style={styles.texts}>
+        <MemberName memberId={authorId} />
+        <AppText variant="caption" color="textSecondary">
+          {source}
+          {!!source && SEPARATOR}
+          {formatRelativeTime(createdAt, nowMs)}
+          {editedAt !== null && SEPARATOR + t('common.edited')}
+        </AppText>
+      </View>
+      <IconButton
+        icon="ellipsis-horizontal"
+        size="md"
+        label={menuLabel}
+        onPress={() => showActionSheet({ actions: menuActions })}
+        style={styles.menuButton}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: { flexDirection: 'row', alignItems: 'center' },
+  avatar: { alignItems: 'center', justifyContent: 'center', marginRight: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  menuButton: { marginRight: -spacing.md },
+}));

@@ -1,0 +1,55 @@
+import type { Group, Post } from '@clubroom/domain';
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsRouteSelected } from '../../hooks/useIsRouteSelected';
+import { createStyles } from '../../theme';
+import { Card } from '../common/Card';
+import { CollapsedContent } from './CollapsedContent';
+import { PostContent } from './PostContent';
+
+interface PostCardProps {
+  post: Post;
+  group: Group | null | undefined;
+  isAuthorBlocked: boolean;
+}
+
+export const PostCard = memo(function PostCard({
+  post,
+  group,
+  isAuthorBlocked,
+}: PostCardProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const isSelected = useIsRouteSelected('PostDetail', { postId: post.id });
+  const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
+
+  // The card holds other controls, so screen readers and keyboards open it by its comments button.
+  return (
+    <View style={styles.cell}>
+      <Card isPadded={false} isSelected={isSelected}>
+        <CollapsedContent kind="post" content={post} isAuthorBlocked={isAuthorBlocked}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={openPost}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            <PostContent post={post} group={group} onCommentsPress={openPost} />
+          </Pressable>
+        </CollapsedContent>
+      </Card>
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  cell: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
+}));

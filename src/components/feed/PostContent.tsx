@@ -1,0 +1,105 @@
+import { canEditPost, type Group, type Post } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SheetAction } from '../../context/DialogContext';
+import { usePostSharing } from '../../hooks/feed/usePostSharing';
+import { useRemovalActions } from '../../hooks/feed/useRemovalActions';
+import { useAccount } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { createStyles } from '../../theme';
+import { showErrorToast } from '../../utils/toast';
+import { AppText } from '../common/AppText';
+import { LinkedText } from '../common/LinkedText';
+import { AttachmentList } from '../media/AttachmentList';
+import { ContentHeader } from './ContentHeader';
+import { PostFooterButton } from './PostFooterButton';
+import { PostText } from './PostText';
+
+interface PostContentProps {
+  post: Post;
+  group: Group | null | undefined;
+  hasFullText?: boolean;
+  onCommentsPress: () => void;
+}
+
+export function PostContent({
+  post,
+  group,
+  hasFullText,
+  onCommentsPress,
+}: PostContentProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const { sharePost, disablePublicPreview } = usePostSharing(post, group);
+  const removalActions = useRemovalActions('post', post, post.groupId);
+
+  const menuActions = compact<SheetAction | false>([
+    canEditPost(account, post) && {
+      label: t('common.edit'),
+      icon: 'create-outline',
+      requiresConnection: true,
+      onPress: () => navigation.navigate('PostComposer', { postId: post.id }),
+    },
+    post.authorId === account.id &&
+      post.isPublicPreviewEnabled && {
+        label: t('feed.share.disablePreview'),
+        icon: 'lock-closed-outline',
+        requiresConnection: true,
+        onPress: disablePublicPreview,
+      },
+    !!group && {
+      label: t('feed.openGroup', { groupName: group.name }),
+      icon: 'people-outline',
+      onPress: () => navigation.navigate('Group', { groupId: group.id }),
+    },
+    ...removalActions,
+  ]);
+  const newsLabel = (
+    <AppText variant="caption" weight="semibold" color="accentText">
+      {t('feed.news')}
+    </AppText>
+  );
+
+  return (
+    <View role="article" style={styles.post}>
+      <ContentHeader
+        content={post}
+        avatarSize="md"
+        source={post.isNews ? newsLabel : group?.name}
+        menuLabel={t('feed.post.options')}
+        menuActions={menuActions}
+      />
+      <View style={styles.body}>
+        {post.text !== '' &&
+          (hasFullText ? (
+            <LinkedText text={post.text} shouldLinkEmails selectable />
+          ) : (
+            <PostText post={post} />
+          ))}
+        <AttachmentList documentPath={`posts/${post.id}`} attachments={post.attachments} />
+      </View>
+      <View style={styles.footer}>
+        <PostFooterButton
+          icon="chatbubble-outline"
+          label={t('feed.commentCount', { count: post.commentCount })}
+          onPress={onCommentsPress}
+        />
+        <PostFooterButton
+          icon="share-outline"
+          label={t('common.share')}
+          onPress={() => sharePost().catch(showErrorToast)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  post: { padding: spacing.lg, paddingBottom: spacing.xs },
+  body: { gap: spacing.md, paddingTop: spacing.md },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+}));

@@ -1,0 +1,126 @@
+import { isGroupMember, type Post } from '@clubroom/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, View } from 'react-native';
+import { feedApi } from '../../api/feed.api';
+import { useBlockedMemberIds } from '../../hooks/chats/useBlockedMemberIds';
+import { usePosts } from '../../hooks/feed/usePosts';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useMyGroups } from '../../hooks/groups/useMyGroups';
+import { useAccount } from '../../hooks/useAccount';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { createStyles, useTheme } from '../../theme';
+import { AppText } from '../common/AppText';
+import { AsyncContent } from '../common/AsyncContent';
+import { Button } from '../common/Button';
+import { Skeleton } from '../common/Skeleton';
+import { Spinner } from '../common/Spinner';
+import { EmptyGroupPosts } from './EmptyGroupPosts';
+import { JoinGroupPrompt } from './JoinGroupPrompt';
+import { PostCard } from './PostCard';
+
+function getPostType({ deletedAt, attachments }: Post): string {
+  return deletedAt === null ? (attachments[0]?.kind ?? 'text') : 'removed';
+}
+
+/** Lists the posts of `groupId`, or for null the Feed. */
+export function PostList({ groupId }: { groupId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const posts = usePosts(groupId);
+  const pageGroup = useGroup(groupId).value;
+  const myGroups = useMyGroups().value;
+  const blockedMemberIds = useBlockedMemberIds();
+  const [refreshPosts, { isLoading: isRefreshing }] = feedApi.useRefreshPostsMutation();
+  const listRef = useRef<FlashListRef<Post>>(null);
+
+  // New posts are withheld, so the first post changes only at the member's own action.
+  const firstPostId = posts.items[0]?.id;
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [firstPostId]);
+
+  async function refreshList(): Promise<void> {
+    posts.revealNewPosts();
+    if (isOnline) await refreshPosts();
+    posts.retry();
+  }
+
+  return (
+    <AsyncContent
+      result={posts}
+      skeleton={<Skeleton variant="cards" />}
+      empty={
+        groupId === null ? (
+          <JoinGroupPrompt />
+        ) : (
+          <EmptyGroupPosts groupId={groupId} canPost={isGroupMember(account, groupId)} />
+        )
+      }
+    >
+      {(items) => (
+        <>
+          <FlashList
+            ref={listRef}
+            data={items}
+            keyExtractor={(post) => post.id}
+            getItemType={getPostType}
+            renderItem={({ item: post }) => (
+              <PostCard
+                post={post}
+                group={pageGroup ?? myGroups?.find((group) => group.id === post.groupId)}
+                isAuthorBlocked={blockedMemberIds.has(post.authorId)}
+              />
+            )}
+            ListHeaderComponent={
+              groupId === null && account.groupIds.length === 0 ? <JoinGroupPrompt /> : null
+            }
+            ListFooterComponent={
+              <View style={styles.footer}>
+                {posts.isLoadingOlder && isOnline && <Spinner />}
+                {!posts.hasOlder && (
+                  <AppText variant="small" color="textSecondary">
+                    {t('feed.endOfList')}
+                  </AppText>
+                )}
+              </View>
+            }
+            onScroll={posts.withholdNewPosts}
+            onEndReached={posts.loadOlder}
+            onEndReachedThreshold={2}
+            refreshControl={
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={() => void refreshList()}
+                tintColor={colors.primaryText}
+                colors={[colors.primary]}
+              />
+            }
+          />
+          {posts.newPostCount > 0 && (
+            <Button
+              isCompact
+              icon="arrow-up"
+              label={t('feed.newPosts', { count: posts.newPostCount })}
+              onPress={posts.revealNewPosts}
+              style={styles.newPostsButton}
+            />
+          )}
+        </>
+      )}
+    </AsyncContent>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  footer: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: sizes.floatingButtonClearance,
+  },
+  newPostsButton: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+}));

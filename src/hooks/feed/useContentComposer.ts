@@ -1,0 +1,110 @@
+import {
+  contentInputSchema,
+  toDraftAttachments,
+  type Comment,
+  type ContentInput,
+  type Post,
+} from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { toAppError } from '../../api/core/toAppError';
+import { draftSchema, type Draft } from '../../reducers/drafts.reducer';
+import type { AppError } from '../../types/AppError';
+import { useAttachmentUploads } from '../media/useAttachmentUploads';
+import { useDraft } from '../useDraft';
+import { useIsOnline } from '../useIsOnline';
+import { useServices } from '../useServices';
+
+interface ComposerOptions {
+  ownerType: 'post' | 'comment';
+  /** Names the draft of new content. An edit has a draft of its own. */
+  draftKey: string;
+  /** The content being edited. Remount the composer when its id changes. */
+  original: Post | Comment | null;
+  saveContent: (id: string, content: ContentInput, draft: Draft) => Promise<unknown>;
+  onSaved: (id: string) => void;
+}
+
+export interface ContentComposer extends ReturnType<typeof useDraft> {
+  uploads: ReturnType<typeof useAttachmentUploads>;
+  hasUnsavedEdit: boolean;
+  canSend: boolean;
+  isSending: boolean;
+  error: AppError | null;
+  sendDraft: () => Promise<void>;
+}
+
+function createEditDraft(original: Post | Comment): Draft {
+  return draftSchema.parse({
+    ...original,
+    contentId: original.id,
+    attachments: toDraftAttachments(original.attachments),
+  });
+}
+
+/** Holds the draft, uploads and sending state of a post or comment. */
+export function useContentComposer({
+  ownerType,
+  draftKey,
+  original,
+  saveContent,
+  onSaved,
+}: ComposerOptions): ContentComposer {
+  const { generateId } = useServices();
+  const isOnline = useIsOnline();
+  const draftControls = useDraft(original ? `edit/${original.id}` : draftKey);
+  const { draft, updateDraft, clearDraft } = draftControls;
+  const uploads = useAttachmentUploads({
+    ownerType,
+    attachments: draft.attachments,
+    onChange: (attachments) => updateDraft({ attachments }),
+  });
+  const [isSending, setIsSending] = useState(false);
+  const [error, setError] = useState<AppError | null>(null);
+  // The second tap of a double tap arrives before `isSending` has rendered.
+  const isSendingRef = useRef(false);
+
+  // An edit's draft ends with its composer, so a stored one means that the app was closed mid-edit.
+  const [initialEditDraft] = useState(
+    () => original && (draft.contentId === original.id ? draft : createEditDraft(original)),
+  );
+  useLayoutEffect(() => {
+    if (initialEditDraft === null) return undefined;
+    updateDraft(initialEditDraft);
+    return clearDraft;
+  }, [initialEditDraft, updateDraft, clearDraft]);
+
+  const { data: content } = contentInputSchema.safeParse(draft);
+  const hasUnsavedEdit = original !== null && !isEqual(draft, createEditDraft(original));
+
+  async function sendDraft(): Promise<void> {
+    if (content === undefined || isSendingRef.current) return;
+    isSendingRef.current = true;
+    setIsSending(true);
+    setError(null);
+    const contentId = draft.contentId ?? generateId();
+    updateDraft({ contentId });
+    try {
+      await saveContent(contentId, content, draft);
+      clearDraft();
+      onSaved(contentId);
+    } catch (cause) {
+      const appError = toAppError(cause);
+      // The id may belong to content that was published and then deleted.
+      if (original === null && appError.code === 'permission_denied')
+        updateDraft({ contentId: null });
+      setError(appError);
+    } finally {
+      isSendingRef.current = false;
+      setIsSending(false);
+    }
+  }
+
+  const canSend =
+    isOnline &&
+    !isSending &&
+    content !== undefined &&
+    uploads.isComplete &&
+    (original === null || hasUnsavedEdit);
+  return { ...draftControls, uploads, hasUnsavedEdit, canSend, isSending, error, sendDraft };
+}

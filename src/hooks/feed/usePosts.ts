@@ -1,0 +1,54 @@
+import { compareCursors, type Cursor, type Post } from '@clubroom/domain';
+import { useMemo, useState } from 'react';
+import { feedApi } from '../../api/feed.api';
+import { useAccount } from '../useAccount';
+import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
+
+interface Posts extends PaginatedList<Post> {
+  /** Posts that arrived after the list was shown. They are not in `items` until revealed. */
+  newPostCount: number;
+  revealNewPosts: () => void;
+  /** Withholds new posts from now on, even while the list is still the cached one. */
+  withholdNewPosts: () => void;
+}
+
+/** Returns the posts of `groupId`, or for null the Feed: news and the posts of joined groups. */
+export function usePosts(groupId: string | null): Posts {
+  const { id: memberId, groupIds: joinedGroupIds } = useAccount();
+  const groupIds = useMemo(
+    () => (groupId === null ? [null, ...joinedGroupIds] : [groupId]),
+    [groupId, joinedGroupIds],
+  );
+  const list = usePaginatedList(feedApi.endpoints.getPosts, { memberId, groupIds });
+  const listKey = groupIds.join();
+  const [revealed, setRevealed] = useState<{ listKey: string; newest: Cursor } | null>(null);
+  const boundary = revealed?.listKey === listKey ? revealed.newest : null;
+
+  const { items, newPostCount } = useMemo(() => {
+    // The cached page may predate the loss of a group.
+    const posts = list.items.filter((post) => groupIds.includes(post.groupId));
+    const isRevealed = (post: Post) =>
+      boundary === null || post.authorId === memberId || compareCursors(post, boundary) <= 0;
+    const firstIndex = Math.max(posts.findIndex(isRevealed), 0);
+    return {
+      items: posts.slice(firstIndex),
+      newPostCount: posts.slice(0, firstIndex).filter((post) => post.deletedAt === null).length,
+    };
+  }, [list.items, groupIds, boundary, memberId]);
+
+  const [newest] = list.items;
+  const revealNewPosts = (): void => newest && setRevealed({ listKey, newest });
+  const withholdNewPosts = (): void => {
+    if (boundary === null) revealNewPosts();
+  };
+  if (!list.isStale) withholdNewPosts();
+
+  return {
+    ...list,
+    items,
+    value: list.value && items,
+    newPostCount,
+    revealNewPosts,
+    withholdNewPosts,
+  };
+}

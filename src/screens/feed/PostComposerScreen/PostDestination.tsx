@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/common/Avatar';
+import { Card } from '../../../components/common/Card';
+import { ListRow } from '../../../components/common/ListRow';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { GroupPickerSheet } from './GroupPickerSheet';
+import type { PostComposer } from './usePostComposer';
+
+/** Chooses between news and a group. A published post cannot move. */
+export function PostDestination({ composer }: { composer: PostComposer }): ReactElement {
+  const { t } = useTranslation();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { draft, updateDraft, group, isEdit, canPublishNews } = composer;
+
+  return (
+    <Card isPadded={false}>
+      {!draft.isNews && (
+        <ListRow
+          leading={<Avatar id={group?.id ?? ''} name={group?.name ?? ''} shape="square" />}
+          title={group?.name ?? t('feed.composer.chooseGroup')}
+          subtitle={t(`feed.composer.audience.${group?.visibility ?? 'none'}`)}
+          hasChevron={!isEdit}
+          onPress={isEdit ? undefined : () => setIsPickerVisible(true)}
+        />
+      )}
+      {(draft.isNews || (canPublishNews && !isEdit)) && (
+        <SwitchRow
+          icon="megaphone-outline"
+          label={t('feed.composer.publishAsNews')}
+          description={t('feed.composer.audience.news')}
+          value={draft.isNews}
+          disabled={isEdit}
+          onValueChange={(isNews) => updateDraft({ isNews, isPublicPreviewEnabled: isNews })}
+        />
+      )}
+      <GroupPickerSheet
+        isVisible={isPickerVisible}
+        selectedGroupId={group?.id}
+        onClose={() => setIsPickerVisible(false)}
+        onSelect={(groupId) => updateDraft({ groupId, isPublicPreviewEnabled: false })}
+      />
+    </Card>
+  );
+}

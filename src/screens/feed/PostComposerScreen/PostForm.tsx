@@ -1,0 +1,94 @@
+import type { Post } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { CharacterCounter } from '../../../components/common/CharacterCounter';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { InlineError } from '../../../components/common/InlineError';
+import { Screen } from '../../../components/common/Screen';
+import { SwitchRow } from '../../../components/common/SwitchRow';
+import { TextField } from '../../../components/common/TextField';
+import { AttachmentTray } from '../../../components/media/AttachmentTray';
+import { AttachToolbar } from '../../../components/media/AttachToolbar';
+import { PostDestination } from './PostDestination';
+import { useStyles } from './styles';
+import { usePostComposer } from './usePostComposer';
+
+interface PostFormProps {
+  original: Post | null;
+  presetGroupId: string | null;
+}
+
+export function PostForm({ original, presetGroupId }: PostFormProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const composer = usePostComposer(original, presetGroupId);
+  const { draft, updateDraft, uploads, isEdit, isSending, canSend, sendDraft } = composer;
+  const canDiscard = !isEdit && !isSending && (draft.text !== '' || draft.attachments.length > 0);
+
+  return (
+    <Screen
+      title={t(isEdit ? 'feed.composer.editTitle' : 'feed.newPost')}
+      offlineMessage={t('feed.composer.offline')}
+      actions={
+        canDiscard
+          ? [
+              {
+                icon: 'trash-outline',
+                label: t('feed.composer.discardDraft'),
+                onPress: composer.discardDraft,
+              },
+            ]
+          : []
+      }
+      trailing={
+        <Button
+          variant="header"
+          isCompact
+          label={t(isEdit ? 'common.save' : 'common.send')}
+          disabled={!canSend && !isSending}
+          isLoading={isSending}
+          onPress={sendDraft}
+        />
+      }
+      footer={
+        <View style={styles.toolbar}>
+          <AttachToolbar uploads={uploads} isDisabled={isSending} />
+          <CharacterCounter text={draft.text} />
+        </View>
+      }
+    >
+      <InlineError
+        error={composer.error}
+        onRetry={canSend ? sendDraft : undefined}
+        style={styles.error}
+      />
+      <FormScrollView>
+        <PostDestination composer={composer} />
+        <TextField
+          multiline
+          label={t('feed.composer.textLabel')}
+          placeholder={t('feed.composer.placeholder')}
+          value={draft.text}
+          onChangeText={(text) => updateDraft({ text })}
+          readOnly={isSending}
+          style={styles.text}
+        />
+        <AttachmentTray uploads={uploads} />
+        {(composer.canEnablePreview || draft.isPublicPreviewEnabled) && (
+          <Card isPadded={false}>
+            <SwitchRow
+              icon="link-outline"
+              label={t('feed.composer.publicPreview')}
+              description={t('feed.composer.publicPreviewHint')}
+              value={draft.isPublicPreviewEnabled}
+              onValueChange={(isPublicPreviewEnabled) => updateDraft({ isPublicPreviewEnabled })}
+            />
+          </Card>
+        )}
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
+  error: { margin: spacing.md, marginBottom: 0 },
+  text: { minHeight: sizes.multilineField + sizes.control },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.xs,
+    paddingRight: spacing.lg,
+    borderTopWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,79 @@
+import { canPublishPost, type Group, type Post } from '@clubroom/domain';
+import { useTranslation } from 'react-i18next';
+import { feedApi } from '../../../api/feed.api';
+import { useContentComposer, type ContentComposer } from '../../../hooks/feed/useContentComposer';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import type { Draft } from '../../../reducers/drafts.reducer';
+import { showToast } from '../../../utils/toast';
+
+export interface PostComposer extends ContentComposer {
+  /** Undefined for news, and until a group is chosen. */
+  group: Group | undefined;
+  isEdit: boolean;
+  canPublishNews: boolean;
+  /** False where the shared link never shows the text. */
+  canEnablePreview: boolean;
+  discardDraft: () => Promise<void>;
+}
+
+export function usePostComposer(original: Post | null, presetGroupId: string | null): PostComposer {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const navigation = useAppNavigation();
+  const { confirm } = useDialogs();
+  const myGroups = useMyGroups().value;
+  const [savePost] = feedApi.useSavePostMutation();
+  const isEdit = original !== null;
+
+  const findGroup = ({ isNews, groupId }: Draft) =>
+    isNews ? undefined : myGroups?.find(({ id }) => id === (groupId ?? presetGroupId));
+
+  const composer = useContentComposer({
+    ownerType: 'post',
+    draftKey: `post/${presetGroupId ?? 'feed'}`,
+    original,
+    saveContent: (id, content, draft) =>
+      savePost({
+        id,
+        isEdit,
+        authorId: account.id,
+        groupId: draft.isNews ? null : (draft.groupId ?? presetGroupId),
+        content: { ...content, isPublicPreviewEnabled: draft.isPublicPreviewEnabled },
+      }).unwrap(),
+    onSaved: closeComposer,
+  });
+  const allowLeaving = useDiscardPrompt(composer.hasUnsavedEdit);
+
+  function closeComposer(): void {
+    if (!isEdit) showToast(t('feed.composer.published'));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function discardDraft(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('feed.composer.discardTitle'),
+      message: t('feed.composer.discardMessage'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) composer.clearDraft();
+  }
+
+  const { draft } = composer;
+  const group = findGroup(draft);
+  const canPublishNews = canPublishPost(account, null);
+  return {
+    ...composer,
+    canSend: composer.canSend && (draft.isNews ? canPublishNews : group !== undefined),
+    canEnablePreview: draft.isNews || group?.visibility === 'public',
+    group,
+    isEdit,
+    canPublishNews,
+    discardDraft,
+  };
+}

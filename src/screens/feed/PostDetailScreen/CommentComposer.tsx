@@ -1,0 +1,73 @@
+import type { Comment } from '@clubroom/domain';
+import type { ReactElement, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { feedApi } from '../../../api/feed.api';
+import { ComposerBar } from '../../../components/common/ComposerBar';
+import { InlineError } from '../../../components/common/InlineError';
+import { Notice } from '../../../components/common/Notice';
+import { AttachButton } from '../../../components/media/AttachButton';
+import { AttachmentTray } from '../../../components/media/AttachmentTray';
+import { useContentComposer } from '../../../hooks/feed/useContentComposer';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useStyles } from './styles';
+
+interface CommentComposerProps {
+  postId: string;
+  /** The comment being edited. */
+  original: Comment | null;
+  inputRef: Ref<TextInput>;
+  onSent: (commentId: string) => void;
+  onEditEnd: () => void;
+}
+
+export function CommentComposer({
+  postId,
+  original,
+  inputRef,
+  onSent,
+  onEditEnd,
+}: CommentComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const authorId = useMemberId();
+  const [saveComment] = feedApi.useSaveCommentMutation();
+  const isEdit = original !== null;
+  const { draft, updateDraft, uploads, canSend, isSending, error, sendDraft } = useContentComposer({
+    ownerType: 'comment',
+    draftKey: `comment/${postId}`,
+    original,
+    saveContent: (id, content) => saveComment({ id, isEdit, content, authorId, postId }).unwrap(),
+    onSaved: isEdit ? onEditEnd : onSent,
+  });
+
+  return (
+    <ComposerBar
+      ref={inputRef}
+      label={t('feed.comment.placeholder')}
+      value={draft.text}
+      onChangeText={(text) => updateDraft({ text })}
+      readOnly={isSending}
+      autoFocus={isEdit}
+      isEditing={isEdit}
+      canSend={canSend}
+      onSend={sendDraft}
+      leading={<AttachButton uploads={uploads} isDisabled={isSending} />}
+    >
+      {isEdit && (
+        <Notice
+          icon="create-outline"
+          message={t('feed.comment.editing')}
+          action={{ label: t('common.cancel'), onPress: onEditEnd }}
+          style={styles.composerAccessory}
+        />
+      )}
+      <InlineError error={error} style={styles.composerAccessory} />
+      {draft.attachments.length > 0 && (
+        <View style={styles.composerAccessory}>
+          <AttachmentTray uploads={uploads} />
+        </View>
+      )}
+    </ComposerBar>
+  );
+}

@@ -1,0 +1,59 @@
+import { canEditComment, type Comment, type Post } from '@clubroom/domain';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LinkedText } from '../../../components/common/LinkedText';
+import { CollapsedContent } from '../../../components/feed/CollapsedContent';
+import { ContentHeader } from '../../../components/feed/ContentHeader';
+import { AttachmentList } from '../../../components/media/AttachmentList';
+import type { SheetAction } from '../../../context/DialogContext';
+import { useRemovalActions } from '../../../hooks/feed/useRemovalActions';
+import { useAccount } from '../../../hooks/useAccount';
+import { useStyles } from './styles';
+
+interface CommentRowProps {
+  comment: Comment;
+  post: Post;
+  isAuthorBlocked: boolean;
+  onEdit: (commentId: string) => void;
+}
+
+export const CommentRow = memo(function CommentRow({
+  comment,
+  post,
+  isAuthorBlocked,
+  onEdit,
+}: CommentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const canEdit = canEditComment(useAccount(), comment, post);
+  const removalActions = useRemovalActions('comment', comment, post.groupId);
+  const editAction: SheetAction = {
+    label: t('common.edit'),
+    icon: 'create-outline',
+    requiresConnection: true,
+    onPress: () => onEdit(comment.id),
+  };
+
+  return (
+    <View role="article" style={[styles.column, styles.comment]}>
+      <CollapsedContent kind="comment" content={comment} isAuthorBlocked={isAuthorBlocked}>
+        <>
+          <ContentHeader
+            content={comment}
+            avatarSize="sm"
+            menuLabel={t('feed.comment.options')}
+            menuActions={canEdit ? [editAction, ...removalActions] : removalActions}
+          />
+          <View style={styles.commentBody}>
+            {comment.text !== '' && <LinkedText text={comment.text} shouldLinkEmails selectable />}
+            <AttachmentList
+              documentPath={`comments/${comment.id}`}
+              attachments={comment.attachments}
+            />
+          </View>
+        </>
+      </CollapsedContent>
+    </View>
+  );
+});

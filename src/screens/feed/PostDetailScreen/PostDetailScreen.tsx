@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { PostPlaceholderScreen } from '../../../components/feed/PostPlaceholderScreen';
+import { usePost } from '../../../hooks/feed/usePost';
+import type { ScreenProps } from '../../../types/navigation';
+import { PostThread } from './PostThread';
+
+export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
+  const result = usePost(route.params.postId);
+  return result.value?.deletedAt === null ? (
+    <PostThread post={result.value} />
+  ) : (
+    <PostPlaceholderScreen result={result} />
+  );
+}

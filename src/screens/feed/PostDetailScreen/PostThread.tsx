@@ -1,0 +1,108 @@
+import { canCommentOnPost, type Comment, type Post } from '@clubroom/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Notice } from '../../../components/common/Notice';
+import { Screen } from '../../../components/common/Screen';
+import { CollapsedContent } from '../../../components/feed/CollapsedContent';
+import { PostContent } from '../../../components/feed/PostContent';
+import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { useComments } from '../../../hooks/feed/useComments';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { CommentComposer } from './CommentComposer';
+import { CommentListStatus } from './CommentListStatus';
+import { CommentRow } from './CommentRow';
+import { useStyles } from './styles';
+
+export function PostThread({ post }: { post: Post }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const canComment = canCommentOnPost(useAccount(), post);
+  const group = useGroup(post.groupId).value;
+  const blockedMemberIds = useBlockedMemberIds();
+  const comments = useComments(post);
+  const oldestFirst = useMemo(() => [...comments.items].reverse(), [comments.items]);
+  const [editedCommentId, setEditedCommentId] = useState<string | null>(null);
+  const [sentCommentId, setSentCommentId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const inputRef = useRef<TextInput>(null);
+
+  const editedComment =
+    comments.items.find(({ id, deletedAt }) => id === editedCommentId && deletedAt === null) ??
+    null;
+  const listedSentCommentId = comments.items.find(({ id }) => id === sentCommentId)?.id;
+  useEffect(() => {
+    if (listedSentCommentId) void listRef.current?.scrollToEnd({ animated: false });
+  }, [listedSentCommentId]);
+
+  const footer = canComment ? (
+    <CommentComposer
+      key={editedComment?.id}
+      postId={post.id}
+      original={editedComment}
+      inputRef={inputRef}
+      onSent={setSentCommentId}
+      onEditEnd={() => setEditedCommentId(null)}
+    />
+  ) : (
+    group && (
+      <Notice
+        message={t('feed.comment.membersOnly')}
+        action={{
+          label: t('feed.comment.viewGroup'),
+          onPress: () => navigation.navigate('Group', { groupId: group.id }),
+        }}
+        style={styles.notice}
+      />
+    )
+  );
+
+  return (
+    <Screen
+      title={t(post.isNews ? 'feed.news' : 'feed.post.title')}
+      subtitle={group?.name}
+      background="surface"
+      offlineMessage={canComment ? t('feed.comment.offline') : undefined}
+      footer={footer}
+    >
+      <FlashList
+        ref={listRef}
+        data={oldestFirst}
+        keyExtractor={(comment) => comment.id}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.listContent}
+        ListHeaderComponent={
+          <View style={styles.column}>
+            <CollapsedContent
+              kind="post"
+              content={post}
+              isAuthorBlocked={blockedMemberIds.has(post.authorId)}
+            >
+              <PostContent
+                post={post}
+                group={group}
+                hasFullText
+                onCommentsPress={() => inputRef.current?.focus()}
+              />
+            </CollapsedContent>
+            <CommentListStatus comments={comments} />
+          </View>
+        }
+        renderItem={({ item: comment }) => (
+          <CommentRow
+            comment={comment}
+            post={post}
+            isAuthorBlocked={blockedMemberIds.has(comment.authorId)}
+            onEdit={setEditedCommentId}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
