@@ -13,6 +13,7 @@ export function signOut(): AppThunk<Promise<void>> {
       await Promise.all([
         services.offlineCache.clear(memberId),
         services.durableStorage.clear(memberId),
+        services.files.clearPickedFiles(),
       ]);
     } finally {
       await endAuthSession(services);
