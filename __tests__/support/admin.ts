@@ -1,5 +1,6 @@
 export { adminAuth, adminFirestore, functionsContext } from '../../dev/emulators/adminContext';
 export { runWithoutTriggers } from '../../dev/emulators/runWithoutTriggers';
 export { endpoints } from '../../dev/endpoints/nodeEndpoints';
+export { createTestGroup } from '../../dev/seed/testGroups';
 export { createTestMember, createTestMembers, type TestMember } from '../../dev/seed/testMembers';
 export { writeDocuments } from '../../dev/seed/writeDocuments';

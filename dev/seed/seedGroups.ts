@@ -1,6 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS, type AuditEntry } from '@clubroom/domain';
+import { partition } from 'es-toolkit';
+import { toTimestamp } from '../../functions/src/core/documents';
+import { TEST_LOGINS } from '../testLogins/testLogins';
+import { SAMPLE_GROUPS, type SampleGroup } from './sampleGroups';
 import type { SeededGroup } from './SeedData';
+import { createTestGroup } from './testGroups';
 import type { TestMember } from './testMembers';
+import { writeDocuments, type DocumentEntry } from './writeDocuments';
 
-export function seedGroups(_members: TestMember[]): Promise<SeededGroup[]> {
-  return Promise.resolve([]);
+const GROUP_AGE_MS = 1030 * DAY_MS;
+/** The period in which members joined. It ends well before the oldest seeded message. */
+const JOIN_PERIOD_MS = 900 * DAY_MS;
+const MEMBER_OFFSET_PER_GROUP = 3;
+
+function createAuditEntry(entry: Omit<AuditEntry, 'id' | 'updatedAt'>): DocumentEntry {
+  const createdAt = toTimestamp(entry.createdAt);
+  return [`auditEntries/${randomUUID()}`, { ...entry, createdAt, updatedAt: createdAt }];
+}
+
+async function seedGroup(
+  { adminLogins, memberLogins, memberCount, requestNotes = [], ...details }: SampleGroup,
+  logins: TestMember[],
+  candidates: TestMember[],
+): Promise<SeededGroup> {
+  const participants = [
+    ...[...adminLogins, ...memberLogins].flatMap((name) =>
+      logins.filter(({ id }) => id === TEST_LOGINS[name].id),
+    ),
+    ...candidates,
+  ].slice(0, memberCount);
+  const admins = participants.splice(
+    adminLogins.length > 0 ? 0 : memberLogins.length,
+    adminLogins.length || 1,
+  );
+  const createdAt = Date.now() - GROUP_AGE_MS;
+  const createdBy = TEST_LOGINS.organizationAdmin.id;
+  const getJoinedAt = (index: number): number => createdAt + (JOIN_PERIOD_MS * index) / memberCount;
+  const requests = candidates
+    .slice(memberCount, memberCount + requestNotes.length)
+    .map(({ id }, index) => ({
+      memberId: id,
+      status: 'pending' as const,
+      requestNote: requestNotes[index],
+      joinedAt: Date.now() - (requestNotes.length - index) ** 3 * HOUR_MS,
+    }));
+  await createTestGroup({
+    ...details,
+    createdAt,
+    createdBy,
+    admins,
+    members: participants,
+    getJoinedAt,
+    inactiveMemberships: requests,
+  });
+
+  const groupId = details.id;
+  const joinAction = (
+    { public: 'member_joined', request: 'request_approved', hidden: 'member_added' } as const
+  )[details.visibility];
+  await writeDocuments([
+    createAuditEntry({
+      groupId,
+      actorId: createdBy,
+      action: 'group_created',
+      targetId: null,
+      createdAt,
+    }),
+    ...participants.map(({ id }, index) =>
+      createAuditEntry({
+        groupId,
+        actorId: joinAction === 'member_joined' ? id : (admins[0]?.id ?? null),
+        action: joinAction,
+        targetId: id,
+        createdAt: getJoinedAt(admins.length + index),
+      }),
+    ),
+    ...requests.map(({ memberId, joinedAt }) =>
+      createAuditEntry({
+        groupId,
+        actorId: memberId,
+        action: 'request_sent',
+        targetId: memberId,
+        createdAt: joinedAt,
+      }),
+    ),
+  ]);
+  return { ...details, memberIds: [...admins, ...participants].map(({ id }) => id) };
+}
+
+export async function seedGroups(members: TestMember[]): Promise<SeededGroup[]> {
+  const loginIds = Object.values(TEST_LOGINS).map(({ id }) => id);
+  const [logins, others] = partition(members, ({ id }) => loginIds.includes(id));
+  const latestJoinMs = Date.now() - GROUP_AGE_MS + JOIN_PERIOD_MS;
+  const candidates = others.filter(
+    ({ status, joinedAt }) => status === 'active' && joinedAt < latestJoinMs,
+  );
+  const groups: SeededGroup[] = [];
+  for (const [index, sample] of Object.values(SAMPLE_GROUPS).entries()) {
+    groups.push(await seedGroup(sample, logins, candidates.slice(index * MEMBER_OFFSET_PER_GROUP)));
+  }
+  return groups;
 }

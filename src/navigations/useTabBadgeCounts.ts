@@ -1,7 +1,9 @@
+import { usePendingRequestCount } from '../hooks/groups/usePendingRequestCount';
+
 export function useTabBadgeCounts(): Record<'ChatsTab' | 'GroupsTab', number> {
   return {
     ChatsTab: 0,
 
-    GroupsTab: 0,
+    GroupsTab: usePendingRequestCount(),
   };
 }

@@ -1,25 +1,9 @@
 import { contentSchema } from '@clubroom/domain';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { deleteMatches } from '../core/deleteMatches';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteRemovedAttachments } from '../media/deleteRemovedAttachments';
-
-const DELETION_PAGE_SIZE = 200;
-
-/** Deletes a page only after `deleteDependents`, so that a later run still finds what remains. */
-async function deleteMatches(
-  query: Query,
-  deleteDependents?: (snapshot: QueryDocumentSnapshot) => Promise<void>,
-): Promise<void> {
-  for (;;) {
-    const { docs } = await query.limit(DELETION_PAGE_SIZE).get();
-    if (docs.length === 0) return;
-    if (deleteDependents) await Promise.all(docs.map(deleteDependents));
-    const batch = query.firestore.batch();
-    docs.forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
-  }
-}
 
 function deleteAttachments(
   context: FunctionsContext,

@@ -107,10 +107,8 @@ export async function planMembershipChanges(
       continue;
     }
     const transition = getMembershipTransition(from, action);
-    // A ban's document would tell a non-member that a hidden group exists.
-    const isBanOmitted =
-      action === 'ban' && from === 'none' && (scope.group.visibility === 'hidden' || !account);
-    if (transition === null || isBanOmitted) continue;
+    const isBanOfUnknownMember = action === 'ban' && account === null;
+    if (transition === null || isBanOfUnknownMember) continue;
     const code = getRejectionCode(target, transition.to);
     if (code === null) plan.accepted.push({ ...target, from, ...transition });
     else plan.rejected.push({ memberId, code });

@@ -1,12 +1,10 @@
-import { getMembershipPath, isActiveMembershipState } from '@clubroom/domain';
+import { getMembershipPath, isActiveMembershipState, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
 import { chunk, sumBy, union, without } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { GroupTransaction } from './groupTransaction';
 import type { AcceptedChange } from './planMembershipChanges';
-
-const MAX_IN_FILTER_SIZE = 30;
 
 export function getMemberCountDelta(changes: AcceptedChange[]): number {
   return sumBy(

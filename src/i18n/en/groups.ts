@@ -3,8 +3,162 @@ import {
   MAX_GROUPS_PER_MEMBER,
   REQUEST_COOLDOWN_DAYS,
 } from '@clubroom/domain';
+import { groupAudit } from './groupAudit';
+import { groupSettings } from './groupSettings';
 
 export const groups = {
+  audit: groupAudit,
+  settings: groupSettings,
+  summary_one: '{{visibility}} · {{count}} member',
+  summary_other: '{{visibility}} · {{count, number}} members',
+  nameList: {
+    pair: '{{first}} and {{last}}',
+    remainder_one: '{{count}} other',
+    remainder_other: '{{count, number}} others',
+  },
+  visibility: {
+    public: {
+      label: 'Public',
+      description: 'Everyone in the organization can read the posts and join right away.',
+    },
+    request: {
+      label: 'By request',
+      description:
+        'Everyone can find the group and ask to join. Only its members see the posts and chat.',
+    },
+    hidden: {
+      label: 'Hidden',
+      description: 'Only its members know that the group exists. Its admins add new members.',
+    },
+  },
+  inCommon: { title: 'Groups in common', empty: 'You aren’t in any of the same groups.' },
+  list: {
+    title: 'Groups',
+    search: 'Search groups',
+    tabs: { mine: 'My groups', discover: 'Discover' },
+    pending: 'Pending',
+    requestCount_one: '{{count}} request',
+    requestCount_other: '{{count}} requests',
+    empty: {
+      mine: {
+        title: 'You aren’t in any groups yet',
+        message: 'Find people who share your interests.',
+      },
+      discover: {
+        title: 'No more groups to discover',
+        message: 'New groups appear here when they are created.',
+      },
+    },
+    openTab: { mine: 'Show my groups', discover: 'Discover groups' },
+    searchTab: { mine: 'Search my groups', discover: 'Search in Discover' },
+    noMatchesTitle: 'No groups found',
+    noMatchesMessage: 'Check the spelling or try another word.',
+    selectionTitle: 'Choose a group',
+    selectionMessage: 'Its posts, members and chat open here.',
+  },
+  page: {
+    title: 'Group',
+    tabs: { posts: 'Posts', members: 'Members', about: 'About' },
+    openChat: 'Group chat',
+    openSettings: 'Settings',
+    newPost: 'New post',
+    requestsWaiting_one: '{{count}} request to join is waiting.',
+    requestsWaiting_other: '{{count}} requests to join are waiting.',
+    reviewRequests: 'Review',
+    widened: {
+      public:
+        'Public since {{date}}: everyone in the organization can read the posts, and join to read the chat.',
+      request: 'No longer hidden since {{date}}: everyone can find this group and ask to join.',
+    },
+    unavailableTitle: 'This group isn’t available',
+    unavailableMessage: 'Check the link, or look for another group.',
+    browse: 'Browse groups',
+  },
+  about: {
+    description: 'Description',
+    noDescription: 'This group has no description yet.',
+    details: 'Details',
+    memberCount_one: '{{count}} member',
+    memberCount_other: '{{count, number}} members',
+    created: 'Created in {{date}}',
+  },
+  join: {
+    join: 'Join group',
+    joined: 'You joined {{name}}',
+    ask: 'Ask to join',
+    sheetTitle: 'Ask to join {{name}}',
+    noteLabel: 'Note (optional)',
+    noteHint: 'Only the group’s admins see your note.',
+    send: 'Send request',
+    pending: 'Your request is pending. An admin will answer it.',
+    withdraw: 'Withdraw request',
+    withdrawTitle: 'Withdraw your request to join {{name}}?',
+    withdrawConfirm: 'Withdraw',
+    declined: 'Your request was declined. You can ask again from {{date}}.',
+    banned: 'An admin has banned you from this group.',
+  },
+  members: {
+    search_one: 'Search {{count}} member',
+    search_other: 'Search {{count, number}} members',
+    sections: {
+      admins: 'Admins',
+      members: 'Members',
+      newestMembers: 'Members, newest first',
+      banned: 'Banned',
+    },
+    adminTag: 'Group admin',
+    inactiveTag: 'Inactive',
+    since: 'Since {{date}}',
+    ownSince: 'You · since {{date}}',
+    bannedOn: 'Banned on {{date}}',
+    noMatchesTitle: 'Nobody found in this group',
+    noMatchesMessage: 'Check the spelling or try part of the name.',
+  },
+  departure: {
+    leave: {
+      action: 'Leave group',
+      title: 'Leave {{name}}?',
+      messages: {
+        public: 'Its chat will leave your list. You can join again at any time.',
+        request: 'You will lose access to its posts and chat. To return, you have to ask again.',
+        hidden: 'You will no longer see this group. Only one of its admins can add you again.',
+      },
+      confirm: 'Leave',
+      done: 'You left {{name}}',
+      successorHint: 'The member you choose becomes admin, and you leave the group.',
+      successorConfirm: 'Make admin and leave',
+    },
+    stepDown: {
+      action: 'Step down as admin',
+      title: 'Step down as admin of {{name}}?',
+      message: 'You stay a member. Only another admin can make you an admin again.',
+      confirm: 'Step down',
+      done: 'You are no longer an admin of {{name}}',
+      successorHint: 'The member you choose becomes admin in your place.',
+      successorConfirm: 'Make admin and step down',
+    },
+    lastAdminMessage: 'You are the only admin of {{name}}. Choose who takes over.',
+    soleMemberMessage:
+      'You are the only member of {{name}}. Add someone who can take over, or delete the group in its settings.',
+    chooseSuccessor: 'Choose a new admin',
+    successorTitle: 'Make {{memberName}} admin of {{name}}?',
+  },
+  form: {
+    name: 'Name',
+    description: 'Description',
+    visibility: 'Who can see this group',
+  },
+  create: {
+    title: 'New group',
+    admins: 'First admins',
+    adminsHint: 'They manage the group and its members.',
+    chooseAdmins: 'Choose admins',
+    removeAdmin: 'Remove {{name}}',
+    hiddenFromCreator:
+      'You aren’t one of its admins, so you won’t see this group after creating it.',
+    submit: 'Create group',
+    done: '{{name}} was created',
+  },
   errors: {
     banned_from_group: 'You can’t join this group.',
     request_cooldown: `You can ask again ${REQUEST_COOLDOWN_DAYS} days after a request is declined.`,

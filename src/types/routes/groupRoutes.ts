@@ -1,5 +1,10 @@
 export type GroupRoutes = {
-  Groups: undefined;
+  Groups: { initialTab?: 'discover' } | undefined;
   Group: { groupId: string };
   GroupSettings: { groupId: string; initialTab?: 'requests' };
+  CreateGroup: undefined;
+  AddGroupMembers: { groupId: string };
+  GroupBans: { groupId: string };
+  /** The last admin picks a successor, which completes `departure`. */
+  GroupSuccessor: { groupId: string; departure: 'leave' | 'stepDown' };
 };

@@ -1,0 +1,89 @@
+import type { Group } from '@clubroom/domain';
+import type { TEST_LOGINS } from '../testLogins/testLogins';
+
+type LoginName = keyof typeof TEST_LOGINS;
+
+export interface SampleGroup extends Pick<
+  Group,
+  'id' | 'name' | 'description' | 'visibility' | 'memberCount'
+> {
+  /** Without any, the group's first other member is its admin. */
+  adminLogins: LoginName[];
+  memberLogins: LoginName[];
+  /** One pending request each. */
+  requestNotes?: (string | null)[];
+}
+
+export const SAMPLE_GROUPS = {
+  bookCircle: {
+    id: 'b0000000-0000-4000-8000-000000000001',
+    name: 'Book Circle',
+    description:
+      'One book a month, discussed over tea in the library room on the last Thursday. Finishing it is optional.',
+    visibility: 'request',
+    memberCount: 24,
+    adminLogins: ['groupAdmin'],
+    memberLogins: ['member', 'organizationAdmin'],
+    requestNotes: [
+      'I have just moved here and read mostly history and crime. I’d love to come along.',
+      'Ben said you are reading Middlemarch next. Count me in!',
+      null,
+    ],
+  },
+  trailRunners: {
+    id: 'b0000000-0000-4000-8000-000000000002',
+    name: 'Trail Runners',
+    description:
+      'Saturday runs from the north gate, 5 to 15 km. All paces are welcome and nobody is left behind.',
+    visibility: 'public',
+    memberCount: 86,
+    adminLogins: [],
+    memberLogins: ['member', 'groupAdmin', 'organizationAdmin'],
+  },
+  marketplace: {
+    id: 'b0000000-0000-4000-8000-000000000003',
+    name: 'Marketplace',
+    description: 'Sell, swap, lend and give away. Offers from our partners are posted here too.',
+    visibility: 'public',
+    memberCount: 118,
+    adminLogins: ['organizationAdmin'],
+    memberLogins: ['member', 'groupAdmin', 'company'],
+  },
+  committee: {
+    id: 'b0000000-0000-4000-8000-000000000004',
+    name: 'Committee',
+    description: 'Agendas, minutes and budget drafts. Please keep what is said here confidential.',
+    visibility: 'hidden',
+    memberCount: 7,
+    adminLogins: ['organizationAdmin'],
+    memberLogins: ['groupAdmin'],
+  },
+  communityGarden: {
+    id: 'b0000000-0000-4000-8000-000000000005',
+    name: 'Community Garden',
+    description: 'Watering rota, seed swaps and work days behind the main hall.',
+    visibility: 'public',
+    memberCount: 41,
+    adminLogins: [],
+    memberLogins: [],
+  },
+  chamberChoir: {
+    id: 'b0000000-0000-4000-8000-000000000006',
+    name: 'Chamber Choir',
+    description:
+      'We rehearse on Tuesdays and sing three concerts a year. Tell us your voice when you ask to join.',
+    visibility: 'request',
+    memberCount: 32,
+    adminLogins: [],
+    memberLogins: [],
+  },
+  photoWalks: {
+    id: 'b0000000-0000-4000-8000-000000000007',
+    name: 'Photo Walks',
+    description: 'A slow walk with a camera or a phone on the first Sunday of the month.',
+    visibility: 'public',
+    memberCount: 19,
+    adminLogins: [],
+    memberLogins: [],
+  },
+} satisfies Record<string, SampleGroup>;

@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import {
+  getMembershipPath,
+  type Account,
+  type Group,
+  type GroupMembership,
+} from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import { chunk } from 'es-toolkit';
+import { toTimestamp } from '../../functions/src/core/documents';
+import { adminFirestore } from '../emulators/adminContext';
+import { writeDocuments, type DocumentEntry } from './writeDocuments';
+
+const ACCOUNTS_PER_BATCH = 500;
+
+type GroupMember = Pick<Account, 'id' | 'groupIds' | 'adminGroupIds'>;
+
+interface TestGroupOptions extends Partial<
+  Pick<Group, 'id' | 'name' | 'description' | 'visibility' | 'createdBy' | 'createdAt'>
+> {
+  admins: GroupMember[];
+  members?: GroupMember[];
+  /** Receives the index among `admins`, then `members`. Defaults to 1 ms apart from `createdAt`. */
+  getJoinedAt?: (index: number) => number;
+  /** Requests, refusals and bans. */
+  inactiveMemberships?: (Pick<GroupMembership, 'memberId' | 'status'> & Partial<GroupMembership>)[];
+}
+
+export function createMembershipEntry(
+  groupId: string,
+  membership: Pick<GroupMembership, 'memberId' | 'status'> & Partial<GroupMembership>,
+): DocumentEntry {
+  const { memberId, status, role = 'member', requestNote = null } = membership;
+  const joinedAt = toTimestamp(membership.joinedAt ?? Date.now());
+  const declinedAt = status === 'declined' ? joinedAt : null;
+  return [
+    getMembershipPath(groupId, memberId),
+    { groupId, memberId, role, status, joinedAt, declinedAt, requestNote },
+  ];
+}
+
+async function addGroupId(
+  members: GroupMember[],
+  field: 'groupIds' | 'adminGroupIds',
+  groupId: string,
+): Promise<void> {
+  for (const batchMembers of chunk(members, ACCOUNTS_PER_BATCH)) {
+    const batch = adminFirestore.batch();
+    for (const member of batchMembers) {
+      member[field] = [...member[field], groupId];
+      batch.update(
+        adminFirestore.doc(`accounts/${member.id}`),
+        field,
+        FieldValue.arrayUnion(groupId),
+      );
+    }
+    await batch.commit();
+  }
+}
+
+/**
+ * Stores a group, public by default, with its channel and memberships. It updates the stored
+ * accounts and the given member objects alike, but no device token that is already registered.
+ */
+export async function createTestGroup({
+  id = randomUUID(),
+  createdAt = Date.UTC(2024, 2, 15),
+  admins,
+  members = [],
+  getJoinedAt = (index) => createdAt + index,
+  inactiveMemberships = [],
+  ...overrides
+}: TestGroupOptions): Promise<Group> {
+  const activeMembers = [...admins, ...members];
+  const group: Group = {
+    id,
+    name: `Group ${id.slice(0, 8)}`,
+    description: '',
+    visibility: 'public',
+    chatChannelId: id,
+    createdBy: admins[0]?.id ?? randomUUID(),
+    memberCount: activeMembers.length,
+    createdAt,
+    updatedAt: createdAt,
+    ...overrides,
+  };
+  const updatedAt = toTimestamp(createdAt);
+  await writeDocuments([
+    [`groups/${id}`, { ...group, createdAt: updatedAt, updatedAt }],
+    [
+      `channels/${id}`,
+      { kind: 'group', memberIds: null, groupId: id, lastMessage: null, updatedAt },
+    ],
+    ...activeMembers.map((member, index) =>
+      createMembershipEntry(id, {
+        memberId: member.id,
+        status: 'active',
+        role: index < admins.length ? 'admin' : 'member',
+        joinedAt: getJoinedAt(index),
+      }),
+    ),
+    ...inactiveMemberships.map((membership) => createMembershipEntry(id, membership)),
+  ]);
+  await addGroupId(activeMembers, 'groupIds', id);
+  await addGroupId(admins, 'adminGroupIds', id);
+  return group;
+}

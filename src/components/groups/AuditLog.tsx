@@ -1,0 +1,76 @@
+import type { AuditEntry } from '@clubroom/domain';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAuditEntries } from '../../hooks/groups/useAuditEntries';
+import { useMemberLookup } from '../../hooks/members/useMemberLookup';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatDateTime } from '../../utils/formatDate';
+import { AppText } from '../common/AppText';
+import { AsyncContent } from '../common/AsyncContent';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Skeleton } from '../common/Skeleton';
+import { MemberAvatar } from '../members/MemberAvatar';
+
+function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const getMember = useMemberLookup();
+  const { actorId, targetId } = entry;
+  const getName = (memberId: string | null): string =>
+    memberId === null ? t('common.appName') : getMember(memberId).displayName;
+  const avatarMemberId = actorId ?? targetId;
+  const profileMemberId = targetId ?? actorId;
+  const context = targetId === null ? 'untargeted' : targetId === actorId ? 'self' : undefined;
+
+  return (
+    <ListRow
+      leading={avatarMemberId && <MemberAvatar memberId={avatarMemberId} size="sm" />}
+      title={
+        <AppText>
+          {t(`groups.audit.actions.${entry.action}`, {
+            context,
+            actor: getName(actorId),
+            target: getName(targetId),
+          })}
+        </AppText>
+      }
+      subtitle={formatDateTime(entry.createdAt)}
+      onPress={
+        profileMemberId === null
+          ? undefined
+          : () => navigation.navigate('MemberProfile', { memberId: profileMemberId })
+      }
+    />
+  );
+}
+
+/** Fills its parent with the log of `groupId`, or the organization's for null. */
+export function AuditLog({ groupId }: { groupId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const entries = useAuditEntries(groupId);
+  return (
+    <AsyncContent
+      result={entries}
+      empty={
+        <EmptyState
+          icon="time-outline"
+          title={t('groups.audit.emptyTitle')}
+          message={t('groups.audit.emptyMessage')}
+        />
+      }
+    >
+      {(items) => (
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <AuditEntryRow entry={item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={entries.loadOlder}
+          ListFooterComponent={entries.isLoadingOlder ? <Skeleton count={1} /> : null}
+        />
+      )}
+    </AsyncContent>
+  );
+}

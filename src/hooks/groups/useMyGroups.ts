@@ -1,0 +1,18 @@
+import type { Group } from '@clubroom/domain';
+import { useMemo } from 'react';
+import { groupsApi } from '../../api/groups.api';
+import { useAccount } from '../useAccount';
+import { useSubscription, type Subscription } from '../useSubscription';
+import { useLastDefined } from './useLastDefined';
+
+/** Returns the member's groups by name. A lost group is omitted as soon as the account says so. */
+export function useMyGroups(): Subscription<Group[]> {
+  const { id: memberId, groupIds } = useAccount();
+  const subscription = useSubscription(groupsApi.endpoints.getJoinedGroups, { memberId, groupIds });
+  const groups = useLastDefined(subscription.value);
+  const value = useMemo(() => {
+    const joinedIds = new Set(groupIds);
+    return groups?.filter(({ id }) => joinedIds.has(id));
+  }, [groups, groupIds]);
+  return { ...subscription, value, isLoading: subscription.isLoading && value === undefined };
+}

@@ -1,0 +1,145 @@
+import { REQUEST_COOLDOWN_DAYS } from '@clubroom/domain';
+
+export const groupSettings = {
+  title: 'Group settings',
+  adminsOnly: 'Only this group’s admins can open its settings.',
+  tabs: { details: 'Details', members: 'Members', requests: 'Requests', activity: 'Activity' },
+  details: {
+    save: 'Save changes',
+    saved: 'Changes saved',
+    confirmVisibility: {
+      public: {
+        title: 'Make {{name}} public?',
+        message:
+          'Everyone in the organization will be able to read all existing posts and see who is in the group. Anyone can join, and then read the whole chat history.\n\nThe group’s members will be notified.',
+        confirm: 'Make public',
+      },
+      request: {
+        title: 'Let everyone find {{name}}?',
+        message:
+          'Everyone in the organization will see its name and description, and can ask to join. Existing posts and the chat history can be read only by its members, including anyone you approve later.\n\nThe group’s members will be notified.',
+        confirm: 'Allow requests',
+      },
+      hidden: {
+        title: 'Hide {{name}}?',
+        message:
+          'Only its members will know that the group exists. Others can get in only if an admin adds them.',
+        confirm: 'Hide group',
+      },
+    },
+    pendingRequests: {
+      public: 'All pending requests will be approved.',
+      hidden: 'All pending requests will be declined.',
+    },
+  },
+  deletion: {
+    action: 'Delete group',
+    hint: 'Deletes its posts, chat and files for good.',
+    unavailableHint: 'Possible once you are its only member.',
+    title: 'Delete {{name}}?',
+    message:
+      'All of its posts, comments, messages and files will be deleted. This can’t be undone.',
+    nameLabel: 'Type the group’s name to confirm',
+    confirm: 'Delete for good',
+    done: '{{name}} was deleted',
+  },
+  memberActions: {
+    open: 'Options for {{name}}',
+    since: 'In {{groupName}} since {{date}}',
+    viewProfile: 'View profile',
+    message: 'Message',
+    unchanged: 'Another admin has already changed this.',
+    rejected: 'This isn’t possible for {{name}} right now.',
+    labels: {
+      approve: 'Approve',
+      decline: 'Decline',
+      promote: 'Make admin',
+      demote: 'Remove as admin',
+      remove: 'Remove from group',
+      ban: 'Ban from group',
+      unban: 'Unban',
+    },
+    confirmations: {
+      decline: {
+        title: 'Decline the request of {{name}}?',
+        message: `They can ask again after ${REQUEST_COOLDOWN_DAYS} days.`,
+        confirm: 'Decline',
+      },
+      remove: {
+        title: 'Remove {{name}} from {{groupName}}?',
+        message: 'They lose access to the chat at once. What they have written stays.',
+        confirm: 'Remove',
+      },
+      ban: {
+        title: 'Ban {{name}} from {{groupName}}?',
+        message: 'They can’t take part, join or ask to join until an admin unbans them.',
+        confirm: 'Ban',
+      },
+    },
+    results: {
+      approve: '{{name}} is now a member',
+      decline: 'Request of {{name}} declined',
+      promote: '{{name}} is now an admin',
+      demote: '{{name}} is no longer an admin',
+      remove: '{{name}} was removed',
+      ban: '{{name}} was banned',
+      unban: '{{name}} is no longer banned',
+    },
+  },
+  bans: {
+    title: 'Banned members',
+    unbanMember: 'Unban {{name}}',
+    emptyTitle: 'Nobody is banned',
+    emptyMessage: 'To keep someone out, choose Ban from group in the member list.',
+  },
+  requests: {
+    asked: 'Asked {{date}}',
+    approveMember: 'Approve {{name}}',
+    declineMember: 'Decline {{name}}',
+    emptyTitle: 'No requests waiting',
+    emptyMessages: {
+      public:
+        'Anyone can join a public group. To approve members first, change who can see it under Details.',
+      request: 'You’ll get a notification when someone asks to join.',
+      hidden: 'Nobody can ask to join a hidden group. Add people under Members.',
+    },
+    approve: {
+      all: 'Approve all',
+      title_one: 'Approve {{count}} request?',
+      title_other: 'Approve {{count, number}} requests?',
+      message: 'They will join {{name}} and see all of its earlier posts and messages.',
+    },
+    decline: {
+      all: 'Decline all',
+      title_one: 'Decline {{count}} request?',
+      title_other: 'Decline {{count, number}} requests?',
+      message: `They can ask to join {{name}} again after ${REQUEST_COOLDOWN_DAYS} days.`,
+    },
+  },
+  addMembers: {
+    title: 'Add members',
+    submit_zero: 'Add members',
+    submit_one: 'Add {{count}} member',
+    submit_other: 'Add {{count, number}} members',
+    confirmTitle_one: 'Add {{count}} member to {{name}}?',
+    confirmTitle_other: 'Add {{count, number}} members to {{name}}?',
+    confirmMessage: '{{names}} will see all earlier posts and the whole chat history.',
+    confirm: 'Add',
+  },
+  bulk: {
+    progress: '{{completedCount, number}} of {{totalCount, number}} done',
+    add_zero: 'They are already in this group',
+    add_one: '{{count}} member added',
+    add_other: '{{count, number}} members added',
+    approve_zero: 'These requests were already answered',
+    approve_one: '{{count}} request approved',
+    approve_other: '{{count, number}} requests approved',
+    decline_zero: 'These requests were already answered',
+    decline_one: '{{count}} request declined',
+    decline_other: '{{count, number}} requests declined',
+    rejectedTitle_one: '{{count}} member couldn’t be added',
+    rejectedTitle_other: '{{count, number}} members couldn’t be added',
+    rejectedMessage:
+      '{{names}} can’t be added right now. This can happen when someone is banned from the group or is in too many groups.',
+  },
+} as const;
