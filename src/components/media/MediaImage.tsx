@@ -1,12 +1,13 @@
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useImageUri, type ImageReference } from '../../hooks/media/useImageUri';
 
 interface MediaImageProps extends ImageReference, Pick<ImageProps, 'style' | 'contentFit'> {
   /** Without a label the image is decorative. */
   label?: string;
-  /** Replaces the image after a failure. By default it stays transparent. */
-  renderFailure?: (retry: () => void) => ReactNode;
+  /** Replaces the image after a failure. */
+  fallback?: ReactNode;
+  onFailureChange?: (hasFailed: boolean) => void;
 }
 
 /** Shows a stored image. It is transparent until loaded, so its parent draws the placeholder. */
@@ -15,11 +16,14 @@ export function MediaImage({
   documentPath,
   localUri,
   label,
-  renderFailure,
+  fallback,
+  onFailureChange,
   ...imageProps
 }: MediaImageProps): ReactNode {
-  const { uri, hasFailed, reportFailure, retry } = useImageUri({ url, documentPath, localUri });
-  if (hasFailed && renderFailure) return renderFailure(retry);
+  const { uri, hasFailed, reportFailure } = useImageUri({ url, documentPath, localUri });
+  const notifyParent = useEffectEvent((isFailed: boolean) => onFailureChange?.(isFailed));
+  useEffect(() => notifyParent(hasFailed), [hasFailed]);
+  if (hasFailed) return fallback;
 
   // The local original differs from the stored object, so it must not take the object's cache key.
   const cacheKey = url === null || uri === localUri ? undefined : url;

@@ -15,10 +15,6 @@ interface PhotoGridProps extends AttachmentContextProps {
   photos: StoredAttachment[];
 }
 
-function renderMissingPhoto(): ReactElement {
-  return <Icon name="image-outline" size="xl" color="borderStrong" />;
-}
-
 export function PhotoGrid({ photos, documentPath, onLongPress }: PhotoGridProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -39,7 +35,7 @@ export function PhotoGrid({ photos, documentPath, onLongPress }: PhotoGridProps)
         url={photo.thumbnailUrl ?? photo.url}
         localUri={photo.localUri}
         documentPath={documentPath}
-        renderFailure={renderMissingPhoto}
+        fallback={<Icon name="image-outline" size="xl" color="borderStrong" />}
         style={StyleSheet.absoluteFill}
       />
       {hiddenCount > 0 && index === length - 1 && (

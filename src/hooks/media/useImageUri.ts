@@ -15,34 +15,27 @@ interface ImageUri {
   uri: string | undefined;
   hasFailed: boolean;
   reportFailure: () => void;
-  retry: () => void;
 }
 
 export function useImageUri({ url, documentPath, localUri }: ImageReference): ImageUri {
   const isOnline = useIsOnline();
   const [failedUris, setFailedUris] = useState<readonly (string | undefined)[]>([]);
   const isLocal = !!localUri && !failedUris.includes(localUri);
-  const { currentData, isError, isUninitialized, refetch } = useGetImageUriQuery(
+  const { currentData, isError, refetch } = useGetImageUriQuery(
     isLocal || url === null ? skipToken : { url, documentPath },
     { refetchOnMountOrArgChange: IMAGE_URI_MAX_AGE_SECONDS },
   );
   const uri = isLocal ? localUri : currentData;
   const hasFailed = uri === undefined ? isError : failedUris.includes(uri);
 
-  function retry(): void {
+  const retryIfFailed = useEffectEvent(() => {
+    if (!hasFailed) return;
     setFailedUris([]);
-    if (!isUninitialized) void refetch();
-  }
-
-  const retryIfFailed = useEffectEvent(() => hasFailed && retry());
+    void refetch();
+  });
   useEffect(() => {
     if (isOnline) retryIfFailed();
   }, [isOnline]);
 
-  return {
-    uri: hasFailed ? undefined : uri,
-    hasFailed,
-    reportFailure: () => setFailedUris((uris) => [...uris, uri]),
-    retry,
-  };
+  return { uri, hasFailed, reportFailure: () => setFailedUris((uris) => [...uris, uri]) };
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { Spinner } from '../../../components/common/Spinner';
-import { MediaFailure } from '../../../components/media/MediaFailure';
 import { MediaImage } from '../../../components/media/MediaImage';
 import type { ViewerPhoto } from '../../../types/routes/mediaRoutes';
 import { getAspectRatio } from '../../../utils/media/photoLayout';
@@ -13,10 +12,17 @@ interface PhotoPageProps {
   documentPath: string | undefined;
   frame: LayoutRectangle;
   isCurrent: boolean;
+  onFailureChange: (hasFailed: boolean) => void;
 }
 
 /** Layers the photo over its thumbnail, which the list has already cached. */
-export function PhotoPage({ photo, documentPath, frame, isCurrent }: PhotoPageProps): ReactElement {
+export function PhotoPage({
+  photo,
+  documentPath,
+  frame,
+  isCurrent,
+  onFailureChange,
+}: PhotoPageProps): ReactElement {
   const { t } = useTranslation();
   const attachment = 'id' in photo ? photo : undefined;
   const imageProps = {
@@ -37,9 +43,7 @@ export function PhotoPage({ photo, documentPath, frame, isCurrent }: PhotoPagePr
         url={photo.url}
         localUri={attachment?.localUri}
         label={t('media.viewer.photo')}
-        renderFailure={(retry) => (
-          <MediaFailure message={t('media.viewer.photoFailed')} onRetry={retry} />
-        )}
+        onFailureChange={onFailureChange}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import { View, type LayoutRectangle } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
+import { MediaFailure } from '../../../components/media/MediaFailure';
 import { SaveFileButton } from '../../../components/media/SaveFileButton';
 import { useTheme } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
@@ -20,6 +21,8 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
+  const [failures, setFailures] = useState<Record<number, boolean>>({});
+  const [retryCount, setRetryCount] = useState(0);
   const photo = photos[index];
   const count = photos.length;
 
@@ -44,6 +47,10 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
             initialIndex={initialIndex}
             renderItem={(item, itemIndex) => (
               <PhotoPage
+                key={retryCount}
+                onFailureChange={(hasFailed) =>
+                  setFailures((current) => ({ ...current, [itemIndex]: hasFailed }))
+                }
                 photo={item}
                 documentPath={documentPath}
                 frame={frame}
@@ -56,6 +63,13 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
             tapOnEdgeToItem={false}
             onIndexChange={setIndex}
             onSwipe={(direction) => direction === 'down' && navigation.goBack()}
+          />
+        )}
+        {/* Inside a page, Retry would lie beneath the gallery's gesture layer. */}
+        {failures[index] && (
+          <MediaFailure
+            message={t('media.viewer.photoFailed')}
+            onRetry={() => setRetryCount(retryCount + 1)}
           />
         )}
         {index > 0 && (

@@ -1,0 +1,79 @@
+import {
+  getObjectKeyPrefix,
+  orderAttachments,
+  type Attachment,
+  type ObjectNamespace,
+} from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { storeObject } from '../storeObject';
+import { drawPortrait } from './drawPortrait';
+import {
+  createPdfFile,
+  createPhotoFile,
+  readVideoFile,
+  type SampleFile,
+  type SceneName,
+} from './sampleFiles';
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from './svgShapes';
+
+/** A photo of a scene, the video, a PDF with the title `pdf`, or any other `file`. */
+export type Sample = SceneName | 'video' | { pdf: string } | { file: SampleFile };
+
+const THUMBNAIL_WIDTH_PX = 800;
+
+function storeContent(
+  namespace: ObjectNamespace,
+  memberId: string,
+  mime: string,
+  content: Buffer,
+): Promise<string> {
+  return storeObject(`${getObjectKeyPrefix(namespace, memberId)}${randomUUID()}`, mime, content);
+}
+
+async function createSampleFile(sample: Sample): Promise<SampleFile> {
+  if (sample === 'video') return readVideoFile();
+  if (typeof sample === 'string') return createPhotoFile(sample);
+  return 'pdf' in sample ? createPdfFile(sample.pdf) : sample.file;
+}
+
+async function storeSample(memberId: string, sample: Sample): Promise<Attachment> {
+  const { name, mimeType, buffer } = await createSampleFile(sample);
+  const url = await storeContent('uploads', memberId, mimeType, buffer);
+  const fields = {
+    id: randomUUID(),
+    url,
+    mime: mimeType,
+    sizeBytes: buffer.length,
+    fileName: name,
+    order: 0,
+  };
+  if (typeof sample !== 'string')
+    return { ...fields, kind: 'file', width: null, height: null, thumbnailUrl: null };
+
+  const image = sample === 'video' ? (await createPhotoFile('lake')).buffer : buffer;
+  const thumbnail = await sharp(image).resize(THUMBNAIL_WIDTH_PX).toBuffer();
+  return {
+    ...fields,
+    kind: sample === 'video' ? 'video' : 'photo',
+    width: CANVAS_WIDTH,
+    height: CANVAS_HEIGHT,
+    thumbnailUrl: await storeContent('uploads', memberId, 'image/jpeg', thumbnail),
+  };
+}
+
+/** Stores `samples` as uploads of `memberId` and returns them as the attachments of one document. */
+export async function storeSampleAttachments(
+  memberId: string,
+  samples: readonly Sample[],
+): Promise<Attachment[]> {
+  return orderAttachments(
+    await Promise.all(samples.map((sample) => storeSample(memberId, sample))),
+  );
+}
+
+/** Stores a drawn portrait, one of 420 by `variant`, and returns its `photoUrl`. */
+export async function storeSampleAvatar(memberId: string, variant: number): Promise<string> {
+  const content = await sharp(drawPortrait(variant)).jpeg({ quality: 88 }).toBuffer();
+  return storeContent('avatars', memberId, 'image/jpeg', content);
+}
