@@ -7,7 +7,7 @@ import {
   SECOND_MS,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { original, type ThunkDispatch, type UnknownAction } from '@reduxjs/toolkit';
+import { original } from '@reduxjs/toolkit';
 import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
@@ -27,7 +27,7 @@ const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).inje
 });
 
 interface MutationLifecycle<TResult> {
-  dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+  dispatch: (update: ReturnType<typeof rosterListApi.util.updateQueryData>) => unknown;
   queryFulfilled: Promise<{ data: TResult }>;
 }
 

@@ -5,6 +5,7 @@ import {
   type DeletionRequest,
   type ObjectNamespace,
 } from '@clubroom/domain';
+import { deleteEmailCodes } from '../auth/emailCodes';
 import { createRemovalFields } from '../content/createRemovalFields';
 import { deleteMatches, drainQuery } from '../core/deleteMatches';
 import { parseDocuments } from '../core/documents';
@@ -106,5 +107,6 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteReportCopies,
   deleteContent,
   (context, { id }) => deleteStoredObjects(context, 'avatars', id),
+  (context, { email }) => deleteEmailCodes(context, email),
   deleteAuthUser,
 ];

@@ -1,4 +1,30 @@
+import { reports } from './reports';
+import { roster } from './roster';
+import { rosterImport } from './rosterImport';
+
 export const admin = {
+  title: 'Administration',
+  roleRequired: 'For organization admins',
+  roleRequiredHint: 'Ask an admin if you need access to this.',
+  sections: { review: 'To review', members: 'Members', organization: 'Organization' },
+  rosterHint: 'Details, roles and suspensions',
+  importHint: 'From a spreadsheet',
+  export: 'Export members',
+  exportHint: 'As a CSV file',
+  auditLog: 'Activity log',
+  auditLogHint: 'What admins changed, and when',
+  signUp: {
+    label: 'Open sign-up',
+    roster: 'Only people on the member list can sign in',
+    open: 'Anyone with an e-mail address can join',
+    confirmTitle: 'Let anyone join?',
+    confirmMessage:
+      'Anyone who installs the app will see the member directory, news, events and public groups.',
+    confirm: 'Open sign-up',
+  },
+  roster,
+  rosterImport,
+  reports,
   errors: {
     invalid_date: 'Enter a real date between 1900 and next year.',
     email_in_use: 'This e-mail address is already on the member list.',

@@ -1,0 +1,46 @@
+export const reports = {
+  title: 'Reports',
+  contentTypes: { post: 'Post', comment: 'Comment', message: 'Message', profile: 'Profile' },
+  reasons: {
+    spam: 'Spam or scam',
+    harassment: 'Harassment or hate',
+    inappropriate: 'Inappropriate content',
+    impersonation: 'Impersonation',
+    other: 'Something else',
+  },
+  form: {
+    titles: {
+      post: 'Report post',
+      comment: 'Report comment',
+      message: 'Report message',
+      profile: 'Report profile',
+    },
+    notice:
+      'Organization admins will see your name, your reason and a copy of what you report. The person you report isn’t told.',
+    reason: 'What’s wrong?',
+    details: 'Anything to add? (optional)',
+    submit: 'Send report',
+    sent: 'Thank you. Your report was sent to the admins.',
+  },
+  empty: 'No open reports',
+  emptyHint: 'When a member reports something, it appears here and you get a notification.',
+  reportedBy: 'Reported by {{name}} · {{time}}',
+  dismiss: 'Dismiss',
+  dismissTitle: 'Dismiss this report about {{name}}?',
+  dismissMessage: 'The content stays, and the report is deleted.',
+  dismissed: 'Report dismissed',
+  takeAction: 'Take action',
+  removals: {
+    post: 'Remove post',
+    comment: 'Remove comment',
+    message: 'Remove message',
+    profile: 'Remove photo and bio',
+  },
+  removeTitle: '{{action}} from {{name}}?',
+  removeMessage: 'It is removed for everyone and can’t be restored.',
+  removed: 'Content removed',
+  suspend: 'Suspend author',
+  removeAndSuspend: 'Remove and suspend',
+  removeAndSuspendMessage:
+    'The content is removed for everyone and can’t be restored. They lose access until an admin reinstates them.',
+} as const;

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSection } from '../../../components/common/CardSection';
+import { CountBadge } from '../../../components/common/CountBadge';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { ListRow } from '../../../components/common/ListRow';
+import { Screen } from '../../../components/common/Screen';
+import { Spinner } from '../../../components/common/Spinner';
+import { useDeletionRequests, useReports } from '../../../hooks/admin/useAdminQueues';
+import { useRosterExport } from '../../../hooks/admin/useRosterExport';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { SignUpPolicyRow } from './SignUpPolicyRow';
+
+export function AdministrationScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const reportCount = useReports().value?.length ?? 0;
+  const deletionRequestCount = useDeletionRequests().value?.length ?? 0;
+  const { exportRoster, isExporting } = useRosterExport();
+
+  return (
+    <Screen title={t('admin.title')}>
+      <FormScrollView>
+        <CardSection title={t('admin.sections.review')} isPadded={false}>
+          <ListRow
+            icon="flag-outline"
+            title={t('admin.reports.title')}
+            trailing={<CountBadge count={reportCount} />}
+            hasChevron
+            onPress={() => navigation.navigate('Reports')}
+          />
+          <ListRow
+            icon="trash-outline"
+            title={t('deletion.queue.title')}
+            trailing={<CountBadge count={deletionRequestCount} />}
+            hasChevron
+            onPress={() => navigation.navigate('DeletionRequests')}
+          />
+        </CardSection>
+        <CardSection title={t('admin.sections.members')} isPadded={false}>
+          <ListRow
+            icon="people-outline"
+            title={t('admin.roster.title')}
+            subtitle={t('admin.rosterHint')}
+            hasChevron
+            onPress={() => navigation.navigate('Roster')}
+          />
+          <ListRow
+            icon="cloud-upload-outline"
+            title={t('admin.rosterImport.title')}
+            subtitle={t('admin.importHint')}
+            hasChevron
+            onPress={() => navigation.navigate('RosterImport')}
+          />
+          <ListRow
+            icon="download-outline"
+            title={t('admin.export')}
+            subtitle={t(isOnline ? 'admin.exportHint' : 'common.requiresConnection')}
+            trailing={isExporting && <Spinner />}
+            disabled={!isOnline || isExporting}
+            onPress={exportRoster}
+          />
+        </CardSection>
+        <CardSection title={t('admin.sections.organization')} isPadded={false}>
+          <SignUpPolicyRow />
+          <ListRow
+            icon="time-outline"
+            title={t('admin.auditLog')}
+            subtitle={t('admin.auditLogHint')}
+            hasChevron
+            onPress={() => navigation.navigate('OrganizationAuditLog')}
+          />
+        </CardSection>
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { getReportedContentType, MAX_TEXT_LENGTH, reportReasonSchema } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { FormTextField } from '../../../components/common/FormTextField';
+import { InlineError } from '../../../components/common/InlineError';
+import { Notice } from '../../../components/common/Notice';
+import { RadioGroup } from '../../../components/common/RadioGroup';
+import { Screen } from '../../../components/common/Screen';
+import type { ScreenProps } from '../../../types/navigation';
+import { useReportForm } from './useReportForm';
+
+export function ReportContentScreen({ route }: ScreenProps<'ReportContent'>): ReactElement {
+  const { t } = useTranslation();
+  const { documentPath } = route.params;
+  const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);
+
+  return (
+    <Screen
+      title={t(`admin.reports.form.titles.${getReportedContentType(documentPath)}`)}
+      background="surface"
+    >
+      <FormScrollView>
+        <Notice icon="shield-checkmark-outline" message={t('admin.reports.form.notice')} />
+        <Controller
+          control={control}
+          name="reason"
+          render={({ field }) => (
+            <RadioGroup
+              label={t('admin.reports.form.reason')}
+              options={reportReasonSchema.options.map((value) => ({
+                value,
+                label: t(`admin.reports.reasons.${value}`),
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="details"
+          label={t('admin.reports.form.details')}
+          maxLength={MAX_TEXT_LENGTH}
+          multiline
+        />
+        <InlineError error={error} />
+        <Button
+          label={t('admin.reports.form.submit')}
+          disabled={!isValid}
+          isLoading={isSending}
+          requiresConnection
+          onPress={sendReport}
+        />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { getReportedContentType, type Report } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { Tag } from '../../../components/common/Tag';
+import { AttachmentList } from '../../../components/media/AttachmentList';
+import { MemberRow } from '../../../components/members/MemberRow';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
+import { formatRelativeTime } from '../../../utils/formatDate';
+import { useStyles } from './styles';
+import { useReportResolution } from './useReportResolution';
+
+export function ReportCard({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const nowMs = useNow();
+  const reporter = useMemberSummary(report.reporterId);
+  const { dismissReport, showActions, isResolving } = useReportResolution(report);
+
+  return (
+    <Card role="article" isPadded={false}>
+      <MemberRow
+        memberId={report.authorId}
+        subtitle={t(`admin.reports.contentTypes.${getReportedContentType(report.documentPath)}`)}
+        hasChevron
+        onPress={() => navigation.navigate('MemberProfile', { memberId: report.authorId })}
+      />
+      <View style={styles.body}>
+        <View style={styles.copy}>
+          {report.text !== '' && <AppText selectable>{report.text}</AppText>}
+          <AttachmentList documentPath={`reports/${report.id}`} attachments={report.attachments} />
+        </View>
+        <View style={styles.complaint}>
+          <Tag icon="flag" tint="red" label={t(`admin.reports.reasons.${report.reason}`)} />
+          {report.details !== '' && <AppText variant="small">{report.details}</AppText>}
+          <AppText variant="caption" color="textSecondary">
+            {t('admin.reports.reportedBy', {
+              name: reporter.displayName,
+              time: formatRelativeTime(report.createdAt, nowMs),
+            })}
+          </AppText>
+        </View>
+        <View style={styles.buttons}>
+          <Button
+            label={t('admin.reports.dismiss')}
+            variant="secondary"
+            isCompact
+            disabled={isResolving}
+            requiresConnection
+            style={styles.button}
+            onPress={dismissReport}
+          />
+          <Button
+            label={t('admin.reports.takeAction')}
+            isCompact
+            isLoading={isResolving}
+            style={styles.button}
+            onPress={showActions}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

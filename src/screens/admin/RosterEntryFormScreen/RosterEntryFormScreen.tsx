@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AsyncContent } from '../../../components/common/AsyncContent';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { useRoster } from '../../../hooks/admin/useRoster';
+import type { ScreenProps } from '../../../types/navigation';
+import { RosterEntryForm } from './RosterEntryForm';
+
+function StoredEntryForm({ entryId }: { entryId: string }): ReactElement {
+  const { t } = useTranslation();
+  const roster = useRoster();
+  return (
+    <AsyncContent
+      result={{ ...roster, value: roster.value?.find(({ id }) => id === entryId) }}
+      empty={<EmptyState icon="person-outline" title={t('admin.roster.entry.missing')} />}
+    >
+      {(entry) => <RosterEntryForm entry={entry} />}
+    </AsyncContent>
+  );
+}
+
+export function RosterEntryFormScreen({ route }: ScreenProps<'RosterEntryForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { entryId } = route.params;
+  return (
+    <Screen
+      title={t(entryId ? 'admin.roster.form.editTitle' : 'admin.roster.add')}
+      background="surface"
+    >
+      {entryId ? <StoredEntryForm entryId={entryId} /> : <RosterEntryForm entry={null} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { rosterApi } from '../../../api/roster.api';
+import type { SheetAction } from '../../../context/DialogContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDialogs } from '../../../hooks/useDialogs';
+import type { RosterPerson } from '../../../types/RosterPerson';
+import { showToast } from '../../../utils/toast';
+
+interface AccessAction extends SheetAction {
+  isRunning: boolean;
+  onPress: () => Promise<void>;
+}
+
+export function useAccessActions({
+  id,
+  memberId,
+  isSuspended,
+  label: name,
+}: RosterPerson): AccessAction[] {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const navigation = useAppNavigation();
+  const [suspendMembers, suspension] = rosterApi.useSuspendMembersMutation();
+  const [reinstateMember, reinstatement] = rosterApi.useReinstateMemberMutation();
+  const [removeRosterEntries, removal] = rosterApi.useRemoveRosterEntriesMutation();
+
+  return compact<AccessAction | false>([
+    memberId !== null &&
+      !isSuspended && {
+        label: t('admin.roster.entry.suspend'),
+        description: t('admin.roster.entry.suspendHint'),
+        icon: 'ban-outline',
+        isDestructive: true,
+        isRunning: suspension.isLoading,
+        onPress: async () => {
+          const isConfirmed = await confirm({
+            title: t('admin.roster.entry.suspendTitle', { name }),
+            message: t('admin.roster.entry.suspendMessage'),
+            confirmLabel: t('admin.roster.entry.suspend'),
+            isDestructive: true,
+          });
+          if (!isConfirmed) return;
+          await suspendMembers({ memberIds: [memberId] }).unwrap();
+          showToast(t('admin.roster.entry.suspended', { name }));
+        },
+      },
+    memberId !== null &&
+      isSuspended && {
+        label: t('admin.roster.entry.reinstate'),
+        description: t('admin.roster.entry.reinstateHint'),
+        icon: 'refresh-outline',
+        isRunning: reinstatement.isLoading,
+        onPress: async () => {
+          await reinstateMember({ memberId }).unwrap();
+          showToast(t('admin.roster.entry.reinstated', { name }));
+        },
+      },
+    {
+      label: t('admin.roster.entry.remove'),
+      icon: 'person-remove-outline',
+      isDestructive: true,
+      isRunning: removal.isLoading,
+      onPress: async () => {
+        const isConfirmed = await confirm({
+          title: t('admin.roster.entry.removeTitle', { name }),
+          message: t(`admin.roster.entry.${memberId ? 'removeAccountMessage' : 'removeMessage'}`),
+          confirmLabel: t('common.remove'),
+          isDestructive: true,
+        });
+        if (!isConfirmed) return;
+        await removeRosterEntries({ entryIds: [id] }).unwrap();
+        showToast(t('admin.roster.entry.removed', { name }));
+        if (navigation.isFocused()) navigation.goBack();
+      },
+    },
+  ]);
+}

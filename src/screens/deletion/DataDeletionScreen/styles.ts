@@ -1,0 +1,5 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  pendingCard: { alignItems: 'flex-start', gap: spacing.md },
+}));

@@ -1,0 +1,19 @@
+import type { RosterFields } from '@clubroom/domain';
+import moment from 'moment';
+import { i18n } from '../../i18n';
+import { formatDate } from '../formatDate';
+
+/** Formats a `YYYY-MM-DD` date, which has no time zone, as "25 March 2019". */
+export function formatMemberSince(memberSince: string): string {
+  return formatDate(moment(memberSince).valueOf());
+}
+
+export function formatMembershipNumber(membershipNumber: string | null): string | null {
+  return membershipNumber && i18n.t('admin.roster.shortNumber', { membershipNumber });
+}
+
+export function formatRosterField(fields: RosterFields, fieldName: keyof RosterFields): string {
+  const value = fields[fieldName];
+  if (value === null) return i18n.t('admin.roster.notSet');
+  return fieldName === 'memberSince' ? formatMemberSince(value) : value;
+}
