@@ -37,7 +37,7 @@ export const LANDSCAPE_SCENES = {
     drawMountains(480, 190, '#C583B5'),
     drawMountains(570, 170, '#8F63AE'),
     drawMountains(655, 130, '#5B4496'),
-    drawForest(770, 0.9, '#2E2468'),
+    drawForest(788, 1, '#2E2468'),
     drawHills(750, 40, '#1D1652'),
     drawPine(110, 790, 2.8, '#1D1652'),
     drawPine(1110, 800, 2.2, '#1D1652'),
