@@ -49,12 +49,10 @@ export async function readCachedMessages(
 export const messagesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listMessages: build.query(
-      createPaginatedList({
+      createPaginatedList<Message, ListArgument & { channelId: string }>({
         schema: messageSchema,
         pageSize: MESSAGE_PAGE_SIZE,
-        getSources: (firestore, argument: ListArgument & { channelId: string }) => [
-          collection(firestore, getMessagesPath(argument)),
-        ],
+        getSources: (firestore, argument) => [collection(firestore, getMessagesPath(argument))],
         getCacheKey: getMessagesPath,
       }),
     ),

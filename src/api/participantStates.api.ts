@@ -54,8 +54,10 @@ export const participantStatesApi = baseApi.injectEndpoints({
     ),
 
     sendTypingSignal: build.mutation(
-      createRequest(({ firebase }, argument: ParticipantArgument) =>
-        mergeOwnState(firebase.firestore, argument, { typingAt: serverTimestamp() }),
+      createRequest(({ firebase }, argument: ParticipantArgument & { isTyping: boolean }) =>
+        mergeOwnState(firebase.firestore, argument, {
+          typingAt: argument.isTyping ? serverTimestamp() : null,
+        }),
       ),
     ),
   }),

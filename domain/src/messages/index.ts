@@ -1,4 +1,6 @@
+export * from './closedReason';
 export * from './message';
+export * from './messageActions';
 export * from './outboxMessage';
 export * from './participantState';
 export * from './reaction';

@@ -1,4 +1,4 @@
-import type { DraftAttachment, Message, OutboxMessage } from '@clubroom/domain';
+import type { Cursor, DraftAttachment, Message, OutboxMessage } from '@clubroom/domain';
 
 /** A stored message, or a queued one whose attachments still have their local files. */
 export interface DisplayMessage extends Omit<Message, 'attachments'> {
@@ -15,10 +15,16 @@ export interface MessageRowData {
   status: DeliveryStatus | null;
   /** A run is consecutive messages from one sender, close in time. */
   isFirstInRun: boolean;
-  isLastInRun: boolean;
+  /** False for a message from the outbox, whose `createdAt` is the device's time. */
+  isStored: boolean;
 }
 
 export type ConversationRow =
   | MessageRowData
   | { type: 'day'; key: string; dayStartMs: number }
   | { type: 'unread'; key: string; count: number };
+
+/** The cursor of the first unread message, and the number of unread messages from there on. */
+export interface UnreadDivider extends Cursor {
+  count: number;
+}

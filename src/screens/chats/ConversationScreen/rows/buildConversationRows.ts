@@ -4,16 +4,10 @@ import type {
   ConversationRow,
   DeliveryStatus,
   DisplayMessage,
-  MessageRowData,
+  UnreadDivider,
 } from './ConversationRow';
 
 const MAX_RUN_GAP_MS = 5 * MINUTE_MS;
-
-export interface UnreadDivider {
-  /** The first unread message. */
-  messageId: string;
-  count: number;
-}
 
 interface RowSources {
   memberId: string;
@@ -24,6 +18,8 @@ interface RowSources {
   hasOlder: boolean;
   hasNewer: boolean;
   unreadDivider: UnreadDivider | null;
+  /** The message that the list scrolls to. */
+  targetMessageId: string | null;
   /** The other participant's `readAt`, or null without receipts. */
   seenUntil: number | null;
 }
@@ -51,43 +47,40 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
   const storedMessages = [...messages].reverse();
   // A row's separator and sender name depend on the message before it. Holding the oldest message
   // back makes every row final, so loading an older page resizes nothing on screen.
+  const oldestId = storedMessages[0]?.id;
+  const isOldestRequired = oldestId === sources.targetMessageId || oldestId === unreadDivider?.id;
   let previous: DisplayMessage | undefined =
-    sources.hasOlder && messages.length > 1 ? storedMessages.shift() : undefined;
+    sources.hasOlder && !isOldestRequired ? storedMessages.shift() : undefined;
   let dayEndMs = previous ? new Date(previous.createdAt).setHours(24, 0, 0, 0) : -Infinity;
-  let previousRow: MessageRowData | undefined;
   const rows: ConversationRow[] = [];
 
-  function appendMessage(message: DisplayMessage, status: DeliveryStatus | null): void {
+  function appendMessage(
+    message: DisplayMessage,
+    status: DeliveryStatus | null,
+    isStored: boolean,
+  ): void {
     const rowCount = rows.length;
     if (message.createdAt >= dayEndMs) {
       const dayStartMs = new Date(message.createdAt).setHours(0, 0, 0, 0);
       dayEndMs = new Date(message.createdAt).setHours(24, 0, 0, 0);
       rows.push({ type: 'day', key: `day-${dayStartMs}`, dayStartMs });
     }
-    if (message.id === unreadDivider?.messageId) {
+    if (message.id === unreadDivider?.id) {
       rows.push({ type: 'unread', key: `unread-${message.id}`, count: unreadDivider.count });
     }
     const isFirstInRun = rows.length > rowCount || !previous || !isSameRun(previous, message);
-    if (previousRow) previousRow.isLastInRun = isFirstInRun;
+    const type = status === null ? 'incoming' : 'outgoing';
+    rows.push({ type, key: message.id, message, status, isFirstInRun, isStored });
     previous = message;
-    previousRow = {
-      type: status === null ? 'incoming' : 'outgoing',
-      key: message.id,
-      message,
-      status,
-      isFirstInRun,
-      isLastInRun: true,
-    };
-    rows.push(previousRow);
   }
 
   for (const message of storedMessages) {
     const ownStatus = seenUntil !== null && message.createdAt <= seenUntil ? 'seen' : 'sent';
-    appendMessage(message, message.senderId === memberId ? ownStatus : null);
+    appendMessage(message, message.senderId === memberId ? ownStatus : null, true);
   }
   if (!sources.hasNewer && sources.outboxMessages.length > 0) {
     for (const message of differenceBy(sources.outboxMessages, messages, ({ id }) => id)) {
-      appendMessage(toDisplayMessage(message), message.status);
+      appendMessage(toDisplayMessage(message), message.status, false);
     }
   }
   return rows;

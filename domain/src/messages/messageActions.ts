@@ -1,0 +1,35 @@
+import type { Message } from './message';
+
+export type MessageAction =
+  'retry' | 'react' | 'reply' | 'copy' | 'edit' | 'report' | 'delete' | 'remove' | 'discard';
+
+interface MessageViewer {
+  memberId: string;
+  /** False in a closed chat. */
+  canWrite: boolean;
+  canModerate: boolean;
+}
+
+/** Returns what `viewer` may do with `message`, in menu order. `status` is its delivery status. */
+export function listMessageActions(
+  { senderId, text, deletedAt }: Pick<Message, 'senderId' | 'text' | 'deletedAt'>,
+  status: string | null,
+  { memberId, canWrite, canModerate }: MessageViewer,
+): MessageAction[] {
+  if (deletedAt !== null) return [];
+  const isOwn = senderId === memberId;
+  const isFailed = status === 'failed';
+  const isSent = !isFailed && status !== 'pending';
+  const conditions: [MessageAction, boolean][] = [
+    ['retry', isFailed && canWrite],
+    ['react', isSent && canWrite],
+    ['reply', isSent && canWrite],
+    ['copy', text !== ''],
+    ['edit', isSent && isOwn && canWrite],
+    ['report', !isOwn],
+    ['delete', isSent && isOwn],
+    ['remove', !isOwn && canModerate],
+    ['discard', isFailed],
+  ];
+  return conditions.filter(([, isAllowed]) => isAllowed).map(([action]) => action);
+}

@@ -1,0 +1,94 @@
+import { getDirectMemberIds, type ClosedReason } from '@clubroom/domain';
+import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AsyncContent } from '../../../components/common/AsyncContent';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { useMemberId } from '../../../hooks/useAccount';
+import { ClosedNotice } from './composer/ClosedNotice';
+import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
+import { ConversationContext, LoadedMessagesContext } from './ConversationContext';
+import { ConversationSkeleton } from './list/ConversationSkeleton';
+import { MessageList } from './list/MessageList';
+import { useConversationRows } from './list/useConversationRows';
+import { useMessageMenu } from './menu/useMessageMenu';
+import { useStyles } from './styles';
+
+interface ConversationBodyProps {
+  channelId: string;
+  initialMessageId: string | undefined;
+  closedReason: ClosedReason | null;
+}
+
+/** Holds the messages below the header, so that neither renders again for the other's changes. */
+export const ConversationBody = memo(function ConversationBody({
+  channelId,
+  initialMessageId,
+  closedReason,
+}: ConversationBodyProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const memberId = useMemberId();
+  const blockedMemberIds = useBlockedMemberIds();
+  const composerRef = useRef<ComposerHandle>(null);
+  const isGroup = getDirectMemberIds(channelId) === null;
+  const isClosed = closedReason !== null;
+
+  const { messageWindow, listProps, toggleReaction, handleSent } = useConversationRows(
+    channelId,
+    initialMessageId,
+    closedReason,
+  );
+  const { list, showMessage } = messageWindow;
+  const openMenu = useMessageMenu({ channelId, isGroup, isClosed, composerRef, toggleReaction });
+  const conversation = useMemo(() => {
+    const collapsedMemberIds = isGroup ? blockedMemberIds : new Set<string>();
+    return {
+      memberId,
+      isGroup,
+      isClosed,
+      collapsedMemberIds,
+      showMessage,
+      openMenu,
+      toggleReaction,
+    };
+  }, [memberId, isGroup, isClosed, blockedMemberIds, showMessage, openMenu, toggleReaction]);
+
+  const emptyState = isClosed ? (
+    <EmptyState icon="lock-closed-outline" title={t('messages.empty.closed')} />
+  ) : (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('messages.empty.title')}
+      message={t(isGroup ? 'messages.empty.group' : 'messages.empty.direct')}
+    />
+  );
+
+  return (
+    <ConversationContext value={conversation}>
+      <LoadedMessagesContext value={list.items}>
+        <View style={styles.messages}>
+          <AsyncContent
+            result={{ ...list, value: listProps.rows, isLoading: messageWindow.isLoading }}
+            skeleton={<ConversationSkeleton />}
+            empty={emptyState}
+          >
+            {() => (
+              <MessageList
+                key={messageWindow.anchorId}
+                messageWindow={messageWindow}
+                {...listProps}
+              />
+            )}
+          </AsyncContent>
+        </View>
+        {isClosed ? (
+          <ClosedNotice channelId={channelId} reason={closedReason} />
+        ) : (
+          <MessageComposer ref={composerRef} channelId={channelId} onSent={handleSent} />
+        )}
+      </LoadedMessagesContext>
+    </ConversationContext>
+  );
+});

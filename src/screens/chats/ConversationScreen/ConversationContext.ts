@@ -1,0 +1,34 @@
+import type { Message, ReactionEmoji } from '@clubroom/domain';
+import { invariant } from 'es-toolkit';
+import { createContext, useContext } from 'react';
+import type { DeliveryStatus, DisplayMessage } from './rows/ConversationRow';
+
+/** Sets the member's reaction to `emoji`, or removes it if `emoji` equals `ownEmoji`. */
+export type ToggleReaction = (
+  message: DisplayMessage,
+  emoji: ReactionEmoji,
+  ownEmoji: ReactionEmoji | null,
+) => void;
+
+/** Every row reads this value, so it must not change when a message arrives. */
+export interface Conversation {
+  memberId: string;
+  isGroup: boolean;
+  isClosed: boolean;
+  /** The senders whose messages are collapsed. */
+  collapsedMemberIds: ReadonlySet<string>;
+  showMessage: (messageId: string) => void;
+  openMenu: (message: DisplayMessage, status: DeliveryStatus | null) => void;
+  toggleReaction: ToggleReaction;
+}
+
+export const ConversationContext = createContext<Conversation | null>(null);
+
+/** Only quotes read this value. */
+export const LoadedMessagesContext = createContext<readonly Message[]>([]);
+
+export function useConversation(): Conversation {
+  const conversation = useContext(ConversationContext);
+  invariant(conversation, 'useConversation requires a ConversationContext provider');
+  return conversation;
+}

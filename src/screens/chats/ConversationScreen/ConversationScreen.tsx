@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/common/Screen';
+import { useSuppressChannelPush } from '../../../hooks/chats/useSuppressChannelPush';
+import type { ScreenProps } from '../../../types/navigation';
+import { ConversationBody } from './ConversationBody';
+import { useClosedReason } from './useClosedReason';
+import { useConversationHeader } from './useConversationHeader';
+
+export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+  const { channelId, messageId } = route.params;
+  const { t } = useTranslation();
+  const closedReason = useClosedReason(channelId);
+  const headerProps = useConversationHeader(channelId, closedReason);
+  useSuppressChannelPush(channelId);
+
+  return (
+    <Screen {...headerProps} background="surface" offlineMessage={t('messages.offlineBanner')}>
+      <ConversationBody
+        key={`${channelId}/${messageId}`}
+        channelId={channelId}
+        initialMessageId={messageId}
+        closedReason={closedReason}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { Icon } from '../../../../components/common/Icon';
+import { IconButton } from '../../../../components/common/IconButton';
+import type { IconName } from '../../../../types/icon';
+import { useStyles } from './styles';
+
+interface ComposerBannerProps {
+  icon: IconName;
+  title: string;
+  text: string;
+  cancelLabel: string;
+  onCancel: () => void;
+}
+
+export function ComposerBanner({
+  icon,
+  title,
+  text,
+  cancelLabel,
+  onCancel,
+}: ComposerBannerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.banner}>
+      <Icon name={icon} color="primaryText" />
+      <View style={styles.bannerText}>
+        <AppText variant="caption" weight="semibold" color="primaryText" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="small" numberOfLines={1}>
+          {text}
+        </AppText>
+      </View>
+      <IconButton icon="close" label={cancelLabel} onPress={onCancel} />
+    </View>
+  );
+}

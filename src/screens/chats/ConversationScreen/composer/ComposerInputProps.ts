@@ -1,0 +1,6 @@
+export interface ComposerInputProps {
+  value: string;
+  canSend: boolean;
+  onChangeText: (text: string) => void;
+  onSend: () => Promise<void>;
+}

@@ -1,0 +1,105 @@
+import type { Cursor } from '@clubroom/domain';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Spinner } from '../../../../components/common/Spinner';
+import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
+import type { ConversationRow } from '../rows/ConversationRow';
+import { MessageRow } from '../rows/MessageRow';
+import { DaySeparator, UnreadSeparator } from '../rows/Separators';
+import { ShowNewestButton } from './ShowNewestButton';
+import { useStyles } from './styles';
+import type { MessageWindow } from './useMessageWindow';
+import { useScrollPosition } from './useScrollPosition';
+import { useSeenMessageReport } from './useSeenMessageReport';
+
+const CONTENT_POSITION = { startRenderingFromBottom: true };
+/** In viewport heights. */
+const PAGE_THRESHOLD = 1;
+
+export interface MessageListProps {
+  messageWindow: MessageWindow;
+  rows: readonly ConversationRow[];
+  unreadCount: number;
+  isScrolledUp: boolean;
+  onScrolledUpChange: (isScrolledUp: boolean) => void;
+  onMessageSeen: (cursor: Cursor) => void;
+}
+
+function getRowKey({ key }: ConversationRow): string {
+  return key;
+}
+
+function getRowType({ type }: ConversationRow): string {
+  return type;
+}
+
+/** `extraData` is the id of the marked message. */
+function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): ReactElement {
+  if (item.type === 'day') return <DaySeparator dayStartMs={item.dayStartMs} />;
+  if (item.type === 'unread') return <UnreadSeparator count={item.count} />;
+  return (
+    <MessageRow
+      message={item.message}
+      status={item.status}
+      isFirstInRun={item.isFirstInRun}
+      isMarked={item.key === extraData}
+    />
+  );
+}
+
+export function MessageList({
+  messageWindow: { list, target, showNewest },
+  rows,
+  unreadCount,
+  isScrolledUp,
+  onScrolledUpChange,
+  onMessageSeen,
+}: MessageListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isVisible = useIsScreenVisible();
+  const listRef = useRef<FlashListRef<ConversationRow>>(null);
+  const onViewportChange = useSeenMessageReport(listRef, isVisible, onMessageSeen);
+  const scrollProps = useScrollPosition({
+    listRef,
+    rows,
+    target,
+    hasNewer: list.hasNewer,
+    isVisible,
+    onScrolledUpChange,
+    onViewportChange,
+  });
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        role="region"
+        aria-label={t('messages.list.label')}
+        data={rows}
+        extraData={target?.messageId ?? null}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={CONTENT_POSITION}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        onStartReached={list.loadOlder}
+        onStartReachedThreshold={PAGE_THRESHOLD}
+        onEndReached={list.loadNewer}
+        onEndReachedThreshold={PAGE_THRESHOLD}
+        {...scrollProps}
+      />
+      {list.isLoadingOlder && !list.isStale && (
+        <Spinner style={[styles.spinner, styles.olderSpinner]} />
+      )}
+      {list.isLoadingNewer && <Spinner style={[styles.spinner, styles.newerSpinner]} />}
+      {(isScrolledUp || list.hasNewer) && (
+        <ShowNewestButton unreadCount={unreadCount} onPress={showNewest} />
+      )}
+    </View>
+  );
+}

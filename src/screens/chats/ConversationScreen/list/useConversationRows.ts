@@ -1,0 +1,107 @@
+import type { ClosedReason } from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+import { useReadMarker } from '../../../../hooks/chats/useReadMarker';
+import { useUnreadCount } from '../../../../hooks/chats/useUnreadCount';
+import { useMemberId } from '../../../../hooks/useAccount';
+import { useAppSelector } from '../../../../hooks/useAppStore';
+import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
+import { selectChannelOutbox } from '../../../../reducers/outbox.reducer';
+import type { ToggleReaction } from '../ConversationContext';
+import { useReadReceipts } from '../presence/useReadReceipts';
+import { useOptimisticReactions } from '../reactions/useOptimisticReactions';
+import { buildConversationRows } from '../rows/buildConversationRows';
+import type { MessageListProps } from './MessageList';
+import { advanceDividerState, INITIAL_DIVIDER_STATE, listIncomingMessages } from './unreadDivider';
+import { useMessageWindow, type MessageWindow } from './useMessageWindow';
+
+interface ConversationRows {
+  messageWindow: MessageWindow;
+  listProps: Omit<MessageListProps, 'messageWindow'>;
+  toggleReaction: ToggleReaction;
+  handleSent: () => void;
+}
+
+/** Combines the loaded messages, the outbox, the read marker and the receipts into list rows. */
+export function useConversationRows(
+  channelId: string,
+  initialMessageId: string | undefined,
+  closedReason: ClosedReason | null,
+): ConversationRows {
+  const memberId = useMemberId();
+  const isVisible = useIsScreenVisible();
+  const isReadable = closedReason !== 'notParticipant';
+  const { lastReadCursor, markRead, ...readMarker } = useReadMarker(channelId);
+  const messageWindow = useMessageWindow({
+    channelId,
+    initialMessageId,
+    lastReadCursor: readMarker.isLoading ? undefined : lastReadCursor,
+    isReadable,
+  });
+  const { list, isLoading, showNewest } = messageWindow;
+  const { items, hasOlder, hasNewer } = list;
+  const { messages, toggleReaction } = useOptimisticReactions(items);
+  const outboxMessages = useAppSelector((state) => selectChannelOutbox(state, channelId));
+  const seenUntil = useReadReceipts(channelId, closedReason === null, items, lastReadCursor);
+
+  const unreadMessages = isLoading ? [] : listIncomingMessages(items, lastReadCursor, memberId);
+  const channelUnreadCount = useUnreadCount(channelId);
+  const unreadCount = Math.max(unreadMessages.length, hasNewer ? channelUnreadCount : 0);
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const [dividerState, setDividerState] = useState(INITIAL_DIVIDER_STATE);
+  const nextDividerState = advanceDividerState(dividerState, {
+    unreadMessages,
+    countMessagesFrom: (divider) =>
+      Math.max(unreadCount, 1 + listIncomingMessages(items, divider, memberId).length),
+    isWatching: isVisible && !isScrolledUp,
+    isStale: list.isStale || isLoading,
+  });
+  if (!isEqual(nextDividerState, dividerState)) setDividerState(nextDividerState);
+
+  const unreadDivider = dividerState.divider;
+  const targetMessageId = messageWindow.target?.messageId ?? null;
+  const isMarkerLoading = isReadable && readMarker.isLoading;
+  const rows = useMemo(
+    () =>
+      buildConversationRows({
+        memberId,
+        // The list opens at the first unread message, which only the read marker identifies.
+        messages: isMarkerLoading ? [] : messages,
+        outboxMessages,
+        hasOlder,
+        hasNewer,
+        unreadDivider,
+        targetMessageId,
+        seenUntil,
+      }),
+    [
+      memberId,
+      isMarkerLoading,
+      messages,
+      outboxMessages,
+      hasOlder,
+      hasNewer,
+      unreadDivider,
+      targetMessageId,
+      seenUntil,
+    ],
+  );
+
+  const handleSent = useCallback(() => {
+    setDividerState((state) => ({ ...state, divider: null, isOpen: false }));
+    showNewest();
+  }, [showNewest]);
+
+  return {
+    messageWindow,
+    listProps: {
+      rows,
+      unreadCount,
+      isScrolledUp,
+      onScrolledUpChange: setIsScrolledUp,
+      onMessageSeen: markRead,
+    },
+    toggleReaction,
+    handleSent,
+  };
+}

@@ -1,0 +1,103 @@
+import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useEffect, useState } from 'react';
+import { messagesApi } from '../../../../api/messages.api';
+import { useMemberId } from '../../../../hooks/useAccount';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { usePaginatedList, type PaginatedList } from '../../../../hooks/usePaginatedList';
+import { useSubscription } from '../../../../hooks/useSubscription';
+import type { AppError } from '../../../../types/AppError';
+import { showErrorToast } from '../../../../utils/toast';
+
+const OLDEST_CURSOR: Cursor = { createdAt: 0, id: '' };
+
+/** A request to scroll: to `messageId`, or to the newest message for null. Compared by identity. */
+export interface ScrollTarget {
+  messageId: string | null;
+}
+
+export interface MessageWindow {
+  list: PaginatedList<Message>;
+  isLoading: boolean;
+  /** Changes when `list` becomes another range of the history. */
+  anchorId: string | undefined;
+  target: ScrollTarget | null;
+  showMessage: (messageId: string) => void;
+  showNewest: () => void;
+}
+
+interface WindowOptions {
+  channelId: string;
+  initialMessageId: string | undefined;
+  /** Undefined while the read marker is loading. */
+  lastReadCursor: Cursor | null | undefined;
+  isReadable: boolean;
+}
+
+/** Selects the loaded range: the newest messages, or those around a target or the first unread. */
+export function useMessageWindow({
+  channelId,
+  initialMessageId,
+  lastReadCursor,
+  isReadable,
+}: WindowOptions): MessageWindow {
+  const memberId = useMemberId();
+  const isOnline = useIsOnline();
+  const [target, setTarget] = useState<ScrollTarget | null>(
+    initialMessageId ? { messageId: initialMessageId } : null,
+  );
+  // Undefined until the position of `initialMessageId` is known, so the newest page is not read.
+  const [anchor, setAnchor] = useState<Cursor | null | undefined>(
+    initialMessageId ? undefined : null,
+  );
+  const [isSeekingUnread, setIsSeekingUnread] = useState(true);
+  const [targetError, setTargetError] = useState<AppError | null>(null);
+
+  const list = usePaginatedList(
+    messagesApi.endpoints.listMessages,
+    isReadable && anchor !== undefined ? { memberId, channelId, anchor } : skipToken,
+  );
+  const messageId = target?.messageId;
+  const isTargetMissing =
+    isReadable && !!messageId && !list.items.some(({ id }) => id === messageId);
+  const lookup = useSubscription(
+    messagesApi.endpoints.getMessage,
+    isTargetMissing ? { memberId, channelId, messageId } : skipToken,
+  );
+
+  if (isTargetMissing && anchor?.id !== messageId && !lookup.isLoading && !list.isLoading) {
+    if (lookup.value && isOnline) {
+      setAnchor({ createdAt: lookup.value.createdAt, id: messageId });
+    } else if (anchor === undefined) {
+      // Offline, the message may be among the cached newest ones.
+      setAnchor(null);
+    } else {
+      setTarget(null);
+      setTargetError({ code: isOnline ? (lookup.error?.code ?? 'not_found') : 'offline' });
+    }
+  }
+  if (messageId === null && anchor && (list.hasNewer || list.error)) setAnchor(null);
+
+  if (isSeekingUnread && lastReadCursor !== undefined && list.value) {
+    const readCursor = lastReadCursor ?? OLDEST_CURSOR;
+    const isUnreadOlder =
+      list.hasOlder && list.items.every((message) => compareCursors(message, readCursor) > 0);
+    const shouldAnchor = isUnreadOlder && isOnline && target === null;
+    if (shouldAnchor) setAnchor(readCursor);
+    if (shouldAnchor || !list.isStale) setIsSeekingUnread(false);
+  }
+
+  useEffect(() => {
+    if (targetError) showErrorToast(targetError);
+  }, [targetError]);
+
+  return {
+    list,
+    isLoading:
+      isReadable && (list.isLoading || anchor === undefined || lastReadCursor === undefined),
+    anchorId: anchor?.id,
+    target,
+    showMessage: useCallback((id: string) => setTarget({ messageId: id }), []),
+    showNewest: useCallback(() => setTarget({ messageId: null }), []),
+  };
+}

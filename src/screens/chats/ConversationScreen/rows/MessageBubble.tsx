@@ -1,0 +1,80 @@
+import { getMessagePath } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { AttachmentList } from '../../../../components/media/AttachmentList';
+import { MemberName } from '../../../../components/members/MemberName';
+import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
+import { i18n } from '../../../../i18n';
+import { formatTime } from '../../../../utils/formatDate';
+import type { MessageRowData } from './ConversationRow';
+import { MessageQuote } from './MessageQuote';
+import { MessageText } from './MessageText';
+import { useStyles } from './styles';
+
+interface MessageBubbleProps extends Pick<MessageRowData, 'message' | 'status' | 'isFirstInRun'> {
+  hasSenderName: boolean;
+  onOpenMenu: () => void;
+}
+
+export function MessageBubble({
+  message,
+  status,
+  isFirstInRun,
+  hasSenderName,
+  onOpenMenu,
+}: MessageBubbleProps): ReactElement {
+  const styles = useStyles();
+  const { id, channelId, senderId, replyToId, attachments } = message;
+  const { displayName } = useMemberSummary(senderId);
+  const isOwn = status !== null;
+  const isDeleted = message.deletedAt !== null;
+  const time = formatTime(message.createdAt);
+  const timeLabel =
+    message.editedAt === null || isDeleted ? time : i18n.t('messages.row.editedTime', { time });
+  // Screen readers reach the text, links and attachments singly. The time stands for the message.
+  const metadataProps: ViewProps = {
+    accessible: true,
+    role: 'group',
+    'aria-label': isOwn
+      ? `${i18n.t('messages.you')}, ${timeLabel}, ${i18n.t(`messages.status.${status}`)}`
+      : `${displayName}, ${timeLabel}`,
+    accessibilityActions: [{ name: 'longpress', label: i18n.t('messages.row.options') }],
+    onAccessibilityAction: onOpenMenu,
+  };
+
+  return (
+    <View
+      style={[
+        isOwn ? styles.outgoingBubble : styles.incomingBubble,
+        !isFirstInRun && (isOwn ? styles.continuedOutgoingBubble : styles.continuedIncomingBubble),
+        isDeleted && styles.deletedBubble,
+      ]}
+    >
+      {hasSenderName && <MemberName memberId={senderId} variant="small" color="primaryText" />}
+      {replyToId !== null && !isDeleted && (
+        <MessageQuote
+          channelId={channelId}
+          messageId={replyToId}
+          isOnPrimary={isOwn}
+          onLongPress={onOpenMenu}
+        />
+      )}
+      {attachments.length > 0 && (
+        <AttachmentList
+          key={id}
+          documentPath={getMessagePath(channelId, id)}
+          attachments={attachments}
+          variant={isOwn ? 'ownBubble' : 'bubble'}
+          onLongPress={onOpenMenu}
+        />
+      )}
+      <MessageText
+        text={isDeleted ? i18n.t('messages.row.deleted') : message.text}
+        isDeleted={isDeleted}
+        timeLabel={timeLabel}
+        status={isDeleted ? null : status}
+        metadataProps={metadataProps}
+      />
+    </View>
+  );
+}

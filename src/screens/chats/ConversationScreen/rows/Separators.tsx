@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../../components/common/AppText';
+import { useNow } from '../../../../hooks/useNow';
+import { formatDaySeparator } from '../../../../utils/formatDate';
+import { useStyles } from './styles';
+
+/** Unread messages that are not loaded are counted only this far. */
+const MAX_EXACT_UNREAD_COUNT = 99;
+
+export const DaySeparator = memo(function DaySeparator({
+  dayStartMs,
+}: {
+  dayStartMs: number;
+}): ReactElement {
+  const styles = useStyles();
+  const nowMs = useNow();
+  return (
+    <AppText
+      variant="caption"
+      weight="semibold"
+      color="textSecondary"
+      isCentered
+      style={styles.daySeparator}
+    >
+      {formatDaySeparator(dayStartMs, nowMs)}
+    </AppText>
+  );
+});
+
+export const UnreadSeparator = memo(function UnreadSeparator({
+  count,
+}: {
+  count: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.unreadSeparator}>
+      <View style={styles.unreadLine} />
+      <AppText variant="caption" weight="semibold" color="accentText">
+        {count > MAX_EXACT_UNREAD_COUNT
+          ? t('messages.list.manyUnread')
+          : t('messages.list.unreadCount', { count })}
+      </AppText>
+      <View style={styles.unreadLine} />
+    </View>
+  );
+});

@@ -1,0 +1,94 @@
+import { createStyles } from '../../../../theme';
+
+export const useStyles = createStyles(
+  ({ borderWidths, colors, radii, sizes, spacing, typography, opacities }) => {
+    const row = { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs };
+    const bubble = {
+      maxWidth: '82%',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm - borderWidths.thin,
+      borderRadius: radii.bubble,
+      borderWidth: borderWidths.thin,
+    } as const;
+    const metadata = { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs } as const;
+
+    return {
+      incomingRow: { ...row, alignItems: 'flex-start' },
+      outgoingRow: { ...row, alignItems: 'flex-end' },
+      rowWithSender: { paddingLeft: sizes.touchTarget + spacing.xxs },
+      firstRow: { paddingTop: spacing.xs + spacing.xxs },
+      pressedRow: { backgroundColor: colors.pressed },
+      markedRow: { backgroundColor: colors.highlight },
+      senderAvatar: {
+        position: 'absolute',
+        top: 0,
+        left: spacing.xxs,
+        alignItems: 'center',
+        justifyContent: 'center',
+      },
+
+      incomingBubble: {
+        ...bubble,
+        borderBottomLeftRadius: radii.xs,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+      },
+      outgoingBubble: {
+        ...bubble,
+        borderBottomRightRadius: radii.xs,
+        borderColor: colors.primary,
+        backgroundColor: colors.primary,
+      },
+      continuedIncomingBubble: { borderTopLeftRadius: radii.xs },
+      continuedOutgoingBubble: { borderTopRightRadius: radii.xs },
+      deletedBubble: { borderColor: colors.border, backgroundColor: colors.field },
+
+      inlineMetadata: { ...metadata, position: 'absolute', right: spacing.md, bottom: spacing.sm },
+      blockMetadata: { ...metadata, alignSelf: 'flex-end' },
+      time: { ...typography.caption, color: colors.textSecondary },
+      timeOnPrimary: { ...typography.caption, color: colors.onPrimarySecondary },
+
+      quote: {
+        justifyContent: 'center',
+        marginTop: spacing.xs,
+        paddingHorizontal: spacing.sm,
+        paddingVertical: spacing.xs,
+        borderRadius: radii.sm,
+        borderLeftWidth: borderWidths.indicator,
+        borderColor: colors.primaryText,
+        backgroundColor: colors.primarySoft,
+      },
+      quoteOnPrimary: {
+        borderColor: colors.onPrimarySecondary,
+        backgroundColor: colors.primaryInset,
+      },
+
+      failedFooter: { flexDirection: 'row', alignItems: 'center' },
+      collapsedRow: {
+        ...row,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+      },
+      collapsedText: { flexShrink: 1 },
+
+      daySeparator: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+      unreadSeparator: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingHorizontal: spacing.md,
+        paddingTop: spacing.md,
+        paddingBottom: spacing.xs,
+      },
+      unreadLine: {
+        flex: 1,
+        height: borderWidths.thin,
+        backgroundColor: colors.accentText,
+        opacity: opacities.disabled,
+      },
+    };
+  },
+);
