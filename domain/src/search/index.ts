@@ -1,3 +1,5 @@
+export * from './createExcerpt';
 export * from './createSearchIndex';
 export * from './findHighlightRanges';
+export * from './messageSearch';
 export * from './normalizeSearchText';

@@ -1,0 +1,80 @@
+import { messageSchema, SECOND_MS, type Message, type MessageSearchScope } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  where,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
+import { parseDocuments, toTimestamp } from '../core/documents';
+import { toAppError } from '../core/toAppError';
+import { withTimeout } from '../core/withTimeout';
+
+const CHANGE_PAGE_SIZE = 100;
+/** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
+const CHANGE_OVERLAP_MS = 5 * SECOND_MS;
+
+interface MessagePage {
+  messages: Message[];
+  /** Null after the last page. */
+  nextQuery: Query | null;
+}
+
+export function createScopeQuery(
+  firestore: Firestore,
+  channelId: string,
+  { senderId, startMs, endMs }: MessageSearchScope,
+): Query {
+  const filters = compact([
+    senderId !== null && where('senderId', '==', senderId),
+    startMs !== null && where('createdAt', '>=', toTimestamp(startMs)),
+    endMs !== null && where('createdAt', '<', toTimestamp(endMs)),
+  ]);
+  return query(
+    collection(firestore, 'channels', channelId, 'messages'),
+    ...filters,
+    orderBy('createdAt', 'desc'),
+  );
+}
+
+export async function readMessagePage(source: Query, pageSize: number): Promise<MessagePage> {
+  try {
+    const { docs } = await withTimeout(getDocsFromServer(query(source, limit(pageSize))));
+    // The SDK adds this device's unconfirmed writes, which have no server timestamps yet.
+    const storedDocs = docs.filter(({ metadata }) => !metadata.hasPendingWrites);
+    const lastDoc = docs.length === pageSize ? storedDocs.at(-1) : undefined;
+    return {
+      messages: parseDocuments(storedDocs, messageSchema),
+      nextQuery: lastDoc ? query(source, startAfter(lastDoc)) : null,
+    };
+  } catch (error) {
+    // The member lost this group during the search. The other chats are still searched.
+    if (toAppError(error).code === 'permission_denied') return { messages: [], nextQuery: null };
+    throw error;
+  }
+}
+
+/** Reads the messages of `channelId` that were sent, edited or deleted after `sinceMs`. */
+export async function readChangedMessages(
+  firestore: Firestore,
+  channelId: string,
+  sinceMs: number,
+): Promise<Message[]> {
+  const messages: Message[] = [];
+  let source: Query | null = query(
+    collection(firestore, 'channels', channelId, 'messages'),
+    where('updatedAt', '>', toTimestamp(sinceMs - CHANGE_OVERLAP_MS)),
+    orderBy('updatedAt'),
+  );
+  while (source !== null) {
+    const page = await readMessagePage(source, CHANGE_PAGE_SIZE);
+    messages.push(...page.messages);
+    source = page.nextQuery;
+  }
+  return messages;
+}
