@@ -1,4 +1,5 @@
 import type { Account } from '@clubroom/domain';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { configureStore } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -10,6 +11,9 @@ import { rootReducer } from '../../src/reducers';
 import { connectivityChanged } from '../../src/reducers/connectivity.reducer';
 import { accountChanged, memberChanged } from '../../src/reducers/session.reducer';
 import type { AppServices } from '../../src/services/AppServices';
+
+// An icon that has to load its font would update after the test.
+beforeAll(() => Ionicons.loadFont());
 
 interface RenderOptions {
   account?: Account;
