@@ -1,5 +1,7 @@
 import { DAY_MS, getJoinedAt, normalizeSearchText } from '@clubroom/domain';
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { storeSampleAvatar } from '../media/samples/storeSamples';
 import {
   FAMILY_NAMES,
   FEATURED_PROFILES,
@@ -29,11 +31,17 @@ function generateProfile(index: number): SampleProfile {
   };
 }
 
-function toMemberOverrides({ joinedDaysAgo, ...profile }: SampleProfile): Partial<TestMember> {
+async function toMemberOverrides(
+  { joinedDaysAgo, ...profile }: SampleProfile,
+  index: number,
+): Promise<Partial<TestMember>> {
+  const id = randomUUID();
   const joinYear = new Date(Date.now() - joinedDaysAgo * DAY_MS).getUTCFullYear();
   const createdAt = Date.now() - Math.min(joinedDaysAgo, APP_AGE_DAYS) * DAY_MS;
   const localPart = normalizeSearchText(profile.displayName).replace(/[^a-z]+/g, '.');
   return {
+    id,
+    photoUrl: index % 5 < 2 ? await storeSampleAvatar(id, index) : null,
     email: `${localPart}@example.org`,
     joinYear,
     createdAt,
@@ -43,7 +51,7 @@ function toMemberOverrides({ joinedDaysAgo, ...profile }: SampleProfile): Partia
 }
 
 /** Creates every member other than the test logins. */
-export function seedMembers(): Promise<TestMember[]> {
+export async function seedMembers(): Promise<TestMember[]> {
   const profiles = [...FEATURED_PROFILES, ...range(GENERATED_MEMBER_COUNT).map(generateProfile)];
-  return createTestMembers(profiles.map(toMemberOverrides));
+  return createTestMembers(await Promise.all(profiles.map(toMemberOverrides)));
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
 import type { AvatarSize } from '../../theme';
 import { Avatar } from '../common/Avatar';
+import { MediaImage } from '../media/MediaImage';
 
 interface MemberAvatarProps {
   memberId: string;
@@ -9,7 +11,11 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ memberId, size }: MemberAvatarProps): ReactElement {
-  const { displayName, status } = useMemberSummary(memberId);
+  const { displayName, photoUrl, status } = useMemberSummary(memberId);
   const hasName = status === 'active' || status === 'inactive';
-  return <Avatar id={memberId} name={hasName ? displayName : ''} size={size} />;
+  return (
+    <Avatar id={memberId} name={hasName ? displayName : ''} size={size}>
+      {photoUrl !== null && <MediaImage url={photoUrl} style={StyleSheet.absoluteFill} />}
+    </Avatar>
+  );
 }

@@ -48,6 +48,7 @@ export const members = {
     unavailableHint: 'The member may have left, or the link may be wrong.',
     browseMembers: 'Browse members',
     share: 'Share profile',
+    manage: 'Manage member',
     blocked: 'You’ve blocked this member.',
     shareHint: 'Only members can open the link.',
     shareText: '{{name}} on Clubroom',

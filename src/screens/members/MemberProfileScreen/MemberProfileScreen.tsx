@@ -17,7 +17,7 @@ export function MemberProfileScreen({
   const { t } = useTranslation();
   const member = useMemberSummary(route.params.memberId);
   const isOwnProfile = useMemberId() === member.id;
-  const menuAction = useProfileMenu(member, isOwnProfile);
+  const menuAction = useProfileMenu(member);
 
   if (member.status === 'deleted') {
     return (

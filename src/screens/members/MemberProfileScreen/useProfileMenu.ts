@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
+import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServices } from '../../../hooks/useServices';
 import type { MemberSummary } from '../../../types/MemberSummary';
 
 /** Returns the header button that opens the menu of `member`'s profile. */
-export function useProfileMenu(member: MemberSummary, isOwnProfile: boolean): IconAction {
+export function useProfileMenu(member: MemberSummary): IconAction {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const account = useAccount();
   const { config, share } = useServices();
   const { showActionSheet } = useDialogs();
   const blockAction = useBlockAction(member.id);
@@ -33,7 +35,16 @@ export function useProfileMenu(member: MemberSummary, isOwnProfile: boolean): Ic
     requiresConnection: true,
     onPress: () => navigation.navigate('ReportContent', { documentPath: `members/${member.id}` }),
   };
-  const actions = isOwnProfile ? [shareAction] : [shareAction, blockAction, reportAction];
+  const manageAction: SheetAction = {
+    label: t('members.profile.manage'),
+    icon: 'shield-checkmark-outline',
+    onPress: () => navigation.navigate('RosterEntry', { memberId: member.id }),
+  };
+  const actions = [
+    shareAction,
+    ...(account.isOrganizationAdmin ? [manageAction] : []),
+    ...(account.id === member.id ? [] : [blockAction, reportAction]),
+  ];
 
   return {
     icon: 'ellipsis-horizontal',

@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/common/Card';
+import { CountBadge } from '../../../components/common/CountBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { SectionHeading } from '../../../components/common/SectionHeading';
+import { Tag } from '../../../components/common/Tag';
 import { EditProfileButton } from '../../../components/members/EditProfileButton';
 import { LegalLinks } from '../../../components/members/LegalLinks';
 import { ProfileLayout } from '../../../components/members/ProfileLayout';
+import { usePendingAdminTaskCount } from '../../../hooks/admin/usePendingAdminTaskCount';
 import { useSignOut } from '../../../hooks/chats/useSignOut';
+import { useOwnDeletionRequest } from '../../../hooks/deletion/useOwnDeletionRequest';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import { openUrl } from '../../../utils/openUrl';
@@ -19,13 +23,19 @@ export function OwnProfileScreen(): ReactElement {
   const account = useAccount();
   const { supportEmail } = useServices().config;
   const signOut = useSignOut();
+  const adminTaskCount = usePendingAdminTaskCount();
+  const deletionRequest = useOwnDeletionRequest().value;
 
   return (
     <Screen title={t('members.ownProfile.title')} hasLargeTitle>
       <ProfileLayout memberId={account.id} action={<EditProfileButton />}>
         {account.isOrganizationAdmin && (
           <Card isPadded={false}>
-            <RouteRow routeName="Administration" icon="shield-checkmark-outline" />
+            <RouteRow
+              routeName="Administration"
+              icon="shield-checkmark-outline"
+              trailing={<CountBadge count={adminTaskCount} />}
+            />
           </Card>
         )}
         <View>
@@ -45,7 +55,15 @@ export function OwnProfileScreen(): ReactElement {
               title={t('members.ownProfile.support')}
               onPress={() => openUrl(`mailto:${supportEmail}`)}
             />
-            <RouteRow routeName="DataDeletion" icon="trash-outline" />
+            <RouteRow
+              routeName="DataDeletion"
+              icon="trash-outline"
+              trailing={
+                deletionRequest && (
+                  <Tag label={t('members.ownProfile.deletionPending')} tint="amber" />
+                )
+              }
+            />
             <ListRow
               icon="log-out-outline"
               title={t('members.ownProfile.signOut')}
