@@ -1,11 +1,10 @@
 // Expo transpiles only this file; the hook lets it import other TypeScript modules.
 import 'tsx/cjs';
+import { APP_LINK_PATH_PREFIXES } from '@clubroom/domain';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseProductionConfig } from './config/parseProductionConfig';
-
-const APP_LINK_PATH_PREFIXES = ['/posts/', '/events/'];
 
 export default function createExpoConfig({
   config,

@@ -1,0 +1,18 @@
+import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
+import { createTestMember } from '../../support/admin';
+import { expect, test } from '../../support/browser';
+
+test('a test login signs in with one click and survives a reload', async ({ openApp }) => {
+  const { id, email, displayName } = TEST_LOGINS.company;
+  await createTestMember({ id, email, displayName });
+  const page = await openApp(null, {
+    preparePage: (blankPage) =>
+      blankPage.addInitScript(`Object.defineProperty(navigator, 'webdriver', { value: false })`),
+  });
+
+  await page.getByRole('button', { name: 'Test login: Company' }).click();
+  await expect(page.getByRole('heading', { name: 'Feed', exact: true })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Feed', exact: true })).toBeVisible();
+  await expect(page.getByRole('toolbar', { name: 'Test logins' })).toBeHidden();
+});
