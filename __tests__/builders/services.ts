@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { ORGANIZATION } from '../../dev/organization';
+import type { AppServices } from '../../src/services/AppServices';
+import { createTestMediaServices } from './mediaServices';
+
+/** Device storage. `entries` is open to inspection, and `isFull` makes every write fail. */
+export function createMemoryStorage(initialEntries: Record<string, string> = {}) {
+  const entries = new Map(Object.entries(initialEntries));
+  const storage = {
+    entries,
+    isFull: false,
+    getItem: async (key: string) => entries.get(key) ?? null,
+    getAllKeys: async () => [...entries.keys()],
+    multiRemove: async (keys: readonly string[]) => keys.forEach((key) => entries.delete(key)),
+    setItem: async (key: string, value: string) => {
+      if (storage.isFull) throw new Error('database or disk is full');
+      entries.set(key, value);
+    },
+  };
+  return storage;
+}
+
+export function createTestConnectivity(isInitiallyOnline = true) {
+  const listeners = new Set<(isOnline: boolean) => void>();
+  return {
+    setOnline: (isOnline: boolean) => listeners.forEach((listener) => listener(isOnline)),
+    onChange: (listener: (isOnline: boolean) => void) => {
+      listeners.add(listener);
+      if (!isInitiallyOnline) listener(false);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** Services that do nothing. A test that reaches Firebase passes `firebase`. */
+export function buildServices(overrides: Partial<AppServices> = {}) {
+  const subscribe = () => () => undefined;
+  return {
+    ...createTestMediaServices(),
+    config: { ...ORGANIZATION, linkBaseUrl: 'https://club.example.org' },
+    storage: createMemoryStorage(),
+    connectivity: createTestConnectivity(),
+    generateId: randomUUID,
+    share: { share: async () => undefined },
+    passkeys: { isSupported: () => false },
+    push: { register: async () => null, onReceive: subscribe, onOpen: subscribe },
+    ...overrides,
+  } as AppServices;
+}
