@@ -165,12 +165,12 @@ describe('triggers', () => {
         {
           title: 'Ada Sample in Trail Runners',
           body: 'Route is up',
-          data: { type: 'post', id: post.id },
+          target: { type: 'post', id: post.id },
         },
       ]);
       expect(await readPushesFor(reader, news.id)).toMatchObject([{ body: 'Annual meeting' }]);
       expect(await readPushesFor(author, comment.id)).toMatchObject([
-        { title: 'Ben Sample commented on your post', data: { id: post.id } },
+        { title: 'Ben Sample commented on your post', target: { id: post.id } },
       ]);
     });
     expect([
