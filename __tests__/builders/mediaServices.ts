@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { MediaServices } from '../../src/services/media/MediaServices';
+import { buildMediaUrl } from './attachment';
 
 const IMAGE_SIZE = { width: 800, height: 600 };
 
@@ -8,7 +8,7 @@ export function createTestMediaServices(): MediaServices {
   return {
     mediaStore: {
       upload: async ({ mime }, _onProgress, { namespace = 'uploads' } = {}) => ({
-        url: `fake://${namespace}/${randomUUID()}/${randomUUID()}`,
+        url: buildMediaUrl(undefined, namespace),
         mime,
         sizeBytes: 1000,
       }),

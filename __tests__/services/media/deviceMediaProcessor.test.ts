@@ -1,0 +1,112 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { createVideoPlayer } from 'expo-video';
+import { readFileSync } from 'node:fs';
+import { deviceMediaProcessor } from '../../../src/services/device/media/deviceMediaProcessor';
+
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+jest.useFakeTimers();
+
+const HEIC_FILE = { uri: 'file:///cache/a.heic', mime: 'image/heic' };
+const VIDEO_FILE = { uri: 'file:///cache/a.mov', mime: 'video/quicktime' };
+
+function mockDecodedImage(width: number, height: number) {
+  let size = { width, height };
+  const release = jest.fn();
+  const setSize = (nextSize: typeof size) => (size = nextSize);
+  const context = {
+    release,
+    crop: jest.fn(setSize),
+    resize: jest.fn(setSize),
+    renderAsync: jest.fn(async () => ({
+      ...size,
+      release,
+      saveAsync: async () => ({ ...size, uri: 'file:///encoded' }),
+    })),
+  };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+  return context;
+}
+
+function mockPlayer(status: 'readyToPlay' | 'error') {
+  const frame = { release: jest.fn() };
+  const addListener = jest.fn();
+  const player = {
+    addListener,
+    replaceAsync: async () => addListener.mock.lastCall[1]({ status }),
+    generateThumbnailsAsync: async () => [frame],
+    release: jest.fn(),
+  };
+  jest.mocked(createVideoPlayer).mockReturnValue(player as never);
+  return { player, frame };
+}
+
+describe('encodePhoto', () => {
+  it.each([
+    [3024, 4032, 1536, 2048],
+    [640, 480, 640, 480],
+    [30_000, 2, 2048, 1],
+  ])(
+    'encodes a HEIC of %i × %i as a JPEG of %i × %i',
+    async (sourceWidth, sourceHeight, width, height) => {
+      const { release } = mockDecodedImage(sourceWidth, sourceHeight);
+      const image = await deviceMediaProcessor.encodePhoto(HEIC_FILE, { maxEdgePx: 2048 });
+      expect(image).toEqual({ uri: 'file:///encoded', mime: 'image/jpeg', width, height });
+      expect(release).toHaveBeenCalledTimes(3);
+    },
+  );
+
+  it('crops a logo to its central square and keeps its transparency', async () => {
+    const { crop } = mockDecodedImage(1601, 1000);
+    const image = await deviceMediaProcessor.encodePhoto(
+      { ...HEIC_FILE, mime: 'image/png' },
+      { maxEdgePx: 640, isSquare: true },
+    );
+    expect(crop).toHaveBeenCalledWith({ originX: 300, originY: 0, width: 1000, height: 1000 });
+    expect(image).toMatchObject({ mime: 'image/webp', width: 640, height: 640 });
+  });
+
+  it('rejects an undecodable file and then encodes the next one', async () => {
+    mockDecodedImage(10, 10).renderAsync.mockRejectedValueOnce(new Error('corrupt'));
+    const encodePhoto = () => deviceMediaProcessor.encodePhoto(HEIC_FILE, { maxEdgePx: 640 });
+    await expect(encodePhoto()).rejects.toThrow('unsupported_photo');
+    await expect(encodePhoto()).resolves.toMatchObject({ width: 10 });
+  });
+});
+
+it('removes the location of a video on disk', async () => {
+  const original = readFileSync('dev/media/samples/lake.mp4');
+  const file = new File(Paths.cache, 'video.mp4');
+  file.write(new Uint8Array(original));
+  const { uri } = await deviceMediaProcessor.removeVideoMetadata({
+    uri: file.uri,
+    mime: 'video/mp4',
+  });
+  const result = Buffer.from(await new File(uri).bytes());
+  expect([original.includes('+12.3456'), result.includes('+12.3456')]).toEqual([true, false]);
+  expect(result).toHaveLength(original.length);
+});
+
+describe('extractVideoFrame', () => {
+  it('encodes the first frame and releases the decoder', async () => {
+    const { player, frame } = mockPlayer('readyToPlay');
+    mockDecodedImage(720, 1280);
+    expect(
+      await deviceMediaProcessor.extractVideoFrame(VIDEO_FILE, { maxEdgePx: 800 }),
+    ).toMatchObject({ width: 450, height: 800 });
+    expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(frame);
+    expect(player.release).toHaveBeenCalled();
+  });
+
+  it('releases the decoder after a failure', async () => {
+    const { player } = mockPlayer('error');
+    await expect(
+      deviceMediaProcessor.extractVideoFrame(VIDEO_FILE, { maxEdgePx: 800 }),
+    ).rejects.toThrow('unsupported_video');
+    expect(player.release).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,91 @@
+import { requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
+import { Camera } from 'expo-camera';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { devicePermissionService } from '../../../src/services/device/media/devicePermissionService';
+import { expoMediaPicker } from '../../../src/services/device/media/expoMediaPicker';
+import { pickFiles } from '../../../src/services/device/media/pickFiles';
+
+jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
+jest.mock('expo-calendar/legacy', () => ({ requestCalendarPermissionsAsync: jest.fn() }));
+jest.mock('expo-camera', () => ({
+  Camera: {
+    requestCameraPermissionsAsync: jest.fn(),
+    requestMicrophonePermissionsAsync: jest.fn(),
+  },
+}));
+jest.mock('expo-notifications', () => ({
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
+
+const CANCELLATION = { canceled: true, assets: null } as const;
+
+beforeEach(() => jest.resetAllMocks());
+
+it('limits the library selection, and returns nothing after a cancellation', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue(CANCELLATION);
+  jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLATION);
+  expect(await expoMediaPicker.pickPhotos('library', 3)).toEqual([]);
+  expect(await pickFiles()).toEqual([]);
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      selectionLimit: 3,
+    }),
+  );
+});
+
+it('offers the square crop, and completes a capture that has no name, type or size', async () => {
+  const file = new File(Paths.cache, 'capture');
+  file.write('123');
+  jest
+    .mocked(launchCameraAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: file.uri, width: 1, height: 1, fileName: null }],
+    });
+  expect(await expoMediaPicker.pickProfilePhoto('camera')).toEqual([
+    { uri: file.uri, fileName: 'photo.jpg', mime: 'image/jpeg', sizeBytes: 3 },
+  ]);
+  expect(launchCameraAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsEditing: true, aspect: [1, 1] }),
+  );
+});
+
+it('sanitizes the name and type of a picked document', async () => {
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: 'file:///a', name: 'a/b.dat', size: 7, lastModified: 0 }],
+    });
+  expect(await pickFiles()).toEqual([
+    { uri: 'file:///a', fileName: 'a_b.dat', mime: 'application/octet-stream', sizeBytes: 7 },
+  ]);
+});
+
+it.each([
+  ['camera', Camera.requestCameraPermissionsAsync],
+  ['microphone', Camera.requestMicrophonePermissionsAsync],
+  ['photos', requestMediaLibraryPermissionsAsync],
+  ['calendar', requestCalendarPermissionsAsync],
+  ['notifications', requestPermissionsAsync],
+] as const)('requests the %s permission from its module', async (kind, requestPermission) => {
+  (requestPermission as jest.Mock).mockResolvedValue({ status: 'denied' });
+  expect(await devicePermissionService.request(kind)).toBe('denied');
+});
+
+it('reads a permission without a prompt', async () => {
+  (getPermissionsAsync as jest.Mock).mockResolvedValue({ status: 'undetermined' });
+  expect(await devicePermissionService.getStatus('notifications')).toBe('undetermined');
+  expect(requestPermissionsAsync).not.toHaveBeenCalled();
+});

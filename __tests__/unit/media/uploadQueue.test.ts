@@ -1,0 +1,176 @@
+import { DomainError } from '@clubroom/domain';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { noop } from 'es-toolkit';
+import { setImmediate as flushPromises } from 'node:timers/promises';
+import { rootReducer } from '../../../src/reducers';
+import { draftChanged } from '../../../src/reducers/drafts.reducer';
+import { groupsLost, memberChanged } from '../../../src/reducers/session.reducer';
+import {
+  selectUpload,
+  uploadRemoved,
+  uploadRequested,
+} from '../../../src/reducers/uploads.reducer';
+import type { UploadOptions } from '../../../src/services/media/MediaStore';
+import type { UploadRequest } from '../../../src/services/media/uploadMedia';
+import { registerMediaListeners } from '../../../src/store/listeners/media.listeners';
+import type { AppStartListening } from '../../../src/store/storeTypes';
+import { buildAttachment } from '../../builders/attachment';
+import { createTestMediaServices } from '../../builders/mediaServices';
+
+interface Transfer extends UploadOptions {
+  uri: string;
+  onProgress: (fraction: number) => void;
+  resolve: () => void;
+  reject: (error: unknown) => void;
+}
+
+/** Creates a store whose transfers settle when the test says so. */
+function createQueue() {
+  const services = createTestMediaServices();
+  const transfers: Transfer[] = [];
+  services.mediaProcessor.encodePhoto = async ({ uri }, { maxEdgePx }) => ({
+    uri: `${uri}@${maxEdgePx}`,
+    mime: 'image/jpeg',
+    width: maxEdgePx,
+    height: 1,
+  });
+  services.mediaProcessor.removeVideoMetadata = async ({ uri, mime }) => ({
+    uri: `${uri}.clean`,
+    mime,
+  });
+  services.mediaStore.upload = ({ uri, mime }, onProgress, options) =>
+    new Promise((resolve, reject) => {
+      options?.signal?.addEventListener('abort', () => reject(new DomainError('upload_failed')));
+      transfers.push({
+        ...options,
+        uri,
+        onProgress,
+        reject,
+        resolve: () => resolve({ url: `fake://${uri}`, mime, sizeBytes: 1 }),
+      });
+    });
+  const listeners = createListenerMiddleware({ extra: services });
+  registerMediaListeners(listeners.startListening as unknown as AppStartListening);
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefault) =>
+      getDefault({ immutableCheck: false, serializableCheck: false }).prepend(listeners.middleware),
+  });
+
+  return {
+    services,
+    transfers,
+    dispatch: store.dispatch,
+    getUpload: (id: string) => selectUpload(store.getState(), id),
+    listUris: () => transfers.map(({ uri }) => uri),
+    async requestUploads(ids: string[], kind: UploadRequest['kind'] = 'file') {
+      ids.forEach((id) =>
+        store.dispatch(uploadRequested({ id, kind, file: { uri: id, mime: 'text/plain' } })),
+      );
+      await flushPromises();
+    },
+    async completeTransfers() {
+      for (const transfer of transfers) {
+        transfer.resolve();
+        await flushPromises();
+      }
+    },
+  };
+}
+
+it('runs three uploads at a time, in order, and frees the slot of a failure', async () => {
+  const { transfers, requestUploads, getUpload, listUris } = createQueue();
+  await requestUploads(['a', 'b', 'c', 'd', 'e']);
+  expect(listUris()).toEqual(['a', 'b', 'c']);
+
+  transfers[0]?.onProgress(0.456);
+  transfers[1]?.reject(new DomainError('rate_limited'));
+  await flushPromises();
+  expect(getUpload('a')).toEqual({ status: 'uploading', percent: 45 });
+  expect(getUpload('b')).toEqual({ status: 'failed', error: { code: 'rate_limited' } });
+  expect(listUris()).toEqual(['a', 'b', 'c', 'd']);
+});
+
+it('aborts a removed upload and never starts a removed queued one', async () => {
+  const { transfers, requestUploads, dispatch, getUpload, listUris } = createQueue();
+  await requestUploads(['a', 'b', 'c', 'd', 'e']);
+  dispatch(uploadRemoved({ id: 'd' }));
+  dispatch(uploadRemoved({ id: 'a' }));
+  await flushPromises();
+  expect(listUris()).toEqual(['a', 'b', 'c', 'e']);
+  expect(transfers.map(({ signal }) => signal?.aborted)).toEqual([true, false, false, false]);
+  expect(getUpload('a')).toBeUndefined();
+});
+
+it('replaces a running upload that has the same id', async () => {
+  const { transfers, requestUploads, getUpload } = createQueue();
+  await requestUploads(['a'], 'avatar');
+  await requestUploads(['a'], 'avatar');
+  expect(transfers.map(({ signal }) => signal?.aborted)).toEqual([true, false]);
+  expect(transfers[1]).toMatchObject({ uri: 'a@640', namespace: 'avatars' });
+  expect(getUpload('a')?.status).toBe('uploading');
+});
+
+it.each([
+  ['the draft is discarded', draftChanged({ key: 'post', changes: { attachments: [] } })],
+  ['the member signs out', memberChanged(null)],
+])('aborts an upload when %s', async (_description, action) => {
+  const { transfers, requestUploads, dispatch, getUpload } = createQueue();
+  dispatch(
+    draftChanged({
+      key: 'post',
+      changes: { attachments: [{ ...buildAttachment({ id: 'a' }), url: null, localUri: 'a' }] },
+    }),
+  );
+  await requestUploads(['a']);
+  dispatch(action);
+  await flushPromises();
+  expect(transfers[0]?.signal?.aborted).toBe(true);
+  expect(getUpload('a')).toBeUndefined();
+});
+
+it('uploads the resized photo and its thumbnail, never the original', async () => {
+  const { requestUploads, completeTransfers, getUpload, listUris } = createQueue();
+  await requestUploads(['a'], 'photo');
+  await completeTransfers();
+  expect(listUris()).toEqual(['a@2048@800', 'a@2048']);
+  expect(getUpload('a')).toMatchObject({
+    result: {
+      url: 'fake://a@2048',
+      thumbnailUrl: 'fake://a@2048@800',
+      mime: 'image/jpeg',
+      width: 2048,
+    },
+  });
+});
+
+it('uploads a cleaned video that this device cannot decode, without a thumbnail', async () => {
+  const { services, requestUploads, completeTransfers, getUpload } = createQueue();
+  jest.spyOn(console, 'warn').mockImplementationOnce(noop);
+  jest
+    .spyOn(services.mediaProcessor, 'extractVideoFrame')
+    .mockRejectedValue(new Error('no decoder'));
+  await requestUploads(['a'], 'video');
+  await completeTransfers();
+  expect(getUpload('a')).toMatchObject({ result: { url: 'fake://a.clean', thumbnailUrl: null } });
+});
+
+it('uploads nothing of a video whose location cannot be removed', async () => {
+  const { services, requestUploads, getUpload, transfers } = createQueue();
+  jest
+    .spyOn(services.mediaProcessor, 'removeVideoMetadata')
+    .mockRejectedValue(new DomainError('unsupported_video'));
+  await requestUploads(['a'], 'video');
+  expect(transfers).toEqual([]);
+  expect(getUpload('a')).toEqual({ status: 'failed', error: { code: 'unsupported_video' } });
+});
+
+it('clears downloads when a group is lost and at sign-out, but not at launch', () => {
+  const { services, dispatch } = createQueue();
+  const clearDownloads = jest.spyOn(services.files, 'clearDownloads');
+  dispatch(memberChanged('member'));
+  expect(clearDownloads).not.toHaveBeenCalled();
+  dispatch(groupsLost({ memberId: 'member', groupIds: ['group'] }));
+  dispatch(memberChanged(null));
+  expect(clearDownloads).toHaveBeenCalledTimes(2);
+});
