@@ -1,0 +1,85 @@
+import { getDirectMemberIds, type MessageSearchFilter } from '@clubroom/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { Chip } from '../../../components/common/Chip';
+import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { formatDay } from '../../../utils/search/formatDay';
+import { FilterPickers, type FilterProps, type PickerField } from './FilterPickers';
+import { useStyles } from './styles';
+
+const PICKER_FIELDS: PickerField[] = ['senderId', 'channelId', 'firstDay', 'lastDay'];
+
+/** Returns the label of each field that is set, such as "From Ada Sample". */
+function useValueLabels({
+  senderId,
+  channelId,
+  firstDay,
+  lastDay,
+}: MessageSearchFilter): Record<PickerField, string | null> {
+  const { t } = useTranslation();
+  const sender = useMemberSummary(senderId ?? '');
+  const channelTitle = useChannelTitle(channelId ?? '');
+  return {
+    senderId: senderId && t('search.filters.from', { name: sender.displayName }),
+    channelId:
+      channelId &&
+      t(getDirectMemberIds(channelId) ? 'search.filters.with' : 'search.filters.in', {
+        name: channelTitle,
+      }),
+    firstDay: firstDay && t('search.filters.since', { date: formatDay(firstDay) }),
+    lastDay: lastDay && t('search.filters.until', { date: formatDay(lastDay) }),
+  };
+}
+
+export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [openField, setOpenField] = useState<PickerField | null>(null);
+  const valueLabels = useValueLabels(filter);
+
+  function renderChip(field: PickerField): ReactElement {
+    const label = valueLabels[field];
+    return label === null ? (
+      <Chip
+        key={field}
+        label={t(`search.filters.${field}`)}
+        trailingIcon="chevron-down"
+        onPress={() => {
+          Keyboard.dismiss();
+          setOpenField(field);
+        }}
+      />
+    ) : (
+      <Chip
+        key={field}
+        label={label}
+        aria-label={t('search.filters.remove', { label })}
+        trailingIcon="close"
+        isSelected
+        onPress={() => onChange({ [field]: null })}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.chips}>
+      {PICKER_FIELDS.map(renderChip)}
+      <Chip
+        role="checkbox"
+        label={t('search.filters.hasAttachment')}
+        icon="attach"
+        trailingIcon={filter.hasAttachment ? 'close' : undefined}
+        isSelected={filter.hasAttachment}
+        onPress={() => onChange({ hasAttachment: !filter.hasAttachment })}
+      />
+      <FilterPickers
+        filter={filter}
+        onChange={onChange}
+        openField={openField}
+        onClose={() => setOpenField(null)}
+      />
+    </View>
+  );
+}

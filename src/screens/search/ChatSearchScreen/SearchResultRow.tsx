@@ -1,0 +1,71 @@
+import { createExcerpt, type Message } from '@clubroom/domain';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChannelAvatar } from '../../../components/chats/ChannelAvatar';
+import { AppText } from '../../../components/common/AppText';
+import { ListRow } from '../../../components/common/ListRow';
+import { HighlightedText } from '../../../components/search/HighlightedText';
+import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { formatChatListDate } from '../../../utils/formatDate';
+import { AttachmentLine } from './AttachmentLine';
+import { useStyles } from './styles';
+
+interface SearchResultRowProps {
+  message: Message;
+  query: string;
+  nowMs: number;
+}
+
+export const SearchResultRow = memo(function SearchResultRow({
+  message,
+  query,
+  nowMs,
+}: SearchResultRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const channelTitle = useChannelTitle(message.channelId);
+  const sender = useMemberSummary(message.senderId);
+  const name = useMemberId() === sender.id ? t('search.you') : sender.displayName;
+  const target = { channelId: message.channelId, messageId: message.id };
+  const isSelected = useIsRouteSelected('Conversation', target);
+
+  return (
+    <ListRow
+      testID="search-result"
+      leading={
+        <View style={styles.resultAvatar}>
+          <ChannelAvatar channelId={message.channelId} />
+        </View>
+      }
+      title={
+        <View style={styles.resultLine}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.resultText}>
+            {channelTitle}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {formatChatListDate(message.createdAt, nowMs)}
+          </AppText>
+        </View>
+      }
+      subtitle={
+        <>
+          <AppText variant="small" color="textSecondary" numberOfLines={3}>
+            <AppText variant="small">
+              {message.text === '' ? name : t('search.senderPrefix', { name })}
+            </AppText>
+            <HighlightedText text={createExcerpt(message.text, query)} query={query} />
+          </AppText>
+          <AttachmentLine attachments={message.attachments} query={query} />
+        </>
+      }
+      isSelected={isSelected}
+      onPress={() => navigation.navigate('Conversation', target)}
+    />
+  );
+});

@@ -1,0 +1,16 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  resultAvatar: { alignSelf: 'flex-start' },
+  resultLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  resultText: { flex: 1 },
+  status: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
+  error: { margin: spacing.lg },
+}));
