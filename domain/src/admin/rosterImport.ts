@@ -12,7 +12,7 @@ export function isRosterTextTooLarge(text: string): boolean {
   return new TextEncoder().encode(text).length > MAX_ROSTER_FILE_SIZE_BYTES;
 }
 
-const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
+export const dateOrderSchema = z.enum(['dayFirst', 'monthFirst']);
 
 export const rosterFileSchema = z.object({
   text: z.string().refine((text) => !isRosterTextTooLarge(text), 'roster_file_too_large'),

@@ -5,28 +5,25 @@ export const rosterImport = {
     message:
       'Save it as “CSV UTF-8”. Only the e-mail address is required, and you’ll see every change before it’s made.',
     example: 'For example',
-    exampleHeadings: ['E-mail', 'Name', 'Joined'],
-    exampleRows: [
-      ['ada@example.org', 'Ada Sample', '2019-03-25'],
-      ['tom@example.org', 'Tom Tester', '2024-11-02'],
+    exampleColumns: [
+      ['E-mail', 'ada@example.org', 'tom@example.org'],
+      ['Name', 'Ada Sample', 'Tom Tester'],
+      ['Member since', '2019-03-25', '2024-11-02'],
     ],
     matching: 'People are recognized by membership number, then by e-mail address.',
     blanks: 'An empty cell never erases anything, and other columns are ignored.',
     limits: 'Up to 50,000 rows and 5 MB.',
   },
   chooseFile: 'Choose a file',
-  changeFile: 'Change',
-  chooseAnotherFile: 'Choose another file',
-  checking: 'Checking the file',
-  unreadable: 'This file can’t be imported',
+  changeFile: 'Change file',
   dateOrder: {
     question: 'How are dates written in this file?',
-    explanation: 'Row {{rowNumber}} has “{{value}}”, which can be read in two ways.',
+    swap: 'Swap',
     dayFirst: { label: 'Day first', description: '03/04/2020 is 3 April 2020' },
     monthFirst: { label: 'Month first', description: '03/04/2020 is 4 March 2020' },
   },
   unchanged: '{{count, number}} already up to date',
-  tabs: { additions: 'New', changes: 'Changed', errors: 'Rejected', absentEntries: 'Not in file' },
+  tabs: { additions: 'New', changes: 'Changed', errors: 'Rejected', absentEntries: 'Absent' },
   emptyTabs: {
     additions: 'This file adds nobody.',
     changes: 'This file changes nobody’s details.',
@@ -36,8 +33,7 @@ export const rosterImport = {
   rowNumber: 'Row {{rowNumber}}',
   change: '{{field}}: {{before}} → {{after}}',
   errorsHint: 'These rows are skipped. Fix them and import the file again whenever you like.',
-  absentHint:
-    'These people are on the member list but not in this file. Tick those who should lose access: members are suspended, and people who never signed in are removed.',
+  absentHint: 'These people aren’t in the file. Tick those you want to suspend.',
   selectAll: 'Select all',
   selectNone: 'Select none',
   summary: {
@@ -56,6 +52,7 @@ export const rosterImport = {
   },
   progress: {
     importing: 'Importing members',
+    starting: 'Getting ready…',
     deactivating: 'Ending access',
     count: '{{completedCount, number}} of {{totalCount, number}}',
     hint: 'If this is interrupted, import the same file again. Nothing is added twice.',
@@ -81,7 +78,7 @@ export const rosterImport = {
     missing_email: 'The e-mail address is missing.',
     invalid_email: 'This isn’t a single, valid e-mail address.',
     invalid_date: 'This isn’t a date between 1900 and next year. Write it like 2019-03-25.',
-    ambiguous_date: 'This date can be read in two ways.',
+    ambiguous_date: 'Row {{rowNumber}} has the date “{{value}}”, which can be read in two ways.',
     invalid_membership_number:
       'The spreadsheet shortened this membership number. Format its column as text.',
     too_long: 'A name can have 100 characters, and a membership number 40.',

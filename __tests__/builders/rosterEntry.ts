@@ -1,0 +1,17 @@
+import type { RosterFields, RosterListEntry } from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
+
+export function buildRosterFields(overrides: Partial<RosterFields> = {}): RosterFields {
+  const email = `${randomUUID()}@example.org`;
+  return { email, name: null, memberSince: null, membershipNumber: null, ...overrides };
+}
+
+export function buildRosterEntry(overrides: Partial<RosterListEntry> = {}): RosterListEntry {
+  return {
+    ...buildRosterFields(),
+    id: randomUUID(),
+    memberId: null,
+    isSuspended: false,
+    ...overrides,
+  };
+}

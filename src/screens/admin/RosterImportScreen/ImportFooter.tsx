@@ -1,0 +1,75 @@
+import type { RosterListEntry, RosterPreview } from '@clubroom/domain';
+import { upperFirst } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { InlineError } from '../../../components/common/InlineError';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useStyles } from './styles';
+
+interface ImportFooterProps {
+  preview: RosterPreview;
+  selectedEntries: RosterListEntry[];
+  error: unknown;
+  onImport: () => Promise<void>;
+}
+
+export function ImportFooter({
+  preview,
+  selectedEntries,
+  error,
+  onImport,
+}: ImportFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const { confirm } = useDialogs();
+  const removalCount = selectedEntries.filter(({ memberId }) => memberId === null).length;
+  const effects = [
+    ['additions', preview.additions.length],
+    ['changes', preview.changes.length],
+    ['suspensions', selectedEntries.length - removalCount],
+    ['removals', removalCount],
+  ] as const;
+  const summary = effects
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(`admin.rosterImport.summary.${key}`, { count }))
+    .join(', ');
+
+  async function confirmImport(): Promise<void> {
+    const [firstEntry] = selectedEntries;
+    const isConfirmed =
+      !firstEntry ||
+      (await confirm({
+        title: t('admin.rosterImport.confirm.title', {
+          count: selectedEntries.length,
+          name: firstEntry.name ?? firstEntry.email,
+        }),
+        message: t('admin.rosterImport.confirm.message'),
+        confirmLabel: t('admin.rosterImport.confirm.action'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await onImport();
+  }
+
+  return (
+    <View style={styles.footer}>
+      <InlineError error={error} />
+      <View style={styles.line}>
+        <AppText variant="small" weight="semibold" aria-live="polite" style={styles.fill}>
+          {isOnline
+            ? upperFirst(summary) || t('admin.rosterImport.nothingToImport')
+            : t('common.requiresConnection')}
+        </AppText>
+        <Button
+          label={t('admin.rosterImport.submit')}
+          disabled={!summary || !isOnline}
+          onPress={confirmImport}
+        />
+      </View>
+    </View>
+  );
+}

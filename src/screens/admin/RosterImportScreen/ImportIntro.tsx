@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { CardSection } from '../../../components/common/CardSection';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { Icon } from '../../../components/common/Icon';
+import { InlineError } from '../../../components/common/InlineError';
+import { useStyles } from './styles';
+import type { RosterFileState } from './useRosterFile';
+
+const RULE_KEYS = ['matching', 'blanks', 'limits'] as const;
+
+export function ImportIntro({ error, pickFile }: RosterFileState): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const exampleColumns = t('admin.rosterImport.intro.exampleColumns', { returnObjects: true });
+  return (
+    <FormScrollView>
+      <View style={styles.stack}>
+        <AppText variant="title">{t('admin.rosterImport.intro.title')}</AppText>
+        <AppText color="textSecondary">{t('admin.rosterImport.intro.message')}</AppText>
+      </View>
+      <CardSection
+        title={t('admin.rosterImport.intro.example')}
+        isPadded={false}
+        style={styles.table}
+      >
+        {exampleColumns.map(([heading, ...cells]) => (
+          <View key={heading} style={styles.column}>
+            <AppText
+              variant="caption"
+              weight="semibold"
+              numberOfLines={1}
+              style={[styles.cell, styles.headingCell]}
+            >
+              {heading}
+            </AppText>
+            {cells.map((cell) => (
+              <AppText key={cell} variant="caption" numberOfLines={1} style={styles.cell}>
+                {cell}
+              </AppText>
+            ))}
+          </View>
+        ))}
+      </CardSection>
+      <View style={styles.stack}>
+        {RULE_KEYS.map((key) => (
+          <View key={key} style={styles.rule}>
+            <Icon name="checkmark" size="md" color="primaryText" />
+            <AppText variant="small" style={styles.fill}>
+              {t(`admin.rosterImport.intro.${key}`)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <InlineError error={error} />
+      <Button
+        label={t('admin.rosterImport.chooseFile')}
+        icon="document-text-outline"
+        requiresConnection
+        onPress={pickFile}
+      />
+    </FormScrollView>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/common/AppText';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { TransferProgress } from '../../../components/media/TransferProgress';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useStyles } from './styles';
+import type { ImportCounts, ImportProgress } from './useRosterImport';
+
+const COUNT_KEYS = [
+  'addedCount',
+  'changedCount',
+  'suspendedCount',
+  'removedCount',
+  'skippedCount',
+] as const;
+
+export function ImportProgressView({
+  step,
+  completedCount,
+  totalCount,
+}: ImportProgress): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = t(`admin.rosterImport.progress.${step}`);
+  const percent = totalCount === 0 ? 0 : Math.round((100 * completedCount) / totalCount);
+  return (
+    <FormScrollView contentStyle={styles.progress}>
+      <AppText variant="headline" isCentered>
+        {label}
+      </AppText>
+      <TransferProgress label={label} percent={percent} color="primaryText" />
+      <AppText isCentered>
+        {totalCount === 0
+          ? t('admin.rosterImport.progress.starting')
+          : t('admin.rosterImport.progress.count', { completedCount, totalCount })}
+      </AppText>
+      <AppText variant="small" color="textSecondary" isCentered>
+        {t('admin.rosterImport.progress.hint')}
+      </AppText>
+    </FormScrollView>
+  );
+}
+
+export function ImportResultView({
+  counts,
+}: {
+  counts: ImportCounts & { skippedCount: number };
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      icon="checkmark"
+      title={t('admin.rosterImport.result.title')}
+      message={COUNT_KEYS.filter((key) => counts[key] > 0)
+        .map((key) => t(`admin.rosterImport.result.${key}`, { count: counts[key] }))
+        .join(' · ')}
+      action={{
+        label: t('admin.rosterImport.result.action'),
+        onPress: () => navigation.popTo('Roster'),
+      }}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { RosterPreview } from '@clubroom/domain';
+import { FlashList } from '@shopify/flash-list';
+import { xor } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Notice } from '../../../components/common/Notice';
+import { TopTabs } from '../../../components/common/TopTabs';
+import { AbsentEntryRow, AcceptedRow, RejectedRow } from './PreviewRows';
+import { useStyles } from './styles';
+
+const TAB_KEYS = ['additions', 'changes', 'errors', 'absentEntries'] as const;
+
+type PreviewItem = RosterPreview[(typeof TAB_KEYS)[number]][number];
+
+interface PreviewListProps {
+  preview: RosterPreview;
+  header: ReactElement;
+  /** The ids of the absent entries that lose access. */
+  selectedIds: ReadonlySet<string>;
+  onSelectionChange: (selectedIds: ReadonlySet<string>) => void;
+}
+
+export function PreviewList({
+  preview,
+  header,
+  selectedIds,
+  onSelectionChange,
+}: PreviewListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [tabKey, setTabKey] = useState(
+    TAB_KEYS.find((key) => preview[key].length > 0) ?? 'additions',
+  );
+  const hasSelection = selectedIds.size > 0;
+
+  function renderItem({ item }: { item: PreviewItem }): ReactElement {
+    if ('code' in item) return <RejectedRow error={item} />;
+    if ('after' in item) return <AcceptedRow {...item} />;
+    return (
+      <AbsentEntryRow
+        entry={item}
+        isChecked={selectedIds.has(item.id)}
+        onToggle={() => onSelectionChange(new Set(xor([...selectedIds], [item.id])))}
+      />
+    );
+  }
+
+  return (
+    <FlashList<PreviewItem>
+      data={preview[tabKey]}
+      renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <View style={styles.listHeader}>{header}</View>
+          <TopTabs
+            tabs={TAB_KEYS.map((key) => ({
+              key,
+              label: t(`admin.rosterImport.tabs.${key}`),
+              count: preview[key].length,
+            }))}
+            selectedKey={tabKey}
+            onSelect={setTabKey}
+          />
+          {tabKey === 'errors' && preview.errors.length > 0 && (
+            <Notice message={t('admin.rosterImport.errorsHint')} style={styles.listHeader} />
+          )}
+          {tabKey === 'absentEntries' && preview.absentEntries.length > 0 && (
+            <Notice
+              message={t('admin.rosterImport.absentHint')}
+              style={styles.listHeader}
+              action={{
+                label: t(`admin.rosterImport.${hasSelection ? 'selectNone' : 'selectAll'}`),
+                onPress: () =>
+                  onSelectionChange(
+                    new Set(hasSelection ? [] : preview.absentEntries.map(({ id }) => id)),
+                  ),
+              }}
+            />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <AppText color="textSecondary" isCentered style={styles.emptyTab}>
+          {t(`admin.rosterImport.emptyTabs.${tabKey}`)}
+        </AppText>
+      }
+    />
+  );
+}

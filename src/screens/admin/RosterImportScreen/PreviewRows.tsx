@@ -1,0 +1,111 @@
+import {
+  getChangedRosterFields,
+  type RosterError,
+  type RosterFields,
+  type RosterListEntry,
+} from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RosterEntryRow } from '../../../components/admin/RosterEntryRow';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { Tag } from '../../../components/common/Tag';
+import { useRosterPersonLookup } from '../../../hooks/admin/useRoster';
+import {
+  formatMembershipNumber,
+  formatMemberSince,
+  formatRosterField,
+} from '../../../utils/admin/formatRosterFields';
+import { useStyles } from './styles';
+
+interface NumberedRowProps {
+  rowNumber: number;
+  title: string;
+  lines: string[];
+  isRejected?: boolean;
+}
+
+function NumberedRow({ rowNumber, title, lines, isRejected }: NumberedRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.numberedRow}>
+      <View style={styles.line}>
+        <AppText weight="semibold" numberOfLines={2} style={styles.fill}>
+          {title}
+        </AppText>
+        <Tag
+          label={t('admin.rosterImport.rowNumber', { rowNumber })}
+          tint={isRejected ? 'red' : 'neutral'}
+        />
+      </View>
+      {lines.map((line) => (
+        <AppText key={line} variant="small" color={isRejected ? 'danger' : 'textSecondary'}>
+          {line}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+interface AcceptedRowProps {
+  rowNumber: number;
+  /** Absent for a new entry. */
+  before?: RosterFields;
+  after: RosterFields;
+}
+
+export function AcceptedRow({ rowNumber, before, after }: AcceptedRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, email, memberSince, membershipNumber } = after;
+  const membership = compact([
+    formatMembershipNumber(membershipNumber),
+    memberSince && t('admin.roster.shortSince', { date: formatMemberSince(memberSince) }),
+  ]);
+  const lines = before
+    ? getChangedRosterFields(before, after).map((fieldName) =>
+        t('admin.rosterImport.change', {
+          field: t(`admin.roster.fields.${fieldName}`),
+          before: formatRosterField(before, fieldName),
+          after: formatRosterField(after, fieldName),
+        }),
+      )
+    : compact([name && email, membership.join(' · ')]);
+  return <NumberedRow rowNumber={rowNumber} title={name ?? email} lines={lines} />;
+}
+
+export function RejectedRow({
+  error: { rowNumber, code, value },
+}: {
+  error: RosterError;
+}): ReactElement {
+  const { t } = useTranslation();
+  const message = t(`admin.rosterImport.errors.${code}`, { rowNumber, value });
+  return <NumberedRow rowNumber={rowNumber} title={value ?? ''} lines={[message]} isRejected />;
+}
+
+interface AbsentEntryRowProps {
+  entry: RosterListEntry;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+export function AbsentEntryRow({ entry, isChecked, onToggle }: AbsentEntryRowProps): ReactElement {
+  const getPerson = useRosterPersonLookup();
+  return (
+    <RosterEntryRow
+      person={getPerson(entry)}
+      role="checkbox"
+      aria-checked={isChecked}
+      trailing={
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          color={isChecked ? 'danger' : 'borderStrong'}
+        />
+      }
+      onPress={onToggle}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
+  fill: { flex: 1 },
+  stack: { gap: spacing.sm },
+  table: { flexDirection: 'row' },
+  column: { flexGrow: 1, flexShrink: 1 },
+  cell: { padding: spacing.sm },
+  headingCell: { backgroundColor: colors.field },
+  rule: { flexDirection: 'row', gap: spacing.sm },
+  listHeader: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
+  emptyTab: { padding: spacing.xxl },
+  numberedRow: {
+    gap: spacing.xxs,
+    marginHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progress: { justifyContent: 'center', padding: spacing.xxl },
+}));
