@@ -1,0 +1,19 @@
+import { getMessagePath, type Message } from '@clubroom/domain';
+import { toTimestamp } from '../../functions/src/core/documents';
+import { writeDocuments } from './writeDocuments';
+
+/** Stores `messages` in batches, bypassing the rules. */
+export function writeMessages(messages: readonly Message[]): Promise<void> {
+  return writeDocuments(
+    messages.map(({ id, createdAt, updatedAt, editedAt, deletedAt, ...fields }) => [
+      getMessagePath(fields.channelId, id),
+      {
+        ...fields,
+        createdAt: toTimestamp(createdAt),
+        updatedAt: toTimestamp(updatedAt),
+        editedAt: editedAt === null ? null : toTimestamp(editedAt),
+        deletedAt: deletedAt === null ? null : toTimestamp(deletedAt),
+      },
+    ]),
+  );
+}
