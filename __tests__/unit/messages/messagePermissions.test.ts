@@ -1,0 +1,68 @@
+import {
+  applyReactionChange,
+  getClosedReason,
+  getDirectChannelId,
+  listMessageActions,
+  type Account,
+} from '@clubroom/domain';
+import { buildMessage } from '../../builders/message';
+
+describe('listMessageActions', () => {
+  test.each([
+    ['an incoming message', { senderId: 'ada' }, null, {}, 'react reply copy report'],
+    [
+      'an incoming message, as an admin',
+      { senderId: 'ada' },
+      null,
+      { canModerate: true },
+      'react reply copy report remove',
+    ],
+    ['an own message', {}, 'seen', { canModerate: true }, 'react reply copy edit delete'],
+    ['an own message without text', { text: '' }, 'sent', {}, 'react reply edit delete'],
+    ['an own message in a closed chat', {}, 'sent', { canWrite: false }, 'copy delete'],
+    [
+      'an incoming message in a closed chat',
+      { senderId: 'ada' },
+      null,
+      { canWrite: false },
+      'copy report',
+    ],
+    ['a pending message', {}, 'pending', {}, 'copy'],
+    ['a failed message', {}, 'failed', {}, 'retry copy discard'],
+    ['a failed message in a closed chat', {}, 'failed', { canWrite: false }, 'copy discard'],
+    ['a deleted message', { deletedAt: 1 }, 'sent', {}, ''],
+  ] as const)('%s', (_name, message, status, viewer, expected) => {
+    const actions = listMessageActions(buildMessage({ senderId: 'me', ...message }), status, {
+      memberId: 'me',
+      canWrite: true,
+      canModerate: false,
+      ...viewer,
+    });
+    expect(actions.join(' ')).toBe(expected);
+  });
+});
+
+describe('getClosedReason', () => {
+  const account = { id: 'me', status: 'active', groupIds: ['choir'] } as Account;
+  const directId = getDirectChannelId('me', 'ada');
+
+  test.each([
+    [directId, { status: 'active', isBlocked: false }, null],
+    [directId, { status: 'loading', isBlocked: false }, null],
+    [directId, { status: 'active', isBlocked: true }, 'blocked'],
+    [directId, { status: 'inactive', isBlocked: false }, 'inactive'],
+    [directId, { status: 'deleted', isBlocked: true }, 'deleted'],
+    [getDirectChannelId('ada', 'ben'), { status: 'active', isBlocked: false }, 'notParticipant'],
+    ['choir', null, null],
+    ['committee', null, 'notParticipant'],
+  ] as const)('%s with %j is %s', (channelId, otherMember, expected) => {
+    expect(getClosedReason(account, channelId, otherMember)).toBe(expected);
+  });
+});
+
+test('applyReactionChange adds, moves and removes one reaction', () => {
+  expect(applyReactionChange({ '👍': 1 }, null, '👍')).toEqual({ '👍': 2 });
+  expect(applyReactionChange({ '👍': 2 }, '👍', '😂')).toEqual({ '👍': 1, '😂': 1 });
+  expect(applyReactionChange({ '👍': 1 }, '👍', null)).toEqual({});
+  expect(applyReactionChange({}, '👍', null)).toEqual({});
+});
