@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '../../../components/common/Card';
+import { CardSection } from '../../../components/common/CardSection';
 import { CountBadge } from '../../../components/common/CountBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
-import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Tag } from '../../../components/common/Tag';
 import { EditProfileButton } from '../../../components/members/EditProfileButton';
 import { LegalLinks } from '../../../components/members/LegalLinks';
@@ -38,40 +37,34 @@ export function OwnProfileScreen(): ReactElement {
             />
           </Card>
         )}
-        <View>
-          <SectionHeading title={t('members.ownProfile.settings')} isPadded={false} />
-          <Card isPadded={false}>
-            <RouteRow routeName="NotificationSettings" icon="notifications-outline" />
-            <RouteRow routeName="PrivacySettings" icon="lock-closed-outline" />
-            <RouteRow routeName="BlockedMembers" icon="ban-outline" />
-            <RouteRow routeName="Passkeys" icon="key-outline" />
-          </Card>
-        </View>
-        <View>
-          <SectionHeading title={t('members.ownProfile.account')} isPadded={false} />
-          <Card isPadded={false}>
-            <ListRow
-              icon="help-circle-outline"
-              title={t('members.ownProfile.support')}
-              onPress={() => openUrl(`mailto:${supportEmail}`)}
-            />
-            <RouteRow
-              routeName="DataDeletion"
-              icon="trash-outline"
-              trailing={
-                deletionRequest && (
-                  <Tag label={t('members.ownProfile.deletionPending')} tint="amber" />
-                )
-              }
-            />
-            <ListRow
-              icon="log-out-outline"
-              title={t('members.ownProfile.signOut')}
-              isDestructive
-              onPress={() => void signOut()}
-            />
-          </Card>
-        </View>
+        <CardSection title={t('members.ownProfile.settings')} isPadded={false}>
+          <RouteRow routeName="NotificationSettings" icon="notifications-outline" />
+          <RouteRow routeName="PrivacySettings" icon="lock-closed-outline" />
+          <RouteRow routeName="BlockedMembers" icon="ban-outline" />
+          <RouteRow routeName="Passkeys" icon="key-outline" />
+        </CardSection>
+        <CardSection title={t('members.ownProfile.account')} isPadded={false}>
+          <ListRow
+            icon="help-circle-outline"
+            title={t('members.ownProfile.support')}
+            onPress={() => openUrl(`mailto:${supportEmail}`)}
+          />
+          <RouteRow
+            routeName="DataDeletion"
+            icon="trash-outline"
+            trailing={
+              deletionRequest && (
+                <Tag label={t('members.ownProfile.deletionPending')} tint="amber" />
+              )
+            }
+          />
+          <ListRow
+            icon="log-out-outline"
+            title={t('members.ownProfile.signOut')}
+            isDestructive
+            onPress={() => void signOut()}
+          />
+        </CardSection>
         <LegalLinks />
       </ProfileLayout>
     </Screen>
