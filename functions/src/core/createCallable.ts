@@ -73,7 +73,7 @@ function parseInput(schema: z.ZodType, data: unknown): unknown {
 }
 
 /** Google's front end appends the peer address; a client can forge the entries before it. */
-function getIpAddress(request: Request): string {
+export function getIpAddress(request: Request): string {
   return request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? request.ip ?? 'unknown';
 }
 

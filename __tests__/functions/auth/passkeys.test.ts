@@ -1,0 +1,103 @@
+import { signInWithCustomToken } from 'firebase/auth';
+import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
+import { createTestClient, type TestClient } from '../../support/client';
+import { createAuthenticator, type Ceremony } from './createAuthenticator';
+
+const { passkeyOrigin } = functionsContext.getConfig();
+const REJECTION = { details: { code: 'passkey_rejected' } };
+
+function buildCeremony(optionsJson: string, overrides: Partial<Ceremony> = {}): Ceremony {
+  const { challenge } = JSON.parse(optionsJson);
+  return {
+    challenge,
+    origin: passkeyOrigin,
+    relyingPartyId: new URL(passkeyOrigin).hostname,
+    isUserVerified: true,
+    ...overrides,
+  };
+}
+
+let visitor: TestClient;
+beforeAll(async () => {
+  visitor = await createTestClient();
+});
+
+async function registerPasskey() {
+  const member = await createTestMember();
+  const client = await createTestClient(member);
+  const authenticator = createAuthenticator();
+  const { challengeId, optionsJson } = await client.call('startPasskeyRegistration', {});
+  const responseJson = authenticator.createCredential(buildCeremony(optionsJson));
+  await client.call('verifyPasskeyRegistration', { challengeId, responseJson, platform: 'ios' });
+
+  async function answerChallenge(overrides?: Partial<Ceremony>) {
+    const challenge = await visitor.call('startPasskeySignIn', {});
+    return {
+      challengeId: challenge.challengeId,
+      responseJson: authenticator.getCredential(buildCeremony(challenge.optionsJson, overrides)),
+    };
+  }
+  return { member, client, answerChallenge };
+}
+
+test('a passkey signs its member in, from the web origin or the Android app, once per challenge', async () => {
+  const { member, answerChallenge } = await registerPasskey();
+  const androidOrigin = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString('base64url')}`;
+  for (const origin of [passkeyOrigin, androidOrigin]) {
+    const answer = await answerChallenge({ origin });
+    const { token } = await visitor.call('verifyPasskeySignIn', answer);
+    const { auth } = await createTestClient();
+    expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
+    await expect(visitor.call('verifyPasskeySignIn', answer)).rejects.toMatchObject(REJECTION);
+  }
+});
+
+test('a wrong origin, relying party or challenge, no user verification and expiry are rejected', async () => {
+  const { answerChallenge } = await registerPasskey();
+  const faults = [
+    { origin: 'https://other.example.org' },
+    { relyingPartyId: 'other.example.org' },
+    { challenge: 'AAAA' },
+    { isUserVerified: false },
+  ];
+  for (const overrides of faults) {
+    await expect(
+      visitor.call('verifyPasskeySignIn', await answerChallenge(overrides)),
+    ).rejects.toMatchObject(REJECTION);
+  }
+  const answer = await answerChallenge();
+  await adminFirestore
+    .doc(`passkeyChallenges/${answer.challengeId}`)
+    .update({ expiresAt: new Date(0) });
+  await expect(visitor.call('verifyPasskeySignIn', answer)).rejects.toMatchObject(REJECTION);
+});
+
+test('a registration challenge belongs to the member who asked for it', async () => {
+  const [owner, other] = [
+    await createTestClient(await createTestMember()),
+    await createTestClient(await createTestMember()),
+  ];
+  const { challengeId, optionsJson } = await owner.call('startPasskeyRegistration', {});
+  const responseJson = createAuthenticator().createCredential(buildCeremony(optionsJson));
+  await expect(
+    other.call('verifyPasskeyRegistration', { challengeId, responseJson, platform: 'ios' }),
+  ).rejects.toMatchObject(REJECTION);
+});
+
+test('only its member lists and removes a passkey, which then stops working', async () => {
+  const { client, answerChallenge } = await registerPasskey();
+  const other = await createTestClient(await createTestMember());
+  const passkeys = await client.call('listPasskeys', {});
+  expect(passkeys).toEqual([
+    { id: expect.any(String), platform: 'ios', createdAt: expect.any(Number), lastUsedAt: null },
+  ]);
+  expect(await other.call('listPasskeys', {})).toEqual([]);
+
+  const passkeyId = passkeys[0]!.id;
+  await other.call('removePasskey', { passkeyId });
+  expect(await client.call('listPasskeys', {})).toHaveLength(1);
+  await client.call('removePasskey', { passkeyId });
+  await expect(visitor.call('verifyPasskeySignIn', await answerChallenge())).rejects.toMatchObject(
+    REJECTION,
+  );
+});

@@ -1,0 +1,69 @@
+import { signOut as expireSignIn } from 'firebase/auth';
+import { randomUUID } from 'node:crypto';
+import {
+  draftChanged,
+  selectDraft,
+  selectHasDraftStorageFailed,
+} from '../../../src/reducers/drafts.reducer';
+import { selectAccount, selectSession } from '../../../src/reducers/session.reducer';
+import { signOut } from '../../../src/store/signOut';
+import { adminFirestore, createTestMember } from '../../support/admin';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
+
+/** Starts a device that holds a draft and one cached post of the member's only group. */
+async function startDevice() {
+  const groupId = randomUUID();
+  const member = await createTestMember({ groupIds: [groupId] });
+  const device = await startTestStore(member);
+  device.store.dispatch(draftChanged({ key: 'chat', changes: { text: 'draft text' } }));
+  await device.store.dispatch((_dispatch, _getState, { offlineCache }) =>
+    offlineCache.write(member.id, 'posts', { groupId, text: 'cached text' }),
+  );
+  const isStored = (text: string) => [...device.storage.entries].flat().join().includes(text);
+  return { ...device, member, isStored, account: adminFirestore.doc(`accounts/${member.id}`) };
+}
+
+test('a restart without a connection restores the account and the draft', async () => {
+  const { member, storage, stopStore } = await startDevice();
+  stopStore();
+  const { store } = await startTestStore(member, { storage, isOnline: false });
+  expect(selectAccount(store.getState())?.status).toBe('active');
+  expect(selectDraft(store.getState(), 'chat').text).toBe('draft text');
+});
+
+test('sign-out leaves nothing of the member on the device or in the store', async () => {
+  const { member, store, services, isStored } = await startDevice();
+  await store.dispatch(signOut());
+  await waitUntil(() => !isStored(member.id));
+  expect(JSON.stringify(store.getState())).not.toMatch(new RegExp(`${member.id}|draft text`));
+  expect(services.firebase.auth.currentUser).toBeNull();
+});
+
+test('a deleted account signs out and clears the device', async () => {
+  const { member, store, account, isStored } = await startDevice();
+  await account.delete();
+  await waitUntil(() => !isStored(member.id));
+  expect(selectSession(store.getState()).memberId).toBeNull();
+});
+
+test.each([
+  ['an expired sign-in', (device) => expireSignIn(device.services.firebase.auth)],
+  ['suspension', (device) => device.account.update({ status: 'suspended' })],
+  ['losing the group', (device) => device.account.update({ groupIds: [] })],
+])('%s clears the cached content and keeps the draft', async (_description, revokeAccess) => {
+  const device = await startDevice();
+  expect(device.isStored('cached text')).toBe(true);
+  await revokeAccess(device);
+  await waitUntil(() => !device.isStored('cached text'));
+  expect(device.isStored('draft text')).toBe(true);
+});
+
+test('a full device keeps the typed draft and reports the failure', async () => {
+  const { store, storage } = await startDevice();
+  jest.spyOn(console, 'warn').mockImplementation();
+  storage.isFull = true;
+  store.dispatch(draftChanged({ key: 'chat', changes: { text: 'longer text' } }));
+  await waitUntil(() => selectHasDraftStorageFailed(store.getState()));
+  expect(selectDraft(store.getState(), 'chat').text).toBe('longer text');
+});

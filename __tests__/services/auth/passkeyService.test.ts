@@ -1,0 +1,41 @@
+import { create, get } from 'react-native-passkeys';
+import { createPasskeyService } from '../../../src/services/device/createPasskeyService';
+
+jest.mock('react-native-passkeys', () => ({
+  create: jest.fn(),
+  get: jest.fn(),
+  isSupported: () => true,
+}));
+
+test('passes the options and serializes the response without its methods', async () => {
+  jest
+    .mocked(create)
+    .mockResolvedValue({
+      id: 'a',
+      response: { getPublicKey: () => 'key', clientDataJSON: 'b' },
+    } as never);
+  expect(await createPasskeyService().createCredential('{"challenge":"c"}')).toBe(
+    '{"id":"a","response":{"clientDataJSON":"b"}}',
+  );
+  expect(create).toHaveBeenCalledWith({ challenge: 'c' });
+});
+
+test.each([
+  ['Android', Object.assign(new Error('UserCancelled'), { code: 'Passkey Get' })],
+  [
+    'iOS',
+    Object.assign(new Error('The operation couldn’t be completed.'), {
+      code: 'ERR_USER_CANCELLED',
+    }),
+  ],
+])('returns null for a cancellation on %s', async (_platform, error) => {
+  jest.mocked(get).mockRejectedValue(error);
+  expect(await createPasskeyService().getCredential('{}')).toBeNull();
+});
+
+test('reports any other failure as passkey_unavailable', async () => {
+  jest.mocked(get).mockRejectedValue(new Error('NoCredentials'));
+  await expect(createPasskeyService().getCredential('{}')).rejects.toMatchObject({
+    code: 'passkey_unavailable',
+  });
+});

@@ -1,0 +1,18 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import { adminFirestore } from './admin';
+
+/** Lists a new address that has never signed in, and returns it. */
+export async function addRosterAddress() {
+  const id = randomUUID();
+  const email = `ada.${id}@example.org`;
+  await adminFirestore.doc(`rosterEntries/${id}`).set({
+    email,
+    name: null,
+    memberSince: null,
+    membershipNumber: null,
+    memberId: null,
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  return email;
+}
