@@ -1,10 +1,16 @@
 import { json, Router } from 'express';
 import type { PushNotification } from '../../functions/src/services/PushSender';
 
+/** An older notification arrived while the app was closed or had no permission to show it. */
+const DELIVERY_WINDOW_MS = 10_000;
+
 /** The memory of `FakePush`: every notification that the functions sent, oldest first. */
 export function createPushRouter(): Router {
-  const notifications: PushNotification[] = [];
+  const records: { notification: PushNotification; sentAt: number }[] = [];
+  const deliveredCountByToken = new Map<string, number>();
   const failingTokens = new Set<string>();
+  const findRecords = (token: string) =>
+ records.filter(({ notification }) => notification.tokens.includes(token));
 
   return Router()
     .post('/notifications', json({ limit: '50mb' }), (request, response) => {
@@ -12,12 +18,20 @@ export function createPushRouter(): Router {
       const shouldFail = batch.some(({ tokens }) =>
         tokens.some((token) => failingTokens.has(token)),
       );
-      if (!shouldFail) notifications.push(...batch);
+      if (!shouldFail) records.push(...batch.map((notification) => ({ notification, sentAt: Date.now() })));
       response.sendStatus(shouldFail ? 503 : 204);
     })
     .get('/notifications/:token', ({ params }, response) =>
-      response.json(notifications.filter(({ tokens }) => tokens.includes(params.token))),
+      response.json(findRecords(params.token).map(({ notification }) => notification)),
     )
+    .post('/deliveries/:token', ({ params: { token } }, response) => {
+      const tokenRecords = findRecords(token);
+      const newRecords = tokenRecords
+        .slice(deliveredCountByToken.get(token))
+        .filter(({ sentAt }) => Date.now() - sentAt < DELIVERY_WINDOW_MS);
+      deliveredCountByToken.set(token, tokenRecords.length);
+      response.json(newRecords.map(({ notification }) => notification));
+    })
     .put('/failures/:token', ({ params }, response) => {
       failingTokens.add(params.token);
       response.sendStatus(204);

@@ -8,6 +8,7 @@ import { navigationRef, openPendingRoute } from './openRoute';
 import { TabBar } from './TabBar';
 import { TAB_DEFINITIONS } from './tabDefinitions';
 import { TabStack } from './TabStack';
+import { usePushNavigation } from './usePushNavigation';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -20,6 +21,7 @@ const tabScreens = TAB_DEFINITIONS.map(({ name, rootRouteName }) => (
 export function AppNavigation(): ReactElement {
   const { colors, isDark } = useTheme();
   const isSplit = useIsSplitLayout();
+  usePushNavigation();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     // In portrait the list pane shows through the detail pane's native stack.

@@ -1,9 +1,9 @@
+import { useUnreadChatCount } from '../hooks/chats/useUnreadChatCount';
 import { usePendingRequestCount } from '../hooks/groups/usePendingRequestCount';
 
 export function useTabBadgeCounts(): Record<'ChatsTab' | 'GroupsTab', number> {
   return {
-    ChatsTab: 0,
-
+    ChatsTab: useUnreadChatCount(),
     GroupsTab: usePendingRequestCount(),
   };
 }

@@ -1,5 +1,6 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { chatsReducer } from './chats.reducer';
 import { connectivityReducer } from './connectivity.reducer';
 import { directoryReducer } from './directory.reducer';
 import { draftsReducer } from './drafts.reducer';
@@ -9,6 +10,7 @@ import { uploadsReducer } from './uploads.reducer';
 
 const combinedReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
+  chats: chatsReducer,
   connectivity: connectivityReducer,
   directory: directoryReducer,
   drafts: draftsReducer,

@@ -36,3 +36,8 @@ export function getDirectMemberIds(channelId: string): string[] | null {
 export function getOtherMemberId(channelId: string, memberId: string): string | null {
   return getDirectMemberIds(channelId)?.find((id) => id !== memberId) ?? null;
 }
+
+/** Returns false for the channel of a group that is not among `groupIds`. */
+export function isChannelAccessible(channelId: string, groupIds: readonly string[]): boolean {
+  return getDirectMemberIds(channelId) !== null || groupIds.includes(channelId);
+}

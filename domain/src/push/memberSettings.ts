@@ -21,6 +21,7 @@ export const memberSettingsSchema = z.object({
 });
 
 export type MemberSettings = z.infer<typeof memberSettingsSchema>;
+export type MemberSettingsChanges = z.input<typeof memberSettingsSchema>;
 export type NotificationKind = keyof MemberSettings['notificationPreferences'];
 
 export const DEFAULT_MEMBER_SETTINGS: MemberSettings = memberSettingsSchema.parse({});

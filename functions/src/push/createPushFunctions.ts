@@ -10,13 +10,6 @@ export function createPushFunctions(context: FunctionsContext): FunctionExports 
   return {
     registerDeviceToken: createCallable(context, 'registerDeviceToken', registerDeviceToken),
     unregisterDeviceToken: createCallable(context, 'unregisterDeviceToken', unregisterDeviceToken),
-    onAccountWritten: onDocumentWritten(
-      { document: 'accounts/{memberId}', retry: true },
-      async ({ data, params }) => {
-        // A new account has no token yet.
-        if (data?.before.exists) await syncDeviceTokens(context, params.memberId);
-      },
-    ),
     onMemberSettingsWritten: onDocumentWritten(
       { document: 'memberSettings/{memberId}', retry: true },
       ({ params }) => syncDeviceTokens(context, params.memberId),

@@ -5,8 +5,7 @@ import { readTokenSettings, tokenSettingsSchema } from './deviceTokens';
 
 /**
  * Copies the current groups and settings of `memberId` to their tokens, or deletes the tokens if
- * the account is not active. Triggers call it after every change; a callable that revokes access
- * also awaits it, so that no push is sent between its response and the trigger.
+ * the account is not active.
  */
 export async function syncDeviceTokens(
   { firestore }: FunctionsContext,

@@ -1,3 +1,95 @@
-import type { AppStartListening } from '../storeTypes';
+import { MINUTE_MS, SECOND_MS } from '@clubroom/domain';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { Mutex } from 'es-toolkit';
+import { withTimeout } from '../../api/core/withTimeout';
+import { readRegistration, registerDevice, unregisterDevice } from '../../api/push.api';
+import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
+import {
+  appStopped,
+  memberActivated,
+  memberChanged,
+  memberDeactivated,
+  selectAccount,
+  selectSession,
+} from '../../reducers/session.reducer';
+import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
-export function registerPushListeners(_startListening: AppStartListening): void {}
+const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
+
+const pushTokenChanged = createAction('push/tokenChanged');
+
+interface RegistrationState {
+  /** Orders the removal for one member before the registration for the next. */
+  mutex: Mutex;
+  /** The token that the server confirmed since the member was last activated. */
+  registeredToken: string | null;
+}
+
+/** Makes this device's token belong to the active member, and to nobody once they signed out. */
+async function reconcileRegistration(
+  { getState, extra: services, signal }: AppListenerApi,
+  state: RegistrationState,
+): Promise<void> {
+  const registration = await readRegistration(services);
+  const { isRestoring, memberId } = selectSession(getState());
+  if (isRestoring) return;
+  if (registration && registration.memberId !== memberId) {
+    await unregisterDevice(services, registration);
+  }
+
+  const account = selectAccount(getState());
+  if (account?.status !== 'active' || !selectIsOnline(getState())) return;
+  const device = await withTimeout(services.push.register());
+  if (signal.aborted || device.token === state.registeredToken) return;
+  await registerDevice(services, account.id, device);
+  if (selectAccount(getState())?.id === account.id) state.registeredToken = device.token;
+}
+
+async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
+  for (let delayMs = INITIAL_RETRY_DELAY_MS; ; delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)) {
+    await state.mutex.acquire();
+    try {
+      await reconcileRegistration(api, state);
+      return;
+    } catch (error) {
+      // Reconnecting starts another attempt.
+      if (api.signal.aborted || !selectIsOnline(api.getState())) return;
+      console.warn('Cannot update the push registration', error);
+    } finally {
+      state.mutex.release();
+    }
+    await api.delay(delayMs);
+  }
+}
+
+async function listenForPushes({ dispatch, getState, extra, take }: AppListenerApi): Promise<void> {
+  let lastToken: string | undefined;
+  // Every `register` call also reports its token, so only a different one counts.
+  const stopTokenListener = extra.push.onTokenChange(({ token }) => {
+    if (lastToken !== undefined && token !== lastToken) dispatch(pushTokenChanged());
+    lastToken = token;
+  });
+  const stopReceiveListener = extra.push.onReceive(
+    ({ type, id }) => type !== 'channel' || !getState().chats.visibleChannelIds.includes(id),
+  );
+  await take(memberDeactivated.match);
+  stopTokenListener();
+  stopReceiveListener();
+}
+
+export function registerPushListeners(startListening: AppStartListening): void {
+  const state: RegistrationState = { mutex: new Mutex(), registeredToken: null };
+
+  startListening({ actionCreator: memberActivated, effect: (_action, api) => listenForPushes(api) });
+
+  startListening({
+    matcher: isAnyOf(memberChanged, memberActivated, connectivityChanged, pushTokenChanged, appStopped),
+    effect: async (action, api) => {
+      api.cancelActiveListeners();
+      // The server deletes the tokens of a suspended member.
+      if (memberActivated.match(action)) state.registeredToken = null;
+      await reconcileWithBackoff(api, state);
+    },
+  });
+}

@@ -1,0 +1,22 @@
+import { getOtherMemberId } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useChannelTitle } from '../../hooks/chats/useChannelTitle';
+import { useMemberId } from '../../hooks/useAccount';
+import type { AvatarSize } from '../../theme';
+import { GroupAvatar } from '../groups/GroupAvatar';
+import { MemberAvatar } from '../members/MemberAvatar';
+
+interface ChannelAvatarProps {
+  channelId: string;
+  size?: AvatarSize;
+}
+
+export function ChannelAvatar({ channelId, size }: ChannelAvatarProps): ReactElement {
+  const otherMemberId = getOtherMemberId(channelId, useMemberId());
+  const title = useChannelTitle(channelId);
+  return otherMemberId === null ? (
+    <GroupAvatar group={{ id: channelId, name: title }} size={size} />
+  ) : (
+    <MemberAvatar memberId={otherMemberId} size={size} />
+  );
+}

@@ -1,0 +1,27 @@
+import { useCallback, useMemo } from 'react';
+import { selectChatListStatus } from '../../store/chats/chatListSelectors';
+import { retryChatSources } from '../../store/chats/watchChatSource';
+import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useIsOnline } from '../useIsOnline';
+import type { Subscription } from '../useSubscription';
+
+/** Pairs `items`, derived from the chat list, with that list's loading and error state. */
+export function useChatListResult<TItem>(items: TItem[]): Subscription<TItem[]> {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const { isLoaded, isStale, error } = useAppSelector(selectChatListStatus);
+  const retry = useCallback(() => dispatch(retryChatSources()), [dispatch]);
+
+  return useMemo(() => {
+    // While the rest cannot arrive, the cached part of the list is better than none.
+    const hasValue = isLoaded || ((!isOnline || error !== null) && items.length > 0);
+    const visibleError = isOnline ? error : null;
+    return {
+      value: hasValue ? items : undefined,
+      isLoading: !hasValue && visibleError === null,
+      isStale,
+      error: visibleError,
+      retry,
+    };
+  }, [items, isLoaded, isOnline, isStale, error, retry]);
+}

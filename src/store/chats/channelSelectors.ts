@@ -1,0 +1,105 @@
+import {
+  compareCursors,
+  getDirectMemberIds,
+  getJoinCursor,
+  getUnreadCount,
+  getUnreadRange,
+  isChannelAccessible,
+  isChannelMuted,
+  type ChatPref,
+  type Cursor,
+  type UnreadRange,
+} from '@clubroom/domain';
+import { createSelector } from '@reduxjs/toolkit';
+import { compact, keyBy } from 'es-toolkit';
+import type { RootState } from '../../reducers';
+import { selectAccount } from '../../reducers/session.reducer';
+
+const NO_GROUP_IDS: string[] = [];
+
+export function selectGroupIds(state: RootState): string[] {
+  return selectAccount(state)?.groupIds ?? NO_GROUP_IDS;
+}
+
+/** Selects the loaded channels. A lost group leaves with the account change, ahead of its listener. */
+export const selectChannels = createSelector(
+  [
+    (state: RootState) => state.chats.sources.directChannels.value,
+    (state: RootState) => state.chats.sources.groupChannels.value,
+    selectGroupIds,
+  ],
+  (directChannels = [], groupChannels = [], groupIds) =>
+    [...directChannels, ...groupChannels].filter(({ id }) => isChannelAccessible(id, groupIds)),
+);
+
+export const selectChannelsById = createSelector([selectChannels], (channels) =>
+  keyBy(channels, ({ id }) => id),
+);
+
+const selectPrefsByChannelId = createSelector(
+  [(state: RootState) => state.chats.sources.prefs.value],
+  (prefs = []) => keyBy(prefs, ({ channelId }) => channelId),
+);
+
+const selectMembershipsByGroupId = createSelector(
+  [(state: RootState) => state.chats.sources.memberships.value],
+  (memberships = []) =>
+    keyBy(
+      memberships.filter(({ status }) => status === 'active'),
+      ({ groupId }) => groupId,
+    ),
+);
+
+function selectChatPref(state: RootState, channelId: string): ChatPref | undefined {
+  return selectPrefsByChannelId(state)[channelId];
+}
+
+export function selectIsChatArchived(state: RootState, channelId: string): boolean {
+  return selectChatPref(state, channelId)?.archived ?? false;
+}
+
+/** Selects the end of the mute of `channelId`, or null if it is not muted now. */
+export function selectMutedUntil(state: RootState, channelId: string): number | null {
+  const mutedUntil = selectChatPref(state, channelId)?.mutedUntil ?? null;
+  return isChannelMuted(mutedUntil, state.chats.mutesCheckedAt) ? mutedUntil : null;
+}
+
+export function selectJoinedAt(state: RootState, groupId: string): number | null {
+  return selectMembershipsByGroupId(state)[groupId]?.joinedAt ?? null;
+}
+
+export function selectSavedCursor(state: RootState, channelId: string): Cursor | null {
+  const cursor = selectChatPref(state, channelId)?.lastReadCursor;
+  return cursor ? { createdAt: cursor.createdAt, id: cursor.messageId } : null;
+}
+
+/**
+ * Selects the latest of this device's cursor, the saved one and the time of joining the group.
+ * Null means that nothing was read, undefined that the cursor has not loaded.
+ */
+export function selectReadCursor(state: RootState, channelId: string): Cursor | null | undefined {
+  const joinedAt = selectJoinedAt(state, channelId);
+  const isJoinTimeMissing = joinedAt === null && getDirectMemberIds(channelId) === null;
+  if (isJoinTimeMissing || state.chats.sources.prefs.value === undefined) return undefined;
+  const cursors = compact([
+    state.chats.readState.localCursors[channelId],
+    selectSavedCursor(state, channelId),
+    joinedAt !== null && getJoinCursor(joinedAt),
+  ]);
+  return cursors.sort(compareCursors).at(-1) ?? null;
+}
+
+export function selectUnreadRange(state: RootState, channelId: string): UnreadRange | null {
+  const channel = selectChannelsById(state)[channelId];
+  const readCursor = selectReadCursor(state, channelId);
+  return channel && readCursor !== undefined ? getUnreadRange(channel, readCursor) : null;
+}
+
+export function selectUnreadCount(state: RootState, channelId: string): number {
+  const lastSenderId = selectChannelsById(state)[channelId]?.lastMessage?.senderId;
+  return getUnreadCount(
+    selectUnreadRange(state, channelId),
+    state.chats.readState.countedRanges[channelId],
+    lastSenderId === state.session.memberId,
+  );
+}

@@ -1,0 +1,88 @@
+import {
+  isChannelAccessible,
+  summarizeMessage,
+  type Channel,
+  type LastMessage,
+  type OutboxMessage,
+} from '@clubroom/domain';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { groupBy, maxBy, orderBy, union } from 'es-toolkit';
+import type { RootState } from '../../reducers';
+import { selectHasOlderChats } from '../../reducers/chats.reducer';
+import type { Chat } from '../../types/Chat';
+import {
+  selectChannelsById,
+  selectGroupIds,
+  selectIsChatArchived,
+  selectJoinedAt,
+  selectMutedUntil,
+  selectUnreadCount,
+} from './channelSelectors';
+
+const OUTBOX_STATUSES_BY_PRIORITY = ['failed', 'pending'] as const;
+
+/** A sent message remains the preview until the trigger has updated its channel. */
+function getLastMessage(channel: Channel | undefined, outbox: OutboxMessage[]): LastMessage | null {
+  const localMessages = outbox.filter(
+    ({ id, status, queuedAt }) =>
+      id !== channel?.lastMessage?.id && (status !== 'sent' || queuedAt > (channel?.updatedAt ?? 0)),
+  );
+  const localMessage = maxBy(localMessages, ({ queuedAt }) => queuedAt);
+  const serverMessage = channel?.lastMessage ?? null;
+  if (localMessage === undefined) return serverMessage;
+  const { id, senderId, status, queuedAt } = localMessage;
+  if (status === 'failed' && serverMessage && serverMessage.createdAt > queuedAt) return serverMessage;
+  return { id, senderId, createdAt: queuedAt, ...summarizeMessage(localMessage) };
+}
+
+function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] = []): Chat {
+  const channel = selectChannelsById(state)[channelId];
+  const lastMessage = getLastMessage(channel, outbox);
+  const outboxStatuses = outbox.map(({ status }) => status);
+  return {
+    channelId,
+    lastMessage,
+    activeAt: lastMessage?.createdAt ?? selectJoinedAt(state, channelId) ?? channel?.updatedAt ?? 0,
+    outboxStatus: OUTBOX_STATUSES_BY_PRIORITY.find((status) => outboxStatuses.includes(status)) ?? null,
+    unreadCount: selectUnreadCount(state, channelId),
+    isArchived: selectIsChatArchived(state, channelId),
+    isMuted: selectMutedUntil(state, channelId) !== null,
+  };
+}
+
+/** Selects every loaded chat, newest first, including one whose first message is still queued. */
+export const selectChats = lruMemoize(
+  (state: RootState): Chat[] => {
+    const outboxes = groupBy(Object.values(state.outbox.entities), ({ channelId }) => channelId);
+    const chats = union(Object.keys(selectChannelsById(state)), Object.keys(outboxes))
+      .filter((channelId) => isChannelAccessible(channelId, selectGroupIds(state)))
+      .map((channelId) => buildChat(state, channelId, outboxes[channelId]));
+    return orderBy(chats, ['activeAt', 'channelId'], ['desc']);
+  },
+  (left: RootState, right: RootState) =>
+    left.chats === right.chats && left.outbox === right.outbox && left.session === right.session,
+);
+
+export function selectUnreadChatCount(state: RootState): number {
+  return selectChats(state).filter(({ unreadCount, isMuted }) => unreadCount > 0 && !isMuted).length;
+}
+
+/** Includes the archived chats on pages that are not loaded yet. */
+export function selectArchivedChatCount(state: RootState): number {
+  const { prefs, directChannels } = state.chats.sources;
+  return selectHasOlderChats(state) || directChannels.isStale
+    ? (prefs.value ?? []).filter(({ archived }) => archived).length
+    : selectChats(state).filter(({ isArchived }) => isArchived).length;
+}
+
+export const selectChatListStatus = createSelector(
+  [(state: RootState) => state.chats.sources],
+  (sources) => {
+    const states = Object.values(sources);
+    return {
+      isLoaded: states.every(({ value }) => value !== undefined),
+      isStale: states.some(({ isStale }) => isStale),
+      error: states.find(({ error }) => error !== null)?.error ?? null,
+    };
+  },
+);
