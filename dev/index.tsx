@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { use, type ReactNode } from 'react';
 import { App } from '../App';
+import { FakePushBanner } from './push/FakePushBanner';
 import { createDevServices } from './services/createDevServices';
 import { applyLaunchOptions } from './testLogins/applyLaunchOptions';
 import { TestLoginBar } from './testLogins/TestLoginBar';
@@ -17,6 +18,7 @@ function DevApp(): ReactNode {
   return (
     <>
       <App services={services} />
+      <FakePushBanner push={services.push} />
       {isTestLoginBarEnabled && <TestLoginBar auth={services.firebase.auth} />}
     </>
   );

@@ -6,7 +6,7 @@ import type { AppConfig, AppServices } from '../../src/services/AppServices';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import { createSecurePersistence } from '../../src/services/firebase/createSecurePersistence';
 import { endpoints } from '../endpoints/appEndpoints';
-import { createFakePush } from '../FakePush';
+import { FakePush } from '../FakePush';
 import { createBrowserMediaServices } from '../media/browser/createBrowserMediaServices';
 import { ORGANIZATION } from '../organization';
 import { browserConnectivity } from './browserConnectivity';
@@ -16,16 +16,13 @@ import { createEmulatorClients } from './createEmulatorClients';
 
 const config: AppConfig = { ...ORGANIZATION, linkBaseUrl: endpoints.devServerUrl };
 
-/** Returns the emulators and fakes, with a phone's own services or the browser's stand-ins. */
-export function createDevServices(): AppServices {
+function createPlatformServices(): Omit<AppServices, 'push'> {
   const isBrowser = Platform.OS === 'web';
   const firebase = createEmulatorClients(
     isBrowser ? browserLocalPersistence : createSecurePersistence(),
   );
-  const fakes = { push: createFakePush(endpoints.devServerUrl) };
-  if (!isBrowser) return { ...createDeviceServices(config, firebase), ...fakes };
+  if (!isBrowser) return createDeviceServices(config, firebase);
   return {
-    ...fakes,
     ...createBrowserMediaServices(firebase.functions),
     config,
     firebase,
@@ -35,4 +32,10 @@ export function createDevServices(): AppServices {
     share: clipboardShare,
     passkeys: browserPasskeys,
   };
+}
+
+/** Returns the emulators and fakes, with a phone's own services or the browser's stand-ins. */
+export function createDevServices(): AppServices & { push: FakePush } {
+  const services = createPlatformServices();
+  return { ...services, push: new FakePush(endpoints.devServerUrl, services.permissions) };
 }
