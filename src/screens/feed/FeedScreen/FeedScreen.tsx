@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/common/EmptyState';
+import { PasskeyOffer } from '../../../components/auth/PasskeyOffer';
 import { Screen } from '../../../components/common/Screen';
+import { PostList } from '../../../components/feed/PostList';
 import type { ScreenProps } from '../../../types/navigation';
 
 export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactElement {
@@ -17,8 +18,14 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactElement {
           onPress: () => navigation.navigate('Directory'),
         },
       ]}
+      primaryAction={{
+        icon: 'create-outline',
+        label: t('feed.newPost'),
+        onPress: () => navigation.navigate('PostComposer', {}),
+      }}
     >
-      <EmptyState icon="people-outline" title={t('feed.joinPrompt.title')} />
+      <PasskeyOffer />
+      <PostList groupId={null} />
     </Screen>
   );
 }
