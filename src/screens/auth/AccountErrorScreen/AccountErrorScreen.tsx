@@ -4,7 +4,7 @@ import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { Button } from '../../../components/common/Button';
 import { InlineError } from '../../../components/common/InlineError';
 import { useAppDispatch } from '../../../hooks/useAppStore';
-import { useSignOut } from '../../../hooks/useSignOut';
+import { useSignOut } from '../../../hooks/chats/useSignOut';
 import { ACCOUNT_CONTROLLER_ID, retryLiveData } from '../../../store/liveControllers';
 import type { AppError } from '../../../types/AppError';
 

@@ -4,7 +4,7 @@ import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { Button } from '../../../components/common/Button';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { useServices } from '../../../hooks/useServices';
-import { useSignOut } from '../../../hooks/useSignOut';
+import { useSignOut } from '../../../hooks/chats/useSignOut';
 
 export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
