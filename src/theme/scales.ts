@@ -20,6 +20,7 @@ export const sizes = {
   /** Bottom padding that keeps a list's last row clear of the floating button. */
   floatingButtonClearance: 88,
   rail: 76,
+  swipeAction: 84,
   listPane: 340,
   splitBreakpoint: 700,
   formMaxWidth: 560,

@@ -17,8 +17,8 @@ export const chats = {
   },
   preview: {
     draft: 'Draft: ',
-    own: 'You: {{text}}',
-    withSender: '{{name}}: {{text}}',
+    own: 'You: ',
+    sender: '{{name}}: ',
     photo: 'Photo',
     video: 'Video',
     noMessages: 'No messages',
@@ -61,6 +61,8 @@ export const chats = {
   },
   privacy: {
     title: 'Privacy',
+    directMessageAccess:
+      'Admins can’t open your direct chats in Clubroom. They see a message only if it is reported to them.',
     readReceipts: 'Read receipts and typing',
     readReceiptsDescription:
       'In direct chats, let others see when you’ve read their message and when you’re typing. If you turn this off, you won’t see theirs either.',

@@ -1,4 +1,33 @@
 export const push = {
   androidChannelName: 'Messages and updates',
+  title: 'Notifications',
+  prompt: {
+    message: 'Get notified when someone writes to you.',
+    notNow: 'Not now',
+  },
+  permission: {
+    undetermined: 'Notifications are off on this device.',
+    denied: 'Notifications for Clubroom are turned off in your device’s settings.',
+    turnOn: 'Turn on',
+    openSettings: 'Open settings',
+  },
+  sections: { chats: 'Chats', groups: 'Groups and posts', organization: 'Organization' },
+  previews: {
+    label: 'Message previews',
+    description: 'Show what a message says. Hidden groups never show it.',
+  },
+  kinds: {
+    directMessages: { label: 'Direct messages', description: 'Messages sent only to you' },
+    groupMessages: { label: 'Group messages', description: 'Messages in your groups’ chats' },
+    groupActivity: {
+      label: 'Group activity',
+      description: 'Join requests, approvals and changes to your role',
+    },
+    posts: { label: 'Posts', description: 'New posts in your groups' },
+    comments: { label: 'Comments', description: 'Comments on your posts' },
+    news: { label: 'News', description: 'Announcements for all members' },
+    events: { label: 'Events', description: 'New events, and changes to those you may attend' },
+    administration: { label: 'Administration', description: 'Reports and deletion requests' },
+  },
   errors: {},
 } as const;

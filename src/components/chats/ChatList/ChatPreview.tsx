@@ -1,0 +1,104 @@
+import {
+  getDirectMemberIds,
+  summarizeMessage,
+  type Attachment,
+  type LastMessage,
+  type MessageSummary,
+} from '@clubroom/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { EMPTY_DRAFT, selectDraft } from '../../../reducers/drafts.reducer';
+import type { Chat } from '../../../types/Chat';
+import type { IconName } from '../../../types/icon';
+import type { MemberSummary } from '../../../types/MemberSummary';
+import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
+
+const ATTACHMENT_ICONS: Record<Attachment['kind'], IconName> = {
+  photo: 'image',
+  video: 'videocam',
+  file: 'document-text',
+};
+
+/** The first word of a company's name or of "Former member" is no name. */
+function getShortName({ displayName, badges, status }: MemberSummary): string {
+  const isPerson = status !== 'deleted' && !badges.includes('company');
+  return isPerson ? displayName.replace(/ .*/, '') : displayName;
+}
+
+function SummaryText({ summary: { text, attachment } }: { summary: MessageSummary }): ReactNode {
+  const { t } = useTranslation();
+  if (attachment === null) return text;
+  const { kind, fileName } = attachment;
+  return (
+    <>
+      <Icon name={ATTACHMENT_ICONS[kind]} size="xs" color="textSecondary" />{' '}
+      {text || (kind === 'file' ? fileName : t(`chats.preview.${kind}`))}
+    </>
+  );
+}
+
+function MessageText({
+  channelId,
+  message,
+}: {
+  channelId: string;
+  message: LastMessage;
+}): ReactNode {
+  const { t } = useTranslation();
+  const isOwn = message.senderId === useMemberId();
+  const sender = useMemberSummary(message.senderId);
+  const isSenderBlocked = useBlockedMemberIds().has(message.senderId);
+  const isGroup = getDirectMemberIds(channelId) === null;
+  if (isGroup && isSenderBlocked) return t('chats.preview.blocked');
+  return (
+    <>
+      {isOwn && t('chats.preview.own')}
+      {!isOwn &&
+        isGroup &&
+        sender.status !== 'loading' &&
+        t('chats.preview.sender', { name: getShortName(sender) })}
+      <SummaryText summary={message} />
+    </>
+  );
+}
+
+interface ChatPreviewProps {
+  chat: Chat;
+  /** True while the composer is beside the list, so that typing re-renders no row. */
+  isDraftHidden: boolean;
+}
+
+export function ChatPreview({ chat, isDraftHidden }: ChatPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { channelId, lastMessage } = chat;
+  const draft = useAppSelector((state) =>
+    isDraftHidden ? EMPTY_DRAFT : selectDraft(state, channelId),
+  );
+
+  function renderText(): ReactNode {
+    const draftSummary = summarizeMessage(draft);
+    if (draftSummary.text !== '' || draftSummary.attachment !== null) {
+      return (
+        <>
+          <AppText variant="small" weight="semibold" color="accentText">
+            {t('chats.preview.draft')}
+          </AppText>
+          <SummaryText summary={draftSummary} />
+        </>
+      );
+    }
+    if (lastMessage === null) return t('chats.preview.noMessages');
+    return <MessageText channelId={channelId} message={lastMessage} />;
+  }
+
+  return (
+    <AppText variant="small" color="textSecondary" numberOfLines={1}>
+      {renderText()}
+    </AppText>
+  );
+}

@@ -1,0 +1,79 @@
+import { getOtherMemberId } from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
+import { useChatMenuActions, type ChatAction } from '../../../hooks/chats/useChatMenuActions';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import type { Chat } from '../../../types/Chat';
+import { showToast } from '../../../utils/toast';
+import { ListRow } from '../../common/ListRow';
+import { MemberName } from '../../members/MemberName';
+import { ChannelAvatar } from '../ChannelAvatar';
+import { ChatPreview } from './ChatPreview';
+import { ChatStatus } from './ChatStatus';
+import { SwipeableRow } from './SwipeableRow';
+
+interface ChatRowProps {
+  chat: Chat;
+  nowMs: number;
+  isSwiped: boolean;
+  setSwipedChannelId: Dispatch<SetStateAction<string | null>>;
+}
+
+export const ChatRow = memo(function ChatRow({
+  chat,
+  nowMs,
+  isSwiped,
+  setSwipedChannelId,
+}: ChatRowProps): ReactElement {
+  const { channelId } = chat;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { showActionSheet } = useDialogs();
+  const isOnline = useIsOnline();
+  const isSelected = useIsRouteSelected('Conversation', { channelId });
+  const otherMemberId = getOtherMemberId(channelId, useMemberId());
+  const title = useChannelTitle(channelId);
+  const actions = useChatMenuActions(channelId);
+
+  function runAction(action: ChatAction | undefined): void {
+    setSwipedChannelId(null);
+    if (isOnline) action?.onPress();
+    else showToast(t('common.requiresConnection'));
+  }
+
+  // A swipe with a mouse also fires the row's press handlers, hence the checks of `isSwiped`.
+  return (
+    <SwipeableRow
+      actions={actions}
+      isSwiped={isSwiped}
+      isDimmed={!isOnline}
+      onSwipeStart={() => setSwipedChannelId(channelId)}
+      onClose={() => setSwipedChannelId((id) => (id === channelId ? null : id))}
+      onAction={runAction}
+    >
+      <ListRow
+        leading={<ChannelAvatar channelId={channelId} />}
+        title={otherMemberId === null ? title : <MemberName memberId={otherMemberId} />}
+        subtitle={<ChatPreview chat={chat} isDraftHidden={isSelected} />}
+        trailing={<ChatStatus chat={chat} nowMs={nowMs} />}
+        isSelected={isSelected}
+        onPress={() => {
+          if (!isSwiped) navigation.navigate('Conversation', { channelId });
+        }}
+        onLongPress={() => {
+          if (!isSwiped) showActionSheet({ title, actions });
+        }}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          runAction(actions.find(({ label }) => label === nativeEvent.actionName))
+        }
+      />
+    </SwipeableRow>
+  );
+}, isEqual);

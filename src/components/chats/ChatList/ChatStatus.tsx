@@ -1,0 +1,56 @@
+import { MAX_UNREAD_COUNT } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { createStyles } from '../../../theme';
+import type { Chat } from '../../../types/Chat';
+import { formatChatListDate } from '../../../utils/formatDate';
+import { AppText } from '../../common/AppText';
+import { CountBadge } from '../../common/CountBadge';
+import { Icon } from '../../common/Icon';
+
+export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { lastMessage, outboxStatus, unreadCount: count, isMuted } = chat;
+  return (
+    <View style={styles.status}>
+      <AppText variant="caption" color="textSecondary">
+        {lastMessage && formatChatListDate(lastMessage.createdAt, nowMs)}
+      </AppText>
+      <View style={styles.markers}>
+        {outboxStatus === 'pending' && (
+          <Icon
+            name="time-outline"
+            size="sm"
+            color="textSecondary"
+            label={t('chats.preview.pending')}
+          />
+        )}
+        {outboxStatus === 'failed' && (
+          <Icon name="alert-circle" size="md" color="danger" label={t('chats.preview.failed')} />
+        )}
+        {isMuted && (
+          <Icon
+            name="notifications-off"
+            size="sm"
+            color="textSecondary"
+            label={t('chats.mute.muted')}
+          />
+        )}
+        <CountBadge
+          count={count}
+          isMuted={isMuted}
+          label={
+            count < MAX_UNREAD_COUNT ? t('chats.unreadCount', { count }) : t('chats.manyUnread')
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  status: { alignItems: 'flex-end', gap: spacing.xs },
+  markers: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.badge },
+}));

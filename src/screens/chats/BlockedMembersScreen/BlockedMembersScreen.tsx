@@ -1,0 +1,37 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCaption } from '../../../components/chats/ListCaption';
+import { AsyncContent } from '../../../components/common/AsyncContent';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Screen } from '../../../components/common/Screen';
+import { BlockedMemberRow } from './BlockedMemberRow';
+import { useBlockedMembers } from './useBlockedMembers';
+
+export function BlockedMembersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const result = useBlockedMembers();
+  return (
+    <Screen title={t('chats.blocks.title')} background="surface">
+      <AsyncContent
+        result={result}
+        empty={
+          <EmptyState
+            icon="ban-outline"
+            title={t('chats.blocks.emptyTitle')}
+            message={t('chats.blocks.emptyMessage')}
+          />
+        }
+      >
+        {(members) => (
+          <FlashList
+            data={members}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: member }) => <BlockedMemberRow member={member} />}
+            ListHeaderComponent={<ListCaption text={t('chats.blocks.explanation')} />}
+          />
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}

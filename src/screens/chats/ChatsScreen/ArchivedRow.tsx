@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Icon } from '../../../components/common/Icon';
+import { ListRow } from '../../../components/common/ListRow';
+import { formatCount } from '../../../utils/formatNumber';
+import { useStyles } from './styles';
+
+export function ArchivedRow({
+  count,
+  onPress,
+}: {
+  count: number;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <ListRow
+      title={t('chats.archive.title')}
+      leading={
+        <View style={styles.archiveIcon}>
+          <Icon name="archive-outline" color="textSecondary" />
+        </View>
+      }
+      trailing={
+        <AppText variant="small" color="textSecondary">
+          {formatCount(count)}
+        </AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}

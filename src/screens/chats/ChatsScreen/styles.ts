@@ -1,0 +1,13 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ avatarSizes, radii, spacing, tints }) => ({
+  archiveIcon: { alignItems: 'center', width: avatarSizes.md },
+  prompt: {
+    flexDirection: 'row',
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: tints.indigo.background,
+  },
+  promptNotice: { flex: 1, paddingRight: 0 },
+}));
