@@ -33,7 +33,7 @@ export type MembershipFilter = Pick<GroupMembership, 'groupId' | 'status'> &
 
 type GroupsArgument = MemberArgument & { groupIds: string[] };
 
-interface MembershipSearch {
+export interface MembershipSearch {
   groupId: string;
   /** The directory's matches, best first. */
   candidateIds: string[];

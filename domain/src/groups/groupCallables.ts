@@ -31,6 +31,8 @@ const groupReferenceSchema = z.object({ groupId: idSchema });
 /** A member who becomes admin in the same transaction, so that the last admin can be replaced. */
 const successorIdSchema = idSchema.nullish();
 
+export const joinRequestSchema = z.object({ requestNote: createTextSchema().nullish() });
+
 export const newGroupSchema = groupDetailsSchema.extend({ adminIds: memberIdsSchema });
 
 /** A member in neither list needed no change, as after a repeated tap. */
@@ -67,7 +69,7 @@ export const groupCallables = {
   },
   joinGroup: {
     access: 'active',
-    input: groupReferenceSchema.extend({ requestNote: createTextSchema().nullish() }),
+    input: groupReferenceSchema.extend(joinRequestSchema.shape),
     output: z.null(),
   },
   withdrawGroupRequest: { access: 'active', input: groupReferenceSchema, output: z.null() },

@@ -21,3 +21,8 @@ export function canSeeGroup(account: Account, group: GroupAccess): boolean {
 export function canReadGroupPosts(account: Account, group: GroupAccess): boolean {
   return group.visibility === 'public' || isGroupMember(account, group.id);
 }
+
+/** An admin can delete a group only as its sole member. */
+export function canDeleteGroup({ memberCount }: Pick<Group, 'memberCount'>): boolean {
+  return memberCount === 1;
+}

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS, timestampSchema } from '../time';
+import type { GroupVisibility } from './group';
 
 export const REQUEST_COOLDOWN_DAYS = 7;
 
@@ -29,4 +30,20 @@ export function getRequestCooldownEnd(
   if (membership?.status !== 'declined' || membership.declinedAt === null) return null;
   const cooldownEndMs = membership.declinedAt + REQUEST_COOLDOWN_DAYS * DAY_MS;
   return cooldownEndMs > nowMs ? cooldownEndMs : null;
+}
+
+export type JoinOption =
+  { type: 'join' | 'request' | 'pending' | 'banned' } | { type: 'cooldown'; endsAt: number };
+
+/** Returns how a non-member with `membership` can get into a group at `nowMs`. */
+export function getJoinOption(
+  visibility: GroupVisibility,
+  membership: GroupMembership | null,
+  nowMs: number,
+): JoinOption {
+  if (membership?.status === 'banned') return { type: 'banned' };
+  if (visibility === 'public') return { type: 'join' };
+  if (membership?.status === 'pending') return { type: 'pending' };
+  const endsAt = getRequestCooldownEnd(membership, nowMs);
+  return endsAt === null ? { type: 'request' } : { type: 'cooldown', endsAt };
 }

@@ -1,4 +1,4 @@
-import { DomainError, isGroupNameConfirmed } from '@clubroom/domain';
+import { canDeleteGroup, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableHandler } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -27,7 +27,8 @@ export const deleteGroup: CallableHandler<'deleteGroup'> = async (context, { inp
   const authorization = { groupId: input.groupId, actorId: caller.id, isAdminRequired: true };
   await runGroupTransaction(context, authorization, async (scope) => {
     const { name, memberCount } = scope.group;
-    if (memberCount > 1) throw new DomainError('group_not_empty', `memberCount is ${memberCount}`);
+    if (!canDeleteGroup(scope.group))
+      throw new DomainError('group_not_empty', `memberCount is ${memberCount}`);
     if (!isGroupNameConfirmed(name, input.typedName)) throw new DomainError('group_name_mismatch');
     const { accepted } = await planMembershipChanges(context, scope, [
       { memberId: caller.id, action: 'leave' },

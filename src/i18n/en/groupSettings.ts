@@ -2,7 +2,6 @@ import { REQUEST_COOLDOWN_DAYS } from '@clubroom/domain';
 
 export const groupSettings = {
   title: 'Group settings',
-  adminsOnly: 'Only this group’s admins can open its settings.',
   tabs: { details: 'Details', members: 'Members', requests: 'Requests', activity: 'Activity' },
   details: {
     save: 'Save changes',
@@ -46,7 +45,6 @@ export const groupSettings = {
   memberActions: {
     open: 'Options for {{name}}',
     since: 'In {{groupName}} since {{date}}',
-    viewProfile: 'View profile',
     message: 'Message',
     unchanged: 'Another admin has already changed this.',
     rejected: 'This isn’t possible for {{name}} right now.',
@@ -118,7 +116,6 @@ export const groupSettings = {
   },
   addMembers: {
     title: 'Add members',
-    submit_zero: 'Add members',
     submit_one: 'Add {{count}} member',
     submit_other: 'Add {{count, number}} members',
     confirmTitle_one: 'Add {{count}} member to {{name}}?',

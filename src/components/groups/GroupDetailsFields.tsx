@@ -1,0 +1,50 @@
+import {
+  groupVisibilitySchema,
+  MAX_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  type GroupDetails,
+} from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { GROUP_VISIBILITY_ICONS } from '../../constants/groupVisibilityIcons';
+import { FormTextField } from '../common/FormTextField';
+import { InlineError } from '../common/InlineError';
+import { RadioGroup } from '../common/RadioGroup';
+
+/** The name, description and visibility of the form in the enclosing `FormProvider`. */
+export function GroupDetailsFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<GroupDetails>();
+  const { field, fieldState } = useController({ control, name: 'visibility' });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('groups.form.name')}
+        maxLength={MAX_TITLE_LENGTH}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('groups.form.description')}
+        maxLength={MAX_TEXT_LENGTH}
+        multiline
+      />
+      <RadioGroup
+        label={t('groups.form.visibility')}
+        options={groupVisibilitySchema.options.map((value) => ({
+          value,
+          label: t(`groups.visibility.${value}.label`),
+          description: t(`groups.visibility.${value}.description`),
+          icon: GROUP_VISIBILITY_ICONS[value],
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <InlineError error={fieldState.error && { code: fieldState.error.message }} />
+    </>
+  );
+}

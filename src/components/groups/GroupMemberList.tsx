@@ -1,0 +1,74 @@
+import type { Group, GroupMembership } from '@clubroom/domain';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGroupMemberList } from '../../hooks/groups/useGroupMemberList';
+import { useSearchListProps } from '../../hooks/search/useSearchListProps';
+import type { MemberListItem } from '../../utils/groups/buildMemberListItems';
+import { AsyncContent } from '../common/AsyncContent';
+import { EmptyState } from '../common/EmptyState';
+import { SearchField } from '../common/SearchField';
+import { SectionHeading } from '../common/SectionHeading';
+import { Skeleton } from '../common/Skeleton';
+import { GroupMemberRow, type GroupMemberRowProps } from './GroupMemberRow';
+
+interface GroupMemberListProps {
+  group: Group;
+  /** Admins only: a search also finds banned members. */
+  shouldIncludeBans?: boolean;
+  /** Scrolls with the list, and is hidden during a search. */
+  header?: ReactElement;
+  getRowProps?: (membership: GroupMembership) => Partial<GroupMemberRowProps>;
+}
+
+/** The members of `group`, admins first, beneath a search across the whole group. */
+export function GroupMemberList({
+  group,
+  shouldIncludeBans = false,
+  header,
+  getRowProps,
+}: GroupMemberListProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const list = useGroupMemberList(group, query, shouldIncludeBans);
+  const listProps = useSearchListProps<MemberListItem>(query);
+  return (
+    <>
+      <SearchField
+        label={t('groups.members.search', { count: group.memberCount })}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <AsyncContent
+        result={list}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t('groups.members.noMatchesTitle')}
+            message={t('groups.members.noMatchesMessage')}
+          />
+        }
+      >
+        {(items) => (
+          <FlashList
+            {...listProps}
+            data={items}
+            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+            getItemType={(item) => typeof item}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <SectionHeading title={t(`groups.members.sections.${item}`)} />
+              ) : (
+                <GroupMemberRow membership={item} query={query} {...getRowProps?.(item)} />
+              )
+            }
+            ListHeaderComponent={query === '' ? header : null}
+            ListFooterComponent={list.hasMore && !list.error ? <Skeleton count={1} /> : null}
+            onEndReached={list.loadMore}
+            onEndReachedThreshold={1}
+          />
+        )}
+      </AsyncContent>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { GroupMembership } from '@clubroom/domain';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { useMemberId } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { formatDate, formatMonthYear } from '../../utils/formatDate';
+import { Tag } from '../common/Tag';
+import { MemberRow } from '../members/MemberRow';
+
+export interface GroupMemberRowProps extends Omit<ComponentProps<typeof MemberRow>, 'memberId'> {
+  membership: GroupMembership;
+}
+
+/** Opens the member's profile unless `onPress` is given. */
+export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { memberId, role, status, joinedAt } = membership;
+  const isInactive = useMemberSummary(memberId).status === 'inactive';
+  const sinceKey = useMemberId() === memberId ? 'ownSince' : 'since';
+  return (
+    <MemberRow
+      memberId={memberId}
+      subtitle={
+        status === 'banned'
+          ? t('groups.members.bannedOn', { date: formatDate(joinedAt) })
+          : t(`groups.members.${sinceKey}`, { date: formatMonthYear(joinedAt) })
+      }
+      tags={
+        <>
+          {role === 'admin' && <Tag label={t('groups.members.adminTag')} />}
+          {isInactive && <Tag label={t('groups.members.inactiveTag')} tint="amber" />}
+        </>
+      }
+      onPress={() => navigation.navigate('MemberProfile', { memberId })}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { MAX_BULK_MEMBER_COUNT, type MembershipChangeResult } from '@clubroom/domain';
+import { chunk, sumBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { membershipsApi } from '../../api/memberships.api';
+import { formatNameList } from '../../utils/groups/formatNameList';
+import { showToast } from '../../utils/toast';
+import { useMemberLookup } from '../members/useMemberLookup';
+import { useDialogs } from '../useDialogs';
+
+type BulkAction = 'add' | 'approve' | 'decline';
+
+interface BulkMemberAction {
+  /** "200 of 450 done", or null while idle. */
+  progressText: string | null;
+  /** Rejects at the first failed batch. Repeating the call is harmless for the earlier ones. */
+  runBulkAction: (action: BulkAction, memberIds: string[]) => Promise<void>;
+}
+
+/** Applies an action to any number of members of `groupId` in batches, and reports the result. */
+export function useBulkMemberAction(groupId: string): BulkMemberAction {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const getMember = useMemberLookup();
+  const [manageMembers] = membershipsApi.useManageGroupMembersMutation();
+  const [progressText, setProgressText] = useState<string | null>(null);
+
+  function reportResults(action: BulkAction, results: MembershipChangeResult[]): void {
+    const changedCount = sumBy(results, ({ changedMemberIds }) => changedMemberIds.length);
+    const rejectedIds = results.flatMap(({ rejectedMemberIds }) => rejectedMemberIds);
+    if (changedCount > 0 || rejectedIds.length === 0) {
+      showToast(t(`groups.settings.bulk.${action}`, { count: changedCount }));
+    }
+    if (rejectedIds.length === 0) return;
+    const names = formatNameList(rejectedIds.map((id) => getMember(id).displayName));
+    void confirm({
+      title: t('groups.settings.bulk.rejectedTitle', { count: rejectedIds.length }),
+      message: t('groups.settings.bulk.rejectedMessage', { names }),
+      confirmLabel: t('common.done'),
+      cancelLabel: null,
+    });
+  }
+
+  async function runBulkAction(action: BulkAction, allMemberIds: string[]): Promise<void> {
+    const results: MembershipChangeResult[] = [];
+    try {
+      for (const memberIds of chunk(allMemberIds, MAX_BULK_MEMBER_COUNT)) {
+        const completedCount = results.length * MAX_BULK_MEMBER_COUNT;
+        setProgressText(
+          t('groups.settings.bulk.progress', { completedCount, totalCount: allMemberIds.length }),
+        );
+        results.push(await manageMembers({ groupId, action, memberIds }).unwrap());
+      }
+    } finally {
+      setProgressText(null);
+    }
+    reportResults(action, results);
+  }
+
+  return { progressText, runBulkAction };
+}

@@ -1,0 +1,33 @@
+import { isGroupAdmin, isGroupMember } from '@clubroom/domain';
+import { CommonActions, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectSession } from '../../reducers/session.reducer';
+import { showToast } from '../../utils/toast';
+import { useAccount } from '../useAccount';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAppSelector } from '../useAppStore';
+
+/** Returns true while the member is an admin of `groupId`, and closes the screen otherwise. */
+export function useGroupAdminGuard(groupId: string): boolean {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const routeKey = useRoute().key;
+  const account = useAccount();
+  const isAdmin = isGroupAdmin(account, groupId);
+  const isMember = isGroupMember(account, groupId);
+  // A push can open the screen at launch, while the cached account still lacks a new role.
+  const isAccountStale = useAppSelector((state) => selectSession(state).account.isStale);
+
+  useEffect(() => {
+    if (isAdmin || isAccountStale) return;
+    if (isMember) showToast(t('groups.departure.stepDown.done'));
+    // `goBack` would close the top screen, which can be a profile opened from this one.
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ key }) => key !== routeKey);
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
+  }, [isAdmin, isAccountStale, isMember, navigation, routeKey, t]);
+
+  return isAdmin;
+}

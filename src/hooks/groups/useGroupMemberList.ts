@@ -1,0 +1,56 @@
+import type { Group } from '@clubroom/domain';
+import { uniqBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { buildMemberListItems, type MemberListItem } from '../../utils/groups/buildMemberListItems';
+import { useMemberSearch } from '../members/useMemberSearch';
+import { useMemberships, type MembershipList } from './useMemberships';
+import { useMembershipSearch } from './useMembershipSearch';
+
+/**
+ * Lists the members of `group`, admins first. `query` is matched in the directory; the server is
+ * asked only about those matches, and only if part of the group is not loaded.
+ */
+export function useGroupMemberList(
+  group: Group,
+  query: string,
+  shouldIncludeBans: boolean,
+): MembershipList<MemberListItem> {
+  const groupId = group.id;
+  const isSearching = query.trim() !== '';
+  const admins = useMemberships({ groupId, status: 'active', role: 'admin' });
+  const members = useMemberships({ groupId, status: 'active', role: 'member' });
+  const isSearchingBans = isSearching && shouldIncludeBans;
+  const bans = useMemberships(isSearchingBans ? { groupId, status: 'banned' } : null);
+  const liveLists = isSearchingBans ? [admins, members, bans] : [admins, members];
+
+  const matches = useMemberSearch(query, { shouldIncludeInactive: true });
+  const matchIds = useMemo(() => matches.map(({ id }) => id), [matches]);
+  const ranks = useMemo(() => new Map(matchIds.map((id, index) => [id, index])), [matchIds]);
+
+  const isServerSearch = isSearching && liveLists.some(({ hasMore }) => hasMore);
+  const search = useMembershipSearch(isServerSearch ? matchIds : null, {
+    groupId,
+    shouldIncludeBans,
+    revision: JSON.stringify([group.updatedAt, admins.value, bans.value]),
+  });
+
+  // The live lists come first, so that they override an older search result.
+  const sources = isServerSearch ? [...liveLists, search] : liveLists;
+  const memberships = uniqBy(
+    sources.flatMap(({ value }) => value ?? []),
+    ({ memberId }) => memberId,
+  ).filter(({ memberId }) => !isSearching || ranks.has(memberId));
+  const isPaginated = !isSearching && members.isPaginated;
+  const nextSource = isServerSearch ? search : liveLists.find(({ hasMore }) => hasMore);
+
+  return {
+    value:
+      admins.value && members.value && buildMemberListItems(memberships, { ranks, isPaginated }),
+    isLoading: sources.some(({ isLoading }) => isLoading),
+    isStale: sources.some(({ isStale }) => isStale),
+    error: sources.find(({ error }) => error)?.error ?? null,
+    retry: () => sources.forEach(({ retry }) => retry()),
+    hasMore: nextSource?.hasMore ?? false,
+    loadMore: () => nextSource?.loadMore(),
+  };
+}

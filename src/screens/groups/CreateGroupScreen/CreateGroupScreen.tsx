@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { InlineError } from '../../../components/common/InlineError';
+import { Notice } from '../../../components/common/Notice';
+import { Screen } from '../../../components/common/Screen';
+import { GroupDetailsFields } from '../../../components/groups/GroupDetailsFields';
+import { FirstAdminsField } from './FirstAdminsField';
+import { useCreateGroupForm } from './useCreateGroupForm';
+
+export function CreateGroupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { form, isHiddenFromCreator, isCreating, error, createGroup } = useCreateGroupForm();
+  return (
+    <Screen title={t('groups.create.title')} background="surface">
+      <FormScrollView>
+        <FormProvider {...form}>
+          <GroupDetailsFields />
+          <FirstAdminsField />
+        </FormProvider>
+        {isHiddenFromCreator && (
+          <Notice
+            icon="eye-off-outline"
+            tint="amber"
+            message={t('groups.create.hiddenFromCreator')}
+          />
+        )}
+        <InlineError error={error} />
+        <Button
+          label={t('groups.create.submit')}
+          isLoading={isCreating}
+          requiresConnection
+          onPress={createGroup}
+        />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { NewGroup } from '@clubroom/domain';
+import { without } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { BottomSheet } from '../../../components/common/BottomSheet';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { IconButton } from '../../../components/common/IconButton';
+import { InlineError } from '../../../components/common/InlineError';
+import { ListRow } from '../../../components/common/ListRow';
+import { ActionBar } from '../../../components/groups/ActionBar';
+import { MemberPicker } from '../../../components/members/MemberPicker';
+import { MemberRow } from '../../../components/members/MemberRow';
+import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
+import { useStyles } from './styles';
+
+/** The `adminIds` of the form in the enclosing `FormProvider`. */
+export function FirstAdminsField(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getMember = useMemberLookup();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const {
+    field: { value: adminIds, onChange },
+    fieldState: { error },
+  } = useController<NewGroup, 'adminIds'>({ name: 'adminIds' });
+  const closePicker = (): void => setIsPickerVisible(false);
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="small" weight="semibold">
+        {t('groups.create.admins')}
+      </AppText>
+      <Card isPadded={false}>
+        {adminIds.map((memberId) => (
+          <MemberRow
+            key={memberId}
+            memberId={memberId}
+            action={
+              <IconButton
+                icon="close"
+                label={t('groups.create.removeAdmin', { name: getMember(memberId).displayName })}
+                onPress={() => onChange(without(adminIds, memberId))}
+              />
+            }
+          />
+        ))}
+        <ListRow
+          icon="person-add-outline"
+          title={t('groups.create.chooseAdmins')}
+          subtitle={t('groups.create.adminsHint')}
+          hasChevron
+          onPress={() => setIsPickerVisible(true)}
+        />
+      </Card>
+      <InlineError error={error && { code: error.message }} />
+      <BottomSheet
+        isVisible={isPickerVisible}
+        onClose={closePicker}
+        title={t('groups.create.chooseAdmins')}
+        layout="fill"
+      >
+        <MemberPicker selectedIds={adminIds} onSelectionChange={onChange} />
+        <ActionBar>
+          <Button label={t('common.done')} onPress={closePicker} />
+        </ActionBar>
+      </BottomSheet>
+    </View>
+  );
+}

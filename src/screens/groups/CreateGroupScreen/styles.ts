@@ -1,0 +1,3 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.sm } }));

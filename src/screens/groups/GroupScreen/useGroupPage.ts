@@ -1,0 +1,63 @@
+import { canReadGroupPosts, isGroupAdmin, isGroupMember, type Group } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconAction } from '../../../components/common/IconButton';
+import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDialogs } from '../../../hooks/useDialogs';
+
+export const GROUP_PAGE_TABS = ['posts', 'members', 'about'] as const;
+
+type GroupPageTab = (typeof GROUP_PAGE_TABS)[number];
+
+interface GroupPageState {
+  isMember: boolean;
+  /** False for a non-member of a request-only group, who sees only About. */
+  hasTabs: boolean;
+  tab: GroupPageTab;
+  selectTab: (tab: GroupPageTab) => void;
+  headerActions: IconAction[];
+  primaryAction: IconAction | undefined;
+}
+
+/** Returns what the member's role lets them see and do on the page of `group`. */
+export function useGroupPage(group: Group): GroupPageState {
+  const { t } = useTranslation();
+  const { showActionSheet } = useDialogs();
+  const navigation = useAppNavigation();
+  const account = useAccount();
+  const { leave } = useDepartureActions(group);
+  const [selectedTab, selectTab] = useState<GroupPageTab>('posts');
+  const groupId = group.id;
+  const isMember = isGroupMember(account, groupId);
+  const hasTabs = canReadGroupPosts(account, group);
+  const tab = hasTabs ? selectedTab : 'about';
+
+  const headerActions = compact<IconAction | false>([
+    isMember && {
+      icon: 'chatbubbles-outline',
+      label: t('groups.page.openChat'),
+      onPress: () => navigation.navigate('Conversation', { channelId: group.chatChannelId }),
+    },
+    isGroupAdmin(account, groupId) && {
+      icon: 'settings-outline',
+      label: t('groups.settings.title'),
+      onPress: () => navigation.navigate('GroupSettings', { groupId }),
+    },
+    isMember && {
+      icon: 'ellipsis-horizontal',
+      label: t('common.moreOptions'),
+      onPress: () => showActionSheet({ title: group.name, actions: [leave] }),
+    },
+  ]);
+  const composeAction: IconAction = {
+    icon: 'create-outline',
+    label: t('groups.page.newPost'),
+    onPress: () => navigation.navigate('PostComposer', { groupId }),
+  };
+  const primaryAction = isMember && tab === 'posts' ? composeAction : undefined;
+
+  return { isMember, hasTabs, tab, selectTab, headerActions, primaryAction };
+}

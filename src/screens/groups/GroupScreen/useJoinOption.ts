@@ -1,0 +1,21 @@
+import { getJoinOption, type Group, type JoinOption } from '@clubroom/domain';
+import { membershipsApi } from '../../../api/memberships.api';
+import { useOwnMemberships } from '../../../hooks/groups/useOwnMemberships';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useNow } from '../../../hooks/useNow';
+import { useSubscription } from '../../../hooks/useSubscription';
+
+/** Returns how the member, who is not in `group`, can get into it. */
+export function useJoinOption({ id: groupId, visibility }: Group): JoinOption {
+  const memberId = useMemberId();
+  const inGroup = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
+    memberId,
+    groupId,
+  });
+  // Already loaded and cached, but without refusals and bans.
+  const ownMemberships = useOwnMemberships();
+  const membership = (inGroup.value ?? ownMemberships.value)?.find(
+    (own) => own.groupId === groupId,
+  );
+  return getJoinOption(visibility, membership ?? null, useNow());
+}

@@ -1,0 +1,48 @@
+import type { Group } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { membershipsApi } from '../../../api/memberships.api';
+import { Notice } from '../../../components/common/Notice';
+import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { showErrorToast } from '../../../utils/toast';
+import { AnswerButtons, type RequestAnswer } from './AnswerButtons';
+import { useStyles } from './styles';
+
+/** Answers the requests that existed when the admin confirmed, loaded or not, and no later one. */
+export function BulkRequestActions({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { confirm } = useDialogs();
+  const [readAllRequests, { isLoading }] = membershipsApi.useReadAllRequestsMutation();
+  const { progressText, runBulkAction } = useBulkMemberAction(group.id);
+
+  async function answerAll(answer: RequestAnswer): Promise<void> {
+    const memberIds = (await readAllRequests(group.id).unwrap()).map(({ memberId }) => memberId);
+    const isConfirmed = await confirm({
+      title: t(`groups.settings.requests.${answer}.title`, { count: memberIds.length }),
+      message: t(`groups.settings.requests.${answer}.message`, { name: group.name }),
+      confirmLabel: t(`groups.settings.requests.${answer}.all`),
+      isDestructive: answer === 'decline',
+    });
+    if (isConfirmed) await runBulkAction(answer, memberIds);
+  }
+
+  return (
+    <View style={styles.bulkActions}>
+      <AnswerButtons
+        disabled={isLoading || progressText !== null}
+        getButtonProps={(answer) => ({
+          label: t(`groups.settings.requests.${answer}.all`),
+          variant: answer === 'approve' ? 'text' : 'dangerText',
+          icon: answer === 'approve' ? 'checkmark-done' : 'close',
+          onPress: () => answerAll(answer).catch(showErrorToast),
+        })}
+      />
+      {progressText !== null && (
+        <Notice role="status" icon="hourglass-outline" message={progressText} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { canDeleteGroup, type Group } from '@clubroom/domain';
+import { useState, type ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { InlineError } from '../../../components/common/InlineError';
+import { ListRow } from '../../../components/common/ListRow';
+import { GroupDetailsFields } from '../../../components/groups/GroupDetailsFields';
+import { DeleteGroupSheet } from './DeleteGroupSheet';
+import { useStyles } from './styles';
+import { useGroupDetailsForm } from './useGroupDetailsForm';
+
+export function DetailsTab({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { form, canSave, isSaving, error, saveDetails } = useGroupDetailsForm(group);
+  const [isDeletionVisible, setIsDeletionVisible] = useState(false);
+  const isDeletable = canDeleteGroup(group);
+  return (
+    <FormScrollView>
+      <FormProvider {...form}>
+        <GroupDetailsFields />
+      </FormProvider>
+      <InlineError error={error} />
+      <Button
+        label={t('groups.settings.details.save')}
+        disabled={!canSave}
+        isLoading={isSaving}
+        requiresConnection
+        onPress={saveDetails}
+      />
+      <Card isPadded={false} style={styles.deletion}>
+        <ListRow
+          icon="trash-outline"
+          title={t('groups.settings.deletion.action')}
+          subtitle={t(`groups.settings.deletion.${isDeletable ? 'hint' : 'unavailableHint'}`)}
+          isDestructive
+          disabled={!isDeletable}
+          onPress={() => setIsDeletionVisible(true)}
+        />
+        <DeleteGroupSheet
+          group={group}
+          isVisible={isDeletionVisible}
+          onClose={() => setIsDeletionVisible(false)}
+        />
+      </Card>
+    </FormScrollView>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { TopTabs } from '../../../components/common/TopTabs';
+import { AuditLog } from '../../../components/groups/AuditLog';
+import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
+import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
+import type { ScreenProps } from '../../../types/navigation';
+import { DetailsTab } from './DetailsTab';
+import { MembersTab } from './MembersTab';
+import { RequestsTab } from './RequestsTab';
+import { useStyles } from './styles';
+
+const TABS = ['details', 'members', 'requests', 'activity'] as const;
+
+export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { groupId, initialTab = 'members' } = route.params;
+  const [tab, setTab] = useState<(typeof TABS)[number]>(initialTab);
+  const requestCount = usePendingRequestCount(groupId);
+  const tabs = TABS.map((key) => ({
+    key,
+    label: t(`groups.settings.tabs.${key}`),
+    badgeCount: key === 'requests' ? requestCount : 0,
+  }));
+
+  return (
+    <GroupAdminScreen groupId={groupId} title={t('groups.settings.title')}>
+      {(group) => (
+        <>
+          <TopTabs tabs={tabs} selectedKey={tab} onSelect={setTab} />
+          {/* Stays mounted, so that unsaved edits survive a change of tab. */}
+          <View style={tab === 'details' ? styles.fill : styles.hidden}>
+            <DetailsTab group={group} />
+          </View>
+          {tab === 'members' && <MembersTab group={group} />}
+          {tab === 'requests' && <RequestsTab group={group} />}
+          {tab === 'activity' && <AuditLog groupId={groupId} />}
+        </>
+      )}
+    </GroupAdminScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Group } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { MembershipFlatList } from '../../../components/groups/MembershipFlatList';
+import { useMemberActions } from '../../../hooks/groups/useMemberActions';
+import { useMemberships } from '../../../hooks/groups/useMemberships';
+import { BulkRequestActions } from './BulkRequestActions';
+import { RequestRow } from './RequestRow';
+import { useMemberMenu } from './useMemberMenu';
+
+export function RequestsTab({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const requests = useMemberships({ groupId: group.id, status: 'pending' });
+  const actions = useMemberActions(group);
+  const openMenu = useMemberMenu(group, actions);
+  return (
+    <MembershipFlatList
+      list={requests}
+      empty={
+        <EmptyState
+          icon="checkmark-done-outline"
+          title={t('groups.settings.requests.emptyTitle')}
+          message={t(`groups.settings.requests.emptyMessages.${group.visibility}`)}
+        />
+      }
+      header={requests.value?.length === 1 ? null : <BulkRequestActions group={group} />}
+      renderRow={(request) => (
+        <RequestRow
+          request={request}
+          isBusy={actions.busyMemberIds.includes(request.memberId)}
+          onAnswer={(answer) => actions.runAction(answer, request.memberId)}
+          onOpenMenu={() => openMenu(request)}
+        />
+      )}
+    />
+  );
+}

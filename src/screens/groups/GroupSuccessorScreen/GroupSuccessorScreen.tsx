@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
+import type { ScreenProps } from '../../../types/navigation';
+import { SuccessorPicker } from './SuccessorPicker';
+
+export function GroupSuccessorScreen({ route }: ScreenProps<'GroupSuccessor'>): ReactElement {
+  const { t } = useTranslation();
+  const { groupId, departure } = route.params;
+  return (
+    <GroupAdminScreen groupId={groupId} title={t('groups.departure.chooseSuccessor')}>
+      {(group) => <SuccessorPicker group={group} departure={departure} />}
+    </GroupAdminScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { createSearchIndex, isGroupMember, type Group } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { union } from 'es-toolkit';
+import { useMemo } from 'react';
+import { groupsApi } from '../../../api/groups.api';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useAccount } from '../../../hooks/useAccount';
+import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
+
+export type GroupListTab = 'mine' | 'discover';
+
+/** Returns the groups of `tab` that match `query`: by name first, then by description. */
+export function useGroupList(tab: GroupListTab, query: string): Subscription<Group[]> {
+  const account = useAccount();
+  const myGroups = useMyGroups();
+  const discoverableGroups = useSubscription(
+    groupsApi.endpoints.getDiscoverableGroups,
+    tab === 'discover' ? { memberId: account.id } : skipToken,
+  );
+  const source = tab === 'mine' ? myGroups : discoverableGroups;
+
+  const searchGroups = useMemo(() => {
+    const groups = source.value?.filter(({ id }) => tab === 'mine' || !isGroupMember(account, id));
+    if (groups === undefined) return null;
+    const nameIndex = createSearchIndex(groups, ({ name }) => name);
+    const textIndex = createSearchIndex(
+      groups,
+      ({ name, description }) => `${name} ${description}`,
+    );
+    return (text: string) => union(nameIndex.search(text), textIndex.filter(text));
+  }, [source.value, tab, account]);
+
+  return { ...source, value: searchGroups?.(query) };
+}

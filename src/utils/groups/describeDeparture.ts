@@ -1,0 +1,10 @@
+import type { Group } from '@clubroom/domain';
+import { i18n } from '../../i18n';
+import type { GroupDeparture } from '../../types/routes/groupRoutes';
+
+/** Says what the member gives up, and how they can get it back. */
+export function describeDeparture(departure: GroupDeparture, { visibility }: Group): string {
+  return departure === 'leave'
+    ? i18n.t(`groups.departure.leave.messages.${visibility}`)
+    : i18n.t('groups.departure.stepDown.message');
+}
