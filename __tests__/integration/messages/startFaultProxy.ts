@@ -1,29 +1,38 @@
 import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
 
-/** The time that responses are discarded before the connection is reset. */
-const RESPONSE_LOSS_DURATION_MS = 60;
-
-export type Fault = 'dropRequest' | 'dropAcknowledgement';
+/** The time that `dropAcknowledgement` discards responses before it resets the connection. */
+const RESPONSE_LOSS_DURATION_MS = 200;
 
 /**
- * Starts a TCP proxy on loopback to `targetPort`. A fault fires once, on the first request bytes
- * that contain its marker: `dropRequest` resets the connection in place of forwarding them, and
- * `dropAcknowledgement` forwards them, discards the responses and then resets the connection.
+ * `dropRequest` resets the connection in place of forwarding the request. `dropAcknowledgement`
+ * forwards it, discards the responses and then resets. `withholdAcknowledgement` never resets.
+ */
+type Fault = 'dropRequest' | 'dropAcknowledgement' | 'withholdAcknowledgement';
+
+const servers: Server[] = [];
+const sockets = new Set<Socket>();
+
+afterEach(() => {
+  for (const server of servers.splice(0)) server.close();
+  for (const socket of sockets) socket.destroy();
+});
+
+/**
+ * Starts a TCP proxy on loopback to `targetPort`, until the test ends. A fault fires once, on the
+ * first request bytes that contain its marker.
  */
 export async function startFaultProxy(targetPort: number) {
-  const sockets = new Set<Socket>();
   const faultsByMarker = new Map<string, Fault>();
   const firedFaults: Fault[] = [];
 
-  function takeFault(chunk: Buffer) {
-    for (const [marker, fault] of faultsByMarker) {
-      if (!chunk.includes(marker)) continue;
+  function takeFaults(chunk: Buffer) {
+    const entries = [...faultsByMarker].filter(([marker]) => chunk.includes(marker));
+    return entries.map(([marker, fault]) => {
       faultsByMarker.delete(marker);
       firedFaults.push(fault);
       return fault;
-    }
-    return null;
+    });
   }
 
   const server = createServer({ noDelay: true }, (client) => {
@@ -40,27 +49,24 @@ export async function startFaultProxy(targetPort: number) {
       socket.on('error', resetConnection).on('close', resetConnection);
     }
     client.on('data', (chunk) => {
-      const fault = takeFault(chunk);
-      if (fault === 'dropRequest') return resetConnection();
-      if (fault === 'dropAcknowledgement') {
-        isDiscardingResponses = true;
+      const faults = takeFaults(chunk);
+      if (faults.includes('dropRequest')) return resetConnection();
+      if (faults.includes('dropAcknowledgement'))
         setTimeout(resetConnection, RESPONSE_LOSS_DURATION_MS);
-      }
+      isDiscardingResponses ||= faults.length > 0;
       upstream.write(chunk);
     });
     upstream.on('data', (chunk) => {
       if (!isDiscardingResponses) client.write(chunk);
     });
   });
+  servers.push(server);
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
     port: (server.address() as AddressInfo).port,
     firedFaults,
     scheduleFault: (marker: string, fault: Fault) => faultsByMarker.set(marker, fault),
-    stop: async () => {
-      sockets.forEach((socket) => socket.destroy());
-      await once(server.close(), 'close');
-    },
+    hasFired: (marker: string) => !faultsByMarker.has(marker),
   };
 }

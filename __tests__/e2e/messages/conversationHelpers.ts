@@ -1,0 +1,102 @@
+import { getChatPrefPath, getDirectChannelId, MINUTE_MS, type Message } from '@clubroom/domain';
+import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
+import { writeMessages } from '../../../dev/seed/writeMessages';
+import { toTimestamp } from '../../../functions/src/core/documents';
+import { buildMessage } from '../../builders/message';
+import { adminFirestore, createTestMember } from '../../support/admin';
+import { expect } from '../../support/browser';
+
+export async function createDirectChat() {
+  const [mei, ada] = await Promise.all([
+    createTestMember({ displayName: 'Mei Sample' }),
+    createTestMember({ displayName: 'Ada Sample' }),
+  ]);
+  const channelId = getDirectChannelId(mei.id, ada.id);
+  return { mei, ada, channelId, path: `/chats/${channelId}` };
+}
+
+/** Stores "Note 1." to "Note `count`.", one a minute up to now, and returns the one with a number. */
+export async function writeHistory(channelId: string, senderId: string, count: number) {
+  const startMs = Date.now() - (count + 1) * MINUTE_MS;
+  const messages = range(1, count + 1).map((number) =>
+    buildMessage({
+      channelId,
+      senderId,
+      text: `Note ${number}.`,
+      createdAt: startMs + number * MINUTE_MS,
+    }),
+  );
+  await writeMessages(messages);
+  return (number: number) => messages[number - 1] as Message;
+}
+
+export async function writeReadCursor(memberId: string, { id, channelId, createdAt }: Message) {
+  await adminFirestore.doc(getChatPrefPath(memberId, channelId)).set({
+    memberId,
+    channelId,
+    lastReadCursor: { createdAt: toTimestamp(createdAt), messageId: id },
+  });
+}
+
+export async function readLastReadMessageId(memberId: string, channelId: string) {
+  const chatPref = await adminFirestore.doc(getChatPrefPath(memberId, channelId)).get();
+  return chatPref.get('lastReadCursor.messageId') as string | undefined;
+}
+
+export function getMessage(page: Page, text: string) {
+  return page.getByRole('article').filter({ hasText: text });
+}
+
+export function getStatus(
+  page: Page,
+  text: string,
+  status: 'Pending' | 'Sent' | 'Seen' | 'Not sent',
+) {
+  return getMessage(page, text).getByRole('group', { name: new RegExp(`, ${status}$`) });
+}
+
+export function getComposer(page: Page) {
+  return page.getByRole('textbox', { name: 'Message', exact: true });
+}
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function sendMessage(page: Page, text: string) {
+  await getComposer(page).fill(text);
+  await getButton(page, 'Send').click();
+  await expect(getComposer(page)).toHaveValue('');
+}
+
+export async function openMessageMenu(page: Page, text: string) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await getMessage(page, text).getByRole('group').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
+}
+
+/** Long-presses the message, then presses each of `buttonNames`: the action and its confirmation. */
+export async function chooseMessageAction(page: Page, text: string, ...buttonNames: string[]) {
+  await openMessageMenu(page, text);
+  for (const name of buttonNames)
+    await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+/** Scrolls by `deltaY` at a time until the message with `text` is on screen. */
+export async function scrollToMessage(page: Page, text: string, deltaY: number) {
+  await page.getByRole('region', { name: 'Messages' }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, deltaY);
+    await expect(getMessage(page, text)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+}
+
+export function setVisibilityState(page: Page, visibilityState: 'hidden' | 'visible') {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
