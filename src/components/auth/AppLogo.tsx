@@ -18,7 +18,7 @@ export function AppLogo(): ReactElement {
         <View style={styles.dot} />
       </View>
       <AppText variant="display" color="onHeader" isCentered>
-        {t('auth.appName')}
+        {t('common.appName')}
       </AppText>
       <AppText color="onHeaderSecondary" isCentered>
         {t('auth.tagline', { organizationName })}

@@ -5,7 +5,6 @@ import {
 } from '@clubroom/domain';
 
 export const auth = {
-  appName: 'Clubroom',
   tagline: 'For members of {{organizationName}}',
   signIn: 'Sign in',
   signOut: 'Sign out',
@@ -38,7 +37,6 @@ export const auth = {
     names: { ios: 'iPhone or iPad', android: 'Android device', other: 'Computer' },
     addedOn: 'Added {{date}}',
     lastUsed: 'Last used {{date}}',
-    remove: 'Remove',
     removeLabel: 'Remove the passkey for {{name}}',
     removeTitle: 'Remove this passkey?',
     removeMessage:

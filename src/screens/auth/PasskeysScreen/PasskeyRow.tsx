@@ -23,7 +23,7 @@ export function PasskeyRow({ passkey }: { passkey: PasskeySummary }): ReactEleme
     const isConfirmed = await confirm({
       title: t('auth.passkeys.removeTitle'),
       message: t('auth.passkeys.removeMessage', { name, date }),
-      confirmLabel: t('auth.passkeys.remove'),
+      confirmLabel: t('common.remove'),
       isDestructive: true,
     });
     if (isConfirmed) await removePasskey({ passkeyId: passkey.id }).unwrap().catch(showErrorToast);

@@ -1,0 +1,111 @@
+import {
+  compareCursors,
+  DAY_MS,
+  getDirectChannelId,
+  MINUTE_MS,
+  type Cursor,
+} from '@clubroom/domain';
+import { range } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import { writeMessages } from '../../../dev/seed/writeMessages';
+import type { PageDirection } from '../../../src/api/core/LiveController';
+import { messagesApi } from '../../../src/api/messages.api';
+import { loadListPage } from '../../../src/store/liveControllers';
+import { buildMessage } from '../../builders/message';
+import { adminFirestore, createTestMember, runWithoutTriggers } from '../../support/admin';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
+
+const member = { id: randomUUID() };
+const channelId = getDirectChannelId(member.id, randomUUID());
+const getIds = (items: Cursor[] = []) => items.map(({ id }) => id);
+
+/** Returns messages newest first. Each timestamp has microseconds and is shared by 7 messages. */
+function buildHistory(count: number, startMs: number) {
+  return range(count)
+    .map((index) => {
+      const createdAt = startMs + Math.floor(index / 7) * MINUTE_MS + 0.125;
+      return buildMessage({ channelId, senderId: member.id, createdAt, updatedAt: createdAt });
+    })
+    .sort((left, right) => compareCursors(right, left));
+}
+
+const history = buildHistory(230, Date.now() - 2 * DAY_MS);
+
+beforeAll(async () => {
+  await createTestMember(member);
+  await runWithoutTriggers(() => writeMessages(history));
+});
+
+async function openList(anchor: Cursor | null = null, options = {}) {
+  const device = await startTestStore(member, options);
+  const { listMessages } = messagesApi.endpoints;
+  const argument = {
+    memberId: member.id,
+    channelId,
+    anchor: anchor && { id: anchor.id, createdAt: anchor.createdAt },
+  };
+  await device.store.dispatch(listMessages.initiate(argument));
+  const getList = () => listMessages.select(argument)(device.store.getState()).data!;
+
+  async function loadAllPages(direction: PageDirection) {
+    await waitUntil(() => {
+      device.store.dispatch(loadListPage(getList().controllerId, direction));
+      return getList().value?.[direction === 'older' ? 'hasOlder' : 'hasNewer'] === false;
+    });
+  }
+  return { ...device, getList, loadAllPages };
+}
+
+test('pages both ways from an anchor through tied timestamps, each message once', async () => {
+  const anchor = history[120]!;
+  const { getList, loadAllPages } = await openList(anchor);
+  const firstPage = await waitUntil(() => getList().value ?? null);
+  expect(firstPage).toMatchObject({ hasOlder: true, hasNewer: true });
+  const startIndex = getIds(history).indexOf(firstPage.items[0]!.id);
+  expect(getIds(firstPage.items)).toEqual(
+    getIds(history.slice(startIndex, startIndex + firstPage.items.length)),
+  );
+  expect(getIds(firstPage.items)).toContain(anchor.id);
+
+  await Promise.all([loadAllPages('older'), loadAllPages('newer')]);
+  expect(getIds(getList().value?.items)).toEqual(getIds(history));
+});
+
+test('an edit reaches the oldest loaded page and keeps the identity of the other messages', async () => {
+  const { getList, loadAllPages } = await openList();
+  await loadAllPages('older');
+  const [newestMessage] = getList().value!.items;
+  await adminFirestore
+    .doc(`channels/${channelId}/messages/${history.at(-1)!.id}`)
+    .update({ text: 'Edited', updatedAt: FieldValue.serverTimestamp() });
+  await waitUntil(() => getList().value?.items.at(-1)?.text === 'Edited');
+  expect(getList().value?.items[0]).toBe(newestMessage);
+});
+
+test('an offline start shows the cached page, and confirms it after reconnecting', async () => {
+  const online = await openList();
+  const { items } = await waitUntil(() => online.getList().value ?? null);
+  online.stopStore();
+
+  const { getList, setOnline } = await openList(null, { storage: online.storage, isOnline: false });
+  await waitUntil(() => getList().error);
+  expect(getList()).toMatchObject({ isStale: true, value: { items } });
+  setOnline(true);
+  await waitUntil(() =>
+    expect(getList()).toMatchObject({ isStale: false, error: null, value: { items } }),
+  );
+});
+
+test('catches up on more changes than one listener window holds, without a gap', async () => {
+  const { getList, setOnline } = await openList();
+  const { items } = await waitUntil(() => getList().value ?? null);
+  setOnline(false);
+  const arrivals = buildHistory(260, Date.now() - DAY_MS);
+  await runWithoutTriggers(() => writeMessages(arrivals));
+  setOnline(true);
+  await waitUntil(() =>
+    expect(getIds(getList().value?.items)).toEqual(getIds([...arrivals, ...items])),
+  );
+});
