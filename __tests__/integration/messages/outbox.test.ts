@@ -96,12 +96,7 @@ test('the draft is cleared only after the message is stored, and keeps what was 
 
 test('a full device rejects the send and keeps the draft', async () => {
   const { store, storage, sendText, listUnsent } = await startDevice(sender);
-  const { setItem } = storage;
-  jest
-    .spyOn(storage, 'setItem')
-    .mockImplementation((key, value) =>
-      key.includes('/outbox/') ? Promise.reject(new Error('SQLITE_FULL')) : setItem(key, value),
-    );
+  storage.isFull = true;
   await expect(sendText(channelId, 'Hello')).rejects.toMatchObject({ code: 'storage_full' });
   expect(selectDraft(store.getState(), channelId).text).toBe('Hello');
   expect(listUnsent()).toEqual([]);

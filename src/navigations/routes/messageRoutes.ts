@@ -1,3 +1,11 @@
+import { ConversationScreen } from '../../screens/chats/ConversationScreen/ConversationScreen';
 import type { RouteDefinitions } from '../RouteDefinition';
 
-export const messageRoutes = {} satisfies Partial<RouteDefinitions>;
+export const messageRoutes = {
+  Conversation: {
+    component: ConversationScreen,
+    pane: 'detail',
+    isTabBarHidden: true,
+    link: { path: 'chats/:channelId/:messageId?', tab: 'ChatsTab' },
+  },
+} satisfies Partial<RouteDefinitions>;
