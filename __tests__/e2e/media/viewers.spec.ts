@@ -1,0 +1,84 @@
+import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
+import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
+import { expect, test, VIEWPORTS } from '../../support/browser';
+import { createGroupWithPost, getButton } from '../feed/feedHelpers';
+import { HTML_FILE } from './mediaFixtures';
+import { expectImageLoaded } from './mediaHelpers';
+
+test('photos swipe and zoom, and the bundled page renders each page of a PDF', async ({
+  openApp,
+}) => {
+  const { author, admin, post } = await createGroupWithPost('request');
+  const mislabelledFile = { ...HTML_FILE, name: 'Not a.pdf', mimeType: 'application/pdf' };
+  const attachments = await storeSampleAttachments(author.id, [
+    'sunrise',
+    'lake',
+    'trail',
+    'garden',
+    'books',
+    { pdf: 'Agenda' },
+    { file: mislabelledFile },
+  ]);
+  await storeFeedContent([{ ...post, attachments }]);
+  const page = await openApp(admin, { path: `/posts/${post.id}` });
+
+  await test.step('photo viewer', async () => {
+    await expect(getButton(page, 'Photo 3 of 5')).toHaveText('+2');
+    await expectImageLoaded(getButton(page, 'Photo 2 of 5'));
+    await getButton(page, 'Photo 2 of 5').click();
+    const photo = page.getByRole('img', { name: 'Photo', exact: true });
+    await expect(photo).toHaveJSProperty('naturalWidth', 1200);
+
+    await page.mouse.move(320, 360);
+    await page.mouse.down();
+    await page.mouse.move(20, 360, { steps: 10 });
+    await page.mouse.up();
+    await expect(page.getByRole('heading', { name: 'Photo 3 of 5' })).toBeVisible();
+    await getButton(page, 'Next photo').click();
+    await expect(page.getByRole('heading', { name: 'Photo 4 of 5' })).toBeVisible();
+
+    await page.mouse.dblclick(195, 450, { delay: 20 });
+    await expect
+      .poll(async () => (await photo.boundingBox())?.width)
+      .toBeGreaterThan(2 * VIEWPORTS.portrait.width);
+    await getButton(page, 'Previous photo').click();
+    await page.setViewportSize(VIEWPORTS.landscape);
+    await expect(page.getByRole('heading', { name: 'Photo 3 of 5' })).toBeVisible();
+    await expect(photo).toBeInViewport({ ratio: 0.99 });
+    await page.setViewportSize(VIEWPORTS.portrait);
+    await getButton(page, 'Back').click();
+  });
+
+  await test.step('PDF viewer', async () => {
+    const hostNames = new Set<string>();
+    page.on('request', (request) => hostNames.add(new URL(request.url()).hostname));
+    await getButton(page, 'Open Agenda.pdf').click();
+    await expect(page.getByText('Page 1 of 3')).toBeVisible();
+    const frame = page.frameLocator('iframe[title="Agenda.pdf"]');
+    for (const [index, heading] of [
+      'Order of the evening',
+      'Plans for the year',
+      'Where the money goes',
+    ].entries()) {
+      const pdfPage = frame.getByRole('region').nth(index);
+      await pdfPage.evaluate((element) => element.scrollIntoView());
+      await expect(pdfPage).toContainText(heading);
+      const readBannerColor = () =>
+        pdfPage
+          .locator('canvas')
+          .evaluate((canvas: HTMLCanvasElement) =>
+            canvas.getContext('2d')?.getImageData(5, 5, 1, 1).data.join(),
+          );
+      await expect.poll(readBannerColor).toBe('28,18,130,255');
+    }
+    await expect(page.getByText('Page 3 of 3')).toBeVisible();
+    expect(
+      [...hostNames].filter((hostName) => !['', 'localhost', '127.0.0.1'].includes(hostName)),
+    ).toEqual([]);
+    await getButton(page, 'Back').click();
+
+    await getButton(page, 'Open Not a.pdf').click();
+    await expect(page.getByRole('alert')).toContainText('This PDF couldn’t be shown');
+    await expect(page.locator('iframe')).toHaveCount(0);
+  });
+});
