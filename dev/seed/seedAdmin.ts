@@ -1,5 +1,105 @@
+import { DAY_MS, getDirectChannelId, getMessagePath, HOUR_MS, type AuditAction } from '@clubroom/domain';
+import { sortBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { updateChannel } from '../../functions/src/chats/updateChannel';
+import { adminFirestore } from '../emulators/adminContext';
+import { TEST_LOGINS } from '../testLogins/testLogins';
+import { buildMessage } from './buildMessage';
 import type { SeedData } from './SeedData';
+import { createTestMember, type TestMember } from './testMembers';
+import { writeDocuments, type DocumentEntry } from './writeDocuments';
+import { writeMessages } from './writeMessages';
 
-export function seedAdmin(_seedData: SeedData): Promise<void> {
-  return Promise.resolve();
+const INVITED_NAMES = ['Abel Brandt', 'Carmen Duarte', 'Edith Walsh', 'Hugo Marchand', 'Ines Kovač', 'Walter Finch'];
+
+function getPastDate(ageMs: number): Date {
+  return new Date(Date.now() - ageMs);
+}
+
+function getSampleEmail(name: string): string {
+  return `${name.split(' ', 1).join().toLowerCase()}@example.org`;
+}
+
+function createMember(displayName: string, overrides: Partial<TestMember> = {}): Promise<TestMember> {
+  const joinedAt = Date.now() - 400 * DAY_MS;
+  return createTestMember({ displayName, email: getSampleEmail(displayName), joinedAt, ...overrides });
+}
+
+function createRosterEntries(members: TestMember[]): DocumentEntry[] {
+  const entries = [
+    ...sortBy(members, ['joinedAt']).map(({ id, email, displayName }) => ({
+      email,
+      name: displayName,
+      memberId: id,
+      memberSince: null,
+    })),
+    ...INVITED_NAMES.map((name, index) => ({
+      email: getSampleEmail(name),
+      name,
+      memberId: null,
+      memberSince: `${2010 + 3 * index}-04-15`,
+    })),
+  ];
+  return entries.map((entry, index) => [
+    `rosterEntries/${entry.memberId ?? randomUUID()}`,
+    { ...entry, membershipNumber: String(101 + index).padStart(5, '0'), updatedAt: new Date() },
+  ]);
+}
+
+async function createReports(author: TestMember, reporter: TestMember): Promise<DocumentEntry[]> {
+  const message = buildMessage({
+    channelId: getDirectChannelId(author.id, reporter.id),
+    senderId: author.id,
+    text: 'Members only: double your savings in 30 days. Send me your bank details today to reserve a place.',
+    createdAt: Date.now() - 6 * HOUR_MS,
+  });
+  await writeMessages([message]);
+  await updateChannel(adminFirestore, message.channelId, message.createdAt);
+  const reports = [
+    {
+      documentPath: getMessagePath(message.channelId, message.id),
+      reporterId: reporter.id,
+      reason: 'spam',
+      details: 'We have never met. Two friends got the same message.',
+      text: message.text,
+      createdAt: getPastDate(5 * HOUR_MS),
+    },
+    {
+      documentPath: `members/${author.id}`,
+      reporterId: TEST_LOGINS.groupAdmin.id,
+      reason: 'impersonation',
+      details: 'He is not our treasurer.',
+      text: `${author.displayName}\n${author.bio}`,
+      createdAt: getPastDate(2 * HOUR_MS),
+    },
+  ];
+  return reports.map((report) => [`reports/${randomUUID()}`, { ...report, authorId: author.id, attachments: [] }]);
+}
+
+function createDeletionRequest({ id }: TestMember, ageDays: number, shouldDeleteContent: boolean): DocumentEntry {
+  const deletionRequestedAt = getPastDate(ageDays * DAY_MS);
+  return [`deletionRequests/${id}`, { deletionRequestedAt, shouldDeleteContent, startedAt: null }];
+}
+
+function createAuditEntry(action: AuditAction, targetId: string | null, ageDays: number): DocumentEntry {
+  const createdAt = getPastDate(ageDays * DAY_MS);
+  const actorId = TEST_LOGINS.organizationAdmin.id;
+  return [`auditEntries/${randomUUID()}`, { groupId: null, actorId, action, targetId, createdAt, updatedAt: createdAt }];
+}
+
+export async function seedAdmin({ members }: SeedData): Promise<void> {
+  const reported = await createMember('Victor Sterling', { bio: 'Official treasurer. Ask me about investments.' });
+  const suspended = await createMember('Barry Quill', { status: 'suspended' });
+  const firstRequester = await createMember('Paula Winter');
+  const secondRequester = await createMember('Jonas Hale');
+  await writeDocuments([
+    ...createRosterEntries([...members, reported, suspended, firstRequester, secondRequester]),
+    ...(await createReports(reported, secondRequester)),
+    createDeletionRequest(firstRequester, 26, false),
+    createDeletionRequest(secondRequester, 3, true),
+    createAuditEntry('roster_imported', null, 21),
+    createAuditEntry('company_badge_assigned', TEST_LOGINS.company.id, 14),
+    createAuditEntry('member_suspended', suspended.id, 4),
+    createAuditEntry('sign_up_opened', null, 1),
+  ]);
 }

@@ -1,0 +1,81 @@
+import type { AccessLevel, CallableInput, CallableName } from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
+
+export const GROUP_ID = randomUUID();
+export const GROUP_NAME = `Group ${GROUP_ID}`;
+export const POST_ID = randomUUID();
+
+type CallableCases = {
+  [TName in CallableName]: {
+    /** Stated here again, so that weakening a contract fails the test. */
+    role: AccessLevel | 'groupAdmin';
+    input: CallableInput<TName>;
+  };
+};
+
+const id = randomUUID();
+const groupId = GROUP_ID;
+const email = `${id}@example.org`;
+const documentPath = `posts/${POST_ID}`;
+const rosterFile = { text: email, dateOrder: 'dayFirst' } as const;
+const challengeResponse = { challengeId: id, responseJson: '{}' };
+const groupDetails = { name: GROUP_NAME, description: 'Description' };
+
+/** The role that each callable requires, and a well-formed input with every field set. */
+export const CALLABLE_CASES: CallableCases = {
+  requestSignInCode: { role: 'public', input: { email } },
+  verifySignInCode: { role: 'public', input: { email, code: '12345678' } },
+  startPasskeySignIn: { role: 'public', input: {} },
+  verifyPasskeySignIn: { role: 'public', input: challengeResponse },
+  unregisterDeviceToken: { role: 'public', input: { token: id, memberId: id } },
+
+  saveProfile: {
+    role: 'onboarding',
+    input: { displayName: 'Ada', photoUrl: `fake://avatars/${id}/${id}`, bio: 'Bio', joinYear: 2020, hasAcceptedTerms: true },
+  },
+  createUploadUrl: { role: 'onboarding', input: { namespace: 'uploads', mime: 'image/jpeg', sizeBytes: 1 } },
+
+  startPasskeyRegistration: { role: 'active', input: {} },
+  verifyPasskeyRegistration: { role: 'active', input: { ...challengeResponse, platform: 'ios' } },
+  listPasskeys: { role: 'active', input: {} },
+  removePasskey: { role: 'active', input: { passkeyId: 'a'.repeat(64) } },
+  registerDeviceToken: { role: 'active', input: { token: id, platform: 'ios' } },
+  createDownloadUrls: { role: 'active', input: { documentPaths: [documentPath], urls: ['fake://key'] } },
+  joinGroup: { role: 'active', input: { groupId, requestNote: 'Note' } },
+  withdrawGroupRequest: { role: 'active', input: { groupId } },
+  leaveGroup: { role: 'active', input: { groupId, successorId: id } },
+  reportContent: { role: 'active', input: { documentPath, reason: 'spam', details: 'Details' } },
+  requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },
+  cancelDeletion: { role: 'active', input: {} },
+
+  updateGroup: {
+    role: 'groupAdmin',
+    input: { groupId, ...groupDetails, visibilityChange: { from: 'public', to: 'hidden' } },
+  },
+  deleteGroup: { role: 'groupAdmin', input: { groupId, typedName: GROUP_NAME } },
+  manageGroupMembers: { role: 'groupAdmin', input: { groupId, action: 'ban', memberIds: [id], successorId: id } },
+  removeContent: { role: 'groupAdmin', input: { documentPath } },
+
+  createGroup: {
+    role: 'organizationAdmin',
+    input: { ...groupDetails, visibility: 'public', adminIds: [id], idempotencyKey: id },
+  },
+  listRosterEntries: { role: 'organizationAdmin', input: {} },
+  saveRosterEntry: {
+    role: 'organizationAdmin',
+    input: { entryId: id, email, name: 'Ada', memberSince: '2019-03-25', membershipNumber: '007' },
+  },
+  removeRosterEntries: { role: 'organizationAdmin', input: { entryIds: [id] } },
+  previewRosterImport: { role: 'organizationAdmin', input: rosterFile },
+  importRoster: { role: 'organizationAdmin', input: rosterFile },
+  exportRoster: { role: 'organizationAdmin', input: {} },
+  setSignUpPolicy: { role: 'organizationAdmin', input: { signUpPolicy: 'open' } },
+  setMemberBadge: { role: 'organizationAdmin', input: { memberId: id, badge: 'admin', isAssigned: true } },
+  suspendMembers: { role: 'organizationAdmin', input: { memberIds: [id] } },
+  reinstateMember: { role: 'organizationAdmin', input: { memberId: id } },
+  resolveReport: {
+    role: 'organizationAdmin',
+    input: { reportId: id, shouldRemoveContent: true, shouldSuspendAuthor: true },
+  },
+  completeDeletion: { role: 'organizationAdmin', input: { memberId: id } },
+};
