@@ -1,4 +1,10 @@
-import { DAY_MS, getDirectChannelId, getMessagePath, HOUR_MS, type AuditAction } from '@clubroom/domain';
+import {
+  DAY_MS,
+  getDirectChannelId,
+  getMessagePath,
+  HOUR_MS,
+  type AuditAction,
+} from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { updateChannel } from '../../functions/src/chats/updateChannel';
@@ -10,7 +16,14 @@ import { createTestMember, type TestMember } from './testMembers';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
 import { writeMessages } from './writeMessages';
 
-const INVITED_NAMES = ['Abel Brandt', 'Carmen Duarte', 'Edith Walsh', 'Hugo Marchand', 'Ines Kovač', 'Walter Finch'];
+const INVITED_NAMES = [
+  'Abel Brandt',
+  'Carmen Duarte',
+  'Edith Walsh',
+  'Hugo Marchand',
+  'Ines Kovač',
+  'Walter Finch',
+];
 
 function getPastDate(ageMs: number): Date {
   return new Date(Date.now() - ageMs);
@@ -20,9 +33,17 @@ function getSampleEmail(name: string): string {
   return `${name.split(' ', 1).join().toLowerCase()}@example.org`;
 }
 
-function createMember(displayName: string, overrides: Partial<TestMember> = {}): Promise<TestMember> {
+function createMember(
+  displayName: string,
+  overrides: Partial<TestMember> = {},
+): Promise<TestMember> {
   const joinedAt = Date.now() - 400 * DAY_MS;
-  return createTestMember({ displayName, email: getSampleEmail(displayName), joinedAt, ...overrides });
+  return createTestMember({
+    displayName,
+    email: getSampleEmail(displayName),
+    joinedAt,
+    ...overrides,
+  });
 }
 
 function createRosterEntries(members: TestMember[]): DocumentEntry[] {
@@ -73,22 +94,38 @@ async function createReports(author: TestMember, reporter: TestMember): Promise<
       createdAt: getPastDate(2 * HOUR_MS),
     },
   ];
-  return reports.map((report) => [`reports/${randomUUID()}`, { ...report, authorId: author.id, attachments: [] }]);
+  return reports.map((report) => [
+    `reports/${randomUUID()}`,
+    { ...report, authorId: author.id, attachments: [] },
+  ]);
 }
 
-function createDeletionRequest({ id }: TestMember, ageDays: number, shouldDeleteContent: boolean): DocumentEntry {
+function createDeletionRequest(
+  { id }: TestMember,
+  ageDays: number,
+  shouldDeleteContent: boolean,
+): DocumentEntry {
   const deletionRequestedAt = getPastDate(ageDays * DAY_MS);
   return [`deletionRequests/${id}`, { deletionRequestedAt, shouldDeleteContent, startedAt: null }];
 }
 
-function createAuditEntry(action: AuditAction, targetId: string | null, ageDays: number): DocumentEntry {
+function createAuditEntry(
+  action: AuditAction,
+  targetId: string | null,
+  ageDays: number,
+): DocumentEntry {
   const createdAt = getPastDate(ageDays * DAY_MS);
   const actorId = TEST_LOGINS.organizationAdmin.id;
-  return [`auditEntries/${randomUUID()}`, { groupId: null, actorId, action, targetId, createdAt, updatedAt: createdAt }];
+  return [
+    `auditEntries/${randomUUID()}`,
+    { groupId: null, actorId, action, targetId, createdAt, updatedAt: createdAt },
+  ];
 }
 
 export async function seedAdmin({ members }: SeedData): Promise<void> {
-  const reported = await createMember('Victor Sterling', { bio: 'Official treasurer. Ask me about investments.' });
+  const reported = await createMember('Victor Sterling', {
+    bio: 'Official treasurer. Ask me about investments.',
+  });
   const suspended = await createMember('Barry Quill', { status: 'suspended' });
   const firstRequester = await createMember('Paula Winter');
   const secondRequester = await createMember('Jonas Hale');

@@ -12,7 +12,10 @@ export const createAdmin = () => createCaller({ isOrganizationAdmin: true });
 
 /** Demotes the admins of earlier tests, which share the organization. */
 export async function createSoleAdmin() {
-  const { docs } = await adminFirestore.collection('accounts').where('isOrganizationAdmin', '==', true).get();
+  const { docs } = await adminFirestore
+    .collection('accounts')
+    .where('isOrganizationAdmin', '==', true)
+    .get();
   await Promise.all(docs.map(({ ref }) => ref.update({ isOrganizationAdmin: false })));
   return createAdmin();
 }
@@ -28,7 +31,10 @@ export async function readData(path: string) {
 }
 
 export async function readAuditActions(actorId: string) {
-  const { docs } = await adminFirestore.collection('auditEntries').where('actorId', '==', actorId).get();
+  const { docs } = await adminFirestore
+    .collection('auditEntries')
+    .where('actorId', '==', actorId)
+    .get();
   return docs
     .filter((entry) => entry.get('groupId') === null)
     .sort((left, right) => left.createTime.toMillis() - right.createTime.toMillis())

@@ -6,38 +6,68 @@ import { deleteRemovedAttachments } from '../../../functions/src/media/deleteRem
 import { buildMessage } from '../../builders/message';
 import { adminFirestore, functionsContext } from '../../support/admin';
 import { listObjectKeys, readPushes } from '../../support/devServer';
-import { createAdmin, createCaller, expectErrorCode, readAuditActions, readData, registerDevice } from './adminHelpers';
+import {
+  createAdmin,
+  createCaller,
+  expectErrorCode,
+  readAuditActions,
+  readData,
+  registerDevice,
+} from './adminHelpers';
 
 const FORM = { reason: 'harassment', details: 'The third time this week' } as const;
 const DISMISSAL = { shouldRemoveContent: false, shouldSuspendAuthor: false };
 
 /** The author is an admin too, who must not learn of a report about them. */
 async function createDirectMessage({ hasPhoto = false } = {}) {
-  const [admin, author, reporter] = await Promise.all([createAdmin(), createAdmin(), createCaller()]);
+  const [admin, author, reporter] = await Promise.all([
+    createAdmin(),
+    createAdmin(),
+    createCaller(),
+  ]);
   const message: Message = buildMessage({
     channelId: getDirectChannelId(author.id, reporter.id),
     senderId: author.id,
     attachments: await storeSampleAttachments(author.id, hasPhoto ? ['lake'] : []),
   });
   await writeMessages([message]);
-  return { admin, author, reporter, message, documentPath: getMessagePath(message.channelId, message.id) };
+  return {
+    admin,
+    author,
+    reporter,
+    message,
+    documentPath: getMessagePath(message.channelId, message.id),
+  };
 }
 
 async function readReportIds(documentPath: string) {
-  const { docs } = await adminFirestore.collection('reports').where('documentPath', '==', documentPath).get();
+  const { docs } = await adminFirestore
+    .collection('reports')
+    .where('documentPath', '==', documentPath)
+    .get();
   return docs.map(({ id }) => id);
 }
 
 test('a report copies the content once and notifies every admin but its author', async () => {
   const { admin, author, reporter, message, documentPath } = await createDirectMessage();
-  const [adminToken, authorToken] = await Promise.all([registerDevice(admin), registerDevice(author)]);
+  const [adminToken, authorToken] = await Promise.all([
+    registerDevice(admin),
+    registerDevice(author),
+  ]);
   await reporter.call('reportContent', { ...FORM, documentPath });
   await reporter.call('reportContent', { ...FORM, documentPath });
 
   const [reportId = '', ...otherIds] = await readReportIds(documentPath);
   expect(otherIds).toEqual([]);
-  expect(await readData(`reports/${reportId}`)).toMatchObject({ ...FORM, text: message.text, authorId: author.id, reporterId: reporter.id });
-  expect(await readPushes(adminToken)).toMatchObject([{ body: 'A member reported a message.', target: { type: 'reports' } }]);
+  expect(await readData(`reports/${reportId}`)).toMatchObject({
+    ...FORM,
+    text: message.text,
+    authorId: author.id,
+    reporterId: reporter.id,
+  });
+  expect(await readPushes(adminToken)).toMatchObject([
+    { body: 'A member reported a message.', target: { type: 'reports' } },
+  ]);
   expect(await readPushes(authorToken)).toEqual([]);
   await expectErrorCode(author.call('resolveReport', { ...DISMISSAL, reportId }), 'not_found');
 
@@ -58,7 +88,11 @@ test('removing the content and suspending its author resolves all of its reports
   await reporter.call('reportContent', { ...FORM, documentPath });
   await reporter.call('reportContent', { ...FORM, reason: 'spam', documentPath });
   const [reportId = ''] = await readReportIds(documentPath);
-  await admin.call('resolveReport', { reportId, shouldRemoveContent: true, shouldSuspendAuthor: true });
+  await admin.call('resolveReport', {
+    reportId,
+    shouldRemoveContent: true,
+    shouldSuspendAuthor: true,
+  });
 
   expect(await readData(documentPath)).toMatchObject({ text: '', deletedAt: expect.anything() });
   expect(await readData(`accounts/${author.id}`)).toMatchObject({ status: 'suspended' });
@@ -67,7 +101,9 @@ test('removing the content and suspending its author resolves all of its reports
 });
 
 test('a reported photo outlives its deletion by the author until the report is resolved', async () => {
-  const { admin, author, reporter, message, documentPath } = await createDirectMessage({ hasPhoto: true });
+  const { admin, author, reporter, message, documentPath } = await createDirectMessage({
+    hasPhoto: true,
+  });
   await reporter.call('reportContent', { ...FORM, documentPath });
   await adminFirestore.doc(documentPath).update(createRemovalFields());
   await deleteRemovedAttachments(functionsContext, author.id, message.attachments, []);
@@ -79,7 +115,10 @@ test('a reported photo outlives its deletion by the author until the report is r
 });
 
 test('removing a reported profile clears its bio and photo', async () => {
-  const [admin, author] = await Promise.all([createAdmin(), createCaller({ bio: 'Cheap watches' })]);
+  const [admin, author] = await Promise.all([
+    createAdmin(),
+    createCaller({ bio: 'Cheap watches' }),
+  ]);
   const documentPath = `members/${author.id}`;
   const photoUrl = await storeSampleAvatar(author.id, 1);
   await adminFirestore.doc(documentPath).update({ photoUrl });

@@ -1,7 +1,15 @@
 import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { readPushes } from '../../support/devServer';
-import { createAdmin, createCaller, createSoleAdmin, expectErrorCode, readAuditActions, readData, registerDevice } from './adminHelpers';
+import {
+  createAdmin,
+  createCaller,
+  createSoleAdmin,
+  expectErrorCode,
+  readAuditActions,
+  readData,
+  registerDevice,
+} from './adminHelpers';
 
 describe('badges', () => {
   test('the Admin badge grants and revokes the role at once, and leaves other badges', async () => {
@@ -22,10 +30,16 @@ describe('badges', () => {
     ]);
   });
 
-  test.each(['onboarding', 'suspended'] as const)('an account that is %s gets none', async (status) => {
-    const [admin, { id }] = await Promise.all([createAdmin(), createTestMember({ status })]);
-    await expectErrorCode(admin.call('setMemberBadge', { memberId: id, badge: 'admin', isAssigned: true }), 'account_not_active');
-  });
+  test.each(['onboarding', 'suspended'] as const)(
+    'an account that is %s gets none',
+    async (status) => {
+      const [admin, { id }] = await Promise.all([createAdmin(), createTestMember({ status })]);
+      await expectErrorCode(
+        admin.call('setMemberBadge', { memberId: id, badge: 'admin', isAssigned: true }),
+        'account_not_active',
+      );
+    },
+  );
 });
 
 describe('the last organization admin', () => {
@@ -34,7 +48,10 @@ describe('the last organization admin', () => {
     await createTestMember({ isOrganizationAdmin: true, status: 'suspended' });
     await (await createAdmin()).call('requestDeletion', { shouldDeleteContent: false });
 
-    await expectErrorCode(call('setMemberBadge', { memberId: id, badge: 'admin', isAssigned: false }), 'last_admin');
+    await expectErrorCode(
+      call('setMemberBadge', { memberId: id, badge: 'admin', isAssigned: false }),
+      'last_admin',
+    );
     await expectErrorCode(call('suspendMembers', { memberIds: [id] }), 'last_admin');
     await expectErrorCode(call('removeRosterEntries', { entryIds: [id] }), 'last_admin');
     await expectErrorCode(call('requestDeletion', { shouldDeleteContent: false }), 'last_admin');
@@ -49,7 +66,9 @@ describe('the last organization admin', () => {
       second.call('suspendMembers', { memberIds: [first.id] }),
     ]);
     const accounts = await Promise.all([first, second].map(({ id }) => readData(`accounts/${id}`)));
-    expect(accounts.filter((account) => account?.isOrganizationAdmin && account.status === 'active')).toHaveLength(1);
+    expect(
+      accounts.filter((account) => account?.isOrganizationAdmin && account.status === 'active'),
+    ).toHaveLength(1);
   });
 });
 
@@ -61,8 +80,13 @@ describe('suspension', () => {
     await admin.call('suspendMembers', { memberIds: [member.id] });
 
     await expect(getDoc(settingsReference)).rejects.toMatchObject({ code: 'permission-denied' });
-    await expect(setDoc(settingsReference, {})).rejects.toMatchObject({ code: 'permission-denied' });
-    const tokens = await adminFirestore.collection('deviceTokens').where('memberId', '==', member.id).get();
+    await expect(setDoc(settingsReference, {})).rejects.toMatchObject({
+      code: 'permission-denied',
+    });
+    const tokens = await adminFirestore
+      .collection('deviceTokens')
+      .where('memberId', '==', member.id)
+      .get();
     expect(tokens.size).toBe(0);
     expect(await readData(`members/${member.id}`)).toMatchObject({ status: 'inactive' });
 
@@ -73,7 +97,10 @@ describe('suspension', () => {
   });
 
   test('a member without a profile returns to onboarding', async () => {
-    const [admin, { id }] = await Promise.all([createAdmin(), createTestMember({ status: 'onboarding' })]);
+    const [admin, { id }] = await Promise.all([
+      createAdmin(),
+      createTestMember({ status: 'onboarding' }),
+    ]);
     await admin.call('suspendMembers', { memberIds: [id] });
     await admin.call('reinstateMember', { memberId: id });
     expect(await readData(`accounts/${id}`)).toMatchObject({ status: 'onboarding' });
@@ -81,7 +108,11 @@ describe('suspension', () => {
   });
 
   test("of a group's only admin promotes and notifies a successor", async () => {
-    const [admin, groupAdmin, successor] = await Promise.all([createAdmin(), createTestMember(), createCaller()]);
+    const [admin, groupAdmin, successor] = await Promise.all([
+      createAdmin(),
+      createTestMember(),
+      createCaller(),
+    ]);
     const group = await createTestGroup({ admins: [groupAdmin], members: [successor] });
     const token = await registerDevice(successor);
     await admin.call('suspendMembers', { memberIds: [groupAdmin.id] });

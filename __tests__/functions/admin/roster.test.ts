@@ -6,7 +6,10 @@ import { adminFirestore, createTestMember } from '../../support/admin';
 import { readMails } from '../../support/devServer';
 import { createAdmin, expectErrorCode, readAuditActions, readData } from './adminHelpers';
 
-const createFile = (...rows: string[]) => ({ text: ['email,name,joined,member id', ...rows].join('\n'), dateOrder: null });
+const createFile = (...rows: string[]) => ({
+  text: ['email,name,joined,member id', ...rows].join('\n'),
+  dateOrder: null,
+});
 const createEmail = () => buildRosterFields().email;
 
 describe('entries', () => {
@@ -17,21 +20,36 @@ describe('entries', () => {
     await admin.call('saveRosterEntry', { ...fields, entryId: entry.id });
 
     expect(await admin.call('listRosterEntries', {})).toContainEqual({ ...entry, ...fields });
-    await expectErrorCode(admin.call('saveRosterEntry', { ...buildRosterFields(), entryId: member.id }), 'email_locked');
-    expect(await readAuditActions(admin.id)).toEqual(['roster_entry_added', 'roster_entry_changed']);
+    await expectErrorCode(
+      admin.call('saveRosterEntry', { ...buildRosterFields(), entryId: member.id }),
+      'email_locked',
+    );
+    expect(await readAuditActions(admin.id)).toEqual([
+      'roster_entry_added',
+      'roster_entry_changed',
+    ]);
   });
 
   test('addresses and membership numbers are unique', async () => {
     const admin = await createAdmin();
     const input = { ...buildRosterFields({ membershipNumber: randomUUID() }), entryId: null };
     await admin.call('saveRosterEntry', input);
-    await expectErrorCode(admin.call('saveRosterEntry', { ...input, email: ` ${input.email.toUpperCase()}` }), 'email_in_use');
-    await expectErrorCode(admin.call('saveRosterEntry', { ...input, email: createEmail() }), 'membership_number_in_use');
+    await expectErrorCode(
+      admin.call('saveRosterEntry', { ...input, email: ` ${input.email.toUpperCase()}` }),
+      'email_in_use',
+    );
+    await expectErrorCode(
+      admin.call('saveRosterEntry', { ...input, email: createEmail() }),
+      'membership_number_in_use',
+    );
   });
 
   test('a corrected member-since date reaches the profile', async () => {
     const [admin, { id, email }] = await Promise.all([createAdmin(), createTestMember()]);
-    await admin.call('saveRosterEntry', { ...buildRosterFields({ email, memberSince: '1998-05-01' }), entryId: id });
+    await admin.call('saveRosterEntry', {
+      ...buildRosterFields({ email, memberSince: '1998-05-01' }),
+      entryId: id,
+    });
     expect((await readData(`members/${id}`))?.joinedAt.toMillis()).toBe(Date.UTC(1998, 4, 1));
   });
 
@@ -41,7 +59,10 @@ describe('entries', () => {
     expect(await readData(`accounts/${id}`)).toMatchObject({ status: 'suspended' });
     await expectErrorCode(admin.call('reinstateMember', { memberId: id }), 'roster_entry_required');
 
-    const entry = await admin.call('saveRosterEntry', { ...buildRosterFields({ email }), entryId: null });
+    const entry = await admin.call('saveRosterEntry', {
+      ...buildRosterFields({ email }),
+      entryId: null,
+    });
     expect(entry).toMatchObject({ memberId: id, isSuspended: true });
     await admin.call('reinstateMember', { memberId: id });
     expect(await readData(`accounts/${id}`)).toMatchObject({ status: 'active' });
@@ -49,7 +70,10 @@ describe('entries', () => {
 
   test('the sign-up policy decides whether an unlisted address gets a code', async () => {
     const admin = await createAdmin();
-    for (const [signUpPolicy, expectedMailCount] of [['open', 1], ['roster', 0]] as const) {
+    for (const [signUpPolicy, expectedMailCount] of [
+      ['open', 1],
+      ['roster', 0],
+    ] as const) {
       const email = createEmail();
       await admin.call('setSignUpPolicy', { signUpPolicy });
       await admin.call('requestSignInCode', { email });
@@ -63,7 +87,11 @@ describe('entries', () => {
 describe('import', () => {
   test('previews without writing, applies the preview, and changes nothing the second time', async () => {
     const [admin, changed, locked, mistyped, absent] = await Promise.all([
-      createAdmin(), createTestMember(), createTestMember(), createTestMember(), createTestMember(),
+      createAdmin(),
+      createTestMember(),
+      createTestMember(),
+      createTestMember(),
+      createTestMember(),
     ]);
     await adminFirestore.doc(`rosterEntries/${locked.id}`).update({ membershipNumber: locked.id });
     const newEmail = createEmail();
@@ -77,14 +105,23 @@ describe('import', () => {
     const preview = await admin.call('previewRosterImport', file);
     expect(preview).toMatchObject({
       additions: [{ rowNumber: 2, after: { email: newEmail } }],
-      changes: [{ rowNumber: 3, before: { memberSince: null }, after: { memberSince: '2001-02-03' } }],
-      errors: [{ rowNumber: 4, code: 'email_locked' }, { rowNumber: 5, code: 'invalid_date' }],
+      changes: [
+        { rowNumber: 3, before: { memberSince: null }, after: { memberSince: '2001-02-03' } },
+      ],
+      errors: [
+        { rowNumber: 4, code: 'email_locked' },
+        { rowNumber: 5, code: 'invalid_date' },
+      ],
     });
     const absentIds = preview.absentEntries.map(({ memberId }) => memberId);
-    expect([admin, changed, locked, mistyped, absent].filter(({ id }) => absentIds.includes(id))).toEqual([absent]);
+    expect(
+      [admin, changed, locked, mistyped, absent].filter(({ id }) => absentIds.includes(id)),
+    ).toEqual([absent]);
 
     expect(await admin.call('importRoster', file)).toEqual({ addedCount: 1, changedCount: 1 });
-    expect((await readData(`members/${changed.id}`))?.joinedAt.toMillis()).toBe(Date.UTC(2001, 1, 3));
+    expect((await readData(`members/${changed.id}`))?.joinedAt.toMillis()).toBe(
+      Date.UTC(2001, 1, 3),
+    );
     expect(await readData(`rosterEntries/${locked.id}`)).toMatchObject({ email: locked.email });
     expect(await readData(`accounts/${absent.id}`)).toMatchObject({ status: 'active' });
     expect(await admin.call('importRoster', file)).toEqual({ addedCount: 0, changedCount: 0 });

@@ -31,16 +31,28 @@ export const CALLABLE_CASES: CallableCases = {
 
   saveProfile: {
     role: 'onboarding',
-    input: { displayName: 'Ada', photoUrl: `fake://avatars/${id}/${id}`, bio: 'Bio', joinYear: 2020, hasAcceptedTerms: true },
+    input: {
+      displayName: 'Ada',
+      photoUrl: `fake://avatars/${id}/${id}`,
+      bio: 'Bio',
+      joinYear: 2020,
+      hasAcceptedTerms: true,
+    },
   },
-  createUploadUrl: { role: 'onboarding', input: { namespace: 'uploads', mime: 'image/jpeg', sizeBytes: 1 } },
+  createUploadUrl: {
+    role: 'onboarding',
+    input: { namespace: 'uploads', mime: 'image/jpeg', sizeBytes: 1 },
+  },
 
   startPasskeyRegistration: { role: 'active', input: {} },
   verifyPasskeyRegistration: { role: 'active', input: { ...challengeResponse, platform: 'ios' } },
   listPasskeys: { role: 'active', input: {} },
   removePasskey: { role: 'active', input: { passkeyId: 'a'.repeat(64) } },
   registerDeviceToken: { role: 'active', input: { token: id, platform: 'ios' } },
-  createDownloadUrls: { role: 'active', input: { documentPaths: [documentPath], urls: ['fake://key'] } },
+  createDownloadUrls: {
+    role: 'active',
+    input: { documentPaths: [documentPath], urls: ['fake://key'] },
+  },
   joinGroup: { role: 'active', input: { groupId, requestNote: 'Note' } },
   withdrawGroupRequest: { role: 'active', input: { groupId } },
   leaveGroup: { role: 'active', input: { groupId, successorId: id } },
@@ -53,7 +65,10 @@ export const CALLABLE_CASES: CallableCases = {
     input: { groupId, ...groupDetails, visibilityChange: { from: 'public', to: 'hidden' } },
   },
   deleteGroup: { role: 'groupAdmin', input: { groupId, typedName: GROUP_NAME } },
-  manageGroupMembers: { role: 'groupAdmin', input: { groupId, action: 'ban', memberIds: [id], successorId: id } },
+  manageGroupMembers: {
+    role: 'groupAdmin',
+    input: { groupId, action: 'ban', memberIds: [id], successorId: id },
+  },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 
   createGroup: {
@@ -70,7 +85,10 @@ export const CALLABLE_CASES: CallableCases = {
   importRoster: { role: 'organizationAdmin', input: rosterFile },
   exportRoster: { role: 'organizationAdmin', input: {} },
   setSignUpPolicy: { role: 'organizationAdmin', input: { signUpPolicy: 'open' } },
-  setMemberBadge: { role: 'organizationAdmin', input: { memberId: id, badge: 'admin', isAssigned: true } },
+  setMemberBadge: {
+    role: 'organizationAdmin',
+    input: { memberId: id, badge: 'admin', isAssigned: true },
+  },
   suspendMembers: { role: 'organizationAdmin', input: { memberIds: [id] } },
   reinstateMember: { role: 'organizationAdmin', input: { memberId: id } },
   resolveReport: {

@@ -1,4 +1,10 @@
-import { callableContracts, MAX_BULK_MEMBER_COUNT, MAX_ROSTER_FILE_SIZE_BYTES, MAX_TEXT_LENGTH, type CallableName } from '@clubroom/domain';
+import {
+  callableContracts,
+  MAX_BULK_MEMBER_COUNT,
+  MAX_ROSTER_FILE_SIZE_BYTES,
+  MAX_TEXT_LENGTH,
+  type CallableName,
+} from '@clubroom/domain';
 import { isPlainObject } from 'es-toolkit';
 import { httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
@@ -12,26 +18,51 @@ import { CALLABLE_CASES, GROUP_ID, GROUP_NAME, POST_ID } from './callableCases';
 
 const CALLABLE_NAMES = Object.keys(CALLABLE_CASES) as CallableName[];
 /** The fields whose limit is above `MAX_TEXT_LENGTH`. */
-const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = { '.text': MAX_ROSTER_FILE_SIZE_BYTES, '.responseJson': 20_000 };
+const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = {
+  '.text': MAX_ROSTER_FILE_SIZE_BYTES,
+  '.responseJson': 20_000,
+};
 const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|^code_malformed$/;
 
 const callableExportSchema = z.object({ callableTrigger: z.object({}) });
 const rejectionSchema = z.object({ details: z.object({ code: z.string() }) });
 
-let clients: Record<'signedOut' | 'suspended' | 'onboarding' | 'member' | 'groupAdmin' | 'admin', TestClient>;
+let clients: Record<
+  'signedOut' | 'suspended' | 'onboarding' | 'member' | 'groupAdmin' | 'admin',
+  TestClient
+>;
 
 beforeAll(async () => {
   const [suspended, onboarding, member, groupAdmin, admin] = await Promise.all([
-    createAdmin(), createCaller({ status: 'onboarding' }), createCaller(), createCaller(), createAdmin(),
+    createAdmin(),
+    createCaller({ status: 'onboarding' }),
+    createCaller(),
+    createCaller(),
+    createAdmin(),
   ]);
-  await createTestGroup({ id: GROUP_ID, name: GROUP_NAME, admins: [suspended, groupAdmin, admin], members: [member] });
+  await createTestGroup({
+    id: GROUP_ID,
+    name: GROUP_NAME,
+    admins: [suspended, groupAdmin, admin],
+    members: [member],
+  });
   await storeFeedContent([buildPost({ id: POST_ID, groupId: GROUP_ID, authorId: groupAdmin.id })]);
   await adminFirestore.doc(`accounts/${suspended.id}`).update({ status: 'suspended' });
-  clients = { signedOut: await createTestClient(), suspended, onboarding, member, groupAdmin, admin };
+  clients = {
+    signedOut: await createTestClient(),
+    suspended,
+    onboarding,
+    member,
+    groupAdmin,
+    admin,
+  };
 });
 
 function getErrorCode(client: TestClient, name: CallableName, input: unknown) {
-  return httpsCallable(client.functions, name)(input).then(
+  return httpsCallable(
+    client.functions,
+    name,
+  )(input).then(
     () => 'accepted',
     (error: unknown) => rejectionSchema.safeParse(error).data?.details.code ?? String(error),
   );
@@ -39,7 +70,10 @@ function getErrorCode(client: TestClient, name: CallableName, input: unknown) {
 
 /** Returns copies of `value` in which one field, at any depth, has the wrong type or is over-long. */
 function createInvalidInputs(value: unknown, path = ''): [description: string, input: unknown][] {
-  const wrongType: [string, unknown] = [`${path} has the wrong type`, isPlainObject(value) ? 'text' : { key: 1 }];
+  const wrongType: [string, unknown] = [
+    `${path} has the wrong type`,
+    isPlainObject(value) ? 'text' : { key: 1 },
+  ];
   if (typeof value === 'string') {
     const maxLength = MAX_LENGTH_BY_FIELD_PATH[path] ?? MAX_TEXT_LENGTH;
     return [wrongType, [`${path} is over-long`, 'x'.repeat(maxLength + 1)]];
@@ -48,17 +82,21 @@ function createInvalidInputs(value: unknown, path = ''): [description: string, i
     return [
       wrongType,
       [`${path} is over-long`, Array.from({ length: MAX_BULK_MEMBER_COUNT + 1 }).fill(value[0])],
-      ...createInvalidInputs(value[0], `${path}[0]`).map(([description, item]): [string, unknown] => [description, [item]]),
+      ...createInvalidInputs(value[0], `${path}[0]`).map(
+        ([description, item]): [string, unknown] => [description, [item]],
+      ),
     ];
   }
   if (!isPlainObject(value)) return [wrongType];
   return [
     wrongType,
     ...Object.entries(value).flatMap(([key, field]) =>
-      createInvalidInputs(field, `${path}.${key}`).map(([description, invalidField]): [string, unknown] => [
-        description,
-        { ...value, [key]: invalidField },
-      ]),
+      createInvalidInputs(field, `${path}.${key}`).map(
+        ([description, invalidField]): [string, unknown] => [
+          description,
+          { ...value, [key]: invalidField },
+        ],
+      ),
     ),
   ];
 }
@@ -81,7 +119,8 @@ test.each(CALLABLE_NAMES.filter((name) => CALLABLE_CASES[name].role !== 'public'
     if (role === 'organizationAdmin') deniedClients.push(clients.groupAdmin);
 
     expect(await getErrorCode(clients.signedOut, name, input)).toBe('unauthenticated');
-    for (const client of deniedClients) expect(await getErrorCode(client, name, input)).toBe('permission_denied');
+    for (const client of deniedClients)
+      expect(await getErrorCode(client, name, input)).toBe('permission_denied');
   },
 );
 
@@ -100,6 +139,9 @@ test.each(CALLABLE_NAMES)('%s rejects each malformed or over-long field', async 
   expect(callableContracts[name].input.safeParse(input).error).toBeUndefined();
   for (const [description, invalidInput] of createInvalidInputs(input)) {
     const code = await getErrorCode(clients.admin, name, invalidInput);
-    expect({ description, code }).toEqual({ description, code: expect.stringMatching(VALIDATION_CODE_PATTERN) });
+    expect({ description, code }).toEqual({
+      description,
+      code: expect.stringMatching(VALIDATION_CODE_PATTERN),
+    });
   }
 });

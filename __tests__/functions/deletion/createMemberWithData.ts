@@ -11,9 +11,17 @@ import { createAdmin, createCaller, registerDevice } from '../admin/adminHelpers
 
 /** Creates a member with data in every collection that can refer to one. Each value is unique. */
 export async function createMemberWithData() {
-  const [admin, member, peer] = await Promise.all([createAdmin(), createCaller({ email: `${randomUUID()}@example.org` }), createCaller()]);
+  const [admin, member, peer] = await Promise.all([
+    createAdmin(),
+    createCaller({ email: `${randomUUID()}@example.org` }),
+    createCaller(),
+  ]);
   const { id: memberId, email } = member;
-  const profile = { displayName: randomUUID(), bio: randomUUID(), photoUrl: await storeSampleAvatar(memberId, 1) };
+  const profile = {
+    displayName: randomUUID(),
+    bio: randomUUID(),
+    photoUrl: await storeSampleAvatar(memberId, 1),
+  };
   const rosterFields = { email, name: randomUUID(), membershipNumber: randomUUID() };
   await member.call('saveProfile', { ...profile, joinYear: null });
   await admin.call('saveRosterEntry', { ...buildRosterFields(rosterFields), entryId: memberId });
@@ -31,17 +39,27 @@ export async function createMemberWithData() {
   const peerMessage = buildMessage({ channelId, senderId: peer.id, createdAt: Date.now() - 1 });
   const message = buildMessage({ channelId, senderId: memberId, text });
   await storeFeedContent([post, buildComment({ authorId: memberId, postId: post.id, text })]);
-  await writeMessages([peerMessage, message, buildMessage({ channelId: group.id, senderId: memberId, text })]);
+  await writeMessages([
+    peerMessage,
+    message,
+    buildMessage({ channelId: group.id, senderId: memberId, text }),
+  ]);
 
   const eventId = randomUUID();
   const createdAt = new Date();
   await writeDocuments([
-    [`channels/${channelId}/reactions/${peerMessage.id}_${memberId}`, { messageId: peerMessage.id, memberId, emoji: '👍' }],
+    [
+      `channels/${channelId}/reactions/${peerMessage.id}_${memberId}`,
+      { messageId: peerMessage.id, memberId, emoji: '👍' },
+    ],
     [`channels/${channelId}/participantStates/${memberId}`, { readAt: createdAt, typingAt: null }],
     [`chatPrefs/${memberId}_${channelId}`, { memberId, channelId, archived: false }],
     [`rsvps/${eventId}_${memberId}`, { eventId, memberId, status: 'going' }],
     [`blocks/${memberId}_${admin.id}`, { memberId, blockedMemberId: admin.id, createdAt }],
-    [`blocks/${admin.id}_${memberId}`, { memberId: admin.id, blockedMemberId: memberId, createdAt }],
+    [
+      `blocks/${admin.id}_${memberId}`,
+      { memberId: admin.id, blockedMemberId: memberId, createdAt },
+    ],
     [`memberSettings/${memberId}`, { isReadReceiptEnabled: true }],
     [`passkeys/${randomUUID()}`, { memberId }],
   ]);
@@ -54,6 +72,11 @@ export async function createMemberWithData() {
     ),
   ]);
 
-  const personalValues = [...Object.values(profile), ...Object.values(rosterFields), requestNote, token];
+  const personalValues = [
+    ...Object.values(profile),
+    ...Object.values(rosterFields),
+    requestNote,
+    token,
+  ];
   return { admin, member, peer, group, hiddenGroup, post, channelId, text, personalValues };
 }

@@ -5,7 +5,13 @@ import { DELETION_STEPS } from '../../../functions/src/deletion/deletionSteps';
 import { adminAuth, adminFirestore, functionsContext } from '../../support/admin';
 import { listObjectKeys, readMails, setMailFailure } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
-import { createAdmin, createCaller, expectErrorCode, readAuditActions, readData } from '../admin/adminHelpers';
+import {
+  createAdmin,
+  createCaller,
+  expectErrorCode,
+  readAuditActions,
+  readData,
+} from '../admin/adminHelpers';
 import { createMemberWithData } from './createMemberWithData';
 
 /** Scans every collection, and returns the ids of those with one of `values` in a path or a field. */
@@ -14,7 +20,9 @@ async function findCollectionsContaining(values: string[], channelId: string) {
     ...(await adminFirestore.listCollections()),
     ...(await adminFirestore.doc(`channels/${channelId}`).listCollections()),
   ];
-  const results = await Promise.all(collections.map(({ id }) => adminFirestore.collectionGroup(id).get()));
+  const results = await Promise.all(
+    collections.map(({ id }) => adminFirestore.collectionGroup(id).get()),
+  );
   const matches = results
     .flatMap(({ docs }) => docs)
     .filter((snapshot) => {
@@ -25,10 +33,19 @@ async function findCollectionsContaining(values: string[], channelId: string) {
 }
 
 test('leaves no personal data in any collection or the object store, and no access', async () => {
-  const { admin, member, peer, group, hiddenGroup, post, channelId, text, personalValues } = await createMemberWithData();
+  const { admin, member, peer, group, hiddenGroup, post, channelId, text, personalValues } =
+    await createMemberWithData();
   await waitUntil(async () => (await readData(`channels/${channelId}`)) !== undefined);
   expect(await findCollectionsContaining(personalValues, channelId)).toEqual(
-    expect.arrayContaining(['accounts', 'deviceTokens', 'directoryShards', 'groupMemberships', 'members', 'reports', 'rosterEntries']),
+    expect.arrayContaining([
+      'accounts',
+      'deviceTokens',
+      'directoryShards',
+      'groupMemberships',
+      'members',
+      'reports',
+      'rosterEntries',
+    ]),
   );
 
   await member.call('requestDeletion', { shouldDeleteContent: false });
@@ -37,12 +54,24 @@ test('leaves no personal data in any collection or the object store, and no acce
   expect(await findCollectionsContaining(personalValues, channelId)).toEqual([]);
   // The id remains only as the author, creator or subject of what stays.
   expect(await findCollectionsContaining([member.id], channelId)).toEqual([
-    'auditEntries', 'channels', 'comments', 'groups', 'members', 'messages', 'posts', 'reports',
+    'auditEntries',
+    'channels',
+    'comments',
+    'groups',
+    'members',
+    'messages',
+    'posts',
+    'reports',
   ]);
-  expect(await readData(`members/${member.id}`)).toEqual({ status: 'deleted', updatedAt: expect.anything() });
+  expect(await readData(`members/${member.id}`)).toEqual({
+    status: 'deleted',
+    updatedAt: expect.anything(),
+  });
   expect(await listObjectKeys(`avatars/${member.id}/`)).toEqual([]);
   await expect(adminAuth.getUser(member.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
-  expect((await readMails(member.email)).at(-1)?.subject).toBe('Your Clubroom data has been deleted');
+  expect((await readMails(member.email)).at(-1)?.subject).toBe(
+    'Your Clubroom data has been deleted',
+  );
 
   expect(await readData(`posts/${post.id}`)).toMatchObject({ text, deletedAt: null });
   expect(await listObjectKeys(`uploads/${member.id}/`)).not.toEqual([]);
@@ -50,12 +79,25 @@ test('leaves no personal data in any collection or the object store, and no acce
   expect(await readData(`groups/${hiddenGroup.id}`)).toBeUndefined();
 
   expect(member.auth.currentUser?.uid).toBe(member.id);
-  for (const path of [`members/${peer.id}`, `posts/${post.id}`, `groups/${group.id}`, `channels/${channelId}`, 'directoryShards/0', `memberSettings/${member.id}`]) {
+  for (const path of [
+    `members/${peer.id}`,
+    `posts/${post.id}`,
+    `groups/${group.id}`,
+    `channels/${channelId}`,
+    'directoryShards/0',
+    `memberSettings/${member.id}`,
+  ]) {
     const reference = doc(member.firestore, path);
     await expect(getDoc(reference)).rejects.toMatchObject({ code: 'permission-denied' });
     await expect(setDoc(reference, {})).rejects.toMatchObject({ code: 'permission-denied' });
   }
-  const profile = { displayName: 'Ada', photoUrl: null, bio: '', joinYear: null, hasAcceptedTerms: true };
+  const profile = {
+    displayName: 'Ada',
+    photoUrl: null,
+    bio: '',
+    joinYear: null,
+    hasAcceptedTerms: true,
+  };
   await expectErrorCode(member.call('saveProfile', profile), 'permission_denied');
 });
 
@@ -66,7 +108,9 @@ test('resumes after a failure at each step, and deletes the content on request',
 
   for (const [index, step] of [...DELETION_STEPS.entries()]) {
     DELETION_STEPS[index] = () => Promise.reject(new Error(`step ${index} failed`));
-    await expect(runDeletion().finally(() => (DELETION_STEPS[index] = step))).rejects.toThrow(`step ${index} failed`);
+    await expect(runDeletion().finally(() => (DELETION_STEPS[index] = step))).rejects.toThrow(
+      `step ${index} failed`,
+    );
   }
   await setMailFailure(member.email, true);
   await expect(runDeletion()).rejects.toThrow();
@@ -77,8 +121,12 @@ test('resumes after a failure at each step, and deletes the content on request',
   await waitUntil(async () => {
     expect(await findCollectionsContaining([...personalValues, text], channelId)).toEqual([]);
   });
-  expect((await listObjectKeys('')).filter((objectKey) => objectKey.includes(member.id))).toEqual([]);
-  expect((await readMails(member.email)).filter(({ subject }) => subject.includes('deleted'))).toHaveLength(1);
+  expect((await listObjectKeys('')).filter((objectKey) => objectKey.includes(member.id))).toEqual(
+    [],
+  );
+  expect(
+    (await readMails(member.email)).filter(({ subject }) => subject.includes('deleted')),
+  ).toHaveLength(1);
   expect(await readAuditActions(admin.id)).toEqual(['roster_entry_changed', 'member_deleted']);
 });
 

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { deleteMatches } from '../../../functions/src/core/deleteMatches';
 import { processDeletionRequests } from '../../../functions/src/deletion/processDeletionRequests';
 import { adminFirestore, createTestMember, endpoints, functionsContext } from '../../support/admin';
-import { readMails, readPushes, setMailFailure } from '../../support/devServer';
+import { readPushes, setMailFailure } from '../../support/devServer';
+import { readEmailCode } from '../../support/emailCode';
 import { createAdmin, createCaller, readData, registerDevice } from '../admin/adminHelpers';
 
 async function createRequest(ageDays: number, startedAt: Date | null = null) {
@@ -18,7 +19,10 @@ async function createRequest(ageDays: number, startedAt: Date | null = null) {
 
 async function submitPage(fields: Record<string, string>) {
   const body = new URLSearchParams(fields);
-  const response = await fetch(`${endpoints.functionsUrl}/serveDeletionPage`, { method: 'POST', body });
+  const response = await fetch(`${endpoints.functionsUrl}/serveDeletionPage`, {
+    method: 'POST',
+    body,
+  });
   return { status: response.status, markup: await response.text() };
 }
 
@@ -29,7 +33,10 @@ test('a repeated request keeps its due date and notifies the admins once', async
   const request = await readData(`deletionRequests/${member.id}`);
   await member.call('requestDeletion', { shouldDeleteContent: true });
 
-  expect(await readData(`deletionRequests/${member.id}`)).toEqual({ ...request, shouldDeleteContent: true });
+  expect(await readData(`deletionRequests/${member.id}`)).toEqual({
+    ...request,
+    shouldDeleteContent: true,
+  });
   expect(await readPushes(token)).toMatchObject([{ target: { type: 'deletionRequests' } }]);
 });
 
@@ -37,25 +44,33 @@ test('the daily function completes due and interrupted requests, and reminds of 
   await deleteMatches(adminFirestore.collection('deletionRequests'));
   const token = await registerDevice(await createAdmin());
   const [pending, due, interrupted, undeliverable] = await Promise.all([
-    createRequest(28), createRequest(29.1), createRequest(2, new Date()), createRequest(29.5),
+    createRequest(28),
+    createRequest(29.1),
+    createRequest(2, new Date()),
+    createRequest(29.5),
   ]);
   await setMailFailure(undeliverable.email, true);
   await processDeletionRequests(functionsContext);
 
   expect(await readData(`accounts/${pending.id}`)).toMatchObject({ status: 'active' });
-  for (const { id } of [due, interrupted, undeliverable]) expect(await readData(`accounts/${id}`)).toBeUndefined();
-  expect(await readPushes(token)).toMatchObject([{ title: '1 deletion request waiting', body: 'The next one is due in 2 days.' }]);
+  for (const { id } of [due, interrupted, undeliverable])
+    expect(await readData(`accounts/${id}`)).toBeUndefined();
+  expect(await readPushes(token)).toMatchObject([
+    { title: '1 deletion request waiting', body: 'The next one is due in 2 days.' },
+  ]);
 });
 
 describe('the public page', () => {
   test('stores a request only after the e-mailed code, also for a suspended member', async () => {
     const { id, email } = await createTestMember({ status: 'suspended' });
     await submitPage({ email: email.toUpperCase() });
-    const [mail] = await readMails(email);
-    const code = /\d{4} ?\d{4}/.exec(mail?.text ?? '')?.[0] ?? '';
+    const code = await readEmailCode(email);
 
     const rejection = await submitPage({ email, code: '00000000', shouldDeleteContent: 'on' });
-    expect(rejection).toEqual({ status: 400, markup: expect.stringMatching(/isn’t right.*checked/s) });
+    expect(rejection).toEqual({
+      status: 400,
+      markup: expect.stringMatching(/isn’t right.*checked/s),
+    });
     expect(await readData(`deletionRequests/${id}`)).toBeUndefined();
 
     const confirmation = await submitPage({ email, code, shouldDeleteContent: 'on' });
@@ -66,7 +81,9 @@ describe('the public page', () => {
   test('answers an unknown address like a known one', async () => {
     const emails = [(await createTestMember()).email, `${randomUUID()}@example.org`];
     const [known, unknown] = await Promise.all(
-      emails.map(async (email) => JSON.stringify(await submitPage({ email })).replaceAll(email, '')),
+      emails.map(async (email) =>
+        JSON.stringify(await submitPage({ email })).replaceAll(email, ''),
+      ),
     );
     expect(unknown).toBe(known);
   });

@@ -1,30 +1,52 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, limit, orderBy, query, setDoc, updateDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/rules';
 
-describe.each(['rosterEntries', 'organizationSettings', 'deletionRequests', 'reports'])('%s', (collectionId) => {
-  const path = `${collectionId}/${randomUUID()}`;
-  beforeAll(() => seedDocuments({ [path]: { authorId: randomUUID() } }));
+describe.each(['rosterEntries', 'organizationSettings', 'deletionRequests', 'reports'])(
+  '%s',
+  (collectionId) => {
+    const path = `${collectionId}/${randomUUID()}`;
+    beforeAll(() => seedDocuments({ [path]: { authorId: randomUUID() } }));
 
-  test('is readable only by an active organization admin', async () => {
-    const admin = await createRulesMember({ isOrganizationAdmin: true });
-    const groupAdmin = await createRulesMember({ adminGroupIds: [randomUUID()] });
-    const suspendedAdmin = await createRulesMember({ isOrganizationAdmin: true, status: 'suspended' });
-    await assertSucceeds(getDoc(doc(admin.firestore, path)));
-    for (const firestore of [groupAdmin.firestore, suspendedAdmin.firestore, getFirestoreAs(null)]) {
-      await assertFails(getDoc(doc(firestore, path)));
-      await assertFails(getDocs(query(collection(firestore, collectionId), limit(1))));
-    }
-  });
+    test('is readable only by an active organization admin', async () => {
+      const admin = await createRulesMember({ isOrganizationAdmin: true });
+      const groupAdmin = await createRulesMember({ adminGroupIds: [randomUUID()] });
+      const suspendedAdmin = await createRulesMember({
+        isOrganizationAdmin: true,
+        status: 'suspended',
+      });
+      await assertSucceeds(getDoc(doc(admin.firestore, path)));
+      for (const firestore of [
+        groupAdmin.firestore,
+        suspendedAdmin.firestore,
+        getFirestoreAs(null),
+      ]) {
+        await assertFails(getDoc(doc(firestore, path)));
+        await assertFails(getDocs(query(collection(firestore, collectionId), limit(1))));
+      }
+    });
 
-  test('is not writable by an organization admin', async () => {
-    const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });
-    await assertFails(setDoc(doc(firestore, collectionId, id), {}));
-    await assertFails(updateDoc(doc(firestore, path), { authorId: id }));
-    await assertFails(deleteDoc(doc(firestore, path)));
-  });
-});
+    test('is not writable by an organization admin', async () => {
+      const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });
+      await assertFails(setDoc(doc(firestore, collectionId, id), {}));
+      await assertFails(updateDoc(doc(firestore, path), { authorId: id }));
+      await assertFails(deleteDoc(doc(firestore, path)));
+    });
+  },
+);
 
 test('an admin cannot read a report about themself', async () => {
   const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });
@@ -40,15 +62,22 @@ test('a member reads their own deletion request, but cannot write it', async () 
   const { id, firestore } = await createRulesMember();
   const reference = doc(firestore, 'deletionRequests', id);
   await assertSucceeds(getDoc(reference));
-  await assertFails(setDoc(reference, { deletionRequestedAt: new Date(), shouldDeleteContent: true }));
+  await assertFails(
+    setDoc(reference, { deletionRequestedAt: new Date(), shouldDeleteContent: true }),
+  );
 });
 
-test.each([false, true])('no client writes a role, badge or status (isOrganizationAdmin: %s)', async (isOrganizationAdmin) => {
-  const caller = await createRulesMember({ isOrganizationAdmin });
-  for (const { id } of [caller, await createRulesMember()]) {
-    await seedDocuments({ [`members/${id}`]: { badges: [] } });
-    await assertFails(updateDoc(doc(caller.firestore, 'members', id), { badges: ['company'] }));
-    await assertFails(updateDoc(doc(caller.firestore, 'accounts', id), { isOrganizationAdmin: true }));
-    await assertFails(updateDoc(doc(caller.firestore, 'accounts', id), { status: 'suspended' }));
-  }
-});
+test.each([false, true])(
+  'no client writes a role, badge or status (isOrganizationAdmin: %s)',
+  async (isOrganizationAdmin) => {
+    const caller = await createRulesMember({ isOrganizationAdmin });
+    for (const { id } of [caller, await createRulesMember()]) {
+      await seedDocuments({ [`members/${id}`]: { badges: [] } });
+      await assertFails(updateDoc(doc(caller.firestore, 'members', id), { badges: ['company'] }));
+      await assertFails(
+        updateDoc(doc(caller.firestore, 'accounts', id), { isOrganizationAdmin: true }),
+      );
+      await assertFails(updateDoc(doc(caller.firestore, 'accounts', id), { status: 'suspended' }));
+    }
+  },
+);

@@ -3,6 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { createCallable } from '../core/createCallable';
 import type { FunctionExports } from '../core/FunctionExports';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { createDeletionPageFunction } from './createDeletionPageFunction';
 import { deleteMember } from './deleteMember';
 import { cancelDeletion, requestDeletion } from './deletionRequests';
 import { processDeletionRequests } from './processDeletionRequests';
@@ -25,6 +26,7 @@ export function createDeletionFunctions(context: FunctionsContext): FunctionExpo
       (_context, { input, caller }) => deleteMember(context, caller.id, input.memberId),
       { timeoutSeconds: BULK_TIMEOUT_SECONDS },
     ),
+    serveDeletionPage: createDeletionPageFunction(context),
     processDeletionRequests: onSchedule(
       {
         schedule: 'every day 09:00',

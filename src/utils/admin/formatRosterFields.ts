@@ -1,4 +1,4 @@
-import type { RosterFields } from '@clubroom/domain';
+import type { RosterError, RosterFields } from '@clubroom/domain';
 import moment from 'moment';
 import { i18n } from '../../i18n';
 import { formatDate } from '../formatDate';
@@ -16,4 +16,8 @@ export function formatRosterField(fields: RosterFields, fieldName: keyof RosterF
   const value = fields[fieldName];
   if (value === null) return i18n.t('admin.roster.notSet');
   return fieldName === 'memberSince' ? formatMemberSince(value) : value;
+}
+
+export function formatRosterError({ code, rowNumber, value }: RosterError): string {
+  return i18n.t(`admin.rosterImport.errors.${code}`, { rowNumber, value: value ?? '' });
 }

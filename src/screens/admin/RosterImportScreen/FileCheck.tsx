@@ -6,6 +6,7 @@ import { InlineError } from '../../../components/common/InlineError';
 import { Notice } from '../../../components/common/Notice';
 import { RadioGroup } from '../../../components/common/RadioGroup';
 import { Skeleton } from '../../../components/common/Skeleton';
+import { formatRosterError } from '../../../utils/admin/formatRosterFields';
 import { FileCard } from './FileCard';
 import type { RosterFileState } from './useRosterFile';
 
@@ -22,9 +23,8 @@ function FileCheckStatus({ fileState, blockingError }: FileCheckProps): ReactEle
     return <InlineError error={error} onRetry={file && (() => loadPreview(file.dateOrder))} />;
   if (!blockingError) return <Skeleton />;
 
-  const { code, rowNumber, value } = blockingError;
-  const message = t(`admin.rosterImport.errors.${code}`, { rowNumber, value });
-  if (code !== 'ambiguous_date') {
+  const message = formatRosterError(blockingError);
+  if (blockingError.code !== 'ambiguous_date') {
     return <Notice role="alert" tint="red" icon="alert-circle-outline" message={message} />;
   }
   return (

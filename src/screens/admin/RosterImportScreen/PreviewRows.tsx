@@ -16,6 +16,7 @@ import { useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import {
   formatMembershipNumber,
   formatMemberSince,
+  formatRosterError,
   formatRosterField,
 } from '../../../utils/admin/formatRosterFields';
 import { useStyles } from './styles';
@@ -76,14 +77,11 @@ export function AcceptedRow({ rowNumber, before, after }: AcceptedRowProps): Rea
   return <NumberedRow rowNumber={rowNumber} title={name ?? email} lines={lines} />;
 }
 
-export function RejectedRow({
-  error: { rowNumber, code, value },
-}: {
-  error: RosterError;
-}): ReactElement {
-  const { t } = useTranslation();
-  const message = t(`admin.rosterImport.errors.${code}`, { rowNumber, value });
-  return <NumberedRow rowNumber={rowNumber} title={value ?? ''} lines={[message]} isRejected />;
+export function RejectedRow({ error }: { error: RosterError }): ReactElement {
+  const lines = [formatRosterError(error)];
+  return (
+    <NumberedRow rowNumber={error.rowNumber} title={error.value ?? ''} lines={lines} isRejected />
+  );
 }
 
 interface AbsentEntryRowProps {
