@@ -6,18 +6,12 @@ import {
 } from '@clubroom/domain';
 import { chunk, keyBy, range } from 'es-toolkit';
 import { parseDocuments } from '../../../functions/src/core/documents';
-import { writeMembers } from '../../../functions/src/members/writeMember';
 import { selectDirectory, selectMemberSearchIndex } from '../../../src/reducers/directory.reducer';
 import { buildMember } from '../../builders/member';
 import { adminFirestore, createTestMember } from '../../support/admin';
+import { commitMembers } from '../../support/commitMembers';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
-
-function commitMembers(members) {
-  const batch = adminFirestore.batch();
-  writeMembers(adminFirestore, batch, members);
-  return batch.commit();
-}
 
 const getEntries = ({ store }) =>
   keyBy(selectMemberSearchIndex(store.getState()).filter(''), ({ id }) => id);

@@ -1,3 +1,23 @@
+import { DirectoryEmptyDetail } from '../../screens/members/DirectoryScreen/DirectoryEmptyDetail';
+import { DirectoryScreen } from '../../screens/members/DirectoryScreen/DirectoryScreen';
+import { EditProfileScreen } from '../../screens/members/EditProfileScreen/EditProfileScreen';
+import { MemberProfileScreen } from '../../screens/members/MemberProfileScreen/MemberProfileScreen';
+import { OwnProfileEmptyDetail } from '../../screens/members/OwnProfileScreen/OwnProfileEmptyDetail';
+import { OwnProfileScreen } from '../../screens/members/OwnProfileScreen/OwnProfileScreen';
 import type { RouteDefinitions } from '../RouteDefinition';
 
-export const memberRoutes = {} satisfies Partial<RouteDefinitions>;
+export const memberRoutes = {
+  Directory: {
+    component: DirectoryScreen,
+    pane: 'list',
+    emptyDetail: DirectoryEmptyDetail,
+    link: { path: 'members', tab: 'FeedTab' },
+  },
+  MemberProfile: {
+    component: MemberProfileScreen,
+    pane: 'detail',
+    link: { path: 'members/:memberId', tab: 'FeedTab' },
+  },
+  OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: OwnProfileEmptyDetail },
+  EditProfile: { component: EditProfileScreen, pane: 'detail', isTabBarHidden: true },
+} satisfies Partial<RouteDefinitions>;
