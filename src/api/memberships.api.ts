@@ -17,8 +17,9 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import { baseApi } from './baseApi';
+import { createLiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation, createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
+import { createSubscription, createSubscriptionSource } from './core/createSubscription';
 import { readQuery } from './core/documents';
 import { combineObservables, observeQuery, type Observable } from './core/observe';
 import type { MemberArgument, StoreServices } from './StoreServices';
@@ -107,20 +108,21 @@ async function searchMemberships(
 
 const countsSchema = z.record(z.string(), z.number());
 
+/** The member's active memberships and pending requests. */
+export const ownMembershipsSource = createSubscriptionSource({
+  observe: (firestore, { memberId }: MemberArgument) =>
+    observeMemberships(
+      firestore,
+      { memberId },
+      where('status', 'in', ['active', 'pending']),
+      limit(MAX_OWN_MEMBERSHIP_COUNT),
+    ),
+  cache: { getKey: () => 'ownMemberships', schema: groupMembershipSchema.array() },
+});
+
 export const membershipsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getOwnMemberships: build.query(
-      createSubscription({
-        observe: (firestore, { memberId }: MemberArgument) =>
-          observeMemberships(
-            firestore,
-            { memberId },
-            where('status', 'in', ['active', 'pending']),
-            limit(MAX_OWN_MEMBERSHIP_COUNT),
-          ),
-        cache: { getKey: () => 'ownMemberships', schema: groupMembershipSchema.array() },
-      }),
-    ),
+    getOwnMemberships: build.query(createLiveEndpoint(ownMembershipsSource)),
 
     /** A query, because the rules deny reading a membership document that does not exist. */
     getOwnMembershipInGroup: build.query(

@@ -17,7 +17,7 @@ export function useGroupAdminGuard(groupId: string): boolean {
   const isAdmin = isGroupAdmin(account, groupId);
   const isMember = isGroupMember(account, groupId);
   // A push can open the screen at launch, while the cached account still lacks a new role.
-  const isAccountStale = useAppSelector((state) => selectSession(state).account.isStale);
+  const isAccountStale = useAppSelector((state) => selectSession(state).account?.isStale ?? true);
 
   useEffect(() => {
     if (isAdmin || isAccountStale) return;
