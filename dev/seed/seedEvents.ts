@@ -1,5 +1,56 @@
+import { getRsvpId, RSVP_STATUSES, type RsvpStatus } from '@clubroom/domain';
+import { countBy, omit } from 'es-toolkit';
+import moment from 'moment-timezone';
+import { TEST_LOGINS } from '../testLogins/testLogins';
+import { SAMPLE_EVENTS, type SampleEvent } from './sampleEvents';
 import type { SeedData } from './SeedData';
+import { writeDocuments, type DocumentEntry } from './writeDocuments';
 
-export function seedEvents(_seedData: SeedData): Promise<void> {
-  return Promise.resolve();
+const STATUS_CYCLE: RsvpStatus[] = ['going', 'going', 'going', 'maybe', 'going', ...RSVP_STATUSES];
+
+function createDocuments(sample: SampleEvent, otherMemberIds: string[]): DocumentEntry[] {
+  const { id: eventId, schedule, answers, timezone = 'Europe/London' } = sample;
+  const rsvps = otherMemberIds
+    .slice(0, answers.count)
+    .map((memberId, index) => ({
+      memberId,
+      status: STATUS_CYCLE[index % STATUS_CYCLE.length] ?? 'going',
+    }));
+  if (answers.memberLogin)
+    rsvps.push({ memberId: TEST_LOGINS.member.id, status: answers.memberLogin });
+
+  const start = moment
+    .tz(schedule.time, 'HH:mm', timezone)
+    .isoWeekday(schedule.weekday)
+    .add(schedule.weekOffset, 'weeks');
+  const event = {
+    ...omit(sample, ['id', 'schedule', 'answers', 'isCancelled']),
+    timezone,
+    startsAt: start.toDate(),
+    endsAt: start.clone().add(schedule.durationHours, 'hours').toDate(),
+    createdBy: TEST_LOGINS.organizationAdmin.id,
+    updatedAt: new Date(),
+    cancelledAt: sample.isCancelled ? new Date() : null,
+    isPublicPreviewEnabled: true,
+    rsvpCounts: Object.assign(
+      { going: 0, maybe: 0, no: 0 },
+      countBy(rsvps, ({ status }) => status),
+    ),
+  };
+  return [
+    [`events/${eventId}`, event],
+    ...rsvps.map((rsvp): DocumentEntry => [
+      `rsvps/${getRsvpId(eventId, rsvp.memberId)}`,
+      { eventId, ...rsvp },
+    ]),
+  ];
+}
+
+export function seedEvents({ members }: SeedData): Promise<void> {
+  const otherMemberIds = members
+    .filter(({ id, status }) => status === 'active' && id !== TEST_LOGINS.member.id)
+    .map(({ id }) => id);
+  return writeDocuments(
+    Object.values(SAMPLE_EVENTS).flatMap((sample) => createDocuments(sample, otherMemberIds)),
+  );
 }

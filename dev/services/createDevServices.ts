@@ -13,6 +13,7 @@ import { browserConnectivity } from './browserConnectivity';
 import { browserPasskeys } from './browserPasskeys';
 import { clipboardShare } from './clipboardShare';
 import { createEmulatorClients } from './createEmulatorClients';
+import { FakeCalendar } from './FakeCalendar';
 
 const config: AppConfig = { ...ORGANIZATION, linkBaseUrl: endpoints.devServerUrl };
 
@@ -29,6 +30,7 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
     storage: AsyncStorage,
     generateId: randomUUID,
     connectivity: browserConnectivity,
+    calendar: new FakeCalendar(),
     share: clipboardShare,
     passkeys: browserPasskeys,
   };

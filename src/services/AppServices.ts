@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
+import type { CalendarService } from './CalendarService';
 import type { ConnectivityService } from './ConnectivityService';
 import type { MediaServices } from './media/MediaServices';
 import type { PasskeyService } from './PasskeyService';
@@ -31,6 +32,7 @@ export interface AppServices extends MediaServices {
   connectivity: ConnectivityService;
   /** Returns a random UUID. */
   generateId: () => string;
+  calendar: CalendarService;
   share: ShareService;
   passkeys: PasskeyService;
   push: PushService;

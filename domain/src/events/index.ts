@@ -1,2 +1,4 @@
 export * from './event';
 export * from './eventCallables';
+export * from './eventDates';
+export * from './eventFields';

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { AppConfig, AppServices, FirebaseClients } from '../AppServices';
+import { createCalendarService } from './createCalendarService';
 import { createConnectivityService } from './createConnectivityService';
 import { createPasskeyService } from './createPasskeyService';
 import { createPushService } from './createPushService';
@@ -16,6 +17,7 @@ export function createDeviceServices(config: AppConfig, firebase: FirebaseClient
     storage: AsyncStorage,
     generateId: randomUUID,
     connectivity: createConnectivityService(),
+    calendar: createCalendarService(),
     share: createShareService(),
     passkeys: createPasskeyService(),
     push: createPushService(),

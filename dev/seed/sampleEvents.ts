@@ -1,0 +1,76 @@
+import type { OrganizationEvent, RsvpStatus } from '@clubroom/domain';
+
+export interface SampleEvent extends Pick<
+  OrganizationEvent,
+  'id' | 'title' | 'location' | 'description'
+> {
+  /** Relative to the current week. Monday is weekday 1. */
+  schedule: { weekOffset: number; weekday: number; time: string; durationHours: number };
+  answers: { count: number; memberLogin?: RsvpStatus };
+  timezone?: string;
+  isCancelled?: boolean;
+}
+
+export const SAMPLE_EVENTS = {
+  quizNight: {
+    id: 'e1000000-0000-4000-8000-000000000001',
+    title: 'Quiz night',
+    location: 'Clubhouse bar',
+    description: 'Teams of up to six. The winners choose next month’s picture round.',
+    schedule: { weekOffset: -1, weekday: 6, time: '19:30', durationHours: 3 },
+    answers: { count: 38, memberLogin: 'going' },
+  },
+  trailRun: {
+    id: 'e1000000-0000-4000-8000-000000000002',
+    title: 'Saturday trail run',
+    location: 'North gate',
+    description:
+      'Two loops through the woods, 6 km and 12 km. Nobody is left behind, and there is coffee at the finish.',
+    schedule: { weekOffset: 1, weekday: 6, time: '09:00', durationHours: 2 },
+    answers: { count: 19, memberLogin: 'going' },
+  },
+  welcomeEvening: {
+    id: 'e1000000-0000-4000-8000-000000000003',
+    title: 'New members’ evening',
+    location: 'Main hall',
+    description:
+      'Meet the committee and the people who run our groups. There is a short tour at 19:30, then drinks and something to eat.\n\nThe hall has step-free access. Directions: https://example.org/visit',
+    schedule: { weekOffset: 1, weekday: 4, time: '19:00', durationHours: 2.5 },
+    answers: { count: 42, memberLogin: 'maybe' },
+  },
+  annualMeeting: {
+    id: 'e1000000-0000-4000-8000-000000000004',
+    title: 'Annual meeting',
+    location: 'Main hall',
+    description:
+      'The year’s report, the budget and the committee elections. Every member has a vote.',
+    schedule: { weekOffset: 2, weekday: 4, time: '18:30', durationHours: 2 },
+    answers: { count: 87 },
+  },
+  gardenDay: {
+    id: 'e1000000-0000-4000-8000-000000000005',
+    title: 'Garden work day',
+    location: 'Community garden',
+    description: 'The timber for the new beds is late. We will announce another date.',
+    schedule: { weekOffset: 2, weekday: 7, time: '10:00', durationHours: 4 },
+    answers: { count: 11 },
+    isCancelled: true,
+  },
+  lakesWeekend: {
+    id: 'e1000000-0000-4000-8000-000000000006',
+    title: 'Weekend in the Lakes',
+    location: 'Fellside bunkhouse',
+    description: 'Two nights, with walks for every pace. Bring a sleeping bag and a head torch.',
+    schedule: { weekOffset: 3, weekday: 5, time: '17:00', durationHours: 46 },
+    answers: { count: 24 },
+  },
+  partnerTalk: {
+    id: 'e1000000-0000-4000-8000-000000000007',
+    title: 'Online talk with our Berlin partners',
+    location: 'https://example.org/talk',
+    description: 'How our partner society restored its boathouse, with time for questions.',
+    timezone: 'Europe/Berlin',
+    schedule: { weekOffset: 5, weekday: 2, time: '19:00', durationHours: 1.5 },
+    answers: { count: 16 },
+  },
+} satisfies Record<string, SampleEvent>;

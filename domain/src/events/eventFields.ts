@@ -1,0 +1,70 @@
+import moment from 'moment-timezone';
+import { z } from 'zod';
+import { MAX_TITLE_LENGTH } from '../limits';
+import { createNameSchema, createTextSchema } from '../text';
+import { ISO_DATE_FORMAT, type EventPeriod } from './eventDates';
+
+export const ISO_TIME_FORMAT = 'HH:mm';
+export const MIN_EVENT_DATE = '2000-01-01';
+export const MAX_EVENT_DATE = '2099-12-31';
+
+/** A wall-clock reading. It becomes an instant only with the event's zone, never the device's. */
+const localDateTimeSchema = z.object({
+  date: z.iso.date().refine((date) => date >= MIN_EVENT_DATE && date <= MAX_EVENT_DATE),
+  time: z.iso.time({ precision: z.TimePrecision.Minute }),
+});
+
+export type LocalDateTime = z.infer<typeof localDateTimeSchema>;
+
+/** Returns epoch ms. A time that occurs twice, when clocks go back, is its first occurrence. */
+export function toInstant({ date, time }: LocalDateTime, timezone: string): number {
+  return moment.tz(`${date}T${time}`, timezone).valueOf();
+}
+
+export function toLocalDateTime(epochMs: number, timezone: string): LocalDateTime {
+  const zonedTime = moment.tz(epochMs, timezone);
+  return { date: zonedTime.format(ISO_DATE_FORMAT), time: zonedTime.format(ISO_TIME_FORMAT) };
+}
+
+/** moment moves a time that daylight saving skips, so it does not survive a round trip. */
+function isSkippedTime(localDateTime: LocalDateTime, timezone: string): boolean {
+  return toLocalDateTime(toInstant(localDateTime, timezone), timezone).time !== localDateTime.time;
+}
+
+export const eventFieldsSchema = z
+  .object({
+    title: createNameSchema(MAX_TITLE_LENGTH),
+    start: localDateTimeSchema,
+    end: localDateTimeSchema,
+    timezone: z.string().refine((name) => moment.tz.names().includes(name)),
+    location: createTextSchema(),
+    description: createTextSchema(),
+    isPublicPreviewEnabled: z.boolean(),
+  })
+  .superRefine(({ start, end, timezone }, context) => {
+    const addIssue = (fieldName: 'start' | 'end', message: string): void =>
+      context.addIssue({ code: 'custom', path: [fieldName], message });
+    const isScheduleMalformed = context.issues.some(({ path }) =>
+      ['start', 'end', 'timezone'].includes(String(path?.[0])),
+    );
+    if (isScheduleMalformed) return;
+    if (isSkippedTime(start, timezone)) addIssue('start', 'skipped_local_time');
+    else if (isSkippedTime(end, timezone)) addIssue('end', 'skipped_local_time');
+    else if (toInstant(end, timezone) < toInstant(start, timezone))
+      addIssue('end', 'end_before_start');
+  });
+
+export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export function toEventPeriod({ start, end, timezone }: EventFields): EventPeriod {
+  return { startsAt: toInstant(start, timezone), endsAt: toInstant(end, timezone) };
+}
+
+/** Returns the end that keeps the wall-clock duration when the start moves to `nextStart`. */
+export function shiftEventEnd(
+  { start, end }: Pick<EventFields, 'start' | 'end'>,
+  nextStart: LocalDateTime,
+): LocalDateTime {
+  const durationMs = toInstant(end, 'UTC') - toInstant(start, 'UTC');
+  return durationMs < 0 ? end : toLocalDateTime(toInstant(nextStart, 'UTC') + durationMs, 'UTC');
+}

@@ -1,0 +1,23 @@
+import { DomainError, eventSchema } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { CallableInvocation } from '../core/createCallable';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { sendEventPush } from './sendEventPush';
+
+/** Idempotent: only the call that cancels the event sends a push. */
+export async function cancelEvent(
+  context: FunctionsContext,
+  { caller, input: { eventId } }: CallableInvocation<'cancelEvent'>,
+): Promise<void> {
+  const reference = context.firestore.doc(`events/${eventId}`);
+  const cancelledEvent = await context.firestore.runTransaction(async (transaction) => {
+    const event = parseDocument(await transaction.get(reference), eventSchema);
+    if (event === null) throw new DomainError('not_found', `eventId ${eventId}`);
+    if (event.cancelledAt !== null) return null;
+    const cancelledAt = FieldValue.serverTimestamp();
+    transaction.update(reference, { cancelledAt, updatedAt: cancelledAt });
+    return event;
+  });
+  if (cancelledEvent) await sendEventPush(context, cancelledEvent, 'cancelled', caller.id);
+}

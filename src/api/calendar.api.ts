@@ -1,0 +1,121 @@
+import { DAY_MS, eventSchema, getShareUrl, type OrganizationEvent } from '@clubroom/domain';
+import { Mutex, pick } from 'es-toolkit';
+import { doc } from 'firebase/firestore';
+import { z } from 'zod';
+import type { CalendarEntry } from '../services/CalendarService';
+import { baseApi } from './baseApi';
+import { createRequest } from './core/createRequest';
+import { readDocument } from './core/documents';
+import type { MemberArgument, StoreServices } from './StoreServices';
+
+/** Event id → the calendar entry that this device wrote for it. */
+const COLLECTION = 'calendarEntries';
+/** An event that was postponed at short notice may get its new date after the old one. */
+const TRACKING_PERIOD_AFTER_END_MS = 30 * DAY_MS;
+
+const recordSchema = z.object({ entryId: z.string(), eventUpdatedAt: z.number() });
+const calendarMutex = new Mutex();
+
+/** Without it, two overlapping calls would both find no entry and create one each. */
+async function runExclusively(operation: () => Promise<void>): Promise<void> {
+  await calendarMutex.acquire();
+  await operation().finally(() => calendarMutex.release());
+}
+
+function readRecords({ durableStorage }: StoreServices, memberId: string) {
+  return durableStorage.readAll(memberId, COLLECTION, recordSchema);
+}
+
+function writeRecord(
+  { durableStorage }: StoreServices,
+  memberId: string,
+  event: OrganizationEvent,
+  entryId: string,
+): Promise<void> {
+  return durableStorage.write(memberId, COLLECTION, event.id, {
+    entryId,
+    eventUpdatedAt: event.updatedAt,
+  });
+}
+
+function toCalendarEntry({ config }: StoreServices, event: OrganizationEvent): CalendarEntry {
+  return {
+    ...pick(event, ['title', 'startsAt', 'endsAt', 'timezone', 'location', 'description']),
+    url: getShareUrl(config.linkBaseUrl, 'events', event.id),
+  };
+}
+
+async function addEvent(
+  services: StoreServices,
+  memberId: string,
+  event: OrganizationEvent,
+): Promise<void> {
+  const { calendar } = services;
+  const entry = toCalendarEntry(services, event);
+  const records = await readRecords(services, memberId);
+  const entryId = records[event.id]?.entryId ?? (await calendar.findEntryId(entry));
+  const isUpdated = entryId !== null && (await calendar.updateEntry(entryId, entry));
+  await writeRecord(
+    services,
+    memberId,
+    event,
+    isUpdated ? entryId : await calendar.createEntry(entry),
+  );
+}
+
+/** Never re-creates an entry that the member deleted in their calendar. */
+async function syncEntry(
+  services: StoreServices,
+  memberId: string,
+  eventId: string,
+  { entryId, eventUpdatedAt }: z.infer<typeof recordSchema>,
+): Promise<void> {
+  const { calendar, durableStorage, firebase } = services;
+  const removeRecord = () => durableStorage.remove(memberId, COLLECTION, eventId);
+  const event = await readDocument(doc(firebase.firestore, 'events', eventId), eventSchema);
+  if (event === null || event.cancelledAt !== null) {
+    await calendar.removeEntry(entryId);
+    await removeRecord();
+  } else if (event.updatedAt !== eventUpdatedAt) {
+    const isUpdated = await calendar.updateEntry(entryId, toCalendarEntry(services, event));
+    await (isUpdated ? writeRecord(services, memberId, event, entryId) : removeRecord());
+  } else if (Date.now() > event.endsAt + TRACKING_PERIOD_AFTER_END_MS) {
+    await removeRecord();
+  }
+}
+
+export const calendarApi = baseApi
+  .enhanceEndpoints({ addTagTypes: ['CalendarEntries'] })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getCalendarEventIds: build.query({
+        ...createRequest(async (services, { memberId }: MemberArgument) =>
+          Object.keys(await readRecords(services, memberId)),
+        ),
+        providesTags: ['CalendarEntries'],
+      }),
+
+      addToCalendar: build.mutation({
+        ...createRequest(
+          (services, { memberId, event }: MemberArgument & { event: OrganizationEvent }) =>
+            runExclusively(() => addEvent(services, memberId, event)),
+        ),
+        invalidatesTags: ['CalendarEntries'],
+      }),
+
+      syncCalendar: build.mutation({
+        ...createRequest(async (services, { memberId }: MemberArgument) => {
+          const records = Object.entries(await readRecords(services, memberId));
+          if (
+            records.length === 0 ||
+            (await services.permissions.getStatus('calendar')) !== 'granted'
+          )
+            return;
+          await Promise.all(
+            records.map(([eventId, record]) => syncEntry(services, memberId, eventId, record)),
+          );
+        }),
+        invalidatesTags: ['CalendarEntries'],
+      }),
+    }),
+  });

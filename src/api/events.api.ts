@@ -1,0 +1,108 @@
+import {
+  addMonths,
+  eventSchema,
+  getMonthStartMs,
+  getRsvpId,
+  MAX_MEMBER_COUNT,
+  rsvpSchema,
+  type Rsvp,
+} from '@clubroom/domain';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  where,
+  type Firestore,
+  type QueryConstraint,
+} from 'firebase/firestore';
+import { baseApi } from './baseApi';
+import { createCallableMutation, createRequest } from './core/createRequest';
+import { createSubscription } from './core/createSubscription';
+import { toTimestamp } from './core/documents';
+import { observeDocument, observeQuery } from './core/observe';
+import { withTimeout } from './core/withTimeout';
+import type { MemberArgument } from './StoreServices';
+
+export const MAX_UPCOMING_EVENT_COUNT = 100;
+const MAX_EVENTS_PER_MONTH = 1000;
+
+export type EventArgument = MemberArgument & { eventId: string };
+type RsvpFields = Omit<Rsvp, 'id'>;
+
+function observeEvents(firestore: Firestore, minEndsAt: number, ...constraints: QueryConstraint[]) {
+  const endFilter = where('endsAt', '>=', toTimestamp(minEndsAt));
+  return observeQuery(
+    query(collection(firestore, 'events'), endFilter, orderBy('endsAt'), ...constraints),
+    eventSchema,
+  );
+}
+
+export const eventsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getUpcomingEvents: build.query(
+      createSubscription({
+        observe: (firestore, _argument: MemberArgument) =>
+          observeEvents(firestore, Date.now(), limit(MAX_UPCOMING_EVENT_COUNT)),
+        cache: { getKey: () => 'events/upcoming', schema: eventSchema.array() },
+      }),
+    ),
+
+    getMonthEvents: build.query(
+      createSubscription({
+        observe: (firestore, { month }: MemberArgument & { month: string }) =>
+          observeEvents(
+            firestore,
+            getMonthStartMs(month),
+            where('startsAt', '<', toTimestamp(getMonthStartMs(addMonths(month, 1)))),
+            limit(MAX_EVENTS_PER_MONTH),
+          ),
+        cache: { getKey: ({ month }) => `events/${month}`, schema: eventSchema.array() },
+      }),
+    ),
+
+    getEvent: build.query(
+      createSubscription({
+        observe: (firestore, { eventId }: EventArgument) =>
+          observeDocument(doc(firestore, 'events', eventId), eventSchema),
+        cache: { getKey: ({ eventId }) => `events/${eventId}`, schema: eventSchema.nullable() },
+      }),
+    ),
+
+    getOwnRsvp: build.query(
+      createSubscription({
+        observe: (firestore, { eventId, memberId }: EventArgument) =>
+          observeDocument(doc(firestore, 'rsvps', getRsvpId(eventId, memberId)), rsvpSchema),
+        cache: { getKey: ({ eventId }) => `rsvps/${eventId}`, schema: rsvpSchema.nullable() },
+      }),
+    ),
+
+    getEventRsvps: build.query(
+      createSubscription({
+        observe: (firestore, { eventId, status }: RsvpFields) =>
+          observeQuery(
+            query(
+              collection(firestore, 'rsvps'),
+              where('eventId', '==', eventId),
+              where('status', '==', status),
+              limit(MAX_MEMBER_COUNT),
+            ),
+            rsvpSchema,
+          ),
+      }),
+    ),
+
+    setRsvp: build.mutation(
+      createRequest(({ firebase }, rsvp: RsvpFields) =>
+        withTimeout(
+          setDoc(doc(firebase.firestore, 'rsvps', getRsvpId(rsvp.eventId, rsvp.memberId)), rsvp),
+        ),
+      ),
+    ),
+
+    saveEvent: build.mutation(createCallableMutation('saveEvent')),
+    cancelEvent: build.mutation(createCallableMutation('cancelEvent')),
+  }),
+});

@@ -1,0 +1,39 @@
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../../theme';
+import { AppText } from '../common/AppText';
+
+interface EventDateTileProps {
+  startsAt: number;
+  isMuted: boolean;
+}
+
+export function EventDateTile({ startsAt, isMuted }: EventDateTileProps): ReactElement {
+  const styles = useStyles();
+  const { background, foreground: color } = useTheme().tints[isMuted ? 'neutral' : 'indigo'];
+  const start = moment(startsAt);
+  return (
+    <View aria-hidden style={[styles.tile, { backgroundColor: background }]}>
+      <AppText variant="caption" weight="semibold" style={[styles.month, { color }]}>
+        {start.format('MMM')}
+      </AppText>
+      <AppText variant="title" style={{ color }}>
+        {start.date()}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ radii, sizes, spacing }) => ({
+  tile: {
+    minWidth: sizes.row,
+    minHeight: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    paddingBottom: 0,
+    borderRadius: radii.card,
+  },
+  month: { textTransform: 'uppercase' },
+}));

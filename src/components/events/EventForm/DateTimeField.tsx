@@ -1,0 +1,81 @@
+import { ISO_TIME_FORMAT, MIN_EVENT_DATE, type LocalDateTime } from '@clubroom/domain';
+import moment from 'moment';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getTimeFormat } from '../../../utils/deviceCalendar';
+import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { AppText } from '../../common/AppText';
+import { DatePickerSheet } from '../DatePickerSheet';
+import { PickerButton } from '../PickerButton';
+import { useStyles } from './styles';
+import { TimePickerSheet } from './TimePickerSheet';
+
+interface DateTimeFieldProps {
+  name: 'start' | 'end';
+  value: LocalDateTime;
+  errorCode: string | undefined;
+  onChange: (value: LocalDateTime) => void;
+}
+
+export function DateTimeField({
+  name,
+  value,
+  errorCode,
+  onChange,
+}: DateTimeFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [openSheet, setOpenSheet] = useState<'date' | 'time' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const [dateLabel, timeLabel] = [t(`events.form.${name}.date`), t(`events.form.${name}.time`)];
+  const isInvalid = errorCode !== undefined;
+
+  // UTC has no daylight saving, so the device's zone cannot shift the displayed value.
+  const dateText = moment.utc(value.date).format('ddd D MMM YYYY');
+  const timeText = moment.utc(value.time, ISO_TIME_FORMAT).format(getTimeFormat());
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="small" weight="semibold">
+        {t(`events.form.${name}.label`)}
+      </AppText>
+      <View style={styles.row}>
+        <PickerButton
+          icon="calendar-outline"
+          label={dateLabel}
+          value={dateText}
+          isInvalid={isInvalid}
+          onPress={() => setOpenSheet('date')}
+        />
+        <PickerButton
+          icon="time-outline"
+          label={timeLabel}
+          value={timeText}
+          isInvalid={isInvalid}
+          onPress={() => setOpenSheet('time')}
+        />
+      </View>
+      {isInvalid && (
+        <AppText role="alert" variant="small" color="danger">
+          {getErrorMessage({ code: errorCode })}
+        </AppText>
+      )}
+      <DatePickerSheet
+        isVisible={openSheet === 'date'}
+        title={dateLabel}
+        value={value.date}
+        minDate={MIN_EVENT_DATE}
+        onSelect={(date) => onChange({ ...value, date })}
+        onClose={closeSheet}
+      />
+      <TimePickerSheet
+        isVisible={openSheet === 'time'}
+        title={t('events.form.fieldValue', { label: timeLabel, value: timeText })}
+        value={value.time}
+        onChange={(time) => onChange({ ...value, time })}
+        onClose={closeSheet}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AppPressable } from '../../common/AppPressable';
+import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
+import { IconButton } from '../../common/IconButton';
+import { useStyles } from './styles';
+
+interface PagerHeaderProps {
+  title: string;
+  titleAction?: { label: string; onPress: () => void };
+  previous: { label: string; disabled: boolean };
+  next: { label: string; disabled: boolean };
+  onStep: (step: -1 | 1) => void;
+}
+
+export function PagerHeader({
+  title,
+  titleAction,
+  previous,
+  next,
+  onStep,
+}: PagerHeaderProps): ReactElement {
+  const styles = useStyles();
+  const titleText = (
+    <AppText weight="semibold" aria-live="polite" isCentered style={styles.shrink}>
+      {title}
+    </AppText>
+  );
+  return (
+    <View style={styles.header}>
+      <IconButton
+        {...previous}
+        icon="chevron-back"
+        color="primaryText"
+        size="md"
+        onPress={() => onStep(-1)}
+      />
+      {titleAction ? (
+        <AppPressable
+          aria-label={titleAction.label}
+          onPress={titleAction.onPress}
+          style={styles.title}
+        >
+          {titleText}
+          <Icon name="chevron-down" size="sm" color="primaryText" />
+        </AppPressable>
+      ) : (
+        <View style={styles.title}>{titleText}</View>
+      )}
+      <IconButton
+        {...next}
+        icon="chevron-forward"
+        color="primaryText"
+        size="md"
+        onPress={() => onStep(1)}
+      />
+    </View>
+  );
+}

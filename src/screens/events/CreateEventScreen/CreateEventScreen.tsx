@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/common/Screen';
+import { EventForm } from '../../../components/events/EventForm/EventForm';
+import type { ScreenProps } from '../../../types/navigation';
+import { createDefaultEventFields } from '../../../utils/events/eventFormValues';
+
+export function CreateEventScreen({ route }: ScreenProps<'CreateEvent'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('events.form.createTitle')}>
+      <EventForm eventId={null} initialFields={createDefaultEventFields(route.params.date)} />
+    </Screen>
+  );
+}

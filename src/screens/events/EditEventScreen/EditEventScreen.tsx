@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/common/Screen';
+import { EventContent } from '../../../components/events/EventContent';
+import { EventForm } from '../../../components/events/EventForm/EventForm';
+import type { ScreenProps } from '../../../types/navigation';
+import { toEventFields } from '../../../utils/events/eventFormValues';
+
+export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {
+  const { t } = useTranslation();
+  const { eventId, isDuplicate } = route.params;
+  return (
+    <Screen title={t(isDuplicate ? 'events.form.createTitle' : 'events.detail.edit')}>
+      <EventContent eventId={eventId}>
+        {(event) => (
+          <EventForm eventId={isDuplicate ? null : eventId} initialFields={toEventFields(event)} />
+        )}
+      </EventContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/common/Card';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { LinkedText } from '../../../components/common/LinkedText';
+import { Notice } from '../../../components/common/Notice';
+import { SectionHeading } from '../../../components/common/SectionHeading';
+import { useNow } from '../../../hooks/useNow';
+import { AddToCalendarButton } from './AddToCalendarButton';
+import { EventSummary } from './EventSummary';
+import { RsvpSection } from './RsvpSection';
+import { useStyles } from './styles';
+
+export function EventDetails({ event }: { event: OrganizationEvent }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const phase = getEventPhase(event, useNow());
+  return (
+    <FormScrollView>
+      {phase === 'cancelled' && (
+        <Notice message={t('events.detail.cancelled')} icon="close-circle-outline" tint="red" />
+      )}
+      <Card style={styles.summary}>
+        <EventSummary event={event} phase={phase} />
+        {isEventOpen(phase) && <AddToCalendarButton event={event} />}
+      </Card>
+      <RsvpSection event={event} isOpen={isEventOpen(phase)} />
+      {event.description !== '' && (
+        <View style={styles.section}>
+          <SectionHeading title={t('events.detail.about')} isPadded={false} />
+          <Card>
+            <LinkedText text={event.description} shouldLinkEmails selectable />
+          </Card>
+        </View>
+      )}
+    </FormScrollView>
+  );
+}

@@ -1,0 +1,64 @@
+import { getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { Tag } from '../../../components/common/Tag';
+import { EventDateTile } from '../../../components/events/EventDateTile';
+import { EventPhaseTag } from '../../../components/events/EventPhaseTag';
+import { useOwnRsvpStatus } from '../../../hooks/events/useOwnRsvpStatus';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { formatEventStart, formatFullDate } from '../../../utils/events/formatEventTime';
+import { useStyles } from './styles';
+
+interface EventCardProps {
+  event: OrganizationEvent;
+  nowMs: number;
+}
+
+export function EventCard({ event, nowMs }: EventCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const params = { eventId: event.id };
+  const rsvpStatus = useOwnRsvpStatus(event.id);
+  const phase = getEventPhase(event, nowMs);
+  const summary = compact([formatEventStart(event), event.location]).join(' · ');
+  const rsvpLabel =
+    rsvpStatus && isEventOpen(phase) ? t(`events.rsvp.statuses.${rsvpStatus}`) : null;
+  const phaseLabel = phase !== 'upcoming' && t(`events.phases.${phase}`);
+
+  return (
+    <Card
+      aria-label={compact([
+        event.title,
+        formatFullDate(event.startsAt),
+        summary,
+        phaseLabel,
+        rsvpLabel,
+      ]).join(', ')}
+      isSelected={useIsRouteSelected('EventDetail', params)}
+      onPress={() => navigation.navigate('EventDetail', params)}
+      style={[styles.inset, styles.card]}
+    >
+      <EventDateTile startsAt={event.startsAt} isMuted={!isEventOpen(phase)} />
+      <View style={styles.cardTexts}>
+        <AppText weight="semibold" numberOfLines={2}>
+          {event.title}
+        </AppText>
+        <AppText variant="small" color="textSecondary" numberOfLines={2}>
+          {summary}
+        </AppText>
+        <EventPhaseTag phase={phase} />
+      </View>
+      {rsvpLabel !== null && (
+        <View>
+          <Tag label={rsvpLabel} tint={rsvpStatus === 'going' ? 'green' : 'neutral'} />
+        </View>
+      )}
+    </Card>
+  );
+}

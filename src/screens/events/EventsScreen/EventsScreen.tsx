@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Notice } from '../../../components/common/Notice';
+import { Screen } from '../../../components/common/Screen';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
+import { EventCard } from './EventCard';
+import { EventListHeader } from './EventListHeader';
+import { useStyles } from './styles';
+import { useEventCalendar } from './useEventCalendar';
+
+export function EventsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const { isOrganizationAdmin } = useAccount();
+  const nowMs = useNow();
+  const calendar = useEventCalendar(nowMs);
+
+  const todayAction = {
+    icon: 'today-outline',
+    label: t('events.list.goToToday'),
+    onPress: () => calendar.showMonth(calendar.currentMonth),
+  } as const;
+  const createAction = {
+    icon: 'add',
+    label: t('events.list.create'),
+    onPress: () => navigation.navigate('CreateEvent', { date: calendar.selectedDate }),
+    requiresConnection: true,
+  } as const;
+
+  return (
+    <Screen
+      title={t('events.list.title')}
+      hasLargeTitle
+      actions={calendar.month === calendar.currentMonth ? [] : [todayAction]}
+      primaryAction={isOrganizationAdmin ? createAction : undefined}
+    >
+      <FlatList
+        data={calendar.list.value}
+        renderItem={({ item }) => <EventCard event={item} nowMs={nowMs} />}
+        // Each mounted card listens to the member's own answer.
+        windowSize={3}
+        ListHeaderComponent={<EventListHeader calendar={calendar} />}
+        ListFooterComponent={
+          calendar.hasLaterEvents ? (
+            <Notice message={t('events.list.laterEvents')} style={styles.inset} />
+          ) : null
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}

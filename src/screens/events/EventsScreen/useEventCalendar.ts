@@ -1,0 +1,58 @@
+import { groupEventsByDate, toIsoDate, toIsoMonth, type OrganizationEvent } from '@clubroom/domain';
+import { mapValues, sortBy, unionBy } from 'es-toolkit';
+import { useState } from 'react';
+import { eventsApi, MAX_UPCOMING_EVENT_COUNT } from '../../../api/events.api';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
+
+export interface EventCalendar {
+  month: string;
+  currentMonth: string;
+  showMonth: (month: string) => void;
+  selectedDate: string | null;
+  /** Selecting the selected date clears the selection. */
+  toggleDate: (date: string) => void;
+  /** Cancelled events are listed but not counted. */
+  eventCountsByDate: Record<string, number>;
+  /** The events of `selectedDate`, or else the upcoming ones, by start. */
+  list: Subscription<OrganizationEvent[]>;
+  hasLaterEvents: boolean;
+}
+
+export function useEventCalendar(nowMs: number): EventCalendar {
+  const memberId = useMemberId();
+  const today = toIsoDate(nowMs);
+  const currentMonth = toIsoMonth(today);
+  const [month, setMonth] = useState(currentMonth);
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const upcoming = useSubscription(eventsApi.endpoints.getUpcomingEvents, { memberId });
+  const monthly = useSubscription(eventsApi.endpoints.getMonthEvents, { memberId, month });
+
+  // The upcoming events also cover later months that are still loading or were never cached.
+  const knownEvents = unionBy(upcoming.value ?? [], monthly.value ?? [], ({ id }) => id);
+  const eventsByDate = groupEventsByDate(knownEvents, month);
+  const isTruncated = upcoming.value?.length === MAX_UPCOMING_EVENT_COUNT;
+  const source =
+    selectedDate === null || (selectedDate > today && !isTruncated) ? upcoming : monthly;
+  const listedEvents =
+    selectedDate === null
+      ? upcoming.value?.filter(({ endsAt }) => endsAt > nowMs)
+      : eventsByDate[selectedDate];
+
+  return {
+    month,
+    currentMonth,
+    showMonth: (nextMonth) => {
+      setMonth(nextMonth);
+      setSelectedDate(null);
+    },
+    selectedDate,
+    toggleDate: (date) => setSelectedDate(date === selectedDate ? null : date),
+    eventCountsByDate: mapValues(
+      eventsByDate,
+      (events) => events.filter(({ cancelledAt }) => cancelledAt === null).length,
+    ),
+    list: { ...source, value: listedEvents && sortBy(listedEvents, ['startsAt']) },
+    hasLaterEvents: selectedDate === null && isTruncated,
+  };
+}

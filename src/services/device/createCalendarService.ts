@@ -1,0 +1,80 @@
+import { DAY_MS, DomainError } from '@clubroom/domain';
+import { compact, maxBy, pick } from 'es-toolkit';
+import * as Calendar from 'expo-calendar/legacy';
+import { Platform } from 'react-native';
+import { z } from 'zod';
+import type { CalendarEntry, CalendarService } from '../CalendarService';
+
+/** The codes of iOS and Android. */
+const notFoundErrorSchema = z.object({
+  code: z.enum(['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND']),
+});
+
+function toEventDetails(entry: CalendarEntry): Partial<Calendar.Event> {
+  return {
+    title: entry.title,
+    startDate: new Date(entry.startsAt),
+    endDate: new Date(entry.endsAt),
+    timeZone: entry.timezone,
+    location: entry.location,
+    notes: compact([entry.description, entry.url]).join('\n\n'),
+    ...(Platform.OS === 'ios' ? { url: entry.url } : { endTimeZone: entry.timezone }),
+  };
+}
+
+async function listWritableCalendars(): Promise<Calendar.Calendar[]> {
+  // Without the entity type, iOS also requires the reminders permission.
+  const calendars = await Calendar.getCalendarsAsync(Calendar.EntityTypes.EVENT);
+  return calendars.filter((calendar) => calendar.allowsModifications);
+}
+
+async function getTargetCalendarId(): Promise<string> {
+  // Android has no default calendar. A hidden one would make the entry seem lost.
+  const preferredCalendar = maxBy(
+    await listWritableCalendars(),
+    ({ isVisible, isPrimary }) => (isVisible ? 2 : 0) + (isPrimary ? 1 : 0),
+  );
+  if (!preferredCalendar) throw new DomainError('no_calendar');
+  return (Platform.OS === 'ios' ? await Calendar.getDefaultCalendarAsync() : preferredCalendar).id;
+}
+
+async function readEvent(entryId: string): Promise<Calendar.Event | null> {
+  try {
+    return await Calendar.getEventAsync(entryId);
+  } catch (error) {
+    if (notFoundErrorSchema.safeParse(error).success) return null;
+    throw error;
+  }
+}
+
+export function createCalendarService(): CalendarService {
+  return {
+    findEntryId: async ({ startsAt, endsAt, url }) => {
+      const calendarIds = (await listWritableCalendars()).map(({ id }) => id);
+      if (calendarIds.length === 0) return null;
+      const events = await Calendar.getEventsAsync(
+        calendarIds,
+        new Date(startsAt - DAY_MS),
+        new Date(endsAt + DAY_MS),
+      );
+      // `notes` is null for an event without notes, whatever its type says.
+      return events.find(({ notes }: { notes: string | null }) => notes?.includes(url))?.id ?? null;
+    },
+
+    createEntry: async (entry) =>
+      Calendar.createEventAsync(await getTargetCalendarId(), toEventDetails(entry)),
+
+    updateEntry: async (entryId, entry) => {
+      const event = await readEvent(entryId);
+      if (event === null) return false;
+      // iOS resets these fields when an update omits them.
+      const memberFields = Platform.OS === 'ios' ? pick(event, ['alarms', 'availability']) : {};
+      await Calendar.updateEventAsync(entryId, { ...memberFields, ...toEventDetails(entry) });
+      return true;
+    },
+
+    removeEntry: async (entryId) => {
+      if (await readEvent(entryId)) await Calendar.deleteEventAsync(entryId);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import {
+  ISO_DATE_FORMAT,
+  toLocalDateTime,
+  type EventFields,
+  type OrganizationEvent,
+} from '@clubroom/domain';
+import { pick } from 'es-toolkit';
+import moment from 'moment-timezone';
+
+/** Returns an evening on `presetDate`, or tomorrow, in the device's zone. */
+export function createDefaultEventFields(presetDate: string | null): EventFields {
+  const date = presetDate ?? moment().add(1, 'day').format(ISO_DATE_FORMAT);
+  return {
+    title: '',
+    start: { date, time: '19:00' },
+    end: { date, time: '21:00' },
+    timezone: moment.tz.guess(true),
+    location: '',
+    description: '',
+    isPublicPreviewEnabled: true,
+  };
+}
+
+export function toEventFields(event: OrganizationEvent): EventFields {
+  return {
+    ...pick(event, ['title', 'timezone', 'location', 'description', 'isPublicPreviewEnabled']),
+    start: toLocalDateTime(event.startsAt, event.timezone),
+    end: toLocalDateTime(event.endsAt, event.timezone),
+  };
+}

@@ -1,0 +1,69 @@
+import { getEventDateRange, type EventPeriod, type OrganizationEvent } from '@clubroom/domain';
+import moment, { type Moment } from 'moment-timezone';
+import { i18n } from '../../i18n';
+import { getTimeFormat } from '../deviceCalendar';
+import { formatTime } from '../formatDate';
+import { getTimezoneCity } from './timezones';
+
+type ZonedPeriod = EventPeriod & Pick<OrganizationEvent, 'timezone'>;
+
+function formatRange(start: Moment, end: Moment, format: string): string {
+  const [startText, endText] = [start.format(format), end.format(format)];
+  return startText === endText
+    ? startText
+    : i18n.t('events.time.range', { start: startText, end: endText });
+}
+
+/** An event that ends at midnight counts as a single day. */
+function isSingleDay(start: Moment, end: Moment): boolean {
+  return end.isSameOrBefore(start.clone().add(1, 'day').startOf('day'));
+}
+
+function formatDatesAndTimes(start: Moment, end: Moment, dateFormat: string): string {
+  if (!isSingleDay(start, end)) return formatRange(start, end, `${dateFormat}, ${getTimeFormat()}`);
+  const time = formatRange(start, end, getTimeFormat());
+  return i18n.t('events.time.dateAndTime', { date: start.format(dateFormat), time });
+}
+
+/** "Saturday 9 January 2027". */
+export function formatFullDate(date: string | number): string {
+  return moment(date).format('dddd D MMMM YYYY');
+}
+
+/** "09:00", or "17:00 until 7 Feb" for an event of several days. */
+export function formatEventStart(event: EventPeriod): string {
+  const { firstDate, lastDate } = getEventDateRange(event);
+  const time = formatTime(event.startsAt);
+  if (firstDate === lastDate) return time;
+  return i18n.t('events.time.until', { time, date: moment(lastDate).format('D MMM') });
+}
+
+/** Returns the dates and times in the device's zone, and in the event's where those differ. */
+export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): {
+  dates: string;
+  times: string;
+  zonedTimes: string | null;
+} {
+  const [start, end] = [moment(startsAt), moment(endsAt)];
+  const [zonedStart, zonedEnd] = [moment.tz(startsAt, timezone), moment.tz(endsAt, timezone)];
+  const hasSameOffsets =
+    start.utcOffset() === zonedStart.utcOffset() && end.utcOffset() === zonedEnd.utcOffset();
+  const hasOneDate = isSingleDay(start, end);
+  return {
+    dates: hasOneDate ? formatFullDate(startsAt) : formatRange(start, end, 'D MMM YYYY'),
+    times: hasOneDate
+      ? formatRange(start, end, getTimeFormat())
+      : formatDatesAndTimes(start, end, 'ddd D'),
+    zonedTimes: hasSameOffsets ? null : formatZonedPeriod({ startsAt, endsAt, timezone }),
+  };
+}
+
+/** "Sun 28 Mar, 19:00 – 21:00 in Berlin": right for a reader in any zone. */
+export function formatZonedPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): string {
+  const time = formatDatesAndTimes(
+    moment.tz(startsAt, timezone),
+    moment.tz(endsAt, timezone),
+    'ddd D MMM',
+  );
+  return i18n.t('events.time.inZone', { time, zone: getTimezoneCity(timezone) });
+}

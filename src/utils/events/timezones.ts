@@ -1,0 +1,28 @@
+import { createSearchIndex } from '@clubroom/domain';
+import { once, sortBy, uniq } from 'es-toolkit';
+import moment from 'moment-timezone';
+
+/** "America/New_York" becomes "New York". */
+export function getTimezoneCity(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** "America/New York (UTC-04:00)", with the offset that applies at `epochMs`. */
+export function formatTimezone(timezone: string, epochMs: number): string {
+  return `${timezone.replaceAll('_', ' ')} (${moment.tz(epochMs, timezone).format('[UTC]Z')})`;
+}
+
+/** Lists zones by country, which omits legacy aliases such as `US/Eastern`. */
+const getTimezoneIndex = once(() => {
+  const names = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
+  const zones = uniq([...names, 'UTC']).map((name) => ({ name, city: getTimezoneCity(name) }));
+  return createSearchIndex(sortBy(zones, ['city']), ({ name, city }) => `${city} ${name}`);
+});
+
+/** Without a `query`, `selectedTimezone` and the device's zone come first. */
+export function searchTimezones(query: string, selectedTimezone: string): string[] {
+  const matches = getTimezoneIndex()
+    .search(query)
+    .map(({ name }) => name);
+  return query.trim() ? matches : uniq([selectedTimezone, moment.tz.guess(), ...matches]);
+}
