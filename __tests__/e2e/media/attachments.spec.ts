@@ -158,11 +158,11 @@ test('a chat explains denied permissions, then records, retakes and sends a vide
   openApp,
 }) => {
   const [sender, recipient] = await Promise.all([createTestMember(), createTestMember()]);
+  const channelId = getDirectChannelId(sender.id, recipient.id);
   const page = await openApp(sender, {
-    path: `/members/${recipient.id}`,
+    path: `/chats/${channelId}`,
     preparePage: (newPage) => newPage.clock.install(),
   });
-  await getButton(page, 'Message').click();
 
   for (const [kind, source, title] of [
     ['photos', 'Choose photos', 'Allow photo access'],
@@ -195,14 +195,11 @@ test('a chat explains denied permissions, then records, retakes and sends a vide
   await expect(page.getByText('You can add only 1 video.')).toBeVisible();
   await getButton(page, 'Send').click();
 
-  const messages = adminFirestore.collection(
-    `channels/${getDirectChannelId(sender.id, recipient.id)}/messages`,
-  );
+  const messages = adminFirestore.collection(`channels/${channelId}/messages`);
   expect(await readStoredAttachments(messages)).toMatchObject([
     { kind: 'video', mime: 'video/mp4' },
   ]);
-  const recipientPage = await openApp(recipient, { path: `/members/${sender.id}` });
-  await getButton(recipientPage, 'Message').click();
+  const recipientPage = await openApp(recipient, { path: `/chats/${channelId}` });
   await expectImageLoaded(getButton(recipientPage, 'Play video'));
   await getButton(recipientPage, 'Play video').click();
   await waitForPlayback(recipientPage);

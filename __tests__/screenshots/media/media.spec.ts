@@ -45,8 +45,7 @@ test('attachments, viewers and the recorder', async ({ openApp, expectedErrors }
       }),
     ]);
   }
-  const page = await openApp(member, { path: `/members/${other.id}` });
-  await getButton(page, 'Message').click();
+  const page = await openApp(member, { path: `/chats/${channelId}` });
   await expectImageLoaded(getButton(page, 'Play video'));
   await captureScreen(page, 'chat-attachments');
 
