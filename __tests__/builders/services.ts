@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ORGANIZATION } from '../../dev/organization';
 import type { AppServices } from '../../src/services/AppServices';
 import { createTestMediaServices } from './mediaServices';
+import { createTestPushService } from './pushService';
 
 /** Device storage. `entries` is open to inspection, and `isFull` makes every write fail. */
 export function createMemoryStorage(initialEntries: Record<string, string> = {}) {
@@ -34,7 +35,6 @@ export function createTestConnectivity(isInitiallyOnline = true) {
 
 /** Services that do nothing. A test that reaches Firebase passes `firebase`. */
 export function buildServices(overrides: Partial<AppServices> = {}) {
-  const subscribe = () => () => undefined;
   return {
     ...createTestMediaServices(),
     config: { ...ORGANIZATION, linkBaseUrl: 'https://club.example.org' },
@@ -43,7 +43,7 @@ export function buildServices(overrides: Partial<AppServices> = {}) {
     generateId: randomUUID,
     share: { share: async () => undefined },
     passkeys: { isSupported: () => false },
-    push: { register: async () => null, onReceive: subscribe, onOpen: subscribe },
+    push: createTestPushService(),
     ...overrides,
   } as AppServices;
 }

@@ -16,7 +16,9 @@ const registrationSchema = z.object({ memberId: z.string(), token: z.string() })
 type Registration = z.infer<typeof registrationSchema>;
 
 /** Returns the member and token that the server may still hold for this device. */
-export async function readRegistration({ storage }: AppServices): Promise<Registration | undefined> {
+export async function readRegistration({
+  storage,
+}: AppServices): Promise<Registration | undefined> {
   const json = await storage.getItem(REGISTRATION_KEY);
   return json === null ? undefined : parseStoredJson(REGISTRATION_KEY, json, registrationSchema);
 }
@@ -26,8 +28,15 @@ export async function registerDevice(
   memberId: string,
   device: PushDevice,
 ): Promise<void> {
+  const previous = await readRegistration(services);
+  if (previous && previous.token !== device.token) {
+    await callFunction(services, 'unregisterDeviceToken', previous, CALL_OPTIONS);
+  }
   // Stored first: the call can succeed although its response is lost.
-  await services.storage.setItem(REGISTRATION_KEY, JSON.stringify({ memberId, token: device.token }));
+  await services.storage.setItem(
+    REGISTRATION_KEY,
+    JSON.stringify({ memberId, token: device.token }),
+  );
   await callFunction(services, 'registerDeviceToken', device, CALL_OPTIONS);
 }
 
@@ -55,7 +64,9 @@ export const pushApi = baseApi.injectEndpoints({
       })),
     ),
     dismissNotificationPrompt: build.mutation(
-      createRequest(({ storage }, _argument: undefined) => storage.setItem(PROMPT_DISMISSAL_KEY, 'true')),
+      createRequest(({ storage }, _argument: undefined) =>
+        storage.setItem(PROMPT_DISMISSAL_KEY, 'true'),
+      ),
     ),
   }),
 });

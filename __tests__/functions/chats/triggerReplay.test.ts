@@ -1,0 +1,105 @@
+import {
+  channelSchema,
+  compareCursors,
+  getChatPrefPath,
+  getDirectChannelId,
+  getMessagePath,
+  type Message,
+} from '@clubroom/domain';
+import { pick } from 'es-toolkit';
+import fc from 'fast-check';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import { RULES_PROJECT_ID } from '../../../dev/endpoints/endpoints';
+import {
+  handleMessageWrite,
+  type MessageWrite,
+} from '../../../functions/src/chats/handleMessageWrite';
+import { parseDocument } from '../../../functions/src/core/documents';
+import { buildMessage } from '../../builders/message';
+import { functionsContext } from '../../support/admin';
+
+// No trigger listens to this project, so only the replayed events change it.
+const app = initializeApp({ projectId: RULES_PROJECT_ID }, 'replay');
+const firestore = getFirestore(app);
+const context = { ...functionsContext, firestore };
+
+afterAll(() => deleteApp(app));
+
+const operationsArbitrary = fc.array(
+  fc.record({
+    type: fc.constantFrom('create', 'edit', 'delete'),
+    targetIndex: fc.nat(),
+    messageId: fc.uuid(),
+    /** Each of the event's two deliveries waits for this many later writes. */
+    deliveryDelays: fc.tuple(fc.nat(8), fc.nat(8)),
+  }),
+  { minLength: 5, maxLength: 9 },
+);
+
+type Operations = typeof operationsArbitrary extends fc.Arbitrary<infer T> ? T : never;
+
+function planWrites(operations: Operations, channelId: string, senderId: string) {
+  const liveMessages = new Map<string, Message>();
+  const writes = operations.map(({ type, targetIndex, messageId }, index) => {
+    const committedAt = 1000 + index;
+    const before =
+      type === 'create'
+        ? null
+        : ([...liveMessages.values()][targetIndex % liveMessages.size] ?? null);
+    // Pairs of messages share a timestamp.
+    const createdAt = committedAt - (index % 2);
+    const changes =
+      before && type === 'delete'
+        ? { text: '', deletedAt: committedAt }
+        : { text: `Text ${index}` };
+    const after = {
+      ...(before ?? buildMessage({ id: messageId, channelId, senderId, createdAt })),
+      ...changes,
+    };
+    if (after.deletedAt === null) liveMessages.set(after.id, after);
+    else liveMessages.delete(after.id);
+    return { before, after, committedAt } satisfies MessageWrite;
+  });
+  return { writes, newestMessage: [...liveMessages.values()].sort(compareCursors).at(-1) };
+}
+
+test('replaying events twice and shuffled gives the same channel state', async () => {
+  const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
+    const [senderId, recipientId] = [randomUUID(), randomUUID()];
+    const channelId = getDirectChannelId(senderId, recipientId);
+    const prefReference = firestore.doc(getChatPrefPath(recipientId, channelId));
+    await prefReference.set({ memberId: recipientId, channelId, archived: true, archivedAt: 1 });
+    const { writes, newestMessage } = planWrites(operations, channelId, senderId);
+    const deliveries = writes.flatMap((write, index) =>
+      (operations[index]?.deliveryDelays ?? []).map((delay) => ({
+        write,
+        dueIndex: Math.min(index + delay, writes.length - 1),
+      })),
+    );
+
+    for (const [index, { after }] of writes.entries()) {
+      await firestore.doc(getMessagePath(channelId, after.id)).set(after);
+      for (const { write } of deliveries.filter(({ dueIndex }) => dueIndex === index).reverse()) {
+        await handleMessageWrite(context, write);
+      }
+    }
+
+    expect(
+      parseDocument(await firestore.doc(`channels/${channelId}`).get(), channelSchema),
+    ).toEqual({
+      id: channelId,
+      kind: 'direct',
+      memberIds: [senderId, recipientId].sort(),
+      groupId: null,
+      lastMessage: newestMessage
+        ? { ...pick(newestMessage, ['id', 'senderId', 'text', 'createdAt']), attachment: null }
+        : null,
+      updatedAt: writes.at(-1)?.committedAt,
+    });
+    expect((await prefReference.get()).get('archived')).toBe(false);
+  });
+
+  await fc.assert(property, { seed: 4, numRuns: 8, endOnFailure: true });
+});

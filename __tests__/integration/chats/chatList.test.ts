@@ -1,0 +1,259 @@
+import {
+  getDirectChannelId,
+  HOUR_MS,
+  MAX_UNREAD_COUNT,
+  MUTED_FOREVER,
+  SECOND_MS,
+} from '@clubroom/domain';
+import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { writeMessages } from '../../../dev/seed/writeMessages';
+import {
+  CHAT_PAGE_SIZE,
+  chatRead,
+  olderChatsRequested,
+  selectHasOlderChats,
+} from '../../../src/reducers/chats.reducer';
+import { draftChanged } from '../../../src/reducers/drafts.reducer';
+import { selectSavedCursor } from '../../../src/store/chats/channelSelectors';
+import {
+  selectChatListStatus,
+  selectChats,
+  selectUnreadChatCount,
+} from '../../../src/store/chats/chatListSelectors';
+import type { AppStore } from '../../../src/store/createAppStore';
+import { sendDraft } from '../../../src/store/outbox';
+import type { Chat } from '../../../src/types/Chat';
+import { buildLastMessage } from '../../builders/channel';
+import { buildMessage } from '../../builders/message';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMember,
+  writeDocuments,
+} from '../../support/admin';
+import { createDirectChat, deleteMessage, storeMessage, writeChatPrefs } from '../../support/chats';
+import { createTestClient } from '../../support/client';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
+
+type ExpectedChat = Partial<Omit<Chat, 'lastMessage'>> & { lastMessage?: { text: string } };
+
+function waitForChats(store: AppStore, expected: ExpectedChat[]) {
+  return waitUntil(() => expect(selectChats(store.getState())).toMatchObject(expected));
+}
+
+function waitForSync(store: AppStore) {
+  return waitUntil(() => !selectChatListStatus(store.getState()).isStale);
+}
+
+async function createChat() {
+  const member = await createTestMember();
+  return { member, ...(await createDirectChat(member)) };
+}
+
+test('two messages arrive and the sender deletes one: unread 1, and the preview shows the other', async () => {
+  const { member, sendMessage } = await createChat();
+  const { store } = await startTestStore(member);
+  const first = await sendMessage('First');
+  const second = await sendMessage('Second');
+  await waitForChats(store, [{ unreadCount: 2, lastMessage: { text: 'Second' } }]);
+
+  await deleteMessage(second);
+  await waitForChats(store, [{ unreadCount: 1, lastMessage: { text: 'First' } }]);
+
+  await sendMessage('Third');
+  await waitForChats(store, [{ unreadCount: 2, lastMessage: { text: 'Third' } }]);
+  await deleteMessage(first);
+  await waitForChats(store, [{ unreadCount: 1, lastMessage: { text: 'Third' } }]);
+});
+
+test('own messages are not unread, and counting stops at the maximum', async () => {
+  const { member, sender, channelId } = await createChat();
+  const startMs = Date.now() - HOUR_MS;
+  const messages = range(MAX_UNREAD_COUNT + 5).map((index) =>
+    buildMessage({
+      channelId,
+      senderId: index % 50 === 10 ? member.id : sender.id,
+      createdAt: startMs + index,
+    }),
+  );
+  await writeMessages(messages);
+  const { store } = await startTestStore(member);
+  await waitForChats(store, [{ unreadCount: MAX_UNREAD_COUNT }]);
+
+  for (const cursor of messages.slice(0, 5)) store.dispatch(chatRead({ channelId, cursor }));
+
+  await waitForChats(store, [{ unreadCount: MAX_UNREAD_COUNT - 2 }]);
+});
+
+test('reading on one device clears the count on another, which cannot move the cursor back', async () => {
+  const { member, channelId, sendMessage } = await createChat();
+  const first = await sendMessage('First');
+  const second = await sendMessage('Second');
+  const [phone, tablet] = await Promise.all([startTestStore(member), startTestStore(member)]);
+  await waitForChats(tablet.store, [{ unreadCount: 2 }]);
+  tablet.setOnline(false);
+  tablet.store.dispatch(chatRead({ channelId, cursor: first }));
+
+  phone.store.dispatch(chatRead({ channelId, cursor: second }));
+  const prefsQuery = adminFirestore.collection('chatPrefs').where('channelId', '==', channelId);
+  await waitUntil(async () => !(await prefsQuery.get()).empty);
+  phone.stopStore();
+  tablet.setOnline(true);
+
+  await waitForChats(tablet.store, [{ unreadCount: 0 }]);
+  await waitForSync(tablet.store);
+  expect(selectSavedCursor(tablet.store.getState(), channelId)?.id).toBe(second.id);
+});
+
+test('an offline launch shows cached counts, and what is read there is saved after a restart', async () => {
+  const { member, channelId, sendMessage } = await createChat();
+  await sendMessage('First');
+  const cursor = await sendMessage('Second');
+  const { store, storage, stopStore } = await startTestStore(member);
+  await waitForChats(store, [{ unreadCount: 2 }]);
+  stopStore();
+
+  const offline = await startTestStore(member, { storage, isOnline: false });
+  await waitForChats(offline.store, [{ unreadCount: 2, lastMessage: { text: 'Second' } }]);
+  offline.store.dispatch(chatRead({ channelId, cursor }));
+  await waitForChats(offline.store, [{ unreadCount: 0 }]);
+  await waitUntil(() =>
+    [...storage.entries.values()].some((json) => json.includes(`"localCursors":{"${channelId}"`)),
+  );
+  offline.stopStore();
+
+  const online = await startTestStore(member, { storage });
+  await waitUntil(() => selectSavedCursor(online.store.getState(), channelId)?.id === cursor.id);
+});
+
+test("the sender's account is deleted and the recipient opens the chat: unread 0", async () => {
+  const { member, sender, channelId, sendMessage } = await createChat();
+  const cursor = await sendMessage('Goodbye');
+  await adminFirestore.doc(`accounts/${sender.id}`).delete();
+  const [phone, tablet] = await Promise.all([startTestStore(member), startTestStore(member)]);
+  await waitForChats(tablet.store, [{ unreadCount: 1 }]);
+
+  phone.store.dispatch(chatRead({ channelId, cursor }));
+
+  await waitForChats(tablet.store, [{ unreadCount: 0 }]);
+});
+
+test('both members send their first message at once: one conversation', async () => {
+  const { member, sender, channelId } = await createChat();
+  const participants = await Promise.all(
+    [[member, sender] as const, [sender, member] as const].map(async ([author, other]) => ({
+      ...(await startTestStore(author)),
+      authorId: author.id,
+      key: getDirectChannelId(author.id, other.id),
+    })),
+  );
+
+  await Promise.all(
+    participants.map(({ store, authorId, key }) => {
+      store.dispatch(draftChanged({ key, changes: { text: 'Hello' } }));
+      return store.dispatch(sendDraft(authorId, key));
+    }),
+  );
+
+  for (const { store } of participants) await waitForChats(store, [{ channelId, unreadCount: 1 }]);
+});
+
+test('muted and archived, a message arrives: still archived, unread 1, not counted on the tab', async () => {
+  const { member, channelId, sendMessage } = await createChat();
+  await writeChatPrefs([
+    { memberId: member.id, channelId, archivedAt: Date.now() - HOUR_MS, mutedUntil: MUTED_FOREVER },
+  ]);
+  const { store } = await startTestStore(member);
+
+  await sendMessage('Hello');
+
+  await waitForChats(store, [{ isArchived: true, isMuted: true, unreadCount: 1 }]);
+  expect(selectUnreadChatCount(store.getState())).toBe(0);
+});
+
+test('archived with the app closed, a message arrives: in the main list at the next launch', async () => {
+  const { member, channelId, sendMessage } = await createChat();
+  await sendMessage('Earlier', { createdAt: Date.now() - 2 * HOUR_MS });
+  await writeChatPrefs([{ memberId: member.id, channelId, archivedAt: Date.now() - HOUR_MS }]);
+  const { store, storage, stopStore } = await startTestStore(member);
+  await waitForChats(store, [{ isArchived: true }]);
+  stopStore();
+
+  await sendMessage('Hello');
+
+  await waitForChats((await startTestStore(member, { storage })).store, [
+    { isArchived: false, lastMessage: { text: 'Hello' } },
+  ]);
+});
+
+test('a mute ends on time without a restart', async () => {
+  const { member, channelId, sendMessage } = await createChat();
+  await sendMessage('Hello');
+  const { store } = await startTestStore(member);
+  await waitForChats(store, [{ unreadCount: 1 }]);
+
+  await writeChatPrefs([
+    { memberId: member.id, channelId, mutedUntil: Date.now() + 3 * SECOND_MS },
+  ]);
+
+  await waitForChats(store, [{ isMuted: true }]);
+  await waitForChats(store, [{ isMuted: false }]);
+  expect(selectUnreadChatCount(store.getState())).toBe(1);
+});
+
+test("a group's history is not unread on joining, and leaving removes its chat from the device", async () => {
+  const [admin, member] = await Promise.all([createTestMember(), createTestMember()]);
+  const { id: groupId } = await createTestGroup({ admins: [admin] });
+  await storeMessage({ channelId: groupId, senderId: admin.id, text: 'History' });
+  const client = await createTestClient(member);
+  const { store, storage } = await startTestStore(member, { firebase: client });
+
+  await client.call('joinGroup', { groupId });
+  await waitForChats(store, [{ lastMessage: { text: 'History' }, unreadCount: 0 }]);
+  const cursor = await storeMessage({ channelId: groupId, senderId: admin.id, text: 'Welcome' });
+  await waitUntil(() =>
+    expect(store.getState().chats.readState.countedRanges[groupId]?.count).toBe(1),
+  );
+  store.dispatch(chatRead({ channelId: groupId, cursor }));
+  await waitUntil(() => selectSavedCursor(store.getState(), groupId));
+
+  await client.call('leaveGroup', { groupId });
+
+  await waitForChats(store, []);
+  await waitForSync(store);
+  await waitUntil(() =>
+    expect([...storage.entries].filter(([, json]) => json.includes(groupId))).toEqual([]),
+  );
+});
+
+test('pages load on request, and unrequested while they end with an unread chat', async () => {
+  const member = await createTestMember();
+  const unreadChatCount = CHAT_PAGE_SIZE + 5;
+  const chatCount = 2 * CHAT_PAGE_SIZE + 10;
+  await writeDocuments(
+    range(chatCount).map((index) => {
+      const otherId = randomUUID();
+      const createdAt = Date.now() - index * HOUR_MS;
+      const lastMessage =
+        index < unreadChatCount ? buildLastMessage({ senderId: otherId, createdAt }) : null;
+      const channel = {
+        kind: 'direct',
+        memberIds: [member.id, otherId],
+        groupId: null,
+        lastMessage,
+        updatedAt: new Date(createdAt),
+      };
+      return [`channels/${getDirectChannelId(member.id, otherId)}`, channel];
+    }),
+  );
+  const { store } = await startTestStore(member);
+  await waitUntil(() => expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE));
+
+  store.dispatch(olderChatsRequested());
+
+  expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE);
+  await waitUntil(() => expect(selectChats(store.getState())).toHaveLength(chatCount));
+  expect(selectHasOlderChats(store.getState())).toBe(false);
+});

@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { signInAsMember } from '../../../dev/testLogins/signInAsMember';
+import { syncDeviceTokens } from '../../../functions/src/push/syncDeviceTokens';
+import { channelHidden, channelShown } from '../../../src/reducers/chats.reducer';
+import { appStopped, selectAccount } from '../../../src/reducers/session.reducer';
+import { signOut } from '../../../src/store/signOut';
+import { createAppStore } from '../../../src/store/createAppStore';
+import { createTestPushService } from '../../builders/pushService';
+import { buildServices } from '../../builders/services';
+import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
+import { createTestClient } from '../../support/client';
+import { readTokenOwnerId } from '../../support/deviceTokens';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
+
+afterEach(() => jest.restoreAllMocks());
+
+async function startRegisteredDevice() {
+  const member = await createTestMember();
+  const push = {
+    ...createTestPushService(),
+    unregister: jest.fn(async () => undefined),
+    dismissAll: jest.fn(async () => undefined),
+  };
+  const device = await startTestStore(member, { push });
+  const waitForOwner = (memberId: string | undefined) =>
+    waitUntil(async () => expect(await readTokenOwnerId(push.getToken())).toBe(memberId));
+  await waitForOwner(member.id);
+
+  /** Callables fail meanwhile, as they do without a network. */
+  async function signOutOffline() {
+    const fetchMock = jest
+      .spyOn(globalThis, 'fetch')
+      .mockRejectedValue(new TypeError('Network request failed'));
+    device.setOnline(false);
+    await device.store.dispatch(signOut());
+    await waitUntil(() => expect(fetchMock).toHaveBeenCalled());
+    fetchMock.mockRestore();
+    expect(await readTokenOwnerId(push.getToken())).toBe(member.id);
+  }
+
+  return { ...device, member, push, waitForOwner, signOutOffline };
+}
+
+test('signing out removes the token and the delivered notifications', async () => {
+  const { store, storage, push, waitForOwner } = await startRegisteredDevice();
+
+  await store.dispatch(signOut());
+
+  await waitForOwner(undefined);
+  expect(push.dismissAll).toHaveBeenCalled();
+  await waitUntil(() => expect([...storage.entries]).toEqual([]));
+});
+
+test('a sign-out while offline invalidates the token on the device, and on the server at reconnection', async () => {
+  const { push, setOnline, waitForOwner, signOutOffline } = await startRegisteredDevice();
+
+  await signOutOffline();
+  expect(push.unregister).toHaveBeenCalled();
+
+  setOnline(true);
+  await waitForOwner(undefined);
+});
+
+test('a sign-out while offline completes at the next launch, without a session', async () => {
+  const { storage, push, stopStore, waitForOwner, signOutOffline } = await startRegisteredDevice();
+  await signOutOffline();
+  stopStore();
+
+  const store = createAppStore(
+    buildServices({ firebase: await createTestClient(), storage, push }),
+  );
+
+  await waitForOwner(undefined);
+  store.dispatch(appStopped());
+});
+
+test('after a sign-out while offline, the token passes to the next member', async () => {
+  const { services, setOnline, waitForOwner, signOutOffline } = await startRegisteredDevice();
+  const nextMember = await createTestMember();
+  await signOutOffline();
+
+  setOnline(true);
+  await signInAsMember(services.firebase.auth, nextMember.id);
+
+  await waitForOwner(nextMember.id);
+});
+
+test('a rotated token replaces the previous one', async () => {
+  const { member, push, waitForOwner } = await startRegisteredDevice();
+  const previousToken = push.getToken();
+
+  push.rotateToken();
+
+  await waitForOwner(member.id);
+  expect(await readTokenOwnerId(previousToken)).toBeUndefined();
+});
+
+test('a reinstated member registers again', async () => {
+  const { member, store, waitForOwner } = await startRegisteredDevice();
+  const account = adminFirestore.doc(`accounts/${member.id}`);
+  await account.update({ status: 'suspended' });
+  await syncDeviceTokens(functionsContext, member.id);
+  await waitUntil(() => selectAccount(store.getState())?.status === 'suspended');
+
+  await account.update({ status: 'active' });
+
+  await waitForOwner(member.id);
+});
+
+test('only the pushes of the visible chat are suppressed', async () => {
+  const { store, push } = await startRegisteredDevice();
+  const id = randomUUID();
+
+  store.dispatch(channelShown(id));
+  expect(push.isPushShown({ type: 'channel', id })).toBe(false);
+  expect(push.isPushShown({ type: 'channel', id: randomUUID() })).toBe(true);
+  expect(push.isPushShown({ type: 'groupRequests', id })).toBe(true);
+
+  store.dispatch(channelHidden(id));
+  expect(push.isPushShown({ type: 'channel', id })).toBe(true);
+});

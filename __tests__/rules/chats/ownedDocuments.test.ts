@@ -1,0 +1,142 @@
+import {
+  DEFAULT_MEMBER_SETTINGS,
+  getBlockPath,
+  getChatPrefPath,
+  MUTED_FOREVER,
+} from '@clubroom/domain';
+import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/rules';
+
+const OWNED_DOCUMENTS = [
+  {
+    name: 'chatPrefs',
+    getPath: getChatPrefPath,
+    buildData: (memberId: string, channelId: string) => ({
+      memberId,
+      channelId,
+      archived: true,
+      archivedAt: serverTimestamp(),
+      mutedUntil: new Date(MUTED_FOREVER),
+      lastReadCursor: { createdAt: new Date(), messageId: randomUUID() },
+    }),
+    invalidChanges: [
+      { memberId: randomUUID() },
+      { channelId: randomUUID() },
+      { archived: 'yes' },
+      { archivedAt: new Date(0) },
+      { mutedUntil: 1 },
+      { lastReadCursor: { createdAt: new Date() } },
+    ],
+  },
+  {
+    name: 'blocks',
+    getPath: getBlockPath,
+    buildData: (memberId: string, blockedMemberId: string) => ({
+      memberId,
+      blockedMemberId,
+      createdAt: serverTimestamp(),
+    }),
+    invalidChanges: [
+      { memberId: randomUUID() },
+      { blockedMemberId: randomUUID() },
+      { createdAt: new Date(0) },
+    ],
+  },
+  {
+    name: 'memberSettings',
+    getPath: (memberId: string) => `memberSettings/${memberId}`,
+    buildData: () => DEFAULT_MEMBER_SETTINGS,
+    invalidChanges: [
+      { isMessagePreviewEnabled: 'no' },
+      { isReadReceiptEnabled: null },
+      { notificationPreferences: { news: 1 } },
+      { notificationPreferences: { unknownKind: true } },
+    ],
+  },
+];
+
+describe.each(OWNED_DOCUMENTS)('$name', ({ name, getPath, buildData, invalidChanges }) => {
+  async function createOwner() {
+    const [owner, other] = await Promise.all([
+      createRulesMember(),
+      createRulesMember({ isOrganizationAdmin: true }),
+    ]);
+    return { owner, other, path: getPath(owner.id, other.id), data: buildData(owner.id, other.id) };
+  }
+
+  test('only the active owner reads and writes', async () => {
+    const { owner, other, path, data } = await createOwner();
+    await assertSucceeds(setDoc(doc(owner.firestore, path), data));
+    await assertSucceeds(getDoc(doc(owner.firestore, path)));
+
+    await createRulesMember({ id: owner.id, status: 'suspended' });
+    for (const firestore of [other.firestore, owner.firestore, getFirestoreAs(null)]) {
+      await assertFails(getDoc(doc(firestore, path)));
+      await assertFails(
+        getDocs(query(collection(firestore, name), where('memberId', '==', owner.id))),
+      );
+      await assertFails(setDoc(doc(firestore, path), data));
+      await assertFails(deleteDoc(doc(firestore, path)));
+    }
+  });
+
+  test('unknown keys and invalid values are denied', async () => {
+    const { owner, path, data } = await createOwner();
+    for (const changes of [...invalidChanges, { unknownKey: true }]) {
+      await assertFails(setDoc(doc(owner.firestore, path), { ...data, ...changes }));
+    }
+  });
+});
+
+test('the owner lists chat preferences and changes single fields', async () => {
+  const { id: memberId, firestore } = await createRulesMember();
+  const channelId = randomUUID();
+  const reference = doc(firestore, getChatPrefPath(memberId, channelId));
+
+  await assertSucceeds(
+    setDoc(reference, { memberId, channelId, archived: true, archivedAt: serverTimestamp() }),
+  );
+  await assertSucceeds(updateDoc(reference, { mutedUntil: null }));
+  await assertSucceeds(getDocs(query(reference.parent, where('memberId', '==', memberId))));
+});
+
+test('the blocker lists and removes a block, and the blocked member cannot find it', async () => {
+  const [blocker, blocked] = await Promise.all([createRulesMember(), createRulesMember()]);
+  const path = getBlockPath(blocker.id, blocked.id);
+  await seedDocuments({ [path]: { memberId: blocker.id, blockedMemberId: blocked.id } });
+
+  await assertFails(
+    getDocs(
+      query(collection(blocked.firestore, 'blocks'), where('blockedMemberId', '==', blocked.id)),
+    ),
+  );
+  await assertSucceeds(
+    getDocs(query(collection(blocker.firestore, 'blocks'), where('memberId', '==', blocker.id))),
+  );
+  await assertSucceeds(deleteDoc(doc(blocker.firestore, path)));
+});
+
+test('a member cannot block themself', async () => {
+  const { id, firestore } = await createRulesMember();
+
+  await assertFails(
+    setDoc(doc(firestore, getBlockPath(id, id)), {
+      memberId: id,
+      blockedMemberId: id,
+      createdAt: serverTimestamp(),
+    }),
+  );
+});

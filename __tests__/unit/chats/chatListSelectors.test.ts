@@ -1,0 +1,88 @@
+import type { Channel, OutboxMessage } from '@clubroom/domain';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { rootReducer } from '../../../src/reducers';
+import { chatSourceChanged } from '../../../src/reducers/chats.reducer';
+import { draftChanged } from '../../../src/reducers/drafts.reducer';
+import { outboxMessageSaved } from '../../../src/reducers/outbox.reducer';
+import { memberChanged } from '../../../src/reducers/session.reducer';
+import { selectArchivedChatCount, selectChats } from '../../../src/store/chats/chatListSelectors';
+import { buildChannel, buildChatPref, buildLastMessage } from '../../builders/channel';
+import { buildOutboxMessage } from '../../builders/message';
+
+const channelId = 'dm_a_b';
+const channel = buildChannel({
+  id: channelId,
+  lastMessage: buildLastMessage({ text: 'Server', createdAt: 1000 }),
+});
+
+function toLiveState<T>(value: T) {
+  return { value, isStale: false, error: null };
+}
+
+function buildState(channels: Channel[], ...actions: UnknownAction[]) {
+  const loaded = chatSourceChanged({
+    directChannels: toLiveState(channels),
+    prefs: toLiveState([]),
+  });
+  return [loaded, ...actions].reduce(rootReducer, rootReducer(undefined, memberChanged('a')));
+}
+
+function queueMessage(overrides: Partial<OutboxMessage>) {
+  return outboxMessageSaved(
+    buildOutboxMessage({ channelId, senderId: 'a', text: 'Local', ...overrides }),
+  );
+}
+
+test('chats are ordered by their last message, so an edit moves no row', () => {
+  const edited = buildChannel({
+    id: 'dm_a_c',
+    lastMessage: buildLastMessage({ createdAt: 500 }),
+    updatedAt: 2000,
+  });
+
+  expect(selectChats(buildState([edited, channel]))).toMatchObject([
+    { channelId },
+    { channelId: edited.id },
+  ]);
+});
+
+test('a queued first message lists its chat', () => {
+  expect(selectChats(buildState([], queueMessage({})))).toMatchObject([
+    { channelId, lastMessage: { text: 'Local' }, outboxStatus: 'pending', unreadCount: 0 },
+  ]);
+});
+
+test.each([
+  { status: 'pending', queuedAt: 500, text: 'Local', outboxStatus: 'pending' },
+  { status: 'failed', queuedAt: 1500, text: 'Local', outboxStatus: 'failed' },
+  { status: 'failed', queuedAt: 500, text: 'Server', outboxStatus: 'failed' },
+  { status: 'sent', queuedAt: 1500, text: 'Local', outboxStatus: null },
+  { status: 'sent', queuedAt: 500, text: 'Server', outboxStatus: null },
+] as const)(
+  'a $status message queued at $queuedAt gives the preview $text',
+  ({ status, queuedAt, text, outboxStatus }) => {
+    const state = buildState([channel], queueMessage({ status, queuedAt }));
+
+    expect(selectChats(state)).toMatchObject([{ lastMessage: { text }, outboxStatus }]);
+  },
+);
+
+test('a conversation without a message is in neither list, even with a draft or when archived', () => {
+  const state = buildState(
+    [],
+    draftChanged({ key: channelId, changes: { text: 'Draft' } }),
+    chatSourceChanged({ prefs: toLiveState([buildChatPref({ channelId, archived: true })]) }),
+  );
+
+  expect(selectChats(state)).toEqual([]);
+  expect(selectArchivedChatCount(state)).toBe(0);
+});
+
+test('typing a draft does not recompute the list', () => {
+  const state = buildState([channel]);
+  const chats = selectChats(state);
+
+  expect(
+    selectChats(rootReducer(state, draftChanged({ key: channelId, changes: { text: 'a' } }))),
+  ).toBe(chats);
+});

@@ -1,0 +1,31 @@
+import type { ReactionEmoji } from '@clubroom/domain';
+import type { Sample } from '../media/samples/storeSamples';
+
+interface SampleMessageOptions {
+  attachments?: Sample[];
+  /** The index of the quoted message in the chat. */
+  replyToIndex?: number;
+  isEdited?: boolean;
+  /** One other participant reacts with each. */
+  reactions?: ReactionEmoji[];
+}
+
+/** `sender` is a display name or, in a group, an index among the members who are no test login. */
+export type SampleMessage = [
+  ageMinutes: number,
+  sender: string | number,
+  text: string,
+  options?: SampleMessageOptions,
+];
+
+export interface SampleChat {
+  /** Absent for a direct chat, whose participants are its two senders. */
+  groupId?: string;
+  /** Oldest first. */
+  messages: SampleMessage[];
+  /** By display name. A participant without an entry has read everything. */
+  states?: Record<string, { unreadCount?: number; isArchived?: boolean; isMuted?: boolean }>;
+}
+
+export const HOUR_MINUTES = 60;
+export const DAY_MINUTES = 24 * HOUR_MINUTES;

@@ -1,0 +1,28 @@
+import { getChatPrefPath, type ChatPref } from '@clubroom/domain';
+import { toTimestamp } from '../../functions/src/core/documents';
+import { writeDocuments } from './writeDocuments';
+
+export type ChatPrefFields = Pick<ChatPref, 'memberId' | 'channelId'> &
+  Partial<Omit<ChatPref, 'archived'>>;
+
+/** Stores `prefs`, bypassing the rules. A pref with `archivedAt` is archived. */
+export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> {
+  return writeDocuments(
+    prefs.map(
+      ({ memberId, channelId, archivedAt = null, mutedUntil = null, lastReadCursor = null }) => [
+        getChatPrefPath(memberId, channelId),
+        {
+          memberId,
+          channelId,
+          archived: archivedAt !== null,
+          archivedAt: archivedAt === null ? null : toTimestamp(archivedAt),
+          mutedUntil: mutedUntil === null ? null : toTimestamp(mutedUntil),
+          lastReadCursor: lastReadCursor && {
+            ...lastReadCursor,
+            createdAt: toTimestamp(lastReadCursor.createdAt),
+          },
+        },
+      ],
+    ),
+  );
+}
