@@ -3,7 +3,8 @@ import { addSuccessorChange, changeMemberships } from './changeMemberships';
 
 export const leaveGroup: CallableHandler<'leaveGroup'> = async (context, { input, caller }) => {
   const { groupId, successorId } = input;
-  await changeMemberships(context, { groupId, actorId: caller.id, isAdminRequired: false }, () =>
+  const authorization = { groupId, actorId: caller.id, isAdminRequired: Boolean(successorId) };
+  await changeMemberships(context, authorization, () =>
     addSuccessorChange([{ memberId: caller.id, action: 'leave' }], successorId),
   );
 };

@@ -1,4 +1,10 @@
-import { accountSchema, groupMembershipSchema, type GroupMembership } from '@clubroom/domain';
+import {
+  accountSchema,
+  groupMembershipSchema,
+  isGroupAdmin,
+  isGroupMember,
+  type GroupMembership,
+} from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -23,24 +29,28 @@ interface CandidateFilter {
   excludedMemberIds: string[];
 }
 
-/** Returns the longest-standing holder of `role` whose account is active, or null. */
+/**
+ * Returns the longest-standing holder of `role` whose account is active, or null. The query only
+ * proposes candidates; `transaction` verifies their accounts, and so locks no range of memberships.
+ */
 export async function findActiveMemberId(
   context: FunctionsContext,
   transaction: Transaction,
   { groupId, role, excludedMemberIds }: CandidateFilter,
 ): Promise<string | null> {
+  const hasRole = role === 'admin' ? isGroupAdmin : isGroupMember;
   let query = queryMemberships(context, groupId, 'active')
     .where('role', '==', role)
     .orderBy('joinedAt')
     .limit(CANDIDATE_PAGE_SIZE);
   for (;;) {
-    const { docs } = await transaction.get(query);
+    const { docs } = await query.get();
     const references = parseDocuments(docs, groupMembershipSchema)
       .filter(({ memberId }) => !excludedMemberIds.includes(memberId))
       .map(({ memberId }) => context.firestore.doc(`accounts/${memberId}`));
     const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
     const match = parseDocuments(snapshots, accountSchema).find(
-      ({ status }) => status === 'active',
+      (account) => account.status === 'active' && hasRole(account, groupId),
     );
     if (match || docs.length < CANDIDATE_PAGE_SIZE) return match?.id ?? null;
     query = query.startAfter(docs.at(-1));

@@ -1,0 +1,172 @@
+import { randomUUID } from 'node:crypto';
+import {
+  channelSchema,
+  getBlockPath,
+  idSchema,
+  MAX_BULK_MEMBER_COUNT,
+  type Group,
+  type GroupVisibility,
+} from '@clubroom/domain';
+import { countBy } from 'es-toolkit';
+import { parseDocument } from '../../../functions/src/core/documents';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMember,
+  type TestMember,
+} from '../../support/admin';
+import {
+  callAs,
+  createMembers,
+  expectConsistentGroup,
+  expectErrorCode,
+  readAuditLog,
+  readGroup,
+  readStates,
+  registerDevice,
+} from './groupHelpers';
+
+function buildInput(adminIds: string[]) {
+  return {
+    idempotencyKey: randomUUID(),
+    name: ' Chess  Club ',
+    description: 'Tuesdays',
+    visibility: 'request' as const,
+    adminIds,
+  };
+}
+
+function changeVisibility(
+  admin: TestMember,
+  group: Group,
+  from: GroupVisibility,
+  to: GroupVisibility,
+) {
+  return callAs(admin, 'updateGroup', { groupId: group.id, visibilityChange: { from, to } });
+}
+
+describe('createGroup', () => {
+  it('creates the group, its channel and its first admins once', async () => {
+    const creator = await createTestMember({ isOrganizationAdmin: true });
+    const admins = await createMembers(2);
+    const readAdminPushes = await registerDevice(admins[0]);
+    const input = buildInput(admins.map(({ id }) => id));
+
+    const { groupId } = await callAs(creator, 'createGroup', input);
+    expect(await callAs(creator, 'createGroup', input)).toEqual({ groupId });
+
+    const group = { id: idSchema.parse(groupId) };
+    expect(await readGroup(group)).toMatchObject({
+      name: 'Chess Club',
+      visibility: 'request',
+      chatChannelId: groupId,
+      createdBy: creator.id,
+    });
+    expect(await readStates(group)).toEqual({ [admins[0].id]: 'admin', [admins[1].id]: 'admin' });
+    await expectConsistentGroup(group, [creator, ...admins]);
+    const channel = parseDocument(
+      await adminFirestore.doc(`channels/${groupId}`).get(),
+      channelSchema,
+    );
+    expect(channel).toMatchObject({ kind: 'group', groupId, lastMessage: null });
+    expect(await readAuditLog(group)).toContainEqual([creator.id, 'group_created', null]);
+    expect(await readAdminPushes()).toMatchObject([{ title: 'Chess Club' }]);
+  });
+
+  it('creates nothing if a first admin has blocked the creator', async () => {
+    const creator = await createTestMember({ isOrganizationAdmin: true });
+    const blocker = await createTestMember();
+    await adminFirestore
+      .doc(getBlockPath(blocker.id, creator.id))
+      .set({ memberId: blocker.id, blockedMemberId: creator.id, createdAt: new Date() });
+
+    await expectErrorCode(
+      callAs(creator, 'createGroup', buildInput([creator.id, blocker.id])),
+      'group_member_unavailable',
+    );
+    await expectErrorCode(callAs(creator, 'createGroup', buildInput([])), 'no_member_selected');
+    expect(
+      (await adminFirestore.collection('groups').where('createdBy', '==', creator.id).get()).size,
+    ).toBe(0);
+  });
+});
+
+describe('updateGroup', () => {
+  it('changes and logs only the given fields', async () => {
+    const admin = await createTestMember();
+    const group = await createTestGroup({
+      admins: [admin],
+      description: 'Kept',
+      visibility: 'hidden',
+    });
+    await callAs(admin, 'updateGroup', { groupId: group.id, name: 'Renamed' });
+    await callAs(admin, 'updateGroup', { groupId: group.id, name: 'Renamed', description: 'Kept' });
+    expect(await readGroup(group)).toMatchObject({
+      name: 'Renamed',
+      description: 'Kept',
+      visibility: 'hidden',
+    });
+
+    await callAs(admin, 'updateGroup', { groupId: group.id, description: '' });
+    expect(await readAuditLog(group)).toEqual([
+      [admin.id, 'group_renamed', null],
+      [admin.id, 'group_description_changed', null],
+    ]);
+  });
+
+  it('rejects a change that was confirmed for an outdated visibility', async () => {
+    const admin = await createTestMember();
+    const group = await createTestGroup({ admins: [admin], visibility: 'hidden' });
+    await expectErrorCode(
+      changeVisibility(admin, group, 'public', 'request'),
+      'visibility_conflict',
+    );
+    expect(await readGroup(group)).toMatchObject({ visibility: 'hidden' });
+  });
+
+  it('notifies the members of a widening, and only of that', async () => {
+    const [admin, member] = await createMembers(2);
+    const group = await createTestGroup({
+      admins: [admin],
+      members: [member],
+      visibility: 'hidden',
+    });
+    const readMemberPushes = await registerDevice(member);
+
+    await changeVisibility(admin, group, 'hidden', 'request');
+    await changeVisibility(admin, group, 'request', 'public');
+    await changeVisibility(admin, group, 'request', 'public');
+    expect((await readGroup(group))?.visibilityWidenedAt).toEqual(expect.any(Number));
+    await changeVisibility(admin, group, 'public', 'request');
+
+    expect((await readGroup(group))?.visibilityWidenedAt).toBeNull();
+    expect((await readMemberPushes()).map(({ body }) => body)).toEqual([
+      expect.stringContaining('no longer hidden'),
+      expect.stringContaining('now public'),
+    ]);
+  });
+
+  it.each([
+    ['request', 'public', 'member', 2],
+    ['request', 'hidden', 'declined', MAX_BULK_MEMBER_COUNT + 1],
+    // The visibility was stored, and the call was interrupted before the requests.
+    ['public', 'public', 'member', 1],
+  ] as const)(
+    'from %s to %s turns requests into %s (%i)',
+    async (visibility, to, expectedState, requestCount) => {
+      const [admin, ...applicants] = await createMembers(requestCount + 1);
+      const group = await createTestGroup({
+        admins: [admin],
+        visibility,
+        inactiveMemberships: applicants.map(({ id }) => ({ memberId: id, status: 'pending' })),
+      });
+      await changeVisibility(admin, group, 'request', to);
+
+      expect(countBy(Object.values(await readStates(group)), String)).toEqual({
+        admin: 1,
+        [expectedState]: requestCount,
+      });
+      await expectConsistentGroup(group, [admin, ...applicants]);
+    },
+  );
+});

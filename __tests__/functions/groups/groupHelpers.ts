@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import {
+  accountSchema,
+  auditEntrySchema,
+  getMembershipState,
+  groupMembershipSchema,
+  groupSchema,
+  type CallableInput,
+  type CallableName,
+  type CallableOutput,
+  type GroupAdminAction,
+} from '@clubroom/domain';
+import { range } from 'es-toolkit';
+import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
+import { parseDocument, parseDocuments } from '../../../functions/src/core/documents';
+import { createGroupFunctions } from '../../../functions/src/groups/createGroupFunctions';
+import { createPushFunctions } from '../../../functions/src/push/createPushFunctions';
+import { adminFirestore, createTestMembers, functionsContext } from '../../support/admin';
+import { readPushes } from '../../support/devServer';
+
+type Entity = { id: string };
+
+const callables = {
+  ...createGroupFunctions(functionsContext),
+  ...createPushFunctions(functionsContext),
+};
+
+/** Runs a callable, with its wrapper, in this process: concurrent calls need no emulator worker. */
+export function callAs<TName extends CallableName>(
+  caller: Entity | null,
+  name: TName,
+  data: CallableInput<TName>,
+) {
+  const request = {
+    data,
+    auth: caller && { uid: caller.id },
+    rawRequest: { get: () => undefined },
+  };
+  const callable = callables[name] as CallableFunction<unknown, Promise<CallableOutput<TName>>>;
+  return callable.run(request as unknown as CallableRequest);
+}
+
+export function manageAs(
+  admin: Entity | null,
+  group: Entity,
+  action: GroupAdminAction,
+  ...members: Entity[]
+) {
+  const memberIds = members.map(({ id }) => id);
+  return callAs(admin, 'manageGroupMembers', { groupId: group.id, action, memberIds });
+}
+
+export function expectErrorCode(request: Promise<unknown>, code: string) {
+  return expect(request).rejects.toMatchObject({ details: { code } });
+}
+
+export function createMembers(count: number) {
+  return createTestMembers(range(count).map(() => ({})));
+}
+
+export function setAccountStatus(member: Entity, status: 'active' | 'suspended') {
+  return adminFirestore.doc(`accounts/${member.id}`).update({ status });
+}
+
+/** Registers a device for `member` and returns a function that reads its pushes. */
+export async function registerDevice(member: Entity) {
+  const token = randomUUID();
+  await callAs(member, 'registerDeviceToken', { token, platform: 'ios' });
+  return () => readPushes(token);
+}
+
+export async function readGroup({ id }: Entity) {
+  return parseDocument(await adminFirestore.doc(`groups/${id}`).get(), groupSchema);
+}
+
+export async function readGroupDocuments(collectionId: string, group: Entity) {
+  return (await adminFirestore.collection(collectionId).where('groupId', '==', group.id).get())
+    .docs;
+}
+
+/** Returns member id → state for every membership document of `group`. */
+export async function readStates(group: Entity) {
+  const memberships = parseDocuments(
+    await readGroupDocuments('groupMemberships', group),
+    groupMembershipSchema,
+  );
+  return Object.fromEntries(
+    memberships.map((membership) => [membership.memberId, getMembershipState(membership)]),
+  );
+}
+
+/** Returns `[actorId, action, targetId]` of each entry, oldest first. */
+export async function readAuditLog(group: Entity) {
+  return parseDocuments(await readGroupDocuments('auditEntries', group), auditEntrySchema)
+    .sort((left, right) => left.createdAt - right.createdAt)
+    .map(({ actorId, action, targetId }) => [actorId, action, targetId]);
+}
+
+/** Asserts that an active admin remains, and that memberships, accounts and `memberCount` agree. */
+export async function expectConsistentGroup(group: Entity, members: Entity[]) {
+  const [storedGroup, states, snapshots] = await Promise.all([
+    readGroup(group),
+    readStates(group),
+    adminFirestore.getAll(...members.map(({ id }) => adminFirestore.doc(`accounts/${id}`))),
+  ]);
+  const accounts = parseDocuments(snapshots, accountSchema);
+  const isActive = (state?: string) => state === 'member' || state === 'admin';
+  const countGroupId = (ids: string[]) => ids.filter((id) => id === group.id).length;
+
+  expect(storedGroup?.memberCount).toBe(Object.values(states).filter(isActive).length);
+  for (const { id, groupIds, adminGroupIds } of accounts) {
+    expect(countGroupId(groupIds)).toBe(Number(isActive(states[id])));
+    expect(countGroupId(adminGroupIds)).toBe(Number(states[id] === 'admin'));
+  }
+  expect(accounts.some(({ id, status }) => states[id] === 'admin' && status === 'active')).toBe(
+    true,
+  );
+}
