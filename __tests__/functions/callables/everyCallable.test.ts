@@ -22,7 +22,7 @@ const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = {
   '.text': MAX_ROSTER_FILE_SIZE_BYTES,
   '.responseJson': 20_000,
 };
-const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|^code_malformed$/;
+const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|_(malformed|required)$/;
 
 const callableExportSchema = z.object({ callableTrigger: z.object({}) });
 const rejectionSchema = z.object({ details: z.object({ code: z.string() }) });

@@ -61,7 +61,18 @@ export async function createMemberWithData() {
       { memberId: admin.id, blockedMemberId: memberId, createdAt },
     ],
     [`memberSettings/${memberId}`, { isReadReceiptEnabled: true }],
-    [`passkeys/${randomUUID()}`, { memberId }],
+    [
+      `passkeys/${randomUUID()}`,
+      {
+        memberId,
+        platform: 'ios',
+        credentialId: '',
+        publicKey: '',
+        counter: 0,
+        createdAt,
+        lastUsedAt: null,
+      },
+    ],
   ]);
   const [token] = await Promise.all([
     registerDevice(member),

@@ -6,7 +6,7 @@ import { timestampSchema } from '../time';
 
 export const MAX_ROSTER_NAME_LENGTH = MAX_TITLE_LENGTH;
 export const MAX_MEMBERSHIP_NUMBER_LENGTH = 40;
-const MIN_MEMBER_SINCE_YEAR = 1900;
+export const MIN_MEMBER_SINCE_YEAR = 1900;
 
 /** A membership may be recorded before it starts. */
 export function getMaxMemberSinceYear(): number {

@@ -57,7 +57,8 @@ export async function deleteMember(
   } catch (error) {
     // A closed mailbox must not keep its address stored past the due date.
     if (!isDeletionDue(subject, Date.now())) throw error;
-    logError(`Deletion confirmation for member ${memberId} was not delivered`, error);
+    const cause = String(error).replaceAll(subject.email, '[redacted]');
+    logError(`Deletion confirmation for member ${memberId} was not delivered: ${cause}`);
   }
 
   await firestore.runTransaction(async (transaction) => {

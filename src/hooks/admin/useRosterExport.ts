@@ -1,4 +1,4 @@
-import moment from 'moment';
+import { toIsoDate } from '@clubroom/domain';
 import { rosterApi } from '../../api/roster.api';
 import { showErrorToast } from '../../utils/toast';
 import { useServices } from '../useServices';
@@ -9,7 +9,7 @@ export function useRosterExport(): { exportRoster: () => void; isExporting: bool
   return {
     isExporting: isLoading,
     exportRoster: () => {
-      const fileName = `members-${moment().format('YYYY-MM-DD')}.csv`;
+      const fileName = `members-${toIsoDate(Date.now())}.csv`;
       requestExport({})
         .unwrap()
         .then(({ text }) => files.shareTextFile({ fileName, mime: 'text/csv', text }))

@@ -1,0 +1,28 @@
+import type { Page } from '@playwright/test';
+
+export async function openProfileRow(page: Page, rowName: string) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: rowName }).click();
+}
+
+export async function openAdministration(page: Page, rowName: string) {
+  await openProfileRow(page, 'Administration');
+  await page.getByRole('button', { name: rowName }).click();
+}
+
+export async function chooseInDialog(page: Page, buttonName: string) {
+  await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
+}
+
+export async function openRosterEntry(page: Page, query: string, name: string) {
+  await page.getByRole('searchbox').fill(query);
+  await page.getByRole('button', { name }).click();
+}
+
+export async function chooseRosterFile(page: Page, contents: string | Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^(Choose a|Change) file$/ }).click();
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Members.csv', mimeType: 'text/csv', buffer: Buffer.from(contents) });
+}
