@@ -12,6 +12,7 @@ export interface SampleGroup extends Pick<
   memberLogins: LoginName[];
   /** One pending request each. */
   requestNotes?: (string | null)[];
+  banCount?: number;
 }
 
 export const SAMPLE_GROUPS = {
@@ -46,6 +47,7 @@ export const SAMPLE_GROUPS = {
     description: 'Sell, swap, lend and give away. Offers from our partners are posted here too.',
     visibility: 'public',
     memberCount: 118,
+    banCount: 1,
     adminLogins: ['organizationAdmin'],
     memberLogins: ['member', 'groupAdmin', 'company'],
   },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, type AuditEntry } from '@clubroom/domain';
-import { partition } from 'es-toolkit';
+import { partition, takeRight } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_GROUPS, type SampleGroup } from './sampleGroups';
@@ -20,7 +20,14 @@ function createAuditEntry(entry: Omit<AuditEntry, 'id' | 'updatedAt'>): Document
 }
 
 async function seedGroup(
-  { adminLogins, memberLogins, memberCount, requestNotes = [], ...details }: SampleGroup,
+  {
+    adminLogins,
+    memberLogins,
+    memberCount,
+    requestNotes = [],
+    banCount = 0,
+    ...details
+  }: SampleGroup,
   logins: TestMember[],
   candidates: TestMember[],
 ): Promise<SeededGroup> {
@@ -45,6 +52,11 @@ async function seedGroup(
       requestNote: requestNotes[index],
       joinedAt: Date.now() - (requestNotes.length - index) ** 3 * HOUR_MS,
     }));
+  const bans = takeRight(candidates, banCount).map(({ id }) => ({
+    memberId: id,
+    status: 'banned' as const,
+    joinedAt: Date.now() - 12 * DAY_MS,
+  }));
   await createTestGroup({
     ...details,
     createdAt,
@@ -52,7 +64,7 @@ async function seedGroup(
     admins,
     members: participants,
     getJoinedAt,
-    inactiveMemberships: requests,
+    inactiveMemberships: [...requests, ...bans],
   });
 
   const groupId = details.id;

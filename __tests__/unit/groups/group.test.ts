@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  getJoinOption,
   getRequestCooldownEnd,
   groupDetailsSchema,
   isGroupNameConfirmed,
@@ -46,6 +47,22 @@ describe('getRequestCooldownEnd', () => {
   it('is null without a refusal', () => {
     expect(getRequestCooldownEnd(null, NOW_MS)).toBeNull();
     expect(getRequestCooldownEnd(buildMembership({ status: 'pending' }), NOW_MS)).toBeNull();
+  });
+});
+
+describe('getJoinOption', () => {
+  it.each([
+    ['public', null, 'join'],
+    ['public', 'declined', 'join'],
+    ['public', 'pending', 'join'],
+    ['public', 'banned', 'banned'],
+    ['request', null, 'request'],
+    ['request', 'declined', 'cooldown'],
+    ['request', 'pending', 'pending'],
+    ['request', 'banned', 'banned'],
+  ] as const)('in a %s group with status %s is %s', (visibility, status, expectedType) => {
+    const membership = status && buildMembership({ status, declinedAt: NOW_MS });
+    expect(getJoinOption(visibility, membership, NOW_MS).type).toBe(expectedType);
   });
 });
 

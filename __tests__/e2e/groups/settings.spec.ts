@@ -1,0 +1,195 @@
+import { range } from 'es-toolkit';
+import { createTestGroup, createTestMember } from '../../support/admin';
+import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import {
+  chooseMemberAction,
+  createNamedMembers,
+  createUniqueName,
+  getButton,
+  getDialog,
+  getRow,
+  getTab,
+  pickMember,
+} from './groupSteps';
+
+test('acceptance 05: the only admin cannot step down until they assign another', async ({
+  openApp,
+}) => {
+  const [admin, member] = await createNamedMembers('Mei', 'Ben');
+  const group = await createTestGroup({ admins: [admin], members: [member] });
+  const page = await openApp(admin, { path: `/groups/${group.id}` });
+  await getButton(page, 'Group settings').click();
+
+  await chooseMemberAction(page, admin, 'Step down as admin');
+  await getButton(getDialog(page, 'Assign another admin first'), 'Cancel').click();
+  await expect(getRow(page, admin.displayName)).toContainText('Group admin');
+
+  await chooseMemberAction(page, admin, 'Step down as admin');
+  await getButton(getDialog(page, 'Assign another admin first'), 'Choose a new admin').click();
+  await expect(page.getByText('becomes admin in your place')).toBeVisible();
+  await getRow(page, member.displayName).click();
+  await getButton(page, 'Make admin and step down').click();
+
+  await expect(getTab(page, 'About')).toBeVisible();
+  await expect(getButton(page, 'Group settings')).toBeHidden();
+  await getTab(page, 'Members').click();
+  await expect(getRow(page, member.displayName)).toContainText('Group admin');
+  await expect(getRow(page, admin.displayName)).not.toContainText('Group admin');
+});
+
+test('two admins see each other’s edits, and a demoted admin’s settings close', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  const [admin, otherAdmin] = await createNamedMembers('Mei', 'Kofi');
+  const group = await createTestGroup({ admins: [admin, otherAdmin] });
+  const path = `/groups/${group.id}`;
+  const [page, otherPage] = await Promise.all([
+    openApp(admin, { path }),
+    openApp(otherAdmin, { path }),
+  ]);
+  for (const adminPage of [page, otherPage]) {
+    await getButton(adminPage, 'Group settings').click();
+    await getTab(adminPage, 'Details').click();
+  }
+
+  const description = otherPage.getByRole('textbox', { name: 'Description' });
+  await description.fill('Typed meanwhile');
+  await page.getByRole('radio', { name: /^Hidden/ }).click();
+  await getButton(page, 'Save changes').click();
+  await getButton(page, 'Hide group').click();
+  await expect(otherPage.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
+  await getButton(otherPage, 'Save changes').click();
+  await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue('Typed meanwhile');
+  await expect(page.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
+  await expect(getButton(page, 'Save changes')).toBeDisabled();
+  await expect(otherPage.getByText('Changes saved')).toBeVisible();
+
+  await description.fill('Never saved');
+  await getTab(page, 'Members').click();
+  await chooseMemberAction(page, otherAdmin, 'Remove as admin');
+  await expect(otherPage.getByText('You are no longer an admin of this group')).toBeVisible();
+  await expect(getTab(otherPage, 'About')).toBeVisible();
+  await expect(getButton(otherPage, 'Group settings')).toBeHidden();
+  await getButton(page, 'Undo').click();
+  await expect(getButton(otherPage, 'Group settings')).toBeVisible();
+
+  await chooseMemberAction(page, otherAdmin, 'Remove from group');
+  await getButton(page, 'Remove').click();
+  await expect(otherPage.getByText('This group isn’t available')).toBeVisible();
+  await expect
+    .poll(() => otherPage.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(group.name);
+
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  await expect(page.getByText('was removed')).toBeVisible();
+  await page.context().setOffline(true);
+  await getButton(page, `Options for ${admin.displayName}`).click();
+  await expect(getRow(page, 'Leave group You need a connection')).toBeDisabled();
+});
+
+test('an admin approves 210 requests, then finds, bans and unbans a member beyond the first page', async ({
+  openApp,
+}) => {
+  const [admin, oldest, ...applicants] = await createNamedMembers(
+    'Mei',
+    'Renée Q.',
+    ...range(210).map(() => 'Applicant'),
+  );
+  const group = await createTestGroup({
+    admins: [admin],
+    members: [oldest],
+    visibility: 'request',
+    inactiveMemberships: applicants.map(({ id }) => ({ memberId: id, status: 'pending' })),
+  });
+  const page = await openApp(admin, { path: `/groups/${group.id}` });
+  await getButton(page, 'Review').click();
+  await getButton(page, 'Approve all').click();
+  await getButton(getDialog(page, 'Approve 210 requests?'), 'Approve all').click();
+  await expect(page.getByText('210 requests approved')).toBeVisible();
+
+  await getTab(page, 'Members').click();
+  await expect(page.getByRole('heading', { name: 'Members, newest first' })).toBeVisible();
+  const searchField = page.getByRole('searchbox', { name: /^Search 21\d members/ });
+  await searchField.fill(`${oldest.displayName.slice(-6)} renee`);
+  await chooseMemberAction(page, oldest, 'Make admin');
+  await expect(getRow(page, oldest.displayName)).toContainText('Group admin');
+  await chooseMemberAction(page, oldest, 'Ban from group');
+  await getButton(getDialog(page, `Ban ${oldest.displayName} from ${group.name}?`), 'Ban').click();
+  await expect(getRow(page, oldest.displayName)).toContainText('Banned on');
+
+  await searchField.clear();
+  await getRow(page, 'Banned members').click();
+  await getButton(page, `Unban ${oldest.displayName}`).click();
+  await expect(page.getByText('Nobody is banned')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getTab(page, 'Activity').click();
+  await expect(getRow(page, `${admin.displayName} unbanned ${oldest.displayName}`)).toBeVisible();
+  await expect(
+    getRow(page, `${admin.displayName} made ${oldest.displayName} an admin`),
+  ).toBeVisible();
+});
+
+test('scrolling reaches the last member of a group of 120', async ({ openApp }) => {
+  const [admin, ...members] = await createNamedMembers(...range(120).map(() => 'Walker'));
+  const group = await createTestGroup({ admins: [admin], members });
+  const page = await openApp(admin, { path: `/groups/${group.id}` });
+  await getTab(page, 'Members').click();
+  await getRow(page, admin.displayName).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getRow(page, members[0].displayName)).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
+
+test('an organization admin creates a hidden group, adds a member, opens it up and deletes it', async ({
+  openApp,
+}) => {
+  const admin = await createTestMember({
+    displayName: createUniqueName('Noor'),
+    isOrganizationAdmin: true,
+  });
+  const [member] = await createNamedMembers('Ben');
+  const name = createUniqueName('Chess');
+  const page = await openApp(admin, { path: '/groups' });
+
+  await getButton(page, 'New group').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await getButton(page, 'Create group').click();
+  await expect(page.getByText('Choose who can see this group.')).toBeVisible();
+  await expect(page.getByText('Choose at least one member.')).toBeVisible();
+  await page.getByRole('radio', { name: /^Hidden/ }).click();
+  await getRow(page, 'Choose admins').click();
+  await pickMember(page, admin);
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Create group').click();
+
+  await getButton(page, 'Group settings').click();
+  await getRow(page, 'Add members').click();
+  await pickMember(page, member);
+  await getButton(page, 'Add 1 member').click();
+  await expect(page.getByText(`${member.displayName} will see all earlier posts`)).toBeVisible();
+  await getButton(page, 'Add').click();
+
+  await getTab(page, 'Details').click();
+  await expect(getRow(page, 'Delete group')).toBeDisabled();
+  await page.getByRole('radio', { name: /^Public/ }).click();
+  await getButton(page, 'Save changes').click();
+  await expect(getDialog(page, `Make ${name} public?`)).toContainText('read all existing posts');
+  await getButton(page, 'Make public').click();
+  await expect(page.getByText('Changes saved')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('This group is now public.')).toBeVisible();
+
+  await getButton(page, 'Group settings').click();
+  await chooseMemberAction(page, member, 'Remove from group');
+  await getButton(page, 'Remove').click();
+  await getTab(page, 'Details').click();
+  await getRow(page, 'Delete group').click();
+  await expect(getButton(page, 'Delete for good')).toBeDisabled();
+  await page.getByRole('textbox', { name: 'Type the group’s name' }).fill(name);
+  await getButton(page, 'Delete for good').click();
+  await expect(page.getByText(`${name} was deleted`)).toBeVisible();
+  await expect(getButton(page, 'Discover groups')).toBeVisible();
+});

@@ -1,0 +1,83 @@
+import { SAMPLE_GROUPS } from '../../../dev/seed/sampleGroups';
+import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
+import {
+  chooseMemberAction,
+  getButton,
+  getRow,
+  getTab,
+  pickMember,
+} from '../../e2e/groups/groupSteps';
+import { expect, test } from '../../support/browser';
+import { captureScreen } from '../../support/captureScreen';
+
+const { groupAdmin, member, organizationAdmin } = TEST_LOGINS;
+
+test('Groups and the group page', async ({ openApp }) => {
+  const page = await openApp(groupAdmin, { path: '/groups' });
+  await expect(page.getByRole('img', { name: '3 requests' })).toBeVisible();
+  await captureScreen(page, 'my-groups');
+
+  await getRow(page, 'Book Circle').click();
+  await expect(page.getByRole('article').first()).toBeVisible();
+  await captureScreen(page, 'group-posts');
+  await getTab(page, 'About').click();
+  await captureScreen(page, 'group-about');
+  await getButton(page, 'Back').click();
+
+  await getTab(page, 'Discover').click();
+  await expect(getRow(page, 'Chamber Choir')).toBeVisible();
+  await captureScreen(page, 'discover');
+  await getRow(page, 'Chamber Choir').click();
+  await expect(getButton(page, 'Ask to join')).toBeVisible();
+  await captureScreen(page, 'group-by-request');
+  await getButton(page, 'Ask to join').click();
+  await captureScreen(page, 'join-request');
+});
+
+test('Group settings', async ({ openApp }) => {
+  const page = await openApp(groupAdmin, { path: `/groups/${SAMPLE_GROUPS.bookCircle.id}` });
+  await getButton(page, 'Group settings').click();
+  await expect(getRow(page, member.displayName)).toBeVisible();
+  await captureScreen(page, 'settings-members');
+  await getButton(page, `Options for ${member.displayName}`).click();
+  await captureScreen(page, 'settings-member-menu');
+  await page.keyboard.press('Escape');
+
+  await chooseMemberAction(page, groupAdmin, 'Step down as admin');
+  await captureScreen(page, 'last-admin');
+  await getButton(page, 'Choose a new admin').click();
+  await captureScreen(page, 'successor');
+  await getButton(page, 'Back').click();
+
+  await getTab(page, 'Requests').click();
+  await expect(getButton(page, 'Approve all')).toBeVisible();
+  await captureScreen(page, 'settings-requests');
+  await getTab(page, 'Activity').click();
+  await expect(page.getByText('asked to join')).toHaveCount(3);
+  await captureScreen(page, 'settings-activity');
+
+  await getTab(page, 'Details').click();
+  await captureScreen(page, 'settings-details');
+  await page.getByRole('radio', { name: /^Public/ }).click();
+  await getButton(page, 'Save changes').click();
+  await captureScreen(page, 'settings-widening');
+});
+
+test('Creating a group, adding members and bans', async ({ openApp }) => {
+  const page = await openApp(organizationAdmin, { path: '/groups' });
+  await getButton(page, 'New group').click();
+  await captureScreen(page, 'create-group');
+  await getButton(page, 'Back').click();
+
+  await getRow(page, 'Marketplace').click();
+  await getButton(page, 'Group settings').click();
+  await getRow(page, 'Banned members').click();
+  await expect(page.getByText('Banned on')).toBeVisible();
+  await captureScreen(page, 'bans');
+  await getButton(page, 'Back').click();
+
+  await getRow(page, 'Add members').click();
+  await pickMember(page, { displayName: 'Tom Tester' });
+  await getButton(page, 'Clear search').click();
+  await captureScreen(page, 'add-members');
+});
