@@ -1,5 +1,5 @@
 import { writeMessages } from '../../../dev/seed/writeMessages';
-import { storePosts } from '../../../dev/seed/storeFeedContent';
+import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildMessage } from '../../builders/message';
 import { buildPost } from '../../builders/post';
 import { createTestGroup, createTestMember } from '../../support/admin';
@@ -54,7 +54,9 @@ test('acceptance 06: a hidden group is absent from Discover, profiles and links 
 test('a member joins a public group, finds its history read, and leaves', async ({ openApp }) => {
   const [admin, member] = await createNamedMembers('Mei', 'Ben');
   const group = await createTestGroup({ admins: [admin] });
-  await storePosts([buildPost({ groupId: group.id, authorId: admin.id, text: 'Route is up' })]);
+  await storeFeedContent([
+    buildPost({ groupId: group.id, authorId: admin.id, text: 'Route is up' }),
+  ]);
   await writeMessages([
     buildMessage({ channelId: group.id, senderId: admin.id, text: 'Earlier message' }),
   ]);
@@ -91,7 +93,7 @@ test('a request is sent, withdrawn and approved; removal and refusal apply live'
     visibility: 'request',
     description: 'One book a month',
   });
-  await storePosts([
+  await storeFeedContent([
     buildPost({ groupId: group.id, authorId: admin.id, text: 'Members-only news' }),
   ]);
   const path = `/groups/${group.id}`;
