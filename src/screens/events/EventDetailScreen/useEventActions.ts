@@ -2,7 +2,7 @@ import { getShareUrl, type OrganizationEvent } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
-import type { IconButtonProps } from '../../../components/common/IconButton';
+import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useEvent } from '../../../hooks/events/useEvent';
 import { useAccount } from '../../../hooks/useAccount';
@@ -13,7 +13,7 @@ import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { showErrorToast, showToast } from '../../../utils/toast';
 
 /** Returns Share and, for organization admins, the menu that manages the event. */
-export function useEventActions(eventId: string): IconButtonProps[] {
+export function useEventActions(eventId: string): IconAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { config, share } = useServices();
@@ -62,7 +62,7 @@ export function useEventActions(eventId: string): IconButtonProps[] {
       url: getShareUrl(config.linkBaseUrl, 'events', eventId),
     });
 
-  return compact<IconButtonProps | false>([
+  return compact<IconAction | false>([
     {
       icon: 'share-outline',
       label: t('common.share'),
