@@ -28,7 +28,7 @@ test('a newcomer finds a member, and the two exchange messages live', async ({ o
   await completeProfileSetup(page, 'Tom Newcomer');
   await page.getByRole('button', { name: 'Members' }).click();
   await page
-    .getByRole('textbox', { name: 'Search members' })
+    .getByRole('searchbox', { name: 'Search members' })
     .fill(member.displayName.replace('é', 'e'));
   await page.getByRole('button', { name: new RegExp(`^${member.displayName}`) }).click();
   await page.getByRole('button', { name: 'Message', exact: true }).click();

@@ -8,6 +8,8 @@ const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   'deadline-exceeded': 'timeout',
   'resource-exhausted': 'unavailable',
   'network-request-failed': 'unavailable',
+  aborted: 'unavailable',
+  cancelled: 'unavailable',
   // A callable reports a failed connection as `internal`.
   internal: 'unavailable',
 };
