@@ -1,4 +1,10 @@
-import { channelSchema, getDirectChannelId, type Message } from '@clubroom/domain';
+import {
+  channelSchema,
+  chatPrefSchema,
+  getChatPrefPath,
+  getDirectChannelId,
+  type Message,
+} from '@clubroom/domain';
 import { writeMessages } from '../../dev/seed/writeMessages';
 import { parseDocument } from '../../functions/src/core/documents';
 import { buildMessage } from '../builders/message';
@@ -26,6 +32,13 @@ export function deleteMessage(message: Message) {
 
 export async function readChannel(channelId: string) {
   return parseDocument(await adminFirestore.doc(`channels/${channelId}`).get(), channelSchema);
+}
+
+export async function readChatPref(memberId: string, channelId: string) {
+  return parseDocument(
+    await adminFirestore.doc(getChatPrefPath(memberId, channelId)).get(),
+    chatPrefSchema,
+  );
 }
 
 /** Creates a member named `senderName`, whose `sendMessage` writes to `recipient`. */

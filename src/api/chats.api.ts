@@ -2,9 +2,7 @@ import {
   channelSchema,
   chatPrefSchema,
   getChatPrefPath,
-  groupMembershipSchema,
   isChannelAccessible,
-  MAX_GROUPS_PER_MEMBER,
   MAX_IN_FILTER_SIZE,
   MAX_UNREAD_COUNT,
   type Cursor,
@@ -75,20 +73,6 @@ export const groupChannelsSource = createSubscriptionSource({
   cache: { getKey: () => 'chats/groupChannels', schema: channelSchema.array() },
 });
 
-export const membershipsSource = createSubscriptionSource({
-  observe: (firestore, { memberId }: MemberArgument) =>
-    observeQuery(
-      query(
-        collection(firestore, 'groupMemberships'),
-        where('memberId', '==', memberId),
-        where('status', '==', 'active'),
-        limit(MAX_GROUPS_PER_MEMBER),
-      ),
-      groupMembershipSchema,
-    ),
-  cache: { getKey: () => 'chats/memberships', schema: groupMembershipSchema.array() },
-});
-
 /** Omits the preferences of groups that the member has left, so that none of them is cached. */
 export const chatPrefsSource = createSubscriptionSource({
   observe: (firestore, { memberId, groupIds }: GroupsArgument) => {
@@ -151,7 +135,10 @@ export const chatsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     setChatArchived: build.mutation(
       createRequest((services, { archived, ...chat }: ChatArgument & { archived: boolean }) =>
-        updateChatPref(services, chat, { archived, archivedAt: archived ? serverTimestamp() : null }),
+        updateChatPref(services, chat, {
+          archived,
+          archivedAt: archived ? serverTimestamp() : null,
+        }),
       ),
     ),
     setChatMutedUntil: build.mutation(

@@ -1,13 +1,14 @@
-import { getChatPrefPath, HOUR_MS, MUTED_FOREVER, type Message } from '@clubroom/domain';
+import { HOUR_MS, MUTED_FOREVER, type Message } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { handleMessageWrite } from '../../../functions/src/chats/handleMessageWrite';
 import { buildAttachment } from '../../builders/attachment';
-import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
+import { createTestMember, functionsContext } from '../../support/admin';
 import {
   createDirectChat,
   deleteMessage,
   readChannel,
+  readChatPref,
   storeMessage,
   writeChatPrefs,
 } from '../../support/chats';
@@ -15,19 +16,16 @@ import { registerTestDevice } from '../../support/deviceTokens';
 import { listObjectKeys, readPushes, setPushFailure, storeObject } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
 
-jest.mock('firebase-functions/logger');
-
 async function createChat() {
   const recipient = await createTestMember();
   const chat = await createDirectChat(recipient);
   const pref = { memberId: recipient.id, channelId: chat.channelId };
-  const prefReference = adminFirestore.doc(getChatPrefPath(recipient.id, chat.channelId));
   return {
     ...chat,
     recipient,
     pref,
     token: await registerTestDevice(recipient),
-    isArchived: async () => (await prefReference.get()).get('archived') as boolean,
+    isArchived: async () => (await readChatPref(recipient.id, chat.channelId))?.archived,
     waitForPreview: (text: string | undefined) =>
       waitUntil(async () =>
         expect((await readChannel(chat.channelId))?.lastMessage?.text).toBe(text),
@@ -101,9 +99,7 @@ test('concurrent messages with equal timestamps leave the highest id as lastMess
 
 test('a malformed message is skipped', async () => {
   const { channelId, sendMessage } = await createChat();
-  await adminFirestore
-    .collection(`channels/${channelId}/messages`)
-    .add({ attachments: [{}], createdAt: new Date(Date.now() + HOUR_MS), deletedAt: null });
+  await sendMessage('Malformed', { createdAt: Date.now() + HOUR_MS, attachments: [null as never] });
 
   await handleCreation(await sendMessage('Valid'));
 

@@ -8,6 +8,7 @@ import {
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
+import { updateChannel } from '../../../functions/src/chats/updateChannel';
 import {
   CHAT_PAGE_SIZE,
   chatRead,
@@ -30,6 +31,7 @@ import {
   adminFirestore,
   createTestGroup,
   createTestMember,
+  runWithoutTriggers,
   writeDocuments,
 } from '../../support/admin';
 import { createDirectChat, deleteMessage, storeMessage, writeChatPrefs } from '../../support/chats';
@@ -78,7 +80,8 @@ test('own messages are not unread, and counting stops at the maximum', async () 
       createdAt: startMs + index,
     }),
   );
-  await writeMessages(messages);
+  await runWithoutTriggers(() => writeMessages(messages));
+  await updateChannel(adminFirestore, channelId, Date.now());
   const { store } = await startTestStore(member);
   await waitForChats(store, [{ unreadCount: MAX_UNREAD_COUNT }]);
 

@@ -27,7 +27,7 @@ async function startRegisteredDevice() {
     waitUntil(async () => expect(await readTokenOwnerId(push.getToken())).toBe(memberId));
   await waitForOwner(member.id);
 
-  /** Callables fail meanwhile, as they do without a network. */
+  /** Callables fail, as they do without a network, until the returned mock is restored. */
   async function signOutOffline() {
     const fetchMock = jest
       .spyOn(globalThis, 'fetch')
@@ -35,8 +35,8 @@ async function startRegisteredDevice() {
     device.setOnline(false);
     await device.store.dispatch(signOut());
     await waitUntil(() => expect(fetchMock).toHaveBeenCalled());
-    fetchMock.mockRestore();
     expect(await readTokenOwnerId(push.getToken())).toBe(member.id);
+    return fetchMock;
   }
 
   return { ...device, member, push, waitForOwner, signOutOffline };
@@ -55,17 +55,19 @@ test('signing out removes the token and the delivered notifications', async () =
 test('a sign-out while offline invalidates the token on the device, and on the server at reconnection', async () => {
   const { push, setOnline, waitForOwner, signOutOffline } = await startRegisteredDevice();
 
-  await signOutOffline();
+  const fetchMock = await signOutOffline();
   expect(push.unregister).toHaveBeenCalled();
 
+  fetchMock.mockRestore();
   setOnline(true);
   await waitForOwner(undefined);
 });
 
 test('a sign-out while offline completes at the next launch, without a session', async () => {
   const { storage, push, stopStore, waitForOwner, signOutOffline } = await startRegisteredDevice();
-  await signOutOffline();
+  const fetchMock = await signOutOffline();
   stopStore();
+  fetchMock.mockRestore();
 
   const store = createAppStore(
     buildServices({ firebase: await createTestClient(), storage, push }),
@@ -78,8 +80,9 @@ test('a sign-out while offline completes at the next launch, without a session',
 test('after a sign-out while offline, the token passes to the next member', async () => {
   const { services, setOnline, waitForOwner, signOutOffline } = await startRegisteredDevice();
   const nextMember = await createTestMember();
-  await signOutOffline();
+  const fetchMock = await signOutOffline();
 
+  fetchMock.mockRestore();
   setOnline(true);
   await signInAsMember(services.firebase.auth, nextMember.id);
 

@@ -14,14 +14,16 @@ export async function registerDeviceToken(
   { input, caller }: CallableInvocation<'registerDeviceToken'>,
 ): Promise<void> {
   const reference = getDeviceTokenReference(firestore, input.token);
+  const { docs } = await reference.parent.where('memberId', '==', caller.id).select().get();
+  const otherTokens = docs.filter(({ id }) => id !== reference.id);
+  const evictedTokens = sortBy(otherTokens, [({ updateTime }) => -updateTime.toMillis()]).slice(
+    MAX_TOKENS_PER_MEMBER - 1,
+  );
   await firestore.runTransaction(async (transaction) => {
     const settings = await readTokenSettings(firestore, transaction, caller.id);
     if (settings === null) throw new DomainError('permission_denied', 'the account is not active');
-    const { docs } = await transaction.get(reference.parent.where('memberId', '==', caller.id));
-    const otherTokens = docs.filter(({ id }) => id !== reference.id);
-    sortBy(otherTokens, [({ updateTime }) => -updateTime.toMillis()])
-      .slice(MAX_TOKENS_PER_MEMBER - 1)
-      .forEach(({ ref }) => transaction.delete(ref));
+    for (const { ref, updateTime } of evictedTokens)
+      transaction.delete(ref, { lastUpdateTime: updateTime });
     transaction.set(reference, {
       ...input,
       ...settings,

@@ -1,53 +1,38 @@
 import { MINUTE_MS, SECOND_MS } from '@clubroom/domain';
 import type { RootState } from '../../reducers';
-import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
+import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import type { AppListenerApi } from '../storeTypes';
 import { selectChatListStatus } from './chatListSelectors';
 
 /** Coalesces a burst of messages into few requests. */
-const MIN_TASK_INTERVAL_MS = SECOND_MS / 2;
+const MIN_BATCH_INTERVAL_MS = SECOND_MS / 2;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
+export type ChannelTask<TInput> = [channelId: string, input: TInput];
+
 /**
- * Runs `runTask` for each channel that `selectTasks` has an input for, until it has none. Tasks of
- * one channel run in sequence and retry with backoff; none runs while the chat list is stale.
+ * Runs the tasks of `selectTasks` in batches whenever the chats change, and retries failed ones
+ * with backoff. Nothing runs while the chat list is stale, because its tasks may be obsolete.
  */
 export async function runChannelTasks<TInput>(
-  api: AppListenerApi,
-  selectTasks: (state: RootState) => Partial<Record<string, TInput>>,
-  runTask: (channelId: string, input: TInput) => Promise<void>,
+  { getState, pause, delay, condition }: AppListenerApi,
+  selectTasks: (state: RootState) => ChannelTask<TInput>[],
+  runTask: (...task: ChannelTask<TInput>) => Promise<void>,
 ): Promise<never> {
-  const runningChannelIds = new Set<string>();
-
-  function getTasks(): Partial<Record<string, TInput>> {
-    const state = api.getState();
-    return selectIsOnline(state) && !selectChatListStatus(state).isStale ? selectTasks(state) : {};
-  }
-
-  async function drainTasks(channelId: string): Promise<void> {
-    let retryDelayMs = SECOND_MS;
-    for (let input = getTasks()[channelId]; input !== undefined; input = getTasks()[channelId]) {
-      const [result] = await api.pause(Promise.allSettled([runTask(channelId, input)]));
-      if (result.status === 'rejected') {
-        console.warn(`Cannot sync the read state of channel ${channelId}`, result.reason);
-        await api.take(connectivityChanged.match, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-      } else {
-        await api.delay(MIN_TASK_INTERVAL_MS);
-      }
-    }
-    runningChannelIds.delete(channelId);
-  }
-
+  let failureCount = 0;
   for (;;) {
-    for (const channelId of Object.keys(getTasks())) {
-      if (runningChannelIds.has(channelId)) continue;
-      runningChannelIds.add(channelId);
-      api.fork(() => drainTasks(channelId));
-    }
-    await api.condition(
-      (action, state, previousState) =>
-        state.chats !== previousState.chats || connectivityChanged.match(action),
-    );
+    const state = getState();
+    const isReady = selectIsOnline(state) && !selectChatListStatus(state).isStale;
+    const tasks = isReady ? selectTasks(state) : [];
+    const results = await pause(Promise.allSettled(tasks.map((task) => runTask(...task))));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) console.warn('Cannot sync the read state of a chat', failure.reason);
+    failureCount = failure ? failureCount + 1 : 0;
+    if (tasks.length > 0) await delay(MIN_BATCH_INTERVAL_MS);
+
+    const hasChanged = (): boolean =>
+      getState().chats !== state.chats || getState().connectivity !== state.connectivity;
+    const retryDelayMs = failure && Math.min(SECOND_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    if (!hasChanged()) await condition(hasChanged, retryDelayMs);
   }
 }

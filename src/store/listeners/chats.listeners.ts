@@ -1,11 +1,7 @@
 import { MINUTE_MS } from '@clubroom/domain';
 import { isAnyOf } from '@reduxjs/toolkit';
-import {
-  chatPrefsSource,
-  directChannelsSource,
-  groupChannelsSource,
-  membershipsSource,
-} from '../../api/chats.api';
+import { chatPrefsSource, directChannelsSource, groupChannelsSource } from '../../api/chats.api';
+import { ownMembershipsSource } from '../../api/memberships.api';
 import type { RootState } from '../../reducers';
 import {
   mutesChecked,
@@ -14,7 +10,7 @@ import {
 } from '../../reducers/chats.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
 import { selectGroupIds, selectUnreadCount } from '../chats/channelSelectors';
-import { syncReadState } from '../chats/syncReadState';
+import { cacheReadState, syncReadCursors, syncUnreadCounts } from '../chats/syncReadState';
 import { watchChatSource } from '../chats/watchChatSource';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
@@ -31,7 +27,9 @@ async function expireMutes({ dispatch, getState, condition }: AppListenerApi): P
       .filter((remainingMs) => remainingMs > 0);
     await condition(
       (_action, state) => state.chats.sources.prefs !== prefs,
-      remainingTimesMs.length > 0 ? Math.min(...remainingTimesMs, MUTE_CHECK_INTERVAL_MS) : undefined,
+      remainingTimesMs.length > 0
+        ? Math.min(...remainingTimesMs, MUTE_CHECK_INTERVAL_MS)
+        : undefined,
     );
   }
 }
@@ -46,29 +44,41 @@ function shouldLoadOlderChats(state: RootState): boolean {
   );
 }
 
-async function watchChats(api: AppListenerApi, memberId: string): Promise<void> {
-  const selectGroupsArgument = (state: RootState) => ({ memberId, groupIds: selectGroupIds(state) });
-  api.fork(() => expireMutes(api));
-  api.fork(() =>
-    watchChatSource(api, 'directChannels', directChannelsSource, (state) => ({
+/** Each runs from a member's activation until their deactivation cancels it. */
+const SESSION_TASKS: ((api: AppListenerApi, memberId: string) => Promise<never>)[] = [
+  cacheReadState,
+  expireMutes,
+  syncReadCursors,
+  syncUnreadCounts,
+  (api, memberId) =>
+    watchChatSource(api, 'directChannels', directChannelsSource, ({ chats }) => ({
       memberId,
-      maxCount: state.chats.maxDirectChannelCount,
+      maxCount: chats.maxDirectChannelCount,
     })),
-  );
-  api.fork(() => watchChatSource(api, 'groupChannels', groupChannelsSource, selectGroupsArgument));
-  api.fork(() => watchChatSource(api, 'memberships', membershipsSource, () => ({ memberId })));
-  api.fork(() => watchChatSource(api, 'prefs', chatPrefsSource, selectGroupsArgument));
-  await syncReadState(api, memberId);
-}
+  (api, memberId) =>
+    watchChatSource(api, 'groupChannels', groupChannelsSource, (state) => ({
+      memberId,
+      groupIds: selectGroupIds(state),
+    })),
+  (api, memberId) =>
+    watchChatSource(api, 'prefs', chatPrefsSource, (state) => ({
+      memberId,
+      groupIds: selectGroupIds(state),
+    })),
+  (api, memberId) =>
+    watchChatSource(api, 'memberships', ownMembershipsSource, () => ({ memberId })),
+];
 
 export function registerChatListeners(startListening: AppStartListening): void {
-  startListening({
-    matcher: isAnyOf(memberActivated, memberDeactivated),
-    effect: async (action, api) => {
-      api.cancelActiveListeners();
-      if (memberActivated.match(action)) await watchChats(api, action.payload.memberId);
-    },
-  });
+  for (const runTask of SESSION_TASKS) {
+    startListening({
+      matcher: isAnyOf(memberActivated, memberDeactivated),
+      effect: async (action, api) => {
+        api.cancelActiveListeners();
+        if (memberActivated.match(action)) await runTask(api, action.payload.memberId);
+      },
+    });
+  }
 
   startListening({
     predicate: (_action, state) => shouldLoadOlderChats(state),

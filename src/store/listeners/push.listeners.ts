@@ -33,7 +33,7 @@ async function reconcileRegistration(
 ): Promise<void> {
   const registration = await readRegistration(services);
   const { isRestoring, memberId } = selectSession(getState());
-  if (isRestoring) return;
+  if (isRestoring || signal.aborted) return;
   if (registration && registration.memberId !== memberId) {
     await unregisterDevice(services, registration);
   }
@@ -47,7 +47,11 @@ async function reconcileRegistration(
 }
 
 async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
-  for (let delayMs = INITIAL_RETRY_DELAY_MS; ; delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)) {
+  for (
+    let delayMs = INITIAL_RETRY_DELAY_MS;
+    ;
+    delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
+  ) {
     await state.mutex.acquire();
     try {
       await reconcileRegistration(api, state);
@@ -81,10 +85,19 @@ async function listenForPushes({ dispatch, getState, extra, take }: AppListenerA
 export function registerPushListeners(startListening: AppStartListening): void {
   const state: RegistrationState = { mutex: new Mutex(), registeredToken: null };
 
-  startListening({ actionCreator: memberActivated, effect: (_action, api) => listenForPushes(api) });
+  startListening({
+    actionCreator: memberActivated,
+    effect: (_action, api) => listenForPushes(api),
+  });
 
   startListening({
-    matcher: isAnyOf(memberChanged, memberActivated, connectivityChanged, pushTokenChanged, appStopped),
+    matcher: isAnyOf(
+      memberChanged,
+      memberActivated,
+      connectivityChanged,
+      pushTokenChanged,
+      appStopped,
+    ),
     effect: async (action, api) => {
       api.cancelActiveListeners();
       // The server deletes the tokens of a suspended member.
