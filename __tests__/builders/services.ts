@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ORGANIZATION } from '../../dev/organization';
 import type { AppServices } from '../../src/services/AppServices';
+import { createTestCalendar } from './calendarService';
 import { createTestMediaServices } from './mediaServices';
 import { createTestPushService } from './pushService';
 
@@ -41,6 +42,7 @@ export function buildServices(overrides: Partial<AppServices> = {}) {
     storage: createMemoryStorage(),
     connectivity: createTestConnectivity(),
     generateId: randomUUID,
+    calendar: createTestCalendar(),
     share: { share: async () => undefined },
     passkeys: { isSupported: () => false },
     push: createTestPushService(),

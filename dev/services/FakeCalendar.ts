@@ -1,14 +1,18 @@
-import { randomUUID } from 'expo-crypto';
 import type { CalendarEntry, CalendarService } from '../../src/services/CalendarService';
 
-const KEY_PREFIX = 'FakeCalendar/';
+const STORAGE_KEY = 'FakeCalendar';
 
-/** A calendar in `localStorage`. Like a phone's, it outlasts a reload and a sign-out. */
+type StoredEntry = CalendarEntry & { id: string };
+
+/** With `localStorage` as `storage`, it outlasts a reload and a sign-out, like a phone's calendar. */
 export class FakeCalendar implements CalendarService {
-  listEntries(): (CalendarEntry & { id: string })[] {
-    return Object.entries<string>(localStorage)
-      .filter(([key]) => key.startsWith(KEY_PREFIX))
-      .map(([id, json]) => ({ ...(JSON.parse(json) as CalendarEntry), id }));
+  constructor(
+    private readonly storage: Record<string, string>,
+    private readonly generateId: () => string,
+  ) {}
+
+  listEntries(): StoredEntry[] {
+    return JSON.parse(this.storage[STORAGE_KEY] ?? '[]') as StoredEntry[];
   }
 
   findEntryId({ url }: CalendarEntry): Promise<string | null> {
@@ -16,19 +20,24 @@ export class FakeCalendar implements CalendarService {
   }
 
   createEntry(entry: CalendarEntry): Promise<string> {
-    const entryId = KEY_PREFIX + randomUUID();
-    localStorage.setItem(entryId, JSON.stringify(entry));
-    return Promise.resolve(entryId);
+    const id = this.generateId();
+    this.replaceEntry(id, [{ ...entry, id }]);
+    return Promise.resolve(id);
   }
 
-  updateEntry(entryId: string, entry: CalendarEntry): Promise<boolean> {
-    const isStored = localStorage.getItem(entryId) !== null;
-    if (isStored) localStorage.setItem(entryId, JSON.stringify(entry));
+  updateEntry(id: string, entry: CalendarEntry): Promise<boolean> {
+    const isStored = this.listEntries().some((storedEntry) => storedEntry.id === id);
+    if (isStored) this.replaceEntry(id, [{ ...entry, id }]);
     return Promise.resolve(isStored);
   }
 
-  removeEntry(entryId: string): Promise<void> {
-    localStorage.removeItem(entryId);
+  removeEntry(id: string): Promise<void> {
+    this.replaceEntry(id, []);
     return Promise.resolve();
+  }
+
+  private replaceEntry(id: string, replacements: StoredEntry[]): void {
+    const otherEntries = this.listEntries().filter((entry) => entry.id !== id);
+    this.storage[STORAGE_KEY] = JSON.stringify([...otherEntries, ...replacements]);
   }
 }

@@ -30,7 +30,7 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
     storage: AsyncStorage,
     generateId: randomUUID,
     connectivity: browserConnectivity,
-    calendar: new FakeCalendar(),
+    calendar: new FakeCalendar(localStorage, randomUUID),
     share: clipboardShare,
     passkeys: browserPasskeys,
   };

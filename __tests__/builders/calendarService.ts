@@ -1,0 +1,4 @@
+import { randomUUID } from 'node:crypto';
+import { FakeCalendar } from '../../dev/services/FakeCalendar';
+
+export const createTestCalendar = () => new FakeCalendar({}, randomUUID);

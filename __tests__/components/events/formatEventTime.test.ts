@@ -1,0 +1,30 @@
+import moment from 'moment-timezone';
+import { formatEventPeriod, formatEventStart } from '../../../src/utils/events/formatEventTime';
+import { buildEvent } from '../../builders/event';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: () => [{ uses24hourClock: false, firstWeekday: 1 }],
+}));
+
+const event = buildEvent({ startsAt: Date.parse('2027-03-28T17:00Z'), timezone: 'Europe/Berlin' });
+const BERLIN_TIMES = 'Sun 28 Mar, 7:00 PM – 9:00 PM in Berlin';
+
+afterEach(() => void moment.tz.setDefault());
+
+test.each([
+  ['Europe/Paris', 'Sunday 28 March 2027', '7:00 PM – 9:00 PM', null, '7:00 PM'],
+  ['America/New_York', 'Sunday 28 March 2027', '1:00 PM – 3:00 PM', BERLIN_TIMES, '1:00 PM'],
+  ['Pacific/Auckland', 'Monday 29 March 2027', '6:00 AM – 8:00 AM', BERLIN_TIMES, '6:00 AM'],
+  [
+    'Asia/Kolkata',
+    '28 Mar 2027 – 29 Mar 2027',
+    'Sun 28, 10:30 PM – Mon 29, 12:30 AM',
+    BERLIN_TIMES,
+    '10:30 PM until 29 Mar',
+  ],
+])('a 12-hour device in %s shows %s, %s', (timezone, dates, times, zonedTimes, startText) => {
+  moment.tz.setDefault(timezone);
+  expect(formatEventPeriod(event)).toEqual({ dates, times, zonedTimes });
+  expect(formatEventStart(event)).toBe(startText);
+});

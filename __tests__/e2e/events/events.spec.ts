@@ -1,0 +1,167 @@
+import { DAY_MS, HOUR_MS } from '@clubroom/domain';
+import type { Page } from '@playwright/test';
+import { adminFirestore, createTestMember } from '../../support/admin';
+import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { createTestEvent, readEvent } from '../../support/events';
+import { setPermission } from '../media/mediaHelpers';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
+const readCalendarEntries = (page: Page) => page.evaluate('devServices.calendar.listEntries()');
+const openEventsTab = (page: Page) => page.getByRole('tab', { name: 'Events' }).click();
+
+async function pickTime(page: Page, field: 'Start' | 'End', hour: string) {
+  await getButton(page, new RegExp(`^${field} time`)).click();
+  await page.getByRole('radio', { name: hour, exact: true }).click();
+  await getButton(page, 'Done').click();
+}
+
+test.beforeEach(() => adminFirestore.recursiveDelete(adminFirestore.collection('events')));
+
+test('acceptance 10: an event is added to the calendar with the correct time', async ({
+  openApp,
+}) => {
+  const event = await createTestEvent({ startsAt: Date.parse('2090-06-10T17:00Z') });
+  const { title, startsAt, endsAt, location } = event;
+  const member = await createTestMember();
+
+  for (const [timezoneId, expectedTimes] of Object.entries({
+    'America/New_York': '13:00 – 15:00',
+    'Asia/Kolkata': 'Sat 10, 22:30 – Sun 11, 00:30',
+    'Pacific/Auckland': '05:00 – 07:00',
+  })) {
+    const page = await openApp(member, { path: `/events/${event.id}`, timezoneId });
+    await expect(page.getByText(expectedTimes)).toBeVisible();
+    await expect(page.getByText('Sat 10 Jun, 19:00 – 21:00 in Berlin')).toBeVisible();
+
+    await getButton(page, 'Add to my calendar').click();
+    await expect(page.getByText('In your calendar')).toBeVisible();
+    expect(await page.evaluate(`devServices.permissions.getStatus('calendar')`)).toBe('granted');
+    await getButton(page, 'Add to my calendar').click();
+    await expect(page.getByText('Your calendar is up to date')).toBeVisible();
+    expect(await readCalendarEntries(page)).toMatchObject([
+      { title, startsAt, endsAt, location, timezone: 'Europe/Berlin' },
+    ]);
+    await page.close();
+  }
+});
+
+test('a member browses the calendar, answers, shares and reads events offline', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  // Fixed dates in the past: with a clock set ahead, the sign-in token would look expired.
+  const now = Date.parse('2026-06-10T12:00Z');
+  await createTestEvent({ title: 'Quiz night', startsAt: now - 7 * DAY_MS });
+  await createTestEvent({ title: 'Summer camp', startsAt: now - DAY_MS, endsAt: now + DAY_MS });
+  const meeting = await createTestEvent({ startsAt: now + 30 * DAY_MS + HOUR_MS });
+  const page = await openApp(await createTestMember(), {
+    preparePage: ({ clock }) => clock.setSystemTime(now),
+  });
+  await openEventsTab(page);
+
+  const cards = getButton(page, /Main hall/);
+  await expect(cards).toHaveText([/Summer camp.*until 11 Jun.*Happening now/, /Annual meeting/]);
+  await expect(getButton(page, /June 2026.*1 event/)).toHaveText(['3', '9', '10', '11']);
+  await expect(getButton(page, 'Create event')).toBeHidden();
+  await getButton(page, /^Wednesday 3 June/).click();
+  await expect(cards).toHaveText([/Quiz night.*Ended/]);
+  await getButton(page, /^Thursday 4 June/).click();
+  await expect(page.getByText('No events on this day')).toBeVisible();
+  await getButton(page, 'Next month').click();
+  await expect(getButton(page, /July 2026, 1 event/)).toHaveText(['10']);
+
+  await getButton(page, /^Annual meeting/).click();
+  await page.getByRole('radio', { name: 'Maybe, 0' }).click();
+  await expect(page.getByRole('radio', { name: 'Maybe, 1' })).toBeChecked();
+  await expect(getButton(page, /More options|See who answered/)).toHaveCount(0);
+  await getButton(page, 'Share').click();
+  await expect
+    .poll(() => page.evaluate('navigator.clipboard.readText()'))
+    .toContain(`/events/${meeting.id}`);
+
+  await setPermission(page, 'calendar', 'denied');
+  await getButton(page, 'Add to my calendar').click();
+  await expect(page.getByText('Allow calendar access')).toBeVisible();
+  await getButton(page, 'Open settings').click();
+  expect(await readCalendarEntries(page)).toEqual([]);
+
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  await page.context().setOffline(true);
+  await getButton(page, 'Back').click();
+  await expect(cards).toHaveText([/Summer camp/, /Annual meeting.*Maybe/]);
+  await getButton(page, /^Summer camp/).click();
+  await expect(page.getByText('Every member has a vote.')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Maybe, 0' })).toBeDisabled();
+  await expect(page.getByText('You need a connection for this.')).toBeVisible();
+});
+
+test('an admin in New York creates, edits and cancels an event in Berlin', async ({ openApp }) => {
+  const admin = await createTestMember({ isOrganizationAdmin: true });
+  const page = await openApp(admin, { timezoneId: 'America/New_York' });
+  await openEventsTab(page);
+  await expect(page.getByText('No upcoming events')).toBeVisible();
+  await getButton(page, 'Create event').click();
+
+  await getButton(page, /^Time zone: America\/New York/).click();
+  await page.getByPlaceholder('Search cities and regions').fill('berl');
+  await getButton(page, /^Berlin/).click();
+  await getButton(page, /^Start date/).click();
+  await getButton(page, /choose a year/).click();
+  await page.getByRole('radio', { name: '2027' }).click();
+  const shownMonth = new Date(
+    `1 ${await page
+      .getByRole('dialog')
+      .getByText(/ 2027$/)
+      .innerText()}`,
+  );
+  const monthOffset = new Date(2027, 2).getMonth() - shownMonth.getMonth();
+  for (let step = 0; step < Math.abs(monthOffset); step++) {
+    await getButton(page, monthOffset > 0 ? 'Next month' : 'Previous month').click();
+  }
+  await getButton(page, /^Sunday 28 March 2027/).click();
+
+  await pickTime(page, 'Start', '02');
+  await expect(page.getByText('The clocks go forward')).toBeVisible();
+  await pickTime(page, 'Start', '19');
+  await pickTime(page, 'End', '18');
+  await getButton(page, 'Publish event').click();
+  await expect(page.getByText('The end can’t be before the start.')).toBeVisible();
+  await expect(page.getByText('Enter at least 2 characters.')).toBeVisible();
+  await pickTime(page, 'End', '21');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Spring concert');
+  await getButton(page, 'Publish event').click();
+
+  await expect(page.getByText('13:00 – 15:00')).toBeVisible();
+  const [{ id: eventId }] = await adminFirestore.collection('events').listDocuments();
+  const expectedFields = {
+    startsAt: Date.parse('2027-03-28T17:00Z'),
+    timezone: 'Europe/Berlin',
+    isPublicPreviewEnabled: true,
+  };
+  expect(await readEvent(eventId)).toMatchObject(expectedFields);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Edit event').click();
+  await page.getByRole('textbox', { name: 'Location' }).fill('Old chapel');
+  await getButton(page, 'Save changes').click();
+  await expect(getVisibleText(page, 'Old chapel')).toBeVisible();
+  expect(await readEvent(eventId)).toMatchObject({ ...expectedFields, location: 'Old chapel' });
+
+  const guest = await createTestMember();
+  await adminFirestore
+    .doc(`rsvps/${eventId}_${guest.id}`)
+    .set({ eventId, memberId: guest.id, status: 'maybe' });
+  await getButton(page, 'See who answered').click();
+  await page.getByRole('tab', { name: /^Maybe.*1/ }).click();
+  await expect(page.getByText(guest.displayName)).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Cancel event').click();
+  await expect(page.getByText('Cancel “Spring concert”?')).toBeVisible();
+  await getButton(page, 'Cancel event').click();
+  await expect(page.getByText('This event has been cancelled.')).toBeVisible();
+  await expect(getButton(page, 'Add to my calendar')).toBeHidden();
+});

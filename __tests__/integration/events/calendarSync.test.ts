@@ -1,0 +1,90 @@
+import { DAY_MS, type OrganizationEvent } from '@clubroom/domain';
+import { calendarApi } from '../../../src/api/calendar.api';
+import { createTestCalendar } from '../../builders/calendarService';
+import { createTestMember } from '../../support/admin';
+import { createTestEvent } from '../../support/events';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
+
+const { addToCalendar, getCalendarEventIds, syncCalendar } = calendarApi.endpoints;
+
+async function startDevice(calendar = createTestCalendar()) {
+  const member = await createTestMember();
+  const memberId = member.id;
+  const { store, storage, services, stopStore } = await startTestStore(member, { calendar });
+  return {
+    calendar,
+    services,
+    addEvent: (event: OrganizationEvent) =>
+      store.dispatch(addToCalendar.initiate({ memberId, event })).unwrap(),
+    syncEntries: () => store.dispatch(syncCalendar.initiate({ memberId })).unwrap(),
+    readTrackedIds: () => store.dispatch(getCalendarEventIds.initiate({ memberId })).unwrap(),
+    restartApp: (isOnline: boolean) => {
+      stopStore();
+      return startTestStore(member, { calendar, storage, isOnline });
+    },
+  };
+}
+
+const changeEvent = (event: OrganizationEvent, changes: Partial<OrganizationEvent>) =>
+  createTestEvent({ ...event, updatedAt: event.updatedAt + 1, ...changes });
+
+test('adding twice at once, and again after local data was cleared, leaves one entry', async () => {
+  const event = await createTestEvent();
+  const { calendar, addEvent } = await startDevice();
+  await Promise.all([addEvent(event), addEvent(event)]);
+  await (await startDevice(calendar)).addEvent({ ...event, location: 'Garden' });
+  expect(calendar.listEntries()).toMatchObject([{ location: 'Garden' }]);
+});
+
+test.each([true, false])(
+  'a launch updates changed and removes cancelled events (online: %s)',
+  async (isOnline) => {
+    const { calendar, addEvent, restartApp } = await startDevice();
+    const [movedEvent, cancelledEvent] = [await createTestEvent(), await createTestEvent()];
+    await addEvent(movedEvent);
+    await addEvent(cancelledEvent);
+    const [originalEntry] = calendar.listEntries();
+    const endsAt = movedEvent.endsAt + DAY_MS;
+    await changeEvent(movedEvent, { endsAt });
+    await changeEvent(cancelledEvent, { cancelledAt: Date.now() });
+
+    (await restartApp(isOnline)).setOnline(true);
+    await waitUntil(() => expect(calendar.listEntries()).toEqual([{ ...originalEntry, endsAt }]));
+  },
+);
+
+test('an entry that the member deleted returns only when they add it again', async () => {
+  const event = await createTestEvent();
+  const { calendar, addEvent, syncEntries } = await startDevice();
+  const deleteEntry = () => calendar.removeEntry(calendar.listEntries()[0]!.id);
+  await addEvent(event);
+  await deleteEntry();
+  await addEvent(event);
+  expect(calendar.listEntries()).toHaveLength(1);
+
+  await deleteEntry();
+  await changeEvent(event, { location: 'Garden' });
+  await syncEntries();
+  expect(calendar.listEntries()).toEqual([]);
+});
+
+test('a revoked permission postpones the synchronization', async () => {
+  const event = await createTestEvent();
+  const { calendar, services, addEvent, syncEntries } = await startDevice();
+  await addEvent(event);
+  await changeEvent(event, { cancelledAt: Date.now() });
+  jest.spyOn(services.permissions, 'getStatus').mockResolvedValueOnce('denied');
+  await syncEntries();
+  expect(calendar.listEntries()).toHaveLength(1);
+  await syncEntries();
+  expect(calendar.listEntries()).toEqual([]);
+});
+
+test('an event that ended long ago stays in the calendar and is no longer read', async () => {
+  const { calendar, addEvent, syncEntries, readTrackedIds } = await startDevice();
+  await addEvent(await createTestEvent({ startsAt: Date.now() - 40 * DAY_MS }));
+  await syncEntries();
+  expect(await readTrackedIds()).toEqual([]);
+  expect(calendar.listEntries()).toHaveLength(1);
+});

@@ -1,0 +1,44 @@
+import { SAMPLE_EVENTS } from '../../../dev/seed/sampleEvents';
+import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
+import { expect, test } from '../../support/browser';
+import { captureScreen } from '../../support/captureScreen';
+
+test('events of a member', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.member);
+  await page.getByRole('tab', { name: 'Events' }).click();
+  const card = page.getByRole('button', { name: /^New members’ evening.*Maybe/ });
+  await expect(card).toBeVisible();
+  await captureScreen(page, 'list');
+
+  await card.click();
+  await expect(page.getByRole('radio', { name: /^Maybe/ })).toBeChecked();
+  await captureScreen(page, 'detail');
+});
+
+test('events of an admin with American settings', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.organizationAdmin, {
+    path: `/events/${SAMPLE_EVENTS.lakesWeekend.id}`,
+    locale: 'en-US',
+    timezoneId: 'America/New_York',
+  });
+  const pressButton = (name: string) => page.getByRole('button', { name }).click();
+  await expect(page.getByText('in London')).toBeVisible();
+  await captureScreen(page, 'detail-admin');
+
+  await pressButton('See who answered');
+  await expect(page.getByText('Ada Sample')).toBeVisible();
+  await captureScreen(page, 'answers');
+
+  await pressButton('Back');
+  await pressButton('More options');
+  await pressButton('Edit event');
+  await expect(page.getByRole('textbox', { name: 'Title' })).toBeVisible();
+  await captureScreen(page, 'form');
+
+  for (const label of ['Start date', 'Start time', 'Time zone']) {
+    await pressButton(label);
+    await expect(page.getByRole('heading', { name: label })).toBeVisible();
+    await captureScreen(page, label.toLowerCase().replace(' ', '-'));
+    await page.keyboard.press('Escape');
+  }
+});

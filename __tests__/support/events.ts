@@ -1,0 +1,19 @@
+import { eventSchema, type OrganizationEvent } from '@clubroom/domain';
+import { mapValues, omit } from 'es-toolkit';
+import { buildEvent } from '../builders/event';
+import { adminFirestore } from './admin';
+
+/** Stores an event without sending a push. */
+export async function createTestEvent(overrides: Partial<OrganizationEvent> = {}) {
+  const event = buildEvent(overrides);
+  const data = mapValues(omit(event, ['id']), (value) =>
+    typeof value === 'number' ? new Date(value) : value,
+  );
+  await adminFirestore.doc(`events/${event.id}`).set(data);
+  return event;
+}
+
+export async function readEvent(eventId: string) {
+  const snapshot = await adminFirestore.doc(`events/${eventId}`).get();
+  return eventSchema.parse({ ...snapshot.data(), id: eventId });
+}
