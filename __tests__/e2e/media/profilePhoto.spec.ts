@@ -15,7 +15,7 @@ test('a profile photo is retried during setup, stored square without metadata, a
   const member = await createTestMember({ status: 'onboarding' });
   const page = await openApp(member);
   await page.getByRole('textbox', { name: 'Display name' }).fill('Ada Sample');
-  await page.getByLabel('I accept the terms').check();
+  await page.getByRole('checkbox', { name: 'I accept the terms' }).check();
 
   await setPermission(page, 'camera', 'denied');
   await getButton(page, 'Add photo').click();

@@ -11,7 +11,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.useFakeTimers();
 
-const HEIC_FILE = { uri: 'file:///cache/a.heic', mime: 'image/heic' };
+const HEIC_FILE = { uri: new File(Paths.cache, 'a.heic').uri, mime: 'image/heic' };
 const VIDEO_FILE = { uri: 'file:///cache/a.mov', mime: 'video/quicktime' };
 
 function mockDecodedImage(width: number, height: number) {
@@ -46,6 +46,15 @@ function mockPlayer(status: 'readyToPlay' | 'error') {
 }
 
 describe('encodePhoto', () => {
+  beforeEach(() => new File(HEIC_FILE.uri).write('photo'));
+
+  it('reports a photo that the system has purged', async () => {
+    new File(HEIC_FILE.uri).delete();
+    await expect(deviceMediaProcessor.encodePhoto(HEIC_FILE, { maxEdgePx: 640 })).rejects.toThrow(
+      'file_unreadable',
+    );
+  });
+
   it.each([
     [3024, 4032, 1536, 2048],
     [640, 480, 640, 480],

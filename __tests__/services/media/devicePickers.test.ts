@@ -47,12 +47,10 @@ it('limits the library selection, and returns nothing after a cancellation', asy
 it('offers the square crop, and completes a capture that has no name, type or size', async () => {
   const file = new File(Paths.cache, 'capture');
   file.write('123');
-  jest
-    .mocked(launchCameraAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: file.uri, width: 1, height: 1, fileName: null }],
-    });
+  jest.mocked(launchCameraAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, width: 1, height: 1, fileName: null }],
+  });
   expect(await expoMediaPicker.pickProfilePhoto('camera')).toEqual([
     { uri: file.uri, fileName: 'photo.jpg', mime: 'image/jpeg', sizeBytes: 3 },
   ]);
@@ -62,12 +60,10 @@ it('offers the square crop, and completes a capture that has no name, type or si
 });
 
 it('sanitizes the name and type of a picked document', async () => {
-  jest
-    .mocked(getDocumentAsync)
-    .mockResolvedValue({
-      canceled: false,
-      assets: [{ uri: 'file:///a', name: 'a/b.dat', size: 7, lastModified: 0 }],
-    });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a', name: 'a/b.dat', size: 7, lastModified: 0 }],
+  });
   expect(await pickFiles()).toEqual([
     { uri: 'file:///a', fileName: 'a_b.dat', mime: 'application/octet-stream', sizeBytes: 7 },
   ]);
@@ -80,12 +76,19 @@ it.each([
   ['calendar', requestCalendarPermissionsAsync],
   ['notifications', requestPermissionsAsync],
 ] as const)('requests the %s permission from its module', async (kind, requestPermission) => {
-  (requestPermission as jest.Mock).mockResolvedValue({ status: 'denied' });
+  (requestPermission as jest.Mock)
+    .mockResolvedValueOnce({ granted: false })
+    .mockResolvedValueOnce({ granted: true });
   expect(await devicePermissionService.request(kind)).toBe('denied');
+  expect(await devicePermissionService.request(kind)).toBe('granted');
 });
 
-it('reads a permission without a prompt', async () => {
-  (getPermissionsAsync as jest.Mock).mockResolvedValue({ status: 'undetermined' });
-  expect(await devicePermissionService.getStatus('notifications')).toBe('undetermined');
+it.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true, status: 'denied' }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('reads %j as %s without a prompt', async (response, expected) => {
+  (getPermissionsAsync as jest.Mock).mockResolvedValue(response);
+  expect(await devicePermissionService.getStatus('notifications')).toBe(expected);
   expect(requestPermissionsAsync).not.toHaveBeenCalled();
 });

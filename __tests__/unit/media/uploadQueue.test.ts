@@ -87,7 +87,7 @@ it('runs three uploads at a time, in order, and frees the slot of a failure', as
   transfers[1]?.reject(new DomainError('rate_limited'));
   await flushPromises();
   expect(getUpload('a')).toEqual({ status: 'uploading', percent: 45 });
-  expect(getUpload('b')).toEqual({ status: 'failed', error: { code: 'rate_limited' } });
+  expect(getUpload('b')).toEqual({ status: 'failed', error: { code: 'too_many_uploads' } });
   expect(listUris()).toEqual(['a', 'b', 'c', 'd']);
 });
 

@@ -37,5 +37,11 @@ export function useImageUri({ url, documentPath, localUri }: ImageReference): Im
     if (isOnline) retryIfFailed();
   }, [isOnline]);
 
-  return { uri, hasFailed, reportFailure: () => setFailedUris((uris) => [...uris, uri]) };
+  function reportFailure(): void {
+    setFailedUris((uris) => [...uris, uri]);
+    // The cached copy was evicted after it was found, so the next result is a signed URL.
+    if (currentData?.startsWith('file:')) void refetch();
+  }
+
+  return { uri, hasFailed, reportFailure };
 }

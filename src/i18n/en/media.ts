@@ -90,6 +90,8 @@ export const media = {
     file_unreadable: 'This file is no longer on your device. Remove it and attach it again.',
     unsupported_photo: 'This picture can’t be used as a photo. Choose another one.',
     unsupported_video: 'Only MP4 and MOV videos can be played here. Attach this one as a file.',
+    too_many_uploads:
+      'You’ve reached the limit of 300 uploads an hour, which is 150 photos. Retry later.',
     upload_failed: 'The upload didn’t finish. Check your connection.',
     download_failed: 'The download didn’t finish. Check your connection and try again.',
   },

@@ -1,5 +1,6 @@
 export type PermissionKind = 'camera' | 'microphone' | 'photos' | 'calendar' | 'notifications';
 
+/** `undetermined` means that a request would show the system prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export interface PermissionService {

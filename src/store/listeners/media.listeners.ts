@@ -64,7 +64,11 @@ export function registerMediaListeners(startListening: AppStartListening): void 
           result: await uploadMedia(extra, request, publishProgress, signal),
         });
       } catch (error) {
-        publishState({ status: 'failed', error: toAppError(error) });
+        const { code } = toAppError(error);
+        publishState({
+          status: 'failed',
+          error: { code: code === 'rate_limited' ? 'too_many_uploads' : code },
+        });
       } finally {
         uploadSlots.release();
         stopListening();

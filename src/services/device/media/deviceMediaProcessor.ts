@@ -21,7 +21,8 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
 }
 
 export const deviceMediaProcessor: MediaProcessor = {
-  encodePhoto,
+  encodePhoto: async ({ uri, mime }, variant) =>
+    encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
 
   /** Edits in place: the picker and the camera both return a copy in the app's cache. */
   async removeVideoMetadata(video) {

@@ -23,7 +23,12 @@ const METHODS_BY_KIND: Record<PermissionKind, PermissionMethods> = {
 };
 
 export const devicePermissionService: PermissionService = {
-  getStatus: async (kind) => (await METHODS_BY_KIND[kind].get()).status,
-  request: async (kind) => (await METHODS_BY_KIND[kind].request()).status,
+  async getStatus(kind) {
+    const { granted, canAskAgain } = await METHODS_BY_KIND[kind].get();
+    if (granted) return 'granted';
+    // Android reports the status of notifications as denied even before the first prompt.
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+  request: async (kind) => ((await METHODS_BY_KIND[kind].request()).granted ? 'granted' : 'denied'),
   openSettings: () => Linking.openSettings(),
 };
