@@ -16,6 +16,7 @@ import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { createTestMediaServices } from '../../builders/mediaServices';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
+jest.mock('firebase/functions', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-image', () => ({ Image: () => null }));
 jest.useFakeTimers();
