@@ -123,7 +123,7 @@ test('a request is sent, withdrawn and approved; removal and refusal apply live'
   await expect(adminPage.getByText('I read a lot')).toBeVisible();
   await getButton(adminPage, `Approve ${member.displayName}`).click();
   await expect(adminPage.getByText('No requests waiting')).toBeVisible();
-  await expect(page.getByText('Members-only news')).toBeVisible();
+  await expect(page.getByRole('article')).toContainText('Members-only news');
   await expect.poll(readStorage).toContain('Members-only news');
 
   await getTab(adminPage, 'Members').click();

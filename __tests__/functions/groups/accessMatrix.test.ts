@@ -80,15 +80,13 @@ function expectAdminCallable(adminResult = ALLOWED) {
   return expectGroupCallable((role) => (isAdmin(role) ? adminResult : 'permission_denied'));
 }
 
-function listByGroup(collectionId: string, status?: string) {
-  const statusFilters = status ? [where('status', '==', status)] : [];
+function listByGroup(collectionId: string, fields: { status?: string; memberId?: string } = {}) {
+  const filters = Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .map(([field, value]) => where(field, '==', value));
   return ({ firestore, group }: Fixture) =>
     getDocsFromServer(
-      query(
-        collection(firestore, collectionId),
-        where('groupId', '==', group.id),
-        ...statusFilters,
-      ),
+      query(collection(firestore, collectionId), where('groupId', '==', group.id), ...filters),
     );
 }
 
@@ -117,21 +115,17 @@ const OPERATIONS: Record<string, Operation> = {
     ({ firestore, group }) => getDocFromServer(doc(firestore, 'groups', group.id)),
   ],
   'list posts': [expectRule(canReadPosts), listByGroup('posts')],
-  'list members': [expectRule(canReadPosts), listByGroup('groupMemberships', 'active')],
-  'list requests': [expectRule(isAdmin), listByGroup('groupMemberships', 'pending')],
-  'list bans': [expectRule(isAdmin), listByGroup('groupMemberships', 'banned')],
+  'list members': [expectRule(canReadPosts), listByGroup('groupMemberships', { status: 'active' })],
+  'list requests': [expectRule(isAdmin), listByGroup('groupMemberships', { status: 'pending' })],
+  'list bans': [expectRule(isAdmin), listByGroup('groupMemberships', { status: 'banned' })],
   'list activity': [expectRule(isAdmin), listByGroup('auditEntries')],
   'look up the own membership': [
     expectRule(canSee),
-    ({ firestore, group, subject }) =>
-      getDocsFromServer(
-        query(
-          collection(firestore, 'groupMemberships'),
-          where('groupId', '==', group.id),
-          where('memberId', '==', subject.id),
-          ...(subject.groupIds.includes(group.id) ? [where('status', '==', 'active')] : []),
-        ),
-      ),
+    (fixture) => {
+      // The app queries a member's own membership by status, and a non-member's without one.
+      const status = fixture.subject.groupIds.includes(fixture.group.id) ? 'active' : undefined;
+      return listByGroup('groupMemberships', { memberId: fixture.subject.id, status })(fixture);
+    },
   ],
   'read the channel': [
     expectRule(isMember),

@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
-import { DomainError, type NewGroup } from '@clubroom/domain';
+import { DomainError, type ParsedCallableInput } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/createCallable';
-import type { FunctionsContext } from '../core/FunctionsContext';
 import { planMembershipChanges } from './planMembershipChanges';
 import { sendMembershipPushes } from './sendMembershipPushes';
 import { writeMembershipChanges } from './writeMembershipChanges';
@@ -12,21 +11,21 @@ import { writeMembershipChanges } from './writeMembershipChanges';
  * A retried call derives the same id and creates nothing. Accepting the id itself from the client
  * would let an organization admin probe for hidden groups.
  */
-function deriveGroupId(actorId: string, idempotencyKey: string): string {
+function deriveGroupId(actorId: string, input: ParsedCallableInput<'createGroup'>): string {
   return createHash('sha256')
-    .update(`${actorId}_${idempotencyKey}`)
+    .update(JSON.stringify([actorId, input]))
     .digest('hex')
     .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 }
 
-/** Creates the group `groupId` with its channel and its first admins, unless it exists. */
-export async function writeNewGroup(
-  context: FunctionsContext,
-  { groupId, actorId, adminIds, ...details }: NewGroup & { groupId: string; actorId: string },
-): Promise<void> {
+/** Creates a group with its channel and its first admins. */
+export const createGroup: CallableHandler<'createGroup'> = async (context, { input, caller }) => {
   const { firestore } = context;
+  const { name, description, visibility, adminIds } = input;
+  const actorId = caller.id;
+  const groupId = deriveGroupId(actorId, input);
   const reference = firestore.doc(`groups/${groupId}`);
-  const group = { ...details, id: groupId, memberCount: adminIds.length };
+  const group = { id: groupId, name, description, visibility, memberCount: adminIds.length };
   const changes = await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return [];
     const scope = { transaction, group, actorId };
@@ -67,11 +66,5 @@ export async function writeNewGroup(
     return accepted;
   });
   await sendMembershipPushes(context, { groupId, actorId }, changes);
-}
-
-export const createGroup: CallableHandler<'createGroup'> = async (context, { input, caller }) => {
-  const { idempotencyKey, ...newGroup } = input;
-  const groupId = deriveGroupId(caller.id, idempotencyKey);
-  await writeNewGroup(context, { ...newGroup, groupId, actorId: caller.id });
   return { groupId };
 };

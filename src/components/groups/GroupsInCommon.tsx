@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGroupsInCommon } from '../../hooks/groups/useGroupsInCommon';
 import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
-import { Card } from '../common/Card';
+import { CardSection } from '../common/CardSection';
 import { ListRow } from '../common/ListRow';
-import { SectionHeading } from '../common/SectionHeading';
 import { Skeleton } from '../common/Skeleton';
 import { GroupRow } from './GroupRow';
 
@@ -14,22 +12,17 @@ import { GroupRow } from './GroupRow';
 export function GroupsInCommon({ memberId }: { memberId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View>
-      <SectionHeading title={t('groups.inCommon.title')} isPadded={false} />
-      <Card isPadded={false}>
-        <AsyncContent
-          result={useGroupsInCommon(memberId)}
-          isInline
-          skeleton={<Skeleton count={1} />}
-          empty={
-            <ListRow
-              title={<AppText color="textSecondary">{t('groups.inCommon.empty')}</AppText>}
-            />
-          }
-        >
-          {(groups) => groups.map((group) => <GroupRow key={group.id} group={group} />)}
-        </AsyncContent>
-      </Card>
-    </View>
+    <CardSection title={t('groups.inCommon.title')} isPadded={false}>
+      <AsyncContent
+        result={useGroupsInCommon(memberId)}
+        isInline
+        skeleton={<Skeleton count={1} />}
+        empty={
+          <ListRow title={<AppText color="textSecondary">{t('groups.inCommon.empty')}</AppText>} />
+        }
+      >
+        {(groups) => groups.map((group) => <GroupRow key={group.id} group={group} />)}
+      </AsyncContent>
+    </CardSection>
   );
 }

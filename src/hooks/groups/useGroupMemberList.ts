@@ -2,6 +2,7 @@ import type { Group } from '@clubroom/domain';
 import { uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { buildMemberListItems, type MemberListItem } from '../../utils/groups/buildMemberListItems';
+import { useDirectoryStatus } from '../members/useDirectoryStatus';
 import { useMemberSearch } from '../members/useMemberSearch';
 import { useMemberships, type MembershipList } from './useMemberships';
 import { useMembershipSearch } from './useMembershipSearch';
@@ -23,6 +24,7 @@ export function useGroupMemberList(
   const bans = useMemberships(isSearchingBans ? { groupId, status: 'banned' } : null);
   const liveLists = isSearchingBans ? [admins, members, bans] : [admins, members];
 
+  const directory = useDirectoryStatus();
   const matches = useMemberSearch(query, { shouldIncludeInactive: true });
   const matchIds = useMemo(() => matches.map(({ id }) => id), [matches]);
   const ranks = useMemo(() => new Map(matchIds.map((id, index) => [id, index])), [matchIds]);
@@ -42,14 +44,15 @@ export function useGroupMemberList(
   ).filter(({ memberId }) => !isSearching || ranks.has(memberId));
   const isPaginated = !isSearching && members.isPaginated;
   const nextSource = isServerSearch ? search : liveLists.find(({ hasMore }) => hasMore);
+  const statuses = isSearching ? [...sources, directory] : sources;
 
   return {
     value:
       admins.value && members.value && buildMemberListItems(memberships, { ranks, isPaginated }),
-    isLoading: sources.some(({ isLoading }) => isLoading),
-    isStale: sources.some(({ isStale }) => isStale),
-    error: sources.find(({ error }) => error)?.error ?? null,
-    retry: () => sources.forEach(({ retry }) => retry()),
+    isLoading: statuses.some(({ isLoading }) => isLoading),
+    isStale: statuses.some(({ isStale }) => isStale),
+    error: statuses.find(({ error }) => error)?.error ?? null,
+    retry: () => statuses.forEach(({ retry }) => retry()),
     hasMore: nextSource?.hasMore ?? false,
     loadMore: () => nextSource?.loadMore(),
   };
