@@ -17,5 +17,5 @@ export default {
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: true } },
   },
   android: { ...expo.android, package: APPLICATION_ID },
-  web: { output: 'single', favicon: expo.icon },
+  web: { output: 'single', favicon: require.resolve('../assets/images/splash.png') },
 } satisfies ExpoConfig;

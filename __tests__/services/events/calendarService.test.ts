@@ -1,8 +1,15 @@
-import { requireNativeModule } from 'expo';
+import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';
 import { createCalendarService } from '../../../src/services/device/createCalendarService';
 
 // Only the native module is replaced, so expo-calendar's own validation and conversions run.
+// jest-expo would return a new mock of it for every call.
+jest.mock('expo-modules-core', () => {
+  const core = jest.requireActual('expo-modules-core');
+  const calendarModule = {};
+  return { ...core, requireNativeModule: () => calendarModule };
+});
+
 const nativeCalendar = requireNativeModule('ExpoCalendar');
 const calendar = createCalendarService();
 const isIos = Platform.OS === 'ios';
