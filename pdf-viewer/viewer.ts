@@ -22,14 +22,14 @@ function readResource(fileName: string): Uint8Array {
 }
 
 class BundledCMapFactory {
-  async fetch({ name }: { name: string }): Promise<unknown> {
-    return { cMapData: readResource(`${name}.bcmap`), isCompressed: true };
+  fetch({ name }: { name: string }): Promise<unknown> {
+    return Promise.resolve({ cMapData: readResource(`${name}.bcmap`), isCompressed: true });
   }
 }
 
 class BundledFontFactory {
-  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
-    return readResource(filename);
+  fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    return Promise.resolve(readResource(filename));
   }
 }
 
@@ -47,6 +47,7 @@ async function renderPdf({ downloadUrl, backgroundColor }: PdfOptions): Promise<
   const viewer = new PDFViewer({
     container,
     eventBus,
+    // eslint-disable-next-line @typescript-eslint/no-unsafe-class-instance-assignment -- pdf.js declares its interfaces as classes.
     linkService,
     annotationMode: AnnotationMode.ENABLE,
     maxCanvasPixels: MAX_CANVAS_PIXELS,

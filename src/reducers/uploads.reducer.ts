@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { omit } from 'es-toolkit';
 import type { UploadRequest, UploadResult } from '../services/media/uploadMedia';
 import type { AppError } from '../types/AppError';
 
@@ -20,9 +21,7 @@ const uploadsSlice = createSlice({
     uploadChanged: (state, { payload }: PayloadAction<{ id: string; upload: UploadState }>) => {
       state[payload.id] = payload.upload;
     },
-    uploadRemoved: (state, { payload }: PayloadAction<{ id: string }>) => {
-      delete state[payload.id];
-    },
+    uploadRemoved: (state, { payload }: PayloadAction<{ id: string }>) => omit(state, [payload.id]),
   },
   selectors: { selectUpload: (state, id: string) => state[id] },
 });

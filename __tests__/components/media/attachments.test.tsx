@@ -1,6 +1,7 @@
 import type { AttachmentOwnerType, DraftAttachment } from '@clubroom/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { randomUUID } from 'node:crypto';
 import { useState } from 'react';
 import { AttachmentTray } from '../../../src/components/media/AttachmentTray';
 import { AttachToolbar } from '../../../src/components/media/AttachToolbar';
@@ -41,7 +42,7 @@ const COMPLETION = uploadChanged({
 });
 
 function renderComposer(ownerType: AttachmentOwnerType, initialAttachments: DraftAttachment[]) {
-  const services = createTestMediaServices();
+  const services = { ...createTestMediaServices(), generateId: randomUUID };
   const onRender = jest.fn<undefined, [AttachmentUploads]>();
 
   function Composer() {

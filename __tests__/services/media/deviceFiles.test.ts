@@ -70,9 +70,9 @@ describe('uploads', () => {
   });
 
   it('report a file that the system has purged', async () => {
-    await expect(deviceUploadTransport.getSizeBytes(`${Paths.cache.uri}missing`)).rejects.toThrow(
-      'file_unreadable',
-    );
+    await expect(async () =>
+      deviceUploadTransport.getSizeBytes(`${Paths.cache.uri}missing`),
+    ).rejects.toThrow('file_unreadable');
   });
 });
 

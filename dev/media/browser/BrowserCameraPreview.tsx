@@ -11,7 +11,7 @@ const VIDEO_STYLE = {
   objectFit: 'cover',
 } as const;
 
-function stopStream(stream: MediaStream | void): void {
+function stopStream(stream: MediaStream | undefined): void {
   stream?.getTracks().forEach((track) => track.stop());
 }
 
@@ -34,7 +34,10 @@ export function BrowserCameraPreview({
           if (videoRef.current) videoRef.current.srcObject = stream;
           return stream;
         },
-        (error: unknown) => reportError(error),
+        (error: unknown) => {
+          reportError(error);
+          return undefined;
+        },
       );
     return () => void streamRequest.then(stopStream);
   }, [facing]);

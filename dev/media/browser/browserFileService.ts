@@ -9,11 +9,12 @@ function createDownloadUri(content: BlobPart): string {
   return URL.createObjectURL(new Blob([content], { type: BINARY_MIME }));
 }
 
-function saveFile(uri: string, fileName: string): void {
+function saveFile(uri: string, fileName: string): Promise<void> {
   Object.assign(document.createElement('a'), {
     href: uri,
     download: sanitizeFileName(fileName),
   }).click();
+  return Promise.resolve();
 }
 
 export const browserFileService: FileService = {
@@ -27,10 +28,10 @@ export const browserFileService: FileService = {
     return createDownloadUri(await response.blob());
   },
 
-  shareFile: async ({ uri, fileName }) => saveFile(uri, fileName),
-  shareTextFile: async ({ text, fileName }) => saveFile(createDownloadUri(text), fileName),
+  shareFile: ({ uri, fileName }) => saveFile(uri, fileName),
+  shareTextFile: ({ text, fileName }) => saveFile(createDownloadUri(text), fileName),
   // A page can neither read nor clear the browser's HTTP cache.
-  findCachedImage: async () => null,
+  findCachedImage: () => Promise.resolve(null),
   clearDownloads: asyncNoop,
   clearPickedFiles: asyncNoop,
 };

@@ -9,8 +9,8 @@ import { getPermissionStorageKey } from '../permissionStorageKey';
 
 const statusSchema = z.enum(['granted', 'denied', 'undetermined']).catch('undetermined');
 
-async function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
-  return statusSchema.parse(localStorage.getItem(getPermissionStorageKey(kind)));
+function getStatus(kind: PermissionKind): Promise<PermissionStatus> {
+  return statusSchema.parseAsync(localStorage.getItem(getPermissionStorageKey(kind)));
 }
 
 /** Grants every request, unless localStorage holds `denied` under `permission.<kind>`. */
@@ -21,5 +21,8 @@ export const fakePermissionService: PermissionService = {
     localStorage.setItem(getPermissionStorageKey(kind), status);
     return status;
   },
-  openSettings: async () => showToast('On a phone, this opens the system settings.'),
+  openSettings() {
+    showToast('On a phone, this opens the system settings.');
+    return Promise.resolve();
+  },
 };

@@ -1,6 +1,7 @@
 import {
   getDisplayKind,
   type Attachment,
+  type AttachmentKind,
   type DraftAttachment,
   type StoredAttachment,
 } from '@clubroom/domain';
@@ -32,7 +33,7 @@ export const AttachmentList = memo(function AttachmentList({
     photo: photos = [],
     video: videos = [],
     file: files = [],
-  } = groupBy(stored, getDisplayKind);
+  }: Partial<Record<AttachmentKind, StoredAttachment[]>> = groupBy(stored, getDisplayKind);
   const isInBubble = (contextProps.variant ?? 'card') !== 'card';
 
   return (

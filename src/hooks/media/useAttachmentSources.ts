@@ -98,7 +98,10 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
       uploads.attachments,
       kind,
     );
-    if (remainingCount === 0) return uploads.showLimit(kind);
+    if (remainingCount === 0) {
+      uploads.showLimit(kind);
+      return;
+    }
     for (const permission of permissions) {
       if (!(await requestPermission(permission))) return;
     }

@@ -31,7 +31,10 @@ export function useFileDownload(
   useEffect(() => () => activeController?.abort(), [activeController]);
 
   async function toggleDownload(): Promise<void> {
-    if (activeController) return activeController.abort();
+    if (activeController) {
+      activeController.abort();
+      return;
+    }
     const controller = new AbortController();
     const { signal } = controller;
     const fileName = sanitizeFileName(attachment.fileName);
@@ -47,6 +50,7 @@ export function useFileDownload(
       const getDownloadUrl = (): Promise<string> =>
         resolveDownloadUrl(mediaStore, { url, documentPath });
       const uri = await files.downloadFile({ url, getDownloadUrl, fileName, onProgress, signal });
+      onProgress(sizeBytes);
       await files.shareFile({ uri, fileName, mime });
     } catch (error) {
       if (!signal.aborted) showErrorToast(toAppError(error));

@@ -29,9 +29,7 @@ export function useImageUri({ url, documentPath, localUri }: ImageReference): Im
   const hasFailed = uri === undefined ? isError : failedUris.includes(uri);
 
   const retryIfFailed = useEffectEvent(() => {
-    if (!hasFailed) return;
-    setFailedUris([]);
-    void refetch();
+    if (hasFailed) void refetch().then(() => setFailedUris([]));
   });
   useEffect(() => {
     if (isOnline) retryIfFailed();

@@ -78,11 +78,11 @@ export function registerMediaListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: draftChanged,
-    effect: ({ payload: { key } }, { dispatch, getState, getOriginalState }) => {
-      const previous = selectDraft(getOriginalState(), key).attachments;
-      const current = selectDraft(getState(), key).attachments;
+    effect: ({ payload: { key } }, api) => {
+      const previous = selectDraft(api.getOriginalState(), key).attachments;
+      const current = selectDraft(api.getState(), key).attachments;
       differenceBy(previous, current, ({ id }) => id).forEach(({ id }) =>
-        dispatch(uploadRemoved({ id })),
+        api.dispatch(uploadRemoved({ id })),
       );
     },
   });

@@ -28,7 +28,10 @@ export function PdfDocument({
 
   function handleEvent(event: PdfEvent): void {
     setIsLoading(false);
-    if (event.type === 'page') return onPageChange(event);
+    if (event.type === 'page') {
+      onPageChange(event);
+      return;
+    }
     console.warn(`The PDF page failed: ${event.message}`);
     onError();
   }

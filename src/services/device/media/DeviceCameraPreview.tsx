@@ -1,6 +1,7 @@
 import { MAX_FILE_SIZE_BYTES, MAX_RECORDING_DURATION_SECONDS } from '@clubroom/domain';
 import { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraPreviewProps } from '../../media/MediaServices';
@@ -17,6 +18,8 @@ export function DeviceCameraPreview({
   onError,
 }: CameraPreviewProps): ReactElement {
   const cameraRef = useRef<CameraView>(null);
+  // The screen's auto-lock would end a recording.
+  useKeepAwake();
 
   useImperativeHandle(ref, () => ({
     async recordVideo() {

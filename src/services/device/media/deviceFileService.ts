@@ -66,5 +66,8 @@ export const deviceFileService: FileService = {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
-  clearPickedFiles: async () => PICKED_DIRECTORY_NAMES.forEach(deleteCacheDirectory),
+  clearPickedFiles() {
+    PICKED_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
+    return Promise.resolve();
+  },
 };

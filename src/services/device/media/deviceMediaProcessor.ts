@@ -25,7 +25,7 @@ export const deviceMediaProcessor: MediaProcessor = {
     encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
 
   /** Edits in place: the picker and the camera both return a copy in the app's cache. */
-  async removeVideoMetadata(video) {
+  removeVideoMetadata(video) {
     const file = getExistingFile(video.uri);
     const handle = file.open(FileMode.ReadWrite);
     try {
@@ -40,7 +40,7 @@ export const deviceMediaProcessor: MediaProcessor = {
           handle.writeBytes(bytes);
         },
       });
-      return video;
+      return Promise.resolve(video);
     } finally {
       handle.close();
     }

@@ -3,7 +3,7 @@ import { getExistingFile } from './getExistingFile';
 
 /** Native code streams the file from disk; `fetch` would load it into JavaScript memory. */
 export const deviceUploadTransport: UploadTransport = {
-  getSizeBytes: async (uri) => getExistingFile(uri).size,
+  getSizeBytes: (uri) => Promise.resolve(getExistingFile(uri).size),
 
   async putFile({ uri, uploadUrl, headers, onProgress, signal }) {
     const { status } = await getExistingFile(uri).upload(uploadUrl, {

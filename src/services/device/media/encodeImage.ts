@@ -17,7 +17,7 @@ const decoderMutex = new Mutex();
 export async function encodeImage(
   source: ImageSource,
   { maxEdgePx, isSquare = false }: ImageVariant,
-  format: SaveFormat = SaveFormat.JPEG,
+  format = SaveFormat.JPEG,
 ): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(source);
   const nativeObjects: { release: () => void }[] = [context];

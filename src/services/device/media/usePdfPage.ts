@@ -18,7 +18,7 @@ export function usePdfPage(
     Asset.fromModule(viewerAsset)
       .downloadAsync()
       .then((asset) => readText(asset.localUri ?? asset.uri))
-      .then(setViewerHtml, (error) => reportError(error));
+      .then(setViewerHtml, (error: unknown) => reportError(error));
   }, [readText]);
 
   return useMemo(
