@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { use, type ReactNode } from 'react';
 import { App } from '../App';
+import './browser/preview.css';
 import { FakePushBanner } from './push/FakePushBanner';
 import { createDevServices } from './services/createDevServices';
 import { applyLaunchOptions } from './testLogins/applyLaunchOptions';

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
 import { useTheme } from '../theme';
 import type { TabParamList } from '../types/navigation';
+import { getTabBarVariant } from './getTabBarVariant';
 import { navigationRef, openPendingRoute } from './openRoute';
 import { TabBar } from './TabBar';
 import { TAB_DEFINITIONS } from './tabDefinitions';
@@ -19,7 +21,8 @@ const tabScreens = TAB_DEFINITIONS.map(({ name, rootRouteName }) => (
 ));
 
 export function AppNavigation(): ReactElement {
-  const { colors, isDark } = useTheme();
+  const { colors, isDark, sizes } = useTheme();
+  const insets = useSafeAreaInsets();
   const isSplit = useIsSplitLayout();
   usePushNavigation();
   const navigationTheme = useMemo(() => {
@@ -37,7 +40,13 @@ export function AppNavigation(): ReactElement {
     >
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isSplit ? 'left' : 'bottom' }}
+        // Changing `tabBarPosition` would reorder the navigator's views and reset scroll positions.
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          sceneStyle: getTabBarVariant(route, isSplit) === 'rail' && {
+            marginLeft: sizes.rail + insets.left,
+          },
+        })}
       >
         {tabScreens}
       </Tabs.Navigator>

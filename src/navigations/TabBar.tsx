@@ -1,15 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
 import { CountBadge } from '../components/common/CountBadge';
 import { Icon } from '../components/common/Icon';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
-import { createStyles, MAX_BAR_FONT_SCALE } from '../theme';
-import { getRouteLayout } from './getRouteLayout';
+import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../theme';
+import { getTabBarVariant } from './getTabBarVariant';
 import { TAB_DEFINITIONS } from './tabDefinitions';
 import { useTabBadgeCounts } from './useTabBadgeCounts';
 
@@ -17,15 +16,17 @@ import { useTabBadgeCounts } from './useTabBadgeCounts';
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isRail = useIsSplitLayout();
+  const { sizes } = useTheme();
+  const isSplit = useIsSplitLayout();
   const badgeCounts = useTabBadgeCounts();
   const selectedTab = state.routes[state.index];
-  const { isTabBarHidden, pane } = getRouteLayout(
-    getFocusedRouteNameFromRoute(selectedTab ?? {}) ?? '',
-  );
-  if (isTabBarHidden && (!isRail || pane === 'full')) return null;
+  const variant = getTabBarVariant(selectedTab ?? {}, isSplit);
+  if (variant === 'hidden') return null;
 
-  const sideInsets = isRail ? { paddingTop: insets.top } : { paddingRight: insets.right };
+  const isRail = variant === 'rail';
+  const sideInsets = isRail
+    ? { paddingTop: insets.top, width: sizes.rail + insets.left }
+    : { paddingRight: insets.right };
   return (
     <View
       role="tablist"
@@ -58,12 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 : navigation.navigate(name)
             }
           >
-            <View>
-              <Icon name={isSelected ? selectedIcon : icon} color={color} />
-              <View style={styles.badge}>
-                <CountBadge count={count} />
-              </View>
-            </View>
+            <Icon name={isSelected ? selectedIcon : icon} color={color} />
             <AppText
               variant="caption"
               weight={isSelected ? 'semibold' : 'regular'}
@@ -73,6 +69,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {label}
             </AppText>
+            <View style={styles.badgeLayer}>
+              <CountBadge count={count} style={styles.badge} />
+            </View>
           </AppPressable>
         );
       })}
@@ -87,7 +86,7 @@ const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
     backgroundColor: colors.surface,
   },
   bar: { flexDirection: 'row', borderTopWidth: borderWidths.thin },
-  rail: { borderRightWidth: borderWidths.thin },
+  rail: { position: 'absolute', top: 0, bottom: 0, left: 0, borderRightWidth: borderWidths.thin },
   tab: {
     flex: 1,
     alignItems: 'center',
@@ -95,13 +94,13 @@ const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
     gap: spacing.xxs,
     paddingVertical: spacing.sm,
   },
-  railTab: { width: sizes.rail, maxHeight: sizes.rail },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    left: spacing.lg,
-    width: sizes.touchTarget,
+  railTab: { maxHeight: sizes.rail },
+  badgeLayer: {
+    ...StyleSheet.absoluteFill,
+    left: '50%',
     alignItems: 'flex-start',
+    justifyContent: 'center',
     pointerEvents: 'none',
   },
+  badge: { marginLeft: spacing.xs, marginBottom: spacing.xxl },
 }));

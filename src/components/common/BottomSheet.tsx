@@ -22,7 +22,7 @@ interface BottomSheetProps {
   layout?: 'scroll' | 'fill';
   /** Adds the padding and gaps of a form. */
   isPadded?: boolean;
-  /** iOS only: the sheet has left the screen. */
+  /** The sheet has left the screen. Not called on Android. */
   onDismiss?: () => void;
   children: ReactNode;
 }

@@ -36,5 +36,8 @@ const useStyles = createStyles(({ borderWidths, colors, radii, shadows, spacing 
     boxShadow: shadows.card,
   },
   padded: { padding: spacing.lg },
-  selected: { borderColor: colors.primaryText, backgroundColor: colors.primarySoft },
+  selected: {
+    borderColor: colors.primaryText,
+    boxShadow: `0 0 0 ${borderWidths.thin}px ${colors.primaryText}`,
+  },
 }));

@@ -99,5 +99,5 @@ const useStyles = createStyles(({ borderWidths, colors, sizes, spacing, typograp
     backgroundColor: colors.field,
   },
   enabledSendButton: { backgroundColor: colors.primary },
-  disabledSendButton: { backgroundColor: colors.borderStrong },
+  disabledSendButton: { backgroundColor: colors.primaryBorder },
 }));

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { NativeStackView } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
@@ -42,15 +42,17 @@ export function SplitStackView({
     const isBesideList = isSplit && layout.pane === 'detail' && panes[index - 1] === 'list';
     const isUncovered = index === listIndex ? isListVisible : index === state.index;
     return (
-      <RouteFrame
-        layout={layout}
-        isSplit={isSplit}
-        isVisible={isTabSelected && isUncovered && !isPlaceholder}
-        hasBackButton={index > 0 && !isBesideList && !isPlaceholder}
-        selectedRoute={(isSplit && layout.pane === 'list' && state.routes[index + 1]) || null}
-      >
-        {children}
-      </RouteFrame>
+      <NavigationContext value={descriptors[routeKey]?.navigation}>
+        <RouteFrame
+          layout={layout}
+          isSplit={isSplit}
+          isVisible={isTabSelected && isUncovered && !isPlaceholder}
+          hasBackButton={index > 0 && !isBesideList && !isPlaceholder}
+          selectedRoute={(isSplit && layout.pane === 'list' && state.routes[index + 1]) || null}
+        >
+          {children}
+        </RouteFrame>
+      </NavigationContext>
     );
   }
 
@@ -76,7 +78,8 @@ export function SplitStackView({
     <View style={styles.container}>
       <View
         collapsable={false}
-        aria-hidden={!isListVisible}
+        testID="pane"
+        aria-hidden={!isTabSelected || !isListVisible}
         style={[
           styles.listPane,
           isSplit && styles.splitListPane,
@@ -91,7 +94,8 @@ export function SplitStackView({
       </View>
       <View
         collapsable={false}
-        aria-hidden={!isDetailVisible}
+        testID="pane"
+        aria-hidden={!isTabSelected || !isDetailVisible}
         style={[
           StyleSheet.absoluteFill,
           areBothPanesVisible && styles.splitDetailPane,

@@ -17,6 +17,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const [dialog, setDialog] = useState<Dialog | null>(null);
   const [isVisible, setIsVisible] = useState(false);
   const onDismissRef = useRef<(() => void) | null>(null);
+  const onReplaceRef = useRef<(() => void) | null>(null);
 
   const dialogs = useMemo<Dialogs>(() => {
     /** Resolves with the value passed to `close`, or with undefined after a cancellation. */
@@ -25,12 +26,18 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
       renderContent: (close: (result?: TResult) => void) => ReactElement,
     ): Promise<TResult | undefined> {
       return new Promise((resolve) => {
-        function close(result?: TResult): void {
+        let result: TResult | undefined;
+        const settleDialog = (): void => resolve(result);
+        function close(value?: TResult): void {
+          result = value;
           setIsVisible(false);
-          // iOS cannot present a picker, share sheet or modal until this one has been dismissed.
-          if (Platform.OS === 'ios') onDismissRef.current = () => resolve(result);
-          else resolve(result);
+          // Until the modal is gone, no picker can open and no field can take the focus. Android has
+          // no `onDismiss`.
+          if (Platform.OS === 'android') requestAnimationFrame(settleDialog);
+          else onDismissRef.current = settleDialog;
         }
+        onReplaceRef.current?.();
+        onReplaceRef.current = settleDialog;
         Keyboard.dismiss();
         setDialog({ title, content: renderContent(close), cancel: () => close() });
         setIsVisible(true);

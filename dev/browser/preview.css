@@ -1,0 +1,16 @@
+/* Makes the browser preview behave as a phone does. */
+
+/* A multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* The Tab key cannot reach a covered pane. Unlike `display`, this keeps its scroll position. */
+[data-testid='pane'][aria-hidden='true'] {
+  visibility: hidden;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

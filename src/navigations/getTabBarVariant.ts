@@ -1,0 +1,11 @@
+import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
+import { getRouteLayout } from './getRouteLayout';
+
+export function getTabBarVariant(
+  tabRoute: Partial<Route<string>>,
+  isSplit: boolean,
+): 'bar' | 'rail' | 'hidden' {
+  const { isTabBarHidden, pane } = getRouteLayout(getFocusedRouteNameFromRoute(tabRoute) ?? '');
+  if (isTabBarHidden && (!isSplit || pane === 'full')) return 'hidden';
+  return isSplit ? 'rail' : 'bar';
+}
