@@ -53,6 +53,7 @@ export function Avatar({
     >
       {initials ? (
         <Text
+          testID="initials"
           allowFontScaling={false}
           style={[styles.initials, { color: foreground, fontSize: width * INITIALS_SIZE_RATIO }]}
         >
