@@ -62,16 +62,16 @@ export const FEATURED_PROFILES: SampleProfile[] = [
     bio: 'Everyone calls me Lena.',
   },
   {
-    displayName: 'Ελένη Παπαδάκη',
-    email: 'eleni@example.org',
+    displayName: 'Δήμητρα Παπαδάκη',
+    email: 'dimitra@example.org',
     joinedDaysAgo: 1520,
-    bio: 'Eleni. I run the Greek conversation table on first Mondays.',
+    bio: 'Dimitra. I run the Greek conversation table on first Mondays.',
   },
   {
-    displayName: 'Олена Коваль',
-    email: 'olena@example.org',
+    displayName: 'Юлія Коваль',
+    email: 'yuliia@example.org',
     joinedDaysAgo: 73,
-    bio: 'Olena. Nurse, gardener and beginner birdwatcher.',
+    bio: 'Yuliia. Nurse, gardener and beginner birdwatcher.',
   },
   {
     displayName: '王小明',
