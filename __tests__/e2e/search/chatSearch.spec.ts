@@ -5,6 +5,7 @@ import { trackFirestoreReads } from '../../../benchmarks/support/trackFirestoreR
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { buildMessage } from '../../../dev/seed/buildMessage';
 import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
+import { writeMessages } from '../../../dev/seed/writeMessages';
 import { adminFirestore, createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { expectRowTexts } from '../../support/expectRowTexts';
@@ -139,7 +140,7 @@ test('filters without text, drops deleted messages and lost groups, and searches
   const { member, other, channelId, buildDirectMessage } = await createDirectChat('Åsa Q. Sender');
   const group = await createTestGroup({ name: 'Garden Crew', admins: [other], members: [member] });
   const deletedMessage = buildDirectMessage(3, 'Sent by mistake');
-  await writeChatHistory([
+  await writeMessages([
     buildDirectMessage(1, 'Bring gloves', { channelId: group.id }),
     buildDirectMessage(2, 'My own reply', { senderId: member.id }),
     deletedMessage,
@@ -182,7 +183,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckla
       'C++ course': endMs - 1,
       'After: 预算 budget c++': endMs,
     };
-    await writeChatHistory(
+    await writeMessages(
       Object.entries(createdAtByText).map(([text, createdAt]) =>
         buildDirectMessage(0, text, { createdAt }),
       ),

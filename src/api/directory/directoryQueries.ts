@@ -21,7 +21,7 @@ import { parseDocuments, toTimestamp } from '../core/documents';
 import { INCLUDE_METADATA } from '../core/observe';
 import { withTimeout } from '../core/withTimeout';
 
-export const MEMBER_CHANGE_LIMIT = 100;
+const MEMBER_CHANGE_LIMIT = 100;
 /** The shards of 50,000 members are several megabytes. */
 const SHARD_READ_TIMEOUT_MS = 2 * MINUTE_MS;
 

@@ -87,7 +87,7 @@ export const members = {
   setup: {
     title: 'Set up your profile',
     welcome: 'Welcome to {{organizationName}}',
-    introduction: 'Only members see your profile, and it never shows your e-mail address.',
+    introduction: 'Only members can see your profile.',
     acceptTerms: 'I accept the terms of use and the privacy policy',
     submit: 'Continue',
     leaveTitle: 'Sign out without a profile?',

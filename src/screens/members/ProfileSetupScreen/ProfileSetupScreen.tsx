@@ -1,7 +1,6 @@
 import type { ProfileFormValues } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { FormScrollView } from '../../../components/common/FormScrollView';
@@ -10,7 +9,6 @@ import { Screen } from '../../../components/common/Screen';
 import { ProfileFields } from '../../../components/members/ProfileFields';
 import { useProfileForm } from '../../../hooks/members/useProfileForm';
 import { useServices } from '../../../hooks/useServices';
-import { useStyles } from './styles';
 import { TermsField } from './TermsField';
 import { useLeaveSetup } from './useLeaveSetup';
 
@@ -25,7 +23,6 @@ const EMPTY_PROFILE: ProfileFormValues = {
 /** Saving activates the account, and the session gate then replaces this screen with the tabs. */
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { organizationName } = useServices().config;
   const form = useProfileForm(EMPTY_PROFILE);
   const leaveSetup = useLeaveSetup(form.isDirty);
@@ -33,20 +30,16 @@ export function ProfileSetupScreen(): ReactElement {
   return (
     <Screen
       title={t('members.setup.title')}
+      subtitle={t('members.setup.welcome', { organizationName })}
       background="surface"
       actions={[
         { icon: 'log-out-outline', label: t('members.ownProfile.signOut'), onPress: leaveSetup },
       ]}
     >
       <FormScrollView>
-        <View style={styles.introduction}>
-          <AppText variant="title" isCentered>
-            {t('members.setup.welcome', { organizationName })}
-          </AppText>
-          <AppText variant="small" color="textSecondary" isCentered>
-            {t('members.setup.introduction')}
-          </AppText>
-        </View>
+        <AppText variant="small" color="textSecondary" isCentered>
+          {t('members.setup.introduction')}
+        </AppText>
         <ProfileFields form={form} />
         <TermsField control={form.control} />
         <InlineError error={form.saveError} onRetry={() => form.submit()} />
