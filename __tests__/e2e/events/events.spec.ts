@@ -72,7 +72,7 @@ test('a member browses the calendar, answers, shares and reads events offline', 
   await getButton(page, 'Next month').click();
   await expect(getButton(page, /July 2026, 1 event/)).toHaveText(['10']);
 
-  await getButton(page, /^Annual meeting/).click();
+  await getButton(page, /Annual meeting/).click();
   await page.getByRole('radio', { name: 'Maybe, 0' }).click();
   await expect(page.getByRole('radio', { name: 'Maybe, 1' })).toBeChecked();
   await expect(getButton(page, /More options|See who answered/)).toHaveCount(0);
@@ -91,7 +91,7 @@ test('a member browses the calendar, answers, shares and reads events offline', 
   await page.context().setOffline(true);
   await getButton(page, 'Back').click();
   await expect(cards).toHaveText([/Summer camp/, /Annual meeting.*Maybe/]);
-  await getButton(page, /^Summer camp/).click();
+  await getButton(page, /Summer camp/).click();
   await expect(page.getByText('Every member has a vote.')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Maybe, 0' })).toBeDisabled();
   await expect(page.getByText('You need a connection for this.')).toBeVisible();

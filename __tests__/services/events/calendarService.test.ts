@@ -1,16 +1,11 @@
-import { requireNativeModule } from 'expo-modules-core';
 import { Platform } from 'react-native';
 import { createCalendarService } from '../../../src/services/device/createCalendarService';
 
 // Only the native module is replaced, so expo-calendar's own validation and conversions run.
-// jest-expo would return a new mock of it for every call.
-jest.mock('expo-modules-core', () => {
-  const core = jest.requireActual('expo-modules-core');
-  const calendarModule = {};
-  return { ...core, requireNativeModule: () => calendarModule };
-});
-
-const nativeCalendar = requireNativeModule('ExpoCalendar');
+jest.mock('../../../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({}));
+const nativeCalendar = jest.requireMock(
+  '../../../node_modules/expo-calendar/src/legacy/ExpoCalendar',
+);
 const calendar = createCalendarService();
 const isIos = Platform.OS === 'ios';
 

@@ -14,7 +14,7 @@ export function EventDateTile({ startsAt, isMuted }: EventDateTileProps): ReactE
   const { background, foreground: color } = useTheme().tints[isMuted ? 'neutral' : 'indigo'];
   const start = moment(startsAt);
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: background }]}>
+    <View style={[styles.tile, { backgroundColor: background }]}>
       <AppText variant="caption" weight="semibold" style={[styles.month, { color }]}>
         {start.format('MMM')}
       </AppText>

@@ -11,7 +11,7 @@ import { EventPhaseTag } from '../../../components/events/EventPhaseTag';
 import { useOwnRsvpStatus } from '../../../hooks/events/useOwnRsvpStatus';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
-import { formatEventStart, formatFullDate } from '../../../utils/events/formatEventTime';
+import { formatEventStart } from '../../../utils/events/formatEventTime';
 import { useStyles } from './styles';
 
 interface EventCardProps {
@@ -29,17 +29,9 @@ export function EventCard({ event, nowMs }: EventCardProps): ReactElement {
   const summary = compact([formatEventStart(event), event.location]).join(' · ');
   const rsvpLabel =
     rsvpStatus && isEventOpen(phase) ? t(`events.rsvp.statuses.${rsvpStatus}`) : null;
-  const phaseLabel = phase !== 'upcoming' && t(`events.phases.${phase}`);
 
   return (
     <Card
-      aria-label={compact([
-        event.title,
-        formatFullDate(event.startsAt),
-        summary,
-        phaseLabel,
-        rsvpLabel,
-      ]).join(', ')}
       isSelected={useIsRouteSelected('EventDetail', params)}
       onPress={() => navigation.navigate('EventDetail', params)}
       style={[styles.inset, styles.card]}

@@ -7,6 +7,7 @@ export const useStyles = createStyles(({ sizes, spacing }) => ({
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.control,
