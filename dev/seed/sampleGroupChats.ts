@@ -34,7 +34,7 @@ export const SAMPLE_GROUP_CHATS: SampleChat[] = [
       ],
       [110, 0, 'Yes, 5 km and 12 km. We split at the lookout.', { replyToIndex: 7 }],
       [104, 3, 'I can lead the short one.'],
-      [97, 0, 'Route is up for Saturday'],
+      [97, 4, 'Route is up for Saturday'],
     ],
   },
   {

@@ -5,8 +5,9 @@ import { readTokenOwnerId } from '../../support/deviceTokens';
 import { readPushes } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
 
+/** Beside the list, the conversation's header is a second button with the same name. */
 export function getChatRow(page: Page, title: string) {
-  return page.getByRole('button', { name: title });
+  return page.getByRole('button', { name: title }).first();
 }
 
 export async function swipeRow(row: Locator) {

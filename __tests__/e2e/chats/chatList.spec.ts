@@ -61,6 +61,11 @@ test('acceptance 08: a new message returns an archived chat to the main list', a
 
   await expect(row).toContainText('Are you coming?');
   await expect(archivedRow).toBeHidden();
+
+  await expect(row.getByRole('img', { name: '2 unread' })).toBeVisible();
+  await row.click({ delay: 700 });
+  await page.getByRole('button', { name: 'Mark as read' }).click();
+  await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
 
 test('a new chat is listed only once a message is queued, and its row shows each state', async ({

@@ -1,7 +1,7 @@
 import { selectUnreadChatCount } from '../../store/chats/chatListSelectors';
 import { useAppSelector } from '../useAppStore';
 
-/** Returns the number of chats that have unread messages and are not muted. */
-export function useUnreadChatCount(): number {
-  return useAppSelector(selectUnreadChatCount);
+/** Returns the number of chats in `scope` that have unread messages and are not muted. */
+export function useUnreadChatCount(scope?: 'all' | 'archived'): number {
+  return useAppSelector((state) => selectUnreadChatCount(state, scope));
 }

@@ -4,6 +4,7 @@ export const chats = {
   newMessage: 'New message',
   searchMessages: 'Search messages',
   unreadCount: '{{count}} unread',
+  markRead: 'Mark as read',
   manyUnread: 'More than 99 unread',
   empty: {
     title: 'No chats yet',

@@ -2,7 +2,7 @@ export const push = {
   androidChannelName: 'Messages and updates',
   title: 'Notifications',
   prompt: {
-    message: 'Get notified when someone writes to you.',
+    message: 'Get notified about new messages.',
     notNow: 'Not now',
   },
   permission: {

@@ -25,13 +25,15 @@ const OUTBOX_STATUSES_BY_PRIORITY = ['failed', 'pending'] as const;
 function getLastMessage(channel: Channel | undefined, outbox: OutboxMessage[]): LastMessage | null {
   const localMessages = outbox.filter(
     ({ id, status, queuedAt }) =>
-      id !== channel?.lastMessage?.id && (status !== 'sent' || queuedAt > (channel?.updatedAt ?? 0)),
+      id !== channel?.lastMessage?.id &&
+      (status !== 'sent' || queuedAt > (channel?.updatedAt ?? 0)),
   );
   const localMessage = maxBy(localMessages, ({ queuedAt }) => queuedAt);
   const serverMessage = channel?.lastMessage ?? null;
   if (localMessage === undefined) return serverMessage;
   const { id, senderId, status, queuedAt } = localMessage;
-  if (status === 'failed' && serverMessage && serverMessage.createdAt > queuedAt) return serverMessage;
+  if (status === 'failed' && serverMessage && serverMessage.createdAt > queuedAt)
+    return serverMessage;
   return { id, senderId, createdAt: queuedAt, ...summarizeMessage(localMessage) };
 }
 
@@ -43,7 +45,8 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
     channelId,
     lastMessage,
     activeAt: lastMessage?.createdAt ?? selectJoinedAt(state, channelId) ?? channel?.updatedAt ?? 0,
-    outboxStatus: OUTBOX_STATUSES_BY_PRIORITY.find((status) => outboxStatuses.includes(status)) ?? null,
+    outboxStatus:
+      OUTBOX_STATUSES_BY_PRIORITY.find((status) => outboxStatuses.includes(status)) ?? null,
     unreadCount: selectUnreadCount(state, channelId),
     isArchived: selectIsChatArchived(state, channelId),
     isMuted: selectMutedUntil(state, channelId) !== null,
@@ -63,8 +66,11 @@ export const selectChats = lruMemoize(
     left.chats === right.chats && left.outbox === right.outbox && left.session === right.session,
 );
 
-export function selectUnreadChatCount(state: RootState): number {
-  return selectChats(state).filter(({ unreadCount, isMuted }) => unreadCount > 0 && !isMuted).length;
+export function selectUnreadChatCount(state: RootState, scope: 'all' | 'archived' = 'all'): number {
+  return selectChats(state).filter(
+    ({ unreadCount, isMuted, isArchived }) =>
+      unreadCount > 0 && !isMuted && (scope === 'all' || isArchived),
+  ).length;
 }
 
 /** Includes the archived chats on pages that are not loaded yet. */

@@ -17,6 +17,7 @@ import { ChannelAvatar } from '../ChannelAvatar';
 import { ChatPreview } from './ChatPreview';
 import { ChatStatus } from './ChatStatus';
 import { SwipeableRow } from './SwipeableRow';
+import { useMarkReadActions } from './useMarkReadActions';
 
 interface ChatRowProps {
   chat: Chat;
@@ -39,18 +40,19 @@ export const ChatRow = memo(function ChatRow({
   const isSelected = useIsRouteSelected('Conversation', { channelId });
   const otherMemberId = getOtherMemberId(channelId, useMemberId());
   const title = useChannelTitle(channelId);
-  const actions = useChatMenuActions(channelId);
+  const swipeActions = useChatMenuActions(channelId);
+  const actions = [...useMarkReadActions(chat), ...swipeActions];
 
   function runAction(action: ChatAction | undefined): void {
     setSwipedChannelId(null);
-    if (isOnline) action?.onPress();
+    if (isOnline || !action?.requiresConnection) action?.onPress();
     else showToast(t('common.requiresConnection'));
   }
 
   // A swipe with a mouse also fires the row's press handlers, hence the checks of `isSwiped`.
   return (
     <SwipeableRow
-      actions={actions}
+      actions={swipeActions}
       isSwiped={isSwiped}
       isDimmed={!isOnline}
       onSwipeStart={() => setSwipedChannelId(channelId)}

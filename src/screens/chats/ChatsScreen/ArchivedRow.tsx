@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { CountBadge } from '../../../components/common/CountBadge';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
+import { useUnreadChatCount } from '../../../hooks/chats/useUnreadChatCount';
 import { formatCount } from '../../../utils/formatNumber';
 import { useStyles } from './styles';
 
@@ -16,6 +18,7 @@ export function ArchivedRow({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const unreadCount = useUnreadChatCount('archived');
   return (
     <ListRow
       title={t('chats.archive.title')}
@@ -25,9 +28,12 @@ export function ArchivedRow({
         </View>
       }
       trailing={
-        <AppText variant="small" color="textSecondary">
-          {formatCount(count)}
-        </AppText>
+        <>
+          <CountBadge count={unreadCount} label={t('chats.unreadCount', { count: unreadCount })} />
+          <AppText variant="small" color="textSecondary">
+            {formatCount(count)}
+          </AppText>
+        </>
       }
       onPress={onPress}
     />
