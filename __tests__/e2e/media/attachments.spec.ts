@@ -90,7 +90,7 @@ test('a photo is stored upright without location, a video without location, a do
   expect(await readStoredObject(file?.url)).toEqual(HTML_FILE.buffer);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Download Route notes.html').click(),
+    page.getByRole('button', { name: 'Download Route notes.html' }).click(),
   ]);
   expect(download.suggestedFilename()).toBe('Route notes.html');
   expect(await readFile(await download.path())).toEqual(HTML_FILE.buffer);

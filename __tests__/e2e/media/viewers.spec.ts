@@ -23,7 +23,7 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
   const page = await openApp(admin, { path: `/posts/${post.id}` });
 
   await test.step('photo viewer', async () => {
-    await expect(getButton(page, 'Photo 3 of 5')).toHaveText('+2');
+    await expect(getButton(page, 'Photo 3 of 5, +2 more')).toHaveText('+2');
     await expectImageLoaded(getButton(page, 'Photo 2 of 5'));
     await getButton(page, 'Photo 2 of 5').click();
     const photo = page.getByRole('img', { name: 'Photo', exact: true });
@@ -52,7 +52,7 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
   await test.step('PDF viewer', async () => {
     const hostNames = new Set<string>();
     page.on('request', (request) => hostNames.add(new URL(request.url()).hostname));
-    await getButton(page, 'Open Agenda.pdf').click();
+    await page.getByRole('button', { name: 'Open Agenda.pdf' }).click();
     await expect(page.getByText('Page 1 of 3')).toBeVisible();
     const frame = page.frameLocator('iframe[title="Agenda.pdf"]');
     for (const [index, heading] of [
@@ -77,7 +77,7 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
     ).toEqual([]);
     await getButton(page, 'Back').click();
 
-    await getButton(page, 'Open Not a.pdf').click();
+    await page.getByRole('button', { name: 'Open Not a.pdf' }).click();
     await expect(page.getByRole('alert')).toContainText('This PDF couldn’t be shown');
     await expect(page.locator('iframe')).toHaveCount(0);
   });

@@ -62,7 +62,7 @@ test('attachments, viewers and the recorder', async ({ openApp, expectedErrors }
   await captureScreen(page, 'video-viewer');
   await getButton(page, 'Back').click();
 
-  await getButton(page, 'Open Winter programme.pdf').click();
+  await page.getByRole('button', { name: 'Open Winter programme.pdf' }).click();
   await expect(page.frameLocator('iframe').getByText('Order of the evening')).toBeVisible();
   await captureScreen(page, 'pdf-viewer');
   await getButton(page, 'Back').click();

@@ -33,11 +33,10 @@ export function FileRow({
   const colors = variant === 'ownBubble' ? OWN_BUBBLE_COLORS : SURFACE_COLORS;
   const fileName = sanitizeFileName(attachment.fileName);
   const isPdf = attachment.mime === PDF_MIME;
-  const downloadLabel = percent === null ? 'media.downloadFile' : 'media.cancelDownload';
+  const downloadLabel = percent === null ? 'media.download' : 'media.cancelDownload';
 
   return (
     <AppPressable
-      aria-label={t(isPdf ? 'media.openFile' : downloadLabel, { fileName })}
       onPress={() =>
         isPdf
           ? navigation.navigate('PdfViewer', { attachment, documentPath })
@@ -46,7 +45,11 @@ export function FileRow({
       onLongPress={onLongPress}
       style={[styles.row, variant === 'card' && styles.card]}
     >
-      <Icon name={getFileIcon(attachment.mime)} color={colors.icon} />
+      <Icon
+        name={getFileIcon(attachment.mime)}
+        color={colors.icon}
+        label={t(isPdf ? 'media.open' : downloadLabel)}
+      />
       <View style={styles.details}>
         <AppText
           variant={variant === 'card' ? 'small' : 'body'}

@@ -20,11 +20,16 @@ export function PhotoGrid({ photos, documentPath, onLongPress }: PhotoGridProps)
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { aspectRatio, columns, hiddenCount } = getPhotoLayout(photos);
+  const tileCount = photos.length - hiddenCount;
+  const overflowIndex = hiddenCount > 0 ? tileCount - 1 : null;
 
-  const tiles = photos.slice(0, photos.length - hiddenCount).map((photo, index, { length }) => (
+  const tiles = photos.slice(0, tileCount).map((photo, index) => (
     <AppPressable
       key={index}
-      aria-label={t('media.photoPosition', { position: index + 1, count: photos.length })}
+      aria-label={t(
+        index === overflowIndex ? 'media.photoPositionWithMore' : 'media.photoPosition',
+        { position: index + 1, count: photos.length, hiddenCount },
+      )}
       onPress={() =>
         navigation.navigate('PhotoViewer', { photos, initialIndex: index, documentPath })
       }
@@ -38,7 +43,7 @@ export function PhotoGrid({ photos, documentPath, onLongPress }: PhotoGridProps)
         fallback={<Icon name="image-outline" size="xl" color="borderStrong" />}
         style={StyleSheet.absoluteFill}
       />
-      {hiddenCount > 0 && index === length - 1 && (
+      {index === overflowIndex && (
         <View style={[styles.tile, styles.overflow]}>
           <AppText variant="title" color="onMedia">
             {t('media.morePhotos', { count: hiddenCount })}

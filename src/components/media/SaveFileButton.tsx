@@ -33,7 +33,7 @@ export function SaveFileButton({ attachment, documentPath }: SaveFileButtonProps
     <View>
       <IconButton
         icon="close-circle-outline"
-        label={t('media.cancelDownload', { fileName })}
+        label={t('media.cancelDownload')}
         color="onMedia"
         onPress={toggleDownload}
       />

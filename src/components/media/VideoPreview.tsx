@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createStyles } from '../../theme';
-import { formatFileSize } from '../../utils/formatNumber';
 import { getPreviewAspectRatio } from '../../utils/media/photoLayout';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
@@ -35,11 +34,6 @@ export function VideoPreview({
       <View style={styles.playButton}>
         <Icon name="play" color="onMedia" />
       </View>
-      <View style={styles.sizeTag}>
-        <AppText variant="caption" weight="semibold" color="onMedia">
-          {formatFileSize(attachment.sizeBytes)}
-        </AppText>
-      </View>
     </AppPressable>
   );
 }
@@ -59,15 +53,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     width: sizes.floatingButton,
     height: sizes.floatingButton,
     paddingLeft: spacing.xs,
-    borderRadius: radii.pill,
-    backgroundColor: colors.scrim,
-  },
-  sizeTag: {
-    position: 'absolute',
-    left: spacing.sm,
-    bottom: spacing.sm,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xxs,
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
