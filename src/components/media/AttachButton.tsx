@@ -19,7 +19,8 @@ export function AttachButton({ uploads, isDisabled }: AttachControlProps): React
   return (
     <>
       <IconButton
-        icon={uploads.ownerType === 'comment' ? 'image-outline' : 'add-circle-outline'}
+        icon="add-circle-outline"
+        size="xl"
         label={t('media.attach')}
         color="primaryText"
         disabled={isDisabled}

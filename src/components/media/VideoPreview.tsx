@@ -5,7 +5,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { createStyles } from '../../theme';
 import { getPreviewAspectRatio } from '../../utils/media/photoLayout';
 import { AppPressable } from '../common/AppPressable';
-import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import type { AttachmentProps } from './attachmentProps';
 import { MediaImage } from './MediaImage';
