@@ -1,4 +1,5 @@
-import Toast from 'react-native-toast-message';
+import { AccessibilityInfo } from 'react-native';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { getErrorMessage } from './getErrorMessage';
 
 const SHORT_DURATION_MS = 3500;
@@ -8,12 +9,17 @@ export interface ToastOptions {
   onUndo?: () => void;
 }
 
+function presentToast(message: string, params: ToastShowParams): void {
+  Toast.show({ ...params, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
 export function showToast(message: string, options: ToastOptions = {}): void {
   const visibilityTime = options.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'info', text1: message, props: options, visibilityTime });
+  presentToast(message, { type: 'info', props: options, visibilityTime });
 }
 
 /** Accepts any rejection: `request.unwrap().catch(showErrorToast)`. */
 export function showErrorToast(error: unknown): void {
-  Toast.show({ type: 'error', text1: getErrorMessage(error), visibilityTime: LONG_DURATION_MS });
+  presentToast(getErrorMessage(error), { type: 'error', visibilityTime: LONG_DURATION_MS });
 }

@@ -5,7 +5,7 @@ import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildComment, buildPost } from '../../builders/post';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { attachFiles, expectImageLoaded } from '../media/mediaHelpers';
 import { chooseMenuAction, createGroupWithPost, getArticle, getButton } from './feedHelpers';
 
@@ -81,6 +81,9 @@ test('the Feed pages, announces new posts without moving, and is readable offlin
   ]);
   await expect(getButton(page, '1 new post')).toBeVisible();
   expect(await oldestPost.boundingBox()).toEqual(position);
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await expect(page.getByText('Select a post')).toBeVisible();
+  await expect(getArticle(page, 'Run 20.'), 'rotation keeps the scroll position').toBeInViewport();
   await getButton(page, '1 new post').click();
   await expect(getArticle(page, 'Fresh news.')).toBeInViewport();
   await expect(getArticle(page, 'The end.')).toBeHidden();

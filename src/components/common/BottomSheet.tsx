@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme';
 import { AppText } from './AppText';
+import { SheetHandle } from './SheetHandle';
 
 const ENTRANCE_TIMING = { animationDuration: 180, animationTimingFunction: 'ease-out' } as const;
 const FADE_IN = { ...ENTRANCE_TIMING, animationName: { from: { opacity: 0 } } };
@@ -70,12 +71,13 @@ export function BottomSheet({
             SLIDE_IN,
           ]}
         >
-          <View style={styles.handle} />
-          {!!title && (
-            <AppText role="heading" variant="headline" style={styles.title}>
-              {title}
-            </AppText>
-          )}
+          <SheetHandle onClose={onClose}>
+            {!!title && (
+              <AppText role="heading" variant="headline" style={styles.title}>
+                {title}
+              </AppText>
+            )}
+          </SheetHandle>
           {layout === 'fill' ? (
             children
           ) : (
@@ -111,14 +113,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
-  handle: {
-    alignSelf: 'center',
-    width: spacing.xxl,
-    height: spacing.xs,
-    marginVertical: spacing.sm,
-    borderRadius: radii.pill,
-    backgroundColor: colors.border,
-  },
   title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   content: { paddingBottom: spacing.lg },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },

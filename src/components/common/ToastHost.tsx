@@ -21,7 +21,7 @@ function ToastMessage({
   // The library keeps a hidden toast mounted, where screen readers would still find it.
   if (!isVisible) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.toast}>
+    <View role="alert" style={styles.toast}>
       {type === 'error' && <Icon name="alert-circle" size="md" color="onHeader" />}
       <AppText variant="small" color="onHeader" style={styles.message}>
         {text1}

@@ -11,6 +11,7 @@ import { toAppError } from '../../api/core/toAppError';
 import { draftSchema, type Draft } from '../../reducers/drafts.reducer';
 import type { AppError } from '../../types/AppError';
 import { useAttachmentUploads } from '../media/useAttachmentUploads';
+import { useDiscardPrompt } from '../useDiscardPrompt';
 import { useDraft } from '../useDraft';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
@@ -27,7 +28,6 @@ interface ComposerOptions {
 
 export interface ContentComposer extends ReturnType<typeof useDraft> {
   uploads: ReturnType<typeof useAttachmentUploads>;
-  hasUnsavedEdit: boolean;
   canSend: boolean;
   isSending: boolean;
   error: AppError | null;
@@ -76,6 +76,7 @@ export function useContentComposer({
 
   const { data: content } = contentInputSchema.safeParse(draft);
   const hasUnsavedEdit = original !== null && !isEqual(draft, createEditDraft(original));
+  const allowLeaving = useDiscardPrompt(hasUnsavedEdit);
 
   async function sendDraft(): Promise<void> {
     if (content === undefined || isSendingRef.current) return;
@@ -87,6 +88,7 @@ export function useContentComposer({
     try {
       await saveContent(contentId, content, draft);
       clearDraft();
+      allowLeaving();
       onSaved(contentId);
     } catch (cause) {
       const appError = toAppError(cause);
@@ -106,5 +108,5 @@ export function useContentComposer({
     content !== undefined &&
     uploads.isComplete &&
     (original === null || hasUnsavedEdit);
-  return { ...draftControls, uploads, hasUnsavedEdit, canSend, isSending, error, sendDraft };
+  return { ...draftControls, uploads, canSend, isSending, error, sendDraft };
 }

@@ -13,7 +13,8 @@ import type {
   NativeStackNavigationOptions,
   NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import {
   createSplitStackRouter,
   type SplitStackRouterOptions,
@@ -40,6 +41,10 @@ function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>):
       }),
     [navigation, tabNavigation],
   );
+
+  // A covered list stays mounted and would keep the keyboard. The cleanup precedes any `autoFocus`.
+  const topRouteKey = state.routes[state.index]?.key;
+  useLayoutEffect(() => () => Keyboard.dismiss(), [topRouteKey]);
 
   return render(
     <SplitStackView

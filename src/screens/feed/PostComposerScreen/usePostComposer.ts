@@ -6,7 +6,6 @@ import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import type { Draft } from '../../../reducers/drafts.reducer';
 import { showToast } from '../../../utils/toast';
 
@@ -29,8 +28,7 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
   const [savePost] = feedApi.useSavePostMutation();
   const isEdit = original !== null;
 
-  const findGroup = ({ isNews, groupId }: Draft) =>
-    isNews ? undefined : myGroups?.find(({ id }) => id === (groupId ?? presetGroupId));
+  const getGroupId = ({ isNews, groupId }: Draft) => (isNews ? null : (groupId ?? presetGroupId));
 
   const composer = useContentComposer({
     ownerType: 'post',
@@ -41,16 +39,14 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
         id,
         isEdit,
         authorId: account.id,
-        groupId: draft.isNews ? null : (draft.groupId ?? presetGroupId),
+        groupId: getGroupId(draft),
         content: { ...content, isPublicPreviewEnabled: draft.isPublicPreviewEnabled },
       }).unwrap(),
     onSaved: closeComposer,
   });
-  const allowLeaving = useDiscardPrompt(composer.hasUnsavedEdit);
 
   function closeComposer(): void {
     if (!isEdit) showToast(t('feed.composer.published'));
-    allowLeaving();
     navigation.goBack();
   }
 
@@ -65,7 +61,7 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
   }
 
   const { draft } = composer;
-  const group = findGroup(draft);
+  const group = myGroups?.find(({ id }) => id === getGroupId(draft));
   const canPublishNews = canPublishPost(account, null);
   return {
     ...composer,
