@@ -40,8 +40,7 @@ export function MemberPicker({
   const members = useMemberSearch(query, searchOptions);
   const directoryStatus = useDirectoryStatus();
   const listProps = useSearchListProps<DirectoryEntry>(query);
-  const chooseMember =
-    onSelect ?? ((id: string) => onSelectionChange?.(xor(selectedIds ?? [], [id])));
+  const chooseMember = onSelect ?? ((id: string) => onSelectionChange(xor(selectedIds, [id])));
 
   function renderMember({ item: member }: { item: DirectoryEntry }): ReactElement {
     const isChecked = selectedIds?.includes(member.id);

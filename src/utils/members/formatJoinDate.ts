@@ -22,7 +22,7 @@ function formatMemberSince({ joinedAt, isJoinYearOnly }: JoinDate): string {
 }
 
 /** "Joined 2 days ago" or "Joined 18 December" for a new member, otherwise "Member since …". */
-export function formatJoinDate(member: JoinDate, nowMs: number = Date.now()): string {
+export function formatJoinDate(member: JoinDate, nowMs = Date.now()): string {
   if (member.joinedAt === null || !isNewMember(member.joinedAt, nowMs)) {
     return formatMemberSince(member);
   }
