@@ -75,6 +75,22 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'organizationAdmin',
     input: { ...groupDetails, visibility: 'public', adminIds: [id], idempotencyKey: id },
   },
+  saveEvent: {
+    role: 'organizationAdmin',
+    input: {
+      eventId: id,
+      fields: {
+        title: 'Title',
+        start: { date: '2027-03-28', time: '19:00' },
+        end: { date: '2027-03-28', time: '20:00' },
+        timezone: 'Europe/Berlin',
+        location: 'Location',
+        description: 'Description',
+        isPublicPreviewEnabled: false,
+      },
+    },
+  },
+  cancelEvent: { role: 'organizationAdmin', input: { eventId: id } },
   listRosterEntries: { role: 'organizationAdmin', input: {} },
   saveRosterEntry: {
     role: 'organizationAdmin',
