@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
-import { createTestGroup, createTestMember } from '../../support/admin';
+import { leaveGroup } from '../../../functions/src/groups/leaveGroup';
+import { createTestGroup, createTestMember, functionsContext } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import {
   chooseMemberAction,
@@ -37,6 +38,35 @@ test('acceptance 05: the only admin cannot step down until they assign another',
   await expect(getRow(page, admin.displayName)).not.toContainText('Group admin');
 });
 
+test('an admin who becomes the last one while confirming picks a successor and leaves', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  const [admin, otherAdmin, member] = await createNamedMembers('Mei', 'Kofi', 'Ben');
+  const { id: groupId, name } = await createTestGroup({
+    admins: [admin, otherAdmin],
+    members: [member],
+    visibility: 'hidden',
+  });
+  const page = await openApp(admin, { path: `/groups/${groupId}` });
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Leave group').click();
+  await expect(getDialog(page, `Leave ${name}?`)).toBeVisible();
+  await leaveGroup(functionsContext, {
+    caller: otherAdmin,
+    input: { groupId },
+    ipAddress: '127.0.0.1',
+  });
+
+  expectedErrors.push(/status of 400/);
+  await getButton(page, 'Leave').click();
+  await getButton(getDialog(page, 'Assign another admin first'), 'Choose a new admin').click();
+  await getRow(page, member.displayName).click();
+  await getButton(page, 'Make admin and leave').click();
+  await expect(page.getByText(`You left ${name}`)).toBeVisible();
+  await expect(page.getByText('You aren’t in any groups yet')).toBeVisible();
+});
+
 test('two admins see each other’s edits, and a demoted admin’s settings close', async ({
   openApp,
   expectedErrors,
@@ -62,7 +92,7 @@ test('two admins see each other’s edits, and a demoted admin’s settings clos
   await getButton(otherPage, 'Save changes').click();
   await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue('Typed meanwhile');
   await expect(page.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
-  await expect(getButton(page, 'Save changes')).toBeDisabled();
+  await expect(getButton(page, 'Save changes')).toBeHidden();
   await expect(otherPage.getByText('Changes saved')).toBeVisible();
 
   await description.fill('Never saved');

@@ -7,6 +7,7 @@ import {
   getTab,
   pickMember,
 } from '../../e2e/groups/groupSteps';
+import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
@@ -57,8 +58,8 @@ test('Group settings', async ({ openApp }) => {
   await captureScreen(page, 'settings-activity');
 
   await getTab(page, 'Details').click();
-  await captureScreen(page, 'settings-details');
   await page.getByRole('radio', { name: /^Public/ }).click();
+  await captureScreen(page, 'settings-details');
   await getButton(page, 'Save changes').click();
   await captureScreen(page, 'settings-widening');
 });
@@ -80,4 +81,16 @@ test('Creating a group, adding members and bans', async ({ openApp }) => {
   await pickMember(page, { displayName: 'Tom Tester' });
   await getButton(page, 'Clear search').click();
   await captureScreen(page, 'add-members');
+});
+
+test('Deleting a group with a long name', async ({ openApp }) => {
+  const admin = await createTestMember({ displayName: 'Ivy Sample' });
+  const name =
+    'Working group for the centenary exhibition, anniversary book and commemorative summer garden party';
+  const group = await createTestGroup({ admins: [admin], name, visibility: 'hidden' });
+  const page = await openApp(admin, { path: `/groups/${group.id}` });
+  await getButton(page, 'Group settings').click();
+  await getTab(page, 'Details').click();
+  await getRow(page, 'Delete group').click();
+  await captureScreen(page, 'delete-group');
 });

@@ -59,7 +59,7 @@ export const groupSettings = {
     },
     confirmations: {
       decline: {
-        title: 'Decline the request of {{name}}?',
+        title: 'Decline {{name}}’s request?',
         message: `They can ask again after ${REQUEST_COOLDOWN_DAYS} days.`,
         confirm: 'Decline',
       },
@@ -76,7 +76,7 @@ export const groupSettings = {
     },
     results: {
       approve: '{{name}} is now a member',
-      decline: 'Request of {{name}} declined',
+      decline: '{{name}}’s request was declined',
       promote: '{{name}} is now an admin',
       demote: '{{name}} is no longer an admin',
       remove: '{{name}} was removed',

@@ -1,4 +1,5 @@
 import type { Group } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';
@@ -36,9 +37,15 @@ export function useMemberAddition({ id: groupId, name }: Group): MemberAddition 
     { groupId, status: 'active' },
     MAX_EXCLUDED_MEMBER_COUNT,
   );
+  const { value: bans } = useMemberships({ groupId, status: 'banned' });
   const excludedIds = useMemo(
-    () => [ownId, ...(memberships ?? []).map(({ memberId }) => memberId)],
-    [ownId, memberships],
+    () => [
+      ownId,
+      ...compact([memberships, bans])
+        .flat()
+        .map(({ memberId }) => memberId),
+    ],
+    [ownId, memberships, bans],
   );
 
   async function addMembers(): Promise<void> {

@@ -7,6 +7,7 @@ import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { InlineError } from '../../../components/common/InlineError';
 import { ListRow } from '../../../components/common/ListRow';
+import { ActionBar } from '../../../components/groups/ActionBar';
 import { GroupDetailsFields } from '../../../components/groups/GroupDetailsFields';
 import { DeleteGroupSheet } from './DeleteGroupSheet';
 import { useStyles } from './styles';
@@ -15,37 +16,42 @@ import { useGroupDetailsForm } from './useGroupDetailsForm';
 export function DetailsTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { form, canSave, isSaving, error, saveDetails } = useGroupDetailsForm(group);
+  const { form, isDirty, isSaving, error, saveDetails } = useGroupDetailsForm(group);
   const [isDeletionVisible, setIsDeletionVisible] = useState(false);
   const isDeletable = canDeleteGroup(group);
   return (
-    <FormScrollView>
-      <FormProvider {...form}>
-        <GroupDetailsFields />
-      </FormProvider>
-      <InlineError error={error} />
-      <Button
-        label={t('groups.settings.details.save')}
-        disabled={!canSave}
-        isLoading={isSaving}
-        requiresConnection
-        onPress={saveDetails}
-      />
-      <Card isPadded={false} style={styles.deletion}>
-        <ListRow
-          icon="trash-outline"
-          title={t('groups.settings.deletion.action')}
-          subtitle={t(`groups.settings.deletion.${isDeletable ? 'hint' : 'unavailableHint'}`)}
-          isDestructive
-          disabled={!isDeletable}
-          onPress={() => setIsDeletionVisible(true)}
-        />
-        <DeleteGroupSheet
-          group={group}
-          isVisible={isDeletionVisible}
-          onClose={() => setIsDeletionVisible(false)}
-        />
-      </Card>
-    </FormScrollView>
+    <>
+      <FormScrollView>
+        <FormProvider {...form}>
+          <GroupDetailsFields />
+        </FormProvider>
+        <Card isPadded={false} style={styles.deletion}>
+          <ListRow
+            icon="trash-outline"
+            title={t('groups.settings.deletion.action')}
+            subtitle={t(`groups.settings.deletion.${isDeletable ? 'hint' : 'unavailableHint'}`)}
+            isDestructive
+            disabled={!isDeletable}
+            onPress={() => setIsDeletionVisible(true)}
+          />
+          <DeleteGroupSheet
+            group={group}
+            isVisible={isDeletionVisible}
+            onClose={() => setIsDeletionVisible(false)}
+          />
+        </Card>
+      </FormScrollView>
+      {isDirty && (
+        <ActionBar>
+          <InlineError error={error} />
+          <Button
+            label={t('groups.settings.details.save')}
+            isLoading={isSaving}
+            requiresConnection
+            onPress={saveDetails}
+          />
+        </ActionBar>
+      )}
+    </>
   );
 }

@@ -17,7 +17,7 @@ import { showToast } from '../../../utils/toast';
 
 interface GroupDetailsForm {
   form: UseFormReturn<GroupDetails>;
-  canSave: boolean;
+  isDirty: boolean;
   isSaving: boolean;
   error: unknown;
   saveDetails: () => Promise<void>;
@@ -67,5 +67,5 @@ export function useGroupDetailsForm(group: Group): GroupDetailsForm {
     showToast(t('groups.settings.details.saved'));
   });
 
-  return { form, canSave: isDirty, isSaving: isLoading, error, saveDetails };
+  return { form, isDirty, isSaving: isLoading, error, saveDetails };
 }
