@@ -47,12 +47,18 @@ test('matches by address, and a blank cell erases nothing', () => {
   expect(applyImport([row], [entry])).toEqual([{ ...entry, membershipNumber: '007' }]);
 });
 
+test('keeps leading zeros that a spreadsheet has dropped', () => {
+  const entry = buildRosterEntry({ membershipNumber: '007' });
+  const row = buildRosterFields({ email: entry.email, membershipNumber: '7' });
+  expect(applyImport([row], [entry])).toEqual([entry]);
+});
+
 test('any import keeps identifiers unique and addresses locked, and is idempotent', () => {
   const fieldsList = fc
     .uniqueArray(
       fc.record({
         email: fc.constantFrom(...'abcdef'),
-        membershipNumber: fc.option(fc.constantFrom(...'123456')),
+        membershipNumber: fc.option(fc.constantFrom(...'1234', '01', '02')),
         name: fc.option(fc.constantFrom('Ada', 'Tom')),
       }),
       { selector: ({ email }) => email, maxLength: 6 },

@@ -14,13 +14,16 @@ interface RosterImportPlan<TRow> {
   unchangedCount: number;
 }
 
-/** A blank cell erases nothing. */
+/** A blank cell erases nothing, nor does a spreadsheet that has dropped a number's leading zeros. */
 function mergeFields(entry: RosterFields, row: RosterFields): RosterFields {
+  const isNumberKept =
+    row.membershipNumber === null ||
+    row.membershipNumber === entry.membershipNumber?.replace(/^0+/, '');
   return {
     email: row.email,
     name: row.name ?? entry.name,
     memberSince: row.memberSince ?? entry.memberSince,
-    membershipNumber: row.membershipNumber ?? entry.membershipNumber,
+    membershipNumber: isNumberKept ? entry.membershipNumber : row.membershipNumber,
   };
 }
 

@@ -22,7 +22,7 @@ export const deletion = {
   contentKept: 'Your posts, comments and messages will stay, shown as “Former member”.',
   pending: {
     tag: 'Deletion pending',
-    title: 'Your data will be deleted by {{date}}',
+    title: 'Your data will be deleted by\n{{date}}',
     message: 'An admin may do it sooner. We’ll e-mail {{email}} when it’s done.',
     requestedOn: 'Requested on {{date}}',
     cancel: 'Cancel request',

@@ -33,7 +33,7 @@ export const rosterImport = {
   rowNumber: 'Row {{rowNumber}}',
   change: '{{field}}: {{before}} → {{after}}',
   errorsHint: 'These rows are skipped. Fix them and import the file again whenever you like.',
-  absentHint: 'These people aren’t in the file. Tick those you want to suspend.',
+  absentHint: 'These people aren’t in the file. Tick those who should lose access.',
   selectAll: 'Select all',
   selectNone: 'Select none',
   summary: {
