@@ -5,8 +5,7 @@ import { routeDefinitions } from './routes';
 import { SplitStack } from './splitStack/SplitStack';
 
 /** One tab's stack, in which every route can open. */
-export function TabStack({ rootRouteName }: { rootRouteName: RouteName }): ReactElement | null {
-  if (!(rootRouteName in routeDefinitions)) return null;
+export function TabStack({ rootRouteName }: { rootRouteName: RouteName }): ReactElement {
   return (
     <SplitStack.Navigator initialRouteName={rootRouteName} getRouteLayout={getRouteLayout}>
       {Object.entries(routeDefinitions).map(([name, { component }]) => (

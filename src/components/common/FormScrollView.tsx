@@ -16,6 +16,7 @@ export function FormScrollView({ contentStyle, children }: FormScrollViewProps):
     <KeyboardAwareScrollView
       bottomOffset={sizes.floatingButtonClearance}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       contentContainerStyle={styles.container}
     >
       <View style={[styles.column, contentStyle]}>{children}</View>

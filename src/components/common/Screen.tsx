@@ -57,7 +57,7 @@ export function Screen({
         <View style={[sideInsets, { paddingTop: insets.top, backgroundColor: headerColor }]}>
           <ScreenHeader
             {...headerProps}
-            actions={primaryAction && isSplit ? [...actions, primaryAction] : actions}
+            actions={primaryAction && isSplit ? [primaryAction, ...actions] : actions}
             onBack={onBack === undefined ? goBack : onBack}
           />
         </View>

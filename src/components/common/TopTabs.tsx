@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { createStyles } from '../../theme';
@@ -21,9 +21,21 @@ export function TopTabs<TKey extends string>({
 }: TopTabsProps<TKey>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+
+  // Tabs that overflow scroll until about half of the one before the selected tab is left.
+  const selectedIndex = tabs.findIndex(({ key }) => key === selectedKey);
+  const scrollOffset = (contentWidth * Math.max(selectedIndex - 0.5, 0)) / tabs.length;
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollViewRef}
+        onContentSizeChange={(width) => setContentWidth(width)}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -69,7 +81,7 @@ const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
     justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
     borderBottomWidth: borderWidths.indicator,
     borderColor: colors.transparent,
   },

@@ -12,6 +12,7 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
 import { AttachToolbar } from '../../../components/media/AttachToolbar';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { PostDestination } from './PostDestination';
 import { useStyles } from './styles';
 import { usePostComposer } from './usePostComposer';
@@ -24,6 +25,7 @@ interface PostFormProps {
 export function PostForm({ original, presetGroupId }: PostFormProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const composer = usePostComposer(original, presetGroupId);
   const { draft, updateDraft, uploads, isEdit, isSending, canSend, sendDraft } = composer;
   const canDiscard = !isEdit && !isSending && (draft.text !== '' || draft.attachments.length > 0);
@@ -31,6 +33,8 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
   return (
     <Screen
       title={t(isEdit ? 'feed.composer.editTitle' : 'feed.newPost')}
+      // Unlike other details, the composer can also be closed beside the list.
+      onBack={() => navigation.goBack()}
       offlineMessage={t('feed.composer.offline')}
       actions={
         canDiscard
@@ -80,7 +84,6 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
         {(composer.canEnablePreview || draft.isPublicPreviewEnabled) && (
           <Card isPadded={false}>
             <SwitchRow
-              icon="link-outline"
               label={t('feed.composer.publicPreview')}
               description={t('feed.composer.publicPreviewHint')}
               value={draft.isPublicPreviewEnabled}
