@@ -1,11 +1,37 @@
-import { json, Router } from 'express';
+import { json, Router, type Request, type Response } from 'express';
 import { buffer } from 'node:stream/consumers';
 import { z } from 'zod';
 import { signObjectRequest } from './signObjectRequest';
 
+interface StoredObject {
+  mime: string;
+  content: Buffer;
+}
+
+function sendObject(
+  request: Request,
+  response: Response,
+  { mime, content }: StoredObject,
+): Response {
+  response.setHeader('content-type', mime).set({
+    'content-disposition': 'attachment',
+    'accept-ranges': 'bytes',
+    // The sandboxed PDF frame has an opaque origin.
+    'access-control-allow-origin': '*',
+  });
+  // A video player needs ranges to seek, and on iOS to play at all.
+  const ranges = request.range(content.length);
+  const range = typeof ranges === 'object' ? ranges[0] : undefined;
+  if (range === undefined) return response.send(content);
+  return response
+    .status(206)
+    .set('content-range', `bytes ${range.start}-${range.end}/${content.length}`)
+    .send(content.subarray(range.start, range.end + 1));
+}
+
 /** An in-memory bucket that accepts only the requests that `fakeObjectStorage` signed. */
 export function createObjectStoreRouter(): Router {
-  const objects = new Map<string, { mime: string; content: Buffer }>();
+  const objects = new Map<string, StoredObject>();
   const failingMemberIds = new Set<string>();
 
   return Router()
@@ -30,7 +56,7 @@ export function createObjectStoreRouter(): Router {
       }
       const object = objects.get(objectKey);
       if (!object) return response.sendStatus(404);
-      return response.setHeader('content-type', object.mime).send(object.content);
+      return sendObject(request, response, object);
     })
     .get('/keys', (request, response) => {
       const prefix = z.string().parse(request.query.prefix);
