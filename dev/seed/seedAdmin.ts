@@ -8,7 +8,9 @@ import {
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { updateChannel } from '../../functions/src/chats/updateChannel';
-import { adminFirestore } from '../emulators/adminContext';
+import { reportContent } from '../../functions/src/reports/reportContent';
+import { adminFirestore, functionsContext } from '../emulators/adminContext';
+import { storeSampleAttachments, storeSampleAvatar } from '../media/samples/storeSamples';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import { buildMessage } from './buildMessage';
 import type { SeedData } from './SeedData';
@@ -67,37 +69,30 @@ function createRosterEntries(members: TestMember[]): DocumentEntry[] {
   ]);
 }
 
-async function createReports(author: TestMember, reporter: TestMember): Promise<DocumentEntry[]> {
+async function seedReports(author: TestMember, reporter: TestMember): Promise<void> {
   const message = buildMessage({
     channelId: getDirectChannelId(author.id, reporter.id),
     senderId: author.id,
     text: 'Members only: double your savings in 30 days. Send me your bank details today to reserve a place.',
+    attachments: await storeSampleAttachments(author.id, [{ pdf: 'Prospectus' }]),
     createdAt: Date.now() - 6 * HOUR_MS,
   });
   await writeMessages([message]);
   await updateChannel(adminFirestore, message.channelId, message.createdAt);
-  const reports = [
+  const inputs = [
     {
       documentPath: getMessagePath(message.channelId, message.id),
-      reporterId: reporter.id,
       reason: 'spam',
       details: 'We have never met. Two friends got the same message.',
-      text: message.text,
-      createdAt: getPastDate(5 * HOUR_MS),
     },
     {
       documentPath: `members/${author.id}`,
-      reporterId: TEST_LOGINS.groupAdmin.id,
       reason: 'impersonation',
       details: 'He is not our treasurer.',
-      text: `${author.displayName}\n${author.bio}`,
-      createdAt: getPastDate(2 * HOUR_MS),
     },
-  ];
-  return reports.map((report) => [
-    `reports/${randomUUID()}`,
-    { ...report, authorId: author.id, attachments: [] },
-  ]);
+  ] as const;
+  for (const input of inputs)
+    await reportContent(functionsContext, { input, caller: reporter, ipAddress: '' });
 }
 
 function createDeletionRequest(
@@ -123,15 +118,18 @@ function createAuditEntry(
 }
 
 export async function seedAdmin({ members }: SeedData): Promise<void> {
+  const reportedId = randomUUID();
   const reported = await createMember('Victor Sterling', {
+    id: reportedId,
+    photoUrl: await storeSampleAvatar(reportedId, 5),
     bio: 'Official treasurer. Ask me about investments.',
   });
   const suspended = await createMember('Barry Quill', { status: 'suspended' });
   const firstRequester = await createMember('Paula Winter');
   const secondRequester = await createMember('Jonas Hale');
+  await seedReports(reported, secondRequester);
   await writeDocuments([
     ...createRosterEntries([...members, reported, suspended, firstRequester, secondRequester]),
-    ...(await createReports(reported, secondRequester)),
     createDeletionRequest(firstRequester, 26, false),
     createDeletionRequest(secondRequester, 3, true),
     createAuditEntry('roster_imported', null, 21),

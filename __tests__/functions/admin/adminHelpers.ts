@@ -1,5 +1,4 @@
 import type { ErrorCode } from '@clubroom/domain';
-import { randomUUID } from 'node:crypto';
 import { adminFirestore, createTestMember, type TestMember } from '../../support/admin';
 import { createTestClient } from '../../support/client';
 
@@ -18,12 +17,6 @@ export async function createSoleAdmin() {
     .get();
   await Promise.all(docs.map(({ ref }) => ref.update({ isOrganizationAdmin: false })));
   return createAdmin();
-}
-
-export async function registerDevice(caller: Awaited<ReturnType<typeof createCaller>>) {
-  const token = randomUUID();
-  await caller.call('registerDeviceToken', { token, platform: 'ios' });
-  return token;
 }
 
 export async function readData(path: string) {

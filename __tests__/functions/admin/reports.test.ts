@@ -6,13 +6,13 @@ import { deleteRemovedAttachments } from '../../../functions/src/media/deleteRem
 import { buildMessage } from '../../builders/message';
 import { adminFirestore, functionsContext } from '../../support/admin';
 import { listObjectKeys, readPushes } from '../../support/devServer';
+import { registerTestDevice } from '../../support/deviceTokens';
 import {
   createAdmin,
   createCaller,
   expectErrorCode,
   readAuditActions,
   readData,
-  registerDevice,
 } from './adminHelpers';
 
 const FORM = { reason: 'harassment', details: 'The third time this week' } as const;
@@ -51,8 +51,8 @@ async function readReportIds(documentPath: string) {
 test('a report copies the content once and notifies every admin but its author', async () => {
   const { admin, author, reporter, message, documentPath } = await createDirectMessage();
   const [adminToken, authorToken] = await Promise.all([
-    registerDevice(admin),
-    registerDevice(author),
+    registerTestDevice(admin),
+    registerTestDevice(author),
   ]);
   await reporter.call('reportContent', { ...FORM, documentPath });
   await reporter.call('reportContent', { ...FORM, documentPath });

@@ -1,6 +1,7 @@
 import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { readPushes } from '../../support/devServer';
+import { registerTestDevice } from '../../support/deviceTokens';
 import {
   createAdmin,
   createCaller,
@@ -8,7 +9,6 @@ import {
   expectErrorCode,
   readAuditActions,
   readData,
-  registerDevice,
 } from './adminHelpers';
 
 describe('badges', () => {
@@ -75,7 +75,7 @@ describe('the last organization admin', () => {
 describe('suspension', () => {
   test('ends reads, writes, pushes and the listing at once, until reinstatement', async () => {
     const [admin, member] = await Promise.all([createAdmin(), createCaller()]);
-    await registerDevice(member);
+    await registerTestDevice(member);
     const settingsReference = doc(member.firestore, 'memberSettings', member.id);
     await admin.call('suspendMembers', { memberIds: [member.id] });
 
@@ -114,7 +114,7 @@ describe('suspension', () => {
       createCaller(),
     ]);
     const group = await createTestGroup({ admins: [groupAdmin], members: [successor] });
-    const token = await registerDevice(successor);
+    const token = await registerTestDevice(successor);
     await admin.call('suspendMembers', { memberIds: [groupAdmin.id] });
     expect(await readData(`accounts/${successor.id}`)).toMatchObject({ adminGroupIds: [group.id] });
     expect(await readPushes(token)).toMatchObject([{ target: { id: group.id } }]);

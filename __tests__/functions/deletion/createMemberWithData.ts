@@ -7,7 +7,8 @@ import { buildMessage } from '../../builders/message';
 import { buildComment, buildPost } from '../../builders/post';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { createTestGroup, writeDocuments } from '../../support/admin';
-import { createAdmin, createCaller, registerDevice } from '../admin/adminHelpers';
+import { registerTestDevice } from '../../support/deviceTokens';
+import { createAdmin, createCaller } from '../admin/adminHelpers';
 
 /** Creates a member with data in every collection that can refer to one. Each value is unique. */
 export async function createMemberWithData() {
@@ -75,7 +76,7 @@ export async function createMemberWithData() {
     ],
   ]);
   const [token] = await Promise.all([
-    registerDevice(member),
+    registerTestDevice(member),
     member.call('requestSignInCode', { email }),
     member.call('startPasskeyRegistration', {}),
     ...[`members/${memberId}`, getMessagePath(channelId, message.id)].map((documentPath) =>

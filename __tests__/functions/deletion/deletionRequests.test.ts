@@ -5,7 +5,8 @@ import { processDeletionRequests } from '../../../functions/src/deletion/process
 import { adminFirestore, createTestMember, endpoints, functionsContext } from '../../support/admin';
 import { readPushes, setMailFailure } from '../../support/devServer';
 import { readEmailCode } from '../../support/emailCode';
-import { createAdmin, createCaller, readData, registerDevice } from '../admin/adminHelpers';
+import { registerTestDevice } from '../../support/deviceTokens';
+import { createAdmin, createCaller, readData } from '../admin/adminHelpers';
 
 async function createRequest(ageDays: number, startedAt: Date | null = null) {
   const member = await createTestMember();
@@ -28,7 +29,7 @@ async function submitPage(fields: Record<string, string>) {
 
 test('a repeated request keeps its due date and notifies the admins once', async () => {
   const [admin, member] = await Promise.all([createAdmin(), createCaller()]);
-  const token = await registerDevice(admin);
+  const token = await registerTestDevice(admin);
   await member.call('requestDeletion', { shouldDeleteContent: false });
   const request = await readData(`deletionRequests/${member.id}`);
   await member.call('requestDeletion', { shouldDeleteContent: true });
@@ -42,7 +43,7 @@ test('a repeated request keeps its due date and notifies the admins once', async
 
 test('the daily function completes due and interrupted requests, and reminds of the others', async () => {
   await deleteMatches(adminFirestore.collection('deletionRequests'));
-  const token = await registerDevice(await createAdmin());
+  const token = await registerTestDevice(await createAdmin());
   const [pending, due, interrupted, undeliverable] = await Promise.all([
     createRequest(28),
     createRequest(29.1),

@@ -1,3 +1,4 @@
+import { ROSTER_IMPORT_PROGRESS_PATH } from '@clubroom/domain';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import {
   chooseRosterFile,
@@ -6,6 +7,7 @@ import {
   openRosterEntry,
 } from '../../e2e/admin/adminSteps';
 import { getButton } from '../../e2e/feed/feedHelpers';
+import { adminFirestore } from '../../support/admin';
 import { expect, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
@@ -45,6 +47,13 @@ test('import', async ({ openApp }) => {
     await page.getByRole('tab', { name: tabName }).click();
     await captureScreen(page, `import-${tabName.toLowerCase()}`);
   }
+  await page.route('**/importRoster', async (route) => {
+    const progressReference = adminFirestore.doc(ROSTER_IMPORT_PROGRESS_PATH);
+    await progressReference.set({ completedCount: 1, totalCount: 4, updatedAt: new Date(0) });
+    await expect(page.getByText('1 of 4')).toBeVisible();
+    await captureScreen(page, 'import-progress');
+    await route.continue();
+  });
   await getButton(page, 'Import').click();
   await expect(page.getByText('Import finished')).toBeVisible();
   await captureScreen(page, 'import-result');

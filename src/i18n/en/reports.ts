@@ -24,6 +24,7 @@ export const reports = {
   },
   empty: 'No open reports',
   emptyHint: 'When a member reports something, it appears here and you get a notification.',
+  profilePhoto: 'Reported profile photo',
   reportedBy: 'Reported by {{name}} · {{time}}',
   dismiss: 'Dismiss',
   dismissTitle: 'Dismiss this report about {{name}}?',

@@ -6,12 +6,12 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Tag } from '../../../components/common/Tag';
-import { AttachmentList } from '../../../components/media/AttachmentList';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { formatRelativeTime } from '../../../utils/formatDate';
+import { ReportedContent } from './ReportedContent';
 import { useStyles } from './styles';
 import { useReportResolution } from './useReportResolution';
 
@@ -32,10 +32,7 @@ export function ReportCard({ report }: { report: Report }): ReactElement {
         onPress={() => navigation.navigate('MemberProfile', { memberId: report.authorId })}
       />
       <View style={styles.body}>
-        <View style={styles.copy}>
-          {report.text !== '' && <AppText selectable>{report.text}</AppText>}
-          <AttachmentList documentPath={`reports/${report.id}`} attachments={report.attachments} />
-        </View>
+        <ReportedContent report={report} />
         <View style={styles.complaint}>
           <Tag icon="flag" tint="red" label={t(`admin.reports.reasons.${report.reason}`)} />
           {report.details !== '' && <AppText variant="small">{report.details}</AppText>}

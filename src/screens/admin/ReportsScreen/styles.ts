@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ colors, radii, spacing }) => ({
+export const useStyles = createStyles(({ avatarSizes, colors, radii, spacing }) => ({
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   copy: {
     gap: spacing.sm,
@@ -8,6 +8,7 @@ export const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.field,
   },
+  profilePhoto: { width: avatarSizes.xl, height: avatarSizes.xl, borderRadius: radii.card },
   complaint: { alignItems: 'flex-start', gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { flexGrow: 1 },
