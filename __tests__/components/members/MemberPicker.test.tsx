@@ -6,6 +6,10 @@ import { directoryChanged } from '../../../src/reducers/directory.reducer';
 import { buildDirectory, buildMember } from '../../builders/member';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
+// The Firebase SDK does not load under jest-expo, and nothing here calls it.
+jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/functions', () => ({}));
+
 const ada = buildMember({ displayName: 'Ada Q. Sample', badges: ['admin'] });
 const renee = buildMember({ displayName: 'Renée Example' });
 const soren = buildMember({ displayName: 'Søren Tester' });
