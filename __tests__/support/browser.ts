@@ -6,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { getAppUrl } from '../../dev/browser/appPage';
+import { HIDE_TEST_LOGINS_COOKIE } from '../../dev/testLogins/testLogins';
 
 export { VIEWPORTS } from '../../dev/browser/appPage';
 export { expectAccessible } from './expectAccessible';
@@ -43,6 +44,9 @@ export const test = baseTest.extend<Fixtures>({
         if (message.type() === 'error') errors.push(`${message.text()} ${message.location().url}`);
       });
       await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+      await context.addCookies([
+        { name: HIDE_TEST_LOGINS_COOKIE, value: '1', url: getAppUrl(null) },
+      ]);
       const page = await context.newPage();
       await preparePage?.(page);
       await page.goto(getAppUrl(member, path));

@@ -53,7 +53,8 @@ export async function startEmulators(options: { shouldWatchFunctions: boolean })
       ...process.env,
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: 'none',
-      NO_UPDATE_NOTIFIER: '1',
+      // Disables the CLI's update check and message of the day, which need the internet.
+      CI: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
   });

@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { signInAsMember } from './signInAsMember';
-import { SIGN_IN_PARAMETER } from './testLogins';
+import { HIDE_TEST_LOGINS_COOKIE, SIGN_IN_PARAMETER } from './testLogins';
 
 /** In a browser, signs in as the member that the URL names and removes that parameter. */
 export async function applyLaunchOptions(auth: Auth): Promise<{ isTestLoginBarEnabled: boolean }> {
@@ -13,5 +13,5 @@ export async function applyLaunchOptions(auth: Auth): Promise<{ isTestLoginBarEn
     window.history.replaceState(null, '', url);
     await signInAsMember(auth, memberId);
   }
-  return { isTestLoginBarEnabled: !navigator.webdriver };
+  return { isTestLoginBarEnabled: !document.cookie.includes(HIDE_TEST_LOGINS_COOKIE) };
 }

@@ -1,5 +1,7 @@
 /** A URL parameter that holds the id of the member to sign in as. */
 export const SIGN_IN_PARAMETER = 'signInAs';
+/** Tests and screenshots set this cookie to see the sign-in screen as a member does. */
+export const HIDE_TEST_LOGINS_COOKIE = 'hideTestLogins';
 
 export interface TestLogin {
   id: string;

@@ -6,8 +6,7 @@ test('a test login signs in with one click and survives a reload', async ({ open
   const { id, email, displayName } = TEST_LOGINS.company;
   await createTestMember({ id, email, displayName });
   const page = await openApp(null, {
-    preparePage: (blankPage) =>
-      blankPage.addInitScript(`Object.defineProperty(navigator, 'webdriver', { value: false })`),
+    preparePage: (blankPage) => blankPage.context().clearCookies(),
   });
 
   await page.getByRole('button', { name: 'Test login: Company' }).click();

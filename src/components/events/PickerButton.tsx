@@ -49,6 +49,7 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
     maxWidth: '100%',
     minHeight: sizes.control,
     padding: spacing.md,
+    paddingRight: spacing.xs,
     borderWidth: borderWidths.thin,
     borderColor: colors.borderStrong,
     borderRadius: radii.card,
