@@ -5,6 +5,7 @@ import { createCallableMutation } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument, observeQuery } from './core/observe';
 import { BULK_CALL_OPTIONS, patchRoster } from './roster.api';
+import type { MemberArgument } from './StoreServices';
 
 /** Completing a request deletes it, so later ones move into this window. */
 const REQUEST_QUEUE_SIZE = 100;
@@ -13,14 +14,14 @@ export const deletionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getOwnDeletionRequest: build.query(
       createSubscription({
-        observe: (firestore, { memberId }) =>
+        observe: (firestore, { memberId }: MemberArgument) =>
           observeDocument(doc(firestore, 'deletionRequests', memberId), deletionRequestSchema),
         cache: { getKey: () => 'deletionRequest', schema: deletionRequestSchema.nullable() },
       }),
     ),
     listDeletionRequests: build.query(
       createSubscription({
-        observe: (firestore) =>
+        observe: (firestore, _argument: MemberArgument) =>
           observeQuery(
             query(
               collection(firestore, 'deletionRequests'),

@@ -5,6 +5,7 @@ import { createCallableMutation } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeQuery } from './core/observe';
 import { patchRoster, setSuspended } from './roster.api';
+import type { MemberArgument } from './StoreServices';
 
 /** Resolving a report deletes it, so later ones move into this window. */
 const REPORT_QUEUE_SIZE = 100;
@@ -13,7 +14,7 @@ export const reportsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listReports: build.query(
       createSubscription({
-        observe: (firestore, { memberId }) =>
+        observe: (firestore, { memberId }: MemberArgument) =>
           observeQuery(
             query(
               collection(firestore, 'reports'),

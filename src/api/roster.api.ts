@@ -13,6 +13,7 @@ import { baseApi } from './baseApi';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument } from './core/observe';
+import type { MemberArgument } from './StoreServices';
 
 export const BULK_CALL_OPTIONS = { timeout: BULK_TIMEOUT_SECONDS * SECOND_MS };
 
@@ -41,7 +42,7 @@ export async function patchRoster<TResult>(
   if (outcome.status === 'rejected') return;
   dispatch(
     rosterListApi.util.updateQueryData('listRosterEntries', undefined, (entries) =>
-      getEntries(original(entries) ?? entries, outcome.value.data),
+      getEntries(original(entries), outcome.value.data),
     ),
   );
 }
@@ -96,13 +97,13 @@ export const rosterApi = rosterListApi.injectEndpoints({
     exportRoster: build.mutation(createCallableMutation('exportRoster', BULK_CALL_OPTIONS)),
     getRosterImportProgress: build.query(
       createSubscription({
-        observe: (firestore) =>
+        observe: (firestore, _argument: MemberArgument) =>
           observeDocument(doc(firestore, ROSTER_IMPORT_PROGRESS_PATH), rosterImportProgressSchema),
       }),
     ),
     getOrganizationSettings: build.query(
       createSubscription({
-        observe: (firestore) =>
+        observe: (firestore, _argument: MemberArgument) =>
           observeDocument(doc(firestore, ORGANIZATION_SETTINGS_PATH), organizationSettingsSchema),
       }),
     ),

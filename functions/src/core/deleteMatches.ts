@@ -11,7 +11,7 @@ export async function drainQuery(
     const { docs } = await query.limit(PAGE_SIZE).get();
     if (docs.length === 0) return;
     const batch = query.firestore.batch();
-    await Promise.all(docs.map(async (snapshot) => write(batch, snapshot)));
+    await Promise.all(docs.map((snapshot) => write(batch, snapshot)));
     await batch.commit();
   }
 }

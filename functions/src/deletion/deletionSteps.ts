@@ -92,9 +92,15 @@ const deleteContent: DeletionStep = async (context, { id, shouldDeleteContent })
   await deleteStoredObjects(context, 'uploads', id);
 };
 
-const deleteAuthUser: DeletionStep = async ({ auth }, { id }) => {
+const deleteMemberships: DeletionStep = (context, { id }) => leaveAllGroups(context, id);
+
+const deleteProfilePhotos: DeletionStep = (context, { id }) =>
+  deleteStoredObjects(context, 'avatars', id);
+
+const deleteCredentials: DeletionStep = async (context, { id, email }) => {
+  await deleteEmailCodes(context, email);
   // Unlike `deleteUser`, `deleteUsers` succeeds for a user that an earlier run has deleted.
-  const { errors } = await auth.deleteUsers([id]);
+  const { errors } = await context.auth.deleteUsers([id]);
   if (errors[0]) throw new Error(`Deleting auth user ${id} failed`, { cause: errors[0].error });
 };
 
@@ -103,10 +109,9 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteProfile,
   deleteOwnedDocuments,
   deleteParticipantStates,
-  (context, { id }) => leaveAllGroups(context, id),
+  deleteMemberships,
   deleteReportCopies,
   deleteContent,
-  (context, { id }) => deleteStoredObjects(context, 'avatars', id),
-  (context, { email }) => deleteEmailCodes(context, email),
-  deleteAuthUser,
+  deleteProfilePhotos,
+  deleteCredentials,
 ];
