@@ -3,6 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { randomUUID } from 'node:crypto';
 import { useState } from 'react';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AttachmentTray } from '../../../src/components/media/AttachmentTray';
 import { AttachToolbar } from '../../../src/components/media/AttachToolbar';
 import { MediaImage } from '../../../src/components/media/MediaImage';
@@ -106,6 +108,18 @@ describe('useAttachmentUploads', () => {
 
     await pressButton('Take a photo');
     expect(pickPhotos).toHaveBeenCalledTimes(1);
+  });
+
+  it('collapses the tray above a landscape keyboard', () => {
+    const portraitWindow = Dimensions.get('window');
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+    renderComposer('message', [RESTORED_PHOTO]);
+    act(() => Dimensions.set({ window: { ...portraitWindow, width: 844, height: 390 } }));
+    expect(screen.getByText('1 attachment')).toBeOnTheScreen();
+
+    act(() => Dimensions.set({ window: portraitWindow }));
+    expect(screen.getByRole('button', { name: 'Remove a.HEIC' })).toBeOnTheScreen();
+    jest.mocked(useKeyboardState).mockReturnValue(false);
   });
 
   it('opens no picker offline', async () => {

@@ -123,6 +123,7 @@ test('limits reject a file before its upload, and Send waits for failed and runn
   );
   await expect(page.getByText('You can add up to 5 files.')).toBeVisible();
   await expect(page.getByText('Failed', { exact: true })).toHaveCount(5);
+  await expect(getButton(page, 'Remove 4.html')).toBeInViewport();
   await expect(sendButton).toBeDisabled();
   expect(await listObjectKeys(`uploads/${admin.id}/`)).toEqual([]);
 

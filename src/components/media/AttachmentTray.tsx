@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectUpload } from '../../reducers/uploads.reducer';
 import { createStyles } from '../../theme';
 import { InlineError } from '../common/InlineError';
+import { Tag } from '../common/Tag';
 import { UploadTile } from './UploadTile';
 
 /** The attachments of a draft, with their progress or failure. */
@@ -13,6 +15,10 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
   const { attachments, removeAttachment, retryUploads } = uploads;
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const revealedIdsRef = useRef(new Set(attachments.map(({ id }) => id)));
   const failedUpload = useAppSelector((state) =>
     attachments
       .map(({ id }) => selectUpload(state, id))
@@ -20,20 +26,44 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
   );
   if (attachments.length === 0) return null;
 
+  // Above a landscape keyboard, the tiles would push Send out of view.
+  if (isKeyboardVisible && width > height) {
+    return (
+      <View style={styles.summary}>
+        <Tag
+          icon="attach"
+          tint="indigo"
+          label={t('media.attachmentCount', { count: attachments.length })}
+        />
+        {failedUpload && <Tag tint="red" label={t('media.failed')} />}
+      </View>
+    );
+  }
+
+  function revealNewTile(id: string, x: number): void {
+    if (!revealedIdsRef.current.has(id)) scrollViewRef.current?.scrollTo({ x });
+    revealedIdsRef.current.add(id);
+  }
+
   return (
     <View role="group" aria-label={t('media.attachments')} style={styles.tray}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.tray}
       >
         {attachments.map((attachment) => (
-          <UploadTile
+          <View
             key={attachment.id}
-            attachment={attachment}
-            onRemove={() => removeAttachment(attachment.id)}
-            onRetry={() => retryUploads([attachment])}
-          />
+            onLayout={({ nativeEvent }) => revealNewTile(attachment.id, nativeEvent.layout.x)}
+          >
+            <UploadTile
+              attachment={attachment}
+              onRemove={() => removeAttachment(attachment.id)}
+              onRetry={() => retryUploads([attachment])}
+            />
+          </View>
         ))}
       </ScrollView>
       <InlineError error={failedUpload?.error} onRetry={() => retryUploads(attachments)} />
@@ -41,4 +71,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ tray: { gap: spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({
+  tray: { gap: spacing.sm },
+  summary: { flexDirection: 'row', gap: spacing.sm },
+}));

@@ -5,6 +5,8 @@ import {
 } from '@clubroom/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { SheetAction } from '../../context/DialogContext';
 import type { PickedFile } from '../../services/media/LocalFile';
 import type { PermissionKind } from '../../services/media/PermissionService';
 import type { IconName } from '../../types/icon';
@@ -27,12 +29,7 @@ interface Recorder {
 }
 
 interface AttachmentSources {
-  actions: {
-    label: string;
-    icon: IconName;
-    requiresConnection: true;
-    onPress: () => Promise<void>;
-  }[];
+  actions: (SheetAction & { icon: IconName })[];
   /** The props of the `VideoRecorder` while it is open, else null. */
   recorder: Recorder | null;
 }
@@ -45,6 +42,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
   const [recorder, setRecorder] = useState<Recorder | null>(null);
 
   async function recordVideo(): Promise<PickedFile[]> {
+    Keyboard.dismiss();
     const video = await new Promise<PickedFile | null>((onClose) => setRecorder({ onClose }));
     setRecorder(null);
     return video ? [video] : [];
@@ -114,6 +112,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
       .filter(({ kind }) => ATTACHMENT_LIMITS[uploads.ownerType][kind] > 0)
       .map((source) => ({
         label: t(`media.sources.${source.name}`),
+        description: source.kind === 'file' ? t('media.fileHint') : undefined,
         icon: source.icon,
         requiresConnection: true,
         onPress: () => attachFromSource(source).catch(showErrorToast),

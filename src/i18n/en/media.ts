@@ -1,6 +1,9 @@
 export const media = {
   attach: 'Add attachment',
   attachments: 'Attachments',
+  attachmentCount_one: '{{count}} attachment',
+  attachmentCount_other: '{{count}} attachments',
+  fileHint: 'Sent unchanged, up to 100 MB each',
   sources: {
     choosePhotos: 'Choose photos',
     takePhoto: 'Take a photo',
