@@ -30,6 +30,7 @@ export const OFFLINE_ERROR_PATTERN =
   /net::ERR_(INTERNET_DISCONNECTED|NAME_NOT_RESOLVED)|Could not reach Cloud Firestore backend|status of 400.*Firestore\/(Listen|Write)\/channel/;
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright parses this pattern for dependencies.
   expectedErrors: ({}, provide) => provide([]),
 
   openApp: async ({ browser, expectedErrors }, provide, testInfo) => {

@@ -4,10 +4,10 @@ import { findExecutable } from '../cli/prerequisites';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function getLaunchOptions(): LaunchOptions {
-  const { CHROMIUM_PATH } = process.env;
+  const configuredPath = process.env.CHROMIUM_PATH;
   return {
     executablePath: findExecutable(
-      CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES,
+      configuredPath ? [configuredPath] : EXECUTABLE_NAMES,
       'Install Chromium, or set CHROMIUM_PATH to its executable.',
     ),
     args: [

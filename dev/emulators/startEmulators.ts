@@ -53,8 +53,7 @@ export async function startEmulators(options: { shouldWatchFunctions: boolean })
       ...process.env,
       TMPDIR: temporaryDirectory,
       METADATA_SERVER_DETECTION: 'none',
-      // Disables the CLI's update check and message of the day, which need the internet.
-      CI: 'true',
+      NO_UPDATE_NOTIFIER: '1',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
   });

@@ -1,7 +1,7 @@
 export const PROJECT_ID = 'demo-clubroom';
 /** Rules tests use a project of their own, so that their writes fire no trigger. */
 export const RULES_PROJECT_ID = 'demo-clubroom-rules';
-export const FUNCTIONS_REGION = 'us-central1';
+const FUNCTIONS_REGION = 'us-central1';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 /** A stack uses consecutive ports, so the app derives all of them from the port that served it. */
@@ -22,7 +22,7 @@ const PORT_NAMES = [
 
 type Ports = Record<(typeof PORT_NAMES)[number], number>;
 
-export interface Endpoints {
+interface Endpoints {
   host: string;
   ports: Ports;
   /** Uses `localhost` on loopback, because WebAuthn rejects an IP address as relying party. */

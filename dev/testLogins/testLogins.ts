@@ -3,7 +3,7 @@ export const SIGN_IN_PARAMETER = 'signInAs';
 /** Tests and screenshots set this cookie to see the sign-in screen as a member does. */
 export const HIDE_TEST_LOGINS_COOKIE = 'hideTestLogins';
 
-export interface TestLogin {
+interface TestLogin {
   id: string;
   role: string;
   displayName: string;

@@ -29,7 +29,7 @@ import type { MemberArgument } from './StoreServices';
 export const MAX_UPCOMING_EVENT_COUNT = 100;
 const MAX_EVENTS_PER_MONTH = 1000;
 
-export type EventArgument = MemberArgument & { eventId: string };
+type EventArgument = MemberArgument & { eventId: string };
 type RsvpFields = Omit<Rsvp, 'id'>;
 
 function observeEvents(firestore: Firestore, minEndsAt: number, ...constraints: QueryConstraint[]) {
