@@ -43,6 +43,6 @@ const parseShard = weakMapMemoize((entries: DirectoryEntries) =>
 export const selectMemberSearchIndex = createSelector([selectShards], (shards = []) =>
   createSearchIndex(
     sortDirectoryEntries(shards.flatMap((shard) => parseShard(shard))),
-    (entry) => entry.displayName,
+    (entry) => entry.normalizedName,
   ),
 );

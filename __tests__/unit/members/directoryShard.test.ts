@@ -38,6 +38,7 @@ describe('directory entries', () => {
       status,
       joinedAt,
       isJoinYearOnly: true,
+      normalizedName: displayName.toLowerCase(),
     });
   });
 
@@ -107,18 +108,15 @@ describe('alphabetical order', () => {
     '3D Print',
     '王小明',
   ];
+  const entries = expectedNames.map((displayName) => toEntry(buildMember({ displayName })));
 
   it('ignores case and accents, and lists names without an index letter last', () => {
-    const entries = [...expectedNames]
-      .reverse()
-      .map((displayName) => toEntry(buildMember({ displayName })));
-
-    expect(sortDirectoryEntries(entries).map(({ displayName }) => displayName)).toEqual(
-      expectedNames,
-    );
+    expect(
+      sortDirectoryEntries([...entries].reverse()).map(({ displayName }) => displayName),
+    ).toEqual(expectedNames);
   });
 
   it('files each name under its base letter', () => {
-    expect(uniq(expectedNames.map(getIndexLetter))).toEqual([...'AELOZΕО#']);
+    expect(uniq(entries.map(getIndexLetter))).toEqual([...'AELOZΕО#']);
   });
 });

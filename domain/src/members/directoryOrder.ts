@@ -1,31 +1,25 @@
-import { normalizeSearchText } from '../search';
+import { partition } from 'es-toolkit';
 import type { DirectoryEntry } from './directoryShard';
 
 /** Han has too many first characters for an index. */
 const INDEX_LETTER_PATTERN = /^(?!\p{Script=Han})\p{L}/u;
 const OTHER_INDEX_LETTER = '#';
-/** Sorts after every letter. */
-const OTHER_SORT_PREFIX = '\uFFFF';
 
-/** Returns the heading under which `displayName` is listed: "R" for Renée, "#" for 3D Print. */
-export function getIndexLetter(displayName: string): string {
-  const letter = INDEX_LETTER_PATTERN.exec(normalizeSearchText(displayName))?.[0];
-  return letter?.toUpperCase() ?? OTHER_INDEX_LETTER;
+/** Returns the heading under which an entry is listed: "R" for Renée, "#" for 3D Print. */
+export function getIndexLetter({ normalizedName }: DirectoryEntry): string {
+  return INDEX_LETTER_PATTERN.exec(normalizedName)?.[0].toUpperCase() ?? OTHER_INDEX_LETTER;
 }
 
-function getSortKey({ displayName }: DirectoryEntry): string {
-  const name = normalizeSearchText(displayName);
-  return INDEX_LETTER_PATTERN.test(name) ? name : OTHER_SORT_PREFIX + name;
+/** `localeCompare` is too slow on Hermes. */
+function compareEntries(left: DirectoryEntry, right: DirectoryEntry): number {
+  if (left.normalizedName === right.normalizedName) return left.id < right.id ? -1 : 1;
+  return left.normalizedName < right.normalizedName ? -1 : 1;
 }
 
-/** Sorts `entries` by name, then id. Keys are precomputed: `localeCompare` is slow on Hermes. */
+/** Returns `entries` in alphabetical order. Names without an index letter are last. */
 export function sortDirectoryEntries(entries: DirectoryEntry[]): DirectoryEntry[] {
-  return entries
-    .map((entry) => ({ entry, key: getSortKey(entry) }))
-    .sort((left, right) => {
-      const isBefore =
-        left.key === right.key ? left.entry.id < right.entry.id : left.key < right.key;
-      return isBefore ? -1 : 1;
-    })
-    .map(({ entry }) => entry);
+  const [letteredEntries, otherEntries] = partition(entries, ({ normalizedName }) =>
+    INDEX_LETTER_PATTERN.test(normalizedName),
+  );
+  return letteredEntries.sort(compareEntries).concat(otherEntries.sort(compareEntries));
 }

@@ -1,13 +1,14 @@
-import { omit } from 'es-toolkit';
+import { isPlainObject, omit } from 'es-toolkit';
 import { z } from 'zod';
+import { normalizeSearchText } from '../search/normalizeSearchText';
 import { timestampSchema } from '../time';
 import { hasJoinYearOnly } from './joinDate';
-import { badgeSchema, type Member, type MemberDocument } from './member';
+import { badgeSchema, type Badge, type Member, type MemberDocument } from './member';
 
 export const DIRECTORY_SHARD_COUNT = 32;
 
-/** Member id → the result of `encodeDirectoryEntry`. */
-export const directoryEntriesSchema = z.record(z.string(), z.string());
+/** Member id → the result of `encodeDirectoryEntry`. A value is validated when it is decoded. */
+export const directoryEntriesSchema = z.custom<Record<string, string>>(isPlainObject);
 
 export const directoryShardSchema = z.object({
   id: z.string(),
@@ -23,13 +24,36 @@ export interface DirectoryEntry extends Pick<
   'id' | 'displayName' | 'photoUrl' | 'badges' | 'status' | 'joinedAt'
 > {
   isJoinYearOnly: boolean;
+  /** `displayName` after `normalizeSearchText`. */
+  normalizedName: string;
 }
 
 /** Later versions may append elements. */
-const entryTupleSchema = z.tuple(
-  [z.string(), z.string().nullable(), z.array(badgeSchema), z.boolean(), z.number(), z.boolean()],
-  z.unknown(),
-);
+type EntryTuple = [
+  displayName: string,
+  photoUrl: string | null,
+  badges: unknown[],
+  isActive: boolean,
+  joinedAt: number,
+  isJoinYearOnly: boolean,
+];
+
+/** A zod tuple costs more than the rest of opening the directory together. */
+function isEntryTuple(value: unknown): value is EntryTuple {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === 'string' &&
+    (typeof value[1] === 'string' || value[1] === null) &&
+    Array.isArray(value[2]) &&
+    typeof value[3] === 'boolean' &&
+    typeof value[4] === 'number' &&
+    typeof value[5] === 'boolean'
+  );
+}
+
+function isBadge(value: unknown): value is Badge {
+  return badgeSchema.safeParse(value).success;
+}
 
 export function getDirectoryShardIndex(memberId: string): number {
   let charCodeSum = 0;
@@ -46,15 +70,24 @@ export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string 
     member.status === 'active',
     Math.floor(member.joinedAt),
     hasJoinYearOnly(member),
-  ] satisfies z.infer<typeof entryTupleSchema>);
+  ] satisfies EntryTuple);
 }
 
 /** Throws if `encodedEntry` is malformed. */
 export function decodeDirectoryEntry(id: string, encodedEntry: string): DirectoryEntry {
-  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] =
-    entryTupleSchema.parse(JSON.parse(encodedEntry));
-  const status = isActive ? 'active' : 'inactive';
-  return { id, displayName, photoUrl, badges, status, joinedAt, isJoinYearOnly };
+  const tuple: unknown = JSON.parse(encodedEntry);
+  if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
+  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] = tuple;
+  return {
+    id,
+    displayName,
+    normalizedName: normalizeSearchText(displayName),
+    photoUrl,
+    badges: badges.filter(isBadge),
+    status: isActive ? 'active' : 'inactive',
+    joinedAt,
+    isJoinYearOnly,
+  };
 }
 
 /** Returns `shards` with the entries of `members` replaced. What is unchanged keeps its identity. */
