@@ -1,9 +1,18 @@
+import type { Page } from '@playwright/test';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { expect, test, VIEWPORTS } from '../../support/browser';
 import { createGroupWithPost, getButton } from '../feed/feedHelpers';
 import { HTML_FILE } from './mediaFixtures';
 import { expectImageLoaded } from './mediaHelpers';
+
+async function swipeBy(page: Page, deltaX: number, deltaY: number) {
+  const [x, y] = [320, 360];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + deltaX, y + deltaY, { steps: 6 });
+  await page.mouse.up();
+}
 
 test('photos swipe and zoom, and the bundled page renders each page of a PDF', async ({
   openApp,
@@ -29,10 +38,7 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
     const photo = page.getByRole('img', { name: 'Photo', exact: true });
     await expect(photo).toHaveJSProperty('naturalWidth', 1200);
 
-    await page.mouse.move(320, 360);
-    await page.mouse.down();
-    await page.mouse.move(20, 360, { steps: 10 });
-    await page.mouse.up();
+    await swipeBy(page, -300, 0);
     await expect(page.getByRole('heading', { name: 'Photo 3 of 5' })).toBeVisible();
     await getButton(page, 'Next photo').click();
     await expect(page.getByRole('heading', { name: 'Photo 4 of 5' })).toBeVisible();
@@ -46,7 +52,12 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
     await expect(page.getByRole('heading', { name: 'Photo 3 of 5' })).toBeVisible();
     await expect(photo).toBeInViewport({ ratio: 0.99 });
     await page.setViewportSize(VIEWPORTS.portrait);
-    await getButton(page, 'Back').click();
+    await expect(photo).toHaveJSProperty('width', VIEWPORTS.portrait.width);
+    // A swipe must be fast, which a loaded machine may not manage at the first attempt.
+    await expect(async () => {
+      await swipeBy(page, 0, 300);
+      await expect(photo).toBeHidden({ timeout: 1000 });
+    }).toPass({ timeout: 20_000 });
   });
 
   await test.step('PDF viewer', async () => {

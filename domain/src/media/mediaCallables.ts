@@ -16,8 +16,8 @@ export const MEDIA_ERROR_CODES = [
 ] as const;
 
 export const MAX_UPLOAD_URLS_PER_HOUR = 300;
-/** Every member's device downloads avatars. The app's own are below 200 KB. */
-export const MAX_AVATAR_SIZE_BYTES = 2_000_000;
+/** Every member's device downloads avatars, so they have a limit of their own. */
+const MAX_AVATAR_SIZE_BYTES = 2_000_000;
 export const MAX_DOWNLOAD_BATCH_SIZE = 50;
 export const DOWNLOAD_URL_TTL_SECONDS = 3600;
 

@@ -1,6 +1,6 @@
 export type ObjectNamespace = 'uploads' | 'avatars';
 
-export interface MediaObject {
+interface MediaObject {
   objectKey: string;
   namespace: ObjectNamespace;
   memberId: string;

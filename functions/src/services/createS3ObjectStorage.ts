@@ -3,7 +3,7 @@ import { AwsClient } from 'aws4fetch';
 import { chunk, once } from 'es-toolkit';
 import type { ObjectStorage } from './ObjectStorage';
 
-export interface S3Settings {
+interface S3Settings {
   /** `https://<host>/<bucket>` or `https://<bucket>.<host>`. */
   bucketUrl: string;
   region: string;

@@ -5,7 +5,6 @@ import {
   type DraftAttachment,
   type StoredAttachment,
 } from '@clubroom/domain';
-import { groupBy } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
@@ -29,11 +28,11 @@ export const AttachmentList = memo(function AttachmentList({
   const stored = attachments.filter(
     (attachment): attachment is StoredAttachment => attachment.url !== null,
   );
-  const {
-    photo: photos = [],
-    video: videos = [],
-    file: files = [],
-  }: Partial<Record<AttachmentKind, StoredAttachment[]>> = groupBy(stored, getDisplayKind);
+  const filterByKind = (kind: AttachmentKind): StoredAttachment[] =>
+    stored.filter((attachment) => getDisplayKind(attachment) === kind);
+  const photos = filterByKind('photo');
+  const videos = filterByKind('video');
+  const files = filterByKind('file');
   const isInBubble = (contextProps.variant ?? 'card') !== 'card';
 
   return (
