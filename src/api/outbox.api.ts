@@ -30,8 +30,15 @@ async function confirmDelivery(reference: DocumentReference): Promise<DeliveryRe
 
 /** Makes one attempt to store `message`, and returns its status afterwards. */
 export async function deliverMessage(
-  { firebase }: AppServices,
-  { id, channelId, senderId, text, attachments, replyToId }: OutboxMessage,
+  { firebase }: Pick<AppServices, 'firebase'>,
+  {
+    id,
+    channelId,
+    senderId,
+    text,
+    attachments,
+    replyToId,
+  }: Omit<OutboxMessage, 'queuedAt' | 'status'>,
 ): Promise<DeliveryResult> {
   const reference = doc(firebase.firestore, getMessagePath(channelId, id));
   try {

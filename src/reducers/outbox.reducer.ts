@@ -4,6 +4,7 @@ import {
   createSelector,
   createSlice,
   type EntityState,
+  type PayloadAction,
 } from '@reduxjs/toolkit';
 
 interface OutboxRootState {
@@ -18,9 +19,12 @@ const outboxSlice = createSlice({
   name: 'outbox',
   initialState: adapter.getInitialState(),
   reducers: {
-    outboxRestored: adapter.addMany,
-    outboxMessageSaved: adapter.setOne,
-    outboxMessageRemoved: adapter.removeOne,
+    outboxRestored: (state, action: PayloadAction<OutboxMessage[]>) =>
+      adapter.addMany(state, action),
+    outboxMessageSaved: (state, action: PayloadAction<OutboxMessage>) =>
+      adapter.setOne(state, action),
+    outboxMessageRemoved: (state, action: PayloadAction<string>) =>
+      adapter.removeOne(state, action),
   },
 });
 

@@ -21,6 +21,7 @@ test('a group chat names senders, collapses a blocked one, lets admins remove, a
     admins: [mei, noor],
     members: [ada],
     name: 'Book Circle',
+    createdAt: Date.now(),
   });
   await adminFirestore
     .doc(getBlockPath(mei.id, ada.id))
@@ -71,17 +72,18 @@ test('a chat with a blocked or inactive member stays readable and says why it is
   ]);
   const page = await openApp(mei, { path });
 
+  await expect(page.getByRole('heading', { name: 'Ada Sample' })).toBeVisible();
   await getButton(page, 'More options').click();
   await getButton(page, 'Block').click();
   await expect(page.getByText('Block Ada Sample?')).toBeVisible();
   await getButton(page, 'Block').click();
   await expect(page.getByText('You blocked Ada Sample. They can’t message you.')).toBeVisible();
-  await expect(getMessage(page, 'Note 1.')).toBeVisible();
+  await expect(getMessage(page, 'Note 1.')).toBeInViewport();
   await getButton(page, 'Unblock').click();
   await expect(getComposer(page)).toBeVisible();
 
   await page.goto(`/chats/${inactiveChannelId}`);
   await expect(page.getByText('Tom Tester isn’t an active member right now')).toBeVisible();
-  await expect(getMessage(page, 'Note 1.')).toBeVisible();
+  await expect(getMessage(page, 'Note 1.')).toBeInViewport();
   await expect(getComposer(page)).toHaveCount(0);
 });

@@ -1,5 +1,5 @@
+import { mockDeliverMessage } from './mockDeliverMessage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { deliverMessage } from '../../../src/api/outbox.api';
 import { rootReducer } from '../../../src/reducers';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { outboxMessageSaved, selectChannelOutbox } from '../../../src/reducers/outbox.reducer';
@@ -9,11 +9,6 @@ import { registerMessageListeners } from '../../../src/store/listeners/messages.
 import type { AppStartListening } from '../../../src/store/storeTypes';
 import { buildOutboxMessage } from '../../builders/message';
 import { createMemoryStorage } from '../../builders/services';
-
-jest.mock('../../../src/api/outbox.api', () => ({ deliverMessage: jest.fn() }));
-jest.mock('../../../src/api/network.api', () => ({ resetConnection: jest.fn() }));
-
-const mockDeliverMessage = jest.mocked(deliverMessage);
 
 function listAttempts() {
   return mockDeliverMessage.mock.calls.map(([, { text }]) => text).join(' ');

@@ -39,7 +39,7 @@ export const messages = {
   },
   status: { pending: 'Pending', sent: 'Sent', seen: 'Seen', failed: 'Not sent' },
   quote: {
-    open: 'Go to the quoted message: {{text}}',
+    hint: 'Goes to the quoted message',
     unavailable: 'Earlier message',
     photo: 'Photo',
     video: 'Video',

@@ -37,8 +37,8 @@ function settleMessage(message: OutboxMessage, api: AppListenerApi): void {
     console.warn(`Cannot settle outbox message ${id}`, error),
   );
   if (status !== 'sent') return;
-  api.fork(async ({ delay }) => {
-    await delay(SENT_RETENTION_MS);
+  api.fork(async (task) => {
+    await task.delay(SENT_RETENTION_MS);
     api.dispatch(outboxMessageRemoved(id));
   });
 }
@@ -51,7 +51,10 @@ async function deliverWithBackoff(message: OutboxMessage, api: AppListenerApi): 
   ) {
     while (!selectIsOnline(api.getState())) await api.take(connectivityChanged.match);
     const status = await api.pause(deliverMessage(api.extra, message));
-    if (status !== 'pending') return settleMessage({ ...message, status }, api);
+    if (status !== 'pending') {
+      settleMessage({ ...message, status }, api);
+      return;
+    }
     if (!selectIsOnline(api.getState())) continue;
     // No answer while online suggests a half-open connection, which the SDK does not detect.
     void resetConnection(api.extra, true);

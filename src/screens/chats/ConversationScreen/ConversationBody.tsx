@@ -70,7 +70,12 @@ export const ConversationBody = memo(function ConversationBody({
       <LoadedMessagesContext value={list.items}>
         <View style={styles.messages}>
           <AsyncContent
-            result={{ ...list, value: listProps.rows, isLoading: messageWindow.isLoading }}
+            result={{
+              ...list,
+              value: listProps.rows,
+              isLoading: messageWindow.isLoading,
+              isStale: list.isStale && list.value !== undefined,
+            }}
             skeleton={<ConversationSkeleton />}
             empty={emptyState}
           >

@@ -17,7 +17,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   return (
     <Screen {...headerProps} background="surface" offlineMessage={t('messages.offlineBanner')}>
       <ConversationBody
-        key={`${channelId}/${messageId}`}
+        key={[channelId, messageId].join('/')}
         channelId={channelId}
         initialMessageId={messageId}
         closedReason={closedReason}

@@ -15,8 +15,9 @@ import { useScrollPosition } from './useScrollPosition';
 import { useSeenMessageReport } from './useSeenMessageReport';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
-/** In viewport heights. */
-const PAGE_THRESHOLD = 1;
+// In viewport heights. Both are less than a page, so opening at a message reads no further page.
+const OLDER_PAGE_THRESHOLD = 2;
+const NEWER_PAGE_THRESHOLD = 1;
 
 export interface MessageListProps {
   messageWindow: MessageWindow;
@@ -88,9 +89,9 @@ export function MessageList({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         onStartReached={list.loadOlder}
-        onStartReachedThreshold={PAGE_THRESHOLD}
+        onStartReachedThreshold={OLDER_PAGE_THRESHOLD}
         onEndReached={list.loadNewer}
-        onEndReachedThreshold={PAGE_THRESHOLD}
+        onEndReachedThreshold={NEWER_PAGE_THRESHOLD}
         {...scrollProps}
       />
       {list.isLoadingOlder && !list.isStale && (

@@ -90,7 +90,7 @@ export function useConversationRows(
   const handleSent = useCallback(() => {
     setDividerState((state) => ({ ...state, divider: null, isOpen: false }));
     showNewest();
-  }, [showNewest]);
+  }, [setDividerState, showNewest]);
 
   return {
     messageWindow,

@@ -70,6 +70,7 @@ export function useScrollPosition(
       initialScrollIndexParams: { viewOffset },
       onLayout: followEnd,
       onContentSizeChange: (_width: number, height: number) => {
+        if (!stateRef.current.isVisible) return;
         // A list that fits its viewport is at its end without any scroll event.
         const viewportHeight = listRef.current?.getWindowSize().height ?? 0;
         if (viewportHeight > 0 && height - viewportHeight <= endThreshold)

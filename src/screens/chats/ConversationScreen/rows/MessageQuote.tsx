@@ -26,7 +26,7 @@ export function MessageQuote({
   const { sender, text } = useQuote(channelId, messageId);
   return (
     <AppPressable
-      aria-label={t('messages.quote.open', { text })}
+      accessibilityHint={t('messages.quote.hint')}
       onPress={() => showMessage(messageId)}
       onLongPress={onLongPress}
       style={[styles.quote, isOnPrimary && styles.quoteOnPrimary]}
