@@ -1,4 +1,3 @@
-import type { ErrorCode } from '@clubroom/domain';
 import { adminFirestore, createTestMember, type TestMember } from '../../support/admin';
 import { createTestClient } from '../../support/client';
 
@@ -32,8 +31,4 @@ export async function readAuditActions(actorId: string) {
     .filter((entry) => entry.get('groupId') === null)
     .sort((left, right) => left.createTime.toMillis() - right.createTime.toMillis())
     .map((entry) => String(entry.get('action')));
-}
-
-export function expectErrorCode(request: Promise<unknown>, code: ErrorCode) {
-  return expect(request).rejects.toMatchObject({ details: { code } });
 }

@@ -7,13 +7,8 @@ import { buildMessage } from '../../builders/message';
 import { adminFirestore, functionsContext } from '../../support/admin';
 import { listObjectKeys, readPushes } from '../../support/devServer';
 import { registerTestDevice } from '../../support/deviceTokens';
-import {
-  createAdmin,
-  createCaller,
-  expectErrorCode,
-  readAuditActions,
-  readData,
-} from './adminHelpers';
+import { expectErrorCode } from '../../support/expectErrorCode';
+import { createAdmin, createCaller, readAuditActions, readData } from './adminHelpers';
 
 const FORM = { reason: 'harassment', details: 'The third time this week' } as const;
 const DISMISSAL = { shouldRemoveContent: false, shouldSuspendAuthor: false };

@@ -2,11 +2,11 @@ import { doc, getDoc, setDoc } from 'firebase/firestore';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { readPushes } from '../../support/devServer';
 import { registerTestDevice } from '../../support/deviceTokens';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import {
   createAdmin,
   createCaller,
   createSoleAdmin,
-  expectErrorCode,
   readAuditActions,
   readData,
 } from './adminHelpers';

@@ -4,7 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { readMails } from '../../support/devServer';
-import { createAdmin, expectErrorCode, readAuditActions, readData } from './adminHelpers';
+import { expectErrorCode } from '../../support/expectErrorCode';
+import { createAdmin, readAuditActions, readData } from './adminHelpers';
 
 const createFile = (...rows: string[]) => ({
   text: ['email,name,joined,member id', ...rows].join('\n'),

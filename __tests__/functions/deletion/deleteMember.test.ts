@@ -5,13 +5,8 @@ import { DELETION_STEPS } from '../../../functions/src/deletion/deletionSteps';
 import { adminAuth, adminFirestore, functionsContext } from '../../support/admin';
 import { listObjectKeys, readMails, setMailFailure } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
-import {
-  createAdmin,
-  createCaller,
-  expectErrorCode,
-  readAuditActions,
-  readData,
-} from '../admin/adminHelpers';
+import { expectErrorCode } from '../../support/expectErrorCode';
+import { createAdmin, createCaller, readAuditActions, readData } from '../admin/adminHelpers';
 import { createMemberWithData } from './createMemberWithData';
 
 /** Scans every collection, and returns the ids of those with one of `values` in a path or a field. */

@@ -44,6 +44,7 @@ describe('file forms', () => {
     ['a repeated header', `${FILE}${HEADER}\n`],
     ['upper-case addresses', FILE.replace('ada@example', ' Ada@Example')],
     ['mailto links', FILE.replace('ada@', 'mailto:ada@')],
+    ['numbers with a zero fraction', FILE.replace('007', '007.0')],
     ['numbers marked as text', FILE.replace('007', '"=""007"""')],
     [
       'reordered and extra columns',
@@ -131,6 +132,13 @@ describe('rejected rows', () => {
       [12, 'too_many_cells'],
     ]);
   });
+
+  test.each(['Name;Email\nAda;ada.example.org', 'Email,Partner e-mail\nada,tom@example.org'])(
+    'are reported when %j has no valid address in its e-mail column',
+    (text) => {
+      expect(getErrors(text)).toEqual([[2, 'invalid_email']]);
+    },
+  );
 
   test('include a mistyped first address of a bare list', () => {
     expect(getErrors('ada.example.org\ntom@example.org')).toEqual([[1, 'invalid_email']]);

@@ -79,9 +79,7 @@ export function detectRosterLayout(rows: CsvRow[]): LayoutResult {
   }
 
   const columnIndexes = matchHeadings(header.cells);
-  const hasAddresses = emailRows.some(({ cells }) => isEmailCell(cells[columnIndexes.email] ?? ''));
-  const alignedRows = emailRows.filter(({ cells }) => cells.length <= header.cells.length);
-  if (!hasAddresses && alignedRows.length > 0) columnIndexes.email = findEmailColumn(alignedRows);
+  if (columnIndexes.email < 0) columnIndexes.email = findEmailColumn(emailRows);
   if (columnIndexes.email < 0) return 'missing_email_column';
   return {
     columnIndexes,

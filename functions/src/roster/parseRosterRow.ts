@@ -18,6 +18,8 @@ export interface RosterRow extends RosterFields {
 const MAX_ERROR_VALUE_LENGTH = 80;
 /** A spreadsheet saves a long number as `1.23457E+11`, which has lost digits. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
+/** A numeric column may save 12 as `12.0` or `12,00`. */
+const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 
 export function createRowError(
   { rowNumber, email, membershipNumber }: RosterRow,
@@ -48,7 +50,7 @@ export function parseRosterRow(
     email: normalizeEmail(mailbox.address),
     name: joinName(getCell('fullName'), getCell('firstName'), getCell('lastName')) || mailbox.name,
     memberSince: getCell('memberSince') || null,
-    membershipNumber: getCell('membershipNumber') || null,
+    membershipNumber: getCell('membershipNumber').replace(ZERO_FRACTION_PATTERN, '$1') || null,
   };
   const formatCells = (): string => cells.filter(Boolean).join(', ');
 

@@ -1,6 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { isEmailCell, normalizeCell } from './csvCells';
+import { countMatchedHeadings } from './rosterHeader';
 
 export interface CsvRow {
   rowNumber: number;
@@ -36,14 +37,14 @@ function parseTable(text: string, delimiter: string, maxRowCount: number): CsvTa
 
 /**
  * Returns the first `maxRowCount` non-empty rows of `text`. The delimiter is the one that isolates
- * the most addresses: papaparse's own detection needs equal row lengths, which title rows break.
+ * the most addresses and headings: title rows break papaparse's own detection.
  */
 export function readCsvRows(text: string, maxRowCount: number): CsvTable {
   const normalizedText = text.replace(/\r{1,2}\n|\r/g, '\n');
   const delimiter = maxBy(DELIMITERS, (candidate) =>
     sumBy(
       parseTable(normalizedText, candidate, SAMPLE_ROW_COUNT).rows,
-      ({ cells }) => cells.filter(isEmailCell).length,
+      ({ cells }) => cells.filter(isEmailCell).length + countMatchedHeadings(cells),
     ),
   );
   return parseTable(normalizedText, delimiter, maxRowCount);

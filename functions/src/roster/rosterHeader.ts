@@ -3,9 +3,10 @@ import { deburr, mapValues, maxBy } from 'es-toolkit';
 /** Patterns of a heading without case, spaces and punctuation. An earlier pattern takes precedence. */
 const HEADING_PATTERNS = {
   email: [
-    /^(members?|primary|preferred|main)?e?mail(s|add?ress(es?)?|addr|id)?1?$/,
+    /^(members?|primary|preferred|main)?email(s|add?ress(es?)?|addr|id)?1?$/,
     /^(contact|personal|private|home|work|user|login)e?mail(address)?$/,
     /^e?mail(address)?(primary|personal|private|home|work|required|1value)$/,
+    /^mail$/,
   ],
   fullName: [/^(members?)?full?name$/, /^(members?)?names?$/, /^(display|contact)name$/],
   firstName: [/^(members?)?((first|given|fore|f)names?|first|vorname|prenom)$/],
@@ -45,7 +46,7 @@ export function matchHeadings(cells: string[]): ColumnIndexes {
   );
 }
 
-function countMatchedHeadings(cells: string[]): number {
+export function countMatchedHeadings(cells: string[]): number {
   return Object.values(matchHeadings(cells)).filter((index) => index >= 0).length;
 }
 

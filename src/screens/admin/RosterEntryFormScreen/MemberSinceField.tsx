@@ -2,30 +2,23 @@ import { getMaxMemberSinceYear, MIN_MEMBER_SINCE_YEAR, type RosterFields } from 
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { DatePickerSheet } from '../../../components/events/DatePickerSheet';
-import { PickerButton } from '../../../components/events/PickerButton';
+import { PickerField } from '../../../components/events/PickerField';
 import { formatMemberSince } from '../../../utils/admin/formatRosterFields';
-import { useStyles } from './styles';
 
 export function MemberSinceField({ control }: { control: Control<RosterFields> }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { value, onChange } = useController({ control, name: 'memberSince' }).field;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const label = t('admin.roster.fields.memberSince');
   return (
-    <View style={styles.field}>
-      <AppText variant="small" weight="semibold">
-        {label}
-      </AppText>
-      <PickerButton
-        icon="calendar-outline"
-        label={label}
-        value={value === null ? t('admin.roster.notSet') : formatMemberSince(value)}
-        onPress={() => setIsPickerVisible(true)}
-      />
+    <PickerField
+      icon="calendar-outline"
+      label={label}
+      value={value === null ? t('admin.roster.notSet') : formatMemberSince(value)}
+      onPress={() => setIsPickerVisible(true)}
+    >
       <AppText variant="caption" color="textSecondary">
         {t('admin.roster.form.memberSinceHint')}
       </AppText>
@@ -39,6 +32,6 @@ export function MemberSinceField({ control }: { control: Control<RosterFields> }
         onClear={() => onChange(null)}
         onClose={() => setIsPickerVisible(false)}
       />
-    </View>
+    </PickerField>
   );
 }

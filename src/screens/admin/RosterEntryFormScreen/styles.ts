@@ -1,7 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ colors, spacing }) => ({
-  field: { gap: spacing.sm },
+export const useStyles = createStyles(({ colors }) => ({
   lockedField: {
     borderColor: colors.border,
     backgroundColor: colors.field,
