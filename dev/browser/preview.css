@@ -14,3 +14,9 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A covered screen keeps its layout, and with it the position of its list. */
+[data-testid='pane'] [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
