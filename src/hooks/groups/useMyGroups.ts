@@ -14,5 +14,13 @@ export function useMyGroups(): Subscription<Group[]> {
     const joinedIds = new Set(groupIds);
     return groups?.filter(({ id }) => joinedIds.has(id));
   }, [groups, groupIds]);
-  return { ...subscription, value, isLoading: subscription.isLoading && value === undefined };
+  // The listener is denied just before the account reports the loss of a hidden or deleted group.
+  const error =
+    value && subscription.error?.code === 'permission_denied' ? null : subscription.error;
+  return {
+    ...subscription,
+    value,
+    error,
+    isLoading: subscription.isLoading && value === undefined,
+  };
 }
