@@ -7,25 +7,27 @@ import {
 } from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { parseDocument, toTimestamp } from '../core/documents';
+import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import { retryOnConflict } from './retryOnConflict';
+
+/** The second query runs only if the newest message is malformed. */
+const QUERY_LIMITS = [1, 50];
 
 /** Firestore breaks a `createdAt` tie by id. A malformed message is skipped, as in the app. */
 async function readLastMessage(channelReference: DocumentReference): Promise<LastMessage | null> {
-  let query = channelReference
+  const query = channelReference
     .collection('messages')
     .where('deletedAt', '==', null)
-    .orderBy('createdAt', 'desc')
-    .limit(1);
-  for (;;) {
-    const [snapshot] = (await query.get()).docs;
-    if (snapshot === undefined) return null;
-    const message = parseDocument(snapshot, messageSchema);
-    if (message !== null) {
+    .orderBy('createdAt', 'desc');
+  for (const limit of QUERY_LIMITS) {
+    const { docs } = await query.limit(limit).get();
+    const [message] = parseDocuments(docs, messageSchema);
+    if (message) {
       return { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) };
     }
-    query = query.startAfter(snapshot);
+    if (docs.length < limit) break;
   }
+  return null;
 }
 
 /**

@@ -14,7 +14,7 @@ export const chats = {
   },
   emptyDetail: {
     title: 'Choose a chat',
-    message: 'Pick a conversation from the list, or start a new one.',
+    message: 'Pick one from the list, or start a new one.',
   },
   preview: {
     draft: 'Draft: ',

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@clubroom/domain';
 import { isAnyOf } from '@reduxjs/toolkit';
+import { blocksApi } from '../../api/blocks.api';
 import { chatPrefsSource, directChannelsSource, groupChannelsSource } from '../../api/chats.api';
 import { ownMembershipsSource } from '../../api/memberships.api';
 import type { RootState } from '../../reducers';
@@ -79,6 +80,14 @@ export function registerChatListeners(startListening: AppStartListening): void {
       },
     });
   }
+
+  // Loaded ahead of the first screen, so that a blocked member's content never shows briefly.
+  startListening({
+    actionCreator: memberActivated,
+    effect: ({ payload: { memberId } }, { dispatch }) => {
+      void dispatch(blocksApi.endpoints.getBlocks.initiate({ memberId }));
+    },
+  });
 
   startListening({
     predicate: (_action, state) => shouldLoadOlderChats(state),

@@ -28,7 +28,7 @@ interface RegistrationState {
 
 /** Makes this device's token belong to the active member, and to nobody once they signed out. */
 async function reconcileRegistration(
-  { getState, extra: services, signal }: AppListenerApi,
+  { getState, extra: services, signal, pause }: AppListenerApi,
   state: RegistrationState,
 ): Promise<void> {
   const registration = await readRegistration(services);
@@ -40,8 +40,8 @@ async function reconcileRegistration(
 
   const account = selectAccount(getState());
   if (account?.status !== 'active' || !selectIsOnline(getState())) return;
-  const device = await withTimeout(services.push.register());
-  if (signal.aborted || device.token === state.registeredToken) return;
+  const device = await pause(withTimeout(services.push.register()));
+  if (device.token === state.registeredToken) return;
   await registerDevice(services, account.id, device);
   if (selectAccount(getState())?.id === account.id) state.registeredToken = device.token;
 }

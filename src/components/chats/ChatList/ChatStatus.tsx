@@ -28,7 +28,7 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
           />
         )}
         {outboxStatus === 'failed' && (
-          <Icon name="alert-circle" size="md" color="danger" label={t('chats.preview.failed')} />
+          <Icon name="warning" size="md" color="danger" label={t('chats.preview.failed')} />
         )}
         {isMuted && (
           <Icon
