@@ -78,9 +78,7 @@ export const feedApi = baseApi.injectEndpoints({
     ),
 
     /** The lists are live, so only a stalled connection can leave them out of date. */
-    refreshPosts: build.mutation(
-      createRequest<void, void>((services) => resetConnection(services, true)),
-    ),
+    refreshPosts: build.mutation(createRequest((services) => resetConnection(services, true))),
 
     savePost: build.mutation(
       createRequest(({ firebase }, { id, isEdit, content, authorId, groupId }: SavePostRequest) => {

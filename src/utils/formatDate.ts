@@ -30,7 +30,7 @@ export function formatMonthYear(epochMs: number): string {
 }
 
 /** "28 Dec", with the year once the date is 11 months before `nowMs`. */
-export function formatShortDate(epochMs: number, nowMs: number): string {
+function formatShortDate(epochMs: number, nowMs: number): string {
   const isRecent = moment(nowMs).diff(epochMs, 'months') < 11;
   return moment(epochMs).format(isRecent ? 'D MMM' : 'D MMM YYYY');
 }

@@ -20,8 +20,8 @@ interface AvatarProps {
   children?: ReactNode;
 }
 
-export function getTintName(id: string): TintName {
-  const checksum = sumBy([...id], (character) => character.charCodeAt(0));
+function getTintName(id: string): TintName {
+  const checksum = sumBy(Array.from(id), (character) => character.charCodeAt(0));
   return AVATAR_TINTS[checksum % AVATAR_TINTS.length] ?? 'neutral';
 }
 

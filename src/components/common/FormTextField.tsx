@@ -37,7 +37,7 @@ export function FormTextField<TValues extends FieldValues, TOutput>({
     <TextField
       {...fieldProps}
       ref={ref}
-      value={String(value ?? '')}
+      value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error && translateError(error.message)}

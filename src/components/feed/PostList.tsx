@@ -46,7 +46,7 @@ export function PostList({ groupId }: { groupId: string | null }): ReactElement 
 
   async function refreshList(): Promise<void> {
     posts.revealNewPosts();
-    if (isOnline) await refreshPosts();
+    if (isOnline) await refreshPosts(null);
     posts.retry();
   }
 

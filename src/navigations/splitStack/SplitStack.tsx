@@ -57,7 +57,7 @@ function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>):
   );
 }
 
-export const SplitStack: TypedNavigator<
+export const SplitStack = createNavigatorFactory(SplitStackNavigator)() as TypedNavigator<
   {
     ParamList: ParamListBase;
     NavigatorID: undefined;
@@ -68,4 +68,4 @@ export const SplitStack: TypedNavigator<
     Navigator: typeof SplitStackNavigator;
   },
   undefined
-> = createNavigatorFactory(SplitStackNavigator)();
+>;

@@ -56,11 +56,11 @@ export function SplitStackView({
     );
   }
 
-  const screenDescriptors = mapValues(descriptors, ({ route, options, render, navigation }) => ({
-    route,
-    navigation,
-    options: { ...options, contentStyle: styles.opaqueContent },
-    render: () => renderFrame(route.key, getRouteLayout(route.name), render()),
+  const screenDescriptors = mapValues(descriptors, (descriptor) => ({
+    ...descriptor,
+    options: { ...descriptor.options, contentStyle: styles.opaqueContent },
+    render: () =>
+      renderFrame(descriptor.route.key, getRouteLayout(descriptor.route.name), descriptor.render()),
   }));
 
   const detailDescriptors = mapValues(screenDescriptors, (descriptor) => {

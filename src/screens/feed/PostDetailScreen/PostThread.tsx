@@ -36,7 +36,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
     null;
   const listedSentCommentId = comments.items.find(({ id }) => id === sentCommentId)?.id;
   useEffect(() => {
-    if (listedSentCommentId) void listRef.current?.scrollToEnd({ animated: false });
+    if (listedSentCommentId) listRef.current?.scrollToEnd({ animated: false });
   }, [listedSentCommentId]);
 
   const footer = canComment ? (
