@@ -34,7 +34,7 @@ function insertHeadings(
 
 /** `members` must be in alphabetical order. */
 export function listByLetter(members: DirectoryEntry[]): DirectoryListing {
-  return insertHeadings(members, ({ displayName }) => getIndexLetter(displayName));
+  return insertHeadings(members, getIndexLetter);
 }
 
 export function listByJoinDate(members: DirectoryEntry[], nowMs: number): DirectoryListing {
