@@ -1,14 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { formatTimezone, getTimezoneCity, searchTimezones } from '../../../utils/events/timezones';
-import { AppText } from '../../common/AppText';
 import { BottomSheet } from '../../common/BottomSheet';
 import { EmptyState } from '../../common/EmptyState';
 import { ListRow } from '../../common/ListRow';
 import { SearchField } from '../../common/SearchField';
-import { PickerButton } from '../PickerButton';
-import { useStyles } from './styles';
+import { PickerField } from '../PickerField';
 
 interface TimezoneFieldProps {
   value: string;
@@ -49,20 +47,15 @@ function TimezoneList({ value, startsAt, onChange }: TimezoneFieldProps): ReactE
 
 export function TimezoneField({ value, startsAt, onChange }: TimezoneFieldProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('events.form.timezone');
   return (
-    <View style={styles.field}>
-      <AppText variant="small" weight="semibold">
-        {label}
-      </AppText>
-      <PickerButton
-        icon="globe-outline"
-        label={label}
-        value={formatTimezone(value, startsAt)}
-        onPress={() => setIsOpen(true)}
-      />
+    <PickerField
+      icon="globe-outline"
+      label={label}
+      value={formatTimezone(value, startsAt)}
+      onPress={() => setIsOpen(true)}
+    >
       <BottomSheet isVisible={isOpen} title={label} layout="fill" onClose={() => setIsOpen(false)}>
         <TimezoneList
           value={value}
@@ -73,6 +66,6 @@ export function TimezoneField({ value, startsAt, onChange }: TimezoneFieldProps)
           }}
         />
       </BottomSheet>
-    </View>
+    </PickerField>
   );
 }
