@@ -10,7 +10,8 @@ import {
 const parameters = parametersSchema.keyof().options.map((name) => defineString(name));
 const secrets = secretsSchema.keyof().options.map((name) => defineSecret(name));
 
-setGlobalOptions({ secrets });
+// The default of 100 instances exceeds a new project's Cloud Run quota, which fails the deploy.
+setGlobalOptions({ secrets, maxInstances: 10, memory: '512MiB' });
 
 export = createFunctions(
   createProductionServices(() =>

@@ -23,7 +23,7 @@ import { hashToDocumentId } from './hashToDocumentId';
 /** Longer than a usual SMTP delivery, so that the response time does not show whether one ran. */
 const MIN_DELIVERY_DURATION_MS = 800;
 
-const storedCodeSchema = z.object({
+export const storedCodeSchema = z.object({
   codeHash: z.string(),
   salt: z.string(),
   attemptCount: z.number(),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { parseDocument, toTimestamp } from './documents';
 import type { FunctionsContext } from './FunctionsContext';
 
-const counterSchema = z.object({ count: z.number(), expiresAt: timestampSchema });
+export const rateLimitSchema = z.object({ count: z.number(), expiresAt: timestampSchema });
 
 /**
  * Counts one use of `key`, the id of a `rateLimits` document, and throws `rate_limited` if it
@@ -17,7 +17,7 @@ export async function consumeRateLimit(
   const reference = firestore.collection('rateLimits').doc(key);
   await firestore.runTransaction(async (transaction) => {
     const nowMs = Date.now();
-    const stored = parseDocument(await transaction.get(reference), counterSchema);
+    const stored = parseDocument(await transaction.get(reference), rateLimitSchema);
     const { count, expiresAt } =
       stored && stored.expiresAt > nowMs ? stored : { count: 0, expiresAt: nowMs + HOUR_MS };
     if (count >= maxCountPerHour) {

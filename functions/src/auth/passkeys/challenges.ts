@@ -7,7 +7,7 @@ import { getPasskeyOrigins, getRelyingPartyId } from './relyingParty';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
-const storedChallengeSchema = z.object({
+export const storedChallengeSchema = z.object({
   challenge: z.string(),
   memberId: z.string().nullable(),
   expiresAt: timestampSchema,
