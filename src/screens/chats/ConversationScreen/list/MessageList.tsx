@@ -15,6 +15,7 @@ import { useScrollPosition } from './useScrollPosition';
 import { useSeenMessageReport } from './useSeenMessageReport';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
+const DRAW_DISTANCE = 250;
 // In viewport heights. Both are less than a page, so opening at a message reads no further page.
 const OLDER_PAGE_THRESHOLD = 2;
 const NEWER_PAGE_THRESHOLD = 1;
@@ -84,6 +85,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={CONTENT_POSITION}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
