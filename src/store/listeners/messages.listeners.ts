@@ -1,5 +1,5 @@
 import { outboxMessageSchema, SECOND_MS, type OutboxMessage } from '@clubroom/domain';
-import { isAnyOf } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit';
 import { resetConnection } from '../../api/network.api';
 import { deliverMessage } from '../../api/outbox.api';
@@ -20,11 +20,13 @@ const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 /** The acknowledgement can precede the listener's copy; the row must not vanish between them. */
 const SENT_RETENTION_MS = 30 * SECOND_MS;
 
+const deliveryStarted = createAction<OutboxMessage>('outbox/deliveryStarted');
+
 function selectPendingMessages(state: RootState): OutboxMessage[] {
   return selectUnsentMessages(state).filter(({ status }) => status === 'pending');
 }
 
-function settleMessage(message: OutboxMessage, api: AppListenerApi): void {
+async function settleMessage(message: OutboxMessage, api: AppListenerApi): Promise<void> {
   const { id, senderId, status } = message;
   const { durableStorage } = api.extra;
   api.dispatch(outboxMessageSaved(message));
@@ -37,10 +39,8 @@ function settleMessage(message: OutboxMessage, api: AppListenerApi): void {
     console.warn(`Cannot settle outbox message ${id}`, error),
   );
   if (status !== 'sent') return;
-  api.fork(async (task) => {
-    await task.delay(SENT_RETENTION_MS);
-    api.dispatch(outboxMessageRemoved(id));
-  });
+  await api.delay(SENT_RETENTION_MS);
+  api.dispatch(outboxMessageRemoved(id));
 }
 
 async function deliverWithBackoff(message: OutboxMessage, api: AppListenerApi): Promise<void> {
@@ -51,10 +51,7 @@ async function deliverWithBackoff(message: OutboxMessage, api: AppListenerApi): 
   ) {
     while (!selectIsOnline(api.getState())) await api.take(connectivityChanged.match);
     const status = await api.pause(deliverMessage(api.extra, message));
-    if (status !== 'pending') {
-      settleMessage({ ...message, status }, api);
-      return;
-    }
+    if (status !== 'pending') return settleMessage({ ...message, status }, api);
     if (!selectIsOnline(api.getState())) continue;
     // No answer while online suggests a half-open connection, which the SDK does not detect.
     void resetConnection(api.extra, true);
@@ -79,7 +76,7 @@ async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> 
     )) {
       if (startedMessages.has(message)) continue;
       startedMessages.add(message);
-      api.fork(() => deliverWithBackoff(message, api));
+      api.dispatch(deliveryStarted(message));
     }
     await api.take(outboxMessageSaved.match);
   }
@@ -87,8 +84,9 @@ async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> 
 
 export function registerMessageListeners(startListening: AppStartListening): void {
   startListening({
-    matcher: isAnyOf(memberActivated, memberDeactivated),
+    matcher: isAnyOf(memberActivated, memberDeactivated, deliveryStarted),
     effect: async (action, api) => {
+      if (deliveryStarted.match(action)) return deliverWithBackoff(action.payload, api);
       api.cancelActiveListeners();
       if (memberActivated.match(action)) await runOutbox(action.payload.memberId, api);
     },

@@ -17,12 +17,13 @@ import { useSeenMessageReport } from './useSeenMessageReport';
 const CONTENT_POSITION = { startRenderingFromBottom: true };
 const DRAW_DISTANCE = 250;
 // In viewport heights. Both are less than a page, so opening at a message reads no further page.
-const OLDER_PAGE_THRESHOLD = 2;
+const OLDER_PAGE_THRESHOLD = 1.5;
 const NEWER_PAGE_THRESHOLD = 1;
 
 export interface MessageListProps {
   messageWindow: MessageWindow;
   rows: readonly ConversationRow[];
+  dividerKey: string | null;
   unreadCount: number;
   isScrolledUp: boolean;
   onScrolledUpChange: (isScrolledUp: boolean) => void;
@@ -54,6 +55,7 @@ function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): Re
 export function MessageList({
   messageWindow: { list, target, showNewest },
   rows,
+  dividerKey,
   unreadCount,
   isScrolledUp,
   onScrolledUpChange,
@@ -68,6 +70,7 @@ export function MessageList({
     listRef,
     rows,
     target,
+    dividerKey,
     hasNewer: list.hasNewer,
     isVisible,
     onScrolledUpChange,

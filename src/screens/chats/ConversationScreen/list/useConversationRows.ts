@@ -10,7 +10,7 @@ import { selectChannelOutbox } from '../../../../reducers/outbox.reducer';
 import type { ToggleReaction } from '../ConversationContext';
 import { useReadReceipts } from '../presence/useReadReceipts';
 import { useOptimisticReactions } from '../reactions/useOptimisticReactions';
-import { buildConversationRows } from '../rows/buildConversationRows';
+import { buildConversationRows, getDividerKey } from '../rows/buildConversationRows';
 import type { MessageListProps } from './MessageList';
 import { advanceDividerState, INITIAL_DIVIDER_STATE, listIncomingMessages } from './unreadDivider';
 import { useMessageWindow, type MessageWindow } from './useMessageWindow';
@@ -96,6 +96,7 @@ export function useConversationRows(
     messageWindow,
     listProps: {
       rows,
+      dividerKey: unreadDivider && getDividerKey(unreadDivider),
       unreadCount,
       isScrolledUp,
       onScrolledUpChange: setIsScrolledUp,

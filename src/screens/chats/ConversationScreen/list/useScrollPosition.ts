@@ -11,6 +11,8 @@ interface ScrollOptions {
   listRef: RefObject<MessageListRef | null>;
   rows: readonly ConversationRow[];
   target: ScrollTarget | null;
+  /** The key of the unread divider, whether or not its row is loaded. */
+  dividerKey: string | null;
   hasNewer: boolean;
   isVisible: boolean;
   onScrolledUpChange: (isScrolledUp: boolean) => void;
@@ -37,16 +39,21 @@ async function scrollToRow(list: MessageListRef, key: string, viewOffset: number
  * Returns the list props that open it at the target or the unread divider, scroll it to later ones,
  * and keep it at its end for as long as the member stays there.
  */
-export function useScrollPosition(
-  options: ScrollOptions,
-): Partial<FlashListProps<ConversationRow>> {
-  const { listRef, rows, target, hasNewer, isVisible, onScrolledUpChange, onViewportChange } =
-    options;
+export function useScrollPosition({
+  listRef,
+  rows,
+  target,
+  dividerKey,
+  hasNewer,
+  isVisible,
+  onScrolledUpChange,
+  onViewportChange,
+}: ScrollOptions): Partial<FlashListProps<ConversationRow>> {
   const { sizes, spacing } = useTheme();
   const endThreshold = spacing.xl;
   // Leaves part of the previous row in view, as context.
   const viewOffset = -sizes.row;
-  const dividerKey = useMemo(() => rows.find(({ type }) => type === 'unread')?.key, [rows]);
+
   const [initialKey] = useState(target ? target.messageId : dividerKey);
   const initialScrollIndex = findRowIndex(rows, initialKey);
   const stateRef = useRef({

@@ -6,6 +6,8 @@ import type { ConversationRow } from '../rows/ConversationRow';
 
 /** A message counts as seen once the list has had this long to settle on it. */
 const SEEN_DELAY_MS = 300;
+/** The top of a row down to the end of its first line. */
+const MIN_VISIBLE_HEIGHT = 32;
 
 /**
  * Passes the newest stored message on screen to `onMessageSeen`, only while `isVisible`. Returns
@@ -23,9 +25,16 @@ export function useSeenMessageReport(
     const reportSeenMessage = (): void => {
       const list = listRef.current;
       if (!list) return;
+      const maxRowTop =
+        list.getAbsoluteLastScrollOffset() + list.getWindowSize().height - MIN_VISIBLE_HEIGHT;
       const row = list.props.data
         ?.slice(0, list.computeVisibleIndices().endIndex + 1)
-        .findLast((candidate) => 'message' in candidate && candidate.isStored);
+        .findLast(
+          (candidate, index) =>
+            'message' in candidate &&
+            candidate.isStored &&
+            (list.getLayout(index)?.y ?? Infinity) <= maxRowTop,
+        );
       if (row && 'message' in row)
         onMessageSeen({ id: row.message.id, createdAt: row.message.createdAt });
     };

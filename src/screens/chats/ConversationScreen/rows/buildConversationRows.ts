@@ -35,6 +35,10 @@ function toDisplayMessage(message: OutboxMessage): DisplayMessage {
   };
 }
 
+export function getDividerKey({ id }: UnreadDivider): string {
+  return `unread-${id}`;
+}
+
 function isSameRun(previous: DisplayMessage, next: DisplayMessage): boolean {
   return (
     previous.senderId === next.senderId && next.createdAt - previous.createdAt <= MAX_RUN_GAP_MS
@@ -66,7 +70,7 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
       rows.push({ type: 'day', key: `day-${dayStartMs}`, dayStartMs });
     }
     if (message.id === unreadDivider?.id) {
-      rows.push({ type: 'unread', key: `unread-${message.id}`, count: unreadDivider.count });
+      rows.push({ type: 'unread', key: getDividerKey(unreadDivider), count: unreadDivider.count });
     }
     const isFirstInRun = rows.length > rowCount || !previous || !isSameRun(previous, message);
     const type = status === null ? 'incoming' : 'outgoing';
