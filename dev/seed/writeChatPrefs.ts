@@ -2,7 +2,7 @@ import { getChatPrefPath, type ChatPref } from '@clubroom/domain';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
-export type ChatPrefFields = Pick<ChatPref, 'memberId' | 'channelId'> &
+type ChatPrefFields = Pick<ChatPref, 'memberId' | 'channelId'> &
   Partial<Omit<ChatPref, 'archived'>>;
 
 /** Stores `prefs`, bypassing the rules. A pref with `archivedAt` is archived. */
