@@ -54,6 +54,9 @@ test('two members see typing, receipts, replies, reactions, edits, deletions and
   openApp,
 }) => {
   const { mei, ada, path } = await createDirectChat();
+  // While other events are in flight, the emulator can drop the creation of a watched document.
+  const adaSettings = adminFirestore.doc(`memberSettings/${ada.id}`);
+  await adaSettings.set({ isReadReceiptEnabled: true });
   const [meiPage, adaPage] = await Promise.all([openApp(mei, { path }), openApp(ada, { path })]);
   await expect(adaPage.getByText('No messages yet')).toBeVisible();
 
@@ -92,7 +95,7 @@ test('two members see typing, receipts, replies, reactions, edits, deletions and
 
   await test.step('with receipts off, neither side sees them', async () => {
     await expect(getStatus(adaPage, 'Of course', 'Seen')).toBeVisible();
-    await adminFirestore.doc(`memberSettings/${ada.id}`).set({ isReadReceiptEnabled: false });
+    await adaSettings.set({ isReadReceiptEnabled: false });
     await expect(getStatus(adaPage, 'Of course', 'Sent')).toBeVisible();
     await attachFiles(meiPage, 'Choose photos', [await createPhotoFile('lake')]);
     await sendMessage(meiPage, 'The lake today');

@@ -1,0 +1,33 @@
+import { createTypingSignal } from '../../../src/screens/chats/ConversationScreen/presence/createTypingSignal';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Reports one state every 100 ms, and returns the signals that were sent. */
+function listSignals(states: boolean[]) {
+  const signals: boolean[] = [];
+  const reportTyping = createTypingSignal((isTyping) => signals.push(isTyping));
+  for (const isTyping of states) {
+    reportTyping(isTyping);
+    jest.advanceTimersByTime(100);
+  }
+  jest.runAllTimers();
+  return signals;
+}
+
+test('100 keystrokes in 10 seconds send three signals, and clearing the text one more', () => {
+  expect(listSignals([...Array<boolean>(100).fill(true), false])).toEqual([
+    true,
+    true,
+    true,
+    false,
+  ]);
+});
+
+test('typing on right after a send needs no further signal', () => {
+  expect(listSignals([true, false, true])).toEqual([true]);
+});
+
+test('a message without typing sends no signal', () => {
+  expect(listSignals([false])).toEqual([]);
+});
