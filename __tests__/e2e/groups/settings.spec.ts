@@ -221,5 +221,12 @@ test('an organization admin creates a hidden group, adds a member, opens it up a
   await page.getByRole('textbox', { name: 'Type the group’s name' }).fill(name);
   await getButton(page, 'Delete for good').click();
   await expect(page.getByText(`${name} was deleted`)).toBeVisible();
-  await expect(getButton(page, 'Discover groups')).toBeVisible();
+
+  // Discover comes first: after the deletion's burst of commits, the emulator can withhold the
+  // consistent snapshot that delivers the account change until the client starts another query.
+  await page.getByRole('searchbox', { name: 'Search groups' }).fill(name);
+  for (const tabName of ['Discover', 'My groups']) {
+    await getTab(page, tabName).click();
+    await expect(page.getByText('No groups found')).toBeVisible();
+  }
 });

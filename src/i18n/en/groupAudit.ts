@@ -28,7 +28,7 @@ export const groupAudit = {
     comment_removed: '{{actor}} removed a comment by {{target}}',
     message_removed: '{{actor}} removed a message by {{target}}',
     profile_cleared: '{{actor}} cleared the profile of {{target}}',
-    report_dismissed: '{{actor}} dismissed a report about {{target}}',
+    report_dismissed: '{{actor}} dismissed a report',
     organization_admin_assigned: '{{actor}} made {{target}} an admin',
     organization_admin_removed: '{{actor}} removed {{target}} as admin',
     organization_admin_removed_self: '{{actor}} stepped down as admin',
