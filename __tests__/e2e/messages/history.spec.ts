@@ -72,7 +72,7 @@ test('a long history opens at the first unread message, pages both ways and foll
 
     await getButton(page, 'Ada Sample Note 70.').click();
     await expect(page.getByTestId('marked-message')).toContainText('Note 70.');
-    await expect(page.getByTestId('marked-message')).toBeInViewport({ ratio: 1 });
+    await expect(getMessage(page, 'Note 70.')).toBeInViewport({ ratio: 1 });
     await scrollToMessage(page, 'Note 1.', -600);
     await scrollToMessage(page, 'Note 130.', 500);
 

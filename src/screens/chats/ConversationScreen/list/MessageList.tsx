@@ -10,6 +10,7 @@ import { MessageRow } from '../rows/MessageRow';
 import { DaySeparator, UnreadSeparator } from '../rows/Separators';
 import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
+import { useMarkedMessageId } from './useMarkedMessageId';
 import type { MessageWindow } from './useMessageWindow';
 import { useScrollPosition } from './useScrollPosition';
 import { useSeenMessageReport } from './useSeenMessageReport';
@@ -64,6 +65,7 @@ export function MessageList({
   const { t } = useTranslation();
   const styles = useStyles();
   const isVisible = useIsScreenVisible();
+  const markedMessageId = useMarkedMessageId(target);
   const listRef = useRef<FlashListRef<ConversationRow>>(null);
   const onViewportChange = useSeenMessageReport(listRef, isVisible, onMessageSeen);
   const scrollProps = useScrollPosition({
@@ -84,7 +86,7 @@ export function MessageList({
         role="region"
         aria-label={t('messages.list.label')}
         data={rows}
-        extraData={target?.messageId ?? null}
+        extraData={markedMessageId}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}

@@ -14,6 +14,7 @@ const OLDEST_CURSOR: Cursor = { createdAt: 0, id: '' };
 /** A request to scroll: to `messageId`, or to the newest message for null. Compared by identity. */
 export interface ScrollTarget {
   messageId: string | null;
+  isMarkTemporary?: boolean;
 }
 
 export interface MessageWindow {
@@ -97,7 +98,10 @@ export function useMessageWindow({
       isReadable && (list.isLoading || anchor === undefined || lastReadCursor === undefined),
     anchorId: anchor?.id,
     target,
-    showMessage: useCallback((id: string) => setTarget({ messageId: id }), []),
+    showMessage: useCallback(
+      (id: string) => setTarget({ messageId: id, isMarkTemporary: true }),
+      [],
+    ),
     showNewest: useCallback(() => setTarget({ messageId: null }), []),
   };
 }

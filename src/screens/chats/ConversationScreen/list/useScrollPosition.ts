@@ -27,6 +27,11 @@ function findRowIndex(
   return index === -1 ? undefined : index;
 }
 
+function getDistanceToEnd(list: MessageListRef): number {
+  const viewportEnd = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
+  return list.getChildContainerDimensions().height - viewportEnd;
+}
+
 async function scrollToRow(list: MessageListRef, key: string, viewOffset: number): Promise<void> {
   const index = findRowIndex(list.props.data, key);
   if (index === undefined) return;
@@ -113,7 +118,10 @@ export function useScrollPosition({
 
     const showRow = (key: string): void => {
       state.isFollowing = false;
-      void scrollToRow(list, key, viewOffset);
+      void scrollToRow(list, key, viewOffset).then(() => {
+        // A list that was already at its end sends no scroll event.
+        state.isFollowing ||= getDistanceToEnd(list) <= endThreshold;
+      });
     };
     if (target && target !== state.handledTarget) {
       if (target.messageId === null) state.isFollowing = true;
