@@ -1,12 +1,15 @@
-import { DomainError } from '@clubroom/domain';
+import { DomainError, type ErrorCode } from '@clubroom/domain';
 import type { PasskeyService } from '../../src/services/PasskeyService';
 
-async function serializeCredential(request: Promise<Credential | null>): Promise<string | null> {
+async function serializeCredential(
+  request: Promise<Credential | null>,
+  failureCode: ErrorCode,
+): Promise<string | null> {
   try {
     return JSON.stringify(await request);
   } catch (error) {
     if (error instanceof DOMException && error.name === 'NotAllowedError') return null;
-    throw new DomainError('passkey_unavailable', String(error));
+    throw new DomainError(failureCode, String(error));
   }
 }
 
@@ -15,11 +18,11 @@ export const browserPasskeys: PasskeyService = {
   createCredential: (optionsJson) => {
     const options = JSON.parse(optionsJson) as PublicKeyCredentialCreationOptionsJSON;
     const publicKey = PublicKeyCredential.parseCreationOptionsFromJSON(options);
-    return serializeCredential(navigator.credentials.create({ publicKey }));
+    return serializeCredential(navigator.credentials.create({ publicKey }), 'passkey_not_created');
   },
   getCredential: (optionsJson) => {
     const options = JSON.parse(optionsJson) as PublicKeyCredentialRequestOptionsJSON;
     const publicKey = PublicKeyCredential.parseRequestOptionsFromJSON(options);
-    return serializeCredential(navigator.credentials.get({ publicKey }));
+    return serializeCredential(navigator.credentials.get({ publicKey }), 'passkey_unavailable');
   },
 };

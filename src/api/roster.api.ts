@@ -3,6 +3,7 @@ import {
   ORGANIZATION_SETTINGS_PATH,
   organizationSettingsSchema,
   ROSTER_IMPORT_PROGRESS_PATH,
+  ROSTER_IMPORT_TIMEOUT_SECONDS,
   rosterImportProgressSchema,
   SECOND_MS,
   type RosterListEntry,
@@ -21,7 +22,9 @@ export const BULK_CALL_OPTIONS = { timeout: BULK_TIMEOUT_SECONDS * SECOND_MS };
 const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).injectEndpoints({
   endpoints: (build) => ({
     listRosterEntries: build.query<RosterListEntry[], undefined>({
-      ...createRequest((services) => callFunction(services, 'listRosterEntries', {})),
+      ...createRequest((services) =>
+        callFunction(services, 'listRosterEntries', {}, BULK_CALL_OPTIONS),
+      ),
       providesTags: ['Roster'],
     }),
   }),
@@ -91,7 +94,9 @@ export const rosterApi = rosterListApi.injectEndpoints({
       createCallableMutation('previewRosterImport', BULK_CALL_OPTIONS),
     ),
     importRoster: build.mutation({
-      ...createCallableMutation('importRoster', BULK_CALL_OPTIONS),
+      ...createCallableMutation('importRoster', {
+        timeout: ROSTER_IMPORT_TIMEOUT_SECONDS * SECOND_MS,
+      }),
       invalidatesTags: ['Roster'],
     }),
     exportRoster: build.mutation(createCallableMutation('exportRoster', BULK_CALL_OPTIONS)),

@@ -69,7 +69,13 @@ test('a report copies the content once and notifies every admin but its author',
   await admin.call('resolveReport', { ...DISMISSAL, reportId });
   expect(await readReportIds(documentPath)).toEqual([]);
   expect(await readData(documentPath)).toMatchObject({ text: message.text });
-  expect(await readAuditActions(admin.id)).toEqual(['report_dismissed']);
+  const auditEntries = await adminFirestore
+    .collection('auditEntries')
+    .where('actorId', '==', admin.id)
+    .get();
+  expect(auditEntries.docs.map((entry) => entry.data())).toMatchObject([
+    { action: 'report_dismissed', targetId: null },
+  ]);
 });
 
 test('only readable content of another member can be reported', async () => {
@@ -126,5 +132,20 @@ test('removing a reported profile clears its bio and photo', async () => {
 
   await admin.call('resolveReport', { ...DISMISSAL, reportId, shouldRemoveContent: true });
   expect(await readData(documentPath)).toMatchObject({ bio: '', photoUrl: null, status: 'active' });
+  expect(await listObjectKeys(`avatars/${author.id}/`)).toEqual([]);
+});
+
+test('a reported profile photo outlives its replacement until the report is resolved', async () => {
+  const [admin, author] = await Promise.all([createAdmin(), createCaller()]);
+  const documentPath = `members/${author.id}`;
+  await adminFirestore
+    .doc(documentPath)
+    .update({ photoUrl: await storeSampleAvatar(author.id, 1) });
+  await admin.call('reportContent', { ...FORM, documentPath });
+  await author.call('saveProfile', { displayName: 'Ada', photoUrl: null, bio: '', joinYear: null });
+  expect(await listObjectKeys(`avatars/${author.id}/`)).toHaveLength(1);
+
+  const [reportId = ''] = await readReportIds(documentPath);
+  await admin.call('resolveReport', { ...DISMISSAL, reportId });
   expect(await listObjectKeys(`avatars/${author.id}/`)).toEqual([]);
 });

@@ -1,5 +1,12 @@
 import { doc, getDoc, setDoc } from 'firebase/firestore';
-import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
+import { setMemberBadge } from '../../../functions/src/admin/setMemberBadge';
+import { suspendMembers } from '../../../functions/src/admin/suspendMembers';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMember,
+  functionsContext,
+} from '../../support/admin';
 import { readPushes } from '../../support/devServer';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { expectErrorCode } from '../../support/expectErrorCode';
@@ -62,8 +69,12 @@ describe('the last organization admin', () => {
     const first = await createSoleAdmin();
     const second = await createAdmin();
     await Promise.allSettled([
-      first.call('setMemberBadge', { memberId: second.id, badge: 'admin', isAssigned: false }),
-      second.call('suspendMembers', { memberIds: [first.id] }),
+      setMemberBadge(functionsContext, {
+        input: { memberId: second.id, badge: 'admin', isAssigned: false },
+        caller: first,
+        ipAddress: '',
+      }),
+      suspendMembers(functionsContext, second.id, [first.id]),
     ]);
     const accounts = await Promise.all([first, second].map(({ id }) => readData(`accounts/${id}`)));
     expect(

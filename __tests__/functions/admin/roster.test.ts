@@ -1,6 +1,7 @@
 import { ORGANIZATION_SETTINGS_PATH, ROSTER_IMPORT_PROGRESS_PATH } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import { writeImportChunk } from '../../../functions/src/roster/writeImportChunk';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { readMails } from '../../support/devServer';
@@ -150,12 +151,30 @@ describe('import', () => {
     );
   });
 
-  test('is refused while another runs, unless that one has stopped reporting', async () => {
+  test('updates the entry of a member who signed up after the import was planned', async () => {
+    const { id, email } = await createTestMember();
+    const row = buildRosterFields({ email, name: 'Ada Sample' });
+    const counts = await adminFirestore.runTransaction((transaction) =>
+      writeImportChunk(adminFirestore, transaction, [{ row }]),
+    );
+    expect(counts).toEqual({ addedCount: 0, changedCount: 1 });
+    const { docs } = await adminFirestore
+      .collection('rosterEntries')
+      .where('email', '==', email)
+      .get();
+    expect(docs.map((entry) => entry.data())).toMatchObject([{ memberId: id, name: row.name }]);
+  });
+
+  test('blocks another import and a manual save, until it stops reporting progress', async () => {
     const admin = await createAdmin();
     const file = createFile(createEmail());
     const lockReference = adminFirestore.doc(ROSTER_IMPORT_PROGRESS_PATH);
     await lockReference.set({ completedCount: 0, totalCount: 1, updatedAt: new Date() });
     await expectErrorCode(admin.call('importRoster', file), 'roster_import_running');
+    await expectErrorCode(
+      admin.call('saveRosterEntry', { ...buildRosterFields(), entryId: null }),
+      'roster_import_running',
+    );
     await lockReference.update({ updatedAt: new Date(0) });
     expect(await admin.call('importRoster', file)).toMatchObject({ addedCount: 1 });
   });

@@ -1,10 +1,10 @@
 import { signInWithCustomToken } from 'firebase/auth';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { createTestClient, type TestClient } from '../../support/client';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { createAuthenticator, type Ceremony } from './createAuthenticator';
 
 const { passkeyOrigin } = functionsContext.getConfig();
-const REJECTION = { details: { code: 'passkey_rejected' } };
 
 function buildCeremony(optionsJson: string, overrides: Partial<Ceremony> = {}): Ceremony {
   const { challenge } = JSON.parse(optionsJson);
@@ -48,7 +48,7 @@ test('a passkey signs its member in, from the web origin or the Android app, onc
     const { token } = await visitor.call('verifyPasskeySignIn', answer);
     const { auth } = await createTestClient();
     expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
-    await expect(visitor.call('verifyPasskeySignIn', answer)).rejects.toMatchObject(REJECTION);
+    await expectErrorCode(visitor.call('verifyPasskeySignIn', answer), 'passkey_rejected');
   }
 });
 
@@ -61,15 +61,16 @@ test('a wrong origin, relying party or challenge, no user verification and expir
     { isUserVerified: false },
   ];
   for (const overrides of faults) {
-    await expect(
+    await expectErrorCode(
       visitor.call('verifyPasskeySignIn', await answerChallenge(overrides)),
-    ).rejects.toMatchObject(REJECTION);
+      'passkey_rejected',
+    );
   }
   const answer = await answerChallenge();
   await adminFirestore
     .doc(`passkeyChallenges/${answer.challengeId}`)
     .update({ expiresAt: new Date(0) });
-  await expect(visitor.call('verifyPasskeySignIn', answer)).rejects.toMatchObject(REJECTION);
+  await expectErrorCode(visitor.call('verifyPasskeySignIn', answer), 'passkey_rejected');
 });
 
 test('a registration challenge belongs to the member who asked for it', async () => {
@@ -79,9 +80,10 @@ test('a registration challenge belongs to the member who asked for it', async ()
   ];
   const { challengeId, optionsJson } = await owner.call('startPasskeyRegistration', {});
   const responseJson = createAuthenticator().createCredential(buildCeremony(optionsJson));
-  await expect(
+  await expectErrorCode(
     other.call('verifyPasskeyRegistration', { challengeId, responseJson, platform: 'ios' }),
-  ).rejects.toMatchObject(REJECTION);
+    'passkey_rejected',
+  );
 });
 
 test('only its member lists and removes a passkey, which then stops working', async () => {
@@ -97,7 +99,8 @@ test('only its member lists and removes a passkey, which then stops working', as
   await other.call('removePasskey', { passkeyId });
   expect(await client.call('listPasskeys', {})).toHaveLength(1);
   await client.call('removePasskey', { passkeyId });
-  await expect(visitor.call('verifyPasskeySignIn', await answerChallenge())).rejects.toMatchObject(
-    REJECTION,
+  await expectErrorCode(
+    visitor.call('verifyPasskeySignIn', await answerChallenge()),
+    'passkey_rejected',
   );
 });

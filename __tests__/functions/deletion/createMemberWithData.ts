@@ -36,7 +36,13 @@ export async function createMemberWithData() {
   const text = randomUUID();
   const channelId = getDirectChannelId(memberId, peer.id);
   const attachments = await storeSampleAttachments(memberId, ['lake']);
-  const post = buildPost({ authorId: memberId, groupId: group.id, text, attachments });
+  const post = buildPost({
+    authorId: memberId,
+    groupId: group.id,
+    text,
+    attachments,
+    isPublicPreviewEnabled: true,
+  });
   const peerMessage = buildMessage({ channelId, senderId: peer.id, createdAt: Date.now() - 1 });
   const message = buildMessage({ channelId, senderId: memberId, text });
   await storeFeedContent([post, buildComment({ authorId: memberId, postId: post.id, text })]);

@@ -68,7 +68,11 @@ test('leaves no personal data in any collection or the object store, and no acce
     'Your Clubroom data has been deleted',
   );
 
-  expect(await readData(`posts/${post.id}`)).toMatchObject({ text, deletedAt: null });
+  expect(await readData(`posts/${post.id}`)).toMatchObject({
+    text,
+    deletedAt: null,
+    isPublicPreviewEnabled: false,
+  });
   expect(await listObjectKeys(`uploads/${member.id}/`)).not.toEqual([]);
   expect((await readData(`accounts/${peer.id}`))?.adminGroupIds).toContain(group.id);
   expect(await readData(`groups/${hiddenGroup.id}`)).toBeUndefined();
@@ -108,7 +112,7 @@ test('resumes after a failure at each step, and deletes the content on request',
     );
   }
   await setMailFailure(member.email, true);
-  await expect(runDeletion()).rejects.toThrow();
+  await expect(runDeletion()).rejects.toThrow('confirmation_undelivered');
   await expectErrorCode(admin.call('reinstateMember', { memberId: member.id }), 'deletion_started');
   await setMailFailure(member.email, false);
   await runDeletion();

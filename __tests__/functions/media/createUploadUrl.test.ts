@@ -2,6 +2,7 @@ import { HOUR_MS, MAX_FILE_SIZE_BYTES, MAX_UPLOAD_URLS_PER_HOUR } from '@clubroo
 import { toTimestamp } from '../../../functions/src/core/documents';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { createTestClient } from '../../support/client';
+import { expectErrorCode } from '../../support/expectErrorCode';
 
 const UPLOAD = {
   namespace: 'uploads',
@@ -9,10 +10,6 @@ const UPLOAD = {
   sizeBytes: MAX_FILE_SIZE_BYTES,
 } as const;
 const AVATAR = { namespace: 'avatars', mime: 'image/jpeg', sizeBytes: 1000 } as const;
-
-function expectErrorCode(request: Promise<unknown>, code: string) {
-  return expect(request).rejects.toMatchObject({ details: { code } });
-}
 
 it('returns a new key under the caller’s prefix at each call', async () => {
   const member = await createTestMember();

@@ -8,12 +8,10 @@ jest.mock('react-native-passkeys', () => ({
 }));
 
 test('passes the options and serializes the response without its methods', async () => {
-  jest
-    .mocked(create)
-    .mockResolvedValue({
-      id: 'a',
-      response: { getPublicKey: () => 'key', clientDataJSON: 'b' },
-    } as never);
+  jest.mocked(create).mockResolvedValue({
+    id: 'a',
+    response: { getPublicKey: () => 'key', clientDataJSON: 'b' },
+  } as never);
   expect(await createPasskeyService().createCredential('{"challenge":"c"}')).toBe(
     '{"id":"a","response":{"clientDataJSON":"b"}}',
   );
@@ -33,9 +31,10 @@ test.each([
   expect(await createPasskeyService().getCredential('{}')).toBeNull();
 });
 
-test('reports any other failure as passkey_unavailable', async () => {
+test('reports any other failure with the code of its operation', async () => {
   jest.mocked(get).mockRejectedValue(new Error('NoCredentials'));
-  await expect(createPasskeyService().getCredential('{}')).rejects.toMatchObject({
-    code: 'passkey_unavailable',
-  });
+  jest.mocked(create).mockRejectedValue(new Error('InvalidStateError'));
+  const { getCredential, createCredential } = createPasskeyService();
+  await expect(getCredential('{}')).rejects.toThrow('passkey_unavailable');
+  await expect(createCredential('{}')).rejects.toThrow('passkey_not_created');
 });

@@ -7,6 +7,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { formatRosterCsv } from '../../../functions/src/roster/formatRosterCsv';
 import { parseRosterCsv } from '../../../functions/src/roster/parseRosterCsv';
+import { SAMPLE_ROW_COUNT } from '../../../functions/src/roster/readCsvRows';
 import { buildRosterEntry, buildRosterFields } from '../../builders/rosterEntry';
 
 const ADA = {
@@ -41,6 +42,7 @@ describe('file forms', () => {
       `Members, by name\n\n;;;\n${FILE.replaceAll(',', ';').replaceAll('\n', '\n;;;\n')}`,
     ],
     ['an address in a title row', `E-mail,office@example.org\n${FILE}`],
+    ['a header that was sorted below the rows', `Members\n${ROWS}${HEADER}`],
     ['a repeated header', `${FILE}${HEADER}\n`],
     ['upper-case addresses', FILE.replace('ada@example', ' Ada@Example')],
     ['mailto links', FILE.replace('ada@', 'mailto:ada@')],
@@ -166,6 +168,11 @@ describe('rejected files', () => {
       createList(MAX_ROSTER_ROW_COUNT + 1),
       [MAX_ROSTER_ROW_COUNT + 1, 'too_many_rows'],
     ],
+    [
+      'exceeds the row limit through repeated headers',
+      `${'Email\n'.repeat(1000)}${createList(MAX_ROSTER_ROW_COUNT)}`,
+      [MAX_ROSTER_ROW_COUNT + SAMPLE_ROW_COUNT + 1, 'too_many_rows'],
+    ],
   ])('a file that %s gives one error and no entries', (_cause, text, expectedError) => {
     expect(parseRosterCsv(text).entries).toEqual([]);
     expect(getErrors(text)).toEqual([expectedError]);
@@ -177,8 +184,16 @@ describe('rejected files', () => {
     ).toHaveLength(MAX_ROSTER_ROW_COUNT);
   });
 
-  test.each(['latin1', 'utf16le'] as const)('%s bytes are not decoded', (encoding) => {
-    expect(() => decodeRosterFile(Buffer.from(FILE, encoding))).toThrow('roster_file_not_utf8');
+  test.each([
+    ['Windows-1252', Buffer.from(FILE, 'latin1')],
+    ['UTF-16LE', Buffer.from(`\uFEFF${HEADER}`, 'utf16le')],
+    ['UTF-16BE', Buffer.from(`\uFEFF${HEADER}`, 'utf16le').swap16()],
+    ['UTF-16 without a byte-order mark', Buffer.from(HEADER, 'utf16le')],
+  ])('%s is not decoded', (_encoding, bytes) => {
+    expect(() => decodeRosterFile(bytes)).toThrow('roster_file_not_utf8');
+  });
+
+  test('UTF-8 is decoded without its byte-order mark', () => {
     expect(decodeRosterFile(Buffer.from(`\uFEFF${FILE}`))).toBe(FILE);
   });
 

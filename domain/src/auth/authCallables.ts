@@ -14,6 +14,7 @@ export const AUTH_ERROR_CODES = [
   'mail_unavailable',
   'passkey_rejected',
   'passkey_unavailable',
+  'passkey_not_created',
   'too_many_passkeys',
 ] as const;
 

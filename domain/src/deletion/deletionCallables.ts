@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
 
-export const DELETION_ERROR_CODES = ['deletion_started'] as const;
+export const DELETION_ERROR_CODES = ['deletion_started', 'confirmation_undelivered'] as const;
 
 export const deletionCallables = {
   requestDeletion: {

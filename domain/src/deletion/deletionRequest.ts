@@ -22,3 +22,8 @@ export function getDeletionDueAt(request: DeletionRequest): number {
 export function countRemainingDeletionDays(request: DeletionRequest, nowMs: number): number {
   return Math.max(0, Math.round((getDeletionDueAt(request) - nowMs) / DAY_MS));
 }
+
+/** Returns the URL of the public request page, which firebase.json routes to `serveDeletionPage`. */
+export function getDeletionPageUrl(linkBaseUrl: string): string {
+  return `${linkBaseUrl}/delete-account`;
+}

@@ -1,4 +1,4 @@
-import { BULK_TIMEOUT_SECONDS } from '@clubroom/domain';
+import { BULK_TIMEOUT_SECONDS, ROSTER_IMPORT_TIMEOUT_SECONDS } from '@clubroom/domain';
 import { createCallable } from '../core/createCallable';
 import type { FunctionExports } from '../core/FunctionExports';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -15,14 +15,19 @@ import { setMemberBadge } from './setMemberBadge';
 import { setSignUpPolicy } from './setSignUpPolicy';
 import { suspendMembers } from './suspendMembers';
 
-const BULK_OPTIONS = { timeoutSeconds: BULK_TIMEOUT_SECONDS, memory: '1GiB' } as const;
+/** One call per instance, because concurrent reads of a full roster would exhaust its memory. */
+const BULK_OPTIONS = {
+  timeoutSeconds: BULK_TIMEOUT_SECONDS,
+  memory: '1GiB',
+  concurrency: 1,
+} as const;
 
 export function createAdminFunctions(context: FunctionsContext): FunctionExports {
   return {
     listRosterEntries: createCallable(
       context,
       'listRosterEntries',
-      async ({ firestore }) => (await readRoster(firestore)).entries,
+      ({ firestore }) => readRoster(firestore),
       BULK_OPTIONS,
     ),
     saveRosterEntry: createCallable(context, 'saveRosterEntry', saveRosterEntry),
@@ -38,7 +43,10 @@ export function createAdminFunctions(context: FunctionsContext): FunctionExports
       previewRosterImport,
       BULK_OPTIONS,
     ),
-    importRoster: createCallable(context, 'importRoster', importRoster, BULK_OPTIONS),
+    importRoster: createCallable(context, 'importRoster', importRoster, {
+      ...BULK_OPTIONS,
+      timeoutSeconds: ROSTER_IMPORT_TIMEOUT_SECONDS,
+    }),
     exportRoster: createCallable(context, 'exportRoster', exportRoster, BULK_OPTIONS),
     setSignUpPolicy: createCallable(context, 'setSignUpPolicy', setSignUpPolicy),
     setMemberBadge: createCallable(context, 'setMemberBadge', setMemberBadge),

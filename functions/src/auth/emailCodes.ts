@@ -12,11 +12,11 @@ import {
 } from '@clubroom/domain';
 import { delay } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { logMailFailure } from '../core/logMailFailure';
 import { createCodeMail, EMAIL_CODE_PURPOSES, type EmailCodePurpose } from './createCodeMail';
 import { hashToDocumentId } from './hashToDocumentId';
 
@@ -84,7 +84,7 @@ export async function sendEmailCode(
     delay(MIN_DELIVERY_DURATION_MS),
   ]);
   if (delivery.status === 'rejected') {
-    logError(`Cannot send a ${purpose} code`, delivery.reason);
+    logMailFailure(`a ${purpose} code`, email, delivery.reason);
     throw new DomainError('mail_unavailable');
   }
 }

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { accountSchema, DomainError, memberSchema, type RosterEntry } from '@clubroom/domain';
+import { DomainError, memberSchema, type RosterEntry } from '@clubroom/domain';
 import { union } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { writeMember } from '../members/writeMember';
+import { assertRosterNotFull } from '../roster/rosterQueries';
+import { findAccounts } from './findAccounts';
 import { readSignInEligibility } from './readSignInEligibility';
 
 function createAccount(
@@ -55,13 +57,13 @@ async function promoteFirstAdmin(
 export function ensureAccount(context: FunctionsContext, email: string): Promise<string> {
   const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
-    const [{ isEligible, isFirstAdmin, rosterEntry }, accounts] = await Promise.all([
+    const [{ isEligible, isFirstAdmin, rosterEntry }, [account]] = await Promise.all([
       readSignInEligibility(context, transaction, email),
-      transaction.get(firestore.collection('accounts').where('email', '==', email).limit(1)),
+      findAccounts(firestore, transaction, [email]),
     ]);
     if (!isEligible) throw new DomainError('code_expired');
-    const account = parseDocument(accounts.docs[0], accountSchema);
-    if (account === null) {
+    if (!account) {
+      if (rosterEntry === null && !isFirstAdmin) await assertRosterNotFull(firestore);
       return createAccount(
         firestore,
         transaction,

@@ -14,6 +14,7 @@ import {
   HttpsError,
   onCall,
   type CallableFunction,
+  type CallableOptions,
   type FunctionsErrorCode,
   type Request,
 } from 'firebase-functions/https';
@@ -82,7 +83,7 @@ export function createCallable<TName extends CallableName>(
   context: FunctionsContext,
   name: TName,
   handler: CallableHandler<TName>,
-  options: { timeoutSeconds?: number; memory?: '512MiB' | '1GiB' } = {},
+  options: Pick<CallableOptions, 'timeoutSeconds' | 'memory' | 'concurrency'> = {},
 ): CallableFunction<unknown, Promise<unknown>> {
   const { access, input: inputSchema } = callableContracts[name];
   return onCall<unknown, Promise<unknown>>(options, async (request) => {

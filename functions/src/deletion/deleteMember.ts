@@ -7,11 +7,11 @@ import {
   type DeletionRequest,
 } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { logMailFailure } from '../core/logMailFailure';
 import { DELETION_STEPS, type DeletionSubject } from './deletionSteps';
 import { sendDeletionConfirmation } from './sendDeletionConfirmation';
 
@@ -55,10 +55,9 @@ export async function deleteMember(
   try {
     await sendDeletionConfirmation(context, subject);
   } catch (error) {
+    logMailFailure(`the deletion confirmation of member ${memberId}`, subject.email, error);
     // A closed mailbox must not keep its address stored past the due date.
-    if (!isDeletionDue(subject, Date.now())) throw error;
-    const cause = String(error).replaceAll(subject.email, '[redacted]');
-    logError(`Deletion confirmation for member ${memberId} was not delivered: ${cause}`);
+    if (!isDeletionDue(subject, Date.now())) throw new DomainError('confirmation_undelivered');
   }
 
   await firestore.runTransaction(async (transaction) => {

@@ -60,7 +60,7 @@ export function createCodePage(form: DeletionForm, errorCode: ErrorCode | null):
       <label for="code">Code</label>
       <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" required />
       ${renderError(errorCode)}
-      <label>
+      <label class="checkbox">
         <input
           name="shouldDeleteContent"
           type="checkbox"
@@ -74,7 +74,11 @@ export function createCodePage(form: DeletionForm, errorCode: ErrorCode | null):
   return { title, body };
 }
 
-export function createConfirmationPage(form: DeletionForm, dueAt: number): Page {
+export function createConfirmationPage(
+  form: DeletionForm,
+  dueAt: number,
+  canUseApp: boolean,
+): Page {
   const title = 'Deletion requested';
   const contentText = form.shouldDeleteContent
     ? 'Your posts, comments and messages will be deleted too.'
@@ -85,8 +89,8 @@ export function createConfirmationPage(form: DeletionForm, dueAt: number): Page 
       ${contentText}
     </p>
     <p class="secondary">
-      We’ll e-mail ${form.email} when it’s done. Until then, you can cancel in the app under
-      Profile.
+      We’ll e-mail ${form.email} when it’s done.
+      ${canUseApp && 'Until then, you can cancel in the app under Profile.'}
     </p>`;
   return { title, body };
 }

@@ -5,6 +5,7 @@ import {
   type DeletionRequest,
   type ObjectNamespace,
 } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { deleteEmailCodes } from '../auth/emailCodes';
 import { createRemovalFields } from '../content/createRemovalFields';
 import { deleteMatches, drainQuery } from '../core/deleteMatches';
@@ -92,6 +93,18 @@ const deleteContent: DeletionStep = async (context, { id, shouldDeleteContent })
   await deleteStoredObjects(context, 'uploads', id);
 };
 
+/** Only an author can turn a preview off. News belongs to the organization and keeps its own. */
+const disablePublicPreviews: DeletionStep = ({ firestore }, { id }) =>
+  drainQuery(
+    firestore
+      .collection('posts')
+      .where('authorId', '==', id)
+      .where('isNews', '==', false)
+      .where('isPublicPreviewEnabled', '==', true),
+    (batch, { ref }) =>
+      batch.update(ref, { isPublicPreviewEnabled: false, updatedAt: FieldValue.serverTimestamp() }),
+  );
+
 const deleteMemberships: DeletionStep = (context, { id }) => leaveAllGroups(context, id);
 
 const deleteProfilePhotos: DeletionStep = (context, { id }) =>
@@ -112,6 +125,7 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteMemberships,
   deleteReportCopies,
   deleteContent,
+  disablePublicPreviews,
   deleteProfilePhotos,
   deleteCredentials,
 ];

@@ -35,7 +35,11 @@ async function runFormStep(
   await consumeEmailCode(context, { email, purpose: 'deletion', code });
   if (account === undefined) throw new DomainError('not_found');
   const request = await requestDeletion(context, account.id, form.shouldDeleteContent);
-  return createConfirmationPage(form, getDeletionDueAt(request));
+  return createConfirmationPage(
+    form,
+    getDeletionDueAt(request),
+    account.get('status') === 'active',
+  );
 }
 
 /** Handles a step of the public page. It accepts suspended members, who cannot use the app. */

@@ -1,10 +1,29 @@
 import { getReportedContentType, type Report } from '@clubroom/domain';
+import { uniq } from 'es-toolkit';
 import { readMembers } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { createRemovalFields } from '../content/createRemovalFields';
+import { readContent } from '../content/readContent';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
 import { writeMember } from '../members/writeMember';
+
+async function clearProfile(
+  context: FunctionsContext,
+  actorId: string,
+  memberId: string,
+): Promise<void> {
+  const { firestore } = context;
+  const photoUrl = await firestore.runTransaction(async (transaction) => {
+    const [member] = await readMembers(firestore, transaction, [memberId]);
+    if (!member) return null;
+    writeMember(firestore, transaction, { ...member, bio: '', photoUrl: null });
+    const action = 'profile_cleared';
+    writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId: memberId });
+    return member.photoUrl;
+  });
+  if (photoUrl !== null) await deleteOwnedObjects(context, 'avatars', memberId, [photoUrl]);
+}
 
 /**
  * Soft-deletes the content of `report`, or clears a profile's bio and photo. The report is the
@@ -15,25 +34,18 @@ export async function removeReportedContent(
   actorId: string,
   { documentPath, authorId }: Report,
 ): Promise<void> {
-  const { firestore } = context;
   const contentType = getReportedContentType(documentPath);
-  const auditFields = { groupId: null, actorId, targetId: authorId };
+  if (contentType === 'profile') return clearProfile(context, actorId, authorId);
 
-  if (contentType !== 'profile') {
-    return firestore.runTransaction(async (transaction) => {
-      const snapshot = await transaction.get(firestore.doc(documentPath));
-      if (snapshot.get('deletedAt') !== null) return;
-      transaction.update(snapshot.ref, createRemovalFields());
-      writeAuditEntry(context, transaction, { ...auditFields, action: `${contentType}_removed` });
-    });
-  }
-
-  const photoUrl = await firestore.runTransaction(async (transaction) => {
-    const [member] = await readMembers(firestore, transaction, [authorId]);
-    if (!member) return null;
-    writeMember(firestore, transaction, { ...member, bio: '', photoUrl: null });
-    writeAuditEntry(context, transaction, { ...auditFields, action: 'profile_cleared' });
-    return member.photoUrl;
+  const { firestore } = context;
+  const contentGroupId = (await readContent(context, documentPath))?.groupId ?? null;
+  await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(firestore.doc(documentPath));
+    if (snapshot.get('deletedAt') !== null) return;
+    transaction.update(snapshot.ref, createRemovalFields());
+    const entry = { actorId, action: `${contentType}_removed`, targetId: authorId } as const;
+    for (const groupId of uniq([null, contentGroupId])) {
+      writeAuditEntry(context, transaction, { ...entry, groupId });
+    }
   });
-  if (photoUrl !== null) await deleteOwnedObjects(context, 'avatars', authorId, [photoUrl]);
 }

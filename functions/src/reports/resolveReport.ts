@@ -31,7 +31,8 @@ export async function resolveReport(
       groupId: null,
       actorId: caller.id,
       action: 'report_dismissed',
-      targetId: report.authorId,
+      // The author may be an admin, who reads this log and must not learn of the report.
+      targetId: null,
     });
   }
   await deleteReports(context, batch, resolvedReports);

@@ -81,9 +81,16 @@ export function detectRosterLayout(rows: CsvRow[]): LayoutResult {
   const columnIndexes = matchHeadings(header.cells);
   if (columnIndexes.email < 0) columnIndexes.email = findEmailColumn(emailRows);
   if (columnIndexes.email < 0) return 'missing_email_column';
+  // Sorting a sheet can move its header among the data. A single address above it is a title.
+  const [firstRowAbove, secondRowAbove] = sampleRows.filter(
+    (row) => !isAfterHeader(row) && isEmailCell(row.cells[columnIndexes.email] ?? ''),
+  );
+  const { rowNumber: firstRowNumber } = (secondRowAbove && firstRowAbove) ?? header;
   return {
     columnIndexes,
     columnCount: header.cells.length,
-    dataRows: rows.filter((row) => isAfterHeader(row) && !isEqual(row.cells, header.cells)),
+    dataRows: rows.filter(
+      ({ rowNumber, cells }) => rowNumber >= firstRowNumber && !isEqual(cells, header.cells),
+    ),
   };
 }

@@ -9,7 +9,7 @@ export async function exportRoster(
   context: FunctionsContext,
   { caller }: CallableInvocation<'exportRoster'>,
 ): Promise<{ text: string }> {
-  const { entries } = await readRoster(context.firestore);
+  const entries = await readRoster(context.firestore);
   const batch = context.firestore.batch();
   const action = 'roster_exported';
   writeAuditEntry(context, batch, { groupId: null, actorId: caller.id, action, targetId: null });

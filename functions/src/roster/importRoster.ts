@@ -1,42 +1,30 @@
-import { randomUUID } from 'node:crypto';
 import {
   DomainError,
-  getChangedRosterFields,
   isRosterFileError,
   MAX_BULK_MEMBER_COUNT,
-  rosterEntrySchema,
   type CallableOutput,
   type RosterFields,
 } from '@clubroom/domain';
-import { chunk, pick } from 'es-toolkit';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { chunk, partition } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/createCallable';
-import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { runWithImportLock } from './importLock';
 import { parseRosterCsv } from './parseRosterCsv';
-import { planRosterImport, type RosterChange } from './planRosterImport';
+import { planRosterImport } from './planRosterImport';
 import { assertRosterCapacity, readRoster } from './rosterQueries';
-import { runWithImportLock } from './runWithImportLock';
-import { writeRosterEntries, type RosterEntryWrite } from './writeRosterEntries';
+import { writeImportChunk, type PlannedRow } from './writeImportChunk';
 
-/** Applies `changes` to the current entries, omitting any that was removed or locked since. */
-async function rebaseChanges(
-  firestore: Firestore,
-  transaction: Transaction,
-  changes: RosterChange[],
-): Promise<RosterEntryWrite[]> {
-  const references = changes.map(({ before }) => firestore.doc(`rosterEntries/${before.id}`));
-  const snapshots = await transaction.getAll(...references);
-  return changes.flatMap(({ before, after }, index) => {
-    const entry = parseDocument(snapshots[index], rosterEntrySchema);
-    if (!entry || (entry.memberId !== null && entry.email !== after.email)) return [];
-    return [{ ...entry, ...pick(after, getChangedRosterFields(before, after)) }];
-  });
-}
-
-function createEntry(fields: RosterFields): RosterEntryWrite {
-  return { ...fields, id: randomUUID(), memberId: null };
+/** Returns the rows that need a write. Address changes come first: each releases an address. */
+async function planWrites(firestore: Firestore, rows: RosterFields[]): Promise<PlannedRow[]> {
+  const entries = await readRoster(firestore);
+  const { additions, changes } = planRosterImport(rows, entries);
+  assertRosterCapacity(entries.length, additions.length);
+  return [
+    ...partition(changes, ({ before, after }) => before.email !== after.email).flat(),
+    ...additions.map((row) => ({ row })),
+  ];
 }
 
 /** Writes the accepted rows of a file. After a failure, the same file writes only the remainder. */
@@ -52,21 +40,13 @@ export async function importRoster(
   }
 
   return runWithImportLock(firestore, async (reportProgress) => {
-    const { entries, suspendedIdByEmail } = await readRoster(firestore);
-    const { additions, changes } = planRosterImport(rows, entries);
-    assertRosterCapacity(entries.length, additions.length);
-
-    let writtenCount = 0;
-    const commitChunk = async (
-      readChunk: (transaction: Transaction) => RosterEntryWrite[] | Promise<RosterEntryWrite[]>,
-    ): Promise<void> => {
-      writtenCount += await firestore.runTransaction(async (transaction) => {
-        const linkedEntries = (await readChunk(transaction)).map((entry) => ({
-          ...entry,
-          memberId: entry.memberId ?? suspendedIdByEmail.get(entry.email) ?? null,
-        }));
-        await writeRosterEntries(firestore, transaction, linkedEntries);
-        if (writtenCount === 0) {
+    const plannedRows = await planWrites(firestore, rows);
+    const totals = { addedCount: 0, changedCount: 0 };
+    let completedCount = 0;
+    for (const rowChunk of chunk(plannedRows, MAX_BULK_MEMBER_COUNT)) {
+      const { addedCount, changedCount } = await firestore.runTransaction(async (transaction) => {
+        const counts = await writeImportChunk(firestore, transaction, rowChunk);
+        if (completedCount === 0) {
           writeAuditEntry(context, transaction, {
             groupId: null,
             actorId: caller.id,
@@ -74,19 +54,13 @@ export async function importRoster(
             targetId: null,
           });
         }
-        return linkedEntries.length;
+        return counts;
       });
-      await reportProgress(writtenCount, changes.length + additions.length);
-    };
-
-    // Changes come first, because an addition may take an address that a change releases.
-    for (const changeChunk of chunk(changes, MAX_BULK_MEMBER_COUNT)) {
-      await commitChunk((transaction) => rebaseChanges(firestore, transaction, changeChunk));
+      totals.addedCount += addedCount;
+      totals.changedCount += changedCount;
+      completedCount += rowChunk.length;
+      await reportProgress(completedCount, plannedRows.length);
     }
-    const changedCount = writtenCount;
-    for (const additionChunk of chunk(additions, MAX_BULK_MEMBER_COUNT)) {
-      await commitChunk(() => additionChunk.map(createEntry));
-    }
-    return { addedCount: additions.length, changedCount };
+    return totals;
   });
 }

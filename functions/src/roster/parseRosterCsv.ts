@@ -22,6 +22,9 @@ interface ParsedRows {
   errors: RosterError[];
 }
 
+/** Includes title and header rows. */
+const MAX_TABLE_ROW_COUNT = MAX_ROSTER_ROW_COUNT + SAMPLE_ROW_COUNT;
+
 function rejectFile(code: RosterError['code'], rowNumber = 1): ParsedRows {
   return {
     rows: [],
@@ -32,12 +35,12 @@ function rejectFile(code: RosterError['code'], rowNumber = 1): ParsedRows {
 /** As `parseRosterCsv`, with the `rowNumber` of each entry. */
 export function parseRosterRows(text: string, options: ParseOptions): ParsedRows {
   if (isRosterTextTooLarge(text)) return rejectFile('file_too_large');
-  const table = readCsvRows(text, MAX_ROSTER_ROW_COUNT + SAMPLE_ROW_COUNT + 1);
+  const table = readCsvRows(text, MAX_TABLE_ROW_COUNT + 1);
   if (table.malformedRowNumber) return rejectFile('malformed_quotes', table.malformedRowNumber);
   const layout = detectRosterLayout(table.rows);
   if (typeof layout === 'string') return rejectFile(layout);
   const { dataRows, columnIndexes } = layout;
-  const firstExcessRow = dataRows[MAX_ROSTER_ROW_COUNT];
+  const firstExcessRow = dataRows[MAX_ROSTER_ROW_COUNT] ?? table.rows[MAX_TABLE_ROW_COUNT];
   if (firstExcessRow) return rejectFile('too_many_rows', firstExcessRow.rowNumber);
 
   const dateCells = dataRows.map(({ cells }) => cells[columnIndexes.memberSince] ?? '');

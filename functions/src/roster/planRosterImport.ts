@@ -1,15 +1,11 @@
-import { getChangedRosterFields, type RosterFields, type RosterListEntry } from '@clubroom/domain';
+import { getChangedRosterFields, type RosterFields } from '@clubroom/domain';
+import type { RosterEntryData } from './writeRosterEntries';
 
 type RejectionCode = 'email_locked' | 'email_in_use';
 
-export interface RosterChange {
-  before: RosterListEntry;
-  after: RosterFields;
-}
-
 interface RosterImportPlan<TRow> {
   additions: TRow[];
-  changes: (RosterChange & { row: TRow })[];
+  changes: { row: TRow; before: RosterEntryData; after: RosterFields }[];
   rejections: { row: TRow; code: RejectionCode }[];
   unchangedCount: number;
 }
@@ -33,15 +29,15 @@ function mergeFields(entry: RosterFields, row: RosterFields): RosterFields {
  * the result independent of the row order, and a second import of the same file a no-op.
  */
 function findRejectedEmailChanges(
-  newEmailByEntry: Map<RosterListEntry, string>,
-  entryByEmail: Map<string, RosterListEntry>,
-): Map<RosterListEntry, RejectionCode> {
+  newEmailByEntry: Map<RosterEntryData, string>,
+  entryByEmail: Map<string, RosterEntryData>,
+): Map<RosterEntryData, RejectionCode> {
   const entryByNewEmail = new Map([...newEmailByEntry].map(([entry, email]) => [email, entry]));
-  const codeByEntry = new Map<RosterListEntry, RejectionCode>();
+  const codeByEntry = new Map<RosterEntryData, RejectionCode>();
   for (const [entry, newEmail] of newEmailByEntry) {
     const holder = entryByEmail.get(newEmail);
     if (entry.memberId === null && (!holder || newEmailByEntry.has(holder))) continue;
-    let rejectedEntry: RosterListEntry | undefined = entry;
+    let rejectedEntry: RosterEntryData | undefined = entry;
     while (rejectedEntry && !codeByEntry.has(rejectedEntry)) {
       codeByEntry.set(rejectedEntry, rejectedEntry.memberId ? 'email_locked' : 'email_in_use');
       rejectedEntry = entryByNewEmail.get(rejectedEntry.email);
@@ -53,20 +49,20 @@ function findRejectedEmailChanges(
 /** Matches `rows`, whose addresses and numbers are unique, to `entries` by number, then address. */
 export function planRosterImport<TRow extends RosterFields>(
   rows: TRow[],
-  entries: RosterListEntry[],
+  entries: RosterEntryData[],
 ): RosterImportPlan<TRow> {
   const entryByEmail = new Map(entries.map((entry) => [entry.email, entry]));
   const entryByNumber = new Map(entries.map((entry) => [entry.membershipNumber, entry]));
   entryByNumber.delete(null);
 
-  const newEmailByEntry = new Map<RosterListEntry, string>();
+  const newEmailByEntry = new Map<RosterEntryData, string>();
   for (const { email, membershipNumber } of rows) {
     const entry = entryByNumber.get(membershipNumber);
     if (entry && entry.email !== email) newEmailByEntry.set(entry, email);
   }
   const rejectionCodeByEntry = findRejectedEmailChanges(newEmailByEntry, entryByEmail);
 
-  const matchRow = (row: TRow): RosterListEntry | RejectionCode | undefined => {
+  const matchRow = (row: TRow): RosterEntryData | RejectionCode | undefined => {
     const numberMatch = entryByNumber.get(row.membershipNumber);
     if (numberMatch) return rejectionCodeByEntry.get(numberMatch) ?? numberMatch;
     const emailMatch = entryByEmail.get(row.email);

@@ -34,7 +34,7 @@ export async function previewRosterImport(
   if (errors.some(isRosterFileError)) {
     return { additions: [], changes: [], errors, unchangedCount: 0, absentEntries: [] };
   }
-  const { entries } = await readRoster(firestore);
+  const entries = await readRoster(firestore);
   const { additions, changes, rejections, unchangedCount } = planRosterImport(rows, entries);
   assertRosterCapacity(entries.length, additions.length);
 

@@ -9,27 +9,16 @@ import { omit } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments } from '../core/documents';
 
-export interface Roster {
-  entries: RosterListEntry[];
-  /** Includes every account whose entry was removed; a new entry for its address links to it. */
-  suspendedIdByEmail: Map<string, string>;
-}
-
-export async function readRoster(firestore: Firestore): Promise<Roster> {
+export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
   const [entries, suspendedAccounts] = await Promise.all([
     firestore.collection('rosterEntries').get(),
-    firestore.collection('accounts').where('status', '==', 'suspended').select('email').get(),
+    firestore.collection('accounts').where('status', '==', 'suspended').select().get(),
   ]);
-  const suspendedIdByEmail = new Map(
-    suspendedAccounts.docs.map((account) => [String(account.get('email')), account.id]),
-  );
-  return {
-    entries: parseDocuments(entries.docs, rosterEntrySchema).map((entry) => ({
-      ...omit(entry, ['updatedAt']),
-      isSuspended: suspendedIdByEmail.has(entry.email),
-    })),
-    suspendedIdByEmail,
-  };
+  const suspendedIds = new Set<string | null>(suspendedAccounts.docs.map(({ id }) => id));
+  return parseDocuments(entries.docs, rosterEntrySchema).map((entry) => ({
+    ...omit(entry, ['updatedAt']),
+    isSuspended: suspendedIds.has(entry.memberId),
+  }));
 }
 
 export async function findRosterEntry(
@@ -46,4 +35,10 @@ export function assertRosterCapacity(entryCount: number, additionCount: number):
   if (additionCount > 0 && entryCount + additionCount > MAX_MEMBER_COUNT) {
     throw new DomainError('roster_full', `${entryCount} entries, ${additionCount} additions`);
   }
+}
+
+/** Counts outside any transaction, which would lock the whole roster. */
+export async function assertRosterNotFull(firestore: Firestore): Promise<void> {
+  const snapshot = await firestore.collection('rosterEntries').count().get();
+  assertRosterCapacity(snapshot.data().count, 1);
 }

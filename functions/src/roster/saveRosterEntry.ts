@@ -9,10 +9,12 @@ import {
 } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { findAccounts } from '../auth/findAccounts';
 import type { CallableInvocation } from '../core/createCallable';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { assertRosterCapacity, findRosterEntry } from './rosterQueries';
+import { assertNoImportRunning } from './importLock';
+import { assertRosterNotFull, findRosterEntry } from './rosterQueries';
 import { writeRosterEntries } from './writeRosterEntries';
 
 async function assertIdentifiersAvailable(
@@ -40,21 +42,18 @@ export async function saveRosterEntry(
 ): Promise<RosterListEntry> {
   const { firestore } = context;
   const id = entryId ?? randomUUID();
-  if (entryId === null) {
-    const countSnapshot = await firestore.collection('rosterEntries').count().get();
-    assertRosterCapacity(countSnapshot.data().count, 1);
-  }
+  if (entryId === null) await assertRosterNotFull(firestore);
 
   return firestore.runTransaction(async (transaction) => {
-    const [entrySnapshot, accounts] = await Promise.all([
+    const [entrySnapshot, [account]] = await Promise.all([
       transaction.get(firestore.doc(`rosterEntries/${id}`)),
-      transaction.get(firestore.collection('accounts').where('email', '==', fields.email).limit(1)),
+      findAccounts(firestore, transaction, [fields.email]),
+      assertNoImportRunning(firestore, transaction),
     ]);
     const storedEntry = parseDocument(entrySnapshot, rosterEntrySchema);
     if (entryId !== null && !storedEntry) throw new DomainError('not_found', `entryId ${entryId}`);
     await assertIdentifiersAvailable(firestore, transaction, storedEntry, fields);
 
-    const [account] = accounts.docs;
     const entry = { ...fields, id, memberId: storedEntry?.memberId ?? account?.id ?? null };
     if (!storedEntry || getChangedRosterFields(storedEntry, fields).length > 0) {
       await writeRosterEntries(firestore, transaction, [entry]);
@@ -65,6 +64,6 @@ export async function saveRosterEntry(
         targetId: entry.memberId,
       });
     }
-    return { ...entry, isSuspended: account?.get('status') === 'suspended' };
+    return { ...entry, isSuspended: account?.status === 'suspended' };
   });
 }

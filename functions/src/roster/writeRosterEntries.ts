@@ -4,13 +4,13 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { readMembers } from '../admin/readAccountAndMember';
 import { writeMembers } from '../members/writeMember';
 
-export type RosterEntryWrite = Omit<RosterEntry, 'updatedAt'>;
+export type RosterEntryData = Omit<RosterEntry, 'updatedAt'>;
 
 /** Writes `entries` and their members' `joinedAt`. It reads, so call it before any other write. */
 export async function writeRosterEntries(
   firestore: Firestore,
   transaction: Transaction,
-  entries: RosterEntryWrite[],
+  entries: RosterEntryData[],
 ): Promise<void> {
   const memberSinceById = new Map(entries.map((entry) => [entry.memberId, entry.memberSince]));
   const members = await readMembers(firestore, transaction, compact([...memberSinceById.keys()]));

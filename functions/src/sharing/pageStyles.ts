@@ -97,11 +97,19 @@ export const PAGE_STYLES = html`<style>
       system-ui,
       sans-serif;
   }
-  input[type='checkbox'] {
+  .checkbox {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+    min-height: 44px;
+    color: var(--text);
+    font: inherit;
+  }
+  .checkbox input {
+    flex: none;
     width: 20px;
     height: 20px;
-    margin: 0 8px 0 0;
-    vertical-align: middle;
+    margin: 0;
     accent-color: var(--primary);
   }
   .category {

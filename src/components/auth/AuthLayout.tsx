@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { AppLogo } from './AppLogo';
 
@@ -16,13 +16,13 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const { sizes, spacing } = useTheme();
   const isSplit = useIsSplitLayout();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
-    >
-      <ScrollView
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <KeyboardAwareScrollView
+        // Keeps the submit button visible too: the number pad on iOS has no return key.
+        bottomOffset={sizes.control + 2 * spacing.xl}
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isSplit && styles.splitContent]}
@@ -38,8 +38,8 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
             {children}
           </View>
         </View>
-      </ScrollView>
-    </KeyboardAvoidingView>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 

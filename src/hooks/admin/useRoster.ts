@@ -3,32 +3,21 @@ import { useCallback } from 'react';
 import { rosterApi } from '../../api/roster.api';
 import type { RosterPerson } from '../../types/RosterPerson';
 import { useMemberLookup } from '../members/useMemberLookup';
+import { toAsyncResult } from '../toAsyncResult';
 import { useIsOnline } from '../useIsOnline';
-
-export interface RosterResult<TValue> {
-  value: TValue | undefined;
-  isLoading: boolean;
-  isStale: boolean;
-  error: unknown;
-  retry: () => unknown;
-}
+import { getVisibleError, type Subscription } from '../useSubscription';
 
 /** Opening a screen reloads an older roster, to show sign-ins and other admins' changes. */
 const MAX_ROSTER_AGE_SECONDS = 120;
 
-export function useRoster(): RosterResult<RosterListEntry[]> {
+export function useRoster(): Subscription<RosterListEntry[]> {
   const isOnline = useIsOnline();
-  const { data, isFetching, error, refetch } = rosterApi.useListRosterEntriesQuery(undefined, {
-    refetchOnMountOrArgChange: MAX_ROSTER_AGE_SECONDS,
-  });
-  const visibleError = error && !isOnline ? { code: 'offline' } : error;
-  return {
-    value: data,
-    isLoading: isFetching && data === undefined,
-    isStale: isFetching,
-    error: isFetching ? undefined : visibleError,
-    retry: refetch,
-  };
+  const result = toAsyncResult(
+    rosterApi.useListRosterEntriesQuery(undefined, {
+      refetchOnMountOrArgChange: MAX_ROSTER_AGE_SECONDS,
+    }),
+  );
+  return { ...result, error: getVisibleError(result, isOnline) };
 }
 
 /** Returns a function that joins an entry with the directory. It changes when the directory does. */

@@ -30,11 +30,11 @@ export const admin = {
     email_in_use: 'This e-mail address is already on the member list.',
     email_locked: 'This member has signed in, so their e-mail address can’t be changed.',
     membership_number_in_use: 'Another member already has this number.',
-    roster_full: 'The member list holds up to 50,000 people. Remove some before adding more.',
+    roster_full: 'The member list holds up to 50,000 people. An admin has to remove some first.',
     roster_file_too_large: 'This file is larger than 5 MB. Remove the columns you don’t need.',
     roster_file_not_utf8:
       'This file isn’t saved as UTF-8. In Excel, choose File › Save As › “CSV UTF-8”. In Numbers or LibreOffice, export as CSV and pick “Unicode (UTF-8)”.',
-    roster_import_running: 'Another import is running. Try again in a minute.',
+    roster_import_running: 'An import is running. Try again when it has finished.',
     roster_entry_required: 'Add this person to the member list again first.',
     account_not_active: 'This works once the member has set up a profile and isn’t suspended.',
   },

@@ -48,7 +48,9 @@ export const auth = {
     code_expired: 'This code no longer works. Ask for a new one.',
     mail_unavailable: 'We can’t send e-mail right now. Try again in a few minutes.',
     passkey_rejected: 'That passkey wasn’t accepted. Try again, or use an e-mailed code.',
-    passkey_unavailable: 'This device couldn’t use a passkey. E-mailed codes still work.',
+    passkey_unavailable: 'No passkey could be used on this device. Sign in with an e-mailed code.',
+    passkey_not_created:
+      'No passkey was added. This device may already have yours, or may need a screen lock first.',
     too_many_passkeys: `You can have up to ${MAX_PASSKEYS_PER_MEMBER} passkeys. Remove one first.`,
   },
 } as const;

@@ -1,4 +1,4 @@
-import { DomainError } from '@clubroom/domain';
+import { DomainError, type ErrorCode } from '@clubroom/domain';
 import { create, get, isSupported } from 'react-native-passkeys';
 import type { PasskeyService } from '../PasskeyService';
 
@@ -8,13 +8,16 @@ function isCancellation(error: unknown): boolean {
   return /user_?cancelled/i.test(`${code} ${String(error)}`);
 }
 
-async function serializeResponse(request: Promise<object | null>): Promise<string | null> {
+async function serializeResponse(
+  request: Promise<object | null>,
+  failureCode: ErrorCode,
+): Promise<string | null> {
   try {
     const response = await request;
     return response && JSON.stringify(response);
   } catch (error) {
     if (isCancellation(error)) return null;
-    throw new DomainError('passkey_unavailable', String(error));
+    throw new DomainError(failureCode, String(error));
   }
 }
 
@@ -22,8 +25,14 @@ export function createPasskeyService(): PasskeyService {
   return {
     isSupported,
     createCredential: (optionsJson) =>
-      serializeResponse(create(JSON.parse(optionsJson) as Parameters<typeof create>[0])),
+      serializeResponse(
+        create(JSON.parse(optionsJson) as Parameters<typeof create>[0]),
+        'passkey_not_created',
+      ),
     getCredential: (optionsJson) =>
-      serializeResponse(get(JSON.parse(optionsJson) as Parameters<typeof get>[0])),
+      serializeResponse(
+        get(JSON.parse(optionsJson) as Parameters<typeof get>[0]),
+        'passkey_unavailable',
+      ),
   };
 }

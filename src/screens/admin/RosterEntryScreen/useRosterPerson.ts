@@ -1,12 +1,9 @@
-import {
-  useRoster,
-  useRosterPersonLookup,
-  type RosterResult,
-} from '../../../hooks/admin/useRoster';
+import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
+import type { Subscription } from '../../../hooks/useSubscription';
 import type { RosterPerson } from '../../../types/RosterPerson';
 import type { StackParamList } from '../../../types/routes';
 
-export function useRosterPerson(params: StackParamList['RosterEntry']): RosterResult<RosterPerson> {
+export function useRosterPerson(params: StackParamList['RosterEntry']): Subscription<RosterPerson> {
   const roster = useRoster();
   const getPerson = useRosterPersonLookup();
   const entry = roster.value?.find(({ id, memberId }) =>

@@ -1,11 +1,8 @@
 import { createSearchIndex, normalizeSearchText } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
-import {
-  useRoster,
-  useRosterPersonLookup,
-  type RosterResult,
-} from '../../../hooks/admin/useRoster';
+import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
+import type { Subscription } from '../../../hooks/useSubscription';
 import type { RosterPerson } from '../../../types/RosterPerson';
 
 export const ROSTER_FILTERS = ['all', 'neverSignedIn', 'suspended'] as const;
@@ -17,7 +14,7 @@ function getSearchText({ label, profile, email, membershipNumber }: RosterPerson
 }
 
 /** Returns the matches of `query` for each filter, ranked and then alphabetical. */
-export function useRosterSearch(query: string): RosterResult<Record<RosterFilter, RosterPerson[]>> {
+export function useRosterSearch(query: string): Subscription<Record<RosterFilter, RosterPerson[]>> {
   const roster = useRoster();
   const getPerson = useRosterPersonLookup();
   const deferredQuery = useDeferredValue(query);

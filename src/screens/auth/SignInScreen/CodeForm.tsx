@@ -13,6 +13,7 @@ import { LinkedText } from '../../../components/common/LinkedText';
 import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../utils/toast';
 import { useStyles } from './styles';
+import { useAndroidBackButton } from './useAndroidBackButton';
 import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -34,6 +35,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
     resolver: zodResolver(callableContracts.verifySignInCode.input),
     defaultValues: { email, code: '' },
   });
+  useAndroidBackButton(onChangeEmail);
 
   const submitCode = handleSubmit(async (input) => {
     if (!signIn.isLoading) await signInWithCode(input);

@@ -1,3 +1,4 @@
+import { getDeletionPageUrl } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
@@ -5,10 +6,11 @@ import { Button } from '../../../components/common/Button';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { useServices } from '../../../hooks/useServices';
 import { useSignOut } from '../../../hooks/chats/useSignOut';
+import { openUrl } from '../../../utils/openUrl';
 
 export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
-  const { organizationName, supportEmail } = useServices().config;
+  const { organizationName, supportEmail, linkBaseUrl } = useServices().config;
   const signOut = useSignOut();
   return (
     <AuthLayout title={t('auth.suspendedTitle')}>
@@ -18,6 +20,12 @@ export function SuspendedScreen(): ReactElement {
         text={t('auth.suspendedMessage', { organizationName, supportEmail })}
       />
       <Button variant="secondary" label={t('auth.signOut')} onPress={signOut} />
+      <Button
+        variant="text"
+        isCompact
+        label={t('deletion.title')}
+        onPress={() => openUrl(getDeletionPageUrl(linkBaseUrl))}
+      />
     </AuthLayout>
   );
 }

@@ -4,7 +4,7 @@ import {
   ROSTER_IMPORT_PROGRESS_PATH,
   rosterImportProgressSchema,
 } from '@clubroom/domain';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 
 type ProgressReporter = (completedCount: number, totalCount: number) => Promise<unknown>;
@@ -12,7 +12,18 @@ type ProgressReporter = (completedCount: number, totalCount: number) => Promise<
 /** A lock without progress for this long belongs to a process that has terminated. */
 const LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** Runs one import at a time: two would each add the same new addresses. */
+/** An import plans from one read of the roster, so no admin may assign an identifier meanwhile. */
+export async function assertNoImportRunning(
+  firestore: Firestore,
+  transaction: Transaction,
+): Promise<void> {
+  const snapshot = await transaction.get(firestore.doc(ROSTER_IMPORT_PROGRESS_PATH));
+  const lock = parseDocument(snapshot, rosterImportProgressSchema);
+  if (lock && Date.now() - lock.updatedAt < LOCK_TIMEOUT_MS) {
+    throw new DomainError('roster_import_running');
+  }
+}
+
 export async function runWithImportLock<TResult>(
   firestore: Firestore,
   runImport: (reportProgress: ProgressReporter) => Promise<TResult>,
@@ -20,10 +31,7 @@ export async function runWithImportLock<TResult>(
   const reference = firestore.doc(ROSTER_IMPORT_PROGRESS_PATH);
   const updatedAt = FieldValue.serverTimestamp();
   await firestore.runTransaction(async (transaction) => {
-    const lock = parseDocument(await transaction.get(reference), rosterImportProgressSchema);
-    if (lock && Date.now() - lock.updatedAt < LOCK_TIMEOUT_MS) {
-      throw new DomainError('roster_import_running');
-    }
+    await assertNoImportRunning(firestore, transaction);
     transaction.set(reference, { completedCount: 0, totalCount: 0, updatedAt });
   });
   try {

@@ -1,0 +1,18 @@
+import { accountSchema, MAX_IN_FILTER_SIZE, type Account } from '@clubroom/domain';
+import { chunk } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { parseDocuments } from '../core/documents';
+
+/** Returns the accounts of those `emails` that have one. */
+export async function findAccounts(
+  firestore: Firestore,
+  transaction: Transaction,
+  emails: string[],
+): Promise<Account[]> {
+  const results = await Promise.all(
+    chunk(emails, MAX_IN_FILTER_SIZE).map((emailChunk) =>
+      transaction.get(firestore.collection('accounts').where('email', 'in', emailChunk)),
+    ),
+  );
+  return results.flatMap(({ docs }) => parseDocuments(docs, accountSchema));
+}
