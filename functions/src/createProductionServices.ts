@@ -83,6 +83,7 @@ export function createProductionServices(readSettings: () => unknown): Functions
       selectSettings((settings) => ({
         url: settings.PUSH_GATEWAY_URL,
         accessToken: settings.PUSH_GATEWAY_TOKEN,
+        iosBundleIdentifier: settings.APPLE_APP_ID.replace(/^[^.]+\./, ''),
       })),
     ),
     objectStorage: createS3ObjectStorage(

@@ -2,7 +2,11 @@ import { range } from 'es-toolkit';
 import { createGatewayPushSender } from '../../../functions/src/services/createGatewayPushSender';
 import type { PushNotification } from '../../../functions/src/services/PushSender';
 
-const settings = { url: 'https://push.example.org/api/push', accessToken: 'secret' };
+const settings = {
+  url: 'https://push.example.org/api/push',
+  accessToken: 'secret',
+  iosBundleIdentifier: 'org.example.clubroom',
+};
 const sender = createGatewayPushSender(() => settings);
 const notification: PushNotification = {
   tokens: ['token-1'],
@@ -47,9 +51,16 @@ test("posts gorush's request format with the bearer token", async () => {
     collapse_id: 'message-1',
   };
   expect(getPostedNotifications()).toMatchObject([
-    { ...commonFields, platform: 1, 'thread-id': 'channel:channel-1' },
+    {
+      ...commonFields,
+      platform: 1,
+      topic: 'org.example.clubroom',
+      'thread-id': 'channel:channel-1',
+    },
     { ...commonFields, platform: 2, android: { notification: { tag: 'message-1' } } },
   ]);
+  // On Android, `topic` would broadcast to an FCM topic.
+  expect(getPostedNotifications()[1]).not.toHaveProperty('topic');
 });
 
 test('splits 5,001 tokens into notifications of at most 500', async () => {

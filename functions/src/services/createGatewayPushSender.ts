@@ -7,6 +7,8 @@ interface GatewaySettings {
   url: string;
   /** Sent as a bearer token. gorush has no authentication, so its reverse proxy checks it. */
   accessToken: string;
+  /** The APNs topic. APNs requires one, and gorush has no default. */
+  iosBundleIdentifier: string;
 }
 
 const PLATFORM_CODES = { ios: 1, android: 2 } as const;
@@ -15,10 +17,13 @@ const MAX_TOKENS_PER_NOTIFICATION = 500;
 const MAX_NOTIFICATIONS_PER_REQUEST = 8;
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-function toGatewayNotifications(notification: PushNotification): object[] {
+function toGatewayNotifications(
+  notification: PushNotification,
+  iosBundleIdentifier: string,
+): object[] {
   const { platform, title, body, target, collapseId } = notification;
   const platformFields = {
-    ios: { 'thread-id': `${target.type}:${target.id}` },
+    ios: { topic: iosBundleIdentifier, 'thread-id': `${target.type}:${target.id}` },
     android: {
       android: { notification: { tag: collapseId, channel_id: ANDROID_NOTIFICATION_CHANNEL_ID } },
     },
@@ -62,7 +67,9 @@ export function createGatewayPushSender(getSettings: () => GatewaySettings): Pus
     async send(notifications) {
       const settings = getSettings();
       const batches = chunk(
-        notifications.flatMap(toGatewayNotifications),
+        notifications.flatMap((notification) =>
+          toGatewayNotifications(notification, settings.iosBundleIdentifier),
+        ),
         MAX_NOTIFICATIONS_PER_REQUEST,
       );
       const requests = batches.map((batch) => postNotifications(settings, batch));

@@ -15,24 +15,24 @@ export type ChannelTask<TInput> = [channelId: string, input: TInput];
  * with backoff. Nothing runs while the chat list is stale, because its tasks may be obsolete.
  */
 export async function runChannelTasks<TInput>(
-  { getState, pause, delay, condition }: AppListenerApi,
+  api: AppListenerApi,
   selectTasks: (state: RootState) => ChannelTask<TInput>[],
   runTask: (...task: ChannelTask<TInput>) => Promise<void>,
 ): Promise<never> {
   let failureCount = 0;
   for (;;) {
-    const state = getState();
+    const state = api.getState();
     const isReady = selectIsOnline(state) && !selectChatListStatus(state).isStale;
     const tasks = isReady ? selectTasks(state) : [];
-    const results = await pause(Promise.allSettled(tasks.map((task) => runTask(...task))));
+    const results = await api.pause(Promise.allSettled(tasks.map((task) => runTask(...task))));
     const failure = results.find((result) => result.status === 'rejected');
     if (failure) console.warn('Cannot sync the read state of a chat', failure.reason);
     failureCount = failure ? failureCount + 1 : 0;
-    if (tasks.length > 0) await delay(MIN_BATCH_INTERVAL_MS);
+    if (tasks.length > 0) await api.delay(MIN_BATCH_INTERVAL_MS);
 
     const hasChanged = (): boolean =>
-      getState().chats !== state.chats || getState().connectivity !== state.connectivity;
+      api.getState().chats !== state.chats || api.getState().connectivity !== state.connectivity;
     const retryDelayMs = failure && Math.min(SECOND_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-    if (!hasChanged()) await condition(hasChanged, retryDelayMs);
+    if (!hasChanged()) await api.condition(hasChanged, retryDelayMs);
   }
 }

@@ -38,17 +38,15 @@ export function syncReadCursors(api: AppListenerApi, memberId: string): Promise<
   );
 }
 
-export async function cacheReadState(
-  { dispatch, getState, pause, condition, extra: { offlineCache } }: AppListenerApi,
-  memberId: string,
-): Promise<never> {
-  const cachedState = await pause(
+export async function cacheReadState(api: AppListenerApi, memberId: string): Promise<never> {
+  const { offlineCache } = api.extra;
+  const cachedState = await api.pause(
     offlineCache.read(memberId, READ_STATE_CACHE_KEY, readStateSchema),
   );
-  if (cachedState) dispatch(readStateRestored(cachedState));
+  if (cachedState) api.dispatch(readStateRestored(cachedState));
   for (;;) {
-    const { readState } = getState().chats;
-    await condition((_action, state) => state.chats.readState !== readState);
-    void offlineCache.write(memberId, READ_STATE_CACHE_KEY, getState().chats.readState);
+    const { readState } = api.getState().chats;
+    await api.condition((_action, state) => state.chats.readState !== readState);
+    void offlineCache.write(memberId, READ_STATE_CACHE_KEY, api.getState().chats.readState);
   }
 }

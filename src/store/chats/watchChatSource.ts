@@ -23,28 +23,29 @@ function getControllerId(sourceName: string): string {
  * argument changes and keeps the value meanwhile, so that paging or joining a group blanks no row.
  */
 export async function watchChatSource<TName extends ChatSourceName, TArgument>(
-  { dispatch, getState, extra: services, pause, condition }: AppListenerApi,
+  api: AppListenerApi,
   name: TName,
   source: LiveSource<ChatSourceValues[TName], TArgument>,
   selectArgument: (state: RootState) => TArgument,
 ): Promise<never> {
-  let value = await pause(source.readCache(services, selectArgument(getState())));
+  const services = api.extra;
+  let value = await api.pause(source.readCache(services, selectArgument(api.getState())));
   let controller: LiveController | undefined;
   const publishState = (state: LiveState<ChatSourceValues[TName]>): void => {
     value = state.value;
-    dispatch(chatSourceChanged({ [name]: state }));
+    api.dispatch(chatSourceChanged({ [name]: state }));
   };
 
   try {
     for (;;) {
       publishState(createInitialLiveState(value));
-      const argument = selectArgument(getState());
+      const argument = selectArgument(api.getState());
       // Opened before the previous one closes, so the SDK reads an unchanged query only once.
       const nextController = source.open(services, argument, value, publishState);
       controller?.close();
       controller = nextController;
       services.liveControllers.set(getControllerId(name), controller);
-      await condition((_action, state) => !isEqual(selectArgument(state), argument));
+      await api.condition((_action, state) => !isEqual(selectArgument(state), argument));
     }
   } finally {
     services.liveControllers.delete(getControllerId(name));

@@ -18,15 +18,15 @@ import type { AppListenerApi, AppStartListening } from '../storeTypes';
 /** A timer stops while the phone sleeps, so a long mute is also checked at this interval. */
 const MUTE_CHECK_INTERVAL_MS = MINUTE_MS;
 
-async function expireMutes({ dispatch, getState, condition }: AppListenerApi): Promise<never> {
+async function expireMutes(api: AppListenerApi): Promise<never> {
   for (;;) {
     const nowMs = Date.now();
-    dispatch(mutesChecked(nowMs));
-    const { prefs } = getState().chats.sources;
+    api.dispatch(mutesChecked(nowMs));
+    const { prefs } = api.getState().chats.sources;
     const remainingTimesMs = (prefs.value ?? [])
       .map(({ mutedUntil }) => (mutedUntil ?? 0) - nowMs)
       .filter((remainingMs) => remainingMs > 0);
-    await condition(
+    await api.condition(
       (_action, state) => state.chats.sources.prefs !== prefs,
       remainingTimesMs.length > 0
         ? Math.min(...remainingTimesMs, MUTE_CHECK_INTERVAL_MS)

@@ -27,23 +27,21 @@ interface RegistrationState {
 }
 
 /** Makes this device's token belong to the active member, and to nobody once they signed out. */
-async function reconcileRegistration(
-  { getState, extra: services, signal, pause }: AppListenerApi,
-  state: RegistrationState,
-): Promise<void> {
+async function reconcileRegistration(api: AppListenerApi, state: RegistrationState): Promise<void> {
+  const services = api.extra;
   const registration = await readRegistration(services);
-  const { isRestoring, memberId } = selectSession(getState());
-  if (isRestoring || signal.aborted) return;
+  const { isRestoring, memberId } = selectSession(api.getState());
+  if (isRestoring || api.signal.aborted) return;
   if (registration && registration.memberId !== memberId) {
     await unregisterDevice(services, registration);
   }
 
-  const account = selectAccount(getState());
-  if (account?.status !== 'active' || !selectIsOnline(getState())) return;
-  const device = await pause(withTimeout(services.push.register()));
+  const account = selectAccount(api.getState());
+  if (account?.status !== 'active' || !selectIsOnline(api.getState())) return;
+  const device = await api.pause(withTimeout(services.push.register()));
   if (device.token === state.registeredToken) return;
   await registerDevice(services, account.id, device);
-  if (selectAccount(getState())?.id === account.id) state.registeredToken = device.token;
+  if (selectAccount(api.getState())?.id === account.id) state.registeredToken = device.token;
 }
 
 async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
@@ -67,17 +65,17 @@ async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationStat
   }
 }
 
-async function listenForPushes({ dispatch, getState, extra, take }: AppListenerApi): Promise<void> {
+async function listenForPushes(api: AppListenerApi): Promise<void> {
   let lastToken: string | undefined;
   // Every `register` call also reports its token, so only a different one counts.
-  const stopTokenListener = extra.push.onTokenChange(({ token }) => {
-    if (lastToken !== undefined && token !== lastToken) dispatch(pushTokenChanged());
+  const stopTokenListener = api.extra.push.onTokenChange(({ token }) => {
+    if (lastToken !== undefined && token !== lastToken) api.dispatch(pushTokenChanged());
     lastToken = token;
   });
-  const stopReceiveListener = extra.push.onReceive(
-    ({ type, id }) => type !== 'channel' || !getState().chats.visibleChannelIds.includes(id),
+  const stopReceiveListener = api.extra.push.onReceive(
+    ({ type, id }) => type !== 'channel' || !api.getState().chats.visibleChannelIds.includes(id),
   );
-  await take(memberDeactivated.match);
+  await api.take(memberDeactivated.match);
   stopTokenListener();
   stopReceiveListener();
 }
