@@ -1,4 +1,4 @@
-import { isMatch } from 'es-toolkit/compat';
+import isMatch from 'es-toolkit/compat/isMatch';
 import { useContext } from 'react';
 import { SelectedRouteContext } from '../context/ScreenContext';
 import type { RouteName, StackParamList } from '../types/routes';

@@ -13,6 +13,9 @@ import type { RouteLayout } from '../../../src/navigations/RouteDefinition';
 import { SplitStack } from '../../../src/navigations/splitStack/SplitStack';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
+// The tab navigator sets a timer that would fire outside `act`.
+jest.useFakeTimers();
+
 const LAYOUTS: Record<string, RouteLayout> = {
   Root: { pane: 'list' },
   Search: { pane: 'list' },

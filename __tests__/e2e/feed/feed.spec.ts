@@ -6,6 +6,7 @@ import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildComment, buildPost } from '../../builders/post';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
+import { signInByCode } from '../auth/signInSteps';
 import { attachFiles, expectImageLoaded } from '../media/mediaHelpers';
 import { chooseMenuAction, createGroupWithPost, getArticle, getButton } from './feedHelpers';
 
@@ -84,6 +85,7 @@ test('the Feed pages, announces new posts without moving, and is readable offlin
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(page.getByText('Select a post')).toBeVisible();
   await expect(getArticle(page, 'Run 20.'), 'rotation keeps the scroll position').toBeInViewport();
+  await page.setViewportSize(VIEWPORTS.portrait);
   await getButton(page, '1 new post').click();
   await expect(getArticle(page, 'Fresh news.')).toBeInViewport();
   await expect(getArticle(page, 'The end.')).toBeHidden();
@@ -98,7 +100,7 @@ test('the Feed pages, announces new posts without moving, and is readable offlin
   await expect(getButton(page, 'Send')).toBeDisabled();
 });
 
-test('a link opens a restricted post for its group only, with paged and collapsed comments', async ({
+test('a link opens a restricted post after sign-in, with paged and collapsed comments', async ({
   openApp,
 }) => {
   const { author, admin, post } = await createGroupWithPost('request');
@@ -118,11 +120,12 @@ test('a link opens a restricted post for its group only, with paged and collapse
   );
   const path = `/posts/${post.id}`;
   const [page, outsiderPage] = await Promise.all([
-    openApp(admin, { path }),
+    openApp(null, { path }),
     openApp(outsider, { path }),
   ]);
   await expect(outsiderPage.getByText('This post isn’t available')).toBeVisible();
 
+  await signInByCode(page, admin.email);
   await getButton(page, 'Show earlier comments').click();
   await expect(getArticle(page, 'Comment from a member you blocked')).toBeVisible();
   await expect(getArticle(page, 'Reply 0.')).toBeHidden();

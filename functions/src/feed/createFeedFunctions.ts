@@ -11,12 +11,15 @@ import { handlePostWrite } from './handlePostWrite';
 export function createFeedFunctions(context: FunctionsContext): FunctionExports {
   return {
     removeContent: createCallable(context, 'removeContent', removeContent),
-    onPostWritten: onDocumentWritten({ document: 'posts/{postId}', retry: true }, ({ data }) =>
-      handlePostWrite(
-        context,
-        parseDocument(data?.before, postSchema),
-        parseDocument(data?.after, postSchema),
-      ),
+    // News is pushed to the whole organization.
+    onPostWritten: onDocumentWritten(
+      { document: 'posts/{postId}', retry: true, timeoutSeconds: 300, memory: '1GiB' },
+      ({ data }) =>
+        handlePostWrite(
+          context,
+          parseDocument(data?.before, postSchema),
+          parseDocument(data?.after, postSchema),
+        ),
     ),
     onCommentWritten: onDocumentWritten(
       { document: 'comments/{commentId}', retry: true },
