@@ -21,7 +21,7 @@ test('a profile link shows the photo, bio and groups, and follows the member’s
   const page = await openApp(viewer, { path: `/members/${member.id}` });
   const messageButton = page.getByRole('button', { name: 'Message', exact: true });
 
-  await expect(page.getByText('Member since March 2009')).toBeVisible();
+  await expect(page.getByText('Member since Mar 2009')).toBeVisible();
   await expect(page.getByText('Company', { exact: true })).toBeVisible();
   await expect(page.getByRole('link')).toHaveText(['https://example.org/walks']);
   await expect(page.getByRole('button', { name: /Shared Walkers/ })).toBeVisible();

@@ -15,7 +15,7 @@ describe.each(['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'])(
       [toEpochMs('2027-01-01T09:10'), 'Joined 6 days ago', 'This week'],
       [toEpochMs('2026-12-31T09:10'), 'Joined 31 December', 'December'],
       [Date.UTC(2026, 11, 1), 'Joined 1 December', 'December'],
-      [Date.UTC(1965, 2, 1), 'Member since March 1965', 'March'],
+      [Date.UTC(1965, 2, 1), 'Member since Mar 1965', 'March'],
     ])('formats %i as "%s"', (joinedAt, expectedText, expectedPeriod) => {
       expect(formatJoinDate({ joinedAt, isJoinYearOnly: false }, nowMs)).toBe(expectedText);
       expect(formatJoinPeriod(joinedAt, nowMs)).toBe(expectedPeriod);

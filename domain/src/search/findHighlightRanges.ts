@@ -1,7 +1,7 @@
 import { getSearchTerms, normalizeSearchText } from './normalizeSearchText';
 
 /** UTF-16 offsets; `end` is exclusive. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

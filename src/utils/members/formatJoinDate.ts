@@ -14,10 +14,10 @@ function getJoinDay(joinedAt: number): Moment {
     : moment(joinedAt).startOf('day');
 }
 
-/** "Member since March 2024", or "Member since 1998". Empty if `joinedAt` is null. */
+/** "Member since Mar 2024", or "Member since 1998". Empty if `joinedAt` is null. */
 function formatMemberSince({ joinedAt, isJoinYearOnly }: JoinDate): string {
   if (joinedAt === null) return '';
-  const date = getJoinDay(joinedAt).format(isJoinYearOnly ? 'YYYY' : 'MMMM YYYY');
+  const date = getJoinDay(joinedAt).format(isJoinYearOnly ? 'YYYY' : 'MMM YYYY');
   return i18n.t('members.joinDate.since', { date });
 }
 
