@@ -8,7 +8,7 @@ export const MAX_EMAIL_CODES_PER_ADDRESS = 5;
 export const MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS = 500;
 
 /** Removes the spaces, hyphens and invisible characters that pasting adds to `code`. */
-export function normalizeEmailCode(code: string): string {
+function normalizeEmailCode(code: string): string {
   return code.normalize('NFKC').replace(/[\s\p{Cf}-]/gu, '');
 }
 
