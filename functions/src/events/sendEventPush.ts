@@ -1,6 +1,5 @@
-import { rsvpSchema, type OrganizationEvent } from '@clubroom/domain';
+import { rsvpSchema, zonedMoment, type OrganizationEvent } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
-import moment from 'moment-timezone';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendPush } from '../push/sendPush';
@@ -32,7 +31,7 @@ export async function sendEventPush(
   actorId: string,
 ): Promise<void> {
   if (event.endsAt <= Date.now()) return;
-  const startText = moment.tz(event.startsAt, event.timezone).format('ddd D MMM, HH:mm z');
+  const startText = zonedMoment(event.startsAt, event.timezone).format('ddd D MMM, HH:mm z');
   await sendPush(context, {
     audience:
       change === 'created' ? 'everyone' : { memberIds: await readAttendeeIds(context, event.id) },

@@ -1,5 +1,10 @@
-import { APP_URL_SCHEME, truncateText, type OrganizationEvent, type Post } from '@clubroom/domain';
-import moment from 'moment-timezone';
+import {
+  APP_URL_SCHEME,
+  truncateText,
+  zonedMoment,
+  type OrganizationEvent,
+  type Post,
+} from '@clubroom/domain';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import { html, type Html } from './html';
 import type { Page } from './renderPage';
@@ -12,8 +17,8 @@ function renderOpenButton(path: string): Html {
 }
 
 function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): string {
-  const start = moment.tz(startsAt, timezone);
-  const end = moment.tz(endsAt, timezone);
+  const start = zonedMoment(startsAt, timezone);
+  const end = zonedMoment(endsAt, timezone);
   const endText = end.format(end.isSame(start, 'day') ? 'HH:mm' : DATE_TIME_FORMAT);
   return `${start.format(DATE_TIME_FORMAT)} – ${endText} (${timezone.replaceAll('_', ' ')})`;
 }

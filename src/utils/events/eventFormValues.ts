@@ -1,11 +1,12 @@
 import {
   ISO_DATE_FORMAT,
   toLocalDateTime,
+  zonedMoment,
   type EventFields,
   type OrganizationEvent,
 } from '@clubroom/domain';
 import { pick } from 'es-toolkit';
-import moment from 'moment-timezone';
+import moment from 'moment';
 
 /** Returns an evening on `presetDate`, or tomorrow, in the device's zone. */
 export function createDefaultEventFields(presetDate: string | null): EventFields {
@@ -14,7 +15,7 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     title: '',
     start: { date, time: '19:00' },
     end: { date, time: '21:00' },
-    timezone: moment.tz.guess(true),
+    timezone: zonedMoment.guess(true),
     location: '',
     description: '',
     isPublicPreviewEnabled: true,

@@ -1,5 +1,10 @@
-import { getEventDateRange, type EventPeriod, type OrganizationEvent } from '@clubroom/domain';
-import moment, { type Moment } from 'moment-timezone';
+import {
+  getEventDateRange,
+  zonedMoment,
+  type EventPeriod,
+  type OrganizationEvent,
+} from '@clubroom/domain';
+import moment, { type Moment } from 'moment';
 import { i18n } from '../../i18n';
 import { getTimeFormat } from '../deviceCalendar';
 import { formatTime } from '../formatDate';
@@ -45,7 +50,7 @@ export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): 
   zonedTimes: string | null;
 } {
   const [start, end] = [moment(startsAt), moment(endsAt)];
-  const [zonedStart, zonedEnd] = [moment.tz(startsAt, timezone), moment.tz(endsAt, timezone)];
+  const [zonedStart, zonedEnd] = [zonedMoment(startsAt, timezone), zonedMoment(endsAt, timezone)];
   const hasSameOffsets =
     start.utcOffset() === zonedStart.utcOffset() && end.utcOffset() === zonedEnd.utcOffset();
   const hasOneDate = isSingleDay(start, end);
@@ -61,8 +66,8 @@ export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): 
 /** "Sun 28 Mar, 19:00 – 21:00 in Berlin": right for a reader in any zone. */
 export function formatZonedPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): string {
   const time = formatDatesAndTimes(
-    moment.tz(startsAt, timezone),
-    moment.tz(endsAt, timezone),
+    zonedMoment(startsAt, timezone),
+    zonedMoment(endsAt, timezone),
     'ddd D MMM',
   );
   return i18n.t('events.time.inZone', { time, zone: getTimezoneCity(timezone) });

@@ -1,6 +1,5 @@
-import { createSearchIndex } from '@clubroom/domain';
+import { createSearchIndex, zonedMoment } from '@clubroom/domain';
 import { once, sortBy, uniq } from 'es-toolkit';
-import moment from 'moment-timezone';
 
 /** "America/New_York" becomes "New York". */
 export function getTimezoneCity(timezone: string): string {
@@ -9,12 +8,12 @@ export function getTimezoneCity(timezone: string): string {
 
 /** "America/New York (UTC-04:00)", with the offset that applies at `epochMs`. */
 export function formatTimezone(timezone: string, epochMs: number): string {
-  return `${timezone.replaceAll('_', ' ')} (${moment.tz(epochMs, timezone).format('[UTC]Z')})`;
+  return `${timezone.replaceAll('_', ' ')} (${zonedMoment(epochMs, timezone).format('[UTC]Z')})`;
 }
 
 /** Lists zones by country, which omits legacy aliases such as `US/Eastern`. */
 const getTimezoneIndex = once(() => {
-  const names = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
+  const names = zonedMoment.countries().flatMap((country) => zonedMoment.zonesForCountry(country));
   const zones = uniq([...names, 'UTC']).map((name) => ({ name, city: getTimezoneCity(name) }));
   return createSearchIndex(sortBy(zones, ['city']), ({ name, city }) => `${city} ${name}`);
 });
@@ -24,5 +23,5 @@ export function searchTimezones(query: string, selectedTimezone: string): string
   const matches = getTimezoneIndex()
     .search(query)
     .map(({ name }) => name);
-  return query.trim() ? matches : uniq([selectedTimezone, moment.tz.guess(), ...matches]);
+  return query.trim() ? matches : uniq([selectedTimezone, zonedMoment.guess(), ...matches]);
 }
