@@ -54,6 +54,21 @@ function restrictImports(files, patterns) {
   };
 }
 
+/** Node and Chromium have these, so no test would fail on them. */
+const APIS_MISSING_ON_PHONES = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'AbortSignal', property: 'abort' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'RegExp', property: 'escape' },
+  { object: 'signal', property: 'reason' },
+  { object: 'crypto' },
+  { object: 'Iterator' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((api) => ({ ...api, message: 'Hermes and React Native lack it.' }));
+
 const TEXT_PROPS =
   'aria-label|accessibilityLabel|accessibilityHint|label|title|subtitle|message|placeholder|hint|description';
 
@@ -121,6 +136,10 @@ module.exports = defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['src/**', 'domain/**', 'App.tsx', 'index.ts'],
+    rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_ON_PHONES] },
   },
   restrictImports(['functions/src/**'], []),
   restrictImports(['src/**'], [FIREBASE_IMPORTS]),

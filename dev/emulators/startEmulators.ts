@@ -11,7 +11,7 @@ import { assertPortsFree, findExecutable } from '../cli/prerequisites';
 import { superviseProcess } from '../cli/processes';
 import { LOOPBACK_HOST, PROJECT_ID } from '../endpoints/endpoints';
 import { endpoints } from '../endpoints/nodeEndpoints';
-import { createEmulatorConfig } from './createEmulatorConfig';
+import { createEmulatorConfig, type EmulatorOptions } from './createEmulatorConfig';
 import { assertFunctionsLoaded } from './functionsBundle';
 
 function getCliArguments(): string[] {
@@ -28,7 +28,7 @@ function getCliArguments(): string[] {
 }
 
 /** Starts the Auth, Firestore and Functions emulators until the command ends. */
-export async function startEmulators(options: { shouldWatchFunctions: boolean }): Promise<void> {
+export async function startEmulators(options: EmulatorOptions): Promise<void> {
   findExecutable(['java'], 'Install Java 17 or later.');
   const cliPath = findExecutable(
     ['firebase'],
@@ -40,7 +40,7 @@ export async function startEmulators(options: { shouldWatchFunctions: boolean })
   await mkdir(STACK_DIRECTORY, { recursive: true });
   await writeFile(
     path.join(STACK_DIRECTORY, 'firebase.json'),
-    JSON.stringify(createEmulatorConfig(options.shouldWatchFunctions), null, 2),
+    JSON.stringify(createEmulatorConfig(options), null, 2),
   );
   // The CLI keeps one hub locator file per project id in the temporary directory.
   const temporaryDirectory = await createTemporaryDirectory();
@@ -72,5 +72,5 @@ export async function startEmulators(options: { shouldWatchFunctions: boolean })
   if ((await Promise.race([readiness, exitCode])) !== 'ready') {
     throw new CommandError(`The Firebase emulators failed to start. See ${EMULATOR_LOG_PATH}.`);
   }
-  await assertFunctionsLoaded();
+  if (options.functionsDirectory === undefined) await assertFunctionsLoaded();
 }

@@ -1,0 +1,84 @@
+import { callableContracts } from '@clubroom/domain';
+import { signInWithCustomToken } from 'firebase/auth';
+import { doc, getDoc } from 'firebase/firestore';
+import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+import { fetchJson } from '../../dev/server/sendRequest';
+import { SMOKE_SECRETS } from '../../dev/smoke/smokeSettings';
+import { hosting } from '../../firebase.json';
+import { createTestClient } from '../support/client';
+import { startSmtpServer } from './startSmtpServer';
+
+interface DiscoveredFunction {
+  name: string;
+  secretEnvironmentVariables: { key: string }[];
+}
+
+/** `BOOTSTRAP_ADMIN_EMAIL` of functions/.env.sample. */
+const email = 'founder@example.org';
+
+test('the CLI discovers every callable and Hosting target, each with the secrets', async () => {
+  const { backends } = await fetchJson<{ backends: { functionTriggers: DiscoveredFunction[] }[] }>(
+    new URL('/backends', endpoints.functionsUrl).href,
+  );
+  const functions = backends.flatMap(({ functionTriggers }) => functionTriggers);
+
+  expect(functions.map(({ name }) => name)).toEqual(
+    expect.arrayContaining([
+      ...Object.keys(callableContracts),
+      ...hosting.rewrites.map((rewrite) => rewrite.function.functionId),
+    ]),
+  );
+  for (const { secretEnvironmentVariables } of functions) {
+    expect(secretEnvironmentVariables.map(({ key }) => key)).toEqual(Object.keys(SMOKE_SECRETS));
+  }
+});
+
+test('a code arrives over TLS and signs the bootstrap admin in', async () => {
+  const { logins, mails } = await startSmtpServer();
+  const { auth, firestore, call } = await createTestClient();
+
+  await call('requestSignInCode', { email });
+  expect(logins).toEqual([
+    { username: 'clubroom@example.org', password: SMOKE_SECRETS.SMTP_PASSWORD, isEncrypted: true },
+  ]);
+  expect(mails).toMatchObject([{ to: [{ address: email }] }]);
+
+  const [code] = mails[0]!.text!.match(/\b\d{8}\b/)!;
+  const { token } = await call('verifySignInCode', { email, code });
+  const { user } = await signInWithCustomToken(auth, token);
+  await call('saveProfile', {
+    displayName: 'Noor Sample',
+    photoUrl: null,
+    bio: '',
+    joinYear: null,
+    hasAcceptedTerms: true,
+  });
+
+  const account = await getDoc(doc(firestore, 'accounts', user.uid));
+  expect(account.data()).toMatchObject({ email, status: 'active', isOrganizationAdmin: true });
+  expect((await call('exportRoster', {})).text).toContain(email);
+});
+
+test('a server without STARTTLS receives neither the password nor a code', async () => {
+  const received = await startSmtpServer({ disabledCommands: ['STARTTLS'] });
+  const { call } = await createTestClient();
+
+  await expect(call('requestSignInCode', { email })).rejects.toMatchObject({
+    details: { code: 'mail_unavailable' },
+  });
+  expect(received).toEqual({ logins: [], mails: [] });
+});
+
+test('the association files come from the settings, not from Hosting', async () => {
+  const readFile = (name: string) =>
+    fetchJson(`${endpoints.functionsUrl}/servePublicPage/.well-known/${name}`);
+
+  // By default Hosting generates both files, which take precedence over a rewrite.
+  expect(hosting.appAssociation).toBe('NONE');
+  expect(await readFile('apple-app-site-association')).toMatchObject({
+    webcredentials: { apps: ['ABCDE12345.org.example.clubroom'] },
+  });
+  expect(await readFile('assetlinks.json')).toMatchObject([
+    { target: { package_name: 'org.example.clubroom' } },
+  ]);
+});
