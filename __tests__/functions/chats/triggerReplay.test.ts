@@ -8,24 +8,16 @@ import {
 } from '@clubroom/domain';
 import { pick } from 'es-toolkit';
 import fc from 'fast-check';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { RULES_PROJECT_ID } from '../../../dev/endpoints/endpoints';
 import {
   handleMessageWrite,
   type MessageWrite,
 } from '../../../functions/src/chats/handleMessageWrite';
 import { parseDocument } from '../../../functions/src/core/documents';
 import { buildMessage } from '../../builders/message';
-import { functionsContext } from '../../support/admin';
+import { triggerlessContext } from '../../support/triggerlessContext';
 
-// No trigger listens to this project, so only the replayed events change it.
-const app = initializeApp({ projectId: RULES_PROJECT_ID }, 'replay');
-const firestore = getFirestore(app);
-const context = { ...functionsContext, firestore };
-
-afterAll(() => deleteApp(app));
+const { firestore } = triggerlessContext;
 
 const operationsArbitrary = fc.array(
   fc.record({
@@ -82,7 +74,7 @@ test('replaying events twice and shuffled gives the same channel state', async (
     for (const [index, { after }] of writes.entries()) {
       await firestore.doc(getMessagePath(channelId, after.id)).set(after);
       for (const { write } of deliveries.filter(({ dueIndex }) => dueIndex === index).reverse()) {
-        await handleMessageWrite(context, write);
+        await handleMessageWrite(triggerlessContext, write);
       }
     }
 
