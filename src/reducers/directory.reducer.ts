@@ -1,12 +1,11 @@
 import {
-  createSearchIndex,
+  createDirectoryIndex,
   decodeDirectoryEntry,
-  sortDirectoryEntries,
   type DirectoryEntries,
   type DirectoryEntry,
 } from '@clubroom/domain';
 import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
-import { attempt, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { createInitialLiveState } from '../api/core/LiveController';
 import type { DirectoryState } from '../api/directory/DirectoryController';
 
@@ -27,22 +26,20 @@ export const { selectDirectory, selectShards } = directorySlice.selectors;
 
 /** Returns null for a malformed `encodedEntry`. */
 export function parseDirectoryEntry(memberId: string, encodedEntry: string): DirectoryEntry | null {
-  const [error, entry] = attempt(() => decodeDirectoryEntry(memberId, encodedEntry));
-  if (entry === null) console.warn(`Skipped malformed directory entry ${memberId}`, error);
-  return entry;
+  try {
+    return decodeDirectoryEntry(memberId, encodedEntry);
+  } catch (error) {
+    console.warn(`Skipped malformed directory entry ${memberId}`, error);
+    return null;
+  }
 }
 
 /** Entries stay encoded until a list needs them, and a change decodes only its own shard again. */
 const parseShard = weakMapMemoize((entries: DirectoryEntries) =>
-  compact(
-    Object.entries(entries).map(([id, encodedEntry]) => parseDirectoryEntry(id, encodedEntry)),
-  ),
+  compact(Object.keys(entries).map((id) => parseDirectoryEntry(id, entries[id] as string))),
 );
 
 /** Indexes the active and the inactive members, in alphabetical order. */
 export const selectMemberSearchIndex = createSelector([selectShards], (shards = []) =>
-  createSearchIndex(
-    sortDirectoryEntries(shards.flatMap((shard) => parseShard(shard))),
-    (entry) => entry.normalizedName,
-  ),
+  createDirectoryIndex(shards.flatMap((shard) => parseShard(shard))),
 );

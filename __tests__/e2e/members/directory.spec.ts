@@ -68,6 +68,8 @@ test('jumps by letter, and keeps its position and query across a profile and a r
       range(10, 25).map((index) => ({
         displayName: `${letter}aa Indexed ${index}`,
         joinedAt: getDaysAgo(400),
+        // The label fits beside the name only in portrait.
+        badges: index % 2 ? (['admin'] as const) : [],
       })),
     ),
   );
@@ -82,11 +84,15 @@ test('jumps by letter, and keeps its position and query across a profile and a r
     .click();
   await expect(row).toBeInViewport({ ratio: 1 });
   const { y: rowY } = await row.boundingBox();
+  const getRowOffset = async () =>
+    (await row.boundingBox()).y - (await getSearchField(page).boundingBox()).y;
+  const portraitOffset = await getRowOffset();
   await row.click();
   await expect(page.getByRole('heading', { name: 'Maa Indexed 10' })).toBeVisible();
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(row).toBeInViewport();
   await expect(row).toHaveAttribute('aria-current', 'true');
+  expect(await getRowOffset()).toBe(portraitOffset);
   await page.setViewportSize(VIEWPORTS.portrait);
   await expect(row).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -60,6 +60,7 @@ test('sets up a profile, then edits it within the limits', async ({ openApp, exp
   await nameField.fill(' \u200B\u200B ');
   await yearField.fill('1899');
   await yearField.blur();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport({ ratio: 1 });
   await pressButton('Continue');
   await expect(page.getByRole('alert')).toHaveText([
     'Enter at least 2 characters.',

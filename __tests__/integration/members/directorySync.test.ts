@@ -2,7 +2,9 @@ import {
   decodeDirectoryEntry,
   encodeDirectoryEntry,
   getDirectoryShardIndex,
+  HOUR_MS,
   memberDocumentSchema,
+  MINUTE_MS,
 } from '@clubroom/domain';
 import { chunk, keyBy, range } from 'es-toolkit';
 import { parseDocuments } from '../../../functions/src/core/documents';
@@ -89,6 +91,19 @@ it('ends with exactly the server’s directory after 1,000 changes, offline, clo
   for (const device of [offlineDevice, restartedDevice, onlineDevice]) {
     await waitUntil(() => expect(getEntries(device)).toEqual(expectedEntries));
   }
+});
+
+it('moves its cursor past an earlier burst of changes, so that no launch reads them again', async () => {
+  const burstAt = Date.now() - HOUR_MS;
+  const { docs } = await adminFirestore.collection('directoryShards').get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ updatedAt: new Date(burstAt) })));
+
+  const device = await startDevice(viewer);
+
+  const { cursor } = JSON.parse(
+    device.storage.entries.get(findStorageKey(device, 'directory/manifest')),
+  );
+  expect(cursor).toBeGreaterThan(burstAt + MINUTE_MS);
 });
 
 it('searches the cached directory after a restart without a connection', async () => {

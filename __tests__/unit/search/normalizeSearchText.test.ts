@@ -35,6 +35,10 @@ describe('normalizeSearchText', () => {
     expect(normalizeSearchText('रीना')).not.toBe(normalizeSearchText('रानी'));
   });
 
+  it('ignores the order in which a Thai vowel and tone were typed', () => {
+    expect(normalizeSearchText('ก\u0E49\u0E38ง')).toBe(normalizeSearchText('ก\u0E38\u0E49ง'));
+  });
+
   it('is idempotent', () => {
     fc.assert(
       fc.property(textArbitrary, (text) => {

@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit';
+import { indexNormalizedTexts, type SearchIndex } from '../search/createSearchIndex';
 import type { DirectoryEntry } from './directoryShard';
 
 /** Han has too many first characters for an index. */
@@ -7,6 +8,9 @@ const OTHER_INDEX_LETTER = '#';
 
 /** Returns the heading under which an entry is listed: "R" for Renée, "#" for 3D Print. */
 export function getIndexLetter({ normalizedName }: DirectoryEntry): string {
+  const initial = normalizedName.charAt(0);
+  // Most names need no Unicode property pattern, which is slow to compile and to match.
+  if (initial >= 'a' && initial <= 'z') return initial.toUpperCase();
   return INDEX_LETTER_PATTERN.exec(normalizedName)?.[0].toUpperCase() ?? OTHER_INDEX_LETTER;
 }
 
@@ -18,8 +22,18 @@ function compareEntries(left: DirectoryEntry, right: DirectoryEntry): number {
 
 /** Returns `entries` in alphabetical order. Names without an index letter are last. */
 export function sortDirectoryEntries(entries: DirectoryEntry[]): DirectoryEntry[] {
-  const [letteredEntries, otherEntries] = partition(entries, ({ normalizedName }) =>
-    INDEX_LETTER_PATTERN.test(normalizedName),
+  const [otherEntries, letteredEntries] = partition(
+    entries,
+    (entry) => getIndexLetter(entry) === OTHER_INDEX_LETTER,
   );
   return letteredEntries.sort(compareEntries).concat(otherEntries.sort(compareEntries));
+}
+
+/** Indexes `entries` by name, in alphabetical order. */
+export function createDirectoryIndex(entries: DirectoryEntry[]): SearchIndex<DirectoryEntry> {
+  const sortedEntries = sortDirectoryEntries(entries);
+  return indexNormalizedTexts(
+    sortedEntries,
+    sortedEntries.map((entry) => entry.normalizedName),
+  );
 }

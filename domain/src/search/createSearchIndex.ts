@@ -16,8 +16,17 @@ export function createSearchIndex<T>(
   items: readonly T[],
   getText: (item: T) => string,
 ): SearchIndex<T> {
-  const texts = items.map((item) => normalizeSearchText(getText(item)));
+  return indexNormalizedTexts(
+    items,
+    items.map((item) => normalizeSearchText(getText(item))),
+  );
+}
 
+/** `texts` holds the result of `normalizeSearchText` for each of `items`. */
+export function indexNormalizedTexts<T>(
+  items: readonly T[],
+  texts: readonly string[],
+): SearchIndex<T> {
   function forEachMatch(terms: string[], onMatch: (item: T, text: string) => void): void {
     // Indexed loops: without a JIT, a callback or an iterator per row costs more than the match.
     for (let index = 0; index < texts.length; index++) {
@@ -36,6 +45,7 @@ export function createSearchIndex<T>(
     },
     search(query) {
       const terms = getSearchTerms(query);
+      if (terms.length === 0) return items.slice();
       const phrase = terms.join(' ');
       const firstTerm = terms[0] ?? '';
       const wordStart = ` ${firstTerm}`;

@@ -11,14 +11,23 @@ const SPACING_ACUTE_PATTERN = /[\u00B4\u1FFD]/g;
 const APOSTROPHE_PATTERN = /[`\u02B9\u02BB\u02BC\u2018\u2019\u201B\u2032]/g;
 /** Letters such as ß, ø and ł, which have no Unicode decomposition. */
 const EXTENDED_LATIN_PATTERN = /[\u00DF-\u017F]/g;
+const MARK_PATTERN = /\p{M}/u;
+const BACKTICK_CODE_POINT = 0x60;
+const MAX_ASCII_CODE_POINT = 0x7f;
+const MAX_BMP_CODE_POINT = 0xffff;
 
-/**
- * Folds the case, accents, width and apostrophe style of `text`. The folded length of a code point
- * does not depend on its neighbours, which `findHighlightRanges` relies on.
- */
-export function normalizeSearchText(text: string): string {
-  if (!FOLDABLE_CHARACTER_PATTERN.test(text)) return text.toLowerCase();
-  return text
+interface Folding {
+  /** Null if the code point folds to itself. */
+  replacement: string | null;
+  hasMark: boolean;
+}
+
+/** Text has few distinct code points, and one look-up is faster than the passes of `addFolding`. */
+const foldingsByCodePoint = new Map<number, Folding>();
+
+function addFolding(codePoint: number): Folding {
+  const character = String.fromCodePoint(codePoint);
+  const foldedText = character
     .replace(SPACING_ACUTE_PATTERN, "'")
     .normalize('NFKD')
     .toLowerCase()
@@ -26,7 +35,40 @@ export function normalizeSearchText(text: string): string {
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(APOSTROPHE_PATTERN, "'")
     .replace(EXTENDED_LATIN_PATTERN, deburr)
-    .replaceAll('ς', 'σ');
+    .replace('ς', 'σ');
+  const folding = {
+    replacement: foldedText === character ? null : foldedText,
+    hasMark: FOLDABLE_CHARACTER_PATTERN.test(foldedText) && MARK_PATTERN.test(foldedText),
+  };
+  foldingsByCodePoint.set(codePoint, folding);
+  return folding;
+}
+
+/**
+ * Folds the case, accents, width and apostrophe style of `text`. The folded length of a code point
+ * does not depend on its neighbours, which `findHighlightRanges` relies on.
+ */
+export function normalizeSearchText(text: string): string {
+  let offset = text.search(FOLDABLE_CHARACTER_PATTERN);
+  if (offset === -1) return text.toLowerCase();
+
+  let foldedPrefix = '';
+  let prefixEnd = 0;
+  let hasMark = false;
+  while (offset < text.length) {
+    const start = offset;
+    const codePoint = text.codePointAt(start) as number;
+    offset += codePoint > MAX_BMP_CODE_POINT ? 2 : 1;
+    if (codePoint <= MAX_ASCII_CODE_POINT && codePoint !== BACKTICK_CODE_POINT) continue;
+    const folding = foldingsByCodePoint.get(codePoint) ?? addFolding(codePoint);
+    hasMark ||= folding.hasMark;
+    if (folding.replacement === null) continue;
+    foldedPrefix += text.slice(prefixEnd, start) + folding.replacement;
+    prefixEnd = offset;
+  }
+  const foldedText = (foldedPrefix + text.slice(prefixEnd)).toLowerCase();
+  // NFD puts adjacent marks, such as a Thai vowel and tone, in canonical order.
+  return hasMark ? foldedText.normalize('NFD') : foldedText;
 }
 
 /** Splits `query` into its normalized words. */

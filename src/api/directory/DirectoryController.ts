@@ -93,7 +93,9 @@ export class DirectoryController implements LiveController {
     const newestAt = members[0]?.updatedAt ?? cursor;
     const oldestAt = members.at(-1)?.updatedAt ?? cursor;
     // A full result that does not reach back to the cursor may have displaced unseen changes.
-    const hasGap = isLimitReached && newestAt > cursor && oldestAt > cursor - CURSOR_OVERLAP_MS;
+    const isTruncated = isLimitReached && oldestAt > cursor - CURSOR_OVERLAP_MS;
+    // Without a newer change, one load suffices: it moves the cursor past an earlier burst.
+    const hasGap = isTruncated && (newestAt > cursor || this.lastLoadAt === -Infinity);
     this.changedMembers = members;
     const shards = applyMemberChanges(this.state.value ?? [], members);
     this.commitSnapshot({ shards, cursor: hasGap ? cursor : Math.max(cursor, newestAt) }, hasGap);
@@ -107,13 +109,13 @@ export class DirectoryController implements LiveController {
 
   private async loadShards(): Promise<void> {
     try {
-      const { shards, cursor } = await readDirectoryShards(
-        this.services.firebase.firestore,
+      const { shards, updatedAt, cursor } = await readDirectoryShards(
+        this.services.firebase,
       ).finally(() => {
         this.loadTimer = undefined;
         this.lastLoadAt = performance.now();
       });
-      const laterMembers = this.changedMembers.filter(({ updatedAt }) => updatedAt > cursor);
+      const laterMembers = this.changedMembers.filter((member) => member.updatedAt > updatedAt);
       this.commitSnapshot({ shards: applyMemberChanges(shards, laterMembers), cursor }, false);
       this.synchronize();
     } catch (cause) {

@@ -7,6 +7,7 @@ import {
   type MemberDocument,
 } from '@clubroom/domain';
 import { keyBy, range } from 'es-toolkit';
+import type { Auth } from 'firebase/auth';
 import {
   collection,
   getDocsFromServer,
@@ -17,6 +18,7 @@ import {
   where,
   type Firestore,
 } from 'firebase/firestore';
+import type { FirebaseClients } from '../../services/AppServices';
 import { parseDocuments, toTimestamp } from '../core/documents';
 import { INCLUDE_METADATA } from '../core/observe';
 import { withTimeout } from '../core/withTimeout';
@@ -32,16 +34,33 @@ export interface MemberChanges {
   isFromCache: boolean;
 }
 
-export async function readDirectoryShards(
-  firestore: Firestore,
-): Promise<{ shards: DirectoryEntries[]; cursor: number }> {
+interface DirectoryShards {
+  shards: DirectoryEntries[];
+  /** The time of the newest change in `shards`. */
+  updatedAt: number;
+  /** The latest server time that is known to precede the read. */
+  cursor: number;
+}
+
+/** Returns a past time on the server's clock. The device's clock may be ahead of it. */
+async function getTokenIssuedAt({ currentUser }: Auth): Promise<number> {
+  return currentUser ? Date.parse((await currentUser.getIdTokenResult()).issuedAtTime) : 0;
+}
+
+export async function readDirectoryShards({
+  auth,
+  firestore,
+}: FirebaseClients): Promise<DirectoryShards> {
+  const tokenIssuedAt = await getTokenIssuedAt(auth);
   const shardQuery = query(collection(firestore, 'directoryShards'), limit(DIRECTORY_SHARD_COUNT));
   const { docs } = await withTimeout(getDocsFromServer(shardQuery), SHARD_READ_TIMEOUT_MS);
   const shards = parseDocuments(docs, directoryShardSchema);
   const shardsById = keyBy(shards, (shard) => shard.id);
+  const updatedAt = Math.max(0, ...shards.map((shard) => shard.updatedAt));
   return {
     shards: range(DIRECTORY_SHARD_COUNT).map((index) => shardsById[index]?.entries ?? {}),
-    cursor: Math.max(0, ...shards.map((shard) => shard.updatedAt)),
+    updatedAt,
+    cursor: Math.max(updatedAt, tokenIssuedAt),
   };
 }
 

@@ -6,10 +6,15 @@ import { AppText, type AppTextProps } from '../common/AppText';
 import { HighlightedText } from '../search/HighlightedText';
 import { MemberBadges } from './MemberBadges';
 
+/** The approximate width of a labelled badge, in characters of the name. */
+const BADGE_LENGTH = 11;
+
 interface MemberNameProps extends Pick<AppTextProps, 'variant' | 'color'> {
   memberId: string;
   /** Highlights the matches in the name. */
   query?: string;
+  /** Keeps one line. If name and badges exceed this many characters, the badges become icons. */
+  lineLength?: number;
   /** Further tags, after the badges. */
   children?: ReactNode;
 }
@@ -17,17 +22,20 @@ interface MemberNameProps extends Pick<AppTextProps, 'variant' | 'color'> {
 export function MemberName({
   memberId,
   query = '',
+  lineLength,
   children,
   ...textProps
 }: MemberNameProps): ReactElement {
   const styles = useStyles();
   const { displayName, badges } = useMemberSummary(memberId);
+  const isSingleLine = lineLength !== undefined;
+  const isIconOnly = isSingleLine && displayName.length + badges.length * BADGE_LENGTH > lineLength;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isSingleLine && styles.singleLine]}>
       <AppText weight="semibold" numberOfLines={1} {...textProps} style={styles.name}>
         <HighlightedText text={displayName} query={query} />
       </AppText>
-      <MemberBadges badges={badges} />
+      <MemberBadges badges={badges} isIconOnly={isIconOnly} />
       {children}
     </View>
   );
@@ -43,5 +51,6 @@ const useStyles = createStyles(({ spacing }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
+  singleLine: { flexWrap: 'nowrap' },
   name: { flexShrink: 1 },
 }));

@@ -3,11 +3,12 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
-import type { DirectoryItem, DirectoryListing } from './directoryItems';
+import type { DirectoryItem, DirectoryListing, DirectorySection } from './directoryItems';
 import { DirectoryRow } from './DirectoryRow';
 import { LetterIndex } from './LetterIndex';
 import { useStyles } from './styles';
 import type { DirectoryFilter } from './useDirectoryListing';
+import { useNameLineLength } from './useNameLineLength';
 
 /** A shorter list is quicker to scroll than to jump through. */
 const MIN_INDEXED_ITEM_COUNT = 20;
@@ -40,6 +41,7 @@ export function DirectoryList({
   const { query, tab } = filter;
   const hasLetterIndex =
     tab === 'all' && sections.length > 1 && items.length >= MIN_INDEXED_ITEM_COUNT;
+  const { lineLength, onLayout } = useNameLineLength(hasLetterIndex);
   const headingIndices = useMemo(() => sections.map(({ itemIndex }) => itemIndex), [sections]);
 
   const renderItem = useCallback(
@@ -53,11 +55,26 @@ export function DirectoryList({
           member={item}
           query={query}
           nowMs={nowMs}
+          lineLength={lineLength}
           style={hasLetterIndex && styles.indexedRow}
         />
       ),
-    [styles, query, nowMs, hasLetterIndex],
+    [styles, query, nowMs, lineLength, hasLetterIndex],
   );
+
+  function scrollToSection({ itemIndex }: DirectorySection): void {
+    const list = listProps.ref.current;
+    if (!list) return;
+    const remainingHeight =
+      list.getChildContainerDimensions().height - (list.getLayout(itemIndex)?.y ?? 0);
+    // FlashList renders the rows of the requested offset even if it is past the end. If the list is
+    // already at its end, no scroll event corrects that, and the rows above stay blank.
+    const target =
+      remainingHeight < list.getWindowSize().height
+        ? { index: items.length - 1, viewPosition: 1 }
+        : { index: itemIndex };
+    void list.scrollToIndex({ ...target, animated: false });
+  }
 
   return (
     <>
@@ -70,15 +87,9 @@ export function DirectoryList({
         stickyHeaderIndices={headingIndices}
         ListHeaderComponent={header}
         ListEmptyComponent={empty}
+        onLayout={onLayout}
       />
-      {hasLetterIndex && (
-        <LetterIndex
-          sections={sections}
-          onSelect={({ itemIndex }) =>
-            void listProps.ref.current?.scrollToIndex({ index: itemIndex, animated: false })
-          }
-        />
-      )}
+      {hasLetterIndex && <LetterIndex sections={sections} onSelect={scrollToSection} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { getDirectChannelId, type DirectoryEntry } from '@clubroom/domain';
+import { getDirectChannelId, isNewMember, type DirectoryEntry } from '@clubroom/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -10,17 +10,27 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 
+/** The approximate width of the New tag, in characters of the name. */
+const NEW_TAG_LENGTH = 6;
+
 interface DirectoryRowProps {
   member: DirectoryEntry;
   query: string;
   nowMs: number;
+  /** The number of characters that fit on the name's line. */
+  lineLength: number;
   style: StyleProp<ViewStyle>;
 }
 
+/**
+ * Every row has the same height at any width. FlashList estimates unrendered rows from rendered
+ * ones, so a taller row would move the list on a rotation or a jump.
+ */
 export const DirectoryRow = memo(function DirectoryRow({
   member,
   query,
   nowMs,
+  lineLength,
   style,
 }: DirectoryRowProps) {
   const { t } = useTranslation();
@@ -34,6 +44,7 @@ export const DirectoryRow = memo(function DirectoryRow({
     <MemberRow
       memberId={member.id}
       query={query}
+      lineLength={lineLength - (isNewMember(member.joinedAt, nowMs) ? NEW_TAG_LENGTH : 0)}
       tags={<NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />}
       subtitle={isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
       isSelected={isSelected}

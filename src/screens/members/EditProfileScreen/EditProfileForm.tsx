@@ -20,7 +20,8 @@ export function EditProfileForm({ member }: { member: Member }): ReactElement {
     return form.submit(() => {
       showToast(t('members.form.saved'));
       allowLeaving();
-      navigation.goBack();
+      // If the member left during the save, this would close another screen.
+      if (navigation.isFocused()) navigation.goBack();
     });
   }
 

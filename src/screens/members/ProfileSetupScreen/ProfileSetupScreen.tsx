@@ -1,6 +1,8 @@
 import type { ProfileFormValues } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { FormScrollView } from '../../../components/common/FormScrollView';
@@ -9,8 +11,12 @@ import { Screen } from '../../../components/common/Screen';
 import { ProfileFields } from '../../../components/members/ProfileFields';
 import { useProfileForm } from '../../../hooks/members/useProfileForm';
 import { useServices } from '../../../hooks/useServices';
+import { useStyles } from './styles';
 import { TermsField } from './TermsField';
 import { useLeaveSetup } from './useLeaveSetup';
+
+/** In a shorter window, a fixed footer would leave too little height for the fields. */
+const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
 
 const EMPTY_PROFILE: ProfileFormValues = {
   displayName: '',
@@ -23,9 +29,27 @@ const EMPTY_PROFILE: ProfileFormValues = {
 /** Saving activates the account, and the session gate then replaces this screen with the tabs. */
 export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   const { organizationName } = useServices().config;
   const form = useProfileForm(EMPTY_PROFILE);
   const leaveSetup = useLeaveSetup(form.isDirty);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isFooterFixed = !isKeyboardVisible && height / fontScale >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
+
+  const footer = (
+    <View style={styles.footerContent}>
+      <TermsField control={form.control} />
+      <InlineError error={form.saveError} onRetry={() => form.submit()} />
+      <Button
+        label={t('members.setup.submit')}
+        disabled={form.isPhotoPending}
+        isLoading={form.isSaving}
+        requiresConnection
+        onPress={() => form.submit()}
+      />
+    </View>
+  );
 
   return (
     <Screen
@@ -35,21 +59,14 @@ export function ProfileSetupScreen(): ReactElement {
       actions={[
         { icon: 'log-out-outline', label: t('members.ownProfile.signOut'), onPress: leaveSetup },
       ]}
+      footer={isFooterFixed && <View style={styles.footer}>{footer}</View>}
     >
       <FormScrollView>
         <AppText variant="small" color="textSecondary" isCentered>
           {t('members.setup.introduction')}
         </AppText>
         <ProfileFields form={form} />
-        <TermsField control={form.control} />
-        <InlineError error={form.saveError} onRetry={() => form.submit()} />
-        <Button
-          label={t('members.setup.submit')}
-          disabled={form.isPhotoPending}
-          isLoading={form.isSaving}
-          requiresConnection
-          onPress={() => form.submit()}
-        />
+        {!isFooterFixed && footer}
       </FormScrollView>
     </Screen>
   );
