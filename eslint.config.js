@@ -143,9 +143,10 @@ module.exports = defineConfig(
   },
   restrictImports(['functions/src/**'], []),
   restrictImports(['src/**'], [FIREBASE_IMPORTS]),
+  restrictImports([`src/{${PLATFORM_FREE_LAYERS}}/**`], [FIREBASE_IMPORTS, PLATFORM_IMPORTS]),
   restrictImports(
-    [`src/{${PLATFORM_FREE_LAYERS}}/**`, 'domain/**'],
-    [FIREBASE_IMPORTS, PLATFORM_IMPORTS],
+    ['domain/**'],
+    [FIREBASE_IMPORTS, { regex: '^@?(react|expo)', message: 'The functions also use the domain.' }],
   ),
   restrictImports(['src/api/**'], [PLATFORM_IMPORTS]),
   restrictImports(['src/services/**'], []),

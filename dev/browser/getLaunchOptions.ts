@@ -1,7 +1,13 @@
 import type { LaunchOptions } from '@playwright/test';
 import { findExecutable } from '../cli/prerequisites';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
 
 export function getLaunchOptions(): LaunchOptions {
   const configuredPath = process.env.CHROMIUM_PATH;

@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import { context } from 'esbuild';
 import { getAppUrl } from '../browser/appPage';
 import { EXPO_ENVIRONMENT } from '../browser/exportWebBundle';
@@ -10,8 +11,16 @@ import { startEmulators } from '../emulators/startEmulators';
 import { LOOPBACK_HOST } from '../endpoints/endpoints';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { seedOrganization } from '../seed/seedOrganization';
+import { sendRequest } from '../server/sendRequest';
 import { startDevServer } from '../server/startDevServer';
 import { TEST_LOGINS } from '../testLogins/testLogins';
+
+const POLL_INTERVAL_MS = 200;
+
+async function waitForExpo(): Promise<void> {
+  const statusUrl = `http://${endpoints.host}:${endpoints.ports.app}/status`;
+  await retry(() => sendRequest('GET', statusUrl), { delay: POLL_INTERVAL_MS });
+}
 
 function printSummary(): void {
   const logins = Object.values(TEST_LOGINS).map(
@@ -37,11 +46,11 @@ runCommand(async (args) => {
   await seedOrganization();
   await functionsBuild.watch();
 
-  printSummary();
   const hostOption = endpoints.host === LOOPBACK_HOST ? '--localhost' : '--lan';
   const port = String(endpoints.ports.app);
-  await runProcess('expo', ['start', 'dev', hostOption, '--port', port, ...args], {
+  const expo = runProcess('expo', ['start', 'dev', hostOption, '--port', port, ...args], {
     ...EXPO_ENVIRONMENT,
     REACT_NATIVE_PACKAGER_HOSTNAME: endpoints.host,
   });
+  await Promise.all([expo, waitForExpo().then(printSummary)]);
 });

@@ -1,9 +1,10 @@
 import { omit } from 'es-toolkit';
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createWriteStream } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 import { CommandError } from '../cli/CommandError';
 import { createTemporaryDirectory } from '../cli/createTemporaryDirectory';
 import { EMULATOR_LOG_PATH, STACK_DIRECTORY } from '../cli/paths';
@@ -29,7 +30,10 @@ function getCliArguments(): string[] {
 
 /** Starts the Auth, Firestore and Functions emulators until the command ends. */
 export async function startEmulators(options: EmulatorOptions): Promise<void> {
-  findExecutable(['java'], 'Install Java 17 or later.');
+  // macOS has a `java` on PATH even without a runtime.
+  if (spawnSync('java', ['-version']).status !== 0) {
+    throw new CommandError('java was not found on PATH. Install Java 17 or later.');
+  }
   const cliPath = findExecutable(
     ['firebase'],
     'Install it: npm install --global firebase-tools@14',
@@ -62,15 +66,19 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   cli.stdout.pipe(log, { end: false });
   cli.stderr.pipe(log, { end: false });
 
+  let cliError = '';
   const readiness = new Promise<'ready'>((resolve) => {
     createInterface(cli.stdout).on('line', (line) => {
       if (line.includes('All emulators ready')) resolve('ready');
+      if (stripVTControlCharacters(line).startsWith('Error: ')) cliError = `${line} `;
       // The CLI prefixes the functions' own output with `>`.
       if (/^>.*"severity":"(WARNING|ERROR)"|functions: .*Error/.test(line)) console.warn(line);
     });
   });
   if ((await Promise.race([readiness, exitCode])) !== 'ready') {
-    throw new CommandError(`The Firebase emulators failed to start. See ${EMULATOR_LOG_PATH}.`);
+    throw new CommandError(
+      `The Firebase emulators failed to start. ${cliError}See ${EMULATOR_LOG_PATH}.`,
+    );
   }
   if (options.functionsDirectory === undefined) await assertFunctionsLoaded();
 }
