@@ -1,10 +1,10 @@
-import { accountSchema } from '@clubroom/domain';
+import { accountSchema, deletionRequestSchema } from '@clubroom/domain';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { createSubscriptionSource } from './core/createSubscription';
 import { observeDocument } from './core/observe';
-import type { MemberArgument } from './StoreServices';
+import type { MemberArgument, StoreServices } from './StoreServices';
 
 const MEMBER_ID_KEY = 'session/v1/memberId';
 
@@ -13,6 +13,19 @@ export const accountSource = createSubscriptionSource({
     observeDocument(doc(firestore, 'accounts', memberId), accountSchema),
   cache: { getKey: () => 'account', schema: accountSchema.nullable() },
 });
+
+export const DELETION_REQUEST_CACHE = {
+  getKey: (): string => 'deletionRequest',
+  schema: deletionRequestSchema.nullable(),
+};
+
+export async function hasCachedDeletionRequest(
+  { offlineCache }: StoreServices,
+  memberId: string,
+): Promise<boolean> {
+  const { getKey, schema } = DELETION_REQUEST_CACHE;
+  return Boolean(await offlineCache.read(memberId, getKey(), schema));
+}
 
 function logStorageError(error: unknown): null {
   console.warn(`Cannot access ${MEMBER_ID_KEY}`, error);

@@ -2,15 +2,17 @@ import {
   compareCursors,
   DAY_MS,
   getDirectChannelId,
+  getMessagePath,
   MINUTE_MS,
   type Cursor,
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { doc, serverTimestamp, setLogLevel, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import type { PageDirection } from '../../../src/api/core/LiveController';
-import { messagesApi } from '../../../src/api/messages.api';
+import { MESSAGE_PAGE_SIZE, messagesApi } from '../../../src/api/messages.api';
 import { loadListPage } from '../../../src/store/liveControllers';
 import { buildMessage } from '../../builders/message';
 import { adminFirestore, createTestMember, runWithoutTriggers } from '../../support/admin';
@@ -96,6 +98,25 @@ test('an offline start shows the cached page, and confirms it after reconnecting
   await waitUntil(() =>
     expect(getList()).toMatchObject({ isStale: false, error: null, value: { items } }),
   );
+});
+
+test('a page that is read during unconfirmed edits omits them once they are rejected', async () => {
+  const { getList, loadAllPages, services } = await openList();
+  await waitUntil(() => !getList().isStale);
+  setLogLevel('silent');
+  // Each rejection restarts the write stream, so the last edit is pending for longer than the read.
+  const edits = history.slice(MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE + 30).map(({ id }) =>
+    updateDoc(doc(services.firebase.firestore, getMessagePath(channelId, id)), {
+      text: 'Rejected',
+      updatedAt: serverTimestamp(),
+    }),
+  );
+  await Promise.all([
+    ...edits.map((edit) => expect(edit).rejects.toThrow()),
+    loadAllPages('older'),
+  ]);
+  expect(getList().value?.items.map(({ text }) => text)).not.toContain('Rejected');
+  expect(getIds(getList().value?.items)).toEqual(getIds(history));
 });
 
 test('catches up on more changes than one listener window holds, without a gap', async () => {

@@ -1,5 +1,6 @@
 import { signOut as expireSignIn } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
+import { deletionApi } from '../../../src/api/deletion.api';
 import {
   draftChanged,
   selectDraft,
@@ -57,6 +58,28 @@ test.each([
   await revokeAccess(device);
   await waitUntil(() => !device.isStored('cached text'));
   expect(device.isStored('draft text')).toBe(true);
+});
+
+test('a sign-in that ends after a deletion request clears the draft too', async () => {
+  const { member, store, services, isStored } = await startDevice();
+  const { requestDeletion, getOwnDeletionRequest } = deletionApi.endpoints;
+  await store.dispatch(requestDeletion.initiate({ shouldDeleteContent: false })).unwrap();
+  await store.dispatch(getOwnDeletionRequest.initiate({ memberId: member.id }));
+  await waitUntil(() => isStored('deletionRequestedAt'));
+  await expireSignIn(services.firebase.auth);
+  await waitUntil(() => !isStored(member.id));
+});
+
+test('an unreadable draft does not block the launch or the other drafts', async () => {
+  const { member, store, storage, stopStore } = await startDevice();
+  store.dispatch(draftChanged({ key: 'oversized', changes: { text: 'pasted text' } }));
+  stopStore();
+  jest.spyOn(console, 'warn').mockImplementation();
+  const { getItem } = storage;
+  storage.getItem = (key) =>
+    key.endsWith('oversized') ? Promise.reject(new Error('Row too big')) : getItem(key);
+  const restarted = await startTestStore(member, { storage });
+  expect(selectDraft(restarted.store.getState(), 'chat').text).toBe('draft text');
 });
 
 test('a full device keeps the typed draft and reports the failure', async () => {

@@ -48,12 +48,12 @@ test('ignores a write that arrives after clear', async () => {
   expect(storage.entries.size).toBe(0);
 });
 
-test('removes the entries that name an id in their key or value', async () => {
+test('removes the entries that name an id in their key or value, before any later read', async () => {
   const { cache, readEntry } = await openCache();
   await cache.write('ada', 'chat/group-1', 'text');
   await cache.write('ada', 'feed', 'a post of group-1');
   await cache.write('ada', 'events', 'unrelated');
-  await cache.removeReferences('ada', ['group-1']);
+  void cache.removeReferences('ada', ['group-1']);
   expect(await Promise.all(['chat/group-1', 'feed', 'events'].map(readEntry))).toEqual([
     undefined,
     undefined,

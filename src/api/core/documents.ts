@@ -10,6 +10,9 @@ import {
 import type { z } from 'zod';
 import { withTimeout } from './withTimeout';
 
+/** Production Firestore rejects a client query with a higher `limit`; the emulator does not. */
+export const MAX_QUERY_LIMIT = 10_000;
+
 /** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
 export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T | null {
   const data = snapshot.data({ serverTimestamps: 'estimate' });

@@ -57,7 +57,7 @@ export function observeQuery<T>(query: Query, schema: z.ZodType<T>): Observable<
   };
 }
 
-/** Emits `mergeValues` of the latest values of `observables`, once each has emitted. */
+/** Emits `mergeValues` of the latest values of `observables`, once each has emitted and until one fails. */
 export function combineObservables<TPart, TValue>(
   observables: Observable<TPart>[],
   mergeValues: (parts: TPart[]) => TValue,
@@ -72,10 +72,16 @@ export function combineObservables<TPart, TValue>(
       });
     };
     const unsubscribers = observables.map((observe, index) =>
-      observe((part, metadata) => {
-        results[index] = { part, metadata };
-        emitValue();
-      }, onError),
+      observe(
+        (part, metadata) => {
+          results[index] = { part, metadata };
+          emitValue();
+        },
+        (error) => {
+          results[index] = null;
+          onError(error);
+        },
+      ),
     );
     if (observables.length === 0) emitValue();
     return () => {

@@ -1,7 +1,7 @@
 import { DomainError } from '@clubroom/domain';
 import type { z } from 'zod';
 import type { KeyValueStorage } from './KeyValueStorage';
-import { parseStoredJson } from './parseStoredJson';
+import { readStoredJson } from './readStoredJson';
 
 const FORMAT_VERSION = 1;
 
@@ -13,7 +13,7 @@ function getKeyPrefix(...segments: string[]): string {
 export class DurableStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
-  /** Returns the records of `collection` by id. */
+  /** Returns the records of `collection` by id, without the unreadable ones. */
   async readAll<T>(
     memberId: string,
     collection: string,
@@ -22,8 +22,7 @@ export class DurableStorage {
     const prefix = getKeyPrefix(memberId, collection);
     const records: Record<string, T> = {};
     const readRecord = async (key: string): Promise<void> => {
-      const json = await this.storage.getItem(key);
-      const record = json === null ? undefined : parseStoredJson(key, json, schema);
+      const record = await readStoredJson(this.storage, key, schema);
       if (record !== undefined) records[key.slice(prefix.length)] = record;
     };
     await Promise.all((await this.listKeys(prefix)).map(readRecord));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from './KeyValueStorage';
-import { parseStoredJson } from './parseStoredJson';
+import { readStoredJson } from './readStoredJson';
 
 const FORMAT_VERSION = 1;
 const INDEX_KEY = '#index';
@@ -23,13 +23,15 @@ export class OfflineCache {
   /** Entry lengths by key, least recently used first. */
   private index = new Map<string, number>();
   private lastOperation: Promise<void> = Promise.resolve();
+  private lastRevocation: Promise<void> = Promise.resolve();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Accepts writes for `memberId` only, so that a late response cannot outlive a sign-out. */
   open(memberId: string): Promise<void> {
     return this.enqueue(async () => {
-      this.index = new Map(await this.read(memberId, INDEX_KEY, indexSchema));
+      const indexKey = getStorageKey(memberId, INDEX_KEY);
+      this.index = new Map(await readStoredJson(this.storage, indexKey, indexSchema));
       this.openMemberId = memberId;
     });
   }
@@ -44,14 +46,11 @@ export class OfflineCache {
 
   /** Returns undefined if the entry is missing or corrupt. */
   async read<T>(memberId: string, key: string, schema: z.ZodType<T>): Promise<T | undefined> {
-    const storageKey = getStorageKey(memberId, key);
-    const json = await this.storage.getItem(storageKey).catch((error: unknown) => {
-      console.warn(`Cannot read ${storageKey}`, error);
-      return null;
-    });
-    if (json === null) return undefined;
-    if (this.index.delete(key)) this.index.set(key, json.length);
-    return parseStoredJson(storageKey, json, schema);
+    await this.lastRevocation;
+    const value = await readStoredJson(this.storage, getStorageKey(memberId, key), schema);
+    const length = this.index.get(key);
+    if (length !== undefined && this.index.delete(key)) this.index.set(key, length);
+    return value;
   }
 
   write(memberId: string, key: string, value: unknown): Promise<void> {
@@ -76,9 +75,9 @@ export class OfflineCache {
     return this.enqueue(() => this.removeEntries(memberId, [key]));
   }
 
-  /** Removes each entry whose key or value contains one of `ids`. */
+  /** Removes each entry whose key or value contains one of `ids`. Reads wait for it. */
   removeReferences(memberId: string, ids: string[]): Promise<void> {
-    return this.enqueue(async () => {
+    this.lastRevocation = this.enqueue(async () => {
       for (const key of await this.listKeys(memberId)) {
         if (key === INDEX_KEY) continue;
         const json = await this.storage.getItem(getStorageKey(memberId, key));
@@ -87,6 +86,7 @@ export class OfflineCache {
         }
       }
     });
+    return this.lastRevocation;
   }
 
   private getKeysToEvict(): string[] {

@@ -13,11 +13,15 @@ import type { AppStartListening } from '../storeTypes';
 
 const COLLECTION = 'drafts';
 
+/** Never rejects: the session waits for the result. */
 export function readDrafts(
   { durableStorage }: StoreServices,
   memberId: string,
 ): Promise<Record<string, Draft>> {
-  return durableStorage.readAll(memberId, COLLECTION, draftSchema);
+  return durableStorage.readAll(memberId, COLLECTION, draftSchema).catch((error: unknown) => {
+    console.warn('Cannot list the stored drafts', error);
+    return {};
+  });
 }
 
 export function registerDraftListeners(startListening: AppStartListening): void {

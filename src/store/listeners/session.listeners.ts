@@ -17,7 +17,7 @@ import {
   selectSession,
 } from '../../reducers/session.reducer';
 import { ACCOUNT_CONTROLLER_ID } from '../liveControllers';
-import { signOut } from '../signOut';
+import { clearExpiredSession, signOut } from '../signOut';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 import { readDrafts } from './drafts.listeners';
 
@@ -38,8 +38,7 @@ async function watchAuthentication({
   const unsubscribe = await watchMemberId(extra, (memberId) => {
     const session = selectSession(getState());
     if (!session.isRestoring && session.memberId === memberId) return;
-    // An expired sign-in keeps the drafts and the outbox for when the member returns.
-    if (session.memberId !== null) void extra.offlineCache.clear(session.memberId);
+    if (session.memberId !== null) void clearExpiredSession(extra, session.memberId);
     dispatch(memberChanged(memberId));
   });
   await stopped;

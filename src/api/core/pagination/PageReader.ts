@@ -1,19 +1,9 @@
 import { compareCursors, type Cursor } from '@clubroom/domain';
-import {
-  documentId,
-  getDocsFromServer,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  startAt,
-  type Query,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import { startAfter, startAt, type Query, type QueryConstraint } from 'firebase/firestore';
 import type { z } from 'zod';
 import { parseDocuments, toTimestamp } from '../documents';
 import type { PageDirection } from '../LiveController';
-import { withTimeout } from '../withTimeout';
+import { readConfirmedPage } from './readConfirmedPage';
 
 /** Merged sources rarely contribute equally; the margin saves most refills. */
 const MERGE_MARGIN = 3;
@@ -70,21 +60,12 @@ export class PageReader<TItem extends Cursor> {
   }
 
   private async readBatch(position: SourcePosition): Promise<void> {
-    const order = this.direction === 'older' ? 'desc' : 'asc';
-    const batchQuery = query(
-      position.source,
-      orderBy('createdAt', order),
-      orderBy(documentId(), order),
-      ...position.start,
-      limit(this.batchSize),
-    );
-    const { docs } = await withTimeout(getDocsFromServer(batchQuery));
-    // The SDK adds this device's unconfirmed new documents, which have no `createdAt` yet.
-    const storedDocs = docs.filter((snapshot) => snapshot.get('createdAt') !== null);
-    const items = parseDocuments(storedDocs, this.schema);
+    const { source, start } = position;
+    const docs = await readConfirmedPage(source, this.direction, this.batchSize, start);
+    const items = parseDocuments(docs, this.schema);
     this.onItems(items);
     position.cursor = items.at(-1) ?? position.cursor;
-    if (storedDocs.length > 0) position.start = [startAfter(storedDocs.at(-1))];
+    if (docs.length > 0) position.start = [startAfter(docs.at(-1))];
     this.positions = this.positions
       .filter((other) => other !== position || docs.length === this.batchSize)
       .sort((left, right) => this.compareProgress(left.cursor, right.cursor));

@@ -1,16 +1,21 @@
-import { compareCursors, SECOND_MS, type Cursor } from '@clubroom/domain';
+import { compareCursors, DomainError, SECOND_MS, type Cursor } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
-import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import type { Query } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { AppError } from '../../../types/AppError';
-import { readQuery, toTimestamp } from '../documents';
+import { parseDocuments } from '../documents';
 import type { LiveController, LiveState, PageDirection } from '../LiveController';
 import { isTransientError, toAppError } from '../toAppError';
 import type { ListItem, ListPage } from './ListItem';
 import { PageReader } from './PageReader';
+import { readConfirmedPage } from './readConfirmedPage';
 import { watchChanges } from './watchChanges';
 
-const RETRY_DELAY_MS = 10 * SECOND_MS;
+/** A switch of networks aborts the running read, so the first retry comes quickly. */
+const MIN_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 10 * SECOND_MS;
+
+type PageReaders<TItem extends ListItem> = Record<PageDirection, PageReader<TItem>>;
 
 interface ListOptions<TItem> {
   sources: Query[];
@@ -29,11 +34,12 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
   private readonly requestedDirections = new Set<PageDirection>();
   private readonly staleSources = new Set<Query>();
   /** Null until the first page has loaded. */
-  private readers: Record<PageDirection, PageReader<TItem>> | null = null;
+  private readers: PageReaders<TItem> | null = null;
   private items: TItem[] | undefined;
   private error: AppError | null = null;
   private unsubscribers: (() => void)[] = [];
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isReading = false;
   private isClosed = false;
 
@@ -67,11 +73,13 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     this.isReading = true;
     clearTimeout(this.retryTimer);
     try {
-      if (this.readers === null) await this.readFirstPage();
+      const readers = this.readers ?? (await this.readFirstPage());
       for (const direction of this.requestedDirections) {
-        await this.readUntil(this.readers, direction, this.getItemCount() + this.options.pageSize);
+        await this.readUntil(readers, direction, this.getItemCount() + this.options.pageSize);
+        // A listener failed during the read, and `isReading` has suppressed any retry since.
+        if (readers !== this.readers) throw new DomainError(this.error?.code ?? 'unavailable');
         this.requestedDirections.delete(direction);
-        if (this.readers !== null) this.error = null;
+        this.error = null;
         this.publishItems();
       }
     } catch (error) {
@@ -81,7 +89,7 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     }
   }
 
-  private async readFirstPage(): Promise<void> {
+  private async readFirstPage(): Promise<PageReaders<TItem>> {
     const { sources, schema, pageSize, anchor } = this.options;
     const previousItems = new Map(this.items?.map((item) => [item.id, item]));
     const addItems = (items: TItem[]): void => {
@@ -100,17 +108,8 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
       newer: new PageReader(anchor ? sources : [], schema, 'newer', pageSize, anchor, addItems),
     };
     // Changes are watched from the newest `createdAt`, because the device's clock may be wrong.
-    // The filter excludes this device's unconfirmed documents.
-    const readNewestItems = (source: Query): Promise<TItem[]> =>
-      readQuery(
-        query(
-          source,
-          where('createdAt', '>', toTimestamp(0)),
-          orderBy('createdAt', 'desc'),
-          limit(1),
-        ),
-        schema,
-      );
+    const readNewestItems = async (source: Query): Promise<TItem[]> =>
+      parseDocuments(await readConfirmedPage(source, 'older', 1), schema);
     const [newestItems] = await Promise.all([
       Promise.all(anchor ? sources.map(readNewestItems) : []),
       readers.older.readAllSources(),
@@ -119,21 +118,22 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     const knownItems = [...this.itemsById.values(), ...newestItems.flat()];
     const sinceMs = Math.max(0, ...knownItems.map(({ createdAt }) => createdAt));
     await this.readUntil(readers, 'older', pageSize);
-    if (this.isClosed) return;
+    if (this.isClosed) return readers;
     this.readers = readers;
     this.error = null;
     this.unsubscribers = sources.map((source) => this.watchSource(source, sinceMs));
     this.publishItems();
+    return readers;
   }
 
   private async readUntil(
-    readers: typeof this.readers,
+    readers: PageReaders<TItem>,
     direction: PageDirection,
     itemCount: number,
   ): Promise<void> {
     while (
       !this.isClosed &&
-      readers?.[direction].hasMore &&
+      readers[direction].hasMore &&
       this.getRange(readers).length < itemCount
     ) {
       await readers[direction].readLimitingSource();
@@ -147,7 +147,8 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
       sinceMs,
       ({ items, isSynchronized }) => {
         const wasSynchronized = !this.staleSources.delete(source);
-        if (!isSynchronized) this.staleSources.add(source);
+        if (isSynchronized) this.retryDelayMs = MIN_RETRY_DELAY_MS;
+        else this.staleSources.add(source);
         const changedItems = items.filter((item) => !isEqual(item, this.itemsById.get(item.id)));
         for (const item of changedItems) this.itemsById.set(item.id, item);
         if (changedItems.length > 0) this.publishItems();
@@ -169,8 +170,10 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
   private handleError(cause: unknown): void {
     if (this.isClosed) return;
     this.error = toAppError(cause);
+    clearTimeout(this.retryTimer);
     if (isTransientError(this.error)) {
-      this.retryTimer = setTimeout(() => void this.readRequestedPages(), RETRY_DELAY_MS);
+      this.retryTimer = setTimeout(() => void this.readRequestedPages(), this.retryDelayMs);
+      this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
     } else if (this.error.code === 'permission_denied') {
       this.stopWatching();
       this.items = undefined;
@@ -188,7 +191,7 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     return this.items?.length ?? 0;
   }
 
-  private getRange({ older, newer }: NonNullable<typeof this.readers>): TItem[] {
+  private getRange({ older, newer }: PageReaders<TItem>): TItem[] {
     return [...this.itemsById.values()].filter(
       (item) => older.hasReached(item) && newer.hasReached(item),
     );
