@@ -13,6 +13,8 @@ const COLLECTION = 'calendarEntries';
 /** An event that was postponed at short notice may get its new date after the old one. */
 const TRACKING_PERIOD_AFTER_END_MS = 30 * DAY_MS;
 
+type EventArgument = MemberArgument & { event: OrganizationEvent };
+
 const recordSchema = z.object({ entryId: z.string(), eventUpdatedAt: z.number() });
 const calendarMutex = new Mutex();
 
@@ -68,15 +70,17 @@ async function syncEntry(
   services: StoreServices,
   memberId: string,
   eventId: string,
-  { entryId, eventUpdatedAt }: z.infer<typeof recordSchema>,
+  event: OrganizationEvent | null,
 ): Promise<void> {
-  const { calendar, durableStorage, firebase } = services;
+  const { calendar, durableStorage, permissions } = services;
+  const record = (await readRecords(services, memberId))[eventId];
+  if (record === undefined || (await permissions.getStatus('calendar')) !== 'granted') return;
+  const { entryId, eventUpdatedAt } = record;
   const removeRecord = () => durableStorage.remove(memberId, COLLECTION, eventId);
-  const event = await readDocument(doc(firebase.firestore, 'events', eventId), eventSchema);
   if (event === null || event.cancelledAt !== null) {
     await calendar.removeEntry(entryId);
     await removeRecord();
-  } else if (event.updatedAt !== eventUpdatedAt) {
+  } else if (event.updatedAt > eventUpdatedAt) {
     const isUpdated = await calendar.updateEntry(entryId, toCalendarEntry(services, event));
     await (isUpdated ? writeRecord(services, memberId, event, entryId) : removeRecord());
   } else if (Date.now() > event.endsAt + TRACKING_PERIOD_AFTER_END_MS) {
@@ -96,24 +100,27 @@ export const calendarApi = baseApi
       }),
 
       addToCalendar: build.mutation({
-        ...createRequest(
-          (services, { memberId, event }: MemberArgument & { event: OrganizationEvent }) =>
-            runExclusively(() => addEvent(services, memberId, event)),
+        ...createRequest((services, { memberId, event }: EventArgument) =>
+          runExclusively(() => addEvent(services, memberId, event)),
+        ),
+        invalidatesTags: ['CalendarEntries'],
+      }),
+
+      syncCalendarEntry: build.mutation({
+        ...createRequest((services, { memberId, event }: EventArgument) =>
+          runExclusively(() => syncEntry(services, memberId, event.id, event)),
         ),
         invalidatesTags: ['CalendarEntries'],
       }),
 
       syncCalendar: build.mutation({
         ...createRequest(async (services, { memberId }: MemberArgument) => {
-          const records = Object.entries(await readRecords(services, memberId));
-          if (
-            records.length === 0 ||
-            (await services.permissions.getStatus('calendar')) !== 'granted'
-          )
-            return;
-          await Promise.all(
-            records.map(([eventId, record]) => syncEntry(services, memberId, eventId, record)),
-          );
+          const syncEvent = async (eventId: string): Promise<void> => {
+            const reference = doc(services.firebase.firestore, 'events', eventId);
+            const event = await readDocument(reference, eventSchema);
+            await runExclusively(() => syncEntry(services, memberId, eventId, event));
+          };
+          await Promise.all(Object.keys(await readRecords(services, memberId)).map(syncEvent));
         }),
         invalidatesTags: ['CalendarEntries'],
       }),

@@ -3,7 +3,6 @@ import {
   eventSchema,
   getMonthStartMs,
   getRsvpId,
-  MAX_MEMBER_COUNT,
   rsvpSchema,
   type Rsvp,
 } from '@clubroom/domain';
@@ -21,7 +20,7 @@ import {
 import { baseApi } from './baseApi';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
-import { toTimestamp } from './core/documents';
+import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { observeDocument, observeQuery } from './core/observe';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
@@ -87,7 +86,7 @@ export const eventsApi = baseApi.injectEndpoints({
               collection(firestore, 'rsvps'),
               where('eventId', '==', eventId),
               where('status', '==', status),
-              limit(MAX_MEMBER_COUNT),
+              limit(MAX_QUERY_LIMIT),
             ),
             rsvpSchema,
           ),

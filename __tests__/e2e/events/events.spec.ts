@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS } from '@clubroom/domain';
 import type { Page } from '@playwright/test';
+import { VIEWPORTS } from '../../../dev/browser/appPage';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { createTestEvent, readEvent } from '../../support/events';
@@ -65,7 +66,10 @@ test('a member browses the calendar, answers, shares and reads events offline', 
   await expect(cards).toHaveText([/Summer camp.*until 11 Jun.*Happening now/, /Annual meeting/]);
   await expect(getButton(page, /June 2026.*1 event/)).toHaveText(['3', '9', '10', '11']);
   await expect(getButton(page, 'Create event')).toBeHidden();
-  await getButton(page, /^Wednesday 3 June/).click();
+  await page.setViewportSize(VIEWPORTS.narrow);
+  const day = getButton(page, /^Wednesday 3 June/);
+  await expect.poll(() => day.boundingBox()).toMatchObject({ width: 44, height: 44 });
+  await day.click();
   await expect(cards).toHaveText([/Quiz night.*Ended/]);
   await getButton(page, /^Thursday 4 June/).click();
   await expect(page.getByText('No events on this day')).toBeVisible();
@@ -145,6 +149,10 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await getButton(page, 'More options').click();
   await getButton(page, 'Edit event').click();
   await page.getByRole('textbox', { name: 'Location' }).fill('Old chapel');
+  await adminFirestore.doc(`events/${eventId}`).update({ description: 'From another admin' });
+  await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(
+    'From another admin',
+  );
   await getButton(page, 'Save changes').click();
   await expect(getVisibleText(page, 'Old chapel')).toBeVisible();
   expect(await readEvent(eventId)).toMatchObject({ ...expectedFields, location: 'Old chapel' });
@@ -158,10 +166,13 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await expect(page.getByText(guest.displayName)).toBeVisible();
   await getButton(page, 'Back').click();
 
+  await getButton(page, 'Add to my calendar').click();
+  await expect(page.getByText('In your calendar')).toBeVisible();
   await getButton(page, 'More options').click();
   await getButton(page, 'Cancel event').click();
   await expect(page.getByText('Cancel “Spring concert”?')).toBeVisible();
   await getButton(page, 'Cancel event').click();
   await expect(page.getByText('This event has been cancelled.')).toBeVisible();
   await expect(getButton(page, 'Add to my calendar')).toBeHidden();
+  await expect.poll(() => readCalendarEntries(page)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { getRsvpId, RSVP_STATUSES, type EventFields } from '@clubroom/domain';
+import { getRsvpId, RSVP_STATUSES, type ErrorCode, type EventFields } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { syncRsvpCounts } from '../../../functions/src/events/syncRsvpCounts';
 import { buildEventFields } from '../../builders/event';
@@ -12,6 +12,7 @@ import { createTestClient, type TestClient } from '../../support/client';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { readPushes } from '../../support/devServer';
 import { createTestEvent, readEvent } from '../../support/events';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { waitUntil } from '../../support/waitUntil';
 
 let admin: TestMember;
@@ -96,10 +97,10 @@ test('a new time, a new location and a cancellation notify only those going or m
       rsvpCounts: { going: 1, maybe: 1, no: 1 },
     }),
   );
-  await expect(saveEvent(eventId)).rejects.toMatchObject({ details: { code: 'event_cancelled' } });
+  await expectErrorCode(saveEvent(eventId), 'event_cancelled');
 });
 
-test.each<[string, Partial<EventFields>]>([
+test.each<[ErrorCode, Partial<EventFields>]>([
   ['end_before_start', { end: { date: '2090-06-09', time: '21:00' } }],
   ['skipped_local_time', { start: { date: '2027-03-28', time: '02:30' } }],
   ['invalid_input', { timezone: 'Europe/Atlantis' }],
@@ -107,13 +108,11 @@ test.each<[string, Partial<EventFields>]>([
   ['too_long', { title: 'a'.repeat(101) }],
   ['too_long', { description: '😀'.repeat(2001) }],
 ])('saveEvent rejects with %s', async (code, overrides) => {
-  await expect(saveEvent(randomUUID(), overrides)).rejects.toMatchObject({ details: { code } });
+  await expectErrorCode(saveEvent(randomUUID(), overrides), code);
 });
 
 test('cancelEvent rejects an unknown event', async () => {
-  await expect(client.call('cancelEvent', { eventId: randomUUID() })).rejects.toMatchObject({
-    details: { code: 'not_found' },
-  });
+  await expectErrorCode(client.call('cancelEvent', { eventId: randomUUID() }), 'not_found');
 });
 
 test('the counts follow concurrent, changed and deleted answers and keep updatedAt', async () => {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { createStyles } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppPressable } from '../common/AppPressable';
@@ -12,6 +12,8 @@ interface PickerButtonProps {
   label: string;
   value: string;
   isInvalid?: boolean;
+  /** In a row, the width at the default text size, so that rows align and wrap alike. */
+  baseWidth?: number;
   onPress: () => void;
 }
 
@@ -21,10 +23,12 @@ export function PickerButton({
   label,
   value,
   isInvalid,
+  baseWidth,
   onPress,
 }: PickerButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <AppPressable
       aria-label={t('events.form.fieldValue', { label, value })}
@@ -32,7 +36,11 @@ export function PickerButton({
         Keyboard.dismiss();
         onPress();
       }}
-      style={[styles.button, isInvalid && styles.invalid]}
+      style={[
+        styles.button,
+        isInvalid && styles.invalid,
+        baseWidth !== undefined && { flexBasis: baseWidth * fontScale },
+      ]}
     >
       <Icon name={icon} size="md" color="primaryText" />
       <AppText style={styles.value}>{value}</AppText>

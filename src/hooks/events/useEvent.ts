@@ -15,14 +15,14 @@ function selectListedEvent(state: RootState, memberId: string, eventId: string) 
     .find(({ id }) => id === eventId);
 }
 
-/** Follows one event. Until it loads, and offline, the copy in a loaded list takes its place. */
+/** Follows one event. Until the server confirms it, a newer copy in a loaded list replaces it. */
 export function useEvent(eventId: string): Subscription<OrganizationEvent | null> {
   const memberId = useMemberId();
   const isOnline = useIsOnline();
   const result = useSubscription(getEvent, { memberId, eventId });
   const listedEvent = useAppSelector((state) =>
-    result.value === undefined ? selectListedEvent(state, memberId, eventId) : undefined,
+    result.isStale ? selectListedEvent(state, memberId, eventId) : undefined,
   );
-  if (!listedEvent) return result;
+  if (!listedEvent || listedEvent.updatedAt <= (result.value?.updatedAt ?? -1)) return result;
   return { ...result, value: listedEvent, isLoading: false, error: isOnline ? result.error : null };
 }

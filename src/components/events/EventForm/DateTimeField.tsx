@@ -11,6 +11,9 @@ import { PickerButton } from '../PickerButton';
 import { useStyles } from './styles';
 import { TimePickerSheet } from './TimePickerSheet';
 
+const DATE_BUTTON_WIDTH = 188;
+const TIME_BUTTON_WIDTH = 124;
+
 interface DateTimeFieldProps {
   name: 'start' | 'end';
   value: LocalDateTime;
@@ -45,6 +48,7 @@ export function DateTimeField({
           icon="calendar-outline"
           label={dateLabel}
           value={dateText}
+          baseWidth={DATE_BUTTON_WIDTH}
           isInvalid={isInvalid}
           onPress={() => setOpenSheet('date')}
         />
@@ -52,6 +56,7 @@ export function DateTimeField({
           icon="time-outline"
           label={timeLabel}
           value={timeText}
+          baseWidth={TIME_BUTTON_WIDTH}
           isInvalid={isInvalid}
           onPress={() => setOpenSheet('time')}
         />

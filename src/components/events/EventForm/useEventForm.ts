@@ -30,6 +30,9 @@ export function useEventForm({ eventId, initialFields }: EventFormOptions): Even
   const form = useForm<EventFields>({
     resolver: zodResolver(eventFieldsSchema),
     defaultValues: initialFields,
+    // Untouched fields follow the stored event, so saving cannot undo another admin's change.
+    values: eventId === null ? undefined : initialFields,
+    resetOptions: { keepDirty: true, keepDirtyValues: true },
   });
   const { errors, isDirty, isSubmitted } = form.formState;
   const allowLeaving = useDiscardPrompt(isDirty);

@@ -4,6 +4,7 @@ import { Calendar } from 'react-native-calendars';
 import { useTheme } from '../../../theme';
 import { getFirstWeekday } from '../../../utils/deviceCalendar';
 import { CalendarDay, type DayMarking } from './CalendarDay';
+import { useStyles } from './styles';
 import { WeekdayRow } from './WeekdayRow';
 
 interface MonthCalendarProps {
@@ -24,6 +25,7 @@ export function MonthCalendar({
   ...dateLimits
 }: MonthCalendarProps): ReactElement {
   const { colors } = useTheme();
+  const styles = useStyles();
   const markings = mapValues(eventCountsByDate, (eventCount): DayMarking => ({ eventCount }));
   const selection = selectedDate && {
     [selectedDate]: { ...markings[selectedDate], selected: true },
@@ -40,6 +42,7 @@ export function MonthCalendar({
       onDayPress={({ dateString }) => onSelectDate(dateString)}
       customHeader={WeekdayRow}
       dayComponent={CalendarDay}
+      style={styles.grid}
       theme={{ calendarBackground: colors.transparent, weekVerticalMargin: 0 }}
     />
   );

@@ -12,7 +12,8 @@ export const useStyles = createStyles(({ colors, opacities, radii, sizes, spacin
     gap: spacing.xs,
   },
   weekdays: { flexDirection: 'row', paddingVertical: spacing.xs },
-  // Seven columns share the width, which at 320 dp leaves each slightly less than a touch target.
+  // The library's own padding would make a day narrower than a touch target at 320 dp.
+  grid: { paddingLeft: 0, paddingRight: 0 },
   day: { alignSelf: 'stretch', minWidth: 0, alignItems: 'center', justifyContent: 'center' },
   dayCircle: {
     width: sizes.calendarDay,

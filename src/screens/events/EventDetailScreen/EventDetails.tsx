@@ -12,11 +12,13 @@ import { AddToCalendarButton } from './AddToCalendarButton';
 import { EventSummary } from './EventSummary';
 import { RsvpSection } from './RsvpSection';
 import { useStyles } from './styles';
+import { useCalendarEntrySync } from './useCalendarEntrySync';
 
 export function EventDetails({ event }: { event: OrganizationEvent }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const phase = getEventPhase(event, useNow());
+  useCalendarEntrySync(event);
   return (
     <FormScrollView>
       {phase === 'cancelled' && (

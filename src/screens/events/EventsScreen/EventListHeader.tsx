@@ -21,15 +21,17 @@ export function EventListHeader({ calendar }: { calendar: EventCalendar }): Reac
   const emptyKey = selectedDate ? 'emptyDay' : 'empty';
   return (
     <>
-      <Card isPadded={false} style={styles.calendar}>
-        <MonthHeader month={month} onMonthChange={calendar.showMonth} />
-        <MonthCalendar
-          month={month}
-          selectedDate={selectedDate}
-          onSelectDate={toggleDate}
-          eventCountsByDate={calendar.eventCountsByDate}
-        />
-      </Card>
+      <View style={styles.calendarFrame}>
+        <Card isPadded={false} style={styles.calendar}>
+          <MonthHeader month={month} onMonthChange={calendar.showMonth} />
+          <MonthCalendar
+            month={month}
+            selectedDate={selectedDate}
+            onSelectDate={toggleDate}
+            eventCountsByDate={calendar.eventCountsByDate}
+          />
+        </Card>
+      </View>
       <View style={styles.heading}>
         <SectionHeading
           title={selectedDate ? formatFullDate(selectedDate) : t('events.list.upcoming')}

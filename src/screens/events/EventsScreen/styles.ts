@@ -1,9 +1,17 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ sizes, spacing }) => ({
+const DAYS_PER_WEEK = 7;
+
+export const useStyles = createStyles(({ borderWidths, sizes, spacing }) => ({
   list: { paddingBottom: sizes.floatingButtonClearance },
   inset: { marginHorizontal: spacing.md, marginBottom: spacing.md },
-  calendar: { margin: spacing.md, marginBottom: 0, paddingVertical: spacing.xs },
+  calendarFrame: { alignItems: 'center', padding: spacing.md, paddingBottom: 0 },
+  calendar: {
+    width: '100%',
+    // At 320 dp the card extends into the frame's padding, so that each day is a touch target.
+    minWidth: DAYS_PER_WEEK * sizes.touchTarget + 2 * borderWidths.thin,
+    paddingVertical: spacing.xs,
+  },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
