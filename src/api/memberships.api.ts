@@ -1,15 +1,12 @@
-import {
-  groupMembershipSchema,
-  MAX_IN_FILTER_SIZE,
-  MAX_MEMBER_COUNT,
-  type GroupMembership,
-} from '@clubroom/domain';
+import { groupMembershipSchema, MAX_IN_FILTER_SIZE, type GroupMembership } from '@clubroom/domain';
 import { chunk, countBy } from 'es-toolkit';
 import {
   collection,
+  documentId,
   limit,
   orderBy,
   query,
+  startAfter,
   where,
   type Firestore,
   type Query,
@@ -20,7 +17,7 @@ import { baseApi } from './baseApi';
 import { createLiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createSubscription, createSubscriptionSource } from './core/createSubscription';
-import { readQuery } from './core/documents';
+import { MAX_QUERY_LIMIT, readQuery } from './core/documents';
 import { combineObservables, observeQuery, type Observable } from './core/observe';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
@@ -106,6 +103,28 @@ async function searchMemberships(
   return { memberships, hasMore: false };
 }
 
+async function readAllRequests(
+  { firebase: { firestore } }: StoreServices,
+  groupId: string,
+): Promise<GroupMembership[]> {
+  const filter = { groupId, status: 'pending' } as const;
+  const firstQuery = queryMemberships(
+    firestore,
+    filter,
+    orderBy(documentId()),
+    limit(MAX_QUERY_LIMIT),
+  );
+  const pages: GroupMembership[][] = [];
+  let cursorId: string | undefined;
+  do {
+    const pageQuery = cursorId ? query(firstQuery, startAfter(cursorId)) : firstQuery;
+    const page = await readQuery(pageQuery, groupMembershipSchema);
+    pages.push(page);
+    cursorId = page[MAX_QUERY_LIMIT - 1]?.id;
+  } while (cursorId);
+  return pages.flat();
+}
+
 const countsSchema = z.record(z.string(), z.number());
 
 /** The member's active memberships and pending requests. */
@@ -176,14 +195,7 @@ export const membershipsApi = baseApi.injectEndpoints({
 
     searchMemberships: build.query({ ...createRequest(searchMemberships), keepUnusedDataFor: 0 }),
 
-    readAllRequests: build.mutation(
-      createRequest(({ firebase: { firestore } }, groupId: string) =>
-        readQuery(
-          queryMemberships(firestore, { groupId, status: 'pending' }, limit(MAX_MEMBER_COUNT)),
-          groupMembershipSchema,
-        ),
-      ),
-    ),
+    readAllRequests: build.mutation(createRequest(readAllRequests)),
 
     joinGroup: build.mutation(createCallableMutation('joinGroup')),
     withdrawGroupRequest: build.mutation(createCallableMutation('withdrawGroupRequest')),

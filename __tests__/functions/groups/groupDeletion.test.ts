@@ -18,11 +18,11 @@ import {
   type TestMember,
 } from '../../support/admin';
 import { listObjectKeys } from '../../support/devServer';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { waitUntil } from '../../support/waitUntil';
 import {
   callAs,
   createMembers,
-  expectErrorCode,
   manageAs,
   readAuditLog,
   readGroup,

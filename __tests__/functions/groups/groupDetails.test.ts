@@ -15,11 +15,11 @@ import {
   createTestMember,
   type TestMember,
 } from '../../support/admin';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import {
   callAs,
   createMembers,
   expectConsistentGroup,
-  expectErrorCode,
   readAuditLog,
   readGroup,
   readStates,

@@ -50,10 +50,6 @@ export function manageAs(
   return callAs(admin, 'manageGroupMembers', { groupId: group.id, action, memberIds });
 }
 
-export function expectErrorCode(request: Promise<unknown>, code: string) {
-  return expect(request).rejects.toMatchObject({ details: { code } });
-}
-
 export function createMembers(count: number) {
   return createTestMembers(range(count).map(() => ({})));
 }

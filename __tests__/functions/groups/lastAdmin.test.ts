@@ -1,10 +1,10 @@
 import type { Group } from '@clubroom/domain';
 import { createTestGroup, createTestMember, type TestMember } from '../../support/admin';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import {
   callAs,
   createMembers,
   expectConsistentGroup,
-  expectErrorCode,
   manageAs,
   readAuditLog,
   readStates,

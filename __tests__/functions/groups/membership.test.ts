@@ -15,11 +15,11 @@ import {
   createTestMember,
   functionsContext,
 } from '../../support/admin';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import {
   callAs,
   createMembers,
   expectConsistentGroup,
-  expectErrorCode,
   manageAs,
   readAuditLog,
   readStates,

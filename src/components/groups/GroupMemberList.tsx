@@ -7,6 +7,7 @@ import { useSearchListProps } from '../../hooks/search/useSearchListProps';
 import type { MemberListItem } from '../../utils/groups/buildMemberListItems';
 import { AsyncContent } from '../common/AsyncContent';
 import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
 import { SectionHeading } from '../common/SectionHeading';
 import { Skeleton } from '../common/Skeleton';
@@ -63,7 +64,14 @@ export function GroupMemberList({
               )
             }
             ListHeaderComponent={query === '' ? header : null}
-            ListFooterComponent={list.hasMore && !list.error ? <Skeleton count={1} /> : null}
+            ListFooterComponent={
+              <>
+                {list.hasMore && !list.error && <Skeleton count={1} />}
+                {list.isTruncated && (
+                  <ListRow icon="search" title={t('groups.members.truncated')} />
+                )}
+              </>
+            }
             onEndReached={list.loadMore}
             onEndReachedThreshold={1}
           />

@@ -15,7 +15,7 @@ export function useGroupMemberList(
   group: Group,
   query: string,
   shouldIncludeBans: boolean,
-): MembershipList<MemberListItem> {
+): MembershipList<MemberListItem> & { isTruncated: boolean } {
   const groupId = group.id;
   const isSearching = query.trim() !== '';
   const admins = useMemberships({ groupId, status: 'active', role: 'admin' });
@@ -29,7 +29,8 @@ export function useGroupMemberList(
   const matchIds = useMemo(() => matches.map(({ id }) => id), [matches]);
   const ranks = useMemo(() => new Map(matchIds.map((id, index) => [id, index])), [matchIds]);
 
-  const isServerSearch = isSearching && liveLists.some(({ hasMore }) => hasMore);
+  const isServerSearch =
+    isSearching && liveLists.some(({ hasMore, isTruncated }) => hasMore || isTruncated);
   const search = useMembershipSearch(isServerSearch ? matchIds : null, {
     groupId,
     shouldIncludeBans,
@@ -53,6 +54,7 @@ export function useGroupMemberList(
     isStale: statuses.some(({ isStale }) => isStale),
     error: statuses.find(({ error }) => error)?.error ?? null,
     retry: () => statuses.forEach(({ retry }) => retry()),
+    isTruncated: !isSearching && members.isTruncated,
     hasMore: nextSource?.hasMore ?? false,
     loadMore: () => nextSource?.loadMore(),
   };

@@ -80,7 +80,10 @@ export function useMemberActions(group: Group): MemberActions {
           name: getMember(memberId).displayName,
           groupName: group.name,
         }),
-        message: t(`${keyPrefix}.message`),
+        message:
+          action === 'remove' && group.visibility === 'public'
+            ? t('groups.settings.memberActions.confirmations.remove.publicMessage')
+            : t(`${keyPrefix}.message`),
         confirmLabel: t(`${keyPrefix}.confirm`),
         isDestructive: true,
       });

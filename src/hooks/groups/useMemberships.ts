@@ -1,6 +1,7 @@
 import type { GroupMembership } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
+import { MAX_QUERY_LIMIT } from '../../api/core/documents';
 import { membershipsApi, type MembershipFilter } from '../../api/memberships.api';
 import { useMemberId } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
@@ -13,6 +14,12 @@ export interface MembershipList<TItem = GroupMembership> extends Subscription<TI
   loadMore: () => void;
 }
 
+interface LiveMembershipList extends MembershipList {
+  isPaginated: boolean;
+  /** True if `value` has `MAX_QUERY_LIMIT` items, so that only a search reaches the others. */
+  isTruncated: boolean;
+}
+
 /**
  * Follows the memberships that match `filter`; null reads nothing. Memberships are hard-deleted, so
  * one listener covers every loaded row. Doubling its limit keeps the total reads linear.
@@ -20,7 +27,7 @@ export interface MembershipList<TItem = GroupMembership> extends Subscription<TI
 export function useMemberships(
   filter: MembershipFilter | null,
   firstPageSize: number = FIRST_PAGE_SIZE,
-): MembershipList & { isPaginated: boolean } {
+): LiveMembershipList {
   const memberId = useMemberId();
   const [maxCount, setMaxCount] = useState(firstPageSize);
   const subscription = useSubscription(
@@ -30,14 +37,16 @@ export function useMemberships(
   const lastValue = useLastDefined(subscription.value);
   const value = filter === null ? undefined : lastValue;
   const isFull = subscription.value?.length === maxCount;
+  const isTruncated = isFull && maxCount === MAX_QUERY_LIMIT;
   return {
     ...subscription,
     value,
     isLoading: subscription.isLoading && value === undefined,
     isPaginated: isFull || maxCount > firstPageSize,
-    hasMore: isFull || value !== subscription.value,
+    isTruncated,
+    hasMore: (isFull && !isTruncated) || value !== subscription.value,
     loadMore: () => {
-      if (isFull) setMaxCount(maxCount * 2);
+      if (isFull) setMaxCount(Math.min(maxCount * 2, MAX_QUERY_LIMIT));
     },
   };
 }

@@ -108,6 +108,7 @@ export const groups = {
     since: 'Since {{date}}',
     ownSince: 'You · since {{date}}',
     bannedOn: 'Banned on {{date}}',
+    truncated: 'Search to find the members who joined earlier.',
     noMatchesTitle: 'Nobody found in this group',
     noMatchesMessage: 'Check the spelling or try part of the name.',
   },
