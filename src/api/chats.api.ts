@@ -29,12 +29,11 @@ import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
 import { createSubscriptionSource } from './core/createSubscription';
-import { toTimestamp } from './core/documents';
+import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { combineObservables, observeQuery } from './core/observe';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
 
-const MAX_CHAT_PREF_COUNT = 10_000;
 const MAX_OWN_MESSAGE_COUNT = 5000;
 
 interface ChatArgument extends MemberArgument {
@@ -52,7 +51,7 @@ export const directChannelsSource = createSubscriptionSource({
         collection(firestore, 'channels'),
         where('memberIds', 'array-contains', memberId),
         orderBy('updatedAt', 'desc'),
-        limit(maxCount),
+        limit(Math.min(maxCount, MAX_QUERY_LIMIT)),
       ),
       channelSchema,
     ),
@@ -79,7 +78,7 @@ export const chatPrefsSource = createSubscriptionSource({
     const ownPrefs = query(
       collection(firestore, 'chatPrefs'),
       where('memberId', '==', memberId),
-      limit(MAX_CHAT_PREF_COUNT),
+      limit(MAX_QUERY_LIMIT),
     );
     return combineObservables([observeQuery(ownPrefs, chatPrefSchema)], (results) =>
       results.flat().filter(({ channelId }) => isChannelAccessible(channelId, groupIds)),

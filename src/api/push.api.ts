@@ -1,7 +1,7 @@
 import type { PushDevice } from '@clubroom/domain';
 import { z } from 'zod';
 import type { AppServices } from '../services/AppServices';
-import { parseStoredJson } from '../services/storage/parseStoredJson';
+import { readStoredJson } from '../services/storage/readStoredJson';
 import { baseApi } from './baseApi';
 import { callFunction, createRequest } from './core/createRequest';
 import { REQUEST_TIMEOUT_MS, withTimeout } from './core/withTimeout';
@@ -16,11 +16,8 @@ const registrationSchema = z.object({ memberId: z.string(), token: z.string() })
 type Registration = z.infer<typeof registrationSchema>;
 
 /** Returns the member and token that the server may still hold for this device. */
-export async function readRegistration({
-  storage,
-}: AppServices): Promise<Registration | undefined> {
-  const json = await storage.getItem(REGISTRATION_KEY);
-  return json === null ? undefined : parseStoredJson(REGISTRATION_KEY, json, registrationSchema);
+export function readRegistration({ storage }: AppServices): Promise<Registration | undefined> {
+  return readStoredJson(storage, REGISTRATION_KEY, registrationSchema);
 }
 
 export async function registerDevice(

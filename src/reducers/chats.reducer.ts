@@ -43,7 +43,8 @@ const initialState: ChatsState = {
     prefs: createInitialLiveState(),
   },
   maxDirectChannelCount: CHAT_PAGE_SIZE,
-  readState: { localCursors: {}, countedRanges: {} },
+  // No older chat is loaded until the cached `unreadSince` is known.
+  readState: { localCursors: {}, countedRanges: {}, unreadSince: Infinity },
   mutesCheckedAt: 0,
   visibleChannelIds: [],
 };
@@ -60,12 +61,21 @@ const chatsSlice = createSlice({
       Object.assign(state.sources, payload);
     },
     olderChatsRequested: (state) => {
-      if (hasOlderChats(state)) state.maxDirectChannelCount += CHAT_PAGE_SIZE;
+      if (!hasOlderChats(state)) return;
+      // A new limit reads the whole query again. Doubling it keeps the total linear.
+      state.maxDirectChannelCount *= 2;
+      state.sources.directChannels.isStale = true;
     },
-    readStateRestored: (state, { payload }: PayloadAction<ReadState>) => {
-      state.readState = payload;
+    unreadSinceChanged: ({ readState }, { payload }: PayloadAction<number>) => {
+      readState.unreadSince = payload;
     },
-    chatRead: ({ readState }, { payload }: PayloadAction<{ channelId: string; cursor: Cursor }>) => {
+    readStateRestored: (state, { payload }: PayloadAction<ReadState | undefined>) => {
+      state.readState = payload ?? { ...state.readState, unreadSince: 0 };
+    },
+    chatRead: (
+      { readState },
+      { payload }: PayloadAction<{ channelId: string; cursor: Cursor }>,
+    ) => {
       const { channelId, cursor } = payload;
       if (!isCursorAfter(cursor, readState.localCursors[channelId] ?? null)) return;
       readState.localCursors[channelId] = { createdAt: cursor.createdAt, id: cursor.id };
@@ -107,5 +117,6 @@ export const {
   olderChatsRequested,
   readStateRestored,
   unreadMessagesCounted,
+  unreadSinceChanged,
 } = chatsSlice.actions;
 export const { selectHasOlderChats } = chatsSlice.selectors;

@@ -7,6 +7,7 @@ import {
 } from '../reducers/outbox.reducer';
 import type { RootState } from '../reducers';
 import { selectSession } from '../reducers/session.reducer';
+import { selectChannelsById } from './chats/channelSelectors';
 import type { AppThunk } from './storeTypes';
 
 export const OUTBOX_COLLECTION = 'outbox';
@@ -24,7 +25,8 @@ function enqueueMessage(
   return async (dispatch, getState, { durableStorage }) => {
     const lastQueuedAt = selectUnsentMessages(getState()).at(-1)?.queuedAt ?? 0;
     const queuedAt = Math.max(Date.now(), lastQueuedAt + 1);
-    const message: OutboxMessage = { ...content, queuedAt, status: 'pending' };
+    const channelUpdatedAt = selectChannelsById(getState())[content.channelId]?.updatedAt;
+    const message: OutboxMessage = { ...content, queuedAt, channelUpdatedAt, status: 'pending' };
     await durableStorage.write(message.senderId, OUTBOX_COLLECTION, message.id, message);
     if (selectSession(getState()).memberId === message.senderId)
       dispatch(outboxMessageSaved(message));

@@ -1,11 +1,11 @@
-import { getChatPrefPath, getDirectChannelId, MINUTE_MS, type Message } from '@clubroom/domain';
+import { getDirectChannelId, MINUTE_MS, type Message } from '@clubroom/domain';
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
-import { toTimestamp } from '../../../functions/src/core/documents';
 import { buildMessage } from '../../builders/message';
-import { adminFirestore, createTestMember } from '../../support/admin';
+import { createTestMember } from '../../support/admin';
 import { expect } from '../../support/browser';
+import { readChatPref, writeChatPrefs } from '../../support/chats';
 
 export async function createDirectChat() {
   const [mei, ada] = await Promise.all([
@@ -31,17 +31,12 @@ export async function writeHistory(channelId: string, senderId: string, count: n
   return (number: number) => messages[number - 1] as Message;
 }
 
-export async function writeReadCursor(memberId: string, { id, channelId, createdAt }: Message) {
-  await adminFirestore.doc(getChatPrefPath(memberId, channelId)).set({
-    memberId,
-    channelId,
-    lastReadCursor: { createdAt: toTimestamp(createdAt), messageId: id },
-  });
+export function writeReadCursor(memberId: string, { id, channelId, createdAt }: Message) {
+  return writeChatPrefs([{ memberId, channelId, lastReadCursor: { createdAt, messageId: id } }]);
 }
 
 export async function readLastReadMessageId(memberId: string, channelId: string) {
-  const chatPref = await adminFirestore.doc(getChatPrefPath(memberId, channelId)).get();
-  return chatPref.get('lastReadCursor.messageId') as string | undefined;
+  return (await readChatPref(memberId, channelId))?.lastReadCursor?.messageId;
 }
 
 export function getMessage(page: Page, text: string) {

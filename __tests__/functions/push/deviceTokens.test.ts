@@ -10,6 +10,7 @@ import {
   functionsContext,
 } from '../../support/admin';
 import { createTestClient } from '../../support/client';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { readTokenOwnerId, registerTestDevice } from '../../support/deviceTokens';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -38,9 +39,7 @@ test.each([
 ] as const)('registering is rejected with $code', async ({ status, token, code }) => {
   const client = await createTestClient(await createTestMember({ status }));
 
-  await expect(
-    client.call('registerDeviceToken', { token, platform: 'ios' }),
-  ).rejects.toMatchObject({ details: { code } });
+  await expectErrorCode(client.call('registerDeviceToken', { token, platform: 'ios' }), code);
 });
 
 test("a token follows its member's groups and settings", async () => {

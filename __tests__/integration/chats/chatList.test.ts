@@ -11,6 +11,7 @@ import { writeMessages } from '../../../dev/seed/writeMessages';
 import { updateChannel } from '../../../functions/src/chats/updateChannel';
 import {
   CHAT_PAGE_SIZE,
+  channelShown,
   chatRead,
   olderChatsRequested,
   selectHasOlderChats,
@@ -25,7 +26,6 @@ import {
 import type { AppStore } from '../../../src/store/createAppStore';
 import { sendDraft } from '../../../src/store/outbox';
 import type { Chat } from '../../../src/types/Chat';
-import { buildLastMessage } from '../../builders/channel';
 import { buildMessage } from '../../builders/message';
 import {
   adminFirestore,
@@ -153,8 +153,12 @@ test('both members send their first message at once: one conversation', async ()
     })),
   );
 
+  // The emulator can drop a document that is created while a listener opens.
+  await Promise.all(participants.map(({ store }) => waitForSync(store)));
+
   await Promise.all(
     participants.map(({ store, authorId, key }) => {
+      store.dispatch(channelShown(key));
       store.dispatch(draftChanged({ key, changes: { text: 'Hello' } }));
       return store.dispatch(sendDraft(authorId, key));
     }),
@@ -231,32 +235,43 @@ test("a group's history is not unread on joining, and leaving removes its chat f
   );
 });
 
-test('pages load on request, and unrequested while they end with an unread chat', async () => {
-  const member = await createTestMember();
-  const unreadChatCount = CHAT_PAGE_SIZE + 5;
+test('the tab counts an unread chat on a later page, and a relaunch loads only that far', async () => {
+  const { member, sendMessage } = await createChat();
   const chatCount = 2 * CHAT_PAGE_SIZE + 10;
+  await sendMessage('Unread');
   await writeDocuments(
-    range(chatCount).map((index) => {
+    range(1, chatCount).map((index) => {
       const otherId = randomUUID();
-      const createdAt = Date.now() - index * HOUR_MS;
-      const lastMessage =
-        index < unreadChatCount ? buildLastMessage({ senderId: otherId, createdAt }) : null;
       const channel = {
         kind: 'direct',
         memberIds: [member.id, otherId],
         groupId: null,
-        lastMessage,
-        updatedAt: new Date(createdAt),
+        lastMessage: null,
+        updatedAt: new Date(Date.now() + (CHAT_PAGE_SIZE + 5 - index) * HOUR_MS),
       };
       return [`channels/${getDirectChannelId(member.id, otherId)}`, channel];
     }),
   );
-  const { store } = await startTestStore(member);
-  await waitUntil(() => expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE));
+  const waitForCounts = (store: AppStore, expectedChatCount: number) =>
+    waitUntil(() => {
+      expect(selectChatListStatus(store.getState()).isStale).toBe(false);
+      expect(selectChats(store.getState())).toHaveLength(expectedChatCount);
+      expect(selectUnreadChatCount(store.getState())).toBe(1);
+    });
+  const firstLaunch = await startTestStore(member);
+  await waitForCounts(firstLaunch.store, chatCount);
+  const { unreadSince } = firstLaunch.store.getState().chats.readState;
+  await waitUntil(() =>
+    [...firstLaunch.storage.entries.values()].join().includes(`"unreadSince":${unreadSince}`),
+  );
+  firstLaunch.stopStore();
+
+  const { store } = await startTestStore(member, { storage: firstLaunch.storage });
+  await waitForCounts(store, 2 * CHAT_PAGE_SIZE);
 
   store.dispatch(olderChatsRequested());
 
   expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE);
-  await waitUntil(() => expect(selectChats(store.getState())).toHaveLength(chatCount));
+  await waitForCounts(store, chatCount);
   expect(selectHasOlderChats(store.getState())).toBe(false);
 });

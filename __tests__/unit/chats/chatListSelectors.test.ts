@@ -56,14 +56,23 @@ test.each([
   { status: 'pending', queuedAt: 500, text: 'Local', outboxStatus: 'pending' },
   { status: 'failed', queuedAt: 1500, text: 'Local', outboxStatus: 'failed' },
   { status: 'failed', queuedAt: 500, text: 'Server', outboxStatus: 'failed' },
-  { status: 'sent', queuedAt: 1500, text: 'Local', outboxStatus: null },
-  { status: 'sent', queuedAt: 500, text: 'Server', outboxStatus: null },
 ] as const)(
   'a $status message queued at $queuedAt gives the preview $text',
   ({ status, queuedAt, text, outboxStatus }) => {
     const state = buildState([channel], queueMessage({ status, queuedAt }));
 
     expect(selectChats(state)).toMatchObject([{ lastMessage: { text }, outboxStatus }]);
+  },
+);
+
+test.each([500, 9000])(
+  'a message sent at device time %d is the preview until its channel changes',
+  (queuedAt) => {
+    const sent = queueMessage({ status: 'sent', queuedAt, channelUpdatedAt: 1000 });
+    const getPreview = (updatedAt: number) =>
+      selectChats(buildState([{ ...channel, updatedAt }], sent))[0]?.lastMessage?.text;
+
+    expect([1000, 2000].map(getPreview)).toEqual(['Local', 'Server']);
   },
 );
 

@@ -1,6 +1,7 @@
 import { mockDeliverMessage } from './mockDeliverMessage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { rootReducer } from '../../../src/reducers';
+import { channelShown } from '../../../src/reducers/chats.reducer';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { outboxMessageSaved, selectChannelOutbox } from '../../../src/reducers/outbox.reducer';
 import { memberActivated, memberDeactivated } from '../../../src/reducers/session.reducer';
@@ -14,7 +15,7 @@ function listAttempts() {
   return mockDeliverMessage.mock.calls.map(([, { text }]) => text).join(' ');
 }
 
-/** Queues one message per text. Its first character is its channel. */
+/** Queues one message per text. Its first character is its channel, which is on screen. */
 async function startOutbox(...texts: string[]) {
   const listeners = createListenerMiddleware({
     extra: { durableStorage: new DurableStorage(createMemoryStorage()) },
@@ -25,6 +26,7 @@ async function startOutbox(...texts: string[]) {
     middleware: (getDefaultMiddleware) => getDefaultMiddleware().prepend(listeners.middleware),
   });
   store.dispatch(memberActivated({ memberId: 'me' }));
+  for (const channelId of ['a', 'b']) store.dispatch(channelShown(channelId));
   texts.forEach((text, queuedAt) =>
     store.dispatch(
       outboxMessageSaved(buildOutboxMessage({ text, channelId: text.charAt(0), queuedAt })),
@@ -76,6 +78,18 @@ test('a sent message stays briefly, until the listener has its copy', async () =
   expect(selectChannelOutbox(store.getState(), 'a')).toMatchObject([{ status: 'sent' }]);
   await jest.runOnlyPendingTimersAsync();
   expect(selectChannelOutbox(store.getState(), 'a')).toEqual([]);
+});
+
+test('a failed read of the stored outbox delays delivery and does not end it', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  jest.spyOn(DurableStorage.prototype, 'readAll').mockRejectedValueOnce(new Error('disk I/O'));
+  mockDeliverMessage.mockResolvedValue('sent');
+  await startOutbox('a1');
+  expect(warn).toHaveBeenCalledTimes(1);
+  expect(listAttempts()).toBe('');
+
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(listAttempts()).toBe('a1');
 });
 
 test('the end of the session stops the retries', async () => {

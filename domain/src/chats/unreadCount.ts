@@ -21,10 +21,12 @@ const unreadRangeSchema = z.object({
 
 const countedRangeSchema = z.object({ range: unreadRangeSchema, count: z.number() });
 
-/** What one device knows about reading, by channel id. */
+/** One device's read state. Its records are keyed by channel id. */
 export const readStateSchema = z.object({
   localCursors: z.record(z.string(), cursorSchema),
   countedRanges: z.record(z.string(), countedRangeSchema),
+  /** No direct channel with an earlier `updatedAt` has unread messages. */
+  unreadSince: z.number().default(0),
 });
 
 export type UnreadRange = z.infer<typeof unreadRangeSchema>;

@@ -8,6 +8,8 @@ export const outboxMessageSchema = messageSchema
     attachments: z.array(draftAttachmentSchema),
     /** Epoch ms, strictly increasing within an outbox even if the device clock moves back. */
     queuedAt: z.number(),
+    /** The channel's `updatedAt` when the message was queued. Absent for a new chat. */
+    channelUpdatedAt: z.number().optional(),
     status: z.enum(['pending', 'failed', 'sent']),
   });
 

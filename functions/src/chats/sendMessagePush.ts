@@ -1,5 +1,6 @@
 import {
   getDirectMemberIds,
+  getMessagePath,
   messageSchema,
   summarizeMessage,
   type Message,
@@ -19,7 +20,7 @@ export async function sendMessagePush(
   context: FunctionsContext,
   { id, channelId }: Pick<Message, 'id' | 'channelId'>,
 ): Promise<void> {
-  const snapshot = await context.firestore.doc(`channels/${channelId}/messages/${id}`).get();
+  const snapshot = await context.firestore.doc(getMessagePath(channelId, id)).get();
   const message = parseDocument(snapshot, messageSchema);
   if (message === null || message.deletedAt !== null) return;
 

@@ -1,11 +1,10 @@
-import { blockSchema, chatPrefSchema } from '@clubroom/domain';
+import { blockSchema, chatPrefSchema, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
 import { chunk, uniq, without } from 'es-toolkit';
 import { Timestamp, type Firestore, type Query } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 import { recipientSchema, type Recipient } from './deviceTokens';
 import type { PushRequest } from './PushRequest';
 
-const MAX_IN_FILTER_SIZE = 30;
 const TOKEN_PAGE_SIZE = 2000;
 
 function createTokenQueries(firestore: Firestore, { audience, actorId }: PushRequest): Query[] {

@@ -1,6 +1,6 @@
 import { tokenize } from 'linkifyjs';
 import type { ReactElement, ReactNode } from 'react';
-import { Text, type StyleProp, type TextStyle } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 import { createStyles } from '../../theme';
 import { openUrl } from '../../utils/openUrl';
 import { AppText, type AppTextProps } from './AppText';
@@ -12,21 +12,19 @@ const WEB_URL_PATTERN = /^https?:\/\//i;
 interface LinkedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
   shouldLinkEmails?: boolean;
+  /** A link takes the touch, so a long press on it does not reach an enclosing pressable. */
+  onLinkLongPress?: () => void;
   /** Inline content after the text. */
   children?: ReactNode;
 }
 
-function renderLinks(
-  text: string,
-  shouldLinkEmails: boolean,
-  style: StyleProp<TextStyle>,
-): ReactNode {
+function renderLinks(text: string, shouldLinkEmails: boolean, linkProps: TextProps): ReactNode {
   return tokenize(text).map((token, index) => {
     const { type, value, href, isLink } = token.toObject('https');
     const isAllowed = type === 'email' ? shouldLinkEmails : isLink && WEB_URL_PATTERN.test(href);
     if (!isAllowed) return value;
     return (
-      <Text key={index} role="link" onPress={() => openUrl(href)} style={style}>
+      <Text key={index} role="link" onPress={() => openUrl(href)} {...linkProps}>
         {value}
       </Text>
     );
@@ -37,6 +35,7 @@ function renderLinks(
 export function LinkedText({
   text,
   shouldLinkEmails = false,
+  onLinkLongPress,
   children,
   ...textProps
 }: LinkedTextProps): ReactElement {
@@ -45,7 +44,10 @@ export function LinkedText({
   return (
     <AppText {...textProps}>
       {LINK_CANDIDATE_PATTERN.test(text)
-        ? renderLinks(text, shouldLinkEmails, [styles.link, hasDefaultColor && styles.tinted])
+        ? renderLinks(text, shouldLinkEmails, {
+            style: [styles.link, hasDefaultColor && styles.tinted],
+            onLongPress: onLinkLongPress,
+          })
         : text}
       {children}
     </AppText>

@@ -21,12 +21,12 @@ import {
 
 const OUTBOX_STATUSES_BY_PRIORITY = ['failed', 'pending'] as const;
 
-/** A sent message remains the preview until the trigger has updated its channel. */
+/** A sent message remains the preview until its channel changes, whatever the device's clock says. */
 function getLastMessage(channel: Channel | undefined, outbox: OutboxMessage[]): LastMessage | null {
   const localMessages = outbox.filter(
-    ({ id, status, queuedAt }) =>
+    ({ id, status, channelUpdatedAt }) =>
       id !== channel?.lastMessage?.id &&
-      (status !== 'sent' || queuedAt > (channel?.updatedAt ?? 0)),
+      (status !== 'sent' || channelUpdatedAt === channel?.updatedAt),
   );
   const localMessage = maxBy(localMessages, ({ queuedAt }) => queuedAt);
   const serverMessage = channel?.lastMessage ?? null;

@@ -1,12 +1,12 @@
-import { MINUTE_MS, SECOND_MS } from '@clubroom/domain';
+import { SECOND_MS } from '@clubroom/domain';
 import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
+import { getRetryDelayMs } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
 import { selectChatListStatus } from './chatListSelectors';
 
 /** Coalesces a burst of messages into few requests. */
 const MIN_BATCH_INTERVAL_MS = SECOND_MS / 2;
-const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 export type ChannelTask<TInput> = [channelId: string, input: TInput];
 
@@ -32,7 +32,7 @@ export async function runChannelTasks<TInput>(
 
     const hasChanged = (): boolean =>
       api.getState().chats !== state.chats || api.getState().connectivity !== state.connectivity;
-    const retryDelayMs = failure && Math.min(SECOND_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+    const retryDelayMs = failure && getRetryDelayMs(failureCount);
     if (!hasChanged()) await api.condition(hasChanged, retryDelayMs);
   }
 }

@@ -43,7 +43,7 @@ export async function cacheReadState(api: AppListenerApi, memberId: string): Pro
   const cachedState = await api.pause(
     offlineCache.read(memberId, READ_STATE_CACHE_KEY, readStateSchema),
   );
-  if (cachedState) api.dispatch(readStateRestored(cachedState));
+  api.dispatch(readStateRestored(cachedState));
   for (;;) {
     const { readState } = api.getState().chats;
     await api.condition((_action, state) => state.chats.readState !== readState);

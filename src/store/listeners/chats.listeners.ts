@@ -3,14 +3,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { blocksApi } from '../../api/blocks.api';
 import { chatPrefsSource, directChannelsSource, groupChannelsSource } from '../../api/chats.api';
 import { ownMembershipsSource } from '../../api/memberships.api';
-import type { RootState } from '../../reducers';
-import {
-  mutesChecked,
-  olderChatsRequested,
-  selectHasOlderChats,
-} from '../../reducers/chats.reducer';
+import { mutesChecked } from '../../reducers/chats.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
-import { selectGroupIds, selectUnreadCount } from '../chats/channelSelectors';
+import { selectGroupIds } from '../chats/channelSelectors';
+import { loadUnreadChats } from '../chats/loadUnreadChats';
 import { cacheReadState, syncReadCursors, syncUnreadCounts } from '../chats/syncReadState';
 import { watchChatSource } from '../chats/watchChatSource';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
@@ -35,20 +31,11 @@ async function expireMutes(api: AppListenerApi): Promise<never> {
   }
 }
 
-/** The tab counts unread chats, so pages load until one ends with a chat that was read. */
-function shouldLoadOlderChats(state: RootState): boolean {
-  const oldestChannel = state.chats.sources.directChannels.value?.at(-1);
-  return (
-    oldestChannel !== undefined &&
-    selectHasOlderChats(state) &&
-    selectUnreadCount(state, oldestChannel.id) > 0
-  );
-}
-
 /** Each runs from a member's activation until their deactivation cancels it. */
 const SESSION_TASKS: ((api: AppListenerApi, memberId: string) => Promise<never>)[] = [
   cacheReadState,
   expireMutes,
+  loadUnreadChats,
   syncReadCursors,
   syncUnreadCounts,
   (api, memberId) =>
@@ -86,13 +73,6 @@ export function registerChatListeners(startListening: AppStartListening): void {
     actionCreator: memberActivated,
     effect: ({ payload: { memberId } }, { dispatch }) => {
       void dispatch(blocksApi.endpoints.getBlocks.initiate({ memberId }));
-    },
-  });
-
-  startListening({
-    predicate: (_action, state) => shouldLoadOlderChats(state),
-    effect: (_action, { dispatch }) => {
-      dispatch(olderChatsRequested());
     },
   });
 }

@@ -1,6 +1,7 @@
 import { outboxMessageSchema, SECOND_MS, type OutboxMessage } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit';
+import { messagesApi } from '../../api/messages.api';
 import { resetConnection } from '../../api/network.api';
 import { deliverMessage } from '../../api/outbox.api';
 import type { RootState } from '../../reducers';
@@ -13,10 +14,9 @@ import {
 } from '../../reducers/outbox.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
 import { OUTBOX_COLLECTION } from '../outbox';
+import { retryWithBackoff } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
-const INITIAL_RETRY_DELAY_MS = SECOND_MS;
-const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 /** The acknowledgement can precede the listener's copy; the row must not vanish between them. */
 const SENT_RETENTION_MS = 30 * SECOND_MS;
 
@@ -44,30 +44,34 @@ async function settleMessage(message: OutboxMessage, api: AppListenerApi): Promi
 }
 
 async function deliverWithBackoff(message: OutboxMessage, api: AppListenerApi): Promise<void> {
-  for (
-    let delayMs = INITIAL_RETRY_DELAY_MS;
-    ;
-    delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
-  ) {
+  const status = await retryWithBackoff(api, async () => {
     while (!selectIsOnline(api.getState())) await api.take(connectivityChanged.match);
-    const status = await api.pause(deliverMessage(api.extra, message));
-    if (status !== 'pending') return settleMessage({ ...message, status }, api);
-    if (!selectIsOnline(api.getState())) continue;
+    const result = await api.pause(deliverMessage(api.extra, message));
+    if (result !== 'pending') return result;
     // No answer while online suggests a half-open connection, which the SDK does not detect.
-    void resetConnection(api.extra, true);
-    await api.take(connectivityChanged.match, delayMs);
-  }
+    if (selectIsOnline(api.getState())) void resetConnection(api.extra, true);
+    return undefined;
+  });
+  await settleMessage({ ...message, status }, api);
+}
+
+/** Retries a failed read, because delivering newer messages first would reorder a chat. */
+async function restoreOutbox(memberId: string, api: AppListenerApi): Promise<void> {
+  const records = await retryWithBackoff(api, () =>
+    api.extra.durableStorage
+      .readAll(memberId, OUTBOX_COLLECTION, outboxMessageSchema)
+      .catch((error: unknown) => {
+        console.warn('Cannot read the stored outbox', error);
+        return undefined;
+      }),
+  );
+  api.throwIfCancelled();
+  api.dispatch(outboxRestored(Object.values(records)));
 }
 
 /** Restores the outbox, then delivers one message at a time per channel until it is cancelled. */
 async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> {
-  const records = api.extra.durableStorage.readAll(
-    memberId,
-    OUTBOX_COLLECTION,
-    outboxMessageSchema,
-  );
-  api.dispatch(outboxRestored(Object.values(await api.pause(records))));
-
+  await restoreOutbox(memberId, api);
   const startedMessages = new WeakSet<OutboxMessage>();
   for (;;) {
     for (const message of uniqBy(
@@ -89,6 +93,16 @@ export function registerMessageListeners(startListening: AppStartListening): voi
       if (deliveryStarted.match(action)) return deliverWithBackoff(action.payload, api);
       api.cancelActiveListeners();
       if (memberActivated.match(action)) await runOutbox(action.payload.memberId, api);
+    },
+  });
+
+  // A message that is delivered while its chat is closed would be missing from the offline cache.
+  startListening({
+    actionCreator: outboxMessageSaved,
+    effect: ({ payload: { status, senderId: memberId, channelId } }, { dispatch, getState }) => {
+      if (status !== 'sent' || getState().chats.visibleChannelIds.includes(channelId)) return;
+      const argument = { memberId, channelId, anchor: null };
+      dispatch(messagesApi.endpoints.listMessages.initiate(argument)).unsubscribe();
     },
   });
 }

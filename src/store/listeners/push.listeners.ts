@@ -1,4 +1,3 @@
-import { MINUTE_MS, SECOND_MS } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { Mutex } from 'es-toolkit';
 import { withTimeout } from '../../api/core/withTimeout';
@@ -12,10 +11,8 @@ import {
   selectAccount,
   selectSession,
 } from '../../reducers/session.reducer';
+import { retryWithBackoff } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
-
-const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
-const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 const pushTokenChanged = createAction('push/tokenChanged');
 
@@ -45,24 +42,20 @@ async function reconcileRegistration(api: AppListenerApi, state: RegistrationSta
 }
 
 async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
-  for (
-    let delayMs = INITIAL_RETRY_DELAY_MS;
-    ;
-    delayMs = Math.min(delayMs * 2, MAX_RETRY_DELAY_MS)
-  ) {
+  await retryWithBackoff(api, async () => {
     await state.mutex.acquire();
     try {
       await reconcileRegistration(api, state);
-      return;
+      return 'reconciled';
     } catch (error) {
       // Reconnecting starts another attempt.
-      if (api.signal.aborted || !selectIsOnline(api.getState())) return;
+      if (api.signal.aborted || !selectIsOnline(api.getState())) return 'deferred';
       console.warn('Cannot update the push registration', error);
+      return undefined;
     } finally {
       state.mutex.release();
     }
-    await api.delay(delayMs);
-  }
+  });
 }
 
 async function listenForPushes(api: AppListenerApi): Promise<void> {

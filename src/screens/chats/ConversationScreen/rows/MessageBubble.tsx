@@ -74,6 +74,7 @@ export function MessageBubble({
         timeLabel={timeLabel}
         status={isDeleted ? null : status}
         metadataProps={metadataProps}
+        onOpenMenu={onOpenMenu}
       />
     </View>
   );

@@ -27,6 +27,7 @@ interface MessageTextProps {
   /** Null for a message on the surface colour, which shows no status. */
   status: DeliveryStatus | null;
   metadataProps: ViewProps;
+  onOpenMenu: () => void;
 }
 
 /**
@@ -39,6 +40,7 @@ export function MessageText({
   timeLabel,
   status,
   metadataProps,
+  onOpenMenu,
 }: MessageTextProps): ReactElement {
   const styles = useStyles();
   const isEmojiOnly = EMOJI_ONLY_PATTERN.test(text);
@@ -52,10 +54,11 @@ export function MessageText({
         <LinkedText
           text={text}
           shouldLinkEmails
+          onLinkLongPress={onOpenMenu}
           variant={isEmojiOnly ? 'display' : 'body'}
           color={status ? 'onPrimary' : surfaceTextColor}
           accessibilityActions={metadataProps.accessibilityActions}
-          onAccessibilityAction={metadataProps.onAccessibilityAction}
+          onAccessibilityAction={onOpenMenu}
         >
           {isInline && <Text style={styles.time}>{` ${FIGURE_SPACE.repeat(spaceCount)}`}</Text>}
         </LinkedText>

@@ -1,3 +1,4 @@
+import { MAX_UNREAD_COUNT } from '@clubroom/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,9 +6,6 @@ import { AppText } from '../../../../components/common/AppText';
 import { useNow } from '../../../../hooks/useNow';
 import { formatDaySeparator } from '../../../../utils/formatDate';
 import { useStyles } from './styles';
-
-/** Unread messages that are not loaded are counted only this far. */
-const MAX_EXACT_UNREAD_COUNT = 99;
 
 export const DaySeparator = memo(function DaySeparator({
   dayStartMs,
@@ -40,7 +38,7 @@ export const UnreadSeparator = memo(function UnreadSeparator({
     <View style={styles.unreadSeparator}>
       <View style={styles.unreadLine} />
       <AppText variant="caption" weight="semibold" color="accentText">
-        {count > MAX_EXACT_UNREAD_COUNT
+        {count >= MAX_UNREAD_COUNT
           ? t('messages.list.manyUnread')
           : t('messages.list.unreadCount', { count })}
       </AppText>
