@@ -6,25 +6,26 @@ import { text } from 'node:stream/consumers';
 import { callbackify } from 'node:util';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
-import { endpoints } from '../../dev/endpoints/nodeEndpoints';
-import { CERTIFICATE_FILE_NAME, KEY_FILE_NAME } from '../../dev/smoke/smokeSettings';
+import { endpoints } from '../endpoints/nodeEndpoints';
+import type { StopFunction } from '../server/listen';
+import { CERTIFICATE_FILE_NAME, KEY_FILE_NAME } from './smokeSettings';
 
-const runningServers: SMTPServer[] = [];
+export interface SmtpServer {
+  logins: { username?: string; password?: string | null; isEncrypted: boolean }[];
+  mails: Email[];
+  stop: StopFunction;
+}
 
-afterEach(async () => {
-  for (const server of runningServers.splice(0)) {
-    await new Promise<void>((resolve) => server.close(resolve));
-  }
-});
-
-/** Starts a server that offers STARTTLS with the certificate that the functions trust. */
-export async function startSmtpServer(overrides: SMTPServerOptions = {}) {
-  const readPem = (name: string) => readFileSync(path.join(process.env.FUNCTIONS_DIRECTORY!, name));
-  const logins: object[] = [];
+/** Starts a server that offers STARTTLS with the certificate in `functionsDirectory`. */
+export async function startSmtpServer(
+  functionsDirectory: string,
+  overrides: SMTPServerOptions = {},
+): Promise<SmtpServer> {
+  const logins: SmtpServer['logins'] = [];
   const mails: Email[] = [];
   const server = new SMTPServer({
-    key: readPem(KEY_FILE_NAME),
-    cert: readPem(CERTIFICATE_FILE_NAME),
+    key: readFileSync(path.join(functionsDirectory, KEY_FILE_NAME)),
+    cert: readFileSync(path.join(functionsDirectory, CERTIFICATE_FILE_NAME)),
     disableReverseLookup: true,
     closeTimeout: 100,
     allowInsecureAuth: true,
@@ -37,7 +38,6 @@ export async function startSmtpServer(overrides: SMTPServerOptions = {}) {
     }),
     ...overrides,
   });
-  runningServers.push(server);
   await once(server.listen(endpoints.ports.smtp, endpoints.host), 'listening');
-  return { logins, mails };
+  return { logins, mails, stop: () => new Promise((resolve) => server.close(resolve)) };
 }
