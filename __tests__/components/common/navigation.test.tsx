@@ -7,7 +7,9 @@ import {
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, TextInput } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 import { Screen } from '../../../src/components/common/Screen';
+import { useDiscardPrompt } from '../../../src/hooks/useDiscardPrompt';
 import { parseDeepLink } from '../../../src/navigations/parseDeepLink';
 import type { RouteLayout } from '../../../src/navigations/RouteDefinition';
 import { SplitStack } from '../../../src/navigations/splitStack/SplitStack';
@@ -20,8 +22,10 @@ const LAYOUTS: Record<string, RouteLayout> = {
   Root: { pane: 'list' },
   Search: { pane: 'list' },
   Detail: { pane: 'detail', link: { path: 'posts/:id', tab: 'FeedTab' } },
+  Form: { pane: 'detail' },
   Viewer: { pane: 'full' },
 };
+const DISMISS_EVENT = { nativeEvent: { dismissCount: 1 } };
 const Tabs = createBottomTabNavigator();
 const navigationRef = createNavigationContainerRef<ParamListBase>();
 
@@ -30,6 +34,7 @@ function getTitle({ name, params }: { name: string; params?: object }) {
 }
 
 function TestScreen({ route }: { route: { name: string; params?: object } }) {
+  useDiscardPrompt(route.name === 'Form');
   return (
     <Screen title={getTitle(route)}>
       <TextInput aria-label={`${getTitle(route)} input`} />
@@ -53,6 +58,13 @@ const getRoutes = () => navigationRef.getRootState()!.routes[0]!.state!.routes;
 const getRouteKey = (title: string) => getRoutes().find((route) => getTitle(route) === title)!.key;
 const getVisibleTitles = () =>
   screen.getAllByRole('heading').map((heading) => heading.props.children);
+
+/** Returns the props of a route's native screen in each pane that holds it, list pane first. */
+const getNativeScreenProps = (title: string) =>
+  screen
+    .UNSAFE_getAllByType(ScreenStackItem)
+    .map(({ props }) => props)
+    .filter(({ screenId }) => screenId === getRouteKey(title));
 
 function navigateFrom(sourceTitle: string, name: string, id?: string) {
   const action = CommonActions.navigate(name, id ? { id } : undefined);
@@ -114,6 +126,46 @@ describe('SplitStack', () => {
     act(() => navigationRef.goBack());
     act(() => navigationRef.dispatch({ ...CommonActions.goBack(), source: closedKey }));
     expect(getRoutes().map(getTitle)).toEqual(['Root', 'Search']);
+  });
+
+  test('a back swipe closes a list once, although both panes report its dismissal', () => {
+    setWindowSize(390, 844);
+    navigateFrom('Root', 'Search', 'a');
+    navigateFrom('Search a', 'Search', 'b');
+    const nativeScreens = getNativeScreenProps('Search b');
+    expect(nativeScreens).toMatchObject([{ gestureEnabled: true }, { gestureEnabled: false }]);
+    for (const { onDismissed } of nativeScreens) act(() => onDismissed(DISMISS_EVENT));
+    expect(getRoutes().map(getTitle)).toEqual(['Root', 'Search a']);
+  });
+
+  test('a list has no back swipe beside a detail, or above one in portrait', () => {
+    navigateFrom('Root', 'Search', 'a');
+    navigateFrom('Search a', 'Detail');
+    expect(getNativeScreenProps('Search a')[0]).toMatchObject({ gestureEnabled: false });
+    setWindowSize(390, 844);
+    navigateFrom('Detail', 'Search', 'b');
+    expect(getNativeScreenProps('Search b')[0]).toMatchObject({
+      gestureEnabled: false,
+      stackAnimation: 'none',
+    });
+  });
+
+  test('a back swipe asks before it closes a changed form', () => {
+    navigateFrom('Root', 'Form');
+    const [nativeScreen] = getNativeScreenProps('Form');
+    expect(nativeScreen!.preventNativeDismiss).toBe(true);
+    act(() => nativeScreen!.onNativeDismissCancelled(DISMISS_EVENT));
+    expect(getRoutes().map(getTitle)).toEqual(['Root', 'Form']);
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  test('a link to a route beneath a changed form keeps that form', () => {
+    navigateFrom('Root', 'Detail', 'a');
+    navigateFrom('Detail a', 'Form');
+    act(() =>
+      navigationRef.navigate('Tab', { screen: 'Detail', params: { id: 'a' }, initial: false }),
+    );
+    expect(getRoutes().map(getTitle)).toEqual(['Root', 'Detail a', 'Form', 'Detail a']);
   });
 });
 

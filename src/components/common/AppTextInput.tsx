@@ -14,6 +14,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primaryText}
+      // Android's full-screen editor in landscape would cover Send, counters and search results.
+      disableFullscreenUI
       {...inputProps}
       style={[styles.input, style]}
     />

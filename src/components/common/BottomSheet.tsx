@@ -64,6 +64,7 @@ export function BottomSheet({
         style={[styles.container, { paddingTop: insets.top }]}
       >
         <Animated.View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             layout === 'fill' && styles.fill,

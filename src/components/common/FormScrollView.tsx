@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { createStyles, useTheme } from '../../theme';
 
@@ -12,9 +12,11 @@ interface FormScrollViewProps {
 export function FormScrollView({ contentStyle, children }: FormScrollViewProps): ReactElement {
   const styles = useStyles();
   const { sizes } = useTheme();
+  const { width, height } = useWindowDimensions();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={sizes.floatingButtonClearance}
+      // Above a landscape keyboard, more than a footer's height would put the caret under the header.
+      bottomOffset={width > height ? sizes.header : sizes.floatingButtonClearance}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={styles.container}

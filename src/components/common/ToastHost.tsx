@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createStyles, useTheme } from '../../theme';
@@ -51,12 +52,15 @@ const TOAST_CONFIG: ToastConfig = { info: renderToast, error: renderToast };
 export function ToastHost(): ReactElement {
   const { sizes } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  const coveredHeight = Math.max(keyboardHeight, bottom + sizes.floatingButtonClearance);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="info"
       position="bottom"
-      bottomOffset={bottom + sizes.header + sizes.floatingButtonClearance}
+      bottomOffset={coveredHeight + sizes.header}
     />
   );
 }

@@ -22,7 +22,11 @@ import {
 } from './createSplitStackRouter';
 import { SplitStackView } from './SplitStackView';
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // iOS 26 starts the back swipe anywhere, which takes the swipes of photos, calendars and rows.
+  fullScreenGestureEnabled: false,
+};
 
 function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>): ReactElement {
   const { state, describe, descriptors, navigation, render } = useNavigationBuilder<

@@ -1,5 +1,5 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { NativeStackView } from '@react-navigation/native-stack';
+import { NativeStackView, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { mapValues } from 'es-toolkit';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -35,9 +35,10 @@ export function SplitStackView({
   const areBothPanesVisible = isSplit && panes.at(-1) !== 'full';
   const isListVisible = areBothPanesVisible || listIndex === state.index;
   const isDetailVisible = areBothPanesVisible || listIndex !== state.index;
+  const getRouteIndex = (routeKey: string) => state.routes.findIndex(({ key }) => key === routeKey);
 
   function renderFrame(routeKey: string, layout: RouteLayout, children: ReactNode): ReactElement {
-    const index = state.routes.findIndex((route) => route.key === routeKey);
+    const index = getRouteIndex(routeKey);
     const isPlaceholder = layout === EMPTY_DETAIL_LAYOUT;
     const isBesideList = isSplit && layout.pane === 'detail' && panes[index - 1] === 'list';
     const isUncovered = index === listIndex ? isListVisible : index === state.index;
@@ -63,13 +64,26 @@ export function SplitStackView({
       renderFrame(descriptor.route.key, getRouteLayout(descriptor.route.name), descriptor.render()),
   }));
 
+  // The list pane cannot show a detail. A transition over one would reveal the wrong screen, and a
+  // swipe beside one would close the list alone, without asking the detail.
+  const listDescriptors = mapValues(screenDescriptors, (descriptor) => {
+    const index = getRouteIndex(descriptor.route.key);
+    const isAboveDetail = !isSplit && index > 0 && panes[index - 1] !== 'list';
+    const options: NativeStackNavigationOptions = {
+      ...descriptor.options,
+      animation: isAboveDetail ? 'none' : 'default',
+      gestureEnabled: index === state.index && !isAboveDetail,
+    };
+    return { ...descriptor, options };
+  });
+
   const detailDescriptors = mapValues(screenDescriptors, (descriptor) => {
     const { pane, emptyDetail: EmptyDetail } = getRouteLayout(descriptor.route.name);
     if (pane !== 'list') return descriptor;
     const prompt = isSplit && <Screen>{EmptyDetail && <EmptyDetail />}</Screen>;
     return {
       ...descriptor,
-      options: { headerShown: false, animation: 'none' as const },
+      options: { headerShown: false, animation: 'none' as const, gestureEnabled: false },
       render: () => renderFrame(descriptor.route.key, EMPTY_DETAIL_LAYOUT, prompt),
     };
   });
@@ -89,7 +103,7 @@ export function SplitStackView({
         <NativeStackView
           {...viewProps}
           state={{ ...state, routes: listRoutes, index: listRoutes.length - 1 }}
-          descriptors={screenDescriptors}
+          descriptors={listDescriptors}
         />
       </View>
       <View

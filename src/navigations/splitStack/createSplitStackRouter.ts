@@ -50,7 +50,10 @@ export function createSplitStackRouter({
       const openIndex = state.routes.findLastIndex(
         (route) => route.name === name && isEqual(route.params ?? {}, params ?? {}),
       );
-      if (openIndex >= state.routes.findLastIndex(isList)) return truncateStack(state, openIndex);
+      // A link or push has no source and bypasses `usePreventRemove`, so it must close no form.
+      const minOpenIndex =
+        action.source === undefined ? state.index : state.routes.findLastIndex(isList);
+      if (openIndex >= minOpenIndex) return truncateStack(state, openIndex);
 
       const shouldReplaceDetails = sourceListIndex >= 0 && getRouteLayout(name).pane !== 'full';
       const baseState = shouldReplaceDetails ? truncateStack(state, sourceListIndex) : state;
