@@ -160,7 +160,11 @@ service cloud.firestore {
         return post.deletedAt == null && (post.groupId == null || isGroupMember(post.groupId));
       }
 
-      allow read: if isActive() && canReadPosts(getData('posts', resource.data.postId).groupId);
+      function canReadComments(post) {
+        return post.deletedAt == null && canReadPosts(post.groupId);
+      }
+
+      allow read: if isActive() && canReadComments(getData('posts', resource.data.postId));
       allow create: if isActive() && isCaller(request.resource.data.authorId)
         && isContentCreation(commentId, ['postId', 'authorId'])
         && isUuid(request.resource.data.postId) && hasCommentAttachments() && canComment();

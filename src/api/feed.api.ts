@@ -1,28 +1,22 @@
 import {
   commentSchema,
-  MAX_IN_FILTER_SIZE,
   postSchema,
   type Comment,
   type ContentInput,
   type Post,
 } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
-import { collection, doc, or, query, where, type Firestore, type Query } from 'firebase/firestore';
+import { collection, doc, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument } from './core/observe';
+import { getPostSources } from './feed/getPostSources';
 import { createContent, deleteContent, editContent, updateContent } from './feed/writeContent';
 import { resetConnection } from './network.api';
 import type { MemberArgument } from './StoreServices';
 
 const PAGE_SIZE = 20;
-
-interface PostListArgument extends ListArgument {
-  /** Null stands for news, which only the Feed lists. */
-  groupIds: readonly (string | null)[];
-}
 
 interface SaveRequest<TContent> {
   id: string;
@@ -34,27 +28,19 @@ type SavePostRequest = SaveRequest<ContentInput & Pick<Post, 'isPublicPreviewEna
   Pick<Post, 'authorId' | 'groupId'>;
 type SaveCommentRequest = SaveRequest<ContentInput> & Pick<Comment, 'authorId' | 'postId'>;
 
-function getPostSources(firestore: Firestore, { groupIds }: PostListArgument): Query[] {
-  return chunk(groupIds, MAX_IN_FILTER_SIZE).map((chunkIds) => {
-    // An `in` filter does not match null.
-    const ids = chunkIds.filter((id) => id !== null);
-    const newsFilters = ids.length < chunkIds.length ? [where('groupId', '==', null)] : [];
-    const groupFilters = ids.length > 0 ? [where('groupId', 'in', ids)] : [];
-    return query(collection(firestore, 'posts'), or(...newsFilters, ...groupFilters));
-  });
-}
-
 export const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getPosts: build.query(
-      createPaginatedList({
+    getPosts: build.query({
+      ...createPaginatedList({
         schema: postSchema,
         pageSize: PAGE_SIZE,
         getSources: getPostSources,
         getCacheKey: ({ groupIds }) =>
           groupIds.includes(null) ? 'feed' : `groups/${groupIds.join()}/posts`,
       }),
-    ),
+      // A Feed from before leaving a group would keep writing that group's posts to the cache.
+      keepUnusedDataFor: 0,
+    }),
 
     getPost: build.query(
       createSubscription({

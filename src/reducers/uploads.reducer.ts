@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CallableInput } from '@clubroom/domain';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit';
 import type { UploadRequest, UploadResult } from '../services/media/uploadMedia';
 import type { AppError } from '../types/AppError';
@@ -25,6 +26,8 @@ const uploadsSlice = createSlice({
   },
   selectors: { selectUpload: (state, id: string) => state[id] },
 });
+
+export const uploadsDiscarded = createAction<CallableInput<'deleteUploads'>>('uploads/discarded');
 
 export const uploadsReducer = uploadsSlice.reducer;
 export const { uploadRequested, uploadChanged, uploadRemoved } = uploadsSlice.actions;

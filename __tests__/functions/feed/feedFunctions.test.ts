@@ -15,6 +15,7 @@ import {
 } from '../../support/admin';
 import { createTestClient } from '../../support/client';
 import { listObjectKeys, readPushes } from '../../support/devServer';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { waitUntil } from '../../support/waitUntil';
 
 let author: TestMember, reader: TestMember, groupAdmin: TestMember, organizationAdmin: TestMember;
@@ -135,7 +136,7 @@ describe('removeContent', () => {
       [organizationAdmin, `accounts/${author.id}`, 'invalid_input'],
     ] as const;
     for (const [member, path, code] of attempts) {
-      await expect(removeAs(member, path)).rejects.toMatchObject({ details: { code } });
+      await expectErrorCode(removeAs(member, path), code);
       expect((await readData(path))?.deletedAt ?? null).toBeNull();
     }
   });

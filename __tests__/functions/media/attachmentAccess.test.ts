@@ -132,6 +132,13 @@ describe('createDownloadUrls', () => {
     await adminFirestore.doc(newsPath).delete();
   });
 
+  it('does not sign a comment of a removed post', async () => {
+    const { id } = await createTestGroup({ admins: [author], members: [participant] });
+    const [postPath, commentPath] = await storeContent(id, id);
+    await adminFirestore.doc(postPath).update({ deletedAt: Timestamp.now() });
+    expect(await listSignedUrls(participant, [commentPath])).toEqual([]);
+  });
+
   it('does not sign another member’s object that a document refers to', async () => {
     const { id } = await createTestGroup({ admins: [author] });
     attachments = [
@@ -170,6 +177,20 @@ describe('createDownloadUrls', () => {
       'invalid_input',
     );
   });
+});
+
+test('deleteUploads keeps published objects and those of other members', async () => {
+  const stored = await storeSampleAttachments(author.id, [{ pdf: 'Agenda' }, { pdf: 'Draft' }]);
+  const foreign = await storeSampleAttachments(outsider.id, [{ pdf: 'Minutes' }]);
+  const post = buildPost({ authorId: author.id, attachments: stored.slice(0, 1) });
+  await storeFeedContent([post]);
+  const { call } = await createTestClient(author);
+  await call('deleteUploads', {
+    urls: listAttachmentUrls([...stored, ...foreign]),
+    documentPath: `posts/${post.id}`,
+  });
+  expect(await listStoredUrls(author.id)).toEqual(listAttachmentUrls(post.attachments));
+  expect(await listStoredUrls(outsider.id)).toEqual(listAttachmentUrls(foreign));
 });
 
 describe('deleteRemovedAttachments', () => {

@@ -4,10 +4,13 @@ import {
   createMediaStore,
   type UploadTransport,
 } from '../../../src/services/media/createMediaStore';
-import { buildMediaUrl } from '../../builders/attachment';
+import { discardUploads } from '../../../src/store/discardUploads';
+import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { createTestMember } from '../../support/admin';
 import { createTestClient } from '../../support/client';
-import { setUploadFailure } from '../../support/devServer';
+import { listObjectKeys, setUploadFailure } from '../../support/devServer';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
 
 const CONTENT = 'minutes!';
 const FILE = { uri: 'file:///minutes.txt', mime: 'text/plain' };
@@ -42,6 +45,18 @@ it('reports a failed upload, and its retry can be downloaded', async () => {
   expect(onProgress).toHaveBeenCalledWith(0.5);
   const { [url]: downloadUrl = '' } = await mediaStore.resolveUrls([{ url }]);
   expect(await (await fetch(downloadUrl)).text()).toBe(CONTENT);
+});
+
+it('deletes an upload that was discarded offline once the connection returns', async () => {
+  const { member, mediaStore } = await createMemberMediaStore();
+  const { store, setOnline } = await startTestStore(member);
+  const attachment = buildAttachment(await mediaStore.upload(FILE, noop));
+  setOnline(false);
+  store.dispatch(discardUploads([{ ...attachment, localUri: FILE.uri }], null));
+  expect(await listObjectKeys(`uploads/${member.id}/`)).toHaveLength(1);
+
+  setOnline(true);
+  await waitUntil(async () => expect(await listObjectKeys(`uploads/${member.id}/`)).toEqual([]));
 });
 
 it('resolves simultaneous requests in full batches, despite a malformed reference', async () => {

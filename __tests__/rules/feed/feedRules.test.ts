@@ -105,6 +105,13 @@ test.each([
   },
 );
 
+test('the comments of a removed post cannot be read', () =>
+  assertFails(
+    getDocs(
+      query(collection(author.firestore, 'comments'), where('postId', '==', postIds.removed)),
+    ),
+  ));
+
 test('the Feed query is allowed for joined groups only', async () => {
   const filter = or(where('groupId', '==', null), where('groupId', 'in', Object.values(groupIds)));
   await assertSucceeds(getDocs(query(collection(author.firestore, 'posts'), filter)));

@@ -3,12 +3,14 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import { rootReducer } from '../../../src/reducers';
+import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { groupsLost, memberChanged } from '../../../src/reducers/session.reducer';
 import {
   selectUpload,
   uploadRemoved,
   uploadRequested,
+  uploadsDiscarded,
 } from '../../../src/reducers/uploads.reducer';
 import type { UploadOptions } from '../../../src/services/media/MediaStore';
 import type { UploadRequest } from '../../../src/services/media/uploadMedia';
@@ -51,6 +53,11 @@ function createQueue() {
     });
   const listeners = createListenerMiddleware({ extra: services });
   registerMediaListeners(listeners.startListening as unknown as AppStartListening);
+  const discardedUrls: string[] = [];
+  listeners.startListening({
+    actionCreator: uploadsDiscarded,
+    effect: ({ payload }) => void discardedUrls.push(...payload.urls),
+  });
   const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefault) =>
@@ -60,6 +67,7 @@ function createQueue() {
   return {
     services,
     transfers,
+    discardedUrls,
     dispatch: store.dispatch,
     getUpload: (id: string) => selectUpload(store.getState(), id),
     listUris: () => transfers.map(({ uri }) => uri),
@@ -142,6 +150,19 @@ it('uploads the resized photo and its thumbnail, never the original', async () =
       width: 2048,
     },
   });
+});
+
+it('discards the thumbnail of a failed upload, and nothing of a complete one', async () => {
+  const { transfers, requestUploads, completeTransfers, dispatch, discardedUrls } = createQueue();
+  await requestUploads(['a'], 'photo');
+  await completeTransfers();
+  await requestUploads(['b'], 'photo');
+  transfers.at(-1)?.resolve();
+  await flushPromises();
+  dispatch(connectivityChanged(false));
+  transfers.at(-1)?.reject(new DomainError('upload_failed'));
+  await flushPromises();
+  expect(discardedUrls).toEqual(['fake://b@2048@800']);
 });
 
 it('uploads a cleaned video that this device cannot decode, without a thumbnail', async () => {

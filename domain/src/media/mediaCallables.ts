@@ -23,6 +23,8 @@ export const DOWNLOAD_URL_TTL_SECONDS = 3600;
 
 const MAX_MEDIA_URL_LENGTH = 200;
 
+const mediaUrlsSchema = z.array(z.string().max(MAX_MEDIA_URL_LENGTH)).max(MAX_DOWNLOAD_BATCH_SIZE);
+
 function createSizeSchema(maxSizeBytes: number): z.ZodInt {
   return z.int().min(1, 'file_empty').max(maxSizeBytes, 'file_too_large');
 }
@@ -48,6 +50,15 @@ export const mediaCallables = {
       headers: z.record(z.string(), z.string()),
     }),
   },
+  deleteUploads: {
+    access: 'active',
+    input: z.object({
+      urls: mediaUrlsSchema,
+      /** Content that may have been saved with these uploads. Those that it refers to are kept. */
+      documentPath: contentPathSchema.nullable(),
+    }),
+    output: z.null(),
+  },
   createDownloadUrls: {
     access: 'active',
     input: z.object({
@@ -57,7 +68,7 @@ export const mediaCallables = {
         .max(MAX_DOWNLOAD_BATCH_SIZE)
         .default([]),
       /** References that need no document: avatars, and the caller's own uploads. */
-      urls: z.array(z.string().max(MAX_MEDIA_URL_LENGTH)).max(MAX_DOWNLOAD_BATCH_SIZE).default([]),
+      urls: mediaUrlsSchema.default([]),
     }),
     /** Signed URLs by stable reference. What the caller may not read is absent. */
     output: z.object({ downloadUrls: z.record(z.string(), z.string()) }),

@@ -12,6 +12,7 @@ async function canReadContent(
   record: ContentRecord,
 ): Promise<boolean> {
   const { groupId } = record;
+  if (record.kind === 'comment' && record.post.deletedAt !== null) return false;
   if (groupId !== null && account.groupIds.includes(groupId)) return true;
   if (record.kind === 'message') {
     return getDirectMemberIds(record.content.channelId)?.includes(account.id) ?? false;

@@ -13,7 +13,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 /** `groupId` is null for news, comments on news and direct messages. */
 export type ContentRecord = { authorId: string; groupId: string | null } & (
   | { kind: 'post'; content: Post }
-  | { kind: 'comment'; content: Comment }
+  | { kind: 'comment'; content: Comment; post: Post }
   | { kind: 'message'; content: Message }
 );
 
@@ -35,7 +35,13 @@ export async function readContent(
       if (content === null) return null;
       const post = parseDocument(await firestore.doc(`posts/${content.postId}`).get(), postSchema);
       return (
-        post && { kind: 'comment', content, authorId: content.authorId, groupId: post.groupId }
+        post && {
+          kind: 'comment',
+          content,
+          post,
+          authorId: content.authorId,
+          groupId: post.groupId,
+        }
       );
     }
     case 'messages': {

@@ -24,7 +24,7 @@ export function deleteContent(reference: DocumentReference): Promise<void> {
 export async function createContent(
   reference: DocumentReference,
   content: ContentInput,
-  fixedFields: object,
+  fixedFields: Record<string, unknown>,
 ): Promise<void> {
   const now = serverTimestamp();
   const timestamps = { createdAt: now, updatedAt: now, editedAt: null, deletedAt: null };
@@ -33,7 +33,8 @@ export async function createContent(
   } catch (error) {
     if (toAppError(error).code !== 'permission_denied') throw error;
     const stored = await readDocument(reference, contentSchema.loose());
-    if (stored === null) throw error;
+    // As an edit, text that is now meant for another group would reach the earlier one.
+    if (stored === null || stored.groupId !== fixedFields.groupId) throw error;
     if (!isEqual({ ...stored, ...content }, stored)) await editContent(reference, content);
   }
 }

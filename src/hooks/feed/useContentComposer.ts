@@ -6,11 +6,13 @@ import {
   type Post,
 } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { toAppError } from '../../api/core/toAppError';
-import { draftSchema, type Draft } from '../../reducers/drafts.reducer';
+import { draftSchema, selectDraft, type Draft } from '../../reducers/drafts.reducer';
+import { discardUploads } from '../../store/discardUploads';
 import type { AppError } from '../../types/AppError';
 import { useAttachmentUploads } from '../media/useAttachmentUploads';
+import { useAppDispatch } from '../useAppStore';
 import { useDiscardPrompt } from '../useDiscardPrompt';
 import { useDraft } from '../useDraft';
 import { useIsOnline } from '../useIsOnline';
@@ -32,6 +34,12 @@ export interface ContentComposer extends ReturnType<typeof useDraft> {
   isSending: boolean;
   error: AppError | null;
   sendDraft: () => Promise<void>;
+  /** Clears the draft and deletes its unpublished uploads. */
+  discardDraft: () => void;
+}
+
+function getDocumentPath(ownerType: 'post' | 'comment', { contentId }: Draft): string | null {
+  return contentId && `${ownerType}s/${contentId}`;
 }
 
 function createEditDraft(original: Post | Comment): Draft {
@@ -52,13 +60,21 @@ export function useContentComposer({
 }: ComposerOptions): ContentComposer {
   const { generateId } = useServices();
   const isOnline = useIsOnline();
-  const draftControls = useDraft(original ? `edit/${original.id}` : draftKey);
+  const dispatch = useAppDispatch();
+  const key = original ? `edit/${original.id}` : draftKey;
+  const draftControls = useDraft(key);
   const { draft, updateDraft, clearDraft } = draftControls;
   const uploads = useAttachmentUploads({
     ownerType,
     attachments: draft.attachments,
     onChange: (attachments) => updateDraft({ attachments }),
+    documentPath: getDocumentPath(ownerType, draft),
   });
+  const discardDraft = useCallback(() => {
+    const currentDraft = dispatch((_dispatch, getState) => selectDraft(getState(), key));
+    dispatch(discardUploads(currentDraft.attachments, getDocumentPath(ownerType, currentDraft)));
+    clearDraft();
+  }, [clearDraft, dispatch, key, ownerType]);
   const [isSending, setIsSending] = useState(false);
   const [error, setError] = useState<AppError | null>(null);
   // The second tap of a double tap arrives before `isSending` has rendered.
@@ -71,8 +87,8 @@ export function useContentComposer({
   useLayoutEffect(() => {
     if (initialEditDraft === null) return undefined;
     updateDraft(initialEditDraft);
-    return clearDraft;
-  }, [initialEditDraft, updateDraft, clearDraft]);
+    return discardDraft;
+  }, [initialEditDraft, updateDraft, discardDraft]);
 
   const { data: content } = contentInputSchema.safeParse(draft);
   const hasUnsavedEdit = original !== null && !isEqual(draft, createEditDraft(original));
@@ -108,5 +124,5 @@ export function useContentComposer({
     content !== undefined &&
     uploads.isComplete &&
     (original === null || hasUnsavedEdit);
-  return { ...draftControls, uploads, canSend, isSending, error, sendDraft };
+  return { ...draftControls, uploads, canSend, isSending, error, sendDraft, discardDraft };
 }

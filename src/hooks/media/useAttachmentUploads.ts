@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { selectUpload, uploadRemoved } from '../../reducers/uploads.reducer';
 import type { PickedFile } from '../../services/media/LocalFile';
+import { discardUploads } from '../../store/discardUploads';
 import { startUploads } from '../../store/startUploads';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
@@ -23,9 +24,14 @@ interface AttachmentUploadOptions {
   ownerType: AttachmentOwnerType;
   attachments: readonly DraftAttachment[];
   onChange: (attachments: DraftAttachment[]) => void;
+  /** The document that an earlier save may have written these attachments to. */
+  documentPath?: string | null;
 }
 
-export interface AttachmentUploads extends Omit<AttachmentUploadOptions, 'onChange'> {
+export interface AttachmentUploads extends Pick<
+  AttachmentUploadOptions,
+  'ownerType' | 'attachments'
+> {
   /** False while an attachment is uploading or has failed. */
   isComplete: boolean;
   /** Adds and uploads the valid `files` that fit, and tells the member about the others. */
@@ -40,7 +46,7 @@ export interface AttachmentUploads extends Omit<AttachmentUploadOptions, 'onChan
  * runs the uploads, so they outlive the screen, and a restored draft resumes where it stopped.
  */
 export function useAttachmentUploads(options: AttachmentUploadOptions): AttachmentUploads {
-  const { ownerType, attachments } = options;
+  const { ownerType, attachments, documentPath = null } = options;
   const { t } = useTranslation();
   const { generateId } = useServices();
   const dispatch = useAppDispatch();
@@ -103,9 +109,12 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     },
 
     removeAttachment(id) {
-      changeAttachments(
-        latestOptionsRef.current.attachments.filter((attachment) => attachment.id !== id),
+      const [removed, remaining] = partition(
+        latestOptionsRef.current.attachments,
+        (attachment) => attachment.id === id,
       );
+      dispatch(discardUploads(removed, documentPath));
+      changeAttachments(remaining);
       dispatch(uploadRemoved({ id }));
     },
 

@@ -14,6 +14,13 @@ export type UploadResult = Pick<
   'url' | 'mime' | 'sizeBytes' | 'width' | 'height' | 'thumbnailUrl'
 >;
 
+interface UploadObserver {
+  onProgress: (fraction: number) => void;
+  /** Receives the reference of each object, also if the upload as a whole then fails. */
+  onStored: (url: string) => void;
+  signal: AbortSignal;
+}
+
 interface PreparedMedia {
   content: LocalFile | LocalImage;
   thumbnail?: LocalImage;
@@ -54,14 +61,15 @@ async function prepareMedia(
 export async function uploadMedia(
   { mediaProcessor, mediaStore }: Pick<MediaServices, 'mediaProcessor' | 'mediaStore'>,
   request: UploadRequest,
-  onProgress: (fraction: number) => void,
-  signal: AbortSignal,
+  { onProgress, onStored, signal }: UploadObserver,
 ): Promise<UploadResult> {
   const { content, thumbnail } = await prepareMedia(mediaProcessor, request);
   const namespace = request.kind === 'avatar' ? 'avatars' : 'uploads';
   // The thumbnail goes first, so that its failure cannot waste a large upload.
   const uploadedThumbnail = thumbnail && (await mediaStore.upload(thumbnail, noop, { signal }));
+  if (uploadedThumbnail) onStored(uploadedThumbnail.url);
   const uploaded = await mediaStore.upload(content, onProgress, { namespace, signal });
+  onStored(uploaded.url);
   const image = 'width' in content ? content : thumbnail;
   return {
     ...uploaded,

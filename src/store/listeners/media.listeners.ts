@@ -1,7 +1,9 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { differenceBy, Semaphore } from 'es-toolkit';
 import { toAppError } from '../../api/core/toAppError';
+import { deleteUploads } from '../../api/uploads.api';
 import type { RootState } from '../../reducers';
+import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { draftChanged, selectDraft } from '../../reducers/drafts.reducer';
 import {
   appStopped,
@@ -11,9 +13,11 @@ import {
   selectSession,
 } from '../../reducers/session.reducer';
 import {
+  selectUpload,
   uploadChanged,
   uploadRemoved,
   uploadRequested,
+  uploadsDiscarded,
   type UploadState,
 } from '../../reducers/uploads.reducer';
 import { uploadMedia } from '../../services/media/uploadMedia';
@@ -39,7 +43,7 @@ export function registerMediaListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: uploadRequested,
-    effect: async ({ payload: { id, ...request } }, { dispatch, extra }) => {
+    effect: async ({ payload: { id, ...request } }, { dispatch, extra, getState }) => {
       const controller = new AbortController();
       const { signal } = controller;
       const stopListening = startListening({
@@ -56,13 +60,16 @@ export function registerMediaListeners(startListening: AppStartListening): void 
         publishState({ status: 'uploading', percent: Math.floor(fraction * 100) });
       }
 
+      const storedUrls: string[] = [];
       await uploadSlots.acquire();
       try {
         if (signal.aborted) return;
-        publishState({
-          status: 'complete',
-          result: await uploadMedia(extra, request, publishProgress, signal),
+        const result = await uploadMedia(extra, request, {
+          signal,
+          onProgress: publishProgress,
+          onStored: (url) => storedUrls.push(url),
         });
+        publishState({ status: 'complete', result });
       } catch (error) {
         const { code } = toAppError(error);
         publishState({
@@ -72,7 +79,20 @@ export function registerMediaListeners(startListening: AppStartListening): void 
       } finally {
         uploadSlots.release();
         stopListening();
+        if (signal.aborted || selectUpload(getState(), id)?.status === 'failed')
+          dispatch(uploadsDiscarded({ urls: storedUrls, documentPath: null }));
       }
+    },
+  });
+
+  startListening({
+    actionCreator: uploadsDiscarded,
+    effect: async ({ payload }, { condition, extra, getState }) => {
+      if (payload.urls.length === 0) return;
+      if (!selectIsOnline(getState())) await condition((_action, state) => selectIsOnline(state));
+      await deleteUploads(extra, payload).catch((error: unknown) =>
+        console.warn(`deleteUploads failed for ${payload.urls.join()}`, error),
+      );
     },
   });
 

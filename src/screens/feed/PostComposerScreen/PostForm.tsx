@@ -42,7 +42,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
               {
                 icon: 'trash-outline',
                 label: t('feed.composer.discardDraft'),
-                onPress: composer.discardDraft,
+                onPress: composer.confirmDiscard,
               },
             ]
           : []

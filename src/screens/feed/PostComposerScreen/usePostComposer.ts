@@ -16,7 +16,7 @@ export interface PostComposer extends ContentComposer {
   canPublishNews: boolean;
   /** False where the shared link never shows the text. */
   canEnablePreview: boolean;
-  discardDraft: () => Promise<void>;
+  confirmDiscard: () => Promise<void>;
 }
 
 export function usePostComposer(original: Post | null, presetGroupId: string | null): PostComposer {
@@ -50,14 +50,14 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
     navigation.goBack();
   }
 
-  async function discardDraft(): Promise<void> {
+  async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('feed.composer.discardTitle'),
       message: t('feed.composer.discardMessage'),
       confirmLabel: t('common.discard.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) composer.clearDraft();
+    if (isConfirmed) composer.discardDraft();
   }
 
   const { draft } = composer;
@@ -70,6 +70,6 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
     group,
     isEdit,
     canPublishNews,
-    discardDraft,
+    confirmDiscard,
   };
 }

@@ -15,7 +15,8 @@ interface CommentRowProps {
   comment: Comment;
   post: Post;
   isAuthorBlocked: boolean;
-  onEdit: (commentId: string) => void;
+  /** Undefined while an edit is open, whose changes another one would discard. */
+  onEdit: ((commentId: string) => void) | undefined;
 }
 
 export const CommentRow = memo(function CommentRow({
@@ -32,7 +33,8 @@ export const CommentRow = memo(function CommentRow({
     label: t('common.edit'),
     icon: 'create-outline',
     requiresConnection: true,
-    onPress: () => onEdit(comment.id),
+    disabled: onEdit === undefined,
+    onPress: () => onEdit?.(comment.id),
   };
 
   return (

@@ -99,7 +99,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
             comment={comment}
             post={post}
             isAuthorBlocked={blockedMemberIds.has(comment.authorId)}
-            onEdit={setEditedCommentId}
+            onEdit={editedComment === null ? setEditedCommentId : undefined}
           />
         )}
       />

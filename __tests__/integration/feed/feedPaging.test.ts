@@ -1,0 +1,93 @@
+import { compareCursors, DAY_MS, MINUTE_MS, postSchema, type Post } from '@clubroom/domain';
+import { noop, range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import type { LiveState } from '../../../src/api/core/LiveController';
+import type { ListPage } from '../../../src/api/core/pagination/ListItem';
+import { PaginatedListController } from '../../../src/api/core/pagination/PaginatedListController';
+import { getPostSources } from '../../../src/api/feed/getPostSources';
+import { buildPost } from '../../builders/post';
+import { createRulesMember, seedDocuments } from '../../support/rules';
+import { triggerlessContext } from '../../support/triggerlessContext';
+import { waitUntil } from '../../support/waitUntil';
+
+// In the emulator a query's cost grows with the stored posts and its groups, and hardly with its
+// limit. Pages of this size take about 25 queries, and pages of 20 take 200.
+const PAGE_SIZE = 250;
+const TIMEOUT_MS = 3 * MINUTE_MS;
+
+let controller: PaginatedListController<Post> | undefined;
+
+/** Writes to the rules project, where the posts fire no trigger and reach no other test's feed. */
+function storePosts(posts: Post[]) {
+  return seedDocuments(
+    Object.fromEntries(
+      posts.map(({ id, createdAt, updatedAt, ...fields }) => [
+        `posts/${id}`,
+        { ...fields, createdAt: new Date(createdAt), updatedAt: new Date(updatedAt) },
+      ]),
+    ),
+  );
+}
+
+async function deleteAllPosts() {
+  const { firestore } = triggerlessContext;
+  const batch = firestore.batch();
+  for (const { ref } of (await firestore.collection('posts').select().get()).docs)
+    batch.delete(ref);
+  await batch.commit();
+}
+
+beforeEach(deleteAllPosts);
+
+afterEach(() => {
+  controller?.close();
+  return deleteAllPosts();
+});
+
+test(
+  'paging 2,000 posts in 60 groups, with ties and arrivals, shows each once and in order',
+  async () => {
+    const groupIds = range(60).map(() => randomUUID());
+    const startMs = Date.now() - 30 * DAY_MS;
+    // Each run of equal timestamps exceeds a page. One busy group makes the chunks uneven.
+    const posts = range(2000).map((index) =>
+      buildPost({
+        groupId: groupIds[index % 400 < 100 ? 59 : index % 60],
+        createdAt: startMs + Math.floor(index / (PAGE_SIZE + 30)) * MINUTE_MS,
+      }),
+    );
+    await storePosts(posts);
+    const { id: memberId, firestore } = await createRulesMember({ groupIds });
+    const states: LiveState<ListPage<Post>>[] = [];
+    controller = new PaginatedListController({
+      sources: getPostSources(firestore, { memberId, groupIds: [null, ...groupIds] }),
+      schema: postSchema,
+      pageSize: PAGE_SIZE,
+      anchor: null,
+      cachedPage: undefined,
+      publishState: (state) => states.push(state),
+      storeItems: noop,
+    });
+    const waitForPage = () =>
+      waitUntil(() => {
+        const { value, error } = states.at(-1) ?? {};
+        return error === null && value?.isLoadingOlder === false && value;
+      }, TIMEOUT_MS);
+    const listIds = (items: Post[] = []) => items.map(({ id }) => id);
+    const listExpectedIds = () =>
+      listIds(posts.toSorted((left, right) => compareCursors(right, left)));
+    const seededIds = listExpectedIds();
+
+    for (let page = await waitForPage(); page.hasOlder; page = await waitForPage()) {
+      const loadedIds = listIds(page.items.filter(({ createdAt }) => createdAt < startMs + DAY_MS));
+      expect(loadedIds).toEqual(seededIds.slice(0, loadedIds.length));
+      controller.loadPage('older');
+      const arrival = buildPost({ groupId: groupIds[(posts.length * 20 + 19) % 60] });
+      posts.push(arrival);
+      await storePosts([arrival]);
+    }
+    expect(posts.length).toBeGreaterThanOrEqual(2004);
+    await waitUntil(() => expect(listIds(states.at(-1)?.value?.items)).toEqual(listExpectedIds()));
+  },
+  TIMEOUT_MS,
+);
