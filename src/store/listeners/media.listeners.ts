@@ -43,7 +43,8 @@ export function registerMediaListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: uploadRequested,
-    effect: async ({ payload: { id, ...request } }, { dispatch, extra, getState }) => {
+    effect: async ({ payload: { id, ...request } }, api) => {
+      const { dispatch, extra } = api;
       const controller = new AbortController();
       const { signal } = controller;
       const stopListening = startListening({
@@ -79,7 +80,7 @@ export function registerMediaListeners(startListening: AppStartListening): void 
       } finally {
         uploadSlots.release();
         stopListening();
-        if (signal.aborted || selectUpload(getState(), id)?.status === 'failed')
+        if (signal.aborted || selectUpload(api.getState(), id)?.status === 'failed')
           dispatch(uploadsDiscarded({ urls: storedUrls, documentPath: null }));
       }
     },
@@ -87,10 +88,11 @@ export function registerMediaListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: uploadsDiscarded,
-    effect: async ({ payload }, { condition, extra, getState }) => {
+    effect: async ({ payload }, api) => {
       if (payload.urls.length === 0) return;
-      if (!selectIsOnline(getState())) await condition((_action, state) => selectIsOnline(state));
-      await deleteUploads(extra, payload).catch((error: unknown) =>
+      if (!selectIsOnline(api.getState()))
+        await api.condition((_action, state) => selectIsOnline(state));
+      await deleteUploads(api.extra, payload).catch((error: unknown) =>
         console.warn(`deleteUploads failed for ${payload.urls.join()}`, error),
       );
     },
