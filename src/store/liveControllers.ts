@@ -1,8 +1,6 @@
 import type { PageDirection } from '../api/core/LiveController';
 import type { AppThunk } from './storeTypes';
 
-export const ACCOUNT_CONTROLLER_ID = 'account';
-
 /** Reopens the subscription or list `controllerId` if it has failed. */
 export function retryLiveData(controllerId: string): AppThunk {
   return (_dispatch, _getState, { liveControllers }) => liveControllers.get(controllerId)?.retry();

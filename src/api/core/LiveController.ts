@@ -1,5 +1,7 @@
 import type { AppError } from '../../types/AppError';
 
+export const ACCOUNT_CONTROLLER_ID = 'account';
+
 /** What a subscription or a paginated list currently knows. */
 export interface LiveState<TValue> {
   /** Undefined until the offline cache or the server has answered. */
@@ -15,6 +17,8 @@ export type PageDirection = 'older' | 'newer';
 export interface LiveController {
   retry: () => void;
   close: () => void;
+  /** Subscriptions only. Replaces a working listener, so that the server answers it again. */
+  refresh?: () => void;
   /** Paginated lists only. */
   loadPage?: (direction: PageDirection) => void;
 }

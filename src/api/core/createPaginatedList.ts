@@ -5,6 +5,7 @@ import type { MemberArgument } from '../StoreServices';
 import { createLiveEndpoint, type LiveEndpoint } from './createLiveEndpoint';
 import { EMPTY_LIST_PAGE, type ListItem, type ListPage } from './pagination/ListItem';
 import { PaginatedListController } from './pagination/PaginatedListController';
+import { refreshAccountOnDenial } from './refreshAccountOnDenial';
 
 export interface ListArgument extends MemberArgument {
   /** Opens the list around this position, not at its newest item. An empty `id` means a time. */
@@ -40,14 +41,17 @@ export function createPaginatedList<TItem extends ListItem, TArgument extends Li
       return isAnchorMissing ? undefined : { ...EMPTY_LIST_PAGE, items, hasOlder };
     },
 
-    open: ({ firebase, offlineCache }, argument, cachedPage, publishState) =>
+    open: ({ firebase, offlineCache, liveControllers }, argument, cachedPage, publishState) =>
       new PaginatedListController({
         sources: getSources(firebase.firestore, argument),
         schema,
         pageSize,
         anchor: argument.anchor ?? null,
         cachedPage,
-        publishState,
+        publishState: (state) => {
+          publishState(state);
+          refreshAccountOnDenial(liveControllers, state.error);
+        },
         storeItems: (items) => {
           const key = getCacheKey?.(argument);
           if (key === undefined) return;

@@ -5,6 +5,7 @@ import type { MemberArgument } from '../StoreServices';
 import { createLiveEndpoint, type LiveEndpoint, type LiveSource } from './createLiveEndpoint';
 import { createInitialLiveState, type LiveState } from './LiveController';
 import type { Observable } from './observe';
+import { refreshAccountOnDenial } from './refreshAccountOnDenial';
 import { toAppError } from './toAppError';
 import { REQUEST_TIMEOUT_MS } from './withTimeout';
 
@@ -22,7 +23,7 @@ export function createSubscriptionSource<TValue, TArgument extends MemberArgumen
     readCache: async ({ offlineCache }, argument) =>
       cache && offlineCache.read(argument.memberId, cache.getKey(argument), cache.schema),
 
-    open: ({ firebase, offlineCache }, argument, cachedValue, publishState) => {
+    open: ({ firebase, offlineCache, liveControllers }, argument, cachedValue, publishState) => {
       const { memberId } = argument;
       const cacheKey = cache?.getKey(argument);
       let state = createInitialLiveState(cachedValue);
@@ -57,6 +58,7 @@ export function createSubscriptionSource<TValue, TArgument extends MemberArgumen
             const isDenied = error.code === 'permission_denied';
             setState({ value: isDenied ? undefined : state.value, isStale: true, error });
             if (isDenied && cacheKey) void offlineCache.remove(memberId, cacheKey);
+            refreshAccountOnDenial(liveControllers, error);
           },
         );
         return () => {
@@ -71,6 +73,11 @@ export function createSubscriptionSource<TValue, TArgument extends MemberArgumen
           if (state.error === null) return;
           stopListener();
           setState({ ...state, error: null });
+          stopListener = startListener();
+        },
+        refresh: () => {
+          if (state.error !== null) return;
+          stopListener();
           stopListener = startListener();
         },
         close: () => {

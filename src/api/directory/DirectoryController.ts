@@ -10,6 +10,7 @@ import {
   type LiveController,
   type LiveState,
 } from '../core/LiveController';
+import { refreshAccountOnDenial } from '../core/refreshAccountOnDenial';
 import { isTransientError, toAppError } from '../core/toAppError';
 import type { StoreServices } from '../StoreServices';
 import { DirectoryCache, type DirectorySnapshot } from './DirectoryCache';
@@ -73,7 +74,11 @@ export class DirectoryController implements LiveController {
       this.services.firebase.firestore,
       this.cursor - CURSOR_OVERLAP_MS,
       (changes) => this.applyChanges(changes),
-      (error) => this.setState({ isStale: true, error: toAppError(error) }),
+      (cause) => {
+        const error = toAppError(cause);
+        this.setState({ isStale: true, error });
+        refreshAccountOnDenial(this.services.liveControllers, error);
+      },
     );
   }
 

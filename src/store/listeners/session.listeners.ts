@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { difference } from 'es-toolkit';
 import { baseApi } from '../../api/baseApi';
-import { createInitialLiveState } from '../../api/core/LiveController';
+import { ACCOUNT_CONTROLLER_ID, createInitialLiveState } from '../../api/core/LiveController';
 import { accountSource, watchMemberId } from '../../api/session.api';
 import type { RootState } from '../../reducers';
 import { draftsLoaded } from '../../reducers/drafts.reducer';
@@ -16,7 +16,6 @@ import {
   selectAccount,
   selectSession,
 } from '../../reducers/session.reducer';
-import { ACCOUNT_CONTROLLER_ID } from '../liveControllers';
 import { clearExpiredSession, signOut } from '../signOut';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 import { readDrafts } from './drafts.listeners';

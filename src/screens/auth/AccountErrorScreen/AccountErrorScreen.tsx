@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ACCOUNT_CONTROLLER_ID } from '../../../api/core/LiveController';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { Button } from '../../../components/common/Button';
 import { InlineError } from '../../../components/common/InlineError';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useSignOut } from '../../../hooks/chats/useSignOut';
-import { ACCOUNT_CONTROLLER_ID, retryLiveData } from '../../../store/liveControllers';
+import { retryLiveData } from '../../../store/liveControllers';
 import type { AppError } from '../../../types/AppError';
 
 export function AccountErrorScreen({ error }: { error: AppError }): ReactElement {
