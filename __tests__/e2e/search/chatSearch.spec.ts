@@ -77,6 +77,95 @@ test('acceptance 09: "budget" with "has attachment" lists only matches with atta
   await expect(getSearchField(page)).toHaveValue('budget');
 });
 
+test('filters without text, drops deleted messages and lost groups, and searches the cache offline', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  const { member, other, channelId, buildDirectMessage } = await createDirectChat('Åsa Q. Sender');
+  const group = await createTestGroup({ name: 'Garden Crew', admins: [other], members: [member] });
+  const deletedMessage = buildDirectMessage(3, 'Sent by mistake');
+  await writeMessages([
+    buildDirectMessage(1, 'Bring gloves', { channelId: group.id }),
+    buildDirectMessage(2, 'My own reply', { senderId: member.id }),
+    deletedMessage,
+  ]);
+  const page = await openApp(member);
+  await openChatSearch(page);
+
+  await pickFilter(page, 'Chat', 'garden', 'Garden Crew');
+  await expectRowTexts(getResults(page), ['Bring gloves']);
+  await page.getByRole('button', { name: 'Remove filter: In Garden Crew' }).click();
+  await pickFilter(page, 'Sender', 'sender asa', 'Åsa Q. Sender');
+  await expectRowTexts(getResults(page), ['Bring gloves', 'Sent by mistake']);
+
+  await adminFirestore
+    .doc(`channels/${channelId}/messages/${deletedMessage.id}`)
+    .update({ text: '', deletedAt: new Date(), updatedAt: new Date() });
+  await expectRowTexts(getResults(page), ['Bring gloves']);
+  await adminFirestore.doc(`accounts/${member.id}`).update({ groupIds: [] });
+  await expect(page.getByText('No messages found')).toBeVisible();
+
+  await page.goto(`/chats/${channelId}`);
+  await expect(page.getByRole('article').filter({ hasText: 'My own reply' })).toBeVisible();
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Search this chat' }).click();
+  await getSearchField(page).fill('own');
+  await expectRowTexts(getResults(page), ['You: My own reply']);
+  await expect(page.getByText('Only messages saved on this device are searched')).toBeVisible();
+});
+
+test('searches whole local days in any script, in three device time zones', async ({ openApp }) => {
+  const { member, buildDirectMessage } = await createDirectChat();
+  // The days are far enough apart that no message falls within another zone's day.
+  const days = ['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'].map(
+    (timezoneId, index) =>
+      moment
+        .tz(timezoneId)
+        .startOf('month')
+        .add(3 * index, 'days'),
+  );
+  await writeChatHistory(
+    days.flatMap((day) => {
+      const [startMs, endMs] = [day.valueOf(), day.clone().add(1, 'day').valueOf()];
+      return Object.entries({
+        'Before: 预算 budget c++': startMs - 1,
+        明年的预算表: startMs,
+        Jahresbudget: startMs + HOUR_MS,
+        'C++ course': endMs - 1,
+        'After: 预算 budget c++': endMs,
+      }).map(([text, createdAt]) => buildDirectMessage(0, text, { createdAt }));
+    }),
+  );
+  // Chromium accepts a time zone override from one session only.
+  const page = await openApp(member, { timezoneId: undefined });
+  const session = await page.context().newCDPSession(page);
+
+  for (const day of days) {
+    await session.send('Emulation.setTimezoneOverride', { timezoneId: day.tz() });
+    await openChatSearch(page);
+    for (const chipName of ['Start date', 'End date']) {
+      await page.getByRole('button', { name: chipName }).click();
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: new RegExp(`\\b${day.format('D MMMM')}`) })
+        .click();
+    }
+    await expectRowTexts(getResults(page), ['C++ course', 'Jahresbudget', '明年的预算表']);
+
+    for (const [query, expectedText] of [
+      ['预算', '明年的预算表'],
+      ['budget', 'Jahresbudget'],
+      ['c++', 'C++ course'],
+    ]) {
+      await getSearchField(page).fill(query);
+      await expectRowTexts(getResults(page), [expectedText]);
+    }
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});
+
+// Last, because the emulator's triggers can lag after this many writes.
 test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openApp }) => {
   const { member, channelId, buildDirectMessage } = await createDirectChat();
   await writeChatHistory(
@@ -132,92 +221,4 @@ test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openA
   await page.getByRole('button', { name: 'Back' }).click();
   await getSearchField(page).fill('lighthouse');
   await expect(page.getByText('No messages found')).toBeVisible();
-});
-
-test('filters without text, drops deleted messages and lost groups, and searches the cache offline', async ({
-  openApp,
-  expectedErrors,
-}) => {
-  const { member, other, channelId, buildDirectMessage } = await createDirectChat('Åsa Q. Sender');
-  const group = await createTestGroup({ name: 'Garden Crew', admins: [other], members: [member] });
-  const deletedMessage = buildDirectMessage(3, 'Sent by mistake');
-  await writeMessages([
-    buildDirectMessage(1, 'Bring gloves', { channelId: group.id }),
-    buildDirectMessage(2, 'My own reply', { senderId: member.id }),
-    deletedMessage,
-  ]);
-  const page = await openApp(member);
-  await openChatSearch(page);
-
-  await pickFilter(page, 'Chat', 'garden', 'Garden Crew');
-  await expectRowTexts(getResults(page), ['Bring gloves']);
-  await page.getByRole('button', { name: 'Remove filter: In Garden Crew' }).click();
-  await pickFilter(page, 'Sender', 'sender asa', 'Åsa Q. Sender');
-  await expectRowTexts(getResults(page), ['Bring gloves', 'Sent by mistake']);
-
-  await adminFirestore
-    .doc(`channels/${channelId}/messages/${deletedMessage.id}`)
-    .update({ text: '', deletedAt: new Date(), updatedAt: new Date() });
-  await expectRowTexts(getResults(page), ['Bring gloves']);
-  await adminFirestore.doc(`accounts/${member.id}`).update({ groupIds: [] });
-  await expect(page.getByText('No messages found')).toBeVisible();
-
-  await page.goto(`/chats/${channelId}`);
-  await expect(page.getByRole('article').filter({ hasText: 'My own reply' })).toBeVisible();
-  expectedErrors.push(OFFLINE_ERROR_PATTERN);
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Search this chat' }).click();
-  await getSearchField(page).fill('own');
-  await expectRowTexts(getResults(page), ['You: My own reply']);
-  await expect(page.getByText('Only messages saved on this device are searched')).toBeVisible();
-});
-
-test('searches whole local days in any script, in three device time zones', async ({ openApp }) => {
-  const { member, buildDirectMessage } = await createDirectChat();
-  // The days are far enough apart that no message falls within another zone's day.
-  const days = ['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'].map(
-    (timezoneId, index) =>
-      moment
-        .tz(timezoneId)
-        .startOf('month')
-        .add(3 * index, 'days'),
-  );
-  await writeMessages(
-    days.flatMap((day) => {
-      const [startMs, endMs] = [day.valueOf(), day.clone().add(1, 'day').valueOf()];
-      return Object.entries({
-        'Before: 预算 budget c++': startMs - 1,
-        明年的预算表: startMs,
-        Jahresbudget: startMs + HOUR_MS,
-        'C++ course': endMs - 1,
-        'After: 预算 budget c++': endMs,
-      }).map(([text, createdAt]) => buildDirectMessage(0, text, { createdAt }));
-    }),
-  );
-  // Chromium accepts a time zone override from one session only.
-  const page = await openApp(member, { timezoneId: undefined });
-  const session = await page.context().newCDPSession(page);
-
-  for (const day of days) {
-    await session.send('Emulation.setTimezoneOverride', { timezoneId: day.tz() });
-    await openChatSearch(page);
-    for (const chipName of ['Start date', 'End date']) {
-      await page.getByRole('button', { name: chipName }).click();
-      await page
-        .getByRole('dialog')
-        .getByRole('button', { name: new RegExp(`\\b${day.format('D MMMM')}`) })
-        .click();
-    }
-    await expectRowTexts(getResults(page), ['C++ course', 'Jahresbudget', '明年的预算表']);
-
-    for (const [query, expectedText] of [
-      ['预算', '明年的预算表'],
-      ['budget', 'Jahresbudget'],
-      ['c++', 'C++ course'],
-    ]) {
-      await getSearchField(page).fill(query);
-      await expectRowTexts(getResults(page), [expectedText]);
-    }
-    await page.getByRole('button', { name: 'Back' }).click();
-  }
 });

@@ -11,6 +11,7 @@ import { buildMediaUrl } from '../../builders/attachment';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { createTestClient } from '../../support/client';
 import { listObjectKeys } from '../../support/devServer';
+import { expectErrorCode } from '../../support/expectErrorCode';
 
 const PROFILE = {
   displayName: 'Ada Sample',
@@ -60,9 +61,7 @@ describe('profile setup', () => {
   it('requires the terms', async () => {
     const { id, save } = await createCaller({ status: 'onboarding' });
 
-    await expect(save({ hasAcceptedTerms: false })).rejects.toMatchObject({
-      details: { code: 'terms_not_accepted' },
-    });
+    await expectErrorCode(save({ hasAcceptedTerms: false }), 'terms_not_accepted');
     expect(await readMember(id)).toBeNull();
     expect((await readData(`accounts/${id}`)).status).toBe('onboarding');
   });
@@ -134,8 +133,8 @@ describe('editing a profile', () => {
         { photoUrl: buildMediaUrl(id, 'avatars').replace('fake', 'https') },
         'invalid_profile_photo',
       ],
-    ]) {
-      await expect(save(changes)).rejects.toMatchObject({ details: { code } });
+    ] as const) {
+      await expectErrorCode(save(changes), code);
     }
     expect(await readMember(id)).toEqual(memberBefore);
   });
@@ -163,7 +162,7 @@ describe('editing a profile', () => {
       ipAddress: '',
     };
 
-    await expect(save()).rejects.toMatchObject({ details: { code: 'permission_denied' } });
+    await expectErrorCode(save(), 'permission_denied');
     await expect(saveProfile(functionsContext, invocation)).rejects.toMatchObject({
       code: 'permission_denied',
     });
