@@ -52,10 +52,21 @@ function queryMemberships(
   return query(collection(firestore, 'groupMemberships'), ...equalities, ...constraints);
 }
 
+/**
+ * Repeats the last confirmed result while `fromCache`. After the server resets a listener, the SDK
+ * emits one such snapshot per departed document, so a bulk approval would render hundreds of times.
+ */
 function observeMemberships(
   ...parameters: Parameters<typeof queryMemberships>
 ): Observable<GroupMembership[]> {
-  return observeQuery(queryMemberships(...parameters), groupMembershipSchema);
+  const observe = observeQuery(queryMemberships(...parameters), groupMembershipSchema);
+  return (onValue, onError) => {
+    let confirmedMemberships: GroupMembership[] = [];
+    return observe((memberships, metadata) => {
+      if (!metadata.fromCache) confirmedMemberships = memberships;
+      onValue(confirmedMemberships, metadata);
+    }, onError);
+  };
 }
 
 /** Emits the number of memberships that match `filter`, by group id. */
