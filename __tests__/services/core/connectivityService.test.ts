@@ -1,18 +1,26 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createConnectivityService } from '../../../src/services/device/createConnectivityService';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
+  refresh: jest.fn(),
   addEventListener: jest.fn(),
 }));
 
-function getReportedStates(networkTypes: string[]) {
+jest.useFakeTimers();
+
+function getReportedStates(networkTypes: string[], backgroundDurationMs = 0) {
   const listener = jest.fn();
   createConnectivityService().onChange(listener);
   const [emitState] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
   for (const type of networkTypes) {
     emitState({ type, isConnected: type === 'unknown' ? null : type !== 'none' } as NetInfoState);
   }
+  const [, emitAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+  emitAppState('background');
+  jest.advanceTimersByTime(backgroundDurationMs);
+  emitAppState('active');
   return listener.mock.calls.flat();
 }
 
@@ -26,6 +34,12 @@ test('reports a switched, lost or regained network, but not the initial or a rep
 
 test('reports a launch without a network', () => {
   expect(getReportedStates(['none'])).toEqual([false]);
+});
+
+test('reports a resumption after a suspension, unless the device is offline', () => {
+  expect(getReportedStates(['wifi'], 60_000)).toEqual([true]);
+  expect(getReportedStates(['none'], 60_000)).toEqual([false]);
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(2);
 });
 
 test('turns the third-party reachability check off', () => {

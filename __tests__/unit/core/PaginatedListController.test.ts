@@ -10,13 +10,10 @@ const { PaginatedListController } = jest.requireActual<
   typeof import('../../../src/api/core/pagination/PaginatedListController')
 >('../../../src/api/core/pagination/PaginatedListController');
 
-test('Retry reopens a listener that failed while a page was loading', async () => {
-  jest.useFakeTimers();
-  const page = [{ id: 'a', data: () => ({ createdAt: 1, updatedAt: 1 }) }];
-  readConfirmedPage
-    .mockResolvedValue([])
-    .mockResolvedValueOnce(page)
-    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, SECOND_MS, [])));
+jest.useFakeTimers();
+beforeEach(() => watchChanges.mockClear());
+
+function openList() {
   const publishState = jest.fn();
   const controller = new PaginatedListController({
     sources: [{} as Query],
@@ -27,6 +24,26 @@ test('Retry reopens a listener that failed while a page was loading', async () =
     publishState,
     storeItems: jest.fn(),
   });
+  return { controller, publishState };
+}
+
+test('a read that a reconnection aborts is repeated without an error', async () => {
+  readConfirmedPage.mockResolvedValue([]).mockRejectedValueOnce(new DomainError('unavailable'));
+  const { publishState } = openList();
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  expect(publishState.mock.calls.flat()).toMatchObject([
+    { error: null, value: undefined },
+    { error: null, value: { items: [] } },
+  ]);
+});
+
+test('Retry reopens a listener that failed while a page was loading', async () => {
+  const page = [{ id: 'a', data: () => ({ createdAt: 1, updatedAt: 1 }) }];
+  readConfirmedPage
+    .mockResolvedValue([])
+    .mockResolvedValueOnce(page)
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, SECOND_MS, [])));
+  const { controller, publishState } = openList();
   await jest.advanceTimersByTimeAsync(0);
 
   controller.loadPage('older');

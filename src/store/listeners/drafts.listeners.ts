@@ -27,18 +27,19 @@ export function readDrafts(
 export function registerDraftListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: draftChanged,
-    effect: async ({ payload: { key } }, { dispatch, getState, extra: { durableStorage } }) => {
-      const { memberId } = selectSession(getState());
+    effect: async ({ payload: { key } }, api) => {
+      const { durableStorage } = api.extra;
+      const { memberId } = selectSession(api.getState());
       if (memberId === null) return;
-      const draft = selectDraft(getState(), key);
+      const draft = selectDraft(api.getState(), key);
       const [{ status }] = await Promise.allSettled([
         isDraftEmpty(draft)
           ? durableStorage.remove(memberId, COLLECTION, key)
           : durableStorage.write(memberId, COLLECTION, key, draft),
       ]);
       const hasFailed = status === 'rejected';
-      if (hasFailed !== selectHasDraftStorageFailed(getState()))
-        dispatch(draftStorageChanged({ hasFailed }));
+      if (hasFailed !== selectHasDraftStorageFailed(api.getState()))
+        api.dispatch(draftStorageChanged({ hasFailed }));
     },
   });
 }

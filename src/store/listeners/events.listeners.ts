@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@clubroom/domain';
+import { isAnyOf } from '@reduxjs/toolkit';
 import { calendarApi } from '../../api/calendar.api';
-import { selectIsOnline } from '../../reducers/connectivity.reducer';
+import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
 import { memberActivated, memberDeactivated, selectAccount } from '../../reducers/session.reducer';
 import type { AppStartListening } from '../storeTypes';
 
@@ -9,10 +10,7 @@ const ATTEMPT_DELAYS_MS = [0, 2 * SECOND_MS, 30 * SECOND_MS];
 
 export function registerEventListeners(startListening: AppStartListening): void {
   startListening({
-    predicate: (action, state, previousState) =>
-      memberActivated.match(action) ||
-      memberDeactivated.match(action) ||
-      selectIsOnline(state) !== selectIsOnline(previousState),
+    matcher: isAnyOf(memberActivated, memberDeactivated, connectivityChanged),
     effect: async (action, api) => {
       api.cancelActiveListeners();
       const account = memberDeactivated.match(action) ? null : selectAccount(api.getState());

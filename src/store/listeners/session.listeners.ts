@@ -27,15 +27,11 @@ function getActiveMemberId(state: RootState): string | null {
   return account?.status === 'active' ? account.id : null;
 }
 
-async function watchAuthentication({
-  dispatch,
-  getState,
-  extra,
-  take,
-}: AppListenerApi): Promise<void> {
+async function watchAuthentication(api: AppListenerApi): Promise<void> {
+  const { dispatch, extra, take } = api;
   const stopped = take(appStopped.match);
   const unsubscribe = await watchMemberId(extra, (memberId) => {
-    const session = selectSession(getState());
+    const session = selectSession(api.getState());
     if (!session.isRestoring && session.memberId === memberId) return;
     if (session.memberId !== null) void clearExpiredSession(extra, session.memberId);
     dispatch(memberChanged(memberId));
@@ -82,9 +78,10 @@ function publishActivation(
 }
 
 /** Removes from the device what the changed account may no longer read. */
-function revokeLostAccess({ dispatch, getState, getOriginalState, extra }: AppListenerApi): void {
-  const previous = selectAccount(getOriginalState());
-  const account = selectSession(getState()).account?.value;
+function revokeLostAccess(api: AppListenerApi): void {
+  const { dispatch, extra } = api;
+  const previous = selectAccount(api.getOriginalState());
+  const account = selectSession(api.getState()).account?.value;
   if (account === null) void dispatch(signOut());
   if (!account) return;
   if (account.status === 'suspended' && previous?.status !== 'suspended') {

@@ -11,7 +11,6 @@ import { PageReader } from './PageReader';
 import { readConfirmedPage } from './readConfirmedPage';
 import { watchChanges } from './watchChanges';
 
-/** A switch of networks aborts the running read, so the first retry comes quickly. */
 const MIN_RETRY_DELAY_MS = 250;
 const MAX_RETRY_DELAY_MS = 10 * SECOND_MS;
 
@@ -172,6 +171,10 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
     this.error = toAppError(cause);
     clearTimeout(this.retryTimer);
     if (isTransientError(this.error)) {
+      // A reconnection aborts the running read, so a first failure is retried without showing.
+      if (this.error.code === 'unavailable' && this.retryDelayMs === MIN_RETRY_DELAY_MS) {
+        this.error = null;
+      }
       this.retryTimer = setTimeout(() => void this.readRequestedPages(), this.retryDelayMs);
       this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
     } else if (this.error.code === 'permission_denied') {
