@@ -1,4 +1,4 @@
-import type { OutboxMessage } from '@clubroom/domain';
+import { getMessagePath, type OutboxMessage } from '@clubroom/domain';
 import { draftChanged, EMPTY_DRAFT, selectDraft } from '../reducers/drafts.reducer';
 import {
   outboxMessageRemoved,
@@ -8,6 +8,7 @@ import {
 import type { RootState } from '../reducers';
 import { selectSession } from '../reducers/session.reducer';
 import { selectChannelsById } from './chats/channelSelectors';
+import { discardUploads } from './discardUploads';
 import type { AppThunk } from './storeTypes';
 
 export const OUTBOX_COLLECTION = 'outbox';
@@ -62,5 +63,6 @@ export function discardMessage(messageId: string): AppThunk<Promise<void>> {
     if (!message) return;
     await durableStorage.remove(message.senderId, OUTBOX_COLLECTION, messageId);
     dispatch(outboxMessageRemoved(messageId));
+    dispatch(discardUploads(message.attachments, getMessagePath(message.channelId, messageId)));
   };
 }

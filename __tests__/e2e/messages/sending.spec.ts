@@ -138,6 +138,8 @@ test('the composer keeps its draft through an edit, a restart and rotation, and 
     await chooseMessageAction(page, 'Note 18.', 'Edit');
     await expect(composer).toHaveValue('Note 18.');
     await composer.fill('Note 18, revised');
+    await chooseMessageAction(page, 'Note 19.', 'Reply', 'Cancel');
+    await expect(composer).toHaveValue('Note 18, revised');
     await getButton(page, 'Save').click();
     await expect(composer).toHaveValue('agenda');
     await page.goto(path);

@@ -80,5 +80,6 @@ export const messages = {
     cancelReply: 'Cancel reply',
     editing: 'Edit message',
     cancelEdit: 'Cancel editing',
+    discardEdit: 'Discard your unsaved edit?',
   },
 } as const;

@@ -99,10 +99,10 @@ export function registerMessageListeners(startListening: AppStartListening): voi
   // A message that is delivered while its chat is closed would be missing from the offline cache.
   startListening({
     actionCreator: outboxMessageSaved,
-    effect: ({ payload: { status, senderId: memberId, channelId } }, { dispatch, getState }) => {
-      if (status !== 'sent' || getState().chats.visibleChannelIds.includes(channelId)) return;
+    effect: ({ payload: { status, senderId: memberId, channelId } }, api) => {
+      if (status !== 'sent' || api.getState().chats.visibleChannelIds.includes(channelId)) return;
       const argument = { memberId, channelId, anchor: null };
-      dispatch(messagesApi.endpoints.listMessages.initiate(argument)).unsubscribe();
+      api.dispatch(messagesApi.endpoints.listMessages.initiate(argument)).unsubscribe();
     },
   });
 }

@@ -13,8 +13,8 @@ import { useMessageDraft } from './useMessageDraft';
 import { useMessageEdit } from './useMessageEdit';
 
 export interface ComposerHandle {
-  startReply: (messageId: string) => void;
-  startEdit: (message: DisplayMessage) => void;
+  startReply: (messageId: string) => Promise<void>;
+  startEdit: (message: DisplayMessage) => Promise<void>;
 }
 
 interface MessageComposerProps {
@@ -39,12 +39,14 @@ export const MessageComposer = memo(function MessageComposer({
   const { editedMessage, setEditedMessage, ...edit } = useMessageEdit();
 
   useImperativeHandle(ref, () => ({
-    startReply: (messageId) => {
+    startReply: async (messageId) => {
+      if (!(await edit.confirmDiscard())) return;
       setEditedMessage(null);
       setReplyToId(messageId);
       inputRef.current?.focus();
     },
-    startEdit: (message) => {
+    startEdit: async (message) => {
+      if (!(await edit.confirmDiscard())) return;
       setEditedMessage(message);
       inputRef.current?.focus();
     },

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { messagesApi } from '../../../../api/messages.api';
+import { useDialogs } from '../../../../hooks/useDialogs';
 import { useDiscardPrompt } from '../../../../hooks/useDiscardPrompt';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { showErrorToast } from '../../../../utils/toast';
@@ -11,10 +13,14 @@ interface MessageEdit {
   isOnline: boolean;
   editedMessage: DisplayMessage | null;
   setEditedMessage: (message: DisplayMessage | null) => void;
+  /** Resolves with true if the edit may end. It asks first if the text has changed. */
+  confirmDiscard: () => Promise<boolean>;
 }
 
 /** Holds an edit apart from the draft, so that the draft returns afterwards. */
 export function useMessageEdit(): MessageEdit {
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
   const isOnline = useIsOnline();
   const [editMessage, { isLoading }] = messagesApi.useEditMessageMutation();
   const [message, setMessage] = useState<DisplayMessage | null>(null);
@@ -46,5 +52,12 @@ export function useMessageEdit(): MessageEdit {
       setMessage(nextMessage);
       setValue(nextMessage?.text ?? '');
     },
+    confirmDiscard: async () =>
+      !isChanged ||
+      confirm({
+        title: t('messages.composer.discardEdit'),
+        confirmLabel: t('common.discard.confirm'),
+        isDestructive: true,
+      }),
   };
 }
