@@ -2,6 +2,8 @@ import type { LaunchOptions } from '@playwright/test';
 import { findExecutable } from '../cli/prerequisites';
 
 const EXECUTABLE_NAMES = [
+  // It has no browser UI, which costs the others about a second for each context.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
