@@ -69,8 +69,8 @@ test(
     });
     const waitForPage = () =>
       waitUntil(() => {
-        const { value, error } = states.at(-1) ?? {};
-        return error === null && value?.isLoadingOlder === false && value;
+        const { value, error, isStale } = states.at(-1) ?? {};
+        return error === null && !isStale && value?.isLoadingOlder === false && value;
       }, TIMEOUT_MS);
     const listIds = (items: Post[] = []) => items.map(({ id }) => id);
     const listExpectedIds = () =>
@@ -80,10 +80,13 @@ test(
     for (let page = await waitForPage(); page.hasOlder; page = await waitForPage()) {
       const loadedIds = listIds(page.items.filter(({ createdAt }) => createdAt < startMs + DAY_MS));
       expect(loadedIds).toEqual(seededIds.slice(0, loadedIds.length));
-      controller.loadPage('older');
       const arrivals = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
       posts.push(...arrivals);
       await storePosts(arrivals);
+      // With a write during a large query, the emulator's stream sometimes stalled for minutes.
+      const expectedCount = page.items.length + arrivals.length;
+      await waitUntil(() => states.at(-1)?.value?.items.length === expectedCount);
+      controller.loadPage('older');
     }
     expect(posts.length).toBeGreaterThanOrEqual(2006);
     await waitUntil(() => expect(listIds(states.at(-1)?.value?.items)).toEqual(listExpectedIds()));
