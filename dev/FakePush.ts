@@ -58,7 +58,9 @@ export class FakePush implements PushService {
   }
 
   dismiss(target: PushTarget): Promise<void> {
-    this.setPresented(this.presented.filter((notification) => !isEqual(notification.target, target)));
+    this.setPresented(
+      this.presented.filter((notification) => !isEqual(notification.target, target)),
+    );
     return Promise.resolve();
   }
 
@@ -88,7 +90,8 @@ export class FakePush implements PushService {
     if ((await this.permissions.getStatus('notifications')) !== 'granted') return;
     const response = await sendRequest('POST', `${this.serverUrl}/push/deliveries/${token}`);
     for (const notification of (await response.json()) as PushNotification[]) {
-      if (this.receiveListener?.(notification.target)) this.setPresented([...this.presented, notification]);
+      if (this.receiveListener?.(notification.target))
+        this.setPresented([...this.presented, notification]);
     }
   }
 

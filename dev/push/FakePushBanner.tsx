@@ -11,9 +11,17 @@ export function FakePushBanner({ push }: { push: FakePush }): ReactElement | nul
   if (notification === undefined) return null;
   return (
     <View role="status" aria-label="Push notification" style={styles.banner}>
-      <Pressable role="button" style={styles.content} onPress={() => push.openNotification(notification)}>
-        <Text numberOfLines={1} style={styles.title}>{notification.title}</Text>
-        <Text numberOfLines={2} style={styles.body}>{notification.body}</Text>
+      <Pressable
+        role="button"
+        style={styles.content}
+        onPress={() => push.openNotification(notification)}
+      >
+        <Text numberOfLines={1} style={styles.title}>
+          {notification.title}
+        </Text>
+        <Text numberOfLines={2} style={styles.body}>
+          {notification.body}
+        </Text>
       </Pressable>
       <Pressable role="button" style={styles.clearButton} onPress={() => void push.dismissAll()}>
         <Text style={styles.body}>Clear</Text>

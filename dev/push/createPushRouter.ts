@@ -10,7 +10,7 @@ export function createPushRouter(): Router {
   const deliveredCountByToken = new Map<string, number>();
   const failingTokens = new Set<string>();
   const findRecords = (token: string) =>
- records.filter(({ notification }) => notification.tokens.includes(token));
+    records.filter(({ notification }) => notification.tokens.includes(token));
 
   return Router()
     .post('/notifications', json({ limit: '50mb' }), (request, response) => {
@@ -18,7 +18,10 @@ export function createPushRouter(): Router {
       const shouldFail = batch.some(({ tokens }) =>
         tokens.some((token) => failingTokens.has(token)),
       );
-      if (!shouldFail) records.push(...batch.map((notification) => ({ notification, sentAt: Date.now() })));
+      for (const notification of batch) {
+        const tokens = notification.tokens.filter((token) => !failingTokens.has(token));
+        records.push({ notification: { ...notification, tokens }, sentAt: Date.now() });
+      }
       response.sendStatus(shouldFail ? 503 : 204);
     })
     .get('/notifications/:token', ({ params }, response) =>

@@ -10,12 +10,10 @@ const STATUS_CYCLE: RsvpStatus[] = ['going', 'going', 'going', 'maybe', 'going',
 
 function createDocuments(sample: SampleEvent, otherMemberIds: string[]): DocumentEntry[] {
   const { id: eventId, schedule, answers, timezone = 'Europe/London' } = sample;
-  const rsvps = otherMemberIds
-    .slice(0, answers.count)
-    .map((memberId, index) => ({
-      memberId,
-      status: STATUS_CYCLE[index % STATUS_CYCLE.length] ?? 'going',
-    }));
+  const rsvps = otherMemberIds.slice(0, answers.count).map((memberId, index) => ({
+    memberId,
+    status: STATUS_CYCLE[index % STATUS_CYCLE.length] ?? 'going',
+  }));
   if (answers.memberLogin)
     rsvps.push({ memberId: TEST_LOGINS.member.id, status: answers.memberLogin });
 

@@ -1,5 +1,14 @@
 import { blockSchema, getBlockPath } from '@clubroom/domain';
-import { collection, deleteDoc, doc, limit, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  limit,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
@@ -20,7 +29,11 @@ export const blocksApi = baseApi.injectEndpoints({
       createSubscription({
         observe: (firestore, { memberId }: MemberArgument) =>
           observeQuery(
-            query(collection(firestore, 'blocks'), where('memberId', '==', memberId), limit(MAX_BLOCK_COUNT)),
+            query(
+              collection(firestore, 'blocks'),
+              where('memberId', '==', memberId),
+              limit(MAX_BLOCK_COUNT),
+            ),
             blockSchema,
           ),
         cache: { getKey: () => 'blocks', schema: blockSchema.array() },

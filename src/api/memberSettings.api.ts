@@ -18,7 +18,10 @@ export const memberSettingsApi = baseApi.injectEndpoints({
     ),
     updateMemberSettings: build.mutation(
       createRequest(
-        ({ firebase }, { memberId, changes }: MemberArgument & { changes: MemberSettingsChanges }) =>
+        (
+          { firebase },
+          { memberId, changes }: MemberArgument & { changes: MemberSettingsChanges },
+        ) =>
           withTimeout(
             setDoc(doc(firebase.firestore, 'memberSettings', memberId), changes, { merge: true }),
           ),

@@ -39,7 +39,7 @@ export const reportSchema = z.object({
 
 export type ReportForm = z.infer<typeof reportFormSchema>;
 export type Report = z.infer<typeof reportSchema>;
-export type ReportedContentType = 'post' | 'comment' | 'message' | 'profile';
+type ReportedContentType = 'post' | 'comment' | 'message' | 'profile';
 
 export function getReportedContentType(documentPath: string): ReportedContentType {
   if (documentPath.startsWith('posts/')) return 'post';

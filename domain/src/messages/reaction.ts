@@ -11,7 +11,7 @@ export const reactionSchema = z.object({
 
 export type Reaction = z.infer<typeof reactionSchema>;
 export type ReactionEmoji = Reaction['emoji'];
-export type ReactionCounts = Message['reactionCounts'];
+type ReactionCounts = Message['reactionCounts'];
 
 /** Builds `reactionCounts` from `getCount`, without the emojis whose count is not positive. */
 export function createReactionCounts(

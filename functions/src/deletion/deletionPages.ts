@@ -3,7 +3,7 @@ import moment from 'moment';
 import { html, type Html } from '../sharing/html';
 import type { Page } from '../sharing/renderPage';
 
-export interface DeletionForm {
+interface DeletionForm {
   email: string;
   shouldDeleteContent: boolean;
 }

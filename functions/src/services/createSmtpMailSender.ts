@@ -5,7 +5,7 @@ import type { MailSender } from './MailSender';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   from: string;
   transport: {
     host: string;

@@ -18,7 +18,7 @@ const WINDOW_SIZE = 100;
 const OVERLAP_MS = 5 * SECOND_MS;
 const OVERLAP_COUNT = 20;
 
-export interface ListChanges<TItem> {
+interface ListChanges<TItem> {
   items: TItem[];
   isSynchronized: boolean;
 }
