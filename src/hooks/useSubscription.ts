@@ -9,10 +9,14 @@ import { useAppDispatch } from './useAppStore';
 import { useIsOnline } from './useIsOnline';
 
 const OFFLINE_ERROR: AppError = { code: 'offline' };
+/** Without a selector, each change of the request's status would also render the component. */
+const QUERY_OPTIONS = {
+  selectFromResult: ({ currentData }: { currentData?: unknown }) => ({ currentData }),
+};
 
 export interface LiveEndpointHooks<TValue, TArgument> {
   Types: { QueryArg: TArgument; ResultType: LiveData<TValue> };
-  useQuery: (argument: NoInfer<TArgument> | SkipToken) => object;
+  useQuery: (argument: NoInfer<TArgument> | SkipToken, options: typeof QUERY_OPTIONS) => object;
 }
 
 export interface Subscription<TValue> extends LiveState<TValue> {
@@ -37,7 +41,9 @@ export function useSubscription<TValue, TArgument>(
 ): Subscription<TValue> & { controllerId: string | undefined } {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { currentData } = endpoint.useQuery(argument) as { currentData?: LiveData<TValue> };
+  const { currentData } = endpoint.useQuery(argument, QUERY_OPTIONS) as {
+    currentData?: LiveData<TValue>;
+  };
   const controllerId = currentData?.controllerId;
   const isSkipped = argument === skipToken;
 

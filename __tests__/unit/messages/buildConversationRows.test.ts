@@ -111,3 +111,11 @@ describe('outbox', () => {
     expect(listRowNames(messages, { outboxMessages, hasNewer: true }).at(-1)).toBe('e');
   });
 });
+
+test('keeps the identity of a row until its status changes', () => {
+  const rows = listMessageRows(messages);
+  const nextRows = listMessageRows([...messages, buildMessageAt('f', 'ada', 14)], {
+    seenUntil: NOON_MS + 12 * MINUTE_MS,
+  });
+  expect(nextRows.filter((row) => !rows.includes(row)).map(({ key }) => key)).toEqual(['d', 'f']);
+});

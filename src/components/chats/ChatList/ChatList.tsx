@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useChats } from '../../../hooks/chats/useChats';
 import { useOlderChats } from '../../../hooks/chats/useOlderChats';
 import { useNow } from '../../../hooks/useNow';
@@ -26,6 +26,8 @@ export function ChatList({
 }: ChatListProps): ReactElement {
   const styles = useStyles();
   const result = useChats(isArchived);
+  // Each message also changes a row here, which must not delay its bubble in the open chat.
+  const deferredResult = useDeferredValue(result);
   const nowMs = useNow();
   const [swipedChannelId, setSwipedChannelId] = useState<string | null>(null);
   // A page holds archived chats and others alike, so one page may add no row to this list.
@@ -34,7 +36,7 @@ export function ChatList({
   useOlderChats(result.value !== undefined && rowCount < Math.min(minRowCount, totalCount));
 
   return (
-    <AsyncContent result={result} empty={empty}>
+    <AsyncContent result={deferredResult} empty={empty}>
       {(chats) => (
         <FlashList
           data={chats}

@@ -10,13 +10,13 @@ import { MessageRow } from '../rows/MessageRow';
 import { DaySeparator, UnreadSeparator } from '../rows/Separators';
 import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
+import { useDrawDistance } from './useDrawDistance';
 import { useMarkedMessageId } from './useMarkedMessageId';
 import type { MessageWindow } from './useMessageWindow';
 import { useScrollPosition } from './useScrollPosition';
 import { useSeenMessageReport } from './useSeenMessageReport';
 
 const CONTENT_POSITION = { startRenderingFromBottom: true };
-const DRAW_DISTANCE = 250;
 // In viewport heights. Both are less than a page, so opening at a message reads no further page.
 const OLDER_PAGE_THRESHOLD = 1.5;
 const NEWER_PAGE_THRESHOLD = 1;
@@ -66,6 +66,7 @@ export function MessageList({
   const styles = useStyles();
   const isVisible = useIsScreenVisible();
   const markedMessageId = useMarkedMessageId(target);
+  const drawDistance = useDrawDistance();
   const listRef = useRef<FlashListRef<ConversationRow>>(null);
   const onViewportChange = useSeenMessageReport(listRef, isVisible, onMessageSeen);
   const scrollProps = useScrollPosition({
@@ -90,7 +91,7 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={CONTENT_POSITION}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"

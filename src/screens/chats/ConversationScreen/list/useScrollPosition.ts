@@ -65,6 +65,7 @@ export function useScrollPosition({
     isFollowing: initialScrollIndex === undefined,
     isVisible,
     offset: 0,
+    viewportHeight: 0,
     contentHeight: 0,
     handledTarget: initialScrollIndex === undefined ? null : target,
     handledDividerKey: dividerKey,
@@ -100,10 +101,13 @@ export function useScrollPosition({
         const state = stateRef.current;
         if (!state.isVisible) return;
         const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-        // Growing content also increases the distance, but only the member scrolls upwards.
-        state.isFollowing =
-          distanceToEnd <= endThreshold || (state.isFollowing && contentOffset.y >= state.offset);
+        // Growing content also increases the distance, and a resize also decreases the offset.
+        const isResized =
+          state.viewportHeight > 0 && state.viewportHeight !== layoutMeasurement.height;
+        const hasScrolledUp = !isResized && contentOffset.y < state.offset;
+        state.isFollowing = distanceToEnd <= endThreshold || (state.isFollowing && !hasScrolledUp);
         state.offset = contentOffset.y;
+        state.viewportHeight = layoutMeasurement.height;
         onScrolledUpChange(!state.isFollowing);
         onViewportChange();
       },

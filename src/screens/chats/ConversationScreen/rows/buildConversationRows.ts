@@ -1,9 +1,11 @@
 import { MINUTE_MS, type Message, type OutboxMessage } from '@clubroom/domain';
 import { differenceBy } from 'es-toolkit';
+import { shallowEqual } from 'react-redux';
 import type {
   ConversationRow,
   DeliveryStatus,
   DisplayMessage,
+  MessageRowData,
   UnreadDivider,
 } from './ConversationRow';
 
@@ -45,6 +47,16 @@ function isSameRun(previous: DisplayMessage, next: DisplayMessage): boolean {
   );
 }
 
+const rowsByMessage = new WeakMap<DisplayMessage, MessageRowData>();
+
+/** Returns the previous object for an unchanged `row`, because FlashList compares items by identity. */
+function internRow(row: MessageRowData): MessageRowData {
+  const previousRow = rowsByMessage.get(row.message);
+  if (previousRow && shallowEqual(previousRow, row)) return previousRow;
+  rowsByMessage.set(row.message, row);
+  return row;
+}
+
 /** Returns the rows of a conversation, oldest first, with the outbox after the stored messages. */
 export function buildConversationRows(sources: RowSources): ConversationRow[] {
   const { memberId, messages, unreadDivider, seenUntil } = sources;
@@ -74,7 +86,7 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     }
     const isFirstInRun = rows.length > rowCount || !previous || !isSameRun(previous, message);
     const type = status === null ? 'incoming' : 'outgoing';
-    rows.push({ type, key: message.id, message, status, isFirstInRun, isStored });
+    rows.push(internRow({ type, key: message.id, message, status, isFirstInRun, isStored }));
     previous = message;
   }
 
