@@ -5,14 +5,14 @@ import type { UnreadDivider } from '../rows/ConversationRow';
 /** More messages than this at once are a backlog, even for a member who is watching the chat. */
 const MAX_LIVE_UNREAD_COUNT = 5;
 
-export interface DividerState {
+interface DividerState {
   divider: UnreadDivider | null;
   /** True until the member has read everything below `divider`. Its count grows meanwhile. */
   isOpen: boolean;
   wasStale: boolean;
 }
 
-export interface DividerInput {
+interface DividerInput {
   /** Newest first. */
   unreadMessages: readonly Message[];
   /** Returns the number of other members' messages from `divider` on. */
