@@ -73,6 +73,10 @@ test('jumps by letter, and keeps its position and query across a profile and a r
       })),
     ),
   );
+  // The jump skips these sections, so their heights are only estimated.
+  await createTestMembers(
+    [...'EFGHIJKL'].map((letter) => ({ displayName: `${letter}aa Skipped` })),
+  );
   const page = await openApp(viewer, { path: '/members' });
   await page.getByRole('tab', { name: /^All/ }).click();
   const row = page.getByRole('button', { name: /^Maa Indexed 10/ });
@@ -83,7 +87,6 @@ test('jumps by letter, and keeps its position and query across a profile and a r
     .getByText('M', { exact: true })
     .click();
   await expect(row).toBeInViewport({ ratio: 1 });
-  const { y: rowY } = await row.boundingBox();
   const getRowOffset = async () =>
     (await row.boundingBox()).y - (await getSearchField(page).boundingBox()).y;
   const portraitOffset = await getRowOffset();
@@ -92,11 +95,11 @@ test('jumps by letter, and keeps its position and query across a profile and a r
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(row).toBeInViewport();
   await expect(row).toHaveAttribute('aria-current', 'true');
-  expect(await getRowOffset()).toBe(portraitOffset);
+  await expect.poll(getRowOffset).toBe(portraitOffset);
   await page.setViewportSize(VIEWPORTS.portrait);
   await expect(row).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
-  expect((await row.boundingBox()).y).toBe(rowY);
+  await expect.poll(getRowOffset).toBe(portraitOffset);
 
   await row.hover();
   await page.mouse.wheel(0, 400);

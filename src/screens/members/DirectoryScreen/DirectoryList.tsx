@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
@@ -43,6 +43,8 @@ export function DirectoryList({
     tab === 'all' && sections.length > 1 && items.length >= MIN_INDEXED_ITEM_COUNT;
   const { lineLength, onLayout } = useNameLineLength(hasLetterIndex);
   const headingIndices = useMemo(() => sections.map(({ itemIndex }) => itemIndex), [sections]);
+  // A jump leaves rows with estimated heights above the screen, and a new width estimates them again.
+  const [filterAtJump, setFilterAtJump] = useState<DirectoryFilter | null>(null);
 
   const renderItem = useCallback(
     ({ item }: { item: DirectoryItem }) =>
@@ -65,6 +67,7 @@ export function DirectoryList({
   function scrollToSection({ itemIndex }: DirectorySection): void {
     const list = listProps.ref.current;
     if (!list) return;
+    setFilterAtJump(filter);
     const remainingHeight =
       list.getChildContainerDimensions().height - (list.getLayout(itemIndex)?.y ?? 0);
     // FlashList renders the rows of the requested offset even if it is past the end. If the list is
@@ -80,6 +83,7 @@ export function DirectoryList({
     <>
       <FlashList
         {...listProps}
+        maintainVisibleContentPosition={{ disabled: filterAtJump !== filter }}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
