@@ -72,6 +72,9 @@ test('two members see typing, receipts, replies, reactions, edits, deletions and
   await expect(getStatus(meiPage, 'Is Thursday open?', 'Seen')).toBeVisible();
 
   await chooseMessageAction(adaPage, 'Is Thursday open?', 'Copy');
+  // The toast slides over the message, where it would receive the next long press.
+  await expect(adaPage.getByText('Copied')).toBeVisible();
+  await expect(adaPage.getByText('Copied')).toBeHidden();
   await expect
     .poll(() => adaPage.evaluate(() => navigator.clipboard.readText()))
     .toContain('Is Thursday open?');
