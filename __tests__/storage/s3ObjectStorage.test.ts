@@ -24,13 +24,13 @@ const S3_PAGE_SIZE = 1000;
 
 async function signUpload(content = CONTENT, mime = 'application/pdf') {
   const objectKey = `${PREFIX}${randomUUID()}`;
-  const signed = await storage.signUpload({ objectKey, mime, sizeBytes: content.length });
+  const signedUpload = await storage.signUpload({ objectKey, mime, sizeBytes: content.length });
   const putObject = async ({
-    url = signed.uploadUrl,
-    headers = signed.headers,
+    url = signedUpload.uploadUrl,
+    headers = signedUpload.headers,
     body = content,
   } = {}) => (await fetch(url, { method: 'PUT', headers, body })).status;
-  return { ...signed, objectKey, putObject };
+  return { ...signedUpload, objectKey, putObject };
 }
 
 async function storeObject(content = CONTENT, mime?: string) {

@@ -21,7 +21,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--disable-gpu',
       '--disable-quic',
-      // Firestore's web transport probes an outside host when a connection drops.
+      // Blocks the connectivity check that the Firestore SDK sends to an external host.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',

@@ -4,9 +4,10 @@ import { endpoints } from '../endpoints/nodeEndpoints';
 import { CommandError } from './CommandError';
 
 /** Returns the path of the first of `names` that is installed, or throws with `advice`. */
-export function findExecutable(names: string[], advice: string): string {
+export function findExecutable(names: string[], installationHint: string): string {
   const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new CommandError(`${names[0] ?? ''} was not found on PATH. ${advice}`);
+  if (!executablePath)
+    throw new CommandError(`${names[0] ?? ''} was not found on PATH. ${installationHint}`);
   return executablePath;
 }
 

@@ -119,7 +119,7 @@ function createAuditEntry(
 
 export async function seedAdmin({ members }: SeedData): Promise<void> {
   const reportedId = randomUUID();
-  const reported = await createMember('Victor Sterling', {
+  const reportedMember = await createMember('Victor Sterling', {
     id: reportedId,
     photoUrl: await storeSampleAvatar(reportedId, 5),
     bio: 'Official treasurer. Ask me about investments.',
@@ -127,9 +127,15 @@ export async function seedAdmin({ members }: SeedData): Promise<void> {
   const suspended = await createMember('Barry Quill', { status: 'suspended' });
   const firstRequester = await createMember('Paula Winter');
   const secondRequester = await createMember('Jonas Hale');
-  await seedReports(reported, secondRequester);
+  await seedReports(reportedMember, secondRequester);
   await writeDocuments([
-    ...createRosterEntries([...members, reported, suspended, firstRequester, secondRequester]),
+    ...createRosterEntries([
+      ...members,
+      reportedMember,
+      suspended,
+      firstRequester,
+      secondRequester,
+    ]),
     createDeletionRequest(firstRequester, 26, false),
     createDeletionRequest(secondRequester, 3, true),
     createAuditEntry('roster_imported', null, 21),

@@ -22,12 +22,12 @@ function getCyclicItem(items: string[], index: number): string {
 
 /** The lists have coprime lengths, so no name repeats. */
 function generateProfile(index: number): SampleProfile {
-  const isNewcomer = index % 12 === 0;
+  const hasJoinedRecently = index % 12 === 0;
   const hasBio = index % 5 !== 4;
   return {
     displayName: `${getCyclicItem(GIVEN_NAMES, index)} ${getCyclicItem(FAMILY_NAMES, index)}`,
     bio: hasBio ? `${getCyclicItem(INTRODUCTIONS, index)} ${getCyclicItem(INTERESTS, index)}` : '',
-    joinedDaysAgo: isNewcomer ? 11 + index / 2 : 120 + ((index * 37) % 97) ** 2,
+    joinedDaysAgo: hasJoinedRecently ? 11 + index / 2 : 120 + ((index * 37) % 97) ** 2,
   };
 }
 

@@ -21,6 +21,8 @@ export const sharedSettingsSchema = z.object({
 export function parseSettings<T>(schema: z.ZodType<T>, settings: unknown): T {
   const result = schema.safeParse(settings);
   if (result.success) return result.data;
-  const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
-  throw new Error(`Invalid configuration. ${problems.join('; ')}`);
+  const issueMessages = result.error.issues.map(
+    ({ path, message }) => `${path.join('.')}: ${message}`,
+  );
+  throw new Error(`Invalid configuration. ${issueMessages.join('; ')}`);
 }

@@ -25,9 +25,9 @@ export async function registerDevice(
   memberId: string,
   device: PushDevice,
 ): Promise<void> {
-  const previous = await readRegistration(services);
-  if (previous && previous.token !== device.token) {
-    await callFunction(services, 'unregisterDeviceToken', previous, CALL_OPTIONS);
+  const previousRegistration = await readRegistration(services);
+  if (previousRegistration && previousRegistration.token !== device.token) {
+    await callFunction(services, 'unregisterDeviceToken', previousRegistration, CALL_OPTIONS);
   }
   // Stored first: the call can succeed although its response is lost.
   await services.storage.setItem(

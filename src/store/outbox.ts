@@ -56,7 +56,7 @@ export function retryMessage(messageId: string): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the failed message `messageId`. A pending one may already be on its way. */
+/** Removes the failed message `messageId`. A pending one may already be in flight. */
 export function discardMessage(messageId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { durableStorage }) => {
     const message = selectFailedMessage(getState(), messageId);

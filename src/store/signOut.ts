@@ -27,7 +27,7 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const { memberId } = selectSession(getState());
     if (memberId === null) return;
-    // Listeners close before the credentials go, so that none of them reports a denial.
+    // Listeners close before the credentials are removed, so that none of them reports a denial.
     dispatch(memberChanged(null));
     try {
       await Promise.all([

@@ -110,11 +110,11 @@ test('in landscape the list pages, and the open chat is read, muted and archived
   openApp,
 }) => {
   const member = await createTestMember();
-  const others = await createTestMembers(
+  const otherMembers = await createTestMembers(
     range(55).map((index) => ({ displayName: `Contact ${100 + index}` })),
   );
   await writeDocuments(
-    others.map(({ id }, index) => {
+    otherMembers.map(({ id }, index) => {
       const createdAt = Date.now() - (index + 1) * HOUR_MS;
       const lastMessage = buildLastMessage({ senderId: member.id, createdAt });
       const channel = {

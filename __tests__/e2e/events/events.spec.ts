@@ -157,13 +157,13 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await expect(getVisibleText(page, 'Old chapel')).toBeVisible();
   expect(await readEvent(eventId)).toMatchObject({ ...expectedFields, location: 'Old chapel' });
 
-  const guest = await createTestMember();
+  const attendee = await createTestMember();
   await adminFirestore
-    .doc(`rsvps/${eventId}_${guest.id}`)
-    .set({ eventId, memberId: guest.id, status: 'maybe' });
+    .doc(`rsvps/${eventId}_${attendee.id}`)
+    .set({ eventId, memberId: attendee.id, status: 'maybe' });
   await getButton(page, 'See who answered').click();
   await page.getByRole('tab', { name: /^Maybe.*1/ }).click();
-  await expect(page.getByText(guest.displayName)).toBeVisible();
+  await expect(page.getByText(attendee.displayName)).toBeVisible();
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Add to my calendar').click();

@@ -104,15 +104,15 @@ test('a link opens a restricted post after sign-in, with paged and collapsed com
   openApp,
 }) => {
   const { author, admin, post } = await createGroupWithPost('request');
-  const outsider = await createTestMember();
+  const nonMember = await createTestMember();
   await adminFirestore
-    .doc(`blocks/${admin.id}_${outsider.id}`)
-    .set({ memberId: admin.id, blockedMemberId: outsider.id, createdAt: new Date() });
+    .doc(`blocks/${admin.id}_${nonMember.id}`)
+    .set({ memberId: admin.id, blockedMemberId: nonMember.id, createdAt: new Date() });
   await storeFeedContent(
     range(21).map((index) =>
       buildComment({
         postId: post.id,
-        authorId: index === 0 ? outsider.id : author.id,
+        authorId: index === 0 ? nonMember.id : author.id,
         text: `Reply ${index}.`,
         createdAt: post.createdAt + index,
       }),
@@ -121,7 +121,7 @@ test('a link opens a restricted post after sign-in, with paged and collapsed com
   const path = `/posts/${post.id}`;
   const [page, outsiderPage] = await Promise.all([
     openApp(null, { path }),
-    openApp(outsider, { path }),
+    openApp(nonMember, { path }),
   ]);
   await expect(outsiderPage.getByText('This post isn’t available')).toBeVisible();
 

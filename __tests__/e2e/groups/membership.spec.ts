@@ -17,19 +17,23 @@ import {
 test('acceptance 06: a hidden group is absent from Discover, profiles and links for a non-member', async ({
   openApp,
 }) => {
-  const [insider] = await createNamedMembers('Ida');
-  const outsider = await createTestMember({ isOrganizationAdmin: true });
+  const [hiddenGroupAdmin] = await createNamedMembers('Ida');
+  const nonMember = await createTestMember({ isOrganizationAdmin: true });
   const prefix = createUniqueName('Walkers');
-  await createTestGroup({ admins: [insider], name: `${prefix} open` });
-  await createTestGroup({ admins: [insider], name: `${prefix} selective`, visibility: 'request' });
-  const shared = await createTestGroup({ admins: [insider], members: [outsider] });
+  await createTestGroup({ admins: [hiddenGroupAdmin], name: `${prefix} open` });
+  await createTestGroup({
+    admins: [hiddenGroupAdmin],
+    name: `${prefix} selective`,
+    visibility: 'request',
+  });
+  const sharedGroup = await createTestGroup({ admins: [hiddenGroupAdmin], members: [nonMember] });
   const hidden = await createTestGroup({
-    admins: [insider],
+    admins: [hiddenGroupAdmin],
     name: `${prefix} secret`,
     visibility: 'hidden',
   });
 
-  const page = await openApp(outsider, { path: '/groups' });
+  const page = await openApp(nonMember, { path: '/groups' });
   await getTab(page, 'Discover').click();
   await page.getByRole('searchbox', { name: 'Search groups' }).fill(prefix);
   await expect(getRow(page, `${prefix} open`)).toContainText('Public · 1 member');
@@ -38,8 +42,8 @@ test('acceptance 06: a hidden group is absent from Discover, profiles and links 
   await page.getByRole('searchbox', { name: 'Search groups' }).fill(hidden.name);
   await expect(page.getByText('No groups found')).toBeVisible();
 
-  await page.goto(`/members/${insider.id}`);
-  await expect(getRow(page, shared.name)).toBeVisible();
+  await page.goto(`/members/${hiddenGroupAdmin.id}`);
+  await expect(getRow(page, sharedGroup.name)).toBeVisible();
   await expect(page.getByText(hidden.name)).toHaveCount(0);
 
   const pageTexts = [];

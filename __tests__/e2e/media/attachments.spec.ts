@@ -132,13 +132,13 @@ test('limits reject a file before its upload, and Send waits for failed and runn
   await getButton(page, 'Failed. Retry uploading 0.html').click();
   await expect(page.getByText('Failed', { exact: true })).toHaveCount(3);
 
-  const heldUpload = new Promise<() => Promise<void>>((resolve) => {
+  const interceptedUpload = new Promise<() => Promise<void>>((resolve) => {
     void page.route('**/media/objects/**', (route) => resolve(() => route.continue()), {
       times: 1,
     });
   });
   await getButton(page, 'Retry').click();
-  const continueUpload = await heldUpload;
+  const continueUpload = await interceptedUpload;
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(page.getByRole('progressbar', { name: /^Uploading / })).toHaveCount(1);
   await expect(sendButton).toBeDisabled();

@@ -8,7 +8,7 @@ import { expectRowTexts } from '../../support/expectRowTexts';
 
 const getRows = (page: Page) => page.getByRole('button', { name: /Joined|Member since/ });
 const getSearchField = (page: Page) => page.getByRole('searchbox', { name: 'Search members' });
-const getDaysAgo = (dayCount: number) => Date.now() - dayCount * DAY_MS;
+const getTimestampDaysAgo = (dayCount: number) => Date.now() - dayCount * DAY_MS;
 
 test('filters and searches the directory, live and offline', async ({
   openApp,
@@ -17,8 +17,8 @@ test('filters and searches the directory, live and offline', async ({
   // Other tests share the organization, so this one searches within a family name of its own.
   const [viewer, renee] = await createTestMembers([
     {},
-    { displayName: 'Renée Quillon', joinedAt: getDaysAgo(89) },
-    { displayName: 'Søren Quillon', joinedAt: getDaysAgo(91), badges: ['admin'] },
+    { displayName: 'Renée Quillon', joinedAt: getTimestampDaysAgo(89) },
+    { displayName: 'Søren Quillon', joinedAt: getTimestampDaysAgo(91), badges: ['admin'] },
     {
       displayName: 'Quillon Straße',
       joinYear: 1998,
@@ -67,7 +67,7 @@ test('jumps by letter, and keeps its position and query across a profile and a r
     [...'BDMTW'].flatMap((letter) =>
       range(10, 25).map((index) => ({
         displayName: `${letter}aa Indexed ${index}`,
-        joinedAt: getDaysAgo(400),
+        joinedAt: getTimestampDaysAgo(400),
         // The label fits beside the name only in portrait.
         badges: index % 2 ? (['admin'] as const) : [],
       })),

@@ -34,11 +34,11 @@ test('an unlisted address is refused by default, and gets a roster entry once si
 
 test('the bootstrap address becomes an admin only while there is none', async () => {
   const { firestore, signIn } = createEmptyOrganization();
-  const founder = await signIn(bootstrapAdminEmail);
-  expect(founder.get('isOrganizationAdmin')).toBe(true);
+  const bootstrapAccount = await signIn(bootstrapAdminEmail);
+  expect(bootstrapAccount.get('isOrganizationAdmin')).toBe(true);
 
   const successor = await firestore.collection('accounts').add({ isOrganizationAdmin: true });
-  await founder.ref.update({ isOrganizationAdmin: false });
+  await bootstrapAccount.ref.update({ isOrganizationAdmin: false });
   expect((await signIn(bootstrapAdminEmail)).get('isOrganizationAdmin')).toBe(false);
 
   await successor.delete();

@@ -17,9 +17,9 @@ function buildCeremony(optionsJson: string, overrides: Partial<Ceremony> = {}): 
   };
 }
 
-let visitor: TestClient;
+let signedOutClient: TestClient;
 beforeAll(async () => {
-  visitor = await createTestClient();
+  signedOutClient = await createTestClient();
 });
 
 async function registerPasskey() {
@@ -31,7 +31,7 @@ async function registerPasskey() {
   await client.call('verifyPasskeyRegistration', { challengeId, responseJson, platform: 'ios' });
 
   async function answerChallenge(overrides?: Partial<Ceremony>) {
-    const challenge = await visitor.call('startPasskeySignIn', {});
+    const challenge = await signedOutClient.call('startPasskeySignIn', {});
     return {
       challengeId: challenge.challengeId,
       responseJson: authenticator.getCredential(buildCeremony(challenge.optionsJson, overrides)),
@@ -45,10 +45,10 @@ test('a passkey signs its member in, from the web origin or the Android app, onc
   const androidOrigin = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString('base64url')}`;
   for (const origin of [passkeyOrigin, androidOrigin]) {
     const answer = await answerChallenge({ origin });
-    const { token } = await visitor.call('verifyPasskeySignIn', answer);
+    const { token } = await signedOutClient.call('verifyPasskeySignIn', answer);
     const { auth } = await createTestClient();
     expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
-    await expectErrorCode(visitor.call('verifyPasskeySignIn', answer), 'passkey_rejected');
+    await expectErrorCode(signedOutClient.call('verifyPasskeySignIn', answer), 'passkey_rejected');
   }
 });
 
@@ -62,7 +62,7 @@ test('a wrong origin, relying party or challenge, no user verification and expir
   ];
   for (const overrides of faults) {
     await expectErrorCode(
-      visitor.call('verifyPasskeySignIn', await answerChallenge(overrides)),
+      signedOutClient.call('verifyPasskeySignIn', await answerChallenge(overrides)),
       'passkey_rejected',
     );
   }
@@ -70,7 +70,7 @@ test('a wrong origin, relying party or challenge, no user verification and expir
   await adminFirestore
     .doc(`passkeyChallenges/${answer.challengeId}`)
     .update({ expiresAt: new Date(0) });
-  await expectErrorCode(visitor.call('verifyPasskeySignIn', answer), 'passkey_rejected');
+  await expectErrorCode(signedOutClient.call('verifyPasskeySignIn', answer), 'passkey_rejected');
 });
 
 test('a registration challenge belongs to the member who asked for it', async () => {
@@ -100,7 +100,7 @@ test('only its member lists and removes a passkey, which then stops working', as
   expect(await client.call('listPasskeys', {})).toHaveLength(1);
   await client.call('removePasskey', { passkeyId });
   await expectErrorCode(
-    visitor.call('verifyPasskeySignIn', await answerChallenge()),
+    signedOutClient.call('verifyPasskeySignIn', await answerChallenge()),
     'passkey_rejected',
   );
 });

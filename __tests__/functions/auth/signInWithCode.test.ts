@@ -85,12 +85,12 @@ test.concurrent('a mail outage gives listed and unlisted addresses the same erro
 
 test.concurrent('only a hash is stored, and it expires after 10 minutes', async () => {
   const { email, code } = await receiveCode();
-  const stored = await getCodeReference(email).get();
-  expect(JSON.stringify(stored.data())).not.toContain(code);
+  const storedCode = await getCodeReference(email).get();
+  expect(JSON.stringify(storedCode.data())).not.toContain(code);
   expect(
-    (stored.get('expiresAt').toMillis() - stored.createTime!.toMillis()) / MINUTE_MS,
+    (storedCode.get('expiresAt').toMillis() - storedCode.createTime!.toMillis()) / MINUTE_MS,
   ).toBeCloseTo(10, 0);
-  await stored.ref.update({ expiresAt: new Date(Date.now() - 1) });
+  await storedCode.ref.update({ expiresAt: new Date(Date.now() - 1) });
   expect(await getOutcome(consumeCode(email, code))).toBe('code_expired');
 });
 

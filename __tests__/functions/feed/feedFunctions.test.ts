@@ -25,7 +25,7 @@ const readData = async (path: string) => (await adminFirestore.doc(path).get()).
 const readPushesFor = async (member: TestMember, collapseId: string) =>
   (await readPushes(member.id)).filter((push) => push.collapseId === collapseId);
 
-async function removeAs(member: TestMember, documentPath: string) {
+async function removeContentAs(member: TestMember, documentPath: string) {
   return (await createTestClient(member)).call('removeContent', { documentPath });
 }
 
@@ -97,8 +97,8 @@ describe('removeContent', () => {
       `posts/${post.id}`,
       await storeMessage(group.id),
     ]) {
-      await removeAs(groupAdmin, path);
-      await removeAs(groupAdmin, path);
+      await removeContentAs(groupAdmin, path);
+      await removeContentAs(groupAdmin, path);
       expect(await readData(path)).toMatchObject({
         text: '',
         attachments: [],
@@ -112,7 +112,7 @@ describe('removeContent', () => {
   });
 
   test('an organization admin’s removal is in the group’s and the organization’s log', async () => {
-    await removeAs(organizationAdmin, `posts/${(await storePost()).id}`);
+    await removeContentAs(organizationAdmin, `posts/${(await storePost()).id}`);
     expect(await readAuditEntries(organizationAdmin)).toEqual([
       `post_removed ${group.id}`,
       'post_removed null',
@@ -136,7 +136,7 @@ describe('removeContent', () => {
       [organizationAdmin, `accounts/${author.id}`, 'invalid_input'],
     ] as const;
     for (const [member, path, code] of attempts) {
-      await expectErrorCode(removeAs(member, path), code);
+      await expectErrorCode(removeContentAs(member, path), code);
       expect((await readData(path))?.deletedAt ?? null).toBeNull();
     }
   });

@@ -20,7 +20,7 @@ import {
 } from 'firebase/firestore';
 import { createTestGroup, createTestMember, type TestMember } from '../../support/admin';
 import { createTestClient } from '../../support/client';
-import { callAs, createMembers, manageAs } from './groupHelpers';
+import { callAs, createMembers, manageMembersAs } from './groupHelpers';
 
 const ROLES = [
   'signedOut',
@@ -50,11 +50,11 @@ const ALLOWED = 'allowed';
 
 const isMember = (role: Role) => role === 'member' || role === 'groupAdmin';
 const isAdmin = (role: Role) => role === 'groupAdmin';
-const canSee = (role: Role, visibility: GroupVisibility) =>
+const isGroupVisible = (role: Role, visibility: GroupVisibility) =>
   visibility !== 'hidden' || isMember(role);
 const canReadPosts = (role: Role, visibility: GroupVisibility) =>
   visibility === 'public' || isMember(role);
-const isNobody = () => false;
+const isNeverAllowed = () => false;
 
 function expectRule(isAllowed: (role: Role, visibility: GroupVisibility) => boolean): Expectation {
   return (role, visibility) =>
@@ -72,7 +72,7 @@ function expectCallable(getResult: Expectation): Expectation {
 
 function expectGroupCallable(getResult: (role: Role) => string = () => ALLOWED) {
   return expectCallable((role, visibility) =>
-    canSee(role, visibility) ? getResult(role) : 'not_found',
+    isGroupVisible(role, visibility) ? getResult(role) : 'not_found',
   );
 }
 
@@ -111,7 +111,7 @@ type Operation = [Expectation, (fixture: Fixture) => Promise<unknown>];
 /** Run in this order. The last three change the caller's own role. */
 const OPERATIONS: Record<string, Operation> = {
   'read the group': [
-    expectRule(canSee),
+    expectRule(isGroupVisible),
     ({ firestore, group }) => getDocFromServer(doc(firestore, 'groups', group.id)),
   ],
   'list posts': [expectRule(canReadPosts), listByGroup('posts')],
@@ -120,7 +120,7 @@ const OPERATIONS: Record<string, Operation> = {
   'list bans': [expectRule(isAdmin), listByGroup('groupMemberships', { status: 'banned' })],
   'list activity': [expectRule(isAdmin), listByGroup('auditEntries')],
   'look up the own membership': [
-    expectRule(canSee),
+    expectRule(isGroupVisible),
     (fixture) => {
       // The app queries a member's own membership by status, and a non-member's without one.
       const status = fixture.subject.groupIds.includes(fixture.group.id) ? 'active' : undefined;
@@ -157,23 +157,23 @@ const OPERATIONS: Record<string, Operation> = {
       }),
   ],
   'write the group': [
-    expectRule(isNobody),
+    expectRule(isNeverAllowed),
     mergeFields(({ group }) => `groups/${group.id}`, { name: 'Renamed' }),
   ],
   'write a role': [
-    expectRule(isNobody),
+    expectRule(isNeverAllowed),
     mergeFields(({ group, subject }) => getMembershipPath(group.id, subject.id), { role: 'admin' }),
   ],
   'write the account': [
-    expectRule(isNobody),
+    expectRule(isNeverAllowed),
     mergeFields(({ subject }) => `accounts/${subject.id}`, { adminGroupIds: [] }),
   ],
   'write an audit entry': [
-    expectRule(isNobody),
+    expectRule(isNeverAllowed),
     mergeFields(() => `auditEntries/${randomUUID()}`, { action: 'member_joined' }),
   ],
   'write a deletion': [
-    expectRule(isNobody),
+    expectRule(isNeverAllowed),
     mergeFields(({ group }) => `groupDeletions/${group.id}`, { createdAt: null }),
   ],
 
@@ -198,7 +198,7 @@ const OPERATIONS: Record<string, Operation> = {
         [
           expectAdminCallable(),
           ({ caller, group, applicants }) =>
-            manageAs(caller, group, action, applicants[action === 'decline' ? 0 : 1]),
+            manageMembersAs(caller, group, action, applicants[action === 'decline' ? 0 : 1]),
         ],
       ],
     ),

@@ -23,7 +23,7 @@ import { waitUntil } from '../../support/waitUntil';
 import {
   callAs,
   createMembers,
-  manageAs,
+  manageMembersAs,
   readAuditLog,
   readGroup,
   readStates,
@@ -84,7 +84,7 @@ it('deletes a group, its content and its files once the admin is alone and types
     callAs(admin, 'deleteGroup', { groupId: group.id, typedName });
 
   await expectErrorCode(deleteGroup(group.name), 'group_not_empty');
-  await manageAs(admin, group, 'remove', member);
+  await manageMembersAs(admin, group, 'remove', member);
   await expectErrorCode(deleteGroup(otherGroup.name), 'group_name_mismatch');
   await deleteGroup(group.name);
 

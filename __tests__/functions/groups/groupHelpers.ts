@@ -40,7 +40,7 @@ export function callAs<TName extends CallableName>(
   return callable.run(request as unknown as CallableRequest);
 }
 
-export function manageAs(
+export function manageMembersAs(
   admin: Entity | null,
   group: Entity,
   action: GroupAdminAction,

@@ -5,14 +5,14 @@ import {
   callAs,
   createMembers,
   expectConsistentGroup,
-  manageAs,
+  manageMembersAs,
   readAuditLog,
   readStates,
 } from './groupHelpers';
 
 const DEPARTURES = ['leave', 'demote', 'remove', 'ban'] as const;
 
-function departAs(
+function departGroupAs(
   member: TestMember,
   { id: groupId }: Group,
   action: (typeof DEPARTURES)[number],
@@ -32,10 +32,10 @@ it.each(DEPARTURES)('blocks %s for the sole admin until they name a successor', 
   const [admin, member] = await createMembers(2);
   const group = await createTestGroup({ admins: [admin], members: [member] });
 
-  await expectErrorCode(departAs(admin, group, action), 'last_admin');
+  await expectErrorCode(departGroupAs(admin, group, action), 'last_admin');
   expect(await readAuditLog(group)).toEqual([]);
 
-  await departAs(admin, group, action, member.id);
+  await departGroupAs(admin, group, action, member.id);
   const expectedState = { leave: undefined, remove: undefined, demote: 'member', ban: 'banned' }[
     action
   ];
@@ -48,9 +48,9 @@ it('accepts only another active member as successor', async () => {
   const suspended = await createTestMember({ status: 'suspended' });
   const group = await createTestGroup({ admins: [admin], members: [suspended] });
 
-  await expectErrorCode(departAs(admin, group, 'leave', nonMember.id), 'last_admin');
-  await expectErrorCode(departAs(admin, group, 'leave', suspended.id), 'last_admin');
-  await expectErrorCode(departAs(admin, group, 'leave', admin.id), 'invalid_input');
+  await expectErrorCode(departGroupAs(admin, group, 'leave', nonMember.id), 'last_admin');
+  await expectErrorCode(departGroupAs(admin, group, 'leave', suspended.id), 'last_admin');
+  await expectErrorCode(departGroupAs(admin, group, 'leave', admin.id), 'invalid_input');
   expect(await readStates(group)).toEqual({ [admin.id]: 'admin', [suspended.id]: 'member' });
 });
 
@@ -58,8 +58,11 @@ it('lets only an admin name a successor', async () => {
   const [admin, member, otherMember, nonMember] = await createMembers(4);
   const group = await createTestGroup({ admins: [admin], members: [member, otherMember] });
 
-  await expectErrorCode(departAs(member, group, 'leave', otherMember.id), 'permission_denied');
-  await expectErrorCode(departAs(nonMember, group, 'leave', otherMember.id), 'permission_denied');
+  await expectErrorCode(departGroupAs(member, group, 'leave', otherMember.id), 'permission_denied');
+  await expectErrorCode(
+    departGroupAs(nonMember, group, 'leave', otherMember.id),
+    'permission_denied',
+  );
   expect((await readStates(group))[otherMember.id]).toBe('member');
 });
 
@@ -68,29 +71,31 @@ it('does not count a suspended admin', async () => {
   const group = await createTestGroup({
     admins: [await createTestMember({ status: 'suspended' }), admin],
   });
-  await expectErrorCode(departAs(admin, group, 'leave'), 'last_admin');
+  await expectErrorCode(departGroupAs(admin, group, 'leave'), 'last_admin');
 });
 
 it('blocks demoting every admin in one call', async () => {
   const admins = await createMembers(12);
   const group = await createTestGroup({ admins });
-  await expectErrorCode(manageAs(admins[0], group, 'demote', ...admins), 'last_admin');
+  await expectErrorCode(manageMembersAs(admins[0], group, 'demote', ...admins), 'last_admin');
 
-  await manageAs(admins[0], group, 'demote', ...admins.slice(0, -1));
+  await manageMembersAs(admins[0], group, 'demote', ...admins.slice(0, -1));
   await expectConsistentGroup(group, admins);
 });
 
 it.concurrent.each([
   [
     'demote each other',
-    (group: Group, actor: TestMember, other: TestMember) => manageAs(actor, group, 'demote', other),
+    (group: Group, actor: TestMember, other: TestMember) =>
+      manageMembersAs(actor, group, 'demote', other),
   ],
   [
     'ban each other',
-    (group: Group, actor: TestMember, other: TestMember) => manageAs(actor, group, 'ban', other),
+    (group: Group, actor: TestMember, other: TestMember) =>
+      manageMembersAs(actor, group, 'ban', other),
   ],
-  ['both leave', (group: Group, actor: TestMember) => departAs(actor, group, 'leave')],
-  ['both step down', (group: Group, actor: TestMember) => departAs(actor, group, 'demote')],
+  ['both leave', (group: Group, actor: TestMember) => departGroupAs(actor, group, 'leave')],
+  ['both step down', (group: Group, actor: TestMember) => departGroupAs(actor, group, 'demote')],
 ])('keeps exactly one admin when two %s at once', async (_name, runAction) => {
   const [first, second] = await createMembers(2);
   const group = await createTestGroup({ admins: [first, second] });

@@ -20,7 +20,7 @@ import {
   callAs,
   createMembers,
   expectConsistentGroup,
-  manageAs,
+  manageMembersAs,
   readAuditLog,
   readStates,
   registerDevice,
@@ -71,9 +71,9 @@ describe('joining', () => {
       },
     ]);
 
-    await manageAs(admin, group, 'approve', member);
+    await manageMembersAs(admin, group, 'approve', member);
     const { joinedAt } = (await readMembership())!;
-    await manageAs(admin, group, 'promote', member);
+    await manageMembersAs(admin, group, 'promote', member);
     expect(await readMembership()).toMatchObject({ status: 'active', requestNote: null, joinedAt });
     expect((await readMemberPushes()).map(({ body }) => body)).toEqual([
       'Your request to join was approved.',
@@ -87,7 +87,7 @@ describe('joining', () => {
     await callAs(member, 'joinGroup', { groupId: group.id });
     await callAs(member, 'withdrawGroupRequest', { groupId: group.id });
 
-    expect(await manageAs(admin, group, 'approve', member)).toEqual({
+    expect(await manageMembersAs(admin, group, 'approve', member)).toEqual({
       changedMemberIds: [],
       rejectedMemberIds: [],
     });
@@ -147,8 +147,10 @@ describe('managing members', () => {
   it('adds those who can be added and reports the others without a reason', async () => {
     const [admin, existing, newcomer, blocker, banned] = await createMembers(5);
     const suspended = await createTestMember({ status: 'suspended' });
-    const atLimit = await createTestMember({ groupIds: createGroupIds(MAX_GROUPS_PER_MEMBER) });
-    const rejected = [blocker, banned, suspended, atLimit, { id: randomUUID() }];
+    const memberAtLimit = await createTestMember({
+      groupIds: createGroupIds(MAX_GROUPS_PER_MEMBER),
+    });
+    const rejected = [blocker, banned, suspended, memberAtLimit, { id: randomUUID() }];
     const group = await createTestGroup({
       admins: [admin],
       members: [existing],
@@ -158,7 +160,9 @@ describe('managing members', () => {
       .doc(getBlockPath(blocker.id, admin.id))
       .set({ memberId: blocker.id, blockedMemberId: admin.id, createdAt: new Date() });
 
-    expect(await manageAs(admin, group, 'add', existing, newcomer, newcomer, ...rejected)).toEqual({
+    expect(
+      await manageMembersAs(admin, group, 'add', existing, newcomer, newcomer, ...rejected),
+    ).toEqual({
       changedMemberIds: [newcomer.id],
       rejectedMemberIds: rejected.map(({ id }) => id),
     });
@@ -169,8 +173,8 @@ describe('managing members', () => {
     const [admin, member] = await createMembers(2);
     const group = await createTestGroup({ admins: [admin], visibility: 'hidden' });
     const readMemberPushes = await registerDevice(member);
-    await manageAs(admin, group, 'add', member);
-    await manageAs(admin, group, 'promote', member);
+    await manageMembersAs(admin, group, 'add', member);
+    await manageMembersAs(admin, group, 'promote', member);
 
     const pushes = await readMemberPushes();
     expect(pushes).toHaveLength(2);
@@ -196,7 +200,7 @@ describe('managing members', () => {
 
     await callAs(member, 'joinGroup', { groupId: group.id });
     await pushToGroup('before');
-    await manageAs(admin, group, action, member);
+    await manageMembersAs(admin, group, action, member);
     await pushToGroup('after');
     expect(await readMemberPushes()).toMatchObject([{ body: 'before' }]);
   });
@@ -204,9 +208,9 @@ describe('managing members', () => {
   it('keeps a banned member out until they are unbanned', async () => {
     const [admin, member] = await createMembers(2);
     const group = await createTestGroup({ admins: [admin], members: [member] });
-    await manageAs(admin, group, 'ban', member);
+    await manageMembersAs(admin, group, 'ban', member);
     await expectErrorCode(callAs(member, 'joinGroup', { groupId: group.id }), 'banned_from_group');
-    await manageAs(admin, group, 'unban', member);
+    await manageMembersAs(admin, group, 'unban', member);
     await callAs(member, 'joinGroup', { groupId: group.id });
 
     expect(await readAuditLog(group)).toEqual([
@@ -224,11 +228,11 @@ describe('managing members', () => {
       inactiveMemberships: applicants.map(({ id }) => ({ memberId: id, status: 'pending' })),
     });
     await expectErrorCode(
-      manageAs(admin, group, 'approve', admin, ...applicants),
+      manageMembersAs(admin, group, 'approve', admin, ...applicants),
       'too_many_members_selected',
     );
 
-    const { changedMemberIds } = await manageAs(admin, group, 'approve', ...applicants);
+    const { changedMemberIds } = await manageMembersAs(admin, group, 'approve', ...applicants);
     expect(changedMemberIds).toHaveLength(MAX_BULK_MEMBER_COUNT);
     await expectConsistentGroup(group, [admin, ...applicants]);
   });
@@ -241,8 +245,8 @@ describe('managing members', () => {
       inactiveMemberships: [{ memberId: applicant.id, status: 'pending' }],
     });
     const results = await Promise.all([
-      manageAs(first, group, 'approve', applicant),
-      manageAs(second, group, 'decline', applicant),
+      manageMembersAs(first, group, 'approve', applicant),
+      manageMembersAs(second, group, 'decline', applicant),
     ]);
 
     expect(results.flatMap(({ changedMemberIds }) => changedMemberIds)).toEqual([applicant.id]);

@@ -26,12 +26,12 @@ import { waitUntil } from '../../support/waitUntil';
 
 let author: TestMember;
 let participant: TestMember;
-let outsider: TestMember;
+let nonMember: TestMember;
 let organizationAdmin: TestMember;
 let attachments: Attachment[];
 
 beforeEach(async () => {
-  [author, participant, outsider, organizationAdmin] = await Promise.all([
+  [author, participant, nonMember, organizationAdmin] = await Promise.all([
     createTestMember(),
     createTestMember(),
     createTestMember(),
@@ -113,7 +113,7 @@ describe('createDownloadUrls', () => {
       for (const path of [postPath, commentPath, messagePath]) {
         const expected = visibility === 'public' && path !== messagePath ? urls : [];
         expect(await listSignedUrls(participant, [path])).toEqual(urls);
-        expect(await listSignedUrls(outsider, [path], urls)).toEqual(expected);
+        expect(await listSignedUrls(nonMember, [path], urls)).toEqual(expected);
         expect(await listSignedUrls(organizationAdmin, [path], urls)).toEqual(expected);
       }
     },
@@ -124,8 +124,8 @@ describe('createDownloadUrls', () => {
       null,
       getDirectChannelId(author.id, participant.id),
     );
-    expect(await listSignedUrls(outsider, [newsPath, `posts/${randomUUID()}`])).toHaveLength(2);
-    expect(await listSignedUrls(outsider, [commentPath])).toHaveLength(2);
+    expect(await listSignedUrls(nonMember, [newsPath, `posts/${randomUUID()}`])).toHaveLength(2);
+    expect(await listSignedUrls(nonMember, [commentPath])).toHaveLength(2);
     expect(await listSignedUrls(participant, [messagePath])).toHaveLength(2);
     expect(await listSignedUrls(organizationAdmin, [messagePath])).toEqual([]);
     // News would appear in the feeds of other tests.
@@ -143,20 +143,20 @@ describe('createDownloadUrls', () => {
     const { id } = await createTestGroup({ admins: [author] });
     attachments = [
       buildAttachment({
-        url: buildMediaUrl(outsider.id),
-        thumbnailUrl: buildMediaUrl(outsider.id),
+        url: buildMediaUrl(nonMember.id),
+        thumbnailUrl: buildMediaUrl(nonMember.id),
       }),
     ];
     expect(await listSignedUrls(author, await storeContent(id, id))).toEqual([]);
   });
 
   it('signs avatars and the caller’s own uploads without a document', async () => {
-    const expected = [buildMediaUrl(outsider.id, 'avatars'), buildMediaUrl(author.id)];
+    const expected = [buildMediaUrl(nonMember.id, 'avatars'), buildMediaUrl(author.id)];
     expect(
       await listSignedUrls(
         author,
         [],
-        [...expected, buildMediaUrl(outsider.id), 'fake://avatars/'],
+        [...expected, buildMediaUrl(nonMember.id), 'fake://avatars/'],
       ),
     ).toEqual(expected);
   });
@@ -180,17 +180,20 @@ describe('createDownloadUrls', () => {
 });
 
 test('deleteUploads keeps published objects and those of other members', async () => {
-  const stored = await storeSampleAttachments(author.id, [{ pdf: 'Agenda' }, { pdf: 'Draft' }]);
-  const foreign = await storeSampleAttachments(outsider.id, [{ pdf: 'Minutes' }]);
-  const post = buildPost({ authorId: author.id, attachments: stored.slice(0, 1) });
+  const storedAttachments = await storeSampleAttachments(author.id, [
+    { pdf: 'Agenda' },
+    { pdf: 'Draft' },
+  ]);
+  const nonMemberAttachments = await storeSampleAttachments(nonMember.id, [{ pdf: 'Minutes' }]);
+  const post = buildPost({ authorId: author.id, attachments: storedAttachments.slice(0, 1) });
   await storeFeedContent([post]);
   const { call } = await createTestClient(author);
   await call('deleteUploads', {
-    urls: listAttachmentUrls([...stored, ...foreign]),
+    urls: listAttachmentUrls([...storedAttachments, ...nonMemberAttachments]),
     documentPath: `posts/${post.id}`,
   });
   expect(await listStoredUrls(author.id)).toEqual(listAttachmentUrls(post.attachments));
-  expect(await listStoredUrls(outsider.id)).toEqual(listAttachmentUrls(foreign));
+  expect(await listStoredUrls(nonMember.id)).toEqual(listAttachmentUrls(nonMemberAttachments));
 });
 
 describe('deleteRemovedAttachments', () => {
@@ -200,13 +203,17 @@ describe('deleteRemovedAttachments', () => {
       storeSampleAttachments(author.id, ['lake', 'books']),
     );
     const snapshots = await adminFirestore.getAll(...paths.map((path) => adminFirestore.doc(path)));
-    const kept = snapshots.map((snapshot) =>
+    const retainedAttachments = snapshots.map((snapshot) =>
       (snapshot.get('attachments') as Attachment[]).slice(0, 1),
     );
 
-    await Promise.all(snapshots.map(({ ref }, index) => ref.update({ attachments: kept[index] })));
+    await Promise.all(
+      snapshots.map(({ ref }, index) => ref.update({ attachments: retainedAttachments[index] })),
+    );
     await waitUntil(async () =>
-      expect(await listStoredUrls(author.id)).toEqual(listAttachmentUrls(kept.flat()).sort()),
+      expect(await listStoredUrls(author.id)).toEqual(
+        listAttachmentUrls(retainedAttachments.flat()).sort(),
+      ),
     );
 
     await Promise.all(
@@ -218,19 +225,19 @@ describe('deleteRemovedAttachments', () => {
   });
 
   it('never deletes another member’s object', async () => {
-    const foreignAttachments = await storeSampleAttachments(outsider.id, ['lake']);
+    const foreignAttachments = await storeSampleAttachments(nonMember.id, ['lake']);
     await deleteRemovedAttachments(functionsContext, author.id, foreignAttachments, []);
-    expect(await listStoredUrls(outsider.id)).toHaveLength(2);
+    expect(await listStoredUrls(nonMember.id)).toHaveLength(2);
   });
 
   it('keeps a reported object until the report is resolved', async () => {
-    const stored = await storeSampleAttachments(author.id, ['lake', { pdf: 'Agenda' }]);
-    const report = await storeReport(author.id, stored.slice(1));
-    await deleteRemovedAttachments(functionsContext, author.id, stored, []);
-    expect(await listStoredUrls(author.id)).toEqual(listAttachmentUrls(stored.slice(1)));
+    const storedAttachments = await storeSampleAttachments(author.id, ['lake', { pdf: 'Agenda' }]);
+    const report = await storeReport(author.id, storedAttachments.slice(1));
+    await deleteRemovedAttachments(functionsContext, author.id, storedAttachments, []);
+    expect(await listStoredUrls(author.id)).toEqual(listAttachmentUrls(storedAttachments.slice(1)));
 
     await report.delete();
-    await deleteRemovedAttachments(functionsContext, author.id, stored, []);
+    await deleteRemovedAttachments(functionsContext, author.id, storedAttachments, []);
     expect(await listStoredUrls(author.id)).toEqual([]);
   });
 });

@@ -31,15 +31,15 @@ test('the object store rejects another size, another type and an overwrite', asy
     mime: 'text/plain',
     sizeBytes: 3,
   });
-  const upload = async (body: string, mime = 'text/plain') =>
+  const uploadObject = async (body: string, mime = 'text/plain') =>
     (await fetch(uploadUrl, { method: 'PUT', headers: { 'content-type': mime }, body })).status;
 
-  expect(await upload('abcd')).toBe(403);
-  expect(await upload('abc', 'text/html')).toBe(403);
+  expect(await uploadObject('abcd')).toBe(403);
+  expect(await uploadObject('abc', 'text/html')).toBe(403);
   await setUploadFailure(memberId, true);
-  expect(await upload('abc')).toBe(503);
+  expect(await uploadObject('abc')).toBe(503);
   await setUploadFailure(memberId, false);
-  expect(await upload('abc')).toBe(200);
-  expect(await upload('xyz')).toBe(412);
+  expect(await uploadObject('abc')).toBe(200);
+  expect(await uploadObject('xyz')).toBe(412);
   expect(String(await readObject(objectKey))).toBe('abc');
 });

@@ -54,7 +54,7 @@ async function createChat() {
   return { member, ...(await createDirectChat(member)) };
 }
 
-test('two messages arrive and the sender deletes one: unread 1, and the preview shows the other', async () => {
+test('deleting one of two unread messages removes it from the count and the preview', async () => {
   const { member, sendMessage } = await createChat();
   const { store } = await startTestStore(member);
   const first = await sendMessage('First');
@@ -131,7 +131,7 @@ test('an offline launch shows cached counts, and what is read there is saved aft
   await waitUntil(() => selectSavedCursor(online.store.getState(), channelId)?.id === cursor.id);
 });
 
-test("the sender's account is deleted and the recipient opens the chat: unread 0", async () => {
+test('reading the chat of a deleted member clears its unread count', async () => {
   const { member, sender, channelId, sendMessage } = await createChat();
   const cursor = await sendMessage('Goodbye');
   await adminFirestore.doc(`accounts/${sender.id}`).delete();
@@ -143,7 +143,7 @@ test("the sender's account is deleted and the recipient opens the chat: unread 0
   await waitForChats(tablet.store, [{ unreadCount: 0 }]);
 });
 
-test('both members send their first message at once: one conversation', async () => {
+test('concurrent first messages create a single chat', async () => {
   const { member, sender, channelId } = await createChat();
   const participants = await Promise.all(
     [[member, sender] as const, [sender, member] as const].map(async ([author, other]) => ({
@@ -167,7 +167,7 @@ test('both members send their first message at once: one conversation', async ()
   for (const { store } of participants) await waitForChats(store, [{ channelId, unreadCount: 1 }]);
 });
 
-test('muted and archived, a message arrives: still archived, unread 1, not counted on the tab', async () => {
+test('a new message leaves a muted chat archived and unread, and the tab does not count it', async () => {
   const { member, channelId, sendMessage } = await createChat();
   await writeChatPrefs([
     { memberId: member.id, channelId, archivedAt: Date.now() - HOUR_MS, mutedUntil: MUTED_FOREVER },
@@ -180,7 +180,7 @@ test('muted and archived, a message arrives: still archived, unread 1, not count
   expect(selectUnreadChatCount(store.getState())).toBe(0);
 });
 
-test('archived with the app closed, a message arrives: in the main list at the next launch', async () => {
+test('a message un-archives a chat while the app is closed', async () => {
   const { member, channelId, sendMessage } = await createChat();
   await sendMessage('Earlier', { createdAt: Date.now() - 2 * HOUR_MS });
   await writeChatPrefs([{ memberId: member.id, channelId, archivedAt: Date.now() - HOUR_MS }]);

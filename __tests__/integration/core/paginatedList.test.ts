@@ -123,10 +123,10 @@ test('catches up on more changes than one listener window holds, without a gap',
   const { getList, setOnline } = await openList();
   const { items } = await waitUntil(() => getList().value ?? null);
   setOnline(false);
-  const arrivals = buildHistory(260, Date.now() - DAY_MS);
-  await runWithoutTriggers(() => writeMessages(arrivals));
+  const newMessages = buildHistory(260, Date.now() - DAY_MS);
+  await runWithoutTriggers(() => writeMessages(newMessages));
   setOnline(true);
   await waitUntil(() =>
-    expect(getIds(getList().value?.items)).toEqual(getIds([...arrivals, ...items])),
+    expect(getIds(getList().value?.items)).toEqual(getIds([...newMessages, ...items])),
   );
 });

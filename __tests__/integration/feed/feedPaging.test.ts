@@ -80,11 +80,11 @@ test(
     for (let page = await waitForPage(); page.hasOlder; page = await waitForPage()) {
       const loadedIds = listIds(page.items.filter(({ createdAt }) => createdAt < startMs + DAY_MS));
       expect(loadedIds).toEqual(seededIds.slice(0, loadedIds.length));
-      const arrivals = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
-      posts.push(...arrivals);
-      await storePosts(arrivals);
+      const newPosts = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
+      posts.push(...newPosts);
+      await storePosts(newPosts);
       // With a write during a large query, the emulator's stream sometimes stalled for minutes.
-      const expectedCount = page.items.length + arrivals.length;
+      const expectedCount = page.items.length + newPosts.length;
       await waitUntil(() => states.at(-1)?.value?.items.length === expectedCount);
       controller.loadPage('older');
     }

@@ -47,13 +47,15 @@ test('the store opens a phone of format version 1 and delivers its outbox', asyn
   });
   for (const { status, queuedAt, ...message } of Object.values(readRecords('outbox'))) {
     const { id, attachments, ...fields } = message;
-    const stored = await adminFirestore.doc(`channels/${message.channelId}/messages/${id}`).get();
+    const storedMessage = await adminFirestore
+      .doc(`channels/${message.channelId}/messages/${id}`)
+      .get();
     if (status === 'failed') {
       expect(device.listUnsent()).toContainEqual({ ...message, status, queuedAt });
-      expect(stored.exists).toBe(false);
+      expect(storedMessage.exists).toBe(false);
     } else {
-      expect(stored.data()).toMatchObject(fields);
-      expect(attachments).toMatchObject(stored.get('attachments'));
+      expect(storedMessage.data()).toMatchObject(fields);
+      expect(attachments).toMatchObject(storedMessage.get('attachments'));
     }
   }
 

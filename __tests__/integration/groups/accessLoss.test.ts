@@ -2,7 +2,7 @@ import type { Group } from '@clubroom/domain';
 import { suspendMembers } from '../../../functions/src/admin/suspendMembers';
 import { membershipsApi } from '../../../src/api/memberships.api';
 import { selectAccount } from '../../../src/reducers/session.reducer';
-import { callAs, createMembers, manageAs } from '../../functions/groups/groupHelpers';
+import { callAs, createMembers, manageMembersAs } from '../../functions/groups/groupHelpers';
 import { createTestGroup, functionsContext, type TestMember } from '../../support/admin';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
@@ -10,12 +10,12 @@ import { waitUntil } from '../../support/waitUntil';
 type RevokeAccess = (group: Group, admin: TestMember, otherAdmin: TestMember) => Promise<unknown>;
 
 it.each<[string, RevokeAccess]>([
-  ['demotion', (group, admin, otherAdmin) => manageAs(otherAdmin, group, 'demote', admin)],
-  ['removal', (group, admin, otherAdmin) => manageAs(otherAdmin, group, 'remove', admin)],
+  ['demotion', (group, admin, otherAdmin) => manageMembersAs(otherAdmin, group, 'demote', admin)],
+  ['removal', (group, admin, otherAdmin) => manageMembersAs(otherAdmin, group, 'remove', admin)],
   [
     'deletion',
     async (group, admin, otherAdmin) => {
-      await manageAs(admin, group, 'remove', otherAdmin);
+      await manageMembersAs(admin, group, 'remove', otherAdmin);
       await callAs(admin, 'deleteGroup', { groupId: group.id, typedName: group.name });
     },
   ],

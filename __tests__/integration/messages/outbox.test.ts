@@ -93,10 +93,10 @@ test('rejected messages hold up nothing, survive a restart, and can be retried o
 
 test('the draft is cleared only after the message is stored, and keeps what was typed meanwhile', async () => {
   const { store, sendText, waitForDelivery } = await startDevice(sender);
-  const sending = sendText(channelId, ' Hello ');
+  const sendPromise = sendText(channelId, ' Hello ');
   expect(selectDraft(store.getState(), channelId).text).toBe(' Hello ');
   store.dispatch(draftChanged({ key: channelId, changes: { text: ' Hello An' } }));
-  await sending;
+  await sendPromise;
   expect(selectDraft(store.getState(), channelId).text).toBe('An');
   await waitForDelivery();
   expect(await readStoredTexts(channelId)).toEqual(['Hello']);

@@ -26,7 +26,7 @@ export async function startFaultProxy(targetPort: number) {
   const faultsByMarker = new Map<string, Fault>();
   const firedFaults: Fault[] = [];
 
-  function takeFaults(chunk: Buffer) {
+  function consumeFaults(chunk: Buffer) {
     const entries = [...faultsByMarker].filter(([marker]) => chunk.includes(marker));
     return entries.map(([marker, fault]) => {
       faultsByMarker.delete(marker);
@@ -49,7 +49,7 @@ export async function startFaultProxy(targetPort: number) {
       socket.on('error', resetConnection).on('close', resetConnection);
     }
     client.on('data', (chunk) => {
-      const faults = takeFaults(chunk);
+      const faults = consumeFaults(chunk);
       if (faults.includes('dropRequest')) return resetConnection();
       if (faults.includes('dropAcknowledgement'))
         setTimeout(resetConnection, RESPONSE_LOSS_DURATION_MS);

@@ -14,14 +14,15 @@ import { buildMember } from '../../builders/member';
 import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/rules';
 
 describe.each(['members', 'directoryShards'])('reading %s', (collectionPath) => {
-  const getOne = (firestore) => getDoc(doc(firestore, collectionPath, '0'));
-  const listAll = (firestore) => getDocs(query(collection(firestore, collectionPath), limit(32)));
+  const readDocument = (firestore) => getDoc(doc(firestore, collectionPath, '0'));
+  const listDocuments = (firestore) =>
+    getDocs(query(collection(firestore, collectionPath), limit(32)));
 
   it('is allowed for an active member', async () => {
     const { firestore } = await createRulesMember();
 
-    await assertSucceeds(getOne(firestore));
-    await assertSucceeds(listAll(firestore));
+    await assertSucceeds(readDocument(firestore));
+    await assertSucceeds(listDocuments(firestore));
   });
 
   it.each([
@@ -38,8 +39,8 @@ describe.each(['members', 'directoryShards'])('reading %s', (collectionPath) => 
   ])('is denied for %s', async (_caller, getFirestore) => {
     const firestore = await getFirestore();
 
-    await assertFails(getOne(firestore));
-    await assertFails(listAll(firestore));
+    await assertFails(readDocument(firestore));
+    await assertFails(listDocuments(firestore));
   });
 });
 

@@ -117,12 +117,12 @@ describe('downloads', () => {
 
   it('are cleared separately from the files of drafts', async () => {
     const downloaded = new File(await downloadFile(buildMediaUrl(), 'notes.txt'));
-    const picked = writeFile(new File(Paths.cache, 'ImagePicker', 'a.jpg'), 'photo');
+    const pickedFile = writeFile(new File(Paths.cache, 'ImagePicker', 'a.jpg'), 'photo');
     await deviceFileService.clearDownloads();
-    expect([downloaded.exists, picked.exists]).toEqual([false, true]);
+    expect([downloaded.exists, pickedFile.exists]).toEqual([false, true]);
     expect(Image.clearDiskCache).toHaveBeenCalled();
     await deviceFileService.clearPickedFiles();
-    expect(picked.exists).toBe(false);
+    expect(pickedFile.exists).toBe(false);
   });
 });
 

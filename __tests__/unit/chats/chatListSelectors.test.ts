@@ -20,11 +20,11 @@ function toLiveState<T>(value: T) {
 }
 
 function buildState(channels: Channel[], ...actions: UnknownAction[]) {
-  const loaded = chatSourceChanged({
+  const loadedAction = chatSourceChanged({
     directChannels: toLiveState(channels),
     prefs: toLiveState([]),
   });
-  return [loaded, ...actions].reduce(rootReducer, rootReducer(undefined, memberChanged('a')));
+  return [loadedAction, ...actions].reduce(rootReducer, rootReducer(undefined, memberChanged('a')));
 }
 
 function queueMessage(overrides: Partial<OutboxMessage>) {
@@ -34,15 +34,15 @@ function queueMessage(overrides: Partial<OutboxMessage>) {
 }
 
 test('chats are ordered by their last message, so an edit moves no row', () => {
-  const edited = buildChannel({
+  const editedChannel = buildChannel({
     id: 'dm_a_c',
     lastMessage: buildLastMessage({ createdAt: 500 }),
     updatedAt: 2000,
   });
 
-  expect(selectChats(buildState([edited, channel]))).toMatchObject([
+  expect(selectChats(buildState([editedChannel, channel]))).toMatchObject([
     { channelId },
-    { channelId: edited.id },
+    { channelId: editedChannel.id },
   ]);
 });
 

@@ -15,8 +15,12 @@ import { formatTimezone, searchTimezones } from '../../../src/utils/events/timez
 import { buildEvent, buildEventFields } from '../../builders/event';
 
 function buildSchedule(start: string, end: string, timezone = 'Europe/Berlin') {
-  const parse = (text: string) => ({ date: text.slice(0, 10), time: text.slice(11) });
-  return buildEventFields({ start: parse(start), end: parse(end), timezone });
+  const parseLocalDateTime = (text: string) => ({ date: text.slice(0, 10), time: text.slice(11) });
+  return buildEventFields({
+    start: parseLocalDateTime(start),
+    end: parseLocalDateTime(end),
+    timezone,
+  });
 }
 
 const listIssues = (fields: EventFields) =>

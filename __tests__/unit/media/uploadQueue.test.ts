@@ -26,7 +26,7 @@ interface Transfer extends UploadOptions {
   reject: (error: unknown) => void;
 }
 
-/** Creates a store whose transfers settle when the test says so. */
+/** Creates a store whose transfers stay pending until the test settles them. */
 function createQueue() {
   const services = createTestMediaServices();
   const transfers: Transfer[] = [];

@@ -31,16 +31,16 @@ function getDividerAfter(...steps: Step[]) {
 const ALL_READ = { messageCount: 3, readCount: 3 };
 
 test('own and deleted messages are never unread', () => {
-  const incoming = buildMessage({ createdAt: 2 });
-  const read = buildMessage({ createdAt: 1 });
+  const incomingMessage = buildMessage({ createdAt: 2 });
+  const alreadyReadMessage = buildMessage({ createdAt: 1 });
   const messages = [
     buildMessage({ createdAt: 4, senderId: 'me' }),
     buildMessage({ createdAt: 3, deletedAt: 5 }),
-    incoming,
-    read,
+    incomingMessage,
+    alreadyReadMessage,
   ];
-  expect(listIncomingMessages(messages, read, 'me')).toEqual([incoming]);
-  expect(listIncomingMessages(messages, null, 'me')).toEqual([incoming, read]);
+  expect(listIncomingMessages(messages, alreadyReadMessage, 'me')).toEqual([incomingMessage]);
+  expect(listIncomingMessages(messages, null, 'me')).toEqual([incomingMessage, alreadyReadMessage]);
 });
 
 test('opens at the first unread message and stays there after it is read', () => {

@@ -35,8 +35,8 @@ const ROWS_BY_HEADING: Record<string, [label: string, text: string][]> = {
 /** Creates a three-page A4 document. */
 export async function createSamplePdf(title: string): Promise<Buffer> {
   const document = await PDFDocument.create();
-  const regular = await document.embedFont(StandardFonts.Helvetica);
-  const bold = await document.embedFont(StandardFonts.HelveticaBold);
+  const regularFont = await document.embedFont(StandardFonts.Helvetica);
+  const boldFont = await document.embedFont(StandardFonts.HelveticaBold);
   const [width, height] = PageSizes.A4;
 
   for (const [heading, rows] of Object.entries(ROWS_BY_HEADING)) {
@@ -47,14 +47,20 @@ export async function createSamplePdf(title: string): Promise<Buffer> {
       x: MARGIN,
       y: bannerBottom + 96,
       size: 16,
-      font: regular,
+      font: regularFont,
       color: WHITE,
     });
-    page.drawText(heading, { x: MARGIN, y: bannerBottom + 50, size: 34, font: bold, color: WHITE });
+    page.drawText(heading, {
+      x: MARGIN,
+      y: bannerBottom + 50,
+      size: 34,
+      font: boldFont,
+      color: WHITE,
+    });
     rows.forEach(([label, text], index) => {
       const y = bannerBottom - ROW_HEIGHT * (index + 1);
-      page.drawText(label, { x: MARGIN, y, size: 18, font: bold, color: ACCENT });
-      page.drawText(text, { x: MARGIN + 100, y, size: 18, font: regular, color: TEXT });
+      page.drawText(label, { x: MARGIN, y, size: 18, font: boldFont, color: ACCENT });
+      page.drawText(text, { x: MARGIN + 100, y, size: 18, font: regularFont, color: TEXT });
       page.drawRectangle({
         x: MARGIN,
         y: y - 26,

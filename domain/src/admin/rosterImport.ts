@@ -47,7 +47,7 @@ const rosterErrorSchema = z.object({
     'email_locked',
     'email_in_use',
   ]),
-  /** The cell at fault. */
+  /** The invalid cell. */
   value: z.string().nullable(),
   /** With `membershipNumber`, identifies the row's member, who is then not absent from the file. */
   email: z.string().nullable(),

@@ -7,7 +7,7 @@ export function isGroupMember(account: Account, groupId: string): boolean {
   return account.groupIds.includes(groupId);
 }
 
-/** Organization admins have no say in a group's settings unless they are also its admins. */
+/** Organization admins cannot change a group's settings unless they are also its admins. */
 export function isGroupAdmin(account: Account, groupId: string): boolean {
   return account.adminGroupIds.includes(groupId);
 }

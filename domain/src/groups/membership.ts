@@ -35,7 +35,7 @@ export function getRequestCooldownEnd(
 export type JoinOption =
   { type: 'join' | 'request' | 'pending' | 'banned' } | { type: 'cooldown'; endsAt: number };
 
-/** Returns how a non-member with `membership` can get into a group at `nowMs`. */
+/** Returns the join option of a non-member with `membership` at `nowMs`. */
 export function getJoinOption(
   visibility: GroupVisibility,
   membership: GroupMembership | null,

@@ -96,20 +96,20 @@ export async function consumeEmailCode(
 ): Promise<void> {
   const reference = getCodeReference(context, request);
   const isCorrect = await context.firestore.runTransaction(async (transaction) => {
-    const stored = parseDocument(await transaction.get(reference), storedCodeSchema);
+    const storedCode = parseDocument(await transaction.get(reference), storedCodeSchema);
     if (
-      !stored ||
-      stored.expiresAt <= Date.now() ||
-      stored.attemptCount >= MAX_EMAIL_CODE_ATTEMPTS
+      !storedCode ||
+      storedCode.expiresAt <= Date.now() ||
+      storedCode.attemptCount >= MAX_EMAIL_CODE_ATTEMPTS
     ) {
       throw new DomainError('code_expired');
     }
     const isMatch = timingSafeEqual(
-      await hashCode(request.code, stored.salt),
-      Buffer.from(stored.codeHash, 'hex'),
+      await hashCode(request.code, storedCode.salt),
+      Buffer.from(storedCode.codeHash, 'hex'),
     );
     if (isMatch) transaction.delete(reference);
-    else transaction.update(reference, { attemptCount: stored.attemptCount + 1 });
+    else transaction.update(reference, { attemptCount: storedCode.attemptCount + 1 });
     return isMatch;
   });
   if (!isCorrect) throw new DomainError('code_incorrect');

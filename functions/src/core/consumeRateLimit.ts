@@ -17,9 +17,11 @@ export async function consumeRateLimit(
   const reference = firestore.collection('rateLimits').doc(key);
   await firestore.runTransaction(async (transaction) => {
     const nowMs = Date.now();
-    const stored = parseDocument(await transaction.get(reference), rateLimitSchema);
+    const storedCounter = parseDocument(await transaction.get(reference), rateLimitSchema);
     const { count, expiresAt } =
-      stored && stored.expiresAt > nowMs ? stored : { count: 0, expiresAt: nowMs + HOUR_MS };
+      storedCounter && storedCounter.expiresAt > nowMs
+        ? storedCounter
+        : { count: 0, expiresAt: nowMs + HOUR_MS };
     if (count >= maxCountPerHour) {
       throw new DomainError('rate_limited', `at most ${maxCountPerHour} requests an hour`);
     }

@@ -23,7 +23,7 @@ export function isDeletionDue(request: DeletionRequest, nowMs: number): boolean 
   return getDeletionDueAt(request) - nowMs <= FINAL_PERIOD_MS;
 }
 
-/** Ends the member's access, so that nothing is written behind the steps, and prevents cancelling. */
+/** Ends the member's access, so that no write races with the deletion steps, and prevents cancelling. */
 function startDeletion(
   { firestore }: FunctionsContext,
   memberId: string,

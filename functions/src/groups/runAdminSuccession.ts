@@ -10,7 +10,7 @@ import { planMembershipChanges, type MembershipChange } from './planMembershipCh
 import { sendMembershipPushes } from './sendMembershipPushes';
 import { getMemberCountDelta } from './writeMembershipChanges';
 
-/** Returns null if the group has another active admin, or nobody may take it over. */
+/** Returns null if the group has another active admin, or no successor is eligible. */
 async function findSuccessorId(
   context: FunctionsContext,
   { transaction, group }: GroupTransaction,

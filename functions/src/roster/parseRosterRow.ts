@@ -31,7 +31,7 @@ export function createRowError(
 }
 
 /** Beside only a first or only a last name, a "Name" column may hold the other part. */
-function joinName(fullName: string, firstName: string, lastName: string): string {
+function joinNameParts(fullName: string, firstName: string, lastName: string): string {
   if (firstName && lastName) return `${firstName} ${lastName}`;
   const paddedFullName = ` ${fullName.replace(',', ' ')} `;
   const isComplete = paddedFullName.includes(` ${firstName || lastName} `);
@@ -48,7 +48,8 @@ export function parseRosterRow(
   const row: RosterRow = {
     rowNumber,
     email: normalizeEmail(mailbox.address),
-    name: joinName(getCell('fullName'), getCell('firstName'), getCell('lastName')) || mailbox.name,
+    name:
+      joinNameParts(getCell('fullName'), getCell('firstName'), getCell('lastName')) || mailbox.name,
     memberSince: getCell('memberSince') || null,
     membershipNumber: getCell('membershipNumber').replace(ZERO_FRACTION_PATTERN, '$1') || null,
   };

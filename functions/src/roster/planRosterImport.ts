@@ -35,8 +35,8 @@ function findRejectedEmailChanges(
   const entryByNewEmail = new Map([...newEmailByEntry].map(([entry, email]) => [email, entry]));
   const codeByEntry = new Map<RosterEntryData, RejectionCode>();
   for (const [entry, newEmail] of newEmailByEntry) {
-    const holder = entryByEmail.get(newEmail);
-    if (entry.memberId === null && (!holder || newEmailByEntry.has(holder))) continue;
+    const owningEntry = entryByEmail.get(newEmail);
+    if (entry.memberId === null && (!owningEntry || newEmailByEntry.has(owningEntry))) continue;
     let rejectedEntry: RosterEntryData | undefined = entry;
     while (rejectedEntry && !codeByEntry.has(rejectedEntry)) {
       codeByEntry.set(rejectedEntry, rejectedEntry.memberId ? 'email_locked' : 'email_in_use');

@@ -49,20 +49,20 @@ function splitDateParts(cell: string): string[] {
 }
 
 function parseDateCandidates(cell: string): DateCandidates {
-  const inBothOrders = (date: string | null): DateCandidates => ({
+  const buildEqualCandidates = (date: string | null): DateCandidates => ({
     dayFirst: date,
     monthFirst: date,
   });
   const isYear = (part: string): boolean => /^\d{4}$/.test(part);
   const [first, second, third, ...extraParts] = splitDateParts(cell);
-  if (!first || extraParts.length > 0) return inBothOrders(null);
-  if (!second) return inBothOrders(parseDigits(first));
-  if (isYear(first)) return inBothOrders(buildDate(first, second, third ?? '1'));
-  if (!third) return inBothOrders(isYear(second) ? buildDate(second, first, '1') : null);
+  if (!first || extraParts.length > 0) return buildEqualCandidates(null);
+  if (!second) return buildEqualCandidates(parseDigits(first));
+  if (isYear(first)) return buildEqualCandidates(buildDate(first, second, third ?? '1'));
+  if (!third) return buildEqualCandidates(isYear(second) ? buildDate(second, first, '1') : null);
   const dayFirst = buildDate(third, second, first);
   const monthFirst = buildDate(third, first, second);
   const hasMonthName = /\D/.test(first + second);
-  return hasMonthName ? inBothOrders(dayFirst ?? monthFirst) : { dayFirst, monthFirst };
+  return hasMonthName ? buildEqualCandidates(dayFirst ?? monthFirst) : { dayFirst, monthFirst };
 }
 
 /** Returns true for a date that cannot be mistaken for a number. */

@@ -45,12 +45,12 @@ export class DirectoryCache {
         offlineCache.read(this.memberId, getShardKey(index), storedShardSchema),
       ),
     );
-    const isIntact = this.storedShards.every(
+    const areShardsCurrent = this.storedShards.every(
       (shard, index) => shard?.revision === manifest.revisions[index],
     );
     return {
       shards: this.storedShards.map((shard) => shard?.entries ?? {}),
-      cursor: isIntact ? manifest.cursor : null,
+      cursor: areShardsCurrent ? manifest.cursor : null,
     };
   }
 

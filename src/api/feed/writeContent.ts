@@ -32,9 +32,10 @@ export async function createContent(
     await withTimeout(setDoc(reference, { ...content, ...fixedFields, ...timestamps }));
   } catch (error) {
     if (toAppError(error).code !== 'permission_denied') throw error;
-    const stored = await readDocument(reference, contentSchema.loose());
+    const storedContent = await readDocument(reference, contentSchema.loose());
     // As an edit, text that is now meant for another group would reach the earlier one.
-    if (stored === null || stored.groupId !== fixedFields.groupId) throw error;
-    if (!isEqual({ ...stored, ...content }, stored)) await editContent(reference, content);
+    if (storedContent === null || storedContent.groupId !== fixedFields.groupId) throw error;
+    if (!isEqual({ ...storedContent, ...content }, storedContent))
+      await editContent(reference, content);
   }
 }

@@ -25,18 +25,23 @@ export const AttachmentList = memo(function AttachmentList({
   const styles = useStyles();
   if (attachments.length === 0) return null;
 
-  const stored = attachments.filter(
+  const storedAttachments = attachments.filter(
     (attachment): attachment is StoredAttachment => attachment.url !== null,
   );
   const filterByKind = (kind: AttachmentKind): StoredAttachment[] =>
-    stored.filter((attachment) => getDisplayKind(attachment) === kind);
+    storedAttachments.filter((attachment) => getDisplayKind(attachment) === kind);
   const photos = filterByKind('photo');
   const videos = filterByKind('video');
   const files = filterByKind('file');
   const isInBubble = (contextProps.variant ?? 'card') !== 'card';
 
   return (
-    <View style={[styles.list, isInBubble && stored.length > files.length && styles.bubbleMedia]}>
+    <View
+      style={[
+        styles.list,
+        isInBubble && storedAttachments.length > files.length && styles.bubbleMedia,
+      ]}
+    >
       {photos.length > 0 && <PhotoGrid photos={photos} {...contextProps} />}
       {videos.map((video) => (
         <VideoPreview key={video.id} attachment={video} {...contextProps} />

@@ -34,7 +34,7 @@ export function AttachmentViewer({
   } = useGetDownloadUrlQuery({ url: attachment.url, documentPath });
   const [hasFailed, setHasFailed] = useState(false);
 
-  function retry(): void {
+  function reloadAttachment(): void {
     setHasFailed(false);
     void refetch();
   }
@@ -42,7 +42,10 @@ export function AttachmentViewer({
   function renderContent(): ReactElement {
     if (!isFetching && (error || hasFailed)) {
       return (
-        <MediaFailure message={error ? getErrorMessage(error) : failureMessage} onRetry={retry} />
+        <MediaFailure
+          message={error ? getErrorMessage(error) : failureMessage}
+          onRetry={reloadAttachment}
+        />
       );
     }
     if (isFetching || downloadUrl === undefined)

@@ -13,7 +13,7 @@ export function useChatListResult<TItem>(items: TItem[]): Subscription<TItem[]> 
   const retry = useCallback(() => dispatch(retryChatSources()), [dispatch]);
 
   return useMemo(() => {
-    // While the rest cannot arrive, the cached part of the list is better than none.
+    // Returns the cached pages while the remaining pages cannot be loaded.
     const hasValue = isLoaded || ((!isOnline || error !== null) && items.length > 0);
     const visibleError = isOnline ? error : null;
     return {

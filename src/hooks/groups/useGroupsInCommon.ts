@@ -8,12 +8,12 @@ import { useMyGroups } from './useMyGroups';
 export function useGroupsInCommon(otherMemberId: string): Subscription<Group[]> {
   const { id: memberId, groupIds } = useAccount();
   const myGroups = useMyGroups();
-  const shared = useSubscription(membershipsApi.endpoints.getSharedMemberships, {
+  const sharedMemberships = useSubscription(membershipsApi.endpoints.getSharedMemberships, {
     memberId,
     groupIds,
     otherMemberId,
   });
-  const counts = shared.value;
-  if (counts === undefined) return { ...shared, value: undefined };
+  const counts = sharedMemberships.value;
+  if (counts === undefined) return { ...sharedMemberships, value: undefined };
   return { ...myGroups, value: myGroups.value?.filter(({ id }) => id in counts) };
 }

@@ -28,7 +28,7 @@ const INVERSE_ACTIONS: Partial<Record<MemberAction, MemberAction>> = {
 };
 
 export interface MemberActions {
-  /** Members whose change is on its way to the server. */
+  /** Members whose change is in flight. */
   busyMemberIds: string[];
   runAction: (action: MemberAction, memberId: string) => Promise<void>;
   createSheetAction: (action: MemberAction, memberId: string) => SheetAction;

@@ -5,7 +5,7 @@ import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 import { useLastDefined } from './useLastDefined';
 
-/** Returns the member's groups by name. A lost group is omitted as soon as the account says so. */
+/** Returns the member's groups by name. A group is omitted as soon as the account loses it. */
 export function useMyGroups(): Subscription<Group[]> {
   const { id: memberId, groupIds } = useAccount();
   const subscription = useSubscription(groupsApi.endpoints.getJoinedGroups, { memberId, groupIds });

@@ -57,10 +57,10 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     latestOptionsRef.current = options;
   });
 
-  function changeAttachments(changed: readonly DraftAttachment[]): void {
-    const ordered = orderAttachments(changed);
-    latestOptionsRef.current = { ...latestOptionsRef.current, attachments: ordered };
-    latestOptionsRef.current.onChange(ordered);
+  function changeAttachments(changedAttachments: readonly DraftAttachment[]): void {
+    const orderedAttachments = orderAttachments(changedAttachments);
+    latestOptionsRef.current = { ...latestOptionsRef.current, attachments: orderedAttachments };
+    latestOptionsRef.current.onChange(orderedAttachments);
   }
 
   useEffect(() => dispatch(startUploads(attachments, undefined)), [attachments, dispatch]);
@@ -76,8 +76,10 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     shallowEqual,
   );
   const applyUploads = useEffectEvent((uploads: typeof completedUploads) => {
-    const current = latestOptionsRef.current.attachments;
-    changeAttachments(current.map((attachment) => applyUpload(attachment, uploads[attachment.id])));
+    const currentAttachments = latestOptionsRef.current.attachments;
+    changeAttachments(
+      currentAttachments.map((attachment) => applyUpload(attachment, uploads[attachment.id])),
+    );
   });
   useEffect(() => {
     if (Object.keys(completedUploads).length > 0) applyUploads(completedUploads);
@@ -94,18 +96,19 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     showLimit,
 
     addFiles(kind, files) {
-      const current = latestOptionsRef.current.attachments;
-      const remainingCount = getRemainingAttachmentCount(ownerType, current, kind);
+      const currentAttachments = latestOptionsRef.current.attachments;
+      const remainingCount = getRemainingAttachmentCount(ownerType, currentAttachments, kind);
       const [validFiles, [invalidFile]] = partition(
         files,
         (file) => validateFile(file, kind) === null,
       );
       if (invalidFile) showErrorToast({ code: validateFile(invalidFile, kind) });
       else if (validFiles.length > remainingCount) showLimit(kind);
-      const added = validFiles
+      const addedAttachments = validFiles
         .slice(0, remainingCount)
         .map((file) => createDraftAttachment(generateId(), kind, file));
-      if (added.length > 0) changeAttachments([...current, ...added]);
+      if (addedAttachments.length > 0)
+        changeAttachments([...currentAttachments, ...addedAttachments]);
     },
 
     removeAttachment(id) {

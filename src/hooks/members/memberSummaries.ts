@@ -5,7 +5,7 @@ import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { parseDirectoryEntry, selectDirectory } from '../../reducers/directory.reducer';
 import type { MemberSummary } from '../../types/MemberSummary';
 
-/** Returns true while an id that the directory lacks may still belong to a newcomer. */
+/** Returns true while an id that the directory lacks may still belong to a new member. */
 export function selectIsDirectoryPending(state: RootState): boolean {
   const { value, isStale, error } = selectDirectory(state);
   return value === undefined || (isStale && error === null && selectIsOnline(state));

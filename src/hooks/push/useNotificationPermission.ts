@@ -25,7 +25,7 @@ export function useNotificationPermission(): NotificationPermission {
     if (isVisible) void readPermission(undefined);
   }, [isVisible, readPermission]);
 
-  function refreshAfter(change: Promise<unknown>): void {
+  function refreshPermissionAfter(change: Promise<unknown>): void {
     change.then(() => readPermission(undefined), showErrorToast);
   }
 
@@ -33,11 +33,11 @@ export function useNotificationPermission(): NotificationPermission {
     status: data?.status,
     shouldPrompt: data?.status === 'undetermined' && !data.isPromptDismissed,
     requestPermission: () =>
-      refreshAfter(
+      refreshPermissionAfter(
         data?.status === 'denied'
           ? permissions.openSettings()
           : permissions.request('notifications'),
       ),
-    dismissPrompt: () => refreshAfter(saveDismissal(undefined).unwrap()),
+    dismissPrompt: () => refreshPermissionAfter(saveDismissal(undefined).unwrap()),
   };
 }

@@ -101,9 +101,9 @@ export function registerMediaListeners(startListening: AppStartListening): void 
   startListening({
     actionCreator: draftChanged,
     effect: ({ payload: { key } }, api) => {
-      const previous = selectDraft(api.getOriginalState(), key).attachments;
-      const current = selectDraft(api.getState(), key).attachments;
-      differenceBy(previous, current, ({ id }) => id).forEach(({ id }) =>
+      const previousAttachments = selectDraft(api.getOriginalState(), key).attachments;
+      const currentAttachments = selectDraft(api.getState(), key).attachments;
+      differenceBy(previousAttachments, currentAttachments, ({ id }) => id).forEach(({ id }) =>
         api.dispatch(uploadRemoved({ id })),
       );
     },

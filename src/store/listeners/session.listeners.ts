@@ -80,15 +80,15 @@ function publishActivation(
 /** Removes from the device what the changed account may no longer read. */
 function revokeLostAccess(api: AppListenerApi): void {
   const { dispatch, extra } = api;
-  const previous = selectAccount(api.getOriginalState());
+  const previousAccount = selectAccount(api.getOriginalState());
   const account = selectSession(api.getState()).account?.value;
   if (account === null) void dispatch(signOut());
   if (!account) return;
-  if (account.status === 'suspended' && previous?.status !== 'suspended') {
+  if (account.status === 'suspended' && previousAccount?.status !== 'suspended') {
     void extra.offlineCache.clear(account.id);
     void extra.offlineCache.open(account.id);
   }
-  const groupIds = difference(previous?.groupIds ?? [], account.groupIds);
+  const groupIds = difference(previousAccount?.groupIds ?? [], account.groupIds);
   if (groupIds.length > 0) {
     void extra.offlineCache.removeReferences(account.id, groupIds);
     dispatch(groupsLost({ memberId: account.id, groupIds }));

@@ -2,7 +2,7 @@ import type { Group } from '@clubroom/domain';
 import { i18n } from '../../i18n';
 import type { GroupDeparture } from '../../types/routes/groupRoutes';
 
-/** Says what the member gives up, and how they can get it back. */
+/** Describes the access that the member loses, and how it can be restored. */
 export function describeDeparture(departure: GroupDeparture, { visibility }: Group): string {
   return departure === 'leave'
     ? i18n.t(`groups.departure.leave.messages.${visibility}`)

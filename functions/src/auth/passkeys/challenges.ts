@@ -43,15 +43,15 @@ export async function consumeChallenge(
 ): Promise<Expectations> {
   const reference = firestore.doc(`passkeyChallenges/${challengeId}`);
   const expectedChallenge = await firestore.runTransaction(async (transaction) => {
-    const stored = parseDocument(await transaction.get(reference), storedChallengeSchema);
-    if (stored?.memberId !== memberId || stored.expiresAt <= Date.now()) {
+    const storedChallenge = parseDocument(await transaction.get(reference), storedChallengeSchema);
+    if (storedChallenge?.memberId !== memberId || storedChallenge.expiresAt <= Date.now()) {
       throw new DomainError(
         'passkey_rejected',
         `challengeId ${challengeId} is unknown, used or expired`,
       );
     }
     transaction.delete(reference);
-    return stored.challenge;
+    return storedChallenge.challenge;
   });
   return {
     expectedChallenge,

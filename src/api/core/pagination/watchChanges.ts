@@ -43,12 +43,12 @@ export function watchChanges<TItem>(
     const { fromCache } = snapshot.metadata;
     const isFull = snapshot.size === WINDOW_SIZE;
     const changes = snapshot.docChanges(INCLUDE_METADATA);
-    const written = changes.filter(
+    const writtenChanges = changes.filter(
       ({ type, doc }) => type !== 'removed' && !doc.metadata.hasPendingWrites,
     );
     onChanges({
       items: parseDocuments(
-        written.map(({ doc }) => doc),
+        writtenChanges.map(({ doc }) => doc),
         schema,
       ),
       isSynchronized: !fromCache && !isFull,

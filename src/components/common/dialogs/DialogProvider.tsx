@@ -23,12 +23,12 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     /** Resolves with the value passed to `close`, or with undefined after a cancellation. */
     function openDialog<TResult>(
       title: string | undefined,
-      renderContent: (close: (result?: TResult) => void) => ReactElement,
+      renderContent: (closeDialog: (result?: TResult) => void) => ReactElement,
     ): Promise<TResult | undefined> {
       return new Promise((resolve) => {
         let result: TResult | undefined;
         const settleDialog = (): void => resolve(result);
-        function close(value?: TResult): void {
+        function closeDialog(value?: TResult): void {
           result = value;
           setIsVisible(false);
           // Until the modal is gone, no picker can open and no field can take the focus. Android has
@@ -39,22 +39,22 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
         onReplaceRef.current?.();
         onReplaceRef.current = settleDialog;
         Keyboard.dismiss();
-        setDialog({ title, content: renderContent(close), cancel: () => close() });
+        setDialog({ title, content: renderContent(closeDialog), cancel: () => closeDialog() });
         setIsVisible(true);
       });
     }
 
     return {
       confirm: async (options) =>
-        (await openDialog<boolean>(options.title, (close) => (
-          <Confirmation {...options} onAnswer={close} />
+        (await openDialog<boolean>(options.title, (closeDialog) => (
+          <Confirmation {...options} onAnswer={closeDialog} />
         ))) ?? false,
       showActionSheet: (options) => {
-        openDialog<() => unknown>(options.title, (close) => (
+        openDialog<() => unknown>(options.title, (closeDialog) => (
           <ActionList
             {...options}
-            onSelect={({ onPress }) => close(onPress)}
-            onClose={() => close()}
+            onSelect={({ onPress }) => closeDialog(onPress)}
+            onClose={() => closeDialog()}
           />
         ))
           .then((onPress) => onPress?.())

@@ -27,9 +27,9 @@ export function VideoRecorder({ onClose }: VideoRecorderProps): ReactElement {
   const [isFrontCamera, flipCamera] = useReducer((isFront: boolean) => !isFront, false);
   const { status } = state;
   const isCameraOpen = status !== 'reviewing' && status !== 'failed';
-  const hasFootage = status === 'recording' || status === 'reviewing';
+  const hasRecording = status === 'recording' || status === 'reviewing';
 
-  /** The system's back action never discards footage: only Retake does. */
+  /** The system's back action never discards a recording: only Retake does. */
   function handleBack(): void {
     if (state.status === 'recording') toggleRecording();
     else onClose(state.status === 'reviewing' ? state.video : null);
@@ -84,7 +84,7 @@ export function VideoRecorder({ onClose }: VideoRecorderProps): ReactElement {
               </View>
             </>
           )}
-          {!hasFootage && (
+          {!hasRecording && (
             <IconButton
               icon="close"
               label={t('common.close')}

@@ -25,18 +25,18 @@ export function useEventCalendar(nowMs: number): EventCalendar {
   const currentMonth = toIsoMonth(today);
   const [month, setMonth] = useState(currentMonth);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const upcoming = useSubscription(eventsApi.endpoints.getUpcomingEvents, { memberId });
-  const monthly = useSubscription(eventsApi.endpoints.getMonthEvents, { memberId, month });
+  const upcomingEvents = useSubscription(eventsApi.endpoints.getUpcomingEvents, { memberId });
+  const monthEvents = useSubscription(eventsApi.endpoints.getMonthEvents, { memberId, month });
 
   // The upcoming events also cover later months that are still loading or were never cached.
-  const knownEvents = unionBy(upcoming.value ?? [], monthly.value ?? [], ({ id }) => id);
+  const knownEvents = unionBy(upcomingEvents.value ?? [], monthEvents.value ?? [], ({ id }) => id);
   const eventsByDate = groupEventsByDate(knownEvents, month);
-  const isTruncated = upcoming.value?.length === MAX_UPCOMING_EVENT_COUNT;
+  const isTruncated = upcomingEvents.value?.length === MAX_UPCOMING_EVENT_COUNT;
   const source =
-    selectedDate === null || (selectedDate > today && !isTruncated) ? upcoming : monthly;
+    selectedDate === null || (selectedDate > today && !isTruncated) ? upcomingEvents : monthEvents;
   const listedEvents =
     selectedDate === null
-      ? upcoming.value?.filter(({ endsAt }) => endsAt > nowMs)
+      ? upcomingEvents.value?.filter(({ endsAt }) => endsAt > nowMs)
       : eventsByDate[selectedDate];
 
   return {

@@ -10,7 +10,7 @@ import { Skeleton } from '../../../components/common/Skeleton';
 import type { PaginatedList } from '../../../hooks/usePaginatedList';
 import { useStyles } from './styles';
 
-/** What precedes the comments: their heading, their loading state and the way to earlier ones. */
+/** What precedes the comments: their heading, their loading state and the paging control. */
 export function CommentListStatus({
   comments,
 }: {

@@ -11,7 +11,7 @@ import { showErrorToast, showToast } from '../../../utils/toast';
 import { JoinRequestSheet } from './JoinRequestSheet';
 import { useJoinOption } from './useJoinOption';
 
-/** Shows a non-member the way into `group`, or why there is none. */
+/** Shows a non-member the join option of `group`, or why there is none. */
 export function JoinBar({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialogs();

@@ -5,16 +5,16 @@ import { useMemberId } from '../../../hooks/useAccount';
 import { useNow } from '../../../hooks/useNow';
 import { useSubscription } from '../../../hooks/useSubscription';
 
-/** Returns how the member, who is not in `group`, can get into it. */
+/** Returns the join option of the member, who is not in `group`. */
 export function useJoinOption({ id: groupId, visibility }: Group): JoinOption {
   const memberId = useMemberId();
-  const inGroup = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
+  const membershipsInGroup = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
     memberId,
     groupId,
   });
   // Already loaded and cached, but without refusals and bans.
   const ownMemberships = useOwnMemberships();
-  const membership = (inGroup.value ?? ownMemberships.value)?.find(
+  const membership = (membershipsInGroup.value ?? ownMemberships.value)?.find(
     (own) => own.groupId === groupId,
   );
   return getJoinOption(visibility, membership ?? null, useNow());

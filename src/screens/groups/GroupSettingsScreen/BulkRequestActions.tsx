@@ -18,7 +18,7 @@ export function BulkRequestActions({ group }: { group: Group }): ReactElement {
   const [readAllRequests, { isLoading }] = membershipsApi.useReadAllRequestsMutation();
   const { progressText, runBulkAction } = useBulkMemberAction(group.id);
 
-  async function answerAll(answer: RequestAnswer): Promise<void> {
+  async function answerAllRequests(answer: RequestAnswer): Promise<void> {
     const memberIds = (await readAllRequests(group.id).unwrap()).map(({ memberId }) => memberId);
     const isConfirmed = await confirm({
       title: t(`groups.settings.requests.${answer}.title`, { count: memberIds.length }),
@@ -37,7 +37,7 @@ export function BulkRequestActions({ group }: { group: Group }): ReactElement {
           label: t(`groups.settings.requests.${answer}.all`),
           variant: answer === 'approve' ? 'text' : 'dangerText',
           icon: answer === 'approve' ? 'checkmark-done' : 'close',
-          onPress: () => answerAll(answer).catch(showErrorToast),
+          onPress: () => answerAllRequests(answer).catch(showErrorToast),
         })}
       />
       {progressText !== null && (

@@ -50,12 +50,14 @@ export function useMemberMenu(
 
   return (membership) => {
     const { memberId, status, joinedAt } = membership;
-    const since = t('groups.settings.memberActions.since', {
+    const joinDateLabel = t('groups.settings.memberActions.since', {
       groupName: group.name,
       date: formatMonthYear(joinedAt),
     });
     showActionSheet({
-      header: <MemberRow memberId={memberId} subtitle={status === 'active' ? since : null} />,
+      header: (
+        <MemberRow memberId={memberId} subtitle={status === 'active' ? joinDateLabel : null} />
+      ),
       actions: listActions(membership),
     });
   };

@@ -11,7 +11,7 @@ interface DirectoryEmptyStateProps {
   onChange: (changes: Partial<DirectoryFilter>) => void;
 }
 
-/** Offers to lift whichever filter hides the members. */
+/** Offers to clear the filter that excludes every member. */
 export function DirectoryEmptyState({
   filter: { query, badge },
   matchCountInAll: count,

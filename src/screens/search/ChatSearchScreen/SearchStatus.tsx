@@ -24,7 +24,7 @@ function StatusLine({ text, children }: { text: string; children?: ReactElement 
   );
 }
 
-/** Follows the results and says how far the search has come. */
+/** Shows the progress of the search below the results. */
 export function SearchStatus({ search }: { search: MessageSearch }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

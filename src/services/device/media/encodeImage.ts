@@ -36,10 +36,15 @@ export async function encodeImage(
       const scaleEdge = (edgePx: number): number => Math.max(Math.round(edgePx * scale), 1);
       context.resize({ width: scaleEdge(width), height: scaleEdge(height) });
     }
-    const rendered = await context.renderAsync();
-    nativeObjects.push(rendered);
-    const saved = await rendered.saveAsync({ format, compress: COMPRESSION_QUALITY });
-    return { uri: saved.uri, width: saved.width, height: saved.height, mime: `image/${format}` };
+    const renderedImage = await context.renderAsync();
+    nativeObjects.push(renderedImage);
+    const savedImage = await renderedImage.saveAsync({ format, compress: COMPRESSION_QUALITY });
+    return {
+      uri: savedImage.uri,
+      width: savedImage.width,
+      height: savedImage.height,
+      mime: `image/${format}`,
+    };
   } finally {
     nativeObjects.forEach((nativeObject) => nativeObject.release());
   }

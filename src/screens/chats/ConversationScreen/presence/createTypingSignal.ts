@@ -1,7 +1,7 @@
 import { TYPING_THROTTLE_MS } from '@clubroom/domain';
 import { debounce } from 'es-toolkit';
 
-/** Keeps this write from competing with a sent message, and saves it if typing continues. */
+/** Keeps this write from competing with a sent message, and skips it if typing continues. */
 const STOP_DELAY_MS = 300;
 
 /** Returns the function to call at each change of the composer. It throttles `sendSignal`. */

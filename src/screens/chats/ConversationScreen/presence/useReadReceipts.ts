@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useParticipantStates } from './useParticipantStates';
 
 /**
- * Keeps the member's receipt level with `lastReadCursor`, which also repairs a receipt that was
+ * Keeps the member's receipt equal to `lastReadCursor`, which also repairs a receipt that was
  * lost offline. Returns the other participant's `readAt`.
  */
 export function useReadReceipts(

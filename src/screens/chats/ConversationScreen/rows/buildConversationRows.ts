@@ -41,9 +41,10 @@ export function getDividerKey({ id }: UnreadDivider): string {
   return `unread-${id}`;
 }
 
-function isSameRun(previous: DisplayMessage, next: DisplayMessage): boolean {
+function isSameRun(previousMessage: DisplayMessage, nextMessage: DisplayMessage): boolean {
   return (
-    previous.senderId === next.senderId && next.createdAt - previous.createdAt <= MAX_RUN_GAP_MS
+    previousMessage.senderId === nextMessage.senderId &&
+    nextMessage.createdAt - previousMessage.createdAt <= MAX_RUN_GAP_MS
   );
 }
 
@@ -65,9 +66,11 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
   // back makes every row final, so loading an older page resizes nothing on screen.
   const oldestId = storedMessages[0]?.id;
   const isOldestRequired = oldestId === sources.targetMessageId || oldestId === unreadDivider?.id;
-  let previous: DisplayMessage | undefined =
+  let previousMessage: DisplayMessage | undefined =
     sources.hasOlder && !isOldestRequired ? storedMessages.shift() : undefined;
-  let dayEndMs = previous ? new Date(previous.createdAt).setHours(24, 0, 0, 0) : -Infinity;
+  let dayEndMs = previousMessage
+    ? new Date(previousMessage.createdAt).setHours(24, 0, 0, 0)
+    : -Infinity;
   const rows: ConversationRow[] = [];
 
   function appendMessage(
@@ -84,10 +87,11 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     if (message.id === unreadDivider?.id) {
       rows.push({ type: 'unread', key: getDividerKey(unreadDivider), count: unreadDivider.count });
     }
-    const isFirstInRun = rows.length > rowCount || !previous || !isSameRun(previous, message);
+    const isFirstInRun =
+      rows.length > rowCount || !previousMessage || !isSameRun(previousMessage, message);
     const type = status === null ? 'incoming' : 'outgoing';
     rows.push(internRow({ type, key: message.id, message, status, isFirstInRun, isStored }));
-    previous = message;
+    previousMessage = message;
   }
 
   for (const message of storedMessages) {
