@@ -79,7 +79,7 @@ test('two members see typing, receipts, replies, reactions, edits, deletions and
     .poll(() => adaPage.evaluate(() => navigator.clipboard.readText()))
     .toContain('Is Thursday open?');
   await chooseMessageAction(adaPage, 'Is Thursday open?', 'React with 👍');
-  await expect(getButton(adaPage, '👍, your reaction')).toBeVisible();
+  await expect(getButton(adaPage, '👍, 1 reaction, yours')).toBeVisible();
   await expect(getButton(meiPage, '👍, 1 reaction')).toBeVisible();
 
   await chooseMessageAction(adaPage, 'Is Thursday open?', 'Reply');

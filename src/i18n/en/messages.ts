@@ -49,7 +49,7 @@ export const messages = {
     remove: 'Remove your {{emoji}}',
     count_one: '{{emoji}}, {{count}} reaction',
     count_other: '{{emoji}}, {{count}} reactions',
-    ownCount_one: '{{emoji}}, your reaction',
+    ownCount_one: '{{emoji}}, {{count}} reaction, yours',
     ownCount_other: '{{emoji}}, {{count}} reactions, including yours',
     namesAndMore: '{{names}} and {{count}} more',
   },
