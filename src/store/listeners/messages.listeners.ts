@@ -101,6 +101,9 @@ export function registerMessageListeners(startListening: AppStartListening): voi
     actionCreator: outboxMessageSaved,
     effect: ({ payload: { status, senderId: memberId, channelId } }, api) => {
       if (status !== 'sent' || api.getState().chats.visibleChannelIds.includes(channelId)) return;
+      // One read after the last of a batch covers them all.
+      if (selectPendingMessages(api.getState()).some((next) => next.channelId === channelId))
+        return;
       const argument = { memberId, channelId, anchor: null };
       api.dispatch(messagesApi.endpoints.listMessages.initiate(argument)).unsubscribe();
     },
