@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import { indexNormalizedTexts, type SearchIndex } from '../search/createSearchIndex';
 import type { DirectoryEntry } from './directoryShard';
 
@@ -20,13 +20,21 @@ function compareEntries(left: DirectoryEntry, right: DirectoryEntry): number {
   return left.normalizedName < right.normalizedName ? -1 : 1;
 }
 
+/** Sorting within buckets of two leading characters keeps the time close to linear. */
+function sortByName(entries: DirectoryEntry[]): DirectoryEntry[] {
+  const buckets = groupBy(entries, ({ normalizedName }) => normalizedName.slice(0, 2));
+  return Object.keys(buckets)
+    .sort()
+    .flatMap((prefix) => buckets[prefix]?.sort(compareEntries) ?? []);
+}
+
 /** Returns `entries` in alphabetical order. Names without an index letter are last. */
 export function sortDirectoryEntries(entries: DirectoryEntry[]): DirectoryEntry[] {
   const [otherEntries, letteredEntries] = partition(
     entries,
     (entry) => getIndexLetter(entry) === OTHER_INDEX_LETTER,
   );
-  return letteredEntries.sort(compareEntries).concat(otherEntries.sort(compareEntries));
+  return sortByName(letteredEntries).concat(sortByName(otherEntries));
 }
 
 /** Indexes `entries` by name, in alphabetical order. */
