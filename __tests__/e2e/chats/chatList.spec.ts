@@ -148,9 +148,10 @@ test('in landscape the list pages, and the open chat is read, muted and archived
   await expect(page.getByRole('button', { name: 'Archived 1' })).toBeVisible();
   await chooseMenuActions('Unarchive');
 
-  await row.hover();
+  // The first row lies under the toast, which would capture the whole wheel gesture.
+  await getChatRow(page, 'Contact 101').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(getChatRow(page, 'Contact 154')).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  }).toPass({ intervals: [600], timeout: 30_000 });
 });
