@@ -3,7 +3,7 @@ import { countBy, range } from 'es-toolkit';
 import { signInWithCustomToken } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import { consumeEmailCode } from '../../../functions/src/auth/emailCodes';
-import { hashToDocumentId } from '../../../functions/src/auth/hashToDocumentId';
+import { hashToDocumentId } from '../../../functions/src/core/hashToDocumentId';
 import { requestSignInCode } from '../../../functions/src/auth/signInWithCode';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { createTestClient } from '../../support/client';

@@ -18,7 +18,7 @@ import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { logMailFailure } from '../core/logMailFailure';
 import { createCodeMail, EMAIL_CODE_PURPOSES, type EmailCodePurpose } from './createCodeMail';
-import { hashToDocumentId } from './hashToDocumentId';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 
 /** Longer than a usual SMTP delivery, so that the response time does not show whether one ran. */
 const MIN_DELIVERY_DURATION_MS = 800;

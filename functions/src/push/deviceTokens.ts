@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import {
   accountSchema,
   DEFAULT_MEMBER_SETTINGS,
@@ -8,6 +7,7 @@ import {
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseDocument } from '../core/documents';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 
 /** The fields of a member's account and settings that each of their tokens duplicates. */
 export const tokenSettingsSchema = memberSettingsSchema
@@ -23,7 +23,7 @@ export type Recipient = z.infer<typeof recipientSchema>;
 
 /** The id derives from `token`, so a device belongs to one member at a time. */
 export function getDeviceTokenReference(firestore: Firestore, token: string): DocumentReference {
-  return firestore.doc(`deviceTokens/${createHash('sha256').update(token).digest('hex')}`);
+  return firestore.doc(`deviceTokens/${hashToDocumentId(token)}`);
 }
 
 /** Returns null unless the account of `memberId` is active. */

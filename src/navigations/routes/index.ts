@@ -11,7 +11,7 @@ import { memberRoutes } from './memberRoutes';
 import { messageRoutes } from './messageRoutes';
 import { searchRoutes } from './searchRoutes';
 
-export const routeDefinitions: Partial<RouteDefinitions> = {
+export const routeDefinitions: RouteDefinitions = {
   ...adminRoutes,
   ...authRoutes,
   ...chatRoutes,

@@ -9,7 +9,7 @@ import { consumeRateLimit } from '../../core/consumeRateLimit';
 import type { CallableInvocation } from '../../core/createCallable';
 import { parseDocument } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
-import { hashToDocumentId } from '../hashToDocumentId';
+import { hashToDocumentId } from '../../core/hashToDocumentId';
 import { consumeChallenge, storeChallenge } from './challenges';
 import { getRelyingPartyId } from './relyingParty';
 import { parseResponse, rejectResponse } from './responses';

@@ -1,7 +1,7 @@
 import { MAX_PASSKEYS_PER_MEMBER, passkeySummarySchema } from '@clubroom/domain';
 import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { hashToDocumentId } from '../hashToDocumentId';
+import { hashToDocumentId } from '../../core/hashToDocumentId';
 
 export const storedPasskeySchema = passkeySummarySchema.extend({
   memberId: z.string(),
