@@ -7,6 +7,7 @@ import { SMOKE_SECRETS } from '../../dev/smoke/smokeSettings';
 import { startSmtpServer, type SmtpServer } from '../../dev/smoke/startSmtpServer';
 import { hosting } from '../../firebase.json';
 import { createTestClient } from '../support/client';
+import { expectErrorCode } from '../support/expectErrorCode';
 
 interface DiscoveredFunction {
   name: string;
@@ -71,9 +72,7 @@ test('a server without STARTTLS receives neither the password nor a code', async
   smtpServer = await startSmtpServer(functionsDirectory, { disabledCommands: ['STARTTLS'] });
   const { call } = await createTestClient();
 
-  await expect(call('requestSignInCode', { email })).rejects.toMatchObject({
-    details: { code: 'mail_unavailable' },
-  });
+  await expectErrorCode(call('requestSignInCode', { email }), 'mail_unavailable');
   expect(smtpServer).toMatchObject({ logins: [], mails: [] });
 });
 

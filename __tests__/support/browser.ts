@@ -10,6 +10,7 @@ import { HIDE_TEST_LOGINS_COOKIE } from '../../dev/testLogins/testLogins';
 
 export { VIEWPORTS } from '../../dev/browser/appPage';
 export { expectAccessible } from './expectAccessible';
+export { getButton } from './getButton';
 export { expect };
 
 type OpenAppOptions = BrowserContextOptions & {

@@ -1,6 +1,6 @@
 import { createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
-import { chooseMenuAction, createGroupWithPost, getArticle, getButton } from '../feed/feedHelpers';
+import { expect, getButton, test } from '../../support/browser';
+import { chooseMenuAction, createGroupWithPost, getArticle } from '../feed/feedHelpers';
 import { chooseInDialog, openAdministration } from './adminSteps';
 
 test('an admin removes a reported post of a group that they cannot read', async ({ openApp }) => {

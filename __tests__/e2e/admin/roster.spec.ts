@@ -2,9 +2,8 @@ import { getDirectChannelId, MAX_ROSTER_FILE_SIZE_BYTES } from '@clubroom/domain
 import { readFile } from 'node:fs/promises';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { createTestMember } from '../../support/admin';
-import { expect, test, VIEWPORTS } from '../../support/browser';
+import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { completeProfileSetup, signInByCode } from '../auth/signInSteps';
-import { getButton } from '../feed/feedHelpers';
 import { getMessage, sendMessage } from '../messages/conversationHelpers';
 import {
   chooseInDialog,

@@ -1,9 +1,9 @@
 import { createTestMember, endpoints } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { readEmailCode } from '../../support/emailCode';
 import { chooseInDialog, openAdministration, openProfileRow } from '../admin/adminSteps';
 import { requestCode } from '../auth/signInSteps';
-import { createGroupWithPost, getArticle, getButton } from '../feed/feedHelpers';
+import { createGroupWithPost, getArticle } from '../feed/feedHelpers';
 
 test('a requested deletion signs the member out and leaves "Former member"', async ({
   openApp,

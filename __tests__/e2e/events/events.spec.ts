@@ -2,12 +2,10 @@ import { DAY_MS, HOUR_MS } from '@clubroom/domain';
 import type { Page } from '@playwright/test';
 import { VIEWPORTS } from '../../../dev/browser/appPage';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { createTestEvent, readEvent } from '../../support/events';
 import { setPermission } from '../media/mediaHelpers';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const readCalendarEntries = (page: Page) => page.evaluate('devServices.calendar.listEntries()');
 const openEventsTab = (page: Page) => page.getByRole('tab', { name: 'Events' }).click();

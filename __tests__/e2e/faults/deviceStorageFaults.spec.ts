@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, test } from '../../support/browser';
-import { getArticle, getButton } from '../feed/feedHelpers';
+import { expect, getButton, test } from '../../support/browser';
+import { getArticle } from '../feed/feedHelpers';
 import { getComposer, getMessage, getStatus } from '../messages/conversationHelpers';
 import { createMemberWithContent, expectContent, restartApp } from './faultHelpers';
 

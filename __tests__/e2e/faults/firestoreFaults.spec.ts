@@ -4,8 +4,8 @@ import { PROJECT_ID } from '../../../dev/endpoints/endpoints';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { sendRequest } from '../../../dev/server/sendRequest';
 import { endpoints } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
-import { getArticle, getButton } from '../feed/feedHelpers';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { getArticle } from '../feed/feedHelpers';
 import { getComposer, getMessage, getStatus, sendMessage } from '../messages/conversationHelpers';
 import { createMemberWithContent, expectContent, openTab, restartApp } from './faultHelpers';
 

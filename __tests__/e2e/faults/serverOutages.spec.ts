@@ -1,10 +1,10 @@
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { readChannel } from '../../support/chats';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { readPushes, setPushFailure } from '../../support/devServer';
-import { createGroupWithPost, getArticle, getButton } from '../feed/feedHelpers';
+import { createGroupWithPost, getArticle } from '../feed/feedHelpers';
 import { HTML_FILE, UPLOAD_FAILURE_PATTERN } from '../media/mediaFixtures';
 import { createDirectChat, getMessage, sendMessage } from '../messages/conversationHelpers';
 

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { expect, test, VIEWPORTS } from '../../support/browser';
+import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { attachFiles, getDraftAttachments, openAttachmentSource } from '../media/mediaHelpers';
-import { chooseMenuAction, createGroupWithPost, getArticle, getButton } from './feedHelpers';
+import { chooseMenuAction, createGroupWithPost, getArticle } from './feedHelpers';
 
 test('acceptance 02: 2,001 characters turn the counter red and disable Send', async ({
   openApp,

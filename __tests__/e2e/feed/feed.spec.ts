@@ -5,10 +5,10 @@ import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildComment, buildPost } from '../../builders/post';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { signInByCode } from '../auth/signInSteps';
 import { attachFiles, expectImageLoaded } from '../media/mediaHelpers';
-import { chooseMenuAction, createGroupWithPost, getArticle, getButton } from './feedHelpers';
+import { chooseMenuAction, createGroupWithPost, getArticle } from './feedHelpers';
 
 const readClipboard = (page: Page) => page.evaluate(() => navigator.clipboard.readText());
 

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildPost } from '../../builders/post';
 import { createTestGroup, createTestMember } from '../../support/admin';
+import { getButton } from '../../support/browser';
 
 /** Creates a group with an admin, a member and one post by that member. */
 export async function createGroupWithPost(visibility: 'public' | 'request' = 'public') {
@@ -16,10 +17,6 @@ export async function createGroupWithPost(visibility: 'public' | 'request' = 'pu
   const post = buildPost({ authorId: author.id, groupId: group.id, text: 'Meet at nine' });
   await storeFeedContent([post]);
   return { author, admin, group, post };
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Locates the visible post or comment that contains `text`. */

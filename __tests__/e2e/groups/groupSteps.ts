@@ -1,8 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { createTestMembers } from '../../support/admin';
-
-export const getButton = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true });
+import { getButton } from '../../support/browser';
+import { createUniqueName } from '../../support/createUniqueName';
 
 /** Matches a list row by the start of its name. */
 export const getRow = (scope: Page | Locator, name: string) =>
@@ -12,11 +11,6 @@ export const getTab = (page: Page, name: string) =>
   page.getByRole('tab', { name: new RegExp(`^${name}`) });
 
 export const getDialog = (page: Page, name: string) => page.getByRole('dialog', { name });
-
-/** Tests share one organization, so a random suffix makes each name unique. */
-export function createUniqueName(prefix: string) {
-  return `${prefix} ${crypto.randomUUID().slice(0, 6)}`;
-}
 
 export function createNamedMembers(...givenNames: string[]) {
   return createTestMembers(givenNames.map((name) => ({ displayName: createUniqueName(name) })));

@@ -3,16 +3,9 @@ import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildMessage } from '../../builders/message';
 import { buildPost } from '../../builders/post';
 import { createTestGroup, createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
-import {
-  chooseMemberAction,
-  createNamedMembers,
-  createUniqueName,
-  getButton,
-  getDialog,
-  getRow,
-  getTab,
-} from './groupSteps';
+import { expect, getButton, test } from '../../support/browser';
+import { createUniqueName } from '../../support/createUniqueName';
+import { chooseMemberAction, createNamedMembers, getDialog, getRow, getTab } from './groupSteps';
 
 test('acceptance 06: a hidden group is absent from Discover, profiles and links for a non-member', async ({
   openApp,

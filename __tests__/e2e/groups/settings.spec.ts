@@ -1,12 +1,11 @@
 import { range } from 'es-toolkit';
 import { leaveGroup } from '../../../functions/src/groups/leaveGroup';
 import { createTestGroup, createTestMember, functionsContext } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { createUniqueName } from '../../support/createUniqueName';
 import {
   chooseMemberAction,
   createNamedMembers,
-  createUniqueName,
-  getButton,
   getDialog,
   getRow,
   getTab,

@@ -5,9 +5,9 @@ import { readFile, truncate, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { readVideoFile } from '../../../dev/media/samples/sampleFiles';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { expect, test, VIEWPORTS } from '../../support/browser';
+import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { listObjectKeys, setUploadFailure } from '../../support/devServer';
-import { createGroupWithPost, getButton } from '../feed/feedHelpers';
+import { createGroupWithPost } from '../feed/feedHelpers';
 import {
   createGeotaggedPhoto,
   HTML_FILE,

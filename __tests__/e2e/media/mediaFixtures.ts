@@ -4,9 +4,9 @@ import type { Query } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 import type { SampleFile } from '../../../dev/media/samples/sampleFiles';
 import { createSvg, drawRect } from '../../../dev/media/samples/svgShapes';
+import { getButton } from '../../support/browser';
 import { readObject } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
-import { getButton } from '../feed/feedHelpers';
 
 export const UPLOAD_FAILURE_PATTERN = /status of 503.*media\/objects/;
 

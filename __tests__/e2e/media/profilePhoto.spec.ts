@@ -1,9 +1,8 @@
 import sharp from 'sharp';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { listObjectKeys, setUploadFailure } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
-import { getButton } from '../feed/feedHelpers';
 import { createGeotaggedPhoto, readStoredObject, UPLOAD_FAILURE_PATTERN } from './mediaFixtures';
 import { chooseProfilePhoto, expectImageLoaded, setPermission } from './mediaHelpers';
 

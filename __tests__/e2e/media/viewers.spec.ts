@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
-import { expect, test, VIEWPORTS } from '../../support/browser';
-import { createGroupWithPost, getButton } from '../feed/feedHelpers';
+import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
+import { createGroupWithPost } from '../feed/feedHelpers';
 import { HTML_FILE } from './mediaFixtures';
 import { expectImageLoaded } from './mediaHelpers';
 

@@ -2,11 +2,10 @@ import { getBlockPath, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import {
   chooseMessageAction,
   createDirectChat,
-  getButton,
   getComposer,
   getMessage,
   writeHistory,

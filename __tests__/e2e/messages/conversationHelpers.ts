@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { createTestMember } from '../../support/admin';
-import { expect } from '../../support/browser';
+import { expect, getButton } from '../../support/browser';
 import { readChatPref, writeChatPrefs } from '../../support/chats';
 
 export async function createDirectChat() {
@@ -53,10 +53,6 @@ export function getStatus(
 
 export function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message', exact: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function sendMessage(page: Page, text: string) {

@@ -2,10 +2,9 @@ import { range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { runWithoutTriggers } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import {
   createDirectChat,
-  getButton,
   getMessage,
   readLastReadMessageId,
   scrollToMessage,

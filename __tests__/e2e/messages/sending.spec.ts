@@ -1,12 +1,11 @@
 import { getBlockPath } from '@clubroom/domain';
 import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { adminFirestore } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { attachFiles, expectImageLoaded } from '../media/mediaHelpers';
 import {
   chooseMessageAction,
   createDirectChat,
-  getButton,
   getComposer,
   getMessage,
   getStatus,

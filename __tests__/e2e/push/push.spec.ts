@@ -1,15 +1,11 @@
-import type { Page } from '@playwright/test';
 import { LAUNCH_TARGET_KEY } from '../../../dev/push/storageKeys';
 import { getAppUrl } from '../../../dev/browser/appPage';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { createDirectChat, storeMessage } from '../../support/chats';
+import { openProfileRow } from '../admin/adminSteps';
 import { getChatRow, waitForRegistration } from '../chats/chatHelpers';
-
-async function openProfileRow(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { getMessage } from '../messages/conversationHelpers';
 
 test('a push opens its conversation, also from a cold start, and is not shown for the open chat', async ({
   openApp,
@@ -23,20 +19,19 @@ test('a push opens its conversation, also from a cold start, and is not shown fo
   const page = await openApp(member, { path: '/chats' });
   const readPushBodies = await waitForRegistration(page, member);
   const banner = page.getByRole('status', { name: 'Push notification' });
-  const getMessage = (hasText: string) => page.getByRole('article').filter({ hasText });
   await page.getByRole('button', { name: 'Turn on' }).click();
   await expect(page.getByRole('button', { name: 'Turn on' })).toBeHidden();
   await page.getByRole('tab', { name: 'Feed' }).click();
 
   await ada.sendMessage('See you at seven');
   await banner.getByRole('button', { name: 'Ada Sample See you at seven' }).click();
-  await expect(getMessage('See you at seven')).toBeVisible();
+  await expect(getMessage(page, 'See you at seven')).toBeVisible();
 
   await ada.sendMessage('In the open chat');
   await expect.poll(readPushBodies).toContain('In the open chat');
   await tom.sendMessage('In another chat');
   await banner.getByRole('button', { name: 'In another chat' }).click();
-  await expect(getMessage('In another chat')).toBeVisible();
+  await expect(getMessage(page, 'In another chat')).toBeVisible();
   await expect(banner).toBeHidden();
 
   const launch = { key: LAUNCH_TARGET_KEY, target: { type: 'channel', id: ada.channelId } };
@@ -45,7 +40,7 @@ test('a push opens its conversation, also from a cold start, and is not shown fo
     launch,
   );
   await page.goto('/');
-  await expect(getMessage('See you at seven')).toBeVisible();
+  await expect(getMessage(page, 'See you at seven')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getChatRow(page, 'Tom Tester')).toBeVisible();
 });

@@ -6,9 +6,8 @@ import {
   openProfileRow,
   openRosterEntry,
 } from '../../e2e/admin/adminSteps';
-import { getButton } from '../../e2e/feed/feedHelpers';
 import { adminFirestore } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
 const ROSTER_CSV = [

@@ -1,9 +1,8 @@
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { chooseInDialog, openAdministration, openProfileRow } from '../../e2e/admin/adminSteps';
 import { requestCode } from '../../e2e/auth/signInSteps';
-import { getButton } from '../../e2e/feed/feedHelpers';
 import { endpoints } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
 test('a deletion request', async ({ openApp }) => {

@@ -1,9 +1,9 @@
 import { createPdfFile, createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
-import { getArticle, getButton } from '../../e2e/feed/feedHelpers';
+import { getArticle } from '../../e2e/feed/feedHelpers';
 import { attachFiles, expectImageLoaded } from '../../e2e/media/mediaHelpers';
 import { createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
 test('Feed, post and composer', async ({ openApp }) => {

@@ -1,14 +1,8 @@
 import { SAMPLE_GROUPS } from '../../../dev/seed/sampleGroups';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
-import {
-  chooseMemberAction,
-  getButton,
-  getRow,
-  getTab,
-  pickMember,
-} from '../../e2e/groups/groupSteps';
+import { chooseMemberAction, getRow, getTab, pickMember } from '../../e2e/groups/groupSteps';
 import { createTestGroup, createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
 const { groupAdmin, member, organizationAdmin } = TEST_LOGINS;

@@ -8,7 +8,6 @@ import {
 import { storeSampleAttachments, type Sample } from '../../../dev/media/samples/storeSamples';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
-import { getButton } from '../../e2e/feed/feedHelpers';
 import { HTML_FILE, UPLOAD_FAILURE_PATTERN, waitForPlayback } from '../../e2e/media/mediaFixtures';
 import {
   attachFiles,
@@ -18,7 +17,7 @@ import {
   setPermission,
 } from '../../e2e/media/mediaHelpers';
 import { createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
+import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 import { setUploadFailure } from '../../support/devServer';
 

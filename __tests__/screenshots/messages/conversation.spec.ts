@@ -4,7 +4,6 @@ import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import {
   createDirectChat,
-  getButton,
   getComposer,
   getMessage,
   openMessageMenu,
@@ -13,7 +12,7 @@ import {
 } from '../../e2e/messages/conversationHelpers';
 import { expectImageLoaded } from '../../e2e/media/mediaHelpers';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
 function createMessageBuilder(channelId: string) {
