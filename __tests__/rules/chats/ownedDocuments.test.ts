@@ -2,6 +2,7 @@ import {
   DEFAULT_MEMBER_SETTINGS,
   getBlockPath,
   getChatPrefPath,
+  getDirectChannelId,
   MUTED_FOREVER,
 } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
@@ -23,10 +24,11 @@ import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/
 const OWNED_DOCUMENTS = [
   {
     name: 'chatPrefs',
-    getPath: getChatPrefPath,
-    buildData: (memberId: string, channelId: string) => ({
+    getPath: (memberId: string, otherId: string) =>
+      getChatPrefPath(memberId, getDirectChannelId(memberId, otherId)),
+    buildData: (memberId: string, otherId: string) => ({
       memberId,
-      channelId,
+      channelId: getDirectChannelId(memberId, otherId),
       archived: true,
       archivedAt: serverTimestamp(),
       mutedUntil: new Date(MUTED_FOREVER),
@@ -101,9 +103,21 @@ describe.each(OWNED_DOCUMENTS)('$name', ({ name, getPath, buildData, invalidChan
   });
 });
 
+test.each([
+  ['a direct chat of two others', getDirectChannelId(randomUUID(), randomUUID())],
+  ['the chat of another group', randomUUID()],
+])(
+  'nobody archives %s, whose next message would show as un-archiving',
+  async (_name, channelId) => {
+    const { id: memberId, firestore } = await createRulesMember({ isOrganizationAdmin: true });
+    const reference = doc(firestore, getChatPrefPath(memberId, channelId));
+    await assertFails(setDoc(reference, { memberId, channelId, archived: true }));
+  },
+);
+
 test('the owner lists chat preferences and changes single fields', async () => {
-  const { id: memberId, firestore } = await createRulesMember();
   const channelId = randomUUID();
+  const { id: memberId, firestore } = await createRulesMember({ groupIds: [channelId] });
   const reference = doc(firestore, getChatPrefPath(memberId, channelId));
 
   await assertSucceeds(

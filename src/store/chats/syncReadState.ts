@@ -1,10 +1,21 @@
-import { isCursorAfter, readStateSchema, type Cursor, type UnreadRange } from '@clubroom/domain';
+import {
+  isChannelAccessible,
+  isCursorAfter,
+  readStateSchema,
+  type Cursor,
+  type UnreadRange,
+} from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { countUnreadMessages, saveReadCursor } from '../../api/chats.api';
 import type { RootState } from '../../reducers';
 import { readStateRestored, unreadMessagesCounted } from '../../reducers/chats.reducer';
 import type { AppListenerApi } from '../storeTypes';
-import { selectChannels, selectSavedCursor, selectUnreadRange } from './channelSelectors';
+import {
+  selectChannels,
+  selectGroupIds,
+  selectSavedCursor,
+  selectUnreadRange,
+} from './channelSelectors';
 import { runChannelTasks, type ChannelTask } from './runChannelTasks';
 
 const READ_STATE_CACHE_KEY = 'chats/readState';
@@ -19,8 +30,10 @@ function selectUncountedRanges(state: RootState): ChannelTask<UnreadRange>[] {
 
 /** Skips a cursor that another device has passed, so that it never moves back. */
 function selectUnsavedCursors(state: RootState): ChannelTask<Cursor>[] {
-  return Object.entries(state.chats.readState.localCursors).filter(([channelId, cursor]) =>
-    isCursorAfter(cursor, selectSavedCursor(state, channelId)),
+  return Object.entries(state.chats.readState.localCursors).filter(
+    ([channelId, cursor]) =>
+      isChannelAccessible(channelId, selectGroupIds(state)) &&
+      isCursorAfter(cursor, selectSavedCursor(state, channelId)),
   );
 }
 
