@@ -1,17 +1,20 @@
 import * as Notifications from 'expo-notifications';
+import appConfig from '../../../app.json';
 import { createPushService } from '../../../src/services/device/createPushService';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const notifications = jest.mocked(Notifications);
@@ -35,6 +38,22 @@ test('register creates the Android channel and returns the native token', async 
     'default',
     expect.objectContaining({ importance: 6 }),
   );
+});
+
+test('unregister leaves only the blocked fallback channel, also without a connection', async () => {
+  notifications.unregisterForNotificationsAsync.mockRejectedValue(
+    new Error('SERVICE_NOT_AVAILABLE'),
+  );
+
+  await expect(createPushService().unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+
+  const [channelId, channel] = notifications.setNotificationChannelAsync.mock.lastCall ?? [];
+  expect(channel?.importance).toBe(Notifications.AndroidImportance.NONE);
+  expect(appConfig.expo.plugins).toContainEqual([
+    'expo-notifications',
+    expect.objectContaining({ defaultChannel: channelId }),
+  ]);
+  expect(notifications.deleteNotificationChannelAsync.mock.calls).toEqual([['default']]);
 });
 
 test('onTokenChange reports a rotated token', () => {

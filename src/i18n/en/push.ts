@@ -1,5 +1,6 @@
 export const push = {
   androidChannelName: 'Messages and updates',
+  androidFallbackChannelName: 'Not in use',
   title: 'Notifications',
   prompt: {
     message: 'Get notified about new messages.',

@@ -10,6 +10,9 @@ import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import type { PushService } from '../push/PushService';
 
+/** Where FCM posts a push whose own channel does not exist: `defaultChannel` in app.json. */
+const FALLBACK_CHANNEL_ID = 'signed-out';
+
 /** Returns undefined for a target type that only a later version of the app supports. */
 function parseTarget({ request }: Notifications.Notification): PushTarget | undefined {
   return pushTargetSchema.safeParse(request.content.data).data;
@@ -29,7 +32,15 @@ export function createPushService(): PushService {
       return parseDevice(await Notifications.getDevicePushTokenAsync());
     },
 
-    unregister: Notifications.unregisterForNotificationsAsync,
+    async unregister() {
+      // Android cannot invalidate a token offline, so later pushes fall back to a blocked channel.
+      await Notifications.setNotificationChannelAsync(FALLBACK_CHANNEL_ID, {
+        name: t('push.androidFallbackChannelName'),
+        importance: Notifications.AndroidImportance.NONE,
+      });
+      await Notifications.deleteNotificationChannelAsync(ANDROID_NOTIFICATION_CHANNEL_ID);
+      await Notifications.unregisterForNotificationsAsync();
+    },
 
     onTokenChange(listener) {
       const subscription = Notifications.addPushTokenListener((token) => {

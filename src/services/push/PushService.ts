@@ -5,7 +5,7 @@ type Unsubscribe = () => void;
 export interface PushService {
   /** Returns this installation's token. It never prompts for the permission. */
   register: () => Promise<PushDevice>;
-  /** Invalidates the token on the device. Android needs a connection for it. */
+  /** Stops showing pushes at once, and invalidates the token. Android rejects the latter offline. */
   unregister: () => Promise<void>;
   onTokenChange: (listener: (device: PushDevice) => void) => Unsubscribe;
   /** Reports each push that arrives in the foreground. It is shown if `listener` returns true. */
