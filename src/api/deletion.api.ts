@@ -5,7 +5,6 @@ import { createCallableMutation } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument, observeQuery } from './core/observe';
 import { BULK_CALL_OPTIONS, patchRoster } from './roster.api';
-import { DELETION_REQUEST_CACHE } from './session.api';
 import type { MemberArgument } from './StoreServices';
 
 /** Completing a request deletes it, so later ones move into this window. */
@@ -17,7 +16,7 @@ export const deletionApi = baseApi.injectEndpoints({
       createSubscription({
         observe: (firestore, { memberId }: MemberArgument) =>
           observeDocument(doc(firestore, 'deletionRequests', memberId), deletionRequestSchema),
-        cache: DELETION_REQUEST_CACHE,
+        cache: { getKey: () => 'deletionRequest', schema: deletionRequestSchema.nullable() },
       }),
     ),
     listDeletionRequests: build.query(

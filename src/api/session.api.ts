@@ -1,10 +1,11 @@
-import { accountSchema, deletionRequestSchema } from '@clubroom/domain';
+import { accountSchema } from '@clubroom/domain';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
+import { callFunction } from './core/createRequest';
 import { createSubscriptionSource } from './core/createSubscription';
 import { observeDocument } from './core/observe';
-import type { MemberArgument, StoreServices } from './StoreServices';
+import type { MemberArgument } from './StoreServices';
 
 const MEMBER_ID_KEY = 'session/v1/memberId';
 
@@ -14,17 +15,8 @@ export const accountSource = createSubscriptionSource({
   cache: { getKey: () => 'account', schema: accountSchema.nullable() },
 });
 
-export const DELETION_REQUEST_CACHE = {
-  getKey: (): string => 'deletionRequest',
-  schema: deletionRequestSchema.nullable(),
-};
-
-export async function hasCachedDeletionRequest(
-  { offlineCache }: StoreServices,
-  memberId: string,
-): Promise<boolean> {
-  const { getKey, schema } = DELETION_REQUEST_CACHE;
-  return Boolean(await offlineCache.read(memberId, getKey(), schema));
+export async function isMemberDeleted(services: AppServices, memberId: string): Promise<boolean> {
+  return (await callFunction(services, 'getDeletionStatus', { memberId })).isDeleted;
 }
 
 function logStorageError(error: unknown): null {

@@ -27,6 +27,7 @@ export const CALLABLE_CASES: CallableCases = {
   verifySignInCode: { role: 'public', input: { email, code: '12345678' } },
   startPasskeySignIn: { role: 'public', input: {} },
   verifyPasskeySignIn: { role: 'public', input: challengeResponse },
+  getDeletionStatus: { role: 'public', input: { memberId: id } },
   unregisterDeviceToken: { role: 'public', input: { token: id, memberId: id } },
 
   saveProfile: {

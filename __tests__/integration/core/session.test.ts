@@ -1,14 +1,19 @@
 import { signOut as expireSignIn } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
-import { deletionApi } from '../../../src/api/deletion.api';
+import { deleteMember } from '../../../functions/src/deletion/deleteMember';
+import { requestDeletion } from '../../../functions/src/deletion/deletionRequests';
 import {
   draftChanged,
   selectDraft,
   selectHasDraftStorageFailed,
 } from '../../../src/reducers/drafts.reducer';
-import { selectAccount, selectSession } from '../../../src/reducers/session.reducer';
+import { appStopped, selectAccount, selectSession } from '../../../src/reducers/session.reducer';
+import { clearDeletedMembers } from '../../../src/store/clearDeletedMembers';
+import { createAppStore } from '../../../src/store/createAppStore';
 import { signOut } from '../../../src/store/signOut';
-import { adminFirestore, createTestMember } from '../../support/admin';
+import { buildServices } from '../../builders/services';
+import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
+import { createTestClient } from '../../support/client';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -60,14 +65,32 @@ test.each([
   expect(device.isStored('draft text')).toBe(true);
 });
 
-test('a sign-in that ends after a deletion request clears the draft too', async () => {
-  const { member, store, services, isStored } = await startDevice();
-  const { requestDeletion, getOwnDeletionRequest } = deletionApi.endpoints;
-  await store.dispatch(requestDeletion.initiate({ shouldDeleteContent: false })).unwrap();
-  await store.dispatch(getOwnDeletionRequest.initiate({ memberId: member.id }));
-  await waitUntil(() => isStored('deletionRequestedAt'));
+test('a launch without a session clears the data of a deleted member, and of no other', async () => {
+  const { member, storage, stopStore, isStored } = await startDevice();
+  stopStore();
+  const otherKey = `data/v1/${(await createTestMember()).id}/drafts/chat`;
+  await storage.setItem(otherKey, JSON.stringify({ text: 'other text' }));
+  await requestDeletion(functionsContext, member.id, false);
+  await deleteMember(functionsContext, null, member.id);
+  const services = buildServices({ firebase: await createTestClient(), storage });
+  const clearPickedFiles = jest.spyOn(services.files, 'clearPickedFiles');
+
+  const store = createAppStore(services);
+
+  await waitUntil(() => !isStored(member.id));
+  await store.dispatch(clearDeletedMembers());
+  store.dispatch(appStopped());
+  expect(isStored('other text')).toBe(true);
+  expect(clearPickedFiles).not.toHaveBeenCalled();
+});
+
+test('a deleted member’s picked files are cleared with their last draft', async () => {
+  const { member, services, isStored } = await startDevice();
+  const clearPickedFiles = jest.spyOn(services.files, 'clearPickedFiles');
+  await adminFirestore.doc(`members/${member.id}`).update({ status: 'deleted' });
   await expireSignIn(services.firebase.auth);
   await waitUntil(() => !isStored(member.id));
+  expect(clearPickedFiles).toHaveBeenCalled();
 });
 
 test('an unreadable draft does not block the launch or the other drafts', async () => {

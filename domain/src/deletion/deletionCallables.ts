@@ -16,4 +16,10 @@ export const deletionCallables = {
     input: z.object({ memberId: idSchema }),
     output: z.null(),
   },
+  /** Public because a deleted member has no session. An unknown id is answered like a current one. */
+  getDeletionStatus: {
+    access: 'public',
+    input: z.object({ memberId: idSchema }),
+    output: z.object({ isDeleted: z.boolean() }),
+  },
 } satisfies CallableContracts;

@@ -6,6 +6,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { createDeletionPageFunction } from './createDeletionPageFunction';
 import { deleteMember } from './deleteMember';
 import { cancelDeletion, requestDeletion } from './deletionRequests';
+import { getDeletionStatus } from './getDeletionStatus';
 import { processDeletionRequests } from './processDeletionRequests';
 
 export function createDeletionFunctions(context: FunctionsContext): FunctionExports {
@@ -26,6 +27,7 @@ export function createDeletionFunctions(context: FunctionsContext): FunctionExpo
       (_context, { input, caller }) => deleteMember(context, caller.id, input.memberId),
       { timeoutSeconds: BULK_TIMEOUT_SECONDS },
     ),
+    getDeletionStatus: createCallable(context, 'getDeletionStatus', getDeletionStatus),
     serveDeletionPage: createDeletionPageFunction(context),
     processDeletionRequests: onSchedule(
       {

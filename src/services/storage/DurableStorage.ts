@@ -1,4 +1,5 @@
 import { DomainError } from '@clubroom/domain';
+import { uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { readStoredJson } from './readStoredJson';
@@ -6,7 +7,7 @@ import { readStoredJson } from './readStoredJson';
 const FORMAT_VERSION = 1;
 
 function getKeyPrefix(...segments: string[]): string {
-  return `data/v${FORMAT_VERSION}/${segments.join('/')}/`;
+  return ['data', `v${FORMAT_VERSION}`, ...segments, ''].join('/');
 }
 
 /** A member's records that exist only on this device, such as drafts and the outbox. */
@@ -40,6 +41,13 @@ export class DurableStorage {
 
   remove(memberId: string, collection: string, id: string): Promise<void> {
     return this.storage.multiRemove([getKeyPrefix(memberId, collection) + id]);
+  }
+
+  /** Returns the ids of the members who have a record on this device. */
+  async listMemberIds(): Promise<string[]> {
+    const prefix = getKeyPrefix();
+    const keys = await this.listKeys(prefix);
+    return uniq(keys.map((key) => key.slice(prefix.length, key.indexOf('/', prefix.length))));
   }
 
   async clear(memberId: string): Promise<void> {

@@ -16,7 +16,8 @@ import {
   selectAccount,
   selectSession,
 } from '../../reducers/session.reducer';
-import { clearExpiredSession, signOut } from '../signOut';
+import { clearDeletedMembers } from '../clearDeletedMembers';
+import { signOut } from '../signOut';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 import { readDrafts } from './drafts.listeners';
 
@@ -33,8 +34,11 @@ async function watchAuthentication(api: AppListenerApi): Promise<void> {
   const unsubscribe = await watchMemberId(extra, (memberId) => {
     const session = selectSession(api.getState());
     if (!session.isRestoring && session.memberId === memberId) return;
-    if (session.memberId !== null) void clearExpiredSession(extra, session.memberId);
+    if (session.memberId !== null) void extra.offlineCache.clear(session.memberId);
     dispatch(memberChanged(memberId));
+    dispatch(clearDeletedMembers()).catch((error: unknown) => {
+      console.warn('clearDeletedMembers failed, and runs again at the next launch', error);
+    });
   });
   await stopped;
   unsubscribe();
