@@ -11,8 +11,8 @@ import { createPaginatedList, type ListArgument } from './core/createPaginatedLi
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument } from './core/observe';
+import { createContent, deleteContent, editContent, updateContent } from './core/writeContent';
 import { getPostSources } from './feed/getPostSources';
-import { createContent, deleteContent, editContent, updateContent } from './feed/writeContent';
 import { resetConnection } from './network.api';
 import type { MemberArgument } from './StoreServices';
 

@@ -1,18 +1,11 @@
 import { getMessagePath, messageSchema, type Message } from '@clubroom/domain';
-import {
-  collection,
-  doc,
-  serverTimestamp,
-  updateDoc,
-  type DocumentData,
-  type Firestore,
-} from 'firebase/firestore';
+import { collection, doc, type DocumentReference, type Firestore } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument } from './core/observe';
-import { withTimeout } from './core/withTimeout';
+import { deleteContent, editContent } from './core/writeContent';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
 /** Opening at a message reads one page in each direction. */
@@ -27,13 +20,11 @@ function getMessagesPath({ channelId }: { channelId: string }): string {
   return `channels/${channelId}/messages`;
 }
 
-function updateMessage(
+function getMessageReference(
   firestore: Firestore,
   { channelId, messageId }: MessageArgument,
-  changes: DocumentData,
-): Promise<void> {
-  const reference = doc(firestore, getMessagePath(channelId, messageId));
-  return withTimeout(updateDoc(reference, { ...changes, updatedAt: serverTimestamp() }));
+): DocumentReference {
+  return doc(firestore, getMessagePath(channelId, messageId));
 }
 
 /** Returns the messages of `channelId` in the offline cache, newest first. */
@@ -59,8 +50,8 @@ export const messagesApi = baseApi.injectEndpoints({
 
     getMessage: build.query(
       createSubscription({
-        observe: (firestore, { channelId, messageId }: MemberArgument & MessageArgument) =>
-          observeDocument(doc(firestore, getMessagePath(channelId, messageId)), messageSchema),
+        observe: (firestore, argument: MemberArgument & MessageArgument) =>
+          observeDocument(getMessageReference(firestore, argument), messageSchema),
         cache: {
           getKey: ({ channelId, messageId }) => getMessagePath(channelId, messageId),
           schema: messageSchema.nullable(),
@@ -70,17 +61,13 @@ export const messagesApi = baseApi.injectEndpoints({
 
     editMessage: build.mutation(
       createRequest(({ firebase }, { text, ...argument }: MessageArgument & { text: string }) =>
-        updateMessage(firebase.firestore, argument, { text, editedAt: serverTimestamp() }),
+        editContent(getMessageReference(firebase.firestore, argument), { text }),
       ),
     ),
 
     deleteMessage: build.mutation(
       createRequest(({ firebase }, argument: MessageArgument) =>
-        updateMessage(firebase.firestore, argument, {
-          text: '',
-          attachments: [],
-          deletedAt: serverTimestamp(),
-        }),
+        deleteContent(getMessageReference(firebase.firestore, argument)),
       ),
     ),
   }),

@@ -2,13 +2,15 @@ import { getMessagePath, toAttachments, type OutboxMessage } from '@clubroom/dom
 import {
   doc,
   getDocFromServer,
-  serverTimestamp,
   setDoc,
   type DocumentReference,
+  type Firestore,
 } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
+import { renewExpiredUploads } from '../services/media/renewExpiredUploads';
 import { isTransientError, toAppError } from './core/toAppError';
 import { withTimeout } from './core/withTimeout';
+import { createInitialTimestamps } from './core/writeContent';
 
 type DeliveryResult = OutboxMessage['status'];
 
@@ -28,9 +30,8 @@ async function confirmDelivery(reference: DocumentReference): Promise<DeliveryRe
   }
 }
 
-/** Makes one attempt to store `message`, and returns its status afterwards. */
-export async function deliverMessage(
-  { firebase }: Pick<AppServices, 'firebase'>,
+export function writeMessage(
+  firestore: Firestore,
   {
     id,
     channelId,
@@ -39,22 +40,27 @@ export async function deliverMessage(
     attachments,
     replyToId,
   }: Omit<OutboxMessage, 'queuedAt' | 'status'>,
+): Promise<void> {
+  return setDoc(doc(firestore, getMessagePath(channelId, id)), {
+    channelId,
+    senderId,
+    text,
+    attachments: toAttachments(attachments),
+    replyToId,
+    ...createInitialTimestamps(),
+  });
+}
+
+/** Makes one attempt to store `message`, and returns its status afterwards. */
+export async function deliverMessage(
+  services: AppServices,
+  message: OutboxMessage,
 ): Promise<DeliveryResult> {
-  const reference = doc(firebase.firestore, getMessagePath(channelId, id));
+  const { firestore } = services.firebase;
+  const reference = doc(firestore, getMessagePath(message.channelId, message.id));
   try {
-    await withTimeout(
-      setDoc(reference, {
-        channelId,
-        senderId,
-        text,
-        attachments: toAttachments(attachments),
-        replyToId,
-        createdAt: serverTimestamp(),
-        updatedAt: serverTimestamp(),
-        editedAt: null,
-        deletedAt: null,
-      }),
-    );
+    const attachments = await renewExpiredUploads(services, message.attachments);
+    await withTimeout(writeMessage(firestore, { ...message, attachments }));
     return 'sent';
   } catch (error) {
     return isRetryable(error) ? 'pending' : confirmDelivery(reference);

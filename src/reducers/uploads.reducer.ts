@@ -1,7 +1,8 @@
 import type { CallableInput } from '@clubroom/domain';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit';
-import type { UploadRequest, UploadResult } from '../services/media/uploadMedia';
+import type { UploadRequest } from '../services/media/prepareMedia';
+import type { UploadResult } from '../services/media/uploadMedia';
 import type { AppError } from '../types/AppError';
 
 export type UploadState =

@@ -1,5 +1,6 @@
 import type { DraftAttachment } from '@clubroom/domain';
 import { selectUpload, uploadRequested } from '../reducers/uploads.reducer';
+import { toUploadRequest } from '../services/media/draftAttachments';
 import type { AppThunk } from './storeTypes';
 
 /** Queues the unstored `attachments` whose upload has `status`; undefined means never started. */
@@ -8,9 +9,11 @@ export function startUploads(
   status: 'failed' | undefined,
 ): AppThunk {
   return (dispatch, getState) => {
-    for (const { id, kind, url, localUri, mime } of attachments) {
-      if (url === null && localUri !== null && selectUpload(getState(), id)?.status === status) {
-        dispatch(uploadRequested({ id, kind, file: { uri: localUri, mime } }));
+    for (const attachment of attachments) {
+      const { id, url } = attachment;
+      const request = toUploadRequest(attachment);
+      if (url === null && request !== null && selectUpload(getState(), id)?.status === status) {
+        dispatch(uploadRequested({ id, ...request }));
       }
     }
   };

@@ -1,4 +1,10 @@
-import type { AttachmentOwnerType, DraftAttachment } from '@clubroom/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  UPLOAD_LIFETIME_MS,
+  type AttachmentOwnerType,
+  type DraftAttachment,
+} from '@clubroom/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { randomUUID } from 'node:crypto';
@@ -13,7 +19,7 @@ import {
   type AttachmentUploads,
 } from '../../../src/hooks/media/useAttachmentUploads';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
-import { uploadChanged } from '../../../src/reducers/uploads.reducer';
+import { selectUpload, uploadChanged } from '../../../src/reducers/uploads.reducer';
 import type { PickedFile } from '../../../src/services/media/LocalFile';
 import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { createTestMediaServices } from '../../builders/mediaServices';
@@ -81,6 +87,25 @@ describe('useAttachmentUploads', () => {
       isComplete: true,
       attachments: [{ ...RESULT, fileName: 'a.jpg' }],
     });
+  });
+
+  it('uploads an attachment again before the server may delete it', async () => {
+    const uploadedAt = Date.now() - UPLOAD_LIFETIME_MS;
+    const buildUploadedPhoto = (offsetMs: number) => ({
+      ...buildAttachment(),
+      localUri: 'file:///a.jpg',
+      uploadedAt: uploadedAt + offsetMs,
+    });
+    const photos = [-1, -1, HOUR_MS / 2, DAY_MS].map(buildUploadedPhoto);
+    const { store, getUploads } = renderComposer('post', photos);
+    const listUploadStatuses = () =>
+      photos.map(({ id }) => selectUpload(store.getState(), id)?.status);
+    expect(getUploads()?.isComplete).toBe(false);
+    expect(listUploadStatuses()).toEqual(['uploading', 'uploading', undefined, undefined]);
+
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await act(() => jest.runOnlyPendingTimersAsync());
+    expect(listUploadStatuses()).toEqual(['uploading', 'uploading', 'uploading', undefined]);
   });
 
   it('keeps an upload that completed while the picker was open', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { storeSampleAttachments, storeSampleAvatar } from '../../../dev/media/samples/storeSamples';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { writeMessages } from '../../../dev/seed/writeMessages';
+import { buildMediaUrl } from '../../builders/attachment';
 import { buildMessage } from '../../builders/message';
 import { buildComment, buildPost } from '../../builders/post';
 import { buildRosterFields } from '../../builders/rosterEntry';
@@ -67,6 +68,7 @@ export async function createMemberWithData() {
       `blocks/${admin.id}_${memberId}`,
       { memberId: admin.id, blockedMemberId: memberId, createdAt },
     ],
+    [`pendingUploads/${randomUUID()}`, { memberId, url: buildMediaUrl(memberId), createdAt }],
     [`memberSettings/${memberId}`, { isReadReceiptEnabled: true }],
     [
       `passkeys/${randomUUID()}`,

@@ -31,12 +31,16 @@ test('no client creates an account, deletes it or writes a role', async () => {
   );
 });
 
-test.each(['signInCodes', 'passkeys', 'passkeyChallenges', 'rateLimits', 'unknownCollection'])(
-  'nobody reads or writes %s',
-  async (collectionId) => {
-    const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });
-    await seedDocuments({ [`${collectionId}/${id}`]: { memberId: id } });
-    await assertFails(getDoc(doc(firestore, collectionId, id)));
-    await assertFails(setDoc(doc(firestore, collectionId, id), { memberId: id }));
-  },
-);
+test.each([
+  'signInCodes',
+  'passkeys',
+  'passkeyChallenges',
+  'pendingUploads',
+  'rateLimits',
+  'unknownCollection',
+])('nobody reads or writes %s', async (collectionId) => {
+  const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });
+  await seedDocuments({ [`${collectionId}/${id}`]: { memberId: id } });
+  await assertFails(getDoc(doc(firestore, collectionId, id)));
+  await assertFails(setDoc(doc(firestore, collectionId, id), { memberId: id }));
+});

@@ -6,6 +6,7 @@ import { storedCodeSchema } from '../../../functions/src/auth/emailCodes';
 import { storedChallengeSchema } from '../../../functions/src/auth/passkeys/challenges';
 import { storedPasskeySchema } from '../../../functions/src/auth/passkeys/storedPasskeys';
 import { rateLimitSchema } from '../../../functions/src/core/consumeRateLimit';
+import { pendingUploadSchema } from '../../../functions/src/media/pendingUploads';
 import { recipientSchema } from '../../../functions/src/push/deviceTokens';
 import documentsByPath from '../../fixtures/v1/firestore.json';
 
@@ -32,6 +33,7 @@ const SCHEMAS: Record<string, z.ZodType<object>> = {
   participantStates: domain.participantStateSchema,
   passkeyChallenges: storedChallengeSchema,
   passkeys: storedPasskeySchema,
+  pendingUploads: pendingUploadSchema,
   posts: domain.postSchema,
   rateLimits: rateLimitSchema,
   reactions: domain.reactionSchema,

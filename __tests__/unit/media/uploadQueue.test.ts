@@ -13,7 +13,7 @@ import {
   uploadsDiscarded,
 } from '../../../src/reducers/uploads.reducer';
 import type { UploadOptions } from '../../../src/services/media/MediaStore';
-import type { UploadRequest } from '../../../src/services/media/uploadMedia';
+import type { UploadRequest } from '../../../src/services/media/prepareMedia';
 import { registerMediaListeners } from '../../../src/store/listeners/media.listeners';
 import type { AppStartListening } from '../../../src/store/storeTypes';
 import { buildAttachment } from '../../builders/attachment';
@@ -71,9 +71,9 @@ function createQueue() {
     dispatch: store.dispatch,
     getUpload: (id: string) => selectUpload(store.getState(), id),
     listUris: () => transfers.map(({ uri }) => uri),
-    async requestUploads(ids: string[], kind: UploadRequest['kind'] = 'file') {
+    async requestUploads(ids: string[], kind: UploadRequest['kind'] = 'file', mime = 'text/plain') {
       ids.forEach((id) =>
-        store.dispatch(uploadRequested({ id, kind, file: { uri: id, mime: 'text/plain' } })),
+        store.dispatch(uploadRequested({ id, kind, file: { uri: id, fileName: id, mime } })),
       );
       await flushPromises();
     },
@@ -184,6 +184,30 @@ it('uploads nothing of a video whose location cannot be removed', async () => {
   await requestUploads(['a'], 'video');
   expect(transfers).toEqual([]);
   expect(getUpload('a')).toEqual({ status: 'failed', error: { code: 'unsupported_video' } });
+});
+
+it.each([
+  ['IMG_1.jpg', 'image/jpeg', 'IMG_1.jpg@Infinity'],
+  ['IMG_2.HEIC', 'application/octet-stream', 'IMG_2.HEIC@Infinity'],
+  ['raw', 'image/x-adobe-dng', 'raw@Infinity'],
+  ['IMG_3.MOV', 'video/quicktime', 'IMG_3.MOV.clean'],
+  ['logo.svg', 'image/svg+xml', 'logo.svg'],
+  ['voice.m4a', 'audio/mp4', 'voice.m4a'],
+  ['minutes.pdf', 'application/pdf', 'minutes.pdf'],
+])('uploads the file %s of type %s as %s', async (fileName, mime, expectedUri) => {
+  const { requestUploads, listUris } = createQueue();
+  await requestUploads([fileName], 'file', mime);
+  expect(listUris()).toEqual([expectedUri]);
+});
+
+it('uploads nothing of a photo file whose location cannot be removed', async () => {
+  const { services, requestUploads, getUpload, transfers } = createQueue();
+  jest
+    .spyOn(services.mediaProcessor, 'encodePhoto')
+    .mockRejectedValue(new DomainError('unsupported_photo'));
+  await requestUploads(['a.nef']);
+  expect(transfers).toEqual([]);
+  expect(getUpload('a.nef')).toEqual({ status: 'failed', error: { code: 'location_not_removed' } });
 });
 
 it('clears downloads when a group is lost and at sign-out, but not at launch', () => {

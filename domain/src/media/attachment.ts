@@ -21,6 +21,8 @@ export const attachmentSchema = z.object({
 export const draftAttachmentSchema = attachmentSchema.extend({
   url: z.string().nullable(),
   localUri: z.string().nullable(),
+  /** Epoch ms on the device's clock. Absent unless this device uploaded `url`. */
+  uploadedAt: z.number().optional(),
 });
 
 export type Attachment = z.infer<typeof attachmentSchema>;

@@ -1,4 +1,6 @@
+import { findKey } from 'es-toolkit';
 import { z } from 'zod';
+import { getFileExtension } from './fileName';
 
 /** Every photo, thumbnail and avatar is re-encoded to one of these. WebP keeps transparency. */
 export const PHOTO_MIMES = ['image/jpeg', 'image/webp'];
@@ -13,4 +15,26 @@ export const mimeSchema = z
 /** Returns `mime` in lower case without parameters, or `BINARY_MIME` if it is absent or invalid. */
 export function normalizeMime(mime: string | undefined): string {
   return mimeSchema.catch(BINARY_MIME).parse(mime?.split(';')[0]?.trim().toLowerCase());
+}
+
+/** File extensions and the last word of media types. Most after `tiff` are raw camera formats. */
+const CAMERA_FORMAT_PATTERNS = {
+  photo: /^(jpe?g|png|webp|hei[cf]|avif|jxl|tiff?|dng|cr[23]|nef|arw|orf|raf|rw2|pef)$/i,
+  video: /^(mp4|m4v|mov|quicktime|3gpp?)$/i,
+};
+
+/** Returns what `file` holds if it has a format in which cameras record their location, else null. */
+export function getCameraFileKind(file: {
+  mime: string;
+  fileName: string;
+}): 'photo' | 'video' | null {
+  // Some document providers report no media type.
+  const formats = [
+    file.mime.replace(/^(image|video)\/(.*-)?/, ''),
+    getFileExtension(file.fileName),
+  ];
+  return (
+    findKey(CAMERA_FORMAT_PATTERNS, (pattern) => formats.some((format) => pattern.test(format))) ??
+    null
+  );
 }

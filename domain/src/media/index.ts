@@ -3,4 +3,5 @@ export * from './fileName';
 export * from './fileType';
 export * from './mediaCallables';
 export * from './mediaUrl';
+export * from './uploadExpiry';
 export * from './validateFile';

@@ -10,6 +10,7 @@ export const MEDIA_ERROR_CODES = [
   'file_unreadable',
   'unsupported_photo',
   'unsupported_video',
+  'location_not_removed',
   'too_many_uploads',
   'upload_failed',
   'download_failed',

@@ -8,10 +8,12 @@ import {
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteEmailCodes } from '../auth/emailCodes';
 import { createRemovalFields } from '../content/createRemovalFields';
+import { queryAuthoredContent } from '../content/queryAuthoredContent';
 import { deleteMatches, drainQuery } from '../core/deleteMatches';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { leaveAllGroups } from '../groups/leaveAllGroups';
+import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
 import { deleteReports } from '../reports/deleteReports';
 
@@ -79,13 +81,7 @@ const deleteReportCopies: DeletionStep = async (context, { id, shouldDeleteConte
 
 const deleteContent: DeletionStep = async (context, { id, shouldDeleteContent }) => {
   if (!shouldDeleteContent) return;
-  const { firestore } = context;
-  const queries = [
-    firestore.collection('posts').where('authorId', '==', id),
-    firestore.collection('comments').where('authorId', '==', id),
-    firestore.collectionGroup('messages').where('senderId', '==', id),
-  ];
-  for (const query of queries) {
+  for (const query of queryAuthoredContent(context.firestore, id)) {
     await drainQuery(query.where('deletedAt', '==', null), (batch, { ref }) =>
       batch.update(ref, createRemovalFields()),
     );
@@ -110,6 +106,9 @@ const deleteMemberships: DeletionStep = (context, { id }) => leaveAllGroups(cont
 const deleteProfilePhotos: DeletionStep = (context, { id }) =>
   deleteStoredObjects(context, 'avatars', id);
 
+const deleteUnsentUploads: DeletionStep = (context, { id }) =>
+  sweepMemberUploads(context, id, Infinity);
+
 const deleteCredentials: DeletionStep = async (context, { id, email }) => {
   await deleteEmailCodes(context, email);
   // Unlike `deleteUser`, `deleteUsers` succeeds for a user that an earlier run has deleted.
@@ -127,5 +126,6 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteContent,
   disablePublicPreviews,
   deleteProfilePhotos,
+  deleteUnsentUploads,
   deleteCredentials,
 ];

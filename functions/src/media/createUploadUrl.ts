@@ -1,7 +1,9 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { DomainError, getObjectKeyPrefix, MAX_UPLOAD_URLS_PER_HOUR } from '@clubroom/domain';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import type { CallableHandler } from '../core/createCallable';
+import { getPendingUploadCollection } from './pendingUploads';
 
 export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   context,
@@ -13,8 +15,13 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   }
   await consumeRateLimit(context, `uploadUrls_${caller.id}`, MAX_UPLOAD_URLS_PER_HOUR);
 
-  const { objectStorage } = context;
-  const objectKey = `${getObjectKeyPrefix(namespace, caller.id)}${randomUUID()}`;
+  const { firestore, objectStorage } = context;
+  const uploadId = randomUUID();
+  const objectKey = `${getObjectKeyPrefix(namespace, caller.id)}${uploadId}`;
+  const url = `${objectStorage.urlScheme}://${objectKey}`;
   const signedUpload = await objectStorage.signUpload({ objectKey, mime, sizeBytes });
-  return { ...signedUpload, url: `${objectStorage.urlScheme}://${objectKey}` };
+  await getPendingUploadCollection(firestore)
+    .doc(uploadId)
+    .create({ memberId: caller.id, url, createdAt: FieldValue.serverTimestamp() });
+  return { ...signedUpload, url };
 };

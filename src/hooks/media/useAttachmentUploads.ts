@@ -1,6 +1,8 @@
 import {
   ATTACHMENT_LIMITS,
   getRemainingAttachmentCount,
+  HOUR_MS,
+  isUploadExpired,
   orderAttachments,
   validateFile,
   type AttachmentKind,
@@ -12,13 +14,14 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { selectUpload, uploadRemoved } from '../../reducers/uploads.reducer';
+import { applyUploadResult, createDraftAttachment } from '../../services/media/draftAttachments';
 import type { PickedFile } from '../../services/media/LocalFile';
 import { discardUploads } from '../../store/discardUploads';
 import { startUploads } from '../../store/startUploads';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useNow } from '../useNow';
 import { useServices } from '../useServices';
-import { applyUpload, createDraftAttachment } from './draftAttachments';
 
 interface AttachmentUploadOptions {
   ownerType: AttachmentOwnerType;
@@ -42,8 +45,8 @@ export interface AttachmentUploads extends Pick<
 }
 
 /**
- * Uploads each of `attachments` that has no `url` and passes the results to `onChange`. The store
- * runs the uploads, so they outlive the screen, and a restored draft resumes where it stopped.
+ * Uploads each of `attachments` whose `url` is null or expired, and passes the results to `onChange`.
+ * The store runs the uploads, so they outlive the screen, and a restored draft resumes them.
  */
 export function useAttachmentUploads(options: AttachmentUploadOptions): AttachmentUploads {
   const { ownerType, attachments, documentPath = null } = options;
@@ -78,12 +81,33 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
   const applyUploads = useEffectEvent((uploads: typeof completedUploads) => {
     const currentAttachments = latestOptionsRef.current.attachments;
     changeAttachments(
-      currentAttachments.map((attachment) => applyUpload(attachment, uploads[attachment.id])),
+      currentAttachments.map((attachment) => {
+        const upload = attachment.url === null ? uploads[attachment.id] : undefined;
+        return upload?.status === 'complete'
+          ? applyUploadResult(attachment, upload.result)
+          : attachment;
+      }),
     );
   });
   useEffect(() => {
     if (Object.keys(completedUploads).length > 0) applyUploads(completedUploads);
   }, [completedUploads]);
+
+  const nowMs = useNow(HOUR_MS);
+  const expiredId = attachments.find((attachment) => isUploadExpired(attachment, nowMs))?.id;
+  const resetUpload = useEffectEvent((id: string) => {
+    dispatch(uploadRemoved({ id }));
+    changeAttachments(
+      latestOptionsRef.current.attachments.map((attachment) =>
+        attachment.id === id
+          ? { ...attachment, url: null, thumbnailUrl: null, uploadedAt: undefined }
+          : attachment,
+      ),
+    );
+  });
+  useEffect(() => {
+    if (expiredId !== undefined) resetUpload(expiredId);
+  }, [expiredId]);
 
   function showLimit(kind: AttachmentKind): void {
     showToast(t(`media.limits.${kind}`, { count: ATTACHMENT_LIMITS[ownerType][kind] }));

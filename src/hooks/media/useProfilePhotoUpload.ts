@@ -6,7 +6,7 @@ import {
   uploadRequested,
   type UploadState,
 } from '../../reducers/uploads.reducer';
-import type { LocalFile } from '../../services/media/LocalFile';
+import type { PickedFile } from '../../services/media/LocalFile';
 import type { PhotoSource } from '../../services/media/MediaPicker';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useServices } from '../useServices';
@@ -36,7 +36,7 @@ export function useProfilePhotoUpload({
   const dispatch = useAppDispatch();
   const { mediaPicker } = useServices();
   const requestPermission = usePermissionRequest();
-  const [localFile, setLocalFile] = useState<LocalFile | null>(null);
+  const [localFile, setLocalFile] = useState<PickedFile | null>(null);
   const upload = useAppSelector((state) => selectUpload(state, id));
   const uploadedUrl = upload?.status === 'complete' ? upload.result.url : null;
   const isPending = upload !== undefined && uploadedUrl === null;
@@ -49,7 +49,7 @@ export function useProfilePhotoUpload({
   }, [uploadedUrl, isPending]);
   useEffect(() => () => void dispatch(uploadRemoved({ id })), [dispatch, id]);
 
-  function startUpload(file: LocalFile): void {
+  function startUpload(file: PickedFile): void {
     setLocalFile(file);
     dispatch(uploadRequested({ id, kind: 'avatar', file }));
   }

@@ -3,7 +3,7 @@ export const media = {
   attachments: 'Attachments',
   attachmentCount_one: '{{count}} attachment',
   attachmentCount_other: '{{count}} attachments',
-  fileHint: 'Sent unchanged, up to 100 MB each',
+  fileHint: 'Sent in full size, up to 100 MB each',
   sources: {
     choosePhotos: 'Choose photos',
     takePhoto: 'Take a photo',
@@ -94,6 +94,8 @@ export const media = {
     file_unreadable: 'This file is no longer on your device. Remove it and attach it again.',
     unsupported_photo: 'This picture can’t be used as a photo. Choose another one.',
     unsupported_video: 'Only MP4 and MOV videos can be played here. Attach this one as a file.',
+    location_not_removed:
+      'This file may show where it was taken, and that can’t be removed. To send it anyway, put it in a ZIP file.',
     too_many_uploads:
       'You’ve reached the limit of 300 uploads an hour, which is 150 photos. Retry later.',
     upload_failed: 'The upload didn’t finish. Check your connection.',

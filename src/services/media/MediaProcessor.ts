@@ -5,6 +5,8 @@ export interface ImageVariant {
   maxEdgePx: number;
   /** Crops to the central square. */
   isSquare?: boolean;
+  /** Keeps a PNG lossless, and compresses other formats only slightly. */
+  isHighQuality?: boolean;
 }
 
 export interface MediaProcessor {

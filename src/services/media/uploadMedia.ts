@@ -1,67 +1,28 @@
-import type { Attachment, AttachmentKind } from '@clubroom/domain';
+import type { Attachment, DraftAttachment } from '@clubroom/domain';
 import { noop } from 'es-toolkit';
-import type { LocalFile, LocalImage } from './LocalFile';
-import type { MediaProcessor } from './MediaProcessor';
 import type { MediaServices } from './MediaServices';
-
-export interface UploadRequest {
-  kind: AttachmentKind | 'avatar';
-  file: LocalFile;
-}
+import { prepareMedia, type UploadRequest } from './prepareMedia';
 
 export type UploadResult = Pick<
   Attachment,
   'url' | 'mime' | 'sizeBytes' | 'width' | 'height' | 'thumbnailUrl'
->;
+> &
+  Pick<DraftAttachment, 'uploadedAt'>;
+
+export type UploadServices = Pick<MediaServices, 'mediaProcessor' | 'mediaStore'>;
 
 interface UploadObserver {
-  onProgress: (fraction: number) => void;
+  onProgress?: (fraction: number) => void;
   /** Receives the reference of each object, also if the upload as a whole then fails. */
-  onStored: (url: string) => void;
-  signal: AbortSignal;
+  onStored?: (url: string) => void;
+  signal?: AbortSignal;
 }
 
-interface PreparedMedia {
-  content: LocalFile | LocalImage;
-  thumbnail?: LocalImage;
-}
-
-const PHOTO_VARIANT = { maxEdgePx: 2048 };
-const THUMBNAIL_VARIANT = { maxEdgePx: 800 };
-const AVATAR_VARIANT = { maxEdgePx: 640, isSquare: true };
-
-async function prepareMedia(
-  processor: MediaProcessor,
-  { kind, file }: UploadRequest,
-): Promise<PreparedMedia> {
-  switch (kind) {
-    case 'file':
-      return { content: file };
-    case 'avatar':
-      return { content: await processor.encodePhoto(file, AVATAR_VARIANT) };
-    case 'photo': {
-      const content = await processor.encodePhoto(file, PHOTO_VARIANT);
-      return { content, thumbnail: await processor.encodePhoto(content, THUMBNAIL_VARIANT) };
-    }
-    case 'video': {
-      const content = await processor.removeVideoMetadata(file);
-      // Other devices may have a decoder that this one lacks, so the video is still uploaded.
-      const thumbnail = await processor
-        .extractVideoFrame(content, THUMBNAIL_VARIANT)
-        .catch((error: unknown) => {
-          console.warn('extractVideoFrame failed; the video gets no thumbnail', error);
-          return undefined;
-        });
-      return { content, thumbnail };
-    }
-  }
-}
-
-/** Resizes or cleans the file of `request` as its kind requires, and uploads it with its thumbnail. */
+/** Prepares the file of `request`, and uploads it with its thumbnail. */
 export async function uploadMedia(
-  { mediaProcessor, mediaStore }: Pick<MediaServices, 'mediaProcessor' | 'mediaStore'>,
+  { mediaProcessor, mediaStore }: UploadServices,
   request: UploadRequest,
-  { onProgress, onStored, signal }: UploadObserver,
+  { onProgress = noop, onStored = noop, signal }: UploadObserver = {},
 ): Promise<UploadResult> {
   const { content, thumbnail } = await prepareMedia(mediaProcessor, request);
   const namespace = request.kind === 'avatar' ? 'avatars' : 'uploads';
@@ -76,5 +37,6 @@ export async function uploadMedia(
     width: image?.width ?? null,
     height: image?.height ?? null,
     thumbnailUrl: uploadedThumbnail?.url ?? null,
+    uploadedAt: Date.now(),
   };
 }

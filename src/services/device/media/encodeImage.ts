@@ -6,7 +6,8 @@ import type { ImageVariant } from '../../media/MediaProcessor';
 
 type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
 
-const COMPRESSION_QUALITY = 0.8;
+const DEFAULT_QUALITY = 0.8;
+const HIGH_QUALITY = 0.95;
 /** JPEG would fill the transparent pixels of these types with black. */
 const TRANSPARENT_MIMES = ['image/png', 'image/webp', 'image/gif'];
 
@@ -16,7 +17,7 @@ const decoderMutex = new Mutex();
 /** Decodes `source`, which applies its EXIF orientation, and encodes only its pixels. */
 export async function encodeImage(
   source: ImageSource,
-  { maxEdgePx, isSquare = false }: ImageVariant,
+  { maxEdgePx, isSquare = false, isHighQuality = false }: ImageVariant,
   format = SaveFormat.JPEG,
 ): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(source);
@@ -38,7 +39,8 @@ export async function encodeImage(
     }
     const renderedImage = await context.renderAsync();
     nativeObjects.push(renderedImage);
-    const savedImage = await renderedImage.saveAsync({ format, compress: COMPRESSION_QUALITY });
+    const compress = isHighQuality ? HIGH_QUALITY : DEFAULT_QUALITY;
+    const savedImage = await renderedImage.saveAsync({ format, compress });
     return {
       uri: savedImage.uri,
       width: savedImage.width,
@@ -50,8 +52,13 @@ export async function encodeImage(
   }
 }
 
+function selectFormat({ mime }: LocalFile, { isHighQuality }: ImageVariant): SaveFormat {
+  if (isHighQuality && mime === 'image/png') return SaveFormat.PNG;
+  return TRANSPARENT_MIMES.includes(mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
+}
+
 export async function encodePhoto(file: LocalFile, variant: ImageVariant): Promise<LocalImage> {
-  const format = TRANSPARENT_MIMES.includes(file.mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const format = selectFormat(file, variant);
   await decoderMutex.acquire();
   try {
     return await encodeImage(file.uri, variant, format);

@@ -1,15 +1,29 @@
 import { contentSchema, type ContentInput } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
-import { serverTimestamp, setDoc, updateDoc, type DocumentReference } from 'firebase/firestore';
-import { readDocument } from '../core/documents';
-import { toAppError } from '../core/toAppError';
-import { withTimeout } from '../core/withTimeout';
+import {
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  type DocumentData,
+  type DocumentReference,
+} from 'firebase/firestore';
+import { readDocument } from './documents';
+import { toAppError } from './toAppError';
+import { withTimeout } from './withTimeout';
+
+export function createInitialTimestamps(): DocumentData {
+  const now = serverTimestamp();
+  return { createdAt: now, updatedAt: now, editedAt: null, deletedAt: null };
+}
 
 export function updateContent(reference: DocumentReference, fields: object): Promise<void> {
   return withTimeout(updateDoc(reference, { ...fields, updatedAt: serverTimestamp() }));
 }
 
-export function editContent(reference: DocumentReference, content: ContentInput): Promise<void> {
+export function editContent(
+  reference: DocumentReference,
+  content: Partial<ContentInput>,
+): Promise<void> {
   return updateContent(reference, { ...content, editedAt: serverTimestamp() });
 }
 
@@ -26,10 +40,10 @@ export async function createContent(
   content: ContentInput,
   fixedFields: Record<string, unknown>,
 ): Promise<void> {
-  const now = serverTimestamp();
-  const timestamps = { createdAt: now, updatedAt: now, editedAt: null, deletedAt: null };
   try {
-    await withTimeout(setDoc(reference, { ...content, ...fixedFields, ...timestamps }));
+    await withTimeout(
+      setDoc(reference, { ...content, ...fixedFields, ...createInitialTimestamps() }),
+    );
   } catch (error) {
     if (toAppError(error).code !== 'permission_denied') throw error;
     const storedContent = await readDocument(reference, contentSchema.loose());
