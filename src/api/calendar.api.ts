@@ -1,5 +1,6 @@
 import { DAY_MS, eventSchema, getShareUrl, type OrganizationEvent } from '@clubroom/domain';
-import { Mutex, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 import type { CalendarEntry } from '../services/CalendarService';

@@ -8,7 +8,7 @@ import {
   type Cursor,
   type UnreadRange,
 } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import {
   collection,
   doc,

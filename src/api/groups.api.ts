@@ -1,5 +1,6 @@
 import { groupSchema, MAX_IN_FILTER_SIZE, normalizeSearchText, type Group } from '@clubroom/domain';
-import { chunk, sortBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';

@@ -1,5 +1,6 @@
 import { groupMembershipSchema, MAX_IN_FILTER_SIZE, type GroupMembership } from '@clubroom/domain';
-import { chunk, countBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { countBy } from 'es-toolkit/array/countBy';
 import {
   collection,
   documentId,

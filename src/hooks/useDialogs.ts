@@ -1,4 +1,4 @@
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { useContext } from 'react';
 import { DialogContext, type Dialogs } from '../context/DialogContext';
 

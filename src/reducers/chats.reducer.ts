@@ -8,7 +8,7 @@ import {
   type ReadState,
 } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { createInitialLiveState, type LiveState } from '../api/core/LiveController';
 import { groupsLost, memberDeactivated } from './session.reducer';
 

@@ -5,7 +5,7 @@ import {
   type DirectoryEntry,
 } from '@clubroom/domain';
 import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { createInitialLiveState } from '../api/core/LiveController';
 import type { DirectoryState } from '../api/directory/DirectoryController';
 

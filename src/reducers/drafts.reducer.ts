@@ -1,6 +1,6 @@
 import { draftAttachmentSchema } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
 /** The stored format of an unsent message, post or comment. A new field needs a default. */

@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round } from 'es-toolkit/math/round';
 import { i18n } from '../i18n';
 
 const KILOBYTE = 1000;

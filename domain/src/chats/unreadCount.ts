@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 import { compareCursors, type Cursor } from '../cursor';
 import type { Channel } from './channel';

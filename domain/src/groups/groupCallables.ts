@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { idSchema } from '../id';

@@ -1,4 +1,5 @@
-import { groupBy, partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
 import { indexNormalizedTexts, type SearchIndex } from '../search/createSearchIndex';
 import type { DirectoryEntry } from './directoryShard';
 

@@ -1,4 +1,5 @@
-import { isPlainObject, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { z } from 'zod';
 import { normalizeSearchText } from '../search/normalizeSearchText';
 import { timestampSchema } from '../time';

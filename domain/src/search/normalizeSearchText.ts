@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Anything but ASCII, and the backtick, which members type for an apostrophe. */
 const FOLDABLE_CHARACTER_PATTERN = /[`\u0080-\uFFFF]/;

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Firestore } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { MemberArgument } from '../StoreServices';

@@ -6,7 +6,8 @@ import {
   type DirectoryEntries,
   type MemberDocument,
 } from '@clubroom/domain';
-import { keyBy, range } from 'es-toolkit';
+import { keyBy } from 'es-toolkit/array/keyBy';
+import { range } from 'es-toolkit/math/range';
 import type { Auth } from 'firebase/auth';
 import {
   collection,

@@ -1,5 +1,5 @@
 import { MAX_IN_FILTER_SIZE } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { collection, or, query, where, type Firestore, type Query } from 'firebase/firestore';
 import type { ListArgument } from '../core/createPaginatedList';
 

@@ -1,5 +1,5 @@
 import type { Channel, Message, MessageSearchScope } from '@clubroom/domain';
-import { unionBy } from 'es-toolkit';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import type { Firestore } from 'firebase/firestore';
 import type { AppError } from '../../types/AppError';
 import { toAppError } from '../core/toAppError';

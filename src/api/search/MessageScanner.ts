@@ -5,7 +5,7 @@ import {
   type Message,
   type MessageSearchScope,
 } from '@clubroom/domain';
-import { remove } from 'es-toolkit';
+import { remove } from 'es-toolkit/array/remove';
 import type { Firestore, Query } from 'firebase/firestore';
 import { createScopeQuery, readMessagePage } from './searchQueries';
 

@@ -1,5 +1,5 @@
 import { messageSchema, SECOND_MS, type Message, type MessageSearchScope } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import {
   collection,
   getDocsFromServer,

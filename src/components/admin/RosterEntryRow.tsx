@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { createStyles, type ColorName, type Theme } from '../../theme';

@@ -1,5 +1,5 @@
 import { addMonths } from '@clubroom/domain';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagerHeader } from './MonthCalendar/PagerHeader';

@@ -1,5 +1,5 @@
 import type { Channel } from '@clubroom/domain';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useMemo } from 'react';
 import { selectChannels } from '../../store/chats/channelSelectors';
 import { useAppSelector } from '../useAppStore';

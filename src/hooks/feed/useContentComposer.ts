@@ -5,7 +5,7 @@ import {
   type ContentInput,
   type Post,
 } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { toAppError } from '../../api/core/toAppError';
 import { draftSchema, selectDraft, type Draft } from '../../reducers/drafts.reducer';

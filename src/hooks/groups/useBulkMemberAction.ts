@@ -1,5 +1,6 @@
 import { MAX_BULK_MEMBER_COUNT, type MembershipChangeResult } from '@clubroom/domain';
-import { chunk, sumBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../api/memberships.api';

@@ -1,5 +1,5 @@
 import type { Group } from '@clubroom/domain';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { buildMemberListItems, type MemberListItem } from '../../utils/groups/buildMemberListItems';
 import { useDirectoryStatus } from '../members/useDirectoryStatus';

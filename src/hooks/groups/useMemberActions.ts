@@ -1,5 +1,5 @@
 import type { Group, GroupAdminAction } from '@clubroom/domain';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../api/memberships.api';

@@ -1,4 +1,5 @@
-import { intersection, sumBy } from 'es-toolkit';
+import { intersection } from 'es-toolkit/array/intersection';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { membershipsApi } from '../../api/memberships.api';
 import { useAccount } from '../useAccount';
 import { useSubscription } from '../useSubscription';

@@ -1,5 +1,7 @@
 import { DAY_MS, DomainError } from '@clubroom/domain';
-import { compact, maxBy, pick } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { pick } from 'es-toolkit/object/pick';
 import * as Calendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { z } from 'zod';

@@ -1,4 +1,6 @@
-import { chunk, Mutex, range } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { range } from 'es-toolkit/math/range';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import * as SecureStore from 'expo-secure-store';
 import type { SessionStorage } from '../SessionStorage';
 

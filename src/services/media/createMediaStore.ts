@@ -6,7 +6,10 @@ import {
   type CallableInput,
   type CallableOutput,
 } from '@clubroom/domain';
-import { compact, delay, Mutex, uniq } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { delay } from 'es-toolkit/promise/delay';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { httpsCallable, type Functions } from 'firebase/functions';
 import type { MediaReference, MediaStore } from './MediaStore';
 

@@ -11,7 +11,8 @@ import {
   type UnreadRange,
 } from '@clubroom/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { compact, keyBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import type { RootState } from '../../reducers';
 import { selectAccount } from '../../reducers/session.reducer';
 

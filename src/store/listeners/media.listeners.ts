@@ -1,5 +1,6 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
-import { differenceBy, Semaphore } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { Semaphore } from 'es-toolkit/promise/semaphore';
 import { toAppError } from '../../api/core/toAppError';
 import { deleteUploads } from '../../api/uploads.api';
 import type { RootState } from '../../reducers';

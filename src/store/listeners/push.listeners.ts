@@ -1,5 +1,5 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { withTimeout } from '../../api/core/withTimeout';
 import { readRegistration, registerDevice, unregisterDevice } from '../../api/push.api';
 import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';

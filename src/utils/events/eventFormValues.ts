@@ -5,7 +5,7 @@ import {
   type EventFields,
   type OrganizationEvent,
 } from '@clubroom/domain';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import moment from 'moment';
 
 /** Returns an evening on `presetDate`, or tomorrow, in the device's zone. */

@@ -1,5 +1,7 @@
 import { createSearchIndex, zonedMoment } from '@clubroom/domain';
-import { once, sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { once } from 'es-toolkit/function/once';
 
 /** "America/New_York" becomes "New York". */
 export function getTimezoneCity(timezone: string): string {

@@ -1,5 +1,5 @@
 import { getFileExtension } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { IconName } from '../../types/icon';
 import { formatFileSize } from '../formatNumber';
 

@@ -1,5 +1,5 @@
 import { getOtherMemberId } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';

@@ -1,5 +1,5 @@
 import { ISO_TIME_FORMAT } from '@clubroom/domain';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import moment from 'moment';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ReactElement } from 'react';
 import { Calendar } from 'react-native-calendars';
 import { useTheme } from '../../../theme';

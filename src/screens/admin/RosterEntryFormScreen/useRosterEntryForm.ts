@@ -5,7 +5,7 @@ import {
   type RosterListEntry,
 } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
 import type { SheetAction } from '../../../context/DialogContext';

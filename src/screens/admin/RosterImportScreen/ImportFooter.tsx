@@ -1,5 +1,5 @@
 import type { RosterListEntry, RosterPreview } from '@clubroom/domain';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

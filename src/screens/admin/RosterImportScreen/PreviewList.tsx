@@ -1,6 +1,6 @@
 import type { RosterPreview } from '@clubroom/domain';
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -4,7 +4,7 @@ import {
   type RosterFields,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,7 @@
 import { MAX_BULK_MEMBER_COUNT, type RosterFile, type RosterListEntry } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { chunk, compact } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { rosterApi } from '../../../api/roster.api';
 import { useMemberId } from '../../../hooks/useAccount';

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@clubroom/domain';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useBlocks } from '../../../hooks/chats/useBlocks';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import type { Subscription } from '../../../hooks/useSubscription';

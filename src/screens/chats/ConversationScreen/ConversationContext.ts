@@ -1,5 +1,5 @@
 import type { Message, ReactionEmoji } from '@clubroom/domain';
-import { invariant } from 'es-toolkit';
+import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, useContext } from 'react';
 import type { DeliveryStatus, DisplayMessage } from './rows/ConversationRow';
 

@@ -1,5 +1,5 @@
 import { getShareUrl, type OrganizationEvent } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
 import type { IconAction } from '../../../components/common/IconButton';

@@ -1,5 +1,7 @@
 import { groupEventsByDate, toIsoDate, toIsoMonth, type OrganizationEvent } from '@clubroom/domain';
-import { mapValues, sortBy, unionBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { useState } from 'react';
 import { eventsApi, MAX_UPCOMING_EVENT_COUNT } from '../../../api/events.api';
 import { useMemberId } from '../../../hooks/useAccount';

@@ -1,5 +1,5 @@
 import type { Group } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';

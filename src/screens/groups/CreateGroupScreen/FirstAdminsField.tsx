@@ -1,5 +1,5 @@
 import type { NewGroup } from '@clubroom/domain';
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { canReadGroupPosts, isGroupAdmin, isGroupMember, type Group } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../../components/common/IconButton';

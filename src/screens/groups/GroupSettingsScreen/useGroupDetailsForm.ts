@@ -6,7 +6,8 @@ import {
   type GroupVisibility,
 } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { compact, pick } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { pick } from 'es-toolkit/object/pick';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../../api/groups.api';

@@ -4,7 +4,7 @@ import {
   type Group,
   type GroupMembership,
 } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { MemberRow } from '../../../components/members/MemberRow';
 import type { SheetAction } from '../../../context/DialogContext';

@@ -1,6 +1,6 @@
 import { createSearchIndex, isGroupMember, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { union } from 'es-toolkit';
+import { union } from 'es-toolkit/array/union';
 import { useMemo } from 'react';
 import { groupsApi } from '../../../api/groups.api';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';

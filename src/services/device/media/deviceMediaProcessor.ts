@@ -1,5 +1,5 @@
 import { DomainError, SECOND_MS } from '@clubroom/domain';
-import { withTimeout } from 'es-toolkit';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { FileMode } from 'expo-file-system';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import type { MediaProcessor } from '../../media/MediaProcessor';

@@ -1,5 +1,5 @@
 import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
-import { takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { UnreadDivider } from '../rows/ConversationRow';
 
 /** More messages than this at once are a backlog, even for a member who is watching the chat. */

@@ -1,6 +1,6 @@
 import type { Cursor } from '@clubroom/domain';
 import type { FlashListRef } from '@shopify/flash-list';
-import { throttle } from 'es-toolkit';
+import { throttle } from 'es-toolkit/function/throttle';
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { ConversationRow } from '../rows/ConversationRow';
 

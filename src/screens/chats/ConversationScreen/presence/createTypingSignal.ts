@@ -1,5 +1,5 @@
 import { TYPING_THROTTLE_MS } from '@clubroom/domain';
-import { debounce } from 'es-toolkit';
+import { debounce } from 'es-toolkit/function/debounce';
 
 /** Keeps this write from competing with a sent message, and skips it if typing continues. */
 const STOP_DELAY_MS = 300;

@@ -1,5 +1,5 @@
 import { applyReactionChange, type Message } from '@clubroom/domain';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import { useCallback, useMemo, useState } from 'react';
 import { reactionsApi } from '../../../../api/reactions.api';
 import { useMemberId } from '../../../../hooks/useAccount';

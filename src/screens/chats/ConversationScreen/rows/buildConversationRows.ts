@@ -1,5 +1,5 @@
 import { MINUTE_MS, type Message, type OutboxMessage } from '@clubroom/domain';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { shallowEqual } from 'react-redux';
 import type {
   ConversationRow,
