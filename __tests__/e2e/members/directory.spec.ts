@@ -1,7 +1,7 @@
 import { DAY_MS } from '@clubroom/domain';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { range } from 'es-toolkit';
-import { createTestMember, createTestMembers } from '../../support/admin';
+import { createTestMember, createTestMembers, type TestMember } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { commitMembers } from '../../support/commitMembers';
 import { expectRowTexts } from '../../support/expectRowTexts';
@@ -10,13 +10,45 @@ const getRows = (page: Page) => page.getByRole('button', { name: /Joined|Member 
 const getSearchField = (page: Page) => page.getByRole('searchbox', { name: 'Search members' });
 const getTimestampDaysAgo = (dayCount: number) => Date.now() - dayCount * DAY_MS;
 
+const listedMemberIds: string[] = [];
+
+/** Creates members who stay in the directory until the test ends, so their names can be fixed. */
+async function createListedMembers(overrides: Partial<TestMember>[]) {
+  const members = await createTestMembers(overrides);
+  listedMemberIds.push(...members.map(({ id }) => id));
+  return members;
+}
+
+/**
+ * With these members, New and All start with a screen of equal item heights. Further down, All has
+ * headings at indices where New has rows.
+ */
+function createNewMembers() {
+  const initials = [...`${'A'.repeat(40)}CEFGHIJKLNOPQRS${'Z'.repeat(80)}`];
+  return createListedMembers(
+    initials.map((letter, index) => ({ displayName: `${letter}aa Newcomer ${100 + index}` })),
+  );
+}
+
+async function switchFromNewToAll(page: Page) {
+  await expect(getRows(page).first()).toBeVisible();
+  await page.getByRole('tab', { name: /^All/ }).click();
+}
+
+async function getRowOffset(row: Locator) {
+  return (await row.boundingBox()).y - (await getSearchField(row.page()).boundingBox()).y;
+}
+
+test.afterEach(() =>
+  commitMembers(listedMemberIds.splice(0).map((id) => ({ id, status: 'deleted' }))),
+);
+
 test('filters and searches the directory, live and offline', async ({
   openApp,
   expectedErrors,
 }) => {
   // Other tests share the organization, so this one searches within a family name of its own.
-  const [viewer, renee] = await createTestMembers([
-    {},
+  const [renee] = await createListedMembers([
     { displayName: 'Renée Quillon', joinedAt: getTimestampDaysAgo(89) },
     { displayName: 'Søren Quillon', joinedAt: getTimestampDaysAgo(91), badges: ['admin'] },
     {
@@ -28,7 +60,7 @@ test('filters and searches the directory, live and offline', async ({
     },
     { displayName: 'Suspended Quillon', status: 'suspended' },
   ]);
-  const page = await openApp(viewer);
+  const page = await openApp(await createTestMember());
   await page.getByRole('button', { name: 'Members' }).click();
 
   await getSearchField(page).fill('quillon');
@@ -49,7 +81,7 @@ test('filters and searches the directory, live and offline', async ({
   await expectRowTexts(getRows(page), ['Quillon Straße']);
 
   await commitMembers([{ ...renee, displayName: 'Atelier Quillon', badges: ['company'] }]);
-  await createTestMember({ displayName: 'Zinc Quillon', badges: ['company'] });
+  await createListedMembers([{ displayName: 'Zinc Quillon', badges: ['company'] }]);
   await expectRowTexts(getRows(page), ['Quillon Straße', 'Atelier Quillon', 'Zinc Quillon']);
 
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
@@ -63,7 +95,7 @@ test('filters and searches the directory, live and offline', async ({
 test('jumps by letter, and keeps its position and query across a profile and a rotation', async ({
   openApp,
 }) => {
-  const [viewer] = await createTestMembers(
+  await createListedMembers(
     [...'BDMTW'].flatMap((letter) =>
       range(10, 25).map((index) => ({
         displayName: `${letter}aa Indexed ${index}`,
@@ -73,33 +105,28 @@ test('jumps by letter, and keeps its position and query across a profile and a r
       })),
     ),
   );
-  // The jump skips these sections, so their heights are only estimated.
-  await createTestMembers(
-    [...'EFGHIJKL'].map((letter) => ({ displayName: `${letter}aa Skipped` })),
-  );
-  const page = await openApp(viewer, { path: '/members' });
-  await page.getByRole('tab', { name: /^All/ }).click();
-  const row = page.getByRole('button', { name: /^Maa Indexed 10/ });
-  const letterHeading = page.getByRole('heading', { name: 'M', exact: true }).last();
+  await createNewMembers();
+  const page = await openApp(await createTestMember(), { path: '/members' });
+  await switchFromNewToAll(page);
+  const row = page.getByRole('button', { name: /^Taa Indexed 10/ });
+  const letterHeading = page.getByRole('heading', { name: 'T', exact: true }).last();
 
   await page
     .getByRole('slider', { name: 'Jump to letter' })
-    .getByText('M', { exact: true })
+    .getByText('T', { exact: true })
     .click();
   await expect(row).toBeInViewport({ ratio: 1 });
-  const getRowOffset = async () =>
-    (await row.boundingBox()).y - (await getSearchField(page).boundingBox()).y;
-  const portraitOffset = await getRowOffset();
+  const portraitOffset = await getRowOffset(row);
   await row.click();
-  await expect(page.getByRole('heading', { name: 'Maa Indexed 10' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Taa Indexed 10' })).toBeVisible();
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(row).toBeInViewport();
   await expect(row).toHaveAttribute('aria-current', 'true');
-  await expect.poll(getRowOffset).toBe(portraitOffset);
+  await expect.poll(() => getRowOffset(row)).toBe(portraitOffset);
   await page.setViewportSize(VIEWPORTS.portrait);
   await expect(row).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect.poll(getRowOffset).toBe(portraitOffset);
+  await expect.poll(() => getRowOffset(row)).toBe(portraitOffset);
 
   await row.hover();
   await page.mouse.wheel(0, 400);
@@ -113,4 +140,21 @@ test('jumps by letter, and keeps its position and query across a profile and a r
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getSearchField(page)).toHaveValue('indexed');
   await expect(page.getByRole('tab', { name: 'All · 75', selected: true })).toBeVisible();
+});
+
+test('keeps its position across a rotation after a scroll that skips rows', async ({ openApp }) => {
+  await createNewMembers();
+  const page = await openApp(await createTestMember(), { path: '/members' });
+  await switchFromNewToAll(page);
+  const row = page.getByRole('button', { name: /^Zaa Newcomer 230/ });
+  const getRowWidth = async () => (await row.boundingBox()).width;
+
+  await getRows(page).first().hover();
+  await page.mouse.wheel(0, 1_000_000);
+  await expect(row).toBeInViewport();
+  const portraitOffset = await getRowOffset(row);
+  const portraitWidth = await getRowWidth();
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await expect.poll(getRowWidth).toBeLessThan(portraitWidth);
+  expect(await getRowOffset(row)).toBe(portraitOffset);
 });

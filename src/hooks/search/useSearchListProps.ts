@@ -9,10 +9,12 @@ const SEARCH_LIST_PROPS = {
   maintainVisibleContentPosition: { disabled: true },
 } as const;
 
+export type SearchListProps<TItem> = typeof SEARCH_LIST_PROPS & {
+  ref: RefObject<FlashListRef<TItem> | null>;
+};
+
 /** Returns the props of a FlashList of results, which returns to its top when `searchKey` changes. */
-export function useSearchListProps<TItem>(
-  searchKey: unknown,
-): typeof SEARCH_LIST_PROPS & { ref: RefObject<FlashListRef<TItem> | null> } {
+export function useSearchListProps<TItem>(searchKey: unknown): SearchListProps<TItem> {
   const ref = useRef<FlashListRef<TItem>>(null);
   useLayoutEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
+import type { SearchListProps } from '../../../hooks/search/useSearchListProps';
 import type { DirectoryItem, DirectoryListing, DirectorySection } from './directoryItems';
 import { DirectoryRow } from './DirectoryRow';
 import { LetterIndex } from './LetterIndex';
@@ -14,6 +14,7 @@ import { useNameLineLength } from './useNameLineLength';
 const MIN_INDEXED_ITEM_COUNT = 20;
 
 interface DirectoryListProps {
+  listProps: SearchListProps<DirectoryItem>;
   listing: DirectoryListing;
   filter: DirectoryFilter;
   nowMs: number;
@@ -30,6 +31,7 @@ function getItemType(item: DirectoryItem): string {
 }
 
 export function DirectoryList({
+  listProps,
   listing: { items, sections },
   filter,
   nowMs,
@@ -37,13 +39,12 @@ export function DirectoryList({
   empty,
 }: DirectoryListProps): ReactElement {
   const styles = useStyles();
-  const listProps = useSearchListProps<DirectoryItem>(filter);
   const { query, tab } = filter;
   const hasLetterIndex =
     tab === 'all' && sections.length > 1 && items.length >= MIN_INDEXED_ITEM_COUNT;
   const { lineLength, onLayout } = useNameLineLength(hasLetterIndex);
   const headingIndices = useMemo(() => sections.map(({ itemIndex }) => itemIndex), [sections]);
-  // A jump leaves rows with estimated heights above the screen, and a new width estimates them again.
+  // A jump skips rows whose positions a live change may have outdated. A new width recomputes them.
   const [filterAtJump, setFilterAtJump] = useState<DirectoryFilter | null>(null);
 
   const renderItem = useCallback(

@@ -6,9 +6,11 @@ import { Screen } from '../../../components/common/Screen';
 import { SearchField } from '../../../components/common/SearchField';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { useDirectoryStatus } from '../../../hooks/members/useDirectoryStatus';
+import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useNow } from '../../../hooks/useNow';
 import { BadgeFilterChips } from './BadgeFilterChips';
 import { DirectoryEmptyState } from './DirectoryEmptyState';
+import type { DirectoryItem } from './directoryItems';
 import { DirectoryList } from './DirectoryList';
 import { DIRECTORY_TABS, useDirectoryListing, type DirectoryFilter } from './useDirectoryListing';
 
@@ -18,8 +20,12 @@ export function DirectoryScreen(): ReactElement {
   const [filter, setFilter] = useState<DirectoryFilter>({ query: '', tab: 'new', badge: null });
   const { listing, counts } = useDirectoryListing(filter, nowMs);
   const status = useDirectoryStatus();
+  const listProps = useSearchListProps<DirectoryItem>(filter);
 
   function changeFilter(changes: Partial<DirectoryFilter>): void {
+    // FlashList caches positions by index, so they would reflect the previous listing's headings
+    // until a new width recomputes them and moves the rows. Search results have no headings.
+    if (!changes.query) listProps.ref.current?.clearLayoutCacheOnUpdate();
     setFilter((current) => ({ ...current, ...changes }));
   }
 
@@ -42,6 +48,7 @@ export function DirectoryScreen(): ReactElement {
       <AsyncContent result={status}>
         {() => (
           <DirectoryList
+            listProps={listProps}
             listing={listing}
             filter={filter}
             nowMs={nowMs}
