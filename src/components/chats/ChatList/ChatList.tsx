@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useChats } from '../../../hooks/chats/useChats';
 import { useOlderChats } from '../../../hooks/chats/useOlderChats';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
 import { AsyncContent } from '../../common/AsyncContent';
@@ -9,6 +10,7 @@ import { ChatRow } from './ChatRow';
 
 /** With FlashList's default, the list would follow a row that a new message displaces. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
+const UPDATE_DELAY_MS = 50;
 
 interface ChatListProps {
   isArchived: boolean;
@@ -27,7 +29,7 @@ export function ChatList({
   const styles = useStyles();
   const result = useChats(isArchived);
   // Each message also changes a row here, which must not delay its bubble in the open chat.
-  const deferredResult = useDeferredValue(result);
+  const deferredResult = useDebouncedValue(result, UPDATE_DELAY_MS);
   const nowMs = useNow();
   const [swipedChannelId, setSwipedChannelId] = useState<string | null>(null);
   // A page holds archived chats and others alike, so one page may add no row to this list.

@@ -1,9 +1,12 @@
 import { createSearchIndex, normalizeSearchText } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { Subscription } from '../../../hooks/useSubscription';
 import type { RosterPerson } from '../../../types/RosterPerson';
+
+const SEARCH_DELAY_MS = 100;
 
 export const ROSTER_FILTERS = ['all', 'neverSignedIn', 'suspended'] as const;
 
@@ -17,7 +20,7 @@ function getSearchText({ label, profile, email, membershipNumber }: RosterPerson
 export function useRosterSearch(query: string): Subscription<Record<RosterFilter, RosterPerson[]>> {
   const roster = useRoster();
   const getPerson = useRosterPersonLookup();
-  const deferredQuery = useDeferredValue(query);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
 
   const index = useMemo(() => {
     const people = roster.value
@@ -27,7 +30,7 @@ export function useRosterSearch(query: string): Subscription<Record<RosterFilter
   }, [roster.value, getPerson]);
 
   const value = useMemo(() => {
-    const all = index?.search(deferredQuery);
+    const all = index?.search(debouncedQuery);
     return (
       all && {
         all,
@@ -35,7 +38,7 @@ export function useRosterSearch(query: string): Subscription<Record<RosterFilter
         suspended: all.filter(({ isSuspended }) => isSuspended),
       }
     );
-  }, [index, deferredQuery]);
+  }, [index, debouncedQuery]);
 
   return { ...roster, value };
 }

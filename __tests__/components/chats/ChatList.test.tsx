@@ -1,0 +1,53 @@
+import { getDirectChannelId, type Account } from '@clubroom/domain';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { once } from 'es-toolkit';
+import { Text } from 'react-native';
+import { ChatList } from '../../../src/components/chats/ChatList/ChatList';
+import { ChatRow } from '../../../src/components/chats/ChatList/ChatRow';
+import { chatSourceChanged, mutesChecked } from '../../../src/reducers/chats.reducer';
+import { buildChannel } from '../../builders/channel';
+import { renderWithProviders } from '../../support/renderWithProviders';
+
+// The Firebase SDK does not load under jest-expo, and nothing here calls it.
+jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/functions', () => ({}));
+jest.mock('../../../src/components/chats/ChatList/ChatRow', () => ({ ChatRow: jest.fn() }));
+
+/** Longer than React's time slice, after which an interruptible render yields. */
+const SLOW_RENDER_MS = 20;
+
+const [oldChannelId, newChannelId] = [getDirectChannelId('a', 'b'), getDirectChannelId('a', 'c')];
+
+function createChannelsAction(...ids: string[]) {
+  const emptySource = { value: [], isStale: false, error: null };
+  return chatSourceChanged({
+    directChannels: { ...emptySource, value: ids.map((id) => buildChannel({ id })) },
+    groupChannels: emptySource,
+    memberships: emptySource,
+    prefs: emptySource,
+  });
+}
+
+test('lists a new chat although the store changes while its row renders', async () => {
+  const { store } = renderWithProviders(<ChatList isArchived={false} empty={null} />, {
+    account: { id: 'a', groupIds: [] } as unknown as Account,
+  });
+  const interruptRender = once(() => {
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, SLOW_RENDER_MS);
+    queueMicrotask(() => store.dispatch(mutesChecked(1)));
+  });
+  jest.mocked(ChatRow).mockImplementation(({ chat }) => {
+    if (chat.channelId === newChannelId) interruptRender();
+    return <Text>{chat.channelId}</Text>;
+  });
+  act(() => void store.dispatch(createChannelsAction(oldChannelId)));
+  await screen.findByText(oldChannelId);
+
+  // `act` disables time slicing, so the dispatch runs inside `waitFor`.
+  const addChat = once(() => store.dispatch(createChannelsAction(newChannelId, oldChannelId)));
+  await waitFor(() => {
+    addChat();
+    expect(screen.getByText(newChannelId)).toBeOnTheScreen();
+  });
+  expect(screen.getByText(oldChannelId)).toBeOnTheScreen();
+});
