@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, TextInput } from 'react-native';
+import { Dimensions, Modal, TextInput } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { Screen } from '../../../src/components/common/Screen';
 import { useDiscardPrompt } from '../../../src/hooks/useDiscardPrompt';
@@ -167,6 +167,28 @@ describe('SplitStack', () => {
     );
     expect(getRoutes().map(getTitle)).toEqual(['Root', 'Detail a', 'Form', 'Detail a']);
   });
+
+  test('a link to the root closes the screens above it, and later ones stay open', () => {
+    navigateFrom('Root', 'Detail', 'a');
+    act(() => navigationRef.navigate('Tab', { screen: 'Root', params: { id: 'b' } }));
+    expect(getRoutes().map(getTitle)).toEqual(['Root b']);
+    navigateFrom('Root b', 'Detail', 'c');
+    expect(getRoutes().map(getTitle)).toEqual(['Root b', 'Detail c']);
+  });
+
+  test.each([
+    ['Keep editing', ['Root', 'Form']],
+    ['Discard', ['Root']],
+  ])(
+    'a link to the root asks before it closes a changed form: %s',
+    async (name, expectedTitles) => {
+      navigateFrom('Root', 'Form');
+      act(() => navigationRef.navigate('Tab', { screen: 'Root', initial: false }));
+      fireEvent.press(screen.getByRole('button', { name }));
+      await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
+      expect(getRoutes().map(getTitle)).toEqual(expectedTitles);
+    },
+  );
 });
 
 describe('parseDeepLink', () => {

@@ -3,7 +3,9 @@ import {
   StackActions,
   useNavigation,
   useNavigationBuilder,
+  useRoute,
   type ParamListBase,
+  type RouteProp,
   type StackActionHelpers,
   type TypedNavigator,
 } from '@react-navigation/native';
@@ -13,8 +15,15 @@ import type {
   NativeStackNavigationOptions,
   NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
-import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard } from 'react-native';
+import type { TabParamList } from '../../types/navigation';
 import {
   createSplitStackRouter,
   type SplitStackRouterOptions,
@@ -37,14 +46,18 @@ function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>):
     NativeStackNavigationEventMap
   >(createSplitStackRouter, { ...props, children: props.children, screenOptions: SCREEN_OPTIONS });
   const tabNavigation = useNavigation<BottomTabNavigationProp<ParamListBase>>();
+  const { params: tabParams } = useRoute<RouteProp<TabParamList>>();
 
-  useEffect(
-    () =>
-      tabNavigation.addListener('tabPress', () => {
-        if (navigation.getState().index > 0) navigation.dispatch(StackActions.popToTop());
-      }),
-    [navigation, tabNavigation],
-  );
+  const popToRoot = useCallback(() => {
+    if (navigation.getState().index > 0) navigation.dispatch(StackActions.popToTop());
+  }, [navigation]);
+
+  useEffect(() => tabNavigation.addListener('tabPress', popToRoot), [tabNavigation, popToRoot]);
+
+  // The router keeps the screens above a linked root, because only a dispatch lets a form ask first.
+  useEffect(() => {
+    if (tabParams?.screen === props.initialRouteName) popToRoot();
+  }, [tabParams, props.initialRouteName, popToRoot]);
 
   // A covered list stays mounted and would keep the keyboard. The cleanup precedes any `autoFocus`.
   const topRouteKey = state.routes[state.index]?.key;

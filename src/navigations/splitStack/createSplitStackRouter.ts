@@ -42,17 +42,19 @@ export function createSplitStackRouter({
       if (action.type !== 'NAVIGATE') return router.getStateForAction(state, action, config);
 
       const { name, params } = action.payload;
-      const [rootRoute] = state.routes;
-      if (name === rootRoute?.name)
-        return { ...state, index: 0, routes: [{ ...rootRoute, params }] };
+      // A link, a push or another tab bypasses `usePreventRemove`, so its action must close no form.
+      const isExternal = action.source === undefined;
+      const [rootRoute, ...otherRoutes] = state.routes;
+      if (name === rootRoute?.name) {
+        const nextState = { ...state, routes: [{ ...rootRoute, params }, ...otherRoutes] };
+        return isExternal ? nextState : truncateStack(nextState, 0);
+      }
 
       // A route beneath the visible list is not reused: returning to it would close that list.
       const openIndex = state.routes.findLastIndex(
         (route) => route.name === name && isEqual(route.params ?? {}, params ?? {}),
       );
-      // A link or push has no source and bypasses `usePreventRemove`, so it must close no form.
-      const minOpenIndex =
-        action.source === undefined ? state.index : state.routes.findLastIndex(isList);
+      const minOpenIndex = isExternal ? state.index : state.routes.findLastIndex(isList);
       if (openIndex >= minOpenIndex) return truncateStack(state, openIndex);
 
       const shouldReplaceDetails = sourceListIndex >= 0 && getRouteLayout(name).pane !== 'full';
