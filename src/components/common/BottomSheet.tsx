@@ -51,18 +51,18 @@ export function BottomSheet({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, FADE_IN]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={onClose}
-          style={styles.scrim}
-        />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top }]}
       >
+        <Animated.View style={[StyleSheet.absoluteFill, FADE_IN]}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={onClose}
+            style={styles.scrim}
+          />
+        </Animated.View>
         <Animated.View
           onAccessibilityEscape={onClose}
           style={[
@@ -98,12 +98,7 @@ export function BottomSheet({
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',
