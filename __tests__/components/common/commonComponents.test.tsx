@@ -3,12 +3,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Linking, Modal } from 'react-native';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { AppErrorBoundary } from '../../../src/components/common/AppErrorBoundary';
 import { AppText } from '../../../src/components/common/AppText';
 import { AsyncContent } from '../../../src/components/common/AsyncContent';
 import { Button } from '../../../src/components/common/Button';
 import { ComposerBar } from '../../../src/components/common/ComposerBar';
+import { FormScrollView } from '../../../src/components/common/FormScrollView';
 import { FormTextField } from '../../../src/components/common/FormTextField';
 import { LinkedText } from '../../../src/components/common/LinkedText';
 import { useDialogs } from '../../../src/hooks/useDialogs';
@@ -23,6 +25,13 @@ test('a button that needs the server is disabled offline and says why', () => {
   });
   expect(getButton('Join')).toBeDisabled();
   expect(screen.getByText('You need a connection for this.')).toBeOnTheScreen();
+});
+
+test("a form's scroll view extends below the screen by the keyboard inset", () => {
+  const getKeyboardOffset = jest.mocked(useReanimatedKeyboardAnimation)().height.get;
+  jest.mocked(getKeyboardOffset).mockReturnValue(-300);
+  renderWithProviders(<FormScrollView>{null}</FormScrollView>);
+  expect(screen.getByTestId('form-scroll-frame')).toHaveStyle({ marginBottom: -300 });
 });
 
 test('the counter accepts 2,000 emoji and rejects 2,001', () => {

@@ -5,7 +5,6 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { TransferProgress } from '../../../components/media/TransferProgress';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useStyles } from './styles';
 import type { ImportCounts, ImportProgress } from './useRosterImport';
 
 const COUNT_KEYS = [
@@ -22,11 +21,10 @@ export function ImportProgressView({
   totalCount,
 }: ImportProgress): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const label = t(`admin.rosterImport.progress.${step}`);
   const percent = totalCount === 0 ? 0 : Math.round((100 * completedCount) / totalCount);
   return (
-    <FormScrollView contentStyle={styles.progress}>
+    <FormScrollView isVerticallyCentered>
       <AppText variant="headline" isCentered>
         {label}
       </AppText>

@@ -25,5 +25,4 @@ export const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
     borderColor: colors.border,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { justifyContent: 'center', padding: spacing.xxl },
 }));
