@@ -50,7 +50,7 @@ export function useRemovalActions(
     label: t('common.report'),
     icon: 'flag-outline',
     requiresConnection: true,
-    onPress: () => navigation.navigate('ReportContent', { documentPath }),
+    onPress: () => navigation.navigate('ReportContent', { documentPath, authorId }),
   };
   if (isAuthor) return [removeAction];
   return canModerateContent(account, groupId) ? [reportAction, removeAction] : [reportAction];

@@ -17,6 +17,8 @@ export const reports = {
     },
     notice:
       'Organization admins will see your name, your reason and a copy of what you report. The person you report isn’t told.',
+    soleAdminNotice:
+      '{{name}} is the only admin and can’t see this report, so it waits until there is a second one. For help sooner, block them from their profile, or write to {{organizationName}} at {{supportEmail}}.',
     reason: 'What’s wrong?',
     details: 'Anything to add? (optional)',
     submit: 'Send report',

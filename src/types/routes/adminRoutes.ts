@@ -8,5 +8,5 @@ export type AdminRoutes = {
   OrganizationAuditLog: undefined;
   Reports: undefined;
   /** `documentPath` names a post, comment, message or `members/{id}`. */
-  ReportContent: { documentPath: string };
+  ReportContent: { documentPath: string; authorId: string };
 };

@@ -10,11 +10,12 @@ import { Notice } from '../../../components/common/Notice';
 import { RadioGroup } from '../../../components/common/RadioGroup';
 import { Screen } from '../../../components/common/Screen';
 import type { ScreenProps } from '../../../types/navigation';
+import { SoleAdminNotice } from './SoleAdminNotice';
 import { useReportForm } from './useReportForm';
 
 export function ReportContentScreen({ route }: ScreenProps<'ReportContent'>): ReactElement {
   const { t } = useTranslation();
-  const { documentPath } = route.params;
+  const { documentPath, authorId } = route.params;
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);
 
   return (
@@ -24,6 +25,7 @@ export function ReportContentScreen({ route }: ScreenProps<'ReportContent'>): Re
     >
       <FormScrollView>
         <Notice icon="shield-checkmark-outline" message={t('admin.reports.form.notice')} />
+        <SoleAdminNotice authorId={authorId} />
         <Controller
           control={control}
           name="reason"

@@ -33,7 +33,11 @@ export function useProfileMenu(member: MemberSummary): IconAction {
     icon: 'flag-outline',
     isDestructive: true,
     requiresConnection: true,
-    onPress: () => navigation.navigate('ReportContent', { documentPath: `members/${member.id}` }),
+    onPress: () =>
+      navigation.navigate('ReportContent', {
+        documentPath: `members/${member.id}`,
+        authorId: member.id,
+      }),
   };
   const manageAction: SheetAction = {
     label: t('members.profile.manage'),

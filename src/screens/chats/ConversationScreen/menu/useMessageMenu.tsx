@@ -101,7 +101,8 @@ export function useMessageMenu({
           label: t('common.report'),
           icon: 'flag-outline',
           requiresConnection: true,
-          onPress: () => navigation.navigate('ReportContent', { documentPath }),
+          onPress: () =>
+            navigation.navigate('ReportContent', { documentPath, authorId: message.senderId }),
         },
         delete: createDestructiveAction('delete', t('common.delete'), () =>
           deleteMessage({ channelId, messageId }).unwrap(),
