@@ -106,6 +106,22 @@ describe('file forms', () => {
   });
 });
 
+describe('membership numbers', () => {
+  const parseNumber = (cell: string) =>
+    parseRosterCsv(`email;member no\nada@example.org;${cell}`).entries[0].membershipNumber;
+
+  test.each(['12,001', '12.001', '12 001', '12\u202F001,00', '12’001', '12,001.0', '１２００１'])(
+    'removes the number format of %s',
+    (cell) => {
+      expect(parseNumber(cell)).toBe('12001');
+    },
+  );
+
+  test.each(['12.5', '12.01', '2019.001', '012 001', '12-001', 'Nº 1,001'])('keeps %s', (cell) => {
+    expect(parseNumber(cell)).toBe(cell);
+  });
+});
+
 describe('rejected rows', () => {
   test('are numbered as in the spreadsheet, and leave the other rows intact', () => {
     const text = [

@@ -47,9 +47,12 @@ test('matches by address, and a blank cell erases nothing', () => {
   expect(applyImport([row], [entry])).toEqual([{ ...entry, membershipNumber: '007' }]);
 });
 
-test('keeps leading zeros that a spreadsheet has dropped', () => {
-  const entry = buildRosterEntry({ membershipNumber: '007' });
-  const row = buildRosterFields({ email: entry.email, membershipNumber: '7' });
+test.each([
+  ['007', '7'],
+  ['12.001', '12001'],
+])('keeps the membership number %s if the row has %s', (storedNumber, importedNumber) => {
+  const entry = buildRosterEntry({ membershipNumber: storedNumber });
+  const row = buildRosterFields({ email: entry.email, membershipNumber: importedNumber });
   expect(applyImport([row], [entry])).toEqual([entry]);
 });
 

@@ -5,7 +5,7 @@ import {
   type RosterError,
   type RosterFields,
 } from '@clubroom/domain';
-import { parseMailbox } from './csvCells';
+import { parseMailbox, removeNumberFormat } from './csvCells';
 import type { RosterLayout } from './detectRosterLayout';
 import type { CsvRow } from './readCsvRows';
 import type { createDateParser } from './rosterDates';
@@ -18,8 +18,6 @@ export interface RosterRow extends RosterFields {
 const MAX_ERROR_VALUE_LENGTH = 80;
 /** A spreadsheet saves a long number as `1.23457E+11`, which has lost digits. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-/** A numeric column may save 12 as `12.0` or `12,00`. */
-const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 
 export function createRowError(
   { rowNumber, email, membershipNumber }: RosterRow,
@@ -51,7 +49,7 @@ export function parseRosterRow(
     name:
       joinNameParts(getCell('fullName'), getCell('firstName'), getCell('lastName')) || mailbox.name,
     memberSince: getCell('memberSince') || null,
-    membershipNumber: getCell('membershipNumber').replace(ZERO_FRACTION_PATTERN, '$1') || null,
+    membershipNumber: removeNumberFormat(getCell('membershipNumber')) || null,
   };
   const formatCells = (): string => cells.filter(Boolean).join(', ');
 

@@ -1,4 +1,5 @@
 import { getChangedRosterFields, type RosterFields } from '@clubroom/domain';
+import { removeNumberFormat } from './csvCells';
 import type { RosterEntryData } from './writeRosterEntries';
 
 type RejectionCode = 'email_locked' | 'email_in_use';
@@ -10,11 +11,11 @@ interface RosterImportPlan<TRow> {
   unchangedCount: number;
 }
 
-/** A blank cell erases nothing, nor does a spreadsheet that has dropped a number's leading zeros. */
+/** A blank cell erases nothing, nor does a number without its leading zeros or separators. */
 function mergeFields(entry: RosterFields, row: RosterFields): RosterFields {
   const isNumberKept =
     row.membershipNumber === null ||
-    row.membershipNumber === entry.membershipNumber?.replace(/^0+/, '');
+    row.membershipNumber === removeNumberFormat(entry.membershipNumber ?? '').replace(/^0+/, '');
   return {
     email: row.email,
     name: row.name ?? entry.name,
