@@ -1,6 +1,6 @@
 import type { CallableInput } from '@clubroom/domain';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { omit } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
 import type { UploadRequest } from '../services/media/prepareMedia';
 import type { UploadResult } from '../services/media/uploadMedia';
 import type { AppError } from '../types/AppError';

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit';
+import { without } from 'es-toolkit/array/without';
 import { isMemberDeleted } from '../api/session.api';
 import { selectSession } from '../reducers/session.reducer';
 import type { AppThunk } from './storeTypes';

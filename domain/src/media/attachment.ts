@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod';
 
 /** In stored order: the rules limit photos by checking that none sits past the last photo index. */

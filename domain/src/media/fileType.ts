@@ -1,4 +1,4 @@
-import { findKey } from 'es-toolkit';
+import { findKey } from 'es-toolkit/object/findKey';
 import { z } from 'zod';
 import { getFileExtension } from './fileName';
 

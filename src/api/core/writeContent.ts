@@ -1,5 +1,5 @@
 import { contentSchema, type ContentInput } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   serverTimestamp,
   setDoc,

@@ -9,7 +9,7 @@ import {
   type AttachmentOwnerType,
   type DraftAttachment,
 } from '@clubroom/domain';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';

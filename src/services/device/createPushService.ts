@@ -5,7 +5,7 @@ import {
   type PushDevice,
   type PushTarget,
 } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import type { PushService } from '../push/PushService';

@@ -1,5 +1,5 @@
 import type { Attachment, DraftAttachment } from '@clubroom/domain';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function/noop';
 import type { MediaServices } from './MediaServices';
 import { prepareMedia, type UploadRequest } from './prepareMedia';
 

@@ -1,5 +1,5 @@
 import { DomainError } from '@clubroom/domain';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { z } from 'zod';
 import type { KeyValueStorage } from './KeyValueStorage';
 import { readStoredJson } from './readStoredJson';

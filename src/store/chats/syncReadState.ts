@@ -5,7 +5,7 @@ import {
   type Cursor,
   type UnreadRange,
 } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { countUnreadMessages, saveReadCursor } from '../../api/chats.api';
 import type { RootState } from '../../reducers';
 import { readStateRestored, unreadMessagesCounted } from '../../reducers/chats.reducer';

@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { difference } from 'es-toolkit';
+import { difference } from 'es-toolkit/array/difference';
 import { baseApi } from '../../api/baseApi';
 import { ACCOUNT_CONTROLLER_ID, createInitialLiveState } from '../../api/core/LiveController';
 import { accountSource, watchMemberId } from '../../api/session.api';

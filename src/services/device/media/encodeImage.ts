@@ -1,5 +1,5 @@
 import { DomainError } from '@clubroom/domain';
-import { Mutex } from 'es-toolkit';
+import { Mutex } from 'es-toolkit/promise/mutex';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { LocalFile, LocalImage } from '../../media/LocalFile';
 import type { ImageVariant } from '../../media/MediaProcessor';
