@@ -1,4 +1,9 @@
-import { getMembershipPath, isActiveMembershipState, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
+import {
+  getChatPrefPath,
+  getMembershipPath,
+  isActiveMembershipState,
+  MAX_IN_FILTER_SIZE,
+} from '@clubroom/domain';
 import { chunk, sumBy, union, without } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -77,6 +82,9 @@ export async function writeMembershipChanges(
       action,
       targetId: memberId,
     });
+    // Un-archiving by a later message would tell a former member when it was sent.
+    if (getMemberCountDelta([change]) < 0)
+      transaction.delete(context.firestore.doc(getChatPrefPath(memberId, group.id)));
     if (account === null) continue;
     const groupIds = toggleId(account.groupIds, group.id, isActiveMembershipState(to));
     const adminGroupIds = toggleId(account.adminGroupIds, group.id, to === 'admin');
