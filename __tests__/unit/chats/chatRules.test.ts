@@ -55,6 +55,12 @@ test('a summary is one line that splits no emoji and holds no URL', () => {
   });
 });
 
+test('a summary shortens a file name and removes its direction overrides', () => {
+  const fileName = `\u202E${'a'.repeat(500)}.pdf`;
+  const { attachment } = summarizeMessage({ text: '', attachments: [{ kind: 'file', fileName }] });
+  expect(attachment?.fileName).toBe(`${'a'.repeat(60)}.pdf`);
+});
+
 test.each([
   ['nothing was read', null, true],
   ['the cursor ties in time and has a lower id', { createdAt: 1000, id: 'a' }, true],

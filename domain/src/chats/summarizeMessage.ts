@@ -1,4 +1,5 @@
 import type { Attachment } from '../media/attachment';
+import { sanitizeFileName } from '../media/fileName';
 import { truncateText } from '../text';
 import type { LastMessage } from './channel';
 
@@ -14,6 +15,9 @@ export function summarizeMessage(content: {
   const [attachment] = content.attachments;
   return {
     text: truncateText(content.text.replace(/\s+/g, ' ').trim(), MAX_PREVIEW_LENGTH),
-    attachment: attachment ? { kind: attachment.kind, fileName: attachment.fileName } : null,
+    // The rules do not check file names, and every participant's chat list loads this one.
+    attachment: attachment
+      ? { kind: attachment.kind, fileName: sanitizeFileName(attachment.fileName) }
+      : null,
   };
 }
