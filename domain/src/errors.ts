@@ -2,11 +2,9 @@ import { ADMIN_ERROR_CODES } from './admin/adminCallables';
 import { AUTH_ERROR_CODES } from './auth/authCallables';
 import { DELETION_ERROR_CODES } from './deletion/deletionCallables';
 import { EVENT_ERROR_CODES } from './events/eventCallables';
-import { FEED_ERROR_CODES } from './feed/feedCallables';
 import { GROUP_ERROR_CODES } from './groups/groupCallables';
 import { MEDIA_ERROR_CODES } from './media/mediaCallables';
 import { MEMBER_ERROR_CODES } from './members/memberCallables';
-import { PUSH_ERROR_CODES } from './push/pushCallables';
 
 const ERROR_CODES = [
   'unknown',
@@ -27,11 +25,9 @@ const ERROR_CODES = [
   ...AUTH_ERROR_CODES,
   ...DELETION_ERROR_CODES,
   ...EVENT_ERROR_CODES,
-  ...FEED_ERROR_CODES,
   ...GROUP_ERROR_CODES,
   ...MEDIA_ERROR_CODES,
   ...MEMBER_ERROR_CODES,
-  ...PUSH_ERROR_CODES,
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -12,8 +12,6 @@ export const pushDeviceSchema = z.object({
 
 export type PushDevice = z.infer<typeof pushDeviceSchema>;
 
-export const PUSH_ERROR_CODES = [] as const;
-
 export const pushCallables = {
   registerDeviceToken: { access: 'active', input: pushDeviceSchema, output: z.null() },
   // Public because a sign-out while offline completes without a session. The token is the proof.

@@ -4,7 +4,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import type { PushText } from '../push/PushRequest';
 import { sendPush } from '../push/sendPush';
 
-function createActiveAdminsQuery(firestore: Firestore): Query {
+export function queryOrganizationAdmins(firestore: Firestore): Query {
   return firestore
     .collection('accounts')
     .where('isOrganizationAdmin', '==', true)
@@ -16,7 +16,7 @@ function createActiveAdminsQuery(firestore: Firestore): Query {
  * Throws `last_admin` if no organization admin remains without `departingAccounts`. An admin whose
  * own deletion is pending does not count, or two admins could both request theirs.
  */
-export async function assertAdminRemains(
+export async function assertOrganizationAdminRemains(
   firestore: Firestore,
   transaction: Transaction,
   departingAccounts: Account[],
@@ -25,7 +25,7 @@ export async function assertAdminRemains(
     .filter((account) => account.isOrganizationAdmin && account.status === 'active')
     .map(({ id }) => id);
   if (departingIds.length === 0) return;
-  const { docs } = await transaction.get(createActiveAdminsQuery(firestore));
+  const { docs } = await transaction.get(queryOrganizationAdmins(firestore));
   for (const { id } of docs.filter((admin) => !departingIds.includes(admin.id))) {
     const deletionRequest = await transaction.get(firestore.doc(`deletionRequests/${id}`));
     if (!deletionRequest.exists) return;
@@ -40,7 +40,7 @@ export async function notifyOrganizationAdmins(
   text: PushText,
   excludedIds: string[] = [],
 ): Promise<void> {
-  const { docs } = await createActiveAdminsQuery(context.firestore).get();
+  const { docs } = await queryOrganizationAdmins(context.firestore).get();
   await sendPush(context, {
     audience: { memberIds: docs.map(({ id }) => id).filter((id) => !excludedIds.includes(id)) },
     kind: 'administration',

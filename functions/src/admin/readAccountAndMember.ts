@@ -1,25 +1,7 @@
-import {
-  accountSchema,
-  DomainError,
-  memberDocumentSchema,
-  type Account,
-  type Member,
-} from '@clubroom/domain';
+import { accountSchema, DomainError, type Account, type Member } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocument, parseDocuments } from '../core/documents';
-
-/** Returns the profiles of `memberIds`. An onboarding or deleted member has none. */
-export async function readMembers(
-  firestore: Firestore,
-  transaction: Transaction,
-  memberIds: string[],
-): Promise<Member[]> {
-  if (memberIds.length === 0) return [];
-  const references = memberIds.map((id) => firestore.doc(`members/${id}`));
-  return parseDocuments(await transaction.getAll(...references), memberDocumentSchema).filter(
-    (member) => member.status !== 'deleted',
-  );
-}
+import { parseDocument } from '../core/documents';
+import { readMembers } from '../members/readMembers';
 
 /** Throws `not_found` if `memberId` has no account. */
 export async function readAccountAndMember(

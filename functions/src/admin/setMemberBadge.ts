@@ -3,7 +3,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { writeMember } from '../members/writeMember';
-import { assertAdminRemains } from './organizationAdmins';
+import { assertOrganizationAdminRemains } from './organizationAdmins';
 import { readAccountAndMember } from './readAccountAndMember';
 
 const AUDIT_ACTIONS: Record<Badge, { assigned: AuditAction; removed: AuditAction }> = {
@@ -23,7 +23,7 @@ export async function setMemberBadge(
       throw new DomainError('account_not_active', `account ${memberId} is ${account.status}`);
     }
     if (badge === 'admin') {
-      if (!isAssigned) await assertAdminRemains(firestore, transaction, [account]);
+      if (!isAssigned) await assertOrganizationAdminRemains(firestore, transaction, [account]);
       const accountReference = firestore.doc(`accounts/${memberId}`);
       transaction.update(accountReference, { isOrganizationAdmin: isAssigned });
     }

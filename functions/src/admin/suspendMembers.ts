@@ -3,10 +3,10 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { ensureGroupAdmins } from '../groups/ensureGroupAdmins';
+import { readMembers } from '../members/readMembers';
 import { writeMembers } from '../members/writeMember';
 import { syncDeviceTokens } from '../push/syncDeviceTokens';
-import { assertAdminRemains } from './organizationAdmins';
-import { readMembers } from './readAccountAndMember';
+import { assertOrganizationAdminRemains } from './organizationAdmins';
 
 /** Suspends all of `memberIds` or none. Idempotent, so a retry completes the follow-up steps. */
 export async function suspendMembers(
@@ -22,7 +22,7 @@ export async function suspendMembers(
     const changedIds = storedAccounts
       .filter(({ status }) => status !== 'suspended')
       .map(({ id }) => id);
-    await assertAdminRemains(firestore, transaction, storedAccounts);
+    await assertOrganizationAdminRemains(firestore, transaction, storedAccounts);
     const members = await readMembers(firestore, transaction, changedIds);
 
     for (const targetId of changedIds) {

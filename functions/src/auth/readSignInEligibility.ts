@@ -1,12 +1,12 @@
 import {
   ORGANIZATION_SETTINGS_PATH,
   organizationSettingsSchema,
-  rosterEntrySchema,
   type RosterEntry,
 } from '@clubroom/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { findRosterEntry } from '../roster/rosterQueries';
 
 interface SignInEligibility {
   isEligible: boolean;
@@ -20,8 +20,8 @@ export async function readSignInEligibility(
   transaction: Transaction,
   email: string,
 ): Promise<SignInEligibility> {
-  const [entries, settings, admins] = await Promise.all([
-    transaction.get(firestore.collection('rosterEntries').where('email', '==', email).limit(1)),
+  const [rosterEntry, settings, admins] = await Promise.all([
+    findRosterEntry(firestore, transaction, 'email', email),
     transaction.get(firestore.doc(ORGANIZATION_SETTINGS_PATH)),
     email === getConfig().bootstrapAdminEmail
       ? transaction.get(
@@ -29,7 +29,6 @@ export async function readSignInEligibility(
         )
       : null,
   ]);
-  const rosterEntry = parseDocument(entries.docs[0], rosterEntrySchema);
   const isOpen = parseDocument(settings, organizationSettingsSchema)?.signUpPolicy === 'open';
   const isFirstAdmin = admins?.empty === true;
   return { isEligible: rosterEntry !== null || isOpen || isFirstAdmin, isFirstAdmin, rosterEntry };

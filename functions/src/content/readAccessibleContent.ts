@@ -1,6 +1,6 @@
-import { getDirectMemberIds, groupSchema, type Account } from '@clubroom/domain';
-import { parseDocument } from '../core/documents';
+import { getDirectMemberIds, type Account } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { isVisibleToAllMembers } from './isVisibleToAllMembers';
 import { readContent, type ContentRecord } from './readContent';
 
 type Context = Pick<FunctionsContext, 'firestore'>;
@@ -17,9 +17,7 @@ async function canReadContent(
   if (record.kind === 'message') {
     return getDirectMemberIds(record.content.channelId)?.includes(account.id) ?? false;
   }
-  if (groupId === null) return true;
-  const group = parseDocument(await firestore.doc(`groups/${groupId}`).get(), groupSchema);
-  return group?.visibility === 'public';
+  return isVisibleToAllMembers(firestore, groupId);
 }
 
 /**

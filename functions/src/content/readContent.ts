@@ -9,6 +9,7 @@ import {
 } from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readPost } from './readPost';
 
 /** `groupId` is null for news, comments on news and direct messages. */
 export type ContentRecord = { authorId: string; groupId: string | null } & (
@@ -33,7 +34,7 @@ export async function readContent(
     case 'comments': {
       const content = parseDocument(snapshot, commentSchema);
       if (content === null) return null;
-      const post = parseDocument(await firestore.doc(`posts/${content.postId}`).get(), postSchema);
+      const post = await readPost({ firestore }, content.postId);
       return (
         post && {
           kind: 'comment',

@@ -16,11 +16,11 @@ import {
   type CallableFunction,
   type CallableOptions,
   type FunctionsErrorCode,
-  type Request,
 } from 'firebase-functions/https';
 import type { z } from 'zod';
 import { parseDocument } from './documents';
 import type { FunctionsContext } from './FunctionsContext';
+import { getIpAddress } from './getIpAddress';
 
 export interface CallableInvocation<TName extends CallableName> {
   input: ParsedCallableInput<TName>;
@@ -71,11 +71,6 @@ function parseInput(schema: z.ZodType, data: unknown): unknown {
   const code = issues.map((issue) => issue.message).find(isErrorCode) ?? 'invalid_input';
   const details = issues.slice(0, 5).map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new DomainError(code, details.join('; '));
-}
-
-/** Google's front end appends the peer address; a client can forge the entries before it. */
-export function getIpAddress(request: Request): string {
-  return request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? request.ip ?? 'unknown';
 }
 
 /** Applies the access level, input schema and error codes of the contract `name` to `handler`. */

@@ -1,6 +1,6 @@
 import { onRequest, type HttpsFunction } from 'firebase-functions/https';
-import { getIpAddress } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { getIpAddress } from '../core/getIpAddress';
 import { PAGE_HEADERS, renderPage } from '../sharing/renderPage';
 import { createEmailPage } from './deletionPages';
 import { submitDeletionForm } from './submitDeletionForm';

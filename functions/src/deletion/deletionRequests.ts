@@ -5,7 +5,10 @@ import {
   type DeletionRequest,
 } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { assertAdminRemains, notifyOrganizationAdmins } from '../admin/organizationAdmins';
+import {
+  assertOrganizationAdminRemains,
+  notifyOrganizationAdmins,
+} from '../admin/organizationAdmins';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -33,7 +36,7 @@ export async function requestDeletion(
   const deletionRequestedAt = await firestore.runTransaction(async (transaction) => {
     const { account } = await readAccountAndMember(firestore, transaction, memberId);
     const storedRequest = await readUnstartedDeletionRequest(firestore, transaction, memberId);
-    await assertAdminRemains(firestore, transaction, [account]);
+    await assertOrganizationAdminRemains(firestore, transaction, [account]);
     const requestedAt = storedRequest?.deletionRequestedAt ?? nowMs;
     transaction.set(firestore.doc(`deletionRequests/${memberId}`), {
       deletionRequestedAt: toTimestamp(requestedAt),

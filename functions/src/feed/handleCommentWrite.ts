@@ -1,10 +1,10 @@
 import { accountSchema, canCommentOnPost, commentSchema, type Comment } from '@clubroom/domain';
+import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteRemovedAttachments } from '../media/deleteRemovedAttachments';
 import { sendPush } from '../push/sendPush';
 import { describeContent } from './describeContent';
-import { readPost } from './readPost';
 import { syncCommentCount } from './syncCommentCount';
 
 async function notifyPostAuthor(context: FunctionsContext, { id, postId }: Comment): Promise<void> {

@@ -1,9 +1,9 @@
 import type { Post } from '@clubroom/domain';
+import { readPost } from '../content/readPost';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteRemovedAttachments } from '../media/deleteRemovedAttachments';
 import { sendPush } from '../push/sendPush';
 import { describeContent } from './describeContent';
-import { readPost } from './readPost';
 
 async function announcePost(context: FunctionsContext, postId: string): Promise<void> {
   // A late trigger must not send text that has since been edited or removed.

@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
+import { readPost } from '../content/readPost';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { readPost } from './readPost';
 
 /**
  * Sets `commentCount` from the current comments. It checks again after each write, so the last of

@@ -16,7 +16,7 @@ import {
 import { sendMembershipPushes } from './sendMembershipPushes';
 import { getMemberCountDelta, writeMembershipChanges } from './writeMembershipChanges';
 
-async function assertAdminRemains(
+async function assertGroupAdminRemains(
   context: FunctionsContext,
   { transaction, group }: GroupTransaction,
   changes: AcceptedChange[],
@@ -70,7 +70,7 @@ export async function changeMemberships(
 ): Promise<MembershipPlan> {
   const result = await runGroupTransaction(context, authorization, async (scope) => {
     const plan = await planMembershipChanges(context, scope, getChanges(scope.group));
-    await assertAdminRemains(context, scope, plan.accepted);
+    await assertGroupAdminRemains(context, scope, plan.accepted);
     await commitMembershipChanges(context, scope, plan.accepted);
     return plan;
   });

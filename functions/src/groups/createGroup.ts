@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { DomainError, type ParsedCallableInput } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/createCallable';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 import { planMembershipChanges } from './planMembershipChanges';
 import { sendMembershipPushes } from './sendMembershipPushes';
 import { writeMembershipChanges } from './writeMembershipChanges';
@@ -12,10 +12,10 @@ import { writeMembershipChanges } from './writeMembershipChanges';
  * would let an organization admin probe for hidden groups.
  */
 function deriveGroupId(actorId: string, input: ParsedCallableInput<'createGroup'>): string {
-  return createHash('sha256')
-    .update(JSON.stringify([actorId, input]))
-    .digest('hex')
-    .replace(/^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+  return hashToDocumentId(JSON.stringify([actorId, input])).replace(
+    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
 }
 
 /** Creates a group with its channel and its first admins. */

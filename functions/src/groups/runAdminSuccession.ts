@@ -1,5 +1,6 @@
 import { groupSchema } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
+import { queryOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { commitMembershipChanges } from './changeMemberships';
@@ -21,11 +22,7 @@ async function findSuccessorId(
   const memberId = await findActiveMemberId(context, transaction, { ...filter, role: 'member' });
   if (memberId !== null || group.visibility === 'hidden') return memberId;
   const organizationAdmins = await transaction.get(
-    context.firestore
-      .collection('accounts')
-      .where('isOrganizationAdmin', '==', true)
-      .where('status', '==', 'active')
-      .limit(2),
+    queryOrganizationAdmins(context.firestore).limit(2),
   );
   return organizationAdmins.docs.find(({ id }) => id !== departingMemberId)?.id ?? null;
 }

@@ -4,13 +4,13 @@ import {
   getJoinedAt,
   getOwnedObjectKey,
   memberSchema,
-  rosterEntrySchema,
 } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/createCallable';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
+import { findRosterEntry } from '../roster/rosterQueries';
 import { writeMember } from './writeMember';
 
 function assertOwnAvatar(context: FunctionsContext, memberId: string, photoUrl: string): void {
@@ -30,9 +30,9 @@ export async function saveProfile(
 
   const accountReference = firestore.doc(`accounts/${id}`);
   const previousPhotoUrl = await firestore.runTransaction(async (transaction) => {
-    const [[accountSnapshot, memberSnapshot], rosterSnapshot] = await Promise.all([
+    const [[accountSnapshot, memberSnapshot], rosterEntry] = await Promise.all([
       transaction.getAll(accountReference, firestore.doc(`members/${id}`)),
-      transaction.get(firestore.collection('rosterEntries').where('memberId', '==', id).limit(1)),
+      findRosterEntry(firestore, transaction, 'memberId', id),
     ]);
     // Checked again, so that a save cannot undo a concurrent suspension or deletion.
     const account = parseDocument(accountSnapshot, accountSchema);
@@ -46,7 +46,6 @@ export async function saveProfile(
     }
 
     const member = parseDocument(memberSnapshot, memberSchema);
-    const rosterEntry = parseDocument(rosterSnapshot.docs[0], rosterEntrySchema);
     const memberSince = rosterEntry?.memberSince ?? null;
     const createdAt = member?.createdAt ?? Date.now();
     writeMember(firestore, transaction, {

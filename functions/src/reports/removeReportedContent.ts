@@ -1,11 +1,10 @@
 import { getReportedContentType, type Report } from '@clubroom/domain';
-import { uniq } from 'es-toolkit';
-import { readMembers } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import { createRemovalFields } from '../content/createRemovalFields';
+import { commitRemoval } from '../content/commitRemoval';
 import { readContent } from '../content/readContent';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
+import { readMembers } from '../members/readMembers';
 import { writeMember } from '../members/writeMember';
 
 async function clearProfile(
@@ -37,15 +36,7 @@ export async function removeReportedContent(
   const contentType = getReportedContentType(documentPath);
   if (contentType === 'profile') return clearProfile(context, actorId, authorId);
 
-  const { firestore } = context;
-  const contentGroupId = (await readContent(context, documentPath))?.groupId ?? null;
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.doc(documentPath));
-    if (snapshot.get('deletedAt') !== null) return;
-    transaction.update(snapshot.ref, createRemovalFields());
-    const entry = { actorId, action: `${contentType}_removed`, targetId: authorId } as const;
-    for (const groupId of uniq([null, contentGroupId])) {
-      writeAuditEntry(context, transaction, { ...entry, groupId });
-    }
-  });
+  const groupId = (await readContent(context, documentPath))?.groupId ?? null;
+  const entry = { actorId, action: `${contentType}_removed`, targetId: authorId } as const;
+  await commitRemoval(context, documentPath, entry, [groupId, null]);
 }

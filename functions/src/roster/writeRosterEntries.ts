@@ -1,7 +1,7 @@
 import { getJoinedAt, ROSTER_FIELD_NAMES, type RosterEntry } from '@clubroom/domain';
 import { compact, pick } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { readMembers } from '../admin/readAccountAndMember';
+import { readMembers } from '../members/readMembers';
 import { writeMembers } from '../members/writeMember';
 
 export type RosterEntryData = Omit<RosterEntry, 'updatedAt'>;

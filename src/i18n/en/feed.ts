@@ -88,5 +88,4 @@ export const feed = {
     disablePreview: 'Make the link members only',
     previewDisabled: 'Only members can read this post now',
   },
-  errors: {},
 } as const;

@@ -20,11 +20,9 @@ const errors = {
   ...auth.errors,
   ...deletion.errors,
   ...events.errors,
-  ...feed.errors,
   ...groups.errors,
   ...media.errors,
   ...members.errors,
-  ...push.errors,
 } as const satisfies Record<ErrorCode, string>;
 
 export const en = {

@@ -30,5 +30,4 @@ export const push = {
     events: { label: 'Events', description: 'New events, and changes to those you may attend' },
     administration: { label: 'Administration', description: 'Reports and deletion requests' },
   },
-  errors: {},
 } as const;
