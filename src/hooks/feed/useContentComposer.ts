@@ -108,9 +108,11 @@ export function useContentComposer({
       onSaved(contentId);
     } catch (cause) {
       const appError = toAppError(cause);
-      // The id may belong to content that was published and then deleted.
-      if (original === null && appError.code === 'permission_denied')
+      // The id may belong to content that was published, whose deletion also deletes its objects.
+      if (original === null && appError.code === 'permission_denied') {
         updateDraft({ contentId: null });
+        uploads.renewUploads();
+      }
       setError(appError);
     } finally {
       isSendingRef.current = false;

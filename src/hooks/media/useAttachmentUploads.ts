@@ -41,6 +41,8 @@ export interface AttachmentUploads extends Pick<
   addFiles: (kind: AttachmentKind, files: PickedFile[]) => void;
   removeAttachment: (id: string) => void;
   retryUploads: (attachments: readonly DraftAttachment[]) => void;
+  /** Uploads every attachment that has a local file again, to new objects. */
+  renewUploads: () => void;
   showLimit: (kind: AttachmentKind) => void;
 }
 
@@ -93,21 +95,25 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     if (Object.keys(completedUploads).length > 0) applyUploads(completedUploads);
   }, [completedUploads]);
 
-  const nowMs = useNow(HOUR_MS);
-  const expiredId = attachments.find((attachment) => isUploadExpired(attachment, nowMs))?.id;
-  const resetUpload = useEffectEvent((id: string) => {
-    dispatch(uploadRemoved({ id }));
+  function restartUploads(isSelected: (attachment: DraftAttachment) => boolean): void {
+    const currentAttachments = latestOptionsRef.current.attachments;
+    for (const { id } of currentAttachments.filter(isSelected)) dispatch(uploadRemoved({ id }));
     changeAttachments(
-      latestOptionsRef.current.attachments.map((attachment) =>
-        attachment.id === id
+      currentAttachments.map((attachment) =>
+        isSelected(attachment)
           ? { ...attachment, url: null, thumbnailUrl: null, uploadedAt: undefined }
           : attachment,
       ),
     );
-  });
+  }
+
+  const nowMs = useNow(HOUR_MS);
+  const isExpired = (attachment: DraftAttachment): boolean => isUploadExpired(attachment, nowMs);
+  const hasExpiredUpload = attachments.some(isExpired);
+  const restartExpiredUploads = useEffectEvent(() => restartUploads(isExpired));
   useEffect(() => {
-    if (expiredId !== undefined) resetUpload(expiredId);
-  }, [expiredId]);
+    if (hasExpiredUpload) restartExpiredUploads();
+  }, [hasExpiredUpload]);
 
   function showLimit(kind: AttachmentKind): void {
     showToast(t(`media.limits.${kind}`, { count: ATTACHMENT_LIMITS[ownerType][kind] }));
@@ -146,5 +152,6 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     },
 
     retryUploads: (failedAttachments) => dispatch(startUploads(failedAttachments, 'failed')),
+    renewUploads: () => restartUploads(({ localUri }) => localUri !== null),
   };
 }
