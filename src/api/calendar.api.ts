@@ -1,9 +1,9 @@
 import { DAY_MS, eventSchema, getShareUrl, type OrganizationEvent } from '@clubroom/domain';
 import { pick } from 'es-toolkit/object/pick';
-import { Mutex } from 'es-toolkit/promise/mutex';
 import { doc } from 'firebase/firestore';
 import { z } from 'zod';
 import type { CalendarEntry } from '../services/CalendarService';
+import { createSerialQueue } from '../services/createSerialQueue';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
 import { readDocument } from './core/documents';
@@ -17,13 +17,8 @@ const TRACKING_PERIOD_AFTER_END_MS = 30 * DAY_MS;
 type EventArgument = MemberArgument & { event: OrganizationEvent };
 
 const recordSchema = z.object({ entryId: z.string(), eventUpdatedAt: z.number() });
-const calendarMutex = new Mutex();
-
 /** Without it, two overlapping calls would both find no entry and create one each. */
-async function runExclusively(operation: () => Promise<void>): Promise<void> {
-  await calendarMutex.acquire();
-  await operation().finally(() => calendarMutex.release());
-}
+const runExclusively = createSerialQueue();
 
 function readRecords({ durableStorage }: StoreServices, memberId: string) {
   return durableStorage.readAll(memberId, COLLECTION, recordSchema);

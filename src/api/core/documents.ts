@@ -1,4 +1,4 @@
-import { toTimestampParts } from '@clubroom/domain';
+import { SECOND_MS, toTimestampParts } from '@clubroom/domain';
 import {
   getDocFromServer,
   getDocsFromServer,
@@ -12,6 +12,9 @@ import { withTimeout } from './withTimeout';
 
 /** Production Firestore rejects a client query with a higher `limit`; the emulator does not. */
 export const MAX_QUERY_LIMIT = 10_000;
+
+/** `updatedAt` is request time, so a write can commit this long after one with a later timestamp. */
+export const CHANGE_OVERLAP_MS = 5 * SECOND_MS;
 
 /** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
 export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T | null {

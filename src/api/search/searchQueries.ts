@@ -1,4 +1,4 @@
-import { messageSchema, SECOND_MS, type Message, type MessageSearchScope } from '@clubroom/domain';
+import { messageSchema, type Message, type MessageSearchScope } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import {
   collection,
@@ -11,13 +11,11 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
-import { parseDocuments, toTimestamp } from '../core/documents';
+import { CHANGE_OVERLAP_MS, parseDocuments, toTimestamp } from '../core/documents';
 import { toAppError } from '../core/toAppError';
 import { withTimeout } from '../core/withTimeout';
 
 const CHANGE_PAGE_SIZE = 100;
-/** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
-const CHANGE_OVERLAP_MS = 5 * SECOND_MS;
 
 interface MessagePage {
   messages: Message[];

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { MAX_QUERY_LIMIT } from '../../api/core/documents';
 import { membershipsApi, type MembershipFilter } from '../../api/memberships.api';
 import { useMemberId } from '../useAccount';
+import { useLastDefined } from '../useLastDefined';
 import { useSubscription, type Subscription } from '../useSubscription';
-import { useLastDefined } from './useLastDefined';
 
 const FIRST_PAGE_SIZE = 50;
 

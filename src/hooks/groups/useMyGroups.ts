@@ -2,8 +2,8 @@ import type { Group } from '@clubroom/domain';
 import { useMemo } from 'react';
 import { groupsApi } from '../../api/groups.api';
 import { useAccount } from '../useAccount';
+import { useLastDefined } from '../useLastDefined';
 import { useSubscription, type Subscription } from '../useSubscription';
-import { useLastDefined } from './useLastDefined';
 
 /** Returns the member's groups by name. A group is omitted as soon as the account loses it. */
 export function useMyGroups(): Subscription<Group[]> {

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
-import { Mutex } from 'es-toolkit/promise/mutex';
 import * as SecureStore from 'expo-secure-store';
+import { createSerialQueue } from '../createSerialQueue';
 import type { SessionStorage } from '../SessionStorage';
 
 /** In code points. At up to 4 bytes each, a chunk stays under the 2,048 bytes that iOS accepts. */
@@ -55,13 +55,7 @@ async function removeItem(key: string): Promise<void> {
 }
 
 export function createSessionStorage(): SessionStorage {
-  const mutex = new Mutex();
-  const runExclusively = async <T>(operation: () => Promise<T>): Promise<T> => {
-    await mutex.acquire();
-    return operation().finally(() => {
-      mutex.release();
-    });
-  };
+  const runExclusively = createSerialQueue();
   return {
     getItem: (key) => runExclusively(() => getItem(key)),
     setItem: (key, value) => runExclusively(() => setItem(key, value)),

@@ -9,8 +9,8 @@ import {
 import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { delay } from 'es-toolkit/promise/delay';
-import { Mutex } from 'es-toolkit/promise/mutex';
 import { httpsCallable, type Functions } from 'firebase/functions';
+import { createSerialQueue } from '../createSerialQueue';
 import type { MediaReference, MediaStore } from './MediaStore';
 
 interface PutRequest {
@@ -43,14 +43,11 @@ function createUploader(functions: Functions, transport: UploadTransport): Media
     CallableOutput<'createUploadUrl'>
   >(functions, 'createUploadUrl', CALLABLE_OPTIONS);
   // Concurrent calls would contend in the transaction on the member's rate limit counter.
-  const signingMutex = new Mutex();
+  const runExclusively = createSerialQueue();
 
   return async ({ uri, mime }, onProgress, { namespace = 'uploads', signal } = {}) => {
     const sizeBytes = await transport.getSizeBytes(uri);
-    await signingMutex.acquire();
-    const { data } = await createUploadUrl({ namespace, mime, sizeBytes }).finally(() =>
-      signingMutex.release(),
-    );
+    const { data } = await runExclusively(() => createUploadUrl({ namespace, mime, sizeBytes }));
     const { url, uploadUrl, headers } = data;
     const status = await transport
       .putFile({

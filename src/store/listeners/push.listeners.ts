@@ -1,5 +1,4 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { Mutex } from 'es-toolkit/promise/mutex';
 import { withTimeout } from '../../api/core/withTimeout';
 import { readRegistration, registerDevice, unregisterDevice } from '../../api/push.api';
 import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
@@ -11,6 +10,7 @@ import {
   selectAccount,
   selectSession,
 } from '../../reducers/session.reducer';
+import { createSerialQueue, type SerialQueue } from '../../services/createSerialQueue';
 import { retryWithBackoff } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
@@ -18,7 +18,7 @@ const pushTokenChanged = createAction('push/tokenChanged');
 
 interface RegistrationState {
   /** Orders the removal for one member before the registration for the next. */
-  mutex: Mutex;
+  runExclusively: SerialQueue;
   /** The token that the server confirmed since the member was last activated. */
   registeredToken: string | null;
 }
@@ -43,17 +43,14 @@ async function reconcileRegistration(api: AppListenerApi, state: RegistrationSta
 
 async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
   await retryWithBackoff(api, async () => {
-    await state.mutex.acquire();
     try {
-      await reconcileRegistration(api, state);
+      await state.runExclusively(() => reconcileRegistration(api, state));
       return 'reconciled';
     } catch (error) {
       // Reconnecting starts another attempt.
       if (api.signal.aborted || !selectIsOnline(api.getState())) return 'deferred';
       console.warn('Cannot update the push registration', error);
       return undefined;
-    } finally {
-      state.mutex.release();
     }
   });
 }
@@ -74,7 +71,7 @@ async function listenForPushes(api: AppListenerApi): Promise<void> {
 }
 
 export function registerPushListeners(startListening: AppStartListening): void {
-  const state: RegistrationState = { mutex: new Mutex(), registeredToken: null };
+  const state: RegistrationState = { runExclusively: createSerialQueue(), registeredToken: null };
 
   startListening({
     actionCreator: memberActivated,

@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@clubroom/domain';
 import {
   limit,
   onSnapshot,
@@ -10,12 +9,11 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { parseDocuments, toTimestamp } from '../documents';
+import { CHANGE_OVERLAP_MS, parseDocuments, toTimestamp } from '../documents';
 import { INCLUDE_METADATA } from '../observe';
 
 const WINDOW_SIZE = 100;
-// `updatedAt` is request time, so a write can commit after one with a later timestamp.
-const OVERLAP_MS = 5 * SECOND_MS;
+/** A reopened window repeats this many documents, in case an earlier write commits late. */
 const OVERLAP_COUNT = 20;
 
 interface ListChanges<TItem> {
@@ -61,7 +59,7 @@ export function watchChanges<TItem>(
     unsubscribe = openWindow(startAfter(nextStart));
   }
 
-  let unsubscribe = openWindow(startAfter(toTimestamp(Math.max(0, sinceMs - OVERLAP_MS))));
+  let unsubscribe = openWindow(startAfter(toTimestamp(Math.max(0, sinceMs - CHANGE_OVERLAP_MS))));
   return () => {
     unsubscribe();
   };

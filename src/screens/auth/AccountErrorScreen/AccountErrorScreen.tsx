@@ -4,8 +4,8 @@ import { ACCOUNT_CONTROLLER_ID } from '../../../api/core/LiveController';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { Button } from '../../../components/common/Button';
 import { InlineError } from '../../../components/common/InlineError';
+import { useSignOut } from '../../../hooks/auth/useSignOut';
 import { useAppDispatch } from '../../../hooks/useAppStore';
-import { useSignOut } from '../../../hooks/chats/useSignOut';
 import { retryLiveData } from '../../../store/liveControllers';
 import type { AppError } from '../../../types/AppError';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { Button } from '../../../components/common/Button';
 import { LinkedText } from '../../../components/common/LinkedText';
+import { useSignOut } from '../../../hooks/auth/useSignOut';
 import { useServices } from '../../../hooks/useServices';
-import { useSignOut } from '../../../hooks/chats/useSignOut';
 import { openUrl } from '../../../utils/openUrl';
 
 export function SuspendedScreen(): ReactElement {

@@ -10,7 +10,7 @@ import { EditProfileButton } from '../../../components/members/EditProfileButton
 import { LegalLinks } from '../../../components/members/LegalLinks';
 import { ProfileLayout } from '../../../components/members/ProfileLayout';
 import { usePendingAdminTaskCount } from '../../../hooks/admin/usePendingAdminTaskCount';
-import { useSignOut } from '../../../hooks/chats/useSignOut';
+import { useSignOut } from '../../../hooks/auth/useSignOut';
 import { useOwnDeletionRequest } from '../../../hooks/deletion/useOwnDeletionRequest';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';

@@ -1,6 +1,6 @@
 import { DomainError } from '@clubroom/domain';
-import { Mutex } from 'es-toolkit/promise/mutex';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { createSerialQueue } from '../../createSerialQueue';
 import type { LocalFile, LocalImage } from '../../media/LocalFile';
 import type { ImageVariant } from '../../media/MediaProcessor';
 
@@ -12,7 +12,7 @@ const HIGH_QUALITY = 0.95;
 const TRANSPARENT_MIMES = ['image/png', 'image/webp', 'image/gif'];
 
 /** A decoded 48-megapixel photo takes about 200 MB, so only one is decoded at a time. */
-const decoderMutex = new Mutex();
+const runExclusively = createSerialQueue();
 
 /** Decodes `source`, which applies its EXIF orientation, and encodes only its pixels. */
 export async function encodeImage(
@@ -59,12 +59,9 @@ function selectFormat({ mime }: LocalFile, { isHighQuality }: ImageVariant): Sav
 
 export async function encodePhoto(file: LocalFile, variant: ImageVariant): Promise<LocalImage> {
   const format = selectFormat(file, variant);
-  await decoderMutex.acquire();
   try {
-    return await encodeImage(file.uri, variant, format);
+    return await runExclusively(() => encodeImage(file.uri, variant, format));
   } catch (error) {
     throw new DomainError('unsupported_photo', `cannot encode ${file.mime}: ${String(error)}`);
-  } finally {
-    decoderMutex.release();
   }
 }
