@@ -36,7 +36,7 @@ export const PAGE_STYLES = html`<style>
     background: var(--background);
     color: var(--text);
     font:
-      16px/1.5 Inter,
+      1rem/1.5 Inter,
       system-ui,
       sans-serif;
     overflow-wrap: anywhere;
@@ -49,7 +49,7 @@ export const PAGE_STYLES = html`<style>
   }
   header strong {
     display: block;
-    font-size: 22px;
+    font-size: 1.375rem;
   }
   main {
     width: min(560px, 100% - 32px);
@@ -62,12 +62,12 @@ export const PAGE_STYLES = html`<style>
   footer {
     padding: 24px 16px;
     color: var(--secondary);
-    font-size: 14px;
+    font-size: 0.875rem;
     text-align: center;
   }
   h1 {
     margin: 0 0 12px;
-    font-size: 22px;
+    font-size: 1.375rem;
     line-height: 1.3;
   }
   a {
@@ -78,7 +78,7 @@ export const PAGE_STYLES = html`<style>
     display: block;
     margin-top: 12px;
     color: var(--secondary);
-    font-size: 14px;
+    font-size: 0.875rem;
     font-weight: 600;
   }
   dd {
@@ -93,7 +93,7 @@ export const PAGE_STYLES = html`<style>
     background: var(--surface);
     color: var(--text);
     font:
-      16px Inter,
+      1rem Inter,
       system-ui,
       sans-serif;
   }
@@ -115,7 +115,7 @@ export const PAGE_STYLES = html`<style>
   .category {
     margin: 0 0 4px;
     color: var(--accent);
-    font-size: 14px;
+    font-size: 0.875rem;
     font-weight: 600;
   }
   .text {
