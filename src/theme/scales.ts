@@ -28,6 +28,7 @@ export const sizes = {
   listPane: 340,
   splitBreakpoint: 700,
   formMaxWidth: 560,
+  signInCardMaxWidth: 440,
   promptMaxWidth: 340,
   multilineField: 120,
 } as const;

@@ -4,6 +4,7 @@ import {
   borderWidths,
   fonts,
   iconSizes,
+  MAX_BAR_FONT_SCALE,
   opacities,
   radii,
   shadows,
@@ -12,10 +13,7 @@ import {
   typography,
 } from './scales';
 
-export const lightTheme = {
-  isDark: false,
-  colors: lightColors,
-  tints: lightTints,
+const SCALES = {
   avatarSizes,
   borderWidths,
   fonts,
@@ -28,11 +26,23 @@ export const lightTheme = {
   typography,
 };
 
-export type Theme = typeof lightTheme;
-
-export const darkTheme: Theme = {
-  ...lightTheme,
-  isDark: true,
-  colors: darkColors,
-  tints: darkTints,
+export type Theme = typeof SCALES & {
+  isDark: boolean;
+  colors: typeof lightColors;
+  tints: typeof lightTints;
+  /** The system's text size, as a factor. */
+  fontScale: number;
+  /** Rows then stack their parts, allow more lines and omit decorative icons. */
+  isLargeText: boolean;
 };
+
+export function createTheme(isDark: boolean, fontScale: number): Theme {
+  return {
+    ...SCALES,
+    isDark,
+    colors: isDark ? darkColors : lightColors,
+    tints: isDark ? darkTints : lightTints,
+    fontScale,
+    isLargeText: fontScale > MAX_BAR_FONT_SCALE,
+  };
+}

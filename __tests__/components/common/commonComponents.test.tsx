@@ -13,6 +13,7 @@ import { ComposerBar } from '../../../src/components/common/ComposerBar';
 import { FormScrollView } from '../../../src/components/common/FormScrollView';
 import { FormTextField } from '../../../src/components/common/FormTextField';
 import { LinkedText } from '../../../src/components/common/LinkedText';
+import { SwitchRow } from '../../../src/components/common/SwitchRow';
 import { useDialogs } from '../../../src/hooks/useDialogs';
 import { lightColors } from '../../../src/theme/colors';
 import { renderWithProviders } from '../../support/renderWithProviders';
@@ -25,6 +26,17 @@ test('a button that needs the server is disabled offline and says why', () => {
   });
   expect(getButton('Join')).toBeDisabled();
   expect(screen.getByText('You need a connection for this.')).toBeOnTheScreen();
+  expect(getButton('Join')).toHaveTextContent('Join', { exact: true });
+});
+
+test('a press on the label of a switch row toggles it unless it is disabled', () => {
+  const onValueChange = jest.fn();
+  const rowProps = { label: 'News', value: true, onValueChange };
+  renderWithProviders(<SwitchRow {...rowProps} />);
+  fireEvent.press(screen.getByText('News'));
+  screen.rerender(<SwitchRow {...rowProps} disabled />);
+  fireEvent.press(screen.getByText('News'));
+  expect(onValueChange.mock.calls).toEqual([[false]]);
 });
 
 test("a form's scroll view extends below the screen by the keyboard inset", () => {
@@ -96,6 +108,11 @@ test('AsyncContent shows each state of a result', () => {
   expect(screen.getByText('Ada')).toBeOnTheScreen();
   fireEvent.press(getButton('Retry'));
   expect(retry).toHaveBeenCalledTimes(1);
+
+  screen.rerender(createContent({ error: { code: 'timeout' } }));
+  expect(screen.getByText('This didn’t load')).toBeOnTheScreen();
+  fireEvent.press(getButton('Retry'));
+  expect(retry).toHaveBeenCalledTimes(2);
 });
 
 test('a confirmation can follow an action sheet', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
-import { createStyles } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
@@ -20,7 +20,7 @@ export function AppLogo(): ReactElement {
       <AppText variant="display" color="onHeader" isCentered>
         {t('common.appName')}
       </AppText>
-      <AppText color="onHeaderSecondary" isCentered>
+      <AppText color="onHeaderSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isCentered>
         {t('auth.tagline', { organizationName })}
       </AppText>
     </View>

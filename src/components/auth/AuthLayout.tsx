@@ -43,7 +43,7 @@ export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, isDark, radii, sizes, spacing }) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   content: { flexGrow: 1 },
   splitContent: {
@@ -52,7 +52,7 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     gap: spacing.xl,
     padding: spacing.xl,
   },
-  splitLogo: { flex: 1, maxWidth: sizes.formMaxWidth },
+  splitLogo: { flex: 1, maxWidth: sizes.signInCardMaxWidth },
   sheet: {
     alignSelf: 'center',
     width: '100%',
@@ -60,7 +60,9 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
+    // The dark surface has almost the luminance of the dark header.
+    boxShadow: isDark ? `0 0 0 ${borderWidths.thin}px ${colors.muted}` : undefined,
   },
-  card: { flex: 1, borderRadius: radii.sheet },
+  card: { flex: 1, maxWidth: sizes.signInCardMaxWidth, borderRadius: radii.sheet },
   form: { gap: spacing.md, padding: spacing.xl },
 }));

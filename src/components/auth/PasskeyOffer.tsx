@@ -26,34 +26,47 @@ export function PasskeyOffer(): ReactElement | null {
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.row}>
-        <Icon name="key-outline" size="md" color="primaryText" />
-        <AppText weight="semibold">{t('auth.passkeys.offerTitle')}</AppText>
-      </View>
-      <AppText variant="small" color="textSecondary">
-        {t('auth.passkeys.explanation')}
-      </AppText>
-      <View style={styles.row}>
-        <Button
-          isCompact
-          label={t('auth.passkeys.add')}
-          onPress={acceptOffer}
-          isLoading={isAdding}
-          requiresConnection
-        />
-        <Button
-          isCompact
-          variant="text"
-          label={t('auth.passkeys.notNow')}
-          onPress={() => dispatch(passkeyOfferAnswered())}
-        />
-      </View>
-    </Card>
+    <View style={styles.column}>
+      <Card style={styles.card}>
+        <View style={styles.titleRow}>
+          <Icon name="key-outline" size="md" color="primaryText" />
+          <AppText weight="semibold" style={styles.title}>
+            {t('auth.passkeys.offerTitle')}
+          </AppText>
+        </View>
+        <AppText variant="small" color="textSecondary">
+          {t('auth.passkeys.explanation')}
+        </AppText>
+        <View style={styles.row}>
+          <Button
+            isCompact
+            label={t('auth.passkeys.add')}
+            onPress={acceptOffer}
+            isLoading={isAdding}
+            requiresConnection
+          />
+          <Button
+            isCompact
+            variant="text"
+            label={t('auth.passkeys.notNow')}
+            onPress={() => dispatch(passkeyOfferAnswered())}
+          />
+        </View>
+      </Card>
+    </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  card: { gap: spacing.sm, margin: spacing.md, marginBottom: 0 },
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    padding: spacing.md,
+    paddingBottom: 0,
+  },
+  card: { gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 }));

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../theme';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { EmptyState } from './EmptyState';
 import { InlineError } from './InlineError';
 import { Skeleton } from './Skeleton';
 import { Spinner } from './Spinner';
@@ -41,17 +43,37 @@ export function AsyncContent<TValue>({
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const hasContent = value !== null && value !== undefined && !isEmpty(value);
+
+  function renderFailure(cause: unknown, onRetry?: () => unknown): ReactElement {
+    if (isInline) return <InlineError error={cause} onRetry={onRetry} style={styles.error} />;
+    return (
+      <EmptyState
+        role="alert"
+        icon={isOnline ? 'alert-circle-outline' : 'cloud-offline-outline'}
+        title={t('common.loadFailed')}
+        message={getErrorMessage(cause)}
+        action={onRetry && { label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    );
+  }
 
   function renderContent(): ReactNode {
-    if (value !== null && value !== undefined && !isEmpty(value)) return children(value);
-    if (error) return null;
+    if (hasContent) return children(value);
+    if (error) return renderFailure(error, retry);
     if (!isLoading) return empty;
-    return isOnline ? skeleton : <InlineError error={{ code: 'offline' }} style={styles.error} />;
+    return isOnline ? skeleton : renderFailure({ code: 'offline' });
   }
 
   return (
     <View style={!isInline && styles.fill}>
-      <InlineError error={error} onRetry={retry} style={styles.error} />
+      {hasContent && (
+        <InlineError
+          error={error}
+          onRetry={retry}
+          style={[styles.error, !isInline && styles.errorAboveList]}
+        />
+      )}
       {renderContent()}
       {isStale && isOnline && !isLoading && !error && (
         <Spinner label={t('common.updating')} style={styles.staleSpinner} />
@@ -60,14 +82,17 @@ export function AsyncContent<TValue>({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, radii, shadows, spacing }) => ({
   fill: { flex: 1 },
   error: { margin: spacing.md },
+  errorAboveList: { marginBottom: 0 },
   staleSpinner: {
     position: 'absolute',
-    top: spacing.sm,
+    top: spacing.xs,
     alignSelf: 'center',
     padding: spacing.xs,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,

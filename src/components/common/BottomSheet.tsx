@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { SheetHandle } from './SheetHandle';
 
@@ -40,6 +40,13 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A long title in large text could fill the sheet and leave the buttons out of reach.
+  const isHeadingScrollable = useTheme().isLargeText && layout === 'scroll';
+  const heading = !!title && (
+    <AppText role="heading" variant="headline" style={styles.title}>
+      {title}
+    </AppText>
+  );
   return (
     <Modal
       visible={isVisible}
@@ -72,22 +79,17 @@ export function BottomSheet({
             SLIDE_IN,
           ]}
         >
-          <SheetHandle onClose={onClose}>
-            {!!title && (
-              <AppText role="heading" variant="headline" style={styles.title}>
-                {title}
-              </AppText>
-            )}
-          </SheetHandle>
+          <SheetHandle onClose={onClose}>{!isHeadingScrollable && heading}</SheetHandle>
           {layout === 'fill' ? (
             children
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={[styles.content, isPadded && styles.padded]}
+              contentContainerStyle={styles.content}
             >
-              {children}
+              {isHeadingScrollable && heading}
+              <View style={isPadded && styles.padded}>{children}</View>
             </ScrollView>
           )}
         </Animated.View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createStyles, type ColorName } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, useTheme, type ColorName } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -47,53 +47,61 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isBlockedOffline = !useIsOnline() && requiresConnection;
   const isUnavailable = disabled || isBlockedOffline;
   const color = LABEL_COLORS[variant];
 
   return (
-    <AppPressable
-      aria-label={accessibleLabel}
-      aria-busy={isLoading}
-      accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : undefined}
-      disabled={isUnavailable || isLoading}
-      onPress={() => void onPress()}
-      style={[styles.target, style]}
-    >
-      <View
-        style={[
-          styles.pill,
-          styles[variant],
-          isCompact && styles.compact,
-          isUnavailable && styles.disabled,
-        ]}
+    <View style={[styles.container, style]}>
+      <AppPressable
+        aria-label={accessibleLabel}
+        aria-busy={isLoading}
+        accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : undefined}
+        disabled={isUnavailable || isLoading}
+        onPress={() => void onPress()}
+        style={styles.target}
       >
-        {isLoading ? (
-          <Spinner color={color} />
-        ) : (
-          icon && <Icon name={icon} size={isCompact ? 'sm' : 'md'} color={color} />
-        )}
-        <AppText
-          variant={isCompact ? 'small' : 'body'}
-          weight="semibold"
-          color={color}
-          isCentered
-          style={styles.label}
+        <View
+          style={[
+            styles.pill,
+            styles[variant],
+            isCompact && styles.compact,
+            isUnavailable && styles.disabled,
+          ]}
         >
-          {label}
-        </AppText>
-      </View>
+          {isLoading ? (
+            <Spinner color={color} />
+          ) : (
+            icon &&
+            !isLargeText && <Icon name={icon} size={isCompact ? 'sm' : 'md'} color={color} />
+          )}
+          <AppText
+            variant={isCompact ? 'small' : 'body'}
+            weight="semibold"
+            color={color}
+            isCentered
+            maxFontSizeMultiplier={
+              variant === 'header' && isCompact ? MAX_BAR_FONT_SCALE : undefined
+            }
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        </View>
+      </AppPressable>
       {isBlockedOffline && !isCompact && (
         <AppText variant="caption" color="textSecondary" isCentered>
           {t('common.requiresConnection')}
         </AppText>
       )}
-    </AppPressable>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes, spacing }) => ({
-  target: { justifyContent: 'center', gap: spacing.xs },
+  container: { justifyContent: 'center', gap: spacing.xs },
+  target: { justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -104,7 +112,11 @@ const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
-  compact: { minHeight: sizes.touchTarget - spacing.sm, paddingHorizontal: spacing.lg },
+  compact: {
+    minHeight: sizes.touchTarget - spacing.sm,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
   label: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },
   primary: { backgroundColor: colors.primary },

@@ -1,6 +1,7 @@
 import { countCodePoints, MAX_TEXT_LENGTH } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { formatCount } from '../../utils/formatNumber';
 import { AppText } from './AppText';
 
@@ -19,6 +20,7 @@ export function CharacterCounter({
   return (
     <AppText
       variant="caption"
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       weight={isOverLimit ? 'semibold' : 'regular'}
       color={isOverLimit ? 'danger' : 'textSecondary'}
       aria-live={isOverLimit ? 'polite' : 'off'}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -49,6 +49,7 @@ export function Chip({
           weight="semibold"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.label}
         >
           {label}

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { createStyles } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends Pick<ViewProps, 'role'> {
   icon: IconName;
   title: string;
   message?: string;
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, action, role }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
+      role={role}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 
 interface ListRowProps extends Omit<AppPressableProps, 'children'> {
@@ -17,6 +18,8 @@ interface ListRowProps extends Omit<AppPressableProps, 'children'> {
   trailing?: ReactNode;
   /** A control at the end. It lies outside the row's own target, so screen readers reach it. */
   action?: ReactNode;
+  /** A compact button at the end. With large text it is below the row. */
+  button?: ButtonProps;
   hasChevron?: boolean;
   isSelected?: boolean;
   isDestructive?: boolean;
@@ -29,6 +32,7 @@ export function ListRow({
   leading,
   trailing,
   action,
+  button,
   hasChevron,
   isSelected,
   isDestructive,
@@ -36,27 +40,28 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const color = isDestructive ? 'danger' : 'text';
-  const numberOfLines = leading ? 1 : undefined;
   const contentStyle = [
     styles.content,
-    !!action && styles.beforeAction,
+    !!(action || button) && styles.beforeAction,
+    button && isLargeText && styles.stackedContent,
     pressableProps.disabled && styles.disabled,
   ];
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={styles.icon}>
           <Icon name={icon} color={color} />
         </View>
       )}
-      {leading}
+      {!!leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.texts}>
         {typeof title === 'string' ? (
           <AppText
             weight={leading ? 'semibold' : 'regular'}
             color={color}
-            numberOfLines={numberOfLines}
+            numberOfLines={leading ? 1 : undefined}
           >
             {title}
           </AppText>
@@ -64,7 +69,7 @@ export function ListRow({
           title
         )}
         {typeof subtitle === 'string' ? (
-          <AppText variant="small" color="textSecondary" numberOfLines={numberOfLines}>
+          <AppText variant="small" color="textSecondary">
             {subtitle}
           </AppText>
         ) : (
@@ -77,7 +82,14 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, isSelected && styles.selected, style]}>
+    <View
+      style={[
+        styles.row,
+        button && isLargeText && styles.stackedRow,
+        isSelected && styles.selected,
+        style,
+      ]}
+    >
       {pressableProps.onPress ? (
         <AppPressable
           feedback="highlight"
@@ -91,12 +103,22 @@ export function ListRow({
         <View style={contentStyle}>{content}</View>
       )}
       {!!action && <View style={styles.action}>{action}</View>}
+      {button && (
+        <Button
+          variant="secondary"
+          isCompact
+          {...button}
+          style={button.variant === 'text' ? styles.textButton : styles.button}
+        />
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, opacities, sizes, spacing }) => ({
+const useStyles = createStyles(({ avatarSizes, colors, opacities, sizes, spacing }) => ({
   row: { flexDirection: 'row' },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  stackedContent: { minWidth: '100%' },
   selected: { backgroundColor: colors.primarySoft },
   content: {
     flex: 1,
@@ -110,6 +132,10 @@ const useStyles = createStyles(({ colors, opacities, sizes, spacing }) => ({
   beforeAction: { paddingRight: spacing.xs },
   disabled: { opacity: opacities.disabled },
   icon: { paddingHorizontal: spacing.xs },
+  // Centred beside one or two lines, and at the top beside more.
+  leading: { alignSelf: 'stretch', justifyContent: 'center', maxHeight: avatarSizes.md },
+  button: { marginLeft: spacing.xs, marginRight: spacing.lg },
+  textButton: { marginRight: spacing.xs },
   texts: { flex: 1, gap: spacing.xxs },
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.sm },
 }));

@@ -23,10 +23,11 @@ export function Notice({
   style,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
-  const { background, foreground } = useTheme().tints[tint];
+  const { tints, isLargeText } = useTheme();
+  const { background, foreground } = tints[tint];
   return (
     <View role={role} style={[styles.notice, { backgroundColor: background }, style]}>
-      <Icon name={icon} size="md" tint={tint} />
+      {!isLargeText && <Icon name={icon} size="md" tint={tint} />}
       <AppText variant="small" style={[styles.message, { color: foreground }]}>
         {message}
       </AppText>
@@ -41,14 +42,20 @@ export function Notice({
   );
 }
 
-const useStyles = createStyles(({ radii, spacing }) => ({
+const useStyles = createStyles(({ isLargeText, radii, spacing }) => ({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'flex-end' : 'center',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
-  action: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+  message: isLargeText
+    ? { alignSelf: 'stretch', paddingVertical: spacing.sm }
+    : { flex: 1, paddingVertical: spacing.md },
+  action: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: isLargeText ? spacing.sm : 0,
+  },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
-import { createStyles } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -16,7 +16,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactElement |
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size="sm" tint="amber" />
-      <AppText variant="small" style={styles.message}>
+      <AppText variant="small" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.message}>
         {message ?? t('common.offlineBanner')}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { createStyles } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -32,6 +32,7 @@ export function SearchField({ label, style, ...inputProps }: SearchFieldProps): 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         {...inputProps}
         style={styles.input}
       />
@@ -57,7 +58,9 @@ export function SearchButton({
   return (
     <AppPressable onPress={onPress} style={[styles.frame, style]}>
       <Icon name="search" size="md" color="textSecondary" />
-      <AppText color="textSecondary">{label}</AppText>
+      <AppText color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </AppText>
     </AppPressable>
   );
 }

@@ -27,13 +27,14 @@ export function SheetHandle({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ colors, opacities, radii, spacing }) => ({
   grip: {
     alignSelf: 'center',
     width: spacing.xxl,
     height: spacing.xs,
     marginVertical: spacing.sm,
     borderRadius: radii.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.borderStrong,
+    opacity: opacities.disabled,
   },
 }));

@@ -6,7 +6,8 @@ import { createStyles } from '../../theme';
 import { Card } from './Card';
 
 interface SkeletonProps {
-  variant?: 'rows' | 'cards';
+  /** `cards` have the shape of posts, and `tiles` that of events. */
+  variant?: 'rows' | 'cards' | 'tiles';
   count?: number;
 }
 
@@ -18,7 +19,7 @@ export function Skeleton({
   const styles = useStyles();
   const row = (
     <View style={styles.row}>
-      <View style={styles.avatar} />
+      <View style={[styles.avatar, variant === 'tiles' && styles.square]} />
       <View style={styles.lines}>
         <View style={[styles.line, styles.shortLine]} />
         <View style={[styles.line, styles.mediumLine]} />
@@ -30,7 +31,7 @@ export function Skeleton({
     <View
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.container, styles[variant]]}
+      style={[styles.container, variant === 'rows' ? styles.rows : styles.cards]}
     >
       {range(count).map((index) =>
         variant === 'rows' ? (
@@ -38,8 +39,12 @@ export function Skeleton({
         ) : (
           <Card key={index} style={styles.card}>
             {row}
-            <View style={styles.line} />
-            <View style={[styles.line, styles.mediumLine]} />
+            {variant === 'cards' && (
+              <>
+                <View style={styles.line} />
+                <View style={[styles.line, styles.mediumLine]} />
+              </>
+            )}
           </Card>
         ),
       )}
@@ -59,6 +64,7 @@ const useStyles = createStyles(({ avatarSizes, colors, radii, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
+  square: { borderRadius: radii.card },
   lines: { flex: 1, gap: spacing.sm },
   line: { height: spacing.md, borderRadius: radii.pill, backgroundColor: colors.border },
   shortLine: { width: '45%' },

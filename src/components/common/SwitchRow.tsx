@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Switch } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useTheme } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { ListRow } from './ListRow';
 
@@ -10,37 +10,50 @@ interface SwitchRowProps {
   label: string;
   description?: string;
   icon?: IconName;
+  leading?: ReactNode;
   value: boolean;
   onValueChange: (value: boolean) => void;
   disabled?: boolean;
   requiresConnection?: boolean;
 }
 
+/** A tap anywhere on the row toggles it. Screen readers and keyboards reach only the switch. */
 export function SwitchRow({
   label,
   description,
   icon,
+  leading,
   disabled = false,
   requiresConnection = false,
   ...switchProps
 }: SwitchRowProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { colors } = useTheme();
   const isBlockedOffline = !useIsOnline() && requiresConnection;
+  const isDisabled = disabled || isBlockedOffline;
   return (
     <ListRow
       title={label}
       subtitle={isBlockedOffline ? t('common.requiresConnection') : description}
       icon={icon}
-      trailing={
+      leading={leading}
+      role={undefined}
+      accessible={false}
+      tabIndex={-1}
+      onPress={isDisabled ? undefined : () => switchProps.onValueChange(!switchProps.value)}
+      action={
         <Switch
           {...switchProps}
           aria-label={label}
-          disabled={disabled || isBlockedOffline}
+          disabled={isDisabled}
           thumbColor={colors.onPrimary}
           trackColor={{ false: colors.borderStrong, true: colors.primary }}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ switch: { marginHorizontal: spacing.sm } }));

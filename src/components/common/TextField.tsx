@@ -93,6 +93,6 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing, t
     borderColor: colors.primaryText,
   },
   invalid: { borderColor: colors.danger },
-  footer: { flexDirection: 'row', gap: spacing.md },
+  footer: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
   note: { flex: 1 },
 }));

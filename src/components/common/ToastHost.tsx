@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
 import { createStyles, useTheme } from '../../theme';
 import type { ToastOptions } from '../../utils/toast';
 import { AppPressable } from './AppPressable';
@@ -50,11 +51,13 @@ const renderToast = (params: ToastConfigParams<ToastOptions>): ReactElement => (
 const TOAST_CONFIG: ToastConfig = { info: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
-  const { sizes } = useTheme();
+  const { sizes, spacing } = useTheme();
+  // The split layout has no tab bar or floating button to clear, only a composer.
+  const clearance = useIsSplitLayout() ? spacing.xl : sizes.floatingButtonClearance;
   const { bottom } = useSafeAreaInsets();
   // The library avoids the keyboard on iOS only, and an edge-to-edge Android window does not resize.
   const keyboardHeight = useKeyboardState(({ height }) => height);
-  const coveredHeight = Math.max(keyboardHeight, bottom + sizes.floatingButtonClearance);
+  const coveredHeight = Math.max(keyboardHeight, bottom + clearance);
   return (
     <Toast
       config={TOAST_CONFIG}

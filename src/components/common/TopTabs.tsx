@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { createStyles } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { formatCount } from '../../utils/formatNumber';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
@@ -31,6 +31,9 @@ export function TopTabs<TKey extends string>({
     scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
   }, [scrollOffset]);
 
+  // Two tabs always fit, and equal widths keep the indicator still while their counts change.
+  const equalWidthStyle = tabs.length === 2 && styles.fill;
+
   return (
     <View style={styles.bar}>
       <ScrollView
@@ -40,7 +43,7 @@ export function TopTabs<TKey extends string>({
         role="tablist"
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={[styles.tabs, equalWidthStyle]}
       >
         {tabs.map(({ key, label, count, badgeCount = 0 }) => (
           <AppPressable
@@ -49,12 +52,13 @@ export function TopTabs<TKey extends string>({
             aria-selected={key === selectedKey}
             feedback="highlight"
             onPress={() => onSelect(key)}
-            style={[styles.tab, key === selectedKey && styles.selectedTab]}
+            style={[styles.tab, equalWidthStyle, key === selectedKey && styles.selectedTab]}
           >
             <AppText
               variant="small"
               weight="semibold"
               color={key === selectedKey ? 'primaryText' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {count === undefined
                 ? label
@@ -85,5 +89,6 @@ const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
     borderBottomWidth: borderWidths.indicator,
     borderColor: colors.transparent,
   },
+  fill: { flex: 1 },
   selectedTab: { borderColor: colors.primaryText },
 }));

@@ -1,7 +1,7 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 
 interface EventDateTileProps {
@@ -15,10 +15,15 @@ export function EventDateTile({ startsAt, isMuted }: EventDateTileProps): ReactE
   const start = moment(startsAt);
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
-      <AppText variant="caption" weight="semibold" style={[styles.month, { color }]}>
+      <AppText
+        variant="caption"
+        weight="semibold"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={[styles.month, { color }]}
+      >
         {start.format('MMM')}
       </AppText>
-      <AppText variant="title" style={{ color }}>
+      <AppText variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={{ color }}>
         {start.date()}
       </AppText>
     </View>

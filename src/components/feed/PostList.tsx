@@ -1,8 +1,8 @@
 import { isGroupMember, type Post } from '@clubroom/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { feedApi } from '../../api/feed.api';
 import { useBlockedMemberIds } from '../../hooks/chats/useBlockedMemberIds';
 import { usePosts } from '../../hooks/feed/usePosts';
@@ -24,8 +24,14 @@ function getPostType({ deletedAt, attachments }: Post): string {
   return deletedAt === null ? (attachments[0]?.kind ?? 'text') : 'removed';
 }
 
+interface PostListProps {
+  groupId: string | null;
+  /** Scrolls with the posts, or with the empty state. */
+  header?: ReactNode;
+}
+
 /** Lists the posts of `groupId`, or for null the Feed. */
-export function PostList({ groupId }: { groupId: string | null }): ReactElement {
+export function PostList({ groupId, header }: PostListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -55,11 +61,14 @@ export function PostList({ groupId }: { groupId: string | null }): ReactElement 
       result={posts}
       skeleton={<Skeleton variant="cards" />}
       empty={
-        groupId === null ? (
-          <JoinGroupPrompt />
-        ) : (
-          <EmptyGroupPosts groupId={groupId} canPost={isGroupMember(account, groupId)} />
-        )
+        <ScrollView contentContainerStyle={styles.empty}>
+          {header}
+          {groupId === null ? (
+            <JoinGroupPrompt />
+          ) : (
+            <EmptyGroupPosts groupId={groupId} canPost={isGroupMember(account, groupId)} />
+          )}
+        </ScrollView>
       }
     >
       {(items) => (
@@ -77,7 +86,10 @@ export function PostList({ groupId }: { groupId: string | null }): ReactElement 
               />
             )}
             ListHeaderComponent={
-              groupId === null && account.groupIds.length === 0 ? <JoinGroupPrompt /> : null
+              <>
+                {header}
+                {groupId === null && account.groupIds.length === 0 && <JoinGroupPrompt />}
+              </>
             }
             ListFooterComponent={
               <View style={styles.footer}>
@@ -117,6 +129,7 @@ export function PostList({ groupId }: { groupId: string | null }): ReactElement 
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
+  empty: { flexGrow: 1 },
   footer: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -13,6 +13,10 @@ import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../common/Skeleton';
 import { MemberAvatar } from '../members/MemberAvatar';
 
+/** Stand in for the names in a translated sentence, so that each can be set in semibold. */
+const NAME_MARKERS = { actor: '<actor>', target: '<target>' };
+const NAME_MARKER_PATTERN = /<(actor|target)>/;
+
 function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -23,17 +27,22 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
   const avatarMemberId = actorId ?? targetId;
   const profileMemberId = targetId ?? actorId;
   const context = targetId === null ? 'untargeted' : targetId === actorId ? 'self' : undefined;
+  const sentence = t(`groups.audit.actions.${entry.action}`, { context, ...NAME_MARKERS });
 
   return (
     <ListRow
       leading={avatarMemberId && <MemberAvatar memberId={avatarMemberId} size="sm" />}
       title={
         <AppText>
-          {t(`groups.audit.actions.${entry.action}`, {
-            context,
-            actor: getName(actorId),
-            target: getName(targetId),
-          })}
+          {sentence.split(NAME_MARKER_PATTERN).map((part, index) =>
+            index % 2 === 0 ? (
+              part
+            ) : (
+              <AppText key={part} weight="semibold">
+                {getName(part === 'actor' ? actorId : targetId)}
+              </AppText>
+            ),
+          )}
         </AppText>
       }
       subtitle={formatDateTime(entry.createdAt)}

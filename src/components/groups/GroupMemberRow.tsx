@@ -5,7 +5,6 @@ import { useMemberSummary } from '../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDate, formatMonthYear } from '../../utils/formatDate';
-import { AppText } from '../common/AppText';
 import { Tag } from '../common/Tag';
 import { MemberRow } from '../members/MemberRow';
 
@@ -24,11 +23,9 @@ export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps)
     <MemberRow
       memberId={memberId}
       subtitle={
-        <AppText variant="small" color="textSecondary">
-          {status === 'banned'
-            ? t('groups.members.bannedOn', { date: formatDate(joinedAt) })
-            : t(`groups.members.${sinceKey}`, { date: formatMonthYear(joinedAt) })}
-        </AppText>
+        status === 'banned'
+          ? t('groups.members.bannedOn', { date: formatDate(joinedAt) })
+          : t(`groups.members.${sinceKey}`, { date: formatMonthYear(joinedAt) })
       }
       tags={
         <>

@@ -78,12 +78,14 @@ export function UploadTile({ attachment, onRemove, onRetry }: UploadTileProps): 
   );
 }
 
-const useStyles = createStyles(({ colors, iconSizes, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ borderWidths, colors, iconSizes, radii, sizes, spacing }) => ({
   tile: {
     flexDirection: 'row',
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
     borderRadius: radii.card,
     overflow: 'hidden',
-    backgroundColor: colors.field,
+    backgroundColor: colors.surface,
   },
   preview: {
     alignItems: 'center',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
 import { useNow } from '../../hooks/useNow';
 import { createStyles } from '../../theme';
@@ -23,6 +24,8 @@ export function ProfileHeader({ memberId, children }: ProfileHeaderProps): React
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  // Offline, the amber banner separates this view from the screen header.
+  const extendsScreenHeader = useIsOnline();
   const nowMs = useNow();
   const member = useMemberSummary(memberId);
   const { displayName, photoUrl } = member;
@@ -31,7 +34,7 @@ export function ProfileHeader({ memberId, children }: ProfileHeaderProps): React
   return (
     <View style={styles.header}>
       <View style={styles.avatarRow}>
-        <View style={styles.banner} />
+        <View style={extendsScreenHeader ? styles.banner : styles.spacer} />
         {photoUrl === null ? (
           <View style={styles.avatarRing}>{avatar}</View>
         ) : (
@@ -81,6 +84,7 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
     left: 0,
     backgroundColor: colors.header,
   },
+  spacer: { height: spacing.md },
   avatarRing: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.surface },
   details: {
     alignSelf: 'center',

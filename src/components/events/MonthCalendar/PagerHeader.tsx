@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
@@ -23,7 +24,13 @@ export function PagerHeader({
 }: PagerHeaderProps): ReactElement {
   const styles = useStyles();
   const titleText = (
-    <AppText weight="semibold" aria-live="polite" isCentered style={styles.shrink}>
+    <AppText
+      weight="semibold"
+      aria-live="polite"
+      isCentered
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={styles.shrink}
+    >
       {title}
     </AppText>
   );

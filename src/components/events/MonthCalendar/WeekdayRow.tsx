@@ -1,6 +1,7 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { getFirstWeekday } from '../../../utils/deviceCalendar';
 import { AppText } from '../../common/AppText';
 import { useStyles } from './styles';
@@ -17,6 +18,7 @@ export function WeekdayRow(): ReactElement {
           variant="caption"
           color="textSecondary"
           isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.fill}
         >
           {weekday.charAt(0)}

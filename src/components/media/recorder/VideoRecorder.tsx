@@ -80,6 +80,7 @@ export function VideoRecorder({ onClose }: VideoRecorderProps): ReactElement {
                   label={t('media.recorder.use')}
                   icon="checkmark"
                   onPress={() => onClose(state.video)}
+                  style={styles.useButton}
                 />
               </View>
             </>
@@ -106,9 +107,11 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    gap: spacing.xs,
+    rowGap: spacing.sm,
     paddingVertical: spacing.lg,
   },
+  // Equals the margin of the `header` variant, which keeps the pair centred.
+  useButton: { marginHorizontal: spacing.sm },
   closeButton: {
     position: 'absolute',
     top: spacing.sm,

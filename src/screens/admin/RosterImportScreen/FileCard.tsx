@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
@@ -29,15 +28,12 @@ export function FileCard({
           subtitle={
             unchangedCount > 0 && t('admin.rosterImport.unchanged', { count: unchangedCount })
           }
-          action={
-            <Button
-              label={t('admin.rosterImport.changeFile')}
-              variant="text"
-              isCompact
-              requiresConnection
-              onPress={pickFile}
-            />
-          }
+          button={{
+            label: t('admin.rosterImport.changeFile'),
+            variant: 'text',
+            requiresConnection: true,
+            onPress: pickFile,
+          }}
         />
       </Card>
       {dateOrder && (

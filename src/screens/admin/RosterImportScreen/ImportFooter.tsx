@@ -8,6 +8,7 @@ import { Button } from '../../../components/common/Button';
 import { InlineError } from '../../../components/common/InlineError';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { useStyles } from './styles';
 
 interface ImportFooterProps {
@@ -59,7 +60,13 @@ export function ImportFooter({
     <View style={styles.footer}>
       <InlineError error={error} />
       <View style={styles.line}>
-        <AppText variant="small" weight="semibold" aria-live="polite" style={styles.fill}>
+        <AppText
+          variant="small"
+          weight="semibold"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.fill}
+        >
           {isOnline
             ? upperFirst(summary) || t('admin.rosterImport.nothingToImport')
             : t('common.requiresConnection')}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -14,16 +13,12 @@ export function BlockedMemberRow({ member }: { member: MemberSummary }): ReactEl
     <MemberRow
       memberId={member.id}
       onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
-      action={
-        <Button
-          label={label}
-          aria-label={t('chats.blocks.unblockMember', { name: member.displayName })}
-          variant="secondary"
-          isCompact
-          requiresConnection
-          onPress={onPress}
-        />
-      }
+      button={{
+        label,
+        'aria-label': t('chats.blocks.unblockMember', { name: member.displayName }),
+        requiresConnection: true,
+        onPress,
+      }}
     />
   );
 }

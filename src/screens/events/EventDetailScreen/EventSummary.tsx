@@ -14,7 +14,9 @@ function DetailRow({ icon, children }: { icon: IconName; children: ReactNode }):
   const styles = useStyles();
   return (
     <View style={styles.detailRow}>
-      <Icon name={icon} size="md" color="primaryText" />
+      <View style={styles.detailIcon}>
+        <Icon name={icon} size="md" color="primaryText" />
+      </View>
       <View style={styles.texts}>{children}</View>
     </View>
   );

@@ -11,6 +11,7 @@ import { EventPhaseTag } from '../../../components/events/EventPhaseTag';
 import { useOwnRsvpStatus } from '../../../hooks/events/useOwnRsvpStatus';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { useTheme } from '../../../theme';
 import { formatEventStart } from '../../../utils/events/formatEventTime';
 import { useStyles } from './styles';
 
@@ -22,13 +23,20 @@ interface EventCardProps {
 export function EventCard({ event, nowMs }: EventCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const params = { eventId: event.id };
   const rsvpStatus = useOwnRsvpStatus(event.id);
   const phase = getEventPhase(event, nowMs);
   const summary = compact([formatEventStart(event), event.location]).join(' · ');
-  const rsvpLabel =
-    rsvpStatus && isEventOpen(phase) ? t(`events.rsvp.statuses.${rsvpStatus}`) : null;
+  const rsvpTag = rsvpStatus && isEventOpen(phase) && (
+    <View style={styles.tagRow}>
+      <Tag
+        label={t(`events.rsvp.statuses.${rsvpStatus}`)}
+        tint={rsvpStatus === 'going' ? 'green' : 'neutral'}
+      />
+    </View>
+  );
 
   return (
     <Card
@@ -45,12 +53,9 @@ export function EventCard({ event, nowMs }: EventCardProps): ReactElement {
           {summary}
         </AppText>
         <EventPhaseTag phase={phase} />
+        {isLargeText && rsvpTag}
       </View>
-      {rsvpLabel !== null && (
-        <View>
-          <Tag label={rsvpLabel} tint={rsvpStatus === 'going' ? 'green' : 'neutral'} />
-        </View>
-      )}
+      {!isLargeText && rsvpTag}
     </Card>
   );
 }

@@ -49,7 +49,7 @@ export function EventListHeader({ calendar }: { calendar: EventCalendar }): Reac
       <AsyncContent
         result={calendar.list}
         isInline
-        skeleton={<Skeleton count={3} />}
+        skeleton={<Skeleton variant="tiles" />}
         empty={
           <EmptyState
             icon="calendar-outline"

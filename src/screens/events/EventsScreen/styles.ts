@@ -22,5 +22,6 @@ export const useStyles = createStyles(({ borderWidths, sizes, spacing }) => ({
     paddingLeft: spacing.md,
   },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  tagRow: { flexDirection: 'row' },
   cardTexts: { flex: 1, gap: spacing.xxs },
 }));

@@ -24,8 +24,7 @@ export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactElement {
         onPress: () => navigation.navigate('PostComposer', {}),
       }}
     >
-      <PasskeyOffer />
-      <PostList groupId={null} />
+      <PostList groupId={null} header={<PasskeyOffer />} />
     </Screen>
   );
 }

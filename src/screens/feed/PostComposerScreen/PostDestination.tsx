@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/common/Avatar';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowIcon } from '../../../components/common/RowIcon';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { GroupPickerSheet } from './GroupPickerSheet';
 import type { PostComposer } from './usePostComposer';
@@ -26,7 +27,7 @@ export function PostDestination({ composer }: { composer: PostComposer }): React
       )}
       {(draft.isNews || (canPublishNews && !isEdit)) && (
         <SwitchRow
-          icon="megaphone-outline"
+          leading={<RowIcon name="megaphone" />}
           label={t('feed.composer.publishAsNews')}
           description={t('feed.composer.audience.news')}
           value={draft.isNews}

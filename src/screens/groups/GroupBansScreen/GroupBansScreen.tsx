@@ -1,7 +1,6 @@
 import type { Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
 import { GroupMemberRow } from '../../../components/groups/GroupMemberRow';
@@ -29,19 +28,15 @@ function BanList({ group }: { group: Group }): ReactElement {
       renderRow={(ban) => (
         <GroupMemberRow
           membership={ban}
-          action={
-            <Button
-              label={t('groups.settings.memberActions.labels.unban')}
-              aria-label={t('groups.settings.bans.unbanMember', {
-                name: getMember(ban.memberId).displayName,
-              })}
-              variant="secondary"
-              isCompact
-              isLoading={busyMemberIds.includes(ban.memberId)}
-              requiresConnection
-              onPress={() => runAction('unban', ban.memberId)}
-            />
-          }
+          button={{
+            label: t('groups.settings.memberActions.labels.unban'),
+            'aria-label': t('groups.settings.bans.unbanMember', {
+              name: getMember(ban.memberId).displayName,
+            }),
+            isLoading: busyMemberIds.includes(ban.memberId),
+            requiresConnection: true,
+            onPress: () => runAction('unban', ban.memberId),
+          }}
         />
       )}
     />

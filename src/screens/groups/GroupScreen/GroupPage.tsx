@@ -30,8 +30,9 @@ export function GroupPage({ group }: { group: Group }): ReactElement {
           onSelect={selectTab}
         />
       )}
-      {tab === 'posts' && isMember && <GroupNotices group={group} />}
-      {tab === 'posts' && <PostList groupId={group.id} />}
+      {tab === 'posts' && (
+        <PostList groupId={group.id} header={isMember && <GroupNotices group={group} />} />
+      )}
       {tab === 'members' && <GroupMemberList group={group} />}
       {tab === 'about' && <AboutTab group={group} isMember={isMember} />}
     </Screen>

@@ -50,7 +50,7 @@ export function DeleteGroupSheet({
         requiresConnection
         onPress={deleteGroup}
       />
-      <Button label={t('common.cancel')} variant="text" onPress={sheetProps.onClose} />
+      <Button label={t('common.cancel')} variant="secondary" onPress={sheetProps.onClose} />
     </BottomSheet>
   );
 }

@@ -1,26 +1,14 @@
 import type { Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
+import { RowIcon } from '../../../components/common/RowIcon';
 import { GroupMemberList } from '../../../components/groups/GroupMemberList';
 import { useMemberActions } from '../../../hooks/groups/useMemberActions';
 import { useMemberships } from '../../../hooks/groups/useMemberships';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import type { IconName } from '../../../types/icon';
 import { MemberMenuButton } from './MemberMenuButton';
-import { useStyles } from './styles';
 import { useMemberMenu } from './useMemberMenu';
-
-function RowIcon({ name }: { name: IconName }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.rowIcon}>
-      <Icon name={name} size="md" color="primaryText" />
-    </View>
-  );
-}
 
 export function MembersTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();

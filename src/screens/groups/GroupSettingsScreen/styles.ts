@@ -1,18 +1,10 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(
-  ({ avatarSizes, borderWidths, colors, radii, sizes, spacing }) => ({
+  ({ avatarSizes, borderWidths, colors, isLargeText, radii, sizes, spacing }) => ({
     fill: { flex: 1 },
     hidden: { display: 'none' },
     deletion: { marginTop: spacing.lg },
-    rowIcon: {
-      alignItems: 'center',
-      justifyContent: 'center',
-      width: avatarSizes.md,
-      height: avatarSizes.md,
-      borderRadius: radii.pill,
-      backgroundColor: colors.primarySoft,
-    },
     rowSpinner: { width: sizes.touchTarget },
     bulkActions: {
       gap: spacing.sm,
@@ -26,7 +18,7 @@ export const useStyles = createStyles(
     requestBody: {
       maxWidth: sizes.formMaxWidth,
       gap: spacing.sm,
-      paddingLeft: spacing.lg + avatarSizes.md + spacing.md,
+      paddingLeft: spacing.lg + (isLargeText ? 0 : avatarSizes.md + spacing.md),
       paddingRight: spacing.lg,
       paddingBottom: spacing.md,
     },

@@ -2,6 +2,7 @@ import { getDirectChannelId, isNewMember, type DirectoryEntry } from '@clubroom/
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { NewMemberTag } from '../../../components/members/NewMemberTag';
@@ -24,7 +25,8 @@ interface DirectoryRowProps {
 
 /**
  * Every row has the same height at any width. FlashList estimates unrendered rows from rendered
- * ones, so a taller row would move the list on a rotation or a jump.
+ * ones, so a taller row would move the list on a rotation or a jump. Only large text wraps,
+ * because one line of it cannot hold a name.
  */
 export const DirectoryRow = memo(function DirectoryRow({
   member,
@@ -46,7 +48,11 @@ export const DirectoryRow = memo(function DirectoryRow({
       query={query}
       lineLength={lineLength - (isNewMember(member.joinedAt, nowMs) ? NEW_TAG_LENGTH : 0)}
       tags={<NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />}
-      subtitle={isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
+      subtitle={
+        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          {isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
+        </AppText>
+      }
       isSelected={isSelected}
       onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
       action={

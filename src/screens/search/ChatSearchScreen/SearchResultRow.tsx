@@ -11,6 +11,7 @@ import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { formatChatListDate } from '../../../utils/formatDate';
 import { AttachmentLine } from './AttachmentLine';
 import { useStyles } from './styles';
@@ -38,17 +39,17 @@ export const SearchResultRow = memo(function SearchResultRow({
   return (
     <ListRow
       testID="search-result"
-      leading={
-        <View style={styles.resultAvatar}>
-          <ChannelAvatar channelId={message.channelId} />
-        </View>
-      }
+      leading={<ChannelAvatar channelId={message.channelId} />}
       title={
         <View style={styles.resultLine}>
           <AppText weight="semibold" numberOfLines={1} style={styles.resultText}>
             {channelTitle}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {formatChatListDate(message.createdAt, nowMs)}
           </AppText>
         </View>

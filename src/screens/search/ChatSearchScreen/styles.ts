@@ -8,7 +8,6 @@ export const useStyles = createStyles(({ spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  resultAvatar: { alignSelf: 'flex-start' },
   resultLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   resultText: { flex: 1 },
   status: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
