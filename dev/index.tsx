@@ -1,12 +1,16 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { use, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { App } from '../App';
+import { followBrowserFontScale } from './browser/followBrowserFontScale';
 import './browser/preview.css';
 import { FakePushBanner } from './push/FakePushBanner';
 import { createDevServices } from './services/createDevServices';
 import { applyLaunchOptions } from './testLogins/applyLaunchOptions';
 import { TestLoginBar } from './testLogins/TestLoginBar';
+
+if (Platform.OS === 'web') followBrowserFontScale();
 
 const services = createDevServices();
 const launchOptions = applyLaunchOptions(services.firebase.auth);

@@ -6,6 +6,8 @@ export const VIEWPORTS = {
   portrait: { width: 390, height: 844 },
   landscape: { width: 844, height: 390 },
   narrow: { width: 320, height: 568 },
+  /** Shows what large text pushes below the fold of `narrow`. */
+  tall: { width: 320, height: 1460 },
   tablet: { width: 1180, height: 820 },
 };
 

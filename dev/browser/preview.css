@@ -20,3 +20,15 @@ div:has(+ input[role='switch']) {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A word that is wider than its container breaks. */
+:where([dir='auto']) {
+  min-width: 0;
+  max-width: 100%;
+}
+
+/* `followBrowserFontScale` sets the class and the variables. */
+.scaled-text [style*='--font-size'] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}

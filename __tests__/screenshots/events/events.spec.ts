@@ -41,3 +41,12 @@ test('events of an admin in another time zone', async ({ openApp }) => {
     await page.keyboard.press('Escape');
   }
 });
+
+test('a new event without a title', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.organizationAdmin);
+  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.getByRole('button', { name: 'Create event' }).click();
+  await page.getByRole('button', { name: 'Publish event' }).click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await captureScreen(page, 'create-invalid');
+});
