@@ -19,9 +19,13 @@ function selectFailedMessage(state: RootState, messageId: string): OutboxMessage
   );
 }
 
-/** Writes the message to the device, and only then appends it to the outbox. */
+/**
+ * Writes the message to the device, and only then appends it to the outbox. `onQueued` runs in the
+ * same tick, so that React commits its changes together with the new row.
+ */
 function enqueueMessage(
   content: Omit<OutboxMessage, 'queuedAt' | 'status'>,
+  onQueued?: () => void,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { durableStorage }) => {
     const lastQueuedAt = selectUnsentMessages(getState()).at(-1)?.queuedAt ?? 0;
@@ -29,22 +33,30 @@ function enqueueMessage(
     const channelUpdatedAt = selectChannelsById(getState())[content.channelId]?.updatedAt;
     const message: OutboxMessage = { ...content, queuedAt, channelUpdatedAt, status: 'pending' };
     await durableStorage.write(message.senderId, OUTBOX_COLLECTION, message.id, message);
-    if (selectSession(getState()).memberId === message.senderId)
-      dispatch(outboxMessageSaved(message));
+    if (selectSession(getState()).memberId !== message.senderId) return;
+    dispatch(outboxMessageSaved(message));
+    onQueued?.();
   };
 }
 
 /** Moves the draft of `channelId` to the outbox. If storage fails, it rejects and keeps the draft. */
-export function sendDraft(senderId: string, channelId: string): AppThunk<Promise<void>> {
+export function sendDraft(
+  senderId: string,
+  channelId: string,
+  onQueued?: () => void,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { generateId }) => {
     const { text, attachments, replyToId } = selectDraft(getState(), channelId);
     const content = { channelId, senderId, text: text.trim(), attachments, replyToId };
     if (content.text === '' && attachments.length === 0) return;
-    await dispatch(enqueueMessage({ ...content, id: generateId() }));
-    // Characters typed during the write start the next message.
-    const currentText = selectDraft(getState(), channelId).text;
-    const nextText = currentText.startsWith(text) ? currentText.slice(text.length) : '';
-    dispatch(draftChanged({ key: channelId, changes: { ...EMPTY_DRAFT, text: nextText } }));
+    const clearDraft = (): void => {
+      // Characters typed during the write start the next message.
+      const currentText = selectDraft(getState(), channelId).text;
+      const nextText = currentText.startsWith(text) ? currentText.slice(text.length) : '';
+      dispatch(draftChanged({ key: channelId, changes: { ...EMPTY_DRAFT, text: nextText } }));
+      onQueued?.();
+    };
+    await dispatch(enqueueMessage({ ...content, id: generateId() }, clearDraft));
   };
 }
 

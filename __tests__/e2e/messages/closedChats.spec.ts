@@ -8,6 +8,8 @@ import {
   createDirectChat,
   getComposer,
   getMessage,
+  getStatus,
+  sendMessage,
   writeHistory,
 } from './conversationHelpers';
 
@@ -53,6 +55,8 @@ test('a group chat names senders, collapses a blocked one, lets admins remove, a
   await expect(page.getByRole('heading', { name: /^Report/ })).toBeVisible();
   await getButton(page, 'Back').click();
 
+  await sendMessage(page, 'No spoilers');
+  await expect(getStatus(page, 'No spoilers', 'Sent')).toBeVisible();
   await adminFirestore.doc(`accounts/${mei.id}`).update({ groupIds: [], adminGroupIds: [] });
   await expect(page.getByText('This chat is only for members of its group.')).toBeVisible();
   await expect(page.getByRole('article')).toHaveCount(0);

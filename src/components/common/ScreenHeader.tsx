@@ -8,7 +8,7 @@ import { IconButton, type IconAction } from './IconButton';
 
 export interface ScreenHeaderProps {
   title?: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** For the root screen of a tab. */
   hasLargeTitle?: boolean;
   /** An avatar before the title. */

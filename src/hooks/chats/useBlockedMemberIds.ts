@@ -1,7 +1,8 @@
-import { useMemo } from 'react';
-import { useBlocks } from './useBlocks';
+import { selectBlockedMemberIds } from '../../store/chats/selectBlockedMemberIds';
+import { useMemberId } from '../useAccount';
+import { useAppSelector } from '../useAppStore';
 
 export function useBlockedMemberIds(): ReadonlySet<string> {
-  const blocks = useBlocks().value;
-  return useMemo(() => new Set(blocks?.map(({ blockedMemberId }) => blockedMemberId)), [blocks]);
+  const memberId = useMemberId();
+  return useAppSelector((state) => selectBlockedMemberIds(state, memberId));
 }

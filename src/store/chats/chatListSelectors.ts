@@ -1,4 +1,5 @@
 import {
+  getDirectMemberIds,
   isChannelAccessible,
   summarizeMessage,
   type Channel,
@@ -6,7 +7,7 @@ import {
   type OutboxMessage,
 } from '@clubroom/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupBy, maxBy, orderBy, union } from 'es-toolkit';
+import { groupBy, isEqual, maxBy, orderBy, union } from 'es-toolkit';
 import type { RootState } from '../../reducers';
 import { selectHasOlderChats } from '../../reducers/chats.reducer';
 import type { Chat } from '../../types/Chat';
@@ -62,15 +63,26 @@ export const selectChats = lruMemoize(
       .map((channelId) => buildChat(state, channelId, outboxes[channelId]));
     return orderBy(chats, ['activeAt', 'channelId'], ['desc']);
   },
-  (left: RootState, right: RootState) =>
-    left.chats === right.chats && left.outbox === right.outbox && left.session === right.session,
+  {
+    equalityCheck: (left: RootState, right: RootState) =>
+      left.chats === right.chats && left.outbox === right.outbox && left.session === right.session,
+    resultEqualityCheck: isEqual,
+  },
 );
 
+function selectUnreadChats(state: RootState): Chat[] {
+  return selectChats(state).filter(({ unreadCount, isMuted }) => unreadCount > 0 && !isMuted);
+}
+
 export function selectUnreadChatCount(state: RootState, scope: 'all' | 'archived' = 'all'): number {
-  return selectChats(state).filter(
-    ({ unreadCount, isMuted, isArchived }) =>
-      unreadCount > 0 && !isMuted && (scope === 'all' || isArchived),
-  ).length;
+  return selectUnreadChats(state).filter(({ isArchived }) => scope === 'all' || isArchived).length;
+}
+
+/** Newest first, without muted chats. */
+export function selectUnreadDirectChannelIds(state: RootState): string[] {
+  return selectUnreadChats(state)
+    .map(({ channelId }) => channelId)
+    .filter((channelId) => getDirectMemberIds(channelId) !== null);
 }
 
 /** Includes the archived chats on pages that are not loaded yet. */

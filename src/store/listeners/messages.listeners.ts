@@ -1,7 +1,6 @@
 import { outboxMessageSchema, SECOND_MS, type OutboxMessage } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { uniqBy } from 'es-toolkit';
-import { messagesApi } from '../../api/messages.api';
 import { resetConnection } from '../../api/network.api';
 import { deliverMessage } from '../../api/outbox.api';
 import type { RootState } from '../../reducers';
@@ -13,6 +12,7 @@ import {
   selectUnsentMessages,
 } from '../../reducers/outbox.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
+import { prefetchMessages } from '../chats/prefetchMessages';
 import { OUTBOX_COLLECTION } from '../outbox';
 import { retryWithBackoff } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
@@ -82,7 +82,9 @@ async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> 
       startedMessages.add(message);
       api.dispatch(deliveryStarted(message));
     }
-    await api.take(outboxMessageSaved.match);
+    const [{ payload }] = await api.take(outboxMessageSaved.match);
+    // A new message's bubble is painted before the SDK prepares its write.
+    if (payload.status === 'pending') await api.delay(0);
   }
 }
 
@@ -104,8 +106,7 @@ export function registerMessageListeners(startListening: AppStartListening): voi
       // One read after the last of a batch covers them all.
       if (selectPendingMessages(api.getState()).some((next) => next.channelId === channelId))
         return;
-      const argument = { memberId, channelId, anchor: null };
-      api.dispatch(messagesApi.endpoints.listMessages.initiate(argument)).unsubscribe();
+      api.dispatch(prefetchMessages(memberId, channelId));
     },
   });
 }

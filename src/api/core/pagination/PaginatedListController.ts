@@ -44,7 +44,9 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
 
   constructor(private readonly options: ListOptions<TItem>) {
     this.items = options.cachedPage?.items;
-    void this.readRequestedPages();
+    // A cached page is painted first.
+    if (this.items) this.retryTimer = setTimeout(() => void this.readRequestedPages());
+    else void this.readRequestedPages();
   }
 
   loadPage(direction: PageDirection): void {

@@ -9,10 +9,12 @@ import { useMemberId } from '../../../hooks/useAccount';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
 import { ConversationContext, LoadedMessagesContext } from './ConversationContext';
+import { Deferred } from './Deferred';
 import { ConversationSkeleton } from './list/ConversationSkeleton';
 import { MessageList } from './list/MessageList';
 import { useConversationRows } from './list/useConversationRows';
 import { useMessageMenu } from './menu/useMessageMenu';
+import { Presence } from './presence/Presence';
 import { useStyles } from './styles';
 
 interface ConversationBodyProps {
@@ -35,11 +37,8 @@ export const ConversationBody = memo(function ConversationBody({
   const isGroup = getDirectMemberIds(channelId) === null;
   const isClosed = closedReason !== null;
 
-  const { messageWindow, listProps, toggleReaction, handleSent } = useConversationRows(
-    channelId,
-    initialMessageId,
-    closedReason,
-  );
+  const { messageWindow, listProps, presenceProps, toggleReaction, handleSent } =
+    useConversationRows(channelId, initialMessageId, closedReason);
   const { list, showMessage } = messageWindow;
   const openMenu = useMessageMenu({ channelId, isGroup, isClosed, composerRef, toggleReaction });
   const conversation = useMemo(() => {
@@ -76,7 +75,12 @@ export const ConversationBody = memo(function ConversationBody({
               isLoading: messageWindow.isLoading,
               isStale: list.isStale && list.value !== undefined,
             }}
-            skeleton={<ConversationSkeleton />}
+            // The offline cache usually answers first.
+            skeleton={
+              <Deferred>
+                <ConversationSkeleton />
+              </Deferred>
+            }
             empty={emptyState}
           >
             {() => (
@@ -92,6 +96,11 @@ export const ConversationBody = memo(function ConversationBody({
           <ClosedNotice channelId={channelId} reason={closedReason} />
         ) : (
           <MessageComposer ref={composerRef} channelId={channelId} onSent={handleSent} />
+        )}
+        {!isGroup && !isClosed && (
+          <Deferred>
+            <Presence {...presenceProps} />
+          </Deferred>
         )}
       </LoadedMessagesContext>
     </ConversationContext>

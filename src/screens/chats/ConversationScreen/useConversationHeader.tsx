@@ -1,4 +1,5 @@
 import { getOtherMemberId, type ClosedReason } from '@clubroom/domain';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChannelAvatar } from '../../../components/chats/ChannelAvatar';
 import type { ScreenHeaderProps } from '../../../components/common/ScreenHeader';
@@ -14,7 +15,8 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { formatCount } from '../../../utils/formatNumber';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
-import { useIsOtherTyping } from './presence/useIsOtherTyping';
+import { Deferred } from './Deferred';
+import { TypingStatus } from './presence/TypingStatus';
 
 export function useConversationHeader(
   channelId: string,
@@ -29,15 +31,21 @@ export function useConversationHeader(
   const otherMember = otherId === null ? null : getMember(otherId);
   const group = useGroup(otherId === null ? channelId : null).value;
   const title = useChannelTitle(channelId);
-  const isOtherTyping = useIsOtherTyping(channelId, closedReason === null);
   const chatActions = useChatMenuActions(channelId);
   const blockAction = useBlockAction(otherId ?? memberId);
 
-  if (closedReason === 'notParticipant') return { title: t('common.tabs.ChatsTab') };
+  if (closedReason === 'notParticipant') return { title: t('chats.groupChat') };
 
-  function getSubtitle(): string | undefined {
-    if (isOtherTyping) return t('messages.typing');
-    if (otherMember) return formatJoinDate(otherMember);
+  function renderSubtitle(): ReactNode {
+    if (otherMember) {
+      const joinDate = formatJoinDate(otherMember);
+      if (closedReason !== null) return joinDate;
+      return (
+        <Deferred fallback={joinDate}>
+          <TypingStatus channelId={channelId}>{joinDate}</TypingStatus>
+        </Deferred>
+      );
+    }
     if (!group) return undefined;
     const count = group.memberCount;
     return t('messages.memberCount', { count, formattedCount: formatCount(count) });
@@ -64,7 +72,7 @@ export function useConversationHeader(
 
   return {
     title,
-    subtitle: getSubtitle(),
+    subtitle: renderSubtitle(),
     leading: <ChannelAvatar channelId={channelId} size="sm" />,
     titleAccessory: otherMember && <MemberBadges badges={otherMember.badges} />,
     onTitlePress: closedReason === 'deleted' ? undefined : openDetails,

@@ -5,7 +5,6 @@ import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDraft } from '../../../../hooks/useDraft';
 import { sendDraft } from '../../../../store/outbox';
 import { showErrorToast } from '../../../../utils/toast';
-import { useTypingSignal } from '../presence/useTypingSignal';
 import type { ComposerInputProps } from './ComposerInputProps';
 
 interface MessageDraft {
@@ -20,7 +19,6 @@ export function useMessageDraft(channelId: string, onSent: () => void): MessageD
   const dispatch = useAppDispatch();
   const memberId = useMemberId();
   const { draft, updateDraft } = useDraft(channelId);
-  const reportTyping = useTypingSignal(channelId);
   const uploads = useAttachmentUploads({
     ownerType: 'message',
     attachments: draft.attachments,
@@ -34,9 +32,7 @@ export function useMessageDraft(channelId: string, onSent: () => void): MessageD
     if (isSendingRef.current) return;
     isSendingRef.current = true;
     try {
-      await dispatch(sendDraft(memberId, channelId));
-      onSent();
-      reportTyping(false);
+      await dispatch(sendDraft(memberId, channelId, onSent));
     } catch (error) {
       showErrorToast(error);
     } finally {
@@ -44,16 +40,11 @@ export function useMessageDraft(channelId: string, onSent: () => void): MessageD
     }
   }
 
-  function changeText(text: string): void {
-    updateDraft({ text });
-    reportTyping(text !== '');
-  }
-
   return {
     inputProps: {
       value: draft.text,
       canSend: uploads.isComplete && (hasAttachments || draft.text.trim() !== ''),
-      onChangeText: changeText,
+      onChangeText: (text) => updateDraft({ text }),
       onSend: sendMessage,
     },
     uploads,

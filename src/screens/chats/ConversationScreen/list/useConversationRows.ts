@@ -1,6 +1,7 @@
 import type { ClosedReason } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useReadMarker } from '../../../../hooks/chats/useReadMarker';
 import { useUnreadCount } from '../../../../hooks/chats/useUnreadCount';
 import { useMemberId } from '../../../../hooks/useAccount';
@@ -8,7 +9,7 @@ import { useAppSelector } from '../../../../hooks/useAppStore';
 import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
 import { selectChannelOutbox } from '../../../../reducers/outbox.reducer';
 import type { ToggleReaction } from '../ConversationContext';
-import { useReadReceipts } from '../presence/useReadReceipts';
+import type { PresenceProps } from '../presence/Presence';
 import { useOptimisticReactions } from '../reactions/useOptimisticReactions';
 import { buildConversationRows, getDividerKey } from '../rows/buildConversationRows';
 import type { MessageListProps } from './MessageList';
@@ -18,6 +19,7 @@ import { useMessageWindow, type MessageWindow } from './useMessageWindow';
 interface ConversationRows {
   messageWindow: MessageWindow;
   listProps: Omit<MessageListProps, 'messageWindow'>;
+  presenceProps: PresenceProps;
   toggleReaction: ToggleReaction;
   handleSent: () => void;
 }
@@ -41,8 +43,13 @@ export function useConversationRows(
   const { list, isLoading, showNewest } = messageWindow;
   const { items, hasOlder, hasNewer } = list;
   const { messages, toggleReaction } = useOptimisticReactions(items);
-  const outboxMessages = useAppSelector((state) => selectChannelOutbox(state, channelId));
-  const seenUntil = useReadReceipts(channelId, closedReason === null, items, lastReadCursor);
+  // A sent message belongs to the history, which a former participant no longer sees.
+  const outboxMessages = useAppSelector(
+    (state) =>
+      selectChannelOutbox(state, channelId).filter(({ status }) => isReadable || status !== 'sent'),
+    shallowEqual,
+  );
+  const [seenUntil, setSeenUntil] = useState<number | null>(null);
 
   const unreadMessages = isLoading ? [] : listIncomingMessages(items, lastReadCursor, memberId);
   const channelUnreadCount = useUnreadCount(channelId);
@@ -102,6 +109,7 @@ export function useConversationRows(
       onScrolledUpChange: setIsScrolledUp,
       onMessageSeen: markRead,
     },
+    presenceProps: { channelId, messages: items, lastReadCursor, onSeenUntilChange: setSeenUntil },
     toggleReaction,
     handleSent,
   };

@@ -1,11 +1,10 @@
-import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useTheme } from '../../../../theme';
 import type { ConversationRow } from '../rows/ConversationRow';
+import { findRowIndex, getDistanceToEnd, scrollToRow, type MessageListRef } from './listPosition';
 import type { ScrollTarget } from './useMessageWindow';
-
-type MessageListRef = FlashListRef<ConversationRow>;
 
 interface ScrollOptions {
   listRef: RefObject<MessageListRef | null>;
@@ -17,27 +16,6 @@ interface ScrollOptions {
   isVisible: boolean;
   onScrolledUpChange: (isScrolledUp: boolean) => void;
   onViewportChange: () => void;
-}
-
-function findRowIndex(
-  rows: readonly ConversationRow[] | null | undefined,
-  key: string | null | undefined,
-): number | undefined {
-  const index = key ? rows?.findIndex((row) => row.key === key) : undefined;
-  return index === -1 ? undefined : index;
-}
-
-function getDistanceToEnd(list: MessageListRef): number {
-  const viewportEnd = list.getAbsoluteLastScrollOffset() + list.getWindowSize().height;
-  return list.getChildContainerDimensions().height - viewportEnd;
-}
-
-async function scrollToRow(list: MessageListRef, key: string, viewOffset: number): Promise<void> {
-  const index = findRowIndex(list.props.data, key);
-  if (index === undefined) return;
-  await list.scrollToIndex({ index, viewOffset, animated: false });
-  // FlashList does not hold its position during `scrollToIndex`, when an older page may arrive.
-  if (findRowIndex(list.props.data, key) !== index) await scrollToRow(list, key, viewOffset);
 }
 
 /**
@@ -63,6 +41,7 @@ export function useScrollPosition({
   const initialScrollIndex = findRowIndex(rows, initialKey);
   const stateRef = useRef({
     isFollowing: initialScrollIndex === undefined,
+    isSeekingRow: false,
     isVisible,
     offset: 0,
     viewportHeight: 0,
@@ -71,15 +50,33 @@ export function useScrollPosition({
     handledDividerKey: dividerKey,
   });
 
-  const { followEnd, ...handlers } = useMemo(() => {
+  const { followEnd, showRow, ...handlers } = useMemo(() => {
     const followEnd = (): void => {
       const { isFollowing, isVisible } = stateRef.current;
       // FlashList's own `scrollToEnd` waits for a timer, which would show the old position first.
       if (isFollowing && isVisible)
         listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     };
+    const showRow = (list: MessageListRef, key: string): void => {
+      const state = stateRef.current;
+      state.isFollowing = false;
+      state.isSeekingRow = true;
+      void scrollToRow(list, key, viewOffset).then(() => {
+        state.isSeekingRow = false;
+        state.isFollowing ||= getDistanceToEnd(list) <= endThreshold;
+        onScrolledUpChange(!state.isFollowing);
+      });
+    };
+    // FlashList paints one or two rows at its initial index, and the others a frame later.
+    const fillFirstFrame = (list: MessageListRef): void => {
+      const row = list.props.data?.at(list.props.initialScrollIndex ?? -1);
+      if (!row) return;
+      if (stateRef.current.isFollowing) void scrollToRow(list, row.key, viewOffset);
+      else showRow(list, row.key);
+    };
     return {
       followEnd,
+      showRow,
       initialScrollIndexParams: { viewOffset },
       onLayout: followEnd,
       onContentSizeChange: (_width: number, height: number) => {
@@ -92,6 +89,8 @@ export function useScrollPosition({
       },
       onCommitLayoutEffect: () => {
         const contentHeight = listRef.current?.getChildContainerDimensions().height ?? 0;
+        if (listRef.current && stateRef.current.contentHeight === 0)
+          fillFirstFrame(listRef.current);
         if (contentHeight !== stateRef.current.contentHeight) followEnd();
         stateRef.current.contentHeight = contentHeight;
         onViewportChange();
@@ -105,10 +104,13 @@ export function useScrollPosition({
         const isResized =
           state.viewportHeight > 0 && state.viewportHeight !== layoutMeasurement.height;
         const hasScrolledUp = !isResized && contentOffset.y < state.offset;
-        state.isFollowing = distanceToEnd <= endThreshold || (state.isFollowing && !hasScrolledUp);
+        const isAtEnd = distanceToEnd <= endThreshold;
+        // On the way to a row, estimated heights can put the list at an end that then moves down.
+        state.isFollowing =
+          (isAtEnd && !state.isSeekingRow) || (state.isFollowing && !hasScrolledUp);
         state.offset = contentOffset.y;
         state.viewportHeight = layoutMeasurement.height;
-        onScrolledUpChange(!state.isFollowing);
+        onScrolledUpChange(!state.isFollowing && !isAtEnd);
         onViewportChange();
       },
     };
@@ -120,20 +122,13 @@ export function useScrollPosition({
     state.isVisible = isVisible;
     if (!list || !isVisible) return;
 
-    const showRow = (key: string): void => {
-      state.isFollowing = false;
-      void scrollToRow(list, key, viewOffset).then(() => {
-        // A list that was already at its end sends no scroll event.
-        state.isFollowing ||= getDistanceToEnd(list) <= endThreshold;
-      });
-    };
     if (target && target !== state.handledTarget) {
       if (target.messageId === null) state.isFollowing = true;
       else if (findRowIndex(rows, target.messageId) === undefined) return;
-      else showRow(target.messageId);
+      else showRow(list, target.messageId);
       state.handledTarget = target;
     } else if (dividerKey && dividerKey !== state.handledDividerKey && state.isFollowing) {
-      showRow(dividerKey);
+      showRow(list, dividerKey);
     }
     state.handledDividerKey = dividerKey;
     if (hasNewer) state.isFollowing = false;

@@ -31,11 +31,11 @@ export function useSeenMessageReport(
         ?.slice(0, list.computeVisibleIndices().endIndex + 1)
         .findLast(
           (candidate, index) =>
-            'message' in candidate &&
+            candidate.type === 'message' &&
             candidate.isStored &&
             (list.getLayout(index)?.y ?? Infinity) <= maxRowTop,
         );
-      if (row && 'message' in row)
+      if (row?.type === 'message')
         onMessageSeen({ id: row.message.id, createdAt: row.message.createdAt });
     };
     const scheduleReport = throttle(reportSeenMessage, SEEN_DELAY_MS, { edges: ['trailing'] });

@@ -6,8 +6,8 @@ import { useParticipantStates } from './useParticipantStates';
  * Returns true for `TYPING_TIMEOUT_MS` after each change of the other participant's `typingAt`.
  * It never compares that server time with the device's clock, which may be wrong.
  */
-export function useIsOtherTyping(channelId: string, isOpen: boolean): boolean {
-  const { otherState, isSharing } = useParticipantStates(channelId, isOpen);
+export function useIsOtherTyping(channelId: string): boolean {
+  const { otherState, isSharing } = useParticipantStates(channelId);
   const typingAt = isSharing ? (otherState?.typingAt ?? null) : undefined;
   const [expiredTypingAt, setExpiredTypingAt] = useState(typingAt);
   // The first value after connecting has an unknown age. A member who is typing renews it.

@@ -1,11 +1,11 @@
-import { getDirectMemberIds, type ParticipantState } from '@clubroom/domain';
+import type { ParticipantState } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { participantStatesApi } from '../../../../api/participantStates.api';
 import { useMemberSettings } from '../../../../hooks/chats/useMemberSettings';
 import { useMemberId } from '../../../../hooks/useAccount';
 import { useSubscription } from '../../../../hooks/useSubscription';
 
-interface ParticipantStates {
+export interface ParticipantStates {
   ownState: ParticipantState | undefined;
   otherState: ParticipantState | undefined;
   /** True while the member shares receipts and typing in this chat, and the states are current. */
@@ -13,11 +13,10 @@ interface ParticipantStates {
 }
 
 /** Follows the receipts and typing of a direct chat. A member who shares none sees none. */
-export function useParticipantStates(channelId: string, isOpen: boolean): ParticipantStates {
+export function useParticipantStates(channelId: string): ParticipantStates {
   const memberId = useMemberId();
   const settings = useMemberSettings().value;
-  const isEnabled =
-    isOpen && settings?.isReadReceiptEnabled === true && getDirectMemberIds(channelId) !== null;
+  const isEnabled = settings?.isReadReceiptEnabled === true;
   const { value, isStale } = useSubscription(
     participantStatesApi.endpoints.listParticipantStates,
     isEnabled ? { memberId, channelId } : skipToken,

@@ -3,21 +3,17 @@ import { useEffect, useEffectEvent } from 'react';
 import { participantStatesApi } from '../../../../api/participantStates.api';
 import { useMemberId } from '../../../../hooks/useAccount';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
-import { useParticipantStates } from './useParticipantStates';
+import type { ParticipantStates } from './useParticipantStates';
 
-/**
- * Keeps the member's receipt equal to `lastReadCursor`, which also repairs a receipt that was
- * lost offline. Returns the other participant's `readAt`.
- */
+/** Keeps the member's receipt equal to `lastReadCursor`, which also repairs one lost offline. */
 export function useReadReceipts(
   channelId: string,
-  isOpen: boolean,
+  { ownState, isSharing }: ParticipantStates,
   messages: readonly Message[],
   lastReadCursor: Cursor | null,
-): number | null {
+): void {
   const dispatch = useAppDispatch();
   const memberId = useMemberId();
-  const { ownState, otherState, isSharing } = useParticipantStates(channelId, isOpen);
   const readAt =
     isSharing && lastReadCursor
       ? messages.find(
@@ -39,6 +35,4 @@ export function useReadReceipts(
   useEffect(() => {
     if (readAt !== undefined) sendReceipt(readAt);
   }, [readAt]);
-
-  return otherState?.readAt ?? null;
 }

@@ -8,7 +8,7 @@ export interface DisplayMessage extends Omit<Message, 'attachments'> {
 export type DeliveryStatus = OutboxMessage['status'] | 'seen';
 
 export interface MessageRowData {
-  type: 'incoming' | 'outgoing';
+  type: 'message';
   key: string;
   message: DisplayMessage;
   /** Null for an incoming message. */

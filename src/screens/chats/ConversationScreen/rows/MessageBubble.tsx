@@ -11,6 +11,11 @@ import { MessageQuote } from './MessageQuote';
 import { MessageText } from './MessageText';
 import { useStyles } from './styles';
 
+// Translated once, because every row needs them.
+const OWN_NAME = i18n.t('messages.you');
+const STATUS_LABELS = i18n.t('messages.status', { returnObjects: true });
+const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: i18n.t('messages.row.options') }];
+
 interface MessageBubbleProps extends Pick<MessageRowData, 'message' | 'status' | 'isFirstInRun'> {
   hasSenderName: boolean;
   onOpenMenu: () => void;
@@ -36,9 +41,9 @@ export function MessageBubble({
     accessible: true,
     role: 'group',
     'aria-label': isOwn
-      ? `${i18n.t('messages.you')}, ${timeLabel}, ${i18n.t(`messages.status.${status}`)}`
+      ? `${OWN_NAME}, ${timeLabel}, ${STATUS_LABELS[status]}`
       : `${displayName}, ${timeLabel}`,
-    accessibilityActions: [{ name: 'longpress', label: i18n.t('messages.row.options') }],
+    accessibilityActions: ACCESSIBILITY_ACTIONS,
     onAccessibilityAction: onOpenMenu,
   };
 

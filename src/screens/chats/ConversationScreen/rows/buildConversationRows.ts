@@ -1,4 +1,5 @@
 import { MINUTE_MS, type Message, type OutboxMessage } from '@clubroom/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { shallowEqual } from 'react-redux';
 import type {
@@ -26,16 +27,14 @@ interface RowSources {
   seenUntil: number | null;
 }
 
-function toDisplayMessage(message: OutboxMessage): DisplayMessage {
-  return {
-    ...message,
-    createdAt: message.queuedAt,
-    updatedAt: message.queuedAt,
-    editedAt: null,
-    deletedAt: null,
-    reactionCounts: {},
-  };
-}
+const toDisplayMessage = weakMapMemoize((message: OutboxMessage): DisplayMessage => ({
+  ...message,
+  createdAt: message.queuedAt,
+  updatedAt: message.queuedAt,
+  editedAt: null,
+  deletedAt: null,
+  reactionCounts: {},
+}));
 
 export function getDividerKey({ id }: UnreadDivider): string {
   return `unread-${id}`;
@@ -89,8 +88,9 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     }
     const isFirstInRun =
       rows.length > rowCount || !previousMessage || !isSameRun(previousMessage, message);
-    const type = status === null ? 'incoming' : 'outgoing';
-    rows.push(internRow({ type, key: message.id, message, status, isFirstInRun, isStored }));
+    rows.push(
+      internRow({ type: 'message', key: message.id, message, status, isFirstInRun, isStored }),
+    );
     previousMessage = message;
   }
 

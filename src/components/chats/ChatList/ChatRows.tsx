@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useNow } from '../../../hooks/useNow';
+import type { Subscription } from '../../../hooks/useSubscription';
+import { createStyles } from '../../../theme';
+import type { Chat } from '../../../types/Chat';
+import { AsyncContent } from '../../common/AsyncContent';
+import { ChatRow } from './ChatRow';
+
+/** With FlashList's default, the list would follow a row that a new message displaces. */
+const FIXED_SCROLL_OFFSET = { disabled: true };
+
+export interface ChatRowsProps {
+  result: Subscription<Chat[]>;
+  header?: ReactElement;
+  empty: ReactNode;
+  /** Receives the number of rows that the list needs once its end is near. */
+  onMinRowCountChange: (minRowCount: number) => void;
+}
+
+export const ChatRows = memo(function ChatRows({
+  result,
+  header,
+  empty,
+  onMinRowCountChange,
+}: ChatRowsProps): ReactElement {
+  const styles = useStyles();
+  const nowMs = useNow();
+  const [swipedChannelId, setSwipedChannelId] = useState<string | null>(null);
+
+  return (
+    <AsyncContent result={result} empty={empty}>
+      {(chats) => (
+        <FlashList
+          data={chats}
+          keyExtractor={({ channelId }) => channelId}
+          renderItem={({ item: chat }) => (
+            <ChatRow
+              chat={chat}
+              nowMs={nowMs}
+              isSwiped={chat.channelId === swipedChannelId}
+              setSwipedChannelId={setSwipedChannelId}
+            />
+          )}
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.content}
+          maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+          onScrollBeginDrag={() => setSwipedChannelId(null)}
+          onEndReached={() => onMinRowCountChange(chats.length + 1)}
+          onEndReachedThreshold={1}
+        />
+      )}
+    </AsyncContent>
+  );
+});
+
+const useStyles = createStyles(({ sizes }) => ({
+  content: { paddingBottom: sizes.floatingButtonClearance },
+}));
