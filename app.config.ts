@@ -6,6 +6,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseProductionConfig } from './config/parseProductionConfig';
 
+/** Android 8 added notification channels, which an offline sign-out needs to silence pushes. */
+const MIN_ANDROID_SDK_VERSION = 26;
+
 export default function createExpoConfig({
   config,
   projectRoot,
@@ -45,7 +48,10 @@ export default function createExpoConfig({
     },
     plugins: [
       ...(config.plugins ?? []),
-      ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+      [
+        'expo-build-properties',
+        { android: { minSdkVersion: MIN_ANDROID_SDK_VERSION, usesCleartextTraffic: false } },
+      ],
     ],
   };
 }

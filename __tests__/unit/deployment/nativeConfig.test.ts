@@ -128,6 +128,12 @@ test('Android neither backs up nor transfers the app’s data', () => {
   });
 });
 
+test('Android requires a version that has notification channels', () => {
+  expect(android.gradleProperties).toContainEqual(
+    expect.objectContaining({ key: 'android.minSdkVersion', value: '26' }),
+  );
+});
+
 test('Android raises the size limit of AsyncStorage', () => {
   expect(android.gradleProperties).toContainEqual(
     expect.objectContaining({ key: 'AsyncStorage_db_size_in_MB', value: '100' }),
