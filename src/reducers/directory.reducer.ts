@@ -6,6 +6,7 @@ import {
 } from '@clubroom/domain';
 import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit/array/compact';
+import { flatMap } from 'es-toolkit/array/flatMap';
 import { createInitialLiveState } from '../api/core/LiveController';
 import type { DirectoryState } from '../api/directory/DirectoryController';
 
@@ -41,5 +42,5 @@ const parseShard = weakMapMemoize((entries: DirectoryEntries) =>
 
 /** Indexes the active and the inactive members, in alphabetical order. */
 export const selectMemberSearchIndex = createSelector([selectShards], (shards = []) =>
-  createDirectoryIndex(shards.flatMap((shard) => parseShard(shard))),
+  createDirectoryIndex(flatMap(shards, (shard) => parseShard(shard))),
 );

@@ -8,7 +8,7 @@ import {
   MAX_MEMBER_COUNT,
   sortDirectoryEntries,
 } from '@clubroom/domain';
-import { countBy, uniq } from 'es-toolkit';
+import { countBy, sortBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 import { MAX_CACHE_ENTRY_LENGTH } from '../../../src/services/storage/OfflineCache';
 import { buildMediaUrl } from '../../builders/attachment';
@@ -114,6 +114,22 @@ describe('alphabetical order', () => {
     expect(
       sortDirectoryEntries([...entries].reverse()).map(({ displayName }) => displayName),
     ).toEqual(expectedNames);
+  });
+
+  it('equals a comparison sort for many names with shared prefixes and duplicates', () => {
+    const name = fc
+      .tuple(
+        fc.constantFrom('Ann', 'Anna Maria ', 'Án', '3D', '12', '王', '𐐀𐐁', 'A😀'),
+        fc.stringOf(fc.constantFrom('a', 'b'), { maxLength: 3 }),
+      )
+      .map((parts) => parts.join(''));
+    const sampleEntries = fc
+      .sample(name, { seed: 1, numRuns: 5000 })
+      .map((displayName) => toEntry(buildMember({ displayName })));
+
+    expect(sortDirectoryEntries(sampleEntries)).toEqual(
+      sortBy(sampleEntries, [(entry) => getIndexLetter(entry) === '#', 'normalizedName', 'id']),
+    );
   });
 
   it('files each name under its base letter', () => {

@@ -78,7 +78,15 @@ export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string 
 export function decodeDirectoryEntry(id: string, encodedEntry: string): DirectoryEntry {
   const tuple: unknown = JSON.parse(encodedEntry);
   if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
-  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] = tuple;
+  // Array destructuring would run an iterator per entry.
+  const {
+    0: displayName,
+    1: photoUrl,
+    2: badges,
+    3: isActive,
+    4: joinedAt,
+    5: isJoinYearOnly,
+  } = tuple;
   return {
     id,
     displayName,
