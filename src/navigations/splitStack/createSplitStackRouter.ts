@@ -5,7 +5,7 @@ import {
   type StackNavigationState,
   type StackRouterOptions,
 } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { RouteLayout } from '../RouteDefinition';
 
 export type StackState = StackNavigationState<ParamListBase>;

@@ -1,5 +1,5 @@
 import { createSearchIndex, normalizeSearchText } from '@clubroom/domain';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
