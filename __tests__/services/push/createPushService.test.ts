@@ -34,10 +34,11 @@ test('register creates the Android channel and returns the native token', async 
   notifications.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'fcm-token' });
 
   expect(await createPushService().register()).toEqual({ platform: 'android', token: 'fcm-token' });
-  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledWith(
-    'default',
-    expect.objectContaining({ importance: 6 }),
-  );
+  // Android rejects a channel without a name.
+  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledWith('default', {
+    name: 'Messages and updates',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
 });
 
 test('unregister leaves only the blocked fallback channel, also without a connection', async () => {
@@ -48,7 +49,7 @@ test('unregister leaves only the blocked fallback channel, also without a connec
   await expect(createPushService().unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
 
   const [channelId, channel] = notifications.setNotificationChannelAsync.mock.lastCall ?? [];
-  expect(channel?.importance).toBe(Notifications.AndroidImportance.NONE);
+  expect(channel).toEqual({ name: 'Not in use', importance: Notifications.AndroidImportance.NONE });
   expect(appConfig.expo.plugins).toContainEqual([
     'expo-notifications',
     expect.objectContaining({ defaultChannel: channelId }),

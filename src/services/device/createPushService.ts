@@ -7,7 +7,7 @@ import {
 } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
+import { i18n } from '../../i18n';
 import type { PushService } from '../push/PushService';
 
 /** Where FCM posts a push whose own channel does not exist: `defaultChannel` in app.json. */
@@ -26,7 +26,7 @@ export function createPushService(): PushService {
   return {
     async register() {
       await Notifications.setNotificationChannelAsync(ANDROID_NOTIFICATION_CHANNEL_ID, {
-        name: t('push.androidChannelName'),
+        name: i18n.t('push.androidChannelName'),
         importance: Notifications.AndroidImportance.HIGH,
       });
       return parseDevice(await Notifications.getDevicePushTokenAsync());
@@ -35,7 +35,7 @@ export function createPushService(): PushService {
     async unregister() {
       // Android cannot invalidate a token offline, so later pushes fall back to a blocked channel.
       await Notifications.setNotificationChannelAsync(FALLBACK_CHANNEL_ID, {
-        name: t('push.androidFallbackChannelName'),
+        name: i18n.t('push.androidFallbackChannelName'),
         importance: Notifications.AndroidImportance.NONE,
       });
       await Notifications.deleteNotificationChannelAsync(ANDROID_NOTIFICATION_CHANNEL_ID);
