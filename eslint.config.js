@@ -46,12 +46,20 @@ const PLATFORM_IMPORTS = {
   message: 'This layer also runs in Node.',
 };
 const DOMAIN_PATH_IMPORTS = { regex: '/domain/src', message: 'Import from @clubroom/domain.' };
+const TOOLKIT_BARREL_IMPORTS = {
+  regex: '^es-toolkit(/[^/]+)?$',
+  message: 'Import one function, as in es-toolkit/array/chunk: Metro bundles the whole index.',
+};
 
 function restrictImports(files, patterns) {
   return {
     files,
     rules: { 'no-restricted-imports': ['error', { patterns: [DOMAIN_PATH_IMPORTS, ...patterns] }] },
   };
+}
+
+function restrictAppImports(files, patterns) {
+  return restrictImports(files, [TOOLKIT_BARREL_IMPORTS, ...patterns]);
 }
 
 /** Node and Chromium have these, so no test would fail on them. */
@@ -142,14 +150,14 @@ module.exports = defineConfig(
     rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_ON_PHONES] },
   },
   restrictImports(['functions/src/**'], []),
-  restrictImports(['src/**'], [FIREBASE_IMPORTS]),
-  restrictImports([`src/{${PLATFORM_FREE_LAYERS}}/**`], [FIREBASE_IMPORTS, PLATFORM_IMPORTS]),
-  restrictImports(
+  restrictAppImports(['src/**'], [FIREBASE_IMPORTS]),
+  restrictAppImports([`src/{${PLATFORM_FREE_LAYERS}}/**`], [FIREBASE_IMPORTS, PLATFORM_IMPORTS]),
+  restrictAppImports(
     ['domain/**'],
     [FIREBASE_IMPORTS, { regex: '^@?(react|expo)', message: 'The functions also use the domain.' }],
   ),
-  restrictImports(['src/api/**'], [PLATFORM_IMPORTS]),
-  restrictImports(['src/services/**'], []),
+  restrictAppImports(['src/api/**'], [PLATFORM_IMPORTS]),
+  restrictAppImports(['src/services/**'], []),
   {
     files: ['__tests__/**'],
     rules: {

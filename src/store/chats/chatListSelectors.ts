@@ -7,7 +7,11 @@ import {
   type OutboxMessage,
 } from '@clubroom/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupBy, isEqual, maxBy, orderBy, union } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { RootState } from '../../reducers';
 import { selectHasOlderChats } from '../../reducers/chats.reducer';
 import type { Chat } from '../../types/Chat';

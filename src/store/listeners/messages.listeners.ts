@@ -1,6 +1,6 @@
 import { outboxMessageSchema, SECOND_MS, type OutboxMessage } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { resetConnection } from '../../api/network.api';
 import { deliverMessage } from '../../api/outbox.api';
 import type { RootState } from '../../reducers';

@@ -1,5 +1,5 @@
 import { compareCursors, DomainError, SECOND_MS, type Cursor } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Query } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { AppError } from '../../../types/AppError';

@@ -1,5 +1,5 @@
 import type { ClosedReason } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCallback, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useReadMarker } from '../../../../hooks/chats/useReadMarker';
