@@ -1,11 +1,11 @@
 import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, getAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { getAuth } from 'firebase/auth';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { getFunctions, httpsCallable } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
-import { PROJECT_ID } from '../../dev/endpoints/endpoints';
 import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+import { connectEmulators, EMULATOR_APP_OPTIONS } from '../../dev/services/connectEmulators';
 import { signInAsMember } from '../../dev/testLogins/signInAsMember';
 
 // The SDK logs every denied write, which tests provoke on purpose.
@@ -15,13 +15,11 @@ afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** Returns Firebase clients of their own, signed in as `member` if one is given. */
 export async function createTestClient(member?: { id: string }) {
-  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const app = initializeApp(EMULATOR_APP_OPTIONS, randomUUID());
   const auth = getAuth(app);
   const firestore = getFirestore(app);
   const functions = getFunctions(app);
-  connectAuthEmulator(auth, endpoints.authUrl, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, endpoints.host, endpoints.ports.firestore);
-  connectFunctionsEmulator(functions, endpoints.host, endpoints.ports.functions);
+  connectEmulators({ auth, firestore, functions }, endpoints);
   if (member) await signInAsMember(auth, member.id);
 
   /** A `DomainError` rejects with `{ details: { code } }`. */

@@ -22,7 +22,7 @@ const PORT_NAMES = [
 
 type Ports = Record<(typeof PORT_NAMES)[number], number>;
 
-interface Endpoints {
+export interface Endpoints {
   host: string;
   ports: Ports;
   /** Uses `localhost` on loopback, because WebAuthn rejects an IP address as relying party. */
