@@ -1,5 +1,9 @@
 export { adminAuth, adminFirestore, functionsContext } from '../../dev/emulators/adminContext';
-export { runWithoutTriggers } from '../../dev/emulators/runWithoutTriggers';
+export {
+  disableTriggers,
+  enableTriggers,
+  runWithoutTriggers,
+} from '../../dev/emulators/runWithoutTriggers';
 export { endpoints } from '../../dev/endpoints/nodeEndpoints';
 export { createTestGroup } from '../../dev/seed/testGroups';
 export { createTestMember, createTestMembers, type TestMember } from '../../dev/seed/testMembers';

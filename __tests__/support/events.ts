@@ -13,6 +13,11 @@ export async function createTestEvent(overrides: Partial<OrganizationEvent> = {}
   return event;
 }
 
+/** Every member sees every event, so a test of the list starts without those of earlier tests. */
+export function deleteAllEvents() {
+  return adminFirestore.recursiveDelete(adminFirestore.collection('events'));
+}
+
 export async function readEvent(eventId: string) {
   const snapshot = await adminFirestore.doc(`events/${eventId}`).get();
   return eventSchema.parse({ ...snapshot.data(), id: eventId });

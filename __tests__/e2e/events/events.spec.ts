@@ -3,9 +3,13 @@ import type { Page } from '@playwright/test';
 import { VIEWPORTS } from '../../../dev/browser/appPage';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
-import { createTestEvent, readEvent } from '../../support/events';
+import { createTestEvent, deleteAllEvents, readEvent } from '../../support/events';
 import { setPermission } from '../media/mediaHelpers';
 
+/** In the past: with a clock set ahead, the sign-in token would look expired. */
+const NOW_MS = Date.parse('2026-06-10T12:00Z');
+
+const setClock = (page: Page) => page.clock.setSystemTime(NOW_MS);
 const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
 const readCalendarEntries = (page: Page) => page.evaluate('devServices.calendar.listEntries()');
 const openEventsTab = (page: Page) => page.getByRole('tab', { name: 'Events' }).click();
@@ -16,7 +20,7 @@ async function pickTime(page: Page, field: 'Start' | 'End', hour: string) {
   await getButton(page, 'Done').click();
 }
 
-test.beforeEach(() => adminFirestore.recursiveDelete(adminFirestore.collection('events')));
+test.beforeEach(deleteAllEvents);
 
 test('acceptance 10: an event is added to the calendar with the correct time', async ({
   openApp,
@@ -50,13 +54,15 @@ test('a member browses the calendar, answers, shares and reads events offline', 
   openApp,
   expectedErrors,
 }) => {
-  // Fixed dates in the past: with a clock set ahead, the sign-in token would look expired.
-  const now = Date.parse('2026-06-10T12:00Z');
-  await createTestEvent({ title: 'Quiz night', startsAt: now - 7 * DAY_MS });
-  await createTestEvent({ title: 'Summer camp', startsAt: now - DAY_MS, endsAt: now + DAY_MS });
-  const meeting = await createTestEvent({ startsAt: now + 30 * DAY_MS + HOUR_MS });
+  await createTestEvent({ title: 'Quiz night', startsAt: NOW_MS - 7 * DAY_MS });
+  await createTestEvent({
+    title: 'Summer camp',
+    startsAt: NOW_MS - DAY_MS,
+    endsAt: NOW_MS + DAY_MS,
+  });
+  const meeting = await createTestEvent({ startsAt: NOW_MS + 30 * DAY_MS + HOUR_MS });
   const page = await openApp(await createTestMember(), {
-    preparePage: ({ clock }) => clock.setSystemTime(now),
+    preparePage: setClock,
   });
   await openEventsTab(page);
 
@@ -101,7 +107,7 @@ test('a member browses the calendar, answers, shares and reads events offline', 
 
 test('an admin in New York creates, edits and cancels an event in Berlin', async ({ openApp }) => {
   const admin = await createTestMember({ isOrganizationAdmin: true });
-  const page = await openApp(admin, { timezoneId: 'America/New_York' });
+  const page = await openApp(admin, { timezoneId: 'America/New_York', preparePage: setClock });
   await openEventsTab(page);
   await expect(page.getByText('No upcoming events')).toBeVisible();
   await getButton(page, 'Create event').click();
@@ -112,16 +118,7 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await getButton(page, /^Start date/).click();
   await getButton(page, /choose a year/).click();
   await page.getByRole('radio', { name: '2027' }).click();
-  const shownMonth = new Date(
-    `1 ${await page
-      .getByRole('dialog')
-      .getByText(/ 2027$/)
-      .innerText()}`,
-  );
-  const monthOffset = new Date(2027, 2).getMonth() - shownMonth.getMonth();
-  for (let step = 0; step < Math.abs(monthOffset); step++) {
-    await getButton(page, monthOffset > 0 ? 'Next month' : 'Previous month').click();
-  }
+  for (let step = 0; step < 3; step++) await getButton(page, 'Previous month').click();
   await getButton(page, /^Sunday 28 March 2027/).click();
 
   await pickTime(page, 'Start', '02');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createTestEvent } from '../../support/events';
+import { createTestEvent, deleteAllEvents } from '../../support/events';
 import { createDirectChat } from '../../support/chats';
 import { expect } from '../../support/browser';
 import { getChatRow } from '../chats/chatHelpers';
@@ -13,10 +13,8 @@ export async function createMemberWithContent() {
   const { admin: member, author, post } = await createGroupWithPost();
   const chat = await createDirectChat(member);
   await chat.sendMessage(MESSAGE_TEXT);
-  const event = await createTestEvent({
-    title: `Open day ${member.id.slice(0, 8)}`,
-    startsAt: Date.now(),
-  });
+  await deleteAllEvents();
+  const event = await createTestEvent({ startsAt: Date.now() });
   return { member, author, post, chat, event };
 }
 

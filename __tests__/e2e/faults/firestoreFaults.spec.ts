@@ -9,17 +9,17 @@ import { getArticle } from '../feed/feedHelpers';
 import { getComposer, getMessage, getStatus, sendMessage } from '../messages/conversationHelpers';
 import { createMemberWithContent, expectContent, openTab, restartApp } from './faultHelpers';
 
+const RULES = readFileSync('firestore.rules', 'utf8');
+/** They deny everything but reading one's own account. */
+const DENYING_RULES = RULES.replaceAll('if isActive()', 'if false && isActive()');
+
 function loadRules(content: string) {
   const url = `${endpoints.firestoreUrl}/emulator/v1/projects/${PROJECT_ID}:securityRules`;
   return sendRequest('PUT', url, { rules: { files: [{ content }] } });
 }
 
-/** Runs `operation` under rules that deny everything but reading one's own account. */
-async function runWithoutAccess(operation: () => Promise<void>) {
-  const rules = readFileSync('firestore.rules', 'utf8');
-  await loadRules(rules.replaceAll('if isActive()', 'if false && isActive()'));
-  await operation().finally(() => loadRules(rules));
-}
+// Playwright also runs this directly after a failure or a timeout.
+test.afterAll(() => loadRules(RULES));
 
 test('slow Firestore: saved content shows with a spinner, and a message waits', async ({
   openApp,
@@ -60,15 +60,15 @@ test('denied access: a read and a write show an inline error, keep the text and 
   const denial = page.getByRole('alert').filter({ hasText: 'You don’t have access to this.' });
   await commentField.fill('Count me in');
 
-  await runWithoutAccess(async () => {
-    await getButton(page, 'Send').click();
-    await expect(denial.first()).toBeVisible();
-    await expect(commentField).toHaveValue('Count me in');
-    await getButton(page, 'Back').click();
-    await openTab(page, 'Events');
-    await expect(denial).toBeVisible();
-  });
+  await loadRules(DENYING_RULES);
+  await getButton(page, 'Send').click();
+  await expect(denial.first()).toBeVisible();
+  await expect(commentField).toHaveValue('Count me in');
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Events');
+  await expect(denial).toBeVisible();
 
+  await loadRules(RULES);
   await getButton(page, 'Retry').click();
   await expect(page.getByRole('button', { name: event.title })).toBeVisible();
   await expect(denial).toBeHidden();

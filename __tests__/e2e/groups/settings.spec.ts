@@ -89,10 +89,10 @@ test('two admins see each other’s edits, and a demoted admin’s settings clos
   await getButton(page, 'Hide group').click();
   await expect(otherPage.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
   await getButton(otherPage, 'Save changes').click();
+  await expect(otherPage.getByText('Changes saved')).toBeVisible();
   await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue('Typed meanwhile');
   await expect(page.getByRole('radio', { name: /^Hidden/ })).toBeChecked();
   await expect(getButton(page, 'Save changes')).toBeHidden();
-  await expect(otherPage.getByText('Changes saved')).toBeVisible();
 
   await description.fill('Never saved');
   await getTab(page, 'Members').click();
@@ -105,13 +105,13 @@ test('two admins see each other’s edits, and a demoted admin’s settings clos
 
   await chooseMemberAction(page, otherAdmin, 'Remove from group');
   await getButton(page, 'Remove').click();
+  await expect(page.getByText('was removed')).toBeVisible();
   await expect(otherPage.getByText('This group isn’t available')).toBeVisible();
   await expect
     .poll(() => otherPage.evaluate(() => JSON.stringify(localStorage)))
     .not.toContain(group.name);
 
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
-  await expect(page.getByText('was removed')).toBeVisible();
   await page.context().setOffline(true);
   await getButton(page, `Options for ${admin.displayName}`).click();
   await expect(getRow(page, 'Leave group You need a connection')).toBeDisabled();

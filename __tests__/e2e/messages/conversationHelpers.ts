@@ -1,4 +1,4 @@
-import { getDirectChannelId, MINUTE_MS, type Message } from '@clubroom/domain';
+import { DAY_MS, getDirectChannelId, MINUTE_MS, type Message } from '@clubroom/domain';
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
@@ -16,9 +16,12 @@ export async function createDirectChat() {
   return { mei, ada, channelId, path: `/chats/${channelId}` };
 }
 
-/** Stores "Note 1." to "Note `count`.", one a minute up to now, and returns the one with a number. */
+/**
+ * Stores "Note 1." to "Note `count`.", one a minute, and returns the one with a number. They start
+ * yesterday morning, so that no day separator lies between them at any time of day.
+ */
 export async function writeHistory(channelId: string, senderId: string, count: number) {
-  const startMs = Date.now() - (count + 1) * MINUTE_MS;
+  const startMs = new Date(Date.now() - DAY_MS).setUTCHours(8, 0, 0, 0);
   const messages = range(1, count + 1).map((number) =>
     buildMessage({
       channelId,

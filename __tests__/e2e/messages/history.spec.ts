@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
-import { runWithoutTriggers } from '../../support/admin';
+import { disableTriggers, enableTriggers } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import {
   createDirectChat,
@@ -15,112 +15,113 @@ import {
 } from './conversationHelpers';
 
 // The conversation reads messages directly, so these tests save the cost of hundreds of triggers.
-test('a long history opens at the first unread message, pages both ways and follows a quote', ({
+test.beforeAll(disableTriggers);
+test.afterAll(enableTriggers);
+
+test('a long history opens at the first unread message, pages both ways and follows a quote', async ({
   openApp,
-}) =>
-  runWithoutTriggers(async () => {
-    const { mei, ada, channelId, path } = await createDirectChat();
-    const getNote = await writeHistory(channelId, ada.id, 400);
-    await writeReadCursor(mei.id, getNote(330));
-    const page = await openApp(mei, { path });
+}) => {
+  const { mei, ada, channelId, path } = await createDirectChat();
+  const getNote = await writeHistory(channelId, ada.id, 400);
+  await writeReadCursor(mei.id, getNote(330));
+  const page = await openApp(mei, { path });
 
-    await expect(page.getByText(/unread messages$/)).toBeInViewport();
-    await expect(getMessage(page, 'Note 331.')).toBeInViewport();
-    await expect(getMessage(page, 'Note 325.')).not.toBeInViewport();
+  await expect(page.getByText(/unread messages$/)).toBeInViewport();
+  await expect(getMessage(page, 'Note 331.')).toBeInViewport();
+  await expect(getMessage(page, 'Note 325.')).not.toBeInViewport();
 
-    await test.step('an older page arrives without a jump', async () => {
-      const list = page.getByRole('region', { name: 'Messages' });
-      await expect(async () => {
-        await list.evaluate((element) => (element.scrollTop = 0));
-        await expect(getMessage(page, 'Note 282.')).toBeInViewport({ timeout: 2000 });
-      }).toPass({ timeout: 20_000 });
-      await expect(getMessage(page, 'Note 281.')).toBeAttached();
-      const listTop = (await list.boundingBox())?.y ?? NaN;
-      await expect
-        .poll(async () => (await getMessage(page, 'Note 282.').boundingBox())?.y)
-        .toBeCloseTo(listTop, -1);
-    });
+  await test.step('an older page arrives without a jump', async () => {
+    const list = page.getByRole('region', { name: 'Messages' });
+    await expect(async () => {
+      await list.evaluate((element) => (element.scrollTop = 0));
+      await expect(getMessage(page, 'Note 282.')).toBeInViewport({ timeout: 2000 });
+    }).toPass({ timeout: 20_000 });
+    await expect(getMessage(page, 'Note 281.')).toBeAttached();
+    const listTop = (await list.boundingBox())?.y ?? NaN;
+    await expect
+      .poll(async () => (await getMessage(page, 'Note 282.').boundingBox())?.y)
+      .toBeCloseTo(listTop, -1);
+  });
 
-    await test.step('rotation and a visit to the profile keep the position', async () => {
-      for (const viewport of [VIEWPORTS.landscape, VIEWPORTS.portrait]) {
-        await page.setViewportSize(viewport);
-        await expect(getMessage(page, 'Note 283.')).toBeInViewport();
-      }
-      await page.getByRole('heading', { name: 'Ada Sample' }).click();
-      await expect(getMessage(page, 'Note 283.')).toBeHidden();
-      await getButton(page, 'Back').click();
+  await test.step('rotation and a visit to the profile keep the position', async () => {
+    for (const viewport of [VIEWPORTS.landscape, VIEWPORTS.portrait]) {
+      await page.setViewportSize(viewport);
       await expect(getMessage(page, 'Note 283.')).toBeInViewport();
-    });
+    }
+    await page.getByRole('heading', { name: 'Ada Sample' }).click();
+    await expect(getMessage(page, 'Note 283.')).toBeHidden();
+    await getButton(page, 'Back').click();
+    await expect(getMessage(page, 'Note 283.')).toBeInViewport();
+  });
 
-    await page.getByRole('button', { name: 'Go to the newest message' }).click();
-    await expect(getMessage(page, 'Note 400.')).toBeInViewport({ ratio: 1 });
-    await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(getNote(400).id);
+  await page.getByRole('button', { name: 'Go to the newest message' }).click();
+  await expect(getMessage(page, 'Note 400.')).toBeInViewport({ ratio: 1 });
+  await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(getNote(400).id);
 
-    await test.step('an arriving message does not move a member who reads history', async () => {
-      await scrollToMessage(page, 'Note 380.', -200);
-      const box = await getMessage(page, 'Note 380.').boundingBox();
-      await writeMessages([
-        buildMessage({ channelId, senderId: ada.id, text: 'As I said', replyToId: getNote(20).id }),
-      ]);
-      const newestButton = getButton(page, 'Go to the newest message, 1 unread');
-      await expect(newestButton).toBeVisible();
-      expect(await getMessage(page, 'Note 380.').boundingBox()).toEqual(box);
-      expect(await readLastReadMessageId(mei.id, channelId)).toBe(getNote(400).id);
-      await newestButton.click();
-    });
+  await test.step('an arriving message does not move a member who reads history', async () => {
+    await scrollToMessage(page, 'Note 380.', -200);
+    const box = await getMessage(page, 'Note 380.').boundingBox();
+    await writeMessages([
+      buildMessage({ channelId, senderId: ada.id, text: 'As I said', replyToId: getNote(20).id }),
+    ]);
+    const newestButton = getButton(page, 'Go to the newest message, 1 unread');
+    await expect(newestButton).toBeVisible();
+    expect(await getMessage(page, 'Note 380.').boundingBox()).toEqual(box);
+    expect(await readLastReadMessageId(mei.id, channelId)).toBe(getNote(400).id);
+    await newestButton.click();
+  });
 
-    await getButton(page, 'Ada Sample Note 20.').click();
-    await expect(page.getByTestId('marked-message')).toContainText('Note 20.');
-    await expect(getMessage(page, 'Note 20.')).toBeInViewport({ ratio: 1 });
-    await scrollToMessage(page, 'Note 1.', -600);
-    await scrollToMessage(page, 'Note 75.', 500);
+  await getButton(page, 'Ada Sample Note 20.').click();
+  await expect(page.getByTestId('marked-message')).toContainText('Note 20.');
+  await expect(getMessage(page, 'Note 20.')).toBeInViewport({ ratio: 1 });
+  await scrollToMessage(page, 'Note 1.', -600);
+  await scrollToMessage(page, 'Note 75.', 500);
 
-    await sendMessage(page, 'Back to today');
-    await expect(getMessage(page, 'Back to today')).toBeInViewport({ ratio: 1 });
-    await expect(getMessage(page, 'Note 400.')).toBeInViewport();
-  }));
+  await sendMessage(page, 'Back to today');
+  await expect(getMessage(page, 'Back to today')).toBeInViewport({ ratio: 1 });
+  await expect(getMessage(page, 'Note 400.')).toBeInViewport();
+});
 
-test('120 messages that arrive in the background stay unread and are all reachable', ({
+test('120 messages that arrive in the background stay unread and are all reachable', async ({
   openApp,
   expectedErrors,
-}) =>
-  runWithoutTriggers(async () => {
-    expectedErrors.push(OFFLINE_ERROR_PATTERN);
-    const { mei, ada, channelId, path } = await createDirectChat();
-    const getNote = await writeHistory(channelId, ada.id, 3);
-    const page = await openApp(mei, { path });
-    await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(getNote(3).id);
+}) => {
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  const { mei, ada, channelId, path } = await createDirectChat();
+  const getNote = await writeHistory(channelId, ada.id, 3);
+  const page = await openApp(mei, { path });
+  await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(getNote(3).id);
 
-    const numbers = range(1, 121);
-    const startMs = Date.now() - numbers.length;
-    const updates = numbers.map((number) =>
-      buildMessage({
-        channelId,
-        senderId: ada.id,
-        text: `Update ${number}.`,
-        createdAt: startMs + number,
-      }),
-    );
-    await setVisibilityState(page, 'hidden');
-    await writeMessages(updates.slice(0, 2));
-    await expect(page.getByText('2 unread messages')).toBeVisible();
-    // The system then suspends the app's connection.
-    await page.context().setOffline(true);
-    await writeMessages(updates.slice(2));
-    await page.context().setOffline(false);
-    await expect(page.getByText('99+ unread messages')).toBeAttached();
-    expect(await readLastReadMessageId(mei.id, channelId)).toBe(getNote(3).id);
+  const numbers = range(1, 121);
+  const startMs = Date.now() - numbers.length;
+  const updates = numbers.map((number) =>
+    buildMessage({
+      channelId,
+      senderId: ada.id,
+      text: `Update ${number}.`,
+      createdAt: startMs + number,
+    }),
+  );
+  await setVisibilityState(page, 'hidden');
+  await writeMessages(updates.slice(0, 2));
+  await expect(page.getByText('2 unread messages')).toBeVisible();
+  // The system then suspends the app's connection.
+  await page.context().setOffline(true);
+  await writeMessages(updates.slice(2));
+  await page.context().setOffline(false);
+  await expect(page.getByText('99+ unread messages')).toBeAttached();
+  expect(await readLastReadMessageId(mei.id, channelId)).toBe(getNote(3).id);
 
-    await setVisibilityState(page, 'visible');
-    await expect(getMessage(page, 'Update 1.')).toBeInViewport();
-    const seenNumbers = new Set<number>();
-    await page.getByRole('region', { name: 'Messages' }).hover();
-    await expect(async () => {
-      const text = (await getMessage(page, 'Update').allTextContents()).join();
-      for (const [, number] of text.matchAll(/Update (\d+)\./g)) seenNumbers.add(Number(number));
-      await page.mouse.wheel(0, 400);
-      expect(seenNumbers).toEqual(new Set(numbers));
-    }).toPass({ intervals: [50], timeout: 60_000 });
-    await scrollToMessage(page, 'Update 120.', 400);
-    await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(updates.at(-1)?.id);
-  }));
+  await setVisibilityState(page, 'visible');
+  await expect(getMessage(page, 'Update 1.')).toBeInViewport();
+  const seenNumbers = new Set<number>();
+  await page.getByRole('region', { name: 'Messages' }).hover();
+  await expect(async () => {
+    const text = (await getMessage(page, 'Update').allTextContents()).join();
+    for (const [, number] of text.matchAll(/Update (\d+)\./g)) seenNumbers.add(Number(number));
+    await page.mouse.wheel(0, 400);
+    expect(seenNumbers).toEqual(new Set(numbers));
+  }).toPass({ intervals: [50], timeout: 60_000 });
+  await scrollToMessage(page, 'Update 120.', 400);
+  await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(updates.at(-1)?.id);
+});

@@ -8,6 +8,7 @@ import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { adminFirestore, createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { createUniqueName } from '../../support/createUniqueName';
 import { expectRowTexts } from '../../support/expectRowTexts';
 import { getResults, getSearchField, openChatSearch, pickFilter } from './searchPage';
 
@@ -81,7 +82,9 @@ test('filters without text, drops deleted messages and lost groups, and searches
   openApp,
   expectedErrors,
 }) => {
-  const { member, other, channelId, buildDirectMessage } = await createDirectChat('Åsa Q. Sender');
+  const { member, other, channelId, buildDirectMessage } = await createDirectChat(
+    createUniqueName('Åsa Q.'),
+  );
   const group = await createTestGroup({ name: 'Garden Crew', admins: [other], members: [member] });
   const deletedMessage = buildDirectMessage(3, 'Sent by mistake');
   await writeMessages([
@@ -95,7 +98,7 @@ test('filters without text, drops deleted messages and lost groups, and searches
   await pickFilter(page, 'Chat', 'garden', 'Garden Crew');
   await expectRowTexts(getResults(page), ['Bring gloves']);
   await page.getByRole('button', { name: 'Remove filter: In Garden Crew' }).click();
-  await pickFilter(page, 'Sender', 'sender asa', 'Åsa Q. Sender');
+  await pickFilter(page, 'Sender', `${other.displayName.slice(-6)} asa`, other.displayName);
   await expectRowTexts(getResults(page), ['Bring gloves', 'Sent by mistake']);
 
   await adminFirestore
@@ -119,13 +122,9 @@ test('searches whole local days in any script, in three device time zones', asyn
   const { member, buildDirectMessage } = await createDirectChat();
   // The days are far enough apart that no message falls within another zone's day.
   const days = ['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'].map(
-    (timezoneId, index) =>
-      moment
-        .tz(timezoneId)
-        .startOf('month')
-        .add(3 * index, 'days'),
+    (timezoneId, index) => moment.tz('2026-06-01', timezoneId).add(3 * index, 'days'),
   );
-  await writeChatHistory(
+  await writeMessages(
     days.flatMap((day) => {
       const [startMs, endMs] = [day.valueOf(), day.clone().add(1, 'day').valueOf()];
       return Object.entries({
@@ -138,7 +137,10 @@ test('searches whole local days in any script, in three device time zones', asyn
     }),
   );
   // Chromium accepts a time zone override from one session only.
-  const page = await openApp(member, { timezoneId: undefined });
+  const page = await openApp(member, {
+    timezoneId: undefined,
+    preparePage: ({ clock }) => clock.setSystemTime('2026-06-15T12:00Z'),
+  });
   const session = await page.context().newCDPSession(page);
 
   for (const day of days) {

@@ -1,9 +1,12 @@
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
-import { createTestMember } from '../../support/admin';
+import { adminAuth, createTestMember } from '../../support/admin';
 import { expect, test } from '../../support/browser';
 
+const { id, email, displayName } = TEST_LOGINS.company;
+
+test.afterEach(() => adminAuth.deleteUser(id));
+
 test('a test login signs in with one click and survives a reload', async ({ openApp }) => {
-  const { id, email, displayName } = TEST_LOGINS.company;
   await createTestMember({ id, email, displayName });
   const page = await openApp(null, {
     preparePage: (blankPage) => blankPage.context().clearCookies(),

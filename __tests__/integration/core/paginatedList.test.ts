@@ -5,6 +5,7 @@ import {
   getMessagePath,
   MINUTE_MS,
   type Cursor,
+  type Message,
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -15,12 +16,19 @@ import type { PageDirection } from '../../../src/api/core/LiveController';
 import { MESSAGE_PAGE_SIZE, messagesApi } from '../../../src/api/messages.api';
 import { loadListPage } from '../../../src/store/liveControllers';
 import { buildMessage } from '../../builders/message';
-import { adminFirestore, createTestMember, runWithoutTriggers } from '../../support/admin';
+import {
+  adminFirestore,
+  createTestMember,
+  disableTriggers,
+  enableTriggers,
+} from '../../support/admin';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
 const member = { id: randomUUID() };
-const channelId = getDirectChannelId(member.id, randomUUID());
+let channelId: string;
+let history: Message[];
+
 const getIds = (items: Cursor[] = []) => items.map(({ id }) => id);
 
 /** Returns messages newest first. Each timestamp has microseconds and is shared by 7 messages. */
@@ -33,11 +41,13 @@ function buildHistory(count: number, startMs: number) {
     .sort((left, right) => compareCursors(right, left));
 }
 
-const history = buildHistory(230, Date.now() - 2 * DAY_MS);
+beforeAll(() => Promise.all([createTestMember(member), disableTriggers()]));
+afterAll(enableTriggers);
 
-beforeAll(async () => {
-  await createTestMember(member);
-  await runWithoutTriggers(() => writeMessages(history));
+beforeEach(() => {
+  channelId = getDirectChannelId(member.id, randomUUID());
+  history = buildHistory(230, Date.now() - 2 * DAY_MS);
+  return writeMessages(history);
 });
 
 async function openList(anchor: Cursor | null = null, options = {}) {
@@ -124,7 +134,7 @@ test('catches up on more changes than one listener window holds, without a gap',
   const { items } = await waitUntil(() => getList().value ?? null);
   setOnline(false);
   const newMessages = buildHistory(260, Date.now() - DAY_MS);
-  await runWithoutTriggers(() => writeMessages(newMessages));
+  await writeMessages(newMessages);
   setOnline(true);
   await waitUntil(() =>
     expect(getIds(getList().value?.items)).toEqual(getIds([...newMessages, ...items])),

@@ -3,6 +3,7 @@ import { noop, range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { LiveState } from '../../../src/api/core/LiveController';
 import type { ListPage } from '../../../src/api/core/pagination/ListItem';
+import { PageReader } from '../../../src/api/core/pagination/PageReader';
 import { PaginatedListController } from '../../../src/api/core/pagination/PaginatedListController';
 import { getPostSources } from '../../../src/api/feed/getPostSources';
 import { buildPost } from '../../builders/post';
@@ -40,6 +41,7 @@ beforeEach(deleteAllPosts);
 
 afterEach(() => {
   controller?.close();
+  jest.restoreAllMocks();
   return deleteAllPosts();
 });
 
@@ -76,19 +78,27 @@ test(
     const listExpectedIds = () =>
       listIds(posts.toSorted((left, right) => compareCursors(right, left)));
     const seededIds = listExpectedIds();
+    await waitForPage();
+
+    // Posts arrive before each query of a loading page. A commit during the query itself could
+    // corrupt the emulator's stream; see docs/testing.md.
+    const { readLimitingSource } = PageReader.prototype;
+    jest.spyOn(PageReader.prototype, 'readLimitingSource').mockImplementation(async function () {
+      const newPosts = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
+      posts.push(...newPosts);
+      await storePosts(newPosts);
+      return readLimitingSource.call(this);
+    });
 
     for (let page = await waitForPage(); page.hasOlder; page = await waitForPage()) {
       const loadedIds = listIds(page.items.filter(({ createdAt }) => createdAt < startMs + DAY_MS));
       expect(loadedIds).toEqual(seededIds.slice(0, loadedIds.length));
-      const newPosts = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
-      posts.push(...newPosts);
-      await storePosts(newPosts);
-      // With a write during a large query, the emulator's stream sometimes stalled for minutes.
-      const expectedCount = page.items.length + newPosts.length;
-      await waitUntil(() => states.at(-1)?.value?.items.length === expectedCount);
       controller.loadPage('older');
     }
-    expect(posts.length).toBeGreaterThanOrEqual(2006);
+    const firstArrivalState = states.find(({ value }) =>
+      listIds(value?.items).includes(posts[seededIds.length].id),
+    );
+    expect(firstArrivalState?.value?.isLoadingOlder).toBe(true);
     await waitUntil(() => expect(listIds(states.at(-1)?.value?.items)).toEqual(listExpectedIds()));
   },
   TIMEOUT_MS,

@@ -33,6 +33,7 @@ async function restoreAccount(email: string) {
 test('the store opens a phone of format version 1 and delivers its outbox', async () => {
   await restoreAccount('renee.v1@example.org');
   const channelId = getDirectChannelId(memberId, await restoreAccount('soren.v1@example.org'));
+  await adminFirestore.recursiveDelete(adminFirestore.doc(`channels/${channelId}`));
   const storage = createMemoryStorage(storageEntries);
   const calendar = createTestCalendar();
   const removeEntry = jest.spyOn(calendar, 'removeEntry');

@@ -40,7 +40,6 @@ function startScan(scope = OPEN_SCOPE, scannedChannels = channels) {
 
 beforeAll(async () => {
   member = await createTestMember();
-  ({ firestore } = await createTestClient(member));
   // Three busy chats, whose timestamps tie within and across pages, and 30 dormant ones.
   messages = [
     ...range(3).flatMap(() =>
@@ -51,6 +50,10 @@ beforeAll(async () => {
     ),
   ].sort((left, right) => compareCursors(right, left));
   [forbiddenChannel, ...channels] = await writeChatHistory([buildMessage(), ...messages]);
+});
+
+beforeEach(async () => {
+  ({ firestore } = await createTestClient(member));
 });
 
 it('finds the newest messages without querying dormant chats', async () => {
