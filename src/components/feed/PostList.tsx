@@ -1,5 +1,5 @@
 import { isGroupMember, type Post } from '@clubroom/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
@@ -11,6 +11,7 @@ import { useMyGroups } from '../../hooks/groups/useMyGroups';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles, useTheme } from '../../theme';
+import { AppList } from '../common/AppList';
 import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
 import { Button } from '../common/Button';
@@ -73,7 +74,7 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
     >
       {(items) => (
         <>
-          <FlashList
+          <AppList
             ref={listRef}
             data={items}
             keyExtractor={(post) => post.id}

@@ -1,11 +1,11 @@
 import type { AuditEntry } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuditEntries } from '../../hooks/groups/useAuditEntries';
 import { useMemberLookup } from '../../hooks/members/useMemberLookup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDateTime } from '../../utils/formatDate';
+import { AppList } from '../common/AppList';
 import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
 import { EmptyState } from '../common/EmptyState';
@@ -71,7 +71,7 @@ export function AuditLog({ groupId }: { groupId: string | null }): ReactElement 
       }
     >
       {(items) => (
-        <FlashList
+        <AppList
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <AuditEntryRow entry={item} />}

@@ -1,10 +1,10 @@
 import type { Group, GroupMembership } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroupMemberList } from '../../hooks/groups/useGroupMemberList';
 import { useSearchListProps } from '../../hooks/search/useSearchListProps';
 import type { MemberListItem } from '../../utils/groups/buildMemberListItems';
+import { AppList } from '../common/AppList';
 import { AsyncContent } from '../common/AsyncContent';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
@@ -51,7 +51,7 @@ export function GroupMemberList({
         }
       >
         {(items) => (
-          <FlashList
+          <AppList
             {...listProps}
             data={items}
             keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

@@ -1,7 +1,7 @@
 import type { GroupMembership } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import type { MembershipList } from '../../hooks/groups/useMemberships';
+import { AppList } from '../common/AppList';
 import { AsyncContent } from '../common/AsyncContent';
 
 interface MembershipFlatListProps {
@@ -21,7 +21,7 @@ export function MembershipFlatList({
   return (
     <AsyncContent result={list} empty={empty}>
       {(memberships) => (
-        <FlashList
+        <AppList
           data={memberships}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => renderRow(item)}

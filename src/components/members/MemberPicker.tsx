@@ -1,5 +1,4 @@
 import type { DirectoryEntry } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useDirectoryStatus } from '../../hooks/members/useDirectoryStatus';
 import { useMemberSearch, type MemberSearchOptions } from '../../hooks/members/useMemberSearch';
 import { useSearchListProps } from '../../hooks/search/useSearchListProps';
 import { formatJoinDate } from '../../utils/members/formatJoinDate';
+import { AppList } from '../common/AppList';
 import { AsyncContent } from '../common/AsyncContent';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
@@ -85,7 +85,7 @@ export function MemberPicker({
         }
       >
         {(data) => (
-          <FlashList
+          <AppList
             {...listProps}
             data={data}
             keyExtractor={({ id }) => id}

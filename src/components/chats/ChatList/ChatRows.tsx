@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useNow } from '../../../hooks/useNow';
 import type { Subscription } from '../../../hooks/useSubscription';
 import { createStyles } from '../../../theme';
 import type { Chat } from '../../../types/Chat';
+import { AppList } from '../../common/AppList';
 import { AsyncContent } from '../../common/AsyncContent';
 import { ChatRow } from './ChatRow';
 
@@ -31,7 +31,7 @@ export const ChatRows = memo(function ChatRows({
   return (
     <AsyncContent result={result} empty={empty}>
       {(chats) => (
-        <FlashList
+        <AppList
           data={chats}
           keyExtractor={({ channelId }) => channelId}
           renderItem={({ item: chat }) => (

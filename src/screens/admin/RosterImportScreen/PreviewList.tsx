@@ -1,9 +1,9 @@
 import type { RosterPreview } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppList } from '../../../components/common/AppList';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { TopTabs } from '../../../components/common/TopTabs';
@@ -48,7 +48,7 @@ export function PreviewList({
   }
 
   return (
-    <FlashList<PreviewItem>
+    <AppList<PreviewItem>
       data={preview[tabKey]}
       renderItem={renderItem}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RosterEntryRow } from '../../../components/admin/RosterEntryRow';
+import { AppList } from '../../../components/common/AppList';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
@@ -65,7 +65,7 @@ export function RosterScreen(): ReactElement {
       />
       <AsyncContent result={{ ...matches, value: matches.value?.[filter] }} empty={emptyState}>
         {(people) => (
-          <FlashList
+          <AppList
             {...listProps}
             data={people}
             keyExtractor={({ id }) => id}

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCaption } from '../../../components/chats/ListCaption';
+import { AppList } from '../../../components/common/AppList';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
@@ -24,7 +24,7 @@ export function BlockedMembersScreen(): ReactElement {
         }
       >
         {(members) => (
-          <FlashList
+          <AppList
             data={members}
             keyExtractor={({ id }) => id}
             renderItem={({ item: member }) => <BlockedMemberRow member={member} />}

@@ -1,8 +1,9 @@
 import { canCommentOnPost, type Comment, type Post } from '@clubroom/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { AppList } from '../../../components/common/AppList';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { CollapsedContent } from '../../../components/feed/CollapsedContent';
@@ -69,7 +70,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
       offlineMessage={canComment ? t('feed.comment.offline') : undefined}
       footer={footer}
     >
-      <FlashList
+      <AppList
         ref={listRef}
         data={oldestFirst}
         keyExtractor={(comment) => comment.id}

@@ -1,7 +1,7 @@
 import type { Group } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppList } from '../../../components/common/AppList';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
@@ -54,7 +54,7 @@ export function GroupsScreen({ navigation, route }: ScreenProps<'Groups'>): Reac
         }
       >
         {(data) => (
-          <FlashList
+          <AppList
             {...listProps}
             data={data}
             keyExtractor={({ id }) => id}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppList } from '../../../components/common/AppList';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import type { SearchListProps } from '../../../hooks/search/useSearchListProps';
 import type { DirectoryItem, DirectoryListing, DirectorySection } from './directoryItems';
@@ -82,7 +82,7 @@ export function DirectoryList({
 
   return (
     <>
-      <FlashList
+      <AppList
         {...listProps}
         maintainVisibleContentPosition={{ disabled: filterAtJump !== filter }}
         data={items}

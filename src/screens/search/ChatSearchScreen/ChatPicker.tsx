@@ -1,8 +1,8 @@
 import { createSearchIndex, getOtherMemberId } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChannelAvatar } from '../../../components/chats/ChannelAvatar';
+import { AppList } from '../../../components/common/AppList';
 import { AppText } from '../../../components/common/AppText';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -65,7 +65,7 @@ export function ChatPicker({ onSelect }: { onSelect: (channelId: string) => void
         empty={<EmptyState icon="chatbubbles-outline" title={t('search.filters.noChats')} />}
       >
         {(data) => (
-          <FlashList
+          <AppList
             {...listProps}
             data={data}
             keyExtractor={({ id }) => id}

@@ -3,9 +3,9 @@ import {
   type Message,
   type MessageSearchFilter,
 } from '@clubroom/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppList } from '../../../components/common/AppList';
 import { Screen } from '../../../components/common/Screen';
 import { SearchField } from '../../../components/common/SearchField';
 import { useMessageSearch } from '../../../hooks/search/useMessageSearch';
@@ -38,7 +38,7 @@ export function ChatSearchScreen({ route }: ScreenProps<'ChatSearch'>): ReactEle
         onChangeText={(text) => changeFilter({ text })}
         autoFocus
       />
-      <FlashList
+      <AppList
         {...listProps}
         data={search.matches}
         keyExtractor={({ id }) => id}

@@ -1,8 +1,9 @@
 import type { Cursor } from '@clubroom/domain';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppList } from '../../../../components/common/AppList';
 import { Spinner } from '../../../../components/common/Spinner';
 import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
 import type { ConversationRow } from '../rows/ConversationRow';
@@ -82,7 +83,7 @@ export function MessageList({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <AppList
         ref={listRef}
         role="region"
         aria-label={t('messages.list.label')}
