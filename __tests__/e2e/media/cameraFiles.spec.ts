@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import { readVideoFile } from '../../../dev/media/samples/sampleFiles';
 import { adminFirestore } from '../../support/admin';
-import { expect, test } from '../../support/browser';
-import { createGroupWithPost, getButton } from '../feed/feedHelpers';
+import { expect, getButton, test } from '../../support/browser';
+import { createGroupWithPost } from '../feed/feedHelpers';
 import {
   createGeotaggedPhoto,
   openComposer,
