@@ -13,6 +13,7 @@ import {
 } from './functionsBundle';
 import { runWithoutTriggers } from './runWithoutTriggers';
 import { startEmulators } from './startEmulators';
+import { waitForTriggers } from './waitForTriggers';
 
 /** Returns true if `npm run test:stack` runs the emulators of this checkout. */
 async function canReuseEmulators(): Promise<boolean> {
@@ -33,6 +34,7 @@ export async function startTestStack(): Promise<void> {
   if (await canReuseEmulators()) {
     await runWithoutTriggers(clearEmulatorData);
     await assertFunctionsLoaded();
+    await waitForTriggers();
   } else {
     await startEmulators({ shouldWatchFunctions: false });
   }

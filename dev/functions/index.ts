@@ -1,3 +1,4 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { statSync } from 'node:fs';
 import { createFunctions } from '../../functions/src/createFunctions';
@@ -11,4 +12,8 @@ export = {
   getBuildTime: onRequest((_request, response) => {
     response.json(builtAtMs);
   }),
+  /** Tells `waitForTriggers` that its event has been delivered. */
+  deleteTriggerMarker: onDocumentCreated('triggerMarkers/{markerId}', ({ data }) =>
+    data?.ref.delete(),
+  ),
 };

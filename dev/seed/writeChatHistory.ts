@@ -1,18 +1,18 @@
-import { compareCursors, getDirectMemberIds, type Channel, type Message } from '@clubroom/domain';
+import { compareCursors, getDirectMemberIds, type Message } from '@clubroom/domain';
 import { groupBy, pick } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { writeDocuments } from './writeDocuments';
 import { writeMessages } from './writeMessages';
 
-async function writeChannel(newestMessage: Message): Promise<Channel> {
+async function writeChannel(newestMessage: Message): Promise<void> {
   const { channelId: id, createdAt } = newestMessage;
   const memberIds = getDirectMemberIds(id);
   const fields = {
     kind: memberIds ? 'direct' : 'group',
     memberIds,
     groupId: memberIds ? null : id,
-  } as const;
+  };
   const lastMessage = {
     ...pick(newestMessage, ['id', 'senderId', 'text', 'createdAt']),
     attachment: null,
@@ -24,11 +24,10 @@ async function writeChannel(newestMessage: Message): Promise<Channel> {
       { ...fields, lastMessage: { ...lastMessage, createdAt: updatedAt }, updatedAt },
     ],
   ]);
-  return { ...fields, id, lastMessage, updatedAt: createdAt };
 }
 
 /** Stores `messages` and the documents of their channels, without running a trigger per message. */
-export function writeChatHistory(messages: readonly Message[]): Promise<Channel[]> {
+export function writeChatHistory(messages: readonly Message[]): Promise<void> {
   const newestMessages = Object.values(groupBy(messages, ({ channelId }) => channelId)).map(
     (channelMessages) =>
       channelMessages.reduce((newest, message) =>
@@ -37,6 +36,6 @@ export function writeChatHistory(messages: readonly Message[]): Promise<Channel[
   );
   return runWithoutTriggers(async () => {
     await writeMessages(messages);
-    return Promise.all(newestMessages.map(writeChannel));
+    await Promise.all(newestMessages.map(writeChannel));
   });
 }

@@ -7,10 +7,13 @@ const BATCH_SIZE = 500;
 export type DocumentEntry = readonly [path: string, data: DocumentData];
 
 /** Writes `entries` in batches, bypassing the rules. */
-export async function writeDocuments(entries: readonly DocumentEntry[]): Promise<void> {
+export async function writeDocuments(
+  entries: readonly DocumentEntry[],
+  firestore = adminFirestore,
+): Promise<void> {
   for (const batchEntries of chunk(entries, BATCH_SIZE)) {
-    const batch = adminFirestore.batch();
-    for (const [path, data] of batchEntries) batch.set(adminFirestore.doc(path), data);
+    const batch = firestore.batch();
+    for (const [path, data] of batchEntries) batch.set(firestore.doc(path), data);
     await batch.commit();
   }
 }

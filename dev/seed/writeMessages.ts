@@ -1,9 +1,10 @@
 import { getMessagePath, type Message } from '@clubroom/domain';
+import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
 /** Stores `messages` in batches, bypassing the rules. */
-export function writeMessages(messages: readonly Message[]): Promise<void> {
+export function writeMessages(messages: readonly Message[], firestore?: Firestore): Promise<void> {
   return writeDocuments(
     messages.map(({ id, createdAt, updatedAt, editedAt, deletedAt, ...fields }) => [
       getMessagePath(fields.channelId, id),
@@ -15,5 +16,6 @@ export function writeMessages(messages: readonly Message[]): Promise<void> {
         deletedAt: deletedAt === null ? null : toTimestamp(deletedAt),
       },
     ]),
+    firestore,
   );
 }

@@ -2,6 +2,7 @@ import { getChatPrefPath, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { trackFirestoreReads } from '../../../benchmarks/support/trackFirestoreReads';
+import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { buildMessage } from '../../../dev/seed/buildMessage';
 import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
@@ -27,6 +28,9 @@ async function createDirectChat(otherName = 'Tilda Treasurer') {
     });
   return { member, other, channelId, buildDirectMessage };
 }
+
+// The events of a bulk write would delay the next test's triggers.
+test.afterEach(waitForTriggers);
 
 test('acceptance 09: "budget" with "has attachment" lists only matches with attachments, and a tap jumps to one', async ({
   openApp,
@@ -167,7 +171,6 @@ test('searches whole local days in any script, in three device time zones', asyn
   }
 });
 
-// Last, because the emulator's triggers can lag after this many writes.
 test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openApp }) => {
   const { member, channelId, buildDirectMessage } = await createDirectChat();
   await writeChatHistory(

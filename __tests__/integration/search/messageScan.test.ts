@@ -1,20 +1,21 @@
 import { compareCursors, DAY_MS, getDirectChannelId, MINUTE_MS } from '@clubroom/domain';
-import { noop, range } from 'es-toolkit';
+import { noop, range, uniqBy } from 'es-toolkit';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
-import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
+import { writeMessages } from '../../../dev/seed/writeMessages';
 import { findMatches } from '../../../src/api/search/findMatches';
 import { MessageScan } from '../../../src/api/search/MessageScan';
 import { MessageScanner } from '../../../src/api/search/MessageScanner';
+import { buildChannel, buildLastMessage } from '../../builders/channel';
 import { buildMessage } from '../../builders/message';
-import { createTestMember } from '../../support/admin';
-import { createTestClient } from '../../support/client';
+import { createRulesMember, getFirestoreAs } from '../../support/rules';
+import { triggerlessContext } from '../../support/triggerlessContext';
 import { waitUntil } from '../../support/waitUntil';
 
 const OPEN_SCOPE = { senderId: null, channelId: null, startMs: null, endMs: null };
 const NEWEST_AT = Date.UTC(2026, 5, 1);
 
-let member, firestore, messages, channels, forbiddenChannel;
+let member, firestore, messages, channels;
 
 const getIds = (items) => items.map(({ id }) => id);
 const getScannedIds = (scan) => getIds(findMatches(scan.getState(), OPEN_SCOPE, ''));
@@ -39,7 +40,7 @@ function startScan(scope = OPEN_SCOPE, scannedChannels = channels) {
 }
 
 beforeAll(async () => {
-  member = await createTestMember();
+  member = await createRulesMember();
   // Three busy chats, whose timestamps tie within and across pages, and 30 dormant ones.
   messages = [
     ...range(3).flatMap(() =>
@@ -49,11 +50,14 @@ beforeAll(async () => {
       buildDirectMessages(2, (index) => NEWEST_AT - (100 + index) * DAY_MS),
     ),
   ].sort((left, right) => compareCursors(right, left));
-  [forbiddenChannel, ...channels] = await writeChatHistory([buildMessage(), ...messages]);
+  await writeMessages(messages, triggerlessContext.firestore);
+  channels = uniqBy(messages, ({ channelId }) => channelId).map(({ channelId, id, createdAt }) =>
+    buildChannel({ id: channelId, lastMessage: buildLastMessage({ id, createdAt }) }),
+  );
 });
 
-beforeEach(async () => {
-  ({ firestore } = await createTestClient(member));
+beforeEach(() => {
+  firestore = getFirestoreAs(member.id);
 });
 
 it('finds the newest messages without querying dormant chats', async () => {
@@ -104,7 +108,7 @@ it('stops reading when it is cancelled', async () => {
 });
 
 it('skips a group that the member may no longer read', async () => {
-  const { scan } = startScan(OPEN_SCOPE, [forbiddenChannel, channels.at(-1)]);
+  const { scan } = startScan(OPEN_SCOPE, [buildChannel(), channels.at(-1)]);
   await waitUntilStopped(scan);
 
   expect(scan.getState()).toMatchObject({ error: null, scannedUntil: null });
