@@ -25,8 +25,8 @@ function listFiles(inputPath: string): string[] {
     .flatMap((name) => listFiles(path.join(inputPath, name)));
 }
 
-function hashFiles(inputPaths: string[]): string {
-  const hash = createHash('sha256');
+function hashInputs(inputPaths: string[]): string {
+  const hash = createHash('sha256').update(process.env.EXPO_UNSTABLE_TREE_SHAKING ?? '');
   for (const filePath of inputPaths.flatMap((name) => listFiles(path.join(ROOT_DIRECTORY, name)))) {
     hash.update(filePath).update(readFileSync(filePath));
   }
@@ -38,7 +38,7 @@ export async function exportWebBundle(workspace: 'dev' | 'benchmarks'): Promise<
   const outputDirectory = path.join(CACHE_DIRECTORY, `web-${workspace}`);
   const markerPath = path.join(
     outputDirectory,
-    `.inputs-${hashFiles([...INPUT_PATHS, workspace])}`,
+    `.inputs-${hashInputs([...INPUT_PATHS, workspace])}`,
   );
   if (!existsSync(markerPath)) {
     const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, workspace];
