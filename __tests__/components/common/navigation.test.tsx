@@ -2,6 +2,7 @@ import {
   CommonActions,
   createNavigationContainerRef,
   NavigationContainer,
+  StackActions,
   type ParamListBase,
 } from '@react-navigation/native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
@@ -126,6 +127,20 @@ describe('SplitStack', () => {
     act(() => navigationRef.goBack());
     act(() => navigationRef.dispatch({ ...CommonActions.goBack(), source: closedKey }));
     expect(getRoutes().map(getTitle)).toEqual(['Root', 'Search']);
+  });
+
+  test('a covered screen replaces and closes itself, and a closed screen replaces none', () => {
+    navigateFrom('Root', 'Detail', 'a');
+    navigateFrom('Detail a', 'Viewer');
+    const source = getRouteKey('Detail a');
+    for (const id of ['b', 'c']) {
+      act(() => navigationRef.dispatch({ ...StackActions.replace('Detail', { id }), source }));
+      expect(getRoutes().map(getTitle)).toEqual(['Root', 'Detail b', 'Viewer']);
+    }
+    act(() =>
+      navigationRef.dispatch({ ...CommonActions.goBack(), source: getRouteKey('Detail b') }),
+    );
+    expect(getRoutes().map(getTitle)).toEqual(['Root', 'Viewer']);
   });
 
   test('a back swipe closes a list once, although both panes report its dismissal', () => {

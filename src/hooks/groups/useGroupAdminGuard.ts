@@ -1,5 +1,4 @@
 import { isGroupAdmin, isGroupMember } from '@clubroom/domain';
-import { CommonActions, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectSession } from '../../reducers/session.reducer';
@@ -12,7 +11,6 @@ import { useAppSelector } from '../useAppStore';
 export function useGroupAdminGuard(groupId: string): boolean {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const routeKey = useRoute().key;
   const account = useAccount();
   const isAdmin = isGroupAdmin(account, groupId);
   const isMember = isGroupMember(account, groupId);
@@ -22,12 +20,8 @@ export function useGroupAdminGuard(groupId: string): boolean {
   useEffect(() => {
     if (isAdmin || isAccountStale) return;
     if (isMember) showToast(t('groups.departure.stepDown.done'));
-    // `goBack` would close the top screen, which can be a profile opened from this one.
-    navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ key }) => key !== routeKey);
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-    });
-  }, [isAdmin, isAccountStale, isMember, navigation, routeKey, t]);
+    navigation.goBack();
+  }, [isAdmin, isAccountStale, isMember, navigation, t]);
 
   return isAdmin;
 }

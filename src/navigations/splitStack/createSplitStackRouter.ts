@@ -29,16 +29,18 @@ export function createSplitStackRouter({
   return {
     ...router,
     getStateForAction(state, action, config) {
-      const isSourceClosed =
-        action.source !== undefined && state.routes.every(({ key }) => key !== action.source);
       const sourceListIndex = state.routes.findIndex(
         (route) => route.key === action.source && isList(route),
       );
 
       if (action.type === 'GO_BACK' && sourceListIndex > 0)
         return truncateStack(state, sourceListIndex - 1);
-      // A save may finish after the member has closed its screen. It must not close another one.
-      if (action.type === 'GO_BACK' && isSourceClosed) return state;
+      // A save may finish after its screen was closed or covered. It must not affect another one.
+      if (action.source !== undefined && (action.type === 'GO_BACK' || action.type === 'REPLACE')) {
+        return state.routes.some(({ key }) => key === action.source)
+          ? router.getStateForAction(state, { ...action, target: state.key }, config)
+          : state;
+      }
       if (action.type !== 'NAVIGATE') return router.getStateForAction(state, action, config);
 
       const { name, params } = action.payload;

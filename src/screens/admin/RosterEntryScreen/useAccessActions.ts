@@ -71,7 +71,7 @@ export function useAccessActions({
         if (!isConfirmed) return;
         await removeRosterEntries({ entryIds: [id] }).unwrap();
         showToast(t('admin.roster.entry.removed', { name }));
-        if (navigation.isFocused()) navigation.goBack();
+        navigation.goBack();
       },
     },
   ]);

@@ -20,8 +20,7 @@ export function EditProfileForm({ member }: { member: Member }): ReactElement {
     return form.submit(() => {
       showToast(t('members.form.saved'));
       allowLeaving();
-      // If the member left during the save, this would close another screen.
-      if (navigation.isFocused()) navigation.goBack();
+      navigation.goBack();
     });
   }
 
