@@ -11,6 +11,7 @@ import { renderWithProviders } from '../../support/renderWithProviders';
 // The Firebase SDK does not load under jest-expo, and nothing here calls it.
 jest.mock('firebase/firestore', () => ({}));
 jest.mock('firebase/functions', () => ({}));
+jest.mock('@react-navigation/native', () => ({ useScrollToTop: jest.fn() }));
 jest.mock('../../../src/components/chats/ChatList/ChatRow', () => ({ ChatRow: jest.fn() }));
 
 /** Longer than React's time slice, after which an interruptible render yields. */

@@ -1,6 +1,7 @@
 import { isGroupMember, type Post } from '@clubroom/domain';
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { feedApi } from '../../api/feed.api';
@@ -44,12 +45,7 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
   const blockedMemberIds = useBlockedMemberIds();
   const [refreshPosts, { isLoading: isRefreshing }] = feedApi.useRefreshPostsMutation();
   const listRef = useRef<FlashListRef<Post>>(null);
-
-  // New posts are withheld, so the first post changes only at the member's own action.
-  const firstPostId = posts.items[0]?.id;
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [firstPostId]);
+  useScrollToTop(listRef);
 
   async function refreshList(): Promise<void> {
     posts.revealNewPosts();
@@ -75,6 +71,9 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
       {(items) => (
         <>
           <AppList
+            // New posts are withheld, so only the member's own action changes the first post. A new
+            // list starts at it, whereas FlashList would undo a scroll with its offset correction.
+            key={items[0]?.id}
             ref={listRef}
             data={items}
             keyExtractor={(post) => post.id}

@@ -1,4 +1,6 @@
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useNow } from '../../../hooks/useNow';
 import type { Subscription } from '../../../hooks/useSubscription';
 import { createStyles } from '../../../theme';
@@ -27,12 +29,15 @@ export const ChatRows = memo(function ChatRows({
   const styles = useStyles();
   const nowMs = useNow();
   const [swipedChannelId, setSwipedChannelId] = useState<string | null>(null);
+  const listRef = useRef<FlashListRef<Chat>>(null);
+  useScrollToTop(listRef);
 
   return (
     <AsyncContent result={result} empty={empty}>
       {(chats) => (
         <AppList
           data={chats}
+          ref={listRef}
           keyExtractor={({ channelId }) => channelId}
           renderItem={({ item: chat }) => (
             <ChatRow

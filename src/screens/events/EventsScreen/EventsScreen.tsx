@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import type { OrganizationEvent } from '@clubroom/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
@@ -18,6 +20,8 @@ export function EventsScreen(): ReactElement {
   const { isOrganizationAdmin } = useAccount();
   const nowMs = useNow();
   const calendar = useEventCalendar(nowMs);
+  const listRef = useRef<FlatList<OrganizationEvent>>(null);
+  useScrollToTop(listRef);
 
   const todayAction = {
     icon: 'today-outline',
@@ -39,6 +43,7 @@ export function EventsScreen(): ReactElement {
       primaryAction={isOrganizationAdmin ? createAction : undefined}
     >
       <FlatList
+        ref={listRef}
         data={calendar.list.value}
         renderItem={({ item }) => <EventCard event={item} nowMs={nowMs} />}
         // Each mounted card listens to the member's own answer.
