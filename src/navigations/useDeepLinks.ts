@@ -1,3 +1,4 @@
+import { APP_URL_SCHEME } from '@clubroom/domain';
 import { createURL } from 'expo-linking';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
@@ -9,7 +10,7 @@ import { routeDefinitions } from './routes';
 /** Listens above the session gate, so that a link opened while signed out opens after sign-in. */
 export function useDeepLinks(linkBaseUrl: string): void {
   useEffect(() => {
-    const prefixes = ['clubroom://', createURL('/'), `${linkBaseUrl}/`];
+    const prefixes = [`${APP_URL_SCHEME}://`, createURL('/'), `${linkBaseUrl}/`];
     function openLink(url: string | null): void {
       const target = url && parseDeepLink(url, prefixes, routeDefinitions);
       if (target) openRouteTarget(target);

@@ -7,8 +7,7 @@ import { openRoute } from './openRoute';
 const TARGET_HANDLERS: Record<PushTarget['type'], (id: string) => void> = {
   channel: (channelId) => openRoute('ChatsTab', 'Conversation', { channelId }),
   group: (groupId) => openRoute('GroupsTab', 'Group', { groupId }),
-  groupRequests: (groupId) =>
-    openRoute('GroupsTab', 'GroupSettings', { groupId, initialTab: 'requests' }),
+  groupRequests: (groupId) => openRoute('GroupsTab', 'GroupSettings', { groupId, tab: 'requests' }),
   post: (postId) => openRoute('FeedTab', 'PostDetail', { postId }),
   event: (eventId) => openRoute('EventsTab', 'EventDetail', { eventId }),
   reports: () => openRoute('ProfileTab', 'Reports'),

@@ -16,7 +16,7 @@ export function JoinGroupPrompt({ title }: { title?: string }): ReactElement {
         onPress: () =>
           navigation.navigate('GroupsTab', {
             screen: 'Groups',
-            params: { initialTab: 'discover' },
+            params: { tab: 'discover' },
           }),
       }}
     />

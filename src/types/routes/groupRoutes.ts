@@ -1,9 +1,9 @@
 export type GroupDeparture = 'leave' | 'stepDown';
 
 export type GroupRoutes = {
-  Groups: { initialTab?: 'mine' | 'discover' } | undefined;
+  Groups: { tab?: 'mine' | 'discover' } | undefined;
   Group: { groupId: string };
-  GroupSettings: { groupId: string; initialTab?: 'requests' };
+  GroupSettings: { groupId: string; tab?: 'details' | 'members' | 'requests' | 'activity' };
   CreateGroup: undefined;
   AddGroupMembers: { groupId: string };
   GroupBans: { groupId: string };

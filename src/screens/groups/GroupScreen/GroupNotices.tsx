@@ -23,7 +23,7 @@ export function GroupNotices({ group }: { group: Group }): ReactElement {
           action={{
             label: t('groups.page.reviewRequests'),
             onPress: () =>
-              navigation.navigate('GroupSettings', { groupId: group.id, initialTab: 'requests' }),
+              navigation.navigate('GroupSettings', { groupId: group.id, tab: 'requests' }),
           }}
           style={styles.notice}
         />

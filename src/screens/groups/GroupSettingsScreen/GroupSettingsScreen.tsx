@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TopTabs } from '../../../components/common/TopTabs';
@@ -13,11 +13,13 @@ import { useStyles } from './styles';
 
 const TABS = ['details', 'members', 'requests', 'activity'] as const;
 
-export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): ReactElement {
+export function GroupSettingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'GroupSettings'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { groupId, initialTab = 'members' } = route.params;
-  const [tab, setTab] = useState<(typeof TABS)[number]>(initialTab);
+  const { groupId, tab = 'members' } = route.params;
   const requestCount = usePendingRequestCount(groupId);
   const tabs = TABS.map((key) => ({
     key,
@@ -29,7 +31,11 @@ export function GroupSettingsScreen({ route }: ScreenProps<'GroupSettings'>): Re
     <GroupAdminScreen groupId={groupId} title={t('groups.settings.title')}>
       {(group) => (
         <>
-          <TopTabs tabs={tabs} selectedKey={tab} onSelect={setTab} />
+          <TopTabs
+            tabs={tabs}
+            selectedKey={tab}
+            onSelect={(key) => navigation.setParams({ tab: key })}
+          />
           {/* Stays mounted, so that unsaved edits survive a change of tab. */}
           <View style={tab === 'details' ? styles.fill : styles.hidden}>
             <DetailsTab group={group} />

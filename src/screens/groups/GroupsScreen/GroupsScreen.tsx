@@ -1,4 +1,5 @@
 import type { Group } from '@clubroom/domain';
+import { useScrollToTop } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppList } from '../../../components/common/AppList';
@@ -23,10 +24,11 @@ export function GroupsScreen({ navigation, route }: ScreenProps<'Groups'>): Reac
   const styles = useStyles();
   const { isOrganizationAdmin } = useAccount();
   const [query, setQuery] = useState('');
-  const tab = route.params?.initialTab ?? 'mine';
-  const selectTab = (initialTab: GroupListTab): void => navigation.setParams({ initialTab });
+  const tab = route.params?.tab ?? 'mine';
+  const selectTab = (nextTab: GroupListTab): void => navigation.setParams({ tab: nextTab });
   const groups = useGroupList(tab, query);
   const listProps = useSearchListProps<Group>(`${tab}/${query}`);
+  useScrollToTop(listProps.ref);
   const createAction: IconAction = {
     icon: 'add',
     label: t('groups.create.title'),
