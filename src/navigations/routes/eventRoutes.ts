@@ -3,11 +3,11 @@ import { EditEventScreen } from '../../screens/events/EditEventScreen/EditEventS
 import { EventAnswersScreen } from '../../screens/events/EventAnswersScreen/EventAnswersScreen';
 import { EventDetailScreen } from '../../screens/events/EventDetailScreen/EventDetailScreen';
 import { EventsScreen } from '../../screens/events/EventsScreen/EventsScreen';
-import { NoEventSelected } from '../../screens/events/EventsScreen/NoEventSelected';
+import { EventSelectionPrompt } from '../../screens/events/EventsScreen/EventSelectionPrompt';
 import type { RouteDefinitions } from '../RouteDefinition';
 
 export const eventRoutes = {
-  Events: { component: EventsScreen, pane: 'list', emptyDetail: NoEventSelected },
+  Events: { component: EventsScreen, pane: 'list', emptyDetail: EventSelectionPrompt },
   EventDetail: {
     component: EventDetailScreen,
     pane: 'detail',

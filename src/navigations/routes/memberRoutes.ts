@@ -1,8 +1,8 @@
-import { DirectoryEmptyDetail } from '../../screens/members/DirectoryScreen/DirectoryEmptyDetail';
+import { MemberSelectionPrompt } from '../../screens/members/DirectoryScreen/MemberSelectionPrompt';
 import { DirectoryScreen } from '../../screens/members/DirectoryScreen/DirectoryScreen';
 import { EditProfileScreen } from '../../screens/members/EditProfileScreen/EditProfileScreen';
 import { MemberProfileScreen } from '../../screens/members/MemberProfileScreen/MemberProfileScreen';
-import { OwnProfileEmptyDetail } from '../../screens/members/OwnProfileScreen/OwnProfileEmptyDetail';
+import { SettingSelectionPrompt } from '../../screens/members/OwnProfileScreen/SettingSelectionPrompt';
 import { OwnProfileScreen } from '../../screens/members/OwnProfileScreen/OwnProfileScreen';
 import type { RouteDefinitions } from '../RouteDefinition';
 
@@ -10,7 +10,7 @@ export const memberRoutes = {
   Directory: {
     component: DirectoryScreen,
     pane: 'list',
-    emptyDetail: DirectoryEmptyDetail,
+    emptyDetail: MemberSelectionPrompt,
     link: { path: 'members', tab: 'FeedTab' },
   },
   MemberProfile: {
@@ -18,6 +18,6 @@ export const memberRoutes = {
     pane: 'detail',
     link: { path: 'members/:memberId', tab: 'FeedTab' },
   },
-  OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: OwnProfileEmptyDetail },
+  OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: SettingSelectionPrompt },
   EditProfile: { component: EditProfileScreen, pane: 'detail', isTabBarHidden: true },
 } satisfies Partial<RouteDefinitions>;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 
-export function ChatSearchEmptyDetail(): ReactElement {
+export function EventSelectionPrompt(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="chatbubbles-outline"
-      title={t('search.emptyDetail')}
-      message={t('search.emptyDetailHint')}
+      icon="calendar-outline"
+      title={t('events.list.selectTitle')}
+      message={t('events.list.selectMessage')}
     />
   );
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 
-export function NoEventSelected(): ReactElement {
+export function MemberSelectionPrompt(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="calendar-outline"
-      title={t('events.list.selectTitle')}
-      message={t('events.list.selectMessage')}
+      icon="people-outline"
+      title={t('members.directory.emptyDetail')}
+      message={t('members.directory.emptyDetailHint')}
     />
   );
 }

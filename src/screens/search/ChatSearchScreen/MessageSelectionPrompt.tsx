@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 
-export function DirectoryEmptyDetail(): ReactElement {
+export function MessageSelectionPrompt(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="people-outline"
-      title={t('members.directory.emptyDetail')}
-      message={t('members.directory.emptyDetailHint')}
+      icon="chatbubbles-outline"
+      title={t('search.emptyDetail')}
+      message={t('search.emptyDetailHint')}
     />
   );
 }
