@@ -13,6 +13,9 @@ jest.mock('firebase/firestore', () => ({}));
 jest.mock('firebase/functions', () => ({}));
 jest.mock('@react-navigation/native', () => ({ useScrollToTop: jest.fn() }));
 jest.mock('../../../src/components/chats/ChatList/ChatRow', () => ({ ChatRow: jest.fn() }));
+jest.mock('../../../src/hooks/chats/usePrefetchUnreadChats', () => ({
+  usePrefetchUnreadChats: jest.fn(),
+}));
 
 /** Longer than React's time slice, after which an interruptible render yields. */
 const SLOW_RENDER_MS = 20;
