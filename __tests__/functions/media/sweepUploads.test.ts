@@ -5,6 +5,7 @@ import {
   UPLOAD_RETENTION_MS,
   type ObjectNamespace,
 } from '@clubroom/domain';
+import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { writeMessages } from '../../../dev/seed/writeMessages';
@@ -14,7 +15,12 @@ import { sweepUploads } from '../../../functions/src/media/sweepUploads';
 import { buildAttachment } from '../../builders/attachment';
 import { buildMessage } from '../../builders/message';
 import { buildComment, buildPost } from '../../builders/post';
-import { adminFirestore, createTestGroup, functionsContext } from '../../support/admin';
+import {
+  adminFirestore,
+  createTestGroup,
+  functionsContext,
+  runWithoutTriggers,
+} from '../../support/admin';
 import { listObjectKeys } from '../../support/devServer';
 import { createCaller } from '../admin/adminHelpers';
 
@@ -105,6 +111,49 @@ it('keeps an object that only an open report refers to', async () => {
   await adminFirestore.doc(documentPath).update({ attachments: [] });
 
   await sweepUploads(functionsContext);
+
+  expect(await listStoredUrls()).toEqual(new Set([url]));
+});
+
+it('keeps the objects of a post with an attachment that does not match the schema', async () => {
+  const { uploadObject, publishPost, listStoredUrls } = await createUploader();
+  const [photoUrl, audioUrl] = [await uploadObject(), await uploadObject()];
+  const { id, attachments } = await publishPost(photoUrl);
+  await runWithoutTriggers(() =>
+    adminFirestore
+      .doc(`posts/${id}`)
+      .update({ attachments: [...attachments, { kind: 'audio', url: audioUrl }] }),
+  );
+
+  await sweepUploads(functionsContext);
+
+  expect(await listStoredUrls()).toEqual(new Set([photoUrl, audioUrl]));
+});
+
+it('keeps the object of the last of many open reports', async () => {
+  const { member, uploadObject, listStoredUrls } = await createUploader();
+  const url = await uploadObject();
+  const references = range(501).map((index) =>
+    adminFirestore.doc(`reports/${member.id}-${1000 + index}`),
+  );
+  const creationBatch = adminFirestore.batch();
+  const deletionBatch = adminFirestore.batch();
+  for (const reference of references) {
+    creationBatch.create(reference, {
+      documentPath: `posts/${randomUUID()}`,
+      authorId: member.id,
+      reporterId: randomUUID(),
+      reason: 'spam',
+      details: '',
+      text: '',
+      attachments: reference === references.at(-1) ? [buildAttachment({ url })] : [],
+      createdAt: new Date(),
+    });
+    deletionBatch.delete(reference);
+  }
+  await creationBatch.commit();
+
+  await sweepUploads(functionsContext).finally(() => deletionBatch.commit());
 
   expect(await listStoredUrls()).toEqual(new Set([url]));
 });

@@ -1,14 +1,7 @@
-import {
-  getOwnedObjectKey,
-  listAttachmentUrls,
-  reportSchema,
-  type ObjectNamespace,
-} from '@clubroom/domain';
-import { compact, difference, uniq } from 'es-toolkit';
-import { parseDocuments } from '../core/documents';
+import { getOwnedObjectKey, type ObjectNamespace } from '@clubroom/domain';
+import { compact, uniq } from 'es-toolkit';
 import type { FunctionsContext } from '../core/FunctionsContext';
-
-const MAX_OPEN_REPORT_COUNT = 500;
+import { listFieldValues } from './listFieldValues';
 
 /**
  * Deletes those of `urls` that `memberId` owns in `namespace`, and ignores the others. An object in
@@ -24,13 +17,13 @@ export async function deleteOwnedObjects(
   const { docs } = await firestore
     .collection('reports')
     .where('authorId', '==', memberId)
-    .limit(MAX_OPEN_REPORT_COUNT)
+    .select('attachments')
     .get();
-  const reportedUrls = parseDocuments(docs, reportSchema).flatMap(({ attachments }) =>
-    listAttachmentUrls(attachments),
-  );
+  const reportedUrls = new Set(listFieldValues(docs));
   const objectKeys = compact(
-    difference(uniq(urls), reportedUrls).map((url) => getOwnedObjectKey(url, namespace, memberId)),
+    uniq(urls)
+      .filter((url) => !reportedUrls.has(url))
+      .map((url) => getOwnedObjectKey(url, namespace, memberId)),
   );
   if (objectKeys.length > 0) await objectStorage.deleteObjects(objectKeys);
 }

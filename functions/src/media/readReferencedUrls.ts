@@ -1,9 +1,7 @@
-import { contentSchema, listAttachmentUrls } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { queryAuthoredContent } from '../content/queryAuthoredContent';
-import { parseDocuments, toTimestamp } from '../core/documents';
-
-const attachmentOwnerSchema = contentSchema.pick({ attachments: true });
+import { toTimestamp } from '../core/documents';
+import { listFieldValues } from './listFieldValues';
 
 /** Returns the references in the profile of `memberId`, and in what they wrote from `sinceMs` on. */
 export async function readReferencedUrls(
@@ -17,8 +15,5 @@ export async function readReferencedUrls(
       query.where('updatedAt', '>=', toTimestamp(sinceMs)).select('attachments').get(),
     ),
   ]);
-  const attachments = results
-    .flatMap(({ docs }) => parseDocuments(docs, attachmentOwnerSchema))
-    .flatMap((content) => content.attachments);
-  return new Set<unknown>([member.get('photoUrl'), ...listAttachmentUrls(attachments)]);
+  return new Set(listFieldValues([member, ...results.flatMap(({ docs }) => docs)]));
 }
