@@ -56,6 +56,12 @@ test.each([
   expect(applyImport([row], [entry])).toEqual([entry]);
 });
 
+test('changes the address of an entry whose stored number has separators', () => {
+  const entry = buildRosterEntry({ membershipNumber: '12.001' });
+  const row = buildRosterFields({ email: 'new@example.org', membershipNumber: '12001' });
+  expect(applyImport([row], [entry])).toEqual([{ ...entry, email: row.email }]);
+});
+
 test('any import keeps identifiers unique and addresses locked, and is idempotent', () => {
   const fieldsList = fc
     .uniqueArray(

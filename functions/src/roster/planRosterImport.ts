@@ -54,6 +54,11 @@ export function planRosterImport<TRow extends RosterFields>(
 ): RosterImportPlan<TRow> {
   const entryByEmail = new Map(entries.map((entry) => [entry.email, entry]));
   const entryByNumber = new Map(entries.map((entry) => [entry.membershipNumber, entry]));
+  // A row's number has no separators, but one that was typed into the form may.
+  for (const entry of entries) {
+    const plainNumber = entry.membershipNumber && removeNumberFormat(entry.membershipNumber);
+    if (!entryByNumber.has(plainNumber)) entryByNumber.set(plainNumber, entry);
+  }
   entryByNumber.delete(null);
 
   const newEmailByEntry = new Map<RosterEntryData, string>();
