@@ -42,6 +42,7 @@ export function useScrollPosition({
   const stateRef = useRef({
     isFollowing: initialScrollIndex === undefined,
     isSeekingRow: false,
+    hasNewer,
     isVisible,
     offset: 0,
     viewportHeight: 0,
@@ -69,9 +70,13 @@ export function useScrollPosition({
     };
     // FlashList paints one or two rows at its initial index, and the others a frame later.
     const fillFirstFrame = (list: MessageListRef): void => {
-      const row = list.props.data?.at(list.props.initialScrollIndex ?? -1);
+      const { data, initialScrollIndex } = list.props;
+      const index = initialScrollIndex ?? (data?.length ?? 0) - 1;
+      const row = data?.[index];
       if (!row) return;
-      if (stateRef.current.isFollowing) void scrollToRow(list, row.key, viewOffset);
+      // `scrollToRow` would return to this row after newer ones have arrived.
+      if (stateRef.current.isFollowing)
+        void list.scrollToIndex({ index, viewOffset, animated: false });
       else showRow(list, row.key);
     };
     return {
@@ -120,6 +125,9 @@ export function useScrollPosition({
     const list = listRef.current;
     const state = stateRef.current;
     state.isVisible = isVisible;
+    // The end of a partial range is not the end of the chat, so its next page is not skipped.
+    if (state.hasNewer) state.isFollowing = false;
+    state.hasNewer = hasNewer;
     if (!list || !isVisible) return;
 
     if (target && target !== state.handledTarget) {
