@@ -24,6 +24,7 @@ export function createTestMediaServices(): MediaServices {
     },
     mediaProcessor: {
       encodePhoto: async ({ uri }) => ({ uri, mime: 'image/jpeg', ...IMAGE_SIZE }),
+      removeImageMetadata: async () => null,
       removeVideoMetadata: async (file) => file,
       extractVideoFrame: async ({ uri }) => ({
         uri: `${uri}.jpg`,

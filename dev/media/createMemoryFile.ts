@@ -1,4 +1,4 @@
-import type { RandomAccessFile } from '../../src/services/media/video/mp4Boxes';
+import type { RandomAccessFile } from '../../src/services/media/randomAccessFile';
 
 /** Writes go to `content` itself. */
 export function createMemoryFile(content: Uint8Array): RandomAccessFile {

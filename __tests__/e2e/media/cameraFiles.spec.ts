@@ -11,6 +11,8 @@ import {
 } from './mediaFixtures';
 import { attachFiles, getDraftAttachments } from './mediaHelpers';
 
+const GPS_DIRECTORY_TAG = Buffer.from([0x25, 0x88]);
+
 test('a photo or video attached as a file keeps its size and loses its location', async ({
   openApp,
 }) => {
@@ -38,8 +40,8 @@ test('a photo or video attached as a file keeps its size and loses its location'
     const stored = await sharp(await readStoredObject(attachments[index]?.url)).metadata();
     expect(attachments[index]).toMatchObject({ kind: 'file', fileName: name });
     expect(stored).toMatchObject({ format: original.format, ...original.autoOrient });
-    expect(original.exif).toBeDefined();
-    expect(stored.exif).toBeUndefined();
+    expect(original.exif?.includes(GPS_DIRECTORY_TAG)).toBe(true);
+    expect(stored.exif?.includes(GPS_DIRECTORY_TAG)).toBeFalsy();
   }
   const storedVideo = await readStoredObject(attachments[2]?.url);
   expect(storedVideo).toHaveLength(videoFile.buffer.length);

@@ -100,6 +100,18 @@ it('removes the location of a video on disk', async () => {
   expect(result).toHaveLength(original.length);
 });
 
+it('cleans a PNG on disk without decoding it, and returns null for another format', async () => {
+  const original = readFileSync('assets/images/notification-icon.png');
+  const file = new File(Paths.cache, 'map.png');
+  const image = { uri: file.uri, mime: 'image/png' };
+  file.write(new Uint8Array(Buffer.concat([original, Buffer.from('+12.3456')])));
+  expect(await deviceMediaProcessor.removeImageMetadata(image)).toEqual(image);
+  expect(Buffer.from(await file.bytes()).subarray(original.length)).toEqual(Buffer.alloc(8));
+
+  file.write('GIF89a, although it is named map.png');
+  expect(await deviceMediaProcessor.removeImageMetadata(image)).toBeNull();
+});
+
 describe('extractVideoFrame', () => {
   it('encodes the first frame and releases the decoder', async () => {
     const { player, frame } = mockPlayer('readyToPlay');

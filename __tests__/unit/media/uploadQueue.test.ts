@@ -36,6 +36,8 @@ function createQueue() {
     width: maxEdgePx,
     height: 1,
   });
+  services.mediaProcessor.removeImageMetadata = async ({ uri, mime }) =>
+    mime === 'image/tiff' ? { uri: `${uri}.clean`, mime } : null;
   services.mediaProcessor.removeVideoMetadata = async ({ uri, mime }) => ({
     uri: `${uri}.clean`,
     mime,
@@ -189,7 +191,7 @@ it('uploads nothing of a video whose location cannot be removed', async () => {
 it.each([
   ['IMG_1.jpg', 'image/jpeg', 'IMG_1.jpg@Infinity'],
   ['IMG_2.HEIC', 'application/octet-stream', 'IMG_2.HEIC@Infinity'],
-  ['raw', 'image/x-adobe-dng', 'raw@Infinity'],
+  ['scan', 'image/tiff', 'scan.clean'],
   ['IMG_3.MOV', 'video/quicktime', 'IMG_3.MOV.clean'],
   ['logo.svg', 'image/svg+xml', 'logo.svg'],
   ['voice.m4a', 'audio/mp4', 'voice.m4a'],
@@ -205,9 +207,22 @@ it('uploads nothing of a photo file whose location cannot be removed', async () 
   jest
     .spyOn(services.mediaProcessor, 'encodePhoto')
     .mockRejectedValue(new DomainError('unsupported_photo'));
-  await requestUploads(['a.nef']);
+  await requestUploads(['a.jxl']);
   expect(transfers).toEqual([]);
-  expect(getUpload('a.nef')).toEqual({ status: 'failed', error: { code: 'location_not_removed' } });
+  expect(getUpload('a.jxl')).toEqual({ status: 'failed', error: { code: 'location_not_removed' } });
+});
+
+it.each([
+  ['DSC_1.NEF', 'image/tiff'],
+  ['raw', 'image/x-adobe-dng'],
+])('neither converts nor uploads the raw photo %s of type %s', async (fileName, mime) => {
+  const { requestUploads, getUpload, transfers } = createQueue();
+  await requestUploads([fileName], 'file', mime);
+  expect(transfers).toEqual([]);
+  expect(getUpload(fileName)).toEqual({
+    status: 'failed',
+    error: { code: 'location_not_removed' },
+  });
 });
 
 it('clears downloads when a group is lost and at sign-out, but not at launch', () => {

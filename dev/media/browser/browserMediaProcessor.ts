@@ -1,17 +1,28 @@
 import { DomainError } from '@clubroom/domain';
 import { encodeImage, encodePhoto } from '../../../src/services/device/media/encodeImage';
+import { eraseImageMetadata } from '../../../src/services/media/image/eraseImageMetadata';
+import type { LocalFile } from '../../../src/services/media/LocalFile';
 import type { MediaProcessor } from '../../../src/services/media/MediaProcessor';
 import { eraseVideoMetadata } from '../../../src/services/media/video/eraseVideoMetadata';
 import { createMemoryFile } from '../createMemoryFile';
 import { browserFileService } from './browserFileService';
 
+function createLocalFile(bytes: BlobPart, mime: string): LocalFile {
+  return { uri: URL.createObjectURL(new Blob([bytes], { type: mime })), mime };
+}
+
 export const browserMediaProcessor: MediaProcessor = {
   encodePhoto,
+
+  async removeImageMetadata({ uri, mime }) {
+    const bytes = new Uint8Array(await browserFileService.readBytes(uri));
+    return eraseImageMetadata(createMemoryFile(bytes)) ? createLocalFile(bytes, mime) : null;
+  },
 
   async removeVideoMetadata({ uri, mime }) {
     const bytes = new Uint8Array(await browserFileService.readBytes(uri));
     eraseVideoMetadata(createMemoryFile(bytes));
-    return { uri: URL.createObjectURL(new Blob([bytes], { type: mime })), mime };
+    return createLocalFile(bytes, mime);
   },
 
   async extractVideoFrame({ uri }, variant) {

@@ -17,9 +17,10 @@ export function normalizeMime(mime: string | undefined): string {
   return mimeSchema.catch(BINARY_MIME).parse(mime?.split(';')[0]?.trim().toLowerCase());
 }
 
-/** File extensions and the last word of media types. Most after `tiff` are raw camera formats. */
+/** File extensions and the last word of media types. `raw` is first: its type may be `image/tiff`. */
 const CAMERA_FORMAT_PATTERNS = {
-  photo: /^(jpe?g|png|webp|hei[cf]|avif|jxl|tiff?|dng|cr[23]|nef|arw|orf|raf|rw2|pef)$/i,
+  raw: /^(dng|cr[23]|nef|arw|orf|raf|rw2|pef)$/i,
+  photo: /^(jpe?g|png|webp|hei[cf]|avif|jxl|tiff?)$/i,
   video: /^(mp4|m4v|mov|quicktime|3gpp?)$/i,
 };
 
@@ -27,7 +28,7 @@ const CAMERA_FORMAT_PATTERNS = {
 export function getCameraFileKind(file: {
   mime: string;
   fileName: string;
-}): 'photo' | 'video' | null {
+}): keyof typeof CAMERA_FORMAT_PATTERNS | null {
   // Some document providers report no media type.
   const formats = [
     file.mime.replace(/^(image|video)\/(.*-)?/, ''),

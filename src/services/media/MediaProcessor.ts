@@ -5,13 +5,18 @@ export interface ImageVariant {
   maxEdgePx: number;
   /** Crops to the central square. */
   isSquare?: boolean;
-  /** Keeps a PNG lossless, and compresses other formats only slightly. */
+  /** Compresses only slightly. */
   isHighQuality?: boolean;
 }
 
 export interface MediaProcessor {
   /** Writes an upright copy of `file` without metadata. Throws `unsupported_photo`. */
   encodePhoto: (file: LocalFile, variant: ImageVariant) => Promise<LocalImage>;
+  /**
+   * Returns a PNG, WebP or TIFF without location metadata and with its image data unchanged, or null
+   * for another format. Throws `unsupported_photo`.
+   */
+  removeImageMetadata: (file: LocalFile) => Promise<LocalFile | null>;
   /** Returns the video without location metadata. Throws `unsupported_video`. */
   removeVideoMetadata: (file: LocalFile) => Promise<LocalFile>;
   /** Writes the first frame of the video as an image. */

@@ -24,10 +24,14 @@ async function removeLocation(
 ): Promise<LocalFile> {
   const kind = getCameraFileKind(file);
   if (kind === null) return file;
+  // Encoding would replace the sensor data, and vendors store a location in fields of their own.
+  if (kind === 'raw') throw new DomainError('location_not_removed', 'file is a raw photo');
   try {
-    return await (kind === 'photo'
-      ? processor.encodePhoto(file, FILE_VARIANT)
-      : processor.removeVideoMetadata(file));
+    if (kind === 'video') return await processor.removeVideoMetadata(file);
+    return (
+      (await processor.removeImageMetadata(file)) ??
+      (await processor.encodePhoto(file, FILE_VARIANT))
+    );
   } catch (error) {
     const isUnsupported = error instanceof DomainError && error.code === `unsupported_${kind}`;
     throw isUnsupported ? new DomainError('location_not_removed', error.message) : error;

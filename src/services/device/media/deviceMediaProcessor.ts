@@ -2,7 +2,9 @@ import { DomainError, SECOND_MS } from '@clubroom/domain';
 import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { FileMode } from 'expo-file-system';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { eraseImageMetadata } from '../../media/image/eraseImageMetadata';
 import type { MediaProcessor } from '../../media/MediaProcessor';
+import type { RandomAccessFile } from '../../media/randomAccessFile';
 import { eraseVideoMetadata } from '../../media/video/eraseVideoMetadata';
 import { encodeImage, encodePhoto } from './encodeImage';
 import { getExistingFile } from './getExistingFile';
@@ -20,30 +22,37 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
   });
 }
 
+/** Edits in place: the pickers and the camera all return a copy in the app's cache. */
+function editFile<TResult>(uri: string, applyEdit: (file: RandomAccessFile) => TResult): TResult {
+  const file = getExistingFile(uri);
+  const handle = file.open(FileMode.ReadWrite);
+  try {
+    return applyEdit({
+      sizeBytes: file.size,
+      readBytes(offset, length) {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      },
+      writeBytes(offset, bytes) {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+      },
+    });
+  } finally {
+    handle.close();
+  }
+}
+
 export const deviceMediaProcessor: MediaProcessor = {
   encodePhoto: async ({ uri, mime }, variant) =>
     encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
 
-  /** Edits in place: the picker and the camera both return a copy in the app's cache. */
+  removeImageMetadata: (image) =>
+    Promise.resolve(editFile(image.uri, eraseImageMetadata) ? image : null),
+
   removeVideoMetadata(video) {
-    const file = getExistingFile(video.uri);
-    const handle = file.open(FileMode.ReadWrite);
-    try {
-      eraseVideoMetadata({
-        sizeBytes: file.size,
-        readBytes(offset, length) {
-          handle.offset = offset;
-          return handle.readBytes(length);
-        },
-        writeBytes(offset, bytes) {
-          handle.offset = offset;
-          handle.writeBytes(bytes);
-        },
-      });
-      return Promise.resolve(video);
-    } finally {
-      handle.close();
-    }
+    editFile(video.uri, eraseVideoMetadata);
+    return Promise.resolve(video);
   },
 
   async extractVideoFrame({ uri }, variant) {

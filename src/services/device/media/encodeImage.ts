@@ -52,13 +52,8 @@ export async function encodeImage(
   }
 }
 
-function selectFormat({ mime }: LocalFile, { isHighQuality }: ImageVariant): SaveFormat {
-  if (isHighQuality && mime === 'image/png') return SaveFormat.PNG;
-  return TRANSPARENT_MIMES.includes(mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
-}
-
 export async function encodePhoto(file: LocalFile, variant: ImageVariant): Promise<LocalImage> {
-  const format = selectFormat(file, variant);
+  const format = TRANSPARENT_MIMES.includes(file.mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
   try {
     return await runExclusively(() => encodeImage(file.uri, variant, format));
   } catch (error) {

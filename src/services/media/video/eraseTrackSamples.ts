@@ -1,5 +1,6 @@
 import { DomainError } from '@clubroom/domain';
-import { findBox, readView, zeroRange, type Box, type RandomAccessFile } from './mp4Boxes';
+import { readView, zeroRange, type RandomAccessFile } from '../randomAccessFile';
+import { findBox, type Box } from './mp4Boxes';
 
 /** At 4 bytes a sample, this admits a million samples. */
 const MAX_TABLE_SIZE_BYTES = 4_000_000;
@@ -41,6 +42,9 @@ export function eraseTrackSamples(file: RandomAccessFile, track: Box): void {
     const chunkSize =
       uniformSize * (endIndex - sampleIndex) ||
       sampleSizes.slice(sampleIndex, endIndex).reduce((total, size) => total + size, 0);
+    if (chunkOffset + chunkSize > file.sizeBytes) {
+      throw new DomainError('unsupported_video', `the chunk at ${chunkOffset} ends past the file`);
+    }
     zeroRange(file, chunkOffset, chunkOffset + chunkSize);
     sampleIndex = endIndex;
   });

@@ -1,10 +1,11 @@
 import { DomainError } from '@clubroom/domain';
-
-export interface RandomAccessFile {
-  sizeBytes: number;
-  readBytes: (offset: number, length: number) => Uint8Array;
-  writeBytes: (offset: number, bytes: Uint8Array) => void;
-}
+import {
+  getFourCharacterCode,
+  readView,
+  writeAscii,
+  zeroRange,
+  type RandomAccessFile,
+} from '../randomAccessFile';
 
 /** A box of the ISO base media file format, which MP4, MOV and 3GP share. Offsets are absolute. */
 export interface Box {
@@ -17,22 +18,10 @@ export interface Box {
 const HEADER_SIZE = 8;
 const EXTENDED_HEADER_SIZE = 16;
 const TYPE_OFFSET = 4;
-const TYPE_LENGTH = 4;
 /** Special values of the 32-bit size field. */
 const SIZE_TO_END = 0;
 const SIZE_EXTENDED = 1;
 const MAX_SIBLING_COUNT = 50_000;
-const ZERO_BLOCK_SIZE = 64 * 1024;
-const FREE_TYPE = Uint8Array.from('free', (character) => character.charCodeAt(0));
-
-export function readView(file: RandomAccessFile, start: number, end: number): DataView {
-  const bytes = file.readBytes(start, end - start);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-}
-
-export function getFourCharacterCode(view: DataView, offset: number): string {
-  return String.fromCharCode(...new Uint8Array(view.buffer, view.byteOffset + offset, TYPE_LENGTH));
-}
 
 function readBox(file: RandomAccessFile, start: number, parentEnd: number): Box {
   const header = readView(file, start, Math.min(start + EXTENDED_HEADER_SIZE, parentEnd));
@@ -75,17 +64,8 @@ export function findBox(file: RandomAccessFile, parent: Box, path: string[]): Bo
   );
 }
 
-export function zeroRange(file: RandomAccessFile, start: number, end: number): void {
-  if (end > file.sizeBytes) {
-    throw new DomainError('unsupported_video', `offset ${end} is past sizeBytes ${file.sizeBytes}`);
-  }
-  for (let offset = start; offset < end; offset += ZERO_BLOCK_SIZE) {
-    file.writeBytes(offset, new Uint8Array(Math.min(ZERO_BLOCK_SIZE, end - offset)));
-  }
-}
-
 /** Turns `box` into zeroed padding of the same size, so every offset in the file stays valid. */
 export function eraseBox(file: RandomAccessFile, box: Box): void {
-  file.writeBytes(box.start + TYPE_OFFSET, FREE_TYPE);
+  writeAscii(file, box.start + TYPE_OFFSET, 'free');
   zeroRange(file, box.payloadStart, box.end);
 }
