@@ -143,6 +143,14 @@ describe('SplitStack', () => {
     expect(getRoutes().map(getTitle)).toEqual(['Root', 'Viewer']);
   });
 
+  test('a closed screen does not return the member to the root', () => {
+    navigateFrom('Root', 'Detail', 'a');
+    const source = getRouteKey('Detail a');
+    navigateFrom('Root', 'Detail', 'b');
+    act(() => navigationRef.dispatch({ ...StackActions.popToTop(), source }));
+    expect(getRoutes().map(getTitle)).toEqual(['Root', 'Detail b']);
+  });
+
   test('a back swipe closes a list once, although both panes report its dismissal', () => {
     setWindowSize(390, 844);
     navigateFrom('Root', 'Search', 'a');

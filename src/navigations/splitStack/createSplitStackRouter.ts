@@ -14,6 +14,8 @@ export type SplitStackRouterOptions = StackRouterOptions & {
   getRouteLayout: (routeName: string) => RouteLayout;
 };
 
+const CLOSING_ACTION_TYPES = ['GO_BACK', 'REPLACE', 'POP_TO_TOP'];
+
 function truncateStack(state: StackState, index: number): StackState {
   return { ...state, index, routes: state.routes.slice(0, index + 1) };
 }
@@ -36,7 +38,7 @@ export function createSplitStackRouter({
       if (action.type === 'GO_BACK' && sourceListIndex > 0)
         return truncateStack(state, sourceListIndex - 1);
       // A save may finish after its screen was closed or covered. It must not affect another one.
-      if (action.source !== undefined && (action.type === 'GO_BACK' || action.type === 'REPLACE')) {
+      if (action.source !== undefined && CLOSING_ACTION_TYPES.includes(action.type)) {
         return state.routes.some(({ key }) => key === action.source)
           ? router.getStateForAction(state, { ...action, target: state.key }, config)
           : state;
