@@ -3,7 +3,9 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { VIEWPORTS } from '../../dev/browser/appPage';
 import { expectAccessible } from './expectAccessible';
+import { expectTextContained } from './expectTextContained';
 import { expectTouchTargets } from './expectTouchTargets';
+import { setFontScale } from './setFontScale';
 
 const MAX_FRAME_COUNT = 6;
 const LARGE_FONT_SCALE = 2;
@@ -15,24 +17,22 @@ interface Variant {
   shouldRunAxe?: boolean;
 }
 
-/** The last variant restores the defaults, so that the test can continue. */
+/** Large text comes last, because a change of font scale moves scrolled lists. */
 const VARIANTS: Variant[] = [
   { viewport: 'portrait', colorScheme: 'dark', shouldRunAxe: true },
   { viewport: 'landscape', colorScheme: 'dark' },
   { viewport: 'landscape', colorScheme: 'light', shouldRunAxe: true },
   { viewport: 'tablet', colorScheme: 'light' },
   { viewport: 'narrow', colorScheme: 'light' },
-  { viewport: 'tall', colorScheme: 'light', hasLargeText: true },
-  { viewport: 'portrait', colorScheme: 'light', hasLargeText: true },
   { viewport: 'portrait', colorScheme: 'light', shouldRunAxe: true },
+  { viewport: 'portrait', colorScheme: 'light', hasLargeText: true },
+  { viewport: 'tall', colorScheme: 'light', hasLargeText: true },
 ];
 
-/** Sets the root font size, which the preview and the public pages follow. */
-function setFontScale(page: Page, fontScale: number) {
-  return page.evaluate((scale) => {
-    document.documentElement.style.fontSize = `${scale * 100}%`;
-    window.visualViewport?.dispatchEvent(new Event('resize'));
-  }, fontScale);
+async function applyVariant(page: Page, { viewport, colorScheme, hasLargeText }: Variant) {
+  await page.setViewportSize(VIEWPORTS[viewport]);
+  await page.emulateMedia({ colorScheme });
+  await setFontScale(page, hasLargeText ? LARGE_FONT_SCALE : 1);
 }
 
 /** Returns the first frame that equals its predecessor. Live video never does, hence the bound. */
@@ -50,13 +50,15 @@ async function captureStableFrame(page: Page) {
 export async function captureScreen(page: Page, name: string) {
   const outputDirectory = path.join('screenshots', path.basename(path.dirname(test.info().file)));
   await mkdir(outputDirectory, { recursive: true });
-  for (const { viewport, colorScheme, hasLargeText, shouldRunAxe } of VARIANTS) {
-    await page.setViewportSize(VIEWPORTS[viewport]);
-    await page.emulateMedia({ colorScheme });
-    await setFontScale(page, hasLargeText ? LARGE_FONT_SCALE : 1);
+  for (const variant of VARIANTS) {
+    const { viewport, colorScheme, hasLargeText, shouldRunAxe } = variant;
+    await applyVariant(page, variant);
     const fileName = `${name}.${viewport}-${hasLargeText ? 'large-text' : colorScheme}.png`;
     await writeFile(path.join(outputDirectory, fileName), await captureStableFrame(page));
     await expectTouchTargets(page, fileName);
+    await expectTextContained(page, fileName);
     if (shouldRunAxe) await expectAccessible(page, fileName);
   }
+  await applyVariant(page, { viewport: 'portrait', colorScheme: 'light' });
+  await captureStableFrame(page);
 }

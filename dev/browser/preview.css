@@ -21,8 +21,9 @@ div:has(+ input[role='switch']) {
   visibility: hidden;
 }
 
-/* A word that is wider than its container breaks. */
+/* Text shrinks only where its style says so, and a word wider than its container breaks. */
 :where([dir='auto']) {
+  flex-shrink: 0;
   min-width: 0;
   max-width: 100%;
 }

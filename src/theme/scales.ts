@@ -27,6 +27,8 @@ export const sizes = {
   swipeAction: 84,
   listPane: 340,
   splitBreakpoint: 700,
+  /** A lower window is a phone in landscape. */
+  compactHeightBreakpoint: 480,
   formMaxWidth: 560,
   signInCardMaxWidth: 440,
   promptMaxWidth: 340,

@@ -29,6 +29,11 @@ test('chat list', async ({ openApp }) => {
   await page.getByRole('button', { name: 'New message' }).click();
   await expect(page.getByRole('searchbox')).toBeVisible();
   await captureScreen(page, 'new-message');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await getChatRow(page, 'Ada Sample').click();
+  await expect(page.getByText('2 unread messages')).toBeVisible();
+  await captureScreen(page, 'selected-chat');
 });
 
 test('empty list, failed message and settings', async ({ openApp }) => {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/getErrorMessage';
@@ -47,6 +47,13 @@ export function AsyncContent<TValue>({
 
   function renderFailure(cause: unknown, onRetry?: () => unknown): ReactElement {
     if (isInline) return <InlineError error={cause} onRetry={onRetry} style={styles.error} />;
+    if (hasContent) {
+      return (
+        <ScrollView alwaysBounceVertical={false} style={styles.errorAboveList}>
+          <InlineError error={cause} onRetry={onRetry} />
+        </ScrollView>
+      );
+    }
     return (
       <EmptyState
         role="alert"
@@ -67,13 +74,7 @@ export function AsyncContent<TValue>({
 
   return (
     <View style={!isInline && styles.fill}>
-      {hasContent && (
-        <InlineError
-          error={error}
-          onRetry={retry}
-          style={[styles.error, !isInline && styles.errorAboveList]}
-        />
-      )}
+      {hasContent && !!error && renderFailure(error, retry)}
       {renderContent()}
       {isStale && isOnline && !isLoading && !error && (
         <Spinner label={t('common.updating')} style={styles.staleSpinner} />
@@ -85,7 +86,8 @@ export function AsyncContent<TValue>({
 const useStyles = createStyles(({ borderWidths, colors, radii, shadows, spacing }) => ({
   fill: { flex: 1 },
   error: { margin: spacing.md },
-  errorAboveList: { marginBottom: 0 },
+  // With large text in landscape, the message could otherwise leave no room for the list.
+  errorAboveList: { flexGrow: 0, maxHeight: '50%', margin: spacing.md, marginBottom: 0 },
   staleSpinner: {
     position: 'absolute',
     top: spacing.xs,

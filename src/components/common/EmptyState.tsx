@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View, type ViewProps } from 'react-native';
-import { createStyles } from '../../theme';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { createStyles, useTheme } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -15,6 +15,9 @@ interface EmptyStateProps extends Pick<ViewProps, 'role'> {
 
 export function EmptyState({ icon, title, message, action, role }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { sizes } = useTheme();
+  // In a low window the icon would push the action out of view.
+  const hasIcon = useWindowDimensions().height >= sizes.compactHeightBreakpoint || !action;
   return (
     <ScrollView
       role={role}
@@ -22,9 +25,11 @@ export function EmptyState({ icon, title, message, action, role }: EmptyStatePro
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size="xl" color="primaryText" />
-      </View>
+      {hasIcon && (
+        <View style={styles.iconCircle}>
+          <Icon name={icon} size="xl" color="primaryText" />
+        </View>
+      )}
       <AppText variant="headline" isCentered style={styles.text}>
         {title}
       </AppText>

@@ -65,7 +65,13 @@ export function ScreenHeader({
   );
 
   return (
-    <View style={[styles.header, !onBack && styles.withoutBackButton]}>
+    <View
+      style={[
+        styles.header,
+        !onBack && styles.withoutBackButton,
+        actions.length === 0 && !trailing && styles.withoutActions,
+      ]}
+    >
       {onBack && (
         <IconButton
           icon="chevron-back"
@@ -97,6 +103,7 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingHorizontal: spacing.xs,
   },
   withoutBackButton: { paddingLeft: spacing.lg },
+  withoutActions: { paddingRight: spacing.lg },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

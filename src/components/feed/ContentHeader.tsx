@@ -72,8 +72,8 @@ export function ContentHeader({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'flex-start' },
   avatar: { alignItems: 'center', justifyContent: 'center', marginRight: spacing.md },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flex: 1, alignSelf: 'center', gap: spacing.xxs },
   menuButton: { marginRight: -spacing.md },
 }));

@@ -34,18 +34,18 @@ export const AttachmentList = memo(function AttachmentList({
   const videos = filterByKind('video');
   const files = filterByKind('file');
   const isInBubble = (contextProps.variant ?? 'card') !== 'card';
+  const hasMedia = storedAttachments.length > files.length;
 
   return (
-    <View
-      style={[
-        styles.list,
-        isInBubble && storedAttachments.length > files.length && styles.bubbleMedia,
-      ]}
-    >
-      {photos.length > 0 && <PhotoGrid photos={photos} {...contextProps} />}
-      {videos.map((video) => (
-        <VideoPreview key={video.id} attachment={video} {...contextProps} />
-      ))}
+    <View style={[styles.list, isInBubble && hasMedia && styles.bubbleMedia]}>
+      {hasMedia && (
+        <View style={[styles.list, isInBubble && styles.bubbleOutset]}>
+          {photos.length > 0 && <PhotoGrid photos={photos} {...contextProps} />}
+          {videos.map((video) => (
+            <VideoPreview key={video.id} attachment={video} {...contextProps} />
+          ))}
+        </View>
+      )}
       {files.map((file) => (
         <FileRow key={file.id} attachment={file} {...contextProps} />
       ))}
@@ -55,5 +55,7 @@ export const AttachmentList = memo(function AttachmentList({
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   list: { gap: spacing.sm, maxWidth: sizes.formMaxWidth },
+  // Extends into the bubble's padding, which is sized for text.
+  bubbleOutset: { marginHorizontal: -spacing.sm },
   bubbleMedia: { width: sizes.touchTarget * 6, maxWidth: '100%' },
 }));

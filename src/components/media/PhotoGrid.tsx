@@ -40,7 +40,9 @@ export function PhotoGrid({ photos, documentPath, onLongPress }: PhotoGridProps)
         url={photo.thumbnailUrl ?? photo.url}
         localUri={photo.localUri}
         documentPath={documentPath}
-        fallback={<Icon name="image-outline" size="xl" color="borderStrong" />}
+        fallback={
+          index !== overflowIndex && <Icon name="image-outline" size="xl" color="borderStrong" />
+        }
         style={StyleSheet.absoluteFill}
       />
       {index === overflowIndex && (

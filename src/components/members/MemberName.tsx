@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 import { AppText, type AppTextProps } from '../common/AppText';
 import { HighlightedText } from '../search/HighlightedText';
 import { MemberBadges } from './MemberBadges';
@@ -13,7 +13,7 @@ interface MemberNameProps extends Pick<AppTextProps, 'variant' | 'color'> {
   memberId: string;
   /** Highlights the matches in the name. */
   query?: string;
-  /** Keeps one line, except with large text. Beyond this many characters, badges become icons. */
+  /** Keeps the tags beside the name. Beyond this many characters in all, badges become icons. */
   lineLength?: number;
   /** Further tags, after the badges. */
   children?: ReactNode;
@@ -28,7 +28,7 @@ export function MemberName({
 }: MemberNameProps): ReactElement {
   const styles = useStyles();
   const { displayName, badges } = useMemberSummary(memberId);
-  const isSingleLine = !useTheme().isLargeText && lineLength !== undefined;
+  const isSingleLine = lineLength !== undefined;
   const isIconOnly = isSingleLine && displayName.length + badges.length * BADGE_LENGTH > lineLength;
   return (
     <View style={[styles.line, isSingleLine && styles.singleLine]}>

@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { useTheme } from '../../../theme';
 import type { Chat } from '../../../types/Chat';
 import { showToast } from '../../../utils/toast';
 import { ListRow } from '../../common/ListRow';
@@ -34,6 +35,7 @@ export const ChatRow = memo(function ChatRow({
 }: ChatRowProps): ReactElement {
   const { channelId } = chat;
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const { showActionSheet } = useDialogs();
   const isOnline = useIsOnline();
@@ -42,6 +44,7 @@ export const ChatRow = memo(function ChatRow({
   const title = useChannelTitle(channelId);
   const swipeActions = useChatMenuActions(channelId);
   const actions = [...useMarkReadActions(chat), ...swipeActions];
+  const status = <ChatStatus chat={chat} nowMs={nowMs} />;
 
   function runAction(action: ChatAction | undefined): void {
     setSwipedChannelId(null);
@@ -62,8 +65,13 @@ export const ChatRow = memo(function ChatRow({
       <ListRow
         leading={<ChannelAvatar channelId={channelId} />}
         title={otherMemberId === null ? title : <MemberName memberId={otherMemberId} />}
-        subtitle={<ChatPreview chat={chat} isDraftHidden={isSelected} />}
-        trailing={<ChatStatus chat={chat} nowMs={nowMs} />}
+        subtitle={
+          <>
+            <ChatPreview chat={chat} isDraftHidden={isSelected} />
+            {isLargeText && status}
+          </>
+        }
+        trailing={!isLargeText && status}
         isSelected={isSelected}
         onPress={() => {
           if (!isSwiped) navigation.navigate('Conversation', { channelId });

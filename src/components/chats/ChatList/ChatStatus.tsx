@@ -2,7 +2,7 @@ import { MAX_UNREAD_COUNT } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
+import { createStyles } from '../../../theme';
 import type { Chat } from '../../../types/Chat';
 import { formatChatListDate } from '../../../utils/formatDate';
 import { AppText } from '../../common/AppText';
@@ -15,7 +15,7 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
   const { lastMessage, outboxStatus, unreadCount: count, isMuted } = chat;
   return (
     <View style={styles.status}>
-      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText variant="caption" color="textSecondary">
         {lastMessage && formatChatListDate(lastMessage.createdAt, nowMs)}
       </AppText>
       <View style={styles.markers}>
@@ -51,11 +51,8 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
 }
 
 const useStyles = createStyles(({ isLargeText, sizes, spacing }) => ({
-  status: {
-    alignSelf: 'flex-start',
-    alignItems: 'flex-end',
-    gap: spacing.xs,
-    marginTop: isLargeText ? spacing.md : spacing.xxs,
-  },
+  status: isLargeText
+    ? { flexDirection: 'row', justifyContent: 'space-between' }
+    : { alignSelf: 'flex-start', alignItems: 'flex-end', gap: spacing.xs, marginTop: spacing.xxs },
   markers: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.badge },
 }));

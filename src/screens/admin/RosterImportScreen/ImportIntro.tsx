@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { CardSection } from '../../../components/common/CardSection';
@@ -22,28 +22,26 @@ export function ImportIntro({ error, pickFile }: RosterFileState): ReactElement 
         <AppText variant="title">{t('admin.rosterImport.intro.title')}</AppText>
         <AppText color="textSecondary">{t('admin.rosterImport.intro.message')}</AppText>
       </View>
-      <CardSection
-        title={t('admin.rosterImport.intro.example')}
-        isPadded={false}
-        style={styles.table}
-      >
-        {exampleColumns.map(([heading, ...cells]) => (
-          <View key={heading} style={styles.column}>
-            <AppText
-              variant="caption"
-              weight="semibold"
-              numberOfLines={1}
-              style={[styles.cell, styles.headingCell]}
-            >
-              {heading}
-            </AppText>
-            {cells.map((cell) => (
-              <AppText key={cell} variant="caption" numberOfLines={1} style={styles.cell}>
-                {cell}
+      <CardSection title={t('admin.rosterImport.intro.example')} isPadded={false}>
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
+          {exampleColumns.map(([heading, ...cells]) => (
+            <View key={heading} style={styles.column}>
+              <AppText
+                variant="caption"
+                weight="semibold"
+
+                style={[styles.cell, styles.headingCell]}
+              >
+                {heading}
               </AppText>
-            ))}
-          </View>
-        ))}
+              {cells.map((cell) => (
+                <AppText key={cell} variant="caption" style={styles.cell}>
+                  {cell}
+                </AppText>
+              ))}
+            </View>
+          ))}
+        </ScrollView>
       </CardSection>
       <View style={styles.stack}>
         {RULE_KEYS.map((key) => (

@@ -1,13 +1,17 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
+export const useStyles = createStyles(({ borderWidths, colors, isLargeText, spacing }) => ({
   fill: { flex: 1 },
   stack: { gap: spacing.sm },
-  table: { flexDirection: 'row' },
-  column: { flexGrow: 1, flexShrink: 1 },
+  table: { flexGrow: 1 },
+  column: { flexGrow: 1 },
   cell: { padding: spacing.sm },
   headingCell: { backgroundColor: colors.field },
-  rule: { flexDirection: 'row', gap: spacing.sm },
+  rule: {
+    flexDirection: 'row',
+    alignItems: isLargeText ? 'baseline' : 'flex-start',
+    gap: spacing.sm,
+  },
   listHeader: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.xs },
   emptyTab: { padding: spacing.xxl },
   numberedRow: {

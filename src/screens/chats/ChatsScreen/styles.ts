@@ -5,7 +5,8 @@ export const useStyles = createStyles(({ avatarSizes, radii, spacing, tints }) =
   prompt: {
     flexDirection: 'row',
     marginHorizontal: spacing.lg,
-    marginVertical: spacing.xs,
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: tints.indigo.background,
   },

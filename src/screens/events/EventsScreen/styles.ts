@@ -3,7 +3,12 @@ import { createStyles } from '../../../theme';
 const DAYS_PER_WEEK = 7;
 
 export const useStyles = createStyles(({ borderWidths, sizes, spacing }) => ({
-  list: { paddingBottom: sizes.floatingButtonClearance },
+  list: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    paddingBottom: sizes.floatingButtonClearance,
+  },
   inset: { marginHorizontal: spacing.md, marginBottom: spacing.md },
   calendarFrame: { alignItems: 'center', padding: spacing.md, paddingBottom: 0 },
   calendar: {

@@ -1,7 +1,7 @@
 import { getDirectChannelId, isNewMember, type DirectoryEntry } from '@clubroom/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { MemberRow } from '../../../components/members/MemberRow';
@@ -9,7 +9,9 @@ import { NewMemberTag } from '../../../components/members/NewMemberTag';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
+import { useStyles } from './styles';
 
 /** The approximate width of the New tag, in characters of the name. */
 const NEW_TAG_LENGTH = 6;
@@ -25,8 +27,7 @@ interface DirectoryRowProps {
 
 /**
  * Every row has the same height at any width. FlashList estimates unrendered rows from rendered
- * ones, so a taller row would move the list on a rotation or a jump. Only large text wraps,
- * because one line of it cannot hold a name.
+ * ones, so a taller row would move the list on a rotation or a jump.
  */
 export const DirectoryRow = memo(function DirectoryRow({
   member,
@@ -36,22 +37,34 @@ export const DirectoryRow = memo(function DirectoryRow({
   style,
 }: DirectoryRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const ownId = useMemberId();
   const isSelected = useIsRouteSelected('MemberProfile', { memberId: member.id });
   const isOwnRow = member.id === ownId;
   const joinDate = formatJoinDate(member, nowMs);
+  const newTag = <NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />;
 
   return (
     <MemberRow
       memberId={member.id}
       query={query}
       lineLength={lineLength - (isNewMember(member.joinedAt, nowMs) ? NEW_TAG_LENGTH : 0)}
-      tags={<NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />}
+      tags={!isLargeText && newTag}
       subtitle={
-        <AppText variant="small" color="textSecondary" numberOfLines={1}>
-          {isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
-        </AppText>
+        <View style={styles.subtitleLine}>
+          {isLargeText && newTag}
+          <AppText
+            variant="small"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.subtitle}
+          >
+            {isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
+          </AppText>
+        </View>
       }
       isSelected={isSelected}
       onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
@@ -69,7 +82,7 @@ export const DirectoryRow = memo(function DirectoryRow({
           />
         )
       }
-      style={style}
+      style={[isLargeText && styles.largeTextRow, style]}
     />
   );
 });

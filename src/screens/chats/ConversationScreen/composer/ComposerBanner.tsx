@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { IconButton } from '../../../../components/common/IconButton';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import type { IconName } from '../../../../types/icon';
 import { useStyles } from './styles';
 
@@ -26,10 +27,16 @@ export function ComposerBanner({
     <View style={styles.banner}>
       <Icon name={icon} color="primaryText" />
       <View style={styles.bannerText}>
-        <AppText variant="caption" weight="semibold" color="primaryText" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color="primaryText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="small" numberOfLines={1}>
+        <AppText variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {text}
         </AppText>
       </View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '../../../../components/common/AppPressable';
 import { AppText } from '../../../../components/common/AppText';
+import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { formatCount } from '../../../../utils/formatNumber';
 import { useConversation } from '../ConversationContext';
 import type { DisplayMessage } from '../rows/ConversationRow';
@@ -42,7 +43,12 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
             style={styles.pillTarget}
           >
             <View style={[styles.pill, isOwn && styles.selected]}>
-              <AppText variant="caption" weight="semibold" color={isOwn ? 'primaryText' : 'text'}>
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color={isOwn ? 'primaryText' : 'text'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {`${emoji} ${formatCount(count)}`}
               </AppText>
             </View>

@@ -33,6 +33,8 @@ export function MessageBubble({
   const { displayName } = useMemberSummary(senderId);
   const isOwn = status !== null;
   const isDeleted = message.deletedAt !== null;
+  const startsWithMedia =
+    !hasSenderName && replyToId === null && attachments.some(({ kind }) => kind !== 'file');
   const time = formatTime(message.createdAt);
   const timeLabel =
     message.editedAt === null || isDeleted ? time : i18n.t('messages.row.editedTime', { time });
@@ -52,6 +54,7 @@ export function MessageBubble({
       style={[
         isOwn ? styles.outgoingBubble : styles.incomingBubble,
         !isFirstInRun && (isOwn ? styles.continuedOutgoingBubble : styles.continuedIncomingBubble),
+        startsWithMedia && styles.mediaBubble,
         isDeleted && styles.deletedBubble,
       ]}
     >

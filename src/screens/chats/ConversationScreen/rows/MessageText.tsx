@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 import { Icon } from '../../../../components/common/Icon';
 import { LinkedText } from '../../../../components/common/LinkedText';
+import { useTheme } from '../../../../theme';
 import type { IconName } from '../../../../types/icon';
 import type { DeliveryStatus } from './ConversationRow';
 import { useStyles } from './styles';
@@ -43,8 +44,9 @@ export function MessageText({
   onOpenMenu,
 }: MessageTextProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isEmojiOnly = EMOJI_ONLY_PATTERN.test(text);
-  const isInline = text !== '' && !RIGHT_TO_LEFT_PATTERN.test(text);
+  const isInline = text !== '' && !isLargeText && !RIGHT_TO_LEFT_PATTERN.test(text);
   const spaceCount = timeLabel.length + (status ? STATUS_ICON_SPACE_COUNT : 0);
   const surfaceTextColor = isDeleted ? 'textSecondary' : 'text';
 

@@ -1,10 +1,10 @@
 import { createStyles } from '../../../../theme';
 
 export const useStyles = createStyles(
-  ({ borderWidths, colors, radii, sizes, spacing, typography, opacities }) => {
+  ({ borderWidths, colors, isLargeText, radii, sizes, spacing, typography, opacities }) => {
     const row = { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs };
     const bubble = {
-      maxWidth: '82%',
+      maxWidth: isLargeText ? '94%' : '82%',
       gap: spacing.xs,
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm - borderWidths.thin,
@@ -42,6 +42,7 @@ export const useStyles = createStyles(
       },
       continuedIncomingBubble: { borderTopLeftRadius: radii.xs },
       continuedOutgoingBubble: { borderTopRightRadius: radii.xs },
+      mediaBubble: { paddingTop: spacing.xs },
       deletedBubble: { borderColor: colors.border, backgroundColor: colors.field },
 
       inlineMetadata: { ...metadata, position: 'absolute', right: spacing.md, bottom: spacing.sm },

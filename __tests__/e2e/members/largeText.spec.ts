@@ -1,0 +1,27 @@
+import { range } from 'es-toolkit';
+import { createTestMember, createTestMembers, runWithoutTriggers } from '../../support/admin';
+import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
+import { setFontScale } from '../../support/setFontScale';
+
+test('with large text, the directory keeps its position across a rotation', async ({ openApp }) => {
+  await runWithoutTriggers(() =>
+    createTestMembers(
+      [...'CKV'].flatMap((letter) =>
+        // The name fits one line only in portrait.
+        range(10, 25).map((index) => ({ displayName: `${letter}aa Large ${index}`, joinedAt: 0 })),
+      ),
+    ),
+  );
+  const page = await openApp(await createTestMember());
+  await setFontScale(page, 2);
+  await getButton(page, 'Members').click();
+  await page.getByRole('tab', { name: /^All ·/ }).click();
+  await page.getByRole('slider').getByText('V', { exact: true }).click();
+  const name = page.getByText('Vaa Large 10').first();
+  await expect(name).toBeInViewport();
+  await expect(name).toHaveCSS('height', '44px');
+
+  await page.setViewportSize(VIEWPORTS.landscape);
+  await expect(name).toHaveCSS('height', '88px');
+  await expect(name).toBeInViewport();
+});
