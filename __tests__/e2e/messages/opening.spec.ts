@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
-import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
+import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
+import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { createDirectChat, getMessage, writeReadCursor } from './conversationHelpers';
@@ -17,7 +18,8 @@ async function createUnreadChat(unreadTexts: string[]) {
       createdAt: Date.now() - MINUTE_MS + index * 100,
     }),
   );
-  await writeChatHistory(messages);
+  await writeMessages(messages);
+  await waitForTriggers();
   await writeReadCursor(mei.id, messages[readTexts.length - 1]);
   return { mei, channelId, path };
 }
