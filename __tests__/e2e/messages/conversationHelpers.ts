@@ -66,10 +66,14 @@ export async function sendMessage(page: Page, text: string) {
 
 export async function openMessageMenu(page: Page, text: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await getMessage(page, text).getByRole('group').hover();
-  await page.mouse.down();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await page.mouse.up();
+  // The list can scroll by itself, which cancels a long press.
+  await expect(async () => {
+    await getMessage(page, text).getByRole('group').hover();
+    await page.mouse.down();
+    await expect(page.getByRole('dialog'))
+      .toBeVisible({ timeout: 10_000 })
+      .finally(() => page.mouse.up());
+  }).toPass({ timeout: 45_000 });
 }
 
 /** Long-presses the message, then presses each of `buttonNames`: the action and its confirmation. */
