@@ -20,12 +20,12 @@ export function ChatList({
 }: ChatListProps): ReactElement {
   const result = useChats(isArchived);
   // Each message also changes a row here, which must not delay its bubble in the open chat.
-  const deferredResult = useDebouncedValue(result, UPDATE_DELAY_MS);
+  const debouncedResult = useDebouncedValue(result, UPDATE_DELAY_MS);
   // A page holds archived chats and others alike, so one page may add no row to this list.
   const [minRowCount, setMinRowCount] = useState(1);
   const rowCount = result.value?.length ?? 0;
   useOlderChats(result.value !== undefined && rowCount < Math.min(minRowCount, totalCount));
   usePrefetchUnreadChats();
 
-  return <ChatRows {...rowsProps} result={deferredResult} onMinRowCountChange={setMinRowCount} />;
+  return <ChatRows {...rowsProps} result={debouncedResult} onMinRowCountChange={setMinRowCount} />;
 }
