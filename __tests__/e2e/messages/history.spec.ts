@@ -29,6 +29,8 @@ test('a long history opens at the first unread message, pages both ways and foll
   await expect(page.getByText(/unread messages$/)).toBeInViewport();
   await expect(getMessage(page, 'Note 331.')).toBeInViewport();
   await expect(getMessage(page, 'Note 325.')).not.toBeInViewport();
+  // The visible messages are marked read once the initial scroll has ended.
+  await expect.poll(() => readLastReadMessageId(mei.id, channelId)).not.toBe(getNote(330).id);
 
   await test.step('an older page arrives without a jump', async () => {
     const list = page.getByRole('region', { name: 'Messages' });
