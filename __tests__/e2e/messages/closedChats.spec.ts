@@ -82,6 +82,8 @@ test('a chat with a blocked or inactive member stays readable and says why it is
   await getButton(page, 'Block').click();
   await expect(page.getByText('You blocked Ada Sample. They can’t message you.')).toBeVisible();
   await expect(getMessage(page, 'Note 1.')).toBeInViewport();
+  // The toast slides in across the button.
+  await expect(page.getByRole('alert')).toBeHidden();
   await getButton(page, 'Unblock').click();
   await expect(getComposer(page)).toBeVisible();
 

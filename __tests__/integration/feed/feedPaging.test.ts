@@ -78,6 +78,8 @@ test(
     const listExpectedIds = () =>
       listIds(posts.toSorted((left, right) => compareCursors(right, left)));
     const seededIds = listExpectedIds();
+    const findFirstArrivalState = () =>
+      states.find(({ value }) => listIds(value?.items).includes(posts[seededIds.length].id));
     await waitForPage();
 
     // Posts arrive before each query of a loading page. A commit during the query itself could
@@ -87,6 +89,8 @@ test(
       const newPosts = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
       posts.push(...newPosts);
       await storePosts(newPosts);
+      // The first arrival is published during the load. Later ones race the query.
+      await waitUntil(() => expect(findFirstArrivalState()).toBeDefined());
       return readLimitingSource.call(this);
     });
 
@@ -95,10 +99,7 @@ test(
       expect(loadedIds).toEqual(seededIds.slice(0, loadedIds.length));
       controller.loadPage('older');
     }
-    const firstArrivalState = states.find(({ value }) =>
-      listIds(value?.items).includes(posts[seededIds.length].id),
-    );
-    expect(firstArrivalState?.value?.isLoadingOlder).toBe(true);
+    expect(findFirstArrivalState()?.value?.isLoadingOlder).toBe(true);
     await waitUntil(() => expect(listIds(states.at(-1)?.value?.items)).toEqual(listExpectedIds()));
   },
   TIMEOUT_MS,
