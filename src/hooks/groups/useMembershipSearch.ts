@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { membershipsApi, type MembershipSearch } from '../../api/memberships.api';
 import { toAsyncResult } from '../toAsyncResult';
+import { useDebouncedValue } from '../useDebouncedValue';
 import type { MembershipList } from './useMemberships';
 
 const DEBOUNCE_DELAY_MS = 200;
@@ -15,14 +16,10 @@ export function useMembershipSearch(
   candidateIds: string[] | null,
   options: Omit<MembershipSearch, 'candidateIds' | 'minCount'>,
 ): MembershipList {
+  const debouncedIds = useDebouncedValue(candidateIds, DEBOUNCE_DELAY_MS);
   const [search, setSearch] = useState({ candidateIds, minCount: FIRST_RESULT_COUNT });
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setSearch({ candidateIds, minCount: FIRST_RESULT_COUNT }),
-      DEBOUNCE_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [candidateIds]);
+  if (search.candidateIds !== debouncedIds)
+    setSearch({ candidateIds: debouncedIds, minCount: FIRST_RESULT_COUNT });
 
   const result = membershipsApi.useSearchMembershipsQuery(
     search.candidateIds === null
