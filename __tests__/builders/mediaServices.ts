@@ -40,7 +40,8 @@ export function createTestMediaServices(): MediaServices {
       shareTextFile: async () => undefined,
       findCachedImage: async () => null,
       clearDownloads: async () => undefined,
-      clearPickedFiles: async () => undefined,
+      listPickedFileIds: async () => [],
+      deletePickedFiles: async () => undefined,
     },
     permissions: {
       getStatus: async () => 'granted',

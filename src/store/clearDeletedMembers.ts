@@ -1,6 +1,6 @@
-import { without } from 'es-toolkit/array/without';
 import { isMemberDeleted } from '../api/session.api';
 import { selectSession } from '../reducers/session.reducer';
+import { clearDurableData } from './clearDurableData';
 import type { AppThunk } from './storeTypes';
 
 /**
@@ -9,15 +9,15 @@ import type { AppThunk } from './storeTypes';
  */
 export function clearDeletedMembers(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, services) => {
-    const { durableStorage, files } = services;
-    const getSignedInId = (): string | null => selectSession(getState()).memberId;
-    const storedIds = await durableStorage.listMemberIds();
-    for (const memberId of storedIds.filter((id) => id !== getSignedInId())) {
-      if (!(await isMemberDeleted(services, memberId))) continue;
-      // Picked files are not kept per member. If another member has any, their sign-out clears all.
-      const otherIds = without(await durableStorage.listMemberIds(), memberId);
-      if (otherIds.length === 0) await files.clearPickedFiles();
-      await durableStorage.clear(memberId);
+    const storedIds = await services.durableStorage.listMemberIds();
+    const signedOutIds = storedIds.filter((id) => id !== selectSession(getState()).memberId);
+    if (signedOutIds.length === 0) return;
+    // Listed before the calls, during which the signed-in member can create files that no record
+    // refers to, such as a profile photo or the resized copy of a running upload.
+    const pickedFileIds = await services.files.listPickedFileIds();
+    for (const memberId of signedOutIds) {
+      if (await isMemberDeleted(services, memberId))
+        await clearDurableData(services, memberId, pickedFileIds);
     }
   };
 }

@@ -1,5 +1,6 @@
 import { endAuthSession } from '../api/session.api';
 import { memberChanged, selectSession } from '../reducers/session.reducer';
+import { clearDurableData } from './clearDurableData';
 import type { AppThunk } from './storeTypes';
 
 /** Ends the session and removes all of the member's data from the device. */
@@ -12,8 +13,7 @@ export function signOut(): AppThunk<Promise<void>> {
     try {
       await Promise.all([
         services.offlineCache.clear(memberId),
-        services.durableStorage.clear(memberId),
-        services.files.clearPickedFiles(),
+        clearDurableData(services, memberId),
       ]);
     } finally {
       await endAuthSession(services);

@@ -33,5 +33,6 @@ export const browserFileService: FileService = {
   // A page can neither read nor clear the browser's HTTP cache.
   findCachedImage: () => Promise.resolve(null),
   clearDownloads: asyncNoop,
-  clearPickedFiles: asyncNoop,
+  listPickedFileIds: () => Promise.resolve([]),
+  deletePickedFiles: asyncNoop,
 };

@@ -24,6 +24,7 @@ export interface FileService {
   findCachedImage: (url: string) => Promise<string | null>;
   /** Deletes cached images and downloaded files. */
   clearDownloads: () => Promise<void>;
-  /** Deletes the copies of picked and recorded files, which drafts refer to. */
-  clearPickedFiles: () => Promise<void>;
+  /** Lists the copies of picked, recorded and resized files. An id is a unique part of the URI. */
+  listPickedFileIds: () => Promise<string[]>;
+  deletePickedFiles: (fileIds: string[]) => Promise<void>;
 }

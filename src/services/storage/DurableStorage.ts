@@ -1,4 +1,5 @@
 import { DomainError } from '@clubroom/domain';
+import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import type { z } from 'zod';
 import type { KeyValueStorage } from './KeyValueStorage';
@@ -48,6 +49,13 @@ export class DurableStorage {
     const prefix = getKeyPrefix();
     const keys = await this.listKeys(prefix);
     return uniq(keys.map((key) => key.slice(prefix.length, key.indexOf('/', prefix.length))));
+  }
+
+  /** Returns the unparsed records of all members except `memberId`. Rejects if one is unreadable. */
+  async readOtherMembersJson(memberId: string): Promise<string[]> {
+    const keys = await this.listKeys(getKeyPrefix());
+    const otherKeys = keys.filter((key) => !key.startsWith(getKeyPrefix(memberId)));
+    return compact(await Promise.all(otherKeys.map((key) => this.storage.getItem(key))));
   }
 
   async clear(memberId: string): Promise<void> {

@@ -18,9 +18,15 @@ function createCacheFile(directoryName: string, fileName: string): File {
   return new File(directory, sanitizeFileName(fileName));
 }
 
-function deleteCacheDirectory(directoryName: string): void {
-  const directory = new Directory(Paths.cache, directoryName);
-  if (directory.exists) directory.delete();
+function listPickedFiles(): (File | Directory)[] {
+  return PICKED_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name))
+    .filter(({ exists }) => exists)
+    .flatMap((directory) => directory.list());
+}
+
+/** Each library names its copy `<uuid>.<extension>`. The rest of a URI has no canonical form. */
+function getPickedFileId({ name }: File | Directory): string {
+  return name.replace(/\..*/, '');
 }
 
 const shareFile: FileService['shareFile'] = ({ uri, fileName, mime }) =>
@@ -62,12 +68,17 @@ export const deviceFileService: FileService = {
   },
 
   async clearDownloads() {
-    deleteCacheDirectory(DOWNLOAD_DIRECTORY_NAME);
+    const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 
-  clearPickedFiles() {
-    PICKED_DIRECTORY_NAMES.forEach(deleteCacheDirectory);
+  listPickedFileIds: () => Promise.resolve(listPickedFiles().map(getPickedFileId)),
+
+  deletePickedFiles(fileIds) {
+    for (const file of listPickedFiles()) {
+      if (fileIds.includes(getPickedFileId(file))) file.delete();
+    }
     return Promise.resolve();
   },
 };

@@ -1,0 +1,108 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { File, Paths } from 'expo-file-system';
+import { randomUUID } from 'node:crypto';
+import { isMemberDeleted } from '../../../src/api/session.api';
+import type { StoreServices } from '../../../src/api/StoreServices';
+import { rootReducer } from '../../../src/reducers';
+import { memberChanged } from '../../../src/reducers/session.reducer';
+import { deviceFileService } from '../../../src/services/device/media/deviceFileService';
+import { DurableStorage } from '../../../src/services/storage/DurableStorage';
+import { OfflineCache } from '../../../src/services/storage/OfflineCache';
+import { clearDeletedMembers } from '../../../src/store/clearDeletedMembers';
+import { signOut } from '../../../src/store/signOut';
+import { buildAttachment } from '../../builders/attachment';
+import { buildServices, createMemoryStorage } from '../../builders/services';
+
+jest.mock('../../../src/api/session.api', () => ({
+  endAuthSession: jest.fn(),
+  isMemberDeleted: jest.fn(async (_services, memberId) => memberId === 'deleted'),
+}));
+
+function createPickedFile(directoryName: string, extension = 'jpg'): File {
+  const file = new File(Paths.cache, directoryName, `${randomUUID()}.${extension}`);
+  file.create({ intermediates: true });
+  return file;
+}
+
+function createDevice(signedInId: string) {
+  const storage = createMemoryStorage();
+  const durableStorage = new DurableStorage(storage);
+  const extraArgument: StoreServices = {
+    ...buildServices({ storage, files: deviceFileService }),
+    durableStorage,
+    offlineCache: new OfflineCache(storage),
+    liveControllers: new Map(),
+  };
+  const { dispatch } = configureStore({
+    reducer: rootReducer,
+    middleware: (getDefault) => getDefault({ thunk: { extraArgument } }),
+  });
+  dispatch(memberChanged(signedInId));
+
+  async function attachFile(memberId: string, collection: string, file: File, localUri = file.uri) {
+    const attachments = [{ ...buildAttachment(), localUri }];
+    await durableStorage.write(memberId, collection, randomUUID(), { attachments });
+    return file;
+  }
+
+  return { dispatch, storage, durableStorage, attachFile };
+}
+
+test.each([
+  ['sign-out', 'member', 'member', signOut],
+  ['deletion', 'deleted', 'other', clearDeletedMembers],
+])(
+  '%s removes the member’s files and keeps another’s',
+  async (_cause, memberId, signedInId, clearData) => {
+    const { dispatch, durableStorage, attachFile } = createDevice(signedInId);
+    const ownFiles = [
+      await attachFile(memberId, 'drafts', createPickedFile('ImagePicker')),
+      await attachFile(memberId, 'outbox', createPickedFile('DocumentPicker')),
+      createPickedFile('Camera'),
+      createPickedFile('ImageManipulator'),
+    ];
+    const otherFiles = [
+      await attachFile('other', 'drafts', createPickedFile('ImagePicker')),
+      await attachFile('other', 'outbox', createPickedFile('Camera')),
+    ];
+
+    await dispatch(clearData());
+
+    expect(ownFiles.map(({ exists }) => exists)).toEqual([false, false, false, false]);
+    expect(otherFiles.map(({ exists }) => exists)).toEqual([true, true]);
+    expect(await durableStorage.listMemberIds()).toEqual(['other']);
+  },
+);
+
+test('keeps a file whose stored URI has another path prefix and encoding', async () => {
+  const { dispatch, attachFile } = createDevice('member');
+  const file = createPickedFile('DocumentPicker', 'c++');
+  const localUri = `file:///private/var/DocumentPicker/${encodeURIComponent(file.name)}`;
+  await attachFile('other', 'drafts', file, localUri);
+  await dispatch(signOut());
+  expect(file.exists).toBe(true);
+});
+
+test('keeps a file that the signed-in member creates during the deletion check', async () => {
+  const { dispatch, attachFile } = createDevice('other');
+  const files = [await attachFile('deleted', 'drafts', createPickedFile('ImagePicker'))];
+  jest.mocked(isMemberDeleted).mockImplementationOnce(async () => {
+    files.push(createPickedFile('ImageManipulator'));
+    return true;
+  });
+  await dispatch(clearDeletedMembers());
+  expect(files.map(({ exists }) => exists)).toEqual([false, true]);
+});
+
+test('removes the records but no file if another member’s record is unreadable', async () => {
+  const { dispatch, storage, durableStorage, attachFile } = createDevice('member');
+  await attachFile('member', 'drafts', createPickedFile('ImagePicker'));
+  const otherFile = await attachFile('other', 'drafts', createPickedFile('ImagePicker'));
+  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('database is locked'));
+
+  await dispatch(signOut());
+
+  expect(otherFile.exists).toBe(true);
+  expect(await durableStorage.listMemberIds()).toEqual(['other']);
+});
