@@ -1,3 +1,4 @@
+import { buf as computeCrc32 } from 'crc-32';
 import {
   getFourCharacterCode,
   readView,
@@ -12,26 +13,17 @@ const SIGNATURE_SIZE = 8;
 const TYPE_OFFSET = 4;
 const HEADER_SIZE = 8;
 const CRC_SIZE = 4;
-const CRC_POLYNOMIAL = 0xedb88320;
 /** An ancillary private type, which decoders skip. */
 const PADDING_TYPE = 'frEe';
 /** Critical chunks, which start with a capital, then transparency, colour, scale and animation. */
 const DISPLAY_TYPE_PATTERN =
   /^([A-Z]...|tRNS|bKGD|cHRM|gAMA|iCCP|sBIT|sRGB|cICP|mDCV|cLLI|pHYs|acTL|fcTL|fdAT)$/;
 
-const CRC_TABLE = Uint32Array.from({ length: 256 }, (_value, byte) => {
-  let crc = byte;
-  for (let bit = 0; bit < 8; bit += 1) crc = (crc >>> 1) ^ (crc & 1 ? CRC_POLYNOMIAL : 0);
-  return crc;
-});
-
 function updateCrc(chunk: RandomAccessFile): void {
   const crcOffset = chunk.sizeBytes - CRC_SIZE;
-  const crc = chunk
-    .readBytes(TYPE_OFFSET, crcOffset - TYPE_OFFSET)
-    .reduce((value, byte) => (value >>> 8) ^ (CRC_TABLE[(value ^ byte) & 0xff] ?? 0), ~0);
+  const crc = computeCrc32(chunk.readBytes(TYPE_OFFSET, crcOffset - TYPE_OFFSET));
   const bytes = new Uint8Array(CRC_SIZE);
-  new DataView(bytes.buffer).setInt32(0, ~crc);
+  new DataView(bytes.buffer).setInt32(0, crc);
   chunk.writeBytes(crcOffset, bytes);
 }
 
