@@ -39,7 +39,7 @@ test('a photo or video attached as a file keeps its size and loses its location'
     const original = await sharp(buffer).metadata();
     const stored = await sharp(await readStoredObject(attachments[index]?.url)).metadata();
     expect(attachments[index]).toMatchObject({ kind: 'file', fileName: name });
-    expect(stored).toMatchObject({ format: original.format, ...original.autoOrient });
+    expect(stored).toMatchObject({ format: original.format, autoOrient: original.autoOrient });
     expect(original.exif?.includes(GPS_DIRECTORY_TAG)).toBe(true);
     expect(stored.exif?.includes(GPS_DIRECTORY_TAG)).toBeFalsy();
   }

@@ -2,7 +2,9 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 import { deviceMediaProcessor } from '../../../src/services/device/media/deviceMediaProcessor';
+import { prepareMedia } from '../../../src/services/media/prepareMedia';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -69,10 +71,10 @@ describe('encodePhoto', () => {
     },
   );
 
-  it('crops a logo to its central square and keeps its transparency', async () => {
+  it.each(['image/png', 'image/avif'])('crops an %s and keeps its transparency', async (mime) => {
     const { crop } = mockDecodedImage(1601, 1000);
     const image = await deviceMediaProcessor.encodePhoto(
-      { ...HEIC_FILE, mime: 'image/png' },
+      { ...HEIC_FILE, mime },
       { maxEdgePx: 640, isSquare: true },
     );
     expect(crop).toHaveBeenCalledWith({ originX: 300, originY: 0, width: 1000, height: 1000 });
@@ -110,6 +112,39 @@ it('cleans a PNG on disk without decoding it, and returns null for another forma
 
   file.write('GIF89a, although it is named map.png');
   expect(await deviceMediaProcessor.removeImageMetadata(image)).toBeNull();
+});
+
+describe('a photo attached as a file', () => {
+  function createPhoto(format: 'jpeg' | 'avif'): Promise<Buffer> {
+    return sharp('assets/images/notification-icon.png')
+      .withExif({ IFD3: { GPSMapDatum: 'Lakeside' } })
+      .toFormat(format)
+      .toBuffer();
+  }
+
+  function prepareFile(format: string, bytes: Buffer) {
+    const file = new File(Paths.cache, `photo.${format}`);
+    file.write(new Uint8Array(bytes));
+    return prepareMedia(deviceMediaProcessor, {
+      kind: 'file',
+      file: { uri: file.uri, fileName: file.name, mime: `image/${format}` },
+    });
+  }
+
+  it.each(['jpeg', 'avif'] as const)('stays a %s and is never decoded', async (format) => {
+    const { renderAsync } = mockDecodedImage(8064, 6048);
+    const original = await createPhoto(format);
+    const { content } = await prepareFile(format, original);
+    expect(renderAsync).not.toHaveBeenCalled();
+    expect(content.mime).toBe(`image/${format}`);
+    const result = Buffer.from(await new File(content.uri).bytes());
+    expect([original.includes('Lakeside'), result.includes('Lakeside')]).toEqual([true, false]);
+  });
+
+  it.each(['jpeg', 'avif'] as const)('is rejected as a truncated %s', async (format) => {
+    const bytes = (await createPhoto(format)).subarray(0, -10);
+    await expect(prepareFile(format, bytes)).rejects.toThrow('location_not_removed');
+  });
 });
 
 describe('extractVideoFrame', () => {

@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { createMemoryFile } from '../../../dev/media/createMemoryFile';
 import { eraseImageMetadata } from '../../../src/services/media/image/eraseImageMetadata';
 
-const FORMATS = ['png', 'webp', 'tiff'] as const;
+const FORMATS = ['jpeg', 'avif', 'png', 'webp', 'tiff'] as const;
 const EXIF_LOCATION = 'Lakeside';
 const XMP_LOCATION = '12,34.56N';
 
@@ -15,14 +15,14 @@ function createFrame(background: string): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Has transparency, and two pages or frames except as a PNG. sharp writes no EXIF into a TIFF. */
-async function createImage(format: (typeof FORMATS)[number] | 'jpeg'): Promise<Buffer> {
+/** Has transparency and two pages or frames where `format` does. sharp writes no EXIF into a TIFF. */
+async function createImage(format: (typeof FORMATS)[number] | 'gif'): Promise<Buffer> {
   const frames = await Promise.all(['#ff000080', '#0000ff'].map(createFrame));
   return sharp(frames, { join: { animated: true } })
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSMapDatum: EXIF_LOCATION } })
     .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/" GPSLatitude="${XMP_LOCATION}"/>`)
-    .toFormat(format, { compression: 'lzw' })
+    .toFormat(format, format === 'tiff' ? { compression: 'lzw' } : {})
     .toBuffer();
 }
 
@@ -33,34 +33,56 @@ async function decodeImage(bytes: Buffer) {
 }
 
 test.each([
-  ['png', undefined, [EXIF_LOCATION]],
-  ['webp', 2, [EXIF_LOCATION, XMP_LOCATION]],
-  ['tiff', 2, [XMP_LOCATION]],
-] as const)('erases the location of a %s and keeps its image', async (format, pages, locations) => {
-  const original = await createImage(format);
-  const result = Buffer.from(original);
+  ['jpeg', { hasAlpha: false }, [EXIF_LOCATION, XMP_LOCATION]],
+  // The decoder applies the rotation of an AVIF to its pixels.
+  ['avif', { format: 'heif', pages: 1, orientation: undefined }, [EXIF_LOCATION, XMP_LOCATION]],
+  ['png', {}, [EXIF_LOCATION]],
+  ['webp', { pages: 2 }, [EXIF_LOCATION, XMP_LOCATION]],
+  ['tiff', { pages: 2 }, [XMP_LOCATION]],
+] as const)(
+  'erases the location of a %s and keeps its image',
+  async (format, expected, locations) => {
+    const original = await createImage(format);
+    const result = Buffer.from(original);
 
-  expect(eraseImageMetadata(createMemoryFile(result))).toBe(true);
+    expect(eraseImageMetadata(createMemoryFile(result))).toBe(true);
 
-  expect(locations.filter((location) => original.includes(location))).toEqual(locations);
-  expect(locations.filter((location) => result.includes(location))).toEqual([]);
-  expect((await sharp(original).metadata()).xmp).toBeDefined();
-  expect((await sharp(result).metadata()).xmp).toBeUndefined();
-  const { pixels } = await decodeImage(original);
-  expect(await decodeImage(result)).toEqual({
-    format,
-    pages,
-    orientation: 6,
-    hasAlpha: true,
-    pixels,
-  });
-});
+    expect(locations.filter((location) => original.includes(location))).toEqual(locations);
+    expect(locations.filter((location) => result.includes(location))).toEqual([]);
+    expect((await sharp(original).metadata()).xmp).toBeDefined();
+    expect((await sharp(result).metadata()).xmp).toBeUndefined();
+    const { pixels } = await decodeImage(original);
+    expect(await decodeImage(result)).toEqual({
+      format,
+      orientation: 6,
+      hasAlpha: true,
+      pixels,
+      ...expected,
+    });
+  },
+);
 
-test.each(['png', 'webp'] as const)('erases the data after the end of a %s', async (format) => {
-  const bytes = Buffer.concat([await createImage(format), Buffer.from('trailer')]);
-  eraseImageMetadata(createMemoryFile(bytes));
-  expect(bytes.includes('trailer')).toBe(false);
-});
+test.each(['jpeg', 'png', 'webp'] as const)(
+  'erases the data after the end of a %s',
+  async (format) => {
+    const bytes = Buffer.concat([await createImage(format), Buffer.from('trailer')]);
+    eraseImageMetadata(createMemoryFile(bytes));
+    expect(bytes.includes('trailer')).toBe(false);
+  },
+);
+
+test.each(['jpeg', 'png', 'webp'] as const)(
+  'erases the EXIF description of a %s',
+  async (format) => {
+    const bytes = await sharp(await createFrame('red'))
+      .withExif({ IFD0: { ImageDescription: EXIF_LOCATION } })
+      .toFormat(format)
+      .toBuffer();
+    expect(bytes.includes(EXIF_LOCATION)).toBe(true);
+    eraseImageMetadata(createMemoryFile(bytes));
+    expect(bytes.includes(EXIF_LOCATION)).toBe(false);
+  },
+);
 
 test('erases the GPS directory of a big-endian TIFF', () => {
   const header = '4d4d002a00000008';
@@ -86,7 +108,7 @@ test('gives every chunk of a PNG a valid CRC', async () => {
 });
 
 test('leaves another format unchanged', async () => {
-  const original = await createImage('jpeg');
+  const original = await createImage('gif');
   const result = Buffer.from(original);
   expect(eraseImageMetadata(createMemoryFile(result))).toBe(false);
   expect(result).toEqual(original);
@@ -100,15 +122,17 @@ test.each(FORMATS)('is idempotent for a %s, because an upload may be retried', a
   expect(secondResult).toEqual(firstResult);
 });
 
-test.each(FORMATS)('throws only unsupported_photo for a corrupt %s', async (format) => {
+test.each(FORMATS)('throws only an unsupported format error for a corrupt %s', async (format) => {
   const original = await createImage(format);
+  const codePattern = format === 'avif' ? /^unsupported_(photo|video)$/ : /^unsupported_photo$/;
   const offsetArbitrary = fc.nat(original.length - 1);
   fc.assert(
     fc.property(offsetArbitrary, offsetArbitrary, fc.nat(255), (sizeBytes, offset, byte) => {
       const bytes = Buffer.from(original).fill(byte, offset, offset + 1);
       for (const content of [bytes.subarray(0, sizeBytes), bytes]) {
         const [error] = attempt(() => eraseImageMetadata(createMemoryFile(content)));
-        if (error !== null) expect(error).toMatchObject({ code: 'unsupported_photo' });
+        if (error !== null)
+          expect(error).toMatchObject({ code: expect.stringMatching(codePattern) });
       }
     }),
   );

@@ -4,25 +4,10 @@ import fc from 'fast-check';
 import { createMemoryFile } from '../../../dev/media/createMemoryFile';
 import { readVideoFile } from '../../../dev/media/samples/sampleFiles';
 import { eraseVideoMetadata } from '../../../src/services/media/video/eraseVideoMetadata';
+import { buildBox, encodeParts } from '../../builders/mp4Box';
 
 const LOCATION = '+12.3456-045.6789/';
 const FRAME = 'video sample';
-
-type Part = Buffer | string | number;
-
-function encodeParts(...parts: Part[]) {
-  return Buffer.concat(
-    parts.map((part) => {
-      if (typeof part === 'number') return Buffer.from(part.toString(16).padStart(8, '0'), 'hex');
-      return typeof part === 'string' ? Buffer.from(part, 'latin1') : part;
-    }),
-  );
-}
-
-function buildBox(type: string, ...parts: Part[]) {
-  const payload = encodeParts(...parts);
-  return encodeParts(payload.length + 8, type, payload);
-}
 
 function buildTrack(handler: string, sampleTables: Buffer[] = [], ...children: Buffer[]) {
   const media = buildBox(

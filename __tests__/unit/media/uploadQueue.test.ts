@@ -37,7 +37,7 @@ function createQueue() {
     height: 1,
   });
   services.mediaProcessor.removeImageMetadata = async ({ uri, mime }) =>
-    mime === 'image/tiff' ? { uri: `${uri}.clean`, mime } : null;
+    uri.endsWith('.jxl') ? null : { uri: `${uri}.clean`, mime };
   services.mediaProcessor.removeVideoMetadata = async ({ uri, mime }) => ({
     uri: `${uri}.clean`,
     mime,
@@ -189,8 +189,8 @@ it('uploads nothing of a video whose location cannot be removed', async () => {
 });
 
 it.each([
-  ['IMG_1.jpg', 'image/jpeg', 'IMG_1.jpg@Infinity'],
-  ['IMG_2.HEIC', 'application/octet-stream', 'IMG_2.HEIC@Infinity'],
+  ['IMG_1.jxl', 'image/jxl', 'IMG_1.jxl@Infinity'],
+  ['IMG_2.HEIC', 'application/octet-stream', 'IMG_2.HEIC.clean'],
   ['scan', 'image/tiff', 'scan.clean'],
   ['IMG_3.MOV', 'video/quicktime', 'IMG_3.MOV.clean'],
   ['logo.svg', 'image/svg+xml', 'logo.svg'],

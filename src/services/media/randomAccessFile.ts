@@ -16,6 +16,10 @@ export function getFourCharacterCode(view: DataView, offset: number): string {
   return String.fromCharCode(...new Uint8Array(view.buffer, view.byteOffset + offset, CODE_LENGTH));
 }
 
+export function readAscii(file: RandomAccessFile, offset: number, length: number): string {
+  return String.fromCharCode(...file.readBytes(offset, length));
+}
+
 export function writeAscii(file: RandomAccessFile, offset: number, text: string): void {
   file.writeBytes(
     offset,

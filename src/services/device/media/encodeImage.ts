@@ -9,7 +9,7 @@ type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
 const DEFAULT_QUALITY = 0.8;
 const HIGH_QUALITY = 0.95;
 /** JPEG would fill the transparent pixels of these types with black. */
-const TRANSPARENT_MIMES = ['image/png', 'image/webp', 'image/gif'];
+const TRANSPARENT_MIMES = ['image/png', 'image/webp', 'image/gif', 'image/avif'];
 
 /** A decoded 48-megapixel photo takes about 200 MB, so only one is decoded at a time. */
 const runExclusively = createSerialQueue();

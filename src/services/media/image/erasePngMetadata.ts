@@ -6,7 +6,7 @@ import {
   zeroRange,
   type RandomAccessFile,
 } from '../randomAccessFile';
-import { eraseTiffMetadata } from './eraseTiffMetadata';
+import { eraseExifMetadata } from './eraseExifMetadata';
 import { sliceImageFile } from './sliceImageFile';
 
 const SIGNATURE_SIZE = 8;
@@ -40,7 +40,7 @@ export function erasePngMetadata(file: RandomAccessFile): void {
     if (DISPLAY_TYPE_PATTERN.test(type)) continue;
 
     if (type === 'eXIf') {
-      eraseTiffMetadata(sliceImageFile(chunk, HEADER_SIZE, payloadSize));
+      eraseExifMetadata(sliceImageFile(chunk, HEADER_SIZE, payloadSize));
     } else {
       writeAscii(chunk, TYPE_OFFSET, PADDING_TYPE);
       zeroRange(chunk, HEADER_SIZE, HEADER_SIZE + payloadSize);

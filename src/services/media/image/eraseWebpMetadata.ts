@@ -5,7 +5,7 @@ import {
   zeroRange,
   type RandomAccessFile,
 } from '../randomAccessFile';
-import { eraseTiffMetadata } from './eraseTiffMetadata';
+import { eraseExifMetadata } from './eraseExifMetadata';
 import { sliceImageFile } from './sliceImageFile';
 
 const FILE_HEADER_SIZE = 12;
@@ -28,7 +28,7 @@ export function eraseWebpMetadata(file: RandomAccessFile): void {
         payload.readBytes(0, 1).map((flags) => flags & ~XMP_FLAG),
       );
     } else if (type === 'EXIF') {
-      eraseTiffMetadata(payload);
+      eraseExifMetadata(payload);
     } else if (!DISPLAY_TYPES.has(type)) {
       writeAscii(file, offset, 'JUNK');
       zeroRange(payload, 0, payload.sizeBytes);

@@ -1,6 +1,6 @@
 import { DomainError } from '@clubroom/domain';
 import { readView, zeroRange, type RandomAccessFile } from '../randomAccessFile';
-import { findBox, type Box } from './mp4Boxes';
+import { findBox, type Box } from '../mp4Boxes';
 
 /** At 4 bytes a sample, this admits a million samples. */
 const MAX_TABLE_SIZE_BYTES = 4_000_000;

@@ -1,7 +1,7 @@
 import { DomainError } from '@clubroom/domain';
 import { getFourCharacterCode, readView, type RandomAccessFile } from '../randomAccessFile';
 import { eraseTrackSamples } from './eraseTrackSamples';
-import { eraseBox, findBox, listBoxes, type Box } from './mp4Boxes';
+import { eraseBox, findBox, listBoxes, type Box } from '../mp4Boxes';
 
 /** The top-level boxes that playback needs. Vendors append their own with arbitrary types. */
 const PLAYBACK_TYPES = new Set(['ftyp', 'moov', 'mdat', 'moof', 'mfra', 'sidx', 'ssix', 'styp']);

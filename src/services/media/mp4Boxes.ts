@@ -5,9 +5,9 @@ import {
   writeAscii,
   zeroRange,
   type RandomAccessFile,
-} from '../randomAccessFile';
+} from './randomAccessFile';
 
-/** A box of the ISO base media file format, which MP4, MOV and 3GP share. Offsets are absolute. */
+/** A box of the ISO base media file format (MP4, MOV, 3GP, HEIC, AVIF). Offsets are absolute. */
 export interface Box {
   type: string;
   start: number;

@@ -1,0 +1,82 @@
+import { createMemoryFile } from '../../../dev/media/createMemoryFile';
+import { eraseImageMetadata } from '../../../src/services/media/image/eraseImageMetadata';
+import { buildBox } from '../../builders/mp4Box';
+
+const LOCATION = '+12.3456';
+const MEDIA_DATA = `${LOCATION}<tile 2>${LOCATION}<tile 1>${LOCATION}`;
+const ITEM_DATA = `${LOCATION}<grid>`;
+
+function encodeInteger(value: number, sizeBytes: number): Buffer {
+  return Buffer.from(value.toString(16).padStart(sizeBytes * 2, '0'), 'hex');
+}
+
+function buildFullBox(type: string, version: number, ...contents: (Buffer | string)[]): Buffer {
+  return buildBox(type, Buffer.of(version, 0, 0, 0), ...contents);
+}
+
+/** A tiled HEIC. Location version 2 also selects 32-bit item ids and 64-bit offsets. */
+function buildHeic({ locationVersion = 1, tileType = 'hvc1', gridConstructionMethod = 1 } = {}) {
+  const idSize = 2 * locationVersion;
+  const offsetSize = 4 * locationVersion;
+  const fileType = buildBox('ftyp', 'heic\0\0\0\0mif1');
+  const items = [
+    { type: tileType, content: '<tile 1>' },
+    { type: tileType, content: '<tile 2>' },
+    { type: 'grid', content: '<grid>' },
+    ...['Exif', 'mime', 'uri '].map((type) => ({ type, content: LOCATION })),
+  ];
+  const entries = items.map(({ type }, index) =>
+    buildFullBox('infe', locationVersion + 1, encodeInteger(index + 1, idSize), `\0\0${type}\0`),
+  );
+  const locations = items.flatMap(({ type, content }, index) => {
+    const isGrid = type === 'grid';
+    return [
+      encodeInteger(index + 1, idSize),
+      encodeInteger(isGrid ? gridConstructionMethod : 0, 2),
+      encodeInteger(0, 2),
+      encodeInteger(isGrid ? 0 : fileType.length + 8, 4),
+      encodeInteger(1, 2),
+      encodeInteger((isGrid ? ITEM_DATA : MEDIA_DATA).indexOf(content), offsetSize),
+      encodeInteger(content.length, 4),
+    ];
+  });
+  const itemCount = encodeInteger(items.length, idSize);
+  const fieldSizes = Buffer.of((offsetSize << 4) | 4, 4 << 4);
+  const meta = buildFullBox(
+    'meta',
+    0,
+    buildFullBox('iinf', locationVersion - 1, itemCount, ...entries),
+    buildFullBox('iloc', locationVersion, fieldSizes, itemCount, ...locations),
+    buildBox('iprp', buildBox('ipco', buildBox('irot', '<rotation>'), buildBox('udes', LOCATION))),
+    buildBox('idat', ITEM_DATA),
+    buildBox('xml ', LOCATION),
+  );
+  return Buffer.concat([fileType, buildBox('mdat', MEDIA_DATA), meta, buildBox('mpvd', LOCATION)]);
+}
+
+test.each([1, 2])('keeps only the images of a HEIC with iloc version %i', (locationVersion) => {
+  const bytes = buildHeic({ locationVersion });
+
+  expect(eraseImageMetadata(createMemoryFile(bytes))).toBe(true);
+
+  const text = bytes.toString('latin1');
+  expect(text).not.toContain(LOCATION);
+  expect(text).not.toMatch(/Exif|mime/);
+  for (const content of [MEDIA_DATA, ITEM_DATA, 'irot<rotation>']) {
+    expect(text).toContain(content.replaceAll(LOCATION, '\0'.repeat(LOCATION.length)));
+  }
+});
+
+test.each([
+  ['JPEG items, which have metadata of their own', buildHeic({ tileType: 'jpeg' })],
+  ['an image sequence', Buffer.concat([buildHeic(), buildBox('moov')])],
+])('leaves a file with %s to the decoder', (_description, original) => {
+  const bytes = Buffer.from(original);
+  expect(eraseImageMetadata(createMemoryFile(bytes))).toBe(false);
+  expect(bytes).toEqual(original);
+});
+
+test('rejects an item whose data is inside another item', () => {
+  const file = createMemoryFile(buildHeic({ gridConstructionMethod: 2 }));
+  expect(() => eraseImageMetadata(file)).toThrow('unsupported_photo');
+});
