@@ -1,12 +1,12 @@
 import {
   createDirectoryIndex,
   decodeDirectoryEntry,
+  toIndexedMember,
   type DirectoryEntries,
   type DirectoryEntry,
+  type IndexedMember,
 } from '@clubroom/domain';
 import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
-import { compact } from 'es-toolkit/array/compact';
-import { flatMap } from 'es-toolkit/array/flatMap';
 import { createInitialLiveState } from '../api/core/LiveController';
 import type { DirectoryState } from '../api/directory/DirectoryController';
 
@@ -36,11 +36,16 @@ export function parseDirectoryEntry(memberId: string, encodedEntry: string): Dir
 }
 
 /** Entries stay encoded until a list needs them, and a change decodes only its own shard again. */
-const parseShard = weakMapMemoize((entries: DirectoryEntries) =>
-  compact(Object.keys(entries).map((id) => parseDirectoryEntry(id, entries[id] as string))),
-);
+const parseShard = weakMapMemoize((entries: DirectoryEntries) => {
+  const members: IndexedMember[] = [];
+  for (const memberId of Object.keys(entries)) {
+    const entry = parseDirectoryEntry(memberId, entries[memberId] as string);
+    if (entry) members.push(toIndexedMember(entry));
+  }
+  return members;
+});
 
 /** Indexes the active and the inactive members, in alphabetical order. */
 export const selectMemberSearchIndex = createSelector([selectShards], (shards = []) =>
-  createDirectoryIndex(flatMap(shards, (shard) => parseShard(shard))),
+  createDirectoryIndex(shards.flatMap((shard) => parseShard(shard))),
 );

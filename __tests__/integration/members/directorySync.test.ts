@@ -6,7 +6,7 @@ import {
   memberDocumentSchema,
   MINUTE_MS,
 } from '@clubroom/domain';
-import { chunk, keyBy, range } from 'es-toolkit';
+import { chunk, keyBy, mapValues, range } from 'es-toolkit';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { selectDirectory, selectMemberSearchIndex } from '../../../src/reducers/directory.reducer';
 import { buildMember } from '../../builders/member';
@@ -15,9 +15,11 @@ import { commitMembers } from '../../support/commitMembers';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
-const getEntries = ({ store }) =>
-  keyBy(selectMemberSearchIndex(store.getState()).filter(''), ({ id }) => id);
 const getShards = ({ store }) => selectDirectory(store.getState()).value;
+const getEntries = (device) =>
+  mapValues(Object.assign({}, ...(getShards(device) ?? [])), (encodedEntry, id) =>
+    decodeDirectoryEntry(id, encodedEntry),
+  );
 
 async function readServerEntries() {
   const { docs } = await adminFirestore.collection('members').get();

@@ -1,7 +1,6 @@
 import { omit } from 'es-toolkit/object/omit';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { z } from 'zod';
-import { normalizeSearchText } from '../search/normalizeSearchText';
 import { timestampSchema } from '../time';
 import { hasJoinYearOnly } from './joinDate';
 import { badgeSchema, type Badge, type Member, type MemberDocument } from './member';
@@ -25,8 +24,6 @@ export interface DirectoryEntry extends Pick<
   'id' | 'displayName' | 'photoUrl' | 'badges' | 'status' | 'joinedAt'
 > {
   isJoinYearOnly: boolean;
-  /** `displayName` after `normalizeSearchText`. */
-  normalizedName: string;
 }
 
 /** Later versions may append elements. */
@@ -90,7 +87,6 @@ export function decodeDirectoryEntry(id: string, encodedEntry: string): Director
   return {
     id,
     displayName,
-    normalizedName: normalizeSearchText(displayName),
     photoUrl,
     badges: badges.filter(isBadge),
     status: isActive ? 'active' : 'inactive',

@@ -1,4 +1,4 @@
-export * from './directoryOrder';
+export * from './directoryIndex';
 export * from './directoryShard';
 export * from './joinDate';
 export * from './member';

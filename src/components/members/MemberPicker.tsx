@@ -1,4 +1,4 @@
-import type { DirectoryEntry } from '@clubroom/domain';
+import type { IndexedMember } from '@clubroom/domain';
 import { xor } from 'es-toolkit/array/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,10 +39,10 @@ export function MemberPicker({
   const [query, setQuery] = useState('');
   const members = useMemberSearch(query, searchOptions);
   const directoryStatus = useDirectoryStatus();
-  const listProps = useSearchListProps<DirectoryEntry>(query);
+  const listProps = useSearchListProps<IndexedMember>(query);
   const chooseMember = onSelect ?? ((id: string) => onSelectionChange(xor(selectedIds, [id])));
 
-  function renderMember({ item: member }: { item: DirectoryEntry }): ReactElement {
+  function renderMember({ item: member }: { item: IndexedMember }): ReactElement {
     const isChecked = selectedIds?.includes(member.id);
     return (
       <MemberRow

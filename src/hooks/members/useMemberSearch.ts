@@ -1,4 +1,4 @@
-import type { DirectoryEntry } from '@clubroom/domain';
+import type { IndexedMember } from '@clubroom/domain';
 import { useMemo } from 'react';
 import { selectMemberSearchIndex } from '../../reducers/directory.reducer';
 import { useAppSelector } from '../useAppStore';
@@ -14,7 +14,7 @@ export interface MemberSearchOptions {
 export function useMemberSearch(
   query: string,
   { memberIds, excludedIds, shouldIncludeInactive = false }: MemberSearchOptions = {},
-): DirectoryEntry[] {
+): IndexedMember[] {
   const searchIndex = useAppSelector(selectMemberSearchIndex);
   const includedIdSet = useMemo(() => memberIds && new Set(memberIds), [memberIds]);
   const excludedIdSet = useMemo(() => excludedIds && new Set(excludedIds), [excludedIds]);

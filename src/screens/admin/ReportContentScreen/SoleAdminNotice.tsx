@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/common/Notice';
 import { useMemberSearch } from '../../../hooks/members/useMemberSearch';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useServices } from '../../../hooks/useServices';
 
 /** Shown if `authorId` is the only active organization admin, so that nobody can read the report. */
 export function SoleAdminNotice({ authorId }: { authorId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { organizationName, supportEmail } = useServices().config;
+  const { displayName } = useMemberSummary(authorId);
   const [admin, secondAdmin] = useMemberSearch('').filter(({ badges }) => badges.includes('admin'));
   if (admin?.id !== authorId || secondAdmin) return null;
 
@@ -17,7 +19,7 @@ export function SoleAdminNotice({ authorId }: { authorId: string }): ReactElemen
       icon="alert-circle-outline"
       tint="amber"
       message={t('admin.reports.form.soleAdminNotice', {
-        name: admin.displayName,
+        name: displayName,
         organizationName,
         supportEmail,
       })}

@@ -1,8 +1,8 @@
-import { getIndexLetter, type DirectoryEntry } from '@clubroom/domain';
+import { getIndexLetter, type IndexedMember } from '@clubroom/domain';
 import { formatJoinPeriod } from '../../../utils/members/formatJoinDate';
 
 /** A string is a heading. */
-export type DirectoryItem = DirectoryEntry | string;
+export type DirectoryItem = IndexedMember | string;
 
 export interface DirectorySection {
   heading: string;
@@ -16,8 +16,8 @@ export interface DirectoryListing {
 }
 
 function insertHeadings(
-  members: DirectoryEntry[],
-  getHeading: (member: DirectoryEntry) => string,
+  members: IndexedMember[],
+  getHeading: (member: IndexedMember) => string,
 ): DirectoryListing {
   const items: DirectoryItem[] = [];
   const sections: DirectorySection[] = [];
@@ -33,11 +33,11 @@ function insertHeadings(
 }
 
 /** `members` must be in alphabetical order. */
-export function listByLetter(members: DirectoryEntry[]): DirectoryListing {
+export function listByLetter(members: IndexedMember[]): DirectoryListing {
   return insertHeadings(members, getIndexLetter);
 }
 
-export function listByJoinDate(members: DirectoryEntry[], nowMs: number): DirectoryListing {
+export function listByJoinDate(members: IndexedMember[], nowMs: number): DirectoryListing {
   const newestFirst = [...members].sort((left, right) => right.joinedAt - left.joinedAt);
   return insertHeadings(newestFirst, ({ joinedAt }) => formatJoinPeriod(joinedAt, nowMs));
 }
