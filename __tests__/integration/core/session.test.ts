@@ -11,6 +11,7 @@ import { appStopped, selectAccount, selectSession } from '../../../src/reducers/
 import { clearDeletedMembers } from '../../../src/store/clearDeletedMembers';
 import { createAppStore } from '../../../src/store/createAppStore';
 import { signOut } from '../../../src/store/signOut';
+import { buildAttachment } from '../../builders/attachment';
 import { buildServices } from '../../builders/services';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { createTestClient } from '../../support/client';
@@ -83,7 +84,9 @@ test('a launch without a session clears the data of a deleted member, and of no 
 });
 
 test('a deleted member’s picked files are cleared with their last draft', async () => {
-  const { member, services, isStored } = await startDevice();
+  const { member, store, services, isStored } = await startDevice();
+  const attachments = [{ ...buildAttachment(), localUri: 'file:///file-id.jpg' }];
+  store.dispatch(draftChanged({ key: 'chat', changes: { attachments } }));
   jest.spyOn(services.files, 'listPickedFileIds').mockResolvedValue(['file-id']);
   const deletePickedFiles = jest.spyOn(services.files, 'deletePickedFiles');
   await adminFirestore.doc(`members/${member.id}`).update({ status: 'deleted' });

@@ -24,7 +24,7 @@ function createPickedFile(directoryName: string, extension = 'jpg'): File {
   return file;
 }
 
-function createDevice(signedInId: string) {
+function createDevice(signedInId: string | null) {
   const storage = createMemoryStorage();
   const durableStorage = new DurableStorage(storage);
   const extraArgument: StoreServices = {
@@ -105,4 +105,21 @@ test('removes the records but no file if another member’s record is unreadable
 
   expect(otherFile.exists).toBe(true);
   expect(await durableStorage.listMemberIds()).toEqual(['other']);
+});
+
+test('removes the files of a member who was deleted without a record', async () => {
+  const { dispatch, attachFile } = createDevice(null);
+  const sentFile = createPickedFile('ImagePicker');
+  const otherFile = await attachFile('other', 'drafts', createPickedFile('ImagePicker'));
+  await dispatch(clearDeletedMembers());
+  expect([sentFile.exists, otherFile.exists]).toEqual([false, true]);
+});
+
+test('removes a deleted member’s records if the files cannot be listed', async () => {
+  const { dispatch, durableStorage, attachFile } = createDevice('other');
+  await attachFile('deleted', 'drafts', createPickedFile('ImagePicker'));
+  jest.spyOn(console, 'warn').mockImplementation();
+  jest.spyOn(deviceFileService, 'listPickedFileIds').mockRejectedValueOnce(new Error('I/O error'));
+  await dispatch(clearDeletedMembers());
+  expect(await durableStorage.listMemberIds()).toEqual([]);
 });

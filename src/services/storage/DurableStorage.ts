@@ -52,9 +52,11 @@ export class DurableStorage {
   }
 
   /** Returns the unparsed records of all members except `memberId`. Rejects if one is unreadable. */
-  async readOtherMembersJson(memberId: string): Promise<string[]> {
+  async readOtherMembersJson(memberId: string | null): Promise<string[]> {
     const keys = await this.listKeys(getKeyPrefix());
-    const otherKeys = keys.filter((key) => !key.startsWith(getKeyPrefix(memberId)));
+    const otherKeys = keys.filter(
+      (key) => memberId === null || !key.startsWith(getKeyPrefix(memberId)),
+    );
     return compact(await Promise.all(otherKeys.map((key) => this.storage.getItem(key))));
   }
 
