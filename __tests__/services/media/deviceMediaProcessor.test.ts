@@ -141,7 +141,25 @@ describe('a photo attached as a file', () => {
     expect([original.includes('Lakeside'), result.includes('Lakeside')]).toEqual([true, false]);
   });
 
-  it.each(['jpeg', 'avif'] as const)('is rejected as a truncated %s', async (format) => {
+  it('is re-encoded as a JPEG without an end marker', async () => {
+    mockDecodedImage(8064, 6048);
+    const { content } = await prepareFile('jpeg', (await createPhoto('jpeg')).subarray(0, -2));
+    expect(content).toEqual({
+      uri: 'file:///encoded',
+      mime: 'image/jpeg',
+      width: 8064,
+      height: 6048,
+    });
+  });
+
+  it('becomes a JPEG again if its stored attachment was converted to one', async () => {
+    mockDecodedImage(8064, 6048);
+    const { content } = await prepareFile('jpeg', await createPhoto('avif'));
+    expect(content).toMatchObject({ uri: 'file:///encoded', mime: 'image/jpeg' });
+  });
+
+  it.each(['jpeg', 'avif'] as const)('is rejected as an undecodable %s', async (format) => {
+    mockDecodedImage(8064, 6048).renderAsync.mockRejectedValue(new Error('truncated'));
     const bytes = (await createPhoto(format)).subarray(0, -10);
     await expect(prepareFile(format, bytes)).rejects.toThrow('location_not_removed');
   });

@@ -59,6 +59,14 @@ it('offers the square crop, and completes a capture that has no name, type or si
   );
 });
 
+it('requests a copy of a document, because its metadata is erased in place', async () => {
+  jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLATION);
+  await pickFiles();
+  expect(getDocumentAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ copyToCacheDirectory: true }),
+  );
+});
+
 it('sanitizes the name and type of a picked document', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,

@@ -122,18 +122,57 @@ test.each(FORMATS)('is idempotent for a %s, because an upload may be retried', a
   expect(secondResult).toEqual(firstResult);
 });
 
-test.each(FORMATS)('throws only an unsupported format error for a corrupt %s', async (format) => {
+test.each(FORMATS)('completes a %s whose cleaning failed at any write', async (format) => {
   const original = await createImage(format);
-  const codePattern = format === 'avif' ? /^unsupported_(photo|video)$/ : /^unsupported_photo$/;
-  const offsetArbitrary = fc.nat(original.length - 1);
-  fc.assert(
-    fc.property(offsetArbitrary, offsetArbitrary, fc.nat(255), (sizeBytes, offset, byte) => {
-      const bytes = Buffer.from(original).fill(byte, offset, offset + 1);
-      for (const content of [bytes.subarray(0, sizeBytes), bytes]) {
-        const [error] = attempt(() => eraseImageMetadata(createMemoryFile(content)));
-        if (error !== null)
-          expect(error).toMatchObject({ code: expect.stringMatching(codePattern) });
-      }
-    }),
-  );
+  const expected = Buffer.from(original);
+  const expectedFile = createMemoryFile(expected);
+  const { mock } = jest.spyOn(expectedFile, 'writeBytes');
+  eraseImageMetadata(expectedFile);
+
+  for (const failingIndex of mock.calls.keys()) {
+    const bytes = Buffer.from(original);
+    const file = createMemoryFile(bytes);
+    const writeBytes = jest.fn(file.writeBytes).mockImplementation((offset, content) => {
+      if (writeBytes.mock.calls.length > failingIndex) throw new Error('disk full');
+      file.writeBytes(offset, content);
+    });
+    expect(() => eraseImageMetadata({ ...file, writeBytes })).toThrow('disk full');
+    expect(eraseImageMetadata(file)).toBe(true);
+    expect(bytes).toEqual(expected);
+  }
 });
+
+test.each(['jpeg', 'avif'] as const)(
+  'cleans a corrupt %s or leaves it unchanged',
+  async (format) => {
+    const original = await createImage(format);
+    const isHandled = (offset: number, byte: number) => {
+      const corrupt = Buffer.from(original).fill(byte, offset, offset + 1);
+      const bytes = Buffer.from(corrupt);
+      return eraseImageMetadata(createMemoryFile(bytes))
+        ? !bytes.includes(EXIF_LOCATION) && !bytes.includes(XMP_LOCATION)
+        : bytes.equals(corrupt);
+    };
+    const failingOffsets = [...original.keys()].filter(
+      (offset) => ![0, 1, 0x40, 0xda, 0xff].every((byte) => isHandled(offset, byte)),
+    );
+    expect(failingOffsets).toEqual([]);
+  },
+);
+
+test.each(['png', 'webp', 'tiff'] as const)(
+  'throws only unsupported_photo for a corrupt %s',
+  async (format) => {
+    const original = await createImage(format);
+    const offsetArbitrary = fc.nat(original.length - 1);
+    fc.assert(
+      fc.property(offsetArbitrary, offsetArbitrary, fc.nat(255), (sizeBytes, offset, byte) => {
+        const bytes = Buffer.from(original).fill(byte, offset, offset + 1);
+        for (const content of [bytes.subarray(0, sizeBytes), bytes]) {
+          const [error] = attempt(() => eraseImageMetadata(createMemoryFile(content)));
+          if (error !== null) expect(error).toMatchObject({ code: 'unsupported_photo' });
+        }
+      }),
+    );
+  },
+);

@@ -16,7 +16,7 @@ export const browserMediaProcessor: MediaProcessor = {
 
   async removeImageMetadata({ uri, mime }) {
     const bytes = new Uint8Array(await browserFileService.readBytes(uri));
-    return eraseImageMetadata(createMemoryFile(bytes)) ? createLocalFile(bytes, mime) : null;
+    return eraseImageMetadata(createMemoryFile(bytes), mime) ? createLocalFile(bytes, mime) : null;
   },
 
   async removeVideoMetadata({ uri, mime }) {

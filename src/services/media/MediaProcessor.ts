@@ -13,8 +13,8 @@ export interface MediaProcessor {
   /** Writes an upright copy of `file` without metadata. Throws `unsupported_photo`. */
   encodePhoto: (file: LocalFile, variant: ImageVariant) => Promise<LocalImage>;
   /**
-   * Returns `file` without location metadata and with its image data unchanged, or null for a format
-   * that `eraseImageMetadata` does not support. Throws its errors.
+   * Returns `file` without location metadata and with its image data unchanged, or null if it must
+   * be re-encoded instead. Throws `unsupported_photo`.
    */
   removeImageMetadata: (file: LocalFile) => Promise<LocalFile | null>;
   /** Returns the video without location metadata. Throws `unsupported_video`. */

@@ -16,7 +16,6 @@ const PHOTO_VARIANT = { maxEdgePx: 2048 };
 const THUMBNAIL_VARIANT = { maxEdgePx: 800 };
 const AVATAR_VARIANT = { maxEdgePx: 640, isSquare: true };
 const FILE_VARIANT = { maxEdgePx: Infinity, isHighQuality: true };
-const UNSUPPORTED_CODES = ['unsupported_photo', 'unsupported_video'];
 
 /** Returns a photo or video in full size without its location, and any other `file` unchanged. */
 async function removeLocation(
@@ -34,7 +33,7 @@ async function removeLocation(
       (await processor.encodePhoto(file, FILE_VARIANT))
     );
   } catch (error) {
-    const isUnsupported = error instanceof DomainError && UNSUPPORTED_CODES.includes(error.code);
+    const isUnsupported = error instanceof DomainError && error.code === `unsupported_${kind}`;
     throw isUnsupported ? new DomainError('location_not_removed', error.message) : error;
   }
 }

@@ -47,8 +47,10 @@ export const deviceMediaProcessor: MediaProcessor = {
   encodePhoto: async ({ uri, mime }, variant) =>
     encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
 
-  removeImageMetadata: (image) =>
-    Promise.resolve(editFile(image.uri, eraseImageMetadata) ? image : null),
+  removeImageMetadata(image) {
+    const isErased = editFile(image.uri, (file) => eraseImageMetadata(file, image.mime));
+    return Promise.resolve(isErased ? image : null);
+  },
 
   removeVideoMetadata(video) {
     editFile(video.uri, eraseVideoMetadata);

@@ -8,6 +8,8 @@ export const pickFiles: FileService['pickFiles'] = async ({ mimeTypes, isMultipl
     type: mimeTypes,
     multiple: isMultiple,
     base64: false,
+    // Metadata is erased in place, so `uri` must never be the member's original.
+    copyToCacheDirectory: true,
   });
   return (assets ?? []).map((asset) => ({
     uri: asset.uri,

@@ -1,3 +1,4 @@
+import { BINARY_MIME, DomainError } from '@clubroom/domain';
 import { readAscii, type RandomAccessFile } from '../randomAccessFile';
 import { eraseHeifMetadata } from './eraseHeifMetadata';
 import { eraseJpegMetadata } from './eraseJpegMetadata';
@@ -8,8 +9,10 @@ import { sliceImageFile } from './sliceImageFile';
 
 const SIGNATURE_SIZE = 12;
 const HEIF_SIGNATURE_PATTERN = /^\0[^]{3}ftyp/;
+/** A format with `canReencode` is parsed completely before the first write. */
 const FORMATS = [
-  { signaturePattern: /^\xff\xd8/, eraseMetadata: eraseJpegMetadata },
+  { signaturePattern: /^\xff\xd8/, eraseMetadata: eraseJpegMetadata, canReencode: true },
+  { signaturePattern: HEIF_SIGNATURE_PATTERN, eraseMetadata: eraseHeifMetadata, canReencode: true },
   { signaturePattern: /^\x89PNG/, eraseMetadata: erasePngMetadata },
   { signaturePattern: /^RIFF[^]{4}WEBP/, eraseMetadata: eraseWebpMetadata },
   { signaturePattern: /^(II|MM)/, eraseMetadata: eraseTiffMetadata },
@@ -17,14 +20,21 @@ const FORMATS = [
 
 /**
  * Erases the location metadata of a JPEG, HEIC, AVIF, PNG, WebP or TIFF `file` in place, which keeps
- * its pixels, pages and transparency. Returns false for another format. Throws `unsupported_photo`
- * if it is malformed, or `unsupported_video` for a malformed box of the container shared with MP4.
+ * its pixels, pages and transparency. Returns false, with `file` unchanged, if it must be re-encoded
+ * instead. Throws `unsupported_photo` for a malformed PNG, WebP or TIFF, which could lose pages then.
  */
-export function eraseImageMetadata(file: RandomAccessFile): boolean {
+export function eraseImageMetadata(file: RandomAccessFile, mime = BINARY_MIME): boolean {
   const image = sliceImageFile(file, 0);
   const signature = readAscii(image, 0, SIGNATURE_SIZE);
-  if (HEIF_SIGNATURE_PATTERN.test(signature)) return eraseHeifMetadata(image);
   const format = FORMATS.find(({ signaturePattern }) => signaturePattern.test(signature));
-  format?.eraseMetadata(image);
-  return format !== undefined;
+  // A renamed file, or the source of a converted attachment, must become the JPEG that it is sent as.
+  const isMislabelled = mime === 'image/jpeg' && HEIF_SIGNATURE_PATTERN.test(signature);
+  if (!format || isMislabelled) return false;
+  try {
+    format.eraseMetadata(image);
+    return true;
+  } catch (error) {
+    if (format.canReencode && error instanceof DomainError) return false;
+    throw error;
+  }
 }

@@ -64,17 +64,23 @@ export function listExtents(file: RandomAccessFile, locationBox: Box, dataBox?: 
   const extents: Extent[] = [];
   for (let itemCount = reader.readInteger(idSize); itemCount > 0; itemCount -= 1) {
     const itemId = reader.readInteger(idSize);
+    if (extents.some((extent) => extent.itemId === itemId)) {
+      throw new DomainError('unsupported_photo', `item ${itemId} has two iloc entries`);
+    }
     const constructionMethod = version === 0 ? 0 : reader.readInteger(2);
     const origin = [0, dataBox?.payloadStart][constructionMethod];
+    if (origin === undefined) {
+      throw new DomainError(
+        'unsupported_photo',
+        `item ${itemId} has constructionMethod ${constructionMethod}`,
+      );
+    }
     reader.readInteger(2); // data_reference_index
     const baseOffset = reader.readInteger(baseOffsetSize);
     for (let extentCount = reader.readInteger(2); extentCount > 0; extentCount -= 1) {
       reader.readInteger(indexSize);
       const offset = baseOffset + reader.readInteger(offsetSize);
       const length = reader.readInteger(lengthSize);
-      if (origin === undefined || length === 0) {
-        throw new DomainError('unsupported_photo', `item ${itemId} has no explicit byte range`);
-      }
       extents.push({ itemId, start: origin + offset, end: origin + offset + length });
     }
   }

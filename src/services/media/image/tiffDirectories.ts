@@ -41,12 +41,18 @@ export function openTiffFile(file: RandomAccessFile): TiffFile {
   return { ...file, isLittleEndian, firstDirectoryOffset: header.getUint32(4, isLittleEndian) };
 }
 
-export function readDirectory(file: TiffFile, start: number): Directory {
+function readEntryCount(file: TiffFile, start: number): number {
+  return readView(file, start, start + COUNT_SIZE).getUint16(0, file.isLittleEndian);
+}
+
+/** Lists those entries of the directory at `start` that are within the bounds of `file`. */
+export function listEntries(file: TiffFile, start: number): DirectoryEntry[] {
   const { isLittleEndian } = file;
-  const entryCount = readView(file, start, start + COUNT_SIZE).getUint16(0, isLittleEndian);
-  const sizeBytes = COUNT_SIZE + entryCount * ENTRY_SIZE + OFFSET_SIZE;
-  const view = readView(file, start, start + sizeBytes);
-  const entries = Array.from({ length: entryCount }, (_value, index) => {
+  const maxEntryCount = Math.floor((file.sizeBytes - start - COUNT_SIZE) / ENTRY_SIZE);
+  if (maxEntryCount <= 0) return [];
+  const entryCount = Math.min(readEntryCount(file, start), maxEntryCount);
+  const view = readView(file, start, start + COUNT_SIZE + entryCount * ENTRY_SIZE);
+  return Array.from({ length: entryCount }, (_value, index) => {
     const offset = COUNT_SIZE + index * ENTRY_SIZE;
     const typeSize = TYPE_SIZES[view.getUint16(offset + 2, isLittleEndian)] ?? 1;
     return {
@@ -56,11 +62,14 @@ export function readDirectory(file: TiffFile, start: number): Directory {
       bytes: new Uint8Array(view.buffer, view.byteOffset + offset, ENTRY_SIZE),
     };
   });
-  return {
-    entries,
-    sizeBytes,
-    nextOffset: view.getUint32(sizeBytes - OFFSET_SIZE, isLittleEndian),
-  };
+}
+
+/** Throws `unsupported_photo` if the directory at `start` is truncated. */
+export function readDirectory(file: TiffFile, start: number): Directory {
+  const sizeBytes = COUNT_SIZE + readEntryCount(file, start) * ENTRY_SIZE + OFFSET_SIZE;
+  const end = start + sizeBytes;
+  const nextOffset = readView(file, end - OFFSET_SIZE, end).getUint32(0, file.isLittleEndian);
+  return { entries: listEntries(file, start), sizeBytes, nextOffset };
 }
 
 /** Zeroes the part of `sizeBytes` that `entries` do not fill. */
