@@ -6,6 +6,7 @@ import {
   rsvpSchema,
   type Rsvp,
 } from '@clubroom/domain';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import {
   collection,
   doc,
@@ -20,22 +21,48 @@ import {
 import { baseApi } from './baseApi';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
-import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
+import { MAX_QUERY_LIMIT, readQuery, toTimestamp } from './core/documents';
 import { observeDocument, observeQuery } from './core/observe';
 import { withTimeout } from './core/withTimeout';
-import type { MemberArgument } from './StoreServices';
+import type { MemberArgument, StoreServices } from './StoreServices';
 
 export const MAX_UPCOMING_EVENT_COUNT = 100;
+export const PREFETCHED_EVENT_COUNT = 20;
 const MAX_EVENTS_PER_MONTH = 1000;
+const UPCOMING_CACHE_KEY = 'events/upcoming';
 
 type EventArgument = MemberArgument & { eventId: string };
 type RsvpFields = Omit<Rsvp, 'id'>;
 
-function observeEvents(firestore: Firestore, minEndsAt: number, ...constraints: QueryConstraint[]) {
+function createEventQuery(
+  firestore: Firestore,
+  minEndsAt: number,
+  ...constraints: QueryConstraint[]
+) {
   const endFilter = where('endsAt', '>=', toTimestamp(minEndsAt));
-  return observeQuery(
-    query(collection(firestore, 'events'), endFilter, orderBy('endsAt'), ...constraints),
+  return query(collection(firestore, 'events'), endFilter, orderBy('endsAt'), ...constraints);
+}
+
+function observeEvents(...queryArguments: Parameters<typeof createEventQuery>) {
+  return observeQuery(createEventQuery(...queryArguments), eventSchema);
+}
+
+/** Replaces the start of the cached upcoming list, and keeps the later events that it holds. */
+async function cacheUpcomingEvents(
+  { firebase, offlineCache }: StoreServices,
+  { memberId }: MemberArgument,
+): Promise<void> {
+  const events = await readQuery(
+    createEventQuery(firebase.firestore, Date.now(), limit(PREFETCHED_EVENT_COUNT)),
     eventSchema,
+  );
+  const lastEndsAt = events[PREFETCHED_EVENT_COUNT - 1]?.endsAt ?? Infinity;
+  const cachedEvents = await offlineCache.read(memberId, UPCOMING_CACHE_KEY, eventSchema.array());
+  const laterEvents = cachedEvents?.filter(({ endsAt }) => endsAt >= lastEndsAt) ?? [];
+  await offlineCache.write(
+    memberId,
+    UPCOMING_CACHE_KEY,
+    unionBy(events, laterEvents, ({ id }) => id),
   );
 }
 
@@ -45,9 +72,11 @@ export const eventsApi = baseApi.injectEndpoints({
       createSubscription({
         observe: (firestore, _argument: MemberArgument) =>
           observeEvents(firestore, Date.now(), limit(MAX_UPCOMING_EVENT_COUNT)),
-        cache: { getKey: () => 'events/upcoming', schema: eventSchema.array() },
+        cache: { getKey: () => UPCOMING_CACHE_KEY, schema: eventSchema.array() },
       }),
     ),
+
+    cacheUpcomingEvents: build.mutation(createRequest(cacheUpcomingEvents)),
 
     getMonthEvents: build.query(
       createSubscription({

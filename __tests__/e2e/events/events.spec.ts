@@ -1,9 +1,11 @@
 import { DAY_MS, HOUR_MS } from '@clubroom/domain';
 import type { Page } from '@playwright/test';
+import { range } from 'es-toolkit';
 import { VIEWPORTS } from '../../../dev/browser/appPage';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { createTestEvent, deleteAllEvents, readEvent } from '../../support/events';
+import { waitForCacheEntry } from '../../support/waitForCacheEntry';
 import { setPermission } from '../media/mediaHelpers';
 
 /** In the past: with a clock set ahead, the sign-in token would look expired. */
@@ -103,6 +105,33 @@ test('a member browses the calendar, answers, shares and reads events offline', 
   await expect(page.getByText('Every member has a vote.')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Maybe, 0' })).toBeDisabled();
   await expect(page.getByText('You need a connection for this.')).toBeVisible();
+});
+
+test('upcoming events show offline although the tab was never opened', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  await Promise.all(
+    range(1, 22).map((day) =>
+      createTestEvent({ title: `Walk ${day}.`, startsAt: NOW_MS + day * DAY_MS }),
+    ),
+  );
+  const page = await openApp(await createTestMember(), { preparePage: setClock });
+  await waitForCacheEntry(page, 'events/upcoming');
+
+  await page.context().setOffline(true);
+  await openEventsTab(page);
+  await getButton(page, /Walk 1\./).click();
+  await expect(page.getByText('Every member has a vote.')).toBeVisible();
+
+  await test.step('the day of the first uncached event is not called empty', async () => {
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Next month').click();
+    await getButton(page, /^Wednesday 1 July/).click();
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await expect(page.getByText('No events on this day')).toBeHidden();
+  });
 });
 
 test('an admin in New York creates, edits and cancels an event in Berlin', async ({ openApp }) => {

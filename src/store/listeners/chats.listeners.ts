@@ -1,15 +1,15 @@
 import { MINUTE_MS } from '@clubroom/domain';
-import { isAnyOf } from '@reduxjs/toolkit';
 import { blocksApi } from '../../api/blocks.api';
 import { chatPrefsSource, directChannelsSource, groupChannelsSource } from '../../api/chats.api';
 import { ownMembershipsSource } from '../../api/memberships.api';
 import { mutesChecked } from '../../reducers/chats.reducer';
-import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
+import { memberActivated } from '../../reducers/session.reducer';
 import { selectGroupIds } from '../chats/channelSelectors';
 import { loadUnreadChats } from '../chats/loadUnreadChats';
 import { cacheReadState, syncReadCursors, syncUnreadCounts } from '../chats/syncReadState';
 import { watchChatSource } from '../chats/watchChatSource';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
+import { registerSessionTask, type SessionTask } from './registerSessionTask';
 
 /** A timer stops while the phone sleeps, so a long mute is also checked at this interval. */
 const MUTE_CHECK_INTERVAL_MS = MINUTE_MS;
@@ -31,8 +31,7 @@ async function expireMutes(api: AppListenerApi): Promise<never> {
   }
 }
 
-/** Each runs from a member's activation until their deactivation cancels it. */
-const SESSION_TASKS: ((api: AppListenerApi, memberId: string) => Promise<never>)[] = [
+const SESSION_TASKS: SessionTask[] = [
   cacheReadState,
   expireMutes,
   loadUnreadChats,
@@ -58,15 +57,7 @@ const SESSION_TASKS: ((api: AppListenerApi, memberId: string) => Promise<never>)
 ];
 
 export function registerChatListeners(startListening: AppStartListening): void {
-  for (const runTask of SESSION_TASKS) {
-    startListening({
-      matcher: isAnyOf(memberActivated, memberDeactivated),
-      effect: async (action, api) => {
-        api.cancelActiveListeners();
-        if (memberActivated.match(action)) await runTask(api, action.payload.memberId);
-      },
-    });
-  }
+  for (const runTask of SESSION_TASKS) registerSessionTask(startListening, runTask);
 
   // Loaded ahead of the first screen, so that a blocked member's content never shows briefly.
   startListening({

@@ -3,7 +3,11 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { useState } from 'react';
-import { eventsApi, MAX_UPCOMING_EVENT_COUNT } from '../../../api/events.api';
+import {
+  eventsApi,
+  MAX_UPCOMING_EVENT_COUNT,
+  PREFETCHED_EVENT_COUNT,
+} from '../../../api/events.api';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
 
@@ -33,7 +37,9 @@ export function useEventCalendar(nowMs: number): EventCalendar {
   // The upcoming events also cover later months that are still loading or were never cached.
   const knownEvents = unionBy(upcomingEvents.value ?? [], monthEvents.value ?? [], ({ id }) => id);
   const eventsByDate = groupEventsByDate(knownEvents, month);
-  const isTruncated = upcomingEvents.value?.length === MAX_UPCOMING_EVENT_COUNT;
+  // A cached list may have been written by the prefetch, whose limit is lower.
+  const maxEventCount = upcomingEvents.isStale ? PREFETCHED_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
+  const isTruncated = (upcomingEvents.value?.length ?? 0) >= maxEventCount;
   const source =
     selectedDate === null || (selectedDate > today && !isTruncated) ? upcomingEvents : monthEvents;
   const listedEvents =
