@@ -20,13 +20,18 @@ export async function createDirectChat() {
  * Stores "Note 1." to "Note `count`.", one a minute, and returns the one with a number. They start
  * yesterday morning, so that no day separator lies between them at any time of day.
  */
-export async function writeHistory(channelId: string, senderId: string, count: number) {
+export async function writeHistory(
+  channelId: string,
+  senderId: string,
+  count: number,
+  getSuffix: (number: number) => string = () => '',
+) {
   const startMs = new Date(Date.now() - DAY_MS).setUTCHours(8, 0, 0, 0);
   const messages = range(1, count + 1).map((number) =>
     buildMessage({
       channelId,
       senderId,
-      text: `Note ${number}.`,
+      text: `Note ${number}.${getSuffix(number)}`,
       createdAt: startMs + number * MINUTE_MS,
     }),
   );
@@ -66,14 +71,10 @@ export async function sendMessage(page: Page, text: string) {
 
 export async function openMessageMenu(page: Page, text: string) {
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  // The list can scroll by itself, which cancels a long press.
-  await expect(async () => {
-    await getMessage(page, text).getByRole('group').hover();
-    await page.mouse.down();
-    await expect(page.getByRole('dialog'))
-      .toBeVisible({ timeout: 10_000 })
-      .finally(() => page.mouse.up());
-  }).toPass({ timeout: 45_000 });
+  await getMessage(page, text).getByRole('group').hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
 }
 
 /** Long-presses the message, then presses each of `buttonNames`: the action and its confirmation. */

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { disableTriggers, enableTriggers } from '../../support/admin';
@@ -82,6 +82,40 @@ test('a long history opens at the first unread message, pages both ways and foll
   await sendMessage(page, 'Back to today');
   await expect(getMessage(page, 'Back to today')).toBeInViewport({ ratio: 1 });
   await expect(getMessage(page, 'Note 400.')).toBeInViewport();
+});
+
+test('an older page does not shift a tall message that is partly above the screen', async ({
+  openApp,
+}) => {
+  const { mei, ada, channelId, path } = await createDirectChat();
+  const getNote = await writeHistory(channelId, ada.id, 100, (number) =>
+    number === 52 ? '\nAgenda'.repeat(25) : '',
+  );
+  await writeReadCursor(mei.id, getNote(100));
+  const page = await openApp(mei, { path });
+  const list = page.getByRole('region', { name: 'Messages' });
+  const tallMessage = getMessage(page, 'Note 52.');
+  await expect(getMessage(page, 'Note 100.')).toBeInViewport();
+  const listTop = (await list.boundingBox())?.y ?? NaN;
+  const getHiddenHeight = async () =>
+    listTop - ((await tallMessage.boundingBox({ timeout: 2000 }))?.y ?? NaN);
+
+  // The request for the older page stays pending until its route is removed.
+  await page.route(/Listen\/channel/, noop);
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop = 0));
+    expect(await getHiddenHeight()).toBe(0);
+  }).toPass({ timeout: 20_000 });
+  await list.evaluate((element) => (element.scrollTop = 400));
+  await expect(getMessage(page, 'Note 64.')).toBeInViewport();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.unrouteAll();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  expect(await getHiddenHeight()).toBe(400);
+
+  await list.evaluate((element) => (element.scrollTop -= 390));
+  await expect(getMessage(page, 'Note 51.')).toBeAttached();
+  expect(await getHiddenHeight()).toBeCloseTo(10, -1);
 });
 
 test('120 messages that arrive in the background stay unread and are all reachable', async ({

@@ -1,6 +1,6 @@
 import type { Cursor } from '@clubroom/domain';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppList } from '../../../../components/common/AppList';
@@ -11,6 +11,7 @@ import { MessageRow } from '../rows/MessageRow';
 import { DaySeparator, UnreadSeparator } from '../rows/Separators';
 import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
+import { useDeferredPrepend } from './useDeferredPrepend';
 import { useDrawDistance } from './useDrawDistance';
 import { useMarkedMessageId } from './useMarkedMessageId';
 import type { MessageWindow } from './useMessageWindow';
@@ -56,7 +57,7 @@ function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): Re
 
 export function MessageList({
   messageWindow: { list, target, showNewest },
-  rows,
+  rows: loadedRows,
   dividerKey,
   unreadCount,
   isScrolledUp,
@@ -67,9 +68,17 @@ export function MessageList({
   const styles = useStyles();
   const isVisible = useIsScreenVisible();
   const markedMessageId = useMarkedMessageId(target);
-  const drawDistance = useDrawDistance();
+  const { onStartShouldSetResponderCapture, ...drawProps } = useDrawDistance();
   const listRef = useRef<FlashListRef<ConversationRow>>(null);
-  const onViewportChange = useSeenMessageReport(listRef, isVisible, onMessageSeen);
+  const { rows, onViewportChange: applyPrepend } = useDeferredPrepend(listRef, loadedRows, [
+    target?.messageId,
+    dividerKey,
+  ]);
+  const reportSeenMessage = useSeenMessageReport(listRef, isVisible, onMessageSeen);
+  const onViewportChange = useCallback(() => {
+    applyPrepend();
+    reportSeenMessage();
+  }, [applyPrepend, reportSeenMessage]);
   const scrollProps = useScrollPosition({
     listRef,
     rows,
@@ -82,7 +91,10 @@ export function MessageList({
   });
 
   return (
-    <View style={styles.container}>
+    <View
+      style={styles.container}
+      onStartShouldSetResponderCapture={onStartShouldSetResponderCapture}
+    >
       <AppList
         ref={listRef}
         role="region"
@@ -92,7 +104,6 @@ export function MessageList({
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        drawDistance={drawDistance}
         maintainVisibleContentPosition={CONTENT_POSITION}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
@@ -101,6 +112,7 @@ export function MessageList({
         onStartReachedThreshold={OLDER_PAGE_THRESHOLD}
         onEndReached={list.loadNewer}
         onEndReachedThreshold={NEWER_PAGE_THRESHOLD}
+        {...drawProps}
         {...scrollProps}
       />
       {list.isLoadingOlder && !list.isStale && (
