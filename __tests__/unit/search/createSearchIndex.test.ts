@@ -28,6 +28,22 @@ describe('createSearchIndex', () => {
     expect(index.search(query)).toEqual([expected]);
   });
 
+  it.each([
+    ['이수진', 'ㅇ 이 잇 이수 이숮 이수지 이수진'],
+    ['김민지', 'ㄱ 기 김 김ㅁ 김미 김민 김믽 김민지'],
+    ['최경희', 'ㅊ 초 최 쵝 최겨 최경 최경ㅎ 최경흐 최경희'],
+    ['권철호', 'ㄱ 구 궈 권 권ㅊ 권처 권철 권첧 권철호'],
+  ])('finds %s at each key of a Korean keyboard', (name, queries) => {
+    const nameIndex = createIndex([name]);
+    expect(queries.split(' ').filter((query) => nameIndex.search(query).length !== 1)).toEqual([]);
+  });
+
+  it('ranks a Hangul syllable as typed before its continuations, which `filter` omits', () => {
+    const nameIndex = createIndex(['이민수', '이수진', '임이모']);
+    expect(nameIndex.search('임')).toEqual(['임이모', '이민수']);
+    expect(nameIndex.filter('임')).toEqual(['임이모']);
+  });
+
   it('requires every word to match the same item', () => {
     expect(index.search('ada tester')).toEqual([]);
   });

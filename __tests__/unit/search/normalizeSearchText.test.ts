@@ -20,6 +20,7 @@ describe('normalizeSearchText', () => {
     ['שָׁלוֹם', 'שלום'],
     ['Ａｄａ', 'ada'],
     ['O’Brien O‘Brien OʼBrien O`Brien O´Brien', "o'brien o'brien o'brien o'brien o'brien"],
+    ['Anne\u2010Marie Anne\u2011Marie Anne\u2013Marie', 'anne-marie anne-marie anne-marie'],
     ['Jahres\u00ADbudget', 'jahresbudget'],
     ['明年的预算表', '明年的预算表'],
     ['C++', 'c++'],
@@ -29,6 +30,10 @@ describe('normalizeSearchText', () => {
 
   it('folds half-width katakana to full width', () => {
     expect(normalizeSearchText('ﾔﾏﾀﾞ')).toBe(normalizeSearchText('ヤマダ'));
+  });
+
+  it('folds the kaf and yeh of a Persian keyboard to those of an Arabic one', () => {
+    expect(normalizeSearchText('\u06A9\u0631\u06CC\u0645')).toBe('\u0643\u0631\u064A\u0645');
   });
 
   it('keeps the vowel signs that distinguish Devanagari names', () => {

@@ -1,10 +1,15 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { listHangulContinuations } from './listHangulContinuations';
 import { getSearchTerms, normalizeSearchText } from './normalizeSearchText';
 
 /** An item matches if its text contains every word of the query. A blank query matches all. */
 export interface SearchIndex<T> {
   /** Returns the matches in their original order. */
   filter: (query: string) => T[];
-  /** Ranks the matches: texts that start with `query`, then word starts, then the rest. */
+  /**
+   * Ranks the matches: texts that start with `query`, then word starts, then the rest. Those that
+   * complete a partly typed Hangul syllable are last.
+   */
   search: (query: string) => T[];
 }
 
@@ -37,6 +42,23 @@ export function indexNormalizedTexts<T>(
     }
   }
 
+  function rankMatches(query: string): T[] {
+    const terms = getSearchTerms(query);
+    if (terms.length === 0) return items.slice();
+    const phrase = terms.join(' ');
+    const firstTerm = terms[0] ?? '';
+    const wordStart = ` ${firstTerm}`;
+    const prefixMatches: T[] = [];
+    const wordStartMatches: T[] = [];
+    const otherMatches: T[] = [];
+    forEachMatch(terms, (item, text) => {
+      if (text.startsWith(phrase)) prefixMatches.push(item);
+      else if (text.startsWith(firstTerm) || text.includes(wordStart)) wordStartMatches.push(item);
+      else otherMatches.push(item);
+    });
+    return prefixMatches.concat(wordStartMatches, otherMatches);
+  }
+
   return {
     filter(query) {
       const matches: T[] = [];
@@ -44,21 +66,9 @@ export function indexNormalizedTexts<T>(
       return matches;
     },
     search(query) {
-      const terms = getSearchTerms(query);
-      if (terms.length === 0) return items.slice();
-      const phrase = terms.join(' ');
-      const firstTerm = terms[0] ?? '';
-      const wordStart = ` ${firstTerm}`;
-      const prefixMatches: T[] = [];
-      const wordStartMatches: T[] = [];
-      const otherMatches: T[] = [];
-      forEachMatch(terms, (item, text) => {
-        if (text.startsWith(phrase)) prefixMatches.push(item);
-        else if (text.startsWith(firstTerm) || text.includes(wordStart))
-          wordStartMatches.push(item);
-        else otherMatches.push(item);
-      });
-      return prefixMatches.concat(wordStartMatches, otherMatches);
+      const matches = rankMatches(query);
+      const continuedMatches = listHangulContinuations(query).flatMap(rankMatches);
+      return continuedMatches.length === 0 ? matches : uniq(matches.concat(continuedMatches));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { listHangulContinuations } from './listHangulContinuations';
 import { getSearchTerms, normalizeSearchText } from './normalizeSearchText';
 
 /** UTF-16 offsets; `end` is exclusive. */
@@ -10,11 +11,20 @@ interface TextRange {
 const CLUSTER_PATTERN =
   /[^](?:[\p{M}\p{Emoji_Modifier}\uFF9E\uFF9F]|\u200D\p{Extended_Pictographic})*/gu;
 
+/** Returns the words of `query`, or of its continuation if only that matches `normalizedText`. */
+function getMatchedTerms(normalizedText: string, query: string): string[] {
+  const isMatch = (terms: string[]): boolean =>
+    terms.every((term) => normalizedText.includes(term));
+  const typedTerms = getSearchTerms(query);
+  if (isMatch(typedTerms)) return typedTerms;
+  return listHangulContinuations(query).map(getSearchTerms).find(isMatch) ?? typedTerms;
+}
+
 /** Returns the sorted, disjoint ranges of `text` that match a word of `query`. */
 export function findHighlightRanges(text: string, query: string): TextRange[] {
   const normalizedText = normalizeSearchText(text);
   const matchFlags = new Uint8Array(normalizedText.length);
-  for (const term of getSearchTerms(query)) {
+  for (const term of getMatchedTerms(normalizedText, query)) {
     let offset = normalizedText.indexOf(term);
     while (offset !== -1) {
       matchFlags.fill(1, offset, offset + term.length);

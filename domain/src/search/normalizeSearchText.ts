@@ -9,6 +9,10 @@ const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
 /** Typed for an apostrophe. NFKD would turn it into a space and a combining accent. */
 const SPACING_ACUTE_PATTERN = /[\u00B4\u1FFD]/g;
 const APOSTROPHE_PATTERN = /[`\u02B9\u02BB\u02BC\u2018\u2019\u201B\u2032]/g;
+const DASH_PATTERN = /[\u2010-\u2015]/g;
+/** Persian and Arabic keyboards type different code points for these two letters. */
+const KAF = { persian: '\u06A9', arabic: '\u0643' };
+const YEH = { persian: '\u06CC', arabic: '\u064A' };
 /** Letters such as ß, ø and ł, which have no Unicode decomposition. */
 const EXTENDED_LATIN_PATTERN = /[\u00DF-\u017F]/g;
 const MARK_PATTERN = /\p{M}/u;
@@ -34,7 +38,10 @@ function addFolding(codePoint: number): Folding {
     .replace(ACCENT_PATTERN, '')
     .replace(INVISIBLE_CHARACTER_PATTERN, '')
     .replace(APOSTROPHE_PATTERN, "'")
+    .replace(DASH_PATTERN, '-')
     .replace(EXTENDED_LATIN_PATTERN, deburr)
+    .replace(KAF.persian, KAF.arabic)
+    .replace(YEH.persian, YEH.arabic)
     .replace('ς', 'σ');
   const folding = {
     replacement: foldedText === character ? null : foldedText,
@@ -45,7 +52,7 @@ function addFolding(codePoint: number): Folding {
 }
 
 /**
- * Folds the case, accents, width and apostrophe style of `text`. The folded length of a code point
+ * Folds the case, accents, width, apostrophes and dashes of `text`. The folded length of a code point
  * does not depend on its neighbours, which `findHighlightRanges` relies on.
  */
 export function normalizeSearchText(text: string): string {
