@@ -22,6 +22,9 @@ describe('profileFormSchema', () => {
     ['joinYear', '', null],
     ['joinYear', ' 1900 ', 1900],
     ['joinYear', '2027', 2027],
+    ['joinYear', '١٩٩٨', 1998],
+    ['joinYear', '۱۹۹۸', 1998],
+    ['joinYear', '１９９８', 1998],
   ])('accepts %s %j', (field, value, expected) => {
     expect(parseForm({ [field]: value }).data[field]).toBe(expected);
   });

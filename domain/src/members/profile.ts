@@ -7,6 +7,13 @@ import type { Member } from './member';
 const MIN_JOIN_YEAR = 1900;
 /** The new year begins this much earlier in the easternmost time zone than on the server. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
+/** Arabic, Persian and full-width digits. Each range starts at a multiple of 16. */
+const NON_ASCII_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+
+/** A numeric keypad types the digits of the keyboard's language. */
+function toAsciiDigits(text: string): string {
+  return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+}
 
 function isValidJoinYear(year: number): boolean {
   return year >= MIN_JOIN_YEAR && year <= new Date(Date.now() + MAX_UTC_OFFSET_MS).getUTCFullYear();
@@ -24,6 +31,7 @@ export const profileFormSchema = profileSchema.extend({
   joinYear: z
     .string()
     .trim()
+    .overwrite(toAsciiDigits)
     .regex(/^\d*$/, 'invalid_join_year')
     .transform((digits) => (digits === '' ? null : Number(digits)))
     .pipe(profileSchema.shape.joinYear),
