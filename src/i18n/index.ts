@@ -2,6 +2,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en';
+import { isolateRightToLeftText } from './isolateRightToLeftText';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,6 +16,6 @@ void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: en } },
   initAsync: false,
-  // React Native renders strings as text, never as markup.
-  interpolation: { escapeValue: false },
+  // Replaces HTML escaping: React Native renders strings as text, never as markup.
+  interpolation: { escape: isolateRightToLeftText },
 });

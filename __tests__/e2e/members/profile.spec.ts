@@ -97,3 +97,11 @@ test('sets up a profile, then edits it within the limits', async ({ openApp, exp
   await pressButton('Discard');
   await expect(page.getByRole('heading', { name: 'Edith Editor' })).toBeVisible();
 });
+
+test('a right-to-left name does not reverse the sentence around it', async ({ openApp }) => {
+  const [viewer, member] = await createTestMembers([{}, { displayName: 'שרה כהן' }]);
+  const page = await openApp(viewer, { path: `/members/${member.id}` });
+
+  await expect(page.getByRole('heading', { name: 'שרה כהן' })).toHaveCSS('direction', 'rtl');
+  await expect(page.getByText(/שרה כהן.* hasn’t written/)).toHaveCSS('direction', 'ltr');
+});

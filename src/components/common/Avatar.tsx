@@ -7,7 +7,10 @@ import { Icon } from './Icon';
 const AVATAR_TINTS = ['blue', 'green', 'amber', 'pink', 'violet'] as const;
 const INITIALS_SIZE_RATIO = 0.36;
 const SQUARE_RADIUS_RATIO = 0.27;
-const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u;
+/** Modifier letters, such as the ʻokina, look like punctuation. */
+const LETTER_OR_DIGIT_PATTERN = /(?!\p{Lm})[\p{L}\p{N}]/u;
+const ARABIC_LETTER_PATTERN = /\p{Script=Arabic}/u;
+const ZERO_WIDTH_NON_JOINER = '\u200C';
 
 interface AvatarProps {
   /** Selects the tint. */
@@ -29,7 +32,9 @@ function getInitials(name: string): string {
   const [first = '', ...others] = name
     .split(' ')
     .flatMap((word) => word.match(LETTER_OR_DIGIT_PATTERN) ?? []);
-  return `${first}${others.at(-1) ?? ''}`.toUpperCase();
+  // Adjacent Arabic letters would join into a word.
+  const separator = ARABIC_LETTER_PATTERN.test(first) ? ZERO_WIDTH_NON_JOINER : '';
+  return `${first}${separator}${others.at(-1) ?? ''}`.toUpperCase();
 }
 
 export function Avatar({
