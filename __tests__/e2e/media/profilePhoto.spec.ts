@@ -47,3 +47,16 @@ test('a profile photo is retried during setup, stored square without metadata, a
   await getButton(profilePage, 'Save').click();
   await expect.poll(() => listObjectKeys(`avatars/${member.id}/`)).toEqual([]);
 });
+
+test('a file that is no picture offers another choice instead of a retry', async ({ openApp }) => {
+  const page = await openApp(await createTestMember({ status: 'onboarding' }));
+  const photo = await createGeotaggedPhoto();
+
+  await chooseProfilePhoto(page, { ...photo, buffer: Buffer.from('not an image') });
+  await expect(page.getByRole('alert')).toContainText('Choose another one.');
+  await expect(page.getByRole('button', { name: /Retry/ })).toHaveCount(0);
+
+  await chooseProfilePhoto(page, photo);
+  await expect(page.getByRole('alert')).toBeHidden();
+  await expect(getButton(page, 'Continue')).toBeEnabled();
+});

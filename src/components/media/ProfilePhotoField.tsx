@@ -35,6 +35,8 @@ export function ProfilePhotoField({
   const { localUri, upload, pickPhoto, retryUpload, cancelUpload, removePhoto } =
     useProfilePhotoUpload(callbacks);
   const isPending = upload !== undefined && upload.status !== 'complete';
+  // A retry would fail again.
+  const isUnsupported = upload?.status === 'failed' && upload.error.code === 'unsupported_photo';
   const hasPhoto = value !== null || localUri !== undefined;
   const label = t(hasPhoto ? 'media.profilePhoto.change' : 'media.profilePhoto.add');
 
@@ -84,7 +86,7 @@ export function ProfilePhotoField({
           </AppText>
         </View>
       </AppPressable>
-      {isPending && (
+      {isPending && !isUnsupported && (
         <View style={styles.overlay}>
           <UploadOverlay
             upload={upload}
@@ -93,7 +95,9 @@ export function ProfilePhotoField({
           />
         </View>
       )}
-      {upload?.status === 'failed' && <InlineError error={upload.error} onRetry={retryUpload} />}
+      {upload?.status === 'failed' && (
+        <InlineError error={upload.error} onRetry={isUnsupported ? undefined : retryUpload} />
+      )}
     </View>
   );
 }
