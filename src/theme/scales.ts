@@ -32,6 +32,7 @@ export const sizes = {
   formMaxWidth: 560,
   signInCardMaxWidth: 440,
   promptMaxWidth: 340,
+  memberChipMaxWidth: 240,
   multilineField: 120,
 } as const;
 

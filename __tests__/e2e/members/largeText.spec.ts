@@ -1,5 +1,11 @@
 import { range } from 'es-toolkit';
-import { createTestMember, createTestMembers, runWithoutTriggers } from '../../support/admin';
+import { randomUUID } from 'node:crypto';
+import {
+  adminFirestore,
+  createTestMember,
+  createTestMembers,
+  runWithoutTriggers,
+} from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { setFontScale } from '../../support/setFontScale';
 
@@ -24,4 +30,22 @@ test('with large text, the directory keeps its position across a rotation', asyn
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect(name).toHaveCSS('height', '88px');
   await expect(name).toBeInViewport();
+});
+
+test.describe('with a pending admin task', () => {
+  const request = adminFirestore.doc(`deletionRequests/${randomUUID()}`);
+  test.beforeEach(() =>
+    request.set({ deletionRequestedAt: new Date(), shouldDeleteContent: false }),
+  );
+  test.afterEach(() => request.delete());
+
+  test('Administration stays on one line of large text', async ({ openApp }) => {
+    const admin = await createTestMember({ isOrganizationAdmin: true });
+    const page = await openApp(admin, { viewport: VIEWPORTS.tall });
+    await setFontScale(page, 2);
+    await page.getByRole('tab', { name: 'Profile' }).click();
+
+    const row = page.getByRole('button', { name: /^Administration \d/ });
+    await expect(row.getByText('Administration')).toHaveCSS('height', '44px');
+  });
 });

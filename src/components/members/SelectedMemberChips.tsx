@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useMemberLookup } from '../../hooks/members/useMemberLookup';
 import { createStyles } from '../../theme';
 import { Chip } from '../common/Chip';
@@ -26,13 +26,15 @@ export function SelectedMemberChips({
       renderItem={({ item: memberId }) => {
         const name = getMember(memberId).displayName;
         return (
-          <Chip
-            label={name}
-            aria-label={t('members.picker.remove', { name })}
-            trailingIcon="close"
-            isSelected
-            onPress={() => onRemove(memberId)}
-          />
+          <View style={styles.chip}>
+            <Chip
+              label={name}
+              aria-label={t('members.picker.remove', { name })}
+              trailingIcon="close"
+              isSelected
+              onPress={() => onRemove(memberId)}
+            />
+          </View>
         );
       }}
       keyboardShouldPersistTaps="handled"
@@ -43,7 +45,8 @@ export function SelectedMemberChips({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   list: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  chip: { maxWidth: sizes.memberChipMaxWidth },
 }));

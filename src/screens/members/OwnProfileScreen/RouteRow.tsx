@@ -4,6 +4,7 @@ import { ListRow } from '../../../components/common/ListRow';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
 import type { members } from '../../../i18n/en/members';
+import { useTheme } from '../../../theme';
 import type { IconName } from '../../../types/icon';
 
 interface RouteRowProps {
@@ -14,6 +15,7 @@ interface RouteRowProps {
 
 export function RouteRow({ routeName, ...rowProps }: RouteRowProps): ReactElement {
   const { t } = useTranslation();
+  const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const isSelected = useIsRouteSelected(routeName);
   return (
@@ -21,7 +23,7 @@ export function RouteRow({ routeName, ...rowProps }: RouteRowProps): ReactElemen
       {...rowProps}
       title={t(`members.ownProfile.routes.${routeName}`)}
       isSelected={isSelected}
-      hasChevron
+      hasChevron={!isLargeText}
       onPress={() => navigation.navigate(routeName)}
     />
   );
