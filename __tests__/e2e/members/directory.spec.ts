@@ -1,10 +1,11 @@
 import { DAY_MS } from '@clubroom/domain';
 import type { Locator, Page } from '@playwright/test';
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { createTestMember, createTestMembers, type TestMember } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { commitMembers } from '../../support/commitMembers';
 import { expectRowTexts } from '../../support/expectRowTexts';
+import { setFontScale } from '../../support/setFontScale';
 
 const getRows = (page: Page) => page.getByRole('button', { name: /Joined|Member since/ });
 const getSearchField = (page: Page) => page.getByRole('searchbox', { name: 'Search members' });
@@ -157,4 +158,63 @@ test('keeps its position across a rotation after a scroll that skips rows', asyn
   await page.setViewportSize(VIEWPORTS.landscape);
   await expect.poll(getRowWidth).toBeLessThan(portraitWidth);
   expect(await getRowOffset(row)).toBe(portraitOffset);
+});
+
+test('keeps the visible rows in position when a member joins above them', async ({ openApp }) => {
+  await createNewMembers();
+  const page = await openApp(await createTestMember(), { path: '/members' });
+  await switchFromNewToAll(page);
+  await getSearchField(page).fill('aa newcomer');
+  await expect(page.getByRole('tab', { name: 'All · 135' })).toBeVisible();
+  const row = page.getByRole('button', { name: /^Aaa Newcomer 125/ });
+
+  await page.getByRole('button', { name: /^Aaa Newcomer 100/ }).hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(row).toBeInViewport();
+  // Opening a profile outlasts the scroll, at whose end FlashList records the first visible row.
+  await row.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(row).toBeInViewport();
+  const initialOffset = await getRowOffset(row);
+  await createListedMembers([{ displayName: 'Aaa Newcomer 099' }]);
+
+  await expect(page.getByRole('tab', { name: 'All · 136' })).toBeVisible();
+  await expect.poll(() => getRowOffset(row)).toBe(initialOffset);
+});
+
+test('shows whole join dates in rows of one height, at any width and text size', async ({
+  openApp,
+}) => {
+  // These sort first, and the other initials add the letter index.
+  const [viewer] = await createListedMembers([
+    ...[6, 1, 4, 20, 50, 80, 400, 500].map((dayCount, index) => ({
+      displayName: `A A Dated ${index}`,
+      joinedAt: getTimestampDaysAgo(dayCount),
+    })),
+    ...[...'BCDEFGHIJK'].map((letter) => ({ displayName: `${letter}aa Dated` })),
+  ]);
+  const page = await openApp(viewer, { path: '/members', viewport: VIEWPORTS.tall });
+  await switchFromNewToAll(page);
+  const rows = page.getByRole('button', { name: /^A A Dated/ }).locator('..');
+  const listTruncatedDates = () =>
+    rows
+      .locator('[dir=auto]', { hasNotText: 'Dated' })
+      .evaluateAll((texts) =>
+        texts.filter((text) => text.scrollWidth > text.clientWidth).map((text) => text.textContent),
+      );
+
+  for (const fontScale of [1, 1.3, 2]) {
+    await setFontScale(page, fontScale);
+    const rowHeights = [];
+    for (const width of [320, 340, 360, 390, 420]) {
+      await page.setViewportSize({ ...VIEWPORTS.tall, width });
+      await expect(rows.first()).toHaveCSS('width', `${width}px`);
+      await expect(rows).toHaveCount(8);
+      await expect.poll(listTruncatedDates, `width ${width}, fontScale ${fontScale}`).toEqual([]);
+      rowHeights.push(
+        ...(await rows.evaluateAll((elements) => elements.map((row) => row.clientHeight))),
+      );
+    }
+    expect(uniq(rowHeights)).toHaveLength(1);
+  }
 });

@@ -12,6 +12,11 @@ export const members = {
     daysAgo: 'Joined {{count}} days ago',
     onDay: 'Joined {{date}}',
     since: 'Member since {{date}}',
+    today_compact: 'Today',
+    yesterday_compact: 'Yesterday',
+    daysAgo_compact: '{{count}} days ago',
+    onDay_compact: '{{date}}',
+    since_compact: 'Since {{date}}',
     thisWeek: 'This week',
   },
   picker: {

@@ -8,7 +8,7 @@ import { DirectoryRow } from './DirectoryRow';
 import { LetterIndex } from './LetterIndex';
 import { useStyles } from './styles';
 import type { DirectoryFilter } from './useDirectoryListing';
-import { useNameLineLength } from './useNameLineLength';
+import { useRowLayout } from './useRowLayout';
 
 /** A shorter list is quicker to scroll than to jump through. */
 const MIN_INDEXED_ITEM_COUNT = 20;
@@ -42,10 +42,11 @@ export function DirectoryList({
   const { query, tab } = filter;
   const hasLetterIndex =
     tab === 'all' && sections.length > 1 && items.length >= MIN_INDEXED_ITEM_COUNT;
-  const { lineLength, onLayout } = useNameLineLength(hasLetterIndex);
+  const { lineLength, isJoinDateCompact, onLayout } = useRowLayout(hasLetterIndex);
   const headingIndices = useMemo(() => sections.map(({ itemIndex }) => itemIndex), [sections]);
-  // A jump skips rows whose positions a live change may have outdated. A new width recomputes them.
-  const [filterAtJump, setFilterAtJump] = useState<DirectoryFilter | null>(null);
+  // A scrolled list keeps its rows in position through a live change or a new width, until the
+  // filter changes.
+  const [scrolledFilter, setScrolledFilter] = useState<DirectoryFilter | null>(null);
 
   const renderItem = useCallback(
     ({ item }: { item: DirectoryItem }) =>
@@ -59,16 +60,17 @@ export function DirectoryList({
           query={query}
           nowMs={nowMs}
           lineLength={lineLength}
+          isJoinDateCompact={isJoinDateCompact}
           style={hasLetterIndex && styles.indexedRow}
         />
       ),
-    [styles, query, nowMs, lineLength, hasLetterIndex],
+    [styles, query, nowMs, lineLength, isJoinDateCompact, hasLetterIndex],
   );
 
   function scrollToSection({ itemIndex }: DirectorySection): void {
     const list = listProps.ref.current;
     if (!list) return;
-    setFilterAtJump(filter);
+    setScrolledFilter(filter);
     const remainingHeight =
       list.getChildContainerDimensions().height - (list.getLayout(itemIndex)?.y ?? 0);
     // FlashList renders the rows of the requested offset even if it is past the end. If the list is
@@ -84,7 +86,10 @@ export function DirectoryList({
     <>
       <AppList
         {...listProps}
-        maintainVisibleContentPosition={{ disabled: filterAtJump !== filter }}
+        maintainVisibleContentPosition={{ disabled: scrolledFilter !== filter }}
+        onScroll={({ nativeEvent }) =>
+          setScrolledFilter(nativeEvent.contentOffset.y > 0 ? filter : null)
+        }
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}

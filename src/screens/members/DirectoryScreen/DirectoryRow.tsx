@@ -23,6 +23,7 @@ interface DirectoryRowProps {
   nowMs: number;
   /** The number of characters that fit on the name's line. */
   lineLength: number;
+  isJoinDateCompact: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +36,7 @@ export const DirectoryRow = memo(function DirectoryRow({
   query,
   nowMs,
   lineLength,
+  isJoinDateCompact,
   style,
 }: DirectoryRowProps) {
   const { t } = useTranslation();
@@ -45,7 +47,7 @@ export const DirectoryRow = memo(function DirectoryRow({
   const { displayName } = useMemberSummary(member.id);
   const isSelected = useIsRouteSelected('MemberProfile', { memberId: member.id });
   const isOwnRow = member.id === ownId;
-  const joinDate = formatJoinDate(member, nowMs);
+  const joinDate = formatJoinDate(member, nowMs, isJoinDateCompact ? 'compact' : undefined);
   const newTag = <NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />;
 
   return (

@@ -1,5 +1,6 @@
 import { getIndexLetter, type IndexedMember } from '@clubroom/domain';
-import { formatJoinPeriod } from '../../../utils/members/formatJoinDate';
+import { memoize } from 'es-toolkit/function/memoize';
+import { formatJoinPeriod, getJoinDay } from '../../../utils/members/formatJoinDate';
 
 /** A string is a heading. */
 export type DirectoryItem = IndexedMember | string;
@@ -37,7 +38,13 @@ export function listByLetter(members: IndexedMember[]): DirectoryListing {
   return insertHeadings(members, getIndexLetter);
 }
 
+/** Sorts by day first: west of UTC, the instant of a roster date falls on the previous day. */
 export function listByJoinDate(members: IndexedMember[], nowMs: number): DirectoryListing {
-  const newestFirst = [...members].sort((left, right) => right.joinedAt - left.joinedAt);
-  return insertHeadings(newestFirst, ({ joinedAt }) => formatJoinPeriod(joinedAt, nowMs));
+  const getJoinDayMs = memoize((joinedAt: number) => getJoinDay(joinedAt).valueOf());
+  const getHeading = memoize((joinDayMs: number) => formatJoinPeriod(joinDayMs, nowMs));
+  const newestFirst = [...members].sort(
+    (left, right) =>
+      getJoinDayMs(right.joinedAt) - getJoinDayMs(left.joinedAt) || right.joinedAt - left.joinedAt,
+  );
+  return insertHeadings(newestFirst, ({ joinedAt }) => getHeading(getJoinDayMs(joinedAt)));
 }
