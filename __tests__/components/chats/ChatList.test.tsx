@@ -16,6 +16,7 @@ jest.mock('../../../src/components/chats/ChatList/ChatRow', () => ({ ChatRow: je
 jest.mock('../../../src/hooks/chats/usePrefetchUnreadChats', () => ({
   usePrefetchUnreadChats: jest.fn(),
 }));
+jest.mock('../../../src/hooks/groups/useMyGroups', () => ({ useMyGroups: () => ({ value: [] }) }));
 
 /** Longer than React's time slice, after which an interruptible render yields. */
 const SLOW_RENDER_MS = 20;

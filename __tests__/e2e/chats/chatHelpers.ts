@@ -10,15 +10,18 @@ export function getChatRow(page: Page, title: string) {
   return page.getByRole('button', { name: title }).first();
 }
 
-export async function swipeRow(row: Locator) {
-  await row.hover();
+/** Drags `row` to the left by `distance` pixels, or to the right if that is negative. */
+export async function swipeRow(row: Locator, distance = 230) {
+  // The target that closes an open row covers it, and fails Playwright's hit test.
+  await row.hover({ force: distance < 0 });
   const box = await row.boundingBox();
   invariant(box, 'row must be visible');
   const { mouse } = row.page();
   const y = box.y + box.height / 2;
-  await mouse.move(box.x + box.width - 80, y);
+  const startX = box.x + box.width - 80;
+  await mouse.move(startX, y);
   await mouse.down();
-  await mouse.move(box.x + 20, y, { steps: 6 });
+  await mouse.move(startX - distance, y, { steps: 6 });
   await mouse.up();
 }
 

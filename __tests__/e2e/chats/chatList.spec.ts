@@ -68,6 +68,30 @@ test('acceptance 08: a new message returns an archived chat to the main list', a
   await expect(page.getByRole('tab', { name: 'Chats', exact: true })).toBeVisible();
 });
 
+test('a swiped row closes on a tap, a swipe back or a swipe of another row', async ({
+  openApp,
+}) => {
+  const member = await createTestMember();
+  for (const name of ['Ada Sample', 'Tom Sample'])
+    await (await createDirectChat(member, name)).sendMessage('Hello');
+  const page = await openApp(member, { path: '/chats' });
+  const [adaRow, tomRow] = [getChatRow(page, 'Ada Sample'), getChatRow(page, 'Tom Sample')];
+  const getRowX = async () => (await adaRow.boundingBox())?.x;
+  const tapRow = async () => page.mouse.click(100, ((await adaRow.boundingBox())?.y ?? NaN) + 20);
+  await expect(tomRow).toBeVisible();
+
+  for (const closeRow of [tapRow, () => swipeRow(adaRow, -200), () => swipeRow(tomRow)]) {
+    await swipeRow(adaRow);
+    const buttonBox = await page.getByRole('button', { name: 'Mute', exact: true }).boundingBox();
+    await expect.poll(getRowX).toBe(-2 * (buttonBox?.width ?? NaN));
+    await closeRow();
+    await expect.poll(getRowX).toBe(0);
+  }
+
+  await adaRow.click();
+  await expect(page.getByRole('heading', { name: 'Ada Sample' })).toBeVisible();
+});
+
 test('a new chat is listed only once a message is queued, and its row shows each state', async ({
   openApp,
   expectedErrors,

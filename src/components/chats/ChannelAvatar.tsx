@@ -1,6 +1,5 @@
 import { getOtherMemberId } from '@clubroom/domain';
 import type { ReactElement } from 'react';
-import { useChannelTitle } from '../../hooks/chats/useChannelTitle';
 import { useMemberId } from '../../hooks/useAccount';
 import type { AvatarSize } from '../../theme';
 import { GroupAvatar } from '../groups/GroupAvatar';
@@ -8,12 +7,12 @@ import { MemberAvatar } from '../members/MemberAvatar';
 
 interface ChannelAvatarProps {
   channelId: string;
+  title: string;
   size?: AvatarSize;
 }
 
-export function ChannelAvatar({ channelId, size }: ChannelAvatarProps): ReactElement {
+export function ChannelAvatar({ channelId, title, size }: ChannelAvatarProps): ReactElement {
   const otherMemberId = getOtherMemberId(channelId, useMemberId());
-  const title = useChannelTitle(channelId);
   return otherMemberId === null ? (
     <GroupAvatar group={{ id: channelId, name: title }} size={size} />
   ) : (

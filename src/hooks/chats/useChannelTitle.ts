@@ -4,13 +4,17 @@ import { useMyGroups } from '../groups/useMyGroups';
 import { useMemberSummary } from '../members/useMemberSummary';
 import { useMemberId } from '../useAccount';
 
-/** Returns the name of the other member or of the group. */
-export function useChannelTitle(channelId: string): string {
+/** `useChannelTitle` for the rows of a list, which subscribes to the groups once for all of them. */
+export function useChannelRowTitle(channelId: string, groupName: string | undefined): string {
   const { t } = useTranslation();
   const memberId = useMemberId();
   const otherMemberId = getOtherMemberId(channelId, memberId);
   const { displayName } = useMemberSummary(otherMemberId ?? memberId);
-  const groups = useMyGroups().value;
-  if (otherMemberId !== null) return displayName;
-  return groups?.find(({ id }) => id === channelId)?.name ?? t('chats.groupChat');
+  return otherMemberId === null ? (groupName ?? t('chats.groupChat')) : displayName;
+}
+
+/** Returns the name of the other member or of the group. */
+export function useChannelTitle(channelId: string): string {
+  const group = useMyGroups().value?.find(({ id }) => id === channelId);
+  return useChannelRowTitle(channelId, group?.name);
 }

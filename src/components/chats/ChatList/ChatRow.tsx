@@ -2,7 +2,7 @@ import { getOtherMemberId } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
+import { useChannelRowTitle } from '../../../hooks/chats/useChannelTitle';
 import { useChatMenuActions, type ChatAction } from '../../../hooks/chats/useChatMenuActions';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -22,6 +22,7 @@ import { useMarkReadActions } from './useMarkReadActions';
 
 interface ChatRowProps {
   chat: Chat;
+  groupName: string | undefined;
   nowMs: number;
   isSwiped: boolean;
   setSwipedChannelId: Dispatch<SetStateAction<string | null>>;
@@ -29,6 +30,7 @@ interface ChatRowProps {
 
 export const ChatRow = memo(function ChatRow({
   chat,
+  groupName,
   nowMs,
   isSwiped,
   setSwipedChannelId,
@@ -41,7 +43,7 @@ export const ChatRow = memo(function ChatRow({
   const isOnline = useIsOnline();
   const isSelected = useIsRouteSelected('Conversation', { channelId });
   const otherMemberId = getOtherMemberId(channelId, useMemberId());
-  const title = useChannelTitle(channelId);
+  const title = useChannelRowTitle(channelId, groupName);
   const swipeActions = useChatMenuActions(channelId);
   const actions = [...useMarkReadActions(chat), ...swipeActions];
   const status = <ChatStatus chat={chat} nowMs={nowMs} />;
@@ -63,7 +65,7 @@ export const ChatRow = memo(function ChatRow({
       onAction={runAction}
     >
       <ListRow
-        leading={<ChannelAvatar channelId={channelId} />}
+        leading={<ChannelAvatar channelId={channelId} title={title} />}
         title={otherMemberId === null ? title : <MemberName memberId={otherMemberId} />}
         subtitle={
           <>

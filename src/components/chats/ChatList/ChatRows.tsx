@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useNow } from '../../../hooks/useNow';
 import type { Subscription } from '../../../hooks/useSubscription';
 import { createStyles } from '../../../theme';
@@ -28,6 +29,7 @@ export const ChatRows = memo(function ChatRows({
 }: ChatRowsProps): ReactElement {
   const styles = useStyles();
   const nowMs = useNow();
+  const groupNames = new Map(useMyGroups().value?.map(({ id, name }) => [id, name]));
   const [swipedChannelId, setSwipedChannelId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<Chat>>(null);
   useScrollToTop(listRef);
@@ -42,6 +44,7 @@ export const ChatRows = memo(function ChatRows({
           renderItem={({ item: chat }) => (
             <ChatRow
               chat={chat}
+              groupName={groupNames.get(chat.channelId)}
               nowMs={nowMs}
               isSwiped={chat.channelId === swipedChannelId}
               setSwipedChannelId={setSwipedChannelId}

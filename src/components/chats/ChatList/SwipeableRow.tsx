@@ -1,41 +1,34 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import type { ChatAction } from '../../../hooks/chats/useChatMenuActions';
-import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
+import { useSwipeGesture, type SwipeOptions } from './useSwipeGesture';
 
-interface SwipeableRowProps {
+interface SwipeableRowProps extends SwipeOptions {
   /** The last action is the primary one. */
   actions: ChatAction[];
-  /** True from the start of a swipe. Setting it to false closes the row. */
-  isSwiped: boolean;
   isDimmed: boolean;
-  onSwipeStart: () => void;
-  onClose: () => void;
   onAction: (action: ChatAction) => void;
   children: ReactNode;
 }
 
+/** ReanimatedSwipeable is not used: its two gestures and six animated views are slow to mount. */
 export function SwipeableRow({
   actions,
-  isSwiped,
   isDimmed,
-  onSwipeStart,
-  onClose,
   onAction,
   children,
+  ...swipeOptions
 }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const wasSwipedRef = useRef(false);
-
-  useEffect(() => {
-    if (wasSwipedRef.current && !isSwiped) swipeableRef.current?.close();
-    wasSwipedRef.current = isSwiped;
-  }, [isSwiped]);
+  const { sizes } = useTheme();
+  const { isSwiped, onClose } = swipeOptions;
+  const { gesture, rowStyle } = useSwipeGesture(actions.length * sizes.swipeAction, swipeOptions);
 
   // A closed row has only the empty slots, so that screen readers find no hidden button.
   function renderActions(): ReactNode {
@@ -69,23 +62,29 @@ export function SwipeableRow({
   }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      childrenContainerStyle={styles.row}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={onSwipeStart}
-      onSwipeableWillOpen={onSwipeStart}
-      onSwipeableClose={onClose}
-    >
-      {children}
-    </Swipeable>
+    <View style={styles.container}>
+      {renderActions()}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.row, rowStyle]}>
+          {children}
+          {isSwiped && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              style={StyleSheet.absoluteFill}
+              onPress={onClose}
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors, opacities, sizes, spacing }) => ({
+  container: { overflow: 'hidden' },
   row: { backgroundColor: colors.surface },
-  actions: { flexDirection: 'row' },
+  actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
   slot: { width: sizes.swipeAction, backgroundColor: colors.muted },
   primarySlot: { backgroundColor: colors.primary },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },

@@ -73,7 +73,7 @@ export function useConversationHeader(
   return {
     title,
     subtitle: renderSubtitle(),
-    leading: <ChannelAvatar channelId={channelId} size="sm" />,
+    leading: <ChannelAvatar channelId={channelId} title={title} size="sm" />,
     titleAccessory: otherMember && <MemberBadges badges={otherMember.badges} />,
     onTitlePress: closedReason === 'deleted' ? undefined : openDetails,
     actions: [

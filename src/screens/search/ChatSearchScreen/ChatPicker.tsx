@@ -46,7 +46,7 @@ export function ChatPicker({ onSelect }: { onSelect: (channelId: string) => void
   function renderOption({ item: { id, title } }: { item: ChatOption }): ReactElement {
     return (
       <ListRow
-        leading={<ChannelAvatar channelId={id} />}
+        leading={<ChannelAvatar channelId={id} title={title} />}
         title={
           <AppText weight="semibold" numberOfLines={1}>
             <HighlightedText text={title} query={query} />

@@ -39,7 +39,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   return (
     <ListRow
       testID="search-result"
-      leading={<ChannelAvatar channelId={message.channelId} />}
+      leading={<ChannelAvatar channelId={message.channelId} title={channelTitle} />}
       title={
         <View style={styles.resultLine}>
           <AppText weight="semibold" numberOfLines={1} style={styles.resultText}>
