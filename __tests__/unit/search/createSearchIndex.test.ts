@@ -19,6 +19,8 @@ describe('createSearchIndex', () => {
     ['strasse', 'Jörg Straße'],
     ['ada s', 'Ada Q. Sample'],
     ['sample ada', 'Ada Q. Sample'],
+    ['Sample,', 'Ada Q. Sample'],
+    ['Sample, Ada', 'Ada Q. Sample'],
     ['  ＡＤＡ  ', 'Ada Q. Sample'],
     ["o'brien", 'Aoife O’Brien'],
     ['xamp', 'Renée Example'],
@@ -46,6 +48,19 @@ describe('createSearchIndex', () => {
 
   it('requires every word to match the same item', () => {
     expect(index.search('ada tester')).toEqual([]);
+  });
+
+  it('keeps a comma that is inside a word or stands alone', () => {
+    const textIndex = createIndex(['1,000 euros', '1 of 2000']);
+    expect(textIndex.filter('1,000')).toEqual(['1,000 euros']);
+    expect(textIndex.filter(',')).toEqual(['1,000 euros']);
+  });
+
+  it('ranks a name that starts with the query and its comma first', () => {
+    expect(createIndex(['Acme Ink', 'Acme, Inc.']).search('acme,  in')).toEqual([
+      'Acme, Inc.',
+      'Acme Ink',
+    ]);
   });
 
   it('returns every item for a blank query', () => {

@@ -45,7 +45,7 @@ export function indexNormalizedTexts<T>(
   function rankMatches(query: string): T[] {
     const terms = getSearchTerms(query);
     if (terms.length === 0) return items.slice();
-    const phrase = terms.join(' ');
+    const phrase = normalizeSearchText(query).trim().replace(/\s+/g, ' ');
     const firstTerm = terms[0] ?? '';
     const wordStart = ` ${firstTerm}`;
     const prefixMatches: T[] = [];

@@ -16,6 +16,7 @@ const YEH = { persian: '\u06CC', arabic: '\u064A' };
 /** Letters such as ß, ø and ł, which have no Unicode decomposition. */
 const EXTENDED_LATIN_PATTERN = /[\u00DF-\u017F]/g;
 const MARK_PATTERN = /\p{M}/u;
+const TRAILING_COMMA_PATTERN = /([^\s,]),(?!\S)/g;
 const BACKTICK_CODE_POINT = 0x60;
 const MAX_ASCII_CODE_POINT = 0x7f;
 const MAX_BMP_CODE_POINT = 0xffff;
@@ -78,7 +79,7 @@ export function normalizeSearchText(text: string): string {
   return hasMark ? foldedText.normalize('NFD') : foldedText;
 }
 
-/** Splits `query` into its normalized words. */
+/** Splits `query` into its normalized words. The comma in "Sample, Ada" belongs to neither. */
 export function getSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).match(/\S+/g) ?? [];
+  return normalizeSearchText(query).replace(TRAILING_COMMA_PATTERN, '$1').match(/\S+/g) ?? [];
 }
