@@ -1,9 +1,9 @@
 import { DAY_MS } from '@clubroom/domain';
 import type { Locator, Page } from '@playwright/test';
 import { range, uniq } from 'es-toolkit';
+import { commitMembers } from '../../../dev/seed/commitMembers';
 import { createTestMember, createTestMembers, type TestMember } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
-import { commitMembers } from '../../support/commitMembers';
 import { expectRowTexts } from '../../support/expectRowTexts';
 import { setFontScale } from '../../support/setFontScale';
 

@@ -1,7 +1,7 @@
+import { commitMembers } from '../../../dev/seed/commitMembers';
 import { storeSampleAvatar } from '../../../dev/media/samples/storeSamples';
 import { createTestGroup, createTestMember, createTestMembers } from '../../support/admin';
-import { expect, test } from '../../support/browser';
-import { commitMembers } from '../../support/commitMembers';
+import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { expectImageLoaded } from '../media/mediaHelpers';
 
 test('a profile link shows the photo, bio and groups, and follows the member’s status', async ({
@@ -48,6 +48,24 @@ test('a profile link shows the photo, bio and groups, and follows the member’s
   await commitMembers([{ id: member.id, status: 'deleted' }]);
   await expect(page.getByRole('heading', { name: 'Former member' })).toBeVisible();
   await expect(page.getByText('Petra Profile')).toHaveCount(0);
+});
+
+test('a profile first opened offline shows the directory’s part and one notice', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  const [viewer, member] = await createTestMembers([{}, {}]);
+  const page = await openApp(viewer, { path: '/members' });
+  await page.getByRole('searchbox').fill(member.displayName);
+  const row = page.getByRole('button', { name: new RegExp(`^${member.displayName}`) });
+  await expect(row).toBeVisible();
+
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  await page.context().setOffline(true);
+  await row.click();
+
+  await expect(page.getByRole('button', { name: 'Message', exact: true })).toBeEnabled();
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
 });
 
 test('sets up a profile, then edits it within the limits', async ({ openApp, expectedErrors }) => {

@@ -7,11 +7,11 @@ import {
   MINUTE_MS,
 } from '@clubroom/domain';
 import { chunk, keyBy, mapValues, range } from 'es-toolkit';
+import { commitMembers } from '../../../dev/seed/commitMembers';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { selectDirectory, selectMemberSearchIndex } from '../../../src/reducers/directory.reducer';
 import { buildMember } from '../../builders/member';
 import { adminFirestore, createTestMember } from '../../support/admin';
-import { commitMembers } from '../../support/commitMembers';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 

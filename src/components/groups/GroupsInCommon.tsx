@@ -9,12 +9,16 @@ import { Skeleton } from '../common/Skeleton';
 import { GroupRow } from './GroupRow';
 
 /** A heading and a card, for a padded column. */
-export function GroupsInCommon({ memberId }: { memberId: string }): ReactElement {
+export function GroupsInCommon({ memberId }: { memberId: string }): ReactElement | null {
   const { t } = useTranslation();
+  const result = useGroupsInCommon(memberId);
+  // The section above already explains what is missing offline.
+  if (result.value === undefined && result.error?.code === 'offline') return null;
+
   return (
     <CardSection title={t('groups.inCommon.title')} isPadded={false}>
       <AsyncContent
-        result={useGroupsInCommon(memberId)}
+        result={result}
         isInline
         skeleton={<Skeleton count={1} />}
         empty={
