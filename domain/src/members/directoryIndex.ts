@@ -1,42 +1,16 @@
 import { partition } from 'es-toolkit/array/partition';
 import { indexNormalizedTexts, type SearchIndex } from '../search/createSearchIndex';
-import { normalizeSearchText } from '../search/normalizeSearchText';
-import type { DirectoryEntry } from './directoryShard';
-import type { Badge } from './member';
+import type { IndexedMember } from './directoryEntry';
 
 /** Han has too many first characters for an index. */
 const INDEX_LETTER_PATTERN = /^(?!\p{Script=Han})\p{L}/u;
 const OTHER_INDEX_LETTER = '#';
-/** In code units. A shorter key needs more passes, and each pass misses the CPU cache. */
-const RADIX_KEY_LENGTH = 3;
-const MAX_BUCKET_LENGTH = 64;
-const NO_BADGES: readonly Badge[] = [];
-
-/**
- * The fields by which lists sort and filter. Garbage collection of what is retained per member
- * dominates building a large index, so a row decodes its name and photo when it is rendered.
- */
-export interface IndexedMember extends Pick<
-  DirectoryEntry,
-  'id' | 'status' | 'joinedAt' | 'isJoinYearOnly'
-> {
-  badges: readonly Badge[];
-  /** `displayName` after `normalizeSearchText`. */
-  normalizedName: string;
-}
+/** In code units, which `getRadixKey` packs into a number. */
+const RADIX_KEY_LENGTH = 2;
+const CODE_UNIT_COUNT = 2 ** 16;
+const MAX_BUCKET_LENGTH = 128;
 
 type Bucket = [IndexedMember, ...IndexedMember[]];
-
-export function toIndexedMember(entry: DirectoryEntry): IndexedMember {
-  return {
-    id: entry.id,
-    normalizedName: normalizeSearchText(entry.displayName),
-    badges: entry.badges.length > 0 ? entry.badges : NO_BADGES,
-    status: entry.status,
-    joinedAt: entry.joinedAt,
-    isJoinYearOnly: entry.isJoinYearOnly,
-  };
-}
 
 /** Returns the heading under which a member is listed: "R" for Renée, "#" for 3D Print. */
 export function getIndexLetter({ normalizedName }: IndexedMember): string {
@@ -52,16 +26,23 @@ function compareMembers(left: IndexedMember, right: IndexedMember): number {
   return left.normalizedName < right.normalizedName ? -1 : 1;
 }
 
+/** The end of `name` sorts before every character. */
+function getRadixKey(name: string, offset: number): number {
+  return (name.charCodeAt(offset) || 0) * CODE_UNIT_COUNT + (name.charCodeAt(offset + 1) || 0);
+}
+
 /** Groups `members` by the radix key at `offset` in their names, in the order of the keys. */
 function splitIntoBuckets(members: IndexedMember[], offset: number): Bucket[] {
-  const bucketsByKey = new Map<string, Bucket>();
+  const bucketsByKey = new Map<number, Bucket>();
   for (const member of members) {
-    const key = member.normalizedName.slice(offset, offset + RADIX_KEY_LENGTH);
+    const key = getRadixKey(member.normalizedName, offset);
     const bucket = bucketsByKey.get(key);
     if (bucket) bucket.push(member);
     else bucketsByKey.set(key, [member]);
   }
-  return [...bucketsByKey.keys()].sort().map((key) => bucketsByKey.get(key) as Bucket);
+  return [...bucketsByKey.keys()]
+    .sort((left, right) => left - right)
+    .map((key) => bucketsByKey.get(key) as Bucket);
 }
 
 /** Radix-sorts `members` alphabetically, in linear time. Names without an index letter are last. */

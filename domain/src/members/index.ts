@@ -1,3 +1,4 @@
+export * from './directoryEntry';
 export * from './directoryIndex';
 export * from './directoryShard';
 export * from './joinDate';

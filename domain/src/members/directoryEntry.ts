@@ -1,0 +1,108 @@
+import { normalizeSearchText } from '../search/normalizeSearchText';
+import { hasJoinYearOnly } from './joinDate';
+import { badgeSchema, type Badge, type Member } from './member';
+
+const NO_BADGES: readonly Badge[] = [];
+
+/** The part of a member that every device holds. */
+export interface DirectoryEntry extends Pick<
+  Member,
+  'id' | 'displayName' | 'photoUrl' | 'badges' | 'status' | 'joinedAt'
+> {
+  isJoinYearOnly: boolean;
+}
+
+/**
+ * The fields by which lists sort and filter. Allocation dominates building a large index, so a row
+ * decodes its name and photo when it is rendered.
+ */
+export interface IndexedMember extends Pick<
+  DirectoryEntry,
+  'id' | 'status' | 'joinedAt' | 'isJoinYearOnly'
+> {
+  badges: readonly Badge[];
+  /** `displayName` after `normalizeSearchText`. */
+  normalizedName: string;
+}
+
+/** Later versions may append elements. */
+type EntryTuple = [
+  displayName: string,
+  photoUrl: string | null,
+  badges: unknown[],
+  isActive: boolean,
+  joinedAt: number,
+  isJoinYearOnly: boolean,
+];
+
+/** A zod tuple costs more than the rest of opening the directory together. */
+function isEntryTuple(value: unknown): value is EntryTuple {
+  return (
+    Array.isArray(value) &&
+    typeof value[0] === 'string' &&
+    (typeof value[1] === 'string' || value[1] === null) &&
+    Array.isArray(value[2]) &&
+    typeof value[3] === 'boolean' &&
+    typeof value[4] === 'number' &&
+    typeof value[5] === 'boolean'
+  );
+}
+
+function isBadge(value: unknown): value is Badge {
+  return badgeSchema.safeParse(value).success;
+}
+
+function parseEntryTuple(id: string, encodedEntry: string): EntryTuple {
+  const tuple: unknown = JSON.parse(encodedEntry);
+  if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
+  return tuple;
+}
+
+/** The Firestore SDK decodes one string many times faster than a map of the same fields. */
+export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string {
+  return JSON.stringify([
+    member.displayName,
+    member.photoUrl,
+    member.badges,
+    member.status === 'active',
+    Math.floor(member.joinedAt),
+    hasJoinYearOnly(member),
+  ] satisfies EntryTuple);
+}
+
+/** Throws if `encodedEntry` is malformed. */
+export function decodeDirectoryEntry(id: string, encodedEntry: string): DirectoryEntry {
+  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] = parseEntryTuple(
+    id,
+    encodedEntry,
+  );
+  return {
+    id,
+    displayName,
+    photoUrl,
+    badges: badges.filter(isBadge),
+    status: isActive ? 'active' : 'inactive',
+    joinedAt,
+    isJoinYearOnly,
+  };
+}
+
+/** Throws if `encodedEntry` is malformed. */
+export function decodeIndexedMember(id: string, encodedEntry: string): IndexedMember {
+  // Array destructuring would run an iterator per member.
+  const {
+    0: displayName,
+    2: badges,
+    3: isActive,
+    4: joinedAt,
+    5: isJoinYearOnly,
+  } = parseEntryTuple(id, encodedEntry);
+  return {
+    id,
+    normalizedName: normalizeSearchText(displayName),
+    badges: badges.length > 0 ? badges.filter(isBadge) : NO_BADGES,
+    status: isActive ? 'active' : 'inactive',
+    joinedAt,
+    isJoinYearOnly,
+  };
+}
