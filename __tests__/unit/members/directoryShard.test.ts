@@ -37,6 +37,18 @@ describe('directory entries', () => {
     });
   });
 
+  it('stores a profile photo without the member id, and decodes it with or without', () => {
+    const { id } = buildMember();
+    const photoUrl = buildMediaUrl(id, 'avatars');
+    const encodedEntry = encodeDirectoryEntry(buildMember({ id, photoUrl }));
+
+    expect(encodedEntry).not.toContain(id);
+    expect(decodeDirectoryEntry(id, encodedEntry).photoUrl).toBe(photoUrl);
+    expect(decodeDirectoryEntry(id, `["Ada","${photoUrl}",[],true,0,false]`).photoUrl).toBe(
+      photoUrl,
+    );
+  });
+
   it('accepts elements that a later version appends, and rejects a malformed entry', () => {
     expect(decodeDirectoryEntry('id', '["Ada",null,[],true,0,false,"later"]').displayName).toBe(
       'Ada',

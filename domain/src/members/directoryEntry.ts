@@ -2,6 +2,8 @@ import { normalizeSearchText } from '../search/normalizeSearchText';
 import { hasJoinYearOnly } from './joinDate';
 import { badgeSchema, type Badge, type Member } from './member';
 
+/** Matches the scheme of a `photoUrl` that was stored without its `getPhotoPrefix`. */
+const SHORT_URL_SCHEME_PATTERN = /^\w+:(?!\/)/;
 const NO_BADGES: readonly Badge[] = [];
 
 /** The part of a member that every device holds. */
@@ -52,6 +54,11 @@ function isBadge(value: unknown): value is Badge {
   return badgeSchema.safeParse(value).success;
 }
 
+/** Omitting this from each `photoUrl` makes a shard up to a quarter smaller. */
+function getPhotoPrefix(memberId: string): string {
+  return `//avatars/${memberId}/`;
+}
+
 function parseEntryTuple(id: string, encodedEntry: string): EntryTuple {
   const tuple: unknown = JSON.parse(encodedEntry);
   if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
@@ -62,7 +69,7 @@ function parseEntryTuple(id: string, encodedEntry: string): EntryTuple {
 export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string {
   return JSON.stringify([
     member.displayName,
-    member.photoUrl,
+    member.photoUrl?.replace(getPhotoPrefix(member.id), '') ?? null,
     member.badges,
     member.status === 'active',
     Math.floor(member.joinedAt),
@@ -79,7 +86,8 @@ export function decodeDirectoryEntry(id: string, encodedEntry: string): Director
   return {
     id,
     displayName,
-    photoUrl,
+    photoUrl:
+      photoUrl?.replace(SHORT_URL_SCHEME_PATTERN, (scheme) => scheme + getPhotoPrefix(id)) ?? null,
     badges: badges.filter(isBadge),
     status: isActive ? 'active' : 'inactive',
     joinedAt,
