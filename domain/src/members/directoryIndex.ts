@@ -8,7 +8,7 @@ const OTHER_INDEX_LETTER = '#';
 /** In code units, which `getRadixKey` packs into a number. */
 const RADIX_KEY_LENGTH = 2;
 const CODE_UNIT_COUNT = 2 ** 16;
-const MAX_BUCKET_LENGTH = 128;
+const MAX_BUCKET_LENGTH = 64;
 
 type Bucket = [IndexedMember, ...IndexedMember[]];
 
@@ -45,17 +45,22 @@ function splitIntoBuckets(members: IndexedMember[], offset: number): Bucket[] {
     .map((key) => bucketsByKey.get(key) as Bucket);
 }
 
-/** Radix-sorts `members` alphabetically, in linear time. Names without an index letter are last. */
-function sortByName(members: IndexedMember[]): IndexedMember[] {
+/** Indexes `members` alphabetically, by a radix sort. Names without an index letter are last. */
+export function createDirectoryIndex(members: IndexedMember[]): SearchIndex<IndexedMember> {
   const sortedMembers: IndexedMember[] = [];
+  const sortedNames: string[] = [];
 
   /** The names in `bucket` are equal before `offset`, so all are equal if one is shorter. */
   function appendBucket(bucket: Bucket, offset: number): void {
-    if (bucket.length <= MAX_BUCKET_LENGTH || bucket[0].normalizedName.length < offset) {
-      for (const member of bucket.sort(compareMembers)) sortedMembers.push(member);
-    } else {
+    if (bucket.length > MAX_BUCKET_LENGTH && bucket[0].normalizedName.length >= offset) {
       for (const childBucket of splitIntoBuckets(bucket, offset))
         appendBucket(childBucket, offset + RADIX_KEY_LENGTH);
+      return;
+    }
+    for (const member of bucket.sort(compareMembers)) {
+      sortedMembers.push(member);
+      // A separate pass for the names would miss the CPU cache at each member.
+      sortedNames.push(member.normalizedName);
     }
   }
 
@@ -65,14 +70,5 @@ function sortByName(members: IndexedMember[]): IndexedMember[] {
   );
   for (const bucket of [...letteredBuckets, ...otherBuckets])
     appendBucket(bucket, RADIX_KEY_LENGTH);
-  return sortedMembers;
-}
-
-/** Indexes `members` by name, in alphabetical order. */
-export function createDirectoryIndex(members: IndexedMember[]): SearchIndex<IndexedMember> {
-  const sortedMembers = sortByName(members);
-  return indexNormalizedTexts(
-    sortedMembers,
-    sortedMembers.map((member) => member.normalizedName),
-  );
+  return indexNormalizedTexts(sortedMembers, sortedNames);
 }
