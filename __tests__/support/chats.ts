@@ -1,10 +1,4 @@
-import {
-  channelSchema,
-  chatPrefSchema,
-  getChatPrefPath,
-  getDirectChannelId,
-  type Message,
-} from '@clubroom/domain';
+import { channelSchema, chatPrefSchema, collections, getDirectChannelId, type Message } from '@clubroom/domain';
 import { writeMessages } from '../../dev/seed/writeMessages';
 import { parseDocument } from '../../functions/src/core/documents';
 import { buildMessage } from '../builders/message';
@@ -36,7 +30,7 @@ export async function readChannel(channelId: string) {
 
 export async function readChatPref(memberId: string, channelId: string) {
   return parseDocument(
-    await adminFirestore.doc(getChatPrefPath(memberId, channelId)).get(),
+    await adminFirestore.doc(collections.chatPrefs.getDocumentPath(memberId, channelId)).get(),
     chatPrefSchema,
   );
 }

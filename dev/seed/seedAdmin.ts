@@ -1,10 +1,4 @@
-import {
-  DAY_MS,
-  getDirectChannelId,
-  getMessagePath,
-  HOUR_MS,
-  type AuditAction,
-} from '@clubroom/domain';
+import { collections, DAY_MS, getDirectChannelId, HOUR_MS, type AuditAction } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { updateChannel } from '../../functions/src/chats/updateChannel';
@@ -64,7 +58,7 @@ function createRosterEntries(members: TestMember[]): DocumentEntry[] {
     })),
   ];
   return entries.map((entry, index) => [
-    `rosterEntries/${entry.memberId ?? randomUUID()}`,
+    collections.rosterEntries.getDocumentPath(entry.memberId ?? randomUUID()),
     { ...entry, membershipNumber: String(101 + index).padStart(5, '0'), updatedAt: new Date() },
   ]);
 }
@@ -81,12 +75,12 @@ async function seedReports(author: TestMember, reporter: TestMember): Promise<vo
   await updateChannel(adminFirestore, message.channelId, message.createdAt);
   const inputs = [
     {
-      documentPath: getMessagePath(message.channelId, message.id),
+      documentPath: collections.messages.getDocumentPath(message.channelId, message.id),
       reason: 'spam',
       details: 'We have never met. Two friends got the same message.',
     },
     {
-      documentPath: `members/${author.id}`,
+      documentPath: collections.members.getDocumentPath(author.id),
       reason: 'impersonation',
       details: 'He is not our treasurer.',
     },
@@ -112,7 +106,7 @@ function createAuditEntry(
   const createdAt = getPastDate(ageDays * DAY_MS);
   const actorId = TEST_LOGINS.organizationAdmin.id;
   return [
-    `auditEntries/${randomUUID()}`,
+    collections.auditEntries.getDocumentPath(randomUUID()),
     { groupId: null, actorId, action, targetId, createdAt, updatedAt: createdAt },
   ];
 }

@@ -1,4 +1,4 @@
-import { getRsvpId, RSVP_STATUSES, type RsvpStatus } from '@clubroom/domain';
+import { collections, RSVP_STATUSES, type RsvpStatus } from '@clubroom/domain';
 import { countBy, omit } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { TEST_LOGINS } from '../testLogins/testLogins';
@@ -38,7 +38,7 @@ function createDocuments(sample: SampleEvent, otherMemberIds: string[]): Documen
   return [
     [`events/${eventId}`, event],
     ...rsvps.map((rsvp): DocumentEntry => [
-      `rsvps/${getRsvpId(eventId, rsvp.memberId)}`,
+      collections.rsvps.getDocumentPath(eventId, rsvp.memberId),
       { eventId, ...rsvp },
     ]),
   ];

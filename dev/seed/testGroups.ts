@@ -1,10 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getMembershipPath,
-  type Account,
-  type Group,
-  type GroupMembership,
-} from '@clubroom/domain';
+import { collections, type Account, type Group, type GroupMembership } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { chunk } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
@@ -34,7 +29,7 @@ export function createMembershipEntry(
   const joinedAt = toTimestamp(membership.joinedAt ?? Date.now());
   const declinedAt = status === 'declined' ? joinedAt : null;
   return [
-    getMembershipPath(groupId, memberId),
+    collections.groupMemberships.getDocumentPath(groupId, memberId),
     { groupId, memberId, role, status, joinedAt, declinedAt, requestNote },
   ];
 }
@@ -49,7 +44,7 @@ async function addGroupId(
     for (const member of batchMembers) {
       member[field] = [...member[field], groupId];
       batch.update(
-        adminFirestore.doc(`accounts/${member.id}`),
+        adminFirestore.doc(collections.accounts.getDocumentPath(member.id)),
         field,
         FieldValue.arrayUnion(groupId),
       );
@@ -88,7 +83,7 @@ export async function createTestGroup({
   await writeDocuments([
     [`groups/${id}`, { ...group, createdAt: updatedAt, updatedAt }],
     [
-      `channels/${id}`,
+      collections.channels.getDocumentPath(id),
       { kind: 'group', memberIds: null, groupId: id, lastMessage: null, updatedAt },
     ],
     ...activeMembers.map((member, index) =>

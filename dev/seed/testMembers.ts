@@ -1,4 +1,4 @@
-import type { Account, Member } from '@clubroom/domain';
+import { collections, type Account, type Member } from '@clubroom/domain';
 import { chunk, pick } from 'es-toolkit';
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
@@ -35,11 +35,11 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
 
 function writeAccount(batch: WriteBatch, member: TestMember): void {
   const { id, email, termsAcceptedAt } = member;
-  batch.set(adminFirestore.doc(`accounts/${id}`), {
+  batch.set(adminFirestore.doc(collections.accounts.getDocumentPath(id)), {
     ...pick(member, ['email', 'status', 'isOrganizationAdmin', 'groupIds', 'adminGroupIds']),
     termsAcceptedAt: termsAcceptedAt === null ? null : toTimestamp(termsAcceptedAt),
   });
-  batch.set(adminFirestore.doc(`rosterEntries/${id}`), {
+  batch.set(adminFirestore.doc(collections.rosterEntries.getDocumentPath(id)), {
     email,
     name: null,
     memberSince: null,

@@ -1,4 +1,4 @@
-import { compareCursors, getDirectMemberIds, type Message } from '@clubroom/domain';
+import { collections, compareCursors, getDirectMemberIds, type Message } from '@clubroom/domain';
 import { groupBy, pick } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
@@ -20,7 +20,7 @@ async function writeChannel(newestMessage: Message): Promise<void> {
   const updatedAt = toTimestamp(createdAt);
   await writeDocuments([
     [
-      `channels/${id}`,
+      collections.channels.getDocumentPath(id),
       { ...fields, lastMessage: { ...lastMessage, createdAt: updatedAt }, updatedAt },
     ],
   ]);

@@ -1,4 +1,4 @@
-import { getChatPrefPath, type ChatPref } from '@clubroom/domain';
+import { collections, type ChatPref } from '@clubroom/domain';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
@@ -10,7 +10,7 @@ export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> 
   return writeDocuments(
     prefs.map(
       ({ memberId, channelId, archivedAt = null, mutedUntil = null, lastReadCursor = null }) => [
-        getChatPrefPath(memberId, channelId),
+        collections.chatPrefs.getDocumentPath(memberId, channelId),
         {
           memberId,
           channelId,

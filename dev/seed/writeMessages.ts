@@ -1,4 +1,4 @@
-import { getMessagePath, type Message } from '@clubroom/domain';
+import { collections, type Message } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
@@ -7,7 +7,7 @@ import { writeDocuments } from './writeDocuments';
 export function writeMessages(messages: readonly Message[], firestore?: Firestore): Promise<void> {
   return writeDocuments(
     messages.map(({ id, createdAt, updatedAt, editedAt, deletedAt, ...fields }) => [
-      getMessagePath(fields.channelId, id),
+      collections.messages.getDocumentPath(fields.channelId, id),
       {
         ...fields,
         createdAt: toTimestamp(createdAt),

@@ -1,4 +1,4 @@
-import { auditEntrySchema } from '@clubroom/domain';
+import { auditEntrySchema, collections } from '@clubroom/domain';
 import { collection, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
@@ -12,7 +12,7 @@ export const auditApi = baseApi.injectEndpoints({
         schema: auditEntrySchema,
         pageSize: AUDIT_PAGE_SIZE,
         getSources: (firestore, { groupId }: ListArgument & { groupId: string | null }) => [
-          query(collection(firestore, 'auditEntries'), where('groupId', '==', groupId)),
+          query(collection(firestore, collections.auditEntries.getPath()), where('groupId', '==', groupId)),
         ],
       }),
     ),

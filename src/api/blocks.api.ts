@@ -1,4 +1,4 @@
-import { blockSchema, getBlockPath } from '@clubroom/domain';
+import { blockSchema, collections } from '@clubroom/domain';
 import {
   collection,
   deleteDoc,
@@ -30,7 +30,7 @@ export const blocksApi = baseApi.injectEndpoints({
         observe: (firestore, { memberId }: MemberArgument) =>
           observeQuery(
             query(
-              collection(firestore, 'blocks'),
+              collection(firestore, collections.blocks.getPath()),
               where('memberId', '==', memberId),
               limit(MAX_BLOCK_COUNT),
             ),
@@ -41,7 +41,7 @@ export const blocksApi = baseApi.injectEndpoints({
     ),
     setMemberBlocked: build.mutation(
       createRequest(({ firebase }, { memberId, blockedMemberId, isBlocked }: BlockChange) => {
-        const reference = doc(firebase.firestore, getBlockPath(memberId, blockedMemberId));
+        const reference = doc(firebase.firestore, collections.blocks.getDocumentPath(memberId, blockedMemberId));
         return withTimeout(
           isBlocked
             ? setDoc(reference, { memberId, blockedMemberId, createdAt: serverTimestamp() })

@@ -1,13 +1,4 @@
-import {
-  channelSchema,
-  chatPrefSchema,
-  getChatPrefPath,
-  isChannelAccessible,
-  MAX_IN_FILTER_SIZE,
-  MAX_UNREAD_COUNT,
-  type Cursor,
-  type UnreadRange,
-} from '@clubroom/domain';
+import { channelSchema, chatPrefSchema, collections, isChannelAccessible, MAX_IN_FILTER_SIZE, MAX_UNREAD_COUNT, type Cursor, type UnreadRange } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import {
   collection,
@@ -48,7 +39,7 @@ export const directChannelsSource = createSubscriptionSource({
   observe: (firestore, { memberId, maxCount }: MemberArgument & { maxCount: number }) =>
     observeQuery(
       query(
-        collection(firestore, 'channels'),
+        collection(firestore, collections.channels.getPath()),
         where('memberIds', 'array-contains', memberId),
         orderBy('updatedAt', 'desc'),
         limit(Math.min(maxCount, MAX_QUERY_LIMIT)),
@@ -63,7 +54,7 @@ export const groupChannelsSource = createSubscriptionSource({
     combineObservables(
       chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
         observeQuery(
-          query(collection(firestore, 'channels'), where('groupId', 'in', ids), limit(ids.length)),
+          query(collection(firestore, collections.channels.getPath()), where('groupId', 'in', ids), limit(ids.length)),
           channelSchema,
         ),
       ),
@@ -76,7 +67,7 @@ export const groupChannelsSource = createSubscriptionSource({
 export const chatPrefsSource = createSubscriptionSource({
   observe: (firestore, { memberId, groupIds }: GroupsArgument) => {
     const ownPrefs = query(
-      collection(firestore, 'chatPrefs'),
+      collection(firestore, collections.chatPrefs.getPath()),
       where('memberId', '==', memberId),
       limit(MAX_QUERY_LIMIT),
     );
@@ -98,7 +89,7 @@ export async function countUnreadMessages(
   { start, end }: UnreadRange,
 ): Promise<number> {
   const messages = query(
-    collection(firebase.firestore, 'channels', channelId, 'messages'),
+    collection(firebase.firestore, collections.messages.getPath(channelId)),
     where('deletedAt', '==', null),
     orderBy('createdAt'),
     orderBy(documentId()),
@@ -117,7 +108,7 @@ function updateChatPref(
   { memberId, channelId }: ChatArgument,
   fields: DocumentData,
 ): Promise<void> {
-  const reference = doc(firebase.firestore, getChatPrefPath(memberId, channelId));
+  const reference = doc(firebase.firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
   return withTimeout(setDoc(reference, { memberId, channelId, ...fields }, { merge: true }));
 }
 

@@ -1,4 +1,4 @@
-import { deletionRequestSchema } from '@clubroom/domain';
+import { collections, deletionRequestSchema } from '@clubroom/domain';
 import { collection, doc, limit, orderBy, query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -15,7 +15,7 @@ export const deletionApi = baseApi.injectEndpoints({
     getOwnDeletionRequest: build.query(
       createSubscription({
         observe: (firestore, { memberId }: MemberArgument) =>
-          observeDocument(doc(firestore, 'deletionRequests', memberId), deletionRequestSchema),
+          observeDocument(doc(firestore, collections.deletionRequests.getDocumentPath(memberId)), deletionRequestSchema),
         cache: { getKey: () => 'deletionRequest', schema: deletionRequestSchema.nullable() },
       }),
     ),
@@ -24,7 +24,7 @@ export const deletionApi = baseApi.injectEndpoints({
         observe: (firestore, _argument: MemberArgument) =>
           observeQuery(
             query(
-              collection(firestore, 'deletionRequests'),
+              collection(firestore, collections.deletionRequests.getPath()),
               orderBy('deletionRequestedAt'),
               limit(REQUEST_QUEUE_SIZE),
             ),

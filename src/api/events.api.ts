@@ -1,11 +1,4 @@
-import {
-  addMonths,
-  eventSchema,
-  getMonthStartMs,
-  getRsvpId,
-  rsvpSchema,
-  type Rsvp,
-} from '@clubroom/domain';
+import { addMonths, collections, eventSchema, getMonthStartMs, rsvpSchema, type Rsvp } from '@clubroom/domain';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import {
   collection,
@@ -40,7 +33,7 @@ function createEventQuery(
   ...constraints: QueryConstraint[]
 ) {
   const endFilter = where('endsAt', '>=', toTimestamp(minEndsAt));
-  return query(collection(firestore, 'events'), endFilter, orderBy('endsAt'), ...constraints);
+  return query(collection(firestore, collections.events.getPath()), endFilter, orderBy('endsAt'), ...constraints);
 }
 
 function observeEvents(...queryArguments: Parameters<typeof createEventQuery>) {
@@ -94,7 +87,7 @@ export const eventsApi = baseApi.injectEndpoints({
     getEvent: build.query(
       createSubscription({
         observe: (firestore, { eventId }: EventArgument) =>
-          observeDocument(doc(firestore, 'events', eventId), eventSchema),
+          observeDocument(doc(firestore, collections.events.getDocumentPath(eventId)), eventSchema),
         cache: { getKey: ({ eventId }) => `events/${eventId}`, schema: eventSchema.nullable() },
       }),
     ),
@@ -102,7 +95,7 @@ export const eventsApi = baseApi.injectEndpoints({
     getOwnRsvp: build.query(
       createSubscription({
         observe: (firestore, { eventId, memberId }: EventArgument) =>
-          observeDocument(doc(firestore, 'rsvps', getRsvpId(eventId, memberId)), rsvpSchema),
+          observeDocument(doc(firestore, collections.rsvps.getDocumentPath(eventId, memberId)), rsvpSchema),
         cache: { getKey: ({ eventId }) => `rsvps/${eventId}`, schema: rsvpSchema.nullable() },
       }),
     ),
@@ -112,7 +105,7 @@ export const eventsApi = baseApi.injectEndpoints({
         observe: (firestore, { eventId, status }: RsvpFields) =>
           observeQuery(
             query(
-              collection(firestore, 'rsvps'),
+              collection(firestore, collections.rsvps.getPath()),
               where('eventId', '==', eventId),
               where('status', '==', status),
               limit(MAX_QUERY_LIMIT),
@@ -125,7 +118,7 @@ export const eventsApi = baseApi.injectEndpoints({
     setRsvp: build.mutation(
       createRequest(({ firebase }, rsvp: RsvpFields) =>
         withTimeout(
-          setDoc(doc(firebase.firestore, 'rsvps', getRsvpId(rsvp.eventId, rsvp.memberId)), rsvp),
+          setDoc(doc(firebase.firestore, collections.rsvps.getDocumentPath(rsvp.eventId, rsvp.memberId)), rsvp),
         ),
       ),
     ),

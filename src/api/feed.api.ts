@@ -1,10 +1,4 @@
-import {
-  commentSchema,
-  postSchema,
-  type Comment,
-  type ContentInput,
-  type Post,
-} from '@clubroom/domain';
+import { collections, commentSchema, postSchema, type Comment, type ContentInput, type Post } from '@clubroom/domain';
 import { collection, doc, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
@@ -45,7 +39,7 @@ export const feedApi = baseApi.injectEndpoints({
     getPost: build.query(
       createSubscription({
         observe: (firestore, { postId }: MemberArgument & { postId: string }) =>
-          observeDocument(doc(firestore, 'posts', postId), postSchema),
+          observeDocument(doc(firestore, collections.posts.getDocumentPath(postId)), postSchema),
         cache: { getKey: ({ postId }) => `posts/${postId}`, schema: postSchema.nullable() },
       }),
     ),
@@ -57,7 +51,7 @@ export const feedApi = baseApi.injectEndpoints({
         getSources: (
           firestore,
           { postId }: ListArgument & { postId: string; groupId: string | null },
-        ) => [query(collection(firestore, 'comments'), where('postId', '==', postId))],
+        ) => [query(collection(firestore, collections.comments.getPath()), where('postId', '==', postId))],
         // Losing a group removes the entries that contain its id.
         getCacheKey: ({ postId, groupId }) => `comments/${groupId ?? 'news'}/${postId}`,
       }),
@@ -68,7 +62,7 @@ export const feedApi = baseApi.injectEndpoints({
 
     savePost: build.mutation(
       createRequest(({ firebase }, { id, isEdit, content, authorId, groupId }: SavePostRequest) => {
-        const reference = doc(firebase.firestore, 'posts', id);
+        const reference = doc(firebase.firestore, collections.posts.getDocumentPath(id));
         const fixedFields = { authorId, groupId, isNews: groupId === null, commentCount: 0 };
         return isEdit
           ? editContent(reference, content)
@@ -78,7 +72,7 @@ export const feedApi = baseApi.injectEndpoints({
 
     saveComment: build.mutation(
       createRequest(({ firebase }, { id, isEdit, content, ...fixedFields }: SaveCommentRequest) => {
-        const reference = doc(firebase.firestore, 'comments', id);
+        const reference = doc(firebase.firestore, collections.comments.getDocumentPath(id));
         return isEdit
           ? editContent(reference, content)
           : createContent(reference, content, fixedFields);
@@ -90,7 +84,7 @@ export const feedApi = baseApi.injectEndpoints({
         (
           { firebase },
           { id, isPublicPreviewEnabled }: Pick<Post, 'id' | 'isPublicPreviewEnabled'>,
-        ) => updateContent(doc(firebase.firestore, 'posts', id), { isPublicPreviewEnabled }),
+        ) => updateContent(doc(firebase.firestore, collections.posts.getDocumentPath(id)), { isPublicPreviewEnabled }),
       ),
     ),
 

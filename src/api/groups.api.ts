@@ -1,4 +1,4 @@
-import { groupSchema, MAX_IN_FILTER_SIZE, normalizeSearchText, type Group } from '@clubroom/domain';
+import { collections, groupSchema, MAX_IN_FILTER_SIZE, normalizeSearchText, type Group } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
@@ -20,7 +20,7 @@ export const groupsApi = baseApi.injectEndpoints({
     getGroup: build.query(
       createSubscription({
         observe: (firestore, { groupId }: MemberArgument & { groupId: string }) =>
-          observeDocument(doc(firestore, 'groups', groupId), groupSchema),
+          observeDocument(doc(firestore, collections.groups.getDocumentPath(groupId)), groupSchema),
         cache: { getKey: ({ groupId }) => `groups/${groupId}`, schema: groupSchema.nullable() },
       }),
     ),
@@ -31,7 +31,7 @@ export const groupsApi = baseApi.injectEndpoints({
           combineObservables(
             chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
               observeQuery(
-                query(collection(firestore, 'groups'), where('id', 'in', ids), limit(ids.length)),
+                query(collection(firestore, collections.groups.getPath()), where('id', 'in', ids), limit(ids.length)),
                 groupSchema,
               ),
             ),
@@ -48,7 +48,7 @@ export const groupsApi = baseApi.injectEndpoints({
         observe: (firestore, _argument: MemberArgument) =>
           observeQuery(
             query(
-              collection(firestore, 'groups'),
+              collection(firestore, collections.groups.getPath()),
               where('visibility', 'in', ['public', 'request']),
               orderBy('memberCount', 'desc'),
               limit(MAX_DISCOVERABLE_GROUP_COUNT),

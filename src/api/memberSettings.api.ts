@@ -1,4 +1,4 @@
-import { memberSettingsSchema, type MemberSettingsChanges } from '@clubroom/domain';
+import { collections, memberSettingsSchema, type MemberSettingsChanges } from '@clubroom/domain';
 import { doc, setDoc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
@@ -12,7 +12,7 @@ export const memberSettingsApi = baseApi.injectEndpoints({
     getMemberSettings: build.query(
       createSubscription({
         observe: (firestore, { memberId }: MemberArgument) =>
-          observeDocument(doc(firestore, 'memberSettings', memberId), memberSettingsSchema),
+          observeDocument(doc(firestore, collections.memberSettings.getDocumentPath(memberId)), memberSettingsSchema),
         cache: { getKey: () => 'memberSettings', schema: memberSettingsSchema.nullable() },
       }),
     ),
@@ -23,7 +23,7 @@ export const memberSettingsApi = baseApi.injectEndpoints({
           { memberId, changes }: MemberArgument & { changes: MemberSettingsChanges },
         ) =>
           withTimeout(
-            setDoc(doc(firebase.firestore, 'memberSettings', memberId), changes, { merge: true }),
+            setDoc(doc(firebase.firestore, collections.memberSettings.getDocumentPath(memberId)), changes, { merge: true }),
           ),
       ),
     ),

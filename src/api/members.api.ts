@@ -1,4 +1,4 @@
-import { memberDocumentSchema } from '@clubroom/domain';
+import { collections, memberDocumentSchema } from '@clubroom/domain';
 import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -15,7 +15,7 @@ export const membersApi = baseApi.injectEndpoints({
     getMemberProfile: builder.query(
       createSubscription({
         observe: (firestore, { profileMemberId }: ProfileArgument) =>
-          observeDocument(doc(firestore, 'members', profileMemberId), memberDocumentSchema),
+          observeDocument(doc(firestore, collections.members.getDocumentPath(profileMemberId)), memberDocumentSchema),
         cache: {
           getKey: ({ profileMemberId }) => `members/${profileMemberId}`,
           schema: memberDocumentSchema.nullable(),

@@ -1,4 +1,4 @@
-import { getMessagePath, messageSchema, type Message } from '@clubroom/domain';
+import { collections, messageSchema, type Message } from '@clubroom/domain';
 import { collection, doc, type DocumentReference, type Firestore } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
@@ -17,14 +17,14 @@ export interface MessageArgument {
 }
 
 function getMessagesPath({ channelId }: { channelId: string }): string {
-  return `channels/${channelId}/messages`;
+  return collections.messages.getPath(channelId);
 }
 
 function getMessageReference(
   firestore: Firestore,
   { channelId, messageId }: MessageArgument,
 ): DocumentReference {
-  return doc(firestore, getMessagePath(channelId, messageId));
+  return doc(firestore, collections.messages.getDocumentPath(channelId, messageId));
 }
 
 /** Returns the messages of `channelId` in the offline cache, newest first. */
@@ -53,7 +53,7 @@ export const messagesApi = baseApi.injectEndpoints({
         observe: (firestore, argument: MemberArgument & MessageArgument) =>
           observeDocument(getMessageReference(firestore, argument), messageSchema),
         cache: {
-          getKey: ({ channelId, messageId }) => getMessagePath(channelId, messageId),
+          getKey: ({ channelId, messageId }) => collections.messages.getDocumentPath(channelId, messageId),
           schema: messageSchema.nullable(),
         },
       }),

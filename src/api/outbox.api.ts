@@ -1,4 +1,4 @@
-import { getMessagePath, toAttachments, type OutboxMessage } from '@clubroom/domain';
+import { collections, toAttachments, type OutboxMessage } from '@clubroom/domain';
 import {
   doc,
   getDocFromServer,
@@ -41,7 +41,7 @@ export function writeMessage(
     replyToId,
   }: Omit<OutboxMessage, 'queuedAt' | 'status'>,
 ): Promise<void> {
-  return setDoc(doc(firestore, getMessagePath(channelId, id)), {
+  return setDoc(doc(firestore, collections.messages.getDocumentPath(channelId, id)), {
     channelId,
     senderId,
     text,
@@ -57,7 +57,7 @@ export async function deliverMessage(
   message: OutboxMessage,
 ): Promise<DeliveryResult> {
   const { firestore } = services.firebase;
-  const reference = doc(firestore, getMessagePath(message.channelId, message.id));
+  const reference = doc(firestore, collections.messages.getDocumentPath(message.channelId, message.id));
   try {
     const attachments = await renewExpiredUploads(services, message.attachments);
     await withTimeout(writeMessage(firestore, { ...message, attachments }));

@@ -1,4 +1,4 @@
-import { participantStateSchema } from '@clubroom/domain';
+import { collections, participantStateSchema } from '@clubroom/domain';
 import {
   collection,
   doc,
@@ -23,7 +23,7 @@ const PARTICIPANT_COUNT = 2;
 type ParticipantArgument = MemberArgument & { channelId: string };
 
 function getStateCollection(firestore: Firestore, channelId: string): CollectionReference {
-  return collection(firestore, 'channels', channelId, 'participantStates');
+  return collection(firestore, collections.participantStates.getPath(channelId));
 }
 
 function mergeOwnState(

@@ -1,4 +1,4 @@
-import { reactionSchema, type ReactionEmoji } from '@clubroom/domain';
+import { collections, reactionSchema, type ReactionEmoji } from '@clubroom/domain';
 import {
   collection,
   deleteDoc,
@@ -26,7 +26,7 @@ function getReactionReference(
   firestore: Firestore,
   { channelId, messageId, memberId }: ReactionArgument,
 ): DocumentReference {
-  return doc(firestore, 'channels', channelId, 'reactions', `${messageId}_${memberId}`);
+  return doc(firestore, collections.reactions.getDocumentPath(channelId, messageId, memberId));
 }
 
 export const reactionsApi = baseApi.injectEndpoints({
@@ -43,7 +43,7 @@ export const reactionsApi = baseApi.injectEndpoints({
         observe: (firestore, { channelId, messageId }: ReactionArgument) =>
           observeQuery(
             query(
-              collection(firestore, 'channels', channelId, 'reactions'),
+              collection(firestore, collections.reactions.getPath(channelId)),
               where('messageId', '==', messageId),
               limit(MAX_LISTED_REACTION_COUNT),
             ),

@@ -1,4 +1,4 @@
-import { reportSchema, type CallableInput } from '@clubroom/domain';
+import { collections, reportSchema, type CallableInput } from '@clubroom/domain';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -17,7 +17,7 @@ export const reportsApi = baseApi.injectEndpoints({
         observe: (firestore, { memberId }: MemberArgument) =>
           observeQuery(
             query(
-              collection(firestore, 'reports'),
+              collection(firestore, collections.reports.getPath()),
               where('authorId', '!=', memberId),
               orderBy('createdAt'),
               limit(REPORT_QUEUE_SIZE),

@@ -1,13 +1,4 @@
-import {
-  BULK_TIMEOUT_SECONDS,
-  ORGANIZATION_SETTINGS_PATH,
-  organizationSettingsSchema,
-  ROSTER_IMPORT_PROGRESS_PATH,
-  ROSTER_IMPORT_TIMEOUT_SECONDS,
-  rosterImportProgressSchema,
-  SECOND_MS,
-  type RosterListEntry,
-} from '@clubroom/domain';
+import { BULK_TIMEOUT_SECONDS, collections, organizationSettingsSchema, ROSTER_IMPORT_TIMEOUT_SECONDS, rosterImportProgressSchema, SECOND_MS, type RosterListEntry } from '@clubroom/domain';
 import { original } from '@reduxjs/toolkit';
 import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
@@ -103,13 +94,13 @@ export const rosterApi = rosterListApi.injectEndpoints({
     getRosterImportProgress: build.query(
       createSubscription({
         observe: (firestore, _argument: MemberArgument) =>
-          observeDocument(doc(firestore, ROSTER_IMPORT_PROGRESS_PATH), rosterImportProgressSchema),
+          observeDocument(doc(firestore, collections.rosterImport.getDocumentPath()), rosterImportProgressSchema),
       }),
     ),
     getOrganizationSettings: build.query(
       createSubscription({
         observe: (firestore, _argument: MemberArgument) =>
-          observeDocument(doc(firestore, ORGANIZATION_SETTINGS_PATH), organizationSettingsSchema),
+          observeDocument(doc(firestore, collections.organizationSettings.getDocumentPath()), organizationSettingsSchema),
       }),
     ),
     setSignUpPolicy: build.mutation(createCallableMutation('setSignUpPolicy')),

@@ -1,4 +1,4 @@
-import { accountSchema } from '@clubroom/domain';
+import { accountSchema, collections } from '@clubroom/domain';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { doc } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
@@ -11,7 +11,7 @@ const MEMBER_ID_KEY = 'session/v1/memberId';
 
 export const accountSource = createSubscriptionSource({
   observe: (firestore, { memberId }: MemberArgument) =>
-    observeDocument(doc(firestore, 'accounts', memberId), accountSchema),
+    observeDocument(doc(firestore, collections.accounts.getDocumentPath(memberId)), accountSchema),
   cache: { getKey: () => 'account', schema: accountSchema.nullable() },
 });
 

@@ -1,4 +1,4 @@
-import { getMessagePath, type OutboxMessage } from '@clubroom/domain';
+import { collections, type OutboxMessage } from '@clubroom/domain';
 import { draftChanged, EMPTY_DRAFT, selectDraft } from '../reducers/drafts.reducer';
 import {
   outboxMessageRemoved,
@@ -75,6 +75,6 @@ export function discardMessage(messageId: string): AppThunk<Promise<void>> {
     if (!message) return;
     await durableStorage.remove(message.senderId, OUTBOX_COLLECTION, messageId);
     dispatch(outboxMessageRemoved(messageId));
-    dispatch(discardUploads(message.attachments, getMessagePath(message.channelId, messageId)));
+    dispatch(discardUploads(message.attachments, collections.messages.getDocumentPath(message.channelId, messageId)));
   };
 }

@@ -1,4 +1,4 @@
-import { getBlockPath, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
+import { collections, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
@@ -25,7 +25,7 @@ test('a group chat names senders, collapses a blocked one, lets admins remove, a
     createdAt: Date.now(),
   });
   await adminFirestore
-    .doc(getBlockPath(mei.id, ada.id))
+    .doc(collections.blocks.getDocumentPath(mei.id, ada.id))
     .set({ memberId: mei.id, blockedMemberId: ada.id, createdAt: new Date() });
   await writeMessages([
     buildMessage({

@@ -1,4 +1,4 @@
-import { getBlockPath } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { adminFirestore } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
@@ -35,7 +35,7 @@ test('acceptance 11: a message sent offline shows as pending and sends once onli
   expect(await countStoredMessages()).toBe(1);
 
   await test.step('a rejected message can be discarded or retried', async () => {
-    const block = adminFirestore.doc(getBlockPath(ada.id, mei.id));
+    const block = adminFirestore.doc(collections.blocks.getDocumentPath(ada.id, mei.id));
     await block.set({});
     await sendMessage(page, 'Are you there?');
     await sendMessage(page, 'Never mind');

@@ -1,4 +1,4 @@
-import { getChatPrefPath, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
+import { collections, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { trackFirestoreReads } from '../../../benchmarks/support/trackFirestoreReads';
@@ -53,7 +53,7 @@ test('acceptance 09: "budget" with "has attachment" lists only matches with atta
     buildDirectMessage(42, 'Here it is', { channelId: group.id, attachments: [budget] }),
     buildDirectMessage(43, 'First budget draft', { attachments: [figures] }),
   ]);
-  await adminFirestore.doc(getChatPrefPath(member.id, channelId)).set({
+  await adminFirestore.doc(collections.chatPrefs.getDocumentPath(member.id, channelId)).set({
     memberId: member.id,
     channelId,
     archived: true,

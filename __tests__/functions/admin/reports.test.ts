@@ -1,4 +1,4 @@
-import { getDirectChannelId, getMessagePath, type Message } from '@clubroom/domain';
+import { collections, getDirectChannelId, type Message } from '@clubroom/domain';
 import { storeSampleAttachments, storeSampleAvatar } from '../../../dev/media/samples/storeSamples';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { createRemovalFields } from '../../../functions/src/content/createRemovalFields';
@@ -31,7 +31,7 @@ async function createDirectMessage({ hasPhoto = false } = {}) {
     author,
     reporter,
     message,
-    documentPath: getMessagePath(message.channelId, message.id),
+    documentPath: collections.messages.getDocumentPath(message.channelId, message.id),
   };
 }
 

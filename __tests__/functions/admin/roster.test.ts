@@ -1,4 +1,4 @@
-import { ORGANIZATION_SETTINGS_PATH, ROSTER_IMPORT_PROGRESS_PATH } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { writeImportChunk } from '../../../functions/src/roster/writeImportChunk';
@@ -81,7 +81,7 @@ describe('entries', () => {
       await admin.call('requestSignInCode', { email });
       expect(await readMails(email)).toHaveLength(expectedMailCount);
     }
-    expect(await readData(ORGANIZATION_SETTINGS_PATH)).toEqual({ signUpPolicy: 'roster' });
+    expect(await readData(collections.organizationSettings.getDocumentPath())).toEqual({ signUpPolicy: 'roster' });
     expect(await readAuditActions(admin.id)).toEqual(['sign_up_opened', 'sign_up_restricted']);
   });
 });
@@ -134,7 +134,7 @@ describe('import', () => {
     const admin = await createAdmin();
     const completedCounts: unknown[] = [];
     const unsubscribe = adminFirestore
-      .doc(ROSTER_IMPORT_PROGRESS_PATH)
+      .doc(collections.rosterImport.getDocumentPath())
       .onSnapshot((snapshot) => completedCounts.push(snapshot.get('completedCount')));
     const result = await admin.call('importRoster', createFile(...range(450).map(createEmail)));
     unsubscribe();
@@ -168,7 +168,7 @@ describe('import', () => {
   test('blocks another import and a manual save, until it stops reporting progress', async () => {
     const admin = await createAdmin();
     const file = createFile(createEmail());
-    const lockReference = adminFirestore.doc(ROSTER_IMPORT_PROGRESS_PATH);
+    const lockReference = adminFirestore.doc(collections.rosterImport.getDocumentPath());
     await lockReference.set({ completedCount: 0, totalCount: 1, updatedAt: new Date() });
     await expectErrorCode(admin.call('importRoster', file), 'roster_import_running');
     await expectErrorCode(

@@ -1,4 +1,4 @@
-import { ORGANIZATION_SETTINGS_PATH } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
@@ -24,7 +24,7 @@ test('an unlisted address is refused by default, and gets a roster entry once si
   const { firestore, signIn } = createEmptyOrganization();
   await expect(signIn('ada@example.org')).rejects.toMatchObject({ code: 'code_expired' });
 
-  await firestore.doc(ORGANIZATION_SETTINGS_PATH).set({ signUpPolicy: 'open' });
+  await firestore.doc(collections.organizationSettings.getDocumentPath()).set({ signUpPolicy: 'open' });
   const account = await signIn('ada@example.org');
   expect((await signIn('ada@example.org')).id).toBe(account.id);
   expect(account.get('isOrganizationAdmin')).toBe(false);

@@ -1,11 +1,4 @@
-import {
-  channelSchema,
-  compareCursors,
-  getChatPrefPath,
-  getDirectChannelId,
-  getMessagePath,
-  type Message,
-} from '@clubroom/domain';
+import { channelSchema, collections, compareCursors, getDirectChannelId, type Message } from '@clubroom/domain';
 import { pick } from 'es-toolkit';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -61,7 +54,7 @@ test('replaying events twice and shuffled gives the same channel state', async (
   const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
     const [senderId, recipientId] = [randomUUID(), randomUUID()];
     const channelId = getDirectChannelId(senderId, recipientId);
-    const prefReference = firestore.doc(getChatPrefPath(recipientId, channelId));
+    const prefReference = firestore.doc(collections.chatPrefs.getDocumentPath(recipientId, channelId));
     await prefReference.set({ memberId: recipientId, channelId, archived: true, archivedAt: 1 });
     const { writes, newestMessage } = planWrites(operations, channelId, senderId);
     const deliveries = writes.flatMap((write, index) =>
@@ -72,7 +65,7 @@ test('replaying events twice and shuffled gives the same channel state', async (
     );
 
     for (const [index, { after }] of writes.entries()) {
-      await firestore.doc(getMessagePath(channelId, after.id)).set(after);
+      await firestore.doc(collections.messages.getDocumentPath(channelId, after.id)).set(after);
       for (const { write } of deliveries.filter(({ dueIndex }) => dueIndex === index).reverse()) {
         await handleMessageWrite(triggerlessContext, write);
       }

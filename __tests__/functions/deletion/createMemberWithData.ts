@@ -1,4 +1,4 @@
-import { getDirectChannelId, getMessagePath } from '@clubroom/domain';
+import { collections, getDirectChannelId } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { storeSampleAttachments, storeSampleAvatar } from '../../../dev/media/samples/storeSamples';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
@@ -87,7 +87,7 @@ export async function createMemberWithData() {
     registerTestDevice(member),
     member.call('requestSignInCode', { email }),
     member.call('startPasskeyRegistration', {}),
-    ...[`members/${memberId}`, getMessagePath(channelId, message.id)].map((documentPath) =>
+    ...[`members/${memberId}`, collections.messages.getDocumentPath(channelId, message.id)].map((documentPath) =>
       peer.call('reportContent', { documentPath, reason: 'other', details: '' }),
     ),
   ]);

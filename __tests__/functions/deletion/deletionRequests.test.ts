@@ -1,6 +1,5 @@
 import { DAY_MS } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
-import { deleteMatches } from '../../../functions/src/core/deleteMatches';
 import { processDeletionRequests } from '../../../functions/src/deletion/processDeletionRequests';
 import { adminFirestore, createTestMember, endpoints, functionsContext } from '../../support/admin';
 import { readPushes, setMailFailure } from '../../support/devServer';
@@ -42,7 +41,7 @@ test('a repeated request keeps its due date and notifies the admins once', async
 });
 
 test('the daily function completes due and interrupted requests, and reminds of the others', async () => {
-  await deleteMatches(adminFirestore.collection('deletionRequests'));
+  await adminFirestore.recursiveDelete(adminFirestore.collection('deletionRequests'));
   const token = await registerTestDevice(await createAdmin());
   const [pending, due, interrupted, undeliverable] = await Promise.all([
     createRequest(28),

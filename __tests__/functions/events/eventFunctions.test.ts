@@ -1,4 +1,4 @@
-import { getRsvpId, RSVP_STATUSES, type ErrorCode, type EventFields } from '@clubroom/domain';
+import { collections, RSVP_STATUSES, type ErrorCode, type EventFields } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { syncRsvpCounts } from '../../../functions/src/events/syncRsvpCounts';
 import { buildEventFields } from '../../builders/event';
@@ -28,7 +28,7 @@ const saveEvent = (eventId: string, overrides?: Partial<EventFields>) =>
 const readPushTitles = async (token: string) => (await readPushes(token)).map(({ title }) => title);
 
 async function writeRsvp(eventId: string, memberId: string, status: string) {
-  const reference = adminFirestore.doc(`rsvps/${getRsvpId(eventId, memberId)}`);
+  const reference = adminFirestore.doc(collections.rsvps.getDocumentPath(eventId, memberId));
   await reference.set({ eventId, memberId, status });
   return reference;
 }

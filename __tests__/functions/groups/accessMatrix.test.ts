@@ -1,11 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getMembershipPath,
-  groupCallables,
-  groupVisibilitySchema,
-  type Group,
-  type GroupVisibility,
-} from '@clubroom/domain';
+import { collections, groupCallables, groupVisibilitySchema, type Group, type GroupVisibility } from '@clubroom/domain';
 import { mapValues, omit } from 'es-toolkit';
 import {
   collection,
@@ -162,7 +156,7 @@ const OPERATIONS: Record<string, Operation> = {
   ],
   'write a role': [
     expectRule(isNeverAllowed),
-    mergeFields(({ group, subject }) => getMembershipPath(group.id, subject.id), { role: 'admin' }),
+    mergeFields(({ group, subject }) => collections.groupMemberships.getDocumentPath(group.id, subject.id), { role: 'admin' }),
   ],
   'write the account': [
     expectRule(isNeverAllowed),

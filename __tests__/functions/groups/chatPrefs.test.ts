@@ -1,4 +1,4 @@
-import { getChatPrefPath } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { writeChatPrefs } from '../../../dev/seed/writeChatPrefs';
 import { createTestGroup, createTestMember } from '../../support/admin';
 import { createCaller, readData } from '../admin/adminHelpers';
@@ -18,5 +18,5 @@ test.each([
 
   await admin.call('manageGroupMembers', { groupId, action, memberIds: [member.id] });
 
-  expect((await readData(getChatPrefPath(member.id, groupId)))?.archived).toBe(expectedValue);
+  expect((await readData(collections.chatPrefs.getDocumentPath(member.id, groupId)))?.archived).toBe(expectedValue);
 });

@@ -1,4 +1,4 @@
-import { getChatPrefPath, getObjectKeyPrefix, type Group } from '@clubroom/domain';
+import { collections, getObjectKeyPrefix, type Group } from '@clubroom/domain';
 import { getFirestore } from 'firebase-admin/firestore';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { writeMessages } from '../../../dev/seed/writeMessages';
@@ -50,7 +50,7 @@ async function writeContent({ id: groupId }: Group, { id: authorId }: TestMember
       `channels/${groupId}/reactions/${message.id}_${authorId}`,
       { messageId: message.id, memberId: authorId, emoji: '👍' },
     ],
-    [getChatPrefPath(authorId, groupId), { memberId: authorId, channelId: groupId }],
+    [collections.chatPrefs.getDocumentPath(authorId, groupId), { memberId: authorId, channelId: groupId }],
   ] as const;
   await writeMessages([message]);
   await writeDocuments(entries);

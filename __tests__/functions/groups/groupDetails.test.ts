@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  channelSchema,
-  getBlockPath,
-  idSchema,
-  MAX_BULK_MEMBER_COUNT,
-  type Group,
-  type GroupVisibility,
-} from '@clubroom/domain';
+import { channelSchema, collections, idSchema, MAX_BULK_MEMBER_COUNT, type Group, type GroupVisibility } from '@clubroom/domain';
 import { countBy } from 'es-toolkit';
 import { parseDocument } from '../../../functions/src/core/documents';
 import {
@@ -77,7 +70,7 @@ describe('createGroup', () => {
     const creator = await createTestMember({ isOrganizationAdmin: true });
     const blocker = await createTestMember();
     await adminFirestore
-      .doc(getBlockPath(blocker.id, creator.id))
+      .doc(collections.blocks.getDocumentPath(blocker.id, creator.id))
       .set({ memberId: blocker.id, blockedMemberId: creator.id, createdAt: new Date() });
 
     await expectErrorCode(

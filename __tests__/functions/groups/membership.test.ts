@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DAY_MS,
-  getBlockPath,
-  getMembershipPath,
-  MAX_BULK_MEMBER_COUNT,
-  MAX_GROUPS_PER_MEMBER,
-  MINUTE_MS,
-} from '@clubroom/domain';
+import { collections, DAY_MS, MAX_BULK_MEMBER_COUNT, MAX_GROUPS_PER_MEMBER, MINUTE_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { sendPush } from '../../../functions/src/push/sendPush';
 import {
@@ -55,7 +48,7 @@ describe('joining', () => {
       [admin, member].map(registerDevice),
     );
     const readMembership = async () =>
-      (await adminFirestore.doc(getMembershipPath(group.id, member.id)).get()).data();
+      (await adminFirestore.doc(collections.groupMemberships.getDocumentPath(group.id, member.id)).get()).data();
 
     await callAs(member, 'joinGroup', { groupId: group.id, requestNote: ' I read a lot. ' });
     await callAs(member, 'joinGroup', { groupId: group.id });
@@ -157,7 +150,7 @@ describe('managing members', () => {
       inactiveMemberships: [{ memberId: banned.id, status: 'banned' }],
     });
     await adminFirestore
-      .doc(getBlockPath(blocker.id, admin.id))
+      .doc(collections.blocks.getDocumentPath(blocker.id, admin.id))
       .set({ memberId: blocker.id, blockedMemberId: admin.id, createdAt: new Date() });
 
     expect(

@@ -1,9 +1,4 @@
-import {
-  getDirectChannelId,
-  getMessagePath,
-  listAttachmentUrls,
-  type Attachment,
-} from '@clubroom/domain';
+import { collections, getDirectChannelId, listAttachmentUrls, type Attachment } from '@clubroom/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
@@ -63,7 +58,7 @@ async function storeContent(
   return [
     `posts/${post.id}`,
     `comments/${comment.id}`,
-    getMessagePath(channelId, message.id),
+    collections.messages.getDocumentPath(channelId, message.id),
   ] as const;
 }
 

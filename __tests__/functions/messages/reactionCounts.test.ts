@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getDirectChannelId, getMessagePath, messageSchema, type Message } from '@clubroom/domain';
+import { collections, getDirectChannelId, messageSchema, type Message } from '@clubroom/domain';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { parseDocument } from '../../../functions/src/core/documents';
 import { updateReactionCounts } from '../../../functions/src/messages/updateReactionCounts';
@@ -17,7 +17,7 @@ async function createMessage(overrides: Partial<Message> = {}) {
   return {
     readMessage: async () =>
       parseDocument(
-        await adminFirestore.doc(getMessagePath(channelId, message.id)).get(),
+        await adminFirestore.doc(collections.messages.getDocumentPath(channelId, message.id)).get(),
         messageSchema,
       ),
     setReaction: (memberId: string, emoji: string) =>
@@ -59,5 +59,5 @@ test('a late event leaves a deleted message unchanged', async () => {
 test('a late event does not recreate the message of a deleted group', async () => {
   const [channelId, messageId] = [randomUUID(), randomUUID()];
   await updateReactionCounts(functionsContext, channelId, messageId);
-  expect((await adminFirestore.doc(getMessagePath(channelId, messageId)).get()).exists).toBe(false);
+  expect((await adminFirestore.doc(collections.messages.getDocumentPath(channelId, messageId)).get()).exists).toBe(false);
 });

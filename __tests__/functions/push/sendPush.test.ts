@@ -1,9 +1,4 @@
-import {
-  getBlockPath,
-  MUTED_FOREVER,
-  type GroupVisibility,
-  type MemberSettingsChanges,
-} from '@clubroom/domain';
+import { collections, MUTED_FOREVER, type GroupVisibility, type MemberSettingsChanges } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { sendMessagePush } from '../../../functions/src/chats/sendMessagePush';
@@ -107,7 +102,7 @@ test("muting a group's chat stops its messages but not its posts", async () => {
 test('a block stops every push that the blocked member causes', async () => {
   const { sender, member, captureMessagePushes } = await createGroupChat();
   await adminFirestore
-    .doc(getBlockPath(member.id, sender.id))
+    .doc(collections.blocks.getDocumentPath(member.id, sender.id))
     .set({ memberId: member.id, blockedMemberId: sender.id });
 
   expect(await captureMessagePushes()).toEqual([]);

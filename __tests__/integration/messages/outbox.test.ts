@@ -1,4 +1,4 @@
-import { getBlockPath, getDirectChannelId } from '@clubroom/domain';
+import { collections, getDirectChannelId } from '@clubroom/domain';
 import { readCachedMessages } from '../../../src/api/messages.api';
 import { draftChanged, selectDraft } from '../../../src/reducers/drafts.reducer';
 import { discardMessage, retryMessage } from '../../../src/store/outbox';
@@ -62,7 +62,7 @@ test('a lost acknowledgement and its retry give one message, shown as sent', asy
 });
 
 test('rejected messages hold up nothing, survive a restart, and can be retried or discarded', async () => {
-  const block = adminFirestore.doc(getBlockPath(recipient.id, sender.id));
+  const block = adminFirestore.doc(collections.blocks.getDocumentPath(recipient.id, sender.id));
   await block.set({});
   const firstLaunch = await startDevice(sender);
   await firstLaunch.sendText(channelId, 'Retried');

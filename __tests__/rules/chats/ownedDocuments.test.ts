@@ -1,10 +1,4 @@
-import {
-  DEFAULT_MEMBER_SETTINGS,
-  getBlockPath,
-  getChatPrefPath,
-  getDirectChannelId,
-  MUTED_FOREVER,
-} from '@clubroom/domain';
+import { collections, DEFAULT_MEMBER_SETTINGS, getBlockPath, getDirectChannelId, MUTED_FOREVER } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -25,7 +19,7 @@ const OWNED_DOCUMENTS = [
   {
     name: 'chatPrefs',
     getPath: (memberId: string, otherId: string) =>
-      getChatPrefPath(memberId, getDirectChannelId(memberId, otherId)),
+      collections.chatPrefs.getDocumentPath(memberId, getDirectChannelId(memberId, otherId)),
     buildData: (memberId: string, otherId: string) => ({
       memberId,
       channelId: getDirectChannelId(memberId, otherId),
@@ -110,7 +104,7 @@ test.each([
   'nobody archives %s, whose next message would show as un-archiving',
   async (_name, channelId) => {
     const { id: memberId, firestore } = await createRulesMember({ isOrganizationAdmin: true });
-    const reference = doc(firestore, getChatPrefPath(memberId, channelId));
+    const reference = doc(firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
     await assertFails(setDoc(reference, { memberId, channelId, archived: true }));
   },
 );
@@ -118,7 +112,7 @@ test.each([
 test('the owner lists chat preferences and changes single fields', async () => {
   const channelId = randomUUID();
   const { id: memberId, firestore } = await createRulesMember({ groupIds: [channelId] });
-  const reference = doc(firestore, getChatPrefPath(memberId, channelId));
+  const reference = doc(firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
 
   await assertSucceeds(
     setDoc(reference, { memberId, channelId, archived: true, archivedAt: serverTimestamp() }),
@@ -129,7 +123,7 @@ test('the owner lists chat preferences and changes single fields', async () => {
 
 test('the blocker lists and removes a block, and the blocked member cannot find it', async () => {
   const [blocker, blocked] = await Promise.all([createRulesMember(), createRulesMember()]);
-  const path = getBlockPath(blocker.id, blocked.id);
+  const path = collections.blocks.getDocumentPath(blocker.id, blocked.id);
   await seedDocuments({ [path]: { memberId: blocker.id, blockedMemberId: blocked.id } });
 
   await assertFails(
@@ -147,7 +141,7 @@ test('a member cannot block themself', async () => {
   const { id, firestore } = await createRulesMember();
 
   await assertFails(
-    setDoc(doc(firestore, getBlockPath(id, id)), {
+    setDoc(doc(firestore, collections.blocks.getDocumentPath(id, id)), {
       memberId: id,
       blockedMemberId: id,
       createdAt: serverTimestamp(),

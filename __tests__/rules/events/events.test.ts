@@ -1,4 +1,4 @@
-import { getRsvpId, RSVP_STATUSES } from '@clubroom/domain';
+import { collections, RSVP_STATUSES } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -29,7 +29,7 @@ async function createRsvpFixture() {
 type RsvpData = { eventId: string; memberId: string } & Record<string, unknown>;
 
 const getRsvpReference = (firestore: Firestore, { eventId, memberId }: RsvpData) =>
-  doc(firestore, 'rsvps', getRsvpId(eventId, memberId));
+  doc(firestore, collections.rsvps.getDocumentPath(eventId, memberId));
 const writeRsvp = (firestore: Firestore, rsvp: RsvpData) =>
   setDoc(getRsvpReference(firestore, rsvp), rsvp);
 const listRsvps = (firestore: Firestore, eventId: string) =>

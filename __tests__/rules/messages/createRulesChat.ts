@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getBlockPath, getDirectChannelId, getMessagePath } from '@clubroom/domain';
+import { collections, getDirectChannelId } from '@clubroom/domain';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/rules';
 
@@ -39,7 +39,7 @@ export async function createRulesChat(kind: 'direct' | 'group') {
   ]);
   const channelId = kind === 'group' ? groupId : getDirectChannelId(sender.id, recipient.id);
   const messageId = randomUUID();
-  const messagePath = getMessagePath(channelId, messageId);
+  const messagePath = collections.messages.getDocumentPath(channelId, messageId);
   await setDoc(doc(sender.firestore, messagePath), buildMessageData(channelId, sender.id));
 
   return {
@@ -53,7 +53,7 @@ export async function createRulesChat(kind: 'direct' | 'group') {
     channelId,
     messageId,
     messagePath,
-    blockSender: () => seedDocuments({ [getBlockPath(recipient.id, sender.id)]: {} }),
+    blockSender: () => seedDocuments({ [collections.blocks.getDocumentPath(recipient.id, sender.id)]: {} }),
     suspendMember: ({ id }: RulesMember) =>
       createRulesMember({ id, status: 'suspended', groupIds: [groupId] }),
   };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ATTACHMENT_LIMITS, getMessagePath, MAX_TEXT_LENGTH } from '@clubroom/domain';
+import { ATTACHMENT_LIMITS, collections, MAX_TEXT_LENGTH } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -34,7 +34,7 @@ function createMessage(
   overrides = {},
 ) {
   return setDoc(
-    doc(firestore, getMessagePath(channelId, randomUUID())),
+    doc(firestore, collections.messages.getDocumentPath(channelId, randomUUID())),
     buildMessageData(channelId, id, overrides),
   );
 }
@@ -56,7 +56,7 @@ describe.each(['direct', 'group'] as const)('messages of a %s chat', (kind) => {
   test('only participants read and send', async () => {
     await assertSucceeds(listMessages(chat, chat.recipient));
     await assertSucceeds(
-      getDoc(doc(chat.recipient.firestore, getMessagePath(chat.channelId, randomUUID()))),
+      getDoc(doc(chat.recipient.firestore, collections.messages.getDocumentPath(chat.channelId, randomUUID()))),
     );
     await assertSucceeds(createMessage(chat, chat.recipient, { replyToId: chat.messageId }));
     for (const outsider of chat.outsiders) {

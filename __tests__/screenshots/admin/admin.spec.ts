@@ -1,4 +1,4 @@
-import { ROSTER_IMPORT_PROGRESS_PATH } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import {
   chooseRosterFile,
@@ -47,7 +47,7 @@ test('import', async ({ openApp }) => {
     await captureScreen(page, `import-${tabName.toLowerCase()}`);
   }
   await page.route('**/importRoster', async (route) => {
-    const progressReference = adminFirestore.doc(ROSTER_IMPORT_PROGRESS_PATH);
+    const progressReference = adminFirestore.doc(collections.rosterImport.getDocumentPath());
     await progressReference.set({ completedCount: 1, totalCount: 4, updatedAt: new Date(0) });
     await expect(page.getByText('1 of 4')).toBeVisible();
     await captureScreen(page, 'import-progress');

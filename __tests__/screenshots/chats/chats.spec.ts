@@ -1,4 +1,4 @@
-import { getBlockPath } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { getChatRow, swipeRow } from '../../e2e/chats/chatHelpers';
 import { createTestMember, writeDocuments } from '../../support/admin';
@@ -50,7 +50,7 @@ test('empty list, failed message and settings', async ({ openApp }) => {
     { memberId: member.id, blockedMemberId: TEST_LOGINS.company.id },
   ];
   await writeDocuments(
-    blocks.map((block) => [getBlockPath(block.memberId, block.blockedMemberId), block]),
+    blocks.map((block) => [collections.blocks.getDocumentPath(block.memberId, block.blockedMemberId), block]),
   );
   await getChatRow(page, longName).click();
   const composer = page.getByRole('textbox', { name: 'Message' });

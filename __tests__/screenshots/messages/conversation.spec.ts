@@ -1,4 +1,4 @@
-import { DAY_MS, getBlockPath, MINUTE_MS, type Message } from '@clubroom/domain';
+import { collections, DAY_MS, MINUTE_MS, type Message } from '@clubroom/domain';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
@@ -59,7 +59,7 @@ test('direct conversation', async ({ openApp, expectedErrors }) => {
     )
     .toBe(1);
 
-  await adminFirestore.doc(getBlockPath(ada.id, mei.id)).set({});
+  await adminFirestore.doc(collections.blocks.getDocumentPath(ada.id, mei.id)).set({});
   await sendMessage(page, 'Shall I bring anything?');
   await expect(getButton(page, 'Retry sending')).toBeVisible();
   await page.context().setOffline(true);
@@ -80,7 +80,7 @@ test('group conversation', async ({ openApp }) => {
     name: 'Trail Runners',
   });
   await adminFirestore
-    .doc(getBlockPath(mei.id, tom.id))
+    .doc(collections.blocks.getDocumentPath(mei.id, tom.id))
     .set({ memberId: mei.id, blockedMemberId: tom.id, createdAt: new Date() });
   const page = await openApp(mei, { path: `/chats/${channelId}` });
   await expect(page.getByText('Everyone in the group can read this chat.')).toBeVisible();

@@ -4,3 +4,4 @@ export * from './organizationSettings';
 export * from './report';
 export * from './rosterEntry';
 export * from './rosterImport';
+export * from './serviceStatus';

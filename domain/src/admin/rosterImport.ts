@@ -8,8 +8,6 @@ export const MAX_ROSTER_ROW_COUNT = 50_000;
 export const ROSTER_IMPORT_TIMEOUT_SECONDS = 1800;
 
 /** Exists only while an import runs. It is both the import's lock and its progress. */
-export const ROSTER_IMPORT_PROGRESS_PATH = 'organizationSettings/rosterImport';
-
 export function isRosterTextTooLarge(text: string): boolean {
   return new TextEncoder().encode(text).length > MAX_ROSTER_FILE_SIZE_BYTES;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { timestampSchema } from '../time';
 
 export const EMAIL_CODE_LENGTH = 8;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
@@ -16,3 +17,10 @@ export const emailCodeSchema = z
   .string()
   .overwrite(normalizeEmailCode)
   .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), 'code_malformed');
+
+export const storedCodeSchema = z.object({
+  codeHash: z.string(),
+  salt: z.string(),
+  attemptCount: z.number(),
+  expiresAt: timestampSchema,
+});

@@ -13,3 +13,17 @@ export const passkeySummarySchema = z.object({
 });
 
 export type PasskeySummary = z.infer<typeof passkeySummarySchema>;
+
+export const storedPasskeySchema = passkeySummarySchema.extend({
+  memberId: z.string(),
+  credentialId: z.string(),
+  /** The COSE key, base64url-encoded. */
+  publicKey: z.string(),
+  counter: z.number(),
+});
+
+export const storedChallengeSchema = z.object({
+  challenge: z.string(),
+  memberId: z.string().nullable(),
+  expiresAt: timestampSchema,
+});

@@ -28,10 +28,6 @@ export const chatPrefSchema = z.object({
 
 export type ChatPref = z.infer<typeof chatPrefSchema>;
 
-export function getChatPrefPath(memberId: string, channelId: string): string {
-  return `chatPrefs/${memberId}_${channelId}`;
-}
-
 export function getMutedUntil(duration: MuteDuration, nowMs: number): number {
   return Math.min(nowMs + MUTE_DURATION_MS[duration], MUTED_FOREVER);
 }

@@ -28,10 +28,6 @@ export const rsvpSchema = z.object({
   status: rsvpStatusSchema,
 });
 
-export function getRsvpId(eventId: string, memberId: string): string {
-  return `${eventId}_${memberId}`;
-}
-
 /** Not named `Event`, which is a global type. */
 export type OrganizationEvent = z.infer<typeof eventSchema>;
 export type Rsvp = z.infer<typeof rsvpSchema>;

@@ -18,10 +18,6 @@ export const groupMembershipSchema = z.object({
 
 export type GroupMembership = z.infer<typeof groupMembershipSchema>;
 
-export function getMembershipPath(groupId: string, memberId: string): string {
-  return `groupMemberships/${groupId}_${memberId}`;
-}
-
 /** Returns when a declined member may ask again (epoch ms), or null if they may at `nowMs`. */
 export function getRequestCooldownEnd(
   membership: GroupMembership | null,

@@ -1,4 +1,5 @@
-import { DAY_MS } from '../time';
+import { z } from 'zod';
+import { DAY_MS, timestampSchema } from '../time';
 import type { DraftAttachment } from './attachment';
 
 /** A device uploads an unsent attachment again after this long. */
@@ -11,3 +12,11 @@ export const UPLOAD_RETENTION_MS = UPLOAD_LIFETIME_MS + 15 * DAY_MS;
 export function isUploadExpired({ uploadedAt }: DraftAttachment, nowMs: number): boolean {
   return uploadedAt !== undefined && nowMs - uploadedAt > UPLOAD_LIFETIME_MS;
 }
+
+/** A signed upload that `sweepUploads` has not yet found in a document. */
+export const pendingUploadSchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  url: z.string(),
+  createdAt: timestampSchema,
+});

@@ -9,7 +9,3 @@ export const messageSchema = contentSchema.extend({
 });
 
 export type Message = z.infer<typeof messageSchema>;
-
-export function getMessagePath(channelId: string, messageId: string): string {
-  return `channels/${channelId}/messages/${messageId}`;
-}

@@ -1,3 +1,4 @@
+export * from './deviceToken';
 export * from './memberSettings';
 export * from './pushCallables';
 export * from './pushTarget';

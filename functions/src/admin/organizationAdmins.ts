@@ -1,4 +1,4 @@
-import { DomainError, type Account } from '@clubroom/domain';
+import { collections, DomainError, type Account } from '@clubroom/domain';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { PushText } from '../push/PushRequest';
@@ -6,7 +6,7 @@ import { sendPush } from '../push/sendPush';
 
 export function queryOrganizationAdmins(firestore: Firestore): Query {
   return firestore
-    .collection('accounts')
+    .collection(collections.accounts.getPath())
     .where('isOrganizationAdmin', '==', true)
     .where('status', '==', 'active')
     .select();
@@ -27,7 +27,7 @@ export async function assertOrganizationAdminRemains(
   if (departingIds.length === 0) return;
   const { docs } = await transaction.get(queryOrganizationAdmins(firestore));
   for (const { id } of docs.filter((admin) => !departingIds.includes(admin.id))) {
-    const deletionRequest = await transaction.get(firestore.doc(`deletionRequests/${id}`));
+    const deletionRequest = await transaction.get(firestore.doc(collections.deletionRequests.getDocumentPath(id)));
     if (!deletionRequest.exists) return;
   }
   throw new DomainError('last_admin', 'the organization needs another active admin');

@@ -1,4 +1,4 @@
-import { accountSchema, DomainError, type Account, type Member } from '@clubroom/domain';
+import { accountSchema, collections, DomainError, type Account, type Member } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import { readMembers } from '../members/readMembers';
@@ -10,7 +10,7 @@ export async function readAccountAndMember(
   memberId: string,
 ): Promise<{ account: Account; member: Member | undefined }> {
   const [snapshot, [member]] = await Promise.all([
-    transaction.get(firestore.doc(`accounts/${memberId}`)),
+    transaction.get(firestore.doc(collections.accounts.getDocumentPath(memberId))),
     readMembers(firestore, transaction, [memberId]),
   ]);
   const account = parseDocument(snapshot, accountSchema);

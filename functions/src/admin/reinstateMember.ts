@@ -1,4 +1,4 @@
-import { DomainError } from '@clubroom/domain';
+import { collections, DomainError } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -22,7 +22,7 @@ export async function reinstateMember(
     }
 
     const status = member ? 'active' : 'onboarding';
-    transaction.update(firestore.doc(`accounts/${memberId}`), { status });
+    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { status });
     if (member) writeMember(firestore, transaction, { ...member, status: 'active' });
     writeAuditEntry(context, transaction, {
       groupId: null,

@@ -1,4 +1,4 @@
-import { badgeSchema, DomainError, type AuditAction, type Badge } from '@clubroom/domain';
+import { badgeSchema, collections, DomainError, type AuditAction, type Badge } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -24,7 +24,7 @@ export async function setMemberBadge(
     }
     if (badge === 'admin') {
       if (!isAssigned) await assertOrganizationAdminRemains(firestore, transaction, [account]);
-      const accountReference = firestore.doc(`accounts/${memberId}`);
+      const accountReference = firestore.doc(collections.accounts.getDocumentPath(memberId));
       transaction.update(accountReference, { isOrganizationAdmin: isAssigned });
     }
     if (member.badges.includes(badge) === isAssigned) return;

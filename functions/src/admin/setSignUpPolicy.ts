@@ -1,4 +1,4 @@
-import { ORGANIZATION_SETTINGS_PATH } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -8,7 +8,7 @@ export async function setSignUpPolicy(
   { input: { signUpPolicy }, caller }: CallableInvocation<'setSignUpPolicy'>,
 ): Promise<void> {
   const batch = context.firestore.batch();
-  batch.set(context.firestore.doc(ORGANIZATION_SETTINGS_PATH), { signUpPolicy }, { merge: true });
+  batch.set(context.firestore.doc(collections.organizationSettings.getDocumentPath()), { signUpPolicy }, { merge: true });
   writeAuditEntry(context, batch, {
     groupId: null,
     actorId: caller.id,

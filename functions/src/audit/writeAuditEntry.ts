@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { AuditEntry } from '@clubroom/domain';
+import { collections, type AuditEntry } from '@clubroom/domain';
 import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
@@ -14,7 +14,7 @@ export function writeAuditEntry(
   writer: AtomicWriter,
   entry: Pick<AuditEntry, 'groupId' | 'actorId' | 'action' | 'targetId'>,
 ): void {
-  writer.create(firestore.doc(`auditEntries/${randomUUID()}`), {
+  writer.create(firestore.doc(collections.auditEntries.getDocumentPath(randomUUID())), {
     ...entry,
     createdAt: FieldValue.serverTimestamp(),
     updatedAt: FieldValue.serverTimestamp(),

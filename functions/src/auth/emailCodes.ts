@@ -1,18 +1,8 @@
 import { randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import {
-  DomainError,
-  EMAIL_CODE_LENGTH,
-  EMAIL_CODE_LIFETIME_MINUTES,
-  MAX_EMAIL_CODE_ATTEMPTS,
-  MAX_EMAIL_CODES_PER_ADDRESS,
-  MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
-  MINUTE_MS,
-  timestampSchema,
-} from '@clubroom/domain';
+import { collections, DomainError, EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES, MAX_EMAIL_CODE_ATTEMPTS, MAX_EMAIL_CODES_PER_ADDRESS, MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS, MINUTE_MS, storedCodeSchema } from '@clubroom/domain';
 import { delay } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -23,12 +13,6 @@ import { hashToDocumentId } from '../core/hashToDocumentId';
 /** Longer than a usual SMTP delivery, so that the response time does not show whether one ran. */
 const MIN_DELIVERY_DURATION_MS = 800;
 
-export const storedCodeSchema = z.object({
-  codeHash: z.string(),
-  salt: z.string(),
-  attemptCount: z.number(),
-  expiresAt: timestampSchema,
-});
 
 interface CodeIdentity {
   email: string;
@@ -39,7 +23,7 @@ function getCodeReference(
   { firestore }: FunctionsContext,
   { email, purpose }: CodeIdentity,
 ): DocumentReference {
-  return firestore.doc(`signInCodes/${purpose}_${hashToDocumentId(email)}`);
+  return firestore.doc(collections.signInCodes.getDocumentPath(purpose, hashToDocumentId(email)));
 }
 
 /** Uses scrypt, because all 10^8 codes could be tried against a fast hash in seconds. */

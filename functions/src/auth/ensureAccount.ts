@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DomainError, memberSchema, type RosterEntry } from '@clubroom/domain';
+import { collections, DomainError, memberSchema, type RosterEntry } from '@clubroom/domain';
 import { union } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
@@ -16,7 +16,7 @@ function createAccount(
   rosterEntry: RosterEntry | null,
 ): string {
   const memberId = randomUUID();
-  transaction.create(firestore.doc(`accounts/${memberId}`), {
+  transaction.create(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
     email,
     status: 'onboarding',
     isOrganizationAdmin,
@@ -32,7 +32,7 @@ function createAccount(
     membershipNumber: null,
   };
   transaction.set(
-    firestore.doc(`rosterEntries/${id}`),
+    firestore.doc(collections.rosterEntries.getDocumentPath(id)),
     { ...entry, memberId, updatedAt: FieldValue.serverTimestamp() },
     { merge: true },
   );
@@ -45,10 +45,10 @@ async function promoteFirstAdmin(
   memberId: string,
 ): Promise<void> {
   const member = parseDocument(
-    await transaction.get(firestore.doc(`members/${memberId}`)),
+    await transaction.get(firestore.doc(collections.members.getDocumentPath(memberId))),
     memberSchema,
   );
-  transaction.update(firestore.doc(`accounts/${memberId}`), { isOrganizationAdmin: true });
+  transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { isOrganizationAdmin: true });
   if (member)
     writeMember(firestore, transaction, { ...member, badges: union(['admin'], member.badges) });
 }

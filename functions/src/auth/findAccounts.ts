@@ -1,4 +1,4 @@
-import { accountSchema, MAX_IN_FILTER_SIZE, type Account } from '@clubroom/domain';
+import { accountSchema, collections, MAX_IN_FILTER_SIZE, type Account } from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
@@ -11,7 +11,7 @@ export async function findAccounts(
 ): Promise<Account[]> {
   const results = await Promise.all(
     chunk(emails, MAX_IN_FILTER_SIZE).map((emailChunk) =>
-      transaction.get(firestore.collection('accounts').where('email', 'in', emailChunk)),
+      transaction.get(firestore.collection(collections.accounts.getPath()).where('email', 'in', emailChunk)),
     ),
   );
   return results.flatMap(({ docs }) => parseDocuments(docs, accountSchema));

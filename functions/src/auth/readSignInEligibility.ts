@@ -1,8 +1,4 @@
-import {
-  ORGANIZATION_SETTINGS_PATH,
-  organizationSettingsSchema,
-  type RosterEntry,
-} from '@clubroom/domain';
+import { collections, organizationSettingsSchema, type RosterEntry } from '@clubroom/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -22,10 +18,10 @@ export async function readSignInEligibility(
 ): Promise<SignInEligibility> {
   const [rosterEntry, settings, admins] = await Promise.all([
     findRosterEntry(firestore, transaction, 'email', email),
-    transaction.get(firestore.doc(ORGANIZATION_SETTINGS_PATH)),
+    transaction.get(firestore.doc(collections.organizationSettings.getDocumentPath())),
     email === getConfig().bootstrapAdminEmail
       ? transaction.get(
-          firestore.collection('accounts').where('isOrganizationAdmin', '==', true).limit(1),
+          firestore.collection(collections.accounts.getPath()).where('isOrganizationAdmin', '==', true).limit(1),
         )
       : null,
   ]);

@@ -1,4 +1,4 @@
-import { chatPrefSchema, isChannelMuted, type ChatPref, type Message } from '@clubroom/domain';
+import { chatPrefSchema, collections, isChannelMuted, type ChatPref, type Message } from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
@@ -17,7 +17,7 @@ function shouldUnarchive(pref: ChatPref | null, messageCreatedAt: number): boole
 /** Un-archives the chat for each member who archived it before `message` and has not muted it. */
 export function unarchiveChats(firestore: Firestore, message: Message): Promise<void> {
   const archivedQuery = firestore
-    .collection('chatPrefs')
+    .collection(collections.chatPrefs.getPath())
     .where('channelId', '==', message.channelId)
     .where('archived', '==', true);
   return retryOnConflict(async () => {

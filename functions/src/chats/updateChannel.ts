@@ -1,10 +1,4 @@
-import {
-  channelSchema,
-  getDirectMemberIds,
-  messageSchema,
-  summarizeMessage,
-  type LastMessage,
-} from '@clubroom/domain';
+import { channelSchema, collections, getDirectMemberIds, messageSchema, summarizeMessage, type LastMessage } from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
@@ -16,7 +10,7 @@ const QUERY_LIMITS = [1, 50];
 /** Firestore breaks a `createdAt` tie by id. A malformed message is skipped, as in the app. */
 async function readLastMessage(channelReference: DocumentReference): Promise<LastMessage | null> {
   const query = channelReference
-    .collection('messages')
+    .collection(collections.messages.id)
     .where('deletedAt', '==', null)
     .orderBy('createdAt', 'desc');
   for (const limit of QUERY_LIMITS) {
@@ -40,7 +34,7 @@ export function updateChannel(
   channelId: string,
   committedAt: number,
 ): Promise<void> {
-  const reference = firestore.doc(`channels/${channelId}`);
+  const reference = firestore.doc(collections.channels.getDocumentPath(channelId));
   const memberIds = getDirectMemberIds(channelId);
   return retryOnConflict(async () => {
     // The channel is read first, so that its precondition also covers the message query.

@@ -1,4 +1,4 @@
-import { groupSchema } from '@clubroom/domain';
+import { collections, groupSchema } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 
@@ -8,6 +8,6 @@ export async function isVisibleToAllMembers(
   groupId: string | null,
 ): Promise<boolean> {
   if (groupId === null) return true;
-  const group = parseDocument(await firestore.doc(`groups/${groupId}`).get(), groupSchema);
+  const group = parseDocument(await firestore.doc(collections.groups.getDocumentPath(groupId)).get(), groupSchema);
   return group?.visibility === 'public';
 }

@@ -1,4 +1,4 @@
-import { postSchema, type Post } from '@clubroom/domain';
+import { collections, postSchema, type Post } from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
@@ -6,5 +6,5 @@ export async function readPost(
   { firestore }: Pick<FunctionsContext, 'firestore'>,
   postId: string,
 ): Promise<Post | null> {
-  return parseDocument(await firestore.doc(`posts/${postId}`).get(), postSchema);
+  return parseDocument(await firestore.doc(collections.posts.getDocumentPath(postId)).get(), postSchema);
 }

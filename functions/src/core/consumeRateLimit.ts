@@ -1,9 +1,7 @@
-import { DomainError, HOUR_MS, timestampSchema } from '@clubroom/domain';
-import { z } from 'zod';
+import { collections, DomainError, HOUR_MS, rateLimitSchema } from '@clubroom/domain';
 import { parseDocument, toTimestamp } from './documents';
 import type { FunctionsContext } from './FunctionsContext';
 
-export const rateLimitSchema = z.object({ count: z.number(), expiresAt: timestampSchema });
 
 /**
  * Counts one use of `key`, the id of a `rateLimits` document, and throws `rate_limited` if it
@@ -14,7 +12,7 @@ export async function consumeRateLimit(
   key: string,
   maxCountPerHour: number,
 ): Promise<void> {
-  const reference = firestore.collection('rateLimits').doc(key);
+  const reference = firestore.doc(collections.rateLimits.getDocumentPath(key));
   await firestore.runTransaction(async (transaction) => {
     const nowMs = Date.now();
     const storedCounter = parseDocument(await transaction.get(reference), rateLimitSchema);

@@ -1,15 +1,4 @@
-import {
-  accountSchema,
-  callableContracts,
-  DomainError,
-  isErrorCode,
-  type AccessLevel,
-  type Account,
-  type CallableName,
-  type CallableOutput,
-  type ErrorCode,
-  type ParsedCallableInput,
-} from '@clubroom/domain';
+import { accountSchema, callableContracts, collections, DomainError, isErrorCode, type AccessLevel, type Account, type CallableName, type CallableOutput, type ErrorCode, type ParsedCallableInput } from '@clubroom/domain';
 import {
   HttpsError,
   onCall,
@@ -53,7 +42,7 @@ async function authorizeCaller(
 ): Promise<Account | null> {
   if (access === 'public') return null;
   if (uid === undefined) throw new DomainError('unauthenticated');
-  const account = parseDocument(await firestore.doc(`accounts/${uid}`).get(), accountSchema);
+  const account = parseDocument(await firestore.doc(collections.accounts.getDocumentPath(uid)).get(), accountSchema);
   const isActive = account?.status === 'active';
   const isAllowed = {
     onboarding: isActive || account?.status === 'onboarding',

@@ -1,11 +1,4 @@
-import {
-  DAY_MS,
-  deletionRequestSchema,
-  DomainError,
-  getDeletionDueAt,
-  HOUR_MS,
-  type DeletionRequest,
-} from '@clubroom/domain';
+import { collections, DAY_MS, deletionRequestSchema, DomainError, getDeletionDueAt, HOUR_MS, type DeletionRequest } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -28,13 +21,13 @@ function startDeletion(
   { firestore }: FunctionsContext,
   memberId: string,
 ): Promise<DeletionSubject> {
-  const requestReference = firestore.doc(`deletionRequests/${memberId}`);
+  const requestReference = firestore.doc(collections.deletionRequests.getDocumentPath(memberId));
   return firestore.runTransaction(async (transaction) => {
     const request = parseDocument(await transaction.get(requestReference), deletionRequestSchema);
     if (!request)
       throw new DomainError('not_found', `memberId ${memberId} has no deletion request`);
     const { account } = await readAccountAndMember(firestore, transaction, memberId);
-    transaction.update(firestore.doc(`accounts/${memberId}`), { status: 'suspended' });
+    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { status: 'suspended' });
     transaction.update(requestReference, { startedAt: FieldValue.serverTimestamp() });
     return { ...request, email: account.email };
   });
@@ -61,10 +54,10 @@ export async function deleteMember(
   }
 
   await firestore.runTransaction(async (transaction) => {
-    const request = await transaction.get(firestore.doc(`deletionRequests/${memberId}`));
+    const request = await transaction.get(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)));
     if (!request.exists) return;
     transaction.delete(request.ref);
-    transaction.delete(firestore.doc(`accounts/${memberId}`));
+    transaction.delete(firestore.doc(collections.accounts.getDocumentPath(memberId)));
     const action = 'member_deleted';
     writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId: memberId });
   });

@@ -1,9 +1,4 @@
-import {
-  DELETION_PERIOD_DAYS,
-  deletionRequestSchema,
-  DomainError,
-  type DeletionRequest,
-} from '@clubroom/domain';
+import { collections, DELETION_PERIOD_DAYS, deletionRequestSchema, DomainError, type DeletionRequest } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import {
   assertOrganizationAdminRemains,
@@ -19,7 +14,7 @@ export async function readUnstartedDeletionRequest(
   transaction: Transaction,
   memberId: string,
 ): Promise<DeletionRequest | null> {
-  const snapshot = await transaction.get(firestore.doc(`deletionRequests/${memberId}`));
+  const snapshot = await transaction.get(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)));
   const request = parseDocument(snapshot, deletionRequestSchema);
   if (request?.startedAt) throw new DomainError('deletion_started', `memberId ${memberId}`);
   return request;
@@ -38,7 +33,7 @@ export async function requestDeletion(
     const storedRequest = await readUnstartedDeletionRequest(firestore, transaction, memberId);
     await assertOrganizationAdminRemains(firestore, transaction, [account]);
     const requestedAt = storedRequest?.deletionRequestedAt ?? nowMs;
-    transaction.set(firestore.doc(`deletionRequests/${memberId}`), {
+    transaction.set(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)), {
       deletionRequestedAt: toTimestamp(requestedAt),
       shouldDeleteContent,
       startedAt: null,
@@ -60,6 +55,6 @@ export async function requestDeletion(
 export function cancelDeletion({ firestore }: FunctionsContext, memberId: string): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     await readUnstartedDeletionRequest(firestore, transaction, memberId);
-    transaction.delete(firestore.doc(`deletionRequests/${memberId}`));
+    transaction.delete(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)));
   });
 }

@@ -1,15 +1,11 @@
-import {
-  getObjectKeyPrefix,
-  getReportedContentType,
-  reportSchema,
-  type DeletionRequest,
-  type ObjectNamespace,
-} from '@clubroom/domain';
+import { collections, getObjectKeyPrefix, getOwnedObjectKey, getReportedContentType, reportSchema, type CollectionDefinition, type CollectionName, type DeletionRequest, type ObjectNamespace } from '@clubroom/domain';
+import { compact, difference } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteEmailCodes } from '../auth/emailCodes';
+import { deleteDocumentsByField } from '../collections/deleteDocuments';
+import { queryByField } from '../collections/queryByField';
+import { readReferencedUrls } from '../collections/uploadReferences';
 import { createRemovalFields } from '../content/createRemovalFields';
-import { queryAuthoredContent } from '../content/queryAuthoredContent';
-import { deleteMatches } from '../core/deleteMatches';
 import { parseDocuments } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -24,77 +20,52 @@ export interface DeletionSubject extends DeletionRequest {
 
 type DeletionStep = (context: FunctionsContext, subject: DeletionSubject) => Promise<void>;
 
-/** Collections whose documents name their owner in `memberId`. */
-const OWNED_COLLECTION_IDS = [
-  'deviceTokens',
-  'passkeys',
-  'passkeyChallenges',
-  'rsvps',
-  'blocks',
-  'chatPrefs',
-];
+type CustomCollectionName = {
+  [TName in CollectionName]: (typeof collections)[TName] extends {
+    memberFields: Record<string, infer TPolicy>;
+  }
+    ? 'custom' extends TPolicy ? TName : never
+    : never;
+}[CollectionName];
 
+/** Keeps what a remaining document refers to, such as a picture that belongs to a group. */
 async function deleteStoredObjects(
-  { objectStorage }: FunctionsContext,
+  { firestore, objectStorage }: FunctionsContext,
   namespace: ObjectNamespace,
   memberId: string,
 ): Promise<void> {
-  const objectKeys = await objectStorage.listObjectKeys(getObjectKeyPrefix(namespace, memberId));
+  const referencedUrls = await readReferencedUrls(firestore, memberId, 0);
+  const objectKeys = difference(
+    await objectStorage.listObjectKeys(getObjectKeyPrefix(namespace, memberId)),
+    compact([...referencedUrls].map((url) => getOwnedObjectKey(url, namespace, memberId))),
+  );
   if (objectKeys.length > 0) await objectStorage.deleteObjects(objectKeys);
 }
 
-const deleteProfile: DeletionStep = async ({ firestore }, { id }) => {
-  const batch = firestore.batch();
-  writeMember(firestore, batch, { id, status: 'deleted' });
-  batch.delete(firestore.doc(`memberSettings/${id}`));
+const deleteProfile: DeletionStep = async (context, { id }) => {
+  const batch = context.firestore.batch();
+  writeMember(context.firestore, batch, { id, status: 'deleted' });
   await batch.commit();
 };
 
-const deleteOwnedDocuments: DeletionStep = async ({ firestore }, { id, email }) => {
-  const queries = [
-    ...OWNED_COLLECTION_IDS.map((name) => firestore.collection(name).where('memberId', '==', id)),
-    firestore.collectionGroup('reactions').where('memberId', '==', id),
-    firestore.collection('blocks').where('blockedMemberId', '==', id),
-    firestore.collection('rosterEntries').where('email', '==', email),
-  ];
-  for (const query of queries) await deleteMatches(query);
-};
-
-const deleteParticipantStates: DeletionStep = async ({ firestore }, { id }) => {
-  const { docs } = await firestore
-    .collection('channels')
-    .where('memberIds', 'array-contains', id)
-    .select()
-    .get();
-  const batch = firestore.batch();
-  for (const { ref } of docs) batch.delete(ref.collection('participantStates').doc(id));
-  await batch.commit();
-};
+/** An entry that was added again after its removal has the address but no `memberId` yet. */
+const deleteRosterEntry: DeletionStep = (context, { email }) =>
+  deleteDocumentsByField(context, collections.rosterEntries, 'email', email);
 
 /** Reports hold copies. One about content that remains is still the admins' to resolve. */
 const deleteReportCopies: DeletionStep = async (context, { id, shouldDeleteContent }) => {
-  const { docs } = await context.firestore.collection('reports').where('authorId', '==', id).get();
+  const { docs } = await context.firestore.collection(collections.reports.getPath()).where('authorId', '==', id).get();
   const reports = parseDocuments(docs, reportSchema).filter(
     ({ documentPath }) => shouldDeleteContent || getReportedContentType(documentPath) === 'profile',
   );
   await deleteReports(context, context.firestore.batch(), reports);
 };
 
-const deleteContent: DeletionStep = async (context, { id, shouldDeleteContent }) => {
-  if (!shouldDeleteContent) return;
-  for (const query of queryAuthoredContent(context.firestore, id)) {
-    await drainQuery(query.where('deletedAt', '==', null), (batch, { ref }) =>
-      batch.update(ref, createRemovalFields()),
-    );
-  }
-  await deleteStoredObjects(context, 'uploads', id);
-};
-
 /** Only an author can turn a preview off. News belongs to the organization and keeps its own. */
 const disablePublicPreviews: DeletionStep = ({ firestore }, { id }) =>
   drainQuery(
     firestore
-      .collection('posts')
+      .collection(collections.posts.getPath())
       .where('authorId', '==', id)
       .where('isNews', '==', false)
       .where('isPublicPreviewEnabled', '==', true),
@@ -102,13 +73,11 @@ const disablePublicPreviews: DeletionStep = ({ firestore }, { id }) =>
       batch.update(ref, { isPublicPreviewEnabled: false, updatedAt: FieldValue.serverTimestamp() }),
   );
 
-const deleteMemberships: DeletionStep = (context, { id }) => leaveAllGroups(context, id);
-
-const deleteProfilePhotos: DeletionStep = (context, { id }) =>
-  deleteStoredObjects(context, 'avatars', id);
-
-const deleteUnsentUploads: DeletionStep = (context, { id }) =>
-  sweepMemberUploads(context, id, Infinity);
+const deleteUploads: DeletionStep = async (context, { id, shouldDeleteContent }) => {
+  await deleteStoredObjects(context, 'avatars', id);
+  if (shouldDeleteContent) await deleteStoredObjects(context, 'uploads', id);
+  await sweepMemberUploads(context, id, Infinity);
+};
 
 const deleteCredentials: DeletionStep = async (context, { id, email }) => {
   await deleteEmailCodes(context, email);
@@ -117,16 +86,38 @@ const deleteCredentials: DeletionStep = async (context, { id, email }) => {
   if (errors[0]) throw new Error(`Deleting auth user ${id} failed`, { cause: errors[0].error });
 };
 
+/** Required for a collection with a `custom` member field, and optional for the others. */
+const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
+  accounts: deleteCredentials,
+  groupMemberships: (context, { id }) => leaveAllGroups(context, id),
+  members: deleteProfile,
+  pendingUploads: deleteUploads,
+  posts: disablePublicPreviews,
+  reports: deleteReportCopies,
+  rosterEntries: deleteRosterEntry,
+} satisfies Record<CustomCollectionName, DeletionStep> & Partial<Record<CollectionName, DeletionStep>>;
+
+function createRemovalStep(collection: CollectionDefinition, field: string): DeletionStep {
+  return async ({ firestore }, { id, shouldDeleteContent }) => {
+    if (!shouldDeleteContent) return;
+    for (const query of await queryByField(firestore, collection, field, id)) {
+      await drainQuery(query.where('deletedAt', '==', null), (batch, { ref }) =>
+        batch.update(ref, createRemovalFields()),
+      );
+    }
+  };
+}
+
+function createPolicySteps(collection: CollectionDefinition): DeletionStep[] {
+  return Object.entries(collection.memberFields ?? {}).flatMap(([field, policy]): DeletionStep[] => {
+    if (policy === 'delete') {
+      return [(context, { id }) => deleteDocumentsByField(context, collection, field, id)];
+    }
+    return policy === 'removeOnRequest' ? [createRemovalStep(collection, field)] : [];
+  });
+}
+
 /** Each step is idempotent, so a deletion resumes by running all of them again. */
-export const DELETION_STEPS: DeletionStep[] = [
-  deleteProfile,
-  deleteOwnedDocuments,
-  deleteParticipantStates,
-  deleteMemberships,
-  deleteReportCopies,
-  deleteContent,
-  disablePublicPreviews,
-  deleteProfilePhotos,
-  deleteUnsentUploads,
-  deleteCredentials,
-];
+export const DELETION_STEPS: DeletionStep[] = Object.entries(collections).flatMap(
+  ([name, collection]) => compact([...createPolicySteps(collection), CUSTOM_STEPS[name]]),
+);

@@ -1,4 +1,4 @@
-import { countRemainingDeletionDays, deletionRequestSchema } from '@clubroom/domain';
+import { collections, countRemainingDeletionDays, deletionRequestSchema } from '@clubroom/domain';
 import { partition } from 'es-toolkit';
 import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocuments } from '../core/documents';
@@ -13,7 +13,7 @@ function formatQuantity(count: number, noun: string): string {
 export async function processDeletionRequests(context: FunctionsContext): Promise<void> {
   const nowMs = Date.now();
   const { docs } = await context.firestore
-    .collection('deletionRequests')
+    .collection(collections.deletionRequests.getPath())
     .orderBy('deletionRequestedAt')
     .get();
   const [dueRequests, pendingRequests] = partition(

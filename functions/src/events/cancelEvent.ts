@@ -1,4 +1,4 @@
-import { DomainError, eventSchema } from '@clubroom/domain';
+import { collections, DomainError, eventSchema } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/createCallable';
 import { parseDocument } from '../core/documents';
@@ -10,7 +10,7 @@ export async function cancelEvent(
   context: FunctionsContext,
   { caller, input: { eventId } }: CallableInvocation<'cancelEvent'>,
 ): Promise<void> {
-  const reference = context.firestore.doc(`events/${eventId}`);
+  const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
   const cancelledEvent = await context.firestore.runTransaction(async (transaction) => {
     const event = parseDocument(await transaction.get(reference), eventSchema);
     if (event === null) throw new DomainError('not_found', `eventId ${eventId}`);

@@ -1,4 +1,4 @@
-import { DomainError, eventSchema, toEventPeriod } from '@clubroom/domain';
+import { collections, DomainError, eventSchema, toEventPeriod } from '@clubroom/domain';
 import { mapValues, omit } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/createCallable';
@@ -10,7 +10,7 @@ export async function saveEvent(
   context: FunctionsContext,
   { caller, input: { eventId, fields } }: CallableInvocation<'saveEvent'>,
 ): Promise<void> {
-  const reference = context.firestore.doc(`events/${eventId}`);
+  const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
   const details = omit(fields, ['start', 'end']);
   const period = toEventPeriod(fields);
 

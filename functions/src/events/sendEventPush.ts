@@ -1,4 +1,4 @@
-import { rsvpSchema, zonedMoment, type OrganizationEvent } from '@clubroom/domain';
+import { collections, rsvpSchema, zonedMoment, type OrganizationEvent } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -16,7 +16,7 @@ async function readAttendeeIds(
   eventId: string,
 ): Promise<string[]> {
   const { docs } = await firestore
-    .collection('rsvps')
+    .collection(collections.rsvps.getPath())
     .where('eventId', '==', eventId)
     .where('status', 'in', ['going', 'maybe'])
     .get();

@@ -1,3 +1,4 @@
+import { collections } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readPost } from '../content/readPost';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -11,13 +12,13 @@ export async function syncCommentCount(context: FunctionsContext, postId: string
   const post = await readPost(context, postId);
   if (post === null) return;
   const comments = firestore
-    .collection('comments')
+    .collection(collections.comments.getPath())
     .where('postId', '==', postId)
     .where('deletedAt', '==', null);
   const commentCount = (await comments.count().get()).data().count;
   if (commentCount === post.commentCount) return;
   await firestore
-    .doc(`posts/${postId}`)
+    .doc(collections.posts.getDocumentPath(postId))
     .update({ commentCount, updatedAt: FieldValue.serverTimestamp() });
   await syncCommentCount(context, postId);
 }

@@ -1,4 +1,4 @@
-import { DomainError } from '@clubroom/domain';
+import { collections, DomainError } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import {
@@ -53,7 +53,7 @@ export async function commitMembershipChanges(
   const memberCountDelta = getMemberCountDelta(changes);
   // Every member listens to the group's document, so each write of it is billed per member.
   if (memberCountDelta === 0) return;
-  scope.transaction.update(context.firestore.doc(`groups/${scope.group.id}`), {
+  scope.transaction.update(context.firestore.doc(collections.groups.getDocumentPath(scope.group.id)), {
     memberCount: scope.group.memberCount + memberCountDelta,
     updatedAt: FieldValue.serverTimestamp(),
   });

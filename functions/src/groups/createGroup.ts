@@ -1,4 +1,4 @@
-import { DomainError, type ParsedCallableInput } from '@clubroom/domain';
+import { collections, DomainError, type ParsedCallableInput } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/createCallable';
@@ -24,7 +24,7 @@ export const createGroup: CallableHandler<'createGroup'> = async (context, { inp
   const { name, description, visibility, adminIds } = input;
   const actorId = caller.id;
   const groupId = deriveGroupId(actorId, input);
-  const reference = firestore.doc(`groups/${groupId}`);
+  const reference = firestore.doc(collections.groups.getDocumentPath(groupId));
   const group = { id: groupId, name, description, visibility, memberCount: adminIds.length };
   const changes = await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return [];
@@ -50,7 +50,7 @@ export const createGroup: CallableHandler<'createGroup'> = async (context, { inp
       updatedAt: now,
       visibilityWidenedAt: null,
     });
-    transaction.set(firestore.doc(`channels/${groupId}`), {
+    transaction.set(firestore.doc(collections.channels.getDocumentPath(groupId)), {
       kind: 'group',
       memberIds: null,
       groupId,

@@ -1,4 +1,4 @@
-import { canDeleteGroup, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
+import { canDeleteGroup, collections, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableHandler } from '../core/createCallable';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -17,8 +17,8 @@ export async function startGroupDeletion(
 ): Promise<void> {
   const { transaction, group } = scope;
   await writeMembershipChanges(context, scope, departures);
-  transaction.delete(context.firestore.doc(`groups/${group.id}`));
-  transaction.set(context.firestore.doc(`groupDeletions/${group.id}`), {
+  transaction.delete(context.firestore.doc(collections.groups.getDocumentPath(group.id)));
+  transaction.set(context.firestore.doc(collections.groupDeletions.getDocumentPath(group.id)), {
     createdAt: FieldValue.serverTimestamp(),
   });
 }

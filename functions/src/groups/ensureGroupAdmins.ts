@@ -1,4 +1,4 @@
-import { accountSchema } from '@clubroom/domain';
+import { accountSchema, collections } from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runAdminSuccession } from './runAdminSuccession';
@@ -12,7 +12,7 @@ export async function ensureGroupAdmins(
   context: FunctionsContext,
   memberId: string,
 ): Promise<void> {
-  const snapshot = await context.firestore.doc(`accounts/${memberId}`).get();
+  const snapshot = await context.firestore.doc(collections.accounts.getDocumentPath(memberId)).get();
   const account = parseDocument(snapshot, accountSchema);
   if (account === null) return;
   const groupIds = account.status === 'active' ? account.groupIds : account.adminGroupIds;

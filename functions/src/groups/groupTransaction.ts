@@ -1,11 +1,4 @@
-import {
-  accountSchema,
-  canSeeGroup,
-  DomainError,
-  groupSchema,
-  isGroupAdmin,
-  type Group,
-} from '@clubroom/domain';
+import { accountSchema, canSeeGroup, collections, DomainError, groupSchema, isGroupAdmin, type Group } from '@clubroom/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -37,8 +30,8 @@ export function runGroupTransaction<T>(
 ): Promise<T> {
   return firestore.runTransaction(async (transaction) => {
     const [groupSnapshot, actorSnapshot] = await transaction.getAll(
-      firestore.doc(`groups/${groupId}`),
-      firestore.doc(`accounts/${actorId}`),
+      firestore.doc(collections.groups.getDocumentPath(groupId)),
+      firestore.doc(collections.accounts.getDocumentPath(actorId)),
     );
     const group = parseDocument(groupSnapshot, groupSchema);
     const actor = parseDocument(actorSnapshot, accountSchema);

@@ -1,4 +1,4 @@
-import { groupMembershipSchema } from '@clubroom/domain';
+import { collections, groupMembershipSchema } from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runAdminSuccession } from './runAdminSuccession';
@@ -6,7 +6,7 @@ import { runAdminSuccession } from './runAdminSuccession';
 /** Deletes every membership, request and ban of `memberId`, assigning successors. Idempotent. */
 export async function leaveAllGroups(context: FunctionsContext, memberId: string): Promise<void> {
   const { docs } = await context.firestore
-    .collection('groupMemberships')
+    .collection(collections.groupMemberships.getPath())
     .where('memberId', '==', memberId)
     .get();
   // Sequential, because every departure writes the same account document.

@@ -1,10 +1,4 @@
-import {
-  accountSchema,
-  groupMembershipSchema,
-  isGroupAdmin,
-  isGroupMember,
-  type GroupMembership,
-} from '@clubroom/domain';
+import { accountSchema, collections, groupMembershipSchema, isGroupAdmin, isGroupMember, type GroupMembership } from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -18,7 +12,7 @@ export function queryMemberships(
   status: GroupMembership['status'],
 ): Query {
   return firestore
-    .collection('groupMemberships')
+    .collection(collections.groupMemberships.getPath())
     .where('groupId', '==', groupId)
     .where('status', '==', status);
 }
@@ -47,7 +41,7 @@ export async function findActiveMemberId(
     const { docs } = await query.get();
     const references = parseDocuments(docs, groupMembershipSchema)
       .filter(({ memberId }) => !excludedMemberIds.includes(memberId))
-      .map(({ memberId }) => context.firestore.doc(`accounts/${memberId}`));
+      .map(({ memberId }) => context.firestore.doc(collections.accounts.getDocumentPath(memberId)));
     const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
     const match = parseDocuments(snapshots, accountSchema).find(
       (account) => account.status === 'active' && hasRole(account, groupId),

@@ -1,20 +1,4 @@
-import {
-  accountSchema,
-  getBlockPath,
-  getMembershipPath,
-  getMembershipState,
-  getMembershipTransition,
-  getRequestCooldownEnd,
-  groupMembershipSchema,
-  isActiveMembershipState,
-  MAX_GROUPS_PER_MEMBER,
-  type Account,
-  type AuditAction,
-  type ErrorCode,
-  type GroupMembership,
-  type MembershipAction,
-  type MembershipState,
-} from '@clubroom/domain';
+import { accountSchema, collections, getMembershipState, getMembershipTransition, getRequestCooldownEnd, groupMembershipSchema, isActiveMembershipState, MAX_GROUPS_PER_MEMBER, type Account, type AuditAction, type ErrorCode, type GroupMembership, type MembershipAction, type MembershipState } from '@clubroom/domain';
 import { keyBy } from 'es-toolkit';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -54,10 +38,10 @@ async function readTargets(
   changes: MembershipChange[],
 ): Promise<ChangeTarget[]> {
   const paths = changes.flatMap(({ memberId, action }) => [
-    getMembershipPath(group.id, memberId),
-    `accounts/${memberId}`,
+    collections.groupMemberships.getDocumentPath(group.id, memberId),
+    collections.accounts.getDocumentPath(memberId),
     ...(actorId !== null && BLOCKABLE_ACTIONS.includes(action)
-      ? [getBlockPath(memberId, actorId)]
+      ? [collections.blocks.getDocumentPath(memberId, actorId)]
       : []),
   ]);
   if (paths.length === 0) return [];
@@ -66,12 +50,12 @@ async function readTargets(
   return changes.map((change) => ({
     ...change,
     membership: parseDocument(
-      snapshotsByPath[getMembershipPath(group.id, change.memberId)],
+      snapshotsByPath[collections.groupMemberships.getDocumentPath(group.id, change.memberId)],
       groupMembershipSchema,
     ),
-    account: parseDocument(snapshotsByPath[`accounts/${change.memberId}`], accountSchema),
+    account: parseDocument(snapshotsByPath[collections.accounts.getDocumentPath(change.memberId)], accountSchema),
     hasBlockedActor:
-      actorId !== null && snapshotsByPath[getBlockPath(change.memberId, actorId)]?.exists === true,
+      actorId !== null && snapshotsByPath[collections.blocks.getDocumentPath(change.memberId, actorId)]?.exists === true,
   }));
 }
 

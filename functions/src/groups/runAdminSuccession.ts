@@ -1,4 +1,4 @@
-import { groupSchema } from '@clubroom/domain';
+import { collections, groupSchema } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocument } from '../core/documents';
@@ -38,7 +38,7 @@ export async function runAdminSuccession(
 ): Promise<void> {
   const { firestore } = context;
   const changes = await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.doc(`groups/${groupId}`));
+    const snapshot = await transaction.get(firestore.doc(collections.groups.getDocumentPath(groupId)));
     const group = parseDocument(snapshot, groupSchema);
     if (group === null) return [];
     const scope = { transaction, group, actorId: null };

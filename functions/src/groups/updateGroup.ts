@@ -1,12 +1,4 @@
-import {
-  DomainError,
-  groupMembershipSchema,
-  isVisibilityWidened,
-  MAX_BULK_MEMBER_COUNT,
-  MAX_MEMBER_COUNT,
-  type AuditAction,
-  type ParsedCallableInput,
-} from '@clubroom/domain';
+import { collections, DomainError, groupMembershipSchema, isVisibilityWidened, MAX_BULK_MEMBER_COUNT, MAX_MEMBER_COUNT, type AuditAction, type ParsedCallableInput } from '@clubroom/domain';
 import { chunk, compact } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -46,7 +38,7 @@ function writeDetails(
   ]);
   if (actions.length === 0) return { isWidened };
   const now = FieldValue.serverTimestamp();
-  transaction.update(context.firestore.doc(`groups/${group.id}`), {
+  transaction.update(context.firestore.doc(collections.groups.getDocumentPath(group.id)), {
     name,
     description,
     visibility,

@@ -1,9 +1,4 @@
-import {
-  getChatPrefPath,
-  getMembershipPath,
-  isActiveMembershipState,
-  MAX_IN_FILTER_SIZE,
-} from '@clubroom/domain';
+import { collections, isActiveMembershipState, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
 import { chunk, sumBy, union, without } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -32,7 +27,7 @@ async function readDeviceTokens(
     .map(({ memberId }) => memberId);
   const results = await Promise.all(
     chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(firestore.collection('deviceTokens').where('memberId', 'in', ids)),
+      transaction.get(firestore.collection(collections.deviceTokens.getPath()).where('memberId', 'in', ids)),
     ),
   );
   return results.flatMap(({ docs }) => docs);
@@ -43,7 +38,7 @@ function writeMembership(
   { transaction, group }: GroupTransaction,
   { memberId, from, to, requestNote }: AcceptedChange,
 ): void {
-  const reference = firestore.doc(getMembershipPath(group.id, memberId));
+  const reference = firestore.doc(collections.groupMemberships.getDocumentPath(group.id, memberId));
   const role = to === 'admin' ? 'admin' : 'member';
   if (to === 'none') {
     transaction.delete(reference);
@@ -84,11 +79,11 @@ export async function writeMembershipChanges(
     });
     // Un-archiving by a later message would tell a former member when it was sent.
     if (getMemberCountDelta([change]) < 0)
-      transaction.delete(context.firestore.doc(getChatPrefPath(memberId, group.id)));
+      transaction.delete(context.firestore.doc(collections.chatPrefs.getDocumentPath(memberId, group.id)));
     if (account === null) continue;
     const groupIds = toggleId(account.groupIds, group.id, isActiveMembershipState(to));
     const adminGroupIds = toggleId(account.adminGroupIds, group.id, to === 'admin');
-    transaction.update(context.firestore.doc(`accounts/${memberId}`), { groupIds, adminGroupIds });
+    transaction.update(context.firestore.doc(collections.accounts.getDocumentPath(memberId)), { groupIds, adminGroupIds });
     for (const deviceToken of deviceTokens) {
       if (deviceToken.get('memberId') === memberId)
         transaction.update(deviceToken.ref, { groupIds });

@@ -1,11 +1,4 @@
-import {
-  getOwnedObjectKey,
-  listAttachmentUrls,
-  parseMediaUrl,
-  reportSchema,
-  type Account,
-  type Attachment,
-} from '@clubroom/domain';
+import { collections, getOwnedObjectKey, isDocumentOf, listAttachmentUrls, parseMediaUrl, reportSchema, type Account, type Attachment } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/createCallable';
@@ -17,7 +10,7 @@ async function readAttachmentOwner(
   caller: Account,
   documentPath: string,
 ): Promise<{ authorId: string; attachments: Attachment[] } | null> {
-  if (!documentPath.startsWith('reports/')) {
+  if (!isDocumentOf(collections.reports, documentPath)) {
     const record = await readAccessibleContent(context, caller, documentPath);
     return record && { authorId: record.authorId, attachments: record.content.attachments };
   }

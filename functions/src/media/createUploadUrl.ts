@@ -1,9 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { DomainError, getObjectKeyPrefix, MAX_UPLOAD_URLS_PER_HOUR } from '@clubroom/domain';
+import { collections, DomainError, getObjectKeyPrefix, MAX_UPLOAD_URLS_PER_HOUR } from '@clubroom/domain';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import type { CallableHandler } from '../core/createCallable';
-import { getPendingUploadCollection } from './pendingUploads';
 
 export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   context,
@@ -20,8 +19,7 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   const objectKey = `${getObjectKeyPrefix(namespace, caller.id)}${uploadId}`;
   const url = `${objectStorage.urlScheme}://${objectKey}`;
   const signedUpload = await objectStorage.signUpload({ objectKey, mime, sizeBytes });
-  await getPendingUploadCollection(firestore)
-    .doc(uploadId)
+  await firestore.doc(collections.pendingUploads.getDocumentPath(uploadId))
     .create({ memberId: caller.id, url, createdAt: FieldValue.serverTimestamp() });
   return { ...signedUpload, url };
 };

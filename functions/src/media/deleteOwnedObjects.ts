@@ -1,7 +1,7 @@
-import { getOwnedObjectKey, type ObjectNamespace } from '@clubroom/domain';
+import { collections, getOwnedObjectKey, type ObjectNamespace } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
+import { listUploadUrls } from '../collections/uploadReferences';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { listFieldValues } from './listFieldValues';
 
 /**
  * Deletes those of `urls` that `memberId` owns in `namespace`, and ignores the others. An object in
@@ -15,11 +15,11 @@ export async function deleteOwnedObjects(
 ): Promise<void> {
   if (urls.length === 0) return;
   const { docs } = await firestore
-    .collection('reports')
+    .collection(collections.reports.getPath())
     .where('authorId', '==', memberId)
-    .select('attachments')
+    .select('attachments', 'authorId')
     .get();
-  const reportedUrls = new Set(listFieldValues(docs));
+  const reportedUrls = new Set(docs.flatMap((report) => listUploadUrls(collections.reports, report)));
   const objectKeys = compact(
     uniq(urls)
       .filter((url) => !reportedUrls.has(url))

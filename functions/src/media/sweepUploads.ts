@@ -1,10 +1,9 @@
-import { UPLOAD_RETENTION_MS } from '@clubroom/domain';
+import { collections, pendingUploadSchema, UPLOAD_RETENTION_MS } from '@clubroom/domain';
 import { chunk, partition, uniq } from 'es-toolkit';
+import { readReferencedUrls } from '../collections/uploadReferences';
 import { parseDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteOwnedObjects } from './deleteOwnedObjects';
-import { getPendingUploadCollection, pendingUploadSchema } from './pendingUploads';
-import { readReferencedUrls } from './readReferencedUrls';
 
 /** Also bounds the number of members that are processed at once. */
 const PAGE_SIZE = 50;
@@ -20,7 +19,7 @@ export async function sweepMemberUploads(
   cutoffMs: number,
 ): Promise<void> {
   const { firestore } = context;
-  const collection = getPendingUploadCollection(firestore);
+  const collection = firestore.collection(collections.pendingUploads.getPath());
   const { docs } = await collection.where('memberId', '==', memberId).orderBy('createdAt').get();
   const uploads = parseDocuments(docs, pendingUploadSchema);
   if (uploads[0] === undefined) return;
@@ -47,7 +46,7 @@ export async function sweepMemberUploads(
 /** Deletes every object that no document refers to `UPLOAD_RETENTION_MS` after its upload. */
 export async function sweepUploads(context: FunctionsContext): Promise<void> {
   const cutoffMs = Date.now() - UPLOAD_RETENTION_MS;
-  const expiredQuery = getPendingUploadCollection(context.firestore)
+  const expiredQuery = context.firestore.collection(collections.pendingUploads.getPath())
     .where('createdAt', '<', toTimestamp(cutoffMs))
     .limit(PAGE_SIZE);
   for (;;) {

@@ -1,4 +1,4 @@
-import { memberDocumentSchema, type Member } from '@clubroom/domain';
+import { collections, memberDocumentSchema, type Member } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 
@@ -9,7 +9,7 @@ export async function readMembers(
   memberIds: string[],
 ): Promise<Member[]> {
   if (memberIds.length === 0) return [];
-  const references = memberIds.map((id) => firestore.doc(`members/${id}`));
+  const references = memberIds.map((id) => firestore.doc(collections.members.getDocumentPath(id)));
   return parseDocuments(await transaction.getAll(...references), memberDocumentSchema).filter(
     (member) => member.status !== 'deleted',
   );

@@ -1,10 +1,4 @@
-import {
-  accountSchema,
-  DomainError,
-  getJoinedAt,
-  getOwnedObjectKey,
-  memberSchema,
-} from '@clubroom/domain';
+import { accountSchema, collections, DomainError, getJoinedAt, getOwnedObjectKey, memberSchema } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/createCallable';
 import { parseDocument } from '../core/documents';
@@ -28,10 +22,10 @@ export async function saveProfile(
   const { firestore } = context;
   if (profile.photoUrl !== null) assertOwnAvatar(context, id, profile.photoUrl);
 
-  const accountReference = firestore.doc(`accounts/${id}`);
+  const accountReference = firestore.doc(collections.accounts.getDocumentPath(id));
   const previousPhotoUrl = await firestore.runTransaction(async (transaction) => {
     const [[accountSnapshot, memberSnapshot], rosterEntry] = await Promise.all([
-      transaction.getAll(accountReference, firestore.doc(`members/${id}`)),
+      transaction.getAll(accountReference, firestore.doc(collections.members.getDocumentPath(id))),
       findRosterEntry(firestore, transaction, 'memberId', id),
     ]);
     // Checked again, so that a save cannot undo a concurrent suspension or deletion.

@@ -1,4 +1,4 @@
-import { encodeDirectoryEntry, getDirectoryShardIndex, type Member } from '@clubroom/domain';
+import { collections, encodeDirectoryEntry, getDirectoryShardIndex, type Member } from '@clubroom/domain';
 import { groupBy } from 'es-toolkit';
 import {
   FieldValue,
@@ -33,7 +33,7 @@ export function writeMembers(
   const updatedAt = FieldValue.serverTimestamp();
   for (const member of members) {
     const data = { ...toDocumentData(member), updatedAt };
-    writer.set(firestore.doc(`members/${member.id}`), data, { merge: false });
+    writer.set(firestore.doc(collections.members.getDocumentPath(member.id)), data, { merge: false });
   }
   const membersByShardIndex = groupBy(members, (member) => getDirectoryShardIndex(member.id));
   for (const [shardIndex, shardMembers] of Object.entries(membersByShardIndex)) {
@@ -43,7 +43,7 @@ export function writeMembers(
         member.status === 'deleted' ? FieldValue.delete() : encodeDirectoryEntry(member),
       ]),
     );
-    const shardReference = firestore.doc(`directoryShards/${shardIndex}`);
+    const shardReference = firestore.doc(collections.directoryShards.getDocumentPath(shardIndex));
     writer.set(shardReference, { entries, updatedAt }, { merge: true });
   }
 }

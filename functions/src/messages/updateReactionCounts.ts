@@ -1,9 +1,4 @@
-import {
-  createReactionCounts,
-  getMessagePath,
-  messageSchema,
-  REACTION_EMOJIS,
-} from '@clubroom/domain';
+import { collections, createReactionCounts, messageSchema, REACTION_EMOJIS } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
@@ -18,9 +13,9 @@ export async function updateReactionCounts(
   channelId: string,
   messageId: string,
 ): Promise<void> {
-  const messageRef = firestore.doc(getMessagePath(channelId, messageId));
+  const messageRef = firestore.doc(collections.messages.getDocumentPath(channelId, messageId));
   const reactions = firestore
-    .collection(`channels/${channelId}/reactions`)
+    .collection(collections.reactions.getPath(channelId))
     .where('messageId', '==', messageId);
 
   await firestore.runTransaction(async (transaction) => {

@@ -1,29 +1,17 @@
-import {
-  accountSchema,
-  DEFAULT_MEMBER_SETTINGS,
-  memberSettingsSchema,
-  pushDeviceSchema,
-} from '@clubroom/domain';
+import { accountSchema, collections, DEFAULT_MEMBER_SETTINGS, deviceTokenSchema, memberSettingsSchema, tokenSettingsSchema } from '@clubroom/domain';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseDocument } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 
-/** The fields of a member's account and settings that each of their tokens duplicates. */
-export const tokenSettingsSchema = memberSettingsSchema
-  .pick({ notificationPreferences: true, isMessagePreviewEnabled: true })
-  .extend({ groupIds: z.array(z.string()) });
-
-export const recipientSchema = tokenSettingsSchema
-  .omit({ groupIds: true })
-  .extend({ ...pushDeviceSchema.shape, memberId: z.string() });
+export const recipientSchema = deviceTokenSchema.omit({ groupIds: true, updatedAt: true });
 
 type TokenSettings = z.infer<typeof tokenSettingsSchema>;
 export type Recipient = z.infer<typeof recipientSchema>;
 
 /** The id derives from `token`, so a device belongs to one member at a time. */
 export function getDeviceTokenReference(firestore: Firestore, token: string): DocumentReference {
-  return firestore.doc(`deviceTokens/${hashToDocumentId(token)}`);
+  return firestore.doc(collections.deviceTokens.getDocumentPath(hashToDocumentId(token)));
 }
 
 /** Returns null unless the account of `memberId` is active. */
@@ -33,8 +21,8 @@ export async function readTokenSettings(
   memberId: string,
 ): Promise<TokenSettings | null> {
   const [accountSnapshot, settingsSnapshot] = await transaction.getAll(
-    firestore.doc(`accounts/${memberId}`),
-    firestore.doc(`memberSettings/${memberId}`),
+    firestore.doc(collections.accounts.getDocumentPath(memberId)),
+    firestore.doc(collections.memberSettings.getDocumentPath(memberId)),
   );
   const account = parseDocument(accountSnapshot, accountSchema);
   if (account?.status !== 'active') return null;

@@ -1,9 +1,4 @@
-import {
-  groupSchema,
-  memberDocumentSchema,
-  truncateText,
-  type NotificationKind,
-} from '@clubroom/domain';
+import { collections, groupSchema, memberDocumentSchema, truncateText, type NotificationKind } from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { PushRequest, PushText } from './PushRequest';
@@ -25,8 +20,8 @@ export async function readPushText(
   { kind, actorId, groupId, createText }: PushRequest,
 ): Promise<PushText> {
   const [actorSnapshot, groupSnapshot] = await Promise.all([
-    actorId === null ? undefined : firestore.doc(`members/${actorId}`).get(),
-    groupId === null ? undefined : firestore.doc(`groups/${groupId}`).get(),
+    actorId === null ? undefined : firestore.doc(collections.members.getDocumentPath(actorId)).get(),
+    groupId === null ? undefined : firestore.doc(collections.groups.getDocumentPath(groupId)).get(),
   ]);
   const group = parseDocument(groupSnapshot, groupSchema);
   if (groupId !== null && (group === null || group.visibility === 'hidden')) {

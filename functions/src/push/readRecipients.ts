@@ -1,4 +1,4 @@
-import { blockSchema, chatPrefSchema, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
+import { blockSchema, chatPrefSchema, collections, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
 import { chunk, uniq, without } from 'es-toolkit';
 import { Timestamp, type Firestore, type Query } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
@@ -8,7 +8,7 @@ import type { PushRequest } from './PushRequest';
 const TOKEN_PAGE_SIZE = 2000;
 
 function createTokenQueries(firestore: Firestore, { audience, actorId }: PushRequest): Query[] {
-  const tokens = firestore.collection('deviceTokens').select(...recipientSchema.keyof().options);
+  const tokens = firestore.collection(collections.deviceTokens.getPath()).select(...recipientSchema.keyof().options);
   if (audience === 'everyone') return [tokens];
   if ('groupId' in audience) return [tokens.where('groupIds', 'array-contains', audience.groupId)];
   return chunk(without(uniq(audience.memberIds), actorId), MAX_IN_FILTER_SIZE).map((memberIds) =>
@@ -30,7 +30,7 @@ async function readTokens(query: Query): Promise<Recipient[]> {
 
 async function readBlockerIds(firestore: Firestore, actorId: string): Promise<string[]> {
   const { docs } = await firestore
-    .collection('blocks')
+    .collection(collections.blocks.getPath())
     .where('blockedMemberId', '==', actorId)
     .get();
   return parseDocuments(docs, blockSchema).map(({ memberId }) => memberId);
@@ -38,7 +38,7 @@ async function readBlockerIds(firestore: Firestore, actorId: string): Promise<st
 
 async function readMutedMemberIds(firestore: Firestore, channelId: string): Promise<string[]> {
   const { docs } = await firestore
-    .collection('chatPrefs')
+    .collection(collections.chatPrefs.getPath())
     .where('channelId', '==', channelId)
     .where('mutedUntil', '>', Timestamp.now())
     .get();

@@ -1,7 +1,8 @@
+import { collections, tokenSettingsSchema } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { readTokenSettings, tokenSettingsSchema } from './deviceTokens';
+import { readTokenSettings } from './deviceTokens';
 
 /**
  * Copies the current groups and settings of `memberId` to their tokens, or deletes the tokens if
@@ -11,7 +12,7 @@ export async function syncDeviceTokens(
   { firestore }: FunctionsContext,
   memberId: string,
 ): Promise<void> {
-  const tokensQuery = firestore.collection('deviceTokens').where('memberId', '==', memberId);
+  const tokensQuery = firestore.collection(collections.deviceTokens.getPath()).where('memberId', '==', memberId);
   // Read outside the transaction: a token registered later reads the current settings itself.
   const references = (await tokensQuery.select().get()).docs.map(({ ref }) => ref);
   if (references.length === 0) return;

@@ -1,13 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DomainError,
-  getReportedContentType,
-  memberDocumentSchema,
-  reportSchema,
-  type Account,
-  type Attachment,
-  type Report,
-} from '@clubroom/domain';
+import { collections, DomainError, getReportedContentType, memberDocumentSchema, reportSchema, type Account, type Attachment, type Report } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
@@ -68,7 +60,7 @@ export async function reportContent(
     throw new DomainError('invalid_input', "documentPath must name another member's content");
   }
 
-  const reports = context.firestore.collection('reports');
+  const reports = context.firestore.collection(collections.reports.getPath());
   const fields = { ...input, ...copy, reporterId: caller.id };
   const { docs } = await reports
     .where('documentPath', '==', input.documentPath)

@@ -1,4 +1,4 @@
-import { DomainError, reportSchema } from '@clubroom/domain';
+import { collections, DomainError, reportSchema } from '@clubroom/domain';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/createCallable';
@@ -13,7 +13,7 @@ export async function resolveReport(
   { input, caller }: CallableInvocation<'resolveReport'>,
 ): Promise<void> {
   const { reportId, shouldRemoveContent, shouldSuspendAuthor } = input;
-  const reports = context.firestore.collection('reports');
+  const reports = context.firestore.collection(collections.reports.getPath());
   const report = parseDocument(await reports.doc(reportId).get(), reportSchema);
   if (!report || report.authorId === caller.id) {
     throw new DomainError('not_found', `reportId ${reportId}`);

@@ -1,9 +1,4 @@
-import {
-  DomainError,
-  MINUTE_MS,
-  ROSTER_IMPORT_PROGRESS_PATH,
-  rosterImportProgressSchema,
-} from '@clubroom/domain';
+import { collections, DomainError, MINUTE_MS, rosterImportProgressSchema } from '@clubroom/domain';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 
@@ -17,7 +12,7 @@ export async function assertNoImportRunning(
   firestore: Firestore,
   transaction: Transaction,
 ): Promise<void> {
-  const snapshot = await transaction.get(firestore.doc(ROSTER_IMPORT_PROGRESS_PATH));
+  const snapshot = await transaction.get(firestore.doc(collections.rosterImport.getDocumentPath()));
   const lock = parseDocument(snapshot, rosterImportProgressSchema);
   if (lock && Date.now() - lock.updatedAt < LOCK_TIMEOUT_MS) {
     throw new DomainError('roster_import_running');
@@ -28,7 +23,7 @@ export async function runWithImportLock<TResult>(
   firestore: Firestore,
   runImport: (reportProgress: ProgressReporter) => Promise<TResult>,
 ): Promise<TResult> {
-  const reference = firestore.doc(ROSTER_IMPORT_PROGRESS_PATH);
+  const reference = firestore.doc(collections.rosterImport.getDocumentPath());
   const updatedAt = FieldValue.serverTimestamp();
   await firestore.runTransaction(async (transaction) => {
     await assertNoImportRunning(firestore, transaction);

@@ -1,4 +1,4 @@
-import { rosterEntrySchema } from '@clubroom/domain';
+import { collections, rosterEntrySchema } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -12,7 +12,7 @@ export async function removeRosterEntries(
   { input: { entryIds }, caller }: CallableInvocation<'removeRosterEntries'>,
 ): Promise<void> {
   const { firestore } = context;
-  const references = uniq(entryIds).map((id) => firestore.doc(`rosterEntries/${id}`));
+  const references = uniq(entryIds).map((id) => firestore.doc(collections.rosterEntries.getDocumentPath(id)));
   const snapshots = (await firestore.getAll(...references)).filter(({ exists }) => exists);
   const memberIds = parseDocuments(snapshots, rosterEntrySchema).map(({ memberId }) => memberId);
   await suspendMembers(context, caller.id, compact(memberIds));

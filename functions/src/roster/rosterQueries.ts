@@ -1,18 +1,12 @@
-import {
-  DomainError,
-  MAX_MEMBER_COUNT,
-  rosterEntrySchema,
-  type RosterEntry,
-  type RosterListEntry,
-} from '@clubroom/domain';
+import { collections, DomainError, MAX_MEMBER_COUNT, rosterEntrySchema, type RosterEntry, type RosterListEntry } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments } from '../core/documents';
 
 export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
   const [entries, suspendedAccounts] = await Promise.all([
-    firestore.collection('rosterEntries').get(),
-    firestore.collection('accounts').where('status', '==', 'suspended').select().get(),
+    firestore.collection(collections.rosterEntries.getPath()).get(),
+    firestore.collection(collections.accounts.getPath()).where('status', '==', 'suspended').select().get(),
   ]);
   const suspendedIds = new Set<string | null>(suspendedAccounts.docs.map(({ id }) => id));
   return parseDocuments(entries.docs, rosterEntrySchema).map((entry) => ({
@@ -27,7 +21,7 @@ export async function findRosterEntry(
   fieldName: 'email' | 'membershipNumber' | 'memberId',
   value: string,
 ): Promise<RosterEntry | null> {
-  const query = firestore.collection('rosterEntries').where(fieldName, '==', value).limit(1);
+  const query = firestore.collection(collections.rosterEntries.getPath()).where(fieldName, '==', value).limit(1);
   return parseDocument((await transaction.get(query)).docs[0], rosterEntrySchema);
 }
 
@@ -39,6 +33,6 @@ export function assertRosterCapacity(entryCount: number, additionCount: number):
 
 /** Counts outside any transaction, which would lock the whole roster. */
 export async function assertRosterNotFull(firestore: Firestore): Promise<void> {
-  const snapshot = await firestore.collection('rosterEntries').count().get();
+  const snapshot = await firestore.collection(collections.rosterEntries.getPath()).count().get();
   assertRosterCapacity(snapshot.data().count, 1);
 }

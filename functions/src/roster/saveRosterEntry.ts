@@ -1,12 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DomainError,
-  getChangedRosterFields,
-  rosterEntrySchema,
-  type RosterEntry,
-  type RosterFields,
-  type RosterListEntry,
-} from '@clubroom/domain';
+import { collections, DomainError, getChangedRosterFields, rosterEntrySchema, type RosterEntry, type RosterFields, type RosterListEntry } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { findAccounts } from '../auth/findAccounts';
@@ -46,7 +39,7 @@ export async function saveRosterEntry(
 
   return firestore.runTransaction(async (transaction) => {
     const [entrySnapshot, [account]] = await Promise.all([
-      transaction.get(firestore.doc(`rosterEntries/${id}`)),
+      transaction.get(firestore.doc(collections.rosterEntries.getDocumentPath(id))),
       findAccounts(firestore, transaction, [fields.email]),
       assertNoImportRunning(firestore, transaction),
     ]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rosterEntrySchema, type CallableOutput, type RosterFields } from '@clubroom/domain';
+import { collections, rosterEntrySchema, type CallableOutput, type RosterFields } from '@clubroom/domain';
 import { compact, uniqBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { findAccounts } from '../auth/findAccounts';
@@ -24,7 +24,7 @@ export async function writeImportChunk(
   plannedRows: PlannedRow[],
 ): Promise<CallableOutput<'importRoster'>> {
   const references = plannedRows.flatMap(({ before }) =>
-    before ? [firestore.doc(`rosterEntries/${before.id}`)] : [],
+    before ? [firestore.doc(collections.rosterEntries.getDocumentPath(before.id))] : [],
   );
   const newEmails = plannedRows.flatMap(({ row, before }) =>
     row.email === before?.email ? [] : [row.email],

@@ -1,4 +1,4 @@
-import { getJoinedAt, ROSTER_FIELD_NAMES, type RosterEntry } from '@clubroom/domain';
+import { collections, getJoinedAt, ROSTER_FIELD_NAMES, type RosterEntry } from '@clubroom/domain';
 import { compact, pick } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { readMembers } from '../members/readMembers';
@@ -21,7 +21,7 @@ export async function writeRosterEntries(
   });
   writeMembers(firestore, transaction, changedMembers);
   for (const entry of entries) {
-    transaction.set(firestore.doc(`rosterEntries/${entry.id}`), {
+    transaction.set(firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)), {
       ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
       updatedAt: FieldValue.serverTimestamp(),
     });

@@ -1,4 +1,4 @@
-import { eventSchema, type OrganizationEvent, type Post } from '@clubroom/domain';
+import { collections, eventSchema, type OrganizationEvent, type Post } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
 import { readPost } from '../content/readPost';
@@ -15,6 +15,6 @@ export async function readPublicEvent(
   firestore: Firestore,
   eventId: string,
 ): Promise<OrganizationEvent | null> {
-  const event = parseDocument(await firestore.doc(`events/${eventId}`).get(), eventSchema);
+  const event = parseDocument(await firestore.doc(collections.events.getDocumentPath(eventId)).get(), eventSchema);
   return event?.isPublicPreviewEnabled ? event : null;
 }

@@ -1,11 +1,4 @@
-import {
-  DIRECTORY_SHARD_COUNT,
-  directoryShardSchema,
-  memberDocumentSchema,
-  MINUTE_MS,
-  type DirectoryEntries,
-  type MemberDocument,
-} from '@clubroom/domain';
+import { collections, DIRECTORY_SHARD_COUNT, directoryShardSchema, memberDocumentSchema, MINUTE_MS, type DirectoryEntries, type MemberDocument } from '@clubroom/domain';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { range } from 'es-toolkit/math/range';
 import type { Auth } from 'firebase/auth';
@@ -53,7 +46,7 @@ export async function readDirectoryShards({
   firestore,
 }: FirebaseClients): Promise<DirectoryShards> {
   const tokenIssuedAt = await getTokenIssuedAt(auth);
-  const shardQuery = query(collection(firestore, 'directoryShards'), limit(DIRECTORY_SHARD_COUNT));
+  const shardQuery = query(collection(firestore, collections.directoryShards.getPath()), limit(DIRECTORY_SHARD_COUNT));
   const { docs } = await withTimeout(getDocsFromServer(shardQuery), SHARD_READ_TIMEOUT_MS);
   const shards = parseDocuments(docs, directoryShardSchema);
   const shardsById = keyBy(shards, (shard) => shard.id);
@@ -73,7 +66,7 @@ export function watchMemberChanges(
   onError: (error: unknown) => void,
 ): () => void {
   const changeQuery = query(
-    collection(firestore, 'members'),
+    collection(firestore, collections.members.getPath()),
     where('updatedAt', '>', toTimestamp(sinceMs)),
     orderBy('updatedAt', 'desc'),
     limit(MEMBER_CHANGE_LIMIT),

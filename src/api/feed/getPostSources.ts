@@ -1,4 +1,4 @@
-import { MAX_IN_FILTER_SIZE } from '@clubroom/domain';
+import { collections, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { collection, or, query, where, type Firestore, type Query } from 'firebase/firestore';
 import type { ListArgument } from '../core/createPaginatedList';
@@ -14,6 +14,6 @@ export function getPostSources(firestore: Firestore, { groupIds }: PostListArgum
     const ids = chunkIds.filter((id) => id !== null);
     const newsFilters = ids.length < chunkIds.length ? [where('groupId', '==', null)] : [];
     const groupFilters = ids.length > 0 ? [where('groupId', 'in', ids)] : [];
-    return query(collection(firestore, 'posts'), or(...newsFilters, ...groupFilters));
+    return query(collection(firestore, collections.posts.getPath()), or(...newsFilters, ...groupFilters));
   });
 }

@@ -1,4 +1,4 @@
-import { messageSchema, type Message, type MessageSearchScope } from '@clubroom/domain';
+import { collections, messageSchema, type Message, type MessageSearchScope } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import {
   collection,
@@ -34,7 +34,7 @@ export function createScopeQuery(
     endMs !== null && where('createdAt', '<', toTimestamp(endMs)),
   ]);
   return query(
-    collection(firestore, 'channels', channelId, 'messages'),
+    collection(firestore, collections.messages.getPath(channelId)),
     ...filters,
     orderBy('createdAt', 'desc'),
   );
@@ -65,7 +65,7 @@ export async function readChangedMessages(
 ): Promise<Message[]> {
   const messages: Message[] = [];
   let source: Query | null = query(
-    collection(firestore, 'channels', channelId, 'messages'),
+    collection(firestore, collections.messages.getPath(channelId)),
     where('updatedAt', '>', toTimestamp(sinceMs - CHANGE_OVERLAP_MS)),
     orderBy('updatedAt'),
   );

@@ -1,4 +1,4 @@
-import { canEditPost, type Group, type Post } from '@clubroom/domain';
+import { canEditPost, collections, type Group, type Post } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +80,7 @@ export function PostContent({
           ) : (
             <PostText post={post} />
           ))}
-        <AttachmentList documentPath={`posts/${post.id}`} attachments={post.attachments} />
+        <AttachmentList documentPath={collections.posts.getDocumentPath(post.id)} attachments={post.attachments} />
       </View>
       <View style={styles.footer}>
         <PostFooterButton

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { DomainError, MINUTE_MS, timestampSchema } from '@clubroom/domain';
-import { z } from 'zod';
+import { collections, DomainError, MINUTE_MS, storedChallengeSchema } from '@clubroom/domain';
 import { parseDocument, toTimestamp } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { getPasskeyOrigins, getRelyingPartyId } from './relyingParty';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
-export const storedChallengeSchema = z.object({
-  challenge: z.string(),
-  memberId: z.string().nullable(),
-  expiresAt: timestampSchema,
-});
 
 interface Expectations {
   expectedChallenge: string;
@@ -27,7 +21,7 @@ export async function storeChallenge(
   memberId: string | null,
 ): Promise<{ challengeId: string; optionsJson: string }> {
   const challengeId = randomUUID();
-  await firestore.doc(`passkeyChallenges/${challengeId}`).create({
+  await firestore.doc(collections.passkeyChallenges.getDocumentPath(challengeId)).create({
     challenge: options.challenge,
     memberId,
     expiresAt: toTimestamp(Date.now() + CHALLENGE_LIFETIME_MS),
@@ -41,7 +35,7 @@ export async function consumeChallenge(
   challengeId: string,
   memberId: string | null,
 ): Promise<Expectations> {
-  const reference = firestore.doc(`passkeyChallenges/${challengeId}`);
+  const reference = firestore.doc(collections.passkeyChallenges.getDocumentPath(challengeId));
   const expectedChallenge = await firestore.runTransaction(async (transaction) => {
     const storedChallenge = parseDocument(await transaction.get(reference), storedChallengeSchema);
     if (storedChallenge?.memberId !== memberId || storedChallenge.expiresAt <= Date.now()) {

@@ -1,4 +1,4 @@
-import { DomainError, MAX_PASSKEYS_PER_MEMBER, type CallableOutput } from '@clubroom/domain';
+import { DomainError, MAX_PASSKEYS_PER_MEMBER, storedPasskeySchema, type CallableOutput } from '@clubroom/domain';
 import {
   generateRegistrationOptions,
   verifyRegistrationResponse,
@@ -11,7 +11,7 @@ import type { FunctionsContext } from '../../core/FunctionsContext';
 import { consumeChallenge, storeChallenge } from './challenges';
 import { getRelyingPartyId } from './relyingParty';
 import { parseResponse, rejectResponse } from './responses';
-import { getPasskeyReference, queryPasskeys, storedPasskeySchema } from './storedPasskeys';
+import { getPasskeyReference, queryPasskeys } from './storedPasskeys';
 
 function assertBelowLimit(passkeys: QuerySnapshot): void {
   if (passkeys.size >= MAX_PASSKEYS_PER_MEMBER) {

@@ -1,4 +1,4 @@
-import { MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS, type CallableOutput } from '@clubroom/domain';
+import { MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS, storedPasskeySchema, type CallableOutput } from '@clubroom/domain';
 import {
   generateAuthenticationOptions,
   verifyAuthenticationResponse,
@@ -13,7 +13,7 @@ import { hashToDocumentId } from '../../core/hashToDocumentId';
 import { consumeChallenge, storeChallenge } from './challenges';
 import { getRelyingPartyId } from './relyingParty';
 import { parseResponse, rejectResponse } from './responses';
-import { getPasskeyReference, storedPasskeySchema } from './storedPasskeys';
+import { getPasskeyReference } from './storedPasskeys';
 
 export async function startPasskeySignIn(
   context: FunctionsContext,

@@ -1,4 +1,4 @@
-import { getReportedContentType, type Report } from '@clubroom/domain';
+import { collections, getReportedContentType, type Report } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +26,7 @@ export function ReportedContent({
           style={styles.profilePhoto}
         />
       ) : (
-        <AttachmentList documentPath={`reports/${id}`} attachments={attachments} />
+        <AttachmentList documentPath={collections.reports.getDocumentPath(id)} attachments={attachments} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import { canEditComment, type Comment, type Post } from '@clubroom/domain';
+import { canEditComment, collections, type Comment, type Post } from '@clubroom/domain';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -50,7 +50,7 @@ export const CommentRow = memo(function CommentRow({
           <View style={styles.commentBody}>
             {comment.text !== '' && <LinkedText text={comment.text} shouldLinkEmails selectable />}
             <AttachmentList
-              documentPath={`comments/${comment.id}`}
+              documentPath={collections.comments.getDocumentPath(comment.id)}
               attachments={comment.attachments}
             />
           </View>

@@ -1,4 +1,4 @@
-import { getShareUrl } from '@clubroom/domain';
+import { collections, getShareUrl } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
@@ -35,7 +35,7 @@ export function useProfileMenu(member: MemberSummary): IconAction {
     requiresConnection: true,
     onPress: () =>
       navigation.navigate('ReportContent', {
-        documentPath: `members/${member.id}`,
+        documentPath: collections.members.getDocumentPath(member.id),
         authorId: member.id,
       }),
   };

@@ -1,9 +1,4 @@
-import {
-  canModerateContent,
-  getMessagePath,
-  listMessageActions,
-  type MessageAction,
-} from '@clubroom/domain';
+import { canModerateContent, collections, listMessageActions, type MessageAction } from '@clubroom/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { useCallback, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +47,7 @@ export function useMessageMenu({
       });
       if (actionNames.length === 0) return;
       const messageId = message.id;
-      const documentPath = getMessagePath(channelId, messageId);
+      const documentPath = collections.messages.getDocumentPath(channelId, messageId);
 
       const createDestructiveAction = (
         name: 'delete' | 'remove' | 'discard',

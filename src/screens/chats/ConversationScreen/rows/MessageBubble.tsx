@@ -1,4 +1,4 @@
-import { getMessagePath } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { AttachmentList } from '../../../../components/media/AttachmentList';
@@ -70,7 +70,7 @@ export function MessageBubble({
       {attachments.length > 0 && (
         <AttachmentList
           key={id}
-          documentPath={getMessagePath(channelId, id)}
+          documentPath={collections.messages.getDocumentPath(channelId, id)}
           attachments={attachments}
           variant={isOwn ? 'ownBubble' : 'bubble'}
           onLongPress={onOpenMenu}

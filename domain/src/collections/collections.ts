@@ -1,0 +1,155 @@
+import { z } from 'zod';
+import { organizationSettingsSchema } from '../admin/organizationSettings';
+import { reportSchema } from '../admin/report';
+import { rosterEntrySchema } from '../admin/rosterEntry';
+import { rosterImportProgressSchema } from '../admin/rosterImport';
+import { serviceStatusSchema } from '../admin/serviceStatus';
+import { accountSchema } from '../auth/account';
+import { storedCodeSchema } from '../auth/emailCode';
+import { storedChallengeSchema, storedPasskeySchema } from '../auth/passkey';
+import { blockSchema } from '../chats/block';
+import { channelSchema } from '../chats/channel';
+import { chatPrefSchema } from '../chats/chatPref';
+import { deletionRequestSchema } from '../deletion/deletionRequest';
+import { eventSchema, rsvpSchema } from '../events/event';
+import { commentSchema, postSchema } from '../feed/post';
+import { auditEntrySchema } from '../groups/auditEntry';
+import { groupSchema } from '../groups/group';
+import { groupMembershipSchema } from '../groups/membership';
+import { pendingUploadSchema } from '../media/uploadExpiry';
+import { directoryShardSchema } from '../members/directoryShard';
+import { memberDocumentSchema } from '../members/member';
+import { messageSchema } from '../messages/message';
+import { participantStateSchema } from '../messages/participantState';
+import { reactionSchema } from '../messages/reaction';
+import { deviceTokenSchema } from '../push/deviceToken';
+import { memberSettingsSchema } from '../push/memberSettings';
+import { rateLimitSchema } from '../rateLimit';
+import { timestampSchema } from '../time';
+import { defineCollection, type CollectionDefinition } from './defineCollection';
+
+const CONTENT_UPLOADS = { fields: ['attachments'], updateTimeField: 'updatedAt' } as const;
+
+/**
+ * Every Firestore collection. The deletion of a member or a group, and the upload sweep, follow
+ * these declarations. A deletion proceeds in this order.
+ */
+export const collections = {
+  // People
+  members: defineCollection('members/{memberId}', memberDocumentSchema, {
+    memberFields: { id: 'custom' },
+    uploads: { fields: ['photoUrl'], uploaderField: 'id' },
+  }),
+  directoryShards: defineCollection('directoryShards/{shardIndex}', directoryShardSchema),
+  memberSettings: defineCollection('memberSettings/{memberId}', memberSettingsSchema, {
+    memberFields: { id: 'delete' },
+  }),
+  deviceTokens: defineCollection('deviceTokens/{tokenHash}', deviceTokenSchema, {
+    memberFields: { memberId: 'delete' },
+    groupFields: { groupIds: 'keep' },
+  }),
+  blocks: defineCollection('blocks/{memberId}_{blockedMemberId}', blockSchema, {
+    memberFields: { memberId: 'delete', blockedMemberId: 'delete' },
+  }),
+  rosterEntries: defineCollection('rosterEntries/{entryId}', rosterEntrySchema, {
+    memberFields: { memberId: 'custom' },
+  }),
+
+  // Groups
+  groups: defineCollection('groups/{groupId}', groupSchema, {
+    memberFields: { createdBy: 'keep' },
+    groupFields: { id: 'delete' },
+  }),
+  groupMemberships: defineCollection('groupMemberships/{groupId}_{memberId}', groupMembershipSchema, {
+    memberFields: { memberId: 'custom' },
+    groupFields: { groupId: 'delete' },
+  }),
+
+  // Feed
+  posts: defineCollection('posts/{postId}', postSchema, {
+    memberFields: { authorId: 'removeOnRequest' },
+    groupFields: { groupId: 'delete' },
+    uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
+  }),
+  comments: defineCollection('comments/{commentId}', commentSchema, {
+    memberFields: { authorId: 'removeOnRequest' },
+    parent: { collectionId: 'posts', field: 'postId' },
+    uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
+  }),
+
+  // Chats. The id of a group's channel is the group's id.
+  channels: defineCollection('channels/{channelId}', channelSchema, {
+    memberFields: { memberIds: 'keep' },
+    groupFields: { groupId: 'delete' },
+  }),
+  messages: defineCollection('channels/{channelId}/messages/{messageId}', messageSchema, {
+    memberFields: { senderId: 'removeOnRequest' },
+    uploads: { ...CONTENT_UPLOADS, uploaderField: 'senderId' },
+  }),
+  reactions: defineCollection('channels/{channelId}/reactions/{messageId}_{memberId}', reactionSchema, {
+    memberFields: { memberId: 'delete' },
+  }),
+  participantStates: defineCollection('channels/{channelId}/participantStates/{memberId}', participantStateSchema, {
+    memberFields: { id: 'delete' },
+  }),
+  chatPrefs: defineCollection('chatPrefs/{memberId}_{channelId}', chatPrefSchema, {
+    memberFields: { memberId: 'delete' },
+    groupFields: { channelId: 'delete' },
+  }),
+
+  // Events
+  events: defineCollection('events/{eventId}', eventSchema, {
+    memberFields: { createdBy: 'keep' },
+  }),
+  rsvps: defineCollection('rsvps/{eventId}_{memberId}', rsvpSchema, {
+    memberFields: { memberId: 'delete' },
+    parent: { collectionId: 'events', field: 'eventId' },
+  }),
+
+  // Administration
+  organizationSettings: defineCollection('organizationSettings/general', organizationSettingsSchema),
+  rosterImport: defineCollection('organizationSettings/rosterImport', rosterImportProgressSchema),
+  serviceStatuses: defineCollection('serviceStatuses/{serviceName}', serviceStatusSchema),
+  reports: defineCollection('reports/{reportId}', reportSchema, {
+    memberFields: { authorId: 'custom', reporterId: 'keep' },
+    uploads: { fields: ['attachments'], uploaderField: 'authorId' },
+  }),
+  auditEntries: defineCollection('auditEntries/{entryId}', auditEntrySchema, {
+    memberFields: { actorId: 'keep', targetId: 'keep' },
+    groupFields: { groupId: 'delete' },
+  }),
+  pendingUploads: defineCollection('pendingUploads/{uploadId}', pendingUploadSchema, {
+    memberFields: { memberId: 'custom' },
+  }),
+
+  // Sign-in
+  passkeys: defineCollection('passkeys/{credentialHash}', storedPasskeySchema, {
+    memberFields: { memberId: 'delete' },
+  }),
+  passkeyChallenges: defineCollection('passkeyChallenges/{challengeId}', storedChallengeSchema, {
+    memberFields: { memberId: 'delete' },
+  }),
+  signInCodes: defineCollection('signInCodes/{purpose}_{emailHash}', storedCodeSchema),
+  rateLimits: defineCollection('rateLimits/{key}', rateLimitSchema),
+  accounts: defineCollection('accounts/{memberId}', accountSchema, {
+    memberFields: { id: 'custom' },
+    groupFields: { groupIds: 'keep', adminGroupIds: 'keep' },
+  }),
+
+  // Each of these marks an unfinished deletion, which removes it after its last step.
+  deletionRequests: defineCollection('deletionRequests/{memberId}', deletionRequestSchema, {
+    memberFields: { id: 'keep' },
+  }),
+  groupDeletions: defineCollection('groupDeletions/{groupId}', z.object({ createdAt: timestampSchema }), {
+    groupFields: { id: 'keep' },
+  }),
+};
+
+export type CollectionName = keyof typeof collections;
+
+export const COLLECTION_DEFINITIONS: readonly CollectionDefinition[] = Object.values(collections);
+
+/** Returns true if `documentPath` names a document of `collection`. */
+export function isDocumentOf(collection: CollectionDefinition, documentPath: string): boolean {
+  return documentPath.split('/').at(-2) === collection.id;
+}

@@ -1,0 +1,84 @@
+import type { z } from 'zod';
+
+/** One string for each `{parameter}` of `TTemplate`. */
+type PathParameters<TTemplate extends string> = TTemplate extends `${string}{${string}}${infer TRest}`
+  ? [string, ...PathParameters<TRest>]
+  : [];
+
+/** The parameters before the document id. */
+type ParentParameters<TTemplate extends string> = TTemplate extends `${infer TSegment}/${infer TRest}`
+  ? [...PathParameters<TSegment>, ...ParentParameters<TRest>]
+  : [];
+
+/** `id` stands for the document id. A name that ends in `Ids` holds an array. */
+type FieldName<TDocument> = 'id' | (TDocument extends unknown ? keyof TDocument & string : never);
+
+/**
+ * - `delete`: deletes the document, its dependents and its uploads.
+ * - `removeOnRequest`: soft-deletes the content if the member asked for that.
+ * - `keep`: leaves the id, which then reads "Former member".
+ * - `custom`: runs the collection's handler in `functions/src/deletion`, which the compiler demands.
+ */
+export type MemberDeletionPolicy = 'delete' | 'removeOnRequest' | 'keep' | 'custom';
+
+interface CollectionOptions<TField extends string> {
+  /** The fields that hold a member id, with what the deletion of that member does. */
+  memberFields?: Partial<Record<TField, MemberDeletionPolicy>>;
+  /** The fields that hold a group id, with what the deletion of that group does. */
+  groupFields?: Partial<Record<TField, 'delete' | 'keep'>>;
+  /** A document is deleted with the one that `field` names, like a subcollection with its parent. */
+  parent?: { collectionId: string; field: TField };
+  uploads?: {
+    /** The fields that hold media references, at any depth. */
+    fields: readonly TField[];
+    /** Holds the id of their uploader. Without it, the sweep reads the whole collection. */
+    uploaderField?: TField;
+    /** Advances at every write, so the sweep skips documents that are older than an upload. */
+    updateTimeField?: TField;
+  };
+}
+
+interface CollectionIdentity {
+  id: string;
+  /** The collection whose documents contain this one, or null for a root collection. */
+  containerId: string | null;
+  /** The document path with wildcards, as a trigger takes it. */
+  triggerPattern: string;
+  schema: z.ZodType;
+}
+
+export type CollectionDefinition = CollectionIdentity & CollectionOptions<string>;
+
+interface PathBuilders<TTemplate extends string> {
+  getPath: (...parameters: ParentParameters<TTemplate>) => string;
+  getDocumentPath: (...parameters: PathParameters<TTemplate>) => string;
+}
+
+function createPathBuilder(template: string): (...parameters: string[]) => string {
+  const literals = template.split(/\{\w+\}/);
+  return (...parameters) =>
+    literals.map((literal, index) => literal + (parameters[index] ?? '')).join('');
+}
+
+/** Declares the collection whose document paths follow `template`, as in `posts/{postId}`. */
+export function defineCollection<
+  TTemplate extends string,
+  TSchema extends z.ZodType,
+  const TOptions extends CollectionOptions<FieldName<z.output<TSchema>>> = object,
+>(
+  template: TTemplate,
+  schema: TSchema,
+  options?: TOptions,
+): CollectionIdentity & PathBuilders<TTemplate> & TOptions {
+  const segments = template.split('/');
+  const collectionTemplate = segments.slice(0, -1).join('/');
+  return {
+    ...(options as TOptions),
+    id: segments.at(-2) ?? template,
+    containerId: segments.at(-4) ?? null,
+    triggerPattern: `${collectionTemplate}/{documentId}`,
+    schema,
+    getPath: createPathBuilder(collectionTemplate),
+    getDocumentPath: createPathBuilder(template),
+  };
+}

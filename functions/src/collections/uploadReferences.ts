@@ -1,0 +1,61 @@
+import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
+import { flattenObject, isString, pick } from 'es-toolkit';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { toTimestamp } from '../core/documents';
+import { queryByField } from './queryByField';
+
+/**
+ * Lists the media references in the upload fields of `snapshot`, without those of a member other
+ * than its declared uploader. It applies no schema, because a skipped document would count as
+ * referring to no object, and its objects would be deleted.
+ */
+export function listUploadUrls(
+  { uploads }: CollectionDefinition,
+  snapshot: DocumentSnapshot,
+): string[] {
+  if (uploads === undefined) return [];
+  const data: Record<string, unknown> = { ...snapshot.data(), id: snapshot.id };
+  const { fields, uploaderField } = uploads;
+  return Object.values<unknown>(flattenObject(pick(data, fields)))
+    .filter(isString)
+    .filter((value) => {
+      const object = parseMediaUrl(value);
+      return object && (uploaderField === undefined || object.memberId === data[uploaderField]);
+    });
+}
+
+async function readCollectionUrls(
+  firestore: Firestore,
+  collection: CollectionDefinition,
+  uploaderId: string,
+  sinceMs: number,
+): Promise<string[]> {
+  if (collection.uploads === undefined) return [];
+  const { fields, uploaderField, updateTimeField } = collection.uploads;
+  const queries =
+    uploaderField === undefined
+      ? [firestore.collectionGroup(collection.id)]
+      : await queryByField(firestore, collection, uploaderField, uploaderId);
+  const results = await Promise.all(
+    queries.map((query) =>
+      (updateTimeField ? query.where(updateTimeField, '>=', toTimestamp(sinceMs)) : query)
+        .select(...fields, uploaderField ?? 'id')
+        .get(),
+    ),
+  );
+  return results.flatMap(({ docs }) => docs.flatMap((snapshot) => listUploadUrls(collection, snapshot)));
+}
+
+/** Returns at least the references that any document holds to uploads of `uploaderId` from `sinceMs` on. */
+export async function readReferencedUrls(
+  firestore: Firestore,
+  uploaderId: string,
+  sinceMs: number,
+): Promise<Set<string>> {
+  const urls = await Promise.all(
+    COLLECTION_DEFINITIONS.map((collection) =>
+      readCollectionUrls(firestore, collection, uploaderId, sinceMs),
+    ),
+  );
+  return new Set(urls.flat());
+}
