@@ -1,4 +1,4 @@
-import { callableContracts } from '@clubroom/domain';
+import { callableContracts, getDispatcherName } from '@clubroom/domain';
 import { signInWithCustomToken } from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore';
 import { endpoints } from '../../dev/endpoints/nodeEndpoints';
@@ -32,7 +32,7 @@ test('the CLI discovers every callable and Hosting target, each with the secrets
 
   expect(functions.map(({ name }) => name)).toEqual(
     expect.arrayContaining([
-      ...Object.keys(callableContracts),
+      ...Object.keys(callableContracts).map(getDispatcherName),
       ...hosting.rewrites.map((rewrite) => rewrite.function.functionId),
     ]),
   );

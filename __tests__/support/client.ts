@@ -1,12 +1,13 @@
-import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
+import type { CallableInput, CallableName } from '@clubroom/domain';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore';
-import { getFunctions, httpsCallable } from 'firebase/functions';
+import { getFunctions } from 'firebase/functions';
 import { randomUUID } from 'node:crypto';
 import { endpoints } from '../../dev/endpoints/nodeEndpoints';
 import { connectEmulators, EMULATOR_APP_OPTIONS } from '../../dev/services/connectEmulators';
 import { signInAsMember } from '../../dev/testLogins/signInAsMember';
+import { invokeCallable } from '../../src/services/firebase/invokeCallable';
 
 // The SDK logs every denied write, which tests provoke on purpose.
 setLogLevel('silent');
@@ -23,8 +24,8 @@ export async function createTestClient(member?: { id: string }) {
   if (member) await signInAsMember(auth, member.id);
 
   /** A `DomainError` rejects with `{ details: { code } }`. */
-  async function call<TName extends CallableName>(name: TName, input: CallableInput<TName>) {
-    return (await httpsCallable<unknown, CallableOutput<TName>>(functions, name)(input)).data;
+  function call<TName extends CallableName>(name: TName, input: CallableInput<TName>) {
+    return invokeCallable(functions, name, input);
   }
 
   return { auth, firestore, functions, call };

@@ -5,6 +5,8 @@ export type AccessLevel = 'public' | 'onboarding' | 'active' | 'organizationAdmi
 
 export interface CallableContract {
   access: AccessLevel;
+  /** For a call that processes the whole roster or all of a member's data. */
+  isBulk?: true;
   input: z.ZodType;
   output: z.ZodType;
 }

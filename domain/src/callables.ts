@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { adminCallables } from './admin/adminCallables';
 import { authCallables } from './auth/authCallables';
+import type { CallableContract } from './callableContract';
 import { deletionCallables } from './deletion/deletionCallables';
 import { eventCallables } from './events/eventCallables';
 import { feedCallables } from './feed/feedCallables';
@@ -27,3 +28,16 @@ export type CallableName = keyof Contracts;
 export type CallableInput<TName extends CallableName> = z.input<Contracts[TName]['input']>;
 export type ParsedCallableInput<TName extends CallableName> = z.output<Contracts[TName]['input']>;
 export type CallableOutput<TName extends CallableName> = z.output<Contracts[TName]['output']>;
+
+/** The largest roster import is 250 consecutive transactions, each of which may write every shard. */
+export const BULK_TIMEOUT_SECONDS = 1800;
+
+export function isCallableName(value: string): value is CallableName {
+  return Object.hasOwn(callableContracts, value);
+}
+
+/** Returns the deployed function that serves the callable `name`, at `<function>/<name>`. */
+export function getDispatcherName(name: CallableName): 'call' | 'callBulk' {
+  const { isBulk }: CallableContract = callableContracts[name];
+  return isBulk ? 'callBulk' : 'call';
+}

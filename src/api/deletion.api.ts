@@ -4,7 +4,7 @@ import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
 import { createSubscription } from './core/createSubscription';
 import { observeDocument, observeQuery } from './core/observe';
-import { BULK_CALL_OPTIONS, patchRoster } from './roster.api';
+import { patchRoster } from './roster.api';
 import type { MemberArgument } from './StoreServices';
 
 /** Completing a request deletes it, so later ones move into this window. */
@@ -35,7 +35,7 @@ export const deletionApi = baseApi.injectEndpoints({
     requestDeletion: build.mutation(createCallableMutation('requestDeletion')),
     cancelDeletion: build.mutation(createCallableMutation('cancelDeletion')),
     completeDeletion: build.mutation({
-      ...createCallableMutation('completeDeletion', BULK_CALL_OPTIONS),
+      ...createCallableMutation('completeDeletion'),
       onQueryStarted: ({ memberId }, lifecycle) =>
         patchRoster(lifecycle, (entries) => entries.filter((entry) => entry.memberId !== memberId)),
     }),

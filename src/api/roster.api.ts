@@ -1,4 +1,4 @@
-import { BULK_TIMEOUT_SECONDS, collections, organizationSettingsSchema, ROSTER_IMPORT_TIMEOUT_SECONDS, rosterImportProgressSchema, SECOND_MS, type RosterListEntry } from '@clubroom/domain';
+import { collections, organizationSettingsSchema, rosterImportProgressSchema, type RosterListEntry } from '@clubroom/domain';
 import { original } from '@reduxjs/toolkit';
 import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
@@ -7,14 +7,12 @@ import { createSubscription } from './core/createSubscription';
 import { observeDocument } from './core/observe';
 import type { MemberArgument } from './StoreServices';
 
-export const BULK_CALL_OPTIONS = { timeout: BULK_TIMEOUT_SECONDS * SECOND_MS };
-
 /** The roster holds every address, so it stays in memory and never enters the offline cache. */
 const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).injectEndpoints({
   endpoints: (build) => ({
     listRosterEntries: build.query<RosterListEntry[], undefined>({
       ...createRequest((services) =>
-        callFunction(services, 'listRosterEntries', {}, BULK_CALL_OPTIONS),
+        callFunction(services, 'listRosterEntries', {}),
       ),
       providesTags: ['Roster'],
     }),
@@ -63,7 +61,7 @@ export const rosterApi = rosterListApi.injectEndpoints({
         ]),
     }),
     removeRosterEntries: build.mutation({
-      ...createCallableMutation('removeRosterEntries', BULK_CALL_OPTIONS),
+      ...createCallableMutation('removeRosterEntries'),
       onQueryStarted: ({ entryIds }, lifecycle) =>
         patchRoster(lifecycle, (entries) => {
           const removedIds = new Set(entryIds);
@@ -71,7 +69,7 @@ export const rosterApi = rosterListApi.injectEndpoints({
         }),
     }),
     suspendMembers: build.mutation({
-      ...createCallableMutation('suspendMembers', BULK_CALL_OPTIONS),
+      ...createCallableMutation('suspendMembers'),
       onQueryStarted: ({ memberIds }, lifecycle) =>
         patchRoster(lifecycle, (entries) => setSuspended(entries, memberIds, true)),
     }),
@@ -82,15 +80,13 @@ export const rosterApi = rosterListApi.injectEndpoints({
     }),
     setMemberBadge: build.mutation(createCallableMutation('setMemberBadge')),
     previewRosterImport: build.mutation(
-      createCallableMutation('previewRosterImport', BULK_CALL_OPTIONS),
+      createCallableMutation('previewRosterImport'),
     ),
     importRoster: build.mutation({
-      ...createCallableMutation('importRoster', {
-        timeout: ROSTER_IMPORT_TIMEOUT_SECONDS * SECOND_MS,
-      }),
+      ...createCallableMutation('importRoster'),
       invalidatesTags: ['Roster'],
     }),
-    exportRoster: build.mutation(createCallableMutation('exportRoster', BULK_CALL_OPTIONS)),
+    exportRoster: build.mutation(createCallableMutation('exportRoster')),
     getRosterImportProgress: build.query(
       createSubscription({
         observe: (firestore, _argument: MemberArgument) =>

@@ -24,7 +24,6 @@ const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = {
 };
 const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|_(malformed|required)$/;
 
-const callableExportSchema = z.object({ callableTrigger: z.object({}) });
 const rejectionSchema = z.object({ details: z.object({ code: z.string() }) });
 
 let clients: Record<
@@ -59,10 +58,7 @@ beforeAll(async () => {
 });
 
 function getErrorCode(client: TestClient, name: CallableName, input: unknown) {
-  return httpsCallable(
-    client.functions,
-    name,
-  )(input).then(
+  return client.call(name, input).then(
     () => 'accepted',
     (error: unknown) => rejectionSchema.safeParse(error).data?.details.code ?? String(error),
   );
@@ -101,13 +97,21 @@ function createInvalidInputs(value: unknown, path = ''): [description: string, i
   ];
 }
 
-test('every exported callable has a contract and a case', () => {
-  const exportedNames = Object.entries(createFunctions(functionsContext))
-    .filter(([, { __endpoint }]) => callableExportSchema.safeParse(__endpoint).success)
-    .map(([name]) => name);
-  expect(new Set(exportedNames)).toEqual(new Set(CALLABLE_NAMES));
+test('every contract has a case', () => {
   expect(new Set(Object.keys(callableContracts))).toEqual(new Set(CALLABLE_NAMES));
 });
+
+test('at most 16 functions deploy', () => {
+  expect(Object.keys(createFunctions(functionsContext)).length).toBeLessThanOrEqual(16);
+});
+
+test.each(['call', 'call/constructor', 'call/importRoster', 'callBulk/requestSignInCode'])(
+  '%s names no callable of its dispatcher',
+  async (path) => {
+    const { functions } = await createTestClient();
+    await expect(httpsCallable(functions, path)({})).rejects.toMatchObject({ code: 'functions/unimplemented' });
+  },
+);
 
 test.each(CALLABLE_NAMES.filter((name) => CALLABLE_CASES[name].role !== 'public'))(
   '%s refuses a caller who is signed out, suspended or without the role',

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
-import { processDeletionRequests } from '../../../functions/src/deletion/processDeletionRequests';
+import { completeDueDeletions, sendDeletionReminder } from '../../../functions/src/deletion/deletionJobs';
 import { adminFirestore, createTestMember, endpoints, functionsContext } from '../../support/admin';
 import { readPushes, setMailFailure } from '../../support/devServer';
 import { readEmailCode } from '../../support/emailCode';
@@ -19,7 +19,7 @@ async function createRequest(ageDays: number, startedAt: Date | null = null) {
 
 async function submitPage(fields: Record<string, string>) {
   const body = new URLSearchParams(fields);
-  const response = await fetch(`${endpoints.functionsUrl}/serveDeletionPage`, {
+  const response = await fetch(`${endpoints.devServerUrl}/delete-account`, {
     method: 'POST',
     body,
   });
@@ -50,7 +50,7 @@ test('the daily function completes due and interrupted requests, and reminds of 
     createRequest(29.5),
   ]);
   await setMailFailure(undeliverable.email, true);
-  await processDeletionRequests(functionsContext);
+  await Promise.all([completeDueDeletions(functionsContext), sendDeletionReminder(functionsContext)]);
 
   expect(await readData(`accounts/${pending.id}`)).toMatchObject({ status: 'active' });
   for (const { id } of [due, interrupted, undeliverable])

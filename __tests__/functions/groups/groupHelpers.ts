@@ -11,19 +11,14 @@ import {
   type GroupAdminAction,
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
-import type { CallableFunction, CallableRequest } from 'firebase-functions/https';
+import type { CallableRequest } from 'firebase-functions/https';
+import { callableHandlers } from '../../../functions/src/callableHandlers';
+import { dispatchCallable } from '../../../functions/src/core/dispatchCallable';
 import { parseDocument, parseDocuments } from '../../../functions/src/core/documents';
-import { createGroupFunctions } from '../../../functions/src/groups/createGroupFunctions';
-import { createPushFunctions } from '../../../functions/src/push/createPushFunctions';
 import { adminFirestore, createTestMembers, functionsContext } from '../../support/admin';
 import { readPushes } from '../../support/devServer';
 
 type Entity = { id: string };
-
-const callables = {
-  ...createGroupFunctions(functionsContext),
-  ...createPushFunctions(functionsContext),
-};
 
 /** Runs a callable, with its wrapper, in this process: concurrent calls need no emulator worker. */
 export function callAs<TName extends CallableName>(
@@ -36,8 +31,7 @@ export function callAs<TName extends CallableName>(
     auth: caller && { uid: caller.id },
     rawRequest: { get: () => undefined },
   };
-  const callable = callables[name] as CallableFunction<unknown, Promise<CallableOutput<TName>>>;
-  return callable.run(request as unknown as CallableRequest);
+  return dispatchCallable(functionsContext, callableHandlers, name, request as unknown as CallableRequest) as Promise<CallableOutput<TName>>;
 }
 
 export function manageMembersAs(

@@ -21,14 +21,12 @@ export const ADMIN_ERROR_CODES = [
   'account_not_active',
 ] as const;
 
-/** The timeout of callables that process the whole roster or all of a member's data. */
-export const BULK_TIMEOUT_SECONDS = 540;
-
 const bulkIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_MEMBER_COUNT);
 
 export const adminCallables = {
   listRosterEntries: {
     access: 'organizationAdmin',
+    isBulk: true,
     input: z.object({}),
     output: z.array(rosterListEntrySchema),
   },
@@ -39,21 +37,25 @@ export const adminCallables = {
   },
   removeRosterEntries: {
     access: 'organizationAdmin',
+    isBulk: true,
     input: z.object({ entryIds: bulkIdsSchema }),
     output: z.null(),
   },
   previewRosterImport: {
     access: 'organizationAdmin',
+    isBulk: true,
     input: rosterFileSchema,
     output: rosterPreviewSchema,
   },
   importRoster: {
     access: 'organizationAdmin',
+    isBulk: true,
     input: rosterFileSchema,
     output: z.object({ addedCount: z.number(), changedCount: z.number() }),
   },
   exportRoster: {
     access: 'organizationAdmin',
+    isBulk: true,
     input: z.object({}),
     output: z.object({ text: z.string() }),
   },
@@ -69,6 +71,7 @@ export const adminCallables = {
   },
   suspendMembers: {
     access: 'organizationAdmin',
+    isBulk: true,
     input: z.object({ memberIds: bulkIdsSchema }),
     output: z.null(),
   },

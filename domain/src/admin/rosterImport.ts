@@ -4,10 +4,7 @@ import { rosterListEntrySchema, storedRosterFieldsSchema } from './rosterEntry';
 
 export const MAX_ROSTER_FILE_SIZE_BYTES = 5_000_000;
 export const MAX_ROSTER_ROW_COUNT = 50_000;
-/** The largest import is 250 consecutive transactions, each of which may write every shard. */
-export const ROSTER_IMPORT_TIMEOUT_SECONDS = 1800;
 
-/** Exists only while an import runs. It is both the import's lock and its progress. */
 export function isRosterTextTooLarge(text: string): boolean {
   return new TextEncoder().encode(text).length > MAX_ROSTER_FILE_SIZE_BYTES;
 }
@@ -66,6 +63,7 @@ export const rosterPreviewSchema = z.object({
   absentEntries: z.array(rosterListEntrySchema),
 });
 
+/** Exists only while an import runs. It is both the import's lock and its progress. */
 export const rosterImportProgressSchema = z.object({
   completedCount: z.number(),
   totalCount: z.number(),

@@ -12,7 +12,7 @@ export const deletionCallables = {
   },
   cancelDeletion: { access: 'active', input: z.object({}), output: z.null() },
   completeDeletion: {
-    access: 'organizationAdmin',
+    access: 'organizationAdmin', isBulk: true,
     input: z.object({ memberId: idSchema }),
     output: z.null(),
   },

@@ -23,7 +23,9 @@ export function countRemainingDeletionDays(request: DeletionRequest, nowMs: numb
   return Math.max(0, Math.round((getDeletionDueAt(request) - nowMs) / DAY_MS));
 }
 
-/** Returns the URL of the public request page, which firebase.json routes to `serveDeletionPage`. */
+/** The public page on which a member requests deletion without the app. */
+export const DELETION_PAGE_PATH = '/delete-account';
+
 export function getDeletionPageUrl(linkBaseUrl: string): string {
-  return `${linkBaseUrl}/delete-account`;
+  return linkBaseUrl + DELETION_PAGE_PATH;
 }

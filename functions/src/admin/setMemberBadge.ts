@@ -1,6 +1,6 @@
 import { badgeSchema, collections, DomainError, type AuditAction, type Badge } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { writeMember } from '../members/writeMember';
 import { assertOrganizationAdminRemains } from './organizationAdmins';

@@ -1,6 +1,6 @@
 import { collections } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export async function setSignUpPolicy(

@@ -1,5 +1,5 @@
 import type { CallableOutput } from '@clubroom/domain';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { consumeEmailCode, sendEmailCode } from './emailCodes';
 import { ensureAccount } from './ensureAccount';

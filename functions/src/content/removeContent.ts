@@ -1,5 +1,5 @@
 import { canModerateContent, DomainError, isGroupAdmin } from '@clubroom/domain';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { commitRemoval } from './commitRemoval';
 import { readAccessibleContent } from './readAccessibleContent';

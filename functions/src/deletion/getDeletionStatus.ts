@@ -1,5 +1,5 @@
 import { collections } from '@clubroom/domain';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 
 export const getDeletionStatus: CallableHandler<'getDeletionStatus'> = async (
   { firestore },

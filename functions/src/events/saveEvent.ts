@@ -1,7 +1,7 @@
 import { collections, DomainError, eventSchema, toEventPeriod } from '@clubroom/domain';
 import { mapValues, omit } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendEventPush } from './sendEventPush';

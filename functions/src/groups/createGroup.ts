@@ -1,7 +1,7 @@
 import { collections, DomainError, type ParsedCallableInput } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { planMembershipChanges } from './planMembershipChanges';
 import { sendMembershipPushes } from './sendMembershipPushes';

@@ -1,6 +1,6 @@
 import { canDeleteGroup, collections, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
 import { planMembershipChanges, type AcceptedChange } from './planMembershipChanges';

@@ -1,5 +1,5 @@
 import { DomainError } from '@clubroom/domain';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { changeMemberships } from './changeMemberships';
 
 /** Joins a public group, or creates a pending request for any other. */

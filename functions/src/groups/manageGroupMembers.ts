@@ -1,4 +1,4 @@
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { addSuccessorChange, changeMemberships } from './changeMemberships';
 
 export const manageGroupMembers: CallableHandler<'manageGroupMembers'> = async (

@@ -2,7 +2,7 @@ import { collections, DomainError, groupMembershipSchema, isVisibilityWidened, M
 import { chunk, compact } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendPush } from '../push/sendPush';

@@ -1,4 +1,4 @@
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { changeMemberships } from './changeMemberships';
 
 export const withdrawGroupRequest: CallableHandler<'withdrawGroupRequest'> = async (

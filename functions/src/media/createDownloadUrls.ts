@@ -1,7 +1,7 @@
 import { collections, getOwnedObjectKey, isDocumentOf, listAttachmentUrls, parseMediaUrl, reportSchema, type Account, type Attachment } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 

@@ -1,8 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { collections, DomainError, getObjectKeyPrefix, MAX_UPLOAD_URLS_PER_HOUR } from '@clubroom/domain';
+import type { CallableHandler } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
-import type { CallableHandler } from '../core/createCallable';
 
 export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   context,

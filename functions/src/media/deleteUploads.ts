@@ -1,7 +1,7 @@
 import { listAttachmentUrls } from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { readContent } from '../content/readContent';
-import type { CallableHandler } from '../core/createCallable';
+import type { CallableHandler } from '../core/CallableHandler';
 import { deleteOwnedObjects } from './deleteOwnedObjects';
 
 export const deleteUploads: CallableHandler<'deleteUploads'> = async (

@@ -1,6 +1,6 @@
 import { accountSchema, collections, DomainError, getJoinedAt, getOwnedObjectKey, memberSchema } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteOwnedObjects } from '../media/deleteOwnedObjects';

@@ -1,7 +1,7 @@
 import { DomainError } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { getDeviceTokenReference, readTokenSettings } from './deviceTokens';
 

@@ -1,4 +1,4 @@
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { getDeviceTokenReference } from './deviceTokens';
 

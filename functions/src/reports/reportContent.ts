@@ -4,8 +4,8 @@ import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
 import { readAccessibleContent } from '../content/readAccessibleContent';
+import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
-import type { CallableInvocation } from '../core/createCallable';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { formatRosterCsv } from './formatRosterCsv';
 import { readRoster } from './rosterQueries';

@@ -8,7 +8,7 @@ import {
 import { chunk, partition } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runWithImportLock } from './importLock';
 import { parseRosterCsv } from './parseRosterCsv';

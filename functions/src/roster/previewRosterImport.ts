@@ -6,7 +6,7 @@ import {
   type RosterPreview,
 } from '@clubroom/domain';
 import { compact, pick, sortBy } from 'es-toolkit';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { parseRosterRows } from './parseRosterCsv';
 import { createRowError } from './parseRosterRow';

@@ -2,7 +2,7 @@ import { collections, rosterEntrySchema } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 

@@ -3,7 +3,7 @@ import { collections, DomainError, getChangedRosterFields, rosterEntrySchema, ty
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { findAccounts } from '../auth/findAccounts';
-import type { CallableInvocation } from '../core/createCallable';
+import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { assertNoImportRunning } from './importLock';

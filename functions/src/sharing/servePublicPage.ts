@@ -1,5 +1,10 @@
+import { DELETION_PAGE_PATH } from '@clubroom/domain';
 import type { Response } from 'express';
+import type { Request } from 'firebase-functions/https';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { getIpAddress } from '../core/getIpAddress';
+import { createEmailPage } from '../deletion/deletionPages';
+import { submitDeletionForm } from '../deletion/submitDeletionForm';
 import { createAppleAppSiteAssociation, createAssetLinks } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
 import { readPublicEvent, readPublicPost } from './readPublicContent';
@@ -24,18 +29,27 @@ async function readSharedPage(
   return event && createEventPage(event);
 }
 
-/** Answers a request for `path` on the link domain. */
+/** Answers every request to the link domain. */
 export async function servePublicPage(
   context: FunctionsContext,
-  path: string,
+  request: Request,
   response: Response,
 ): Promise<Response> {
+  const { path } = request;
   const config = context.getConfig();
   if (path === '/.well-known/apple-app-site-association')
     return response.json(createAppleAppSiteAssociation(config));
   if (path === '/.well-known/assetlinks.json') return response.json(createAssetLinks(config));
 
   response.set(PAGE_HEADERS);
+  if (path.replace(/\/$/, '') === DELETION_PAGE_PATH) {
+    const { status, page } =
+      request.method === 'POST'
+        ? await submitDeletionForm(context, request.body, getIpAddress(request))
+        : { status: 200, page: createEmailPage('', null) };
+    return response.status(status).send(renderPage(config, page));
+  }
+
   const eventId = CALENDAR_PATH_PATTERN.exec(path)?.[1];
   const event = eventId && (await readPublicEvent(context.firestore, eventId));
   if (event) return response.attachment('event.ics').send(createEventCalendar(config, event));

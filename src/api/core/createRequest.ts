@@ -1,6 +1,7 @@
 import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
-import { httpsCallable, type HttpsCallableOptions } from 'firebase/functions';
+import type { HttpsCallableOptions } from 'firebase/functions';
 import type { AppServices } from '../../services/AppServices';
+import { invokeCallable } from '../../services/firebase/invokeCallable';
 import type { AppError } from '../../types/AppError';
 import type { StoreServices } from '../StoreServices';
 import { toAppError } from './toAppError';
@@ -28,14 +29,13 @@ export function createRequest<TResult, TArgument>(
   };
 }
 
-export async function callFunction<TName extends CallableName>(
+export function callFunction<TName extends CallableName>(
   { firebase }: Pick<AppServices, 'firebase'>,
   name: TName,
   input: CallableInput<TName>,
   options?: HttpsCallableOptions,
 ): Promise<CallableOutput<TName>> {
-  const callable = httpsCallable<unknown, CallableOutput<TName>>(firebase.functions, name, options);
-  return (await callable(input)).data;
+  return invokeCallable(firebase.functions, name, input, options);
 }
 
 /** Defines a mutation that calls the function `name`, typed by its contract. */

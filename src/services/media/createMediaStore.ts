@@ -1,16 +1,10 @@
-import {
-  DomainError,
-  MAX_DOWNLOAD_BATCH_SIZE,
-  parseMediaUrl,
-  SECOND_MS,
-  type CallableInput,
-  type CallableOutput,
-} from '@clubroom/domain';
+import { DomainError, MAX_DOWNLOAD_BATCH_SIZE, parseMediaUrl, SECOND_MS } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { uniq } from 'es-toolkit/array/uniq';
 import { delay } from 'es-toolkit/promise/delay';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import type { Functions } from 'firebase/functions';
 import { createSerialQueue } from '../createSerialQueue';
+import { invokeCallable } from '../firebase/invokeCallable';
 import type { MediaReference, MediaStore } from './MediaStore';
 
 interface PutRequest {
@@ -38,17 +32,12 @@ const CALLABLE_OPTIONS = { timeout: 30 * SECOND_MS };
 const BATCH_WINDOW_MS = 20;
 
 function createUploader(functions: Functions, transport: UploadTransport): MediaStore['upload'] {
-  const createUploadUrl = httpsCallable<
-    CallableInput<'createUploadUrl'>,
-    CallableOutput<'createUploadUrl'>
-  >(functions, 'createUploadUrl', CALLABLE_OPTIONS);
   // Concurrent calls would contend in the transaction on the member's rate limit counter.
   const runExclusively = createSerialQueue();
 
   return async ({ uri, mime }, onProgress, { namespace = 'uploads', signal } = {}) => {
     const sizeBytes = await transport.getSizeBytes(uri);
-    const { data } = await runExclusively(() => createUploadUrl({ namespace, mime, sizeBytes }));
-    const { url, uploadUrl, headers } = data;
+    const { url, uploadUrl, headers } = await runExclusively(() => invokeCallable(functions, 'createUploadUrl', { namespace, mime, sizeBytes }, CALLABLE_OPTIONS));
     const status = await transport
       .putFile({
         uri,
@@ -66,21 +55,17 @@ function createUploader(functions: Functions, transport: UploadTransport): Media
 }
 
 function createUrlResolver(functions: Functions): MediaStore['resolveUrls'] {
-  const createDownloadUrls = httpsCallable<
-    CallableInput<'createDownloadUrls'>,
-    CallableOutput<'createDownloadUrls'>
-  >(functions, 'createDownloadUrls', CALLABLE_OPTIONS);
   let openBatch: Batch | null = null;
 
   async function sendBatch(references: MediaReference[]): Batch['downloadUrls'] {
     await delay(BATCH_WINDOW_MS);
     if (openBatch?.references === references) openBatch = null;
-    const { data } = await createDownloadUrls({
+    const input = {
       documentPaths: uniq(compact(references.map(({ documentPath }) => documentPath))),
       // A malformed reference would fail the validation of the whole batch.
       urls: uniq(references.map(({ url }) => url)).filter((url) => parseMediaUrl(url) !== null),
-    });
-    return data.downloadUrls;
+    };
+    return (await invokeCallable(functions, 'createDownloadUrls', input, CALLABLE_OPTIONS)).downloadUrls;
   }
 
   function enqueueReference(reference: MediaReference): Batch['downloadUrls'] {

@@ -1,6 +1,6 @@
 import { passkeySummarySchema, type PasskeySummary } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
-import type { CallableInvocation } from '../../core/createCallable';
+import type { CallableInvocation } from '../../core/CallableHandler';
 import { parseDocuments } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { queryPasskeys } from './storedPasskeys';

@@ -5,7 +5,7 @@ import {
   type RegistrationResponseJSON,
 } from '@simplewebauthn/server';
 import { FieldValue, type QuerySnapshot } from 'firebase-admin/firestore';
-import type { CallableInvocation } from '../../core/createCallable';
+import type { CallableInvocation } from '../../core/CallableHandler';
 import { parseDocuments } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { consumeChallenge, storeChallenge } from './challenges';

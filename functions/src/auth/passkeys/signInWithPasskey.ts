@@ -5,8 +5,8 @@ import {
   type AuthenticationResponseJSON,
 } from '@simplewebauthn/server';
 import { FieldValue } from 'firebase-admin/firestore';
+import type { CallableInvocation } from '../../core/CallableHandler';
 import { consumeRateLimit } from '../../core/consumeRateLimit';
-import type { CallableInvocation } from '../../core/createCallable';
 import { parseDocument } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { hashToDocumentId } from '../../core/hashToDocumentId';

@@ -1,4 +1,4 @@
-import { collections, countRemainingDeletionDays, deletionRequestSchema } from '@clubroom/domain';
+import { collections, countRemainingDeletionDays, deletionRequestSchema, type DeletionRequest } from '@clubroom/domain';
 import { partition } from 'es-toolkit';
 import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocuments } from '../core/documents';
@@ -9,8 +9,7 @@ function formatQuantity(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** Reminds the admins of pending requests, and completes those that are due or were interrupted. */
-export async function processDeletionRequests(context: FunctionsContext): Promise<void> {
+async function readRequests(context: FunctionsContext): Promise<Record<'dueRequests' | 'pendingRequests', DeletionRequest[]>> {
   const nowMs = Date.now();
   const { docs } = await context.firestore
     .collection(collections.deletionRequests.getPath())
@@ -20,16 +19,25 @@ export async function processDeletionRequests(context: FunctionsContext): Promis
     parseDocuments(docs, deletionRequestSchema),
     (request) => request.startedAt !== null || isDeletionDue(request, nowMs),
   );
+  return { dueRequests, pendingRequests };
+}
 
+/** Reminds the organization admins of the requests that are not yet due. */
+export async function sendDeletionReminder(context: FunctionsContext): Promise<void> {
+  const { pendingRequests } = await readRequests(context);
   const [oldestRequest] = pendingRequests;
   if (oldestRequest) {
-    const dayCount = countRemainingDeletionDays(oldestRequest, nowMs);
+    const dayCount = countRemainingDeletionDays(oldestRequest, Date.now());
     await notifyOrganizationAdmins(context, 'deletionRequests', {
       title: `${formatQuantity(pendingRequests.length, 'deletion request')} waiting`,
       body: `The next one is due in ${formatQuantity(dayCount, 'day')}.`,
     });
   }
+}
 
+/** Completes the deletions that are due or were interrupted. */
+export async function completeDueDeletions(context: FunctionsContext): Promise<void> {
+  const { dueRequests } = await readRequests(context);
   const errors: unknown[] = [];
   for (const { id } of dueRequests) {
     await deleteMember(context, null, id).catch((error: unknown) => errors.push(error));

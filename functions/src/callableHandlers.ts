@@ -1,0 +1,99 @@
+import { reinstateMember } from './admin/reinstateMember';
+import { setMemberBadge } from './admin/setMemberBadge';
+import { setSignUpPolicy } from './admin/setSignUpPolicy';
+import { suspendMembers } from './admin/suspendMembers';
+import { listPasskeys, removePasskey } from './auth/passkeys/managePasskeys';
+import { startPasskeyRegistration, verifyPasskeyRegistration } from './auth/passkeys/registerPasskey';
+import { startPasskeySignIn, verifyPasskeySignIn } from './auth/passkeys/signInWithPasskey';
+import { requestSignInCode, verifySignInCode } from './auth/signInWithCode';
+import { removeContent } from './content/removeContent';
+import type { CallableHandlers } from './core/CallableHandler';
+import { deleteMember } from './deletion/deleteMember';
+import { cancelDeletion, requestDeletion } from './deletion/deletionRequests';
+import { getDeletionStatus } from './deletion/getDeletionStatus';
+import { cancelEvent } from './events/cancelEvent';
+import { saveEvent } from './events/saveEvent';
+import { createGroup } from './groups/createGroup';
+import { deleteGroup } from './groups/deleteGroup';
+import { joinGroup } from './groups/joinGroup';
+import { leaveGroup } from './groups/leaveGroup';
+import { manageGroupMembers } from './groups/manageGroupMembers';
+import { updateGroup } from './groups/updateGroup';
+import { withdrawGroupRequest } from './groups/withdrawGroupRequest';
+import { createDownloadUrls } from './media/createDownloadUrls';
+import { createUploadUrl } from './media/createUploadUrl';
+import { deleteUploads } from './media/deleteUploads';
+import { saveProfile } from './members/saveProfile';
+import { registerDeviceToken } from './push/registerDeviceToken';
+import { unregisterDeviceToken } from './push/unregisterDeviceToken';
+import { reportContent } from './reports/reportContent';
+import { resolveReport } from './reports/resolveReport';
+import { exportRoster } from './roster/exportRoster';
+import { importRoster } from './roster/importRoster';
+import { previewRosterImport } from './roster/previewRosterImport';
+import { removeRosterEntries } from './roster/removeRosterEntries';
+import { readRoster } from './roster/rosterQueries';
+import { saveRosterEntry } from './roster/saveRosterEntry';
+
+/** The handler of every contract in `callableContracts`. */
+export const callableHandlers: CallableHandlers = {
+  // Sign-in
+  requestSignInCode,
+  verifySignInCode,
+  startPasskeySignIn,
+  verifyPasskeySignIn,
+  startPasskeyRegistration,
+  verifyPasskeyRegistration,
+  listPasskeys,
+  removePasskey,
+
+  // Profile and devices
+  saveProfile,
+  registerDeviceToken,
+  unregisterDeviceToken,
+
+  // Groups
+  createGroup,
+  updateGroup,
+  deleteGroup,
+  joinGroup,
+  withdrawGroupRequest,
+  leaveGroup,
+  manageGroupMembers,
+
+  // Events
+  saveEvent,
+  cancelEvent,
+
+  // Media
+  createUploadUrl,
+  createDownloadUrls,
+  deleteUploads,
+
+  // Moderation
+  removeContent,
+  reportContent,
+  resolveReport,
+
+  // Roster
+  listRosterEntries: ({ firestore }) => readRoster(firestore),
+  saveRosterEntry,
+  removeRosterEntries,
+  previewRosterImport,
+  importRoster,
+  exportRoster,
+
+  // Administration
+  setSignUpPolicy,
+  setMemberBadge,
+  suspendMembers: (context, { input, caller }) => suspendMembers(context, caller.id, input.memberIds),
+  reinstateMember,
+
+  // Data deletion
+  requestDeletion: async (context, { input, caller }) => {
+    await requestDeletion(context, caller.id, input.shouldDeleteContent);
+  },
+  cancelDeletion: (context, { caller }) => cancelDeletion(context, caller.id),
+  completeDeletion: (context, { input, caller }) => deleteMember(context, caller.id, input.memberId),
+  getDeletionStatus,
+};

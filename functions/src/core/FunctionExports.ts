@@ -1,2 +1,0 @@
-/** Cloud Functions by their deployed name. */
-export type FunctionExports = Record<string, { __endpoint: unknown }>;

@@ -1,0 +1,13 @@
+import { DAY_MS, HOUR_MS } from '@clubroom/domain';
+import type { ScheduledJob } from './core/runDueJobs';
+import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
+import { resumeGroupDeletions } from './groups/deleteGroupContent';
+import { sweepUploads } from './media/sweepUploads';
+
+/** The jobs of the one schedule, by the id of their `serviceStatuses` document. */
+export const scheduledJobs: Record<string, ScheduledJob> = {
+  completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
+  sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
+  resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
+  sweepUploads: { intervalMs: DAY_MS, offsetMs: 3 * HOUR_MS, run: sweepUploads },
+};
