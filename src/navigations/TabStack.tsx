@@ -1,7 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { RouteName } from '../types/routes';
-import { getRouteLayout } from './getRouteLayout';
-import { routeDefinitions } from './routes';
+import type { RouteName } from '../types/navigation';
+import { getRouteLayout, routeDefinitions } from './routes';
 import { SplitStack } from './splitStack/SplitStack';
 
 /** One tab's stack, in which every route can open. */

@@ -1,5 +1,5 @@
 import { getFocusedRouteNameFromRoute, type Route } from '@react-navigation/native';
-import { getRouteLayout } from './getRouteLayout';
+import { getRouteLayout } from './routes';
 
 export function getTabBarVariant(
   tabRoute: Partial<Route<string>>,

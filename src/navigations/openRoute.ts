@@ -3,8 +3,7 @@ import {
   createNavigationContainerRef,
   type NavigationAction,
 } from '@react-navigation/native';
-import type { TabName, TabParamList } from '../types/navigation';
-import type { RouteName, StackParamList } from '../types/routes';
+import type { RouteName, StackParamList, TabName, TabParamList } from '../types/navigation';
 
 export const navigationRef = createNavigationContainerRef<TabParamList>();
 

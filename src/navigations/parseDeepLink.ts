@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 import type { RouteTarget } from './openRoute';
-import type { RouteLayout } from './RouteDefinition';
+import type { RouteLayout } from './RouteLayout';
 
 /** Parameters become Firestore document ids, so they must not contain a slash or dot. */
 const SAFE_PATH_PATTERN = /^[\w/-]{1,200}$/;

@@ -1,6 +1,5 @@
 import type { IconName } from '../types/icon';
-import type { TabName } from '../types/navigation';
-import type { RouteName } from '../types/routes';
+import type { RouteName, TabName } from '../types/navigation';
 
 interface TabDefinition {
   name: TabName;

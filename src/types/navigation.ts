@@ -1,12 +1,20 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import type { CompositeNavigationProp, NavigatorScreenParams } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
-import type { RouteName, StackParamList } from './routes';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
-export type ScreenProps<TName extends RouteName> = NativeStackScreenProps<StackParamList, TName>;
+export interface ScreenProps<TParams> {
+  route: { params: TParams };
+  navigation: { setParams: (params: Partial<TParams>) => void };
+}
+
+export type RouteName = keyof RouteDefinitions;
+
+/** Every tab's stack can open every route. */
+export type StackParamList = {
+  [TName in RouteName]: Parameters<RouteDefinitions[TName]['component']> extends [ScreenProps<infer TParams>]
+    ? TParams
+    : undefined;
+};
 
 export type TabName = 'FeedTab' | 'GroupsTab' | 'ChatsTab' | 'EventsTab' | 'ProfileTab';
 

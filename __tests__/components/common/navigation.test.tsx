@@ -12,7 +12,7 @@ import { ScreenStackItem } from 'react-native-screens';
 import { Screen } from '../../../src/components/common/Screen';
 import { useDiscardPrompt } from '../../../src/hooks/useDiscardPrompt';
 import { parseDeepLink } from '../../../src/navigations/parseDeepLink';
-import type { RouteLayout } from '../../../src/navigations/RouteDefinition';
+import type { RouteLayout } from '../../../src/navigations/RouteLayout';
 import { SplitStack } from '../../../src/navigations/splitStack/SplitStack';
 import { renderWithProviders } from '../../support/renderWithProviders';
 

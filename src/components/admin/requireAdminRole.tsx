@@ -7,7 +7,7 @@ import { Screen } from '../common/Screen';
 /** Unmounts `AdminScreen`, and the data that it shows, as soon as the member loses the role. */
 export function requireAdminRole<TProps extends object>(
   AdminScreen: ComponentType<TProps>,
-): ComponentType<TProps> {
+): (props: NoInfer<TProps>) => ReactElement {
   return function AdminRoleGuard(props: TProps): ReactElement {
     const { t } = useTranslation();
     const { isOrganizationAdmin } = useAccount();

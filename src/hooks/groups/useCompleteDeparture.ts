@@ -1,7 +1,7 @@
 import type { Group } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../api/memberships.api';
-import type { GroupDeparture } from '../../types/routes/groupRoutes';
+import type { GroupDeparture } from '../../types/GroupDeparture';
 import { showToast } from '../../utils/toast';
 import { useMemberId } from '../useAccount';
 import { useAppNavigation } from '../useAppNavigation';

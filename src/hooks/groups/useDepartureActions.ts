@@ -2,7 +2,7 @@ import { isGroupAdmin, type Group } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { toAppError } from '../../api/core/toAppError';
 import type { SheetAction } from '../../context/DialogContext';
-import type { GroupDeparture } from '../../types/routes/groupRoutes';
+import type { GroupDeparture } from '../../types/GroupDeparture';
 import { describeDeparture } from '../../utils/groups/describeDeparture';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useAccount } from '../useAccount';

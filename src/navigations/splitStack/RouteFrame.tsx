@@ -6,7 +6,7 @@ import {
   SelectedRouteContext,
 } from '../../context/ScreenContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { RouteLayout } from '../RouteDefinition';
+import type { RouteLayout } from '../RouteLayout';
 
 interface RouteFrameProps {
   layout: RouteLayout;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
 import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
 import { createStyles } from '../../theme';
-import type { RouteLayout } from '../RouteDefinition';
+import type { RouteLayout } from '../RouteLayout';
 import { RouteFrame } from './RouteFrame';
 
 interface SplitStackViewProps extends ComponentProps<typeof NativeStackView> {

@@ -6,7 +6,7 @@ import {
   type StackRouterOptions,
 } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import type { RouteLayout } from '../RouteDefinition';
+import type { RouteLayout } from '../RouteLayout';
 
 export type StackState = StackNavigationState<ParamListBase>;
 

@@ -1,6 +1,6 @@
 import type { Group } from '@clubroom/domain';
 import { i18n } from '../../i18n';
-import type { GroupDeparture } from '../../types/routes/groupRoutes';
+import type { GroupDeparture } from '../../types/GroupDeparture';
 
 /** Describes the access that the member loses, and how it can be restored. */
 export function describeDeparture(departure: GroupDeparture, { visibility }: Group): string {

@@ -13,7 +13,8 @@ import type { ScreenProps } from '../../../types/navigation';
 import { SoleAdminNotice } from './SoleAdminNotice';
 import { useReportForm } from './useReportForm';
 
-export function ReportContentScreen({ route }: ScreenProps<'ReportContent'>): ReactElement {
+/** `documentPath` names a post, comment, message or `members/{id}`. */
+export function ReportContentScreen({ route }: ScreenProps<{ documentPath: string; authorId: string }>): ReactElement {
   const { t } = useTranslation();
   const { documentPath, authorId } = route.params;
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);

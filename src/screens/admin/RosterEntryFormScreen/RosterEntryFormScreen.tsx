@@ -20,7 +20,8 @@ function StoredEntryForm({ entryId }: { entryId: string }): ReactElement {
   );
 }
 
-export function RosterEntryFormScreen({ route }: ScreenProps<'RosterEntryForm'>): ReactElement {
+/** Without `entryId`, adds an entry. */
+export function RosterEntryFormScreen({ route }: ScreenProps<{ entryId?: string }>): ReactElement {
   const { t } = useTranslation();
   const { entryId } = route.params;
   return (

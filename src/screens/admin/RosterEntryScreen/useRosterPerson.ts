@@ -1,7 +1,7 @@
 import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import type { Subscription } from '../../../hooks/useSubscription';
+import type { StackParamList } from '../../../types/navigation';
 import type { RosterPerson } from '../../../types/RosterPerson';
-import type { StackParamList } from '../../../types/routes';
 
 export function useRosterPerson(params: StackParamList['RosterEntry']): Subscription<RosterPerson> {
   const roster = useRoster();

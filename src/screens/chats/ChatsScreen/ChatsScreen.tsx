@@ -5,11 +5,12 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { SearchButton } from '../../../components/common/SearchField';
 import { useArchivedChatCount } from '../../../hooks/chats/useArchivedChatCount';
-import type { ScreenProps } from '../../../types/navigation';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ArchivedRow } from './ArchivedRow';
 import { NotificationPrompt } from './NotificationPrompt';
 
-export function ChatsScreen({ navigation }: ScreenProps<'Chats'>): ReactElement {
+export function ChatsScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const archivedCount = useArchivedChatCount();
   const openNewMessage = (): void => navigation.navigate('NewMessage');

@@ -7,7 +7,8 @@ import { ConversationBody } from './ConversationBody';
 import { useClosedReason } from './useClosedReason';
 import { useConversationHeader } from './useConversationHeader';
 
-export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactElement {
+/** With `messageId`, the conversation opens at that message and marks it. */
+export function ConversationScreen({ route }: ScreenProps<{ channelId: string; messageId?: string }>): ReactElement {
   const { channelId, messageId } = route.params;
   const { t } = useTranslation();
   const closedReason = useClosedReason(channelId);

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { MemberPicker } from '../../../components/members/MemberPicker';
 import { useMemberId } from '../../../hooks/useAccount';
-import type { ScreenProps } from '../../../types/navigation';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
-export function NewMessageScreen({ navigation }: ScreenProps<'NewMessage'>): ReactElement {
+export function NewMessageScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const memberId = useMemberId();
   const excludedIds = useMemo(() => [memberId], [memberId]);

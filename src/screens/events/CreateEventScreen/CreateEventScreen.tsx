@@ -5,7 +5,8 @@ import { EventForm } from '../../../components/events/EventForm/EventForm';
 import type { ScreenProps } from '../../../types/navigation';
 import { createDefaultEventFields } from '../../../utils/events/eventFormValues';
 
-export function CreateEventScreen({ route }: ScreenProps<'CreateEvent'>): ReactElement {
+/** `date` (`YYYY-MM-DD`) presets the start. */
+export function CreateEventScreen({ route }: ScreenProps<{ date: string | null }>): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('events.form.createTitle')}>

@@ -6,7 +6,8 @@ import { EventForm } from '../../../components/events/EventForm/EventForm';
 import type { ScreenProps } from '../../../types/navigation';
 import { toEventFields } from '../../../utils/events/eventFormValues';
 
-export function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactElement {
+/** With `isDuplicate`, saving creates a new event. */
+export function EditEventScreen({ route }: ScreenProps<{ eventId: string; isDuplicate?: boolean }>): ReactElement {
   const { t } = useTranslation();
   const { eventId, isDuplicate } = route.params;
   return (

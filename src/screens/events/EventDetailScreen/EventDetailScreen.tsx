@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { EventDetails } from './EventDetails';
 import { useEventActions } from './useEventActions';
 
-export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactElement {
+export function EventDetailScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
   const { t } = useTranslation();
   const { eventId } = route.params;
   return (

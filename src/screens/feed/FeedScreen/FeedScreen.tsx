@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { PasskeyOffer } from '../../../components/auth/PasskeyOffer';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
-import type { ScreenProps } from '../../../types/navigation';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
-export function FeedScreen({ navigation }: ScreenProps<'Feed'>): ReactElement {
+export function FeedScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   return (
     <Screen

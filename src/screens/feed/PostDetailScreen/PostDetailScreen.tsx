@@ -4,7 +4,7 @@ import { usePost } from '../../../hooks/feed/usePost';
 import type { ScreenProps } from '../../../types/navigation';
 import { PostThread } from './PostThread';
 
-export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
+export function PostDetailScreen({ route }: ScreenProps<{ postId: string }>): ReactElement {
   const result = usePost(route.params.postId);
   return result.value?.deletedAt === null ? (
     <PostThread post={result.value} />

@@ -37,7 +37,7 @@ function AddMembersForm({ group }: { group: Group }): ReactElement {
   );
 }
 
-export function AddGroupMembersScreen({ route }: ScreenProps<'AddGroupMembers'>): ReactElement {
+export function AddGroupMembersScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   return (
     <GroupAdminScreen groupId={route.params.groupId} title={t('groups.settings.addMembers.title')}>

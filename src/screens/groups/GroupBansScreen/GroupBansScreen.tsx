@@ -43,7 +43,7 @@ function BanList({ group }: { group: Group }): ReactElement {
   );
 }
 
-export function GroupBansScreen({ route }: ScreenProps<'GroupBans'>): ReactElement {
+export function GroupBansScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   return (
     <GroupAdminScreen groupId={route.params.groupId} title={t('groups.settings.bans.title')}>

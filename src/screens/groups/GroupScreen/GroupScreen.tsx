@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import { GroupPage } from './GroupPage';
 
-export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
+export function GroupScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const group = useGroup(route.params.groupId);

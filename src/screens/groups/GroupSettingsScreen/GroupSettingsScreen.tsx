@@ -13,10 +13,9 @@ import { useStyles } from './styles';
 
 const TABS = ['details', 'members', 'requests', 'activity'] as const;
 
-export function GroupSettingsScreen({
-  navigation,
-  route,
-}: ScreenProps<'GroupSettings'>): ReactElement {
+interface GroupSettingsParams { groupId: string; tab?: 'details' | 'members' | 'requests' | 'activity' }
+
+export function GroupSettingsScreen({ route, navigation }: ScreenProps<GroupSettingsParams>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { groupId, tab = 'members' } = route.params;

@@ -7,7 +7,7 @@ import { useCompleteDeparture } from '../../../hooks/groups/useCompleteDeparture
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useDialogs } from '../../../hooks/useDialogs';
-import type { GroupDeparture } from '../../../types/routes/groupRoutes';
+import type { GroupDeparture } from '../../../types/GroupDeparture';
 import { describeDeparture } from '../../../utils/groups/describeDeparture';
 import { showErrorToast } from '../../../utils/toast';
 import { useStyles } from './styles';

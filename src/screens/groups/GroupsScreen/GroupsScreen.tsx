@@ -11,6 +11,7 @@ import { TopTabs } from '../../../components/common/TopTabs';
 import { GroupRow } from '../../../components/groups/GroupRow';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import { EmptyGroupList } from './EmptyGroupList';
 import { RequestIndicator } from './RequestIndicator';
@@ -19,13 +20,14 @@ import { useGroupList, type GroupListTab } from './useGroupList';
 
 const TABS: GroupListTab[] = ['mine', 'discover'];
 
-export function GroupsScreen({ navigation, route }: ScreenProps<'Groups'>): ReactElement {
+export function GroupsScreen({ route, navigation: { setParams } }: ScreenProps<{ tab?: 'mine' | 'discover' } | undefined>): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const styles = useStyles();
   const { isOrganizationAdmin } = useAccount();
   const [query, setQuery] = useState('');
   const tab = route.params?.tab ?? 'mine';
-  const selectTab = (nextTab: GroupListTab): void => navigation.setParams({ tab: nextTab });
+  const selectTab = (nextTab: GroupListTab): void => setParams({ tab: nextTab });
   const groups = useGroupList(tab, query);
   const listProps = useSearchListProps<Group>(`${tab}/${query}`);
   useScrollToTop(listProps.ref);

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AttachmentViewer } from '../../../components/media/AttachmentViewer';
 import type { ScreenProps } from '../../../types/navigation';
+import type { AttachmentParams } from '../../../types/viewers';
 import { PdfDocument, type PagePosition } from './PdfDocument';
 
-export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>): ReactElement {
+export function PdfViewerScreen({ route }: ScreenProps<AttachmentParams>): ReactElement {
   const { t } = useTranslation();
   const [position, setPosition] = useState<PagePosition | undefined>(undefined);
   const fileName = sanitizeFileName(route.params.attachment.fileName);

@@ -4,7 +4,7 @@ import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { Spinner } from '../../../components/common/Spinner';
 import { MediaImage } from '../../../components/media/MediaImage';
-import type { ViewerPhoto } from '../../../types/routes/mediaRoutes';
+import type { ViewerPhoto } from '../../../types/viewers';
 import { getAspectRatio } from '../../../utils/media/photoLayout';
 
 interface PhotoPageProps {

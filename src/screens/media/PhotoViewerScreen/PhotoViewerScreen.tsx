@@ -6,14 +6,24 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { MediaFailure } from '../../../components/media/MediaFailure';
 import { SaveFileButton } from '../../../components/media/SaveFileButton';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTheme } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
+import type { ViewerPhoto } from '../../../types/viewers';
 import { PhotoPage } from './PhotoPage';
 import { useStyles } from './styles';
 
 const MAX_ZOOM_SCALE = 4;
 
-export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
+interface PhotoViewerParams {
+    photos: ViewerPhoto[];
+    initialIndex?: number;
+    documentPath?: string;
+    title?: string;
+  }
+
+export function PhotoViewerScreen({ route }: ScreenProps<PhotoViewerParams>): ReactElement {
+  const navigation = useAppNavigation();
   const { photos, initialIndex = 0, documentPath, title } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();

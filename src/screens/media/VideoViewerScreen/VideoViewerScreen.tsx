@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { AttachmentViewer } from '../../../components/media/AttachmentViewer';
 import { VideoPlayer } from '../../../components/media/VideoPlayer';
 import type { ScreenProps } from '../../../types/navigation';
+import type { AttachmentParams } from '../../../types/viewers';
 
-export function VideoViewerScreen({ route }: ScreenProps<'VideoViewer'>): ReactElement {
+export function VideoViewerScreen({ route }: ScreenProps<AttachmentParams>): ReactElement {
   const { t } = useTranslation();
   return (
     <AttachmentViewer

@@ -6,14 +6,13 @@ import { GroupsInCommon } from '../../../components/groups/GroupsInCommon';
 import { ProfileLayout } from '../../../components/members/ProfileLayout';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import { ProfileAction } from './ProfileAction';
 import { useProfileMenu } from './useProfileMenu';
 
-export function MemberProfileScreen({
-  route,
-  navigation,
-}: ScreenProps<'MemberProfile'>): ReactElement {
+export function MemberProfileScreen({ route }: ScreenProps<{ memberId: string }>): ReactElement {
+  const navigation = useAppNavigation();
   const { t } = useTranslation();
   const member = useMemberSummary(route.params.memberId);
   const isOwnProfile = useMemberId() === member.id;

@@ -16,7 +16,7 @@ import { FilterChips } from './FilterChips';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchStatus } from './SearchStatus';
 
-export function ChatSearchScreen({ route }: ScreenProps<'ChatSearch'>): ReactElement {
+export function ChatSearchScreen({ route }: ScreenProps<{ channelId?: string }>): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const [filter, setFilter] = useState({

@@ -1,6 +1,5 @@
 import type { ComponentType } from 'react';
-import type { ScreenProps, TabName } from '../types/navigation';
-import type { RouteName } from '../types/routes';
+import type { TabName } from '../types/navigation';
 
 export interface RouteLayout {
   /** Position in the split layout. `full` spans both panes. */
@@ -12,9 +11,3 @@ export interface RouteLayout {
   /** The deep link, such as `members/:memberId`, and the tab that it opens in. */
   link?: { path: string; tab: TabName };
 }
-
-interface RouteDefinition<TName extends RouteName> extends RouteLayout {
-  component: ComponentType<ScreenProps<TName>>;
-}
-
-export type RouteDefinitions = { [TName in RouteName]: RouteDefinition<TName> };

@@ -1,0 +1,169 @@
+import type { ReactElement } from 'react';
+import { requireAdminRole } from '../components/admin/requireAdminRole';
+import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
+import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
+import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
+import { ReportContentScreen } from '../screens/admin/ReportContentScreen/ReportContentScreen';
+import { ReportsScreen } from '../screens/admin/ReportsScreen/ReportsScreen';
+import { RosterEntryFormScreen } from '../screens/admin/RosterEntryFormScreen/RosterEntryFormScreen';
+import { RosterEntryScreen } from '../screens/admin/RosterEntryScreen/RosterEntryScreen';
+import { RosterImportScreen } from '../screens/admin/RosterImportScreen/RosterImportScreen';
+import { RosterScreen } from '../screens/admin/RosterScreen/RosterScreen';
+import { PasskeysScreen } from '../screens/auth/PasskeysScreen/PasskeysScreen';
+import { ArchivedChatsScreen } from '../screens/chats/ArchivedChatsScreen/ArchivedChatsScreen';
+import { BlockedMembersScreen } from '../screens/chats/BlockedMembersScreen/BlockedMembersScreen';
+import { ChatsScreen } from '../screens/chats/ChatsScreen/ChatsScreen';
+import { ConversationScreen } from '../screens/chats/ConversationScreen/ConversationScreen';
+import { NewMessageScreen } from '../screens/chats/NewMessageScreen/NewMessageScreen';
+import { PrivacySettingsScreen } from '../screens/chats/PrivacySettingsScreen/PrivacySettingsScreen';
+import { DataDeletionScreen } from '../screens/deletion/DataDeletionScreen/DataDeletionScreen';
+import { DeletionRequestsScreen } from '../screens/deletion/DeletionRequestsScreen/DeletionRequestsScreen';
+import { CreateEventScreen } from '../screens/events/CreateEventScreen/CreateEventScreen';
+import { EditEventScreen } from '../screens/events/EditEventScreen/EditEventScreen';
+import { EventAnswersScreen } from '../screens/events/EventAnswersScreen/EventAnswersScreen';
+import { EventDetailScreen } from '../screens/events/EventDetailScreen/EventDetailScreen';
+import { EventSelectionPrompt } from '../screens/events/EventsScreen/EventSelectionPrompt';
+import { EventsScreen } from '../screens/events/EventsScreen/EventsScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen/FeedScreen';
+import { PostSelectionPrompt } from '../screens/feed/FeedScreen/PostSelectionPrompt';
+import { PostComposerScreen } from '../screens/feed/PostComposerScreen/PostComposerScreen';
+import { PostDetailScreen } from '../screens/feed/PostDetailScreen/PostDetailScreen';
+import { AddGroupMembersScreen } from '../screens/groups/AddGroupMembersScreen/AddGroupMembersScreen';
+import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen/CreateGroupScreen';
+import { GroupBansScreen } from '../screens/groups/GroupBansScreen/GroupBansScreen';
+import { GroupScreen } from '../screens/groups/GroupScreen/GroupScreen';
+import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen/GroupSettingsScreen';
+import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelectionPrompt';
+import { GroupsScreen } from '../screens/groups/GroupsScreen/GroupsScreen';
+import { GroupSuccessorScreen } from '../screens/groups/GroupSuccessorScreen/GroupSuccessorScreen';
+import { PdfViewerScreen } from '../screens/media/PdfViewerScreen/PdfViewerScreen';
+import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen/PhotoViewerScreen';
+import { VideoViewerScreen } from '../screens/media/VideoViewerScreen/VideoViewerScreen';
+import { DirectoryScreen } from '../screens/members/DirectoryScreen/DirectoryScreen';
+import { MemberSelectionPrompt } from '../screens/members/DirectoryScreen/MemberSelectionPrompt';
+import { EditProfileScreen } from '../screens/members/EditProfileScreen/EditProfileScreen';
+import { MemberProfileScreen } from '../screens/members/MemberProfileScreen/MemberProfileScreen';
+import { OwnProfileScreen } from '../screens/members/OwnProfileScreen/OwnProfileScreen';
+import { SettingSelectionPrompt } from '../screens/members/OwnProfileScreen/SettingSelectionPrompt';
+import { NotificationSettingsScreen } from '../screens/push/NotificationSettingsScreen/NotificationSettingsScreen';
+import { ChatSearchScreen } from '../screens/search/ChatSearchScreen/ChatSearchScreen';
+import { MessageSelectionPrompt } from '../screens/search/ChatSearchScreen/MessageSelectionPrompt';
+import type { RouteLayout } from './RouteLayout';
+
+const FULL_SCREEN = { pane: 'full', isTabBarHidden: true } as const;
+
+/** Every route. Its parameters are those of its component's `ScreenProps`. */
+export const routeDefinitions = {
+  // Feed
+  Feed: { component: FeedScreen, pane: 'list', emptyDetail: PostSelectionPrompt },
+  PostDetail: {
+    component: PostDetailScreen,
+    pane: 'detail',
+    isTabBarHidden: true,
+    link: { path: 'posts/:postId', tab: 'FeedTab' },
+  },
+  PostComposer: { component: PostComposerScreen, pane: 'detail', isTabBarHidden: true },
+
+  // Members
+  Directory: {
+    component: DirectoryScreen,
+    pane: 'list',
+    emptyDetail: MemberSelectionPrompt,
+    link: { path: 'members', tab: 'FeedTab' },
+  },
+  MemberProfile: {
+    component: MemberProfileScreen,
+    pane: 'detail',
+    link: { path: 'members/:memberId', tab: 'FeedTab' },
+  },
+  OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: SettingSelectionPrompt },
+  EditProfile: { component: EditProfileScreen, pane: 'detail', isTabBarHidden: true },
+
+  // Groups
+  Groups: {
+    component: GroupsScreen,
+    pane: 'list',
+    emptyDetail: GroupSelectionPrompt,
+    link: { path: 'groups', tab: 'GroupsTab' },
+  },
+  Group: {
+    component: GroupScreen,
+    pane: 'detail',
+    link: { path: 'groups/:groupId', tab: 'GroupsTab' },
+  },
+  GroupSettings: { component: GroupSettingsScreen, pane: 'detail' },
+  CreateGroup: { component: CreateGroupScreen, pane: 'detail', isTabBarHidden: true },
+  AddGroupMembers: { component: AddGroupMembersScreen, pane: 'detail', isTabBarHidden: true },
+  GroupBans: { component: GroupBansScreen, pane: 'detail' },
+  GroupSuccessor: { component: GroupSuccessorScreen, pane: 'detail', isTabBarHidden: true },
+
+  // Chats
+  Chats: {
+    component: ChatsScreen,
+    pane: 'list',
+    emptyDetail: ChatSelectionPrompt,
+    link: { path: 'chats', tab: 'ChatsTab' },
+  },
+  ArchivedChats: { component: ArchivedChatsScreen, pane: 'list', emptyDetail: ChatSelectionPrompt },
+  NewMessage: { component: NewMessageScreen, pane: 'detail', isTabBarHidden: true },
+  NotificationSettings: { component: NotificationSettingsScreen, pane: 'detail' },
+  PrivacySettings: { component: PrivacySettingsScreen, pane: 'detail' },
+  BlockedMembers: { component: BlockedMembersScreen, pane: 'detail' },
+  Conversation: {
+    component: ConversationScreen,
+    pane: 'detail',
+    isTabBarHidden: true,
+    link: { path: 'chats/:channelId/:messageId?', tab: 'ChatsTab' },
+  },
+  ChatSearch: { component: ChatSearchScreen, pane: 'list', emptyDetail: MessageSelectionPrompt },
+
+  // Events
+  Events: { component: EventsScreen, pane: 'list', emptyDetail: EventSelectionPrompt },
+  EventDetail: {
+    component: EventDetailScreen,
+    pane: 'detail',
+    link: { path: 'events/:eventId', tab: 'EventsTab' },
+  },
+  EventAnswers: { component: EventAnswersScreen, pane: 'detail' },
+  CreateEvent: { component: CreateEventScreen, pane: 'detail', isTabBarHidden: true },
+  EditEvent: { component: EditEventScreen, pane: 'detail', isTabBarHidden: true },
+
+  // Media
+  PhotoViewer: { ...FULL_SCREEN, component: PhotoViewerScreen },
+  VideoViewer: { ...FULL_SCREEN, component: VideoViewerScreen },
+  PdfViewer: { ...FULL_SCREEN, component: PdfViewerScreen },
+
+  // Account
+  Passkeys: { component: PasskeysScreen, pane: 'detail' },
+  DataDeletion: { component: DataDeletionScreen, pane: 'detail' },
+  DeletionRequests: { component: requireAdminRole(DeletionRequestsScreen), pane: 'detail' },
+
+  // Administration
+  Administration: { component: requireAdminRole(AdministrationScreen), pane: 'detail' },
+  Roster: { component: requireAdminRole(RosterScreen), pane: 'detail' },
+  RosterEntry: { component: requireAdminRole(RosterEntryScreen), pane: 'detail' },
+  RosterEntryForm: {
+    component: requireAdminRole(RosterEntryFormScreen),
+    pane: 'detail',
+    isTabBarHidden: true,
+  },
+  RosterImport: {
+    component: requireAdminRole(RosterImportScreen),
+    pane: 'detail',
+    isTabBarHidden: true,
+  },
+  OrganizationAuditLog: { component: requireAdminRole(OrganizationAuditLogScreen), pane: 'detail' },
+  Reports: { component: requireAdminRole(ReportsScreen), pane: 'detail' },
+  ReportContent: { component: ReportContentScreen, pane: 'detail', isTabBarHidden: true },
+} satisfies Record<string, RouteLayout & { component: (props: never) => ReactElement | null }>;
+
+declare global {
+  /** Global, so that `StackParamList` derives from it without an import against the layer order. */
+  type RouteDefinitions = typeof routeDefinitions;
+}
+
+const routeLayouts: Record<string, RouteLayout | undefined> = routeDefinitions;
+
+export function getRouteLayout(routeName: string): RouteLayout {
+  return routeLayouts[routeName] ?? { pane: 'list' };
+}

@@ -1,3 +1,0 @@
-export type AuthRoutes = {
-  Passkeys: undefined;
-};

@@ -1,4 +1,0 @@
-export type DeletionRoutes = {
-  DataDeletion: undefined;
-  DeletionRequests: undefined;
-};

@@ -1,5 +1,0 @@
-export type FeedRoutes = {
-  Feed: undefined;
-  PostDetail: { postId: string };
-  PostComposer: { groupId?: string; postId?: string };
-};

@@ -1,6 +1,0 @@
-export type MemberRoutes = {
-  Directory: undefined;
-  MemberProfile: { memberId: string };
-  OwnProfile: undefined;
-  EditProfile: undefined;
-};

@@ -1,3 +1,0 @@
-export type SearchRoutes = {
-  ChatSearch: { channelId?: string };
-};
