@@ -1,4 +1,10 @@
-import { channelSchema, chatPrefSchema, collections, getDirectChannelId, type Message } from '@clubroom/domain';
+import {
+  channelSchema,
+  chatPrefSchema,
+  collections,
+  getDirectChannelId,
+  type Message,
+} from '@clubroom/domain';
 import { writeMessages } from '../../dev/seed/writeMessages';
 import { parseDocument } from '../../functions/src/core/documents';
 import { buildMessage } from '../builders/message';

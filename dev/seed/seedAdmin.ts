@@ -1,4 +1,10 @@
-import { collections, DAY_MS, getDirectChannelId, HOUR_MS, type AuditAction } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  getDirectChannelId,
+  HOUR_MS,
+  type AuditAction,
+} from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { updateChannel } from '../../functions/src/chats/updateChannel';

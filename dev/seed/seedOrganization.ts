@@ -12,7 +12,9 @@ import { seedTestLogins } from './seedTestLogins';
 /** Creates the sample organization. No trigger runs, so each step writes its derived fields. */
 export function seedOrganization(): Promise<void> {
   return runWithoutTriggers(async () => {
-    await adminFirestore.doc(collections.organizationSettings.getDocumentPath()).set({ signUpPolicy: 'open' });
+    await adminFirestore
+      .doc(collections.organizationSettings.getDocumentPath())
+      .set({ signUpPolicy: 'open' });
     const members = [...(await seedTestLogins()), ...(await seedMembers())];
     const seedData = { members, groups: await seedGroups(members) };
     for (const seedArea of [seedChats, seedFeed, seedEvents, seedAdmin]) await seedArea(seedData);

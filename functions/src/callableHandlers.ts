@@ -3,7 +3,10 @@ import { setMemberBadge } from './admin/setMemberBadge';
 import { setSignUpPolicy } from './admin/setSignUpPolicy';
 import { suspendMembers } from './admin/suspendMembers';
 import { listPasskeys, removePasskey } from './auth/passkeys/managePasskeys';
-import { startPasskeyRegistration, verifyPasskeyRegistration } from './auth/passkeys/registerPasskey';
+import {
+  startPasskeyRegistration,
+  verifyPasskeyRegistration,
+} from './auth/passkeys/registerPasskey';
 import { startPasskeySignIn, verifyPasskeySignIn } from './auth/passkeys/signInWithPasskey';
 import { requestSignInCode, verifySignInCode } from './auth/signInWithCode';
 import { removeContent } from './content/removeContent';
@@ -86,7 +89,8 @@ export const callableHandlers: CallableHandlers = {
   // Administration
   setSignUpPolicy,
   setMemberBadge,
-  suspendMembers: (context, { input, caller }) => suspendMembers(context, caller.id, input.memberIds),
+  suspendMembers: (context, { input, caller }) =>
+    suspendMembers(context, caller.id, input.memberIds),
   reinstateMember,
 
   // Data deletion
@@ -94,6 +98,7 @@ export const callableHandlers: CallableHandlers = {
     await requestDeletion(context, caller.id, input.shouldDeleteContent);
   },
   cancelDeletion: (context, { caller }) => cancelDeletion(context, caller.id),
-  completeDeletion: (context, { input, caller }) => deleteMember(context, caller.id, input.memberId),
+  completeDeletion: (context, { input, caller }) =>
+    deleteMember(context, caller.id, input.memberId),
   getDeletionStatus,
 };

@@ -1,4 +1,12 @@
-import { collections, commentSchema, messageSchema, postSchema, reactionSchema, rsvpSchema, toEpochMs } from '@clubroom/domain';
+import {
+  collections,
+  commentSchema,
+  messageSchema,
+  postSchema,
+  reactionSchema,
+  rsvpSchema,
+  toEpochMs,
+} from '@clubroom/domain';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { handleMessageWrite } from './chats/handleMessageWrite';
 import { parseDocument } from './core/documents';
@@ -18,12 +26,27 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
   return {
     // News is pushed to the whole organization.
     onPostWritten: onDocumentWritten(
-      { document: collections.posts.triggerPattern, retry: true, timeoutSeconds: 300, memory: '1GiB' },
-      ({ data }) => handlePostWrite(context, parseDocument(data?.before, postSchema), parseDocument(data?.after, postSchema)),
+      {
+        document: collections.posts.triggerPattern,
+        retry: true,
+        timeoutSeconds: 300,
+        memory: '1GiB',
+      },
+      ({ data }) =>
+        handlePostWrite(
+          context,
+          parseDocument(data?.before, postSchema),
+          parseDocument(data?.after, postSchema),
+        ),
     ),
     onCommentWritten: onDocumentWritten(
       { document: collections.comments.triggerPattern, retry: true },
-      ({ data }) => handleCommentWrite(context, parseDocument(data?.before, commentSchema), parseDocument(data?.after, commentSchema)),
+      ({ data }) =>
+        handleCommentWrite(
+          context,
+          parseDocument(data?.before, commentSchema),
+          parseDocument(data?.after, commentSchema),
+        ),
     ),
     onMessageWritten: onDocumentWritten(
       { document: collections.messages.triggerPattern, retry: true },
@@ -40,14 +63,17 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     onReactionWritten: onDocumentWritten(
       { document: collections.reactions.triggerPattern, retry: true },
       async ({ data, params: { channelId } }) => {
-        const reaction = parseDocument(data?.after, reactionSchema) ?? parseDocument(data?.before, reactionSchema);
-        if (reaction && channelId) await updateReactionCounts(context, channelId, reaction.messageId);
+        const reaction =
+          parseDocument(data?.after, reactionSchema) ?? parseDocument(data?.before, reactionSchema);
+        if (reaction && channelId)
+          await updateReactionCounts(context, channelId, reaction.messageId);
       },
     ),
     onRsvpWritten: onDocumentWritten(
       { document: collections.rsvps.triggerPattern, retry: true },
       async ({ data }) => {
-        const rsvp = parseDocument(data?.after, rsvpSchema) ?? parseDocument(data?.before, rsvpSchema);
+        const rsvp =
+          parseDocument(data?.after, rsvpSchema) ?? parseDocument(data?.before, rsvpSchema);
         if (rsvp) await syncRsvpCounts(context, rsvp.eventId);
       },
     ),

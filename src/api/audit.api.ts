@@ -12,7 +12,10 @@ export const auditApi = baseApi.injectEndpoints({
         schema: auditEntrySchema,
         pageSize: AUDIT_PAGE_SIZE,
         getSources: (firestore, { groupId }: ListArgument & { groupId: string | null }) => [
-          query(collection(firestore, collections.auditEntries.getPath()), where('groupId', '==', groupId)),
+          query(
+            collection(firestore, collections.auditEntries.getPath()),
+            where('groupId', '==', groupId),
+          ),
         ],
       }),
     ),

@@ -41,7 +41,10 @@ export const blocksApi = baseApi.injectEndpoints({
     ),
     setMemberBlocked: build.mutation(
       createRequest(({ firebase }, { memberId, blockedMemberId, isBlocked }: BlockChange) => {
-        const reference = doc(firebase.firestore, collections.blocks.getDocumentPath(memberId, blockedMemberId));
+        const reference = doc(
+          firebase.firestore,
+          collections.blocks.getDocumentPath(memberId, blockedMemberId),
+        );
         return withTimeout(
           isBlocked
             ? setDoc(reference, { memberId, blockedMemberId, createdAt: serverTimestamp() })

@@ -1,4 +1,10 @@
-import { collections, DAY_MS, eventSchema, getShareUrl, type OrganizationEvent } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  eventSchema,
+  getShareUrl,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { pick } from 'es-toolkit/object/pick';
 import { doc } from 'firebase/firestore';
 import { z } from 'zod';
@@ -112,7 +118,10 @@ export const calendarApi = baseApi
       syncCalendar: build.mutation({
         ...createRequest(async (services, { memberId }: MemberArgument) => {
           const syncEvent = async (eventId: string): Promise<void> => {
-            const reference = doc(services.firebase.firestore, collections.events.getDocumentPath(eventId));
+            const reference = doc(
+              services.firebase.firestore,
+              collections.events.getDocumentPath(eventId),
+            );
             const event = await readDocument(reference, eventSchema);
             await runExclusively(() => syncEntry(services, memberId, eventId, event));
           };

@@ -1,4 +1,13 @@
-import { channelSchema, chatPrefSchema, collections, isChannelAccessible, MAX_IN_FILTER_SIZE, MAX_UNREAD_COUNT, type Cursor, type UnreadRange } from '@clubroom/domain';
+import {
+  channelSchema,
+  chatPrefSchema,
+  collections,
+  isChannelAccessible,
+  MAX_IN_FILTER_SIZE,
+  MAX_UNREAD_COUNT,
+  type Cursor,
+  type UnreadRange,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import {
   collection,
@@ -54,7 +63,11 @@ export const groupChannelsSource = createSubscriptionSource({
     combineObservables(
       chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
         observeQuery(
-          query(collection(firestore, collections.channels.getPath()), where('groupId', 'in', ids), limit(ids.length)),
+          query(
+            collection(firestore, collections.channels.getPath()),
+            where('groupId', 'in', ids),
+            limit(ids.length),
+          ),
           channelSchema,
         ),
       ),
@@ -108,7 +121,10 @@ function updateChatPref(
   { memberId, channelId }: ChatArgument,
   fields: DocumentData,
 ): Promise<void> {
-  const reference = doc(firebase.firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
+  const reference = doc(
+    firebase.firestore,
+    collections.chatPrefs.getDocumentPath(memberId, channelId),
+  );
   return withTimeout(setDoc(reference, { memberId, channelId, ...fields }, { merge: true }));
 }
 

@@ -15,7 +15,10 @@ export const deletionApi = baseApi.injectEndpoints({
     getOwnDeletionRequest: build.query(
       createSubscription({
         observe: (firestore, { memberId }: MemberArgument) =>
-          observeDocument(doc(firestore, collections.deletionRequests.getDocumentPath(memberId)), deletionRequestSchema),
+          observeDocument(
+            doc(firestore, collections.deletionRequests.getDocumentPath(memberId)),
+            deletionRequestSchema,
+          ),
         cache: { getKey: () => 'deletionRequest', schema: deletionRequestSchema.nullable() },
       }),
     ),

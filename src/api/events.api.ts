@@ -1,4 +1,11 @@
-import { addMonths, collections, eventSchema, getMonthStartMs, rsvpSchema, type Rsvp } from '@clubroom/domain';
+import {
+  addMonths,
+  collections,
+  eventSchema,
+  getMonthStartMs,
+  rsvpSchema,
+  type Rsvp,
+} from '@clubroom/domain';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import {
   collection,
@@ -33,7 +40,12 @@ function createEventQuery(
   ...constraints: QueryConstraint[]
 ) {
   const endFilter = where('endsAt', '>=', toTimestamp(minEndsAt));
-  return query(collection(firestore, collections.events.getPath()), endFilter, orderBy('endsAt'), ...constraints);
+  return query(
+    collection(firestore, collections.events.getPath()),
+    endFilter,
+    orderBy('endsAt'),
+    ...constraints,
+  );
 }
 
 function observeEvents(...queryArguments: Parameters<typeof createEventQuery>) {
@@ -95,7 +107,10 @@ export const eventsApi = baseApi.injectEndpoints({
     getOwnRsvp: build.query(
       createSubscription({
         observe: (firestore, { eventId, memberId }: EventArgument) =>
-          observeDocument(doc(firestore, collections.rsvps.getDocumentPath(eventId, memberId)), rsvpSchema),
+          observeDocument(
+            doc(firestore, collections.rsvps.getDocumentPath(eventId, memberId)),
+            rsvpSchema,
+          ),
         cache: { getKey: ({ eventId }) => `rsvps/${eventId}`, schema: rsvpSchema.nullable() },
       }),
     ),
@@ -118,7 +133,10 @@ export const eventsApi = baseApi.injectEndpoints({
     setRsvp: build.mutation(
       createRequest(({ firebase }, rsvp: RsvpFields) =>
         withTimeout(
-          setDoc(doc(firebase.firestore, collections.rsvps.getDocumentPath(rsvp.eventId, rsvp.memberId)), rsvp),
+          setDoc(
+            doc(firebase.firestore, collections.rsvps.getDocumentPath(rsvp.eventId, rsvp.memberId)),
+            rsvp,
+          ),
         ),
       ),
     ),

@@ -1,4 +1,11 @@
-import { collections, commentSchema, postSchema, type Comment, type ContentInput, type Post } from '@clubroom/domain';
+import {
+  collections,
+  commentSchema,
+  postSchema,
+  type Comment,
+  type ContentInput,
+  type Post,
+} from '@clubroom/domain';
 import { collection, doc, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
@@ -51,7 +58,12 @@ export const feedApi = baseApi.injectEndpoints({
         getSources: (
           firestore,
           { postId }: ListArgument & { postId: string; groupId: string | null },
-        ) => [query(collection(firestore, collections.comments.getPath()), where('postId', '==', postId))],
+        ) => [
+          query(
+            collection(firestore, collections.comments.getPath()),
+            where('postId', '==', postId),
+          ),
+        ],
         // Losing a group removes the entries that contain its id.
         getCacheKey: ({ postId, groupId }) => `comments/${groupId ?? 'news'}/${postId}`,
       }),
@@ -84,7 +96,10 @@ export const feedApi = baseApi.injectEndpoints({
         (
           { firebase },
           { id, isPublicPreviewEnabled }: Pick<Post, 'id' | 'isPublicPreviewEnabled'>,
-        ) => updateContent(doc(firebase.firestore, collections.posts.getDocumentPath(id)), { isPublicPreviewEnabled }),
+        ) =>
+          updateContent(doc(firebase.firestore, collections.posts.getDocumentPath(id)), {
+            isPublicPreviewEnabled,
+          }),
       ),
     ),
 

@@ -1,4 +1,10 @@
-import { collections, groupSchema, MAX_IN_FILTER_SIZE, normalizeSearchText, type Group } from '@clubroom/domain';
+import {
+  collections,
+  groupSchema,
+  MAX_IN_FILTER_SIZE,
+  normalizeSearchText,
+  type Group,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
@@ -31,7 +37,11 @@ export const groupsApi = baseApi.injectEndpoints({
           combineObservables(
             chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
               observeQuery(
-                query(collection(firestore, collections.groups.getPath()), where('id', 'in', ids), limit(ids.length)),
+                query(
+                  collection(firestore, collections.groups.getPath()),
+                  where('id', 'in', ids),
+                  limit(ids.length),
+                ),
                 groupSchema,
               ),
             ),

@@ -12,7 +12,10 @@ export const memberSettingsApi = baseApi.injectEndpoints({
     getMemberSettings: build.query(
       createSubscription({
         observe: (firestore, { memberId }: MemberArgument) =>
-          observeDocument(doc(firestore, collections.memberSettings.getDocumentPath(memberId)), memberSettingsSchema),
+          observeDocument(
+            doc(firestore, collections.memberSettings.getDocumentPath(memberId)),
+            memberSettingsSchema,
+          ),
         cache: { getKey: () => 'memberSettings', schema: memberSettingsSchema.nullable() },
       }),
     ),
@@ -23,7 +26,11 @@ export const memberSettingsApi = baseApi.injectEndpoints({
           { memberId, changes }: MemberArgument & { changes: MemberSettingsChanges },
         ) =>
           withTimeout(
-            setDoc(doc(firebase.firestore, collections.memberSettings.getDocumentPath(memberId)), changes, { merge: true }),
+            setDoc(
+              doc(firebase.firestore, collections.memberSettings.getDocumentPath(memberId)),
+              changes,
+              { merge: true },
+            ),
           ),
       ),
     ),

@@ -15,7 +15,10 @@ export const membersApi = baseApi.injectEndpoints({
     getMemberProfile: builder.query(
       createSubscription({
         observe: (firestore, { profileMemberId }: ProfileArgument) =>
-          observeDocument(doc(firestore, collections.members.getDocumentPath(profileMemberId)), memberDocumentSchema),
+          observeDocument(
+            doc(firestore, collections.members.getDocumentPath(profileMemberId)),
+            memberDocumentSchema,
+          ),
         cache: {
           getKey: ({ profileMemberId }) => `members/${profileMemberId}`,
           schema: memberDocumentSchema.nullable(),

@@ -1,4 +1,9 @@
-import { collections, groupMembershipSchema, MAX_IN_FILTER_SIZE, type GroupMembership } from '@clubroom/domain';
+import {
+  collections,
+  groupMembershipSchema,
+  MAX_IN_FILTER_SIZE,
+  type GroupMembership,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { countBy } from 'es-toolkit/array/countBy';
 import {
@@ -50,7 +55,11 @@ function queryMemberships(
   ...constraints: QueryConstraint[]
 ): Query {
   const equalities = Object.entries(filter).map(([field, value]) => where(field, '==', value));
-  return query(collection(firestore, collections.groupMemberships.getPath()), ...equalities, ...constraints);
+  return query(
+    collection(firestore, collections.groupMemberships.getPath()),
+    ...equalities,
+    ...constraints,
+  );
 }
 
 /**

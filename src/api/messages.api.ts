@@ -53,7 +53,8 @@ export const messagesApi = baseApi.injectEndpoints({
         observe: (firestore, argument: MemberArgument & MessageArgument) =>
           observeDocument(getMessageReference(firestore, argument), messageSchema),
         cache: {
-          getKey: ({ channelId, messageId }) => collections.messages.getDocumentPath(channelId, messageId),
+          getKey: ({ channelId, messageId }) =>
+            collections.messages.getDocumentPath(channelId, messageId),
           schema: messageSchema.nullable(),
         },
       }),

@@ -57,7 +57,10 @@ export async function deliverMessage(
   message: OutboxMessage,
 ): Promise<DeliveryResult> {
   const { firestore } = services.firebase;
-  const reference = doc(firestore, collections.messages.getDocumentPath(message.channelId, message.id));
+  const reference = doc(
+    firestore,
+    collections.messages.getDocumentPath(message.channelId, message.id),
+  );
   try {
     const attachments = await renewExpiredUploads(services, message.attachments);
     await withTimeout(writeMessage(firestore, { ...message, attachments }));

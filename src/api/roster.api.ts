@@ -1,4 +1,9 @@
-import { collections, organizationSettingsSchema, rosterImportProgressSchema, type RosterListEntry } from '@clubroom/domain';
+import {
+  collections,
+  organizationSettingsSchema,
+  rosterImportProgressSchema,
+  type RosterListEntry,
+} from '@clubroom/domain';
 import { original } from '@reduxjs/toolkit';
 import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
@@ -11,9 +16,7 @@ import type { MemberArgument } from './StoreServices';
 const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).injectEndpoints({
   endpoints: (build) => ({
     listRosterEntries: build.query<RosterListEntry[], undefined>({
-      ...createRequest((services) =>
-        callFunction(services, 'listRosterEntries', {}),
-      ),
+      ...createRequest((services) => callFunction(services, 'listRosterEntries', {})),
       providesTags: ['Roster'],
     }),
   }),
@@ -79,9 +82,7 @@ export const rosterApi = rosterListApi.injectEndpoints({
         patchRoster(lifecycle, (entries) => setSuspended(entries, [memberId], false)),
     }),
     setMemberBadge: build.mutation(createCallableMutation('setMemberBadge')),
-    previewRosterImport: build.mutation(
-      createCallableMutation('previewRosterImport'),
-    ),
+    previewRosterImport: build.mutation(createCallableMutation('previewRosterImport')),
     importRoster: build.mutation({
       ...createCallableMutation('importRoster'),
       invalidatesTags: ['Roster'],
@@ -90,13 +91,19 @@ export const rosterApi = rosterListApi.injectEndpoints({
     getRosterImportProgress: build.query(
       createSubscription({
         observe: (firestore, _argument: MemberArgument) =>
-          observeDocument(doc(firestore, collections.rosterImport.getDocumentPath()), rosterImportProgressSchema),
+          observeDocument(
+            doc(firestore, collections.rosterImport.getDocumentPath()),
+            rosterImportProgressSchema,
+          ),
       }),
     ),
     getOrganizationSettings: build.query(
       createSubscription({
         observe: (firestore, _argument: MemberArgument) =>
-          observeDocument(doc(firestore, collections.organizationSettings.getDocumentPath()), organizationSettingsSchema),
+          observeDocument(
+            doc(firestore, collections.organizationSettings.getDocumentPath()),
+            organizationSettingsSchema,
+          ),
       }),
     ),
     setSignUpPolicy: build.mutation(createCallableMutation('setSignUpPolicy')),

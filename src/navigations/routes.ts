@@ -20,7 +20,7 @@ import { DataDeletionScreen } from '../screens/deletion/DataDeletionScreen/DataD
 import { DeletionRequestsScreen } from '../screens/deletion/DeletionRequestsScreen/DeletionRequestsScreen';
 import { CreateEventScreen } from '../screens/events/CreateEventScreen/CreateEventScreen';
 import { EditEventScreen } from '../screens/events/EditEventScreen/EditEventScreen';
-import { EventAnswersScreen } from '../screens/events/EventAnswersScreen/EventAnswersScreen';
+import { RsvpListScreen } from '../screens/events/RsvpListScreen/RsvpListScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen/EventDetailScreen';
 import { EventSelectionPrompt } from '../screens/events/EventsScreen/EventSelectionPrompt';
 import { EventsScreen } from '../screens/events/EventsScreen/EventsScreen';
@@ -124,7 +124,7 @@ export const routeDefinitions = {
     pane: 'detail',
     link: { path: 'events/:eventId', tab: 'EventsTab' },
   },
-  EventAnswers: { component: EventAnswersScreen, pane: 'detail' },
+  RsvpList: { component: RsvpListScreen, pane: 'detail' },
   CreateEvent: { component: CreateEventScreen, pane: 'detail', isTabBarHidden: true },
   EditEvent: { component: EditEventScreen, pane: 'detail', isTabBarHidden: true },
 

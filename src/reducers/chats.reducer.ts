@@ -10,7 +10,7 @@ import {
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
 import { createInitialLiveState, type LiveState } from '../api/core/LiveController';
-import { groupsLost, memberDeactivated } from './session.reducer';
+import { groupAccessRevoked, memberDeactivated } from './session.reducer';
 
 export const CHAT_PAGE_SIZE = 50;
 
@@ -100,7 +100,7 @@ const chatsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(memberDeactivated, () => initialState)
-      .addCase(groupsLost, ({ readState }, { payload: { groupIds } }) => {
+      .addCase(groupAccessRevoked, ({ readState }, { payload: { groupIds } }) => {
         readState.localCursors = omit(readState.localCursors, groupIds);
         readState.countedRanges = omit(readState.countedRanges, groupIds);
       }),

@@ -8,8 +8,8 @@ export const appStopped = createAction('session/appStopped');
 export const memberActivated = createAction<{ memberId: string }>('session/memberActivated');
 /** Follows each `memberActivated`: at sign-out, expiry, suspension, deletion or `appStopped`. */
 export const memberDeactivated = createAction<{ memberId: string }>('session/memberDeactivated');
-export const groupsLost = createAction<{ memberId: string; groupIds: string[] }>(
-  'session/groupsLost',
+export const groupAccessRevoked = createAction<{ memberId: string; groupIds: string[] }>(
+  'session/groupAccessRevoked',
 );
 
 interface SessionState {
@@ -40,7 +40,7 @@ const sessionSlice = createSlice({
       state.isPasskeyOffered ||= state.account?.value?.status === 'onboarding';
       state.account = payload;
     },
-    passkeyOfferAnswered: (state) => {
+    passkeyOfferDismissed: (state) => {
       state.isPasskeyOffered = false;
     },
   },
@@ -52,5 +52,5 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { memberChanged, accountChanged, passkeyOfferAnswered } = sessionSlice.actions;
+export const { memberChanged, accountChanged, passkeyOfferDismissed } = sessionSlice.actions;
 export const { selectSession, selectAccount } = sessionSlice.selectors;

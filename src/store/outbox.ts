@@ -75,6 +75,11 @@ export function discardMessage(messageId: string): AppThunk<Promise<void>> {
     if (!message) return;
     await durableStorage.remove(message.senderId, OUTBOX_COLLECTION, messageId);
     dispatch(outboxMessageRemoved(messageId));
-    dispatch(discardUploads(message.attachments, collections.messages.getDocumentPath(message.channelId, messageId)));
+    dispatch(
+      discardUploads(
+        message.attachments,
+        collections.messages.getDocumentPath(message.channelId, messageId),
+      ),
+    );
   };
 }

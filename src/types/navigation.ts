@@ -11,7 +11,9 @@ export type RouteName = keyof RouteDefinitions;
 
 /** Every tab's stack can open every route. */
 export type StackParamList = {
-  [TName in RouteName]: Parameters<RouteDefinitions[TName]['component']> extends [ScreenProps<infer TParams>]
+  [TName in RouteName]: Parameters<RouteDefinitions[TName]['component']> extends [
+    ScreenProps<infer TParams>,
+  ]
     ? TParams
     : undefined;
 };

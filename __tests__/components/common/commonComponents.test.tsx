@@ -116,11 +116,11 @@ test('AsyncContent shows each state of a result', () => {
 });
 
 test('a confirmation can follow an action sheet', async () => {
-  const onAnswer = jest.fn();
+  const onResult = jest.fn();
   function Menu() {
     const { confirm, showActionSheet } = useDialogs();
     const confirmLeaving = async () =>
-      onAnswer(await confirm({ title: 'Leave Book Circle?', confirmLabel: 'Yes, leave' }));
+      onResult(await confirm({ title: 'Leave Book Circle?', confirmLabel: 'Yes, leave' }));
     return (
       <Button
         label="Open"
@@ -136,7 +136,7 @@ test('a confirmation can follow an action sheet', async () => {
   await completeDismissal();
   fireEvent.press(getButton('Yes, leave'));
   await completeDismissal();
-  await waitFor(() => expect(onAnswer.mock.calls).toEqual([[true]]));
+  await waitFor(() => expect(onResult.mock.calls).toEqual([[true]]));
 });
 
 test('the error boundary offers Retry after a render error', () => {

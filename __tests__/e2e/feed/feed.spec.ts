@@ -119,11 +119,11 @@ test('a link opens a restricted post after sign-in, with paged and collapsed com
     ),
   );
   const path = `/posts/${post.id}`;
-  const [page, outsiderPage] = await Promise.all([
+  const [page, nonMemberPage] = await Promise.all([
     openApp(null, { path }),
     openApp(nonMember, { path }),
   ]);
-  await expect(outsiderPage.getByText('This post isn’t available')).toBeVisible();
+  await expect(nonMemberPage.getByText('This post isn’t available')).toBeVisible();
 
   await signInByCode(page, admin.email);
   await getButton(page, 'Show earlier comments').click();

@@ -81,7 +81,9 @@ describe('entries', () => {
       await admin.call('requestSignInCode', { email });
       expect(await readMails(email)).toHaveLength(expectedMailCount);
     }
-    expect(await readData(collections.organizationSettings.getDocumentPath())).toEqual({ signUpPolicy: 'roster' });
+    expect(await readData(collections.organizationSettings.getDocumentPath())).toEqual({
+      signUpPolicy: 'roster',
+    });
     expect(await readAuditActions(admin.id)).toEqual(['sign_up_opened', 'sign_up_restricted']);
   });
 });

@@ -24,7 +24,9 @@ test('an unlisted address is refused by default, and gets a roster entry once si
   const { firestore, signIn } = createEmptyOrganization();
   await expect(signIn('ada@example.org')).rejects.toMatchObject({ code: 'code_expired' });
 
-  await firestore.doc(collections.organizationSettings.getDocumentPath()).set({ signUpPolicy: 'open' });
+  await firestore
+    .doc(collections.organizationSettings.getDocumentPath())
+    .set({ signUpPolicy: 'open' });
   const account = await signIn('ada@example.org');
   expect((await signIn('ada@example.org')).id).toBe(account.id);
   expect(account.get('isOrganizationAdmin')).toBe(false);

@@ -30,21 +30,21 @@ async function registerPasskey() {
   const responseJson = authenticator.createCredential(buildCeremony(optionsJson));
   await client.call('verifyPasskeyRegistration', { challengeId, responseJson, platform: 'ios' });
 
-  async function answerChallenge(overrides?: Partial<Ceremony>) {
+  async function signChallenge(overrides?: Partial<Ceremony>) {
     const challenge = await signedOutClient.call('startPasskeySignIn', {});
     return {
       challengeId: challenge.challengeId,
       responseJson: authenticator.getCredential(buildCeremony(challenge.optionsJson, overrides)),
     };
   }
-  return { member, client, answerChallenge };
+  return { member, client, signChallenge };
 }
 
 test('a passkey signs its member in, from the web origin or the Android app, once per challenge', async () => {
-  const { member, answerChallenge } = await registerPasskey();
+  const { member, signChallenge } = await registerPasskey();
   const androidOrigin = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString('base64url')}`;
   for (const origin of [passkeyOrigin, androidOrigin]) {
-    const answer = await answerChallenge({ origin });
+    const answer = await signChallenge({ origin });
     const { token } = await signedOutClient.call('verifyPasskeySignIn', answer);
     const { auth } = await createTestClient();
     expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
@@ -53,7 +53,7 @@ test('a passkey signs its member in, from the web origin or the Android app, onc
 });
 
 test('a wrong origin, relying party or challenge, no user verification and expiry are rejected', async () => {
-  const { answerChallenge } = await registerPasskey();
+  const { signChallenge } = await registerPasskey();
   const faults = [
     { origin: 'https://other.example.org' },
     { relyingPartyId: 'other.example.org' },
@@ -62,11 +62,11 @@ test('a wrong origin, relying party or challenge, no user verification and expir
   ];
   for (const overrides of faults) {
     await expectErrorCode(
-      signedOutClient.call('verifyPasskeySignIn', await answerChallenge(overrides)),
+      signedOutClient.call('verifyPasskeySignIn', await signChallenge(overrides)),
       'passkey_rejected',
     );
   }
-  const answer = await answerChallenge();
+  const answer = await signChallenge();
   await adminFirestore
     .doc(`passkeyChallenges/${answer.challengeId}`)
     .update({ expiresAt: new Date(0) });
@@ -87,7 +87,7 @@ test('a registration challenge belongs to the member who asked for it', async ()
 });
 
 test('only its member lists and removes a passkey, which then stops working', async () => {
-  const { client, answerChallenge } = await registerPasskey();
+  const { client, signChallenge } = await registerPasskey();
   const other = await createTestClient(await createTestMember());
   const passkeys = await client.call('listPasskeys', {});
   expect(passkeys).toEqual([
@@ -100,7 +100,7 @@ test('only its member lists and removes a passkey, which then stops working', as
   expect(await client.call('listPasskeys', {})).toHaveLength(1);
   await client.call('removePasskey', { passkeyId });
   await expectErrorCode(
-    signedOutClient.call('verifyPasskeySignIn', await answerChallenge()),
+    signedOutClient.call('verifyPasskeySignIn', await signChallenge()),
     'passkey_rejected',
   );
 });

@@ -109,7 +109,9 @@ test.each(['call', 'call/constructor', 'call/importRoster', 'callBulk/requestSig
   '%s names no callable of its dispatcher',
   async (path) => {
     const { functions } = await createTestClient();
-    await expect(httpsCallable(functions, path)({})).rejects.toMatchObject({ code: 'functions/unimplemented' });
+    await expect(httpsCallable(functions, path)({})).rejects.toMatchObject({
+      code: 'functions/unimplemented',
+    });
   },
 );
 

@@ -1,4 +1,10 @@
-import { channelSchema, collections, compareCursors, getDirectChannelId, type Message } from '@clubroom/domain';
+import {
+  channelSchema,
+  collections,
+  compareCursors,
+  getDirectChannelId,
+  type Message,
+} from '@clubroom/domain';
 import { pick } from 'es-toolkit';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -54,7 +60,9 @@ test('replaying events twice and shuffled gives the same channel state', async (
   const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
     const [senderId, recipientId] = [randomUUID(), randomUUID()];
     const channelId = getDirectChannelId(senderId, recipientId);
-    const prefReference = firestore.doc(collections.chatPrefs.getDocumentPath(recipientId, channelId));
+    const prefReference = firestore.doc(
+      collections.chatPrefs.getDocumentPath(recipientId, channelId),
+    );
     await prefReference.set({ memberId: recipientId, channelId, archived: true, archivedAt: 1 });
     const { writes, newestMessage } = planWrites(operations, channelId, senderId);
     const deliveries = writes.flatMap((write, index) =>

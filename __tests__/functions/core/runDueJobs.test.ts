@@ -24,7 +24,8 @@ test('a failed job is recorded and runs again, and does not affect another', asy
     [failingName]: { intervalMs: DAY_MS, run: runFailingJob },
     [randomUUID()]: { intervalMs: DAY_MS, run: runOtherJob },
   };
-  for (const hour of [1, 2, 3]) await runDueJobs(functionsContext, jobs, MIDNIGHT_MS + hour * HOUR_MS);
+  for (const hour of [1, 2, 3])
+    await runDueJobs(functionsContext, jobs, MIDNIGHT_MS + hour * HOUR_MS);
 
   expect(runFailingJob).toHaveBeenCalledTimes(2);
   expect(runOtherJob).toHaveBeenCalledTimes(1);

@@ -87,8 +87,8 @@ export async function createMemberWithData() {
     registerTestDevice(member),
     member.call('requestSignInCode', { email }),
     member.call('startPasskeyRegistration', {}),
-    ...[`members/${memberId}`, collections.messages.getDocumentPath(channelId, message.id)].map((documentPath) =>
-      peer.call('reportContent', { documentPath, reason: 'other', details: '' }),
+    ...[`members/${memberId}`, collections.messages.getDocumentPath(channelId, message.id)].map(
+      (documentPath) => peer.call('reportContent', { documentPath, reason: 'other', details: '' }),
     ),
   ]);
 

@@ -1,6 +1,9 @@
 import { DAY_MS } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
-import { completeDueDeletions, sendDeletionReminder } from '../../../functions/src/deletion/deletionJobs';
+import {
+  completeDueDeletions,
+  sendDeletionReminder,
+} from '../../../functions/src/deletion/deletionJobs';
 import { adminFirestore, createTestMember, endpoints, functionsContext } from '../../support/admin';
 import { readPushes, setMailFailure } from '../../support/devServer';
 import { readEmailCode } from '../../support/emailCode';
@@ -50,7 +53,10 @@ test('the daily function completes due and interrupted requests, and reminds of 
     createRequest(29.5),
   ]);
   await setMailFailure(undeliverable.email, true);
-  await Promise.all([completeDueDeletions(functionsContext), sendDeletionReminder(functionsContext)]);
+  await Promise.all([
+    completeDueDeletions(functionsContext),
+    sendDeletionReminder(functionsContext),
+  ]);
 
   expect(await readData(`accounts/${pending.id}`)).toMatchObject({ status: 'active' });
   for (const { id } of [due, interrupted, undeliverable])

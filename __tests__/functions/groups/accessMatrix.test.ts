@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { collections, groupCallables, groupVisibilitySchema, type Group, type GroupVisibility } from '@clubroom/domain';
+import {
+  collections,
+  groupCallables,
+  groupVisibilitySchema,
+  type Group,
+  type GroupVisibility,
+} from '@clubroom/domain';
 import { mapValues, omit } from 'es-toolkit';
 import {
   collection,
@@ -156,7 +162,10 @@ const OPERATIONS: Record<string, Operation> = {
   ],
   'write a role': [
     expectRule(isNeverAllowed),
-    mergeFields(({ group, subject }) => collections.groupMemberships.getDocumentPath(group.id, subject.id), { role: 'admin' }),
+    mergeFields(
+      ({ group, subject }) => collections.groupMemberships.getDocumentPath(group.id, subject.id),
+      { role: 'admin' },
+    ),
   ],
   'write the account': [
     expectRule(isNeverAllowed),

@@ -80,7 +80,7 @@ describe.each([
     },
   );
 
-  it('gives a hidden group to no outsider, but to a member who is reinstated', async () => {
+  it('gives a hidden group to no nonMember, but to a member who is reinstated', async () => {
     const [admin, member] = await createMembers(2);
     await createTestMember({ isOrganizationAdmin: true });
     const group = await createTestGroup({

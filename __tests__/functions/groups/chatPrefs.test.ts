@@ -18,5 +18,7 @@ test.each([
 
   await admin.call('manageGroupMembers', { groupId, action, memberIds: [member.id] });
 
-  expect((await readData(collections.chatPrefs.getDocumentPath(member.id, groupId)))?.archived).toBe(expectedValue);
+  expect(
+    (await readData(collections.chatPrefs.getDocumentPath(member.id, groupId)))?.archived,
+  ).toBe(expectedValue);
 });

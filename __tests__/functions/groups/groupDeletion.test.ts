@@ -50,7 +50,10 @@ async function writeContent({ id: groupId }: Group, { id: authorId }: TestMember
       `channels/${groupId}/reactions/${message.id}_${authorId}`,
       { messageId: message.id, memberId: authorId, emoji: '👍' },
     ],
-    [collections.chatPrefs.getDocumentPath(authorId, groupId), { memberId: authorId, channelId: groupId }],
+    [
+      collections.chatPrefs.getDocumentPath(authorId, groupId),
+      { memberId: authorId, channelId: groupId },
+    ],
   ] as const;
   await writeMessages([message]);
   await writeDocuments(entries);

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { channelSchema, collections, idSchema, MAX_BULK_MEMBER_COUNT, type Group, type GroupVisibility } from '@clubroom/domain';
+import {
+  channelSchema,
+  collections,
+  idSchema,
+  MAX_BULK_MEMBER_COUNT,
+  type Group,
+  type GroupVisibility,
+} from '@clubroom/domain';
 import { countBy } from 'es-toolkit';
 import { parseDocument } from '../../../functions/src/core/documents';
 import {

@@ -31,7 +31,12 @@ export function callAs<TName extends CallableName>(
     auth: caller && { uid: caller.id },
     rawRequest: { get: () => undefined },
   };
-  return dispatchCallable(functionsContext, callableHandlers, name, request as unknown as CallableRequest) as Promise<CallableOutput<TName>>;
+  return dispatchCallable(
+    functionsContext,
+    callableHandlers,
+    name,
+    request as unknown as CallableRequest,
+  ) as Promise<CallableOutput<TName>>;
 }
 
 export function manageMembersAs(

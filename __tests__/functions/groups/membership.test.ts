@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { collections, DAY_MS, MAX_BULK_MEMBER_COUNT, MAX_GROUPS_PER_MEMBER, MINUTE_MS } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  MAX_BULK_MEMBER_COUNT,
+  MAX_GROUPS_PER_MEMBER,
+  MINUTE_MS,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { sendPush } from '../../../functions/src/push/sendPush';
 import {
@@ -48,7 +54,11 @@ describe('joining', () => {
       [admin, member].map(registerDevice),
     );
     const readMembership = async () =>
-      (await adminFirestore.doc(collections.groupMemberships.getDocumentPath(group.id, member.id)).get()).data();
+      (
+        await adminFirestore
+          .doc(collections.groupMemberships.getDocumentPath(group.id, member.id))
+          .get()
+      ).data();
 
     await callAs(member, 'joinGroup', { groupId: group.id, requestNote: ' I read a lot. ' });
     await callAs(member, 'joinGroup', { groupId: group.id });

@@ -1,4 +1,9 @@
-import { collections, getDirectChannelId, listAttachmentUrls, type Attachment } from '@clubroom/domain';
+import {
+  collections,
+  getDirectChannelId,
+  listAttachmentUrls,
+  type Attachment,
+} from '@clubroom/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';

@@ -59,5 +59,8 @@ test('a late event leaves a deleted message unchanged', async () => {
 test('a late event does not recreate the message of a deleted group', async () => {
   const [channelId, messageId] = [randomUUID(), randomUUID()];
   await updateReactionCounts(functionsContext, channelId, messageId);
-  expect((await adminFirestore.doc(collections.messages.getDocumentPath(channelId, messageId)).get()).exists).toBe(false);
+  expect(
+    (await adminFirestore.doc(collections.messages.getDocumentPath(channelId, messageId)).get())
+      .exists,
+  ).toBe(false);
 });

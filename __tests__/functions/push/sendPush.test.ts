@@ -1,4 +1,9 @@
-import { collections, MUTED_FOREVER, type GroupVisibility, type MemberSettingsChanges } from '@clubroom/domain';
+import {
+  collections,
+  MUTED_FOREVER,
+  type GroupVisibility,
+  type MemberSettingsChanges,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { sendMessagePush } from '../../../functions/src/chats/sendMessagePush';

@@ -1,4 +1,12 @@
-import { collections, compareCursors, DAY_MS, getDirectChannelId, MINUTE_MS, type Cursor, type Message } from '@clubroom/domain';
+import {
+  collections,
+  compareCursors,
+  DAY_MS,
+  getDirectChannelId,
+  MINUTE_MS,
+  type Cursor,
+  type Message,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { doc, serverTimestamp, setLogLevel, updateDoc } from 'firebase/firestore';
@@ -108,10 +116,13 @@ test('a page that is read during unconfirmed edits omits them once they are reje
   setLogLevel('silent');
   // Each rejection restarts the write stream, so the last edit is pending for longer than the read.
   const edits = history.slice(MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE + 30).map(({ id }) =>
-    updateDoc(doc(services.firebase.firestore, collections.messages.getDocumentPath(channelId, id)), {
-      text: 'Rejected',
-      updatedAt: serverTimestamp(),
-    }),
+    updateDoc(
+      doc(services.firebase.firestore, collections.messages.getDocumentPath(channelId, id)),
+      {
+        text: 'Rejected',
+        updatedAt: serverTimestamp(),
+      },
+    ),
   );
   await Promise.all([
     ...edits.map((edit) => expect(edit).rejects.toThrow()),

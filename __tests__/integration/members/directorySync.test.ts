@@ -126,7 +126,7 @@ it.each([
     'older than the cursor',
     (entries, key) => entries.set(key, '{"revision":"earlier","entries":{}}'),
   ],
-])('reloads the shards if a cached one is %s', async (_damage, damageRow) => {
+])('reloads the shards if a cached one is %s', async (_corruption, corruptRow) => {
   const member = buildMember();
   await commitMembers([member]);
   // The listener must not be able to deliver this member.
@@ -136,7 +136,7 @@ it.each([
   const device = await startDevice(viewer);
   device.stopStore();
 
-  damageRow(
+  corruptRow(
     device.storage.entries,
     findStorageKey(device, `directory/${getDirectoryShardIndex(member.id)}`),
   );

@@ -42,7 +42,7 @@ test(
       if (event === 'dropRequest' || event === 'dropAcknowledgement')
         proxy.scheduleFault(text, event);
       if (event === 'restartBeforeAcknowledgement')
-        proxy.scheduleFault(text, 'withholdAcknowledgement');
+        proxy.scheduleFault(text, 'dropAcknowledgement');
       if (event === 'reconnect') device.setOnline(false);
 
       channel.expectedTexts.push(text);
@@ -68,7 +68,7 @@ test(
     expect(countBy(proxy.firedFaults, (fault) => fault)).toEqual({
       dropRequest: eventCounts.dropRequest,
       dropAcknowledgement: eventCounts.dropAcknowledgement,
-      withholdAcknowledgement: eventCounts.restartBeforeAcknowledgement,
+      dropAcknowledgement: eventCounts.restartBeforeAcknowledgement,
     });
   },
   2 * MINUTE_MS + MESSAGE_COUNT * SECOND_MS,

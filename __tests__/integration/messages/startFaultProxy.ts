@@ -6,9 +6,9 @@ const RESPONSE_LOSS_DURATION_MS = 200;
 
 /**
  * `dropRequest` resets the connection in place of forwarding the request. `dropAcknowledgement`
- * forwards it, discards the responses and then resets. `withholdAcknowledgement` never resets.
+ * forwards it, discards the responses and then resets. `dropAcknowledgement` never resets.
  */
-type Fault = 'dropRequest' | 'dropAcknowledgement' | 'withholdAcknowledgement';
+type Fault = 'dropRequest' | 'dropAcknowledgement' | 'dropAcknowledgement';
 
 const servers: Server[] = [];
 const sockets = new Set<Socket>();

@@ -35,7 +35,8 @@ describe.each(['direct', 'group'] as const)('a %s channel', (kind) => {
   }
 
   test('only active participants read it', async () => {
-    const { recipient, outsiders, path, data, listChannels, suspendMember } = await createChannel();
+    const { recipient, nonMembers, path, data, listChannels, suspendMember } =
+      await createChannel();
     await seedDocuments({ [path]: data });
 
     await assertSucceeds(getDoc(doc(recipient.firestore, path)));
@@ -43,7 +44,7 @@ describe.each(['direct', 'group'] as const)('a %s channel', (kind) => {
     await assertFails(getDocs(collection(recipient.firestore, 'channels')));
 
     await suspendMember(recipient);
-    for (const { firestore } of [...outsiders, recipient]) {
+    for (const { firestore } of [...nonMembers, recipient]) {
       await assertFails(getDoc(doc(firestore, path)));
       await assertFails(listChannels(firestore));
     }

@@ -1,4 +1,10 @@
-import { collections, DEFAULT_MEMBER_SETTINGS, getBlockPath, getDirectChannelId, MUTED_FOREVER } from '@clubroom/domain';
+import {
+  collections,
+  DEFAULT_MEMBER_SETTINGS,
+  getBlockPath,
+  getDirectChannelId,
+  MUTED_FOREVER,
+} from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,

@@ -31,7 +31,7 @@ const postIds = {
 const now = serverTimestamp();
 const EDIT = { text: 'Edited', editedAt: now, updatedAt: now };
 const DELETION = { text: '', attachments: [], deletedAt: now, updatedAt: now };
-let author: RulesMember, admin: RulesMember, outsider: RulesMember, suspended: RulesMember;
+let author: RulesMember, admin: RulesMember, nonMember: RulesMember, suspended: RulesMember;
 
 const buildAttachments = (kind: string, count: number) =>
   Array.from({ length: count }, () => ({ kind }));
@@ -60,7 +60,7 @@ beforeAll(async () => {
     adminGroupIds: allGroupIds,
     isOrganizationAdmin: true,
   });
-  outsider = await createRulesMember();
+  nonMember = await createRulesMember();
   suspended = await createRulesMember({ groupIds: allGroupIds, status: 'suspended' });
   await seedDocuments({
     [`posts/${postIds.news}`]: buildPost({ groupId: null }),
@@ -81,7 +81,7 @@ test.each([
   ['hidden', assertFails],
 ] as const)(
   'a %s post and its comments are readable according to visibility',
-  async (kind, assertOutsiderRead) => {
+  async (kind, assertNonMemberRead) => {
     const organizationAdmin = await createRulesMember({ isOrganizationAdmin: true });
     const readOperations: ((firestore: RulesMember['firestore']) => Promise<unknown>)[] = [
       (firestore) => getDoc(doc(firestore, 'posts', postIds[kind])),
@@ -97,8 +97,8 @@ test.each([
     ];
     for (const read of readOperations) {
       await assertSucceeds(read(author.firestore));
-      await assertOutsiderRead(read(outsider.firestore));
-      await assertOutsiderRead(read(organizationAdmin.firestore));
+      await assertNonMemberRead(read(nonMember.firestore));
+      await assertNonMemberRead(read(organizationAdmin.firestore));
       await assertFails(read(suspended.firestore));
       await assertFails(read(getFirestoreAs(null)));
     }
@@ -115,7 +115,7 @@ test('the comments of a removed post cannot be read', () =>
 test('the Feed query is allowed for joined groups only', async () => {
   const filter = or(where('groupId', '==', null), where('groupId', 'in', Object.values(groupIds)));
   await assertSucceeds(getDocs(query(collection(author.firestore, 'posts'), filter)));
-  await assertFails(getDocs(query(collection(outsider.firestore, 'posts'), filter)));
+  await assertFails(getDocs(query(collection(nonMember.firestore, 'posts'), filter)));
   await assertFails(getDocs(collection(author.firestore, 'posts')));
   await assertFails(getDocs(collection(author.firestore, 'comments')));
 });
@@ -146,7 +146,7 @@ describe.each([
   );
 
   test('creation needs an active member of the group', async () => {
-    await assertFails(createDocument(outsider, collectionName));
+    await assertFails(createDocument(nonMember, collectionName));
     await assertFails(createDocument(suspended, collectionName));
   });
 
@@ -177,7 +177,7 @@ test('only an organization admin publishes news, and every member comments on it
   await assertFails(createDocument(admin, 'posts', { isNews: true }));
   await assertFails(createDocument(author, 'posts', { groupId: null, isNews: true }));
   await assertFails(createDocument(author, 'posts', { groupId: null, isNews: false }));
-  await assertSucceeds(createDocument(outsider, 'comments', { postId: postIds.news }));
+  await assertSucceeds(createDocument(nonMember, 'comments', { postId: postIds.news }));
 });
 
 test('a new post has no comments', () =>
@@ -193,12 +193,12 @@ test('a comment holds photos only and needs an undeleted post', async () => {
 
 test('an author who left the group can disable the preview and delete, but not enable or edit', async () => {
   const post = buildPost({
-    authorId: outsider.id,
+    authorId: nonMember.id,
     groupId: groupIds.public,
     isPublicPreviewEnabled: true,
   });
   await seedDocuments({ [`posts/${post.id}`]: post });
-  const reference = doc(outsider.firestore, 'posts', post.id);
+  const reference = doc(nonMember.firestore, 'posts', post.id);
   await assertFails(
     updateDoc(doc(admin.firestore, reference.path), {
       isPublicPreviewEnabled: false,

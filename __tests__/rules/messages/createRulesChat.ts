@@ -45,7 +45,7 @@ export async function createRulesChat(kind: 'direct' | 'group') {
   return {
     sender,
     recipient,
-    outsiders: [
+    nonMembers: [
       nonMember,
       organizationAdmin,
       { id: randomUUID(), firestore: getFirestoreAs(null) },
@@ -53,7 +53,8 @@ export async function createRulesChat(kind: 'direct' | 'group') {
     channelId,
     messageId,
     messagePath,
-    blockSender: () => seedDocuments({ [collections.blocks.getDocumentPath(recipient.id, sender.id)]: {} }),
+    blockSender: () =>
+      seedDocuments({ [collections.blocks.getDocumentPath(recipient.id, sender.id)]: {} }),
     suspendMember: ({ id }: RulesMember) =>
       createRulesMember({ id, status: 'suspended', groupIds: [groupId] }),
   };

@@ -56,13 +56,18 @@ describe.each(['direct', 'group'] as const)('messages of a %s chat', (kind) => {
   test('only participants read and send', async () => {
     await assertSucceeds(listMessages(chat, chat.recipient));
     await assertSucceeds(
-      getDoc(doc(chat.recipient.firestore, collections.messages.getDocumentPath(chat.channelId, randomUUID()))),
+      getDoc(
+        doc(
+          chat.recipient.firestore,
+          collections.messages.getDocumentPath(chat.channelId, randomUUID()),
+        ),
+      ),
     );
     await assertSucceeds(createMessage(chat, chat.recipient, { replyToId: chat.messageId }));
-    for (const outsider of chat.outsiders) {
-      await assertFails(listMessages(chat, outsider));
-      await assertFails(getDoc(doc(outsider.firestore, chat.messagePath)));
-      await assertFails(createMessage(chat, outsider));
+    for (const nonMember of chat.nonMembers) {
+      await assertFails(listMessages(chat, nonMember));
+      await assertFails(getDoc(doc(nonMember.firestore, chat.messagePath)));
+      await assertFails(createMessage(chat, nonMember));
     }
   });
 

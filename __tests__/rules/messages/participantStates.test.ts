@@ -35,9 +35,9 @@ test('a participant writes only their own state, and both read it', async () => 
   await assertSucceeds(listStates(chat, chat.recipient));
 });
 
-test('outsiders and suspended participants neither read nor write', async () => {
+test('non-members and suspended participants neither read nor write', async () => {
   const chat = await createRulesChat('direct');
-  for (const caller of chat.outsiders) {
+  for (const caller of chat.nonMembers) {
     await assertFails(listStates(chat, caller));
     await assertFails(mergeState(chat, caller, TYPING));
   }

@@ -34,10 +34,10 @@ describe.each(['direct', 'group'] as const)('reactions in a %s chat', (kind) => 
     await assertSucceeds(deleteDoc(getReference(chat, recipient)));
   });
 
-  test('outsiders and suspended participants neither read nor react', async () => {
+  test('non-members and suspended participants neither read nor react', async () => {
     const chat = await createRulesChat(kind);
     await setReaction(chat, chat.recipient);
-    for (const caller of [...chat.outsiders, await chat.suspendMember(chat.sender)]) {
+    for (const caller of [...chat.nonMembers, await chat.suspendMember(chat.sender)]) {
       await assertFails(getDoc(getReference(chat, caller, chat.recipient.id)));
       await assertFails(setReaction(chat, caller));
     }

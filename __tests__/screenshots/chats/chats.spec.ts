@@ -50,7 +50,10 @@ test('empty list, failed message and settings', async ({ openApp }) => {
     { memberId: member.id, blockedMemberId: TEST_LOGINS.company.id },
   ];
   await writeDocuments(
-    blocks.map((block) => [collections.blocks.getDocumentPath(block.memberId, block.blockedMemberId), block]),
+    blocks.map((block) => [
+      collections.blocks.getDocumentPath(block.memberId, block.blockedMemberId),
+      block,
+    ]),
   );
   await getChatRow(page, longName).click();
   const composer = page.getByRole('textbox', { name: 'Message' });

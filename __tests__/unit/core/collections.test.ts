@@ -40,14 +40,19 @@ test('the functions and the app reach a collection only through its declaration'
   expect(findSourceFiles('src', clientLiteral)).toEqual([]);
 });
 
-test.each(COLLECTION_DEFINITIONS)('$id declares its member, group and upload fields', (collection) => {
-  const { schema, memberFields = {}, groupFields = {}, uploads, parent } = collection;
-  const listUndeclaredFields = (pattern: RegExp, declaredFields: readonly string[]) =>
-    difference(listFieldNames(schema), declaredFields).filter((name) => pattern.test(name));
-  const memberPattern = /(member|author|sender|actor|reporter|recipient|voter)Ids?$|edBy$/i;
+test.each(COLLECTION_DEFINITIONS)(
+  '$id declares its member, group and upload fields',
+  (collection) => {
+    const { schema, memberFields = {}, groupFields = {}, uploads, parent } = collection;
+    const listUndeclaredFields = (pattern: RegExp, declaredFields: readonly string[]) =>
+      difference(listFieldNames(schema), declaredFields).filter((name) => pattern.test(name));
+    const memberPattern = /(member|author|sender|actor|reporter|recipient|voter)Ids?$|edBy$/i;
 
-  expect(listUndeclaredFields(memberPattern, Object.keys(memberFields))).toEqual([]);
-  expect(listUndeclaredFields(/groupIds?$/i, Object.keys(groupFields))).toEqual([]);
-  expect(listUndeclaredFields(/Urls?$|^(attachments|cover|logo)$/, uploads?.fields ?? [])).toEqual([]);
-  expect([undefined, ...collectionIds]).toContain(parent?.collectionId);
-});
+    expect(listUndeclaredFields(memberPattern, Object.keys(memberFields))).toEqual([]);
+    expect(listUndeclaredFields(/groupIds?$/i, Object.keys(groupFields))).toEqual([]);
+    expect(
+      listUndeclaredFields(/Urls?$|^(attachments|cover|logo)$/, uploads?.fields ?? []),
+    ).toEqual([]);
+    expect([undefined, ...collectionIds]).toContain(parent?.collectionId);
+  },
+);

@@ -8,7 +8,8 @@ const documents = Object.entries<Record<string, unknown>>(documentsByPath).map((
   return { collectionName: id === 'rosterImport' ? id : collectionId, id, data };
 });
 
-const listDocuments = (name: string) => documents.filter(({ collectionName }) => collectionName === name);
+const listDocuments = (name: string) =>
+  documents.filter(({ collectionName }) => collectionName === name);
 
 function parseDocuments<T>(name: string, schema: z.ZodType<T>) {
   return listDocuments(name).map(({ id, data }) => schema.parse({ ...data, id }));

@@ -5,7 +5,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 import { rootReducer } from '../../../src/reducers';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
-import { groupsLost, memberChanged } from '../../../src/reducers/session.reducer';
+import { groupAccessRevoked, memberChanged } from '../../../src/reducers/session.reducer';
 import {
   selectUpload,
   uploadRemoved,
@@ -230,7 +230,7 @@ it('clears downloads when a group is lost and at sign-out, but not at launch', (
   const clearDownloads = jest.spyOn(services.files, 'clearDownloads');
   dispatch(memberChanged('member'));
   expect(clearDownloads).not.toHaveBeenCalled();
-  dispatch(groupsLost({ memberId: 'member', groupIds: ['group'] }));
+  dispatch(groupAccessRevoked({ memberId: 'member', groupIds: ['group'] }));
   dispatch(memberChanged(null));
   expect(clearDownloads).toHaveBeenCalledTimes(2);
 });

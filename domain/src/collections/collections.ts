@@ -60,10 +60,14 @@ export const collections = {
     memberFields: { createdBy: 'keep' },
     groupFields: { id: 'delete' },
   }),
-  groupMemberships: defineCollection('groupMemberships/{groupId}_{memberId}', groupMembershipSchema, {
-    memberFields: { memberId: 'custom' },
-    groupFields: { groupId: 'delete' },
-  }),
+  groupMemberships: defineCollection(
+    'groupMemberships/{groupId}_{memberId}',
+    groupMembershipSchema,
+    {
+      memberFields: { memberId: 'custom' },
+      groupFields: { groupId: 'delete' },
+    },
+  ),
 
   // Feed
   posts: defineCollection('posts/{postId}', postSchema, {
@@ -86,12 +90,20 @@ export const collections = {
     memberFields: { senderId: 'removeOnRequest' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'senderId' },
   }),
-  reactions: defineCollection('channels/{channelId}/reactions/{messageId}_{memberId}', reactionSchema, {
-    memberFields: { memberId: 'delete' },
-  }),
-  participantStates: defineCollection('channels/{channelId}/participantStates/{memberId}', participantStateSchema, {
-    memberFields: { id: 'delete' },
-  }),
+  reactions: defineCollection(
+    'channels/{channelId}/reactions/{messageId}_{memberId}',
+    reactionSchema,
+    {
+      memberFields: { memberId: 'delete' },
+    },
+  ),
+  participantStates: defineCollection(
+    'channels/{channelId}/participantStates/{memberId}',
+    participantStateSchema,
+    {
+      memberFields: { id: 'delete' },
+    },
+  ),
   chatPrefs: defineCollection('chatPrefs/{memberId}_{channelId}', chatPrefSchema, {
     memberFields: { memberId: 'delete' },
     groupFields: { channelId: 'delete' },
@@ -107,7 +119,10 @@ export const collections = {
   }),
 
   // Administration
-  organizationSettings: defineCollection('organizationSettings/general', organizationSettingsSchema),
+  organizationSettings: defineCollection(
+    'organizationSettings/general',
+    organizationSettingsSchema,
+  ),
   rosterImport: defineCollection('organizationSettings/rosterImport', rosterImportProgressSchema),
   serviceStatuses: defineCollection('serviceStatuses/{serviceName}', serviceStatusSchema),
   reports: defineCollection('reports/{reportId}', reportSchema, {
@@ -140,9 +155,13 @@ export const collections = {
   deletionRequests: defineCollection('deletionRequests/{memberId}', deletionRequestSchema, {
     memberFields: { id: 'keep' },
   }),
-  groupDeletions: defineCollection('groupDeletions/{groupId}', z.object({ createdAt: timestampSchema }), {
-    groupFields: { id: 'keep' },
-  }),
+  groupDeletions: defineCollection(
+    'groupDeletions/{groupId}',
+    z.object({ createdAt: timestampSchema }),
+    {
+      groupFields: { id: 'keep' },
+    },
+  ),
 };
 
 export type CollectionName = keyof typeof collections;

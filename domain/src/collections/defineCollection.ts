@@ -1,14 +1,14 @@
 import type { z } from 'zod';
 
 /** One string for each `{parameter}` of `TTemplate`. */
-type PathParameters<TTemplate extends string> = TTemplate extends `${string}{${string}}${infer TRest}`
-  ? [string, ...PathParameters<TRest>]
-  : [];
+type PathParameters<TTemplate extends string> =
+  TTemplate extends `${string}{${string}}${infer TRest}` ? [string, ...PathParameters<TRest>] : [];
 
 /** The parameters before the document id. */
-type ParentParameters<TTemplate extends string> = TTemplate extends `${infer TSegment}/${infer TRest}`
-  ? [...PathParameters<TSegment>, ...ParentParameters<TRest>]
-  : [];
+type ParentParameters<TTemplate extends string> =
+  TTemplate extends `${infer TSegment}/${infer TRest}`
+    ? [...PathParameters<TSegment>, ...ParentParameters<TRest>]
+    : [];
 
 /** `id` stands for the document id. A name that ends in `Ids` holds an array. */
 type FieldName<TDocument> = 'id' | (TDocument extends unknown ? keyof TDocument & string : never);

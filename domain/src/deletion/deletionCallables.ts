@@ -12,7 +12,8 @@ export const deletionCallables = {
   },
   cancelDeletion: { access: 'active', input: z.object({}), output: z.null() },
   completeDeletion: {
-    access: 'organizationAdmin', isBulk: true,
+    access: 'organizationAdmin',
+    isBulk: true,
     input: z.object({ memberId: idSchema }),
     output: z.null(),
   },

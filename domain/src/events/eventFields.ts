@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { createNameSchema, createTextSchema } from '../text';
 import { ISO_DATE_FORMAT, type EventPeriod } from './eventDates';
-import { zonedMoment } from './zonedMoment';
+import { createZonedMoment, timezoneDatabase } from './timezoneDatabase';
 
 export const ISO_TIME_FORMAT = 'HH:mm';
 export const MIN_EVENT_DATE = '2000-01-01';
@@ -18,11 +18,11 @@ export type LocalDateTime = z.infer<typeof localDateTimeSchema>;
 
 /** Returns epoch ms. A time that occurs twice, when clocks go back, is its first occurrence. */
 export function toInstant({ date, time }: LocalDateTime, timezone: string): number {
-  return zonedMoment(`${date}T${time}`, timezone).valueOf();
+  return createZonedMoment(`${date}T${time}`, timezone).valueOf();
 }
 
 export function toLocalDateTime(epochMs: number, timezone: string): LocalDateTime {
-  const zonedTime = zonedMoment(epochMs, timezone);
+  const zonedTime = createZonedMoment(epochMs, timezone);
   return { date: zonedTime.format(ISO_DATE_FORMAT), time: zonedTime.format(ISO_TIME_FORMAT) };
 }
 
@@ -36,7 +36,7 @@ export const eventFieldsSchema = z
     title: createNameSchema(MAX_TITLE_LENGTH),
     start: localDateTimeSchema,
     end: localDateTimeSchema,
-    timezone: z.string().refine((name) => zonedMoment.names().includes(name)),
+    timezone: z.string().refine((name) => timezoneDatabase.names().includes(name)),
     location: createTextSchema(),
     description: createTextSchema(),
     isPublicPreviewEnabled: z.boolean(),

@@ -2,4 +2,4 @@ export * from './event';
 export * from './eventCallables';
 export * from './eventDates';
 export * from './eventFields';
-export * from './zonedMoment';
+export * from './timezoneDatabase';

@@ -27,7 +27,9 @@ export async function assertOrganizationAdminRemains(
   if (departingIds.length === 0) return;
   const { docs } = await transaction.get(queryOrganizationAdmins(firestore));
   for (const { id } of docs.filter((admin) => !departingIds.includes(admin.id))) {
-    const deletionRequest = await transaction.get(firestore.doc(collections.deletionRequests.getDocumentPath(id)));
+    const deletionRequest = await transaction.get(
+      firestore.doc(collections.deletionRequests.getDocumentPath(id)),
+    );
     if (!deletionRequest.exists) return;
   }
   throw new DomainError('last_admin', 'the organization needs another active admin');

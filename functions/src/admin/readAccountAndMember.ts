@@ -1,4 +1,10 @@
-import { accountSchema, collections, DomainError, type Account, type Member } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  DomainError,
+  type Account,
+  type Member,
+} from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import { readMembers } from '../members/readMembers';

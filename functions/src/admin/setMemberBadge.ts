@@ -1,4 +1,10 @@
-import { badgeSchema, collections, DomainError, type AuditAction, type Badge } from '@clubroom/domain';
+import {
+  badgeSchema,
+  collections,
+  DomainError,
+  type AuditAction,
+  type Badge,
+} from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';

@@ -8,7 +8,11 @@ export async function setSignUpPolicy(
   { input: { signUpPolicy }, caller }: CallableInvocation<'setSignUpPolicy'>,
 ): Promise<void> {
   const batch = context.firestore.batch();
-  batch.set(context.firestore.doc(collections.organizationSettings.getDocumentPath()), { signUpPolicy }, { merge: true });
+  batch.set(
+    context.firestore.doc(collections.organizationSettings.getDocumentPath()),
+    { signUpPolicy },
+    { merge: true },
+  );
   writeAuditEntry(context, batch, {
     groupId: null,
     actorId: caller.id,

@@ -16,7 +16,9 @@ export async function suspendMembers(
 ): Promise<void> {
   if (memberIds.length === 0) return;
   const { firestore } = context;
-  const references = [...new Set(memberIds)].map((id) => firestore.doc(collections.accounts.getDocumentPath(id)));
+  const references = [...new Set(memberIds)].map((id) =>
+    firestore.doc(collections.accounts.getDocumentPath(id)),
+  );
   const accounts = await firestore.runTransaction(async (transaction) => {
     const storedAccounts = parseDocuments(await transaction.getAll(...references), accountSchema);
     const changedIds = storedAccounts
@@ -26,7 +28,9 @@ export async function suspendMembers(
     const members = await readMembers(firestore, transaction, changedIds);
 
     for (const targetId of changedIds) {
-      transaction.update(firestore.doc(collections.accounts.getDocumentPath(targetId)), { status: 'suspended' });
+      transaction.update(firestore.doc(collections.accounts.getDocumentPath(targetId)), {
+        status: 'suspended',
+      });
       const action = 'member_suspended';
       writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId });
     }

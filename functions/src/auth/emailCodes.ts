@@ -1,6 +1,16 @@
 import { randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
-import { collections, DomainError, EMAIL_CODE_LENGTH, EMAIL_CODE_LIFETIME_MINUTES, MAX_EMAIL_CODE_ATTEMPTS, MAX_EMAIL_CODES_PER_ADDRESS, MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS, MINUTE_MS, storedCodeSchema } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  EMAIL_CODE_LENGTH,
+  EMAIL_CODE_LIFETIME_MINUTES,
+  MAX_EMAIL_CODE_ATTEMPTS,
+  MAX_EMAIL_CODES_PER_ADDRESS,
+  MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
+  MINUTE_MS,
+  storedCodeSchema,
+} from '@clubroom/domain';
 import { delay } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { consumeRateLimit } from '../core/consumeRateLimit';
@@ -12,7 +22,6 @@ import { hashToDocumentId } from '../core/hashToDocumentId';
 
 /** Longer than a usual SMTP delivery, so that the response time does not show whether one ran. */
 const MIN_DELIVERY_DURATION_MS = 800;
-
 
 interface CodeIdentity {
   email: string;

@@ -48,7 +48,9 @@ async function promoteFirstAdmin(
     await transaction.get(firestore.doc(collections.members.getDocumentPath(memberId))),
     memberSchema,
   );
-  transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { isOrganizationAdmin: true });
+  transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
+    isOrganizationAdmin: true,
+  });
   if (member)
     writeMember(firestore, transaction, { ...member, badges: union(['admin'], member.badges) });
 }

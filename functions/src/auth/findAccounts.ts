@@ -11,7 +11,9 @@ export async function findAccounts(
 ): Promise<Account[]> {
   const results = await Promise.all(
     chunk(emails, MAX_IN_FILTER_SIZE).map((emailChunk) =>
-      transaction.get(firestore.collection(collections.accounts.getPath()).where('email', 'in', emailChunk)),
+      transaction.get(
+        firestore.collection(collections.accounts.getPath()).where('email', 'in', emailChunk),
+      ),
     ),
   );
   return results.flatMap(({ docs }) => parseDocuments(docs, accountSchema));

@@ -21,7 +21,10 @@ export async function readSignInEligibility(
     transaction.get(firestore.doc(collections.organizationSettings.getDocumentPath())),
     email === getConfig().bootstrapAdminEmail
       ? transaction.get(
-          firestore.collection(collections.accounts.getPath()).where('isOrganizationAdmin', '==', true).limit(1),
+          firestore
+            .collection(collections.accounts.getPath())
+            .where('isOrganizationAdmin', '==', true)
+            .limit(1),
         )
       : null,
   ]);

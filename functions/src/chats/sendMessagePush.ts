@@ -1,4 +1,10 @@
-import { collections, getDirectMemberIds, messageSchema, summarizeMessage, type Message } from '@clubroom/domain';
+import {
+  collections,
+  getDirectMemberIds,
+  messageSchema,
+  summarizeMessage,
+  type Message,
+} from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendPush } from '../push/sendPush';
@@ -14,7 +20,9 @@ export async function sendMessagePush(
   context: FunctionsContext,
   { id, channelId }: Pick<Message, 'id' | 'channelId'>,
 ): Promise<void> {
-  const snapshot = await context.firestore.doc(collections.messages.getDocumentPath(channelId, id)).get();
+  const snapshot = await context.firestore
+    .doc(collections.messages.getDocumentPath(channelId, id))
+    .get();
   const message = parseDocument(snapshot, messageSchema);
   if (message === null || message.deletedAt !== null) return;
 

@@ -1,4 +1,10 @@
-import { chatPrefSchema, collections, isChannelMuted, type ChatPref, type Message } from '@clubroom/domain';
+import {
+  chatPrefSchema,
+  collections,
+  isChannelMuted,
+  type ChatPref,
+  type Message,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';

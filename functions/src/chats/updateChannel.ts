@@ -1,4 +1,11 @@
-import { channelSchema, collections, getDirectMemberIds, messageSchema, summarizeMessage, type LastMessage } from '@clubroom/domain';
+import {
+  channelSchema,
+  collections,
+  getDirectMemberIds,
+  messageSchema,
+  summarizeMessage,
+  type LastMessage,
+} from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';

@@ -1,8 +1,4 @@
-import {
-  COLLECTION_DEFINITIONS,
-  parseMediaUrl,
-  type CollectionDefinition,
-} from '@clubroom/domain';
+import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
 import { groupBy } from 'es-toolkit';
 import type { DocumentReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
 import { drainQuery } from '../core/drainQuery';

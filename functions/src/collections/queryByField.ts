@@ -29,7 +29,9 @@ export async function queryByField(
   // A collection group cannot be filtered by document id.
   if (field === 'id') {
     const paths = await listCollectionPaths(firestore, collection, value);
-    return paths.map((path) => firestore.collection(path).where(FieldPath.documentId(), '==', value));
+    return paths.map((path) =>
+      firestore.collection(path).where(FieldPath.documentId(), '==', value),
+    );
   }
   const { id, containerId } = collection;
   const documents = containerId === null ? firestore.collection(id) : firestore.collectionGroup(id);

@@ -43,7 +43,9 @@ async function readCollectionUrls(
         .get(),
     ),
   );
-  return results.flatMap(({ docs }) => docs.flatMap((snapshot) => listUploadUrls(collection, snapshot)));
+  return results.flatMap(({ docs }) =>
+    docs.flatMap((snapshot) => listUploadUrls(collection, snapshot)),
+  );
 }
 
 /** Returns at least the references that any document holds to uploads of `uploaderId` from `sinceMs` on. */

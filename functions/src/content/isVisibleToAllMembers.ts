@@ -8,6 +8,9 @@ export async function isVisibleToAllMembers(
   groupId: string | null,
 ): Promise<boolean> {
   if (groupId === null) return true;
-  const group = parseDocument(await firestore.doc(collections.groups.getDocumentPath(groupId)).get(), groupSchema);
+  const group = parseDocument(
+    await firestore.doc(collections.groups.getDocumentPath(groupId)).get(),
+    groupSchema,
+  );
   return group?.visibility === 'public';
 }

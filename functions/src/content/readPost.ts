@@ -6,5 +6,8 @@ export async function readPost(
   { firestore }: Pick<FunctionsContext, 'firestore'>,
   postId: string,
 ): Promise<Post | null> {
-  return parseDocument(await firestore.doc(collections.posts.getDocumentPath(postId)).get(), postSchema);
+  return parseDocument(
+    await firestore.doc(collections.posts.getDocumentPath(postId)).get(),
+    postSchema,
+  );
 }

@@ -1,4 +1,10 @@
-import type { Account, callableContracts, CallableName, CallableOutput, ParsedCallableInput } from '@clubroom/domain';
+import type {
+  Account,
+  callableContracts,
+  CallableName,
+  CallableOutput,
+  ParsedCallableInput,
+} from '@clubroom/domain';
 import type { FunctionsContext } from './FunctionsContext';
 
 export interface CallableInvocation<TName extends CallableName> {

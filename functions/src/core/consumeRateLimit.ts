@@ -2,7 +2,6 @@ import { collections, DomainError, HOUR_MS, rateLimitSchema } from '@clubroom/do
 import { parseDocument, toTimestamp } from './documents';
 import type { FunctionsContext } from './FunctionsContext';
 
-
 /**
  * Counts one use of `key`, the id of a `rateLimits` document, and throws `rate_limited` if it
  * exceeds `maxCountPerHour`. The hour starts at the first use.

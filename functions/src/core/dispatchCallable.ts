@@ -1,5 +1,19 @@
-import { accountSchema, callableContracts, collections, DomainError, isErrorCode, type AccessLevel, type Account, type CallableName, type ErrorCode } from '@clubroom/domain';
-import { HttpsError, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
+import {
+  accountSchema,
+  callableContracts,
+  collections,
+  DomainError,
+  isErrorCode,
+  type AccessLevel,
+  type Account,
+  type CallableName,
+  type ErrorCode,
+} from '@clubroom/domain';
+import {
+  HttpsError,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
 import type { z } from 'zod';
 import type { CallableHandlers, CallableInvocation } from './CallableHandler';
 import { parseDocument } from './documents';
@@ -25,7 +39,10 @@ async function authorizeCaller(
 ): Promise<Account | null> {
   if (access === 'public') return null;
   if (uid === undefined) throw new DomainError('unauthenticated');
-  const account = parseDocument(await firestore.doc(collections.accounts.getDocumentPath(uid)).get(), accountSchema);
+  const account = parseDocument(
+    await firestore.doc(collections.accounts.getDocumentPath(uid)).get(),
+    accountSchema,
+  );
   const isActive = account?.status === 'active';
   const isAllowed = {
     onboarding: isActive || account?.status === 'onboarding',

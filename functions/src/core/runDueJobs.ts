@@ -37,5 +37,7 @@ export async function runDueJobs(
   jobs: Record<string, ScheduledJob>,
   nowMs: number,
 ): Promise<void> {
-  await Promise.all(Object.entries(jobs).map(([name, job]) => runJobIfDue(context, name, job, nowMs)));
+  await Promise.all(
+    Object.entries(jobs).map(([name, job]) => runJobIfDue(context, name, job, nowMs)),
+  );
 }

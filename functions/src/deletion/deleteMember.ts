@@ -1,4 +1,12 @@
-import { collections, DAY_MS, deletionRequestSchema, DomainError, getDeletionDueAt, HOUR_MS, type DeletionRequest } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  deletionRequestSchema,
+  DomainError,
+  getDeletionDueAt,
+  HOUR_MS,
+  type DeletionRequest,
+} from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -27,7 +35,9 @@ function startDeletion(
     if (!request)
       throw new DomainError('not_found', `memberId ${memberId} has no deletion request`);
     const { account } = await readAccountAndMember(firestore, transaction, memberId);
-    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { status: 'suspended' });
+    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
+      status: 'suspended',
+    });
     transaction.update(requestReference, { startedAt: FieldValue.serverTimestamp() });
     return { ...request, email: account.email };
   });
@@ -54,7 +64,9 @@ export async function deleteMember(
   }
 
   await firestore.runTransaction(async (transaction) => {
-    const request = await transaction.get(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)));
+    const request = await transaction.get(
+      firestore.doc(collections.deletionRequests.getDocumentPath(memberId)),
+    );
     if (!request.exists) return;
     transaction.delete(request.ref);
     transaction.delete(firestore.doc(collections.accounts.getDocumentPath(memberId)));

@@ -1,4 +1,9 @@
-import { collections, countRemainingDeletionDays, deletionRequestSchema, type DeletionRequest } from '@clubroom/domain';
+import {
+  collections,
+  countRemainingDeletionDays,
+  deletionRequestSchema,
+  type DeletionRequest,
+} from '@clubroom/domain';
 import { partition } from 'es-toolkit';
 import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocuments } from '../core/documents';
@@ -9,7 +14,9 @@ function formatQuantity(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-async function readRequests(context: FunctionsContext): Promise<Record<'dueRequests' | 'pendingRequests', DeletionRequest[]>> {
+async function readRequests(
+  context: FunctionsContext,
+): Promise<Record<'dueRequests' | 'pendingRequests', DeletionRequest[]>> {
   const nowMs = Date.now();
   const { docs } = await context.firestore
     .collection(collections.deletionRequests.getPath())

@@ -1,4 +1,10 @@
-import { collections, DELETION_PERIOD_DAYS, deletionRequestSchema, DomainError, type DeletionRequest } from '@clubroom/domain';
+import {
+  collections,
+  DELETION_PERIOD_DAYS,
+  deletionRequestSchema,
+  DomainError,
+  type DeletionRequest,
+} from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import {
   assertOrganizationAdminRemains,
@@ -14,7 +20,9 @@ export async function readUnstartedDeletionRequest(
   transaction: Transaction,
   memberId: string,
 ): Promise<DeletionRequest | null> {
-  const snapshot = await transaction.get(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)));
+  const snapshot = await transaction.get(
+    firestore.doc(collections.deletionRequests.getDocumentPath(memberId)),
+  );
   const request = parseDocument(snapshot, deletionRequestSchema);
   if (request?.startedAt) throw new DomainError('deletion_started', `memberId ${memberId}`);
   return request;

@@ -1,4 +1,14 @@
-import { collections, getObjectKeyPrefix, getOwnedObjectKey, getReportedContentType, reportSchema, type CollectionDefinition, type CollectionName, type DeletionRequest, type ObjectNamespace } from '@clubroom/domain';
+import {
+  collections,
+  getObjectKeyPrefix,
+  getOwnedObjectKey,
+  getReportedContentType,
+  reportSchema,
+  type CollectionDefinition,
+  type CollectionName,
+  type DeletionRequest,
+  type ObjectNamespace,
+} from '@clubroom/domain';
 import { compact, difference } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteEmailCodes } from '../auth/emailCodes';
@@ -24,7 +34,9 @@ type CustomCollectionName = {
   [TName in CollectionName]: (typeof collections)[TName] extends {
     memberFields: Record<string, infer TPolicy>;
   }
-    ? 'custom' extends TPolicy ? TName : never
+    ? 'custom' extends TPolicy
+      ? TName
+      : never
     : never;
 }[CollectionName];
 
@@ -54,7 +66,10 @@ const deleteRosterEntry: DeletionStep = (context, { email }) =>
 
 /** Reports hold copies. One about content that remains is still the admins' to resolve. */
 const deleteReportCopies: DeletionStep = async (context, { id, shouldDeleteContent }) => {
-  const { docs } = await context.firestore.collection(collections.reports.getPath()).where('authorId', '==', id).get();
+  const { docs } = await context.firestore
+    .collection(collections.reports.getPath())
+    .where('authorId', '==', id)
+    .get();
   const reports = parseDocuments(docs, reportSchema).filter(
     ({ documentPath }) => shouldDeleteContent || getReportedContentType(documentPath) === 'profile',
   );
@@ -95,7 +110,8 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   posts: disablePublicPreviews,
   reports: deleteReportCopies,
   rosterEntries: deleteRosterEntry,
-} satisfies Record<CustomCollectionName, DeletionStep> & Partial<Record<CollectionName, DeletionStep>>;
+} satisfies Record<CustomCollectionName, DeletionStep> &
+  Partial<Record<CollectionName, DeletionStep>>;
 
 function createRemovalStep(collection: CollectionDefinition, field: string): DeletionStep {
   return async ({ firestore }, { id, shouldDeleteContent }) => {
@@ -109,12 +125,14 @@ function createRemovalStep(collection: CollectionDefinition, field: string): Del
 }
 
 function createPolicySteps(collection: CollectionDefinition): DeletionStep[] {
-  return Object.entries(collection.memberFields ?? {}).flatMap(([field, policy]): DeletionStep[] => {
-    if (policy === 'delete') {
-      return [(context, { id }) => deleteDocumentsByField(context, collection, field, id)];
-    }
-    return policy === 'removeOnRequest' ? [createRemovalStep(collection, field)] : [];
-  });
+  return Object.entries(collection.memberFields ?? {}).flatMap(
+    ([field, policy]): DeletionStep[] => {
+      if (policy === 'delete') {
+        return [(context, { id }) => deleteDocumentsByField(context, collection, field, id)];
+      }
+      return policy === 'removeOnRequest' ? [createRemovalStep(collection, field)] : [];
+    },
+  );
 }
 
 /** Each step is idempotent, so a deletion resumes by running all of them again. */

@@ -1,4 +1,10 @@
-import { collections, DomainError, emailCodeSchema, emailSchema, getDeletionDueAt } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  emailCodeSchema,
+  emailSchema,
+  getDeletionDueAt,
+} from '@clubroom/domain';
 import { z } from 'zod';
 import { consumeEmailCode, sendEmailCode } from '../auth/emailCodes';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -22,7 +28,9 @@ async function runFormStep(
 ): Promise<Page> {
   const email = emailSchema.safeParse(form.email).data;
   if (email === undefined) throw new DomainError('invalid_email');
-  const accountQuery = context.firestore.collection(collections.accounts.getPath()).where('email', '==', email);
+  const accountQuery = context.firestore
+    .collection(collections.accounts.getPath())
+    .where('email', '==', email);
   const [account] = (await accountQuery.limit(1).get()).docs;
 
   if (form.code === undefined) {

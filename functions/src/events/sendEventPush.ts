@@ -1,4 +1,9 @@
-import { collections, rsvpSchema, zonedMoment, type OrganizationEvent } from '@clubroom/domain';
+import {
+  collections,
+  createZonedMoment,
+  rsvpSchema,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -31,7 +36,7 @@ export async function sendEventPush(
   actorId: string,
 ): Promise<void> {
   if (event.endsAt <= Date.now()) return;
-  const startText = zonedMoment(event.startsAt, event.timezone).format('ddd D MMM, HH:mm z');
+  const startText = createZonedMoment(event.startsAt, event.timezone).format('ddd D MMM, HH:mm z');
   await sendPush(context, {
     audience:
       change === 'created' ? 'everyone' : { memberIds: await readAttendeeIds(context, event.id) },

@@ -7,9 +7,13 @@ import type { FunctionsContext } from '../core/FunctionsContext';
  * that a concurrent call overwrote. `updatedAt` stays: calendars use it as the event's version.
  */
 export async function syncRsvpCounts(context: FunctionsContext, eventId: string): Promise<void> {
-  const eventSnapshot = await context.firestore.doc(collections.events.getDocumentPath(eventId)).get();
+  const eventSnapshot = await context.firestore
+    .doc(collections.events.getDocumentPath(eventId))
+    .get();
   if (!eventSnapshot.exists) return;
-  const rsvps = context.firestore.collection(collections.rsvps.getPath()).where('eventId', '==', eventId);
+  const rsvps = context.firestore
+    .collection(collections.rsvps.getPath())
+    .where('eventId', '==', eventId);
   const countSnapshots = await Promise.all(
     RSVP_STATUSES.map((status) => rsvps.where('status', '==', status).count().get()),
   );

@@ -1,4 +1,10 @@
-import { accountSchema, canCommentOnPost, collections, commentSchema, type Comment } from '@clubroom/domain';
+import {
+  accountSchema,
+  canCommentOnPost,
+  collections,
+  commentSchema,
+  type Comment,
+} from '@clubroom/domain';
 import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -9,7 +15,10 @@ import { syncCommentCount } from './syncCommentCount';
 
 async function notifyPostAuthor(context: FunctionsContext, { id, postId }: Comment): Promise<void> {
   const { firestore } = context;
-  const comment = parseDocument(await firestore.doc(collections.comments.getDocumentPath(id)).get(), commentSchema);
+  const comment = parseDocument(
+    await firestore.doc(collections.comments.getDocumentPath(id)).get(),
+    commentSchema,
+  );
   const post = await readPost(context, postId);
   if (post === null || comment?.deletedAt !== null) return;
   // An author who has left the group must not receive what its members write.

@@ -5,7 +5,7 @@ import { deleteRemovedAttachments } from '../media/deleteRemovedAttachments';
 import { sendPush } from '../push/sendPush';
 import { describeContent } from './describeContent';
 
-async function announcePost(context: FunctionsContext, postId: string): Promise<void> {
+async function sendPostNotification(context: FunctionsContext, postId: string): Promise<void> {
   // A late trigger must not send text that has since been edited or removed.
   const post = await readPost(context, postId);
   if (post?.deletedAt !== null) return;
@@ -40,6 +40,6 @@ export async function handlePostWrite(
       after?.attachments ?? [],
     );
   } else if (after !== null) {
-    await announcePost(context, after.id);
+    await sendPostNotification(context, after.id);
   }
 }

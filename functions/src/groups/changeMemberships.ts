@@ -53,10 +53,13 @@ export async function commitMembershipChanges(
   const memberCountDelta = getMemberCountDelta(changes);
   // Every member listens to the group's document, so each write of it is billed per member.
   if (memberCountDelta === 0) return;
-  scope.transaction.update(context.firestore.doc(collections.groups.getDocumentPath(scope.group.id)), {
-    memberCount: scope.group.memberCount + memberCountDelta,
-    updatedAt: FieldValue.serverTimestamp(),
-  });
+  scope.transaction.update(
+    context.firestore.doc(collections.groups.getDocumentPath(scope.group.id)),
+    {
+      memberCount: scope.group.memberCount + memberCountDelta,
+      updatedAt: FieldValue.serverTimestamp(),
+    },
+  );
 }
 
 /**

@@ -17,6 +17,8 @@ export async function deleteGroupContent(
 
 /** Completes the deletions that an error or a timeout interrupted. */
 export async function resumeGroupDeletions(context: FunctionsContext): Promise<void> {
-  const references = await context.firestore.collection(collections.groupDeletions.getPath()).listDocuments();
+  const references = await context.firestore
+    .collection(collections.groupDeletions.getPath())
+    .listDocuments();
   for (const { id } of references) await deleteGroupContent(context, id);
 }

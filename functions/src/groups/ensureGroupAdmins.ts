@@ -12,7 +12,9 @@ export async function ensureGroupAdmins(
   context: FunctionsContext,
   memberId: string,
 ): Promise<void> {
-  const snapshot = await context.firestore.doc(collections.accounts.getDocumentPath(memberId)).get();
+  const snapshot = await context.firestore
+    .doc(collections.accounts.getDocumentPath(memberId))
+    .get();
   const account = parseDocument(snapshot, accountSchema);
   if (account === null) return;
   const groupIds = account.status === 'active' ? account.groupIds : account.adminGroupIds;

@@ -1,4 +1,12 @@
-import { accountSchema, canSeeGroup, collections, DomainError, groupSchema, isGroupAdmin, type Group } from '@clubroom/domain';
+import {
+  accountSchema,
+  canSeeGroup,
+  collections,
+  DomainError,
+  groupSchema,
+  isGroupAdmin,
+  type Group,
+} from '@clubroom/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';

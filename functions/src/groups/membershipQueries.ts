@@ -1,4 +1,11 @@
-import { accountSchema, collections, groupMembershipSchema, isGroupAdmin, isGroupMember, type GroupMembership } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  groupMembershipSchema,
+  isGroupAdmin,
+  isGroupMember,
+  type GroupMembership,
+} from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';

@@ -1,4 +1,19 @@
-import { accountSchema, collections, getMembershipState, getMembershipTransition, getRequestCooldownEnd, groupMembershipSchema, isActiveMembershipState, MAX_GROUPS_PER_MEMBER, type Account, type AuditAction, type ErrorCode, type GroupMembership, type MembershipAction, type MembershipState } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  getMembershipState,
+  getMembershipTransition,
+  getRequestCooldownEnd,
+  groupMembershipSchema,
+  isActiveMembershipState,
+  MAX_GROUPS_PER_MEMBER,
+  type Account,
+  type AuditAction,
+  type ErrorCode,
+  type GroupMembership,
+  type MembershipAction,
+  type MembershipState,
+} from '@clubroom/domain';
 import { keyBy } from 'es-toolkit';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -53,9 +68,14 @@ async function readTargets(
       snapshotsByPath[collections.groupMemberships.getDocumentPath(group.id, change.memberId)],
       groupMembershipSchema,
     ),
-    account: parseDocument(snapshotsByPath[collections.accounts.getDocumentPath(change.memberId)], accountSchema),
+    account: parseDocument(
+      snapshotsByPath[collections.accounts.getDocumentPath(change.memberId)],
+      accountSchema,
+    ),
     hasBlockedActor:
-      actorId !== null && snapshotsByPath[collections.blocks.getDocumentPath(change.memberId, actorId)]?.exists === true,
+      actorId !== null &&
+      snapshotsByPath[collections.blocks.getDocumentPath(change.memberId, actorId)]?.exists ===
+        true,
   }));
 }
 

@@ -38,7 +38,9 @@ export async function runAdminSuccession(
 ): Promise<void> {
   const { firestore } = context;
   const changes = await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(firestore.doc(collections.groups.getDocumentPath(groupId)));
+    const snapshot = await transaction.get(
+      firestore.doc(collections.groups.getDocumentPath(groupId)),
+    );
     const group = parseDocument(snapshot, groupSchema);
     if (group === null) return [];
     const scope = { transaction, group, actorId: null };

@@ -1,4 +1,13 @@
-import { collections, DomainError, groupMembershipSchema, isVisibilityWidened, MAX_BULK_MEMBER_COUNT, MAX_MEMBER_COUNT, type AuditAction, type ParsedCallableInput } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  groupMembershipSchema,
+  isVisibilityWidened,
+  MAX_BULK_MEMBER_COUNT,
+  MAX_MEMBER_COUNT,
+  type AuditAction,
+  type ParsedCallableInput,
+} from '@clubroom/domain';
 import { chunk, compact } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';

@@ -27,7 +27,9 @@ async function readDeviceTokens(
     .map(({ memberId }) => memberId);
   const results = await Promise.all(
     chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(firestore.collection(collections.deviceTokens.getPath()).where('memberId', 'in', ids)),
+      transaction.get(
+        firestore.collection(collections.deviceTokens.getPath()).where('memberId', 'in', ids),
+      ),
     ),
   );
   return results.flatMap(({ docs }) => docs);
@@ -79,11 +81,16 @@ export async function writeMembershipChanges(
     });
     // Un-archiving by a later message would tell a former member when it was sent.
     if (getMemberCountDelta([change]) < 0)
-      transaction.delete(context.firestore.doc(collections.chatPrefs.getDocumentPath(memberId, group.id)));
+      transaction.delete(
+        context.firestore.doc(collections.chatPrefs.getDocumentPath(memberId, group.id)),
+      );
     if (account === null) continue;
     const groupIds = toggleId(account.groupIds, group.id, isActiveMembershipState(to));
     const adminGroupIds = toggleId(account.adminGroupIds, group.id, to === 'admin');
-    transaction.update(context.firestore.doc(collections.accounts.getDocumentPath(memberId)), { groupIds, adminGroupIds });
+    transaction.update(context.firestore.doc(collections.accounts.getDocumentPath(memberId)), {
+      groupIds,
+      adminGroupIds,
+    });
     for (const deviceToken of deviceTokens) {
       if (deviceToken.get('memberId') === memberId)
         transaction.update(deviceToken.ref, { groupIds });

@@ -1,4 +1,13 @@
-import { collections, getOwnedObjectKey, isDocumentOf, listAttachmentUrls, parseMediaUrl, reportSchema, type Account, type Attachment } from '@clubroom/domain';
+import {
+  collections,
+  getOwnedObjectKey,
+  isDocumentOf,
+  listAttachmentUrls,
+  parseMediaUrl,
+  reportSchema,
+  type Account,
+  type Attachment,
+} from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/CallableHandler';

@@ -1,6 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { collections, DomainError, getObjectKeyPrefix, MAX_UPLOAD_URLS_PER_HOUR } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  getObjectKeyPrefix,
+  MAX_UPLOAD_URLS_PER_HOUR,
+} from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 
@@ -19,7 +24,8 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   const objectKey = `${getObjectKeyPrefix(namespace, caller.id)}${uploadId}`;
   const url = `${objectStorage.urlScheme}://${objectKey}`;
   const signedUpload = await objectStorage.signUpload({ objectKey, mime, sizeBytes });
-  await firestore.doc(collections.pendingUploads.getDocumentPath(uploadId))
+  await firestore
+    .doc(collections.pendingUploads.getDocumentPath(uploadId))
     .create({ memberId: caller.id, url, createdAt: FieldValue.serverTimestamp() });
   return { ...signedUpload, url };
 };

@@ -19,7 +19,9 @@ export async function deleteOwnedObjects(
     .where('authorId', '==', memberId)
     .select('attachments', 'authorId')
     .get();
-  const reportedUrls = new Set(docs.flatMap((report) => listUploadUrls(collections.reports, report)));
+  const reportedUrls = new Set(
+    docs.flatMap((report) => listUploadUrls(collections.reports, report)),
+  );
   const objectKeys = compact(
     uniq(urls)
       .filter((url) => !reportedUrls.has(url))

@@ -46,7 +46,8 @@ export async function sweepMemberUploads(
 /** Deletes every object that no document refers to `UPLOAD_RETENTION_MS` after its upload. */
 export async function sweepUploads(context: FunctionsContext): Promise<void> {
   const cutoffMs = Date.now() - UPLOAD_RETENTION_MS;
-  const expiredQuery = context.firestore.collection(collections.pendingUploads.getPath())
+  const expiredQuery = context.firestore
+    .collection(collections.pendingUploads.getPath())
     .where('createdAt', '<', toTimestamp(cutoffMs))
     .limit(PAGE_SIZE);
   for (;;) {

@@ -1,4 +1,11 @@
-import { accountSchema, collections, DomainError, getJoinedAt, getOwnedObjectKey, memberSchema } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  DomainError,
+  getJoinedAt,
+  getOwnedObjectKey,
+  memberSchema,
+} from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';

@@ -1,4 +1,9 @@
-import { collections, encodeDirectoryEntry, getDirectoryShardIndex, type Member } from '@clubroom/domain';
+import {
+  collections,
+  encodeDirectoryEntry,
+  getDirectoryShardIndex,
+  type Member,
+} from '@clubroom/domain';
 import { groupBy } from 'es-toolkit';
 import {
   FieldValue,
@@ -33,7 +38,9 @@ export function writeMembers(
   const updatedAt = FieldValue.serverTimestamp();
   for (const member of members) {
     const data = { ...toDocumentData(member), updatedAt };
-    writer.set(firestore.doc(collections.members.getDocumentPath(member.id)), data, { merge: false });
+    writer.set(firestore.doc(collections.members.getDocumentPath(member.id)), data, {
+      merge: false,
+    });
   }
   const membersByShardIndex = groupBy(members, (member) => getDirectoryShardIndex(member.id));
   for (const [shardIndex, shardMembers] of Object.entries(membersByShardIndex)) {

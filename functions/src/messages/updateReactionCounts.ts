@@ -1,4 +1,9 @@
-import { collections, createReactionCounts, messageSchema, REACTION_EMOJIS } from '@clubroom/domain';
+import {
+  collections,
+  createReactionCounts,
+  messageSchema,
+  REACTION_EMOJIS,
+} from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';

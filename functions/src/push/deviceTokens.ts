@@ -1,4 +1,11 @@
-import { accountSchema, collections, DEFAULT_MEMBER_SETTINGS, deviceTokenSchema, memberSettingsSchema, tokenSettingsSchema } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  DEFAULT_MEMBER_SETTINGS,
+  deviceTokenSchema,
+  memberSettingsSchema,
+  tokenSettingsSchema,
+} from '@clubroom/domain';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseDocument } from '../core/documents';

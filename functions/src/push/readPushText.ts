@@ -1,4 +1,10 @@
-import { collections, groupSchema, memberDocumentSchema, truncateText, type NotificationKind } from '@clubroom/domain';
+import {
+  collections,
+  groupSchema,
+  memberDocumentSchema,
+  truncateText,
+  type NotificationKind,
+} from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { PushRequest, PushText } from './PushRequest';
@@ -20,7 +26,9 @@ export async function readPushText(
   { kind, actorId, groupId, createText }: PushRequest,
 ): Promise<PushText> {
   const [actorSnapshot, groupSnapshot] = await Promise.all([
-    actorId === null ? undefined : firestore.doc(collections.members.getDocumentPath(actorId)).get(),
+    actorId === null
+      ? undefined
+      : firestore.doc(collections.members.getDocumentPath(actorId)).get(),
     groupId === null ? undefined : firestore.doc(collections.groups.getDocumentPath(groupId)).get(),
   ]);
   const group = parseDocument(groupSnapshot, groupSchema);

@@ -8,7 +8,9 @@ import type { PushRequest } from './PushRequest';
 const TOKEN_PAGE_SIZE = 2000;
 
 function createTokenQueries(firestore: Firestore, { audience, actorId }: PushRequest): Query[] {
-  const tokens = firestore.collection(collections.deviceTokens.getPath()).select(...recipientSchema.keyof().options);
+  const tokens = firestore
+    .collection(collections.deviceTokens.getPath())
+    .select(...recipientSchema.keyof().options);
   if (audience === 'everyone') return [tokens];
   if ('groupId' in audience) return [tokens.where('groupIds', 'array-contains', audience.groupId)];
   return chunk(without(uniq(audience.memberIds), actorId), MAX_IN_FILTER_SIZE).map((memberIds) =>

@@ -12,7 +12,9 @@ export async function syncDeviceTokens(
   { firestore }: FunctionsContext,
   memberId: string,
 ): Promise<void> {
-  const tokensQuery = firestore.collection(collections.deviceTokens.getPath()).where('memberId', '==', memberId);
+  const tokensQuery = firestore
+    .collection(collections.deviceTokens.getPath())
+    .where('memberId', '==', memberId);
   // Read outside the transaction: a token registered later reads the current settings itself.
   const references = (await tokensQuery.select().get()).docs.map(({ ref }) => ref);
   if (references.length === 0) return;

@@ -1,4 +1,9 @@
-import { collections, getReportedContentType, listAttachmentUrls, type Report } from '@clubroom/domain';
+import {
+  collections,
+  getReportedContentType,
+  listAttachmentUrls,
+  type Report,
+} from '@clubroom/domain';
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { readContent } from '../content/readContent';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -25,7 +30,8 @@ export async function deleteReports(
   batch: WriteBatch,
   reports: Report[],
 ): Promise<void> {
-  for (const { id } of reports) batch.delete(context.firestore.doc(collections.reports.getDocumentPath(id)));
+  for (const { id } of reports)
+    batch.delete(context.firestore.doc(collections.reports.getDocumentPath(id)));
   await batch.commit();
   for (const report of reports) await deleteUnreferencedObjects(context, report);
 }

@@ -1,5 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { collections, DomainError, getReportedContentType, memberDocumentSchema, reportSchema, type Account, type Attachment, type Report } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  getReportedContentType,
+  memberDocumentSchema,
+  reportSchema,
+  type Account,
+  type Attachment,
+  type Report,
+} from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { notifyOrganizationAdmins } from '../admin/organizationAdmins';

@@ -12,7 +12,9 @@ export async function removeRosterEntries(
   { input: { entryIds }, caller }: CallableInvocation<'removeRosterEntries'>,
 ): Promise<void> {
   const { firestore } = context;
-  const references = uniq(entryIds).map((id) => firestore.doc(collections.rosterEntries.getDocumentPath(id)));
+  const references = uniq(entryIds).map((id) =>
+    firestore.doc(collections.rosterEntries.getDocumentPath(id)),
+  );
   const snapshots = (await firestore.getAll(...references)).filter(({ exists }) => exists);
   const memberIds = parseDocuments(snapshots, rosterEntrySchema).map(({ memberId }) => memberId);
   await suspendMembers(context, caller.id, compact(memberIds));

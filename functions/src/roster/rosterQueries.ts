@@ -1,4 +1,11 @@
-import { collections, DomainError, MAX_MEMBER_COUNT, rosterEntrySchema, type RosterEntry, type RosterListEntry } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  MAX_MEMBER_COUNT,
+  rosterEntrySchema,
+  type RosterEntry,
+  type RosterListEntry,
+} from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments } from '../core/documents';
@@ -6,7 +13,11 @@ import { parseDocument, parseDocuments } from '../core/documents';
 export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
   const [entries, suspendedAccounts] = await Promise.all([
     firestore.collection(collections.rosterEntries.getPath()).get(),
-    firestore.collection(collections.accounts.getPath()).where('status', '==', 'suspended').select().get(),
+    firestore
+      .collection(collections.accounts.getPath())
+      .where('status', '==', 'suspended')
+      .select()
+      .get(),
   ]);
   const suspendedIds = new Set<string | null>(suspendedAccounts.docs.map(({ id }) => id));
   return parseDocuments(entries.docs, rosterEntrySchema).map((entry) => ({
@@ -21,7 +32,10 @@ export async function findRosterEntry(
   fieldName: 'email' | 'membershipNumber' | 'memberId',
   value: string,
 ): Promise<RosterEntry | null> {
-  const query = firestore.collection(collections.rosterEntries.getPath()).where(fieldName, '==', value).limit(1);
+  const query = firestore
+    .collection(collections.rosterEntries.getPath())
+    .where(fieldName, '==', value)
+    .limit(1);
   return parseDocument((await transaction.get(query)).docs[0], rosterEntrySchema);
 }
 

@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { collections, DomainError, getChangedRosterFields, rosterEntrySchema, type RosterEntry, type RosterFields, type RosterListEntry } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  getChangedRosterFields,
+  rosterEntrySchema,
+  type RosterEntry,
+  type RosterFields,
+  type RosterListEntry,
+} from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { findAccounts } from '../auth/findAccounts';

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { collections, rosterEntrySchema, type CallableOutput, type RosterFields } from '@clubroom/domain';
+import {
+  collections,
+  rosterEntrySchema,
+  type CallableOutput,
+  type RosterFields,
+} from '@clubroom/domain';
 import { compact, uniqBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { findAccounts } from '../auth/findAccounts';

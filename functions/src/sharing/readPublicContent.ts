@@ -15,6 +15,9 @@ export async function readPublicEvent(
   firestore: Firestore,
   eventId: string,
 ): Promise<OrganizationEvent | null> {
-  const event = parseDocument(await firestore.doc(collections.events.getDocumentPath(eventId)).get(), eventSchema);
+  const event = parseDocument(
+    await firestore.doc(collections.events.getDocumentPath(eventId)).get(),
+    eventSchema,
+  );
   return event?.isPublicPreviewEnabled ? event : null;
 }

@@ -1,7 +1,7 @@
 import {
   APP_URL_SCHEME,
+  createZonedMoment,
   truncateText,
-  zonedMoment,
   type OrganizationEvent,
   type Post,
 } from '@clubroom/domain';
@@ -17,8 +17,8 @@ function renderOpenButton(path: string): Html {
 }
 
 function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): string {
-  const start = zonedMoment(startsAt, timezone);
-  const end = zonedMoment(endsAt, timezone);
+  const start = createZonedMoment(startsAt, timezone);
+  const end = createZonedMoment(endsAt, timezone);
   const endText = end.format(end.isSame(start, 'day') ? 'HH:mm' : DATE_TIME_FORMAT);
   return `${start.format(DATE_TIME_FORMAT)} – ${endText} (${timezone.replaceAll('_', ' ')})`;
 }

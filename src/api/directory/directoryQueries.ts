@@ -1,4 +1,12 @@
-import { collections, DIRECTORY_SHARD_COUNT, directoryShardSchema, memberDocumentSchema, MINUTE_MS, type DirectoryEntries, type MemberDocument } from '@clubroom/domain';
+import {
+  collections,
+  DIRECTORY_SHARD_COUNT,
+  directoryShardSchema,
+  memberDocumentSchema,
+  MINUTE_MS,
+  type DirectoryEntries,
+  type MemberDocument,
+} from '@clubroom/domain';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { range } from 'es-toolkit/math/range';
 import type { Auth } from 'firebase/auth';
@@ -46,7 +54,10 @@ export async function readDirectoryShards({
   firestore,
 }: FirebaseClients): Promise<DirectoryShards> {
   const tokenIssuedAt = await getTokenIssuedAt(auth);
-  const shardQuery = query(collection(firestore, collections.directoryShards.getPath()), limit(DIRECTORY_SHARD_COUNT));
+  const shardQuery = query(
+    collection(firestore, collections.directoryShards.getPath()),
+    limit(DIRECTORY_SHARD_COUNT),
+  );
   const { docs } = await withTimeout(getDocsFromServer(shardQuery), SHARD_READ_TIMEOUT_MS);
   const shards = parseDocuments(docs, directoryShardSchema);
   const shardsById = keyBy(shards, (shard) => shard.id);

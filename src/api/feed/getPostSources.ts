@@ -14,6 +14,9 @@ export function getPostSources(firestore: Firestore, { groupIds }: PostListArgum
     const ids = chunkIds.filter((id) => id !== null);
     const newsFilters = ids.length < chunkIds.length ? [where('groupId', '==', null)] : [];
     const groupFilters = ids.length > 0 ? [where('groupId', 'in', ids)] : [];
-    return query(collection(firestore, collections.posts.getPath()), or(...newsFilters, ...groupFilters));
+    return query(
+      collection(firestore, collections.posts.getPath()),
+      or(...newsFilters, ...groupFilters),
+    );
   });
 }

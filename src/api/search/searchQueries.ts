@@ -1,4 +1,9 @@
-import { collections, messageSchema, type Message, type MessageSearchScope } from '@clubroom/domain';
+import {
+  collections,
+  messageSchema,
+  type Message,
+  type MessageSearchScope,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import {
   collection,

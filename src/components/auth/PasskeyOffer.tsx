@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAddPasskey } from '../../hooks/auth/useAddPasskey';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
-import { passkeyOfferAnswered, selectSession } from '../../reducers/session.reducer';
+import { passkeyOfferDismissed, selectSession } from '../../reducers/session.reducer';
 import { createStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -22,7 +22,7 @@ export function PasskeyOffer(): ReactElement | null {
   if (!isOffered || !passkeys.isSupported()) return null;
 
   async function acceptOffer(): Promise<void> {
-    if (await addPasskey()) dispatch(passkeyOfferAnswered());
+    if (await addPasskey()) dispatch(passkeyOfferDismissed());
   }
 
   return (
@@ -49,7 +49,7 @@ export function PasskeyOffer(): ReactElement | null {
             isCompact
             variant="text"
             label={t('auth.passkeys.notNow')}
-            onPress={() => dispatch(passkeyOfferAnswered())}
+            onPress={() => dispatch(passkeyOfferDismissed())}
           />
         </View>
       </Card>

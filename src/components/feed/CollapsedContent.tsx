@@ -19,17 +19,17 @@ export function CollapsedContent({
 }: CollapsedContentProps): ReactElement {
   const { t } = useTranslation();
   // The list recycles this component, so the state names the content that it applies to.
-  const [revealedId, setRevealedId] = useState<string | null>(null);
+  const [expandedId, setExpandedId] = useState<string | null>(null);
 
   if (content.deletedAt !== null)
     return <Notice tint="neutral" icon="trash-outline" message={t(`feed.${kind}.removed`)} />;
-  if (!isAuthorBlocked || revealedId === content.id) return children;
+  if (!isAuthorBlocked || expandedId === content.id) return children;
   return (
     <Notice
       tint="neutral"
       icon="eye-off-outline"
       message={t(`feed.${kind}.blocked`)}
-      action={{ label: t('feed.showBlocked'), onPress: () => setRevealedId(content.id) }}
+      action={{ label: t('feed.showBlocked'), onPress: () => setExpandedId(content.id) }}
     />
   );
 }

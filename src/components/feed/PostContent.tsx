@@ -80,7 +80,10 @@ export function PostContent({
           ) : (
             <PostText post={post} />
           ))}
-        <AttachmentList documentPath={collections.posts.getDocumentPath(post.id)} attachments={post.attachments} />
+        <AttachmentList
+          documentPath={collections.posts.getDocumentPath(post.id)}
+          attachments={post.attachments}
+        />
       </View>
       <View style={styles.footer}>
         <PostFooterButton

@@ -48,7 +48,7 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
   useScrollToTop(listRef);
 
   async function refreshList(): Promise<void> {
-    posts.revealNewPosts();
+    posts.flushNewPosts();
     if (isOnline) await refreshPosts(null);
     posts.retry();
   }
@@ -101,7 +101,7 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
                 )}
               </View>
             }
-            onScroll={posts.withholdNewPosts}
+            onScroll={posts.bufferNewPosts}
             onEndReached={posts.loadOlder}
             onEndReachedThreshold={2}
             refreshControl={
@@ -118,7 +118,7 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
               isCompact
               icon="arrow-up"
               label={t('feed.newPosts', { count: posts.newPostCount })}
-              onPress={posts.revealNewPosts}
+              onPress={posts.flushNewPosts}
               style={styles.newPostsButton}
             />
           )}

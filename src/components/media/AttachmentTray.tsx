@@ -18,7 +18,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const scrollViewRef = useRef<ScrollView>(null);
-  const revealedIdsRef = useRef(new Set(attachments.map(({ id }) => id)));
+  const mountedIdsRef = useRef(new Set(attachments.map(({ id }) => id)));
   const failedUpload = useAppSelector((state) =>
     attachments
       .map(({ id }) => selectUpload(state, id))
@@ -40,9 +40,9 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
     );
   }
 
-  function revealNewTile(id: string, x: number): void {
-    if (!revealedIdsRef.current.has(id)) scrollViewRef.current?.scrollTo({ x });
-    revealedIdsRef.current.add(id);
+  function scrollToNewTile(id: string, x: number): void {
+    if (!mountedIdsRef.current.has(id)) scrollViewRef.current?.scrollTo({ x });
+    mountedIdsRef.current.add(id);
   }
 
   return (
@@ -56,7 +56,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
         {attachments.map((attachment) => (
           <View
             key={attachment.id}
-            onLayout={({ nativeEvent }) => revealNewTile(attachment.id, nativeEvent.layout.x)}
+            onLayout={({ nativeEvent }) => scrollToNewTile(attachment.id, nativeEvent.layout.x)}
           >
             <UploadTile
               attachment={attachment}

@@ -5,11 +5,11 @@ import { useAccount } from '../useAccount';
 import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
 
 interface Posts extends PaginatedList<Post> {
-  /** Posts that arrived after the list was shown. They are not in `items` until revealed. */
+  /** Posts that arrived after the list was shown. They are not in `items` until flushPosition. */
   newPostCount: number;
-  revealNewPosts: () => void;
-  /** Withholds new posts from now on, even while the list is still the cached one. */
-  withholdNewPosts: () => void;
+  flushNewPosts: () => void;
+  /** Buffers new posts from now on, even while the list is still the cached one. */
+  bufferNewPosts: () => void;
 }
 
 /** Returns the posts of `groupId`, or for null the Feed: news and the posts of joined groups. */
@@ -21,15 +21,17 @@ export function usePosts(groupId: string | null): Posts {
   );
   const list = usePaginatedList(feedApi.endpoints.getPosts, { memberId, groupIds });
   const listKey = groupIds.join();
-  const [revealed, setRevealed] = useState<{ listKey: string; newest: Cursor } | null>(null);
-  const boundary = revealed?.listKey === listKey ? revealed.newest : null;
+  const [flushPosition, setFlushPosition] = useState<{ listKey: string; newest: Cursor } | null>(
+    null,
+  );
+  const boundary = flushPosition?.listKey === listKey ? flushPosition.newest : null;
 
   const { items, newPostCount } = useMemo(() => {
     // The cached page may predate the loss of a group.
     const posts = list.items.filter((post) => groupIds.includes(post.groupId));
-    const isRevealed = (post: Post) =>
+    const isFlushed = (post: Post) =>
       boundary === null || post.authorId === memberId || compareCursors(post, boundary) <= 0;
-    const firstIndex = Math.max(posts.findIndex(isRevealed), 0);
+    const firstIndex = Math.max(posts.findIndex(isFlushed), 0);
     return {
       items: posts.slice(firstIndex),
       newPostCount: posts.slice(0, firstIndex).filter((post) => post.deletedAt === null).length,
@@ -37,18 +39,18 @@ export function usePosts(groupId: string | null): Posts {
   }, [list.items, groupIds, boundary, memberId]);
 
   const [newest] = list.items;
-  const revealNewPosts = (): void => newest && setRevealed({ listKey, newest });
-  const withholdNewPosts = (): void => {
-    if (boundary === null) revealNewPosts();
+  const flushNewPosts = (): void => newest && setFlushPosition({ listKey, newest });
+  const bufferNewPosts = (): void => {
+    if (boundary === null) flushNewPosts();
   };
-  if (!list.isStale) withholdNewPosts();
+  if (!list.isStale) bufferNewPosts();
 
   return {
     ...list,
     items,
     value: list.value && items,
     newPostCount,
-    revealNewPosts,
-    withholdNewPosts,
+    flushNewPosts,
+    bufferNewPosts,
   };
 }

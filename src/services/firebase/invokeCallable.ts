@@ -1,4 +1,11 @@
-import { BULK_TIMEOUT_SECONDS, getDispatcherName, SECOND_MS, type CallableInput, type CallableName, type CallableOutput } from '@clubroom/domain';
+import {
+  BULK_TIMEOUT_SECONDS,
+  getDispatcherName,
+  SECOND_MS,
+  type CallableInput,
+  type CallableName,
+  type CallableOutput,
+} from '@clubroom/domain';
 import { httpsCallable, type Functions, type HttpsCallableOptions } from 'firebase/functions';
 
 /** Calls the callable `name` through its dispatcher, typed by its contract. */
@@ -9,9 +16,13 @@ export async function invokeCallable<TName extends CallableName>(
   options?: HttpsCallableOptions,
 ): Promise<CallableOutput<TName>> {
   const dispatcherName = getDispatcherName(name);
-  const callable = httpsCallable<unknown, CallableOutput<TName>>(functions, `${dispatcherName}/${name}`, {
-    timeout: dispatcherName === 'callBulk' ? BULK_TIMEOUT_SECONDS * SECOND_MS : undefined,
-    ...options,
-  });
+  const callable = httpsCallable<unknown, CallableOutput<TName>>(
+    functions,
+    `${dispatcherName}/${name}`,
+    {
+      timeout: dispatcherName === 'callBulk' ? BULK_TIMEOUT_SECONDS * SECOND_MS : undefined,
+      ...options,
+    },
+  );
   return (await callable(input)).data;
 }

@@ -37,7 +37,14 @@ function createUploader(functions: Functions, transport: UploadTransport): Media
 
   return async ({ uri, mime }, onProgress, { namespace = 'uploads', signal } = {}) => {
     const sizeBytes = await transport.getSizeBytes(uri);
-    const { url, uploadUrl, headers } = await runExclusively(() => invokeCallable(functions, 'createUploadUrl', { namespace, mime, sizeBytes }, CALLABLE_OPTIONS));
+    const { url, uploadUrl, headers } = await runExclusively(() =>
+      invokeCallable(
+        functions,
+        'createUploadUrl',
+        { namespace, mime, sizeBytes },
+        CALLABLE_OPTIONS,
+      ),
+    );
     const status = await transport
       .putFile({
         uri,
@@ -65,7 +72,8 @@ function createUrlResolver(functions: Functions): MediaStore['resolveUrls'] {
       // A malformed reference would fail the validation of the whole batch.
       urls: uniq(references.map(({ url }) => url)).filter((url) => parseMediaUrl(url) !== null),
     };
-    return (await invokeCallable(functions, 'createDownloadUrls', input, CALLABLE_OPTIONS)).downloadUrls;
+    return (await invokeCallable(functions, 'createDownloadUrls', input, CALLABLE_OPTIONS))
+      .downloadUrls;
   }
 
   function enqueueReference(reference: MediaReference): Batch['downloadUrls'] {

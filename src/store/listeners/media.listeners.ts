@@ -8,7 +8,7 @@ import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { draftChanged, selectDraft } from '../../reducers/drafts.reducer';
 import {
   appStopped,
-  groupsLost,
+  groupAccessRevoked,
   memberChanged,
   selectAccount,
   selectSession,
@@ -29,11 +29,15 @@ const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 const isSessionEnd = isAnyOf(memberChanged, appStopped);
 const isUploadReplacement = isAnyOf(uploadRemoved, uploadRequested);
 
-function hasLostAccess(action: UnknownAction, state: RootState, previousState: RootState): boolean {
+function isAccessRevoked(
+  action: UnknownAction,
+  state: RootState,
+  previousState: RootState,
+): boolean {
   const isSuspended = (rootState: RootState): boolean =>
     selectAccount(rootState)?.status === 'suspended';
   return (
-    groupsLost.match(action) ||
+    groupAccessRevoked.match(action) ||
     (memberChanged.match(action) && selectSession(previousState).memberId !== null) ||
     (isSuspended(state) && !isSuspended(previousState))
   );
@@ -111,7 +115,7 @@ export function registerMediaListeners(startListening: AppStartListening): void 
   });
 
   startListening({
-    predicate: hasLostAccess,
+    predicate: isAccessRevoked,
     effect: (_action, { extra }) => extra.files.clearDownloads(),
   });
 }

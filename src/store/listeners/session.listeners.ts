@@ -9,7 +9,7 @@ import {
   accountChanged,
   appStarted,
   appStopped,
-  groupsLost,
+  groupAccessRevoked,
   memberActivated,
   memberChanged,
   memberDeactivated,
@@ -82,7 +82,7 @@ function publishActivation(
 }
 
 /** Removes from the device what the changed account may no longer read. */
-function revokeLostAccess(api: AppListenerApi): void {
+function purgeRevokedData(api: AppListenerApi): void {
   const { dispatch, extra } = api;
   const previousAccount = selectAccount(api.getOriginalState());
   const account = selectSession(api.getState()).account?.value;
@@ -95,7 +95,7 @@ function revokeLostAccess(api: AppListenerApi): void {
   const groupIds = difference(previousAccount?.groupIds ?? [], account.groupIds);
   if (groupIds.length > 0) {
     void extra.offlineCache.removeReferences(account.id, groupIds);
-    dispatch(groupsLost({ memberId: account.id, groupIds }));
+    dispatch(groupAccessRevoked({ memberId: account.id, groupIds }));
   }
 }
 
@@ -126,7 +126,7 @@ export function registerSessionListeners(startListening: AppStartListening): voi
   startListening({
     actionCreator: accountChanged,
     effect: (_action, api) => {
-      revokeLostAccess(api);
+      purgeRevokedData(api);
     },
   });
 }

@@ -1,7 +1,7 @@
 import {
   ISO_DATE_FORMAT,
   toLocalDateTime,
-  zonedMoment,
+  timezoneDatabase,
   type EventFields,
   type OrganizationEvent,
 } from '@clubroom/domain';
@@ -15,7 +15,7 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     title: '',
     start: { date, time: '19:00' },
     end: { date, time: '21:00' },
-    timezone: zonedMoment.guess(true),
+    timezone: timezoneDatabase.guess(true),
     location: '',
     description: '',
     isPublicPreviewEnabled: true,

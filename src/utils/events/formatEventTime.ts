@@ -1,6 +1,6 @@
 import {
+  createZonedMoment,
   getEventDateRange,
-  zonedMoment,
   type EventPeriod,
   type OrganizationEvent,
 } from '@clubroom/domain';
@@ -50,7 +50,10 @@ export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): 
   zonedTimes: string | null;
 } {
   const [start, end] = [moment(startsAt), moment(endsAt)];
-  const [zonedStart, zonedEnd] = [zonedMoment(startsAt, timezone), zonedMoment(endsAt, timezone)];
+  const [zonedStart, zonedEnd] = [
+    createZonedMoment(startsAt, timezone),
+    createZonedMoment(endsAt, timezone),
+  ];
   const hasSameOffsets =
     start.utcOffset() === zonedStart.utcOffset() && end.utcOffset() === zonedEnd.utcOffset();
   const hasOneDate = isSingleDay(start, end);
@@ -66,8 +69,8 @@ export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): 
 /** "Sun 28 Mar, 19:00 – 21:00 in Berlin": right for a reader in any zone. */
 export function formatZonedPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): string {
   const time = formatDatesAndTimes(
-    zonedMoment(startsAt, timezone),
-    zonedMoment(endsAt, timezone),
+    createZonedMoment(startsAt, timezone),
+    createZonedMoment(endsAt, timezone),
     'ddd D MMM',
   );
   return i18n.t('events.time.inZone', { time, zone: getTimezoneCity(timezone) });

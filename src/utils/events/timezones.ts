@@ -1,4 +1,4 @@
-import { createSearchIndex, zonedMoment } from '@clubroom/domain';
+import { createSearchIndex, createZonedMoment, timezoneDatabase } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { once } from 'es-toolkit/function/once';
@@ -10,12 +10,14 @@ export function getTimezoneCity(timezone: string): string {
 
 /** "America/New York (UTC-04:00)", with the offset that applies at `epochMs`. */
 export function formatTimezone(timezone: string, epochMs: number): string {
-  return `${timezone.replaceAll('_', ' ')} (${zonedMoment(epochMs, timezone).format('[UTC]Z')})`;
+  return `${timezone.replaceAll('_', ' ')} (${createZonedMoment(epochMs, timezone).format('[UTC]Z')})`;
 }
 
 /** Lists zones by country, which omits legacy aliases such as `US/Eastern`. */
 const getTimezoneIndex = once(() => {
-  const names = zonedMoment.countries().flatMap((country) => zonedMoment.zonesForCountry(country));
+  const names = timezoneDatabase
+    .countries()
+    .flatMap((country) => timezoneDatabase.zonesForCountry(country));
   const zones = uniq([...names, 'UTC']).map((name) => ({ name, city: getTimezoneCity(name) }));
   return createSearchIndex(sortBy(zones, ['city']), ({ name, city }) => `${city} ${name}`);
 });
@@ -25,5 +27,5 @@ export function searchTimezones(query: string, selectedTimezone: string): string
   const matches = getTimezoneIndex()
     .search(query)
     .map(({ name }) => name);
-  return query.trim() ? matches : uniq([selectedTimezone, zonedMoment.guess(), ...matches]);
+  return query.trim() ? matches : uniq([selectedTimezone, timezoneDatabase.guess(), ...matches]);
 }

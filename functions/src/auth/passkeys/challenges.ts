@@ -6,7 +6,6 @@ import { getPasskeyOrigins, getRelyingPartyId } from './relyingParty';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
-
 interface Expectations {
   expectedChallenge: string;
   expectedOrigin: string[];

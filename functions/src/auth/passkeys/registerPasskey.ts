@@ -1,4 +1,9 @@
-import { DomainError, MAX_PASSKEYS_PER_MEMBER, storedPasskeySchema, type CallableOutput } from '@clubroom/domain';
+import {
+  DomainError,
+  MAX_PASSKEYS_PER_MEMBER,
+  storedPasskeySchema,
+  type CallableOutput,
+} from '@clubroom/domain';
 import {
   generateRegistrationOptions,
   verifyRegistrationResponse,

@@ -1,4 +1,8 @@
-import { MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS, storedPasskeySchema, type CallableOutput } from '@clubroom/domain';
+import {
+  MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
+  storedPasskeySchema,
+  type CallableOutput,
+} from '@clubroom/domain';
 import {
   generateAuthenticationOptions,
   verifyAuthenticationResponse,

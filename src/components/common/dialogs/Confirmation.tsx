@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 
 interface ConfirmationProps extends ConfirmOptions {
-  onAnswer: (isConfirmed: boolean) => void;
+  onResult: (isConfirmed: boolean) => void;
 }
 
 export function Confirmation({
@@ -15,7 +15,7 @@ export function Confirmation({
   confirmLabel,
   cancelLabel,
   isDestructive,
-  onAnswer,
+  onResult,
 }: ConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,14 +25,14 @@ export function Confirmation({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => onAnswer(true)}
+        onPress={() => onResult(true)}
         style={styles.confirmButton}
       />
       {cancelLabel !== null && (
         <Button
           label={cancelLabel ?? t('common.cancel')}
           variant="secondary"
-          onPress={() => onAnswer(false)}
+          onPress={() => onResult(false)}
         />
       )}
     </View>

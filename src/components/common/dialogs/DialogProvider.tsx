@@ -47,7 +47,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     return {
       confirm: async (options) =>
         (await openDialog<boolean>(options.title, (closeDialog) => (
-          <Confirmation {...options} onAnswer={closeDialog} />
+          <Confirmation {...options} onResult={closeDialog} />
         ))) ?? false,
       showActionSheet: (options) => {
         openDialog<() => unknown>(options.title, (closeDialog) => (

@@ -14,7 +14,9 @@ import { SoleAdminNotice } from './SoleAdminNotice';
 import { useReportForm } from './useReportForm';
 
 /** `documentPath` names a post, comment, message or `members/{id}`. */
-export function ReportContentScreen({ route }: ScreenProps<{ documentPath: string; authorId: string }>): ReactElement {
+export function ReportContentScreen({
+  route,
+}: ScreenProps<{ documentPath: string; authorId: string }>): ReactElement {
   const { t } = useTranslation();
   const { documentPath, authorId } = route.params;
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);

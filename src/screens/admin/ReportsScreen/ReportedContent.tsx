@@ -26,7 +26,10 @@ export function ReportedContent({
           style={styles.profilePhoto}
         />
       ) : (
-        <AttachmentList documentPath={collections.reports.getDocumentPath(id)} attachments={attachments} />
+        <AttachmentList
+          documentPath={collections.reports.getDocumentPath(id)}
+          attachments={attachments}
+        />
       )}
     </View>
   );

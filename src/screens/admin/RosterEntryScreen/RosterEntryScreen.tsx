@@ -11,7 +11,9 @@ import { BadgeSection } from './BadgeSection';
 import { EntryDetails } from './EntryDetails';
 import { useRosterPerson } from './useRosterPerson';
 
-export function RosterEntryScreen({ route }: ScreenProps<{ entryId: string } | { memberId: string }>): ReactElement {
+export function RosterEntryScreen({
+  route,
+}: ScreenProps<{ entryId: string } | { memberId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const result = useRosterPerson(route.params);

@@ -8,7 +8,9 @@ import { useClosedReason } from './useClosedReason';
 import { useConversationHeader } from './useConversationHeader';
 
 /** With `messageId`, the conversation opens at that message and marks it. */
-export function ConversationScreen({ route }: ScreenProps<{ channelId: string; messageId?: string }>): ReactElement {
+export function ConversationScreen({
+  route,
+}: ScreenProps<{ channelId: string; messageId?: string }>): ReactElement {
   const { channelId, messageId } = route.params;
   const { t } = useTranslation();
   const closedReason = useClosedReason(channelId);

@@ -7,7 +7,9 @@ import type { ScreenProps } from '../../../types/navigation';
 import { toEventFields } from '../../../utils/events/eventFormValues';
 
 /** With `isDuplicate`, saving creates a new event. */
-export function EditEventScreen({ route }: ScreenProps<{ eventId: string; isDuplicate?: boolean }>): ReactElement {
+export function EditEventScreen({
+  route,
+}: ScreenProps<{ eventId: string; isDuplicate?: boolean }>): ReactElement {
   const { t } = useTranslation();
   const { eventId, isDuplicate } = route.params;
   return (

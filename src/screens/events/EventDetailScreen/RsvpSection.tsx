@@ -58,7 +58,7 @@ export function RsvpSection({
           label={t('events.rsvp.seeAnswers')}
           icon="people-outline"
           variant="text"
-          onPress={() => navigation.navigate('EventAnswers', { eventId })}
+          onPress={() => navigation.navigate('RsvpList', { eventId })}
         />
       )}
     </View>

@@ -18,7 +18,9 @@ function PostEditor({ postId }: { postId: string }): ReactElement {
   );
 }
 
-export function PostComposerScreen({ route }: ScreenProps<{ groupId?: string; postId?: string }>): ReactElement {
+export function PostComposerScreen({
+  route,
+}: ScreenProps<{ groupId?: string; postId?: string }>): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const { groupId = null, postId } = route.params;

@@ -7,7 +7,7 @@ import { Notice } from '../../../components/common/Notice';
 import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { showErrorToast } from '../../../utils/toast';
-import { AnswerButtons, type RequestAnswer } from './AnswerButtons';
+import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
 import { useStyles } from './styles';
 
 /** Answers the requests that existed when the admin confirmed, loaded or not, and no later one. */
@@ -18,26 +18,26 @@ export function BulkRequestActions({ group }: { group: Group }): ReactElement {
   const [readAllRequests, { isLoading }] = membershipsApi.useReadAllRequestsMutation();
   const { progressText, runBulkAction } = useBulkMemberAction(group.id);
 
-  async function answerAllRequests(answer: RequestAnswer): Promise<void> {
+  async function decideAllRequests(decision: JoinRequestDecision): Promise<void> {
     const memberIds = (await readAllRequests(group.id).unwrap()).map(({ memberId }) => memberId);
     const isConfirmed = await confirm({
-      title: t(`groups.settings.requests.${answer}.title`, { count: memberIds.length }),
-      message: t(`groups.settings.requests.${answer}.message`, { name: group.name }),
-      confirmLabel: t(`groups.settings.requests.${answer}.all`),
-      isDestructive: answer === 'decline',
+      title: t(`groups.settings.requests.${decision}.title`, { count: memberIds.length }),
+      message: t(`groups.settings.requests.${decision}.message`, { name: group.name }),
+      confirmLabel: t(`groups.settings.requests.${decision}.all`),
+      isDestructive: decision === 'decline',
     });
-    if (isConfirmed) await runBulkAction(answer, memberIds);
+    if (isConfirmed) await runBulkAction(decision, memberIds);
   }
 
   return (
     <View style={styles.bulkActions}>
-      <AnswerButtons
+      <DecisionButtons
         disabled={isLoading || progressText !== null}
-        getButtonProps={(answer) => ({
-          label: t(`groups.settings.requests.${answer}.all`),
-          variant: answer === 'approve' ? 'text' : 'dangerText',
-          icon: answer === 'approve' ? 'checkmark-done' : 'close',
-          onPress: () => answerAllRequests(answer).catch(showErrorToast),
+        getButtonProps={(decision) => ({
+          label: t(`groups.settings.requests.${decision}.all`),
+          variant: decision === 'approve' ? 'text' : 'dangerText',
+          icon: decision === 'approve' ? 'checkmark-done' : 'close',
+          onPress: () => decideAllRequests(decision).catch(showErrorToast),
         })}
       />
       {progressText !== null && (

@@ -13,9 +13,15 @@ import { useStyles } from './styles';
 
 const TABS = ['details', 'members', 'requests', 'activity'] as const;
 
-interface GroupSettingsParams { groupId: string; tab?: 'details' | 'members' | 'requests' | 'activity' }
+interface GroupSettingsParams {
+  groupId: string;
+  tab?: 'details' | 'members' | 'requests' | 'activity';
+}
 
-export function GroupSettingsScreen({ route, navigation }: ScreenProps<GroupSettingsParams>): ReactElement {
+export function GroupSettingsScreen({
+  route,
+  navigation,
+}: ScreenProps<GroupSettingsParams>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { groupId, tab = 'members' } = route.params;

@@ -6,21 +6,21 @@ import { AppText } from '../../../components/common/AppText';
 import { GroupMemberRow } from '../../../components/groups/GroupMemberRow';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { formatDateTime } from '../../../utils/formatDate';
-import { AnswerButtons, type RequestAnswer } from './AnswerButtons';
+import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
 import { MemberMenuButton } from './MemberMenuButton';
 import { useStyles } from './styles';
 
 interface RequestRowProps {
   request: GroupMembership;
   isBusy: boolean;
-  onAnswer: (answer: RequestAnswer) => unknown;
+  onDecide: (decision: JoinRequestDecision) => unknown;
   onOpenMenu: () => void;
 }
 
 export function RequestRow({
   request,
   isBusy,
-  onAnswer,
+  onDecide,
   onOpenMenu,
 }: RequestRowProps): ReactElement {
   const { t } = useTranslation();
@@ -40,12 +40,12 @@ export function RequestRow({
             <AppText variant="small">{requestNote}</AppText>
           </View>
         )}
-        <AnswerButtons
+        <DecisionButtons
           disabled={isBusy}
-          getButtonProps={(answer) => ({
-            label: t(`groups.settings.memberActions.labels.${answer}`),
-            'aria-label': t(`groups.settings.requests.${answer}Member`, { name }),
-            onPress: () => onAnswer(answer),
+          getButtonProps={(decision) => ({
+            label: t(`groups.settings.memberActions.labels.${decision}`),
+            'aria-label': t(`groups.settings.requests.${decision}Member`, { name }),
+            onPress: () => onDecide(decision),
           })}
         />
       </View>

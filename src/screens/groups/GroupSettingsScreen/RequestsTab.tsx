@@ -29,7 +29,7 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
         <RequestRow
           request={request}
           isBusy={actions.busyMemberIds.includes(request.memberId)}
-          onAnswer={(answer) => actions.runAction(answer, request.memberId)}
+          onDecide={(decision) => actions.runAction(decision, request.memberId)}
           onOpenMenu={() => openMenu(request)}
         />
       )}

@@ -5,7 +5,10 @@ import type { GroupDeparture } from '../../../types/GroupDeparture';
 import type { ScreenProps } from '../../../types/navigation';
 import { SuccessorPicker } from './SuccessorPicker';
 
-interface GroupSuccessorParams { groupId: string; departure: GroupDeparture }
+interface GroupSuccessorParams {
+  groupId: string;
+  departure: GroupDeparture;
+}
 
 /** The last admin picks a successor, which completes `departure`. */
 export function GroupSuccessorScreen({ route }: ScreenProps<GroupSuccessorParams>): ReactElement {

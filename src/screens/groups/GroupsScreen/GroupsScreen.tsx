@@ -20,7 +20,10 @@ import { useGroupList, type GroupListTab } from './useGroupList';
 
 const TABS: GroupListTab[] = ['mine', 'discover'];
 
-export function GroupsScreen({ route, navigation: { setParams } }: ScreenProps<{ tab?: 'mine' | 'discover' } | undefined>): ReactElement {
+export function GroupsScreen({
+  route,
+  navigation: { setParams },
+}: ScreenProps<{ tab?: 'mine' | 'discover' } | undefined>): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const styles = useStyles();

@@ -16,11 +16,11 @@ import { useStyles } from './styles';
 const MAX_ZOOM_SCALE = 4;
 
 interface PhotoViewerParams {
-    photos: ViewerPhoto[];
-    initialIndex?: number;
-    documentPath?: string;
-    title?: string;
-  }
+  photos: ViewerPhoto[];
+  initialIndex?: number;
+  documentPath?: string;
+  title?: string;
+}
 
 export function PhotoViewerScreen({ route }: ScreenProps<PhotoViewerParams>): ReactElement {
   const navigation = useAppNavigation();

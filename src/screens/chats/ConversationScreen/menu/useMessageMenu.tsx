@@ -1,4 +1,9 @@
-import { canModerateContent, collections, listMessageActions, type MessageAction } from '@clubroom/domain';
+import {
+  canModerateContent,
+  collections,
+  listMessageActions,
+  type MessageAction,
+} from '@clubroom/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { useCallback, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';

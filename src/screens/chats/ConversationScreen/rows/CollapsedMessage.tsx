@@ -5,11 +5,11 @@ import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { useStyles } from './styles';
 
-export function CollapsedMessage({ onReveal }: { onReveal: () => void }): ReactElement {
+export function CollapsedMessage({ onExpand }: { onExpand: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <AppPressable onPress={onReveal} style={styles.collapsedRow}>
+    <AppPressable onPress={onExpand} style={styles.collapsedRow}>
       <Icon name="eye-off-outline" size="sm" color="textSecondary" />
       <AppText variant="small" color="textSecondary" style={styles.collapsedText}>
         {t('messages.row.blocked')}

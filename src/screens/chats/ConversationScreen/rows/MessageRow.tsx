@@ -27,12 +27,12 @@ export const MessageRow = memo(function MessageRow({
   const styles = useStyles();
   const { isGroup, collapsedMemberIds, openMenu } = useConversation();
   // The list recycles this component for other messages, so the state names its message.
-  const [revealedId, setRevealedId] = useState<string | null>(null);
+  const [expandedId, setExpandedId] = useState<string | null>(null);
   const isDeleted = message.deletedAt !== null;
   const hasSender = isGroup && status === null;
 
-  if (collapsedMemberIds.has(message.senderId) && revealedId !== message.id) {
-    return <CollapsedMessage onReveal={() => setRevealedId(message.id)} />;
+  if (collapsedMemberIds.has(message.senderId) && expandedId !== message.id) {
+    return <CollapsedMessage onExpand={() => setExpandedId(message.id)} />;
   }
 
   const openMessageMenu = (): void => openMenu(message, status);

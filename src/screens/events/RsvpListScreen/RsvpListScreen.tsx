@@ -13,7 +13,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSubscription } from '../../../hooks/useSubscription';
 import type { ScreenProps } from '../../../types/navigation';
 
-export function EventAnswersScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
+export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { eventId } = route.params;

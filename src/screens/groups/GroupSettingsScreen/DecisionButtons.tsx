@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonProps } from '../../../components/common/Button';
+import { useStyles } from './styles';
+
+const DECISIONS = ['approve', 'decline'] as const;
+
+export type JoinRequestDecision = (typeof DECISIONS)[number];
+
+interface DecisionButtonsProps {
+  disabled: boolean;
+  getButtonProps: (decision: JoinRequestDecision) => ButtonProps;
+}
+
+export function DecisionButtons({ disabled, getButtonProps }: DecisionButtonsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.buttons}>
+      {DECISIONS.map((decision) => (
+        <Button
+          key={decision}
+          variant={decision === 'approve' ? 'primary' : 'secondary'}
+          isCompact
+          requiresConnection
+          disabled={disabled}
+          style={styles.button}
+          {...getButtonProps(decision)}
+        />
+      ))}
+    </View>
+  );
+}
