@@ -80,6 +80,12 @@ service cloud.firestore {
 
     // Content: posts, comments and messages
 
+    // The server sets `writingPausedUntil` when the caller exceeds a write rate limit.
+    function isWritingAllowed() {
+      let pausedUntil = getAccount().get('writingPausedUntil', null);
+      return pausedUntil == null || pausedUntil <= request.time;
+    }
+
     // size() counts UTF-16 units; the replacement makes it count code points.
     function isValidText(text) {
       return text is string
@@ -119,7 +125,7 @@ service cloud.firestore {
       let contentKeys = ['text', 'attachments', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'];
       return isUuid(id) && hasExactKeys(data, contentKeys.concat(ownKeys)) && hasValidContent()
         && data.createdAt == request.time && data.updatedAt == request.time
-        && data.editedAt == null && data.deletedAt == null;
+        && data.editedAt == null && data.deletedAt == null && isWritingAllowed();
     }
 
     function isContentUpdate() {
@@ -128,7 +134,8 @@ service cloud.firestore {
 
     function isContentEdit(ownKeys) {
       return changesOnly(['text', 'attachments', 'updatedAt', 'editedAt'].concat(ownKeys))
-        && hasValidContent() && request.resource.data.editedAt == request.time;
+        && hasValidContent() && request.resource.data.editedAt == request.time
+        && isWritingAllowed();
     }
 
     function isContentDeletion() {
@@ -221,7 +228,8 @@ service cloud.firestore {
         }
 
         allow read: if isActive() && isParticipant(channelId);
-        allow create, update: if isActive() && isValidReaction(request.resource.data) && canWrite();
+        allow create, update: if isActive() && isValidReaction(request.resource.data) && canWrite()
+          && isWritingAllowed();
         allow delete: if isActive() && isCaller(reactionId.split('_')[1]);
       }
 

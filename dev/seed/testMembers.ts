@@ -22,6 +22,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     groupIds: [],
     adminGroupIds: [],
     termsAcceptedAt: overrides.status === 'onboarding' ? null : createdAt,
+    writingPausedUntil: null,
     displayName: `Member ${id.slice(0, 8)}`,
     photoUrl: null,
     bio: '',

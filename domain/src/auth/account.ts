@@ -9,6 +9,8 @@ export const accountSchema = z.object({
   groupIds: z.array(z.string()),
   adminGroupIds: z.array(z.string()),
   termsAcceptedAt: timestampSchema.nullable(),
+  /** Until then, the rules deny new and edited posts, comments, messages and reactions. */
+  writingPausedUntil: timestampSchema.nullable().default(null),
 });
 
 export type Account = z.infer<typeof accountSchema>;
