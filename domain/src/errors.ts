@@ -46,3 +46,13 @@ export class DomainError extends Error {
     this.code = code;
   }
 }
+
+/** A duration, not a time, so that a wrong device clock does not change what the member reads. */
+export class RateLimitError extends DomainError {
+  readonly retryAfterMs: number;
+
+  constructor(retryAfterMs: number, details?: string) {
+    super('rate_limited', details);
+    this.retryAfterMs = retryAfterMs;
+  }
+}

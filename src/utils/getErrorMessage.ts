@@ -1,8 +1,13 @@
-import { isErrorCode } from '@clubroom/domain';
+import { isErrorCode, toRetryMinutes } from '@clubroom/domain';
+import { z } from 'zod';
 import { i18n } from '../i18n';
+
+const errorSchema = z.object({ code: z.unknown(), retryAfterMs: z.number().optional() });
 
 /** Returns the member's words for an `AppError` or `DomainError`, and a general text otherwise. */
 export function getErrorMessage(error: unknown): string {
-  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
-  return i18n.t(`errors.${isErrorCode(code) ? code : 'unknown'}`);
+  const { code, retryAfterMs } = errorSchema.safeParse(error).data ?? {};
+  const message = i18n.t(`errors.${isErrorCode(code) ? code : 'unknown'}`);
+  if (retryAfterMs === undefined) return message;
+  return i18n.t('common.retryAfter', { message, count: toRetryMinutes(retryAfterMs) });
 }

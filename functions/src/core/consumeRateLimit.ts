@@ -1,15 +1,16 @@
-import { collections, DomainError, HOUR_MS, rateLimitSchema } from '@clubroom/domain';
+import { collections, HOUR_MS, RateLimitError, rateLimitSchema } from '@clubroom/domain';
 import { parseDocument, toTimestamp } from './documents';
 import type { FunctionsContext } from './FunctionsContext';
 
 /**
- * Counts one use of `key`, the id of a `rateLimits` document, and throws `rate_limited` if it
- * exceeds `maxCountPerHour`. The hour starts at the first use.
+ * Adds `amount` to `key`, the id of a `rateLimits` document, or throws `RateLimitError` if the sum
+ * would exceed `maxAmountPerHour`. The hour starts at the first use.
  */
 export async function consumeRateLimit(
   { firestore }: FunctionsContext,
   key: string,
-  maxCountPerHour: number,
+  maxAmountPerHour: number,
+  amount = 1,
 ): Promise<void> {
   const reference = firestore.doc(collections.rateLimits.getDocumentPath(key));
   await firestore.runTransaction(async (transaction) => {
@@ -19,9 +20,9 @@ export async function consumeRateLimit(
       storedCounter && storedCounter.expiresAt > nowMs
         ? storedCounter
         : { count: 0, expiresAt: nowMs + HOUR_MS };
-    if (count >= maxCountPerHour) {
-      throw new DomainError('rate_limited', `at most ${maxCountPerHour} requests an hour`);
+    if (count + amount > maxAmountPerHour) {
+      throw new RateLimitError(expiresAt - nowMs, `maxAmountPerHour=${maxAmountPerHour}`);
     }
-    transaction.set(reference, { count: count + 1, expiresAt: toTimestamp(expiresAt) });
+    transaction.set(reference, { count: count + amount, expiresAt: toTimestamp(expiresAt) });
   });
 }

@@ -4,6 +4,7 @@ import {
   collections,
   DomainError,
   isErrorCode,
+  RateLimitError,
   type AccessLevel,
   type Account,
   type CallableName,
@@ -79,6 +80,9 @@ export async function dispatchCallable<TName extends CallableName>(
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
     const status = STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
-    throw new HttpsError(status, error.message, { code: error.code });
+    throw new HttpsError(status, error.message, {
+      code: error.code,
+      ...(error instanceof RateLimitError && { retryAfterMs: error.retryAfterMs }),
+    });
   }
 }

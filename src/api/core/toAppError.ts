@@ -14,9 +14,9 @@ const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   internal: 'unavailable',
 };
 
-const codedErrorSchema = z.object({
-  code: z.string(),
-  details: z.object({ code: z.string() }).optional().catch(undefined),
+const errorFieldsSchema = z.object({ code: z.string(), retryAfterMs: z.number().optional() });
+const codedErrorSchema = errorFieldsSchema.extend({
+  details: errorFieldsSchema.optional().catch(undefined),
 });
 
 /** Converts a Firebase error, a `DomainError` or an `AppError`. Anything else is logged. */
@@ -25,7 +25,8 @@ export function toAppError(error: unknown): AppError {
   const rawCode = data?.details?.code ?? data?.code.replace(/^\w+\//, '') ?? '';
   const code = isErrorCode(rawCode) ? rawCode : ERROR_CODE_BY_FIREBASE_CODE[rawCode];
   if (code === undefined) console.error('Unexpected error', error);
-  return { code: code ?? 'unknown' };
+  const retryAfterMs = (data?.details ?? data)?.retryAfterMs;
+  return { code: code ?? 'unknown', ...(retryAfterMs !== undefined && { retryAfterMs }) };
 }
 
 /** Returns true if the same request may succeed later. */

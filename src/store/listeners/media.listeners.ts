@@ -77,10 +77,11 @@ export function registerMediaListeners(startListening: AppStartListening): void 
         });
         publishState({ status: 'complete', result });
       } catch (error) {
-        const { code } = toAppError(error);
+        const appError = toAppError(error);
         publishState({
           status: 'failed',
-          error: { code: code === 'rate_limited' ? 'too_many_uploads' : code },
+          error:
+            appError.code === 'rate_limited' ? { ...appError, code: 'too_many_uploads' } : appError,
         });
       } finally {
         uploadSlots.release();
