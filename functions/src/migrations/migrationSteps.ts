@@ -1,0 +1,4 @@
+import type { MigrationStep } from './runMigration';
+
+/** The upgrade from format version 1, in order. */
+export const MIGRATION_STEPS: readonly MigrationStep[] = [];
