@@ -29,6 +29,26 @@ const VARIANTS: Variant[] = [
   { viewport: 'tall', colorScheme: 'light', hasLargeText: true },
 ];
 
+function getVariantName({ viewport, colorScheme, hasLargeText }: Variant) {
+  return `${viewport}-${hasLargeText ? 'large-text' : colorScheme}`;
+}
+
+/** Returns the variants that the comma-separated `SCREENSHOT_VARIANTS` names, or all of them. */
+function getSelectedVariants() {
+  const selection = process.env.SCREENSHOT_VARIANTS;
+  if (!selection) return VARIANTS;
+  const selectedNames = selection.split(',').map((name) => name.trim());
+  const knownNames = VARIANTS.map(getVariantName);
+  if (!selectedNames.every((name) => knownNames.includes(name))) {
+    throw new RangeError(
+      `SCREENSHOT_VARIANTS must be a subset of ${knownNames.join()}, received ${selection}`,
+    );
+  }
+  return VARIANTS.filter((variant) => selectedNames.includes(getVariantName(variant)));
+}
+
+const selectedVariants = getSelectedVariants();
+
 async function applyVariant(page: Page, { viewport, colorScheme, hasLargeText }: Variant) {
   await page.setViewportSize(VIEWPORTS[viewport]);
   await page.emulateMedia({ colorScheme });
@@ -50,14 +70,13 @@ async function captureStableFrame(page: Page) {
 export async function captureScreen(page: Page, name: string) {
   const outputDirectory = path.join('screenshots', path.basename(path.dirname(test.info().file)));
   await mkdir(outputDirectory, { recursive: true });
-  for (const variant of VARIANTS) {
-    const { viewport, colorScheme, hasLargeText, shouldRunAxe } = variant;
+  for (const variant of selectedVariants) {
     await applyVariant(page, variant);
-    const fileName = `${name}.${viewport}-${hasLargeText ? 'large-text' : colorScheme}.png`;
+    const fileName = `${name}.${getVariantName(variant)}.png`;
     await writeFile(path.join(outputDirectory, fileName), await captureStableFrame(page));
     await expectTouchTargets(page, fileName);
     await expectTextContained(page, fileName);
-    if (shouldRunAxe) await expectAccessible(page, fileName);
+    if (variant.shouldRunAxe) await expectAccessible(page, fileName);
   }
   await applyVariant(page, { viewport: 'portrait', colorScheme: 'light' });
   await captureStableFrame(page);
