@@ -2,27 +2,14 @@
 import 'tsx/cjs';
 import { APP_LINK_PATH_PREFIXES } from '@clubroom/domain';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseProductionConfig } from './config/parseProductionConfig';
+import { readProductionConfig } from './config/readProductionConfig';
 
 /** Android 8 added notification channels, which an offline sign-out needs to silence pushes. */
 const MIN_ANDROID_SDK_VERSION = 26;
 
-export default function createExpoConfig({
-  config,
-  projectRoot,
-}: ConfigContext): Partial<ExpoConfig> {
-  const configPath = path.resolve(
-    projectRoot,
-    process.env.CLUBROOM_CONFIG ?? 'config/production.json',
-  );
-  if (!existsSync(configPath)) {
-    throw new Error(
-      `${configPath} does not exist. Copy config/production.sample.json and edit it.`,
-    );
-  }
-  const settings = parseProductionConfig(JSON.parse(readFileSync(configPath, 'utf8')));
+export default function createExpoConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+  const settings = parseProductionConfig(readProductionConfig());
   const { host } = new URL(settings.linkBaseUrl);
 
   return {

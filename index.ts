@@ -8,7 +8,7 @@ import { createFirebaseClients } from './src/services/firebase/createFirebaseCli
 import { createSecurePersistence } from './src/services/firebase/createSecurePersistence';
 
 const config = parseProductionConfig(Constants.expoConfig?.extra);
-const firebase = createFirebaseClients(config.firebase, createSecurePersistence());
+const firebase = createFirebaseClients(config.firebase, config.region, createSecurePersistence());
 const services = createDeviceServices(config, firebase);
 
 registerRootComponent(() => createElement(App, { services }));

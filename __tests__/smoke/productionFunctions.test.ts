@@ -1,6 +1,9 @@
 import { callableContracts, getDispatcherName } from '@clubroom/domain';
 import { signInWithCustomToken } from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore';
+import { execFileSync } from 'node:child_process';
+import { copyFileSync, cpSync } from 'node:fs';
+import path from 'node:path';
 import { endpoints } from '../../dev/endpoints/nodeEndpoints';
 import { fetchJson } from '../../dev/server/sendRequest';
 import { SMOKE_SECRETS } from '../../dev/smoke/smokeSettings';
@@ -14,7 +17,7 @@ interface DiscoveredFunction {
   secretEnvironmentVariables: { key: string }[];
 }
 
-/** `BOOTSTRAP_ADMIN_EMAIL` of functions/.env.sample. */
+/** `bootstrapAdminEmail` of the sample configuration. */
 const email = 'founder@example.org';
 const functionsDirectory = process.env.FUNCTIONS_DIRECTORY!;
 
@@ -88,4 +91,20 @@ test('the association files come from the settings, not from Hosting', async () 
   expect(await readFile('assetlinks.json')).toMatchObject([
     { target: { package_name: 'org.example.clubroom' } },
   ]);
+});
+
+test('every function takes the configured region, and none loads a heavy library at start', () => {
+  const bundleDirectory = path.join(functionsDirectory, 'lib-in-region');
+  cpSync(path.join(functionsDirectory, 'lib'), bundleDirectory, { recursive: true });
+  copyFileSync('config/production.sample.json', path.join(bundleDirectory, 'settings.json'));
+  const script = `JSON.stringify({
+    regions: Object.values(require(process.cwd())).flatMap(({ __endpoint }) => __endpoint.region),
+    modulePaths: Object.keys(require.cache),
+  })`;
+  const { regions, modulePaths } = JSON.parse(
+    execFileSync('node', ['--print', script], { cwd: bundleDirectory, encoding: 'utf8' }),
+  );
+
+  expect(new Set(regions)).toEqual(new Set(['europe-west1']));
+  expect(modulePaths.filter((name: string) => /simplewebauthn|nodemailer/.test(name))).toEqual([]);
 });

@@ -1,12 +1,19 @@
+import { DEFAULT_REGION } from '@clubroom/domain';
 import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import sampleConfig from '../../config/production.sample.json';
 import { createTemporaryDirectory } from '../cli/createTemporaryDirectory';
 import { ROOT_DIRECTORY } from '../cli/paths';
 import { findExecutable } from '../cli/prerequisites';
 import { runProcess } from '../cli/processes';
 import { LOOPBACK_HOST } from '../endpoints/endpoints';
 import { endpoints } from '../endpoints/nodeEndpoints';
-import { CERTIFICATE_FILE_NAME, KEY_FILE_NAME, SMOKE_SECRETS } from './smokeSettings';
+import {
+  CERTIFICATE_FILE_NAME,
+  CONFIG_FILE_NAME,
+  KEY_FILE_NAME,
+  SMOKE_SECRETS,
+} from './smokeSettings';
 
 function createCertificate(directory: string): Promise<void> {
   return runProcess(findExecutable(['openssl'], 'Install OpenSSL.'), [
@@ -18,10 +25,7 @@ function createCertificate(directory: string): Promise<void> {
   ]);
 }
 
-function writeEnvironmentFile(
-  filePath: string,
-  variables: Record<string, string | number>,
-): Promise<void> {
+function writeEnvironmentFile(filePath: string, variables: Record<string, string>): Promise<void> {
   const lines = Object.entries(variables).map(([name, value]) => `${name}=${value}\n`);
   return writeFile(filePath, lines);
 }
@@ -33,27 +37,31 @@ function writeEnvironmentFile(
  */
 export async function installProductionFunctions(): Promise<string> {
   const directory = await createTemporaryDirectory();
-  const copySource = (name: string, targetName = name): Promise<void> =>
-    cp(path.join(ROOT_DIRECTORY, 'functions', name), path.join(directory, targetName), {
+  const copySource = (name: string): Promise<void> =>
+    cp(path.join(ROOT_DIRECTORY, 'functions', name), path.join(directory, name), {
       recursive: true,
     });
 
-  await runProcess('npm', ['run', 'build:functions']);
+  const unusedOrigin = `https://${LOOPBACK_HOST}:${endpoints.ports.devServer}`;
+  const configPath = path.join(directory, CONFIG_FILE_NAME);
+  const config = {
+    ...sampleConfig,
+    region: DEFAULT_REGION,
+    smtp: { ...sampleConfig.smtp, host: LOOPBACK_HOST, port: endpoints.ports.smtp },
+    storage: { ...sampleConfig.storage, bucketUrl: `${unusedOrigin}/clubroom` },
+    pushGatewayUrl: `${unusedOrigin}/api/push`,
+  };
+  await writeFile(configPath, JSON.stringify(config));
+  await runProcess('npm', ['run', 'build:functions'], { CLUBROOM_CONFIG: configPath });
   await Promise.all([
     copySource('package.json'),
     copySource('package-lock.json'),
     copySource('lib'),
-    copySource('.env.sample', '.env'),
   ]);
   await runProcess('npm', ['ci', `--prefix=${directory}`, '--omit=dev', '--no-audit', '--no-fund']);
 
   await createCertificate(directory);
-  const unusedOrigin = `https://${LOOPBACK_HOST}:${endpoints.ports.devServer}`;
   await writeEnvironmentFile(path.join(directory, '.env.local'), {
-    SMTP_HOST: LOOPBACK_HOST,
-    SMTP_PORT: endpoints.ports.smtp,
-    PUSH_GATEWAY_URL: `${unusedOrigin}/api/push`,
-    S3_BUCKET_URL: `${unusedOrigin}/clubroom`,
     NODE_EXTRA_CA_CERTS: path.join(directory, CERTIFICATE_FILE_NAME),
   });
   // The emulator requests a secret that is missing from this file from Secret Manager.

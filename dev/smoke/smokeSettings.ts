@@ -1,4 +1,5 @@
 export const CERTIFICATE_FILE_NAME = 'smtp.crt';
+export const CONFIG_FILE_NAME = 'production.json';
 export const KEY_FILE_NAME = 'smtp.key';
 
 export const SMOKE_SECRETS = {

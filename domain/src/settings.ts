@@ -4,7 +4,9 @@ export const requiredSettingSchema = z.string('is required').trim().min(1, 'is r
 
 export const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
 
-/** The settings that the app and the functions both have. */
+export const DEFAULT_REGION = 'us-central1';
+
+/** The settings of config/production.json that the app and the functions both read. */
 export const sharedSettingsSchema = z.object({
   organizationName: requiredSettingSchema,
   supportEmail: z.email('must be an e-mail address'),
@@ -14,7 +16,12 @@ export const sharedSettingsSchema = z.object({
       /^https:\/\/[a-z\d.-]+$/,
       'must be a lower-case https:// origin without a trailing slash',
     ),
+  iosBundleIdentifier: requiredSettingSchema,
   androidPackageName: requiredSettingSchema,
+  region: z
+    .string()
+    .regex(/^[a-z]+-[a-z]+\d+$/, 'must be a Cloud Functions region, such as europe-west1')
+    .default(DEFAULT_REGION),
 });
 
 /** Throws an error that names every missing or invalid setting, and never includes a value. */

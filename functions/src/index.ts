@@ -1,22 +1,24 @@
+import { parseSettings } from '@clubroom/domain';
 import { setGlobalOptions } from 'firebase-functions/options';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineSecret } from 'firebase-functions/params';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { createFunctions } from './createFunctions';
-import {
-  createProductionServices,
-  parametersSchema,
-  secretsSchema,
-} from './createProductionServices';
+import { createProductionServices } from './createProductionServices';
+import { secretsSchema, serverSettingsSchema } from './serverSettings';
 
-const parameters = parametersSchema.keyof().options.map((name) => defineString(name));
-const secrets = secretsSchema.keyof().options.map((name) => defineSecret(name));
+// The build writes this file beside the bundle.
+const settingsJson = readFileSync(path.join(__dirname, 'settings.json'), 'utf8');
+const settings = parseSettings(serverSettingsSchema, JSON.parse(settingsJson));
 
-// The default of 100 instances exceeds a new project's Cloud Run quota, which fails the deploy.
-setGlobalOptions({ secrets, maxInstances: 10, memory: '512MiB' });
+setGlobalOptions({
+  region: settings.region,
+  secrets: secretsSchema.keyof().options.map((name) => defineSecret(name)),
+  // The default of 100 instances exceeds a new project's Cloud Run quota, which fails the deploy.
+  maxInstances: 10,
+  memory: '512MiB',
+});
 
 export = createFunctions(
-  createProductionServices(() =>
-    Object.fromEntries(
-      [...parameters, ...secrets].map((setting) => [setting.name, setting.value()]),
-    ),
-  ),
+  createProductionServices(settings, () => parseSettings(secretsSchema, process.env)),
 );

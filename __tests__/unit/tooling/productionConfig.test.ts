@@ -1,42 +1,44 @@
-import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
+import { parseSettings } from '@clubroom/domain';
+import { flattenObject, omit } from 'es-toolkit';
+import { set } from 'es-toolkit/compat';
 import { parseProductionConfig } from '../../../config/parseProductionConfig';
-import appSample from '../../../config/production.sample.json';
+import sample from '../../../config/production.sample.json';
 import { createProductionServices } from '../../../functions/src/createProductionServices';
+import { serverSettingsSchema } from '../../../functions/src/serverSettings';
 
-const functionsSample = {
-  ...parseEnv(readFileSync('functions/.env.sample', 'utf8')),
-  SMTP_PASSWORD: 'password',
-  PUSH_GATEWAY_TOKEN: 'token',
-  S3_SECRET_ACCESS_KEY: 'key',
-};
+const requiredNames = Object.keys(omit(flattenObject(sample), ['region']));
 
-describe.each([
-  { name: 'app', sample: appSample, parse: parseProductionConfig },
-  {
-    name: 'functions',
-    sample: functionsSample,
-    parse: (settings: unknown) => createProductionServices(() => settings).getConfig(),
-  },
-])('$name configuration', ({ sample, parse }) => {
-  const settingNames = Object.keys(sample);
+function parseWithSetting(name: string, value: unknown) {
+  const settings = set(structuredClone(sample), name, value);
+  return [parseProductionConfig(settings), parseSettings(serverSettingsSchema, settings)];
+}
 
-  test('the sample is valid', () => {
-    expect(parse(sample)).toMatchObject({ linkBaseUrl: 'https://clubroom.example.org' });
-  });
-
-  test.each(settingNames)('a missing or empty %s fails with its name', (name) => {
-    expect(() => parse({ ...sample, [name]: undefined })).toThrow(`${name}:`);
-    expect(() => parse({ ...sample, [name]: '' })).toThrow(`${name}:`);
-  });
-
-  test.each(settingNames.filter((name) => /url$/i.test(name)))('%s requires TLS', (name) => {
-    expect(() => parse({ ...sample, [name]: 'http://example.org' })).toThrow(`${name}: must be`);
-  });
+test.each(requiredNames)('a missing or empty %s fails with its name', (name) => {
+  expect(() => parseWithSetting(name, undefined)).toThrow(`${name}:`);
+  expect(() => parseWithSetting(name, '')).toThrow(`${name}:`);
 });
 
-test('the functions read no setting while a deploy discovers them', () => {
-  const readSettings = jest.fn();
-  createProductionServices(readSettings);
-  expect(readSettings).not.toHaveBeenCalled();
+test.each(requiredNames.filter((name) => name.endsWith('Url')))('%s requires TLS', (name) => {
+  expect(() => parseWithSetting(name, 'http://example.org')).toThrow(`${name}: must be`);
+});
+
+test.each([
+  ['asia-south1', 'asia-south1'],
+  [undefined, 'us-central1'],
+])('the region %s gives the app and the functions %s', (value, region) => {
+  expect(parseWithSetting('region', value)).toMatchObject([{ region }, { region }]);
+});
+
+test("the app's configuration holds none of the server's settings", () => {
+  expect(JSON.stringify(parseProductionConfig(sample))).not.toMatch(/smtp|storage|push|founder/);
+});
+
+test('the functions read no secret while a deploy discovers them', () => {
+  const getSecrets = jest.fn();
+  const services = createProductionServices(
+    parseSettings(serverSettingsSchema, sample),
+    getSecrets,
+  );
+  expect(services.getConfig().appleAppId).toBe('ABCDE12345.org.example.clubroom');
+  expect(getSecrets).not.toHaveBeenCalled();
 });

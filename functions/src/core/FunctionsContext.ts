@@ -20,7 +20,6 @@ export interface FunctionsConfig {
 }
 
 export interface FunctionsServices {
-  /** Called inside handlers only: settings are absent while a deploy discovers the functions. */
   getConfig: () => FunctionsConfig;
   mailSender: MailSender;
   pushSender: PushSender;

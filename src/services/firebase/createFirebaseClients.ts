@@ -6,12 +6,13 @@ import type { FirebaseClients } from '../AppServices';
 
 export function createFirebaseClients(
   options: FirebaseOptions,
+  region: string,
   persistence: Persistence,
 ): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, region),
   };
 }

@@ -1,5 +1,5 @@
 #!/bin/sh
-# Exports the iOS and Android bundles into dist/.
+# Runs its arguments, with the sample configuration if the checkout has no other.
 set -eu
 
 if [ -z "${CLUBROOM_CONFIG:-}" ] && [ ! -f config/production.json ]; then
@@ -7,4 +7,4 @@ if [ -z "${CLUBROOM_CONFIG:-}" ] && [ ! -f config/production.json ]; then
   export CLUBROOM_CONFIG=config/production.sample.json
 fi
 
-EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 exec expo export --platform ios --platform android --source-maps "$@"
+exec "$@"
