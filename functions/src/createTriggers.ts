@@ -1,21 +1,13 @@
-import {
-  collections,
-  commentSchema,
-  messageSchema,
-  postSchema,
-  reactionSchema,
-  rsvpSchema,
-  toEpochMs,
-} from '@clubroom/domain';
+import { collections, commentSchema, messageSchema, postSchema, toEpochMs } from '@clubroom/domain';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
+import { aggregates } from './aggregates/aggregates';
+import { updateAggregate } from './aggregates/updateAggregate';
 import { handleMessageWrite } from './chats/handleMessageWrite';
 import { parseDocument } from './core/documents';
 import type { FunctionsContext } from './core/FunctionsContext';
-import { syncRsvpCounts } from './events/syncRsvpCounts';
 import { handleCommentWrite } from './feed/handleCommentWrite';
 import { handlePostWrite } from './feed/handlePostWrite';
 import { deleteGroupContent } from './groups/deleteGroupContent';
-import { updateReactionCounts } from './messages/updateReactionCounts';
 import { syncDeviceTokens } from './push/syncDeviceTokens';
 
 /** Cloud Functions by their deployed name. */
@@ -41,12 +33,14 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     ),
     onCommentWritten: onDocumentWritten(
       { document: collections.comments.triggerPattern, retry: true },
-      ({ data }) =>
-        handleCommentWrite(
+      async ({ data }) => {
+        if (data) await updateAggregate(aggregates.commentCount, data);
+        await handleCommentWrite(
           context,
           parseDocument(data?.before, commentSchema),
           parseDocument(data?.after, commentSchema),
-        ),
+        );
+      },
     ),
     onMessageWritten: onDocumentWritten(
       { document: collections.messages.triggerPattern, retry: true },
@@ -62,20 +56,15 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     ),
     onReactionWritten: onDocumentWritten(
       { document: collections.reactions.triggerPattern, retry: true },
-      async ({ data, params: { channelId } }) => {
-        const reaction =
-          parseDocument(data?.after, reactionSchema) ?? parseDocument(data?.before, reactionSchema);
-        if (reaction && channelId)
-          await updateReactionCounts(context, channelId, reaction.messageId);
-      },
+      ({ data }) => data && updateAggregate(aggregates.reactionCounts, data),
     ),
     onRsvpWritten: onDocumentWritten(
       { document: collections.rsvps.triggerPattern, retry: true },
-      async ({ data }) => {
-        const rsvp =
-          parseDocument(data?.after, rsvpSchema) ?? parseDocument(data?.before, rsvpSchema);
-        if (rsvp) await syncRsvpCounts(context, rsvp.eventId);
-      },
+      ({ data }) => data && updateAggregate(aggregates.rsvpCounts, data),
+    ),
+    onGroupMembershipWritten: onDocumentWritten(
+      { document: collections.groupMemberships.triggerPattern, retry: true },
+      ({ data }) => data && updateAggregate(aggregates.memberCount, data),
     ),
     onMemberSettingsWritten: onDocumentWritten(
       { document: collections.memberSettings.triggerPattern, retry: true },

@@ -1,6 +1,5 @@
 import { collections, RSVP_STATUSES, type ErrorCode, type EventFields } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
-import { syncRsvpCounts } from '../../../functions/src/events/syncRsvpCounts';
 import { buildEventFields } from '../../builders/event';
 import {
   adminFirestore,
@@ -118,11 +117,7 @@ test('cancelEvent rejects an unknown event', async () => {
 test('the counts follow concurrent, changed and deleted answers and keep updatedAt', async () => {
   const { id: eventId, updatedAt } = await createTestEvent();
   const references = await Promise.all(
-    Array.from({ length: 8 }, async () => {
-      const reference = await writeRsvp(eventId, randomUUID(), 'going');
-      await syncRsvpCounts(functionsContext, eventId);
-      return reference;
-    }),
+    Array.from({ length: 8 }, () => writeRsvp(eventId, randomUUID(), 'going')),
   );
   await Promise.all([references[0]?.update({ status: 'maybe' }), references[1]?.delete()]);
   await waitUntil(async () =>

@@ -17,6 +17,7 @@ import { dispatchCallable } from '../../../functions/src/core/dispatchCallable';
 import { parseDocument, parseDocuments } from '../../../functions/src/core/documents';
 import { adminFirestore, createTestMembers, functionsContext } from '../../support/admin';
 import { readPushes } from '../../support/devServer';
+import { waitUntil } from '../../support/waitUntil';
 
 type Entity = { id: string };
 
@@ -93,8 +94,7 @@ export async function readAuditLog(group: Entity) {
 
 /** Asserts that an active admin remains, and that memberships, accounts and `memberCount` agree. */
 export async function expectConsistentGroup(group: Entity, members: Entity[]) {
-  const [storedGroup, states, snapshots] = await Promise.all([
-    readGroup(group),
+  const [states, snapshots] = await Promise.all([
     readStates(group),
     adminFirestore.getAll(...members.map(({ id }) => adminFirestore.doc(`accounts/${id}`))),
   ]);
@@ -102,7 +102,8 @@ export async function expectConsistentGroup(group: Entity, members: Entity[]) {
   const isActive = (state?: string) => state === 'member' || state === 'admin';
   const countGroupId = (ids: string[]) => ids.filter((id) => id === group.id).length;
 
-  expect(storedGroup?.memberCount).toBe(Object.values(states).filter(isActive).length);
+  const memberCount = Object.values(states).filter(isActive).length;
+  await waitUntil(async () => expect(await readGroup(group)).toMatchObject({ memberCount }));
   for (const { id, groupIds, adminGroupIds } of accounts) {
     expect(countGroupId(groupIds)).toBe(Number(isActive(states[id])));
     expect(countGroupId(adminGroupIds)).toBe(Number(states[id] === 'admin'));

@@ -8,7 +8,7 @@ import {
 import { chunk } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
-import { retryOnConflict } from './retryOnConflict';
+import { retryOnConflict } from '../core/retryOnConflict';
 
 const BATCH_SIZE = 100;
 

@@ -9,7 +9,7 @@ import {
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
-import { retryOnConflict } from './retryOnConflict';
+import { retryOnConflict } from '../core/retryOnConflict';
 
 /** The second query runs only if the newest message is malformed. */
 const QUERY_LIMITS = [1, 50];

@@ -3,6 +3,9 @@ import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
 
+/** One write, as a trigger receives it. A creation's `before` and a deletion's `after` do not exist. */
+export type DocumentChange = Record<'before' | 'after', DocumentSnapshot>;
+
 /** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
 export function parseDocument<T>(
   snapshot: DocumentSnapshot | undefined,

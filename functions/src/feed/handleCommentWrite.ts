@@ -11,7 +11,6 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteRemovedAttachments } from '../media/deleteRemovedAttachments';
 import { sendPush } from '../push/sendPush';
 import { describeContent } from './describeContent';
-import { syncCommentCount } from './syncCommentCount';
 
 async function notifyPostAuthor(context: FunctionsContext, { id, postId }: Comment): Promise<void> {
   const { firestore } = context;
@@ -50,7 +49,6 @@ export async function handleCommentWrite(
   const comment = after ?? before;
   if (comment === null) return;
   await Promise.all([
-    syncCommentCount(context, comment.postId),
     deleteRemovedAttachments(
       context,
       comment.authorId,

@@ -1,5 +1,4 @@
-import { collections, DomainError } from '@clubroom/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { DomainError } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import {
   runGroupTransaction,
@@ -14,7 +13,7 @@ import {
   type MembershipPlan,
 } from './planMembershipChanges';
 import { sendMembershipPushes } from './sendMembershipPushes';
-import { getMemberCountDelta, writeMembershipChanges } from './writeMembershipChanges';
+import { writeMembershipChanges } from './writeMembershipChanges';
 
 async function assertGroupAdminRemains(
   context: FunctionsContext,
@@ -43,25 +42,6 @@ export function addSuccessorChange(
   return [{ memberId: successorId, action: 'promote' }, ...changes];
 }
 
-/** Writes `changes` and the group's new `memberCount`. */
-export async function commitMembershipChanges(
-  context: FunctionsContext,
-  scope: GroupTransaction,
-  changes: AcceptedChange[],
-): Promise<void> {
-  await writeMembershipChanges(context, scope, changes);
-  const memberCountDelta = getMemberCountDelta(changes);
-  // Every member listens to the group's document, so each write of it is billed per member.
-  if (memberCountDelta === 0) return;
-  scope.transaction.update(
-    context.firestore.doc(collections.groups.getDocumentPath(scope.group.id)),
-    {
-      memberCount: scope.group.memberCount + memberCountDelta,
-      updatedAt: FieldValue.serverTimestamp(),
-    },
-  );
-}
-
 /**
  * Changes memberships of one group in one transaction. `getChanges` runs inside it and returns at
  * most one change per member. Throws `last_admin` if no admin with an active account would remain.
@@ -74,7 +54,7 @@ export async function changeMemberships(
   const result = await runGroupTransaction(context, authorization, async (scope) => {
     const plan = await planMembershipChanges(context, scope, getChanges(scope.group));
     await assertGroupAdminRemains(context, scope, plan.accepted);
-    await commitMembershipChanges(context, scope, plan.accepted);
+    await writeMembershipChanges(context, scope, plan.accepted);
     return plan;
   });
   await sendMembershipPushes(context, authorization, result.accepted);

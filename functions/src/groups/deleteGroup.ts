@@ -1,8 +1,9 @@
-import { canDeleteGroup, collections, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
+import { collections, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableHandler } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
+import { hasOtherMember } from './membershipQueries';
 import { planMembershipChanges, type AcceptedChange } from './planMembershipChanges';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
@@ -26,9 +27,10 @@ export async function startGroupDeletion(
 export const deleteGroup: CallableHandler<'deleteGroup'> = async (context, { input, caller }) => {
   const authorization = { groupId: input.groupId, actorId: caller.id, isAdminRequired: true };
   await runGroupTransaction(context, authorization, async (scope) => {
-    const { name, memberCount } = scope.group;
-    if (!canDeleteGroup(scope.group))
-      throw new DomainError('group_not_empty', `memberCount is ${memberCount}`);
+    const { id, name } = scope.group;
+    if (await hasOtherMember(context, scope.transaction, id, caller.id)) {
+      throw new DomainError('group_not_empty', `another active member exists: groupId=${id}`);
+    }
     if (!isGroupNameConfirmed(name, input.typedName)) throw new DomainError('group_name_mismatch');
     const { accepted } = await planMembershipChanges(context, scope, [
       { memberId: caller.id, action: 'leave' },

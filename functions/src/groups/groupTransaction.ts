@@ -11,12 +11,12 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
-/** Changes of one group contend for its document; the SDK's default is 5 attempts. */
+/** Admins who change each other contend for their accounts; the SDK's default is 5 attempts. */
 export const GROUP_TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
 export interface GroupTransaction {
   transaction: Transaction;
-  group: Pick<Group, 'id' | 'name' | 'description' | 'visibility' | 'memberCount'>;
+  group: Pick<Group, 'id' | 'name' | 'description' | 'visibility'>;
   /** Null when the server acts by itself. */
   actorId: string | null;
 }

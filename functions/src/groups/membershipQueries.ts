@@ -24,6 +24,17 @@ export function queryMemberships(
     .where('status', '==', status);
 }
 
+/** Returns true if `groupId` has an active member other than `memberId`. `memberCount` may lag. */
+export async function hasOtherMember(
+  context: FunctionsContext,
+  transaction: Transaction,
+  groupId: string,
+  memberId: string | null,
+): Promise<boolean> {
+  const { docs } = await transaction.get(queryMemberships(context, groupId, 'active').limit(2));
+  return docs.some((membership) => membership.get('memberId') !== memberId);
+}
+
 interface CandidateFilter {
   groupId: string;
   role: GroupMembership['role'];

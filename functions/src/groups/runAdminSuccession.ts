@@ -3,13 +3,12 @@ import { compact } from 'es-toolkit';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { commitMembershipChanges } from './changeMemberships';
 import { startGroupDeletion } from './deleteGroup';
 import { GROUP_TRANSACTION_OPTIONS, type GroupTransaction } from './groupTransaction';
-import { findActiveMemberId } from './membershipQueries';
+import { findActiveMemberId, hasOtherMember } from './membershipQueries';
 import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
 import { sendMembershipPushes } from './sendMembershipPushes';
-import { getMemberCountDelta } from './writeMembershipChanges';
+import { writeMembershipChanges } from './writeMembershipChanges';
 
 /** Returns null if the group has another active admin, or no successor is eligible. */
 async function findSuccessorId(
@@ -53,10 +52,11 @@ export async function runAdminSuccession(
         departingMemberId !== null && { memberId: departingMemberId, action: 'leave' },
       ]),
     );
-    const isEmpty = group.memberCount + getMemberCountDelta(accepted) === 0;
-    if (isEmpty && group.visibility === 'hidden')
-      await startGroupDeletion(context, scope, accepted);
-    else await commitMembershipChanges(context, scope, accepted);
+    const isAbandoned =
+      group.visibility === 'hidden' &&
+      !(await hasOtherMember(context, transaction, groupId, departingMemberId));
+    if (isAbandoned) await startGroupDeletion(context, scope, accepted);
+    else await writeMembershipChanges(context, scope, accepted);
     return accepted;
   }, GROUP_TRANSACTION_OPTIONS);
   await sendMembershipPushes(context, { groupId, actorId: null }, changes);

@@ -1,16 +1,13 @@
 import { collections, isActiveMembershipState, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
-import { chunk, sumBy, union, without } from 'es-toolkit';
+import { chunk, union, without } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { GroupTransaction } from './groupTransaction';
 import type { AcceptedChange } from './planMembershipChanges';
 
-export function getMemberCountDelta(changes: AcceptedChange[]): number {
-  return sumBy(
-    changes,
-    ({ from, to }) => Number(isActiveMembershipState(to)) - Number(isActiveMembershipState(from)),
-  );
+function isAccessChanged({ from, to }: AcceptedChange): boolean {
+  return isActiveMembershipState(from) !== isActiveMembershipState(to);
 }
 
 function toggleId(ids: string[], id: string, isIncluded: boolean): string[] {
@@ -22,9 +19,7 @@ async function readDeviceTokens(
   { transaction }: GroupTransaction,
   changes: AcceptedChange[],
 ): Promise<QueryDocumentSnapshot[]> {
-  const memberIds = changes
-    .filter((change) => getMemberCountDelta([change]) !== 0)
-    .map(({ memberId }) => memberId);
+  const memberIds = changes.filter(isAccessChanged).map(({ memberId }) => memberId);
   const results = await Promise.all(
     chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
       transaction.get(
@@ -80,7 +75,7 @@ export async function writeMembershipChanges(
       targetId: memberId,
     });
     // Un-archiving by a later message would tell a former member when it was sent.
-    if (getMemberCountDelta([change]) < 0)
+    if (isAccessChanged(change) && !isActiveMembershipState(to))
       transaction.delete(
         context.firestore.doc(collections.chatPrefs.getDocumentPath(memberId, group.id)),
       );

@@ -1,0 +1,68 @@
+import { timestampSchema, toEpochMs, type CollectionDefinition } from '@clubroom/domain';
+import { isEqual } from 'es-toolkit';
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import { toTimestamp, type DocumentChange } from '../core/documents';
+import { retryOnConflict } from '../core/retryOnConflict';
+
+/** A field of a target document that counts the source documents of a sibling collection. */
+export interface Aggregate {
+  targetCollection: CollectionDefinition;
+  targetField: string;
+  /** The source's field that holds the target's id. */
+  targetIdField: string;
+  /** A source is counted if its `bucketField` equals one of `bucketValues`. */
+  bucketField: string;
+  bucketValues: readonly unknown[];
+  /** Receives one count for each of `bucketValues`. */
+  createValue: (counts: number[]) => unknown;
+  shouldAdvanceUpdatedAt: boolean;
+}
+
+/** Returns the time up to which `targetField` counts every commit. A new document's count is exact. */
+function getAggregatedAt(target: DocumentSnapshot, targetField: string): number {
+  return timestampSchema.parse(target.get(`aggregatedAt.${targetField}`) ?? target.createTime);
+}
+
+/**
+ * Recounts the sources of the target that `change` affects, unless the stored count was read after
+ * that change. One write therefore settles a whole burst of events, in any order and repeated.
+ */
+export async function updateAggregate(aggregate: Aggregate, change: DocumentChange): Promise<void> {
+  const { targetField, targetIdField, bucketField, bucketValues } = aggregate;
+  const [bucketBefore, bucketAfter] = [change.before, change.after].map((snapshot) =>
+    bucketValues.indexOf(snapshot.get(bucketField)),
+  );
+  if (bucketBefore === bucketAfter) return;
+
+  const source = change.after.exists ? change.after : change.before;
+  const targetId = String(source.get(targetIdField));
+  const sources = source.ref.parent.where(targetIdField, '==', targetId);
+  const container = source.ref.parent.parent ?? source.ref.firestore;
+  const reference = container.collection(aggregate.targetCollection.id).doc(targetId);
+  let changeTime = change.after.updateTime;
+
+  await retryOnConflict(async () => {
+    const target = await reference.get();
+    // A deleted source has no `updateTime`. The first read's time is an upper bound for it.
+    changeTime ??= target.readTime;
+    if (!target.exists || target.get('deletedAt')) return;
+    if (getAggregatedAt(target, targetField) >= toEpochMs(changeTime)) return;
+
+    const results = await Promise.all(
+      bucketValues.map((value) => sources.where(bucketField, '==', value).count().get()),
+    );
+    const value = aggregate.createValue(results.map((result) => result.data().count));
+    const aggregatedAt = Math.min(...results.map(({ readTime }) => toEpochMs(readTime)));
+    const isChanged = !isEqual(value, target.get(targetField));
+    // An unchanged value is written too: that fails the precondition of an older concurrent count.
+    await reference.update(
+      {
+        [targetField]: value,
+        [`aggregatedAt.${targetField}`]: toTimestamp(aggregatedAt),
+        ...(isChanged &&
+          aggregate.shouldAdvanceUpdatedAt && { updatedAt: FieldValue.serverTimestamp() }),
+      },
+      { lastUpdateTime: target.updateTime },
+    );
+  });
+}
