@@ -4,19 +4,23 @@ import { useDraftStorageWarning } from './hooks/useDraftStorageWarning';
 import { useIsOnline } from './hooks/useIsOnline';
 import { getVisibleError } from './hooks/useSubscription';
 import { AppNavigation } from './navigations/AppNavigation';
+import { selectIsUpdateRequired } from './reducers/publicSettings.reducer';
 import { selectSession } from './reducers/session.reducer';
 import { AccountErrorScreen } from './screens/auth/AccountErrorScreen/AccountErrorScreen';
 import { LaunchScreen } from './screens/auth/LaunchScreen/LaunchScreen';
 import { SignInScreen } from './screens/auth/SignInScreen/SignInScreen';
 import { SuspendedScreen } from './screens/auth/SuspendedScreen/SuspendedScreen';
+import { UpdateRequiredScreen } from './screens/auth/UpdateRequiredScreen/UpdateRequiredScreen';
 import { ProfileSetupScreen } from './screens/members/ProfileSetupScreen/ProfileSetupScreen';
 
 /** Selects the screen that the session and the account's status allow. */
 export function Index(): ReactElement {
   const { isRestoring, memberId, account } = useAppSelector(selectSession);
   const error = getVisibleError(account, useIsOnline());
+  const isUpdateRequired = useAppSelector(selectIsUpdateRequired);
   useDraftStorageWarning();
 
+  if (isUpdateRequired) return <UpdateRequiredScreen />;
   if (isRestoring) return <LaunchScreen />;
   if (memberId === null) return <SignInScreen />;
   switch (account?.value?.status) {

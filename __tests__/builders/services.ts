@@ -1,3 +1,4 @@
+import type { PublicSettings } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { ORGANIZATION } from '../../dev/organization';
 import type { AppServices } from '../../src/services/AppServices';
@@ -34,11 +35,21 @@ export function createTestConnectivity(isInitiallyOnline = true) {
   };
 }
 
+export function buildPublicSettings(overrides: Partial<PublicSettings> = {}) {
+  return {
+    minimumAppVersion: '2.0.0',
+    storeUrls: { ios: 'https://apps.example.org/ios', android: 'https://apps.example.org/android' },
+    ...overrides,
+  };
+}
+
 /** Services that do nothing. A test that reaches Firebase passes `firebase`. */
 export function buildServices(overrides: Partial<AppServices> = {}) {
   return {
     ...createTestMediaServices(),
     config: { ...ORGANIZATION, linkBaseUrl: 'https://club.example.org' },
+    appVersion: '2.0.0',
+    fetchPublicSettings: async () => buildPublicSettings(),
     storage: createMemoryStorage(),
     connectivity: createTestConnectivity(),
     generateId: randomUUID,

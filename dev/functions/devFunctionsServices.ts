@@ -11,6 +11,8 @@ export const devFunctionsServices: FunctionsServices = {
     supportEmail: ORGANIZATION.supportEmail,
     bootstrapAdminEmail: 'founder@example.org',
     linkBaseUrl: endpoints.devServerUrl,
+    minimumAppVersion: '2.0.0',
+    appStoreUrl: null,
     appleAppId: 'ABCDE12345.org.example.clubroom',
     androidPackageName: 'org.example.clubroom',
     androidCertificateFingerprints: [Array<string>(32).fill('AB').join(':')],

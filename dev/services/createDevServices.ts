@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import type { AppConfig, AppServices } from '../../src/services/AppServices';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
+import { createReleaseServices } from '../../src/services/device/createReleaseServices';
 import { createSecurePersistence } from '../../src/services/firebase/createSecurePersistence';
 import { endpoints } from '../endpoints/appEndpoints';
 import { FakePush } from '../FakePush';
@@ -25,6 +26,7 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
   if (!isBrowser) return createDeviceServices(config, firebase);
   return {
     ...createBrowserMediaServices(firebase.functions),
+    ...createReleaseServices(config),
     config,
     firebase,
     storage: AsyncStorage,

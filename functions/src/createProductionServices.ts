@@ -20,6 +20,8 @@ export function createProductionServices(
         'supportEmail',
         'bootstrapAdminEmail',
         'linkBaseUrl',
+        'minimumAppVersion',
+        'appStoreUrl',
         'androidPackageName',
         'androidCertificateFingerprints',
       ]),

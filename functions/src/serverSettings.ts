@@ -1,4 +1,5 @@
 import {
+  appVersionSchema,
   emailSchema,
   httpsUrlSchema,
   requiredSettingSchema,
@@ -47,6 +48,8 @@ export const serverSettingsSchema = sharedSettingsSchema.extend({
     'is required',
   ),
   pushGatewayUrl: httpsUrlSchema,
+  minimumAppVersion: appVersionSchema.default('2.0.0'),
+  appStoreUrl: httpsUrlSchema.nullable().default(null),
   appleTeamId: requiredSettingSchema.regex(
     /^[\dA-Z]{10}$/,
     'must be 10 capital letters and digits',

@@ -5,6 +5,7 @@ import { connectivityReducer } from './connectivity.reducer';
 import { directoryReducer } from './directory.reducer';
 import { draftsReducer } from './drafts.reducer';
 import { outboxReducer } from './outbox.reducer';
+import { publicSettingsReducer } from './publicSettings.reducer';
 import { memberChanged, sessionReducer } from './session.reducer';
 import { uploadsReducer } from './uploads.reducer';
 
@@ -15,6 +16,7 @@ const combinedReducer = combineReducers({
   directory: directoryReducer,
   drafts: draftsReducer,
   outbox: outboxReducer,
+  publicSettings: publicSettingsReducer,
   session: sessionReducer,
   uploads: uploadsReducer,
 });
@@ -25,7 +27,9 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const isReset = state !== undefined && memberChanged.match(action);
   return combinedReducer(
-    isReset ? { api: state.api, connectivity: state.connectivity } : state,
+    isReset
+      ? { api: state.api, connectivity: state.connectivity, publicSettings: state.publicSettings }
+      : state,
     action,
   );
 }

@@ -1,3 +1,4 @@
+import type { PublicSettings } from '@clubroom/domain';
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
@@ -27,6 +28,9 @@ export interface FirebaseClients {
 /** Everything that an entry point passes to `App`. */
 export interface AppServices extends MediaServices {
   config: AppConfig;
+  /** `version` in app.json. */
+  appVersion: string;
+  fetchPublicSettings: () => Promise<PublicSettings>;
   firebase: FirebaseClients;
   storage: KeyValueStorage;
   connectivity: ConnectivityService;

@@ -1,1 +1,2 @@
+export * from './publicSettings';
 export * from './shareUrl';

@@ -10,6 +10,9 @@ export interface FunctionsConfig {
   bootstrapAdminEmail: string;
   /** Origin of public pages and app links, without a trailing slash. */
   linkBaseUrl: string;
+  minimumAppVersion: string;
+  /** Null until the app is in Apple's store. */
+  appStoreUrl: string | null;
   /** `<team id>.<bundle identifier>`. */
   appleAppId: string;
   androidPackageName: string;

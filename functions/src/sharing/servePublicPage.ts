@@ -1,4 +1,4 @@
-import { DELETION_PAGE_PATH } from '@clubroom/domain';
+import { DELETION_PAGE_PATH, PUBLIC_SETTINGS_PATH } from '@clubroom/domain';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -7,10 +7,16 @@ import { createEmailPage } from '../deletion/deletionPages';
 import { submitDeletionForm } from '../deletion/submitDeletionForm';
 import { createAppleAppSiteAssociation, createAssetLinks } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
+import { createPublicSettings } from './createPublicSettings';
 import { readPublicEvent, readPublicPost } from './readPublicContent';
 import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
 import { createEventPage, createMembersOnlyPage, createPostPage } from './sharePages';
 
+/** Hosting's CDN answers most launches, and a device always revalidates. */
+const PUBLIC_SETTINGS_HEADERS = {
+  'access-control-allow-origin': '*',
+  'cache-control': 'public, max-age=0, s-maxage=60',
+};
 const CONTENT_PATH_PATTERN = /^\/(posts|events)\/([\da-f-]{36})\/?$/;
 /** Outside `/events/`, so that a phone downloads the file instead of opening the app. */
 const CALENDAR_PATH_PATTERN = /^\/calendar\/([\da-f-]{36})\.ics$/;
@@ -40,6 +46,8 @@ export async function servePublicPage(
   if (path === '/.well-known/apple-app-site-association')
     return response.json(createAppleAppSiteAssociation(config));
   if (path === '/.well-known/assetlinks.json') return response.json(createAssetLinks(config));
+  if (path === PUBLIC_SETTINGS_PATH)
+    return response.set(PUBLIC_SETTINGS_HEADERS).json(createPublicSettings(config));
 
   response.set(PAGE_HEADERS);
   if (path.replace(/\/$/, '') === DELETION_PAGE_PATH) {

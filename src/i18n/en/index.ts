@@ -13,6 +13,7 @@ import { messages } from './messages';
 import { push } from './push';
 import { search } from './search';
 import { sharing } from './sharing';
+import { update } from './update';
 
 const errors = {
   ...common.errors,
@@ -40,5 +41,6 @@ export const en = {
   push,
   search,
   sharing,
+  update,
   errors,
 } as const;

@@ -5,6 +5,7 @@ import { createCalendarService } from './createCalendarService';
 import { createConnectivityService } from './createConnectivityService';
 import { createPasskeyService } from './createPasskeyService';
 import { createPushService } from './createPushService';
+import { createReleaseServices } from './createReleaseServices';
 import { createShareService } from './createShareService';
 import { createDeviceMediaServices } from './media/createDeviceMediaServices';
 
@@ -12,6 +13,7 @@ import { createDeviceMediaServices } from './media/createDeviceMediaServices';
 export function createDeviceServices(config: AppConfig, firebase: FirebaseClients): AppServices {
   return {
     ...createDeviceMediaServices(firebase.functions),
+    ...createReleaseServices(config),
     config,
     firebase,
     storage: AsyncStorage,

@@ -6,6 +6,7 @@ import { registerEventListeners } from './events.listeners';
 import { registerMediaListeners } from './media.listeners';
 import { registerMemberListeners } from './members.listeners';
 import { registerMessageListeners } from './messages.listeners';
+import { registerPublicSettingsListeners } from './publicSettings.listeners';
 import { registerPushListeners } from './push.listeners';
 import { registerSessionListeners } from './session.listeners';
 
@@ -18,5 +19,6 @@ export function registerListeners(startListening: AppStartListening): void {
   registerMediaListeners(startListening);
   registerMemberListeners(startListening);
   registerMessageListeners(startListening);
+  registerPublicSettingsListeners(startListening);
   registerPushListeners(startListening);
 }

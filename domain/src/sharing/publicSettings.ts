@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+/** Where the link domain serves `PublicSettings`. */
+export const PUBLIC_SETTINGS_PATH = '/settings.json';
+
+export const appVersionSchema = z
+  .string()
+  .regex(/^\d+\.\d+\.\d+$/, 'must be a version such as 2.1.0');
+
+/** What the app needs before sign-in. Every release must keep these fields, for older apps. */
+export const publicSettingsSchema = z.object({
+  minimumAppVersion: appVersionSchema,
+  storeUrls: z.object({ ios: z.string().nullable(), android: z.string() }),
+});
+
+export type PublicSettings = z.infer<typeof publicSettingsSchema>;
+
+export function isVersionBelow(version: string, minimumVersion: string): boolean {
+  const minimumParts = minimumVersion.split('.');
+  const differences = version
+    .split('.')
+    .map((part, index) => Number(part) - Number(minimumParts[index]));
+  return (differences.find((difference) => difference !== 0) ?? 0) < 0;
+}
