@@ -1,3 +1,6 @@
+import { collections } from '@clubroom/domain';
+import { adminFirestore } from '../../dev/emulators/adminContext';
+import { waitForTriggers } from '../../dev/emulators/waitForTriggers';
 import { endpoints } from '../../dev/endpoints/nodeEndpoints';
 import type { ReceivedMail } from '../../dev/mail/ReceivedMail';
 import { fakeObjectStorage } from '../../dev/media/fakeObjectStorage';
@@ -18,9 +21,12 @@ async function setFailure(service: string, key: string, shouldFail: boolean) {
 export const readMails = (address: string) =>
   fetchJson<ReceivedMail[]>(getUrl('inbox/mails', address));
 
-/** Returns the notifications that were sent to the device `token`, oldest first. */
-export const readPushes = (token: string) =>
-  fetchJson<PushNotification[]>(getUrl('push/notifications', token));
+/** Returns the pushes to the device `token`, oldest first, once the queued ones were attempted. */
+export async function readPushes(token: string) {
+  const queue = adminFirestore.collection(collections.queuedNotifications.getPath());
+  if (!(await queue.limit(1).get()).empty) await waitForTriggers();
+  return fetchJson<PushNotification[]>(getUrl('push/notifications', token));
+}
 
 export const { listObjectKeys } = fakeObjectStorage;
 

@@ -1,5 +1,5 @@
 import { json, Router } from 'express';
-import type { PushNotification } from '../../functions/src/services/PushSender';
+import type { PushNotification, PushResult } from '../../functions/src/services/PushSender';
 
 /** An older notification arrived while the app was closed or had no permission to show it. */
 const DELIVERY_WINDOW_MS = 10_000;
@@ -15,14 +15,14 @@ export function createPushRouter(): Router {
   return Router()
     .post('/notifications', json({ limit: '50mb' }), (request, response) => {
       const batch = request.body as PushNotification[];
-      const shouldFail = batch.some(({ tokens }) =>
-        tokens.some((token) => failingTokens.has(token)),
+      const failedTokens = batch.flatMap(({ tokens }) =>
+        tokens.filter((token) => failingTokens.has(token)),
       );
       for (const notification of batch) {
         const tokens = notification.tokens.filter((token) => !failingTokens.has(token));
         records.push({ notification: { ...notification, tokens }, sentAt: Date.now() });
       }
-      response.sendStatus(shouldFail ? 503 : 204);
+      response.json({ failedTokens, invalidTokens: [] } satisfies PushResult);
     })
     .get('/notifications/:token', ({ params }, response) =>
       response.json(findRecords(params.token).map(({ notification }) => notification)),

@@ -1,9 +1,14 @@
-import type { PushSender } from '../../functions/src/services/PushSender';
+import type { PushResult, PushSender } from '../../functions/src/services/PushSender';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { sendRequest } from '../server/sendRequest';
 
 export const fakePushSender: PushSender = {
   send: async (notifications) => {
-    await sendRequest('POST', `${endpoints.devServerUrl}/push/notifications`, notifications);
+    const response = await sendRequest(
+      'POST',
+      `${endpoints.devServerUrl}/push/notifications`,
+      notifications,
+    );
+    return (await response.json()) as PushResult;
   },
 };

@@ -22,6 +22,7 @@ export * from './groups';
 export * from './media';
 export * from './members';
 export * from './messages';
+export * from './notifications';
 export * from './push';
 export * from './search';
 export * from './sharing';

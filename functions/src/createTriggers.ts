@@ -8,6 +8,7 @@ import type { FunctionsContext } from './core/FunctionsContext';
 import { handleCommentWrite } from './feed/handleCommentWrite';
 import { handlePostWrite } from './feed/handlePostWrite';
 import { deleteGroupContent } from './groups/deleteGroupContent';
+import { deliverQueuedNotification } from './notifications/notificationQueue';
 import { syncDeviceTokens } from './push/syncDeviceTokens';
 
 /** Cloud Functions by their deployed name. */
@@ -65,6 +66,17 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     onGroupMembershipWritten: onDocumentWritten(
       { document: collections.groupMemberships.triggerPattern, retry: true },
       ({ data }) => data && updateAggregate(aggregates.memberCount, data),
+    ),
+    onNotificationQueued: onDocumentCreated(
+      {
+        document: collections.queuedNotifications.triggerPattern,
+        timeoutSeconds: 300,
+        memory: '1GiB',
+      },
+      async ({ data }) => {
+        // Every later attempt is the schedule's.
+        if (data?.get('attemptCount') === 0) await deliverQueuedNotification(context, data.id);
+      },
     ),
     onMemberSettingsWritten: onDocumentWritten(
       { document: collections.memberSettings.triggerPattern, retry: true },

@@ -1,11 +1,13 @@
-import { DAY_MS, HOUR_MS } from '@clubroom/domain';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@clubroom/domain';
 import type { ScheduledJob } from './core/runDueJobs';
 import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
 import { resumeGroupDeletions } from './groups/deleteGroupContent';
 import { sweepUploads } from './media/sweepUploads';
+import { retryNotifications } from './notifications/notificationQueue';
 
 /** The jobs of the one schedule, by the id of their `serviceStatuses` document. */
 export const scheduledJobs: Record<string, ScheduledJob> = {
+  retryNotifications: { intervalMs: SECOND_MS, run: retryNotifications },
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },

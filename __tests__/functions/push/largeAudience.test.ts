@@ -1,6 +1,6 @@
 import { chunk, range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { readRecipients } from '../../../functions/src/push/readRecipients';
+import { readDevices } from '../../../functions/src/push/readDevices';
 import { triggerlessContext } from '../../support/triggerlessContext';
 
 test('an audience of three pages yields every token once', async () => {
@@ -20,15 +20,8 @@ test('an audience of three pages yields every token once', async () => {
     await batch.commit();
   }
 
-  const recipients = await readRecipients(firestore, {
-    audience: { groupId },
-    kind: 'groupMessages',
-    actorId: null,
-    groupId,
-    target: { type: 'channel', id: groupId },
-    collapseId: randomUUID(),
-    createText: () => ({ title: '', body: '' }),
-  });
+  const recipients = { memberIds: null, groupIds: [groupId], excludedMemberIds: [] };
+  const devices = await readDevices(firestore, recipients, null);
 
-  expect(recipients.map(({ token }) => token)).toEqual(tokens.sort());
+  expect(devices.map(({ token }) => token)).toEqual(tokens.sort());
 });

@@ -22,6 +22,7 @@ import { memberDocumentSchema } from '../members/member';
 import { messageSchema } from '../messages/message';
 import { participantStateSchema } from '../messages/participantState';
 import { reactionSchema } from '../messages/reaction';
+import { queuedNotificationSchema } from '../notifications/notification';
 import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
 import { rateLimitSchema } from '../rateLimit';
@@ -117,6 +118,16 @@ export const collections = {
     memberFields: { memberId: 'delete' },
     parent: { collectionId: 'events', field: 'eventId' },
   }),
+
+  // Notifications
+  queuedNotifications: defineCollection(
+    'queuedNotifications/{notificationId}',
+    queuedNotificationSchema,
+    {
+      memberFields: { memberIds: 'custom', actorId: 'custom', excludedMemberIds: 'custom' },
+      groupFields: { groupId: 'delete' },
+    },
+  ),
 
   // Administration
   organizationSettings: defineCollection(

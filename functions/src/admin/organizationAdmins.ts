@@ -1,8 +1,5 @@
 import { collections, DomainError, type Account } from '@clubroom/domain';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import type { FunctionsContext } from '../core/FunctionsContext';
-import type { PushText } from '../push/PushRequest';
-import { sendPush } from '../push/sendPush';
 
 export function queryOrganizationAdmins(firestore: Firestore): Query {
   return firestore
@@ -33,23 +30,4 @@ export async function assertOrganizationAdminRemains(
     if (!deletionRequest.exists) return;
   }
   throw new DomainError('last_admin', 'the organization needs another active admin');
-}
-
-/** Sends a push that opens the admins' `queue`. Its text names nobody. */
-export async function notifyOrganizationAdmins(
-  context: FunctionsContext,
-  queue: 'reports' | 'deletionRequests',
-  text: PushText,
-  excludedIds: string[] = [],
-): Promise<void> {
-  const { docs } = await queryOrganizationAdmins(context.firestore).get();
-  await sendPush(context, {
-    audience: { memberIds: docs.map(({ id }) => id).filter((id) => !excludedIds.includes(id)) },
-    kind: 'administration',
-    actorId: null,
-    groupId: null,
-    target: { type: queue, id: '' },
-    collapseId: queue,
-    createText: () => text,
-  });
 }

@@ -2,7 +2,7 @@ import type { Message } from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteRemovedAttachments } from '../media/deleteRemovedAttachments';
-import { sendMessagePush } from './sendMessagePush';
+import { sendMessageNotification } from '../notifications/contentNotifications';
 import { unarchiveChats } from './unarchiveChats';
 import { updateChannel } from './updateChannel';
 
@@ -29,7 +29,7 @@ export async function handleMessageWrite(
   if (before === null) {
     await Promise.all([channelUpdate, unarchiveChats(context.firestore, message)]);
     // Last, so that a retry after a failed write does not repeat the push.
-    await sendMessagePush(context, message);
+    await sendMessageNotification(context, message);
   } else {
     await channelUpdate;
     const remainingAttachments = after?.attachments ?? [];

@@ -5,14 +5,10 @@ import {
   type DeletionRequest,
 } from '@clubroom/domain';
 import { partition } from 'es-toolkit';
-import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { sendNotification } from '../notifications/notificationQueue';
 import { deleteMember, isDeletionDue } from './deleteMember';
-
-function formatQuantity(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 async function readRequests(
   context: FunctionsContext,
@@ -35,9 +31,12 @@ export async function sendDeletionReminder(context: FunctionsContext): Promise<v
   const [oldestRequest] = pendingRequests;
   if (oldestRequest) {
     const dayCount = countRemainingDeletionDays(oldestRequest, Date.now());
-    await notifyOrganizationAdmins(context, 'deletionRequests', {
-      title: `${formatQuantity(pendingRequests.length, 'deletion request')} waiting`,
-      body: `The next one is due in ${formatQuantity(dayCount, 'day')}.`,
+    await sendNotification(context, {
+      type: 'deletionReminder',
+      parameters: { requestCount: pendingRequests.length, dayCount },
+      audience: { type: 'organizationAdmins' },
+      actorId: null,
+      groupId: null,
     });
   }
 }

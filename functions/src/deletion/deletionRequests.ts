@@ -1,18 +1,15 @@
 import {
   collections,
-  DELETION_PERIOD_DAYS,
   deletionRequestSchema,
   DomainError,
   type DeletionRequest,
 } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import {
-  assertOrganizationAdminRemains,
-  notifyOrganizationAdmins,
-} from '../admin/organizationAdmins';
+import { assertOrganizationAdminRemains } from '../admin/organizationAdmins';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { enqueueNotification } from '../notifications/notificationQueue';
 
 /** Returns the request of `memberId`, or null. Throws `deletion_started` if it is in progress. */
 export async function readUnstartedDeletionRequest(
@@ -46,17 +43,17 @@ export async function requestDeletion(
       shouldDeleteContent,
       startedAt: null,
     });
+    if (storedRequest === null) {
+      enqueueNotification(context, transaction, {
+        type: 'deletionRequested',
+        parameters: {},
+        audience: { type: 'organizationAdmins' },
+        actorId: memberId,
+        groupId: null,
+      });
+    }
     return requestedAt;
   });
-  if (deletionRequestedAt === nowMs) {
-    const body = `A member asked for their data to be deleted within ${DELETION_PERIOD_DAYS} days.`;
-    await notifyOrganizationAdmins(
-      context,
-      'deletionRequests',
-      { title: 'Deletion request', body },
-      [memberId],
-    );
-  }
   return { id: memberId, deletionRequestedAt, shouldDeleteContent, startedAt: null };
 }
 

@@ -22,6 +22,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { leaveAllGroups } from '../groups/leaveAllGroups';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
+import { removeMemberFromQueue } from '../notifications/notificationQueue';
 import { deleteReports } from '../reports/deleteReports';
 
 export interface DeletionSubject extends DeletionRequest {
@@ -108,6 +109,7 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   members: deleteProfile,
   pendingUploads: deleteUploads,
   posts: disablePublicPreviews,
+  queuedNotifications: (context, { id }) => removeMemberFromQueue(context, id),
   reports: deleteReportCopies,
   rosterEntries: deleteRosterEntry,
 } satisfies Record<CustomCollectionName, DeletionStep> &

@@ -1,10 +1,49 @@
-import { collections, DomainError, eventSchema, toEventPeriod } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  eventSchema,
+  toEventPeriod,
+  type NotificationRequest,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { mapValues, omit } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { sendEventPush } from './sendEventPush';
+import { enqueueNotification } from '../notifications/notificationQueue';
+
+/** In order of precedence: a notification names the first that changed. */
+const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'location'] as const;
+
+type NotifiedFields = Pick<OrganizationEvent, (typeof NOTIFIED_FIELDS)[number]>;
+
+/** A new event is announced to everyone, and a change to its attendees, unless it has ended. */
+function createNotification(
+  eventId: string,
+  before: NotifiedFields | null,
+  after: NotifiedFields,
+  actorId: string,
+): NotificationRequest | null {
+  if (after.endsAt <= Date.now()) return null;
+  const origin = { actorId, groupId: null };
+  if (before === null) {
+    return {
+      ...origin,
+      type: 'eventCreated',
+      parameters: { eventId },
+      audience: { type: 'everyone' },
+    };
+  }
+  const field = NOTIFIED_FIELDS.find((name) => before[name] !== after[name]);
+  if (field === undefined) return null;
+  return {
+    ...origin,
+    type: 'eventChanged',
+    parameters: { eventId, field },
+    audience: { type: 'attendees', eventId },
+  };
+}
 
 export async function saveEvent(
   context: FunctionsContext,
@@ -14,7 +53,7 @@ export async function saveEvent(
   const details = omit(fields, ['start', 'end']);
   const period = toEventPeriod(fields);
 
-  const before = await context.firestore.runTransaction(async (transaction) => {
+  await context.firestore.runTransaction(async (transaction) => {
     const storedEvent = parseDocument(await transaction.get(reference), eventSchema);
     if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId ${eventId}`);
     const data = {
@@ -33,15 +72,12 @@ export async function saveEvent(
         rsvpCounts,
       });
     }
-    return storedEvent;
+    const notification = createNotification(
+      eventId,
+      storedEvent,
+      { ...details, ...period },
+      caller.id,
+    );
+    if (notification) enqueueNotification(context, transaction, notification);
   });
-
-  const event = { id: eventId, ...details, ...period };
-  if (before === null) {
-    await sendEventPush(context, event, 'created', caller.id);
-  } else if (before.startsAt !== event.startsAt || before.endsAt !== event.endsAt) {
-    await sendEventPush(context, event, 'rescheduled', caller.id);
-  } else if (before.location !== event.location) {
-    await sendEventPush(context, event, 'relocated', caller.id);
-  }
 }

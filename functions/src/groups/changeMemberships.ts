@@ -12,7 +12,6 @@ import {
   type MembershipChange,
   type MembershipPlan,
 } from './planMembershipChanges';
-import { sendMembershipPushes } from './sendMembershipPushes';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
 async function assertGroupAdminRemains(
@@ -46,17 +45,15 @@ export function addSuccessorChange(
  * Changes memberships of one group in one transaction. `getChanges` runs inside it and returns at
  * most one change per member. Throws `last_admin` if no admin with an active account would remain.
  */
-export async function changeMemberships(
+export function changeMemberships(
   context: FunctionsContext,
   authorization: GroupAuthorization,
   getChanges: (group: GroupTransaction['group']) => MembershipChange[],
 ): Promise<MembershipPlan> {
-  const result = await runGroupTransaction(context, authorization, async (scope) => {
+  return runGroupTransaction(context, authorization, async (scope) => {
     const plan = await planMembershipChanges(context, scope, getChanges(scope.group));
     await assertGroupAdminRemains(context, scope, plan.accepted);
     await writeMembershipChanges(context, scope, plan.accepted);
     return plan;
   });
-  await sendMembershipPushes(context, authorization, result.accepted);
-  return result;
 }

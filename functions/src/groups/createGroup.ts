@@ -4,7 +4,6 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { planMembershipChanges } from './planMembershipChanges';
-import { sendMembershipPushes } from './sendMembershipPushes';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
 /**
@@ -26,8 +25,8 @@ export const createGroup: CallableHandler<'createGroup'> = async (context, { inp
   const groupId = deriveGroupId(actorId, input);
   const reference = firestore.doc(collections.groups.getDocumentPath(groupId));
   const group = { id: groupId, name, description, visibility, memberCount: adminIds.length };
-  const changes = await firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).exists) return [];
+  await firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).exists) return;
     const scope = { transaction, group, actorId };
     const { accepted, rejected } = await planMembershipChanges(
       context,
@@ -63,8 +62,6 @@ export const createGroup: CallableHandler<'createGroup'> = async (context, { inp
       action: 'group_created',
       targetId: null,
     });
-    return accepted;
   });
-  await sendMembershipPushes(context, { groupId, actorId }, changes);
   return { groupId };
 };

@@ -7,7 +7,6 @@ import { startGroupDeletion } from './deleteGroup';
 import { GROUP_TRANSACTION_OPTIONS, type GroupTransaction } from './groupTransaction';
 import { findActiveMemberId, hasOtherMember } from './membershipQueries';
 import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
-import { sendMembershipPushes } from './sendMembershipPushes';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
 /** Returns null if the group has another active admin, or no successor is eligible. */
@@ -36,12 +35,12 @@ export async function runAdminSuccession(
   departingMemberId: string | null,
 ): Promise<void> {
   const { firestore } = context;
-  const changes = await firestore.runTransaction(async (transaction) => {
+  await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(
       firestore.doc(collections.groups.getDocumentPath(groupId)),
     );
     const group = parseDocument(snapshot, groupSchema);
-    if (group === null) return [];
+    if (group === null) return;
     const scope = { transaction, group, actorId: null };
     const successorId = await findSuccessorId(context, scope, departingMemberId);
     const { accepted } = await planMembershipChanges(
@@ -57,7 +56,5 @@ export async function runAdminSuccession(
       !(await hasOtherMember(context, transaction, groupId, departingMemberId));
     if (isAbandoned) await startGroupDeletion(context, scope, accepted);
     else await writeMembershipChanges(context, scope, accepted);
-    return accepted;
   }, GROUP_TRANSACTION_OPTIONS);
-  await sendMembershipPushes(context, { groupId, actorId: null }, changes);
 }

@@ -14,7 +14,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { sendPush } from '../push/sendPush';
+import { enqueueNotification } from '../notifications/notificationQueue';
 import { changeMemberships } from './changeMemberships';
 import {
   runGroupTransaction,
@@ -23,15 +23,11 @@ import {
 } from './groupTransaction';
 import { queryMemberships } from './membershipQueries';
 
-const PUBLIC_NOTICE =
-  'This group is now public. All members can read its posts, and join to read its chat.';
-const REQUEST_NOTICE = 'This group is no longer hidden. All members can find it and ask to join.';
-
 function writeDetails(
   context: FunctionsContext,
   { transaction, group, actorId }: GroupTransaction,
   input: ParsedCallableInput<'updateGroup'>,
-): { isWidened: boolean } {
+): void {
   const name = input.name ?? group.name;
   const description = input.description ?? group.description;
   const visibility = input.visibilityChange?.to ?? group.visibility;
@@ -45,7 +41,7 @@ function writeDetails(
     description !== group.description && 'group_description_changed',
     isVisibilityChanged && `group_made_${visibility}`,
   ]);
-  if (actions.length === 0) return { isWidened };
+  if (actions.length === 0) return;
   const now = FieldValue.serverTimestamp();
   transaction.update(context.firestore.doc(collections.groups.getDocumentPath(group.id)), {
     name,
@@ -57,7 +53,15 @@ function writeDetails(
   for (const action of actions) {
     writeAuditEntry(context, transaction, { groupId: group.id, actorId, action, targetId: null });
   }
-  return { isWidened };
+  if (isWidened) {
+    enqueueNotification(context, transaction, {
+      type: 'groupWidened',
+      parameters: {},
+      audience: { type: 'group', groupId: group.id },
+      actorId,
+      groupId: group.id,
+    });
+  }
 }
 
 /** Each batch follows the visibility that it reads, in case another admin has changed it again. */
@@ -84,21 +88,7 @@ async function resolvePendingRequests(
 export const updateGroup: CallableHandler<'updateGroup'> = async (context, { input, caller }) => {
   const { groupId, visibilityChange } = input;
   const authorization = { groupId, actorId: caller.id, isAdminRequired: true };
-  const { isWidened } = await runGroupTransaction(context, authorization, (scope) =>
-    writeDetails(context, scope, input),
-  );
+  await runGroupTransaction(context, authorization, (scope) => writeDetails(context, scope, input));
   if (!visibilityChange) return;
-  if (isWidened) {
-    const body = visibilityChange.to === 'public' ? PUBLIC_NOTICE : REQUEST_NOTICE;
-    await sendPush(context, {
-      audience: { groupId },
-      kind: 'groupActivity',
-      actorId: caller.id,
-      groupId,
-      target: { type: 'group', id: groupId },
-      collapseId: `visibility_${groupId}`,
-      createText: ({ groupName }) => ({ title: groupName, body }),
-    });
-  }
   if (visibilityChange.to !== 'request') await resolvePendingRequests(context, authorization);
 };

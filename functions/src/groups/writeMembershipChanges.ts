@@ -3,6 +3,7 @@ import { chunk, union, without } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { enqueueMembershipNotifications } from './enqueueMembershipNotifications';
 import type { GroupTransaction } from './groupTransaction';
 import type { AcceptedChange } from './planMembershipChanges';
 
@@ -65,6 +66,7 @@ export async function writeMembershipChanges(
 ): Promise<void> {
   const { transaction, group, actorId } = scope;
   const deviceTokens = await readDeviceTokens(context, scope, changes);
+  enqueueMembershipNotifications(context, scope, changes);
   for (const change of changes) {
     const { memberId, to, auditAction: action, account } = change;
     writeMembership(context, scope, change);

@@ -2,19 +2,15 @@ import {
   accountSchema,
   collections,
   DEFAULT_MEMBER_SETTINGS,
-  deviceTokenSchema,
   memberSettingsSchema,
   tokenSettingsSchema,
 } from '@clubroom/domain';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { parseDocument } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 
-export const recipientSchema = deviceTokenSchema.omit({ groupIds: true, updatedAt: true });
-
 type TokenSettings = z.infer<typeof tokenSettingsSchema>;
-export type Recipient = z.infer<typeof recipientSchema>;
 
 /** The id derives from `token`, so a device belongs to one member at a time. */
 export function getDeviceTokenReference(firestore: Firestore, token: string): DocumentReference {

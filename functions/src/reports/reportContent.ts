@@ -11,12 +11,12 @@ import {
 } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { notifyOrganizationAdmins } from '../admin/organizationAdmins';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { enqueueNotification } from '../notifications/notificationQueue';
 
 type ContentCopy = Pick<Report, 'authorId' | 'text' | 'attachments'>;
 
@@ -81,10 +81,15 @@ export async function reportContent(
   if (isRetry) return;
 
   await consumeRateLimit(context, `reports_${caller.id}`, MAX_REPORTS_PER_HOUR);
-  await reports.doc(randomUUID()).create({ ...fields, createdAt: FieldValue.serverTimestamp() });
-  const body = `A member reported a ${getReportedContentType(input.documentPath)}.`;
-  await notifyOrganizationAdmins(context, 'reports', { title: 'New report', body }, [
-    caller.id,
-    copy.authorId,
-  ]);
+  const batch = context.firestore.batch();
+  batch.create(reports.doc(randomUUID()), { ...fields, createdAt: FieldValue.serverTimestamp() });
+  enqueueNotification(context, batch, {
+    type: 'reportFiled',
+    parameters: { contentType: getReportedContentType(input.documentPath) },
+    audience: { type: 'organizationAdmins' },
+    excludedMemberIds: [copy.authorId],
+    actorId: caller.id,
+    groupId: null,
+  });
+  await batch.commit();
 }

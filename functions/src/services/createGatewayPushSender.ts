@@ -76,6 +76,7 @@ export function createGatewayPushSender(getSettings: () => GatewaySettings): Pus
       // Every request settles before a failure is thrown: a function that returned loses its CPU.
       await Promise.allSettled(requests);
       await Promise.all(requests);
+      return { failedTokens: [], invalidTokens: [] };
     },
   };
 }

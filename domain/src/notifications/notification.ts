@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { timestampSchema } from '../time';
+
+const noParameters = z.object({});
+const messageParameters = z.object({ channelId: z.string(), messageId: z.string() });
+const postParameters = z.object({ postId: z.string() });
+const eventParameters = z.object({ eventId: z.string() });
+
+/**
+ * The parameters of each notification type. They hold no member's id or text: every delivery
+ * attempt reads the current documents.
+ */
+export const notificationParametersSchema = z.object({
+  directMessage: messageParameters,
+  groupMessage: messageParameters,
+  news: postParameters,
+  post: postParameters,
+  comment: z.object({ commentId: z.string() }),
+  eventCreated: eventParameters,
+  eventChanged: eventParameters.extend({ field: z.enum(['startsAt', 'endsAt', 'location']) }),
+  eventCancelled: eventParameters,
+  joinRequested: noParameters,
+  requestApproved: noParameters,
+  memberAdded: noParameters,
+  adminAssigned: noParameters,
+  firstAdminAssigned: noParameters,
+  successorAssigned: noParameters,
+  groupWidened: noParameters,
+  reportFiled: z.object({ contentType: z.string() }),
+  deletionRequested: noParameters,
+  deletionReminder: z.object({ requestCount: z.number(), dayCount: z.number() }),
+});
+
+const audienceSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('everyone') }),
+  z.object({ type: z.literal('members'), memberIds: z.array(z.string()) }),
+  z.object({ type: z.literal('group'), groupId: z.string() }),
+  z.object({
+    type: z.literal('groupAdmins'),
+    groupId: z.string(),
+    /** Restricts the audience to these admins. */
+    memberIds: z.array(z.string()).optional(),
+  }),
+  z.object({ type: z.literal('organizationAdmins') }),
+  /** The members whose RSVP is `going` or `maybe`. */
+  z.object({ type: z.literal('attendees'), eventId: z.string() }),
+]);
+
+const envelopeSchema = z.object({
+  audience: audienceSchema,
+  /** The member who caused it, who does not receive it. Null if the server did. */
+  actorId: z.string().nullable(),
+  /** The group that it is about. Only its members receive it, and a hidden one is not named. */
+  groupId: z.string().nullable(),
+  excludedMemberIds: z.array(z.string()).optional(),
+});
+
+export const notificationSchema = envelopeSchema.extend({
+  type: notificationParametersSchema.keyof(),
+  parameters: z.record(z.string(), z.unknown()),
+});
+
+export const queuedNotificationSchema = notificationSchema.extend({
+  /** Every member whom the other fields name, so that a member's deletion finds the document. */
+  memberIds: z.array(z.string()),
+  /** The ids of the `deviceTokens` documents that remain. Null stands for the whole audience. */
+  deviceIds: z.array(z.string()).nullable(),
+  attemptCount: z.number(),
+  nextAttemptAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+
+export type NotificationParameters = z.infer<typeof notificationParametersSchema>;
+export type NotificationType = keyof NotificationParameters;
+export type NotificationAudience = z.infer<typeof audienceSchema>;
+/** A notification of any type, whose `parameters` are not yet parsed. */
+export type NotificationRecord = z.infer<typeof notificationSchema>;
+export type QueuedNotification = z.infer<typeof queuedNotificationSchema>;
+
+/** Not named `Notification`, which is a global type. */
+export type NotificationRequest = z.infer<typeof envelopeSchema> &
+  {
+    [TType in NotificationType]: { type: TType; parameters: NotificationParameters[TType] };
+  }[NotificationType];

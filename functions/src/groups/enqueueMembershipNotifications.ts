@@ -1,0 +1,41 @@
+import type { MembershipAction, NotificationRequest } from '@clubroom/domain';
+import { uniq } from 'es-toolkit';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { enqueueNotification } from '../notifications/notificationQueue';
+import type { GroupTransaction } from './groupTransaction';
+import type { AcceptedChange } from './planMembershipChanges';
+
+function createNotification(
+  { group: { id: groupId }, actorId }: GroupTransaction,
+  action: MembershipAction,
+  memberIds: string[],
+): NotificationRequest | undefined {
+  const fields = { parameters: {}, actorId, groupId };
+  const toAdmins = { ...fields, audience: { type: 'groupAdmins', groupId } } as const;
+  const toMembers = { ...fields, audience: { type: 'members', memberIds } } as const;
+  const toNewAdmins = { ...fields, audience: { ...toAdmins.audience, memberIds } };
+  const notifications: Partial<Record<MembershipAction, NotificationRequest>> = {
+    request: { type: 'joinRequested', ...toAdmins },
+    approve: { type: 'requestApproved', ...toMembers },
+    add: { type: 'memberAdded', ...toMembers },
+    promote: { type: 'adminAssigned', ...toNewAdmins },
+    assignFirstAdmin: { type: 'firstAdminAssigned', ...toNewAdmins },
+    assignSuccessor: { type: 'successorAssigned', ...toNewAdmins },
+  };
+  return notifications[action];
+}
+
+/** Queues one notification for each action of `changes` that has one. */
+export function enqueueMembershipNotifications(
+  context: FunctionsContext,
+  scope: GroupTransaction,
+  changes: AcceptedChange[],
+): void {
+  for (const action of uniq(changes.map((change) => change.action))) {
+    const memberIds = changes
+      .filter((change) => change.action === action)
+      .map(({ memberId }) => memberId);
+    const notification = createNotification(scope, action, memberIds);
+    if (notification) enqueueNotification(context, scope.transaction, notification);
+  }
+}

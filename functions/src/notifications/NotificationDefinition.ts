@@ -1,0 +1,41 @@
+import type { Group, Message, NotificationKind, PushTarget } from '@clubroom/domain';
+import type { FunctionsContext } from '../core/FunctionsContext';
+
+export interface NotificationContent {
+  title: string;
+  body: string;
+  target: PushTarget;
+  /** The id of the cause, if a target has several. A device shows one notification for each. */
+  collapseId?: string;
+  /** The chat message that `body` quotes. Mutes, previews and read state apply to it. */
+  message?: Message;
+}
+
+export interface RenderScope extends FunctionsContext {
+  actorId: string | null;
+  /** Empty if `actorId` is null. */
+  actorName: string;
+  group: Group | null;
+}
+
+export interface NotificationPolicy {
+  /** The switch in notification settings that controls this type. */
+  kind: NotificationKind;
+  /** Also reaches the members who blocked the actor. Its text must not name the actor. */
+  ignoresBlocks?: true;
+  /** Also reaches an audience outside the notification's group. */
+  reachesNonMembers?: true;
+  /** Overrides how many pushes an actor causes at once for one audience. Null is unlimited. */
+  maxCountPerHour?: number | null;
+}
+
+export interface NotificationDefinition<TParameters> extends NotificationPolicy {
+  /** Runs at every delivery attempt. Returns null if the notification no longer applies. */
+  render: (
+    parameters: TParameters,
+    scope: RenderScope,
+  ) => Promise<NotificationContent | null> | NotificationContent | null;
+}
+
+export type RenderedNotification = NotificationContent &
+  NotificationPolicy & { collapseId: string };

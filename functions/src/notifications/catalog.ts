@@ -1,0 +1,261 @@
+import {
+  collections,
+  commentSchema,
+  createZonedMoment,
+  DELETION_PERIOD_DAYS,
+  deletionRequestSchema,
+  eventSchema,
+  groupMembershipSchema,
+  messageSchema,
+  postSchema,
+  summarizeMessage,
+  type Content,
+  type NotificationParameters,
+  type NotificationType,
+  type OrganizationEvent,
+} from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import type { z } from 'zod';
+import { parseDocument } from '../core/documents';
+import type {
+  NotificationContent,
+  NotificationDefinition,
+  RenderScope,
+} from './NotificationDefinition';
+
+export const FORMER_MEMBER_NAME = 'Former member';
+
+/** The organization speaks, so neither a block nor a rate limit applies. */
+const OFFICIAL = { ignoresBlocks: true, maxCountPerHour: null } as const;
+
+const EVENT_HEADINGS = {
+  created: 'New event',
+  startsAt: 'New time',
+  endsAt: 'New end time',
+  location: 'New location',
+  cancelled: 'Cancelled',
+};
+
+/** Returns the body that replaces one which must not be shown. */
+export function getGenericBody({ message }: NotificationContent): string {
+  return message ? 'New message' : 'There is something new for you';
+}
+
+function formatQuantity(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+function describeContent({ text, attachments }: Content): string {
+  if (text !== '') return text;
+  const kind = attachments[0]?.kind ?? 'file';
+  const count = attachments.filter((attachment) => attachment.kind === kind).length;
+  return count > 1 ? `Shared ${count} ${kind}s` : `Shared a ${kind}`;
+}
+
+function formatEventTime({ timezone }: OrganizationEvent, epochMs: number): string {
+  const time = createZonedMoment(epochMs, timezone);
+  const isCurrentYear = time.year() === createZonedMoment(Date.now(), timezone).year();
+  return time.format(isCurrentYear ? 'ddd D MMM, HH:mm z' : 'ddd D MMM YYYY, HH:mm z');
+}
+
+async function readDocument<T>(
+  { firestore }: RenderScope,
+  documentPath: string,
+  schema: z.ZodType<T>,
+): Promise<T | null> {
+  return parseDocument(await firestore.doc(documentPath).get(), schema);
+}
+
+async function renderMessage(
+  { channelId, messageId }: NotificationParameters['groupMessage'],
+  scope: RenderScope,
+): Promise<NotificationContent | null> {
+  const documentPath = collections.messages.getDocumentPath(channelId, messageId);
+  const message = await readDocument(scope, documentPath, messageSchema);
+  if (message?.deletedAt !== null) return null;
+  const { text, attachment } = summarizeMessage(message);
+  const preview =
+    text === '' && attachment !== null
+      ? { photo: 'Photo', video: 'Video', file: attachment.fileName }[attachment.kind]
+      : text;
+  return {
+    title: scope.group?.name ?? scope.actorName,
+    body: scope.group ? `${scope.actorName}: ${preview}` : preview,
+    target: { type: 'channel', id: channelId },
+    collapseId: messageId,
+    message,
+  };
+}
+
+async function renderPost(
+  { postId }: NotificationParameters['post'],
+  scope: RenderScope,
+): Promise<NotificationContent | null> {
+  const post = await readDocument(scope, collections.posts.getDocumentPath(postId), postSchema);
+  if (post?.deletedAt !== null) return null;
+  return {
+    title: scope.group
+      ? `${scope.actorName} in ${scope.group.name}`
+      : `News from ${scope.getConfig().organizationName}`,
+    body: describeContent(post),
+    target: { type: 'post', id: postId },
+    collapseId: postId,
+  };
+}
+
+async function renderComment(
+  { commentId }: NotificationParameters['comment'],
+  scope: RenderScope,
+): Promise<NotificationContent | null> {
+  const documentPath = collections.comments.getDocumentPath(commentId);
+  const comment = await readDocument(scope, documentPath, commentSchema);
+  if (comment?.deletedAt !== null) return null;
+  const postContent = await renderPost(comment, scope);
+  return (
+    postContent && {
+      title: `${scope.actorName} commented on your post`,
+      body: describeContent(comment),
+      target: postContent.target,
+      collapseId: commentId,
+    }
+  );
+}
+
+async function renderEvent(
+  eventId: string,
+  change: keyof typeof EVENT_HEADINGS,
+  scope: RenderScope,
+): Promise<NotificationContent | null> {
+  const event = await readDocument(scope, collections.events.getDocumentPath(eventId), eventSchema);
+  if (event === null || event.endsAt <= Date.now()) return null;
+  if (event.cancelledAt !== null && change !== 'cancelled') return null;
+  const timeText =
+    change === 'endsAt'
+      ? `Now ends ${formatEventTime(event, event.endsAt)}`
+      : formatEventTime(event, event.startsAt);
+  return {
+    title: `${EVENT_HEADINGS[change]}: ${event.title}`,
+    body: compact([timeText, event.location]).join(' · '),
+    target: { type: 'event', id: eventId },
+    collapseId: eventId,
+  };
+}
+
+async function renderJoinRequest(scope: RenderScope): Promise<NotificationContent | null> {
+  const { group, actorId, actorName } = scope;
+  if (group === null || actorId === null) return null;
+  const documentPath = collections.groupMemberships.getDocumentPath(group.id, actorId);
+  const membership = await readDocument(scope, documentPath, groupMembershipSchema);
+  if (membership?.status !== 'pending') return null;
+  return {
+    title: group.name,
+    body: `${actorName} asked to join.`,
+    target: { type: 'groupRequests', id: group.id },
+  };
+}
+
+async function renderDeletionRequest(scope: RenderScope): Promise<NotificationContent | null> {
+  if (scope.actorId === null) return null;
+  const documentPath = collections.deletionRequests.getDocumentPath(scope.actorId);
+  return (
+    (await readDocument(scope, documentPath, deletionRequestSchema)) && {
+      title: 'Deletion request',
+      body: `A member asked for their data to be deleted within ${DELETION_PERIOD_DAYS} days.`,
+      target: { type: 'deletionRequests', id: '' },
+    }
+  );
+}
+
+/** Defines a notification that opens its group. `getBody` returns null if it no longer applies. */
+function defineGroupActivity(
+  getBody: (scope: RenderScope) => string | null,
+): NotificationDefinition<unknown> {
+  return {
+    kind: 'groupActivity',
+    render: (_, scope) => {
+      const { group } = scope;
+      const body = getBody(scope);
+      if (group === null || body === null) return null;
+      return { title: group.name, body, target: { type: 'group', id: group.id } };
+    },
+  };
+}
+
+/** The text and the delivery policy of every notification. */
+export const notificationCatalog: {
+  [TType in NotificationType]: NotificationDefinition<NotificationParameters[TType]>;
+} = {
+  directMessage: { kind: 'directMessages', render: renderMessage },
+  groupMessage: { kind: 'groupMessages', render: renderMessage },
+
+  news: { ...OFFICIAL, kind: 'news', render: renderPost },
+  post: { kind: 'posts', maxCountPerHour: 5, render: renderPost },
+  comment: { kind: 'comments', maxCountPerHour: 5, render: renderComment },
+
+  eventCreated: {
+    ...OFFICIAL,
+    kind: 'events',
+    render: ({ eventId }, scope) => renderEvent(eventId, 'created', scope),
+  },
+  eventChanged: {
+    ...OFFICIAL,
+    kind: 'events',
+    render: ({ eventId, field }, scope) => renderEvent(eventId, field, scope),
+  },
+  eventCancelled: {
+    ...OFFICIAL,
+    kind: 'events',
+    render: ({ eventId }, scope) => renderEvent(eventId, 'cancelled', scope),
+  },
+
+  joinRequested: { kind: 'groupActivity', render: (_, scope) => renderJoinRequest(scope) },
+  requestApproved: {
+    ...defineGroupActivity(() => 'Your request to join was approved.'),
+    ignoresBlocks: true,
+  },
+  memberAdded: defineGroupActivity(({ actorName }) => `${actorName} added you to this group.`),
+  adminAssigned: defineGroupActivity(
+    ({ actorName }) => `${actorName} made you an admin of this group.`,
+  ),
+  firstAdminAssigned: defineGroupActivity(
+    ({ actorName }) => `${actorName} made you an admin of this new group.`,
+  ),
+  successorAssigned: defineGroupActivity(
+    () => 'This group had no admin left, so you are now its admin.',
+  ),
+  groupWidened: {
+    ...defineGroupActivity(
+      ({ group }) =>
+        ({
+          public: 'This group is now public. All members can read its posts and join it.',
+          request: 'This group is no longer hidden. All members can find it and ask to join.',
+          hidden: null,
+        })[group?.visibility ?? 'hidden'],
+    ),
+    ignoresBlocks: true,
+  },
+
+  reportFiled: {
+    kind: 'administration',
+    ignoresBlocks: true,
+    render: ({ contentType }) => ({
+      title: 'New report',
+      body: `A member reported a ${contentType}.`,
+      target: { type: 'reports', id: '' },
+    }),
+  },
+  deletionRequested: {
+    kind: 'administration',
+    ignoresBlocks: true,
+    render: (_, scope) => renderDeletionRequest(scope),
+  },
+  deletionReminder: {
+    ...OFFICIAL,
+    kind: 'administration',
+    render: ({ requestCount, dayCount }) => ({
+      title: `${formatQuantity(requestCount, 'deletion request')} waiting`,
+      body: `The next one is due in ${formatQuantity(dayCount, 'day')}.`,
+      target: { type: 'deletionRequests', id: '' },
+    }),
+  },
+};

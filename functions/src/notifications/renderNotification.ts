@@ -1,0 +1,66 @@
+import {
+  collections,
+  groupSchema,
+  memberDocumentSchema,
+  notificationParametersSchema,
+  type NotificationParameters,
+  type NotificationRecord,
+  type NotificationType,
+} from '@clubroom/domain';
+import { omit } from 'es-toolkit';
+import type { z } from 'zod';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { FORMER_MEMBER_NAME, getGenericBody, notificationCatalog } from './catalog';
+import type {
+  NotificationContent,
+  RenderedNotification,
+  RenderScope,
+} from './NotificationDefinition';
+
+const parameterSchemas: { [TType in NotificationType]: z.ZodType<NotificationParameters[TType]> } =
+  notificationParametersSchema.shape;
+
+async function renderContent<TType extends NotificationType>(
+  type: TType,
+  schema: (typeof parameterSchemas)[TType],
+  parameters: unknown,
+  scope: RenderScope,
+): Promise<NotificationContent | null> {
+  return notificationCatalog[type].render(schema.parse(parameters), scope);
+}
+
+/**
+ * Renders a notification from the current documents, or returns null if it no longer applies. A
+ * hidden group's text is generic.
+ */
+export async function renderNotification(
+  context: FunctionsContext,
+  { type, parameters, actorId, groupId }: NotificationRecord,
+): Promise<RenderedNotification | null> {
+  const { firestore } = context;
+  const [actorSnapshot, groupSnapshot] = await Promise.all([
+    actorId === null
+      ? undefined
+      : firestore.doc(collections.members.getDocumentPath(actorId)).get(),
+    groupId === null ? undefined : firestore.doc(collections.groups.getDocumentPath(groupId)).get(),
+  ]);
+  const group = parseDocument(groupSnapshot, groupSchema);
+  if (groupId !== null && group === null) return null;
+  const actor = parseDocument(actorSnapshot, memberDocumentSchema);
+  const actorName = actor?.status === 'deleted' ? FORMER_MEMBER_NAME : (actor?.displayName ?? '');
+
+  const scope = { ...context, actorId, actorName, group };
+  const content = await renderContent(type, parameterSchemas[type], parameters, scope);
+  return (
+    content && {
+      ...omit(notificationCatalog[type], ['render']),
+      ...content,
+      collapseId: content.collapseId ?? `${type}_${content.target.id}`,
+      ...(group?.visibility === 'hidden' && {
+        title: context.getConfig().organizationName,
+        body: getGenericBody(content),
+      }),
+    }
+  );
+}

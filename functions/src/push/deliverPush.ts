@@ -1,0 +1,122 @@
+import { collections, pushDeviceSchema, truncateText } from '@clubroom/domain';
+import { chunk, partition } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+import { toTimestamp } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { getGenericBody } from '../notifications/catalog';
+import type { Delivery } from '../notifications/deliverNotification';
+import type { RenderedNotification } from '../notifications/NotificationDefinition';
+import { readMemberIds } from '../notifications/readRecipients';
+import type { PushNotification, PushResult } from '../services/PushSender';
+import { getDeviceTokenReference } from './deviceTokens';
+import { acquirePushQuota, getRateLimitKey, isMessageSuperseded } from './pushRateLimit';
+import { readDevices, type Device } from './readDevices';
+
+/** In code points. Title and body together stay below the 4 KB payload limit. */
+const MAX_TEXT_LENGTH = 180;
+const DELETION_BATCH_SIZE = 500;
+
+export type PushOutcome =
+  | { status: 'complete' }
+  | { status: 'rateLimited'; rateLimitKey: string }
+  | { status: 'failed'; deviceIds: string[] };
+
+/** Lists the members who muted the message's chat and, at a retry, those who have read it since. */
+async function readChatExclusions(
+  firestore: Firestore,
+  { content: { message }, attemptCount }: Delivery,
+): Promise<string[]> {
+  if (message === undefined) return [];
+  const prefs = firestore
+    .collection(collections.chatPrefs.getPath())
+    .where('channelId', '==', message.channelId);
+  const exclusions = await Promise.all([
+    readMemberIds(prefs.where('mutedUntil', '>', toTimestamp(Date.now()))),
+    attemptCount === 0
+      ? []
+      : readMemberIds(
+          prefs.where('lastReadCursor.createdAt', '>=', toTimestamp(message.createdAt)),
+        ),
+  ]);
+  return exclusions.flat();
+}
+
+async function selectDevices(firestore: Firestore, delivery: Delivery): Promise<Device[]> {
+  const { content, recipients, deviceIds, attemptCount } = delivery;
+  // A retry would replace the later message in the chat's notification.
+  if (
+    attemptCount > 0 &&
+    content.message &&
+    (await isMessageSuperseded(firestore, content.message))
+  ) {
+    return [];
+  }
+  const devices = (await readDevices(firestore, recipients, deviceIds)).filter(
+    ({ notificationPreferences }) => notificationPreferences[content.kind],
+  );
+  if (devices.length === 0) return [];
+  const excludedIds = new Set(await readChatExclusions(firestore, delivery));
+  return devices.filter(({ memberId }) => !excludedIds.has(memberId));
+}
+
+function createPushes(devices: Device[], content: RenderedNotification): PushNotification[] {
+  return pushDeviceSchema.shape.platform.options
+    .map((platform) => ({
+      tokens: devices.filter((device) => device.platform === platform).map(({ token }) => token),
+      platform,
+      title: truncateText(content.title, MAX_TEXT_LENGTH),
+      body: truncateText(content.body, MAX_TEXT_LENGTH),
+      target: content.target,
+      collapseId: content.collapseId,
+    }))
+    .filter(({ tokens }) => tokens.length > 0);
+}
+
+async function sendPushes(
+  { pushSender }: FunctionsContext,
+  devices: Device[],
+  content: RenderedNotification,
+): Promise<PushResult> {
+  const [withPreview, withoutPreview] = partition(
+    devices,
+    ({ isMessagePreviewEnabled }) => isMessagePreviewEnabled || content.message === undefined,
+  );
+  try {
+    return await pushSender.send([
+      ...createPushes(withPreview, content),
+      ...createPushes(withoutPreview, { ...content, body: getGenericBody(content) }),
+    ]);
+  } catch (error) {
+    logError(`push failed: kind=${content.kind}, collapseId=${content.collapseId}`, error);
+    return { failedTokens: devices.map(({ token }) => token), invalidTokens: [] };
+  }
+}
+
+async function deleteTokens(firestore: Firestore, tokens: string[]): Promise<void> {
+  for (const batchTokens of chunk(tokens, DELETION_BATCH_SIZE)) {
+    const batch = firestore.batch();
+    for (const token of batchTokens) batch.delete(getDeviceTokenReference(firestore, token));
+    await batch.commit();
+  }
+}
+
+/** Pushes to the recipients' devices whose settings allow it, and deletes invalid tokens. */
+export async function deliverPush(
+  context: FunctionsContext,
+  delivery: Delivery,
+): Promise<PushOutcome> {
+  const devices = await selectDevices(context.firestore, delivery);
+  if (devices.length === 0) return { status: 'complete' };
+  if (delivery.attemptCount === 0 && !(await acquirePushQuota(context, delivery))) {
+    return { status: 'rateLimited', rateLimitKey: getRateLimitKey(delivery.notification) };
+  }
+  const result = await sendPushes(context, devices, delivery.content);
+  // A rejection would repeat the push, and the next push reports the same tokens again.
+  await deleteTokens(context.firestore, result.invalidTokens).catch((error: unknown) => {
+    logError(`deleting ${result.invalidTokens.length} invalid device tokens failed`, error);
+  });
+  const failedTokens = new Set(result.failedTokens);
+  const deviceIds = devices.filter(({ token }) => failedTokens.has(token)).map(({ id }) => id);
+  return deviceIds.length === 0 ? { status: 'complete' } : { status: 'failed', deviceIds };
+}
