@@ -26,7 +26,7 @@ function listFiles(inputPath: string): string[] {
 }
 
 function hashInputs(inputPaths: string[]): string {
-  const hash = createHash('sha256').update(process.env.EXPO_UNSTABLE_TREE_SHAKING ?? '');
+  const hash = createHash('sha256');
   for (const filePath of inputPaths.flatMap((name) => listFiles(path.join(ROOT_DIRECTORY, name)))) {
     hash.update(filePath).update(readFileSync(filePath));
   }

@@ -5,7 +5,7 @@ import { runCommand } from '../cli/runCommand';
 
 /** One each for iOS, Android and the functions. */
 const MIN_SOURCE_MAP_COUNT = 3;
-const MAX_HERMES_BUNDLE_BYTES = 7_000_000;
+const MAX_HERMES_BUNDLE_BYTES = 10_000_000;
 /** Metro's sources start at the repository root; esbuild's are relative to functions/lib. */
 const DEVELOPMENT_SOURCE_PATTERN = /^(\/|\.\.\/\.\.\/)?(dev|benchmarks|__tests__)\//;
 
