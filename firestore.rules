@@ -202,12 +202,28 @@ service cloud.firestore {
         return isDirectParticipant(channelId) ? canWriteDirect() : isGroupMember(channelId);
       }
 
+      function getMessage(messageId) {
+        return get(/databases/$(database)/documents/channels/$(channelId)/messages/$(messageId)).data;
+      }
+
+      function hasWholeHistory() {
+        return !(channelId in getAccount().get('chatHistoryStarts', {}));
+      }
+
+      // A query passes only with a `createdAt` filter that implies this.
+      function isInHistory(message) {
+        return message.createdAt >= getAccount().chatHistoryStarts[channelId];
+      }
+
       allow get: if isActive() && isParticipant(channelId);
       allow list: if isActive()
         && (request.auth.uid in resource.data.memberIds || isGroupMember(resource.data.groupId));
 
       match /messages/{messageId} {
-        allow read: if isActive() && isParticipant(channelId);
+        allow get: if isActive() && isParticipant(channelId)
+          && (hasWholeHistory() || resource == null || isInHistory(resource.data));
+        allow list: if isActive() && isParticipant(channelId)
+          && (hasWholeHistory() || isInHistory(resource.data));
         allow create: if isActive() && isCaller(request.resource.data.senderId)
           && isContentCreation(messageId, ['channelId', 'senderId', 'replyToId'])
           && request.resource.data.channelId == channelId
@@ -223,11 +239,14 @@ service cloud.firestore {
             && isUuid(reaction.messageId) && isCaller(reaction.memberId)
             && reactionId == reaction.messageId + '_' + reaction.memberId
             && reaction.emoji in ['👍', '❤️', '😂', '😮', '😢', '🙏']
-            && get(/databases/$(database)/documents/channels/$(channelId)/messages/$(reaction.messageId))
-              .data.deletedAt == null;
+            && getMessage(reaction.messageId).deletedAt == null
+            && (hasWholeHistory() || isInHistory(getMessage(reaction.messageId)));
         }
 
-        allow read: if isActive() && isParticipant(channelId);
+        allow get: if isActive() && isParticipant(channelId)
+          && (hasWholeHistory() || isInHistory(getMessage(reactionId.split('_')[0])));
+        allow list: if isActive() && isParticipant(channelId)
+          && (hasWholeHistory() || isInHistory(getMessage(resource.data.messageId)));
         allow create, update: if isActive() && isValidReaction(request.resource.data) && canWrite()
           && isWritingAllowed();
         allow delete: if isActive() && isCaller(reactionId.split('_')[1]);

@@ -21,6 +21,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     isOrganizationAdmin: false,
     groupIds: [],
     adminGroupIds: [],
+    chatHistoryStarts: {},
     termsAcceptedAt: overrides.status === 'onboarding' ? null : createdAt,
     writingPausedUntil: null,
     displayName: `Member ${id.slice(0, 8)}`,

@@ -8,6 +8,8 @@ export const accountSchema = z.object({
   isOrganizationAdmin: z.boolean(),
   groupIds: z.array(z.string()),
   adminGroupIds: z.array(z.string()),
+  /** By channel id, the earliest `createdAt` of a readable message. No entry means no limit. */
+  chatHistoryStarts: z.record(z.string(), timestampSchema).default({}),
   termsAcceptedAt: timestampSchema.nullable(),
   /** Until then, the rules deny new and edited posts, comments, messages and reactions. */
   writingPausedUntil: timestampSchema.nullable().default(null),

@@ -1,4 +1,4 @@
-import { getDirectMemberIds, type Account } from '@clubroom/domain';
+import { canReadMessage, type Account } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { isVisibleToAllMembers } from './isVisibleToAllMembers';
 import { readContent, type ContentRecord } from './readContent';
@@ -11,12 +11,10 @@ async function canReadContent(
   account: Account,
   record: ContentRecord,
 ): Promise<boolean> {
+  if (record.kind === 'message') return canReadMessage(account, record.content);
   const { groupId } = record;
   if (record.kind === 'comment' && record.post.deletedAt !== null) return false;
   if (groupId !== null && account.groupIds.includes(groupId)) return true;
-  if (record.kind === 'message') {
-    return getDirectMemberIds(record.content.channelId)?.includes(account.id) ?? false;
-  }
   return isVisibleToAllMembers(firestore, groupId);
 }
 
