@@ -23,6 +23,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     adminGroupIds: [],
     chatHistoryStarts: {},
     termsAcceptedAt: overrides.status === 'onboarding' ? null : createdAt,
+    sessionsValidAfter: null,
     writingPausedUntil: null,
     displayName: `Member ${id.slice(0, 8)}`,
     photoUrl: null,

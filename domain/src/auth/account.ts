@@ -11,6 +11,8 @@ export const accountSchema = z.object({
   /** By channel id, the earliest `createdAt` of a readable message. No entry means no limit. */
   chatHistoryStarts: z.record(z.string(), timestampSchema).default({}),
   termsAcceptedAt: timestampSchema.nullable(),
+  /** Rules and callables refuse a session that started at or before this time. */
+  sessionsValidAfter: timestampSchema.nullable().default(null),
   /** Until then, the rules deny new and edited posts, comments, messages and reactions. */
   writingPausedUntil: timestampSchema.nullable().default(null),
 });
