@@ -3,6 +3,8 @@ import {
   DAY_MS,
   getDirectChannelId,
   HOUR_MS,
+  MINUTE_MS,
+  serviceHealthSchema,
   type AuditAction,
 } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
@@ -117,6 +119,17 @@ function createAuditEntry(
   ];
 }
 
+/** The emulator runs no schedule, so every job would otherwise be overdue. */
+function createServiceStatuses(): DocumentEntry[] {
+  return serviceHealthSchema.shape.name.options.map((name, index) => [
+    collections.serviceStatuses.getDocumentPath(name),
+    {
+      succeededAt: getPastDate(index * MINUTE_MS),
+      failedAt: name === 'push' ? getPastDate(2 * DAY_MS) : null,
+    },
+  ]);
+}
+
 export async function seedAdmin({ members }: SeedData): Promise<void> {
   const reportedId = randomUUID();
   const reportedMember = await createMember('Victor Sterling', {
@@ -136,6 +149,7 @@ export async function seedAdmin({ members }: SeedData): Promise<void> {
       firstRequester,
       secondRequester,
     ]),
+    ...createServiceStatuses(),
     createDeletionRequest(firstRequester, 26, false),
     createDeletionRequest(secondRequester, 3, true),
     createAuditEntry('roster_imported', null, 21),

@@ -23,6 +23,7 @@ import { leaveGroup } from './groups/leaveGroup';
 import { manageGroupMembers } from './groups/manageGroupMembers';
 import { updateGroup } from './groups/updateGroup';
 import { withdrawGroupRequest } from './groups/withdrawGroupRequest';
+import { getSystemStatus } from './health/getSystemStatus';
 import { createDownloadUrls } from './media/createDownloadUrls';
 import { createUploadUrl } from './media/createUploadUrl';
 import { deleteUploads } from './media/deleteUploads';
@@ -87,6 +88,7 @@ export const callableHandlers: CallableHandlers = {
   exportRoster,
 
   // Administration
+  getSystemStatus,
   setSignUpPolicy,
   setMemberBadge,
   suspendMembers: (context, { input, caller }) =>

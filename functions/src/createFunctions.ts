@@ -10,6 +10,7 @@ import { dispatchCallable } from './core/dispatchCallable';
 import type { FunctionsContext, FunctionsServices } from './core/FunctionsContext';
 import { runDueJobs } from './core/runDueJobs';
 import { createTriggers, type FunctionExports } from './createTriggers';
+import { monitorServices } from './health/monitorServices';
 import { scheduledJobs } from './scheduledJobs';
 import { servePublicPage } from './sharing/servePublicPage';
 
@@ -34,10 +35,11 @@ function createDispatcher(
 /** Builds every Cloud Function on the `services` that the entry point passes. */
 export function createFunctions(services: FunctionsServices): FunctionExports {
   const app = initializeApp();
+  const firestore = getFirestore(app);
   const context: FunctionsContext = {
-    ...services,
+    ...monitorServices(firestore, services),
     auth: getAuth(app),
-    firestore: getFirestore(app),
+    firestore,
   };
   return {
     ...createDispatcher(context, 'call', { timeoutSeconds: 540 }),

@@ -1,12 +1,15 @@
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@clubroom/domain';
+import { DAY_MS, HOUR_MS, SECOND_MS, type ScheduledJobName } from '@clubroom/domain';
 import type { ScheduledJob } from './core/runDueJobs';
 import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
 import { resumeGroupDeletions } from './groups/deleteGroupContent';
+import { checkStorage } from './health/checkStorage';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
 
 /** The jobs of the one schedule, by the id of their `serviceStatuses` document. */
-export const scheduledJobs: Record<string, ScheduledJob> = {
+export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
+  // Signing needs no request, so only a check shows whether uploads work.
+  checkStorage: { intervalMs: HOUR_MS, run: checkStorage },
   retryNotifications: { intervalMs: SECOND_MS, run: retryNotifications },
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },

@@ -9,6 +9,7 @@ import { RosterEntryFormScreen } from '../screens/admin/RosterEntryFormScreen/Ro
 import { RosterEntryScreen } from '../screens/admin/RosterEntryScreen/RosterEntryScreen';
 import { RosterImportScreen } from '../screens/admin/RosterImportScreen/RosterImportScreen';
 import { RosterScreen } from '../screens/admin/RosterScreen/RosterScreen';
+import { SystemStatusScreen } from '../screens/admin/SystemStatusScreen/SystemStatusScreen';
 import { PasskeysScreen } from '../screens/auth/PasskeysScreen/PasskeysScreen';
 import { ArchivedChatsScreen } from '../screens/chats/ArchivedChatsScreen/ArchivedChatsScreen';
 import { BlockedMembersScreen } from '../screens/chats/BlockedMembersScreen/BlockedMembersScreen';
@@ -153,6 +154,7 @@ export const routeDefinitions = {
     isTabBarHidden: true,
   },
   OrganizationAuditLog: { component: requireAdminRole(OrganizationAuditLogScreen), pane: 'detail' },
+  SystemStatus: { component: requireAdminRole(SystemStatusScreen), pane: 'detail' },
   Reports: { component: requireAdminRole(ReportsScreen), pane: 'detail' },
   ReportContent: { component: ReportContentScreen, pane: 'detail', isTabBarHidden: true },
 } satisfies Record<string, RouteLayout & { component: (props: never) => ReactElement | null }>;

@@ -102,6 +102,7 @@ export const CALLABLE_CASES: CallableCases = {
   previewRosterImport: { role: 'organizationAdmin', input: rosterFile },
   importRoster: { role: 'organizationAdmin', input: rosterFile },
   exportRoster: { role: 'organizationAdmin', input: {} },
+  getSystemStatus: { role: 'organizationAdmin', input: {} },
   setSignUpPolicy: { role: 'organizationAdmin', input: { signUpPolicy: 'open' } },
   setMemberBadge: {
     role: 'organizationAdmin',

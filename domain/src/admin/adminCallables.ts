@@ -7,6 +7,7 @@ import { organizationSettingsSchema } from './organizationSettings';
 import { reportablePathSchema, reportFormSchema } from './report';
 import { rosterFieldsSchema, rosterListEntrySchema } from './rosterEntry';
 import { rosterFileSchema, rosterPreviewSchema } from './rosterImport';
+import { serviceHealthSchema } from './serviceStatus';
 
 export const ADMIN_ERROR_CODES = [
   'invalid_date',
@@ -58,6 +59,11 @@ export const adminCallables = {
     isBulk: true,
     input: z.object({}),
     output: z.object({ text: z.string() }),
+  },
+  getSystemStatus: {
+    access: 'organizationAdmin',
+    input: z.object({}),
+    output: z.array(serviceHealthSchema),
   },
   setSignUpPolicy: {
     access: 'organizationAdmin',

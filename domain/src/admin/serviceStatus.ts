@@ -1,9 +1,29 @@
 import { z } from 'zod';
 import { timestampSchema } from '../time';
 
-/** The latest outcomes of a scheduled job. */
+const SCHEDULED_JOB_NAMES = [
+  'checkStorage',
+  'retryNotifications',
+  'completeDueDeletions',
+  'sendDeletionReminder',
+  'resumeGroupDeletions',
+  'sweepUploads',
+] as const;
+
+const serviceNameSchema = z.enum(['mail', 'push', ...SCHEDULED_JOB_NAMES]);
+
+/** The latest outcomes of an outside service or a scheduled job. */
 export const serviceStatusSchema = z.object({
-  id: z.string(),
   succeededAt: timestampSchema.nullable().default(null),
   failedAt: timestampSchema.nullable().default(null),
 });
+
+export const serviceHealthSchema = z.object({
+  name: serviceNameSchema,
+  state: z.enum(['working', 'failing', 'overdue', 'unused']),
+  succeededAt: z.number().nullable(),
+  failedAt: z.number().nullable(),
+});
+
+export type ScheduledJobName = (typeof SCHEDULED_JOB_NAMES)[number];
+export type ServiceHealth = z.infer<typeof serviceHealthSchema>;

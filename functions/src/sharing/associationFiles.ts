@@ -2,7 +2,7 @@ import { APP_LINK_PATH_PREFIXES } from '@clubroom/domain';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 
 /** Lets iOS open this domain's links in the app and use its passkeys. */
-export function createAppleAppSiteAssociation({ appleAppId }: FunctionsConfig): object {
+function createAppleAppSiteAssociation({ appleAppId }: FunctionsConfig): object {
   const components = APP_LINK_PATH_PREFIXES.map((prefix) => ({ '/': `${prefix}*` }));
   return {
     applinks: { details: [{ appIDs: [appleAppId], components }] },
@@ -11,7 +11,7 @@ export function createAppleAppSiteAssociation({ appleAppId }: FunctionsConfig): 
 }
 
 /** Lets Android open this domain's links in the app and use its passkeys. */
-export function createAssetLinks(config: FunctionsConfig): object {
+function createAssetLinks(config: FunctionsConfig): object {
   return [
     {
       relation: [
@@ -25,4 +25,12 @@ export function createAssetLinks(config: FunctionsConfig): object {
       },
     },
   ];
+}
+
+/** Returns the content of each association file by its path. */
+export function createAssociationFiles(config: FunctionsConfig): Map<string, object> {
+  return new Map([
+    ['/.well-known/apple-app-site-association', createAppleAppSiteAssociation(config)],
+    ['/.well-known/assetlinks.json', createAssetLinks(config)],
+  ]);
 }

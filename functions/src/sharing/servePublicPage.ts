@@ -5,7 +5,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { getIpAddress } from '../core/getIpAddress';
 import { createEmailPage } from '../deletion/deletionPages';
 import { submitDeletionForm } from '../deletion/submitDeletionForm';
-import { createAppleAppSiteAssociation, createAssetLinks } from './associationFiles';
+import { createAssociationFiles } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
 import { createPublicSettings } from './createPublicSettings';
 import { readPublicEvent, readPublicPost } from './readPublicContent';
@@ -43,9 +43,8 @@ export async function servePublicPage(
 ): Promise<Response> {
   const { path } = request;
   const config = context.getConfig();
-  if (path === '/.well-known/apple-app-site-association')
-    return response.json(createAppleAppSiteAssociation(config));
-  if (path === '/.well-known/assetlinks.json') return response.json(createAssetLinks(config));
+  const associationFile = createAssociationFiles(config).get(path);
+  if (associationFile) return response.json(associationFile);
   if (path === PUBLIC_SETTINGS_PATH)
     return response.set(PUBLIC_SETTINGS_HEADERS).json(createPublicSettings(config));
 

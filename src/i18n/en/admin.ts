@@ -1,6 +1,7 @@
 import { reports } from './reports';
 import { roster } from './roster';
 import { rosterImport } from './rosterImport';
+import { systemStatus } from './systemStatus';
 
 export const admin = {
   title: 'Administration',
@@ -25,6 +26,7 @@ export const admin = {
   roster,
   rosterImport,
   reports,
+  systemStatus,
   errors: {
     invalid_date: 'Enter a real date between 1900 and next year.',
     email_in_use: 'This e-mail address is already on the member list.',

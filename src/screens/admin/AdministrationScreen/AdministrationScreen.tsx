@@ -72,6 +72,13 @@ export function AdministrationScreen(): ReactElement {
             hasChevron
             onPress={() => navigation.navigate('OrganizationAuditLog')}
           />
+          <ListRow
+            icon="pulse-outline"
+            title={t('admin.systemStatus.title')}
+            subtitle={t('admin.systemStatus.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('SystemStatus')}
+          />
         </CardSection>
       </FormScrollView>
     </Screen>

@@ -1,0 +1,81 @@
+import { cloneDeepWith, range } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { promisify } from 'node:util';
+import { runMigration, type MigrationStep } from '../../../functions/src/migrations/runMigration';
+import documentsByPath from '../../fixtures/v1/firestore.json';
+// Points the Admin SDK, and the child processes, at the emulator.
+import '../../support/admin';
+
+const projectId = `demo-${randomUUID().slice(0, 8)}`;
+const app = initializeApp({ projectId }, projectId);
+const firestore = getFirestore(app);
+
+afterAll(() => deleteApp(app));
+
+async function storeDocuments(entries: [string, object][]) {
+  const batch = firestore.batch();
+  for (const [path, data] of entries) batch.set(firestore.doc(path), data);
+  await batch.commit();
+}
+
+async function runCommand(args: string[], GCLOUD_PROJECT = projectId) {
+  const { stdout } = await promisify(execFile)(
+    'npm',
+    ['run', '--silent', 'migrate', '--', ...args],
+    {
+      env: { ...process.env, GCLOUD_PROJECT },
+    },
+  );
+  return stdout;
+}
+
+test('an interrupted migration continues with the remaining documents', async () => {
+  await storeDocuments(range(450).map((index) => [`samples/${index}`, { version: 1 }]));
+  const step: MigrationStep = {
+    description: 'Raise the version',
+    createQuery: () => firestore.collection('samples').where('version', '==', 1),
+    migrateDocument: ({ ref }, batch) => Boolean(batch.update(ref, { version: 2 })),
+  };
+  const interruptMigration = () => {
+    throw new Error('interrupted');
+  };
+
+  expect(await runMigration(firestore, [step], { isDryRun: true })).toBe(450);
+  await expect(runMigration(firestore, [step], { onProgress: interruptMigration })).rejects.toThrow(
+    'interrupted',
+  );
+  expect(await runMigration(firestore, [step])).toBe(250);
+  expect(await runMigration(firestore, [step])).toBe(0);
+});
+
+test('the command migrates format version 1 once, and a dry run writes nothing', async () => {
+  await storeDocuments(
+    Object.entries(
+      cloneDeepWith(documentsByPath, (value) =>
+        value?.nanoseconds === undefined
+          ? undefined
+          : new Timestamp(value.seconds, value.nanoseconds),
+      ),
+    ),
+  );
+  const readUpdateTimes = async () => {
+    const snapshots = await firestore.getAll(
+      ...Object.keys(documentsByPath).map((path) => firestore.doc(path)),
+    );
+    return snapshots.map(({ updateTime }) => updateTime);
+  };
+  const initialUpdateTimes = await readUpdateTimes();
+
+  const [, expectedCount] = /Documents to change: (\d+)/.exec(await runCommand(['--dry-run']))!;
+  expect(await readUpdateTimes()).toEqual(initialUpdateTimes);
+  expect(await runCommand([])).toContain(`Documents changed: ${expectedCount}\n`);
+  expect(await runCommand([])).toContain('Documents changed: 0\n');
+});
+
+test('the command refuses to run without a project or with an unknown option', async () => {
+  await expect(runCommand([], '')).rejects.toThrow('GCLOUD_PROJECT is required');
+  await expect(runCommand(['--dryrun'])).rejects.toThrow("Unknown option '--dryrun'");
+});

@@ -1,0 +1,49 @@
+import { collections, MINUTE_MS } from '@clubroom/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import { warn } from 'firebase-functions/logger';
+import { toTimestamp } from '../core/documents';
+import type { FunctionsServices } from '../core/FunctionsContext';
+
+/** An instance stores an unchanged outcome at most this often, so a push costs no write of its own. */
+const RECORD_INTERVAL_MS = 5 * MINUTE_MS;
+
+type Monitor = <T>(request: Promise<T>, isSuccess?: (result: T) => boolean) => Promise<T>;
+
+function createMonitor(firestore: Firestore, name: 'mail' | 'push'): Monitor {
+  const reference = firestore.doc(collections.serviceStatuses.getDocumentPath(name));
+  let lastRecord = { field: '', recordedAt: 0 };
+  return async (request, isSuccess = () => true) => {
+    const [outcome] = await Promise.allSettled([request]);
+    const field =
+      outcome.status === 'fulfilled' && isSuccess(outcome.value) ? 'succeededAt' : 'failedAt';
+    const nowMs = Date.now();
+    if (field !== lastRecord.field || nowMs - lastRecord.recordedAt >= RECORD_INTERVAL_MS) {
+      lastRecord = { field, recordedAt: nowMs };
+      await reference
+        .set({ [field]: toTimestamp(nowMs) }, { merge: true })
+        .catch((error: unknown) => warn(`service status not stored: name=${name}`, error));
+    }
+    return request;
+  };
+}
+
+/** Returns `services` with the outcomes of mail and pushes recorded in `serviceStatuses`. */
+export function monitorServices(
+  firestore: Firestore,
+  services: FunctionsServices,
+): FunctionsServices {
+  const { mailSender, pushSender } = services;
+  const monitorMail = createMonitor(firestore, 'mail');
+  const monitorPush = createMonitor(firestore, 'push');
+  return {
+    ...services,
+    mailSender: { ...mailSender, send: (mail) => monitorMail(mailSender.send(mail)) },
+    pushSender: {
+      send: (notifications) =>
+        monitorPush(
+          pushSender.send(notifications),
+          ({ failedTokens }) => failedTokens.length === 0,
+        ),
+    },
+  };
+}

@@ -1,0 +1,26 @@
+export const systemStatus = {
+  title: 'System status',
+  hint: 'Whether mail, notifications and files work',
+  noProblems: 'No problems found.',
+  problems_one: 'One part needs attention. Please tell the person who set up the app.',
+  problems_other: '{{count}} parts need attention. Please tell the person who set up the app.',
+  sections: { services: 'Services', jobs: 'Automatic tasks' },
+  states: { working: 'Working', failing: 'Failing', overdue: 'Overdue', unused: 'Not used yet' },
+  succeededAt: 'Last worked {{time}}',
+  failedAt: 'Last failed {{time}}',
+  names: {
+    mail: 'E-mail',
+    push: 'Notifications',
+    checkStorage: 'Photos and files',
+    retryNotifications: 'Resending notifications',
+    completeDueDeletions: 'Deleting data on time',
+    sendDeletionReminder: 'Reminders of deletion requests',
+    resumeGroupDeletions: 'Clearing deleted groups',
+    sweepUploads: 'Removing unused files',
+  },
+  effects: {
+    mail: 'Sign-in codes may not arrive.',
+    push: 'Members may not be told of new messages.',
+    checkStorage: 'Photos and files may not upload, open or stay private.',
+  },
+} as const;
