@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** `onboarding` admits accounts that are onboarding or active. */
 export type AccessLevel = 'public' | 'onboarding' | 'active' | 'organizationAdmin';
@@ -12,3 +12,11 @@ export interface CallableContract {
 }
 
 export type CallableContracts = Record<string, CallableContract>;
+
+/**
+ * The field values that the caller saw before editing, which the server compares and never stores.
+ * Without a baseline, a save replaces every field.
+ */
+export const editBaselineSchema = z.record(z.string(), z.unknown()).nullish();
+
+export type EditBaseline = z.infer<typeof editBaselineSchema>;

@@ -21,6 +21,7 @@ const ERROR_CODES = [
   'too_long',
   'too_short',
   'last_admin',
+  'edit_conflict',
   ...ADMIN_ERROR_CODES,
   ...AUTH_ERROR_CODES,
   ...DELETION_ERROR_CODES,

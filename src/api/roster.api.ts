@@ -57,6 +57,7 @@ export const rosterApi = rosterListApi.injectEndpoints({
   endpoints: (build) => ({
     saveRosterEntry: build.mutation({
       ...createCallableMutation('saveRosterEntry'),
+      invalidatesTags: (_entry, error) => (error?.code === 'edit_conflict' ? ['Roster'] : []),
       onQueryStarted: (_input, lifecycle) =>
         patchRoster(lifecycle, (entries, savedEntry) => [
           ...entries.filter(({ id }) => id !== savedEntry.id),

@@ -8,7 +8,11 @@ import {
   type GroupVisibility,
 } from '@clubroom/domain';
 import { countBy } from 'es-toolkit';
+import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
+import { writeMessages } from '../../../dev/seed/writeMessages';
 import { parseDocument } from '../../../functions/src/core/documents';
+import { buildMessage } from '../../builders/message';
+import { buildPost } from '../../builders/post';
 import {
   adminFirestore,
   createTestGroup,
@@ -71,6 +75,44 @@ describe('createGroup', () => {
     expect(channel).toMatchObject({ kind: 'group', groupId, lastMessage: null });
     expect(await readAuditLog(group)).toContainEqual([creator.id, 'group_created', null]);
     expect(await readAdminPushes()).toMatchObject([{ title: 'Chess Club' }]);
+  });
+
+  it('applies a repeated call with other details and admins to the same group', async () => {
+    const creator = await createTestMember({ isOrganizationAdmin: true });
+    const [firstChoice, secondChoice] = await createMembers(2);
+    const input = buildInput([firstChoice.id]);
+    const { groupId } = await callAs(creator, 'createGroup', input);
+
+    const details = { name: 'Go Club', visibility: 'hidden' } as const;
+    for (const changes of [details, { ...details, adminIds: [secondChoice.id] }]) {
+      expect(await callAs(creator, 'createGroup', { ...input, ...changes })).toEqual({ groupId });
+    }
+
+    const group = { id: groupId };
+    expect(await readGroup(group)).toMatchObject(details);
+    expect(await readStates(group)).toEqual({ [secondChoice.id]: 'admin' });
+    await expectConsistentGroup(group, [creator, firstChoice, secondChoice]);
+  });
+
+  it.each<[string, (admin: TestMember, groupId: string) => Promise<unknown>]>([
+    ['was edited', (admin, groupId) => callAs(admin, 'updateGroup', { groupId, name: 'Renamed' })],
+    ['has a post', ({ id }, groupId) => storeFeedContent([buildPost({ groupId, authorId: id })])],
+    [
+      'has a message',
+      ({ id }, channelId) => writeMessages([buildMessage({ channelId, senderId: id })]),
+    ],
+  ])('rejects a repeated call once the group %s', async (_description, changeGroup) => {
+    const creator = await createTestMember({ isOrganizationAdmin: true });
+    const admin = await createTestMember();
+    const input = { ...buildInput([admin.id]), visibility: 'hidden' } as const;
+    const { groupId } = await callAs(creator, 'createGroup', input);
+    await changeGroup(admin, groupId);
+
+    await expectErrorCode(
+      callAs(creator, 'createGroup', { ...input, adminIds: [creator.id] }),
+      'group_already_created',
+    );
+    expect(await readStates({ id: groupId })).toEqual({ [admin.id]: 'admin' });
   });
 
   it('creates nothing if a first admin has blocked the creator', async () => {

@@ -5,12 +5,12 @@ import {
   getMonthStartMs,
   groupEventsByDate,
   shiftEventEnd,
+  toEventFields,
   toEventPeriod,
   type EventFields,
 } from '@clubroom/domain';
 import { pickBy } from 'es-toolkit';
 import moment from 'moment-timezone';
-import { toEventFields } from '../../../src/utils/events/eventFormValues';
 import { formatTimezone, searchTimezones } from '../../../src/utils/events/timezones';
 import { buildEvent, buildEventFields } from '../../builders/event';
 

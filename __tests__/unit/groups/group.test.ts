@@ -3,7 +3,7 @@ import {
   getJoinOption,
   getRequestCooldownEnd,
   groupDetailsSchema,
-  isGroupNameConfirmed,
+  isSameGroupName,
   isRecentlyWidened,
   isVisibilityWidened,
 } from '@clubroom/domain';
@@ -66,13 +66,13 @@ describe('getJoinOption', () => {
   });
 });
 
-describe('isGroupNameConfirmed', () => {
+describe('isSameGroupName', () => {
   it.each([
     ['Members’ Café', " members'  cafe\u0301 ", true],
     ['Book Circle', 'Book', false],
     ['Book Circle', '', false],
   ])('for %p typed as %p is %s', (groupName, typedName, expected) => {
-    expect(isGroupNameConfirmed(groupName, typedName)).toBe(expected);
+    expect(isSameGroupName(groupName, typedName)).toBe(expected);
   });
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CallableContracts } from '../callableContract';
+import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
 import { MAX_BULK_MEMBER_COUNT } from '../limits';
 import { badgeSchema } from '../members/member';
@@ -33,7 +33,12 @@ export const adminCallables = {
   },
   saveRosterEntry: {
     access: 'organizationAdmin',
-    input: rosterFieldsSchema.extend({ entryId: idSchema.nullable() }),
+    input: rosterFieldsSchema.extend({
+      entryId: idSchema.nullable(),
+      /** For a null `entryId`: calls with the same key save the same entry. */
+      idempotencyKey: idSchema.nullish(),
+      baseline: editBaselineSchema,
+    }),
     output: rosterListEntrySchema,
   },
   removeRosterEntries: {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CallableContracts } from '../callableContract';
+import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
 import { eventFieldsSchema } from './eventFields';
 
@@ -14,7 +14,7 @@ export const eventCallables = {
   /** Creates or updates. The app generates `eventId`, so a retry cannot create a second event. */
   saveEvent: {
     access: 'organizationAdmin',
-    input: z.object({ eventId: idSchema, fields: eventFieldsSchema }),
+    input: z.object({ eventId: idSchema, fields: eventFieldsSchema, baseline: editBaselineSchema }),
     output: z.null(),
   },
   cancelEvent: {

@@ -1,6 +1,8 @@
+import { pick } from 'es-toolkit/object/pick';
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { createNameSchema, createTextSchema } from '../text';
+import type { OrganizationEvent } from './event';
 import { ISO_DATE_FORMAT, type EventPeriod } from './eventDates';
 import { createZonedMoment, timezoneDatabase } from './timezoneDatabase';
 
@@ -55,6 +57,14 @@ export const eventFieldsSchema = z
   });
 
 export type EventFields = z.infer<typeof eventFieldsSchema>;
+
+export function toEventFields(event: OrganizationEvent): EventFields {
+  return {
+    ...pick(event, ['title', 'timezone', 'location', 'description', 'isPublicPreviewEnabled']),
+    start: toLocalDateTime(event.startsAt, event.timezone),
+    end: toLocalDateTime(event.endsAt, event.timezone),
+  };
+}
 
 export function toEventPeriod({ start, end, timezone }: EventFields): EventPeriod {
   return { startsAt: toInstant(start, timezone), endsAt: toInstant(end, timezone) };

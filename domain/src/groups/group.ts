@@ -53,6 +53,6 @@ function normalizeTypedName(name: string): string {
     .trim();
 }
 
-export function isGroupNameConfirmed(groupName: string, typedName: string): boolean {
-  return normalizeTypedName(groupName) === normalizeTypedName(typedName);
+export function isSameGroupName(name: string, otherName: string): boolean {
+  return normalizeTypedName(name) === normalizeTypedName(otherName);
 }

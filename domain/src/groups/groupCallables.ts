@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
-import type { CallableContracts } from '../callableContract';
+import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
 import { MAX_BULK_MEMBER_COUNT } from '../limits';
 import { createTextSchema } from '../text';
@@ -12,6 +12,7 @@ export const GROUP_ERROR_CODES = [
   'request_cooldown',
   'group_limit_reached',
   'group_member_unavailable',
+  'group_already_created',
   'group_not_empty',
   'group_name_mismatch',
   'visibility_conflict',
@@ -55,7 +56,9 @@ export const groupCallables = {
     input: groupReferenceSchema.extend({
       name: groupDetailsSchema.shape.name.nullish(),
       description: groupDetailsSchema.shape.description.nullish(),
-      /** `from` is the visibility that the admin saw when confirming the change. */
+      /** Of `name` and `description`. */
+      baseline: editBaselineSchema,
+      /** `from` is the visibility that the admin saw when selecting `to`. */
       visibilityChange: z
         .object({ from: groupVisibilitySchema, to: groupVisibilitySchema })
         .nullish(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { CallableContracts } from '../callableContract';
+import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { profileSchema } from './profile';
 
 export const MEMBER_ERROR_CODES = [
@@ -12,7 +12,10 @@ export const memberCallables = {
   saveProfile: {
     access: 'onboarding',
     /** `hasAcceptedTerms` must be true in the call that creates the member. */
-    input: profileSchema.extend({ hasAcceptedTerms: z.boolean().default(false) }),
+    input: profileSchema.extend({
+      hasAcceptedTerms: z.boolean().default(false),
+      baseline: editBaselineSchema,
+    }),
     output: z.null(),
   },
 } satisfies CallableContracts;

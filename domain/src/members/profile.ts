@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { MAX_DISPLAY_NAME_LENGTH } from '../limits';
 import { createNameSchema, createTextSchema } from '../text';
 import { HOUR_MS } from '../time';
-import type { Member } from './member';
 
 const MIN_JOIN_YEAR = 1900;
 /** The new year begins this much earlier in the easternmost time zone than on the server. */
@@ -13,6 +12,10 @@ const NON_ASCII_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
 /** A numeric keypad types the digits of the keyboard's language. */
 function toAsciiDigits(text: string): string {
   return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
+export function parseJoinYear(digits: string): number | null {
+  return digits === '' ? null : Number(digits);
 }
 
 function isValidJoinYear(year: number): boolean {
@@ -33,7 +36,7 @@ export const profileFormSchema = profileSchema.extend({
     .trim()
     .overwrite(toAsciiDigits)
     .regex(/^\d*$/, 'invalid_join_year')
-    .transform((digits) => (digits === '' ? null : Number(digits)))
+    .transform(parseJoinYear)
     .pipe(profileSchema.shape.joinYear),
   hasAcceptedTerms: z.boolean().refine(Boolean, 'terms_not_accepted'),
 });
@@ -46,6 +49,6 @@ export function toProfileFormValues({
   photoUrl,
   bio,
   joinYear,
-}: Member): ProfileFormValues {
+}: z.infer<typeof profileSchema>): ProfileFormValues {
   return { displayName, photoUrl, bio, joinYear: String(joinYear ?? ''), hasAcceptedTerms: true };
 }

@@ -1,7 +1,9 @@
 import {
   collections,
   DomainError,
+  eventFieldsSchema,
   eventSchema,
+  toEventFields,
   toEventPeriod,
   type NotificationRequest,
   type OrganizationEvent,
@@ -11,6 +13,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { mergeEdit } from '../core/mergeEdit';
 import { enqueueNotification } from '../notifications/notificationQueue';
 
 /** In order of precedence: a notification names the first that changed. */
@@ -47,15 +50,19 @@ function createNotification(
 
 export async function saveEvent(
   context: FunctionsContext,
-  { caller, input: { eventId, fields } }: CallableInvocation<'saveEvent'>,
+  { caller, input: { eventId, fields, baseline } }: CallableInvocation<'saveEvent'>,
 ): Promise<void> {
   const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
-  const details = omit(fields, ['start', 'end']);
-  const period = toEventPeriod(fields);
 
   await context.firestore.runTransaction(async (transaction) => {
     const storedEvent = parseDocument(await transaction.get(reference), eventSchema);
     if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId ${eventId}`);
+    const mergedFields = mergeEdit(fields, storedEvent && toEventFields(storedEvent), baseline);
+    if (!eventFieldsSchema.safeParse(mergedFields).success) {
+      throw new DomainError('edit_conflict', `merged schedule is invalid: eventId=${eventId}`);
+    }
+    const details = omit(mergedFields, ['start', 'end']);
+    const period = toEventPeriod(mergedFields);
     const data = {
       ...details,
       ...mapValues(period, toTimestamp),

@@ -1,48 +1,93 @@
-import { collections, DomainError, type ParsedCallableInput } from '@clubroom/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import {
+  collections,
+  DomainError,
+  groupMembershipSchema,
+  groupSchema,
+  type Group,
+} from '@clubroom/domain';
+import { difference } from 'es-toolkit';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
-import { hashToDocumentId } from '../core/hashToDocumentId';
-import { planMembershipChanges } from './planMembershipChanges';
+import { deriveDocumentId } from '../core/deriveDocumentId';
+import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { queryMemberships } from './membershipQueries';
+import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
+import { listDetailChanges } from './updateGroup';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
-/**
- * A retried call derives the same id and creates nothing. Accepting the id itself from the client
- * would let an organization admin probe for hidden groups.
- */
-function deriveGroupId(actorId: string, input: ParsedCallableInput<'createGroup'>): string {
-  return hashToDocumentId(JSON.stringify([actorId, input])).replace(
-    /^(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/,
-    '$1-$2-8$3-8$4-$5',
-  );
+/** Returns true if `group` has a post, a message, or an audit entry later than its creation. */
+async function isGroupInUse(
+  { firestore }: FunctionsContext,
+  transaction: Transaction,
+  { id, createdAt }: Group,
+): Promise<boolean> {
+  const queries = [
+    firestore.collection(collections.posts.getPath()).where('groupId', '==', id),
+    firestore.collection(collections.messages.getPath(id)),
+    firestore
+      .collection(collections.auditEntries.getPath())
+      .where('groupId', '==', id)
+      .where('createdAt', '>', toTimestamp(createdAt))
+      .orderBy('createdAt', 'desc'),
+  ];
+  const results = await Promise.all(queries.map((query) => transaction.get(query.limit(1))));
+  return results.some(({ empty }) => !empty);
 }
 
-/** Creates a group with its channel and its first admins. */
-export const createGroup: CallableHandler<'createGroup'> = async (context, { input, caller }) => {
+/**
+ * Reads what an earlier call stored under `groupId`. Throws `group_already_created` once that group
+ * is in use or deleted, so that `idempotencyKey` gives its creator no lasting control over it.
+ */
+async function readEarlierCreation(
+  context: FunctionsContext,
+  transaction: Transaction,
+  groupId: string,
+): Promise<{ group: Group; adminIds: string[] } | null> {
+  const [groupSnapshot, deletionSnapshot] = await transaction.getAll(
+    context.firestore.doc(collections.groups.getDocumentPath(groupId)),
+    context.firestore.doc(collections.groupDeletions.getDocumentPath(groupId)),
+  );
+  const group = parseDocument(groupSnapshot, groupSchema);
+  if (group === null && !deletionSnapshot?.exists) return null;
+  if (group === null || (await isGroupInUse(context, transaction, group))) {
+    throw new DomainError('group_already_created', `groupId=${groupId}`);
+  }
+  const { docs } = await transaction.get(queryMemberships(context, groupId, 'active'));
+  const adminIds = parseDocuments(docs, groupMembershipSchema).map(({ memberId }) => memberId);
+  return { group, adminIds };
+}
+
+/**
+ * Creates a group with its channel and its first admins. A call that repeats `idempotencyKey`
+ * replaces the details and the admins of the earlier one.
+ */
+export const createGroup: CallableHandler<'createGroup'> = async (
+  context,
+  { input: { idempotencyKey, adminIds, ...details }, caller: { id: actorId } },
+) => {
   const { firestore } = context;
-  const { name, description, visibility, adminIds } = input;
-  const actorId = caller.id;
-  const groupId = deriveGroupId(actorId, input);
-  const reference = firestore.doc(collections.groups.getDocumentPath(groupId));
-  const group = { id: groupId, name, description, visibility, memberCount: adminIds.length };
+  const groupId = deriveDocumentId(actorId, idempotencyKey);
+  const group = { ...details, id: groupId };
   await firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(reference)).exists) return;
+    const earlier = await readEarlierCreation(context, transaction, groupId);
     const scope = { transaction, group, actorId };
-    const { accepted, rejected } = await planMembershipChanges(
-      context,
-      scope,
-      adminIds.map((memberId) => ({ memberId, action: 'assignFirstAdmin' })),
-    );
-    if (rejected.length > 0) {
-      throw new DomainError(
-        'group_member_unavailable',
-        'adminIds has a member who cannot be added',
-      );
+    const { accepted, rejected } = await planMembershipChanges(context, scope, [
+      ...adminIds.map((memberId): MembershipChange => ({ memberId, action: 'assignFirstAdmin' })),
+      ...difference(earlier?.adminIds ?? [], adminIds).map((memberId): MembershipChange => ({
+        memberId,
+        action: 'remove',
+      })),
+    ]);
+    if (rejected[0]) {
+      throw new DomainError('group_member_unavailable', `memberId=${rejected[0].memberId}`);
     }
     await writeMembershipChanges(context, scope, accepted);
     const now = FieldValue.serverTimestamp();
-    transaction.create(reference, {
+    transaction.set(firestore.doc(collections.groups.getDocumentPath(groupId)), {
       ...group,
+      memberCount: adminIds.length,
       chatChannelId: groupId,
       createdBy: actorId,
       createdAt: now,
@@ -56,12 +101,12 @@ export const createGroup: CallableHandler<'createGroup'> = async (context, { inp
       lastMessage: null,
       updatedAt: now,
     });
-    writeAuditEntry(context, transaction, {
-      groupId,
-      actorId,
-      action: 'group_created',
-      targetId: null,
-    });
+    const actions = earlier
+      ? listDetailChanges(earlier.group, details)
+      : ['group_created' as const];
+    for (const action of actions) {
+      writeAuditEntry(context, transaction, { groupId, actorId, action, targetId: null });
+    }
   });
   return { groupId };
 };

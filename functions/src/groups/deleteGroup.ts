@@ -1,4 +1,4 @@
-import { collections, DomainError, isGroupNameConfirmed } from '@clubroom/domain';
+import { collections, DomainError, isSameGroupName } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableHandler } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -31,7 +31,7 @@ export const deleteGroup: CallableHandler<'deleteGroup'> = async (context, { inp
     if (await hasOtherMember(context, scope.transaction, id, caller.id)) {
       throw new DomainError('group_not_empty', `another active member exists: groupId=${id}`);
     }
-    if (!isGroupNameConfirmed(name, input.typedName)) throw new DomainError('group_name_mismatch');
+    if (!isSameGroupName(name, input.typedName)) throw new DomainError('group_name_mismatch');
     const { accepted } = await planMembershipChanges(context, scope, [
       { memberId: caller.id, action: 'leave' },
     ]);

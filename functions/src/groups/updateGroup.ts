@@ -6,6 +6,7 @@ import {
   MAX_BULK_MEMBER_COUNT,
   MAX_MEMBER_COUNT,
   type AuditAction,
+  type GroupDetails,
   type ParsedCallableInput,
 } from '@clubroom/domain';
 import { chunk, compact } from 'es-toolkit';
@@ -14,6 +15,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { mergeEdit } from '../core/mergeEdit';
 import { enqueueNotification } from '../notifications/notificationQueue';
 import { changeMemberships } from './changeMemberships';
 import {
@@ -23,24 +25,34 @@ import {
 } from './groupTransaction';
 import { queryMemberships } from './membershipQueries';
 
+export function listDetailChanges(before: GroupDetails, after: GroupDetails): AuditAction[] {
+  return compact<AuditAction | false>([
+    after.name !== before.name && 'group_renamed',
+    after.description !== before.description && 'group_description_changed',
+    after.visibility !== before.visibility && `group_made_${after.visibility}`,
+  ]);
+}
+
 function writeDetails(
   context: FunctionsContext,
   { transaction, group, actorId }: GroupTransaction,
   input: ParsedCallableInput<'updateGroup'>,
 ): void {
-  const name = input.name ?? group.name;
-  const description = input.description ?? group.description;
+  const { name, description } = mergeEdit(
+    { name: input.name ?? group.name, description: input.description ?? group.description },
+    group,
+    input.baseline,
+  );
   const visibility = input.visibilityChange?.to ?? group.visibility;
   const isVisibilityChanged = visibility !== group.visibility;
   if (isVisibilityChanged && input.visibilityChange?.from !== group.visibility) {
-    throw new DomainError('visibility_conflict', 'visibilityChange.from is out of date');
+    throw new DomainError(
+      'visibility_conflict',
+      `visibilityChange.from must be ${group.visibility}`,
+    );
   }
   const isWidened = isVisibilityWidened(group.visibility, visibility);
-  const actions = compact<AuditAction | false>([
-    name !== group.name && 'group_renamed',
-    description !== group.description && 'group_description_changed',
-    isVisibilityChanged && `group_made_${visibility}`,
-  ]);
+  const actions = listDetailChanges(group, { name, description, visibility });
   if (actions.length === 0) return;
   const now = FieldValue.serverTimestamp();
   transaction.update(context.firestore.doc(collections.groups.getDocumentPath(group.id)), {

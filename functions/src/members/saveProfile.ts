@@ -10,6 +10,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { mergeEdit } from '../core/mergeEdit';
 import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
 import { findRosterEntry } from '../roster/rosterQueries';
 import { writeMember } from './writeMember';
@@ -24,13 +25,16 @@ function assertOwnAvatar(context: FunctionsContext, memberId: string, photoUrl: 
 /** Creates or updates the caller's member document. The first call activates the account. */
 export async function saveProfile(
   context: FunctionsContext,
-  { input: { hasAcceptedTerms, ...profile }, caller: { id } }: CallableInvocation<'saveProfile'>,
+  {
+    input: { hasAcceptedTerms, baseline, ...fields },
+    caller: { id },
+  }: CallableInvocation<'saveProfile'>,
 ): Promise<void> {
   const { firestore } = context;
-  if (profile.photoUrl !== null) assertOwnAvatar(context, id, profile.photoUrl);
+  if (fields.photoUrl !== null) assertOwnAvatar(context, id, fields.photoUrl);
 
   const accountReference = firestore.doc(collections.accounts.getDocumentPath(id));
-  const previousPhotoUrl = await firestore.runTransaction(async (transaction) => {
+  const replacedPhotoUrl = await firestore.runTransaction(async (transaction) => {
     const [[accountSnapshot, memberSnapshot], rosterEntry] = await Promise.all([
       transaction.getAll(accountReference, firestore.doc(collections.members.getDocumentPath(id))),
       findRosterEntry(firestore, transaction, 'memberId', id),
@@ -47,6 +51,7 @@ export async function saveProfile(
     }
 
     const member = parseDocument(memberSnapshot, memberSchema);
+    const profile = mergeEdit(fields, member, baseline);
     const memberSince = rosterEntry?.memberSince ?? null;
     const createdAt = member?.createdAt ?? Date.now();
     writeMember(firestore, transaction, {
@@ -58,10 +63,10 @@ export async function saveProfile(
       joinedAt: getJoinedAt({ memberSince, joinYear: profile.joinYear, createdAt }),
       createdAt,
     });
-    return member?.photoUrl ?? null;
+    return member && member.photoUrl !== profile.photoUrl ? member.photoUrl : null;
   });
 
-  if (previousPhotoUrl !== null && previousPhotoUrl !== profile.photoUrl) {
-    await deleteOwnedObjects(context, 'avatars', id, [previousPhotoUrl]);
+  if (replacedPhotoUrl !== null) {
+    await deleteOwnedObjects(context, 'avatars', id, [replacedPhotoUrl]);
   }
 }

@@ -12,8 +12,10 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { findAccounts } from '../auth/findAccounts';
 import type { CallableInvocation } from '../core/CallableHandler';
+import { deriveDocumentId } from '../core/deriveDocumentId';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { mergeEdit } from '../core/mergeEdit';
 import { assertNoImportRunning } from './importLock';
 import { assertRosterNotFull, findRosterEntry } from './rosterQueries';
 import { writeRosterEntries } from './writeRosterEntries';
@@ -39,20 +41,24 @@ async function assertIdentifiersAvailable(
 /** Replaces the fields of the entry `entryId`, or adds an entry if `entryId` is null. */
 export async function saveRosterEntry(
   context: FunctionsContext,
-  { input: { entryId, ...fields }, caller }: CallableInvocation<'saveRosterEntry'>,
+  {
+    input: { entryId, idempotencyKey, baseline, ...editedFields },
+    caller,
+  }: CallableInvocation<'saveRosterEntry'>,
 ): Promise<RosterListEntry> {
   const { firestore } = context;
-  const id = entryId ?? randomUUID();
+  const id = entryId ?? deriveDocumentId(caller.id, idempotencyKey ?? randomUUID());
   if (entryId === null) await assertRosterNotFull(firestore);
 
   return firestore.runTransaction(async (transaction) => {
-    const [entrySnapshot, [account]] = await Promise.all([
+    const [entrySnapshot] = await Promise.all([
       transaction.get(firestore.doc(collections.rosterEntries.getDocumentPath(id))),
-      findAccounts(firestore, transaction, [fields.email]),
       assertNoImportRunning(firestore, transaction),
     ]);
     const storedEntry = parseDocument(entrySnapshot, rosterEntrySchema);
     if (entryId !== null && !storedEntry) throw new DomainError('not_found', `entryId ${entryId}`);
+    const fields = mergeEdit(editedFields, storedEntry, baseline);
+    const [account] = await findAccounts(firestore, transaction, [fields.email]);
     await assertIdentifiersAvailable(firestore, transaction, storedEntry, fields);
 
     const entry = { ...fields, id, memberId: storedEntry?.memberId ?? account?.id ?? null };

@@ -1,12 +1,14 @@
 import {
+  parseJoinYear,
   profileFormSchema,
+  toProfileFormValues,
   type ProfileFormOutput,
   type ProfileFormValues,
 } from '@clubroom/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 import { membersApi } from '../../api/members.api';
+import { useEditForm } from '../useEditForm';
 
 export interface ProfileForm {
   control: Control<ProfileFormValues, unknown, ProfileFormOutput>;
@@ -20,29 +22,27 @@ export interface ProfileForm {
   submit: (onSaved?: () => void) => Promise<void>;
 }
 
-/** Fields that the member has not edited follow `savedValues`, which may start as a cached copy. */
-export function useProfileForm(savedValues: ProfileFormValues): ProfileForm {
-  const [saveProfile, { isLoading, isSuccess, error }] = membersApi.useSaveProfileMutation();
+export function useProfileForm(storedValues: ProfileFormValues): ProfileForm {
+  const [saveProfile, { isLoading, isSuccess }] = membersApi.useSaveProfileMutation();
   const [isPhotoPending, setIsPhotoPending] = useState(false);
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: savedValues,
-    values: savedValues,
-    resetOptions: { keepDirtyValues: true },
+  const { form, isDirty, error, submit } = useEditForm({
+    schema: profileFormSchema,
+    storedValues,
     mode: 'onTouched',
-    resolver: zodResolver(profileFormSchema),
+    save: async (profile, { joinYear, ...otherValues }) => {
+      const baseline = { ...otherValues, joinYear: parseJoinYear(joinYear) };
+      await saveProfile({ ...profile, baseline }).unwrap();
+      return toProfileFormValues(profile);
+    },
   });
 
   return {
-    control,
-    isDirty: Object.values(formState.dirtyFields).includes(true) || isPhotoPending,
+    control: form.control,
+    isDirty: isDirty || isPhotoPending,
     isPhotoPending,
     setIsPhotoPending,
-    isSaving: isLoading || isSuccess,
+    isSaving: isLoading || (isSuccess && !isDirty),
     saveError: error,
-    submit: (onSaved) =>
-      handleSubmit(async (profile) => {
-        const result = await saveProfile(profile);
-        if (!result.error) onSaved?.();
-      })(),
+    submit,
   };
 }

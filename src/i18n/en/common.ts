@@ -70,6 +70,8 @@ export const common = {
     invalid_email: 'Enter an e-mail address such as name@example.org.',
     too_long: 'This text is too long.',
     too_short: 'Enter at least 2 characters.',
+    edit_conflict:
+      'This was changed while you were editing. Save again to replace that change with yours.',
     last_admin: 'Assign another admin first',
   },
   retryAfter_one: '{{message}} Try again in a minute.',

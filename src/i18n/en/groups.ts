@@ -143,6 +143,8 @@ export const groups = {
   },
   form: {
     name: 'Name',
+    duplicateName:
+      'There is already a group called {{name}}. Another name helps members tell them apart.',
     description: 'Description',
     visibility: 'Who can see this group',
   },
@@ -162,6 +164,8 @@ export const groups = {
     request_cooldown: `You can ask again ${REQUEST_COOLDOWN_DAYS} days after a request is declined.`,
     group_limit_reached: `You can be in up to ${MAX_GROUPS_PER_MEMBER} groups. Leave one to join another.`,
     group_member_unavailable: 'Someone you chose can’t take this role. Choose another member.',
+    group_already_created:
+      'Your earlier attempt created this group, and it is already in use. Its admins can make changes in Group settings.',
     group_not_empty: 'A group can be deleted only when you are its last member.',
     group_name_mismatch: 'That isn’t the name of this group.',
     visibility_conflict:

@@ -1,11 +1,4 @@
-import {
-  ISO_DATE_FORMAT,
-  toLocalDateTime,
-  timezoneDatabase,
-  type EventFields,
-  type OrganizationEvent,
-} from '@clubroom/domain';
-import { pick } from 'es-toolkit/object/pick';
+import { ISO_DATE_FORMAT, timezoneDatabase, type EventFields } from '@clubroom/domain';
 import moment from 'moment';
 
 /** Returns an evening on `presetDate`, or tomorrow, in the device's zone. */
@@ -19,13 +12,5 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     location: '',
     description: '',
     isPublicPreviewEnabled: true,
-  };
-}
-
-export function toEventFields(event: OrganizationEvent): EventFields {
-  return {
-    ...pick(event, ['title', 'timezone', 'location', 'description', 'isPublicPreviewEnabled']),
-    start: toLocalDateTime(event.startsAt, event.timezone),
-    end: toLocalDateTime(event.endsAt, event.timezone),
   };
 }

@@ -1,11 +1,11 @@
 import { eventFieldsSchema, type EventFields } from '@clubroom/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../utils/toast';
 
@@ -26,32 +26,34 @@ export function useEventForm({ eventId, initialFields }: EventFormOptions): Even
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [newEventId] = useState(useServices().generateId);
-  const [saveEvent, { error: saveError, isLoading: isSaving }] = eventsApi.useSaveEventMutation();
-  const form = useForm<EventFields>({
-    resolver: zodResolver(eventFieldsSchema),
-    defaultValues: initialFields,
-    // Untouched fields follow the stored event, so saving cannot undo another admin's change.
-    values: eventId === null ? undefined : initialFields,
-    resetOptions: { keepDirty: true, keepDirtyValues: true },
+  const [newEventFields] = useState(initialFields);
+  const isNew = eventId === null;
+  const [saveEvent] = eventsApi.useSaveEventMutation();
+  const { form, isDirty, error, submit } = useEditForm({
+    schema: eventFieldsSchema,
+    storedValues: isNew ? newEventFields : initialFields,
+    save: async (fields, baseline) => {
+      const target = isNew ? { eventId: newEventId } : { eventId, baseline };
+      await saveEvent({ ...target, fields }).unwrap();
+      showToast(t(isNew ? 'events.form.published' : 'events.form.saved'));
+      return fields;
+    },
   });
-  const { errors, isDirty, isSubmitted } = form.formState;
+  const { errors, isSubmitted, isSubmitting } = form.formState;
   const allowLeaving = useDiscardPrompt(isDirty);
 
-  const submitForm = form.handleSubmit(async (fields) => {
-    const { error } = await saveEvent({ eventId: eventId ?? newEventId, fields });
-    if (error) return;
+  function closeForm(): void {
     allowLeaving();
-    showToast(t(eventId === null ? 'events.form.published' : 'events.form.saved'));
-    if (eventId === null) navigation.replace('EventDetail', { eventId: newEventId });
+    if (isNew) navigation.replace('EventDetail', { eventId: newEventId });
     else navigation.goBack();
-  });
+  }
 
   // An invalid field can be scrolled out of view when the button is pressed.
   const hasInvalidField = isSubmitted && Object.keys(errors).length > 0;
   return {
     form,
-    submitForm,
-    isSaving,
-    error: hasInvalidField ? { code: 'invalid_input' } : saveError,
+    submitForm: () => submit(closeForm),
+    isSaving: isSubmitting,
+    error: hasInvalidField ? { code: 'invalid_input' } : error,
   };
 }

@@ -4,13 +4,15 @@ import {
   type RosterFields,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { pick } from 'es-toolkit/object/pick';
-import { useForm, type Control } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useEditForm } from '../../../hooks/useEditForm';
+import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../utils/toast';
 
 interface RosterEntryFormState {
@@ -37,34 +39,41 @@ const FIELD_NAME_BY_ERROR_CODE: Record<string, keyof RosterFields> = {
 export function useRosterEntryForm(entry: RosterListEntry | null): RosterEntryFormState {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [saveRosterEntry, { error }] = rosterApi.useSaveRosterEntryMutation();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(rosterFieldsSchema),
-    defaultValues: entry ? pick(entry, ROSTER_FIELD_NAMES) : EMPTY_FIELDS,
+  const [idempotencyKey] = useState(useServices().generateId);
+  const [saveRosterEntry] = rosterApi.useSaveRosterEntryMutation();
+  const { form, isDirty, error, submit } = useEditForm({
+    schema: rosterFieldsSchema,
+    storedValues: entry ? pick(entry, ROSTER_FIELD_NAMES) : EMPTY_FIELDS,
+    save: async (fields, baseline) => {
+      const target = entry ? { entryId: entry.id, baseline } : { entryId: null, idempotencyKey };
+      const { isSuspended } = await saveRosterEntry({ ...fields, ...target }).unwrap();
+      const additionKey = isSuspended ? 'addedSuspended' : 'added';
+      showToast(
+        t(`admin.roster.form.${entry ? 'saved' : additionKey}`, {
+          name: fields.name ?? fields.email,
+        }),
+      );
+      return fields;
+    },
   });
-  const allowLeaving = useDiscardPrompt(formState.isDirty);
+  const allowLeaving = useDiscardPrompt(isDirty);
+  const invalidFieldName = FIELD_NAME_BY_ERROR_CODE[error?.code ?? ''];
 
-  const submitForm = handleSubmit(async (fields) => {
-    const result = await saveRosterEntry({ ...fields, entryId: entry?.id ?? null });
-    if (result.error) {
-      const fieldName = FIELD_NAME_BY_ERROR_CODE[result.error.code ?? ''];
-      if (fieldName) setError(fieldName, { message: result.error.code }, { shouldFocus: true });
-      return;
+  useEffect(() => {
+    if (invalidFieldName) {
+      form.setError(invalidFieldName, { message: error?.code }, { shouldFocus: true });
     }
-    const additionKey = result.data.isSuspended ? 'addedSuspended' : 'added';
-    showToast(
-      t(`admin.roster.form.${entry ? 'saved' : additionKey}`, {
-        name: fields.name ?? fields.email,
-      }),
-    );
+  }, [error, form, invalidFieldName]);
+
+  function closeForm(): void {
     allowLeaving();
     navigation.goBack();
-  });
+  }
 
   return {
-    control,
-    submitForm,
-    isSubmitting: formState.isSubmitting,
-    error: FIELD_NAME_BY_ERROR_CODE[error?.code ?? ''] ? undefined : error,
+    control: form.control,
+    submitForm: () => submit(closeForm),
+    isSubmitting: form.formState.isSubmitting,
+    error: invalidFieldName ? null : error,
   };
 }

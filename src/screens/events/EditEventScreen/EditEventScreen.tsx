@@ -1,10 +1,10 @@
+import { toEventFields } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { EventContent } from '../../../components/events/EventContent';
 import { EventForm } from '../../../components/events/EventForm/EventForm';
 import type { ScreenProps } from '../../../types/navigation';
-import { toEventFields } from '../../../utils/events/eventFormValues';
 
 /** With `isDuplicate`, saving creates a new event. */
 export function EditEventScreen({

@@ -12,7 +12,7 @@ import { useCreateGroupForm } from './useCreateGroupForm';
 
 export function CreateGroupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, isHiddenFromCreator, isCreating, error, createGroup } = useCreateGroupForm();
+  const { form, isHiddenFromCreator, error, createGroup } = useCreateGroupForm();
   return (
     <Screen title={t('groups.create.title')} background="surface">
       <FormScrollView>
@@ -30,7 +30,7 @@ export function CreateGroupScreen(): ReactElement {
         <InlineError error={error} />
         <Button
           label={t('groups.create.submit')}
-          isLoading={isCreating}
+          isLoading={form.formState.isSubmitting}
           requiresConnection
           onPress={createGroup}
         />

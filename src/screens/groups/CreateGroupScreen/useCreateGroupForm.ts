@@ -1,19 +1,28 @@
 import { newGroupSchema, type NewGroup } from '@clubroom/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../../api/groups.api';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useEditForm } from '../../../hooks/useEditForm';
 import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../utils/toast';
 
+type NewGroupValues = Omit<NewGroup, 'visibility'> & Partial<Pick<NewGroup, 'visibility'>>;
+
+/** `visibility` has no default, so that no group becomes public by oversight. */
+const INITIAL_VALUES: NewGroupValues = {
+  name: '',
+  description: '',
+  visibility: undefined,
+  adminIds: [],
+};
+
 interface CreateGroupForm {
-  form: UseFormReturn<NewGroup>;
+  form: UseFormReturn<NewGroupValues, unknown, NewGroup>;
   isHiddenFromCreator: boolean;
-  isCreating: boolean;
   error: unknown;
   createGroup: () => Promise<void>;
 }
@@ -23,27 +32,29 @@ export function useCreateGroupForm(): CreateGroupForm {
   const navigation = useAppNavigation();
   const memberId = useMemberId();
   const [idempotencyKey] = useState(useServices().generateId);
-  const [sendCreation, { isLoading, error }] = groupsApi.useCreateGroupMutation();
-  const form = useForm<NewGroup>({
-    resolver: zodResolver(newGroupSchema),
-    // `visibility` has no default, so that no group becomes public by oversight.
-    defaultValues: { name: '', description: '', adminIds: [] },
+  const [sendCreation] = groupsApi.useCreateGroupMutation();
+  const createdGroup = useRef<{ groupId: string }>(null);
+  const { form, isDirty, error, submit } = useEditForm<NewGroupValues, NewGroup>({
+    schema: newGroupSchema,
+    storedValues: INITIAL_VALUES,
+    save: async (newGroup) => {
+      createdGroup.current = await sendCreation({ ...newGroup, idempotencyKey }).unwrap();
+      showToast(t('groups.create.done', { name: newGroup.name }));
+      return newGroup;
+    },
   });
-  const allowLeaving = useDiscardPrompt(Object.keys(form.formState.dirtyFields).length > 0);
+  const allowLeaving = useDiscardPrompt(isDirty);
   const [visibility, adminIds] = useWatch({
     control: form.control,
     name: ['visibility', 'adminIds'],
   });
   const isHiddenFromCreator = visibility === 'hidden' && !adminIds.includes(memberId);
 
-  const createGroup = form.handleSubmit(async (newGroup) => {
-    const { data } = await sendCreation({ ...newGroup, idempotencyKey });
-    if (data === undefined) return;
-    showToast(t('groups.create.done', { name: newGroup.name }));
+  function closeForm(): void {
     allowLeaving();
-    if (isHiddenFromCreator) navigation.goBack();
-    else navigation.replace('Group', data);
-  });
+    if (isHiddenFromCreator || createdGroup.current === null) navigation.goBack();
+    else navigation.replace('Group', createdGroup.current);
+  }
 
-  return { form, isHiddenFromCreator, isCreating: isLoading, error, createGroup };
+  return { form, isHiddenFromCreator, error, createGroup: () => submit(closeForm) };
 }

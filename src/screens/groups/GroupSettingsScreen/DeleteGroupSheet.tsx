@@ -1,4 +1,4 @@
-import { isGroupNameConfirmed, type Group } from '@clubroom/domain';
+import { isSameGroupName, type Group } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../../api/groups.api';
@@ -45,7 +45,7 @@ export function DeleteGroupSheet({
       <Button
         label={t('groups.settings.deletion.confirm')}
         variant="danger"
-        disabled={!isGroupNameConfirmed(name, typedName)}
+        disabled={!isSameGroupName(name, typedName)}
         isLoading={isLoading}
         requiresConnection
         onPress={deleteGroup}

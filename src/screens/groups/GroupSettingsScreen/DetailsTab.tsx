@@ -16,7 +16,7 @@ import { useGroupDetailsForm } from './useGroupDetailsForm';
 export function DetailsTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { form, isDirty, isSaving, error, saveDetails } = useGroupDetailsForm(group);
+  const { form, isDirty, error, submit } = useGroupDetailsForm(group);
   const [isDeletionVisible, setIsDeletionVisible] = useState(false);
   const isDeletable = canDeleteGroup(group);
   return (
@@ -41,14 +41,15 @@ export function DetailsTab({ group }: { group: Group }): ReactElement {
           />
         </Card>
       </FormScrollView>
-      {isDirty && (
+      {(isDirty || error?.code === 'visibility_conflict') && (
         <ActionBar>
           <InlineError error={error} />
           <Button
             label={t('groups.settings.details.save')}
-            isLoading={isSaving}
+            disabled={!isDirty}
+            isLoading={form.formState.isSubmitting}
             requiresConnection
-            onPress={saveDetails}
+            onPress={() => submit()}
           />
         </ActionBar>
       )}

@@ -1,45 +1,33 @@
 import {
+  DomainError,
   groupDetailsSchema,
   isVisibilityWidened,
   type Group,
   type GroupDetails,
   type GroupVisibility,
 } from '@clubroom/domain';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { compact } from 'es-toolkit/array/compact';
 import { pick } from 'es-toolkit/object/pick';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupsApi } from '../../../api/groups.api';
 import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useEditForm, type EditForm } from '../../../hooks/useEditForm';
 import { showToast } from '../../../utils/toast';
 
-interface GroupDetailsForm {
-  form: UseFormReturn<GroupDetails>;
-  isDirty: boolean;
-  isSaving: boolean;
-  error: unknown;
-  saveDetails: () => Promise<void>;
-}
-
-/** Untouched fields follow `group` live and are never sent, so they cannot undo another admin's edit. */
-export function useGroupDetailsForm(group: Group): GroupDetailsForm {
+export function useGroupDetailsForm(group: Group): EditForm<GroupDetails> {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const requestCount = usePendingRequestCount(group.id);
-  const [updateGroup, { isLoading, error }] = groupsApi.useUpdateGroupMutation();
-  const form = useForm<GroupDetails>({
-    resolver: zodResolver(groupDetailsSchema),
-    values: pick(group, ['name', 'description', 'visibility']),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
-  });
-  const { isDirty, dirtyFields } = form.formState;
-  useDiscardPrompt(isDirty);
+  const [updateGroup] = groupsApi.useUpdateGroupMutation();
 
-  async function confirmVisibility(to: GroupVisibility): Promise<boolean> {
-    if (to !== 'hidden' && !isVisibilityWidened(group.visibility, to)) return true;
+  async function confirmVisibility(from: GroupVisibility, to: GroupVisibility): Promise<boolean> {
+    if (from !== group.visibility) {
+      throw new DomainError('visibility_conflict', `from=${from}, stored=${group.visibility}`);
+    }
+    if (to !== 'hidden' && !isVisibilityWidened(from, to)) return true;
     const keyPrefix = `groups.settings.details.confirmVisibility.${to}` as const;
     const paragraphs = [
       t(`${keyPrefix}.message`),
@@ -52,21 +40,25 @@ export function useGroupDetailsForm(group: Group): GroupDetailsForm {
     });
   }
 
-  const saveDetails = form.handleSubmit(async (details) => {
-    const isVisibilityChanged = dirtyFields.visibility === true;
-    if (isVisibilityChanged && !(await confirmVisibility(details.visibility))) return;
-    const result = await updateGroup({
-      groupId: group.id,
-      name: dirtyFields.name ? details.name : null,
-      description: dirtyFields.description ? details.description : null,
-      visibilityChange: isVisibilityChanged
-        ? { from: group.visibility, to: details.visibility }
-        : null,
-    });
-    if (result.error) return;
-    form.reset(details, { keepDirtyValues: false, keepDirty: false });
-    showToast(t('groups.settings.details.saved'));
+  const editForm = useEditForm({
+    schema: groupDetailsSchema,
+    storedValues: pick(group, ['name', 'description', 'visibility']),
+    save: async (details, { visibility: from, ...baseline }) => {
+      const { visibility: to, ...texts } = details;
+      const visibilityChange = from === to ? null : { from, to };
+      if (visibilityChange && !(await confirmVisibility(from, to))) return null;
+      await updateGroup({ groupId: group.id, ...texts, baseline, visibilityChange }).unwrap();
+      showToast(t('groups.settings.details.saved'));
+      return details;
+    },
   });
+  const { form, isDirty, error } = editForm;
+  useDiscardPrompt(isDirty);
 
-  return { form, isDirty, isSaving: isLoading, error, saveDetails };
+  // The admin has to see the other admin's choice before replacing it.
+  useEffect(() => {
+    if (error?.code === 'visibility_conflict') form.resetField('visibility');
+  }, [error, form]);
+
+  return editForm;
 }
