@@ -69,6 +69,11 @@ export class FakePush implements PushService {
     return Promise.resolve();
   }
 
+  /** The preview has no app icon. */
+  setBadgeCount(): Promise<void> {
+    return Promise.resolve();
+  }
+
   openNotification(notification: PushNotification): void {
     this.setPresented(without(this.presented, notification));
     this.openListener?.(notification.target);
@@ -90,8 +95,10 @@ export class FakePush implements PushService {
     if ((await this.permissions.getStatus('notifications')) !== 'granted') return;
     const response = await sendRequest('POST', `${this.serverUrl}/push/deliveries/${token}`);
     for (const notification of (await response.json()) as PushNotification[]) {
-      if (this.receiveListener?.(notification.target))
-        this.setPresented([...this.presented, notification]);
+      if (!this.receiveListener?.(notification.target)) continue;
+      // As on Android, a target has one notification.
+      await this.dismiss(notification.target);
+      this.setPresented([...this.presented, notification]);
     }
   }
 

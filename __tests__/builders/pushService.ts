@@ -20,6 +20,7 @@ export function createTestPushService() {
     unregister: async () => undefined,
     dismiss: async () => undefined,
     dismissAll: async () => undefined,
+    setBadgeCount: async () => undefined,
     onOpen: () => noop,
     onTokenChange: (listener) => {
       tokenListener = listener;

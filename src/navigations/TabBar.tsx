@@ -6,6 +6,7 @@ import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
 import { CountBadge } from '../components/common/CountBadge';
 import { Icon } from '../components/common/Icon';
+import { useAppIconBadge } from '../hooks/push/useAppIconBadge';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
 import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../theme';
 import { getTabBarVariant } from './getTabBarVariant';
@@ -19,6 +20,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { sizes } = useTheme();
   const isSplit = useIsSplitLayout();
   const badgeCounts = useTabBadgeCounts();
+  useAppIconBadge(badgeCounts.ChatsTab);
   const selectedTab = state.routes[state.index];
   const variant = getTabBarVariant(selectedTab ?? {}, isSplit);
   if (variant === 'hidden') return null;

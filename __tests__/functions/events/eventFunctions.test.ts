@@ -49,7 +49,7 @@ test('a repeated save stores one event and announces it once', async () => {
   expect(await readPushes(token)).toMatchObject([
     {
       title: 'New event: Annual meeting',
-      body: 'Sat 10 Jun, 19:00 CEST · Main hall',
+      body: 'Sat 10 Jun 2090, 19:00 CEST · Main hall',
       target: { type: 'event', id: eventId },
     },
   ]);
@@ -62,7 +62,7 @@ test('an event in the past is stored without a push', async () => {
   expect(await readPushes(token)).toEqual([]);
 });
 
-test('a new time, a new location and a cancellation notify only those going or maybe', async () => {
+test('a new end, a new location and a cancellation notify only those going or maybe', async () => {
   const eventId = randomUUID();
   await saveEvent(eventId);
   const tokens = [];
@@ -80,10 +80,13 @@ test('a new time, a new location and a cancellation notify only those going or m
     location: 'Garden',
     end: { date: '2090-06-10', time: '22:00' },
   });
+  expect((await readPushes(tokens[0]!)).at(-1)?.body).toBe(
+    'Now ends Sat 10 Jun 2090, 22:00 CEST · Garden',
+  );
   await client.call('cancelEvent', { eventId });
   await client.call('cancelEvent', { eventId });
 
-  const expectedTitles = ['New location: Meeting', 'New time: Meeting', 'Cancelled: Meeting'];
+  const expectedTitles = ['New location: Meeting', 'New end time: Meeting', 'Cancelled: Meeting'];
   expect(await Promise.all(tokens.map(readPushTitles))).toEqual([
     expectedTitles,
     expectedTitles,

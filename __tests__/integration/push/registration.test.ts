@@ -20,6 +20,7 @@ async function startRegisteredDevice() {
   const push = {
     ...createTestPushService(),
     unregister: jest.fn(async () => undefined),
+    setBadgeCount: jest.fn(async () => undefined),
     dismissAll: jest.fn(async () => undefined),
   };
   const device = await startTestStore(member, { push });
@@ -42,13 +43,15 @@ async function startRegisteredDevice() {
   return { ...device, member, push, waitForOwner, signOutOffline };
 }
 
-test('signing out removes the token and the delivered notifications', async () => {
+test('signing out removes the token, the delivered notifications and the icon badge', async () => {
   const { store, storage, push, waitForOwner } = await startRegisteredDevice();
+  jest.clearAllMocks();
 
   await store.dispatch(signOut());
 
   await waitForOwner(undefined);
   expect(push.dismissAll).toHaveBeenCalled();
+  expect(push.setBadgeCount).toHaveBeenCalledWith(0);
   await waitUntil(() => expect([...storage.entries]).toEqual([]));
 });
 

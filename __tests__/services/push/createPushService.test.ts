@@ -1,9 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import appConfig from '../../../app.json';
+import { Platform } from 'react-native';
 import { createPushService } from '../../../src/services/device/createPushService';
+import { readNativeSource } from './readNativeSource';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   addPushTokenListener: jest.fn(() => ({ remove: jest.fn() })),
   clearLastNotificationResponse: jest.fn(),
@@ -12,6 +14,8 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPresentedNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(async () => ''),
+  setBadgeCountAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
   unregisterForNotificationsAsync: jest.fn(),
@@ -50,10 +54,9 @@ test('unregister leaves only the blocked fallback channel, also without a connec
 
   const [channelId, channel] = notifications.setNotificationChannelAsync.mock.lastCall ?? [];
   expect(channel).toEqual({ name: 'Not in use', importance: Notifications.AndroidImportance.NONE });
-  expect(appConfig.expo.plugins).toContainEqual([
-    'expo-notifications',
-    expect.objectContaining({ defaultChannel: channelId }),
-  ]);
+  expect(readNativeSource('BaseNotificationBuilder.kt')).toContain(
+    `FALLBACK_CHANNEL_ID = "${channelId}"`,
+  );
   expect(notifications.deleteNotificationChannelAsync.mock.calls).toEqual([['default']]);
 });
 
@@ -78,6 +81,40 @@ test.each([true, false])('onReceive applies the listener result %s', async (shou
     shouldPlaySound: shouldShow,
   });
   expect(listener).toHaveBeenCalledWith(target);
+});
+
+test('a push in the foreground is reposted once on Android, where it would skip the handler', () => {
+  createPushService().onReceive(() => true);
+  const emitNotification = notifications.addNotificationReceivedListener.mock.lastCall?.[0];
+  const request = {
+    identifier: 'channel:channel-1',
+    content: { title: 'Ada', body: 'Hello', data: target },
+  };
+
+  for (const type of ['push', 'channel']) {
+    emitNotification?.({
+      request: { ...request, trigger: { type } },
+    } as unknown as Notifications.Notification);
+  }
+
+  expect(notifications.scheduleNotificationAsync.mock.calls).toMatchObject(
+    Platform.OS === 'android' ? [[{ ...request, trigger: { channelId: 'default' } }]] : [],
+  );
+});
+
+test('setBadgeCount never dismisses a presented notification on Android', async () => {
+  const { setBadgeCount } = createPushService();
+  notifications.getPresentedNotificationsAsync.mockResolvedValue([buildNotification(target)]);
+
+  await setBadgeCount(3);
+  await setBadgeCount(0);
+  expect(notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(
+    Platform.OS === 'android' ? 3 : 0,
+  );
+
+  notifications.getPresentedNotificationsAsync.mockResolvedValue([]);
+  await setBadgeCount(0);
+  expect(notifications.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
 });
 
 test('onOpen reports and clears the push that launched the app', () => {

@@ -1,6 +1,7 @@
 import {
   collections,
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
   notificationSchema,
   queuedNotificationSchema,
@@ -25,6 +26,8 @@ import { deliverNotification } from './deliverNotification';
 export const NOTIFICATION_LIFETIME_MS = 3 * DAY_MS;
 /** Exceeds the timeout of every function that delivers, so two attempts never overlap. */
 const LEASE_MS = 10 * MINUTE_MS;
+/** Past this age, a notification is retried hourly instead of at every run of the schedule. */
+const BACKOFF_AGE_MS = 2 * HOUR_MS;
 /** Keeps a document at a third of Firestore's size limit. */
 const MAX_DEVICES_PER_DOCUMENT = 5000;
 const RETRY_CONCURRENCY = 10;
@@ -121,9 +124,11 @@ export async function deliverQueuedNotification(
   if (queued === null) return;
 
   const outcome = await deliverNotification(context, queued, queued);
+  const ageMs = Date.now() - (queued.expiresAt - NOTIFICATION_LIFETIME_MS);
   const document = {
     ...createQueueDocument(queued),
     attemptCount: queued.attemptCount + 1,
+    nextAttemptAt: toTimestamp(Date.now() + (ageMs > BACKOFF_AGE_MS ? HOUR_MS : 0)),
     expiresAt: toTimestamp(queued.expiresAt),
   };
   await context.firestore.runTransaction(async (transaction) => {

@@ -1,15 +1,19 @@
 import {
+  accountSchema,
+  canReadMessage,
   collections,
   MAX_MEMBER_COUNT,
+  type Message,
   type NotificationAudience,
   type NotificationRecord,
 } from '@clubroom/domain';
 import { compact, intersection, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
+import { parseDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { queryMemberships } from '../groups/membershipQueries';
-import type { NotificationPolicy } from './NotificationDefinition';
+import type { RenderedNotification } from './NotificationDefinition';
 
 /** A filter on the active members, so that a large audience is never listed. */
 export interface Recipients {
@@ -55,24 +59,44 @@ async function listAudience(
   }
 }
 
+/** Lists the members who joined the group after `message` and whose chat history excludes it. */
+async function readCutOffMemberIds(context: FunctionsContext, message: Message): Promise<string[]> {
+  const { firestore } = context;
+  const memberIds = await readMemberIds(
+    queryMemberships(context, message.channelId, 'active').where(
+      'joinedAt',
+      '>',
+      toTimestamp(message.createdAt),
+    ),
+  );
+  if (memberIds.length === 0) return [];
+  const snapshots = await firestore.getAll(
+    ...memberIds.map((id) => firestore.doc(collections.accounts.getDocumentPath(id))),
+  );
+  return parseDocuments(snapshots, accountSchema)
+    .filter((account) => !canReadMessage(account, message))
+    .map(({ id }) => id);
+}
+
 /** Decides who may receive a notification now, on any channel. */
 export async function readRecipients(
   context: FunctionsContext,
   { audience, actorId, groupId, excludedMemberIds = [] }: NotificationRecord,
-  { ignoresBlocks, reachesNonMembers }: NotificationPolicy,
+  { ignoresBlocks, reachesNonMembers, message }: RenderedNotification,
 ): Promise<Recipients> {
   const blocks = context.firestore.collection(collections.blocks.getPath());
-  const [memberIds, blockerIds] = await Promise.all([
+  const [memberIds, blockerIds, cutOffMemberIds] = await Promise.all([
     listAudience(context, audience),
     actorId === null || ignoresBlocks
       ? []
       : readMemberIds(blocks.where('blockedMemberId', '==', actorId)),
+    message && groupId !== null ? readCutOffMemberIds(context, message) : [],
   ]);
   return {
     memberIds,
     groupIds: uniq(
       compact([audience.type === 'group' && audience.groupId, !reachesNonMembers && groupId]),
     ),
-    excludedMemberIds: compact([actorId, ...excludedMemberIds, ...blockerIds]),
+    excludedMemberIds: compact([actorId, ...excludedMemberIds, ...blockerIds, ...cutOffMemberIds]),
   };
 }

@@ -1,82 +1,107 @@
-import { ANDROID_NOTIFICATION_CHANNEL_ID, SECOND_MS } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
-import type { PushNotification, PushSender } from './PushSender';
+import { SECOND_MS } from '@clubroom/domain';
+import { chunk, partition, retry, Semaphore, uniq } from 'es-toolkit';
+import { error as logError } from 'firebase-functions/logger';
+import { parseGorushFailures, toGorushNotification, type TokenFailure } from './gorushFormat';
+import type { PushNotification, PushResult, PushSender } from './PushSender';
 
 interface GatewaySettings {
   /** The gateway's push endpoint, such as `https://push.example.org/api/push`. */
   url: string;
-  /** Sent as a bearer token. gorush has no authentication, so its reverse proxy checks it. */
+  /** Sent as a bearer token, which the gateway's proxy checks. */
   accessToken: string;
   /** The APNs topic. APNs requires one, and gorush has no default. */
   iosBundleIdentifier: string;
 }
 
-const PLATFORM_CODES = { ios: 1, android: 2 } as const;
-const MAX_TOKENS_PER_NOTIFICATION = 500;
-/** Keeps a request below the 1 MB that reverse proxies commonly accept. */
-const MAX_NOTIFICATIONS_PER_REQUEST = 8;
-const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** FCM's limit for one batch. */
+const MAX_TOKENS_PER_REQUEST = 500;
+const MAX_CONCURRENT_REQUESTS = 16;
+/** For one `send` call. It leaves a trigger with the default timeout time to queue the failures. */
+const SEND_TIMEOUT_MS = 40 * SECOND_MS;
+/** These retries span a restart of the gateway. The notification queue spans an outage. */
+const RETRY_OPTIONS = { retries: 2, delay: 2 * SECOND_MS };
 
-function toGatewayNotifications(
-  notification: PushNotification,
-  iosBundleIdentifier: string,
-): object[] {
-  const { platform, title, body, target, collapseId } = notification;
-  const platformFields = {
-    ios: { topic: iosBundleIdentifier, 'thread-id': `${target.type}:${target.id}` },
-    android: {
-      android: { notification: { tag: collapseId, channel_id: ANDROID_NOTIFICATION_CHANNEL_ID } },
-    },
-  }[platform];
-  return chunk(notification.tokens, MAX_TOKENS_PER_NOTIFICATION).map((tokens) => ({
-    tokens,
-    platform: PLATFORM_CODES[platform],
-    title,
-    message: body,
-    // expo-notifications exposes `body` as the notification's data, and uses `tag` as its id.
-    data: { body: target, tag: collapseId },
-    collapse_id: collapseId,
-    priority: 'high',
-    sound: 'default',
-    ...platformFields,
-  }));
+class GatewayStatusError extends Error {
+  constructor(readonly status: number) {
+    super(`The push gateway responded with status ${status}`);
+  }
 }
 
-async function postNotifications(
-  { url, accessToken }: GatewaySettings,
-  notifications: object[],
-): Promise<void> {
-  const { protocol } = new URL(url);
-  if (protocol !== 'https:') {
-    throw new RangeError(`The push gateway url must use https:, received ${protocol}`);
-  }
+/** False for a timeout, after which gorush goes on sending. */
+function isGatewayRestarting(error: unknown): boolean {
+  if (error instanceof GatewayStatusError) return error.status === 502 || error.status === 503;
+  return (error as { cause?: { code?: unknown } }).cause?.code === 'ECONNREFUSED';
+}
+
+async function postNotification(
+  { url, accessToken, iosBundleIdentifier }: GatewaySettings,
+  notification: PushNotification,
+  signal: AbortSignal,
+): Promise<TokenFailure[]> {
   const response = await fetch(url, {
     method: 'POST',
     headers: { authorization: `Bearer ${accessToken}`, 'content-type': 'application/json' },
-    body: JSON.stringify({ notifications }),
+    body: JSON.stringify({
+      notifications: [toGorushNotification(notification, iosBundleIdentifier)],
+    }),
     redirect: 'error',
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal,
   });
+  if (response.ok) return parseGorushFailures(await response.json(), notification.tokens);
   await response.body?.cancel();
-  if (!response.ok) throw new Error(`The push gateway responded with status ${response.status}`);
+  throw new GatewayStatusError(response.status);
 }
 
-/** Posts notifications to the organization's gateway, in gorush's request format. */
+function summarizeFailures(failures: TokenFailure[]): PushResult {
+  const [invalid, failed] = partition(failures, ({ isTokenInvalid }) => isTokenInvalid);
+  if (failed.length > 0) {
+    const reasons = uniq(failed.map(({ reason }) => reason));
+    logError(`push failed for ${failed.length} tokens: ${reasons.slice(0, 5).join('; ')}`);
+  }
+  return {
+    failedTokens: failed.map(({ token }) => token),
+    invalidTokens: invalid.map(({ token }) => token),
+  };
+}
+
+/** Posts notifications to the organization's gorush gateway. Rejects if every request failed. */
 export function createGatewayPushSender(getSettings: () => GatewaySettings): PushSender {
   return {
     async send(notifications) {
       const settings = getSettings();
-      const batches = chunk(
-        notifications.flatMap((notification) =>
-          toGatewayNotifications(notification, settings.iosBundleIdentifier),
-        ),
-        MAX_NOTIFICATIONS_PER_REQUEST,
+      const { protocol } = new URL(settings.url);
+      if (protocol !== 'https:') {
+        throw new RangeError(`The push gateway url must use https:, received ${protocol}`);
+      }
+      const signal = AbortSignal.timeout(SEND_TIMEOUT_MS);
+      const semaphore = new Semaphore(MAX_CONCURRENT_REQUESTS);
+      const requestErrors: unknown[] = [];
+
+      async function sendBatch(batch: PushNotification): Promise<TokenFailure[]> {
+        await semaphore.acquire();
+        try {
+          return await retry(() => postNotification(settings, batch, signal), {
+            ...RETRY_OPTIONS,
+            shouldRetry: isGatewayRestarting,
+          });
+        } catch (error) {
+          requestErrors.push(error);
+          const failure = { reason: String(error), isTokenInvalid: false };
+          return batch.tokens.map((token) => ({ ...failure, token }));
+        } finally {
+          semaphore.release();
+        }
+      }
+
+      const batches = notifications.flatMap((notification) =>
+        chunk(notification.tokens, MAX_TOKENS_PER_REQUEST).map((tokens) => ({
+          ...notification,
+          tokens,
+        })),
       );
-      const requests = batches.map((batch) => postNotifications(settings, batch));
-      // Every request settles before a failure is thrown: a function that returned loses its CPU.
-      await Promise.allSettled(requests);
-      await Promise.all(requests);
-      return { failedTokens: [], invalidTokens: [] };
+      const failures = await Promise.all(batches.map(sendBatch));
+      if (batches.length > 0 && requestErrors.length === batches.length) throw requestErrors[0];
+      return summarizeFailures(failures.flat());
     },
   };
 }

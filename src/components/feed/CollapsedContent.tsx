@@ -10,7 +10,7 @@ interface CollapsedContentProps {
   children: ReactElement;
 }
 
-/** Replaces `children` with a notice if `content` was removed or its author is blocked. */
+/** Replaces `children` with a notice if `content` was removed or, unless it is news, its author is blocked. */
 export function CollapsedContent({
   kind,
   content,
@@ -23,7 +23,8 @@ export function CollapsedContent({
 
   if (content.deletedAt !== null)
     return <Notice tint="neutral" icon="trash-outline" message={t(`feed.${kind}.removed`)} />;
-  if (!isAuthorBlocked || expandedId === content.id) return children;
+  const isNews = 'isNews' in content && content.isNews;
+  if (!isAuthorBlocked || isNews || expandedId === content.id) return children;
   return (
     <Notice
       tint="neutral"

@@ -7,11 +7,12 @@ import {
 } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '../../i18n';
 import type { PushService } from '../push/PushService';
 
-/** Where FCM posts a push whose own channel does not exist: `defaultChannel` in app.json. */
-const FALLBACK_CHANNEL_ID = 'signed-out';
+/** Where expo-notifications posts a push whose own channel does not exist. */
+const FALLBACK_CHANNEL_ID = 'expo_notifications_fallback_notification_channel';
 
 /** Returns undefined for a target type that only a later version of the app supports. */
 function parseTarget({ request }: Notifications.Notification): PushTarget | undefined {
@@ -20,6 +21,23 @@ function parseTarget({ request }: Notifications.Notification): PushTarget | unde
 
 function parseDevice({ type, data }: Notifications.DevicePushToken): PushDevice {
   return pushDeviceSchema.parse({ platform: type, token: data as unknown });
+}
+
+/**
+ * In the foreground, expo-notifications neither shows an FCM data message nor passes it to the
+ * handler. A local copy under the same identifier reaches the handler.
+ */
+function repostDataMessage({ request }: Notifications.Notification): void {
+  const { identifier, content, trigger } = request;
+  const isRemote = trigger !== null && 'type' in trigger && trigger.type === 'push';
+  if (Platform.OS !== 'android' || !isRemote) return;
+  Notifications.scheduleNotificationAsync({
+    identifier,
+    content: { title: content.title, body: content.body, data: content.data, sound: true },
+    trigger: { channelId: ANDROID_NOTIFICATION_CHANNEL_ID },
+  }).catch((error: unknown) => {
+    console.warn(`Cannot present notification ${identifier}`, error);
+  });
 }
 
 export function createPushService(): PushService {
@@ -62,7 +80,11 @@ export function createPushService(): PushService {
           });
         },
       });
-      return () => Notifications.setNotificationHandler(null);
+      const subscription = Notifications.addNotificationReceivedListener(repostDataMessage);
+      return () => {
+        subscription.remove();
+        Notifications.setNotificationHandler(null);
+      };
     },
 
     onOpen(listener) {
@@ -88,5 +110,14 @@ export function createPushService(): PushService {
     },
 
     dismissAll: Notifications.dismissAllNotificationsAsync,
+
+    async setBadgeCount(count) {
+      // On Android, a count of 0 also dismisses every notification, such as unread news.
+      const wouldDismiss =
+        count === 0 &&
+        Platform.OS === 'android' &&
+        (await Notifications.getPresentedNotificationsAsync()).length > 0;
+      if (!wouldDismiss) await Notifications.setBadgeCountAsync(count);
+    },
   };
 }

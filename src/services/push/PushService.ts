@@ -15,4 +15,6 @@ export interface PushService {
   /** Removes the delivered notifications of `target` from the notification centre. */
   dismiss: (target: PushTarget) => Promise<void>;
   dismissAll: () => Promise<void>;
+  /** Sets the number on the app icon. Zero removes it. */
+  setBadgeCount: (count: number) => Promise<void>;
 }

@@ -79,6 +79,15 @@ export function registerPushListeners(startListening: AppStartListening): void {
   });
 
   startListening({
+    actionCreator: memberChanged,
+    effect: async ({ payload: memberId }, { extra: { push } }) => {
+      if (memberId !== null) return;
+      await push.dismissAll();
+      await push.setBadgeCount(0);
+    },
+  });
+
+  startListening({
     matcher: isAnyOf(
       memberChanged,
       memberActivated,
