@@ -37,7 +37,11 @@ export default function createExpoConfig({ config }: ConfigContext): Partial<Exp
       ...(config.plugins ?? []),
       [
         'expo-build-properties',
-        { android: { minSdkVersion: MIN_ANDROID_SDK_VERSION, usesCleartextTraffic: false } },
+        {
+          android: { minSdkVersion: MIN_ANDROID_SDK_VERSION, usesCleartextTraffic: false },
+          // A build with the iOS 27 SDK aborts at launch without the scene life cycle.
+          ios: { enableSceneSupport: true },
+        },
       ],
     ],
   };

@@ -51,6 +51,14 @@ test('both platforms allow portrait and landscape, and Android rotates without a
   expect(activity.$['android:configChanges']).toContain('orientation|screenSize');
 });
 
+test('iOS adopts the scene life cycle, without which the iOS 27 SDK aborts at launch', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest?.UISceneConfigurations).toEqual({
+    UIWindowSceneSessionRoleApplication: [
+      expect.objectContaining({ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }),
+    ],
+  });
+});
+
 test('iOS explains exactly the permissions that the app requests', () => {
   const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) =>
     key.endsWith('UsageDescription'),
@@ -60,6 +68,9 @@ test('iOS explains exactly the permissions that the app requests', () => {
     NSCalendarsFullAccessUsageDescription: expect.stringMatching(/^Clubroom .*calendar/),
     NSCameraUsageDescription: expect.stringMatching(/^Clubroom .*photo.*video/),
     NSMicrophoneUsageDescription: expect.stringMatching(/^Clubroom .*microphone/),
+    // "Save Image" and "Save Video" in the share sheet run in the app's process.
+    NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Clubroom saves .*photos/),
+    // Never requested, but the App Store requires it because the picker links PhotoKit.
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Clubroom .*photos/),
   });
 });
@@ -79,15 +90,14 @@ test('Android declares only the permissions that the app uses', () => {
       'INTERNET',
       'POST_NOTIFICATIONS',
       'READ_CALENDAR',
-      'READ_EXTERNAL_STORAGE',
       'RECORD_AUDIO',
       'WRITE_CALENDAR',
       'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   );
-  // Up to Android 12, expo-image-picker requests both storage permissions for the photo library.
+  // Up to Android 9, expo-image-picker requests write access for the camera.
   const storagePermissions = declared.filter((element) => getName(element).endsWith('_STORAGE'));
-  expect(storagePermissions.map(({ $ }) => $['android:maxSdkVersion'])).toEqual(['32', '32']);
+  expect(storagePermissions.map(({ $ }) => $['android:maxSdkVersion'])).toEqual(['32']);
 });
 
 test('neither platform allows cleartext traffic', () => {
