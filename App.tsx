@@ -1,6 +1,7 @@
+import { once } from 'es-toolkit/function/once';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
@@ -14,8 +15,11 @@ import { useAppFonts } from './src/theme/useAppFonts';
 
 void SplashScreen.preventAutoHideAsync();
 
+/** Android mounts `App` again for each new activity, as after a change of text size. */
+const getStore = once(createAppStore);
+
 export function App({ services }: { services: AppServices }): ReactElement | null {
-  const [store] = useState(() => createAppStore(services));
+  const store = getStore(services);
   const areFontsReady = useAppFonts();
   useDeepLinks(services.config.linkBaseUrl);
 

@@ -1,21 +1,37 @@
 import { APP_URL_SCHEME } from '@clubroom/domain';
 import { createURL } from 'expo-linking';
-import { useEffect } from 'react';
-import { Linking } from 'react-native';
+import { useEffect, useLayoutEffect } from 'react';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { showErrorToast } from '../utils/toast';
 import { openRouteTarget } from './openRoute';
 import { parseDeepLink } from './parseDeepLink';
 import { routeDefinitions } from './routes';
 
+/** A recreated Android activity keeps its intent, so it reports the same launch URL again. */
+let handledLaunchUrl: string | null = null;
+
 /** Listens above the session gate, so that a link opened while signed out opens after sign-in. */
 export function useDeepLinks(linkBaseUrl: string): void {
+  // Registered before the navigator's listener, so it receives only a press that closes the activity.
+  useLayoutEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handledLaunchUrl = null;
+      return false;
+    });
+    return () => subscription.remove();
+  }, []);
+
   useEffect(() => {
     const prefixes = [`${APP_URL_SCHEME}://`, createURL('/'), `${linkBaseUrl}/`];
     function openLink(url: string | null): void {
       const target = url && parseDeepLink(url, prefixes, routeDefinitions);
       if (target) openRouteTarget(target);
     }
-    Linking.getInitialURL().then(openLink, showErrorToast);
+    Linking.getInitialURL().then((url) => {
+      if (url !== handledLaunchUrl) openLink(url);
+      handledLaunchUrl = url;
+    }, showErrorToast);
     const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
     return () => subscription.remove();
   }, [linkBaseUrl]);
