@@ -1,6 +1,7 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const typescript = require('typescript-eslint');
+const nativeAriaRule = require('./dev/lint/nativeAriaRule');
 
 /** A layer may import only the layers after it. */
 const LAYERS = [
@@ -62,7 +63,7 @@ function restrictAppImports(files, patterns) {
   return restrictImports(files, [TOOLKIT_BARREL_IMPORTS, ...patterns]);
 }
 
-/** Node and Chromium have these, so no test would fail on them. */
+/** Node and Chromium have these, and the bundle test runs only part of the code. */
 const APIS_MISSING_ON_PHONES = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },
@@ -148,6 +149,11 @@ module.exports = defineConfig(
   {
     files: ['src/**', 'domain/**', 'App.tsx', 'index.ts'],
     rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_ON_PHONES] },
+  },
+  {
+    files: ['src/**', 'App.tsx'],
+    plugins: { clubroom: { rules: { 'native-aria': nativeAriaRule } } },
+    rules: { 'clubroom/native-aria': 'error' },
   },
   restrictImports(['functions/src/**'], []),
   restrictAppImports(['src/**'], [FIREBASE_IMPORTS]),

@@ -2,7 +2,7 @@ import { createNameSchema } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Linking, Modal } from 'react-native';
+import { Linking } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 import { AppErrorBoundary } from '../../../src/components/common/AppErrorBoundary';
@@ -16,6 +16,7 @@ import { LinkedText } from '../../../src/components/common/LinkedText';
 import { SwitchRow } from '../../../src/components/common/SwitchRow';
 import { useDialogs } from '../../../src/hooks/useDialogs';
 import { lightColors } from '../../../src/theme/colors';
+import { completeDialogDismissal } from '../../support/completeDialogDismissal';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
@@ -128,14 +129,13 @@ test('a confirmation can follow an action sheet', async () => {
       />
     );
   }
-  const completeDismissal = () => act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
   renderWithProviders(<Menu />);
 
   fireEvent.press(getButton('Open'));
   fireEvent.press(getButton('Leave'));
-  await completeDismissal();
+  await completeDialogDismissal();
   fireEvent.press(getButton('Yes, leave'));
-  await completeDismissal();
+  await completeDialogDismissal();
   await waitFor(() => expect(onResult.mock.calls).toEqual([[true]]));
 });
 

@@ -7,13 +7,14 @@ import {
 } from '@react-navigation/native';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Modal, TextInput } from 'react-native';
+import { Dimensions, Platform, TextInput } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { Screen } from '../../../src/components/common/Screen';
 import { useDiscardPrompt } from '../../../src/hooks/useDiscardPrompt';
 import { parseDeepLink } from '../../../src/navigations/parseDeepLink';
 import type { RouteLayout } from '../../../src/navigations/RouteLayout';
 import { SplitStack } from '../../../src/navigations/splitStack/SplitStack';
+import { completeDialogDismissal } from '../../support/completeDialogDismissal';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
 // The tab navigator sets a timer that would fire outside `act`.
@@ -156,7 +157,11 @@ describe('SplitStack', () => {
     navigateFrom('Root', 'Search', 'a');
     navigateFrom('Search a', 'Search', 'b');
     const nativeScreens = getNativeScreenProps('Search b');
-    expect(nativeScreens).toMatchObject([{ gestureEnabled: true }, { gestureEnabled: false }]);
+    // Android's back gesture belongs to the system.
+    expect(nativeScreens).toMatchObject([
+      { gestureEnabled: Platform.OS === 'ios' },
+      { gestureEnabled: false },
+    ]);
     for (const { onDismissed } of nativeScreens) act(() => onDismissed(DISMISS_EVENT));
     expect(getRoutes().map(getTitle)).toEqual(['Root', 'Search a']);
   });
@@ -208,7 +213,7 @@ describe('SplitStack', () => {
       navigateFrom('Root', 'Form');
       act(() => navigationRef.navigate('Tab', { screen: 'Root', initial: false }));
       fireEvent.press(screen.getByRole('button', { name }));
-      await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
+      await completeDialogDismissal();
       expect(getRoutes().map(getTitle)).toEqual(expectedTitles);
     },
   );

@@ -50,7 +50,7 @@ export function BottomSheet({
   return (
     <Modal
       visible={isVisible}
-      aria-label={title ?? t('common.moreOptions')}
+      accessibilityLabel={title ?? t('common.moreOptions')}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -20,7 +20,13 @@ export function Card({
   const styles = useStyles();
   const cardStyle = [styles.card, isPadded && styles.padded, isSelected && styles.selected, style];
   return onPress ? (
-    <AppPressable {...viewProps} aria-current={isSelected} onPress={onPress} style={cardStyle} />
+    <AppPressable
+      {...viewProps}
+      aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={cardStyle}
+    />
   ) : (
     <View {...viewProps} style={cardStyle} />
   );

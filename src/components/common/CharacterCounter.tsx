@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { formatCount } from '../../utils/formatNumber';
-import { AppText } from './AppText';
+import { StatusText } from './StatusText';
 
 interface CharacterCounterProps {
   text: string;
@@ -18,17 +18,17 @@ export function CharacterCounter({
   const length = countCodePoints(text);
   const isOverLimit = length > maxLength;
   return (
-    <AppText
+    <StatusText
       variant="caption"
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       weight={isOverLimit ? 'semibold' : 'regular'}
       color={isOverLimit ? 'danger' : 'textSecondary'}
-      aria-live={isOverLimit ? 'polite' : 'off'}
+      isAnnounced={isOverLimit}
     >
       {t('common.characterCount', {
         length: formatCount(length),
         maxLength: formatCount(maxLength),
       })}
-    </AppText>
+    </StatusText>
   );
 }

@@ -94,6 +94,7 @@ export function ListRow({
         <AppPressable
           feedback="highlight"
           aria-current={isSelected}
+          accessibilityState={{ selected: isSelected }}
           {...pressableProps}
           style={contentStyle}
         >

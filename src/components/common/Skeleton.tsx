@@ -29,6 +29,7 @@ export function Skeleton({
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.container, variant === 'rows' ? styles.rows : styles.cards]}

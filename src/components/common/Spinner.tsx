@@ -15,7 +15,8 @@ export function Spinner({ color = 'primaryText', label, style }: SpinnerProps): 
   return (
     <ActivityIndicator
       color={colors[color]}
-      aria-label={label ?? t('common.loading')}
+      accessible
+      accessibilityLabel={label ?? t('common.loading')}
       style={style}
     />
   );

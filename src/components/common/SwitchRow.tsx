@@ -45,7 +45,7 @@ export function SwitchRow({
       action={
         <Switch
           {...switchProps}
-          aria-label={label}
+          accessibilityLabel={label}
           disabled={isDisabled}
           thumbColor={colors.onPrimary}
           trackColor={{ false: colors.borderStrong, true: colors.primary }}

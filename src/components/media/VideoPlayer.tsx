@@ -28,7 +28,7 @@ export function VideoPlayer({ uri, onError }: VideoPlayerProps): ReactElement {
   return (
     <VideoView
       player={player}
-      aria-label={t('media.video')}
+      accessibilityLabel={t('media.video')}
       nativeControls
       playsInline
       contentFit="contain"

@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { AppState, Keyboard, Platform } from 'react-native';
 import { DialogContext, type Dialogs } from '../../../context/DialogContext';
 import { showErrorToast } from '../../../utils/toast';
 import { BottomSheet } from '../BottomSheet';
@@ -10,6 +10,22 @@ interface Dialog {
   title?: string;
   content: ReactElement;
   cancel: () => void;
+}
+
+const WINDOW_FOCUS_TIMEOUT_MS = 500;
+
+/**
+ * An Android modal is a window of its own, and a window without the focus cannot show the keyboard.
+ * The timeout covers a modal beneath this one, for which `AppState` reports no focus.
+ */
+function runAfterWindowFocus(callback: () => void): void {
+  const subscription = AppState.addEventListener('focus', runCallback);
+  const timer = setTimeout(runCallback, WINDOW_FOCUS_TIMEOUT_MS);
+  function runCallback(): void {
+    subscription.remove();
+    clearTimeout(timer);
+    callback();
+  }
 }
 
 /** Hosts every confirmation and action sheet in one modal. */
@@ -33,7 +49,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
           setIsVisible(false);
           // Until the modal is gone, no picker can open and no field can take the focus. Android has
           // no `onDismiss`.
-          if (Platform.OS === 'android') requestAnimationFrame(settleDialog);
+          if (Platform.OS === 'android') runAfterWindowFocus(settleDialog);
           else onDismissRef.current = settleDialog;
         }
         onReplaceRef.current?.();

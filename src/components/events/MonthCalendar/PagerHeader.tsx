@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { AppPressable } from '../../common/AppPressable';
-import { AppText } from '../../common/AppText';
+import { StatusText } from '../../common/StatusText';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
 import { useStyles } from './styles';
@@ -24,15 +24,15 @@ export function PagerHeader({
 }: PagerHeaderProps): ReactElement {
   const styles = useStyles();
   const titleText = (
-    <AppText
+    <StatusText
       weight="semibold"
-      aria-live="polite"
+
       isCentered
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={styles.shrink}
     >
       {title}
-    </AppText>
+    </StatusText>
   );
   return (
     <View style={styles.header}>

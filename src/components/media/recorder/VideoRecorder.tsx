@@ -37,7 +37,7 @@ export function VideoRecorder({ onClose }: VideoRecorderProps): ReactElement {
 
   return (
     <Modal
-      aria-label={t('media.sources.recordVideo')}
+      accessibilityLabel={t('media.sources.recordVideo')}
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}

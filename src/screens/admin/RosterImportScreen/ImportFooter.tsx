@@ -3,7 +3,7 @@ import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { StatusText } from '../../../components/common/StatusText';
 import { Button } from '../../../components/common/Button';
 import { InlineError } from '../../../components/common/InlineError';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -60,17 +60,17 @@ export function ImportFooter({
     <View style={styles.footer}>
       <InlineError error={error} />
       <View style={styles.line}>
-        <AppText
+        <StatusText
           variant="small"
           weight="semibold"
-          aria-live="polite"
+
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.fill}
         >
           {isOnline
             ? upperFirst(summary) || t('admin.rosterImport.nothingToImport')
             : t('common.requiresConnection')}
-        </AppText>
+        </StatusText>
         <Button
           label={t('admin.rosterImport.submit')}
           disabled={!summary || !isOnline}

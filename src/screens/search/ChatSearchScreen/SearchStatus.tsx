@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
+import { StatusText } from '../../../components/common/StatusText';
 import { Button, type ButtonProps } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { InlineError } from '../../../components/common/InlineError';
@@ -16,9 +16,9 @@ function StatusLine({ text, children }: { text: string; children?: ReactElement 
   const styles = useStyles();
   return (
     <View style={styles.status}>
-      <AppText variant="small" color="textSecondary" isCentered aria-live="polite">
+      <StatusText variant="small" color="textSecondary" isCentered>
         {text}
-      </AppText>
+      </StatusText>
       {children}
     </View>
   );

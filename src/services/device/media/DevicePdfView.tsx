@@ -20,7 +20,7 @@ export function DevicePdfView(props: PdfViewProps): ReactElement | null {
 
   return (
     <WebView
-      aria-label={label}
+      accessibilityLabel={label}
       style={{ backgroundColor }}
       source={{ html, baseUrl }}
       // A URL outside this list would be passed to Linking instead of the handler below.

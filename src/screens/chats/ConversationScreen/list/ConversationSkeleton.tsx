@@ -16,7 +16,7 @@ export function ConversationSkeleton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       {BUBBLE_LAYOUTS.map((layout) => (
         <View key={layout.width} style={[styles.skeletonBubble, layout]} />
       ))}

@@ -98,7 +98,7 @@ export function MessageList({
       <AppList
         ref={listRef}
         role="region"
-        aria-label={t('messages.list.label')}
+        accessibilityLabel={t('messages.list.label')}
         data={rows}
         extraData={markedMessageId}
         renderItem={renderRow}
