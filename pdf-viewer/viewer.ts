@@ -1,6 +1,7 @@
 import { AnnotationMode, getDocument, GlobalWorkerOptions } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { EventBus, PDFLinkService, PDFViewer } from 'pdfjs-dist/legacy/web/pdf_viewer.mjs';
 import type { PdfEvent, PdfOptions } from '../src/services/media/pdfPage';
+import { withStallTimeout } from '../src/services/media/withStallTimeout';
 
 /** Defined by build.ts. `RESOURCES` maps the file name of a font or CMap to its Base64 content. */
 declare const WORKER_SOURCE: string;
@@ -10,6 +11,7 @@ declare const ReactNativeWebView: { postMessage: (message: string) => void };
 
 /** The viewer keeps 10 pages rendered, which must stay below WebKit's canvas memory limit. */
 const MAX_CANVAS_PIXELS = 4_000_000;
+const DOCUMENT_ERROR_PATTERN = /^(InvalidPDFException|PasswordException|FormatError|XRef)/;
 
 function postEvent(event: PdfEvent): void {
   ReactNativeWebView.postMessage(JSON.stringify(event));
@@ -66,20 +68,30 @@ async function renderPdf({ downloadUrl, backgroundColor }: PdfOptions): Promise<
     postPageEvent();
   });
 
-  const pdfDocument = await getDocument({
+  const loadingTask = getDocument({
     url: downloadUrl,
     isEvalSupported: false,
     useWorkerFetch: false,
     CMapReaderFactory: BundledCMapFactory,
     StandardFontDataFactory: BundledFontFactory,
-  }).promise;
+  });
+  const pdfDocument = await withStallTimeout((_signal, reportProgress) => {
+    loadingTask.onProgress = reportProgress;
+    return loadingTask.promise;
+  });
   viewer.setDocument(pdfDocument);
   linkService.setDocument(pdfDocument);
 }
 
+/** pdf.js wraps both parser and network errors in `UnknownErrorException`, with the cause in `details`. */
+function isDocumentError(error: unknown): boolean {
+  const cause = error instanceof Error && 'details' in error ? error.details : error;
+  return DOCUMENT_ERROR_PATTERN.test(String(cause));
+}
+
 function openPdf(options: PdfOptions): void {
   renderPdf(options).catch((error: unknown) =>
-    postEvent({ type: 'error', message: String(error) }),
+    postEvent({ type: isDocumentError(error) ? 'documentError' : 'error', message: String(error) }),
   );
 }
 

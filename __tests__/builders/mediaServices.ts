@@ -21,9 +21,11 @@ export function createTestMediaServices(): MediaServices {
       pickPhotos: async () => [],
       pickProfilePhoto: async () => [],
       pickVideo: async () => [],
+      getPendingFiles: async () => [],
     },
     mediaProcessor: {
       encodePhoto: async ({ uri }) => ({ uri, mime: 'image/jpeg', ...IMAGE_SIZE }),
+      readAnimationInfo: async () => null,
       removeImageMetadata: async () => null,
       removeVideoMetadata: async (file) => file,
       extractVideoFrame: async ({ uri }) => ({
@@ -36,6 +38,7 @@ export function createTestMediaServices(): MediaServices {
       pickFiles: async () => [],
       readBytes: async () => new Uint8Array(),
       downloadFile: async ({ fileName }) => `file:///cache/${fileName}`,
+      openFile: async () => undefined,
       shareFile: async () => undefined,
       shareTextFile: async () => undefined,
       findCachedImage: async () => null,

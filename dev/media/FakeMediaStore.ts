@@ -8,13 +8,13 @@ const browserUploadTransport: UploadTransport = {
 
   async putFile({ uri, uploadUrl, headers, onProgress, signal }) {
     const blob = await readBlob(uri);
-    signal?.throwIfAborted();
+    signal.throwIfAborted();
     // `fetch` reports no upload progress.
     const request = new XMLHttpRequest();
     request.open('PUT', uploadUrl);
     Object.entries(headers).forEach(([name, value]) => request.setRequestHeader(name, value));
     request.upload.onprogress = ({ loaded }) => onProgress(loaded);
-    signal?.addEventListener('abort', () => request.abort());
+    signal.addEventListener('abort', () => request.abort());
     return new Promise((resolve) => {
       // The status is 0 after a network error or an abort.
       request.onloadend = () => resolve(request.status);

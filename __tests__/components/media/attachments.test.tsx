@@ -2,6 +2,7 @@ import {
   DAY_MS,
   HOUR_MS,
   UPLOAD_LIFETIME_MS,
+  type Account,
   type AttachmentOwnerType,
   type DraftAttachment,
 } from '@clubroom/domain';
@@ -21,8 +22,10 @@ import {
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { selectUpload, uploadChanged } from '../../../src/reducers/uploads.reducer';
 import type { PickedFile } from '../../../src/services/media/LocalFile';
+import { DurableStorage } from '../../../src/services/storage/DurableStorage';
 import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { createTestMediaServices } from '../../builders/mediaServices';
+import { createMemoryStorage } from '../../builders/services';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
 jest.mock('firebase/functions', () => ({}));
@@ -49,13 +52,21 @@ const COMPLETION = uploadChanged({
   upload: { status: 'complete', result: RESULT },
 });
 
-function renderComposer(ownerType: AttachmentOwnerType, initialAttachments: DraftAttachment[]) {
-  const services = { ...createTestMediaServices(), generateId: randomUUID };
+function createServices() {
+  const durableStorage = new DurableStorage(createMemoryStorage());
+  return { ...createTestMediaServices(), durableStorage, generateId: randomUUID };
+}
+
+function renderComposer(
+  ownerType: AttachmentOwnerType,
+  initialAttachments: DraftAttachment[],
+  { services = createServices(), draftKey = 'chat-a', memberId = 'member-a' } = {},
+) {
   const onRender = jest.fn<undefined, [AttachmentUploads]>();
 
   function Composer() {
     const [attachments, onChange] = useState(initialAttachments);
-    const uploads = useAttachmentUploads({ ownerType, attachments, onChange });
+    const uploads = useAttachmentUploads({ draftKey, ownerType, attachments, onChange });
     onRender(uploads);
     return (
       <>
@@ -68,7 +79,7 @@ function renderComposer(ownerType: AttachmentOwnerType, initialAttachments: Draf
   return {
     pickPhotos: jest.spyOn(services.mediaPicker, 'pickPhotos'),
     getUploads: () => onRender.mock.lastCall?.[0],
-    ...renderWithProviders(<Composer />, { services }),
+    ...renderWithProviders(<Composer />, { services, account: { id: memberId } as Account }),
   };
 }
 
@@ -145,6 +156,38 @@ describe('useAttachmentUploads', () => {
     act(() => Dimensions.set({ window: portraitWindow }));
     expect(screen.getByRole('button', { name: 'Remove a.HEIC' })).toBeOnTheScreen();
     jest.mocked(useKeyboardState).mockReturnValue(false);
+  });
+
+  it('opens the photo library without requesting a permission', async () => {
+    const services = createServices();
+    const request = jest.spyOn(services.permissions, 'request').mockResolvedValue('denied');
+    const pickVideo = jest.spyOn(services.mediaPicker, 'pickVideo');
+    const { pickPhotos } = renderComposer('post', [], { services });
+    await pressButton('Choose photos');
+    await pressButton('Choose a video');
+    expect([pickPhotos, pickVideo, request].map(({ mock }) => mock.calls.length)).toEqual([
+      1, 1, 0,
+    ]);
+  });
+
+  it('recovers a photo once, into its own draft, after the system destroyed the activity', async () => {
+    const services = createServices();
+    const { pickPhotos, unmount } = renderComposer('message', [], { services });
+    pickPhotos.mockReturnValue(new Promise(() => undefined));
+    await pressButton('Take a photo');
+    unmount();
+    services.mediaPicker.getPendingFiles = async () => [PICKED_PHOTO];
+
+    async function listRecoveredFileNames(options: object) {
+      const composer = renderComposer('message', [], { services, ...options });
+      await act(() => jest.advanceTimersByTimeAsync(0));
+      composer.unmount();
+      return composer.getUploads()?.attachments.map(({ fileName }) => fileName);
+    }
+    expect(await listRecoveredFileNames({ draftKey: 'chat-b' })).toEqual([]);
+    expect(await listRecoveredFileNames({ memberId: 'member-b' })).toEqual([]);
+    expect(await listRecoveredFileNames({})).toEqual(['b.jpg']);
+    expect(await listRecoveredFileNames({})).toEqual([]);
   });
 
   it('opens no picker offline', async () => {

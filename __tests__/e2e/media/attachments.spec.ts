@@ -4,6 +4,7 @@ import exifr from 'exifr';
 import { readFile, truncate, writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { readVideoFile } from '../../../dev/media/samples/sampleFiles';
+import { createAnimation } from '../../builders/animation';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { listObjectKeys, setUploadFailure } from '../../support/devServer';
@@ -49,12 +50,12 @@ test('a photo is stored upright without location, a video without location, a do
   expect(photo).toMatchObject({
     kind: 'photo',
     fileName: 'IMG_0042.jpg',
-    width: 1024,
-    height: 2048,
+    width: 1200,
+    height: 2400,
   });
   for (const [url, height] of [
-    [photo?.url, 2048],
-    [photo?.thumbnailUrl, 800],
+    [photo?.url, 2400],
+    [photo?.thumbnailUrl, 980],
   ] as const) {
     const content = await readStoredObject(url);
     const metadata = await sharp(content).metadata();
@@ -95,6 +96,31 @@ test('a photo is stored upright without location, a video without location, a do
   expect(download.suggestedFilename()).toBe('Route notes.html');
   expect(await readFile(await download.path())).toEqual(HTML_FILE.buffer);
   await expect(page.getByText('Rendered heading')).toBeHidden();
+});
+
+test('an animated GIF plays in the feed, and a long screenshot stays readable', async ({
+  openApp,
+}) => {
+  const { admin, group } = await createGroupWithPost();
+  const animation = await createAnimation('gif');
+  const screenshot = sharp({
+    create: { width: 1080, height: 9000, channels: 3, background: 'teal' },
+  });
+  const page = await openApp(admin);
+  await openComposer(page, group.name);
+  await attachFiles(page, 'Choose photos', [
+    { name: 'wave.gif', mimeType: 'image/gif', buffer: animation },
+    { name: 'thread.png', mimeType: 'image/png', buffer: await screenshot.png().toBuffer() },
+  ]);
+  await getButton(page, 'Send').click();
+
+  const [gif, longPhoto] = await readStoredAttachments(queryPosts(admin.id));
+  expect(gif).toMatchObject({ kind: 'photo', fileName: 'wave.gif', thumbnailUrl: null, width: 40 });
+  expect(await readStoredObject(gif?.url)).toEqual(animation);
+  expect(await sharp(await readStoredObject(longPhoto?.url)).metadata()).toMatchObject({
+    width: 709,
+  });
+  await expectImageLoaded(getButton(page, 'Photo 1 of 2'));
 });
 
 test('limits reject a file before its upload, and Send waits for failed and running uploads', async ({
@@ -166,7 +192,6 @@ test('a chat explains denied permissions, then records, retakes and sends a vide
   });
 
   for (const [kind, source, title] of [
-    ['photos', 'Choose photos', 'Allow photo access'],
     ['camera', 'Take a photo', 'Allow camera access'],
     ['microphone', 'Record a video', 'Allow microphone access'],
   ] as const) {

@@ -16,6 +16,7 @@ async function swipeBy(page: Page, deltaX: number, deltaY: number) {
 
 test('photos swipe and zoom, and the bundled page renders each page of a PDF', async ({
   openApp,
+  expectedErrors,
 }) => {
   const { author, admin, post } = await createGroupWithPost('request');
   const mislabelledFile = { ...HTML_FILE, name: 'Not a.pdf', mimeType: 'application/pdf' };
@@ -91,5 +92,23 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
     await page.getByRole('button', { name: 'Open Not a.pdf' }).click();
     await expect(page.getByRole('alert')).toContainText('This PDF couldn’t be shown');
     await expect(page.locator('iframe')).toHaveCount(0);
+    await getButton(page, 'Back').click();
+  });
+
+  await test.step('a storage outage is not reported as a damaged PDF', async () => {
+    expectedErrors.push(/status of 503|ERR_CONNECTION_RESET/);
+    const objectUrlPattern = '**/media/objects/**';
+    const headers = { 'access-control-allow-origin': '*' };
+    await page.route(objectUrlPattern, (route) => route.fulfill({ status: 503, headers }));
+    await page.getByRole('button', { name: 'Open Agenda.pdf' }).click();
+    await expect(page.getByRole('alert')).toContainText('Check your connection');
+
+    await page.route(objectUrlPattern, (route) => route.abort('connectionreset'));
+    await Promise.all([page.waitForEvent('requestfailed'), getButton(page, 'Retry').click()]);
+    await expect(page.getByRole('alert')).toContainText('Check your connection');
+
+    await page.unroute(objectUrlPattern);
+    await getButton(page, 'Retry').click();
+    await expect(page.getByText('Page 1 of 3')).toBeVisible();
   });
 });

@@ -1,7 +1,10 @@
+import { MINUTE_MS } from '@clubroom/domain';
 import { noop } from 'es-toolkit';
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { deviceFileService } from '../../../src/services/device/media/deviceFileService';
 import { deviceUploadTransport } from '../../../src/services/device/media/deviceUploadTransport';
 import { buildMediaUrl } from '../../builders/attachment';
@@ -10,6 +13,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image', () => ({
   Image: { getCachePathAsync: jest.fn(), clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() },
 }));
+jest.useFakeTimers();
 
 const SIGNED_URL = 'https://media.example.org/object?signature=1';
 const { signal } = new AbortController();
@@ -115,12 +119,44 @@ describe('downloads', () => {
     expect(await new File(await downloadFile(url, 'notes.txt')).text()).toBe('complete');
   });
 
+  it('fail if the server stops sending', async () => {
+    downloadFileAsync.mockReturnValueOnce(new Promise(noop));
+    const onRejected = jest.fn();
+    downloadFile(buildMediaUrl(), 'notes.txt').catch(onRejected);
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(onRejected).toHaveBeenCalledWith(expect.objectContaining({ code: 'download_failed' }));
+  });
+
   it('are cleared separately from the files of drafts', async () => {
     const downloaded = new File(await downloadFile(buildMediaUrl(), 'notes.txt'));
     const pickedFile = writeFile(new File(Paths.cache, 'ImagePicker', 'a.jpg'), 'photo');
     await deviceFileService.clearDownloads();
     expect([downloaded.exists, pickedFile.exists]).toEqual([false, true]);
     expect(Image.clearDiskCache).toHaveBeenCalled();
+  });
+});
+
+describe('openFile', () => {
+  const file = { uri: 'file:///cache/a.doc', fileName: 'a.doc', mime: 'application/msword' };
+  const contentUri = 'content://provider/a.doc';
+  beforeAll(() => Object.defineProperty(File.prototype, 'contentUri', { get: () => contentUri }));
+
+  it.each([
+    ['application/msword', 'application/msword'],
+    ['application/octet-stream', undefined],
+  ])('opens %s by ACTION_VIEW on Android and in the share sheet on iOS', async (mime, type) => {
+    await deviceFileService.openFile({ ...file, mime });
+    const isAndroid = Platform.OS === 'android';
+    expect(jest.mocked(startActivityAsync).mock.calls).toEqual(
+      isAndroid ? [['android.intent.action.VIEW', { data: contentUri, type, flags: 1 }]] : [],
+    );
+    expect(shareAsync).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
+  });
+
+  it('shares a file that no installed app opens', async () => {
+    jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found'));
+    await deviceFileService.openFile(file);
+    expect(shareAsync).toHaveBeenCalledWith(file.uri, expect.anything());
   });
 });
 

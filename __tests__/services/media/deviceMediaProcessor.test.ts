@@ -5,6 +5,7 @@ import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { deviceMediaProcessor } from '../../../src/services/device/media/deviceMediaProcessor';
 import { prepareMedia } from '../../../src/services/media/prepareMedia';
+import { addGifExtension, createAnimation } from '../../builders/animation';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -14,6 +15,7 @@ jest.mock('expo-image-manipulator', () => ({
 jest.useFakeTimers();
 
 const HEIC_FILE = { uri: new File(Paths.cache, 'a.heic').uri, mime: 'image/heic' };
+const ENCODED_URI = new File(Paths.cache, 'encoded').uri;
 const VIDEO_FILE = { uri: 'file:///cache/a.mov', mime: 'video/quicktime' };
 
 function mockDecodedImage(width: number, height: number) {
@@ -27,7 +29,7 @@ function mockDecodedImage(width: number, height: number) {
     renderAsync: jest.fn(async () => ({
       ...size,
       release,
-      saveAsync: async () => ({ ...size, uri: 'file:///encoded' }),
+      saveAsync: async () => ({ ...size, uri: ENCODED_URI }),
     })),
   };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
@@ -66,7 +68,7 @@ describe('encodePhoto', () => {
     async (sourceWidth, sourceHeight, width, height) => {
       const { release } = mockDecodedImage(sourceWidth, sourceHeight);
       const image = await deviceMediaProcessor.encodePhoto(HEIC_FILE, { maxEdgePx: 2048 });
-      expect(image).toEqual({ uri: 'file:///encoded', mime: 'image/jpeg', width, height });
+      expect(image).toEqual({ uri: ENCODED_URI, mime: 'image/jpeg', width, height });
       expect(release).toHaveBeenCalledTimes(3);
     },
   );
@@ -114,6 +116,61 @@ it('cleans a PNG on disk without decoding it, and returns null for another forma
   expect(await deviceMediaProcessor.removeImageMetadata(image)).toBeNull();
 });
 
+describe('a photo', () => {
+  beforeAll(() => new File(ENCODED_URI).write('pixels'));
+
+  function preparePhoto(format: string, bytes: Buffer, kind: 'photo' | 'avatar' = 'photo') {
+    const file = new File(Paths.cache, `photo.${format}`);
+    file.write(new Uint8Array(bytes));
+    return prepareMedia(deviceMediaProcessor, {
+      kind,
+      file: { uri: file.uri, fileName: file.name, mime: `image/${format}` },
+    });
+  }
+
+  it.each([
+    [1080, 9000, 709, 5912],
+    [1170, 2532, 1170, 2532],
+    [8064, 6048, 2365, 1774],
+    [30_000, 100, 8192, 27],
+  ])('of %i × %i px is stored at %i × %i px', async (sourceWidth, sourceHeight, width, height) => {
+    mockDecodedImage(sourceWidth, sourceHeight);
+    const { content } = await preparePhoto('png', Buffer.from('pixels'));
+    expect(content).toMatchObject({ width, height });
+  });
+
+  it.each(['gif', 'webp'] as const)('keeps the frames of an animated %s', async (format) => {
+    mockDecodedImage(40, 30);
+    const { content, thumbnail } = await preparePhoto(format, await createAnimation(format));
+    expect(content).toMatchObject({ mime: `image/${format}`, width: 40, height: 30 });
+    expect(thumbnail).toBeUndefined();
+    const bytes = Buffer.from(await new File(content.uri).bytes());
+    expect(await sharp(bytes).metadata()).toMatchObject({ format, pages: 2, loop: 0 });
+  });
+
+  it('loses the location in an animated GIF', async () => {
+    mockDecodedImage(40, 30);
+    const original = addGifExtension(await createAnimation('gif'), 0xfe, 'Lakeside');
+    const { content } = await preparePhoto('gif', original);
+    expect(Buffer.from(await new File(content.uri).bytes()).includes('Lakeside')).toBe(false);
+  });
+
+  it('gets a still thumbnail if its animation is too large for a list', async () => {
+    mockDecodedImage(40, 30);
+    const original = Buffer.concat([await createAnimation('gif'), Buffer.alloc(5_000_000)]);
+    expect(await preparePhoto('gif', original)).toMatchObject({
+      content: { mime: 'image/gif' },
+      thumbnail: { uri: ENCODED_URI },
+    });
+  });
+
+  it('is a still image as an avatar', async () => {
+    mockDecodedImage(40, 30);
+    const { content } = await preparePhoto('gif', await createAnimation('gif'), 'avatar');
+    expect(content).toMatchObject({ uri: ENCODED_URI, mime: 'image/webp' });
+  });
+});
+
 describe('a photo attached as a file', () => {
   function createPhoto(format: 'jpeg' | 'avif'): Promise<Buffer> {
     return sharp('assets/images/notification-icon.png')
@@ -145,7 +202,7 @@ describe('a photo attached as a file', () => {
     mockDecodedImage(8064, 6048);
     const { content } = await prepareFile('jpeg', (await createPhoto('jpeg')).subarray(0, -2));
     expect(content).toEqual({
-      uri: 'file:///encoded',
+      uri: ENCODED_URI,
       mime: 'image/jpeg',
       width: 8064,
       height: 6048,
@@ -155,7 +212,7 @@ describe('a photo attached as a file', () => {
   it('becomes a JPEG again if its stored attachment was converted to one', async () => {
     mockDecodedImage(8064, 6048);
     const { content } = await prepareFile('jpeg', await createPhoto('avif'));
-    expect(content).toMatchObject({ uri: 'file:///encoded', mime: 'image/jpeg' });
+    expect(content).toMatchObject({ uri: ENCODED_URI, mime: 'image/jpeg' });
   });
 
   it.each(['jpeg', 'avif'] as const)('is rejected as an undecodable %s', async (format) => {

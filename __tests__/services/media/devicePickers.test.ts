@@ -3,9 +3,9 @@ import { Camera } from 'expo-camera';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { devicePermissionService } from '../../../src/services/device/media/devicePermissionService';
@@ -59,6 +59,23 @@ it('offers the square crop, and completes a capture that has no name, type or si
   );
 });
 
+it('keeps the result that outlived its activity until the next picker opens', async () => {
+  jest
+    .mocked(getPendingResultAsync)
+    .mockResolvedValue(null)
+    .mockResolvedValueOnce({
+      canceled: false,
+      assets: [{ uri: 'file:///a.jpg', width: 1, height: 1, fileSize: 3 }],
+    });
+  const { getPendingFiles, pickPhotos } = expoMediaPicker;
+  const files = [{ uri: 'file:///a.jpg', fileName: 'photo.jpg', mime: 'image/jpeg', sizeBytes: 3 }];
+  expect(await Promise.all([getPendingFiles(), getPendingFiles()])).toEqual([files, files]);
+
+  jest.mocked(launchCameraAsync).mockResolvedValue(CANCELLATION);
+  await pickPhotos('camera', 1);
+  expect(await getPendingFiles()).toEqual([]);
+});
+
 it('requests a copy of a document, because its metadata is erased in place', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLATION);
   await pickFiles();
@@ -80,7 +97,6 @@ it('sanitizes the name and type of a picked document', async () => {
 it.each([
   ['camera', Camera.requestCameraPermissionsAsync],
   ['microphone', Camera.requestMicrophonePermissionsAsync],
-  ['photos', requestMediaLibraryPermissionsAsync],
   ['calendar', requestCalendarPermissionsAsync],
   ['notifications', requestPermissionsAsync],
 ] as const)('requests the %s permission from its module', async (kind, requestPermission) => {

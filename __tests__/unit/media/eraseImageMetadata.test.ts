@@ -16,7 +16,7 @@ function createFrame(background: string): Promise<Buffer> {
 }
 
 /** Has transparency and two pages or frames where `format` does. sharp writes no EXIF into a TIFF. */
-async function createImage(format: (typeof FORMATS)[number] | 'gif'): Promise<Buffer> {
+async function createImage(format: (typeof FORMATS)[number]): Promise<Buffer> {
   const frames = await Promise.all(['#ff000080', '#0000ff'].map(createFrame));
   return sharp(frames, { join: { animated: true } })
     .withMetadata({ orientation: 6 })
@@ -107,8 +107,8 @@ test('gives every chunk of a PNG a valid CRC', async () => {
   }
 });
 
-test('leaves another format unchanged', async () => {
-  const original = await createImage('gif');
+test('leaves another format unchanged', () => {
+  const original = Buffer.from('BM, the signature of a bitmap');
   const result = Buffer.from(original);
   expect(eraseImageMetadata(createMemoryFile(result))).toBe(false);
   expect(result).toEqual(original);

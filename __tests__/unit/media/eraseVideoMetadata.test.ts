@@ -28,11 +28,15 @@ const FILE_TYPE = buildBox('ftyp', 'isom', 0);
 const VIDEO_TRACK = buildTrack('vide');
 
 /** Interleaves two metadata samples, a frame, and a third metadata sample. */
-function buildTimedMetadataVideo(offsetTable: 'stco' | 'co64', hasUniformSize: boolean) {
+function buildTimedMetadataVideo(
+  offsetTable: 'stco' | 'co64',
+  hasUniformSize: boolean,
+  handler = 'meta',
+) {
   const size = LOCATION.length;
   const firstOffset = FILE_TYPE.length + 8;
   const offsets = [firstOffset, firstOffset + 2 * size + FRAME.length];
-  const track = buildTrack('meta', [
+  const track = buildTrack(handler, [
     buildBox('stsc', 0, 2, ...[1, 2, 1], ...[2, 1, 1]),
     hasUniformSize ? buildBox('stsz', 0, size, 3) : buildBox('stsz', 0, 0, 3, size, size, size),
     buildBox(
@@ -88,6 +92,15 @@ it.each([
   expect(result.includes(VIDEO_TRACK)).toBe(true);
   expect(result.includes('meta')).toBe(false);
 });
+
+it.each(['sbtl', 'text', 'subt', 'clcp', 'data'])(
+  'erases the coordinates in a track with handler %s',
+  (handler) => {
+    const result = eraseMetadata(buildTimedMetadataVideo('stco', false, handler));
+    expect([result.includes(LOCATION), result.includes(handler)]).toEqual([false, false]);
+    expect([result.includes(FRAME), result.includes(VIDEO_TRACK)]).toEqual([true, true]);
+  },
+);
 
 it('changes only the metadata of an encoder’s file', async () => {
   const { buffer } = await readVideoFile();

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { getPhotoLayout } from '../../../src/utils/media/photoLayout';
+import { getMaxZoomScale, getPhotoLayout } from '../../../src/utils/media/photoLayout';
 
 it.each(range(1, 11))('shows or counts each of %i photos once', (photoCount) => {
   const { columns, hiddenCount } = getPhotoLayout(range(photoCount).map(() => ({})));
@@ -16,4 +16,13 @@ it.each([
   [-100, 50, 1],
 ])('reserves a photo of %s × %s the aspect ratio %d', (width, height, expected) => {
   expect(getPhotoLayout([{ width, height }]).aspectRatio).toBe(expected);
+});
+
+it.each([
+  [400, 800],
+  [800, 300],
+])('zooms a long screenshot to twice the width of a %i × %i frame', (width, height) => {
+  const fittedWidth = (height * 1080) / 9000;
+  const scale = getMaxZoomScale({ width: 1080, height: 9000 }, { width, height });
+  expect(fittedWidth * scale).toBeCloseTo(2 * width);
 });

@@ -143,13 +143,13 @@ it('uploads the resized photo and its thumbnail, never the original', async () =
   const { requestUploads, completeTransfers, getUpload, listUris } = createQueue();
   await requestUploads(['a'], 'photo');
   await completeTransfers();
-  expect(listUris()).toEqual(['a@2048@800', 'a@2048']);
+  expect(listUris()).toEqual(['a@8192@4096', 'a@8192']);
   expect(getUpload('a')).toMatchObject({
     result: {
-      url: 'fake://a@2048',
-      thumbnailUrl: 'fake://a@2048@800',
+      url: 'fake://a@8192',
+      thumbnailUrl: 'fake://a@8192@4096',
       mime: 'image/jpeg',
-      width: 2048,
+      width: 8192,
     },
   });
 });
@@ -164,7 +164,7 @@ it('discards the thumbnail of a failed upload, and nothing of a complete one', a
   dispatch(connectivityChanged(false));
   transfers.at(-1)?.reject(new DomainError('upload_failed'));
   await flushPromises();
-  expect(discardedUrls).toEqual(['fake://b@2048@800']);
+  expect(discardedUrls).toEqual(['fake://b@8192@4096']);
 });
 
 it('uploads a cleaned video that this device cannot decode, without a thumbnail', async () => {

@@ -28,6 +28,7 @@ export const browserFileService: FileService = {
     return createDownloadUri(await response.blob());
   },
 
+  openFile: ({ uri, fileName }) => saveFile(uri, fileName),
   shareFile: ({ uri, fileName }) => saveFile(uri, fileName),
   shareTextFile: ({ text, fileName }) => saveFile(createDownloadUri(text), fileName),
   // A page can neither read nor clear the browser's HTTP cache.

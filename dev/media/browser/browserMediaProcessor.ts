@@ -1,6 +1,7 @@
 import { DomainError } from '@clubroom/domain';
 import { encodeImage, encodePhoto } from '../../../src/services/device/media/encodeImage';
 import { eraseImageMetadata } from '../../../src/services/media/image/eraseImageMetadata';
+import { readAnimationInfo } from '../../../src/services/media/image/readAnimationInfo';
 import type { LocalFile } from '../../../src/services/media/LocalFile';
 import type { MediaProcessor } from '../../../src/services/media/MediaProcessor';
 import { eraseVideoMetadata } from '../../../src/services/media/video/eraseVideoMetadata';
@@ -13,6 +14,9 @@ function createLocalFile(bytes: BlobPart, mime: string): LocalFile {
 
 export const browserMediaProcessor: MediaProcessor = {
   encodePhoto,
+
+  readAnimationInfo: async ({ uri }) =>
+    readAnimationInfo(createMemoryFile(await browserFileService.readBytes(uri))),
 
   async removeImageMetadata({ uri, mime }) {
     const bytes = new Uint8Array(await browserFileService.readBytes(uri));

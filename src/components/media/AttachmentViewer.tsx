@@ -13,16 +13,13 @@ interface AttachmentViewerProps {
   documentPath: string;
   title: string;
   subtitle?: string;
-  /** Shown after `children` calls `reportFailure`. */
-  failureMessage: string;
-  children: (downloadUrl: string, reportFailure: () => void) => ReactElement;
+  children: (downloadUrl: string, reportFailure: (message: string) => void) => ReactElement;
 }
 
 /** The screen around a streamed video or PDF: its signed URL, loading, failure and Retry. */
 export function AttachmentViewer({
   attachment,
   documentPath,
-  failureMessage,
   children,
   ...headerProps
 }: AttachmentViewerProps): ReactElement {
@@ -32,25 +29,21 @@ export function AttachmentViewer({
     isFetching,
     refetch,
   } = useGetDownloadUrlQuery({ url: attachment.url, documentPath });
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   function reloadAttachment(): void {
-    setHasFailed(false);
+    setFailureMessage(null);
     void refetch();
   }
 
   function renderContent(): ReactElement {
-    if (!isFetching && (error || hasFailed)) {
-      return (
-        <MediaFailure
-          message={error ? getErrorMessage(error) : failureMessage}
-          onRetry={reloadAttachment}
-        />
-      );
+    const message = error ? getErrorMessage(error) : failureMessage;
+    if (!isFetching && message !== null) {
+      return <MediaFailure message={message} onRetry={reloadAttachment} />;
     }
     if (isFetching || downloadUrl === undefined)
       return <Spinner color="onMedia" style={StyleSheet.absoluteFill} />;
-    return children(downloadUrl, () => setHasFailed(true));
+    return children(downloadUrl, setFailureMessage);
   }
 
   return (

@@ -29,7 +29,7 @@ export function FileRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { percent, toggleDownload } = useFileDownload(attachment, documentPath);
+  const { percent, toggleDownload } = useFileDownload(attachment, documentPath, 'openFile');
   const colors = variant === 'ownBubble' ? OWN_BUBBLE_COLORS : SURFACE_COLORS;
   const fileName = sanitizeFileName(attachment.fileName);
   const isPdf = attachment.mime === PDF_MIME;

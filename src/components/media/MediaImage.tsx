@@ -2,7 +2,8 @@ import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useImageUri, type ImageReference } from '../../hooks/media/useImageUri';
 
-interface MediaImageProps extends ImageReference, Pick<ImageProps, 'style' | 'contentFit'> {
+interface MediaImageProps
+  extends ImageReference, Pick<ImageProps, 'style' | 'contentFit' | 'allowDownscaling' | 'onLoad'> {
   /** Without a label the image is decorative. */
   label?: string;
   /** Replaces the image after a failure. */

@@ -16,7 +16,7 @@ interface SaveFileButtonProps {
 export function SaveFileButton({ attachment, documentPath }: SaveFileButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { percent, toggleDownload } = useFileDownload(attachment, documentPath);
+  const { percent, toggleDownload } = useFileDownload(attachment, documentPath, 'shareFile');
   const { fileName } = attachment;
 
   if (percent === null) {

@@ -65,6 +65,7 @@ export function useContentComposer({
   const draftControls = useDraft(key);
   const { draft, updateDraft, clearDraft } = draftControls;
   const uploads = useAttachmentUploads({
+    draftKey: key,
     ownerType,
     attachments: draft.attachments,
     onChange: (attachments) => updateDraft({ attachments }),

@@ -14,6 +14,7 @@ import { showErrorToast } from '../../utils/toast';
 import { useServices } from '../useServices';
 import type { AttachmentUploads } from './useAttachmentUploads';
 import { usePermissionRequest } from './usePermissionRequest';
+import { useRecoverablePicker } from './useRecoverablePicker';
 
 interface AttachmentSource {
   name: 'choosePhotos' | 'takePhoto' | 'chooseVideo' | 'recordVideo' | 'chooseFiles';
@@ -39,6 +40,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
   const { t } = useTranslation();
   const { files, mediaPicker } = useServices();
   const requestPermission = usePermissionRequest();
+  const openPicker = useRecoverablePicker(uploads.draftKey, uploads.addFiles);
   const [recorder, setRecorder] = useState<Recorder | null>(null);
 
   async function recordVideo(): Promise<PickedFile[]> {
@@ -53,7 +55,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
       name: 'choosePhotos',
       icon: 'images-outline',
       kind: 'photo',
-      permissions: ['photos'],
+      permissions: [],
       pickFiles: (maxCount) => mediaPicker.pickPhotos('library', maxCount),
     },
     {
@@ -67,7 +69,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
       name: 'chooseVideo',
       icon: 'film-outline',
       kind: 'video',
-      permissions: ['photos'],
+      permissions: [],
       pickFiles: mediaPicker.pickVideo,
     },
     {
@@ -103,7 +105,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
     for (const permission of permissions) {
       if (!(await requestPermission(permission))) return;
     }
-    uploads.addFiles(kind, await pickFiles(remainingCount));
+    await openPicker(kind, () => pickFiles(remainingCount));
   }
 
   return {

@@ -24,6 +24,8 @@ import { useNow } from '../useNow';
 import { useServices } from '../useServices';
 
 interface AttachmentUploadOptions {
+  /** Identifies the form across a restart. */
+  draftKey: string;
   ownerType: AttachmentOwnerType;
   attachments: readonly DraftAttachment[];
   onChange: (attachments: DraftAttachment[]) => void;
@@ -33,7 +35,7 @@ interface AttachmentUploadOptions {
 
 export interface AttachmentUploads extends Pick<
   AttachmentUploadOptions,
-  'ownerType' | 'attachments'
+  'draftKey' | 'ownerType' | 'attachments'
 > {
   /** False while an attachment is uploading or has failed. */
   isComplete: boolean;
@@ -51,7 +53,7 @@ export interface AttachmentUploads extends Pick<
  * The store runs the uploads, so they outlive the screen, and a restored draft resumes them.
  */
 export function useAttachmentUploads(options: AttachmentUploadOptions): AttachmentUploads {
-  const { ownerType, attachments, documentPath = null } = options;
+  const { draftKey, ownerType, attachments, documentPath = null } = options;
   const { t } = useTranslation();
   const { generateId } = useServices();
   const dispatch = useAppDispatch();
@@ -120,6 +122,7 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
   }
 
   return {
+    draftKey,
     ownerType,
     attachments,
     isComplete: attachments.every(({ url }) => url !== null),

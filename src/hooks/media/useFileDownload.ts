@@ -14,13 +14,14 @@ interface Download {
 interface FileDownload {
   /** Null while no download is running. */
   percent: number | null;
-  /** Downloads the file and hands it to the system, or cancels the running download. */
+  /** Downloads the file and applies `action` to it, or cancels the running download. */
   toggleDownload: () => Promise<void>;
 }
 
 export function useFileDownload(
   attachment: Attachment,
   documentPath: string | undefined,
+  action: 'openFile' | 'shareFile',
 ): FileDownload {
   const { url, mime, sizeBytes } = attachment;
   const { files, mediaStore } = useServices();
@@ -51,7 +52,7 @@ export function useFileDownload(
         resolveDownloadUrl(mediaStore, { url, documentPath });
       const uri = await files.downloadFile({ url, getDownloadUrl, fileName, onProgress, signal });
       onProgress(sizeBytes);
-      await files.shareFile({ uri, fileName, mime });
+      await files[action]({ uri, fileName, mime });
     } catch (error) {
       if (!signal.aborted) showErrorToast(toAppError(error));
     } finally {

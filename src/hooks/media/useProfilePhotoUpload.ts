@@ -11,6 +11,7 @@ import type { PhotoSource } from '../../services/media/MediaPicker';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useServices } from '../useServices';
 import { usePermissionRequest } from './usePermissionRequest';
+import { useRecoverablePicker } from './useRecoverablePicker';
 
 export interface ProfilePhotoCallbacks {
   onChange: (url: string | null) => void;
@@ -59,17 +60,20 @@ export function useProfilePhotoUpload({
     dispatch(uploadRemoved({ id }));
   }
 
+  const openPicker = useRecoverablePicker('profilePhoto', (kind, [file]) => {
+    if (file === undefined) return;
+    const errorCode = validateFile(file, kind);
+    if (errorCode !== null) throw new DomainError(errorCode);
+    startUpload(file);
+  });
+
   return {
     localUri: localFile?.uri,
     upload,
     cancelUpload,
     async pickPhoto(source) {
-      if (!(await requestPermission(source === 'camera' ? 'camera' : 'photos'))) return;
-      const [file] = await mediaPicker.pickProfilePhoto(source);
-      if (file === undefined) return;
-      const errorCode = validateFile(file, 'photo');
-      if (errorCode !== null) throw new DomainError(errorCode);
-      startUpload(file);
+      if (source === 'camera' && !(await requestPermission('camera'))) return;
+      await openPicker('photo', () => mediaPicker.pickProfilePhoto(source));
     },
     retryUpload() {
       if (localFile !== null) startUpload(localFile);

@@ -38,7 +38,8 @@ export const media = {
     page: 'Page {{pageNumber}} of {{pageCount}}',
     photoFailed: 'This photo couldn’t be loaded.',
     videoFailed: 'This video couldn’t be played. Retry, or save it and open it in another app.',
-    pdfFailed:
+    pdfFailed: 'This PDF couldn’t be loaded. Check your connection and retry.',
+    pdfUnreadable:
       'This PDF couldn’t be shown. It may be damaged or need a password. Retry, or save it and open it in another app.',
   },
   recorder: {
@@ -71,11 +72,6 @@ export const media = {
       title: 'Allow microphone access',
       message:
         'Clubroom needs your microphone to record videos with sound. Turn on Microphone for Clubroom in your settings.',
-    },
-    photos: {
-      title: 'Allow photo access',
-      message:
-        'Clubroom needs access to your photos so that you can choose some to share. Turn on Photos for Clubroom in your settings.',
     },
     calendar: {
       title: 'Allow calendar access',

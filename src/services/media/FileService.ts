@@ -17,8 +17,9 @@ export interface FileService {
   readBytes: (uri: string) => Promise<Uint8Array>;
   /** Streams an object to the cache, unless it is there, and returns its local URI. */
   downloadFile: (request: DownloadRequest) => Promise<string>;
-  /** Hands the file at `uri` to the system, to open or save. */
-  shareFile: (file: { uri: string; fileName: string; mime: string }) => Promise<void>;
+  /** Opens `file` in another app, or in the share sheet if the system offers none. */
+  openFile: (file: Omit<PickedFile, 'sizeBytes'>) => Promise<void>;
+  shareFile: (file: Omit<PickedFile, 'sizeBytes'>) => Promise<void>;
   shareTextFile: (file: { text: string; fileName: string; mime: string }) => Promise<void>;
   /** Returns the local URI of the image cached under the stable reference `url`, or null. */
   findCachedImage: (url: string) => Promise<string | null>;

@@ -9,4 +9,6 @@ export interface MediaPicker {
   /** Picks one photo and offers the system's square crop. */
   pickProfilePhoto: (source: PhotoSource) => Promise<PickedFile[]>;
   pickVideo: () => Promise<PickedFile[]>;
+  /** Returns the result of the last picker if Android destroyed the activity that opened it. */
+  getPendingFiles: () => Promise<PickedFile[]>;
 }

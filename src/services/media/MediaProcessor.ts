@@ -1,8 +1,10 @@
+import type { AnimationInfo } from './image/readAnimationInfo';
 import type { LocalFile, LocalImage } from './LocalFile';
 
 export interface ImageVariant {
-  /** Images are scaled down to this longest edge, never up. */
+  /** An image is scaled down until it meets both limits, never up. */
   maxEdgePx: number;
+  maxPixelCount?: number;
   /** Crops to the central square. */
   isSquare?: boolean;
   /** Compresses only slightly. */
@@ -12,6 +14,8 @@ export interface ImageVariant {
 export interface MediaProcessor {
   /** Writes an upright copy of `file` without metadata. Throws `unsupported_photo`. */
   encodePhoto: (file: LocalFile, variant: ImageVariant) => Promise<LocalImage>;
+  /** Returns null unless `file` is an animated GIF, WebP or PNG. */
+  readAnimationInfo: (file: LocalFile) => Promise<AnimationInfo | null>;
   /**
    * Returns `file` without location metadata and with its image data unchanged, or null if it must
    * be re-encoded instead. Throws `unsupported_photo`.

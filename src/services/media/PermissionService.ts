@@ -1,4 +1,5 @@
-export type PermissionKind = 'camera' | 'microphone' | 'photos' | 'calendar' | 'notifications';
+/** The photo library needs none: the system's picker returns only what the member selects. */
+export type PermissionKind = 'camera' | 'microphone' | 'calendar' | 'notifications';
 
 /** `undetermined` means that a request would show the system prompt. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';

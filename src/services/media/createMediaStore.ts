@@ -6,13 +6,14 @@ import type { Functions } from 'firebase/functions';
 import { createSerialQueue } from '../createSerialQueue';
 import { invokeCallable } from '../firebase/invokeCallable';
 import type { MediaReference, MediaStore } from './MediaStore';
+import { withStallTimeout } from './withStallTimeout';
 
 interface PutRequest {
   uri: string;
   uploadUrl: string;
   headers: Record<string, string>;
   onProgress: (sentBytes: number) => void;
-  signal: AbortSignal | undefined;
+  signal: AbortSignal;
 }
 
 export interface UploadTransport {
@@ -45,17 +46,22 @@ function createUploader(functions: Functions, transport: UploadTransport): Media
         CALLABLE_OPTIONS,
       ),
     );
-    const status = await transport
-      .putFile({
-        uri,
-        uploadUrl,
-        headers,
-        signal,
-        onProgress: (sentBytes) => onProgress(sentBytes / sizeBytes),
-      })
-      .catch((error: unknown) => {
-        throw new DomainError('upload_failed', String(error));
-      });
+    const status = await withStallTimeout(
+      (transferSignal, reportProgress) =>
+        transport.putFile({
+          uri,
+          uploadUrl,
+          headers,
+          signal: transferSignal,
+          onProgress(sentBytes) {
+            reportProgress();
+            onProgress(sentBytes / sizeBytes);
+          },
+        }),
+      signal,
+    ).catch((error: unknown) => {
+      throw new DomainError('upload_failed', String(error));
+    });
     if (status !== 200) throw new DomainError('upload_failed', `PUT returned status ${status}`);
     return { url, mime, sizeBytes };
   };

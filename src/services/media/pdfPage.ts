@@ -8,7 +8,8 @@ export interface PdfOptions {
 
 const pdfEventSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('page'), pageNumber: z.int(), pageCount: z.int() }),
-  z.object({ type: z.literal('error'), message: z.string() }),
+  // `documentError`: the file arrived, but is malformed or encrypted.
+  z.object({ type: z.literal(['error', 'documentError']), message: z.string() }),
 ]);
 
 export type PdfEvent = z.infer<typeof pdfEventSchema>;

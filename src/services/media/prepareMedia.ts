@@ -12,10 +12,13 @@ interface PreparedMedia {
   thumbnail?: LocalImage;
 }
 
-const PHOTO_VARIANT = { maxEdgePx: 2048 };
-const THUMBNAIL_VARIANT = { maxEdgePx: 800 };
+/** The pixel count is the main limit, so that a long screenshot or a panorama stays readable. */
+const PHOTO_VARIANT = { maxEdgePx: 8192, maxPixelCount: 2048 * 2048 };
+const THUMBNAIL_VARIANT = { maxEdgePx: 4096, maxPixelCount: 800 * 600 };
 const AVATAR_VARIANT = { maxEdgePx: 640, isSquare: true };
 const FILE_VARIANT = { maxEdgePx: Infinity, isHighQuality: true };
+/** A list shows a still thumbnail of a larger animation. */
+const MAX_INLINE_ANIMATION_BYTES = 5_000_000;
 
 /** Returns a photo or video in full size without its location, and any other `file` unchanged. */
 async function removeLocation(
@@ -38,6 +41,21 @@ async function removeLocation(
   }
 }
 
+/** The encoder writes one frame, so an animation is cleaned in place instead. */
+async function preparePhoto(processor: MediaProcessor, file: LocalFile): Promise<PreparedMedia> {
+  const info = await processor.readAnimationInfo(file);
+  const animation =
+    info && (await processor.removeImageMetadata({ uri: file.uri, mime: info.mime }));
+  if (!animation) {
+    const content = await processor.encodePhoto(file, PHOTO_VARIANT);
+    return { content, thumbnail: await processor.encodePhoto(content, THUMBNAIL_VARIANT) };
+  }
+  // Layouts use only the ratio of the dimensions, which the thumbnail shares.
+  const thumbnail = await processor.encodePhoto(animation, THUMBNAIL_VARIANT);
+  const content = { ...animation, width: thumbnail.width, height: thumbnail.height };
+  return info.sizeBytes > MAX_INLINE_ANIMATION_BYTES ? { content, thumbnail } : { content };
+}
+
 /** Resizes or cleans `file` as its `kind` requires, and creates its thumbnail. */
 export async function prepareMedia(
   processor: MediaProcessor,
@@ -48,10 +66,8 @@ export async function prepareMedia(
       return { content: await removeLocation(processor, file) };
     case 'avatar':
       return { content: await processor.encodePhoto(file, AVATAR_VARIANT) };
-    case 'photo': {
-      const content = await processor.encodePhoto(file, PHOTO_VARIANT);
-      return { content, thumbnail: await processor.encodePhoto(content, THUMBNAIL_VARIANT) };
-    }
+    case 'photo':
+      return preparePhoto(processor, file);
     case 'video': {
       const content = await processor.removeVideoMetadata(file);
       // Other devices may have a decoder that this one lacks, so the video is still uploaded.

@@ -16,6 +16,7 @@ interface PhotoLayout {
 
 const MIN_ASPECT_RATIO = 4 / 5;
 const MAX_ASPECT_RATIO = 2;
+const MIN_ZOOM_LIMIT = 4;
 const MOSAIC_TILE_COUNT = 3;
 
 /** Returns `width / height`, or 1 if either is unknown. */
@@ -26,6 +27,12 @@ export function getAspectRatio({ width, height }: Dimensions): number {
 /** Returns the shape of the preview of one photo or video, which crops only extreme shapes. */
 export function getPreviewAspectRatio(dimensions: Dimensions): number {
   return clamp(getAspectRatio(dimensions), MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+}
+
+/** Returns the zoom limit: at least twice the scale at which the fitted photo fills `frame`. */
+export function getMaxZoomScale(photo: Dimensions, frame: Dimensions): number {
+  const relativeRatio = getAspectRatio(photo) / getAspectRatio(frame);
+  return Math.max(MIN_ZOOM_LIMIT, 2 * relativeRatio, 2 / relativeRatio);
 }
 
 /** Lays out `photos` from their stored dimensions alone, so the grid never moves as they load. */

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Spinner } from '../../../components/common/Spinner';
 import { useServices } from '../../../hooks/useServices';
@@ -14,7 +15,7 @@ interface PdfDocumentProps {
   downloadUrl: string;
   label: string;
   onPageChange: (position: PagePosition) => void;
-  onError: () => void;
+  onError: (message: string) => void;
 }
 
 export function PdfDocument({
@@ -22,6 +23,7 @@ export function PdfDocument({
   onError,
   ...viewProps
 }: PdfDocumentProps): ReactElement {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { PdfView } = useServices();
   const [isLoading, setIsLoading] = useState(true);
@@ -33,7 +35,9 @@ export function PdfDocument({
       return;
     }
     console.warn(`The PDF page failed: ${event.message}`);
-    onError();
+    onError(
+      t(event.type === 'documentError' ? 'media.viewer.pdfUnreadable' : 'media.viewer.pdfFailed'),
+    );
   }
 
   return (

@@ -15,7 +15,6 @@ export function PdfViewerScreen({ route }: ScreenProps<AttachmentParams>): React
       {...route.params}
       title={fileName}
       subtitle={position && t('media.viewer.page', { ...position })}
-      failureMessage={t('media.viewer.pdfFailed')}
     >
       {(downloadUrl, reportFailure) => (
         <PdfDocument

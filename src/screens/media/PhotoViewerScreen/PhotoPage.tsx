@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { fitContainer } from 'react-native-zoom-toolkit';
@@ -15,7 +15,7 @@ interface PhotoPageProps {
   onFailureChange: (hasFailed: boolean) => void;
 }
 
-/** Layers the photo over its thumbnail, which the list has already cached. */
+/** Shows the thumbnail, which the list has already cached, until the photo has loaded. */
 export function PhotoPage({
   photo,
   documentPath,
@@ -24,6 +24,7 @@ export function PhotoPage({
   onFailureChange,
 }: PhotoPageProps): ReactElement {
   const { t } = useTranslation();
+  const [isLoaded, setIsLoaded] = useState(false);
   const attachment = 'id' in photo ? photo : undefined;
   const imageProps = {
     documentPath,
@@ -33,7 +34,7 @@ export function PhotoPage({
 
   return (
     <View aria-hidden={!isCurrent} style={fitContainer(getAspectRatio(attachment ?? {}), frame)}>
-      {attachment?.thumbnailUrl ? (
+      {isLoaded ? null : attachment?.thumbnailUrl ? (
         <MediaImage {...imageProps} url={attachment.thumbnailUrl} />
       ) : (
         <Spinner color="onMedia" style={StyleSheet.absoluteFill} />
@@ -43,6 +44,9 @@ export function PhotoPage({
         url={photo.url}
         localUri={attachment?.localUri}
         label={t('media.viewer.photo')}
+        // The default decodes at the fitted size, which blurs when zoomed. A local original is too large.
+        allowDownscaling={Boolean(attachment?.localUri)}
+        onLoad={() => setIsLoaded(true)}
         onFailureChange={onFailureChange}
       />
     </View>

@@ -10,10 +10,9 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useTheme } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import type { ViewerPhoto } from '../../../types/viewers';
+import { getMaxZoomScale } from '../../../utils/media/photoLayout';
 import { PhotoPage } from './PhotoPage';
 import { useStyles } from './styles';
-
-const MAX_ZOOM_SCALE = 4;
 
 interface PhotoViewerParams {
   photos: ViewerPhoto[];
@@ -67,7 +66,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<PhotoViewerParams>): Re
                 isCurrent={itemIndex === index}
               />
             )}
-            maxScale={MAX_ZOOM_SCALE}
+            maxScale={getMaxZoomScale(photo && 'id' in photo ? photo : {}, frame)}
             gap={spacing.lg}
             windowSize={3}
             tapOnEdgeToItem={false}

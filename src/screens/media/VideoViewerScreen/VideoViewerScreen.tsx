@@ -8,12 +8,13 @@ import type { AttachmentParams } from '../../../types/viewers';
 export function VideoViewerScreen({ route }: ScreenProps<AttachmentParams>): ReactElement {
   const { t } = useTranslation();
   return (
-    <AttachmentViewer
-      {...route.params}
-      title={t('media.video')}
-      failureMessage={t('media.viewer.videoFailed')}
-    >
-      {(downloadUrl, reportFailure) => <VideoPlayer uri={downloadUrl} onError={reportFailure} />}
+    <AttachmentViewer {...route.params} title={t('media.video')}>
+      {(downloadUrl, reportFailure) => (
+        <VideoPlayer
+          uri={downloadUrl}
+          onError={() => reportFailure(t('media.viewer.videoFailed'))}
+        />
+      )}
     </AttachmentViewer>
   );
 }

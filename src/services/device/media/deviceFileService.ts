@@ -1,8 +1,11 @@
-import { DomainError, parseMediaUrl, sanitizeFileName } from '@clubroom/domain';
+import { BINARY_MIME, DomainError, parseMediaUrl, sanitizeFileName } from '@clubroom/domain';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { FileService } from '../../media/FileService';
+import { withStallTimeout } from '../../media/withStallTimeout';
 import { getExistingFile } from './getExistingFile';
 import { pickFiles } from './pickFiles';
 
@@ -11,6 +14,7 @@ const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 const PICKED_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 /** `sanitizeFileName` never returns a leading dot, so this name cannot collide. */
 const PARTIAL_FILE_NAME = '.partial';
+const FLAG_GRANT_READ_URI_PERMISSION = 1;
 
 function createCacheFile(directoryName: string, fileName: string): File {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, directoryName);
@@ -32,8 +36,25 @@ function getPickedFileId({ name }: File | Directory): string {
 const shareFile: FileService['shareFile'] = ({ uri, fileName, mime }) =>
   shareAsync(uri, { mimeType: mime, dialogTitle: fileName });
 
+/** The share sheet of iOS lists the apps that open a file, but Android's only those that send it. */
+const openFile: FileService['openFile'] = async (file) => {
+  if (Platform.OS !== 'android') return shareFile(file);
+  try {
+    await startActivityAsync('android.intent.action.VIEW', {
+      data: new File(file.uri).contentUri,
+      // Without a type, the file provider derives one from the extension.
+      type: file.mime === BINARY_MIME ? undefined : file.mime,
+      flags: FLAG_GRANT_READ_URI_PERMISSION,
+    });
+  } catch {
+    // No installed app opens this type.
+    await shareFile(file);
+  }
+};
+
 export const deviceFileService: FileService = {
   pickFiles,
+  openFile,
   shareFile,
   readBytes: async (uri) => getExistingFile(uri).bytes(),
 
@@ -45,11 +66,19 @@ export const deviceFileService: FileService = {
 
     // Android leaves an interrupted download at its destination, where it would pass as complete.
     const partialFile = new File(file.parentDirectory, PARTIAL_FILE_NAME);
-    await File.downloadFileAsync(await getDownloadUrl(), partialFile, {
-      idempotent: true,
+    const downloadUrl = await getDownloadUrl();
+    await withStallTimeout(
+      (transferSignal, reportProgress) =>
+        File.downloadFileAsync(downloadUrl, partialFile, {
+          idempotent: true,
+          signal: transferSignal,
+          onProgress({ bytesWritten }) {
+            reportProgress();
+            onProgress(bytesWritten);
+          },
+        }),
       signal,
-      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-    }).catch((error: unknown) => {
+    ).catch((error: unknown) => {
       throw new DomainError('download_failed', String(error));
     });
     await partialFile.move(file);

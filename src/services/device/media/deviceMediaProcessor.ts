@@ -3,6 +3,7 @@ import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { FileMode } from 'expo-file-system';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { eraseImageMetadata } from '../../media/image/eraseImageMetadata';
+import { readAnimationInfo } from '../../media/image/readAnimationInfo';
 import type { MediaProcessor } from '../../media/MediaProcessor';
 import type { RandomAccessFile } from '../../media/randomAccessFile';
 import { eraseVideoMetadata } from '../../media/video/eraseVideoMetadata';
@@ -22,12 +23,15 @@ function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
   });
 }
 
-/** Edits in place: the pickers and the camera all return a copy in the app's cache. */
-function editFile<TResult>(uri: string, applyEdit: (file: RandomAccessFile) => TResult): TResult {
+/** `accessFile` may write in place: the pickers and the camera all return a copy in the app's cache. */
+function withOpenFile<TResult>(
+  uri: string,
+  accessFile: (file: RandomAccessFile) => TResult,
+): TResult {
   const file = getExistingFile(uri);
   const handle = file.open(FileMode.ReadWrite);
   try {
-    return applyEdit({
+    return accessFile({
       sizeBytes: file.size,
       readBytes(offset, length) {
         handle.offset = offset;
@@ -47,13 +51,15 @@ export const deviceMediaProcessor: MediaProcessor = {
   encodePhoto: async ({ uri, mime }, variant) =>
     encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
 
+  readAnimationInfo: ({ uri }) => Promise.resolve(withOpenFile(uri, readAnimationInfo)),
+
   removeImageMetadata(image) {
-    const isErased = editFile(image.uri, (file) => eraseImageMetadata(file, image.mime));
+    const isErased = withOpenFile(image.uri, (file) => eraseImageMetadata(file, image.mime));
     return Promise.resolve(isErased ? image : null);
   },
 
   removeVideoMetadata(video) {
-    editFile(video.uri, eraseVideoMetadata);
+    withOpenFile(video.uri, eraseVideoMetadata);
     return Promise.resolve(video);
   },
 

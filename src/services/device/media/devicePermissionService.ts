@@ -1,10 +1,6 @@
 import type { PermissionResponse } from 'expo';
 import { getCalendarPermissionsAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { Camera } from 'expo-camera';
-import {
-  getMediaLibraryPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
-} from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 import type { PermissionKind, PermissionService } from '../../media/PermissionService';
@@ -17,7 +13,6 @@ const METHODS_BY_KIND: Record<PermissionKind, PermissionMethods> = {
     get: Camera.getMicrophonePermissionsAsync,
     request: Camera.requestMicrophonePermissionsAsync,
   },
-  photos: { get: getMediaLibraryPermissionsAsync, request: requestMediaLibraryPermissionsAsync },
   calendar: { get: getCalendarPermissionsAsync, request: requestCalendarPermissionsAsync },
   notifications: { get: getPermissionsAsync, request: requestPermissionsAsync },
 };

@@ -17,7 +17,7 @@ const runExclusively = createSerialQueue();
 /** Decodes `source`, which applies its EXIF orientation, and encodes only its pixels. */
 export async function encodeImage(
   source: ImageSource,
-  { maxEdgePx, isSquare = false, isHighQuality = false }: ImageVariant,
+  { maxEdgePx, maxPixelCount = Infinity, isSquare = false, isHighQuality = false }: ImageVariant,
   format = SaveFormat.JPEG,
 ): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(source);
@@ -32,7 +32,10 @@ export async function encodeImage(
       const originY = Math.floor((original.height - height) / 2);
       context.crop({ originX, originY, width, height });
     }
-    const scale = maxEdgePx / Math.max(width, height);
+    const scale = Math.min(
+      maxEdgePx / Math.max(width, height),
+      Math.sqrt(maxPixelCount / (width * height)),
+    );
     if (scale < 1) {
       const scaleEdge = (edgePx: number): number => Math.max(Math.round(edgePx * scale), 1);
       context.resize({ width: scaleEdge(width), height: scaleEdge(height) });

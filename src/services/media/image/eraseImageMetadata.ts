@@ -5,6 +5,7 @@ import { eraseJpegMetadata } from './eraseJpegMetadata';
 import { erasePngMetadata } from './erasePngMetadata';
 import { eraseTiffMetadata } from './eraseTiffMetadata';
 import { eraseWebpMetadata } from './eraseWebpMetadata';
+import { eraseGifMetadata } from './gifBlocks';
 import { sliceImageFile } from './sliceImageFile';
 
 const SIGNATURE_SIZE = 12;
@@ -13,13 +14,14 @@ const HEIF_SIGNATURE_PATTERN = /^\0[^]{3}ftyp/;
 const FORMATS = [
   { signaturePattern: /^\xff\xd8/, eraseMetadata: eraseJpegMetadata, canReencode: true },
   { signaturePattern: HEIF_SIGNATURE_PATTERN, eraseMetadata: eraseHeifMetadata, canReencode: true },
+  { signaturePattern: /^GIF8/, eraseMetadata: eraseGifMetadata, canReencode: true },
   { signaturePattern: /^\x89PNG/, eraseMetadata: erasePngMetadata },
   { signaturePattern: /^RIFF[^]{4}WEBP/, eraseMetadata: eraseWebpMetadata },
   { signaturePattern: /^(II|MM)/, eraseMetadata: eraseTiffMetadata },
 ];
 
 /**
- * Erases the location metadata of a JPEG, HEIC, AVIF, PNG, WebP or TIFF `file` in place, which keeps
+ * Erases the location metadata of `file` in place if it has one of `FORMATS`, which keeps
  * its pixels, pages and transparency. Returns false, with `file` unchanged, if it must be re-encoded
  * instead. Throws `unsupported_photo` for a malformed PNG, WebP or TIFF, which could lose pages then.
  */

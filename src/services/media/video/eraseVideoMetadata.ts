@@ -11,15 +11,18 @@ const CONTAINER_TYPES = new Set(['trak', 'mdia']);
  * Padding can hold an editor's discarded copy of any of them.
  */
 const METADATA_TYPES = new Set(['udta', 'meta', 'uuid', 'free', 'skip']);
-/** Handlers of timed metadata, in which action cameras and some phones log a GPS track. */
-const METADATA_HANDLERS = new Set(['meta', 'camm']);
+/**
+ * Video, auxiliary video, sound and timecode. Cameras log coordinates in the other tracks: timed
+ * metadata, subtitles and types of their own.
+ */
+const PLAYBACK_HANDLERS = new Set(['vide', 'auxv', 'soun', 'tmcd']);
 const HANDLER_TYPE_OFFSET = 8;
 
 function isMetadataTrack(file: RandomAccessFile, box: Box): boolean {
   const handler = box.type === 'trak' && findBox(file, box, ['mdia', 'hdlr']);
   if (!handler) return false;
   const typeStart = handler.payloadStart + HANDLER_TYPE_OFFSET;
-  return METADATA_HANDLERS.has(getFourCharacterCode(readView(file, typeStart, typeStart + 4), 0));
+  return !PLAYBACK_HANDLERS.has(getFourCharacterCode(readView(file, typeStart, typeStart + 4), 0));
 }
 
 function eraseMetadataBoxes(file: RandomAccessFile, container: Box): void {

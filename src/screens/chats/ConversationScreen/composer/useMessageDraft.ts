@@ -20,6 +20,7 @@ export function useMessageDraft(channelId: string, onSent: () => void): MessageD
   const memberId = useMemberId();
   const { draft, updateDraft } = useDraft(channelId);
   const uploads = useAttachmentUploads({
+    draftKey: channelId,
     ownerType: 'message',
     attachments: draft.attachments,
     onChange: (attachments) => updateDraft({ attachments }),
