@@ -21,6 +21,7 @@ import { deleteGroup } from './groups/deleteGroup';
 import { joinGroup } from './groups/joinGroup';
 import { leaveGroup } from './groups/leaveGroup';
 import { manageGroupMembers } from './groups/manageGroupMembers';
+import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
 import { withdrawGroupRequest } from './groups/withdrawGroupRequest';
 import { getSystemStatus } from './health/getSystemStatus';
@@ -91,8 +92,9 @@ export const callableHandlers: CallableHandlers = {
   getSystemStatus,
   setSignUpPolicy,
   setMemberBadge,
+  listRequiredSuccessions,
   suspendMembers: (context, { input, caller }) =>
-    suspendMembers(context, caller.id, input.memberIds),
+    suspendMembers(context, caller.id, input.memberIds, input.successors),
   reinstateMember,
 
   // Data deletion

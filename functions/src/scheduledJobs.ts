@@ -1,7 +1,9 @@
 import { DAY_MS, HOUR_MS, SECOND_MS, type ScheduledJobName } from '@clubroom/domain';
 import type { ScheduledJob } from './core/runDueJobs';
 import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
+import { resumeAdminSuccessions } from './groups/adminSuccession';
 import { resumeGroupDeletions } from './groups/deleteGroupContent';
+import { resumeRequestResolutions } from './groups/pendingRequests';
 import { checkStorage } from './health/checkStorage';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
@@ -14,5 +16,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
+  resumeRequestResolutions: { intervalMs: HOUR_MS, run: resumeRequestResolutions },
+  resumeAdminSuccessions: { intervalMs: DAY_MS, run: resumeAdminSuccessions },
   sweepUploads: { intervalMs: DAY_MS, offsetMs: 3 * HOUR_MS, run: sweepUploads },
 };

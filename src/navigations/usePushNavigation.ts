@@ -7,6 +7,7 @@ import { openRoute } from './openRoute';
 const TARGET_HANDLERS: Record<PushTarget['type'], (id: string) => void> = {
   channel: (channelId) => openRoute('ChatsTab', 'Conversation', { channelId }),
   group: (groupId) => openRoute('GroupsTab', 'Group', { groupId }),
+  groups: () => openRoute('GroupsTab', 'Groups', { tab: 'discover' }),
   groupRequests: (groupId) => openRoute('GroupsTab', 'GroupSettings', { groupId, tab: 'requests' }),
   post: (postId) => openRoute('FeedTab', 'PostDetail', { postId }),
   event: (eventId) => openRoute('EventsTab', 'EventDetail', { eventId }),

@@ -10,7 +10,10 @@ jest.mock('firebase/firestore', () => ({}));
 jest.mock('firebase/functions', () => ({}));
 jest.mock('../../../src/api/groups.api', () => ({
   groupsApi: {
-    useUpdateGroupMutation: () => [(input: unknown) => ({ unwrap: () => mockUpdateGroup(input) })],
+    useUpdateGroupMutation: () => [
+      (input: unknown) => ({ unwrap: () => mockUpdateGroup(input) }),
+      {},
+    ],
     useDeleteGroupMutation: () => [jest.fn(), {}],
   },
 }));

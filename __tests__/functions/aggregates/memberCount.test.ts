@@ -1,5 +1,5 @@
 import { collections } from '@clubroom/domain';
-import { leaveAllGroups } from '../../../functions/src/groups/leaveAllGroups';
+import { leaveAllGroups } from '../../../functions/src/groups/adminSuccession';
 import { adminFirestore, createTestGroup, functionsContext } from '../../support/admin';
 import { expectErrorCode } from '../../support/expectErrorCode';
 import { callAs, createMembers, expectConsistentGroup, readGroup } from '../groups/groupHelpers';

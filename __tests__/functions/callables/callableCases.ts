@@ -108,6 +108,7 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'organizationAdmin',
     input: { memberId: id, badge: 'admin', isAssigned: true },
   },
+  listRequiredSuccessions: { role: 'organizationAdmin', input: { suspendedIds: [id] } },
   suspendMembers: { role: 'organizationAdmin', input: { memberIds: [id] } },
   reinstateMember: { role: 'organizationAdmin', input: { memberId: id } },
   resolveReport: {

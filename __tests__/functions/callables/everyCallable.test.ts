@@ -1,6 +1,7 @@
 import {
   callableContracts,
   MAX_BULK_MEMBER_COUNT,
+  MAX_MEMBER_COUNT,
   MAX_ROSTER_FILE_SIZE_BYTES,
   MAX_TEXT_LENGTH,
   type CallableName,
@@ -17,9 +18,10 @@ import { createAdmin, createCaller } from '../admin/adminHelpers';
 import { CALLABLE_CASES, GROUP_ID, GROUP_NAME, POST_ID } from './callableCases';
 
 const CALLABLE_NAMES = Object.keys(CALLABLE_CASES) as CallableName[];
-/** The fields whose limit is above `MAX_TEXT_LENGTH`. */
+/** The fields whose limit is above `MAX_TEXT_LENGTH` or `MAX_BULK_MEMBER_COUNT`. */
 const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = {
   '.text': MAX_ROSTER_FILE_SIZE_BYTES,
+  '.suspendedIds': MAX_MEMBER_COUNT,
   '.responseJson': 20_000,
 };
 const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|_(malformed|required)$/;
@@ -75,9 +77,10 @@ function createInvalidInputs(value: unknown, path = ''): [description: string, i
     return [wrongType, [`${path} is over-long`, 'x'.repeat(maxLength + 1)]];
   }
   if (Array.isArray(value)) {
+    const maxLength = MAX_LENGTH_BY_FIELD_PATH[path] ?? MAX_BULK_MEMBER_COUNT;
     return [
       wrongType,
-      [`${path} is over-long`, Array.from({ length: MAX_BULK_MEMBER_COUNT + 1 }).fill(value[0])],
+      [`${path} is over-long`, Array.from({ length: maxLength + 1 }).fill(value[0])],
       ...createInvalidInputs(value[0], `${path}[0]`).map(
         ([description, item]): [string, unknown] => [description, [item]],
       ),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   collections,
+  DomainError,
   groupCallables,
   groupVisibilitySchema,
   type Group,
@@ -18,7 +19,14 @@ import {
   where,
   type Firestore,
 } from 'firebase/firestore';
-import { createTestGroup, createTestMember, type TestMember } from '../../support/admin';
+import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMember,
+  type TestMember,
+} from '../../support/admin';
+import { storeMessage } from '../../support/chats';
 import { createTestClient } from '../../support/client';
 import { callAs, createMembers, manageMembersAs } from './groupHelpers';
 
@@ -30,10 +38,14 @@ const ROLES = [
   'banned',
   'member',
   'groupAdmin',
+  // Both joined after a widening.
+  'cutOffMember',
+  'cutOffAdmin',
   'organizationAdmin',
 ] as const;
 
 type Role = (typeof ROLES)[number];
+type MessageAge = 'earlier' | 'later';
 type Expectation = (role: Role, visibility: GroupVisibility) => string;
 
 interface Fixture {
@@ -44,12 +56,18 @@ interface Fixture {
   caller: TestMember | null;
   group: Group;
   applicants: TestMember[];
+  /** Messages with a photo, from before and after `HISTORY_START_MS`. */
+  messageIds: Record<MessageAge, string>;
 }
 
 const ALLOWED = 'allowed';
+const REPORT_DETAILS = randomUUID();
+const HISTORY_START_MS = Date.UTC(2025, 0, 1);
 
-const isMember = (role: Role) => role === 'member' || role === 'groupAdmin';
-const isAdmin = (role: Role) => role === 'groupAdmin';
+const isCutOff = (role: Role) => role === 'cutOffMember' || role === 'cutOffAdmin';
+const hasWholeHistory = (role: Role) => role === 'member' || role === 'groupAdmin';
+const isMember = (role: Role) => hasWholeHistory(role) || isCutOff(role);
+const isAdmin = (role: Role) => role === 'groupAdmin' || role === 'cutOffAdmin';
 const isGroupVisible = (role: Role, visibility: GroupVisibility) =>
   visibility !== 'hidden' || isMember(role);
 const canReadPosts = (role: Role, visibility: GroupVisibility) =>
@@ -108,6 +126,48 @@ function mergeFields(getPath: (fixture: Fixture) => string, fields: object) {
 
 type Operation = [Expectation, (fixture: Fixture) => Promise<unknown>];
 
+function createMessageOperations(age: MessageAge): Record<string, Operation> {
+  const canRead = age === 'earlier' ? hasWholeHistory : isMember;
+  const expectContentCallable = (getResult: (role: Role) => string = () => ALLOWED) =>
+    expectCallable((role) => (canRead(role) ? getResult(role) : 'not_found'));
+  const getPath = ({ group, messageIds }: Fixture) =>
+    collections.messages.getDocumentPath(group.id, messageIds[age]);
+  return {
+    [`read the ${age} message`]: [
+      expectRule(canRead),
+      (fixture) => getDocFromServer(doc(fixture.firestore, getPath(fixture))),
+    ],
+    [`list the reactions to the ${age} message`]: [
+      expectRule(canRead),
+      ({ firestore, group, messageIds }) => {
+        const reactions = collection(firestore, collections.reactions.getPath(group.id));
+        return getDocsFromServer(query(reactions, where('messageId', '==', messageIds[age])));
+      },
+    ],
+    [`createDownloadUrls for the ${age} message`]: [
+      expectContentCallable(),
+      async (fixture) => {
+        const input = { documentPaths: [getPath(fixture)], urls: [] };
+        const { downloadUrls } = await callAs(fixture.caller, 'createDownloadUrls', input);
+        if (Object.keys(downloadUrls).length === 0) throw new DomainError('not_found');
+      },
+    ],
+    [`reportContent for the ${age} message`]: [
+      expectContentCallable(),
+      (fixture) =>
+        callAs(fixture.caller, 'reportContent', {
+          documentPath: getPath(fixture),
+          reason: 'spam',
+          details: REPORT_DETAILS,
+        }),
+    ],
+    [`removeContent for the ${age} message`]: [
+      expectContentCallable((role) => (isAdmin(role) ? ALLOWED : 'permission_denied')),
+      (fixture) => callAs(fixture.caller, 'removeContent', { documentPath: getPath(fixture) }),
+    ],
+  };
+}
+
 /** Run in this order. The last three change the caller's own role. */
 const OPERATIONS: Record<string, Operation> = {
   'read the group': [
@@ -131,8 +191,19 @@ const OPERATIONS: Record<string, Operation> = {
     expectRule(isMember),
     ({ firestore, group }) => getDocFromServer(doc(firestore, 'channels', group.id)),
   ],
-  'list messages': [
+  'list messages from the history start': [
     expectRule(isMember),
+    ({ firestore, group }) => {
+      const messages = collection(firestore, collections.messages.getPath(group.id));
+      return getDocsFromServer(
+        query(messages, where('createdAt', '>=', new Date(HISTORY_START_MS))),
+      );
+    },
+  ],
+  ...createMessageOperations('earlier'),
+  ...createMessageOperations('later'),
+  'list all messages': [
+    expectRule(hasWholeHistory),
     ({ firestore, group }) =>
       getDocsFromServer(collection(firestore, `channels/${group.id}/messages`)),
   ],
@@ -229,19 +300,41 @@ async function createFixture(role: Role, visibility: GroupVisibility): Promise<F
   });
   const group = await createTestGroup({
     visibility,
-    admins: ['groupAdmin', 'signedOut', 'suspended'].includes(role)
+    admins: ['groupAdmin', 'cutOffAdmin', 'signedOut', 'suspended'].includes(role)
       ? [otherAdmin, subject]
       : [otherAdmin],
-    members: role === 'member' ? [subject] : [],
+    members: isMember(role) && !isAdmin(role) ? [subject] : [],
     inactiveMemberships: [
       ...applicants.map(({ id }) => ({ memberId: id, status: 'pending' as const })),
       ...(role === 'pending' || role === 'banned' ? [{ memberId: subject.id, status: role }] : []),
     ],
   });
+  if (isCutOff(role)) {
+    await adminFirestore
+      .doc(collections.accounts.getDocumentPath(subject.id))
+      .update({ chatHistoryStarts: { [group.id]: new Date(HISTORY_START_MS) } });
+  }
+  const [earlier, later] = await Promise.all(
+    [HISTORY_START_MS - 1, HISTORY_START_MS].map((createdAt) =>
+      storeMessage({
+        channelId: group.id,
+        senderId: otherAdmin.id,
+        attachments: [buildAttachment({ url: buildMediaUrl(otherAdmin.id) })],
+        createdAt,
+      }),
+    ),
+  );
+  const messageIds = { earlier: earlier.id, later: later.id };
   const caller = role === 'signedOut' ? null : subject;
   const { firestore } = await createTestClient(caller ?? undefined);
-  return { firestore, subject, caller, group, applicants };
+  return { firestore, subject, caller, group, applicants, messageIds };
 }
+
+afterAll(async () => {
+  const { docs } = await adminFirestore.collection(collections.reports.getPath()).get();
+  const ownReports = docs.filter((report) => report.get('details') === REPORT_DETAILS);
+  await Promise.all(ownReports.map(({ ref }) => ref.delete()));
+});
 
 describe.each(groupVisibilitySchema.options)('a %s group', (visibility) => {
   it.each(ROLES)('grants the role %s exactly its operations', async (role) => {
@@ -270,12 +363,15 @@ it.each(['nonMember', 'banned', 'organizationAdmin'] as const)(
     const fixture = await createFixture(role, 'hidden');
     const missingGroup = { ...fixture.group, id: randomUUID() };
     // The emulator, unlike production, names the failed rule in a Firestore error's message.
-    const describeError = (error: { code: string; toJSON?: () => unknown }) =>
-      error.toJSON?.() ?? error.code;
+    const describeError = (error: { code: string; toJSON?: () => unknown }, groupId: string) =>
+      JSON.stringify(error.toJSON?.() ?? error.code).replaceAll(groupId, '<groupId>');
     for (const [name, [, runOperation]] of Object.entries(omit(OPERATIONS, ['createGroup']))) {
       const [hiddenResult, missingResult] = await Promise.all(
         [fixture.group, missingGroup].map((group) =>
-          runOperation({ ...fixture, group }).then(() => ALLOWED, describeError),
+          runOperation({ ...fixture, group }).then(
+            () => ALLOWED,
+            (error) => describeError(error, group.id),
+          ),
         ),
       );
       expect([name, hiddenResult]).toEqual([name, missingResult]);

@@ -1,5 +1,8 @@
-import { ensureGroupAdmins } from '../../../functions/src/groups/ensureGroupAdmins';
-import { leaveAllGroups } from '../../../functions/src/groups/leaveAllGroups';
+import {
+  ensureGroupAdmins,
+  leaveAllGroups,
+  resumeAdminSuccessions,
+} from '../../../functions/src/groups/adminSuccession';
 import {
   adminFirestore,
   createTestGroup,
@@ -7,8 +10,10 @@ import {
   functionsContext,
   type TestMember,
 } from '../../support/admin';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { waitUntil } from '../../support/waitUntil';
 import {
+  callAs,
   createMembers,
   expectConsistentGroup,
   readAuditLog,
@@ -80,7 +85,7 @@ describe.each([
     },
   );
 
-  it('gives a hidden group to no nonMember, but to a member who is reinstated', async () => {
+  it('gives a hidden group to no non-member, but to a member who is reinstated', async () => {
     const [admin, member] = await createMembers(2);
     await createTestMember({ isOrganizationAdmin: true });
     const group = await createTestGroup({
@@ -130,3 +135,71 @@ it.each(['pending', 'declined', 'banned'] as const)(
     await expectConsistentGroup(group, [admin, member]);
   },
 );
+
+it('assigns a successor on schedule after an interrupted suspension', async () => {
+  const [admin, member] = await createMembers(2);
+  const group = await createTestGroup({ admins: [admin], members: [member] });
+  await setAccountStatus(admin, 'suspended');
+  await resumeAdminSuccessions(functionsContext);
+  await expectConsistentGroup(group, [admin, member]);
+});
+
+describe('an organization admin who suspends group admins', () => {
+  it('is told the visible groups that would have no admin, with their candidates', async () => {
+    const actor = await createTestMember({ isOrganizationAdmin: true });
+    const [admin, coAdmin, senior, junior] = await createMembers(4);
+    const [publicGroup, ownHiddenGroup] = await Promise.all([
+      createTestGroup({ admins: [admin, coAdmin], members: [senior, junior] }),
+      createTestGroup({ admins: [admin], members: [coAdmin, actor], visibility: 'hidden' }),
+      createTestGroup({ admins: [admin], members: [senior], visibility: 'hidden' }),
+      createTestGroup({ admins: [admin, senior] }),
+    ]);
+
+    const suspendedIds = [admin.id, coAdmin.id];
+    expect(new Set(await callAs(actor, 'listRequiredSuccessions', { suspendedIds }))).toEqual(
+      new Set([
+        {
+          groupId: publicGroup.id,
+          groupName: publicGroup.name,
+          candidateIds: [senior.id, junior.id],
+        },
+        { groupId: ownHiddenGroup.id, groupName: ownHiddenGroup.name, candidateIds: [actor.id] },
+      ]),
+    );
+  });
+
+  it('chooses a successor only for the visible groups that need one', async () => {
+    const actor = await createTestMember({ isOrganizationAdmin: true });
+    const [admin, senior, junior] = await createMembers(3);
+    const members = [senior, junior];
+    const groups = await Promise.all([
+      createTestGroup({ admins: [admin], members }),
+      createTestGroup({ admins: [admin], members, visibility: 'request' }),
+      createTestGroup({ admins: [admin], members, visibility: 'hidden' }),
+      createTestGroup({ admins: [admin, senior], members: [junior] }),
+    ]);
+    const successors = groups.map(({ id }) => ({ groupId: id, memberId: junior.id }));
+    await callAs(actor, 'suspendMembers', { memberIds: [admin.id], successors });
+
+    const states = await Promise.all(groups.map(readStates));
+    expect(states.map((state) => state[junior.id])).toEqual(['admin', 'admin', 'member', 'member']);
+    expect(states.map((state) => state[senior.id])).toEqual(['member', 'member', 'admin', 'admin']);
+    expect(await readAuditLog(groups[0])).toEqual([
+      [actor.id, 'group_successor_assigned', junior.id],
+    ]);
+    for (const group of groups) await expectConsistentGroup(group, [admin, ...members]);
+  });
+
+  it('suspends nobody if the chosen successor is not a member of the group', async () => {
+    const actor = await createTestMember({ isOrganizationAdmin: true });
+    const [admin, member] = await createMembers(2);
+    const group = await createTestGroup({ admins: [admin], members: [member] });
+    const successors = [{ groupId: group.id, memberId: actor.id }];
+    await expectErrorCode(
+      callAs(actor, 'suspendMembers', { memberIds: [admin.id], successors }),
+      'group_member_unavailable',
+    );
+    expect(await readStates(group)).toEqual({ [admin.id]: 'admin', [member.id]: 'member' });
+    await expectConsistentGroup(group, [actor, admin, member]);
+  });
+});

@@ -4,30 +4,34 @@ import {
   collections,
   idSchema,
   MAX_BULK_MEMBER_COUNT,
-  type Group,
   type GroupVisibility,
 } from '@clubroom/domain';
 import { countBy } from 'es-toolkit';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { parseDocument } from '../../../functions/src/core/documents';
+import { resumeRequestResolutions } from '../../../functions/src/groups/pendingRequests';
 import { buildMessage } from '../../builders/message';
 import { buildPost } from '../../builders/post';
 import {
   adminFirestore,
   createTestGroup,
   createTestMember,
+  functionsContext,
   type TestMember,
 } from '../../support/admin';
 import { expectErrorCode } from '../../support/expectErrorCode';
 import {
   callAs,
+  changeVisibility,
   createMembers,
   expectConsistentGroup,
+  manageMembersAs,
   readAuditLog,
   readGroup,
   readStates,
   registerDevice,
+  setAccountStatus,
 } from './groupHelpers';
 
 function buildInput(adminIds: string[]) {
@@ -38,15 +42,6 @@ function buildInput(adminIds: string[]) {
     visibility: 'request' as const,
     adminIds,
   };
-}
-
-function changeVisibility(
-  admin: TestMember,
-  group: Group,
-  from: GroupVisibility,
-  to: GroupVisibility,
-) {
-  return callAs(admin, 'updateGroup', { groupId: group.id, visibilityChange: { from, to } });
 }
 
 describe('createGroup', () => {
@@ -211,4 +206,63 @@ describe('updateGroup', () => {
       await expectConsistentGroup(group, [admin, ...applicants]);
     },
   );
+});
+
+describe('pending requests', () => {
+  async function createGroupWithRequest(visibility: GroupVisibility) {
+    const [admin, applicant] = await createMembers(2);
+    const group = await createTestGroup({
+      admins: [admin],
+      visibility,
+      inactiveMemberships: [{ memberId: applicant.id, status: 'pending' }],
+    });
+    const readState = async () => (await readStates(group))[applicant.id];
+    return { admin, applicant, group, readState };
+  }
+
+  it('are resolved by the schedule after an interrupted change of visibility', async () => {
+    const fixtures = await Promise.all(
+      (['public', 'request', 'hidden'] as const).map(createGroupWithRequest),
+    );
+    await resumeRequestResolutions(functionsContext);
+    expect(await Promise.all(fixtures.map(({ readState }) => readState()))).toEqual([
+      'member',
+      'pending',
+      'declined',
+    ]);
+  });
+
+  it('of a suspended applicant are declined when the group becomes public', async () => {
+    const { admin, applicant, group, readState } = await createGroupWithRequest('request');
+    await setAccountStatus(applicant, 'suspended');
+    await changeVisibility(admin, group, 'request', 'public');
+    expect(await readState()).toBe('declined');
+  });
+
+  it('notify their applicant when an admin declines them', async () => {
+    const { admin, applicant, group } = await createGroupWithRequest('request');
+    const readApplicantPushes = await registerDevice(applicant);
+    await manageMembersAs(admin, group, 'decline', applicant);
+    expect(await readApplicantPushes()).toMatchObject([
+      { title: group.name, body: 'Your request to join was declined.' },
+    ]);
+  });
+
+  it('notify their applicant without identifying a group that became hidden', async () => {
+    const { admin, applicant, group } = await createGroupWithRequest('request');
+    const readApplicantPushes = await registerDevice(applicant);
+    await changeVisibility(admin, group, 'request', 'hidden');
+    const pushes = await readApplicantPushes();
+    expect(pushes).toMatchObject([{ body: 'Your request to join a group was declined.' }]);
+    expect(JSON.stringify(pushes)).not.toMatch(new RegExp(`${group.id}|${group.name}`));
+  });
+
+  it.each([
+    ['request', false],
+    ['public', true],
+  ] as const)('in a %s group make joinGroup return isMember: %s', async (visibility, isMember) => {
+    const { applicant, group } = await createGroupWithRequest(visibility);
+    const joinGroup = () => callAs(applicant, 'joinGroup', { groupId: group.id });
+    expect([await joinGroup(), await joinGroup()]).toEqual([{ isMember }, { isMember }]);
+  });
 });

@@ -9,6 +9,7 @@ import {
   type CallableName,
   type CallableOutput,
   type GroupAdminAction,
+  type GroupVisibility,
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import type { CallableRequest } from 'firebase-functions/https';
@@ -48,6 +49,15 @@ export function manageMembersAs(
 ) {
   const memberIds = members.map(({ id }) => id);
   return callAs(admin, 'manageGroupMembers', { groupId: group.id, action, memberIds });
+}
+
+export function changeVisibility(
+  admin: Entity,
+  group: Entity,
+  from: GroupVisibility,
+  to: GroupVisibility,
+) {
+  return callAs(admin, 'updateGroup', { groupId: group.id, visibilityChange: { from, to } });
 }
 
 export function createMembers(count: number) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
-import { MAX_BULK_MEMBER_COUNT } from '../limits';
+import { MAX_BULK_MEMBER_COUNT, MAX_MEMBER_COUNT } from '../limits';
 import { badgeSchema } from '../members/member';
 import { organizationSettingsSchema } from './organizationSettings';
 import { reportablePathSchema, reportFormSchema } from './report';
@@ -23,6 +23,19 @@ export const ADMIN_ERROR_CODES = [
 ] as const;
 
 const bulkIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_MEMBER_COUNT);
+
+/** A group that a suspension would leave without an admin. */
+const requiredSuccessionSchema = z.object({
+  groupId: z.string(),
+  groupName: z.string(),
+  /** Its other members, longest-standing first, including those who are already suspended. */
+  candidateIds: z.array(z.string()),
+});
+
+const successorChoiceSchema = z.object({ groupId: idSchema, memberId: idSchema });
+
+export type RequiredSuccession = z.infer<typeof requiredSuccessionSchema>;
+export type SuccessorChoice = z.infer<typeof successorChoiceSchema>;
 
 export const adminCallables = {
   listRosterEntries: {
@@ -80,10 +93,20 @@ export const adminCallables = {
     input: z.object({ memberId: idSchema, badge: badgeSchema, isAssigned: z.boolean() }),
     output: z.null(),
   },
+  listRequiredSuccessions: {
+    access: 'organizationAdmin',
+    isBulk: true,
+    /** `suspendedIds` covers every batch of one suspension. */
+    input: z.object({ suspendedIds: z.array(idSchema).max(MAX_MEMBER_COUNT) }),
+    output: z.array(requiredSuccessionSchema),
+  },
   suspendMembers: {
     access: 'organizationAdmin',
     isBulk: true,
-    input: z.object({ memberIds: bulkIdsSchema }),
+    input: z.object({
+      memberIds: bulkIdsSchema,
+      successors: z.array(successorChoiceSchema).max(MAX_MEMBER_COUNT).default([]),
+    }),
     output: z.null(),
   },
   reinstateMember: {

@@ -7,6 +7,8 @@ const SCHEDULED_JOB_NAMES = [
   'completeDueDeletions',
   'sendDeletionReminder',
   'resumeGroupDeletions',
+  'resumeRequestResolutions',
+  'resumeAdminSuccessions',
   'sweepUploads',
 ] as const;
 

@@ -9,7 +9,12 @@ const lastMessageSchema = z.object({
   text: z.string(),
   attachment: attachmentSchema.pick({ kind: true, fileName: true }).nullable(),
   createdAt: timestampSchema,
+  /** Replaces the summary of a message before `previewCutoff`. `senderId` is who joined. */
+  isJoinNotice: z.literal(true).optional(),
 });
+
+/** The latest history start of any participant, and a member who joined with it. */
+const previewCutoffSchema = z.object({ startAt: timestampSchema, memberId: z.string() });
 
 export const channelSchema = z.object({
   id: z.string(),
@@ -17,10 +22,12 @@ export const channelSchema = z.object({
   memberIds: z.array(z.string()).nullable(),
   groupId: z.string().nullable(),
   lastMessage: lastMessageSchema.nullable(),
+  previewCutoff: previewCutoffSchema.optional(),
   updatedAt: timestampSchema,
 });
 
 export type LastMessage = z.infer<typeof lastMessageSchema>;
+export type PreviewCutoff = z.infer<typeof previewCutoffSchema>;
 export type Channel = z.infer<typeof channelSchema>;
 
 export function getDirectChannelId(memberId: string, otherMemberId: string): string {

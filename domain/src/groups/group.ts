@@ -20,6 +20,8 @@ export const groupSchema = z.object({
   updatedAt: timestampSchema,
   /** Set while the latest change of `visibility` is a widening. */
   visibilityWidenedAt: timestampSchema.nullish(),
+  /** The time of the latest widening, which becomes the history start of whoever joins. */
+  chatHistoryStartAt: timestampSchema.optional(),
 });
 
 /** The fields that an admin edits, shared by the forms and the callables. */

@@ -73,7 +73,8 @@ export const groupCallables = {
   joinGroup: {
     access: 'active',
     input: groupReferenceSchema.extend(joinRequestSchema.shape),
-    output: z.null(),
+    /** The outcome follows the stored visibility, which may be newer than the caller's. */
+    output: z.object({ isMember: z.boolean() }),
   },
   withdrawGroupRequest: { access: 'active', input: groupReferenceSchema, output: z.null() },
   leaveGroup: {

@@ -21,6 +21,7 @@ export const notificationParametersSchema = z.object({
   eventCancelled: eventParameters,
   joinRequested: noParameters,
   requestApproved: noParameters,
+  requestDeclined: noParameters,
   memberAdded: noParameters,
   adminAssigned: noParameters,
   firstAdminAssigned: noParameters,

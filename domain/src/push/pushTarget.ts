@@ -5,13 +5,14 @@ export const pushTargetSchema = z.object({
   type: z.enum([
     'channel',
     'group',
+    'groups',
     'groupRequests',
     'post',
     'event',
     'reports',
     'deletionRequests',
   ]),
-  /** Empty for `reports` and `deletionRequests`. */
+  /** Empty for `groups`, `reports` and `deletionRequests`. */
   id: z.string(),
 });
 

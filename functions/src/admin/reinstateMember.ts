@@ -3,7 +3,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readUnstartedDeletionRequest } from '../deletion/deletionRequests';
-import { ensureGroupAdmins } from '../groups/ensureGroupAdmins';
+import { ensureGroupAdmins } from '../groups/adminSuccession';
 import { writeMember } from '../members/writeMember';
 import { findRosterEntry } from '../roster/rosterQueries';
 import { readAccountAndMember } from './readAccountAndMember';

@@ -1,18 +1,24 @@
-import { accountSchema, collections } from '@clubroom/domain';
+import { accountSchema, collections, type SuccessorChoice } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { ensureGroupAdmins } from '../groups/ensureGroupAdmins';
+import { ensureGroupAdmins } from '../groups/adminSuccession';
+import { planSuccessorChoices } from '../groups/successorChoices';
+import { writeMembershipChanges } from '../groups/writeMembershipChanges';
 import { readMembers } from '../members/readMembers';
 import { writeMembers } from '../members/writeMember';
 import { syncDeviceTokens } from '../push/syncDeviceTokens';
 import { assertOrganizationAdminRemains } from './organizationAdmins';
 
-/** Suspends all of `memberIds` or none. Idempotent, so a retry completes the follow-up steps. */
+/**
+ * Suspends all of `memberIds` and promotes `successors`, or does neither. A group that still has no
+ * admin then gets one automatically. Idempotent.
+ */
 export async function suspendMembers(
   context: FunctionsContext,
   actorId: string,
   memberIds: string[],
+  successors: SuccessorChoice[] = [],
 ): Promise<void> {
   if (memberIds.length === 0) return;
   const { firestore } = context;
@@ -26,7 +32,12 @@ export async function suspendMembers(
       .map(({ id }) => id);
     await assertOrganizationAdminRemains(firestore, transaction, storedAccounts);
     const members = await readMembers(firestore, transaction, changedIds);
+    const suspension = { transaction, actorId, accounts: storedAccounts };
+    const promotions = await planSuccessorChoices(context, suspension, successors);
 
+    for (const { scope, changes } of promotions) {
+      await writeMembershipChanges(context, scope, changes);
+    }
     for (const targetId of changedIds) {
       transaction.update(firestore.doc(collections.accounts.getDocumentPath(targetId)), {
         status: 'suspended',

@@ -10,6 +10,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
+import { applyPreviewCutoff } from './previewCutoff';
 
 /** The second query runs only if the newest message is malformed. */
 const QUERY_LIMITS = [1, 50];
@@ -46,8 +47,11 @@ export function updateChannel(
   return retryOnConflict(async () => {
     // The channel is read first, so that its precondition also covers the message query.
     const snapshot = await reference.get();
-    const lastMessage = await readLastMessage(reference);
     const channel = parseDocument(snapshot, channelSchema);
+    const lastMessage = applyPreviewCutoff(
+      await readLastMessage(reference),
+      channel?.previewCutoff,
+    );
     const updatedAt = Math.max(committedAt, channel?.updatedAt ?? 0);
     if (channel?.updatedAt === updatedAt && isEqual(channel.lastMessage, lastMessage)) return;
 

@@ -19,7 +19,7 @@ import { createRemovalFields } from '../content/createRemovalFields';
 import { parseDocuments } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { leaveAllGroups } from '../groups/leaveAllGroups';
+import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';

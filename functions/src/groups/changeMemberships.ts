@@ -25,7 +25,7 @@ async function assertGroupAdminRemains(
   if (excludedMemberIds.length === 0 || changes.some(({ to }) => to === 'admin')) return;
   const filter = { groupId: group.id, role: 'admin', excludedMemberIds } as const;
   if ((await findActiveMemberId(context, transaction, filter)) === null) {
-    throw new DomainError('last_admin', 'no admin with an active account would remain');
+    throw new DomainError('last_admin', `no active admin would remain: groupId=${group.id}`);
   }
 }
 

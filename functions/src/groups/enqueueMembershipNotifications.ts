@@ -6,7 +6,7 @@ import type { GroupTransaction } from './groupTransaction';
 import type { AcceptedChange } from './planMembershipChanges';
 
 function createNotification(
-  { group: { id: groupId }, actorId }: GroupTransaction,
+  { group: { id: groupId, visibility }, actorId }: GroupTransaction,
   action: MembershipAction,
   memberIds: string[],
 ): NotificationRequest | undefined {
@@ -17,6 +17,11 @@ function createNotification(
   const notifications: Partial<Record<MembershipAction, NotificationRequest>> = {
     request: { type: 'joinRequested', ...toAdmins },
     approve: { type: 'requestApproved', ...toMembers },
+    decline: {
+      type: 'requestDeclined',
+      ...toMembers,
+      ...(visibility === 'hidden' && { groupId: null }),
+    },
     add: { type: 'memberAdded', ...toMembers },
     promote: { type: 'adminAssigned', ...toNewAdmins },
     assignFirstAdmin: { type: 'firstAdminAssigned', ...toNewAdmins },

@@ -12,11 +12,14 @@ import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 /** Admins who change each other contend for their accounts; the SDK's default is 5 attempts. */
-export const GROUP_TRANSACTION_OPTIONS = { maxAttempts: 10 };
+const GROUP_TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
 export interface GroupTransaction {
   transaction: Transaction;
-  group: Pick<Group, 'id' | 'name' | 'description' | 'visibility'>;
+  group: Pick<
+    Group,
+    'id' | 'name' | 'description' | 'visibility' | 'visibilityWidenedAt' | 'chatHistoryStartAt'
+  >;
   /** Null when the server acts by itself. */
   actorId: string | null;
 }
@@ -44,14 +47,27 @@ export function runGroupTransaction<T>(
     const group = parseDocument(groupSnapshot, groupSchema);
     const actor = parseDocument(actorSnapshot, accountSchema);
     if (actor?.status !== 'active') {
-      throw new DomainError('permission_denied', 'the account of actorId is not active');
+      throw new DomainError('permission_denied', `account is not active: actorId=${actorId}`);
     }
     if (group === null || !canSeeGroup(actor, group)) {
-      throw new DomainError('not_found', 'groupId matches no group');
+      throw new DomainError('not_found', 'group not found');
     }
     if (isAdminRequired && !isGroupAdmin(actor, groupId)) {
-      throw new DomainError('permission_denied', 'the group admin role is required');
+      throw new DomainError('permission_denied', `group admin role required: actorId=${actorId}`);
     }
     return update({ transaction, group, actorId });
+  }, GROUP_TRANSACTION_OPTIONS);
+}
+
+/** Runs `update` without authorization. Resolves with null if `groupId` has been deleted. */
+export function runServerGroupTransaction<T>(
+  { firestore }: FunctionsContext,
+  groupId: string,
+  update: (scope: GroupTransaction) => Promise<T>,
+): Promise<T | null> {
+  const reference = firestore.doc(collections.groups.getDocumentPath(groupId));
+  return firestore.runTransaction(async (transaction) => {
+    const group = parseDocument(await transaction.get(reference), groupSchema);
+    return group && update({ transaction, group, actorId: null });
   }, GROUP_TRANSACTION_OPTIONS);
 }

@@ -1,11 +1,11 @@
-import { DomainError } from '@clubroom/domain';
+import { DomainError, isGroupMember } from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
 import { changeMemberships } from './changeMemberships';
 
 /** Joins a public group, or creates a pending request for any other. */
 export const joinGroup: CallableHandler<'joinGroup'> = async (context, { input, caller }) => {
   const { groupId, requestNote } = input;
-  const { rejected } = await changeMemberships(
+  const { accepted, rejected } = await changeMemberships(
     context,
     { groupId, actorId: caller.id, isAdminRequired: false },
     ({ visibility }) => [
@@ -13,4 +13,5 @@ export const joinGroup: CallableHandler<'joinGroup'> = async (context, { input, 
     ],
   );
   if (rejected[0]) throw new DomainError(rejected[0].code);
+  return { isMember: accepted[0] ? accepted[0].to === 'member' : isGroupMember(caller, groupId) };
 };

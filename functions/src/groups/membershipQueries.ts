@@ -14,7 +14,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 const CANDIDATE_PAGE_SIZE = 10;
 
 export function queryMemberships(
-  { firestore }: FunctionsContext,
+  { firestore }: Pick<FunctionsContext, 'firestore'>,
   groupId: string,
   status: GroupMembership['status'],
 ): Query {

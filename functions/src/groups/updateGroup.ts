@@ -1,29 +1,20 @@
 import {
   collections,
   DomainError,
-  groupMembershipSchema,
   isVisibilityWidened,
-  MAX_BULK_MEMBER_COUNT,
-  MAX_MEMBER_COUNT,
   type AuditAction,
   type GroupDetails,
   type ParsedCallableInput,
 } from '@clubroom/domain';
-import { chunk, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
-import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
 import { enqueueNotification } from '../notifications/notificationQueue';
-import { changeMemberships } from './changeMemberships';
-import {
-  runGroupTransaction,
-  type GroupAuthorization,
-  type GroupTransaction,
-} from './groupTransaction';
-import { queryMemberships } from './membershipQueries';
+import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
+import { resolvePendingRequests } from './pendingRequests';
 
 export function listDetailChanges(before: GroupDetails, after: GroupDetails): AuditAction[] {
   return compact<AuditAction | false>([
@@ -61,6 +52,7 @@ function writeDetails(
     visibility,
     updatedAt: now,
     ...(isVisibilityChanged && { visibilityWidenedAt: isWidened ? now : null }),
+    ...(isWidened && { chatHistoryStartAt: now }),
   });
   for (const action of actions) {
     writeAuditEntry(context, transaction, { groupId: group.id, actorId, action, targetId: null });
@@ -76,31 +68,9 @@ function writeDetails(
   }
 }
 
-/** Each batch follows the visibility that it reads, in case another admin has changed it again. */
-async function resolvePendingRequests(
-  context: FunctionsContext,
-  authorization: GroupAuthorization,
-): Promise<void> {
-  const { docs } = await queryMemberships(context, authorization.groupId, 'pending')
-    .limit(MAX_MEMBER_COUNT)
-    .get();
-  for (const requests of chunk(
-    parseDocuments(docs, groupMembershipSchema),
-    MAX_BULK_MEMBER_COUNT,
-  )) {
-    await changeMemberships(context, authorization, ({ visibility }) => {
-      if (visibility === 'request') return [];
-      const action = visibility === 'public' ? 'approve' : 'decline';
-      return requests.map(({ memberId }) => ({ memberId, action }));
-    });
-  }
-}
-
-/** Repeating an interrupted call resolves the requests that are still pending. */
 export const updateGroup: CallableHandler<'updateGroup'> = async (context, { input, caller }) => {
   const { groupId, visibilityChange } = input;
   const authorization = { groupId, actorId: caller.id, isAdminRequired: true };
   await runGroupTransaction(context, authorization, (scope) => writeDetails(context, scope, input));
-  if (!visibilityChange) return;
-  if (visibilityChange.to !== 'request') await resolvePendingRequests(context, authorization);
+  if (visibilityChange) await resolvePendingRequests(context, groupId, caller.id);
 };

@@ -1,7 +1,9 @@
 import { collections, isActiveMembershipState, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
-import { chunk, union, without } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { advancePreviewCutoff } from '../chats/previewCutoff';
+import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueMembershipNotifications } from './enqueueMembershipNotifications';
 import type { GroupTransaction } from './groupTransaction';
@@ -11,8 +13,17 @@ function isAccessChanged({ from, to }: AcceptedChange): boolean {
   return isActiveMembershipState(from) !== isActiveMembershipState(to);
 }
 
-function toggleId(ids: string[], id: string, isIncluded: boolean): string[] {
-  return isIncluded ? union(ids, [id]) : without(ids, id);
+function isJoin(change: AcceptedChange): boolean {
+  return isAccessChanged(change) && isActiveMembershipState(change.to);
+}
+
+function toggleId(id: string, isIncluded: boolean): FieldValue {
+  return isIncluded ? FieldValue.arrayUnion(id) : FieldValue.arrayRemove(id);
+}
+
+/** A group that 1.0.0 widened has only `visibilityWidenedAt` until it is migrated. */
+function getJoinHistoryStart({ group }: GroupTransaction): number | null {
+  return group.chatHistoryStartAt ?? group.visibilityWidenedAt ?? null;
 }
 
 async function readDeviceTokens(
@@ -55,42 +66,58 @@ function writeMembership(
   }
 }
 
+function writeAccount(
+  { firestore }: FunctionsContext,
+  scope: GroupTransaction,
+  change: AcceptedChange,
+): void {
+  const groupId = scope.group.id;
+  const historyStart = isJoin(change) ? getJoinHistoryStart(scope) : null;
+  scope.transaction.update(firestore.doc(collections.accounts.getDocumentPath(change.memberId)), {
+    groupIds: toggleId(groupId, isActiveMembershipState(change.to)),
+    adminGroupIds: toggleId(groupId, change.to === 'admin'),
+    ...(isAccessChanged(change) && {
+      [`chatHistoryStarts.${groupId}`]:
+        historyStart === null ? FieldValue.delete() : toTimestamp(historyStart),
+    }),
+  });
+}
+
 /**
  * Writes each membership with its audit entry and its copies: the account's, which the rules read,
- * and the device tokens', which select push recipients. The transaction cannot read afterwards.
+ * and the device tokens', which select push recipients. It reads only if a member joins or leaves,
+ * and the transaction cannot read afterwards.
  */
 export async function writeMembershipChanges(
   context: FunctionsContext,
   scope: GroupTransaction,
   changes: AcceptedChange[],
 ): Promise<void> {
-  const { transaction, group, actorId } = scope;
+  const { firestore } = context;
+  const { transaction, actorId } = scope;
+  const groupId = scope.group.id;
   const deviceTokens = await readDeviceTokens(context, scope, changes);
+  const join = changes.find(isJoin);
+  const startAt = getJoinHistoryStart(scope);
+  if (join && startAt !== null) {
+    await advancePreviewCutoff(firestore, transaction, groupId, {
+      startAt,
+      memberId: join.memberId,
+    });
+  }
   enqueueMembershipNotifications(context, scope, changes);
   for (const change of changes) {
-    const { memberId, to, auditAction: action, account } = change;
+    const { memberId, auditAction: action } = change;
+    const isMember = isActiveMembershipState(change.to);
     writeMembership(context, scope, change);
-    writeAuditEntry(context, transaction, {
-      groupId: group.id,
-      actorId,
-      action,
-      targetId: memberId,
-    });
+    writeAuditEntry(context, transaction, { groupId, actorId, action, targetId: memberId });
+    if (change.account !== null) writeAccount(context, scope, change);
     // Un-archiving by a later message would tell a former member when it was sent.
-    if (isAccessChanged(change) && !isActiveMembershipState(to))
-      transaction.delete(
-        context.firestore.doc(collections.chatPrefs.getDocumentPath(memberId, group.id)),
-      );
-    if (account === null) continue;
-    const groupIds = toggleId(account.groupIds, group.id, isActiveMembershipState(to));
-    const adminGroupIds = toggleId(account.adminGroupIds, group.id, to === 'admin');
-    transaction.update(context.firestore.doc(collections.accounts.getDocumentPath(memberId)), {
-      groupIds,
-      adminGroupIds,
-    });
-    for (const deviceToken of deviceTokens) {
-      if (deviceToken.get('memberId') === memberId)
-        transaction.update(deviceToken.ref, { groupIds });
+    if (isAccessChanged(change) && !isMember) {
+      transaction.delete(firestore.doc(collections.chatPrefs.getDocumentPath(memberId, groupId)));
+    }
+    for (const { ref } of deviceTokens.filter((token) => token.get('memberId') === memberId)) {
+      transaction.update(ref, { groupIds: toggleId(groupId, isMember) });
     }
   }
 }

@@ -1,4 +1,5 @@
+import { cutOffChatHistories } from './cutOffChatHistories';
 import type { MigrationStep } from './runMigration';
 
 /** The upgrade from format version 1, in order. */
-export const MIGRATION_STEPS: readonly MigrationStep[] = [];
+export const MIGRATION_STEPS: readonly MigrationStep[] = [cutOffChatHistories];

@@ -213,6 +213,17 @@ export const notificationCatalog: {
     ...defineGroupActivity(() => 'Your request to join was approved.'),
     ignoresBlocks: true,
   },
+  requestDeclined: {
+    kind: 'groupActivity',
+    ignoresBlocks: true,
+    reachesNonMembers: true,
+    // The applicant cannot open a hidden group, so it is queued without a `groupId`.
+    render: (_, { group, getConfig }) => ({
+      title: group?.name ?? getConfig().organizationName,
+      body: `Your request to join ${group ? 'was' : 'a group was'} declined.`,
+      target: group ? { type: 'group', id: group.id } : { type: 'groups', id: '' },
+    }),
+  },
   memberAdded: defineGroupActivity(({ actorName }) => `${actorName} added you to this group.`),
   adminAssigned: defineGroupActivity(
     ({ actorName }) => `${actorName} made you an admin of this group.`,
@@ -220,9 +231,10 @@ export const notificationCatalog: {
   firstAdminAssigned: defineGroupActivity(
     ({ actorName }) => `${actorName} made you an admin of this new group.`,
   ),
-  successorAssigned: defineGroupActivity(
-    () => 'This group had no admin left, so you are now its admin.',
-  ),
+  successorAssigned: {
+    ...defineGroupActivity(() => 'This group had no admin left, so you are now its admin.'),
+    ignoresBlocks: true,
+  },
   groupWidened: {
     ...defineGroupActivity(
       ({ group }) =>

@@ -16,6 +16,8 @@ export const systemStatus = {
     completeDueDeletions: 'Deleting data on time',
     sendDeletionReminder: 'Reminders of deletion requests',
     resumeGroupDeletions: 'Clearing deleted groups',
+    resumeRequestResolutions: 'Closing leftover requests to join',
+    resumeAdminSuccessions: 'Checking that each group has an admin',
     sweepUploads: 'Removing unused files',
   },
   effects: {
