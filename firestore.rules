@@ -34,6 +34,10 @@ service cloud.firestore {
       return groupId in getAccount().adminGroupIds;
     }
 
+    function isBlockedBy(memberId) {
+      return exists(/databases/$(database)/documents/blocks/$(memberId + '_' + request.auth.uid));
+    }
+
     function getVisibility(groupId) {
       return getData('groups', groupId).visibility;
     }
@@ -173,9 +177,16 @@ service cloud.firestore {
     }
 
     match /comments/{commentId} {
+      // A block does not apply to news or to admins.
+      function isBlockedByAuthor(post) {
+        return post.groupId != null && !isOrganizationAdmin() && !isGroupAdmin(post.groupId)
+          && isBlockedBy(post.authorId);
+      }
+
       function canComment() {
         let post = getData('posts', request.resource.data.postId);
-        return post.deletedAt == null && (post.groupId == null || isGroupMember(post.groupId));
+        return post.deletedAt == null && (post.groupId == null || isGroupMember(post.groupId))
+          && !isBlockedByAuthor(post);
       }
 
       function canReadComments(post) {
@@ -194,8 +205,7 @@ service cloud.firestore {
       function canWriteDirect() {
         let parts = channelId.split('_');
         let recipientId = isCaller(parts[1]) ? parts[2] : parts[1];
-        return getData('accounts', recipientId).status == 'active'
-          && !exists(/databases/$(database)/documents/blocks/$(recipientId + '_' + request.auth.uid));
+        return getData('accounts', recipientId).status == 'active' && !isBlockedBy(recipientId);
       }
 
       function canWrite() {

@@ -10,3 +10,8 @@ export async function recordChange(
   await write(reference);
   return { before, after: await reference.get() };
 }
+
+/** Returns what a trigger would have received if `reference` had just been created. */
+export async function readCreationChange(reference: DocumentReference): Promise<DocumentChange> {
+  return { before: await reference.parent.doc().get(), after: await reference.get() };
+}

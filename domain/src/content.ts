@@ -1,16 +1,17 @@
 import { z } from 'zod';
-import { attachmentSchema } from './media/attachment';
+import { attachmentListSchema } from './media/attachment';
 import { timestampSchema } from './time';
 
 /** The fields that posts, comments and messages share. */
 export const contentSchema = z.object({
   id: z.string(),
   text: z.string(),
-  attachments: z.array(attachmentSchema),
+  attachments: attachmentListSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   editedAt: timestampSchema.nullable(),
   deletedAt: timestampSchema.nullable(),
+  isRemovedByAdmin: z.boolean().optional(),
 });
 
 /** The Firestore path of a post, comment or message. */

@@ -7,6 +7,7 @@ export * from './errors';
 export * from './id';
 export * from './limits';
 export * from './rateLimit';
+export * from './revision';
 export * from './settings';
 export * from './text';
 export * from './time';

@@ -1,12 +1,10 @@
-import { collections, commentSchema, messageSchema, postSchema, toEpochMs } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { aggregates } from './aggregates/aggregates';
 import { updateAggregate } from './aggregates/updateAggregate';
-import { handleMessageWrite } from './chats/handleMessageWrite';
-import { parseDocument } from './core/documents';
+import { commentType, messageType, postType } from './content/contentTypes';
+import { handleContentWrite, handleReactionWrite } from './content/handleContentWrite';
 import type { FunctionsContext } from './core/FunctionsContext';
-import { handleCommentWrite } from './feed/handleCommentWrite';
-import { handlePostWrite } from './feed/handlePostWrite';
 import { deleteGroupContent } from './groups/deleteGroupContent';
 import { deliverQueuedNotification } from './notifications/notificationQueue';
 import { syncDeviceTokens } from './push/syncDeviceTokens';
@@ -25,39 +23,19 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
         timeoutSeconds: 300,
         memory: '1GiB',
       },
-      ({ data }) =>
-        handlePostWrite(
-          context,
-          parseDocument(data?.before, postSchema),
-          parseDocument(data?.after, postSchema),
-        ),
+      ({ data }) => data && handleContentWrite(context, postType, data),
     ),
     onCommentWritten: onDocumentWritten(
       { document: collections.comments.triggerPattern, retry: true },
-      async ({ data }) => {
-        if (data) await updateAggregate(aggregates.commentCount, data);
-        await handleCommentWrite(
-          context,
-          parseDocument(data?.before, commentSchema),
-          parseDocument(data?.after, commentSchema),
-        );
-      },
+      ({ data }) => data && handleContentWrite(context, commentType, data),
     ),
     onMessageWritten: onDocumentWritten(
       { document: collections.messages.triggerPattern, retry: true },
-      async ({ data }) => {
-        const updateTime = data?.after.updateTime ?? data?.before.updateTime;
-        if (data === undefined || updateTime === undefined) return;
-        await handleMessageWrite(context, {
-          before: parseDocument(data.before, messageSchema),
-          after: parseDocument(data.after, messageSchema),
-          committedAt: toEpochMs(updateTime),
-        });
-      },
+      ({ data }) => data && handleContentWrite(context, messageType, data),
     ),
     onReactionWritten: onDocumentWritten(
       { document: collections.reactions.triggerPattern, retry: true },
-      ({ data }) => data && updateAggregate(aggregates.reactionCounts, data),
+      ({ data }) => data && handleReactionWrite(context, data),
     ),
     onRsvpWritten: onDocumentWritten(
       { document: collections.rsvps.triggerPattern, retry: true },

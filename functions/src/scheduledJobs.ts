@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, SECOND_MS, type ScheduledJobName } from '@clubroom/domain';
+import { deleteExpiredDocuments } from './collections/deleteDocuments';
 import type { ScheduledJob } from './core/runDueJobs';
 import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
 import { resumeAdminSuccessions } from './groups/adminSuccession';
@@ -18,5 +19,6 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
   resumeRequestResolutions: { intervalMs: HOUR_MS, run: resumeRequestResolutions },
   resumeAdminSuccessions: { intervalMs: DAY_MS, run: resumeAdminSuccessions },
-  sweepUploads: { intervalMs: DAY_MS, offsetMs: 3 * HOUR_MS, run: sweepUploads },
+  deleteExpiredDocuments: { intervalMs: HOUR_MS, run: deleteExpiredDocuments },
+  sweepUploads: { intervalMs: SECOND_MS, run: sweepUploads },
 };

@@ -3,17 +3,17 @@ import {
   collections,
   compareCursors,
   getDirectChannelId,
+  timestampSchema,
   type Message,
 } from '@clubroom/domain';
 import { pick } from 'es-toolkit';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
-import {
-  handleMessageWrite,
-  type MessageWrite,
-} from '../../../functions/src/chats/handleMessageWrite';
-import { parseDocument } from '../../../functions/src/core/documents';
+import { messageType } from '../../../functions/src/content/contentTypes';
+import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
+import { parseDocument, type DocumentChange } from '../../../functions/src/core/documents';
 import { buildMessage } from '../../builders/message';
+import { recordChange } from '../../support/recordChange';
 import { triggerlessContext } from '../../support/triggerlessContext';
 
 const { firestore } = triggerlessContext;
@@ -51,7 +51,7 @@ function planWrites(operations: Operations, channelId: string, senderId: string)
     };
     if (after.deletedAt === null) liveMessages.set(after.id, after);
     else liveMessages.delete(after.id);
-    return { before, after, committedAt } satisfies MessageWrite;
+    return after;
   });
   return { writes, newestMessage: [...liveMessages.values()].sort(compareCursors).at(-1) };
 }
@@ -65,17 +65,21 @@ test('replaying events twice and shuffled gives the same channel state', async (
     );
     await prefReference.set({ memberId: recipientId, channelId, archived: true, archivedAt: 1 });
     const { writes, newestMessage } = planWrites(operations, channelId, senderId);
-    const deliveries = writes.flatMap((write, index) =>
+    const deliveries = writes.flatMap((_, index) =>
       (operations[index]?.deliveryDelays ?? []).map((delay) => ({
-        write,
+        writeIndex: index,
         dueIndex: Math.min(index + delay, writes.length - 1),
       })),
     );
 
-    for (const [index, { after }] of writes.entries()) {
-      await firestore.doc(collections.messages.getDocumentPath(channelId, after.id)).set(after);
-      for (const { write } of deliveries.filter(({ dueIndex }) => dueIndex === index).reverse()) {
-        await handleMessageWrite(triggerlessContext, write);
+    const changes: DocumentChange[] = [];
+    for (const [index, message] of writes.entries()) {
+      const reference = firestore.doc(collections.messages.getDocumentPath(channelId, message.id));
+      changes.push(await recordChange(reference, () => reference.set(message)));
+      for (const { writeIndex } of deliveries
+        .filter(({ dueIndex }) => dueIndex === index)
+        .reverse()) {
+        await handleContentWrite(triggerlessContext, messageType, changes[writeIndex]);
       }
     }
 
@@ -89,7 +93,7 @@ test('replaying events twice and shuffled gives the same channel state', async (
       lastMessage: newestMessage
         ? { ...pick(newestMessage, ['id', 'senderId', 'text', 'createdAt']), attachment: null }
         : null,
-      updatedAt: writes.at(-1)?.committedAt,
+      updatedAt: timestampSchema.parse(changes.at(-1)?.after.updateTime),
     });
     expect((await prefReference.get()).get('archived')).toBe(false);
   });

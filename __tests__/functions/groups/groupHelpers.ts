@@ -27,6 +27,7 @@ export function callAs<TName extends CallableName>(
   caller: Entity | null,
   name: TName,
   data: CallableInput<TName>,
+  context = functionsContext,
 ) {
   const request = {
     data,
@@ -34,7 +35,7 @@ export function callAs<TName extends CallableName>(
     rawRequest: { get: () => undefined },
   };
   return dispatchCallable(
-    functionsContext,
+    context,
     callableHandlers,
     name,
     request as unknown as CallableRequest,

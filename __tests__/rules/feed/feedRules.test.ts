@@ -210,3 +210,32 @@ test('an author who left the group can disable the preview and delete, but not e
   await assertFails(updateDoc(reference, EDIT));
   await assertSucceeds(updateDoc(reference, DELETION));
 });
+
+describe('a member whom the author of a post has blocked', () => {
+  async function createPostOfBlocker(groupId: string | null, { id }: RulesMember) {
+    const post = buildPost({ groupId });
+    await seedDocuments({ [`posts/${post.id}`]: post });
+    const blockMember = () => seedDocuments({ [`blocks/${post.authorId}_${id}`]: {} });
+    return { postId: post.id, blockMember };
+  }
+
+  test('cannot comment or edit there, but can delete an earlier comment', async () => {
+    const { postId, blockMember } = await createPostOfBlocker(groupIds.public, author);
+    const comment = await createDocument(author, 'comments', { postId });
+    await blockMember();
+    await assertFails(createDocument(author, 'comments', { postId }));
+    await assertFails(updateDoc(comment, EDIT));
+    await assertSucceeds(updateDoc(comment, DELETION));
+  });
+
+  test.each([
+    ['on news', null, {}],
+    ['as the group’s admin', groupIds.public, { adminGroupIds: [groupIds.public] }],
+    ['as an organization admin', groupIds.public, { isOrganizationAdmin: true }],
+  ])('can comment %s', async (_, groupId, roles) => {
+    const member = await createRulesMember({ groupIds: [groupIds.public], ...roles });
+    const { postId, blockMember } = await createPostOfBlocker(groupId, member);
+    await blockMember();
+    await assertSucceeds(createDocument(member, 'comments', { postId }));
+  });
+});

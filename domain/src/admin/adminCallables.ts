@@ -20,6 +20,7 @@ export const ADMIN_ERROR_CODES = [
   'roster_import_running',
   'roster_entry_required',
   'account_not_active',
+  'report_resolved',
 ] as const;
 
 const bulkIdsSchema = z.array(idSchema).min(1).max(MAX_BULK_MEMBER_COUNT);

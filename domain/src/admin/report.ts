@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import { contentPathSchema } from '../content';
-import { attachmentSchema } from '../media/attachment';
+import { attachmentListSchema } from '../media/attachment';
+import { contentVersionSchema } from '../revision';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
+
+export const RESOLVED_REPORT_RETENTION_DAYS = 90;
+/** Keeps a report with the largest versions within the size of a document. */
+export const MAX_REPORTED_VERSION_COUNT = 12;
 
 export const reportReasonSchema = z.enum([
   'spam',
@@ -22,7 +27,6 @@ export const reportFormSchema = z.object({
   details: createTextSchema(),
 });
 
-/** A report exists only until it is resolved, so the copy of private content is short-lived. */
 export const reportSchema = z.object({
   id: z.string(),
   documentPath: z.string(),
@@ -31,10 +35,19 @@ export const reportSchema = z.object({
   reporterId: z.string(),
   reason: reportReasonSchema,
   details: z.string(),
-  /** The content when it was reported. For a profile: the display name, then the bio. */
+  /** The content's last version when it was reported. For a profile: the display name, then the bio. */
   text: z.string(),
-  attachments: z.array(attachmentSchema),
+  attachments: attachmentListSchema,
+  /** What edits had replaced by then, oldest first. */
+  earlierVersions: z.array(contentVersionSchema).default([]),
+  /** True if the content was already deleted when it was reported. */
+  isContentDeleted: z.boolean().default(false),
   createdAt: timestampSchema,
+  resolvedAt: timestampSchema.nullable().default(null),
+  resolvedBy: z.string().nullable().default(null),
+  /** The resolution. With neither flag set, the report was dismissed. */
+  isContentRemoved: z.boolean().default(false),
+  isAuthorSuspended: z.boolean().default(false),
 });
 
 export type ReportForm = z.infer<typeof reportFormSchema>;

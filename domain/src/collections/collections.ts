@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { organizationSettingsSchema } from '../admin/organizationSettings';
-import { reportSchema } from '../admin/report';
+import { reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
 import { rosterEntrySchema } from '../admin/rosterEntry';
 import { rosterImportProgressSchema } from '../admin/rosterImport';
 import { serviceStatusSchema } from '../admin/serviceStatus';
@@ -26,10 +26,15 @@ import { queuedNotificationSchema } from '../notifications/notification';
 import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
 import { rateLimitSchema } from '../rateLimit';
-import { timestampSchema } from '../time';
+import { REVISION_RETENTION_DAYS, revisionSchema } from '../revision';
+import { DAY_MS, timestampSchema } from '../time';
 import { defineCollection, type CollectionDefinition } from './defineCollection';
 
-const CONTENT_UPLOADS = { fields: ['attachments'], updateTimeField: 'updatedAt' } as const;
+const CONTENT_UPLOADS = {
+  fields: ['attachments'],
+  namespace: 'uploads',
+  updateTimeField: 'updatedAt',
+} as const;
 
 /**
  * Every Firestore collection. The deletion of a member or a group, and the upload sweep, follow
@@ -39,7 +44,7 @@ export const collections = {
   // People
   members: defineCollection('members/{memberId}', memberDocumentSchema, {
     memberFields: { id: 'custom' },
-    uploads: { fields: ['photoUrl'], uploaderField: 'id' },
+    uploads: { fields: ['photoUrl'], namespace: 'avatars', uploaderField: 'id' },
   }),
   directoryShards: defineCollection('directoryShards/{shardIndex}', directoryShardSchema),
   memberSettings: defineCollection('memberSettings/{memberId}', memberSettingsSchema, {
@@ -136,9 +141,16 @@ export const collections = {
   ),
   rosterImport: defineCollection('organizationSettings/rosterImport', rosterImportProgressSchema),
   serviceStatuses: defineCollection('serviceStatuses/{serviceName}', serviceStatusSchema),
+  revisions: defineCollection('revisions/{revisionId}', revisionSchema, {
+    memberFields: { authorId: 'delete' },
+    groupFields: { groupId: 'delete' },
+    retention: { startField: 'replacedAt', durationMs: REVISION_RETENTION_DAYS * DAY_MS },
+    uploads: { fields: ['attachments'], namespace: 'uploads', uploaderField: 'authorId' },
+  }),
   reports: defineCollection('reports/{reportId}', reportSchema, {
-    memberFields: { authorId: 'custom', reporterId: 'keep' },
-    uploads: { fields: ['attachments'], uploaderField: 'authorId' },
+    memberFields: { authorId: 'custom', reporterId: 'keep', resolvedBy: 'keep' },
+    retention: { startField: 'resolvedAt', durationMs: RESOLVED_REPORT_RETENTION_DAYS * DAY_MS },
+    uploads: { fields: ['attachments', 'earlierVersions'], uploaderField: 'authorId' },
   }),
   auditEntries: defineCollection('auditEntries/{entryId}', auditEntrySchema, {
     memberFields: { actorId: 'keep', targetId: 'keep' },

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { ObjectNamespace } from '../media/mediaUrl';
 
 /** One string for each `{parameter}` of `TTemplate`. */
 type PathParameters<TTemplate extends string> =
@@ -28,9 +29,13 @@ interface CollectionOptions<TField extends string> {
   groupFields?: Partial<Record<TField, 'delete' | 'keep'>>;
   /** A document is deleted with the one that `field` names, like a subcollection with its parent. */
   parent?: { collectionId: string; field: TField };
+  /** A document is deleted, with its uploads, `durationMs` after its `startField`. */
+  retention?: { startField: TField; durationMs: number };
   uploads?: {
     /** The fields that hold media references, at any depth. */
     fields: readonly TField[];
+    /** The only namespace whose references count. Without it, all do. */
+    namespace?: ObjectNamespace;
     /** Holds the id of their uploader. Without it, the sweep reads the whole collection. */
     uploaderField?: TField;
     /** Advances at every write, so the sweep skips documents that are older than an upload. */

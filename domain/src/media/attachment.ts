@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 
 /** In stored order: the rules limit photos by checking that none sits past the last photo index. */
@@ -16,6 +17,31 @@ export const attachmentSchema = z.object({
   height: z.number().nullable(),
   thumbnailUrl: z.string().nullable(),
 });
+
+/** The length of the longest file name and media type. */
+const boundedStringSchema = z.string().max(255);
+const dimensionSchema = z.number().positive().nullable().catch(null);
+
+const boundedAttachmentSchema = attachmentSchema.extend({
+  id: boundedStringSchema,
+  url: boundedStringSchema,
+  mime: boundedStringSchema,
+  fileName: boundedStringSchema,
+  thumbnailUrl: boundedStringSchema.nullable(),
+  width: dimensionSchema,
+  height: dimensionSchema,
+});
+
+/**
+ * Parses stored attachments, and omits the malformed, oversized and repeated ones. The rules cannot
+ * check them, and failing the whole document would hide it from readers and moderators.
+ */
+export const attachmentListSchema = z.array(z.unknown()).transform((entries) =>
+  uniqBy(
+    entries.flatMap((entry) => boundedAttachmentSchema.safeParse(entry).data ?? []),
+    ({ id }) => id,
+  ),
+);
 
 /** An attachment of a draft or queued message. `url` is null until its upload completes. */
 export const draftAttachmentSchema = attachmentSchema.extend({

@@ -17,6 +17,7 @@ export const MEDIA_ERROR_CODES = [
 ] as const;
 
 export const MAX_UPLOAD_URLS_PER_HOUR = 300;
+export const MAX_UPLOAD_BYTES_PER_HOUR = 2_000_000_000;
 /** Every member's device downloads avatars, so they have a limit of their own. */
 const MAX_AVATAR_SIZE_BYTES = 2_000_000;
 export const MAX_DOWNLOAD_BATCH_SIZE = 50;

@@ -1,4 +1,6 @@
-export type ObjectNamespace = 'uploads' | 'avatars';
+export const OBJECT_NAMESPACES = ['uploads', 'avatars'] as const;
+
+export type ObjectNamespace = (typeof OBJECT_NAMESPACES)[number];
 
 interface MediaObject {
   objectKey: string;

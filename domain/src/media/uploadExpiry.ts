@@ -13,10 +13,17 @@ export function isUploadExpired({ uploadedAt }: DraftAttachment, nowMs: number):
   return uploadedAt !== undefined && nowMs - uploadedAt > UPLOAD_LIFETIME_MS;
 }
 
-/** A signed upload that `sweepUploads` has not yet found in a document. */
+/** An object that may be unreferenced: a signed upload, or one that has lost a reference. */
 export const pendingUploadSchema = z.object({
   id: z.string(),
   memberId: z.string(),
   url: z.string(),
-  createdAt: timestampSchema,
+  /** The time of the upload. Unknown for an object that is pending for the second time. */
+  createdAt: timestampSchema.default(0),
+  /** True once a post, comment or message has carried it. */
+  isPublished: z.boolean().default(false),
+  /** When it last lost a reference. Unless another remains, it is deleted without delay. */
+  releasedAt: timestampSchema.optional(),
 });
+
+export type PendingUpload = z.infer<typeof pendingUploadSchema>;

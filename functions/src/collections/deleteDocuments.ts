@@ -1,48 +1,48 @@
 import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
-import { groupBy } from 'es-toolkit';
-import type { DocumentReference, DocumentSnapshot, Query } from 'firebase-admin/firestore';
+import { compact, uniq } from 'es-toolkit';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import { toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
-import { queryByField } from './queryByField';
+import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
+import { queryByField, queryCollection } from './queryByField';
 import { listUploadUrls } from './uploadReferences';
 
-async function deleteDependents(
-  context: FunctionsContext,
-  reference: DocumentReference,
-): Promise<void> {
-  for (const dependent of COLLECTION_DEFINITIONS) {
-    if (dependent.containerId === reference.parent.id) {
-      await deleteDocuments(context, dependent, reference.collection(dependent.id));
-    } else if (dependent.parent?.collectionId === reference.parent.id) {
-      await deleteDocumentsByField(context, dependent, dependent.parent.field, reference.id);
+interface Selection {
+  collection: CollectionDefinition;
+  query: Query;
+}
+
+function selectDependents({ firestore, parent, id, path }: DocumentReference): Selection[] {
+  return COLLECTION_DEFINITIONS.flatMap((collection) => {
+    if (collection.containerId === parent.id) {
+      return [{ collection, query: firestore.doc(path).collection(collection.id) }];
     }
-  }
-}
-
-async function deleteUploadsOf(
-  context: FunctionsContext,
-  collection: CollectionDefinition,
-  snapshot: DocumentSnapshot,
-): Promise<void> {
-  const urls = listUploadUrls(collection, snapshot);
-  const urlsByUploaderId = groupBy(urls, (url) => parseMediaUrl(url)?.memberId ?? '');
-  for (const [uploaderId, ownedUrls] of Object.entries(urlsByUploaderId)) {
-    await deleteOwnedObjects(context, 'uploads', uploaderId, ownedUrls);
-  }
-}
-
-/** Deletes each match after its dependents and uploads, so that a later run finds what remains. */
-function deleteDocuments(
-  context: FunctionsContext,
-  collection: CollectionDefinition,
-  query: Query,
-): Promise<void> {
-  return drainQuery(query, async (batch, snapshot) => {
-    await deleteDependents(context, snapshot.ref);
-    await deleteUploadsOf(context, collection, snapshot);
-    batch.delete(snapshot.ref);
+    if (collection.parent?.collectionId !== parent.id) return [];
+    const query = queryCollection(firestore, collection).where(collection.parent.field, '==', id);
+    return [{ collection, query }];
   });
+}
+
+/** Deletes each match after its dependents, so a later run finds what remains. Returns the released URLs. */
+async function drainSelections(selections: Selection[]): Promise<string[]> {
+  const releasedUrls: string[][] = [];
+  for (const { collection, query } of selections) {
+    await drainQuery(query, async (batch, snapshot) => {
+      const urls = listUploadUrls(collection, snapshot);
+      releasedUrls.push(urls, await drainSelections(selectDependents(snapshot.ref)));
+      releaseUploads(query.firestore, batch, urls);
+      batch.delete(snapshot.ref);
+    });
+  }
+  return releasedUrls.flat();
+}
+
+async function deleteSelections(context: FunctionsContext, selections: Selection[]): Promise<void> {
+  const releasedUrls = await drainSelections(selections);
+  for (const uploaderId of uniq(compact(releasedUrls.map((url) => parseMediaUrl(url)?.memberId)))) {
+    await deleteReleasedUploads(context, uploaderId);
+  }
 }
 
 /** Deletes the documents whose `field` holds `value`, with their dependents and uploads. Resumable. */
@@ -52,7 +52,31 @@ export async function deleteDocumentsByField(
   field: string,
   value: string,
 ): Promise<void> {
-  for (const query of await queryByField(context.firestore, collection, field, value)) {
-    await deleteDocuments(context, collection, query);
+  const queries = await queryByField(context.firestore, collection, field, value);
+  await deleteSelections(
+    context,
+    queries.map((query) => ({ collection, query })),
+  );
+}
+
+/** Deletes what is declared to depend on `reference`, with its uploads. Resumable. */
+export function deleteDependents(
+  context: FunctionsContext,
+  reference: DocumentReference,
+): Promise<void> {
+  return deleteSelections(context, selectDependents(reference));
+}
+
+/** Deletes the documents that have outlived their collection's `retention` at `nowMs`. */
+export async function deleteExpiredDocuments(
+  context: FunctionsContext,
+  nowMs = Date.now(),
+): Promise<void> {
+  for (const collection of COLLECTION_DEFINITIONS) {
+    if (collection.retention === undefined) continue;
+    const { startField, durationMs } = collection.retention;
+    const cutoff = toTimestamp(nowMs - durationMs);
+    const query = queryCollection(context.firestore, collection).where(startField, '<', cutoff);
+    await deleteSelections(context, [{ collection, query }]);
   }
 }

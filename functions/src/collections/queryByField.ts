@@ -1,6 +1,14 @@
 import { COLLECTION_DEFINITIONS, type CollectionDefinition } from '@clubroom/domain';
 import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 
+/** Returns a query for every document of `collection`, in any container. */
+export function queryCollection(
+  firestore: Firestore,
+  { id, containerId }: CollectionDefinition,
+): Query {
+  return containerId === null ? firestore.collection(id) : firestore.collectionGroup(id);
+}
+
 /** Lists the paths of `collection`: for a subcollection, under the containers that name `memberId`. */
 async function listCollectionPaths(
   firestore: Firestore,
@@ -33,7 +41,6 @@ export async function queryByField(
       firestore.collection(path).where(FieldPath.documentId(), '==', value),
     );
   }
-  const { id, containerId } = collection;
-  const documents = containerId === null ? firestore.collection(id) : firestore.collectionGroup(id);
+  const documents = queryCollection(firestore, collection);
   return [documents.where(field, field.endsWith('Ids') ? 'array-contains' : '==', value)];
 }

@@ -1,5 +1,11 @@
-import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
-import { flattenObject, isString, pick } from 'es-toolkit';
+import {
+  COLLECTION_DEFINITIONS,
+  getOwnedObjectKey,
+  parseMediaUrl,
+  type CollectionDefinition,
+  type ObjectNamespace,
+} from '@clubroom/domain';
+import { compact, flattenObject, isString, pick } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
 import { queryByField } from './queryByField';
@@ -48,16 +54,20 @@ async function readCollectionUrls(
   );
 }
 
-/** Returns at least the references that any document holds to uploads of `uploaderId` from `sinceMs` on. */
-export async function readReferencedUrls(
+/**
+ * Returns the keys of the objects of `uploaderId` in `namespace` that a document refers to. It may
+ * omit those uploaded before `sinceMs`. Keys, because several spellings of a URL name one object.
+ */
+export async function readReferencedObjectKeys(
   firestore: Firestore,
+  namespace: ObjectNamespace,
   uploaderId: string,
   sinceMs: number,
 ): Promise<Set<string>> {
   const urls = await Promise.all(
-    COLLECTION_DEFINITIONS.map((collection) =>
-      readCollectionUrls(firestore, collection, uploaderId, sinceMs),
-    ),
+    COLLECTION_DEFINITIONS.filter(
+      ({ uploads }) => (uploads?.namespace ?? namespace) === namespace,
+    ).map((collection) => readCollectionUrls(firestore, collection, uploaderId, sinceMs)),
   );
-  return new Set(urls.flat());
+  return new Set(compact(urls.flat().map((url) => getOwnedObjectKey(url, namespace, uploaderId))));
 }

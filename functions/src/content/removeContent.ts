@@ -1,24 +1,59 @@
 import { canModerateContent, DomainError, isGroupAdmin } from '@clubroom/domain';
+import { uniq } from 'es-toolkit';
+import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { commitRemoval } from './commitRemoval';
 import { readAccessibleContent } from './readAccessibleContent';
+import type { ContentRecord } from './readContent';
 
-/** Soft-deletes a post, comment or group message for an admin, and records that once. */
+interface Moderator {
+  actorId: string;
+  /** A use of the organization role inside a group belongs in the organization's log too. */
+  usesOrganizationRole: boolean;
+}
+
+/** Returns the update that soft-deletes a post, comment or message. */
+export function createRemovalFields(): DocumentData {
+  const now = FieldValue.serverTimestamp();
+  return { text: '', attachments: [], deletedAt: now, updatedAt: now };
+}
+
+/** Soft-deletes the content at `documentPath` for an admin and logs that, unless it is deleted. */
+export function commitRemoval(
+  context: FunctionsContext,
+  documentPath: string,
+  { kind, authorId, groupId }: ContentRecord,
+  { actorId, usesOrganizationRole }: Moderator,
+): Promise<void> {
+  const reference = context.firestore.doc(documentPath);
+  const entry = { actorId, action: `${kind}_removed`, targetId: authorId } as const;
+  return context.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).get('deletedAt') !== null) return;
+    transaction.update(reference, { ...createRemovalFields(), isRemovedByAdmin: true });
+    for (const logGroupId of uniq(usesOrganizationRole ? [groupId, null] : [groupId]))
+      writeAuditEntry(context, transaction, { ...entry, groupId: logGroupId });
+  });
+}
+
 export async function removeContent(
   context: FunctionsContext,
   { caller, input: { documentPath } }: CallableInvocation<'removeContent'>,
 ): Promise<void> {
   const record = await readAccessibleContent(context, caller, documentPath);
-  if (record === null) throw new DomainError('not_found', documentPath);
-  const { kind, groupId, authorId } = record;
+  if (record === null) {
+    throw new DomainError('not_found', `content not found: documentPath=${documentPath}`);
+  }
+  const { kind, groupId } = record;
   const isDirectMessage = kind === 'message' && groupId === null;
   if (isDirectMessage || !canModerateContent(caller, groupId)) {
-    throw new DomainError('permission_denied', `${caller.id} may not remove ${documentPath}`);
+    throw new DomainError(
+      'permission_denied',
+      `caller cannot moderate documentPath=${documentPath}`,
+    );
   }
-
-  const entry = { actorId: caller.id, action: `${kind}_removed`, targetId: authorId } as const;
-  // A use of the organization role inside a group belongs in the organization's log too.
-  const hasGroupRole = groupId !== null && isGroupAdmin(caller, groupId);
-  await commitRemoval(context, documentPath, entry, hasGroupRole ? [groupId] : [groupId, null]);
+  await commitRemoval(context, documentPath, record, {
+    actorId: caller.id,
+    usesOrganizationRole: groupId === null || !isGroupAdmin(caller, groupId),
+  });
 }

@@ -1,7 +1,18 @@
 import { toTimestampParts } from '@clubroom/domain';
-import { Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  Timestamp,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type SetOptions,
+} from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
+
+/** A `Transaction` or a `WriteBatch`. */
+export interface AtomicWriter {
+  set: (reference: DocumentReference, data: DocumentData, options: SetOptions) => unknown;
+}
 
 /** One write, as a trigger receives it. A creation's `before` and a deletion's `after` do not exist. */
 export type DocumentChange = Record<'before' | 'after', DocumentSnapshot>;

@@ -1,7 +1,6 @@
 import {
   collections,
   getObjectKeyPrefix,
-  getOwnedObjectKey,
   getReportedContentType,
   reportSchema,
   type CollectionDefinition,
@@ -14,8 +13,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { deleteEmailCodes } from '../auth/emailCodes';
 import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import { queryByField } from '../collections/queryByField';
-import { readReferencedUrls } from '../collections/uploadReferences';
-import { createRemovalFields } from '../content/createRemovalFields';
+import { readReferencedObjectKeys } from '../collections/uploadReferences';
+import { createRemovalFields } from '../content/removeContent';
 import { parseDocuments } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -23,7 +22,6 @@ import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
-import { deleteReports } from '../reports/deleteReports';
 
 export interface DeletionSubject extends DeletionRequest {
   email: string;
@@ -47,10 +45,10 @@ async function deleteStoredObjects(
   namespace: ObjectNamespace,
   memberId: string,
 ): Promise<void> {
-  const referencedUrls = await readReferencedUrls(firestore, memberId, 0);
+  const referencedKeys = await readReferencedObjectKeys(firestore, namespace, memberId, 0);
   const objectKeys = difference(
     await objectStorage.listObjectKeys(getObjectKeyPrefix(namespace, memberId)),
-    compact([...referencedUrls].map((url) => getOwnedObjectKey(url, namespace, memberId))),
+    [...referencedKeys],
   );
   if (objectKeys.length > 0) await objectStorage.deleteObjects(objectKeys);
 }
@@ -65,16 +63,20 @@ const deleteProfile: DeletionStep = async (context, { id }) => {
 const deleteRosterEntry: DeletionStep = (context, { email }) =>
   deleteDocumentsByField(context, collections.rosterEntries, 'email', email);
 
-/** Reports hold copies. One about content that remains is still the admins' to resolve. */
+/** Reports hold copies. An open one about content that remains is still the admins' to resolve. */
 const deleteReportCopies: DeletionStep = async (context, { id, shouldDeleteContent }) => {
   const { docs } = await context.firestore
     .collection(collections.reports.getPath())
     .where('authorId', '==', id)
     .get();
   const reports = parseDocuments(docs, reportSchema).filter(
-    ({ documentPath }) => shouldDeleteContent || getReportedContentType(documentPath) === 'profile',
+    ({ documentPath, resolvedAt }) =>
+      shouldDeleteContent ||
+      resolvedAt !== null ||
+      getReportedContentType(documentPath) === 'profile',
   );
-  await deleteReports(context, context.firestore.batch(), reports);
+  for (const report of reports)
+    await deleteDocumentsByField(context, collections.reports, 'id', report.id);
 };
 
 /** Only an author can turn a preview off. News belongs to the organization and keeps its own. */

@@ -1,10 +1,14 @@
-import { DomainError, isGroupMember } from '@clubroom/domain';
+import { DomainError, isGroupMember, MAX_GROUP_JOINS_PER_HOUR } from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
+import { consumeRateLimit } from '../core/consumeRateLimit';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 import { changeMemberships } from './changeMemberships';
 
 /** Joins a public group, or creates a pending request for any other. */
 export const joinGroup: CallableHandler<'joinGroup'> = async (context, { input, caller }) => {
   const { groupId, requestNote } = input;
+  const rateLimitKey = `groupJoins_${hashToDocumentId(groupId + caller.id)}`;
+  await consumeRateLimit(context, rateLimitKey, MAX_GROUP_JOINS_PER_HOUR);
   const { accepted, rejected } = await changeMemberships(
     context,
     { groupId, actorId: caller.id, isAdminRequired: false },

@@ -3,12 +3,13 @@ import {
   getOwnedObjectKey,
   isDocumentOf,
   listAttachmentUrls,
+  MAX_IN_FILTER_SIZE,
   parseMediaUrl,
   reportSchema,
   type Account,
   type Attachment,
 } from '@clubroom/domain';
-import { uniq } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
@@ -25,7 +26,31 @@ async function readAttachmentOwner(
   }
   if (!caller.isOrganizationAdmin) return null;
   const report = parseDocument(await context.firestore.doc(documentPath).get(), reportSchema);
-  return report?.authorId === caller.id ? null : report;
+  if (report === null || report.authorId === caller.id) return null;
+  const attachments = [report, ...report.earlierVersions].flatMap((version) => version.attachments);
+  return { authorId: report.authorId, attachments };
+}
+
+/**
+ * Returns the current `photoUrl` of those of `memberIds` whose profile was reported. Only they can
+ * have a removed photo in storage, which is evidence for admins. It costs no read per member.
+ */
+async function readReportedMemberPhotos(
+  { firestore }: FunctionsContext,
+  memberIds: string[],
+): Promise<Map<string, unknown>> {
+  const profilePaths = uniq(memberIds).map((id) => collections.members.getDocumentPath(id));
+  const reports = firestore.collection(collections.reports.getPath()).select('documentPath');
+  const results = await Promise.all(
+    chunk(profilePaths, MAX_IN_FILTER_SIZE).map((paths) =>
+      reports.where('documentPath', 'in', paths).get(),
+    ),
+  );
+  const reportedPaths = results.flatMap(({ docs }) =>
+    docs.map((report) => String(report.get('documentPath'))),
+  );
+  const members = await Promise.all(uniq(reportedPaths).map((path) => firestore.doc(path).get()));
+  return new Map(members.map((member) => [member.id, member.get('photoUrl')]));
 }
 
 export const createDownloadUrls: CallableHandler<'createDownloadUrls'> = async (
@@ -47,11 +72,21 @@ export const createDownloadUrls: CallableHandler<'createDownloadUrls'> = async (
       await signObject(url, getOwnedObjectKey(url, 'uploads', authorId));
     }
   }
-  for (const url of input.urls) {
+
+  const objects = input.urls.flatMap((url) => {
     const object = parseMediaUrl(url);
-    if (object && (object.namespace === 'avatars' || object.memberId === caller.id)) {
-      await signObject(url, object.objectKey);
-    }
+    return object?.namespace === 'avatars' || object?.memberId === caller.id
+      ? { ...object, url }
+      : [];
+  });
+  const otherMemberIds = objects.map(({ memberId }) => memberId).filter((id) => id !== caller.id);
+  const currentPhotos = await readReportedMemberPhotos(
+    context,
+    caller.isOrganizationAdmin ? [] : otherMemberIds,
+  );
+  for (const { url, objectKey, memberId } of objects) {
+    const isRemovedPhoto = currentPhotos.has(memberId) && currentPhotos.get(memberId) !== url;
+    if (!isRemovedPhoto) await signObject(url, objectKey);
   }
   return { downloadUrls };
 };

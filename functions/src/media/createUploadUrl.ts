@@ -4,6 +4,7 @@ import {
   collections,
   DomainError,
   getObjectKeyPrefix,
+  MAX_UPLOAD_BYTES_PER_HOUR,
   MAX_UPLOAD_URLS_PER_HOUR,
 } from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
@@ -18,6 +19,7 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
     throw new DomainError('permission_denied', `status ${caller.status} may upload avatars only`);
   }
   await consumeRateLimit(context, `uploadUrls_${caller.id}`, MAX_UPLOAD_URLS_PER_HOUR);
+  await consumeRateLimit(context, `uploadBytes_${caller.id}`, MAX_UPLOAD_BYTES_PER_HOUR, sizeBytes);
 
   const { firestore, objectStorage } = context;
   const uploadId = randomUUID();

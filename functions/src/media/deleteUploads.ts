@@ -1,14 +1,16 @@
-import { listAttachmentUrls } from '@clubroom/domain';
-import { difference } from 'es-toolkit';
-import { readContent } from '../content/readContent';
 import type { CallableHandler } from '../core/CallableHandler';
-import { deleteOwnedObjects } from './deleteOwnedObjects';
+import { deleteReleasedUploads, readUnpublishedUrls, releaseUploads } from './pendingUploads';
 
+/** Deletes the caller's discarded uploads. An object that content has ever carried is kept. */
 export const deleteUploads: CallableHandler<'deleteUploads'> = async (
   context,
-  { input: { urls, documentPath }, caller },
+  { input, caller },
 ) => {
-  const record = documentPath === null ? null : await readContent(context, documentPath);
-  const publishedUrls = listAttachmentUrls(record?.content.attachments ?? []);
-  await deleteOwnedObjects(context, 'uploads', caller.id, difference(urls, publishedUrls));
+  const { firestore } = context;
+  const urls = await readUnpublishedUrls(firestore, caller.id, input.urls);
+  if (urls.length === 0) return;
+  const batch = firestore.batch();
+  releaseUploads(firestore, batch, urls);
+  await batch.commit();
+  await deleteReleasedUploads(context, caller.id);
 };

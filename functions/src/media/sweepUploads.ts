@@ -1,59 +1,44 @@
-import { collections, pendingUploadSchema, UPLOAD_RETENTION_MS } from '@clubroom/domain';
-import { chunk, partition, uniq } from 'es-toolkit';
-import { readReferencedUrls } from '../collections/uploadReferences';
-import { parseDocuments, toTimestamp } from '../core/documents';
+import { collections, UPLOAD_RETENTION_MS } from '@clubroom/domain';
+import { uniq } from 'es-toolkit';
+import type { Query } from 'firebase-admin/firestore';
+import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteOwnedObjects } from './deleteOwnedObjects';
+import { queryMemberUploads, settleReleasedUploads, settleUploads } from './pendingUploads';
 
 /** Also bounds the number of members that are processed at once. */
 const PAGE_SIZE = 50;
-const DELETE_BATCH_SIZE = 200;
 
-/**
- * Deletes the objects that `memberId` uploaded before `cutoffMs` and that no document refers to.
- * Their newer unreferenced uploads stay pending. Idempotent.
- */
-export async function sweepMemberUploads(
+/** Deletes the objects that `memberId` uploaded before `cutoffMs` and that no document refers to. */
+export function sweepMemberUploads(
   context: FunctionsContext,
   memberId: string,
   cutoffMs: number,
 ): Promise<void> {
-  const { firestore } = context;
-  const collection = firestore.collection(collections.pendingUploads.getPath());
-  const { docs } = await collection.where('memberId', '==', memberId).orderBy('createdAt').get();
-  const uploads = parseDocuments(docs, pendingUploadSchema);
-  if (uploads[0] === undefined) return;
+  const query = queryMemberUploads(context.firestore, memberId);
+  return settleUploads(context, memberId, query, ({ createdAt }) => createdAt < cutoffMs);
+}
 
-  const referencedUrls = await readReferencedUrls(firestore, memberId, uploads[0].createdAt);
-  const [referencedUploads, otherUploads] = partition(uploads, ({ url }) =>
-    referencedUrls.has(url),
-  );
-  const expiredUploads = otherUploads.filter(({ createdAt }) => createdAt < cutoffMs);
-  const expiredUrls = expiredUploads.map(({ url }) => url);
-  await deleteOwnedObjects(context, 'uploads', memberId, expiredUrls);
-  await deleteOwnedObjects(context, 'avatars', memberId, expiredUrls);
-
-  for (const settledUploads of chunk(
-    [...referencedUploads, ...expiredUploads],
-    DELETE_BATCH_SIZE,
-  )) {
-    const batch = firestore.batch();
-    for (const { id } of settledUploads) batch.delete(collection.doc(id));
-    await batch.commit();
+async function forEachUploader(
+  query: Query,
+  settleMember: (memberId: string) => Promise<void>,
+): Promise<void> {
+  let pageQuery = query.limit(PAGE_SIZE);
+  for (;;) {
+    const { docs } = await pageQuery.get();
+    await Promise.all(uniq(docs.map((upload) => String(upload.get('memberId')))).map(settleMember));
+    if (docs.length < PAGE_SIZE) return;
+    pageQuery = pageQuery.startAfter(docs.at(-1));
   }
 }
 
-/** Deletes every object that no document refers to `UPLOAD_RETENTION_MS` after its upload. */
+/** Deletes every unreferenced object that was released, or uploaded `UPLOAD_RETENTION_MS` ago. */
 export async function sweepUploads(context: FunctionsContext): Promise<void> {
+  const uploads = context.firestore.collection(collections.pendingUploads.getPath());
   const cutoffMs = Date.now() - UPLOAD_RETENTION_MS;
-  const expiredQuery = context.firestore
-    .collection(collections.pendingUploads.getPath())
-    .where('createdAt', '<', toTimestamp(cutoffMs))
-    .limit(PAGE_SIZE);
-  for (;;) {
-    const uploads = parseDocuments((await expiredQuery.get()).docs, pendingUploadSchema);
-    if (uploads.length === 0) return;
-    const memberIds = uniq(uploads.map(({ memberId }) => memberId));
-    await Promise.all(memberIds.map((id) => sweepMemberUploads(context, id, cutoffMs)));
-  }
+  await forEachUploader(uploads.orderBy('releasedAt'), (memberId) =>
+    settleReleasedUploads(context, memberId),
+  );
+  await forEachUploader(uploads.where('createdAt', '<', toTimestamp(cutoffMs)), (memberId) =>
+    sweepMemberUploads(context, memberId, cutoffMs),
+  );
 }

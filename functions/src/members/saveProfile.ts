@@ -4,14 +4,17 @@ import {
   DomainError,
   getJoinedAt,
   getOwnedObjectKey,
+  MAX_PROFILE_SAVES_PER_HOUR,
   memberSchema,
 } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
+import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 import { mergeEdit } from '../core/mergeEdit';
-import { deleteOwnedObjects } from '../media/deleteOwnedObjects';
+import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
 import { findRosterEntry } from '../roster/rosterQueries';
 import { writeMember } from './writeMember';
 
@@ -32,9 +35,11 @@ export async function saveProfile(
 ): Promise<void> {
   const { firestore } = context;
   if (fields.photoUrl !== null) assertOwnAvatar(context, id, fields.photoUrl);
+  const rateLimitKey = `profileSaves_${hashToDocumentId(id)}`;
+  await consumeRateLimit(context, rateLimitKey, MAX_PROFILE_SAVES_PER_HOUR);
 
   const accountReference = firestore.doc(collections.accounts.getDocumentPath(id));
-  const replacedPhotoUrl = await firestore.runTransaction(async (transaction) => {
+  const isPhotoReplaced = await firestore.runTransaction(async (transaction) => {
     const [[accountSnapshot, memberSnapshot], rosterEntry] = await Promise.all([
       transaction.getAll(accountReference, firestore.doc(collections.members.getDocumentPath(id))),
       findRosterEntry(firestore, transaction, 'memberId', id),
@@ -63,10 +68,10 @@ export async function saveProfile(
       joinedAt: getJoinedAt({ memberSince, joinYear: profile.joinYear, createdAt }),
       createdAt,
     });
-    return member && member.photoUrl !== profile.photoUrl ? member.photoUrl : null;
+    if (!member?.photoUrl || member.photoUrl === profile.photoUrl) return false;
+    releaseUploads(firestore, transaction, [member.photoUrl]);
+    return true;
   });
 
-  if (replacedPhotoUrl !== null) {
-    await deleteOwnedObjects(context, 'avatars', id, [replacedPhotoUrl]);
-  }
+  if (isPhotoReplaced) await deleteReleasedUploads(context, id);
 }

@@ -5,21 +5,10 @@ import {
   type Member,
 } from '@clubroom/domain';
 import { groupBy } from 'es-toolkit';
-import {
-  FieldValue,
-  type DocumentData,
-  type DocumentReference,
-  type Firestore,
-  type SetOptions,
-} from 'firebase-admin/firestore';
-import { toTimestamp } from '../core/documents';
+import { FieldValue, type DocumentData, type Firestore } from 'firebase-admin/firestore';
+import { toTimestamp, type AtomicWriter } from '../core/documents';
 
 type MemberWrite = Omit<Member, 'updatedAt'> | { id: string; status: 'deleted' };
-
-/** A `Transaction` or a `WriteBatch`. */
-interface AtomicWriter {
-  set: (reference: DocumentReference, data: DocumentData, options: SetOptions) => unknown;
-}
 
 function toDocumentData(member: MemberWrite): DocumentData {
   if (member.status === 'deleted') return { status: member.status };

@@ -1,5 +1,6 @@
+import { CONTENT_STEPS } from './contentSteps';
 import { cutOffChatHistories } from './cutOffChatHistories';
 import type { MigrationStep } from './runMigration';
 
 /** The upgrade from format version 1, in order. */
-export const MIGRATION_STEPS: readonly MigrationStep[] = [cutOffChatHistories];
+export const MIGRATION_STEPS: readonly MigrationStep[] = [cutOffChatHistories, ...CONTENT_STEPS];

@@ -3,8 +3,11 @@ import {
   collections,
   DomainError,
   getReportedContentType,
+  isReportable,
+  MAX_TEXT_LENGTH,
   memberDocumentSchema,
   reportSchema,
+  truncateText,
   type Account,
   type Attachment,
   type Report,
@@ -12,13 +15,14 @@ import {
 import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccessibleContent } from '../content/readAccessibleContent';
+import { copyRevisionsToReports } from '../content/revisions';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueNotification } from '../notifications/notificationQueue';
 
-type ContentCopy = Pick<Report, 'authorId' | 'text' | 'attachments'>;
+type ContentCopy = Pick<Report, 'authorId' | 'text' | 'attachments' | 'isContentDeleted'>;
 
 const MAX_REPORTS_PER_HOUR = 30;
 
@@ -44,9 +48,9 @@ async function readContentCopy(
 ): Promise<ContentCopy | null> {
   if (getReportedContentType(documentPath) !== 'profile') {
     const record = await readAccessibleContent(context, reporter, documentPath);
-    if (record?.content.deletedAt !== null) return null;
-    const { text, attachments } = record.content;
-    return { authorId: record.authorId, text, attachments };
+    if (record === null || !isReportable(record.content, Date.now())) return null;
+    const { text, attachments, deletedAt } = record.content;
+    return { authorId: record.authorId, text, attachments, isContentDeleted: deletedAt !== null };
   }
   const snapshot = await context.firestore.doc(documentPath).get();
   const member = parseDocument(snapshot, memberDocumentSchema);
@@ -55,41 +59,64 @@ async function readContentCopy(
     authorId: member.id,
     text: `${member.displayName}\n${member.bio}`.trim(),
     attachments: member.photoUrl ? [createProfilePhotoAttachment(member.id, member.photoUrl)] : [],
+    isContentDeleted: false,
   };
 }
 
-/** Files a report with the server's own copy of the content, which a reporter cannot forge. */
+function isSameVersion(report: Report, copy: ContentCopy): boolean {
+  return copy.isContentDeleted ? report.isContentDeleted : isEqual(report, { ...report, ...copy });
+}
+
+function mergeDetails(storedDetails: string, details: string): string {
+  if (storedDetails.includes(details)) return storedDetails;
+  return truncateText(`${storedDetails}\n\n${details}`.trim(), 3 * MAX_TEXT_LENGTH);
+}
+
+/**
+ * Files a report with the server's own copy of the content, which a reporter cannot forge. Repeated
+ * for the same version, it updates the reporter's open report.
+ */
 export async function reportContent(
   context: FunctionsContext,
   { input, caller }: CallableInvocation<'reportContent'>,
 ): Promise<void> {
   const copy = await readContentCopy(context, caller, input.documentPath);
-  if (copy === null) throw new DomainError('not_found', `documentPath ${input.documentPath}`);
+  if (copy === null)
+    throw new DomainError('not_found', `content not found: documentPath=${input.documentPath}`);
   if (copy.authorId === caller.id) {
     throw new DomainError('invalid_input', "documentPath must name another member's content");
   }
 
   const reports = context.firestore.collection(collections.reports.getPath());
-  const fields = { ...input, ...copy, reporterId: caller.id };
   const { docs } = await reports
     .where('documentPath', '==', input.documentPath)
     .where('reporterId', '==', caller.id)
     .get();
-  const isRetry = parseDocuments(docs, reportSchema).some((report) =>
-    isEqual(report, { ...report, ...fields }),
+  const openReport = parseDocuments(docs, reportSchema).find(
+    (report) => report.resolvedAt === null && isSameVersion(report, copy),
   );
-  if (isRetry) return;
-
   await consumeRateLimit(context, `reports_${caller.id}`, MAX_REPORTS_PER_HOUR);
   const batch = context.firestore.batch();
-  batch.create(reports.doc(randomUUID()), { ...fields, createdAt: FieldValue.serverTimestamp() });
-  enqueueNotification(context, batch, {
-    type: 'reportFiled',
-    parameters: { contentType: getReportedContentType(input.documentPath) },
-    audience: { type: 'organizationAdmins' },
-    excludedMemberIds: [copy.authorId],
-    actorId: caller.id,
-    groupId: null,
-  });
+  if (openReport) {
+    const details = mergeDetails(openReport.details, input.details);
+    batch.update(reports.doc(openReport.id), { reason: input.reason, details });
+  } else {
+    batch.create(reports.doc(randomUUID()), {
+      ...input,
+      ...copy,
+      reporterId: caller.id,
+      createdAt: FieldValue.serverTimestamp(),
+      resolvedAt: null,
+    });
+    enqueueNotification(context, batch, {
+      type: 'reportFiled',
+      parameters: { contentType: getReportedContentType(input.documentPath) },
+      audience: { type: 'organizationAdmins' },
+      excludedMemberIds: [copy.authorId],
+      actorId: caller.id,
+      groupId: null,
+    });
+  }
   await batch.commit();
+  await copyRevisionsToReports(context.firestore, input.documentPath);
 }

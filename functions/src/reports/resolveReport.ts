@@ -1,39 +1,83 @@
-import { collections, DomainError, reportSchema } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  getReportedContentType,
+  reportSchema,
+  type Report,
+} from '@clubroom/domain';
+import { compact } from 'es-toolkit';
+import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { readContent } from '../content/readContent';
+import { commitRemoval } from '../content/removeContent';
 import type { CallableInvocation } from '../core/CallableHandler';
-import { parseDocument, parseDocuments } from '../core/documents';
+import { parseDocument } from '../core/documents';
+import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteReports } from './deleteReports';
-import { removeReportedContent } from './removeReportedContent';
+import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
+import { readMembers } from '../members/readMembers';
+import { writeMember } from '../members/writeMember';
 
-/** Acts on a report and deletes it. Removing the content also resolves its other reports. */
+async function clearProfile(
+  context: FunctionsContext,
+  actorId: string,
+  memberId: string,
+): Promise<void> {
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const [member] = await readMembers(firestore, transaction, [memberId]);
+    if (!member) return;
+    writeMember(firestore, transaction, { ...member, bio: '', photoUrl: null });
+    releaseUploads(firestore, transaction, compact([member.photoUrl]));
+    const action = 'profile_cleared';
+    writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId: memberId });
+  });
+  await deleteReleasedUploads(context, memberId);
+}
+
+/** The report is the authorization: the admin may be unable to read a direct message or a hidden group. */
+async function removeReportedContent(
+  context: FunctionsContext,
+  actorId: string,
+  { documentPath, authorId }: Report,
+): Promise<void> {
+  if (getReportedContentType(documentPath) === 'profile') {
+    return clearProfile(context, actorId, authorId);
+  }
+  const record = await readContent(context, documentPath);
+  if (record === null) return;
+  await commitRemoval(context, documentPath, record, { actorId, usesOrganizationRole: true });
+}
+
+/** Acts on an open report. Removing the content also resolves its other reports. */
 export async function resolveReport(
   context: FunctionsContext,
-  { input, caller }: CallableInvocation<'resolveReport'>,
+  { input, caller: { id: actorId } }: CallableInvocation<'resolveReport'>,
 ): Promise<void> {
   const { reportId, shouldRemoveContent, shouldSuspendAuthor } = input;
   const reports = context.firestore.collection(collections.reports.getPath());
   const report = parseDocument(await reports.doc(reportId).get(), reportSchema);
-  if (!report || report.authorId === caller.id) {
-    throw new DomainError('not_found', `reportId ${reportId}`);
+  if (!report || report.authorId === actorId) {
+    throw new DomainError('not_found', `report not found: reportId=${reportId}`);
   }
+  if (report.resolvedAt !== null) throw new DomainError('report_resolved', `reportId=${reportId}`);
 
-  const batch = context.firestore.batch();
-  let resolvedReports = [report];
-  if (shouldSuspendAuthor) await suspendMembers(context, caller.id, [report.authorId]);
-  if (shouldRemoveContent) {
-    await removeReportedContent(context, caller.id, report);
-    const { docs } = await reports.where('documentPath', '==', report.documentPath).get();
-    resolvedReports = parseDocuments(docs, reportSchema);
-  } else if (!shouldSuspendAuthor) {
-    writeAuditEntry(context, batch, {
-      groupId: null,
-      actorId: caller.id,
-      action: 'report_dismissed',
-      // The author may be an admin, who reads this log and must not learn of the report.
-      targetId: null,
+  if (shouldSuspendAuthor) await suspendMembers(context, actorId, [report.authorId]);
+  if (shouldRemoveContent) await removeReportedContent(context, actorId, report);
+  const affectedReports = shouldRemoveContent
+    ? reports.where('documentPath', '==', report.documentPath)
+    : reports.where(FieldPath.documentId(), '==', reportId);
+  await drainQuery(affectedReports.where('resolvedAt', '==', null), (batch, { ref }) => {
+    batch.update(ref, {
+      resolvedAt: FieldValue.serverTimestamp(),
+      resolvedBy: actorId,
+      isContentRemoved: shouldRemoveContent,
+      isAuthorSuspended: shouldSuspendAuthor,
     });
-  }
-  await deleteReports(context, batch, resolvedReports);
+    if (shouldRemoveContent || shouldSuspendAuthor) return;
+    // No `targetId`: the author may be an admin, who reads this log and must not learn of the report.
+    const action = 'report_dismissed';
+    writeAuditEntry(context, batch, { groupId: null, actorId, action, targetId: null });
+  });
 }

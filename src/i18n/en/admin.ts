@@ -38,6 +38,7 @@ export const admin = {
       'This file isn’t saved as UTF-8. In Excel, choose File › Save As › “CSV UTF-8”. In Numbers or LibreOffice, export as CSV and pick “Unicode (UTF-8)”.',
     roster_import_running: 'An import is running. Try again when it has finished.',
     roster_entry_required: 'Add this person to the member list again first.',
+    report_resolved: 'This report has already been resolved.',
     account_not_active: 'This works once the member has set up a profile and isn’t suspended.',
   },
 } as const;

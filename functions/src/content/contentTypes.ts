@@ -1,0 +1,71 @@
+import {
+  collections,
+  commentSchema,
+  messageSchema,
+  postSchema,
+  timestampSchema,
+  type AttachmentOwnerType,
+  type CollectionDefinition,
+  type Comment,
+  type Content,
+  type Message,
+  type Post,
+} from '@clubroom/domain';
+import type { z } from 'zod';
+import { aggregates } from '../aggregates/aggregates';
+import { updateAggregate } from '../aggregates/updateAggregate';
+import { unarchiveChats } from '../chats/unarchiveChats';
+import { updateChannel } from '../chats/updateChannel';
+import type { DocumentChange } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import {
+  sendCommentNotification,
+  sendMessageNotification,
+  sendPostNotification,
+} from '../notifications/contentNotifications';
+
+/** What differs between posts, comments and messages. `handleContentWrite` does the rest. */
+export interface ContentType<TContent extends Content> {
+  kind: AttachmentOwnerType;
+  collection: CollectionDefinition;
+  schema: z.ZodType<TContent>;
+  getAuthorId: (content: TContent) => string;
+  /** Runs after each creation, edit and deletion. Must be idempotent. */
+  updateDerivedData?: (
+    context: FunctionsContext,
+    content: TContent,
+    change: DocumentChange,
+  ) => Promise<unknown>;
+  sendNotification: (context: FunctionsContext, content: TContent) => Promise<void>;
+}
+
+export const postType: ContentType<Post> = {
+  kind: 'post',
+  collection: collections.posts,
+  schema: postSchema,
+  getAuthorId: ({ authorId }) => authorId,
+  sendNotification: sendPostNotification,
+};
+
+export const commentType: ContentType<Comment> = {
+  kind: 'comment',
+  collection: collections.comments,
+  schema: commentSchema,
+  getAuthorId: ({ authorId }) => authorId,
+  updateDerivedData: (_context, _comment, change) =>
+    updateAggregate(aggregates.commentCount, change),
+  sendNotification: sendCommentNotification,
+};
+
+export const messageType: ContentType<Message> = {
+  kind: 'message',
+  collection: collections.messages,
+  schema: messageSchema,
+  getAuthorId: ({ senderId }) => senderId,
+  updateDerivedData: ({ firestore }, message, { before, after }) =>
+    Promise.all([
+      updateChannel(firestore, message.channelId, timestampSchema.parse(after.updateTime)),
+      !before.exists && unarchiveChats(firestore, message),
+    ]),
+  sendNotification: sendMessageNotification,
+};

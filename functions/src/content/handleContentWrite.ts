@@ -1,0 +1,62 @@
+import { listAttachmentUrls, timestampSchema, type Content } from '@clubroom/domain';
+import { isEqual, pick } from 'es-toolkit';
+import { aggregates } from '../aggregates/aggregates';
+import { updateAggregate } from '../aggregates/updateAggregate';
+import { deleteDependents } from '../collections/deleteDocuments';
+import { parseDocument, type DocumentChange } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { markUploadsPublished } from '../media/pendingUploads';
+import type { ContentType } from './contentTypes';
+import { repairAttachments } from './repairAttachments';
+import { storeRevision } from './revisions';
+import { countWrite } from './writeRateLimit';
+
+const VERSION_FIELDS = ['text', 'attachments', 'deletedAt'] as const;
+
+/**
+ * Applies the creation, edit or soft deletion of a post, comment or message. Safe to run twice and
+ * out of order. A hard deletion needs nothing: `deleteDocumentsByField` has done it all.
+ */
+export async function handleContentWrite<TContent extends Content>(
+  context: FunctionsContext,
+  type: ContentType<TContent>,
+  change: DocumentChange,
+): Promise<void> {
+  const { firestore } = context;
+  const before = parseDocument(change.before, type.schema);
+  const after = parseDocument(change.after, type.schema);
+  if (after === null) return;
+  const memberId = type.getAuthorId(after);
+
+  if (before === null) {
+    await countWrite(firestore, { memberId, kind: type.kind, writtenAt: after.createdAt });
+  } else if (after.editedAt !== null && after.editedAt !== before.editedAt) {
+    await countWrite(firestore, { memberId, kind: 'edit', writtenAt: after.editedAt });
+  }
+  await repairAttachments(change.after);
+  if (before && isEqual(pick(before, VERSION_FIELDS), pick(after, VERSION_FIELDS))) return;
+
+  await Promise.all([
+    type.updateDerivedData?.(context, after, change),
+    markUploadsPublished(firestore, memberId, listAttachmentUrls(after.attachments)),
+    before && storeRevision(context, type, before, change),
+    before && after.deletedAt !== null && deleteDependents(context, change.after.ref),
+  ]);
+  // Last, so that a retry after a failure above does not repeat it.
+  if (before === null) await type.sendNotification(context, after);
+}
+
+export async function handleReactionWrite(
+  { firestore }: FunctionsContext,
+  change: DocumentChange,
+): Promise<void> {
+  const { after } = change;
+  if (after.exists) {
+    await countWrite(firestore, {
+      memberId: String(after.get('memberId')),
+      kind: 'reaction',
+      writtenAt: timestampSchema.parse(after.updateTime),
+    });
+  }
+  await updateAggregate(aggregates.reactionCounts, change);
+}

@@ -1,0 +1,46 @@
+import { collections, type CollectionDefinition } from '@clubroom/domain';
+import { queryCollection } from '../collections/queryByField';
+import { listUploadUrls } from '../collections/uploadReferences';
+import { addAttachmentRepair } from '../content/repairAttachments';
+import { releaseUploads } from '../media/pendingUploads';
+import type { MigrationStep } from './runMigration';
+
+const openReportsStep: MigrationStep = {
+  description: 'Mark the reports as open',
+  createQuery: (firestore) => queryCollection(firestore, collections.reports),
+  migrateDocument: (report, batch) => {
+    if (report.get('resolvedAt') !== undefined) return false;
+    batch.update(report.ref, { resolvedAt: null });
+    return true;
+  },
+};
+
+/** The next sweep deletes the released photos. */
+const orphanedCommentsStep: MigrationStep = {
+  description: 'Delete the comments of deleted posts',
+  createQuery: (firestore) => queryCollection(firestore, collections.comments),
+  migrateDocument: async (comment, batch) => {
+    const { firestore } = comment.ref;
+    const postPath = collections.posts.getDocumentPath(String(comment.get('postId')));
+    if (!(await firestore.doc(postPath).get()).get('deletedAt')) return false;
+    releaseUploads(firestore, batch, listUploadUrls(collections.comments, comment));
+    batch.delete(comment.ref);
+    return true;
+  },
+};
+
+function createAttachmentRepairStep(collection: CollectionDefinition): MigrationStep {
+  return {
+    description: `Remove malformed attachments from ${collection.id}`,
+    createQuery: (firestore) => queryCollection(firestore, collection),
+    migrateDocument: addAttachmentRepair,
+  };
+}
+
+export const CONTENT_STEPS: readonly MigrationStep[] = [
+  openReportsStep,
+  orphanedCommentsStep,
+  ...[collections.posts, collections.comments, collections.messages].map(
+    createAttachmentRepairStep,
+  ),
+];
