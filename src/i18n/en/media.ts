@@ -92,7 +92,7 @@ export const media = {
     unsupported_video: 'Only MP4 and MOV videos can be played here. Attach this one as a file.',
     location_not_removed:
       'This file may show where it was taken, and that can’t be removed. To send it anyway, put it in a ZIP file.',
-    too_many_uploads: 'You’ve reached the limit of 300 uploads an hour, which is 150 photos.',
+    too_many_uploads: 'You’ve reached the hourly upload limit of 150 photos, 300 files or 2 GB.',
     upload_failed: 'The upload didn’t finish. Check your connection.',
     download_failed: 'The download didn’t finish. Check your connection and try again.',
   },
