@@ -19,7 +19,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
   };
 }
 
-/** Returns the payload of `directoryChanged` for a synchronized directory of `members`. */
+/** Returns the live state of a synchronized directory of `members`. */
 export function buildDirectory(members: Member[]) {
   const emptyShards = Array.from({ length: DIRECTORY_SHARD_COUNT }, () => ({}));
   return { value: applyMemberChanges(emptyShards, members), isStale: false, error: null };

@@ -1,6 +1,6 @@
 import type { Account } from '@clubroom/domain';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, type Store } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Provider } from 'react-redux';
@@ -14,6 +14,14 @@ import type { AppServices } from '../../src/services/AppServices';
 
 // An icon that has to load its font would update after the test.
 beforeAll(() => Ionicons.loadFont());
+
+const stores: Store[] = [];
+
+// The timer that expires an unused query would keep the process alive.
+afterEach(() => stores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState())));
+
+/** A live endpoint opens nothing. A test sets its data with `buildLiveDataAction`. */
+const INERT_LIVE_QUERIES = { openQuery: () => () => undefined, getQuery: () => undefined };
 
 interface RenderOptions {
   account?: Account;
@@ -31,11 +39,13 @@ export function renderWithProviders(
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
-        thunk: { extraArgument: services },
+        thunk: { extraArgument: { ...services, liveQueries: INERT_LIVE_QUERIES } },
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware),
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: false }),
   });
+  stores.push(store);
   store.dispatch(connectivityChanged(isOnline));
   if (account) {
     store.dispatch(memberChanged(account.id));

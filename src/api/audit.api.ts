@@ -1,7 +1,8 @@
 import { auditEntrySchema, collections } from '@clubroom/domain';
-import { collection, query, where } from 'firebase/firestore';
+import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
+import { getAdminGrant } from './core/grants';
 
 const AUDIT_PAGE_SIZE = 30;
 
@@ -11,12 +12,11 @@ export const auditApi = baseApi.injectEndpoints({
       createPaginatedList({
         schema: auditEntrySchema,
         pageSize: AUDIT_PAGE_SIZE,
-        getSources: (firestore, { groupId }: ListArgument & { groupId: string | null }) => [
-          query(
-            collection(firestore, collections.auditEntries.getPath()),
-            where('groupId', '==', groupId),
-          ),
+        getPath: () => collections.auditEntries.getPath(),
+        getQueries: (entries, { groupId }: ListArgument & { groupId: string | null }) => [
+          query(entries, where('groupId', '==', groupId)),
         ],
+        getRequiredGrant: ({ groupId }) => getAdminGrant(groupId),
       }),
     ),
   }),

@@ -1,18 +1,8 @@
 import { blockSchema, collections } from '@clubroom/domain';
-import {
-  collection,
-  deleteDoc,
-  doc,
-  limit,
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+import { deleteDoc, doc, limit, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeQuery } from './core/observe';
+import { createQuerySubscription } from './core/createSubscription';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
 
@@ -26,17 +16,13 @@ interface BlockChange extends MemberArgument {
 export const blocksApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getBlocks: build.query(
-      createSubscription({
-        observe: (firestore, { memberId }: MemberArgument) =>
-          observeQuery(
-            query(
-              collection(firestore, collections.blocks.getPath()),
-              where('memberId', '==', memberId),
-              limit(MAX_BLOCK_COUNT),
-            ),
-            blockSchema,
-          ),
-        cache: { getKey: () => 'blocks', schema: blockSchema.array() },
+      createQuerySubscription({
+        schema: blockSchema,
+        getPath: () => collections.blocks.getPath(),
+        getQueries: (blocks, _argument: undefined, account) => [
+          query(blocks, where('memberId', '==', account.id), limit(MAX_BLOCK_COUNT)),
+        ],
+        getCacheKey: () => 'own',
       }),
     ),
     setMemberBlocked: build.mutation(

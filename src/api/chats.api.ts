@@ -2,7 +2,6 @@ import {
   channelSchema,
   chatPrefSchema,
   collections,
-  isChannelAccessible,
   MAX_IN_FILTER_SIZE,
   MAX_UNREAD_COUNT,
   type Cursor,
@@ -28,68 +27,17 @@ import {
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
-import { createSubscriptionSource } from './core/createSubscription';
+import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
-import { combineObservables, observeQuery } from './core/observe';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
 
+export const CHAT_PAGE_SIZE = 50;
 const MAX_OWN_MESSAGE_COUNT = 5000;
 
 interface ChatArgument extends MemberArgument {
   channelId: string;
 }
-
-interface GroupsArgument extends MemberArgument {
-  groupIds: string[];
-}
-
-export const directChannelsSource = createSubscriptionSource({
-  observe: (firestore, { memberId, maxCount }: MemberArgument & { maxCount: number }) =>
-    observeQuery(
-      query(
-        collection(firestore, collections.channels.getPath()),
-        where('memberIds', 'array-contains', memberId),
-        orderBy('updatedAt', 'desc'),
-        limit(Math.min(maxCount, MAX_QUERY_LIMIT)),
-      ),
-      channelSchema,
-    ),
-  cache: { getKey: () => 'chats/directChannels', schema: channelSchema.array() },
-});
-
-export const groupChannelsSource = createSubscriptionSource({
-  observe: (firestore, { groupIds }: GroupsArgument) =>
-    combineObservables(
-      chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
-        observeQuery(
-          query(
-            collection(firestore, collections.channels.getPath()),
-            where('groupId', 'in', ids),
-            limit(ids.length),
-          ),
-          channelSchema,
-        ),
-      ),
-      (chunks) => chunks.flat(),
-    ),
-  cache: { getKey: () => 'chats/groupChannels', schema: channelSchema.array() },
-});
-
-/** Omits the preferences of groups that the member has left, so that none of them is cached. */
-export const chatPrefsSource = createSubscriptionSource({
-  observe: (firestore, { memberId, groupIds }: GroupsArgument) => {
-    const ownPrefs = query(
-      collection(firestore, collections.chatPrefs.getPath()),
-      where('memberId', '==', memberId),
-      limit(MAX_QUERY_LIMIT),
-    );
-    return combineObservables([observeQuery(ownPrefs, chatPrefSchema)], (results) =>
-      results.flat().filter(({ channelId }) => isChannelAccessible(channelId, groupIds)),
-    );
-  },
-  cache: { getKey: () => 'chats/prefs', schema: chatPrefSchema.array() },
-});
 
 async function countDocuments(documents: Query, maxCount: number): Promise<number> {
   return (await withTimeout(getCountFromServer(query(documents, limit(maxCount))))).data().count;
@@ -139,6 +87,45 @@ export function saveReadCursor(
 
 export const chatsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
+    listDirectChannels: build.query(
+      createQuerySubscription({
+        schema: channelSchema,
+        pageSize: CHAT_PAGE_SIZE,
+        getPath: () => collections.channels.getPath(),
+        getQueries: (channels, _argument: undefined, account) => [
+          query(
+            channels,
+            where('memberIds', 'array-contains', account.id),
+            orderBy('updatedAt', 'desc'),
+          ),
+        ],
+        getCacheKey: () => 'direct',
+      }),
+    ),
+
+    listGroupChannels: build.query(
+      createQuerySubscription({
+        schema: channelSchema,
+        getPath: () => collections.channels.getPath(),
+        getQueries: (channels, _argument: undefined, { groupIds }) =>
+          chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
+            query(channels, where('groupId', 'in', ids), limit(ids.length)),
+          ),
+        getCacheKey: () => 'groups',
+      }),
+    ),
+
+    listChatPrefs: build.query(
+      createQuerySubscription({
+        schema: chatPrefSchema,
+        getPath: () => collections.chatPrefs.getPath(),
+        getQueries: (prefs, _argument: undefined, account) => [
+          query(prefs, where('memberId', '==', account.id), limit(MAX_QUERY_LIMIT)),
+        ],
+        getCacheKey: () => 'own',
+      }),
+    ),
+
     setChatArchived: build.mutation(
       createRequest((services, { archived, ...chat }: ChatArgument & { archived: boolean }) =>
         updateChatPref(services, chat, {

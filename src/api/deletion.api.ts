@@ -1,11 +1,10 @@
 import { collections, deletionRequestSchema } from '@clubroom/domain';
-import { collection, doc, limit, orderBy, query } from 'firebase/firestore';
+import { limit, orderBy, query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument, observeQuery } from './core/observe';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
+import { getAdminGrant } from './core/grants';
 import { patchRoster } from './roster.api';
-import type { MemberArgument } from './StoreServices';
 
 /** Completing a request deletes it, so later ones move into this window. */
 const REQUEST_QUEUE_SIZE = 100;
@@ -13,26 +12,21 @@ const REQUEST_QUEUE_SIZE = 100;
 export const deletionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getOwnDeletionRequest: build.query(
-      createSubscription({
-        observe: (firestore, { memberId }: MemberArgument) =>
-          observeDocument(
-            doc(firestore, collections.deletionRequests.getDocumentPath(memberId)),
-            deletionRequestSchema,
-          ),
-        cache: { getKey: () => 'deletionRequest', schema: deletionRequestSchema.nullable() },
+      createDocumentSubscription({
+        schema: deletionRequestSchema,
+        getPath: (_argument: undefined, account) =>
+          collections.deletionRequests.getDocumentPath(account.id),
+        isPersisted: true,
       }),
     ),
     listDeletionRequests: build.query(
-      createSubscription({
-        observe: (firestore, _argument: MemberArgument) =>
-          observeQuery(
-            query(
-              collection(firestore, collections.deletionRequests.getPath()),
-              orderBy('deletionRequestedAt'),
-              limit(REQUEST_QUEUE_SIZE),
-            ),
-            deletionRequestSchema,
-          ),
+      createQuerySubscription({
+        schema: deletionRequestSchema,
+        getPath: () => collections.deletionRequests.getPath(),
+        getQueries: (requests, _argument: undefined) => [
+          query(requests, orderBy('deletionRequestedAt'), limit(REQUEST_QUEUE_SIZE)),
+        ],
+        getRequiredGrant: () => getAdminGrant(null),
       }),
     ),
     requestDeletion: build.mutation(createCallableMutation('requestDeletion')),

@@ -15,41 +15,40 @@ import {
   query,
   setDoc,
   where,
-  type Firestore,
+  type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation, createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, readQuery, toTimestamp } from './core/documents';
-import { observeDocument, observeQuery } from './core/observe';
+import { getAdminGrant } from './core/grants';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
 export const MAX_UPCOMING_EVENT_COUNT = 100;
 export const PREFETCHED_EVENT_COUNT = 20;
 const MAX_EVENTS_PER_MONTH = 1000;
-const UPCOMING_CACHE_KEY = 'events/upcoming';
+const UPCOMING_CACHE_KEY = 'upcoming';
 
-type EventArgument = MemberArgument & { eventId: string };
+interface EventArgument {
+  eventId: string;
+}
+
 type RsvpFields = Omit<Rsvp, 'id'>;
 
 function createEventQuery(
-  firestore: Firestore,
+  events: Query,
   minEndsAt: number,
   ...constraints: QueryConstraint[]
-) {
+): Query {
   const endFilter = where('endsAt', '>=', toTimestamp(minEndsAt));
-  return query(
-    collection(firestore, collections.events.getPath()),
-    endFilter,
-    orderBy('endsAt'),
-    ...constraints,
-  );
+  return query(events, endFilter, orderBy('endsAt'), ...constraints);
 }
 
-function observeEvents(...queryArguments: Parameters<typeof createEventQuery>) {
-  return observeQuery(createEventQuery(...queryArguments), eventSchema);
+/** Starts at midnight, so that the result covers all of today and the query is stable for a day. */
+function createUpcomingQuery(events: Query, maxCount: number): Query {
+  return createEventQuery(events, new Date().setHours(0, 0, 0, 0), limit(maxCount));
 }
 
 /** Replaces the start of the cached upcoming list, and keeps the later events that it holds. */
@@ -57,76 +56,81 @@ async function cacheUpcomingEvents(
   { firebase, offlineCache }: StoreServices,
   { memberId }: MemberArgument,
 ): Promise<void> {
+  const path = collections.events.getPath();
   const events = await readQuery(
-    createEventQuery(firebase.firestore, Date.now(), limit(PREFETCHED_EVENT_COUNT)),
+    createUpcomingQuery(collection(firebase.firestore, path), PREFETCHED_EVENT_COUNT),
     eventSchema,
   );
   const lastEndsAt = events[PREFETCHED_EVENT_COUNT - 1]?.endsAt ?? Infinity;
-  const cachedEvents = await offlineCache.read(memberId, UPCOMING_CACHE_KEY, eventSchema.array());
-  const laterEvents = cachedEvents?.filter(({ endsAt }) => endsAt >= lastEndsAt) ?? [];
-  await offlineCache.write(
-    memberId,
-    UPCOMING_CACHE_KEY,
-    unionBy(events, laterEvents, ({ id }) => id),
-  );
+  const location = { schema: eventSchema, tableKey: path, resultKey: UPCOMING_CACHE_KEY };
+  await offlineCache.withView(memberId, location, (view) => {
+    const laterEvents = view.readResult()?.filter(({ endsAt }) => endsAt >= lastEndsAt) ?? [];
+    view.storeDocuments(events);
+    view.storeResult(unionBy(events, laterEvents, ({ id }) => id));
+  });
 }
 
 export const eventsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getUpcomingEvents: build.query(
-      createSubscription({
-        observe: (firestore, _argument: MemberArgument) =>
-          observeEvents(firestore, Date.now(), limit(MAX_UPCOMING_EVENT_COUNT)),
-        cache: { getKey: () => UPCOMING_CACHE_KEY, schema: eventSchema.array() },
+      createQuerySubscription({
+        schema: eventSchema,
+        getPath: () => collections.events.getPath(),
+        getQueries: (events, _argument: undefined) => [
+          createUpcomingQuery(events, MAX_UPCOMING_EVENT_COUNT),
+        ],
+        getCacheKey: () => UPCOMING_CACHE_KEY,
       }),
     ),
 
     cacheUpcomingEvents: build.mutation(createRequest(cacheUpcomingEvents)),
 
     getMonthEvents: build.query(
-      createSubscription({
-        observe: (firestore, { month }: MemberArgument & { month: string }) =>
-          observeEvents(
-            firestore,
+      createQuerySubscription({
+        schema: eventSchema,
+        getPath: () => collections.events.getPath(),
+        getQueries: (events, { month }: { month: string }) => [
+          createEventQuery(
+            events,
             getMonthStartMs(month),
             where('startsAt', '<', toTimestamp(getMonthStartMs(addMonths(month, 1)))),
             limit(MAX_EVENTS_PER_MONTH),
           ),
-        cache: { getKey: ({ month }) => `events/${month}`, schema: eventSchema.array() },
+        ],
+        getCacheKey: ({ month }) => month,
       }),
     ),
 
     getEvent: build.query(
-      createSubscription({
-        observe: (firestore, { eventId }: EventArgument) =>
-          observeDocument(doc(firestore, collections.events.getDocumentPath(eventId)), eventSchema),
-        cache: { getKey: ({ eventId }) => `events/${eventId}`, schema: eventSchema.nullable() },
+      createDocumentSubscription({
+        schema: eventSchema,
+        getPath: ({ eventId }: EventArgument) => collections.events.getDocumentPath(eventId),
+        isPersisted: true,
       }),
     ),
 
     getOwnRsvp: build.query(
-      createSubscription({
-        observe: (firestore, { eventId, memberId }: EventArgument) =>
-          observeDocument(
-            doc(firestore, collections.rsvps.getDocumentPath(eventId, memberId)),
-            rsvpSchema,
-          ),
-        cache: { getKey: ({ eventId }) => `rsvps/${eventId}`, schema: rsvpSchema.nullable() },
+      createDocumentSubscription({
+        schema: rsvpSchema,
+        getPath: ({ eventId }: EventArgument, account) =>
+          collections.rsvps.getDocumentPath(eventId, account.id),
+        isPersisted: true,
       }),
     ),
 
     getEventRsvps: build.query(
-      createSubscription({
-        observe: (firestore, { eventId, status }: RsvpFields) =>
-          observeQuery(
-            query(
-              collection(firestore, collections.rsvps.getPath()),
-              where('eventId', '==', eventId),
-              where('status', '==', status),
-              limit(MAX_QUERY_LIMIT),
-            ),
-            rsvpSchema,
+      createQuerySubscription({
+        schema: rsvpSchema,
+        getPath: () => collections.rsvps.getPath(),
+        getQueries: (rsvps, { eventId, status }: Pick<Rsvp, 'eventId' | 'status'>) => [
+          query(
+            rsvps,
+            where('eventId', '==', eventId),
+            where('status', '==', status),
+            limit(MAX_QUERY_LIMIT),
           ),
+        ],
+        getRequiredGrant: () => getAdminGrant(null),
       }),
     ),
 

@@ -1,21 +1,20 @@
 import {
   collections,
   commentSchema,
+  MAX_IN_FILTER_SIZE,
   postSchema,
   type Comment,
   type ContentInput,
   type Post,
 } from '@clubroom/domain';
-import { collection, doc, query, where } from 'firebase/firestore';
+import { chunk } from 'es-toolkit/array/chunk';
+import { doc, or, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument } from './core/observe';
+import { createDocumentSubscription } from './core/createSubscription';
 import { createContent, deleteContent, editContent, updateContent } from './core/writeContent';
-import { getPostSources } from './feed/getPostSources';
 import { resetConnection } from './network.api';
-import type { MemberArgument } from './StoreServices';
 
 const PAGE_SIZE = 20;
 
@@ -29,25 +28,36 @@ type SavePostRequest = SaveRequest<ContentInput & Pick<Post, 'isPublicPreviewEna
   Pick<Post, 'authorId' | 'groupId'>;
 type SaveCommentRequest = SaveRequest<ContentInput> & Pick<Comment, 'authorId' | 'postId'>;
 
+/** Null among `groupIds` stands for news. */
+export function createPostQueries(posts: Query, groupIds: readonly (string | null)[]): Query[] {
+  return chunk(groupIds, MAX_IN_FILTER_SIZE).map((chunkIds) => {
+    // An `in` filter does not match null.
+    const ids = chunkIds.filter((id) => id !== null);
+    const newsFilters = ids.length < chunkIds.length ? [where('groupId', '==', null)] : [];
+    const groupFilters = ids.length > 0 ? [where('groupId', 'in', ids)] : [];
+    return query(posts, or(...newsFilters, ...groupFilters));
+  });
+}
+
 export const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getPosts: build.query({
-      ...createPaginatedList({
+    /** A null `groupId` selects the Feed: news and the posts of joined groups. */
+    getPosts: build.query(
+      createPaginatedList({
         schema: postSchema,
         pageSize: PAGE_SIZE,
-        getSources: getPostSources,
-        getCacheKey: ({ groupIds }) =>
-          groupIds.includes(null) ? 'feed' : `groups/${groupIds.join()}/posts`,
+        getPath: () => collections.posts.getPath(),
+        getQueries: (posts, { groupId }: ListArgument & { groupId: string | null }, account) =>
+          createPostQueries(posts, groupId === null ? [null, ...account.groupIds] : [groupId]),
+        getCacheKey: ({ groupId }) => groupId ?? 'feed',
       }),
-      // A Feed from before leaving a group would keep writing that group's posts to the cache.
-      keepUnusedDataFor: 0,
-    }),
+    ),
 
     getPost: build.query(
-      createSubscription({
-        observe: (firestore, { postId }: MemberArgument & { postId: string }) =>
-          observeDocument(doc(firestore, collections.posts.getDocumentPath(postId)), postSchema),
-        cache: { getKey: ({ postId }) => `posts/${postId}`, schema: postSchema.nullable() },
+      createDocumentSubscription({
+        schema: postSchema,
+        getPath: ({ postId }: { postId: string }) => collections.posts.getDocumentPath(postId),
+        isPersisted: true,
       }),
     ),
 
@@ -55,17 +65,14 @@ export const feedApi = baseApi.injectEndpoints({
       createPaginatedList({
         schema: commentSchema,
         pageSize: PAGE_SIZE,
-        getSources: (
-          firestore,
+        getPath: () => collections.comments.getPath(),
+        getQueries: (
+          comments,
           { postId }: ListArgument & { postId: string; groupId: string | null },
-        ) => [
-          query(
-            collection(firestore, collections.comments.getPath()),
-            where('postId', '==', postId),
-          ),
-        ],
-        // Losing a group removes the entries that contain its id.
-        getCacheKey: ({ postId, groupId }) => `comments/${groupId ?? 'news'}/${postId}`,
+        ) => [query(comments, where('postId', '==', postId))],
+        // A comment has no group id, by which the loss of its group would remove it.
+        getPartitionKey: ({ postId, groupId }) => `${groupId ?? 'news'}/${postId}`,
+        getCacheKey: () => 'newest',
       }),
     ),
 

@@ -1,71 +1,55 @@
-import {
-  collections,
-  groupSchema,
-  MAX_IN_FILTER_SIZE,
-  normalizeSearchText,
-  type Group,
-} from '@clubroom/domain';
+import { collections, groupSchema, MAX_IN_FILTER_SIZE, type Group } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { sortBy } from 'es-toolkit/array/sortBy';
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { combineObservables, observeDocument, observeQuery } from './core/observe';
-import type { MemberArgument } from './StoreServices';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
+import type { Grant } from './core/grants';
 
 const MAX_DISCOVERABLE_GROUP_COUNT = 2000;
 
-function mergeByName(parts: Group[][]): Group[] {
-  const entries = parts.flat().map((group) => ({ group, key: normalizeSearchText(group.name) }));
-  return sortBy(entries, ['key']).map(({ group }) => group);
+/** Every member may read the posts and the member list of a public group. */
+function listGroupGrants({ id, visibility }: Group): Grant[] {
+  return visibility === 'public' ? [id] : [];
 }
 
 export const groupsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getGroup: build.query(
-      createSubscription({
-        observe: (firestore, { groupId }: MemberArgument & { groupId: string }) =>
-          observeDocument(doc(firestore, collections.groups.getDocumentPath(groupId)), groupSchema),
-        cache: { getKey: ({ groupId }) => `groups/${groupId}`, schema: groupSchema.nullable() },
+      createDocumentSubscription({
+        schema: groupSchema,
+        getPath: ({ groupId }: { groupId: string }) => collections.groups.getDocumentPath(groupId),
+        isPersisted: true,
+        listGrants: listGroupGrants,
       }),
     ),
 
-    getJoinedGroups: build.query({
-      ...createSubscription({
-        observe: (firestore, { groupIds }: MemberArgument & { groupIds: string[] }) =>
-          combineObservables(
-            chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
-              observeQuery(
-                query(
-                  collection(firestore, collections.groups.getPath()),
-                  where('id', 'in', ids),
-                  limit(ids.length),
-                ),
-                groupSchema,
-              ),
-            ),
-            mergeByName,
+    getJoinedGroups: build.query(
+      createQuerySubscription({
+        schema: groupSchema,
+        getPath: () => collections.groups.getPath(),
+        getQueries: (groups, _argument: undefined, { groupIds }) =>
+          chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
+            query(groups, where('id', 'in', ids), limit(ids.length)),
           ),
-        cache: { getKey: () => 'joinedGroups', schema: groupSchema.array() },
+        getCacheKey: () => 'joined',
       }),
-      // A listener for earlier `groupIds` would overwrite the cache entry that they share.
-      keepUnusedDataFor: 0,
-    }),
+    ),
 
     getDiscoverableGroups: build.query(
-      createSubscription({
-        observe: (firestore, _argument: MemberArgument) =>
-          observeQuery(
-            query(
-              collection(firestore, collections.groups.getPath()),
-              where('visibility', 'in', ['public', 'request']),
-              orderBy('memberCount', 'desc'),
-              limit(MAX_DISCOVERABLE_GROUP_COUNT),
-            ),
-            groupSchema,
+      createQuerySubscription({
+        schema: groupSchema,
+        getPath: () => collections.groups.getPath(),
+        getQueries: (groups, _argument: undefined) => [
+          query(
+            groups,
+            where('visibility', 'in', ['public', 'request']),
+            orderBy('memberCount', 'desc'),
+            limit(MAX_DISCOVERABLE_GROUP_COUNT),
           ),
-        cache: { getKey: () => 'discoverableGroups', schema: groupSchema.array() },
+        ],
+        getCacheKey: () => 'discoverable',
+        listGrants: listGroupGrants,
       }),
     ),
 

@@ -2,21 +2,18 @@ import { collections, memberSettingsSchema, type MemberSettingsChanges } from '@
 import { doc, setDoc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument } from './core/observe';
+import { createDocumentSubscription } from './core/createSubscription';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
 
 export const memberSettingsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getMemberSettings: build.query(
-      createSubscription({
-        observe: (firestore, { memberId }: MemberArgument) =>
-          observeDocument(
-            doc(firestore, collections.memberSettings.getDocumentPath(memberId)),
-            memberSettingsSchema,
-          ),
-        cache: { getKey: () => 'memberSettings', schema: memberSettingsSchema.nullable() },
+      createDocumentSubscription({
+        schema: memberSettingsSchema,
+        getPath: (_argument: undefined, account) =>
+          collections.memberSettings.getDocumentPath(account.id),
+        isPersisted: true,
       }),
     ),
     updateMemberSettings: build.mutation(

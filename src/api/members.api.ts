@@ -1,30 +1,25 @@
 import { collections, memberDocumentSchema } from '@clubroom/domain';
-import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { createLiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument } from './core/observe';
-import type { MemberArgument } from './StoreServices';
-
-interface ProfileArgument extends MemberArgument {
-  profileMemberId: string;
-}
+import { createDocumentSubscription } from './core/createSubscription';
+import { createDirectorySource } from './directory/createDirectorySource';
 
 export const membersApi = baseApi.injectEndpoints({
-  endpoints: (builder) => ({
-    getMemberProfile: builder.query(
-      createSubscription({
-        observe: (firestore, { profileMemberId }: ProfileArgument) =>
-          observeDocument(
-            doc(firestore, collections.members.getDocumentPath(profileMemberId)),
-            memberDocumentSchema,
-          ),
-        cache: {
-          getKey: ({ profileMemberId }) => `members/${profileMemberId}`,
-          schema: memberDocumentSchema.nullable(),
-        },
+  endpoints: (build) => ({
+    getDirectory: build.query(
+      createLiveEndpoint((services, _argument: undefined, account) =>
+        createDirectorySource(services, account.id),
+      ),
+    ),
+    getMemberProfile: build.query(
+      createDocumentSubscription({
+        schema: memberDocumentSchema,
+        getPath: ({ memberId }: { memberId: string }) =>
+          collections.members.getDocumentPath(memberId),
+        isPersisted: true,
       }),
     ),
-    saveProfile: builder.mutation(createCallableMutation('saveProfile')),
+    saveProfile: build.mutation(createCallableMutation('saveProfile')),
   }),
 });

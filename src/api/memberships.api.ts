@@ -5,7 +5,6 @@ import {
   type GroupMembership,
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { countBy } from 'es-toolkit/array/countBy';
 import {
   collection,
   documentId,
@@ -18,14 +17,12 @@ import {
   type Query,
   type QueryConstraint,
 } from 'firebase/firestore';
-import { z } from 'zod';
 import { baseApi } from './baseApi';
-import { createLiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation, createRequest } from './core/createRequest';
-import { createSubscription, createSubscriptionSource } from './core/createSubscription';
+import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, readQuery } from './core/documents';
-import { combineObservables, observeQuery, type Observable } from './core/observe';
-import type { MemberArgument, StoreServices } from './StoreServices';
+import { getAdminGrant } from './core/grants';
+import type { StoreServices } from './StoreServices';
 
 const MAX_OWN_MEMBERSHIP_COUNT = 1000;
 /** Per chunk of groups. Badges show "99+" long before this. */
@@ -34,8 +31,6 @@ const CONCURRENT_SEARCH_QUERY_COUNT = 5;
 
 export type MembershipFilter = Pick<GroupMembership, 'groupId' | 'status'> &
   Partial<Pick<GroupMembership, 'role'>>;
-
-type GroupsArgument = MemberArgument & { groupIds: string[] };
 
 export interface MembershipSearch {
   groupId: string;
@@ -49,52 +44,31 @@ export interface MembershipSearch {
   revision: string;
 }
 
+function getMembershipsPath(): string {
+  return collections.groupMemberships.getPath();
+}
+
 function queryMemberships(
   firestore: Firestore,
   filter: Partial<GroupMembership>,
   ...constraints: QueryConstraint[]
 ): Query {
   const equalities = Object.entries(filter).map(([field, value]) => where(field, '==', value));
-  return query(
-    collection(firestore, collections.groupMemberships.getPath()),
-    ...equalities,
-    ...constraints,
-  );
+  return query(collection(firestore, getMembershipsPath()), ...equalities, ...constraints);
 }
 
-/**
- * Repeats the last confirmed result while `fromCache`. After the server resets a listener, the SDK
- * emits one such snapshot per departed document, so a bulk approval would render hundreds of times.
- */
-function observeMemberships(
-  ...parameters: Parameters<typeof queryMemberships>
-): Observable<GroupMembership[]> {
-  const observe = observeQuery(queryMemberships(...parameters), groupMembershipSchema);
-  return (onValue, onError) => {
-    let confirmedMemberships: GroupMembership[] = [];
-    return observe((memberships, metadata) => {
-      if (!metadata.fromCache) confirmedMemberships = memberships;
-      onValue(confirmedMemberships, metadata);
-    }, onError);
-  };
-}
-
-/** Emits the number of memberships that match `filter`, by group id. */
-function observeCountsByGroup(
+function queryMembershipsInGroups(
   firestore: Firestore,
   groupIds: string[],
   filter: Partial<GroupMembership>,
-): Observable<Record<string, number>> {
-  return combineObservables(
-    chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      observeMemberships(
-        firestore,
-        filter,
-        where('groupId', 'in', ids),
-        limit(MAX_COUNTED_REQUEST_COUNT),
-      ),
+): Query[] {
+  return chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
+    queryMemberships(
+      firestore,
+      filter,
+      where('groupId', 'in', ids),
+      limit(MAX_COUNTED_REQUEST_COUNT),
     ),
-    (parts) => countBy(parts.flat(), ({ groupId }) => groupId),
   );
 }
 
@@ -146,71 +120,79 @@ async function readAllRequests(
   return pages.flat();
 }
 
-const countsSchema = z.record(z.string(), z.number());
-
-/** The member's active memberships and pending requests. */
-export const ownMembershipsSource = createSubscriptionSource({
-  observe: (firestore, { memberId }: MemberArgument) =>
-    observeMemberships(
-      firestore,
-      { memberId },
-      where('status', 'in', ['active', 'pending']),
-      limit(MAX_OWN_MEMBERSHIP_COUNT),
-    ),
-  cache: { getKey: () => 'ownMemberships', schema: groupMembershipSchema.array() },
-});
-
 export const membershipsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getOwnMemberships: build.query(createLiveEndpoint(ownMembershipsSource)),
+    /** The member's active memberships and pending requests. */
+    getOwnMemberships: build.query(
+      createQuerySubscription({
+        schema: groupMembershipSchema,
+        getPath: getMembershipsPath,
+        getQueries: ({ firestore }, _argument: undefined, account) => [
+          queryMemberships(
+            firestore,
+            { memberId: account.id },
+            where('status', 'in', ['active', 'pending']),
+            limit(MAX_OWN_MEMBERSHIP_COUNT),
+          ),
+        ],
+        getCacheKey: () => 'own',
+      }),
+    ),
 
     /** A query, because the rules deny reading a membership document that does not exist. */
     getOwnMembershipInGroup: build.query(
-      createSubscription({
-        observe: (firestore, { memberId, groupId }: MemberArgument & { groupId: string }) =>
-          observeMemberships(firestore, { memberId, groupId }, limit(1)),
+      createQuerySubscription({
+        schema: groupMembershipSchema,
+        getPath: getMembershipsPath,
+        getQueries: ({ firestore }, { groupId }: { groupId: string }, account) => [
+          queryMemberships(firestore, { memberId: account.id, groupId }, limit(1)),
+        ],
       }),
     ),
 
     /** Requests are oldest first, like a queue. Other memberships are newest first. */
     getMemberships: build.query(
-      createSubscription({
-        observe: (
-          firestore,
-          { filter, maxCount }: MemberArgument & { filter: MembershipFilter; maxCount: number },
-        ) =>
-          observeMemberships(
+      createQuerySubscription({
+        schema: groupMembershipSchema,
+        getPath: getMembershipsPath,
+        getQueries: (
+          { firestore },
+          { filter, maxCount }: { filter: MembershipFilter; maxCount: number },
+        ) => [
+          queryMemberships(
             firestore,
             filter,
             orderBy('joinedAt', filter.status === 'pending' ? 'asc' : 'desc'),
             limit(maxCount),
           ),
-        cache: {
-          getKey: ({ filter, maxCount }) =>
-            ['memberships', filter.groupId, filter.status, filter.role, maxCount].join('/'),
-          schema: groupMembershipSchema.array(),
-        },
+        ],
+        getCacheKey: ({ filter, maxCount }) =>
+          [filter.groupId, filter.status, filter.role, maxCount].join('/'),
+        getRequiredGrant: ({ filter }) =>
+          filter.status === 'active' ? null : getAdminGrant(filter.groupId),
       }),
     ),
 
-    getRequestCounts: build.query(
-      createSubscription({
-        observe: (firestore, { groupIds }: GroupsArgument) =>
-          observeCountsByGroup(firestore, groupIds, { status: 'pending' }),
+    /** The requests in every group that the member administers. */
+    getPendingRequests: build.query(
+      createQuerySubscription({
+        schema: groupMembershipSchema,
+        getPath: getMembershipsPath,
+        getQueries: ({ firestore }, _argument: undefined, { adminGroupIds }) =>
+          queryMembershipsInGroups(firestore, adminGroupIds, { status: 'pending' }),
       }),
     ),
 
     getSharedMemberships: build.query(
-      createSubscription({
-        observe: (
-          firestore,
-          { groupIds, otherMemberId }: GroupsArgument & { otherMemberId: string },
-        ) =>
-          observeCountsByGroup(firestore, groupIds, { memberId: otherMemberId, status: 'active' }),
-        cache: {
-          getKey: ({ otherMemberId }) => `sharedMemberships/${otherMemberId}`,
-          schema: countsSchema,
-        },
+      createQuerySubscription({
+        schema: groupMembershipSchema,
+        getPath: getMembershipsPath,
+        getQueries: ({ firestore }, { otherMemberId }: { otherMemberId: string }, { groupIds }) =>
+          queryMembershipsInGroups(firestore, groupIds, {
+            memberId: otherMemberId,
+            status: 'active',
+          }),
+        getCacheKey: ({ otherMemberId }) => `shared/${otherMemberId}`,
       }),
     ),
 

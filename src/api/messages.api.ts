@@ -1,15 +1,15 @@
 import { collections, messageSchema, type Message } from '@clubroom/domain';
-import { collection, doc, type DocumentReference, type Firestore } from 'firebase/firestore';
+import { doc, type DocumentReference, type Firestore } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument } from './core/observe';
+import { createDocumentSubscription } from './core/createSubscription';
 import { deleteContent, editContent } from './core/writeContent';
-import type { MemberArgument, StoreServices } from './StoreServices';
+import type { StoreServices } from './StoreServices';
 
 /** Opening at a message reads one page in each direction. */
 export const MESSAGE_PAGE_SIZE = 50;
+const NEWEST_PAGE_CACHE_KEY = 'newest';
 
 export interface MessageArgument {
   channelId: string;
@@ -33,8 +33,12 @@ export async function readCachedMessages(
   memberId: string,
   channelId: string,
 ): Promise<Message[]> {
-  const key = getMessagesPath({ channelId });
-  return (await offlineCache.read(memberId, key, messageSchema.array())) ?? [];
+  const location = {
+    schema: messageSchema,
+    tableKey: getMessagesPath({ channelId }),
+    resultKey: NEWEST_PAGE_CACHE_KEY,
+  };
+  return (await offlineCache.withView(memberId, location, (view) => view.readResult())) ?? [];
 }
 
 export const messagesApi = baseApi.injectEndpoints({
@@ -43,20 +47,18 @@ export const messagesApi = baseApi.injectEndpoints({
       createPaginatedList<Message, ListArgument & { channelId: string }>({
         schema: messageSchema,
         pageSize: MESSAGE_PAGE_SIZE,
-        getSources: (firestore, argument) => [collection(firestore, getMessagesPath(argument))],
-        getCacheKey: getMessagesPath,
+        getPath: getMessagesPath,
+        getQueries: (messages) => [messages],
+        getCacheKey: () => NEWEST_PAGE_CACHE_KEY,
       }),
     ),
 
     getMessage: build.query(
-      createSubscription({
-        observe: (firestore, argument: MemberArgument & MessageArgument) =>
-          observeDocument(getMessageReference(firestore, argument), messageSchema),
-        cache: {
-          getKey: ({ channelId, messageId }) =>
-            collections.messages.getDocumentPath(channelId, messageId),
-          schema: messageSchema.nullable(),
-        },
+      createDocumentSubscription({
+        schema: messageSchema,
+        getPath: ({ channelId, messageId }: MessageArgument) =>
+          collections.messages.getDocumentPath(channelId, messageId),
+        isPersisted: true,
       }),
     ),
 

@@ -1,20 +1,17 @@
 import { collections, participantStateSchema } from '@clubroom/domain';
 import {
-  collection,
   doc,
   limit,
   query,
   serverTimestamp,
   setDoc,
-  type CollectionReference,
   type DocumentData,
   type Firestore,
 } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
+import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
-import { observeQuery } from './core/observe';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
 
@@ -22,28 +19,26 @@ const PARTICIPANT_COUNT = 2;
 
 type ParticipantArgument = MemberArgument & { channelId: string };
 
-function getStateCollection(firestore: Firestore, channelId: string): CollectionReference {
-  return collection(firestore, collections.participantStates.getPath(channelId));
-}
-
 function mergeOwnState(
   firestore: Firestore,
   { channelId, memberId }: ParticipantArgument,
   changes: DocumentData,
 ): Promise<void> {
-  const reference = doc(getStateCollection(firestore, channelId), memberId);
+  const reference = doc(
+    firestore,
+    collections.participantStates.getDocumentPath(channelId, memberId),
+  );
   return withTimeout(setDoc(reference, changes, { merge: true }));
 }
 
 export const participantStatesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listParticipantStates: build.query(
-      createSubscription({
-        observe: (firestore, { channelId }: ParticipantArgument) =>
-          observeQuery(
-            query(getStateCollection(firestore, channelId), limit(PARTICIPANT_COUNT)),
-            participantStateSchema,
-          ),
+      createQuerySubscription({
+        schema: participantStateSchema,
+        getPath: ({ channelId }: { channelId: string }) =>
+          collections.participantStates.getPath(channelId),
+        getQueries: (states) => [query(states, limit(PARTICIPANT_COUNT))],
       }),
     ),
 

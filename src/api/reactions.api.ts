@@ -1,6 +1,5 @@
 import { collections, reactionSchema, type ReactionEmoji } from '@clubroom/domain';
 import {
-  collection,
   deleteDoc,
   doc,
   limit,
@@ -12,8 +11,7 @@ import {
 } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument, observeQuery } from './core/observe';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { withTimeout } from './core/withTimeout';
 import type { MessageArgument } from './messages.api';
 import type { MemberArgument } from './StoreServices';
@@ -32,23 +30,21 @@ function getReactionReference(
 export const reactionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getOwnReaction: build.query(
-      createSubscription({
-        observe: (firestore, argument: ReactionArgument) =>
-          observeDocument(getReactionReference(firestore, argument), reactionSchema),
+      createDocumentSubscription({
+        schema: reactionSchema,
+        getPath: ({ channelId, messageId }: MessageArgument, account) =>
+          collections.reactions.getDocumentPath(channelId, messageId, account.id),
+        isPersisted: false,
       }),
     ),
 
     listReactions: build.query(
-      createSubscription({
-        observe: (firestore, { channelId, messageId }: ReactionArgument) =>
-          observeQuery(
-            query(
-              collection(firestore, collections.reactions.getPath(channelId)),
-              where('messageId', '==', messageId),
-              limit(MAX_LISTED_REACTION_COUNT),
-            ),
-            reactionSchema,
-          ),
+      createQuerySubscription({
+        schema: reactionSchema,
+        getPath: ({ channelId }: MessageArgument) => collections.reactions.getPath(channelId),
+        getQueries: (reactions, { messageId }) => [
+          query(reactions, where('messageId', '==', messageId), limit(MAX_LISTED_REACTION_COUNT)),
+        ],
       }),
     ),
 

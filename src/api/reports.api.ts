@@ -1,11 +1,10 @@
 import { collections, reportSchema, type CallableInput } from '@clubroom/domain';
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeQuery } from './core/observe';
+import { createQuerySubscription } from './core/createSubscription';
+import { getAdminGrant } from './core/grants';
 import { patchRoster, setSuspended } from './roster.api';
-import type { MemberArgument } from './StoreServices';
 
 /** Resolving a report deletes it, so later ones move into this window. */
 const REPORT_QUEUE_SIZE = 100;
@@ -13,17 +12,18 @@ const REPORT_QUEUE_SIZE = 100;
 export const reportsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listReports: build.query(
-      createSubscription({
-        observe: (firestore, { memberId }: MemberArgument) =>
-          observeQuery(
-            query(
-              collection(firestore, collections.reports.getPath()),
-              where('authorId', '!=', memberId),
-              orderBy('createdAt'),
-              limit(REPORT_QUEUE_SIZE),
-            ),
-            reportSchema,
+      createQuerySubscription({
+        schema: reportSchema,
+        getPath: () => collections.reports.getPath(),
+        getQueries: (reports, _argument: undefined, account) => [
+          query(
+            reports,
+            where('authorId', '!=', account.id),
+            orderBy('createdAt'),
+            limit(REPORT_QUEUE_SIZE),
           ),
+        ],
+        getRequiredGrant: () => getAdminGrant(null),
       }),
     ),
     reportContent: build.mutation(createCallableMutation('reportContent')),

@@ -5,12 +5,9 @@ import {
   type RosterListEntry,
 } from '@clubroom/domain';
 import { original } from '@reduxjs/toolkit';
-import { doc } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
-import { createSubscription } from './core/createSubscription';
-import { observeDocument } from './core/observe';
-import type { MemberArgument } from './StoreServices';
+import { createDocumentSubscription } from './core/createSubscription';
 
 /** The roster holds every address, so it stays in memory and never enters the offline cache. */
 const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).injectEndpoints({
@@ -90,21 +87,17 @@ export const rosterApi = rosterListApi.injectEndpoints({
     }),
     exportRoster: build.mutation(createCallableMutation('exportRoster')),
     getRosterImportProgress: build.query(
-      createSubscription({
-        observe: (firestore, _argument: MemberArgument) =>
-          observeDocument(
-            doc(firestore, collections.rosterImport.getDocumentPath()),
-            rosterImportProgressSchema,
-          ),
+      createDocumentSubscription({
+        schema: rosterImportProgressSchema,
+        getPath: (_argument: undefined) => collections.rosterImport.getDocumentPath(),
+        isPersisted: false,
       }),
     ),
     getOrganizationSettings: build.query(
-      createSubscription({
-        observe: (firestore, _argument: MemberArgument) =>
-          observeDocument(
-            doc(firestore, collections.organizationSettings.getDocumentPath()),
-            organizationSettingsSchema,
-          ),
+      createDocumentSubscription({
+        schema: organizationSettingsSchema,
+        getPath: (_argument: undefined) => collections.organizationSettings.getDocumentPath(),
+        isPersisted: false,
       }),
     ),
     setSignUpPolicy: build.mutation(createCallableMutation('setSignUpPolicy')),

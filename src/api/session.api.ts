@@ -1,19 +1,42 @@
-import { accountSchema, collections } from '@clubroom/domain';
+import { accountSchema, collections, type Account } from '@clubroom/domain';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
-import { doc } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { callFunction } from './core/createRequest';
-import { createSubscriptionSource } from './core/createSubscription';
-import { observeDocument } from './core/observe';
-import type { MemberArgument } from './StoreServices';
+import { createDocumentSource } from './core/createSubscription';
+import type { LiveState } from './core/LiveController';
+import { ACCOUNT_QUERY_ID } from './core/LiveQueryRegistry';
+import type { StoreServices } from './StoreServices';
 
 const MEMBER_ID_KEY = 'session/v1/memberId';
 
-export const accountSource = createSubscriptionSource({
-  observe: (firestore, { memberId }: MemberArgument) =>
-    observeDocument(doc(firestore, collections.accounts.getDocumentPath(memberId)), accountSchema),
-  cache: { getKey: () => 'account', schema: accountSchema.nullable() },
-});
+/**
+ * Follows the account of `memberId`, on which every other live query depends. It is no endpoint,
+ * because it outlives the reset of the API state. Returns the unsubscribe function.
+ */
+export function subscribeToAccount(
+  services: StoreServices,
+  memberId: string,
+  onState: (state: LiveState<Account | null>) => void,
+): () => void {
+  const { liveQueries } = services;
+  const path = collections.accounts.getDocumentPath(memberId);
+  const source = createDocumentSource(services, memberId, path, {
+    schema: accountSchema,
+    isPersisted: true,
+  });
+  const closeQuery = liveQueries.openQuery(
+    ACCOUNT_QUERY_ID,
+    () => source,
+    (state) => {
+      liveQueries.setAccount(state.value ?? null);
+      onState(state);
+    },
+  );
+  return () => {
+    closeQuery();
+    liveQueries.setAccount(null);
+  };
+}
 
 export async function isMemberDeleted(services: AppServices, memberId: string): Promise<boolean> {
   return (await callFunction(services, 'getDeletionStatus', { memberId })).isDeleted;

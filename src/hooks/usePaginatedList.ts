@@ -2,7 +2,7 @@ import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import type { PageDirection } from '../api/core/LiveController';
 import { EMPTY_LIST_PAGE, type ListPage } from '../api/core/pagination/ListItem';
-import { loadListPage } from '../store/liveControllers';
+import { loadListPage } from '../store/liveQueries';
 import { useAppDispatch } from './useAppStore';
 import { useSubscription, type LiveEndpointHooks, type Subscription } from './useSubscription';
 
@@ -18,14 +18,14 @@ export function usePaginatedList<TItem, TArgument>(
 ): PaginatedList<TItem> {
   const dispatch = useAppDispatch();
   const subscription = useSubscription(endpoint, argument);
-  const { controllerId } = subscription;
+  const { queryId } = subscription;
 
   const pageLoaders = useMemo(() => {
     const createPageLoader = (direction: PageDirection) => (): void => {
-      if (controllerId !== undefined) dispatch(loadListPage(controllerId, direction));
+      if (queryId !== undefined) dispatch(loadListPage(queryId, direction));
     };
     return { loadOlder: createPageLoader('older'), loadNewer: createPageLoader('newer') };
-  }, [dispatch, controllerId]);
+  }, [dispatch, queryId]);
 
   return useMemo(() => {
     const page = subscription.value;

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo } from 'react';
 import type { LiveData } from '../api/core/createLiveEndpoint';
 import type { LiveState } from '../api/core/LiveController';
 import { isTransientError } from '../api/core/toAppError';
-import { retryLiveData } from '../store/liveControllers';
+import { retryLiveQuery } from '../store/liveQueries';
 import type { AppError } from '../types/AppError';
 import { useAppDispatch } from './useAppStore';
 import { useIsOnline } from './useIsOnline';
@@ -11,11 +11,13 @@ import { useIsOnline } from './useIsOnline';
 const OFFLINE_ERROR: AppError = { code: 'offline' };
 /** Without a selector, each change of the request's status would also render the component. */
 const QUERY_OPTIONS = {
-  selectFromResult: ({ currentData }: { currentData?: unknown }) => ({ currentData }),
+  selectFromResult: ({ currentData }: { currentData?: unknown }) => ({
+    currentData: currentData ?? undefined,
+  }),
 };
 
 export interface LiveEndpointHooks<TValue, TArgument> {
-  Types: { QueryArg: TArgument; ResultType: LiveData<TValue> };
+  Types: { QueryArg: TArgument; ResultType: LiveData<TValue> | null };
   useQuery: (argument: NoInfer<TArgument> | SkipToken, options: typeof QUERY_OPTIONS) => object;
 }
 
@@ -38,18 +40,18 @@ export function getVisibleError(
 export function useSubscription<TValue, TArgument>(
   endpoint: LiveEndpointHooks<TValue, TArgument>,
   argument: NoInfer<TArgument> | SkipToken,
-): Subscription<TValue> & { controllerId: string | undefined } {
+): Subscription<TValue> & { queryId: string | undefined } {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { currentData } = endpoint.useQuery(argument, QUERY_OPTIONS) as {
     currentData?: LiveData<TValue>;
   };
-  const controllerId = currentData?.controllerId;
+  const queryId = currentData?.queryId;
   const isSkipped = argument === skipToken;
 
   const retry = useCallback(() => {
-    if (controllerId !== undefined) dispatch(retryLiveData(controllerId));
-  }, [dispatch, controllerId]);
+    if (queryId !== undefined) dispatch(retryLiveQuery(queryId));
+  }, [dispatch, queryId]);
   // An entry that failed for an earlier screen is still in the store.
   useEffect(retry, [retry]);
 
@@ -57,6 +59,6 @@ export function useSubscription<TValue, TArgument>(
     const value = currentData?.value;
     const error = getVisibleError(currentData, isOnline);
     const isLoading = !isSkipped && value === undefined && error === null;
-    return { value, isLoading, isStale: currentData?.isStale ?? true, error, retry, controllerId };
-  }, [currentData, isOnline, isSkipped, retry, controllerId]);
+    return { value, isLoading, isStale: currentData?.isStale ?? true, error, retry, queryId };
+  }, [currentData, isOnline, isSkipped, retry, queryId]);
 }

@@ -1,33 +1,9 @@
-import {
-  isCursorAfter,
-  type Channel,
-  type ChatPref,
-  type CountedRange,
-  type Cursor,
-  type GroupMembership,
-  type ReadState,
-} from '@clubroom/domain';
+import { isCursorAfter, type CountedRange, type Cursor, type ReadState } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
-import { createInitialLiveState, type LiveState } from '../api/core/LiveController';
 import { groupAccessRevoked, memberDeactivated } from './session.reducer';
 
-export const CHAT_PAGE_SIZE = 50;
-
-export interface ChatSourceValues {
-  directChannels: Channel[];
-  groupChannels: Channel[];
-  memberships: GroupMembership[];
-  prefs: ChatPref[];
-}
-
-export type ChatSourceName = keyof ChatSourceValues;
-
-type ChatSources = { [TName in ChatSourceName]: LiveState<ChatSourceValues[TName]> };
-
 interface ChatsState {
-  sources: ChatSources;
-  maxDirectChannelCount: number;
   readState: ReadState;
   /** The epoch ms that mutes are compared with. It advances whenever one of them ends. */
   mutesCheckedAt: number;
@@ -36,36 +12,16 @@ interface ChatsState {
 }
 
 const initialState: ChatsState = {
-  sources: {
-    directChannels: createInitialLiveState(),
-    groupChannels: createInitialLiveState(),
-    memberships: createInitialLiveState(),
-    prefs: createInitialLiveState(),
-  },
-  maxDirectChannelCount: CHAT_PAGE_SIZE,
   // No older chat is loaded until the cached `unreadSince` is known.
   readState: { localCursors: {}, countedRanges: {}, unreadSince: Infinity },
   mutesCheckedAt: 0,
   visibleChannelIds: [],
 };
 
-function hasOlderChats({ sources, maxDirectChannelCount }: ChatsState): boolean {
-  return (sources.directChannels.value?.length ?? 0) >= maxDirectChannelCount;
-}
-
 const chatsSlice = createSlice({
   name: 'chats',
   initialState,
   reducers: {
-    chatSourceChanged: (state, { payload }: PayloadAction<Partial<ChatSources>>) => {
-      Object.assign(state.sources, payload);
-    },
-    olderChatsRequested: (state) => {
-      if (!hasOlderChats(state)) return;
-      // A new limit reads the whole query again. Doubling it keeps the total linear.
-      state.maxDirectChannelCount *= 2;
-      state.sources.directChannels.isStale = true;
-    },
     unreadSinceChanged: ({ readState }, { payload }: PayloadAction<number>) => {
       readState.unreadSince = payload;
     },
@@ -104,7 +60,6 @@ const chatsSlice = createSlice({
         readState.localCursors = omit(readState.localCursors, groupIds);
         readState.countedRanges = omit(readState.countedRanges, groupIds);
       }),
-  selectors: { selectHasOlderChats: hasOlderChats },
 });
 
 export const chatsReducer = chatsSlice.reducer;
@@ -112,11 +67,8 @@ export const {
   channelHidden,
   channelShown,
   chatRead,
-  chatSourceChanged,
   mutesChecked,
-  olderChatsRequested,
   readStateRestored,
   unreadMessagesCounted,
   unreadSinceChanged,
 } = chatsSlice.actions;
-export const { selectHasOlderChats } = chatsSlice.selectors;

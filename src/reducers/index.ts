@@ -2,7 +2,6 @@ import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { chatsReducer } from './chats.reducer';
 import { connectivityReducer } from './connectivity.reducer';
-import { directoryReducer } from './directory.reducer';
 import { draftsReducer } from './drafts.reducer';
 import { outboxReducer } from './outbox.reducer';
 import { publicSettingsReducer } from './publicSettings.reducer';
@@ -13,7 +12,6 @@ const combinedReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
   chats: chatsReducer,
   connectivity: connectivityReducer,
-  directory: directoryReducer,
   drafts: draftsReducer,
   outbox: outboxReducer,
   publicSettings: publicSettingsReducer,

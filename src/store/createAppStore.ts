@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { LiveQueryRegistry } from '../api/core/LiveQueryRegistry';
 import type { StoreServices } from '../api/StoreServices';
 import { rootReducer, type RootState } from '../reducers';
 import { appStarted } from '../reducers/session.reducer';
@@ -13,11 +14,12 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** Creates the store and restores the session. Dispatching `appStopped` closes every listener. */
 export function createAppStore(services: AppServices): AppStore {
+  const offlineCache = new OfflineCache(services.storage);
   const extra: StoreServices = {
     ...services,
-    offlineCache: new OfflineCache(services.storage),
+    offlineCache,
     durableStorage: new DurableStorage(services.storage),
-    liveControllers: new Map(),
+    liveQueries: new LiveQueryRegistry(offlineCache),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra });
   registerListeners(listeners.startListening);

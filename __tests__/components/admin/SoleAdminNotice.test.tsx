@@ -1,14 +1,11 @@
 import type { Member } from '@clubroom/domain';
 import { act, screen } from '@testing-library/react-native';
-import { directoryChanged } from '../../../src/reducers/directory.reducer';
+import { membersApi } from '../../../src/api/members.api';
 import { SoleAdminNotice } from '../../../src/screens/admin/ReportContentScreen/SoleAdminNotice';
+import { buildLiveDataAction } from '../../builders/liveData';
 import { buildDirectory, buildMember } from '../../builders/member';
 import { buildServices } from '../../builders/services';
 import { renderWithProviders } from '../../support/renderWithProviders';
-
-// The Firebase SDK does not load under jest-expo, and nothing here calls it.
-jest.mock('firebase/firestore', () => ({}));
-jest.mock('firebase/functions', () => ({}));
 
 const admin = buildMember({ displayName: 'Noor Example', badges: ['admin'] });
 const secondAdmin = buildMember({ badges: ['admin'] });
@@ -18,7 +15,12 @@ function renderNotice(author: Member, members: Member[]) {
   const { store } = renderWithProviders(<SoleAdminNotice authorId={author.id} />, {
     services: buildServices(),
   });
-  act(() => void store.dispatch(directoryChanged(buildDirectory(members))));
+  act(
+    () =>
+      void store.dispatch(
+        buildLiveDataAction(membersApi.endpoints.getDirectory, buildDirectory(members)),
+      ),
+  );
 }
 
 test('a report about the only active admin gives the support address', () => {

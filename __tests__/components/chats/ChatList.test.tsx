@@ -2,15 +2,15 @@ import { getDirectChannelId, type Account } from '@clubroom/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { once } from 'es-toolkit';
 import { Text } from 'react-native';
+import { chatsApi } from '../../../src/api/chats.api';
+import { membershipsApi } from '../../../src/api/memberships.api';
 import { ChatList } from '../../../src/components/chats/ChatList/ChatList';
 import { ChatRow } from '../../../src/components/chats/ChatList/ChatRow';
-import { chatSourceChanged, mutesChecked } from '../../../src/reducers/chats.reducer';
+import { mutesChecked } from '../../../src/reducers/chats.reducer';
 import { buildChannel } from '../../builders/channel';
+import { buildLiveDataAction } from '../../builders/liveData';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
-// The Firebase SDK does not load under jest-expo, and nothing here calls it.
-jest.mock('firebase/firestore', () => ({}));
-jest.mock('firebase/functions', () => ({}));
 jest.mock('@react-navigation/native', () => ({ useScrollToTop: jest.fn() }));
 jest.mock('../../../src/components/chats/ChatList/ChatRow', () => ({ ChatRow: jest.fn() }));
 jest.mock('../../../src/hooks/chats/usePrefetchUnreadChats', () => ({
@@ -24,13 +24,8 @@ const SLOW_RENDER_MS = 20;
 const [oldChannelId, newChannelId] = [getDirectChannelId('a', 'b'), getDirectChannelId('a', 'c')];
 
 function createChannelsAction(...ids: string[]) {
-  const emptySource = { value: [], isStale: false, error: null };
-  return chatSourceChanged({
-    directChannels: { ...emptySource, value: ids.map((id) => buildChannel({ id })) },
-    groupChannels: emptySource,
-    memberships: emptySource,
-    prefs: emptySource,
-  });
+  const value = ids.map((id) => buildChannel({ id }));
+  return buildLiveDataAction(chatsApi.endpoints.listDirectChannels, { value });
 }
 
 test('lists a new chat although the store changes while its row renders', async () => {
@@ -45,7 +40,16 @@ test('lists a new chat although the store changes while its row renders', async 
     if (chat.channelId === newChannelId) interruptRender();
     return <Text>{chat.channelId}</Text>;
   });
-  act(() => void store.dispatch(createChannelsAction(oldChannelId)));
+  const { listGroupChannels, listChatPrefs } = chatsApi.endpoints;
+  await act(async () => {
+    for (const endpoint of [
+      listGroupChannels,
+      listChatPrefs,
+      membershipsApi.endpoints.getOwnMemberships,
+    ])
+      store.dispatch(buildLiveDataAction(endpoint, { value: [] }));
+    store.dispatch(createChannelsAction(oldChannelId));
+  });
   await screen.findByText(oldChannelId);
 
   // `act` disables time slicing, so the dispatch runs inside `waitFor`.

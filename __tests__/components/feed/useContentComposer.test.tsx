@@ -10,7 +10,6 @@ import { selectUpload } from '../../../src/reducers/uploads.reducer';
 import { buildAttachment } from '../../builders/attachment';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
-jest.mock('firebase/functions', () => ({}));
 jest.mock('../../../src/hooks/useDiscardPrompt', () => ({ useDiscardPrompt: () => jest.fn() }));
 
 const PHOTO = { ...buildAttachment(), localUri: 'file:///photo.jpg' };

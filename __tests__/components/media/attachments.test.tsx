@@ -28,7 +28,6 @@ import { createTestMediaServices } from '../../builders/mediaServices';
 import { createMemoryStorage } from '../../builders/services';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
-jest.mock('firebase/functions', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-image', () => ({ Image: () => null }));
 jest.useFakeTimers();

@@ -1,14 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { membersApi } from '../../../src/api/members.api';
 import { MemberName } from '../../../src/components/members/MemberName';
 import { MemberPicker } from '../../../src/components/members/MemberPicker';
-import { directoryChanged } from '../../../src/reducers/directory.reducer';
+import { buildLiveDataAction } from '../../builders/liveData';
 import { buildDirectory, buildMember } from '../../builders/member';
 import { renderWithProviders } from '../../support/renderWithProviders';
-
-// The Firebase SDK does not load under jest-expo, and nothing here calls it.
-jest.mock('firebase/firestore', () => ({}));
-jest.mock('firebase/functions', () => ({}));
 
 const ada = buildMember({ displayName: 'Ada Q. Sample', badges: ['admin'] });
 const renee = buildMember({ displayName: 'Renée Example' });
@@ -19,7 +16,12 @@ function renderWithDirectory(element) {
   const { store } = renderWithProviders(element);
   act(
     () =>
-      void store.dispatch(directoryChanged(buildDirectory([soren, renee, ada, inactiveMember]))),
+      void store.dispatch(
+        buildLiveDataAction(
+          membersApi.endpoints.getDirectory,
+          buildDirectory([soren, renee, ada, inactiveMember]),
+        ),
+      ),
   );
   return store;
 }
@@ -80,10 +82,23 @@ describe('MemberName', () => {
     expect(screen.getByText('Ada Q. Sample')).toBeOnTheScreen();
     expect(screen.getByText('Admin')).toBeOnTheScreen();
 
-    act(() => void store.dispatch(directoryChanged({ ...buildDirectory([]), isStale: true })));
+    act(
+      () =>
+        void store.dispatch(
+          buildLiveDataAction(membersApi.endpoints.getDirectory, {
+            ...buildDirectory([]),
+            isStale: true,
+          }),
+        ),
+    );
     expect(screen.getByText('Member')).toBeOnTheScreen();
 
-    act(() => void store.dispatch(directoryChanged(buildDirectory([]))));
+    act(
+      () =>
+        void store.dispatch(
+          buildLiveDataAction(membersApi.endpoints.getDirectory, buildDirectory([])),
+        ),
+    );
     expect(screen.getByText('Former member')).toBeOnTheScreen();
     expect(screen.queryByText('Admin')).toBeNull();
   });

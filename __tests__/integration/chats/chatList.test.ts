@@ -9,20 +9,16 @@ import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { updateChannel } from '../../../functions/src/chats/updateChannel';
-import {
-  CHAT_PAGE_SIZE,
-  channelShown,
-  chatRead,
-  olderChatsRequested,
-  selectHasOlderChats,
-} from '../../../src/reducers/chats.reducer';
+import { CHAT_PAGE_SIZE } from '../../../src/api/chats.api';
+import { channelShown, chatRead } from '../../../src/reducers/chats.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
-import { selectSavedCursor } from '../../../src/store/chats/channelSelectors';
+import { selectHasOlderChats, selectSavedCursor } from '../../../src/store/chats/channelSelectors';
 import {
   selectChatListStatus,
   selectChats,
   selectUnreadChatCount,
 } from '../../../src/store/chats/chatListSelectors';
+import { loadOlderChats } from '../../../src/store/chats/loadUnreadChats';
 import type { AppStore } from '../../../src/store/createAppStore';
 import { sendDraft } from '../../../src/store/outbox';
 import type { Chat } from '../../../src/types/Chat';
@@ -269,7 +265,7 @@ test('the tab counts an unread chat on a later page, and a relaunch loads only t
   const { store } = await startTestStore(member, { storage: firstLaunch.storage });
   await waitForCounts(store, 2 * CHAT_PAGE_SIZE);
 
-  store.dispatch(olderChatsRequested());
+  store.dispatch(loadOlderChats());
 
   expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE);
   await waitForCounts(store, chatCount);

@@ -14,7 +14,7 @@ import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import type { PageDirection } from '../../../src/api/core/LiveController';
 import { MESSAGE_PAGE_SIZE, messagesApi } from '../../../src/api/messages.api';
-import { loadListPage } from '../../../src/store/liveControllers';
+import { loadListPage } from '../../../src/store/liveQueries';
 import { buildMessage } from '../../builders/message';
 import {
   adminFirestore,
@@ -54,16 +54,16 @@ async function openList(anchor: Cursor | null = null, options = {}) {
   const device = await startTestStore(member, options);
   const { listMessages } = messagesApi.endpoints;
   const argument = {
-    memberId: member.id,
     channelId,
     anchor: anchor && { id: anchor.id, createdAt: anchor.createdAt },
   };
   await device.store.dispatch(listMessages.initiate(argument));
   const getList = () => listMessages.select(argument)(device.store.getState()).data!;
+  await waitUntil(getList);
 
   async function loadAllPages(direction: PageDirection) {
     await waitUntil(() => {
-      device.store.dispatch(loadListPage(getList().controllerId, direction));
+      device.store.dispatch(loadListPage(getList().queryId, direction));
       return getList().value?.[direction === 'older' ? 'hasOlder' : 'hasNewer'] === false;
     });
   }

@@ -1,4 +1,4 @@
-import { DAY_MS, eventSchema, HOUR_MS } from '@clubroom/domain';
+import { DAY_MS, eventSchema, HOUR_MS, type OrganizationEvent } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { PREFETCHED_EVENT_COUNT } from '../../../src/api/events.api';
 import { feedApi } from '../../../src/api/feed.api';
@@ -7,7 +7,7 @@ import { createTestEvent, deleteAllEvents } from '../../support/events';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
-const CACHE_KEY = 'events/upcoming';
+const CACHE_LOCATION = { schema: eventSchema, tableKey: 'events', resultKey: 'upcoming' };
 
 beforeEach(deleteAllEvents);
 afterEach(() => jest.restoreAllMocks());
@@ -25,12 +25,17 @@ async function startDevice() {
   return {
     setOnline,
     writeSpy: jest.spyOn(services.storage, 'setItem'),
-    openFeed: () =>
-      store.dispatch(feedApi.endpoints.getPosts.initiate({ memberId, groupIds: [null] })),
-    writeCachedEvents: (events: unknown[]) => offlineCache.write(memberId, CACHE_KEY, events),
+    openFeed: () => store.dispatch(feedApi.endpoints.getPosts.initiate({ groupId: null })),
+    writeCachedEvents: (events: OrganizationEvent[]) =>
+      offlineCache.withView(memberId, CACHE_LOCATION, (view) => {
+        view.storeDocuments(events);
+        view.storeResult(events);
+      }),
     waitForCachedEvents: (expectedEvents: { id: string }[]) =>
       waitUntil(async () => {
-        const events = await offlineCache.read(memberId, CACHE_KEY, eventSchema.array());
+        const events = await offlineCache.withView(memberId, CACHE_LOCATION, (view) =>
+          view.readResult(),
+        );
         expect(events).toEqual(expectedEvents);
       }),
   };
@@ -43,8 +48,8 @@ test('a launch caches a bounded number of upcoming events, after the feed', asyn
   await openFeed();
 
   await waitForCachedEvents(events.slice(0, PREFETCHED_EVENT_COUNT));
-  const writtenKeys = writeSpy.mock.calls.flatMap(([key]) => key.match(/feed$|upcoming$/) ?? []);
-  expect(writtenKeys[0]).toBe('feed');
+  const writtenKeys = writeSpy.mock.calls.flatMap(([key]) => key.match(/posts$|events$/) ?? []);
+  expect(writtenKeys[0]).toBe('posts');
 });
 
 test('a launch drops deleted events and keeps the later ones that the Events tab cached', async () => {

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { feedApi } from '../../../src/api/feed.api';
-import { loadListPage } from '../../../src/store/liveControllers';
+import { loadListPage } from '../../../src/store/liveQueries';
 import { buildPost } from '../../builders/post';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { startTestStore } from '../../support/testStore';
@@ -17,7 +17,7 @@ const getIdsNewestFirst = (posts: Post[]) =>
 async function openFeed(groupIds: string[], authorId: string) {
   const member = await createTestMember({ groupIds });
   const { store } = await startTestStore(member);
-  const argument = { memberId: member.id, groupIds: [null, ...groupIds] };
+  const argument = { groupId: null };
   void store.dispatch(feedApi.endpoints.getPosts.initiate(argument));
   const getData = () => feedApi.endpoints.getPosts.select(argument)(store.getState()).data;
   await waitUntil(() => getData()?.isStale === false);
@@ -28,7 +28,7 @@ async function openFeed(groupIds: string[], authorId: string) {
       .map(({ id }) => id);
   async function loadAllPages() {
     while (getData()!.value!.hasOlder) {
-      store.dispatch(loadListPage(getData()!.controllerId, 'older'));
+      store.dispatch(loadListPage(getData()!.queryId, 'older'));
       await waitUntil(() => !getData()!.value!.isLoadingOlder);
       expect(getData()!.error).toBeNull();
     }

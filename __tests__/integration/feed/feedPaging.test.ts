@@ -1,11 +1,12 @@
 import { compareCursors, DAY_MS, MINUTE_MS, postSchema, type Post } from '@clubroom/domain';
 import { noop, range } from 'es-toolkit';
+import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import type { LiveState } from '../../../src/api/core/LiveController';
 import type { ListPage } from '../../../src/api/core/pagination/ListItem';
 import { PageReader } from '../../../src/api/core/pagination/PageReader';
 import { PaginatedListController } from '../../../src/api/core/pagination/PaginatedListController';
-import { getPostSources } from '../../../src/api/feed/getPostSources';
+import { createPostQueries } from '../../../src/api/feed.api';
 import { buildPost } from '../../builders/post';
 import { createRulesMember } from '../../support/rules';
 import { triggerlessContext } from '../../support/triggerlessContext';
@@ -58,10 +59,10 @@ test(
       }),
     );
     await storePosts(posts);
-    const { id: memberId, firestore } = await createRulesMember({ groupIds });
+    const { firestore } = await createRulesMember({ groupIds });
     const states: LiveState<ListPage<Post>>[] = [];
     controller = new PaginatedListController({
-      sources: getPostSources(firestore, { memberId, groupIds: [null, ...groupIds] }),
+      sources: createPostQueries(collection(firestore, 'posts'), [null, ...groupIds]),
       schema: postSchema,
       pageSize: PAGE_SIZE,
       anchor: null,

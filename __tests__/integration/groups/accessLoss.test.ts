@@ -2,6 +2,7 @@ import type { Group } from '@clubroom/domain';
 import { suspendMembers } from '../../../functions/src/admin/suspendMembers';
 import { membershipsApi } from '../../../src/api/memberships.api';
 import { selectAccount } from '../../../src/reducers/session.reducer';
+import { selectDirectory } from '../../../src/store/members/directorySelectors';
 import { callAs, createMembers, manageMembersAs } from '../../functions/groups/groupHelpers';
 import { createTestGroup, functionsContext, type TestMember } from '../../support/admin';
 import { startTestStore } from '../../support/testStore';
@@ -23,21 +24,21 @@ it.each<[string, RevokeAccess]>([
   const [admin, otherAdmin] = await createMembers(2);
   const group = await createTestGroup({ admins: [admin, otherAdmin], visibility: 'hidden' });
   const { store } = await startTestStore(admin);
-  const { getRequestCounts } = membershipsApi.endpoints;
-  const argument = { memberId: admin.id, groupIds: [group.id] };
-  await store.dispatch(getRequestCounts.initiate(argument));
-  const getCounts = () => getRequestCounts.select(argument)(store.getState()).data;
-  await waitUntil(() => getCounts()?.isStale === false);
+  const { getMemberships } = membershipsApi.endpoints;
+  const argument = { filter: { groupId: group.id, status: 'pending' as const }, maxCount: 50 };
+  await store.dispatch(getMemberships.initiate(argument));
+  const getRequests = () => getMemberships.select(argument)(store.getState()).data;
+  await waitUntil(() => getRequests()?.isStale === false);
 
   await revokeAccess(group, admin, otherAdmin);
   await waitUntil(() => selectAccount(store.getState())?.adminGroupIds.length === 0);
-  expect(getCounts()?.error).toEqual({ code: 'permission_denied' });
+  await waitUntil(() => expect(getRequests()?.error).toEqual({ code: 'permission_denied' }));
 });
 
 it('applies a suspension, whose commit denies only the listener of the directory', async () => {
   const [member, actor] = await createMembers(2);
   const { store } = await startTestStore(member);
-  await waitUntil(() => !store.getState().directory.isStale);
+  await waitUntil(() => !selectDirectory(store.getState()).isStale);
 
   await suspendMembers(functionsContext, actor.id, [member.id]);
   await waitUntil(() => selectAccount(store.getState())?.status !== 'active');

@@ -9,7 +9,10 @@ import {
 import { chunk, keyBy, mapValues, range } from 'es-toolkit';
 import { commitMembers } from '../../../dev/seed/commitMembers';
 import { parseDocuments } from '../../../functions/src/core/documents';
-import { selectDirectory, selectMemberSearchIndex } from '../../../src/reducers/directory.reducer';
+import {
+  selectDirectory,
+  selectMemberSearchIndex,
+} from '../../../src/store/members/directorySelectors';
 import { buildMember } from '../../builders/member';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { startTestStore } from '../../support/testStore';

@@ -68,7 +68,7 @@ for (const { state, timeoutMs, role } of [
     await expect(getVisibleText(page, 'Our annual meeting')).toBeVisible();
     await captureState('cached-feed');
 
-    await evictAtStart(page, /(?<!account)$/);
+    await evictAtStart(page, /(?<!accounts)$/);
     await page.reload();
     for (const list of LISTS) {
       await openList(page, list);
@@ -78,7 +78,7 @@ for (const { state, timeoutMs, role } of [
     await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
     await captureState('conversation');
 
-    await evictAtStart(page, /account$/);
+    await evictAtStart(page, /accounts$/);
     await page.goto('/');
     await captureState('account');
   });

@@ -31,7 +31,6 @@ function createDevice(signedInId: string | null) {
     ...buildServices({ storage, files: deviceFileService }),
     durableStorage,
     offlineCache: new OfflineCache(storage),
-    liveControllers: new Map(),
   };
   const { dispatch } = configureStore({
     reducer: rootReducer,

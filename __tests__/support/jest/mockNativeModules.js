@@ -13,3 +13,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The Firebase SDK does not load under jest-expo.
+jest.mock('firebase/firestore', () => ({}));
+jest.mock('firebase/functions', () => ({}));

@@ -1,12 +1,13 @@
 import type { Channel, OutboxMessage } from '@clubroom/domain';
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { chatsApi } from '../../../src/api/chats.api';
 import { rootReducer } from '../../../src/reducers';
-import { chatSourceChanged } from '../../../src/reducers/chats.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { outboxMessageSaved } from '../../../src/reducers/outbox.reducer';
 import { memberChanged } from '../../../src/reducers/session.reducer';
 import { selectArchivedChatCount, selectChats } from '../../../src/store/chats/chatListSelectors';
 import { buildChannel, buildChatPref, buildLastMessage } from '../../builders/channel';
+import { buildLiveDataAction } from '../../builders/liveData';
 import { buildOutboxMessage } from '../../builders/message';
 
 const channelId = 'dm_a_b';
@@ -15,16 +16,17 @@ const channel = buildChannel({
   lastMessage: buildLastMessage({ text: 'Server', createdAt: 1000 }),
 });
 
-function toLiveState<T>(value: T) {
-  return { value, isStale: false, error: null };
-}
+const { listDirectChannels, listChatPrefs } = chatsApi.endpoints;
 
 function buildState(channels: Channel[], ...actions: UnknownAction[]) {
-  const loadedAction = chatSourceChanged({
-    directChannels: toLiveState(channels),
-    prefs: toLiveState([]),
-  });
-  return [loadedAction, ...actions].reduce(rootReducer, rootReducer(undefined, memberChanged('a')));
+  const loadedActions = [
+    buildLiveDataAction(listDirectChannels, { value: channels }),
+    buildLiveDataAction(listChatPrefs, { value: [] }),
+  ];
+  return [...loadedActions, ...actions].reduce(
+    rootReducer,
+    rootReducer(undefined, memberChanged('a')),
+  );
 }
 
 function queueMessage(overrides: Partial<OutboxMessage>) {
@@ -80,7 +82,7 @@ test('a conversation without a message is in neither list, even with a draft or 
   const state = buildState(
     [],
     draftChanged({ key: channelId, changes: { text: 'Draft' } }),
-    chatSourceChanged({ prefs: toLiveState([buildChatPref({ channelId, archived: true })]) }),
+    buildLiveDataAction(listChatPrefs, { value: [buildChatPref({ channelId, archived: true })] }),
   );
 
   expect(selectChats(state)).toEqual([]);

@@ -62,9 +62,9 @@ test('removes the entries that name an id in their key or value, before any late
 });
 
 test.each(['{"truncated', '42'])('treats the corrupt entry %s as missing', async (json) => {
-  const { readEntry } = await openCache(createMemoryStorage({ 'cache/v1/ada/feed': json }));
+  const { readEntry } = await openCache(createMemoryStorage({ 'cache/v2/ada/feed': json }));
   expect(await readEntry('feed')).toBeUndefined();
-  expect(warn).toHaveBeenCalledWith(expect.stringContaining('cache/v1/ada/feed'));
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('cache/v2/ada/feed'));
 });
 
 test('logs a failed write and accepts later ones', async () => {
@@ -75,4 +75,11 @@ test('logs a failed write and accepts later ones', async () => {
   await cache.write('ada', 'feed', 'stored');
   expect(warn).toHaveBeenCalledTimes(1);
   expect(await readEntry('feed')).toBe('stored');
+});
+
+test('removes the entries of an earlier format when it first opens', async () => {
+  const { storage } = await openCache(
+    createMemoryStorage({ 'cache/v1/ada/feed': '[]', 'data/v1/ada/drafts/chat': '{}' }),
+  );
+  expect([...storage.entries.keys()]).toEqual(['data/v1/ada/drafts/chat']);
 });

@@ -10,13 +10,13 @@ test('a failed part is not emitted again when another part changes', () => {
     return noop;
   };
   const [onValue, onError] = [jest.fn(), jest.fn()];
-  combineObservables([observePart, observePart], (parts) => parts.join())(onValue, onError);
+  combineObservables([observePart, observePart])(onValue, onError);
   const [[emitFirst, failFirst], [emitSecond]] = [listeners[0]!, listeners[1]!];
 
-  emitFirst('a', METADATA);
-  emitSecond('b', METADATA);
+  emitFirst(['a'], METADATA);
+  emitSecond(['b'], METADATA);
   failFirst('denied');
-  emitSecond('c', METADATA);
-  expect(onValue.mock.calls).toEqual([['a,b', METADATA]]);
+  emitSecond(['c'], METADATA);
+  expect(onValue.mock.calls).toEqual([[['a', 'b'], METADATA]]);
   expect(onError.mock.calls).toEqual([['denied']]);
 });

@@ -1,10 +1,10 @@
 import { getDirectoryShardIndex, getIndexLetter } from '@clubroom/domain';
 import { sortBy, uniq } from 'es-toolkit';
 import fc from 'fast-check';
-import { selectMemberSearchIndex } from '../../../src/reducers/directory.reducer';
+import { selectMemberSearchIndex } from '../../../src/store/members/directorySelectors';
 import { buildDirectory, buildMember } from '../../builders/member';
 
-const listMembers = (directory) => selectMemberSearchIndex({ directory }).filter('');
+const listMembers = (directory) => selectMemberSearchIndex.resultFunc(directory.value).filter('');
 const getIds = (members) => members.map(({ id }) => id);
 
 describe('alphabetical order', () => {

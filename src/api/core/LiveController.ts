@@ -1,14 +1,14 @@
 import type { AppError } from '../../types/AppError';
 
-export const ACCOUNT_CONTROLLER_ID = 'account';
-
 /** What a subscription or a paginated list currently knows. */
 export interface LiveState<TValue> {
-  /** Undefined until the offline cache or the server has answered. */
+  /** Undefined until the offline cache or the server has responded. */
   value: TValue | undefined;
   /** True while the server has not confirmed `value`. */
   isStale: boolean;
   error: AppError | null;
+  /** The current limit of a subscription that has a `pageSize`. */
+  maxCount?: number;
 }
 
 export type PageDirection = 'older' | 'newer';
@@ -17,12 +17,15 @@ export type PageDirection = 'older' | 'newer';
 export interface LiveController {
   retry: () => void;
   close: () => void;
-  /** Subscriptions only. Replaces a working listener, so that the server answers it again. */
+  /** Replaces a working listener, so that the server sends its result again. */
   refresh?: () => void;
-  /** Paginated lists only. */
   loadPage?: (direction: PageDirection) => void;
 }
 
 export function createInitialLiveState<TValue>(cachedValue?: TValue): LiveState<TValue> {
   return { value: cachedValue, isStale: true, error: null };
+}
+
+export function isDenied({ error }: Pick<LiveState<unknown>, 'error'>): boolean {
+  return error?.code === 'permission_denied';
 }

@@ -1,52 +1,51 @@
+import type { Account } from '@clubroom/domain';
 import type { StoreServices } from '../StoreServices';
-import { createInitialLiveState, type LiveController, type LiveState } from './LiveController';
-
-export interface LiveSource<TValue, TArgument> {
-  readCache: (services: StoreServices, argument: TArgument) => Promise<TValue | undefined>;
-  open: (
-    services: StoreServices,
-    argument: TArgument,
-    cachedValue: TValue | undefined,
-    publishState: (state: LiveState<TValue>) => void,
-  ) => LiveController;
-}
+import type { LiveState } from './LiveController';
+import type { LiveSource } from './LiveQuery';
 
 export interface LiveData<TValue> extends LiveState<TValue> {
-  controllerId: string;
+  queryId: string;
 }
 
 interface LifecycleApi<TValue> {
   extra: unknown;
-  cacheDataLoaded: Promise<{ data: LiveData<TValue> }>;
+  requestId: string;
+  cacheDataLoaded: Promise<unknown>;
   cacheEntryRemoved: Promise<void>;
+  getCacheEntry: () => { isSuccess: boolean };
   updateCachedData: (getData: () => LiveData<TValue>) => unknown;
 }
 
+/** The data of a live endpoint is null until the offline cache has been read. */
 export interface LiveEndpoint<TValue, TArgument> {
-  queryFn: (argument: TArgument, api: { extra: unknown }) => Promise<{ data: LiveData<TValue> }>;
+  queryFn: (argument: TArgument) => { data: LiveData<TValue> | null };
   onCacheEntryAdded: (argument: TArgument, api: LifecycleApi<TValue>) => Promise<void>;
 }
 
-/** Defines a query that answers from the offline cache and keeps `source` open while in use. */
-export function createLiveEndpoint<TValue, TArgument>(
-  source: LiveSource<TValue, TArgument>,
+/** Defines a query that mirrors a `LiveQuery` in the store for as long as it has subscribers. */
+export function createLiveEndpoint<TValue, TFields extends object, TArgument>(
+  getSource: (
+    services: StoreServices,
+    argument: TArgument,
+    account: Account,
+  ) => LiveSource<TValue, TFields>,
 ): LiveEndpoint<TValue, TArgument> {
   return {
-    queryFn: async (argument, { extra }) => {
-      const services = extra as StoreServices;
-      const state = createInitialLiveState(await source.readCache(services, argument));
-      return { data: { ...state, controllerId: services.generateId() } };
-    },
+    queryFn: () => ({ data: null }),
     onCacheEntryAdded: async (argument, api) => {
       const services = api.extra as StoreServices;
-      const { controllerId, value } = (await api.cacheDataLoaded).data;
-      const controller = source.open(services, argument, value, (state) => {
-        api.updateCachedData(() => ({ ...state, controllerId }));
-      });
-      services.liveControllers.set(controllerId, controller);
+      const queryId = api.requestId;
+      await api.cacheDataLoaded;
+      const closeQuery = services.liveQueries.openQuery(
+        queryId,
+        (account) => account && getSource(services, argument, account),
+        (state) => {
+          // A reset removes the entry before `cacheEntryRemoved` resolves.
+          if (api.getCacheEntry().isSuccess) api.updateCachedData(() => ({ ...state, queryId }));
+        },
+      );
       await api.cacheEntryRemoved;
-      services.liveControllers.delete(controllerId);
-      controller.close();
+      closeQuery();
     },
   };
 }

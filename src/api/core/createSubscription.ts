@@ -1,96 +1,99 @@
-import { isEqual } from 'es-toolkit/predicate/isEqual';
-import type { Firestore } from 'firebase/firestore';
+import type { Account } from '@clubroom/domain';
+import { doc, limit, query } from 'firebase/firestore';
 import type { z } from 'zod';
-import type { MemberArgument } from '../StoreServices';
-import { createLiveEndpoint, type LiveEndpoint, type LiveSource } from './createLiveEndpoint';
-import { createInitialLiveState, type LiveState } from './LiveController';
-import type { Observable } from './observe';
-import { refreshAccountOnDenial } from './refreshAccountOnDenial';
-import { toAppError } from './toAppError';
-import { REQUEST_TIMEOUT_MS } from './withTimeout';
+import type { StoreServices } from '../StoreServices';
+import { createLiveEndpoint, type LiveEndpoint } from './createLiveEndpoint';
+import { MAX_QUERY_LIMIT, type WithId } from './documents';
+import type { Grant } from './grants';
+import { isDenied } from './LiveController';
+import type { LiveSource } from './LiveQuery';
+import { combineObservables, observeDocument, observeQuery } from './observe';
+import { openSubscription } from './openSubscription';
+import { bindQueryDefinition, type QueryDefinition } from './QueryDefinition';
 
-interface SubscriptionDefinition<TValue, TArgument> {
-  observe: (firestore: Firestore, argument: TArgument) => Observable<TValue>;
-  /** Omitted for data that is not kept on the device. */
-  cache?: { getKey: (argument: NoInfer<TArgument>) => string; schema: z.ZodType<NoInfer<TValue>> };
+interface DocumentOptions<TFields> {
+  schema: z.ZodType<TFields>;
+  /** False for a document that is kept in memory only. */
+  isPersisted: boolean;
+  listGrants?: (document: NoInfer<TFields>) => Grant[];
 }
 
-export function createSubscriptionSource<TValue, TArgument extends MemberArgument>({
-  observe,
-  cache,
-}: SubscriptionDefinition<TValue, TArgument>): LiveSource<TValue, TArgument> {
+interface QuerySubscriptionOptions<TFields> {
+  /** The first limit of queries that have none. Each further page doubles it. */
+  pageSize?: number;
+  listGrants?: (document: NoInfer<TFields>) => Grant[];
+}
+
+/** The value is null while the document at `path` is missing. */
+export function createDocumentSource<TFields extends object>(
+  { firebase }: StoreServices,
+  memberId: string,
+  path: string,
+  { schema, isPersisted, listGrants }: DocumentOptions<TFields>,
+): LiveSource<WithId<TFields> | null, TFields> {
+  const reference = doc(firebase.firestore, path);
+  const { id } = reference;
   return {
-    readCache: async ({ offlineCache }, argument) =>
-      cache && offlineCache.read(argument.memberId, cache.getKey(argument), cache.schema),
-
-    open: ({ firebase, offlineCache, liveControllers }, argument, cachedValue, publishState) => {
-      const { memberId } = argument;
-      const cacheKey = cache?.getKey(argument);
-      let state = createInitialLiveState(cachedValue);
-      let storedValue: TValue | undefined;
-
-      const setState = (nextState: LiveState<TValue>): void => {
-        const value = isEqual(nextState.value, state.value) ? state.value : nextState.value;
-        if (value === state.value && isEqual({ ...nextState, value }, state)) return;
-        state = { ...nextState, value };
-        publishState(state);
-      };
-
-      const startListener = (): (() => void) => {
-        let hasSynchronized = false;
-        const timer = setTimeout(() => {
-          if (state.value === undefined) setState({ ...state, error: { code: 'timeout' } });
-        }, REQUEST_TIMEOUT_MS);
-        const unsubscribe = observe(firebase.firestore, argument)(
-          (value, { fromCache, hasPendingWrites }) => {
-            // Before the first server result, the SDK's cache is empty or partial.
-            hasSynchronized ||= !fromCache;
-            if (!hasSynchronized) return;
-            clearTimeout(timer);
-            setState({ value, isStale: fromCache, error: null });
-            if (!cacheKey || fromCache || hasPendingWrites || state.value === storedValue) return;
-            storedValue = state.value;
-            void offlineCache.write(memberId, cacheKey, storedValue);
-          },
-          (cause) => {
-            clearTimeout(timer);
-            const error = toAppError(cause);
-            const isDenied = error.code === 'permission_denied';
-            setState({ value: isDenied ? undefined : state.value, isStale: true, error });
-            if (isDenied && cacheKey) void offlineCache.remove(memberId, cacheKey);
-            refreshAccountOnDenial(liveControllers, error);
-          },
-        );
-        return () => {
-          clearTimeout(timer);
-          unsubscribe();
-        };
-      };
-
-      let stopListener = startListener();
-      return {
-        retry: () => {
-          if (state.error === null) return;
-          stopListener();
-          setState({ ...state, error: null });
-          stopListener = startListener();
+    memberId,
+    cache: { schema, tableKey: reference.parent.path, resultKey: isPersisted ? `id:${id}` : null },
+    queries: [],
+    accessKey: path,
+    listGrants: (document) => (document && listGrants?.(document)) ?? [],
+    readCache: (view) => view.readDocument(id) ?? (view.readResult() && null),
+    resolveValue: (view, document) => view.holdDocuments(document ? [document] : [])[0] ?? null,
+    open: (view, cachedDocument, publishState) =>
+      openSubscription({
+        view,
+        cachedDocuments: cachedDocument === null ? [] : cachedDocument && [cachedDocument],
+        createObservable: () => observeDocument(reference, schema),
+        publishState: ({ value: documents, ...state }) => {
+          if (isDenied(state) || (!state.isStale && documents?.length === 0))
+            view.deleteDocument(id);
+          publishState({ ...state, value: documents && (documents[0] ?? null) });
         },
-        refresh: () => {
-          if (state.error !== null) return;
-          stopListener();
-          stopListener = startListener();
-        },
-        close: () => {
-          stopListener();
-        },
-      };
-    },
+      }),
   };
 }
 
-/** Defines a query that shows the offline cache at once and then follows a Firestore listener. */
-export function createSubscription<TValue, TArgument extends MemberArgument>(
-  definition: SubscriptionDefinition<TValue, TArgument>,
-): LiveEndpoint<TValue, TArgument> {
-  return createLiveEndpoint(createSubscriptionSource(definition));
+/** Defines a live document. It shows at once if any cached query has returned it. */
+export function createDocumentSubscription<TFields extends object, TArgument = undefined>({
+  getPath,
+  ...options
+}: DocumentOptions<TFields> & {
+  getPath: (argument: TArgument, account: Account) => string;
+}): LiveEndpoint<TFields | null, TArgument> {
+  return createLiveEndpoint((services, argument, account) =>
+    createDocumentSource(services, account.id, getPath(argument, account), options),
+  );
+}
+
+/** Defines the live, concatenated results of bounded queries. */
+export function createQuerySubscription<TFields extends object, TArgument = undefined>(
+  definition: QueryDefinition<TFields, TArgument> & QuerySubscriptionOptions<TFields>,
+): LiveEndpoint<TFields[], TArgument> {
+  const { schema, pageSize, listGrants } = definition;
+  return createLiveEndpoint(
+    (services, argument, account): LiveSource<WithId<TFields>[], TFields> => {
+      const binding = bindQueryDefinition(definition, services, argument, account);
+      return {
+        ...binding,
+        listGrants: listGrants && ((documents) => documents.flatMap(listGrants)),
+        readCache: (view) => view.readResult(),
+        resolveValue: (view, documents) => view.holdDocuments(documents),
+        open: (view, cachedDocuments, publishState) =>
+          openSubscription({
+            view,
+            cachedDocuments,
+            pageSize,
+            createObservable: (maxCount) => {
+              const limits = maxCount ? [limit(Math.min(maxCount, MAX_QUERY_LIMIT))] : [];
+              return combineObservables(
+                binding.queries.map((source) => observeQuery(query(source, ...limits), schema)),
+              );
+            },
+            publishState,
+          }),
+      };
+    },
+  );
 }

@@ -16,6 +16,8 @@ export const MAX_QUERY_LIMIT = 10_000;
 /** `updatedAt` is request time, so a write can commit this long after one with a later timestamp. */
 export const CHANGE_OVERLAP_MS = 5 * SECOND_MS;
 
+export type WithId<TFields> = TFields & { id: string };
+
 /** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
 export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T | null {
   const data = snapshot.data({ serverTimestamps: 'estimate' });

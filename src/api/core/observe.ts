@@ -2,48 +2,56 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   onSnapshot,
   type DocumentReference,
+  type DocumentSnapshot,
   type Query,
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { parseDocument } from './documents';
+import { parseDocument, type WithId } from './documents';
 
 type Metadata = Pick<SnapshotMetadata, 'fromCache' | 'hasPendingWrites'>;
 
 /** Opens Firestore listeners and returns the function that closes them. */
-export type Observable<TValue> = (
-  onValue: (value: TValue, metadata: Metadata) => void,
+export type Observable<TDocument> = (
+  onValue: (documents: TDocument[], metadata: Metadata) => void,
   onError: (error: unknown) => void,
 ) => () => void;
 
 export const INCLUDE_METADATA = { includeMetadataChanges: true };
 
-/** Emits the parsed document, or null while it is missing. */
+/** The cache identifies a document by its id, also if `schema` omits it. */
+function parseWithId<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): WithId<T> | null {
+  const fields = parseDocument(snapshot, schema);
+  return fields === null ? null : { ...fields, id: snapshot.id };
+}
+
+/** Emits the parsed document, or no document while it is missing. */
 export function observeDocument<T>(
   reference: DocumentReference,
   schema: z.ZodType<T>,
-): Observable<T | null> {
+): Observable<WithId<T>> {
   return (onValue, onError) =>
     onSnapshot(
       reference,
       INCLUDE_METADATA,
       (snapshot) => {
-        onValue(parseDocument(snapshot, schema), snapshot.metadata);
+        const document = parseWithId(snapshot, schema);
+        onValue(document === null ? [] : [document], snapshot.metadata);
       },
       onError,
     );
 }
 
 /** Emits the parsed results of `query`. An unchanged document keeps its identity. */
-export function observeQuery<T>(query: Query, schema: z.ZodType<T>): Observable<T[]> {
+export function observeQuery<T>(query: Query, schema: z.ZodType<T>): Observable<WithId<T>> {
   return (onValue, onError) => {
-    const itemsById = new Map<string, T | null>();
+    const itemsById = new Map<string, WithId<T> | null>();
     return onSnapshot(
       query,
       INCLUDE_METADATA,
       (snapshot) => {
         for (const { type, doc } of snapshot.docChanges()) {
-          const item = type === 'removed' ? null : parseDocument(doc, schema);
+          const item = type === 'removed' ? null : parseWithId(doc, schema);
           if (!isEqual(item, itemsById.get(doc.id))) itemsById.set(doc.id, item);
         }
         const items = snapshot.docs.map(({ id }) => itemsById.get(id) ?? null);
@@ -57,24 +65,28 @@ export function observeQuery<T>(query: Query, schema: z.ZodType<T>): Observable<
   };
 }
 
-/** Emits `mergeValues` of the latest values of `observables`, once each has emitted and until one fails. */
-export function combineObservables<TPart, TValue>(
-  observables: Observable<TPart>[],
-  mergeValues: (parts: TPart[]) => TValue,
-): Observable<TValue> {
+/** Concatenates the latest results of `observables`, once each has emitted and until one fails. */
+export function combineObservables<TDocument>(
+  observables: Observable<TDocument>[],
+): Observable<TDocument> {
   return (onValue, onError) => {
-    const results = observables.map((): { part: TPart; metadata: Metadata } | null => null);
+    const results = observables.map(
+      (): { documents: TDocument[]; metadata: Metadata } | null => null,
+    );
     const emitValue = (): void => {
       if (!results.every((result) => result !== null)) return;
-      onValue(mergeValues(results.map(({ part }) => part)), {
-        fromCache: results.some(({ metadata }) => metadata.fromCache),
-        hasPendingWrites: results.some(({ metadata }) => metadata.hasPendingWrites),
-      });
+      onValue(
+        results.flatMap(({ documents }) => documents),
+        {
+          fromCache: results.some(({ metadata }) => metadata.fromCache),
+          hasPendingWrites: results.some(({ metadata }) => metadata.hasPendingWrites),
+        },
+      );
     };
     const unsubscribers = observables.map((observe, index) =>
       observe(
-        (part, metadata) => {
-          results[index] = { part, metadata };
+        (documents, metadata) => {
+          results[index] = { documents, metadata };
           emitValue();
         },
         (error) => {

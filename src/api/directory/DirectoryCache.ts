@@ -29,6 +29,8 @@ function getShardKey(shardIndex: number): string {
  * row's revision: a row that was evicted or never written invalidates the cursor.
  */
 export class DirectoryCache {
+  /** The cursor of the last snapshot that was read or written. */
+  cursor: DirectorySnapshot['cursor'] = null;
   private storedShards: (z.infer<typeof storedShardSchema> | undefined)[] = [];
 
   constructor(
@@ -36,7 +38,7 @@ export class DirectoryCache {
     private readonly memberId: string,
   ) {}
 
-  async read(): Promise<DirectorySnapshot | undefined> {
+  async read(): Promise<DirectoryEntries[] | undefined> {
     const { offlineCache } = this.services;
     const manifest = await offlineCache.read(this.memberId, MANIFEST_KEY, manifestSchema);
     if (manifest === undefined) return undefined;
@@ -48,14 +50,13 @@ export class DirectoryCache {
     const areShardsCurrent = this.storedShards.every(
       (shard, index) => shard?.revision === manifest.revisions[index],
     );
-    return {
-      shards: this.storedShards.map((shard) => shard?.entries ?? {}),
-      cursor: areShardsCurrent ? manifest.cursor : null,
-    };
+    this.cursor = areShardsCurrent ? manifest.cursor : null;
+    return this.storedShards.map((shard) => shard?.entries ?? {});
   }
 
   write({ shards, cursor }: DirectorySnapshot): void {
     const { offlineCache, generateId } = this.services;
+    this.cursor = cursor;
     this.storedShards = shards.map((entries, index) => {
       if (this.storedShards[index]?.entries === entries) return this.storedShards[index];
       const storedShard = { revision: generateId(), entries };

@@ -5,30 +5,35 @@ import {
   type DirectoryEntries,
   type MemberDocument,
 } from '@clubroom/domain';
+import type { FirebaseClients } from '../../services/AppServices';
 import {
   createInitialLiveState,
   type LiveController,
   type LiveState,
 } from '../core/LiveController';
-import { refreshAccountOnDenial } from '../core/refreshAccountOnDenial';
 import { isTransientError, toAppError } from '../core/toAppError';
-import type { StoreServices } from '../StoreServices';
-import { DirectoryCache, type DirectorySnapshot } from './DirectoryCache';
+import type { DirectoryCache, DirectorySnapshot } from './DirectoryCache';
 import { readDirectoryShards, watchMemberChanges, type MemberChanges } from './directoryQueries';
 
-export const DIRECTORY_CONTROLLER_ID = 'directory';
 /** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
 const CURSOR_OVERLAP_MS = MINUTE_MS;
 /** Spaces the reloads during a burst of changes, and the retries after a failure. */
 const MIN_LOAD_INTERVAL_MS = 5 * SECOND_MS;
 
-export type DirectoryState = LiveState<DirectoryEntries[]>;
+type DirectoryState = LiveState<DirectoryEntries[]>;
+
+interface DirectoryOptions {
+  firebase: FirebaseClients;
+  cache: DirectoryCache;
+  cachedShards: DirectoryEntries[] | undefined;
+  publishState: (state: DirectoryState) => void;
+  /** Receives the changed members, so that a cached profile agrees with its entry. */
+  storeMembers: (members: MemberDocument[]) => void;
+}
 
 /** Keeps the whole directory on the device: the shards once, then the changed members. */
 export class DirectoryController implements LiveController {
-  private readonly cache: DirectoryCache;
-  private state: DirectoryState = createInitialLiveState();
-  private cursor: number | null = null;
+  private state: DirectoryState;
   private changedMembers: MemberDocument[] = [];
   private unsubscribe: (() => void) | undefined;
   /** Defined from when a load is scheduled until it settles. */
@@ -36,18 +41,8 @@ export class DirectoryController implements LiveController {
   private lastLoadAt = -Infinity;
   private isClosed = false;
 
-  constructor(
-    private readonly services: StoreServices,
-    memberId: string,
-    private readonly publishState: (state: DirectoryState) => void,
-  ) {
-    this.cache = new DirectoryCache(services, memberId);
-  }
-
-  async open(): Promise<void> {
-    const cached = await this.cache.read();
-    this.cursor = cached?.cursor ?? null;
-    this.setState({ value: cached?.shards });
+  constructor(private readonly options: DirectoryOptions) {
+    this.state = createInitialLiveState(options.cachedShards);
     this.synchronize();
   }
 
@@ -66,19 +61,16 @@ export class DirectoryController implements LiveController {
 
   private synchronize(): void {
     if (this.isClosed) return;
-    if (this.cursor === null) {
+    const { cursor } = this.options.cache;
+    if (cursor === null) {
       this.scheduleLoad();
       return;
     }
     this.unsubscribe ??= watchMemberChanges(
-      this.services.firebase.firestore,
-      this.cursor - CURSOR_OVERLAP_MS,
+      this.options.firebase.firestore,
+      cursor - CURSOR_OVERLAP_MS,
       (changes) => this.applyChanges(changes),
-      (cause) => {
-        const error = toAppError(cause);
-        this.setState({ isStale: true, error });
-        refreshAccountOnDenial(this.services.liveControllers, error);
-      },
+      (cause) => this.setState({ isStale: true, error: toAppError(cause) }),
     );
   }
 
@@ -94,7 +86,7 @@ export class DirectoryController implements LiveController {
       this.setState({ isStale: true });
       return;
     }
-    const cursor = this.cursor ?? 0;
+    const cursor = this.options.cache.cursor ?? 0;
     const newestAt = members[0]?.updatedAt ?? cursor;
     const oldestAt = members.at(-1)?.updatedAt ?? cursor;
     // A full result that does not reach back to the cursor may have displaced unseen changes.
@@ -102,6 +94,7 @@ export class DirectoryController implements LiveController {
     // Without a newer change, one load suffices: it moves the cursor past an earlier burst.
     const hasGap = isTruncated && (newestAt > cursor || this.lastLoadAt === -Infinity);
     this.changedMembers = members;
+    this.options.storeMembers(members);
     const shards = applyMemberChanges(this.state.value ?? [], members);
     this.commitSnapshot({ shards, cursor: hasGap ? cursor : Math.max(cursor, newestAt) }, hasGap);
     if (hasGap) this.scheduleLoad();
@@ -115,7 +108,7 @@ export class DirectoryController implements LiveController {
   private async loadShards(): Promise<void> {
     try {
       const { shards, updatedAt, cursor } = await readDirectoryShards(
-        this.services.firebase,
+        this.options.firebase,
       ).finally(() => {
         this.loadTimer = undefined;
         this.lastLoadAt = performance.now();
@@ -133,15 +126,14 @@ export class DirectoryController implements LiveController {
 
   private commitSnapshot(snapshot: DirectorySnapshot, isStale: boolean): void {
     if (this.isClosed) return;
-    if (snapshot.shards !== this.state.value || snapshot.cursor !== this.cursor) {
-      this.cache.write(snapshot);
+    if (snapshot.shards !== this.state.value || snapshot.cursor !== this.options.cache.cursor) {
+      this.options.cache.write(snapshot);
     }
-    this.cursor = snapshot.cursor;
     this.setState({ value: snapshot.shards, isStale, error: null });
   }
 
   private setState(changes: Partial<DirectoryState>): void {
     this.state = { ...this.state, ...changes };
-    if (!this.isClosed) this.publishState(this.state);
+    if (!this.isClosed) this.options.publishState(this.state);
   }
 }

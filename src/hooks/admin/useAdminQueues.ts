@@ -2,13 +2,11 @@ import type { DeletionRequest, Report } from '@clubroom/domain';
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
 import { deletionApi } from '../../api/deletion.api';
 import { reportsApi } from '../../api/reports.api';
-import type { MemberArgument } from '../../api/StoreServices';
 import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 
-function useAdminArgument(): MemberArgument | SkipToken {
-  const { id, isOrganizationAdmin } = useAccount();
-  return isOrganizationAdmin ? { memberId: id } : skipToken;
+function useAdminArgument(): undefined | SkipToken {
+  return useAccount().isOrganizationAdmin ? undefined : skipToken;
 }
 
 /** Returns the open reports about other members, oldest first. */

@@ -1,8 +1,6 @@
 import { selectBlockedMemberIds } from '../../store/chats/selectBlockedMemberIds';
-import { useMemberId } from '../useAccount';
 import { useAppSelector } from '../useAppStore';
 
 export function useBlockedMemberIds(): ReadonlySet<string> {
-  const memberId = useMemberId();
-  return useAppSelector((state) => selectBlockedMemberIds(state, memberId));
+  return useAppSelector(selectBlockedMemberIds);
 }

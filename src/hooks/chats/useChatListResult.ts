@@ -1,9 +1,18 @@
 import { useCallback, useMemo } from 'react';
+import { selectChatSources } from '../../store/chats/channelSelectors';
 import { selectChatListStatus } from '../../store/chats/chatListSelectors';
-import { retryChatSources } from '../../store/chats/watchChatSource';
+import { retryLiveQuery } from '../../store/liveQueries';
+import type { AppThunk } from '../../store/storeTypes';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
 import type { Subscription } from '../useSubscription';
+
+function retryChatSources(): AppThunk {
+  return (dispatch, getState) => {
+    for (const { queryId } of Object.values(selectChatSources(getState())))
+      dispatch(retryLiveQuery(queryId));
+  };
+}
 
 /** Pairs `items`, derived from the chat list, with that list's loading and error state. */
 export function useChatListResult<TItem>(items: TItem[]): Subscription<TItem[]> {

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectUnreadDirectChannelIds } from '../../store/chats/chatListSelectors';
 import { prefetchMessages } from '../../store/chats/prefetchMessages';
-import { useMemberId } from '../useAccount';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 
@@ -12,13 +11,12 @@ const MAX_PREFETCH_COUNT = 3;
 /** While the screen is visible, loads the newest unread direct chats, so that they open at once. */
 export function usePrefetchUnreadChats(): void {
   const dispatch = useAppDispatch();
-  const memberId = useMemberId();
   const isVisible = useIsScreenVisible();
   const channelIds = useAppSelector(
     (state) => (isVisible ? selectUnreadDirectChannelIds(state).slice(0, MAX_PREFETCH_COUNT) : []),
     shallowEqual,
   );
   useEffect(() => {
-    for (const channelId of channelIds) dispatch(prefetchMessages(memberId, channelId));
-  }, [dispatch, memberId, channelIds]);
+    for (const channelId of channelIds) dispatch(prefetchMessages(channelId));
+  }, [dispatch, channelIds]);
 }

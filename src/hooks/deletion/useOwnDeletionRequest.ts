@@ -1,8 +1,7 @@
 import type { DeletionRequest } from '@clubroom/domain';
 import { deletionApi } from '../../api/deletion.api';
-import { useMemberId } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 
 export function useOwnDeletionRequest(): Subscription<DeletionRequest | null> {
-  return useSubscription(deletionApi.endpoints.getOwnDeletionRequest, { memberId: useMemberId() });
+  return useSubscription(deletionApi.endpoints.getOwnDeletionRequest, undefined);
 }

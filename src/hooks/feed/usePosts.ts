@@ -19,7 +19,7 @@ export function usePosts(groupId: string | null): Posts {
     () => (groupId === null ? [null, ...joinedGroupIds] : [groupId]),
     [groupId, joinedGroupIds],
   );
-  const list = usePaginatedList(feedApi.endpoints.getPosts, { memberId, groupIds });
+  const list = usePaginatedList(feedApi.endpoints.getPosts, { groupId });
   const listKey = groupIds.join();
   const [flushPosition, setFlushPosition] = useState<{ listKey: string; newest: Cursor } | null>(
     null,

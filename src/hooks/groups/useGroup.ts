@@ -1,5 +1,6 @@
 import { canSeeGroup, isGroupMember, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { isDenied } from '../../api/core/LiveController';
 import { groupsApi } from '../../api/groups.api';
 import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
@@ -19,12 +20,11 @@ export function useGroup(groupId: string | null): Subscription<Group | null> {
     (joinedGroup !== undefined || myGroups.value === undefined);
   const subscription = useSubscription(
     groupsApi.endpoints.getGroup,
-    groupId === null || isFromMyGroups ? skipToken : { memberId: account.id, groupId },
+    groupId === null || isFromMyGroups ? skipToken : { groupId },
   );
 
   if (isFromMyGroups) return { ...myGroups, value: joinedGroup };
   const isHidden =
-    subscription.error?.code === 'permission_denied' ||
-    (subscription.value && !canSeeGroup(account, subscription.value));
+    isDenied(subscription) || (subscription.value && !canSeeGroup(account, subscription.value));
   return isHidden ? { ...subscription, value: null, isStale: false, error: null } : subscription;
 }

@@ -2,8 +2,8 @@ import type { GroupMembership } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { MAX_QUERY_LIMIT } from '../../api/core/documents';
+import { isDenied } from '../../api/core/LiveController';
 import { membershipsApi, type MembershipFilter } from '../../api/memberships.api';
-import { useMemberId } from '../useAccount';
 import { useLastDefined } from '../useLastDefined';
 import { useSubscription, type Subscription } from '../useSubscription';
 
@@ -28,14 +28,13 @@ export function useMemberships(
   filter: MembershipFilter | null,
   firstPageSize: number = FIRST_PAGE_SIZE,
 ): LiveMembershipList {
-  const memberId = useMemberId();
   const [maxCount, setMaxCount] = useState(firstPageSize);
   const subscription = useSubscription(
     membershipsApi.endpoints.getMemberships,
-    filter === null ? skipToken : { memberId, filter, maxCount },
+    filter === null ? skipToken : { filter, maxCount },
   );
   const lastValue = useLastDefined(subscription.value);
-  const value = filter === null ? undefined : lastValue;
+  const value = filter === null || isDenied(subscription) ? undefined : lastValue;
   const isFull = subscription.value?.length === maxCount;
   const isTruncated = isFull && maxCount === MAX_QUERY_LIMIT;
   return {

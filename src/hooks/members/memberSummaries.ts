@@ -2,7 +2,7 @@ import { getDirectoryShardIndex, type DirectoryEntries } from '@clubroom/domain'
 import { i18n } from '../../i18n';
 import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
-import { parseDirectoryEntry, selectDirectory } from '../../reducers/directory.reducer';
+import { parseDirectoryEntry, selectDirectory } from '../../store/members/directorySelectors';
 import type { MemberSummary } from '../../types/MemberSummary';
 
 /** Returns true while an id that the directory lacks may still belong to a new member. */

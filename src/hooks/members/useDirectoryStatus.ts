@@ -1,7 +1,6 @@
 import type { DirectoryEntries } from '@clubroom/domain';
-import { DIRECTORY_CONTROLLER_ID } from '../../api/directory/DirectoryController';
-import { selectDirectory } from '../../reducers/directory.reducer';
-import { retryLiveData } from '../../store/liveControllers';
+import { selectDirectory } from '../../store/members/directorySelectors';
+import { retryLiveQuery } from '../../store/liveQueries';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
 import type { Subscription } from '../useSubscription';
@@ -15,6 +14,6 @@ export function useDirectoryStatus(): Subscription<DirectoryEntries[]> {
     ...directory,
     error,
     isLoading: directory.value === undefined && error === null,
-    retry: () => dispatch(retryLiveData(DIRECTORY_CONTROLLER_ID)),
+    retry: () => dispatch(retryLiveQuery(directory.queryId)),
   };
 }

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { selectShards } from '../../reducers/directory.reducer';
+import { selectShards } from '../../store/members/directorySelectors';
 import type { MemberSummary } from '../../types/MemberSummary';
 import { useAppSelector } from '../useAppStore';
 import { createMemberSummary, findEncodedEntry, selectIsDirectoryPending } from './memberSummaries';

@@ -1,6 +1,6 @@
 import type { IndexedMember } from '@clubroom/domain';
 import { useMemo } from 'react';
-import { selectMemberSearchIndex } from '../../reducers/directory.reducer';
+import { selectMemberSearchIndex } from '../../store/members/directorySelectors';
 import { useAppSelector } from '../useAppStore';
 
 export interface MemberSearchOptions {

@@ -6,6 +6,7 @@ import {
   getUnreadRange,
   isChannelAccessible,
   isChannelMuted,
+  type Channel,
   type ChatPref,
   type Cursor,
   type UnreadRange,
@@ -13,10 +14,46 @@ import {
 import { createSelector } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit/array/compact';
 import { keyBy } from 'es-toolkit/array/keyBy';
+import { CHAT_PAGE_SIZE, chatsApi } from '../../api/chats.api';
+import { membershipsApi } from '../../api/memberships.api';
 import type { RootState } from '../../reducers';
 import { selectAccount } from '../../reducers/session.reducer';
+import { createLiveSelector } from '../liveQueries';
 
 const NO_GROUP_IDS: string[] = [];
+
+export const selectChatSources = createSelector(
+  [
+    createLiveSelector(chatsApi.endpoints.listDirectChannels),
+    createLiveSelector(chatsApi.endpoints.listGroupChannels),
+    createLiveSelector(membershipsApi.endpoints.getOwnMemberships),
+    createLiveSelector(chatsApi.endpoints.listChatPrefs),
+  ],
+  (directChannels, groupChannels, memberships, prefs) => ({
+    directChannels,
+    groupChannels,
+    memberships,
+    prefs,
+  }),
+);
+
+/** Returns true if the channels, the preferences and the read state are unchanged. */
+export function isChatStateEqual(left: RootState, right: RootState): boolean {
+  return left.chats === right.chats && selectChatSources(left) === selectChatSources(right);
+}
+
+export function selectMaxDirectChannelCount(state: RootState): number {
+  return selectChatSources(state).directChannels.maxCount ?? CHAT_PAGE_SIZE;
+}
+
+/** Selects the last direct channel of the loaded pages, or undefined if no page follows. */
+export function selectPageEndChannel(state: RootState): Channel | undefined {
+  return selectChatSources(state).directChannels.value?.[selectMaxDirectChannelCount(state) - 1];
+}
+
+export function selectHasOlderChats(state: RootState): boolean {
+  return selectPageEndChannel(state) !== undefined;
+}
 
 export function selectGroupIds(state: RootState): string[] {
   return selectAccount(state)?.groupIds ?? NO_GROUP_IDS;
@@ -25,8 +62,8 @@ export function selectGroupIds(state: RootState): string[] {
 /** Selects the loaded channels. A lost group leaves with the account change, ahead of its listener. */
 export const selectChannels = createSelector(
   [
-    (state: RootState) => state.chats.sources.directChannels.value,
-    (state: RootState) => state.chats.sources.groupChannels.value,
+    (state: RootState) => selectChatSources(state).directChannels.value,
+    (state: RootState) => selectChatSources(state).groupChannels.value,
     selectGroupIds,
   ],
   (directChannels = [], groupChannels = [], groupIds) =>
@@ -38,12 +75,12 @@ export const selectChannelsById = createSelector([selectChannels], (channels) =>
 );
 
 const selectPrefsByChannelId = createSelector(
-  [(state: RootState) => state.chats.sources.prefs.value],
+  [(state: RootState) => selectChatSources(state).prefs.value],
   (prefs = []) => keyBy(prefs, ({ channelId }) => channelId),
 );
 
 const selectMembershipsByGroupId = createSelector(
-  [(state: RootState) => state.chats.sources.memberships.value],
+  [(state: RootState) => selectChatSources(state).memberships.value],
   (memberships = []) =>
     keyBy(
       memberships.filter(({ status }) => status === 'active'),
@@ -81,7 +118,7 @@ export function selectSavedCursor(state: RootState, channelId: string): Cursor |
 export function selectReadCursor(state: RootState, channelId: string): Cursor | null | undefined {
   const joinedAt = selectJoinedAt(state, channelId);
   const isJoinTimeMissing = joinedAt === null && getDirectMemberIds(channelId) === null;
-  if (isJoinTimeMissing || state.chats.sources.prefs.value === undefined) return undefined;
+  if (isJoinTimeMissing || selectChatSources(state).prefs.value === undefined) return undefined;
   const cursors = compact([
     state.chats.readState.localCursors[channelId],
     selectSavedCursor(state, channelId),

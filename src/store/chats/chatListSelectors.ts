@@ -13,11 +13,13 @@ import { orderBy } from 'es-toolkit/array/orderBy';
 import { union } from 'es-toolkit/array/union';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { RootState } from '../../reducers';
-import { selectHasOlderChats } from '../../reducers/chats.reducer';
 import type { Chat } from '../../types/Chat';
 import {
+  isChatStateEqual,
   selectChannelsById,
+  selectChatSources,
   selectGroupIds,
+  selectHasOlderChats,
   selectIsChatArchived,
   selectJoinedAt,
   selectMutedUntil,
@@ -69,7 +71,9 @@ export const selectChats = lruMemoize(
   },
   {
     equalityCheck: (left: RootState, right: RootState) =>
-      left.chats === right.chats && left.outbox === right.outbox && left.session === right.session,
+      isChatStateEqual(left, right) &&
+      left.outbox === right.outbox &&
+      left.session === right.session,
     resultEqualityCheck: isEqual,
   },
 );
@@ -91,20 +95,17 @@ export function selectUnreadDirectChannelIds(state: RootState): string[] {
 
 /** Includes the archived chats on pages that are not loaded yet. */
 export function selectArchivedChatCount(state: RootState): number {
-  const { prefs, directChannels } = state.chats.sources;
+  const { prefs, directChannels } = selectChatSources(state);
   return selectHasOlderChats(state) || directChannels.isStale
     ? (prefs.value ?? []).filter(({ archived }) => archived).length
     : selectChats(state).filter(({ isArchived }) => isArchived).length;
 }
 
-export const selectChatListStatus = createSelector(
-  [(state: RootState) => state.chats.sources],
-  (sources) => {
-    const states = Object.values(sources);
-    return {
-      isLoaded: states.every(({ value }) => value !== undefined),
-      isStale: states.some(({ isStale }) => isStale),
-      error: states.find(({ error }) => error !== null)?.error ?? null,
-    };
-  },
-);
+export const selectChatListStatus = createSelector([selectChatSources], (sources) => {
+  const states = Object.values(sources);
+  return {
+    isLoaded: states.every(({ value }) => value !== undefined),
+    isStale: states.some(({ isStale }) => isStale),
+    error: states.find(({ error }) => error !== null)?.error ?? null,
+  };
+});

@@ -1,16 +1,27 @@
 import type { RootState } from '../../reducers';
-import { olderChatsRequested, unreadSinceChanged } from '../../reducers/chats.reducer';
-import type { AppListenerApi } from '../storeTypes';
-import { selectUnreadCount } from './channelSelectors';
+import { unreadSinceChanged } from '../../reducers/chats.reducer';
+import { loadListPage } from '../liveQueries';
+import type { AppListenerApi, AppThunk } from '../storeTypes';
+import {
+  isChatStateEqual,
+  selectChatSources,
+  selectPageEndChannel,
+  selectUnreadCount,
+} from './channelSelectors';
 import { selectChatListStatus } from './chatListSelectors';
 
-function mayHaveOlderUnreadChats({ chats }: RootState): boolean {
-  const lastChannel = chats.sources.directChannels.value?.[chats.maxDirectChannelCount - 1];
-  return lastChannel !== undefined && lastChannel.updatedAt >= chats.readState.unreadSince;
+export function loadOlderChats(): AppThunk {
+  return (dispatch, getState) =>
+    dispatch(loadListPage(selectChatSources(getState()).directChannels.queryId, 'older'));
+}
+
+function mayHaveOlderUnreadChats(state: RootState): boolean {
+  const lastChannel = selectPageEndChannel(state);
+  return lastChannel !== undefined && lastChannel.updatedAt >= state.chats.readState.unreadSince;
 }
 
 function selectUnreadSince(state: RootState): number {
-  const channels = state.chats.sources.directChannels.value ?? [];
+  const channels = selectChatSources(state).directChannels.value ?? [];
   const oldestUnreadChannel = channels.findLast(({ id }) => selectUnreadCount(state, id) > 0);
   return (oldestUnreadChannel ?? channels[0])?.updatedAt ?? 0;
 }
@@ -23,15 +34,13 @@ export async function loadUnreadChats(api: AppListenerApi): Promise<never> {
   for (;;) {
     const state = api.getState();
     if (mayHaveOlderUnreadChats(state)) {
-      api.dispatch(olderChatsRequested());
-      continue;
-    }
-    if (!selectChatListStatus(state).isStale) {
+      api.dispatch(loadOlderChats());
+    } else if (!selectChatListStatus(state).isStale) {
       const unreadSince = selectUnreadSince(state);
       if (unreadSince !== state.chats.readState.unreadSince)
         api.dispatch(unreadSinceChanged(unreadSince));
     }
-    const { chats } = api.getState();
-    await api.condition((_action, nextState) => nextState.chats !== chats);
+    const hasChanged = (): boolean => !isChatStateEqual(api.getState(), state);
+    if (!hasChanged()) await api.condition(hasChanged);
   }
 }

@@ -3,6 +3,7 @@ import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { getRetryDelayMs } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
+import { isChatStateEqual } from './channelSelectors';
 import { selectChatListStatus } from './chatListSelectors';
 
 /** Coalesces a burst of messages into few requests. */
@@ -31,7 +32,8 @@ export async function runChannelTasks<TInput>(
     if (tasks.length > 0) await api.delay(MIN_BATCH_INTERVAL_MS);
 
     const hasChanged = (): boolean =>
-      api.getState().chats !== state.chats || api.getState().connectivity !== state.connectivity;
+      !isChatStateEqual(api.getState(), state) ||
+      api.getState().connectivity !== state.connectivity;
     const retryDelayMs = failure && getRetryDelayMs(failureCount);
     if (!hasChanged()) await api.condition(hasChanged, retryDelayMs);
   }

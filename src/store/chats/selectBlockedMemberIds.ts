@@ -1,16 +1,11 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { blocksApi } from '../../api/blocks.api';
 import type { RootState } from '../../reducers';
+import { createLiveSelector } from '../liveQueries';
 
-const createBlockedIdSelector = lruMemoize((memberId: string) => {
-  const selectResult = blocksApi.endpoints.getBlocks.select({ memberId });
-  return createSelector(
-    [(state: RootState) => selectResult(state).data?.value],
-    (blocks): ReadonlySet<string> => new Set(blocks?.map(({ blockedMemberId }) => blockedMemberId)),
-  );
-});
+const selectBlocks = createLiveSelector(blocksApi.endpoints.getBlocks);
 
-/** Needs no subscription: the session holds one to `getBlocks`. */
-export function selectBlockedMemberIds(state: RootState, memberId: string): ReadonlySet<string> {
-  return createBlockedIdSelector(memberId)(state);
-}
+export const selectBlockedMemberIds = createSelector(
+  [(state: RootState) => selectBlocks(state).value],
+  (blocks): ReadonlySet<string> => new Set(blocks?.map(({ blockedMemberId }) => blockedMemberId)),
+);

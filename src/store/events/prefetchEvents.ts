@@ -1,7 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@clubroom/domain';
 import { eventsApi } from '../../api/events.api';
 import { feedApi } from '../../api/feed.api';
-import type { RootState } from '../../reducers';
 import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
 import { retryWithBackoff } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
@@ -11,25 +10,23 @@ const FEED_TIMEOUT_MS = 10 * SECOND_MS;
 const MIN_PREFETCH_INTERVAL_MS = 6 * HOUR_MS;
 
 const { getUpcomingEvents, cacheUpcomingEvents } = eventsApi.endpoints;
-
-function selectHasServerPosts(state: RootState): boolean {
-  return feedApi.util
-    .selectCachedArgsForQuery(state, 'getPosts')
-    .some((argument) => feedApi.endpoints.getPosts.select(argument)(state).data?.isStale === false);
-}
+const selectFeed = feedApi.endpoints.getPosts.select({ groupId: null });
 
 /**
  * Keeps the next events in the offline cache: once the feed has loaded, and again when the app
  * resumes or reconnects at least `MIN_PREFETCH_INTERVAL_MS` later.
  */
 export async function prefetchEvents(api: AppListenerApi, memberId: string): Promise<never> {
-  await api.condition((_action, state) => selectHasServerPosts(state), FEED_TIMEOUT_MS);
+  await api.condition(
+    (_action, state) => selectFeed(state).data?.isStale === false,
+    FEED_TIMEOUT_MS,
+  );
   for (;;) {
     await retryWithBackoff(api, async () => {
       if (!selectIsOnline(api.getState()))
         await api.condition((_action, state) => selectIsOnline(state));
       // The listener of the Events tab already writes the cache.
-      if (getUpcomingEvents.select({ memberId })(api.getState()).data) return true;
+      if (getUpcomingEvents.select(undefined)(api.getState()).data) return true;
       const { error } = await api.pause(
         api.dispatch(cacheUpcomingEvents.initiate({ memberId }, { track: false })),
       );

@@ -10,8 +10,7 @@ export function registerConnectivityListeners(startListening: AppStartListening)
       const unsubscribe = services.connectivity.onChange((isOnline) => {
         void resetConnection(services, isOnline);
         dispatch(connectivityChanged(isOnline));
-        if (isOnline)
-          for (const controller of services.liveControllers.values()) controller.retry();
+        if (isOnline) services.liveQueries.retryFailedQueries();
       });
       await take(appStopped.match);
       unsubscribe();

@@ -101,12 +101,12 @@ export function registerMessageListeners(startListening: AppStartListening): voi
   // A message that is delivered while its chat is closed would be missing from the offline cache.
   startListening({
     actionCreator: outboxMessageSaved,
-    effect: ({ payload: { status, senderId: memberId, channelId } }, api) => {
+    effect: ({ payload: { status, channelId } }, api) => {
       if (status !== 'sent' || api.getState().chats.visibleChannelIds.includes(channelId)) return;
       // One read after the last of a batch covers them all.
       if (selectPendingMessages(api.getState()).some((next) => next.channelId === channelId))
         return;
-      api.dispatch(prefetchMessages(memberId, channelId));
+      api.dispatch(prefetchMessages(channelId));
     },
   });
 }

@@ -1,8 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { difference } from 'es-toolkit/array/difference';
 import { baseApi } from '../../api/baseApi';
-import { ACCOUNT_CONTROLLER_ID, createInitialLiveState } from '../../api/core/LiveController';
-import { accountSource, watchMemberId } from '../../api/session.api';
+import { subscribeToAccount, watchMemberId } from '../../api/session.api';
 import type { RootState } from '../../reducers';
 import { draftsLoaded } from '../../reducers/drafts.reducer';
 import {
@@ -50,23 +49,15 @@ async function watchAccount(
   { dispatch, extra, signal }: AppListenerApi,
 ): Promise<void> {
   void extra.offlineCache.open(memberId);
-  const [drafts, cachedAccount] = await Promise.all([
-    readDrafts(extra, memberId),
-    accountSource.readCache(extra, { memberId }),
-  ]);
+  const drafts = await readDrafts(extra, memberId);
   if (signal.aborted) return;
-  const aborted = new Promise((resolve) => {
-    signal.addEventListener('abort', resolve);
-  });
   dispatch(draftsLoaded(drafts));
-  dispatch(accountChanged(createInitialLiveState(cachedAccount ?? undefined)));
-  const controller = accountSource.open(extra, { memberId }, cachedAccount, (state) => {
-    if (!signal.aborted) dispatch(accountChanged(state));
+  const unsubscribe = subscribeToAccount(extra, memberId, (state) =>
+    dispatch(accountChanged(state)),
+  );
+  await new Promise((resolve) => {
+    signal.addEventListener('abort', () => resolve(unsubscribe()));
   });
-  extra.liveControllers.set(ACCOUNT_CONTROLLER_ID, controller);
-  await aborted;
-  extra.liveControllers.delete(ACCOUNT_CONTROLLER_ID);
-  controller.close();
 }
 
 function publishActivation(
@@ -93,10 +84,7 @@ function purgeRevokedData(api: AppListenerApi): void {
     void extra.offlineCache.open(account.id);
   }
   const groupIds = difference(previousAccount?.groupIds ?? [], account.groupIds);
-  if (groupIds.length > 0) {
-    void extra.offlineCache.removeReferences(account.id, groupIds);
-    dispatch(groupAccessRevoked({ memberId: account.id, groupIds }));
-  }
+  if (groupIds.length > 0) dispatch(groupAccessRevoked({ memberId: account.id, groupIds }));
 }
 
 export function registerSessionListeners(startListening: AppStartListening): void {

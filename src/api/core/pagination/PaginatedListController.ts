@@ -23,8 +23,8 @@ interface ListOptions<TItem> {
   anchor: Cursor | null;
   cachedPage: ListPage<TItem> | undefined;
   publishState: (state: LiveState<ListPage<TItem>>) => void;
-  /** Receives the items after each change from the server, and null when access is denied. */
-  storeItems: (items: TItem[] | null) => void;
+  /** Receives the items after each change from the server, before they are published. */
+  storeItems: (items: TItem[], hasNewer: boolean) => void;
 }
 
 /** Merges pages and live changes by id, and publishes the range that is known to have no gap. */
@@ -92,15 +92,10 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
 
   private async readFirstPage(): Promise<PageReaders<TItem>> {
     const { sources, schema, pageSize, anchor } = this.options;
-    const previousItems = new Map(this.items?.map((item) => [item.id, item]));
     const addItems = (items: TItem[]): void => {
       for (const item of items) {
-        if (item.updatedAt <= (this.itemsById.get(item.id)?.updatedAt ?? -1)) continue;
-        const previousItem = previousItems.get(item.id);
-        this.itemsById.set(
-          item.id,
-          previousItem && isEqual(previousItem, item) ? previousItem : item,
-        );
+        if (item.updatedAt > (this.itemsById.get(item.id)?.updatedAt ?? -1))
+          this.itemsById.set(item.id, item);
       }
     };
     this.itemsById.clear();
@@ -179,10 +174,6 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
       }
       this.retryTimer = setTimeout(() => void this.readRequestedPages(), this.retryDelayMs);
       this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
-    } else if (this.error.code === 'permission_denied') {
-      this.stopWatching();
-      this.items = undefined;
-      this.options.storeItems(null);
     }
     this.publishState();
   }
@@ -205,8 +196,8 @@ export class PaginatedListController<TItem extends ListItem> implements LiveCont
   private publishItems(): void {
     if (this.readers === null) return;
     this.items = this.getRange(this.readers).sort((left, right) => compareCursors(right, left));
+    this.options.storeItems(this.items, this.hasMore('newer'));
     this.publishState();
-    if (!this.hasMore('newer')) this.options.storeItems(this.items);
   }
 
   private publishState(): void {

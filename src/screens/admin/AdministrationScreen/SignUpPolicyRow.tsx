@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
 import { InlineError } from '../../../components/common/InlineError';
 import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { showErrorToast } from '../../../utils/toast';
@@ -11,9 +10,7 @@ import { showErrorToast } from '../../../utils/toast';
 export function SignUpPolicyRow(): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
-  const settings = useSubscription(rosterApi.endpoints.getOrganizationSettings, {
-    memberId: useMemberId(),
-  });
+  const settings = useSubscription(rosterApi.endpoints.getOrganizationSettings, undefined);
   const [setSignUpPolicy, { isLoading }] = rosterApi.useSetSignUpPolicyMutation();
   const isOpen = settings.value?.signUpPolicy === 'open';
 

@@ -4,7 +4,6 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { rosterApi } from '../../../api/roster.api';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useSubscription } from '../../../hooks/useSubscription';
 
 export interface ImportProgress {
@@ -25,14 +24,13 @@ type ImportRunner = (file: RosterFile, deactivatedEntries: RosterListEntry[]) =>
 
 /** Imports a file, then suspends `deactivatedEntries`, or removes those that have no account. */
 export function useRosterImport(): ImportState & { startImport: ImportRunner } {
-  const memberId = useMemberId();
   const [state, setState] = useState<ImportState>({});
   const [importRoster, { isLoading }] = rosterApi.useImportRosterMutation();
   const [suspendMembers] = rosterApi.useSuspendMembersMutation();
   const [removeRosterEntries] = rosterApi.useRemoveRosterEntriesMutation();
   const serverProgress = useSubscription(
     rosterApi.endpoints.getRosterImportProgress,
-    isLoading ? { memberId } : skipToken,
+    isLoading ? undefined : skipToken,
   ).value;
 
   const runImport: ImportRunner = async (file, deactivatedEntries) => {

@@ -21,7 +21,7 @@ export function useQuote(channelId: string, messageId: string): Quote {
   const loadedMessage = useContext(LoadedMessagesContext).find(({ id }) => id === messageId);
   const { value } = useSubscription(
     messagesApi.endpoints.getMessage,
-    loadedMessage ? skipToken : { memberId, channelId, messageId },
+    loadedMessage ? skipToken : { channelId, messageId },
   );
   const message = loadedMessage ?? value;
 

@@ -8,7 +8,6 @@ import {
   MAX_UPCOMING_EVENT_COUNT,
   PREFETCHED_EVENT_COUNT,
 } from '../../../api/events.api';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
 
 export interface EventCalendar {
@@ -26,13 +25,12 @@ export interface EventCalendar {
 }
 
 export function useEventCalendar(nowMs: number): EventCalendar {
-  const memberId = useMemberId();
   const today = toIsoDate(nowMs);
   const currentMonth = toIsoMonth(today);
   const [month, setMonth] = useState(currentMonth);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const upcomingEvents = useSubscription(eventsApi.endpoints.getUpcomingEvents, { memberId });
-  const monthEvents = useSubscription(eventsApi.endpoints.getMonthEvents, { memberId, month });
+  const upcomingEvents = useSubscription(eventsApi.endpoints.getUpcomingEvents, undefined);
+  const monthEvents = useSubscription(eventsApi.endpoints.getMonthEvents, { month });
 
   // The upcoming events also cover later months that are still loading or were never cached.
   const knownEvents = unionBy(upcomingEvents.value ?? [], monthEvents.value ?? [], ({ id }) => id);
@@ -41,7 +39,7 @@ export function useEventCalendar(nowMs: number): EventCalendar {
   const maxEventCount = upcomingEvents.isStale ? PREFETCHED_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
   const isTruncated = (upcomingEvents.value?.length ?? 0) >= maxEventCount;
   const source =
-    selectedDate === null || (selectedDate > today && !isTruncated) ? upcomingEvents : monthEvents;
+    selectedDate === null || (selectedDate >= today && !isTruncated) ? upcomingEvents : monthEvents;
   const listedEvents =
     selectedDate === null
       ? upcomingEvents.value?.filter(({ endsAt }) => endsAt > nowMs)

@@ -8,7 +8,6 @@ import { Screen } from '../../../components/common/Screen';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { MemberPicker } from '../../../components/members/MemberPicker';
 import { useEvent } from '../../../hooks/events/useEvent';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSubscription } from '../../../hooks/useSubscription';
 import type { ScreenProps } from '../../../types/navigation';
@@ -20,7 +19,6 @@ export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): Rea
   const { value: event } = useEvent(eventId);
   const [status, setStatus] = useState<RsvpStatus>('going');
   const rsvps = useSubscription(eventsApi.endpoints.getEventRsvps, {
-    memberId: useMemberId(),
     eventId,
     status,
   });

@@ -1,15 +1,12 @@
 import { getJoinOption, type Group, type JoinOption } from '@clubroom/domain';
 import { membershipsApi } from '../../../api/memberships.api';
 import { useOwnMemberships } from '../../../hooks/groups/useOwnMemberships';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useNow } from '../../../hooks/useNow';
 import { useSubscription } from '../../../hooks/useSubscription';
 
 /** Returns the join option of the member, who is not in `group`. */
 export function useJoinOption({ id: groupId, visibility }: Group): JoinOption {
-  const memberId = useMemberId();
   const membershipsInGroup = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
-    memberId,
     groupId,
   });
   // Already loaded and cached, but without refusals and bans.

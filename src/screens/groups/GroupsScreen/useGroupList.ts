@@ -15,7 +15,7 @@ export function useGroupList(tab: GroupListTab, query: string): Subscription<Gro
   const myGroups = useMyGroups();
   const discoverableGroups = useSubscription(
     groupsApi.endpoints.getDiscoverableGroups,
-    tab === 'discover' ? { memberId: account.id } : skipToken,
+    tab === 'discover' ? undefined : skipToken,
   );
   const source = tab === 'mine' ? myGroups : discoverableGroups;
 

@@ -2,7 +2,6 @@ import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useState } from 'react';
 import { messagesApi } from '../../../../api/messages.api';
-import { useMemberId } from '../../../../hooks/useAccount';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { usePaginatedList, type PaginatedList } from '../../../../hooks/usePaginatedList';
 import { useSubscription } from '../../../../hooks/useSubscription';
@@ -42,7 +41,6 @@ export function useMessageWindow({
   lastReadCursor,
   isReadable,
 }: WindowOptions): MessageWindow {
-  const memberId = useMemberId();
   const isOnline = useIsOnline();
   const [target, setTarget] = useState<ScrollTarget | null>(
     initialMessageId ? { messageId: initialMessageId } : null,
@@ -56,14 +54,14 @@ export function useMessageWindow({
 
   const list = usePaginatedList(
     messagesApi.endpoints.listMessages,
-    isReadable && anchor !== undefined ? { memberId, channelId, anchor } : skipToken,
+    isReadable && anchor !== undefined ? { channelId, anchor } : skipToken,
   );
   const messageId = target?.messageId;
   const isTargetMissing =
     isReadable && !!messageId && !list.items.some(({ id }) => id === messageId);
   const lookup = useSubscription(
     messagesApi.endpoints.getMessage,
-    isTargetMissing ? { memberId, channelId, messageId } : skipToken,
+    isTargetMissing ? { channelId, messageId } : skipToken,
   );
 
   if (isTargetMissing && anchor?.id !== messageId && !lookup.isLoading && !list.isLoading) {

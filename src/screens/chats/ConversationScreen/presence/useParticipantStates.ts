@@ -19,7 +19,7 @@ export function useParticipantStates(channelId: string): ParticipantStates {
   const isEnabled = settings?.isReadReceiptEnabled === true;
   const { value, isStale } = useSubscription(
     participantStatesApi.endpoints.listParticipantStates,
-    isEnabled ? { memberId, channelId } : skipToken,
+    isEnabled ? { channelId } : skipToken,
   );
   return {
     ownState: value?.find(({ id }) => id === memberId),

@@ -15,7 +15,6 @@ export function ReactionAuthors({ message }: { message: DisplayMessage }): React
   const memberId = useMemberId();
   const getMember = useMemberLookup();
   const { value: reactions = [] } = useSubscription(reactionsApi.endpoints.listReactions, {
-    memberId,
     channelId: message.channelId,
     messageId: message.id,
   });

@@ -1,6 +1,5 @@
 import type { ReactionEmoji } from '@clubroom/domain';
 import { reactionsApi } from '../../../../api/reactions.api';
-import { useMemberId } from '../../../../hooks/useAccount';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useSubscription } from '../../../../hooks/useSubscription';
 import type { DisplayMessage } from '../rows/ConversationRow';
@@ -16,10 +15,8 @@ export function useOwnReaction({
   channelId,
   reactionCounts,
 }: DisplayMessage): OwnReaction {
-  const memberId = useMemberId();
   const isOnline = useIsOnline();
   const { value } = useSubscription(reactionsApi.endpoints.getOwnReaction, {
-    memberId,
     channelId,
     messageId,
   });

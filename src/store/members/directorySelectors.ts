@@ -4,25 +4,17 @@ import {
   decodeIndexedMember,
   type DirectoryEntries,
 } from '@clubroom/domain';
-import { createSelector, createSlice, weakMapMemoize, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit/array/compact';
-import { createInitialLiveState } from '../api/core/LiveController';
-import type { DirectoryState } from '../api/directory/DirectoryController';
+import { membersApi } from '../../api/members.api';
+import type { RootState } from '../../reducers';
+import { createLiveSelector } from '../liveQueries';
 
-const initialState: DirectoryState = createInitialLiveState();
+export const selectDirectory = createLiveSelector(membersApi.endpoints.getDirectory);
 
-const directorySlice = createSlice({
-  name: 'directory',
-  initialState,
-  reducers: {
-    directoryChanged: (_state, { payload }: PayloadAction<DirectoryState>) => payload,
-  },
-  selectors: { selectDirectory: (state) => state, selectShards: (state) => state.value },
-});
-
-export const directoryReducer = directorySlice.reducer;
-export const { directoryChanged } = directorySlice.actions;
-export const { selectDirectory, selectShards } = directorySlice.selectors;
+export function selectShards(state: RootState): DirectoryEntries[] | undefined {
+  return selectDirectory(state).value;
+}
 
 type EntryDecoder<T> = (memberId: string, encodedEntry: string) => T;
 

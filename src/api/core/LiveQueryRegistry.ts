@@ -1,0 +1,73 @@
+import type { Account } from '@clubroom/domain';
+import { difference } from 'es-toolkit/array/difference';
+import type { OfflineCache } from '../../services/storage/OfflineCache';
+import { listAccountGrants, type Grant } from './grants';
+import type { LiveState } from './LiveController';
+import { LiveQuery, type LiveSource } from './LiveQuery';
+
+export const ACCOUNT_QUERY_ID = 'account';
+
+/** The public methods of a query, none of which depends on the type of its value. */
+type OpenQuery = Omit<LiveQuery<unknown, object>, never>;
+
+/** Holds the open live queries, and applies each change of access to them and to the cache. */
+export class LiveQueryRegistry {
+  private readonly queries = new Map<string, OpenQuery>();
+  private account: Account | null = null;
+
+  constructor(private readonly offlineCache: OfflineCache) {}
+
+  /** Returns the function that closes the query. */
+  openQuery<TValue, TFields extends object>(
+    queryId: string,
+    getSource: (account: Account | null) => LiveSource<TValue, TFields> | null,
+    onState: (state: LiveState<TValue>) => void,
+  ): () => void {
+    const query: OpenQuery = new LiveQuery({
+      offlineCache: this.offlineCache,
+      getSource: () => getSource(this.account),
+      onState,
+      // The SDK reports a denial at once, but holds the account change that caused it until the
+      // stream's next consistent snapshot. Reopening the account's listener requests one.
+      onDenied: () => this.getQuery(ACCOUNT_QUERY_ID)?.refresh(),
+      // The change that revokes `grants` reaches every view of its table first.
+      onGrantsRevoked: (grants) =>
+        void Promise.resolve().then(() => this.applyAccessChange(grants, query)),
+    });
+    this.queries.set(queryId, query);
+    query.start();
+    return () => {
+      if (this.queries.get(queryId) === query) this.queries.delete(queryId);
+      query.stop();
+    };
+  }
+
+  getQuery(queryId: string): OpenQuery | undefined {
+    return this.queries.get(queryId);
+  }
+
+  retryFailedQueries(): void {
+    for (const query of this.queries.values()) query.retry();
+  }
+
+  setAccount(account: Account | null): void {
+    const previousAccount = this.account;
+    if (account === previousAccount) return;
+    this.account = account;
+    this.applyAccessChange(previousAccount ? listAccountGrants(previousAccount) : []);
+    for (const query of this.queries.values()) query.checkAccess();
+  }
+
+  /** Revokes those of `grants` that the account does not hold. `sourceQuery` reported them. */
+  private applyAccessChange(grants: Grant[], sourceQuery?: OpenQuery): void {
+    const { account } = this;
+    const revokedGrants = account ? difference(grants, listAccountGrants(account)) : [];
+    const outdatedQueries = [...this.queries.values()].filter(
+      (query) => query !== sourceQuery && query.isOutdated(revokedGrants),
+    );
+    for (const query of outdatedQueries) query.stop();
+    if (account && revokedGrants.length > 0)
+      void this.offlineCache.removeReferences(account.id, revokedGrants);
+    for (const query of outdatedQueries) query.start();
+  }
+}

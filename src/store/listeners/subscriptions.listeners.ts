@@ -1,0 +1,26 @@
+import { blocksApi } from '../../api/blocks.api';
+import { chatsApi } from '../../api/chats.api';
+import { membersApi } from '../../api/members.api';
+import { membershipsApi } from '../../api/memberships.api';
+import { memberActivated } from '../../reducers/session.reducer';
+import type { AppStartListening, AppThunk } from '../storeTypes';
+
+/** Every screen needs these: for the chat badge, for names, and to collapse blocked members. */
+const SESSION_ENDPOINTS: { initiate: (argument: undefined) => AppThunk<unknown> }[] = [
+  chatsApi.endpoints.listDirectChannels,
+  chatsApi.endpoints.listGroupChannels,
+  chatsApi.endpoints.listChatPrefs,
+  membershipsApi.endpoints.getOwnMemberships,
+  blocksApi.endpoints.getBlocks,
+  membersApi.endpoints.getDirectory,
+];
+
+/** The subscriptions end with the reset of the API state that follows `memberDeactivated`. */
+export function registerSubscriptionListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: memberActivated,
+    effect: (_action, { dispatch }) => {
+      for (const endpoint of SESSION_ENDPOINTS) dispatch(endpoint.initiate(undefined));
+    },
+  });
+}
