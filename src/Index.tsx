@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useOutboxToasts } from './hooks/outbox/useOutboxToasts';
 import { useAppSelector } from './hooks/useAppStore';
-import { useDraftStorageWarning } from './hooks/useDraftStorageWarning';
 import { useIsOnline } from './hooks/useIsOnline';
 import { getVisibleError } from './hooks/useSubscription';
 import { AppNavigation } from './navigations/AppNavigation';
@@ -18,7 +18,7 @@ export function Index(): ReactElement {
   const { isRestoring, memberId, account } = useAppSelector(selectSession);
   const error = getVisibleError(account, useIsOnline());
   const isUpdateRequired = useAppSelector(selectIsUpdateRequired);
-  useDraftStorageWarning();
+  useOutboxToasts();
 
   if (isUpdateRequired) return <UpdateRequiredScreen />;
   if (isRestoring) return <LaunchScreen />;

@@ -43,6 +43,7 @@ export function createTestMediaServices(): MediaServices {
       shareTextFile: async () => undefined,
       findCachedImage: async () => null,
       clearDownloads: async () => undefined,
+      resolveStoredUri: (uri) => uri,
       listPickedFileIds: async () => [],
       deletePickedFiles: async () => undefined,
     },

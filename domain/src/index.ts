@@ -1,6 +1,7 @@
 export * from './callableContract';
 export * from './callables';
 export * from './content';
+export * from './contentInput';
 export * from './cursor';
 export * from './email';
 export * from './errors';

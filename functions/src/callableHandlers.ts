@@ -76,6 +76,8 @@ export const callableHandlers: CallableHandlers = {
   deleteUploads,
 
   // Moderation
+  getWriteStatus: (_context, { caller: { writingPausedUntil } }) =>
+    Promise.resolve({ serverTimeMs: Date.now(), writingPausedUntil }),
   removeContent,
   reportContent,
   resolveReport,

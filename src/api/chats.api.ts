@@ -17,16 +17,13 @@ import {
   limit,
   orderBy,
   query,
-  serverTimestamp,
   setDoc,
   startAfter,
   where,
-  type DocumentData,
   type Query,
 } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
-import { createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
@@ -63,26 +60,16 @@ export async function countUnreadMessages(
   return Math.max(totalCount - ownCount, 0);
 }
 
-/** Merges `fields`, so that two devices that change different fields keep both changes. */
-function updateChatPref(
+export function saveReadCursor(
   { firebase }: AppServices,
   { memberId, channelId }: ChatArgument,
-  fields: DocumentData,
-): Promise<void> {
-  const reference = doc(
-    firebase.firestore,
-    collections.chatPrefs.getDocumentPath(memberId, channelId),
-  );
-  return withTimeout(setDoc(reference, { memberId, channelId, ...fields }, { merge: true }));
-}
-
-export function saveReadCursor(
-  services: AppServices,
-  chat: ChatArgument,
   { createdAt, id }: Cursor,
 ): Promise<void> {
+  const path = collections.chatPrefs.getDocumentPath(memberId, channelId);
   const lastReadCursor = { createdAt: toTimestamp(createdAt), messageId: id };
-  return updateChatPref(services, chat, { lastReadCursor });
+  return withTimeout(
+    setDoc(doc(firebase.firestore, path), { memberId, channelId, lastReadCursor }, { merge: true }),
+  );
 }
 
 export const chatsApi = baseApi.injectEndpoints({
@@ -124,23 +111,6 @@ export const chatsApi = baseApi.injectEndpoints({
         ],
         getCacheKey: () => 'own',
       }),
-    ),
-
-    setChatArchived: build.mutation(
-      createRequest((services, { archived, ...chat }: ChatArgument & { archived: boolean }) =>
-        updateChatPref(services, chat, {
-          archived,
-          archivedAt: archived ? serverTimestamp() : null,
-        }),
-      ),
-    ),
-    setChatMutedUntil: build.mutation(
-      createRequest(
-        (services, { mutedUntil, ...chat }: ChatArgument & { mutedUntil: number | null }) =>
-          updateChatPref(services, chat, {
-            mutedUntil: mutedUntil === null ? null : toTimestamp(mutedUntil),
-          }),
-      ),
     ),
   }),
 });

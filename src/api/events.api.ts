@@ -9,11 +9,9 @@ import {
 import { unionBy } from 'es-toolkit/array/unionBy';
 import {
   collection,
-  doc,
   limit,
   orderBy,
   query,
-  setDoc,
   where,
   type Query,
   type QueryConstraint,
@@ -23,7 +21,6 @@ import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, readQuery, toTimestamp } from './core/documents';
 import { getAdminGrant } from './core/grants';
-import { withTimeout } from './core/withTimeout';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
 export const MAX_UPCOMING_EVENT_COUNT = 100;
@@ -132,17 +129,6 @@ export const eventsApi = baseApi.injectEndpoints({
         ],
         getRequiredGrant: () => getAdminGrant(null),
       }),
-    ),
-
-    setRsvp: build.mutation(
-      createRequest(({ firebase }, rsvp: RsvpFields) =>
-        withTimeout(
-          setDoc(
-            doc(firebase.firestore, collections.rsvps.getDocumentPath(rsvp.eventId, rsvp.memberId)),
-            rsvp,
-          ),
-        ),
-      ),
     ),
 
     saveEvent: build.mutation(createCallableMutation('saveEvent')),

@@ -1,32 +1,13 @@
-import {
-  collections,
-  commentSchema,
-  MAX_IN_FILTER_SIZE,
-  postSchema,
-  type Comment,
-  type ContentInput,
-  type Post,
-} from '@clubroom/domain';
+import { collections, commentSchema, MAX_IN_FILTER_SIZE, postSchema } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { doc, or, query, where, type Query } from 'firebase/firestore';
+import { or, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
-import { createContent, deleteContent, editContent, updateContent } from './core/writeContent';
 import { resetConnection } from './network.api';
 
 const PAGE_SIZE = 20;
-
-interface SaveRequest<TContent> {
-  id: string;
-  isEdit: boolean;
-  content: TContent;
-}
-
-type SavePostRequest = SaveRequest<ContentInput & Pick<Post, 'isPublicPreviewEnabled'>> &
-  Pick<Post, 'authorId' | 'groupId'>;
-type SaveCommentRequest = SaveRequest<ContentInput> & Pick<Comment, 'authorId' | 'postId'>;
 
 /** Null among `groupIds` stands for news. */
 export function createPostQueries(posts: Query, groupIds: readonly (string | null)[]): Query[] {
@@ -78,43 +59,6 @@ export const feedApi = baseApi.injectEndpoints({
 
     /** The lists are live, so only a stalled connection can leave them out of date. */
     refreshPosts: build.mutation(createRequest((services) => resetConnection(services, true))),
-
-    savePost: build.mutation(
-      createRequest(({ firebase }, { id, isEdit, content, authorId, groupId }: SavePostRequest) => {
-        const reference = doc(firebase.firestore, collections.posts.getDocumentPath(id));
-        const fixedFields = { authorId, groupId, isNews: groupId === null, commentCount: 0 };
-        return isEdit
-          ? editContent(reference, content)
-          : createContent(reference, content, fixedFields);
-      }),
-    ),
-
-    saveComment: build.mutation(
-      createRequest(({ firebase }, { id, isEdit, content, ...fixedFields }: SaveCommentRequest) => {
-        const reference = doc(firebase.firestore, collections.comments.getDocumentPath(id));
-        return isEdit
-          ? editContent(reference, content)
-          : createContent(reference, content, fixedFields);
-      }),
-    ),
-
-    setPostPreview: build.mutation(
-      createRequest(
-        (
-          { firebase },
-          { id, isPublicPreviewEnabled }: Pick<Post, 'id' | 'isPublicPreviewEnabled'>,
-        ) =>
-          updateContent(doc(firebase.firestore, collections.posts.getDocumentPath(id)), {
-            isPublicPreviewEnabled,
-          }),
-      ),
-    ),
-
-    deleteOwnContent: build.mutation(
-      createRequest(({ firebase }, { documentPath }: { documentPath: string }) =>
-        deleteContent(doc(firebase.firestore, documentPath)),
-      ),
-    ),
 
     removeContent: build.mutation(createCallableMutation('removeContent')),
   }),

@@ -1,10 +1,7 @@
 import { collections, messageSchema, type Message } from '@clubroom/domain';
-import { doc, type DocumentReference, type Firestore } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
-import { createRequest } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
-import { deleteContent, editContent } from './core/writeContent';
 import type { StoreServices } from './StoreServices';
 
 /** Opening at a message reads one page in each direction. */
@@ -18,13 +15,6 @@ export interface MessageArgument {
 
 function getMessagesPath({ channelId }: { channelId: string }): string {
   return collections.messages.getPath(channelId);
-}
-
-function getMessageReference(
-  firestore: Firestore,
-  { channelId, messageId }: MessageArgument,
-): DocumentReference {
-  return doc(firestore, collections.messages.getDocumentPath(channelId, messageId));
 }
 
 /** Returns the messages of `channelId` in the offline cache, newest first. */
@@ -60,18 +50,6 @@ export const messagesApi = baseApi.injectEndpoints({
           collections.messages.getDocumentPath(channelId, messageId),
         isPersisted: true,
       }),
-    ),
-
-    editMessage: build.mutation(
-      createRequest(({ firebase }, { text, ...argument }: MessageArgument & { text: string }) =>
-        editContent(getMessageReference(firebase.firestore, argument), { text }),
-      ),
-    ),
-
-    deleteMessage: build.mutation(
-      createRequest(({ firebase }, argument: MessageArgument) =>
-        deleteContent(getMessageReference(firebase.firestore, argument)),
-      ),
     ),
   }),
 });

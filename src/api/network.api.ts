@@ -1,9 +1,16 @@
+import type { CallableOutput } from '@clubroom/domain';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
+import { callFunction } from './core/createRequest';
+import { withTimeout } from './core/withTimeout';
 
 /** Drops Firestore's connection and, if `isOnline`, opens a new one without the SDK's backoff. */
 export async function resetConnection({ firebase }: AppServices, isOnline: boolean): Promise<void> {
   const { firestore } = firebase;
   // The SDK runs operations in call order, so later requests see the new connection.
   await Promise.all([disableNetwork(firestore), isOnline && enableNetwork(firestore)]);
+}
+
+export function readWriteStatus(services: AppServices): Promise<CallableOutput<'getWriteStatus'>> {
+  return withTimeout(callFunction(services, 'getWriteStatus', {}));
 }

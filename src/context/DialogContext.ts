@@ -1,7 +1,13 @@
 import { createContext, type ReactNode } from 'react';
 import type { IconName } from '../types/icon';
 
-export interface ConfirmOptions {
+export interface DialogOptions {
+  title?: string;
+  /** Cancels the dialog, as when its subject is deleted. */
+  signal?: AbortSignal;
+}
+
+export interface ConfirmOptions extends DialogOptions {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -22,8 +28,7 @@ export interface SheetAction {
   onPress: () => unknown;
 }
 
-export interface ActionSheetOptions {
-  title?: string;
+export interface ActionSheetOptions extends DialogOptions {
   /** Rendered outside the navigator. A function receives `close`, for controls in the header. */
   header?: ReactNode | ((close: () => void) => ReactNode);
   actions: readonly SheetAction[];

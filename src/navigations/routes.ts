@@ -46,6 +46,7 @@ import { EditProfileScreen } from '../screens/members/EditProfileScreen/EditProf
 import { MemberProfileScreen } from '../screens/members/MemberProfileScreen/MemberProfileScreen';
 import { OwnProfileScreen } from '../screens/members/OwnProfileScreen/OwnProfileScreen';
 import { SettingSelectionPrompt } from '../screens/members/OwnProfileScreen/SettingSelectionPrompt';
+import { UnsentScreen } from '../screens/outbox/UnsentScreen/UnsentScreen';
 import { NotificationSettingsScreen } from '../screens/push/NotificationSettingsScreen/NotificationSettingsScreen';
 import { ChatSearchScreen } from '../screens/search/ChatSearchScreen/ChatSearchScreen';
 import { MessageSelectionPrompt } from '../screens/search/ChatSearchScreen/MessageSelectionPrompt';
@@ -135,6 +136,7 @@ export const routeDefinitions = {
   PdfViewer: { ...FULL_SCREEN, component: PdfViewerScreen },
 
   // Account
+  Unsent: { component: UnsentScreen, pane: 'detail' },
   Passkeys: { component: PasskeysScreen, pane: 'detail' },
   DataDeletion: { component: DataDeletionScreen, pane: 'detail' },
   DeletionRequests: { component: requireAdminRole(DeletionRequestsScreen), pane: 'detail' },

@@ -1,45 +1,102 @@
-import type { OutboxMessage } from '@clubroom/domain';
+import { isErrorCode, type ErrorCode } from '@clubroom/domain';
 import {
   createEntityAdapter,
   createSelector,
   createSlice,
-  type EntityState,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { z } from 'zod';
+import { getOperationTarget, operationSchema } from '../api/operations/operations';
+import { memberDeactivated } from './session.reducer';
 
-interface OutboxRootState {
-  outbox: EntityState<OutboxMessage, string>;
-}
+/** The stored format of a queued operation. See `recordMigrations` before changing it. */
+export const outboxEntrySchema = z.object({
+  id: z.string(),
+  memberId: z.string(),
+  operation: operationSchema,
+  /** Epoch ms, strictly increasing within an outbox even if the device clock moves back. */
+  queuedAt: z.number(),
+  /** A `sent` entry exists only in memory, until the listeners have its result. */
+  status: z.enum(['pending', 'failed', 'sent']),
+  errorCode: z.custom<ErrorCode>(isErrorCode).optional().catch(undefined),
+  /** The account's value when the entry was queued. It changes when sessions are revoked. */
+  sessionsValidAfter: z.number().nullable().default(null),
+  /** The draft that this entry replaces. Storing the entry is what ends that draft. */
+  sourceDraft: z.object({ key: z.string(), id: z.string().nullable() }).optional(),
+});
 
-const adapter = createEntityAdapter<OutboxMessage>({
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+const NO_ENTRIES: OutboxEntry[] = [];
+
+const adapter = createEntityAdapter<OutboxEntry>({
   sortComparer: (left, right) => left.queuedAt - right.queuedAt,
 });
 
+const initialState = adapter.getInitialState<{
+  isRestored: boolean;
+  /** When delivery resumes after the server paused writing, in epoch ms on the device's clock. */
+  pausedUntil: number | null;
+}>({ isRestored: false, pausedUntil: null });
+
+interface OutboxRootState {
+  outbox: typeof initialState;
+}
+
 const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: adapter.getInitialState(),
+  initialState,
   reducers: {
-    outboxRestored: (state, action: PayloadAction<OutboxMessage[]>) =>
-      adapter.addMany(state, action),
-    outboxMessageSaved: (state, action: PayloadAction<OutboxMessage>) =>
-      adapter.setOne(state, action),
-    outboxMessageRemoved: (state, action: PayloadAction<string>) =>
-      adapter.removeOne(state, action),
+    outboxRestored: (state, action: PayloadAction<OutboxEntry[]>) => {
+      adapter.setAll(state, action);
+      state.isRestored = true;
+    },
+    outboxEntrySaved: (state, action: PayloadAction<OutboxEntry>) => adapter.setOne(state, action),
+    outboxEntryRemoved: (state, action: PayloadAction<string>) => adapter.removeOne(state, action),
+    outboxPauseChanged: (state, { payload }: PayloadAction<number | null>) => {
+      state.pausedUntil = payload;
+    },
+  },
+  // Deactivation can interrupt a storage update, so the next activation reads the records again.
+  extraReducers: (builder) =>
+    builder.addCase(memberDeactivated, (state) => ({
+      ...state,
+      isRestored: false,
+      pausedUntil: null,
+    })),
+  selectors: {
+    selectIsOutboxRestored: (state) => state.isRestored,
+    selectOutboxPausedUntil: (state) => state.pausedUntil,
   },
 });
 
 export const outboxReducer = outboxSlice.reducer;
-export const { outboxRestored, outboxMessageSaved, outboxMessageRemoved } = outboxSlice.actions;
+export const { outboxRestored, outboxEntrySaved, outboxEntryRemoved, outboxPauseChanged } =
+  outboxSlice.actions;
+export const { selectIsOutboxRestored, selectOutboxPausedUntil } = outboxSlice.selectors;
 
-const { selectAll } = adapter.getSelectors((state: OutboxRootState) => state.outbox);
-
-/** Selects the pending and failed messages of every channel, oldest first. */
-export const selectUnsentMessages = createSelector([selectAll], (messages) =>
-  messages.filter(({ status }) => status !== 'sent'),
+/** Every list of entries is oldest first. */
+export const { selectAll: selectOutboxEntries } = adapter.getSelectors(
+  (state: OutboxRootState) => state.outbox,
 );
 
-/** Selects the outbox of `channelId`, oldest first, including messages sent moments ago. */
-export const selectChannelOutbox = createSelector(
-  [selectAll, (_: OutboxRootState, channelId: string) => channelId],
-  (messages, channelId) => messages.filter((message) => message.channelId === channelId),
+export const selectPendingEntries = createSelector([selectOutboxEntries], (entries) =>
+  entries.filter(({ status }) => status === 'pending'),
 );
+
+export const selectFailedEntries = createSelector([selectOutboxEntries], (entries) =>
+  entries.filter(({ status }) => status === 'failed'),
+);
+
+export const selectUnsentEntries = createSelector([selectOutboxEntries], (entries) =>
+  entries.filter(({ status }) => status !== 'sent'),
+);
+
+export const selectEntriesByTarget = createSelector([selectOutboxEntries], (entries) =>
+  groupBy(entries, ({ operation, memberId }) => getOperationTarget(operation, memberId)),
+);
+
+export function selectTargetEntries(state: OutboxRootState, target: string): OutboxEntry[] {
+  return selectEntriesByTarget(state)[target] ?? NO_ENTRIES;
+}

@@ -18,7 +18,7 @@ export function createAppStore(services: AppServices): AppStore {
   const extra: StoreServices = {
     ...services,
     offlineCache,
-    durableStorage: new DurableStorage(services.storage),
+    durableStorage: new DurableStorage(services.storage, services.files),
     liveQueries: new LiveQueryRegistry(offlineCache),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra });

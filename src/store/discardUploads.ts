@@ -1,18 +1,21 @@
 import { listAttachmentUrls, type DraftAttachment } from '@clubroom/domain';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { selectSubmittedDrafts } from '../reducers/drafts.reducer';
 import { selectUpload, uploadsDiscarded } from '../reducers/uploads.reducer';
 import type { AppThunk } from './storeTypes';
 
-/** Deletes the objects that this device uploaded for `attachments`, unless `documentPath` has them. */
-export function discardUploads(
-  attachments: readonly DraftAttachment[],
-  documentPath: string | null,
-): AppThunk {
+/** Deletes the objects that this device uploaded for `attachments`, unless they are being queued. */
+export function discardUploads(attachments: readonly DraftAttachment[]): AppThunk {
   return (dispatch, getState) => {
-    const uploads = attachments.flatMap(({ id, url, thumbnailUrl, localUri }) => {
+    const submittedAttachments = Object.values(selectSubmittedDrafts(getState())).flatMap(
+      (draft) => draft.attachments,
+    );
+    const unusedAttachments = differenceBy(attachments, submittedAttachments, ({ id }) => id);
+    const uploads = unusedAttachments.flatMap(({ id, url, thumbnailUrl, localUri }) => {
       const upload = selectUpload(getState(), id);
       if (upload?.status === 'complete') return [upload.result];
       return url === null || localUri === null ? [] : [{ url, thumbnailUrl }];
     });
-    dispatch(uploadsDiscarded({ urls: listAttachmentUrls(uploads), documentPath }));
+    dispatch(uploadsDiscarded({ urls: listAttachmentUrls(uploads), documentPath: null }));
   };
 }

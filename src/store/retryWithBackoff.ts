@@ -21,3 +21,17 @@ export async function retryWithBackoff<TResult>(
     await api.take(connectivityChanged.match, getRetryDelayMs(failureCount));
   }
 }
+
+/** Repeats `runAttempt` while it rejects, and returns its result. */
+export async function retryUntilResolved<TResult>(
+  api: AppListenerApi,
+  runAttempt: () => Promise<TResult>,
+): Promise<TResult> {
+  const { value } = await retryWithBackoff(api, async () => {
+    const [result] = await api.pause(Promise.allSettled([runAttempt()]));
+    if (result.status === 'fulfilled') return result;
+    console.warn(`Retrying after ${String(result.reason)}`);
+    return undefined;
+  });
+  return value;
+}

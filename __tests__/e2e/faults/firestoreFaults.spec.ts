@@ -51,7 +51,7 @@ test('slow Firestore: saved content shows with a spinner, and a message waits', 
   await expect(spinner).toBeHidden();
 });
 
-test('denied access: a read and a write show an inline error, keep the text and recover', async ({
+test('denied access: a read shows an inline error, a comment is kept as not sent, and both recover', async ({
   openApp,
 }) => {
   const { member, post, event } = await createMemberWithContent();
@@ -62,8 +62,7 @@ test('denied access: a read and a write show an inline error, keep the text and 
 
   await loadRules(DENYING_RULES);
   await getButton(page, 'Send').click();
-  await expect(denial.first()).toBeVisible();
-  await expect(commentField).toHaveValue('Count me in');
+  await expect(page.getByText('Your comment wasn’t sent')).toBeVisible();
   await getButton(page, 'Back').click();
   await openTab(page, 'Events');
   await expect(denial).toBeVisible();
@@ -73,9 +72,9 @@ test('denied access: a read and a write show an inline error, keep the text and 
   await expect(page.getByRole('button', { name: event.title })).toBeVisible();
   await expect(denial).toBeHidden();
   await page.goto(`/posts/${post.id}`);
-  await expect(commentField).toHaveValue('Count me in');
-  await getButton(page, 'Send').click();
-  await expect(getArticle(page, 'Count me in')).toBeVisible();
+  await expect(getArticle(page, 'Count me in')).toContainText('Not sent');
+  await getButton(getArticle(page, 'Count me in'), 'Retry').click();
+  await expect(getButton(page, '1 comment')).toBeVisible();
 });
 
 test('a cold start offline shows saved content and the draft, and sends after reconnecting', async ({

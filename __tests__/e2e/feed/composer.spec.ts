@@ -33,6 +33,7 @@ test('acceptance 02: 2,001 characters turn the counter red and disable Send', as
     await expect(input).toHaveValue('Bring a head torch');
     await sendButton.dblclick();
     await expect(getArticle(page, 'Bring a head torch')).toBeInViewport();
+    await expect(page.getByText('Post published')).toBeVisible();
     const { docs } = await adminFirestore
       .collection('posts')
       .where('authorId', '==', admin.id)
@@ -52,7 +53,7 @@ test('acceptance 03: an 11th photo is blocked with a message about the limit', a
   await page.getByRole('switch', { name: 'Publish as news' }).check();
   await expect(
     page.getByRole('switch', { name: 'Anyone with the link can read this' }),
-  ).toBeChecked();
+  ).not.toBeChecked();
   await attachFiles(
     page,
     'Choose photos',

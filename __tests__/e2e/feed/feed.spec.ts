@@ -50,9 +50,11 @@ test('acceptance 12: a comment shows both of its photos', async ({ openApp }) =>
     await expect
       .poll(() => readClipboard(page))
       .toMatch(new RegExp(`Meet at nine\\s+http.*/posts/${post.id}`));
-    expect((await adminFirestore.doc(`posts/${post.id}`).get()).get('isPublicPreviewEnabled')).toBe(
-      true,
-    );
+    await expect
+      .poll(async () =>
+        (await adminFirestore.doc(`posts/${post.id}`).get()).get('isPublicPreviewEnabled'),
+      )
+      .toBe(true);
   });
 });
 

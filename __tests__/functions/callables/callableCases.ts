@@ -71,6 +71,7 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'groupAdmin',
     input: { groupId, action: 'ban', memberIds: [id], successorId: id },
   },
+  getWriteStatus: { role: 'active', input: {} },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 
   createGroup: {

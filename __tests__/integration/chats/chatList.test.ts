@@ -20,7 +20,7 @@ import {
 } from '../../../src/store/chats/chatListSelectors';
 import { loadOlderChats } from '../../../src/store/chats/loadUnreadChats';
 import type { AppStore } from '../../../src/store/createAppStore';
-import { sendDraft } from '../../../src/store/outbox';
+import { sendDraft } from '../../../src/store/outbox/contentDrafts';
 import type { Chat } from '../../../src/types/Chat';
 import { buildMessage } from '../../builders/message';
 import {
@@ -153,10 +153,12 @@ test('concurrent first messages create a single chat', async () => {
   await Promise.all(participants.map(({ store }) => waitForSync(store)));
 
   await Promise.all(
-    participants.map(({ store, authorId, key }) => {
+    participants.map(({ store, key }) => {
       store.dispatch(channelShown(key));
       store.dispatch(draftChanged({ key, changes: { text: 'Hello' } }));
-      return store.dispatch(sendDraft(authorId, key));
+      return store.dispatch(
+        sendDraft(key, () => ({ kind: 'message', channelId: key, replyToId: null })),
+      );
     }),
   );
 

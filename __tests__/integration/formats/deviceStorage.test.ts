@@ -41,7 +41,11 @@ test('the store opens a phone of format version 1 and delivers its outbox', asyn
   const { dispatch, getState } = device.store;
 
   expect(Object.keys(getState().drafts.draftsByKey)).toHaveLength(3);
-  expect(getState().drafts.draftsByKey).toMatchObject(readRecords('drafts'));
+  for (const [key, { contentId, ...draft }] of Object.entries(readRecords('drafts')))
+    expect(getState().drafts.draftsByKey[key]).toMatchObject({
+      ...draft,
+      attemptedContentId: contentId,
+    });
 
   await waitUntil(async () => {
     expect(await readStoredTexts(channelId)).toEqual(['By the boathouse', 'Bring water 💧']);
@@ -52,7 +56,7 @@ test('the store opens a phone of format version 1 and delivers its outbox', asyn
       .doc(`channels/${message.channelId}/messages/${id}`)
       .get();
     if (status === 'failed') {
-      expect(device.listUnsent()).toContainEqual({ ...message, status, queuedAt });
+      expect(device.listUnsent()).toContainEqual(expect.objectContaining({ id, status, queuedAt }));
       expect(storedMessage.exists).toBe(false);
     } else {
       expect(storedMessage.data()).toMatchObject(fields);

@@ -51,5 +51,7 @@ it('keeps the message as failed if its expired attachment is no longer on the de
   upload.mockRejectedValue(new DomainError('file_unreadable'));
 
   expect(await deliverMessages()).toEqual([]);
-  expect(listUnsent()).toMatchObject([{ text: 'Minutes', status: 'failed' }]);
+  expect(listUnsent()).toMatchObject([
+    { operation: { payload: { text: 'Minutes' } }, status: 'failed', errorCode: 'file_unreadable' },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { connectFirestoreEmulator, terminate } from 'firebase/firestore';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
-import { selectUnsentMessages } from '../../../src/reducers/outbox.reducer';
-import { sendDraft } from '../../../src/store/outbox';
+import { selectUnsentEntries } from '../../../src/reducers/outbox.reducer';
+import { sendDraft } from '../../../src/store/outbox/contentDrafts';
 import { adminFirestore, endpoints } from '../../support/admin';
 import { createTestClient } from '../../support/client';
 import { startTestStore } from '../../support/testStore';
@@ -18,17 +18,26 @@ export async function startDevice(
   connectFirestoreEmulator(firebase.firestore, endpoints.host, firestorePort);
   const testStore = await startTestStore(member, { ...options, firebase });
   const { store } = testStore;
-  const listUnsent = () => selectUnsentMessages(store.getState());
+  const listUnsent = () => selectUnsentEntries(store.getState());
 
   return {
     ...testStore,
     listUnsent,
     sendText: (channelId: string, text: string) => {
       store.dispatch(draftChanged({ key: channelId, changes: { text } }));
-      return store.dispatch(sendDraft(member.id, channelId));
+      return store.dispatch(
+        sendDraft(channelId, () => ({ kind: 'message', channelId, replyToId: null })),
+      );
     },
-    waitForDelivery: () =>
-      waitUntil(() => listUnsent().every(({ status }) => status !== 'pending')),
+    /** Waits until every entry has its result, and only the failed ones are on the device. */
+    waitForDelivery: (timeoutMs?: number) =>
+      waitUntil(() => {
+        const storedKeys = [...testStore.storage.entries.keys()];
+        expect(listUnsent().filter(({ status }) => status === 'pending')).toEqual([]);
+        expect(storedKeys.filter((key) => key.includes('/outbox/'))).toHaveLength(
+          listUnsent().length,
+        );
+      }, timeoutMs),
     terminateApp: async () => {
       testStore.stopStore();
       await terminate(firebase.firestore);

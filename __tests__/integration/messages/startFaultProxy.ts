@@ -6,9 +6,9 @@ const RESPONSE_LOSS_DURATION_MS = 200;
 
 /**
  * `dropRequest` resets the connection in place of forwarding the request. `dropAcknowledgement`
- * forwards it, discards the responses and then resets. `dropAcknowledgement` never resets.
+ * forwards it, discards the responses and then resets. `dropAllResponses` never resets.
  */
-type Fault = 'dropRequest' | 'dropAcknowledgement' | 'dropAcknowledgement';
+type Fault = 'dropRequest' | 'dropAcknowledgement' | 'dropAllResponses';
 
 const servers: Server[] = [];
 const sockets = new Set<Socket>();
@@ -24,13 +24,11 @@ afterEach(() => {
  */
 export async function startFaultProxy(targetPort: number) {
   const faultsByMarker = new Map<string, Fault>();
-  const firedFaults: Fault[] = [];
 
   function consumeFaults(chunk: Buffer) {
     const entries = [...faultsByMarker].filter(([marker]) => chunk.includes(marker));
     return entries.map(([marker, fault]) => {
       faultsByMarker.delete(marker);
-      firedFaults.push(fault);
       return fault;
     });
   }
@@ -65,7 +63,6 @@ export async function startFaultProxy(targetPort: number) {
 
   return {
     port: (server.address() as AddressInfo).port,
-    firedFaults,
     scheduleFault: (marker: string, fault: Fault) => faultsByMarker.set(marker, fault),
     hasFired: (marker: string) => !faultsByMarker.has(marker),
   };

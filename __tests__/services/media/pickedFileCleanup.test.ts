@@ -26,7 +26,7 @@ function createPickedFile(directoryName: string, extension = 'jpg'): File {
 
 function createDevice(signedInId: string | null) {
   const storage = createMemoryStorage();
-  const durableStorage = new DurableStorage(storage);
+  const durableStorage = new DurableStorage(storage, deviceFileService);
   const extraArgument: StoreServices = {
     ...buildServices({ storage, files: deviceFileService }),
     durableStorage,
@@ -121,4 +121,13 @@ test('removes a deleted member’s records if the files cannot be listed', async
   jest.spyOn(deviceFileService, 'listPickedFileIds').mockRejectedValueOnce(new Error('I/O error'));
   await dispatch(clearDeletedMembers());
   expect(await durableStorage.listMemberIds()).toEqual([]);
+});
+
+test('a stored file URI from before an iOS update resolves to the file in the new container', () => {
+  const file = createPickedFile('ImagePicker');
+  const storedUri = `file:///var/mobile/Containers/Data/Application/OLD/Library/Caches/ImagePicker/${file.name}`;
+  expect(deviceFileService.resolveStoredUri(storedUri)).toBe(file.uri);
+  expect(deviceFileService.resolveStoredUri('content://media/Camera/1')).toBe(
+    'content://media/Camera/1',
+  );
 });

@@ -1,14 +1,14 @@
-import type { Channel, OutboxMessage } from '@clubroom/domain';
+import type { Channel } from '@clubroom/domain';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { chatsApi } from '../../../src/api/chats.api';
 import { rootReducer } from '../../../src/reducers';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
-import { outboxMessageSaved } from '../../../src/reducers/outbox.reducer';
+import { outboxEntrySaved, type OutboxEntry } from '../../../src/reducers/outbox.reducer';
 import { memberChanged } from '../../../src/reducers/session.reducer';
 import { selectArchivedChatCount, selectChats } from '../../../src/store/chats/chatListSelectors';
 import { buildChannel, buildChatPref, buildLastMessage } from '../../builders/channel';
 import { buildLiveDataAction } from '../../builders/liveData';
-import { buildOutboxMessage } from '../../builders/message';
+import { buildMessageCreation, buildOutboxEntry } from '../../builders/outboxEntry';
 
 const channelId = 'dm_a_b';
 const channel = buildChannel({
@@ -29,10 +29,9 @@ function buildState(channels: Channel[], ...actions: UnknownAction[]) {
   );
 }
 
-function queueMessage(overrides: Partial<OutboxMessage>) {
-  return outboxMessageSaved(
-    buildOutboxMessage({ channelId, senderId: 'a', text: 'Local', ...overrides }),
-  );
+function queueMessage(overrides: Partial<OutboxEntry>, targetChannelId = channelId) {
+  const creation = buildMessageCreation(targetChannelId, { text: 'Local', channelUpdatedAt: 1000 });
+  return outboxEntrySaved(buildOutboxEntry(creation, { memberId: 'a', ...overrides }));
 }
 
 test('chats are ordered by their last message, so an edit moves no row', () => {
@@ -54,6 +53,29 @@ test('a queued first message lists its chat', () => {
   ]);
 });
 
+test('the chat of a lost group is listed only while it has an unsent message', () => {
+  const countChats = (status: OutboxEntry['status']) =>
+    selectChats(buildState([], queueMessage({ status }, 'lostGroup'))).length;
+
+  expect((['pending', 'failed', 'sent'] as const).map(countChats)).toEqual([1, 1, 0]);
+});
+
+test('a pending archive and mute show until they are rejected', () => {
+  const operations = [
+    { type: 'setChatArchived', payload: { channelId, archived: true } },
+    { type: 'setChatMuted', payload: { channelId, mutedUntil: 5000 } },
+  ] as const;
+  const getChat = (status: OutboxEntry['status']) => {
+    const actions = operations.map((operation) =>
+      outboxEntrySaved(buildOutboxEntry(operation, { status })),
+    );
+    return selectChats(buildState([channel], ...actions))[0];
+  };
+
+  expect(getChat('pending')).toMatchObject({ isArchived: true, isMuted: true });
+  expect(getChat('failed')).toMatchObject({ isArchived: false, isMuted: false });
+});
+
 test.each([
   { status: 'pending', queuedAt: 500, text: 'Local', outboxStatus: 'pending' },
   { status: 'failed', queuedAt: 1500, text: 'Local', outboxStatus: 'failed' },
@@ -70,7 +92,7 @@ test.each([
 test.each([500, 9000])(
   'a message sent at device time %d is the preview until its channel changes',
   (queuedAt) => {
-    const sent = queueMessage({ status: 'sent', queuedAt, channelUpdatedAt: 1000 });
+    const sent = queueMessage({ status: 'sent', queuedAt });
     const getPreview = (updatedAt: number) =>
       selectChats(buildState([{ ...channel, updatedAt }], sent))[0]?.lastMessage?.text;
 

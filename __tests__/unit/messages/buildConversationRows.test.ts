@@ -1,6 +1,8 @@
 import { MINUTE_MS } from '@clubroom/domain';
 import { buildConversationRows } from '../../../src/screens/chats/ConversationScreen/rows/buildConversationRows';
-import { buildMessage, buildOutboxMessage } from '../../builders/message';
+import { listQueuedContent } from '../../../src/store/outbox/contentOverlay';
+import { buildMessage } from '../../builders/message';
+import { buildMessageCreation, buildOutboxEntry } from '../../builders/outboxEntry';
 
 const NOON_MS = new Date(2027, 2, 27, 12).getTime();
 
@@ -83,13 +85,15 @@ test('never holds back the message that the list scrolls to', () => {
 });
 
 describe('outbox', () => {
-  const outboxMessages = [
-    buildOutboxMessage({ id: 'old', senderId: 'me', status: 'failed', queuedAt: 1 }),
-    buildOutboxMessage({ id: 'e', senderId: 'me', queuedAt: NOON_MS }),
-    buildOutboxMessage({ id: 'f', senderId: 'me', queuedAt: NOON_MS + 1 }),
-  ];
+  const outboxMessages = listQueuedContent('message', [
+    buildOutboxEntry(buildMessageCreation('chat', { id: 'old' }), {
+      status: 'failed',
+      queuedAt: 1,
+    }),
+    buildOutboxEntry(buildMessageCreation('chat', { id: 'f' }), { queuedAt: NOON_MS + 1 }),
+  ]);
 
-  test('follows the stored messages, once each, whatever the device clock says', () => {
+  test('follows the stored messages, whatever the device clock says', () => {
     expect(listRowNames(messages, { outboxMessages })).toEqual([
       'day',
       'a',

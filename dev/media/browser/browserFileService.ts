@@ -34,6 +34,7 @@ export const browserFileService: FileService = {
   // A page can neither read nor clear the browser's HTTP cache.
   findCachedImage: () => Promise.resolve(null),
   clearDownloads: asyncNoop,
+  resolveStoredUri: (uri) => uri,
   listPickedFileIds: () => Promise.resolve([]),
   deletePickedFiles: asyncNoop,
 };

@@ -4,9 +4,9 @@ import { DAY_MS, HOUR_MS, timestampSchema } from '../time';
 export const MUTED_FOREVER = Date.UTC(9999, 0, 1);
 export const MUTE_DURATIONS = ['oneHour', 'eightHours', 'oneWeek', 'forever'] as const;
 
-type MuteDuration = (typeof MUTE_DURATIONS)[number];
+export type MuteDuration = (typeof MUTE_DURATIONS)[number];
 
-const MUTE_DURATION_MS: Record<MuteDuration, number> = {
+export const MUTE_DURATION_MS: Record<MuteDuration, number> = {
   oneHour: HOUR_MS,
   eightHours: 8 * HOUR_MS,
   oneWeek: 7 * DAY_MS,

@@ -8,4 +8,10 @@ export const feedCallables = {
     input: z.object({ documentPath: contentPathSchema }),
     output: z.null(),
   },
+  /** Gives the outbox what a device cannot know: the server's clock and the current pause. */
+  getWriteStatus: {
+    access: 'active',
+    input: z.object({}),
+    output: z.object({ serverTimeMs: z.number(), writingPausedUntil: z.number().nullable() }),
+  },
 } satisfies CallableContracts;

@@ -1,4 +1,3 @@
-export * from './contentInput';
 export * from './feedCallables';
 export * from './feedPermissions';
 export * from './getTextPreview';

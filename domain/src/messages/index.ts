@@ -1,6 +1,5 @@
 export * from './closedReason';
 export * from './message';
 export * from './messageActions';
-export * from './outboxMessage';
 export * from './participantState';
 export * from './reaction';

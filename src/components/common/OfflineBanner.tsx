@@ -1,26 +1,43 @@
+import { MINUTE_MS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
+import { useNow } from '../../hooks/useNow';
+import { selectOutboxPausedUntil } from '../../reducers/outbox.reducer';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
+import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
-  const { t } = useTranslation();
+function Banner({ icon, message }: { icon: IconName; message: string }): ReactElement {
   const styles = useStyles();
-  const isOnline = useIsOnline();
-  const isVisible = useIsScreenVisible();
-  if (isOnline || !isVisible) return null;
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
-      <Icon name="cloud-offline-outline" size="sm" tint="amber" />
+      <Icon name={icon} size="sm" tint="amber" />
       <AppText variant="small" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.message}>
-        {message ?? t('common.offlineBanner')}
+        {message}
       </AppText>
     </View>
   );
+}
+
+function PauseBanner({ pausedUntil }: { pausedUntil: number }): ReactElement {
+  const { t } = useTranslation();
+  const count = Math.max(Math.round((pausedUntil - useNow()) / MINUTE_MS), 1);
+  return <Banner icon="time-outline" message={t('outbox.paused', { count })} />;
+}
+
+/** Says why nothing is sent now: the device is offline, or the server has paused writing. */
+export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const pausedUntil = useAppSelector(selectOutboxPausedUntil);
+  if (!useIsScreenVisible()) return null;
+  if (isOnline) return pausedUntil === null ? null : <PauseBanner pausedUntil={pausedUntil} />;
+  return <Banner icon="cloud-offline-outline" message={message ?? t('common.offlineBanner')} />;
 }
 
 const useStyles = createStyles(({ spacing, tints }) => ({

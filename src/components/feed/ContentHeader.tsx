@@ -2,10 +2,8 @@ import type { Comment, Post } from '@clubroom/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { SheetAction } from '../../context/DialogContext';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useDialogs } from '../../hooks/useDialogs';
 import { useNow } from '../../hooks/useNow';
 import { createStyles, type AvatarSize } from '../../theme';
 import { formatRelativeTime } from '../../utils/formatDate';
@@ -23,7 +21,7 @@ interface ContentHeaderProps {
   /** The group's name or "News". */
   source?: ReactNode;
   menuLabel: string;
-  menuActions: SheetAction[];
+  onOpenMenu: (() => void) | undefined;
 }
 
 /** The author, time and menu of a post or comment. */
@@ -32,12 +30,11 @@ export function ContentHeader({
   avatarSize,
   source,
   menuLabel,
-  menuActions,
+  onOpenMenu,
 }: ContentHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { showActionSheet } = useDialogs();
   const { displayName, status } = useMemberSummary(authorId);
   const nowMs = useNow();
 
@@ -60,13 +57,15 @@ export function ContentHeader({
           {editedAt !== null && SEPARATOR + t('common.edited')}
         </AppText>
       </View>
-      <IconButton
-        icon="ellipsis-horizontal"
-        size="md"
-        label={menuLabel}
-        onPress={() => showActionSheet({ actions: menuActions })}
-        style={styles.menuButton}
-      />
+      {onOpenMenu && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          size="md"
+          label={menuLabel}
+          onPress={onOpenMenu}
+          style={styles.menuButton}
+        />
+      )}
     </View>
   );
 }

@@ -3,13 +3,14 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../hooks/useIsRouteSelected';
+import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { createStyles } from '../../theme';
 import { Card } from '../common/Card';
 import { CollapsedContent } from './CollapsedContent';
 import { PostContent } from './PostContent';
 
 interface PostCardProps {
-  post: Post;
+  post: LocalContent<Post>;
   group: Group | null | undefined;
   isAuthorBlocked: boolean;
 }
@@ -22,6 +23,7 @@ export const PostCard = memo(function PostCard({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const isSelected = useIsRouteSelected('PostDetail', { postId: post.id });
+  const canOpen = isPublished(post);
   const openPost = (): void => navigation.navigate('PostDetail', { postId: post.id });
 
   // The card holds other controls, so screen readers and keyboards open it by its comments button.
@@ -32,8 +34,8 @@ export const PostCard = memo(function PostCard({
           <Pressable
             accessible={false}
             tabIndex={-1}
-            onPress={openPost}
-            style={({ pressed }) => pressed && styles.pressed}
+            onPress={canOpen ? openPost : undefined}
+            style={({ pressed }) => canOpen && pressed && styles.pressed}
           >
             <PostContent post={post} group={group} onCommentsPress={openPost} />
           </Pressable>

@@ -4,21 +4,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SheetAction } from '../../context/DialogContext';
+import { useContentMenu } from '../../hooks/feed/useContentMenu';
 import { usePostSharing } from '../../hooks/feed/usePostSharing';
-import { useRemovalActions } from '../../hooks/feed/useRemovalActions';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { createStyles } from '../../theme';
 import { showErrorToast } from '../../utils/toast';
 import { AppText } from '../common/AppText';
 import { LinkedText } from '../common/LinkedText';
 import { AttachmentList } from '../media/AttachmentList';
+import { OutboxStatus } from '../outbox/OutboxStatus';
 import { ContentHeader } from './ContentHeader';
 import { PostFooterButton } from './PostFooterButton';
 import { PostText } from './PostText';
 
 interface PostContentProps {
-  post: Post;
+  post: LocalContent<Post>;
   group: Group | null | undefined;
   hasFullText?: boolean;
   onCommentsPress: () => void;
@@ -35,7 +37,6 @@ export function PostContent({
   const account = useAccount();
   const navigation = useAppNavigation();
   const { sharePost, disablePublicPreview } = usePostSharing(post, group);
-  const removalActions = useRemovalActions('post', post, post.groupId);
 
   const menuActions = compact<SheetAction | false>([
     canEditPost(account, post) && {
@@ -56,8 +57,8 @@ export function PostContent({
       icon: 'people-outline',
       onPress: () => navigation.navigate('Group', { groupId: group.id }),
     },
-    ...removalActions,
   ]);
+  const openMenu = useContentMenu('post', post, post.groupId, menuActions);
   const newsLabel = (
     <AppText variant="caption" weight="semibold" color="accentText">
       {t('feed.news')}
@@ -71,7 +72,7 @@ export function PostContent({
         avatarSize="md"
         source={post.isNews ? newsLabel : group?.name}
         menuLabel={t('feed.post.options')}
-        menuActions={menuActions}
+        onOpenMenu={openMenu}
       />
       <View style={styles.body}>
         {post.text !== '' &&
@@ -85,18 +86,21 @@ export function PostContent({
           attachments={post.attachments}
         />
       </View>
-      <View style={styles.footer}>
-        <PostFooterButton
-          icon="chatbubble-outline"
-          label={t('feed.commentCount', { count: post.commentCount })}
-          onPress={onCommentsPress}
-        />
-        <PostFooterButton
-          icon="share-outline"
-          label={t('common.share')}
-          onPress={() => sharePost().catch(showErrorToast)}
-        />
-      </View>
+      <OutboxStatus entry={post.outboxEntry} />
+      {isPublished(post) && (
+        <View style={styles.footer}>
+          <PostFooterButton
+            icon="chatbubble-outline"
+            label={t('feed.commentCount', { count: post.commentCount })}
+            onPress={onCommentsPress}
+          />
+          <PostFooterButton
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => sharePost().catch(showErrorToast)}
+          />
+        </View>
+      )}
     </View>
   );
 }

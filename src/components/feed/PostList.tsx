@@ -71,9 +71,9 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
       {(items) => (
         <>
           <AppList
-            // New posts are withheld, so only the member's own action changes the first post. A new
+            // New posts are buffered, so only the member's own action changes the first post. A new
             // list starts at it, whereas FlashList would undo a scroll with its offset correction.
-            key={items[0]?.id}
+            key={items.find(({ outboxEntry }) => outboxEntry?.status !== 'failed')?.id}
             ref={listRef}
             data={items}
             keyExtractor={(post) => post.id}

@@ -1,23 +1,31 @@
 import { useTranslation } from 'react-i18next';
-import { selectUnsentMessages } from '../../reducers/outbox.reducer';
+import { selectUnsentEntries } from '../../reducers/outbox.reducer';
 import { signOut } from '../../store/signOut';
 import { showErrorToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
 
-/** The returned function asks first, and warns about unsent messages. */
+/** The returned function asks first, and warns about unsent messages and changes. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
-  const unsentCount = useAppSelector((state) => selectUnsentMessages(state).length);
+  const unsentCount = useAppSelector((state) => selectUnsentEntries(state).length);
+  const hasOnlyMessages = useAppSelector((state) =>
+    selectUnsentEntries(state).every(
+      ({ operation: { type, payload } }) =>
+        type === 'createContent' && payload.destination.kind === 'message',
+    ),
+  );
 
   return async () => {
     const isConfirmed = await confirm({
       title: t('chats.signOut.title'),
       message:
         unsentCount > 0
-          ? t('chats.signOut.unsentWarning', { count: unsentCount })
+          ? t(hasOnlyMessages ? 'chats.signOut.unsentWarning' : 'outbox.signOutWarning', {
+              count: unsentCount,
+            })
           : t('chats.signOut.message'),
       confirmLabel: t('chats.signOut.confirm'),
       isDestructive: true,

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { blocksApi } from '../../api/blocks.api';
 import type { SheetAction } from '../../context/DialogContext';
-import { showErrorToast, showToast } from '../../utils/toast';
+import { showToast } from '../../utils/toast';
 import { useMemberSummary } from '../members/useMemberSummary';
-import { useMemberId } from '../useAccount';
+import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 import { useDialogs } from '../useDialogs';
 import { useBlockedMemberIds } from './useBlockedMemberIds';
 
@@ -11,13 +10,15 @@ import { useBlockedMemberIds } from './useBlockedMemberIds';
 export function useBlockAction(blockedMemberId: string): SheetAction {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
-  const memberId = useMemberId();
   const name = useMemberSummary(blockedMemberId).displayName;
   const blockedMemberIds = useBlockedMemberIds();
-  const [setMemberBlocked] = blocksApi.useSetMemberBlockedMutation();
+  const enqueueOperation = useEnqueueOperation();
 
-  function saveBlock(isBlocked: boolean): void {
-    setMemberBlocked({ memberId, blockedMemberId, isBlocked }).unwrap().catch(showErrorToast);
+  function saveBlock(isBlocked: boolean, onQueued?: () => void): void {
+    enqueueOperation(
+      { type: 'setMemberBlocked', payload: { blockedMemberId, isBlocked } },
+      onQueued,
+    );
   }
 
   async function blockMember(): Promise<void> {
@@ -28,13 +29,13 @@ export function useBlockAction(blockedMemberId: string): SheetAction {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    saveBlock(true);
-    showToast(t('chats.blocks.blocked', { name }));
+    saveBlock(true, () => showToast(t('chats.blocks.blocked', { name })));
   }
 
   function unblockMember(): void {
-    saveBlock(false);
-    showToast(t('chats.blocks.unblocked', { name }), { onUndo: () => saveBlock(true) });
+    saveBlock(false, () =>
+      showToast(t('chats.blocks.unblocked', { name }), { onUndo: () => saveBlock(true) }),
+    );
   }
 
   const isBlocked = blockedMemberIds.has(blockedMemberId);

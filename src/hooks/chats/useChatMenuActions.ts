@@ -1,13 +1,20 @@
-import { getMutedUntil, MUTE_DURATIONS, MUTED_FOREVER } from '@clubroom/domain';
+import {
+  getMutedUntil,
+  MUTE_DURATION_MS,
+  MUTE_DURATIONS,
+  MUTED_FOREVER,
+  type MuteDuration,
+} from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
-import { chatsApi } from '../../api/chats.api';
+import type { Operation } from '../../api/operations/operations';
 import type { SheetAction } from '../../context/DialogContext';
 import { i18n } from '../../i18n';
+import { selectServerClockOffsetMs } from '../../reducers/connectivity.reducer';
 import { selectIsChatArchived, selectMutedUntil } from '../../store/chats/channelSelectors';
 import type { IconName } from '../../types/icon';
 import { formatDateTime } from '../../utils/formatDate';
-import { showErrorToast, showToast } from '../../utils/toast';
-import { useMemberId } from '../useAccount';
+import { showToast } from '../../utils/toast';
+import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 import { useAppSelector } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
 
@@ -24,17 +31,24 @@ function formatMuteState(mutedUntil: number | null): string {
 function useMuteAction(channelId: string): ChatAction {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
-  const memberId = useMemberId();
   const currentMutedUntil = useAppSelector((state) => selectMutedUntil(state, channelId));
-  const [setChatMutedUntil] = chatsApi.useSetChatMutedUntilMutation();
+  const clockOffsetMs = useAppSelector(selectServerClockOffsetMs);
+  const enqueueOperation = useEnqueueOperation();
 
-  function saveMute(mutedUntil: number | null): void {
-    setChatMutedUntil({ memberId, channelId, mutedUntil }).unwrap().catch(showErrorToast);
+  function createOperation(mutedUntil: number | null, durationMs?: number): Operation {
+    return { type: 'setChatMuted', payload: { channelId, mutedUntil, durationMs } };
   }
 
-  function changeMute(mutedUntil: number | null): void {
-    saveMute(mutedUntil);
-    showToast(formatMuteState(mutedUntil), { onUndo: () => saveMute(currentMutedUntil) });
+  function changeMute(mutedUntil: number | null, durationMs?: number): void {
+    const onUndo = (): void => enqueueOperation(createOperation(currentMutedUntil));
+    enqueueOperation(createOperation(mutedUntil, durationMs), () =>
+      showToast(formatMuteState(mutedUntil), { onUndo }),
+    );
+  }
+
+  function muteChat(duration: MuteDuration): void {
+    const durationMs = duration === 'forever' ? undefined : MUTE_DURATION_MS[duration];
+    changeMute(getMutedUntil(duration, Date.now() + clockOffsetMs), durationMs);
   }
 
   function chooseDuration(): void {
@@ -44,7 +58,7 @@ function useMuteAction(channelId: string): ChatAction {
         label: t(`chats.mute.durations.${duration}`),
         icon: duration === 'forever' ? 'infinite-outline' : 'time-outline',
         requiresConnection: true,
-        onPress: () => changeMute(getMutedUntil(duration, Date.now())),
+        onPress: () => muteChat(duration),
       })),
     });
   }
@@ -67,24 +81,23 @@ function useMuteAction(channelId: string): ChatAction {
 
 function useArchiveAction(channelId: string): ChatAction {
   const { t } = useTranslation();
-  const memberId = useMemberId();
   const isArchived = useAppSelector((state) => selectIsChatArchived(state, channelId));
-  const [setChatArchived] = chatsApi.useSetChatArchivedMutation();
+  const enqueueOperation = useEnqueueOperation();
 
-  function saveArchived(archived: boolean): void {
-    setChatArchived({ memberId, channelId, archived }).unwrap().catch(showErrorToast);
+  function saveArchived(archived: boolean, onQueued?: () => void): void {
+    enqueueOperation({ type: 'setChatArchived', payload: { channelId, archived } }, onQueued);
   }
 
   return {
     label: t(isArchived ? 'chats.archive.unarchive' : 'chats.archive.archive'),
     icon: isArchived ? 'file-tray-full-outline' : 'archive-outline',
     requiresConnection: true,
-    onPress: () => {
-      saveArchived(!isArchived);
-      showToast(t(isArchived ? 'chats.archive.unarchived' : 'chats.archive.archived'), {
-        onUndo: () => saveArchived(isArchived),
-      });
-    },
+    onPress: () =>
+      saveArchived(!isArchived, () =>
+        showToast(t(isArchived ? 'chats.archive.unarchived' : 'chats.archive.archived'), {
+          onUndo: () => saveArchived(isArchived),
+        }),
+      ),
   };
 }
 

@@ -1,8 +1,21 @@
 import { DEFAULT_MEMBER_SETTINGS, type MemberSettings } from '@clubroom/domain';
+import { toMerged } from 'es-toolkit/object/toMerged';
 import { memberSettingsApi } from '../../api/memberSettings.api';
+import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
+import { useAppSelector } from '../useAppStore';
 import { useSubscription, type Subscription } from '../useSubscription';
 
 export function useMemberSettings(): Subscription<MemberSettings> {
   const result = useSubscription(memberSettingsApi.endpoints.getMemberSettings, undefined);
-  return { ...result, value: result.value === null ? DEFAULT_MEMBER_SETTINGS : result.value };
+  const pendingChanges = useAppSelector((state) =>
+    selectPendingPayloads(state, 'updateMemberSettings'),
+  );
+  const storedSettings = result.value === null ? DEFAULT_MEMBER_SETTINGS : result.value;
+  const value =
+    storedSettings &&
+    pendingChanges.reduce<MemberSettings>(
+      (settings, changes) => toMerged(settings, changes),
+      storedSettings,
+    );
+  return { ...result, value };
 }

@@ -1,13 +1,7 @@
 import type { MemberSettingsChanges } from '@clubroom/domain';
-import { memberSettingsApi } from '../../api/memberSettings.api';
-import { showErrorToast } from '../../utils/toast';
-import { useMemberId } from '../useAccount';
+import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 
-/** A change shows at once. If the server rejects it, it reverts with an error toast. */
 export function useUpdateMemberSettings(): (changes: MemberSettingsChanges) => void {
-  const memberId = useMemberId();
-  const [updateSettings] = memberSettingsApi.useUpdateMemberSettingsMutation();
-  return (changes) => {
-    updateSettings({ memberId, changes }).unwrap().catch(showErrorToast);
-  };
+  const enqueueOperation = useEnqueueOperation();
+  return (changes) => enqueueOperation({ type: 'updateMemberSettings', payload: changes });
 }

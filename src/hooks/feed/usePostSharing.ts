@@ -1,7 +1,6 @@
-import { canEditPost, getShareUrl, type Group, type Post } from '@clubroom/domain';
+import { canEditPost, collections, getShareUrl, type Group, type Post } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
-import { feedApi } from '../../api/feed.api';
-import { showToast } from '../../utils/toast';
+import { enqueueOperation } from '../../store/outbox/outboxActions';
 import { useAccount } from '../useAccount';
 import { useAppDispatch } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
@@ -21,10 +20,11 @@ export function usePostSharing(post: Post, group: Group | null | undefined): Pos
 
   const openShareSheet = () =>
     share.share({ message: post.text, url: getShareUrl(config.linkBaseUrl, 'posts', post.id) });
+  const documentPath = collections.posts.getDocumentPath(post.id);
   const setPublicPreview = (isPublicPreviewEnabled: boolean) =>
     dispatch(
-      feedApi.endpoints.setPostPreview.initiate({ id: post.id, isPublicPreviewEnabled }),
-    ).unwrap();
+      enqueueOperation({ type: 'editContent', payload: { documentPath, isPublicPreviewEnabled } }),
+    );
 
   function offerPublicPreview(): void {
     showActionSheet({
@@ -63,10 +63,5 @@ export function usePostSharing(post: Post, group: Group | null | undefined): Pos
     }
   }
 
-  async function disablePublicPreview(): Promise<void> {
-    await setPublicPreview(false);
-    showToast(t('feed.share.previewDisabled'));
-  }
-
-  return { sharePost, disablePublicPreview };
+  return { sharePost, disablePublicPreview: () => setPublicPreview(false) };
 }

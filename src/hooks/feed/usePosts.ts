@@ -1,11 +1,13 @@
-import { compareCursors, type Cursor, type Post } from '@clubroom/domain';
+import { collections, compareCursors, type Cursor, type Post } from '@clubroom/domain';
 import { useMemo, useState } from 'react';
 import { feedApi } from '../../api/feed.api';
+import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
+import { useLocalContent } from '../content/useLocalContent';
 import { useAccount } from '../useAccount';
 import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
 
-interface Posts extends PaginatedList<Post> {
-  /** Posts that arrived after the list was shown. They are not in `items` until flushPosition. */
+interface Posts extends PaginatedList<LocalContent<Post>> {
+  /** Posts that arrived after the list was shown. They are not in `items` until `flushNewPosts`. */
   newPostCount: number;
   flushNewPosts: () => void;
   /** Buffers new posts from now on, even while the list is still the cached one. */
@@ -20,6 +22,11 @@ export function usePosts(groupId: string | null): Posts {
     [groupId, joinedGroupIds],
   );
   const list = usePaginatedList(feedApi.endpoints.getPosts, { groupId });
+  const { items: storedPosts, queuedItems } = useLocalContent(
+    'post',
+    collections.posts.getPath(),
+    list.items,
+  );
   const listKey = groupIds.join();
   const [flushPosition, setFlushPosition] = useState<{ listKey: string; newest: Cursor } | null>(
     null,
@@ -28,15 +35,18 @@ export function usePosts(groupId: string | null): Posts {
 
   const { items, newPostCount } = useMemo(() => {
     // The cached page may predate the loss of a group.
-    const posts = list.items.filter((post) => groupIds.includes(post.groupId));
+    const posts = storedPosts.filter((post) => groupIds.includes(post.groupId));
     const isFlushed = (post: Post) =>
       boundary === null || post.authorId === memberId || compareCursors(post, boundary) <= 0;
     const firstIndex = Math.max(posts.findIndex(isFlushed), 0);
+    const queuedPosts = queuedItems.filter(
+      (post) => groupIds.includes(post.groupId) || (groupId === null && !isPublished(post)),
+    );
     return {
-      items: posts.slice(firstIndex),
+      items: [...queuedPosts.reverse(), ...posts.slice(firstIndex)],
       newPostCount: posts.slice(0, firstIndex).filter((post) => post.deletedAt === null).length,
     };
-  }, [list.items, groupIds, boundary, memberId]);
+  }, [storedPosts, queuedItems, groupId, groupIds, boundary, memberId]);
 
   const [newest] = list.items;
   const flushNewPosts = (): void => newest && setFlushPosition({ listKey, newest });
@@ -48,7 +58,7 @@ export function usePosts(groupId: string | null): Posts {
   return {
     ...list,
     items,
-    value: list.value && items,
+    value: items.length > 0 ? items : list.value && items,
     newPostCount,
     flushNewPosts,
     bufferNewPosts,

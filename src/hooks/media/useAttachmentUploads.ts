@@ -29,8 +29,6 @@ interface AttachmentUploadOptions {
   ownerType: AttachmentOwnerType;
   attachments: readonly DraftAttachment[];
   onChange: (attachments: DraftAttachment[]) => void;
-  /** The document that an earlier save may have written these attachments to. */
-  documentPath?: string | null;
 }
 
 export interface AttachmentUploads extends Pick<
@@ -43,8 +41,6 @@ export interface AttachmentUploads extends Pick<
   addFiles: (kind: AttachmentKind, files: PickedFile[]) => void;
   removeAttachment: (id: string) => void;
   retryUploads: (attachments: readonly DraftAttachment[]) => void;
-  /** Uploads every attachment that has a local file again, to new objects. */
-  renewUploads: () => void;
   showLimit: (kind: AttachmentKind) => void;
 }
 
@@ -53,7 +49,7 @@ export interface AttachmentUploads extends Pick<
  * The store runs the uploads, so they outlive the screen, and a restored draft resumes them.
  */
 export function useAttachmentUploads(options: AttachmentUploadOptions): AttachmentUploads {
-  const { draftKey, ownerType, attachments, documentPath = null } = options;
+  const { draftKey, ownerType, attachments } = options;
   const { t } = useTranslation();
   const { generateId } = useServices();
   const dispatch = useAppDispatch();
@@ -97,22 +93,20 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     if (Object.keys(completedUploads).length > 0) applyUploads(completedUploads);
   }, [completedUploads]);
 
-  function restartUploads(isSelected: (attachment: DraftAttachment) => boolean): void {
+  const nowMs = useNow(HOUR_MS);
+  const isExpired = (attachment: DraftAttachment): boolean => isUploadExpired(attachment, nowMs);
+  const hasExpiredUpload = attachments.some(isExpired);
+  const restartExpiredUploads = useEffectEvent(() => {
     const currentAttachments = latestOptionsRef.current.attachments;
-    for (const { id } of currentAttachments.filter(isSelected)) dispatch(uploadRemoved({ id }));
+    for (const { id } of currentAttachments.filter(isExpired)) dispatch(uploadRemoved({ id }));
     changeAttachments(
       currentAttachments.map((attachment) =>
-        isSelected(attachment)
+        isExpired(attachment)
           ? { ...attachment, url: null, thumbnailUrl: null, uploadedAt: undefined }
           : attachment,
       ),
     );
-  }
-
-  const nowMs = useNow(HOUR_MS);
-  const isExpired = (attachment: DraftAttachment): boolean => isUploadExpired(attachment, nowMs);
-  const hasExpiredUpload = attachments.some(isExpired);
-  const restartExpiredUploads = useEffectEvent(() => restartUploads(isExpired));
+  });
   useEffect(() => {
     if (hasExpiredUpload) restartExpiredUploads();
   }, [hasExpiredUpload]);
@@ -149,12 +143,11 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
         latestOptionsRef.current.attachments,
         (attachment) => attachment.id === id,
       );
-      dispatch(discardUploads(removed, documentPath));
+      dispatch(discardUploads(removed));
       changeAttachments(remaining);
       dispatch(uploadRemoved({ id }));
     },
 
     retryUploads: (failedAttachments) => dispatch(startUploads(failedAttachments, 'failed')),
-    renewUploads: () => restartUploads(({ localUri }) => localUri !== null),
   };
 }

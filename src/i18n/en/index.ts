@@ -10,6 +10,7 @@ import { groups } from './groups';
 import { media } from './media';
 import { members } from './members';
 import { messages } from './messages';
+import { outbox } from './outbox';
 import { push } from './push';
 import { search } from './search';
 import { sharing } from './sharing';
@@ -38,6 +39,7 @@ export const en = {
   media,
   members,
   messages,
+  outbox,
   push,
   search,
   sharing,

@@ -56,8 +56,6 @@ export const messages = {
   menu: {
     reply: 'Reply',
     copied: 'Copied',
-    retry: 'Try again',
-    discard: 'Discard',
   },
   confirm: {
     delete: {
@@ -67,10 +65,6 @@ export const messages = {
     remove: {
       title: 'Remove this message?',
       message: '“{{text}}” will be removed for everyone. The group’s activity log records it.',
-    },
-    discard: {
-      title: 'Discard this message?',
-      message: '“{{text}}” hasn’t been sent and will be lost.',
     },
   },
   composer: {

@@ -25,6 +25,8 @@ export interface FileService {
   findCachedImage: (url: string) => Promise<string | null>;
   /** Deletes cached images and downloaded files. */
   clearDownloads: () => Promise<void>;
+  /** Returns the current URI of a picked file whose `uri` was stored by an earlier launch. */
+  resolveStoredUri: (uri: string) => string;
   /** Lists the copies of picked, recorded and resized files. An id is a unique part of the URI. */
   listPickedFileIds: () => Promise<string[]>;
   deletePickedFiles: (fileIds: string[]) => Promise<void>;

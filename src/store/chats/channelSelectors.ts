@@ -1,4 +1,5 @@
 import {
+  chatPrefSchema,
   compareCursors,
   getDirectMemberIds,
   getJoinCursor,
@@ -19,6 +20,7 @@ import { membershipsApi } from '../../api/memberships.api';
 import type { RootState } from '../../reducers';
 import { selectAccount } from '../../reducers/session.reducer';
 import { createLiveSelector } from '../liveQueries';
+import { selectPendingPayloads } from '../outbox/pendingPayloads';
 
 const NO_GROUP_IDS: string[] = [];
 
@@ -74,9 +76,22 @@ export const selectChannelsById = createSelector([selectChannels], (channels) =>
   keyBy(channels, ({ id }) => id),
 );
 
-const selectPrefsByChannelId = createSelector(
-  [(state: RootState) => selectChatSources(state).prefs.value],
-  (prefs = []) => keyBy(prefs, ({ channelId }) => channelId),
+/** Includes the member's pending changes. */
+export const selectPrefsByChannelId = createSelector(
+  [
+    (state: RootState) => selectChatSources(state).prefs.value,
+    (state: RootState) => selectPendingPayloads(state, 'setChatArchived'),
+    (state: RootState) => selectPendingPayloads(state, 'setChatMuted'),
+    (state: RootState) => state.session.memberId ?? '',
+  ],
+  (prefs = [], archiveChanges, muteChanges, memberId) => {
+    const prefsByChannelId = keyBy(prefs, ({ channelId }) => channelId);
+    for (const change of [...archiveChanges, ...muteChanges]) {
+      const pref = { memberId, ...prefsByChannelId[change.channelId], ...change };
+      prefsByChannelId[change.channelId] = chatPrefSchema.parse(pref);
+    }
+    return prefsByChannelId;
+  },
 );
 
 const selectMembershipsByGroupId = createSelector(

@@ -4,7 +4,6 @@ import {
   summarizeMessage,
   type Channel,
   type LastMessage,
-  type OutboxMessage,
 } from '@clubroom/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit/array/groupBy';
@@ -12,7 +11,9 @@ import { maxBy } from 'es-toolkit/array/maxBy';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { union } from 'es-toolkit/array/union';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { ContentCreation } from '../../api/operations/contentOperations';
 import type { RootState } from '../../reducers';
+import { selectOutboxEntries, type OutboxEntry } from '../../reducers/outbox.reducer';
 import type { Chat } from '../../types/Chat';
 import {
   isChatStateEqual,
@@ -23,10 +24,26 @@ import {
   selectIsChatArchived,
   selectJoinedAt,
   selectMutedUntil,
+  selectPrefsByChannelId,
   selectUnreadCount,
 } from './channelSelectors';
 
 const OUTBOX_STATUSES_BY_PRIORITY = ['failed', 'pending'] as const;
+
+type OutboxMessage = ContentCreation &
+  Pick<OutboxEntry, 'status' | 'queuedAt'> & { channelId: string; senderId: string };
+
+const selectOutboxMessagesByChannelId = createSelector([selectOutboxEntries], (entries) =>
+  groupBy(
+    entries.flatMap(
+      ({ operation: { type, payload }, memberId, status, queuedAt }): OutboxMessage[] =>
+        type === 'createContent' && payload.destination.kind === 'message'
+          ? [{ ...payload, ...payload.destination, senderId: memberId, status, queuedAt }]
+          : [],
+    ),
+    ({ channelId }) => channelId,
+  ),
+);
 
 /** A sent message remains the preview until its channel changes, whatever the device's clock says. */
 function getLastMessage(channel: Channel | undefined, outbox: OutboxMessage[]): LastMessage | null {
@@ -60,13 +77,16 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
   };
 }
 
-/** Selects every loaded chat, newest first, including one whose first message is still queued. */
+/** Selects every loaded chat, newest first, and any other that has an unsent message. */
 export const selectChats = lruMemoize(
   (state: RootState): Chat[] => {
-    const outboxes = groupBy(Object.values(state.outbox.entities), ({ channelId }) => channelId);
+    const outboxes = selectOutboxMessagesByChannelId(state);
     const chats = union(Object.keys(selectChannelsById(state)), Object.keys(outboxes))
-      .filter((channelId) => isChannelAccessible(channelId, selectGroupIds(state)))
-      .map((channelId) => buildChat(state, channelId, outboxes[channelId]));
+      .map((channelId) => buildChat(state, channelId, outboxes[channelId]))
+      .filter(
+        ({ channelId, outboxStatus }) =>
+          outboxStatus !== null || isChannelAccessible(channelId, selectGroupIds(state)),
+      );
     return orderBy(chats, ['activeAt', 'channelId'], ['desc']);
   },
   {
@@ -95,9 +115,9 @@ export function selectUnreadDirectChannelIds(state: RootState): string[] {
 
 /** Includes the archived chats on pages that are not loaded yet. */
 export function selectArchivedChatCount(state: RootState): number {
-  const { prefs, directChannels } = selectChatSources(state);
+  const { directChannels } = selectChatSources(state);
   return selectHasOlderChats(state) || directChannels.isStale
-    ? (prefs.value ?? []).filter(({ archived }) => archived).length
+    ? Object.values(selectPrefsByChannelId(state)).filter(({ archived }) => archived).length
     : selectChats(state).filter(({ isArchived }) => isArchived).length;
 }
 

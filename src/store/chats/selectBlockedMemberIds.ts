@@ -2,10 +2,21 @@ import { createSelector } from '@reduxjs/toolkit';
 import { blocksApi } from '../../api/blocks.api';
 import type { RootState } from '../../reducers';
 import { createLiveSelector } from '../liveQueries';
+import { selectPendingPayloads } from '../outbox/pendingPayloads';
 
 const selectBlocks = createLiveSelector(blocksApi.endpoints.getBlocks);
 
 export const selectBlockedMemberIds = createSelector(
-  [(state: RootState) => selectBlocks(state).value],
-  (blocks): ReadonlySet<string> => new Set(blocks?.map(({ blockedMemberId }) => blockedMemberId)),
+  [
+    (state: RootState) => selectBlocks(state).value,
+    (state: RootState) => selectPendingPayloads(state, 'setMemberBlocked'),
+  ],
+  (blocks, pendingChanges): ReadonlySet<string> => {
+    const memberIds = new Set(blocks?.map(({ blockedMemberId }) => blockedMemberId));
+    for (const { blockedMemberId, isBlocked } of pendingChanges) {
+      if (isBlocked) memberIds.add(blockedMemberId);
+      else memberIds.delete(blockedMemberId);
+    }
+    return memberIds;
+  },
 );

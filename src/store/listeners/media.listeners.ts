@@ -1,8 +1,8 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { Semaphore } from 'es-toolkit/promise/semaphore';
+import { callFunction } from '../../api/core/createRequest';
 import { toAppError } from '../../api/core/toAppError';
-import { deleteUploads } from '../../api/uploads.api';
 import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { draftChanged, selectDraft } from '../../reducers/drafts.reducer';
@@ -98,7 +98,7 @@ export function registerMediaListeners(startListening: AppStartListening): void 
       if (payload.urls.length === 0) return;
       if (!selectIsOnline(api.getState()))
         await api.condition((_action, state) => selectIsOnline(state));
-      await deleteUploads(api.extra, payload).catch((error: unknown) =>
+      await callFunction(api.extra, 'deleteUploads', payload).catch((error: unknown) =>
         console.warn(`deleteUploads failed for ${payload.urls.join()}`, error),
       );
     },

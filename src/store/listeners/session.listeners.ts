@@ -3,7 +3,6 @@ import { difference } from 'es-toolkit/array/difference';
 import { baseApi } from '../../api/baseApi';
 import { subscribeToAccount, watchMemberId } from '../../api/session.api';
 import type { RootState } from '../../reducers';
-import { draftsLoaded } from '../../reducers/drafts.reducer';
 import {
   accountChanged,
   appStarted,
@@ -16,9 +15,9 @@ import {
   selectSession,
 } from '../../reducers/session.reducer';
 import { clearDeletedMembers } from '../clearDeletedMembers';
+import { restoreDraftsAndOutbox } from '../outbox/outboxStorage';
 import { signOut } from '../signOut';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
-import { readDrafts } from './drafts.listeners';
 
 const isSessionBoundary = isAnyOf(memberChanged, appStopped);
 
@@ -43,15 +42,14 @@ async function watchAuthentication(api: AppListenerApi): Promise<void> {
   unsubscribe();
 }
 
-/** Drafts load before the account does, so no screen can open ahead of its draft. */
+/** Drafts and the outbox load before the account does, so no screen opens without them. */
 async function watchAccount(
   memberId: string,
   { dispatch, extra, signal }: AppListenerApi,
 ): Promise<void> {
   void extra.offlineCache.open(memberId);
-  const drafts = await readDrafts(extra, memberId);
+  await dispatch(restoreDraftsAndOutbox(memberId));
   if (signal.aborted) return;
-  dispatch(draftsLoaded(drafts));
   const unsubscribe = subscribeToAccount(extra, memberId, (state) =>
     dispatch(accountChanged(state)),
   );

@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState, Keyboard, Platform } from 'react-native';
-import { DialogContext, type Dialogs } from '../../../context/DialogContext';
+import { DialogContext, type DialogOptions, type Dialogs } from '../../../context/DialogContext';
 import { showErrorToast } from '../../../utils/toast';
 import { BottomSheet } from '../BottomSheet';
 import { ActionList } from './ActionList';
@@ -38,12 +38,16 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const dialogs = useMemo<Dialogs>(() => {
     /** Resolves with the value passed to `close`, or with undefined after a cancellation. */
     function openDialog<TResult>(
-      title: string | undefined,
+      { title, signal }: DialogOptions,
       renderContent: (closeDialog: (result?: TResult) => void) => ReactElement,
     ): Promise<TResult | undefined> {
       return new Promise((resolve) => {
         let result: TResult | undefined;
-        const settleDialog = (): void => resolve(result);
+        const cancelDialog = (): void => closeDialog();
+        function settleDialog(): void {
+          signal?.removeEventListener('abort', cancelDialog);
+          resolve(result);
+        }
         function closeDialog(value?: TResult): void {
           result = value;
           setIsVisible(false);
@@ -52,21 +56,22 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
           if (Platform.OS === 'android') runAfterWindowFocus(settleDialog);
           else onDismissRef.current = settleDialog;
         }
+        signal?.addEventListener('abort', cancelDialog);
         onReplaceRef.current?.();
         onReplaceRef.current = settleDialog;
         Keyboard.dismiss();
-        setDialog({ title, content: renderContent(closeDialog), cancel: () => closeDialog() });
+        setDialog({ title, content: renderContent(closeDialog), cancel: cancelDialog });
         setIsVisible(true);
       });
     }
 
     return {
       confirm: async (options) =>
-        (await openDialog<boolean>(options.title, (closeDialog) => (
+        (await openDialog<boolean>(options, (closeDialog) => (
           <Confirmation {...options} onResult={closeDialog} />
         ))) ?? false,
       showActionSheet: (options) => {
-        openDialog<() => unknown>(options.title, (closeDialog) => (
+        openDialog<() => unknown>(options, (closeDialog) => (
           <ActionList
             {...options}
             onSelect={({ onPress }) => closeDialog(onPress)}

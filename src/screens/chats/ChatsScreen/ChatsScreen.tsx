@@ -4,6 +4,7 @@ import { ChatList } from '../../../components/chats/ChatList/ChatList';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { SearchButton } from '../../../components/common/SearchField';
+import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useArchivedChatCount } from '../../../hooks/chats/useArchivedChatCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ArchivedRow } from './ArchivedRow';
@@ -25,6 +26,7 @@ export function ChatsScreen(): ReactElement {
       background="surface"
       primaryAction={{ icon: 'add', label: t('chats.newMessage'), onPress: openNewMessage }}
     >
+      <UnsentNotice />
       <SearchButton
         label={t('chats.searchMessages')}
         onPress={() => navigation.navigate('ChatSearch', {})}

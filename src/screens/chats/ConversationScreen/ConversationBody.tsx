@@ -1,14 +1,19 @@
 import { getDirectMemberIds, type ClosedReason } from '@clubroom/domain';
-import { memo, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useMemberId } from '../../../hooks/useAccount';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
-import { ConversationContext, LoadedMessagesContext } from './ConversationContext';
+import {
+  ConversationContext,
+  LoadedMessagesContext,
+  type ToggleReaction,
+} from './ConversationContext';
 import { Deferred } from './Deferred';
 import { ConversationSkeleton } from './list/ConversationSkeleton';
 import { MessageList } from './list/MessageList';
@@ -21,6 +26,20 @@ interface ConversationBodyProps {
   channelId: string;
   initialMessageId: string | undefined;
   closedReason: ClosedReason | null;
+}
+
+function useToggleReaction(): ToggleReaction {
+  const enqueueOperation = useEnqueueOperation();
+  return useCallback(
+    ({ id: messageId, channelId, updatedAt: contentUpdatedAt }, pressedEmoji, previousEmoji) => {
+      const emoji = pressedEmoji === previousEmoji ? null : pressedEmoji;
+      enqueueOperation({
+        type: 'setReaction',
+        payload: { channelId, messageId, emoji, previousEmoji, contentUpdatedAt },
+      });
+    },
+    [enqueueOperation],
+  );
 }
 
 /** Holds the messages below the header, so that neither renders again for the other's changes. */
@@ -37,10 +56,21 @@ export const ConversationBody = memo(function ConversationBody({
   const isGroup = getDirectMemberIds(channelId) === null;
   const isClosed = closedReason !== null;
 
-  const { messageWindow, listProps, presenceProps, toggleReaction, handleSent } =
-    useConversationRows(channelId, initialMessageId, closedReason);
+  const { messageWindow, listProps, presenceProps, messages, handleSent } = useConversationRows(
+    channelId,
+    initialMessageId,
+    closedReason,
+  );
   const { list, showMessage } = messageWindow;
-  const openMenu = useMessageMenu({ channelId, isGroup, isClosed, composerRef, toggleReaction });
+  const toggleReaction = useToggleReaction();
+  const openMenu = useMessageMenu({
+    channelId,
+    messages,
+    isGroup,
+    isClosed,
+    composerRef,
+    toggleReaction,
+  });
   const conversation = useMemo(() => {
     const collapsedMemberIds = isGroup ? blockedMemberIds : new Set<string>();
     return {
@@ -66,7 +96,7 @@ export const ConversationBody = memo(function ConversationBody({
 
   return (
     <ConversationContext value={conversation}>
-      <LoadedMessagesContext value={list.items}>
+      <LoadedMessagesContext value={messages}>
         <View style={styles.messages}>
           <AsyncContent
             result={{

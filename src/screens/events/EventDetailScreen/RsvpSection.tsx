@@ -2,12 +2,11 @@ import { RSVP_STATUSES, type OrganizationEvent } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { eventsApi } from '../../../api/events.api';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
-import { InlineError } from '../../../components/common/InlineError';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { useOwnRsvpStatus } from '../../../hooks/events/useOwnRsvpStatus';
+import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -26,10 +25,10 @@ export function RsvpSection({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { id: memberId, isOrganizationAdmin } = useAccount();
+  const { isOrganizationAdmin } = useAccount();
   const isOnline = useIsOnline();
   const ownStatus = useOwnRsvpStatus(eventId);
-  const [setRsvp, { error }] = eventsApi.useSetRsvpMutation();
+  const enqueueOperation = useEnqueueOperation();
   const title = t(isOpen ? 'events.rsvp.question' : 'events.rsvp.answers');
 
   return (
@@ -43,7 +42,7 @@ export function RsvpSection({
             count={rsvpCounts[status]}
             isSelected={status === ownStatus}
             disabled={!isOpen || !isOnline}
-            onPress={() => void setRsvp({ eventId, memberId, status })}
+            onPress={() => enqueueOperation({ type: 'setRsvp', payload: { eventId, status } })}
           />
         ))}
       </View>
@@ -52,7 +51,6 @@ export function RsvpSection({
           {t('common.requiresConnection')}
         </AppText>
       )}
-      <InlineError error={error} />
       {isOrganizationAdmin && (
         <Button
           label={t('events.rsvp.seeAnswers')}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
@@ -42,6 +43,7 @@ export function EventsScreen(): ReactElement {
       actions={calendar.month === calendar.currentMonth ? [] : [todayAction]}
       primaryAction={isOrganizationAdmin ? createAction : undefined}
     >
+      <UnsentNotice />
       <FlatList
         ref={listRef}
         data={calendar.list.value}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PasskeyOffer } from '../../../components/auth/PasskeyOffer';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
+import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 export function FeedScreen(): ReactElement {
@@ -25,6 +26,7 @@ export function FeedScreen(): ReactElement {
         onPress: () => navigation.navigate('PostComposer', {}),
       }}
     >
+      <UnsentNotice />
       <PostList groupId={null} header={<PasskeyOffer />} />
     </Screen>
   );

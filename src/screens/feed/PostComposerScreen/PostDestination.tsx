@@ -32,7 +32,7 @@ export function PostDestination({ composer }: { composer: PostComposer }): React
           description={t('feed.composer.audience.news')}
           value={draft.isNews}
           disabled={isEdit}
-          onValueChange={(isNews) => updateDraft({ isNews, isPublicPreviewEnabled: isNews })}
+          onValueChange={(isNews) => updateDraft({ isNews, isPublicPreviewEnabled: false })}
         />
       )}
       <GroupPickerSheet

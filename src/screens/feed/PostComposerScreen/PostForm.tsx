@@ -6,7 +6,6 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { CharacterCounter } from '../../../components/common/CharacterCounter';
 import { FormScrollView } from '../../../components/common/FormScrollView';
-import { InlineError } from '../../../components/common/InlineError';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
@@ -27,8 +26,8 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
   const styles = useStyles();
   const navigation = useAppNavigation();
   const composer = usePostComposer(original, presetGroupId);
-  const { draft, updateDraft, uploads, isEdit, isSending, canSend, sendDraft } = composer;
-  const canDiscard = !isEdit && !isSending && (draft.text !== '' || draft.attachments.length > 0);
+  const { draft, updateDraft, uploads, isEdit, canSend, sendDraft } = composer;
+  const canDiscard = !isEdit && (draft.text !== '' || draft.attachments.length > 0);
 
   return (
     <Screen
@@ -52,23 +51,17 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
           variant="header"
           isCompact
           label={t(isEdit ? 'common.save' : 'common.send')}
-          disabled={!canSend && !isSending}
-          isLoading={isSending}
+          disabled={!canSend}
           onPress={sendDraft}
         />
       }
       footer={
         <View style={styles.toolbar}>
-          <AttachToolbar uploads={uploads} isDisabled={isSending} />
+          <AttachToolbar uploads={uploads} />
           <CharacterCounter text={draft.text} />
         </View>
       }
     >
-      <InlineError
-        error={composer.error}
-        onRetry={canSend ? sendDraft : undefined}
-        style={styles.error}
-      />
       <FormScrollView>
         <PostDestination composer={composer} />
         <TextField
@@ -77,7 +70,6 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
           placeholder={t('feed.composer.placeholder')}
           value={draft.text}
           onChangeText={(text) => updateDraft({ text })}
-          readOnly={isSending}
           style={styles.text}
         />
         <AttachmentTray uploads={uploads} />

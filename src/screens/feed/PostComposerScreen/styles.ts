@@ -1,7 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
-  error: { margin: spacing.md, marginBottom: 0 },
   text: { minHeight: sizes.multilineField + sizes.control },
   toolbar: {
     flexDirection: 'row',

@@ -1,13 +1,14 @@
 import { canPublishPost, type Group, type Post } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
-import { feedApi } from '../../../api/feed.api';
-import { useContentComposer, type ContentComposer } from '../../../hooks/feed/useContentComposer';
+import {
+  useContentComposer,
+  type ContentComposer,
+} from '../../../hooks/content/useContentComposer';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { Draft } from '../../../reducers/drafts.reducer';
-import { showToast } from '../../../utils/toast';
 
 export interface PostComposer extends ContentComposer {
   /** Undefined for news, and until a group is chosen. */
@@ -25,30 +26,20 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
   const navigation = useAppNavigation();
   const { confirm } = useDialogs();
   const myGroups = useMyGroups().value;
-  const [savePost] = feedApi.useSavePostMutation();
   const isEdit = original !== null;
 
   const getGroupId = ({ isNews, groupId }: Draft) => (isNews ? null : (groupId ?? presetGroupId));
 
   const composer = useContentComposer({
-    ownerType: 'post',
     draftKey: `post/${presetGroupId ?? 'feed'}`,
+    getDestination: (draft) => ({
+      kind: 'post',
+      groupId: getGroupId(draft),
+      isPublicPreviewEnabled: draft.isPublicPreviewEnabled,
+    }),
     original,
-    saveContent: (id, content, draft) =>
-      savePost({
-        id,
-        isEdit,
-        authorId: account.id,
-        groupId: getGroupId(draft),
-        content: { ...content, isPublicPreviewEnabled: draft.isPublicPreviewEnabled },
-      }).unwrap(),
-    onSaved: closeComposer,
+    onQueued: () => navigation.goBack(),
   });
-
-  function closeComposer(): void {
-    if (!isEdit) showToast(t('feed.composer.published'));
-    navigation.goBack();
-  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({

@@ -2,14 +2,11 @@ import type { Comment } from '@clubroom/domain';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { feedApi } from '../../../api/feed.api';
 import { ComposerBar } from '../../../components/common/ComposerBar';
-import { InlineError } from '../../../components/common/InlineError';
 import { Notice } from '../../../components/common/Notice';
 import { AttachButton } from '../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
-import { useContentComposer } from '../../../hooks/feed/useContentComposer';
-import { useMemberId } from '../../../hooks/useAccount';
+import { useContentComposer } from '../../../hooks/content/useContentComposer';
 import { useStyles } from './styles';
 
 interface CommentComposerProps {
@@ -17,7 +14,7 @@ interface CommentComposerProps {
   /** The comment being edited. */
   original: Comment | null;
   inputRef: Ref<TextInput>;
-  onSent: (commentId: string) => void;
+  onSent: () => void;
   onEditEnd: () => void;
 }
 
@@ -30,15 +27,12 @@ export function CommentComposer({
 }: CommentComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const authorId = useMemberId();
-  const [saveComment] = feedApi.useSaveCommentMutation();
   const isEdit = original !== null;
-  const { draft, updateDraft, uploads, canSend, isSending, error, sendDraft } = useContentComposer({
-    ownerType: 'comment',
+  const { draft, updateDraft, uploads, canSend, sendDraft } = useContentComposer({
     draftKey: `comment/${postId}`,
+    getDestination: () => ({ kind: 'comment', postId }),
     original,
-    saveContent: (id, content) => saveComment({ id, isEdit, content, authorId, postId }).unwrap(),
-    onSaved: isEdit ? onEditEnd : onSent,
+    onQueued: isEdit ? onEditEnd : onSent,
   });
 
   return (
@@ -47,12 +41,11 @@ export function CommentComposer({
       label={t('feed.comment.placeholder')}
       value={draft.text}
       onChangeText={(text) => updateDraft({ text })}
-      readOnly={isSending}
       autoFocus={isEdit}
       isEditing={isEdit}
       canSend={canSend}
       onSend={sendDraft}
-      leading={<AttachButton uploads={uploads} isDisabled={isSending} />}
+      leading={<AttachButton uploads={uploads} />}
     >
       {isEdit && (
         <Notice
@@ -62,7 +55,6 @@ export function CommentComposer({
           style={styles.composerAccessory}
         />
       )}
-      <InlineError error={error} style={styles.composerAccessory} />
       {draft.attachments.length > 0 && (
         <View style={styles.composerAccessory}>
           <AttachmentTray uploads={uploads} />

@@ -6,13 +6,15 @@ import { LinkedText } from '../../../components/common/LinkedText';
 import { CollapsedContent } from '../../../components/feed/CollapsedContent';
 import { ContentHeader } from '../../../components/feed/ContentHeader';
 import { AttachmentList } from '../../../components/media/AttachmentList';
+import { OutboxStatus } from '../../../components/outbox/OutboxStatus';
 import type { SheetAction } from '../../../context/DialogContext';
-import { useRemovalActions } from '../../../hooks/feed/useRemovalActions';
+import { useContentMenu } from '../../../hooks/feed/useContentMenu';
 import { useAccount } from '../../../hooks/useAccount';
+import type { LocalContent } from '../../../store/outbox/contentOverlay';
 import { useStyles } from './styles';
 
 interface CommentRowProps {
-  comment: Comment;
+  comment: LocalContent<Comment>;
   post: Post;
   isAuthorBlocked: boolean;
   /** Undefined while an edit is open, whose changes another one would discard. */
@@ -28,7 +30,6 @@ export const CommentRow = memo(function CommentRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const canEdit = canEditComment(useAccount(), comment, post);
-  const removalActions = useRemovalActions('comment', comment, post.groupId);
   const editAction: SheetAction = {
     label: t('common.edit'),
     icon: 'create-outline',
@@ -36,6 +37,7 @@ export const CommentRow = memo(function CommentRow({
     disabled: onEdit === undefined,
     onPress: () => onEdit?.(comment.id),
   };
+  const openMenu = useContentMenu('comment', comment, post.groupId, canEdit ? [editAction] : []);
 
   return (
     <View role="article" style={[styles.column, styles.comment]}>
@@ -45,7 +47,7 @@ export const CommentRow = memo(function CommentRow({
             content={comment}
             avatarSize="sm"
             menuLabel={t('feed.comment.options')}
-            menuActions={canEdit ? [editAction, ...removalActions] : removalActions}
+            onOpenMenu={openMenu}
           />
           <View style={styles.commentBody}>
             {comment.text !== '' && <LinkedText text={comment.text} shouldLinkEmails selectable />}
@@ -53,6 +55,7 @@ export const CommentRow = memo(function CommentRow({
               documentPath={collections.comments.getDocumentPath(comment.id)}
               attachments={comment.attachments}
             />
+            <OutboxStatus entry={comment.outboxEntry} />
           </View>
         </>
       </CollapsedContent>

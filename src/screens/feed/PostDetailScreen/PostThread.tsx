@@ -28,17 +28,16 @@ export function PostThread({ post }: { post: Post }): ReactElement {
   const comments = useComments(post);
   const oldestFirst = useMemo(() => [...comments.items].reverse(), [comments.items]);
   const [editedCommentId, setEditedCommentId] = useState<string | null>(null);
-  const [sentCommentId, setSentCommentId] = useState<string | null>(null);
+  const [sentCommentCount, setSentCommentCount] = useState(0);
   const listRef = useRef<FlashListRef<Comment>>(null);
   const inputRef = useRef<TextInput>(null);
 
   const editedComment =
     comments.items.find(({ id, deletedAt }) => id === editedCommentId && deletedAt === null) ??
     null;
-  const listedSentCommentId = comments.items.find(({ id }) => id === sentCommentId)?.id;
   useEffect(() => {
-    if (listedSentCommentId) listRef.current?.scrollToEnd({ animated: false });
-  }, [listedSentCommentId]);
+    if (sentCommentCount > 0) listRef.current?.scrollToEnd({ animated: false });
+  }, [sentCommentCount]);
 
   const footer = canComment ? (
     <CommentComposer
@@ -46,7 +45,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
       postId={post.id}
       original={editedComment}
       inputRef={inputRef}
-      onSent={setSentCommentId}
+      onSent={() => setSentCommentCount((count) => count + 1)}
       onEditEnd={() => setEditedCommentId(null)}
     />
   ) : (

@@ -12,6 +12,7 @@ import { pickFiles } from './pickFiles';
 const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
 /** The pickers, the camera and the image encoder write their copies to these cache directories. */
 const PICKED_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+const PICKED_FILE_PATTERN = new RegExp(`^file:.*/((?:${PICKED_DIRECTORY_NAMES.join('|')})/.+)$`);
 /** `sanitizeFileName` never returns a leading dot, so this name cannot collide. */
 const PARTIAL_FILE_NAME = '.partial';
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
@@ -100,6 +101,12 @@ export const deviceFileService: FileService = {
     const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
     if (directory.exists) directory.delete();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+
+  // iOS moves the app's container at each update.
+  resolveStoredUri(uri) {
+    const relativePath = PICKED_FILE_PATTERN.exec(uri)?.[1];
+    return relativePath ? `${Paths.cache.uri.replace(/\/$/, '')}/${relativePath}` : uri;
   },
 
   listPickedFileIds: () => Promise.resolve(listPickedFiles().map(getPickedFileId)),

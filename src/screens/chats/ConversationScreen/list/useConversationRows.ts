@@ -1,17 +1,15 @@
-import type { ClosedReason } from '@clubroom/domain';
+import { collections, type ClosedReason } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCallback, useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useReadMarker } from '../../../../hooks/chats/useReadMarker';
 import { useUnreadCount } from '../../../../hooks/chats/useUnreadCount';
+import { useLocalContent } from '../../../../hooks/content/useLocalContent';
 import { useMemberId } from '../../../../hooks/useAccount';
-import { useAppSelector } from '../../../../hooks/useAppStore';
 import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
-import { selectChannelOutbox } from '../../../../reducers/outbox.reducer';
-import type { ToggleReaction } from '../ConversationContext';
+import { isPublished } from '../../../../store/outbox/contentOverlay';
 import type { PresenceProps } from '../presence/Presence';
-import { useOptimisticReactions } from '../reactions/useOptimisticReactions';
 import { buildConversationRows, getDividerKey } from '../rows/buildConversationRows';
+import type { DisplayMessage } from '../rows/ConversationRow';
 import type { MessageListProps } from './MessageList';
 import { advanceDividerState, INITIAL_DIVIDER_STATE, listIncomingMessages } from './unreadDivider';
 import { useMessageWindow, type MessageWindow } from './useMessageWindow';
@@ -20,7 +18,8 @@ interface ConversationRows {
   messageWindow: MessageWindow;
   listProps: Omit<MessageListProps, 'messageWindow'>;
   presenceProps: PresenceProps;
-  toggleReaction: ToggleReaction;
+  /** The loaded messages with the member's queued changes, newest first. */
+  messages: readonly DisplayMessage[];
   handleSent: () => void;
 }
 
@@ -42,12 +41,15 @@ export function useConversationRows(
   });
   const { list, isLoading, showNewest } = messageWindow;
   const { items, hasOlder, hasNewer } = list;
-  const { messages, toggleReaction } = useOptimisticReactions(items);
+  const { items: messages, queuedItems } = useLocalContent(
+    'message',
+    collections.messages.getPath(channelId),
+    items,
+  );
   // A sent message belongs to the history, which a former participant no longer sees.
-  const outboxMessages = useAppSelector(
-    (state) =>
-      selectChannelOutbox(state, channelId).filter(({ status }) => isReadable || status !== 'sent'),
-    shallowEqual,
+  const outboxMessages = useMemo(
+    () => queuedItems.filter((message) => isReadable || !isPublished(message)),
+    [queuedItems, isReadable],
   );
   const [seenUntil, setSeenUntil] = useState<number | null>(null);
 
@@ -110,7 +112,7 @@ export function useConversationRows(
       onMessageSeen: markRead,
     },
     presenceProps: { channelId, messages: items, lastReadCursor, onSeenUntilChange: setSeenUntil },
-    toggleReaction,
+    messages,
     handleSent,
   };
 }

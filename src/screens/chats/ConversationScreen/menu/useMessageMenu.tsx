@@ -4,44 +4,49 @@ import {
   listMessageActions,
   type MessageAction,
 } from '@clubroom/domain';
-import { setStringAsync } from 'expo-clipboard';
-import { useCallback, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { feedApi } from '../../../../api/feed.api';
-import { messagesApi } from '../../../../api/messages.api';
 import type { SheetAction } from '../../../../context/DialogContext';
+import { createCopyAction, useContentActions } from '../../../../hooks/content/useContentActions';
+import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useAccount } from '../../../../hooks/useAccount';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
-import { discardMessage, retryMessage } from '../../../../store/outbox';
-import { showToast } from '../../../../utils/toast';
 import type { ComposerHandle } from '../composer/MessageComposer';
 import type { Conversation, ToggleReaction } from '../ConversationContext';
 import { getMessageSummary } from '../getMessageSummary';
+import type { DisplayMessage } from '../rows/ConversationRow';
 import { MessageMenuHeader } from './MessageMenuHeader';
 
 interface MenuOptions extends Pick<Conversation, 'isGroup' | 'isClosed' | 'toggleReaction'> {
   channelId: string;
+  messages: readonly DisplayMessage[];
   composerRef: RefObject<ComposerHandle | null>;
 }
 
+/** The menu and its confirmations close when the message is deleted or the chat closes. */
 export function useMessageMenu({
   channelId,
+  messages,
   isGroup,
   isClosed,
   composerRef,
   toggleReaction,
 }: MenuOptions): Conversation['openMenu'] {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
-  const dialogs = useDialogs();
+  const { showActionSheet } = useDialogs();
+  const createContentActions = useContentActions();
+  const createEntryActions = useEntryActions();
   const account = useAccount();
   const memberId = account.id;
   const canModerate = isGroup && canModerateContent(account, channelId);
-  const [deleteMessage] = messagesApi.useDeleteMessageMutation();
-  const [removeContent] = feedApi.useRemoveContentMutation();
+
+  const menuRef = useRef<{ messageId: string; controller: AbortController } | null>(null);
+  useEffect(() => () => menuRef.current?.controller.abort(), [isClosed]);
+  useEffect(() => {
+    const menu = menuRef.current;
+    if (menu && messages.some(({ id, deletedAt }) => id === menu.messageId && deletedAt !== null))
+      menu.controller.abort();
+  }, [messages]);
 
   return useCallback(
     (message, status) => {
@@ -52,44 +57,25 @@ export function useMessageMenu({
       });
       if (actionNames.length === 0) return;
       const messageId = message.id;
-      const documentPath = collections.messages.getDocumentPath(channelId, messageId);
+      menuRef.current = { messageId, controller: new AbortController() };
+      const { signal } = menuRef.current.controller;
 
-      const createDestructiveAction = (
-        name: 'delete' | 'remove' | 'discard',
-        label: string,
-        run: () => Promise<unknown>,
-      ): SheetAction => ({
-        label,
-        icon: 'trash-outline',
-        isDestructive: true,
-        requiresConnection: name !== 'discard',
-        onPress: async () => {
-          const isConfirmed = await dialogs.confirm({
+      const actions: Partial<Record<MessageAction, SheetAction>> = {
+        ...createContentActions({
+          documentPath: collections.messages.getDocumentPath(channelId, messageId),
+          authorId: message.senderId,
+          getConfirmation: (name) => ({
             title: t(`messages.confirm.${name}.title`),
             message: t(`messages.confirm.${name}.message`, { text: getMessageSummary(message) }),
-            confirmLabel: label,
-            isDestructive: true,
-          });
-          if (isConfirmed) await run();
-        },
-      });
-
-      const actions: Record<Exclude<MessageAction, 'react'>, SheetAction> = {
-        retry: {
-          label: t('messages.menu.retry'),
-          icon: 'refresh',
-          onPress: () => dispatch(retryMessage(messageId)),
-        },
+            signal,
+          }),
+        }),
+        ...(message.outboxEntry && createEntryActions(message.outboxEntry)),
+        copy: createCopyAction(message.text),
         reply: {
           label: t('messages.menu.reply'),
           icon: 'arrow-undo-outline',
           onPress: () => composerRef.current?.startReply(messageId),
-        },
-        copy: {
-          label: t('common.copy'),
-          icon: 'copy-outline',
-          onPress: () =>
-            setStringAsync(message.text).then(() => showToast(t('messages.menu.copied'))),
         },
         edit: {
           label: t('common.edit'),
@@ -97,25 +83,10 @@ export function useMessageMenu({
           requiresConnection: true,
           onPress: () => composerRef.current?.startEdit(message),
         },
-        report: {
-          label: t('common.report'),
-          icon: 'flag-outline',
-          requiresConnection: true,
-          onPress: () =>
-            navigation.navigate('ReportContent', { documentPath, authorId: message.senderId }),
-        },
-        delete: createDestructiveAction('delete', t('common.delete'), () =>
-          deleteMessage({ channelId, messageId }).unwrap(),
-        ),
-        remove: createDestructiveAction('remove', t('common.remove'), () =>
-          removeContent({ documentPath }).unwrap(),
-        ),
-        discard: createDestructiveAction('discard', t('messages.menu.discard'), () =>
-          dispatch(discardMessage(messageId)),
-        ),
       };
 
-      dialogs.showActionSheet({
+      showActionSheet({
+        signal,
         header: (close) => {
           const toggleAndClose: ToggleReaction = (...reaction) => {
             toggleReaction(...reaction);
@@ -128,22 +99,20 @@ export function useMessageMenu({
             />
           );
         },
-        actions: actionNames.filter((name) => name !== 'react').map((name) => actions[name]),
+        actions: actionNames.flatMap((name) => actions[name] ?? []),
       });
     },
     [
       t,
-      dispatch,
-      navigation,
-      dialogs,
+      showActionSheet,
+      createContentActions,
+      createEntryActions,
       memberId,
       channelId,
       isClosed,
       canModerate,
       composerRef,
       toggleReaction,
-      deleteMessage,
-      removeContent,
     ],
   );
 }

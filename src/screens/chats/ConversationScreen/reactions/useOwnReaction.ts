@@ -1,7 +1,9 @@
 import type { ReactionEmoji } from '@clubroom/domain';
 import { reactionsApi } from '../../../../api/reactions.api';
+import { useAppSelector } from '../../../../hooks/useAppStore';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { useSubscription } from '../../../../hooks/useSubscription';
+import { selectPendingPayloads } from '../../../../store/outbox/pendingPayloads';
 import type { DisplayMessage } from '../rows/ConversationRow';
 
 interface OwnReaction {
@@ -20,6 +22,12 @@ export function useOwnReaction({
     channelId,
     messageId,
   });
-  const isKnown = value !== undefined || Object.keys(reactionCounts).length === 0;
-  return { ownEmoji: value?.emoji ?? null, canReact: isOnline && isKnown };
+  const reaction =
+    useAppSelector((state) =>
+      selectPendingPayloads(state, 'setReaction').findLast(
+        (change) => change.messageId === messageId,
+      ),
+    ) ?? value;
+  const isKnown = reaction !== undefined || Object.keys(reactionCounts).length === 0;
+  return { ownEmoji: reaction?.emoji ?? null, canReact: isOnline && isKnown };
 }

@@ -1,11 +1,10 @@
-import type { Cursor, DraftAttachment, Message, OutboxMessage } from '@clubroom/domain';
+import type { Cursor, Message } from '@clubroom/domain';
+import type { OutboxEntry } from '../../../../reducers/outbox.reducer';
+import type { LocalContent } from '../../../../store/outbox/contentOverlay';
 
-/** A stored message, or a queued one whose attachments still have their local files. */
-export interface DisplayMessage extends Omit<Message, 'attachments'> {
-  attachments: Message['attachments'] | DraftAttachment[];
-}
+export type DisplayMessage = LocalContent<Message>;
 
-export type DeliveryStatus = OutboxMessage['status'] | 'seen';
+export type DeliveryStatus = OutboxEntry['status'] | 'seen';
 
 export interface MessageRowData {
   type: 'message';

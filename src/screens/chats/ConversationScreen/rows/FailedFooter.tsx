@@ -3,26 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
-import { useAppDispatch } from '../../../../hooks/useAppStore';
-import { retryMessage } from '../../../../store/outbox';
-import { showErrorToast } from '../../../../utils/toast';
+import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
+import type { OutboxEntry } from '../../../../reducers/outbox.reducer';
 import { useConversation } from '../ConversationContext';
 import { useStyles } from './styles';
 
 interface FailedFooterProps {
-  messageId: string;
+  entry: OutboxEntry;
   onOpenMenu: () => void;
 }
 
-export function FailedFooter({ messageId, onOpenMenu }: FailedFooterProps): ReactElement {
+export function FailedFooter({ entry, onOpenMenu }: FailedFooterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const { retry } = useEntryActions()(entry);
   const { isClosed } = useConversation();
   return (
     <View style={styles.failedFooter}>
       <AppText variant="caption" weight="semibold" color="danger">
-        {t('messages.status.failed')}
+        {t(entry.operation.type === 'editContent' ? 'outbox.editNotSaved' : 'outbox.notSent')}
       </AppText>
       <IconButton
         icon="refresh"
@@ -30,7 +29,7 @@ export function FailedFooter({ messageId, onOpenMenu }: FailedFooterProps): Reac
         color="danger"
         label={t('messages.row.retry')}
         disabled={isClosed}
-        onPress={() => dispatch(retryMessage(messageId)).catch(showErrorToast)}
+        onPress={retry.onPress}
       />
       <IconButton
         icon="ellipsis-horizontal"

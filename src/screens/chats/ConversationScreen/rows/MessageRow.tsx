@@ -64,7 +64,9 @@ export const MessageRow = memo(function MessageRow({
       {!isDeleted && Object.keys(message.reactionCounts).length > 0 && (
         <ReactionPills message={message} onOpenMenu={openMessageMenu} />
       )}
-      {status === 'failed' && <FailedFooter messageId={message.id} onOpenMenu={openMessageMenu} />}
+      {message.outboxEntry?.status === 'failed' && (
+        <FailedFooter entry={message.outboxEntry} onOpenMenu={openMessageMenu} />
+      )}
     </Pressable>
   );
 });

@@ -1,6 +1,4 @@
-import { MINUTE_MS, type Message, type OutboxMessage } from '@clubroom/domain';
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { MINUTE_MS } from '@clubroom/domain';
 import { shallowEqual } from 'react-redux';
 import type {
   ConversationRow,
@@ -15,9 +13,9 @@ const MAX_RUN_GAP_MS = 5 * MINUTE_MS;
 interface RowSources {
   memberId: string;
   /** Newest first. */
-  messages: readonly Message[];
-  /** Oldest first. */
-  outboxMessages: readonly OutboxMessage[];
+  messages: readonly DisplayMessage[];
+  /** The queued messages that are not in `messages`, oldest first. */
+  outboxMessages: readonly DisplayMessage[];
   hasOlder: boolean;
   hasNewer: boolean;
   unreadDivider: UnreadDivider | null;
@@ -26,15 +24,6 @@ interface RowSources {
   /** The other participant's `readAt`, or null without receipts. */
   seenUntil: number | null;
 }
-
-const toDisplayMessage = weakMapMemoize((message: OutboxMessage): DisplayMessage => ({
-  ...message,
-  createdAt: message.queuedAt,
-  updatedAt: message.queuedAt,
-  editedAt: null,
-  deletedAt: null,
-  reactionCounts: {},
-}));
 
 export function getDividerKey({ id }: UnreadDivider): string {
   return `unread-${id}`;
@@ -94,14 +83,14 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     previousMessage = message;
   }
 
-  for (const message of storedMessages) {
-    const ownStatus = seenUntil !== null && message.createdAt <= seenUntil ? 'seen' : 'sent';
-    appendMessage(message, message.senderId === memberId ? ownStatus : null, true);
+  function getStatus({ senderId, createdAt, outboxEntry }: DisplayMessage): DeliveryStatus | null {
+    if (senderId !== memberId) return null;
+    if (outboxEntry && outboxEntry.status !== 'sent') return outboxEntry.status;
+    return seenUntil !== null && createdAt <= seenUntil ? 'seen' : 'sent';
   }
-  if (!sources.hasNewer && sources.outboxMessages.length > 0) {
-    for (const message of differenceBy(sources.outboxMessages, messages, ({ id }) => id)) {
-      appendMessage(toDisplayMessage(message), message.status, false);
-    }
-  }
+
+  for (const message of storedMessages) appendMessage(message, getStatus(message), true);
+  for (const message of sources.hasNewer ? [] : sources.outboxMessages)
+    appendMessage(message, message.outboxEntry?.status ?? 'sent', false);
   return rows;
 }

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { collections } from './collections';
+import { draftAttachmentSchema, orderAttachments } from './media/attachment';
+import { createTextSchema } from './text';
+
+/** An uploaded attachment that still names its file on the device. */
+export const uploadedAttachmentSchema = draftAttachmentSchema.extend({ url: z.string() });
+
+/** Accepts the draft of a post, comment or message that is within the limit, uploaded and not empty. */
+export const contentInputSchema = z
+  .object({
+    text: createTextSchema(),
+    attachments: z.array(uploadedAttachmentSchema).overwrite(orderAttachments),
+  })
+  .refine(({ text, attachments }) => text !== '' || attachments.length > 0);
+
+/** Where new content goes, with the fields that only its kind has. */
+export const contentDestinationSchema = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('post'),
+    /** Null for news. */
+    groupId: z.string().nullable(),
+    isPublicPreviewEnabled: z.boolean(),
+  }),
+  z.object({ kind: z.literal('comment'), postId: z.string() }),
+  z.object({ kind: z.literal('message'), channelId: z.string(), replyToId: z.string().nullable() }),
+]);
+
+export type UploadedAttachment = z.infer<typeof uploadedAttachmentSchema>;
+export type ContentInput = z.infer<typeof contentInputSchema>;
+export type ContentDestination = z.infer<typeof contentDestinationSchema>;
+
+export function getDestinationPath(destination: ContentDestination): string {
+  return destination.kind === 'message'
+    ? collections.messages.getPath(destination.channelId)
+    : collections[`${destination.kind}s`].getPath();
+}
+
+/** Returns the stored fields of new content, apart from its text, attachments and timestamps. */
+export function getDestinationFields(
+  destination: ContentDestination,
+  memberId: string,
+): Record<string, unknown> {
+  const { kind, ...fields } = destination;
+  switch (kind) {
+    case 'post':
+      return {
+        ...fields,
+        authorId: memberId,
+        isNews: destination.groupId === null,
+        commentCount: 0,
+      };
+    case 'comment':
+      return { ...fields, authorId: memberId };
+    case 'message':
+      return { ...fields, senderId: memberId };
+  }
+}

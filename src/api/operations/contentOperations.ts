@@ -1,0 +1,164 @@
+import {
+  collections,
+  contentDestinationSchema,
+  getDestinationFields,
+  getDestinationPath,
+  reactionSchema,
+  toAttachments,
+  uploadedAttachmentSchema,
+} from '@clubroom/domain';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
+import {
+  deleteDoc,
+  doc,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  type DocumentData,
+} from 'firebase/firestore';
+import { z } from 'zod';
+import type { AppServices } from '../../services/AppServices';
+import { renewExpiredUploads } from '../../services/media/renewExpiredUploads';
+import { defineOperation, readStoredDocument } from './defineOperation';
+
+const creationSchema = z.object({
+  id: z.string(),
+  destination: contentDestinationSchema,
+  text: z.string(),
+  attachments: z.array(uploadedAttachmentSchema),
+  /** For a message, the channel's `updatedAt` when it was queued. Absent for a new chat. */
+  channelUpdatedAt: z.number().optional(),
+  /** See `Draft.attemptedContentId`. */
+  attemptedContentId: z.string().nullish(),
+});
+
+/** An absent field stays as it is stored. */
+const changesSchema = z
+  .object({
+    text: z.string(),
+    attachments: z.array(uploadedAttachmentSchema),
+    isPublicPreviewEnabled: z.boolean(),
+  })
+  .partial();
+
+export type ContentCreation = z.infer<typeof creationSchema>;
+export type ContentChanges = z.infer<typeof changesSchema>;
+
+/** Returns false for a change of the public link alone, which does not set `editedAt`. */
+export function isVisibleEdit({ text, attachments }: ContentChanges): boolean {
+  return text !== undefined || attachments !== undefined;
+}
+
+function toStoredFields({ text, attachments, isPublicPreviewEnabled }: ContentChanges): object {
+  const storedAttachments = attachments && toAttachments(attachments);
+  return omitBy({ text, attachments: storedAttachments, isPublicPreviewEnabled }, isUndefined);
+}
+
+function hasFields(document: DocumentData, fields: object): boolean {
+  return Object.entries(fields).every(([name, value]) => isEqual(document[name], value));
+}
+
+function getCreationPath({ destination, id }: ContentCreation): string {
+  return `${getDestinationPath(destination)}/${id}`;
+}
+
+function getCollectionPath({ documentPath }: { documentPath: string }): string {
+  return documentPath.slice(0, documentPath.lastIndexOf('/'));
+}
+
+/**
+ * If `attemptedContentId` was published, an identical creation takes that id and so is not repeated.
+ * A different one uploads its files again, because deleting either deletes the objects it names.
+ */
+async function resolveAttemptedContent(
+  { firebase }: AppServices,
+  payload: ContentCreation,
+): Promise<ContentCreation> {
+  const { attemptedContentId, ...creation } = payload;
+  if (!attemptedContentId) return payload;
+  const { destination, attachments } = creation;
+  const attempt = { ...creation, id: attemptedContentId };
+  const document = await readStoredDocument(doc(firebase.firestore, getCreationPath(attempt)));
+  if (document === null) return creation;
+  const groupId = destination.kind === 'post' ? destination.groupId : undefined;
+  return hasFields(document, { ...toStoredFields(creation), groupId })
+    ? attempt
+    : { ...creation, attachments: attachments.map((file) => ({ ...file, uploadedAt: 0 })) };
+}
+
+/** The target of each is the content's collection, so a change never overtakes the creation. */
+export const contentOperations = {
+  createContent: defineOperation({
+    schema: creationSchema,
+    getPath: getCreationPath,
+    getTarget: ({ destination }) => getDestinationPath(destination),
+    prepare: async (services, payload) => {
+      const creation = await resolveAttemptedContent(services, payload);
+      return {
+        ...creation,
+        attachments: await renewExpiredUploads(services, creation.attachments),
+      };
+    },
+    write: (reference, creation, memberId) =>
+      setDoc(reference, {
+        ...getDestinationFields(creation.destination, memberId),
+        ...toStoredFields(creation),
+        createdAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
+        editedAt: null,
+        deletedAt: null,
+      }),
+    isApplied: () => true,
+  }),
+
+  editContent: defineOperation({
+    schema: changesSchema.extend({ documentPath: z.string() }),
+    getPath: ({ documentPath }) => documentPath,
+    getTarget: getCollectionPath,
+    prepare: async (services, edit) =>
+      edit.attachments
+        ? { ...edit, attachments: await renewExpiredUploads(services, edit.attachments) }
+        : edit,
+    write: (reference, changes) =>
+      updateDoc(reference, {
+        ...toStoredFields(changes),
+        ...(isVisibleEdit(changes) && { editedAt: serverTimestamp() }),
+        updatedAt: serverTimestamp(),
+      }),
+    isApplied: (document, changes) => hasFields(document, toStoredFields(changes)),
+  }),
+
+  deleteContent: defineOperation({
+    schema: z.object({ documentPath: z.string() }),
+    getPath: ({ documentPath }) => documentPath,
+    getTarget: getCollectionPath,
+    write: (reference) =>
+      updateDoc(reference, {
+        text: '',
+        attachments: [],
+        deletedAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
+      }),
+    isApplied: ({ deletedAt }) => deletedAt !== null,
+  }),
+
+  setReaction: defineOperation({
+    schema: z.object({
+      channelId: z.string(),
+      messageId: z.string(),
+      /** Null removes the reaction. */
+      emoji: reactionSchema.shape.emoji.nullable(),
+      /** The reaction that the counts of the message's version `contentUpdatedAt` include. */
+      previousEmoji: reactionSchema.shape.emoji.nullable(),
+      contentUpdatedAt: z.number(),
+    }),
+    getPath: ({ channelId, messageId }, memberId) =>
+      collections.reactions.getDocumentPath(channelId, messageId, memberId),
+    getTarget: ({ channelId }) => collections.messages.getPath(channelId),
+    write: (reference, { messageId, emoji }, memberId) =>
+      emoji === null ? deleteDoc(reference) : setDoc(reference, { messageId, memberId, emoji }),
+    isApplied: (reaction, { emoji }) => reaction.emoji === emoji,
+  }),
+};

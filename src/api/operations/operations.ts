@@ -1,0 +1,78 @@
+import type { ContentInput } from '@clubroom/domain';
+import { doc, type Firestore } from 'firebase/firestore';
+import { z } from 'zod';
+import type { AppServices } from '../../services/AppServices';
+import { contentOperations } from './contentOperations';
+import { readStoredDocument, type OperationDefinition } from './defineOperation';
+import { preferenceOperations } from './preferenceOperations';
+
+type Definitions = typeof contentOperations & typeof preferenceOperations;
+
+export type OperationType = keyof Definitions;
+export type OperationPayloads = { [TType in OperationType]: z.infer<Definitions[TType]['schema']> };
+export type Operation<TTypes extends OperationType = OperationType> = {
+  [TType in TTypes]: { type: TType; payload: OperationPayloads[TType] };
+}[TTypes];
+
+const definitions: { [TType in OperationType]: OperationDefinition<OperationPayloads[TType]> } = {
+  ...contentOperations,
+  ...preferenceOperations,
+};
+
+export const operationSchema = z.union(
+  Object.entries(definitions).map(([type, { schema }]) =>
+    z.object({ type: z.literal(type), payload: schema }),
+  ),
+) as z.ZodType as z.ZodType<Operation>;
+
+export function getOperationPath<TType extends OperationType>(
+  { type, payload }: Operation<TType>,
+  memberId: string,
+): string {
+  return definitions[type].getPath(payload, memberId);
+}
+
+export function getOperationTarget<TType extends OperationType>(
+  { type, payload }: Operation<TType>,
+  memberId: string,
+): string {
+  const { getTarget, getPath } = definitions[type];
+  return getTarget?.(payload) ?? getPath(payload, memberId);
+}
+
+/** Returns the member's text and attachments in `operation`. Both are empty for a preference. */
+export function getOperationContent({ payload }: Operation): ContentInput {
+  return { text: '', attachments: [], ...payload };
+}
+
+export async function prepareOperation<TType extends OperationType>(
+  services: AppServices,
+  operation: Operation<TType>,
+): Promise<Operation<TType>> {
+  const { prepare } = definitions[operation.type];
+  return prepare
+    ? { ...operation, payload: await prepare(services, operation.payload) }
+    : operation;
+}
+
+/** Settles when the server answers. Until then the SDK repeats the write on each new connection. */
+export function writeOperation<TType extends OperationType>(
+  firestore: Firestore,
+  { type, payload }: Operation<TType>,
+  memberId: string,
+): Promise<void> {
+  const { write, getPath } = definitions[type];
+  return write(doc(firestore, getPath(payload, memberId)), payload, memberId);
+}
+
+/** Returns true if the server already holds the result of the operation. */
+export async function isOperationApplied<TType extends OperationType>(
+  firestore: Firestore,
+  { type, payload }: Operation<TType>,
+  memberId: string,
+): Promise<boolean> {
+  const { isApplied, getPath } = definitions[type];
+  if (isApplied === undefined) return false;
+  const document = await readStoredDocument(doc(firestore, getPath(payload, memberId)));
+  return document !== null && isApplied(document, payload);
+}

@@ -1,0 +1,68 @@
+import { collections, rsvpSchema, type MemberSettingsChanges } from '@clubroom/domain';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
+import { deleteDoc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { z } from 'zod';
+import { toTimestamp } from '../core/documents';
+import { readWriteStatus } from '../network.api';
+import { defineOperation } from './defineOperation';
+
+/** Two devices that change different fields keep both changes. */
+const MERGE = { merge: true };
+
+function getChatPrefPath({ channelId }: { channelId: string }, memberId: string): string {
+  return collections.chatPrefs.getDocumentPath(memberId, channelId);
+}
+
+export const preferenceOperations = {
+  setRsvp: defineOperation({
+    schema: rsvpSchema.pick({ eventId: true, status: true }),
+    getPath: ({ eventId }, memberId) => collections.rsvps.getDocumentPath(eventId, memberId),
+    write: (reference, rsvp, memberId) => setDoc(reference, { ...rsvp, memberId }),
+    isApplied: (rsvp, { status }) => rsvp.status === status,
+  }),
+
+  setMemberBlocked: defineOperation({
+    schema: z.object({ blockedMemberId: z.string(), isBlocked: z.boolean() }),
+    getPath: ({ blockedMemberId }, memberId) =>
+      collections.blocks.getDocumentPath(memberId, blockedMemberId),
+    write: (reference, { blockedMemberId, isBlocked }, memberId) =>
+      isBlocked
+        ? setDoc(reference, { memberId, blockedMemberId, createdAt: serverTimestamp() })
+        : deleteDoc(reference),
+  }),
+
+  setChatArchived: defineOperation({
+    schema: z.object({ channelId: z.string(), archived: z.boolean() }),
+    getPath: getChatPrefPath,
+    write: (reference, pref, memberId) => {
+      const archivedAt = pref.archived ? serverTimestamp() : null;
+      return setDoc(reference, { ...pref, memberId, archivedAt }, MERGE);
+    },
+  }),
+
+  setChatMuted: defineOperation({
+    schema: z.object({
+      channelId: z.string(),
+      mutedUntil: z.number().nullable(),
+      /** If present, `mutedUntil` is an estimate, and the server's clock determines the end. */
+      durationMs: z.number().optional(),
+    }),
+    getPath: getChatPrefPath,
+    prepare: async (services, mute) => {
+      if (mute.durationMs === undefined) return mute;
+      const { serverTimeMs } = await readWriteStatus(services);
+      return { channelId: mute.channelId, mutedUntil: serverTimeMs + mute.durationMs };
+    },
+    write: (reference, { channelId, mutedUntil }, memberId) => {
+      const timestamp = mutedUntil === null ? null : toTimestamp(mutedUntil);
+      return setDoc(reference, { memberId, channelId, mutedUntil: timestamp }, MERGE);
+    },
+  }),
+
+  updateMemberSettings: defineOperation({
+    // `memberSettingsSchema` would add a default for every setting that did not change.
+    schema: z.custom<MemberSettingsChanges>(isPlainObject),
+    getPath: (_changes, memberId) => collections.memberSettings.getDocumentPath(memberId),
+    write: (reference, changes) => setDoc(reference, changes, MERGE),
+  }),
+};

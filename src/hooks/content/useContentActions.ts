@@ -1,0 +1,73 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { feedApi } from '../../api/feed.api';
+import type { ConfirmOptions, SheetAction } from '../../context/DialogContext';
+import { i18n } from '../../i18n';
+import { enqueueOperation } from '../../store/outbox/outboxActions';
+import { showErrorToast, showToast } from '../../utils/toast';
+import { useAppNavigation } from '../useAppNavigation';
+import { useAppDispatch } from '../useAppStore';
+import { useDialogs } from '../useDialogs';
+
+type RemovalName = 'delete' | 'remove';
+
+interface ContentTarget {
+  documentPath: string;
+  authorId: string;
+  getConfirmation: (name: RemovalName) => Pick<ConfirmOptions, 'title' | 'message' | 'signal'>;
+}
+
+export function createCopyAction(text: string): SheetAction {
+  return {
+    label: i18n.t('common.copy'),
+    icon: 'copy-outline',
+    onPress: () =>
+      setStringAsync(text).then(() => showToast(i18n.t('messages.menu.copied')), showErrorToast),
+  };
+}
+
+/** Returns a function that creates the author's Delete, an admin's Remove, and Report. */
+export function useContentActions(): (
+  target: ContentTarget,
+) => Record<RemovalName | 'report', SheetAction> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { confirm } = useDialogs();
+
+  return useCallback(
+    ({ documentPath, authorId, getConfirmation }) => {
+      const createRemovalAction = (
+        name: RemovalName,
+        removeContent: () => Promise<unknown>,
+      ): SheetAction => ({
+        label: t(`common.${name}`),
+        icon: 'trash-outline',
+        isDestructive: true,
+        requiresConnection: true,
+        onPress: async () => {
+          const confirmLabel = t(`common.${name}`);
+          if (await confirm({ ...getConfirmation(name), confirmLabel, isDestructive: true }))
+            await removeContent();
+        },
+      });
+
+      return {
+        delete: createRemovalAction('delete', () =>
+          dispatch(enqueueOperation({ type: 'deleteContent', payload: { documentPath } })),
+        ),
+        remove: createRemovalAction('remove', () =>
+          dispatch(feedApi.endpoints.removeContent.initiate({ documentPath })).unwrap(),
+        ),
+        report: {
+          label: t('common.report'),
+          icon: 'flag-outline',
+          requiresConnection: true,
+          onPress: () => navigation.navigate('ReportContent', { documentPath, authorId }),
+        },
+      };
+    },
+    [t, dispatch, navigation, confirm],
+  );
+}

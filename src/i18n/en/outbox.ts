@@ -1,0 +1,43 @@
+export const outbox = {
+  title: 'Not sent',
+  pending: 'Pending',
+  notSent: 'Not sent',
+  editNotSaved: 'Edit not saved',
+  notice_one: '{{count}} item couldn’t be sent.',
+  notice_other: '{{count}} items couldn’t be sent.',
+  review: 'Review',
+  emptyTitle: 'Nothing left to review',
+  emptyMessage: 'Anything that can’t be sent is kept here until you retry or discard it.',
+  paused_one: 'You’ve sent a lot at once. The rest will be sent in about a minute.',
+  paused_other: 'You’ve sent a lot at once. The rest will be sent in about {{count}} minutes.',
+  failures: {
+    message: 'Your message wasn’t sent',
+    post: 'Your post wasn’t published',
+    comment: 'Your comment wasn’t sent',
+    editContent: 'Your edit wasn’t saved',
+    deleteContent: 'What you deleted is still there',
+    setReaction: 'Your reaction wasn’t saved',
+    setRsvp: 'Your answer to an event wasn’t saved',
+    setMemberBlocked: 'Your change to blocked members wasn’t saved',
+    setChatArchived: 'Your change to archived chats wasn’t saved',
+    setChatMuted: 'Your change to muted chats wasn’t saved',
+    updateMemberSettings: 'Your setting wasn’t saved',
+  },
+  reasons: {
+    permission_denied: 'It may have been closed or removed, or you may no longer have access.',
+    unauthenticated: 'You were signed out on every device before it was sent.',
+  },
+  signOutWarning_one:
+    '{{count}} item hasn’t been sent yet. Signing out deletes it, along with your drafts.',
+  signOutWarning_other:
+    '{{count}} items haven’t been sent yet. Signing out deletes them, along with your drafts.',
+  discard: 'Discard',
+  discardTitles: {
+    message: 'Discard this message?',
+    post: 'Discard this post?',
+    comment: 'Discard this comment?',
+    edit: 'Discard this edit?',
+  },
+  discardText: '“{{text}}” hasn’t been sent and will be lost.',
+  discardFiles: 'It hasn’t been sent and will be lost.',
+} as const;

@@ -1,0 +1,16 @@
+import type { Message } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useContext } from 'react';
+import { messagesApi } from '../../../api/messages.api';
+import { useSubscription } from '../../../hooks/useSubscription';
+import { LoadedMessagesContext } from './ConversationContext';
+
+/** Follows `messageId`. It opens a listener only if the message is not loaded. */
+export function useMessage(channelId: string, messageId: string | null): Message | null {
+  const loadedMessage = useContext(LoadedMessagesContext).find(({ id }) => id === messageId);
+  const { value } = useSubscription(
+    messagesApi.endpoints.getMessage,
+    loadedMessage || messageId === null ? skipToken : { channelId, messageId },
+  );
+  return loadedMessage ?? value ?? null;
+}

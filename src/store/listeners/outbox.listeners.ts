@@ -1,0 +1,91 @@
+import { collections, SECOND_MS } from '@clubroom/domain';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import type { RootState } from '../../reducers';
+import { draftChanged } from '../../reducers/drafts.reducer';
+import {
+  outboxEntryRemoved,
+  outboxEntrySaved,
+  selectEntriesByTarget,
+  selectTargetEntries,
+  type OutboxEntry,
+} from '../../reducers/outbox.reducer';
+import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
+import { prefetchMessages } from '../chats/prefetchMessages';
+import { deliverEntry } from '../outbox/deliverEntry';
+import { saveDraft } from '../outbox/draftStorage';
+import { restoreOutbox } from '../outbox/outboxStorage';
+import { retryUntilResolved } from '../retryWithBackoff';
+import type { AppListenerApi, AppStartListening } from '../storeTypes';
+
+/** The acknowledgement can precede the listener's copy; the row must not vanish between them. */
+const SENT_RETENTION_MS = 30 * SECOND_MS;
+
+const drainStarted = createAction<string>('outbox/drainStarted');
+
+function selectNextEntry(state: RootState, target: string): OutboxEntry | undefined {
+  return selectTargetEntries(state, target).find(({ status }) => status === 'pending');
+}
+
+/** A message that is delivered while its chat is closed would be missing from the offline cache. */
+function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi): void {
+  if (operation.type !== 'createContent' || operation.payload.destination.kind !== 'message')
+    return;
+  const { channelId } = operation.payload.destination;
+  const state = api.getState();
+  // One read after the last of a batch covers them all.
+  const isLast = selectNextEntry(state, collections.messages.getPath(channelId)) === undefined;
+  if (isLast && !state.chats.visibleChannelIds.includes(channelId))
+    api.dispatch(prefetchMessages(channelId));
+}
+
+export function registerOutboxListeners(startListening: AppStartListening): void {
+  const activeTargets = new Set<string>();
+
+  async function drainTarget(target: string, api: AppListenerApi): Promise<void> {
+    // The new row is painted before the SDK prepares its write.
+    await api.delay(0);
+    for (;;) {
+      const entry = selectNextEntry(api.getState(), target);
+      if (entry === undefined) break;
+      await deliverEntry(api, entry);
+    }
+    activeTargets.delete(target);
+  }
+
+  async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> {
+    activeTargets.clear();
+    await retryUntilResolved(api, () => api.dispatch(restoreOutbox(memberId)));
+    for (;;) {
+      for (const target of Object.keys(selectEntriesByTarget(api.getState()))) {
+        if (activeTargets.has(target) || !selectNextEntry(api.getState(), target)) continue;
+        activeTargets.add(target);
+        api.dispatch(drainStarted(target));
+      }
+      await api.take(outboxEntrySaved.match);
+    }
+  }
+
+  startListening({
+    matcher: isAnyOf(memberActivated, memberDeactivated, drainStarted),
+    effect: async (action, api) => {
+      if (drainStarted.match(action)) return drainTarget(action.payload, api);
+      api.cancelActiveListeners();
+      if (memberActivated.match(action)) await runOutbox(action.payload.memberId, api);
+    },
+  });
+
+  startListening({
+    actionCreator: outboxEntrySaved,
+    effect: async ({ payload: entry }, api) => {
+      if (entry.status !== 'sent') return;
+      cacheDeliveredMessage(entry, api);
+      await api.delay(SENT_RETENTION_MS);
+      api.dispatch(outboxEntryRemoved(entry.id));
+    },
+  });
+
+  startListening({
+    actionCreator: draftChanged,
+    effect: ({ payload }, { dispatch }) => dispatch(saveDraft(payload.key)),
+  });
+}

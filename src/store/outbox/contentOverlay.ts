@@ -1,0 +1,97 @@
+import {
+  applyReactionChange,
+  commentSchema,
+  getDestinationFields,
+  messageSchema,
+  postSchema,
+  type Content,
+  type Message,
+} from '@clubroom/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import type { z } from 'zod';
+import { isVisibleEdit, type ContentCreation } from '../../api/operations/contentOperations';
+import type { OutboxEntry } from '../../reducers/outbox.reducer';
+
+const SCHEMAS_BY_KIND = { post: postSchema, comment: commentSchema, message: messageSchema };
+
+export type ContentByKind = {
+  [TKind in keyof typeof SCHEMAS_BY_KIND]: z.infer<(typeof SCHEMAS_BY_KIND)[TKind]>;
+};
+
+/** Content as its author sees it. */
+export type LocalContent<TContent extends Content> = TContent & {
+  /** The creation or the latest edit, while the outbox holds it. */
+  outboxEntry?: OutboxEntry;
+};
+
+type AnyContent = LocalContent<Content> & Partial<Pick<Message, 'reactionCounts'>>;
+
+/** Returns false while the creation of `content` is pending or has failed. */
+export function isPublished({ outboxEntry }: LocalContent<Content>): boolean {
+  return outboxEntry?.operation.type !== 'createContent' || outboxEntry.status === 'sent';
+}
+
+// Both are memoized, because lists compare their rows by identity.
+const buildContent = weakMapMemoize(
+  (entry: OutboxEntry, { id, destination, text, attachments }: ContentCreation): AnyContent => {
+    const content = SCHEMAS_BY_KIND[destination.kind].parse({
+      ...getDestinationFields(destination, entry.memberId),
+      id,
+      text,
+      attachments: [],
+      createdAt: entry.queuedAt,
+      updatedAt: entry.queuedAt,
+      editedAt: null,
+      deletedAt: null,
+    });
+    return { ...content, attachments, outboxEntry: entry };
+  },
+);
+
+const applyEntry = weakMapMemoize((content: AnyContent, entry: OutboxEntry): AnyContent => {
+  const { operation, status, queuedAt } = entry;
+  if (content.deletedAt !== null) return content;
+  if (operation.type === 'editContent' && isVisibleEdit(operation.payload)) {
+    const changes = omit(operation.payload, ['documentPath']);
+    return { ...content, ...changes, editedAt: queuedAt, outboxEntry: entry };
+  }
+  if (status === 'failed') return content;
+  if (operation.type === 'editContent')
+    return { ...content, ...omit(operation.payload, ['documentPath']), outboxEntry: entry };
+  if (operation.type !== 'setReaction')
+    return { ...content, text: '', attachments: [], deletedAt: queuedAt, outboxEntry: undefined };
+  const { previousEmoji, emoji, contentUpdatedAt } = operation.payload;
+  // A trigger counts the acknowledged reaction in the content's next version.
+  if (status === 'sent' && content.updatedAt !== contentUpdatedAt) return content;
+  const reactionCounts = applyReactionChange(content.reactionCounts ?? {}, previousEmoji, emoji);
+  return { ...content, reactionCounts };
+});
+
+function isChangeOf({ operation }: OutboxEntry, contentId: string): boolean {
+  if (operation.type === 'setReaction') return operation.payload.messageId === contentId;
+  return 'documentPath' in operation.payload && operation.payload.documentPath.endsWith(contentId);
+}
+
+/** Returns `content` after the edits, deletions and reactions among `entries`. */
+export function applyQueuedChanges<TContent extends Content>(
+  content: TContent,
+  entries: readonly OutboxEntry[],
+): LocalContent<TContent> {
+  return entries
+    .filter((entry) => isChangeOf(entry, content.id))
+    .reduce((current, entry) => applyEntry(current, entry) as TContent, content);
+}
+
+/** Returns the content of `kind` that `entries` create, in their order. */
+export function listQueuedContent<TKind extends keyof ContentByKind>(
+  kind: TKind,
+  entries: readonly OutboxEntry[],
+): LocalContent<ContentByKind[TKind]>[] {
+  const changes = entries.filter(({ operation }) => operation.type !== 'createContent');
+  return entries.flatMap((entry) => {
+    const { type, payload } = entry.operation;
+    if (type !== 'createContent' || payload.destination.kind !== kind) return [];
+    return [applyQueuedChanges(buildContent(entry, payload) as ContentByKind[TKind], changes)];
+  });
+}

@@ -1,0 +1,133 @@
+import { DomainError } from '@clubroom/domain';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import {
+  getOperationContent,
+  getOperationPath,
+  type Operation,
+} from '../../api/operations/operations';
+import type { RootState } from '../../reducers';
+import {
+  draftSubmissionEnded,
+  draftSubmissionStarted,
+  selectDraft,
+  selectSubmittedDrafts,
+  type Draft,
+} from '../../reducers/drafts.reducer';
+import {
+  outboxEntryRemoved,
+  selectFailedEntries,
+  selectOutboxEntries,
+  type OutboxEntry,
+} from '../../reducers/outbox.reducer';
+import { selectAccount } from '../../reducers/session.reducer';
+import { discardUploads } from '../discardUploads';
+import type { AppThunk } from '../storeTypes';
+import { removeStoredEntry, restoreOutbox, saveEntry } from './outboxStorage';
+
+type EntryFields = Pick<OutboxEntry, 'id' | 'memberId' | 'operation' | 'sourceDraft'>;
+
+/** Runs `update` on the restored outbox, with no other member action in between. */
+function updateOutbox(update: (memberId: string) => Promise<void>): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { durableStorage }) => {
+    const account = selectAccount(getState());
+    if (account === null) throw new DomainError('unauthenticated', 'the outbox has no account');
+    await durableStorage.runExclusively(async () => {
+      await dispatch(restoreOutbox(account.id));
+      await update(account.id);
+    });
+  };
+}
+
+function appendEntry(fields: EntryFields): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const lastQueuedAt = selectOutboxEntries(getState()).at(-1)?.queuedAt ?? 0;
+    return dispatch(
+      saveEntry({
+        ...fields,
+        queuedAt: Math.max(Date.now(), lastQueuedAt + 1),
+        status: 'pending',
+        errorCode: undefined,
+        sessionsValidAfter: selectAccount(getState())?.sessionsValidAfter ?? null,
+      }),
+    );
+  };
+}
+
+function removeEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(removeStoredEntry(entry));
+    dispatch(outboxEntryRemoved(entry.id));
+    dispatch(discardUploads(getOperationContent(entry.operation).attachments));
+  };
+}
+
+/** Selects the failed entries whose retry would undo `operation`. One with typed text is kept. */
+function selectSupersededEntries(state: RootState, operation: Operation): OutboxEntry[] {
+  return selectFailedEntries(state).filter(
+    ({ sourceDraft, memberId, operation: failedOperation }) =>
+      sourceDraft === undefined &&
+      failedOperation.type === operation.type &&
+      getOperationPath(failedOperation, memberId) === getOperationPath(operation, memberId),
+  );
+}
+
+/** Resolves once `operation` is stored on the device, from where it survives a restart. */
+export function enqueueOperation(operation: Operation): AppThunk<Promise<void>> {
+  return (dispatch, getState, { generateId }) =>
+    dispatch(
+      updateOutbox(async (memberId) => {
+        for (const entry of selectSupersededEntries(getState(), operation))
+          await dispatch(removeEntry(entry));
+        await dispatch(appendEntry({ id: generateId(), memberId, operation }));
+      }),
+    );
+}
+
+/**
+ * Moves the draft of `key` to the outbox, unless `createOperation` returns null. If storage fails,
+ * it rejects and keeps the draft. `onQueued` runs in the task that shows the entry.
+ */
+export function submitDraft(
+  key: string,
+  createOperation: (draft: Draft) => Operation | null,
+  onQueued?: () => void,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { generateId }) => {
+    const draft = selectDraft(getState(), key);
+    const operation = createOperation(draft);
+    if (operation === null || key in selectSubmittedDrafts(getState())) return;
+    const sourceDraft = { key, id: draft.id };
+    const moveDraft = async (memberId: string): Promise<void> => {
+      // An outbox that was unreadable at launch may already hold this draft.
+      if (selectOutboxEntries(getState()).some((entry) => isEqual(entry.sourceDraft, sourceDraft)))
+        return;
+      await dispatch(appendEntry({ id: generateId(), memberId, operation, sourceDraft }));
+      onQueued?.();
+    };
+    dispatch(draftSubmissionStarted(key));
+    await dispatch(updateOutbox(moveDraft)).finally(() => dispatch(draftSubmissionEnded(key)));
+  };
+}
+
+function updateFailedEntry(
+  entryId: string,
+  update: (entry: OutboxEntry) => AppThunk<Promise<void>>,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) =>
+    dispatch(
+      updateOutbox(async () => {
+        const entry = selectFailedEntries(getState()).find(({ id }) => id === entryId);
+        if (entry) await dispatch(update(entry));
+      }),
+    );
+}
+
+/** Queues the failed entry `entryId` again, behind the entries that are already pending. */
+export function retryEntry(entryId: string): AppThunk<Promise<void>> {
+  return updateFailedEntry(entryId, appendEntry);
+}
+
+/** Removes the failed entry `entryId`. A pending one stays, because it may be in flight. */
+export function discardEntry(entryId: string): AppThunk<Promise<void>> {
+  return updateFailedEntry(entryId, removeEntry);
+}
