@@ -18,12 +18,14 @@ import { cancelEvent } from './events/cancelEvent';
 import { saveEvent } from './events/saveEvent';
 import { createGroup } from './groups/createGroup';
 import { deleteGroup } from './groups/deleteGroup';
-import { joinGroup } from './groups/joinGroup';
-import { leaveGroup } from './groups/leaveGroup';
-import { manageGroupMembers } from './groups/manageGroupMembers';
+import {
+  joinGroup,
+  leaveGroup,
+  manageGroupMembers,
+  withdrawGroupRequest,
+} from './groups/membershipCallables';
 import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
-import { withdrawGroupRequest } from './groups/withdrawGroupRequest';
 import { getSystemStatus } from './health/getSystemStatus';
 import { createDownloadUrls } from './media/createDownloadUrls';
 import { createUploadUrl } from './media/createUploadUrl';

@@ -56,5 +56,6 @@ export const groupsApi = baseApi.injectEndpoints({
     createGroup: build.mutation(createCallableMutation('createGroup')),
     updateGroup: build.mutation(createCallableMutation('updateGroup')),
     deleteGroup: build.mutation(createCallableMutation('deleteGroup')),
+    listRequiredSuccessions: build.mutation(createCallableMutation('listRequiredSuccessions')),
   }),
 });

@@ -10,6 +10,8 @@ export interface DialogOptions {
 export interface ConfirmOptions extends DialogOptions {
   title: string;
   message?: string;
+  /** Follows `message`. Rendered outside the navigator. */
+  content?: ReactNode;
   confirmLabel: string;
   /** Defaults to "Cancel". Null leaves one button, for a notice. */
   cancelLabel?: string | null;

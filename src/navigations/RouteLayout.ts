@@ -8,6 +8,8 @@ export interface RouteLayout {
   emptyDetail?: ComponentType;
   /** Hides the bottom tab bar. The landscape rail stays, unless `pane` is `full`. */
   isTabBarHidden?: boolean;
+  /** Keeps the back button beside a list, for a task that the member may abandon. */
+  isCancellable?: boolean;
   /** The deep link, such as `members/:memberId`, and the tab that it opens in. */
   link?: { path: string; tab: TabName };
 }

@@ -53,6 +53,7 @@ import { MessageSelectionPrompt } from '../screens/search/ChatSearchScreen/Messa
 import type { RouteLayout } from './RouteLayout';
 
 const FULL_SCREEN = { pane: 'full', isTabBarHidden: true } as const;
+const FORM = { pane: 'detail', isTabBarHidden: true, isCancellable: true } as const;
 
 /** Every route. Its parameters are those of its component's `ScreenProps`. */
 export const routeDefinitions = {
@@ -64,7 +65,7 @@ export const routeDefinitions = {
     isTabBarHidden: true,
     link: { path: 'posts/:postId', tab: 'FeedTab' },
   },
-  PostComposer: { component: PostComposerScreen, pane: 'detail', isTabBarHidden: true },
+  PostComposer: { ...FORM, component: PostComposerScreen },
 
   // Members
   Directory: {
@@ -79,7 +80,7 @@ export const routeDefinitions = {
     link: { path: 'members/:memberId', tab: 'FeedTab' },
   },
   OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: SettingSelectionPrompt },
-  EditProfile: { component: EditProfileScreen, pane: 'detail', isTabBarHidden: true },
+  EditProfile: { ...FORM, component: EditProfileScreen },
 
   // Groups
   Groups: {
@@ -94,10 +95,10 @@ export const routeDefinitions = {
     link: { path: 'groups/:groupId', tab: 'GroupsTab' },
   },
   GroupSettings: { component: GroupSettingsScreen, pane: 'detail' },
-  CreateGroup: { component: CreateGroupScreen, pane: 'detail', isTabBarHidden: true },
-  AddGroupMembers: { component: AddGroupMembersScreen, pane: 'detail', isTabBarHidden: true },
+  CreateGroup: { ...FORM, component: CreateGroupScreen },
+  AddGroupMembers: { ...FORM, component: AddGroupMembersScreen },
   GroupBans: { component: GroupBansScreen, pane: 'detail' },
-  GroupSuccessor: { component: GroupSuccessorScreen, pane: 'detail', isTabBarHidden: true },
+  GroupSuccessor: { ...FORM, component: GroupSuccessorScreen },
 
   // Chats
   Chats: {
@@ -107,7 +108,7 @@ export const routeDefinitions = {
     link: { path: 'chats', tab: 'ChatsTab' },
   },
   ArchivedChats: { component: ArchivedChatsScreen, pane: 'list', emptyDetail: ChatSelectionPrompt },
-  NewMessage: { component: NewMessageScreen, pane: 'detail', isTabBarHidden: true },
+  NewMessage: { ...FORM, component: NewMessageScreen },
   NotificationSettings: { component: NotificationSettingsScreen, pane: 'detail' },
   PrivacySettings: { component: PrivacySettingsScreen, pane: 'detail' },
   BlockedMembers: { component: BlockedMembersScreen, pane: 'detail' },
@@ -127,8 +128,8 @@ export const routeDefinitions = {
     link: { path: 'events/:eventId', tab: 'EventsTab' },
   },
   RsvpList: { component: RsvpListScreen, pane: 'detail' },
-  CreateEvent: { component: CreateEventScreen, pane: 'detail', isTabBarHidden: true },
-  EditEvent: { component: EditEventScreen, pane: 'detail', isTabBarHidden: true },
+  CreateEvent: { ...FORM, component: CreateEventScreen },
+  EditEvent: { ...FORM, component: EditEventScreen },
 
   // Media
   PhotoViewer: { ...FULL_SCREEN, component: PhotoViewerScreen },
@@ -145,11 +146,7 @@ export const routeDefinitions = {
   Administration: { component: requireAdminRole(AdministrationScreen), pane: 'detail' },
   Roster: { component: requireAdminRole(RosterScreen), pane: 'detail' },
   RosterEntry: { component: requireAdminRole(RosterEntryScreen), pane: 'detail' },
-  RosterEntryForm: {
-    component: requireAdminRole(RosterEntryFormScreen),
-    pane: 'detail',
-    isTabBarHidden: true,
-  },
+  RosterEntryForm: { ...FORM, component: requireAdminRole(RosterEntryFormScreen) },
   RosterImport: {
     component: requireAdminRole(RosterImportScreen),
     pane: 'detail',
@@ -158,7 +155,7 @@ export const routeDefinitions = {
   OrganizationAuditLog: { component: requireAdminRole(OrganizationAuditLogScreen), pane: 'detail' },
   SystemStatus: { component: requireAdminRole(SystemStatusScreen), pane: 'detail' },
   Reports: { component: requireAdminRole(ReportsScreen), pane: 'detail' },
-  ReportContent: { component: ReportContentScreen, pane: 'detail', isTabBarHidden: true },
+  ReportContent: { ...FORM, component: ReportContentScreen },
 } satisfies Record<string, RouteLayout & { component: (props: never) => ReactElement | null }>;
 
 declare global {

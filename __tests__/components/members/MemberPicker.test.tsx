@@ -61,6 +61,22 @@ describe('MemberPicker', () => {
     expect(screen.getByText('No members found')).toBeOnTheScreen();
   });
 
+  it('lists an unavailable member only in a search, with the reason and no checkbox', () => {
+    const unavailableReasons = new Map([[renee.id, 'Already in this group']]);
+    renderWithDirectory(
+      <MemberPicker
+        selectedIds={[]}
+        onSelectionChange={jest.fn()}
+        unavailableReasons={unavailableReasons}
+      />,
+    );
+    expect(screen.queryByText('Already in this group')).toBeNull();
+
+    typeQuery('renee');
+    expect(screen.getByText('Already in this group')).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox')).toBeNull();
+  });
+
   it('keeps a multiple choice across searches, and removes a member by chip', () => {
     renderWithDirectory(<MultipleChoice />);
 

@@ -1,9 +1,10 @@
 import { getDirectChannelId, MAX_ROSTER_FILE_SIZE_BYTES } from '@clubroom/domain';
 import { readFile } from 'node:fs/promises';
 import { buildRosterFields } from '../../builders/rosterEntry';
-import { createTestMember } from '../../support/admin';
+import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { completeProfileSetup, signInByCode } from '../auth/signInSteps';
+import { createNamedMembers, getRow, getTab } from '../groups/groupSteps';
 import { getMessage, sendMessage } from '../messages/conversationHelpers';
 import {
   chooseInDialog,
@@ -130,4 +131,26 @@ test('suspension closes an open chat, and reinstatement restores access', async 
   await expect(
     memberPage.getByText('For organization admins').filter({ visible: true }),
   ).toBeVisible();
+});
+
+test('suspending the only admin of a group names it and promotes the chosen member', async ({
+  openApp,
+}) => {
+  const admin = await createTestMember({ isOrganizationAdmin: true });
+  const [groupAdmin, senior, junior] = await createNamedMembers('Mei', 'Kofi', 'Ben');
+  const group = await createTestGroup({ admins: [groupAdmin], members: [senior, junior] });
+  const page = await openApp(admin);
+  await openAdministration(page, 'Member list');
+  await openRosterEntry(page, groupAdmin.displayName, groupAdmin.displayName);
+
+  await getRow(page, 'Suspend').click();
+  await expect(page.getByText(`New admin: ${senior.displayName}`)).toBeVisible();
+  await getRow(page, `Change the new admin of ${group.name}`).click();
+  await getRow(page, junior.displayName).click();
+  await chooseInDialog(page, 'Suspend');
+  await expect(getRow(page, 'Reinstate')).toBeVisible();
+
+  await page.goto(`/groups/${group.id}`);
+  await getTab(page, 'Members').click();
+  await expect(getRow(page, junior.displayName)).toContainText('Group admin');
 });

@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
-import { createTestMembers } from '../../support/admin';
+import { updateGroup } from '../../../functions/src/groups/updateGroup';
+import { createTestGroup, createTestMembers, functionsContext } from '../../support/admin';
 import { getButton } from '../../support/browser';
+import { storeMessage } from '../../support/chats';
 import { createUniqueName } from '../../support/createUniqueName';
 
 /** Matches a list row by the start of its name. */
@@ -28,4 +30,21 @@ export async function chooseMemberAction(
 export async function pickMember(scope: Page | Locator, { displayName }: { displayName: string }) {
   await scope.getByRole('searchbox', { name: 'Search members' }).fill(displayName);
   await scope.getByRole('checkbox', { name: displayName }).first().click();
+}
+
+/** Creates a hidden group with one message, and makes it public. `newcomer` has not joined. */
+export async function createWidenedGroup(name = createUniqueName('Festival')) {
+  const [admin, newcomer] = await createTestMembers([{ displayName: 'Ivy Sample' }, {}]);
+  const group = await createTestGroup({ admins: [admin], name, visibility: 'hidden' });
+  const earlierMessage = await storeMessage({
+    channelId: group.id,
+    senderId: admin.id,
+    text: 'Confidential',
+  });
+  await updateGroup(functionsContext, {
+    caller: admin,
+    input: { groupId: group.id, visibilityChange: { from: 'hidden', to: 'public' } },
+    ipAddress: '127.0.0.1',
+  });
+  return { admin, newcomer, group, earlierMessage };
 }

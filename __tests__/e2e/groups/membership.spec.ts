@@ -109,6 +109,7 @@ test('a request is sent, withdrawn and approved; removal and refusal apply live'
   await expect(page.getByText('One book a month')).toBeVisible();
   await expect(getTab(page, 'Posts')).toBeHidden();
   await sendRequest();
+  await expect(page.getByText(`You asked to join ${group.name}`)).toBeVisible();
   await expect(getTab(adminPage, 'Groups')).toHaveAccessibleName('Groups, 1 request');
   await getButton(page, 'Withdraw request').click();
   await getButton(page, 'Withdraw').click();
@@ -136,4 +137,8 @@ test('a request is sent, withdrawn and approved; removal and refusal apply live'
   await getButton(adminPage, 'Decline').click();
   await expect(page.getByText('Your request was declined. You can ask again from')).toBeVisible();
   await expect(getButton(page, 'Ask to join')).toBeHidden();
+  await getButton(page, 'Back').click();
+  await getTab(page, 'Discover').click();
+  await page.getByRole('searchbox', { name: 'Search groups' }).fill(group.name);
+  await expect(getRow(page, group.name)).toContainText('Declined');
 });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
-import { leaveGroup } from '../../../functions/src/groups/leaveGroup';
+import { leaveGroup } from '../../../functions/src/groups/membershipCallables';
 import { createTestGroup, createTestMember, functionsContext } from '../../support/admin';
-import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
 import {
   chooseMemberAction,
@@ -171,7 +171,7 @@ test('scrolling reaches the last member of a group of 120', async ({ openApp }) 
   }).toPass({ intervals: [0] });
 });
 
-test('an organization admin creates a hidden group, adds a member, opens it up and deletes it', async ({
+test('an organization admin creates a hidden group, adds a member, widens and deletes it', async ({
   openApp,
 }) => {
   const admin = await createTestMember({
@@ -196,6 +196,8 @@ test('an organization admin creates a hidden group, adds a member, opens it up a
 
   await getButton(page, 'Group settings').click();
   await getRow(page, 'Add members').click();
+  await page.getByRole('searchbox', { name: 'Search members' }).fill(admin.displayName);
+  await expect(page.getByText('Already in this group')).toBeVisible();
   await pickMember(page, member);
   await getButton(page, 'Add 1 member').click();
   await expect(page.getByText(`${member.displayName} will see all earlier posts`)).toBeVisible();
@@ -225,4 +227,24 @@ test('an organization admin creates a hidden group, adds a member, opens it up a
   await getTab(page, 'Discover').click();
   await page.getByRole('searchbox', { name: 'Search groups' }).fill(name);
   await expect(page.getByText('No groups found')).toBeVisible();
+});
+
+test('in landscape, New group warns of a duplicate name, lists three members and has a back button', async ({
+  openApp,
+}) => {
+  const admin = await createTestMember({ isOrganizationAdmin: true });
+  const { name } = await createTestGroup({ admins: await createNamedMembers('Mei', 'Ben') });
+  const page = await openApp(admin, { path: '/groups', viewport: VIEWPORTS.landscape });
+  await getButton(page, 'New group').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name.toUpperCase());
+  await expect(page.getByText(`There is already a group called ${name}`)).toBeVisible();
+
+  await getRow(page, 'Choose admins').click();
+  await page.getByRole('checkbox').first().click();
+  await expect(page.getByRole('checkbox').nth(2)).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
+  await expect(page.getByText('Choose a group')).toBeVisible();
 });

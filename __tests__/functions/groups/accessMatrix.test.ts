@@ -358,7 +358,7 @@ it('covers every group callable', () => {
 });
 
 it.each(['nonMember', 'banned', 'organizationAdmin'] as const)(
-  'answers the role %s alike for a hidden and a missing group',
+  'returns the same result to the role %s for a hidden and a missing group',
   async (role) => {
     const fixture = await createFixture(role, 'hidden');
     const missingGroup = { ...fixture.group, id: randomUUID() };

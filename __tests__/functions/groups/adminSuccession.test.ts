@@ -145,7 +145,7 @@ it('assigns a successor on schedule after an interrupted suspension', async () =
 });
 
 describe('an organization admin who suspends group admins', () => {
-  it('is told the visible groups that would have no admin, with their candidates', async () => {
+  it('receives the visible groups that would have no admin, with their candidates', async () => {
     const actor = await createTestMember({ isOrganizationAdmin: true });
     const [admin, coAdmin, senior, junior] = await createMembers(4);
     const [publicGroup, ownHiddenGroup] = await Promise.all([

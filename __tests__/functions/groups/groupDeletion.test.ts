@@ -69,7 +69,7 @@ async function listExistingPaths(paths: string[]) {
 const listUploads = (member: TestMember) =>
   listObjectKeys(getObjectKeyPrefix('uploads', member.id));
 
-it('deletes a group, its content and its files once the admin is alone and types its name', async () => {
+it('deletes a group, its content and its files once its sole member confirms its name', async () => {
   const [admin, member, applicant] = await createMembers(3);
   const group = await createTestGroup({
     admins: [admin],

@@ -47,7 +47,7 @@ describe('joining', () => {
     ]);
   });
 
-  it('stores a request with its note, pushes both ways and clears the note on approval', async () => {
+  it('stores a request with its note, notifies the admins and the applicant, and clears the note on approval', async () => {
     const [admin, member] = await createMembers(2);
     const group = await createTestGroup({ admins: [admin], visibility: 'request' });
     const [readAdminPushes, readMemberPushes] = await Promise.all(
@@ -97,7 +97,7 @@ describe('joining', () => {
     expect(await readStates(group)).toEqual({ [admin.id]: 'admin' });
   });
 
-  it('accepts a new request 7 days after a refusal', async () => {
+  it('accepts a new request 7 days after one was declined', async () => {
     const [admin, recent, earlier] = await createMembers(3);
     const cooldownStartMs = Date.now() - 7 * DAY_MS;
     const group = await createTestGroup({
@@ -207,7 +207,7 @@ describe('managing members', () => {
     expect(await readMemberPushes()).toHaveLength(1);
   });
 
-  it('keeps a banned member out until they are unbanned', async () => {
+  it('rejects a banned member until they are unbanned', async () => {
     const [admin, member] = await createMembers(2);
     const group = await createTestGroup({ admins: [admin], members: [member] });
     await manageMembersAs(admin, group, 'ban', member);
@@ -239,7 +239,7 @@ describe('managing members', () => {
     await expectConsistentGroup(group, [admin, ...applicants]);
   });
 
-  it('applies one answer when two admins answer a request at once', async () => {
+  it('applies one of two concurrent decisions on a request', async () => {
     const [first, second, applicant] = await createMembers(3);
     const group = await createTestGroup({
       admins: [first, second],

@@ -1,9 +1,17 @@
 import { SAMPLE_GROUPS } from '../../../dev/seed/sampleGroups';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
-import { chooseMemberAction, getRow, getTab, pickMember } from '../../e2e/groups/groupSteps';
+import { openAdministration, openRosterEntry } from '../../e2e/admin/adminSteps';
+import {
+  chooseMemberAction,
+  createWidenedGroup,
+  getRow,
+  getTab,
+  pickMember,
+} from '../../e2e/groups/groupSteps';
 import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
+import { storeMessage } from '../../support/chats';
 
 const { groupAdmin, member, organizationAdmin } = TEST_LOGINS;
 
@@ -61,8 +69,15 @@ test('Group settings', async ({ openApp }) => {
 test('Creating a group, adding members and bans', async ({ openApp }) => {
   const page = await openApp(organizationAdmin, { path: '/groups' });
   await getButton(page, 'New group').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Photo Walks');
+  await expect(page.getByText('There is already a group')).toBeVisible();
   await captureScreen(page, 'create-group');
+  await getRow(page, 'Choose admins').click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'choose-admins');
+  await getButton(page, 'Done').click();
   await getButton(page, 'Back').click();
+  await getButton(page, 'Discard').click();
 
   await getRow(page, 'Marketplace').click();
   await getButton(page, 'Group settings').click();
@@ -75,6 +90,8 @@ test('Creating a group, adding members and bans', async ({ openApp }) => {
   await pickMember(page, { displayName: 'Tom Tester' });
   await getButton(page, 'Clear search').click();
   await captureScreen(page, 'add-members');
+  await page.getByRole('searchbox', { name: 'Search members' }).fill('Tester');
+  await captureScreen(page, 'add-members-search');
 });
 
 test('Deleting a group with a long name', async ({ openApp }) => {
@@ -87,4 +104,34 @@ test('Deleting a group with a long name', async ({ openApp }) => {
   await getTab(page, 'Details').click();
   await getRow(page, 'Delete group').click();
   await captureScreen(page, 'delete-group');
+});
+
+test('A chat whose history is cut off', async ({ openApp }) => {
+  const { admin, newcomer, group, earlierMessage } = await createWidenedGroup('Summer Festival');
+  const page = await openApp(newcomer, { path: `/groups/${group.id}` });
+  await getButton(page, 'Join group').click();
+  await getButton(page, 'Group chat').click();
+  await expect(page.getByText('Earlier messages aren’t shown')).toBeVisible();
+  await captureScreen(page, 'cut-off-chat-empty');
+
+  const text = 'That is settled, then. Welcome, everyone!';
+  await storeMessage({
+    channelId: group.id,
+    senderId: admin.id,
+    text,
+    replyToId: earlierMessage.id,
+  });
+  await expect(page.getByText('From before you joined')).toBeVisible();
+  await captureScreen(page, 'cut-off-chat');
+});
+
+test('Suspending the only admin of a group', async ({ openApp }) => {
+  const page = await openApp(organizationAdmin);
+  await openAdministration(page, 'Member list');
+  await openRosterEntry(page, groupAdmin.displayName, groupAdmin.displayName);
+  await getRow(page, 'Suspend').click();
+  await expect(page.getByText('This group needs a new admin')).toBeVisible();
+  await captureScreen(page, 'suspension');
+  await getButton(page, 'Change the new admin of Book Circle').click();
+  await captureScreen(page, 'suspension-successor');
 });

@@ -39,12 +39,12 @@ describe('isRecentlyWidened', () => {
 describe('getRequestCooldownEnd', () => {
   const declined = buildMembership({ status: 'declined', declinedAt: NOW_MS });
 
-  it('ends exactly 7 days after the refusal', () => {
+  it('ends exactly 7 days after declinedAt', () => {
     expect(getRequestCooldownEnd(declined, NOW_MS + 7 * DAY_MS - 1)).toBe(NOW_MS + 7 * DAY_MS);
     expect(getRequestCooldownEnd(declined, NOW_MS + 7 * DAY_MS)).toBeNull();
   });
 
-  it('is null without a refusal', () => {
+  it('is null without a declined request', () => {
     expect(getRequestCooldownEnd(null, NOW_MS)).toBeNull();
     expect(getRequestCooldownEnd(buildMembership({ status: 'pending' }), NOW_MS)).toBeNull();
   });

@@ -10,7 +10,7 @@ export const groupMembershipSchema = z.object({
   memberId: z.string(),
   role: z.enum(['member', 'admin']),
   status: z.enum(['pending', 'active', 'declined', 'banned']),
-  /** When `status` last changed: the time of joining, or of the request, refusal or ban. */
+  /** When `status` last changed: the time of joining, or of the request, decline or ban. */
   joinedAt: timestampSchema,
   declinedAt: timestampSchema.nullable(),
   requestNote: z.string().nullable(),

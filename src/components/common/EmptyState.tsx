@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { createStyles, useTheme } from '../../theme';
+import { ScrollView, View, type ViewProps } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { createStyles } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -15,9 +16,8 @@ interface EmptyStateProps extends Pick<ViewProps, 'role'> {
 
 export function EmptyState({ icon, title, message, action, role }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { sizes } = useTheme();
   // In a low window the icon would push the action out of view.
-  const hasIcon = useWindowDimensions().height >= sizes.compactHeightBreakpoint || !action;
+  const hasIcon = !useIsCompactHeight() || !action;
   return (
     <ScrollView
       role={role}

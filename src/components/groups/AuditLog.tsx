@@ -13,7 +13,7 @@ import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../common/Skeleton';
 import { MemberAvatar } from '../members/MemberAvatar';
 
-/** Stand in for the names in a translated sentence, so that each can be set in semibold. */
+/** Placeholders for the names in a translated sentence, so that each can be set in semibold. */
 const NAME_MARKERS = { actor: '<actor>', target: '<target>' };
 const NAME_MARKER_PATTERN = /<(actor|target)>/;
 

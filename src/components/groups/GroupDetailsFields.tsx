@@ -5,18 +5,23 @@ import {
   type GroupDetails,
 } from '@clubroom/domain';
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { GROUP_VISIBILITY_ICONS } from '../../constants/groupVisibilityIcons';
 import { FormTextField } from '../common/FormTextField';
 import { InlineError } from '../common/InlineError';
 import { RadioGroup } from '../common/RadioGroup';
+import { DuplicateNameNotice } from './DuplicateNameNotice';
 
 /** The name, description and visibility of the form in the enclosing `FormProvider`. */
-export function GroupDetailsFields(): ReactElement {
+export function GroupDetailsFields({ groupId }: { groupId?: string }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GroupDetails>();
   const { field, fieldState } = useController({ control, name: 'visibility' });
+  const name = useWatch({ control, name: 'name' });
+  const { dirtyFields, isSubmitting } = useFormState({ control });
+  // During a creation, the listener reports the new group itself.
+  const shouldCheckName = dirtyFields.name === true && !isSubmitting;
   return (
     <>
       <FormTextField
@@ -26,6 +31,7 @@ export function GroupDetailsFields(): ReactElement {
         maxLength={MAX_TITLE_LENGTH}
         autoCapitalize="words"
       />
+      {shouldCheckName && <DuplicateNameNotice name={name} groupId={groupId} />}
       <FormTextField
         control={control}
         name="description"

@@ -2,7 +2,7 @@ import type { Group } from '@clubroom/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../hooks/useIsRouteSelected';
-import { formatGroupSummary } from '../../utils/groups/formatGroupSummary';
+import { formatGroupSummary } from '../../utils/groups/groupTexts';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { HighlightedText } from '../search/HighlightedText';

@@ -1,12 +1,26 @@
+import type { Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupsInCommon } from '../../hooks/groups/useGroupsInCommon';
+import { membershipsApi } from '../../api/memberships.api';
+import { useMyGroups } from '../../hooks/groups/useMyGroups';
+import { useSubscription, type Subscription } from '../../hooks/useSubscription';
 import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
 import { CardSection } from '../common/CardSection';
 import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../common/Skeleton';
 import { GroupRow } from './GroupRow';
+
+/** Asks only about the viewer's own groups, so it can reveal no other group. */
+function useGroupsInCommon(otherMemberId: string): Subscription<Group[]> {
+  const myGroups = useMyGroups();
+  const sharedMemberships = useSubscription(membershipsApi.endpoints.getSharedMemberships, {
+    otherMemberId,
+  });
+  if (sharedMemberships.value === undefined) return { ...sharedMemberships, value: undefined };
+  const sharedGroupIds = new Set(sharedMemberships.value.map(({ groupId }) => groupId));
+  return { ...myGroups, value: myGroups.value?.filter(({ id }) => sharedGroupIds.has(id)) };
+}
 
 /** A heading and a card, for a padded column. */
 export function GroupsInCommon({ memberId }: { memberId: string }): ReactElement | null {

@@ -1,13 +1,18 @@
 import type { IndexedMember } from '@clubroom/domain';
 import { xor } from 'es-toolkit/array/xor';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDirectoryStatus } from '../../hooks/members/useDirectoryStatus';
 import { useMemberSearch, type MemberSearchOptions } from '../../hooks/members/useMemberSearch';
 import { useSearchListProps } from '../../hooks/search/useSearchListProps';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { createStyles } from '../../theme';
 import { formatJoinDate } from '../../utils/members/formatJoinDate';
+import { ActionBar } from '../common/ActionBar';
 import { AppList } from '../common/AppList';
 import { AsyncContent } from '../common/AsyncContent';
+import { Button, type ButtonProps } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { SearchField } from '../common/SearchField';
@@ -18,32 +23,54 @@ interface SingleChoiceProps {
   onSelect: (memberId: string) => void;
   selectedIds?: undefined;
   onSelectionChange?: undefined;
+  submitButton?: undefined;
 }
 
 interface MultipleChoiceProps {
   onSelect?: undefined;
   selectedIds: readonly string[];
   onSelectionChange: (memberIds: string[]) => void;
+  /** Below the list. In a low window it is beside the search field, and the chips are omitted. */
+  submitButton?: ButtonProps | false;
 }
 
-type MemberPickerProps = MemberSearchOptions & (SingleChoiceProps | MultipleChoiceProps);
+interface CommonProps extends MemberSearchOptions {
+  /** By member id, why a member cannot be chosen. Only a search lists these members. */
+  unavailableReasons?: ReadonlyMap<string, string>;
+}
 
 /** A searchable list of members, which fills a screen or a full-height sheet. */
 export function MemberPicker({
   onSelect,
   selectedIds,
   onSelectionChange,
+  submitButton,
+  unavailableReasons,
   ...searchOptions
-}: MemberPickerProps): ReactElement {
+}: CommonProps & (SingleChoiceProps | MultipleChoiceProps)): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const isCompactHeight = useIsCompactHeight();
   const [query, setQuery] = useState('');
-  const members = useMemberSearch(query, searchOptions);
+  const isSearching = query.trim() !== '';
+  const matches = useMemberSearch(query, searchOptions);
+  const members = useMemo(
+    () =>
+      isSearching || !unavailableReasons
+        ? matches
+        : matches.filter(({ id }) => !unavailableReasons.has(id)),
+    [isSearching, matches, unavailableReasons],
+  );
   const directoryStatus = useDirectoryStatus();
   const listProps = useSearchListProps<IndexedMember>(query);
   const chooseMember = onSelect ?? ((id: string) => onSelectionChange(xor(selectedIds, [id])));
 
   function renderMember({ item: member }: { item: IndexedMember }): ReactElement {
     const isChecked = selectedIds?.includes(member.id);
+    const unavailableReason = unavailableReasons?.get(member.id);
+    if (unavailableReason !== undefined) {
+      return <MemberRow memberId={member.id} query={query} subtitle={unavailableReason} />;
+    }
     return (
       <MemberRow
         memberId={member.id}
@@ -66,21 +93,31 @@ export function MemberPicker({
 
   return (
     <>
-      <SearchField label={t('members.searchLabel')} value={query} onChangeText={setQuery} />
-      {!!selectedIds?.length && (
+      <View style={styles.searchRow}>
+        <SearchField
+          label={t('members.searchLabel')}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.searchField}
+        />
+        {isCompactHeight && submitButton && (
+          <Button {...submitButton} isCompact style={styles.inlineButton} />
+        )}
+      </View>
+      {!isCompactHeight && !!selectedIds?.length && (
         <SelectedMemberChips memberIds={selectedIds} onRemove={chooseMember} />
       )}
       <AsyncContent
         result={{ ...directoryStatus, value: members }}
         empty={
-          query.trim() === '' ? (
-            <EmptyState icon="people-outline" title={t('members.picker.empty')} />
-          ) : (
+          isSearching ? (
             <EmptyState
               icon="search"
               title={t('members.noMatches')}
               message={t('members.noMatchesHint')}
             />
+          ) : (
+            <EmptyState icon="people-outline" title={t('members.picker.empty')} />
           )
         }
       >
@@ -93,6 +130,17 @@ export function MemberPicker({
           />
         )}
       </AsyncContent>
+      {!isCompactHeight && submitButton && (
+        <ActionBar>
+          <Button {...submitButton} />
+        </ActionBar>
+      )}
     </>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  searchRow: { flexDirection: 'row', alignItems: 'center' },
+  searchField: { flex: 1 },
+  inlineButton: { maxWidth: '50%', marginTop: spacing.xs, marginRight: spacing.lg },
+}));

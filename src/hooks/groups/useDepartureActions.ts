@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toAppError } from '../../api/core/toAppError';
 import type { SheetAction } from '../../context/DialogContext';
 import type { GroupDeparture } from '../../types/GroupDeparture';
-import { describeDeparture } from '../../utils/groups/describeDeparture';
+import { describeDeparture } from '../../utils/groups/groupTexts';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useAccount } from '../useAccount';
 import { useAppNavigation } from '../useAppNavigation';

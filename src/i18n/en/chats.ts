@@ -22,6 +22,8 @@ export const chats = {
     sender: '{{name}}: ',
     photo: 'Photo',
     video: 'Video',
+    join: '{{name}} joined',
+    ownJoin: 'You joined',
     noMessages: 'No messages',
     blocked: 'Message from a blocked member',
     pending: 'Waiting to send',

@@ -10,13 +10,13 @@ export const groupSettings = {
       public: {
         title: 'Make {{name}} public?',
         message:
-          'Everyone in the organization will be able to read all existing posts and see who is in the group. Anyone can join, and then read the whole chat history.\n\nThe group’s members will be notified.',
+          'Everyone in the organization will be able to read all existing posts and see who is in the group. Anyone can join. The chat so far stays with today’s members.\n\nThe group’s members will be notified.',
         confirm: 'Make public',
       },
       request: {
         title: 'Let everyone find {{name}}?',
         message:
-          'Everyone in the organization will see its name and description, and can ask to join. Existing posts and the chat history can be read only by its members, including anyone you approve later.\n\nThe group’s members will be notified.',
+          'Everyone in the organization will see its name and description, and can ask to join. Anyone you approve can read the existing posts. The chat so far stays with today’s members.\n\nThe group’s members will be notified.',
         confirm: 'Allow requests',
       },
       hidden: {
@@ -107,7 +107,7 @@ export const groupSettings = {
       all: 'Approve all',
       title_one: 'Approve {{count}} request?',
       title_other: 'Approve {{count, number}} requests?',
-      message: 'They will join {{name}} and see all of its earlier posts and messages.',
+      message: 'They will join {{name}} and see {{history}}.',
     },
     decline: {
       all: 'Decline all',
@@ -122,7 +122,9 @@ export const groupSettings = {
     submit_other: 'Add {{count, number}} members',
     confirmTitle_one: 'Add {{count}} member to {{name}}?',
     confirmTitle_other: 'Add {{count, number}} members to {{name}}?',
-    confirmMessage: '{{names}} will see all earlier posts and the whole chat history.',
+    confirmMessage: '{{names}} will see {{history}}.',
+    alreadyMember: 'Already in this group',
+    banned: 'Banned from this group. Unban them under Members first.',
     confirm: 'Add',
   },
   bulk: {

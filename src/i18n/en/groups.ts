@@ -31,12 +31,17 @@ export const groups = {
       description: 'Only its members know that the group exists. Its admins add new members.',
     },
   },
+  joinHistory: {
+    whole: 'all earlier posts and the whole chat history',
+    cutOff: 'all earlier posts, and the chat since {{date}}',
+  },
   inCommon: { title: 'Groups in common', empty: 'You aren’t in any of the same groups.' },
   list: {
     title: 'Groups',
     search: 'Search groups',
     tabs: { mine: 'My groups', discover: 'Discover' },
     pending: 'Pending',
+    declined: 'Declined',
     requestCount_one: '{{count}} request',
     requestCount_other: '{{count}} requests',
     empty: {
@@ -65,8 +70,9 @@ export const groups = {
     reviewRequests: 'Review',
     widened: {
       public:
-        'This group is now public. Everyone in the organization can read its posts, and join to read its chat.',
-      request: 'This group is no longer hidden. Everyone can find it and ask to join.',
+        'This group is now public. Everyone in the organization can read its posts and join. New members don’t see the earlier chat.',
+      request:
+        'This group is no longer hidden. Everyone can find it and ask to join. New members don’t see the earlier chat.',
     },
     unavailableTitle: 'This group isn’t available',
     unavailableMessage: 'Check the link, or look for another group.',
@@ -82,6 +88,7 @@ export const groups = {
   join: {
     join: 'Join group',
     joined: 'You joined {{name}}',
+    requested: 'You asked to join {{name}}',
     ask: 'Ask to join',
     sheetTitle: 'Ask to join {{name}}',
     noteLabel: 'Note (optional)',
@@ -121,6 +128,7 @@ export const groups = {
         request: 'You will lose access to its posts and chat. To return, you have to ask again.',
         hidden: 'You will no longer see this group. Only one of its admins can add you again.',
       },
+      historyLoss: '{{message}} If you return, you won’t see messages from before {{date}}.',
       confirm: 'Leave',
       done: 'You left {{name}}',
       successorHint: 'The member you choose becomes admin, and you leave the group.',
@@ -140,6 +148,16 @@ export const groups = {
       'You are the only member of {{name}}. Add someone who can take over, or delete the group in its settings.',
     chooseSuccessor: 'Choose a new admin',
     successorTitle: 'Make {{memberName}} admin of {{name}}?',
+  },
+  succession: {
+    heading_one: 'This group needs a new admin',
+    heading_other: 'These {{count, number}} groups need a new admin',
+    successor: 'New admin: {{name}}',
+    noCandidate: 'It has no other members, so an admin of the organization takes it over.',
+    change: 'Change',
+    changeLabel: 'Change the new admin of {{name}}',
+    hiddenGroups:
+      'If a hidden group that you aren’t in loses its only admin, its longest-standing member takes over.',
   },
   form: {
     name: 'Name',

@@ -48,7 +48,9 @@ export function SplitStackView({
           layout={layout}
           isSplit={isSplit}
           isVisible={isTabSelected && isUncovered && !isPlaceholder}
-          hasBackButton={index > 0 && !isBesideList && !isPlaceholder}
+          hasBackButton={
+            index > 0 && !isPlaceholder && (!isBesideList || layout.isCancellable === true)
+          }
           selectedRoute={(isSplit && layout.pane === 'list' && state.routes[index + 1]) || null}
         >
           {children}

@@ -54,6 +54,11 @@ function MessageText({
   const sender = useMemberSummary(message.senderId);
   const isSenderBlocked = useBlockedMemberIds().has(message.senderId);
   const isGroup = getDirectMemberIds(channelId) === null;
+  if (message.isJoinNotice) {
+    return isOwn
+      ? t('chats.preview.ownJoin')
+      : t('chats.preview.join', { name: sender.displayName });
+  }
   if (isGroup && isSenderBlocked) return t('chats.preview.blocked');
   return (
     <>

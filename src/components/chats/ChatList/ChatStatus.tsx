@@ -16,7 +16,9 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
   return (
     <View style={styles.status}>
       <AppText variant="caption" color="textSecondary">
-        {lastMessage && formatChatListDate(lastMessage.createdAt, nowMs)}
+        {lastMessage &&
+          !lastMessage.isJoinNotice &&
+          formatChatListDate(lastMessage.createdAt, nowMs)}
       </AppText>
       <View style={styles.markers}>
         {outboxStatus === 'pending' && (

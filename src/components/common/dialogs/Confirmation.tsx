@@ -12,6 +12,7 @@ interface ConfirmationProps extends ConfirmOptions {
 
 export function Confirmation({
   message,
+  content,
   confirmLabel,
   cancelLabel,
   isDestructive,
@@ -22,6 +23,7 @@ export function Confirmation({
   return (
     <View style={styles.content}>
       {!!message && <AppText color="textSecondary">{message}</AppText>}
+      {content}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -1,6 +1,8 @@
 import { getReportedContentType, type Report } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { reportsApi } from '../../../api/reports.api';
+import { rosterApi } from '../../../api/roster.api';
+import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { IconName } from '../../../types/icon';
@@ -24,7 +26,9 @@ interface ReportResolution {
 
 export function useReportResolution({ id, authorId, documentPath }: Report): ReportResolution {
   const { t } = useTranslation();
-  const { confirm, showActionSheet } = useDialogs();
+  const { showActionSheet } = useDialogs();
+  const dialog = useSuspensionConfirmation();
+  const [suspendMembers, { isLoading: isSuspending }] = rosterApi.useSuspendMembersMutation();
   const { displayName: name, status } = useMemberSummary(authorId);
   const [resolveReport, { isLoading }] = reportsApi.useResolveReportMutation();
 
@@ -37,10 +41,22 @@ export function useReportResolution({ id, authorId, documentPath }: Report): Rep
       shouldSuspendAuthor = false,
     } = resolution;
     const isDestructive = shouldRemoveContent || shouldSuspendAuthor;
-    if (!(await confirm({ title, message, confirmLabel: label, isDestructive }))) return;
-    await resolveReport({ reportId: id, authorId, shouldRemoveContent, shouldSuspendAuthor })
-      .unwrap()
-      .then(() => showToast(resolution.successMessage), showErrorToast);
+    const memberIds = shouldSuspendAuthor ? [authorId] : [];
+    try {
+      const options = { title, message, confirmLabel: label, isDestructive };
+      const successors = await dialog.confirmSuspension(memberIds, options);
+      if (successors === null) return;
+      if (successors.length > 0) await suspendMembers({ memberIds, successors }).unwrap();
+      await resolveReport({
+        reportId: id,
+        authorId,
+        shouldRemoveContent,
+        shouldSuspendAuthor,
+      }).unwrap();
+      showToast(resolution.successMessage);
+    } catch (error) {
+      showErrorToast(error);
+    }
   }
 
   const removalLabel = t(`admin.reports.removals.${getReportedContentType(documentPath)}`);
@@ -70,7 +86,7 @@ export function useReportResolution({ id, authorId, documentPath }: Report): Rep
   const resolutions = status === 'active' ? [removal, suspension, removalAndSuspension] : [removal];
 
   return {
-    isResolving: isLoading,
+    isResolving: isLoading || dialog.isLoading || isSuspending,
     dismissReport: () =>
       applyResolution({
         label: t('admin.reports.dismiss'),

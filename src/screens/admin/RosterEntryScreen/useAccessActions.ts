@@ -1,9 +1,9 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
+import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useDialogs } from '../../../hooks/useDialogs';
 import type { RosterPerson } from '../../../types/RosterPerson';
 import { showToast } from '../../../utils/toast';
 
@@ -19,7 +19,8 @@ export function useAccessActions({
   label: name,
 }: RosterPerson): AccessAction[] {
   const { t } = useTranslation();
-  const { confirm } = useDialogs();
+  const suspensionDialog = useSuspensionConfirmation();
+  const removalDialog = useSuspensionConfirmation();
   const navigation = useAppNavigation();
   const [suspendMembers, suspension] = rosterApi.useSuspendMembersMutation();
   const [reinstateMember, reinstatement] = rosterApi.useReinstateMemberMutation();
@@ -32,16 +33,16 @@ export function useAccessActions({
         description: t('admin.roster.entry.suspendHint'),
         icon: 'ban-outline',
         isDestructive: true,
-        isRunning: suspension.isLoading,
+        isRunning: suspensionDialog.isLoading || suspension.isLoading,
         onPress: async () => {
-          const isConfirmed = await confirm({
+          const successors = await suspensionDialog.confirmSuspension([memberId], {
             title: t('admin.roster.entry.suspendTitle', { name }),
             message: t('admin.roster.entry.suspendMessage'),
             confirmLabel: t('admin.roster.entry.suspend'),
             isDestructive: true,
           });
-          if (!isConfirmed) return;
-          await suspendMembers({ memberIds: [memberId] }).unwrap();
+          if (successors === null) return;
+          await suspendMembers({ memberIds: [memberId], successors }).unwrap();
           showToast(t('admin.roster.entry.suspended', { name }));
         },
       },
@@ -60,15 +61,17 @@ export function useAccessActions({
       label: t('admin.roster.entry.remove'),
       icon: 'person-remove-outline',
       isDestructive: true,
-      isRunning: removal.isLoading,
+      isRunning: removalDialog.isLoading || removal.isLoading,
       onPress: async () => {
-        const isConfirmed = await confirm({
+        const memberIds = memberId === null || isSuspended ? [] : [memberId];
+        const successors = await removalDialog.confirmSuspension(memberIds, {
           title: t('admin.roster.entry.removeTitle', { name }),
           message: t(`admin.roster.entry.${memberId ? 'removeAccountMessage' : 'removeMessage'}`),
           confirmLabel: t('common.remove'),
           isDestructive: true,
         });
-        if (!isConfirmed) return;
+        if (successors === null) return;
+        if (successors.length > 0) await suspendMembers({ memberIds, successors }).unwrap();
         await removeRosterEntries({ entryIds: [id] }).unwrap();
         showToast(t('admin.roster.entry.removed', { name }));
         navigation.goBack();

@@ -1,21 +1,23 @@
-import type { RosterListEntry, RosterPreview } from '@clubroom/domain';
+import type { RosterListEntry, RosterPreview, SuccessorChoice } from '@clubroom/domain';
+import { compact } from 'es-toolkit/array/compact';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusText } from '../../../components/common/StatusText';
+import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
 import { Button } from '../../../components/common/Button';
 import { InlineError } from '../../../components/common/InlineError';
-import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
+import { showErrorToast } from '../../../utils/toast';
 import { useStyles } from './styles';
 
 interface ImportFooterProps {
   preview: RosterPreview;
   selectedEntries: RosterListEntry[];
   error: unknown;
-  onImport: () => Promise<void>;
+  onImport: (successors: SuccessorChoice[]) => Promise<void>;
 }
 
 export function ImportFooter({
@@ -27,7 +29,7 @@ export function ImportFooter({
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { confirm } = useDialogs();
+  const { confirmSuspension, isLoading } = useSuspensionConfirmation();
   const removalCount = selectedEntries.filter(({ memberId }) => memberId === null).length;
   const effects = [
     ['additions', preview.additions.length],
@@ -42,18 +44,19 @@ export function ImportFooter({
 
   async function confirmImport(): Promise<void> {
     const [firstEntry] = selectedEntries;
-    const isConfirmed =
-      !firstEntry ||
-      (await confirm({
-        title: t('admin.rosterImport.confirm.title', {
-          count: selectedEntries.length,
-          name: firstEntry.name ?? firstEntry.email,
-        }),
-        message: t('admin.rosterImport.confirm.message'),
-        confirmLabel: t('admin.rosterImport.confirm.action'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) await onImport();
+    const suspendedIds = compact(selectedEntries.map(({ memberId }) => memberId));
+    const successors = !firstEntry
+      ? []
+      : await confirmSuspension(suspendedIds, {
+          title: t('admin.rosterImport.confirm.title', {
+            count: selectedEntries.length,
+            name: firstEntry.name ?? firstEntry.email,
+          }),
+          message: t('admin.rosterImport.confirm.message'),
+          confirmLabel: t('admin.rosterImport.confirm.action'),
+          isDestructive: true,
+        });
+    if (successors !== null) await onImport(successors);
   }
 
   return (
@@ -74,7 +77,8 @@ export function ImportFooter({
         <Button
           label={t('admin.rosterImport.submit')}
           disabled={!summary || !isOnline}
-          onPress={confirmImport}
+          isLoading={isLoading}
+          onPress={() => confirmImport().catch(showErrorToast)}
         />
       </View>
     </View>

@@ -30,7 +30,7 @@ export function ImportReview({ file, preview, header }: ImportReviewProps): Reac
             preview={preview}
             selectedEntries={selectedEntries}
             error={error}
-            onImport={() => startImport(file, selectedEntries)}
+            onImport={(successors) => startImport(file, selectedEntries, successors)}
           />
         )
       }

@@ -1,4 +1,9 @@
-import { MAX_BULK_MEMBER_COUNT, type RosterFile, type RosterListEntry } from '@clubroom/domain';
+import {
+  MAX_BULK_MEMBER_COUNT,
+  type RosterFile,
+  type RosterListEntry,
+  type SuccessorChoice,
+} from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { chunk } from 'es-toolkit/array/chunk';
 import { compact } from 'es-toolkit/array/compact';
@@ -20,7 +25,11 @@ interface ImportState {
   error?: unknown;
 }
 
-type ImportRunner = (file: RosterFile, deactivatedEntries: RosterListEntry[]) => Promise<void>;
+type ImportRunner = (
+  file: RosterFile,
+  deactivatedEntries: RosterListEntry[],
+  successors: SuccessorChoice[],
+) => Promise<void>;
 
 /** Imports a file, then suspends `deactivatedEntries`, or removes those that have no account. */
 export function useRosterImport(): ImportState & { startImport: ImportRunner } {
@@ -33,7 +42,7 @@ export function useRosterImport(): ImportState & { startImport: ImportRunner } {
     isLoading ? undefined : skipToken,
   ).value;
 
-  const runImport: ImportRunner = async (file, deactivatedEntries) => {
+  const runImport: ImportRunner = async (file, deactivatedEntries, successors) => {
     setState({ progress: { step: 'importing', completedCount: 0, totalCount: 0 } });
     const counts = { ...(await importRoster(file).unwrap()), suspendedCount: 0, removedCount: 0 };
     for (const entries of chunk(deactivatedEntries, MAX_BULK_MEMBER_COUNT)) {
@@ -42,7 +51,7 @@ export function useRosterImport(): ImportState & { startImport: ImportRunner } {
       setState({ progress: { step: 'deactivating', completedCount, totalCount } });
       const memberIds = compact(entries.map((entry) => entry.memberId));
       const entryIds = entries.filter((entry) => entry.memberId === null).map(({ id }) => id);
-      if (memberIds.length > 0) await suspendMembers({ memberIds }).unwrap();
+      if (memberIds.length > 0) await suspendMembers({ memberIds, successors }).unwrap();
       if (entryIds.length > 0) await removeRosterEntries({ entryIds }).unwrap();
       counts.suspendedCount += memberIds.length;
       counts.removedCount += entryIds.length;
@@ -53,7 +62,7 @@ export function useRosterImport(): ImportState & { startImport: ImportRunner } {
   return {
     ...state,
     progress: state.progress && { ...state.progress, ...serverProgress },
-    startImport: (file, deactivatedEntries) =>
-      runImport(file, deactivatedEntries).catch((error: unknown) => setState({ error })),
+    startImport: (...parameters) =>
+      runImport(...parameters).catch((error: unknown) => setState({ error })),
   };
 }

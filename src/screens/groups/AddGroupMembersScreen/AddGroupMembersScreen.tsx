@@ -1,39 +1,101 @@
 import type { Group } from '@clubroom/domain';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { Skeleton } from '../../../components/common/Skeleton';
-import { ActionBar } from '../../../components/groups/ActionBar';
 import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
 import { MemberPicker } from '../../../components/members/MemberPicker';
+import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';
+import { useMemberships } from '../../../hooks/groups/useMemberships';
+import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDialogs } from '../../../hooks/useDialogs';
+import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import type { ScreenProps } from '../../../types/navigation';
-import { useMemberAddition } from './useMemberAddition';
+import { formatNameList } from '../../../utils/groups/formatNameList';
+import { describeJoinHistory } from '../../../utils/groups/groupTexts';
+import { showErrorToast } from '../../../utils/toast';
+
+/** Bounds the reads. In a larger group the picker also offers members, and adding one is a no-op. */
+const MAX_LOADED_MEMBERSHIP_COUNT = 500;
+
+interface MemberAddition {
+  isLoading: boolean;
+  unavailableReasons: ReadonlyMap<string, string>;
+  selectedIds: string[];
+  setSelectedIds: (memberIds: string[]) => void;
+  progressText: string | null;
+  addMembers: () => Promise<void>;
+}
+
+function useMemberAddition(group: Group): MemberAddition {
+  const { id: groupId, name } = group;
+  const { t } = useTranslation();
+  const { confirm } = useDialogs();
+  const navigation = useAppNavigation();
+  const ownId = useMemberId();
+  const getMember = useMemberLookup();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const allowLeaving = useDiscardPrompt(selectedIds.length > 0);
+  const { progressText, runBulkAction } = useBulkMemberAction(groupId);
+  const { value: memberships, isLoading } = useMemberships(
+    { groupId, status: 'active' },
+    MAX_LOADED_MEMBERSHIP_COUNT,
+  );
+  const { value: bans } = useMemberships(
+    { groupId, status: 'banned' },
+    MAX_LOADED_MEMBERSHIP_COUNT,
+  );
+  const unavailableReasons = useMemo(() => {
+    const memberReason = t('groups.settings.addMembers.alreadyMember');
+    const banReason = t('groups.settings.addMembers.banned');
+    return new Map([
+      [ownId, memberReason],
+      ...(memberships ?? []).map(({ memberId }) => [memberId, memberReason] as const),
+      ...(bans ?? []).map(({ memberId }) => [memberId, banReason] as const),
+    ]);
+  }, [ownId, memberships, bans, t]);
+
+  async function addMembers(): Promise<void> {
+    const names = formatNameList(selectedIds.map((id) => getMember(id).displayName));
+    const isConfirmed = await confirm({
+      title: t('groups.settings.addMembers.confirmTitle', { count: selectedIds.length, name }),
+      message: t('groups.settings.addMembers.confirmMessage', {
+        names,
+        history: describeJoinHistory(group),
+      }),
+      confirmLabel: t('groups.settings.addMembers.confirm'),
+    });
+    if (!isConfirmed) return;
+    await runBulkAction('add', selectedIds).then(() => {
+      allowLeaving();
+      navigation.goBack();
+    }, showErrorToast);
+  }
+
+  return { isLoading, unavailableReasons, selectedIds, setSelectedIds, progressText, addMembers };
+}
 
 function AddMembersForm({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const { isLoading, excludedIds, selectedIds, setSelectedIds, progressText, addMembers } =
+  const { isLoading, unavailableReasons, selectedIds, setSelectedIds, progressText, addMembers } =
     useMemberAddition(group);
   if (isLoading) return <Skeleton />;
   return (
-    <>
-      <MemberPicker
-        selectedIds={selectedIds}
-        onSelectionChange={setSelectedIds}
-        excludedIds={excludedIds}
-      />
-      {selectedIds.length > 0 && (
-        <ActionBar>
-          <Button
-            label={
-              progressText ?? t('groups.settings.addMembers.submit', { count: selectedIds.length })
-            }
-            isLoading={progressText !== null}
-            requiresConnection
-            onPress={addMembers}
-          />
-        </ActionBar>
-      )}
-    </>
+    <MemberPicker
+      selectedIds={selectedIds}
+      onSelectionChange={setSelectedIds}
+      unavailableReasons={unavailableReasons}
+      submitButton={
+        selectedIds.length > 0 && {
+          label:
+            progressText ?? t('groups.settings.addMembers.submit', { count: selectedIds.length }),
+          isLoading: progressText !== null,
+          requiresConnection: true,
+          onPress: addMembers,
+        }
+      }
+    />
   );
 }
 

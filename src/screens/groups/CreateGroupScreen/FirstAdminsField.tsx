@@ -6,12 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { BottomSheet } from '../../../components/common/BottomSheet';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { InlineError } from '../../../components/common/InlineError';
 import { ListRow } from '../../../components/common/ListRow';
-import { ActionBar } from '../../../components/groups/ActionBar';
 import { MemberPicker } from '../../../components/members/MemberPicker';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
@@ -63,10 +61,11 @@ export function FirstAdminsField(): ReactElement {
         title={t('groups.create.chooseAdmins')}
         layout="fill"
       >
-        <MemberPicker selectedIds={adminIds} onSelectionChange={onChange} />
-        <ActionBar>
-          <Button label={t('common.done')} onPress={closePicker} />
-        </ActionBar>
+        <MemberPicker
+          selectedIds={adminIds}
+          onSelectionChange={onChange}
+          submitButton={{ label: t('common.done'), onPress: closePicker }}
+        />
       </BottomSheet>
     </View>
   );

@@ -1,12 +1,84 @@
+import { isRecentlyWidened, type Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { TopTabs } from '../../../components/common/TopTabs';
+import { PostList } from '../../../components/feed/PostList';
+import { GroupMemberList } from '../../../components/groups/GroupMemberList';
 import { useGroup } from '../../../hooks/groups/useGroup';
+import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
-import { GroupPage } from './GroupPage';
+import { formatGroupSummary } from '../../../utils/groups/groupTexts';
+import { AboutTab } from './AboutTab';
+import { JoinBar } from './JoinBar';
+import { useStyles } from './styles';
+import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
+
+/** Tells admins of waiting requests, and members that the group's audience has grown. */
+function GroupNotices({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const count = usePendingRequestCount(group.id);
+  const isWidened = isRecentlyWidened(group, useNow());
+  return (
+    <>
+      {count > 0 && (
+        <Notice
+          icon="person-add-outline"
+          message={t('groups.page.requestsWaiting', { count })}
+          action={{
+            label: t('groups.page.reviewRequests'),
+            onPress: () =>
+              navigation.navigate('GroupSettings', { groupId: group.id, tab: 'requests' }),
+          }}
+          style={styles.notice}
+        />
+      )}
+      {isWidened && group.visibility !== 'hidden' && (
+        <Notice
+          icon="eye-outline"
+          tint="amber"
+          message={t(`groups.page.widened.${group.visibility}`)}
+          style={styles.notice}
+        />
+      )}
+    </>
+  );
+}
+
+function GroupPage({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const { isMember, hasTabs, tab, selectTab, headerActions, primaryAction } = useGroupPage(group);
+  return (
+    <Screen
+      title={group.name}
+      subtitle={formatGroupSummary(group)}
+      actions={headerActions}
+      primaryAction={primaryAction}
+      background={tab === 'members' ? 'surface' : 'background'}
+      footer={!isMember && <JoinBar group={group} />}
+    >
+      {hasTabs && (
+        <TopTabs
+          tabs={GROUP_PAGE_TABS.map((key) => ({ key, label: t(`groups.page.tabs.${key}`) }))}
+          selectedKey={tab}
+          onSelect={selectTab}
+        />
+      )}
+      {tab === 'posts' && (
+        <PostList groupId={group.id} header={isMember && <GroupNotices group={group} />} />
+      )}
+      {tab === 'members' && <GroupMemberList group={group} />}
+      {tab === 'about' && <AboutTab group={group} isMember={isMember} />}
+    </Screen>
+  );
+}
 
 export function GroupScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../../api/memberships.api';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
-import { ActionBar } from '../../../components/groups/ActionBar';
+import { ActionBar } from '../../../components/common/ActionBar';
+import { useJoinOption } from '../../../hooks/groups/useJoinOption';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { formatDateTime } from '../../../utils/formatDate';
 import { showErrorToast, showToast } from '../../../utils/toast';
 import { JoinRequestSheet } from './JoinRequestSheet';
-import { useJoinOption } from './useJoinOption';
 
 /** Shows a non-member the join option of `group`, or why there is none. */
 export function JoinBar({ group }: { group: Group }): ReactElement {
@@ -21,9 +21,10 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
   const [sendWithdrawal, withdrawing] = membershipsApi.useWithdrawGroupRequestMutation();
   const { id: groupId, name } = group;
 
-  async function joinGroup(): Promise<void> {
-    await sendJoin({ groupId }).unwrap();
-    showToast(t('groups.join.joined', { name }));
+  async function joinGroup(requestNote?: string | null): Promise<void> {
+    const { isMember } = await sendJoin({ groupId, requestNote }).unwrap();
+    setIsSheetVisible(false);
+    showToast(t(isMember ? 'groups.join.joined' : 'groups.join.requested', { name }));
   }
 
   async function withdrawRequest(): Promise<void> {
@@ -82,6 +83,7 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
       <JoinRequestSheet
         group={group}
         isVisible={isSheetVisible}
+        onSubmit={joinGroup}
         onClose={() => setIsSheetVisible(false)}
       />
     </ActionBar>

@@ -1,9 +1,8 @@
 import { joinRequestSchema, MAX_TEXT_LENGTH, type Group } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { membershipsApi } from '../../../api/memberships.api';
 import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Button } from '../../../components/common/Button';
 import { FormTextField } from '../../../components/common/FormTextField';
@@ -12,6 +11,8 @@ import { InlineError } from '../../../components/common/InlineError';
 interface JoinRequestSheetProps {
   group: Group;
   isVisible: boolean;
+  /** Rejects with an `AppError`. */
+  onSubmit: (requestNote?: string | null) => Promise<void>;
   onClose: () => void;
 }
 
@@ -19,17 +20,18 @@ interface JoinRequestSheetProps {
 export function JoinRequestSheet({
   group,
   isVisible,
+  onSubmit,
   onClose,
 }: JoinRequestSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [joinGroup, { isLoading, error }] = membershipsApi.useJoinGroupMutation();
-  const { control, handleSubmit } = useForm({
+  const [error, setError] = useState<unknown>(null);
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(joinRequestSchema),
     defaultValues: { requestNote: '' },
   });
   const sendRequest = handleSubmit(async ({ requestNote }) => {
-    const result = await joinGroup({ groupId: group.id, requestNote });
-    if (!result.error) onClose();
+    setError(null);
+    await onSubmit(requestNote).catch(setError);
   });
 
   return (
@@ -50,7 +52,7 @@ export function JoinRequestSheet({
       <InlineError error={error} />
       <Button
         label={t('groups.join.send')}
-        isLoading={isLoading}
+        isLoading={formState.isSubmitting}
         requiresConnection
         onPress={sendRequest}
       />

@@ -6,11 +6,12 @@ import { membershipsApi } from '../../../api/memberships.api';
 import { Notice } from '../../../components/common/Notice';
 import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { describeJoinHistory } from '../../../utils/groups/groupTexts';
 import { showErrorToast } from '../../../utils/toast';
 import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
 import { useStyles } from './styles';
 
-/** Answers the requests that existed when the admin confirmed, loaded or not, and no later one. */
+/** Decides the requests that existed when the admin confirmed, loaded or not, and no later one. */
 export function BulkRequestActions({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,7 +23,10 @@ export function BulkRequestActions({ group }: { group: Group }): ReactElement {
     const memberIds = (await readAllRequests(group.id).unwrap()).map(({ memberId }) => memberId);
     const isConfirmed = await confirm({
       title: t(`groups.settings.requests.${decision}.title`, { count: memberIds.length }),
-      message: t(`groups.settings.requests.${decision}.message`, { name: group.name }),
+      message: t(`groups.settings.requests.${decision}.message`, {
+        name: group.name,
+        history: describeJoinHistory(group),
+      }),
       confirmLabel: t(`groups.settings.requests.${decision}.all`),
       isDestructive: decision === 'decline',
     });

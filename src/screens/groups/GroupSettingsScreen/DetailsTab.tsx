@@ -7,7 +7,7 @@ import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { InlineError } from '../../../components/common/InlineError';
 import { ListRow } from '../../../components/common/ListRow';
-import { ActionBar } from '../../../components/groups/ActionBar';
+import { ActionBar } from '../../../components/common/ActionBar';
 import { GroupDetailsFields } from '../../../components/groups/GroupDetailsFields';
 import { DeleteGroupSheet } from './DeleteGroupSheet';
 import { useStyles } from './styles';
@@ -23,7 +23,7 @@ export function DetailsTab({ group }: { group: Group }): ReactElement {
     <>
       <FormScrollView>
         <FormProvider {...form}>
-          <GroupDetailsFields />
+          <GroupDetailsFields groupId={group.id} />
         </FormProvider>
         <Card isPadded={false} style={styles.deletion}>
           <ListRow

@@ -1,0 +1,31 @@
+import type { Group } from '@clubroom/domain';
+import { i18n } from '../../i18n';
+import type { GroupDeparture } from '../../types/GroupDeparture';
+import { formatDate } from '../formatDate';
+
+/** "By request · 24 members". */
+export function formatGroupSummary({ visibility, memberCount }: Group): string {
+  return i18n.t('groups.summary', {
+    visibility: i18n.t(`groups.visibility.${visibility}.label`),
+    count: memberCount,
+  });
+}
+
+/** Describes the existing content that a new member of the group can read. */
+export function describeJoinHistory({ chatHistoryStartAt }: Group): string {
+  return chatHistoryStartAt === undefined
+    ? i18n.t('groups.joinHistory.whole')
+    : i18n.t('groups.joinHistory.cutOff', { date: formatDate(chatHistoryStartAt) });
+}
+
+/** Describes the access that the member loses, and how it can be restored. */
+export function describeDeparture(
+  departure: GroupDeparture,
+  { visibility, chatHistoryStartAt }: Group,
+): string {
+  if (departure !== 'leave') return i18n.t('groups.departure.stepDown.message');
+  const message = i18n.t(`groups.departure.leave.messages.${visibility}`);
+  if (chatHistoryStartAt === undefined) return message;
+  const date = formatDate(chatHistoryStartAt);
+  return i18n.t('groups.departure.leave.historyLoss', { message, date });
+}
