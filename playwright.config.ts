@@ -5,10 +5,8 @@ import { getLaunchOptions } from './dev/browser/getLaunchOptions';
 export default defineConfig({
   outputDir: 'test-results/artifacts',
   reporter: [['list'], ['json', { outputFile: 'test-results/e2e.json' }]],
-  // Tests share one organization, whose settings and triggers some of them change.
-  workers: 1,
-  // The Firestore emulator can lose a document listener's update; see docs/testing.md.
-  retries: 2,
+  // A worker needs a stack of its own, because some tests change its settings and triggers.
+  workers: Number(process.env.CLUBROOM_STACK_COUNT ?? 1),
   forbidOnly: Boolean(process.env.CI),
   timeout: 300_000,
   expect: { timeout: 45_000 },

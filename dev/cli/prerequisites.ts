@@ -3,7 +3,7 @@ import which from 'which';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { CommandError } from './CommandError';
 
-/** Returns the path of the first of `names` that is installed, or throws with `advice`. */
+/** Returns the path of the first of `names` that is installed, or throws with `installationHint`. */
 export function findExecutable(names: string[], installationHint: string): string {
   const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath)

@@ -1,4 +1,4 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { CommandError } from './CommandError';
 import { ROOT_DIRECTORY } from './paths';
@@ -35,4 +35,11 @@ export async function runProcess(
       `${executable} ended with ${child.signalCode ?? `code ${String(exitCode)}`}.`,
     );
   }
+}
+
+/** Runs `executable` and returns its standard output, whatever its exit code. */
+export function readProcessOutput(executable: string, args: string[]): string {
+  const { stdout, error } = spawnSync(executable, args, { cwd: ROOT_DIRECTORY, encoding: 'utf8' });
+  if (error) throw error;
+  return stdout;
 }

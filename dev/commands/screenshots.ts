@@ -1,10 +1,17 @@
-import { startBrowserStack } from '../browser/startBrowserStack';
+import { range } from 'es-toolkit';
+import { startBrowserStacks } from '../browser/startBrowserStacks';
 import { runProcess } from '../cli/processes';
 import { runCommand } from '../cli/runCommand';
-import { seedOrganization } from '../seed/seedOrganization';
+
+function seedStack(stackIndex: number): Promise<void> {
+  return runProcess(process.execPath, [...process.execArgv, require.resolve('./seed')], {
+    CLUBROOM_STACK_INDEX: String(stackIndex),
+  });
+}
 
 runCommand(async (args) => {
-  await startBrowserStack();
-  await seedOrganization();
-  await runProcess('playwright', ['test', ...args, '--project=screenshots', '--reporter=list']);
+  const playwrightArgs = ['test', ...args, '--project=screenshots', '--reporter=list'];
+  const stackCount = await startBrowserStacks(playwrightArgs);
+  await Promise.all(range(stackCount).map(seedStack));
+  await runProcess('playwright', playwrightArgs, { CLUBROOM_STACK_COUNT: String(stackCount) });
 });

@@ -1,10 +1,11 @@
-import { startBrowserStack } from '../browser/startBrowserStack';
+import { startBrowserStacks } from '../browser/startBrowserStacks';
 import { runProcess } from '../cli/processes';
 import { runCommand } from '../cli/runCommand';
 import { saveIndexUsage } from '../indexes/indexUsage';
 
 runCommand(async (args) => {
-  await startBrowserStack();
-  await runProcess('playwright', ['test', ...args, '--project=e2e']);
-  await saveIndexUsage('e2e');
+  const playwrightArgs = ['test', ...args, '--project=e2e'];
+  const stackCount = await startBrowserStacks(playwrightArgs);
+  await runProcess('playwright', playwrightArgs, { CLUBROOM_STACK_COUNT: String(stackCount) });
+  await saveIndexUsage('e2e', stackCount);
 });

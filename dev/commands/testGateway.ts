@@ -13,10 +13,10 @@ import { runProcess, superviseProcess } from '../cli/processes';
 import { runCommand } from '../cli/runCommand';
 import { CommandError } from '../cli/CommandError';
 import { LOOPBACK_HOST } from '../endpoints/endpoints';
-import { endpoints } from '../endpoints/nodeEndpoints';
+import { FIRST_SERVICE_PORT } from '../endpoints/nodeEndpoints';
 
 /** These follow the ports of the S3 server. */
-const PORTS = { proxy: endpoints.ports.app + 28, gorush: endpoints.ports.app + 29 };
+const PORTS = { proxy: FIRST_SERVICE_PORT + 8, gorush: FIRST_SERVICE_PORT + 9 };
 
 async function completeHandshake(rootCertificatePath: string): Promise<void> {
   const ca = await readFile(rootCertificatePath);

@@ -28,7 +28,11 @@ export function createEmulatorConfig({
     emulators: {
       ...emulators,
       auth: { host, port: ports.auth },
-      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+      firestore: {
+        host: LOOPBACK_HOST,
+        port: ports.firestoreEmulator,
+        websocketPort: ports.firestoreWebsocket,
+      },
       functions: { host, port: ports.functions },
       hub: { host: LOOPBACK_HOST, port: ports.hub },
       logging: { host: LOOPBACK_HOST, port: ports.logging },

@@ -12,6 +12,7 @@ import { assertPortsFree, findExecutable } from '../cli/prerequisites';
 import { superviseProcess } from '../cli/processes';
 import { LOOPBACK_HOST, PROJECT_ID } from '../endpoints/endpoints';
 import { endpoints } from '../endpoints/nodeEndpoints';
+import { startFirestoreProxy } from '../firestoreProxy/startFirestoreProxy';
 import { createEmulatorConfig, type EmulatorOptions } from './createEmulatorConfig';
 import { assertFunctionsLoaded } from './functionsBundle';
 
@@ -41,6 +42,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<void> {
   await assertPortsFree(omit(endpoints.ports, ['app', 'devServer', 'smtp']));
 
   console.log('Starting the Firebase emulators…');
+  await startFirestoreProxy(endpoints);
   await mkdir(STACK_DIRECTORY, { recursive: true });
   await writeFile(
     path.join(STACK_DIRECTORY, 'firebase.json'),

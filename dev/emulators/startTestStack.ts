@@ -1,41 +1,73 @@
-import { pick } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { build } from 'esbuild';
-import { assertPortsFree, isPortFree } from '../cli/prerequisites';
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism, totalmem } from 'node:os';
+import { CommandError } from '../cli/CommandError';
+import { superviseProcess } from '../cli/processes';
 import { addCleanup } from '../cli/runCommand';
-import { endpoints } from '../endpoints/nodeEndpoints';
-import { fetchJson } from '../server/sendRequest';
-import { startDevServer } from '../server/startDevServer';
-import { clearEmulatorData } from './clearEmulatorData';
-import {
-  assertFunctionsLoaded,
-  FUNCTIONS_BUILD_OPTIONS,
-  FUNCTIONS_DIRECTORY,
-} from './functionsBundle';
-import { runWithoutTriggers } from './runWithoutTriggers';
-import { startEmulators } from './startEmulators';
-import { waitForTriggers } from './waitForTriggers';
+import { MAX_STACK_COUNT } from '../endpoints/nodeEndpoints';
+import { FUNCTIONS_BUILD_OPTIONS } from './functionsBundle';
 
-/** Returns true if `npm run test:stack` runs the emulators of this checkout. */
-async function canReuseEmulators(): Promise<boolean> {
-  if ((await isPortFree(endpoints.ports.hub)) || (await isPortFree(endpoints.ports.functions))) {
-    return false;
+/** The emulators, with a test worker and its browser. */
+const STACK_MEMORY_BYTES = 3 * 2 ** 30;
+
+/** Returns `CLUBROOM_STACK_COUNT`, or the number of stacks that the cores and the memory allow. */
+export function getMaxStackCount(): number {
+  const configuredCount = process.env.CLUBROOM_STACK_COUNT;
+  if (configuredCount) {
+    if (range(1, MAX_STACK_COUNT + 1).includes(Number(configuredCount))) {
+      return Number(configuredCount);
+    }
+    throw new CommandError(
+      `CLUBROOM_STACK_COUNT must be an integer from 1 to ${MAX_STACK_COUNT}, received ${configuredCount}`,
+    );
   }
-  const { backends } = await fetchJson<{ backends: { directory: string }[] }>(
-    new URL('/backends', endpoints.functionsUrl).href,
+  // A stack alternates between using two cores and waiting, and one more stack fills the waits.
+  const coreLimit = availableParallelism() / 2 + 1;
+  const memoryBytes = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  return clamp(
+    Math.floor(Math.min(coreLimit, memoryBytes / STACK_MEMORY_BYTES)),
+    1,
+    MAX_STACK_COUNT,
   );
-  return backends.some(({ directory }) => directory === FUNCTIONS_DIRECTORY);
 }
 
-/** Provides the dev server and emulators, with current code and no data, until the command ends. */
-export async function startTestStack(): Promise<void> {
-  await assertPortsFree(pick(endpoints.ports, ['app', 'devServer', 'smtp']));
-  addCleanup(await startDevServer());
+/** Returns the number of stacks for a test run, which is at most its number of files. */
+export function getStackCount(countTestFiles: () => number): number {
+  const maxCount = getMaxStackCount();
+  return maxCount === 1 ? 1 : clamp(countTestFiles(), 1, maxCount);
+}
+
+/**
+ * Provides `stackCount` stacks, with current code and no data, until the command ends. Each has a
+ * process of its own, because modules read their stack's `endpoints` when they load.
+ */
+export async function startTestStacks(
+  stackCount: number,
+  services: 'all' | 'emulators' = 'all',
+): Promise<void> {
   await build(FUNCTIONS_BUILD_OPTIONS);
-  if (await canReuseEmulators()) {
-    await runWithoutTriggers(clearEmulatorData);
-    await assertFunctionsLoaded();
-    await waitForTriggers();
-  } else {
-    await startEmulators({ shouldWatchFunctions: false });
-  }
+  const children = range(stackCount).map((stackIndex) =>
+    fork(require.resolve('./stackProcess'), [services], {
+      env: { ...process.env, CLUBROOM_STACK_INDEX: String(stackIndex) },
+    }),
+  );
+  const startups = children.map(async (child, stackIndex) => {
+    const readiness = once(child, 'message').then(() => 'ready');
+    if ((await Promise.race([readiness, superviseProcess(child)])) !== 'ready') {
+      throw new CommandError(`Test stack ${stackIndex} failed to start.`);
+    }
+  });
+  // Runs before the supervisors' cleanups, which would stop the stacks one after another.
+  addCleanup(() => {
+    for (const child of children) child.kill('SIGINT');
+    return Promise.resolve();
+  });
+  await Promise.all(startups);
+}
+
+/** Provides the stack of `endpoints` until the command ends. */
+export function startTestStack(): Promise<void> {
+  return startTestStacks(1);
 }

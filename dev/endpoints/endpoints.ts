@@ -18,6 +18,8 @@ const PORT_NAMES = [
   'eventarc',
   'tasks',
   'inspector',
+  // Clients reach it through the proxy at `firestore`.
+  'firestoreEmulator',
 ] as const;
 
 type Ports = Record<(typeof PORT_NAMES)[number], number>;

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
+import appManifest from '../../app.json';
 import type { AppConfig, AppServices } from '../../src/services/AppServices';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import { createReleaseServices } from '../../src/services/device/createReleaseServices';
@@ -27,6 +28,8 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
   return {
     ...createBrowserMediaServices(firebase.functions),
     ...createReleaseServices(config),
+    // On the web, Metro's cache keeps the version that it first inlined into expo-constants.
+    appVersion: appManifest.expo.version,
     config,
     firebase,
     storage: AsyncStorage,

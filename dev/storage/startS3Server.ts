@@ -8,11 +8,10 @@ import { createTemporaryDirectory } from '../cli/createTemporaryDirectory';
 import { assertPortsFree, findExecutable } from '../cli/prerequisites';
 import { superviseProcess } from '../cli/processes';
 import { LOOPBACK_HOST } from '../endpoints/endpoints';
-import { endpoints } from '../endpoints/nodeEndpoints';
+import { FIRST_SERVICE_PORT } from '../endpoints/nodeEndpoints';
 
 const REGION = 'us-east-1';
-/** Follows the ports of the test stack. */
-const S3_PORT = endpoints.ports.app + 20;
+const S3_PORT = FIRST_SERVICE_PORT;
 const PORT_OPTIONS = Object.fromEntries(
   ['s3', 'master', 'volume', 'filer']
     .flatMap((service) => [`${service}.port`, `${service}.port.grpc`])

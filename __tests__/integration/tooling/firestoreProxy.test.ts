@@ -1,0 +1,28 @@
+import { collections } from '@clubroom/domain';
+import { range } from 'es-toolkit';
+import { doc, onSnapshot } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { createRulesMember } from '../../support/rules';
+import { triggerlessContext } from '../../support/triggerlessContext';
+import { waitUntil } from '../../support/waitUntil';
+
+const adminFirestore = triggerlessContext.firestore;
+
+const createEventPath = () => collections.events.getDocumentPath(randomUUID());
+
+test('new document listeners receive the commits that run concurrently with them', async () => {
+  const { firestore } = await createRulesMember();
+  for (const roundIndex of range(20)) {
+    const paths = range(3).map(createEventPath);
+    const pendingPaths = new Set(paths);
+    const unsubscribers = paths.map((path) =>
+      onSnapshot(
+        doc(firestore, path),
+        (snapshot) => snapshot.exists() && pendingPaths.delete(path),
+      ),
+    );
+    await Promise.all(paths.map((path) => adminFirestore.doc(path).set({ roundIndex })));
+    await waitUntil(() => expect([...pendingPaths]).toEqual([]));
+    for (const unsubscribe of unsubscribers) unsubscribe();
+  }
+});

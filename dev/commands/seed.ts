@@ -1,0 +1,4 @@
+import { runCommand } from '../cli/runCommand';
+import { seedOrganization } from '../seed/seedOrganization';
+
+runCommand(seedOrganization);

@@ -1,0 +1,59 @@
+import { after, remove } from 'es-toolkit';
+import type { OperationLock } from './OperationLock';
+
+/** The fields of the Listen and Write streams' messages that the proxy reads. */
+export interface StreamMessage {
+  addTarget?: { targetId?: number };
+  removeTarget?: number;
+  writes?: unknown[];
+  targetChange?: { targetChangeType?: string; targetIds?: number[] };
+}
+
+interface PendingRequest {
+  request: StreamMessage;
+  releaseLock: () => void;
+  isCurrent: boolean;
+}
+
+/** Holds the lock for each request of one stream, until the emulator has completed that request. */
+export class RequestTracker {
+  private readonly pendingRequests: PendingRequest[] = [];
+
+  constructor(
+    private readonly lock: OperationLock,
+    private readonly isListenStream: boolean,
+  ) {}
+
+  /** Resolves once `requests` may be forwarded together. */
+  async admitRequests(requests: StreamMessage[]): Promise<void> {
+    if (requests.length === 0) return;
+    const kind = this.isListenStream ? 'targetChange' : 'commit';
+    const releaseLock = after(requests.length, await this.lock.acquire(kind));
+    for (const request of requests) {
+      this.pendingRequests.push({ request, releaseLock, isCurrent: false });
+    }
+  }
+
+  handleResponse({ targetChange }: StreamMessage): void {
+    if (!this.isListenStream) this.pendingRequests.shift()?.releaseLock();
+    if (!targetChange) return;
+    const { targetChangeType = 'NO_CHANGE', targetIds = [] } = targetChange;
+    const isAddressed = ({ request }: PendingRequest): boolean =>
+      targetIds.includes(request.addTarget?.targetId ?? request.removeTarget ?? 0);
+    if (targetChangeType === 'REMOVE') this.completeRequests(isAddressed);
+    // An added target is complete at the first snapshot after it has become current.
+    if (targetChangeType === 'NO_CHANGE') this.completeRequests(({ isCurrent }) => isCurrent);
+    if (targetChangeType === 'CURRENT') {
+      for (const pending of this.pendingRequests.filter(isAddressed)) pending.isCurrent = true;
+    }
+  }
+
+  /** Call it when no further response can arrive. */
+  releaseRequests(): void {
+    this.completeRequests(() => true);
+  }
+
+  private completeRequests(isComplete: (pending: PendingRequest) => boolean): void {
+    for (const { releaseLock } of remove(this.pendingRequests, isComplete)) releaseLock();
+  }
+}

@@ -1,0 +1,112 @@
+import { noop } from 'es-toolkit';
+import {
+  connect,
+  constants,
+  createServer,
+  type ClientHttp2Stream,
+  type Http2Server,
+  type IncomingHttpHeaders,
+  type ServerHttp2Stream,
+} from 'node:http2';
+import { parse } from 'protobufjs';
+import type { OperationLock } from './OperationLock';
+import { RequestTracker, type StreamMessage } from './RequestTracker';
+
+const TRACKED_METHOD_PATTERN = /\/(Listen|Write|Commit|BatchWrite)$/;
+const FRAME_HEADER_BYTES = 5;
+/** In megabytes. The default of 10 rejects bulk writes. */
+const SESSION_OPTIONS = { maxSessionMemory: 1000 };
+
+/** The part of google/firestore/v1/firestore.proto that `StreamMessage` has. */
+const { root: messageTypes } = parse(`
+  syntax = "proto3";
+  message Target { int32 target_id = 5; }
+  message ListenRequest { Target add_target = 2; int32 remove_target = 3; }
+  enum TargetChangeType { NO_CHANGE = 0; ADD = 1; REMOVE = 2; CURRENT = 3; RESET = 4; }
+  message TargetChange { TargetChangeType target_change_type = 1; repeated int32 target_ids = 2; }
+  message ListenResponse { TargetChange target_change = 2; }
+`);
+
+/** Returns a chunk handler that calls `onFrame` with each length-prefixed gRPC message. */
+function createFrameSplitter(onFrame: (frame: Buffer) => void): (chunk: Buffer) => void {
+  let buffer = Buffer.alloc(0);
+  return (chunk) => {
+    buffer = Buffer.concat([buffer, chunk]);
+    while (buffer.length >= FRAME_HEADER_BYTES) {
+      const frameBytes = FRAME_HEADER_BYTES + buffer.readUInt32BE(1);
+      if (buffer.length < frameBytes) return;
+      onFrame(buffer.subarray(0, frameBytes));
+      buffer = buffer.subarray(frameBytes);
+    }
+  };
+}
+
+function forwardResponse(upstream: ClientHttp2Stream, client: ServerHttp2Stream): void {
+  let trailers: IncomingHttpHeaders = {};
+  upstream
+    .on('response', (headers) => {
+      if (client.closed || client.destroyed) return;
+      const isTrailersOnly = 'grpc-status' in headers;
+      client.respond(headers, { endStream: isTrailersOnly, waitForTrailers: !isTrailersOnly });
+    })
+    .on('data', (chunk: Buffer) => client.writable && client.write(chunk))
+    .on('trailers', (headers: IncomingHttpHeaders) => (trailers = headers))
+    .on('end', () => client.end())
+    .on('error', (error: Error) => client.destroy(error));
+  client
+    .on('wantTrailers', () => client.sendTrailers(trailers))
+    // The emulator keeps the listeners of a stream that is cancelled instead of ended.
+    .on('close', () => upstream.end())
+    .on('error', noop);
+}
+
+function forwardTrackedRequests(
+  client: ServerHttp2Stream,
+  upstream: ClientHttp2Stream,
+  lock: OperationLock,
+  isListenStream: boolean,
+): void {
+  const tracker = new RequestTracker(lock, isListenStream);
+  const decodeFrame = (typeName: string, frame: Buffer): StreamMessage => {
+    if (!isListenStream) return {};
+    const type = messageTypes.lookupType(typeName);
+    return type.toObject(type.decode(frame.subarray(FRAME_HEADER_BYTES)), { enums: String });
+  };
+  let queue = Promise.resolve();
+  const enqueueFrame = (frame: Buffer): void => {
+    queue = queue.then(async () => {
+      await tracker.admitRequests([decodeFrame('ListenRequest', frame)]);
+      if (upstream.writable && upstream.readable) upstream.write(frame);
+      else tracker.releaseRequests();
+    });
+  };
+  const trackFrame = (frame: Buffer): void =>
+    tracker.handleResponse(decodeFrame('ListenResponse', frame));
+  client
+    .on('data', createFrameSplitter(enqueueFrame))
+    .on('end', () => void queue.then(() => upstream.end()))
+    .on('close', () => tracker.releaseRequests());
+  upstream.on('data', createFrameSplitter(trackFrame)).on('end', () => tracker.releaseRequests());
+}
+
+/** Forwards the gRPC calls of the Node SDKs to `emulatorUrl`. */
+export function createGrpcProxy(emulatorUrl: string, lock: OperationLock): Http2Server {
+  return createServer(SESSION_OPTIONS).on('session', (session) => {
+    const upstreamSession = connect(emulatorUrl, SESSION_OPTIONS)
+      .on('goaway', () => session.close())
+      .on('close', () => session.destroy())
+      .on('error', noop);
+    session.on('close', () => upstreamSession.close());
+    session.on('stream', (client, headers) => {
+      if (upstreamSession.closed || upstreamSession.destroyed) {
+        client.on('error', noop).close(constants.NGHTTP2_REFUSED_STREAM);
+        return;
+      }
+      const upstream = upstreamSession.request(headers);
+      forwardResponse(upstream, client);
+      const method = TRACKED_METHOD_PATTERN.exec(headers[':path'] ?? '')?.[1];
+      if (method) forwardTrackedRequests(client, upstream, lock, method === 'Listen');
+      else client.pipe(upstream);
+    });
+  });
+}

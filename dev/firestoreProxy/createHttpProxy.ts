@@ -1,0 +1,96 @@
+import { noop, partial } from 'es-toolkit';
+import {
+  createServer,
+  request as sendHttpRequest,
+  type IncomingMessage,
+  type Server,
+  type ServerResponse,
+} from 'node:http';
+import { pipeline } from 'node:stream';
+import { buffer as readBuffer } from 'node:stream/consumers';
+import { StringDecoder } from 'node:string_decoder';
+import type { OperationLock } from './OperationLock';
+import { RequestTracker, type StreamMessage } from './RequestTracker';
+
+const CHANNEL_PATH_PATTERN = /\/(Listen|Write)\/channel$/;
+const MESSAGE_FIELD_PATTERN = /^req\d+___data__$/;
+
+/** A message of the stream, or a control name with its argument, such as `['c', sessionId]`. */
+type ChannelPayload = [(StreamMessage & { error?: unknown }) | string, string?];
+
+/** Returns a chunk handler that calls `onPayload` for each entry of a WebChannel response. */
+function createPayloadSplitter(
+  onPayload: (payload: ChannelPayload) => void,
+): (chunk: Buffer) => void {
+  const decoder = new StringDecoder();
+  let text = '';
+  return (chunk) => {
+    text += decoder.write(chunk);
+    for (let prefix; (prefix = /^\d+\n/.exec(text)?.[0]);) {
+      const endIndex = prefix.length + Number(prefix);
+      if (text.length < endIndex) return;
+      for (const entry of JSON.parse(text.slice(prefix.length, endIndex)) as unknown[]) {
+        if (Array.isArray(entry) && Array.isArray(entry[1])) onPayload(entry[1] as ChannelPayload);
+      }
+      text = text.slice(endIndex);
+    }
+  };
+}
+
+/** Omits a Write stream's handshake: it commits nothing, and the SDK may never fetch its response. */
+function parseChannelRequests(body: Buffer): StreamMessage[] {
+  return [...new URLSearchParams(body.toString())]
+    .filter(([fieldName]) => MESSAGE_FIELD_PATTERN.test(fieldName))
+    .map(([, json]) => JSON.parse(json) as StreamMessage)
+    .filter(({ addTarget, removeTarget, writes }) => addTarget ?? removeTarget ?? writes?.length);
+}
+
+/**
+ * Forwards REST and WebChannel requests to `emulatorUrl`. A WebChannel stream is a session, whose
+ * POST requests carry the client's messages and whose GET responses carry the emulator's.
+ */
+export function createHttpProxy(emulatorUrl: string, lock: OperationLock): Server {
+  const trackersBySessionId = new Map<string, RequestTracker>();
+
+  function getTracker({ pathname, searchParams }: URL): RequestTracker | null {
+    const streamName = CHANNEL_PATH_PATTERN.exec(pathname)?.[1];
+    if (!streamName) return null;
+    const tracker = trackersBySessionId.get(searchParams.get('SID') ?? '');
+    return tracker ?? new RequestTracker(lock, streamName === 'Listen');
+  }
+
+  function trackPayload(tracker: RequestTracker, [message, sessionId = '']: ChannelPayload): void {
+    if (message === 'c') trackersBySessionId.set(sessionId, tracker);
+    if (typeof message === 'string') return;
+    if (message.error) tracker.releaseRequests();
+    else tracker.handleResponse(message);
+  }
+
+  async function forwardRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
+    const url = new URL(emulatorUrl);
+    const { pathname, search } = new URL(request.url ?? '', emulatorUrl);
+    Object.assign(url, { pathname, search });
+    const body = await readBuffer(request);
+    const tracker = getTracker(url);
+    await tracker?.admitRequests(parseChannelRequests(body));
+    const releaseLock = pathname.endsWith(':commit') ? await lock.acquire('commit') : noop;
+
+    const { method, headers } = request;
+    // The emulator closes a kept-alive connection without notice, so none is reused.
+    const upstreamRequest = sendHttpRequest(url, { method, headers, agent: false }, (upstream) => {
+      response.writeHead(upstream.statusCode ?? 502, upstream.headers).flushHeaders();
+      pipeline(upstream, response, (error) => error && tracker?.releaseRequests());
+      if (!tracker) return;
+      upstream.on('data', createPayloadSplitter(partial(trackPayload, tracker)));
+    });
+    upstreamRequest
+      .on('error', () => response.destroy())
+      .on('close', releaseLock)
+      .end(body);
+  }
+
+  // An idle timeout would race with clients that reuse the connection.
+  return createServer({ keepAliveTimeout: 0 }, (request, response) => {
+    forwardRequest(request, response).catch(() => response.destroy());
+  });
+}
