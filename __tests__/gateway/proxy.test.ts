@@ -53,7 +53,11 @@ test("forwards 5,000 tokens over TLS and returns gorush's results", async () => 
     buildPushNotification({ tokens: [failedToken, invalidToken] }),
   ]);
 
-  expect(result).toEqual({ failedTokens: [failedToken], invalidTokens: [invalidToken] });
+  expect(result).toEqual({
+    failedTokens: [failedToken],
+    failureReasons: ['ServiceUnavailable'],
+    invalidTokens: [invalidToken],
+  });
   expect(deliveredTokens.sort()).toEqual(tokens.sort());
 });
 

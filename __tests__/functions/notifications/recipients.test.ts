@@ -1,12 +1,16 @@
 import { MUTED_FOREVER } from '@clubroom/domain';
+import { WriteBatch } from 'firebase-admin/firestore';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
-import { createTestMember } from '../../support/admin';
+import { sendMessageNotification } from '../../../functions/src/notifications/contentNotifications';
+import { createTestMember, functionsContext } from '../../support/admin';
 import { writeChatPrefs } from '../../support/chats';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { readPushes } from '../../support/devServer';
 import { createTestEvent } from '../../support/events';
 import { callAs } from '../groups/groupHelpers';
 import { createNotifiedGroup, readPushBodies } from './notificationHelpers';
+
+afterEach(() => jest.restoreAllMocks());
 
 test("a group message reaches each device of the group's other members", async () => {
   const { actor, member, group, token, sendMessage } = await createNotifiedGroup();
@@ -22,6 +26,19 @@ test("a group message reaches each device of the group's other members", async (
     { ...text, platform: 'ios', tokens: [token] },
     { ...text, platform: 'android', tokens: [androidToken] },
   ]);
+});
+
+test("a message's notification writes no document", async () => {
+  const { token, sendMessage } = await createNotifiedGroup();
+  const message = await sendMessage();
+  const commit = jest.spyOn(WriteBatch.prototype, 'commit');
+  const runTransaction = jest.spyOn(functionsContext.firestore, 'runTransaction');
+
+  await sendMessageNotification(functionsContext, message);
+
+  expect([...commit.mock.calls, ...runTransaction.mock.calls]).toEqual([]);
+  // The other push is from the message's own trigger.
+  expect(await readPushBodies(token)).toHaveLength(2);
 });
 
 test("a hidden group's push shows no group name, sender or text", async () => {

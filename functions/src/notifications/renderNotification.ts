@@ -11,6 +11,7 @@ import { omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 import { FORMER_MEMBER_NAME, getGenericBody, notificationCatalog } from './catalog';
 import type {
   NotificationContent,
@@ -56,7 +57,8 @@ export async function renderNotification(
     content && {
       ...omit(notificationCatalog[type], ['render']),
       ...content,
-      collapseId: content.collapseId ?? `${type}_${content.target.id}`,
+      // Hashed, because the type would tell APNs what happened in a hidden group.
+      collapseId: content.collapseId ?? hashToDocumentId(`${type}_${content.target.id}`),
       ...(group?.visibility === 'hidden' && {
         title: context.getConfig().organizationName,
         body: getGenericBody(content),

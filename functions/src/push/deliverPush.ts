@@ -2,6 +2,7 @@ import { collections, pushDeviceSchema, truncateText } from '@clubroom/domain';
 import { chunk, partition } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
+import { inspect } from 'node:util';
 import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { getGenericBody } from '../notifications/catalog';
@@ -88,8 +89,11 @@ async function sendPushes(
       ...createPushes(withoutPreview, { ...content, body: getGenericBody(content) }),
     ]);
   } catch (error) {
-    logError(`push failed: kind=${content.kind}, collapseId=${content.collapseId}`, error);
-    return { failedTokens: devices.map(({ token }) => token), invalidTokens: [] };
+    return {
+      failedTokens: devices.map(({ token }) => token),
+      failureReasons: [inspect(error)],
+      invalidTokens: [],
+    };
   }
 }
 
@@ -118,5 +122,9 @@ export async function deliverPush(
   });
   const failedTokens = new Set(result.failedTokens);
   const deviceIds = devices.filter(({ token }) => failedTokens.has(token)).map(({ id }) => id);
-  return deviceIds.length === 0 ? { status: 'complete' } : { status: 'failed', deviceIds };
+  if (deviceIds.length === 0) return { status: 'complete' };
+  logError(`push will be retried: deviceCount=${deviceIds.length}`, {
+    reasons: result.failureReasons,
+  });
+  return { status: 'failed', deviceIds };
 }

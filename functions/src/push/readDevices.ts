@@ -1,6 +1,6 @@
 import { collections, deviceTokenSchema, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
-import { chunk, difference } from 'es-toolkit';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import { chunk, difference, omit } from 'es-toolkit';
+import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseDocuments } from '../core/documents';
 import type { Recipients } from '../notifications/readRecipients';
@@ -9,7 +9,7 @@ const PAGE_SIZE = 2000;
 
 const deviceSchema = deviceTokenSchema.omit({ updatedAt: true }).extend({ id: z.string() });
 
-export type Device = z.infer<typeof deviceSchema>;
+export type Device = Omit<z.infer<typeof deviceSchema>, 'groupIds'>;
 
 function createQueries(
   firestore: Firestore,
@@ -24,23 +24,19 @@ function createQueries(
   return [groupId === undefined ? tokens : tokens.where('groupIds', 'array-contains', groupId)];
 }
 
-/** Reads in pages: a snapshot takes far more memory than its parsed fields. */
-async function readQuery(query: Query): Promise<Device[]> {
+/** A snapshot takes far more memory than a `Device`, so a large audience is read in pages. */
+async function readPages(
+  query: Query,
+  parsePage: (snapshots: DocumentSnapshot[]) => Device[],
+): Promise<Device[]> {
   const devices: Device[] = [];
   let pageQuery = query.limit(PAGE_SIZE);
   for (;;) {
     const { docs } = await pageQuery.get();
-    devices.push(...parseDocuments(docs, deviceSchema));
+    devices.push(...parsePage(docs));
     if (docs.length < PAGE_SIZE) return devices;
     pageQuery = pageQuery.startAfter(docs.at(-1));
   }
-}
-
-async function readByIds(firestore: Firestore, deviceIds: string[]): Promise<Device[]> {
-  const references = deviceIds.map((id) =>
-    firestore.doc(collections.deviceTokens.getDocumentPath(id)),
-  );
-  return parseDocuments(await firestore.getAll(...references), deviceSchema);
 }
 
 /** Returns the devices of `recipients`, among `deviceIds` unless that is null. */
@@ -49,16 +45,26 @@ export async function readDevices(
   recipients: Recipients,
   deviceIds: string[] | null,
 ): Promise<Device[]> {
-  const devices =
-    deviceIds === null
-      ? (await Promise.all(createQueries(firestore, recipients).map(readQuery))).flat()
-      : await readByIds(firestore, deviceIds);
   const includedIds = recipients.memberIds && new Set(recipients.memberIds);
   const excludedIds = new Set(recipients.excludedMemberIds);
-  return devices.filter(
-    ({ memberId, groupIds }) =>
-      (includedIds?.has(memberId) ?? true) &&
-      !excludedIds.has(memberId) &&
-      recipients.groupIds.every((groupId) => groupIds.includes(groupId)),
-  );
+  const parseRecipientDevices = (snapshots: DocumentSnapshot[]): Device[] =>
+    parseDocuments(snapshots, deviceSchema)
+      .filter(
+        ({ memberId, groupIds }) =>
+          (includedIds?.has(memberId) ?? true) &&
+          !excludedIds.has(memberId) &&
+          recipients.groupIds.every((groupId) => groupIds.includes(groupId)),
+      )
+      .map((device) => omit(device, ['groupIds']));
+
+  if (deviceIds !== null) {
+    const references = deviceIds.map((id) =>
+      firestore.doc(collections.deviceTokens.getDocumentPath(id)),
+    );
+    return parseRecipientDevices(await firestore.getAll(...references));
+  }
+  const queries = createQueries(firestore, recipients);
+  return (
+    await Promise.all(queries.map((query) => readPages(query, parseRecipientDevices)))
+  ).flat();
 }

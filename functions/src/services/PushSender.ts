@@ -14,6 +14,8 @@ export interface PushNotification {
 export interface PushResult {
   /** The gateway, APNs or FCM failed for these tokens, and a later attempt may succeed. */
   failedTokens: string[];
+  /** The distinct causes of `failedTokens`. They contain no token. */
+  failureReasons?: string[];
   /** These tokens belong to no installation any more. That is not a failure of the service. */
   invalidTokens: string[];
 }

@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@clubroom/domain';
 import { chunk, partition, retry, Semaphore, uniq } from 'es-toolkit';
-import { error as logError } from 'firebase-functions/logger';
 import { parseGorushFailures, toGorushNotification, type TokenFailure } from './gorushFormat';
 import type { PushNotification, PushResult, PushSender } from './PushSender';
 
@@ -54,12 +53,9 @@ async function postNotification(
 
 function summarizeFailures(failures: TokenFailure[]): PushResult {
   const [invalid, failed] = partition(failures, ({ isTokenInvalid }) => isTokenInvalid);
-  if (failed.length > 0) {
-    const reasons = uniq(failed.map(({ reason }) => reason));
-    logError(`push failed for ${failed.length} tokens: ${reasons.slice(0, 5).join('; ')}`);
-  }
   return {
     failedTokens: failed.map(({ token }) => token),
+    failureReasons: uniq(failed.map(({ reason }) => reason)),
     invalidTokens: invalid.map(({ token }) => token),
   };
 }
