@@ -52,6 +52,7 @@ export const reportSchema = z.object({
 
 export type ReportForm = z.infer<typeof reportFormSchema>;
 export type Report = z.infer<typeof reportSchema>;
+export type ReportStatus = 'open' | 'resolved';
 type ReportedContentType = 'post' | 'comment' | 'message' | 'profile';
 
 export function getReportedContentType(documentPath: string): ReportedContentType {

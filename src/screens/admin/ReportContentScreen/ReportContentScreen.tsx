@@ -1,4 +1,4 @@
-import { getReportedContentType, MAX_TEXT_LENGTH, reportReasonSchema } from '@clubroom/domain';
+import { getReportedContentType, MAX_TEXT_LENGTH, reportReasonSchema, REVISION_RETENTION_DAYS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -20,14 +20,17 @@ export function ReportContentScreen({
   const { t } = useTranslation();
   const { documentPath, authorId } = route.params;
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);
+  const contentType = getReportedContentType(documentPath);
+  const notice = t('admin.reports.form.notice');
+  const revisionNotice = t('admin.reports.form.revisionNotice', { dayCount: REVISION_RETENTION_DAYS });
 
   return (
     <Screen
-      title={t(`admin.reports.form.titles.${getReportedContentType(documentPath)}`)}
+      title={t(`admin.reports.form.titles.${contentType}`)}
       background="surface"
     >
       <FormScrollView>
-        <Notice icon="shield-checkmark-outline" message={t('admin.reports.form.notice')} />
+        <Notice icon="shield-checkmark-outline" message={contentType === 'profile' ? notice : `${notice} ${revisionNotice}`} />
         <SoleAdminNotice authorId={authorId} />
         <Controller
           control={control}

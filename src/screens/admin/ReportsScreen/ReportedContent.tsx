@@ -5,20 +5,35 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { AttachmentList } from '../../../components/media/AttachmentList';
 import { MediaImage } from '../../../components/media/MediaImage';
+import { formatDate, formatTime } from '../../../utils/formatDate';
 import { useStyles } from './styles';
 
-/** Shows the report's copy. Its links stay plain text, because they may be what was reported. */
-export function ReportedContent({
-  report: { id, documentPath, text, attachments },
-}: {
+interface ReportedVersionProps {
   report: Report;
-}): ReactElement {
+  version: Pick<Report, 'text' | 'attachments'>;
+  label: string | null;
+}
+
+/** Its links stay plain text, because they may be what was reported. */
+function ReportedVersion({
+  report: { id, documentPath },
+  version: { text, attachments },
+  label,
+}: ReportedVersionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const profilePhoto = getReportedContentType(documentPath) === 'profile' && attachments[0];
   return (
     <View style={styles.copy}>
+      {label !== null && (
+        <AppText variant="caption" weight="semibold" color="textSecondary">
+          {label}
+        </AppText>
+      )}
       {text !== '' && <AppText selectable>{text}</AppText>}
+      {text === '' && attachments.length === 0 && (
+        <AppText color="textSecondary">{t('admin.reports.versions.empty')}</AppText>
+      )}
       {profilePhoto ? (
         <MediaImage
           url={profilePhoto.url}
@@ -32,5 +47,32 @@ export function ReportedContent({
         />
       )}
     </View>
+  );
+}
+
+/** Shows the report's copy of each version, oldest first. */
+export function ReportedContent({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const { earlierVersions, isContentDeleted } = report;
+  const editedLabel = earlierVersions.length > 0 ? t('admin.reports.versions.edited') : null;
+  return (
+    <>
+      {earlierVersions.map((version) => (
+        <ReportedVersion
+          key={version.replacedAt}
+          report={report}
+          version={version}
+          label={t('admin.reports.versions.earlier', {
+            date: formatDate(version.writtenAt),
+            time: formatTime(version.writtenAt),
+          })}
+        />
+      ))}
+      <ReportedVersion
+        report={report}
+        version={report}
+        label={isContentDeleted ? t('admin.reports.versions.deleted') : editedLabel}
+      />
+    </>
   );
 }

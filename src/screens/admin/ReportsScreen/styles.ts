@@ -9,7 +9,7 @@ export const useStyles = createStyles(({ avatarSizes, colors, radii, spacing }) 
     backgroundColor: colors.field,
   },
   profilePhoto: { width: avatarSizes.xl, height: avatarSizes.xl, borderRadius: radii.card },
-  complaint: { alignItems: 'flex-start', gap: spacing.sm },
+  reason: { alignItems: 'flex-start', gap: spacing.sm },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   button: { flexGrow: 1 },
 }));

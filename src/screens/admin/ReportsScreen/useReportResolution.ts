@@ -1,4 +1,4 @@
-import { getReportedContentType, type Report } from '@clubroom/domain';
+import { getReportedContentType, RESOLVED_REPORT_RETENTION_DAYS, type Report } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { reportsApi } from '../../../api/reports.api';
 import { rosterApi } from '../../../api/roster.api';
@@ -91,7 +91,7 @@ export function useReportResolution({ id, authorId, documentPath }: Report): Rep
       applyResolution({
         label: t('admin.reports.dismiss'),
         title: t('admin.reports.dismissTitle', { name }),
-        message: t('admin.reports.dismissMessage'),
+        message: t('admin.reports.dismissMessage', { dayCount: RESOLVED_REPORT_RETENTION_DAYS }),
         successMessage: t('admin.reports.dismissed'),
       }),
     showActions: () =>
