@@ -1,12 +1,13 @@
-import { collections, reportSchema, type CallableInput } from '@clubroom/domain';
+import { collections, reportSchema, type CallableInput, type ReportStatus } from '@clubroom/domain';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
+import { toTimestamp } from './core/documents';
 import { getAdminGrant } from './core/grants';
 import { patchRoster, setSuspended } from './roster.api';
 
-/** Resolving a report deletes it, so later ones move into this window. */
+/** As open reports are resolved, later ones move into this window. */
 const REPORT_QUEUE_SIZE = 100;
 
 export const reportsApi = baseApi.injectEndpoints({
@@ -15,11 +16,13 @@ export const reportsApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: reportSchema,
         getPath: () => collections.reports.getPath(),
-        getQueries: (reports, _argument: undefined, account) => [
+        getQueries: (reports, status: ReportStatus, account) => [
           query(
             reports,
             where('authorId', '!=', account.id),
-            orderBy('createdAt'),
+            ...(status === 'open'
+              ? [where('resolvedAt', '==', null), orderBy('createdAt')]
+              : [where('resolvedAt', '>', toTimestamp(0)), orderBy('resolvedAt', 'desc')]),
             limit(REPORT_QUEUE_SIZE),
           ),
         ],

@@ -16,6 +16,6 @@ export function discardUploads(attachments: readonly DraftAttachment[]): AppThun
       if (upload?.status === 'complete') return [upload.result];
       return url === null || localUri === null ? [] : [{ url, thumbnailUrl }];
     });
-    dispatch(uploadsDiscarded({ urls: listAttachmentUrls(uploads), documentPath: null }));
+    dispatch(uploadsDiscarded({ urls: listAttachmentUrls(uploads) }));
   };
 }

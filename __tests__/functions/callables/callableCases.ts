@@ -50,7 +50,7 @@ export const CALLABLE_CASES: CallableCases = {
   listPasskeys: { role: 'active', input: {} },
   removePasskey: { role: 'active', input: { passkeyId: 'a'.repeat(64) } },
   registerDeviceToken: { role: 'active', input: { token: id, platform: 'ios' } },
-  deleteUploads: { role: 'active', input: { urls: [], documentPath: null } },
+  deleteUploads: { role: 'active', input: { urls: [] } },
   createDownloadUrls: {
     role: 'active',
     input: { documentPaths: [documentPath], urls: ['fake://key'] },

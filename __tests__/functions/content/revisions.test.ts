@@ -54,7 +54,7 @@ test('a report of a deleted message holds what was sent, until 90 days after its
   const { sender, documentPath, photo, deleteContent, fileReport } = await sendAbusiveMessage();
   await waitForTriggers();
   await deleteContent();
-  await sender.call('deleteUploads', { urls: [photo.url], documentPath: null });
+  await sender.call('deleteUploads', { urls: [photo.url] });
   const { id: reportId, ...report } = await fileReport();
   expect(report).toMatchObject({ text: 'Abuse', attachments: [photo], isContentDeleted: true });
 

@@ -55,7 +55,7 @@ test.each(
     },
     'a discarded upload': async (member: Caller) => {
       const { url } = await uploadPhoto(member);
-      await callDuringOutage(member, 'deleteUploads', { urls: [url], documentPath: null });
+      await callDuringOutage(member, 'deleteUploads', { urls: [url] });
     },
     'a photo of a deleted group': async (member: Caller) => {
       const post = buildPost({ authorId: member.id, attachments: [await uploadPhoto(member)] });
@@ -77,7 +77,7 @@ test('deleteUploads keeps referenced objects and those of other members', async 
   const photos = [await uploadPhoto(member), await uploadPhoto(member), await uploadPhoto(peer)];
   await sendMessage(member, peer, { attachments: [photos[0]] });
 
-  await member.call('deleteUploads', { urls: photos.map(({ url }) => url), documentPath: null });
+  await member.call('deleteUploads', { urls: photos.map(({ url }) => url) });
   expect(await listStoredUrls(member)).toEqual(new Set([photos[0].url]));
   expect(await listStoredUrls(peer)).toEqual(new Set([photos[2].url]));
 });
@@ -89,7 +89,7 @@ test('deleteUploads keeps a sent object while its revision is not yet stored', a
   await waitForTriggers();
   await adminFirestore.doc(message.documentPath).delete();
 
-  await member.call('deleteUploads', { urls: [photo.url], documentPath: null });
+  await member.call('deleteUploads', { urls: [photo.url] });
   expect(await listStoredUrls(member)).toEqual(new Set([photo.url]));
 });
 

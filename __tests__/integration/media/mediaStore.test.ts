@@ -52,7 +52,7 @@ it('deletes an upload that was discarded offline once the connection returns', a
   const { store, setOnline } = await startTestStore(member);
   const attachment = buildAttachment(await mediaStore.upload(FILE, noop));
   setOnline(false);
-  store.dispatch(discardUploads([{ ...attachment, localUri: FILE.uri }], null));
+  store.dispatch(discardUploads([{ ...attachment, localUri: FILE.uri }]));
   expect(await listObjectKeys(`uploads/${member.id}/`)).toHaveLength(1);
 
   setOnline(true);

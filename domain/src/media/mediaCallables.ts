@@ -54,11 +54,7 @@ export const mediaCallables = {
   },
   deleteUploads: {
     access: 'active',
-    input: z.object({
-      urls: mediaUrlsSchema,
-      /** Content that may have been saved with these uploads. Those that it refers to are kept. */
-      documentPath: contentPathSchema.nullable(),
-    }),
+    input: z.object({ urls: mediaUrlsSchema }),
     output: z.null(),
   },
   createDownloadUrls: {

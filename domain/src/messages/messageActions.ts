@@ -1,3 +1,4 @@
+import { isReportable } from '../revision';
 import type { Message } from './message';
 
 export type MessageAction =
@@ -15,9 +16,10 @@ export function listMessageActions(
   { senderId, text, deletedAt }: Pick<Message, 'senderId' | 'text' | 'deletedAt'>,
   status: string | null,
   { memberId, canWrite, canModerate }: MessageViewer,
+  nowMs: number,
 ): MessageAction[] {
-  if (deletedAt !== null) return [];
   const isOwn = senderId === memberId;
+  if (deletedAt !== null) return !isOwn && isReportable({ deletedAt }, nowMs) ? ['report'] : [];
   const isFailed = status === 'failed';
   const isSent = !isFailed && status !== 'pending';
   const conditions: [MessageAction, boolean][] = [

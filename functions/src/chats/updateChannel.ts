@@ -8,28 +8,20 @@ import {
 } from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
+import { parseDocument, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 import { applyPreviewCutoff } from './previewCutoff';
 
-/** The second query runs only if the newest message is malformed. */
-const QUERY_LIMITS = [1, 50];
-
-/** Firestore breaks a `createdAt` tie by id. A malformed message is skipped, as in the app. */
+/** Firestore breaks a `createdAt` tie by id. */
 async function readLastMessage(channelReference: DocumentReference): Promise<LastMessage | null> {
-  const query = channelReference
+  const { docs } = await channelReference
     .collection(collections.messages.id)
     .where('deletedAt', '==', null)
-    .orderBy('createdAt', 'desc');
-  for (const limit of QUERY_LIMITS) {
-    const { docs } = await query.limit(limit).get();
-    const [message] = parseDocuments(docs, messageSchema);
-    if (message) {
-      return { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) };
-    }
-    if (docs.length < limit) break;
-  }
-  return null;
+    .orderBy('createdAt', 'desc')
+    .limit(1)
+    .get();
+  const message = parseDocument(docs[0], messageSchema);
+  return message && { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) };
 }
 
 /**

@@ -1,6 +1,9 @@
-import type { Comment, Post } from '@clubroom/domain';
+import { collections, isReportable, type Comment, type Post } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMemberId } from '../../hooks/useAccount';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
 import { Notice } from '../common/Notice';
 
 interface CollapsedContentProps {
@@ -8,6 +11,28 @@ interface CollapsedContentProps {
   content: Post | Comment;
   isAuthorBlocked: boolean;
   children: ReactElement;
+}
+
+function RemovalNotice({ kind, content }: Pick<CollapsedContentProps, 'kind' | 'content'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const memberId = useMemberId();
+  const nowMs = useNow();
+  const { id, authorId, isRemovedByAdmin } = content;
+  const documentPath = collections[`${kind}s`].getDocumentPath(id);
+  const canReport = !isRemovedByAdmin && authorId !== memberId && isReportable(content, nowMs);
+  const reportAction = {
+    label: t('common.report'),
+    onPress: () => navigation.navigate('ReportContent', { documentPath, authorId }),
+  };
+  return (
+    <Notice
+      tint="neutral"
+      icon="trash-outline"
+      message={t(`feed.${kind}.${isRemovedByAdmin ? 'removedByAdmin' : 'removed'}`)}
+      action={canReport ? reportAction : undefined}
+    />
+  );
 }
 
 /** Replaces `children` with a notice if `content` was removed or, unless it is news, its author is blocked. */
@@ -22,7 +47,7 @@ export function CollapsedContent({
   const [expandedId, setExpandedId] = useState<string | null>(null);
 
   if (content.deletedAt !== null)
-    return <Notice tint="neutral" icon="trash-outline" message={t(`feed.${kind}.removed`)} />;
+    return <RemovalNotice kind={kind} content={content} />;
   const isNews = 'isNews' in content && content.isNews;
   if (!isAuthorBlocked || isNews || expandedId === content.id) return children;
   return (

@@ -27,7 +27,7 @@ export function PostPlaceholderScreen({
           />
         }
       >
-        {() => <EmptyState icon="trash-outline" title={t('feed.post.removed')} />}
+        {(post) => <EmptyState icon="trash-outline" title={t(post.isRemovedByAdmin ? 'feed.post.removedByAdmin' : 'feed.post.removed')} />}
       </AsyncContent>
     </Screen>
   );

@@ -1,20 +1,20 @@
-import type { DeletionRequest, Report } from '@clubroom/domain';
+import type { DeletionRequest, Report, ReportStatus } from '@clubroom/domain';
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
 import { deletionApi } from '../../api/deletion.api';
 import { reportsApi } from '../../api/reports.api';
 import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 
-function useAdminArgument(): undefined | SkipToken {
-  return useAccount().isOrganizationAdmin ? undefined : skipToken;
+function useAdminArgument<TArgument>(argument: TArgument): TArgument | SkipToken {
+  return useAccount().isOrganizationAdmin ? argument : skipToken;
 }
 
-/** Returns the open reports about other members, oldest first. */
-export function useReports(): Subscription<Report[]> {
-  return useSubscription(reportsApi.endpoints.listReports, useAdminArgument());
+/** Returns the reports about other members: the oldest open, or the latest resolved, first. */
+export function useReports(status: ReportStatus = 'open'): Subscription<Report[]> {
+  return useSubscription(reportsApi.endpoints.listReports, useAdminArgument(status));
 }
 
 /** Returns the pending deletion requests, earliest due date first. */
 export function useDeletionRequests(): Subscription<DeletionRequest[]> {
-  return useSubscription(deletionApi.endpoints.listDeletionRequests, useAdminArgument());
+  return useSubscription(deletionApi.endpoints.listDeletionRequests, useAdminArgument(undefined));
 }

@@ -1,3 +1,4 @@
+import { REVISION_RETENTION_DAYS } from '@clubroom/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,9 +48,15 @@ export function useContentActions(): (
         isDestructive: true,
         requiresConnection: true,
         onPress: async () => {
-          const confirmLabel = t(`common.${name}`);
-          if (await confirm({ ...getConfirmation(name), confirmLabel, isDestructive: true }))
-            await removeContent();
+          const confirmation = getConfirmation(name);
+          const revisionNotice = t('common.revisionNotice', { dayCount: REVISION_RETENTION_DAYS });
+          const isConfirmed = await confirm({
+            ...confirmation,
+            message: [confirmation.message, revisionNotice].join('\n\n'),
+            confirmLabel: t(`common.${name}`),
+            isDestructive: true,
+          });
+          if (isConfirmed) await removeContent();
         },
       });
 

@@ -23,6 +23,7 @@ export const common = {
   labelWithCount: '{{label}} · {{formattedCount}}',
   offlineBanner: 'You’re offline. Showing saved content.',
   requiresConnection: 'You need a connection for this.',
+  revisionNotice: 'A copy is kept for {{dayCount}} days. Admins see it only if someone reports it.',
   loadFailed: 'This didn’t load',
   linkFailed: 'This link couldn’t be opened.',
   tabs: {

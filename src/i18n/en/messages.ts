@@ -30,6 +30,7 @@ export const messages = {
   },
   row: {
     deleted: 'Message deleted',
+    removedByAdmin: 'Message removed by an admin',
     editedTime: 'edited · {{time}}',
     blocked: 'Message from a member you blocked',
     reveal: 'Show',

@@ -87,7 +87,7 @@ export function registerMediaListeners(startListening: AppStartListening): void 
         uploadSlots.release();
         stopListening();
         if (signal.aborted || selectUpload(api.getState(), id)?.status === 'failed')
-          dispatch(uploadsDiscarded({ urls: storedUrls, documentPath: null }));
+          dispatch(uploadsDiscarded({ urls: storedUrls }));
       }
     },
   });

@@ -9,8 +9,9 @@ export function getMessageSummary({
   text,
   attachments: [attachment],
   deletedAt,
+  isRemovedByAdmin,
 }: DisplayMessage): string {
-  if (deletedAt !== null) return i18n.t('messages.row.deleted');
+  if (deletedAt !== null) return i18n.t(isRemovedByAdmin ? 'messages.row.removedByAdmin' : 'messages.row.deleted');
   if (text === '' && attachment && attachment.kind !== 'file')
     return i18n.t(`messages.quote.${attachment.kind}`);
   return truncateText(

@@ -48,6 +48,8 @@ export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): Rea
         {() => (
           <MemberPicker
             memberIds={memberIds}
+            // `rsvpCounts` includes them, and their answer holds again once they are reinstated.
+            shouldIncludeInactive
             onSelect={(memberId) => navigation.navigate('MemberProfile', { memberId })}
           />
         )}

@@ -40,24 +40,22 @@ export function useMessageMenu({
   const memberId = account.id;
   const canModerate = isGroup && canModerateContent(account, channelId);
 
-  const menuRef = useRef<{ messageId: string; controller: AbortController } | null>(null);
+  const menuRef = useRef<{ message: DisplayMessage; controller: AbortController } | null>(null);
   useEffect(() => () => menuRef.current?.controller.abort(), [isClosed]);
   useEffect(() => {
     const menu = menuRef.current;
-    if (menu && messages.some(({ id, deletedAt }) => id === menu.messageId && deletedAt !== null))
+    if (menu?.message.deletedAt !== null) return;
+    if (messages.some(({ id, deletedAt }) => id === menu.message.id && deletedAt !== null))
       menu.controller.abort();
   }, [messages]);
 
   return useCallback(
     (message, status) => {
-      const actionNames = listMessageActions(message, status, {
-        memberId,
-        canWrite: !isClosed,
-        canModerate,
-      });
+      const viewer = { memberId, canWrite: !isClosed, canModerate };
+      const actionNames = listMessageActions(message, status, viewer, Date.now());
       if (actionNames.length === 0) return;
       const messageId = message.id;
-      menuRef.current = { messageId, controller: new AbortController() };
+      menuRef.current = { message, controller: new AbortController() };
       const { signal } = menuRef.current.controller;
 
       const actions: Partial<Record<MessageAction, SheetAction>> = {

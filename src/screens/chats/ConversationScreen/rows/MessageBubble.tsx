@@ -6,6 +6,7 @@ import { MemberName } from '../../../../components/members/MemberName';
 import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
 import { i18n } from '../../../../i18n';
 import { formatTime } from '../../../../utils/formatDate';
+import { getMessageSummary } from '../getMessageSummary';
 import type { MessageRowData } from './ConversationRow';
 import { MessageQuote } from './MessageQuote';
 import { MessageText } from './MessageText';
@@ -77,7 +78,7 @@ export function MessageBubble({
         />
       )}
       <MessageText
-        text={isDeleted ? i18n.t('messages.row.deleted') : message.text}
+        text={isDeleted ? getMessageSummary(message) : message.text}
         isDeleted={isDeleted}
         timeLabel={timeLabel}
         status={isDeleted ? null : status}
