@@ -1,8 +1,11 @@
+import { DAY_MS, type Account } from '@clubroom/domain';
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CollapsedContent } from '../../../src/components/feed/CollapsedContent';
 import { buildComment, buildPost } from '../../builders/post';
 import { renderWithProviders } from '../../support/renderWithProviders';
+
+jest.mock('../../../src/hooks/useAppNavigation');
 
 test.each([
   { name: 'news', kind: 'post', content: buildPost({ groupId: null }), isShown: true },
@@ -17,3 +20,24 @@ test.each([
 
   expect(screen.queryByText(content.text) !== null).toBe(isShown);
 });
+
+test.each([
+  ['deleted by its author', {}, 'Comment removed', true],
+  ['deleted 8 days ago', { deletedAt: Date.now() - 8 * DAY_MS }, 'Comment removed', false],
+  ['deleted by the reader', { authorId: 'me' }, 'Comment removed', false],
+  ['removed by an admin', { isRemovedByAdmin: true }, 'Comment removed by an admin', false],
+])(
+  'the notice and Report action of a comment %s',
+  (_, overrides, expectedText, hasReportAction) => {
+    const comment = buildComment({ text: '', deletedAt: Date.now(), ...overrides });
+    renderWithProviders(
+      <CollapsedContent isAuthorBlocked={false} kind="comment" content={comment}>
+        <Text />
+      </CollapsedContent>,
+      { account: { id: 'me' } as Account },
+    );
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByText('Report') !== null).toBe(hasReportAction);
+  },
+);

@@ -2,7 +2,12 @@ import { createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
 import { chooseMenuAction, createGroupWithPost, getArticle } from '../feed/feedHelpers';
-import { chooseMessageAction, createDirectChat, getMessage, sendMessage } from '../messages/conversationHelpers';
+import {
+  chooseMessageAction,
+  createDirectChat,
+  getMessage,
+  sendMessage,
+} from '../messages/conversationHelpers';
 import { chooseInDialog, openAdministration } from './adminSteps';
 
 test('an admin removes a reported post of a group that they cannot read', async ({ openApp }) => {
@@ -27,10 +32,14 @@ test('an admin removes a reported post of a group that they cannot read', async 
   await chooseInDialog(page, 'Remove post');
 
   await expect(card).toHaveCount(0);
-  await expect(reporterPage.getByText('Post removed by an admin').filter({ visible: true })).toBeVisible();
+  await expect(
+    reporterPage.getByText('Post removed by an admin').filter({ visible: true }),
+  ).toBeVisible();
 });
 
-test('a recipient reports a deleted message, and the resolved report stays readable', async ({ openApp }) => {
+test('a recipient reports a deleted message, and the resolved report stays readable', async ({
+  openApp,
+}) => {
   const { mei, ada, path } = await createDirectChat();
   const text = createUniqueName('Insult');
   const senderPage = await openApp(ada, { path });

@@ -5,7 +5,11 @@ import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { buildComment, buildPost } from '../../builders/post';
 import { chooseInDialog, openAdministration } from '../../e2e/admin/adminSteps';
 import { getArticle } from '../../e2e/feed/feedHelpers';
-import { chooseMessageAction, createDirectChat, openMessageMenu } from '../../e2e/messages/conversationHelpers';
+import {
+  chooseMessageAction,
+  createDirectChat,
+  openMessageMenu,
+} from '../../e2e/messages/conversationHelpers';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
@@ -14,9 +18,19 @@ import { createTestEvent } from '../../support/events';
 
 test('a deleted message, from its menu to its resolved report', async ({ openApp }) => {
   const { mei, ada } = await createDirectChat();
-  const { id: channelId } = await createTestGroup({ admins: [mei], members: [ada], name: 'Choir', visibility: 'hidden' });
+  const { id: channelId } = await createTestGroup({
+    admins: [mei],
+    members: [ada],
+    name: 'Choir',
+    visibility: 'hidden',
+  });
   const storeSample = (senderId: string, ageMinutes: number, fields: object) =>
-    storeMessage({ channelId, senderId, createdAt: Date.now() - ageMinutes * MINUTE_MS, ...fields });
+    storeMessage({
+      channelId,
+      senderId,
+      createdAt: Date.now() - ageMinutes * MINUTE_MS,
+      ...fields,
+    });
   await storeSample(ada.id, 40, { text: '', deletedAt: Date.now(), isRemovedByAdmin: true });
   const message = await storeSample(ada.id, 30, {
     text: 'Nobody wants you at the concert. Stay at home.',
@@ -53,20 +67,38 @@ test('a deleted message, from its menu to its resolved report', async ({ openApp
 
 test('deleted and removed comments', async ({ openApp }) => {
   const { mei, ada } = await createDirectChat();
-  const group = await createTestGroup({ admins: [mei], members: [ada], name: 'Choir', visibility: 'hidden' });
+  const group = await createTestGroup({
+    admins: [mei],
+    members: [ada],
+    name: 'Choir',
+    visibility: 'hidden',
+  });
   const post = buildPost({ authorId: mei.id, groupId: group.id, text: 'Who can sing on Sunday?' });
   const fields = { postId: post.id, authorId: ada.id, text: '', deletedAt: Date.now() };
-  await storeFeedContent([post, buildComment(fields), buildComment({ ...fields, isRemovedByAdmin: true })]);
+  await storeFeedContent([
+    post,
+    buildComment(fields),
+    buildComment({ ...fields, isRemovedByAdmin: true }),
+  ]);
   const page = await openApp(mei, { path: `/posts/${post.id}` });
   await expect(page.getByText('Comment removed by an admin')).toBeVisible();
   await captureScreen(page, 'removed-comments');
 });
 
 test('the answers to an event after a suspension', async ({ openApp }) => {
-  const { id: eventId } = await createTestEvent({ title: 'Spring concert', startsAt: 0, endsAt: 0 });
-  for (const member of [{ displayName: 'Ivo Example' }, { displayName: 'Sam Example', status: 'suspended' }] as const) {
+  const { id: eventId } = await createTestEvent({
+    title: 'Spring concert',
+    startsAt: 0,
+    endsAt: 0,
+  });
+  for (const member of [
+    { displayName: 'Ivo Example' },
+    { displayName: 'Sam Example', status: 'suspended' },
+  ] as const) {
     const { id: memberId } = await createTestMember(member);
-    await adminFirestore.doc(collections.rsvps.getDocumentPath(eventId, memberId)).set({ eventId, memberId, status: 'going' });
+    await adminFirestore
+      .doc(collections.rsvps.getDocumentPath(eventId, memberId))
+      .set({ eventId, memberId, status: 'going' });
   }
   const page = await openApp(TEST_LOGINS.organizationAdmin, { path: `/events/${eventId}` });
   await page.getByRole('button', { name: 'See who answered' }).click();

@@ -1,4 +1,5 @@
 import {
+  attachmentListSchema,
   getDisplayKind,
   getOwnedObjectKey,
   getRemainingAttachmentCount,
@@ -118,4 +119,11 @@ it.each([
   ['text/plain\r\nx-header: 1', 'application/octet-stream'],
 ])('normalizes the type %j to %s', (mime, expected) => {
   expect(normalizeMime(mime)).toBe(expected);
+});
+
+test('attachmentListSchema omits malformed, oversized and repeated entries', () => {
+  const [photo, flatPhoto] = [buildAttachment(), buildAttachment({ height: 0 })];
+  const oversizedFile = buildAttachment({ fileName: 'x'.repeat(256) });
+  const entries = [0, null, { kind: 'photo' }, photo, photo, oversizedFile, flatPhoto];
+  expect(attachmentListSchema.parse(entries)).toEqual([photo, { ...flatPhoto, height: null }]);
 });

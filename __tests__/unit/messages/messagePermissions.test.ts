@@ -32,15 +32,26 @@ describe('listMessageActions', () => {
     ['a failed message', {}, 'failed', {}, 'retry copy discard'],
     ['a failed message in a closed chat', {}, 'failed', { canWrite: false }, 'copy discard'],
     ['an own deleted message', { deletedAt: 8 * DAY_MS }, 'sent', {}, ''],
-    ['a message deleted 6 days ago', { senderId: 'ada', deletedAt: 2 * DAY_MS }, null, { canModerate: true }, 'report'],
+    [
+      'a message deleted 6 days ago',
+      { senderId: 'ada', deletedAt: 2 * DAY_MS },
+      null,
+      { canModerate: true },
+      'report',
+    ],
     ['a message deleted 7 days ago', { senderId: 'ada', deletedAt: DAY_MS }, null, {}, ''],
   ] as const)('%s', (_name, message, status, viewer, expected) => {
-    const actions = listMessageActions(buildMessage({ senderId: 'me', ...message }), status, {
-      memberId: 'me',
-      canWrite: true,
-      canModerate: false,
-      ...viewer,
-    }, 8 * DAY_MS);
+    const actions = listMessageActions(
+      buildMessage({ senderId: 'me', ...message }),
+      status,
+      {
+        memberId: 'me',
+        canWrite: true,
+        canModerate: false,
+        ...viewer,
+      },
+      8 * DAY_MS,
+    );
     expect(actions.join(' ')).toBe(expected);
   });
 });

@@ -21,7 +21,9 @@ async function readLastMessage(channelReference: DocumentReference): Promise<Las
     .limit(1)
     .get();
   const message = parseDocument(docs[0], messageSchema);
-  return message && { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) };
+  return (
+    message && { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) }
+  );
 }
 
 /**

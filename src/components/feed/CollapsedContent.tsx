@@ -13,7 +13,10 @@ interface CollapsedContentProps {
   children: ReactElement;
 }
 
-function RemovalNotice({ kind, content }: Pick<CollapsedContentProps, 'kind' | 'content'>): ReactElement {
+function RemovalNotice({
+  kind,
+  content,
+}: Pick<CollapsedContentProps, 'kind' | 'content'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const memberId = useMemberId();
@@ -46,8 +49,7 @@ export function CollapsedContent({
   // The list recycles this component, so the state names the content that it applies to.
   const [expandedId, setExpandedId] = useState<string | null>(null);
 
-  if (content.deletedAt !== null)
-    return <RemovalNotice kind={kind} content={content} />;
+  if (content.deletedAt !== null) return <RemovalNotice kind={kind} content={content} />;
   const isNews = 'isNews' in content && content.isNews;
   if (!isAuthorBlocked || isNews || expandedId === content.id) return children;
   return (

@@ -27,7 +27,12 @@ export function PostPlaceholderScreen({
           />
         }
       >
-        {(post) => <EmptyState icon="trash-outline" title={t(post.isRemovedByAdmin ? 'feed.post.removedByAdmin' : 'feed.post.removed')} />}
+        {(post) => (
+          <EmptyState
+            icon="trash-outline"
+            title={t(post.isRemovedByAdmin ? 'feed.post.removedByAdmin' : 'feed.post.removed')}
+          />
+        )}
       </AsyncContent>
     </Screen>
   );

@@ -16,6 +16,7 @@ import { Button, type ButtonProps } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { SearchField } from '../common/SearchField';
+import { Tag } from '../common/Tag';
 import { MemberRow } from './MemberRow';
 import { SelectedMemberChips } from './SelectedMemberChips';
 
@@ -76,6 +77,11 @@ export function MemberPicker({
         memberId={member.id}
         query={query}
         subtitle={formatJoinDate(member)}
+        tags={
+          member.status === 'inactive' && (
+            <Tag label={t('groups.members.inactiveTag')} tint="amber" />
+          )
+        }
         role={selectedIds ? 'checkbox' : 'button'}
         aria-checked={isChecked}
         trailing={

@@ -58,7 +58,7 @@ export const chats = {
     unblocked: '{{name}} is unblocked',
     confirmTitle: 'Block {{name}}?',
     explanation:
-      'Blocked members can’t message you or add you to a group, and you get no notifications from them. Their posts, comments and group messages are collapsed. They aren’t notified.',
+      'Blocked members can’t message you, comment on your group posts (unless they’re an admin) or add you to a group, and you get no notifications from them. Their posts, comments and group messages are collapsed. They aren’t notified.',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'You can block a member from their profile or from your chat with them.',
   },

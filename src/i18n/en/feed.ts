@@ -35,7 +35,8 @@ export const feed = {
     unavailableMessage: 'It may have been deleted, or you may not have access to it.',
     deleteTitle: 'Delete your post?',
     removeTitle: 'Remove this post by {{name}}?',
-    deleteMessage: 'Its text, attachments and comments are deleted for everyone. This can’t be undone.',
+    deleteMessage:
+      'Its text, attachments and comments are deleted for everyone. This can’t be undone.',
   },
   comment: {
     heading: 'Comments',

@@ -17,7 +17,8 @@ export const reports = {
     },
     notice:
       'Organization admins will see your name, your reason and a copy of what you report. The person you report isn’t told.',
-    revisionNotice: 'The copy includes anything edited out or deleted in the last {{dayCount}} days.',
+    revisionNotice:
+      'The copy includes anything edited out or deleted in the last {{dayCount}} days.',
     soleAdminNotice:
       '{{name}} is the only admin and can’t see this report, so it waits until there is a second one. For help sooner, block them from their profile, or write to {{organizationName}} at {{supportEmail}}.',
     reason: 'What’s wrong?',

@@ -1,4 +1,9 @@
-import { getReportedContentType, MAX_TEXT_LENGTH, reportReasonSchema, REVISION_RETENTION_DAYS } from '@clubroom/domain';
+import {
+  getReportedContentType,
+  MAX_TEXT_LENGTH,
+  reportReasonSchema,
+  REVISION_RETENTION_DAYS,
+} from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,15 +27,17 @@ export function ReportContentScreen({
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);
   const contentType = getReportedContentType(documentPath);
   const notice = t('admin.reports.form.notice');
-  const revisionNotice = t('admin.reports.form.revisionNotice', { dayCount: REVISION_RETENTION_DAYS });
+  const revisionNotice = t('admin.reports.form.revisionNotice', {
+    dayCount: REVISION_RETENTION_DAYS,
+  });
 
   return (
-    <Screen
-      title={t(`admin.reports.form.titles.${contentType}`)}
-      background="surface"
-    >
+    <Screen title={t(`admin.reports.form.titles.${contentType}`)} background="surface">
       <FormScrollView>
-        <Notice icon="shield-checkmark-outline" message={contentType === 'profile' ? notice : `${notice} ${revisionNotice}`} />
+        <Notice
+          icon="shield-checkmark-outline"
+          message={contentType === 'profile' ? notice : `${notice} ${revisionNotice}`}
+        />
         <SoleAdminNotice authorId={authorId} />
         <Controller
           control={control}

@@ -21,24 +21,24 @@ function ResolutionButtons({ report }: { report: Report }): ReactElement {
   const styles = useStyles();
   const { dismissReport, showActions, isResolving } = useReportResolution(report);
   return (
-        <View style={styles.buttons}>
-          <Button
-            label={t('admin.reports.dismiss')}
-            variant="secondary"
-            isCompact
-            disabled={isResolving}
-            requiresConnection
-            style={styles.button}
-            onPress={dismissReport}
-          />
-          <Button
-            label={t('admin.reports.takeAction')}
-            isCompact
-            isLoading={isResolving}
-            style={styles.button}
-            onPress={showActions}
-          />
-        </View>
+    <View style={styles.buttons}>
+      <Button
+        label={t('admin.reports.dismiss')}
+        variant="secondary"
+        isCompact
+        disabled={isResolving}
+        requiresConnection
+        style={styles.button}
+        onPress={dismissReport}
+      />
+      <Button
+        label={t('admin.reports.takeAction')}
+        isCompact
+        isLoading={isResolving}
+        style={styles.button}
+        onPress={showActions}
+      />
+    </View>
   );
 }
 

@@ -1,4 +1,8 @@
-import { getReportedContentType, RESOLVED_REPORT_RETENTION_DAYS, type Report } from '@clubroom/domain';
+import {
+  getReportedContentType,
+  RESOLVED_REPORT_RETENTION_DAYS,
+  type Report,
+} from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { reportsApi } from '../../../api/reports.api';
 import { rosterApi } from '../../../api/roster.api';

@@ -11,7 +11,8 @@ export function getMessageSummary({
   deletedAt,
   isRemovedByAdmin,
 }: DisplayMessage): string {
-  if (deletedAt !== null) return i18n.t(isRemovedByAdmin ? 'messages.row.removedByAdmin' : 'messages.row.deleted');
+  if (deletedAt !== null)
+    return i18n.t(isRemovedByAdmin ? 'messages.row.removedByAdmin' : 'messages.row.deleted');
   if (text === '' && attachment && attachment.kind !== 'file')
     return i18n.t(`messages.quote.${attachment.kind}`);
   return truncateText(

@@ -31,7 +31,9 @@ export function MessageMenuHeader({
         </AppText>
       </View>
       {onToggleReaction && <ReactionPicker message={message} onToggle={onToggleReaction} />}
-      {message.deletedAt === null && Object.keys(message.reactionCounts).length > 0 && <ReactionAuthors message={message} />}
+      {message.deletedAt === null && Object.keys(message.reactionCounts).length > 0 && (
+        <ReactionAuthors message={message} />
+      )}
     </View>
   );
 }
