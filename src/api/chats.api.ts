@@ -4,12 +4,12 @@ import {
   collections,
   MAX_IN_FILTER_SIZE,
   MAX_UNREAD_COUNT,
+  type Account,
   type Cursor,
   type UnreadRange,
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import {
-  collection,
   doc,
   documentId,
   endAt,
@@ -27,6 +27,7 @@ import { baseApi } from './baseApi';
 import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
+import { createMessagesQuery } from './createMessagesQuery';
 import type { MemberArgument } from './StoreServices';
 
 export const CHAT_PAGE_SIZE = 50;
@@ -43,18 +44,19 @@ async function countDocuments(documents: Query, maxCount: number): Promise<numbe
 /** Counts the undeleted messages of other members in `range`, up to `MAX_UNREAD_COUNT`. */
 export async function countUnreadMessages(
   { firebase }: AppServices,
-  { memberId, channelId }: ChatArgument,
+  account: Account,
+  channelId: string,
   { start, end }: UnreadRange,
 ): Promise<number> {
   const messages = query(
-    collection(firebase.firestore, collections.messages.getPath(channelId)),
+    createMessagesQuery(firebase.firestore, account, channelId),
     where('deletedAt', '==', null),
     orderBy('createdAt'),
     orderBy(documentId()),
     ...(start === null ? [] : [startAfter(toTimestamp(start.createdAt), start.id)]),
     endAt(toTimestamp(end.createdAt), end.id),
   );
-  const ownMessages = query(messages, where('senderId', '==', memberId));
+  const ownMessages = query(messages, where('senderId', '==', account.id));
   const ownCount = await countDocuments(ownMessages, MAX_OWN_MESSAGE_COUNT);
   const totalCount = await countDocuments(messages, MAX_UNREAD_COUNT + ownCount);
   return Math.max(totalCount - ownCount, 0);

@@ -2,6 +2,7 @@ import { collections, messageSchema, type Message } from '@clubroom/domain';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createDocumentSubscription } from './core/createSubscription';
+import { createMessagesQuery } from './createMessagesQuery';
 import type { StoreServices } from './StoreServices';
 
 /** Opening at a message reads one page in each direction. */
@@ -38,7 +39,9 @@ export const messagesApi = baseApi.injectEndpoints({
         schema: messageSchema,
         pageSize: MESSAGE_PAGE_SIZE,
         getPath: getMessagesPath,
-        getQueries: (messages) => [messages],
+        getQueries: ({ firestore }, { channelId }, account) => [
+          createMessagesQuery(firestore, account, channelId),
+        ],
         getCacheKey: () => NEWEST_PAGE_CACHE_KEY,
       }),
     ),

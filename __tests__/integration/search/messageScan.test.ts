@@ -3,6 +3,7 @@ import { noop, range, uniqBy } from 'es-toolkit';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
+import { createMessagesQuery } from '../../../src/api/createMessagesQuery';
 import { findMatches } from '../../../src/api/search/findMatches';
 import { MessageScan } from '../../../src/api/search/MessageScan';
 import { MessageScanner } from '../../../src/api/search/MessageScanner';
@@ -13,6 +14,7 @@ import { triggerlessContext } from '../../support/triggerlessContext';
 import { waitUntil } from '../../support/waitUntil';
 
 const OPEN_SCOPE = { senderId: null, channelId: null, startMs: null, endMs: null };
+const ACCOUNT = { chatHistoryStarts: {} };
 const NEWEST_AT = Date.UTC(2026, 5, 1);
 
 let member, firestore, messages, channels;
@@ -35,7 +37,7 @@ function buildDirectMessages(count, getCreatedAt) {
 function startScan(scope = OPEN_SCOPE, scannedChannels = channels) {
   const scan = new MessageScan(firestore, scope);
   const unsubscribe = scan.subscribe(noop);
-  scan.setChannels(scannedChannels);
+  scan.setChannels(scannedChannels, ACCOUNT);
   return { scan, unsubscribe };
 }
 
@@ -61,8 +63,10 @@ beforeEach(() => {
 });
 
 it('finds the newest messages without querying dormant chats', async () => {
-  const scanner = new MessageScanner(firestore, OPEN_SCOPE);
-  channels.forEach((channel) => scanner.addChannel(channel));
+  const scanner = new MessageScanner(OPEN_SCOPE);
+  channels.forEach((channel) =>
+    scanner.addChannel(channel, createMessagesQuery(firestore, ACCOUNT, channel.id)),
+  );
 
   const batch = await scanner.readBatch();
 

@@ -1,8 +1,9 @@
-import type { Channel, Message, MessageSearchScope } from '@clubroom/domain';
+import type { Account, Channel, Message, MessageSearchScope } from '@clubroom/domain';
 import { unionBy } from 'es-toolkit/array/unionBy';
-import type { Firestore } from 'firebase/firestore';
+import type { Firestore, Query } from 'firebase/firestore';
 import type { AppError } from '../../types/AppError';
 import { toAppError } from '../core/toAppError';
+import { createMessagesQuery } from '../createMessagesQuery';
 import { MessageScanner } from './MessageScanner';
 import { readChangedMessages } from './searchQueries';
 
@@ -20,6 +21,8 @@ export interface MessageScanState {
   error: AppError | null;
 }
 
+type ScannedChannel = Channel & { messagesQuery: Query };
+
 /** Reads the messages within one scope. It stops reading when its subscriber leaves. */
 export class MessageScan {
   private state: MessageScanState = {
@@ -30,7 +33,7 @@ export class MessageScan {
     error: null,
   };
   private readonly scanner: MessageScanner;
-  private channels: Channel[] = [];
+  private channels: ScannedChannel[] = [];
   /** Channel id → the channel's `updatedAt` up to which changes have been read. */
   private readonly changeCursors = new Map<string, number>();
   private maxReadCount = READ_BUDGET;
@@ -41,7 +44,7 @@ export class MessageScan {
     private readonly firestore: Firestore,
     scope: MessageSearchScope,
   ) {
-    this.scanner = new MessageScanner(firestore, scope);
+    this.scanner = new MessageScanner(scope);
   }
 
   getState = (): MessageScanState => this.state;
@@ -54,11 +57,14 @@ export class MessageScan {
   };
 
   /** Scans the `channels` that are new, and reads the changes of those that were updated. */
-  setChannels(channels: Channel[]): void {
-    this.channels = channels;
-    for (const channel of channels.filter(({ id }) => !this.changeCursors.has(id))) {
+  setChannels(channels: Channel[], account: Account): void {
+    this.channels = channels.map((channel) => ({
+      ...channel,
+      messagesQuery: createMessagesQuery(this.firestore, account, channel.id),
+    }));
+    for (const channel of this.channels.filter(({ id }) => !this.changeCursors.has(id))) {
       this.changeCursors.set(channel.id, channel.updatedAt);
-      this.scanner.addChannel(channel);
+      this.scanner.addChannel(channel, channel.messagesQuery);
     }
     void this.runQueries();
   }
@@ -103,10 +109,9 @@ export class MessageScan {
     this.setState({ batches: [...this.state.batches, batch] });
   }
 
-  private async readChanges({ id, updatedAt }: Channel): Promise<void> {
+  private async readChanges({ id, updatedAt, messagesQuery }: ScannedChannel): Promise<void> {
     const messages = await readChangedMessages(
-      this.firestore,
-      id,
+      messagesQuery,
       this.changeCursors.get(id) ?? updatedAt,
     );
     this.changeCursors.set(id, updatedAt);

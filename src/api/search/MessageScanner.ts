@@ -6,7 +6,7 @@ import {
   type MessageSearchScope,
 } from '@clubroom/domain';
 import { remove } from 'es-toolkit/array/remove';
-import type { Firestore, Query } from 'firebase/firestore';
+import type { Query } from 'firebase/firestore';
 import { createScopeQuery, readMessagePage } from './searchQueries';
 
 /** Most chats contribute few recent messages, so pages start small and grow. */
@@ -32,23 +32,20 @@ export class MessageScanner {
   /** Messages that are held back until no other channel can have a newer one. */
   private readonly bufferedMessages: Message[] = [];
 
-  constructor(
-    private readonly firestore: Firestore,
-    private readonly scope: MessageSearchScope,
-  ) {}
+  constructor(private readonly scope: MessageSearchScope) {}
 
   /** Every message after this time has been returned. Null once nothing is left. */
   get scannedUntil(): number | null {
     return this.sources[0]?.upperBound.createdAt ?? null;
   }
 
-  addChannel({ id, lastMessage, updatedAt }: Channel): void {
+  addChannel({ id, lastMessage, updatedAt }: Channel, messagesQuery: Query): void {
     const { startMs, endMs } = this.scope;
     const newestAt = lastMessage?.createdAt ?? updatedAt;
     if (startMs !== null && newestAt < startMs) return;
     this.sources.push({
       channelId: id,
-      query: createScopeQuery(this.firestore, id, this.scope),
+      query: createScopeQuery(messagesQuery, this.scope),
       upperBound: { createdAt: Math.min(newestAt, endMs ?? Infinity), id: HIGHEST_ID },
       pageSize: FIRST_PAGE_SIZE,
     });

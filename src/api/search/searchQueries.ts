@@ -1,19 +1,12 @@
-import {
-  collections,
-  messageSchema,
-  type Message,
-  type MessageSearchScope,
-} from '@clubroom/domain';
+import { messageSchema, type Message, type MessageSearchScope } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import {
-  collection,
   getDocsFromServer,
   limit,
   orderBy,
   query,
   startAfter,
   where,
-  type Firestore,
   type Query,
 } from 'firebase/firestore';
 import { CHANGE_OVERLAP_MS, parseDocuments, toTimestamp } from '../core/documents';
@@ -29,8 +22,7 @@ interface MessagePage {
 }
 
 export function createScopeQuery(
-  firestore: Firestore,
-  channelId: string,
+  messagesQuery: Query,
   { senderId, startMs, endMs }: MessageSearchScope,
 ): Query {
   const filters = compact([
@@ -38,11 +30,7 @@ export function createScopeQuery(
     startMs !== null && where('createdAt', '>=', toTimestamp(startMs)),
     endMs !== null && where('createdAt', '<', toTimestamp(endMs)),
   ]);
-  return query(
-    collection(firestore, collections.messages.getPath(channelId)),
-    ...filters,
-    orderBy('createdAt', 'desc'),
-  );
+  return query(messagesQuery, ...filters, orderBy('createdAt', 'desc'));
 }
 
 export async function readMessagePage(source: Query, pageSize: number): Promise<MessagePage> {
@@ -62,15 +50,14 @@ export async function readMessagePage(source: Query, pageSize: number): Promise<
   }
 }
 
-/** Reads the messages of `channelId` that were sent, edited or deleted after `sinceMs`. */
+/** Reads the messages of `messagesQuery` that were sent, edited or deleted after `sinceMs`. */
 export async function readChangedMessages(
-  firestore: Firestore,
-  channelId: string,
+  messagesQuery: Query,
   sinceMs: number,
 ): Promise<Message[]> {
   const messages: Message[] = [];
   let source: Query | null = query(
-    collection(firestore, collections.messages.getPath(channelId)),
+    messagesQuery,
     where('updatedAt', '>', toTimestamp(sinceMs - CHANGE_OVERLAP_MS)),
     orderBy('updatedAt'),
   );

@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { searchApi } from '../../api/search.api';
 import { MessageScan, type MessageScanState } from '../../api/search/MessageScan';
-import { useMemberId } from '../useAccount';
+import { useAccount, useMemberId } from '../useAccount';
 import { useIsOnline } from '../useIsOnline';
 import { useServices } from '../useServices';
 
@@ -33,14 +33,15 @@ export function useMessageScan(
   channels: Channel[] | undefined,
 ): MessageScanState & { resumeScan: () => void } {
   const { firestore } = useServices().firebase;
+  const account = useAccount();
   const isOnline = useIsOnline();
   const scan = useMemo(() => new MessageScan(firestore, scope), [firestore, scope]);
   const serverState = useSyncExternalStore(scan.subscribe, scan.getState);
   const cachedState = useCachedScanState(isOnline ? undefined : channels);
 
   useEffect(() => {
-    if (isOnline && channels) scan.setChannels(channels);
-  }, [scan, channels, isOnline]);
+    if (isOnline && channels) scan.setChannels(channels, account);
+  }, [scan, channels, account, isOnline]);
 
   return { ...(isOnline ? serverState : cachedState), resumeScan: scan.resumeScan };
 }

@@ -13,6 +13,12 @@ export const messages = {
     group: 'Say hello. Everyone in the group can read this chat.',
     closed: 'This chat is closed',
   },
+  cutOffHistory: {
+    title: 'Earlier messages aren’t shown',
+    message:
+      'This group used to be more private. Its chat from that time stays with those who were members then.',
+    notice: '$t(messages.cutOffHistory.title). $t(messages.cutOffHistory.message)',
+  },
   closed: {
     notParticipant: 'This chat is only for members of its group.',
     deleted: 'This member has left Clubroom, so this chat is closed.',
@@ -42,6 +48,7 @@ export const messages = {
   quote: {
     hint: 'Goes to the quoted message',
     unavailable: 'Earlier message',
+    cutOff: 'From before you joined',
     photo: 'Photo',
     video: 'Video',
   },

@@ -9,6 +9,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { countUnreadMessages, saveReadCursor } from '../../api/chats.api';
 import type { RootState } from '../../reducers';
 import { readStateRestored, unreadMessagesCounted } from '../../reducers/chats.reducer';
+import { selectAccount } from '../../reducers/session.reducer';
 import type { AppListenerApi } from '../storeTypes';
 import {
   selectChannels,
@@ -37,9 +38,11 @@ function selectUnsavedCursors(state: RootState): ChannelTask<Cursor>[] {
   );
 }
 
-export function syncUnreadCounts(api: AppListenerApi, memberId: string): Promise<never> {
+export function syncUnreadCounts(api: AppListenerApi): Promise<never> {
   return runChannelTasks(api, selectUncountedRanges, async (channelId, range) => {
-    const count = await countUnreadMessages(api.extra, { memberId, channelId }, range);
+    const account = selectAccount(api.getState());
+    if (account === null) return;
+    const count = await countUnreadMessages(api.extra, account, channelId, range);
     api.throwIfCancelled();
     api.dispatch(unreadMessagesCounted({ channelId, range, count }));
   });

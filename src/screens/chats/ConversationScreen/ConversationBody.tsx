@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useMemberId } from '../../../hooks/useAccount';
 import { ClosedNotice } from './composer/ClosedNotice';
@@ -39,6 +40,34 @@ function useToggleReaction(): ToggleReaction {
       });
     },
     [enqueueOperation],
+  );
+}
+
+function EmptyConversation({
+  channelId,
+  isClosed,
+}: {
+  channelId: string;
+  isClosed: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isHistoryCutOff = useIsHistoryCutOff(channelId);
+  if (isClosed) return <EmptyState icon="lock-closed-outline" title={t('messages.empty.closed')} />;
+  if (isHistoryCutOff) {
+    return (
+      <EmptyState
+        icon="eye-off-outline"
+        title={t('messages.cutOffHistory.title')}
+        message={t('messages.cutOffHistory.message')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('messages.empty.title')}
+      message={t(`messages.empty.${getDirectMemberIds(channelId) ? 'direct' : 'group'}`)}
+    />
   );
 }
 
@@ -84,16 +113,6 @@ export const ConversationBody = memo(function ConversationBody({
     };
   }, [memberId, isGroup, isClosed, blockedMemberIds, showMessage, openMenu, toggleReaction]);
 
-  const emptyState = isClosed ? (
-    <EmptyState icon="lock-closed-outline" title={t('messages.empty.closed')} />
-  ) : (
-    <EmptyState
-      icon="chatbubbles-outline"
-      title={t('messages.empty.title')}
-      message={t(isGroup ? 'messages.empty.group' : 'messages.empty.direct')}
-    />
-  );
-
   return (
     <ConversationContext value={conversation}>
       <LoadedMessagesContext value={messages}>
@@ -105,13 +124,13 @@ export const ConversationBody = memo(function ConversationBody({
               isLoading: messageWindow.isLoading,
               isStale: list.isStale && list.value !== undefined,
             }}
-            // The offline cache usually answers first.
+            // A cache hit resolves before the skeleton's delay.
             skeleton={
               <Deferred>
                 <ConversationSkeleton />
               </Deferred>
             }
-            empty={emptyState}
+            empty={<EmptyConversation channelId={channelId} isClosed={isClosed} />}
           >
             {() => (
               <MessageList

@@ -6,11 +6,14 @@ import { useSubscription } from '../../../hooks/useSubscription';
 import { LoadedMessagesContext } from './ConversationContext';
 
 /** Follows `messageId`. It opens a listener only if the message is not loaded. */
-export function useMessage(channelId: string, messageId: string | null): Message | null {
+export function useMessage(
+  channelId: string,
+  messageId: string | null,
+): { message: Message | null; isDenied: boolean } {
   const loadedMessage = useContext(LoadedMessagesContext).find(({ id }) => id === messageId);
-  const { value } = useSubscription(
+  const { value, error } = useSubscription(
     messagesApi.endpoints.getMessage,
     loadedMessage || messageId === null ? skipToken : { channelId, messageId },
   );
-  return loadedMessage ?? value ?? null;
+  return { message: loadedMessage ?? value ?? null, isDenied: error?.code === 'permission_denied' };
 }

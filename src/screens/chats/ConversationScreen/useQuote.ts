@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useConversation } from './ConversationContext';
 import { getMessageSummary } from './getMessageSummary';
@@ -8,14 +9,19 @@ interface Quote {
   /** Null while the message is unknown, and for a collapsed sender. */
   sender: { name: string; isOwn: boolean } | null;
   text: string;
+  /** The message precedes the member's history start. */
+  isCutOff?: true;
 }
 
 export function useQuote(channelId: string, messageId: string): Quote {
   const { t } = useTranslation();
   const { memberId, collapsedMemberIds } = useConversation();
   const getMember = useMemberLookup();
-  const message = useMessage(channelId, messageId);
+  const { message, isDenied } = useMessage(channelId, messageId);
+  const isHistoryCutOff = useIsHistoryCutOff(channelId);
 
+  if (isDenied && isHistoryCutOff)
+    return { sender: null, text: t('messages.quote.cutOff'), isCutOff: true };
   if (!message) return { sender: null, text: t('messages.quote.unavailable') };
   if (collapsedMemberIds.has(message.senderId))
     return { sender: null, text: t('messages.row.blocked') };

@@ -32,7 +32,7 @@ function useEditedMessage(
   channelId: string,
 ): [DisplayMessage | null, (message: DisplayMessage | null) => void] {
   const [selectedMessage, setSelectedMessage] = useState<DisplayMessage | null>(null);
-  const message = useMessage(channelId, selectedMessage?.id ?? null) ?? selectedMessage;
+  const message = useMessage(channelId, selectedMessage?.id ?? null).message ?? selectedMessage;
   if (message !== null && message.deletedAt !== null) setSelectedMessage(null);
   return [message, setSelectedMessage];
 }

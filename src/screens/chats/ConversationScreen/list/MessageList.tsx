@@ -43,7 +43,8 @@ function getRowType({ type }: ConversationRow): string {
 
 /** `extraData` is the id of the marked message. */
 function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): ReactElement {
-  if (item.type === 'day') return <DaySeparator dayStartMs={item.dayStartMs} />;
+  if (item.type === 'day')
+    return <DaySeparator dayStartMs={item.dayStartMs} isHistoryStart={item.isHistoryStart} />;
   if (item.type === 'unread') return <UnreadSeparator count={item.count} />;
   return (
     <MessageRow

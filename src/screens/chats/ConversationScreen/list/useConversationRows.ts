@@ -1,6 +1,7 @@
 import { collections, type ClosedReason } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCallback, useMemo, useState } from 'react';
+import { useIsHistoryCutOff } from '../../../../hooks/chats/useIsHistoryCutOff';
 import { useReadMarker } from '../../../../hooks/chats/useReadMarker';
 import { useUnreadCount } from '../../../../hooks/chats/useUnreadCount';
 import { useLocalContent } from '../../../../hooks/content/useLocalContent';
@@ -31,6 +32,7 @@ export function useConversationRows(
 ): ConversationRows {
   const memberId = useMemberId();
   const isVisible = useIsScreenVisible();
+  const isHistoryCutOff = useIsHistoryCutOff(channelId);
   const isReadable = closedReason !== 'notParticipant';
   const { lastReadCursor, markRead, ...readMarker } = useReadMarker(channelId);
   const messageWindow = useMessageWindow({
@@ -79,6 +81,7 @@ export function useConversationRows(
         outboxMessages,
         hasOlder,
         hasNewer,
+        isHistoryCutOff,
         unreadDivider,
         targetMessageId,
         seenUntil,
@@ -90,6 +93,7 @@ export function useConversationRows(
       outboxMessages,
       hasOlder,
       hasNewer,
+      isHistoryCutOff,
       unreadDivider,
       targetMessageId,
       seenUntil,

@@ -20,7 +20,7 @@ export interface MessageRowData {
 
 export type ConversationRow =
   | MessageRowData
-  | { type: 'day'; key: string; dayStartMs: number }
+  | { type: 'day'; key: string; dayStartMs: number; isHistoryStart?: true }
   | { type: 'unread'; key: string; count: number };
 
 /** The cursor of the first unread message, and the number of unread messages from there on. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../../components/common/AppPressable';
 import { AppText } from '../../../../components/common/AppText';
+import { showToast } from '../../../../utils/toast';
 import { useConversation } from '../ConversationContext';
 import { useQuote } from '../useQuote';
 import { useStyles } from './styles';
@@ -23,11 +24,13 @@ export function MessageQuote({
   const { t } = useTranslation();
   const styles = useStyles();
   const { showMessage } = useConversation();
-  const { sender, text } = useQuote(channelId, messageId);
+  const { sender, text, isCutOff } = useQuote(channelId, messageId);
   return (
     <AppPressable
-      accessibilityHint={t('messages.quote.hint')}
-      onPress={() => showMessage(messageId)}
+      accessibilityHint={isCutOff ? undefined : t('messages.quote.hint')}
+      onPress={
+        isCutOff ? () => showToast(t('messages.cutOffHistory.title')) : () => showMessage(messageId)
+      }
       onLongPress={onLongPress}
       style={[styles.quote, isOnPrimary && styles.quoteOnPrimary]}
     >

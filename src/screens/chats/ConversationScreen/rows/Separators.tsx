@@ -3,27 +3,40 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
+import { Notice } from '../../../../components/common/Notice';
 import { useNow } from '../../../../hooks/useNow';
 import { formatDaySeparator } from '../../../../utils/formatDate';
 import { useStyles } from './styles';
 
 export const DaySeparator = memo(function DaySeparator({
   dayStartMs,
+  isHistoryStart,
 }: {
   dayStartMs: number;
+  isHistoryStart?: boolean;
 }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const nowMs = useNow();
   return (
-    <AppText
-      variant="caption"
-      weight="semibold"
-      color="textSecondary"
-      isCentered
-      style={styles.daySeparator}
-    >
-      {formatDaySeparator(dayStartMs, nowMs)}
-    </AppText>
+    <>
+      {isHistoryStart && (
+        <Notice
+          icon="eye-off-outline"
+          message={t('messages.cutOffHistory.notice')}
+          style={styles.historyNotice}
+        />
+      )}
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color="textSecondary"
+        isCentered
+        style={styles.daySeparator}
+      >
+        {formatDaySeparator(dayStartMs, nowMs)}
+      </AppText>
+    </>
   );
 });
 

@@ -18,6 +18,8 @@ interface RowSources {
   outboxMessages: readonly DisplayMessage[];
   hasOlder: boolean;
   hasNewer: boolean;
+  /** True if the member cannot read the chat from its beginning. */
+  isHistoryCutOff: boolean;
   unreadDivider: UnreadDivider | null;
   /** The message that the list scrolls to. */
   targetMessageId: string | null;
@@ -70,7 +72,13 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     if (message.createdAt >= dayEndMs) {
       const dayStartMs = new Date(message.createdAt).setHours(0, 0, 0, 0);
       dayEndMs = new Date(message.createdAt).setHours(24, 0, 0, 0);
-      rows.push({ type: 'day', key: `day-${dayStartMs}`, dayStartMs });
+      const isHistoryStart = sources.isHistoryCutOff && !sources.hasOlder && rowCount === 0;
+      rows.push({
+        type: 'day',
+        key: `day-${dayStartMs}`,
+        dayStartMs,
+        ...(isHistoryStart && { isHistoryStart }),
+      });
     }
     if (message.id === unreadDivider?.id) {
       rows.push({ type: 'unread', key: getDividerKey(unreadDivider), count: unreadDivider.count });

@@ -75,6 +75,7 @@ export const useStyles = createStyles(
       },
       collapsedText: { flexShrink: 1 },
 
+      historyNotice: { marginTop: spacing.lg, marginHorizontal: spacing.md },
       daySeparator: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
       unreadSeparator: {
         flexDirection: 'row',
