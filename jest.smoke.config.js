@@ -1,3 +1,4 @@
 const { createNodeProject } = require('./__tests__/support/jest/projects');
 
-module.exports = { ...createNodeProject('smoke'), testTimeout: 60_000 };
+// The files share the ports of one stack.
+module.exports = { ...createNodeProject('smoke'), maxWorkers: 1, testTimeout: 60_000 };

@@ -1,6 +1,8 @@
+import { AwsClient } from 'aws4fetch';
 import { chunk, range } from 'es-toolkit';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { z } from 'zod';
+import { checkLargeUpload, checkStorage } from '../../functions/src/health/checkStorage';
 import { createS3ObjectStorage } from '../../functions/src/services/createS3ObjectStorage';
 
 const environment = z
@@ -122,4 +124,36 @@ it('throws if the server rejects the credentials', async () => {
   }));
   await expect(misconfigured.listObjectKeys(PREFIX)).rejects.toThrow('status 403');
   await expect(misconfigured.deleteObjects([await storeObject()])).rejects.toThrow('status 403');
+});
+
+describe('the deployment check', () => {
+  it('accepts this bucket, with a file of the largest size', async () => {
+    await checkStorage({ objectStorage: storage });
+    await checkLargeUpload({ objectStorage: storage });
+    expect(await storage.listObjectKeys('healthChecks/')).toEqual([]);
+  });
+
+  it('refuses a bucket that keeps versions', async () => {
+    const bucketUrl = `${settings.bucketUrl}-versioned`;
+    const client = new AwsClient({ ...settings, service: 's3' });
+    await client.fetch(bucketUrl, { method: 'PUT' });
+    await client.fetch(`${bucketUrl}?versioning`, {
+      method: 'PUT',
+      body: '<VersioningConfiguration><Status>Enabled</Status></VersioningConfiguration>',
+    });
+    const objectStorage = createS3ObjectStorage(() => ({ ...settings, bucketUrl }));
+    await expect(checkStorage({ objectStorage })).rejects.toThrow(
+      /keeps versions.*without versioning and replication/,
+    );
+  });
+
+  it('names the secret if the server rejects it', async () => {
+    const objectStorage = createS3ObjectStorage(() => ({
+      ...settings,
+      secretAccessKey: 'incorrect',
+    }));
+    await expect(checkStorage({ objectStorage })).rejects.toThrow(
+      'S3_SECRET_ACCESS_KEY: The key cannot put',
+    );
+  });
 });

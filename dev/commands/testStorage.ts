@@ -3,6 +3,6 @@ import { runCommand } from '../cli/runCommand';
 import { startS3Server } from '../storage/startS3Server';
 
 runCommand(async (args) => {
-  const environment = process.env.S3_BUCKET_URL ? {} : await startS3Server();
+  const environment = await startS3Server();
   await runProcess('jest', ['--config=jest.storage.config.js', ...args], environment);
 });

@@ -12,6 +12,7 @@ function getSignedUrl(method: 'GET' | 'PUT', objectKey: string, headerValues?: s
 
 export const fakeObjectStorage: ObjectStorage = {
   urlScheme: 'fake',
+  detectVersioning: () => Promise.resolve(false),
   signUpload: ({ objectKey, mime, sizeBytes }) =>
     Promise.resolve({
       uploadUrl: getSignedUrl('PUT', objectKey, [mime, String(sizeBytes)]),

@@ -20,7 +20,7 @@ const PORT_OPTIONS = Object.fromEntries(
 
 /** Runs SeaweedFS with one empty bucket until the command ends, and returns its settings. */
 export async function startS3Server(): Promise<Record<string, string>> {
-  const executablePath = findExecutable(['weed'], 'Install SeaweedFS, or set S3_BUCKET_URL.');
+  const executablePath = findExecutable(['weed'], 'Install SeaweedFS.');
   await assertPortsFree(PORT_OPTIONS);
   const dataDirectory = await createTemporaryDirectory();
   const [accessKey, secretKey] = [randomUUID(), randomUUID()];

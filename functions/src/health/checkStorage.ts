@@ -114,10 +114,10 @@ export async function checkStorage({ objectStorage }: StorageContext): Promise<v
     throw error;
   }
   await objectStorage.deleteObjects([objectKey]).catch(createPermissionHandler('delete'));
-  const { ok, headers } = await sendRequest(downloadUrl);
+  const { ok } = await sendRequest(downloadUrl);
   assertBucket(!ok, 'still serves a deleted file', 'Remove the cache in front of it.');
   assertBucket(
-    headers.get('x-amz-delete-marker') !== 'true',
+    !(await objectStorage.detectVersioning(objectKey)),
     "keeps versions of deleted files, so a deleted member's files would remain",
     'Use a bucket without versioning and replication, and back it up as docs/operations.md describes.',
   );

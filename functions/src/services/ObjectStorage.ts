@@ -16,4 +16,6 @@ export interface ObjectStorage {
   signDownload: (objectKey: string) => Promise<string>;
   listObjectKeys: (prefix: string) => Promise<string[]>;
   deleteObjects: (objectKeys: string[]) => Promise<void>;
+  /** Returns true if deleting the unused `objectKey` leaves a delete marker. */
+  detectVersioning: (objectKey: string) => Promise<boolean>;
 }

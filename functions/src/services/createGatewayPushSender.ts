@@ -20,7 +20,7 @@ const SEND_TIMEOUT_MS = 40 * SECOND_MS;
 /** These retries span a restart of the gateway. The notification queue spans an outage. */
 const RETRY_OPTIONS = { retries: 2, delay: 2 * SECOND_MS };
 
-class GatewayStatusError extends Error {
+export class GatewayStatusError extends Error {
   constructor(readonly status: number) {
     super(`The push gateway responded with status ${status}`);
   }

@@ -31,12 +31,17 @@ export function createS3ObjectStorage(getSettings: () => S3Settings): ObjectStor
     return url.href;
   }
 
-  async function sendRequest(method: 'GET' | 'DELETE', url: string): Promise<string> {
+  async function sendRequest(
+    method: 'GET' | 'DELETE',
+    url: string,
+  ): Promise<{ body: string; headers: Headers }> {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     const response = await getClient().fetch(url, { method, signal });
     const body = await response.text();
     // Some S3-compatible servers answer 404, not 204, for an object that is already deleted.
-    if (response.ok || (method === 'DELETE' && body.includes('<Code>NoSuchKey<'))) return body;
+    if (response.ok || (method === 'DELETE' && body.includes('<Code>NoSuchKey<'))) {
+      return { body, headers: response.headers };
+    }
     throw new Error(`${method} ${url} returned status ${response.status}: ${body}`);
   }
 
@@ -70,10 +75,15 @@ export function createS3ObjectStorage(getSettings: () => S3Settings): ObjectStor
       do {
         const lastKey = objectKeys.at(-1);
         const query = { 'list-type': '2', prefix, ...(lastKey && { 'start-after': lastKey }) };
-        body = await sendRequest('GET', createUrl('', query));
+        ({ body } = await sendRequest('GET', createUrl('', query)));
         objectKeys.push(...(body.match(LISTED_KEY_PATTERN) ?? []));
       } while (body.includes('<IsTruncated>true<'));
       return objectKeys;
+    },
+
+    async detectVersioning(objectKey) {
+      const { headers } = await sendRequest('DELETE', createUrl(objectKey, {}));
+      return headers.get('x-amz-delete-marker') === 'true';
     },
 
     async deleteObjects(objectKeys) {
