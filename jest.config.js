@@ -8,6 +8,7 @@ module.exports = {
   projects: [
     createNodeProject('unit'),
     createExpoProject('components', 'ios'),
+    createExpoProject('components', 'android'),
     createExpoProject('services', 'ios'),
     createExpoProject('services', 'android'),
   ],
