@@ -1,0 +1,3 @@
+const { createNodeProject } = require('./__tests__/support/jest/projects');
+
+module.exports = { ...createNodeProject('bundles'), testTimeout: 120_000 };
