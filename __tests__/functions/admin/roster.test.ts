@@ -4,8 +4,10 @@ import { randomUUID } from 'node:crypto';
 import { writeImportChunk } from '../../../functions/src/roster/writeImportChunk';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { adminFirestore, createTestMember } from '../../support/admin';
+import { createUniqueName } from '../../support/createUniqueName';
 import { readMails } from '../../support/devServer';
 import { expectErrorCode } from '../../support/expectErrorCode';
+import { waitUntil } from '../../support/waitUntil';
 import { createAdmin, readAuditActions, readData } from './adminHelpers';
 
 const createFile = (...rows: string[]) => ({
@@ -32,7 +34,7 @@ describe('entries', () => {
     ]);
   });
 
-  test('addresses and membership numbers are unique', async () => {
+  test('an address is unique, and a membership number can be shared', async () => {
     const admin = await createAdmin();
     const input = { ...buildRosterFields({ membershipNumber: randomUUID() }), entryId: null };
     await admin.call('saveRosterEntry', input);
@@ -40,10 +42,9 @@ describe('entries', () => {
       admin.call('saveRosterEntry', { ...input, email: ` ${input.email.toUpperCase()}` }),
       'email_in_use',
     );
-    await expectErrorCode(
-      admin.call('saveRosterEntry', { ...input, email: createEmail() }),
-      'membership_number_in_use',
-    );
+    expect(await admin.call('saveRosterEntry', { ...input, email: createEmail() })).toMatchObject({
+      membershipNumber: input.membershipNumber,
+    });
   });
 
   test('a corrected member-since date reaches the profile', async () => {
@@ -97,12 +98,12 @@ describe('import', () => {
       createTestMember(),
       createTestMember(),
     ]);
-    await adminFirestore.doc(`rosterEntries/${locked.id}`).update({ membershipNumber: locked.id });
+    await adminFirestore.doc(`rosterEntries/${locked.id}`).update({ name: 'Tom', membershipNumber: locked.id });
     const newEmail = createEmail();
     const file = createFile(
       `${newEmail},Ada Sample,,`,
       `${changed.email},,2001-02-03,`,
-      `${createEmail()},,,${locked.id}`,
+      `${createEmail()},Tom,,${locked.id}`,
       `${mistyped.email},,soon,`,
     );
 
@@ -132,16 +133,36 @@ describe('import', () => {
     expect(await readAuditActions(admin.id)).toEqual(['roster_imported']);
   });
 
+  test('a file that reuses the numbers of listed people adds its own and replaces nobody', async () => {
+    const admin = await createAdmin();
+    const createPeople = (...names: string[]) =>
+      names.map((name) => ({ name: createUniqueName(name), email: createEmail() }));
+    const createNumberedFile = (people: ReturnType<typeof createPeople>) =>
+      createFile(...people.map(({ name, email }, index) => `${email},${name},,${index + 1}`));
+    const [listed, newcomers] = [createPeople('Ada', 'Tom'), createPeople('Eve', 'Ian', 'Zoe')];
+    const createPeopleMatcher = (people: object[]) =>
+      expect.arrayContaining(people.map((person) => expect.objectContaining(person)));
+    await admin.call('importRoster', createNumberedFile(listed));
+
+    const file = createNumberedFile(newcomers);
+    const { absentEntries } = await admin.call('previewRosterImport', file);
+    expect(absentEntries).toEqual(createPeopleMatcher(listed));
+    expect(await admin.call('importRoster', file)).toEqual({ addedCount: 3, changedCount: 0 });
+    expect(await admin.call('listRosterEntries', {})).toEqual(
+      createPeopleMatcher([...listed, ...newcomers]),
+    );
+  });
+
   test('reports progress per batch', async () => {
     const admin = await createAdmin();
     const completedCounts: unknown[] = [];
     const unsubscribe = adminFirestore
       .doc(collections.rosterImport.getDocumentPath())
       .onSnapshot((snapshot) => completedCounts.push(snapshot.get('completedCount')));
+    await waitUntil(() => completedCounts.length > 0);
     const result = await admin.call('importRoster', createFile(...range(450).map(createEmail)));
-    unsubscribe();
+    await waitUntil(() => completedCounts.includes(200)).finally(unsubscribe);
     expect(result.addedCount).toBe(450);
-    expect(completedCounts).toContain(200);
   });
 
   test('links a removed member to their suspended account', async () => {

@@ -130,7 +130,7 @@ describe('rejected rows', () => {
       HEADER,
       'ada@example.org,"Ada\nSample",2019-03-25,007',
       'ADA@example.org,Another Ada,,',
-      'tom@example.org,Tom,,007',
+      'eve@example.org,Eve,,007',
       'tom.example.org,Tom,,',
       ',Tom,,',
       'tom@example.org,Tom,31/02/2020,',
@@ -138,10 +138,9 @@ describe('rejected rows', () => {
       `tom@example.org,${'x'.repeat(101)},,`,
       'tom@example.org,Tester, Tom,2020-01-01,8',
     ].join('\n');
-    expect(parseRosterCsv(text).entries).toEqual([ADA]);
+    expect(parseRosterCsv(text).entries).toMatchObject([ADA, { name: 'Eve', membershipNumber: '007' }]);
     expect(getErrors(text)).toEqual([
       [5, 'duplicate_email'],
-      [6, 'duplicate_membership_number'],
       [7, 'invalid_email'],
       [8, 'missing_email'],
       [9, 'invalid_date'],

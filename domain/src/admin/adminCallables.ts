@@ -13,7 +13,6 @@ export const ADMIN_ERROR_CODES = [
   'invalid_date',
   'email_in_use',
   'email_locked',
-  'membership_number_in_use',
   'roster_full',
   'roster_file_too_large',
   'roster_file_not_utf8',

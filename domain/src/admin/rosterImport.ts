@@ -38,7 +38,6 @@ const rosterErrorSchema = z.object({
     'too_long',
     'too_many_cells',
     'duplicate_email',
-    'duplicate_membership_number',
     'email_locked',
     'email_in_use',
   ]),

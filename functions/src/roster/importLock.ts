@@ -7,7 +7,7 @@ type ProgressReporter = (completedCount: number, totalCount: number) => Promise<
 /** A lock without progress for this long belongs to a process that has terminated. */
 const LOCK_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** An import plans from one read of the roster, so no admin may assign an identifier meanwhile. */
+/** An import plans from one read of the roster, so no admin may assign an address meanwhile. */
 export async function assertNoImportRunning(
   firestore: Firestore,
   transaction: Transaction,

@@ -48,18 +48,14 @@ export function parseRosterRows(text: string, options: ParseOptions): ParsedRows
   const rows: RosterRow[] = [];
   const errors: RosterError[] = [];
   const emails = new Set<string>();
-  const membershipNumbers = new Set<string | null>();
   for (const dataRow of dataRows) {
     const result = parseRosterRow(dataRow, layout, parseDate);
     if ('code' in result) {
       errors.push(result);
     } else if (emails.has(result.email)) {
       errors.push(createRowError(result, 'duplicate_email', result.email));
-    } else if (result.membershipNumber && membershipNumbers.has(result.membershipNumber)) {
-      errors.push(createRowError(result, 'duplicate_membership_number', result.membershipNumber));
     } else {
       emails.add(result.email);
-      membershipNumbers.add(result.membershipNumber);
       rows.push(result);
     }
   }

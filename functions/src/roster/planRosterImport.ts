@@ -1,21 +1,53 @@
-import { getChangedRosterFields, type RosterFields } from '@clubroom/domain';
+import { getChangedRosterFields, normalizeSearchText, type RosterFields } from '@clubroom/domain';
 import { removeNumberFormat } from './csvCells';
 import type { RosterEntryData } from './writeRosterEntries';
 
 type RejectionCode = 'email_locked' | 'email_in_use';
 
-interface RosterImportPlan<TRow> {
+interface RosterImportPlan<TRow, TEntry> {
   additions: TRow[];
   changes: { row: TRow; before: RosterEntryData; after: RosterFields }[];
   rejections: { row: TRow; code: RejectionCode }[];
   unchangedCount: number;
+  /** The entries that no row refers to. */
+  unmatchedEntries: TEntry[];
+}
+
+/** Returns `membershipNumber` as a spreadsheet may save it, without leading zeros or separators. */
+function normalizeNumber(membershipNumber: string | null): string {
+  return removeNumberFormat(membershipNumber ?? '').replace(/^0+/, '');
+}
+
+/**
+ * Returns what identifies a person apart from their address: the number together with the words of
+ * the name. A number alone may be a row counter, a placeholder such as `TBC`, or a family's.
+ */
+function getIdentityKey({ name, membershipNumber }: RosterFields): string | null {
+  const plainNumber = normalizeNumber(membershipNumber);
+  if (!/\d/.test(plainNumber)) return null;
+  const words = normalizeSearchText(name ?? '').match(/[\p{L}\p{M}\p{N}]+/gu);
+  return words && [plainNumber, ...words.sort()].join(' ');
+}
+
+/** Omits a key that several of `items` share, because it identifies none of them. */
+function indexByIdentity<TItem extends RosterFields>(items: TItem[]): Map<string, TItem> {
+  const itemByKey = new Map<string, TItem>();
+  const seenKeys = new Set<string>();
+  for (const item of items) {
+    const key = getIdentityKey(item);
+    if (key === null) continue;
+    if (seenKeys.has(key)) itemByKey.delete(key);
+    else itemByKey.set(key, item);
+    seenKeys.add(key);
+  }
+  return itemByKey;
 }
 
 /** A blank cell erases nothing, nor does a number without its leading zeros or separators. */
 function mergeFields(entry: RosterFields, row: RosterFields): RosterFields {
   const isNumberKept =
     row.membershipNumber === null ||
-    row.membershipNumber === removeNumberFormat(entry.membershipNumber ?? '').replace(/^0+/, '');
+    row.membershipNumber === normalizeNumber(entry.membershipNumber);
   return {
     email: row.email,
     name: row.name ?? entry.name,
@@ -47,41 +79,39 @@ function findRejectedEmailChanges(
   return codeByEntry;
 }
 
-/** Matches `rows`, whose addresses and numbers are unique, to `entries` by number, then address. */
-export function planRosterImport<TRow extends RosterFields>(
+/** Matches `rows`, whose addresses are unique, to `entries` by identity key, then by address. */
+export function planRosterImport<TRow extends RosterFields, TEntry extends RosterEntryData>(
   rows: TRow[],
-  entries: RosterEntryData[],
-): RosterImportPlan<TRow> {
+  entries: TEntry[],
+): RosterImportPlan<TRow, TEntry> {
   const entryByEmail = new Map(entries.map((entry) => [entry.email, entry]));
-  const entryByNumber = new Map(entries.map((entry) => [entry.membershipNumber, entry]));
-  // A row's number has no separators, but one that was typed into the form may.
-  for (const entry of entries) {
-    const plainNumber = entry.membershipNumber && removeNumberFormat(entry.membershipNumber);
-    if (!entryByNumber.has(plainNumber)) entryByNumber.set(plainNumber, entry);
-  }
-  entryByNumber.delete(null);
-
+  const entryByIdentity = indexByIdentity(entries);
+  const identityMatchByRow = new Map<TRow, RosterEntryData>();
   const newEmailByEntry = new Map<RosterEntryData, string>();
-  for (const { email, membershipNumber } of rows) {
-    const entry = entryByNumber.get(membershipNumber);
-    if (entry && entry.email !== email) newEmailByEntry.set(entry, email);
+  for (const [key, row] of indexByIdentity(rows)) {
+    const entry = entryByIdentity.get(key);
+    if (!entry || entry.email === row.email) continue;
+    identityMatchByRow.set(row, entry);
+    newEmailByEntry.set(entry, row.email);
   }
   const rejectionCodeByEntry = findRejectedEmailChanges(newEmailByEntry, entryByEmail);
 
   const matchRow = (row: TRow): RosterEntryData | RejectionCode | undefined => {
-    const numberMatch = entryByNumber.get(row.membershipNumber);
-    if (numberMatch) return rejectionCodeByEntry.get(numberMatch) ?? numberMatch;
+    const identityMatch = identityMatchByRow.get(row);
+    if (identityMatch) return rejectionCodeByEntry.get(identityMatch) ?? identityMatch;
     const emailMatch = entryByEmail.get(row.email);
     if (!emailMatch || !newEmailByEntry.has(emailMatch)) return emailMatch;
-    // Another row has matched this entry by its number.
+    // Another row has matched this entry by its identity key.
     return rejectionCodeByEntry.has(emailMatch) ? 'email_in_use' : undefined;
   };
 
-  const plan: RosterImportPlan<TRow> = {
+  const rowEmails = new Set(rows.map(({ email }) => email));
+  const plan: RosterImportPlan<TRow, TEntry> = {
     additions: [],
     changes: [],
     rejections: [],
     unchangedCount: 0,
+    unmatchedEntries: entries.filter((entry) => !rowEmails.has(entry.email) && !newEmailByEntry.has(entry)),
   };
   for (const row of rows) {
     const match = matchRow(row);

@@ -13,14 +13,14 @@ import { createRowError } from './parseRosterRow';
 import { planRosterImport } from './planRosterImport';
 import { assertRosterCapacity, readRoster } from './rosterQueries';
 
-/** A rejected row counts as a mention, so a typing error never proposes a suspension. */
+/** Omits whom an invalid row may mean, so that a typing error never proposes a suspension. */
 function findAbsentEntries(
-  entries: RosterListEntry[],
-  mentions: Pick<RosterError, 'email' | 'membershipNumber'>[],
+  unmatchedEntries: RosterListEntry[],
+  errors: RosterError[],
 ): RosterListEntry[] {
-  const emails = new Set(mentions.map(({ email }) => email));
-  const numbers = new Set(compact(mentions.map(({ membershipNumber }) => membershipNumber)));
-  return entries.filter(
+  const emails = new Set(errors.map(({ email }) => email));
+  const numbers = new Set(compact(errors.map(({ membershipNumber }) => membershipNumber)));
+  return unmatchedEntries.filter(
     ({ email, membershipNumber }) => !emails.has(email) && !numbers.has(membershipNumber ?? ''),
   );
 }
@@ -35,11 +35,11 @@ export async function previewRosterImport(
     return { additions: [], changes: [], errors, unchangedCount: 0, absentEntries: [] };
   }
   const entries = await readRoster(firestore);
-  const { additions, changes, rejections, unchangedCount } = planRosterImport(rows, entries);
+  const { additions, changes, rejections, unchangedCount, unmatchedEntries } = planRosterImport(rows, entries);
   assertRosterCapacity(entries.length, additions.length);
 
   const planErrors = rejections.map(({ row, code }) => createRowError(row, code, row.email));
-  const absentEntries = findAbsentEntries(entries, [...rows, ...errors]).filter(
+  const absentEntries = findAbsentEntries(unmatchedEntries, errors).filter(
     ({ isSuspended, memberId }) => !isSuspended && memberId !== caller.id,
   );
   return {

@@ -29,7 +29,7 @@ export async function readRoster(firestore: Firestore): Promise<RosterListEntry[
 export async function findRosterEntry(
   firestore: Firestore,
   transaction: Transaction,
-  fieldName: 'email' | 'membershipNumber' | 'memberId',
+  fieldName: 'email' | 'memberId',
   value: string,
 ): Promise<RosterEntry | null> {
   const query = firestore
@@ -41,7 +41,7 @@ export async function findRosterEntry(
 
 export function assertRosterCapacity(entryCount: number, additionCount: number): void {
   if (additionCount > 0 && entryCount + additionCount > MAX_MEMBER_COUNT) {
-    throw new DomainError('roster_full', `${entryCount} entries, ${additionCount} additions`);
+    throw new DomainError('roster_full', `entryCount=${entryCount}, additionCount=${additionCount}`);
   }
 }
 

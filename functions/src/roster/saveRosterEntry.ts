@@ -5,7 +5,6 @@ import {
   getChangedRosterFields,
   rosterEntrySchema,
   type RosterEntry,
-  type RosterFields,
   type RosterListEntry,
 } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
@@ -20,22 +19,16 @@ import { assertNoImportRunning } from './importLock';
 import { assertRosterNotFull, findRosterEntry } from './rosterQueries';
 import { writeRosterEntries } from './writeRosterEntries';
 
-async function assertIdentifiersAvailable(
+async function assertEmailAssignable(
   firestore: Firestore,
   transaction: Transaction,
   storedEntry: RosterEntry | null,
-  { email, membershipNumber }: RosterFields,
+  email: string,
 ): Promise<void> {
-  if (email !== storedEntry?.email) {
-    if (storedEntry?.memberId) throw new DomainError('email_locked');
-    if (await findRosterEntry(firestore, transaction, 'email', email)) {
-      throw new DomainError('email_in_use');
-    }
-  }
-  if (membershipNumber === null || membershipNumber === storedEntry?.membershipNumber) return;
-  if (await findRosterEntry(firestore, transaction, 'membershipNumber', membershipNumber)) {
-    throw new DomainError('membership_number_in_use');
-  }
+  if (email === storedEntry?.email) return;
+  if (storedEntry?.memberId) throw new DomainError('email_locked', `entryId=${storedEntry.id}`);
+  const owningEntry = await findRosterEntry(firestore, transaction, 'email', email);
+  if (owningEntry) throw new DomainError('email_in_use', `entryId=${owningEntry.id}`);
 }
 
 /** Replaces the fields of the entry `entryId`, or adds an entry if `entryId` is null. */
@@ -56,10 +49,10 @@ export async function saveRosterEntry(
       assertNoImportRunning(firestore, transaction),
     ]);
     const storedEntry = parseDocument(entrySnapshot, rosterEntrySchema);
-    if (entryId !== null && !storedEntry) throw new DomainError('not_found', `entryId ${entryId}`);
+    if (entryId !== null && !storedEntry) throw new DomainError('not_found', `roster entry not found: entryId=${entryId}`);
     const fields = mergeEdit(editedFields, storedEntry, baseline);
     const [account] = await findAccounts(firestore, transaction, [fields.email]);
-    await assertIdentifiersAvailable(firestore, transaction, storedEntry, fields);
+    await assertEmailAssignable(firestore, transaction, storedEntry, fields.email);
 
     const entry = { ...fields, id, memberId: storedEntry?.memberId ?? account?.id ?? null };
     if (!storedEntry || getChangedRosterFields(storedEntry, fields).length > 0) {

@@ -10,7 +10,7 @@ export const rosterImport = {
       ['Name', 'Ada Sample', 'Tom Tester'],
       ['Member since', '2019-03-25', '2024-11-02'],
     ],
-    matching: 'People are recognized by membership number, then by e-mail address.',
+    matching: 'People are recognized by e-mail address, or by their name and membership number together.',
     blanks: 'An empty cell never erases anything, and other columns are ignored.',
     limits: 'Up to 50,000 rows and 5 MB.',
   },
@@ -84,9 +84,8 @@ export const rosterImport = {
     too_long: 'A name can have 100 characters, and a membership number 40.',
     too_many_cells: 'This row has more cells than there are headings. Look for an extra comma.',
     duplicate_email: 'An earlier row has the same e-mail address.',
-    duplicate_membership_number: 'An earlier row has the same membership number.',
     email_locked:
-      'The member with this number has signed in with another address, which can’t be changed.',
-    email_in_use: 'This address belongs to someone with another membership number.',
+      'The member with this name and number has signed in with another address, which can’t be changed.',
+    email_in_use: 'This address belongs to someone else on the member list.',
   },
 } as const;

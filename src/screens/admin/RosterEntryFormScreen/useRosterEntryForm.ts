@@ -33,7 +33,6 @@ const EMPTY_FIELDS: RosterFields = {
 const FIELD_NAME_BY_ERROR_CODE: Record<string, keyof RosterFields> = {
   email_in_use: 'email',
   email_locked: 'email',
-  membership_number_in_use: 'membershipNumber',
 };
 
 export function useRosterEntryForm(entry: RosterListEntry | null): RosterEntryFormState {
