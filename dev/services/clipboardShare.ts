@@ -3,7 +3,7 @@ import { showToast } from '../../src/utils/toast';
 
 export const clipboardShare: ShareService = {
   share: async ({ message, url }) => {
-    await navigator.clipboard.writeText(`${message}\n\n${url}`);
+    await navigator.clipboard.writeText(`${message}\n\n${url}`.trimStart());
     showToast('Copied to the clipboard');
   },
 };

@@ -166,7 +166,7 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   const expectedFields = {
     startsAt: Date.parse('2027-03-28T17:00Z'),
     timezone: 'Europe/Berlin',
-    isPublicPreviewEnabled: true,
+    isPublicPreviewEnabled: false,
   };
   expect(await readEvent(eventId)).toMatchObject(expectedFields);
 

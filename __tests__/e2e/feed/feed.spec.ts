@@ -135,10 +135,7 @@ test('a link opens a restricted post after sign-in, with paged and collapsed com
   await expect(getArticle(page, 'Reply 0.')).toBeVisible();
 
   await getButton(page, 'Share').click();
-  await page
-    .getByRole('dialog', { name: 'Share outside the group?' })
-    .getByRole('button', { name: 'Share' })
-    .click();
+  await getButton(page, /Link only/).click();
   await expect.poll(() => readClipboard(page)).toContain(path);
   await getButton(page, 'Back').click();
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();

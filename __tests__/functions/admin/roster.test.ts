@@ -98,7 +98,9 @@ describe('import', () => {
       createTestMember(),
       createTestMember(),
     ]);
-    await adminFirestore.doc(`rosterEntries/${locked.id}`).update({ name: 'Tom', membershipNumber: locked.id });
+    await adminFirestore
+      .doc(`rosterEntries/${locked.id}`)
+      .update({ name: 'Tom', membershipNumber: locked.id });
     const newEmail = createEmail();
     const file = createFile(
       `${newEmail},Ada Sample,,`,

@@ -55,11 +55,16 @@ test('a repeated save stores one event and announces it once', async () => {
   ]);
 });
 
-test('an event in the past is stored without a push', async () => {
+test('a past event is announced once, when its date is corrected', async () => {
   const token = await registerTestDevice(await createTestMember());
   const start = { date: '2020-01-01', time: '10:00' };
-  await saveEvent(randomUUID(), { start, end: start });
+  const eventId = randomUUID();
+  await saveEvent(eventId, { start, end: start });
   expect(await readPushes(token)).toEqual([]);
+
+  await saveEvent(eventId);
+  await saveEvent(eventId, { location: 'Garden' });
+  expect(await readPushTitles(token)).toEqual(['New event: Annual meeting']);
 });
 
 test('a new end, a new location and a cancellation notify only those going or maybe', async () => {

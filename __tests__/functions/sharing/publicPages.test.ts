@@ -87,6 +87,7 @@ test('an event shows its own local time, and its .ics parses back to the same in
 
   const calendar = await fetchPage(body.match(/href="(\/calendar\/[^"]+)"/)![1]!);
   expect(calendar.headers.get('content-type')).toContain('text/calendar');
+  expect(calendar.body).toMatch(/END:VCALENDAR\r\n$/);
   const event = new ICAL.Event(
     ICAL.Component.fromString(calendar.body).getFirstSubcomponent('vevent')!,
   );

@@ -138,7 +138,10 @@ describe('rejected rows', () => {
       `tom@example.org,${'x'.repeat(101)},,`,
       'tom@example.org,Tester, Tom,2020-01-01,8',
     ].join('\n');
-    expect(parseRosterCsv(text).entries).toMatchObject([ADA, { name: 'Eve', membershipNumber: '007' }]);
+    expect(parseRosterCsv(text).entries).toMatchObject([
+      ADA,
+      { name: 'Eve', membershipNumber: '007' },
+    ]);
     expect(getErrors(text)).toEqual([
       [5, 'duplicate_email'],
       [7, 'invalid_email'],

@@ -114,7 +114,8 @@ test('any import keeps every person listed, addresses unique and addresses locke
       const emails = result.map(({ email }) => email);
       expect(emails).toEqual(uniq(emails));
       const replacedEntries = entries.filter(
-        ({ email, name }, index) => email !== emails[index] && !(name && name === result[index].name),
+        ({ email, name }, index) =>
+          email !== emails[index] && !(name && name === result[index].name),
       );
       expect(replacedEntries).toEqual([]);
       expect(result.filter(({ memberId, email }) => memberId && memberId !== email)).toEqual([]);

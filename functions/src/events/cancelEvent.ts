@@ -13,7 +13,7 @@ export async function cancelEvent(
   const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
   await context.firestore.runTransaction(async (transaction) => {
     const event = parseDocument(await transaction.get(reference), eventSchema);
-    if (event === null) throw new DomainError('not_found', `eventId ${eventId}`);
+    if (event === null) throw new DomainError('not_found', `event not found: eventId=${eventId}`);
     if (event.cancelledAt !== null) return;
     const cancelledAt = FieldValue.serverTimestamp();
     transaction.update(reference, { cancelledAt, updatedAt: cancelledAt });

@@ -21,16 +21,20 @@ const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'location'] as const;
 
 type NotifiedFields = Pick<OrganizationEvent, (typeof NOTIFIED_FIELDS)[number]>;
 
-/** A new event is announced to everyone, and a change to its attendees, unless it has ended. */
+/**
+ * Everyone is notified of a new event, and of an ended one that gets a new start, because it may
+ * never have been announced. Attendees are notified of a change. An ended event notifies nobody.
+ */
 function createNotification(
   eventId: string,
   before: NotifiedFields | null,
   after: NotifiedFields,
   actorId: string,
 ): NotificationRequest | null {
-  if (after.endsAt <= Date.now()) return null;
+  const nowMs = Date.now();
+  if (after.endsAt <= nowMs) return null;
   const origin = { actorId, groupId: null };
-  if (before === null) {
+  if (before === null || (before.endsAt <= nowMs && before.startsAt !== after.startsAt)) {
     return {
       ...origin,
       type: 'eventCreated',
@@ -56,7 +60,7 @@ export async function saveEvent(
 
   await context.firestore.runTransaction(async (transaction) => {
     const storedEvent = parseDocument(await transaction.get(reference), eventSchema);
-    if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId ${eventId}`);
+    if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId=${eventId}`);
     const mergedFields = mergeEdit(fields, storedEvent && toEventFields(storedEvent), baseline);
     if (!eventFieldsSchema.safeParse(mergedFields).success) {
       throw new DomainError('edit_conflict', `merged schedule is invalid: eventId=${eventId}`);

@@ -111,7 +111,9 @@ export function planRosterImport<TRow extends RosterFields, TEntry extends Roste
     changes: [],
     rejections: [],
     unchangedCount: 0,
-    unmatchedEntries: entries.filter((entry) => !rowEmails.has(entry.email) && !newEmailByEntry.has(entry)),
+    unmatchedEntries: entries.filter(
+      (entry) => !rowEmails.has(entry.email) && !newEmailByEntry.has(entry),
+    ),
   };
   for (const row of rows) {
     const match = matchRow(row);

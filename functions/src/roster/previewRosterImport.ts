@@ -35,7 +35,10 @@ export async function previewRosterImport(
     return { additions: [], changes: [], errors, unchangedCount: 0, absentEntries: [] };
   }
   const entries = await readRoster(firestore);
-  const { additions, changes, rejections, unchangedCount, unmatchedEntries } = planRosterImport(rows, entries);
+  const { additions, changes, rejections, unchangedCount, unmatchedEntries } = planRosterImport(
+    rows,
+    entries,
+  );
   assertRosterCapacity(entries.length, additions.length);
 
   const planErrors = rejections.map(({ row, code }) => createRowError(row, code, row.email));

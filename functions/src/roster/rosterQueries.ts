@@ -41,7 +41,10 @@ export async function findRosterEntry(
 
 export function assertRosterCapacity(entryCount: number, additionCount: number): void {
   if (additionCount > 0 && entryCount + additionCount > MAX_MEMBER_COUNT) {
-    throw new DomainError('roster_full', `entryCount=${entryCount}, additionCount=${additionCount}`);
+    throw new DomainError(
+      'roster_full',
+      `entryCount=${entryCount}, additionCount=${additionCount}`,
+    );
   }
 }
 

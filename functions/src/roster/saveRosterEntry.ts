@@ -49,7 +49,8 @@ export async function saveRosterEntry(
       assertNoImportRunning(firestore, transaction),
     ]);
     const storedEntry = parseDocument(entrySnapshot, rosterEntrySchema);
-    if (entryId !== null && !storedEntry) throw new DomainError('not_found', `roster entry not found: entryId=${entryId}`);
+    if (entryId !== null && !storedEntry)
+      throw new DomainError('not_found', `roster entry not found: entryId=${entryId}`);
     const fields = mergeEdit(editedFields, storedEntry, baseline);
     const [account] = await findAccounts(firestore, transaction, [fields.email]);
     await assertEmailAssignable(firestore, transaction, storedEntry, fields.email);

@@ -17,5 +17,6 @@ export function createEventCalendar(config: FunctionsConfig, event: Organization
     url: getShareUrl(config.linkBaseUrl, 'events', event.id),
     status: event.cancelledAt === null ? ICalEventStatus.CONFIRMED : ICalEventStatus.CANCELLED,
   });
-  return calendar.toString();
+  // RFC 5545 ends every line with CRLF, but ical-generator omits the last one.
+  return `${calendar.toString()}\r\n`;
 }

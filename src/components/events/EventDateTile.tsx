@@ -2,6 +2,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../../theme';
+import { isInCurrentYear } from '../../utils/events/formatEventTime';
 import { AppText } from '../common/AppText';
 
 interface EventDateTileProps {
@@ -26,6 +27,15 @@ export function EventDateTile({ startsAt, isMuted }: EventDateTileProps): ReactE
       <AppText variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={{ color }}>
         {start.date()}
       </AppText>
+      {!isInCurrentYear(start) && (
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[styles.year, { color }]}
+        >
+          {start.year()}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -41,4 +51,5 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     borderRadius: radii.card,
   },
   month: { textTransform: 'uppercase' },
+  year: { paddingBottom: spacing.xs },
 }));

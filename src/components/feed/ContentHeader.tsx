@@ -20,6 +20,7 @@ interface ContentHeaderProps {
   avatarSize: AvatarSize;
   /** The group's name or "News". */
   source?: ReactNode;
+  isLinkPublic?: boolean;
   menuLabel: string;
   onOpenMenu: (() => void) | undefined;
 }
@@ -29,6 +30,7 @@ export function ContentHeader({
   content: { authorId, createdAt, editedAt },
   avatarSize,
   source,
+  isLinkPublic,
   menuLabel,
   onOpenMenu,
 }: ContentHeaderProps): ReactElement {
@@ -55,6 +57,7 @@ export function ContentHeader({
           {!!source && SEPARATOR}
           {formatRelativeTime(createdAt, nowMs)}
           {editedAt !== null && SEPARATOR + t('common.edited')}
+          {isLinkPublic && SEPARATOR + t('sharing.publicLink')}
         </AppText>
       </View>
       {onOpenMenu && (

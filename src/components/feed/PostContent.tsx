@@ -36,7 +36,7 @@ export function PostContent({
   const styles = useStyles();
   const account = useAccount();
   const navigation = useAppNavigation();
-  const { sharePost, disablePublicPreview } = usePostSharing(post, group);
+  const { isLinkPublic, sharePost, disablePublicPreview } = usePostSharing(post, group);
 
   const menuActions = compact<SheetAction | false>([
     canEditPost(account, post) && {
@@ -47,7 +47,7 @@ export function PostContent({
     },
     post.authorId === account.id &&
       post.isPublicPreviewEnabled && {
-        label: t('feed.share.disablePreview'),
+        label: t('sharing.disablePreview'),
         icon: 'lock-closed-outline',
         requiresConnection: true,
         onPress: disablePublicPreview,
@@ -71,6 +71,7 @@ export function PostContent({
         content={post}
         avatarSize="md"
         source={post.isNews ? newsLabel : group?.name}
+        isLinkPublic={isLinkPublic}
         menuLabel={t('feed.post.options')}
         onOpenMenu={openMenu}
       />

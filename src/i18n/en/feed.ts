@@ -81,14 +81,6 @@ export const feed = {
     published: 'Post published',
   },
   share: {
-    restrictedTitle: 'Share outside the group?',
-    restrictedMessage:
-      'Only the group’s members can read this post. Whoever you share it with will see its text.',
-    offerTitle: 'Who can read it from the link?',
-    anyone: 'Anyone with the link',
-    membersOnly: 'Members only',
-    membersOnlyHint: 'The link opens in Clubroom after sign-in.',
-    disablePreview: 'Make the link members only',
     previewDisabled: 'Only members can read this post now',
   },
 } as const;

@@ -10,7 +10,8 @@ export const rosterImport = {
       ['Name', 'Ada Sample', 'Tom Tester'],
       ['Member since', '2019-03-25', '2024-11-02'],
     ],
-    matching: 'People are recognized by e-mail address, or by their name and membership number together.',
+    matching:
+      'People are recognized by e-mail address, or by their name and membership number together.',
     blanks: 'An empty cell never erases anything, and other columns are ignored.',
     limits: 'Up to 50,000 rows and 5 MB.',
   },

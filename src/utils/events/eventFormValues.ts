@@ -1,4 +1,10 @@
-import { ISO_DATE_FORMAT, timezoneDatabase, type EventFields } from '@clubroom/domain';
+import {
+  ISO_DATE_FORMAT,
+  timezoneDatabase,
+  toEventFields,
+  type EventFields,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import moment from 'moment';
 
 /** Returns an evening on `presetDate`, or tomorrow, in the device's zone. */
@@ -11,6 +17,11 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     timezone: timezoneDatabase.guess(true),
     location: '',
     description: '',
-    isPublicPreviewEnabled: true,
+    isPublicPreviewEnabled: false,
   };
+}
+
+/** A duplicate is a new event, so it starts as members only. */
+export function createDuplicateEventFields(event: OrganizationEvent): EventFields {
+  return { ...toEventFields(event), isPublicPreviewEnabled: false };
 }

@@ -12,6 +12,12 @@ import { getTimezoneCity } from './timezones';
 
 type ZonedPeriod = EventPeriod & Pick<OrganizationEvent, 'timezone'>;
 
+const SHORT_DATE_FORMAT = 'ddd D MMM';
+
+export function isInCurrentYear(date: Moment): boolean {
+  return date.year() === moment().year();
+}
+
 function formatRange(start: Moment, end: Moment, format: string): string {
   const [startText, endText] = [start.format(format), end.format(format)];
   return startText === endText
@@ -30,6 +36,16 @@ function formatDatesAndTimes(start: Moment, end: Moment, dateFormat: string): st
   return i18n.t('events.time.dateAndTime', { date: start.format(dateFormat), time });
 }
 
+function formatZonedRange(
+  start: Moment,
+  end: Moment,
+  dateFormat: string,
+  timezone: string,
+): string {
+  const time = formatDatesAndTimes(start, end, dateFormat);
+  return i18n.t('events.time.inZone', { time, zone: getTimezoneCity(timezone) });
+}
+
 /** "Saturday 9 January 2027". */
 export function formatFullDate(date: string | number): string {
   return moment(date).format('dddd D MMMM YYYY');
@@ -40,7 +56,9 @@ export function formatEventStart(event: EventPeriod): string {
   const { firstDate, lastDate } = getEventDateRange(event);
   const time = formatTime(event.startsAt);
   if (firstDate === lastDate) return time;
-  return i18n.t('events.time.until', { time, date: moment(lastDate).format('D MMM') });
+  const lastDay = moment(lastDate);
+  const date = lastDay.format(lastDay.isSame(firstDate, 'year') ? 'D MMM' : 'D MMM YYYY');
+  return i18n.t('events.time.until', { time, date });
 }
 
 /** Returns the dates and times in the device's zone, and in the event's where those differ. */
@@ -62,16 +80,15 @@ export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): 
     times: hasOneDate
       ? formatRange(start, end, getTimeFormat())
       : formatDatesAndTimes(start, end, 'ddd D'),
-    zonedTimes: hasSameOffsets ? null : formatZonedPeriod({ startsAt, endsAt, timezone }),
+    zonedTimes: hasSameOffsets
+      ? null
+      : formatZonedRange(zonedStart, zonedEnd, SHORT_DATE_FORMAT, timezone),
   };
 }
 
-/** "Sun 28 Mar, 19:00 – 21:00 in Berlin": right for a reader in any zone. */
+/** "Sun 28 Mar, 19:00 – 21:00 in Berlin", with the year unless it is the current one. */
 export function formatZonedPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): string {
-  const time = formatDatesAndTimes(
-    createZonedMoment(startsAt, timezone),
-    createZonedMoment(endsAt, timezone),
-    'ddd D MMM',
-  );
-  return i18n.t('events.time.inZone', { time, zone: getTimezoneCity(timezone) });
+  const [start, end] = [createZonedMoment(startsAt, timezone), createZonedMoment(endsAt, timezone)];
+  const dateFormat = SHORT_DATE_FORMAT + ([start, end].every(isInCurrentYear) ? '' : ' YYYY');
+  return formatZonedRange(start, end, dateFormat, timezone);
 }

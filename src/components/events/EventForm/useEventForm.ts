@@ -1,12 +1,19 @@
-import { eventFieldsSchema, type EventFields } from '@clubroom/domain';
+import {
+  eventFieldsSchema,
+  toEventPeriod,
+  type EventFields,
+  type EventPeriod,
+} from '@clubroom/domain';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDialogs } from '../../../hooks/useDialogs';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useEditForm } from '../../../hooks/useEditForm';
 import { useServices } from '../../../hooks/useServices';
+import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { showToast } from '../../../utils/toast';
 
 export interface EventFormOptions {
@@ -29,10 +36,29 @@ export function useEventForm({ eventId, initialFields }: EventFormOptions): Even
   const [newEventFields] = useState(initialFields);
   const isNew = eventId === null;
   const [saveEvent] = eventsApi.useSaveEventMutation();
+  const { confirm } = useDialogs();
+
+  /** Resolves to true unless `fields` newly start or end in the past and the admin declines that. */
+  async function confirmPastDate(fields: EventFields, baseline: EventFields): Promise<boolean> {
+    const [period, baselinePeriod] = [toEventPeriod(fields), toEventPeriod(baseline)];
+    const isNewlyPast = (name: keyof EventPeriod): boolean =>
+      period[name] <= Date.now() && (isNew || period[name] !== baselinePeriod[name]);
+    if (!isNewlyPast('startsAt') && !isNewlyPast('endsAt')) return true;
+    return confirm({
+      title: t('events.form.pastDate.title'),
+      message: t(`events.form.pastDate.${period.endsAt <= Date.now() ? 'ended' : 'started'}`, {
+        time: formatZonedPeriod({ ...period, timezone: fields.timezone }),
+      }),
+      confirmLabel: t('events.form.pastDate.keep'),
+      cancelLabel: t('events.form.pastDate.change'),
+    });
+  }
+
   const { form, isDirty, error, submit } = useEditForm({
     schema: eventFieldsSchema,
     storedValues: isNew ? newEventFields : initialFields,
     save: async (fields, baseline) => {
+      if (!(await confirmPastDate(fields, baseline))) return null;
       const target = isNew ? { eventId: newEventId } : { eventId, baseline };
       await saveEvent({ ...target, fields }).unwrap();
       showToast(t(isNew ? 'events.form.published' : 'events.form.saved'));

@@ -5,6 +5,7 @@ import { Screen } from '../../../components/common/Screen';
 import { EventContent } from '../../../components/events/EventContent';
 import { EventForm } from '../../../components/events/EventForm/EventForm';
 import type { ScreenProps } from '../../../types/navigation';
+import { createDuplicateEventFields } from '../../../utils/events/eventFormValues';
 
 /** With `isDuplicate`, saving creates a new event. */
 export function EditEventScreen({
@@ -15,9 +16,13 @@ export function EditEventScreen({
   return (
     <Screen title={t(isDuplicate ? 'events.form.createTitle' : 'events.detail.edit')}>
       <EventContent eventId={eventId}>
-        {(event) => (
-          <EventForm eventId={isDuplicate ? null : eventId} initialFields={toEventFields(event)} />
-        )}
+        {(event) =>
+          isDuplicate ? (
+            <EventForm eventId={null} initialFields={createDuplicateEventFields(event)} />
+          ) : (
+            <EventForm eventId={eventId} initialFields={toEventFields(event)} />
+          )
+        }
       </EventContent>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { isEventOpen, type EventPhase, type OrganizationEvent } from '@clubroom/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -28,6 +29,7 @@ interface EventSummaryProps {
 }
 
 export function EventSummary({ event, phase }: EventSummaryProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { dates, times, zonedTimes } = formatEventPeriod(event);
   return (
@@ -53,6 +55,11 @@ export function EventSummary({ event, phase }: EventSummaryProps): ReactElement 
       {event.location !== '' && (
         <DetailRow icon="location-outline">
           <LinkedText text={event.location} selectable />
+        </DetailRow>
+      )}
+      {event.isPublicPreviewEnabled && (
+        <DetailRow icon="globe-outline">
+          <AppText>{t('events.detail.publicLink')}</AppText>
         </DetailRow>
       )}
     </>
