@@ -1,7 +1,13 @@
-import { collections, getDirectChannelId } from '@clubroom/domain';
+import { collections, DAY_MS, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
 import { readCachedMessages } from '../../../src/api/messages.api';
-import { discardEntry, retryEntry } from '../../../src/store/outbox/outboxActions';
+import { selectMutedUntil } from '../../../src/store/chats/channelSelectors';
+import {
+  discardEntry,
+  enqueueOperation,
+  retryEntry,
+} from '../../../src/store/outbox/outboxActions';
 import { adminFirestore, createTestMember, type TestMember } from '../../support/admin';
+import { readChannel, readChatPref, storeMessage, writeChatPrefs } from '../../support/chats';
 import { waitUntil } from '../../support/waitUntil';
 import { readStoredTexts, startDevice } from '../messages/startDevice';
 
@@ -72,4 +78,30 @@ test('a rejected message does not block the queue, survives a restart, and can b
   await waitForDelivery();
   expect(listUnsent()).toEqual([]);
   expect(await readStoredTexts(channelId)).toEqual(['Later', 'Retried']);
+});
+
+test('a message that arrives while Archive is queued keeps the chat in the list', async () => {
+  const { createdAt } = await storeMessage({ channelId, senderId: recipient.id });
+  await waitUntil(() => readChannel(channelId));
+  const { store, waitForDelivery } = await startDevice(sender);
+
+  for (const [lastMessageAt, archived] of [
+    [createdAt - 1, false],
+    [createdAt, true],
+  ] as const) {
+    const payload = { channelId, archived: true, lastMessageAt };
+    await store.dispatch(enqueueOperation({ type: 'setChatArchived', payload }));
+    await waitForDelivery();
+    expect(await readChatPref(sender.id, channelId)).toMatchObject({ archived });
+  }
+});
+
+test('a chat shows as muted on a device whose clock is past the end of the mute', async () => {
+  const mutedUntil = Date.now() + HOUR_MS;
+  await writeChatPrefs([{ memberId: sender.id, channelId, mutedUntil }]);
+  const getRealTimeMs = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTimeMs() + DAY_MS);
+  const { store } = await startDevice(sender);
+
+  await waitUntil(() => expect(selectMutedUntil(store.getState(), channelId)).toBe(mutedUntil));
 });

@@ -70,7 +70,7 @@ function getCollectionPath({ documentPath }: { documentPath: string }): string {
 
 /**
  * If `attemptedContentId` was published, an identical creation takes that id and so is not repeated.
- * A different one uploads its files again, because deleting either deletes the objects it names.
+ * A different one expires its uploads, because deleting either content would delete shared objects.
  */
 async function resolveAttemptedContent(
   { firebase }: AppServices,

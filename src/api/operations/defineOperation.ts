@@ -12,8 +12,8 @@ export interface OperationDefinition<TPayload> {
   getPath: (payload: TPayload, memberId: string) => string;
   /** Operations with the same target are delivered in order. Defaults to `getPath`. */
   getTarget?: (payload: TPayload) => string;
-  /** Completes the payload online. The outbox stores the result before `write` runs. */
-  prepare?: (services: AppServices, payload: TPayload) => Promise<TPayload>;
+  /** Updates the payload at each attempt. The outbox stores the result before `write` runs. */
+  prepare?: (services: AppServices, payload: TPayload, memberId: string) => Promise<TPayload>;
   write: (reference: DocumentReference, payload: TPayload, memberId: string) => Promise<void>;
   /** Detects a lost acknowledgement where the rules deny the repeated write. */
   isApplied?: (document: DocumentData, payload: TPayload) => boolean;

@@ -48,10 +48,11 @@ export function getOperationContent({ payload }: Operation): ContentInput {
 export async function prepareOperation<TType extends OperationType>(
   services: AppServices,
   operation: Operation<TType>,
+  memberId: string,
 ): Promise<Operation<TType>> {
   const { prepare } = definitions[operation.type];
   return prepare
-    ? { ...operation, payload: await prepare(services, operation.payload) }
+    ? { ...operation, payload: await prepare(services, operation.payload, memberId) }
     : operation;
 }
 

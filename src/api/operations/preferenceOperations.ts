@@ -1,10 +1,15 @@
-import { collections, rsvpSchema, type MemberSettingsChanges } from '@clubroom/domain';
+import {
+  channelSchema,
+  collections,
+  rsvpSchema,
+  type MemberSettingsChanges,
+} from '@clubroom/domain';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
-import { deleteDoc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { z } from 'zod';
 import { toTimestamp } from '../core/documents';
 import { readWriteStatus } from '../network.api';
-import { defineOperation } from './defineOperation';
+import { defineOperation, readStoredDocument } from './defineOperation';
 
 /** Two devices that change different fields keep both changes. */
 const MERGE = { merge: true };
@@ -32,11 +37,28 @@ export const preferenceOperations = {
   }),
 
   setChatArchived: defineOperation({
-    schema: z.object({ channelId: z.string(), archived: z.boolean() }),
+    schema: z.object({
+      channelId: z.string(),
+      archived: z.boolean(),
+      /** `createdAt` of the chat's last message. Absent if a newer one does not un-archive it. */
+      lastMessageAt: z.number().optional(),
+    }),
     getPath: getChatPrefPath,
-    write: (reference, pref, memberId) => {
-      const archivedAt = pref.archived ? serverTimestamp() : null;
-      return setDoc(reference, { ...pref, memberId, archivedAt }, MERGE);
+    // The server un-archives a chat only for a message that follows the write.
+    prepare: async ({ firebase }, change, memberId) => {
+      const { channelId, archived, lastMessageAt } = change;
+      if (!archived || lastMessageAt === undefined) return change;
+      const channel = await readStoredDocument(
+        doc(firebase.firestore, collections.channels.getDocumentPath(channelId)),
+      );
+      const { data: message } = channelSchema.shape.lastMessage.safeParse(channel?.lastMessage);
+      const hasNewMessage =
+        message && message.senderId !== memberId && message.createdAt > lastMessageAt;
+      return { ...change, archived: !hasNewMessage };
+    },
+    write: (reference, { channelId, archived }, memberId) => {
+      const archivedAt = archived ? serverTimestamp() : null;
+      return setDoc(reference, { memberId, channelId, archived, archivedAt }, MERGE);
     },
   }),
 

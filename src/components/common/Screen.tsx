@@ -7,8 +7,8 @@ import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
 import { createStyles, useTheme } from '../../theme';
 import { FloatingButton } from './FloatingButton';
 import type { IconAction } from './IconButton';
-import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { StatusBanner } from './StatusBanner';
 
 interface ScreenLayoutProps extends ScreenHeaderProps {
   /** `background` under cards, `surface` under rows and forms, `mediaBackground` for viewers. */
@@ -61,7 +61,7 @@ export function Screen({
             onBack={onBack === undefined ? goBack : onBack}
           />
         </View>
-        <OfflineBanner message={offlineMessage} />
+        <StatusBanner message={offlineMessage} />
         <View style={[styles.fill, sideInsets, { backgroundColor: colors[background] }]}>
           <View style={styles.fill}>
             {children}

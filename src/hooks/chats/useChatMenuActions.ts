@@ -6,11 +6,17 @@ import {
   type MuteDuration,
 } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import type { Operation } from '../../api/operations/operations';
 import type { SheetAction } from '../../context/DialogContext';
 import { i18n } from '../../i18n';
+import type { RootState } from '../../reducers';
 import { selectServerClockOffsetMs } from '../../reducers/connectivity.reducer';
-import { selectIsChatArchived, selectMutedUntil } from '../../store/chats/channelSelectors';
+import {
+  selectChannelsById,
+  selectIsChatArchived,
+  selectMutedUntil,
+} from '../../store/chats/channelSelectors';
 import type { IconName } from '../../types/icon';
 import { formatDateTime } from '../../utils/formatDate';
 import { showToast } from '../../utils/toast';
@@ -82,10 +88,16 @@ function useMuteAction(channelId: string): ChatAction {
 function useArchiveAction(channelId: string): ChatAction {
   const { t } = useTranslation();
   const isArchived = useAppSelector((state) => selectIsChatArchived(state, channelId));
+  const store = useStore<RootState>();
   const enqueueOperation = useEnqueueOperation();
 
   function saveArchived(archived: boolean, onQueued?: () => void): void {
-    enqueueOperation({ type: 'setChatArchived', payload: { channelId, archived } }, onQueued);
+    // Selecting it would render the conversation's header at every message.
+    const state = store.getState();
+    const isMuted = selectMutedUntil(state, channelId) !== null;
+    const lastMessage = isMuted ? null : selectChannelsById(state)[channelId]?.lastMessage;
+    const payload = { channelId, archived, lastMessageAt: lastMessage?.createdAt };
+    enqueueOperation({ type: 'setChatArchived', payload }, onQueued);
   }
 
   return {

@@ -79,7 +79,7 @@ export function registerOutboxListeners(startListening: AppStartListening): void
     effect: async ({ payload: entry }, api) => {
       if (entry.status !== 'sent') return;
       cacheDeliveredMessage(entry, api);
-      await api.delay(SENT_RETENTION_MS);
+      await api.take(memberDeactivated.match, SENT_RETENTION_MS);
       api.dispatch(outboxEntryRemoved(entry.id));
     },
   });

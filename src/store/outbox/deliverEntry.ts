@@ -72,7 +72,7 @@ function selectCanDeliver(state: RootState): boolean {
 /** Returns null for an acknowledgement, or the code of a rejection. Rejects with a transient error. */
 async function sendEntry(api: AppListenerApi, entry: OutboxEntry): Promise<ErrorCode | null> {
   try {
-    const operation = await api.pause(prepareOperation(api.extra, entry.operation));
+    const operation = await api.pause(prepareOperation(api.extra, entry.operation, entry.memberId));
     if (!isEqual(operation, entry.operation))
       await api.pause(api.dispatch(saveEntry({ ...entry, operation })));
     const request = writeOperation(api.extra.firebase.firestore, operation, entry.memberId);

@@ -28,14 +28,13 @@ type EntryFields = Pick<OutboxEntry, 'id' | 'memberId' | 'operation' | 'sourceDr
 
 /** Runs `update` on the restored outbox, with no other member action in between. */
 function updateOutbox(update: (memberId: string) => Promise<void>): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { durableStorage }) => {
-    const account = selectAccount(getState());
-    if (account === null) throw new DomainError('unauthenticated', 'the outbox has no account');
-    await durableStorage.runExclusively(async () => {
+  return (dispatch, getState, { durableStorage }) =>
+    durableStorage.runExclusively(async () => {
+      const account = selectAccount(getState());
+      if (account === null) throw new DomainError('unauthenticated', 'the outbox has no account');
       await dispatch(restoreOutbox(account.id));
       await update(account.id);
     });
-  };
 }
 
 function appendEntry(fields: EntryFields): AppThunk<Promise<void>> {

@@ -31,7 +31,7 @@ function PauseBanner({ pausedUntil }: { pausedUntil: number }): ReactElement {
 }
 
 /** Says why nothing is sent now: the device is offline, or the server has paused writing. */
-export function OfflineBanner({ message }: { message?: string }): ReactElement | null {
+export function StatusBanner({ message }: { message?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const pausedUntil = useAppSelector(selectOutboxPausedUntil);
