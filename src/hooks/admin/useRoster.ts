@@ -1,4 +1,4 @@
-import type { RosterListEntry } from '@clubroom/domain';
+import { formatEmail, type RosterListEntry } from '@clubroom/domain';
 import { useCallback } from 'react';
 import { rosterApi } from '../../api/roster.api';
 import type { RosterPerson } from '../../types/RosterPerson';
@@ -27,7 +27,8 @@ export function useRosterPersonLookup(): (entry: RosterListEntry) => RosterPerso
     (entry) => {
       const member = entry.memberId === null ? null : getMember(entry.memberId);
       const profile = member?.status === 'active' || member?.status === 'inactive' ? member : null;
-      return { ...entry, profile, label: entry.name ?? profile?.displayName ?? entry.email };
+      const email = formatEmail(entry.email);
+      return { ...entry, email, profile, label: entry.name ?? profile?.displayName ?? email };
     },
     [getMember],
   );

@@ -1,4 +1,4 @@
-import type { RosterError, RosterFields } from '@clubroom/domain';
+import { formatEmail, type RosterError, type RosterFields } from '@clubroom/domain';
 import moment from 'moment';
 import { i18n } from '../../i18n';
 import { formatDate } from '../formatDate';
@@ -15,6 +15,7 @@ export function formatMembershipNumber(membershipNumber: string | null): string 
 export function formatRosterField(fields: RosterFields, fieldName: keyof RosterFields): string {
   const value = fields[fieldName];
   if (value === null) return i18n.t('admin.roster.notSet');
+  if (fieldName === 'email') return formatEmail(value);
   return fieldName === 'memberSince' ? formatMemberSince(value) : value;
 }
 

@@ -60,7 +60,8 @@ interface AcceptedRowProps {
 
 export function AcceptedRow({ rowNumber, before, after }: AcceptedRowProps): ReactElement {
   const { t } = useTranslation();
-  const { name, email, memberSince, membershipNumber } = after;
+  const { name, memberSince, membershipNumber } = after;
+  const email = formatRosterField(after, 'email');
   const membership = compact([
     formatMembershipNumber(membershipNumber),
     memberSince && t('admin.roster.shortSince', { date: formatMemberSince(memberSince) }),

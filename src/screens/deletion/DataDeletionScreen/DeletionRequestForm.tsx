@@ -1,4 +1,4 @@
-import { DELETION_PERIOD_DAYS } from '@clubroom/domain';
+import { formatEmail, DELETION_PERIOD_DAYS } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deletionApi } from '../../../api/deletion.api';
@@ -22,7 +22,7 @@ export function DeletionRequestForm(): ReactElement {
   async function confirmRequest(): Promise<void> {
     const contentOutcome = t(`deletion.${shouldDeleteContent ? 'contentDeleted' : 'contentKept'}`);
     const isConfirmed = await confirm({
-      title: t('deletion.confirmTitle', { email }),
+      title: t('deletion.confirmTitle', { email: formatEmail(email) }),
       message: t('deletion.confirmMessage', { contentOutcome }),
       confirmLabel: t('deletion.submit'),
       isDestructive: true,

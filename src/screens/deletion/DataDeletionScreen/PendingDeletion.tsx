@@ -1,4 +1,4 @@
-import { getDeletionDueAt, type DeletionRequest } from '@clubroom/domain';
+import { formatEmail, getDeletionDueAt, type DeletionRequest } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deletionApi } from '../../../api/deletion.api';
@@ -31,7 +31,7 @@ export function PendingDeletion({ request }: { request: DeletionRequest }): Reac
         <AppText variant="title">
           {t('deletion.pending.title', { date: formatDate(getDeletionDueAt(request)) })}
         </AppText>
-        <AppText>{t('deletion.pending.message', { email })}</AppText>
+        <AppText>{t('deletion.pending.message', { email: formatEmail(email) })}</AppText>
         <AppText>
           {t(`deletion.${request.shouldDeleteContent ? 'contentDeleted' : 'contentKept'}`)}
         </AppText>
