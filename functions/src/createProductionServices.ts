@@ -35,8 +35,8 @@ export function createProductionServices(
         port: smtp.port,
         secure: smtp.port === IMPLICIT_TLS_PORT,
         requireTLS: true,
-        auth: { user: smtp.user, pass: getSecrets().SMTP_PASSWORD },
       },
+      login: { user: smtp.user, secret: getSecrets().SMTP_PASSWORD, oauth2: smtp.oauth2 },
     })),
     pushSender: createGatewayPushSender(() => ({
       url: settings.pushGatewayUrl,

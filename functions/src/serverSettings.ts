@@ -26,6 +26,14 @@ const smtpSchema = z
       user: requiredSettingSchema,
       /** Defaults to `user`. */
       from: requiredSettingSchema.optional(),
+      /** The client credentials grant, with the client secret in `SMTP_PASSWORD`. */
+      oauth2: z
+        .object({
+          tokenUrl: httpsUrlSchema,
+          clientId: requiredSettingSchema,
+          scope: requiredSettingSchema.default('https://outlook.office365.com/.default'),
+        })
+        .optional(),
     },
     'is required',
   )

@@ -5,7 +5,7 @@ type Diagnosis = [settingName: string, remedy: string];
 
 const LOGIN_DIAGNOSIS: Diagnosis = [
   'smtp.user, SMTP_PASSWORD',
-  'Correct the login. Microsoft 365 needs smtp.oauth2, and Google an app password or smtp.oauth2.',
+  'Correct the login. Microsoft 365 needs smtp.oauth2, and Google an app password.',
 ];
 const ADDRESS_DIAGNOSIS: Diagnosis = [
   'smtp.from, bootstrapAdminEmail',
