@@ -1,8 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk } from 'es-toolkit/array/chunk';
 import { range } from 'es-toolkit/math/range';
 import * as SecureStore from 'expo-secure-store';
 import { createSerialQueue } from '../createSerialQueue';
-import type { SessionStorage } from '../SessionStorage';
+import { MEMBER_ID_KEY, type SessionStorage } from '../SessionStorage';
 
 /** In code points. At up to 4 bytes each, a chunk stays under the 2,048 bytes that iOS accepts. */
 const CHUNK_LENGTH = 500;
@@ -54,11 +55,27 @@ async function removeItem(key: string): Promise<void> {
   await deleteKeys([encodeKey(key), ...((await readChunkKeys(key)) ?? [])]);
 }
 
+/** The iOS keychain outlives the app, while deleting the app removes `MEMBER_ID_KEY`. */
+async function restoreItem(key: string): Promise<string | null> {
+  const isReinstalled = await AsyncStorage.getItem(MEMBER_ID_KEY).then(
+    (memberId) => memberId === null,
+    () => false,
+  );
+  if (isReinstalled) await removeItem(key);
+  return getItem(key);
+}
+
 export function createSessionStorage(): SessionStorage {
   const runExclusively = createSerialQueue();
+  // A sign-in stores its session before `MEMBER_ID_KEY`.
+  const writtenKeys = new Set<string>();
   return {
-    getItem: (key) => runExclusively(() => getItem(key)),
-    setItem: (key, value) => runExclusively(() => setItem(key, value)),
+    getItem: (key) =>
+      runExclusively(() => (writtenKeys.has(key) ? getItem(key) : restoreItem(key))),
+    setItem: (key, value) => {
+      writtenKeys.add(key);
+      return runExclusively(() => setItem(key, value));
+    },
     removeItem: (key) => runExclusively(() => removeItem(key)),
   };
 }
