@@ -21,7 +21,7 @@ const getStore = once(createAppStore);
 export function App({ services }: { services: AppServices }): ReactElement | null {
   const store = getStore(services);
   const areFontsReady = useAppFonts();
-  useDeepLinks(services.config.linkBaseUrl);
+  useDeepLinks(services.config.linkBaseUrl, store.dispatch);
 
   useEffect(() => {
     if (areFontsReady) SplashScreen.hide();

@@ -14,8 +14,15 @@ service cloud.firestore {
       return getData('accounts', request.auth.uid);
     }
 
+    // The same check as `isSessionRevoked` in domain/.
+    function hasValidSession() {
+      let validAfter = getAccount().get('sessionsValidAfter', null);
+      return validAfter == null || validAfter.toMillis()
+        < request.auth.token.get('verifiedAt', request.auth.token.auth_time * 1000);
+    }
+
     function isActive() {
-      return request.auth != null && getAccount().status == 'active';
+      return request.auth != null && getAccount().status == 'active' && hasValidSession();
     }
 
     function isCaller(memberId) {
@@ -344,7 +351,7 @@ service cloud.firestore {
 
     // Written only by the server
 
-    // Readable in every status, because it tells the app which screen to show.
+    // Readable in every status and by a revoked session: it tells the app which screen to show.
     match /accounts/{memberId} {
       allow get: if request.auth != null && isCaller(memberId);
     }

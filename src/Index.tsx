@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useRedundantSignInLink } from './hooks/auth/useRedundantSignInLink';
 import { useOutboxToasts } from './hooks/outbox/useOutboxToasts';
 import { useAppSelector } from './hooks/useAppStore';
 import { useIsOnline } from './hooks/useIsOnline';
@@ -19,13 +20,14 @@ export function Index(): ReactElement {
   const error = getVisibleError(account, useIsOnline());
   const isUpdateRequired = useAppSelector(selectIsUpdateRequired);
   useOutboxToasts();
+  useRedundantSignInLink();
 
   if (isUpdateRequired) return <UpdateRequiredScreen />;
   if (isRestoring) return <LaunchScreen />;
   if (memberId === null) return <SignInScreen />;
   switch (account?.value?.status) {
     case 'onboarding':
-      return <ProfileSetupScreen />;
+      return <ProfileSetupScreen key={memberId} />;
     case 'active':
       return <AppNavigation key={memberId} />;
     case 'suspended':

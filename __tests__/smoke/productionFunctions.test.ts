@@ -50,9 +50,12 @@ test('a code arrives over TLS and signs the bootstrap admin in', async () => {
   const { auth, firestore, call } = await createTestClient();
 
   await call('requestSignInCode', { email });
-  expect(logins).toEqual([
-    { username: 'clubroom@example.org', password: SMOKE_SECRETS.SMTP_PASSWORD, isEncrypted: true },
-  ]);
+  const login = {
+    username: 'clubroom@example.org',
+    password: SMOKE_SECRETS.SMTP_PASSWORD,
+    isEncrypted: true,
+  };
+  expect(logins).toEqual([login, login]);
   expect(mails).toMatchObject([{ to: [{ address: email }] }]);
 
   const [code] = mails[0]!.text!.match(/\b\d{8}\b/)!;

@@ -1,5 +1,9 @@
 import type { Account } from '@clubroom/domain';
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import {
+  initializeTestEnvironment,
+  type RulesTestEnvironment,
+  type TokenOptions,
+} from '@firebase/rules-unit-testing';
 import { setLogLevel, type DocumentData, type Firestore } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
@@ -32,11 +36,11 @@ export function seedDocuments(documents: Record<string, DocumentData>) {
 }
 
 /** Returns a client that is signed in as `memberId`, or signed out for null. */
-export function getFirestoreAs(memberId: string | null) {
+export function getFirestoreAs(memberId: string | null, claims?: TokenOptions) {
   const context =
     memberId === null
       ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(memberId);
+      : environment.authenticatedContext(memberId, claims);
   return context.firestore() as unknown as Firestore;
 }
 

@@ -14,7 +14,7 @@ const STYLES = `
 function renderMail({ to, subject, text, receivedAt }: ReceivedMail): string {
   return `<article><h2>${escape(subject)}</h2>
     <small>To ${escape(to.join(', '))} · ${new Date(receivedAt).toLocaleTimeString()}</small>
-    <pre>${escape(text)}</pre></article>`;
+    <pre>${escape(text).replace(/https?:\S+/g, '<a href="$&" target="_blank">$&</a>')}</pre></article>`;
 }
 
 export function renderInboxPage(mails: ReceivedMail[]): string {

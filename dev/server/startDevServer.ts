@@ -1,11 +1,22 @@
+import { SIGN_IN_PATH_PREFIX } from '@clubroom/domain';
 import cors from 'cors';
-import express from 'express';
+import express, { type RequestHandler } from 'express';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { startInbox } from '../mail/startInbox';
 import { createObjectStoreRouter } from '../media/createObjectStoreRouter';
 import { createPushRouter } from '../push/createPushRouter';
 import { createHostingRouter } from './createHostingRouter';
 import { startHttpServer, type StopFunction } from './listen';
+
+/**
+ * Stands in for a phone's app links. Browsers send `sec-fetch-dest` over HTTP only to this machine,
+ * so a phone on the network still gets the public page.
+ */
+const openInBrowserPreview: RequestHandler = (request, response, next) => {
+  if (request.get('sec-fetch-dest') === 'document')
+    response.redirect(endpoints.appUrl + request.originalUrl);
+  else next();
+};
 
 /** Starts the process-wide state that browsers, function workers and tests share. */
 export async function startDevServer(): Promise<StopFunction> {
@@ -15,6 +26,7 @@ export async function startDevServer(): Promise<StopFunction> {
     .use('/inbox', inbox.router)
     .use('/push', createPushRouter())
     .use('/media', createObjectStoreRouter())
+    .use(SIGN_IN_PATH_PREFIX, openInBrowserPreview)
     .use(createHostingRouter());
   const stopHttpServer = await startHttpServer(app, endpoints.ports.devServer);
   return async () => {

@@ -8,7 +8,8 @@ import {
   verifyPasskeyRegistration,
 } from './auth/passkeys/registerPasskey';
 import { startPasskeySignIn, verifyPasskeySignIn } from './auth/passkeys/signInWithPasskey';
-import { requestSignInCode, verifySignInCode } from './auth/signInWithCode';
+import { revokeSessions } from './auth/sessions';
+import { readSignInLink, requestSignInCode, verifySignInCredential } from './auth/signInWithEmail';
 import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
 import { deleteMember } from './deletion/deleteMember';
@@ -30,6 +31,7 @@ import { getSystemStatus } from './health/getSystemStatus';
 import { createDownloadUrls } from './media/createDownloadUrls';
 import { createUploadUrl } from './media/createUploadUrl';
 import { deleteUploads } from './media/deleteUploads';
+import { getProfileDefaults } from './members/getProfileDefaults';
 import { saveProfile } from './members/saveProfile';
 import { registerDeviceToken } from './push/registerDeviceToken';
 import { unregisterDeviceToken } from './push/unregisterDeviceToken';
@@ -46,15 +48,21 @@ import { saveRosterEntry } from './roster/saveRosterEntry';
 export const callableHandlers: CallableHandlers = {
   // Sign-in
   requestSignInCode,
-  verifySignInCode,
+  verifySignInCode: verifySignInCredential,
+  readSignInLink,
+  verifySignInLink: verifySignInCredential,
   startPasskeySignIn,
   verifyPasskeySignIn,
   startPasskeyRegistration,
   verifyPasskeyRegistration,
   listPasskeys,
   removePasskey,
+  revokeOwnSessions: (context, { input, caller }) =>
+    revokeSessions(context, { ...input, memberId: caller.id }, null),
+  revokeMemberSessions: (context, { input, caller }) => revokeSessions(context, input, caller.id),
 
   // Profile and devices
+  getProfileDefaults,
   saveProfile,
   registerDeviceToken,
   unregisterDeviceToken,

@@ -1,38 +1,20 @@
-import type { CallableInput, PasskeySummary } from '@clubroom/domain';
-import { signInWithCustomToken } from 'firebase/auth';
+import type { PasskeySummary } from '@clubroom/domain';
 import { baseApi } from './baseApi';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { REQUEST_TIMEOUT_MS } from './core/withTimeout';
+
+const CALL_OPTIONS = { timeout: REQUEST_TIMEOUT_MS };
 
 const authApi = baseApi.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).injectEndpoints({
   endpoints: (build) => ({
-    requestSignInCode: build.mutation(createCallableMutation('requestSignInCode')),
+    revokeOwnSessions: build.mutation(createCallableMutation('revokeOwnSessions', CALL_OPTIONS)),
 
-    signInWithCode: build.mutation(
-      createRequest(async (services, input: CallableInput<'verifySignInCode'>) => {
-        const { token } = await callFunction(services, 'verifySignInCode', input);
-        await signInWithCustomToken(services.firebase.auth, token);
-      }),
-    ),
-
-    signInWithPasskey: build.mutation(
-      createRequest(async (services, input: CallableInput<'startPasskeySignIn'>) => {
-        const { challengeId, optionsJson } = await callFunction(
-          services,
-          'startPasskeySignIn',
-          input,
-        );
-        const responseJson = await services.passkeys.getCredential(optionsJson);
-        if (responseJson === null) return;
-        const { token } = await callFunction(services, 'verifyPasskeySignIn', {
-          challengeId,
-          responseJson,
-        });
-        await signInWithCustomToken(services.firebase.auth, token);
-      }),
+    revokeMemberSessions: build.mutation(
+      createCallableMutation('revokeMemberSessions', CALL_OPTIONS),
     ),
 
     listPasskeys: build.query({
-      ...createCallableMutation('listPasskeys'),
+      ...createCallableMutation('listPasskeys', CALL_OPTIONS),
       providesTags: ['Passkeys'],
     }),
 
@@ -43,30 +25,27 @@ const authApi = baseApi.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).injectEn
           services,
           'startPasskeyRegistration',
           {},
+          CALL_OPTIONS,
         );
         const responseJson = await services.passkeys.createCredential(optionsJson);
         if (responseJson === null) return false;
-        await callFunction(services, 'verifyPasskeyRegistration', {
-          challengeId,
-          responseJson,
-          platform,
-        });
+        const input = { challengeId, responseJson, platform };
+        await callFunction(services, 'verifyPasskeyRegistration', input, CALL_OPTIONS);
         return true;
       }),
       invalidatesTags: ['Passkeys'],
     }),
 
     removePasskey: build.mutation({
-      ...createCallableMutation('removePasskey'),
+      ...createCallableMutation('removePasskey', CALL_OPTIONS),
       invalidatesTags: ['Passkeys'],
     }),
   }),
 });
 
 export const {
-  useRequestSignInCodeMutation,
-  useSignInWithCodeMutation,
-  useSignInWithPasskeyMutation,
+  useRevokeOwnSessionsMutation,
+  useRevokeMemberSessionsMutation,
   useListPasskeysQuery,
   useAddPasskeyMutation,
   useRemovePasskeyMutation,

@@ -3,6 +3,7 @@ import { baseApi } from './baseApi';
 import { createLiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
+import { REQUEST_TIMEOUT_MS } from './core/withTimeout';
 import { createDirectorySource } from './directory/createDirectorySource';
 
 export const membersApi = baseApi.injectEndpoints({
@@ -20,6 +21,11 @@ export const membersApi = baseApi.injectEndpoints({
         isPersisted: true,
       }),
     ),
+    getProfileDefaults: build.query({
+      ...createCallableMutation('getProfileDefaults', { timeout: REQUEST_TIMEOUT_MS }),
+      // A sign-out during profile setup does not reset the API state.
+      keepUnusedDataFor: 0,
+    }),
     saveProfile: build.mutation(createCallableMutation('saveProfile')),
   }),
 });

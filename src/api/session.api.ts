@@ -1,13 +1,12 @@
-import { accountSchema, collections, type Account } from '@clubroom/domain';
-import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { accountSchema, collections, isSessionRevoked, type Account } from '@clubroom/domain';
+import { getIdTokenResult, onAuthStateChanged, signOut } from 'firebase/auth';
 import type { AppServices } from '../services/AppServices';
+import { MEMBER_ID_KEY } from '../services/SessionStorage';
 import { callFunction } from './core/createRequest';
 import { createDocumentSource } from './core/createSubscription';
 import type { LiveState } from './core/LiveController';
 import { ACCOUNT_QUERY_ID } from './core/LiveQueryRegistry';
 import type { StoreServices } from './StoreServices';
-
-const MEMBER_ID_KEY = 'session/v1/memberId';
 
 /**
  * Follows the account of `memberId`, on which every other live query depends. It is no endpoint,
@@ -68,4 +67,17 @@ export async function watchMemberId(
 
 export function endAuthSession({ firebase }: AppServices): Promise<void> {
   return signOut(firebase.auth);
+}
+
+/** Firebase would notice a revocation only when it refreshes the ID token, up to an hour later. */
+export async function endAuthSessionIfRevoked(
+  { firebase: { auth } }: AppServices,
+  account: Account,
+): Promise<void> {
+  if (account.sessionsValidAfter === null) return;
+  await auth.authStateReady();
+  const user = auth.currentUser;
+  if (user?.uid !== account.id) return;
+  const { claims } = await getIdTokenResult(user);
+  if (user === auth.currentUser && isSessionRevoked(account, claims)) await signOut(auth);
 }

@@ -1,7 +1,9 @@
-import { APP_URL_SCHEME } from '@clubroom/domain';
+import { APP_URL_SCHEME, parseSignInLink } from '@clubroom/domain';
 import { createURL } from 'expo-linking';
 import { useEffect, useLayoutEffect } from 'react';
 import { BackHandler, Linking, Platform } from 'react-native';
+import { signInLinkOpened } from '../reducers/signIn.reducer';
+import type { AppDispatch } from '../store/storeTypes';
 import { showErrorToast } from '../utils/toast';
 import { openRouteTarget } from './openRoute';
 import { parseDeepLink } from './parseDeepLink';
@@ -11,7 +13,7 @@ import { routeDefinitions } from './routes';
 let handledLaunchUrl: string | null = null;
 
 /** Listens above the session gate, so that a link opened while signed out opens after sign-in. */
-export function useDeepLinks(linkBaseUrl: string): void {
+export function useDeepLinks(linkBaseUrl: string, dispatch: AppDispatch): void {
   // Registered before the navigator's listener, so it receives only a press that closes the activity.
   useLayoutEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -25,7 +27,10 @@ export function useDeepLinks(linkBaseUrl: string): void {
   useEffect(() => {
     const prefixes = [`${APP_URL_SCHEME}://`, createURL('/'), `${linkBaseUrl}/`];
     function openLink(url: string | null): void {
-      const target = url && parseDeepLink(url, prefixes, routeDefinitions);
+      if (url === null) return;
+      const linkSecret = parseSignInLink(url);
+      if (linkSecret !== null) dispatch(signInLinkOpened(linkSecret));
+      const target = parseDeepLink(url, prefixes, routeDefinitions);
       if (target) openRouteTarget(target);
     }
     Linking.getInitialURL().then((url) => {
@@ -34,5 +39,5 @@ export function useDeepLinks(linkBaseUrl: string): void {
     }, showErrorToast);
     const subscription = Linking.addEventListener('url', ({ url }) => openLink(url));
     return () => subscription.remove();
-  }, [linkBaseUrl]);
+  }, [dispatch, linkBaseUrl]);
 }

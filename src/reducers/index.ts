@@ -1,4 +1,5 @@
 import { combineReducers, type UnknownAction } from '@reduxjs/toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { baseApi } from '../api/baseApi';
 import { chatsReducer } from './chats.reducer';
 import { connectivityReducer } from './connectivity.reducer';
@@ -6,6 +7,7 @@ import { draftsReducer } from './drafts.reducer';
 import { outboxReducer } from './outbox.reducer';
 import { publicSettingsReducer } from './publicSettings.reducer';
 import { memberChanged, sessionReducer } from './session.reducer';
+import { signInReducer } from './signIn.reducer';
 import { uploadsReducer } from './uploads.reducer';
 
 const combinedReducer = combineReducers({
@@ -16,6 +18,7 @@ const combinedReducer = combineReducers({
   outbox: outboxReducer,
   publicSettings: publicSettingsReducer,
   session: sessionReducer,
+  signIn: signInReducer,
   uploads: uploadsReducer,
 });
 
@@ -25,9 +28,7 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   const isReset = state !== undefined && memberChanged.match(action);
   return combinedReducer(
-    isReset
-      ? { api: state.api, connectivity: state.connectivity, publicSettings: state.publicSettings }
-      : state,
+    isReset ? pick(state, ['api', 'connectivity', 'publicSettings', 'signIn']) : state,
     action,
   );
 }

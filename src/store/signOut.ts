@@ -1,5 +1,6 @@
 import { endAuthSession } from '../api/session.api';
 import { memberChanged, selectSession } from '../reducers/session.reducer';
+import { signInLinkClosed } from '../reducers/signIn.reducer';
 import { clearDurableData } from './clearDurableData';
 import type { AppThunk } from './storeTypes';
 
@@ -8,6 +9,7 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const { memberId } = selectSession(getState());
     if (memberId === null) return;
+    dispatch(signInLinkClosed());
     // Listeners close before the credentials are removed, so that none of them reports a denial.
     dispatch(memberChanged(null));
     try {

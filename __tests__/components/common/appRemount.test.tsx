@@ -2,18 +2,22 @@ import { act, render } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { App } from '../../../App';
 import { openRouteTarget } from '../../../src/navigations/openRoute';
+import { signInLinkOpened } from '../../../src/reducers/signIn.reducer';
 import type { AppServices } from '../../../src/services/AppServices';
 import { createAppStore } from '../../../src/store/createAppStore';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'clubroom:///' }));
 jest.mock('../../../src/Index', () => ({ Index: () => null }));
 jest.mock('../../../src/theme/useAppFonts', () => ({ useAppFonts: () => false }));
-jest.mock('../../../src/store/createAppStore', () => ({ createAppStore: jest.fn(() => ({})) }));
+jest.mock('../../../src/store/createAppStore', () => ({
+  createAppStore: jest.fn(() => ({ dispatch: mockDispatch })),
+}));
 jest.mock('../../../src/navigations/openRoute', () => ({ openRouteTarget: jest.fn() }));
 jest.mock('../../../src/navigations/routes', () => ({
   routeDefinitions: { PostDetail: { link: { path: 'posts/:postId', tab: 'FeedTab' } } },
 }));
 
+const mockDispatch = jest.fn();
 const services = { config: { linkBaseUrl: 'https://club.example.org' } } as AppServices;
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -52,3 +56,12 @@ it('opens the same launch link again after Android’s back button closed the ap
   expect(listOpenedParams()).toEqual([{ postId: 'c' }, { postId: 'c' }]);
   platform.restore();
 });
+
+it.each(['https://club.example.org/sign-in/0a1b?tracking=1', 'clubroom://sign-in/0a1b'])(
+  'passes the secret of the launch link %s to the store',
+  async (launchUrl) => {
+    mockDispatch.mockClear();
+    await createActivity(launchUrl);
+    expect(mockDispatch.mock.calls).toEqual([[signInLinkOpened('0a1b')]]);
+  },
+);

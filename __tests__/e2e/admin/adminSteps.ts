@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export async function openProfileRow(page: Page, rowName: string) {
+export async function openProfileRow(page: Page, rowName: string | RegExp) {
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: rowName }).click();
 }

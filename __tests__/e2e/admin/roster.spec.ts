@@ -99,7 +99,9 @@ test('an admin adds, corrects, exports and removes an entry', async ({
   await expect(page.getByText('No one matches')).toBeVisible();
 });
 
-test('suspension closes an open chat, and reinstatement restores access', async ({ openApp }) => {
+test('suspension closes an open chat, and reinstatement allows a new sign-in', async ({
+  openApp,
+}) => {
   const admin = await createTestMember({ isOrganizationAdmin: true });
   const member = await createTestMember();
   const memberPage = await openApp(member, {
@@ -121,6 +123,7 @@ test('suspension closes an open chat, and reinstatement restores access', async 
   await page.getByRole('switch', { name: 'Company' }).click();
   await page.getByRole('switch', { name: 'Admin' }).click();
   await chooseInDialog(page, 'Make admin');
+  await signInByCode(memberPage, member.email);
   await memberPage.getByRole('tab', { name: 'Profile' }).click();
   await expect(
     memberPage.getByText('Company', { exact: true }).filter({ visible: true }),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createTestMember } from '../../support/admin';
-import { expect, test } from '../../support/browser';
-import { readMails, setMailFailure } from '../../support/devServer';
-import { readEmailCode } from '../../support/emailCode';
+import { expect, getButton, test } from '../../support/browser';
+import { readMails } from '../../support/devServer';
+import { readEmailCode, readEmailLink } from '../../support/emailCode';
 import { addRosterAddress } from '../../support/rosterEntries';
 import { completeProfileSetup, requestCode, signInByCode, submitCode } from './signInSteps';
 
@@ -45,16 +45,15 @@ test('sign-in errors show inline, and Retry and Resend recover from them', async
   openApp,
   expectedErrors,
 }) => {
-  expectedErrors.push(/status of 400.*(request|verify)SignInCode/);
+  expectedErrors.push(/ERR_FAILED.*requestSignInCode|status of 400.*verifySignInCode/);
   const { email } = await createTestMember();
   const page = await openApp(null, { preparePage: (blankPage) => blankPage.clock.install() });
 
   await requestCode(page, 'not an address');
   await expect(page.getByRole('alert')).toContainText('Enter an e-mail address');
-  await setMailFailure(email, true);
+  await page.route('**/requestSignInCode', (route) => route.abort(), { times: 1 });
   await requestCode(page, ` ${email.toUpperCase()} `);
-  await expect(page.getByRole('alert')).toContainText('We can’t send e-mail right now');
-  await setMailFailure(email, false);
+  await expect(page.getByRole('alert')).toContainText('Clubroom can’t be reached');
   await page.getByRole('button', { name: 'Retry' }).click();
 
   const firstCode = await readEmailCode(email);
@@ -68,4 +67,52 @@ test('sign-in errors show inline, and Retry and Resend recover from them', async
   await expect(page.getByText('That code isn’t right')).toBeVisible();
   await submitCode(page, (await readEmailCode(email)).replace(/^\d{4}/, '$& '));
   await expect(page.getByRole('heading', { name: 'Feed' })).toBeVisible();
+});
+
+test('the link in the mail signs in once, and Profile setup starts from the roster', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 400.*readSignInLink/);
+  const email = await addRosterAddress({ name: 'Ada Listed', memberSince: '2009-05-17' });
+  const page = await openApp(null);
+  await requestCode(page, email);
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'Code' })).toBeVisible();
+
+  const url = await readEmailLink(email);
+  await page.goto(url);
+  await expect(page.getByText(`This link signs you in as ${email}`)).toBeVisible();
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByRole('textbox', { name: 'Display name' })).toHaveValue('Ada Listed');
+  await expect(page.getByText('Member since May 2009')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Join year' })).toHaveCount(0);
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Continue').click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(page.getByRole('heading', { name: 'Ada Listed' })).toBeVisible();
+
+  await page.goto(url);
+  await expect(page.getByText('You’re already signed in')).toBeVisible();
+  const otherPage = await openApp(null);
+  await otherPage.goto(url);
+  await expect(otherPage.getByRole('alert')).toContainText('This link no longer works');
+  await getButton(otherPage, 'Back to sign-in').click();
+  await expect(otherPage.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+});
+
+test('Sign out everywhere signs out both devices, and the member signs in again', async ({
+  openApp,
+}) => {
+  const member = await createTestMember();
+  const [page, otherPage] = await Promise.all([openApp(member), openApp(member)]);
+  await expect(otherPage.getByRole('heading', { name: 'Feed' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out everywhere' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out everywhere' }).click();
+
+  await expect(otherPage.getByText('You’ve been signed out on this device')).toBeVisible();
+  await signInByCode(page, member.email);
+  await expect(page.getByText('Join a group to see posts')).toBeVisible();
 });

@@ -7,9 +7,9 @@ export async function requestCode(page: Page, email: string) {
   await page.getByRole('button', { name: 'Send code' }).click();
 }
 
+/** A complete code submits itself. */
 export async function submitCode(page: Page, code: string) {
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
 export async function signInByCode(page: Page, email: string) {
@@ -26,7 +26,7 @@ export async function completeProfileSetup(page: Page, displayName: string) {
 
 export async function signOut(page: Page) {
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 }

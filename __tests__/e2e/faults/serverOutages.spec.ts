@@ -8,7 +8,7 @@ import { createGroupWithPost, getArticle } from '../feed/feedHelpers';
 import { HTML_FILE, UPLOAD_FAILURE_PATTERN } from '../media/mediaFixtures';
 import { createDirectChat, getMessage, sendMessage } from '../messages/conversationHelpers';
 
-// auth/signIn.spec.ts covers an SMTP outage, and media/attachments.spec.ts covers failed uploads.
+// signInWithCode.test.ts covers an SMTP outage, and media/attachments.spec.ts failed uploads.
 
 test('push gateway down: a message still reaches the recipient and the chat list', async ({
   openApp,

@@ -103,7 +103,7 @@ test("A signs out offline and B signs in: none of A's cache, drafts, outbox or p
   await composer.fill('Private draft');
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await openProfileRow(page, 'Sign out');
+  await openProfileRow(page, /^Sign out$/);
   await expect(page.getByText('1 message hasn’t been sent yet')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));

@@ -7,6 +7,7 @@ import {
   createTestMember,
   functionsContext,
 } from '../../support/admin';
+import { createTestClient } from '../../support/client';
 import { readPushes } from '../../support/devServer';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { expectErrorCode } from '../../support/expectErrorCode';
@@ -102,7 +103,7 @@ describe('suspension', () => {
     expect(await readData(`members/${member.id}`)).toMatchObject({ status: 'inactive' });
 
     await admin.call('reinstateMember', { memberId: member.id });
-    await setDoc(settingsReference, {});
+    await setDoc(doc((await createTestClient(member)).firestore, settingsReference.path), {});
     expect(await readData(`members/${member.id}`)).toMatchObject({ status: 'active' });
     expect(await readAuditActions(admin.id)).toEqual(['member_suspended', 'member_reinstated']);
   });

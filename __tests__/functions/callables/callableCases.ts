@@ -16,6 +16,7 @@ type CallableCases = {
 const id = randomUUID();
 const groupId = GROUP_ID;
 const email = `${id}@example.org`;
+const secret = 'a'.repeat(48);
 const documentPath = `posts/${POST_ID}`;
 const rosterFile = { text: email, dateOrder: 'dayFirst' } as const;
 const challengeResponse = { challengeId: id, responseJson: '{}' };
@@ -24,12 +25,15 @@ const groupDetails = { name: GROUP_NAME, description: 'Description' };
 /** The role that each callable requires, and a well-formed input with every field set. */
 export const CALLABLE_CASES: CallableCases = {
   requestSignInCode: { role: 'public', input: { email } },
-  verifySignInCode: { role: 'public', input: { email, code: '12345678' } },
+  verifySignInCode: { role: 'public', input: { email, code: '12345678', idempotencyKey: id } },
+  readSignInLink: { role: 'public', input: { secret } },
+  verifySignInLink: { role: 'public', input: { secret, idempotencyKey: id } },
   startPasskeySignIn: { role: 'public', input: {} },
   verifyPasskeySignIn: { role: 'public', input: challengeResponse },
   getDeletionStatus: { role: 'public', input: { memberId: id } },
   unregisterDeviceToken: { role: 'public', input: { token: id, memberId: id } },
 
+  getProfileDefaults: { role: 'onboarding', input: {} },
   saveProfile: {
     role: 'onboarding',
     input: {
@@ -49,6 +53,7 @@ export const CALLABLE_CASES: CallableCases = {
   verifyPasskeyRegistration: { role: 'active', input: { ...challengeResponse, platform: 'ios' } },
   listPasskeys: { role: 'active', input: {} },
   removePasskey: { role: 'active', input: { passkeyId: 'a'.repeat(64) } },
+  revokeOwnSessions: { role: 'active', input: { shouldRemovePasskeys: true } },
   registerDeviceToken: { role: 'active', input: { token: id, platform: 'ios' } },
   deleteUploads: { role: 'active', input: { urls: [] } },
   createDownloadUrls: {
@@ -111,6 +116,10 @@ export const CALLABLE_CASES: CallableCases = {
   },
   listRequiredSuccessions: { role: 'organizationAdmin', input: { suspendedIds: [id] } },
   suspendMembers: { role: 'organizationAdmin', input: { memberIds: [id] } },
+  revokeMemberSessions: {
+    role: 'organizationAdmin',
+    input: { memberId: id, shouldRemovePasskeys: true },
+  },
   reinstateMember: { role: 'organizationAdmin', input: { memberId: id } },
   resolveReport: {
     role: 'organizationAdmin',

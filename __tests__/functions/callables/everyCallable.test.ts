@@ -29,12 +29,13 @@ const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|_(malformed|req
 const rejectionSchema = z.object({ details: z.object({ code: z.string() }) });
 
 let clients: Record<
-  'signedOut' | 'suspended' | 'onboarding' | 'member' | 'groupAdmin' | 'admin',
+  'signedOut' | 'suspended' | 'revoked' | 'onboarding' | 'member' | 'groupAdmin' | 'admin',
   TestClient
 >;
 
 beforeAll(async () => {
-  const [suspended, onboarding, member, groupAdmin, admin] = await Promise.all([
+  const [suspended, revoked, onboarding, member, groupAdmin, admin] = await Promise.all([
+    createAdmin(),
     createAdmin(),
     createCaller({ status: 'onboarding' }),
     createCaller(),
@@ -44,14 +45,16 @@ beforeAll(async () => {
   await createTestGroup({
     id: GROUP_ID,
     name: GROUP_NAME,
-    admins: [suspended, groupAdmin, admin],
+    admins: [suspended, revoked, groupAdmin, admin],
     members: [member],
   });
   await storeFeedContent([buildPost({ id: POST_ID, groupId: GROUP_ID, authorId: groupAdmin.id })]);
   await adminFirestore.doc(`accounts/${suspended.id}`).update({ status: 'suspended' });
+  await revoked.call('revokeOwnSessions', { shouldRemovePasskeys: false });
   clients = {
     signedOut: await createTestClient(),
     suspended,
+    revoked,
     onboarding,
     member,
     groupAdmin,
@@ -119,7 +122,7 @@ test.each(['call', 'call/constructor', 'call/importRoster', 'callBulk/requestSig
 );
 
 test.each(CALLABLE_NAMES.filter((name) => CALLABLE_CASES[name].role !== 'public'))(
-  '%s refuses a caller who is signed out, suspended or without the role',
+  '%s refuses a caller who is signed out, revoked, suspended or without the role',
   async (name) => {
     const { role, input } = CALLABLE_CASES[name];
     const deniedClients = [clients.suspended];
@@ -127,7 +130,8 @@ test.each(CALLABLE_NAMES.filter((name) => CALLABLE_CASES[name].role !== 'public'
     if (role === 'groupAdmin') deniedClients.push(clients.member);
     if (role === 'organizationAdmin') deniedClients.push(clients.groupAdmin);
 
-    expect(await getErrorCode(clients.signedOut, name, input)).toBe('unauthenticated');
+    for (const client of [clients.signedOut, clients.revoked])
+      expect(await getErrorCode(client, name, input)).toBe('unauthenticated');
     for (const client of deniedClients)
       expect(await getErrorCode(client, name, input)).toBe('permission_denied');
   },
@@ -138,7 +142,9 @@ test.each(CALLABLE_NAMES.filter((name) => CALLABLE_CASES[name].role === 'public'
   async (name) => {
     const { input } = CALLABLE_CASES[name];
     const signedOutCode = await getErrorCode(clients.signedOut, name, input);
-    expect(signedOutCode).toMatch(/^(accepted|code_incorrect|code_expired|passkey_rejected)$/);
+    expect(signedOutCode).toMatch(
+      /^(accepted|code_incorrect|code_expired|link_expired|passkey_rejected)$/,
+    );
     expect(await getErrorCode(clients.suspended, name, input)).toBe(signedOutCode);
   },
 );

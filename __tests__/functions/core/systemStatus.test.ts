@@ -31,6 +31,17 @@ test('mail is unused, then failing, then working, and an unchanged outcome costs
   expect((await readStatuses()).mail).toEqual(mail);
 });
 
+test('a failed connection counts as failing, and a working one does not count as sent mail', async () => {
+  const verifyConnection = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('timeout'))
+    .mockResolvedValue(undefined);
+  const { mailSender } = monitorServices(firestore, { mailSender: { verifyConnection } });
+  await expect(mailSender.verifyConnection()).rejects.toThrow('timeout');
+  await mailSender.verifyConnection();
+  expect((await readStatuses()).mail.state).toBe('failing');
+});
+
 test.each([
   [{ failedTokens: ['token'], invalidTokens: [] }, 'failing'],
   [{ failedTokens: [], invalidTokens: ['token'] }, 'working'],

@@ -129,6 +129,19 @@ test('resumes after a failure at each step, and deletes the content on request',
   expect(await readAuditActions(admin.id)).toEqual(['roster_entry_changed', 'member_deleted']);
 });
 
+test('concurrent deletions do not use the bulk call, which allows one request a second', async () => {
+  const members = await Promise.all([createCaller(), createCaller()]);
+  const deleteUsers = jest.spyOn(functionsContext.auth, 'deleteUsers');
+  await Promise.all(
+    members.map(async ({ id, call }) => {
+      await call('requestDeletion', { shouldDeleteContent: false });
+      await deleteMember(functionsContext, null, id);
+      await expect(adminAuth.getUser(id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    }),
+  );
+  expect(deleteUsers).not.toHaveBeenCalled();
+});
+
 test('an admin cannot delete a member who has cancelled their request', async () => {
   const [admin, member] = await Promise.all([createAdmin(), createCaller()]);
   await member.call('requestDeletion', { shouldDeleteContent: false });

@@ -33,6 +33,7 @@ import { callAs, createMembers, manageMembersAs } from './groupHelpers';
 const ROLES = [
   'signedOut',
   'suspended',
+  'revokedSession',
   'nonMember',
   'pending',
   'banned',
@@ -64,6 +65,7 @@ const ALLOWED = 'allowed';
 const REPORT_DETAILS = randomUUID();
 const HISTORY_START_MS = Date.UTC(2025, 0, 1);
 
+const isDeniedByState = (role: Role) => ['signedOut', 'suspended', 'revokedSession'].includes(role);
 const isCutOff = (role: Role) => role === 'cutOffMember' || role === 'cutOffAdmin';
 const hasWholeHistory = (role: Role) => role === 'member' || role === 'groupAdmin';
 const isMember = (role: Role) => hasWholeHistory(role) || isCutOff(role);
@@ -76,14 +78,12 @@ const isNeverAllowed = () => false;
 
 function expectRule(isAllowed: (role: Role, visibility: GroupVisibility) => boolean): Expectation {
   return (role, visibility) =>
-    role !== 'signedOut' && role !== 'suspended' && isAllowed(role, visibility)
-      ? ALLOWED
-      : 'permission-denied';
+    !isDeniedByState(role) && isAllowed(role, visibility) ? ALLOWED : 'permission-denied';
 }
 
 function expectCallable(getResult: Expectation): Expectation {
   return (role, visibility) => {
-    if (role === 'signedOut') return 'unauthenticated';
+    if (role === 'signedOut' || role === 'revokedSession') return 'unauthenticated';
     return role === 'suspended' ? 'permission_denied' : getResult(role, visibility);
   };
 }
@@ -291,7 +291,7 @@ const OPERATIONS: Record<string, Operation> = {
   ],
 };
 
-/** The signed-out and the suspended subject are group admins, so only their state denies them. */
+/** A subject for whom `isDeniedByState` is true is a group admin, so nothing else denies them. */
 async function createFixture(role: Role, visibility: GroupVisibility): Promise<Fixture> {
   const [otherAdmin, ...applicants] = await createMembers(3);
   const subject = await createTestMember({
@@ -300,9 +300,7 @@ async function createFixture(role: Role, visibility: GroupVisibility): Promise<F
   });
   const group = await createTestGroup({
     visibility,
-    admins: ['groupAdmin', 'cutOffAdmin', 'signedOut', 'suspended'].includes(role)
-      ? [otherAdmin, subject]
-      : [otherAdmin],
+    admins: isAdmin(role) || isDeniedByState(role) ? [otherAdmin, subject] : [otherAdmin],
     members: isMember(role) && !isAdmin(role) ? [subject] : [],
     inactiveMemberships: [
       ...applicants.map(({ id }) => ({ memberId: id, status: 'pending' as const })),
@@ -327,6 +325,8 @@ async function createFixture(role: Role, visibility: GroupVisibility): Promise<F
   const messageIds = { earlier: earlier.id, later: later.id };
   const caller = role === 'signedOut' ? null : subject;
   const { firestore } = await createTestClient(caller ?? undefined);
+  if (role === 'revokedSession')
+    await callAs(caller, 'revokeOwnSessions', { shouldRemovePasskeys: false });
   return { firestore, subject, caller, group, applicants, messageIds };
 }
 

@@ -31,7 +31,7 @@ export function callAs<TName extends CallableName>(
 ) {
   const request = {
     data,
-    auth: caller && { uid: caller.id },
+    auth: caller && { uid: caller.id, token: { auth_time: 0 } },
     rawRequest: { get: () => undefined },
   };
   return dispatchCallable(

@@ -40,6 +40,15 @@ async function readDirectoryEntry(id) {
 }
 
 describe('profile setup', () => {
+  it('gets the name and the date of the caller’s roster entry, and no other field', async () => {
+    const member = await createTestMember({ status: 'onboarding' });
+    const defaults = { name: 'Ada Listed', memberSince: '2009-05-17' };
+    const entries = adminFirestore.collection('rosterEntries').where('memberId', '==', member.id);
+    await (await entries.get()).docs[0].ref.update({ ...defaults, membershipNumber: member.id });
+    const { call } = await createTestClient(member);
+    expect(await call('getProfileDefaults', {})).toEqual(defaults);
+  });
+
   it('activates the account and lists the member as new, without an e-mail address', async () => {
     const { id, email, save } = await createCaller({ status: 'onboarding' });
 

@@ -1,5 +1,7 @@
 import { signOut as expireSignIn } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
+import { signInAsMember } from '../../../dev/testLogins/signInAsMember';
+import { revokeSessions } from '../../../functions/src/auth/sessions';
 import { deleteMember } from '../../../functions/src/deletion/deleteMember';
 import { requestDeletion } from '../../../functions/src/deletion/deletionRequests';
 import {
@@ -8,6 +10,7 @@ import {
   selectHasDraftStorageFailed,
 } from '../../../src/reducers/drafts.reducer';
 import { appStopped, selectAccount, selectSession } from '../../../src/reducers/session.reducer';
+import { selectSignIn } from '../../../src/reducers/signIn.reducer';
 import { clearDeletedMembers } from '../../../src/store/clearDeletedMembers';
 import { createAppStore } from '../../../src/store/createAppStore';
 import { signOut } from '../../../src/store/signOut';
@@ -45,6 +48,26 @@ test('sign-out leaves nothing of the member on the device or in the store', asyn
   await waitUntil(() => !isStored(member.id));
   expect(JSON.stringify(store.getState())).not.toMatch(new RegExp(`${member.id}|draft text`));
   expect(services.firebase.auth.currentUser).toBeNull();
+  expect(selectSignIn(store.getState()).sessionEndReason).toBeNull();
+});
+
+test('a revoked device signs out and clears its cache, and the next sign-in finds the draft', async () => {
+  const { member, store, services, account, isStored } = await startDevice();
+  const { auth } = services.firebase;
+  await revokeSessions(
+    functionsContext,
+    { memberId: member.id, shouldRemovePasskeys: false },
+    null,
+  );
+  await waitUntil(() => !isStored('cached text'));
+  expect(auth.currentUser).toBeNull();
+  expect(selectSignIn(store.getState()).sessionEndReason).toBe('revoked');
+
+  await signInAsMember(auth, member.id);
+  await account.update({ isOrganizationAdmin: true });
+  await waitUntil(() => selectAccount(store.getState())?.isOrganizationAdmin === true);
+  expect(selectDraft(store.getState(), 'chat').text).toBe('draft text');
+  expect(selectSignIn(store.getState()).sessionEndReason).toBeNull();
 });
 
 test('a deleted account signs out and clears the device', async () => {

@@ -41,6 +41,6 @@ it('applies a suspension, whose commit denies only the listener of the directory
   await waitUntil(() => !selectDirectory(store.getState()).isStale);
 
   await suspendMembers(functionsContext, actor.id, [member.id]);
-  await waitUntil(() => selectAccount(store.getState())?.status !== 'active');
-  expect(selectAccount(store.getState())?.status).toBe('suspended');
+  await waitUntil(() => selectAccount(store.getState()) === null);
+  expect(store.getState().signIn.sessionEndReason).toBe('suspended');
 });

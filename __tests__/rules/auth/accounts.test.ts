@@ -1,3 +1,4 @@
+import { isSessionRevoked } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
@@ -10,6 +11,28 @@ test.each(['onboarding', 'active', 'suspended'] as const)(
     await assertSucceeds(getDoc(doc(firestore, 'accounts', id)));
   },
 );
+
+const REVOCATION_MS = 1_800_000_000_500;
+
+test.each([
+  [{ auth_time: 1_799_999_999 }, false],
+  [{ auth_time: 1_800_000_000 }, false],
+  [{ auth_time: 1_800_000_001 }, true],
+  [{ auth_time: 1_800_000_000, verifiedAt: REVOCATION_MS + 1 }, true],
+  [{ auth_time: 1_800_000_001, verifiedAt: REVOCATION_MS }, false],
+])('rules and callables agree on a session with the claims %j', async (claims, isValid) => {
+  const id = randomUUID();
+  await seedDocuments({
+    [`accounts/${id}`]: { status: 'active', sessionsValidAfter: new Date(REVOCATION_MS) },
+  });
+  const firestore = getFirestoreAs(id, claims);
+  await (isValid ? assertSucceeds : assertFails)(getDoc(doc(firestore, 'members', id)));
+  expect(isSessionRevoked({ sessionsValidAfter: REVOCATION_MS }, claims)).toBe(!isValid);
+
+  const account = doc(firestore, 'accounts', id);
+  await assertSucceeds(getDoc(account));
+  await assertFails(updateDoc(account, { sessionsValidAfter: null }));
+});
 
 test('nobody else reads an account, not even an organization admin', async () => {
   const member = await createRulesMember();

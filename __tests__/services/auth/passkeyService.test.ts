@@ -38,3 +38,12 @@ test('reports any other failure with the code of its operation', async () => {
   await expect(getCredential('{}')).rejects.toThrow('passkey_unavailable');
   await expect(createCredential('{}')).rejects.toThrow('passkey_not_created');
 });
+
+test('names the cause on an iPhone that has a passcode but no Face ID or Touch ID', async () => {
+  const error = Object.assign(new Error('Biometrics must be enabled'), { code: 'ERR_BIOMETRIC' });
+  jest.mocked(get).mockRejectedValue(error);
+  jest.mocked(create).mockRejectedValue(error);
+  const { getCredential, createCredential } = createPasskeyService();
+  await expect(getCredential('{}')).rejects.toThrow('passkey_needs_biometrics');
+  await expect(createCredential('{}')).rejects.toThrow('passkey_needs_biometrics');
+});

@@ -10,6 +10,9 @@ describe.each(['America/Los_Angeles', 'Asia/Kolkata', 'Pacific/Auckland'])(
     afterAll(() => moment.tz.setDefault());
 
     it.each([
+      [Date.UTC(2028, 2, 1), 'Joins 1 March 2028', 'Joining soon'],
+      [Date.UTC(2027, 0, 8), 'Joins 8 January', 'Joining soon'],
+      [Date.UTC(2027, 0, 7), 'Joined today', 'This week'],
       [toEpochMs('2027-01-07T00:10'), 'Joined today', 'This week'],
       [toEpochMs('2027-01-06T23:50'), 'Joined yesterday', 'This week'],
       [toEpochMs('2027-01-01T09:10'), 'Joined 6 days ago', 'This week'],

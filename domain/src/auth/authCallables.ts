@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { emailSchema } from '../email';
 import { idSchema } from '../id';
-import { emailCodeSchema } from './emailCode';
+import { emailCodeSchema, linkSecretSchema } from './emailCode';
 import { passkeySummarySchema } from './passkey';
 
 const MAX_WEBAUTHN_RESPONSE_LENGTH = 20_000;
@@ -11,10 +11,13 @@ export const AUTH_ERROR_CODES = [
   'code_malformed',
   'code_incorrect',
   'code_expired',
+  'link_malformed',
+  'link_expired',
   'mail_unavailable',
   'passkey_rejected',
   'passkey_unavailable',
   'passkey_not_created',
+  'passkey_needs_biometrics',
   'too_many_passkeys',
 ] as const;
 
@@ -24,17 +27,41 @@ const challengeResponseSchema = z.object({
   challengeId: idSchema,
   responseJson: z.string().max(MAX_WEBAUTHN_RESPONSE_LENGTH, 'too_long'),
 });
+/** Lets the same device redeem a code or link again after a lost response. */
+const idempotencyKeySchema = idSchema.optional();
+const revocationSchema = z.object({ shouldRemovePasskeys: z.boolean() });
 
 export const authCallables = {
   requestSignInCode: {
     access: 'public',
     input: z.object({ email: emailSchema }),
-    output: z.null(),
+    /** `hasCode` is false past the hourly limit, when the mail has only a link. */
+    output: z.object({ hasCode: z.boolean() }),
   },
   verifySignInCode: {
     access: 'public',
-    input: z.object({ email: emailSchema, code: emailCodeSchema }),
+    input: z.object({
+      email: emailSchema,
+      code: emailCodeSchema,
+      idempotencyKey: idempotencyKeySchema,
+    }),
     output: customTokenSchema,
+  },
+  readSignInLink: {
+    access: 'public',
+    input: z.object({ secret: linkSecretSchema }),
+    output: z.object({ email: z.string() }),
+  },
+  verifySignInLink: {
+    access: 'public',
+    input: z.object({ secret: linkSecretSchema, idempotencyKey: idempotencyKeySchema }),
+    output: customTokenSchema,
+  },
+  revokeOwnSessions: { access: 'active', input: revocationSchema, output: z.null() },
+  revokeMemberSessions: {
+    access: 'organizationAdmin',
+    input: revocationSchema.extend({ memberId: idSchema }),
+    output: z.null(),
   },
   startPasskeySignIn: { access: 'public', input: z.object({}), output: challengeSchema },
   verifyPasskeySignIn: {

@@ -36,6 +36,7 @@ const auditActionSchema = z.enum([
   'company_badge_removed',
   'member_suspended',
   'member_reinstated',
+  'sessions_revoked',
   'member_deleted',
   // The roster. `targetId` is the entry's member, or null before their first sign-in.
   'roster_entry_added',

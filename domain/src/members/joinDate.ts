@@ -10,9 +10,13 @@ interface JoinDateSources extends Pick<Member, 'joinYear' | 'createdAt'> {
   memberSince: string | null;
 }
 
+export function parseRosterDate(memberSince: string): number {
+  return Date.parse(`${memberSince}T00:00:00Z`);
+}
+
 /** Returns `joinedAt` in epoch ms. A roster date or a join year starts at midnight UTC. */
 export function getJoinedAt({ memberSince, joinYear, createdAt }: JoinDateSources): number {
-  if (memberSince !== null) return Date.parse(`${memberSince}T00:00:00Z`);
+  if (memberSince !== null) return parseRosterDate(memberSince);
   const isEarlierYear = joinYear !== null && joinYear < new Date(createdAt).getUTCFullYear();
   return isEarlierYear ? Date.UTC(joinYear, 0, 1) : createdAt;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { storedRosterFieldsSchema } from '../admin/rosterEntry';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { profileSchema } from './profile';
 
@@ -9,6 +10,12 @@ export const MEMBER_ERROR_CODES = [
 ] as const;
 
 export const memberCallables = {
+  /** What the roster contributes to the caller's profile. */
+  getProfileDefaults: {
+    access: 'onboarding',
+    input: z.object({}),
+    output: storedRosterFieldsSchema.pick({ name: true, memberSince: true }),
+  },
   saveProfile: {
     access: 'onboarding',
     /** `hasAcceptedTerms` must be true in the call that creates the member. */

@@ -1,5 +1,6 @@
 import { collections, DomainError } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { planSessionRevocation, revokeRefreshTokens } from '../auth/sessions';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readUnstartedDeletionRequest } from '../deletion/deletionRequests';
@@ -13,14 +14,17 @@ export async function reinstateMember(
   { input: { memberId }, caller }: CallableInvocation<'reinstateMember'>,
 ): Promise<void> {
   const { firestore } = context;
-  await firestore.runTransaction(async (transaction) => {
+  const isChanged = await firestore.runTransaction(async (transaction) => {
     const { account, member } = await readAccountAndMember(firestore, transaction, memberId);
-    if (account.status !== 'suspended') return;
+    if (account.status !== 'suspended') return false;
     await readUnstartedDeletionRequest(firestore, transaction, memberId);
     if (!(await findRosterEntry(firestore, transaction, 'memberId', memberId))) {
       throw new DomainError('roster_entry_required', `memberId ${memberId} has no roster entry`);
     }
+    // A lost phone can open a session during the suspension, with its passkey or its mail app.
+    const writeRevocation = await planSessionRevocation(firestore, transaction, [memberId]);
 
+    writeRevocation();
     const status = member ? 'active' : 'onboarding';
     transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { status });
     if (member) writeMember(firestore, transaction, { ...member, status: 'active' });
@@ -30,6 +34,8 @@ export async function reinstateMember(
       action: 'member_reinstated',
       targetId: memberId,
     });
+    return true;
   });
+  if (isChanged) await revokeRefreshTokens(context, memberId);
   await ensureGroupAdmins(context, memberId);
 }

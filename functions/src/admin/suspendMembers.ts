@@ -1,5 +1,6 @@
 import { accountSchema, collections, type SuccessorChoice } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { planSessionRevocation, revokeRefreshTokens } from '../auth/sessions';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { ensureGroupAdmins } from '../groups/adminSuccession';
@@ -7,7 +8,6 @@ import { planSuccessorChoices } from '../groups/successorChoices';
 import { writeMembershipChanges } from '../groups/writeMembershipChanges';
 import { readMembers } from '../members/readMembers';
 import { writeMembers } from '../members/writeMember';
-import { syncDeviceTokens } from '../push/syncDeviceTokens';
 import { assertOrganizationAdminRemains } from './organizationAdmins';
 
 /**
@@ -34,6 +34,7 @@ export async function suspendMembers(
     const members = await readMembers(firestore, transaction, changedIds);
     const suspension = { transaction, actorId, accounts: storedAccounts };
     const promotions = await planSuccessorChoices(context, suspension, successors);
+    const writeRevocation = await planSessionRevocation(firestore, transaction, changedIds);
 
     for (const { scope, changes } of promotions) {
       await writeMembershipChanges(context, scope, changes);
@@ -50,10 +51,11 @@ export async function suspendMembers(
       transaction,
       members.map((member) => ({ ...member, status: 'inactive' })),
     );
+    writeRevocation();
     return storedAccounts;
   });
 
-  await Promise.all(accounts.map(({ id }) => syncDeviceTokens(context, id)));
+  await Promise.all(accounts.map(({ id }) => revokeRefreshTokens(context, id)));
   for (const { id, adminGroupIds } of accounts) {
     if (adminGroupIds.length > 0) await ensureGroupAdmins(context, id);
   }

@@ -1,11 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { collections, DomainError, memberSchema, type RosterEntry } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  memberSchema,
+  rosterEntrySchema,
+  type RosterEntry,
+} from '@clubroom/domain';
 import { union } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { writeMember } from '../members/writeMember';
-import { assertRosterNotFull } from '../roster/rosterQueries';
+import { assertRosterNotFull, findRosterEntry } from '../roster/rosterQueries';
 import { findAccounts } from './findAccounts';
 import { readSignInEligibility } from './readSignInEligibility';
 
@@ -55,8 +61,30 @@ async function promoteFirstAdmin(
     writeMember(firestore, transaction, { ...member, badges: union(['admin'], member.badges) });
 }
 
-/** Returns the member id for the verified `email`, and creates its account at the first sign-in. */
-export function ensureAccount(context: FunctionsContext, email: string): Promise<string> {
+/**
+ * Handles a listed address without a locking query, which would abort other members'
+ * first sign-ins. Returns null if the address is not listed, or if its entry changes meanwhile.
+ */
+async function ensureListedAccount(firestore: Firestore, email: string): Promise<string | null> {
+  const [listedEntry, [account]] = await firestore.runTransaction(
+    (transaction) =>
+      Promise.all([
+        findRosterEntry(firestore, transaction, 'email', email),
+        findAccounts(firestore, transaction, [email]),
+      ]),
+    { readOnly: true },
+  );
+  if (listedEntry === null) return null;
+  if (account) return account.id;
+  const reference = firestore.doc(collections.rosterEntries.getDocumentPath(listedEntry.id));
+  return firestore.runTransaction(async (transaction) => {
+    const entry = parseDocument(await transaction.get(reference), rosterEntrySchema);
+    if (entry?.email !== email || entry.memberId !== null) return null;
+    return createAccount(firestore, transaction, { email, isOrganizationAdmin: false }, entry);
+  });
+}
+
+function ensureAnyAccount(context: FunctionsContext, email: string): Promise<string> {
   const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
     const [{ isEligible, isFirstAdmin, rosterEntry }, [account]] = await Promise.all([
@@ -77,4 +105,11 @@ export function ensureAccount(context: FunctionsContext, email: string): Promise
       await promoteFirstAdmin(firestore, transaction, account.id);
     return account.id;
   });
+}
+
+/** Returns the member id for the verified `email`, and creates its account at the first sign-in. */
+export async function ensureAccount(context: FunctionsContext, email: string): Promise<string> {
+  const isBootstrapAddress = email === context.getConfig().bootstrapAdminEmail;
+  const memberId = isBootstrapAddress ? null : await ensureListedAccount(context.firestore, email);
+  return memberId ?? ensureAnyAccount(context, email);
 }

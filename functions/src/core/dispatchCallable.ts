@@ -4,6 +4,7 @@ import {
   collections,
   DomainError,
   isErrorCode,
+  isSessionRevoked,
   RateLimitError,
   type AccessLevel,
   type Account,
@@ -36,14 +37,17 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 async function authorizeCaller(
   { firestore }: FunctionsContext,
   access: AccessLevel,
-  uid: string | undefined,
+  auth: CallableRequest['auth'],
 ): Promise<Account | null> {
   if (access === 'public') return null;
-  if (uid === undefined) throw new DomainError('unauthenticated');
+  if (!auth) throw new DomainError('unauthenticated');
   const account = parseDocument(
-    await firestore.doc(collections.accounts.getDocumentPath(uid)).get(),
+    await firestore.doc(collections.accounts.getDocumentPath(auth.uid)).get(),
     accountSchema,
   );
+  if (account && account.status !== 'suspended' && isSessionRevoked(account, auth.token)) {
+    throw new DomainError('unauthenticated', 'the session is revoked');
+  }
   const isActive = account?.status === 'active';
   const isAllowed = {
     onboarding: isActive || account?.status === 'onboarding',
@@ -72,7 +76,7 @@ export async function dispatchCallable<TName extends CallableName>(
 ): Promise<unknown> {
   const { access, input: inputSchema } = callableContracts[name];
   try {
-    const caller = await authorizeCaller(context, access, request.auth?.uid);
+    const caller = await authorizeCaller(context, access, request.auth);
     const input = parseInput(inputSchema, request.data);
     const invocation = { input, caller, ipAddress: getIpAddress(request.rawRequest) };
     const output: unknown = await handlers[name](context, invocation as CallableInvocation<TName>);

@@ -10,7 +10,8 @@ import {
 } from '@clubroom/domain';
 import { compact, difference } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { deleteEmailCodes } from '../auth/emailCodes';
+import { deleteEmailCodes } from '../auth/emailCodes/storedCodes';
+import { ignoreMissingUser } from '../auth/sessions';
 import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import { queryByField } from '../collections/queryByField';
 import { readReferencedObjectKeys } from '../collections/uploadReferences';
@@ -98,10 +99,9 @@ const deleteUploads: DeletionStep = async (context, { id, shouldDeleteContent })
 };
 
 const deleteCredentials: DeletionStep = async (context, { id, email }) => {
-  await deleteEmailCodes(context, email);
-  // Unlike `deleteUser`, `deleteUsers` succeeds for a user that an earlier run has deleted.
-  const { errors } = await context.auth.deleteUsers([id]);
-  if (errors[0]) throw new Error(`Deleting auth user ${id} failed`, { cause: errors[0].error });
+  await deleteEmailCodes(context.firestore, email);
+  // `deleteUsers` is idempotent, but limited to one call a second.
+  await context.auth.deleteUser(id).catch(ignoreMissingUser);
 };
 
 /** Required for a collection with a `custom` member field, and optional for the others. */

@@ -37,7 +37,14 @@ export function monitorServices(
   const monitorPush = createMonitor(firestore, 'push');
   return {
     ...services,
-    mailSender: { ...mailSender, send: (mail) => monitorMail(mailSender.send(mail)) },
+    mailSender: {
+      send: (mail) => monitorMail(mailSender.send(mail)),
+      // Only a failure is recorded: a server that accepts the login may still refuse mail.
+      verifyConnection: () => {
+        const request = mailSender.verifyConnection();
+        return request.catch(() => monitorMail(request));
+      },
+    },
     pushSender: {
       send: (notifications) =>
         monitorPush(

@@ -112,6 +112,12 @@ export const PAGE_STYLES = html`<style>
     margin: 0;
     accent-color: var(--primary);
   }
+  .qr-code {
+    display: block;
+    width: min(220px, 100%);
+    margin: 0 auto;
+    border-radius: 12px;
+  }
   .category {
     margin: 0 0 4px;
     color: var(--accent);

@@ -1,10 +1,9 @@
-import { DELETION_PAGE_PATH, PUBLIC_SETTINGS_PATH } from '@clubroom/domain';
+import { DELETION_PAGE_PATH, parseSignInLink, PUBLIC_SETTINGS_PATH } from '@clubroom/domain';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/https';
+import { createSignInPage } from '../auth/createSignInPage';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { getIpAddress } from '../core/getIpAddress';
-import { createEmailPage } from '../deletion/deletionPages';
-import { submitDeletionForm } from '../deletion/submitDeletionForm';
+import { serveDeletionPage } from '../deletion/serveDeletionPage';
 import { createAssociationFiles } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
 import { createPublicSettings } from './createPublicSettings';
@@ -50,12 +49,12 @@ export async function servePublicPage(
 
   response.set(PAGE_HEADERS);
   if (path.replace(/\/$/, '') === DELETION_PAGE_PATH) {
-    const { status, page } =
-      request.method === 'POST'
-        ? await submitDeletionForm(context, request.body, getIpAddress(request))
-        : { status: 200, page: createEmailPage('', null) };
+    const { status, page } = await serveDeletionPage(context, request);
     return response.status(status).send(renderPage(config, page));
   }
+  const linkSecret = parseSignInLink(path);
+  if (linkSecret !== null)
+    return response.send(renderPage(config, await createSignInPage(context, linkSecret)));
 
   const eventId = CALENDAR_PATH_PATTERN.exec(path)?.[1];
   const event = eventId && (await readPublicEvent(context.firestore, eventId));

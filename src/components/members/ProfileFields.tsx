@@ -5,18 +5,20 @@ import { useTranslation } from 'react-i18next';
 import type { ProfileForm } from '../../hooks/members/useProfileForm';
 import { useMemberId } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
+import { formatJoinDate } from '../../utils/members/formatJoinDate';
 import { FormTextField } from '../common/FormTextField';
+import { Notice } from '../common/Notice';
 import { ProfilePhotoField } from '../media/ProfilePhotoField';
 
 interface ProfileFieldsProps {
   form: ProfileForm;
-  /** The roster's date takes precedence over the join year. */
-  hasRosterDate?: boolean;
+  /** The roster's date (epoch ms), which replaces the join year. */
+  rosterJoinedAt: number | null;
 }
 
 export function ProfileFields({
   form: { control, setIsPhotoPending },
-  hasRosterDate,
+  rosterJoinedAt,
 }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const memberId = useMemberId();
@@ -52,17 +54,22 @@ export function ProfileFields({
         maxLength={MAX_TEXT_LENGTH}
         multiline
       />
-      <FormTextField
-        control={control}
-        name="joinYear"
-        label={t('members.form.joinYear')}
-        hint={
-          hasRosterDate
-            ? t('members.form.rosterDateHint')
-            : t('members.form.joinYearHint', { organizationName })
-        }
-        inputMode="numeric"
-      />
+      {rosterJoinedAt === null ? (
+        <FormTextField
+          control={control}
+          name="joinYear"
+          label={t('members.form.joinYear')}
+          hint={t('members.form.joinYearHint', { organizationName })}
+          inputMode="numeric"
+        />
+      ) : (
+        <Notice
+          icon="calendar-outline"
+          message={t('members.form.rosterDate', {
+            joinDate: formatJoinDate({ joinedAt: rosterJoinedAt, isJoinYearOnly: false }),
+          })}
+        />
+      )}
     </>
   );
 }

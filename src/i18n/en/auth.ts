@@ -13,13 +13,44 @@ export const auth = {
   sendCode: 'Send code',
   signInWithPasskey: 'Sign in with a passkey',
   checkEmail: 'Check your e-mail',
-  codeIntroduction: `If {{email}} is on the member list, we’ve sent it an ${EMAIL_CODE_LENGTH}-digit code. It works for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
+  sent: `If {{email}} is on the member list, we’ve sent it an ${EMAIL_CODE_LENGTH}-digit code and a link. Use either within ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
+  sent_link: `If {{email}} is on the member list, we’ve sent it a link instead of a code. Open it within ${EMAIL_CODE_LIFETIME_MINUTES} minutes to sign in.`,
   code: 'Code',
   resend: 'Resend code',
+  resend_link: 'Resend link',
   resendIn: 'Resend in {{seconds}} s',
-  codeResent: 'New code sent',
+  resent: 'New code sent',
+  resent_link: 'New link sent',
   changeEmail: 'Change e-mail',
   codeHelp: 'No e-mail? Check your spam folder, or write to {{supportEmail}}.',
+  link: {
+    introduction: 'This link signs you in as {{email}}.',
+    close: 'Back to sign-in',
+    stillValid: `Got an e-mail from us in the last ${EMAIL_CODE_LIFETIME_MINUTES} minutes? Its link still signs you in.`,
+    alreadySignedIn: 'You’re already signed in as {{email}}',
+  },
+  sessionEnded: {
+    revoked: 'You’ve been signed out on this device. Sign in again to continue.',
+    suspended:
+      'Your account is suspended. To find out more, write to {{organizationName}} at {{supportEmail}}.',
+  },
+  revocation: {
+    action: 'Sign out everywhere',
+    hint: 'For a lost or stolen phone',
+    removePasskeys: 'Sign out and remove passkeys',
+    removePasskeysHint: 'Safer if someone else can unlock the phone',
+    own: {
+      title: 'Sign out everywhere?',
+      message:
+        'Every phone and tablet is signed out and gets no more notifications, this one too. You can sign in again straight away.',
+    },
+    member: {
+      title: 'Sign {{name}} out everywhere?',
+      message:
+        'Their phones and tablets are signed out and get no more notifications. They can sign in again straight away.',
+      done: '{{name}} is signed out everywhere',
+    },
+  },
   accountUnavailable: 'We can’t open your account',
   suspendedTitle: 'Your account is suspended',
   suspendedMessage:
@@ -45,12 +76,16 @@ export const auth = {
   errors: {
     code_malformed: `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`,
     code_incorrect: 'That code isn’t right. Check the latest e-mail and try again.',
-    code_expired: 'This code no longer works. Ask for a new one.',
+    code_expired: 'This code no longer works. Open the link in the e-mail, or ask for a new code.',
+    link_malformed: 'This link is incomplete. Open it again from the e-mail.',
+    link_expired: `This link no longer works. A link works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
     mail_unavailable: 'We can’t send e-mail right now. Try again in a few minutes.',
     passkey_rejected: 'That passkey wasn’t accepted. Try again, or use an e-mailed code.',
     passkey_unavailable: 'No passkey could be used on this device. Sign in with an e-mailed code.',
     passkey_not_created:
       'No passkey was added. This device may already have yours, or may need a screen lock first.',
+    passkey_needs_biometrics:
+      'Passkeys in Clubroom need Face ID or Touch ID. Set that up in Settings, or sign in with an e-mailed code.',
     too_many_passkeys: `You can have up to ${MAX_PASSKEYS_PER_MEMBER} passkeys. Remove one first.`,
   },
 } as const;

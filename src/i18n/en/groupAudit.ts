@@ -36,6 +36,7 @@ export const groupAudit = {
     company_badge_removed: '{{actor}} removed the Company badge from {{target}}',
     member_suspended: '{{actor}} suspended {{target}}',
     member_reinstated: '{{actor}} reinstated {{target}}',
+    sessions_revoked: '{{actor}} signed {{target}} out everywhere',
     member_deleted: '{{actor}} deleted a member’s data at their request',
     roster_entry_added: '{{actor}} added {{target}} to the member list',
     roster_entry_added_untargeted: '{{actor}} added an entry to the member list',

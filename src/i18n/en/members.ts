@@ -17,6 +17,8 @@ export const members = {
     daysAgo_compact: '{{count}} days ago',
     onDay_compact: '{{date}}',
     since_compact: 'Since {{date}}',
+    future: 'Joins {{date}}',
+    futurePeriod: 'Joining soon',
     thisWeek: 'This week',
   },
   picker: {
@@ -86,7 +88,7 @@ export const members = {
     bioHint: 'Optional',
     joinYear: 'Join year',
     joinYearHint: 'Optional. The year you joined {{organizationName}}.',
-    rosterDateHint: 'Your profile shows the date on the membership list instead.',
+    rosterDate: '{{joinDate}}, according to the member list. An admin can correct this.',
     saved: 'Profile saved',
   },
   setup: {

@@ -54,11 +54,11 @@ export const roster = {
     suspendHint: 'Ends their access until you reinstate them',
     suspendTitle: 'Suspend {{name}}?',
     suspendMessage:
-      'They lose access at once and no longer appear in the directory. What they wrote stays. You can reinstate them later.',
+      'They are signed out everywhere, lose access at once and no longer appear in the directory. What they wrote stays. You can reinstate them later.',
     suspended: '{{name}} is suspended',
     reinstate: 'Reinstate',
     reinstateHint: 'Gives back their groups and chats',
-    reinstated: '{{name}} has access again',
+    reinstated: '{{name}} can sign in again',
     remove: 'Remove from member list',
     removeTitle: 'Remove {{name}} from the member list?',
     removeMessage: 'They can no longer sign in while sign-up is limited to the member list.',

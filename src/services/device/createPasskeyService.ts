@@ -2,12 +2,6 @@ import { DomainError, type ErrorCode } from '@clubroom/domain';
 import { create, get, isSupported } from 'react-native-passkeys';
 import type { PasskeyService } from '../PasskeyService';
 
-/** Android puts `UserCancelled` in the message; iOS sets the code `ERR_USER_CANCELLED`. */
-function isCancellation(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
-  return /user_?cancelled/i.test(`${code} ${String(error)}`);
-}
-
 async function serializeResponse(
   request: Promise<object | null>,
   failureCode: ErrorCode,
@@ -16,7 +10,11 @@ async function serializeResponse(
     const response = await request;
     return response && JSON.stringify(response);
   } catch (error) {
-    if (isCancellation(error)) return null;
+    const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+    // Android puts `UserCancelled` in the message; iOS sets the code `ERR_USER_CANCELLED`.
+    if (/user_?cancelled/i.test(`${code} ${String(error)}`)) return null;
+    // The library refuses an iPhone that has only a passcode, which iOS itself would accept.
+    if (code === 'ERR_BIOMETRIC') throw new DomainError('passkey_needs_biometrics');
     throw new DomainError(failureCode, String(error));
   }
 }

@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { difference } from 'es-toolkit/array/difference';
 import { baseApi } from '../../api/baseApi';
-import { subscribeToAccount, watchMemberId } from '../../api/session.api';
+import { endAuthSessionIfRevoked, subscribeToAccount, watchMemberId } from '../../api/session.api';
 import type { RootState } from '../../reducers';
 import {
   accountChanged,
@@ -14,6 +14,7 @@ import {
   selectAccount,
   selectSession,
 } from '../../reducers/session.reducer';
+import { sessionEnded } from '../../reducers/signIn.reducer';
 import { clearDeletedMembers } from '../clearDeletedMembers';
 import { restoreDraftsAndOutbox } from '../outbox/outboxStorage';
 import { signOut } from '../signOut';
@@ -32,7 +33,13 @@ async function watchAuthentication(api: AppListenerApi): Promise<void> {
   const unsubscribe = await watchMemberId(extra, (memberId) => {
     const session = selectSession(api.getState());
     if (!session.isRestoring && session.memberId === memberId) return;
-    if (session.memberId !== null) void extra.offlineCache.clear(session.memberId);
+    // `signOut` has reset `session.memberId` by now, so this is a session that the server ended.
+    if (session.memberId !== null) {
+      void extra.offlineCache.clear(session.memberId);
+      dispatch(
+        sessionEnded(session.account?.value?.status === 'suspended' ? 'suspended' : 'revoked'),
+      );
+    }
     dispatch(memberChanged(memberId));
     dispatch(clearDeletedMembers()).catch((error: unknown) => {
       console.warn('clearDeletedMembers failed, and runs again at the next launch', error);
@@ -77,6 +84,9 @@ function purgeRevokedData(api: AppListenerApi): void {
   const account = selectSession(api.getState()).account?.value;
   if (account === null) void dispatch(signOut());
   if (!account) return;
+  endAuthSessionIfRevoked(extra, account).catch((error: unknown) => {
+    console.warn('endAuthSessionIfRevoked failed, and runs again at the next snapshot', error);
+  });
   if (account.status === 'suspended' && previousAccount?.status !== 'suspended') {
     void extra.offlineCache.clear(account.id);
     void extra.offlineCache.open(account.id);

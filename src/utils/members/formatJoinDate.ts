@@ -14,10 +14,14 @@ export function getJoinDay(joinedAt: number): Moment {
     : moment(joinedAt).startOf('day');
 }
 
+function isFutureDay(day: Moment, nowMs: number): boolean {
+  return day.format('YYYY-MM-DD') > moment(nowMs).format('YYYY-MM-DD');
+}
+
 /**
- * "Joined 2 days ago" or "Joined 18 December" for a new member, otherwise "Member since Mar 2024" or
- * "Member since 1998". In the compact `context`: "2 days ago", "18 Dec", "Since Mar 2024". Empty if
- * `joinedAt` is null.
+ * "Joins 1 March", "Joined 2 days ago" or "Joined 18 December" for a new member, otherwise "Member
+ * since Mar 2024" or "Member since 1998". In the compact `context`: "2 days ago", "18 Dec", "Since
+ * Mar 2024". Empty if `joinedAt` is null.
  */
 export function formatJoinDate(
   { joinedAt, isJoinYearOnly }: JoinDate,
@@ -30,18 +34,23 @@ export function formatJoinDate(
     const date = joinDay.format(isJoinYearOnly ? 'YYYY' : 'MMM YYYY');
     return i18n.t('members.joinDate.since', { context, date });
   }
+  const dayFormat = context === 'compact' ? 'D MMM' : 'D MMMM';
+  if (isFutureDay(joinDay, nowMs)) {
+    const date = joinDay.format(joinDay.isSame(nowMs, 'year') ? dayFormat : `${dayFormat} YYYY`);
+    return i18n.t('members.joinDate.future', { date });
+  }
   const dayCount = moment(nowMs).diff(joinDay, 'days');
-  if (dayCount <= 0) return i18n.t('members.joinDate.today', { context });
+  if (dayCount === 0) return i18n.t('members.joinDate.today', { context });
   if (dayCount === 1) return i18n.t('members.joinDate.yesterday', { context });
   if (dayCount < RECENT_DAY_COUNT)
     return i18n.t('members.joinDate.daysAgo', { context, count: dayCount });
-  const date = joinDay.format(context === 'compact' ? 'D MMM' : 'D MMMM');
-  return i18n.t('members.joinDate.onDay', { context, date });
+  return i18n.t('members.joinDate.onDay', { context, date: joinDay.format(dayFormat) });
 }
 
-/** "This week" for the last seven days, otherwise "December". */
+/** "Joining soon" for a future day, "This week" for the last seven days, otherwise "December". */
 export function formatJoinPeriod(joinedAt: number, nowMs: number): string {
   const joinDay = getJoinDay(joinedAt);
+  if (isFutureDay(joinDay, nowMs)) return i18n.t('members.joinDate.futurePeriod');
   return moment(nowMs).diff(joinDay, 'days') < RECENT_DAY_COUNT
     ? i18n.t('members.joinDate.thisWeek')
     : joinDay.format('MMMM');

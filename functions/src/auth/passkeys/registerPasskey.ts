@@ -4,11 +4,7 @@ import {
   storedPasskeySchema,
   type CallableOutput,
 } from '@clubroom/domain';
-import {
-  generateRegistrationOptions,
-  verifyRegistrationResponse,
-  type RegistrationResponseJSON,
-} from '@simplewebauthn/server';
+import type { RegistrationResponseJSON } from '@simplewebauthn/server';
 import { FieldValue, type QuerySnapshot } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../../core/CallableHandler';
 import { parseDocuments } from '../../core/documents';
@@ -20,7 +16,7 @@ import { getPasskeyReference, queryPasskeys } from './storedPasskeys';
 
 function assertBelowLimit(passkeys: QuerySnapshot): void {
   if (passkeys.size >= MAX_PASSKEYS_PER_MEMBER) {
-    throw new DomainError('too_many_passkeys', `a member has at most ${MAX_PASSKEYS_PER_MEMBER}`);
+    throw new DomainError('too_many_passkeys', `passkeyCount=${passkeys.size}`);
   }
 }
 
@@ -30,6 +26,7 @@ export async function startPasskeyRegistration(
 ): Promise<CallableOutput<'startPasskeyRegistration'>> {
   const passkeys = await queryPasskeys(context.firestore, caller.id).get();
   assertBelowLimit(passkeys);
+  const { generateRegistrationOptions } = await import('@simplewebauthn/server');
   const options = await generateRegistrationOptions({
     rpName: context.getConfig().organizationName,
     rpID: getRelyingPartyId(context.getConfig()),
@@ -51,6 +48,7 @@ export async function verifyPasskeyRegistration(
   const { firestore } = context;
   const expectations = await consumeChallenge(context, input.challengeId, caller.id);
   const response = parseResponse(input.responseJson) as RegistrationResponseJSON;
+  const { verifyRegistrationResponse } = await import('@simplewebauthn/server');
   const result = await verifyRegistrationResponse({ ...expectations, response }).catch(
     rejectResponse,
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
 import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
 import type { SheetAction } from '../../../context/DialogContext';
+import { useSessionRevocation } from '../../../hooks/auth/useSessionRevocation';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RosterPerson } from '../../../types/RosterPerson';
 import { showToast } from '../../../utils/toast';
@@ -25,8 +26,16 @@ export function useAccessActions({
   const [suspendMembers, suspension] = rosterApi.useSuspendMembersMutation();
   const [reinstateMember, reinstatement] = rosterApi.useReinstateMemberMutation();
   const [removeRosterEntries, removal] = rosterApi.useRemoveRosterEntriesMutation();
+  const { revokeSessions, isRevoking } = useSessionRevocation();
 
   return compact<AccessAction | false>([
+    memberId !== null && {
+      label: t('auth.revocation.action'),
+      description: t('auth.revocation.hint'),
+      icon: 'phone-portrait-outline',
+      isRunning: isRevoking,
+      onPress: () => Promise.resolve(revokeSessions({ memberId, name })),
+    },
     memberId !== null &&
       !isSuspended && {
         label: t('admin.roster.entry.suspend'),

@@ -1,35 +1,44 @@
-import { callableContracts } from '@clubroom/domain';
+import { callableContracts, formatEmail } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRequestSignInCodeMutation, useSignInWithPasskeyMutation } from '../../../api/auth.api';
+import {
+  useRequestSignInCodeMutation,
+  useSignInWithPasskeyMutation,
+  type CodeRequest,
+} from '../../../api/signIn.api';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { InlineError } from '../../../components/common/InlineError';
+import { Notice } from '../../../components/common/Notice';
+import { useAppSelector } from '../../../hooks/useAppStore';
 import { useServices } from '../../../hooks/useServices';
+import { selectSignIn } from '../../../reducers/signIn.reducer';
+import { CodeRequestError } from './CodeRequestError';
 
 interface EmailFormProps {
   initialEmail: string;
-  onCodeSent: (email: string) => void;
+  onSent: (request: CodeRequest) => void;
 }
 
-export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactElement {
+export function EmailForm({ initialEmail, onSent }: EmailFormProps): ReactElement {
   const { t } = useTranslation();
-  const { passkeys } = useServices();
+  const { config, passkeys } = useServices();
+  const { sessionEndReason } = useAppSelector(selectSignIn);
   const [requestCode, codeRequest] = useRequestSignInCodeMutation();
   const [signInWithPasskey, passkeySignIn] = useSignInWithPasskeyMutation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(callableContracts.requestSignInCode.input),
-    defaultValues: { email: initialEmail },
+    defaultValues: { email: formatEmail(initialEmail) },
   });
 
   const sendCode = handleSubmit(async ({ email }) => {
     if (codeRequest.isLoading) return;
     passkeySignIn.reset();
-    const { error } = await requestCode({ email });
-    if (!error) onCodeSent(email);
+    const { data } = await requestCode(email);
+    if (data) onSent(data);
   });
 
   function startPasskeySignIn(): void {
@@ -39,6 +48,9 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
 
   return (
     <>
+      {sessionEndReason && (
+        <Notice role="status" message={t(`auth.sessionEnded.${sessionEndReason}`, { ...config })} />
+      )}
       <AppText variant="small" color="textSecondary">
         {t('auth.emailIntroduction')}
       </AppText>
@@ -53,7 +65,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
         enterKeyHint="send"
         onSubmitEditing={() => void sendCode()}
       />
-      <InlineError error={codeRequest.error} onRetry={sendCode} />
+      <CodeRequestError error={codeRequest.error} onRetry={sendCode} />
       <InlineError error={passkeySignIn.error} onRetry={startPasskeySignIn} />
       <Button
         label={t('auth.sendCode')}

@@ -1,21 +1,46 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { readCodeRequest, storeCodeRequest, type CodeRequest } from '../../../api/signIn.api';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
-import { CodeForm } from './CodeForm';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { useServices } from '../../../hooks/useServices';
+import { selectSignIn } from '../../../reducers/signIn.reducer';
+import { LaunchScreen } from '../LaunchScreen/LaunchScreen';
 import { EmailForm } from './EmailForm';
+import { LinkConfirmation } from './LinkConfirmation';
+import { MailSentStep } from './MailSentStep';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const [{ email, isCodeSent }, setRequest] = useState({ email: '', isCodeSent: false });
+  const services = useServices();
+  const { linkSecret } = useAppSelector(selectSignIn);
+  const [request, setRequest] = useState<CodeRequest | null>();
+  const [previousEmail, setPreviousEmail] = useState('');
+
+  useEffect(() => {
+    void readCodeRequest(services).then(setRequest);
+  }, [services]);
+
+  function discardRequest(): void {
+    setPreviousEmail(request?.email ?? '');
+    setRequest(null);
+    void storeCodeRequest(services, null);
+  }
+
+  if (linkSecret !== null) {
+    return (
+      <AuthLayout title={t('auth.signIn')}>
+        <LinkConfirmation key={linkSecret} secret={linkSecret} />
+      </AuthLayout>
+    );
+  }
+  if (request === undefined) return <LaunchScreen />;
   return (
-    <AuthLayout title={t(isCodeSent ? 'auth.checkEmail' : 'auth.signIn')}>
-      {isCodeSent ? (
-        <CodeForm email={email} onChangeEmail={() => setRequest({ email, isCodeSent: false })} />
+    <AuthLayout title={t(request ? 'auth.checkEmail' : 'auth.signIn')}>
+      {request ? (
+        <MailSentStep request={request} onResent={setRequest} onChangeEmail={discardRequest} />
       ) : (
-        <EmailForm
-          initialEmail={email}
-          onCodeSent={(recipient) => setRequest({ email: recipient, isCodeSent: true })}
-        />
+        <EmailForm initialEmail={previousEmail} onSent={setRequest} />
       )}
     </AuthLayout>
   );

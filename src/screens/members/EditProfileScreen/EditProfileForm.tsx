@@ -26,7 +26,7 @@ export function EditProfileForm({ member }: { member: Member }): ReactElement {
 
   return (
     <FormScrollView>
-      <ProfileFields form={form} hasRosterDate={hasRosterDate(member)} />
+      <ProfileFields form={form} rosterJoinedAt={hasRosterDate(member) ? member.joinedAt : null} />
       <InlineError error={form.saveError} onRetry={saveAndClose} />
       <Button
         label={t('common.save')}

@@ -5,11 +5,13 @@ import { CardSection } from '../../../components/common/CardSection';
 import { CountBadge } from '../../../components/common/CountBadge';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
+import { Spinner } from '../../../components/common/Spinner';
 import { Tag } from '../../../components/common/Tag';
 import { EditProfileButton } from '../../../components/members/EditProfileButton';
 import { LegalLinks } from '../../../components/members/LegalLinks';
 import { ProfileLayout } from '../../../components/members/ProfileLayout';
 import { usePendingAdminTaskCount } from '../../../hooks/admin/usePendingAdminTaskCount';
+import { useSessionRevocation } from '../../../hooks/auth/useSessionRevocation';
 import { useSignOut } from '../../../hooks/auth/useSignOut';
 import { useOwnDeletionRequest } from '../../../hooks/deletion/useOwnDeletionRequest';
 import { useAccount } from '../../../hooks/useAccount';
@@ -22,6 +24,7 @@ export function OwnProfileScreen(): ReactElement {
   const account = useAccount();
   const { supportEmail } = useServices().config;
   const signOut = useSignOut();
+  const { revokeSessions, isRevoking } = useSessionRevocation();
   const adminTaskCount = usePendingAdminTaskCount();
   const deletionRequest = useOwnDeletionRequest().value;
 
@@ -57,6 +60,14 @@ export function OwnProfileScreen(): ReactElement {
                 <Tag label={t('members.ownProfile.deletionPending')} tint="amber" />
               )
             }
+          />
+          <ListRow
+            icon="phone-portrait-outline"
+            title={t('auth.revocation.action')}
+            subtitle={t('auth.revocation.hint')}
+            trailing={isRevoking && <Spinner />}
+            disabled={isRevoking}
+            onPress={() => revokeSessions()}
           />
           <ListRow
             icon="log-out-outline"

@@ -1,15 +1,18 @@
-import type { ProfileFormValues } from '@clubroom/domain';
+import { parseRosterDate, type ProfileFormValues } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { membersApi } from '../../../api/members.api';
 import { AppText } from '../../../components/common/AppText';
+import { AsyncContent } from '../../../components/common/AsyncContent';
 import { Button } from '../../../components/common/Button';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { InlineError } from '../../../components/common/InlineError';
 import { Screen } from '../../../components/common/Screen';
 import { ProfileFields } from '../../../components/members/ProfileFields';
 import { useProfileForm } from '../../../hooks/members/useProfileForm';
+import { toAsyncResult } from '../../../hooks/toAsyncResult';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from './styles';
 import { TermsField } from './TermsField';
@@ -32,7 +35,8 @@ export function ProfileSetupScreen(): ReactElement {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const { organizationName } = useServices().config;
-  const form = useProfileForm(EMPTY_PROFILE);
+  const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
+  const form = useProfileForm({ ...EMPTY_PROFILE, displayName: defaults.value?.name ?? '' });
   const leaveSetup = useLeaveSetup(form.isDirty);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isFooterFixed = !isKeyboardVisible && height / fontScale >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
@@ -59,15 +63,22 @@ export function ProfileSetupScreen(): ReactElement {
       actions={[
         { icon: 'log-out-outline', label: t('members.ownProfile.signOut'), onPress: leaveSetup },
       ]}
-      footer={isFooterFixed && <View style={styles.footer}>{footer}</View>}
+      footer={isFooterFixed && defaults.value && <View style={styles.footer}>{footer}</View>}
     >
-      <FormScrollView>
-        <AppText variant="small" color="textSecondary" isCentered>
-          {t('members.setup.introduction')}
-        </AppText>
-        <ProfileFields form={form} />
-        {!isFooterFixed && footer}
-      </FormScrollView>
+      <AsyncContent result={defaults}>
+        {({ memberSince }) => (
+          <FormScrollView>
+            <AppText variant="small" color="textSecondary" isCentered>
+              {t('members.setup.introduction')}
+            </AppText>
+            <ProfileFields
+              form={form}
+              rosterJoinedAt={memberSince === null ? null : parseRosterDate(memberSince)}
+            />
+            {!isFooterFixed && footer}
+          </FormScrollView>
+        )}
+      </AsyncContent>
     </Screen>
   );
 }

@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { memberChanged } from './session.reducer';
+
+type SessionEndReason = 'revoked' | 'suspended';
+
+/** Outlives a change of member, because a launch link can arrive before the session is known. */
+interface SignInState {
+  linkSecret: string | null;
+  /** Null if the member signed out on this device. */
+  sessionEndReason: SessionEndReason | null;
+}
+
+const initialState: SignInState = { linkSecret: null, sessionEndReason: null };
+
+const signInSlice = createSlice({
+  name: 'signIn',
+  initialState,
+  reducers: {
+    signInLinkOpened: (state, { payload }: PayloadAction<string>) => {
+      state.linkSecret = payload;
+    },
+    signInLinkClosed: (state) => {
+      state.linkSecret = null;
+    },
+    sessionEnded: (state, { payload }: PayloadAction<SessionEndReason>) => {
+      state.sessionEndReason = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(memberChanged, (state, { payload: memberId }) => {
+      if (memberId !== null) state.sessionEndReason = null;
+    }),
+  selectors: { selectSignIn: (state) => state },
+});
+
+export const signInReducer = signInSlice.reducer;
+export const { signInLinkOpened, signInLinkClosed, sessionEnded } = signInSlice.actions;
+export const { selectSignIn } = signInSlice.selectors;
