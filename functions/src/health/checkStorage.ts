@@ -119,7 +119,7 @@ export async function checkStorage({ objectStorage }: StorageContext): Promise<v
   assertBucket(
     !(await objectStorage.detectVersioning(objectKey)),
     "keeps versions of deleted files, so a deleted member's files would remain",
-    'Use a bucket without versioning and replication, and back it up as docs/operations.md describes.',
+    'Use a bucket without versioning and replication, and back it up as docs/deployment.md describes.',
   );
 }
 
