@@ -173,6 +173,7 @@ test('scrolling reaches the last member of a group of 120', async ({ openApp }) 
 
 test('an organization admin creates a hidden group, adds a member, widens and deletes it', async ({
   openApp,
+  expectedErrors,
 }) => {
   const admin = await createTestMember({
     displayName: createUniqueName('Noor'),
@@ -183,7 +184,7 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   const page = await openApp(admin, { path: '/groups' });
 
   await getButton(page, 'New group').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await page.getByRole('textbox', { name: 'Name' }).fill(`${name} typo`);
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   await getButton(page, 'Create group').click();
   await expect(page.getByText('Choose who can see this group.')).toBeVisible();
@@ -192,6 +193,15 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await getRow(page, 'Choose admins').click();
   await pickMember(page, admin);
   await getButton(page, 'Done').click();
+
+  // The first response is lost. A second group would remain in My groups after the deletion.
+  expectedErrors.push(/net::ERR_FAILED/);
+  await page.route('**/createGroup', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await getButton(page, 'Create group').click();
+  await expect(page.getByText('can’t be reached right now')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Create group').click();
 
   await getButton(page, 'Group settings').click();

@@ -170,9 +170,12 @@ describe('updateGroup', () => {
     });
     const readMemberPushes = await registerDevice(member);
 
+    // A push is rendered at delivery, so each is awaited before the next change.
     await changeVisibility(admin, group, 'hidden', 'request');
+    await readMemberPushes();
     await changeVisibility(admin, group, 'request', 'public');
     await changeVisibility(admin, group, 'request', 'public');
+    await readMemberPushes();
     expect((await readGroup(group))?.visibilityWidenedAt).toEqual(expect.any(Number));
     await changeVisibility(admin, group, 'public', 'request');
 

@@ -90,7 +90,7 @@ test('Creating a group, adding members and bans', async ({ openApp }) => {
   await pickMember(page, { displayName: 'Tom Tester' });
   await getButton(page, 'Clear search').click();
   await captureScreen(page, 'add-members');
-  await page.getByRole('searchbox', { name: 'Search members' }).fill('Tester');
+  await page.getByRole('searchbox', { name: 'Search members' }).fill('Sample');
   await captureScreen(page, 'add-members-search');
 });
 
@@ -112,6 +112,7 @@ test('A chat whose history is cut off', async ({ openApp }) => {
   await getButton(page, 'Join group').click();
   await getButton(page, 'Group chat').click();
   await expect(page.getByText('Earlier messages aren’t shown')).toBeVisible();
+  await expect(page.getByText(`You joined ${group.name}`)).not.toBeInViewport();
   await captureScreen(page, 'cut-off-chat-empty');
 
   const text = 'That is settled, then. Welcome, everyone!';

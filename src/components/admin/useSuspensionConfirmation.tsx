@@ -18,10 +18,11 @@ const MAX_LISTED_CANDIDATE_COUNT = 5;
 
 interface CandidateListProps {
   candidateIds: string[];
+  selectedId: string | undefined;
   onSelect: (memberId: string) => void;
 }
 
-function CandidateList({ candidateIds, onSelect }: CandidateListProps): ReactElement {
+function CandidateList({ candidateIds, selectedId, onSelect }: CandidateListProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = useMemberSearch(query, { memberIds: candidateIds });
@@ -36,7 +37,13 @@ function CandidateList({ candidateIds, onSelect }: CandidateListProps): ReactEle
         />
       )}
       {memberIds.slice(0, MAX_LISTED_CANDIDATE_COUNT).map((id) => (
-        <MemberRow key={id} memberId={id} query={query} onPress={() => onSelect(id)} />
+        <MemberRow
+          key={id}
+          memberId={id}
+          query={query}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
       ))}
       {memberIds.length === 0 && <ListRow title={t('groups.members.noMatchesTitle')} />}
     </>
@@ -48,7 +55,7 @@ function SuccessionCard({
   groupName: name,
   candidateIds,
   onSelect,
-}: RequiredSuccession & CandidateListProps): ReactElement {
+}: RequiredSuccession & Pick<CandidateListProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation();
   const getMember = useMemberLookup();
   const [successorId, setSuccessorId] = useState(candidateIds[0]);
@@ -77,7 +84,13 @@ function SuccessionCard({
         subtitle={isChoosing ? t('groups.departure.chooseSuccessor') : outcome}
         button={candidateIds.length > 1 && !isChoosing ? changeButton : undefined}
       />
-      {isChoosing && <CandidateList candidateIds={candidateIds} onSelect={selectSuccessor} />}
+      {isChoosing && (
+        <CandidateList
+          candidateIds={candidateIds}
+          selectedId={successorId}
+          onSelect={selectSuccessor}
+        />
+      )}
     </Card>
   );
 }

@@ -17,6 +17,8 @@ interface GroupMemberListProps {
   group: Group;
   /** Admins only: a search also finds banned members. */
   shouldIncludeBans?: boolean;
+  /** For a picker: omits the admins and the section headings. */
+  shouldOmitAdmins?: boolean;
   /** Scrolls with the list, and is hidden during a search. */
   header?: ReactElement;
   getRowProps?: (membership: GroupMembership) => Partial<GroupMemberRowProps>;
@@ -26,12 +28,16 @@ interface GroupMemberListProps {
 export function GroupMemberList({
   group,
   shouldIncludeBans = false,
+  shouldOmitAdmins = false,
   header,
   getRowProps,
 }: GroupMemberListProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const list = useGroupMemberList(group, query, shouldIncludeBans);
+  const value = shouldOmitAdmins
+    ? list.value?.filter((item) => typeof item !== 'string' && item.role !== 'admin')
+    : list.value;
   const listProps = useSearchListProps<MemberListItem>(query);
   return (
     <>
@@ -41,7 +47,7 @@ export function GroupMemberList({
         onChangeText={setQuery}
       />
       <AsyncContent
-        result={list}
+        result={{ ...list, value }}
         empty={
           <EmptyState
             icon="search"

@@ -77,7 +77,6 @@ export const ConversationBody = memo(function ConversationBody({
   initialMessageId,
   closedReason,
 }: ConversationBodyProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const memberId = useMemberId();
   const blockedMemberIds = useBlockedMemberIds();

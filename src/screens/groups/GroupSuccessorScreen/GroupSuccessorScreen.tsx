@@ -6,7 +6,6 @@ import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
 import { GroupMemberList } from '../../../components/groups/GroupMemberList';
 import { useCompleteDeparture } from '../../../hooks/groups/useCompleteDeparture';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { GroupDeparture } from '../../../types/GroupDeparture';
 import type { ScreenProps } from '../../../types/navigation';
@@ -23,7 +22,6 @@ function SuccessorPicker({ group, departure }: SuccessorPickerProps): ReactEleme
   const { t } = useTranslation();
   const styles = useStyles();
   const { confirm } = useDialogs();
-  const ownId = useMemberId();
   const getMember = useMemberLookup();
   const { isCompleting, completeDeparture } = useCompleteDeparture(group);
 
@@ -40,11 +38,12 @@ function SuccessorPicker({ group, departure }: SuccessorPickerProps): ReactEleme
   return (
     <GroupMemberList
       group={group}
+      shouldOmitAdmins
       header={
         <Notice message={t(`groups.departure.${departure}.successorHint`)} style={styles.hint} />
       }
       getRowProps={({ memberId }) => ({
-        disabled: isCompleting || memberId === ownId || getMember(memberId).status === 'inactive',
+        disabled: isCompleting || getMember(memberId).status === 'inactive',
         onPress: () => void chooseSuccessor(memberId).catch(showErrorToast),
       })}
     />
