@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { formatTimezone, getTimezoneCity, searchTimezones } from '../../../utils/events/timezones';
+import { formatTimezone, searchTimezones } from '../../../utils/events/timezones';
 import { BottomSheet } from '../../common/BottomSheet';
 import { EmptyState } from '../../common/EmptyState';
 import { ListRow } from '../../common/ListRow';
@@ -23,7 +23,7 @@ function TimezoneList({ value, startsAt, onChange }: TimezoneFieldProps): ReactE
       <SearchField label={t('events.form.searchTimezones')} value={query} onChangeText={setQuery} />
       <FlatList
         data={searchTimezones(query, value)}
-        keyExtractor={String}
+        keyExtractor={({ timezone }) => timezone}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState
@@ -32,9 +32,9 @@ function TimezoneList({ value, startsAt, onChange }: TimezoneFieldProps): ReactE
             message={t('events.form.noTimezoneMessage')}
           />
         }
-        renderItem={({ item: timezone }) => (
+        renderItem={({ item: { timezone, city } }) => (
           <ListRow
-            title={getTimezoneCity(timezone)}
+            title={city}
             subtitle={formatTimezone(timezone, startsAt)}
             isSelected={timezone === value}
             onPress={() => onChange(timezone)}
