@@ -15,6 +15,13 @@ function applyImport(rows: RosterFields[], entries: RosterListEntry[]) {
   ];
 }
 
+function hasUniqueIdentities(entries: RosterFields[]) {
+  const identities = entries
+    .filter(({ name, membershipNumber }) => name && membershipNumber)
+    .map(({ name, membershipNumber }) => `${name} ${Number(membershipNumber)}`);
+  return uniq(identities).length === identities.length;
+}
+
 const ADA = { name: 'Ada Sample', membershipNumber: '007' };
 
 test.each(['Ada Sample', 'SAMPLE, Adá'])(
@@ -119,12 +126,9 @@ test('any import keeps every person listed, addresses unique and addresses locke
       );
       expect(replacedEntries).toEqual([]);
       expect(result.filter(({ memberId, email }) => memberId && memberId !== email)).toEqual([]);
-      // A rejection no longer applies once a second entry has the same name and number.
-      const identities = result
-        .filter(({ name, membershipNumber }) => name && membershipNumber)
-        .map(({ name, membershipNumber }) => `${name} ${Number(membershipNumber)}`);
+      // A row is rejected only while its name and number identify a single entry.
       const hasRejections = planRosterImport(rows, entries).rejections.length > 0;
-      fc.pre(!hasRejections || uniq(identities).length === identities.length);
+      fc.pre(!hasRejections || [entries, result].every(hasUniqueIdentities));
       expect(planRosterImport(rows, result)).toMatchObject({ additions: [], changes: [] });
     }),
     { numRuns: 3000 },

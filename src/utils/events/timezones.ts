@@ -43,7 +43,14 @@ const getTimezoneIndex = once(() => {
     const region = regionByTimezone.get(timezone);
     const { mainCities = [], group = [] } = region?.name === timezone ? region : {};
     const { countryName, alternativeName, abbreviation, dstAbbreviation } = region ?? {};
-    const keywords = [countryName, alternativeName, abbreviation, dstAbbreviation, timezone, ...group];
+    const keywords = [
+      countryName,
+      alternativeName,
+      abbreviation,
+      dstAbbreviation,
+      timezone,
+      ...group,
+    ];
     return uniq([ownCity, ...mainCities]).map((city) => ({
       timezone,
       city,
