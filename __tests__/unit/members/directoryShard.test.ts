@@ -5,6 +5,7 @@ import {
   getDirectoryShardIndex,
   MAX_DISPLAY_NAME_LENGTH,
   MAX_MEMBER_COUNT,
+  normalizeSearchText,
 } from '@clubroom/domain';
 import { countBy } from 'es-toolkit';
 import fc from 'fast-check';
@@ -29,6 +30,7 @@ describe('directory entries', () => {
     expect(decodeDirectoryEntry(id, encodeDirectoryEntry(member))).toEqual({
       id,
       displayName,
+      normalizedName: normalizeSearchText(displayName),
       photoUrl,
       badges,
       status,

@@ -4,7 +4,6 @@ import { badgeSchema, type Badge, type Member } from './member';
 
 /** Matches the scheme of a `photoUrl` that was stored without its `getPhotoPrefix`. */
 const SHORT_URL_SCHEME_PATTERN = /^\w+:(?!\/)/;
-const NO_BADGES: readonly Badge[] = [];
 
 /** The part of a member that every device holds. */
 export interface DirectoryEntry extends Pick<
@@ -12,17 +11,6 @@ export interface DirectoryEntry extends Pick<
   'id' | 'displayName' | 'photoUrl' | 'badges' | 'status' | 'joinedAt'
 > {
   isJoinYearOnly: boolean;
-}
-
-/**
- * The fields by which lists sort and filter. Allocation dominates building a large index, so a row
- * decodes its name and photo when it is rendered.
- */
-export interface IndexedMember extends Pick<
-  DirectoryEntry,
-  'id' | 'status' | 'joinedAt' | 'isJoinYearOnly'
-> {
-  badges: readonly Badge[];
   /** `displayName` after `normalizeSearchText`. */
   normalizedName: string;
 }
@@ -59,12 +47,6 @@ function getPhotoPrefix(memberId: string): string {
   return `//avatars/${memberId}/`;
 }
 
-function parseEntryTuple(id: string, encodedEntry: string): EntryTuple {
-  const tuple: unknown = JSON.parse(encodedEntry);
-  if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
-  return tuple;
-}
-
 /** The Firestore SDK decodes one string many times faster than a map of the same fields. */
 export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string {
   return JSON.stringify([
@@ -79,36 +61,16 @@ export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string 
 
 /** Throws if `encodedEntry` is malformed. */
 export function decodeDirectoryEntry(id: string, encodedEntry: string): DirectoryEntry {
-  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] = parseEntryTuple(
-    id,
-    encodedEntry,
-  );
+  const tuple: unknown = JSON.parse(encodedEntry);
+  if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
+  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] = tuple;
   return {
     id,
     displayName,
+    normalizedName: normalizeSearchText(displayName),
     photoUrl:
       photoUrl?.replace(SHORT_URL_SCHEME_PATTERN, (scheme) => scheme + getPhotoPrefix(id)) ?? null,
     badges: badges.filter(isBadge),
-    status: isActive ? 'active' : 'inactive',
-    joinedAt,
-    isJoinYearOnly,
-  };
-}
-
-/** Throws if `encodedEntry` is malformed. */
-export function decodeIndexedMember(id: string, encodedEntry: string): IndexedMember {
-  // Array destructuring would run an iterator per member.
-  const {
-    0: displayName,
-    2: badges,
-    3: isActive,
-    4: joinedAt,
-    5: isJoinYearOnly,
-  } = parseEntryTuple(id, encodedEntry);
-  return {
-    id,
-    normalizedName: normalizeSearchText(displayName),
-    badges: badges.length > 0 ? badges.filter(isBadge) : NO_BADGES,
     status: isActive ? 'active' : 'inactive',
     joinedAt,
     isJoinYearOnly,

@@ -1,4 +1,4 @@
-import type { IndexedMember } from '@clubroom/domain';
+import type { DirectoryEntry } from '@clubroom/domain';
 import { xor } from 'es-toolkit/array/xor';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -63,10 +63,10 @@ export function MemberPicker({
     [isSearching, matches, unavailableReasons],
   );
   const directoryStatus = useDirectoryStatus();
-  const listProps = useSearchListProps<IndexedMember>(query);
+  const listProps = useSearchListProps<DirectoryEntry>(query);
   const chooseMember = onSelect ?? ((id: string) => onSelectionChange(xor(selectedIds, [id])));
 
-  function renderMember({ item: member }: { item: IndexedMember }): ReactElement {
+  function renderMember({ item: member }: { item: DirectoryEntry }): ReactElement {
     const isChecked = selectedIds?.includes(member.id);
     const unavailableReason = unavailableReasons?.get(member.id);
     if (unavailableReason !== undefined) {

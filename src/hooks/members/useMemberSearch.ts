@@ -1,4 +1,4 @@
-import type { IndexedMember } from '@clubroom/domain';
+import type { DirectoryEntry } from '@clubroom/domain';
 import { useMemo } from 'react';
 import { selectMemberSearchIndex } from '../../store/members/directorySelectors';
 import { useAppSelector } from '../useAppStore';
@@ -14,7 +14,7 @@ export interface MemberSearchOptions {
 export function useMemberSearch(
   query: string,
   { memberIds, excludedIds, shouldIncludeInactive = false }: MemberSearchOptions = {},
-): IndexedMember[] {
+): DirectoryEntry[] {
   const searchIndex = useAppSelector(selectMemberSearchIndex);
   const includedIdSet = useMemo(() => memberIds && new Set(memberIds), [memberIds]);
   const excludedIdSet = useMemo(() => excludedIds && new Set(excludedIds), [excludedIds]);

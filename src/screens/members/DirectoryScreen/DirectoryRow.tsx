@@ -1,4 +1,4 @@
-import { getDirectChannelId, isNewMember, type IndexedMember } from '@clubroom/domain';
+import { getDirectChannelId, isNewMember, type DirectoryEntry } from '@clubroom/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -6,7 +6,6 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { NewMemberTag } from '../../../components/members/NewMemberTag';
-import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
@@ -18,7 +17,7 @@ import { useStyles } from './styles';
 const NEW_TAG_LENGTH = 6;
 
 interface DirectoryRowProps {
-  member: IndexedMember;
+  member: DirectoryEntry;
   query: string;
   nowMs: number;
   /** The number of characters that fit on the name's line. */
@@ -44,7 +43,6 @@ export const DirectoryRow = memo(function DirectoryRow({
   const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const ownId = useMemberId();
-  const { displayName } = useMemberSummary(member.id);
   const isSelected = useIsRouteSelected('MemberProfile', { memberId: member.id });
   const isOwnRow = member.id === ownId;
   const joinDate = formatJoinDate(member, nowMs, isJoinDateCompact ? 'compact' : undefined);
@@ -77,7 +75,7 @@ export const DirectoryRow = memo(function DirectoryRow({
           <IconButton
             icon="chatbubble-outline"
             color="primaryText"
-            label={t('members.directory.messageMember', { name: displayName })}
+            label={t('members.directory.messageMember', { name: member.displayName })}
             onPress={() =>
               navigation.navigate('Conversation', {
                 channelId: getDirectChannelId(ownId, member.id),

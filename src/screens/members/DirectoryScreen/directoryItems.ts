@@ -1,9 +1,9 @@
-import { getIndexLetter, type IndexedMember } from '@clubroom/domain';
+import { getIndexLetter, type DirectoryEntry } from '@clubroom/domain';
 import { memoize } from 'es-toolkit/function/memoize';
 import { formatJoinPeriod, getJoinDay } from '../../../utils/members/formatJoinDate';
 
 /** A string is a heading. */
-export type DirectoryItem = IndexedMember | string;
+export type DirectoryItem = DirectoryEntry | string;
 
 export interface DirectorySection {
   heading: string;
@@ -17,8 +17,8 @@ export interface DirectoryListing {
 }
 
 function insertHeadings(
-  members: IndexedMember[],
-  getHeading: (member: IndexedMember) => string,
+  members: DirectoryEntry[],
+  getHeading: (member: DirectoryEntry) => string,
 ): DirectoryListing {
   const items: DirectoryItem[] = [];
   const sections: DirectorySection[] = [];
@@ -34,12 +34,12 @@ function insertHeadings(
 }
 
 /** `members` must be in alphabetical order. */
-export function listByLetter(members: IndexedMember[]): DirectoryListing {
+export function listByLetter(members: DirectoryEntry[]): DirectoryListing {
   return insertHeadings(members, getIndexLetter);
 }
 
 /** Sorts by day first: west of UTC, the instant of a roster date falls on the previous day. */
-export function listByJoinDate(members: IndexedMember[], nowMs: number): DirectoryListing {
+export function listByJoinDate(members: DirectoryEntry[], nowMs: number): DirectoryListing {
   const getJoinDayMs = memoize((joinedAt: number) => getJoinDay(joinedAt).valueOf());
   const getHeading = memoize((joinDayMs: number) => formatJoinPeriod(joinDayMs, nowMs));
   const newestFirst = [...members].sort(

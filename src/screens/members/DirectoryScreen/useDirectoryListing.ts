@@ -1,4 +1,4 @@
-import { isNewMember, type Badge, type IndexedMember } from '@clubroom/domain';
+import { isNewMember, type Badge, type DirectoryEntry } from '@clubroom/domain';
 import { useMemo } from 'react';
 import { useMemberSearch } from '../../../hooks/members/useMemberSearch';
 import { listByJoinDate, listByLetter, type DirectoryListing } from './directoryItems';
@@ -17,7 +17,7 @@ function useMatchesByTab(
   query: string,
   badge: Badge | null,
   nowMs: number,
-): Record<DirectoryTab, IndexedMember[]> {
+): Record<DirectoryTab, DirectoryEntry[]> {
   const matches = useMemberSearch(query);
   return useMemo(() => {
     const all = badge ? matches.filter(({ badges }) => badges.includes(badge)) : matches;
