@@ -113,7 +113,7 @@ test('upcoming events show offline although the tab was never opened', async ({
 }) => {
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
   await Promise.all(
-    range(1, 22).map((day) =>
+    range(22).map((day) =>
       createTestEvent({ title: `Walk ${day}.`, startsAt: NOW_MS + day * DAY_MS }),
     ),
   );
@@ -125,8 +125,17 @@ test('upcoming events show offline although the tab was never opened', async ({
   await getButton(page, /Walk 1\./).click();
   await expect(page.getByText('Every member has a vote.')).toBeVisible();
 
-  await test.step('the day of the first uncached event is not called empty', async () => {
+  await test.step('today’s cached events show without an error', async () => {
     await getButton(page, 'Back').click();
+    await getButton(page, /Wednesday 10 June/)
+      .first()
+      .click();
+    await expect(getButton(page, /Walk 1\./)).toBeHidden();
+    await expect(getButton(page, /Walk 0\./)).toBeVisible();
+    await expect(getButton(page, 'Retry')).toBeHidden();
+  });
+
+  await test.step('the day of an uncached event is not reported as empty', async () => {
     await getButton(page, 'Next month').click();
     await getButton(page, /^Wednesday 1 July/).click();
     await expect(getButton(page, 'Retry')).toBeVisible();

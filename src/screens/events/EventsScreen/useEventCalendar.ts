@@ -38,8 +38,11 @@ export function useEventCalendar(nowMs: number): EventCalendar {
   // A cached list may have been written by the prefetch, whose limit is lower.
   const maxEventCount = upcomingEvents.isStale ? PREFETCHED_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
   const isTruncated = (upcomingEvents.value?.length ?? 0) >= maxEventCount;
+  const lastEvent = isTruncated ? upcomingEvents.value?.at(-1) : undefined;
+  const isInUpcomingRange = (date: string): boolean =>
+    date >= today && (lastEvent === undefined || date < toIsoDate(lastEvent.startsAt));
   const source =
-    selectedDate === null || (selectedDate >= today && !isTruncated) ? upcomingEvents : monthEvents;
+    selectedDate === null || isInUpcomingRange(selectedDate) ? upcomingEvents : monthEvents;
   const listedEvents =
     selectedDate === null
       ? upcomingEvents.value?.filter(({ endsAt }) => endsAt > nowMs)
