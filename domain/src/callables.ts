@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { adminCallables } from './admin/adminCallables';
 import { authCallables } from './auth/authCallables';
 import type { CallableContract } from './callableContract';
+import { chatCallables } from './chats/chatCallables';
 import { deletionCallables } from './deletion/deletionCallables';
 import { eventCallables } from './events/eventCallables';
 import { feedCallables } from './feed/feedCallables';
@@ -13,6 +14,7 @@ import { pushCallables } from './push/pushCallables';
 export const callableContracts = {
   ...adminCallables,
   ...authCallables,
+  ...chatCallables,
   ...deletionCallables,
   ...eventCallables,
   ...feedCallables,

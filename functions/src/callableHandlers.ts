@@ -10,6 +10,7 @@ import {
 import { startPasskeySignIn, verifyPasskeySignIn } from './auth/passkeys/signInWithPasskey';
 import { revokeSessions } from './auth/sessions';
 import { readSignInLink, requestSignInCode, verifySignInCredential } from './auth/signInWithEmail';
+import { repairChannel } from './chats/repairChannel';
 import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
 import { deleteMember } from './deletion/deleteMember';
@@ -75,6 +76,9 @@ export const callableHandlers: CallableHandlers = {
   withdrawGroupRequest,
   leaveGroup,
   manageGroupMembers,
+
+  // Chats
+  repairChannel,
 
   // Events
   saveEvent,

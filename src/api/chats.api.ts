@@ -24,6 +24,7 @@ import {
 } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
+import { createCallableMutation } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
@@ -114,5 +115,7 @@ export const chatsApi = baseApi.injectEndpoints({
         getCacheKey: () => 'own',
       }),
     ),
+
+    repairChannel: build.mutation(createCallableMutation('repairChannel')),
   }),
 });

@@ -17,26 +17,26 @@ export async function createDirectChat() {
 }
 
 /**
- * Stores "Note 1." to "Note `count`.", one a minute, and returns the one with a number. They start
+ * Stores "Note 1." to "Note `count`.", one a minute, and returns a getter by `noteNumber`. They start
  * yesterday morning, so that no day separator lies between them at any time of day.
  */
 export async function writeHistory(
   channelId: string,
   senderId: string,
   count: number,
-  getSuffix: (number: number) => string = () => '',
+  getSuffix: (noteNumber: number) => string = () => '',
 ) {
   const startMs = new Date(Date.now() - DAY_MS).setUTCHours(8, 0, 0, 0);
-  const messages = range(1, count + 1).map((number) =>
+  const messages = range(1, count + 1).map((noteNumber) =>
     buildMessage({
       channelId,
       senderId,
-      text: `Note ${number}.${getSuffix(number)}`,
-      createdAt: startMs + number * MINUTE_MS,
+      text: `Note ${noteNumber}.${getSuffix(noteNumber)}`,
+      createdAt: startMs + noteNumber * MINUTE_MS,
     }),
   );
   await writeMessages(messages);
-  return (number: number) => messages[number - 1] as Message;
+  return (noteNumber: number) => messages[noteNumber - 1] as Message;
 }
 
 export function writeReadCursor(memberId: string, { id, channelId, createdAt }: Message) {

@@ -1,7 +1,8 @@
 import { noop, range } from 'es-toolkit';
 import { writeMessages } from '../../../dev/seed/writeMessages';
+import { updateChannel } from '../../../functions/src/chats/updateChannel';
 import { buildMessage } from '../../builders/message';
-import { disableTriggers, enableTriggers } from '../../support/admin';
+import { adminFirestore, disableTriggers, enableTriggers } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import {
   createDirectChat,
@@ -24,6 +25,7 @@ test('a long history opens at the first unread message, pages both ways and foll
   const { mei, ada, channelId, path } = await createDirectChat();
   const getNote = await writeHistory(channelId, ada.id, 400);
   await writeReadCursor(mei.id, getNote(330));
+  await updateChannel(adminFirestore, channelId, Date.now());
   const page = await openApp(mei, { path });
 
   await expect(page.getByText(/unread messages$/)).toBeInViewport();
@@ -88,8 +90,8 @@ test('an older page does not shift a tall message that is partly above the scree
   openApp,
 }) => {
   const { mei, ada, channelId, path } = await createDirectChat();
-  const getNote = await writeHistory(channelId, ada.id, 100, (number) =>
-    number === 52 ? '\nAgenda'.repeat(25) : '',
+  const getNote = await writeHistory(channelId, ada.id, 100, (noteNumber) =>
+    noteNumber === 52 ? '\nAgenda'.repeat(25) : '',
   );
   await writeReadCursor(mei.id, getNote(100));
   const page = await openApp(mei, { path });
@@ -128,14 +130,14 @@ test('120 messages that arrive in the background stay unread and are all reachab
   const page = await openApp(mei, { path });
   await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(getNote(3).id);
 
-  const numbers = range(1, 121);
-  const startMs = Date.now() - numbers.length;
-  const updates = numbers.map((number) =>
+  const noteNumbers = range(1, 121);
+  const startMs = Date.now() - noteNumbers.length;
+  const updates = noteNumbers.map((noteNumber) =>
     buildMessage({
       channelId,
       senderId: ada.id,
-      text: `Update ${number}.`,
-      createdAt: startMs + number,
+      text: `Update ${noteNumber}.`,
+      createdAt: startMs + noteNumber,
     }),
   );
   await setVisibilityState(page, 'hidden');
@@ -154,9 +156,10 @@ test('120 messages that arrive in the background stay unread and are all reachab
   await page.getByRole('region', { name: 'Messages' }).hover();
   await expect(async () => {
     const text = (await getMessage(page, 'Update').allTextContents()).join();
-    for (const [, number] of text.matchAll(/Update (\d+)\./g)) seenNumbers.add(Number(number));
+    for (const [, noteNumber] of text.matchAll(/Update (\d+)\./g))
+      seenNumbers.add(Number(noteNumber));
     await page.mouse.wheel(0, 400);
-    expect(seenNumbers).toEqual(new Set(numbers));
+    expect(seenNumbers).toEqual(new Set(noteNumbers));
   }).toPass({ intervals: [50], timeout: 60_000 });
   await scrollToMessage(page, 'Update 120.', 400);
   await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toBe(updates.at(-1)?.id);

@@ -44,8 +44,8 @@ test('a chat stays at its first unread message although later ones are taller', 
 test('a long press that starts while the chat opens shows the menu', async ({ openApp }) => {
   const { mei, ada, channelId, path } = await createDirectChat();
   // The rows above the screen are taller than estimated, so measuring them scrolls the list.
-  const getNote = await writeHistory(channelId, ada.id, 30, (number) =>
-    number <= 10 ? '\nAgenda' : '',
+  const getNote = await writeHistory(channelId, ada.id, 30, (noteNumber) =>
+    noteNumber <= 10 ? '\nAgenda' : '',
   );
   await waitForTriggers();
   await writeReadCursor(mei.id, getNote(30));

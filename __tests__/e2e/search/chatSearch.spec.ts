@@ -8,7 +8,7 @@ import { buildMessage } from '../../../dev/seed/buildMessage';
 import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { adminFirestore, createTestGroup, createTestMembers } from '../../support/admin';
-import { expect, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
 import { expectRowTexts } from '../../support/expectRowTexts';
 import { getResults, getSearchField, openChatSearch, pickFilter } from './searchPage';
@@ -120,6 +120,33 @@ test('filters without text, drops deleted messages and lost groups, and searches
   await getSearchField(page).fill('own');
   await expectRowTexts(getResults(page), ['You: My own reply']);
   await expect(page.getByText('Only messages saved on this device are searched')).toBeVisible();
+});
+
+test('on a tablet, finds a blocked member’s messages in their chat, and each tap shows the result', async ({
+  openApp,
+}) => {
+  const { member, other, channelId, buildDirectMessage } = await createDirectChat();
+  await writeMessages([
+    buildDirectMessage(1, 'Goodbye'),
+    buildDirectMessage(2, 'Small talk\n'.repeat(80)),
+    buildDirectMessage(3, 'The budget is final'),
+  ]);
+  await adminFirestore
+    .doc(collections.blocks.getDocumentPath(member.id, other.id))
+    .set({ memberId: member.id, blockedMemberId: other.id, createdAt: new Date() });
+  const page = await openApp(member, { path: `/chats/${channelId}`, viewport: VIEWPORTS.tablet });
+  await page.getByRole('button', { name: 'Search this chat' }).click();
+  await getSearchField(page).fill('budget');
+  await expectRowTexts(getResults(page), ['The budget is final']);
+  const markedMessage = page.getByTestId('marked-message');
+
+  await getResults(page).click();
+  await expect(markedMessage).toBeInViewport();
+  await page.getByRole('button', { name: /^Go to the newest message/ }).click();
+  await expect(markedMessage).toBeHidden();
+
+  await getResults(page).click();
+  await expect(markedMessage).toBeInViewport();
 });
 
 test('searches whole local days in any script, in three device time zones', async ({ openApp }) => {

@@ -63,6 +63,7 @@ export const CALLABLE_CASES: CallableCases = {
   joinGroup: { role: 'active', input: { groupId, requestNote: 'Note' } },
   withdrawGroupRequest: { role: 'active', input: { groupId } },
   leaveGroup: { role: 'active', input: { groupId, successorId: id } },
+  repairChannel: { role: 'active', input: { channelId: groupId } },
   reportContent: { role: 'active', input: { documentPath, reason: 'spam', details: 'Details' } },
   requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },
   cancelDeletion: { role: 'active', input: {} },

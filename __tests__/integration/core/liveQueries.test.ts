@@ -4,9 +4,11 @@ import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { feedApi } from '../../../src/api/feed.api';
 import { groupsApi } from '../../../src/api/groups.api';
 import { membershipsApi } from '../../../src/api/memberships.api';
+import { messagesApi } from '../../../src/api/messages.api';
 import { buildComment, buildPost } from '../../builders/post';
 import { callAs, createMembers, manageMembersAs } from '../../functions/groups/groupHelpers';
 import { adminFirestore, createTestGroup } from '../../support/admin';
+import { readChannel, storeMessage } from '../../support/chats';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -116,6 +118,24 @@ test('a demotion while the app is closed purges the cached join requests', async
   await startDevice(admin, { storage });
 
   await waitUntil(() => expect(isStored('Request note')).toBe(false));
+});
+
+test('rejoining with a later history start while the app is closed purges the cached chat', async () => {
+  const { admin, reader, group } = await createThread('public', true);
+  await storeMessage({ channelId: group.id, senderId: admin.id, text: 'Earlier message' });
+  await storeMessage({ channelId: group.id, senderId: admin.id, text: 'Preview' });
+  await waitUntil(async () => (await readChannel(group.id))?.lastMessage?.text === 'Preview');
+  const { openQuery, isStored, stopStore, storage } = await startDevice(reader);
+  await openQuery(messagesApi.endpoints.listMessages, { channelId: group.id });
+  await waitUntil(() => isStored('Earlier message'));
+  stopStore();
+
+  await adminFirestore
+    .doc(`accounts/${reader.id}`)
+    .update({ chatHistoryStarts: { [group.id]: new Date() } });
+  await startDevice(reader, { storage });
+
+  await waitUntil(() => expect(isStored('Earlier message')).toBe(false));
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import type { Channel } from '@clubroom/domain';
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { chatsApi } from '../../../src/api/chats.api';
+import { range } from 'es-toolkit';
+import { CHAT_PAGE_SIZE, chatsApi } from '../../../src/api/chats.api';
 import { rootReducer } from '../../../src/reducers';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { outboxEntrySaved, type OutboxEntry } from '../../../src/reducers/outbox.reducer';
@@ -110,6 +111,29 @@ test('a conversation without a message is in neither list, even with a draft or 
   expect(selectChats(state)).toEqual([]);
   expect(selectArchivedChatCount(state)).toBe(0);
 });
+
+test.each([
+  { name: 'a stale list', channelCount: 1, expectedCount: 0 },
+  { name: 'a list with older pages', channelCount: CHAT_PAGE_SIZE, expectedCount: 1 },
+])(
+  'the archived count of $name omits chats that cannot be listed',
+  ({ channelCount, expectedCount }) => {
+    const lastReadCursor = { createdAt: 1, messageId: 'message' };
+    const channels = range(channelCount).map((index) => buildChannel({ id: `dm_a_${index}` }));
+    const prefs = [
+      { channelId: 'dm_a_empty' },
+      { channelId: 'left-group', lastReadCursor },
+      { channelId: 'dm_a_unloaded', lastReadCursor },
+    ].map((overrides) => buildChatPref({ archived: true, ...overrides }));
+    const state = buildState(
+      [],
+      buildLiveDataAction(listDirectChannels, { value: channels, isStale: true }),
+      buildLiveDataAction(listChatPrefs, { value: prefs }),
+    );
+
+    expect(selectArchivedChatCount(state)).toBe(expectedCount);
+  },
+);
 
 test('typing a draft does not recompute the list', () => {
   const state = buildState([channel]);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Account } from '../auth/account';
 import { attachmentSchema } from '../media/attachment';
 import { timestampSchema } from '../time';
 
@@ -47,4 +48,10 @@ export function getOtherMemberId(channelId: string, memberId: string): string | 
 /** Returns false for the channel of a group that is not among `groupIds`. */
 export function isChannelAccessible(channelId: string, groupIds: readonly string[]): boolean {
   return getDirectMemberIds(channelId) !== null || groupIds.includes(channelId);
+}
+
+export function isChannelParticipant(account: Account, channelId: string): boolean {
+  return (
+    getDirectMemberIds(channelId)?.includes(account.id) ?? account.groupIds.includes(channelId)
+  );
 }

@@ -1,6 +1,6 @@
 import type { Account } from '../auth/account';
 import type { Message } from '../messages/message';
-import { getDirectMemberIds } from './channel';
+import { isChannelParticipant } from './channel';
 
 /** Returns the earliest `createdAt` that `account` may read in `channelId`, or null for no limit. */
 export function getChatHistoryStart(
@@ -15,7 +15,8 @@ export function canReadMessage(
   account: Account,
   { channelId, createdAt }: Pick<Message, 'channelId' | 'createdAt'>,
 ): boolean {
-  const isParticipant =
-    getDirectMemberIds(channelId)?.includes(account.id) ?? account.groupIds.includes(channelId);
-  return isParticipant && createdAt >= (getChatHistoryStart(account, channelId) ?? -Infinity);
+  return (
+    isChannelParticipant(account, channelId) &&
+    createdAt >= (getChatHistoryStart(account, channelId) ?? -Infinity)
+  );
 }

@@ -1,5 +1,6 @@
 export * from './block';
 export * from './channel';
+export * from './channelConsistency';
 export * from './chatHistory';
 export * from './chatPref';
 export * from './summarizeMessage';

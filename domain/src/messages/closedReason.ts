@@ -1,6 +1,5 @@
 import type { Account } from '../auth/account';
-import { getDirectMemberIds } from '../chats/channel';
-import { isGroupMember } from '../groups/groupPermissions';
+import { isChannelParticipant } from '../chats/channel';
 
 /** A chat stays readable for every reason except `notParticipant`. */
 export type ClosedReason = 'notParticipant' | 'deleted' | 'inactive' | 'blocked';
@@ -14,9 +13,7 @@ export function getClosedReason(
   channelId: string,
   otherMember: { status: string; isBlocked: boolean } | null,
 ): ClosedReason | null {
-  const isParticipant =
-    getDirectMemberIds(channelId)?.includes(account.id) ?? isGroupMember(account, channelId);
-  if (!isParticipant) return 'notParticipant';
+  if (!isChannelParticipant(account, channelId)) return 'notParticipant';
   if (otherMember?.status === 'deleted' || otherMember?.status === 'inactive') {
     return otherMember.status;
   }

@@ -1,7 +1,7 @@
 import type { Account } from '@clubroom/domain';
 import { difference } from 'es-toolkit/array/difference';
 import type { OfflineCache } from '../../services/storage/OfflineCache';
-import { listAccountGrants, type Grant } from './grants';
+import { listAccountGrants, listRevokedGrants, type Grant } from './grants';
 import type { LiveState } from './LiveController';
 import { LiveQuery, type LiveSource } from './LiveQuery';
 
@@ -32,7 +32,7 @@ export class LiveQueryRegistry {
       onDenied: () => this.getQuery(ACCOUNT_QUERY_ID)?.refresh(),
       // The change that revokes `grants` reaches every view of its table first.
       onGrantsRevoked: (grants) =>
-        void Promise.resolve().then(() => this.applyAccessChange(grants, query)),
+        void Promise.resolve().then(() => this.revokeDerivedGrants(grants, query)),
     });
     this.queries.set(queryId, query);
     query.start();
@@ -54,14 +54,20 @@ export class LiveQueryRegistry {
     const previousAccount = this.account;
     if (account === previousAccount) return;
     this.account = account;
-    this.applyAccessChange(previousAccount ? listAccountGrants(previousAccount) : []);
+    this.applyAccessChange(
+      previousAccount && account ? listRevokedGrants(previousAccount, account) : [],
+    );
     for (const query of this.queries.values()) query.checkAccess();
   }
 
   /** Revokes those of `grants` that the account does not hold. `sourceQuery` reported them. */
-  private applyAccessChange(grants: Grant[], sourceQuery?: OpenQuery): void {
+  private revokeDerivedGrants(grants: Grant[], sourceQuery: OpenQuery): void {
+    if (this.account === null) return;
+    this.applyAccessChange(difference(grants, listAccountGrants(this.account)), sourceQuery);
+  }
+
+  private applyAccessChange(revokedGrants: Grant[], sourceQuery?: OpenQuery): void {
     const { account } = this;
-    const revokedGrants = account ? difference(grants, listAccountGrants(account)) : [];
     const outdatedQueries = [...this.queries.values()].filter(
       (query) => query !== sourceQuery && query.isOutdated(revokedGrants),
     );

@@ -1,4 +1,5 @@
-import type { Account } from '@clubroom/domain';
+import { getChatHistoryStart, type Account } from '@clubroom/domain';
+import { difference } from 'es-toolkit/array/difference';
 
 /**
  * A grant names a reason for read access: a group's id, or an admin role. When one is revoked, the
@@ -14,4 +15,17 @@ export function getAdminGrant(groupId: string | null): Grant {
 export function listAccountGrants(account: Account): Grant[] {
   const adminScopes = [...account.adminGroupIds, ...(account.isOrganizationAdmin ? [null] : [])];
   return [...account.groupIds, ...adminScopes.map(getAdminGrant)];
+}
+
+export function listRevokedGrants(previousAccount: Account, account: Account): Grant[] {
+  // Leaving and rejoining between two snapshots of the account shows only as a later history start.
+  const rejoinedGroupIds = previousAccount.groupIds.filter(
+    (groupId) =>
+      (getChatHistoryStart(account, groupId) ?? 0) >
+      (getChatHistoryStart(previousAccount, groupId) ?? 0),
+  );
+  return [
+    ...difference(listAccountGrants(previousAccount), listAccountGrants(account)),
+    ...rejoinedGroupIds,
+  ];
 }

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
+import { messagesApi } from '../../api/messages.api';
 import { selectUnreadDirectChannelIds } from '../../store/chats/chatListSelectors';
-import { prefetchMessages } from '../../store/chats/prefetchMessages';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 
 /** Each chat that the member then leaves unopened costs a page of reads. */
 const MAX_PREFETCH_COUNT = 3;
 
-/** While the screen is visible, loads the newest unread direct chats, so that they open at once. */
+/** While the screen is visible, follows the newest unread direct chats, so that they open at once. */
 export function usePrefetchUnreadChats(): void {
   const dispatch = useAppDispatch();
   const isVisible = useIsScreenVisible();
@@ -17,6 +17,9 @@ export function usePrefetchUnreadChats(): void {
     shallowEqual,
   );
   useEffect(() => {
-    for (const channelId of channelIds) dispatch(prefetchMessages(channelId));
+    const subscriptions = channelIds.map((channelId) =>
+      dispatch(messagesApi.endpoints.listMessages.initiate({ channelId, anchor: null })),
+    );
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
   }, [dispatch, channelIds]);
 }

@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { chatRead } from '../../reducers/chats.reducer';
 import { selectReadCursor } from '../../store/chats/channelSelectors';
 import { selectChatListStatus } from '../../store/chats/chatListSelectors';
+import { markChatRead } from '../../store/chats/markChatRead';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
 
@@ -13,6 +14,7 @@ interface ReadMarker {
   isLoading: boolean;
   /** Never moves the cursor back. Offline, the cursor is saved once the connection returns. */
   markRead: (cursor: Cursor) => void;
+  markAllRead: () => void;
 }
 
 export function useReadMarker(channelId: string): ReadMarker {
@@ -29,6 +31,7 @@ export function useReadMarker(channelId: string): ReadMarker {
     },
     [dispatch, channelId],
   );
+  const markAllRead = useCallback(() => dispatch(markChatRead(channelId)), [dispatch, channelId]);
   const isLoading = readCursor === undefined && isOnline && isListLoading;
-  return { lastReadCursor: readCursor ?? null, isLoading, markRead };
+  return { lastReadCursor: readCursor ?? null, isLoading, markRead, markAllRead };
 }

@@ -1,6 +1,8 @@
 import {
   getDayRangeBounds,
+  getDirectMemberIds,
   hasSearchCriteria,
+  isCachedMessageDeleted,
   isChannelInScope,
   type Message,
   type MessageSearchFilter,
@@ -47,14 +49,29 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
 
   const matches = useMemo(() => {
     if (isIdle) return [];
-    const channelIds = new Set(channels?.map(({ id }) => id));
+    const channelsById = new Map(channels?.map((channel) => [channel.id, channel]));
+    // The conversation collapses a blocked member's messages only in groups.
+    const isDirectChatSelected =
+      scope.channelId !== null && getDirectMemberIds(scope.channelId) !== null;
+    const shouldIncludeBlocked = isDirectChatSelected || scope.senderId !== null;
     return findMatches({ batches, changedMessages }, scope, text).filter(
       (message) =>
-        channelIds.has(message.channelId) &&
+        channelsById.has(message.channelId) &&
+        (isOnline || !isCachedMessageDeleted(message, channelsById.get(message.channelId))) &&
         (!hasAttachment || message.attachments.length > 0) &&
-        (!blockedIds.has(message.senderId) || message.senderId === scope.senderId),
+        (shouldIncludeBlocked || !blockedIds.has(message.senderId)),
     );
-  }, [isIdle, channels, batches, changedMessages, scope, text, hasAttachment, blockedIds]);
+  }, [
+    isIdle,
+    isOnline,
+    channels,
+    batches,
+    changedMessages,
+    scope,
+    text,
+    hasAttachment,
+    blockedIds,
+  ]);
 
   const activeStatus = scan.isScanning && channelError === null ? 'searching' : 'stopped';
   return {

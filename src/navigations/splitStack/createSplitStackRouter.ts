@@ -59,7 +59,13 @@ export function createSplitStackRouter({
         (route) => route.name === name && isEqual(route.params ?? {}, params ?? {}),
       );
       const minOpenIndex = isExternal ? state.index : state.routes.findLastIndex(isList);
-      if (openIndex >= minOpenIndex) return truncateStack(state, openIndex);
+      if (openIndex >= minOpenIndex) {
+        // A new `params` object tells the screen that it was requested again.
+        const routes = state.routes.map((route, index) =>
+          index === openIndex ? { ...route, params: route.params && { ...route.params } } : route,
+        );
+        return truncateStack({ ...state, routes }, openIndex);
+      }
 
       const shouldReplaceDetails = sourceListIndex >= 0 && getRouteLayout(name).pane !== 'full';
       const baseState = shouldReplaceDetails ? truncateStack(state, sourceListIndex) : state;

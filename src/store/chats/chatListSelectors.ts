@@ -1,9 +1,11 @@
 import {
   getDirectMemberIds,
   isChannelAccessible,
+  isLastMessageOutdated,
   summarizeMessage,
   type Channel,
   type LastMessage,
+  type Message,
 } from '@clubroom/domain';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit/array/groupBy';
@@ -24,6 +26,7 @@ import {
   selectIsChatArchived,
   selectJoinedAt,
   selectMutedUntil,
+  selectPageEndChannel,
   selectPrefsByChannelId,
   selectUnreadCount,
 } from './channelSelectors';
@@ -113,13 +116,23 @@ export function selectUnreadDirectChannelIds(state: RootState): string[] {
     .filter((channelId) => getDirectMemberIds(channelId) !== null);
 }
 
-/** Includes the archived chats on pages that are not loaded yet. */
-export function selectArchivedChatCount(state: RootState): number {
-  const { directChannels } = selectChatSources(state);
-  return selectHasOlderChats(state) || directChannels.isStale
-    ? Object.values(selectPrefsByChannelId(state)).filter(({ archived }) => archived).length
-    : selectChats(state).filter(({ isArchived }) => isArchived).length;
-}
+/**
+ * Includes the direct chats on pages that are not loaded. A preference can exist without a channel,
+ * but a read cursor cannot, and a chat with unread messages is always loaded.
+ */
+export const selectArchivedChatCount = createSelector(
+  [(state: RootState) => selectChats(state), selectHasOlderChats, selectPrefsByChannelId],
+  (chats, hasOlderChats, prefsByChannelId) => {
+    const loadedCount = chats.filter(({ isArchived }) => isArchived).length;
+    if (!hasOlderChats) return loadedCount;
+    const loadedIds = new Set(chats.map(({ channelId }) => channelId));
+    const unloadedPrefs = Object.values(prefsByChannelId).filter(
+      ({ archived, channelId, lastReadCursor }) =>
+        archived && lastReadCursor && getDirectMemberIds(channelId) && !loadedIds.has(channelId),
+    );
+    return loadedCount + unloadedPrefs.length;
+  },
+);
 
 export const selectChatListStatus = createSelector([selectChatSources], (sources) => {
   const states = Object.values(sources);
@@ -129,3 +142,16 @@ export const selectChatListStatus = createSelector([selectChatSources], (sources
     error: states.find(({ error }) => error !== null)?.error ?? null,
   };
 });
+
+/** Returns null while the channel is unknown. `messages` are confirmed, newest first. */
+export function selectIsChannelOutdated(
+  state: RootState,
+  channelId: string,
+  messages: readonly Message[],
+): boolean | null {
+  const channel = selectChannelsById(state)[channelId];
+  const pageEndAt = selectPageEndChannel(state)?.updatedAt ?? -Infinity;
+  const mayBeOnOlderPage = channel === undefined && (messages[0]?.updatedAt ?? 0) <= pageEndAt;
+  if (mayBeOnOlderPage || selectChatListStatus(state).isStale) return null;
+  return isLastMessageOutdated(channel?.lastMessage ?? null, messages);
+}

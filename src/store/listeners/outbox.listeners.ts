@@ -1,5 +1,6 @@
 import { collections, SECOND_MS } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { messagesApi } from '../../api/messages.api';
 import type { RootState } from '../../reducers';
 import { draftChanged } from '../../reducers/drafts.reducer';
 import {
@@ -10,7 +11,6 @@ import {
   type OutboxEntry,
 } from '../../reducers/outbox.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
-import { prefetchMessages } from '../chats/prefetchMessages';
 import { deliverEntry } from '../outbox/deliverEntry';
 import { saveDraft } from '../outbox/draftStorage';
 import { restoreOutbox } from '../outbox/outboxStorage';
@@ -35,7 +35,9 @@ function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi):
   // One read after the last of a batch covers them all.
   const isLast = selectNextEntry(state, collections.messages.getPath(channelId)) === undefined;
   if (isLast && !state.chats.visibleChannelIds.includes(channelId))
-    api.dispatch(prefetchMessages(channelId));
+    api
+      .dispatch(messagesApi.endpoints.listMessages.initiate({ channelId, anchor: null }))
+      .unsubscribe();
 }
 
 export function registerOutboxListeners(startListening: AppStartListening): void {

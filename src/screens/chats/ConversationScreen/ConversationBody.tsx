@@ -8,6 +8,7 @@ import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useMemberId } from '../../../hooks/useAccount';
+import { ChannelRepair } from './ChannelRepair';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
 import {
@@ -19,13 +20,14 @@ import { Deferred } from './Deferred';
 import { ConversationSkeleton } from './list/ConversationSkeleton';
 import { MessageList } from './list/MessageList';
 import { useConversationRows } from './list/useConversationRows';
+import type { ScrollTarget } from './list/useMessageWindow';
 import { useMessageMenu } from './menu/useMessageMenu';
 import { Presence } from './presence/Presence';
 import { useStyles } from './styles';
 
 interface ConversationBodyProps {
   channelId: string;
-  initialMessageId: string | undefined;
+  routeTarget: ScrollTarget | null;
   closedReason: ClosedReason | null;
 }
 
@@ -74,7 +76,7 @@ function EmptyConversation({
 /** Holds the messages below the header, so that neither renders again for the other's changes. */
 export const ConversationBody = memo(function ConversationBody({
   channelId,
-  initialMessageId,
+  routeTarget,
   closedReason,
 }: ConversationBodyProps): ReactElement {
   const styles = useStyles();
@@ -86,7 +88,7 @@ export const ConversationBody = memo(function ConversationBody({
 
   const { messageWindow, listProps, presenceProps, messages, handleSent } = useConversationRows(
     channelId,
-    initialMessageId,
+    routeTarget,
     closedReason,
   );
   const { list, showMessage } = messageWindow;
@@ -150,6 +152,7 @@ export const ConversationBody = memo(function ConversationBody({
             <Presence {...presenceProps} />
           </Deferred>
         )}
+        <ChannelRepair channelId={channelId} messages={list.isStale ? null : list.items} />
       </LoadedMessagesContext>
     </ConversationContext>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { useSuppressChannelPush } from '../../../hooks/chats/useSuppressChannelPush';
@@ -11,7 +11,13 @@ import { useConversationHeader } from './useConversationHeader';
 export function ConversationScreen({
   route,
 }: ScreenProps<{ channelId: string; messageId?: string }>): ReactElement {
-  const { channelId, messageId } = route.params;
+  const { params } = route;
+  const { channelId, messageId } = params;
+  // Navigating to the open route again replaces `params`, which scrolls back to the message.
+  const routeTarget = useMemo(
+    () => (params.messageId ? { messageId: params.messageId } : null),
+    [params],
+  );
   const { t } = useTranslation();
   const closedReason = useClosedReason(channelId);
   const headerProps = useConversationHeader(channelId, closedReason);
@@ -22,7 +28,7 @@ export function ConversationScreen({
       <ConversationBody
         key={[channelId, messageId].join('/')}
         channelId={channelId}
-        initialMessageId={messageId}
+        routeTarget={routeTarget}
         closedReason={closedReason}
       />
     </Screen>

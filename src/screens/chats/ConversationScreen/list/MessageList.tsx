@@ -30,7 +30,10 @@ export interface MessageListProps {
   unreadCount: number;
   isScrolledUp: boolean;
   onScrolledUpChange: (isScrolledUp: boolean) => void;
+  /** The oldest loaded message that is unread. */
+  firstUnread: Cursor | null;
   onMessageSeen: (cursor: Cursor) => void;
+  onJumpToEnd: () => void;
 }
 
 function getRowKey({ key }: ConversationRow): string {
@@ -57,13 +60,15 @@ function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): Re
 }
 
 export function MessageList({
-  messageWindow: { list, target, showNewest },
+  messageWindow: { list, target, hasOlderUnread },
   rows: loadedRows,
   dividerKey,
   unreadCount,
   isScrolledUp,
   onScrolledUpChange,
+  firstUnread,
   onMessageSeen,
+  onJumpToEnd,
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -75,7 +80,14 @@ export function MessageList({
     target?.messageId,
     dividerKey,
   ]);
-  const reportSeenMessage = useSeenMessageReport(listRef, isVisible, onMessageSeen);
+  const reportSeenMessage = useSeenMessageReport({
+    listRef,
+    isVisible,
+    target,
+    firstUnread,
+    hasOlderUnread,
+    onMessageSeen,
+  });
   const onViewportChange = useCallback(() => {
     applyPrepend();
     reportSeenMessage();
@@ -121,7 +133,7 @@ export function MessageList({
       )}
       {list.isLoadingNewer && <Spinner style={[styles.spinner, styles.newerSpinner]} />}
       {(isScrolledUp || list.hasNewer) && (
-        <ShowNewestButton unreadCount={unreadCount} onPress={showNewest} />
+        <ShowNewestButton unreadCount={unreadCount} onPress={onJumpToEnd} />
       )}
     </View>
   );

@@ -13,7 +13,7 @@ import { buildConversationRows, getDividerKey } from '../rows/buildConversationR
 import type { DisplayMessage } from '../rows/ConversationRow';
 import type { MessageListProps } from './MessageList';
 import { advanceDividerState, INITIAL_DIVIDER_STATE, listIncomingMessages } from './unreadDivider';
-import { useMessageWindow, type MessageWindow } from './useMessageWindow';
+import { useMessageWindow, type MessageWindow, type ScrollTarget } from './useMessageWindow';
 
 interface ConversationRows {
   messageWindow: MessageWindow;
@@ -27,21 +27,21 @@ interface ConversationRows {
 /** Combines the loaded messages, the outbox, the read marker and the receipts into list rows. */
 export function useConversationRows(
   channelId: string,
-  initialMessageId: string | undefined,
+  routeTarget: ScrollTarget | null,
   closedReason: ClosedReason | null,
 ): ConversationRows {
   const memberId = useMemberId();
   const isVisible = useIsScreenVisible();
   const isHistoryCutOff = useIsHistoryCutOff(channelId);
   const isReadable = closedReason !== 'notParticipant';
-  const { lastReadCursor, markRead, ...readMarker } = useReadMarker(channelId);
+  const { lastReadCursor, markRead, markAllRead, ...readMarker } = useReadMarker(channelId);
   const messageWindow = useMessageWindow({
     channelId,
-    initialMessageId,
+    routeTarget,
     lastReadCursor: readMarker.isLoading ? undefined : lastReadCursor,
     isReadable,
   });
-  const { list, isLoading, showNewest } = messageWindow;
+  const { list, isLoading, hasOlderUnread, target, showNewest } = messageWindow;
   const { items, hasOlder, hasNewer } = list;
   const { items: messages, queuedItems } = useLocalContent(
     'message',
@@ -57,11 +57,15 @@ export function useConversationRows(
 
   const unreadMessages = isLoading ? [] : listIncomingMessages(items, lastReadCursor, memberId);
   const channelUnreadCount = useUnreadCount(channelId);
-  const unreadCount = Math.max(unreadMessages.length, hasNewer ? channelUnreadCount : 0);
+  const unreadCount = Math.max(
+    unreadMessages.length,
+    hasNewer || hasOlderUnread ? channelUnreadCount : 0,
+  );
   const [isScrolledUp, setIsScrolledUp] = useState(false);
   const [dividerState, setDividerState] = useState(INITIAL_DIVIDER_STATE);
   const nextDividerState = advanceDividerState(dividerState, {
-    unreadMessages,
+    // After a jump past the first unread message, each older page would move the divider.
+    unreadMessages: hasOlderUnread && target ? [] : unreadMessages,
     countMessagesFrom: (divider) =>
       Math.max(unreadCount, 1 + listIncomingMessages(items, divider, memberId).length),
     isWatching: isVisible && !isScrolledUp,
@@ -70,7 +74,7 @@ export function useConversationRows(
   if (!isEqual(nextDividerState, dividerState)) setDividerState(nextDividerState);
 
   const unreadDivider = dividerState.divider;
-  const targetMessageId = messageWindow.target?.messageId ?? null;
+  const targetMessageId = target?.messageId ?? null;
   const isMarkerLoading = isReadable && readMarker.isLoading;
   const rows = useMemo(
     () =>
@@ -105,6 +109,11 @@ export function useConversationRows(
     showNewest();
   }, [setDividerState, showNewest]);
 
+  const jumpToEnd = useCallback(() => {
+    markAllRead();
+    showNewest();
+  }, [markAllRead, showNewest]);
+
   return {
     messageWindow,
     listProps: {
@@ -113,7 +122,9 @@ export function useConversationRows(
       unreadCount,
       isScrolledUp,
       onScrolledUpChange: setIsScrolledUp,
+      firstUnread: unreadMessages.at(-1) ?? null,
       onMessageSeen: markRead,
+      onJumpToEnd: jumpToEnd,
     },
     presenceProps: { channelId, messages: items, lastReadCursor, onSeenUntilChange: setSeenUntil },
     messages,

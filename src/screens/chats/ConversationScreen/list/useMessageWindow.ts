@@ -1,4 +1,4 @@
-import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
+import { isCursorAfter, type Cursor, type Message } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useState } from 'react';
 import { messagesApi } from '../../../../api/messages.api';
@@ -7,6 +7,7 @@ import { usePaginatedList, type PaginatedList } from '../../../../hooks/usePagin
 import { useSubscription } from '../../../../hooks/useSubscription';
 import type { AppError } from '../../../../types/AppError';
 import { showErrorToast } from '../../../../utils/toast';
+import { useVerifiedMessages } from './useVerifiedMessages';
 
 const OLDEST_CURSOR: Cursor = { createdAt: 0, id: '' };
 
@@ -18,6 +19,8 @@ export interface ScrollTarget {
 
 export interface MessageWindow {
   list: PaginatedList<Message>;
+  /** True if `list` does not reach back to the read cursor. */
+  hasOlderUnread: boolean;
   isLoading: boolean;
   /** Changes when `list` becomes another range of the history. */
   anchorId: string | undefined;
@@ -28,7 +31,7 @@ export interface MessageWindow {
 
 interface WindowOptions {
   channelId: string;
-  initialMessageId: string | undefined;
+  routeTarget: ScrollTarget | null;
   /** Undefined while the read marker is loading. */
   lastReadCursor: Cursor | null | undefined;
   isReadable: boolean;
@@ -37,18 +40,19 @@ interface WindowOptions {
 /** Selects the loaded range: the newest messages, or those around a target or the first unread. */
 export function useMessageWindow({
   channelId,
-  initialMessageId,
+  routeTarget,
   lastReadCursor,
   isReadable,
 }: WindowOptions): MessageWindow {
   const isOnline = useIsOnline();
-  const [target, setTarget] = useState<ScrollTarget | null>(
-    initialMessageId ? { messageId: initialMessageId } : null,
-  );
-  // Undefined until the position of `initialMessageId` is known, so the newest page is not read.
-  const [anchor, setAnchor] = useState<Cursor | null | undefined>(
-    initialMessageId ? undefined : null,
-  );
+  const [target, setTarget] = useState(routeTarget);
+  const [appliedRouteTarget, setAppliedRouteTarget] = useState(routeTarget);
+  if (routeTarget !== appliedRouteTarget) {
+    setAppliedRouteTarget(routeTarget);
+    setTarget(routeTarget);
+  }
+  // Undefined until the position of `routeTarget` is known, so the newest page is not read.
+  const [anchor, setAnchor] = useState<Cursor | null | undefined>(routeTarget ? undefined : null);
   const [isSeekingUnread, setIsSeekingUnread] = useState(true);
   const [targetError, setTargetError] = useState<AppError | null>(null);
 
@@ -76,12 +80,21 @@ export function useMessageWindow({
     }
   }
   if (messageId === null && anchor && (list.hasNewer || list.error)) setAnchor(null);
+  if (anchor && list.error && list.value === undefined) {
+    // The offline cache may have the newest page.
+    setAnchor(null);
+    if (messageId) {
+      setTarget(null);
+      setTargetError(list.error);
+    }
+  }
 
+  const readCursor = lastReadCursor ?? OLDEST_CURSOR;
+  const oldestMessage = list.items.at(-1);
+  const hasOlderUnread =
+    list.hasOlder && !!oldestMessage && isCursorAfter(oldestMessage, readCursor);
   if (isSeekingUnread && lastReadCursor !== undefined && list.value) {
-    const readCursor = lastReadCursor ?? OLDEST_CURSOR;
-    const isUnreadOlder =
-      list.hasOlder && list.items.every((message) => compareCursors(message, readCursor) > 0);
-    const shouldAnchor = isUnreadOlder && isOnline && target === null;
+    const shouldAnchor = hasOlderUnread && isOnline && !list.error && target === null;
     if (shouldAnchor) setAnchor(readCursor);
     if (shouldAnchor || !list.isStale) setIsSeekingUnread(false);
   }
@@ -90,10 +103,13 @@ export function useMessageWindow({
     if (targetError) showErrorToast(targetError);
   }, [targetError]);
 
+  const verifiedList = useVerifiedMessages(channelId, list, lastReadCursor ?? null);
   return {
-    list,
+    list: verifiedList,
+    hasOlderUnread,
     isLoading:
-      isReadable && (list.isLoading || anchor === undefined || lastReadCursor === undefined),
+      isReadable &&
+      (verifiedList.isLoading || anchor === undefined || lastReadCursor === undefined),
     anchorId: anchor?.id,
     target,
     showMessage: useCallback(

@@ -1,0 +1,33 @@
+import { isCachedMessageDeleted, isLastMessageOutdated } from '@clubroom/domain';
+import { buildChannel, buildLastMessage } from '../../builders/channel';
+import { buildMessage } from '../../builders/message';
+
+const first = buildMessage({ text: 'First', createdAt: 1000, updatedAt: 1000 });
+const second = buildMessage({ text: 'Second', createdAt: 2000, updatedAt: 2000 });
+const deletedSecond = { ...second, text: '', deletedAt: 3000 };
+const [firstPreview, secondPreview] = [first, second].map(({ id, text, createdAt }) =>
+  buildLastMessage({ id, text, createdAt }),
+);
+
+test.each([
+  ['an empty chat', null, [], false],
+  ['a current preview', secondPreview, [second, first], false],
+  ['a preview that is newer than the loaded range', secondPreview, [first], false],
+  ['a preview that precedes a deleted message', firstPreview, [deletedSecond, first], false],
+  ['a join notice', { ...secondPreview, text: '', isJoinNotice: true }, [second], false],
+  ['a lost first message', null, [first], true],
+  ['a lost later message', firstPreview, [second, first], true],
+  ['a lost edit', secondPreview, [{ ...second, text: 'Edited' }], true],
+  ['a lost deletion', secondPreview, [deletedSecond, first], true],
+])('isLastMessageOutdated for %s', (_name, lastMessage, messages, expected) => {
+  expect(isLastMessageOutdated(lastMessage, messages)).toBe(expected);
+});
+
+test.each([
+  ['a later channel without it', { lastMessage: firstPreview, updatedAt: 3000 }, true],
+  ['a later channel without any message', { lastMessage: null, updatedAt: 3000 }, true],
+  ['a channel whose trigger has not run', { lastMessage: firstPreview, updatedAt: 1000 }, false],
+  ['a channel that previews it', { lastMessage: secondPreview, updatedAt: 3000 }, false],
+])('isCachedMessageDeleted for %s', (_name, overrides, expected) => {
+  expect(isCachedMessageDeleted(second, buildChannel(overrides))).toBe(expected);
+});

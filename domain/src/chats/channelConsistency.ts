@@ -1,0 +1,29 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { Message } from '../messages/message';
+import type { Channel, LastMessage } from './channel';
+import { summarizeMessage } from './summarizeMessage';
+import { isCursorAfter } from './unreadCount';
+
+/** Returns true if `channel` was derived after the cached `message` was written, and omits it. */
+export function isCachedMessageDeleted(message: Message, channel: Channel | undefined): boolean {
+  return (
+    channel !== undefined &&
+    message.deletedAt === null &&
+    channel.updatedAt > message.updatedAt &&
+    isCursorAfter(message, channel.lastMessage)
+  );
+}
+
+/** Returns true if `lastMessage` contradicts `messages`, which the server has confirmed. */
+export function isLastMessageOutdated(
+  lastMessage: LastMessage | null,
+  messages: readonly Message[],
+): boolean {
+  return messages.some((message) => {
+    if (message.id !== lastMessage?.id)
+      return message.deletedAt === null && isCursorAfter(message, lastMessage);
+    if (message.deletedAt !== null) return true;
+    const { text, attachment, isJoinNotice } = lastMessage;
+    return !isJoinNotice && !isEqual(summarizeMessage(message), { text, attachment });
+  });
+}
