@@ -24,11 +24,11 @@ test('a batch of 100 messages causes 5 pushes, and limits neither a reply nor a 
   expect(await readPushBodies(token)).toHaveLength(6);
 });
 
-test('the last message of a burst is pushed by the retry job', async () => {
+test('the last message of a burst is pushed by the retry job, in any order of triggers', async () => {
   const { actor, group, token } = await createNotifiedGroup();
   const startMs = Date.now();
 
-  for (const index of range(8)) {
+  for (const index of [0, 1, 2, 3, 4, 5, 7, 6]) {
     const fields = { text: `Message ${index}`, createdAt: startMs + index };
     await storeMessage({ ...fields, channelId: group.id, senderId: actor.id });
   }

@@ -65,8 +65,7 @@ function listRemainder(
     case 'complete':
       return [];
     case 'rateLimited':
-      // One id for all, so only the latest of a burst is sent.
-      return [[queue.doc(outcome.rateLimitKey), document]];
+      return [[queue.doc(outcome.coalescingKey), document]];
     case 'failed':
       return chunk(outcome.deviceIds, MAX_DEVICES_PER_DOCUMENT).map((deviceIds) => [
         queue.doc(),

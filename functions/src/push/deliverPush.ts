@@ -20,7 +20,7 @@ const DELETION_BATCH_SIZE = 500;
 
 export type PushOutcome =
   | { status: 'complete' }
-  | { status: 'rateLimited'; rateLimitKey: string }
+  | { status: 'rateLimited'; coalescingKey: string }
   | { status: 'failed'; deviceIds: string[] };
 
 /** Lists the members who muted the message's chat and, at a retry, those who have read it since. */
@@ -105,6 +105,18 @@ async function deleteTokens(firestore: Firestore, tokens: string[]): Promise<voi
   }
 }
 
+/** Defers the latest of the pushes that exceed one rate limit. */
+async function deferPush(
+  firestore: Firestore,
+  { notification, content: { message } }: Delivery,
+): Promise<PushOutcome> {
+  const rateLimitKey = getRateLimitKey(notification);
+  if (message === undefined) return { status: 'rateLimited', coalescingKey: rateLimitKey };
+  // Triggers run out of order, so the messages decide which is the latest, not the last write.
+  if (await isMessageSuperseded(firestore, message)) return { status: 'complete' };
+  return { status: 'rateLimited', coalescingKey: `${rateLimitKey}_${message.id}` };
+}
+
 /** Pushes to the recipients' devices whose settings allow it, and deletes invalid tokens. */
 export async function deliverPush(
   context: FunctionsContext,
@@ -113,7 +125,7 @@ export async function deliverPush(
   const devices = await selectDevices(context.firestore, delivery);
   if (devices.length === 0) return { status: 'complete' };
   if (delivery.attemptCount === 0 && !(await acquirePushQuota(context, delivery))) {
-    return { status: 'rateLimited', rateLimitKey: getRateLimitKey(delivery.notification) };
+    return deferPush(context.firestore, delivery);
   }
   const result = await sendPushes(context, devices, delivery.content);
   // A rejection would repeat the push, and the next push reports the same tokens again.

@@ -82,6 +82,7 @@ export function registerPushListeners(startListening: AppStartListening): void {
     actionCreator: memberChanged,
     effect: async ({ payload: memberId }, { extra: { push } }) => {
       if (memberId !== null) return;
+      // Android keeps the badge while a notification is presented.
       await push.dismissAll();
       await push.setBadgeCount(0);
     },
