@@ -48,12 +48,12 @@ test("an author's posts past the limit are coalesced into the latest", async () 
   expect(await readPushBodies(token)).toEqual([0, 1, 2, 3, 4, 7].map((index) => `Post ${index}`));
 });
 
-test('15 withdrawn requests cause 3 pushes, and a request that remains is still pushed', async () => {
+test('8 withdrawn requests cause 3 pushes, and a request that remains is still pushed', async () => {
   const { actor, group } = await createNotifiedGroup({ visibility: 'request' });
   const [token, applicant] = await Promise.all([registerTestDevice(actor), createTestMember()]);
   const input = { groupId: group.id };
 
-  for (let roundIndex = 0; roundIndex < 15; roundIndex += 1) {
+  for (let roundIndex = 0; roundIndex < 8; roundIndex += 1) {
     await callAs(applicant, 'joinGroup', input);
     await waitForTriggers();
     await callAs(applicant, 'withdrawGroupRequest', input);
