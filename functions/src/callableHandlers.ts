@@ -89,7 +89,7 @@ export const callableHandlers: CallableHandlers = {
   createDownloadUrls,
   deleteUploads,
 
-  // Moderation
+  // Content and moderation
   getWriteStatus: (_context, { caller: { writingPausedUntil } }) =>
     Promise.resolve({ serverTimeMs: Date.now(), writingPausedUntil }),
   removeContent,

@@ -29,7 +29,7 @@ test('corrupt cache entries are replaced from the server, and the draft is kept'
       for (const key of cacheKeys) localStorage.setItem(key, json);
     }, corruptJson);
     const warning = page.waitForEvent('console', (message) =>
-      /Skipped unreadable storage entry .*\/feed$/.test(message.text()),
+      /Skipped unreadable storage entry cache\/.*posts/.test(message.text()),
     );
     await restartApp(page);
     await warning;

@@ -75,7 +75,8 @@ export function PostContent({
         menuLabel={t('feed.post.options')}
         onOpenMenu={openMenu}
       />
-      <View style={styles.body}>
+      <OutboxStatus entry={post.outboxEntry} />
+      <View style={[styles.body, !isPublished(post) && styles.unpublishedBody]}>
         {post.text !== '' &&
           (hasFullText ? (
             <LinkedText text={post.text} shouldLinkEmails selectable />
@@ -87,7 +88,6 @@ export function PostContent({
           attachments={post.attachments}
         />
       </View>
-      <OutboxStatus entry={post.outboxEntry} />
       {isPublished(post) && (
         <View style={styles.footer}>
           <PostFooterButton
@@ -109,5 +109,6 @@ export function PostContent({
 const useStyles = createStyles(({ spacing }) => ({
   post: { padding: spacing.lg, paddingBottom: spacing.xs },
   body: { gap: spacing.md, paddingTop: spacing.md },
+  unpublishedBody: { paddingTop: 0, paddingBottom: spacing.md },
   footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 }));

@@ -26,5 +26,5 @@ export function UnsentNotice(): ReactElement | null {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  notice: { marginHorizontal: spacing.md, marginTop: spacing.md },
+  notice: { margin: spacing.md, marginBottom: spacing.xs },
 }));
