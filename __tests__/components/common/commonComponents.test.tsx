@@ -1,6 +1,6 @@
 import { createNameSchema } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { Linking } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';

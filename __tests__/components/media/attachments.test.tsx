@@ -133,7 +133,7 @@ describe('useAttachmentUploads', () => {
     ]);
   });
 
-  it('gives a comment four photos and no other kind', async () => {
+  it('limits a comment to four photos and no other kind', async () => {
     const { getUploads, pickPhotos } = renderComposer('comment', []);
     expect(screen.getAllByRole('button')).toHaveLength(2);
     pickPhotos.mockResolvedValue(Array.from({ length: 5 }, () => PICKED_PHOTO));

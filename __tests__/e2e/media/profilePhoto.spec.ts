@@ -48,7 +48,7 @@ test('a profile photo is retried during setup, stored square without metadata, a
   await expect.poll(() => listObjectKeys(`avatars/${member.id}/`)).toEqual([]);
 });
 
-test('a file that is no picture offers another choice instead of a retry', async ({ openApp }) => {
+test('an undecodable photo shows an error without Retry', async ({ openApp }) => {
   const page = await openApp(await createTestMember({ status: 'onboarding' }));
   const photo = await createGeotaggedPhoto();
 

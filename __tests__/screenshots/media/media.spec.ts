@@ -66,6 +66,13 @@ test('attachments, viewers and the recorder', async ({ openApp, expectedErrors }
   await captureScreen(page, 'pdf-viewer');
   await getButton(page, 'Back').click();
 
+  const outage = { status: 503, headers: { 'access-control-allow-origin': '*' } };
+  await page.route('**/media/objects/**', (route) => route.fulfill(outage), { times: 1 });
+  await page.getByRole('button', { name: 'Open Winter programme.pdf' }).click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'pdf-unavailable');
+  await getButton(page, 'Back').click();
+
   await getButton(page, 'Add attachment').click();
   await captureScreen(page, 'attachment-sources');
   await setPermission(page, 'camera', 'denied');

@@ -148,7 +148,7 @@ describe('a photo', () => {
     expect(await sharp(bytes).metadata()).toMatchObject({ format, pages: 2, loop: 0 });
   });
 
-  it('loses the location in an animated GIF', async () => {
+  it('is stored without the location of an animated GIF', async () => {
     mockDecodedImage(40, 30);
     const original = addGifExtension(await createAnimation('gif'), 0xfe, 'Lakeside');
     const { content } = await preparePhoto('gif', original);

@@ -91,7 +91,7 @@ test.each([
   ['metadata inside an image extent', buildHeic({ tileContent: MEDIA_DATA })],
   ['images outside a data box', buildHeic({ dataBoxType: 'free' })],
   ['a trailer that is no box', Buffer.concat([buildHeic(), Buffer.from(LOCATION)])],
-])('leaves a file with %s to the decoder', (_description, original) => {
+])('requires re-encoding for a file with %s', (_description, original) => {
   const bytes = Buffer.from(original);
   expect(eraseImageMetadata(createMemoryFile(bytes))).toBe(false);
   expect(bytes).toEqual(original);

@@ -73,7 +73,7 @@ it.each([
     encodeParts(buildBox('moov', VIDEO_TRACK), 1, 'sefd', 0, 16 + LOCATION.length, LOCATION),
   ],
   ['a trailer without a size', encodeParts(buildBox('moov', VIDEO_TRACK), 0, 'gps ', LOCATION)],
-])('erases a location in %s and moves nothing', (_description, boxes) => {
+])('erases a location in %s without changing an offset', (_description, boxes) => {
   const video = encodeParts(FILE_TYPE, buildBox('mdat', FRAME), boxes);
   const result = eraseMetadata(video);
   expect(result.includes(LOCATION)).toBe(false);

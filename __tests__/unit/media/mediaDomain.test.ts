@@ -90,7 +90,7 @@ it.each([
   ['comment', 'photo', 3],
   ['comment', 'video', 0],
   ['comment', 'file', 0],
-] as const)('leaves a %s with one photo room for %s × %i', (ownerType, kind, expected) => {
+] as const)('the remaining count of a %s with one photo is %s × %i', (ownerType, kind, expected) => {
   expect(getRemainingAttachmentCount(ownerType, [{ kind: 'photo' }], kind)).toBe(expected);
 });
 

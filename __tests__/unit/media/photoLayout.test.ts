@@ -21,8 +21,8 @@ it.each([
 it.each([
   [400, 800],
   [800, 300],
-])('zooms a long screenshot to twice the width of a %i × %i frame', (width, height) => {
+])('zooms a long screenshot to the width of a %i × %i frame', (width, height) => {
   const fittedWidth = (height * 1080) / 9000;
   const scale = getMaxZoomScale({ width: 1080, height: 9000 }, { width, height });
-  expect(fittedWidth * scale).toBeCloseTo(2 * width);
+  expect(fittedWidth * scale).toBeCloseTo(width);
 });

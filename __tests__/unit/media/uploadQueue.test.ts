@@ -225,7 +225,7 @@ it.each([
   });
 });
 
-it('clears downloads when a group is lost and at sign-out, but not at launch', () => {
+it('clears downloads when group access is revoked and at sign-out, but not at launch', () => {
   const { services, dispatch } = createQueue();
   const clearDownloads = jest.spyOn(services.files, 'clearDownloads');
   dispatch(memberChanged('member'));

@@ -16,7 +16,7 @@ interface EmptyStateProps extends Pick<ViewProps, 'role'> {
 
 export function EmptyState({ icon, title, message, action, role }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  // In a low window the icon would push the action out of view.
+  // In a short window the icon would push the action out of view.
   const hasIcon = !useIsCompactHeight() || !action;
   return (
     <ScrollView

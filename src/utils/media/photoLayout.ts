@@ -29,10 +29,10 @@ export function getPreviewAspectRatio(dimensions: Dimensions): number {
   return clamp(getAspectRatio(dimensions), MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 }
 
-/** Returns the zoom limit: at least twice the scale at which the fitted photo fills `frame`. */
+/** Returns the zoom limit, which a double tap selects. At it, a long photo just fills `frame`. */
 export function getMaxZoomScale(photo: Dimensions, frame: Dimensions): number {
   const relativeRatio = getAspectRatio(photo) / getAspectRatio(frame);
-  return Math.max(MIN_ZOOM_LIMIT, 2 * relativeRatio, 2 / relativeRatio);
+  return Math.max(MIN_ZOOM_LIMIT, relativeRatio, 1 / relativeRatio);
 }
 
 /** Lays out `photos` from their stored dimensions alone, so the grid never moves as they load. */
