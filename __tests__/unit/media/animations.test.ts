@@ -11,11 +11,14 @@ const LOCATION = '+12.3456-045.6789/';
 const readMime = (bytes: Buffer) => readAnimationInfo(createMemoryFile(bytes))?.mime;
 const decodeFrames = (bytes: Buffer) => sharp(bytes, { animated: true }).raw().toBuffer();
 
-it.each(['gif', 'webp'] as const)('distinguishes an animated %s from a still one', async (format) => {
-  const animation = await createAnimation(format);
-  expect(readMime(animation)).toBe(`image/${format}`);
-  expect(readMime(await sharp(animation).toBuffer())).toBeUndefined();
-});
+it.each(['gif', 'webp'] as const)(
+  'distinguishes an animated %s from a still one',
+  async (format) => {
+    const animation = await createAnimation(format);
+    expect(readMime(animation)).toBe(`image/${format}`);
+    expect(readMime(await sharp(animation).toBuffer())).toBeUndefined();
+  },
+);
 
 it('recognizes an animated PNG by its control chunk', async () => {
   const png = await sharp(await createAnimation('gif'))

@@ -90,9 +90,12 @@ it.each([
   ['comment', 'photo', 3],
   ['comment', 'video', 0],
   ['comment', 'file', 0],
-] as const)('the remaining count of a %s with one photo is %s × %i', (ownerType, kind, expected) => {
-  expect(getRemainingAttachmentCount(ownerType, [{ kind: 'photo' }], kind)).toBe(expected);
-});
+] as const)(
+  'the remaining count of a %s with one photo is %s × %i',
+  (ownerType, kind, expected) => {
+    expect(getRemainingAttachmentCount(ownerType, [{ kind: 'photo' }], kind)).toBe(expected);
+  },
+);
 
 it.each([
   ['file', 'text/html', MAX_FILE_SIZE_BYTES, null],

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -8,6 +8,8 @@ import { EmptyState } from './EmptyState';
 import { InlineError } from './InlineError';
 import { Skeleton } from './Skeleton';
 import { Spinner } from './Spinner';
+
+const CACHE_READ_TIMEOUT_MS = 1000;
 
 interface AsyncContentProps<TValue> {
   result: {
@@ -29,6 +31,19 @@ interface AsyncContentProps<TValue> {
 
 function isEmptyArray(value: unknown): boolean {
   return Array.isArray(value) && value.length === 0;
+}
+
+/** Offline, a result may still be loading from the cache, so its failure is shown after a timeout. */
+function DelayedFailure({
+  skeleton,
+  failure,
+}: Record<'skeleton' | 'failure', ReactNode>): ReactNode {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), CACHE_READ_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasTimedOut ? failure : skeleton;
 }
 
 /** Renders the loading, error, cached, empty and loaded states of `result`. */
@@ -69,7 +84,8 @@ export function AsyncContent<TValue>({
     if (hasContent) return children(value);
     if (error) return renderFailure(error, retry);
     if (!isLoading) return empty;
-    return isOnline ? skeleton : renderFailure({ code: 'offline' });
+    if (isOnline) return skeleton;
+    return <DelayedFailure skeleton={skeleton} failure={renderFailure({ code: 'offline' })} />;
   }
 
   return (
