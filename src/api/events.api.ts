@@ -32,8 +32,6 @@ interface EventArgument {
   eventId: string;
 }
 
-type RsvpFields = Omit<Rsvp, 'id'>;
-
 function createEventQuery(
   events: Query,
   minEndsAt: number,

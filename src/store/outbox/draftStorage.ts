@@ -22,7 +22,9 @@ export async function readDrafts(
   memberId: string,
 ): Promise<Record<string, Draft>> {
   const drafts: Record<string, Draft> = {};
-  const logFailure = (error: unknown): undefined => void console.warn('Cannot read drafts', error);
+  const logFailure = (error: unknown): undefined => {
+    console.warn(`Cannot read ${COLLECTION}: memberId=${memberId}`, error);
+  };
   const readDraft = async (key: string): Promise<void> => {
     const draft = await durableStorage.read(memberId, COLLECTION, key, draftSchema);
     if (draft) drafts[key] = draft;

@@ -56,8 +56,7 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
   // back makes every row final, so loading an older page resizes nothing on screen.
   const oldestId = storedMessages[0]?.id;
   const isOldestRequired = oldestId === sources.targetMessageId || oldestId === unreadDivider?.id;
-  let previousMessage: DisplayMessage | undefined =
-    sources.hasOlder && !isOldestRequired ? storedMessages.shift() : undefined;
+  let previousMessage = sources.hasOlder && !isOldestRequired ? storedMessages.shift() : undefined;
   let dayEndMs = previousMessage
     ? new Date(previousMessage.createdAt).setHours(24, 0, 0, 0)
     : -Infinity;
