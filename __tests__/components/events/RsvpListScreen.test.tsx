@@ -13,7 +13,7 @@ jest.mock('../../../src/components/common/Screen', () => ({
   Screen: ({ children }: PropsWithChildren) => children,
 }));
 
-test('lists every counted member, a suspended one as inactive', () => {
+test('lists every counted member, a suspended one as inactive', async () => {
   const event = buildEvent({ rsvpCounts: { going: 2, maybe: 0, no: 0 } });
   const eventId = event.id;
   const members = [
@@ -23,6 +23,8 @@ test('lists every counted member, a suspended one as inactive', () => {
   const rsvps = members.map(({ id }) => ({ memberId: id }));
   const { store } = renderWithProviders(<RsvpListScreen route={{ params: { eventId } }} />);
   const { getEvent, getEventRsvps } = eventsApi.endpoints;
+  // The endpoints' initial state arrives asynchronously and would replace the data below.
+  await act(() => Promise.resolve());
   act(() => {
     store.dispatch(buildLiveDataAction(membersApi.endpoints.getDirectory, buildDirectory(members)));
     store.dispatch(buildLiveDataAction(getEvent, { value: event }, { eventId }));
@@ -31,7 +33,7 @@ test('lists every counted member, a suspended one as inactive', () => {
     );
   });
 
-  expect(screen.getByText('Going · 2')).toBeOnTheScreen();
+  expect(await screen.findByText('Going · 2')).toBeOnTheScreen();
   expect(screen.getAllByText(/Sample$/)).toHaveLength(2);
   expect(screen.getByText('Inactive')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
   type WriteKind,
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
+import { countOperations } from '../../../benchmarks/suites/groups/countOperations';
 import { commentType, messageType } from '../../../functions/src/content/contentTypes';
 import {
   handleContentWrite,
@@ -58,6 +59,11 @@ async function createMessage(createdAt = Date.now()) {
 }
 
 type TestMessage = Awaited<ReturnType<typeof createMessage>>;
+
+test('the trigger adds two writes to that of a message', async () => {
+  const { creation } = await createMessage();
+  expect(await countOperations(() => deliverMessageEvent(creation))).toMatchObject({ writeCount: 2 });
+});
 
 describe('revisions', () => {
   test('late, repeated and reordered events complete a report that was filed first', async () => {
