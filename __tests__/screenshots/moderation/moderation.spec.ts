@@ -85,7 +85,7 @@ test('deleted and removed comments', async ({ openApp }) => {
   await captureScreen(page, 'removed-comments');
 });
 
-test('the answers to an event after a suspension', async ({ openApp }) => {
+test('the RSVP list after a suspension', async ({ openApp }) => {
   const { id: eventId } = await createTestEvent({
     title: 'Spring concert',
     startsAt: 0,

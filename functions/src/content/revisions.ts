@@ -27,7 +27,7 @@ function toVersionData({ text, attachments, writtenAt, replacedAt }: ContentVers
   };
 }
 
-/** Keeps the first version and those shown longest, so that a series of edits cannot bury one. */
+/** Keeps the first version and those shown longest, so that a series of edits cannot displace them. */
 function selectVersions(versions: ContentVersion[]): ContentVersion[] {
   const sortedVersions = sortBy(versions, ['replacedAt']);
   const longestShown = sortBy(sortedVersions.slice(1), [

@@ -10,7 +10,7 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 
-export interface MemberWrite {
+interface MemberWrite {
   memberId: string;
   kind: WriteKind;
   /** Epoch ms on the server's clock. */

@@ -6,7 +6,7 @@ import {
   pendingUploadSchema,
   type PendingUpload,
 } from '@clubroom/domain';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk, minBy, uniq } from 'es-toolkit';
 import {
   FieldValue,
   type DocumentReference,
@@ -101,8 +101,8 @@ export function settleUploads(
         const objectKey = getOwnedObjectKey(upload.url, namespace, memberId);
         return objectKey === null ? [] : { ...upload, objectKey };
       });
-      if (uploads.length === 0) continue;
-      const sinceMs = Math.min(...uploads.map(({ createdAt }) => createdAt));
+      const sinceMs = minBy(uploads, ({ createdAt }) => createdAt)?.createdAt;
+      if (sinceMs === undefined) continue;
       const referencedKeys = await readReferencedObjectKeys(
         firestore,
         namespace,
