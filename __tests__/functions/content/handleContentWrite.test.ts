@@ -62,7 +62,9 @@ type TestMessage = Awaited<ReturnType<typeof createMessage>>;
 
 test('the trigger adds two writes to that of a message', async () => {
   const { creation } = await createMessage();
-  expect(await countOperations(() => deliverMessageEvent(creation))).toMatchObject({ writeCount: 2 });
+  expect(await countOperations(() => deliverMessageEvent(creation))).toMatchObject({
+    writeCount: 2,
+  });
 });
 
 describe('revisions', () => {

@@ -16,7 +16,10 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
 ) => {
   const { namespace, mime, sizeBytes } = input;
   if (namespace === 'uploads' && caller.status !== 'active') {
-    throw new DomainError('permission_denied', `namespace must be avatars: status=${caller.status}`);
+    throw new DomainError(
+      'permission_denied',
+      `namespace must be avatars: status=${caller.status}`,
+    );
   }
   await consumeRateLimit(context, `uploadUrls_${caller.id}`, MAX_UPLOAD_URLS_PER_HOUR);
   await consumeRateLimit(context, `uploadBytes_${caller.id}`, MAX_UPLOAD_BYTES_PER_HOUR, sizeBytes);
