@@ -38,7 +38,7 @@ function renderDeferredPrepend() {
   };
 }
 
-test('withholds older rows until the viewport starts at the top of a row', () => {
+test('defers older rows until the viewport starts at the top of a row', () => {
   const { getRowKeys, scrollToOffset } = renderDeferredPrepend();
   scrollToOffset(100);
   expect(getRowKeys()).toBe('cd');
@@ -46,13 +46,13 @@ test('withholds older rows until the viewport starts at the top of a row', () =>
   expect(getRowKeys()).toBe('abcd');
 });
 
-test('appends a new message while older rows are withheld', () => {
+test('appends a new message while older rows are deferred', () => {
   const { getRowKeys, rerender } = renderDeferredPrepend();
   rerender({ rowKeys: 'abcde' });
   expect(getRowKeys()).toBe('cde');
 });
 
-test('releases the older rows for a scroll target among them, and keeps them afterwards', () => {
+test('prepends the older rows for a scroll target among them, and keeps them afterwards', () => {
   const { getRowKeys, rerender } = renderDeferredPrepend();
   rerender({ rowKeys: 'abcd', targetKey: 'a' });
   rerender({ rowKeys: 'abcd' });

@@ -132,7 +132,7 @@ test('a page that is read during unconfirmed edits omits them once they are reje
   expect(getIds(getList().value?.items)).toEqual(getIds(history));
 });
 
-test('catches up on more changes than one listener window holds, without a gap', async () => {
+test('applies more changes than one listener window holds, without a gap', async () => {
   const { getList, setOnline } = await openList();
   const { items } = await waitUntil(() => getList().value ?? null);
   setOnline(false);

@@ -62,7 +62,7 @@ beforeEach(() => {
   firestore = getFirestoreAs(member.id);
 });
 
-it('finds the newest messages without querying dormant chats', async () => {
+it('finds the newest messages without querying channels whose last message is older', async () => {
   const scanner = new MessageScanner(OPEN_SCOPE);
   channels.forEach((channel) =>
     scanner.addChannel(channel, createMessagesQuery(firestore, ACCOUNT, channel.id)),

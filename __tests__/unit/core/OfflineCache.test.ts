@@ -34,7 +34,7 @@ test('evicts the least recently used entries, also those of an earlier launch', 
   );
 });
 
-test('drops an entry that outgrows the row limit instead of keeping its old value', async () => {
+test('drops an entry that exceeds the row limit instead of keeping its old value', async () => {
   const { cache, readEntry } = await openCache();
   await cache.write('ada', 'feed', 'old');
   await cache.write('ada', 'feed', 'x'.repeat(MAX_CACHE_ENTRY_LENGTH));

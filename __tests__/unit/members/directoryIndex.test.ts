@@ -1,6 +1,5 @@
 import { getDirectoryShardIndex, getIndexLetter } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
-import fc from 'fast-check';
 import { selectMemberSearchIndex } from '../../../src/store/members/directorySelectors';
 import { buildDirectory, buildMember } from '../../builders/member';
 

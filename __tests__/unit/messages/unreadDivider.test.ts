@@ -59,11 +59,11 @@ test('appears when the server adds messages to the cached ones', () => {
   expect(divider).toMatchObject({ id: '4', count: 1 });
 });
 
-test('is absent for a message that the member watches arrive', () => {
+test('is absent for a message that arrives while isWatching is true', () => {
   expect(getDividerAfter(ALL_READ, { messageCount: 4, readCount: 3 })).toBeNull();
 });
 
-test('counts on while the member is away', () => {
+test('increments its count while isWatching is false', () => {
   const divider = getDividerAfter(
     ALL_READ,
     { messageCount: 4, readCount: 3, isWatching: false },

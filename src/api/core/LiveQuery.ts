@@ -95,7 +95,7 @@ export class LiveQuery<TValue, TFields extends object> {
     else this.connection?.controller?.retry();
   }
 
-  /** Asks the server again if it has denied the query. */
+  /** Restarts the query if the server has denied it. */
   checkAccess(): void {
     if (!this.state || !isDenied(this.state)) return;
     this.stop();

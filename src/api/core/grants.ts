@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit/array/difference';
 
 /**
  * A grant names a reason for read access: a group's id, or an admin role. When one is revoked, the
- * cache drops what names it, and the live queries that name it ask the server again.
+ * cache drops what names it, and the live queries that name it restart.
  */
 export type Grant = string;
 

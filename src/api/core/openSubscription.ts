@@ -44,7 +44,10 @@ export function openSubscription<TDocument>({
         if (!hasSynchronized) return;
         clearTimeout(timer);
         // After the server resets a listener, the SDK emits one such snapshot per removed document.
-        if (fromCache && !hasPendingWrites) return setState({ isStale: true });
+        if (fromCache && !hasPendingWrites) {
+          setState({ isStale: true });
+          return;
+        }
         if (!hasPendingWrites) view.storeDocuments(documents);
         setState({ value: documents, isStale: fromCache, error: null });
         // Follows `setState`, because a suspended account clears the cache and must stay in it.

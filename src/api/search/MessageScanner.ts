@@ -19,7 +19,7 @@ const HIGHEST_ID = '\uFFFF';
 interface ChannelSource {
   channelId: string;
   query: Query;
-  /** No unread message of this channel is newer. */
+  /** No unscanned message of this channel is newer. */
   upperBound: Cursor;
   pageSize: number;
 }
@@ -27,9 +27,9 @@ interface ChannelSource {
 /** Merges channels newest first. A channel is queried only when the merge nears its last message. */
 export class MessageScanner {
   readCount = 0;
-  /** The channels that have unread messages, by descending `upperBound`. */
+  /** The channels that have unscanned messages, by descending `upperBound`. */
   private readonly sources: ChannelSource[] = [];
-  /** Messages that are held back until no other channel can have a newer one. */
+  /** A message is buffered until no other channel can have a newer one. */
   private readonly bufferedMessages: Message[] = [];
 
   constructor(private readonly scope: MessageSearchScope) {}

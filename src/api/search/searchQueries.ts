@@ -44,7 +44,7 @@ export async function readMessagePage(source: Query, pageSize: number): Promise<
       nextQuery: lastDoc ? query(source, startAfter(lastDoc)) : null,
     };
   } catch (error) {
-    // The member lost this group during the search. The other chats are still searched.
+    // Access to this channel was revoked during the search. The other chats are still searched.
     if (toAppError(error).code === 'permission_denied') return { messages: [], nextQuery: null };
     throw error;
   }

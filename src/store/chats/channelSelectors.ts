@@ -61,7 +61,7 @@ export function selectGroupIds(state: RootState): string[] {
   return selectAccount(state)?.groupIds ?? NO_GROUP_IDS;
 }
 
-/** Selects the loaded channels. A lost group leaves with the account change, ahead of its listener. */
+/** Selects the loaded channels, without those of groups that are not in the account's `groupIds`. */
 export const selectChannels = createSelector(
   [
     (state: RootState) => selectChatSources(state).directChannels.value,

@@ -2,6 +2,7 @@ import {
   isChannelAccessible,
   isCursorAfter,
   readStateSchema,
+  SECOND_MS,
   type Cursor,
   type UnreadRange,
 } from '@clubroom/domain';
@@ -9,17 +10,53 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { countUnreadMessages, saveReadCursor } from '../../api/chats.api';
 import type { RootState } from '../../reducers';
 import { readStateRestored, unreadMessagesCounted } from '../../reducers/chats.reducer';
+import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { selectAccount } from '../../reducers/session.reducer';
+import { getRetryDelayMs } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
 import {
+  isChatStateEqual,
   selectChannels,
   selectGroupIds,
   selectSavedCursor,
   selectUnreadRange,
 } from './channelSelectors';
-import { runChannelTasks, type ChannelTask } from './runChannelTasks';
+import { selectChatListStatus } from './chatListSelectors';
 
 const READ_STATE_CACHE_KEY = 'chats/readState';
+
+/** Coalesces a burst of messages into few requests. */
+const MIN_BATCH_INTERVAL_MS = SECOND_MS / 2;
+
+type ChannelTask<TInput> = [channelId: string, input: TInput];
+
+/**
+ * Runs the tasks of `selectTasks` in batches whenever the chats change, and retries failed ones
+ * with backoff. Nothing runs while the chat list is stale, because its tasks may be obsolete.
+ */
+async function runChannelTasks<TInput>(
+  api: AppListenerApi,
+  selectTasks: (state: RootState) => ChannelTask<TInput>[],
+  runTask: (...task: ChannelTask<TInput>) => Promise<void>,
+): Promise<never> {
+  let failureCount = 0;
+  for (;;) {
+    const state = api.getState();
+    const isReady = selectIsOnline(state) && !selectChatListStatus(state).isStale;
+    const tasks = isReady ? selectTasks(state) : [];
+    const results = await api.pause(Promise.allSettled(tasks.map((task) => runTask(...task))));
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) console.warn('Cannot sync the read state of a chat', failure.reason);
+    failureCount = failure ? failureCount + 1 : 0;
+    if (tasks.length > 0) await api.delay(MIN_BATCH_INTERVAL_MS);
+
+    const hasChanged = (): boolean =>
+      !isChatStateEqual(api.getState(), state) ||
+      api.getState().connectivity !== state.connectivity;
+    const retryDelayMs = failure && getRetryDelayMs(failureCount);
+    if (!hasChanged()) await api.condition(hasChanged, retryDelayMs);
+  }
+}
 
 function selectUncountedRanges(state: RootState): ChannelTask<UnreadRange>[] {
   const { countedRanges } = state.chats.readState;

@@ -61,7 +61,8 @@ async function watchAccount(
     dispatch(accountChanged(state)),
   );
   await new Promise((resolve) => {
-    signal.addEventListener('abort', () => resolve(unsubscribe()));
+    signal.addEventListener('abort', unsubscribe);
+    signal.addEventListener('abort', resolve);
   });
 }
 

@@ -1,6 +1,6 @@
-import type { Cursor } from '@clubroom/domain';
+import { SECOND_MS, type Cursor } from '@clubroom/domain';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppList } from '../../../../components/common/AppList';
@@ -13,8 +13,7 @@ import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
 import { useDeferredPrepend } from './useDeferredPrepend';
 import { useDrawDistance } from './useDrawDistance';
-import { useMarkedMessageId } from './useMarkedMessageId';
-import type { MessageWindow } from './useMessageWindow';
+import type { MessageWindow, ScrollTarget } from './useMessageWindow';
 import { useScrollPosition } from './useScrollPosition';
 import { useSeenMessageReport } from './useSeenMessageReport';
 
@@ -57,6 +56,19 @@ function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): Re
       isMarked={item.key === extraData}
     />
   );
+}
+
+const TEMPORARY_MARK_DURATION_MS = 4 * SECOND_MS;
+
+/** Returns the id of the message that `target` marks, or null once a temporary mark has expired. */
+function useMarkedMessageId(target: ScrollTarget | null): string | null {
+  const [expiredTarget, setExpiredTarget] = useState<ScrollTarget | null>(null);
+  useEffect(() => {
+    if (!target?.isMarkTemporary) return undefined;
+    const timer = setTimeout(() => setExpiredTarget(target), TEMPORARY_MARK_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [target]);
+  return target && target !== expiredTarget ? target.messageId : null;
 }
 
 export function MessageList({

@@ -3,10 +3,11 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCallback, useMemo, useState } from 'react';
 import { useIsHistoryCutOff } from '../../../../hooks/chats/useIsHistoryCutOff';
 import { useReadMarker } from '../../../../hooks/chats/useReadMarker';
-import { useUnreadCount } from '../../../../hooks/chats/useUnreadCount';
 import { useLocalContent } from '../../../../hooks/content/useLocalContent';
 import { useMemberId } from '../../../../hooks/useAccount';
+import { useAppSelector } from '../../../../hooks/useAppStore';
 import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
+import { selectUnreadCount } from '../../../../store/chats/channelSelectors';
 import { isPublished } from '../../../../store/outbox/contentOverlay';
 import type { PresenceProps } from '../presence/Presence';
 import { buildConversationRows, getDividerKey } from '../rows/buildConversationRows';
@@ -56,7 +57,7 @@ export function useConversationRows(
   const [seenUntil, setSeenUntil] = useState<number | null>(null);
 
   const unreadMessages = isLoading ? [] : listIncomingMessages(items, lastReadCursor, memberId);
-  const channelUnreadCount = useUnreadCount(channelId);
+  const channelUnreadCount = useAppSelector((state) => selectUnreadCount(state, channelId));
   const unreadCount = Math.max(
     unreadMessages.length,
     hasNewer || hasOlderUnread ? channelUnreadCount : 0,

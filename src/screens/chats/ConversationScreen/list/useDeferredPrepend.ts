@@ -11,7 +11,7 @@ interface DeferredPrepend {
 }
 
 /**
- * Withholds rows that were prepended to `loadedRows` until the viewport starts at the top of a row,
+ * Defers rows that were prepended to `loadedRows` until the viewport starts at the top of a row,
  * which it does at offset 0 at the latest, or until one of `requiredKeys` is among them.
  *
  * FlashList stores heights by index. After a prepend it selects its scroll anchor with the heights
