@@ -5,16 +5,54 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
+import baseConfig from '../../firebase.dev.json';
 import { CommandError } from '../cli/CommandError';
 import { createTemporaryDirectory } from '../cli/createTemporaryDirectory';
-import { EMULATOR_LOG_PATH, STACK_DIRECTORY } from '../cli/paths';
+import { EMULATOR_LOG_PATH, ROOT_DIRECTORY, STACK_DIRECTORY } from '../cli/paths';
 import { assertPortsFree, findExecutable } from '../cli/prerequisites';
 import { superviseProcess } from '../cli/processes';
 import { LOOPBACK_HOST, PROJECT_ID } from '../endpoints/endpoints';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { startFirestoreProxy } from '../firestoreProxy/startFirestoreProxy';
-import { createEmulatorConfig, type EmulatorOptions } from './createEmulatorConfig';
 import { assertFunctionsLoaded } from './functionsBundle';
+
+interface EmulatorOptions {
+  shouldWatchFunctions: boolean;
+  /** Replaces the functions' dev entry. */
+  functionsDirectory?: string;
+}
+
+/** Returns firebase.dev.json with the stack's addresses: the CLI has no options for them. */
+function createEmulatorConfig({
+  shouldWatchFunctions,
+  functionsDirectory = path.join(ROOT_DIRECTORY, baseConfig.functions.source),
+}: EmulatorOptions): object {
+  const { host, ports } = endpoints;
+  const { firestore, functions, emulators } = baseConfig;
+  return {
+    firestore: { rules: path.join(ROOT_DIRECTORY, firestore.rules) },
+    functions: {
+      ...functions,
+      source: path.relative(STACK_DIRECTORY, functionsDirectory),
+      // A reload by the file watcher would kill the worker in the middle of a test.
+      ignore: shouldWatchFunctions ? [] : ['*'],
+    },
+    emulators: {
+      ...emulators,
+      auth: { host, port: ports.auth },
+      firestore: {
+        host: LOOPBACK_HOST,
+        port: ports.firestoreEmulator,
+        websocketPort: ports.firestoreWebsocket,
+      },
+      functions: { host, port: ports.functions },
+      hub: { host: LOOPBACK_HOST, port: ports.hub },
+      logging: { host: LOOPBACK_HOST, port: ports.logging },
+      eventarc: { host: LOOPBACK_HOST, port: ports.eventarc },
+      tasks: { host: LOOPBACK_HOST, port: ports.tasks },
+    },
+  };
+}
 
 function getCliArguments(): string[] {
   // Inspection runs every function in one process instead of one each. The inspector listens on

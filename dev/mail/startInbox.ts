@@ -1,3 +1,4 @@
+import { escape } from 'es-toolkit';
 import { Router } from 'express';
 import { once } from 'node:events';
 import type { Readable } from 'node:stream';
@@ -8,7 +9,30 @@ import { SMTPServer, type SMTPServerSession } from 'smtp-server';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import type { StopFunction } from '../server/listen';
 import type { ReceivedMail } from './ReceivedMail';
-import { renderInboxPage } from './renderInboxPage';
+
+const STYLES = `
+  :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
+  body { margin: 0; background: light-dark(#F6F5FB, #0F0E1A) }
+  h1 { margin: 0; padding: 16px; background: #1D1283; color: white; font-size: 22px }
+  main { max-width: 640px; margin: auto; padding: 16px }
+  article { margin-bottom: 12px; padding: 16px; border-radius: 12px;
+    border: 1px solid light-dark(#E2E0EE, #2F2D45); background: light-dark(white, #1B1A2B) }
+  h2 { margin: 0; font-size: 17px }
+  pre { margin-bottom: 0; font: inherit; white-space: pre-wrap; overflow-wrap: anywhere }`;
+
+function renderMail({ to, subject, text, receivedAt }: ReceivedMail): string {
+  return `<article><h2>${escape(subject)}</h2>
+    <small>To ${escape(to.join(', '))} · ${new Date(receivedAt).toLocaleTimeString()}</small>
+    <pre>${escape(text).replace(/https?:\S+/g, '<a href="$&" target="_blank">$&</a>')}</pre></article>`;
+}
+
+function renderInboxPage(mails: ReceivedMail[]): string {
+  const content = mails.map(renderMail).reverse().join('');
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Clubroom inbox</title>
+    <meta name="viewport" content="width=device-width"><meta http-equiv="refresh" content="10">
+    <style>${STYLES}</style><h1>Development inbox</h1>
+    <main>${content || '<p>No mail yet. Request a sign-in code in the app.</p>'}</main></html>`;
+}
 
 /** Starts an SMTP server that keeps mail in memory. `router` serves that mail over HTTP. */
 export async function startInbox(): Promise<{ router: Router; stop: StopFunction }> {

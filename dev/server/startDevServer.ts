@@ -1,11 +1,12 @@
 import { SIGN_IN_PATH_PREFIX } from '@clubroom/domain';
 import cors from 'cors';
-import express, { type RequestHandler } from 'express';
+import express, { Router, type RequestHandler } from 'express';
+import { request as sendHttpRequest } from 'node:http';
+import firebaseConfig from '../../firebase.json';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { startInbox } from '../mail/startInbox';
 import { createObjectStoreRouter } from '../media/createObjectStoreRouter';
 import { createPushRouter } from '../push/createPushRouter';
-import { createHostingRouter } from './createHostingRouter';
 import { startHttpServer, type StopFunction } from './listen';
 
 /**
@@ -17,6 +18,26 @@ const openInBrowserPreview: RequestHandler = (request, response, next) => {
     response.redirect(endpoints.appUrl + request.originalUrl);
   else next();
 };
+
+/** Applies the Hosting rewrites of firebase.json to the Functions emulator. */
+function createHostingRouter(): Router {
+  const router = Router();
+  for (const rewrite of firebaseConfig.hosting.rewrites) {
+    router.use(rewrite.source.replace(/\/?\*\*$/, '') || '/', (request, response, next) => {
+      const url = `${endpoints.functionsUrl}/${rewrite.function.functionId}${request.originalUrl}`;
+      const { method, headers } = request;
+      const upstreamRequest = sendHttpRequest(
+        url,
+        { method, headers, agent: false },
+        (upstream) => {
+          upstream.pipe(response.writeHead(upstream.statusCode ?? 502, upstream.headers));
+        },
+      );
+      request.pipe(upstreamRequest).on('error', next);
+    });
+  }
+  return router;
+}
 
 /** Starts the process-wide state that browsers, function workers and tests share. */
 export async function startDevServer(): Promise<StopFunction> {

@@ -1,15 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
+import type { Functions } from 'firebase/functions';
 import { Platform } from 'react-native';
 import appManifest from '../../app.json';
 import type { AppConfig, AppServices } from '../../src/services/AppServices';
 import { createDeviceServices } from '../../src/services/device/createDeviceServices';
 import { createReleaseServices } from '../../src/services/device/createReleaseServices';
+import { expoMediaPicker } from '../../src/services/device/media/expoMediaPicker';
 import { createSecurePersistence } from '../../src/services/firebase/createSecurePersistence';
+import type { MediaServices } from '../../src/services/media/MediaServices';
 import { endpoints } from '../endpoints/appEndpoints';
 import { FakePush } from '../FakePush';
-import { createBrowserMediaServices } from '../media/browser/createBrowserMediaServices';
+import { BrowserCameraPreview } from '../media/browser/BrowserCameraPreview';
+import { browserFileService } from '../media/browser/browserFileService';
+import { browserMediaProcessor } from '../media/browser/browserMediaProcessor';
+import { BrowserPdfView } from '../media/browser/BrowserPdfView';
+import { fakePermissionService } from '../media/browser/fakePermissionService';
+import { createFakeMediaStore } from '../media/FakeMediaStore';
 import { ORGANIZATION } from '../organization';
 import { browserConnectivity } from './browserConnectivity';
 import { browserPasskeys } from './browserPasskeys';
@@ -18,6 +26,18 @@ import { createEmulatorClients } from './createEmulatorClients';
 import { FakeCalendar } from './FakeCalendar';
 
 const config: AppConfig = { ...ORGANIZATION, linkBaseUrl: endpoints.devServerUrl };
+
+function createBrowserMediaServices(functions: Functions): MediaServices {
+  return {
+    mediaStore: createFakeMediaStore(functions),
+    mediaPicker: expoMediaPicker,
+    mediaProcessor: browserMediaProcessor,
+    files: browserFileService,
+    permissions: fakePermissionService,
+    CameraPreview: BrowserCameraPreview,
+    PdfView: BrowserPdfView,
+  };
+}
 
 function createPlatformServices(): Omit<AppServices, 'push'> {
   const isBrowser = Platform.OS === 'web';

@@ -6,12 +6,20 @@ import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
 import { CountBadge } from '../components/common/CountBadge';
 import { Icon } from '../components/common/Icon';
+import { useUnreadChatCount } from '../hooks/chats/useUnreadChatCount';
+import { usePendingRequestCount } from '../hooks/groups/usePendingRequestCount';
 import { useAppIconBadge } from '../hooks/push/useAppIconBadge';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
 import { createStyles, MAX_BAR_FONT_SCALE, useTheme } from '../theme';
 import { getTabBarVariant } from './getTabBarVariant';
 import { TAB_DEFINITIONS } from './tabDefinitions';
-import { useTabBadgeCounts } from './useTabBadgeCounts';
+
+function useTabBadgeCounts(): Record<'ChatsTab' | 'GroupsTab', number> {
+  return {
+    ChatsTab: useUnreadChatCount(),
+    GroupsTab: usePendingRequestCount(),
+  };
+}
 
 /** The bottom tab bar, or the rail in the split layout. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {

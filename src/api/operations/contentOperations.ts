@@ -3,9 +3,11 @@ import {
   contentDestinationSchema,
   getDestinationFields,
   getDestinationPath,
+  isUploadExpired,
   reactionSchema,
   toAttachments,
   uploadedAttachmentSchema,
+  type UploadedAttachment,
 } from '@clubroom/domain';
 import { omitBy } from 'es-toolkit/object/omitBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -20,7 +22,8 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
-import { renewExpiredUploads } from '../../services/media/renewExpiredUploads';
+import { applyUploadResult, toUploadRequest } from '../../services/media/draftAttachments';
+import { uploadMedia, type UploadServices } from '../../services/media/uploadMedia';
 import { defineOperation, readStoredDocument } from './defineOperation';
 
 const creationSchema = z.object({
@@ -66,6 +69,21 @@ function getCreationPath({ destination, id }: ContentCreation): string {
 
 function getCollectionPath({ documentPath }: { documentPath: string }): string {
   return documentPath.slice(0, documentPath.lastIndexOf('/'));
+}
+
+/** Uploads the expired `attachments` again, one at a time, and returns all of them. */
+async function renewExpiredUploads(
+  services: UploadServices,
+  attachments: readonly UploadedAttachment[],
+): Promise<UploadedAttachment[]> {
+  const renewedAttachments: UploadedAttachment[] = [];
+  for (const attachment of attachments) {
+    const request = isUploadExpired(attachment, Date.now()) ? toUploadRequest(attachment) : null;
+    renewedAttachments.push(
+      request ? applyUploadResult(attachment, await uploadMedia(services, request)) : attachment,
+    );
+  }
+  return renewedAttachments;
 }
 
 /**

@@ -13,11 +13,15 @@ import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
-import { selectUpload, uploadRemoved } from '../../reducers/uploads.reducer';
-import { applyUploadResult, createDraftAttachment } from '../../services/media/draftAttachments';
+import { selectUpload, uploadRemoved, uploadRequested } from '../../reducers/uploads.reducer';
+import {
+  applyUploadResult,
+  createDraftAttachment,
+  toUploadRequest,
+} from '../../services/media/draftAttachments';
 import type { PickedFile } from '../../services/media/LocalFile';
 import { discardUploads } from '../../store/discardUploads';
-import { startUploads } from '../../store/startUploads';
+import type { AppThunk } from '../../store/storeTypes';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useNow } from '../useNow';
@@ -42,6 +46,22 @@ export interface AttachmentUploads extends Pick<
   removeAttachment: (id: string) => void;
   retryUploads: (attachments: readonly DraftAttachment[]) => void;
   showLimit: (kind: AttachmentKind) => void;
+}
+
+/** Queues the unstored `attachments` whose upload has `status`; undefined means never started. */
+function startUploads(
+  attachments: readonly DraftAttachment[],
+  status: 'failed' | undefined,
+): AppThunk {
+  return (dispatch, getState) => {
+    for (const attachment of attachments) {
+      const { id, url } = attachment;
+      const request = toUploadRequest(attachment);
+      if (url === null && request !== null && selectUpload(getState(), id)?.status === status) {
+        dispatch(uploadRequested({ id, ...request }));
+      }
+    }
+  };
 }
 
 /**

@@ -1,14 +1,26 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { AppList } from '../../../components/common/AppList';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import type { SearchListProps } from '../../../hooks/search/useSearchListProps';
+import { MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
 import type { DirectoryItem, DirectoryListing, DirectorySection } from './directoryItems';
 import { DirectoryRow } from './DirectoryRow';
 import { LetterIndex } from './LetterIndex';
 import { useStyles } from './styles';
 import type { DirectoryFilter } from './useDirectoryListing';
-import { useRowLayout } from './useRowLayout';
+
+/** The mean character width of Inter 600, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.53;
+/** The characters that a full join date needs. With large text, the New tag shares its line. */
+const FULL_JOIN_DATE_LENGTHS = { regular: 23, largeText: 26 };
+
+interface RowLayout {
+  /** The number of characters that fit on the name's line. */
+  lineLength: number;
+  isJoinDateCompact: boolean;
+  onLayout: (event: LayoutChangeEvent) => void;
+}
 
 /** A shorter list is quicker to scroll than to jump through. */
 const MIN_INDEXED_ITEM_COUNT = 20;
@@ -20,6 +32,23 @@ interface DirectoryListProps {
   nowMs: number;
   header: ReactElement;
   empty: ReactElement;
+}
+
+/** Estimates how much text fits in a row of the list that receives `onLayout`. */
+function useRowLayout(hasLetterIndex: boolean): RowLayout {
+  const { fontScale, isLargeText, sizes, spacing, typography } = useTheme();
+  const [listWidth, setListWidth] = useState(useWindowDimensions().width);
+  // The avatar, the message button and the letter index are each about one touch target wide.
+  const lineWidth = listWidth - (hasLetterIndex ? 3 : 2) * sizes.touchTarget - 2 * spacing.lg;
+  const getLineLength = (fontSize: number): number =>
+    Math.floor(lineWidth / (fontSize * CHARACTER_WIDTH_RATIO));
+  return {
+    lineLength: getLineLength(typography.body.fontSize * fontScale),
+    isJoinDateCompact:
+      getLineLength(typography.small.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE)) <
+      FULL_JOIN_DATE_LENGTHS[isLargeText ? 'largeText' : 'regular'],
+    onLayout: ({ nativeEvent }) => setListWidth(nativeEvent.layout.width),
+  };
 }
 
 function getItemKey(item: DirectoryItem): string {

@@ -13,10 +13,12 @@ import { Screen } from '../../../components/common/Screen';
 import { ProfileFields } from '../../../components/members/ProfileFields';
 import { useProfileForm } from '../../../hooks/members/useProfileForm';
 import { toAsyncResult } from '../../../hooks/toAsyncResult';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useDialogs } from '../../../hooks/useDialogs';
 import { useServices } from '../../../hooks/useServices';
+import { signOut } from '../../../store/signOut';
 import { useStyles } from './styles';
 import { TermsField } from './TermsField';
-import { useLeaveSetup } from './useLeaveSetup';
 
 /** In a shorter window, a fixed footer would leave too little height for the fields. */
 const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
@@ -28,6 +30,25 @@ const EMPTY_PROFILE: ProfileFormValues = {
   joinYear: '',
   hasAcceptedTerms: false,
 };
+
+/** Returns a function that signs out, and asks first if the form `isDirty`. */
+function useLeaveSetup(isDirty: boolean): () => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { confirm } = useDialogs();
+  return async () => {
+    const isConfirmed =
+      !isDirty ||
+      (await confirm({
+        title: t('members.setup.leaveTitle'),
+        message: t('common.discard.message'),
+        confirmLabel: t('members.ownProfile.signOut'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await dispatch(signOut());
+  };
+}
 
 /** Saving activates the account, and the session gate then replaces this screen with the tabs. */
 export function ProfileSetupScreen(): ReactElement {

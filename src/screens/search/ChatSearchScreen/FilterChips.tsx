@@ -1,15 +1,20 @@
 import { getDirectMemberIds, type MessageSearchFilter } from '@clubroom/domain';
+import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
-import { formatDay } from '../../../utils/search/formatDay';
 import { FilterPickers, type FilterProps, type PickerField } from './FilterPickers';
 import { useStyles } from './styles';
 
 const PICKER_FIELDS: PickerField[] = ['senderId', 'channelId', 'firstDay', 'lastDay'];
+
+/** Formats `day` (`YYYY-MM-DD`) as "18 Dec 2026". */
+function formatDay(day: string): string {
+  return moment(day).format('D MMM YYYY');
+}
 
 /** Returns the label of each field that is set, such as "From Ada Sample". */
 function useValueLabels({
