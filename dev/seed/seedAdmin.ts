@@ -6,6 +6,7 @@ import {
   MINUTE_MS,
   serviceHealthSchema,
   type AuditAction,
+  type AuditEntry,
 } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -110,12 +111,29 @@ function createAuditEntry(
   action: AuditAction,
   targetId: string | null,
   ageDays: number,
+  extraFields: Pick<AuditEntry, 'rosterEntryId'> = {},
 ): DocumentEntry {
   const createdAt = getPastDate(ageDays * DAY_MS);
   const actorId = TEST_LOGINS.organizationAdmin.id;
   return [
     collections.auditEntries.getDocumentPath(randomUUID()),
-    { groupId: null, actorId, action, targetId, createdAt, updatedAt: createdAt },
+    { groupId: null, actorId, action, targetId, createdAt, updatedAt: createdAt, ...extraFields },
+  ];
+}
+
+function createRemovedRosterEntry(name: string, ageDays: number): DocumentEntry[] {
+  const rosterEntryId = randomUUID();
+  return [
+    [
+      collections.removedRosterEntries.getDocumentPath(rosterEntryId),
+      {
+        name,
+        email: getSampleEmail(name),
+        memberId: null,
+        removedAt: getPastDate(ageDays * DAY_MS),
+      },
+    ],
+    createAuditEntry('roster_entry_removed', null, ageDays, { rosterEntryId }),
   ];
 }
 
@@ -155,6 +173,7 @@ export async function seedAdmin({ members }: SeedData): Promise<void> {
     createAuditEntry('roster_imported', null, 21),
     createAuditEntry('company_badge_assigned', TEST_LOGINS.company.id, 14),
     createAuditEntry('member_suspended', suspended.id, 4),
+    ...createRemovedRosterEntry('Wilma Stroud', 2),
     createAuditEntry('sign_up_opened', null, 1),
   ]);
 }

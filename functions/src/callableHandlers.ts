@@ -18,6 +18,7 @@ import { cancelDeletion, requestDeletion } from './deletion/deletionRequests';
 import { getDeletionStatus } from './deletion/getDeletionStatus';
 import { cancelEvent } from './events/cancelEvent';
 import { saveEvent } from './events/saveEvent';
+import { setEventPublicPreview } from './events/setEventPublicPreview';
 import { createGroup } from './groups/createGroup';
 import { deleteGroup } from './groups/deleteGroup';
 import {
@@ -42,7 +43,8 @@ import { exportRoster } from './roster/exportRoster';
 import { importRoster } from './roster/importRoster';
 import { previewRosterImport } from './roster/previewRosterImport';
 import { removeRosterEntries } from './roster/removeRosterEntries';
-import { readRoster } from './roster/rosterQueries';
+import { listRosterIdentities } from './roster/rosterIdentities';
+import { readRoster, readRosterEntry } from './roster/rosterQueries';
 import { saveRosterEntry } from './roster/saveRosterEntry';
 
 /** The handler of every contract in `callableContracts`. */
@@ -83,6 +85,7 @@ export const callableHandlers: CallableHandlers = {
   // Events
   saveEvent,
   cancelEvent,
+  setEventPublicPreview,
 
   // Media
   createUploadUrl,
@@ -98,6 +101,8 @@ export const callableHandlers: CallableHandlers = {
 
   // Roster
   listRosterEntries: ({ firestore }) => readRoster(firestore),
+  getRosterEntry: ({ firestore }, { input }) => readRosterEntry(firestore, input),
+  listRosterIdentities,
   saveRosterEntry,
   removeRosterEntries,
   previewRosterImport,

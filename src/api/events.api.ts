@@ -130,6 +130,7 @@ export const eventsApi = baseApi.injectEndpoints({
     ),
 
     saveEvent: build.mutation(createCallableMutation('saveEvent')),
+    setEventPublicPreview: build.mutation(createCallableMutation('setEventPublicPreview')),
     cancelEvent: build.mutation(createCallableMutation('cancelEvent')),
   }),
 });

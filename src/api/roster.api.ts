@@ -1,10 +1,13 @@
 import {
   collections,
+  MAX_BULK_MEMBER_COUNT,
   organizationSettingsSchema,
   rosterImportProgressSchema,
+  type RosterEntryKey,
   type RosterListEntry,
 } from '@clubroom/domain';
 import { original } from '@reduxjs/toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 import { baseApi } from './baseApi';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
@@ -16,17 +19,25 @@ const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).inje
       ...createRequest((services) => callFunction(services, 'listRosterEntries', {})),
       providesTags: ['Roster'],
     }),
+    getRosterEntry: build.query<RosterListEntry | null, RosterEntryKey>({
+      ...createRequest((services, key: RosterEntryKey) =>
+        callFunction(services, 'getRosterEntry', key),
+      ),
+      providesTags: ['Roster'],
+      keepUnusedDataFor: 0,
+    }),
   }),
 });
 
 interface MutationLifecycle<TResult> {
   dispatch: (update: ReturnType<typeof rosterListApi.util.updateQueryData>) => unknown;
+  getState: () => Parameters<typeof rosterListApi.util.selectCachedArgsForQuery>[0];
   queryFulfilled: Promise<{ data: TResult }>;
 }
 
-/** Applies a successful mutation to the loaded roster, because a reload reads every entry. */
+/** Applies a successful mutation to the loaded entries, because a reload reads the whole roster. */
 export async function patchRoster<TResult>(
-  { dispatch, queryFulfilled }: MutationLifecycle<TResult>,
+  { dispatch, getState, queryFulfilled }: MutationLifecycle<TResult>,
   getEntries: (entries: RosterListEntry[], result: TResult) => RosterListEntry[],
 ): Promise<void> {
   const [outcome] = await Promise.allSettled([queryFulfilled]);
@@ -37,6 +48,14 @@ export async function patchRoster<TResult>(
       getEntries(original(entries), outcome.value.data),
     ),
   );
+  for (const key of rosterListApi.util.selectCachedArgsForQuery(getState(), 'getRosterEntry')) {
+    dispatch(
+      rosterListApi.util.updateQueryData('getRosterEntry', key, (entry) => {
+        const entries = entry ? getEntries([original(entry)], outcome.value.data) : [];
+        return entries.find(({ id }) => id === entry?.id) ?? null;
+      }),
+    );
+  }
 }
 
 export function setSuspended(
@@ -52,6 +71,14 @@ export function setSuspended(
 
 export const rosterApi = rosterListApi.injectEndpoints({
   endpoints: (build) => ({
+    listRosterIdentities: build.query(
+      createRequest(async (services, allKeys: RosterEntryKey[]) => {
+        const requests = chunk(allKeys, MAX_BULK_MEMBER_COUNT).map((keys) =>
+          callFunction(services, 'listRosterIdentities', { keys }),
+        );
+        return (await Promise.all(requests)).flat();
+      }),
+    ),
     saveRosterEntry: build.mutation({
       ...createCallableMutation('saveRosterEntry'),
       invalidatesTags: (_entry, error) => (error?.code === 'edit_conflict' ? ['Roster'] : []),

@@ -97,6 +97,9 @@ test('an admin adds, corrects, exports and removes an entry', async ({
   await getButton(page, 'Remove from member list').click();
   await chooseInDialog(page, 'Remove');
   await expect(page.getByText('No one matches')).toBeVisible();
+
+  await openAdministration(page, 'Activity log');
+  await expect(page.getByText('removed =Hugo Entry from the member list')).toBeVisible();
 });
 
 test('suspension closes an open chat, and reinstatement allows a new sign-in', async ({

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@clubroom/domain';
 import type { Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { VIEWPORTS } from '../../../dev/browser/appPage';
-import { adminFirestore, createTestMember } from '../../support/admin';
+import { adminFirestore, createTestMember, endpoints } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
 import { createTestEvent, deleteAllEvents, readEvent } from '../../support/events';
 import { waitForCacheEntry } from '../../support/waitForCacheEntry';
@@ -52,7 +52,7 @@ test('acceptance 10: an event is added to the calendar with the correct time', a
   }
 });
 
-test('a member browses the calendar, answers, shares and reads events offline', async ({
+test('a member browses the calendar, sets an RSVP, shares and reads events offline', async ({
   openApp,
   expectedErrors,
 }) => {
@@ -189,6 +189,19 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await getButton(page, 'Save changes').click();
   await expect(getVisibleText(page, 'Old chapel')).toBeVisible();
   expect(await readEvent(eventId)).toMatchObject({ ...expectedFields, location: 'Old chapel' });
+
+  await test.step('Share makes the link public, and the menu closes it again', async () => {
+    const readPublicPage = async () =>
+      (await page.request.get(`${endpoints.devServerUrl}/events/${eventId}`)).text();
+    await getButton(page, 'Share').click();
+    await getButton(page, /^Anyone with the link/).click();
+    await expect(getVisibleText(page, 'Anyone with the link can see this event')).toBeVisible();
+    expect(await readPublicPage()).toContain('Spring concert');
+    await getButton(page, 'More options').click();
+    await getButton(page, 'Make the link members only').click();
+    await expect(page.getByText('Only members can see this event now')).toBeVisible();
+    expect(await readPublicPage()).not.toContain('Spring concert');
+  });
 
   const attendee = await createTestMember();
   await adminFirestore

@@ -100,6 +100,12 @@ export const CALLABLE_CASES: CallableCases = {
     },
   },
   cancelEvent: { role: 'organizationAdmin', input: { eventId: id } },
+  setEventPublicPreview: {
+    role: 'organizationAdmin',
+    input: { eventId: id, isPublicPreviewEnabled: true },
+  },
+  getRosterEntry: { role: 'organizationAdmin', input: { entryId: id } },
+  listRosterIdentities: { role: 'organizationAdmin', input: { keys: [{ memberId: id }] } },
   listRosterEntries: { role: 'organizationAdmin', input: {} },
   saveRosterEntry: {
     role: 'organizationAdmin',

@@ -1,12 +1,7 @@
 import { collections, RSVP_STATUSES, type ErrorCode, type EventFields } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { buildEventFields } from '../../builders/event';
-import {
-  adminFirestore,
-  createTestMember,
-  functionsContext,
-  type TestMember,
-} from '../../support/admin';
+import { adminFirestore, createTestMember, type TestMember } from '../../support/admin';
 import { createTestClient, type TestClient } from '../../support/client';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { readPushes } from '../../support/devServer';
@@ -32,7 +27,7 @@ async function writeRsvp(eventId: string, memberId: string, status: string) {
   return reference;
 }
 
-test('a repeated save stores one event and announces it once', async () => {
+test('a repeated save stores one event and notifies once', async () => {
   const token = await registerTestDevice(await createTestMember());
   const eventId = randomUUID();
   await saveEvent(eventId);
@@ -55,7 +50,7 @@ test('a repeated save stores one event and announces it once', async () => {
   ]);
 });
 
-test('a past event is announced once, when its date is corrected', async () => {
+test('a past event notifies everyone once, when its date is corrected', async () => {
   const token = await registerTestDevice(await createTestMember());
   const start = { date: '2020-01-01', time: '10:00' };
   const eventId = randomUUID();
@@ -118,11 +113,17 @@ test.each<[ErrorCode, Partial<EventFields>]>([
   await expectErrorCode(saveEvent(randomUUID(), overrides), code);
 });
 
+test('the link of a cancelled event can be made members only', async () => {
+  const { id: eventId } = await createTestEvent({ cancelledAt: 0, isPublicPreviewEnabled: true });
+  await client.call('setEventPublicPreview', { eventId, isPublicPreviewEnabled: false });
+  expect(await readEvent(eventId)).toMatchObject({ isPublicPreviewEnabled: false });
+});
+
 test('cancelEvent rejects an unknown event', async () => {
   await expectErrorCode(client.call('cancelEvent', { eventId: randomUUID() }), 'not_found');
 });
 
-test('the counts follow concurrent, changed and deleted answers and keep updatedAt', async () => {
+test('the counts follow concurrent, changed and deleted RSVPs and keep updatedAt', async () => {
   const { id: eventId, updatedAt } = await createTestEvent();
   const references = await Promise.all(
     Array.from({ length: 8 }, () => writeRsvp(eventId, randomUUID(), 'going')),

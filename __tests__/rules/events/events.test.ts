@@ -51,7 +51,7 @@ test('no client writes an event, not even an organization admin', async () => {
   await assertFails(deleteDoc(reference));
 });
 
-test('a member reads, sets, changes and deletes their own answer', async () => {
+test('a member reads, sets, changes and deletes their own RSVP', async () => {
   const { firestore, rsvp } = await createRsvpFixture();
   await assertSucceeds(getDoc(getRsvpReference(firestore, rsvp)));
   for (const status of RSVP_STATUSES)
@@ -59,7 +59,7 @@ test('a member reads, sets, changes and deletes their own answer', async () => {
   await assertSucceeds(deleteDoc(getRsvpReference(firestore, rsvp)));
 });
 
-test('an answer needs exact fields, its own id and an event that is not cancelled', async () => {
+test('an RSVP needs exact fields, its own id and an event that is not cancelled', async () => {
   const { firestore, rsvp } = await createRsvpFixture();
   await assertFails(writeRsvp(firestore, { ...rsvp, status: 'perhaps' }));
   await assertFails(writeRsvp(firestore, { ...rsvp, guestCount: 3 }));
@@ -68,7 +68,7 @@ test('an answer needs exact fields, its own id and an event that is not cancelle
   await assertFails(setDoc(getRsvpReference(firestore, { ...rsvp, eventId: randomUUID() }), rsvp));
 });
 
-test('a suspended member cannot answer', async () => {
+test('a suspended member cannot write an RSVP', async () => {
   const { id: memberId, firestore } = await createRulesMember({ status: 'suspended' });
   await assertFails(writeRsvp(firestore, { eventId: await seedEvent(), memberId, status: 'no' }));
 });
@@ -77,7 +77,7 @@ test.each([
   { isOrganizationAdmin: false, assertRead: assertFails },
   { isOrganizationAdmin: true, assertRead: assertSucceeds },
 ])(
-  'another member writes no answer, and reads it only as admin: $isOrganizationAdmin',
+  'another member writes no RSVP, and reads it only as admin: $isOrganizationAdmin',
   async ({ isOrganizationAdmin, assertRead }) => {
     const { firestore: ownerFirestore, rsvp } = await createRsvpFixture();
     const { firestore } = await createRulesMember({ isOrganizationAdmin });

@@ -62,6 +62,7 @@ test('reports and the activity log', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
   await openAdministration(page, 'Activity log');
   await expect(page.getByText('Barry Quill')).toBeVisible();
+  await expect(page.getByText('Wilma Stroud')).toBeVisible();
   await captureScreen(page, 'activity-log');
   await openAdministration(page, 'Reports');
   await expect(page.getByText('Spam or scam')).toBeVisible();

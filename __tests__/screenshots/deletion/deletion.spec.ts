@@ -22,6 +22,7 @@ test("the admins' queue", async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
   await openAdministration(page, 'Deletion requests');
   await expect(page.getByText('Paula Winter')).toBeVisible();
+  await expect(page.getByText(/^(paula|jonas)@example.org$/)).toHaveCount(2);
   await captureScreen(page, 'queue');
 });
 

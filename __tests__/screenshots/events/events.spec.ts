@@ -1,7 +1,9 @@
+import { DAY_MS } from '@clubroom/domain';
 import { SAMPLE_EVENTS } from '../../../dev/seed/sampleEvents';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { expect, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
+import { createTestEvent } from '../../support/events';
 
 test('events of a member', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.member);
@@ -26,7 +28,7 @@ test('events of an admin in another time zone', async ({ openApp }) => {
 
   await pressButton('See who answered');
   await expect(page.getByRole('button', { name: /Example Print/ })).toBeVisible();
-  await captureScreen(page, 'answers');
+  await captureScreen(page, 'rsvps');
 
   await pressButton('Back');
   await pressButton('More options');
@@ -40,6 +42,26 @@ test('events of an admin in another time zone', async ({ openApp }) => {
     await captureScreen(page, label.toLowerCase().replace(' ', '-'));
     await page.keyboard.press('Escape');
   }
+});
+
+test('sharing an event of a later year, and duplicating an ended one', async ({ openApp }) => {
+  const [laterEvent, endedEvent] = await Promise.all(
+    [400, -7].map((dayCount) =>
+      createTestEvent({ startsAt: Date.now() + dayCount * DAY_MS, isPublicPreviewEnabled: false }),
+    ),
+  );
+  const page = await openApp(TEST_LOGINS.organizationAdmin, { path: `/events/${laterEvent.id}` });
+  const pressButton = (name: string) => page.getByRole('button', { name }).click();
+  await pressButton('Share');
+  await captureScreen(page, 'share-audience');
+  await pressButton('Members only');
+  await expect(page.getByText('Link only')).toBeVisible();
+  await captureScreen(page, 'share-content');
+
+  await page.goto(`/events/${endedEvent.id}`);
+  for (const name of ['More options', 'Duplicate event', 'Publish event']) await pressButton(name);
+  await expect(page.getByText('This date is in the past')).toBeVisible();
+  await captureScreen(page, 'past-date');
 });
 
 test('a new event without a title', async ({ openApp }) => {

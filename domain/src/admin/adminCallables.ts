@@ -5,7 +5,12 @@ import { MAX_BULK_MEMBER_COUNT, MAX_MEMBER_COUNT } from '../limits';
 import { badgeSchema } from '../members/member';
 import { organizationSettingsSchema } from './organizationSettings';
 import { reportablePathSchema, reportFormSchema } from './report';
-import { rosterFieldsSchema, rosterListEntrySchema } from './rosterEntry';
+import {
+  rosterEntryKeySchema,
+  rosterFieldsSchema,
+  rosterIdentitySchema,
+  rosterListEntrySchema,
+} from './rosterEntry';
 import { rosterFileSchema, rosterPreviewSchema } from './rosterImport';
 import { serviceHealthSchema } from './serviceStatus';
 
@@ -43,6 +48,16 @@ export const adminCallables = {
     isBulk: true,
     input: z.object({}),
     output: z.array(rosterListEntrySchema),
+  },
+  getRosterEntry: {
+    access: 'organizationAdmin',
+    input: rosterEntryKeySchema,
+    output: rosterListEntrySchema.nullable(),
+  },
+  listRosterIdentities: {
+    access: 'organizationAdmin',
+    input: z.object({ keys: z.array(rosterEntryKeySchema).max(MAX_BULK_MEMBER_COUNT) }),
+    output: z.array(rosterIdentitySchema),
   },
   saveRosterEntry: {
     access: 'organizationAdmin',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { emailSchema } from '../email';
+import { idSchema } from '../id';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
@@ -7,6 +8,7 @@ import { timestampSchema } from '../time';
 export const MAX_ROSTER_NAME_LENGTH = MAX_TITLE_LENGTH;
 export const MAX_MEMBERSHIP_NUMBER_LENGTH = 40;
 export const MIN_MEMBER_SINCE_YEAR = 1900;
+export const REMOVED_ENTRY_RETENTION_DAYS = 365;
 
 /** A membership may be recorded before it starts. */
 export function getMaxMemberSinceYear(): number {
@@ -58,6 +60,22 @@ export const rosterListEntrySchema = rosterEntrySchema
   .omit({ updatedAt: true })
   .extend({ isSuspended: z.boolean() });
 
+export const rosterEntryKeySchema = z.union([
+  z.object({ entryId: idSchema }),
+  z.object({ memberId: idSchema }),
+]);
+
+/** What tells an admin who a person without a profile is. */
+export const rosterIdentitySchema = rosterEntrySchema.pick({ id: true, name: true, email: true });
+
+/** Lets the audit log, which holds only ids, name a removed entry. It has that entry's id. */
+export const removedRosterEntrySchema = rosterIdentitySchema.extend({
+  memberId: z.string().nullable(),
+  removedAt: timestampSchema,
+});
+
+export type RosterEntryKey = z.infer<typeof rosterEntryKeySchema>;
+export type RosterIdentity = z.infer<typeof rosterIdentitySchema>;
 export type RosterFields = z.infer<typeof storedRosterFieldsSchema>;
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 export type RosterListEntry = z.infer<typeof rosterListEntrySchema>;

@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { organizationSettingsSchema } from '../admin/organizationSettings';
 import { reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
-import { rosterEntrySchema } from '../admin/rosterEntry';
+import {
+  REMOVED_ENTRY_RETENTION_DAYS,
+  removedRosterEntrySchema,
+  rosterEntrySchema,
+} from '../admin/rosterEntry';
 import { rosterImportProgressSchema } from '../admin/rosterImport';
 import { serviceStatusSchema } from '../admin/serviceStatus';
 import { accountSchema } from '../auth/account';
@@ -60,6 +64,14 @@ export const collections = {
   rosterEntries: defineCollection('rosterEntries/{entryId}', rosterEntrySchema, {
     memberFields: { memberId: 'custom' },
   }),
+  removedRosterEntries: defineCollection(
+    'removedRosterEntries/{entryId}',
+    removedRosterEntrySchema,
+    {
+      memberFields: { memberId: 'delete' },
+      retention: { startField: 'removedAt', durationMs: REMOVED_ENTRY_RETENTION_DAYS * DAY_MS },
+    },
+  ),
 
   // Groups
   groups: defineCollection('groups/{groupId}', groupSchema, {

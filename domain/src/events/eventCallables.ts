@@ -17,6 +17,11 @@ export const eventCallables = {
     input: z.object({ eventId: idSchema, fields: eventFieldsSchema, baseline: editBaselineSchema }),
     output: z.null(),
   },
+  setEventPublicPreview: {
+    access: 'organizationAdmin',
+    input: z.object({ eventId: idSchema, isPublicPreviewEnabled: z.boolean() }),
+    output: z.null(),
+  },
   cancelEvent: {
     access: 'organizationAdmin',
     input: z.object({ eventId: idSchema }),

@@ -34,7 +34,7 @@ export function getEventPhase(
   return event.startsAt <= nowMs ? 'inProgress' : 'upcoming';
 }
 
-/** Returns true while members can answer an event and add it to their calendar. */
+/** Returns true while members can RSVP to an event and add it to their calendar. */
 export function isEventOpen(phase: EventPhase): boolean {
   return phase === 'upcoming' || phase === 'inProgress';
 }

@@ -57,6 +57,8 @@ export const auditEntrySchema = z.object({
   actorId: z.string().nullable(),
   action: auditActionSchema,
   targetId: z.string().nullable(),
+  /** Identifies the person of a `roster_entry_*` action before their first sign-in. */
+  rosterEntryId: z.string().optional(),
   createdAt: timestampSchema,
   /** Equals `createdAt`. Paginated lists listen on this field. */
   updatedAt: timestampSchema,

@@ -23,6 +23,7 @@ import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
+import { deleteRosterIdentity } from '../roster/rosterIdentities';
 
 export interface DeletionSubject extends DeletionRequest {
   email: string;
@@ -59,10 +60,6 @@ const deleteProfile: DeletionStep = async (context, { id }) => {
   writeMember(context.firestore, batch, { id, status: 'deleted' });
   await batch.commit();
 };
-
-/** An entry that was added again after its removal has the address but no `memberId` yet. */
-const deleteRosterEntry: DeletionStep = (context, { email }) =>
-  deleteDocumentsByField(context, collections.rosterEntries, 'email', email);
 
 /** Reports hold copies. An open one about content that remains is still the admins' to resolve. */
 const deleteReportCopies: DeletionStep = async (context, { id, shouldDeleteContent }) => {
@@ -113,7 +110,7 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   posts: disablePublicPreviews,
   queuedNotifications: (context, { id }) => removeMemberFromQueue(context, id),
   reports: deleteReportCopies,
-  rosterEntries: deleteRosterEntry,
+  rosterEntries: deleteRosterIdentity,
 } satisfies Record<CustomCollectionName, DeletionStep> &
   Partial<Record<CollectionName, DeletionStep>>;
 

@@ -22,8 +22,8 @@ const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'location'] as const;
 type NotifiedFields = Pick<OrganizationEvent, (typeof NOTIFIED_FIELDS)[number]>;
 
 /**
- * Everyone is notified of a new event, and of an ended one that gets a new start, because it may
- * never have been announced. Attendees are notified of a change. An ended event notifies nobody.
+ * Everyone is notified of a new event, and of an ended one that gets a new start, whose creation may
+ * have notified nobody. Attendees are notified of a change. An ended event notifies nobody.
  */
 function createNotification(
   eventId: string,

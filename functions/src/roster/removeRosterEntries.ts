@@ -1,5 +1,6 @@
 import { collections, rosterEntrySchema } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
@@ -16,15 +17,27 @@ export async function removeRosterEntries(
     firestore.doc(collections.rosterEntries.getDocumentPath(id)),
   );
   const snapshots = (await firestore.getAll(...references)).filter(({ exists }) => exists);
-  const memberIds = parseDocuments(snapshots, rosterEntrySchema).map(({ memberId }) => memberId);
+  const entries = parseDocuments(snapshots, rosterEntrySchema);
+  const memberIds = entries.map(({ memberId }) => memberId);
   await suspendMembers(context, caller.id, compact(memberIds));
 
   const batch = firestore.batch();
   // The precondition fails after a concurrent first sign-in, whose account is not yet suspended.
   for (const { ref, updateTime } of snapshots) batch.delete(ref, { lastUpdateTime: updateTime });
-  for (const targetId of memberIds) {
-    const action = 'roster_entry_removed';
-    writeAuditEntry(context, batch, { groupId: null, actorId: caller.id, action, targetId });
+  for (const { id, name, email, memberId } of entries) {
+    batch.set(firestore.doc(collections.removedRosterEntries.getDocumentPath(id)), {
+      name,
+      email,
+      memberId,
+      removedAt: FieldValue.serverTimestamp(),
+    });
+    writeAuditEntry(context, batch, {
+      groupId: null,
+      actorId: caller.id,
+      action: 'roster_entry_removed',
+      targetId: memberId,
+      rosterEntryId: id,
+    });
   }
   await batch.commit();
 }

@@ -4,10 +4,12 @@ import {
   MAX_MEMBER_COUNT,
   rosterEntrySchema,
   type RosterEntry,
+  type RosterEntryKey,
   type RosterListEntry,
 } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { findAccounts } from '../auth/findAccounts';
 import { parseDocument, parseDocuments } from '../core/documents';
 
 export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
@@ -29,14 +31,32 @@ export async function readRoster(firestore: Firestore): Promise<RosterListEntry[
 export async function findRosterEntry(
   firestore: Firestore,
   transaction: Transaction,
-  fieldName: 'email' | 'memberId',
+  field: 'email' | 'memberId' | FieldPath,
   value: string,
 ): Promise<RosterEntry | null> {
   const query = firestore
     .collection(collections.rosterEntries.getPath())
-    .where(fieldName, '==', value)
+    .where(field, '==', value)
     .limit(1);
   return parseDocument((await transaction.get(query)).docs[0], rosterEntrySchema);
+}
+
+export function readRosterEntry(
+  firestore: Firestore,
+  key: RosterEntryKey,
+): Promise<RosterListEntry | null> {
+  return firestore.runTransaction(
+    async (transaction) => {
+      const entry =
+        'memberId' in key
+          ? await findRosterEntry(firestore, transaction, 'memberId', key.memberId)
+          : await findRosterEntry(firestore, transaction, FieldPath.documentId(), key.entryId);
+      if (entry === null) return null;
+      const [account] = await findAccounts(firestore, transaction, [entry.email]);
+      return { ...omit(entry, ['updatedAt']), isSuspended: account?.status === 'suspended' };
+    },
+    { readOnly: true },
+  );
 }
 
 export function assertRosterCapacity(entryCount: number, additionCount: number): void {

@@ -63,6 +63,7 @@ export async function saveRosterEntry(
         actorId: caller.id,
         action: storedEntry ? 'roster_entry_changed' : 'roster_entry_added',
         targetId: entry.memberId,
+        rosterEntryId: id,
       });
     }
     return { ...entry, isSuspended: account?.status === 'suspended' };

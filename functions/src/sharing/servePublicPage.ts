@@ -11,7 +11,7 @@ import { readPublicEvent, readPublicPost } from './readPublicContent';
 import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
 import { createEventPage, createMembersOnlyPage, createPostPage } from './sharePages';
 
-/** Hosting's CDN answers most launches, and a device always revalidates. */
+/** Hosting's CDN serves most launches, and a device always revalidates. */
 const PUBLIC_SETTINGS_HEADERS = {
   'access-control-allow-origin': '*',
   'cache-control': 'public, max-age=0, s-maxage=60',
@@ -34,7 +34,7 @@ async function readSharedPage(
   return event && createEventPage(event);
 }
 
-/** Answers every request to the link domain. */
+/** Handles every request to the link domain. */
 export async function servePublicPage(
   context: FunctionsContext,
   request: Request,

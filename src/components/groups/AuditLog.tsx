@@ -1,7 +1,11 @@
-import type { AuditEntry } from '@clubroom/domain';
+import { formatEmail, type AuditEntry, type RosterEntryKey } from '@clubroom/domain';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRosterIdentities, type RosterIdentities } from '../../hooks/admin/useRosterIdentities';
 import { useAuditEntries } from '../../hooks/groups/useAuditEntries';
+import { hasProfile } from '../../hooks/members/memberSummaries';
 import { useMemberLookup } from '../../hooks/members/useMemberLookup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDateTime } from '../../utils/formatDate';
@@ -17,17 +21,47 @@ import { MemberAvatar } from '../members/MemberAvatar';
 const NAME_MARKERS = { actor: '<actor>', target: '<target>' };
 const NAME_MARKER_PATTERN = /<(actor|target)>/;
 
-function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
+function getPersonId({ targetId, rosterEntryId }: AuditEntry): string {
+  return targetId ?? rosterEntryId ?? '';
+}
+
+function getRosterKey({ targetId, rosterEntryId }: AuditEntry): RosterEntryKey | null {
+  if (targetId !== null) return { memberId: targetId };
+  return rosterEntryId === undefined ? null : { entryId: rosterEntryId };
+}
+
+interface AuditEntryRowProps {
+  entry: AuditEntry;
+  identities: RosterIdentities;
+}
+
+function AuditEntryRow({ entry, identities }: AuditEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const getMember = useMemberLookup();
-  const { actorId, targetId } = entry;
-  const getName = (memberId: string | null): string =>
-    memberId === null ? t('common.appName') : getMember(memberId).displayName;
+  const { groupId, actorId, targetId } = entry;
+  const target = targetId === null ? null : getMember(targetId);
+  const identity = identities.identitiesById[getPersonId(entry)];
+  const rosterKey = identity ? getRosterKey(entry) : null;
   const avatarMemberId = actorId ?? targetId;
   const profileMemberId = targetId ?? actorId;
-  const context = targetId === null ? 'untargeted' : targetId === actorId ? 'self' : undefined;
+  const isSelf = targetId !== null && targetId === actorId;
+  const context = !target && !identity ? 'untargeted' : isSelf ? 'self' : undefined;
   const sentence = t(`groups.audit.actions.${entry.action}`, { context, ...NAME_MARKERS });
+  const actorName = actorId === null ? t('common.appName') : getMember(actorId).displayName;
+
+  function getTargetName(): string {
+    if (identity) return identity.name ?? formatEmail(identity.email);
+    const isResolved = groupId !== null || identities.isComplete;
+    return target && (isResolved || hasProfile(target))
+      ? target.displayName
+      : t('members.unknownMember');
+  }
+
+  function openPerson(): void {
+    if (rosterKey) navigation.navigate('RosterEntry', rosterKey);
+    else if (profileMemberId) navigation.navigate('MemberProfile', { memberId: profileMemberId });
+  }
 
   return (
     <ListRow
@@ -39,18 +73,14 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
               part
             ) : (
               <AppText key={part} weight="semibold">
-                {getName(part === 'actor' ? actorId : targetId)}
+                {part === 'actor' ? actorName : getTargetName()}
               </AppText>
             ),
           )}
         </AppText>
       }
       subtitle={formatDateTime(entry.createdAt)}
-      onPress={
-        profileMemberId === null
-          ? undefined
-          : () => navigation.navigate('MemberProfile', { memberId: profileMemberId })
-      }
+      onPress={profileMemberId === null ? undefined : openPerson}
     />
   );
 }
@@ -59,6 +89,14 @@ function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactElement {
 export function AuditLog({ groupId }: { groupId: string | null }): ReactElement {
   const { t } = useTranslation();
   const entries = useAuditEntries(groupId);
+  const getMember = useMemberLookup();
+  // Only the organization's log has people who never had a profile.
+  const unnamedEntries = (groupId === null ? (entries.value ?? []) : []).filter(
+    ({ targetId }) => targetId === null || !hasProfile(getMember(targetId)),
+  );
+  const identities = useRosterIdentities(
+    compact(uniqBy(unnamedEntries, getPersonId).map(getRosterKey)),
+  );
   return (
     <AsyncContent
       result={entries}
@@ -74,7 +112,8 @@ export function AuditLog({ groupId }: { groupId: string | null }): ReactElement 
         <AppList
           data={items}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <AuditEntryRow entry={item} />}
+          renderItem={({ item }) => <AuditEntryRow entry={item} identities={identities} />}
+          extraData={identities}
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={entries.loadOlder}
           ListFooterComponent={entries.isLoadingOlder ? <Skeleton count={1} /> : null}

@@ -1,13 +1,14 @@
-import { formatEmail, type RosterListEntry } from '@clubroom/domain';
+import { formatEmail, type RosterEntryKey, type RosterListEntry } from '@clubroom/domain';
 import { useCallback } from 'react';
 import { rosterApi } from '../../api/roster.api';
 import type { RosterPerson } from '../../types/RosterPerson';
+import { hasProfile } from '../members/memberSummaries';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { toAsyncResult } from '../toAsyncResult';
 import { useIsOnline } from '../useIsOnline';
 import { getVisibleError, type Subscription } from '../useSubscription';
 
-/** Opening a screen reloads an older roster, to show sign-ins and other admins' changes. */
+/** Opening the list reloads an older roster, to show sign-ins and other admins' changes. */
 const MAX_ROSTER_AGE_SECONDS = 120;
 
 export function useRoster(): Subscription<RosterListEntry[]> {
@@ -20,13 +21,26 @@ export function useRoster(): Subscription<RosterListEntry[]> {
   return { ...result, error: getVisibleError(result, isOnline) };
 }
 
+/** Reads the entry from the server each time a screen opens. A loaded roster's copy shows meanwhile. */
+export function useRosterEntry(key: RosterEntryKey): Subscription<RosterListEntry | null> {
+  const isOnline = useIsOnline();
+  const { data: roster } = rosterApi.endpoints.listRosterEntries.useQueryState(undefined);
+  const query = rosterApi.useGetRosterEntryQuery(key, { refetchOnMountOrArgChange: true });
+  const listedEntry = roster?.find(({ id, memberId }) =>
+    'entryId' in key ? id === key.entryId : memberId === key.memberId,
+  );
+  const { currentData = listedEntry } = query;
+  const result = toAsyncResult({ ...query, currentData });
+  return { ...result, error: getVisibleError(result, isOnline) };
+}
+
 /** Returns a function that joins an entry with the directory. It changes when the directory does. */
 export function useRosterPersonLookup(): (entry: RosterListEntry) => RosterPerson {
   const getMember = useMemberLookup();
   return useCallback(
     (entry) => {
       const member = entry.memberId === null ? null : getMember(entry.memberId);
-      const profile = member?.status === 'active' || member?.status === 'inactive' ? member : null;
+      const profile = member && hasProfile(member) ? member : null;
       const email = formatEmail(entry.email);
       return { ...entry, email, profile, label: entry.name ?? profile?.displayName ?? email };
     },

@@ -36,3 +36,7 @@ export function createMemberSummary(
     }
   );
 }
+
+export function hasProfile({ status }: MemberSummary): boolean {
+  return status === 'active' || status === 'inactive';
+}

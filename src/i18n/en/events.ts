@@ -35,10 +35,10 @@ export const events = {
   phases: { inProgress: 'Happening now', ended: 'Ended', cancelled: 'Cancelled' },
   rsvp: {
     question: 'Are you going?',
-    answers: 'Answers',
+    listTitle: 'Answers',
     statuses: { going: 'Going', maybe: 'Maybe', no: 'Not going' },
     option: '{{label}}, {{formattedCount}}',
-    seeAnswers: 'See who answered',
+    openList: 'See who answered',
     emptyTitle: 'Nobody yet',
     emptyMessage: 'Members who give this answer appear here.',
   },

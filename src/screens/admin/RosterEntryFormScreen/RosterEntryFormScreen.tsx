@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { useRoster } from '../../../hooks/admin/useRoster';
+import { useRosterEntry } from '../../../hooks/admin/useRoster';
 import type { ScreenProps } from '../../../types/navigation';
 import { RosterEntryForm } from './RosterEntryForm';
 
 function StoredEntryForm({ entryId }: { entryId: string }): ReactElement {
   const { t } = useTranslation();
-  const roster = useRoster();
+  const result = useRosterEntry({ entryId });
   return (
     <AsyncContent
-      result={{ ...roster, value: roster.value?.find(({ id }) => id === entryId) }}
+      result={result}
       empty={<EmptyState icon="person-outline" title={t('admin.roster.entry.missing')} />}
     >
       {(entry) => <RosterEntryForm entry={entry} />}

@@ -1,13 +1,10 @@
-import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
+import type { RosterEntryKey } from '@clubroom/domain';
+import { useRosterEntry, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import type { Subscription } from '../../../hooks/useSubscription';
-import type { StackParamList } from '../../../types/navigation';
 import type { RosterPerson } from '../../../types/RosterPerson';
 
-export function useRosterPerson(params: StackParamList['RosterEntry']): Subscription<RosterPerson> {
-  const roster = useRoster();
+export function useRosterPerson(key: RosterEntryKey): Subscription<RosterPerson | null> {
+  const entry = useRosterEntry(key);
   const getPerson = useRosterPersonLookup();
-  const entry = roster.value?.find(({ id, memberId }) =>
-    'entryId' in params ? id === params.entryId : memberId === params.memberId,
-  );
-  return { ...roster, isLoading: roster.isStale && !entry, value: entry && getPerson(entry) };
+  return { ...entry, value: entry.value && getPerson(entry.value) };
 }

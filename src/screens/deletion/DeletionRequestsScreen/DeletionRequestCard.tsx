@@ -1,4 +1,4 @@
-import { countRemainingDeletionDays, type DeletionRequest } from '@clubroom/domain';
+import { countRemainingDeletionDays, formatEmail, type DeletionRequest } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +10,8 @@ import { InlineError } from '../../../components/common/InlineError';
 import { ListRow } from '../../../components/common/ListRow';
 import { Tag } from '../../../components/common/Tag';
 import { MemberAvatar } from '../../../components/members/MemberAvatar';
+import { useRosterIdentities } from '../../../hooks/admin/useRosterIdentities';
+import { hasProfile } from '../../../hooks/members/memberSummaries';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNow } from '../../../hooks/useNow';
@@ -23,10 +25,14 @@ export function DeletionRequestCard({ request }: { request: DeletionRequest }): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { confirm } = useDialogs();
-  const { displayName, status } = useMemberSummary(request.id);
+  const member = useMemberSummary(request.id);
   const [completeDeletion, { error, isLoading }] = deletionApi.useCompleteDeletionMutation();
   const dayCount = countRemainingDeletionDays(request, useNow());
-  const name = status === 'deleted' ? t('deletion.queue.unnamedMember') : displayName;
+  const identity = useRosterIdentities([{ memberId: request.id }]).identitiesById[request.id];
+  const email = identity && formatEmail(identity.email);
+  const name = hasProfile(member)
+    ? member.displayName
+    : (identity?.name ?? email ?? t('deletion.queue.unnamedMember'));
   const contentOutcome = t(
     `deletion.queue.${request.shouldDeleteContent ? 'withContent' : 'withoutContent'}`,
   );
@@ -53,6 +59,11 @@ export function DeletionRequestCard({ request }: { request: DeletionRequest }): 
         })}
       />
       <View style={styles.body}>
+        {email !== undefined && email !== name && (
+          <AppText variant="small" weight="semibold" selectable>
+            {email}
+          </AppText>
+        )}
         <AppText variant="small">{contentOutcome}</AppText>
         <InlineError error={error} />
         <View style={styles.footer}>

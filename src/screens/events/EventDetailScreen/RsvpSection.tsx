@@ -29,7 +29,7 @@ export function RsvpSection({
   const isOnline = useIsOnline();
   const ownStatus = useOwnRsvpStatus(eventId);
   const enqueueOperation = useEnqueueOperation();
-  const title = t(isOpen ? 'events.rsvp.question' : 'events.rsvp.answers');
+  const title = t(isOpen ? 'events.rsvp.question' : 'events.rsvp.listTitle');
 
   return (
     <View style={styles.section}>
@@ -53,7 +53,7 @@ export function RsvpSection({
       )}
       {isOrganizationAdmin && (
         <Button
-          label={t('events.rsvp.seeAnswers')}
+          label={t('events.rsvp.openList')}
           icon="people-outline"
           variant="text"
           onPress={() => navigation.navigate('RsvpList', { eventId })}

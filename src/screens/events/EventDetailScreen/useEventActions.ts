@@ -5,23 +5,39 @@ import { eventsApi } from '../../../api/events.api';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useEvent } from '../../../hooks/events/useEvent';
+import { useContentSharing } from '../../../hooks/sharing/useContentSharing';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useServices } from '../../../hooks/useServices';
+import { i18n } from '../../../i18n';
 import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { showErrorToast, showToast } from '../../../utils/toast';
+
+function formatShareText(event: OrganizationEvent): string {
+  const { title, cancelledAt, location } = event;
+  const heading = cancelledAt === null ? title : i18n.t('events.detail.cancelledTitle', { title });
+  return compact([heading, formatZonedPeriod(event), location]).join('\n');
+}
 
 /** Returns Share and, for organization admins, the menu that manages the event. */
 export function useEventActions(eventId: string): IconAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { config, share } = useServices();
+  const { config } = useServices();
   const { confirm, showActionSheet } = useDialogs();
   const { isOrganizationAdmin } = useAccount();
   const [cancelEvent] = eventsApi.useCancelEventMutation();
+  const [setEventPublicPreview] = eventsApi.useSetEventPublicPreviewMutation();
   const { value: event } = useEvent(eventId);
+  const { shareTextAndLink, showAudienceChoice } = useContentSharing(
+    event ? formatShareText(event) : '',
+    getShareUrl(config.linkBaseUrl, 'events', eventId),
+  );
   if (!event) return [];
+
+  const setPublicPreview = (isPublicPreviewEnabled: boolean) =>
+    setEventPublicPreview({ eventId, isPublicPreviewEnabled }).unwrap();
 
   async function confirmCancellation({ title }: OrganizationEvent): Promise<void> {
     const isConfirmed = await confirm({
@@ -48,6 +64,14 @@ export function useEventActions(eventId: string): IconAction[] {
       icon: 'copy-outline',
       onPress: () => navigation.navigate('EditEvent', { eventId, isDuplicate: true }),
     },
+    event.isPublicPreviewEnabled && {
+      label: t('sharing.disablePreview'),
+      icon: 'lock-closed-outline',
+      onPress: async () => {
+        await setPublicPreview(false);
+        showToast(t('events.detail.previewDisabled'));
+      },
+    },
     isEditable && {
       label: t('events.detail.cancel'),
       icon: 'close-circle-outline',
@@ -56,17 +80,22 @@ export function useEventActions(eventId: string): IconAction[] {
     },
   ]).map((action) => ({ ...action, requiresConnection: true }));
 
-  const shareEvent = () =>
-    share.share({
-      message: compact([event.title, formatZonedPeriod(event), event.location]).join('\n'),
-      url: getShareUrl(config.linkBaseUrl, 'events', eventId),
-    });
+  const shareEvent = (): void => {
+    if (isOrganizationAdmin && !event.isPublicPreviewEnabled) {
+      showAudienceChoice({
+        description: t('events.form.publicPreviewHint'),
+        enablePublicPreview: () => setPublicPreview(true),
+      });
+    } else {
+      shareTextAndLink().catch(showErrorToast);
+    }
+  };
 
   return compact<IconAction | false>([
     {
       icon: 'share-outline',
       label: t('common.share'),
-      onPress: () => void shareEvent().catch(showErrorToast),
+      onPress: shareEvent,
     },
     isOrganizationAdmin && {
       icon: 'ellipsis-horizontal',

@@ -48,7 +48,7 @@ export function EventsScreen(): ReactElement {
         ref={listRef}
         data={calendar.list.value}
         renderItem={({ item }) => <EventCard event={item} nowMs={nowMs} />}
-        // Each mounted card listens to the member's own answer.
+        // Each mounted card listens to the member's own RSVP.
         windowSize={3}
         ListHeaderComponent={<EventListHeader calendar={calendar} />}
         ListFooterComponent={

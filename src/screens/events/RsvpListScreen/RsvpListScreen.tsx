@@ -25,7 +25,7 @@ export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): Rea
   const memberIds = useMemo(() => rsvps.value?.map(({ memberId }) => memberId), [rsvps.value]);
 
   return (
-    <Screen title={t('events.rsvp.answers')} subtitle={event?.title} background="surface">
+    <Screen title={t('events.rsvp.listTitle')} subtitle={event?.title} background="surface">
       <TopTabs
         tabs={RSVP_STATUSES.map((key) => ({
           key,
@@ -48,7 +48,7 @@ export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): Rea
         {() => (
           <MemberPicker
             memberIds={memberIds}
-            // `rsvpCounts` includes them, and their answer holds again once they are reinstated.
+            // `rsvpCounts` includes them, and their RSVP applies again once they are reinstated.
             shouldIncludeInactive
             onSelect={(memberId) => navigation.navigate('MemberProfile', { memberId })}
           />
