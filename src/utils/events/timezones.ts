@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { once } from 'es-toolkit/function/once';
 
-export interface TimezoneOption {
+interface TimezoneOption {
   timezone: string;
   /** The city of `timezone` that matched the query. */
   city: string;
