@@ -299,7 +299,7 @@ service cloud.firestore {
 
       allow get: if isActive() && isCaller(chatPrefId.split('_')[0]);
       allow list: if isActive() && isCaller(resource.data.memberId);
-      // The server un-archives at each message, which would show an outsider when others write.
+      // The server un-archives at each message, which would show a non-member when others write.
       allow create, update: if isActive() && isValidChatPref(request.resource.data)
         && isParticipant(request.resource.data.channelId);
     }
@@ -351,7 +351,7 @@ service cloud.firestore {
 
     // Written only by the server
 
-    // Readable in every status and by a revoked session: it tells the app which screen to show.
+    // Readable in every status and by a revoked session: it determines the app's screen.
     match /accounts/{memberId} {
       allow get: if request.auth != null && isCaller(memberId);
     }

@@ -86,7 +86,7 @@ describe('a download', () => {
     expect((await fetch(origin + pathname)).status).toBe(403);
   });
 
-  it('tells a browser to save HTML instead of rendering it', async () => {
+  it('serves HTML as an attachment', async () => {
     const response = await fetch(
       await storage.signDownload(await storeObject(CONTENT, 'text/html')),
     );

@@ -16,7 +16,7 @@ export = {
   getBuildTime: onRequest((_request, response) => {
     response.json(builtAtMs);
   }),
-  /** Tells `waitForTriggers` that its event has been delivered. */
+  /** Signals to `waitForTriggers` that its event has been delivered. */
   deleteTriggerMarker: onDocumentCreated('triggerMarkers/{markerId}', ({ data }) =>
     data?.ref.delete(),
   ),

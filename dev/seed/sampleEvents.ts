@@ -6,7 +6,7 @@ export interface SampleEvent extends Pick<
 > {
   /** Relative to the current week. Monday is weekday 1. */
   schedule: { weekOffset: number; weekday: number; time: string; durationHours: number };
-  answers: { count: number; memberLogin?: RsvpStatus };
+  rsvpOptions: { count: number; memberLogin?: RsvpStatus };
   timezone?: string;
   isCancelled?: boolean;
 }
@@ -18,7 +18,7 @@ export const SAMPLE_EVENTS = {
     location: 'Clubhouse bar',
     description: 'Teams of up to six. The winners choose next month’s picture round.',
     schedule: { weekOffset: -1, weekday: 6, time: '19:30', durationHours: 3 },
-    answers: { count: 38, memberLogin: 'going' },
+    rsvpOptions: { count: 38, memberLogin: 'going' },
   },
   trailRun: {
     id: 'e1000000-0000-4000-8000-000000000002',
@@ -27,7 +27,7 @@ export const SAMPLE_EVENTS = {
     description:
       'Two loops through the woods, 6 km and 12 km. Nobody is left behind, and there is coffee at the finish.',
     schedule: { weekOffset: 1, weekday: 6, time: '09:00', durationHours: 2 },
-    answers: { count: 19, memberLogin: 'going' },
+    rsvpOptions: { count: 19, memberLogin: 'going' },
   },
   welcomeEvening: {
     id: 'e1000000-0000-4000-8000-000000000003',
@@ -36,7 +36,7 @@ export const SAMPLE_EVENTS = {
     description:
       'Meet the committee and the people who run our groups. There is a short tour at 19:30, then drinks and something to eat.\n\nThe hall has step-free access. Directions: https://example.org/visit',
     schedule: { weekOffset: 1, weekday: 4, time: '19:00', durationHours: 2.5 },
-    answers: { count: 42, memberLogin: 'maybe' },
+    rsvpOptions: { count: 42, memberLogin: 'maybe' },
   },
   annualMeeting: {
     id: 'e1000000-0000-4000-8000-000000000004',
@@ -45,7 +45,7 @@ export const SAMPLE_EVENTS = {
     description:
       'The year’s report, the budget and the committee elections. Every member has a vote.',
     schedule: { weekOffset: 2, weekday: 4, time: '18:30', durationHours: 2 },
-    answers: { count: 87 },
+    rsvpOptions: { count: 87 },
   },
   gardenDay: {
     id: 'e1000000-0000-4000-8000-000000000005',
@@ -53,7 +53,7 @@ export const SAMPLE_EVENTS = {
     location: 'Community garden',
     description: 'The timber for the new beds is late. We will announce another date.',
     schedule: { weekOffset: 2, weekday: 7, time: '10:00', durationHours: 4 },
-    answers: { count: 11 },
+    rsvpOptions: { count: 11 },
     isCancelled: true,
   },
   lakesWeekend: {
@@ -62,7 +62,7 @@ export const SAMPLE_EVENTS = {
     location: 'Fellside bunkhouse',
     description: 'Two nights, with walks for every pace. Bring a sleeping bag and a head torch.',
     schedule: { weekOffset: 3, weekday: 5, time: '17:00', durationHours: 46 },
-    answers: { count: 24 },
+    rsvpOptions: { count: 24 },
   },
   partnerTalk: {
     id: 'e1000000-0000-4000-8000-000000000007',
@@ -71,6 +71,6 @@ export const SAMPLE_EVENTS = {
     description: 'How our partner society restored its boathouse, with time for questions.',
     timezone: 'Europe/Berlin',
     schedule: { weekOffset: 5, weekday: 2, time: '19:00', durationHours: 1.5 },
-    answers: { count: 16 },
+    rsvpOptions: { count: 16 },
   },
 } satisfies Record<string, SampleEvent>;

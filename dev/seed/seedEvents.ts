@@ -9,20 +9,20 @@ import { writeDocuments, type DocumentEntry } from './writeDocuments';
 const STATUS_CYCLE: RsvpStatus[] = ['going', 'going', 'going', 'maybe', 'going', ...RSVP_STATUSES];
 
 function createDocuments(sample: SampleEvent, otherMemberIds: string[]): DocumentEntry[] {
-  const { id: eventId, schedule, answers, timezone = 'Europe/London' } = sample;
-  const rsvps = otherMemberIds.slice(0, answers.count).map((memberId, index) => ({
+  const { id: eventId, schedule, rsvpOptions, timezone = 'Europe/London' } = sample;
+  const rsvps = otherMemberIds.slice(0, rsvpOptions.count).map((memberId, index) => ({
     memberId,
     status: STATUS_CYCLE[index % STATUS_CYCLE.length] ?? 'going',
   }));
-  if (answers.memberLogin)
-    rsvps.push({ memberId: TEST_LOGINS.member.id, status: answers.memberLogin });
+  if (rsvpOptions.memberLogin)
+    rsvps.push({ memberId: TEST_LOGINS.member.id, status: rsvpOptions.memberLogin });
 
   const start = moment
     .tz(schedule.time, 'HH:mm', timezone)
     .isoWeekday(schedule.weekday)
     .add(schedule.weekOffset, 'weeks');
   const event = {
-    ...omit(sample, ['id', 'schedule', 'answers', 'isCancelled']),
+    ...omit(sample, ['id', 'schedule', 'rsvpOptions', 'isCancelled']),
     timezone,
     startsAt: start.toDate(),
     endsAt: start.clone().add(schedule.durationHours, 'hours').toDate(),

@@ -14,7 +14,7 @@ export const contentInputSchema = z
   })
   .refine(({ text, attachments }) => text !== '' || attachments.length > 0);
 
-/** Where new content goes, with the fields that only its kind has. */
+/** The destination of new content, with the fields that only its kind has. */
 export const contentDestinationSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('post'),

@@ -22,7 +22,7 @@ function createDispatcher(
 ): FunctionExports {
   return {
     [dispatcherName]: onCall<unknown>(options, (request) => {
-      // In the path, so that request logs and metrics tell the callables apart.
+      // In the path, so that request logs and metrics distinguish the callables.
       const name = path.posix.basename(request.rawRequest.path);
       if (!isCallableName(name) || getDispatcherName(name) !== dispatcherName) {
         throw new HttpsError('unimplemented', `callable not found: name=${name}`);

@@ -24,7 +24,7 @@ export interface SheetAction {
   icon?: IconName;
   isDestructive?: boolean;
   disabled?: boolean;
-  /** Disables the action offline and says why. */
+  /** Disables the action offline and shows the reason. */
   requiresConnection?: boolean;
   /** Runs after the sheet has closed, so it may open another sheet or a system picker. */
   onPress: () => unknown;

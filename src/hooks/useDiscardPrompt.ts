@@ -5,7 +5,7 @@ import { useAppNavigation } from './useAppNavigation';
 import { useDialogs } from './useDialogs';
 
 /**
- * Asks before the screen closes while `isDirty`. Returns `allowLeaving`, which a successful save
+ * Prompts before the screen closes while `isDirty`. Returns `allowLeaving`, which a successful save
  * calls before it navigates.
  */
 export function useDiscardPrompt(isDirty: boolean): () => void {

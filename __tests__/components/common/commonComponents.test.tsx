@@ -21,7 +21,7 @@ import { renderWithProviders } from '../../support/renderWithProviders';
 
 const getButton = (name: string) => screen.getByRole('button', { name });
 
-test('a button that needs the server is disabled offline and says why', () => {
+test('a button that needs the server is disabled offline and shows the reason', () => {
   renderWithProviders(<Button label="Join" requiresConnection onPress={jest.fn()} />, {
     isOnline: false,
   });

@@ -178,7 +178,7 @@ describe('SplitStack', () => {
     });
   });
 
-  test('a back swipe asks before it closes a changed form', () => {
+  test('a back swipe needs confirmation before it closes a changed form', () => {
     navigateFrom('Root', 'Form');
     const [nativeScreen] = getNativeScreenProps('Form');
     expect(nativeScreen!.preventNativeDismiss).toBe(true);

@@ -18,7 +18,7 @@ test('acceptance 01: a new account completes Profile setup and sees the empty Fe
   await expect(page.getByText('Join a group to see posts')).toBeVisible();
 });
 
-test('a newcomer finds a member, and the two exchange messages live', async ({ openApp }) => {
+test('a new member finds another, and the two exchange messages live', async ({ openApp }) => {
   const member = await createTestMember({ displayName: `Renée ${randomUUID().slice(0, 8)}` });
   const memberPage = await openApp(member);
   await memberPage.getByRole('tab', { name: 'Chats' }).click();

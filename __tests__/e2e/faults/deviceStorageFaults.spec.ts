@@ -38,7 +38,7 @@ test('corrupt cache entries are replaced from the server, and the draft is kept'
   }
 });
 
-test('a full device says so, still shows content, and keeps the text until it can be sent', async ({
+test('a full device reports the error, still shows content, and keeps the text until it can be sent', async ({
   openApp,
 }) => {
   const content = await createMemberWithContent();

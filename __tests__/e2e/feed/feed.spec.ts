@@ -58,7 +58,7 @@ test('acceptance 12: a comment shows both of its photos', async ({ openApp }) =>
   });
 });
 
-test('the Feed pages, announces new posts without moving, and is readable offline', async ({
+test('the Feed pages, buffers new posts without scrolling, and is readable offline', async ({
   openApp,
   expectedErrors,
 }) => {

@@ -5,7 +5,7 @@ import { buildPost } from '../../builders/post';
 import { expect, getButton, test } from '../../support/browser';
 import { createGroupWithPost, getArticle } from './feedHelpers';
 
-test('the top of the Feed shows a revealed post, and its tab scrolls back there', async ({
+test('the top of the Feed shows a flushed post, and its tab scrolls back there', async ({
   openApp,
 }) => {
   const { author, admin, group } = await createGroupWithPost();

@@ -2,11 +2,11 @@ import { expect, getButton, test } from '../../support/browser';
 import { storeMessage } from '../../support/chats';
 import { createWidenedGroup, getRow, getTab } from './groupSteps';
 
-test('a member who joins a widened group is told that its earlier chat is not shown', async ({
+test('a member who joins a widened group sees a notice that its earlier chat is not shown', async ({
   openApp,
 }) => {
-  const { admin, newcomer, group, earlierMessage } = await createWidenedGroup();
-  const page = await openApp(newcomer, { path: `/groups/${group.id}` });
+  const { admin, newMember, group, earlierMessage } = await createWidenedGroup();
+  const page = await openApp(newMember, { path: `/groups/${group.id}` });
   await getButton(page, 'Join group').click();
   await expect(getButton(page, 'Group chat')).toBeVisible();
   await getTab(page, 'Chats').click();

@@ -32,9 +32,9 @@ export async function pickMember(scope: Page | Locator, { displayName }: { displ
   await scope.getByRole('checkbox', { name: displayName }).first().click();
 }
 
-/** Creates a hidden group with one message, and makes it public. `newcomer` has not joined. */
+/** Creates a hidden group with one message, and makes it public. `newMember` has not joined. */
 export async function createWidenedGroup(name = createUniqueName('Festival')) {
-  const [admin, newcomer] = await createTestMembers([{ displayName: 'Ivy Sample' }, {}]);
+  const [admin, newMember] = await createTestMembers([{ displayName: 'Ivy Sample' }, {}]);
   const group = await createTestGroup({ admins: [admin], name, visibility: 'hidden' });
   const earlierMessage = await storeMessage({
     channelId: group.id,
@@ -46,5 +46,5 @@ export async function createWidenedGroup(name = createUniqueName('Festival')) {
     input: { groupId: group.id, visibilityChange: { from: 'hidden', to: 'public' } },
     ipAddress: '127.0.0.1',
   });
-  return { admin, newcomer, group, earlierMessage };
+  return { admin, newMember, group, earlierMessage };
 }

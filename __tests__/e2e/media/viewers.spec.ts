@@ -95,7 +95,7 @@ test('photos swipe and zoom, and the bundled page renders each page of a PDF', a
     await getButton(page, 'Back').click();
   });
 
-  await test.step('a storage outage is not reported as a damaged PDF', async () => {
+  await test.step('a storage outage is not reported as a corrupt PDF', async () => {
     expectedErrors.push(/status of 503|ERR_CONNECTION_RESET/);
     const objectUrlPattern = '**/media/objects/**';
     const headers = { 'access-control-allow-origin': '*' };

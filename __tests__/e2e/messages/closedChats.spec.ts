@@ -63,7 +63,7 @@ test('a group chat names senders, collapses a blocked one, lets admins remove, a
   await expect(getComposer(page)).toHaveCount(0);
 });
 
-test('a chat with a blocked or inactive member stays readable and says why it is closed', async ({
+test('a chat with a blocked or inactive member stays readable and shows why it is closed', async ({
   openApp,
 }) => {
   const { mei, ada, channelId, path } = await createDirectChat();

@@ -31,7 +31,7 @@ async function readDocument(path: string) {
   return (await adminFirestore.doc(path).get()).data();
 }
 
-test('an edit, a comment, a mute and a block on a dead connection are delivered after a restart', async ({
+test('an edit, a comment, a mute and a block on a half-open connection are delivered after a restart', async ({
   openApp,
   expectedErrors,
 }) => {

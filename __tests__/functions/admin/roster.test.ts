@@ -141,17 +141,17 @@ describe('import', () => {
       names.map((name) => ({ name: createUniqueName(name), email: createEmail() }));
     const createNumberedFile = (people: ReturnType<typeof createPeople>) =>
       createFile(...people.map(({ name, email }, index) => `${email},${name},,${index + 1}`));
-    const [listed, newcomers] = [createPeople('Ada', 'Tom'), createPeople('Eve', 'Ian', 'Zoe')];
+    const [listed, newPeople] = [createPeople('Ada', 'Tom'), createPeople('Eve', 'Ian', 'Zoe')];
     const createPeopleMatcher = (people: object[]) =>
       expect.arrayContaining(people.map((person) => expect.objectContaining(person)));
     await admin.call('importRoster', createNumberedFile(listed));
 
-    const file = createNumberedFile(newcomers);
+    const file = createNumberedFile(newPeople);
     const { absentEntries } = await admin.call('previewRosterImport', file);
     expect(absentEntries).toEqual(createPeopleMatcher(listed));
     expect(await admin.call('importRoster', file)).toEqual({ addedCount: 3, changedCount: 0 });
     expect(await admin.call('listRosterEntries', {})).toEqual(
-      createPeopleMatcher([...listed, ...newcomers]),
+      createPeopleMatcher([...listed, ...newPeople]),
     );
   });
 

@@ -33,7 +33,7 @@ test('a batch of 50 posts pauses its author for 2 minutes, and nobody else', asy
   expect(account.writingPausedUntil).toBeLessThanOrEqual(Date.now() + 2 * MINUTE_MS);
 });
 
-test('a member asks to join one group at most 10 times an hour', async () => {
+test('a member requests to join one group at most 10 times an hour', async () => {
   const [admin, member] = await createMembers(2);
   const { id: groupId } = await createTestGroup({ admins: [admin], visibility: 'request' });
   await expectRateLimit(10, async () => {

@@ -83,28 +83,28 @@ it('treats a member who leaves and joins again as a new member', async () => {
 });
 
 it('keeps an earlier message out of the preview and the pushes of a new member', async () => {
-  const [admin, member, newcomer] = await createMembers(3);
+  const [admin, member, newMember] = await createMembers(3);
   const group = await createTestGroup({ admins: [admin], members: [member], visibility: 'hidden' });
   const sender = { channelId: group.id, senderId: admin.id };
   const earlierMessage = await storeMessage({ ...sender, text: 'Secret' });
   await changeVisibility(admin, group, 'hidden', 'public');
   await waitForPreview(group, { text: 'Secret' });
 
-  await joinGroup(newcomer, group);
+  await joinGroup(newMember, group);
   const joinNotice = {
     id: earlierMessage.id,
-    senderId: newcomer.id,
+    senderId: newMember.id,
     text: '',
     isJoinNotice: true,
   };
   expect((await readChannel(group.id))?.lastMessage).toMatchObject(joinNotice);
 
-  const [readMemberPushes, readNewcomerPushes] = await Promise.all(
-    [member, newcomer].map(registerDevice),
+  const [readMemberPushes, readNewMemberPushes] = await Promise.all(
+    [member, newMember].map(registerDevice),
   );
   await sendMessageNotification(functionsContext, earlierMessage);
   expect(JSON.stringify(await readMemberPushes())).toContain('Secret');
-  expect(JSON.stringify(await readNewcomerPushes())).not.toContain('Secret');
+  expect(JSON.stringify(await readNewMemberPushes())).not.toContain('Secret');
 
   const laterMessage = await storeMessage({ ...sender, text: 'Welcome' });
   await waitForPreview(group, { text: 'Welcome' });
@@ -113,11 +113,11 @@ it('keeps an earlier message out of the preview and the pushes of a new member',
 });
 
 it('admits 30 members who join a widened group at once', async () => {
-  const [admin, ...newcomers] = await createMembers(31);
+  const [admin, ...newMembers] = await createMembers(31);
   const group = await createTestGroup({ admins: [admin], visibility: 'hidden' });
   await changeVisibility(admin, group, 'hidden', 'public');
-  await Promise.all(newcomers.map((newcomer) => joinGroup(newcomer, group)));
-  expect(await readHistoryStarts(group, ...newcomers)).not.toContain(null);
+  await Promise.all(newMembers.map((newMember) => joinGroup(newMember, group)));
+  expect(await readHistoryStarts(group, ...newMembers)).not.toContain(null);
 });
 
 describe('a group that 1.0.0 widened', () => {
@@ -173,8 +173,8 @@ describe('a group that 1.0.0 widened', () => {
 
   it('limits the history of a member who joins before the migration', async () => {
     const { group } = await createLegacyGroup(['group_made_public'], 1000);
-    const [newcomer] = await createMembers(1);
-    await joinGroup(newcomer, group);
-    expect(await readHistoryStarts(group, newcomer)).toEqual([1000]);
+    const [newMember] = await createMembers(1);
+    await joinGroup(newMember, group);
+    expect(await readHistoryStarts(group, newMember)).toEqual([1000]);
   });
 });

@@ -148,7 +148,7 @@ describe('joining', () => {
 
 describe('managing members', () => {
   it('adds those who can be added and reports the others without a reason', async () => {
-    const [admin, existing, newcomer, blocker, banned] = await createMembers(5);
+    const [admin, existing, newMember, blocker, banned] = await createMembers(5);
     const suspended = await createTestMember({ status: 'suspended' });
     const memberAtLimit = await createTestMember({
       groupIds: createGroupIds(MAX_GROUPS_PER_MEMBER),
@@ -164,12 +164,12 @@ describe('managing members', () => {
       .set({ memberId: blocker.id, blockedMemberId: admin.id, createdAt: new Date() });
 
     expect(
-      await manageMembersAs(admin, group, 'add', existing, newcomer, newcomer, ...rejected),
+      await manageMembersAs(admin, group, 'add', existing, newMember, newMember, ...rejected),
     ).toEqual({
-      changedMemberIds: [newcomer.id],
+      changedMemberIds: [newMember.id],
       rejectedMemberIds: rejected.map(({ id }) => id),
     });
-    await expectConsistentGroup(group, [admin, existing, newcomer, ...rejected]);
+    await expectConsistentGroup(group, [admin, existing, newMember, ...rejected]);
   });
 
   it('names neither a hidden group nor the admin in its pushes', async () => {

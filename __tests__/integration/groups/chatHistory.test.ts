@@ -15,14 +15,14 @@ const SEARCH_SCOPE = { senderId: null, channelId: null, startMs: 0, endMs: null 
 const getTexts = (messages: { text: string }[] = []) => messages.map(({ text }) => text).sort();
 
 it('lists, follows, counts and searches a chat from its history start', async () => {
-  const [admin, newcomer] = await createMembers(2);
+  const [admin, newMember] = await createMembers(2);
   const group = await createTestGroup({ admins: [admin], visibility: 'hidden' });
   const sendMessage = (text: string) =>
     storeMessage({ channelId: group.id, senderId: admin.id, text });
   const earlierMessage = await sendMessage('0 Secret');
   await changeVisibility(admin, group, 'hidden', 'public');
-  await callAs(newcomer, 'joinGroup', { groupId: group.id });
-  const { store, services } = await startTestStore(newcomer);
+  await callAs(newMember, 'joinGroup', { groupId: group.id });
+  const { store, services } = await startTestStore(newMember);
   await Promise.all(['1', '2'].map(sendMessage));
   await waitUntil(() =>
     expect(store.getState().chats.readState.countedRanges[group.id]?.count).toBe(2),

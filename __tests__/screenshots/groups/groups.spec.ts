@@ -107,8 +107,8 @@ test('Deleting a group with a long name', async ({ openApp }) => {
 });
 
 test('A chat whose history is cut off', async ({ openApp }) => {
-  const { admin, newcomer, group, earlierMessage } = await createWidenedGroup('Summer Festival');
-  const page = await openApp(newcomer, { path: `/groups/${group.id}` });
+  const { admin, newMember, group, earlierMessage } = await createWidenedGroup('Summer Festival');
+  const page = await openApp(newMember, { path: `/groups/${group.id}` });
   await getButton(page, 'Join group').click();
   await getButton(page, 'Group chat').click();
   await expect(page.getByText('Earlier messages aren’t shown')).toBeVisible();

@@ -30,17 +30,17 @@ test('direct conversation', async ({ openApp, expectedErrors }) => {
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
   const { mei, ada, channelId, path } = await createDirectChat();
   const buildSample = createMessageBuilder(channelId);
-  const answer = buildSample(mei, DAY_MS + MINUTE_MS, 'Of course. Here is the programme.');
+  const quotedMessage = buildSample(mei, DAY_MS + MINUTE_MS, 'Of course. Here is the programme.');
   const programme = buildSample(mei, DAY_MS, '', {
     attachments: await storeSampleAttachments(mei.id, [{ pdf: 'Winter programme' }]),
     reactionCounts: { '👍': 1 },
   });
   await writeMessages([
     buildSample(ada, DAY_MS + 8 * MINUTE_MS, 'Hi! I just joined. Is Thursday open to new members?'),
-    answer,
+    quotedMessage,
     programme,
     buildSample(ada, 2 * MINUTE_MS, 'Thank you, that helps a lot.', {
-      replyToId: answer.id,
+      replyToId: quotedMessage.id,
       editedAt: Date.now(),
     }),
     buildSample(ada, MINUTE_MS, 'Perfect, see you at seven!'),

@@ -93,7 +93,7 @@ describe('outbox', () => {
     buildOutboxEntry(buildMessageCreation('chat', { id: 'f' }), { queuedAt: NOON_MS + 1 }),
   ]);
 
-  test('follows the stored messages, whatever the device clock says', () => {
+  test('follows the stored messages, regardless of the device clock', () => {
     expect(listRowNames(messages, { outboxMessages })).toEqual([
       'day',
       'a',

@@ -48,7 +48,7 @@ test('opening version 1 writes nothing, and records of both versions open togeth
   expect(nextState.outbox).toEqual(getState().outbox);
 });
 
-test('the leftover draft of a queued message is dropped', async () => {
+test('the source draft of a queued message is dropped', async () => {
   const message = readFixtureRecord('outbox/736aecc2-dc75-49bc-9c9f-b2d8ec541fff');
   const { channelId, text, attachments } = message;
   const { getState } = await launchVersion1({ [channelId]: { text: `${text} `, attachments } });

@@ -138,7 +138,7 @@ describe('drafts', () => {
 });
 
 describe('delivery', () => {
-  test('an unanswered write blocks only its own target, and the SDK receives it once', async () => {
+  test('an unacknowledged write blocks only its own target, and the SDK receives it once', async () => {
     backend.getNetworkFault = (path) => (path.startsWith('posts/') ? 'none' : 'dropRequest');
     await sendText('Message 1');
     await sendText('Message 2');

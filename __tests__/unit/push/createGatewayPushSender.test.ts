@@ -168,7 +168,7 @@ describe('the result', () => {
 
   it.each([
     ['refuses the access token', new Response(null, { status: 401 }), 'status 401'],
-    ["answers 200 without gorush's result", Response.json({}), 'counts'],
+    ["returns 200 without gorush's result", Response.json({}), 'counts'],
   ])('is a rejection if the gateway %s', async (_, response, expectedMessage) => {
     mockGateway().fetchMock.mockResolvedValueOnce(response);
 

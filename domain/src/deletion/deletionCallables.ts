@@ -17,7 +17,7 @@ export const deletionCallables = {
     input: z.object({ memberId: idSchema }),
     output: z.null(),
   },
-  /** Public because a deleted member has no session. An unknown id is answered like a current one. */
+  /** Public because a deleted member has no session. An unknown id is treated like a current one. */
   getDeletionStatus: {
     access: 'public',
     input: z.object({ memberId: idSchema }),

@@ -8,7 +8,7 @@ export const feedCallables = {
     input: z.object({ documentPath: contentPathSchema }),
     output: z.null(),
   },
-  /** Gives the outbox what a device cannot know: the server's clock and the current pause. */
+  /** Returns the server's time and the caller's `writingPausedUntil`, for the outbox. */
   getWriteStatus: {
     access: 'active',
     input: z.object({}),

@@ -18,7 +18,7 @@ export const groupMembershipSchema = z.object({
 
 export type GroupMembership = z.infer<typeof groupMembershipSchema>;
 
-/** Returns when a declined member may ask again (epoch ms), or null if they may at `nowMs`. */
+/** Returns when a declined member may request again (epoch ms), or null if they may at `nowMs`. */
 export function getRequestCooldownEnd(
   membership: GroupMembership | null,
   nowMs: number,

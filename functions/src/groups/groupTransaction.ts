@@ -50,7 +50,7 @@ export function runGroupTransaction<T>(
       throw new DomainError('permission_denied', `account is not active: actorId=${actorId}`);
     }
     if (group === null || !canSeeGroup(actor, group)) {
-      throw new DomainError('not_found', 'group not found');
+      throw new DomainError('not_found', `group not found: groupId=${groupId}`);
     }
     if (isAdminRequired && !isGroupAdmin(actor, groupId)) {
       throw new DomainError('permission_denied', `group admin role required: actorId=${actorId}`);

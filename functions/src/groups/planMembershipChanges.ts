@@ -43,7 +43,7 @@ interface ChangeTarget extends MembershipChange {
   hasBlockedActor: boolean;
 }
 
-/** Actions that put a member into a group that they did not ask to join. */
+/** Actions that add a member to a group without a join request. */
 const BLOCKABLE_ACTIONS: MembershipAction[] = ['add', 'assignFirstAdmin'];
 const ACTIONS_REJECTED_BY_BAN: MembershipAction[] = ['join', 'request', 'add'];
 

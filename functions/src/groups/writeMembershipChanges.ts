@@ -112,7 +112,7 @@ export async function writeMembershipChanges(
     writeMembership(context, scope, change);
     writeAuditEntry(context, transaction, { groupId, actorId, action, targetId: memberId });
     if (change.account !== null) writeAccount(context, scope, change);
-    // Un-archiving by a later message would tell a former member when it was sent.
+    // Un-archiving by a later message would disclose to a former member when it was sent.
     if (isAccessChanged(change) && !isMember) {
       transaction.delete(firestore.doc(collections.chatPrefs.getDocumentPath(memberId, groupId)));
     }

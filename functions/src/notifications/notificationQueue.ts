@@ -175,7 +175,7 @@ function omitMember(notification: NotificationRecord, memberId: string): Notific
   };
 }
 
-/** Removes `memberId` from the queue, and keeps what the other members are still owed. */
+/** Removes `memberId` from the queue, and keeps the other recipients' notifications. */
 export function removeMemberFromQueue(context: Context, memberId: string): Promise<void> {
   const query = getQueue(context).where('memberIds', 'array-contains', memberId);
   return drainQuery(query, (batch, snapshot) => {

@@ -57,7 +57,7 @@ export async function renderNotification(
     content && {
       ...omit(notificationCatalog[type], ['render']),
       ...content,
-      // Hashed, because the type would tell APNs what happened in a hidden group.
+      // Hashed, because the type would disclose to APNs what happened in a hidden group.
       collapseId: content.collapseId ?? hashToDocumentId(`${type}_${content.target.id}`),
       ...(group?.visibility === 'hidden' && {
         title: context.getConfig().organizationName,

@@ -26,7 +26,7 @@ export class GatewayStatusError extends Error {
   }
 }
 
-/** False for a timeout, after which gorush goes on sending. */
+/** False for a timeout, after which gorush continues sending. */
 function isGatewayRestarting(error: unknown): boolean {
   if (error instanceof GatewayStatusError) return error.status === 502 || error.status === 503;
   return (error as { cause?: { code?: unknown } }).cause?.code === 'ECONNREFUSED';

@@ -38,7 +38,7 @@ export function createS3ObjectStorage(getSettings: () => S3Settings): ObjectStor
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
     const response = await getClient().fetch(url, { method, signal });
     const body = await response.text();
-    // Some S3-compatible servers answer 404, not 204, for an object that is already deleted.
+    // Some S3-compatible servers return 404, not 204, for an object that is already deleted.
     if (response.ok || (method === 'DELETE' && body.includes('<Code>NoSuchKey<'))) {
       return { body, headers: response.headers };
     }

@@ -1,6 +1,6 @@
 import type { AppError } from '../../types/AppError';
 
-/** What a subscription or a paginated list currently knows. */
+/** The current state of a subscription or a paginated list. */
 export interface LiveState<TValue> {
   /** Undefined until the offline cache or the server has responded. */
   value: TValue | undefined;

@@ -56,7 +56,7 @@ export async function prepareOperation<TType extends OperationType>(
     : operation;
 }
 
-/** Settles when the server answers. Until then the SDK repeats the write on each new connection. */
+/** Settles when the server responds. Until then the SDK repeats the write on each new connection. */
 export function writeOperation<TType extends OperationType>(
   firestore: Firestore,
   { type, payload }: Operation<TType>,

@@ -7,7 +7,7 @@ import { createMessagesQuery } from '../createMessagesQuery';
 import { MessageScanner } from './MessageScanner';
 import { readChangedMessages } from './searchQueries';
 
-/** The scan pauses after about this many messages, until the member asks for older ones. */
+/** The scan pauses after about this many messages, until the member requests older ones. */
 const READ_BUDGET = 2000;
 
 export interface MessageScanState {

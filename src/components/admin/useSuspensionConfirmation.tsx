@@ -105,7 +105,7 @@ interface SuspensionConfirmation {
   ) => Promise<SuccessorChoice[] | null>;
 }
 
-/** A confirmation that names the groups that lose their last admin, and asks who takes over. */
+/** A confirmation that names the groups that lose their last admin, with a successor picker. */
 export function useSuspensionConfirmation(): SuspensionConfirmation {
   const { t } = useTranslation();
   const { confirm } = useDialogs();

@@ -27,7 +27,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
-  /** Disables the button offline. A full-size button says why beneath its label. */
+  /** Disables the button offline. A full-size button shows the reason beneath its label. */
   requiresConnection?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;

@@ -13,7 +13,7 @@ export interface IconAction {
   label: string;
   onPress: () => unknown;
   disabled?: boolean;
-  /** Offline, dims the button, and a press says why it is unavailable. */
+  /** Offline, dims the button, and a press shows why it is unavailable. */
   requiresConnection?: boolean;
 }
 

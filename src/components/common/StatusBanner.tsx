@@ -30,7 +30,7 @@ function PauseBanner({ pausedUntil }: { pausedUntil: number }): ReactElement {
   return <Banner icon="time-outline" message={t('outbox.paused', { count })} />;
 }
 
-/** Says why nothing is sent now: the device is offline, or the server has paused writing. */
+/** Shows why nothing is sent now: the device is offline, or the server has paused writing. */
 export function StatusBanner({ message }: { message?: string }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

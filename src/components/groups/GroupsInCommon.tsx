@@ -11,7 +11,7 @@ import { ListRow } from '../common/ListRow';
 import { Skeleton } from '../common/Skeleton';
 import { GroupRow } from './GroupRow';
 
-/** Asks only about the viewer's own groups, so it can reveal no other group. */
+/** Queries only the viewer's own groups, so it can disclose no other group. */
 function useGroupsInCommon(otherMemberId: string): Subscription<Group[]> {
   const myGroups = useMyGroups();
   const sharedMemberships = useSubscription(membershipsApi.endpoints.getSharedMemberships, {

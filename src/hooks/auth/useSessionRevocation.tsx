@@ -7,7 +7,7 @@ import { showErrorToast, showToast } from '../../utils/toast';
 import { useDialogs } from '../useDialogs';
 
 interface SessionRevocation {
-  /** Asks first. Without `member`, it revokes the caller's own sessions. */
+  /** Requires confirmation. Without `member`, it revokes the caller's own sessions. */
   revokeSessions: (member?: { memberId: string; name: string }) => void;
   isRevoking: boolean;
 }

@@ -5,7 +5,7 @@ import { showErrorToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
 
-/** The returned function asks first, and warns about unsent messages and changes. */
+/** The returned function requires confirmation, and warns about unsent messages and changes. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -93,7 +93,7 @@ export function useContentComposer({
 
   function handleQueued(): void {
     if (openKeyRef.current !== key) return;
-    // The composers of comments and messages stay open, and must ask again for the next edit.
+    // The composers of comments and messages stay open, and must prompt again for the next edit.
     if (destination.kind === 'post') allowLeaving();
     onQueued();
   }

@@ -38,7 +38,7 @@ function isDestructive(action: MemberAction): action is 'decline' | 'remove' | '
   return action === 'decline' || action === 'remove' || action === 'ban';
 }
 
-/** An admin's actions on one member. A destructive one asks first; a reversible one offers Undo. */
+/** An admin's actions on one member. Each requires confirmation or, if reversible, offers Undo. */
 export function useMemberActions(group: Group): MemberActions {
   const { t } = useTranslation();
   const { confirm } = useDialogs();

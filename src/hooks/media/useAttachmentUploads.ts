@@ -41,7 +41,7 @@ export interface AttachmentUploads extends Pick<
 > {
   /** False while an attachment is uploading or has failed. */
   isComplete: boolean;
-  /** Adds and uploads the valid `files` that fit, and tells the member about the others. */
+  /** Adds and uploads the valid `files` that fit, and shows an error for the others. */
   addFiles: (kind: AttachmentKind, files: PickedFile[]) => void;
   removeAttachment: (id: string) => void;
   retryUploads: (attachments: readonly DraftAttachment[]) => void;

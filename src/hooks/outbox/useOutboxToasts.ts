@@ -24,7 +24,7 @@ const RESULT_LISTENER = {
   effect: ({ payload }: ReturnType<typeof outboxEntrySaved>) => showResultToast(payload),
 };
 
-/** Reports the server's answers to queued operations, and a device that stops accepting drafts. */
+/** Reports the results of queued operations, and a device that stops accepting drafts. */
 export function useOutboxToasts(): void {
   const dispatch = useAppDispatch();
   useEffect(() => {

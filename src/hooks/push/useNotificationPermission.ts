@@ -7,7 +7,7 @@ import { useServices } from '../useServices';
 
 interface NotificationPermission {
   status: PermissionStatus | undefined;
-  /** True until the member has answered the system prompt or declined the app's own. */
+  /** True until the member has responded to the system prompt or declined the app's own. */
   shouldPrompt: boolean;
   /** Shows the system prompt or, after a denial, the system settings. */
   requestPermission: () => void;

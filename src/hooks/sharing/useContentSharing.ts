@@ -3,14 +3,14 @@ import { useDialogs } from '../useDialogs';
 import { useServices } from '../useServices';
 
 interface PublicPreviewOffer {
-  /** Says what the public page shows. */
+  /** Describes what the public page shows. */
   description: string;
   enablePublicPreview: () => Promise<unknown>;
 }
 
 interface ContentSharing {
   shareTextAndLink: () => Promise<void>;
-  /** Asks whether to include the text of content that only `audience` can open. */
+  /** Prompts whether to include the text of content that only `audience` can open. */
   showContentChoice: (audience: 'organization' | 'group') => void;
   /** Offers to make the link public before sharing it. */
   showAudienceChoice: (offer: PublicPreviewOffer) => void;

@@ -39,7 +39,7 @@ export const messages = {
     removedByAdmin: 'Message removed by an admin',
     editedTime: 'edited · {{time}}',
     blocked: 'Message from a member you blocked',
-    reveal: 'Show',
+    expand: 'Show',
     options: 'Message options',
     retry: 'Retry sending',
     openProfile: 'Open the profile of {{name}}',

@@ -17,7 +17,7 @@ interface RouteFrameProps {
   children: ReactNode;
 }
 
-/** Tells a screen where it lies in the layout, and contains its render errors. */
+/** Provides a screen with its position in the layout, and contains its render errors. */
 export function RouteFrame({
   layout,
   isSplit,

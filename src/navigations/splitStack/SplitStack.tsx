@@ -54,7 +54,7 @@ function SplitStackNavigator(props: PropsWithChildren<SplitStackRouterOptions>):
 
   useEffect(() => tabNavigation.addListener('tabPress', popToRoot), [tabNavigation, popToRoot]);
 
-  // The router keeps the screens above a linked root, because only a dispatch lets a form ask first.
+  // The router keeps the screens above a linked root, because only a dispatch lets a form prompt.
   useEffect(() => {
     if (tabParams?.screen === props.initialRouteName) popToRoot();
   }, [tabParams, props.initialRouteName, popToRoot]);

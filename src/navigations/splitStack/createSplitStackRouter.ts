@@ -60,7 +60,7 @@ export function createSplitStackRouter({
       );
       const minOpenIndex = isExternal ? state.index : state.routes.findLastIndex(isList);
       if (openIndex >= minOpenIndex) {
-        // A new `params` object tells the screen that it was requested again.
+        // A new `params` object signals to the screen that it was requested again.
         const routes = state.routes.map((route, index) =>
           index === openIndex ? { ...route, params: route.params && { ...route.params } } : route,
         );

@@ -59,7 +59,7 @@ export function createCalendarService(): CalendarService {
         new Date(startsAt - DAY_MS),
         new Date(endsAt + DAY_MS),
       );
-      // `notes` is null for an event without notes, whatever its type says.
+      // `notes` is null for an event without notes, despite its declared type.
       return events.find(({ notes }: { notes: string | null }) => notes?.includes(url))?.id ?? null;
     },
 

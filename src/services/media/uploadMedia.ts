@@ -26,7 +26,7 @@ export async function uploadMedia(
 ): Promise<UploadResult> {
   const { content, thumbnail } = await prepareMedia(mediaProcessor, request);
   const namespace = request.kind === 'avatar' ? 'avatars' : 'uploads';
-  // The thumbnail goes first, so that its failure cannot waste a large upload.
+  // The thumbnail is uploaded first, so that its failure cannot waste a large upload.
   const uploadedThumbnail = thumbnail && (await mediaStore.upload(thumbnail, noop, { signal }));
   if (uploadedThumbnail) onStored(uploadedThumbnail.url);
   const uploaded = await mediaStore.upload(content, onProgress, { namespace, signal });

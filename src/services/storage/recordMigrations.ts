@@ -10,7 +10,7 @@ const version1ContentSchema = z.looseObject({
   attachments: z.array(z.looseObject({ id: z.string() })).default([]),
 });
 
-/** Version 1 had no draft ids. This one is equal for a queued message and its leftover draft. */
+/** Version 1 had no draft ids. This one is equal for a queued message and its source draft. */
 function deriveDraftId({ text, attachments }: z.infer<typeof version1ContentSchema>): string {
   return `v1/${attachments[0]?.id ?? text.trim()}`;
 }

@@ -48,7 +48,7 @@ const selectOutboxMessagesByChannelId = createSelector([selectOutboxEntries], (e
   ),
 );
 
-/** A sent message remains the preview until its channel changes, whatever the device's clock says. */
+/** A sent message remains the preview until its channel changes, regardless of the device clock. */
 function getLastMessage(channel: Channel | undefined, outbox: OutboxMessage[]): LastMessage | null {
   const localMessages = outbox.filter(
     ({ id, status, channelUpdatedAt }) =>

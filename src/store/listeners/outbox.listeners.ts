@@ -17,7 +17,7 @@ import { restoreOutbox } from '../outbox/outboxStorage';
 import { retryUntilResolved } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
-/** The acknowledgement can precede the listener's copy; the row must not vanish between them. */
+/** The acknowledgement can precede the listener's copy; the row must stay visible in between. */
 const SENT_RETENTION_MS = 30 * SECOND_MS;
 
 const drainStarted = createAction<string>('outbox/drainStarted');

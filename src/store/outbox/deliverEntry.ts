@@ -116,7 +116,7 @@ async function attemptDelivery(
 }
 
 /**
- * Resolves once the server has answered `queuedEntry` and the device has recorded that. If the next
+ * Resolves once the server's result for `queuedEntry` has been stored on the device. If the next
  * entry started earlier, a restart could repeat this one after it, and so undo it.
  */
 export async function deliverEntry(api: AppListenerApi, queuedEntry: OutboxEntry): Promise<void> {

@@ -20,7 +20,7 @@ function getAnchorStart(anchor: Cursor, direction: PageDirection): QueryConstrai
   return direction === 'older' ? startAt(...values) : startAfter(...values);
 }
 
-/** Reads several queries in one direction, and knows how far their merged result is complete. */
+/** Reads several queries in one direction, and tracks how far their merged result is complete. */
 export class PageReader<TItem extends Cursor> {
   /** The sources that have more documents, least advanced first. */
   private positions: SourcePosition[];

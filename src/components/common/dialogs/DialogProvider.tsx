@@ -51,7 +51,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
         function closeDialog(value?: TResult): void {
           result = value;
           setIsVisible(false);
-          // Until the modal is gone, no picker can open and no field can take the focus. Android has
+          // Until the modal closes, no picker can open and no field can take the focus. Android has
           // no `onDismiss`.
           if (Platform.OS === 'android') runAfterWindowFocus(settleDialog);
           else onDismissRef.current = settleDialog;

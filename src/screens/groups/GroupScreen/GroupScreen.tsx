@@ -19,7 +19,7 @@ import { JoinBar } from './JoinBar';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
 
-/** Tells admins of waiting requests, and members that the group's audience has grown. */
+/** Shows pending join requests to admins, and a widened visibility to members. */
 function GroupNotices({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -43,7 +43,7 @@ function findMarker(file: RandomAccessFile, start: number): number {
       if (!inRange(marker, MARKER.RST0, MARKER.SOI)) return offset + index;
     }
   }
-  // Without an end marker, only a decoder can tell the last scan from appended data.
+  // Without an end marker, only a decoder can distinguish the last scan from appended data.
   throw new DomainError('unsupported_photo', `no JPEG marker after offset ${start}`);
 }
 

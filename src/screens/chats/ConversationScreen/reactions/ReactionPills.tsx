@@ -16,7 +16,7 @@ interface ReactionPillsProps {
   onOpenMenu: () => void;
 }
 
-/** A press toggles the reaction. Where it cannot, it opens the menu, which says why. */
+/** A press toggles the reaction. Where it cannot, it opens the menu, which shows the reason. */
 export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();

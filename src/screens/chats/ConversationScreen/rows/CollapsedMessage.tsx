@@ -15,7 +15,7 @@ export function CollapsedMessage({ onExpand }: { onExpand: () => void }): ReactE
         {t('messages.row.blocked')}
       </AppText>
       <AppText variant="small" weight="semibold" color="primaryText">
-        {t('messages.row.reveal')}
+        {t('messages.row.expand')}
       </AppText>
     </AppPressable>
   );
