@@ -32,7 +32,7 @@ test('a repeated request keeps its due date and notifies the admins once', async
   expect(await readPushes(token)).toMatchObject([{ target: { type: 'deletionRequests' } }]);
 });
 
-test('the daily function completes due and interrupted requests, and reminds of the others', async () => {
+test('the schedule completes due and interrupted requests, and reminds of the others', async () => {
   await adminFirestore.recursiveDelete(adminFirestore.collection('deletionRequests'));
   const token = await registerTestDevice(await createAdmin());
   const [pending, due, interrupted, undeliverable] = await Promise.all([

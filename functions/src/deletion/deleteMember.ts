@@ -15,7 +15,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { logMailFailure } from '../core/logMailFailure';
 import { DELETION_STEPS, type DeletionSubject } from './deletionSteps';
 
-/** The interval of the daily function, plus a margin for a late start. */
+/** Leaves the schedule a day of retries before a request is overdue. */
 const FINAL_PERIOD_MS = DAY_MS + HOUR_MS;
 
 function sendDeletionConfirmation(
@@ -37,7 +37,7 @@ function sendDeletionConfirmation(
   });
 }
 
-/** Returns true if `request` would be overdue at the next daily run. */
+/** Returns true if `request` is due within `FINAL_PERIOD_MS`. */
 export function isDeletionDue(request: DeletionRequest, nowMs: number): boolean {
   return getDeletionDueAt(request) - nowMs <= FINAL_PERIOD_MS;
 }

@@ -1,13 +1,24 @@
-import { DELETION_PAGE_PATH, parseSignInLink, PUBLIC_SETTINGS_PATH } from '@clubroom/domain';
+import {
+  collections,
+  DELETION_PAGE_PATH,
+  eventSchema,
+  parseSignInLink,
+  PUBLIC_SETTINGS_PATH,
+  type OrganizationEvent,
+  type Post,
+  type PublicSettings,
+} from '@clubroom/domain';
 import type { Response } from 'express';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 import { createSignInPage } from '../auth/createSignInPage';
-import type { FunctionsContext } from '../core/FunctionsContext';
+import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
+import { readPost } from '../content/readPost';
+import { parseDocument } from '../core/documents';
+import type { FunctionsConfig, FunctionsContext } from '../core/FunctionsContext';
 import { serveDeletionPage } from '../deletion/serveDeletionPage';
 import { createAssociationFiles } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
-import { createPublicSettings } from './createPublicSettings';
-import { readPublicEvent, readPublicPost } from './readPublicContent';
 import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
 import { createEventPage, createMembersOnlyPage, createPostPage } from './sharePages';
 
@@ -19,6 +30,34 @@ const PUBLIC_SETTINGS_HEADERS = {
 const CONTENT_PATH_PATTERN = /^\/(posts|events)\/([\da-f-]{36})\/?$/;
 /** Outside `/events/`, so that a phone downloads the file instead of opening the app. */
 const CALENDAR_PATH_PATTERN = /^\/calendar\/([\da-f-]{36})\.ics$/;
+
+/** Returns the post only if its author allows a preview, and it is news or its group is public now. */
+async function readPublicPost(firestore: Firestore, postId: string): Promise<Post | null> {
+  const post = await readPost({ firestore }, postId);
+  if (!post?.isPublicPreviewEnabled || post.deletedAt !== null) return null;
+  return (await isVisibleToAllMembers(firestore, post.groupId)) ? post : null;
+}
+
+async function readPublicEvent(
+  firestore: Firestore,
+  eventId: string,
+): Promise<OrganizationEvent | null> {
+  const event = parseDocument(
+    await firestore.doc(collections.events.getDocumentPath(eventId)).get(),
+    eventSchema,
+  );
+  return event?.isPublicPreviewEnabled ? event : null;
+}
+
+function createPublicSettings(config: FunctionsConfig): PublicSettings {
+  return {
+    minimumAppVersion: config.minimumAppVersion,
+    storeUrls: {
+      ios: config.appStoreUrl,
+      android: `https://play.google.com/store/apps/details?id=${config.androidPackageName}`,
+    },
+  };
+}
 
 async function readSharedPage(
   { firestore, getConfig }: FunctionsContext,

@@ -48,6 +48,6 @@ export const deletion = {
   errors: {
     deletion_started: 'This account is already being deleted, and that can’t be stopped.',
     confirmation_undelivered:
-      'The data is deleted, but the confirmation e-mail couldn’t be sent. Clubroom keeps only the address and tries again every day until the due date.',
+      'The data is deleted, but the confirmation e-mail couldn’t be sent. Clubroom keeps only the address and keeps trying until the due date.',
   },
 } as const;
