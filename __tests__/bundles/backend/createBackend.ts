@@ -22,7 +22,7 @@ export function createBackend(): RequestHandler {
   const handleChannelRequest = createFirestoreChannel(documentsByPath);
   const responsesByPathSuffix = {
     [PUBLIC_SETTINGS_PATH]: PUBLIC_SETTINGS,
-    '/requestSignInCode': { result: null },
+    '/requestSignInCode': { result: { hasCode: true } },
     '/verifySignInCode': { result: { token: 'custom-token' } },
     '/registerDeviceToken': { result: null },
     '/createDownloadUrls': { result: { downloadUrls: {} } },
