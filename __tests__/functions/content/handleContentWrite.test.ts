@@ -11,7 +11,7 @@ import {
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { countOperations } from '../../../benchmarks/suites/groups/countOperations';
-import { commentType, messageType } from '../../../functions/src/content/contentTypes';
+import { commentType, messageType, postType } from '../../../functions/src/content/contentTypes';
 import {
   handleContentWrite,
   handleReactionWrite,
@@ -21,7 +21,7 @@ import { getWriteCounterPath } from '../../../functions/src/content/writeRateLim
 import { parseDocuments, type DocumentChange } from '../../../functions/src/core/documents';
 import { reportContent } from '../../../functions/src/reports/reportContent';
 import { buildMessage } from '../../builders/message';
-import { buildComment } from '../../builders/post';
+import { buildComment, buildPost } from '../../builders/post';
 import { createTestMember } from '../../support/admin';
 import { recordChange } from '../../support/recordChange';
 import { triggerlessContext as context } from '../../support/triggerlessContext';
@@ -142,6 +142,18 @@ describe('write rate limits', () => {
     const edit = await chat.editMessage(chat.message.text);
     await expectPauseAtLimit(chat, 'edit', edit.after.get('editedAt'), () =>
       deliverMessageEvent(edit),
+    );
+  });
+
+  test('changes of a public preview count as edits', async () => {
+    const chat = await createMessage();
+    const post = buildPost({ authorId: chat.message.senderId, isPublicPreviewEnabled: false });
+    const postPath = collections.posts.getDocumentPath(post.id);
+    await writeFields(postPath, post);
+    const updatedAt = Date.now();
+    const change = await writeFields(postPath, { isPublicPreviewEnabled: true, updatedAt });
+    await expectPauseAtLimit(chat, 'edit', updatedAt, () =>
+      handleContentWrite(context, postType, change),
     );
   });
 

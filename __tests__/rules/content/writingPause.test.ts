@@ -54,3 +54,16 @@ test('a paused member can delete their content, but cannot end the pause', async
   await assertSucceeds(updateDoc(doc(sender.firestore, messagePath), DELETION));
   await assertFails(updateDoc(doc(sender.firestore, accountPath), { writingPausedUntil: null }));
 });
+
+test('a paused author can disable a public preview once, and cannot enable it', async () => {
+  const { sender, channelId } = await createPausedChat(MINUTE_MS);
+  const postPath = collections.posts.getDocumentPath(randomUUID());
+  const post = { authorId: sender.id, groupId: channelId, isNews: false, deletedAt: null };
+  await seedDocuments({ [postPath]: { ...post, isPublicPreviewEnabled: true } });
+  const setPreview = (isPublicPreviewEnabled: boolean) =>
+    updateDoc(doc(sender.firestore, postPath), { isPublicPreviewEnabled, updatedAt: serverTimestamp() });
+
+  await assertSucceeds(setPreview(false));
+  await assertFails(setPreview(false));
+  await assertFails(setPreview(true));
+});

@@ -13,6 +13,10 @@ import { countWrite } from './writeRateLimit';
 
 const VERSION_FIELDS = ['text', 'attachments', 'deletedAt'] as const;
 
+function isPreviewChange({ before, after }: DocumentChange): boolean {
+  return before.get('isPublicPreviewEnabled') !== after.get('isPublicPreviewEnabled');
+}
+
 /**
  * Applies the creation, edit or soft deletion of a post, comment or message. Safe to run twice and
  * out of order. A hard deletion needs nothing: `deleteDocumentsByField` has done it all.
@@ -32,6 +36,8 @@ export async function handleContentWrite<TContent extends Content>(
     await countWrite(firestore, { memberId, kind: type.kind, writtenAt: after.createdAt });
   } else if (after.editedAt !== null && after.editedAt !== before.editedAt) {
     await countWrite(firestore, { memberId, kind: 'edit', writtenAt: after.editedAt });
+  } else if (isPreviewChange(change)) {
+    await countWrite(firestore, { memberId, kind: 'edit', writtenAt: after.updatedAt });
   }
   await repairAttachments(change.after);
   if (before && isEqual(pick(before, VERSION_FIELDS), pick(after, VERSION_FIELDS))) return;
