@@ -18,6 +18,8 @@ export const revisionSchema = contentVersionSchema.extend({
   documentPath: z.string(),
   authorId: z.string(),
   groupId: z.string().nullable(),
+  /** The post of a comment, whose deletion deletes the revision. Null for other content. */
+  parentPostId: z.string().nullable().default(null),
   isDeletion: z.boolean(),
 });
 

@@ -143,3 +143,21 @@ test('deleting a post deletes its comments and their photos', async () => {
   expect(await listStoredUrls(commenter)).toEqual(new Set());
   expect(await readData(otherComment.documentPath)).toMatchObject({ text: 'Hello' });
 });
+
+test('deleting a post deletes the revisions of its comments, and keeps its own', async () => {
+  const [author, commenter] = await Promise.all([createCaller(), createCaller()]);
+  const { id: groupId } = await createTestGroup({ admins: [author], members: [commenter] });
+  const post = await publishPost(author, groupId);
+  const attachments = [await uploadPhoto(commenter)];
+  const comment = await publishComment(commenter, post.id, { attachments });
+  await comment.editContent({ text: 'Edited', attachments: [] });
+  await waitForTriggers();
+  expect(await readRevisions(commenter)).toHaveLength(1);
+
+  await post.deleteContent();
+  await waitForTriggers();
+
+  expect((await readRevisions(commenter)).map(({ id }) => id)).toEqual([]);
+  expect(await listStoredUrls(commenter)).toEqual(new Set());
+  expect(await readRevisions(author)).toHaveLength(1);
+});

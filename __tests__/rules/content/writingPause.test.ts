@@ -61,7 +61,10 @@ test('a paused author can disable a public preview once, and cannot enable it', 
   const post = { authorId: sender.id, groupId: channelId, isNews: false, deletedAt: null };
   await seedDocuments({ [postPath]: { ...post, isPublicPreviewEnabled: true } });
   const setPreview = (isPublicPreviewEnabled: boolean) =>
-    updateDoc(doc(sender.firestore, postPath), { isPublicPreviewEnabled, updatedAt: serverTimestamp() });
+    updateDoc(doc(sender.firestore, postPath), {
+      isPublicPreviewEnabled,
+      updatedAt: serverTimestamp(),
+    });
 
   await assertSucceeds(setPreview(false));
   await assertFails(setPreview(false));

@@ -156,6 +156,7 @@ export const collections = {
   revisions: defineCollection('revisions/{revisionId}', revisionSchema, {
     memberFields: { authorId: 'delete' },
     groupFields: { groupId: 'delete' },
+    parent: { collectionId: 'posts', field: 'parentPostId' },
     retention: { startField: 'replacedAt', durationMs: REVISION_RETENTION_DAYS * DAY_MS },
     uploads: { fields: ['attachments'], namespace: 'uploads', uploaderField: 'authorId' },
   }),

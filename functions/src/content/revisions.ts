@@ -87,13 +87,14 @@ export async function storeRevision<TContent extends Content>(
   const replacedAt = timestampSchema.parse(after.updateTime);
   const revisionId = hashToDocumentId(`${documentPath}@${replacedAt}`);
   const record = await readContent(context, documentPath);
+  const parentPost = record?.kind === 'comment' ? record.post : null;
 
   await firestore.runTransaction(async (transaction) => {
     const author = await transaction.get(
       firestore.doc(collections.members.getDocumentPath(authorId)),
     );
-    // The deletion of the group or the author may already have passed the revisions.
-    if (record === null || author.get('status') === 'deleted') {
+    // The deletion of the group, the post or the author may already have passed the revisions.
+    if (record === null || parentPost?.deletedAt || author.get('status') === 'deleted') {
       releaseUploads(firestore, transaction, listUploadUrls(type.collection, before));
       return;
     }
@@ -102,6 +103,7 @@ export async function storeRevision<TContent extends Content>(
       documentPath,
       authorId,
       groupId: record.groupId,
+      parentPostId: parentPost?.id ?? null,
       isDeletion: after.get('deletedAt') !== null,
     });
   });
