@@ -1,4 +1,3 @@
-import { parseSettings } from '@clubroom/domain';
 import { buildSync } from 'esbuild';
 import { execFileSync } from 'node:child_process';
 import { copyFileSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
@@ -6,7 +5,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readProductionConfig } from '../../config/readProductionConfig';
 import { dependencies } from '../package.json';
-import { serverSettingsSchema } from '../src/serverSettings';
+import { parseDeploymentConfig } from './parseDeploymentConfig';
 import { runOperatorCommand } from './runOperatorCommand';
 
 const FUNCTIONS_DIRECTORY = path.dirname(__dirname);
@@ -39,7 +38,7 @@ function writeLockFile(): void {
 }
 
 runOperatorCommand(() => {
-  const settings = parseSettings(serverSettingsSchema, readProductionConfig());
+  const settings = parseDeploymentConfig(readProductionConfig());
   // `firebase deploy` passes its project.
   const [projectId = settings.firebase.projectId] = process.argv.slice(2);
   if (projectId !== settings.firebase.projectId) {

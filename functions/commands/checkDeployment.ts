@@ -1,6 +1,5 @@
 import { parseSettings } from '@clubroom/domain';
 import { spawnSync } from 'node:child_process';
-import { parseProductionConfig } from '../../config/parseProductionConfig';
 import { readProductionConfig } from '../../config/readProductionConfig';
 import type { FunctionsServices } from '../src/core/FunctionsContext';
 import { createProductionServices } from '../src/createProductionServices';
@@ -9,7 +8,8 @@ import { checkLinkDomain } from '../src/health/checkLinkDomain';
 import { checkMail } from '../src/health/checkMail';
 import { checkLargeUpload, checkStorage } from '../src/health/checkStorage';
 import { describeError, SettingError } from '../src/health/SettingError';
-import { secretsSchema, serverSettingsSchema } from '../src/serverSettings';
+import { secretsSchema } from '../src/serverSettings';
+import { parseDeploymentConfig } from './parseDeploymentConfig';
 import { runOperatorCommand } from './runOperatorCommand';
 
 const CHECKS: Record<string, (services: FunctionsServices) => Promise<void>> = {
@@ -38,9 +38,7 @@ runOperatorCommand(async () => {
   if (!selectedNames.every((name) => Object.hasOwn(CHECKS, name))) {
     throw new Error(`The arguments must be among: ${Object.keys(CHECKS).join(', ')}.`);
   }
-  const config = readProductionConfig();
-  const settings = parseSettings(serverSettingsSchema, config);
-  parseProductionConfig(config);
+  const settings = parseDeploymentConfig(readProductionConfig());
   const secrets = parseSettings(
     secretsSchema,
     Object.fromEntries(
