@@ -143,7 +143,7 @@ describe('gateway', () => {
     [
       'a wrong APNs key',
       { ...TOKEN_ERRORS, 1: 'InvalidProviderToken' },
-      /cannot send to ios. Check APNS_KEY_ID/,
+      /cannot send to ios \(InvalidProviderToken\). Check APNS_KEY_ID/,
     ],
     ['an unreported failure', {}, /gorush.yml: .*core.sync/],
   ])(

@@ -1,10 +1,11 @@
 import type { RequestListener } from 'node:http';
+import sample from '../../../config/production.sample.json';
 import { checkLinkDomain } from '../../../functions/src/health/checkLinkDomain';
 import { createAssociationFiles } from '../../../functions/src/sharing/associationFiles';
 import { startLocalServer } from './startLocalServer';
 
 const config = {
-  appleAppId: 'ABCDE12345.org.example.clubroom',
+  appleAppId: 'TEAM567890.org.example.clubroom',
   androidPackageName: 'org.example.clubroom',
   androidCertificateFingerprints: ['AB:CD'],
 };
@@ -14,9 +15,9 @@ function serveFiles(overrides = {}): RequestListener {
   return (request, response) => response.end(JSON.stringify(files.get(request.url!)));
 }
 
-async function runCheck(listener: RequestListener) {
+async function runCheck(listener: RequestListener, overrides = {}) {
   const linkBaseUrl = await startLocalServer(listener);
-  return checkLinkDomain({ getConfig: () => ({ ...config, linkBaseUrl }) });
+  return checkLinkDomain({ getConfig: () => ({ ...config, ...overrides, linkBaseUrl }) });
 }
 
 test('accepts the files that the settings produce', async () => {
@@ -40,4 +41,14 @@ test.each<[string, RequestListener, RegExp]>([
   const result = runCheck(listener);
   await expect(result).rejects.toThrow(expectedProblem);
   await expect(result).rejects.toThrow(/^linkBaseUrl: .*"firebase deploy"/);
+});
+
+test.each([
+  ['appleTeamId', { appleAppId: `${sample.appleTeamId}.org.example.clubroom` }],
+  [
+    'androidCertificateFingerprints',
+    { androidCertificateFingerprints: sample.androidCertificateFingerprints },
+  ],
+])('rejects deployed files that hold the sample value of %s', async (settingName, overrides) => {
+  await expect(runCheck(serveFiles(overrides), overrides)).rejects.toThrow(`${settingName}: `);
 });

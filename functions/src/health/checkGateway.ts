@@ -4,7 +4,10 @@ import { GatewayStatusError } from '../services/createGatewayPushSender';
 import { describeError, SettingError } from './SettingError';
 
 const PROBES = [
-  { platform: 'ios', keySettings: 'APNS_KEY_ID, APPLE_TEAM_ID and the APNs key' },
+  {
+    platform: 'ios',
+    keySettings: 'APNS_KEY_ID, APPLE_TEAM_ID, the APNs key and iosBundleIdentifier',
+  },
   { platform: 'android', keySettings: "the FCM service account's key" },
 ] as const;
 
@@ -27,7 +30,11 @@ function throwRequestError(error: unknown): never {
 export async function checkGateway({ pushSender }: FunctionsServices): Promise<void> {
   for (const { platform, keySettings } of PROBES) {
     const token = randomBytes(32).toString('hex');
-    const { failedTokens, invalidTokens } = await pushSender
+    const {
+      failedTokens,
+      failureReasons = [],
+      invalidTokens,
+    } = await pushSender
       .send([
         {
           platform,
@@ -42,7 +49,7 @@ export async function checkGateway({ pushSender }: FunctionsServices): Promise<v
     if (failedTokens.length > 0) {
       throw new SettingError(
         'gateway/.env',
-        `The gateway cannot send to ${platform}.`,
+        `The gateway cannot send to ${platform} (${failureReasons.join(', ')}).`,
         `Check ${keySettings}, and that gateway/gorush.yml enables the platform.`,
       );
     }

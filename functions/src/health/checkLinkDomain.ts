@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@clubroom/domain';
 import { attempt, isEqual } from 'es-toolkit';
+import sampleConfig from '../../../config/production.sample.json';
 import type { FunctionsServices } from '../core/FunctionsContext';
 import { createAssociationFiles } from '../sharing/associationFiles';
 import { describeError, SettingError } from './SettingError';
@@ -25,9 +26,32 @@ async function fetchText(url: string): Promise<string> {
   }
 }
 
+/** The served files would match these values, but no phone would accept them. */
+function assertNoSampleIdentity({
+  appleAppId,
+  androidCertificateFingerprints,
+}: ReturnType<FunctionsServices['getConfig']>): void {
+  const problem = 'It is the sample value, so links and passkeys fail.';
+  if (appleAppId.startsWith(sampleConfig.appleTeamId)) {
+    throw new SettingError(
+      'appleTeamId',
+      problem,
+      'Copy the team ID from your Apple Developer account, and run "firebase deploy".',
+    );
+  }
+  if (isEqual(androidCertificateFingerprints, sampleConfig.androidCertificateFingerprints)) {
+    throw new SettingError(
+      'androidCertificateFingerprints',
+      problem,
+      'Copy the SHA-256 of the app signing key from Play Console, and run "firebase deploy".',
+    );
+  }
+}
+
 /** Compares the association files that the link domain serves with those of the settings. */
 export async function checkLinkDomain({ getConfig }: FunctionsServices): Promise<void> {
   const config = getConfig();
+  assertNoSampleIdentity(config);
   for (const [path, expectedContent] of createAssociationFiles(config)) {
     const url = config.linkBaseUrl + path;
     const text = await fetchText(url);
