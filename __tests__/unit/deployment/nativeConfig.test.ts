@@ -59,6 +59,11 @@ test('iOS adopts the scene life cycle, without which the iOS 27 SDK aborts at la
   });
 });
 
+test('both build numbers exceed those of 1.0.0, as the stores require of an update', () => {
+  expect(config.android.versionCode).toBeGreaterThan(1);
+  expect(Number(ios.infoPlist.CFBundleVersion)).toBeGreaterThan(1);
+});
+
 test('iOS explains exactly the permissions that the app requests', () => {
   const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) =>
     key.endsWith('UsageDescription'),
