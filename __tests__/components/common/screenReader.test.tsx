@@ -2,12 +2,16 @@ import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { CharacterCounter } from '../../../src/components/common/CharacterCounter';
+import { InlineError } from '../../../src/components/common/InlineError';
 import { ListRow } from '../../../src/components/common/ListRow';
 import { Spinner } from '../../../src/components/common/Spinner';
 import { SwitchRow } from '../../../src/components/common/SwitchRow';
+import { getErrorMessage } from '../../../src/utils/getErrorMessage';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
 // Testing Library's queries also accept `aria-*`, so these tests read the props that native views do.
+
+beforeEach(() => jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear());
 
 it('labels a switch', () => {
   renderWithProviders(<SwitchRow label="News" value onValueChange={noop} />);
@@ -37,4 +41,14 @@ it('reports a changed status by live region on Android and by announcement on iO
   expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(
     Platform.OS === 'ios' ? [[expect.stringMatching(/^3/)]] : [],
   );
+});
+
+it('announces an error once, when it appears', () => {
+  const error = { code: 'not_found' };
+  const { rerender } = renderWithProviders(<InlineError error={null} />);
+  rerender(<InlineError error={error} />);
+  rerender(<InlineError error={{ ...error }} />);
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    [getErrorMessage(error)],
+  ]);
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View, type ViewProps } from 'react-native';
 import { createStyles, useTheme, type TintName } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppPressable } from './AppPressable';
@@ -25,6 +25,11 @@ export function Notice({
   const styles = useStyles();
   const { tints, isLargeText } = useTheme();
   const { background, foreground } = tints[tint];
+  useEffect(() => {
+    // Only a browser announces an element because of its role.
+    if (role === 'alert') AccessibilityInfo.announceForAccessibility(message);
+  }, [role, message]);
+
   return (
     <View role={role} style={[styles.notice, { backgroundColor: background }, style]}>
       {!isLargeText && <Icon name={icon} size="md" tint={tint} />}
