@@ -1,5 +1,6 @@
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { findBundlePath, PLATFORMS, type Platform } from '../../config/appBundles';
 import { CommandError } from '../cli/CommandError';
 import { runCommand } from '../cli/runCommand';
 
@@ -36,7 +37,11 @@ function checkSources(sourceMapPaths: string[]): void {
   console.log(`None of the ${sources.length} bundled modules is development code.`);
 }
 
-function checkSize(bundlePath: string): void {
+function checkSize(platform: Platform): void {
+  const bundlePath = findBundlePath(platform)?.replace(/\.js$/, '.hbc');
+  if (bundlePath === undefined || !existsSync(bundlePath)) {
+    throw new CommandError(`No bytecode for platform ${platform}. Run npm run build first.`);
+  }
   const { size } = statSync(bundlePath);
   if (size > MAX_HERMES_BUNDLE_BYTES) {
     throw new CommandError(
@@ -48,6 +53,6 @@ function checkSize(bundlePath: string): void {
 
 runCommand(() => {
   checkSources(listOutputFiles('.map'));
-  listOutputFiles('.hbc').forEach(checkSize);
+  PLATFORMS.forEach(checkSize);
   return Promise.resolve();
 });
