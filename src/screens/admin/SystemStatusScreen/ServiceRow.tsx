@@ -27,7 +27,9 @@ export function ServiceRow({ service, failureEffect }: ServiceRowProps): ReactEl
   return (
     <View style={styles.row}>
       <View style={styles.heading}>
-        <AppText weight="semibold">{t(`admin.systemStatus.names.${name}`)}</AppText>
+        <AppText weight="semibold" style={styles.name}>
+          {t(`admin.systemStatus.names.${name}`)}
+        </AppText>
         <Tag label={t(`admin.systemStatus.states.${state}`)} {...TAG_PROPS[state]} />
       </View>
       {state === 'failing' && failureEffect !== undefined && (
@@ -49,14 +51,14 @@ export function ServiceRow({ service, failureEffect }: ServiceRowProps): ReactEl
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ isLargeText, spacing }) => ({
   row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
+  name: { flexShrink: 1 },
 }));
