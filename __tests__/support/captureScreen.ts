@@ -50,8 +50,10 @@ function getSelectedVariants() {
 const selectedVariants = getSelectedVariants();
 
 async function applyVariant(page: Page, { viewport, colorScheme, hasLargeText }: Variant) {
-  await page.setViewportSize(VIEWPORTS[viewport]);
   await page.emulateMedia({ colorScheme });
+  // The app can miss a change of colour scheme in the same frame as a resize.
+  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(resolve)));
+  await page.setViewportSize(VIEWPORTS[viewport]);
   await setFontScale(page, hasLargeText ? LARGE_FONT_SCALE : 1);
 }
 
