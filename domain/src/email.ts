@@ -6,7 +6,7 @@ const MAX_EMAIL_LENGTH = 254;
 /** What smart punctuation and keyboards without an apostrophe produce in its place. */
 const APOSTROPHE_PATTERN = /[‘’ʼ´]/g;
 /** Many SMTP servers refuse a non-ASCII local part, and a quoted one would be a second spelling. */
-const EMAIL_OPTIONS = { allow_utf8_local_part: false, blacklisted_chars: '"' };
+const UNQUOTED_ASCII_PATTERN = /^[!#-~]+$/;
 
 /** Returns the one stored spelling of a mailbox: lower case, with the domain in Punycode. */
 export function normalizeEmail(email: string): string {
@@ -39,4 +39,4 @@ export const emailSchema = z
   .string()
   .overwrite(normalizeEmail)
   .max(MAX_EMAIL_LENGTH, { error: 'too_long', abort: true })
-  .refine((email) => isEmail(email, EMAIL_OPTIONS), 'invalid_email');
+  .refine((email) => UNQUOTED_ASCII_PATTERN.test(email) && isEmail(email), 'invalid_email');

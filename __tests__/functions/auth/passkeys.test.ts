@@ -73,7 +73,7 @@ test('a wrong origin, relying party or challenge, no user verification and expir
   await expectErrorCode(signedOutClient.call('verifyPasskeySignIn', answer), 'passkey_rejected');
 });
 
-test('a registration challenge belongs to the member who asked for it', async () => {
+test('a registration challenge belongs to the member who requested it', async () => {
   const [owner, other] = [
     await createTestClient(await createTestMember()),
     await createTestClient(await createTestMember()),

@@ -93,6 +93,12 @@ test('a custom token from before a revocation opens no session after it', async 
   expect(await getAccess(await startSession(await requestCustomToken(email)))).toEqual(ALLOWED);
 });
 
+test('a registration that was authorized before a revocation stores no push token', async () => {
+  const member = await createCaller();
+  await member.call('revokeOwnSessions', { shouldRemovePasskeys: false });
+  await expect(registerTestDevice(member)).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
 test('a revocation for an unknown member fails', async () => {
   const { call } = await createAdmin();
   const input = { memberId: crypto.randomUUID(), shouldRemovePasskeys: false };

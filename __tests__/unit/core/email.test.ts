@@ -38,6 +38,7 @@ test.each([
   'ada@@example.org',
   'a..da@example.org',
   'a da@example.org',
+  'a\uD800@example.org',
   'ada@bü cher.example',
   '"ada"@example.org',
   'Ada <ada@example.org>',

@@ -1,10 +1,17 @@
-import { collections, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  DomainError,
+  MAX_IN_FILTER_SIZE,
+  type Account,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 /** Returns a custom token for a session that starts at `verifiedAt` (epoch ms). */
@@ -47,6 +54,19 @@ export async function planSessionRevocation(
       });
     }
   };
+}
+
+/** Keeps a call that was authorized just before a revocation from adding what that has removed. */
+export async function assertNoRevocationSince(
+  firestore: Firestore,
+  transaction: Transaction,
+  caller: Account,
+): Promise<void> {
+  const reference = firestore.doc(collections.accounts.getDocumentPath(caller.id));
+  const account = parseDocument(await transaction.get(reference), accountSchema);
+  if ((account?.sessionsValidAfter ?? 0) > (caller.sessionsValidAfter ?? 0)) {
+    throw new DomainError('unauthenticated', `session revoked: memberId=${caller.id}`);
+  }
 }
 
 /** Never rejects: a refreshed ID token keeps its session's start time, and is refused anyway. */

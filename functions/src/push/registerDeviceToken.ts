@@ -1,6 +1,7 @@
 import { DomainError } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { assertNoRevocationSince } from '../auth/sessions';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { getDeviceTokenReference, readTokenSettings } from './deviceTokens';
@@ -22,6 +23,7 @@ export async function registerDeviceToken(
   await firestore.runTransaction(async (transaction) => {
     const settings = await readTokenSettings(firestore, transaction, caller.id);
     if (settings === null) throw new DomainError('permission_denied', 'the account is not active');
+    await assertNoRevocationSince(firestore, transaction, caller);
     for (const { ref, updateTime } of evictedTokens)
       transaction.delete(ref, { lastUpdateTime: updateTime });
     transaction.set(reference, {

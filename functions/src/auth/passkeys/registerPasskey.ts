@@ -9,6 +9,7 @@ import { FieldValue, type QuerySnapshot } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../../core/CallableHandler';
 import { parseDocuments } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
+import { assertNoRevocationSince } from '../sessions';
 import { consumeChallenge, storeChallenge } from './challenges';
 import { getRelyingPartyId } from './relyingParty';
 import { parseResponse, rejectResponse } from './responses';
@@ -56,6 +57,7 @@ export async function verifyPasskeyRegistration(
 
   const { credential } = result.registrationInfo;
   await firestore.runTransaction(async (transaction) => {
+    await assertNoRevocationSince(firestore, transaction, caller);
     assertBelowLimit(await transaction.get(queryPasskeys(firestore, caller.id)));
     transaction.create(getPasskeyReference(firestore, credential.id), {
       memberId: caller.id,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
 import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
 import type { SheetAction } from '../../../context/DialogContext';
-import { useSessionRevocation } from '../../../hooks/auth/useSessionRevocation';
+import { useSessionRevocation } from '../../../components/auth/useSessionRevocation';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RosterPerson } from '../../../types/RosterPerson';
 import { showToast } from '../../../utils/toast';
@@ -34,7 +34,10 @@ export function useAccessActions({
       description: t('auth.revocation.hint'),
       icon: 'phone-portrait-outline',
       isRunning: isRevoking,
-      onPress: () => Promise.resolve(revokeSessions({ memberId, name })),
+      onPress: () => {
+        revokeSessions({ memberId, name });
+        return Promise.resolve();
+      },
     },
     memberId !== null &&
       !isSuspended && {

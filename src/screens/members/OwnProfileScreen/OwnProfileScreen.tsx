@@ -11,7 +11,7 @@ import { EditProfileButton } from '../../../components/members/EditProfileButton
 import { LegalLinks } from '../../../components/members/LegalLinks';
 import { ProfileLayout } from '../../../components/members/ProfileLayout';
 import { usePendingAdminTaskCount } from '../../../hooks/admin/usePendingAdminTaskCount';
-import { useSessionRevocation } from '../../../hooks/auth/useSessionRevocation';
+import { useSessionRevocation } from '../../../components/auth/useSessionRevocation';
 import { useSignOut } from '../../../hooks/auth/useSignOut';
 import { useOwnDeletionRequest } from '../../../hooks/deletion/useOwnDeletionRequest';
 import { useAccount } from '../../../hooks/useAccount';

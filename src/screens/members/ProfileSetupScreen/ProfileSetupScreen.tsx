@@ -32,7 +32,7 @@ const EMPTY_PROFILE: ProfileFormValues = {
 };
 
 /** Returns a function that signs out, and asks first if the form `isDirty`. */
-function useLeaveSetup(isDirty: boolean): () => Promise<void> {
+function useSetupSignOut(isDirty: boolean): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
@@ -58,7 +58,7 @@ export function ProfileSetupScreen(): ReactElement {
   const { organizationName } = useServices().config;
   const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
   const form = useProfileForm({ ...EMPTY_PROFILE, displayName: defaults.value?.name ?? '' });
-  const leaveSetup = useLeaveSetup(form.isDirty);
+  const confirmSignOut = useSetupSignOut(form.isDirty);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isFooterFixed = !isKeyboardVisible && height / fontScale >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
 
@@ -82,7 +82,11 @@ export function ProfileSetupScreen(): ReactElement {
       subtitle={t('members.setup.welcome', { organizationName })}
       background="surface"
       actions={[
-        { icon: 'log-out-outline', label: t('members.ownProfile.signOut'), onPress: leaveSetup },
+        {
+          icon: 'log-out-outline',
+          label: t('members.ownProfile.signOut'),
+          onPress: confirmSignOut,
+        },
       ]}
       footer={isFooterFixed && defaults.value && <View style={styles.footer}>{footer}</View>}
     >

@@ -1,10 +1,10 @@
 import { isErrorCode } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { useRevokeMemberSessionsMutation, useRevokeOwnSessionsMutation } from '../../api/auth.api';
-import { AppText } from '../../components/common/AppText';
+import { AppText } from '../common/AppText';
 import { createStyles } from '../../theme';
 import { showErrorToast, showToast } from '../../utils/toast';
-import { useDialogs } from '../useDialogs';
+import { useDialogs } from '../../hooks/useDialogs';
 
 interface SessionRevocation {
   /** Requires confirmation. Without `member`, it revokes the caller's own sessions. */
