@@ -1,4 +1,5 @@
 import { signInWithCustomToken } from 'firebase/auth';
+import { verifyPasskeyRegistration } from '../../../functions/src/auth/passkeys/registerPasskey';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { createTestClient, type TestClient } from '../../support/client';
 import { expectErrorCode } from '../../support/expectErrorCode';
@@ -103,4 +104,19 @@ test('only its member lists and removes a passkey, which then stops working', as
     signedOutClient.call('verifyPasskeySignIn', await signChallenge()),
     'passkey_rejected',
   );
+});
+
+test('a registration that was authorized before a revocation stores no passkey', async () => {
+  const member = await createTestMember();
+  const client = await createTestClient(member);
+  const { challengeId, optionsJson } = await client.call('startPasskeyRegistration', {});
+  const responseJson = createAuthenticator().createCredential(buildCeremony(optionsJson));
+  await client.call('revokeOwnSessions', { shouldRemovePasskeys: true });
+
+  const input = { challengeId, responseJson, platform: 'ios' } as const;
+  await expect(
+    verifyPasskeyRegistration(functionsContext, { input, caller: member, ipAddress: '' }),
+  ).rejects.toMatchObject({ code: 'unauthenticated' });
+  const passkeys = adminFirestore.collection('passkeys').where('memberId', '==', member.id);
+  expect((await passkeys.get()).size).toBe(0);
 });
