@@ -1,5 +1,6 @@
 import { signOut as expireSignIn } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
+import { commitMembers } from '../../../dev/seed/commitMembers';
 import { signInAsMember } from '../../../dev/testLogins/signInAsMember';
 import { revokeSessions } from '../../../functions/src/auth/sessions';
 import { deleteMember } from '../../../functions/src/deletion/deleteMember';
@@ -112,7 +113,7 @@ test('a deleted member’s picked files are cleared with their last draft', asyn
   store.dispatch(draftChanged({ key: 'chat', changes: { attachments } }));
   jest.spyOn(services.files, 'listPickedFileIds').mockResolvedValue(['file-id']);
   const deletePickedFiles = jest.spyOn(services.files, 'deletePickedFiles');
-  await adminFirestore.doc(`members/${member.id}`).update({ status: 'deleted' });
+  await commitMembers([{ id: member.id, status: 'deleted' }]);
   await expireSignIn(services.firebase.auth);
   await waitUntil(() => !isStored(member.id));
   expect(deletePickedFiles).toHaveBeenCalledWith(['file-id']);

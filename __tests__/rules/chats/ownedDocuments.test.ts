@@ -1,7 +1,6 @@
 import {
   collections,
   DEFAULT_MEMBER_SETTINGS,
-  getBlockPath,
   getDirectChannelId,
   MUTED_FOREVER,
 } from '@clubroom/domain';
@@ -45,7 +44,7 @@ const OWNED_DOCUMENTS = [
   },
   {
     name: 'blocks',
-    getPath: getBlockPath,
+    getPath: collections.blocks.getDocumentPath,
     buildData: (memberId: string, blockedMemberId: string) => ({
       memberId,
       blockedMemberId,
