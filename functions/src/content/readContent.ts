@@ -1,4 +1,5 @@
 import {
+  collections,
   commentSchema,
   getDirectMemberIds,
   messageSchema,
@@ -25,13 +26,13 @@ export async function readContent(
 ): Promise<ContentRecord | null> {
   const snapshot = await firestore.doc(documentPath).get();
   switch (snapshot.ref.parent.id) {
-    case 'posts': {
+    case collections.posts.id: {
       const post = parseDocument(snapshot, postSchema);
       return (
         post && { kind: 'post', content: post, authorId: post.authorId, groupId: post.groupId }
       );
     }
-    case 'comments': {
+    case collections.comments.id: {
       const content = parseDocument(snapshot, commentSchema);
       if (content === null) return null;
       const post = await readPost({ firestore }, content.postId);
@@ -45,7 +46,7 @@ export async function readContent(
         }
       );
     }
-    case 'messages': {
+    case collections.messages.id: {
       const content = parseDocument(snapshot, messageSchema);
       if (content === null) return null;
       const groupId = getDirectMemberIds(content.channelId) === null ? content.channelId : null;

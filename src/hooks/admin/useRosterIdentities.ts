@@ -7,7 +7,7 @@ import { useIsOnline } from '../useIsOnline';
 export interface RosterIdentities {
   /** By the id in the key, whether that is a member's or an entry's. */
   identitiesById: Partial<Record<string, RosterIdentity>>;
-  /** True if the server has answered, so that a missing id belongs to a deleted person. */
+  /** True if the server has responded, so that a missing id belongs to a deleted person. */
   isComplete: boolean;
 }
 
