@@ -51,6 +51,23 @@ test('an interrupted migration continues with the remaining documents', async ()
   expect(await runMigration(firestore, [step])).toBe(0);
 });
 
+test('a page is read again if a concurrent write fails its precondition', async () => {
+  await storeDocuments([['counters/first', { count: 1 }]]);
+  const step: MigrationStep = {
+    description: 'Copy the count',
+    createQuery: () => firestore.collection('counters'),
+    migrateDocument: async (snapshot, batch) => {
+      const { ref, updateTime } = snapshot;
+      if (snapshot.get('count') === 1) await ref.update({ count: 2 });
+      batch.update(ref, { copiedCount: snapshot.get('count') }, { lastUpdateTime: updateTime });
+      return true;
+    },
+  };
+
+  expect(await runMigration(firestore, [step])).toBe(1);
+  expect((await firestore.doc('counters/first').get()).get('copiedCount')).toBe(2);
+});
+
 test('the command migrates format version 1 once, and a dry run writes nothing', async () => {
   await storeDocuments(
     Object.entries(

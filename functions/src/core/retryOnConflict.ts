@@ -15,7 +15,7 @@ const conflictErrorSchema = z.object({
 });
 
 /** Repeats `readAndWrite` while a concurrent write invalidates its precondition. */
-export function retryOnConflict(readAndWrite: () => Promise<void>): Promise<void> {
+export function retryOnConflict<TResult>(readAndWrite: () => Promise<TResult>): Promise<TResult> {
   return retry(readAndWrite, {
     retries: MAX_RETRY_COUNT,
     delay: (attemptIndex) => randomInt((attemptIndex + 1) * RETRY_JITTER_STEP_MS),

@@ -5,6 +5,7 @@ import {
   type QueryDocumentSnapshot,
   type WriteBatch,
 } from 'firebase-admin/firestore';
+import { retryOnConflict } from '../core/retryOnConflict';
 
 const PAGE_SIZE = 200;
 
@@ -47,13 +48,18 @@ async function runStep(
   let examinedCount = 0;
   let changedCount = 0;
   let pageQuery = query.orderBy(FieldPath.documentId()).limit(PAGE_SIZE);
-  for (;;) {
+  // Members keep writing during a migration, which fails the precondition of a step's update.
+  const migratePage = async () => {
     const { docs } = await pageQuery.get();
     const batch = firestore.batch();
     const results = await Promise.all(
       docs.map(async (snapshot) => migrateDocument(snapshot, batch)),
     );
     if (!isDryRun && results.includes(true)) await batch.commit();
+    return { docs, results };
+  };
+  for (;;) {
+    const { docs, results } = await retryOnConflict(migratePage);
     examinedCount += docs.length;
     changedCount += results.filter(Boolean).length;
     onProgress?.({ description, totalCount, examinedCount, changedCount });
