@@ -118,3 +118,15 @@ test('the association files name the configured apps, for links and for passkeys
   expect(android.target.package_name).toBe('org.example.clubroom');
   expect(android.relation).toContain('delegate_permission/common.get_login_creds');
 });
+
+test('the public settings need no sign-in, and a device revalidates them', async () => {
+  const { headers, body } = await fetchPage('/settings.json');
+  expect(JSON.parse(body)).toMatchObject({
+    minimumAppVersion: '2.0.0',
+    storeUrls: {
+      ios: null,
+      android: 'https://play.google.com/store/apps/details?id=org.example.clubroom',
+    },
+  });
+  expect(headers.get('cache-control')).toContain('max-age=0');
+});

@@ -15,6 +15,7 @@ import type { KeyValueStorage } from '../../../src/services/storage/KeyValueStor
 import type { AppStore } from '../../../src/store/createAppStore';
 import { registerMediaListeners } from '../../../src/store/listeners/media.listeners';
 import { registerOutboxListeners } from '../../../src/store/listeners/outbox.listeners';
+import { registerPublicSettingsListeners } from '../../../src/store/listeners/publicSettings.listeners';
 import { restoreDraftsAndOutbox } from '../../../src/store/outbox/outboxStorage';
 import type { AppStartListening } from '../../../src/store/storeTypes';
 import { buildServices } from '../../builders/services';
@@ -50,7 +51,7 @@ interface LaunchOptions {
   services?: Parameters<typeof buildServices>[0];
 }
 
-/** Starts the real reducers with the listeners of drafts, uploads and the outbox. */
+/** Starts the real reducers with the listeners of drafts, uploads, the outbox and public settings. */
 export function createOutboxApp(
   backend: FakeBackend,
   storage: KeyValueStorage,
@@ -67,6 +68,7 @@ export function createOutboxApp(
   const listeners = createListenerMiddleware({ extra });
   registerOutboxListeners(listeners.startListening as AppStartListening);
   registerMediaListeners(listeners.startListening as AppStartListening);
+  registerPublicSettingsListeners(listeners.startListening as AppStartListening);
   const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

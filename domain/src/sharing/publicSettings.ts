@@ -15,10 +15,11 @@ export const publicSettingsSchema = z.object({
 
 export type PublicSettings = z.infer<typeof publicSettingsSchema>;
 
+/** The stores accept a `version` such as 2.1, whose missing part counts as 0. */
 export function isVersionBelow(version: string, minimumVersion: string): boolean {
-  const minimumParts = minimumVersion.split('.');
-  const differences = version
+  const parts = version.split('.');
+  const differences = minimumVersion
     .split('.')
-    .map((part, index) => Number(part) - Number(minimumParts[index]));
+    .map((minimumPart, index) => Number(parts[index] ?? 0) - Number(minimumPart));
   return (differences.find((difference) => difference !== 0) ?? 0) < 0;
 }
