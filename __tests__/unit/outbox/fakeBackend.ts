@@ -40,6 +40,9 @@ export function createFakeBackend() {
     calls: [] as { name: CallableName; input: unknown }[],
     requestCount: 0,
     isDenyingWrites: false,
+    /** While true, no read or write gets a response. A reset of the connection clears it. */
+    isConnectionHalfOpen: false,
+    resetCount: 0,
     clockOffsetMs: 0,
     writingPausedUntil: null as number | null,
     getNetworkFault: (_path: string): NetworkFault => 'none',
@@ -52,6 +55,7 @@ export type FakeBackend = ReturnType<typeof createFakeBackend>;
 export function connectToBackend(backend: FakeBackend, isTerminated: () => boolean) {
   const resetListeners: (() => void)[] = [];
   const getServerTimeMs = () => Date.now() + backend.clockOffsetMs;
+  const waitForReset = () => new Promise<void>((resolve) => resetListeners.push(resolve));
   const waitForNetwork = () =>
     new Promise<void>((resolve) => setTimeout(() => isTerminated() || resolve(), LATENCY_MS));
 
@@ -73,16 +77,17 @@ export function connectToBackend(backend: FakeBackend, isTerminated: () => boole
       backend.requestCount++;
       for (;;) {
         await waitForNetwork();
-        const fault = backend.getNetworkFault(path);
+        const fault = backend.isConnectionHalfOpen ? 'dropRequest' : backend.getNetworkFault(path);
         const isAccepted = fault !== 'dropRequest' && applyWrite(path, fields);
         await waitForNetwork();
-        if (fault !== 'none') await new Promise<void>((resolve) => resetListeners.push(resolve));
+        if (fault !== 'none') await waitForReset();
         else if (isAccepted) return;
         else throw Object.assign(new Error(`denied: path=${path}`), { code: 'permission-denied' });
       }
     },
     async readDocument(path: string) {
       await waitForNetwork();
+      if (backend.isConnectionHalfOpen) await waitForReset();
       return { metadata: { hasPendingWrites: false }, data: () => backend.documents.get(path) };
     },
     async callFunction(name: CallableName, input: unknown) {
@@ -90,6 +95,10 @@ export function connectToBackend(backend: FakeBackend, isTerminated: () => boole
       backend.calls.push({ name, input });
       return { serverTimeMs: getServerTimeMs(), writingPausedUntil: backend.writingPausedUntil };
     },
-    resetConnection: () => resetListeners.splice(0).forEach((resolve) => resolve()),
+    resetConnection() {
+      backend.isConnectionHalfOpen = false;
+      backend.resetCount++;
+      for (const resolve of resetListeners.splice(0)) resolve();
+    },
   };
 }

@@ -16,7 +16,7 @@ import {
 } from '../../../src/store/outbox/outboxActions';
 import { buildAttachment } from '../../builders/attachment';
 import { buildPost } from '../../builders/post';
-import { buildServices, createMemoryStorage } from '../../builders/services';
+import { buildPublicSettings, createMemoryStorage } from '../../builders/services';
 import { advanceMinutes, advanceUntilSettled, CHANNEL_ID, launchOutbox } from './launchOutbox';
 
 const DRAFT_KEY = 'draft';
@@ -152,6 +152,29 @@ describe('delivery', () => {
     expect(backend.requestCount).toBe(3);
   });
 
+  test('a half-open connection is reset while the oldest entry waits for a read', async () => {
+    backend.isConnectionHalfOpen = true;
+    const payload = { channelId: CHANNEL_ID, archived: true, lastMessageAt: 0 };
+    await app.dispatch(enqueueOperation({ type: 'setChatArchived', payload }));
+    await sendText('Hello');
+    await advanceMinutes(1);
+    expect(listUnsent()).toEqual([]);
+
+    backend.isConnectionHalfOpen = true;
+    await app.dispatch(enqueueOperation({ type: 'setChatArchived', payload }));
+    await advanceMinutes(1);
+    expect(listUnsent()).toEqual([]);
+  });
+
+  test('entries that time out together reset the connection once', async () => {
+    backend.isConnectionHalfOpen = true;
+    await sendText('Message');
+    await sendText('Post', GROUP);
+    await app.dispatch(enqueueOperation(createRsvp('going')));
+    await advanceMinutes(1);
+    expect([listUnsent(), backend.resetCount]).toEqual([[], 1]);
+  });
+
   test('nothing is attempted offline, and a sent entry leaves the store after a delay', async () => {
     app.dispatch(connectivityChanged(false));
     await sendText('Hello');
@@ -234,10 +257,7 @@ describe('delivery', () => {
   });
 
   test('a denial keeps the entry pending if the app needs an update', async () => {
-    const settings = {
-      ...(await buildServices().fetchPublicSettings()),
-      minimumAppVersion: '99.0.0',
-    };
+    const settings = buildPublicSettings({ minimumAppVersion: '99.0.0' });
     await restartApp({ services: { fetchPublicSettings: async () => settings } });
     backend.isDenyingWrites = true;
     await sendText('Hello');

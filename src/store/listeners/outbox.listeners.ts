@@ -1,7 +1,10 @@
 import { collections, SECOND_MS } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { REQUEST_TIMEOUT_MS } from '../../api/core/withTimeout';
 import { messagesApi } from '../../api/messages.api';
+import { resetConnection } from '../../api/network.api';
 import type { RootState } from '../../reducers';
+import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { draftChanged } from '../../reducers/drafts.reducer';
 import {
   outboxEntryRemoved,
@@ -11,7 +14,7 @@ import {
   type OutboxEntry,
 } from '../../reducers/outbox.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
-import { deliverEntry } from '../outbox/deliverEntry';
+import { deliverEntry, outboxRequestTimedOut } from '../outbox/deliverEntry';
 import { saveDraft } from '../outbox/draftStorage';
 import { restoreOutbox } from '../outbox/outboxStorage';
 import { retryUntilResolved } from '../retryWithBackoff';
@@ -73,6 +76,18 @@ export function registerOutboxListeners(startListening: AppStartListening): void
       if (drainStarted.match(action)) return drainTarget(action.payload, api);
       api.cancelActiveListeners();
       if (memberActivated.match(action)) await runOutbox(action.payload.memberId, api);
+    },
+  });
+
+  // The SDK does not detect a half-open connection. One reset per timeout serves every target.
+  startListening({
+    actionCreator: outboxRequestTimedOut,
+    effect: async (_action, api) => {
+      if (!selectIsOnline(api.getState())) return;
+      api.unsubscribe();
+      void resetConnection(api.extra, true);
+      await api.take(memberDeactivated.match, REQUEST_TIMEOUT_MS);
+      api.subscribe();
     },
   });
 

@@ -1,4 +1,5 @@
-import type { ErrorCode } from '@clubroom/domain';
+import { DomainError, type ErrorCode } from '@clubroom/domain';
+import { createAction } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isTransientError, toAppError } from '../../api/core/toAppError';
 import { withTimeout } from '../../api/core/withTimeout';
@@ -13,7 +14,6 @@ import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import {
   outboxEntrySaved,
   outboxPauseChanged,
-  selectPendingEntries,
   type OutboxEntry,
 } from '../../reducers/outbox.reducer';
 import { selectIsUpdateRequired } from '../../reducers/publicSettings.reducer';
@@ -30,19 +30,13 @@ const RETRYABLE_ERROR_CODES: ErrorCode[] = [
   'upload_failed',
 ];
 
+export const outboxRequestTimedOut = createAction('outbox/requestTimedOut');
+
 /** Waits for `request` without sending it again, so that the SDK never holds two copies. */
-async function waitForResponse(
-  api: AppListenerApi,
-  entryId: string,
-  request: Promise<void>,
-): Promise<void> {
+async function waitForResponse(api: AppListenerApi, request: Promise<void>): Promise<void> {
   const response = Promise.allSettled([request]);
-  while (!(await api.pause(withTimeout(response).catch(() => null)))) {
-    // The SDK does not detect a half-open connection. One entry resets it on behalf of all.
-    const state = api.getState();
-    if (selectIsOnline(state) && selectPendingEntries(state)[0]?.id === entryId)
-      void resetConnection(api.extra, true);
-  }
+  while (!(await api.pause(withTimeout(response).catch(() => null))))
+    api.dispatch(outboxRequestTimedOut());
   return request;
 }
 
@@ -76,7 +70,7 @@ async function sendEntry(api: AppListenerApi, entry: OutboxEntry): Promise<Error
     if (!isEqual(operation, entry.operation))
       await api.pause(api.dispatch(saveEntry({ ...entry, operation })));
     const request = writeOperation(api.extra.firebase.firestore, operation, entry.memberId);
-    await waitForResponse(api, entry.id, request);
+    await waitForResponse(api, request);
     return null;
   } catch (cause) {
     api.throwIfCancelled();
@@ -120,7 +114,13 @@ async function attemptDelivery(
  * entry started earlier, a restart could repeat this one after it, and so undo it.
  */
 export async function deliverEntry(api: AppListenerApi, queuedEntry: OutboxEntry): Promise<void> {
-  const entry = await retryUntilResolved(api, () => attemptDelivery(api, queuedEntry));
+  const entry = await retryUntilResolved(api, () =>
+    attemptDelivery(api, queuedEntry).catch((error: unknown) => {
+      if (error instanceof DomainError && error.code === 'timeout')
+        api.dispatch(outboxRequestTimedOut());
+      throw error;
+    }),
+  );
   if (entry.status === 'sent') api.dispatch(outboxEntrySaved(entry));
   const recordResult = entry.status === 'sent' ? removeStoredEntry : saveEntry;
   await retryUntilResolved(api, () => api.dispatch(recordResult(entry)));
