@@ -8,6 +8,7 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { Platform } from 'react-native';
 import { devicePermissionService } from '../../../src/services/device/media/devicePermissionService';
 import { expoMediaPicker } from '../../../src/services/device/media/expoMediaPicker';
 import { pickFiles } from '../../../src/services/device/media/pickFiles';
@@ -82,6 +83,22 @@ it('requests a copy of a document, because its metadata is erased in place', asy
   expect(getDocumentAsync).toHaveBeenCalledWith(
     expect.objectContaining({ copyToCacheDirectory: true }),
   );
+});
+
+it('deletes the copy of a document that iOS imports, and no other temporary file', async () => {
+  const temporaryUri = Paths.join(Paths.cache, '..', '..', 'tmp');
+  const importedFile = new File(temporaryUri, 'org.example.app-Inbox', 'members.csv');
+  const otherFile = new File(temporaryUri, 'uploads', 'body');
+  for (const file of [importedFile, otherFile]) file.create({ intermediates: true });
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'file:///a', name: 'members.csv', size: 7, lastModified: 0 }],
+  });
+
+  expect(await pickFiles()).toHaveLength(1);
+
+  expect(importedFile.exists).toBe(Platform.OS !== 'ios');
+  expect(otherFile.exists).toBe(true);
 });
 
 it('sanitizes the name and type of a picked document', async () => {
