@@ -50,17 +50,21 @@ test('a repeated save stores one event and notifies once', async () => {
   ]);
 });
 
-test('a past event notifies everyone once, when its date is corrected', async () => {
-  const token = await registerTestDevice(await createTestMember());
-  const start = { date: '2020-01-01', time: '10:00' };
-  const eventId = randomUUID();
-  await saveEvent(eventId, { start, end: start });
-  expect(await readPushes(token)).toEqual([]);
+test.each(['date', 'end'])(
+  'a past event notifies everyone once, when its %s is corrected',
+  async (correctedField) => {
+    const token = await registerTestDevice(await createTestMember());
+    const start = { date: '2020-01-01', time: '10:00' };
+    const eventId = randomUUID();
+    await saveEvent(eventId, { start, end: start });
+    expect(await readPushes(token)).toEqual([]);
 
-  await saveEvent(eventId);
-  await saveEvent(eventId, { location: 'Garden' });
-  expect(await readPushTitles(token)).toEqual(['New event: Annual meeting']);
-});
+    const fields = correctedField === 'end' ? { start } : {};
+    await saveEvent(eventId, fields);
+    await saveEvent(eventId, { ...fields, location: 'Garden' });
+    expect(await readPushTitles(token)).toEqual(['New event: Annual meeting']);
+  },
+);
 
 test('a new end, a new location and a cancellation notify only those going or maybe', async () => {
   const eventId = randomUUID();

@@ -22,19 +22,23 @@ const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'location'] as const;
 type NotifiedFields = Pick<OrganizationEvent, (typeof NOTIFIED_FIELDS)[number]>;
 
 /**
- * Everyone is notified of a new event, and of an ended one that gets a new start, whose creation may
- * have notified nobody. Attendees are notified of a change. An ended event notifies nobody.
+ * Everyone is notified of a new event, and of an ended one that gets a new start or had ended
+ * before `createdAt`. Attendees are notified of a change. An ended event notifies nobody.
  */
 function createNotification(
   eventId: string,
-  before: NotifiedFields | null,
+  before: (NotifiedFields & { createdAt: number }) | null,
   after: NotifiedFields,
   actorId: string,
 ): NotificationRequest | null {
   const nowMs = Date.now();
   if (after.endsAt <= nowMs) return null;
   const origin = { actorId, groupId: null };
-  if (before === null || (before.endsAt <= nowMs && before.startsAt !== after.startsAt)) {
+  if (
+    before === null ||
+    before.endsAt <= before.createdAt ||
+    (before.endsAt <= nowMs && before.startsAt !== after.startsAt)
+  ) {
     return {
       ...origin,
       type: 'eventCreated',
@@ -59,7 +63,8 @@ export async function saveEvent(
   const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
 
   await context.firestore.runTransaction(async (transaction) => {
-    const storedEvent = parseDocument(await transaction.get(reference), eventSchema);
+    const snapshot = await transaction.get(reference);
+    const storedEvent = parseDocument(snapshot, eventSchema);
     if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId=${eventId}`);
     const mergedFields = mergeEdit(fields, storedEvent && toEventFields(storedEvent), baseline);
     if (!eventFieldsSchema.safeParse(mergedFields).success) {
@@ -85,7 +90,7 @@ export async function saveEvent(
     }
     const notification = createNotification(
       eventId,
-      storedEvent,
+      storedEvent && { ...storedEvent, createdAt: snapshot.createTime?.toMillis() ?? 0 },
       { ...details, ...period },
       caller.id,
     );
