@@ -1,7 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import { useMemo } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { MessageListRef } from '../../../src/screens/chats/ConversationScreen/list/listPosition';
+import type { ScrollTarget } from '../../../src/screens/chats/ConversationScreen/list/useMessageWindow';
 import { useScrollPosition } from '../../../src/screens/chats/ConversationScreen/list/useScrollPosition';
 import type { ConversationRow } from '../../../src/screens/chats/ConversationScreen/rows/ConversationRow';
 import { ThemeProvider } from '../../../src/theme/ThemeProvider';
@@ -19,9 +21,12 @@ const END_SCROLL_EVENT = {
 interface ListState {
   rowKeys: string[];
   hasNewer: boolean;
+  dividerKey?: string;
+  target?: ScrollTarget;
+  isPressed?: boolean;
 }
 
-function renderScrollPosition(initialProps: ListState, dividerKey: string | null = null) {
+function renderScrollPosition(initialProps: ListState) {
   const scrollToEnd = jest.fn();
   const list = {
     props: {},
@@ -33,13 +38,14 @@ function renderScrollPosition(initialProps: ListState, dividerKey: string | null
   };
   const listRef = { current: list as unknown as MessageListRef };
   const { result, rerender } = renderHook(
-    ({ rowKeys, hasNewer }: ListState) => {
-      const rows = rowKeys.map((key) => ({ key }) as ConversationRow);
+    ({ rowKeys, hasNewer, dividerKey, target, isPressed = false }: ListState) => {
+      const rows = useMemo(() => rowKeys.map((key) => ({ key }) as ConversationRow), [rowKeys]);
       const props = useScrollPosition({
         listRef,
         rows,
-        target: null,
-        dividerKey,
+        target: target ?? null,
+        dividerKey: dividerKey ?? null,
+        isPressed,
         hasNewer,
         isVisible: true,
         onScrolledUpChange: noop,
@@ -70,10 +76,11 @@ test('stays at the end when the server’s page replaces the cached one during o
 });
 
 test('does not skip the last page when it arrives at the end of the loaded range', async () => {
-  const { listProps, rerender, scrollToEnd } = renderScrollPosition(
-    { rowKeys: ['divider', 'a', 'b'], hasNewer: true },
-    'divider',
-  );
+  const { listProps, rerender, scrollToEnd } = renderScrollPosition({
+    rowKeys: ['divider', 'a', 'b'],
+    hasNewer: true,
+    dividerKey: 'divider',
+  });
   await flushPromises();
 
   listProps.onScroll?.(END_SCROLL_EVENT);
@@ -83,4 +90,52 @@ test('does not skip the last page when it arrives at the end of the loaded range
   listProps.onScroll?.(END_SCROLL_EVENT);
   rerender({ rowKeys: ['divider', 'a', 'b', 'c', 'd', 'e'], hasNewer: false });
   expect(scrollToEnd).toHaveBeenCalled();
+});
+
+describe('during a press', () => {
+  const pressedState = { rowKeys: ['a'], hasNewer: false, isPressed: true };
+
+  function renderPressedList() {
+    const result = renderScrollPosition({ ...pressedState, isPressed: false });
+    jest.clearAllMocks();
+    result.rerender(pressedState);
+    return result;
+  }
+
+  test('a new message scrolls the list only after the release', () => {
+    const { listProps, rerender, scrollToEnd } = renderPressedList();
+    const state = { ...pressedState, rowKeys: ['a', 'b'] };
+
+    rerender(state);
+    listProps.onContentSizeChange?.(0, CONTENT_HEIGHT);
+    expect(scrollToEnd).not.toHaveBeenCalled();
+
+    rerender({ ...state, isPressed: false });
+    expect(scrollToEnd).toHaveBeenCalled();
+  });
+
+  test('a burst scrolls the list to its divider only after the release', async () => {
+    const { rerender, scrollToEnd, scrollToIndex } = renderPressedList();
+    const state = { ...pressedState, rowKeys: ['a', 'divider', 'b'], dividerKey: 'divider' };
+
+    rerender(state);
+    expect(scrollToIndex).not.toHaveBeenCalled();
+
+    rerender({ ...state, isPressed: false });
+    await flushPromises();
+    expect(scrollToIndex).toHaveBeenCalledWith(expect.objectContaining({ index: 1 }));
+    expect(scrollToEnd).not.toHaveBeenCalled();
+  });
+
+  test('a jump to the end scrolls the list at once', () => {
+    const { rerender, scrollToEnd } = renderPressedList();
+    rerender({ ...pressedState, target: { messageId: null } as ScrollTarget });
+    expect(scrollToEnd).toHaveBeenCalled();
+  });
+
+  test('a release without a new message does not scroll, so it cannot disturb a drag', () => {
+    const { rerender, scrollToEnd } = renderPressedList();
+    rerender({ ...pressedState, isPressed: false });
+    expect(scrollToEnd).not.toHaveBeenCalled();
+  });
 });

@@ -14,6 +14,7 @@ import { useStyles } from './styles';
 import { useDeferredPrepend } from './useDeferredPrepend';
 import { useDrawDistance } from './useDrawDistance';
 import type { MessageWindow, ScrollTarget } from './useMessageWindow';
+import { usePressObserver } from './usePressObserver';
 import { useScrollPosition } from './useScrollPosition';
 import { useSeenMessageReport } from './useSeenMessageReport';
 
@@ -86,7 +87,8 @@ export function MessageList({
   const styles = useStyles();
   const isVisible = useIsScreenVisible();
   const markedMessageId = useMarkedMessageId(target);
-  const { onStartShouldSetResponderCapture, ...drawProps } = useDrawDistance();
+  const { isPressed, viewProps } = usePressObserver();
+  const drawProps = useDrawDistance(isPressed);
   const listRef = useRef<FlashListRef<ConversationRow>>(null);
   const { rows, onViewportChange: applyPrepend } = useDeferredPrepend(listRef, loadedRows, [
     target?.messageId,
@@ -111,15 +113,13 @@ export function MessageList({
     dividerKey,
     hasNewer: list.hasNewer,
     isVisible,
+    isPressed,
     onScrolledUpChange,
     onViewportChange,
   });
 
   return (
-    <View
-      style={styles.container}
-      onStartShouldSetResponderCapture={onStartShouldSetResponderCapture}
-    >
+    <View style={styles.container} {...viewProps}>
       <AppList
         ref={listRef}
         role="region"

@@ -14,6 +14,8 @@ interface ScrollOptions {
   dividerKey: string | null;
   hasNewer: boolean;
   isVisible: boolean;
+  /** Defers every scroll but that to a new `target`, until it is false again. */
+  isPressed: boolean;
   onScrolledUpChange: (isScrolledUp: boolean) => void;
   onViewportChange: () => void;
 }
@@ -29,6 +31,7 @@ export function useScrollPosition({
   dividerKey,
   hasNewer,
   isVisible,
+  isPressed,
   onScrolledUpChange,
   onViewportChange,
 }: ScrollOptions): Partial<FlashListProps<ConversationRow>> {
@@ -42,6 +45,8 @@ export function useScrollPosition({
   const stateRef = useRef({
     isFollowing: initialScrollIndex === undefined,
     isSeekingRow: false,
+    isDeferring: false,
+    hasDeferredScroll: false,
     hasNewer,
     isVisible,
     offset: 0,
@@ -53,9 +58,10 @@ export function useScrollPosition({
 
   const { followEnd, showRow, ...handlers } = useMemo(() => {
     const followEnd = (): void => {
-      const { isFollowing, isVisible } = stateRef.current;
+      const { isFollowing, isVisible, isDeferring } = stateRef.current;
+      stateRef.current.hasDeferredScroll = isDeferring;
       // FlashList's own `scrollToEnd` waits for a timer, which would show the old position first.
-      if (isFollowing && isVisible)
+      if (isFollowing && isVisible && !isDeferring)
         listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
     };
     const showRow = (list: MessageListRef, key: string): void => {
@@ -135,6 +141,10 @@ export function useScrollPosition({
       else if (findRowIndex(rows, target.messageId) === undefined) return;
       else showRow(list, target.messageId);
       state.handledTarget = target;
+      state.isDeferring = false;
+    } else if (state.isDeferring) {
+      state.hasDeferredScroll = true;
+      return;
     } else if (dividerKey && dividerKey !== state.handledDividerKey && state.isFollowing) {
       showRow(list, dividerKey);
     }
@@ -142,6 +152,10 @@ export function useScrollPosition({
     if (hasNewer) state.isFollowing = false;
     followEnd();
   });
+  useLayoutEffect(() => {
+    stateRef.current.isDeferring = isPressed;
+    if (!isPressed && stateRef.current.hasDeferredScroll) applyScrollRequests();
+  }, [isPressed]);
   useLayoutEffect(() => applyScrollRequests(), [rows, target, isVisible]);
 
   return { ...handlers, initialScrollIndex };
