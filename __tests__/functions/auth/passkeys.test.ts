@@ -45,11 +45,14 @@ test('a passkey signs its member in, from the web origin or the Android app, onc
   const { member, signChallenge } = await registerPasskey();
   const androidOrigin = `android:apk-key-hash:${Buffer.alloc(32, 0xab).toString('base64url')}`;
   for (const origin of [passkeyOrigin, androidOrigin]) {
-    const answer = await signChallenge({ origin });
-    const { token } = await signedOutClient.call('verifyPasskeySignIn', answer);
+    const assertion = await signChallenge({ origin });
+    const { token } = await signedOutClient.call('verifyPasskeySignIn', assertion);
     const { auth } = await createTestClient();
     expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
-    await expectErrorCode(signedOutClient.call('verifyPasskeySignIn', answer), 'passkey_rejected');
+    await expectErrorCode(
+      signedOutClient.call('verifyPasskeySignIn', assertion),
+      'passkey_rejected',
+    );
   }
 });
 
@@ -67,11 +70,11 @@ test('a wrong origin, relying party or challenge, no user verification and expir
       'passkey_rejected',
     );
   }
-  const answer = await signChallenge();
+  const assertion = await signChallenge();
   await adminFirestore
-    .doc(`passkeyChallenges/${answer.challengeId}`)
+    .doc(`passkeyChallenges/${assertion.challengeId}`)
     .update({ expiresAt: new Date(0) });
-  await expectErrorCode(signedOutClient.call('verifyPasskeySignIn', answer), 'passkey_rejected');
+  await expectErrorCode(signedOutClient.call('verifyPasskeySignIn', assertion), 'passkey_rejected');
 });
 
 test('a registration challenge belongs to the member who requested it', async () => {

@@ -20,7 +20,7 @@ type FieldName<TDocument> = 'id' | (TDocument extends unknown ? keyof TDocument 
  * - `keep`: leaves the id, which then reads "Former member".
  * - `custom`: runs the collection's handler in `functions/src/deletion`, which the compiler demands.
  */
-export type MemberDeletionPolicy = 'delete' | 'removeOnRequest' | 'keep' | 'custom';
+type MemberDeletionPolicy = 'delete' | 'removeOnRequest' | 'keep' | 'custom';
 
 interface CollectionOptions<TField extends string> {
   /** The fields that hold a member id, with what the deletion of that member does. */

@@ -23,7 +23,7 @@ export function toInstant({ date, time }: LocalDateTime, timezone: string): numb
   return createZonedMoment(`${date}T${time}`, timezone).valueOf();
 }
 
-export function toLocalDateTime(epochMs: number, timezone: string): LocalDateTime {
+function toLocalDateTime(epochMs: number, timezone: string): LocalDateTime {
   const zonedTime = createZonedMoment(epochMs, timezone);
   return { date: zonedTime.format(ISO_DATE_FORMAT), time: zonedTime.format(ISO_TIME_FORMAT) };
 }

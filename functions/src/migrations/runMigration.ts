@@ -25,7 +25,7 @@ export interface MigrationStep {
   ) => boolean | Promise<boolean>;
 }
 
-export interface MigrationProgress {
+interface MigrationProgress {
   description: string;
   totalCount: number;
   examinedCount: number;

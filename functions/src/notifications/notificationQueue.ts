@@ -150,14 +150,17 @@ export async function retryNotifications(context: FunctionsContext): Promise<voi
     .orderBy('nextAttemptAt')
     .select()
     .limit(RETRY_CONCURRENCY);
+  const errors: unknown[] = [];
   while (Date.now() - startMs < MAX_RETRY_RUN_MS) {
     const { docs } = await dueQuery.get();
-    if (docs.length === 0) return;
-    const attempts = docs.map(({ id }) => deliverQueuedNotification(context, id));
-    // Every attempt settles before a failure is thrown: a function that returned loses its CPU.
-    await Promise.allSettled(attempts);
-    await Promise.all(attempts);
+    if (docs.length === 0) break;
+    await Promise.all(
+      docs.map(({ id }) =>
+        deliverQueuedNotification(context, id).catch((error: unknown) => errors.push(error)),
+      ),
+    );
   }
+  if (errors.length > 0) throw errors[0];
 }
 
 /** Returns `notification` without `memberId`, or null if it is from or only for that member. */

@@ -12,8 +12,8 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import type { Delivery } from '../notifications/deliverNotification';
 
-export const DEFAULT_MAX_PUSHES_PER_HOUR = 3;
-export const MAX_PUSHES_PER_MESSAGE_BURST = 5;
+const DEFAULT_MAX_PUSHES_PER_HOUR = 3;
+const MAX_PUSHES_PER_MESSAGE_BURST = 5;
 const MESSAGE_BURST_WINDOW_MS = 20 * SECOND_MS;
 
 /** Returns the messages that the sender of `message` has in its channel, newest first. */

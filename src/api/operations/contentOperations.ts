@@ -47,7 +47,7 @@ const changesSchema = z
   .partial();
 
 export type ContentCreation = z.infer<typeof creationSchema>;
-export type ContentChanges = z.infer<typeof changesSchema>;
+type ContentChanges = z.infer<typeof changesSchema>;
 
 /** Returns false for a change of the public link alone, which does not set `editedAt`. */
 export function isVisibleEdit({ text, attachments }: ContentChanges): boolean {

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View, type ViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { createStyles, useTheme, type TintName } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { useAnnouncement } from './AlertText';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -25,10 +26,7 @@ export function Notice({
   const styles = useStyles();
   const { tints, isLargeText } = useTheme();
   const { background, foreground } = tints[tint];
-  useEffect(() => {
-    // Only a browser announces an element because of its role.
-    if (role === 'alert') AccessibilityInfo.announceForAccessibility(message);
-  }, [role, message]);
+  useAnnouncement(role === 'alert' ? message : null);
 
   return (
     <View role={role} style={[styles.notice, { backgroundColor: background }, style]}>

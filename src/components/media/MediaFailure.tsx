@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createStyles } from '../../theme';
-import { AppText } from '../common/AppText';
+import { AlertText } from '../common/AlertText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 
@@ -18,9 +18,9 @@ export function MediaFailure({ message, onRetry }: MediaFailureProps): ReactElem
   return (
     <View style={styles.container}>
       <Icon name="alert-circle-outline" size="xxl" color="onMedia" />
-      <AppText role="alert" color="onMedia" isCentered style={styles.message}>
+      <AlertText color="onMedia" isCentered style={styles.message}>
         {message}
-      </AppText>
+      </AlertText>
       <Button label={t('common.retry')} variant="header" onPress={onRetry} />
     </View>
   );

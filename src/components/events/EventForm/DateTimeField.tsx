@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getTimeFormat } from '../../../utils/deviceCalendar';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { AlertText } from '../../common/AlertText';
 import { AppText } from '../../common/AppText';
 import { DatePickerSheet } from '../DatePickerSheet';
 import { PickerButton } from '../PickerButton';
@@ -62,9 +63,9 @@ export function DateTimeField({
         />
       </View>
       {isInvalid && (
-        <AppText role="alert" variant="small" color="danger">
+        <AlertText variant="small" color="danger">
           {getErrorMessage({ code: errorCode })}
-        </AppText>
+        </AlertText>
       )}
       <DatePickerSheet
         isVisible={openSheet === 'date'}

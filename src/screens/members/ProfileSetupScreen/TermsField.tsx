@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AlertText } from '../../../components/common/AlertText';
 import { AppPressable } from '../../../components/common/AppPressable';
 import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
@@ -34,9 +35,9 @@ export function TermsField({ control }: Pick<ProfileForm, 'control'>): ReactElem
         </AppText>
       </AppPressable>
       {isInvalid && (
-        <AppText role="alert" variant="small" color="danger">
+        <AlertText variant="small" color="danger">
           {t('errors.terms_not_accepted')}
-        </AppText>
+        </AlertText>
       )}
       <LegalLinks />
     </View>
