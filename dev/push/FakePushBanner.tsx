@@ -1,7 +1,7 @@
+import { darkColors } from '@clubroom/domain';
 import { useSyncExternalStore, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
-import { darkColors } from '../../src/theme/colors';
 import { radii, shadows, sizes, spacing, typography } from '../../src/theme/scales';
 import type { FakePush } from '../FakePush';
 

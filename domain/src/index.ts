@@ -15,6 +15,7 @@ export * from './time';
 
 export * from './admin';
 export * from './auth';
+export * from './brand';
 export * from './chats';
 export * from './collections';
 export * from './deletion';

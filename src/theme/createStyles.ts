@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit/function/memoize';
 import { StyleSheet } from 'react-native';
 import type { Theme } from './theme';
 import { useTheme } from './ThemeProvider';
@@ -7,8 +6,15 @@ import { useTheme } from './ThemeProvider';
 export function createStyles<TStyles extends StyleSheet.NamedStyles<TStyles>>(
   buildStyles: (theme: Theme) => TStyles,
 ): () => TStyles {
-  const getStyles = memoize((theme: Theme) => StyleSheet.create(buildStyles(theme)));
+  // Weak, because the preview of a brand creates a theme for each colour that is tried.
+  const stylesByTheme = new WeakMap<Theme, TStyles>();
   return function useStyles() {
-    return getStyles(useTheme());
+    const theme = useTheme();
+    let styles = stylesByTheme.get(theme);
+    if (!styles) {
+      styles = StyleSheet.create(buildStyles(theme));
+      stylesByTheme.set(theme, styles);
+    }
+    return styles;
   };
 }

@@ -1,4 +1,4 @@
-export type { ColorName, TintName } from './colors';
+export type { ColorName, TintName } from '@clubroom/domain';
 export { createStyles } from './createStyles';
 export { MAX_BAR_FONT_SCALE, type AvatarSize, type IconSize } from './scales';
 export type { Theme } from './theme';

@@ -53,7 +53,7 @@ export const typography = {
 
 export const shadows = {
   card: '0 1px 2px rgba(23, 21, 46, 0.06)',
-  floating: '0 4px 12px rgba(29, 18, 131, 0.32)',
+  floating: '0 4px 12px rgba(23, 21, 46, 0.3)',
 } as const;
 
 /** Limits text scaling in bars and badges, which cannot wrap. */

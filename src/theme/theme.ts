@@ -1,4 +1,4 @@
-import { darkColors, darkTints, lightColors, lightTints } from './colors';
+import { createBrandHues, createPalette, type BrandHue, type Palette } from '@clubroom/domain';
 import {
   avatarSizes,
   borderWidths,
@@ -26,22 +26,23 @@ const SCALES = {
   typography,
 };
 
-export type Theme = typeof SCALES & {
-  isDark: boolean;
-  colors: typeof lightColors;
-  tints: typeof lightTints;
-  /** The system's text size, as a factor. */
-  fontScale: number;
-  /** Rows then stack their parts, allow more lines and omit decorative icons. */
-  isLargeText: boolean;
-};
+export type Theme = typeof SCALES &
+  Palette & {
+    isDark: boolean;
+    /** The brand's hue and its neighbours, the same in both schemes. */
+    brandHues: readonly BrandHue[];
+    /** The system's text size, as a factor. */
+    fontScale: number;
+    /** Rows then stack their parts, allow more lines and omit decorative icons. */
+    isLargeText: boolean;
+  };
 
-export function createTheme(isDark: boolean, fontScale: number): Theme {
+export function createTheme(brandColor: string, isDark: boolean, fontScale: number): Theme {
   return {
     ...SCALES,
+    ...createPalette(brandColor, isDark),
     isDark,
-    colors: isDark ? darkColors : lightColors,
-    tints: isDark ? darkTints : lightTints,
+    brandHues: createBrandHues(brandColor),
     fontScale,
     isLargeText: fontScale > MAX_BAR_FONT_SCALE,
   };

@@ -1,3 +1,4 @@
+import { lightColors } from '@clubroom/domain';
 import { createNameSchema } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -15,7 +16,6 @@ import { FormTextField } from '../../../src/components/common/FormTextField';
 import { LinkedText } from '../../../src/components/common/LinkedText';
 import { SwitchRow } from '../../../src/components/common/SwitchRow';
 import { useDialogs } from '../../../src/hooks/useDialogs';
-import { lightColors } from '../../../src/theme/colors';
 import { completeDialogDismissal } from '../../support/completeDialogDismissal';
 import { renderWithProviders } from '../../support/renderWithProviders';
 

@@ -18,7 +18,7 @@ interface NoticeProps extends Pick<ViewProps, 'role' | 'style'> {
 export function Notice({
   message,
   icon = 'information-circle-outline',
-  tint = 'indigo',
+  tint = 'brand',
   action,
   role,
   style,

@@ -12,7 +12,7 @@ interface EventDateTileProps {
 
 export function EventDateTile({ startsAt, isMuted }: EventDateTileProps): ReactElement {
   const styles = useStyles();
-  const { background, foreground: color } = useTheme().tints[isMuted ? 'neutral' : 'indigo'];
+  const { background, foreground: color } = useTheme().tints[isMuted ? 'neutral' : 'brand'];
   const start = moment(startsAt);
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>

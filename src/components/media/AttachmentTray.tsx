@@ -32,7 +32,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
       <View style={styles.summary}>
         <Tag
           icon="attach"
-          tint="indigo"
+          tint="brand"
           label={t('media.attachmentCount', { count: attachments.length })}
         />
         {failedUpload && <Tag tint="red" label={t('media.failed')} />}

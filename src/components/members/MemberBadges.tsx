@@ -6,7 +6,7 @@ import { Icon } from '../common/Icon';
 import { Tag } from '../common/Tag';
 
 export const BADGE_APPEARANCES = {
-  admin: { icon: 'shield-checkmark', tint: 'indigo' },
+  admin: { icon: 'shield-checkmark', tint: 'brand' },
   company: { icon: 'business', tint: 'green' },
 } as const;
 

@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ avatarSizes, radii, spacing, tints }) =
     marginTop: spacing.xs,
     marginBottom: spacing.sm,
     borderRadius: radii.card,
-    backgroundColor: tints.indigo.background,
+    backgroundColor: tints.brand.background,
   },
   promptNotice: { flex: 1, paddingRight: 0 },
 }));

@@ -68,7 +68,7 @@ export const lightTints = {
   amber: { background: '#FDEBD0', foreground: '#7A4300' },
   pink: { background: '#FDE1EC', foreground: '#A80049' },
   violet: { background: '#E6E2FB', foreground: '#2F1C9E' },
-  indigo: { background: '#EEEBFC', foreground: '#1D1283' },
+  brand: { background: '#EEEBFC', foreground: '#1D1283' },
   red: { background: '#FCE4E2', foreground: '#9C1F18' },
   neutral: { background: '#F0EFF7', foreground: '#4D4B63' },
 };
@@ -81,7 +81,7 @@ export const darkTints: typeof lightTints = {
   amber: { background: '#43300F', foreground: '#F8CF8E' },
   pink: { background: '#4A1830', foreground: '#FFA9CB' },
   violet: { background: '#322A66', foreground: '#CBC3FF' },
-  indigo: { background: '#2A2552', foreground: '#CBC3FF' },
+  brand: { background: '#2A2552', foreground: '#CBC3FF' },
   red: { background: '#4A1D1A', foreground: '#FFB4AE' },
   neutral: { background: '#2F2D45', foreground: '#C6C4DA' },
 };

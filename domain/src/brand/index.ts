@@ -1,0 +1,2 @@
+export * from './defaultColors';
+export * from './palette';
