@@ -107,14 +107,28 @@ service cloud.firestore {
       return attachments.size() <= index || attachments[index].kind in kinds;
     }
 
+    function startsWithVoice(attachments) {
+      return attachments.size() > 0 && attachments[0] is map
+        && attachments[0].get('kind', null) == 'voice';
+    }
+
     // Photos come first: at most 10, then 1 video and 5 files.
     function hasPostAttachments() {
       let attachments = request.resource.data.attachments;
       let kinds = ['video', 'file'];
-      return attachments.size() <= 16
+      return attachments.size() <= 16 && !startsWithVoice(attachments)
         && isAbsentOrOfKind(attachments, 10, kinds) && isAbsentOrOfKind(attachments, 11, kinds)
         && isAbsentOrOfKind(attachments, 12, kinds) && isAbsentOrOfKind(attachments, 13, kinds)
         && isAbsentOrOfKind(attachments, 14, kinds) && isAbsentOrOfKind(attachments, 15, kinds);
+    }
+
+    // A voice message has no other attachment, and lasts at most 5 minutes.
+    function hasMessageAttachments() {
+      let attachments = request.resource.data.attachments;
+      return startsWithVoice(attachments)
+        ? attachments.size() == 1 && attachments[0].durationMs is int
+          && attachments[0].durationMs > 0 && attachments[0].durationMs <= 300000
+        : hasPostAttachments();
     }
 
     function hasCommentAttachments() {
@@ -247,9 +261,9 @@ service cloud.firestore {
           && isContentCreation(messageId, ['channelId', 'senderId', 'replyToId'])
           && request.resource.data.channelId == channelId
           && (request.resource.data.replyToId == null || isUuid(request.resource.data.replyToId))
-          && hasPostAttachments() && canWrite();
+          && hasMessageAttachments() && canWrite();
         allow update: if isActive() && isCaller(resource.data.senderId) && isContentUpdate()
-          && (isContentDeletion() || (isContentEdit([]) && hasPostAttachments() && canWrite()));
+          && (isContentDeletion() || (isContentEdit([]) && hasMessageAttachments() && canWrite()));
       }
 
       match /reactions/{reactionId} {

@@ -1,9 +1,14 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
+import { MINUTE_MS } from '../time';
 
-/** In stored order: the rules limit photos by checking that none sits past the last photo index. */
-const ATTACHMENT_KINDS = ['photo', 'video', 'file'] as const;
+/** In stored order: the rules have no loops, so they check a kind at the indexes that it can have. */
+const ATTACHMENT_KINDS = ['voice', 'photo', 'video', 'file'] as const;
+
+export const MAX_VOICE_DURATION_MS = 5 * MINUTE_MS;
+export const WAVEFORM_LENGTH = 48;
+export const MAX_WAVEFORM_LEVEL = 100;
 
 export const attachmentSchema = z.object({
   id: z.string(),
@@ -16,6 +21,9 @@ export const attachmentSchema = z.object({
   width: z.number().nullable(),
   height: z.number().nullable(),
   thumbnailUrl: z.string().nullable(),
+  /** Only a voice message has a duration and a waveform. */
+  durationMs: z.int().positive().max(MAX_VOICE_DURATION_MS).optional(),
+  waveform: z.array(z.int().min(0).max(MAX_WAVEFORM_LEVEL)).max(WAVEFORM_LENGTH).optional(),
 });
 
 /** The length of the longest file name and media type. */
@@ -59,9 +67,9 @@ export type AttachmentKind = Attachment['kind'];
 export type AttachmentOwnerType = 'post' | 'comment' | 'message';
 
 export const ATTACHMENT_LIMITS: Record<AttachmentOwnerType, Record<AttachmentKind, number>> = {
-  post: { photo: 10, video: 1, file: 5 },
-  message: { photo: 10, video: 1, file: 5 },
-  comment: { photo: 4, video: 0, file: 0 },
+  post: { voice: 0, photo: 10, video: 1, file: 5 },
+  message: { voice: 1, photo: 10, video: 1, file: 5 },
+  comment: { voice: 0, photo: 4, video: 0, file: 0 },
 };
 
 /** Returns how many more attachments of `kind` fit beside `attachments`. */
@@ -74,7 +82,7 @@ export function getRemainingAttachmentCount(
   return Math.max(ATTACHMENT_LIMITS[ownerType][kind] - count, 0);
 }
 
-/** Sorts `attachments` into photos, video and files, stably, and sets each `order` to its index. */
+/** Sorts `attachments` by kind, stably, and sets each `order` to its index. */
 export function orderAttachments<T extends Pick<Attachment, 'kind' | 'order'>>(
   attachments: readonly T[],
 ): T[] {

@@ -5,7 +5,7 @@ import type { AttachmentKind } from './attachment';
 /** SVG is a document that can hold scripts and remote references, so it is never a photo. */
 function isMimeOfKind(mime: string, kind: AttachmentKind): boolean {
   if (kind === 'photo') return /^image\/(?!svg)/i.test(mime);
-  return kind === 'file' || mime.startsWith('video/');
+  return kind === 'file' || mime.startsWith(kind === 'voice' ? 'audio/' : 'video/');
 }
 
 /** Returns the reason why `file` cannot be attached as `kind`, or null. */

@@ -76,7 +76,9 @@ async function renderMessage(
   const { text, attachment } = summarizeMessage(message);
   const preview =
     text === '' && attachment !== null
-      ? { photo: 'Photo', video: 'Video', file: attachment.fileName }[attachment.kind]
+      ? { voice: 'Voice message', photo: 'Photo', video: 'Video', file: attachment.fileName }[
+          attachment.kind
+        ]
       : text;
   return {
     title: scope.group?.name ?? scope.actorName,

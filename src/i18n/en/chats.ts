@@ -22,6 +22,7 @@ export const chats = {
     sender: '{{name}}: ',
     photo: 'Photo',
     video: 'Video',
+    voice: 'Voice message',
     join: '{{name}} joined',
     ownJoin: 'You joined',
     noMessages: 'No messages',

@@ -14,6 +14,7 @@ export const media = {
   limits: {
     photo: 'You can add up to {{count}} photos.',
     video: 'You can add only {{count}} video.',
+    voice: 'You can add only {{count}} voice message.',
     file: 'You can add up to {{count}} files.',
   },
   uploading: 'Uploading {{fileName}}',

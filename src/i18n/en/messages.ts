@@ -51,6 +51,7 @@ export const messages = {
     cutOff: 'From before you joined',
     photo: 'Photo',
     video: 'Video',
+    voice: 'Voice message',
   },
   reactions: {
     react: 'React with {{emoji}}',

@@ -18,6 +18,7 @@ export const search = {
   you: 'You',
   photo: 'Photo',
   video: 'Video',
+  voice: 'Voice message',
   moreAttachments: ' and {{count}} more',
   emptyDetail: 'Select a message',
   emptyDetailHint: 'Its conversation opens here.',

@@ -62,6 +62,8 @@ export async function prepareMedia(
   { kind, file }: UploadRequest,
 ): Promise<PreparedMedia> {
   switch (kind) {
+    case 'voice':
+      return { content: file };
     case 'file':
       return { content: await removeLocation(processor, file) };
     case 'avatar':

@@ -19,6 +19,7 @@ import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 
 const ATTACHMENT_ICONS: Record<Attachment['kind'], IconName> = {
+  voice: 'mic',
   photo: 'image',
   video: 'videocam',
   file: 'document-text',

@@ -20,16 +20,14 @@ export function AttachmentLine({ attachments, query }: AttachmentLineProps): Rea
   const match = attachments.find(({ fileName }) => findHighlightRanges(fileName, query).length > 0);
   const attachment = match ?? attachments[0];
   if (!attachment) return null;
+  const { kind, mime, fileName } = attachment;
+  const name = kind === 'file' || (match && kind !== 'voice') ? fileName : t(`search.${kind}`);
 
   return (
     <View style={styles.resultLine}>
-      <Icon name={getFileIcon(attachment.mime)} size="sm" color="primaryText" />
+      <Icon name={kind === 'voice' ? 'mic' : getFileIcon(mime)} size="sm" color="primaryText" />
       <AppText variant="small" color="primaryText" numberOfLines={1} style={styles.resultText}>
-        {match || attachment.kind === 'file' ? (
-          <HighlightedText text={attachment.fileName} query={query} />
-        ) : (
-          t(`search.${attachment.kind}`)
-        )}
+        <HighlightedText text={name} query={match ? query : ''} />
         {attachments.length > 1 && t('search.moreAttachments', { count: attachments.length - 1 })}
       </AppText>
     </View>
