@@ -55,6 +55,7 @@ export function buildServices(overrides: Partial<AppServices> = {}) {
     generateId: randomUUID,
     calendar: createTestCalendar(),
     share: { share: async () => undefined },
+    haptics: { play: () => undefined },
     passkeys: { isSupported: () => false },
     push: createTestPushService(),
     ...overrides,

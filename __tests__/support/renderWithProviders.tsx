@@ -33,8 +33,9 @@ interface RenderOptions {
 /** Renders `element` with the real reducers and no store listeners, so nothing reaches Firebase. */
 export function renderWithProviders(
   element: ReactElement,
-  { account, isOnline = true, services = {} }: RenderOptions = {},
+  { account, isOnline = true, services: overrides }: RenderOptions = {},
 ) {
+  const services = { haptics: { play: () => undefined }, ...overrides };
   const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

@@ -57,6 +57,7 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
     connectivity: browserConnectivity,
     calendar: new FakeCalendar(localStorage, randomUUID),
     share: clipboardShare,
+    haptics: { play: () => undefined },
     passkeys: browserPasskeys,
   };
 }

@@ -1,4 +1,5 @@
 import { createContext, type ReactNode } from 'react';
+import type { View } from 'react-native';
 import type { IconName } from '../types/icon';
 
 export interface DialogOptions {
@@ -36,9 +37,22 @@ export interface ActionSheetOptions extends DialogOptions {
   actions: readonly SheetAction[];
 }
 
+export interface MenuOptions extends DialogOptions {
+  /** The view that the menu opens at. It needs `collapsable={false}` if it draws nothing itself. */
+  target: View | null;
+  /** The edge of `target` that the menu lines up with. */
+  alignment?: 'start' | 'end';
+  /** Above `preview`, with its own background. Rendered outside the navigator. */
+  header?: (close: () => void) => ReactNode;
+  /** A copy of the target that takes no touches. Rendered outside the navigator. */
+  preview?: ReactNode;
+  actions: readonly SheetAction[];
+}
+
 export interface Dialogs {
   confirm: (options: ConfirmOptions) => Promise<boolean>;
   showActionSheet: (options: ActionSheetOptions) => void;
+  showMenu: (options: MenuOptions) => void;
 }
 
 export const DialogContext = createContext<Dialogs | null>(null);

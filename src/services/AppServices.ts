@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase/firestore';
 import type { Functions } from 'firebase/functions';
 import type { CalendarService } from './CalendarService';
 import type { ConnectivityService } from './ConnectivityService';
+import type { HapticsService } from './HapticsService';
 import type { MediaServices } from './media/MediaServices';
 import type { PasskeyService } from './PasskeyService';
 import type { PushService } from './push/PushService';
@@ -38,6 +39,7 @@ export interface AppServices extends MediaServices {
   generateId: () => string;
   calendar: CalendarService;
   share: ShareService;
+  haptics: HapticsService;
   passkeys: PasskeyService;
   push: PushService;
 }

@@ -21,7 +21,7 @@ const LABEL_COLORS = {
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
-  /** `secondary` is outlined. `header` is white, for the indigo header. */
+  /** `secondary` is tonal. `header` is white, for the indigo header. */
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
   isCompact?: boolean;
@@ -99,7 +99,7 @@ export function Button({
   );
 }
 
-const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, opacities, radii, sizes, spacing }) => ({
   container: { justifyContent: 'center', gap: spacing.xs },
   target: { justifyContent: 'center' },
   pill: {
@@ -120,7 +120,7 @@ const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes,
   label: { flexShrink: 1 },
   disabled: { opacity: opacities.disabled },
   primary: { backgroundColor: colors.primary },
-  secondary: { borderWidth: borderWidths.thin, borderColor: colors.primaryBorder },
+  secondary: { backgroundColor: colors.primarySoft },
   text: { paddingHorizontal: spacing.md },
   danger: { backgroundColor: colors.dangerFill },
   dangerText: { paddingHorizontal: spacing.md },

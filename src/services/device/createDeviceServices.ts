@@ -6,6 +6,7 @@ import { createMediaStore } from '../media/createMediaStore';
 import type { MediaServices } from '../media/MediaServices';
 import { createCalendarService } from './createCalendarService';
 import { createConnectivityService } from './createConnectivityService';
+import { createHapticsService } from './createHapticsService';
 import { createPasskeyService } from './createPasskeyService';
 import { createPushService } from './createPushService';
 import { createReleaseServices } from './createReleaseServices';
@@ -42,6 +43,7 @@ export function createDeviceServices(config: AppConfig, firebase: FirebaseClient
     connectivity: createConnectivityService(),
     calendar: createCalendarService(),
     share: createShareService(),
+    haptics: createHapticsService(),
     passkeys: createPasskeyService(),
     push: createPushService(),
   };

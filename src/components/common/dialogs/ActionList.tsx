@@ -6,12 +6,17 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../theme';
 import { ListRow } from '../ListRow';
 
-interface ActionListProps extends ActionSheetOptions {
+export interface ActionHandlers {
   onSelect: (action: SheetAction) => void;
   onClose: () => void;
 }
 
-export function ActionList({ header, actions, onSelect, onClose }: ActionListProps): ReactElement {
+export function ActionList({
+  header,
+  actions,
+  onSelect,
+  onClose,
+}: ActionSheetOptions & ActionHandlers): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();

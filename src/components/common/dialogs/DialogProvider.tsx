@@ -1,12 +1,20 @@
 import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AppState, Keyboard, Platform } from 'react-native';
-import { DialogContext, type DialogOptions, type Dialogs } from '../../../context/DialogContext';
+import {
+  DialogContext,
+  type DialogOptions,
+  type Dialogs,
+  type SheetAction,
+} from '../../../context/DialogContext';
 import { showErrorToast } from '../../../utils/toast';
 import { BottomSheet } from '../BottomSheet';
-import { ActionList } from './ActionList';
+import { ActionList, type ActionHandlers } from './ActionList';
+import { AnchoredMenu } from './AnchoredMenu';
 import { Confirmation } from './Confirmation';
+import { DialogModal } from './DialogModal';
 
 interface Dialog {
+  Container: typeof BottomSheet | typeof DialogModal;
   title?: string;
   content: ReactElement;
   cancel: () => void;
@@ -28,7 +36,7 @@ function runAfterWindowFocus(callback: () => void): void {
   }
 }
 
-/** Hosts every confirmation and action sheet in one modal. */
+/** Hosts every confirmation, action sheet and menu, one at a time. */
 export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const [dialog, setDialog] = useState<Dialog | null>(null);
   const [isVisible, setIsVisible] = useState(false);
@@ -38,6 +46,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const dialogs = useMemo<Dialogs>(() => {
     /** Resolves with the value passed to `close`, or with undefined after a cancellation. */
     function openDialog<TResult>(
+      Container: Dialog['Container'],
       { title, signal }: DialogOptions,
       renderContent: (closeDialog: (result?: TResult) => void) => ReactElement,
     ): Promise<TResult | undefined> {
@@ -60,27 +69,34 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
         onReplaceRef.current?.();
         onReplaceRef.current = settleDialog;
         Keyboard.dismiss();
-        setDialog({ title, content: renderContent(closeDialog), cancel: cancelDialog });
+        setDialog({ Container, title, content: renderContent(closeDialog), cancel: cancelDialog });
         setIsVisible(true);
       });
     }
 
+    function openActions(
+      Container: Dialog['Container'],
+      options: DialogOptions,
+      renderActions: (handlers: ActionHandlers) => ReactElement,
+    ): void {
+      openDialog<SheetAction>(Container, options, (closeDialog) =>
+        renderActions({ onSelect: closeDialog, onClose: () => closeDialog() }),
+      )
+        .then((action) => action?.onPress())
+        .catch(showErrorToast);
+    }
+
     return {
       confirm: async (options) =>
-        (await openDialog<boolean>(options, (closeDialog) => (
+        (await openDialog<boolean>(BottomSheet, options, (closeDialog) => (
           <Confirmation {...options} onResult={closeDialog} />
         ))) ?? false,
-      showActionSheet: (options) => {
-        openDialog<() => unknown>(options, (closeDialog) => (
-          <ActionList
-            {...options}
-            onSelect={({ onPress }) => closeDialog(onPress)}
-            onClose={() => closeDialog()}
-          />
-        ))
-          .then((onPress) => onPress?.())
-          .catch(showErrorToast);
-      },
+      showActionSheet: (options) =>
+        openActions(BottomSheet, options, (handlers) => <ActionList {...options} {...handlers} />),
+      showMenu: (options) =>
+        openActions(DialogModal, options, (handlers) => (
+          <AnchoredMenu {...options} {...handlers} />
+        )),
     };
   }, []);
 
@@ -88,14 +104,14 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     <DialogContext value={dialogs}>
       {children}
       {dialog && (
-        <BottomSheet
+        <dialog.Container
           isVisible={isVisible}
           title={dialog.title}
           onClose={dialog.cancel}
           onDismiss={() => onDismissRef.current?.()}
         >
           {dialog.content}
-        </BottomSheet>
+        </dialog.Container>
       )}
     </DialogContext>
   );
