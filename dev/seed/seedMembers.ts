@@ -1,7 +1,6 @@
 import { DAY_MS, getJoinedAt, normalizeSearchText } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { storeSampleAvatar } from '../media/samples/storeSamples';
 import {
   FAMILY_NAMES,
   FEATURED_PROFILES,
@@ -10,6 +9,7 @@ import {
   INTRODUCTIONS,
   type SampleProfile,
 } from './sampleProfiles';
+import { storeSamplePhoto } from './storeSamplePhoto';
 import { createTestMembers, type TestMember } from './testMembers';
 
 const GENERATED_MEMBER_COUNT = 133;
@@ -41,7 +41,10 @@ async function toMemberOverrides(
   const localPart = normalizeSearchText(profile.displayName).replace(/[^a-z]+/g, '.');
   return {
     id,
-    photoUrl: index % 5 < 2 ? await storeSampleAvatar(id, index) : null,
+    photoUrl:
+      index % 7 === 2 && index > FEATURED_PROFILES.length
+        ? null
+        : await storeSamplePhoto({ id, ...profile }, index),
     email: `${localPart}@example.org`,
     joinYear,
     createdAt,

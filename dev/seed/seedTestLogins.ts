@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 import { TEST_LOGINS } from '../testLogins/testLogins';
+import { storeSamplePhoto } from './storeSamplePhoto';
 import { createTestMembers, type TestMember } from './testMembers';
 
 const PROFILES = [
@@ -27,11 +28,17 @@ const PROFILES = [
   },
 ];
 
-export function seedTestLogins(): Promise<TestMember[]> {
+/** Follows the variants of the other sample members, so that no face repeats. */
+const FIRST_PHOTO_INDEX = 151;
+
+export async function seedTestLogins(): Promise<TestMember[]> {
   return createTestMembers(
-    PROFILES.map((profile) => ({
-      ...omit(profile, ['role']),
-      joinedAt: Date.UTC(profile.joinYear, 2, 14, 12),
-    })),
+    await Promise.all(
+      PROFILES.map(async (profile, index) => ({
+        ...omit(profile, ['role']),
+        joinedAt: Date.UTC(profile.joinYear, 2, 14, 12),
+        photoUrl: await storeSamplePhoto(profile, FIRST_PHOTO_INDEX + index),
+      })),
+    ),
   );
 }

@@ -1,5 +1,4 @@
-import { lightColors } from '@clubroom/domain';
-import { createNameSchema } from '@clubroom/domain';
+import { createNameSchema, lightColors } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
