@@ -5,7 +5,10 @@ import { timestampSchema } from './time';
 /** The fields that posts, comments and messages share. */
 export const contentSchema = z.object({
   id: z.string(),
+  /** Holds a token for each mention: see `mentions.ts`. */
   text: z.string(),
+  /** The members whom `text` mentions, for queries. Absent if there are none. */
+  mentionIds: z.array(z.string()).optional().catch(undefined),
   attachments: attachmentListSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

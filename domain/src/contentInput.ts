@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { collections } from './collections';
+import { MAX_TEXT_LENGTH } from './limits';
 import { draftAttachmentSchema, orderAttachments } from './media/attachment';
-import { createTextSchema } from './text';
+import { countContentLength } from './mentions';
 
 /** An uploaded attachment that still names its file on the device. */
 export const uploadedAttachmentSchema = draftAttachmentSchema.extend({ url: z.string() });
@@ -9,7 +10,10 @@ export const uploadedAttachmentSchema = draftAttachmentSchema.extend({ url: z.st
 /** Accepts the draft of a post, comment or message that is within the limit, uploaded and not empty. */
 export const contentInputSchema = z
   .object({
-    text: createTextSchema(),
+    text: z
+      .string()
+      .trim()
+      .refine((text) => countContentLength(text) <= MAX_TEXT_LENGTH, 'too_long'),
     attachments: z.array(uploadedAttachmentSchema).overwrite(orderAttachments),
   })
   .refine(({ text, attachments }) => text !== '' || attachments.length > 0);

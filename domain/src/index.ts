@@ -7,6 +7,8 @@ export * from './email';
 export * from './errors';
 export * from './id';
 export * from './limits';
+export * from './mentionInput';
+export * from './mentions';
 export * from './rateLimit';
 export * from './revision';
 export * from './settings';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Account } from '../auth/account';
 import { attachmentSchema } from '../media/attachment';
+import { pinSchema } from '../messages/pin';
 import { timestampSchema } from '../time';
 
 /** A summary of the newest undeleted message. `attachment` is its first attachment. */
@@ -24,6 +25,8 @@ export const channelSchema = z.object({
   groupId: z.string().nullable(),
   lastMessage: lastMessageSchema.nullable(),
   previewCutoff: previewCutoffSchema.optional(),
+  /** The most recently pinned first. */
+  pins: z.array(pinSchema).optional(),
   updatedAt: timestampSchema,
 });
 

@@ -89,12 +89,12 @@ export const collections = {
 
   // Feed
   posts: defineCollection('posts/{postId}', postSchema, {
-    memberFields: { authorId: 'removeOnRequest' },
+    memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },
     groupFields: { groupId: 'delete' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
   comments: defineCollection('comments/{commentId}', commentSchema, {
-    memberFields: { authorId: 'removeOnRequest' },
+    memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },
     parent: { collectionId: 'posts', field: 'postId' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
@@ -105,7 +105,7 @@ export const collections = {
     groupFields: { groupId: 'delete' },
   }),
   messages: defineCollection('channels/{channelId}/messages/{messageId}', messageSchema, {
-    memberFields: { senderId: 'removeOnRequest' },
+    memberFields: { senderId: 'removeOnRequest', mentionIds: 'keep' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'senderId' },
   }),
   reactions: defineCollection(

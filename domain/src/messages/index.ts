@@ -2,4 +2,5 @@ export * from './closedReason';
 export * from './message';
 export * from './messageActions';
 export * from './participantState';
+export * from './pin';
 export * from './reaction';

@@ -5,6 +5,7 @@ export const messageSchema = contentSchema.extend({
   channelId: z.string(),
   senderId: z.string(),
   replyToId: z.string().nullable(),
+  isForwarded: z.literal(true).optional(),
   reactionCounts: z.record(z.string(), z.number()).default({}),
 });
 

@@ -16,7 +16,13 @@ interface Moderator {
 /** Returns the update that soft-deletes a post, comment or message. */
 export function createRemovalFields(): DocumentData {
   const now = FieldValue.serverTimestamp();
-  return { text: '', attachments: [], deletedAt: now, updatedAt: now };
+  return {
+    text: '',
+    mentionIds: FieldValue.delete(),
+    attachments: [],
+    deletedAt: now,
+    updatedAt: now,
+  };
 }
 
 /** Soft-deletes the content at `documentPath` for an admin and logs that, unless it is deleted. */

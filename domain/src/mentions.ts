@@ -1,0 +1,67 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { countCodePoints } from './text';
+
+export const MAX_MENTION_COUNT = 20;
+
+const TOKEN_PREFIX = '<@';
+const TOKEN_PATTERN = /<@([\da-f-]{36})>/g;
+const CUT_TOKEN_PATTERN = /<(?:@[\da-f-]{0,36})?…$/;
+
+export type GetMemberName = (memberId: string) => string;
+
+/** A run of stored text: one mention token, or the plain text between two. */
+export interface MentionSegment {
+  text: string;
+  memberId: string | null;
+}
+
+/** Returns what stored text holds in place of the name of `memberId`. */
+export function createMentionToken(memberId: string): string {
+  return `${TOKEN_PREFIX}${memberId}>`;
+}
+
+/** A quick test, which lets most texts skip parsing and the directory. */
+export function mayHaveMentions(text: string): boolean {
+  return text.includes(TOKEN_PREFIX);
+}
+
+export function splitMentions(text: string): MentionSegment[] {
+  return text
+    .split(TOKEN_PATTERN)
+    .map((part, index) =>
+      index % 2 === 0
+        ? { text: part, memberId: null }
+        : { text: createMentionToken(part), memberId: part },
+    )
+    .filter((segment) => segment.text !== '');
+}
+
+export function countMentions(text: string): number {
+  return text.match(TOKEN_PATTERN)?.length ?? 0;
+}
+
+/** Returns the first `MAX_MENTION_COUNT` distinct members whom `text` mentions. */
+export function listMentionIds(text: string): string[] {
+  const memberIds = splitMentions(text).flatMap(({ memberId }) => memberId ?? []);
+  return uniq(memberIds).slice(0, MAX_MENTION_COUNT);
+}
+
+/** Returns `text` as members read it, with "@" and the current name for each token. */
+export function resolveMentions(text: string, getName: GetMemberName): string {
+  return mayHaveMentions(text)
+    ? text.replace(TOKEN_PATTERN, (_token, memberId: string) => `@${getName(memberId)}`)
+    : text;
+}
+
+/** Removes the part of a token that `truncateText` has left before its ellipsis. */
+export function removeCutMention(truncatedText: string): string {
+  return truncatedText.replace(CUT_TOKEN_PATTERN, '…');
+}
+
+/** Counts code points, and one for each of the first `MAX_MENTION_COUNT` tokens. */
+export function countContentLength(text: string): number {
+  let mentionCount = 0;
+  return countCodePoints(
+    text.replace(TOKEN_PATTERN, (token) => (++mentionCount <= MAX_MENTION_COUNT ? '@' : token)),
+  );
+}
