@@ -8,7 +8,10 @@ export const accountSchema = z.object({
   isOrganizationAdmin: z.boolean(),
   groupIds: z.array(z.string()),
   adminGroupIds: z.array(z.string()),
-  /** By channel id, the earliest `createdAt` of a readable message. No entry means no limit. */
+  /**
+   * By channel id, the earliest `createdAt` of a readable message. A group without an entry has no
+   * limit. For a multi-person chat, the entry is what makes the member a participant.
+   */
   chatHistoryStarts: z.record(z.string(), timestampSchema).default({}),
   termsAcceptedAt: timestampSchema.nullable(),
   /** Rules and callables refuse a session that started at or before this time. */

@@ -20,7 +20,9 @@ const previewCutoffSchema = z.object({ startAt: timestampSchema, memberId: z.str
 
 export const channelSchema = z.object({
   id: z.string(),
-  kind: z.enum(['direct', 'group']),
+  /** `direct` has two members, `multi` the members whom its participants add, `group` a group's. */
+  kind: z.enum(['direct', 'multi', 'group']),
+  /** Null for a group's channel. In a multi-person chat, in order of joining. */
   memberIds: z.array(z.string()).nullable(),
   groupId: z.string().nullable(),
   lastMessage: lastMessageSchema.nullable(),
@@ -28,33 +30,61 @@ export const channelSchema = z.object({
   /** The most recently pinned first. */
   pins: z.array(pinSchema).optional(),
   updatedAt: timestampSchema,
+
+  // Multi-person chats only
+  name: z.string().nullish(),
+  /** The member who set `name`. */
+  namedBy: z.string().nullish(),
+  createdAt: timestampSchema.optional(),
+  /** Set when the last participant leaves. */
+  closedAt: timestampSchema.optional(),
 });
 
 export type LastMessage = z.infer<typeof lastMessageSchema>;
 export type PreviewCutoff = z.infer<typeof previewCutoffSchema>;
 export type Channel = z.infer<typeof channelSchema>;
+export type ChannelKind = Channel['kind'];
+
+const MULTI_CHANNEL_PREFIX = 'mp_';
+
+export function getChannelKind(channelId: string): ChannelKind {
+  if (channelId.startsWith('dm_')) return 'direct';
+  return channelId.startsWith(MULTI_CHANNEL_PREFIX) ? 'multi' : 'group';
+}
+
+export function getMultiChannelId(uuid: string): string {
+  return MULTI_CHANNEL_PREFIX + uuid;
+}
 
 export function getDirectChannelId(memberId: string, otherMemberId: string): string {
   return ['dm', ...[memberId, otherMemberId].sort()].join('_');
 }
 
-/** Returns the two participants of a direct `channelId`, or null for a group's channel. */
+/** Returns the two participants of a direct `channelId`, or null for any other kind. */
 export function getDirectMemberIds(channelId: string): string[] | null {
-  return channelId.startsWith('dm_') ? channelId.split('_').slice(1) : null;
+  return getChannelKind(channelId) === 'direct' ? channelId.split('_').slice(1) : null;
 }
 
-/** Returns the participant other than `memberId`, or null for a group's channel. */
+/** Returns the participant other than `memberId`, or null unless `channelId` is direct. */
 export function getOtherMemberId(channelId: string, memberId: string): string | null {
   return getDirectMemberIds(channelId)?.find((id) => id !== memberId) ?? null;
 }
 
-/** Returns false for the channel of a group that is not among `groupIds`. */
-export function isChannelAccessible(channelId: string, groupIds: readonly string[]): boolean {
-  return getDirectMemberIds(channelId) !== null || groupIds.includes(channelId);
+/** Mirrors `isParticipant` in firestore.rules. */
+export function isChannelParticipant(
+  account: Pick<Account, 'id' | 'groupIds' | 'chatHistoryStarts'>,
+  channelId: string,
+): boolean {
+  switch (getChannelKind(channelId)) {
+    case 'direct':
+      return getDirectMemberIds(channelId)?.includes(account.id) === true;
+    case 'multi':
+      return channelId in account.chatHistoryStarts;
+    case 'group':
+      return account.groupIds.includes(channelId);
+  }
 }
 
-export function isChannelParticipant(account: Account, channelId: string): boolean {
-  return (
-    getDirectMemberIds(channelId)?.includes(account.id) ?? account.groupIds.includes(channelId)
-  );
+export function listMultiChannelIds(account: Pick<Account, 'chatHistoryStarts'>): string[] {
+  return Object.keys(account.chatHistoryStarts).filter((id) => getChannelKind(id) === 'multi');
 }

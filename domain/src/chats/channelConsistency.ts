@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import type { Message } from '../messages/message';
+import { hasMessageContent, type Message } from '../messages/message';
 import type { Channel, LastMessage } from './channel';
 import { summarizeMessage } from './summarizeMessage';
 import { isCursorAfter } from './unreadCount';
@@ -8,7 +8,7 @@ import { isCursorAfter } from './unreadCount';
 export function isCachedMessageDeleted(message: Message, channel: Channel | undefined): boolean {
   return (
     channel !== undefined &&
-    message.deletedAt === null &&
+    hasMessageContent(message) &&
     channel.updatedAt > message.updatedAt &&
     isCursorAfter(message, channel.lastMessage)
   );
@@ -21,7 +21,7 @@ export function isLastMessageOutdated(
 ): boolean {
   return messages.some((message) => {
     if (message.id !== lastMessage?.id)
-      return message.deletedAt === null && isCursorAfter(message, lastMessage);
+      return hasMessageContent(message) && isCursorAfter(message, lastMessage);
     if (message.deletedAt !== null) return true;
     const { text, attachment, isJoinNotice } = lastMessage;
     return !isJoinNotice && !isEqual(summarizeMessage(message), { text, attachment });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NEW_CHAT_POLICIES } from '../chats/newChatPolicy';
 
 const enabledByDefaultSchema = z.boolean().default(true);
 
@@ -18,6 +19,7 @@ export const memberSettingsSchema = z.object({
   notificationPreferences: notificationPreferencesSchema.prefault({}),
   isMessagePreviewEnabled: enabledByDefaultSchema,
   isReadReceiptEnabled: enabledByDefaultSchema,
+  newChatPolicy: z.enum(NEW_CHAT_POLICIES).default('everyone'),
 });
 
 export type MemberSettings = z.infer<typeof memberSettingsSchema>;

@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { getDirectMemberIds } from '../chats/channel';
-import type { Message } from '../messages/message';
+import { hasMessageContent, type Message } from '../messages/message';
 import { createSearchIndex, type SearchIndex } from './createSearchIndex';
 import { getSearchTerms } from './normalizeSearchText';
 
@@ -69,11 +69,9 @@ export function isMessageInScope(
 
 /** Indexes the text and the file names of the undeleted `messages`. */
 export function createMessageIndex(messages: readonly Message[]): SearchIndex<Message> {
-  return createSearchIndex(
-    messages.filter(({ deletedAt }) => deletedAt === null),
-    ({ text, attachments }) =>
-      attachments.length === 0
-        ? text
-        : [text, ...attachments.map(({ fileName }) => fileName)].join(' '),
+  return createSearchIndex(messages.filter(hasMessageContent), ({ text, attachments }) =>
+    attachments.length === 0
+      ? text
+      : [text, ...attachments.map(({ fileName }) => fileName)].join(' '),
   );
 }

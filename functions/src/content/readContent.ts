@@ -1,7 +1,7 @@
 import {
   collections,
   commentSchema,
-  getDirectMemberIds,
+  getChannelKind,
   messageSchema,
   postSchema,
   type Comment,
@@ -12,7 +12,7 @@ import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readPost } from './readPost';
 
-/** `groupId` is null for news, comments on news and direct messages. */
+/** `groupId` is null for news, comments on news and messages outside groups. */
 export type ContentRecord = { authorId: string; groupId: string | null } & (
   | { kind: 'post'; content: Post }
   | { kind: 'comment'; content: Comment; post: Post }
@@ -49,7 +49,7 @@ export async function readContent(
     case collections.messages.id: {
       const content = parseDocument(snapshot, messageSchema);
       if (content === null) return null;
-      const groupId = getDirectMemberIds(content.channelId) === null ? content.channelId : null;
+      const groupId = getChannelKind(content.channelId) === 'group' ? content.channelId : null;
       return { kind: 'message', content, authorId: content.senderId, groupId };
     }
     default:

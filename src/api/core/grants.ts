@@ -1,9 +1,9 @@
-import { getChatHistoryStart, type Account } from '@clubroom/domain';
+import { getChatHistoryStart, listMultiChannelIds, type Account } from '@clubroom/domain';
 import { difference } from 'es-toolkit/array/difference';
 
 /**
- * A grant names a reason for read access: a group's id, or an admin role. When one is revoked, the
- * cache drops what names it, and the live queries that name it restart.
+ * A grant names a reason for read access: the id of a group or multi-person chat, or an admin role.
+ * When one is revoked, the cache drops what names it, and the live queries that name it restart.
  */
 export type Grant = string;
 
@@ -14,18 +14,16 @@ export function getAdminGrant(groupId: string | null): Grant {
 
 export function listAccountGrants(account: Account): Grant[] {
   const adminScopes = [...account.adminGroupIds, ...(account.isOrganizationAdmin ? [null] : [])];
-  return [...account.groupIds, ...adminScopes.map(getAdminGrant)];
+  return [...account.groupIds, ...listMultiChannelIds(account), ...adminScopes.map(getAdminGrant)];
 }
 
 export function listRevokedGrants(previousAccount: Account, account: Account): Grant[] {
+  const previousGrants = listAccountGrants(previousAccount);
   // Leaving and rejoining between two snapshots of the account shows only as a later history start.
-  const rejoinedGroupIds = previousAccount.groupIds.filter(
-    (groupId) =>
-      (getChatHistoryStart(account, groupId) ?? 0) >
-      (getChatHistoryStart(previousAccount, groupId) ?? 0),
+  const rejoinedChannelIds = previousGrants.filter(
+    (grant) =>
+      (getChatHistoryStart(account, grant) ?? 0) >
+      (getChatHistoryStart(previousAccount, grant) ?? 0),
   );
-  return [
-    ...difference(listAccountGrants(previousAccount), listAccountGrants(account)),
-    ...rejoinedGroupIds,
-  ];
+  return [...difference(previousGrants, listAccountGrants(account)), ...rejoinedChannelIds];
 }

@@ -1,19 +1,30 @@
-import { getOtherMemberId } from '@clubroom/domain';
+import { getChannelKind } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
+import { formatMultiChatTitle } from '../../utils/chats/formatMultiChatTitle';
 import { useMyGroups } from '../groups/useMyGroups';
-import { useMemberSummary } from '../members/useMemberSummary';
+import { useMemberSummaries } from '../members/useMemberSummaries';
 import { useMemberId } from '../useAccount';
+import { useChannelParticipantIds } from './useChannelParticipantIds';
+import { useMultiChat } from './useMultiChat';
 
 /** `useChannelTitle` for the rows of a list, which subscribes to the groups once for all of them. */
 export function useChannelRowTitle(channelId: string, groupName: string | undefined): string {
   const { t } = useTranslation();
   const memberId = useMemberId();
-  const otherMemberId = getOtherMemberId(channelId, memberId);
-  const { displayName } = useMemberSummary(otherMemberId ?? memberId);
-  return otherMemberId === null ? (groupName ?? t('chats.groupChat')) : displayName;
+  const chat = useMultiChat(channelId);
+  const participantIds = useChannelParticipantIds(channelId) ?? [];
+  const otherMembers = useMemberSummaries(participantIds.filter((id) => id !== memberId));
+  switch (getChannelKind(channelId)) {
+    case 'direct':
+      return otherMembers[0]?.displayName ?? '';
+    case 'multi':
+      return formatMultiChatTitle(chat?.name, otherMembers);
+    case 'group':
+      return groupName ?? t('chats.groupChat');
+  }
 }
 
-/** Returns the name of the other member or of the group. */
+/** Returns the name of the other member, the multi-person chat or the group. */
 export function useChannelTitle(channelId: string): string {
   const group = useMyGroups().value?.find(({ id }) => id === channelId);
   return useChannelRowTitle(channelId, group?.name);

@@ -10,6 +10,7 @@ import { groups } from './groups';
 import { media } from './media';
 import { members } from './members';
 import { messages } from './messages';
+import { multiChats } from './multiChats';
 import { outbox } from './outbox';
 import { push } from './push';
 import { search } from './search';
@@ -39,6 +40,7 @@ export const en = {
   media,
   members,
   messages,
+  multiChats,
   outbox,
   push,
   search,

@@ -1,12 +1,14 @@
 import {
   chatPrefSchema,
   compareCursors,
-  getDirectMemberIds,
+  getChannelKind,
+  getChatHistoryStart,
   getJoinCursor,
   getUnreadCount,
   getUnreadRange,
-  isChannelAccessible,
   isChannelMuted,
+  isChannelParticipant,
+  type Account,
   type Channel,
   type ChatPref,
   type Cursor,
@@ -21,8 +23,6 @@ import type { RootState } from '../../reducers';
 import { selectAccount } from '../../reducers/session.reducer';
 import { createLiveSelector } from '../liveQueries';
 import { selectPendingPayloads } from '../outbox/pendingPayloads';
-
-const NO_GROUP_IDS: string[] = [];
 
 export const selectChatSources = createSelector(
   [
@@ -57,19 +57,27 @@ export function selectHasOlderChats(state: RootState): boolean {
   return selectPageEndChannel(state) !== undefined;
 }
 
-export function selectGroupIds(state: RootState): string[] {
-  return selectAccount(state)?.groupIds ?? NO_GROUP_IDS;
+/** Nobody leaves a direct chat, so it does not wait for the account. */
+function isParticipant(account: Account | null, channelId: string): boolean {
+  return (
+    getChannelKind(channelId) === 'direct' ||
+    (account !== null && isChannelParticipant(account, channelId))
+  );
 }
 
-/** Selects the loaded channels, without those of groups that are not in the account's `groupIds`. */
+export function selectIsParticipant(state: RootState, channelId: string): boolean {
+  return isParticipant(selectAccount(state), channelId);
+}
+
+/** Selects the loaded channels, without those that the account has left. */
 export const selectChannels = createSelector(
   [
     (state: RootState) => selectChatSources(state).directChannels.value,
     (state: RootState) => selectChatSources(state).groupChannels.value,
-    selectGroupIds,
+    selectAccount,
   ],
-  (directChannels = [], groupChannels = [], groupIds) =>
-    [...directChannels, ...groupChannels].filter(({ id }) => isChannelAccessible(id, groupIds)),
+  (directChannels = [], groupChannels = [], account) =>
+    [...directChannels, ...groupChannels].filter(({ id }) => isParticipant(account, id)),
 );
 
 export const selectChannelsById = createSelector([selectChannels], (channels) =>
@@ -117,8 +125,11 @@ export function selectMutedUntil(state: RootState, channelId: string): number | 
   return isChannelMuted(mutedUntil, state.chats.mutesCheckedAt) ? mutedUntil : null;
 }
 
-export function selectJoinedAt(state: RootState, groupId: string): number | null {
-  return selectMembershipsByGroupId(state)[groupId]?.joinedAt ?? null;
+export function selectJoinedAt(state: RootState, channelId: string): number | null {
+  const account = selectAccount(state);
+  return account && getChannelKind(channelId) === 'multi'
+    ? getChatHistoryStart(account, channelId)
+    : (selectMembershipsByGroupId(state)[channelId]?.joinedAt ?? null);
 }
 
 export function selectSavedCursor(state: RootState, channelId: string): Cursor | null {
@@ -127,12 +138,12 @@ export function selectSavedCursor(state: RootState, channelId: string): Cursor |
 }
 
 /**
- * Selects the latest of this device's cursor, the saved one and the time of joining the group.
+ * Selects the latest of this device's cursor, the saved one and the time of joining.
  * Null means that nothing was read, undefined that the cursor has not loaded.
  */
 export function selectReadCursor(state: RootState, channelId: string): Cursor | null | undefined {
   const joinedAt = selectJoinedAt(state, channelId);
-  const isJoinTimeMissing = joinedAt === null && getDirectMemberIds(channelId) === null;
+  const isJoinTimeMissing = joinedAt === null && getChannelKind(channelId) !== 'direct';
   if (isJoinTimeMissing || selectChatSources(state).prefs.value === undefined) return undefined;
   const cursors = compact([
     state.chats.readState.localCursors[channelId],

@@ -1,6 +1,5 @@
 import {
-  getDirectMemberIds,
-  isChannelAccessible,
+  getChannelKind,
   isLastMessageOutdated,
   summarizeMessage,
   type Channel,
@@ -21,9 +20,9 @@ import {
   isChatStateEqual,
   selectChannelsById,
   selectChatSources,
-  selectGroupIds,
   selectHasOlderChats,
   selectIsChatArchived,
+  selectIsParticipant,
   selectJoinedAt,
   selectMutedUntil,
   selectPageEndChannel,
@@ -67,11 +66,15 @@ function getLastMessage(channel: Channel | undefined, outbox: OutboxMessage[]): 
 function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] = []): Chat {
   const channel = selectChannelsById(state)[channelId];
   const lastMessage = getLastMessage(channel, outbox);
+  const joinedAt = selectJoinedAt(state, channelId);
   const outboxStatuses = outbox.map(({ status }) => status);
   return {
     channelId,
     lastMessage,
-    activeAt: lastMessage?.createdAt ?? selectJoinedAt(state, channelId) ?? channel?.updatedAt ?? 0,
+    // A join notice has the time of the message that it hides.
+    activeAt: lastMessage?.isJoinNotice
+      ? Math.max(lastMessage.createdAt, joinedAt ?? 0)
+      : (lastMessage?.createdAt ?? joinedAt ?? channel?.updatedAt ?? 0),
     outboxStatus:
       OUTBOX_STATUSES_BY_PRIORITY.find((status) => outboxStatuses.includes(status)) ?? null,
     unreadCount: selectUnreadCount(state, channelId),
@@ -88,7 +91,7 @@ export const selectChats = lruMemoize(
       .map((channelId) => buildChat(state, channelId, outboxes[channelId]))
       .filter(
         ({ channelId, outboxStatus }) =>
-          outboxStatus !== null || isChannelAccessible(channelId, selectGroupIds(state)),
+          outboxStatus !== null || selectIsParticipant(state, channelId),
       );
     return orderBy(chats, ['activeAt', 'channelId'], ['desc']);
   },
@@ -113,7 +116,7 @@ export function selectUnreadChatCount(state: RootState, scope: 'all' | 'archived
 export function selectUnreadDirectChannelIds(state: RootState): string[] {
   return selectUnreadChats(state)
     .map(({ channelId }) => channelId)
-    .filter((channelId) => getDirectMemberIds(channelId) !== null);
+    .filter((channelId) => getChannelKind(channelId) !== 'group');
 }
 
 /**
@@ -128,7 +131,10 @@ export const selectArchivedChatCount = createSelector(
     const loadedIds = new Set(chats.map(({ channelId }) => channelId));
     const unloadedPrefs = Object.values(prefsByChannelId).filter(
       ({ archived, channelId, lastReadCursor }) =>
-        archived && lastReadCursor && getDirectMemberIds(channelId) && !loadedIds.has(channelId),
+        archived &&
+        lastReadCursor &&
+        getChannelKind(channelId) !== 'group' &&
+        !loadedIds.has(channelId),
     );
     return loadedCount + unloadedPrefs.length;
   },

@@ -1,5 +1,4 @@
 import {
-  isChannelAccessible,
   isCursorAfter,
   readStateSchema,
   SECOND_MS,
@@ -17,7 +16,7 @@ import type { AppListenerApi } from '../storeTypes';
 import {
   isChatStateEqual,
   selectChannels,
-  selectGroupIds,
+  selectIsParticipant,
   selectSavedCursor,
   selectUnreadRange,
 } from './channelSelectors';
@@ -70,7 +69,7 @@ function selectUncountedRanges(state: RootState): ChannelTask<UnreadRange>[] {
 function selectUnsavedCursors(state: RootState): ChannelTask<Cursor>[] {
   return Object.entries(state.chats.readState.localCursors).filter(
     ([channelId, cursor]) =>
-      isChannelAccessible(channelId, selectGroupIds(state)) &&
+      selectIsParticipant(state, channelId) &&
       isCursorAfter(cursor, selectSavedCursor(state, channelId)),
   );
 }

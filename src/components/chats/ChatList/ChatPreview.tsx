@@ -14,7 +14,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { EMPTY_DRAFT, selectDraft } from '../../../reducers/drafts.reducer';
 import type { Chat } from '../../../types/Chat';
 import type { IconName } from '../../../types/icon';
-import type { MemberSummary } from '../../../types/MemberSummary';
+import { getShortName } from '../../../utils/members/getShortName';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 
@@ -24,12 +24,6 @@ const ATTACHMENT_ICONS: Record<Attachment['kind'], IconName> = {
   video: 'videocam',
   file: 'document-text',
 };
-
-/** The first word of a company's name or of "Former member" is no name. */
-function getShortName({ displayName, badges, status }: MemberSummary): string {
-  const isPerson = status !== 'deleted' && !badges.includes('company');
-  return isPerson ? displayName.replace(/ .*/, '') : displayName;
-}
 
 function SummaryText({ summary: { text, attachment } }: { summary: MessageSummary }): ReactNode {
   const { t } = useTranslation();

@@ -15,6 +15,7 @@ import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useMemberId } from '../../../hooks/useAccount';
 import type { Subscription } from '../../../hooks/useSubscription';
+import { formatMultiChatTitle } from '../../../utils/chats/formatMultiChatTitle';
 
 interface ChatOption {
   id: string;
@@ -28,7 +29,11 @@ function useChatOptions(query: string): Subscription<ChatOption[]> {
   const getMember = useMemberLookup();
   const searchIndex = useMemo(() => {
     const groupNames = new Map(groups?.map(({ id, name }) => [id, name]));
-    const options = (channels ?? []).map(({ id }) => {
+    const options = (channels ?? []).map(({ id, kind, name, memberIds }) => {
+      if (kind === 'multi') {
+        const otherIds = memberIds?.filter((participantId) => participantId !== memberId) ?? [];
+        return { id, title: formatMultiChatTitle(name, otherIds.map(getMember)) };
+      }
       const otherId = getOtherMemberId(id, memberId);
       return { id, title: otherId ? getMember(otherId).displayName : (groupNames.get(id) ?? '') };
     });

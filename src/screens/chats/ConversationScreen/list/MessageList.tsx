@@ -8,6 +8,7 @@ import { Spinner } from '../../../../components/common/Spinner';
 import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
 import type { ConversationRow } from '../rows/ConversationRow';
 import { MessageRow } from '../rows/MessageRow';
+import { NoticeRow } from '../rows/NoticeRow';
 import { DaySeparator, UnreadSeparator } from '../rows/Separators';
 import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
@@ -48,6 +49,7 @@ function getRowType({ type }: ConversationRow): string {
 function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): ReactElement {
   if (item.type === 'day')
     return <DaySeparator dayStartMs={item.dayStartMs} isHistoryStart={item.isHistoryStart} />;
+  if (item.type === 'notice') return <NoticeRow actorId={item.actorId} notice={item.notice} />;
   if (item.type === 'unread') return <UnreadSeparator count={item.count} />;
   return (
     <MessageRow

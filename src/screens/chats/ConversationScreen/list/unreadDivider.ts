@@ -1,4 +1,4 @@
-import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
+import { compareCursors, hasMessageContent, type Cursor, type Message } from '@clubroom/domain';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
 import type { UnreadDivider } from '../rows/ConversationRow';
 
@@ -33,7 +33,7 @@ export function listIncomingMessages(
   return takeWhile(
     messages,
     (message) => cursor === null || compareCursors(message, cursor) > 0,
-  ).filter(({ senderId, deletedAt }) => senderId !== memberId && deletedAt === null);
+  ).filter((message) => message.senderId !== memberId && hasMessageContent(message));
 }
 
 /** Puts the divider before messages that arrived unseen, and keeps it there while they are read. */

@@ -1,4 +1,4 @@
-import type { Cursor, Message } from '@clubroom/domain';
+import type { ChatNotice, Cursor, Message } from '@clubroom/domain';
 import type { OutboxEntry } from '../../../../reducers/outbox.reducer';
 import type { LocalContent } from '../../../../store/outbox/contentOverlay';
 
@@ -21,6 +21,7 @@ export interface MessageRowData {
 export type ConversationRow =
   | MessageRowData
   | { type: 'day'; key: string; dayStartMs: number; isHistoryStart?: true }
+  | { type: 'notice'; key: string; actorId: string; notice: ChatNotice }
   | { type: 'unread'; key: string; count: number };
 
 /** The cursor of the first unread message, and the number of unread messages from there on. */

@@ -33,6 +33,7 @@ export function getDividerKey({ id }: UnreadDivider): string {
 
 function isSameRun(previousMessage: DisplayMessage, nextMessage: DisplayMessage): boolean {
   return (
+    previousMessage.notice === undefined &&
     previousMessage.senderId === nextMessage.senderId &&
     nextMessage.createdAt - previousMessage.createdAt <= MAX_RUN_GAP_MS
   );
@@ -84,8 +85,11 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     }
     const isFirstInRun =
       rows.length > rowCount || !previousMessage || !isSameRun(previousMessage, message);
+    const { notice } = message;
     rows.push(
-      internRow({ type: 'message', key: message.id, message, status, isFirstInRun, isStored }),
+      notice
+        ? { type: 'notice', key: message.id, actorId: message.senderId, notice }
+        : internRow({ type: 'message', key: message.id, message, status, isFirstInRun, isStored }),
     );
     previousMessage = message;
   }
