@@ -408,6 +408,24 @@ service cloud.firestore {
       allow read: if isActive();
     }
 
+    match /profileSettings/fields {
+      allow get: if isActive();
+    }
+
+    // Holds admin-only values. Admins read them through `getMemberDetails`.
+    match /profileValues/{memberId} {
+      allow get: if isActive() && isCaller(memberId);
+    }
+
+    match /fieldShards/{shardId} {
+      allow read: if isActive();
+    }
+
+    // No list, so that one query cannot collect everyone's details.
+    match /contactDetails/{memberId} {
+      allow get: if isActive() && getData('accounts', memberId).status == 'active';
+    }
+
     match /events/{eventId} {
       allow read: if isActive();
     }

@@ -12,6 +12,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     joinYear: null,
     badges: [],
     status: 'active',
+    isUnlisted: false,
     joinedAt,
     createdAt: joinedAt,
     updatedAt: joinedAt,

@@ -29,6 +29,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     photoUrl: null,
     bio: '',
     joinYear: null,
+    isUnlisted: false,
     badges: overrides.isOrganizationAdmin ? ['admin'] : [],
     joinedAt: createdAt,
     createdAt,

@@ -9,6 +9,7 @@ import { feedCallables } from './feed/feedCallables';
 import { groupCallables } from './groups/groupCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
+import { profileCallables } from './profiles/profileCallables';
 import { pushCallables } from './push/pushCallables';
 
 export const callableContracts = {
@@ -21,6 +22,7 @@ export const callableContracts = {
   ...groupCallables,
   ...mediaCallables,
   ...memberCallables,
+  ...profileCallables,
   ...pushCallables,
 };
 

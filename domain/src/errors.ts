@@ -5,6 +5,7 @@ import { EVENT_ERROR_CODES } from './events/eventCallables';
 import { GROUP_ERROR_CODES } from './groups/groupCallables';
 import { MEDIA_ERROR_CODES } from './media/mediaCallables';
 import { MEMBER_ERROR_CODES } from './members/memberCallables';
+import { PROFILE_ERROR_CODES } from './profiles/profileCallables';
 
 const ERROR_CODES = [
   'unknown',
@@ -29,6 +30,7 @@ const ERROR_CODES = [
   ...GROUP_ERROR_CODES,
   ...MEDIA_ERROR_CODES,
   ...MEMBER_ERROR_CODES,
+  ...PROFILE_ERROR_CODES,
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

@@ -28,6 +28,7 @@ export * from './media';
 export * from './members';
 export * from './messages';
 export * from './notifications';
+export * from './profiles';
 export * from './push';
 export * from './search';
 export * from './sharing';

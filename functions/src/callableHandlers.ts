@@ -35,6 +35,12 @@ import { createUploadUrl } from './media/createUploadUrl';
 import { deleteUploads } from './media/deleteUploads';
 import { getProfileDefaults } from './members/getProfileDefaults';
 import { saveProfile } from './members/saveProfile';
+import {
+  orderProfileFields,
+  saveProfileField,
+  setProfileFieldRetired,
+} from './profiles/fieldCallables';
+import { getMemberDetails, saveMemberValues, setUnlisted } from './profiles/valueCallables';
 import { registerDeviceToken } from './push/registerDeviceToken';
 import { unregisterDeviceToken } from './push/unregisterDeviceToken';
 import { reportContent } from './reports/reportContent';
@@ -69,6 +75,14 @@ export const callableHandlers: CallableHandlers = {
   saveProfile,
   registerDeviceToken,
   unregisterDeviceToken,
+
+  // Profile fields
+  saveProfileField,
+  setProfileFieldRetired,
+  orderProfileFields,
+  saveMemberValues,
+  setUnlisted,
+  getMemberDetails,
 
   // Groups
   createGroup,

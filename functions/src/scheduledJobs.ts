@@ -8,6 +8,7 @@ import { resumeRequestResolutions } from './groups/pendingRequests';
 import { checkStorage } from './health/checkStorage';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
+import { resumeFieldPublishing } from './profiles/fieldShards';
 
 /** The jobs of the one schedule, by the id of their `serviceStatuses` document. */
 export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
@@ -19,6 +20,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
   resumeRequestResolutions: { intervalMs: HOUR_MS, run: resumeRequestResolutions },
   resumeAdminSuccessions: { intervalMs: DAY_MS, run: resumeAdminSuccessions },
+  resumeFieldPublishing: { intervalMs: SECOND_MS, run: resumeFieldPublishing },
   deleteExpiredDocuments: { intervalMs: HOUR_MS, run: deleteExpiredDocuments },
   sweepUploads: { intervalMs: SECOND_MS, run: sweepUploads },
 };

@@ -42,6 +42,8 @@ export const CALLABLE_CASES: CallableCases = {
       bio: 'Bio',
       joinYear: 2020,
       hasAcceptedTerms: true,
+      valueChanges: { city: ['London'] },
+      contactChanges: { phone: '020 7946 0123', email, website: 'example.org' },
     },
   },
   createUploadUrl: {
@@ -66,6 +68,8 @@ export const CALLABLE_CASES: CallableCases = {
   repairChannel: { role: 'active', input: { channelId: groupId } },
   reportContent: { role: 'active', input: { documentPath, reason: 'spam', details: 'Details' } },
   requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },
+  setUnlisted: { role: 'active', input: { isUnlisted: true } },
+  getMemberDetails: { role: 'active', input: { memberId: id } },
   cancelDeletion: { role: 'active', input: {} },
 
   updateGroup: {
@@ -115,6 +119,20 @@ export const CALLABLE_CASES: CallableCases = {
   previewRosterImport: { role: 'organizationAdmin', input: rosterFile },
   importRoster: { role: 'organizationAdmin', input: rosterFile },
   exportRoster: { role: 'organizationAdmin', input: {} },
+  saveProfileField: {
+    role: 'organizationAdmin',
+    // The handler refuses this change of type, so the definitions stay as other tests expect them.
+    input: {
+      fieldId: 'city',
+      field: { label: 'City', type: 'tags', options: [], editor: 'member', visibility: 'members' },
+    },
+  },
+  setProfileFieldRetired: { role: 'organizationAdmin', input: { fieldId: id, isRetired: true } },
+  orderProfileFields: { role: 'organizationAdmin', input: { fieldIds: [id] } },
+  saveMemberValues: {
+    role: 'organizationAdmin',
+    input: { memberId: id, valueChanges: { city: ['London'] } },
+  },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
   setSignUpPolicy: { role: 'organizationAdmin', input: { signUpPolicy: 'open' } },
   setMemberBadge: {

@@ -35,7 +35,7 @@ export const reportSchema = z.object({
   reporterId: z.string(),
   reason: reportReasonSchema,
   details: z.string(),
-  /** The content's last version when it was reported. For a profile: the display name, then the bio. */
+  /** The content's last version when it was reported. For a profile: the name, bio and fields. */
   text: z.string(),
   attachments: attachmentListSchema,
   /** What edits had replaced by then, oldest first. */

@@ -27,6 +27,10 @@ import { messageSchema } from '../messages/message';
 import { participantStateSchema } from '../messages/participantState';
 import { reactionSchema } from '../messages/reaction';
 import { queuedNotificationSchema } from '../notifications/notification';
+import { contactDetailsSchema } from '../profiles/contactDetails';
+import { fieldShardSchema, fieldShardStateSchema } from '../profiles/fieldShard';
+import { profileFieldsSchema } from '../profiles/profileField';
+import { profileValuesSchema } from '../profiles/profileValues';
 import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
 import { rateLimitSchema } from '../rateLimit';
@@ -51,6 +55,15 @@ export const collections = {
     uploads: { fields: ['photoUrl'], namespace: 'avatars', uploaderField: 'id' },
   }),
   directoryShards: defineCollection('directoryShards/{shardIndex}', directoryShardSchema),
+  profileFields: defineCollection('profileSettings/fields', profileFieldsSchema),
+  profileValues: defineCollection('profileValues/{memberId}', profileValuesSchema, {
+    memberFields: { id: 'custom' },
+  }),
+  fieldShards: defineCollection('fieldShards/{fieldId}_{shardIndex}', fieldShardSchema),
+  fieldShardState: defineCollection('profileSettings/shards', fieldShardStateSchema),
+  contactDetails: defineCollection('contactDetails/{memberId}', contactDetailsSchema, {
+    memberFields: { id: 'delete' },
+  }),
   memberSettings: defineCollection('memberSettings/{memberId}', memberSettingsSchema, {
     memberFields: { id: 'delete' },
   }),

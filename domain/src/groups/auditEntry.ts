@@ -38,6 +38,15 @@ const auditActionSchema = z.enum([
   'member_reinstated',
   'sessions_revoked',
   'member_deleted',
+  'profile_values_changed',
+  // The profile fields. `targetId` is null.
+  'profile_field_added',
+  'profile_field_changed',
+  'profile_field_made_public',
+  'profile_field_made_private',
+  'profile_field_retired',
+  'profile_field_restored',
+  'profile_fields_ordered',
   // The roster. `targetId` is the entry's member, or null before their first sign-in.
   'roster_entry_added',
   'roster_entry_changed',
@@ -59,6 +68,8 @@ export const auditEntrySchema = z.object({
   targetId: z.string().nullable(),
   /** Identifies the person of a `roster_entry_*` action before their first sign-in. */
   rosterEntryId: z.string().optional(),
+  /** The field's label at the time of a `profile_field_*` action. */
+  fieldLabel: z.string().optional(),
   createdAt: timestampSchema,
   /** Equals `createdAt`. Paginated lists listen on this field. */
   updatedAt: timestampSchema,

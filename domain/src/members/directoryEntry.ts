@@ -8,7 +8,7 @@ const SHORT_URL_SCHEME_PATTERN = /^\w+:(?!\/)/;
 /** The part of a member that every device holds. */
 export interface DirectoryEntry extends Pick<
   Member,
-  'id' | 'displayName' | 'photoUrl' | 'badges' | 'status' | 'joinedAt'
+  'id' | 'displayName' | 'photoUrl' | 'badges' | 'status' | 'joinedAt' | 'isUnlisted'
 > {
   isJoinYearOnly: boolean;
   /** `displayName` after `normalizeSearchText`. */
@@ -23,6 +23,7 @@ type EntryTuple = [
   isActive: boolean,
   joinedAt: number,
   isJoinYearOnly: boolean,
+  isUnlisted?: true,
 ];
 
 /** A zod tuple costs more than the rest of opening the directory together. */
@@ -49,21 +50,22 @@ function getPhotoPrefix(memberId: string): string {
 
 /** The Firestore SDK decodes one string many times faster than a map of the same fields. */
 export function encodeDirectoryEntry(member: Omit<Member, 'updatedAt'>): string {
-  return JSON.stringify([
+  const tuple: EntryTuple = [
     member.displayName,
     member.photoUrl?.replace(getPhotoPrefix(member.id), '') ?? null,
     member.badges,
     member.status === 'active',
     Math.floor(member.joinedAt),
     hasJoinYearOnly(member),
-  ] satisfies EntryTuple);
+  ];
+  return JSON.stringify(member.isUnlisted ? [...tuple, true] : tuple);
 }
 
 /** Throws if `encodedEntry` is malformed. */
 export function decodeDirectoryEntry(id: string, encodedEntry: string): DirectoryEntry {
   const tuple: unknown = JSON.parse(encodedEntry);
   if (!isEntryTuple(tuple)) throw new TypeError(`encodedEntry of member ${id} is malformed`);
-  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly] = tuple;
+  const [displayName, photoUrl, badges, isActive, joinedAt, isJoinYearOnly, isUnlisted] = tuple;
   return {
     id,
     displayName,
@@ -74,5 +76,6 @@ export function decodeDirectoryEntry(id: string, encodedEntry: string): Director
     status: isActive ? 'active' : 'inactive',
     joinedAt,
     isJoinYearOnly,
+    isUnlisted: isUnlisted === true,
   };
 }

@@ -12,6 +12,8 @@ export const memberSchema = z.object({
   joinYear: z.number().nullable(),
   badges: z.array(badgeSchema),
   status: z.enum(['active', 'inactive']),
+  /** True if the member has left the directory's lists, search and suggestions. */
+  isUnlisted: z.boolean().default(false),
   joinedAt: timestampSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { storedRosterFieldsSchema } from '../admin/rosterEntry';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
+import { contactChangesSchema } from '../profiles/contactDetails';
+import { fieldValueChangesSchema } from '../profiles/profileValues';
 import { profileSchema } from './profile';
 
 export const MEMBER_ERROR_CODES = [
@@ -22,6 +24,8 @@ export const memberCallables = {
     input: profileSchema.extend({
       hasAcceptedTerms: z.boolean().default(false),
       baseline: editBaselineSchema,
+      valueChanges: fieldValueChangesSchema.default({}),
+      contactChanges: contactChangesSchema.default({}),
     }),
     output: z.null(),
   },

@@ -1,18 +1,11 @@
 import { z } from 'zod';
 import { MAX_DISPLAY_NAME_LENGTH } from '../limits';
-import { createNameSchema, createTextSchema } from '../text';
+import { createNameSchema, createTextSchema, toAsciiDigits } from '../text';
 import { HOUR_MS } from '../time';
 
 const MIN_JOIN_YEAR = 1900;
 /** The new year begins this much earlier in the easternmost time zone than on the server. */
 const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
-/** Arabic, Persian and full-width digits. Each range starts at a multiple of 16. */
-const NON_ASCII_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
-
-/** A numeric keypad types the digits of the keyboard's language. */
-function toAsciiDigits(text: string): string {
-  return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16));
-}
 
 export function parseJoinYear(digits: string): number | null {
   return digits === '' ? null : Number(digits);

@@ -12,7 +12,7 @@ interface AtomicWriter {
 export function writeAuditEntry(
   { firestore }: FunctionsContext,
   writer: AtomicWriter,
-  entry: Pick<AuditEntry, 'groupId' | 'actorId' | 'action' | 'targetId' | 'rosterEntryId'>,
+  entry: Omit<AuditEntry, 'id' | 'createdAt' | 'updatedAt'>,
 ): void {
   writer.create(firestore.doc(collections.auditEntries.getDocumentPath(randomUUID())), {
     ...entry,

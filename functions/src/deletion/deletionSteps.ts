@@ -23,6 +23,7 @@ import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
+import { planValuesWrite } from '../profiles/planValuesWrite';
 import { deleteRosterIdentity } from '../roster/rosterIdentities';
 
 export interface DeletionSubject extends DeletionRequest {
@@ -60,6 +61,14 @@ const deleteProfile: DeletionStep = async (context, { id }) => {
   writeMember(context.firestore, batch, { id, status: 'deleted' });
   await batch.commit();
 };
+
+const deleteProfileValues: DeletionStep = ({ firestore }, { id }) =>
+  firestore.runTransaction(async (transaction) => {
+    const member = { id, isUnlisted: true };
+    const clearValues = await planValuesWrite(firestore, transaction, member, () => ({}));
+    clearValues();
+    transaction.delete(firestore.doc(collections.profileValues.getDocumentPath(id)));
+  });
 
 /** Reports hold copies. An open one about content that remains is still the admins' to resolve. */
 const deleteReportCopies: DeletionStep = async (context, { id, shouldDeleteContent }) => {
@@ -108,6 +117,7 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   members: deleteProfile,
   pendingUploads: deleteUploads,
   posts: disablePublicPreviews,
+  profileValues: deleteProfileValues,
   queuedNotifications: (context, { id }) => removeMemberFromQueue(context, id),
   reports: deleteReportCopies,
   rosterEntries: deleteRosterIdentity,

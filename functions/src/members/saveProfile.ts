@@ -15,6 +15,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { mergeEdit } from '../core/mergeEdit';
 import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
+import { parseValueChanges, planValuesWrite } from '../profiles/planValuesWrite';
 import { findRosterEntry } from '../roster/rosterQueries';
 import { writeMember } from './writeMember';
 
@@ -25,11 +26,11 @@ function assertOwnAvatar(context: FunctionsContext, memberId: string, photoUrl: 
   }
 }
 
-/** Creates or updates the caller's member document. The first call activates the account. */
+/** Creates or updates the caller's profile. The first call activates the account. */
 export async function saveProfile(
   context: FunctionsContext,
   {
-    input: { hasAcceptedTerms, baseline, ...fields },
+    input: { hasAcceptedTerms, baseline, valueChanges, contactChanges, ...fields },
     caller: { id },
   }: CallableInvocation<'saveProfile'>,
 ): Promise<void> {
@@ -49,13 +50,29 @@ export async function saveProfile(
     if (!account || account.status === 'suspended' || memberSnapshot?.get('status') === 'deleted') {
       throw new DomainError('permission_denied', `account ${id} is suspended or deleted`);
     }
+    const member = parseDocument(memberSnapshot, memberSchema);
+    const isUnlisted = member?.isUnlisted ?? false;
+    const writeValues = await planValuesWrite(
+      firestore,
+      transaction,
+      { id, isUnlisted },
+      (values, definitions) => ({
+        ...values,
+        ...parseValueChanges(definitions, 'member', valueChanges),
+      }),
+    );
+
+    writeValues();
+    if (Object.keys(contactChanges).length > 0) {
+      const contactsReference = firestore.doc(collections.contactDetails.getDocumentPath(id));
+      transaction.set(contactsReference, contactChanges, { merge: true });
+    }
     if (account.status === 'onboarding') {
       if (!hasAcceptedTerms) throw new DomainError('terms_not_accepted');
       const termsAcceptedAt = FieldValue.serverTimestamp();
       transaction.update(accountReference, { status: 'active', termsAcceptedAt });
     }
 
-    const member = parseDocument(memberSnapshot, memberSchema);
     const profile = mergeEdit(fields, member, baseline);
     const memberSince = rosterEntry?.memberSince ?? null;
     const createdAt = member?.createdAt ?? Date.now();
@@ -65,6 +82,7 @@ export async function saveProfile(
       authId: id,
       badges: member?.badges ?? (account.isOrganizationAdmin ? ['admin'] : []),
       status: 'active',
+      isUnlisted,
       joinedAt: getJoinedAt({ memberSince, joinYear: profile.joinYear, createdAt }),
       createdAt,
     });

@@ -12,10 +12,13 @@ type MemberWrite = Omit<Member, 'updatedAt'> | { id: string; status: 'deleted' }
 
 function toDocumentData(member: MemberWrite): DocumentData {
   if (member.status === 'deleted') return { status: member.status };
-  const { authId, displayName, photoUrl, bio, joinYear, badges, status } = member;
-  const joinedAt = toTimestamp(member.joinedAt);
-  const createdAt = toTimestamp(member.createdAt);
-  return { authId, displayName, photoUrl, bio, joinYear, badges, status, joinedAt, createdAt };
+  const { authId, displayName, photoUrl, bio, joinYear, badges, status, isUnlisted } = member;
+  const fields = { authId, displayName, photoUrl, bio, joinYear, badges, status, isUnlisted };
+  return {
+    ...fields,
+    joinedAt: toTimestamp(member.joinedAt),
+    createdAt: toTimestamp(member.createdAt),
+  };
 }
 
 /** Replaces the documents of `members` and their directory entries, with one write per shard. */

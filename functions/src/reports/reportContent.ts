@@ -1,18 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
   collections,
+  contactDetailsSchema,
   DomainError,
   getReportedContentType,
   isReportable,
+  listFilledFields,
   MAX_TEXT_LENGTH,
   memberDocumentSchema,
   reportSchema,
   truncateText,
   type Account,
   type Attachment,
+  type Member,
   type Report,
 } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import { copyRevisionsToReports } from '../content/revisions';
@@ -21,6 +24,7 @@ import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueNotification } from '../notifications/notificationQueue';
+import { readVisibleValues } from '../profiles/profileQueries';
 
 type ContentCopy = Pick<Report, 'authorId' | 'text' | 'attachments' | 'isContentDeleted'>;
 
@@ -41,6 +45,24 @@ function createProfilePhotoAttachment(memberId: string, url: string): Attachment
   };
 }
 
+/** Returns the texts that `reporter` sees on the profile of `member`, one per line. */
+async function readProfileText(
+  { firestore }: FunctionsContext,
+  reporter: Account,
+  member: Member,
+): Promise<string> {
+  const [{ fields, values }, contactsSnapshot] = await Promise.all([
+    readVisibleValues(firestore, reporter, member.id),
+    firestore.doc(collections.contactDetails.getDocumentPath(member.id)).get(),
+  ]);
+  const fieldLines = listFilledFields(fields, values).map(
+    ({ field, labels }) => `${field.label}: ${labels.join(', ')}`,
+  );
+  const contacts = parseDocument(contactsSnapshot, contactDetailsSchema);
+  const contactLines = contacts ? Object.values(contacts) : [];
+  return compact([member.displayName, member.bio, ...fieldLines, ...contactLines]).join('\n');
+}
+
 async function readContentCopy(
   context: FunctionsContext,
   reporter: Account,
@@ -57,7 +79,7 @@ async function readContentCopy(
   if (!member || member.status === 'deleted') return null;
   return {
     authorId: member.id,
-    text: `${member.displayName}\n${member.bio}`.trim(),
+    text: await readProfileText(context, reporter, member),
     attachments: member.photoUrl ? [createProfilePhotoAttachment(member.id, member.photoUrl)] : [],
     isContentDeleted: false,
   };

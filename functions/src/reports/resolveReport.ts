@@ -5,7 +5,7 @@ import {
   reportSchema,
   type Report,
 } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -18,7 +18,9 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
 import { readMembers } from '../members/readMembers';
 import { writeMember } from '../members/writeMember';
+import { planValuesWrite } from '../profiles/planValuesWrite';
 
+/** Removes what the member entered, except their name. Values that admins edit remain. */
 async function clearProfile(
   context: FunctionsContext,
   actorId: string,
@@ -28,6 +30,12 @@ async function clearProfile(
   await firestore.runTransaction(async (transaction) => {
     const [member] = await readMembers(firestore, transaction, [memberId]);
     if (!member) return;
+    const writeValues = await planValuesWrite(firestore, transaction, member, (values, fields) => {
+      const adminFieldIds = fields.filter(({ editor }) => editor === 'admins').map(({ id }) => id);
+      return pick(values, adminFieldIds);
+    });
+    writeValues();
+    transaction.delete(firestore.doc(collections.contactDetails.getDocumentPath(memberId)));
     writeMember(firestore, transaction, { ...member, bio: '', photoUrl: null });
     releaseUploads(firestore, transaction, compact([member.photoUrl]));
     const action = 'profile_cleared';

@@ -18,8 +18,8 @@ import { Skeleton } from '../common/Skeleton';
 import { MemberAvatar } from '../members/MemberAvatar';
 
 /** Placeholders for the names in a translated sentence, so that each can be set in semibold. */
-const NAME_MARKERS = { actor: '<actor>', target: '<target>' };
-const NAME_MARKER_PATTERN = /<(actor|target)>/;
+const NAME_MARKERS = { actor: '<actor>', target: '<target>', field: '<field>' };
+const NAME_MARKER_PATTERN = /<(actor|target|field)>/;
 
 function getPersonId({ targetId, rosterEntryId }: AuditEntry): string {
   return targetId ?? rosterEntryId ?? '';
@@ -50,7 +50,9 @@ function AuditEntryRow({ entry, identities }: AuditEntryRowProps): ReactElement 
   const sentence = t(`groups.audit.actions.${entry.action}`, { context, ...NAME_MARKERS });
   const actorName = actorId === null ? t('common.appName') : getMember(actorId).displayName;
 
-  function getTargetName(): string {
+  function getName(marker: string): string | undefined {
+    if (marker === 'actor') return actorName;
+    if (marker === 'field') return entry.fieldLabel;
     if (identity) return identity.name ?? formatEmail(identity.email);
     const isResolved = groupId !== null || identities.isComplete;
     return target && (isResolved || hasProfile(target))
@@ -73,7 +75,7 @@ function AuditEntryRow({ entry, identities }: AuditEntryRowProps): ReactElement 
               part
             ) : (
               <AppText key={part} weight="semibold">
-                {part === 'actor' ? actorName : getTargetName()}
+                {getName(part)}
               </AppText>
             ),
           )}

@@ -33,6 +33,7 @@ export function createMemberSummary(
       status: isPending ? 'loading' : 'deleted',
       joinedAt: null,
       isJoinYearOnly: false,
+      isUnlisted: false,
     }
   );
 }

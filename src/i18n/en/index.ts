@@ -12,6 +12,7 @@ import { members } from './members';
 import { messages } from './messages';
 import { multiChats } from './multiChats';
 import { outbox } from './outbox';
+import { profiles } from './profiles';
 import { push } from './push';
 import { search } from './search';
 import { sharing } from './sharing';
@@ -26,6 +27,7 @@ const errors = {
   ...groups.errors,
   ...media.errors,
   ...members.errors,
+  ...profiles.errors,
 } as const satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -42,6 +44,7 @@ export const en = {
   messages,
   multiChats,
   outbox,
+  profiles,
   push,
   search,
   sharing,

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { emailSchema } from '../email';
+import { createLineSchema, toAsciiDigits } from '../text';
+
+const MAX_PHONE_LENGTH = 30;
+const MAX_WEBSITE_LENGTH = 200;
+/** From 5 digits to the 15 of E.164, with the usual separators. */
+const PHONE_PATTERN = /^\(?\+?(?:[ ()./-]*\d){5,15}\)?$/;
+/** A number that is copied from a phone's contacts has direction marks and non-breaking hyphens. */
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
+const DASH_PATTERN = /\p{Pd}/gu;
+const SCHEME_PATTERN = /^https?:\/\//i;
+/** Allows no credentials, with which an address could pose as another host. */
+const WEBSITE_PATTERN =
+  /^https?:\/\/[\p{L}\p{M}\p{N}-]+(?:\.[\p{L}\p{M}\p{N}-]+)+(?::\d+)?(?:[/?#]\S*)?$/u;
+
+export const CONTACT_KINDS = ['phone', 'email', 'website'] as const;
+export type ContactKind = (typeof CONTACT_KINDS)[number];
+
+function normalizeScheme(address: string): string {
+  const scheme = SCHEME_PATTERN.exec(address)?.[0].toLowerCase() ?? 'https://';
+  return scheme + address.replace(SCHEME_PATTERN, '');
+}
+
+export const contactValueSchemas = {
+  phone: createLineSchema(MAX_PHONE_LENGTH).pipe(
+    z
+      .string()
+      .overwrite((phone) =>
+        toAsciiDigits(phone).replace(FORMAT_CHARACTER_PATTERN, '').replace(DASH_PATTERN, '-'),
+      )
+      .regex(PHONE_PATTERN, 'invalid_phone'),
+  ),
+  email: emailSchema,
+  website: z
+    .string()
+    .trim()
+    .overwrite(normalizeScheme)
+    .pipe(createLineSchema(MAX_WEBSITE_LENGTH))
+    .pipe(z.string().regex(WEBSITE_PATTERN, 'invalid_website')),
+} satisfies Record<ContactKind, z.ZodType<string, string>>;
+
+/** Only the changed details. Null stops sharing one. */
+export const contactChangesSchema = z.object({
+  phone: contactValueSchemas.phone.nullish(),
+  email: contactValueSchemas.email.nullish(),
+  website: contactValueSchemas.website.nullish(),
+});
+
+/** A detail that is not shared is null: it is stored nowhere. */
+export const contactDetailsSchema = z.object({
+  phone: z.string().nullable().default(null),
+  email: z.string().nullable().default(null),
+  website: z.string().nullable().default(null),
+});
+
+export type ContactDetails = z.infer<typeof contactDetailsSchema>;
