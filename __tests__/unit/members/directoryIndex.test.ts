@@ -1,9 +1,9 @@
 import { getDirectoryShardIndex, getIndexLetter } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
-import { selectMemberSearchIndex } from '../../../src/store/members/directorySelectors';
+import { selectMembers } from '../../../src/store/members/directorySelectors';
 import { buildDirectory, buildMember } from '../../builders/member';
 
-const listMembers = (directory) => selectMemberSearchIndex.resultFunc(directory.value).filter('');
+const listMembers = (directory) => selectMembers.resultFunc(directory.value);
 const getIds = (members) => members.map(({ id }) => id);
 
 describe('alphabetical order', () => {

@@ -78,3 +78,72 @@ describe('createSearchIndex', () => {
     expect(createIndex(names).filter('ann')).toEqual(names);
   });
 });
+
+describe('other spellings and typing errors', () => {
+  const index = createIndex([
+    'Anne-Marie Roy',
+    'Aoife O’Brien',
+    'Hans Schroeder',
+    'Jan van der Berg',
+    'John Smith',
+    'Jürgen Müller',
+    'Katherine Moss',
+    'Søren Ågård',
+    'ヤマダ タロウ',
+    'さとう はなこ',
+  ]);
+
+  it.each([
+    ['mueller', 'Jürgen Müller'],
+    ['MUE', 'Jürgen Müller'],
+    ['jurgen mueller', 'Jürgen Müller'],
+    ['meuller', 'Jürgen Müller'],
+    ['Schröder', 'Hans Schroeder'],
+    ['soeren aagaard', 'Søren Ågård'],
+    ['obrien', 'Aoife O’Brien'],
+    ['obrian', 'Aoife O’Brien'],
+    ['annemarie', 'Anne-Marie Roy'],
+    ['vanderberg', 'Jan van der Berg'],
+    ['やまだ', 'ヤマダ タロウ'],
+    ['ｻﾄｳ', 'さとう はなこ'],
+    ['kathrine', 'Katherine Moss'],
+    ['kathri', 'Katherine Moss'],
+    ['catherine', 'Katherine Moss'],
+    ['cathrine', 'Katherine Moss'],
+    ['jhon', 'John Smith'],
+    ['jon smtih', 'John Smith'],
+  ])('finds the query %s in %s only', (query, expected) => {
+    expect(index.search(query)).toEqual([expected]);
+    expect(index.filter(query)).toEqual([]);
+  });
+
+  it.each([
+    ['mueller', ['Zoe Mueller', 'Ada Müller', 'Ada Moeller']],
+    ['kathrine', ['Zoe Kathrine', 'Katherine Moss']],
+    ['やまだ', ['やまだ', 'ヤマダ']],
+    ['lee', ['Lee Roy', 'Ada Lee', 'Leela Roy', 'Kathleen Roy']],
+  ])('ranks the exact match of %s first', (query, expected) => {
+    expect(createIndex([...expected].reverse()).search(query)).toEqual(expected);
+  });
+
+  it.each([
+    ['joe', ['Joe Roy'], ['John Roy', 'Josephine Roy']],
+    ['mark', ['Mark Roy'], ['Mary Roy', 'Ada Park']],
+    ['marti', ['Martin Roy'], ['Marcia Roy', 'Marion Roy']],
+    ['bob', [], ['Rob Roy']],
+    ['10234', [], ['Member 10235']],
+    ['ada@example.org', [], ['ava@example.org']],
+    ['김민수', [], ['김민주']],
+  ])('does not extend the query %s to other names', (query, expected, otherNames) => {
+    expect(createIndex([...otherNames, ...expected]).search(query)).toEqual(expected);
+  });
+
+  it('adds no typing errors to ten exact matches, unless those are excluded', () => {
+    const exactNames = Array.from({ length: 10 }, (_, nameIndex) => `Maria ${nameIndex}`);
+    const nameIndex = createIndex([...exactNames, 'Mario']);
+    expect(nameIndex.search('maria')).toEqual(exactNames);
+    expect(nameIndex.search('maria', { isIncluded: (name) => name === 'Mario' })).toEqual([
+      'Mario',
+    ]);
+  });
+});

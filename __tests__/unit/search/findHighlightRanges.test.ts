@@ -30,6 +30,20 @@ describe('findHighlightRanges', () => {
     expect(getHighlights(text, query)).toEqual(expected);
   });
 
+  it.each([
+    ['Jürgen Müller', 'mueller', ['Müller']],
+    ['Mu\u0308ller, Jörg', 'joerg', ['Jörg']],
+    ['Aoife O’Brien', 'obri', ['O’Bri']],
+    ['Anne-Marie Roy', 'annemarie', ['Anne-Marie']],
+    ['ヤマダ タロウ', 'やまだ', ['ヤマダ']],
+    ['Katherine Moss', 'moss kathrine', ['Katherine', 'Moss']],
+    ['Jan van der Berg', 'vanderberg', ['van der Berg']],
+  ])('with isFuzzy, highlights %s for the query %s', (text, query, expected) => {
+    const ranges = findHighlightRanges(text, query, true);
+    expect(ranges.map(({ start, end }) => text.slice(start, end))).toEqual(expected);
+    expect(getHighlights(text, query)).not.toEqual(expected);
+  });
+
   it('covers every word of a query that is a substring of the text', () => {
     fc.assert(
       fc.property(textAndSubstringArbitrary, ([text, query]) => {

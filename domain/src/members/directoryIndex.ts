@@ -1,5 +1,4 @@
 import { partition } from 'es-toolkit/array/partition';
-import { indexNormalizedTexts, type SearchIndex } from '../search/createSearchIndex';
 import type { DirectoryEntry } from './directoryEntry';
 
 /** Han has too many first characters for an index. */
@@ -20,17 +19,11 @@ function compareMembers(left: DirectoryEntry, right: DirectoryEntry): number {
   return left.normalizedName < right.normalizedName ? -1 : 1;
 }
 
-/** Indexes `members` alphabetically. Names without an index letter are last. */
-export function createDirectoryIndex(members: DirectoryEntry[]): SearchIndex<DirectoryEntry> {
+/** Sorts `members` alphabetically. Names without an index letter are last. */
+export function sortMembersByName(members: DirectoryEntry[]): DirectoryEntry[] {
   const [letteredMembers, otherMembers] = partition(
     members,
     (member) => getIndexLetter(member) !== OTHER_INDEX_LETTER,
   );
-  const sortedMembers = letteredMembers
-    .sort(compareMembers)
-    .concat(otherMembers.sort(compareMembers));
-  return indexNormalizedTexts(
-    sortedMembers,
-    sortedMembers.map(({ normalizedName }) => normalizedName),
-  );
+  return letteredMembers.sort(compareMembers).concat(otherMembers.sort(compareMembers));
 }

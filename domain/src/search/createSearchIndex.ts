@@ -1,16 +1,19 @@
-import { uniq } from 'es-toolkit/array/uniq';
-import { listHangulContinuations } from './listHangulContinuations';
+import { once } from 'es-toolkit/function/once';
 import { getSearchTerms, normalizeSearchText } from './normalizeSearchText';
+import { searchCorpus } from './rankedSearch';
+import { createSearchText } from './searchText';
 
-/** An item matches if its text contains every word of the query. A blank query matches all. */
+const NO_KEYWORDS: never[] = [];
+
+/** A blank query matches every item. */
 export interface SearchIndex<T> {
-  /** Returns the matches in their original order. */
+  /** Returns the items whose text contains every word of `query`, in their original order. */
   filter: (query: string) => T[];
   /**
-   * Ranks the matches: texts that start with `query`, then word starts, then the rest. Those that
-   * complete a partly typed Hangul syllable are last.
+   * Ranks the matches, and forgives other spellings and typing errors. Only the items that pass
+   * `isIncluded` decide whether there are too few exact matches.
    */
-  search: (query: string) => T[];
+  search: (query: string, options?: { isIncluded?: (item: T) => boolean }) => T[];
 }
 
 /**
@@ -21,54 +24,33 @@ export function createSearchIndex<T>(
   items: readonly T[],
   getText: (item: T) => string,
 ): SearchIndex<T> {
-  return indexNormalizedTexts(
-    items,
-    items.map((item) => normalizeSearchText(getText(item))),
+  const texts = items.map((item) => normalizeSearchText(getText(item)));
+  const getRecords = once(() =>
+    items.map((item, index) => ({
+      item,
+      name: createSearchText(getText(item), texts[index]),
+      keywordIndices: NO_KEYWORDS,
+    })),
   );
-}
-
-/** `texts` holds the result of `normalizeSearchText` for each of `items`. */
-export function indexNormalizedTexts<T>(
-  items: readonly T[],
-  texts: readonly string[],
-): SearchIndex<T> {
-  function forEachMatch(terms: string[], onMatch: (item: T, text: string) => void): void {
-    // Indexed loops: without a JIT, a callback or an iterator per row costs more than the match.
-    for (let index = 0; index < texts.length; index++) {
-      const text = texts[index] as string;
-      let termIndex = 0;
-      while (termIndex < terms.length && text.includes(terms[termIndex] as string)) termIndex++;
-      if (termIndex === terms.length) onMatch(items[index] as T, text);
-    }
-  }
-
-  function rankMatches(query: string): T[] {
-    const terms = getSearchTerms(query);
-    if (terms.length === 0) return items.slice();
-    const phrase = normalizeSearchText(query).trim().replace(/\s+/g, ' ');
-    const firstTerm = terms[0] ?? '';
-    const wordStart = ` ${firstTerm}`;
-    const prefixMatches: T[] = [];
-    const wordStartMatches: T[] = [];
-    const otherMatches: T[] = [];
-    forEachMatch(terms, (item, text) => {
-      if (text.startsWith(phrase)) prefixMatches.push(item);
-      else if (text.startsWith(firstTerm) || text.includes(wordStart)) wordStartMatches.push(item);
-      else otherMatches.push(item);
-    });
-    return prefixMatches.concat(wordStartMatches, otherMatches);
-  }
 
   return {
     filter(query) {
+      const terms = getSearchTerms(query);
       const matches: T[] = [];
-      forEachMatch(getSearchTerms(query), (item) => matches.push(item));
+      // Indexed loops: without a JIT, a callback or an iterator per row costs more than the match.
+      for (let index = 0; index < texts.length; index++) {
+        const text = texts[index] as string;
+        let termIndex = 0;
+        while (termIndex < terms.length && text.includes(terms[termIndex] as string)) termIndex++;
+        if (termIndex === terms.length) matches.push(items[index] as T);
+      }
       return matches;
     },
-    search(query) {
-      const matches = rankMatches(query);
-      const continuedMatches = listHangulContinuations(query).flatMap(rankMatches);
-      return continuedMatches.length === 0 ? matches : uniq(matches.concat(continuedMatches));
+    search(query, { isIncluded } = {}) {
+      const records = isIncluded
+        ? getRecords().filter(({ item }) => isIncluded(item))
+        : getRecords();
+      return searchCorpus({ records, keywords: NO_KEYWORDS }, query);
     },
   };
 }

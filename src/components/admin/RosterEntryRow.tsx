@@ -30,7 +30,7 @@ export function RosterEntryRow({
       title={
         <View style={styles.titleLine}>
           <AppText weight="semibold" numberOfLines={1} style={styles.label}>
-            <HighlightedText text={label} query={query} />
+            <HighlightedText text={label} query={query} isFuzzy />
           </AppText>
           <RosterEntryTags person={person} />
         </View>

@@ -33,7 +33,7 @@ export function MemberName({
   return (
     <View style={[styles.line, isSingleLine && styles.singleLine]}>
       <AppText weight="semibold" numberOfLines={1} {...textProps} style={styles.name}>
-        <HighlightedText text={displayName} query={query} />
+        <HighlightedText text={displayName} query={query} isFuzzy />
       </AppText>
       <MemberBadges badges={badges} isIconOnly={isIconOnly} />
       {children}

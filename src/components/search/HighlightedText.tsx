@@ -6,13 +6,15 @@ import { createStyles } from '../../theme';
 interface HighlightedTextProps {
   text: string;
   query: string;
+  /** True for a result of the ranked search, which forgives spellings and typing errors. */
+  isFuzzy?: boolean;
 }
 
 /** Marks the matches of `query`. It must be nested in a `Text`, whose style it inherits. */
-export function HighlightedText({ text, query }: HighlightedTextProps): ReactNode {
+export function HighlightedText({ text, query, isFuzzy }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
   if (query === '') return text;
-  const ranges = findHighlightRanges(text, query);
+  const ranges = findHighlightRanges(text, query, isFuzzy);
   return [
     ...ranges.flatMap(({ start, end }, index) => [
       text.slice(ranges[index - 1]?.end, start),

@@ -20,14 +20,12 @@ export function useMemberSearch(
   const excludedIdSet = useMemo(() => excludedIds && new Set(excludedIds), [excludedIds]);
   return useMemo(
     () =>
-      searchIndex
-        .search(query)
-        .filter(
-          ({ id, status }) =>
-            (shouldIncludeInactive || status === 'active') &&
-            (includedIdSet?.has(id) ?? true) &&
-            !excludedIdSet?.has(id),
-        ),
+      searchIndex.search(query, {
+        isIncluded: ({ id, status }) =>
+          (shouldIncludeInactive || status === 'active') &&
+          (includedIdSet?.has(id) ?? true) &&
+          !excludedIdSet?.has(id),
+      }),
     [searchIndex, query, shouldIncludeInactive, includedIdSet, excludedIdSet],
   );
 }

@@ -1,6 +1,7 @@
 import {
-  createDirectoryIndex,
+  createSearchIndex,
   decodeDirectoryEntry,
+  sortMembersByName,
   type DirectoryEntries,
   type DirectoryEntry,
 } from '@clubroom/domain';
@@ -31,7 +32,11 @@ const parseShard = weakMapMemoize((entries: DirectoryEntries) =>
   compact(Object.keys(entries).map((id) => parseDirectoryEntry(id, entries[id] as string))),
 );
 
-/** Indexes the active and the inactive members, in alphabetical order. */
-export const selectMemberSearchIndex = createSelector([selectShards], (shards = []) =>
-  createDirectoryIndex(shards.flatMap((shard) => parseShard(shard))),
+/** Selects every member, also the inactive and the unlisted, in alphabetical order. */
+export const selectMembers = createSelector([selectShards], (shards = []) =>
+  sortMembersByName(shards.flatMap((shard) => parseShard(shard))),
+);
+
+export const selectMemberSearchIndex = createSelector([selectMembers], (members) =>
+  createSearchIndex(members, ({ displayName }) => displayName),
 );

@@ -54,7 +54,7 @@ export function ChatPicker({ onSelect }: { onSelect: (channelId: string) => void
         leading={<ChannelAvatar channelId={id} title={title} />}
         title={
           <AppText weight="semibold" numberOfLines={1}>
-            <HighlightedText text={title} query={query} />
+            <HighlightedText text={title} query={query} isFuzzy />
           </AppText>
         }
         onPress={() => onSelect(id)}
