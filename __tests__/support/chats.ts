@@ -1,14 +1,17 @@
 import {
+  accountSchema,
   channelSchema,
   chatPrefSchema,
   collections,
   getDirectChannelId,
   type Message,
 } from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../dev/seed/writeMessages';
+import { createChat } from '../../functions/src/chats/multiChatCallables';
 import { parseDocument } from '../../functions/src/core/documents';
 import { buildMessage } from '../builders/message';
-import { adminFirestore, createTestMember } from './admin';
+import { adminFirestore, createTestMember, functionsContext } from './admin';
 
 export { writeChatPrefs } from '../../dev/seed/writeChatPrefs';
 
@@ -48,4 +51,18 @@ export async function createDirectChat(recipient: { id: string }, senderName = '
   const sendMessage = (text: string, overrides: Partial<Message> = {}) =>
     storeMessage({ channelId, senderId: sender.id, text, ...overrides });
   return { sender, channelId, sendMessage };
+}
+
+/** Starts a multi-person chat of `creator` with `otherMembers`, and returns its channel id. */
+export async function createTestChat(
+  [creator, ...otherMembers]: { id: string }[],
+  name: string | null = null,
+) {
+  const account = await adminFirestore.doc(`accounts/${creator?.id}`).get();
+  const { channelId } = await createChat(functionsContext, {
+    input: { idempotencyKey: randomUUID(), memberIds: otherMembers.map(({ id }) => id), name },
+    caller: accountSchema.parse({ ...account.data(), id: account.id }),
+    ipAddress: '',
+  });
+  return channelId;
 }

@@ -1,4 +1,4 @@
-import { collections, type Message } from '@clubroom/domain';
+import { collections, listSharedKinds, type Message } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
@@ -10,6 +10,7 @@ export function writeMessages(messages: readonly Message[], firestore?: Firestor
       collections.messages.getDocumentPath(fields.channelId, id),
       {
         ...fields,
+        sharedKinds: listSharedKinds(fields),
         createdAt: toTimestamp(createdAt),
         updatedAt: toTimestamp(updatedAt),
         editedAt: editedAt === null ? null : toTimestamp(editedAt),

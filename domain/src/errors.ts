@@ -1,5 +1,6 @@
 import { ADMIN_ERROR_CODES } from './admin/adminCallables';
 import { AUTH_ERROR_CODES } from './auth/authCallables';
+import { CHAT_ERROR_CODES } from './chats/chatCallables';
 import { DELETION_ERROR_CODES } from './deletion/deletionCallables';
 import { EVENT_ERROR_CODES } from './events/eventCallables';
 import { GROUP_ERROR_CODES } from './groups/groupCallables';
@@ -25,6 +26,7 @@ const ERROR_CODES = [
   'edit_conflict',
   ...ADMIN_ERROR_CODES,
   ...AUTH_ERROR_CODES,
+  ...CHAT_ERROR_CODES,
   ...DELETION_ERROR_CODES,
   ...EVENT_ERROR_CODES,
   ...GROUP_ERROR_CODES,

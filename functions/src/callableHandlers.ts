@@ -10,6 +10,14 @@ import {
 import { startPasskeySignIn, verifyPasskeySignIn } from './auth/passkeys/signInWithPasskey';
 import { revokeSessions } from './auth/sessions';
 import { readSignInLink, requestSignInCode, verifySignInCredential } from './auth/signInWithEmail';
+import { getDirectChatPermission } from './chats/chatPermissions';
+import {
+  addChatParticipants,
+  createChat,
+  leaveChat,
+  removeChatParticipant,
+  renameChat,
+} from './chats/multiChatCallables';
 import { repairChannel } from './chats/repairChannel';
 import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
@@ -94,6 +102,12 @@ export const callableHandlers: CallableHandlers = {
   manageGroupMembers,
 
   // Chats
+  createChat,
+  addChatParticipants,
+  removeChatParticipant,
+  leaveChat: (context, { input, caller }) => leaveChat(context, input.channelId, caller.id),
+  renameChat,
+  getDirectChatPermission,
   repairChannel,
 
   // Events

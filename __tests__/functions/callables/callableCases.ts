@@ -15,6 +15,7 @@ type CallableCases = {
 
 const id = randomUUID();
 const groupId = GROUP_ID;
+const multiChannelId = `mp_${id}`;
 const email = `${id}@example.org`;
 const secret = 'a'.repeat(48);
 const documentPath = `posts/${POST_ID}`;
@@ -65,6 +66,12 @@ export const CALLABLE_CASES: CallableCases = {
   joinGroup: { role: 'active', input: { groupId, requestNote: 'Note' } },
   withdrawGroupRequest: { role: 'active', input: { groupId } },
   leaveGroup: { role: 'active', input: { groupId, successorId: id } },
+  createChat: { role: 'active', input: { idempotencyKey: id, memberIds: [id], name: 'Name' } },
+  addChatParticipants: { role: 'active', input: { channelId: multiChannelId, memberIds: [id] } },
+  removeChatParticipant: { role: 'active', input: { channelId: multiChannelId, memberId: id } },
+  leaveChat: { role: 'active', input: { channelId: multiChannelId } },
+  renameChat: { role: 'active', input: { channelId: multiChannelId, name: 'Name' } },
+  getDirectChatPermission: { role: 'active', input: { memberId: id } },
   repairChannel: { role: 'active', input: { channelId: groupId } },
   reportContent: { role: 'active', input: { documentPath, reason: 'spam', details: 'Details' } },
   requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },

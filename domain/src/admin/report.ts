@@ -19,7 +19,7 @@ export const reportReasonSchema = z.enum([
 
 export const reportablePathSchema = z.union([
   contentPathSchema,
-  z.string().regex(/^members\/[\da-f-]{36}$/),
+  z.string().regex(/^(members\/|channels\/mp_)[\da-f-]{36}$/),
 ]);
 
 export const reportFormSchema = z.object({
@@ -53,10 +53,11 @@ export const reportSchema = z.object({
 export type ReportForm = z.infer<typeof reportFormSchema>;
 export type Report = z.infer<typeof reportSchema>;
 export type ReportStatus = 'open' | 'resolved';
-type ReportedContentType = 'post' | 'comment' | 'message' | 'profile';
+type ReportedContentType = 'post' | 'comment' | 'message' | 'profile' | 'chat';
 
 export function getReportedContentType(documentPath: string): ReportedContentType {
   if (documentPath.startsWith('posts/')) return 'post';
   if (documentPath.startsWith('comments/')) return 'comment';
-  return documentPath.startsWith('members/') ? 'profile' : 'message';
+  if (documentPath.startsWith('members/')) return 'profile';
+  return documentPath.includes('/messages/') ? 'message' : 'chat';
 }

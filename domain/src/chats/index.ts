@@ -3,6 +3,8 @@ export * from './channel';
 export * from './channelConsistency';
 export * from './chatHistory';
 export * from './chatPref';
+export * from './multiChat';
 export * from './newChatPolicy';
+export * from './sharedContent';
 export * from './summarizeMessage';
 export * from './unreadCount';

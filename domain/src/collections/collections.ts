@@ -114,8 +114,9 @@ export const collections = {
 
   // Chats. The id of a group's channel is the group's id.
   channels: defineCollection('channels/{channelId}', channelSchema, {
-    memberFields: { memberIds: 'keep' },
+    memberFields: { memberIds: 'custom', namedBy: 'custom' },
     groupFields: { groupId: 'delete' },
+    retention: { startField: 'closedAt', durationMs: 0 },
   }),
   messages: defineCollection('channels/{channelId}/messages/{messageId}', messageSchema, {
     memberFields: { senderId: 'removeOnRequest', mentionIds: 'keep' },

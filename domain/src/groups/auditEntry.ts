@@ -28,6 +28,7 @@ const auditActionSchema = z.enum([
   'comment_removed',
   'message_removed',
   'profile_cleared',
+  'chat_name_removed',
   'report_dismissed',
   // The organization's members. `targetId` is the member.
   'organization_admin_assigned',

@@ -13,6 +13,7 @@ const eventParameters = z.object({ eventId: z.string() });
 export const notificationParametersSchema = z.object({
   directMessage: messageParameters,
   groupMessage: messageParameters,
+  chatParticipantAdded: z.object({ channelId: z.string() }),
   news: postParameters,
   post: postParameters,
   comment: z.object({ commentId: z.string() }),
@@ -40,6 +41,12 @@ const audienceSchema = z.discriminatedUnion('type', [
     type: z.literal('groupAdmins'),
     groupId: z.string(),
     /** Restricts the audience to these admins. */
+    memberIds: z.array(z.string()).optional(),
+  }),
+  /** The participants of a multi-person chat, or those of them among `memberIds`. */
+  z.object({
+    type: z.literal('chat'),
+    channelId: z.string(),
     memberIds: z.array(z.string()).optional(),
   }),
   z.object({ type: z.literal('organizationAdmins') }),

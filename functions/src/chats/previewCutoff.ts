@@ -5,11 +5,12 @@ import {
   type LastMessage,
   type PreviewCutoff,
 } from '@clubroom/domain';
-import type {
-  DocumentData,
-  DocumentSnapshot,
-  Firestore,
-  Transaction,
+import {
+  FieldValue,
+  type DocumentData,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 
@@ -34,6 +35,10 @@ export function applyPreviewCutoff(
   };
 }
 
+export function toLastMessageData(lastMessage: LastMessage | null): DocumentData | null {
+  return lastMessage && { ...lastMessage, createdAt: toTimestamp(lastMessage.createdAt) };
+}
+
 /** Returns the fields that advance the channel `snapshot` to `cutoff`, or null if it is there. */
 export function createCutoffUpdate(
   snapshot: DocumentSnapshot,
@@ -44,7 +49,16 @@ export function createCutoffUpdate(
   const lastMessage = applyPreviewCutoff(channel.lastMessage, cutoff);
   return {
     previewCutoff: { ...cutoff, startAt: toTimestamp(cutoff.startAt) },
-    lastMessage: lastMessage && { ...lastMessage, createdAt: toTimestamp(lastMessage.createdAt) },
+    lastMessage: toLastMessageData(lastMessage),
+  };
+}
+
+/** Returns the fields that advance `channel` to the time of the commit in which `memberId` joins. */
+export function createCommitCutoffUpdate(channel: Channel, memberId: string): DocumentData {
+  const lastMessage = applyPreviewCutoff(channel.lastMessage, { memberId, startAt: Infinity });
+  return {
+    previewCutoff: { memberId, startAt: FieldValue.serverTimestamp() },
+    lastMessage: toLastMessageData(lastMessage),
   };
 }
 

@@ -10,7 +10,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
-import { applyPreviewCutoff } from './previewCutoff';
+import { applyPreviewCutoff, toLastMessageData } from './previewCutoff';
 
 /** Firestore breaks a `createdAt` tie by id. */
 async function readLastMessage(channelReference: DocumentReference): Promise<LastMessage | null> {
@@ -50,7 +50,7 @@ export function updateChannel(
     if (channel?.updatedAt === updatedAt && isEqual(channel.lastMessage, lastMessage)) return;
 
     const fields = {
-      lastMessage: lastMessage && { ...lastMessage, createdAt: toTimestamp(lastMessage.createdAt) },
+      lastMessage: toLastMessageData(lastMessage),
       updatedAt: toTimestamp(updatedAt),
     };
     if (snapshot.exists) {

@@ -14,6 +14,7 @@ import {
 import type { z } from 'zod';
 import { aggregates } from '../aggregates/aggregates';
 import { updateAggregate } from '../aggregates/updateAggregate';
+import { updateSharedKinds } from '../chats/sharedKinds';
 import { unarchiveChats } from '../chats/unarchiveChats';
 import { updateChannel } from '../chats/updateChannel';
 import type { DocumentChange } from '../core/documents';
@@ -66,6 +67,7 @@ export const messageType: ContentType<Message> = {
     Promise.all([
       updateChannel(firestore, message.channelId, timestampSchema.parse(after.updateTime)),
       !before.exists && unarchiveChats(firestore, message),
+      updateSharedKinds(after),
     ]),
   sendNotification: sendMessageNotification,
 };

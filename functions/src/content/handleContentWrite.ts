@@ -29,7 +29,8 @@ export async function handleContentWrite<TContent extends Content>(
   const { firestore } = context;
   const before = parseDocument(change.before, type.schema);
   const after = parseDocument(change.after, type.schema);
-  if (after === null) return;
+  // The transaction that writes a notice does all that follows from it.
+  if (after === null || 'notice' in after) return;
   const memberId = type.getAuthorId(after);
 
   if (before === null) {

@@ -48,7 +48,7 @@ export async function readContent(
     }
     case collections.messages.id: {
       const content = parseDocument(snapshot, messageSchema);
-      if (content === null) return null;
+      if (content === null || content.notice) return null;
       const groupId = getChannelKind(content.channelId) === 'group' ? content.channelId : null;
       return { kind: 'message', content, authorId: content.senderId, groupId };
     }

@@ -12,6 +12,8 @@ import { compact, difference } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { deleteEmailCodes } from '../auth/emailCodes/storedCodes';
 import { ignoreMissingUser } from '../auth/sessions';
+import { leaveAllChats } from '../chats/multiChatCallables';
+import { createNameRemovalFields } from '../chats/writeChatChanges';
 import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import { queryByField } from '../collections/queryByField';
 import { readReferencedObjectKeys } from '../collections/uploadReferences';
@@ -98,6 +100,16 @@ const disablePublicPreviews: DeletionStep = ({ firestore }, { id }) =>
       batch.update(ref, { isPublicPreviewEnabled: false, updatedAt: FieldValue.serverTimestamp() }),
   );
 
+/** A direct chat keeps its two ids. The name of a chat is its author's content. */
+const withdrawFromChats: DeletionStep = async (context, { id, shouldDeleteContent }) => {
+  await leaveAllChats(context, id);
+  if (!shouldDeleteContent) return;
+  await drainQuery(
+    context.firestore.collection(collections.channels.getPath()).where('namedBy', '==', id),
+    (batch, { ref }) => batch.update(ref, createNameRemovalFields()),
+  );
+};
+
 const deleteUploads: DeletionStep = async (context, { id, shouldDeleteContent }) => {
   await deleteStoredObjects(context, 'avatars', id);
   if (shouldDeleteContent) await deleteStoredObjects(context, 'uploads', id);
@@ -113,6 +125,7 @@ const deleteCredentials: DeletionStep = async (context, { id, email }) => {
 /** Required for a collection with a `custom` member field, and optional for the others. */
 const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   accounts: deleteCredentials,
+  channels: withdrawFromChats,
   groupMemberships: (context, { id }) => leaveAllGroups(context, id),
   members: deleteProfile,
   pendingUploads: deleteUploads,

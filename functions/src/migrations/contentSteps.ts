@@ -1,4 +1,5 @@
 import { collections, type CollectionDefinition } from '@clubroom/domain';
+import { addSharedKindsUpdate } from '../chats/sharedKinds';
 import { queryCollection } from '../collections/queryByField';
 import { listUploadUrls } from '../collections/uploadReferences';
 import { addAttachmentRepair } from '../content/repairAttachments';
@@ -37,10 +38,17 @@ function createAttachmentRepairStep(collection: CollectionDefinition): Migration
   };
 }
 
+const sharedKindsStep: MigrationStep = {
+  description: 'Index the photos, files and links of messages',
+  createQuery: (firestore) => queryCollection(firestore, collections.messages),
+  migrateDocument: addSharedKindsUpdate,
+};
+
 export const CONTENT_STEPS: readonly MigrationStep[] = [
   openReportsStep,
   orphanedCommentsStep,
   ...[collections.posts, collections.comments, collections.messages].map(
     createAttachmentRepairStep,
   ),
+  sharedKindsStep,
 ];

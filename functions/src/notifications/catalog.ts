@@ -5,6 +5,7 @@ import {
   DELETION_PERIOD_DAYS,
   deletionRequestSchema,
   eventSchema,
+  getChannelKind,
   groupMembershipSchema,
   messageSchema,
   postSchema,
@@ -16,6 +17,7 @@ import {
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
+import { readChannel } from '../chats/readChannel';
 import { parseDocument } from '../core/documents';
 import type {
   NotificationContent,
@@ -66,6 +68,16 @@ async function readDocument<T>(
   return parseDocument(await firestore.doc(documentPath).get(), schema);
 }
 
+/** Returns null unless `channelId` is an existing multi-person chat. */
+async function readMultiChatTitle(
+  { firestore }: RenderScope,
+  channelId: string,
+): Promise<string | null> {
+  const channel =
+    getChannelKind(channelId) === 'multi' ? await readChannel(firestore, channelId) : null;
+  return channel && (channel.name ?? `Chat of ${channel.memberIds?.length ?? 0} people`);
+}
+
 async function renderMessage(
   { channelId, messageId }: NotificationParameters['groupMessage'],
   scope: RenderScope,
@@ -80,9 +92,10 @@ async function renderMessage(
           attachment.kind
         ]
       : text;
+  const chatTitle = scope.group?.name ?? (await readMultiChatTitle(scope, channelId));
   return {
-    title: scope.group?.name ?? scope.actorName,
-    body: scope.group ? `${scope.actorName}: ${preview}` : preview,
+    title: chatTitle ?? scope.actorName,
+    body: chatTitle ? `${scope.actorName}: ${preview}` : preview,
     target: { type: 'channel', id: channelId },
     collapseId: messageId,
     message,
@@ -189,6 +202,15 @@ export const notificationCatalog: {
 } = {
   directMessage: { kind: 'directMessages', render: renderMessage },
   groupMessage: { kind: 'groupMessages', render: renderMessage },
+  chatParticipantAdded: {
+    kind: 'directMessages',
+    render: async ({ channelId }, scope) => {
+      const title = await readMultiChatTitle(scope, channelId);
+      if (title === null) return null;
+      const body = `${scope.actorName} added you to this chat.`;
+      return { title, body, target: { type: 'channel', id: channelId } };
+    },
+  },
 
   news: { ...OFFICIAL, kind: 'news', render: renderPost },
   post: { kind: 'posts', maxCountPerHour: 5, render: renderPost },

@@ -1,4 +1,10 @@
-import { getOtherMemberId, type Comment, type Message, type Post } from '@clubroom/domain';
+import {
+  getChannelKind,
+  getOtherMemberId,
+  type Comment,
+  type Message,
+  type Post,
+} from '@clubroom/domain';
 import { readPost } from '../content/readPost';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendNotification } from './notificationQueue';
@@ -11,7 +17,7 @@ export function sendMessageNotification(
   return sendNotification(context, {
     parameters: { channelId, messageId: id },
     actorId: senderId,
-    ...(recipientId === null
+    ...(getChannelKind(channelId) === 'group'
       ? {
           type: 'groupMessage',
           audience: { type: 'group', groupId: channelId },
@@ -19,7 +25,10 @@ export function sendMessageNotification(
         }
       : {
           type: 'directMessage',
-          audience: { type: 'members', memberIds: [recipientId] },
+          audience:
+            recipientId === null
+              ? { type: 'chat', channelId }
+              : { type: 'members', memberIds: [recipientId] },
           groupId: null,
         }),
   });

@@ -2,6 +2,7 @@ import {
   accountSchema,
   canReadMessage,
   collections,
+  getChannelKind,
   MAX_MEMBER_COUNT,
   type Message,
   type NotificationAudience,
@@ -10,6 +11,7 @@ import {
 import { compact, intersection, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
+import { readChannel } from '../chats/readChannel';
 import { parseDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { queryMemberships } from '../groups/membershipQueries';
@@ -47,6 +49,10 @@ async function listAudience(
       );
       return intersection(adminIds, audience.memberIds ?? adminIds);
     }
+    case 'chat': {
+      const participantIds = (await readChannel(firestore, audience.channelId))?.memberIds ?? [];
+      return intersection(participantIds, audience.memberIds ?? participantIds);
+    }
     case 'organizationAdmins':
       return (await queryOrganizationAdmins(firestore).get()).docs.map(({ id }) => id);
     case 'attendees':
@@ -59,16 +65,33 @@ async function listAudience(
   }
 }
 
-/** Lists the members who joined the group after `message` and whose chat history excludes it. */
+/** Lists the participants who may have joined after `message`. */
+async function readLateJoinerIds(
+  context: FunctionsContext,
+  { channelId, createdAt }: Message,
+): Promise<string[]> {
+  switch (getChannelKind(channelId)) {
+    case 'direct':
+      return [];
+    case 'multi': {
+      const channel = await readChannel(context.firestore, channelId);
+      return (channel?.previewCutoff?.startAt ?? 0) > createdAt ? (channel?.memberIds ?? []) : [];
+    }
+    case 'group':
+      return readMemberIds(
+        queryMemberships(context, channelId, 'active').where(
+          'joinedAt',
+          '>',
+          toTimestamp(createdAt),
+        ),
+      );
+  }
+}
+
+/** Lists the participants whose chat history excludes `message`. */
 async function readCutOffMemberIds(context: FunctionsContext, message: Message): Promise<string[]> {
   const { firestore } = context;
-  const memberIds = await readMemberIds(
-    queryMemberships(context, message.channelId, 'active').where(
-      'joinedAt',
-      '>',
-      toTimestamp(message.createdAt),
-    ),
-  );
+  const memberIds = await readLateJoinerIds(context, message);
   if (memberIds.length === 0) return [];
   const snapshots = await firestore.getAll(
     ...memberIds.map((id) => firestore.doc(collections.accounts.getDocumentPath(id))),
@@ -90,7 +113,7 @@ export async function readRecipients(
     actorId === null || ignoresBlocks
       ? []
       : readMemberIds(blocks.where('blockedMemberId', '==', actorId)),
-    message && groupId !== null ? readCutOffMemberIds(context, message) : [],
+    message ? readCutOffMemberIds(context, message) : [],
   ]);
   return {
     memberIds,

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
+  channelSchema,
   collections,
   contactDetailsSchema,
   DomainError,
   getReportedContentType,
+  isChannelParticipant,
   isReportable,
   listFilledFields,
   MAX_TEXT_LENGTH,
@@ -63,12 +65,30 @@ async function readProfileText(
   return compact([member.displayName, member.bio, ...fieldLines, ...contactLines]).join('\n');
 }
 
+async function readChatNameCopy(
+  { firestore }: FunctionsContext,
+  reporter: Account,
+  documentPath: string,
+): Promise<ContentCopy | null> {
+  const channel = parseDocument(await firestore.doc(documentPath).get(), channelSchema);
+  if (!channel?.name || !channel.namedBy || !isChannelParticipant(reporter, channel.id))
+    return null;
+  return {
+    authorId: channel.namedBy,
+    text: channel.name,
+    attachments: [],
+    isContentDeleted: false,
+  };
+}
+
 async function readContentCopy(
   context: FunctionsContext,
   reporter: Account,
   documentPath: string,
 ): Promise<ContentCopy | null> {
-  if (getReportedContentType(documentPath) !== 'profile') {
+  const contentType = getReportedContentType(documentPath);
+  if (contentType === 'chat') return readChatNameCopy(context, reporter, documentPath);
+  if (contentType !== 'profile') {
     const record = await readAccessibleContent(context, reporter, documentPath);
     if (record === null || !isReportable(record.content, Date.now())) return null;
     const { text, attachments, deletedAt } = record.content;

@@ -9,6 +9,7 @@ import { compact, pick } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { createNameRemovalFields } from '../chats/writeChatChanges';
 import { readContent } from '../content/readContent';
 import { commitRemoval } from '../content/removeContent';
 import type { CallableInvocation } from '../core/CallableHandler';
@@ -44,6 +45,21 @@ async function clearProfile(
   await deleteReleasedUploads(context, memberId);
 }
 
+/** Keeps a name that someone other than the reported member has set since. */
+function removeChatName(
+  context: FunctionsContext,
+  actorId: string,
+  { documentPath, authorId }: Pick<Report, 'documentPath' | 'authorId'>,
+): Promise<void> {
+  const reference = context.firestore.doc(documentPath);
+  return context.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).get('namedBy') !== authorId) return;
+    transaction.update(reference, createNameRemovalFields());
+    const action = 'chat_name_removed';
+    writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId: authorId });
+  });
+}
+
 /** The report is the authorization: the admin may be unable to read a direct message or a hidden group. */
 async function removeReportedContent(
   context: FunctionsContext,
@@ -52,6 +68,9 @@ async function removeReportedContent(
 ): Promise<void> {
   if (getReportedContentType(documentPath) === 'profile') {
     return clearProfile(context, actorId, authorId);
+  }
+  if (getReportedContentType(documentPath) === 'chat') {
+    return removeChatName(context, actorId, { documentPath, authorId });
   }
   const record = await readContent(context, documentPath);
   if (record === null) return;
@@ -73,8 +92,11 @@ export async function resolveReport(
 
   if (shouldSuspendAuthor) await suspendMembers(context, actorId, [report.authorId]);
   if (shouldRemoveContent) await removeReportedContent(context, actorId, report);
+  // The names of one chat can have different authors.
   const affectedReports = shouldRemoveContent
-    ? reports.where('documentPath', '==', report.documentPath)
+    ? reports
+        .where('documentPath', '==', report.documentPath)
+        .where('authorId', '==', report.authorId)
     : reports.where(FieldPath.documentId(), '==', reportId);
   await drainQuery(affectedReports.where('resolvedAt', '==', null), (batch, { ref }) => {
     batch.update(ref, {

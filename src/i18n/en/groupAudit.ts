@@ -27,6 +27,7 @@ export const groupAudit = {
     post_removed: '{{actor}} removed a post by {{target}}',
     comment_removed: '{{actor}} removed a comment by {{target}}',
     message_removed: '{{actor}} removed a message by {{target}}',
+    chat_name_removed: '{{actor}} removed a chat name by {{target}}',
     profile_cleared: '{{actor}} cleared the profile of {{target}}',
     report_dismissed: '{{actor}} dismissed a report',
     organization_admin_assigned: '{{actor}} made {{target}} an admin',

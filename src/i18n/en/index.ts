@@ -27,6 +27,7 @@ const errors = {
   ...groups.errors,
   ...media.errors,
   ...members.errors,
+  ...multiChats.errors,
   ...profiles.errors,
 } as const satisfies Record<ErrorCode, string>;
 

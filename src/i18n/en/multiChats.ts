@@ -11,4 +11,9 @@ export const multiChats = {
     ownName: 'you',
     namePair: '{{names}} and {{lastName}}',
   },
+  errors: {
+    too_few_participants: 'Choose at least two people.',
+    too_many_participants: 'A chat can have up to 20 people, including you.',
+    chat_limit_reached: 'You’re in 500 chats with several people. Leave one to start another.',
+  },
 } as const;

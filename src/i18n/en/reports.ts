@@ -1,6 +1,12 @@
 export const reports = {
   title: 'Reports',
-  contentTypes: { post: 'Post', comment: 'Comment', message: 'Message', profile: 'Profile' },
+  contentTypes: {
+    post: 'Post',
+    comment: 'Comment',
+    message: 'Message',
+    profile: 'Profile',
+    chat: 'Chat name',
+  },
   reasons: {
     spam: 'Spam or scam',
     harassment: 'Harassment or hate',
@@ -14,6 +20,7 @@ export const reports = {
       comment: 'Report comment',
       message: 'Report message',
       profile: 'Report profile',
+      chat: 'Report chat name',
     },
     notice:
       'Organization admins will see your name, your reason and a copy of what you report. The person you report isn’t told.',
@@ -59,6 +66,7 @@ export const reports = {
     post: 'Remove post',
     comment: 'Remove comment',
     message: 'Remove message',
+    chat: 'Remove chat name',
     profile: 'Remove photo and bio',
   },
   removeTitle: '{{action}} from {{name}}?',

@@ -36,7 +36,11 @@ export function ReportContentScreen({
       <FormScrollView>
         <Notice
           icon="shield-checkmark-outline"
-          message={contentType === 'profile' ? notice : `${notice} ${revisionNotice}`}
+          message={
+            contentType === 'profile' || contentType === 'chat'
+              ? notice
+              : `${notice} ${revisionNotice}`
+          }
         />
         <SoleAdminNotice authorId={authorId} />
         <Controller

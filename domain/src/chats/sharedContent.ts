@@ -1,0 +1,37 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { find } from 'linkifyjs';
+import type { Content } from '../content';
+import type { Attachment, AttachmentKind } from '../media/attachment';
+import { getDisplayKind } from '../media/validateFile';
+
+/** The lists of Chat info. The server stores those that apply in a message's `sharedKinds`. */
+export const SHARED_KINDS = ['media', 'file', 'link'] as const;
+
+export type SharedKind = (typeof SHARED_KINDS)[number];
+
+const SHARED_KIND_BY_ATTACHMENT_KIND: Record<AttachmentKind, SharedKind | null> = {
+  photo: 'media',
+  video: 'media',
+  file: 'file',
+  voice: null,
+};
+
+export function getSharedKind(attachment: Attachment): SharedKind | null {
+  return SHARED_KIND_BY_ATTACHMENT_KIND[getDisplayKind(attachment)];
+}
+
+/** Lists the distinct http(s) URLs in `text`. One without a scheme gets `https`. */
+export function listWebUrls(text: string): string[] {
+  const urls = find(text, 'url', { defaultProtocol: 'https' }).map(({ href }) => href);
+  return uniq(urls.filter((url) => /^https?:\/\//i.test(url)));
+}
+
+export function listSharedKinds({
+  text,
+  attachments,
+}: Pick<Content, 'text' | 'attachments'>): SharedKind[] {
+  const attachmentKinds = attachments.map(getSharedKind);
+  return SHARED_KINDS.filter((kind) =>
+    kind === 'link' ? listWebUrls(text).length > 0 : attachmentKinds.includes(kind),
+  );
+}
