@@ -93,15 +93,47 @@ export const FAMILY_NAMES =
   Mensah Dubois Yılmaz Fraser Silva Novák Khan Jensen Adeyemi Murphy Chen Bianchi Whitfield Sharma
   Petrov Walsh Kim Lopez Hughes D’Souza Berg Osei Taylor Moreau Ahmed Evans`.split(/\s+/);
 
-export const INTRODUCTIONS = [
-  'Primary school teacher.',
-  'Retired, and busier than ever.',
-  'I work in the library on Mill Lane.',
-  'Carpenter by trade.',
-  'Parent of two, so usually a little late.',
-  'Studying part time.',
-  'Bus driver on the valley route.',
+export const OCCUPATIONS = [
+  { introduction: 'Primary school teacher.', jobTitle: 'Teacher', company: 'Valley School' },
+  { introduction: 'Retired, and busier than ever.', jobTitle: 'Retired', company: '' },
+  {
+    introduction: 'I work in the library on Mill Lane.',
+    jobTitle: 'Librarian',
+    company: 'Mill Lane Library',
+  },
+  { introduction: 'Carpenter by trade.', jobTitle: 'Carpenter', company: '' },
+  {
+    introduction: 'Parent of two, so usually a little late.',
+    jobTitle: 'Software engineer',
+    company: 'Example Hydro',
+  },
+  { introduction: 'Studying part time.', jobTitle: 'Student', company: '' },
+  {
+    introduction: 'Bus driver on the valley route.',
+    jobTitle: 'Bus driver',
+    company: 'Valley Buses',
+  },
+  {
+    introduction: 'I measure rivers for a living.',
+    jobTitle: 'Hydrologist',
+    company: 'Example Water',
+  },
+  { introduction: 'Often on night shifts.', jobTitle: 'Nurse', company: 'Northgate Hospital' },
+  { introduction: 'I draw houses all week.', jobTitle: 'Architect', company: 'Studio North' },
+  {
+    introduction: 'I can fit your boots.',
+    jobTitle: 'Shop manager',
+    company: 'Hilltop Outdoor Supplies',
+  },
+  { introduction: 'Good with a spreadsheet.', jobTitle: 'Accountant', company: 'Marsh & Vale' },
+  {
+    introduction: 'I teach at the university.',
+    jobTitle: 'Lecturer in hydrology',
+    company: 'City University',
+  },
 ];
+
+export const INTRODUCTIONS = OCCUPATIONS.map(({ introduction }) => introduction);
 
 export const INTERESTS = [
   'Most weekends you will find me on a hill.',

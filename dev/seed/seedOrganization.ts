@@ -7,6 +7,7 @@ import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
 import { seedGroups } from './seedGroups';
 import { seedMembers } from './seedMembers';
+import { seedProfileValues } from './seedProfileValues';
 import { seedTestLogins } from './seedTestLogins';
 
 /** Creates the sample organization. No trigger runs, so each step writes its derived fields. */
@@ -17,6 +18,7 @@ export function seedOrganization(): Promise<void> {
       .set({ signUpPolicy: 'open' });
     const members = [...(await seedTestLogins()), ...(await seedMembers())];
     const seedData = { members, groups: await seedGroups(members) };
-    for (const seedArea of [seedChats, seedFeed, seedEvents, seedAdmin]) await seedArea(seedData);
+    for (const seedArea of [seedProfileValues, seedChats, seedFeed, seedEvents, seedAdmin])
+      await seedArea(seedData);
   });
 }

@@ -44,6 +44,7 @@ import { DirectoryScreen } from '../screens/members/DirectoryScreen/DirectoryScr
 import { MemberSelectionPrompt } from '../screens/members/DirectoryScreen/MemberSelectionPrompt';
 import { EditProfileScreen } from '../screens/members/EditProfileScreen/EditProfileScreen';
 import { MemberProfileScreen } from '../screens/members/MemberProfileScreen/MemberProfileScreen';
+import { MyCodeScreen } from '../screens/members/MyCodeScreen/MyCodeScreen';
 import { OwnProfileScreen } from '../screens/members/OwnProfileScreen/OwnProfileScreen';
 import { SettingSelectionPrompt } from '../screens/members/OwnProfileScreen/SettingSelectionPrompt';
 import { UnsentScreen } from '../screens/outbox/UnsentScreen/UnsentScreen';
@@ -81,6 +82,7 @@ export const routeDefinitions = {
   },
   OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: SettingSelectionPrompt },
   EditProfile: { ...FORM, component: EditProfileScreen },
+  MyCode: { component: MyCodeScreen, pane: 'detail' },
 
   // Groups
   Groups: {

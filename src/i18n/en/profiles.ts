@@ -1,6 +1,11 @@
 import { MAX_PROFILE_FIELD_COUNT, MAX_TAG_COUNT } from '@clubroom/domain';
 
 export const profiles = {
+  code: {
+    title: 'My code',
+    hint: 'Another member can scan this with their phone’s camera to open your profile.',
+    imageLabel: 'QR code of your profile',
+  },
   errors: {
     too_many_fields: `A profile has at most ${MAX_PROFILE_FIELD_COUNT} fields. Retire one first.`,
     too_many_retired_fields: 'No more fields can be added. Restore a retired one and rename it.',

@@ -1,12 +1,12 @@
-import { collections, getShareUrl } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
+import { useProfileLink } from '../../../hooks/members/useProfileLink';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useServices } from '../../../hooks/useServices';
 import type { MemberSummary } from '../../../types/MemberSummary';
 
 /** Returns the header button that opens the menu of `member`'s profile. */
@@ -14,7 +14,7 @@ export function useProfileMenu(member: MemberSummary): IconAction {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useAccount();
-  const { config, share } = useServices();
+  const { shareLink } = useProfileLink(member);
   const { showActionSheet } = useDialogs();
   const blockAction = useBlockAction(member.id);
 
@@ -22,11 +22,7 @@ export function useProfileMenu(member: MemberSummary): IconAction {
     label: t('members.profile.share'),
     description: t('members.profile.shareHint'),
     icon: 'share-outline',
-    onPress: () =>
-      share.share({
-        message: t('members.profile.shareText', { name: member.displayName }),
-        url: getShareUrl(config.linkBaseUrl, 'members', member.id),
-      }),
+    onPress: shareLink,
   };
   const reportAction: SheetAction = {
     label: t('common.report'),
