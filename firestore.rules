@@ -463,6 +463,7 @@ service cloud.firestore {
 
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
+      allow get: if isActive() && settingsId == 'appearance';
     }
 
     match /reports/{reportId} {

@@ -1,4 +1,4 @@
-import type { PublicSettings } from '@clubroom/domain';
+import { DEFAULT_BRAND_COLOR, type PublicSettings } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { ORGANIZATION } from '../../dev/organization';
 import type { AppServices } from '../../src/services/AppServices';
@@ -39,6 +39,7 @@ export function buildPublicSettings(overrides: Partial<PublicSettings> = {}) {
   return {
     minimumAppVersion: '2.0.0',
     storeUrls: { ios: 'https://apps.example.org/ios', android: 'https://apps.example.org/android' },
+    brand: { name: ORGANIZATION.organizationName, color: DEFAULT_BRAND_COLOR, logoPath: null },
     ...overrides,
   };
 }

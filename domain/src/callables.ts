@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { adminCallables } from './admin/adminCallables';
 import { authCallables } from './auth/authCallables';
+import { brandCallables } from './brand/appearance';
 import type { CallableContract } from './callableContract';
 import { chatCallables } from './chats/chatCallables';
 import { deletionCallables } from './deletion/deletionCallables';
@@ -15,6 +16,7 @@ import { pushCallables } from './push/pushCallables';
 export const callableContracts = {
   ...adminCallables,
   ...authCallables,
+  ...brandCallables,
   ...chatCallables,
   ...deletionCallables,
   ...eventCallables,

@@ -18,6 +18,7 @@ import {
   removeChatParticipant,
   renameChat,
 } from './chats/multiChatCallables';
+import { saveAppearance } from './brand/saveAppearance';
 import { repairChannel } from './chats/repairChannel';
 import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
@@ -139,6 +140,7 @@ export const callableHandlers: CallableHandlers = {
 
   // Administration
   getSystemStatus,
+  saveAppearance,
   setSignUpPolicy,
   setMemberBadge,
   listRequiredSuccessions,

@@ -9,6 +9,8 @@ const TOKEN_LIFETIME_SECONDS = 3600;
 const PUBLIC_SETTINGS: PublicSettings = {
   minimumAppVersion: expo.version,
   storeUrls: { ios: null, android: 'https://example.org/store' },
+  // Not the default colour, so that the bundles derive a palette.
+  brand: { name: 'Example Society', color: '#0B6B4F', logoPath: null },
 };
 
 function createIdToken() {

@@ -141,6 +141,10 @@ export const CALLABLE_CASES: CallableCases = {
     input: { memberId: id, valueChanges: { city: ['London'] } },
   },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
+  saveAppearance: {
+    role: 'organizationAdmin',
+    input: { name: 'Example Society', color: '#492ED1', logoUrl: null, welcomeText: '' },
+  },
   setSignUpPolicy: { role: 'organizationAdmin', input: { signUpPolicy: 'open' } },
   setMemberBadge: {
     role: 'organizationAdmin',

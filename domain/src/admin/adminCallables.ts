@@ -15,6 +15,7 @@ import { rosterFileSchema, rosterPreviewSchema } from './rosterImport';
 import { serviceHealthSchema } from './serviceStatus';
 
 export const ADMIN_ERROR_CODES = [
+  'invalid_color',
   'invalid_date',
   'email_in_use',
   'email_locked',

@@ -1,2 +1,3 @@
+export * from './appearance';
 export * from './defaultColors';
 export * from './palette';

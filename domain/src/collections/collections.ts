@@ -11,6 +11,7 @@ import { serviceStatusSchema } from '../admin/serviceStatus';
 import { accountSchema } from '../auth/account';
 import { storedCodeSchema } from '../auth/emailCode';
 import { storedChallengeSchema, storedPasskeySchema } from '../auth/passkey';
+import { appearanceSchema } from '../brand/appearance';
 import { blockSchema } from '../chats/block';
 import { channelSchema } from '../chats/channel';
 import { chatPrefSchema } from '../chats/chatPref';
@@ -165,6 +166,9 @@ export const collections = {
     'organizationSettings/general',
     organizationSettingsSchema,
   ),
+  appearance: defineCollection('organizationSettings/appearance', appearanceSchema, {
+    uploads: { fields: ['logoUrl'], namespace: 'avatars' },
+  }),
   rosterImport: defineCollection('organizationSettings/rosterImport', rosterImportProgressSchema),
   serviceStatuses: defineCollection('serviceStatuses/{serviceName}', serviceStatusSchema),
   revisions: defineCollection('revisions/{revisionId}', revisionSchema, {

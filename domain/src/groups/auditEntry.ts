@@ -48,6 +48,11 @@ const auditActionSchema = z.enum([
   'profile_field_retired',
   'profile_field_restored',
   'profile_fields_ordered',
+  // The appearance. `targetId` is null.
+  'organization_renamed',
+  'logo_changed',
+  'brand_color_changed',
+  'welcome_changed',
   // The roster. `targetId` is the entry's member, or null before their first sign-in.
   'roster_entry_added',
   'roster_entry_changed',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { brandSchema } from '../brand/appearance';
 
 /** Where the link domain serves `PublicSettings`. */
 export const PUBLIC_SETTINGS_PATH = '/settings.json';
@@ -11,6 +12,7 @@ export const appVersionSchema = z
 export const publicSettingsSchema = z.object({
   minimumAppVersion: appVersionSchema,
   storeUrls: z.object({ ios: z.string().nullable(), android: z.string() }),
+  brand: brandSchema,
 });
 
 export type PublicSettings = z.infer<typeof publicSettingsSchema>;

@@ -10,6 +10,8 @@ import {
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { readBrand } from '../brand/readBrand';
+import { renderMail } from '../brand/renderMail';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { logMailFailure } from '../core/logMailFailure';
@@ -18,23 +20,21 @@ import { DELETION_STEPS, type DeletionSubject } from './deletionSteps';
 /** Leaves the schedule a day of retries before a request is overdue. */
 const FINAL_PERIOD_MS = DAY_MS + HOUR_MS;
 
-function sendDeletionConfirmation(
-  { getConfig, mailSender }: FunctionsContext,
+async function sendDeletionConfirmation(
+  context: FunctionsContext,
   { email, shouldDeleteContent }: DeletionSubject,
 ): Promise<void> {
-  const { organizationName, supportEmail } = getConfig();
-  const paragraphs = [
-    `As you asked, your Clubroom account at ${organizationName} has been deleted, together with your profile, photo, group memberships and settings.`,
+  const config = context.getConfig();
+  const brand = await readBrand(context);
+  const blocks = [
+    `As you asked, your Clubroom account at ${brand.name} has been deleted, together with your profile, photo, group memberships and settings.`,
     shouldDeleteContent
       ? 'Your posts, comments and messages have been deleted too.'
       : 'Your posts, comments and messages remain and now show “Former member”.',
-    `This is the last e-mail that Clubroom sends you. If you have a question, write to ${supportEmail}.`,
+    `This is the last e-mail that Clubroom sends you. If you have a question, write to ${config.supportEmail}.`,
   ];
-  return mailSender.send({
-    to: email,
-    subject: 'Your Clubroom data has been deleted',
-    text: paragraphs.join('\n\n'),
-  });
+  const subject = 'Your Clubroom data has been deleted';
+  await context.mailSender.send(renderMail(config, brand, { to: email, subject, blocks }));
 }
 
 /** Returns true if `request` is due within `FINAL_PERIOD_MS`. */

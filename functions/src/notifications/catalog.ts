@@ -18,6 +18,7 @@ import {
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import { readChannel } from '../chats/readChannel';
+import { readBrand } from '../brand/readBrand';
 import { parseDocument } from '../core/documents';
 import type {
   NotificationContent,
@@ -111,7 +112,7 @@ async function renderPost(
   return {
     title: scope.group
       ? `${scope.actorName} in ${scope.group.name}`
-      : `News from ${scope.getConfig().organizationName}`,
+      : `News from ${(await readBrand(scope)).name}`,
     body: describeContent(post),
     target: { type: 'post', id: postId },
     collapseId: postId,
@@ -242,8 +243,8 @@ export const notificationCatalog: {
     ignoresBlocks: true,
     reachesNonMembers: true,
     // The applicant cannot open a hidden group, so it is queued without a `groupId`.
-    render: (_, { group, getConfig }) => ({
-      title: group?.name ?? getConfig().organizationName,
+    render: async (_, { group, ...context }) => ({
+      title: group?.name ?? (await readBrand(context)).name,
       body: `Your request to join ${group ? 'was' : 'a group was'} declined.`,
       target: group ? { type: 'group', id: group.id } : { type: 'groups', id: '' },
     }),

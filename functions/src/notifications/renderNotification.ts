@@ -9,6 +9,7 @@ import {
 } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import type { z } from 'zod';
+import { readBrand } from '../brand/readBrand';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
@@ -60,7 +61,7 @@ export async function renderNotification(
       // Hashed, because the type would disclose to APNs what happened in a hidden group.
       collapseId: content.collapseId ?? hashToDocumentId(`${type}_${content.target.id}`),
       ...(group?.visibility === 'hidden' && {
-        title: context.getConfig().organizationName,
+        title: (await readBrand(context)).name,
         body: getGenericBody(content),
       }),
     }

@@ -5,10 +5,11 @@ export interface Html {
   readonly markup: string;
 }
 
-type Interpolation = Html | string | false | null;
+type Interpolation = Html | Html[] | string | false | null;
 
 function toMarkup(value: Interpolation): string {
   if (typeof value === 'string') return escape(value);
+  if (Array.isArray(value)) return value.map(toMarkup).join('');
   return value ? value.markup : '';
 }
 

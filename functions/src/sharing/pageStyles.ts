@@ -1,32 +1,9 @@
-import { html } from './html';
+import { createPalette } from '@clubroom/domain';
+import { html, type Html } from './html';
 
-export const PAGE_STYLES = html`<style>
+const PAGE_STYLES = html`<style>
   :root {
     color-scheme: light dark;
-    --header: #1d1283;
-    --primary: #492ed1;
-    --link: #492ed1;
-    --accent: #d6005c;
-    --background: #f6f5fb;
-    --surface: #fff;
-    --border: #e2e0ee;
-    --text: #17152e;
-    --secondary: #62607a;
-    --danger: #b3261e;
-  }
-  @media (prefers-color-scheme: dark) {
-    :root {
-      --header: #17133a;
-      --primary: #6650e6;
-      --link: #b3a8ff;
-      --accent: #ff8ab8;
-      --background: #0f0e1a;
-      --surface: #1b1a2b;
-      --border: #2f2d45;
-      --text: #f1f0fa;
-      --secondary: #a9a7c0;
-      --danger: #ff9b93;
-    }
   }
   * {
     box-sizing: border-box;
@@ -46,6 +23,14 @@ export const PAGE_STYLES = html`<style>
     background: var(--header);
     color: #fff;
     text-align: center;
+  }
+  header img {
+    width: 72px;
+    height: 72px;
+    padding: 8px;
+    border-radius: 18px;
+    background: #fff;
+    object-fit: contain;
   }
   header strong {
     display: block;
@@ -154,3 +139,25 @@ export const PAGE_STYLES = html`<style>
     color: var(--link);
   }
 </style>`;
+
+function renderColorVariables(brandColor: string, isDark: boolean): Html {
+  const { colors } = createPalette(brandColor, isDark);
+  return html`<style media="${isDark ? '(prefers-color-scheme: dark)' : 'all'}">
+    :root {
+      --header: ${colors.header};
+      --primary: ${colors.primary};
+      --link: ${colors.primaryText};
+      --accent: ${colors.accentText};
+      --background: ${colors.background};
+      --surface: ${colors.surface};
+      --border: ${colors.border};
+      --text: ${colors.text};
+      --secondary: ${colors.textSecondary};
+      --danger: ${colors.danger};
+    }
+  </style>`;
+}
+
+export function renderPageStyles(brandColor: string): Html[] {
+  return [renderColorVariables(brandColor, false), renderColorVariables(brandColor, true), PAGE_STYLES];
+}

@@ -1,6 +1,7 @@
+import type { Brand } from '@clubroom/domain';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import { html, type Html } from './html';
-import { PAGE_STYLES } from './pageStyles';
+import { renderPageStyles } from './pageStyles';
 
 export interface Page {
   title: string;
@@ -13,7 +14,7 @@ export interface Page {
 /** No script runs, and nothing is cached, so that turning a preview off takes effect at once. */
 export const PAGE_HEADERS = {
   'Content-Security-Policy':
-    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; frame-ancestors 'none'",
+    "default-src 'none'; style-src 'unsafe-inline'; img-src 'self' data:; form-action 'self'; frame-ancestors 'none'",
   'Cache-Control': 'no-store',
   'Referrer-Policy': 'no-referrer',
   'X-Content-Type-Options': 'nosniff',
@@ -22,7 +23,8 @@ export const PAGE_HEADERS = {
 
 /** Returns the complete document for `page`. Send it with `PAGE_HEADERS`. */
 export function renderPage(
-  { organizationName, supportEmail }: FunctionsConfig,
+  { supportEmail }: FunctionsConfig,
+  { name, color, logoPath }: Brand,
   page: Page,
 ): string {
   return html`<!doctype html>
@@ -33,13 +35,13 @@ export function renderPage(
         <title>${page.title}</title>
         <link rel="icon" href="data:," />
         <meta property="og:type" content="website" />
-        <meta property="og:site_name" content="${organizationName}" />
+        <meta property="og:site_name" content="${name}" />
         <meta property="og:title" content="${page.title}" />
         ${page.description ? html`<meta property="og:description" content="${page.description}" />` : null}
-        ${page.url ? html`<meta property="og:url" content="${page.url}" />` : null} ${PAGE_STYLES}
+        ${page.url ? html`<meta property="og:url" content="${page.url}" />` : null} ${renderPageStyles(color)}
       </head>
       <body>
-        <header><strong>Clubroom</strong>For members of ${organizationName}</header>
+        <header>${logoPath && html`<img src="${logoPath}" alt="" />`} <strong>${name}</strong> Clubroom, the app for members</header>
         <main>${page.body}</main>
         <footer>Questions? Write to <a href="mailto:${supportEmail}">${supportEmail}</a>.</footer>
       </body>

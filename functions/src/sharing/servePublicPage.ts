@@ -2,8 +2,10 @@ import {
   collections,
   DELETION_PAGE_PATH,
   eventSchema,
+  LOGO_PATH_PREFIX,
   parseSignInLink,
   PUBLIC_SETTINGS_PATH,
+  type Brand,
   type OrganizationEvent,
   type Post,
   type PublicSettings,
@@ -12,6 +14,8 @@ import type { Response } from 'express';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 import { createSignInPage } from '../auth/createSignInPage';
+import { readBrand } from '../brand/readBrand';
+import { serveLogo } from '../brand/serveLogo';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
 import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
@@ -49,8 +53,9 @@ async function readPublicEvent(
   return event?.isPublicPreviewEnabled ? event : null;
 }
 
-function createPublicSettings(config: FunctionsConfig): PublicSettings {
+function createPublicSettings(config: FunctionsConfig, brand: Brand): PublicSettings {
   return {
+    brand,
     minimumAppVersion: config.minimumAppVersion,
     storeUrls: {
       ios: config.appStoreUrl,
@@ -60,14 +65,15 @@ function createPublicSettings(config: FunctionsConfig): PublicSettings {
 }
 
 async function readSharedPage(
-  { firestore, getConfig }: FunctionsContext,
+  { firestore }: FunctionsContext,
+  brand: Brand,
   path: string,
 ): Promise<Page | null> {
   const [, collection, id] = CONTENT_PATH_PATTERN.exec(path) ?? [];
   if (id === undefined) return null;
   if (collection === 'posts') {
     const post = await readPublicPost(firestore, id);
-    return post && createPostPage(getConfig(), post);
+    return post && createPostPage(brand.name, post);
   }
   const event = await readPublicEvent(firestore, id);
   return event && createEventPage(event);
@@ -83,22 +89,24 @@ export async function servePublicPage(
   const config = context.getConfig();
   const associationFile = createAssociationFiles(config).get(path);
   if (associationFile) return response.json(associationFile);
+  if (path.startsWith(LOGO_PATH_PREFIX)) return serveLogo(context, path, response.set(PAGE_HEADERS));
+  const brand = await readBrand(context);
   if (path === PUBLIC_SETTINGS_PATH)
-    return response.set(PUBLIC_SETTINGS_HEADERS).json(createPublicSettings(config));
+    return response.set(PUBLIC_SETTINGS_HEADERS).json(createPublicSettings(config, brand));
 
   response.set(PAGE_HEADERS);
   if (path.replace(/\/$/, '') === DELETION_PAGE_PATH) {
     const { status, page } = await serveDeletionPage(context, request);
-    return response.status(status).send(renderPage(config, page));
+    return response.status(status).send(renderPage(config, brand, page));
   }
   const linkSecret = parseSignInLink(path);
   if (linkSecret !== null)
-    return response.send(renderPage(config, await createSignInPage(context, linkSecret)));
+    return response.send(renderPage(config, brand, await createSignInPage(context, linkSecret)));
 
   const eventId = CALENDAR_PATH_PATTERN.exec(path)?.[1];
   const event = eventId && (await readPublicEvent(context.firestore, eventId));
   if (event) return response.attachment('event.ics').send(createEventCalendar(config, event));
 
-  const page = (await readSharedPage(context, path)) ?? createMembersOnlyPage(config, path);
-  return response.send(renderPage(config, { ...page, url: config.linkBaseUrl + path }));
+  const page = (await readSharedPage(context, brand, path)) ?? createMembersOnlyPage(brand.name, path);
+  return response.send(renderPage(config, brand, { ...page, url: config.linkBaseUrl + path }));
 }

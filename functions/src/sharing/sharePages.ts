@@ -5,7 +5,6 @@ import {
   type OrganizationEvent,
   type Post,
 } from '@clubroom/domain';
-import type { FunctionsConfig } from '../core/FunctionsContext';
 import { html, type Html } from './html';
 import type { Page } from './renderPage';
 
@@ -24,7 +23,7 @@ function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): str
 }
 
 /** The one page for private, removed and unknown content, so that a link reveals nothing. */
-export function createMembersOnlyPage({ organizationName }: FunctionsConfig, path: string): Page {
+export function createMembersOnlyPage(organizationName: string, path: string): Page {
   const description = `Members of ${organizationName} can open this link in the app.`;
   return {
     title: `${organizationName} on Clubroom`,
@@ -35,7 +34,7 @@ export function createMembersOnlyPage({ organizationName }: FunctionsConfig, pat
   };
 }
 
-export function createPostPage({ organizationName }: FunctionsConfig, post: Post): Page {
+export function createPostPage(organizationName: string, post: Post): Page {
   const title = `${post.isNews ? 'News' : 'A post'} from ${organizationName}`;
   return {
     title,

@@ -1,3 +1,4 @@
+import { appearance } from './appearance';
 import { reports } from './reports';
 import { roster } from './roster';
 import { rosterImport } from './rosterImport';
@@ -23,11 +24,13 @@ export const admin = {
       'Anyone who installs the app will see the member directory, news, events and public groups.',
     confirm: 'Open sign-up',
   },
+  appearance,
   roster,
   rosterImport,
   reports,
   systemStatus,
   errors: {
+    invalid_color: 'Enter a colour code such as #0B6B4F, or pick a colour above.',
     invalid_date: 'Enter a real date between 1900 and next year.',
     email_in_use: 'This e-mail address is already on the member list.',
     email_locked: 'This member has signed in, so their e-mail address can’t be changed.',

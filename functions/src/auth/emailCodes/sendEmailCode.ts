@@ -11,6 +11,7 @@ import {
 } from '@clubroom/domain';
 import { delay, mapValues, pickBy } from 'es-toolkit';
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
+import { readBrand } from '../../brand/readBrand';
 import { consumeSharedRateLimit, reserveRateLimit } from '../../core/consumeRateLimit';
 import { toTimestamp } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
@@ -109,14 +110,14 @@ export async function sendEmailCode(
   });
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
-  const codeFields = await createCodeFields(code);
+  const [codeFields, brand] = await Promise.all([createCodeFields(code), readBrand(context)]);
   const linkSecret = randomBytes(LINK_SECRET_BYTE_COUNT).toString('hex');
   const hasCode = await reserveMail(firestore, request, codeFields, linkSecret);
 
   async function deliverMail(): Promise<void> {
     // A connection takes about as long as a delivery.
     await (isEligible
-      ? mailSender.send(createCodeMail(getConfig(), request, hasCode ? code : null, linkSecret))
+      ? mailSender.send(createCodeMail(getConfig(), brand, request, hasCode ? code : null, linkSecret))
       : mailSender.verifyConnection());
     await getCodeReference(firestore, request).update({ ...codeFields });
   }

@@ -6,6 +6,7 @@ import {
 } from '@clubroom/domain';
 import type { RegistrationResponseJSON } from '@simplewebauthn/server';
 import { FieldValue, type QuerySnapshot } from 'firebase-admin/firestore';
+import { readBrand } from '../../brand/readBrand';
 import type { CallableInvocation } from '../../core/CallableHandler';
 import { parseDocuments } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
@@ -29,7 +30,7 @@ export async function startPasskeyRegistration(
   assertBelowLimit(passkeys);
   const { generateRegistrationOptions } = await import('@simplewebauthn/server');
   const options = await generateRegistrationOptions({
-    rpName: context.getConfig().organizationName,
+    rpName: (await readBrand(context)).name,
     rpID: getRelyingPartyId(context.getConfig()),
     userID: new TextEncoder().encode(caller.id),
     userName: caller.email,

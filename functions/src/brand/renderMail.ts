@@ -1,0 +1,65 @@
+import { createPalette, type Brand, type Palette } from '@clubroom/domain';
+import type { FunctionsConfig } from '../core/FunctionsContext';
+import type { Mail } from '../services/MailSender';
+import { html, type Html } from '../sharing/html';
+
+/** A paragraph, a code to type, or a link that the HTML part shows as a button. */
+export type MailBlock = string | { code: string } | { label: string; url: string };
+
+interface MailContent extends Pick<Mail, 'to' | 'subject'> {
+  blocks: MailBlock[];
+}
+
+function formatBlock(block: MailBlock): string {
+  if (typeof block === 'string') return block;
+  return 'code' in block ? block.code : block.url;
+}
+
+function renderBlock(block: MailBlock, colors: Palette['colors']): Html {
+  if (typeof block === 'string') return html`<p style="margin: 0 0 16px">${block}</p>`;
+  if ('code' in block) {
+    const style = `margin: 0 0 16px; padding: 12px; border-radius: 12px; background: ${colors.primarySoft}; font-size: 28px; font-weight: 700; letter-spacing: 4px; text-align: center`;
+    return html`<p style="${style}">${block.code}</p>`;
+  }
+  const style = `display: block; padding: 12px 24px; border-radius: 24px; background: ${colors.primary}; color: ${colors.onPrimary}; font-weight: 600; text-align: center; text-decoration: none`;
+  return html`<p style="margin: 0 0 16px">
+    <a href="${block.url}" target="_blank" style="${style}">${block.label}</a>
+  </p>`;
+}
+
+/** Returns `content` as plain text and as HTML. Mail clients need tables and inline styles. */
+export function renderMail(
+  { linkBaseUrl, supportEmail }: FunctionsConfig,
+  { name, color, logoPath }: Brand,
+  { to, subject, blocks }: MailContent,
+): Mail {
+  const { colors } = createPalette(color, false);
+  const styles = {
+    body: `margin: 0; padding: 12px; background: ${colors.background}`,
+    table: `max-width: 520px; margin: auto; color: ${colors.text}; font: 16px/1.5 Inter, Helvetica, Arial, sans-serif`,
+    header: `padding: 16px 24px; border-radius: 12px 12px 0 0; background: ${colors.header}; color: ${colors.onHeader}; font-size: 20px; font-weight: 700`,
+    logo: `max-width: 160px; margin-right: 8px; padding: 4px; border-radius: 8px; background: ${colors.onHeader}; object-fit: contain; vertical-align: middle`,
+    content: `padding: 24px 24px 8px; border-radius: 0 0 12px 12px; background: ${colors.surface}`,
+    footer: `padding: 16px; color: ${colors.textSecondary}; font-size: 14px; text-align: center`,
+    link: `color: ${colors.primaryText}`,
+  };
+  const logo =
+    logoPath &&
+    html`<img src="${linkBaseUrl + logoPath}" alt="" height="32" style="${styles.logo}" />`;
+  const document = html`<!doctype html>
+    <html lang="en">
+      <head>
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${subject}</title>
+      </head>
+      <body style="${styles.body}">
+        <table role="presentation" width="100%" cellspacing="0" style="${styles.table}">
+          <tr><td style="${styles.header}">${logo} ${name}</td></tr>
+          <tr><td style="${styles.content}">${blocks.map((block) => renderBlock(block, colors))}</td></tr>
+          <tr><td style="${styles.footer}">${name} · <a href="mailto:${supportEmail}" style="${styles.link}">${supportEmail}</a></td></tr>
+        </table>
+      </body>
+    </html>`;
+  const text = [...blocks.map(formatBlock), `${name}\n${supportEmail}`].join('\n\n');
+  return { to, subject, text, html: document.markup };
+}
