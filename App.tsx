@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function/once';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
@@ -9,6 +9,7 @@ import { UiProviders } from './src/components/common/UiProviders';
 import { ServicesContext } from './src/context/ServicesContext';
 import { Index } from './src/Index';
 import { useDeepLinks } from './src/navigations/useDeepLinks';
+import { selectBrand } from './src/reducers/publicSettings.reducer';
 import type { AppServices } from './src/services/AppServices';
 import { createAppStore } from './src/store/createAppStore';
 import { useAppFonts } from './src/theme/useAppFonts';
@@ -21,13 +22,19 @@ const getStore = once(createAppStore);
 export function App({ services }: { services: AppServices }): ReactElement | null {
   const store = getStore(services);
   const areFontsReady = useAppFonts();
+  // Without the stored brand, the first frames would show the default colours.
+  const isBrandRestored = useSyncExternalStore(
+    store.subscribe,
+    () => selectBrand(store.getState()) !== undefined,
+  );
+  const isReady = areFontsReady && isBrandRestored;
   useDeepLinks(services.config.linkBaseUrl, store.dispatch);
 
   useEffect(() => {
-    if (areFontsReady) SplashScreen.hide();
-  }, [areFontsReady]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
-  if (!areFontsReady) return null;
+  if (!isReady) return null;
   return (
     <ServicesContext value={services}>
       <Provider store={store}>

@@ -14,6 +14,7 @@ export default function createExpoConfig({ config }: ConfigContext): Partial<Exp
 
   return {
     ...config,
+    name: settings.appName ?? config.name,
     extra: settings,
     ios: {
       ...config.ios,

@@ -7,6 +7,8 @@ import {
 import { z } from 'zod';
 
 const productionConfigSchema = sharedSettingsSchema.extend({
+  /** The name under the icon. */
+  appName: requiredSettingSchema.optional(),
   termsUrl: httpsUrlSchema,
   privacyUrl: httpsUrlSchema,
   iosBundleIdentifier: requiredSettingSchema,

@@ -1,11 +1,11 @@
 import { pushTargetSchema, SECOND_MS, type PushDevice, type PushTarget } from '@clubroom/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isEqual, noop, without } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { PushNotification } from '../functions/src/services/PushSender';
 import type { PermissionService } from '../src/services/media/PermissionService';
 import type { PushService } from '../src/services/push/PushService';
+import type { KeyValueStorage } from '../src/services/storage/KeyValueStorage';
 import { LAUNCH_TARGET_KEY, TOKEN_KEY } from './push/storageKeys';
 import { sendRequest } from './server/sendRequest';
 
@@ -22,11 +22,12 @@ export class FakePush implements PushService {
   constructor(
     private readonly serverUrl: string,
     private readonly permissions: PermissionService,
+    private readonly storage: KeyValueStorage,
   ) {}
 
   async register(): Promise<PushDevice> {
-    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? randomUUID();
-    await AsyncStorage.setItem(TOKEN_KEY, token);
+    const token = (await this.storage.getItem(TOKEN_KEY)) ?? randomUUID();
+    await this.storage.setItem(TOKEN_KEY, token);
     clearInterval(this.pollTimer);
     this.pollTimer = setInterval(() => {
       this.receiveNotifications(token).catch((error: unknown) => {
@@ -103,9 +104,9 @@ export class FakePush implements PushService {
   }
 
   private async openLaunchTarget(): Promise<void> {
-    const json = await AsyncStorage.getItem(LAUNCH_TARGET_KEY);
+    const json = await this.storage.getItem(LAUNCH_TARGET_KEY);
     if (json === null) return;
-    await AsyncStorage.removeItem(LAUNCH_TARGET_KEY);
+    await this.storage.multiRemove([LAUNCH_TARGET_KEY]);
     this.openListener?.(pushTargetSchema.parse(JSON.parse(json)));
   }
 }

@@ -2,6 +2,7 @@ import { test, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { VIEWPORTS } from '../../dev/browser/appPage';
+import { getScreenshotBrandColor } from '../../dev/browser/getScreenshotBrandColor';
 import { expectAccessible } from './expectAccessible';
 import { expectTextContained } from './expectTextContained';
 import { expectTouchTargets } from './expectTouchTargets';
@@ -48,6 +49,7 @@ function getSelectedVariants() {
 }
 
 const selectedVariants = getSelectedVariants();
+const rootDirectory = path.join('screenshots', getScreenshotBrandColor()?.slice(1) ?? '');
 
 async function applyVariant(page: Page, { viewport, colorScheme, hasLargeText }: Variant) {
   await page.emulateMedia({ colorScheme });
@@ -70,7 +72,7 @@ async function captureStableFrame(page: Page) {
 
 /** Saves `screenshots/<area>/<name>.<variant>.png` for each variant, and checks accessibility. */
 export async function captureScreen(page: Page, name: string) {
-  const outputDirectory = path.join('screenshots', path.basename(path.dirname(test.info().file)));
+  const outputDirectory = path.join(rootDirectory, path.basename(path.dirname(test.info().file)));
   await mkdir(outputDirectory, { recursive: true });
   for (const variant of selectedVariants) {
     await applyVariant(page, variant);

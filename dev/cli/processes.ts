@@ -1,4 +1,4 @@
-import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
+import { spawn, spawnSync, type ChildProcess, type StdioOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { CommandError } from './CommandError';
 import { ROOT_DIRECTORY } from './paths';
@@ -21,14 +21,15 @@ export function superviseProcess(
   return exitCode;
 }
 
-/** Runs `executable` on this terminal and rejects unless its exit code is 0. */
+/** Runs `executable`, by default on this terminal, and rejects unless its exit code is 0. */
 export async function runProcess(
   executable: string,
   args: string[],
   environment: Record<string, string> = {},
+  stdio: StdioOptions = 'inherit',
 ): Promise<void> {
   const env = { ...process.env, ...environment };
-  const child = spawn(executable, args, { cwd: ROOT_DIRECTORY, stdio: 'inherit', env });
+  const child = spawn(executable, args, { cwd: ROOT_DIRECTORY, stdio, env });
   const exitCode = await superviseProcess(child);
   if (exitCode !== 0) {
     throw new CommandError(

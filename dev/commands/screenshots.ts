@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { getScreenshotBrandColor } from '../browser/getScreenshotBrandColor';
 import { startBrowserStacks } from '../browser/startBrowserStacks';
 import { runProcess } from '../cli/processes';
 import { runCommand } from '../cli/runCommand';
@@ -10,6 +11,8 @@ function seedStack(stackIndex: number): Promise<void> {
 }
 
 runCommand(async (args) => {
+  // Reports an invalid colour before the slow steps.
+  getScreenshotBrandColor();
   const playwrightArgs = ['test', ...args, '--project=screenshots', '--reporter=list'];
   const stackCount = await startBrowserStacks(playwrightArgs);
   await Promise.all(range(stackCount).map(seedStack));

@@ -4,5 +4,6 @@ export interface ReceivedMail {
   from: string;
   subject: string;
   text: string;
+  html?: string;
   receivedAt: number;
 }

@@ -18,20 +18,29 @@ const STYLES = `
   article { margin-bottom: 12px; padding: 16px; border-radius: 12px;
     border: 1px solid light-dark(#E2E0EE, #2F2D45); background: light-dark(white, #1B1A2B) }
   h2 { margin: 0; font-size: 17px }
+  iframe { display: block; width: 100%; height: 560px; margin-top: 8px; border: 0; border-radius: 8px }
   pre { margin-bottom: 0; font: inherit; white-space: pre-wrap; overflow-wrap: anywhere }`;
 
-function renderMail({ to, subject, text, receivedAt }: ReceivedMail): string {
+const POLL_INTERVAL_MS = 1000;
+
+function renderMail({ to, subject, text, html, receivedAt }: ReceivedMail): string {
+  const body = html
+    ? `<iframe title="${escape(subject)}" sandbox="allow-popups allow-popups-to-escape-sandbox" srcdoc="${escape(html)}"></iframe>`
+    : `<pre>${escape(text)}</pre>`;
   return `<article><h2>${escape(subject)}</h2>
     <small>To ${escape(to.join(', '))} · ${new Date(receivedAt).toLocaleTimeString()}</small>
-    <pre>${escape(text).replace(/https?:\S+/g, '<a href="$&" target="_blank">$&</a>')}</pre></article>`;
+    ${body}</article>`;
 }
 
 function renderInboxPage(mails: ReceivedMail[]): string {
   const content = mails.map(renderMail).reverse().join('');
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Clubroom inbox</title>
-    <meta name="viewport" content="width=device-width"><meta http-equiv="refresh" content="10">
+    <meta name="viewport" content="width=device-width"><link rel="icon" href="data:,">
+    <script>setInterval(async () => {
+      if (await (await fetch('/inbox/count')).json() !== ${mails.length}) location.reload();
+    }, ${POLL_INTERVAL_MS})</script>
     <style>${STYLES}</style><h1>Development inbox</h1>
-    <main>${content || '<p>No mail yet. Request a sign-in code in the app.</p>'}</main></html>`;
+    <main>${content || '<p>No mail yet. Sign out in the app and ask for a code with any address.</p>'}</main></html>`;
 }
 
 /** Starts an SMTP server that keeps mail in memory. `router` serves that mail over HTTP. */
@@ -40,9 +49,9 @@ export async function startInbox(): Promise<{ router: Router; stop: StopFunction
   const failingAddresses = new Set<string>();
 
   async function storeMail(stream: Readable, session: SMTPServerSession): Promise<void> {
-    const { from, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+    const { from, subject = '', text = '', html } = await PostalMime.parse(await buffer(stream));
     const to = session.envelope.rcptTo.map(({ address }) => address);
-    mails.push({ to, from: from?.address ?? '', subject, text, receivedAt: Date.now() });
+    mails.push({ to, from: from?.address ?? '', subject, text, html, receivedAt: Date.now() });
   }
 
   const smtpServer = new SMTPServer({
@@ -61,6 +70,7 @@ export async function startInbox(): Promise<{ router: Router; stop: StopFunction
 
   const router = Router()
     .get('/', (_request, response) => response.send(renderInboxPage(mails)))
+    .get('/count', (_request, response) => response.json(mails.length))
     .get('/mails/:address', ({ params }, response) =>
       response.json(mails.filter(({ to }) => to.includes(params.address))),
     )

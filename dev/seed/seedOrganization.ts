@@ -2,6 +2,7 @@ import { collections } from '@clubroom/domain';
 import { adminFirestore } from '../emulators/adminContext';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { seedAdmin } from './seedAdmin';
+import { seedAppearance } from './seedAppearance';
 import { seedChats } from './seedChats';
 import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
@@ -11,11 +12,12 @@ import { seedProfileValues } from './seedProfileValues';
 import { seedTestLogins } from './seedTestLogins';
 
 /** Creates the sample organization. No trigger runs, so each step writes its derived fields. */
-export function seedOrganization(): Promise<void> {
+export function seedOrganization(brandColor?: string): Promise<void> {
   return runWithoutTriggers(async () => {
     await adminFirestore
       .doc(collections.organizationSettings.getDocumentPath())
       .set({ signUpPolicy: 'open' });
+    await seedAppearance(brandColor);
     const members = [...(await seedTestLogins()), ...(await seedMembers())];
     const seedData = { members, groups: await seedGroups(members) };
     for (const seedArea of [seedProfileValues, seedChats, seedFeed, seedEvents, seedAdmin])

@@ -15,9 +15,9 @@ const SHORT_HAIR_NAMES = new Set(
   Oliver Omar Quentin Samuel Søren Tom Victor Xavier Yusuf 王小明`.split(/\s+/),
 );
 
-export async function storeSampleLogo(memberId: string, name: LogoName): Promise<string> {
+export async function storeSampleLogo(memberId: string, svg: Buffer): Promise<string> {
   const objectKey = getObjectKeyPrefix('avatars', memberId) + randomUUID();
-  return storeObject(objectKey, 'image/png', await sharp(drawLogo(name)).png().toBuffer());
+  return storeObject(objectKey, 'image/png', await sharp(svg).png().toBuffer());
 }
 
 /** Stores a company's logo, or a portrait that differs for each `index`. Returns its `photoUrl`. */
@@ -26,7 +26,7 @@ export function storeSamplePhoto(
   index: number,
 ): Promise<string> {
   const logoName = COMPANY_LOGOS[displayName];
-  if (logoName) return storeSampleLogo(id, logoName);
+  if (logoName) return storeSampleLogo(id, drawLogo(logoName));
   const [givenName = ''] = displayName.split(' ');
   // The odd variants have short hair.
   return storeSampleAvatar(id, 2 * index + Number(SHORT_HAIR_NAMES.has(givenName)));

@@ -6,6 +6,7 @@ import firebaseConfig from '../../firebase.json';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { startInbox } from '../mail/startInbox';
 import { createObjectStoreRouter } from '../media/createObjectStoreRouter';
+import { createPreviewRouter, PREVIEW_PATH } from '../preview/createPreviewRouter';
 import { createPushRouter } from '../push/createPushRouter';
 import { startHttpServer, type StopFunction } from './listen';
 
@@ -44,6 +45,7 @@ export async function startDevServer(): Promise<StopFunction> {
   const inbox = await startInbox();
   const app = express()
     .use(cors({ origin: [endpoints.appUrl, `http://${endpoints.host}:${endpoints.ports.app}`] }))
+    .use(PREVIEW_PATH, createPreviewRouter())
     .use('/inbox', inbox.router)
     .use('/push', createPushRouter())
     .use('/media', createObjectStoreRouter())

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 import type { Functions } from 'firebase/functions';
@@ -19,6 +18,7 @@ import { BrowserPdfView } from '../media/browser/BrowserPdfView';
 import { fakePermissionService } from '../media/browser/fakePermissionService';
 import { createFakeMediaStore } from '../media/FakeMediaStore';
 import { ORGANIZATION } from '../organization';
+import { getFrameStorage } from '../preview/getFrameStorage';
 import { browserConnectivity } from './browserConnectivity';
 import { browserPasskeys } from './browserPasskeys';
 import { clipboardShare } from './clipboardShare';
@@ -40,11 +40,9 @@ function createBrowserMediaServices(functions: Functions): MediaServices {
 }
 
 function createPlatformServices(): Omit<AppServices, 'push'> {
-  const isBrowser = Platform.OS === 'web';
-  const firebase = createEmulatorClients(
-    isBrowser ? browserLocalPersistence : createSecurePersistence(),
-  );
-  if (!isBrowser) return createDeviceServices(config, firebase);
+  if (Platform.OS !== 'web')
+    return createDeviceServices(config, createEmulatorClients(createSecurePersistence()));
+  const firebase = createEmulatorClients(browserLocalPersistence, window.name);
   return {
     ...createBrowserMediaServices(firebase.functions),
     ...createReleaseServices(config),
@@ -52,7 +50,7 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
     appVersion: appManifest.expo.version,
     config,
     firebase,
-    storage: AsyncStorage,
+    storage: getFrameStorage(window.name),
     generateId: randomUUID,
     connectivity: browserConnectivity,
     calendar: new FakeCalendar(localStorage, randomUUID),
@@ -65,5 +63,8 @@ function createPlatformServices(): Omit<AppServices, 'push'> {
 /** Returns the emulators and fakes, with a phone's own services or the browser's stand-ins. */
 export function createDevServices(): AppServices & { push: FakePush } {
   const services = createPlatformServices();
-  return { ...services, push: new FakePush(endpoints.devServerUrl, services.permissions) };
+  return {
+    ...services,
+    push: new FakePush(endpoints.devServerUrl, services.permissions, services.storage),
+  };
 }

@@ -5,8 +5,10 @@ import { createFirebaseClients } from '../../src/services/firebase/createFirebas
 import { endpoints } from '../endpoints/appEndpoints';
 import { connectEmulators, EMULATOR_APP_OPTIONS } from './connectEmulators';
 
-export function createEmulatorClients(persistence: Persistence): FirebaseClients {
-  const clients = createFirebaseClients(EMULATOR_APP_OPTIONS, DEFAULT_REGION, persistence);
+/** Auth stores its session under the API key, so each `sessionName` signs in separately. */
+export function createEmulatorClients(persistence: Persistence, sessionName = ''): FirebaseClients {
+  const options = { ...EMULATOR_APP_OPTIONS, apiKey: EMULATOR_APP_OPTIONS.apiKey + sessionName };
+  const clients = createFirebaseClients(options, DEFAULT_REGION, persistence);
   connectEmulators(clients, endpoints);
   return clients;
 }

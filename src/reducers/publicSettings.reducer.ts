@@ -1,9 +1,11 @@
-import type { PublicSettings } from '@clubroom/domain';
+import type { Brand, PublicSettings } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 interface PublicSettingsState {
   settings: PublicSettings | null;
   isUpdateRequired: boolean;
+  /** Undefined until the device's copy has been read, and null if it has none. */
+  brand?: Brand | null;
 }
 
 const initialState: PublicSettingsState = { settings: null, isUpdateRequired: false };
@@ -12,14 +14,22 @@ const publicSettingsSlice = createSlice({
   name: 'publicSettings',
   initialState,
   reducers: {
-    publicSettingsChanged: (_state, { payload }: PayloadAction<PublicSettingsState>) => payload,
+    publicSettingsChanged: (
+      state,
+      { payload }: PayloadAction<Omit<PublicSettingsState, 'brand'>>,
+    ) => ({ ...state, ...payload }),
+    brandChanged: (state, { payload }: PayloadAction<Brand | null>) => {
+      state.brand = payload;
+    },
   },
   selectors: {
+    selectBrand: (state) => state.brand,
     selectPublicSettings: (state) => state.settings,
     selectIsUpdateRequired: (state) => state.isUpdateRequired,
   },
 });
 
 export const publicSettingsReducer = publicSettingsSlice.reducer;
-export const { publicSettingsChanged } = publicSettingsSlice.actions;
-export const { selectIsUpdateRequired, selectPublicSettings } = publicSettingsSlice.selectors;
+export const { brandChanged, publicSettingsChanged } = publicSettingsSlice.actions;
+export const { selectBrand, selectIsUpdateRequired, selectPublicSettings } =
+  publicSettingsSlice.selectors;

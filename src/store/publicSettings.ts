@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { withTimeout } from '../api/core/withTimeout';
 import { publicSettingsChanged, selectPublicSettings } from '../reducers/publicSettings.reducer';
 import { readStoredJson } from '../services/storage/readStoredJson';
+import { applyBrand, selectLiveAppearance } from './brand';
 import type { AppThunk } from './storeTypes';
 
 const STORAGE_KEY = 'publicSettings/v1';
@@ -26,6 +27,8 @@ export function refreshPublicSettings(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { fetchPublicSettings, storage }) => {
     try {
       const settings = await withTimeout(fetchPublicSettings());
+      // The CDN's copy can be a minute older than the listener's.
+      if (!selectLiveAppearance(getState())) dispatch(applyBrand(settings.brand));
       if (isEqual(settings, selectPublicSettings(getState()))) return;
       dispatch(applyPublicSettings(settings));
       await storage.setItem(STORAGE_KEY, JSON.stringify(settings));

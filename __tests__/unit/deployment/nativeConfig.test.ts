@@ -155,11 +155,11 @@ test('Android raises the size limit of AsyncStorage', () => {
   );
 });
 
-test('both platforms have a splash screen in the header colour', () => {
+test('both platforms have a grey splash screen, which suits any brand colour', () => {
   const buildColor = (value: string) => ({ $: { name: 'splashscreen_background' }, _: value });
   expect(activity.$['android:theme']).toBe('@style/Theme.App.SplashScreen');
-  expect(android.colors.resources.color).toContainEqual(buildColor('#1D1283'));
-  expect(android.colorsNight.resources.color).toContainEqual(buildColor('#17133A'));
+  expect(android.colors.resources.color).toContainEqual(buildColor('#F0F0F0'));
+  expect(android.colorsNight.resources.color).toContainEqual(buildColor('#121212'));
   expect(ios.infoPlist.UILaunchStoryboardName).toBe('SplashScreen');
   expect(ios.splashScreenStoryboard.document.resources[0].image[0].$.name).toBe('SplashScreenLogo');
 });

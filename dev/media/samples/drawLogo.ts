@@ -3,13 +3,6 @@ import { createSvg, drawCircle, drawPath, drawRect, drawStroke } from './svgShap
 const SIZE_PX = 400;
 
 const LOGOS = {
-  leaf: [
-    drawPath(
-      'M70 70C210 80 330 130 318 256C308 340 200 350 140 290C90 238 84 150 70 70Z',
-      '#2A9D6F',
-    ),
-    drawStroke('M150 150Q220 270 340 336', '#14573D', 18),
-  ],
   print: [
     drawRect(0, 0, SIZE_PX, SIZE_PX, '#F4F1EA'),
     drawCircle(200, 150, 78, '#00A3D9', 0.85),
@@ -32,4 +25,13 @@ export type LogoName = keyof typeof LOGOS;
 
 export function drawLogo(name: LogoName): Buffer {
   return createSvg(LOGOS[name], SIZE_PX, SIZE_PX);
+}
+
+export function drawLeafLogo(color: string): Buffer {
+  const shapes = [
+    drawPath('M50 50C210 60 350 120 336 260C324 356 196 368 128 300C72 240 66 140 50 50Z', color),
+    drawStroke('M270 290Q310 326 366 356', color, 22),
+    drawStroke('M140 140Q196 236 284 302', '#FFFFFF', 18),
+  ];
+  return createSvg(shapes, SIZE_PX, SIZE_PX);
 }

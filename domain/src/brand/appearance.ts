@@ -6,6 +6,21 @@ import { DEFAULT_BRAND_COLOR } from './palette';
 
 export const MAX_ORGANIZATION_NAME_LENGTH = 60;
 
+export const PRESET_BRAND_COLORS = [
+  { name: 'indigo', color: DEFAULT_BRAND_COLOR },
+  { name: 'blue', color: '#1560C4' },
+  { name: 'navy', color: '#1B3566' },
+  { name: 'teal', color: '#00697A' },
+  { name: 'green', color: '#0B6B4F' },
+  { name: 'olive', color: '#5A6814' },
+  { name: 'orange', color: '#AD4300' },
+  { name: 'red', color: '#BE1E2D' },
+  { name: 'burgundy', color: '#7D1637' },
+  { name: 'pink', color: '#B5177A' },
+  { name: 'purple', color: '#7A2BB5' },
+  { name: 'slate', color: '#44505F' },
+] as const;
+
 /** Accepts `#RGB` and `#RRGGBB` in either case, with or without `#`, and returns `#RRGGBB`. */
 export const brandColorSchema = z
   .string()

@@ -54,9 +54,17 @@ export function renderMail(
       </head>
       <body style="${styles.body}">
         <table role="presentation" width="100%" cellspacing="0" style="${styles.table}">
-          <tr><td style="${styles.header}">${logo} ${name}</td></tr>
-          <tr><td style="${styles.content}">${blocks.map((block) => renderBlock(block, colors))}</td></tr>
-          <tr><td style="${styles.footer}">${name} · <a href="mailto:${supportEmail}" style="${styles.link}">${supportEmail}</a></td></tr>
+          <tr>
+            <td style="${styles.header}">${logo} ${name}</td>
+          </tr>
+          <tr>
+            <td style="${styles.content}">${blocks.map((block) => renderBlock(block, colors))}</td>
+          </tr>
+          <tr>
+            <td style="${styles.footer}">
+              ${name} · <a href="mailto:${supportEmail}" style="${styles.link}">${supportEmail}</a>
+            </td>
+          </tr>
         </table>
       </body>
     </html>`;

@@ -159,5 +159,9 @@ function renderColorVariables(brandColor: string, isDark: boolean): Html {
 }
 
 export function renderPageStyles(brandColor: string): Html[] {
-  return [renderColorVariables(brandColor, false), renderColorVariables(brandColor, true), PAGE_STYLES];
+  return [
+    renderColorVariables(brandColor, false),
+    renderColorVariables(brandColor, true),
+    PAGE_STYLES,
+  ];
 }

@@ -38,10 +38,14 @@ export function renderPage(
         <meta property="og:site_name" content="${name}" />
         <meta property="og:title" content="${page.title}" />
         ${page.description ? html`<meta property="og:description" content="${page.description}" />` : null}
-        ${page.url ? html`<meta property="og:url" content="${page.url}" />` : null} ${renderPageStyles(color)}
+        ${page.url ? html`<meta property="og:url" content="${page.url}" />` : null}
+        ${renderPageStyles(color)}
       </head>
       <body>
-        <header>${logoPath && html`<img src="${logoPath}" alt="" />`} <strong>${name}</strong> Clubroom, the app for members</header>
+        <header>
+          ${logoPath && html`<img src="${logoPath}" alt="" />`} <strong>${name}</strong> Clubroom,
+          the app for members
+        </header>
         <main>${page.body}</main>
         <footer>Questions? Write to <a href="mailto:${supportEmail}">${supportEmail}</a>.</footer>
       </body>

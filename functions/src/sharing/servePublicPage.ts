@@ -89,7 +89,8 @@ export async function servePublicPage(
   const config = context.getConfig();
   const associationFile = createAssociationFiles(config).get(path);
   if (associationFile) return response.json(associationFile);
-  if (path.startsWith(LOGO_PATH_PREFIX)) return serveLogo(context, path, response.set(PAGE_HEADERS));
+  if (path.startsWith(LOGO_PATH_PREFIX))
+    return serveLogo(context, path, response.set(PAGE_HEADERS));
   const brand = await readBrand(context);
   if (path === PUBLIC_SETTINGS_PATH)
     return response.set(PUBLIC_SETTINGS_HEADERS).json(createPublicSettings(config, brand));
@@ -107,6 +108,7 @@ export async function servePublicPage(
   const event = eventId && (await readPublicEvent(context.firestore, eventId));
   if (event) return response.attachment('event.ics').send(createEventCalendar(config, event));
 
-  const page = (await readSharedPage(context, brand, path)) ?? createMembersOnlyPage(brand.name, path);
+  const page =
+    (await readSharedPage(context, brand, path)) ?? createMembersOnlyPage(brand.name, path);
   return response.send(renderPage(config, brand, { ...page, url: config.linkBaseUrl + path }));
 }

@@ -1,33 +1,39 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useServices } from '../../hooks/useServices';
+import { useBrand } from '../../hooks/useBrand';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
+import { BrandLogo } from '../brand/BrandLogo';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 
-/** The app's mark, its name and the organization, for the indigo background. */
+/** A longer name would take more than two lines in the display size. */
+const MAX_DISPLAY_NAME_LENGTH = 28;
+
+/** The organization's logo and name, for a background in the header's colour. */
 export function AppLogo(): ReactElement {
   const { t } = useTranslation();
-  const { organizationName } = useServices().config;
+  const brand = useBrand();
   const styles = useStyles();
   return (
     <View style={styles.logo}>
-      <View style={styles.mark}>
-        <Icon name="chatbubbles" size="xxl" color="header" />
-        <View style={styles.dot} />
+      <View aria-hidden style={styles.mark}>
+        <BrandLogo brand={brand} size="xl" />
       </View>
-      <AppText variant="display" color="onHeader" isCentered>
-        {t('common.appName')}
+      <AppText
+        variant={brand.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        color="onHeader"
+        isCentered
+      >
+        {brand.name}
       </AppText>
       <AppText color="onHeaderSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isCentered>
-        {t('auth.tagline', { organizationName })}
+        {t('auth.tagline')}
       </AppText>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, spacing }) => ({
+const useStyles = createStyles(({ spacing }) => ({
   logo: {
     flexGrow: 1,
     alignItems: 'center',
@@ -35,19 +41,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     gap: spacing.xs,
     padding: spacing.xl,
   },
-  mark: {
-    marginBottom: spacing.md,
-    padding: spacing.lg + spacing.xs,
-    borderRadius: radii.sheet + radii.xs,
-    backgroundColor: colors.onHeader,
-  },
-  dot: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    width: spacing.md + spacing.xxs,
-    aspectRatio: 1,
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
+  mark: { marginBottom: spacing.md },
 }));

@@ -12,7 +12,7 @@ interface AuthLayoutProps {
   children: ReactNode;
 }
 
-/** The logo on indigo, with a sheet below it or, in the split layout, a card beside it. */
+/** The logo on the brand colour, with a sheet below it or, in the split layout, a card beside it. */
 export function AuthLayout({ title, children }: AuthLayoutProps): ReactElement {
   const styles = useStyles();
   const { top, right, bottom, left } = useSafeAreaInsets();

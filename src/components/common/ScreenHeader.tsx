@@ -8,6 +8,8 @@ import { IconButton, type IconAction } from './IconButton';
 
 export interface ScreenHeaderProps {
   title?: string;
+  /** Names the screen to a screen reader, where `title` does not. */
+  accessibleTitle?: string;
   subtitle?: ReactNode;
   /** For the root screen of a tab. */
   hasLargeTitle?: boolean;
@@ -25,6 +27,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  accessibleTitle,
   subtitle,
   hasLargeTitle,
   leading,
@@ -45,6 +48,7 @@ export function ScreenHeader({
           <View style={styles.titleRow}>
             <AppText
               role="heading"
+              aria-label={accessibleTitle}
               variant={hasLargeTitle ? 'title' : 'headline'}
               color="onHeader"
               style={styles.title}

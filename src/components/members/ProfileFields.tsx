@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ProfileForm } from '../../hooks/members/useProfileForm';
 import { useMemberId } from '../../hooks/useAccount';
-import { useServices } from '../../hooks/useServices';
+import { useBrand } from '../../hooks/useBrand';
 import { formatJoinDate } from '../../utils/members/formatJoinDate';
 import { FormTextField } from '../common/FormTextField';
 import { Notice } from '../common/Notice';
@@ -22,7 +22,7 @@ export function ProfileFields({
 }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const memberId = useMemberId();
-  const { organizationName } = useServices().config;
+  const organizationName = useBrand().name;
   const displayName = useWatch({ control, name: 'displayName' });
   const { field: photoField } = useController({ control, name: 'photoUrl' });
 

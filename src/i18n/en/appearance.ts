@@ -1,9 +1,7 @@
 export const appearance = {
   title: 'Appearance',
   hint: 'Name, logo, colour and welcome',
-  preview: 'Preview',
-  previewLabel: '{{scheme}} preview',
-  schemes: { light: 'Light', dark: 'Dark' },
+  previews: { light: 'Light preview', dark: 'Dark preview' },
   sampleQuestion: 'Coming on Saturday?',
   sampleAnswer: 'See you there!',
   name: 'Organization name',

@@ -5,7 +5,7 @@ import {
 } from '@clubroom/domain';
 
 export const auth = {
-  tagline: 'For members of {{organizationName}}',
+  tagline: 'Clubroom, the app for members',
   signIn: 'Sign in',
   signOut: 'Sign out',
   emailIntroduction: 'We’ll e-mail you a code. No password needed.',

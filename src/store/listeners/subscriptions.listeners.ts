@@ -1,3 +1,4 @@
+import { appearanceApi } from '../../api/appearance.api';
 import { blocksApi } from '../../api/blocks.api';
 import { chatsApi } from '../../api/chats.api';
 import { membersApi } from '../../api/members.api';
@@ -5,7 +6,7 @@ import { membershipsApi } from '../../api/memberships.api';
 import { memberActivated } from '../../reducers/session.reducer';
 import type { AppStartListening, AppThunk } from '../storeTypes';
 
-/** Every screen needs these: for the chat badge, for names, and to collapse blocked members. */
+/** Every screen needs these: for the chat badge, for names, for the brand, and to collapse blocked members. */
 const SESSION_ENDPOINTS: { initiate: (argument: undefined) => AppThunk<unknown> }[] = [
   chatsApi.endpoints.listDirectChannels,
   chatsApi.endpoints.listGroupChannels,
@@ -13,6 +14,7 @@ const SESSION_ENDPOINTS: { initiate: (argument: undefined) => AppThunk<unknown> 
   membershipsApi.endpoints.getOwnMemberships,
   blocksApi.endpoints.getBlocks,
   membersApi.endpoints.getDirectory,
+  appearanceApi.endpoints.getAppearance,
 ];
 
 /** The subscriptions end with the reset of the API state that follows `memberDeactivated`. */

@@ -41,6 +41,12 @@ export function createCodeMail(
           link,
           `There is no code this time, because many were requested for your address. The link ${terms}`,
         ]
-      : [`Use this code to ${action}:`, { code }, 'Or open this link:', link, `Either one ${terms}`];
+      : [
+          `Use this code to ${action}:`,
+          { code },
+          'Or open this link:',
+          link,
+          `Either one ${terms}`,
+        ];
   return renderMail(config, brand, { to: email, subject: getSubject(code !== null), blocks });
 }

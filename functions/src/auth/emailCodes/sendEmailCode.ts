@@ -117,7 +117,9 @@ export async function sendEmailCode(
   async function deliverMail(): Promise<void> {
     // A connection takes about as long as a delivery.
     await (isEligible
-      ? mailSender.send(createCodeMail(getConfig(), brand, request, hasCode ? code : null, linkSecret))
+      ? mailSender.send(
+          createCodeMail(getConfig(), brand, request, hasCode ? code : null, linkSecret),
+        )
       : mailSender.verifyConnection());
     await getCodeReference(firestore, request).update({ ...codeFields });
   }

@@ -4,7 +4,7 @@ import { AppLogo } from '../../../components/auth/AppLogo';
 import { Spinner } from '../../../components/common/Spinner';
 import { useStyles } from './styles';
 
-/** Continues the splash screen until the session and the account are known. */
+/** Follows the splash screen until the session and the account are known. */
 export function LaunchScreen(): ReactElement {
   const styles = useStyles();
   return (

@@ -5,12 +5,14 @@ import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { Button } from '../../../components/common/Button';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { useSignOut } from '../../../hooks/auth/useSignOut';
+import { useBrand } from '../../../hooks/useBrand';
 import { useServices } from '../../../hooks/useServices';
 import { openUrl } from '../../../utils/openUrl';
 
 export function SuspendedScreen(): ReactElement {
   const { t } = useTranslation();
-  const { organizationName, supportEmail, linkBaseUrl } = useServices().config;
+  const organizationName = useBrand().name;
+  const { supportEmail, linkBaseUrl } = useServices().config;
   const signOut = useSignOut();
   return (
     <AuthLayout title={t('auth.suspendedTitle')}>

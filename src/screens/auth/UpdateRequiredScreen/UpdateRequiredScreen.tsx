@@ -6,13 +6,13 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { useServices } from '../../../hooks/useServices';
+import { useBrand } from '../../../hooks/useBrand';
 import { selectPublicSettings } from '../../../reducers/publicSettings.reducer';
 import { openUrl } from '../../../utils/openUrl';
 
 export function UpdateRequiredScreen(): ReactElement {
   const { t } = useTranslation();
-  const { organizationName } = useServices().config;
+  const organizationName = useBrand().name;
   const storeUrls = useAppSelector(selectPublicSettings)?.storeUrls;
   const storeUrl = Platform.OS === 'ios' ? storeUrls?.ios : storeUrls?.android;
   return (

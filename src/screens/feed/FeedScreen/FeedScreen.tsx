@@ -1,18 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PasskeyOffer } from '../../../components/auth/PasskeyOffer';
+import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
 import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useBrand } from '../../../hooks/useBrand';
+import { useIsSplitLayout } from '../../../hooks/useIsSplitLayout';
 
 export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
+  const brand = useBrand();
+  const isSplit = useIsSplitLayout();
   return (
     <Screen
-      title={t('feed.title')}
-      hasLargeTitle
+      title={brand.name}
+      accessibleTitle={t('feed.title')}
+      leading={<BrandLogo brand={brand} size="sm" />}
+      // The list pane is narrower, and its header also holds the primary action.
+      hasLargeTitle={!isSplit}
       actions={[
         {
           icon: 'people-circle-outline',

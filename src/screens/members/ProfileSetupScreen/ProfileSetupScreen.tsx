@@ -15,7 +15,7 @@ import { useProfileForm } from '../../../hooks/members/useProfileForm';
 import { toAsyncResult } from '../../../hooks/toAsyncResult';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useServices } from '../../../hooks/useServices';
+import { useBrand } from '../../../hooks/useBrand';
 import { signOut } from '../../../store/signOut';
 import { useStyles } from './styles';
 import { TermsField } from './TermsField';
@@ -55,7 +55,7 @@ export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const { organizationName } = useServices().config;
+  const organizationName = useBrand().name;
   const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
   const form = useProfileForm({ ...EMPTY_PROFILE, displayName: defaults.value?.name ?? '' });
   const confirmSignOut = useSetupSignOut(form.isDirty);
