@@ -5,12 +5,18 @@ import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
 import { REQUEST_TIMEOUT_MS } from './core/withTimeout';
 import { createDirectorySource } from './directory/createDirectorySource';
+import { createFieldShardSource } from './directory/createFieldShardSource';
 
 export const membersApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getDirectory: build.query(
       createLiveEndpoint((services, _argument: undefined, account) =>
         createDirectorySource(services, account.id),
+      ),
+    ),
+    getFieldShards: build.query(
+      createLiveEndpoint((services, _argument: undefined, account) =>
+        createFieldShardSource(services, account.id),
       ),
     ),
     getMemberProfile: build.query(

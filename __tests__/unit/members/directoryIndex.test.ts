@@ -1,9 +1,10 @@
-import { getDirectoryShardIndex, getIndexLetter } from '@clubroom/domain';
+import { getDirectoryShardIndex, getIndexLetter, sortMembersByName } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
-import { selectMembers } from '../../../src/store/members/directorySelectors';
+import { selectUnsortedMembers } from '../../../src/store/members/directorySelectors';
 import { buildDirectory, buildMember } from '../../builders/member';
 
-const listMembers = (directory) => selectMembers.resultFunc(directory.value);
+const listMembers = (directory) =>
+  sortMembersByName(selectUnsortedMembers.resultFunc(directory.value));
 const getIds = (members) => members.map(({ id }) => id);
 
 describe('alphabetical order', () => {

@@ -1,4 +1,5 @@
 export * from './contactDetails';
+export * from './fieldIndex';
 export * from './fieldShard';
 export * from './profileCallables';
 export * from './profileField';

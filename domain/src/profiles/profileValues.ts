@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createLineSchema, createTextSchema } from '../text';
 import {
   getValueKey,
+  isFieldPublished,
   listActiveFields,
   MAX_FIELD_TEXT_LENGTH,
   profileFieldIdSchema,
@@ -69,4 +70,24 @@ export function listFilledFields(fields: ProfileField[], values: FieldValues): F
   return listActiveFields(fields)
     .map((field) => ({ field, labels: getValueLabels(field, values[field.id]) }))
     .filter(({ labels }) => labels.length > 0);
+}
+
+export interface CommonValue {
+  field: ProfileField;
+  /** As the other member spells it. */
+  value: string;
+}
+
+/** Returns the values of published `fields` that two members share, in the order of the fields. */
+export function findCommonValues(
+  fields: ProfileField[],
+  ownValues: FieldValues,
+  otherValues: FieldValues,
+): CommonValue[] {
+  return fields.filter(isFieldPublished).flatMap((field) => {
+    const ownKeys = getValueLabels(field, ownValues[field.id]).map(getValueKey);
+    return getValueLabels(field, otherValues[field.id])
+      .filter((value) => ownKeys.includes(getValueKey(value)))
+      .map((value) => ({ field, value }));
+  });
 }

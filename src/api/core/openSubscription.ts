@@ -10,7 +10,7 @@ import { toAppError } from './toAppError';
 import { REQUEST_TIMEOUT_MS } from './withTimeout';
 
 interface SubscriptionOptions<TDocument> {
-  view: TableView<TDocument>;
+  view: Pick<TableView<TDocument>, 'storeDocuments' | 'storeResult'>;
   cachedDocuments: TDocument[] | undefined;
   pageSize?: number;
   createObservable: (maxCount: number | undefined) => Observable<TDocument>;

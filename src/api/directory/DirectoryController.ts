@@ -1,6 +1,5 @@
 import {
   applyMemberChanges,
-  MINUTE_MS,
   SECOND_MS,
   type DirectoryEntries,
   type MemberDocument,
@@ -12,11 +11,14 @@ import {
   type LiveState,
 } from '../core/LiveController';
 import { isTransientError, toAppError } from '../core/toAppError';
-import type { DirectoryCache, DirectorySnapshot } from './DirectoryCache';
-import { readDirectoryShards, watchMemberChanges, type MemberChanges } from './directoryQueries';
+import {
+  CURSOR_OVERLAP_MS,
+  readDirectoryShards,
+  watchMemberChanges,
+  type MemberChanges,
+} from './directoryQueries';
+import type { ShardCache, ShardSnapshot } from './ShardCache';
 
-/** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
-const CURSOR_OVERLAP_MS = MINUTE_MS;
 /** Spaces the reloads during a burst of changes, and the retries after a failure. */
 const MIN_LOAD_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -24,7 +26,7 @@ type DirectoryState = LiveState<DirectoryEntries[]>;
 
 interface DirectoryOptions {
   firebase: FirebaseClients;
-  cache: DirectoryCache;
+  cache: ShardCache<DirectoryEntries>;
   cachedShards: DirectoryEntries[] | undefined;
   publishState: (state: DirectoryState) => void;
   /** Receives the changed members, so that a cached profile agrees with its entry. */
@@ -124,7 +126,7 @@ export class DirectoryController implements LiveController {
     }
   }
 
-  private commitSnapshot(snapshot: DirectorySnapshot, isStale: boolean): void {
+  private commitSnapshot(snapshot: ShardSnapshot<DirectoryEntries>, isStale: boolean): void {
     if (this.isClosed) return;
     if (snapshot.shards !== this.state.value || snapshot.cursor !== this.options.cache.cursor) {
       this.options.cache.write(snapshot);

@@ -1,20 +1,21 @@
 import {
   collections,
+  directoryEntriesSchema,
   memberDocumentSchema,
   type DirectoryEntries,
   type MemberDocument,
 } from '@clubroom/domain';
 import type { LiveSource } from '../core/LiveQuery';
 import type { StoreServices } from '../StoreServices';
-import { DirectoryCache } from './DirectoryCache';
 import { DirectoryController } from './DirectoryController';
+import { ShardCache } from './ShardCache';
 
 /** The shards exceed one cache entry, so only the changed members pass through a table. */
 export function createDirectorySource(
   services: StoreServices,
   memberId: string,
 ): LiveSource<DirectoryEntries[], MemberDocument> {
-  const cache = new DirectoryCache(services, memberId);
+  const cache = new ShardCache(services, memberId, 'directory', directoryEntriesSchema);
   return {
     memberId,
     cache: {
@@ -24,7 +25,7 @@ export function createDirectorySource(
     },
     queries: [],
     accessKey: '',
-    readCache: () => cache.read(),
+    readCache: async () => (await cache.read())?.map((entries) => entries ?? {}),
     resolveValue: (_view, shards) => shards,
     open: (view, cachedShards, publishState) =>
       new DirectoryController({

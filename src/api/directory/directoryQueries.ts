@@ -25,6 +25,8 @@ import { parseDocuments, toTimestamp } from '../core/documents';
 import { INCLUDE_METADATA } from '../core/observe';
 import { withTimeout } from '../core/withTimeout';
 
+/** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
+export const CURSOR_OVERLAP_MS = MINUTE_MS;
 const MEMBER_CHANGE_LIMIT = 100;
 /** The shards of 50,000 members are several megabytes. */
 const SHARD_READ_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -45,7 +47,7 @@ interface DirectoryShards {
 }
 
 /** Returns a past time on the server's clock. The device's clock may be ahead of it. */
-async function getTokenIssuedAt({ currentUser }: Auth): Promise<number> {
+export async function getTokenIssuedAt({ currentUser }: Auth): Promise<number> {
   return currentUser ? Date.parse((await currentUser.getIdTokenResult()).issuedAtTime) : 0;
 }
 

@@ -25,7 +25,10 @@ export function useGroupMemberList(
   const liveLists = isSearchingBans ? [admins, members, bans] : [admins, members];
 
   const directory = useDirectoryStatus();
-  const matches = useMemberSearch(query, { shouldIncludeInactive: true });
+  const matches = useMemberSearch(query, {
+    shouldIncludeInactive: true,
+    shouldIncludeUnlisted: true,
+  });
   const matchIds = useMemo(() => matches.map(({ id }) => id), [matches]);
   const ranks = useMemo(() => new Map(matchIds.map((id, index) => [id, index])), [matchIds]);
 

@@ -1,6 +1,7 @@
 import type { DirectoryEntry } from '@clubroom/domain';
 import { useMemo } from 'react';
 import { selectMemberSearchIndex } from '../../store/members/directorySelectors';
+import { useMemberId } from '../useAccount';
 import { useAppSelector } from '../useAppStore';
 
 export interface MemberSearchOptions {
@@ -8,24 +9,41 @@ export interface MemberSearchOptions {
   memberIds?: readonly string[];
   excludedIds?: readonly string[];
   shouldIncludeInactive?: boolean;
+  /** Defaults to true with `memberIds`, whose members the caller already shows. */
+  shouldIncludeUnlisted?: boolean;
 }
 
 /** Returns the members whose name matches `query`, best first and then alphabetically. */
 export function useMemberSearch(
   query: string,
-  { memberIds, excludedIds, shouldIncludeInactive = false }: MemberSearchOptions = {},
+  {
+    memberIds,
+    excludedIds,
+    shouldIncludeInactive = false,
+    shouldIncludeUnlisted = memberIds !== undefined,
+  }: MemberSearchOptions = {},
 ): DirectoryEntry[] {
   const searchIndex = useAppSelector(selectMemberSearchIndex);
+  const ownId = useMemberId();
   const includedIdSet = useMemo(() => memberIds && new Set(memberIds), [memberIds]);
   const excludedIdSet = useMemo(() => excludedIds && new Set(excludedIds), [excludedIds]);
   return useMemo(
     () =>
       searchIndex.search(query, {
-        isIncluded: ({ id, status }) =>
+        isIncluded: ({ id, status, isUnlisted }) =>
           (shouldIncludeInactive || status === 'active') &&
+          (shouldIncludeUnlisted || !isUnlisted || id === ownId) &&
           (includedIdSet?.has(id) ?? true) &&
           !excludedIdSet?.has(id),
       }),
-    [searchIndex, query, shouldIncludeInactive, includedIdSet, excludedIdSet],
+    [
+      searchIndex,
+      query,
+      shouldIncludeInactive,
+      shouldIncludeUnlisted,
+      ownId,
+      includedIdSet,
+      excludedIdSet,
+    ],
   );
 }

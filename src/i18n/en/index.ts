@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { chats } from './chats';
 import { common } from './common';
 import { deletion } from './deletion';
+import { directory } from './directory';
 import { events } from './events';
 import { feed } from './feed';
 import { groups } from './groups';
@@ -37,6 +38,7 @@ export const en = {
   chats,
   common,
   deletion,
+  directory,
   events,
   feed,
   groups,

@@ -12,7 +12,9 @@ export function SoleAdminNotice({ authorId }: { authorId: string }): ReactElemen
   const organizationName = useBrand().name;
   const { supportEmail } = useServices().config;
   const { displayName } = useMemberSummary(authorId);
-  const [admin, secondAdmin] = useMemberSearch('').filter(({ badges }) => badges.includes('admin'));
+  const [admin, secondAdmin] = useMemberSearch('', { shouldIncludeUnlisted: true }).filter(
+    ({ badges }) => badges.includes('admin'),
+  );
   if (admin?.id !== authorId || secondAdmin) return null;
 
   return (

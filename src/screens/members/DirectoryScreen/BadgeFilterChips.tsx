@@ -20,7 +20,7 @@ export function BadgeFilterChips({ value, onChange }: BadgeFilterChipsProps): Re
         <Chip
           key={badge}
           role="checkbox"
-          label={t(`members.directory.badgeFilters.${badge}`)}
+          label={t(`directory.badgeFilters.${badge}`)}
           icon={badge === value ? 'checkmark' : `${BADGE_APPEARANCES[badge].icon}-outline`}
           isSelected={badge === value}
           onPress={() => onChange(badge === value ? null : badge)}

@@ -23,13 +23,13 @@ export function DirectoryEmptyState({
   if (count > 0) {
     const key = isNarrowed ? 'noNewMatches' : 'noNewMembers';
     const label = isNarrowed
-      ? t('members.directory.showMatchesInAll', { count, formattedCount: formatCount(count) })
-      : t('members.directory.showAll');
+      ? t('directory.showMatchesInAll', { count, formattedCount: formatCount(count) })
+      : t('directory.showAll');
     return (
       <EmptyState
         icon={isNarrowed ? 'search' : 'people-outline'}
-        title={t(`members.directory.${key}`)}
-        message={t(`members.directory.${key}Hint`, { dayCount: NEW_MEMBER_PERIOD_DAYS })}
+        title={t(`directory.${key}`)}
+        message={t(`directory.${key}Hint`, { dayCount: NEW_MEMBER_PERIOD_DAYS })}
         action={{ label, onPress: () => onChange({ tab: 'all' }) }}
       />
     );
@@ -38,10 +38,10 @@ export function DirectoryEmptyState({
     <EmptyState
       icon="search"
       title={t('members.noMatches')}
-      message={t(badge ? `members.directory.badgeFilterHints.${badge}` : 'members.noMatchesHint')}
+      message={t(badge ? `directory.badgeFilterHints.${badge}` : 'members.noMatchesHint')}
       action={
         badge
-          ? { label: t('members.directory.removeFilter'), onPress: () => onChange({ badge: null }) }
+          ? { label: t('directory.removeFilter'), onPress: () => onChange({ badge: null }) }
           : undefined
       }
     />

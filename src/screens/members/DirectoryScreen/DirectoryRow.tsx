@@ -64,7 +64,7 @@ export const DirectoryRow = memo(function DirectoryRow({
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.subtitle}
           >
-            {isOwnRow ? t('members.directory.ownSubtitle', { joinDate }) : joinDate}
+            {isOwnRow ? t('directory.ownSubtitle', { joinDate }) : joinDate}
           </AppText>
         </View>
       }
@@ -75,7 +75,7 @@ export const DirectoryRow = memo(function DirectoryRow({
           <IconButton
             icon="chatbubble-outline"
             color="primaryText"
-            label={t('members.directory.messageMember', { name: member.displayName })}
+            label={t('directory.messageMember', { name: member.displayName })}
             onPress={() =>
               navigation.navigate('Conversation', {
                 channelId: getDirectChannelId(ownId, member.id),

@@ -30,7 +30,7 @@ export function DirectoryScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('members.directory.title')} background="surface">
+    <Screen title={t('directory.title')} background="surface">
       <SearchField
         label={t('members.searchLabel')}
         value={filter.query}
@@ -39,7 +39,7 @@ export function DirectoryScreen(): ReactElement {
       <TopTabs
         tabs={DIRECTORY_TABS.map((key) => ({
           key,
-          label: t(`members.directory.tabs.${key}`),
+          label: t(`directory.tabs.${key}`),
           count: status.value && counts[key],
         }))}
         selectedKey={filter.tab}

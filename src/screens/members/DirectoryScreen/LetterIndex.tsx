@@ -52,7 +52,7 @@ export function LetterIndex({ sections, onSelect }: LetterIndexProps): ReactElem
         <View
           accessible
           role="slider"
-          aria-label={t('members.directory.letterIndex')}
+          aria-label={t('directory.letterIndex')}
           aria-valuemin={0}
           aria-valuemax={sections.length - 1}
           aria-valuenow={selectedIndex}

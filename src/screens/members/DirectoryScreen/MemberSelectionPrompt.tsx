@@ -7,8 +7,8 @@ export function MemberSelectionPrompt(): ReactElement {
   return (
     <EmptyState
       icon="people-outline"
-      title={t('members.directory.emptyDetail')}
-      message={t('members.directory.emptyDetailHint')}
+      title={t('directory.emptyDetail')}
+      message={t('directory.emptyDetailHint')}
     />
   );
 }
