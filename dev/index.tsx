@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { followBrowserFontScale } from './browser/followBrowserFontScale';
 import './browser/preview.css';
+import { restorePickedFiles } from './media/browser/pickedFiles';
 import { FakePushBanner } from './push/FakePushBanner';
 import { createDevServices } from './services/createDevServices';
 import { applyLaunchOptions } from './testLogins/applyLaunchOptions';
@@ -14,11 +15,13 @@ if (Platform.OS === 'web') followBrowserFontScale();
 
 const services = createDevServices();
 const launchOptions = applyLaunchOptions(services.firebase.auth);
+const pickedFilesRestore = Platform.OS === 'web' ? restorePickedFiles() : Promise.resolve();
 
 // Browser tests and the developer console reach the fakes through this global.
 Object.assign(globalThis, { devServices: services });
 
 function DevApp(): ReactNode {
+  use(pickedFilesRestore);
   const { isTestLoginBarEnabled } = use(launchOptions);
   return (
     <>

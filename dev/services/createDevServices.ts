@@ -16,6 +16,7 @@ import { browserFileService } from '../media/browser/browserFileService';
 import { browserMediaProcessor } from '../media/browser/browserMediaProcessor';
 import { BrowserPdfView } from '../media/browser/BrowserPdfView';
 import { fakePermissionService } from '../media/browser/fakePermissionService';
+import { withStoredFiles } from '../media/browser/pickedFiles';
 import { createFakeMediaStore } from '../media/FakeMediaStore';
 import { ORGANIZATION } from '../organization';
 import { getFrameStorage } from '../preview/getFrameStorage';
@@ -30,7 +31,11 @@ const config: AppConfig = { ...ORGANIZATION, linkBaseUrl: endpoints.devServerUrl
 function createBrowserMediaServices(functions: Functions): MediaServices {
   return {
     mediaStore: createFakeMediaStore(functions),
-    mediaPicker: expoMediaPicker,
+    mediaPicker: {
+      ...expoMediaPicker,
+      pickPhotos: withStoredFiles(expoMediaPicker.pickPhotos),
+      pickVideo: withStoredFiles(expoMediaPicker.pickVideo),
+    },
     mediaProcessor: browserMediaProcessor,
     files: browserFileService,
     permissions: fakePermissionService,

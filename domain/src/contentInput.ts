@@ -4,19 +4,17 @@ import { MAX_TEXT_LENGTH } from './limits';
 import { draftAttachmentSchema, orderAttachments } from './media/attachment';
 import { countContentLength } from './mentions';
 
-/** An uploaded attachment that still names its file on the device. */
-export const uploadedAttachmentSchema = draftAttachmentSchema.extend({ url: z.string() });
-
-/** Accepts the draft of a post, comment or message that is within the limit, uploaded and not empty. */
+/** Accepts the draft of a post, comment or message that is within the limit and not empty. */
 export const contentInputSchema = z
   .object({
     text: z
       .string()
       .trim()
       .refine((text) => countContentLength(text) <= MAX_TEXT_LENGTH, 'too_long'),
-    attachments: z.array(uploadedAttachmentSchema).overwrite(orderAttachments),
+    attachments: z.array(draftAttachmentSchema).overwrite(orderAttachments),
   })
-  .refine(({ text, attachments }) => text !== '' || attachments.length > 0);
+  .refine(({ text, attachments }) => text !== '' || attachments.length > 0)
+  .refine(({ attachments }) => attachments[0]?.kind !== 'voice' || attachments.length === 1);
 
 /** The destination of new content, with the fields that only its kind has. */
 export const contentDestinationSchema = z.discriminatedUnion('kind', [
@@ -30,7 +28,6 @@ export const contentDestinationSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('message'), channelId: z.string(), replyToId: z.string().nullable() }),
 ]);
 
-export type UploadedAttachment = z.infer<typeof uploadedAttachmentSchema>;
 export type ContentInput = z.infer<typeof contentInputSchema>;
 export type ContentDestination = z.infer<typeof contentDestinationSchema>;
 

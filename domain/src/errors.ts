@@ -14,6 +14,7 @@ const ERROR_CODES = [
   'timeout',
   'unavailable',
   'storage_full',
+  'outbox_unreadable',
   'unauthenticated',
   'permission_denied',
   'not_found',

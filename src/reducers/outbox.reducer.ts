@@ -28,6 +28,13 @@ export const outboxEntrySchema = z.object({
 
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 
+/** A stored entry that is corrupt, or that the device fails to read. */
+interface UnreadableRecord {
+  id: string;
+  /** `performance.now()` at the first of its consecutive failed reads. */
+  firstFailedAtMs: number;
+}
+
 const NO_ENTRIES: OutboxEntry[] = [];
 
 const adapter = createEntityAdapter<OutboxEntry>({
@@ -38,7 +45,8 @@ const initialState = adapter.getInitialState<{
   isRestored: boolean;
   /** When delivery resumes after the server paused writing, in epoch ms on the device's clock. */
   pausedUntil: number | null;
-}>({ isRestored: false, pausedUntil: null });
+  unreadableRecords: UnreadableRecord[];
+}>({ isRestored: false, pausedUntil: null, unreadableRecords: [] });
 
 interface OutboxRootState {
   outbox: typeof initialState;
@@ -54,6 +62,9 @@ const outboxSlice = createSlice({
     },
     outboxEntrySaved: (state, action: PayloadAction<OutboxEntry>) => adapter.setOne(state, action),
     outboxEntryRemoved: (state, action: PayloadAction<string>) => adapter.removeOne(state, action),
+    unreadableRecordsChanged: (state, { payload }: PayloadAction<UnreadableRecord[]>) => {
+      state.unreadableRecords = payload;
+    },
     outboxPauseChanged: (state, { payload }: PayloadAction<number | null>) => {
       state.pausedUntil = payload;
     },
@@ -67,14 +78,21 @@ const outboxSlice = createSlice({
     })),
   selectors: {
     selectIsOutboxRestored: (state) => state.isRestored,
+    selectUnreadableRecords: (state) => state.unreadableRecords,
     selectOutboxPausedUntil: (state) => state.pausedUntil,
   },
 });
 
 export const outboxReducer = outboxSlice.reducer;
-export const { outboxRestored, outboxEntrySaved, outboxEntryRemoved, outboxPauseChanged } =
-  outboxSlice.actions;
-export const { selectIsOutboxRestored, selectOutboxPausedUntil } = outboxSlice.selectors;
+export const {
+  outboxRestored,
+  outboxEntrySaved,
+  outboxEntryRemoved,
+  outboxPauseChanged,
+  unreadableRecordsChanged,
+} = outboxSlice.actions;
+export const { selectIsOutboxRestored, selectOutboxPausedUntil, selectUnreadableRecords } =
+  outboxSlice.selectors;
 
 /** Every list of entries is oldest first. */
 export const { selectAll: selectOutboxEntries } = adapter.getSelectors(

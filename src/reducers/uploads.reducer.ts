@@ -1,6 +1,7 @@
 import type { CallableInput } from '@clubroom/domain';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
+import { isTransientError } from '../api/core/toAppError';
 import type { UploadRequest } from '../services/media/prepareMedia';
 import type { UploadResult } from '../services/media/uploadMedia';
 import type { AppError } from '../types/AppError';
@@ -9,6 +10,12 @@ export type UploadState =
   | { status: 'uploading'; percent: number }
   | { status: 'failed'; error: AppError }
   | { status: 'complete'; result: UploadResult };
+
+/** Returns true if `upload` failed for a reason that a working connection does not remove. */
+export function isUploadRejected(upload: UploadState | undefined): boolean {
+  if (upload?.status !== 'failed') return false;
+  return !isTransientError(upload.error) && upload.error.code !== 'upload_failed';
+}
 
 /** By upload id, which for an attachment is the attachment's id. */
 const initialState: Record<string, UploadState> = {};
@@ -29,6 +36,7 @@ const uploadsSlice = createSlice({
 });
 
 export const uploadsDiscarded = createAction<CallableInput<'deleteUploads'>>('uploads/discarded');
+export const localFilesDiscarded = createAction<{ uris: string[] }>('uploads/localFilesDiscarded');
 
 export const uploadsReducer = uploadsSlice.reducer;
 export const { uploadRequested, uploadChanged, uploadRemoved } = uploadsSlice.actions;

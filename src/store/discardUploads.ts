@@ -1,10 +1,10 @@
 import { listAttachmentUrls, type DraftAttachment } from '@clubroom/domain';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { selectSubmittedDrafts } from '../reducers/drafts.reducer';
-import { selectUpload, uploadsDiscarded } from '../reducers/uploads.reducer';
+import { localFilesDiscarded, selectUpload, uploadsDiscarded } from '../reducers/uploads.reducer';
 import type { AppThunk } from './storeTypes';
 
-/** Deletes the objects that this device uploaded for `attachments`, unless they are being queued. */
+/** Deletes this device's uploads and copies of `attachments`, unless they are being queued. */
 export function discardUploads(attachments: readonly DraftAttachment[]): AppThunk {
   return (dispatch, getState) => {
     const submittedAttachments = Object.values(selectSubmittedDrafts(getState())).flatMap(
@@ -17,5 +17,8 @@ export function discardUploads(attachments: readonly DraftAttachment[]): AppThun
       return url === null || localUri === null ? [] : [{ url, thumbnailUrl }];
     });
     dispatch(uploadsDiscarded({ urls: listAttachmentUrls(uploads) }));
+    dispatch(
+      localFilesDiscarded({ uris: unusedAttachments.flatMap(({ localUri }) => localUri ?? []) }),
+    );
   };
 }

@@ -189,8 +189,23 @@ describe('useAttachmentUploads', () => {
     expect(await listRecoveredFileNames({})).toEqual([]);
   });
 
-  it('opens no picker offline', async () => {
-    const { store, pickPhotos } = renderComposer('message', []);
+  it('shows no failure offline in a chat, and resumes the upload on reconnect', async () => {
+    const { store, pickPhotos } = renderComposer('message', [RESTORED_PHOTO]);
+    const upload = { status: 'failed', error: { code: 'unavailable' } } as const;
+    await act(async () => {
+      store.dispatch(connectivityChanged(false));
+      store.dispatch(uploadChanged({ id: RESTORED_PHOTO.id, upload }));
+    });
+    expect(screen.queryByText(/Failed|Retry/)).toBeNull();
+    await pressButton('Choose photos');
+    expect(pickPhotos).toHaveBeenCalled();
+
+    await act(async () => store.dispatch(connectivityChanged(true)));
+    expect(screen.getByRole('progressbar', { name: 'Uploading a.HEIC' })).toBeOnTheScreen();
+  });
+
+  it('opens no picker for a post offline', async () => {
+    const { store, pickPhotos } = renderComposer('post', []);
     await act(async () => store.dispatch(connectivityChanged(false)));
     await pressButton('Choose photos');
     expect(pickPhotos).not.toHaveBeenCalled();

@@ -6,6 +6,7 @@ import { draftChanged, selectDraft, type Draft } from '../../../src/reducers/dra
 import {
   selectOutboxEntries,
   selectOutboxPausedUntil,
+  selectUnreadableRecords,
   selectUnsentEntries,
 } from '../../../src/reducers/outbox.reducer';
 import { discardDraft, sendDraft, sendEditDraft } from '../../../src/store/outbox/contentDrafts';
@@ -14,6 +15,7 @@ import {
   enqueueOperation,
   retryEntry,
 } from '../../../src/store/outbox/outboxActions';
+import { discardUnreadableRecord } from '../../../src/store/outbox/outboxStorage';
 import { buildAttachment } from '../../builders/attachment';
 import { buildPost } from '../../builders/post';
 import { buildPublicSettings, createMemoryStorage } from '../../builders/services';
@@ -188,25 +190,6 @@ describe('delivery', () => {
     expect(selectOutboxEntries(app.getState())).toEqual([]);
   });
 
-  test('an unreadable entry delays the others and keeps its position', async () => {
-    app.dispatch(connectivityChanged(false));
-    for (const text of ['1', '2', '3']) await sendText(text);
-    const { getItem } = storage;
-    const read = jest.spyOn(storage, 'getItem').mockImplementation(async (key) => {
-      if (storage.entries.get(key)?.includes('"text":"1"')) throw new Error('disk I/O');
-      return getItem(key);
-    });
-    await restartApp();
-    await advanceMinutes(1);
-    await expect(advanceUntilSettled(sendText('4'))).rejects.toThrow('disk I/O');
-
-    read.mockRestore();
-    jest.setSystemTime(Date.now() - DAY_MS);
-    await sendText('4');
-    await advanceMinutes(2);
-    expect(listStoredTexts()).toEqual(['1', '2', '3', '4']);
-  });
-
   test.each([-DAY_MS, DAY_MS])(
     'a pause keeps entries queued until it ends, with the server’s clock %d ms ahead',
     async (clockOffsetMs) => {
@@ -264,6 +247,77 @@ describe('delivery', () => {
     await advanceMinutes(10);
     expect(listUnsent()).toMatchObject([{ status: 'pending' }]);
     expect(backend.requestCount).toBe(1);
+  });
+});
+
+describe('an unreadable entry', () => {
+  let read: jest.SpyInstance;
+  const listUnreadableIds = () => selectUnreadableRecords(app.getState()).map(({ id }) => id);
+
+  beforeEach(async () => {
+    app.dispatch(connectivityChanged(false));
+    for (const text of ['1', '2', '3']) await sendText(text);
+    const { getItem } = storage;
+    read = jest.spyOn(storage, 'getItem').mockImplementation(async (key) => {
+      if (storage.entries.get(key)?.includes('"text":"1"')) throw new Error('disk I/O');
+      return getItem(key);
+    });
+    await restartApp();
+  });
+
+  test('delays the others and keeps its position if the failure is transient', async () => {
+    await advanceMinutes(1);
+    await expect(advanceUntilSettled(sendText('4'))).rejects.toMatchObject({
+      code: 'outbox_unreadable',
+    });
+
+    read.mockRestore();
+    jest.setSystemTime(Date.now() - DAY_MS);
+    await sendText('4');
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listStoredTexts()).toEqual(['1', '2', '3', '4']);
+    expect(listUnreadableIds()).toEqual([]);
+  });
+
+  test('stops blocking if the failure persists, also after a restart, and stays listed', async () => {
+    await advanceMinutes(3);
+    expect(listStoredTexts()).toEqual(['2', '3']);
+
+    await restartApp();
+    await sendText('4');
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listStoredTexts()).toEqual(['2', '3', '4']);
+    expect(listUnreadableIds()).toHaveLength(1);
+  });
+
+  test('is sent only after Retry if it becomes readable after it was overtaken', async () => {
+    await advanceMinutes(3);
+    read.mockRestore();
+    await restartApp();
+    await advanceMinutes(1);
+    expect(listUnsent()).toMatchObject([{ text: '1', status: 'failed' }]);
+
+    await app.dispatch(retryEntry(listUnsent()[0]!.id));
+    await advanceMinutes(1);
+    expect(listStoredTexts()).toEqual(['2', '3', '1']);
+    expect(storage.entries.size).toBe(0);
+  });
+
+  test('can be discarded, which sends the others at once', async () => {
+    await advanceMinutes(1);
+    await advanceUntilSettled(app.dispatch(discardUnreadableRecord(listUnreadableIds()[0]!)));
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listStoredTexts()).toEqual(['2', '3']);
+    expect([...storage.entries, ...listUnreadableIds()]).toEqual([]);
+  });
+
+  test('blocks nothing and is listed if its content is corrupt', async () => {
+    const [key] = [...storage.entries].find(([, json]) => json.includes('"text":"1"'))!;
+    storage.entries.set(key, '{');
+    await restartApp();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listStoredTexts()).toEqual(['2', '3']);
+    expect(listUnreadableIds()).toHaveLength(1);
   });
 });
 

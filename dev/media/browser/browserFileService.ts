@@ -2,6 +2,7 @@ import { BINARY_MIME, DomainError, sanitizeFileName } from '@clubroom/domain';
 import { asyncNoop } from 'es-toolkit';
 import { pickFiles } from '../../../src/services/device/media/pickFiles';
 import type { FileService } from '../../../src/services/media/FileService';
+import { pickedFileMethods, withStoredFiles } from './pickedFiles';
 import { readBlob } from './readBlob';
 
 /** An object URL has the app's origin, so its type must be one that the browser never renders. */
@@ -18,7 +19,8 @@ function saveFile(uri: string, fileName: string): Promise<void> {
 }
 
 export const browserFileService: FileService = {
-  pickFiles,
+  ...pickedFileMethods,
+  pickFiles: withStoredFiles(pickFiles),
   readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
 
   async downloadFile({ getDownloadUrl, signal }) {
@@ -34,7 +36,4 @@ export const browserFileService: FileService = {
   // A page can neither read nor clear the browser's HTTP cache.
   findCachedImage: () => Promise.resolve(null),
   clearDownloads: asyncNoop,
-  resolveStoredUri: (uri) => uri,
-  listPickedFileIds: () => Promise.resolve([]),
-  deletePickedFiles: asyncNoop,
 };

@@ -61,7 +61,7 @@ export const draftAttachmentSchema = attachmentSchema.extend({
 
 export type Attachment = z.infer<typeof attachmentSchema>;
 export type DraftAttachment = z.infer<typeof draftAttachmentSchema>;
-/** An uploaded attachment. In a queued message it still has its `localUri`. */
+/** An attachment to display. In queued content it still has its `localUri`. */
 export type StoredAttachment = Attachment & { localUri?: string | null };
 export type AttachmentKind = Attachment['kind'];
 export type AttachmentOwnerType = 'post' | 'comment' | 'message';
@@ -98,4 +98,14 @@ export function toAttachments(drafts: readonly DraftAttachment[]): Attachment[] 
 
 export function toDraftAttachments(attachments: readonly Attachment[]): DraftAttachment[] {
   return attachments.map((attachment) => ({ ...attachment, localUri: null }));
+}
+
+/** Returns `drafts` for display. Until an upload completes, the local file stands in for its `url`. */
+export function toDisplayAttachments(drafts: readonly DraftAttachment[]): StoredAttachment[] {
+  return drafts.map((draft) => ({ ...draft, url: draft.url ?? draft.localUri ?? '' }));
+}
+
+/** Returns true if `url` is a file on this device. Parsing removes `localUri` from server data. */
+export function isLocalAttachment({ url, localUri }: StoredAttachment): boolean {
+  return url === localUri;
 }

@@ -1,13 +1,11 @@
 import {
   collections,
   contentDestinationSchema,
+  draftAttachmentSchema,
   getDestinationFields,
   getDestinationPath,
-  isUploadExpired,
   reactionSchema,
   toAttachments,
-  uploadedAttachmentSchema,
-  type UploadedAttachment,
 } from '@clubroom/domain';
 import { omitBy } from 'es-toolkit/object/omitBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -22,15 +20,13 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
-import { applyUploadResult, toUploadRequest } from '../../services/media/draftAttachments';
-import { uploadMedia, type UploadServices } from '../../services/media/uploadMedia';
 import { defineOperation, readStoredDocument } from './defineOperation';
 
 const creationSchema = z.object({
   id: z.string(),
   destination: contentDestinationSchema,
   text: z.string(),
-  attachments: z.array(uploadedAttachmentSchema),
+  attachments: z.array(draftAttachmentSchema),
   /** For a message, the channel's `updatedAt` when it was queued. Absent for a new chat. */
   channelUpdatedAt: z.number().optional(),
   /** See `Draft.attemptedContentId`. */
@@ -41,7 +37,7 @@ const creationSchema = z.object({
 const changesSchema = z
   .object({
     text: z.string(),
-    attachments: z.array(uploadedAttachmentSchema),
+    attachments: z.array(draftAttachmentSchema),
     isPublicPreviewEnabled: z.boolean(),
   })
   .partial();
@@ -71,21 +67,6 @@ function getCollectionPath({ documentPath }: { documentPath: string }): string {
   return documentPath.slice(0, documentPath.lastIndexOf('/'));
 }
 
-/** Uploads the expired `attachments` again, one at a time, and returns all of them. */
-async function renewExpiredUploads(
-  services: UploadServices,
-  attachments: readonly UploadedAttachment[],
-): Promise<UploadedAttachment[]> {
-  const renewedAttachments: UploadedAttachment[] = [];
-  for (const attachment of attachments) {
-    const request = isUploadExpired(attachment, Date.now()) ? toUploadRequest(attachment) : null;
-    renewedAttachments.push(
-      request ? applyUploadResult(attachment, await uploadMedia(services, request)) : attachment,
-    );
-  }
-  return renewedAttachments;
-}
-
 /**
  * If `attemptedContentId` was published, an identical creation takes that id and so is not repeated.
  * A different one expires its uploads, because deleting either content would delete shared objects.
@@ -112,13 +93,7 @@ export const contentOperations = {
     schema: creationSchema,
     getPath: getCreationPath,
     getTarget: ({ destination }) => getDestinationPath(destination),
-    prepare: async (services, payload) => {
-      const creation = await resolveAttemptedContent(services, payload);
-      return {
-        ...creation,
-        attachments: await renewExpiredUploads(services, creation.attachments),
-      };
-    },
+    prepare: resolveAttemptedContent,
     write: (reference, creation, memberId) =>
       setDoc(reference, {
         ...getDestinationFields(creation.destination, memberId),
@@ -135,10 +110,6 @@ export const contentOperations = {
     schema: changesSchema.extend({ documentPath: z.string() }),
     getPath: ({ documentPath }) => documentPath,
     getTarget: getCollectionPath,
-    prepare: async (services, edit) =>
-      edit.attachments
-        ? { ...edit, attachments: await renewExpiredUploads(services, edit.attachments) }
-        : edit,
     write: (reference, changes) =>
       updateDoc(reference, {
         ...toStoredFields(changes),

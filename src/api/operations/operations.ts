@@ -1,4 +1,4 @@
-import type { ContentInput } from '@clubroom/domain';
+import type { ContentInput, DraftAttachment } from '@clubroom/domain';
 import { doc, type Firestore } from 'firebase/firestore';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
@@ -43,6 +43,19 @@ export function getOperationTarget<TType extends OperationType>(
 /** Returns the member's text and attachments in `operation`. Both are empty for a preference. */
 export function getOperationContent({ payload }: Operation): ContentInput {
   return { text: '', attachments: [], ...payload };
+}
+
+/** Returns `operation` with `attachment` in place of the one that has its id. */
+export function replaceAttachment(operation: Operation, attachment: DraftAttachment): Operation {
+  const attachments = getOperationContent(operation).attachments.map((current) =>
+    current.id === attachment.id ? attachment : current,
+  );
+  return operationSchema.parse({ ...operation, payload: { ...operation.payload, attachments } });
+}
+
+/** Returns true while an attachment has no `url`, so the write of `operation` has not started. */
+export function isAwaitingUpload(operation: Operation): boolean {
+  return getOperationContent(operation).attachments.some(({ url }) => url === null);
 }
 
 export async function prepareOperation<TType extends OperationType>(

@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectUpload } from '../../reducers/uploads.reducer';
+import { isUploadRejected, selectUpload } from '../../reducers/uploads.reducer';
 import { createStyles } from '../../theme';
 import { InlineError } from '../common/InlineError';
 import { Tag } from '../common/Tag';
@@ -12,7 +12,7 @@ import { UploadTile } from './UploadTile';
 
 /** The attachments of a draft, with their progress or failure. */
 export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): ReactElement | null {
-  const { attachments, removeAttachment, retryUploads } = uploads;
+  const { attachments, isDeferred, removeAttachment, retryUploads } = uploads;
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
@@ -22,7 +22,8 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
   const failedUpload = useAppSelector((state) =>
     attachments
       .map(({ id }) => selectUpload(state, id))
-      .find((upload) => upload?.status === 'failed'),
+      .filter((upload) => upload?.status === 'failed')
+      .find((upload) => !isDeferred || isUploadRejected(upload)),
   );
   if (attachments.length === 0) return null;
 
@@ -60,6 +61,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
           >
             <UploadTile
               attachment={attachment}
+              isDeferred={isDeferred}
               onRemove={() => removeAttachment(attachment.id)}
               onRetry={() => retryUploads([attachment])}
             />

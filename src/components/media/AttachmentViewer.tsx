@@ -1,4 +1,4 @@
-import type { StoredAttachment } from '@clubroom/domain';
+import { isLocalAttachment, type StoredAttachment } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useGetDownloadUrlQuery } from '../../api/media.api';
@@ -23,17 +23,17 @@ export function AttachmentViewer({
   children,
   ...headerProps
 }: AttachmentViewerProps): ReactElement {
-  const {
-    currentData: downloadUrl,
-    error,
-    isFetching,
-    refetch,
-  } = useGetDownloadUrlQuery({ url: attachment.url, documentPath });
+  const isLocal = isLocalAttachment(attachment);
+  const { currentData, error, isFetching, refetch } = useGetDownloadUrlQuery(
+    { url: attachment.url, documentPath },
+    { skip: isLocal },
+  );
+  const downloadUrl = isLocal ? attachment.url : currentData;
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
   function reloadAttachment(): void {
     setFailureMessage(null);
-    void refetch();
+    if (!isLocal) void refetch();
   }
 
   function renderContent(): ReactElement {

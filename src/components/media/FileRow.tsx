@@ -1,4 +1,4 @@
-import { PDF_MIME, sanitizeFileName } from '@clubroom/domain';
+import { isLocalAttachment, PDF_MIME, sanitizeFileName } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,12 +33,15 @@ export function FileRow({
   const colors = variant === 'ownBubble' ? OWN_BUBBLE_COLORS : SURFACE_COLORS;
   const fileName = sanitizeFileName(attachment.fileName);
   const isPdf = attachment.mime === PDF_MIME;
+  const isLocal = isLocalAttachment(attachment);
+  const isDownload = !isPdf && !isLocal;
   const downloadLabel = percent === null ? 'media.download' : 'media.cancelDownload';
 
   return (
     <AppPressable
       onPress={() =>
-        isPdf
+        // The PDF page has no access to local files.
+        isPdf && !isLocal
           ? navigation.navigate('PdfViewer', { attachment, documentPath })
           : void toggleDownload()
       }
@@ -48,7 +51,7 @@ export function FileRow({
       <Icon
         name={getFileIcon(attachment.mime)}
         color={colors.icon}
-        label={t(isPdf ? 'media.open' : downloadLabel)}
+        label={t(isDownload ? downloadLabel : 'media.open')}
       />
       <View style={styles.details}>
         <AppText
@@ -72,7 +75,7 @@ export function FileRow({
           </View>
         )}
       </View>
-      {!isPdf && (
+      {isDownload && (
         <Icon
           name={percent === null ? 'download-outline' : 'close-circle-outline'}
           size="md"

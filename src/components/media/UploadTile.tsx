@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectUpload } from '../../reducers/uploads.reducer';
+import { isUploadRejected, selectUpload } from '../../reducers/uploads.reducer';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { describeFile, getFileIcon } from '../../utils/media/describeFile';
 import { AppPressable } from '../common/AppPressable';
@@ -14,11 +14,17 @@ import { UploadOverlay } from './UploadOverlay';
 
 interface UploadTileProps {
   attachment: DraftAttachment;
+  isDeferred: boolean;
   onRemove: () => void;
   onRetry: () => void;
 }
 
-export function UploadTile({ attachment, onRemove, onRetry }: UploadTileProps): ReactElement {
+export function UploadTile({
+  attachment,
+  isDeferred,
+  onRemove,
+  onRetry,
+}: UploadTileProps): ReactElement {
   const { id, kind, fileName, thumbnailUrl, url, localUri } = attachment;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -43,7 +49,9 @@ export function UploadTile({ attachment, onRemove, onRetry }: UploadTileProps): 
             </View>
           </>
         )}
-        <UploadOverlay upload={upload} fileName={fileName} onRetry={onRetry} />
+        {(!isDeferred || isUploadRejected(upload)) && (
+          <UploadOverlay upload={upload} fileName={fileName} onRetry={onRetry} />
+        )}
       </View>
       {kind === 'file' && (
         <View style={styles.details}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectFailedEntries } from '../../reducers/outbox.reducer';
+import { selectFailedEntries, selectUnreadableRecords } from '../../reducers/outbox.reducer';
 import { createStyles } from '../../theme';
 import { Notice } from '../common/Notice';
 
@@ -11,7 +11,9 @@ export function UnsentNotice(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const count = useAppSelector((state) => selectFailedEntries(state).length);
+  const count = useAppSelector(
+    (state) => selectFailedEntries(state).length + selectUnreadableRecords(state).length,
+  );
   if (count === 0) return null;
   return (
     <Notice

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { selectUnsentEntries } from '../../reducers/outbox.reducer';
+import { selectUnreadableRecords, selectUnsentEntries } from '../../reducers/outbox.reducer';
 import { signOut } from '../../store/signOut';
 import { showErrorToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
@@ -10,7 +10,9 @@ export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
-  const unsentCount = useAppSelector((state) => selectUnsentEntries(state).length);
+  const unreadableCount = useAppSelector((state) => selectUnreadableRecords(state).length);
+  const unsentCount =
+    useAppSelector((state) => selectUnsentEntries(state).length) + unreadableCount;
   const hasOnlyMessages = useAppSelector((state) =>
     selectUnsentEntries(state).every(
       ({ operation: { type, payload } }) =>
@@ -23,9 +25,14 @@ export function useSignOut(): () => Promise<void> {
       title: t('chats.signOut.title'),
       message:
         unsentCount > 0
-          ? t(hasOnlyMessages ? 'chats.signOut.unsentWarning' : 'outbox.signOutWarning', {
-              count: unsentCount,
-            })
+          ? t(
+              hasOnlyMessages && unreadableCount === 0
+                ? 'chats.signOut.unsentWarning'
+                : 'outbox.signOutWarning',
+              {
+                count: unsentCount,
+              },
+            )
           : t('chats.signOut.message'),
       confirmLabel: t('chats.signOut.confirm'),
       isDestructive: true,

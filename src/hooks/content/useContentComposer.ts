@@ -15,6 +15,7 @@ import {
   discardDraft,
   listChangedFields,
   mergeEditDraft,
+  selectAreAttachmentsReady,
   sendDraft,
   sendEditDraft,
 } from '../../store/outbox/contentDrafts';
@@ -104,7 +105,11 @@ export function useContentComposer({
     return dispatch(sendEditDraft(key, original, documentPath, handleQueued));
   }
 
-  const isWritable = isOnline || (destination.kind === 'message' && !isEdit);
+  const isNewMessage = destination.kind === 'message' && !isEdit;
+  const areAttachmentsReady = useAppSelector((state) =>
+    selectAreAttachmentsReady(state, draft.attachments, isNewMessage),
+  );
+  const isWritable = (isOnline || isNewMessage) && areAttachmentsReady;
   return {
     draft,
     uploads,

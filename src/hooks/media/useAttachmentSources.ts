@@ -116,7 +116,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
         label: t(`media.sources.${source.name}`),
         description: source.kind === 'file' ? t('media.fileHint') : undefined,
         icon: source.icon,
-        requiresConnection: true,
+        requiresConnection: uploads.ownerType !== 'message',
         onPress: () => attachFromSource(source).catch(showErrorToast),
       })),
   };

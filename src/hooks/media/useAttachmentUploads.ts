@@ -9,10 +9,12 @@ import {
   type AttachmentOwnerType,
   type DraftAttachment,
 } from '@clubroom/domain';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
+import { selectSubmittedDrafts } from '../../reducers/drafts.reducer';
 import { selectUpload, uploadRemoved, uploadRequested } from '../../reducers/uploads.reducer';
 import {
   applyUploadResult,
@@ -24,6 +26,7 @@ import { discardUploads } from '../../store/discardUploads';
 import type { AppThunk } from '../../store/storeTypes';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useIsOnline } from '../useIsOnline';
 import { useNow } from '../useNow';
 import { useServices } from '../useServices';
 
@@ -41,6 +44,8 @@ export interface AttachmentUploads extends Pick<
 > {
   /** False while an attachment is uploading or has failed. */
   isComplete: boolean;
+  /** True offline in a chat, where an upload waits for the connection and has not failed. */
+  isDeferred: boolean;
   /** Adds and uploads the valid `files` that fit, and shows an error for the others. */
   addFiles: (kind: AttachmentKind, files: PickedFile[]) => void;
   removeAttachment: (id: string) => void;
@@ -50,11 +55,14 @@ export interface AttachmentUploads extends Pick<
 
 /** Queues the unstored `attachments` whose upload has `status`; undefined means never started. */
 function startUploads(
+  draftKey: string,
   attachments: readonly DraftAttachment[],
   status: 'failed' | undefined,
 ): AppThunk {
   return (dispatch, getState) => {
-    for (const attachment of attachments) {
+    // The outbox uploads the attachments of a submitted draft.
+    const submittedAttachments = selectSubmittedDrafts(getState())[draftKey]?.attachments ?? [];
+    for (const attachment of differenceBy(attachments, submittedAttachments, ({ id }) => id)) {
       const { id, url } = attachment;
       const request = toUploadRequest(attachment);
       if (url === null && request !== null && selectUpload(getState(), id)?.status === status) {
@@ -86,7 +94,19 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     latestOptionsRef.current.onChange(orderedAttachments);
   }
 
-  useEffect(() => dispatch(startUploads(attachments, undefined)), [attachments, dispatch]);
+  // An upload starts offline too, because preparing its file reveals one that cannot be sent.
+  useEffect(
+    () => dispatch(startUploads(draftKey, attachments, undefined)),
+    [draftKey, attachments, dispatch],
+  );
+
+  const isOnline = useIsOnline();
+  const resumeUploads = useEffectEvent(() =>
+    dispatch(startUploads(draftKey, attachments, 'failed')),
+  );
+  useEffect(() => {
+    if (isOnline && ownerType === 'message') resumeUploads();
+  }, [isOnline, ownerType]);
 
   // Progress is not selected here, so it does not render the calling screen.
   const completedUploads = useAppSelector(
@@ -140,6 +160,7 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     ownerType,
     attachments,
     isComplete: attachments.every(({ url }) => url !== null),
+    isDeferred: !isOnline && ownerType === 'message',
     showLimit,
 
     addFiles(kind, files) {
@@ -168,6 +189,7 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
       dispatch(uploadRemoved({ id }));
     },
 
-    retryUploads: (failedAttachments) => dispatch(startUploads(failedAttachments, 'failed')),
+    retryUploads: (failedAttachments) =>
+      dispatch(startUploads(draftKey, failedAttachments, 'failed')),
   };
 }

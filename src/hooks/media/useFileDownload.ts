@@ -1,4 +1,4 @@
-import { sanitizeFileName, type Attachment } from '@clubroom/domain';
+import { isLocalAttachment, sanitizeFileName, type StoredAttachment } from '@clubroom/domain';
 import { useEffect, useState } from 'react';
 import { toAppError } from '../../api/core/toAppError';
 import { resolveDownloadUrl } from '../../api/media.api';
@@ -19,7 +19,7 @@ interface FileDownload {
 }
 
 export function useFileDownload(
-  attachment: Attachment,
+  attachment: StoredAttachment,
   documentPath: string | undefined,
   action: 'openFile' | 'shareFile',
 ): FileDownload {
@@ -50,7 +50,9 @@ export function useFileDownload(
     try {
       const getDownloadUrl = (): Promise<string> =>
         resolveDownloadUrl(mediaStore, { url, documentPath });
-      const uri = await files.downloadFile({ url, getDownloadUrl, fileName, onProgress, signal });
+      const uri = isLocalAttachment(attachment)
+        ? url
+        : await files.downloadFile({ url, getDownloadUrl, fileName, onProgress, signal });
       onProgress(sizeBytes);
       await files[action]({ uri, fileName, mime });
     } catch (error) {

@@ -5,13 +5,13 @@ import { getOperationContent } from '../../api/operations/operations';
 import type { SheetAction } from '../../context/DialogContext';
 import type { OutboxEntry } from '../../reducers/outbox.reducer';
 import { discardEntry, retryEntry } from '../../store/outbox/outboxActions';
-import { showErrorToast } from '../../utils/toast';
+import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppDispatch } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
 
 const MAX_QUOTE_LENGTH = 100;
 
-/** Returns a function that creates Retry and Discard for a failed `entry`. */
+/** Returns a function that creates Retry and Discard for an unsent `entry`. */
 export function useEntryActions(): (
   entry: OutboxEntry,
 ) => Record<'retry' | 'discard', SheetAction> {
@@ -33,6 +33,13 @@ export function useEntryActions(): (
         });
       }
 
+      async function discardOrExplain(): Promise<void> {
+        await dispatch(discardEntry(id));
+        // The last upload may have completed while the confirmation was open.
+        if (dispatch((_dispatch, getState) => id in getState().outbox.entities))
+          showToast(t('outbox.tooLateToDiscard'));
+      }
+
       return {
         retry: {
           label: t('common.retry'),
@@ -45,7 +52,7 @@ export function useEntryActions(): (
           isDestructive: true,
           onPress: async () => {
             if (sourceDraft === undefined || (await confirmDiscard()))
-              await dispatch(discardEntry(id)).catch(showErrorToast);
+              await discardOrExplain().catch(showErrorToast);
           },
         },
       };

@@ -62,6 +62,8 @@ export const common = {
     offline: 'You’re offline. Connect and try again.',
     timeout: 'This is taking too long. Check your connection and try again.',
     unavailable: 'Clubroom can’t be reached right now. Try again in a moment.',
+    outbox_unreadable:
+      'An earlier unsent item can’t be read. Try again in two minutes, or review it at the top of Chats.',
     storage_full: 'This device is out of space. Free some up and try again.',
     unauthenticated: 'Your sign-in has expired. Please sign in again.',
     permission_denied: 'You don’t have access to this.',

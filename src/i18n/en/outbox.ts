@@ -1,6 +1,8 @@
 export const outbox = {
   title: 'Not sent',
   pending: 'Pending',
+  awaitingUpload: 'Waiting to upload',
+  uploading: 'Uploading {{percent}}%',
   notSent: 'Not sent',
   editNotSaved: 'Edit not saved',
   notice_one: '{{count}} item couldn’t be sent.',
@@ -23,7 +25,16 @@ export const outbox = {
     setChatMuted: 'Your change to muted chats wasn’t saved',
     updateMemberSettings: 'Your setting wasn’t saved',
   },
+  unreadable: {
+    title: 'An unsent item can’t be read',
+    message:
+      'This device can’t open something that was waiting to be sent. Check your latest messages, posts and answers, and repeat what is missing.',
+    blocking:
+      'To keep your messages in order, everything else waits for up to two minutes, or until you discard it.',
+    discardTitle: 'Discard this item?',
+  },
   reasons: {
+    outbox_unreadable: 'This device couldn’t read it for a while, so newer items were sent first.',
     permission_denied: 'It may have been closed or removed, or you may no longer have access.',
     unauthenticated: 'You were signed out on every device before it was sent.',
   },
@@ -39,5 +50,6 @@ export const outbox = {
     edit: 'Discard this edit?',
   },
   discardText: '“{{text}}” hasn’t been sent and will be lost.',
+  tooLateToDiscard: 'It’s already on its way. You can delete it once it’s sent.',
   discardFiles: 'It hasn’t been sent and will be lost.',
 } as const;

@@ -1,9 +1,4 @@
-import {
-  replaceFileExtension,
-  type AttachmentKind,
-  type DraftAttachment,
-  type UploadedAttachment,
-} from '@clubroom/domain';
+import { replaceFileExtension, type AttachmentKind, type DraftAttachment } from '@clubroom/domain';
 import type { PickedFile } from './LocalFile';
 import type { UploadRequest } from './prepareMedia';
 import type { UploadResult } from './uploadMedia';
@@ -43,7 +38,7 @@ export function toUploadRequest({
 export function applyUploadResult(
   attachment: DraftAttachment,
   result: UploadResult,
-): UploadedAttachment {
+): DraftAttachment {
   const extension = result.mime.replace('image/', '').replace('jpeg', 'jpg');
   const isConverted = attachment.kind === 'photo' || result.mime !== attachment.mime;
   const fileName = isConverted

@@ -14,6 +14,7 @@ import {
   selectSession,
 } from '../../reducers/session.reducer';
 import {
+  localFilesDiscarded,
   selectUpload,
   uploadChanged,
   uploadRemoved,
@@ -22,6 +23,7 @@ import {
   type UploadState,
 } from '../../reducers/uploads.reducer';
 import { uploadMedia } from '../../services/media/uploadMedia';
+import { listPickedFileIds } from '../clearDurableData';
 import type { AppStartListening } from '../storeTypes';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
@@ -100,6 +102,20 @@ export function registerMediaListeners(startListening: AppStartListening): void 
         await api.condition((_action, state) => selectIsOnline(state));
       await callFunction(api.extra, 'deleteUploads', payload).catch((error: unknown) =>
         console.warn(`deleteUploads failed for ${payload.urls.join()}`, error),
+      );
+    },
+  });
+
+  startListening({
+    actionCreator: localFilesDiscarded,
+    effect: async ({ payload: { uris } }, { extra, getState }) => {
+      if (uris.length === 0) return;
+      const pickedFileIds = await listPickedFileIds(extra);
+      const recordsJson = JSON.stringify([getState().drafts, getState().outbox]);
+      await extra.files.deletePickedFiles(
+        pickedFileIds.filter(
+          (id) => uris.some((uri) => uri.includes(id)) && !recordsJson.includes(id),
+        ),
       );
     },
   });

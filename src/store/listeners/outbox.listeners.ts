@@ -9,6 +9,7 @@ import { draftChanged } from '../../reducers/drafts.reducer';
 import {
   outboxEntryRemoved,
   outboxEntrySaved,
+  outboxRestored,
   selectEntriesByTarget,
   selectTargetEntries,
   type OutboxEntry,
@@ -17,7 +18,7 @@ import { memberActivated, memberDeactivated } from '../../reducers/session.reduc
 import { deliverEntry, outboxRequestTimedOut } from '../outbox/deliverEntry';
 import { saveDraft } from '../outbox/draftStorage';
 import { restoreOutbox } from '../outbox/outboxStorage';
-import { retryUntilResolved } from '../retryWithBackoff';
+import { getRetryDelayMs } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
 /** The acknowledgement can precede the listener's copy; the row must stay visible in between. */
@@ -43,6 +44,16 @@ function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi):
       .unsubscribe();
 }
 
+/** A member's action also restores the outbox, which ends the backoff. */
+async function waitForRestoredOutbox(memberId: string, api: AppListenerApi): Promise<void> {
+  for (let failureCount = 1; ; failureCount++) {
+    const [result] = await api.pause(Promise.allSettled([api.dispatch(restoreOutbox(memberId))]));
+    if (result.status === 'fulfilled') return;
+    console.warn(`Cannot restore the outbox: ${String(result.reason)}`);
+    await api.take(outboxRestored.match, getRetryDelayMs(failureCount));
+  }
+}
+
 export function registerOutboxListeners(startListening: AppStartListening): void {
   const activeTargets = new Set<string>();
 
@@ -52,14 +63,25 @@ export function registerOutboxListeners(startListening: AppStartListening): void
     for (;;) {
       const entry = selectNextEntry(api.getState(), target);
       if (entry === undefined) break;
-      await deliverEntry(api, entry);
+      // Discard ends the entry's upload or backoff, so the next entry does not wait for either.
+      const stopListening = startListening({
+        predicate: (action, _state, previousState) =>
+          outboxEntryRemoved.match(action) &&
+          action.payload === entry.id &&
+          previousState.outbox.entities[entry.id]?.status === 'pending',
+        effect: (_action, { dispatch }) => {
+          api.cancel();
+          dispatch(drainStarted(target));
+        },
+      });
+      await deliverEntry(api, entry).finally(stopListening);
     }
     activeTargets.delete(target);
   }
 
   async function runOutbox(memberId: string, api: AppListenerApi): Promise<never> {
     activeTargets.clear();
-    await retryUntilResolved(api, () => api.dispatch(restoreOutbox(memberId)));
+    await waitForRestoredOutbox(memberId, api);
     for (;;) {
       for (const target of Object.keys(selectEntriesByTarget(api.getState()))) {
         if (activeTargets.has(target) || !selectNextEntry(api.getState(), target)) continue;

@@ -3,10 +3,13 @@ import {
   toDraftAttachments,
   type Content,
   type ContentDestination,
+  type DraftAttachment,
 } from '@clubroom/domain';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { Operation } from '../../api/operations/operations';
+import type { RootState } from '../../reducers';
+import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import {
   draftChanged,
   draftSchema,
@@ -16,6 +19,7 @@ import {
   selectSubmittedDrafts,
   type Draft,
 } from '../../reducers/drafts.reducer';
+import { isUploadRejected, selectUpload } from '../../reducers/uploads.reducer';
 import { selectChannelsById } from '../chats/channelSelectors';
 import { discardUploads } from '../discardUploads';
 import type { AppThunk } from '../storeTypes';
@@ -43,6 +47,22 @@ export function listChangedFields(original: Content, draft: Draft): Draft['edite
   return EDITABLE_FIELDS.filter((name) => !isEqual(mergedDraft[name], originalDraft[name]));
 }
 
+/**
+ * Selects whether `attachments` allow Send. They must be uploaded, unless the outbox takes that over
+ * for a new message: offline, or for a recording that is sent before its upload starts.
+ */
+export function selectAreAttachmentsReady(
+  state: RootState,
+  attachments: readonly DraftAttachment[],
+  isNewMessage: boolean,
+): boolean {
+  return attachments.every(({ id, kind, url }) => {
+    if (url !== null || !isNewMessage) return url !== null;
+    const upload = selectUpload(state, id);
+    return selectIsOnline(state) ? kind === 'voice' && !upload : !isUploadRejected(upload);
+  });
+}
+
 /** Queues the draft of `key` as a new post, comment or message, if it is valid. */
 export function sendDraft(
   key: string,
@@ -54,6 +74,8 @@ export function sendDraft(
       const { data: content } = contentInputSchema.safeParse(draft);
       if (content === undefined) return null;
       const destination = getDestination(draft);
+      if (!selectAreAttachmentsReady(getState(), draft.attachments, destination.kind === 'message'))
+        return null;
       const channelUpdatedAt =
         destination.kind === 'message'
           ? selectChannelsById(getState())[destination.channelId]?.updatedAt
@@ -86,6 +108,7 @@ export function sendEditDraft(
     const { data: content } = contentInputSchema.safeParse(mergedDraft);
     const changedFields = listChangedFields(original, draft);
     if (content === undefined || changedFields.length === 0) return null;
+    if (content.attachments.some(({ url }) => url === null)) return null;
     const changes = pick({ ...mergedDraft, ...content }, changedFields);
     return { type: 'editContent', payload: { ...changes, documentPath } };
   }

@@ -4,6 +4,7 @@ import {
   getDestinationFields,
   messageSchema,
   postSchema,
+  toDisplayAttachments,
   type Content,
   type Message,
 } from '@clubroom/domain';
@@ -11,6 +12,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
 import type { z } from 'zod';
 import { isVisibleEdit, type ContentCreation } from '../../api/operations/contentOperations';
+import type { OperationPayloads } from '../../api/operations/operations';
 import type { OutboxEntry } from '../../reducers/outbox.reducer';
 
 const SCHEMAS_BY_KIND = { post: postSchema, comment: commentSchema, message: messageSchema };
@@ -32,6 +34,13 @@ export function isPublished({ outboxEntry }: LocalContent<Content>): boolean {
   return outboxEntry?.operation.type !== 'createContent' || outboxEntry.status === 'sent';
 }
 
+function applyEdit(content: AnyContent, edit: OperationPayloads['editContent']): AnyContent {
+  const attachments = edit.attachments
+    ? toDisplayAttachments(edit.attachments)
+    : content.attachments;
+  return { ...content, ...omit(edit, ['documentPath']), attachments };
+}
+
 // Both are memoized, because lists compare their rows by identity.
 const buildContent = weakMapMemoize(
   (entry: OutboxEntry, { id, destination, text, attachments }: ContentCreation): AnyContent => {
@@ -45,20 +54,18 @@ const buildContent = weakMapMemoize(
       editedAt: null,
       deletedAt: null,
     });
-    return { ...content, attachments, outboxEntry: entry };
+    return { ...content, attachments: toDisplayAttachments(attachments), outboxEntry: entry };
   },
 );
 
 const applyEntry = weakMapMemoize((content: AnyContent, entry: OutboxEntry): AnyContent => {
   const { operation, status, queuedAt } = entry;
   if (content.deletedAt !== null) return content;
-  if (operation.type === 'editContent' && isVisibleEdit(operation.payload)) {
-    const changes = omit(operation.payload, ['documentPath']);
-    return { ...content, ...changes, editedAt: queuedAt, outboxEntry: entry };
-  }
+  if (operation.type === 'editContent' && isVisibleEdit(operation.payload))
+    return { ...applyEdit(content, operation.payload), editedAt: queuedAt, outboxEntry: entry };
   if (status === 'failed') return content;
   if (operation.type === 'editContent')
-    return { ...content, ...omit(operation.payload, ['documentPath']), outboxEntry: entry };
+    return { ...applyEdit(content, operation.payload), outboxEntry: entry };
   if (operation.type !== 'setReaction')
     return { ...content, text: '', attachments: [], deletedAt: queuedAt, outboxEntry: undefined };
   const { previousEmoji, emoji, contentUpdatedAt } = operation.payload;

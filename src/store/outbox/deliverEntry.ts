@@ -3,7 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isTransientError, toAppError } from '../../api/core/toAppError';
 import { withTimeout } from '../../api/core/withTimeout';
-import { readWriteStatus, resetConnection } from '../../api/network.api';
+import { readWriteStatus } from '../../api/network.api';
 import {
   isOperationApplied,
   prepareOperation,
@@ -22,10 +22,12 @@ import { refreshPublicSettings } from '../publicSettings';
 import { retryUntilResolved } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
 import { removeStoredEntry, saveEntry } from './outboxStorage';
+import { uploadAttachments } from './uploadAttachments';
 
 const RETRYABLE_ERROR_CODES: ErrorCode[] = [
   'rate_limited',
   'storage_full',
+  'too_many_uploads',
   'unauthenticated',
   'upload_failed',
 ];
@@ -69,7 +71,8 @@ async function sendEntry(api: AppListenerApi, entry: OutboxEntry): Promise<Error
     const operation = await api.pause(prepareOperation(api.extra, entry.operation, entry.memberId));
     if (!isEqual(operation, entry.operation))
       await api.pause(api.dispatch(saveEntry({ ...entry, operation })));
-    const request = writeOperation(api.extra.firebase.firestore, operation, entry.memberId);
+    const uploadedOperation = await uploadAttachments(api, { ...entry, operation });
+    const request = writeOperation(api.extra.firebase.firestore, uploadedOperation, entry.memberId);
     await waitForResponse(api, request);
     return null;
   } catch (cause) {

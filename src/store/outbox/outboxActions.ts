@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   getOperationContent,
   getOperationPath,
+  isAwaitingUpload,
   type Operation,
 } from '../../api/operations/operations';
 import type { RootState } from '../../reducers';
@@ -20,9 +21,10 @@ import {
   type OutboxEntry,
 } from '../../reducers/outbox.reducer';
 import { selectAccount } from '../../reducers/session.reducer';
+import { uploadRemoved } from '../../reducers/uploads.reducer';
 import { discardUploads } from '../discardUploads';
 import type { AppThunk } from '../storeTypes';
-import { removeStoredEntry, restoreOutbox, saveEntry } from './outboxStorage';
+import { removeQuarantine, removeStoredEntry, restoreOutbox, saveEntry } from './outboxStorage';
 
 type EntryFields = Pick<OutboxEntry, 'id' | 'memberId' | 'operation' | 'sourceDraft'>;
 
@@ -56,7 +58,9 @@ function removeEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
   return async (dispatch) => {
     await dispatch(removeStoredEntry(entry));
     dispatch(outboxEntryRemoved(entry.id));
-    dispatch(discardUploads(getOperationContent(entry.operation).attachments));
+    const { attachments } = getOperationContent(entry.operation);
+    dispatch(discardUploads(attachments));
+    for (const { id } of attachments) dispatch(uploadRemoved({ id }));
   };
 }
 
@@ -108,25 +112,33 @@ export function submitDraft(
   };
 }
 
-function updateFailedEntry(
+function updateEntry(
   entryId: string,
+  isEligible: (entry: OutboxEntry) => boolean,
   update: (entry: OutboxEntry) => AppThunk<Promise<void>>,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState) =>
     dispatch(
       updateOutbox(async () => {
-        const entry = selectFailedEntries(getState()).find(({ id }) => id === entryId);
-        if (entry) await dispatch(update(entry));
+        const entry = selectOutboxEntries(getState()).find(({ id }) => id === entryId);
+        if (entry === undefined || !isEligible(entry)) return;
+        await dispatch(update(entry));
+        if (entry.errorCode === 'outbox_unreadable')
+          await dispatch(removeQuarantine(entry.memberId, entryId));
       }),
     );
 }
 
 /** Queues the failed entry `entryId` again, behind the entries that are already pending. */
 export function retryEntry(entryId: string): AppThunk<Promise<void>> {
-  return updateFailedEntry(entryId, appendEntry);
+  return updateEntry(entryId, ({ status }) => status === 'failed', appendEntry);
 }
 
-/** Removes the failed entry `entryId`. A pending one stays, because it may be in flight. */
+/** Removes the entry `entryId` with its files, unless its write may be in flight. */
 export function discardEntry(entryId: string): AppThunk<Promise<void>> {
-  return updateFailedEntry(entryId, removeEntry);
+  return updateEntry(
+    entryId,
+    ({ status, operation }) => status === 'failed' || isAwaitingUpload(operation),
+    removeEntry,
+  );
 }

@@ -1,3 +1,4 @@
+import { toDisplayAttachments } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { operation, memberId, queuedAt, errorCode: code = 'permission_denied' } = entry;
   const { text, attachments } = getOperationContent(operation);
   const reason =
-    code === 'permission_denied' || code === 'unauthenticated'
+    code === 'permission_denied' || code === 'unauthenticated' || code === 'outbox_unreadable'
       ? t(`outbox.reasons.${code}`)
       : getErrorMessage({ code });
 
@@ -37,7 +38,7 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
           {text !== '' && <AppText selectable>{text}</AppText>}
           <AttachmentList
             documentPath={getOperationPath(operation, memberId)}
-            attachments={attachments}
+            attachments={toDisplayAttachments(attachments)}
           />
           <AppText variant="small" color="textSecondary">
             {reason}

@@ -4,17 +4,21 @@ import { AppList } from '../../../components/common/AppList';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { selectFailedEntries } from '../../../reducers/outbox.reducer';
+import { selectFailedEntries, selectUnreadableRecords } from '../../../reducers/outbox.reducer';
 import { useStyles } from './styles';
+import { UnreadableCard } from './UnreadableCard';
 import { UnsentCard } from './UnsentCard';
 
 export function UnsentScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const entries = useAppSelector(selectFailedEntries);
+  const items = [
+    ...useAppSelector(selectUnreadableRecords),
+    ...useAppSelector(selectFailedEntries),
+  ];
   return (
     <Screen title={t('outbox.title')}>
-      {entries.length === 0 ? (
+      {items.length === 0 ? (
         <EmptyState
           icon="checkmark-circle-outline"
           title={t('outbox.emptyTitle')}
@@ -22,9 +26,15 @@ export function UnsentScreen(): ReactElement {
         />
       ) : (
         <AppList
-          data={entries}
+          data={items}
           keyExtractor={({ id }) => id}
-          renderItem={({ item: entry }) => <UnsentCard entry={entry} />}
+          renderItem={({ item }) =>
+            'operation' in item ? (
+              <UnsentCard entry={item} />
+            ) : (
+              <UnreadableCard recordId={item.id} />
+            )
+          }
           contentContainerStyle={styles.list}
         />
       )}

@@ -12,4 +12,5 @@ export const useStyles = createStyles(({ sizes, spacing }) => ({
   body: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
   heading: { gap: spacing.xxs },
   actions: { padding: spacing.xs },
+  singleAction: { alignItems: 'flex-end' },
 }));

@@ -8,6 +8,7 @@ import { FailedFooter } from './FailedFooter';
 import { MessageBubble } from './MessageBubble';
 import { SenderAvatar } from './SenderAvatar';
 import { useStyles } from './styles';
+import { UploadFooter } from './UploadFooter';
 
 const LONG_PRESS_DELAY_MS = 300;
 /** A touch that starts a scroll must not flash the row. */
@@ -64,6 +65,7 @@ export const MessageRow = memo(function MessageRow({
       {!isDeleted && Object.keys(message.reactionCounts).length > 0 && (
         <ReactionPills message={message} onOpenMenu={openMessageMenu} />
       )}
+      {message.outboxEntry?.status === 'pending' && <UploadFooter entry={message.outboxEntry} />}
       {message.outboxEntry?.status === 'failed' && (
         <FailedFooter entry={message.outboxEntry} onOpenMenu={openMessageMenu} />
       )}
