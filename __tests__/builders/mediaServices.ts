@@ -34,6 +34,26 @@ export function createTestMediaServices(): MediaServices {
         ...IMAGE_SIZE,
       }),
     },
+    audio: {
+      startRecording: async () => {
+        const startedAtMs = Date.now();
+        return {
+          getStatus: () => ({
+            isRecording: true,
+            durationMs: Date.now() - startedAtMs,
+            levelDb: -20,
+          }),
+          stopRecording: async () => ({
+            uri: 'file:///cache/recording.m4a',
+            mime: 'audio/mp4',
+            fileName: 'Voice message.m4a',
+            sizeBytes: 1000,
+          }),
+        };
+      },
+      playFile: ({ signal }) =>
+        new Promise((resolve) => signal.addEventListener('abort', () => resolve('interrupted'))),
+    },
     files: {
       pickFiles: async () => [],
       readBytes: async () => new Uint8Array(),

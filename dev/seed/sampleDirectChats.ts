@@ -65,6 +65,8 @@ export const SAMPLE_DIRECT_CHATS: SampleChat[] = [
     messages: [
       [12 * DAY + 30, 'Ben Sample', 'Did you get any pictures on Sunday?'],
       [12 * DAY, 'Mei Sample', '', { attachments: ['sunrise', 'lake'], reactions: ['❤️'] }],
+      [12 * DAY - 5, 'Ben Sample', 'Lovely! And how did that campfire song go?'],
+      [12 * DAY - 9, 'Mei Sample', '', { attachments: ['voice'] }],
     ],
   },
   {

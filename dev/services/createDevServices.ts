@@ -11,6 +11,7 @@ import { createSecurePersistence } from '../../src/services/firebase/createSecur
 import type { MediaServices } from '../../src/services/media/MediaServices';
 import { endpoints } from '../endpoints/appEndpoints';
 import { FakePush } from '../FakePush';
+import { browserAudioService } from '../media/browser/browserAudioService';
 import { BrowserCameraPreview } from '../media/browser/BrowserCameraPreview';
 import { browserFileService } from '../media/browser/browserFileService';
 import { browserMediaProcessor } from '../media/browser/browserMediaProcessor';
@@ -37,6 +38,7 @@ function createBrowserMediaServices(functions: Functions): MediaServices {
       pickVideo: withStoredFiles(expoMediaPicker.pickVideo),
     },
     mediaProcessor: browserMediaProcessor,
+    audio: browserAudioService,
     files: browserFileService,
     permissions: fakePermissionService,
     CameraPreview: BrowserCameraPreview,

@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppDispatch } from '../hooks/useAppStore';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
+import { voicePaused } from '../reducers/voice.reducer';
 import { useTheme } from '../theme';
 import type { TabParamList } from '../types/navigation';
 import { getTabBarVariant } from './getTabBarVariant';
@@ -24,6 +26,7 @@ export function AppNavigation(): ReactElement {
   const { colors, isDark, sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const isSplit = useIsSplitLayout();
+  const dispatch = useAppDispatch();
   usePushNavigation();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -33,6 +36,8 @@ export function AppNavigation(): ReactElement {
 
   return (
     <NavigationContainer
+      // A voice message has no controls outside its screen.
+      onStateChange={() => dispatch(voicePaused())}
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}

@@ -9,6 +9,7 @@ import { publicSettingsReducer } from './publicSettings.reducer';
 import { memberChanged, sessionReducer } from './session.reducer';
 import { signInReducer } from './signIn.reducer';
 import { uploadsReducer } from './uploads.reducer';
+import { voiceReducer } from './voice.reducer';
 
 const combinedReducer = combineReducers({
   [baseApi.reducerPath]: baseApi.reducer,
@@ -20,6 +21,7 @@ const combinedReducer = combineReducers({
   session: sessionReducer,
   signIn: signInReducer,
   uploads: uploadsReducer,
+  voice: voiceReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

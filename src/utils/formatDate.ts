@@ -62,3 +62,8 @@ export function formatRelativeTime(epochMs: number, nowMs: number): string {
   if (elapsedMs < WEEK_DAY_COUNT * DAY_MS) return i18n.t('common.dates.days', countUnits(DAY_MS));
   return formatShortDate(epochMs, nowMs);
 }
+
+/** "0:24". */
+export function formatDuration(durationMs: number): string {
+  return moment.utc(durationMs).format('m:ss');
+}

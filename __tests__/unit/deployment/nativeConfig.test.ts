@@ -93,6 +93,7 @@ test('Android declares only the permissions that the app uses', () => {
       'ACCESS_NETWORK_STATE',
       'CAMERA',
       'INTERNET',
+      'MODIFY_AUDIO_SETTINGS',
       'POST_NOTIFICATIONS',
       'READ_CALENDAR',
       'RECORD_AUDIO',

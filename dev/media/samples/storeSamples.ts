@@ -7,6 +7,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { storeObject } from '../storeObject';
+import { createVoiceFile, SAMPLE_VOICE_FIELDS } from './createSampleVoice';
 import { drawPortrait } from './drawPortrait';
 import {
   createPdfFile,
@@ -17,8 +18,8 @@ import {
 } from './sampleFiles';
 import { CANVAS_HEIGHT, CANVAS_WIDTH } from './svgShapes';
 
-/** A photo of a scene, the video, a PDF with the title `pdf`, or any other `file`. */
-export type Sample = SceneName | 'video' | { pdf: string } | { file: SampleFile };
+/** A photo of a scene, the video, the voice message, a PDF with the title `pdf`, or any other `file`. */
+export type Sample = SceneName | 'video' | 'voice' | { pdf: string } | { file: SampleFile };
 
 const THUMBNAIL_WIDTH_PX = 800;
 
@@ -33,6 +34,7 @@ function storeContent(
 
 async function createSampleFile(sample: Sample): Promise<SampleFile> {
   if (sample === 'video') return readVideoFile();
+  if (sample === 'voice') return createVoiceFile();
   if (typeof sample === 'string') return createPhotoFile(sample);
   return 'pdf' in sample ? createPdfFile(sample.pdf) : sample.file;
 }
@@ -48,8 +50,9 @@ async function storeSample(memberId: string, sample: Sample): Promise<Attachment
     fileName: name,
     order: 0,
   };
-  if (typeof sample !== 'string')
-    return { ...fields, kind: 'file', width: null, height: null, thumbnailUrl: null };
+  const fileFields = { ...fields, width: null, height: null, thumbnailUrl: null };
+  if (typeof sample !== 'string') return { ...fileFields, kind: 'file' };
+  if (sample === 'voice') return { ...fileFields, ...SAMPLE_VOICE_FIELDS, kind: 'voice' };
 
   const image = sample === 'video' ? (await createPhotoFile('lake')).buffer : buffer;
   const thumbnail = await sharp(image).resize(THUMBNAIL_WIDTH_PX).toBuffer();

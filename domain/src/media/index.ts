@@ -5,3 +5,4 @@ export * from './mediaCallables';
 export * from './mediaUrl';
 export * from './uploadExpiry';
 export * from './validateFile';
+export * from './waveform';

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { createStyles, useTheme } from '../../theme';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { CharacterCounter } from './CharacterCounter';
-import { IconButton } from './IconButton';
+import { IconButton, type IconAction } from './IconButton';
 
 const COUNTER_THRESHOLD = MAX_TEXT_LENGTH * 0.9;
 const MAX_PORTRAIT_LINE_COUNT = 6;
@@ -23,8 +23,26 @@ interface ComposerBarProps extends Omit<AppTextInputProps, 'style'> {
   isEditing?: boolean;
   /** The attach button. */
   leading?: ReactNode;
+  /** Inside the field while `value` is empty. */
+  fieldAction?: ReactNode;
+  /** Takes the position of Send. */
+  primaryAction?: IconAction;
+  /** Takes the position of `leading`, the field and Send. */
+  replacement?: ReactNode;
   /** Above the input: a reply preview or the attachment tray. */
   children?: ReactNode;
+}
+
+/** The filled, round button at the end of a composer's row. */
+export function ComposerButton(action: IconAction): ReactElement {
+  const styles = useStyles();
+  return (
+    <IconButton
+      {...action}
+      color="onPrimary"
+      style={action.disabled ? styles.disabledButton : styles.enabledButton}
+    />
+  );
 }
 
 export function ComposerBar({
@@ -33,6 +51,9 @@ export function ComposerBar({
   canSend,
   isEditing,
   leading,
+  fieldAction,
+  primaryAction,
+  replacement,
   children,
   ...inputProps
 }: ComposerBarProps): ReactElement {
@@ -41,11 +62,16 @@ export function ComposerBar({
   const { sizes, typography } = useTheme();
   const { width, height, fontScale } = useWindowDimensions();
   const length = countCodePoints(inputProps.value);
-  const isSendEnabled = canSend && length <= MAX_TEXT_LENGTH;
   const maxLineCount = width > height ? MAX_LANDSCAPE_LINE_COUNT : MAX_PORTRAIT_LINE_COUNT;
   const minLineCount = Math.min(inputProps.value.split('\n').length, maxLineCount);
   const getInputHeight = (lineCount: number) =>
     sizes.touchTarget + typography.body.lineHeight * (lineCount * fontScale - 1);
+  const sendAction: IconAction = {
+    icon: isEditing ? 'checkmark' : 'arrow-up',
+    label: t(isEditing ? 'common.save' : 'common.send'),
+    disabled: !canSend || length > MAX_TEXT_LENGTH,
+    onPress: onSend,
+  };
 
   return (
     <View style={styles.bar}>
@@ -56,25 +82,28 @@ export function ComposerBar({
         </View>
       )}
       <View style={styles.row}>
-        {leading}
-        <AppTextInput
-          multiline
-          aria-label={label}
-          placeholder={label}
-          {...inputProps}
-          style={[
-            styles.input,
-            { minHeight: getInputHeight(minLineCount), maxHeight: getInputHeight(maxLineCount) },
-          ]}
-        />
-        <IconButton
-          icon={isEditing ? 'checkmark' : 'arrow-up'}
-          label={t(isEditing ? 'common.save' : 'common.send')}
-          color="onPrimary"
-          disabled={!isSendEnabled}
-          onPress={onSend}
-          style={isSendEnabled ? styles.enabledSendButton : styles.disabledSendButton}
-        />
+        {replacement ?? (
+          <>
+            {leading}
+            <View style={styles.field}>
+              <AppTextInput
+                multiline
+                aria-label={label}
+                placeholder={label}
+                {...inputProps}
+                style={[
+                  styles.input,
+                  {
+                    minHeight: getInputHeight(minLineCount),
+                    maxHeight: getInputHeight(maxLineCount),
+                  },
+                ]}
+              />
+              {inputProps.value === '' && fieldAction}
+            </View>
+            <ComposerButton {...(primaryAction ?? sendAction)} />
+          </>
+        )}
       </View>
     </View>
   );
@@ -88,16 +117,22 @@ const useStyles = createStyles(({ borderWidths, colors, sizes, spacing, typograp
   },
   counter: { alignItems: 'flex-end', paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
+  field: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: spacing.sm,
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.field,
+  },
   input: {
     flex: 1,
     minWidth: 0,
-    marginRight: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: (sizes.touchTarget - typography.body.lineHeight) / 2,
     lineHeight: typography.body.lineHeight,
     borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.field,
   },
-  enabledSendButton: { backgroundColor: colors.primary },
-  disabledSendButton: { backgroundColor: colors.primaryBorder },
+  enabledButton: { backgroundColor: colors.primary },
+  disabledButton: { backgroundColor: colors.primaryBorder },
 }));

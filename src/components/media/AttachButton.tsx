@@ -1,21 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAttachmentSources } from '../../hooks/media/useAttachmentSources';
-import type { AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
+import type { AttachmentSources } from '../../hooks/media/useAttachmentSources';
 import { useDialogs } from '../../hooks/useDialogs';
 import { IconButton } from '../common/IconButton';
 import { VideoRecorder } from './recorder/VideoRecorder';
 
-export interface AttachControlProps {
-  uploads: AttachmentUploads;
+interface AttachButtonProps {
+  sources: AttachmentSources;
   isDisabled?: boolean;
 }
 
 /** Offers the attachment sources in a sheet. */
-export function AttachButton({ uploads, isDisabled }: AttachControlProps): ReactElement {
+export function AttachButton({ sources, isDisabled }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
-  const { actions, recorder } = useAttachmentSources(uploads);
+  const { actions, recorder } = sources;
   return (
     <>
       <IconButton

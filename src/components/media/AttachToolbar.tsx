@@ -1,13 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAttachmentSources } from '../../hooks/media/useAttachmentSources';
+import type { AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
 import { createStyles } from '../../theme';
 import { IconButton } from '../common/IconButton';
-import type { AttachControlProps } from './AttachButton';
 import { VideoRecorder } from './recorder/VideoRecorder';
 
+interface AttachToolbarProps {
+  uploads: AttachmentUploads;
+  isDisabled?: boolean;
+}
+
 /** Offers each attachment source as a button of its own. */
-export function AttachToolbar({ uploads, isDisabled }: AttachControlProps): ReactElement {
+export function AttachToolbar({ uploads, isDisabled }: AttachToolbarProps): ReactElement {
   const styles = useStyles();
   const { actions, recorder } = useAttachmentSources(uploads);
   return (

@@ -1,10 +1,4 @@
-import {
-  getDisplayKind,
-  type Attachment,
-  type AttachmentKind,
-  type DraftAttachment,
-  type StoredAttachment,
-} from '@clubroom/domain';
+import { getDisplayKind, type AttachmentKind, type StoredAttachment } from '@clubroom/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
@@ -12,12 +6,13 @@ import type { AttachmentContextProps } from './attachmentProps';
 import { FileRow } from './FileRow';
 import { PhotoGrid } from './PhotoGrid';
 import { VideoPreview } from './VideoPreview';
+import { VoicePlayer } from './voice/VoicePlayer';
 
 interface AttachmentListProps extends AttachmentContextProps {
-  attachments: readonly (Attachment | DraftAttachment)[];
+  attachments: readonly StoredAttachment[];
 }
 
-/** The photos, video and files of a post, comment or message. Each opens its viewer. */
+/** The attachments of a post, comment or message. Each opens its viewer or plays in place. */
 export const AttachmentList = memo(function AttachmentList({
   attachments,
   ...contextProps
@@ -25,19 +20,19 @@ export const AttachmentList = memo(function AttachmentList({
   const styles = useStyles();
   if (attachments.length === 0) return null;
 
-  const storedAttachments = attachments.filter(
-    (attachment): attachment is StoredAttachment => attachment.url !== null,
-  );
   const filterByKind = (kind: AttachmentKind): StoredAttachment[] =>
-    storedAttachments.filter((attachment) => getDisplayKind(attachment) === kind);
+    attachments.filter((attachment) => getDisplayKind(attachment) === kind);
   const photos = filterByKind('photo');
   const videos = filterByKind('video');
+  const recordings = filterByKind('voice');
   const files = filterByKind('file');
   const isInBubble = (contextProps.variant ?? 'card') !== 'card';
-  const hasMedia = storedAttachments.length > files.length;
+  const hasMedia = photos.length + videos.length > 0;
 
   return (
-    <View style={[styles.list, isInBubble && hasMedia && styles.bubbleMedia]}>
+    <View
+      style={[styles.list, isInBubble && attachments.length > files.length && styles.bubbleMedia]}
+    >
       {hasMedia && (
         <View style={[styles.list, isInBubble && styles.bubbleOutset]}>
           {photos.length > 0 && <PhotoGrid photos={photos} {...contextProps} />}
@@ -46,6 +41,9 @@ export const AttachmentList = memo(function AttachmentList({
           ))}
         </View>
       )}
+      {recordings.map((recording) => (
+        <VoicePlayer key={recording.id} attachment={recording} {...contextProps} />
+      ))}
       {files.map((file) => (
         <FileRow key={file.id} attachment={file} {...contextProps} />
       ))}

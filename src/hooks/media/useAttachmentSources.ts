@@ -29,8 +29,8 @@ interface Recorder {
   onClose: (video: PickedFile | null) => void;
 }
 
-interface AttachmentSources {
-  actions: (SheetAction & { icon: IconName })[];
+export interface AttachmentSources {
+  actions: (SheetAction & Pick<AttachmentSource, 'name' | 'icon'>)[];
   /** The props of the `VideoRecorder` while it is open, else null. */
   recorder: Recorder | null;
 }
@@ -113,6 +113,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
     actions: sources
       .filter(({ kind }) => ATTACHMENT_LIMITS[uploads.ownerType][kind] > 0)
       .map((source) => ({
+        name: source.name,
         label: t(`media.sources.${source.name}`),
         description: source.kind === 'file' ? t('media.fileHint') : undefined,
         icon: source.icon,

@@ -43,6 +43,30 @@ export const media = {
     pdfUnreadable:
       'This PDF couldn’t be shown. It may be damaged or need a password. Retry, or save it and open it in another app.',
   },
+  camera: 'Camera',
+  voice: {
+    play: 'Play voice message',
+    pause: 'Pause voice message',
+    position: 'Position',
+    positionValue: '{{position}} of {{duration}}',
+    rate: '{{rate}}×',
+    changeRate: '{{rate}}× speed',
+    failures: {
+      download: 'Couldn’t be loaded. Check your connection.',
+      playback: 'Couldn’t be played on this device.',
+    },
+    record: 'Record a voice message',
+    recording: 'Recording',
+    remaining: '{{duration}} left',
+    stop: 'Stop and listen',
+    delete: 'Delete recording',
+    deleteTitle: 'Delete this recording?',
+    tooShort: 'That was too short. Tap the microphone, then speak.',
+    limitReached: 'A voice message can be up to 5 minutes long. Yours is ready to send.',
+    interrupted: 'The recording was interrupted. What you said so far is kept.',
+    recordingFailed:
+      'The microphone isn’t available. Close other apps that use it, then try again.',
+  },
   recorder: {
     start: 'Start recording',
     stop: 'Stop recording',
@@ -72,7 +96,7 @@ export const media = {
     microphone: {
       title: 'Allow microphone access',
       message:
-        'Clubroom needs your microphone to record videos with sound. Turn on Microphone for Clubroom in your settings.',
+        'Clubroom needs your microphone to record voice messages and videos with sound. Turn on Microphone for Clubroom in your settings.',
     },
     calendar: {
       title: 'Allow calendar access',

@@ -11,6 +11,7 @@ import { createPasskeyService } from './createPasskeyService';
 import { createPushService } from './createPushService';
 import { createReleaseServices } from './createReleaseServices';
 import { createShareService } from './createShareService';
+import { deviceAudioService } from './media/deviceAudioService';
 import { DeviceCameraPreview } from './media/DeviceCameraPreview';
 import { deviceFileService } from './media/deviceFileService';
 import { deviceMediaProcessor } from './media/deviceMediaProcessor';
@@ -24,6 +25,7 @@ function createDeviceMediaServices(functions: Functions): MediaServices {
     mediaStore: createMediaStore(functions, deviceUploadTransport),
     mediaPicker: expoMediaPicker,
     mediaProcessor: deviceMediaProcessor,
+    audio: deviceAudioService,
     files: deviceFileService,
     permissions: devicePermissionService,
     CameraPreview: DeviceCameraPreview,

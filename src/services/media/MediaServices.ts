@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from 'react';
+import type { AudioService } from './AudioService';
 import type { FileService } from './FileService';
 import type { PickedFile } from './LocalFile';
 import type { MediaPicker } from './MediaPicker';
@@ -29,6 +30,7 @@ export interface MediaServices {
   mediaStore: MediaStore;
   mediaPicker: MediaPicker;
   mediaProcessor: MediaProcessor;
+  audio: AudioService;
   files: FileService;
   permissions: PermissionService;
   /** Fills its parent. */

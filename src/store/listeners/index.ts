@@ -8,6 +8,7 @@ import { registerPublicSettingsListeners } from './publicSettings.listeners';
 import { registerPushListeners } from './push.listeners';
 import { registerSessionListeners } from './session.listeners';
 import { registerSubscriptionListeners } from './subscriptions.listeners';
+import { registerVoiceListeners } from './voice.listeners';
 
 export function registerListeners(startListening: AppStartListening): void {
   registerConnectivityListeners(startListening);
@@ -16,6 +17,7 @@ export function registerListeners(startListening: AppStartListening): void {
   registerChatListeners(startListening);
   registerEventListeners(startListening);
   registerMediaListeners(startListening);
+  registerVoiceListeners(startListening);
   registerOutboxListeners(startListening);
   registerPublicSettingsListeners(startListening);
   registerPushListeners(startListening);

@@ -1,9 +1,9 @@
 import { MAX_RECORDING_DURATION_SECONDS, SECOND_MS } from '@clubroom/domain';
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
+import { formatDuration } from '../../../utils/formatDate';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
@@ -14,10 +14,6 @@ interface CameraControlsProps {
   elapsedSeconds: number | null;
   onToggleRecording: () => void;
   onFlip: () => void;
-}
-
-function formatDuration(seconds: number): string {
-  return moment.utc(seconds * SECOND_MS).format('m:ss');
 }
 
 export function CameraControls({
@@ -42,8 +38,8 @@ export function CameraControls({
           style={styles.digits}
         >
           {t('media.recorder.timer', {
-            elapsed: formatDuration(elapsedSeconds ?? 0),
-            limit: formatDuration(MAX_RECORDING_DURATION_SECONDS),
+            elapsed: formatDuration((elapsedSeconds ?? 0) * SECOND_MS),
+            limit: formatDuration(MAX_RECORDING_DURATION_SECONDS * SECOND_MS),
           })}
         </AppText>
       </View>

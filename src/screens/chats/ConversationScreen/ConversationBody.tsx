@@ -24,6 +24,7 @@ import type { ScrollTarget } from './list/useMessageWindow';
 import { useMessageMenu } from './menu/useMessageMenu';
 import { Presence } from './presence/Presence';
 import { useStyles } from './styles';
+import { VoicePlaybackGuard } from './VoicePlaybackGuard';
 
 interface ConversationBodyProps {
   channelId: string;
@@ -152,6 +153,7 @@ export const ConversationBody = memo(function ConversationBody({
             <Presence {...presenceProps} />
           </Deferred>
         )}
+        <VoicePlaybackGuard channelId={channelId} />
         <ChannelRepair channelId={channelId} messages={list.isStale ? null : list.items} />
       </LoadedMessagesContext>
     </ConversationContext>

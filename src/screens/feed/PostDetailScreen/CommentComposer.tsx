@@ -7,6 +7,7 @@ import { Notice } from '../../../components/common/Notice';
 import { AttachButton } from '../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
 import { useContentComposer } from '../../../hooks/content/useContentComposer';
+import { useAttachmentSources } from '../../../hooks/media/useAttachmentSources';
 import { useStyles } from './styles';
 
 interface CommentComposerProps {
@@ -34,6 +35,7 @@ export function CommentComposer({
     original,
     onQueued: isEdit ? onEditEnd : onSent,
   });
+  const sources = useAttachmentSources(uploads);
 
   return (
     <ComposerBar
@@ -45,7 +47,7 @@ export function CommentComposer({
       isEditing={isEdit}
       canSend={canSend}
       onSend={sendDraft}
-      leading={<AttachButton uploads={uploads} />}
+      leading={<AttachButton sources={sources} />}
     >
       {isEdit && (
         <Notice

@@ -10,8 +10,15 @@ import { getExistingFile } from './getExistingFile';
 import { pickFiles } from './pickFiles';
 
 const DOWNLOAD_DIRECTORY_NAME = 'Downloads';
-/** The pickers, the camera and the image encoder write their copies to these cache directories. */
-const PICKED_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+/** The pickers, the recorders and the image encoder write to these cache directories. */
+const PICKED_DIRECTORY_NAMES = [
+  'Audio',
+  'Camera',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+];
 const PICKED_FILE_PATTERN = new RegExp(`^file:.*/((?:${PICKED_DIRECTORY_NAMES.join('|')})/.+)$`);
 /** `sanitizeFileName` never returns a leading dot, so this name cannot collide. */
 const PARTIAL_FILE_NAME = '.partial';

@@ -1,10 +1,13 @@
+import { toDisplayAttachments } from '@clubroom/domain';
 import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { ComposerBar } from '../../../../components/common/ComposerBar';
+import { IconButton } from '../../../../components/common/IconButton';
 import { AttachButton } from '../../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../../components/media/AttachmentTray';
 import { useContentComposer } from '../../../../hooks/content/useContentComposer';
+import { useAttachmentSources } from '../../../../hooks/media/useAttachmentSources';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
@@ -15,6 +18,10 @@ import { useMessage } from '../useMessage';
 import { ComposerBanner } from './ComposerBanner';
 import { ReplyBanner } from './ReplyBanner';
 import { useStyles } from './styles';
+import { useVoiceRecorder } from './useVoiceRecorder';
+import { RecordingControls, ReviewControls } from './VoiceControls';
+
+const DOUBLE_TAP_MS = 300;
 
 export interface ComposerHandle {
   startReply: (messageId: string) => Promise<void>;
@@ -56,6 +63,38 @@ export const MessageComposer = memo(function MessageComposer({
     original: editedMessage,
     onQueued: editedMessage ? () => setEditedMessage(null) : onSent,
   });
+  const sources = useAttachmentSources(uploads);
+  const recorder = useVoiceRecorder(channelId, sendDraft);
+  const isEditing = editedMessage !== null;
+  const cameraAction = sources.actions.find(({ name }) => name === 'takePhoto');
+  const recording = toDisplayAttachments(draft.attachments).find(({ kind }) => kind === 'voice');
+  const canRecord = !isEditing && draft.text === '' && draft.attachments.length === 0;
+
+  // The microphone takes the position of Send, where the second tap of a double tap would hit it.
+  const sentAtMsRef = useRef(-Infinity);
+
+  function sendMessage(): Promise<void> {
+    sentAtMsRef.current = performance.now();
+    return sendDraft();
+  }
+
+  function startRecording(): void {
+    if (performance.now() - sentAtMsRef.current > DOUBLE_TAP_MS) void recorder.startRecording();
+  }
+
+  function renderVoiceControls(): ReactElement | undefined {
+    if (recorder.progress)
+      return <RecordingControls progress={recorder.progress} onStop={recorder.stopRecording} />;
+    if (recording === undefined || isEditing) return undefined;
+    return (
+      <ReviewControls
+        recording={recording}
+        uploads={uploads}
+        canSend={canSend}
+        onSend={sendMessage}
+      />
+    );
+  }
 
   function setReplyToId(replyToId: string | null): void {
     dispatch(draftChanged({ key: channelId, changes: { replyToId } }));
@@ -81,6 +120,7 @@ export const MessageComposer = memo(function MessageComposer({
     },
     startEdit: async (message) => {
       if (!(await confirmEditEnd())) return;
+      recorder.stopRecording('interrupt');
       setEditedMessage(message);
       inputRef.current?.focus();
     },
@@ -90,12 +130,21 @@ export const MessageComposer = memo(function MessageComposer({
     <ComposerBar
       ref={inputRef}
       label={t('messages.composer.label')}
-      isEditing={editedMessage !== null}
-      leading={<AttachButton uploads={uploads} isDisabled={editedMessage !== null} />}
+      isEditing={isEditing}
+      leading={<AttachButton sources={sources} isDisabled={isEditing} />}
+      fieldAction={
+        cameraAction && !isEditing && <IconButton {...cameraAction} label={t('media.camera')} />
+      }
+      primaryAction={
+        canRecord
+          ? { icon: 'mic', label: t('media.voice.record'), onPress: startRecording }
+          : undefined
+      }
+      replacement={renderVoiceControls()}
       value={draft.text}
       onChangeText={(text) => updateDraft({ text })}
       canSend={canSend}
-      onSend={sendDraft}
+      onSend={sendMessage}
     >
       {editedMessage ? (
         <ComposerBanner
@@ -114,7 +163,7 @@ export const MessageComposer = memo(function MessageComposer({
               onCancel={() => setReplyToId(null)}
             />
           )}
-          {draft.attachments.length > 0 && (
+          {draft.attachments.some(({ kind }) => kind !== 'voice') && (
             <View style={styles.tray}>
               <AttachmentTray uploads={uploads} />
             </View>
