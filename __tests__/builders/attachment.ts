@@ -1,6 +1,8 @@
 import type { Attachment, DraftAttachment, ObjectNamespace } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 
+export const SAMPLE_THUMBHASH = '3OcRJwB4d3h/iIeHeEh3eIhw+j2wh3iI';
+
 export function buildMediaUrl(
   memberId: string = randomUUID(),
   namespace: ObjectNamespace = 'uploads',

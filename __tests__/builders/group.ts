@@ -10,6 +10,8 @@ export function buildGroup(overrides: Partial<Group> = {}): Group {
     name: 'Book Circle',
     description: 'One book a month.',
     visibility: 'public',
+    cover: null,
+    coverUploaderId: null,
     chatChannelId: id,
     createdBy: randomUUID(),
     memberCount: 1,

@@ -1,5 +1,5 @@
 import type { MediaServices } from '../../src/services/media/MediaServices';
-import { buildMediaUrl } from './attachment';
+import { buildMediaUrl, SAMPLE_THUMBHASH } from './attachment';
 
 const IMAGE_SIZE = { width: 800, height: 600 };
 
@@ -25,6 +25,7 @@ export function createTestMediaServices(): MediaServices {
     },
     mediaProcessor: {
       encodePhoto: async ({ uri }) => ({ uri, mime: 'image/jpeg', ...IMAGE_SIZE }),
+      createThumbhash: async () => SAMPLE_THUMBHASH,
       readAnimationInfo: async () => null,
       removeImageMetadata: async () => null,
       removeVideoMetadata: async (file) => file,

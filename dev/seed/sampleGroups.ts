@@ -1,4 +1,5 @@
 import type { Group } from '@clubroom/domain';
+import type { SceneName } from '../media/samples/sampleFiles';
 import type { TEST_LOGINS } from '../testLogins/testLogins';
 
 type LoginName = keyof typeof TEST_LOGINS;
@@ -13,12 +14,15 @@ export interface SampleGroup extends Pick<
   /** One pending request each. */
   requestNotes?: (string | null)[];
   banCount?: number;
+  /** Without one, the group shows its generated cover. */
+  coverScene?: SceneName;
 }
 
 export const SAMPLE_GROUPS = {
   bookCircle: {
     id: 'b0000000-0000-4000-8000-000000000001',
     name: 'Book Circle',
+    coverScene: 'books',
     description:
       'One book a month, discussed over tea in the library room on the last Thursday. Finishing it is optional.',
     visibility: 'request',
@@ -34,6 +38,7 @@ export const SAMPLE_GROUPS = {
   trailRunners: {
     id: 'b0000000-0000-4000-8000-000000000002',
     name: 'Trail Runners',
+    coverScene: 'trail',
     description:
       'Saturday runs from the north gate, 5 to 15 km. All paces are welcome and nobody is left behind.',
     visibility: 'public',
@@ -54,6 +59,7 @@ export const SAMPLE_GROUPS = {
   committee: {
     id: 'b0000000-0000-4000-8000-000000000004',
     name: 'Committee',
+    coverScene: 'lighthouse',
     description: 'Agendas, minutes and budget drafts. Please keep what is said here confidential.',
     visibility: 'hidden',
     memberCount: 7,
@@ -63,6 +69,7 @@ export const SAMPLE_GROUPS = {
   communityGarden: {
     id: 'b0000000-0000-4000-8000-000000000005',
     name: 'Community Garden',
+    coverScene: 'garden',
     description: 'Watering rota, seed swaps and work days behind the main hall.',
     visibility: 'public',
     memberCount: 41,
@@ -72,6 +79,7 @@ export const SAMPLE_GROUPS = {
   chamberChoir: {
     id: 'b0000000-0000-4000-8000-000000000006',
     name: 'Chamber Choir',
+    coverScene: 'clubhouse',
     description:
       'We rehearse on Tuesdays and sing three concerts a year. Tell us your voice when you ask to join.',
     visibility: 'request',
@@ -82,6 +90,7 @@ export const SAMPLE_GROUPS = {
   photoWalks: {
     id: 'b0000000-0000-4000-8000-000000000007',
     name: 'Photo Walks',
+    coverScene: 'lake',
     description: 'A slow walk with a camera or a phone on the first Sunday of the month.',
     visibility: 'public',
     memberCount: 19,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, type AuditEntry } from '@clubroom/domain';
 import { partition, takeRight } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
+import { storeSampleCover } from '../media/samples/storeSamples';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_GROUPS, type SampleGroup } from './sampleGroups';
 import type { SeededGroup } from './SeedData';
@@ -26,6 +27,7 @@ async function seedGroup(
     memberCount,
     requestNotes = [],
     banCount = 0,
+    coverScene,
     ...details
   }: SampleGroup,
   logins: TestMember[],
@@ -59,6 +61,10 @@ async function seedGroup(
   }));
   await createTestGroup({
     ...details,
+    ...(coverScene && {
+      cover: await storeSampleCover(createdBy, coverScene),
+      coverUploaderId: createdBy,
+    }),
     createdAt,
     createdBy,
     admins,

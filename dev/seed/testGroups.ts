@@ -11,7 +11,17 @@ const ACCOUNTS_PER_BATCH = 500;
 type GroupMember = Pick<Account, 'id' | 'groupIds' | 'adminGroupIds'>;
 
 interface TestGroupOptions extends Partial<
-  Pick<Group, 'id' | 'name' | 'description' | 'visibility' | 'createdBy' | 'createdAt'>
+  Pick<
+    Group,
+    | 'id'
+    | 'name'
+    | 'description'
+    | 'visibility'
+    | 'cover'
+    | 'coverUploaderId'
+    | 'createdBy'
+    | 'createdAt'
+  >
 > {
   admins: GroupMember[];
   members?: GroupMember[];
@@ -72,6 +82,8 @@ export async function createTestGroup({
     name: `Group ${id.slice(0, 8)}`,
     description: '',
     visibility: 'public',
+    cover: null,
+    coverUploaderId: null,
     chatChannelId: id,
     createdBy: admins[0]?.id ?? randomUUID(),
     memberCount: activeMembers.length,

@@ -2,15 +2,38 @@ import { collections, groupSchema, MAX_IN_FILTER_SIZE, type Group } from '@clubr
 import { chunk } from 'es-toolkit/array/chunk';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import type { LiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import type { Grant } from './core/grants';
 
 const MAX_DISCOVERABLE_GROUP_COUNT = 2000;
+const SUGGESTION_CANDIDATE_COUNT = 12;
 
 /** Every member may read the posts and the member list of a public group. */
 function listGroupGrants({ id, visibility }: Group): Grant[] {
   return visibility === 'public' ? [id] : [];
+}
+
+/** Lists the `maxCount` largest groups that are not hidden. */
+function createVisibleGroupsSubscription(
+  cacheKey: string,
+  maxCount: number,
+): LiveEndpoint<Group[], undefined> {
+  return createQuerySubscription({
+    schema: groupSchema,
+    getPath: () => collections.groups.getPath(),
+    getQueries: (groups) => [
+      query(
+        groups,
+        where('visibility', 'in', ['public', 'request']),
+        orderBy('memberCount', 'desc'),
+        limit(maxCount),
+      ),
+    ],
+    getCacheKey: () => cacheKey,
+    listGrants: listGroupGrants,
+  });
 }
 
 export const groupsApi = baseApi.injectEndpoints({
@@ -37,20 +60,11 @@ export const groupsApi = baseApi.injectEndpoints({
     ),
 
     getDiscoverableGroups: build.query(
-      createQuerySubscription({
-        schema: groupSchema,
-        getPath: () => collections.groups.getPath(),
-        getQueries: (groups, _argument: undefined) => [
-          query(
-            groups,
-            where('visibility', 'in', ['public', 'request']),
-            orderBy('memberCount', 'desc'),
-            limit(MAX_DISCOVERABLE_GROUP_COUNT),
-          ),
-        ],
-        getCacheKey: () => 'discoverable',
-        listGrants: listGroupGrants,
-      }),
+      createVisibleGroupsSubscription('discoverable', MAX_DISCOVERABLE_GROUP_COUNT),
+    ),
+
+    getLargestGroups: build.query(
+      createVisibleGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT),
     ),
 
     createGroup: build.mutation(createCallableMutation('createGroup')),

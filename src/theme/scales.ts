@@ -19,6 +19,8 @@ export const sizes = {
   floatingButton: 56,
   /** Bottom padding that keeps a list's last row clear of the floating button. */
   floatingButtonClearance: 88,
+  cover: 168,
+  coverThumbnail: 84,
   calendarDay: 40,
   calendarDot: 5,
   /** Fits a month of six weeks, so that the arrows stay in position between months. */

@@ -11,7 +11,9 @@ function createNodeProject(directory) {
     ...getTestLocation(directory),
     displayName: directory,
     testEnvironment: 'node',
-    transform: { '\\.tsx?$': require.resolve('./esbuildTransformer') },
+    // thumbhash is published only as an ES module.
+    transform: { '(\\.tsx?|/thumbhash\\.js)$': require.resolve('./esbuildTransformer') },
+    transformIgnorePatterns: ['/node_modules/(?!thumbhash/)'],
   };
 }
 

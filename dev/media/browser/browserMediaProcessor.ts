@@ -1,9 +1,10 @@
 import { DomainError } from '@clubroom/domain';
+import { rgbaToThumbHash } from 'thumbhash';
 import { encodeImage, encodePhoto } from '../../../src/services/device/media/encodeImage';
 import { eraseImageMetadata } from '../../../src/services/media/image/eraseImageMetadata';
 import { readAnimationInfo } from '../../../src/services/media/image/readAnimationInfo';
 import type { LocalFile } from '../../../src/services/media/LocalFile';
-import type { MediaProcessor } from '../../../src/services/media/MediaProcessor';
+import { THUMBHASH_VARIANT, type MediaProcessor } from '../../../src/services/media/MediaProcessor';
 import { eraseVideoMetadata } from '../../../src/services/media/video/eraseVideoMetadata';
 import { createMemoryFile } from '../createMemoryFile';
 import { browserFileService } from './browserFileService';
@@ -14,6 +15,14 @@ function createLocalFile(bytes: BlobPart, mime: string): LocalFile {
 
 export const browserMediaProcessor: MediaProcessor = {
   encodePhoto,
+
+  async createThumbhash(file) {
+    const { uri, width, height } = await encodePhoto(file, THUMBHASH_VARIANT);
+    const context = new OffscreenCanvas(width, height).getContext('2d');
+    context?.drawImage(await createImageBitmap(await (await fetch(uri)).blob()), 0, 0);
+    const pixels = context?.getImageData(0, 0, width, height).data ?? [];
+    return btoa(String.fromCharCode(...rgbaToThumbHash(width, height, pixels)));
+  },
 
   readAnimationInfo: async ({ uri }) =>
     readAnimationInfo(createMemoryFile(await browserFileService.readBytes(uri))),

@@ -1,11 +1,15 @@
 import {
+  coverSchema,
   getObjectKeyPrefix,
   orderAttachments,
   type Attachment,
+  type Cover,
   type ObjectNamespace,
 } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { rgbaToThumbHash } from 'thumbhash';
+import { THUMBHASH_VARIANT } from '../../../src/services/media/MediaProcessor';
 import { storeObject } from '../storeObject';
 import { createVoiceFile, SAMPLE_VOICE_FIELDS } from './createSampleVoice';
 import { drawPortrait } from './drawPortrait';
@@ -39,6 +43,12 @@ async function createSampleFile(sample: Sample): Promise<SampleFile> {
   return 'pdf' in sample ? createPdfFile(sample.pdf) : sample.file;
 }
 
+async function createThumbhash(image: Buffer): Promise<string> {
+  const { maxEdgePx } = THUMBHASH_VARIANT;
+  const pixels = await sharp(image).resize(maxEdgePx, maxEdgePx).ensureAlpha().raw().toBuffer();
+  return Buffer.from(rgbaToThumbHash(maxEdgePx, maxEdgePx, pixels)).toString('base64');
+}
+
 async function storeSample(memberId: string, sample: Sample): Promise<Attachment> {
   const { name, mimeType, buffer } = await createSampleFile(sample);
   const url = await storeContent('uploads', memberId, mimeType, buffer);
@@ -62,6 +72,7 @@ async function storeSample(memberId: string, sample: Sample): Promise<Attachment
     width: CANVAS_WIDTH,
     height: CANVAS_HEIGHT,
     thumbnailUrl: await storeContent('uploads', memberId, 'image/jpeg', thumbnail),
+    thumbhash: await createThumbhash(thumbnail),
   };
 }
 
@@ -73,6 +84,10 @@ export async function storeSampleAttachments(
   return orderAttachments(
     await Promise.all(samples.map((sample) => storeSample(memberId, sample))),
   );
+}
+
+export async function storeSampleCover(memberId: string, scene: SceneName): Promise<Cover> {
+  return coverSchema.parse(await storeSample(memberId, scene));
 }
 
 /** Stores a drawn portrait, one of 420 by `variant`, and returns its `photoUrl`. */

@@ -89,8 +89,9 @@ export const collections = {
 
   // Groups
   groups: defineCollection('groups/{groupId}', groupSchema, {
-    memberFields: { createdBy: 'keep' },
+    memberFields: { createdBy: 'keep', coverUploaderId: 'keep' },
     groupFields: { id: 'delete' },
+    uploads: { fields: ['cover'], namespace: 'uploads', uploaderField: 'coverUploaderId' },
   }),
   groupMemberships: defineCollection(
     'groupMemberships/{groupId}_{memberId}',

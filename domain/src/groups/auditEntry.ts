@@ -6,6 +6,7 @@ const auditActionSchema = z.enum([
   'group_created',
   'group_renamed',
   'group_description_changed',
+  'group_cover_changed',
   'group_made_public',
   'group_made_request',
   'group_made_hidden',

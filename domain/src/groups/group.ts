@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../limits';
+import { coverSchema } from '../media/cover';
 import { createNameSchema, createTextSchema } from '../text';
 import { DAY_MS, timestampSchema } from '../time';
 
@@ -13,6 +14,8 @@ export const groupSchema = z.object({
   name: z.string(),
   description: z.string(),
   visibility: groupVisibilitySchema,
+  cover: coverSchema.nullable().default(null),
+  coverUploaderId: z.string().nullable().default(null),
   chatChannelId: z.string(),
   createdBy: z.string(),
   memberCount: z.number(),
@@ -29,6 +32,7 @@ export const groupDetailsSchema = z.object({
   name: createNameSchema(MAX_TITLE_LENGTH),
   description: createTextSchema(),
   visibility: z.enum(groupVisibilitySchema.options, 'visibility_required'),
+  cover: coverSchema.nullable(),
 });
 
 export type GroupVisibility = z.infer<typeof groupVisibilitySchema>;

@@ -4,7 +4,7 @@ import { editBaselineSchema, type CallableContracts } from '../callableContract'
 import { idSchema } from '../id';
 import { MAX_BULK_MEMBER_COUNT } from '../limits';
 import { createTextSchema } from '../text';
-import { groupDetailsSchema, groupVisibilitySchema } from './group';
+import { groupDetailsSchema, groupSchema, groupVisibilitySchema } from './group';
 import { groupAdminActionSchema } from './membershipTransitions';
 
 export const GROUP_ERROR_CODES = [
@@ -48,7 +48,7 @@ export type MembershipChangeResult = z.infer<typeof membershipChangeResultSchema
 export const groupCallables = {
   createGroup: {
     access: 'organizationAdmin',
-    input: newGroupSchema.extend({ idempotencyKey: idSchema }),
+    input: newGroupSchema.extend({ idempotencyKey: idSchema, cover: groupSchema.shape.cover }),
     output: groupReferenceSchema,
   },
   updateGroup: {
@@ -56,7 +56,9 @@ export const groupCallables = {
     input: groupReferenceSchema.extend({
       name: groupDetailsSchema.shape.name.nullish(),
       description: groupDetailsSchema.shape.description.nullish(),
-      /** Of `name` and `description`. */
+      /** Null removes the cover. */
+      cover: groupDetailsSchema.shape.cover.optional(),
+      /** Of `name`, `description` and `cover`. */
       baseline: editBaselineSchema,
       /** `from` is the visibility that the admin saw when selecting `to`. */
       visibilityChange: z

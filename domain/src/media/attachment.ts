@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
 import { MINUTE_MS } from '../time';
+import { thumbhashSchema } from './thumbhash';
 
 /** In stored order: the rules have no loops, so they check a kind at the indexes that it can have. */
 const ATTACHMENT_KINDS = ['voice', 'photo', 'video', 'file'] as const;
@@ -21,6 +22,7 @@ export const attachmentSchema = z.object({
   width: z.number().nullable(),
   height: z.number().nullable(),
   thumbnailUrl: z.string().nullable(),
+  thumbhash: thumbhashSchema,
   /** Only a voice message has a duration and a waveform. */
   durationMs: z.int().positive().max(MAX_VOICE_DURATION_MS).optional(),
   waveform: z.array(z.int().min(0).max(MAX_WAVEFORM_LEVEL)).max(WAVEFORM_LENGTH).optional(),

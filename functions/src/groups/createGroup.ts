@@ -12,6 +12,7 @@ import type { CallableHandler } from '../core/CallableHandler';
 import { deriveDocumentId } from '../core/deriveDocumentId';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { replaceCover } from '../media/replaceCover';
 import { queryMemberships } from './membershipQueries';
 import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
 import { listDetailChanges } from './updateGroup';
@@ -69,7 +70,7 @@ export const createGroup: CallableHandler<'createGroup'> = async (
 ) => {
   const { firestore } = context;
   const groupId = deriveDocumentId(actorId, idempotencyKey);
-  const group = { ...details, id: groupId };
+  const group = { ...details, id: groupId, coverUploaderId: null };
   await firestore.runTransaction(async (transaction) => {
     const earlier = await readEarlierCreation(context, transaction, groupId);
     const scope = { transaction, group, actorId };
@@ -87,6 +88,11 @@ export const createGroup: CallableHandler<'createGroup'> = async (
     const now = FieldValue.serverTimestamp();
     transaction.set(firestore.doc(collections.groups.getDocumentPath(groupId)), {
       ...group,
+      ...replaceCover(firestore, transaction, {
+        stored: earlier?.group,
+        cover: details.cover,
+        actorId,
+      }),
       memberCount: adminIds.length,
       chatChannelId: groupId,
       createdBy: actorId,

@@ -1,7 +1,8 @@
-import { collections, DomainError, isSameGroupName } from '@clubroom/domain';
+import { collections, DomainError, isSameGroupName, listAttachmentUrls } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableHandler } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { releaseUploads } from '../media/pendingUploads';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
 import { hasOtherMember } from './membershipQueries';
 import { planMembershipChanges, type AcceptedChange } from './planMembershipChanges';
@@ -18,6 +19,8 @@ export async function startGroupDeletion(
 ): Promise<void> {
   const { transaction, group } = scope;
   await writeMembershipChanges(context, scope, departures);
+  if (group.cover)
+    releaseUploads(context.firestore, transaction, listAttachmentUrls([group.cover]));
   transaction.delete(context.firestore.doc(collections.groups.getDocumentPath(group.id)));
   transaction.set(context.firestore.doc(collections.groupDeletions.getDocumentPath(group.id)), {
     createdAt: FieldValue.serverTimestamp(),

@@ -18,7 +18,14 @@ export interface GroupTransaction {
   transaction: Transaction;
   group: Pick<
     Group,
-    'id' | 'name' | 'description' | 'visibility' | 'visibilityWidenedAt' | 'chatHistoryStartAt'
+    | 'id'
+    | 'name'
+    | 'description'
+    | 'visibility'
+    | 'cover'
+    | 'coverUploaderId'
+    | 'visibilityWidenedAt'
+    | 'chatHistoryStartAt'
   >;
   /** Null when the server acts by itself. */
   actorId: string | null;

@@ -6,12 +6,13 @@ import {
   type GroupDetails,
   type ParsedCallableInput,
 } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
+import { replaceCover } from '../media/replaceCover';
 import { enqueueNotification } from '../notifications/notificationQueue';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
 import { resolvePendingRequests } from './pendingRequests';
@@ -20,17 +21,23 @@ export function listDetailChanges(before: GroupDetails, after: GroupDetails): Au
   return compact<AuditAction | false>([
     after.name !== before.name && 'group_renamed',
     after.description !== before.description && 'group_description_changed',
+    !isEqual(after.cover, before.cover) && 'group_cover_changed',
     after.visibility !== before.visibility && `group_made_${after.visibility}`,
   ]);
 }
 
 function writeDetails(
   context: FunctionsContext,
-  { transaction, group, actorId }: GroupTransaction,
+  { transaction, group }: GroupTransaction,
+  actorId: string,
   input: ParsedCallableInput<'updateGroup'>,
 ): void {
-  const { name, description } = mergeEdit(
-    { name: input.name ?? group.name, description: input.description ?? group.description },
+  const { name, description, cover } = mergeEdit(
+    {
+      name: input.name ?? group.name,
+      description: input.description ?? group.description,
+      cover: input.cover === undefined ? group.cover : input.cover,
+    },
     group,
     input.baseline,
   );
@@ -43,13 +50,14 @@ function writeDetails(
     );
   }
   const isWidened = isVisibilityWidened(group.visibility, visibility);
-  const actions = listDetailChanges(group, { name, description, visibility });
+  const actions = listDetailChanges(group, { name, description, visibility, cover });
   if (actions.length === 0) return;
   const now = FieldValue.serverTimestamp();
   transaction.update(context.firestore.doc(collections.groups.getDocumentPath(group.id)), {
     name,
     description,
     visibility,
+    ...replaceCover(context.firestore, transaction, { stored: group, cover, actorId }),
     updatedAt: now,
     ...(isVisibilityChanged && { visibilityWidenedAt: isWidened ? now : null }),
     ...(isWidened && { chatHistoryStartAt: now }),
@@ -71,6 +79,8 @@ function writeDetails(
 export const updateGroup: CallableHandler<'updateGroup'> = async (context, { input, caller }) => {
   const { groupId, visibilityChange } = input;
   const authorization = { groupId, actorId: caller.id, isAdminRequired: true };
-  await runGroupTransaction(context, authorization, (scope) => writeDetails(context, scope, input));
+  await runGroupTransaction(context, authorization, (scope) =>
+    writeDetails(context, scope, caller.id, input),
+  );
   if (visibilityChange) await resolvePendingRequests(context, groupId, caller.id);
 };

@@ -1,6 +1,8 @@
 import {
+  canSeeGroup,
   collections,
   getOwnedObjectKey,
+  groupSchema,
   isDocumentOf,
   listAttachmentUrls,
   MAX_IN_FILTER_SIZE,
@@ -15,11 +17,29 @@ import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
+interface AttachmentOwner {
+  authorId: string;
+  attachments: Pick<Attachment, 'url' | 'thumbnailUrl'>[];
+}
+
+async function readCoverOwner(
+  { firestore }: FunctionsContext,
+  caller: Account,
+  groupPath: string,
+): Promise<AttachmentOwner | null> {
+  const group = parseDocument(await firestore.doc(groupPath).get(), groupSchema);
+  if (!group?.cover || group.coverUploaderId === null || !canSeeGroup(caller, group)) return null;
+  return { authorId: group.coverUploaderId, attachments: [group.cover] };
+}
+
 async function readAttachmentOwner(
   context: FunctionsContext,
   caller: Account,
   documentPath: string,
-): Promise<{ authorId: string; attachments: Attachment[] } | null> {
+): Promise<AttachmentOwner | null> {
+  if (isDocumentOf(collections.groups, documentPath)) {
+    return readCoverOwner(context, caller, documentPath);
+  }
   if (!isDocumentOf(collections.reports, documentPath)) {
     const record = await readAccessibleContent(context, caller, documentPath);
     return record && { authorId: record.authorId, attachments: record.content.attachments };

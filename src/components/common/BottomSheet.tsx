@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, useTheme } from '../../theme';
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
 import { SheetHandle } from './SheetHandle';
 
 const ENTRANCE_TIMING = { animationDuration: 180, animationTimingFunction: 'ease-out' } as const;
@@ -25,6 +26,10 @@ interface BottomSheetProps {
   isPadded?: boolean;
   /** The sheet has left the screen. Not called on Android. */
   onDismiss?: () => void;
+  /** A text button beside the title. */
+  headerAction?: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -35,6 +40,8 @@ export function BottomSheet({
   layout = 'scroll',
   isPadded,
   onDismiss,
+  headerAction,
+  footer,
   children,
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
@@ -43,9 +50,12 @@ export function BottomSheet({
   // A long title in large text could fill the sheet and leave the buttons out of reach.
   const isHeadingScrollable = useTheme().isLargeText && layout === 'scroll';
   const heading = !!title && (
-    <AppText role="heading" variant="headline" style={styles.title}>
-      {title}
-    </AppText>
+    <View style={styles.heading}>
+      <AppText role="heading" variant="headline" style={styles.title}>
+        {title}
+      </AppText>
+      {headerAction && <Button variant="text" isCompact {...headerAction} />}
+    </View>
   );
   return (
     <Modal
@@ -92,6 +102,7 @@ export function BottomSheet({
               <View style={isPadded && styles.padded}>{children}</View>
             </ScrollView>
           )}
+          {!!footer && <View style={[styles.padded, styles.content]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
@@ -111,7 +122,8 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1 },
-  title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   content: { paddingBottom: spacing.lg },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -1,4 +1,5 @@
 import {
+  collections,
   groupVisibilitySchema,
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
@@ -11,19 +12,36 @@ import { GROUP_VISIBILITY_ICONS } from '../../constants/groupVisibilityIcons';
 import { FormTextField } from '../common/FormTextField';
 import { InlineError } from '../common/InlineError';
 import { RadioGroup } from '../common/RadioGroup';
+import { CoverField } from '../media/cover/CoverField';
 import { DuplicateNameNotice } from './DuplicateNameNotice';
 
-/** The name, description and visibility of the form in the enclosing `FormProvider`. */
-export function GroupDetailsFields({ groupId }: { groupId?: string }): ReactElement {
+interface GroupDetailsFieldsProps {
+  groupId?: string;
+  onCoverPendingChange: (isPending: boolean) => void;
+}
+
+/** The cover, name, description and visibility of the form in the enclosing `FormProvider`. */
+export function GroupDetailsFields({
+  groupId,
+  onCoverPendingChange,
+}: GroupDetailsFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GroupDetails>();
   const { field, fieldState } = useController({ control, name: 'visibility' });
+  const { field: coverField } = useController({ control, name: 'cover' });
   const name = useWatch({ control, name: 'name' });
   const { dirtyFields, isSubmitting } = useFormState({ control });
   // During a creation, the listener reports the new group itself.
   const shouldCheckName = dirtyFields.name === true && !isSubmitting;
   return (
     <>
+      <CoverField
+        id={groupId ?? 'newGroup'}
+        documentPath={groupId && collections.groups.getDocumentPath(groupId)}
+        value={coverField.value}
+        onChange={coverField.onChange}
+        onPendingChange={onCoverPendingChange}
+      />
       <FormTextField
         control={control}
         name="name"

@@ -38,6 +38,7 @@ export function PhotoGrid({ photos, documentPath, onLongPress }: PhotoGridProps)
     >
       <MediaImage
         url={photo.thumbnailUrl ?? photo.url}
+        thumbhash={photo.thumbhash}
         localUri={photo.localUri}
         documentPath={documentPath}
         fallback={

@@ -1,12 +1,7 @@
-import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SheetAction } from '../../context/DialogContext';
-import {
-  useProfilePhotoUpload,
-  type ProfilePhotoCallbacks,
-} from '../../hooks/media/useProfilePhotoUpload';
+import { usePictureUpload } from '../../hooks/media/usePictureUpload';
 import { useDialogs } from '../../hooks/useDialogs';
 import { createStyles } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
@@ -17,55 +12,33 @@ import { InlineError } from '../common/InlineError';
 import { MediaImage } from './MediaImage';
 import { UploadOverlay } from './UploadOverlay';
 
-interface ProfilePhotoFieldProps extends ProfilePhotoCallbacks {
+interface ProfilePhotoFieldProps {
   memberId: string;
   displayName: string;
   value: string | null;
+  onChange: (url: string | null) => void;
+  /** `isPending` is true while the chosen photo is uploading or has failed. */
+  onPendingChange: (isPending: boolean) => void;
 }
 
 export function ProfilePhotoField({
   memberId,
   displayName,
   value,
-  ...callbacks
+  onChange,
+  onPendingChange,
 }: ProfilePhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showActionSheet } = useDialogs();
-  const { localUri, upload, pickPhoto, retryUpload, cancelUpload, removePhoto } =
-    useProfilePhotoUpload(callbacks);
-  const isPending = upload !== undefined && upload.status !== 'complete';
-  // A retry would fail again.
-  const isUnsupported = upload?.status === 'failed' && upload.error.code === 'unsupported_photo';
-  const hasPhoto = value !== null || localUri !== undefined;
-  const label = t(hasPhoto ? 'media.profilePhoto.change' : 'media.profilePhoto.add');
-
-  const actions = compact<SheetAction | false>([
-    {
-      label: t('media.profilePhoto.choose'),
-      icon: 'images-outline',
-      requiresConnection: true,
-      onPress: () => pickPhoto('library'),
-    },
-    {
-      label: t('media.sources.takePhoto'),
-      icon: 'camera-outline',
-      requiresConnection: true,
-      onPress: () => pickPhoto('camera'),
-    },
-    isPending &&
-      value !== null && {
-        label: t('media.profilePhoto.keepPrevious'),
-        icon: 'arrow-undo-outline',
-        onPress: cancelUpload,
-      },
-    hasPhoto && {
-      label: t('media.profilePhoto.remove'),
-      icon: 'trash-outline',
-      isDestructive: true,
-      onPress: removePhoto,
-    },
-  ]);
+  const { localUri, hasPicture, pendingUpload, actions, retryUpload } = usePictureUpload({
+    kind: 'avatar',
+    formKey: 'profilePhoto',
+    hasValue: value !== null,
+    onChange: (result) => onChange(result?.url ?? null),
+    onPendingChange,
+  });
+  const label = t(hasPicture ? 'media.profilePhoto.change' : 'media.profilePhoto.add');
 
   return (
     <View style={styles.field}>
@@ -75,7 +48,7 @@ export function ProfilePhotoField({
         style={styles.button}
       >
         <Avatar id={memberId} name={displayName} size="xl">
-          {hasPhoto && (
+          {hasPicture && (
             <MediaImage url={value} localUri={localUri} style={StyleSheet.absoluteFill} />
           )}
         </Avatar>
@@ -86,17 +59,17 @@ export function ProfilePhotoField({
           </AppText>
         </View>
       </AppPressable>
-      {isPending && !isUnsupported && (
+      {pendingUpload && retryUpload && (
         <View style={styles.overlay}>
           <UploadOverlay
-            upload={upload}
+            upload={pendingUpload}
             fileName={t('media.profilePhoto.name')}
             onRetry={retryUpload}
           />
         </View>
       )}
-      {upload?.status === 'failed' && (
-        <InlineError error={upload.error} onRetry={isUnsupported ? undefined : retryUpload} />
+      {pendingUpload?.status === 'failed' && (
+        <InlineError error={pendingUpload.error} onRetry={retryUpload} />
       )}
     </View>
   );

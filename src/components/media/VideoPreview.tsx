@@ -27,6 +27,7 @@ export function VideoPreview({
     >
       <MediaImage
         url={attachment.thumbnailUrl}
+        thumbhash={attachment.thumbhash}
         documentPath={documentPath}
         style={StyleSheet.absoluteFill}
       />

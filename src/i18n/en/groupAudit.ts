@@ -6,6 +6,7 @@ export const groupAudit = {
     group_created: '{{actor}} created the group',
     group_renamed: '{{actor}} renamed the group',
     group_description_changed: '{{actor}} changed the description',
+    group_cover_changed: '{{actor}} changed the cover picture',
     group_made_public: '{{actor}} made the group public',
     group_made_request: '{{actor}} made the group joinable by request',
     group_made_hidden: '{{actor}} made the group hidden',

@@ -81,6 +81,14 @@ export const media = {
     name: 'your photo',
     add: 'Add photo',
     change: 'Change photo',
+  },
+  cover: {
+    title: 'Cover picture',
+    name: 'the cover picture',
+    add: 'Add cover',
+    change: 'Change cover',
+  },
+  picture: {
     choose: 'Choose a photo',
     keepPrevious: 'Keep previous photo',
     remove: 'Remove photo',

@@ -11,9 +11,14 @@ export interface ImageVariant {
   isHighQuality?: boolean;
 }
 
+/** The encoders take at most 100 px, and an extreme aspect ratio crashes the one of iOS. */
+export const THUMBHASH_VARIANT: ImageVariant = { maxEdgePx: 32, isSquare: true };
+
 export interface MediaProcessor {
   /** Writes an upright copy of `file` without metadata. Throws `unsupported_photo`. */
   encodePhoto: (file: LocalFile, variant: ImageVariant) => Promise<LocalImage>;
+  /** Returns the base64 ThumbHash of the central square of `file`. */
+  createThumbhash: (file: LocalFile) => Promise<string>;
   /** Returns null unless `file` is an animated GIF, WebP or PNG. */
   readAnimationInfo: (file: LocalFile) => Promise<AnimationInfo | null>;
   /**

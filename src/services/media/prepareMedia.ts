@@ -3,7 +3,7 @@ import type { LocalFile, LocalImage, PickedFile } from './LocalFile';
 import type { MediaProcessor } from './MediaProcessor';
 
 export interface UploadRequest {
-  kind: AttachmentKind | 'avatar';
+  kind: AttachmentKind | 'avatar' | 'cover';
   file: Omit<PickedFile, 'sizeBytes'>;
 }
 
@@ -16,6 +16,7 @@ interface PreparedMedia {
 const PHOTO_VARIANT = { maxEdgePx: 8192, maxPixelCount: 2048 * 2048 };
 const THUMBNAIL_VARIANT = { maxEdgePx: 4096, maxPixelCount: 800 * 600 };
 const AVATAR_VARIANT = { maxEdgePx: 640, isSquare: true };
+const COVER_VARIANT = { maxEdgePx: 4096, maxPixelCount: 1600 * 1200 };
 const FILE_VARIANT = { maxEdgePx: Infinity, isHighQuality: true };
 /** A list shows a still thumbnail of a larger animation. */
 const MAX_INLINE_ANIMATION_BYTES = 5_000_000;
@@ -68,6 +69,10 @@ export async function prepareMedia(
       return { content: await removeLocation(processor, file) };
     case 'avatar':
       return { content: await processor.encodePhoto(file, AVATAR_VARIANT) };
+    case 'cover': {
+      const content = await processor.encodePhoto(file, COVER_VARIANT);
+      return { content, thumbnail: await processor.encodePhoto(content, THUMBNAIL_VARIANT) };
+    }
     case 'photo':
       return preparePhoto(processor, file);
     case 'video': {

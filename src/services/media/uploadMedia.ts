@@ -5,7 +5,7 @@ import { prepareMedia, type UploadRequest } from './prepareMedia';
 
 export type UploadResult = Pick<
   Attachment,
-  'url' | 'mime' | 'sizeBytes' | 'width' | 'height' | 'thumbnailUrl'
+  'url' | 'mime' | 'sizeBytes' | 'width' | 'height' | 'thumbnailUrl' | 'thumbhash'
 > &
   Pick<DraftAttachment, 'uploadedAt'>;
 
@@ -32,8 +32,15 @@ export async function uploadMedia(
   const uploaded = await mediaStore.upload(content, onProgress, { namespace, signal });
   onStored(uploaded.url);
   const image = 'width' in content ? content : thumbnail;
+  const thumbhash =
+    image &&
+    (await mediaProcessor.createThumbhash(thumbnail ?? image).catch((error: unknown) => {
+      console.warn('createThumbhash failed; the image gets no placeholder', error);
+      return null;
+    }));
   return {
     ...uploaded,
+    ...(thumbhash && { thumbhash }),
     width: image?.width ?? null,
     height: image?.height ?? null,
     thumbnailUrl: uploadedThumbnail?.url ?? null,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../../components/common/Avatar';
+import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowIcon } from '../../../components/common/RowIcon';
@@ -18,7 +18,7 @@ export function PostDestination({ composer }: { composer: PostComposer }): React
     <Card isPadded={false}>
       {!draft.isNews && (
         <ListRow
-          leading={<Avatar id={group?.id ?? ''} name={group?.name ?? ''} shape="square" />}
+          leading={<GroupAvatar group={group ?? { id: '', name: '' }} />}
           title={group?.name ?? t('feed.composer.chooseGroup')}
           subtitle={t(`feed.composer.audience.${group?.visibility ?? 'none'}`)}
           hasChevron={!isEdit}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
@@ -12,12 +12,13 @@ import { useCreateGroupForm } from './useCreateGroupForm';
 
 export function CreateGroupScreen(): ReactElement {
   const { t } = useTranslation();
-  const { form, isHiddenFromCreator, error, createGroup } = useCreateGroupForm();
+  const [isCoverPending, setIsCoverPending] = useState(false);
+  const { form, isHiddenFromCreator, error, createGroup } = useCreateGroupForm(isCoverPending);
   return (
     <Screen title={t('groups.create.title')} background="surface">
       <FormScrollView>
         <FormProvider {...form}>
-          <GroupDetailsFields />
+          <GroupDetailsFields onCoverPendingChange={setIsCoverPending} />
           <FirstAdminsField />
         </FormProvider>
         {isHiddenFromCreator && (
@@ -31,6 +32,7 @@ export function CreateGroupScreen(): ReactElement {
         <Button
           label={t('groups.create.submit')}
           isLoading={form.formState.isSubmitting}
+          disabled={isCoverPending}
           requiresConnection
           onPress={createGroup}
         />

@@ -17,6 +17,7 @@ const INITIAL_VALUES: NewGroupValues = {
   name: '',
   description: '',
   visibility: undefined,
+  cover: null,
   adminIds: [],
 };
 
@@ -27,7 +28,7 @@ interface CreateGroupForm {
   createGroup: () => Promise<void>;
 }
 
-export function useCreateGroupForm(): CreateGroupForm {
+export function useCreateGroupForm(isCoverPending: boolean): CreateGroupForm {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const memberId = useMemberId();
@@ -43,7 +44,7 @@ export function useCreateGroupForm(): CreateGroupForm {
       return newGroup;
     },
   });
-  const allowLeaving = useDiscardPrompt(isDirty);
+  const allowLeaving = useDiscardPrompt(isDirty || isCoverPending);
   const [visibility, adminIds] = useWatch({
     control: form.control,
     name: ['visibility', 'adminIds'],

@@ -1,31 +1,23 @@
 import type { Group } from '@clubroom/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../../api/memberships.api';
 import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { ActionBar } from '../../../components/common/ActionBar';
+import { GroupJoinButton } from '../../../components/groups/GroupJoinButton';
 import { useJoinOption } from '../../../hooks/groups/useJoinOption';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { formatDateTime } from '../../../utils/formatDate';
-import { showErrorToast, showToast } from '../../../utils/toast';
-import { JoinRequestSheet } from './JoinRequestSheet';
+import { showErrorToast } from '../../../utils/toast';
 
 /** Shows a non-member the join option of `group`, or why there is none. */
 export function JoinBar({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const option = useJoinOption(group);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [sendJoin, joining] = membershipsApi.useJoinGroupMutation();
   const [sendWithdrawal, withdrawing] = membershipsApi.useWithdrawGroupRequestMutation();
   const { id: groupId, name } = group;
-
-  async function joinGroup(requestNote?: string | null): Promise<void> {
-    const { isMember } = await sendJoin({ groupId, requestNote }).unwrap();
-    setIsSheetVisible(false);
-    showToast(t(isMember ? 'groups.join.joined' : 'groups.join.requested', { name }));
-  }
 
   async function withdrawRequest(): Promise<void> {
     const isConfirmed = await confirm({
@@ -38,21 +30,7 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
 
   return (
     <ActionBar>
-      {option.type === 'join' && (
-        <Button
-          label={t('groups.join.join')}
-          isLoading={joining.isLoading}
-          requiresConnection
-          onPress={() => joinGroup().catch(showErrorToast)}
-        />
-      )}
-      {option.type === 'request' && (
-        <Button
-          label={t('groups.join.ask')}
-          requiresConnection
-          onPress={() => setIsSheetVisible(true)}
-        />
-      )}
+      {(option.type === 'join' || option.type === 'request') && <GroupJoinButton group={group} />}
       {option.type === 'pending' && (
         <>
           <Notice
@@ -80,12 +58,6 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
       {option.type === 'banned' && (
         <Notice role="status" icon="ban-outline" tint="neutral" message={t('groups.join.banned')} />
       )}
-      <JoinRequestSheet
-        group={group}
-        isVisible={isSheetVisible}
-        onSubmit={joinGroup}
-        onClose={() => setIsSheetVisible(false)}
-      />
     </ActionBar>
   );
 }

@@ -16,14 +16,15 @@ import { useGroupDetailsForm } from './useGroupDetailsForm';
 export function DetailsTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { form, isDirty, error, submit } = useGroupDetailsForm(group);
+  const [isCoverPending, setIsCoverPending] = useState(false);
+  const { form, isDirty, error, submit } = useGroupDetailsForm(group, isCoverPending);
   const [isDeletionVisible, setIsDeletionVisible] = useState(false);
   const isDeletable = canDeleteGroup(group);
   return (
     <>
       <FormScrollView>
         <FormProvider {...form}>
-          <GroupDetailsFields groupId={group.id} />
+          <GroupDetailsFields groupId={group.id} onCoverPendingChange={setIsCoverPending} />
         </FormProvider>
         <Card isPadded={false} style={styles.deletion}>
           <ListRow
@@ -46,7 +47,7 @@ export function DetailsTab({ group }: { group: Group }): ReactElement {
           <InlineError error={error} />
           <Button
             label={t('groups.settings.details.save')}
-            disabled={!isDirty}
+            disabled={!isDirty || isCoverPending}
             isLoading={form.formState.isSubmitting}
             requiresConnection
             onPress={() => submit()}

@@ -17,7 +17,7 @@ import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
 import { useEditForm, type EditForm } from '../../../hooks/useEditForm';
 import { showToast } from '../../../utils/toast';
 
-export function useGroupDetailsForm(group: Group): EditForm<GroupDetails> {
+export function useGroupDetailsForm(group: Group, isCoverPending: boolean): EditForm<GroupDetails> {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const requestCount = usePendingRequestCount(group.id);
@@ -42,18 +42,18 @@ export function useGroupDetailsForm(group: Group): EditForm<GroupDetails> {
 
   const editForm = useEditForm({
     schema: groupDetailsSchema,
-    storedValues: pick(group, ['name', 'description', 'visibility']),
+    storedValues: pick(group, ['name', 'description', 'visibility', 'cover']),
     save: async (details, { visibility: from, ...baseline }) => {
-      const { visibility: to, ...texts } = details;
+      const { visibility: to, ...fields } = details;
       const visibilityChange = from === to ? null : { from, to };
       if (visibilityChange && !(await confirmVisibility(from, to))) return null;
-      await updateGroup({ groupId: group.id, ...texts, baseline, visibilityChange }).unwrap();
+      await updateGroup({ groupId: group.id, ...fields, baseline, visibilityChange }).unwrap();
       showToast(t('groups.settings.details.saved'));
       return details;
     },
   });
   const { form, isDirty, error } = editForm;
-  useDiscardPrompt(isDirty);
+  useDiscardPrompt(isDirty || isCoverPending);
 
   // The admin has to see the other admin's choice before replacing it.
   useEffect(() => {

@@ -1,10 +1,11 @@
 import { DomainError, SECOND_MS } from '@clubroom/domain';
 import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { FileMode } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
 import { eraseImageMetadata } from '../../media/image/eraseImageMetadata';
 import { readAnimationInfo } from '../../media/image/readAnimationInfo';
-import type { MediaProcessor } from '../../media/MediaProcessor';
+import { THUMBHASH_VARIANT, type MediaProcessor } from '../../media/MediaProcessor';
 import type { RandomAccessFile } from '../../media/randomAccessFile';
 import { eraseVideoMetadata } from '../../media/video/eraseVideoMetadata';
 import { encodeImage, encodePhoto } from './encodeImage';
@@ -50,6 +51,9 @@ function withOpenFile<TResult>(
 export const deviceMediaProcessor: MediaProcessor = {
   encodePhoto: async ({ uri, mime }, variant) =>
     encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
+
+  createThumbhash: async (file) =>
+    Image.generateThumbhashAsync((await encodePhoto(file, THUMBHASH_VARIANT)).uri),
 
   readAnimationInfo: ({ uri }) => Promise.resolve(withOpenFile(uri, readAnimationInfo)),
 

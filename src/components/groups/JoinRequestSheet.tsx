@@ -3,10 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BottomSheet } from '../../../components/common/BottomSheet';
-import { Button } from '../../../components/common/Button';
-import { FormTextField } from '../../../components/common/FormTextField';
-import { InlineError } from '../../../components/common/InlineError';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { InlineError } from '../common/InlineError';
 
 interface JoinRequestSheetProps {
   group: Group;
