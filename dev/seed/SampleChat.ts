@@ -19,8 +19,10 @@ export type SampleMessage = [
 ];
 
 export interface SampleChat {
-  /** Absent for a direct chat, whose participants are its two senders. */
+  /** Without it, the participants are the senders. */
   groupId?: string;
+  /** Required for more than two senders outside a group. The first one started the chat. */
+  multiChat?: { channelId: string; name: string | null };
   /** Oldest first. */
   messages: SampleMessage[];
   /** By display name. A participant without an entry has read everything. */

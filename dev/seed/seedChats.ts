@@ -1,4 +1,10 @@
-import { getDirectChannelId, MINUTE_MS, MUTED_FOREVER, type Message } from '@clubroom/domain';
+import {
+  getChannelKind,
+  getDirectChannelId,
+  MINUTE_MS,
+  MUTED_FOREVER,
+  type Message,
+} from '@clubroom/domain';
 import { countBy, difference, identity, invariant, uniq, without } from 'es-toolkit';
 import { updateChannel } from '../../functions/src/chats/updateChannel';
 import { toTimestamp } from '../../functions/src/core/documents';
@@ -9,10 +15,12 @@ import { buildMessage } from './buildMessage';
 import type { SampleChat, SampleMessage } from './SampleChat';
 import { SAMPLE_DIRECT_CHATS } from './sampleDirectChats';
 import { SAMPLE_GROUP_CHATS } from './sampleGroupChats';
+import { SAMPLE_MULTI_CHATS } from './sampleMultiChats';
 import type { SeedData } from './SeedData';
 import { writeChatPrefs } from './writeChatPrefs';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
 import { writeMessages } from './writeMessages';
+import { writeMultiChat } from './writeMultiChat';
 
 const LOGINS = Object.values(TEST_LOGINS);
 
@@ -23,7 +31,7 @@ interface SampleChannel {
 }
 
 function resolveChannel(
-  { groupId, messages }: SampleChat,
+  { groupId, multiChat, messages }: SampleChat,
   { members, groups }: SeedData,
 ): SampleChannel {
   const groupMemberIds = groups.find(({ id }) => id === groupId)?.memberIds ?? [];
@@ -43,7 +51,9 @@ function resolveChannel(
 
   if (groupId !== undefined)
     return { channelId: groupId, participantIds: groupMemberIds, getSenderId };
-  const [firstId, secondId] = uniq(messages.map(getSenderId));
+  const senderIds = uniq(messages.map(getSenderId));
+  if (multiChat) return { channelId: multiChat.channelId, participantIds: senderIds, getSenderId };
+  const [firstId, secondId] = senderIds;
   invariant(firstId && secondId, 'A sample direct chat needs two senders');
   return {
     channelId: getDirectChannelId(firstId, secondId),
@@ -91,6 +101,9 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
   const channel = resolveChannel(chat, seedData);
   const { channelId, participantIds } = channel;
   const messages = await seedMessages(chat, channel);
+  if (chat.multiChat) {
+    await writeMultiChat(chat.multiChat, participantIds, (messages[0]?.createdAt ?? 0) - MINUTE_MS);
+  }
   await updateChannel(adminFirestore, channelId, messages.at(-1)?.createdAt ?? 0);
 
   const readers = (chat.groupId === undefined ? seedData.members : LOGINS).filter(({ id }) =>
@@ -109,7 +122,7 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
         lastReadCursor: { createdAt: lastRead.createdAt, messageId: lastRead.id },
       },
     ]);
-    if (chat.groupId !== undefined) continue;
+    if (getChannelKind(channelId) !== 'direct') continue;
     await adminFirestore
       .doc(`channels/${channelId}/participantStates/${memberId}`)
       .set({ readAt: toTimestamp(lastRead.createdAt), typingAt: null });
@@ -118,6 +131,8 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
 
 export async function seedChats(seedData: SeedData): Promise<void> {
   await Promise.all(
-    [...SAMPLE_DIRECT_CHATS, ...SAMPLE_GROUP_CHATS].map((chat) => seedChat(chat, seedData)),
+    [...SAMPLE_DIRECT_CHATS, ...SAMPLE_MULTI_CHATS, ...SAMPLE_GROUP_CHATS].map((chat) =>
+      seedChat(chat, seedData),
+    ),
   );
 }

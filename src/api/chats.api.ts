@@ -24,7 +24,7 @@ import {
 } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
-import { createCallableMutation } from './core/createRequest';
+import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
@@ -116,6 +116,15 @@ export const chatsApi = baseApi.injectEndpoints({
       }),
     ),
 
+    getDirectChatPermission: build.query(
+      createRequest((services, input: { memberId: string }) => callFunction(services, 'getDirectChatPermission', input)),
+    ),
+
+    createChat: build.mutation(createCallableMutation('createChat')),
+    addChatParticipants: build.mutation(createCallableMutation('addChatParticipants')),
+    removeChatParticipant: build.mutation(createCallableMutation('removeChatParticipant')),
+    leaveChat: build.mutation(createCallableMutation('leaveChat')),
+    renameChat: build.mutation(createCallableMutation('renameChat')),
     repairChannel: build.mutation(createCallableMutation('repairChannel')),
   }),
 });

@@ -1,4 +1,5 @@
-import { collections, messageSchema, type Message } from '@clubroom/domain';
+import { collections, messageSchema, type Message, type SharedKind } from '@clubroom/domain';
+import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createDocumentSubscription } from './core/createSubscription';
@@ -7,6 +8,7 @@ import type { StoreServices } from './StoreServices';
 
 /** Opening at a message reads one page in each direction. */
 export const MESSAGE_PAGE_SIZE = 50;
+export const SHARED_PAGE_SIZE = 24;
 const NEWEST_PAGE_CACHE_KEY = 'newest';
 
 export interface MessageArgument {
@@ -43,6 +45,18 @@ export const messagesApi = baseApi.injectEndpoints({
           createMessagesQuery(firestore, account, channelId),
         ],
         getCacheKey: () => NEWEST_PAGE_CACHE_KEY,
+      }),
+    ),
+
+    listSharedMessages: build.query(
+      createPaginatedList<Message, ListArgument & { channelId: string; kind: SharedKind }>({
+        schema: messageSchema,
+        pageSize: SHARED_PAGE_SIZE,
+        getPath: getMessagesPath,
+        getQueries: ({ firestore }, { channelId, kind }, account) => [
+          query(createMessagesQuery(firestore, account, channelId), where('sharedKinds', 'array-contains', kind)),
+        ],
+        getCacheKey: ({ kind }) => `shared/${kind}`,
       }),
     ),
 

@@ -11,12 +11,17 @@ import { RosterImportScreen } from '../screens/admin/RosterImportScreen/RosterIm
 import { RosterScreen } from '../screens/admin/RosterScreen/RosterScreen';
 import { SystemStatusScreen } from '../screens/admin/SystemStatusScreen/SystemStatusScreen';
 import { PasskeysScreen } from '../screens/auth/PasskeysScreen/PasskeysScreen';
+import { AddChatParticipantsScreen } from '../screens/chats/AddChatParticipantsScreen/AddChatParticipantsScreen';
 import { ArchivedChatsScreen } from '../screens/chats/ArchivedChatsScreen/ArchivedChatsScreen';
 import { BlockedMembersScreen } from '../screens/chats/BlockedMembersScreen/BlockedMembersScreen';
+import { ChatInfoScreen } from '../screens/chats/ChatInfoScreen/ChatInfoScreen';
 import { ChatsScreen } from '../screens/chats/ChatsScreen/ChatsScreen';
 import { ConversationScreen } from '../screens/chats/ConversationScreen/ConversationScreen';
+import { GroupChatMembersScreen } from '../screens/chats/GroupChatMembersScreen/GroupChatMembersScreen';
+import { NewChatScreen } from '../screens/chats/NewChatScreen/NewChatScreen';
 import { NewMessageScreen } from '../screens/chats/NewMessageScreen/NewMessageScreen';
 import { PrivacySettingsScreen } from '../screens/chats/PrivacySettingsScreen/PrivacySettingsScreen';
+import { SharedContentScreen } from '../screens/chats/SharedContentScreen/SharedContentScreen';
 import { DataDeletionScreen } from '../screens/deletion/DataDeletionScreen/DataDeletionScreen';
 import { DeletionRequestsScreen } from '../screens/deletion/DeletionRequestsScreen/DeletionRequestsScreen';
 import { CreateEventScreen } from '../screens/events/CreateEventScreen/CreateEventScreen';
@@ -111,6 +116,11 @@ export const routeDefinitions = {
   },
   ArchivedChats: { component: ArchivedChatsScreen, pane: 'list', emptyDetail: ChatSelectionPrompt },
   NewMessage: { ...FORM, component: NewMessageScreen },
+  NewChat: { ...FORM, component: NewChatScreen },
+  ChatInfo: { component: ChatInfoScreen, pane: 'detail', isTabBarHidden: true },
+  AddChatParticipants: { ...FORM, component: AddChatParticipantsScreen },
+  GroupChatMembers: { component: GroupChatMembersScreen, pane: 'detail', isTabBarHidden: true },
+  SharedContent: { component: SharedContentScreen, pane: 'detail', isTabBarHidden: true },
   NotificationSettings: { component: NotificationSettingsScreen, pane: 'detail' },
   PrivacySettings: { component: PrivacySettingsScreen, pane: 'detail' },
   BlockedMembers: { component: BlockedMembersScreen, pane: 'detail' },

@@ -9,6 +9,7 @@ import { ListRow } from './ListRow';
 
 interface RadioGroupProps<TValue extends string> {
   label: string;
+  hint?: string;
   options: readonly { value: TValue; label: string; description?: string; icon?: IconName }[];
   value: TValue | null | undefined;
   onChange: (value: NoInfer<TValue>) => void;
@@ -17,6 +18,7 @@ interface RadioGroupProps<TValue extends string> {
 
 export function RadioGroup<TValue extends string>({
   label,
+  hint,
   options,
   value,
   onChange,
@@ -52,6 +54,7 @@ export function RadioGroup<TValue extends string>({
           );
         })}
       </Card>
+      {!!hint && <AppText variant="caption" color="textSecondary">{hint}</AppText>}
     </View>
   );
 }

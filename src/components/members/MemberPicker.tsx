@@ -38,6 +38,8 @@ interface MultipleChoiceProps {
 interface CommonProps extends MemberSearchOptions {
   /** By member id, why a member cannot be chosen. Only a search lists these members. */
   unavailableReasons?: ReadonlyMap<string, string>;
+  /** Scrolls with the list, and is hidden during a search. */
+  header?: ReactElement;
 }
 
 /** A searchable list of members, which fills a screen or a full-height sheet. */
@@ -47,6 +49,7 @@ export function MemberPicker({
   onSelectionChange,
   submitButton,
   unavailableReasons,
+  header,
   ...searchOptions
 }: CommonProps & (SingleChoiceProps | MultipleChoiceProps)): ReactElement {
   const { t } = useTranslation();
@@ -133,6 +136,7 @@ export function MemberPicker({
             data={data}
             keyExtractor={({ id }) => id}
             renderItem={renderMember}
+            ListHeaderComponent={isSearching ? null : header}
           />
         )}
       </AsyncContent>

@@ -59,7 +59,7 @@ export const chats = {
     unblocked: '{{name}} is unblocked',
     confirmTitle: 'Block {{name}}?',
     explanation:
-      'Blocked members can’t message you, comment on your group posts (unless they’re an admin) or add you to a group, and you get no notifications from them. Their posts, comments and group messages are collapsed. They aren’t notified.',
+      'Blocked members can’t message you, comment on your group posts (unless they’re an admin) or add you to a group or chat, and you get no notifications from them. Their posts, comments and group messages are collapsed. They aren’t notified.',
     emptyTitle: 'You haven’t blocked anyone',
     emptyMessage: 'You can block a member from their profile or from your chat with them.',
   },
@@ -67,6 +67,12 @@ export const chats = {
     title: 'Privacy',
     directMessageAccess:
       'Admins can’t open your direct chats in Clubroom. They see a message only if it is reported to them.',
+    newChatPolicy: {
+      title: 'Who can start a chat with me',
+      everyone: 'Everyone',
+      sharedGroups: 'Admins and people who share a group with me',
+      explanation: 'This also decides who can add you to a chat. Chats you already have go on.',
+    },
     readReceipts: 'Read receipts and typing',
     readReceiptsDescription:
       'In direct chats, let others see when you’ve read their message and when you’re typing. If you turn this off, you won’t see theirs either.',

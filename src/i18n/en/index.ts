@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@clubroom/domain';
 import { admin } from './admin';
 import { auth } from './auth';
+import { chatInfo } from './chatInfo';
 import { chats } from './chats';
 import { common } from './common';
 import { deletion } from './deletion';
@@ -35,6 +36,7 @@ const errors = {
 export const en = {
   admin,
   auth,
+  chatInfo,
   chats,
   common,
   deletion,

@@ -1,6 +1,50 @@
 export const multiChats = {
   untitled: 'Chat',
   cutOffHistory: 'Messages from before you were added aren’t shown.',
+  notParticipant: 'You’re not in this chat. Someone who is can add you.',
+  participantCount_one: 'Only you',
+  participantCount_other: '{{count}} people',
+  create: {
+    entry: 'Chat with several people',
+    entryHint: 'Up to {{maxCount}}, including you',
+    title: 'New chat',
+    hint: 'Choose two or more people',
+    count: '{{participantCount}} of {{maxCount}} people, including you',
+    next: 'Next',
+    nameTitle: 'Chat with {{names}}',
+    submit: 'Start chat',
+  },
+  add: {
+    title: 'Add people',
+    hint: 'They won’t see earlier messages',
+    full: 'This chat is full',
+    alreadyParticipant: 'Already in this chat',
+    submit_one: 'Add {{count}} person',
+    submit_other: 'Add {{count}} people',
+  },
+  refusal:
+    '{{names}} can’t be added. Some members only accept chats from admins and people who share a group with them.',
+  name: {
+    label: 'Chat name (optional)',
+    hint: 'Everyone in the chat sees the name and can change it.',
+    add: 'Name this chat',
+    change: 'Change name',
+    report: 'Report chat name',
+  },
+  remove: {
+    action: 'Remove from chat',
+    title: 'Remove {{name}} from this chat?',
+    message: 'They won’t be able to read it any more. Their messages stay.',
+    confirm: 'Remove',
+  },
+  leave: {
+    action: 'Leave chat',
+    title: 'Leave “{{title}}”?',
+    message: 'You won’t be able to read its messages any more, even if someone adds you again.',
+    lastMessage: 'You’re the last one here, so the chat and its files will be deleted.',
+    confirm: 'Leave',
+    done: 'You left the chat',
+  },
   notices: {
     created: '{{actor}} started this chat with {{names}}',
     added: '{{actor}} added {{names}}',
@@ -9,7 +53,6 @@ export const multiChats = {
     renamed: '{{actor}} changed the chat’s name',
     ownActor: 'You',
     ownName: 'you',
-    namePair: '{{names}} and {{lastName}}',
   },
   errors: {
     too_few_participants: 'Choose at least two people.',

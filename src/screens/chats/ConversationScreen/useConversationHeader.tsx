@@ -1,20 +1,20 @@
-import { getOtherMemberId, type ClosedReason } from '@clubroom/domain';
-import type { ReactNode } from 'react';
+import { getChannelKind, getOtherMemberId, type ClosedReason } from '@clubroom/domain';
+import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { ChannelAvatar } from '../../../components/chats/ChannelAvatar';
+import { ParticipantAvatarStack } from '../../../components/chats/MultiChatAvatar';
 import type { ScreenHeaderProps } from '../../../components/common/ScreenHeader';
 import { MemberBadges } from '../../../components/members/MemberBadges';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
+import { useChannelSubtitle } from '../../../hooks/chats/useChannelSubtitle';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useChatMenuActions } from '../../../hooks/chats/useChatMenuActions';
-import { useGroup } from '../../../hooks/groups/useGroup';
+import { useChatSubjectAction } from '../../../hooks/chats/useChatSubjectAction';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { formatCount } from '../../../utils/formatNumber';
-import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { Deferred } from './Deferred';
 import { TypingStatus } from './presence/TypingStatus';
 
@@ -29,53 +29,34 @@ export function useConversationHeader(
   const getMember = useMemberLookup();
   const otherId = getOtherMemberId(channelId, memberId);
   const otherMember = otherId === null ? null : getMember(otherId);
-  const group = useGroup(otherId === null ? channelId : null).value;
+  const kind = getChannelKind(channelId);
+  const subtitle = useChannelSubtitle(channelId);
   const title = useChannelTitle(channelId);
   const chatActions = useChatMenuActions(channelId);
+  const subjectAction = useChatSubjectAction(channelId);
   const blockAction = useBlockAction(otherId ?? memberId);
 
-  if (closedReason === 'notParticipant') return { title: t('chats.groupChat') };
-
-  function renderSubtitle(): ReactNode {
-    if (otherMember) {
-      const joinDate = formatJoinDate(otherMember);
-      if (closedReason !== null) return joinDate;
-      return (
-        <Deferred fallback={joinDate}>
-          <TypingStatus channelId={channelId}>{joinDate}</TypingStatus>
-        </Deferred>
-      );
-    }
-    if (!group) return undefined;
-    const count = group.memberCount;
-    return t('messages.memberCount', { count, formattedCount: formatCount(count) });
+  if (closedReason === 'notParticipant') {
+    return { title: t(kind === 'multi' ? 'multiChats.untitled' : 'chats.groupChat') };
   }
 
-  function openDetails(): void {
-    if (otherId === null) navigation.navigate('Group', { groupId: channelId });
-    else navigation.navigate('MemberProfile', { memberId: otherId });
-  }
+  const openChatInfo = (): void => navigation.navigate('ChatInfo', { channelId });
 
   function getMenuActions(): SheetAction[] {
-    if (closedReason === 'deleted') return chatActions;
-    return otherId === null
-      ? [
-          { label: t('messages.viewGroup'), icon: 'people-outline', onPress: openDetails },
-          ...chatActions,
-        ]
-      : [
-          { label: t('messages.viewProfile'), icon: 'person-outline', onPress: openDetails },
-          ...chatActions,
-          blockAction,
-        ];
+    return compact<SheetAction | false | null>([
+      { label: t('chatInfo.title'), icon: 'information-circle-outline', onPress: openChatInfo },
+      subjectAction,
+      ...chatActions,
+      kind === 'direct' && closedReason !== 'deleted' && blockAction,
+    ]);
   }
 
   return {
     title,
-    subtitle: renderSubtitle(),
-    leading: <ChannelAvatar channelId={channelId} title={title} size="sm" />,
+    subtitle: kind === 'direct' && closedReason === null ? (<Deferred fallback={subtitle}><TypingStatus channelId={channelId}>{subtitle}</TypingStatus></Deferred>) : subtitle,
+    leading: kind === 'multi' ? <ParticipantAvatarStack channelId={channelId} maxCount={2} background="header" /> : <ChannelAvatar channelId={channelId} title={title} size="sm" />,
     titleAccessory: otherMember && <MemberBadges badges={otherMember.badges} />,
-    onTitlePress: closedReason === 'deleted' ? undefined : openDetails,
+    onTitlePress: openChatInfo,
     actions: [
       {
         icon: 'search',

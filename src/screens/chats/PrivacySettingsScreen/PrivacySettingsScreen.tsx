@@ -1,16 +1,20 @@
+import { NEW_CHAT_POLICIES } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { Notice } from '../../../components/common/Notice';
+import { RadioGroup } from '../../../components/common/RadioGroup';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useUpdateMemberSettings } from '../../../hooks/chats/useUpdateMemberSettings';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 
 export function PrivacySettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const result = useMemberSettings();
   const updateSettings = useUpdateMemberSettings();
   return (
@@ -18,6 +22,14 @@ export function PrivacySettingsScreen(): ReactElement {
       <AsyncContent result={result}>
         {(settings) => (
           <FormScrollView>
+            <RadioGroup
+              label={t('chats.privacy.newChatPolicy.title')}
+              hint={t(isOnline ? 'chats.privacy.newChatPolicy.explanation' : 'common.requiresConnection')}
+              options={NEW_CHAT_POLICIES.map((value) => ({ value, label: t(`chats.privacy.newChatPolicy.${value}`) }))}
+              value={settings.newChatPolicy}
+              disabled={!isOnline}
+              onChange={(newChatPolicy) => updateSettings({ newChatPolicy })}
+            />
             <Card isPadded={false}>
               <SwitchRow
                 label={t('chats.privacy.readReceipts')}

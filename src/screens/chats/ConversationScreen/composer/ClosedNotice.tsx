@@ -1,4 +1,4 @@
-import { getOtherMemberId, type ClosedReason } from '@clubroom/domain';
+import { getChannelKind, getOtherMemberId, type ClosedReason } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,7 +27,7 @@ export function ClosedNotice({ channelId, reason }: ClosedNoticeProps): ReactEle
         role="status"
         tint="neutral"
         icon="lock-closed-outline"
-        message={t(`messages.closed.${reason}`, { name: displayName })}
+        message={getChannelKind(channelId) === 'multi' ? t('multiChats.notParticipant') : t(`messages.closed.${reason}`, { name: displayName })}
         action={reason === 'blocked' ? { label: t('messages.closed.unblock'), onPress } : undefined}
       />
     </View>

@@ -6,6 +6,7 @@ import { useMemberSummaries } from '../../../../hooks/members/useMemberSummaries
 import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../../hooks/useAccount';
 import { createStyles } from '../../../../theme';
+import { formatNameList } from '../../../../utils/groups/formatNameList';
 
 interface NoticeRowProps {
   actorId: string;
@@ -24,16 +25,14 @@ export const NoticeRow = memo(function NoticeRow({
   const names = useMemberSummaries(notice.memberIds).map(({ id, displayName }) =>
     id === memberId ? t('multiChats.notices.ownName') : displayName,
   );
-  const lastName = names.pop() ?? '';
+  const isOwnJoin = notice.type === 'added' && notice.memberIds.includes(memberId);
   return (
     <AppText variant="caption" color="textSecondary" isCentered style={styles.notice}>
       {t(`multiChats.notices.${notice.type}`, {
         actor: actorId === memberId ? t('multiChats.notices.ownActor') : actor.displayName,
-        names:
-          names.length === 0
-            ? lastName
-            : t('multiChats.notices.namePair', { names: names.join(', '), lastName }),
+        names: formatNameList(names),
       })}
+      {isOwnJoin && `\n${t('multiChats.cutOffHistory')}`}
     </AppText>
   );
 });

@@ -72,7 +72,9 @@ export function buildConversationRows(sources: RowSources): ConversationRow[] {
     if (message.createdAt >= dayEndMs) {
       const dayStartMs = new Date(message.createdAt).setHours(0, 0, 0, 0);
       dayEndMs = new Date(message.createdAt).setHours(24, 0, 0, 0);
-      const isHistoryStart = sources.isHistoryCutOff && !sources.hasOlder && rowCount === 0;
+      // The notice that adds a participant explains the cut-off itself.
+      const isHistoryStart =
+        sources.isHistoryCutOff && !sources.hasOlder && rowCount === 0 && !message.notice;
       rows.push({
         type: 'day',
         key: `day-${dayStartMs}`,

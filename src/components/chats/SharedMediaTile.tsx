@@ -1,0 +1,61 @@
+import { collections, getDisplayKind, type Attachment } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SharedItem } from '../../hooks/chats/useSharedItems';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { createStyles } from '../../theme';
+import { formatDate } from '../../utils/formatDate';
+import { AppPressable } from '../common/AppPressable';
+import { Icon } from '../common/Icon';
+import { MediaImage } from '../media/MediaImage';
+
+/** A square of its parent's width that opens a photo or video of a message. */
+export function SharedMediaTile({ item: { message, content: attachment } }: { item: SharedItem<Attachment> }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const name = useMemberSummary(message.senderId).displayName;
+  const documentPath = collections.messages.getDocumentPath(message.channelId, message.id);
+  const isVideo = getDisplayKind(attachment) === 'video';
+
+  function openViewer(): void {
+    const photos = message.attachments.filter((item) => getDisplayKind(item) === 'photo');
+    if (isVideo) navigation.navigate('VideoViewer', { attachment, documentPath });
+    else navigation.navigate('PhotoViewer', { photos, initialIndex: photos.indexOf(attachment), documentPath });
+  }
+
+  return (
+    <AppPressable
+      aria-label={t(isVideo ? 'chatInfo.shared.video' : 'chatInfo.shared.photo', { name, date: formatDate(message.createdAt) })}
+      onPress={openViewer}
+      style={styles.tile}
+    >
+      <MediaImage
+        url={attachment.thumbnailUrl ?? (isVideo ? null : attachment.url)}
+        documentPath={documentPath}
+        fallback={!isVideo && <Icon name="image-outline" color="borderStrong" />}
+        style={StyleSheet.absoluteFill}
+      />
+      {isVideo && (
+        <View style={styles.playBadge}>
+          <Icon name="play" size="sm" color="onMedia" />
+        </View>
+      )}
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, spacing }) => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: '100%',
+    aspectRatio: 1,
+    borderRadius: radii.sm,
+    overflow: 'hidden',
+    backgroundColor: colors.field,
+  },
+  playBadge: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.scrim },
+}));
