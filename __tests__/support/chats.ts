@@ -7,6 +7,7 @@ import {
   type Message,
 } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
 import { writeMessages } from '../../dev/seed/writeMessages';
 import { createChat } from '../../functions/src/chats/multiChatCallables';
 import { parseDocument } from '../../functions/src/core/documents';
@@ -65,4 +66,13 @@ export async function createTestChat(
     ipAddress: '',
   });
   return channelId;
+}
+
+/** Stores a message with the server's time, which orders it exactly against joins. */
+export async function storeCurrentMessage(overrides: Partial<Message>) {
+  const { id, ...fields } = buildMessage(overrides);
+  const now = FieldValue.serverTimestamp();
+  const reference = adminFirestore.doc(collections.messages.getDocumentPath(fields.channelId, id));
+  await reference.set({ ...fields, createdAt: now, updatedAt: now });
+  return reference;
 }

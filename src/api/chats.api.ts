@@ -117,7 +117,9 @@ export const chatsApi = baseApi.injectEndpoints({
     ),
 
     getDirectChatPermission: build.query(
-      createRequest((services, input: { memberId: string }) => callFunction(services, 'getDirectChatPermission', input)),
+      createRequest((services, input: { memberId: string }) =>
+        callFunction(services, 'getDirectChatPermission', input),
+      ),
     ),
 
     createChat: build.mutation(createCallableMutation('createChat')),

@@ -54,7 +54,10 @@ export const messagesApi = baseApi.injectEndpoints({
         pageSize: SHARED_PAGE_SIZE,
         getPath: getMessagesPath,
         getQueries: ({ firestore }, { channelId, kind }, account) => [
-          query(createMessagesQuery(firestore, account, channelId), where('sharedKinds', 'array-contains', kind)),
+          query(
+            createMessagesQuery(firestore, account, channelId),
+            where('sharedKinds', 'array-contains', kind),
+          ),
         ],
         getCacheKey: ({ kind }) => `shared/${kind}`,
       }),

@@ -31,3 +31,11 @@ export async function waitForRegistration(page: Page, member: { id: string }) {
   await waitUntil(async () => (await readTokenOwnerId(token)) === member.id);
   return async () => (await readPushes(token)).map(({ body }) => body);
 }
+
+/** Selects each of `displayNames` in a multiple-choice member picker. */
+export async function chooseMembers(page: Page, ...displayNames: string[]) {
+  for (const name of displayNames) {
+    await page.getByRole('searchbox').fill(name);
+    await page.getByRole('checkbox', { name }).first().click();
+  }
+}

@@ -12,7 +12,7 @@ import { triggerlessContext } from '../../support/triggerlessContext';
 const { firestore } = triggerlessContext;
 const readData = async (path: string) => (await firestore.doc(path).get()).data();
 
-test('deletes the comments of deleted posts, repairs attachments and opens reports, once', async () => {
+test('deletes the comments of deleted posts, repairs and indexes attachments and opens reports, once', async () => {
   const authorId = randomUUID();
   const keyPrefix = `uploads/${authorId}/`;
   const url = await storeObject(keyPrefix + randomUUID(), 'image/jpeg', Buffer.from('photo'));
@@ -44,6 +44,7 @@ test('deletes the comments of deleted posts, repairs attachments and opens repor
   expect(await readData(`comments/${orphan.id}`)).toBeUndefined();
   expect(await listObjectKeys(keyPrefix)).toEqual([]);
   expect((await readData(messagePath))?.attachments).toEqual(comment.attachments);
+  expect((await readData(messagePath))?.sharedKinds).toEqual(['media']);
   expect(await readData(reportPath)).toEqual({ resolvedAt: null });
   expect(await runMigration(firestore, CONTENT_STEPS)).toBe(0);
 });

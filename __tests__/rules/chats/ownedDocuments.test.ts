@@ -63,6 +63,7 @@ const OWNED_DOCUMENTS = [
     invalidChanges: [
       { isMessagePreviewEnabled: 'no' },
       { isReadReceiptEnabled: null },
+      { newChatPolicy: 'nobody' },
       { notificationPreferences: { news: 1 } },
       { notificationPreferences: { unknownKind: true } },
     ],

@@ -14,7 +14,8 @@ interface ChannelAvatarProps {
 
 export function ChannelAvatar({ channelId, title, size }: ChannelAvatarProps): ReactElement {
   const otherMemberId = getOtherMemberId(channelId, useMemberId());
-  if (getChannelKind(channelId) === 'multi') return <MultiChatAvatar channelId={channelId} size={size} />;
+  if (getChannelKind(channelId) === 'multi')
+    return <MultiChatAvatar channelId={channelId} size={size} />;
   return otherMemberId === null ? (
     <GroupAvatar group={{ id: channelId, name: title }} size={size} />
   ) : (

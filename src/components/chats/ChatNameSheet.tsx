@@ -21,9 +21,17 @@ interface ChatNameSheetProps {
 }
 
 /** Keeps the typed name while it is closed. */
-export function ChatNameSheet({ storedName, submitLabel, onSubmit, ...sheetProps }: ChatNameSheetProps): ReactElement {
+export function ChatNameSheet({
+  storedName,
+  submitLabel,
+  onSubmit,
+  ...sheetProps
+}: ChatNameSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { form, error, submit } = useEditForm<z.input<typeof formSchema>, z.output<typeof formSchema>>({
+  const { form, error, submit } = useEditForm<
+    z.input<typeof formSchema>,
+    z.output<typeof formSchema>
+  >({
     schema: formSchema,
     storedValues: { name: storedName ?? '' },
     save: async ({ name }) => {
@@ -44,7 +52,12 @@ export function ChatNameSheet({ storedName, submitLabel, onSubmit, ...sheetProps
         onSubmitEditing={submitName}
       />
       <InlineError error={error} />
-      <Button label={submitLabel} isLoading={form.formState.isSubmitting} requiresConnection onPress={submitName} />
+      <Button
+        label={submitLabel}
+        isLoading={form.formState.isSubmitting}
+        requiresConnection
+        onPress={submitName}
+      />
     </BottomSheet>
   );
 }

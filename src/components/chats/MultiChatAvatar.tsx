@@ -18,11 +18,18 @@ function useAvatarMemberIds(channelId: string): string[] {
 }
 
 /** Two participants on a diagonal, in the square of one avatar. */
-export function MultiChatAvatar({ channelId, size = 'md' }: { channelId: string; size?: AvatarSize }): ReactElement {
+export function MultiChatAvatar({
+  channelId,
+  size = 'md',
+}: {
+  channelId: string;
+  size?: AvatarSize;
+}): ReactElement {
   const styles = useStyles();
   const width = useTheme().avatarSizes[size];
   const [backId, frontId] = useAvatarMemberIds(channelId);
-  if (backId === undefined || frontId === undefined) return <Avatar id={channelId} name="" size={size} />;
+  if (backId === undefined || frontId === undefined)
+    return <Avatar id={channelId} name="" size={size} />;
   return (
     <View aria-hidden style={{ width, height: width }}>
       <MemberAvatar memberId={backId} size={INNER_SIZES[size]} />

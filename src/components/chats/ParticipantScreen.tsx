@@ -6,12 +6,20 @@ import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 
 /** A `Screen` that shows `children` only while the member takes part in `channelId`. */
-export function ParticipantScreen({ channelId, children, ...screenProps }: ComponentProps<typeof Screen> & { channelId: string }): ReactElement {
+export function ParticipantScreen({
+  channelId,
+  children,
+  ...screenProps
+}: ComponentProps<typeof Screen> & { channelId: string }): ReactElement {
   const { t } = useTranslation();
   const isParticipant = isChannelParticipant(useAccount(), channelId);
   return (
     <Screen {...screenProps}>
-      {isParticipant ? children : <EmptyState icon="lock-closed-outline" title={t('chatInfo.notParticipant')} />}
+      {isParticipant ? (
+        children
+      ) : (
+        <EmptyState icon="lock-closed-outline" title={t('chatInfo.notParticipant')} />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,11 @@ import { formatNameList } from '../../utils/groups/formatNameList';
 import { Notice } from '../common/Notice';
 
 /** Names the members who could not be added to a chat, above the picker. */
-export function RefusalNotice({ memberIds }: { memberIds: readonly string[] }): ReactElement | null {
+export function RefusalNotice({
+  memberIds,
+}: {
+  memberIds: readonly string[];
+}): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const names = formatNameList(useMemberSummaries(memberIds).map(({ displayName }) => displayName));
@@ -20,5 +24,11 @@ export function RefusalNotice({ memberIds }: { memberIds: readonly string[] }): 
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', marginHorizontal: spacing.lg, marginTop: spacing.md },
+  frame: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '35%',
+    marginHorizontal: spacing.lg,
+    marginTop: spacing.md,
+  },
 }));

@@ -12,7 +12,11 @@ import { Icon } from '../common/Icon';
 import { MediaImage } from '../media/MediaImage';
 
 /** A square of its parent's width that opens a photo or video of a message. */
-export function SharedMediaTile({ item: { message, content: attachment } }: { item: SharedItem<Attachment> }): ReactElement {
+export function SharedMediaTile({
+  item: { message, content: attachment },
+}: {
+  item: SharedItem<Attachment>;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -23,12 +27,20 @@ export function SharedMediaTile({ item: { message, content: attachment } }: { it
   function openViewer(): void {
     const photos = message.attachments.filter((item) => getDisplayKind(item) === 'photo');
     if (isVideo) navigation.navigate('VideoViewer', { attachment, documentPath });
-    else navigation.navigate('PhotoViewer', { photos, initialIndex: photos.indexOf(attachment), documentPath });
+    else
+      navigation.navigate('PhotoViewer', {
+        photos,
+        initialIndex: photos.indexOf(attachment),
+        documentPath,
+      });
   }
 
   return (
     <AppPressable
-      aria-label={t(isVideo ? 'chatInfo.shared.video' : 'chatInfo.shared.photo', { name, date: formatDate(message.createdAt) })}
+      aria-label={t(isVideo ? 'chatInfo.shared.video' : 'chatInfo.shared.photo', {
+        name,
+        date: formatDate(message.createdAt),
+      })}
       onPress={openViewer}
       style={styles.tile}
     >

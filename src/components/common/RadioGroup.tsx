@@ -54,7 +54,11 @@ export function RadioGroup<TValue extends string>({
           );
         })}
       </Card>
-      {!!hint && <AppText variant="caption" color="textSecondary">{hint}</AppText>}
+      {!!hint && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }

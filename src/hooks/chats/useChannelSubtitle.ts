@@ -14,7 +14,8 @@ export function useChannelSubtitle(channelId: string): string | undefined {
   const otherId = getOtherMemberId(channelId, memberId);
   const otherMember = useMemberSummary(otherId ?? memberId);
   const chat = useMultiChat(channelId);
-  const count = useGroup(getChannelKind(channelId) === 'group' ? channelId : null).value?.memberCount;
+  const count = useGroup(getChannelKind(channelId) === 'group' ? channelId : null).value
+    ?.memberCount;
   if (otherId !== null) return formatJoinDate(otherMember);
   if (chat) return t('multiChats.participantCount', { count: chat.memberIds.length });
   if (count === undefined) return undefined;

@@ -1,4 +1,11 @@
-import { getChannelKind, getSharedKind, listWebUrls, type Attachment, type Message, type SharedKind } from '@clubroom/domain';
+import {
+  getChannelKind,
+  getSharedKind,
+  listWebUrls,
+  type Attachment,
+  type Message,
+  type SharedKind,
+} from '@clubroom/domain';
 import { useEffect, useMemo } from 'react';
 import { messagesApi, SHARED_PAGE_SIZE } from '../../api/messages.api';
 import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
@@ -19,14 +26,18 @@ interface SharedContents {
   link: string;
 }
 
-const CONTENT_SELECTORS: { [TKind in SharedKind]: (message: Message) => SharedContents[TKind][] } = {
-  media: ({ attachments }) => attachments.filter((item) => getSharedKind(item) === 'media'),
-  file: ({ attachments }) => attachments.filter((item) => getSharedKind(item) === 'file'),
-  link: ({ text }) => listWebUrls(text),
-};
+const CONTENT_SELECTORS: { [TKind in SharedKind]: (message: Message) => SharedContents[TKind][] } =
+  {
+    media: ({ attachments }) => attachments.filter((item) => getSharedKind(item) === 'media'),
+    file: ({ attachments }) => attachments.filter((item) => getSharedKind(item) === 'file'),
+    link: ({ text }) => listWebUrls(text),
+  };
 
 /** Lists what was shared in `channelId`, newest first, without the messages that the conversation collapses. */
-export function useSharedItems<TKind extends SharedKind>(channelId: string, kind: TKind): SharedItems<SharedContents[TKind]> {
+export function useSharedItems<TKind extends SharedKind>(
+  channelId: string,
+  kind: TKind,
+): SharedItems<SharedContents[TKind]> {
   const list = usePaginatedList(messagesApi.endpoints.listSharedMessages, { channelId, kind });
   const blockedMemberIds = useBlockedMemberIds();
   const { items: messages, hasOlder, loadOlder } = list;
@@ -35,7 +46,11 @@ export function useSharedItems<TKind extends SharedKind>(channelId: string, kind
     return messages
       .filter(({ senderId }) => isDirect || !blockedMemberIds.has(senderId))
       .flatMap((message) =>
-        CONTENT_SELECTORS[kind](message).map((content, index) => ({ key: `${message.id}/${index}`, message, content })),
+        CONTENT_SELECTORS[kind](message).map((content, index) => ({
+          key: `${message.id}/${index}`,
+          message,
+          content,
+        })),
       );
   }, [channelId, kind, messages, blockedMemberIds]);
 

@@ -24,7 +24,8 @@ export const messages = {
     deleted: 'This member has left Clubroom, so this chat is closed.',
     inactive: '{{name}} isn’t an active member right now, so this chat is closed.',
     blocked: 'You blocked {{name}}. They can’t message you.',
-    restricted: '{{name}} only accepts new chats from admins and people who share a group with them.',
+    restricted:
+      '{{name}} only accepts new chats from admins and people who share a group with them.',
     unblock: 'Unblock',
   },
   list: {

@@ -12,7 +12,13 @@ import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMultiChat } from '../../../hooks/chats/useMultiChat';
 import { useStyles } from './styles';
 
-function RenameButton({ channelId, storedName }: { channelId: string; storedName?: string | null }): ReactElement {
+function RenameButton({
+  channelId,
+  storedName,
+}: {
+  channelId: string;
+  storedName?: string | null;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [renameChat] = chatsApi.useRenameChatMutation();
@@ -20,7 +26,15 @@ function RenameButton({ channelId, storedName }: { channelId: string; storedName
   const label = t(storedName ? 'multiChats.name.change' : 'multiChats.name.add');
   return (
     <>
-      <Button label={label} icon="pencil" variant="secondary" isCompact requiresConnection onPress={() => setIsSheetVisible(true)} style={styles.nameButton} />
+      <Button
+        label={label}
+        icon="pencil"
+        variant="secondary"
+        isCompact
+        requiresConnection
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.nameButton}
+      />
       <ChatNameSheet
         isVisible={isSheetVisible}
         title={label}
@@ -41,12 +55,21 @@ export function ChatIdentity({ channelId }: { channelId: string }): ReactElement
   return (
     <View style={styles.identity}>
       {chat ? (
-        <ParticipantAvatarStack channelId={channelId} maxCount={4} size="lg" background="background" />
+        <ParticipantAvatarStack
+          channelId={channelId}
+          maxCount={4}
+          size="lg"
+          background="background"
+        />
       ) : (
         <ChannelAvatar channelId={channelId} title={title} size="xl" />
       )}
-      <AppText variant="title" isCentered style={styles.title}>{title}</AppText>
-      <AppText variant="small" color="textSecondary" isCentered>{subtitle}</AppText>
+      <AppText variant="title" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText variant="small" color="textSecondary" isCentered>
+        {subtitle}
+      </AppText>
       {chat && <RenameButton channelId={channelId} storedName={chat.name} />}
     </View>
   );

@@ -12,7 +12,11 @@ import { GroupChatSections } from './GroupChatSections';
 import { MultiChatSections } from './MultiChatSections';
 import { SharedSection } from './SharedSection';
 
-const SECTIONS_BY_KIND = { direct: DirectChatSections, multi: MultiChatSections, group: GroupChatSections };
+const SECTIONS_BY_KIND = {
+  direct: DirectChatSections,
+  multi: MultiChatSections,
+  group: GroupChatSections,
+};
 
 export function ChatInfoScreen({ route }: ScreenProps<{ channelId: string }>): ReactElement {
   const { channelId } = route.params;

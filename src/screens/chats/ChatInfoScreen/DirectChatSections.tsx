@@ -18,7 +18,12 @@ export function DirectChatSections({ channelId }: { channelId: string }): ReactE
   return (
     <>
       <CardSection title={t('chatInfo.participants')} isPadded={false}>
-        <MemberRow memberId={otherId} subtitle={profileAction?.label} hasChevron={profileAction !== null} onPress={profileAction?.onPress} />
+        <MemberRow
+          memberId={otherId}
+          subtitle={profileAction?.label}
+          hasChevron={profileAction !== null}
+          onPress={profileAction?.onPress}
+        />
         <MemberRow memberId={memberId} tags={<Tag label={t('messages.you')} tint="neutral" />} />
       </CardSection>
       {profileAction && <ActionCard actions={[blockAction]} />}

@@ -15,12 +15,19 @@ function useIsNewChatRestricted(channelId: string, otherId: string | null): bool
   const account = useAccount();
   const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const isNew = useAppSelector((state) => otherId !== null && !selectChannelsById(state)[channelId]);
+  const isNew = useAppSelector(
+    (state) => otherId !== null && !selectChannelsById(state)[channelId],
+  );
   const isConfirmedNew = useAppSelector((state) => isNew && !selectChatListStatus(state).isStale);
   const hasFailedMessage = useAppSelector(
-    (state) => isNew && selectChats(state).some((chat) => chat.channelId === channelId && chat.outboxStatus === 'failed'),
+    (state) =>
+      isNew &&
+      selectChats(state).some(
+        (chat) => chat.channelId === channelId && chat.outboxStatus === 'failed',
+      ),
   );
-  const [readPermission, { currentData, originalArgs }] = chatsApi.useLazyGetDirectChatPermissionQuery();
+  const [readPermission, { currentData, originalArgs }] =
+    chatsApi.useLazyGetDirectChatPermissionQuery();
   const checkedId = isConfirmedNew && isVisible && isOnline ? otherId : null;
   // A new group or role changes the answer, and a failed message suggests that the policy has changed.
   useEffect(() => {
@@ -38,6 +45,10 @@ export function useClosedReason(channelId: string): ClosedReason | null {
   const otherMember =
     otherId === null
       ? null
-      : { status: getMember(otherId).status, isBlocked: blockedMemberIds.has(otherId), isRestricted };
+      : {
+          status: getMember(otherId).status,
+          isBlocked: blockedMemberIds.has(otherId),
+          isRestricted,
+        };
   return getClosedReason(account, channelId, otherMember);
 }

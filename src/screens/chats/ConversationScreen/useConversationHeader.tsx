@@ -53,8 +53,20 @@ export function useConversationHeader(
 
   return {
     title,
-    subtitle: kind === 'direct' && closedReason === null ? (<Deferred fallback={subtitle}><TypingStatus channelId={channelId}>{subtitle}</TypingStatus></Deferred>) : subtitle,
-    leading: kind === 'multi' ? <ParticipantAvatarStack channelId={channelId} maxCount={2} background="header" /> : <ChannelAvatar channelId={channelId} title={title} size="sm" />,
+    subtitle:
+      kind === 'direct' && closedReason === null ? (
+        <Deferred fallback={subtitle}>
+          <TypingStatus channelId={channelId}>{subtitle}</TypingStatus>
+        </Deferred>
+      ) : (
+        subtitle
+      ),
+    leading:
+      kind === 'multi' ? (
+        <ParticipantAvatarStack channelId={channelId} maxCount={2} background="header" />
+      ) : (
+        <ChannelAvatar channelId={channelId} title={title} size="sm" />
+      ),
     titleAccessory: otherMember && <MemberBadges badges={otherMember.badges} />,
     onTitlePress: openChatInfo,
     actions: [

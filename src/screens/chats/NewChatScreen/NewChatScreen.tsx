@@ -21,7 +21,9 @@ export function NewChatScreen(): ReactElement {
   const navigation = useAppNavigation();
   const memberId = useMemberId();
   const excludedIds = useMemo(() => [memberId], [memberId]);
-  const { selectedIds, refusedIds, selectMembers, applyResult } = useInviteeSelection(MAX_CHAT_PARTICIPANT_COUNT - 1);
+  const { selectedIds, refusedIds, selectMembers, applyResult } = useInviteeSelection(
+    MAX_CHAT_PARTICIPANT_COUNT - 1,
+  );
   const names = formatNameList(useMemberSummaries(selectedIds).map(getShortName));
   const [idempotencyKey] = useState(useServices().generateId);
   const [sendCreation] = chatsApi.useCreateChatMutation();
@@ -31,7 +33,9 @@ export function NewChatScreen(): ReactElement {
   const hasEnoughParticipants = participantCount >= MIN_CHAT_PARTICIPANT_COUNT;
 
   // The answer can precede the change of the account, without which the chat would open as closed.
-  const isChannelLoaded = useAppSelector((state) => channelId !== null && channelId in selectChannelsById(state));
+  const isChannelLoaded = useAppSelector(
+    (state) => channelId !== null && channelId in selectChannelsById(state),
+  );
   useEffect(() => {
     if (channelId !== null && isChannelLoaded) navigation.replace('Conversation', { channelId });
   }, [navigation, channelId, isChannelLoaded]);
@@ -44,7 +48,11 @@ export function NewChatScreen(): ReactElement {
   return (
     <Screen
       title={t('multiChats.create.title')}
-      subtitle={hasEnoughParticipants ? t('multiChats.create.count', { participantCount, maxCount: MAX_CHAT_PARTICIPANT_COUNT }) : t('multiChats.create.hint')}
+      subtitle={
+        hasEnoughParticipants
+          ? t('multiChats.create.count', { participantCount, maxCount: MAX_CHAT_PARTICIPANT_COUNT })
+          : t('multiChats.create.hint')
+      }
       background="surface"
     >
       <RefusalNotice memberIds={refusedIds} />

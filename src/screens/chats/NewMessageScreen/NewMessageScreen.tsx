@@ -18,7 +18,18 @@ export function NewMessageScreen(): ReactElement {
     <Screen title={t('chats.newMessage')} background="surface">
       <MemberPicker
         excludedIds={excludedIds}
-        header={<ListRow leading={<RowIcon name="people" />} title={<AppText weight="semibold" color="primaryText">{t('multiChats.create.entry')}</AppText>} subtitle={t('multiChats.create.entryHint', { maxCount: MAX_CHAT_PARTICIPANT_COUNT })} onPress={() => navigation.replace('NewChat')} />}
+        header={
+          <ListRow
+            leading={<RowIcon name="people" />}
+            title={
+              <AppText weight="semibold" color="primaryText">
+                {t('multiChats.create.entry')}
+              </AppText>
+            }
+            subtitle={t('multiChats.create.entryHint', { maxCount: MAX_CHAT_PARTICIPANT_COUNT })}
+            onPress={() => navigation.replace('NewChat')}
+          />
+        }
         onSelect={(otherMemberId) =>
           navigation.replace('Conversation', {
             channelId: getDirectChannelId(memberId, otherMemberId),

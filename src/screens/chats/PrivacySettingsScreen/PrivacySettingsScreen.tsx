@@ -24,8 +24,13 @@ export function PrivacySettingsScreen(): ReactElement {
           <FormScrollView>
             <RadioGroup
               label={t('chats.privacy.newChatPolicy.title')}
-              hint={t(isOnline ? 'chats.privacy.newChatPolicy.explanation' : 'common.requiresConnection')}
-              options={NEW_CHAT_POLICIES.map((value) => ({ value, label: t(`chats.privacy.newChatPolicy.${value}`) }))}
+              hint={t(
+                isOnline ? 'chats.privacy.newChatPolicy.explanation' : 'common.requiresConnection',
+              )}
+              options={NEW_CHAT_POLICIES.map((value) => ({
+                value,
+                label: t(`chats.privacy.newChatPolicy.${value}`),
+              }))}
               value={settings.newChatPolicy}
               disabled={!isOnline}
               onChange={(newChatPolicy) => updateSettings({ newChatPolicy })}

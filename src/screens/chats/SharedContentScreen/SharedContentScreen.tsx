@@ -9,14 +9,21 @@ import { FileList, LinkList, MediaGrid } from './SharedLists';
 
 const LIST_COMPONENTS = { media: MediaGrid, file: FileList, link: LinkList };
 
-export function SharedContentScreen({ route }: ScreenProps<{ channelId: string; kind: SharedKind }>): ReactElement {
+export function SharedContentScreen({
+  route,
+}: ScreenProps<{ channelId: string; kind: SharedKind }>): ReactElement {
   const { channelId } = route.params;
   const { t } = useTranslation();
   const channelTitle = useChannelTitle(channelId);
   const [kind, setKind] = useState(route.params.kind);
   const ListComponent = LIST_COMPONENTS[kind];
   return (
-    <ParticipantScreen channelId={channelId} title={t('chatInfo.shared.title')} subtitle={channelTitle} background="surface">
+    <ParticipantScreen
+      channelId={channelId}
+      title={t('chatInfo.shared.title')}
+      subtitle={channelTitle}
+      background="surface"
+    >
       <TopTabs
         tabs={SHARED_KINDS.map((key) => ({ key, label: t(`chatInfo.shared.tabs.${key}`) }))}
         selectedKey={kind}

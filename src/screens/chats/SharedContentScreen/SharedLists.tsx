@@ -8,7 +8,11 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Spinner } from '../../../components/common/Spinner';
 import { SHARED_KIND_ICONS } from '../../../constants/sharedKindIcons';
-import { useSharedItems, type SharedItem, type SharedItems } from '../../../hooks/chats/useSharedItems';
+import {
+  useSharedItems,
+  type SharedItem,
+  type SharedItems,
+} from '../../../hooks/chats/useSharedItems';
 import { SharedFileRow, SharedLinkRow } from './SharedRows';
 import { useStyles } from './styles';
 
@@ -22,13 +26,24 @@ interface SharedListProps<TContent> {
   renderItem: (item: SharedItem<TContent>) => ReactElement;
 }
 
-function SharedList<TContent>({ kind, list, columnCount, renderItem }: SharedListProps<TContent>): ReactElement {
+function SharedList<TContent>({
+  kind,
+  list,
+  columnCount,
+  renderItem,
+}: SharedListProps<TContent>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <AsyncContent
       result={list}
-      empty={<EmptyState icon={SHARED_KIND_ICONS[kind]} title={t(`chatInfo.shared.empty.${kind}`)} message={t('chatInfo.shared.emptyMessage')} />}
+      empty={
+        <EmptyState
+          icon={SHARED_KIND_ICONS[kind]}
+          title={t(`chatInfo.shared.empty.${kind}`)}
+          message={t('chatInfo.shared.emptyMessage')}
+        />
+      }
     >
       {(items) => (
         <AppList
@@ -68,10 +83,14 @@ export function MediaGrid({ channelId }: { channelId: string }): ReactElement {
 
 export function FileList({ channelId }: { channelId: string }): ReactElement {
   const list = useSharedItems(channelId, 'file');
-  return <SharedList kind="file" list={list} renderItem={(item) => <SharedFileRow item={item} />} />;
+  return (
+    <SharedList kind="file" list={list} renderItem={(item) => <SharedFileRow item={item} />} />
+  );
 }
 
 export function LinkList({ channelId }: { channelId: string }): ReactElement {
   const list = useSharedItems(channelId, 'link');
-  return <SharedList kind="link" list={list} renderItem={(item) => <SharedLinkRow item={item} />} />;
+  return (
+    <SharedList kind="link" list={list} renderItem={(item) => <SharedLinkRow item={item} />} />
+  );
 }

@@ -38,7 +38,11 @@ function ShowInChatButton({ message: { id, channelId } }: { message: Message }):
   );
 }
 
-export function SharedFileRow({ item: { key, message, content } }: { item: SharedItem<Attachment> }): ReactElement {
+export function SharedFileRow({
+  item: { key, message, content },
+}: {
+  item: SharedItem<Attachment>;
+}): ReactElement {
   const styles = useStyles();
   const documentPath = collections.messages.getDocumentPath(message.channelId, message.id);
   return (
@@ -55,12 +59,20 @@ export function SharedFileRow({ item: { key, message, content } }: { item: Share
   );
 }
 
-export function SharedLinkRow({ item: { message, content: url } }: { item: SharedItem<string> }): ReactElement {
+export function SharedLinkRow({
+  item: { message, content: url },
+}: {
+  item: SharedItem<string>;
+}): ReactElement {
   return (
     <ListRow
       role="link"
       leading={<RowIcon name="link" />}
-      title={<AppText color="primaryText" numberOfLines={2}>{url.replace(/^https:\/\//, '')}</AppText>}
+      title={
+        <AppText color="primaryText" numberOfLines={2}>
+          {url.replace(/^https:\/\//, '')}
+        </AppText>
+      }
       subtitle={<Origin message={message} />}
       action={<ShowInChatButton message={message} />}
       onPress={() => openUrl(url)}

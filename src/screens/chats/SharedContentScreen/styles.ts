@@ -5,7 +5,12 @@ export const useStyles = createStyles(({ spacing }) => ({
   spinner: { padding: spacing.lg },
   grid: { flex: 1, paddingHorizontal: spacing.xs },
   cell: { padding: spacing.xxs },
-  fileItem: { gap: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  fileItem: {
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   fileLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   file: { flex: 1 },
 }));

@@ -27,7 +27,11 @@ export function ClosedNotice({ channelId, reason }: ClosedNoticeProps): ReactEle
         role="status"
         tint="neutral"
         icon="lock-closed-outline"
-        message={getChannelKind(channelId) === 'multi' ? t('multiChats.notParticipant') : t(`messages.closed.${reason}`, { name: displayName })}
+        message={
+          getChannelKind(channelId) === 'multi'
+            ? t('multiChats.notParticipant')
+            : t(`messages.closed.${reason}`, { name: displayName })
+        }
         action={reason === 'blocked' ? { label: t('messages.closed.unblock'), onPress } : undefined}
       />
     </View>

@@ -1,0 +1,66 @@
+import { SAMPLE_MULTI_CHANNEL_ID } from '../../../dev/seed/sampleMultiChats';
+import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
+import { chooseMembers, getChatRow } from '../../e2e/chats/chatHelpers';
+import { createTestMember, writeDocuments } from '../../support/admin';
+import { expect, getButton, test } from '../../support/browser';
+import { captureScreen } from '../../support/captureScreen';
+
+test('chat info of a multi-person chat', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.member, { path: `/chats/${SAMPLE_MULTI_CHANNEL_ID}` });
+  await expect(page.getByRole('article').getByText('Sunday at eight, then.')).toBeVisible();
+  await captureScreen(page, 'multi-chat');
+
+  await page.getByRole('heading', { name: 'Kofi, Ada' }).click();
+  await expect(page.getByRole('button', { name: 'Photo from Kofi' })).toHaveCount(4);
+  await captureScreen(page, 'chat-info');
+  await getButton(page, 'Leave chat').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'chat-info-participants');
+
+  await getButton(page, 'Photos and videos').click();
+  for (const [tab, role, name] of [
+    ['Photos', 'button', 'Photo from Kofi'],
+    ['Files', 'button', 'Coast route'],
+    ['Links', 'link', 'timetable'],
+  ] as const) {
+    await page.getByRole('tab', { name: tab }).click();
+    await expect(page.getByRole(role, { name }).first()).toBeVisible();
+    await captureScreen(page, `shared-${tab.toLowerCase()}`);
+  }
+});
+
+test('chat info of a direct and a group chat', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.member, { path: '/chats' });
+  await expect(getChatRow(page, 'Kofi, Ada')).toBeVisible();
+  await captureScreen(page, 'multi-chat-row');
+  for (const [title, lastAction, name] of [
+    ['Noor Example', 'Block', 'chat-info-direct'],
+    ['Book Circle', 'Leave group', 'chat-info-group'],
+  ] as const) {
+    await getChatRow(page, title).click();
+    await page.getByRole('heading', { name: title }).click();
+    await expect(getButton(page, lastAction)).toBeVisible();
+    await captureScreen(page, name);
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, lastAction)).toBeHidden();
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('new chat with a refused member', async ({ openApp }) => {
+  const restricted = await createTestMember({ displayName: 'Rosalind Example' });
+  await writeDocuments([[`memberSettings/${restricted.id}`, { newChatPolicy: 'sharedGroups' }]]);
+  const page = await openApp(TEST_LOGINS.member, { path: '/chats' });
+  await getButton(page, 'New message').click();
+  await page.getByRole('button', { name: 'Chat with several people' }).click();
+  await chooseMembers(page, 'Noor Example', 'Rosalind Example');
+  await page.getByRole('searchbox').fill('');
+  await captureScreen(page, 'new-chat');
+
+  await getButton(page, 'Next').click();
+  await expect(getButton(page, 'Start chat')).toBeVisible();
+  await captureScreen(page, 'new-chat-name');
+  await getButton(page, 'Start chat').click();
+  await expect(page.getByText('Rosalind Example can’t be added.')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await captureScreen(page, 'new-chat-refused');
+});
