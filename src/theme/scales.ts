@@ -34,6 +34,8 @@ export const sizes = {
   formMaxWidth: 560,
   signInCardMaxWidth: 440,
   promptMaxWidth: 340,
+  /** Includes the gaps beside the card. */
+  memberCardMinWidth: 160,
   memberChipMaxWidth: 240,
   multilineField: 120,
 } as const;

@@ -67,7 +67,7 @@ test('filters and searches the directory, live and offline', async ({
   await getSearchField(page).fill('quillon');
   await expect(page.getByRole('tab', { name: 'New · 1', selected: true })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'All · 3' })).toBeVisible();
-  await expectRowTexts(getRows(page), ['Renée QuillonNew']);
+  await expectRowTexts(getRows(page), ['Renée QuillonJoined']);
 
   await getSearchField(page).fill('strasse quillon');
   await page.getByRole('button', { name: 'Show 1 match in All' }).click();
@@ -88,7 +88,7 @@ test('filters and searches the directory, live and offline', async ({
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
   await page.context().setOffline(true);
   await getSearchField(page).fill('soren quillon');
-  await page.getByRole('button', { name: 'Show everyone' }).click();
+  await page.getByRole('button', { name: 'Clear filters' }).click();
   await page.getByRole('button', { name: 'Message Søren Quillon' }).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
 });

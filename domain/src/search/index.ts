@@ -3,3 +3,4 @@ export * from './createSearchIndex';
 export * from './findHighlightRanges';
 export * from './messageSearch';
 export * from './normalizeSearchText';
+export { attributeQuery } from './rankedSearch';

@@ -1,13 +1,11 @@
 import { collections, fieldShardSchema, type FieldShard } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { noop } from 'es-toolkit/function/noop';
-import { collection, query, where } from 'firebase/firestore';
-import { toTimestamp } from '../core/documents';
 import type { LiveSource } from '../core/LiveQuery';
-import { observeQuery, type Observable } from '../core/observe';
+import type { Observable } from '../core/observe';
 import { openSubscription } from '../core/openSubscription';
 import type { StoreServices } from '../StoreServices';
-import { CURSOR_OVERLAP_MS, getTokenIssuedAt } from './directoryQueries';
+import { getTokenIssuedAt, observeFieldShards } from './directoryQueries';
 import { ShardCache } from './ShardCache';
 
 /** A shard keeps its index, so that its new version overwrites its cached row. */
@@ -34,17 +32,11 @@ export function createFieldShardSource(
   // Moves the cursor past an earlier burst of changes, which the overlap would otherwise reread.
   let tokenIssuedAt = 0;
 
-  const observeShards: Observable<FieldShard> = (onValue, onError) => {
-    const sinceMs = Math.max(0, (cache.cursor ?? 0) - CURSOR_OVERLAP_MS);
-    const changeQuery = query(
-      collection(firestore, path),
-      where('updatedAt', '>', toTimestamp(sinceMs)),
-    );
-    return observeQuery(changeQuery, fieldShardSchema)(
+  const observeShards: Observable<FieldShard> = (onValue, onError) =>
+    observeFieldShards(firestore, cache.cursor)(
       (changedShards, metadata) => onValue(mergeShards(storedShards, changedShards), metadata),
       onError,
     );
-  };
 
   function storeResult(shards: FieldShard[]): void {
     storedShards = shards;

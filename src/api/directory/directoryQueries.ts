@@ -2,9 +2,11 @@ import {
   collections,
   DIRECTORY_SHARD_COUNT,
   directoryShardSchema,
+  fieldShardSchema,
   memberDocumentSchema,
   MINUTE_MS,
   type DirectoryEntries,
+  type FieldShard,
   type MemberDocument,
 } from '@clubroom/domain';
 import { keyBy } from 'es-toolkit/array/keyBy';
@@ -22,7 +24,7 @@ import {
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../services/AppServices';
 import { parseDocuments, toTimestamp } from '../core/documents';
-import { INCLUDE_METADATA } from '../core/observe';
+import { INCLUDE_METADATA, observeQuery, type Observable } from '../core/observe';
 import { withTimeout } from '../core/withTimeout';
 
 /** `updatedAt` is request time, so a write can commit after one with a later timestamp. */
@@ -95,5 +97,19 @@ export function watchMemberChanges(
       });
     },
     onError,
+  );
+}
+
+/** Follows the field shards that changed since `cursor`, or for null all of them. */
+export function observeFieldShards(
+  firestore: Firestore,
+  cursor: number | null,
+): Observable<FieldShard> {
+  const shards = collection(firestore, collections.fieldShards.getPath());
+  return observeQuery(
+    cursor === null
+      ? shards
+      : query(shards, where('updatedAt', '>', toTimestamp(cursor - CURSOR_OVERLAP_MS))),
+    fieldShardSchema,
   );
 }

@@ -28,7 +28,7 @@ export function Chip({
   ...pressableProps
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'primaryText' : 'textSecondary';
+  const color = isSelected ? 'onPrimary' : 'textSecondary';
   return (
     <AppPressable
       {...pressableProps}
@@ -73,7 +73,7 @@ const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
-  selected: { borderColor: colors.primaryBorder, backgroundColor: colors.primarySoft },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },
 }));

@@ -30,10 +30,12 @@ interface PostListProps {
   groupId: string | null;
   /** Scrolls with the posts, or with the empty state. */
   header?: ReactNode;
+  /** Follows the first post, so that the first screen always reaches one, or the empty state. */
+  afterFirstPost?: ReactNode;
 }
 
 /** Lists the posts of `groupId`, or for null the Feed. */
-export function PostList({ groupId, header }: PostListProps): ReactElement {
+export function PostList({ groupId, header, afterFirstPost }: PostListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -65,6 +67,7 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
           ) : (
             <EmptyGroupPosts groupId={groupId} canPost={isGroupMember(account, groupId)} />
           )}
+          {afterFirstPost}
         </ScrollView>
       }
     >
@@ -78,12 +81,15 @@ export function PostList({ groupId, header }: PostListProps): ReactElement {
             data={items}
             keyExtractor={(post) => post.id}
             getItemType={getPostType}
-            renderItem={({ item: post }) => (
-              <PostCard
-                post={post}
-                group={pageGroup ?? myGroups?.find((group) => group.id === post.groupId)}
-                isAuthorBlocked={blockedMemberIds.has(post.authorId)}
-              />
+            renderItem={({ item: post, index }) => (
+              <>
+                <PostCard
+                  post={post}
+                  group={pageGroup ?? myGroups?.find((group) => group.id === post.groupId)}
+                  isAuthorBlocked={blockedMemberIds.has(post.authorId)}
+                />
+                {index === 0 && afterFirstPost}
+              </>
             )}
             ListHeaderComponent={
               <>

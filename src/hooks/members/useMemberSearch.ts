@@ -1,7 +1,7 @@
 import type { DirectoryEntry } from '@clubroom/domain';
 import { useMemo } from 'react';
+import { selectSession } from '../../reducers/session.reducer';
 import { selectMemberSearchIndex } from '../../store/members/directorySelectors';
-import { useMemberId } from '../useAccount';
 import { useAppSelector } from '../useAppStore';
 
 export interface MemberSearchOptions {
@@ -24,7 +24,7 @@ export function useMemberSearch(
   }: MemberSearchOptions = {},
 ): DirectoryEntry[] {
   const searchIndex = useAppSelector(selectMemberSearchIndex);
-  const ownId = useMemberId();
+  const ownId = useAppSelector((state) => selectSession(state).memberId);
   const includedIdSet = useMemo(() => memberIds && new Set(memberIds), [memberIds]);
   const excludedIdSet = useMemo(() => excludedIds && new Set(excludedIds), [excludedIds]);
   return useMemo(

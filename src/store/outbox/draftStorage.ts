@@ -51,6 +51,14 @@ export function saveDraft(key: string): AppThunk<Promise<void>> {
   };
 }
 
+/** Starts the draft of `key` with `text`, unless the member has already begun one. */
+export function prefillDraft(key: string, text: string): AppThunk {
+  return (dispatch, getState) => {
+    if (selectDraft(getState(), key).id === null)
+      dispatch(draftChanged({ key, changes: { text } }));
+  };
+}
+
 function getUnsentText(draftText: string, sentText: string): string {
   const text = draftText.trimStart();
   if (sentText.startsWith(text)) return '';

@@ -14,6 +14,12 @@ export function getJoinDay(joinedAt: number): Moment {
     : moment(joinedAt).startOf('day');
 }
 
+/** The year of `getJoinDay`, which is too slow to call for every member. */
+export function getJoinYear(joinedAt: number): number {
+  const date = new Date(joinedAt);
+  return joinedAt % DAY_MS === 0 ? date.getUTCFullYear() : date.getFullYear();
+}
+
 function isFutureDay(day: Moment, nowMs: number): boolean {
   return day.format('YYYY-MM-DD') > moment(nowMs).format('YYYY-MM-DD');
 }

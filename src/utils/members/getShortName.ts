@@ -1,7 +1,15 @@
-import type { MemberSummary } from '../../types/MemberSummary';
+import type { DirectoryEntry } from '@clubroom/domain';
 
-/** The first word of a company's name or of "Former member" is no name. */
-export function getShortName({ displayName, badges, status }: MemberSummary): string {
-  const isPerson = status !== 'deleted' && !badges.includes('company');
-  return isPerson ? displayName.replace(/ .*/, '') : displayName;
+/** A first word such as "Dr.", "J." or "Sample," is no given name. */
+const NON_GIVEN_NAME_PATTERN = /[.,]$|^(?:\p{L}|dr|mr|mrs|ms|mx|prof|rev|sir)$/iu;
+
+/** Returns a person's first name, or the whole name where its first word is not one. */
+export function getShortName({
+  displayName,
+  badges,
+}: Pick<DirectoryEntry, 'displayName' | 'badges'>): string {
+  const [firstWord = displayName] = displayName.split(/\s/);
+  return badges.includes('company') || NON_GIVEN_NAME_PATTERN.test(firstWord)
+    ? displayName
+    : firstWord;
 }

@@ -8,6 +8,7 @@ import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBrand } from '../../../hooks/useBrand';
 import { useIsSplitLayout } from '../../../hooks/useIsSplitLayout';
+import { NewMembersStrip } from './NewMembersStrip';
 
 export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -35,7 +36,7 @@ export function FeedScreen(): ReactElement {
       }}
     >
       <UnsentNotice />
-      <PostList groupId={null} header={<PasskeyOffer />} />
+      <PostList groupId={null} afterFirstPost={<NewMembersStrip />} header={<PasskeyOffer />} />
     </Screen>
   );
 }

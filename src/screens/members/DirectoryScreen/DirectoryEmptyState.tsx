@@ -1,36 +1,33 @@
 import { NEW_MEMBER_PERIOD_DAYS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { formatCount } from '../../../utils/formatNumber';
-import type { DirectoryFilter } from './useDirectoryListing';
 
 interface DirectoryEmptyStateProps {
-  filter: DirectoryFilter;
-  matchCountInAll: number;
-  onChange: (changes: Partial<DirectoryFilter>) => void;
+  /** True if a query or a chip excludes members. */
+  isNarrowed: boolean;
+  /** Defined if All has matches. */
+  showAllAction: ButtonProps | undefined;
+  /** Defined if a chip is selected. */
+  onClearChips: (() => void) | undefined;
 }
 
 /** Offers to clear the filter that excludes every member. */
 export function DirectoryEmptyState({
-  filter: { query, badge },
-  matchCountInAll: count,
-  onChange,
+  isNarrowed,
+  showAllAction,
+  onClearChips,
 }: DirectoryEmptyStateProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrowed = query.trim() !== '' || badge !== null;
-
-  if (count > 0) {
+  if (showAllAction) {
     const key = isNarrowed ? 'noNewMatches' : 'noNewMembers';
-    const label = isNarrowed
-      ? t('directory.showMatchesInAll', { count, formattedCount: formatCount(count) })
-      : t('directory.showAll');
     return (
       <EmptyState
         icon={isNarrowed ? 'search' : 'people-outline'}
         title={t(`directory.${key}`)}
         message={t(`directory.${key}Hint`, { dayCount: NEW_MEMBER_PERIOD_DAYS })}
-        action={{ label, onPress: () => onChange({ tab: 'all' }) }}
+        action={showAllAction}
       />
     );
   }
@@ -38,12 +35,8 @@ export function DirectoryEmptyState({
     <EmptyState
       icon="search"
       title={t('members.noMatches')}
-      message={t(badge ? `directory.badgeFilterHints.${badge}` : 'members.noMatchesHint')}
-      action={
-        badge
-          ? { label: t('directory.removeFilter'), onPress: () => onChange({ badge: null }) }
-          : undefined
-      }
+      message={t(onClearChips ? 'directory.noFilterMatchesHint' : 'directory.noMatchesHint')}
+      action={onClearChips && { label: t('directory.clearFilters'), onPress: onClearChips }}
     />
   );
 }

@@ -1,14 +1,21 @@
+import type { ProfileField } from '@clubroom/domain';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { AppList } from '../../../components/common/AppList';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import type { SearchListProps } from '../../../hooks/search/useSearchListProps';
 import { MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
-import type { DirectoryItem, DirectoryListing, DirectorySection } from './directoryItems';
+import type { DirectoryFilter } from './directoryFilter';
+import {
+  arrangeCards,
+  type DirectoryItem,
+  type DirectoryListing,
+  type DirectorySection,
+} from './directoryItems';
 import { DirectoryRow } from './DirectoryRow';
 import { LetterIndex } from './LetterIndex';
+import { NewMemberCard } from './NewMemberCard';
 import { useStyles } from './styles';
-import type { DirectoryFilter } from './useDirectoryListing';
 
 /** The mean character width of Inter 600, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.53;
@@ -19,18 +26,24 @@ interface RowLayout {
   /** The number of characters that fit on the name's line. */
   lineLength: number;
   isJoinDateCompact: boolean;
+  /** The number of cards in a row. */
+  columnCount: number;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** A shorter list is quicker to scroll than to jump through. */
 const MIN_INDEXED_ITEM_COUNT = 20;
+/** Bounds the queries for groups in common, which a new organization would need for everyone. */
+const MAX_GROUP_QUERY_ROW_COUNT = 8;
 
 interface DirectoryListProps {
   listProps: SearchListProps<DirectoryItem>;
   listing: DirectoryListing;
+  fields: ProfileField[];
   filter: DirectoryFilter;
   nowMs: number;
   header: ReactElement;
+  footer: ReactElement | null;
   empty: ReactElement;
 }
 
@@ -47,53 +60,94 @@ function useRowLayout(hasLetterIndex: boolean): RowLayout {
     isJoinDateCompact:
       getLineLength(typography.small.fontSize * Math.min(fontScale, MAX_BAR_FONT_SCALE)) <
       FULL_JOIN_DATE_LENGTHS[isLargeText ? 'largeText' : 'regular'],
+    columnCount: Math.max(
+      1,
+      Math.floor(listWidth / (sizes.memberCardMinWidth * Math.max(1, fontScale))),
+    ),
     onLayout: ({ nativeEvent }) => setListWidth(nativeEvent.layout.width),
   };
 }
 
 function getItemKey(item: DirectoryItem): string {
-  return typeof item === 'string' ? item : item.id;
+  if (typeof item === 'string') return item;
+  return Array.isArray(item) ? `cards/${item[0]?.entry.id}` : item.entry.id;
 }
 
 function getItemType(item: DirectoryItem): string {
-  return typeof item;
+  return Array.isArray(item) ? 'cards' : typeof item;
 }
 
 export function DirectoryList({
   listProps,
   listing: { items, sections },
+  fields,
   filter,
   nowMs,
   header,
+  footer,
   empty,
 }: DirectoryListProps): ReactElement {
   const styles = useStyles();
-  const { query, tab } = filter;
+  const { query, tab, sortOrder } = filter;
   const hasLetterIndex =
-    tab === 'all' && sections.length > 1 && items.length >= MIN_INDEXED_ITEM_COUNT;
-  const { lineLength, isJoinDateCompact, onLayout } = useRowLayout(hasLetterIndex);
+    tab === 'all' &&
+    sortOrder === 'name' &&
+    sections.length > 1 &&
+    items.length >= MIN_INDEXED_ITEM_COUNT;
+  const { lineLength, isJoinDateCompact, columnCount, onLayout } = useRowLayout(hasLetterIndex);
+  const hasCards = tab === 'new';
+  const data = useMemo(
+    () => (hasCards ? arrangeCards(items, columnCount) : items),
+    [hasCards, items, columnCount],
+  );
   const headingIndices = useMemo(() => sections.map(({ itemIndex }) => itemIndex), [sections]);
   // A scrolled list keeps its rows in position through a live change or a new width, until the
   // filter changes.
   const [scrolledFilter, setScrolledFilter] = useState<DirectoryFilter | null>(null);
 
   const renderItem = useCallback(
-    ({ item }: { item: DirectoryItem }) =>
-      typeof item === 'string' ? (
-        <View style={styles.heading}>
-          <SectionHeading title={item} />
+    ({ item, index }: { item: DirectoryItem; index: number }) => {
+      if (typeof item === 'string') {
+        return (
+          <View style={!hasCards && styles.heading}>
+            <SectionHeading title={item} />
+          </View>
+        );
+      }
+      const commonProps = { fields, query, nowMs };
+      return Array.isArray(item) ? (
+        <View style={styles.cardRow}>
+          {item.map((member, columnIndex) => (
+            <View key={columnIndex} style={[styles.cardCell, { width: `${100 / columnCount}%` }]}>
+              <NewMemberCard
+                {...commonProps}
+                member={member}
+                shouldReadGroups={query === '' && index < MAX_GROUP_QUERY_ROW_COUNT}
+              />
+            </View>
+          ))}
         </View>
       ) : (
         <DirectoryRow
+          {...commonProps}
           member={item}
-          query={query}
-          nowMs={nowMs}
           lineLength={lineLength}
           isJoinDateCompact={isJoinDateCompact}
           style={hasLetterIndex && styles.indexedRow}
         />
-      ),
-    [styles, query, nowMs, lineLength, isJoinDateCompact, hasLetterIndex],
+      );
+    },
+    [
+      styles,
+      fields,
+      query,
+      nowMs,
+      lineLength,
+      isJoinDateCompact,
+      columnCount,
+      hasCards,
+      hasLetterIndex,
+    ],
   );
 
   function scrollToSection({ itemIndex }: DirectorySection): void {
@@ -119,12 +173,13 @@ export function DirectoryList({
         onScroll={({ nativeEvent }) =>
           setScrolledFilter(nativeEvent.contentOffset.y > 0 ? filter : null)
         }
-        data={items}
+        data={data}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        stickyHeaderIndices={headingIndices}
+        stickyHeaderIndices={hasCards ? undefined : headingIndices}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
         ListEmptyComponent={empty}
         onLayout={onLayout}
       />

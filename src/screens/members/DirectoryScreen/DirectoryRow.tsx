@@ -1,4 +1,9 @@
-import { getDirectChannelId, isNewMember, type DirectoryEntry } from '@clubroom/domain';
+import {
+  getDirectChannelId,
+  isNewMember,
+  type IndexedMember,
+  type ProfileField,
+} from '@clubroom/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
@@ -11,13 +16,16 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
 import { MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
+import { describeMember } from './describeMember';
+import { DetailText } from './DetailText';
 import { useStyles } from './styles';
 
 /** The approximate width of the New tag, in characters of the name. */
 const NEW_TAG_LENGTH = 6;
 
 interface DirectoryRowProps {
-  member: DirectoryEntry;
+  member: IndexedMember;
+  fields: ProfileField[];
   query: string;
   nowMs: number;
   /** The number of characters that fit on the name's line. */
@@ -32,6 +40,7 @@ interface DirectoryRowProps {
  */
 export const DirectoryRow = memo(function DirectoryRow({
   member,
+  fields,
   query,
   nowMs,
   lineLength,
@@ -43,16 +52,17 @@ export const DirectoryRow = memo(function DirectoryRow({
   const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const ownId = useMemberId();
-  const isSelected = useIsRouteSelected('MemberProfile', { memberId: member.id });
-  const isOwnRow = member.id === ownId;
-  const joinDate = formatJoinDate(member, nowMs, isJoinDateCompact ? 'compact' : undefined);
-  const newTag = <NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />;
+  const { entry } = member;
+  const isSelected = useIsRouteSelected('MemberProfile', { memberId: entry.id });
+  const isOwnRow = entry.id === ownId;
+  const { nameQuery, details } = describeMember(member, fields, query);
+  const newTag = <NewMemberTag joinedAt={entry.joinedAt} nowMs={nowMs} />;
 
   return (
     <MemberRow
-      memberId={member.id}
-      query={query}
-      lineLength={lineLength - (isNewMember(member.joinedAt, nowMs) ? NEW_TAG_LENGTH : 0)}
+      memberId={entry.id}
+      query={nameQuery}
+      lineLength={lineLength - (isNewMember(entry.joinedAt, nowMs) ? NEW_TAG_LENGTH : 0)}
       tags={!isLargeText && newTag}
       subtitle={
         <View style={styles.subtitleLine}>
@@ -64,21 +74,26 @@ export const DirectoryRow = memo(function DirectoryRow({
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.subtitle}
           >
-            {isOwnRow ? t('directory.ownSubtitle', { joinDate }) : joinDate}
+            {isOwnRow && t('directory.ownPrefix')}
+            {details.length > 0 ? (
+              <DetailText details={details} />
+            ) : (
+              formatJoinDate(entry, nowMs, isJoinDateCompact ? 'compact' : undefined)
+            )}
           </AppText>
         </View>
       }
       isSelected={isSelected}
-      onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
+      onPress={() => navigation.navigate('MemberProfile', { memberId: entry.id })}
       action={
         !isOwnRow && (
           <IconButton
             icon="chatbubble-outline"
             color="primaryText"
-            label={t('directory.messageMember', { name: member.displayName })}
+            label={t('directory.messageMember', { name: entry.displayName })}
             onPress={() =>
               navigation.navigate('Conversation', {
-                channelId: getDirectChannelId(ownId, member.id),
+                channelId: getDirectChannelId(ownId, entry.id),
               })
             }
           />

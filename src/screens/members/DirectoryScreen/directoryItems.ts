@@ -1,9 +1,9 @@
-import { getIndexLetter, type DirectoryEntry } from '@clubroom/domain';
+import { getIndexLetter, type DirectoryEntry, type IndexedMember } from '@clubroom/domain';
 import { memoize } from 'es-toolkit/function/memoize';
-import { formatJoinPeriod, getJoinDay } from '../../../utils/members/formatJoinDate';
+import { formatJoinPeriod, getJoinDay, getJoinYear } from '../../../utils/members/formatJoinDate';
 
-/** A string is a heading. */
-export type DirectoryItem = DirectoryEntry | string;
+/** A string is a heading, and an array a row of cards. */
+export type DirectoryItem = IndexedMember | IndexedMember[] | string;
 
 export interface DirectorySection {
   heading: string;
@@ -12,18 +12,17 @@ export interface DirectorySection {
 }
 
 export interface DirectoryListing {
-  items: DirectoryItem[];
+  items: (IndexedMember | string)[];
   sections: DirectorySection[];
 }
 
 function insertHeadings(
-  members: DirectoryEntry[],
-  getHeading: (member: DirectoryEntry) => string,
+  members: IndexedMember[],
+  getHeading: (entry: DirectoryEntry) => string,
 ): DirectoryListing {
-  const items: DirectoryItem[] = [];
-  const sections: DirectorySection[] = [];
+  const { items, sections }: DirectoryListing = { items: [], sections: [] };
   for (const member of members) {
-    const heading = getHeading(member);
+    const heading = getHeading(member.entry);
     if (heading !== sections.at(-1)?.heading) {
       sections.push({ heading, itemIndex: items.length });
       items.push(heading);
@@ -34,17 +33,46 @@ function insertHeadings(
 }
 
 /** `members` must be in alphabetical order. */
-export function listByLetter(members: DirectoryEntry[]): DirectoryListing {
+export function listByLetter(members: IndexedMember[]): DirectoryListing {
   return insertHeadings(members, getIndexLetter);
 }
 
-/** Sorts by day first: west of UTC, the instant of a roster date falls on the previous day. */
-export function listByJoinDate(members: DirectoryEntry[], nowMs: number): DirectoryListing {
+/** Sorts by period first: west of UTC, the instant of a roster date falls on the previous day. */
+function createJoinComparator(
+  getPeriod: (joinedAt: number) => number,
+): (left: IndexedMember, right: IndexedMember) => number {
+  return ({ entry: left }, { entry: right }) =>
+    getPeriod(left.joinedAt) - getPeriod(right.joinedAt) || left.joinedAt - right.joinedAt;
+}
+
+/** Newest first. */
+export function listByJoinDate(members: IndexedMember[], nowMs: number): DirectoryListing {
   const getJoinDayMs = memoize((joinedAt: number) => getJoinDay(joinedAt).valueOf());
   const getHeading = memoize((joinDayMs: number) => formatJoinPeriod(joinDayMs, nowMs));
-  const newestFirst = [...members].sort(
-    (left, right) =>
-      getJoinDayMs(right.joinedAt) - getJoinDayMs(left.joinedAt) || right.joinedAt - left.joinedAt,
-  );
+  const compareMembers = createJoinComparator(getJoinDayMs);
+  const newestFirst = [...members].sort((left, right) => compareMembers(right, left));
   return insertHeadings(newestFirst, ({ joinedAt }) => getHeading(getJoinDayMs(joinedAt)));
+}
+
+/** Earliest first. */
+export function listByJoinYear(members: IndexedMember[]): DirectoryListing {
+  const getYear = memoize(getJoinYear);
+  return insertHeadings([...members].sort(createJoinComparator(getYear)), ({ joinedAt }) =>
+    String(getYear(joinedAt)),
+  );
+}
+
+/** Groups the members under each heading into rows of `columnCount`. */
+export function arrangeCards(
+  items: DirectoryListing['items'],
+  columnCount: number,
+): DirectoryItem[] {
+  const rows: DirectoryItem[] = [];
+  for (const item of items) {
+    const lastRow = rows.at(-1);
+    if (typeof item === 'string') rows.push(item);
+    else if (Array.isArray(lastRow) && lastRow.length < columnCount) lastRow.push(item);
+    else rows.push([item]);
+  }
+  return rows;
 }

@@ -2,13 +2,32 @@ import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
 
 export const useStyles = createStyles(
   ({ colors, fontScale, radii, shadows, sizes, spacing, typography }) => ({
-    chips: {
+    searchBar: { backgroundColor: colors.surface },
+    chips: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
+    sortButton: { alignSelf: 'flex-start', marginLeft: spacing.xs, marginRight: sizes.touchTarget },
+    fieldError: { marginTop: spacing.sm, marginLeft: spacing.lg, marginRight: sizes.touchTarget },
+    footer: { margin: spacing.sm },
+    cardRow: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+    cardCell: { padding: spacing.xs },
+    card: { flexGrow: 1, paddingBottom: spacing.sm },
+    cardProfile: {
+      flexGrow: 1,
+      alignItems: 'center',
+      paddingTop: spacing.lg,
+      paddingBottom: spacing.xs,
+      paddingHorizontal: spacing.sm,
+    },
+    cardName: { alignSelf: 'stretch', marginTop: spacing.sm },
+    cardBadges: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      columnGap: spacing.sm,
-      paddingTop: spacing.sm,
-      paddingHorizontal: spacing.lg,
+      justifyContent: 'center',
+      gap: spacing.xs,
+      marginVertical: spacing.xxs,
     },
+    cardLine: { alignSelf: 'stretch' },
+    cardNote: { alignSelf: 'stretch', marginTop: 'auto', paddingTop: spacing.xs },
+    cardButton: { marginHorizontal: spacing.sm },
     heading: { backgroundColor: colors.surface },
     // Fits two lines of name and one of subtitle, whether or not the name wraps.
     largeTextRow: {
@@ -23,7 +42,8 @@ export const useStyles = createStyles(
     indexedRow: { paddingRight: sizes.touchTarget - spacing.sm },
     indexColumn: {
       position: 'absolute',
-      top: spacing.sm,
+      // Below the chips.
+      top: sizes.touchTarget + spacing.sm,
       right: 0,
       bottom: spacing.sm,
       justifyContent: 'center',

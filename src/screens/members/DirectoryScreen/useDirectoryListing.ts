@@ -1,44 +1,45 @@
-import { isNewMember, type Badge, type DirectoryEntry } from '@clubroom/domain';
+import type { FieldIndex, IndexedMember } from '@clubroom/domain';
 import { useMemo } from 'react';
-import { useMemberSearch } from '../../../hooks/members/useMemberSearch';
-import { listByJoinDate, listByLetter, type DirectoryListing } from './directoryItems';
+import {
+  filterMembers,
+  searchDirectory,
+  type DirectoryFilter,
+  type DirectoryTab,
+} from './directoryFilter';
+import {
+  listByJoinDate,
+  listByJoinYear,
+  listByLetter,
+  type DirectoryListing,
+} from './directoryItems';
 
-export const DIRECTORY_TABS = ['new', 'all'] as const;
-
-type DirectoryTab = (typeof DIRECTORY_TABS)[number];
-
-export interface DirectoryFilter {
-  query: string;
-  tab: DirectoryTab;
-  badge: Badge | null;
+interface DirectoryResult {
+  /** The items of the selected tab. */
+  listing: DirectoryListing;
+  counts: Record<DirectoryTab, number>;
+  /** The matches of the query alone. */
+  queryMatches: IndexedMember[];
 }
 
-function useMatchesByTab(
-  query: string,
-  badge: Badge | null,
-  nowMs: number,
-): Record<DirectoryTab, DirectoryEntry[]> {
-  const matches = useMemberSearch(query);
-  return useMemo(() => {
-    const all = badge ? matches.filter(({ badges }) => badges.includes(badge)) : matches;
-    return { all, new: all.filter(({ joinedAt }) => isNewMember(joinedAt, nowMs)) };
-  }, [matches, badge, nowMs]);
-}
-
-/** Returns the rows of the selected tab, and the number of matches in each tab. */
 export function useDirectoryListing(
-  { query, tab, badge }: DirectoryFilter,
+  index: FieldIndex,
+  { query, tab, sortOrder, badge, labelsByFieldId }: DirectoryFilter,
   nowMs: number,
-): { listing: DirectoryListing; counts: Record<DirectoryTab, number> } {
+): DirectoryResult {
   // The sectioned list is kept during a search, so that clearing the query does not rebuild it.
-  const members = useMatchesByTab('', badge, nowMs)[tab];
-  const sectionedListing = useMemo(
-    () => (tab === 'new' ? listByJoinDate(members, nowMs) : listByLetter(members)),
-    [members, tab, nowMs],
+  const sectionedListing = useMemo(() => {
+    const members = filterMembers(index.members, index.fields, { badge, labelsByFieldId }, nowMs);
+    if (tab === 'new') return listByJoinDate(members.new, nowMs);
+    return sortOrder === 'name' ? listByLetter(members.all) : listByJoinYear(members.all);
+  }, [index, badge, labelsByFieldId, tab, sortOrder, nowMs]);
+  const queryMatches = useMemo(() => searchDirectory(index, query), [index, query]);
+  const matches = useMemo(
+    () => filterMembers(queryMatches, index.fields, { badge, labelsByFieldId }, nowMs),
+    [queryMatches, index, badge, labelsByFieldId, nowMs],
   );
-  const matches = useMatchesByTab(query, badge, nowMs);
   return {
     listing: query.trim() === '' ? sectionedListing : { items: matches[tab], sections: [] },
     counts: { new: matches.new.length, all: matches.all.length },
+    queryMatches,
   };
 }
