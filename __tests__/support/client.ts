@@ -12,6 +12,8 @@ import { invokeCallable } from '../../src/services/firebase/invokeCallable';
 // The SDK logs every denied write, which tests provoke on purpose.
 setLogLevel('silent');
 
+// package.json overrides @grpc/grpc-js: version 1.9, which the SDK pins for Node, loops for ever
+// if a channel closes while a call starts.
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** Returns Firebase clients of their own, signed in as `member` if one is given. */
