@@ -333,10 +333,12 @@ service cloud.firestore {
 
       function isValidChatPref(chatPref) {
         return chatPref.keys().hasOnly(
-            ['memberId', 'channelId', 'archived', 'archivedAt', 'mutedUntil', 'lastReadCursor'])
+            ['memberId', 'channelId', 'archived', 'archivedAt', 'mutedUntil', 'isPinned',
+              'isMarkedUnread', 'lastReadCursor'])
           && isCaller(chatPref.memberId) && chatPrefId == chatPref.memberId + '_' + chatPref.channelId
           && chatPref.get('archived', false) is bool && isServerTimeOrUnchanged('archivedAt')
           && isTimestampOrNull(chatPref.get('mutedUntil', null))
+          && chatPref.get('isPinned', false) is bool && chatPref.get('isMarkedUnread', false) is bool
           && isValidCursor(chatPref.get('lastReadCursor', null));
       }
 

@@ -25,6 +25,8 @@ export function buildChatPref(overrides: Partial<ChatPref> = {}): ChatPref {
     archived: false,
     archivedAt: null,
     mutedUntil: null,
+    isPinned: false,
+    isMarkedUnread: false,
     lastReadCursor: null,
     ...overrides,
   };

@@ -106,6 +106,10 @@ function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
       ...[true, false].map((archived) =>
         createStep('setChatArchived', () => ({ channelId, archived }), { archived }),
       ),
+      createStep('setChatPinned', () => ({ channelId, isPinned: true }), { isPinned: true }),
+      createStep('setChatMarkedUnread', () => ({ channelId, isMarkedUnread: true }), {
+        isMarkedUnread: true,
+      }),
       createStep('setChatMuted', () => ({ channelId, mutedUntil: 0, durationMs: HOUR_MS }), {
         mutedUntil: expect.anything(),
       }),

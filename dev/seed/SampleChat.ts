@@ -26,7 +26,10 @@ export interface SampleChat {
   /** Oldest first. */
   messages: SampleMessage[];
   /** By display name. A participant without an entry has read everything. */
-  states?: Record<string, { unreadCount?: number; isArchived?: boolean; isMuted?: boolean }>;
+  states?: Record<
+    string,
+    { unreadCount?: number; isArchived?: boolean; isMuted?: boolean; isPinned?: boolean }
+  >;
 }
 
 export const HOUR_MINUTES = 60;

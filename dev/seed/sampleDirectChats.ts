@@ -17,7 +17,7 @@ export const SAMPLE_DIRECT_CHATS: SampleChat[] = [
     ],
   },
   {
-    states: { 'Noor Example': { unreadCount: 2 } },
+    states: { 'Noor Example': { unreadCount: 2 }, 'Ben Sample': { isPinned: true } },
     messages: [
       [
         3 * DAY,

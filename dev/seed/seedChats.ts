@@ -110,7 +110,12 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
     participantIds.includes(id),
   );
   for (const { id: memberId, displayName } of readers) {
-    const { unreadCount = 0, isArchived, isMuted } = chat.states?.[displayName] ?? {};
+    const {
+      unreadCount = 0,
+      isArchived,
+      isMuted,
+      isPinned = false,
+    } = chat.states?.[displayName] ?? {};
     const lastRead = messages.at(-1 - unreadCount);
     invariant(lastRead, `unreadCount must be below ${messages.length}, received ${unreadCount}`);
     await writeChatPrefs([
@@ -119,6 +124,7 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
         channelId,
         archivedAt: isArchived ? Date.now() : null,
         mutedUntil: isMuted ? MUTED_FOREVER : null,
+        isPinned,
         lastReadCursor: { createdAt: lastRead.createdAt, messageId: lastRead.id },
       },
     ]);

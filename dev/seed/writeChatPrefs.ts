@@ -9,11 +9,19 @@ type ChatPrefFields = Pick<ChatPref, 'memberId' | 'channelId'> &
 export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> {
   return writeDocuments(
     prefs.map(
-      ({ memberId, channelId, archivedAt = null, mutedUntil = null, lastReadCursor = null }) => [
+      ({
+        memberId,
+        channelId,
+        archivedAt = null,
+        mutedUntil = null,
+        lastReadCursor = null,
+        ...flags
+      }) => [
         collections.chatPrefs.getDocumentPath(memberId, channelId),
         {
           memberId,
           channelId,
+          ...flags,
           archived: archivedAt !== null,
           archivedAt: archivedAt === null ? null : toTimestamp(archivedAt),
           mutedUntil: mutedUntil === null ? null : toTimestamp(mutedUntil),

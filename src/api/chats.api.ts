@@ -25,7 +25,7 @@ import {
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
-import { createQuerySubscription } from './core/createSubscription';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import { createMessagesQuery } from './createMessagesQuery';
@@ -102,6 +102,15 @@ export const chatsApi = baseApi.injectEndpoints({
             query(channels, where('groupId', 'in', ids), limit(ids.length)),
           ),
         getCacheKey: () => 'groups',
+      }),
+    ),
+
+    getChannel: build.query(
+      createDocumentSubscription({
+        schema: channelSchema,
+        getPath: ({ channelId }: { channelId: string }) =>
+          collections.channels.getDocumentPath(channelId),
+        isPersisted: true,
       }),
     ),
 

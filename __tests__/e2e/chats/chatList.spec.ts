@@ -1,9 +1,15 @@
 import { getDirectChannelId, HOUR_MS } from '@clubroom/domain';
+import type { Locator } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { buildLastMessage } from '../../builders/channel';
-import { createTestMember, createTestMembers, writeDocuments } from '../../support/admin';
+import {
+  createTestGroup,
+  createTestMember,
+  createTestMembers,
+  writeDocuments,
+} from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
-import { createDirectChat, readChatPref } from '../../support/chats';
+import { createDirectChat, readChatPref, storeMessage } from '../../support/chats';
 import { getChatRow, swipeRow, waitForRegistration } from './chatHelpers';
 
 test('acceptance 07: a chat muted forever gets no push, and its unread count increases', async ({
@@ -92,7 +98,7 @@ test('a swiped row closes on a tap, a swipe back or a swipe of another row', asy
   await expect(page.getByRole('heading', { name: 'Ada Sample' })).toBeVisible();
 });
 
-test('a new chat is listed only once a message is queued, and its row shows each state', async ({
+test('a new chat is listed only once it has a draft or a message, and its row shows each state', async ({
   openApp,
   expectedErrors,
 }) => {
@@ -115,8 +121,12 @@ test('a new chat is listed only once a message is queued, and its row shows each
   await expect(page.getByText('No chats yet')).toBeVisible();
 
   await startChat();
-  await page.context().setOffline(true);
   await composer.fill('Welcome aboard!');
+  await backButton.click();
+  await expect(row).toContainText('Draft: Welcome aboard!');
+
+  await row.click();
+  await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Send' }).click();
   await backButton.click();
   await expect(row).toContainText('You: Welcome aboard!');
@@ -178,4 +188,61 @@ test('in landscape the list pages, and the open chat is read, muted and archived
     await page.mouse.wheel(0, 3000);
     await expect(getChatRow(page, 'Contact 154')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [600], timeout: 30_000 });
+});
+
+test('a chat is pinned and marked as unread offline, filtered, and read by opening it', async ({
+  openApp,
+  expectedErrors,
+}) => {
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  const member = await createTestMember();
+  const { channelId, sendMessage } = await createDirectChat(member);
+  await sendMessage('Hello', { senderId: member.id });
+  const group = await createTestGroup({ name: 'Sample Choir', admins: [member] });
+  await storeMessage({ channelId: group.id, senderId: member.id, text: 'Welcome' });
+  const page = await openApp(member, { path: '/chats' });
+  const [directRow, groupRow] = [getChatRow(page, 'Ada Sample'), getChatRow(page, group.name)];
+  const getRowTop = async (row: Locator) => (await row.boundingBox())?.y ?? NaN;
+  const chooseFilter = (name: string) => page.getByRole('radio', { name }).click();
+  await expect(groupRow).toContainText('Welcome');
+  await expect(directRow).toContainText('Hello');
+
+  await page.context().setOffline(true);
+  for (const [action, marker] of [
+    ['Pin to top', 'Pinned'],
+    ['Mark as unread', 'Marked as unread'],
+  ]) {
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await directRow.hover();
+    await page.mouse.down();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await page.mouse.up();
+    await page.getByRole('button', { name: action }).click();
+    await expect(directRow.getByRole('img', { name: marker })).toBeVisible();
+  }
+  expect(await getRowTop(directRow)).toBeLessThan(await getRowTop(groupRow));
+  await expect(page.getByRole('tab', { name: 'Chats, 1 unread' })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => readChatPref(member.id, channelId))
+    .toMatchObject({ isPinned: true, isMarkedUnread: true });
+
+  for (const [filter, listedRow, omittedRow] of [
+    ['Direct', directRow, groupRow],
+    ['Groups', groupRow, directRow],
+    ['Unread', directRow, groupRow],
+  ] as const) {
+    await chooseFilter(filter);
+    await expect(omittedRow).toBeHidden();
+    await expect(listedRow).toBeVisible();
+  }
+
+  await directRow.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByText('No unread chats')).toBeVisible();
+  await page.getByRole('button', { name: 'Show all chats' }).click();
+  await expect(groupRow).toBeVisible();
+  await expect
+    .poll(() => readChatPref(member.id, channelId))
+    .toMatchObject({ isPinned: true, isMarkedUnread: false });
 });

@@ -1,5 +1,7 @@
 import {
+  collections,
   getDirectChannelId,
+  getDirectMemberIds,
   HOUR_MS,
   MAX_UNREAD_COUNT,
   MUTED_FOREVER,
@@ -21,6 +23,7 @@ import {
 import { loadOlderChats } from '../../../src/store/chats/loadUnreadChats';
 import type { AppStore } from '../../../src/store/createAppStore';
 import { sendDraft } from '../../../src/store/outbox/contentDrafts';
+import { enqueueOperation } from '../../../src/store/outbox/outboxActions';
 import type { Chat } from '../../../src/types/Chat';
 import { buildMessage } from '../../builders/message';
 import {
@@ -272,4 +275,45 @@ test('the tab counts an unread chat on a later page, and a relaunch loads only t
   expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE);
   await waitForCounts(store, chatCount);
   expect(selectHasOlderChats(store.getState())).toBe(false);
+});
+
+test('a pin, an unread mark or a draft lists a chat beyond the first page without loading that page', async () => {
+  const member = await createTestMember();
+  const channelIds = range(CHAT_PAGE_SIZE + 5).map(() =>
+    getDirectChannelId(member.id, randomUUID()),
+  );
+  await writeDocuments(
+    channelIds.map((channelId, index) => {
+      const memberIds = getDirectMemberIds(channelId);
+      const updatedAt = new Date((channelIds.length - index) * HOUR_MS);
+      const channel = { kind: 'direct', memberIds, groupId: null, lastMessage: null, updatedAt };
+      return [collections.channels.getDocumentPath(channelId), channel];
+    }),
+  );
+  const [draftId, markedId, pinnedId] = channelIds.slice(-3) as [string, string, string];
+  // A new device loads every page once, to find the oldest unread chat.
+  const { storage, stopStore } = await startTestStore(member);
+  const unreadSince = channelIds.length * HOUR_MS;
+  await waitUntil(() =>
+    [...storage.entries.values()].join().includes(`"unreadSince":${unreadSince}`),
+  );
+  stopStore();
+  const { store } = await startTestStore(member, { storage });
+  await waitUntil(() => expect(selectChats(store.getState())).toHaveLength(CHAT_PAGE_SIZE));
+
+  const otherDevice = await startTestStore(member);
+  for (const operation of [
+    { type: 'setChatPinned', payload: { channelId: pinnedId, isPinned: true } },
+    { type: 'setChatMarkedUnread', payload: { channelId: markedId, isMarkedUnread: true } },
+  ] as const)
+    await otherDevice.store.dispatch(enqueueOperation(operation));
+  store.dispatch(draftChanged({ key: draftId, changes: { text: 'Draft' } }));
+
+  await waitForChats(store, [
+    { channelId: pinnedId, isPinned: true },
+    ...channelIds.slice(0, CHAT_PAGE_SIZE).map((channelId) => ({ channelId })),
+    { channelId: draftId },
+    { channelId: markedId, isMarkedUnread: true },
+  ]);
+  expect(selectUnreadChatCount(store.getState())).toBe(1);
 });

@@ -31,6 +31,8 @@ const OWNED_DOCUMENTS = [
       archived: true,
       archivedAt: serverTimestamp(),
       mutedUntil: new Date(MUTED_FOREVER),
+      isPinned: true,
+      isMarkedUnread: true,
       lastReadCursor: { createdAt: new Date(), messageId: randomUUID() },
     }),
     invalidChanges: [
@@ -39,6 +41,8 @@ const OWNED_DOCUMENTS = [
       { archived: 'yes' },
       { archivedAt: new Date(0) },
       { mutedUntil: 1 },
+      { isPinned: 1 },
+      { isMarkedUnread: null },
       { lastReadCursor: { createdAt: new Date() } },
     ],
   },

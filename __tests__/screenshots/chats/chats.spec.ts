@@ -36,6 +36,30 @@ test('chat list', async ({ openApp }) => {
   await captureScreen(page, 'selected-chat');
 });
 
+test('filters and search by name', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.member, { path: '/chats' });
+  await page.getByRole('button', { name: 'Not now' }).click();
+  const row = getChatRow(page, 'Noor Example');
+  await row.hover();
+  await page.mouse.down();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.mouse.up();
+  await captureScreen(page, 'row-menu');
+
+  await page.getByRole('button', { name: 'Mark as unread' }).click();
+  await page.getByRole('radio', { name: 'Unread' }).click();
+  await expect(row.getByRole('img', { name: 'Marked as unread' })).toBeVisible();
+  await captureScreen(page, 'unread-filter');
+
+  await row.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Search messages' }).click();
+  await page.getByRole('searchbox').fill('ada');
+  await expect(page.getByRole('heading', { name: 'Messages', exact: true })).toBeVisible();
+  await expect(page.getByText('Searching…')).toBeHidden();
+  await captureScreen(page, 'name-search');
+});
+
 test('empty list, failed message and settings', async ({ openApp }) => {
   const member = await createTestMember({ displayName: 'Lena Sample' });
   const page = await openApp(member, { path: '/chats' });

@@ -6,7 +6,12 @@ import { rootReducer } from '../../../src/reducers';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { outboxEntrySaved, type OutboxEntry } from '../../../src/reducers/outbox.reducer';
 import { memberChanged } from '../../../src/reducers/session.reducer';
-import { selectArchivedChatCount, selectChats } from '../../../src/store/chats/chatListSelectors';
+import {
+  matchesChatFilter,
+  selectArchivedChatCount,
+  selectChats,
+  selectUnreadChatCount,
+} from '../../../src/store/chats/chatListSelectors';
 import { buildChannel, buildChatPref, buildLastMessage } from '../../builders/channel';
 import { buildLiveDataAction } from '../../builders/liveData';
 import { buildMessageCreation, buildOutboxEntry } from '../../builders/outboxEntry';
@@ -101,10 +106,10 @@ test.each([500, 9000])(
   },
 );
 
-test('a conversation without a message is in neither list, even with a draft or when archived', () => {
+test('a conversation without a message is in neither list, even with a blank draft or when archived', () => {
   const state = buildState(
     [],
-    draftChanged({ key: channelId, changes: { text: 'Draft' } }),
+    draftChanged({ key: channelId, changes: { text: ' ' } }),
     buildLiveDataAction(listChatPrefs, { value: [buildChatPref({ channelId, archived: true })] }),
   );
 
@@ -142,4 +147,60 @@ test('typing a draft does not recompute the list', () => {
   expect(
     selectChats(rootReducer(state, draftChanged({ key: channelId, changes: { text: 'a' } }))),
   ).toBe(chats);
+});
+
+test('a chat that has only a draft is listed first, and no other draft lists a chat', () => {
+  const drafts = ['dm_a_new', 'lostGroup', 'post/feed'].map((key) =>
+    draftChanged({ key, changes: { text: 'Draft' } }),
+  );
+
+  expect(selectChats(buildState([channel], ...drafts))).toMatchObject([
+    { channelId: 'dm_a_new', lastMessage: null },
+    { channelId },
+  ]);
+});
+
+test('a pinned chat precedes newer ones, unless it is archived', () => {
+  const newerChannel = buildChannel({
+    id: 'dm_a_c',
+    lastMessage: buildLastMessage({ createdAt: 2000 }),
+  });
+  const operation = { type: 'setChatPinned', payload: { channelId, isPinned: true } } as const;
+  const getFirstChannelId = (archived: boolean) => {
+    const state = buildState(
+      [newerChannel, channel],
+      buildLiveDataAction(listChatPrefs, { value: [buildChatPref({ channelId, archived })] }),
+      outboxEntrySaved(buildOutboxEntry(operation)),
+    );
+    return selectChats(state)[0]?.channelId;
+  };
+
+  expect([false, true].map(getFirstChannelId)).toEqual([channelId, newerChannel.id]);
+});
+
+test.each([
+  { isMarkedUnread: false, mutedUntil: null, expectedCount: 0 },
+  { isMarkedUnread: true, mutedUntil: null, expectedCount: 1 },
+  { isMarkedUnread: true, mutedUntil: 5000, expectedCount: 0 },
+])(
+  'a read chat with isMarkedUnread=$isMarkedUnread and mutedUntil=$mutedUntil adds $expectedCount to the badge',
+  ({ expectedCount, ...overrides }) => {
+    const lastReadCursor = { createdAt: 2000, messageId: 'message' };
+    const value = [buildChatPref({ channelId, lastReadCursor, ...overrides })];
+    const state = buildState([channel], buildLiveDataAction(listChatPrefs, { value }));
+
+    expect(selectUnreadChatCount(state)).toBe(expectedCount);
+    expect(matchesChatFilter(selectChats(state)[0]!, 'unread')).toBe(overrides.isMarkedUnread);
+  },
+);
+
+test.each([
+  { id: channelId, expectedFilter: 'direct' },
+  { id: 'mp_chat', expectedFilter: 'direct' },
+  { id: 'group', expectedFilter: 'groups' },
+])('channel $id is listed under $expectedFilter only', ({ id, expectedFilter }) => {
+  const chat = { ...selectChats(buildState([channel]))[0]!, channelId: id };
+  const filters = ['direct', 'groups'] as const;
+
+  expect(filters.filter((filter) => matchesChatFilter(chat, filter))).toEqual([expectedFilter]);
 });

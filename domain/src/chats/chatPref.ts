@@ -20,6 +20,9 @@ export const chatPrefSchema = z.object({
   archived: z.boolean().default(false),
   archivedAt: timestampSchema.nullable().default(null),
   mutedUntil: timestampSchema.nullable().default(null),
+  isPinned: z.boolean().default(false),
+  /** Shows the chat as unread without moving `lastReadCursor`, and so without changing a receipt. */
+  isMarkedUnread: z.boolean().default(false),
   lastReadCursor: z
     .object({ createdAt: timestampSchema, messageId: z.string() })
     .nullable()

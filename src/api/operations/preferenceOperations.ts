@@ -81,6 +81,18 @@ export const preferenceOperations = {
     },
   }),
 
+  setChatPinned: defineOperation({
+    schema: z.object({ channelId: z.string(), isPinned: z.boolean() }),
+    getPath: getChatPrefPath,
+    write: (reference, change, memberId) => setDoc(reference, { ...change, memberId }, MERGE),
+  }),
+
+  setChatMarkedUnread: defineOperation({
+    schema: z.object({ channelId: z.string(), isMarkedUnread: z.boolean() }),
+    getPath: getChatPrefPath,
+    write: (reference, change, memberId) => setDoc(reference, { ...change, memberId }, MERGE),
+  }),
+
   updateMemberSettings: defineOperation({
     // `memberSettingsSchema` would add a default for every setting that did not change.
     schema: z.custom<MemberSettingsChanges>(isPlainObject),

@@ -2,9 +2,11 @@ export const chats = {
   title: 'Chats',
   groupChat: 'Group chat',
   newMessage: 'New message',
-  searchMessages: 'Search messages',
+  searchMessages: 'Search messages and people',
   unreadCount: '{{count}} unread',
   markRead: 'Mark as read',
+  markUnread: 'Mark as unread',
+  markedUnread: 'Marked as unread',
   manyUnread: 'More than 99 unread',
   empty: {
     title: 'No chats yet',
@@ -12,6 +14,20 @@ export const chats = {
     action: 'Start a chat',
     allArchivedTitle: 'All your chats are archived',
   },
+  filters: {
+    label: 'Filter chats',
+    all: 'All',
+    unread: 'Unread',
+    direct: 'Direct',
+    groups: 'Groups',
+    showAll: 'Show all chats',
+    empty: {
+      unread: { title: 'No unread chats', message: 'Chats with new messages show up here.' },
+      direct: { title: 'No direct chats', message: 'Your chats with other members show up here.' },
+      groups: { title: 'No group chats', message: 'Join a group to chat with everyone in it.' },
+    },
+  },
+  pin: { pin: 'Pin to top', unpin: 'Unpin', pinned: 'Pinned' },
   emptyDetail: {
     title: 'Choose a chat',
     message: 'Pick one from the list, or start a new one.',

@@ -23,6 +23,8 @@ export const outbox = {
     setMemberBlocked: 'Your change to blocked members wasn’t saved',
     setChatArchived: 'Your change to archived chats wasn’t saved',
     setChatMuted: 'Your change to muted chats wasn’t saved',
+    setChatPinned: 'Your change to pinned chats wasn’t saved',
+    setChatMarkedUnread: 'Your change to unread chats wasn’t saved',
     updateMemberSettings: 'Your setting wasn’t saved',
   },
   unreadable: {

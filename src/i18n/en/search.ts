@@ -1,9 +1,9 @@
 export const search = {
   title: 'Search',
-  fieldLabel: 'Search messages',
+  fieldLabel: 'Search messages and people',
   offline: 'You’re offline. Only messages saved on this device are searched.',
   prompt: 'Search your chats',
-  promptHint: 'Type words or a file name, or choose a filter. Archived chats are included.',
+  promptHint: 'Type a name, words or a file name, or choose a filter. Archived chats are included.',
   noMatches: 'No messages found',
   noMatchesHint: 'Try other words, or remove a filter.',
   noSavedMatches: 'Nothing in your saved messages',
@@ -22,6 +22,12 @@ export const search = {
   moreAttachments: ' and {{count}} more',
   emptyDetail: 'Select a message',
   emptyDetailHint: 'Its conversation opens here.',
+  sections: {
+    chats: 'Chats',
+    people: 'People',
+    messages: 'Messages',
+    showMore: { chats: 'Show more chats', people: 'Show more people' },
+  },
   filters: {
     senderId: 'Sender',
     channelId: 'Chat',

@@ -14,9 +14,11 @@ import {
   type Cursor,
   type UnreadRange,
 } from '@clubroom/domain';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit/array/compact';
 import { keyBy } from 'es-toolkit/array/keyBy';
+import { union } from 'es-toolkit/array/union';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { CHAT_PAGE_SIZE, chatsApi } from '../../api/chats.api';
 import { membershipsApi } from '../../api/memberships.api';
 import type { RootState } from '../../reducers';
@@ -41,7 +43,11 @@ export const selectChatSources = createSelector(
 
 /** Returns true if the channels, the preferences and the read state are unchanged. */
 export function isChatStateEqual(left: RootState, right: RootState): boolean {
-  return left.chats === right.chats && selectChatSources(left) === selectChatSources(right);
+  return (
+    left.chats === right.chats &&
+    selectChatSources(left) === selectChatSources(right) &&
+    selectOffPageChannels(left) === selectOffPageChannels(right)
+  );
 }
 
 export function selectMaxDirectChannelCount(state: RootState): number {
@@ -69,37 +75,84 @@ export function selectIsParticipant(state: RootState, channelId: string): boolea
   return isParticipant(selectAccount(state), channelId);
 }
 
-/** Selects the loaded channels, without those that the account has left. */
-export const selectChannels = createSelector(
-  [
-    (state: RootState) => selectChatSources(state).directChannels.value,
-    (state: RootState) => selectChatSources(state).groupChannels.value,
-    selectAccount,
-  ],
-  (directChannels = [], groupChannels = [], account) =>
-    [...directChannels, ...groupChannels].filter(({ id }) => isParticipant(account, id)),
-);
-
-export const selectChannelsById = createSelector([selectChannels], (channels) =>
-  keyBy(channels, ({ id }) => id),
-);
-
 /** Includes the member's pending changes. */
 export const selectPrefsByChannelId = createSelector(
   [
     (state: RootState) => selectChatSources(state).prefs.value,
     (state: RootState) => selectPendingPayloads(state, 'setChatArchived'),
     (state: RootState) => selectPendingPayloads(state, 'setChatMuted'),
+    (state: RootState) => selectPendingPayloads(state, 'setChatPinned'),
+    (state: RootState) => selectPendingPayloads(state, 'setChatMarkedUnread'),
     (state: RootState) => state.session.memberId ?? '',
   ],
-  (prefs = [], archiveChanges, muteChanges, memberId) => {
+  (prefs = [], archiveChanges, muteChanges, pinChanges, unreadChanges, memberId) => {
     const prefsByChannelId = keyBy(prefs, ({ channelId }) => channelId);
-    for (const change of [...archiveChanges, ...muteChanges]) {
+    for (const change of [...archiveChanges, ...muteChanges, ...pinChanges, ...unreadChanges]) {
       const pref = { memberId, ...prefsByChannelId[change.channelId], ...change };
       prefsByChannelId[change.channelId] = chatPrefSchema.parse(pref);
     }
     return prefsByChannelId;
   },
+);
+
+/** Selects the member's chats whose draft has text or an attachment. */
+export const selectDraftChannelIds = createSelector(
+  [(state: RootState) => state.drafts.draftsByKey, selectAccount],
+  (draftsByKey, account) =>
+    Object.entries(draftsByKey)
+      .filter(([, { text, attachments }]) => text.trim() !== '' || attachments.length > 0)
+      .map(([key]) => key)
+      .filter((key) => isParticipant(account, key)),
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
+);
+
+/** Selects the chats that are listed regardless of their age, but are not on a loaded page. */
+export const selectOffPageChannelIds = createSelector(
+  [
+    (state: RootState) => selectChatSources(state).directChannels.value,
+    selectPrefsByChannelId,
+    selectDraftChannelIds,
+    selectAccount,
+  ],
+  (directChannels = [], prefsByChannelId, draftChannelIds, account) => {
+    if (directChannels.length < CHAT_PAGE_SIZE) return [];
+    const loadedIds = new Set(directChannels.map(({ id }) => id));
+    const flaggedIds = Object.values(prefsByChannelId)
+      .filter(({ isPinned, isMarkedUnread }) => isPinned || isMarkedUnread)
+      .map(({ channelId }) => channelId);
+    return union(flaggedIds, draftChannelIds).filter(
+      (id) => getChannelKind(id) !== 'group' && !loadedIds.has(id) && isParticipant(account, id),
+    );
+  },
+  { memoizeOptions: { resultEqualityCheck: isEqual } },
+);
+
+const getChannelSelector = weakMapMemoize((channelId: string) =>
+  chatsApi.endpoints.getChannel.select({ channelId }),
+);
+
+const selectOffPageChannels = weakMapMemoize(
+  (state: RootState): Channel[] =>
+    compact(selectOffPageChannelIds(state).map((id) => getChannelSelector(id)(state).data?.value)),
+  { resultEqualityCheck: isEqual },
+);
+
+/** Selects the loaded channels, without those that the account has left. */
+export const selectChannels = createSelector(
+  [
+    (state: RootState) => selectChatSources(state).directChannels.value,
+    (state: RootState) => selectChatSources(state).groupChannels.value,
+    selectOffPageChannels,
+    selectAccount,
+  ],
+  (directChannels = [], groupChannels = [], offPageChannels, account) =>
+    [...directChannels, ...groupChannels, ...offPageChannels].filter(({ id }) =>
+      isParticipant(account, id),
+    ),
+);
+
+export const selectChannelsById = createSelector([selectChannels], (channels) =>
+  keyBy(channels, ({ id }) => id),
 );
 
 const selectMembershipsByGroupId = createSelector(
@@ -117,6 +170,14 @@ function selectChatPref(state: RootState, channelId: string): ChatPref | undefin
 
 export function selectIsChatArchived(state: RootState, channelId: string): boolean {
   return selectChatPref(state, channelId)?.archived ?? false;
+}
+
+export function selectIsChatPinned(state: RootState, channelId: string): boolean {
+  return selectChatPref(state, channelId)?.isPinned ?? false;
+}
+
+export function selectIsChatMarkedUnread(state: RootState, channelId: string): boolean {
+  return selectChatPref(state, channelId)?.isMarkedUnread ?? false;
 }
 
 /** Selects the end of the mute of `channelId`, or null if it is not muted now. */

@@ -15,13 +15,16 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { ContentCreation } from '../../api/operations/contentOperations';
 import type { RootState } from '../../reducers';
 import { selectOutboxEntries, type OutboxEntry } from '../../reducers/outbox.reducer';
-import type { Chat } from '../../types/Chat';
+import type { Chat, ChatFilter } from '../../types/Chat';
 import {
   isChatStateEqual,
   selectChannelsById,
   selectChatSources,
+  selectDraftChannelIds,
   selectHasOlderChats,
   selectIsChatArchived,
+  selectIsChatMarkedUnread,
+  selectIsChatPinned,
   selectIsParticipant,
   selectJoinedAt,
   selectMutedUntil,
@@ -67,6 +70,7 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
   const channel = selectChannelsById(state)[channelId];
   const lastMessage = getLastMessage(channel, outbox);
   const joinedAt = selectJoinedAt(state, channelId);
+  const isArchived = selectIsChatArchived(state, channelId);
   const outboxStatuses = outbox.map(({ status }) => status);
   return {
     channelId,
@@ -74,47 +78,70 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
     // A join notice has the time of the message that it hides.
     activeAt: lastMessage?.isJoinNotice
       ? Math.max(lastMessage.createdAt, joinedAt ?? 0)
-      : (lastMessage?.createdAt ?? joinedAt ?? channel?.updatedAt ?? 0),
+      : (lastMessage?.createdAt ?? joinedAt ?? channel?.updatedAt ?? Infinity),
     outboxStatus:
       OUTBOX_STATUSES_BY_PRIORITY.find((status) => outboxStatuses.includes(status)) ?? null,
     unreadCount: selectUnreadCount(state, channelId),
-    isArchived: selectIsChatArchived(state, channelId),
+    isMarkedUnread: selectIsChatMarkedUnread(state, channelId),
+    isPinned: !isArchived && selectIsChatPinned(state, channelId),
+    isArchived,
     isMuted: selectMutedUntil(state, channelId) !== null,
   };
 }
 
-/** Selects every loaded chat, newest first, and any other that has an unsent message. */
+/** Selects every loaded chat and any with a draft or an unsent message: pinned, then newest first. */
 export const selectChats = lruMemoize(
   (state: RootState): Chat[] => {
     const outboxes = selectOutboxMessagesByChannelId(state);
-    const chats = union(Object.keys(selectChannelsById(state)), Object.keys(outboxes))
+    const localChannelIds = [...Object.keys(outboxes), ...selectDraftChannelIds(state)];
+    const chats = union(Object.keys(selectChannelsById(state)), localChannelIds)
       .map((channelId) => buildChat(state, channelId, outboxes[channelId]))
       .filter(
         ({ channelId, outboxStatus }) =>
           outboxStatus !== null || selectIsParticipant(state, channelId),
       );
-    return orderBy(chats, ['activeAt', 'channelId'], ['desc']);
+    return orderBy(chats, ['isPinned', 'activeAt', 'channelId'], ['desc']);
   },
   {
     equalityCheck: (left: RootState, right: RootState) =>
       isChatStateEqual(left, right) &&
+      selectDraftChannelIds(left) === selectDraftChannelIds(right) &&
       left.outbox === right.outbox &&
       left.session === right.session,
     resultEqualityCheck: isEqual,
   },
 );
 
+export function isChatUnread({ unreadCount, isMarkedUnread }: Chat): boolean {
+  return unreadCount > 0 || isMarkedUnread;
+}
+
+/** `direct` includes the multi-person chats: `groups` are those of the Groups tab. */
+export function matchesChatFilter(chat: Chat, filter: ChatFilter): boolean {
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'unread':
+      return isChatUnread(chat);
+    case 'direct':
+      return getChannelKind(chat.channelId) !== 'group';
+    case 'groups':
+      return getChannelKind(chat.channelId) === 'group';
+  }
+}
+
 function selectUnreadChats(state: RootState): Chat[] {
-  return selectChats(state).filter(({ unreadCount, isMuted }) => unreadCount > 0 && !isMuted);
+  return selectChats(state).filter((chat) => isChatUnread(chat) && !chat.isMuted);
 }
 
 export function selectUnreadChatCount(state: RootState, scope: 'all' | 'archived' = 'all'): number {
   return selectUnreadChats(state).filter(({ isArchived }) => scope === 'all' || isArchived).length;
 }
 
-/** Newest first, without muted chats. */
+/** Selects the chats with unread messages in the list's order, without muted ones. */
 export function selectUnreadDirectChannelIds(state: RootState): string[] {
   return selectUnreadChats(state)
+    .filter(({ unreadCount }) => unreadCount > 0)
     .map(({ channelId }) => channelId)
     .filter((channelId) => getChannelKind(channelId) !== 'group');
 }

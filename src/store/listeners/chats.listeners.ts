@@ -1,3 +1,4 @@
+import { followOffPageChats } from '../chats/followOffPageChats';
 import { loadUnreadChats } from '../chats/loadUnreadChats';
 import { expireMutes, measureServerClock } from '../chats/muteExpiry';
 import { cacheReadState, syncReadCursors, syncUnreadCounts } from '../chats/syncReadState';
@@ -7,6 +8,7 @@ import { registerSessionTask, type SessionTask } from './registerSessionTask';
 const SESSION_TASKS: SessionTask[] = [
   cacheReadState,
   expireMutes,
+  followOffPageChats,
   loadUnreadChats,
   measureServerClock,
   syncReadCursors,

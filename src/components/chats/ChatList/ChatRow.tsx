@@ -6,11 +6,9 @@ import { useChannelRowTitle } from '../../../hooks/chats/useChannelTitle';
 import { useChatMenuActions, type ChatAction } from '../../../hooks/chats/useChatMenuActions';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
-import { markChatRead } from '../../../store/chats/markChatRead';
 import { useTheme } from '../../../theme';
 import type { Chat } from '../../../types/Chat';
 import { showToast } from '../../../utils/toast';
@@ -20,6 +18,7 @@ import { ChannelAvatar } from '../ChannelAvatar';
 import { ChatPreview } from './ChatPreview';
 import { ChatStatus } from './ChatStatus';
 import { SwipeableRow } from './SwipeableRow';
+import { useRowActions } from './useRowActions';
 
 interface ChatRowProps {
   chat: Chat;
@@ -27,20 +26,6 @@ interface ChatRowProps {
   nowMs: number;
   isSwiped: boolean;
   setSwipedChannelId: Dispatch<SetStateAction<string | null>>;
-}
-
-/** Returns "Mark as read" for a chat with unread messages, and otherwise no action. */
-function useMarkReadActions({ channelId, unreadCount }: Chat): ChatAction[] {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  if (unreadCount === 0) return [];
-  return [
-    {
-      label: t('chats.markRead'),
-      icon: 'checkmark-done-outline',
-      onPress: () => dispatch(markChatRead(channelId)),
-    },
-  ];
 }
 
 export const ChatRow = memo(function ChatRow({
@@ -60,7 +45,7 @@ export const ChatRow = memo(function ChatRow({
   const otherMemberId = getOtherMemberId(channelId, useMemberId());
   const title = useChannelRowTitle(channelId, groupName);
   const swipeActions = useChatMenuActions(channelId);
-  const actions = [...useMarkReadActions(chat), ...swipeActions];
+  const actions = [...useRowActions(chat), ...swipeActions];
   const status = <ChatStatus chat={chat} nowMs={nowMs} />;
 
   function runAction(action: ChatAction | undefined): void {

@@ -32,12 +32,22 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
         {outboxStatus === 'failed' && (
           <Icon name="warning" size="md" color="danger" label={t('chats.preview.failed')} />
         )}
+        {chat.isPinned && (
+          <Icon name="pin" size="sm" color="textSecondary" label={t('chats.pin.pinned')} />
+        )}
         {isMuted && (
           <Icon
             name="notifications-off"
             size="sm"
             color="textSecondary"
             label={t('chats.mute.muted')}
+          />
+        )}
+        {chat.isMarkedUnread && count === 0 && (
+          <View
+            role="img"
+            aria-label={t('chats.markedUnread')}
+            style={[styles.unreadMark, isMuted && styles.mutedUnreadMark]}
           />
         )}
         <CountBadge
@@ -52,9 +62,17 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
   );
 }
 
-const useStyles = createStyles(({ isLargeText, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, isLargeText, radii, sizes, spacing }) => ({
   status: isLargeText
     ? { flexDirection: 'row', justifyContent: 'space-between' }
     : { alignSelf: 'flex-start', alignItems: 'flex-end', gap: spacing.xs, marginTop: spacing.xxs },
+  unreadMark: {
+    width: spacing.md,
+    height: spacing.md,
+    margin: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
+  mutedUnreadMark: { backgroundColor: colors.muted },
   markers: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.badge },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatList } from '../../../components/chats/ChatList/ChatList';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -6,18 +6,49 @@ import { Screen } from '../../../components/common/Screen';
 import { SearchButton } from '../../../components/common/SearchField';
 import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useArchivedChatCount } from '../../../hooks/chats/useArchivedChatCount';
+import { useUnreadChatCount } from '../../../hooks/chats/useUnreadChatCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { ChatFilter } from '../../../types/Chat';
 import { ArchivedRow } from './ArchivedRow';
+import { ChatFilters } from './ChatFilters';
 import { NotificationPrompt } from './NotificationPrompt';
+
+const EMPTY_FILTER_ICONS = {
+  unread: 'checkmark-done-outline',
+  direct: 'chatbubbles-outline',
+  groups: 'people-outline',
+} as const;
 
 export function ChatsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const archivedCount = useArchivedChatCount();
+  const hasUnreadArchivedChat = useUnreadChatCount('archived') > 0;
+  const [filter, setFilter] = useState<ChatFilter>('all');
   const openNewMessage = (): void => navigation.navigate('NewMessage');
-  const archivedRow = archivedCount > 0 && (
+  const filters = <ChatFilters selectedFilter={filter} onSelect={setFilter} />;
+  const hasArchivedRow = filter === 'unread' ? hasUnreadArchivedChat : archivedCount > 0;
+  const archivedRow = hasArchivedRow && (
     <ArchivedRow count={archivedCount} onPress={() => navigation.navigate('ArchivedChats')} />
   );
+
+  function renderEmptyState(): ReactElement {
+    return filter === 'all' ? (
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t(archivedCount > 0 ? 'chats.empty.allArchivedTitle' : 'chats.empty.title')}
+        message={t('chats.empty.message')}
+        action={{ label: t('chats.empty.action'), onPress: openNewMessage }}
+      />
+    ) : (
+      <EmptyState
+        icon={EMPTY_FILTER_ICONS[filter]}
+        title={t(`chats.filters.empty.${filter}.title`)}
+        message={t(`chats.filters.empty.${filter}.message`)}
+        action={{ label: t('chats.filters.showAll'), onPress: () => setFilter('all') }}
+      />
+    );
+  }
 
   return (
     <Screen
@@ -33,21 +64,19 @@ export function ChatsScreen(): ReactElement {
       />
       <ChatList
         isArchived={false}
+        filter={filter}
         header={
           <>
+            {filters}
             <NotificationPrompt />
             {archivedRow}
           </>
         }
         empty={
           <>
+            {filter !== 'all' && filters}
             {archivedRow}
-            <EmptyState
-              icon="chatbubbles-outline"
-              title={t(archivedCount > 0 ? 'chats.empty.allArchivedTitle' : 'chats.empty.title')}
-              message={t('chats.empty.message')}
-              action={{ label: t('chats.empty.action'), onPress: openNewMessage }}
-            />
+            {renderEmptyState()}
           </>
         }
       />

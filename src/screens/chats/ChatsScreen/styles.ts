@@ -2,6 +2,12 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ avatarSizes, radii, spacing, tints }) => ({
   archiveIcon: { alignItems: 'center', width: avatarSizes.md },
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
   prompt: {
     flexDirection: 'row',
     marginHorizontal: spacing.lg,

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
+import { useClearUnreadMark } from '../../../hooks/chats/useClearUnreadMark';
 import { useSuppressChannelPush } from '../../../hooks/chats/useSuppressChannelPush';
 import type { ScreenProps } from '../../../types/navigation';
 import { ConversationBody } from './ConversationBody';
@@ -22,6 +23,7 @@ export function ConversationScreen({
   const closedReason = useClosedReason(channelId);
   const headerProps = useConversationHeader(channelId, closedReason);
   useSuppressChannelPush(channelId);
+  useClearUnreadMark(params);
 
   return (
     <Screen {...headerProps} background="surface" offlineMessage={t('messages.offlineBanner')}>

@@ -1,5 +1,6 @@
 import {
   EMPTY_MESSAGE_SEARCH_FILTER,
+  hasSearchCriteria,
   type Message,
   type MessageSearchFilter,
 } from '@clubroom/domain';
@@ -13,6 +14,7 @@ import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
 import { FilterChips } from './FilterChips';
+import { NameResults } from './NameResults';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchStatus } from './SearchStatus';
 
@@ -25,6 +27,8 @@ export function ChatSearchScreen({ route }: ScreenProps<{ channelId?: string }>)
   });
   const search = useMessageSearch(filter);
   const listProps = useSearchListProps<Message>(filter);
+  // The filters describe messages, so any of them hides the chats and people.
+  const isNameSearch = filter.text.trim() !== '' && !hasSearchCriteria({ ...filter, text: '' });
 
   function changeFilter(changes: Partial<MessageSearchFilter>): void {
     setFilter((current) => ({ ...current, ...changes }));
@@ -45,7 +49,12 @@ export function ChatSearchScreen({ route }: ScreenProps<{ channelId?: string }>)
         renderItem={({ item }) => (
           <SearchResultRow message={item} query={filter.text} nowMs={nowMs} />
         )}
-        ListHeaderComponent={<FilterChips filter={filter} onChange={changeFilter} />}
+        ListHeaderComponent={
+          <>
+            <FilterChips filter={filter} onChange={changeFilter} />
+            {isNameSearch && <NameResults query={filter.text} />}
+          </>
+        }
         ListFooterComponent={<SearchStatus search={search} />}
       />
     </Screen>
