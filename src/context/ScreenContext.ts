@@ -16,5 +16,8 @@ export const ScreenFrameContext = createContext<ScreenFrame>({
 
 export const ScreenVisibilityContext = createContext(true);
 
+/** True while the screen is mounted but not opened. It must then not contact the server. */
+export const ScreenPreloadContext = createContext(false);
+
 /** For a list in the split layout: the route that is open beside it. */
 export const SelectedRouteContext = createContext<{ name: string; params?: object } | null>(null);

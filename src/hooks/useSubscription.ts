@@ -1,12 +1,14 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
 import type { LiveData } from '../api/core/createLiveEndpoint';
 import type { LiveState } from '../api/core/LiveController';
 import { isTransientError } from '../api/core/toAppError';
-import { retryLiveQuery } from '../store/liveQueries';
+import { connectLiveQuery, preloadLiveQuery, retryLiveQuery } from '../store/liveQueries';
+import type { AppThunk } from '../store/storeTypes';
 import type { AppError } from '../types/AppError';
 import { useAppDispatch } from './useAppStore';
 import { useIsOnline } from './useIsOnline';
+import { useIsScreenPreloaded } from './useIsScreenPreloaded';
 
 const OFFLINE_ERROR: AppError = { code: 'offline' };
 /** Without a selector, each change of the request's status would also render the component. */
@@ -19,6 +21,10 @@ const QUERY_OPTIONS = {
 export interface LiveEndpointHooks<TValue, TArgument> {
   Types: { QueryArg: TArgument; ResultType: LiveData<TValue> | null };
   useQuery: (argument: NoInfer<TArgument> | SkipToken, options: typeof QUERY_OPTIONS) => object;
+  initiate: (
+    argument: NoInfer<TArgument>,
+    options: { subscribe: boolean },
+  ) => AppThunk<{ requestId: string }>;
 }
 
 export interface Subscription<TValue> extends LiveState<TValue> {
@@ -37,6 +43,7 @@ export function getVisibleError(
   return state.value === undefined ? OFFLINE_ERROR : null;
 }
 
+/** On a preloaded screen, the value comes from the cache and no listener opens. */
 export function useSubscription<TValue, TArgument>(
   endpoint: LiveEndpointHooks<TValue, TArgument>,
   argument: NoInfer<TArgument> | SkipToken,
@@ -48,6 +55,19 @@ export function useSubscription<TValue, TArgument>(
   };
   const queryId = currentData?.queryId;
   const isSkipped = argument === skipToken;
+
+  const isPreloaded = useIsScreenPreloaded();
+  const preloadKey = isPreloaded && !isSkipped && JSON.stringify([argument]);
+  const preloadQuery = useEffectEvent(() =>
+    isPreloaded && argument !== skipToken
+      ? dispatch(preloadLiveQuery(endpoint.initiate(argument, { subscribe: false })))
+      : undefined,
+  );
+  // A layout effect precedes the one in which `useQuery` initiates the query.
+  useLayoutEffect(() => preloadQuery(), [preloadKey]);
+  useEffect(() => {
+    if (!isPreloaded && queryId !== undefined) dispatch(connectLiveQuery(queryId));
+  }, [dispatch, isPreloaded, queryId]);
 
   const retry = useCallback(() => {
     if (queryId !== undefined) dispatch(retryLiveQuery(queryId));

@@ -22,6 +22,21 @@ export function retryLiveQuery(queryId: string): AppThunk {
   return (_dispatch, _getState, { liveQueries }) => liveQueries.getQuery(queryId)?.retry();
 }
 
+/**
+ * Runs `initiateQuery`. If that opens a live query, it reads only the cache until
+ * `connectLiveQuery`. Returns a cleanup function.
+ */
+export function preloadLiveQuery(
+  initiateQuery: AppThunk<{ requestId: string }>,
+): AppThunk<() => void> {
+  return (dispatch, _getState, { liveQueries }) =>
+    liveQueries.markCacheOnly(dispatch(initiateQuery).requestId);
+}
+
+export function connectLiveQuery(queryId: string): AppThunk {
+  return (_dispatch, _getState, { liveQueries }) => liveQueries.getQuery(queryId)?.connect();
+}
+
 export function loadListPage(queryId: string, direction: PageDirection): AppThunk {
   return (_dispatch, _getState, { liveQueries }) =>
     liveQueries.getQuery(queryId)?.loadPage(direction);

@@ -11,7 +11,10 @@ import { buildChannel } from '../../builders/channel';
 import { buildLiveDataAction } from '../../builders/liveData';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
-jest.mock('@react-navigation/native', () => ({ useScrollToTop: jest.fn() }));
+jest.mock('@react-navigation/native', () => ({
+  useNavigation: jest.fn(),
+  useScrollToTop: jest.fn(),
+}));
 jest.mock('../../../src/components/chats/ChatList/ChatRow', () => ({ ChatRow: jest.fn() }));
 jest.mock('../../../src/hooks/chats/usePrefetchUnreadChats', () => ({
   usePrefetchUnreadChats: jest.fn(),

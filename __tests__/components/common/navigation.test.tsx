@@ -99,6 +99,40 @@ describe('SplitStack', () => {
     expect(getVisibleTitles()).toEqual(['Root']);
   });
 
+  test('a preloaded route is inactive in the detail pane, and opens without mounting again', () => {
+    navigateFrom('Root', 'Detail', 'a');
+    act(() =>
+      navigationRef.dispatch({
+        ...CommonActions.preload('Detail', { id: 'b' }),
+        source: getRouteKey('Root'),
+      }),
+    );
+    const input = screen.getByLabelText('Detail b input', { includeHiddenElements: true });
+    const listInactiveScreens = () =>
+      screen.UNSAFE_getAllByType(ScreenStackItem).filter(({ props }) => props.activityState === 0);
+    expect(getVisibleTitles()).toEqual(['Root', 'Detail a']);
+    expect(listInactiveScreens()).toHaveLength(1);
+
+    navigateFrom('Root', 'Detail', 'b');
+    expect(getVisibleTitles()).toEqual(['Root', 'Detail b']);
+    expect(screen.getByLabelText('Detail b input') === input).toBe(true);
+    expect(listInactiveScreens()).toHaveLength(0);
+  });
+
+  test('opening a route with other parameters discards the preloaded one', () => {
+    act(() =>
+      navigationRef.dispatch({
+        ...CommonActions.preload('Detail', { id: 'a' }),
+        source: getRouteKey('Root'),
+      }),
+    );
+    const input = screen.getByLabelText('Detail a input', { includeHiddenElements: true });
+
+    navigateFrom('Root', 'Detail', 'b');
+    expect(screen.getByLabelText('Detail b input') === input).toBe(false);
+    expect(screen.queryByLabelText('Detail a input', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('a detail pushes, an open route is reused, and the list replaces its details', () => {
     navigateFrom('Root', 'Detail', 'a');
     const firstKey = getRouteKey('Detail a');

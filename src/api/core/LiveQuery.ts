@@ -43,6 +43,8 @@ interface LiveQueryOptions<TValue, TFields> {
   offlineCache: OfflineCache;
   /** Returns null while no account is loaded. */
   getSource: () => LiveSource<TValue, TFields> | null;
+  /** True to read only the cache until `connect` is called. */
+  isCacheOnly: boolean;
   onState: (state: LiveState<TValue>) => void;
   onDenied: () => void;
   onGrantsRevoked: (grants: Grant[]) => void;
@@ -51,8 +53,10 @@ interface LiveQueryOptions<TValue, TFields> {
 interface Connection<TValue, TFields> {
   source: LiveSource<TValue, TFields>;
   view: SourceView<TFields>;
-  /** Undefined until the cache has been read. */
+  /** Undefined until the cache has been read, and while the query is cache-only. */
   controller?: LiveController;
+  /** Continues the opening of a cache-only query. */
+  resumeOpening?: () => void;
   /** The last state of `source`, before `resolveValue`. */
   sourceState?: LiveState<TValue>;
 }
@@ -64,8 +68,11 @@ export class LiveQuery<TValue, TFields extends object> {
   private state: LiveState<TValue> | undefined;
   private accessCheckTimer: ReturnType<typeof setTimeout> | undefined;
   private accessCheckDelayMs = MIN_ACCESS_CHECK_DELAY_MS;
+  private isCacheOnly: boolean;
 
-  constructor(private readonly options: LiveQueryOptions<TValue, TFields>) {}
+  constructor(private readonly options: LiveQueryOptions<TValue, TFields>) {
+    this.isCacheOnly = options.isCacheOnly;
+  }
 
   /** With `shouldKeepDenial`, a denial stays the state until the server has confirmed a value. */
   start(shouldKeepDenial = false): void {
@@ -87,6 +94,12 @@ export class LiveQuery<TValue, TFields extends object> {
     this.connection?.controller?.close();
     this.connection?.view.close();
     this.connection = null;
+  }
+
+  /** Does nothing unless the query is cache-only. */
+  connect(): void {
+    this.isCacheOnly = false;
+    this.connection?.resumeOpening?.();
   }
 
   /** Does nothing unless the query has failed. */
@@ -140,6 +153,8 @@ export class LiveQuery<TValue, TFields extends object> {
       else if (!isDenialKept) this.publishSourceState(connection, state);
     };
     handleState(createInitialLiveState(cachedValue));
+    if (this.isCacheOnly)
+      await new Promise<void>((resolve) => (connection.resumeOpening = resolve));
     if (connection === this.connection)
       connection.controller = source.open(view, cachedValue, handleState);
   }

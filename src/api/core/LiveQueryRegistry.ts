@@ -13,9 +13,16 @@ type OpenQuery = Omit<LiveQuery<unknown, object>, never>;
 /** Holds the open live queries, and applies each change of access to them and to the cache. */
 export class LiveQueryRegistry {
   private readonly queries = new Map<string, OpenQuery>();
+  private readonly cacheOnlyQueryIds = new Set<string>();
   private account: Account | null = null;
 
   constructor(private readonly offlineCache: OfflineCache) {}
+
+  /** Makes `queryId` cache-only if it opens before the returned function is called. */
+  markCacheOnly(queryId: string): () => void {
+    this.cacheOnlyQueryIds.add(queryId);
+    return () => this.cacheOnlyQueryIds.delete(queryId);
+  }
 
   /** Returns the function that closes the query. */
   openQuery<TValue, TFields extends object>(
@@ -26,6 +33,7 @@ export class LiveQueryRegistry {
     const query: OpenQuery = new LiveQuery({
       offlineCache: this.offlineCache,
       getSource: () => getSource(this.account),
+      isCacheOnly: this.cacheOnlyQueryIds.has(queryId),
       onState,
       // The SDK reports a denial at once, but holds the account change that caused it until the
       // stream's next consistent snapshot. Reopening the account's listener requests one.

@@ -2,6 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { IMAGE_URI_MAX_AGE_SECONDS, useGetImageUriQuery } from '../../api/media.api';
 import { useIsOnline } from '../useIsOnline';
+import { useIsScreenPreloaded } from '../useIsScreenPreloaded';
 
 export interface ImageReference {
   /** Null until the upload completes. */
@@ -19,10 +20,11 @@ interface ImageUri {
 
 export function useImageUri({ url, documentPath, localUri }: ImageReference): ImageUri {
   const isOnline = useIsOnline();
+  const isPreloaded = useIsScreenPreloaded();
   const [failedUris, setFailedUris] = useState<readonly (string | undefined)[]>([]);
   const isLocal = !!localUri && !failedUris.includes(localUri);
   const { currentData, isError, refetch } = useGetImageUriQuery(
-    isLocal || url === null ? skipToken : { url, documentPath },
+    isLocal || isPreloaded || url === null ? skipToken : { url, documentPath },
     { refetchOnMountOrArgChange: IMAGE_URI_MAX_AGE_SECONDS },
   );
   const uri = isLocal ? localUri : currentData;

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { AppErrorBoundary } from '../../components/common/AppErrorBoundary';
 import {
   ScreenFrameContext,
+  ScreenPreloadContext,
   ScreenVisibilityContext,
   SelectedRouteContext,
 } from '../../context/ScreenContext';
@@ -12,6 +13,7 @@ interface RouteFrameProps {
   layout: RouteLayout;
   isSplit: boolean;
   isVisible: boolean;
+  isPreloaded: boolean;
   hasBackButton: boolean;
   selectedRoute: { name: string; params?: object } | null;
   children: ReactNode;
@@ -22,6 +24,7 @@ export function RouteFrame({
   layout,
   isSplit,
   isVisible,
+  isPreloaded,
   hasBackButton,
   selectedRoute,
   children,
@@ -43,7 +46,9 @@ export function RouteFrame({
     <ScreenFrameContext value={frame}>
       <ScreenVisibilityContext value={isVisible}>
         <SelectedRouteContext value={selectedRoute}>
-          <AppErrorBoundary>{children}</AppErrorBoundary>
+          <ScreenPreloadContext value={isPreloaded}>
+            <AppErrorBoundary>{children}</AppErrorBoundary>
+          </ScreenPreloadContext>
         </SelectedRouteContext>
       </ScreenVisibilityContext>
     </ScreenFrameContext>

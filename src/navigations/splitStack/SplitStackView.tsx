@@ -13,6 +13,8 @@ interface SplitStackViewProps extends ComponentProps<typeof NativeStackView> {
   getRouteLayout: (routeName: string) => RouteLayout;
 }
 
+type Descriptor = ReturnType<SplitStackViewProps['describe']>;
+
 const EMPTY_DETAIL_LAYOUT: RouteLayout = { pane: 'detail' };
 
 /**
@@ -24,7 +26,7 @@ export function SplitStackView({
   getRouteLayout,
   ...viewProps
 }: SplitStackViewProps): ReactElement {
-  const { state, descriptors } = viewProps;
+  const { state, descriptors, describe } = viewProps;
   const styles = useStyles();
   const isSplit = useIsSplitLayout();
   const isTabSelected = useIsFocused();
@@ -37,17 +39,24 @@ export function SplitStackView({
   const isDetailVisible = areBothPanesVisible || listIndex !== state.index;
   const getRouteIndex = (routeKey: string) => state.routes.findIndex(({ key }) => key === routeKey);
 
-  function renderFrame(routeKey: string, layout: RouteLayout, children: ReactNode): ReactElement {
-    const index = getRouteIndex(routeKey);
+  function renderFrame(
+    { route, navigation }: Descriptor,
+    layout: RouteLayout,
+    children: ReactNode,
+  ): ReactElement {
+    const isPreloaded = !(route.key in descriptors);
+    // A preloaded route is laid out for the position at which the list opens it.
+    const index = isPreloaded ? listIndex + 1 : getRouteIndex(route.key);
     const isPlaceholder = layout === EMPTY_DETAIL_LAYOUT;
     const isBesideList = isSplit && layout.pane === 'detail' && panes[index - 1] === 'list';
     const isUncovered = index === listIndex ? isListVisible : index === state.index;
     return (
-      <NavigationContext value={descriptors[routeKey]?.navigation}>
+      <NavigationContext value={navigation}>
         <RouteFrame
           layout={layout}
           isSplit={isSplit}
-          isVisible={isTabSelected && isUncovered && !isPlaceholder}
+          isVisible={isTabSelected && isUncovered && !isPlaceholder && !isPreloaded}
+          isPreloaded={isPreloaded}
           hasBackButton={
             index > 0 && !isPlaceholder && (!isBesideList || layout.isCancellable === true)
           }
@@ -59,12 +68,13 @@ export function SplitStackView({
     );
   }
 
-  const screenDescriptors = mapValues(descriptors, (descriptor) => ({
+  const addFrame = (descriptor: Descriptor): Descriptor => ({
     ...descriptor,
     options: { ...descriptor.options, contentStyle: styles.opaqueContent },
     render: () =>
-      renderFrame(descriptor.route.key, getRouteLayout(descriptor.route.name), descriptor.render()),
-  }));
+      renderFrame(descriptor, getRouteLayout(descriptor.route.name), descriptor.render()),
+  });
+  const screenDescriptors = mapValues(descriptors, addFrame);
 
   // The list pane cannot show a detail. A transition over one would reveal the wrong screen, and a
   // swipe beside one would close the list alone, without asking the detail.
@@ -86,7 +96,7 @@ export function SplitStackView({
     return {
       ...descriptor,
       options: { headerShown: false, animation: 'none' as const, gestureEnabled: false },
-      render: () => renderFrame(descriptor.route.key, EMPTY_DETAIL_LAYOUT, prompt),
+      render: () => renderFrame(descriptor, EMPTY_DETAIL_LAYOUT, prompt),
     };
   });
 
@@ -104,7 +114,12 @@ export function SplitStackView({
       >
         <NativeStackView
           {...viewProps}
-          state={{ ...state, routes: listRoutes, index: listRoutes.length - 1 }}
+          state={{
+            ...state,
+            routes: listRoutes,
+            index: listRoutes.length - 1,
+            preloadedRoutes: [],
+          }}
           descriptors={listDescriptors}
         />
       </View>
@@ -118,7 +133,11 @@ export function SplitStackView({
           !isDetailVisible && styles.inactivePane,
         ]}
       >
-        <NativeStackView {...viewProps} descriptors={detailDescriptors} />
+        <NativeStackView
+          {...viewProps}
+          descriptors={detailDescriptors}
+          describe={(...parameters) => addFrame(describe(...parameters))}
+        />
       </View>
     </View>
   );

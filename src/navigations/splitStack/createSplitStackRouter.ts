@@ -1,6 +1,7 @@
 import {
   StackActions,
   StackRouter,
+  type NavigationAction,
   type ParamListBase,
   type StackNavigationState,
   type StackRouterOptions,
@@ -14,10 +15,29 @@ export type SplitStackRouterOptions = StackRouterOptions & {
   getRouteLayout: (routeName: string) => RouteLayout;
 };
 
+interface RouteRequest {
+  name?: string;
+  params?: object;
+}
+
 const CLOSING_ACTION_TYPES = ['GO_BACK', 'REPLACE', 'POP_TO_TOP'];
 
 function truncateStack(state: StackState, index: number): StackState {
   return { ...state, index, routes: state.routes.slice(0, index + 1) };
+}
+
+function isSameRoute(left: RouteRequest, right: RouteRequest): boolean {
+  return left.name === right.name && isEqual(left.params ?? {}, right.params ?? {});
+}
+
+/** Keeps only a route that `action` requests. `StackRouter` would reuse any with the same name. */
+function prunePreloadedRoutes(state: StackState, { payload }: NavigationAction): StackState {
+  const preloadedRoutes = state.preloadedRoutes.filter((route) =>
+    isSameRoute(route, payload ?? {}),
+  );
+  return preloadedRoutes.length < state.preloadedRoutes.length
+    ? { ...state, preloadedRoutes }
+    : state;
 }
 
 /** A stack router in which a list route stays usable while the details above it are open. */
@@ -30,7 +50,8 @@ export function createSplitStackRouter({
 
   return {
     ...router,
-    getStateForAction(state, action, config) {
+    getStateForAction(currentState, action, config) {
+      const state = prunePreloadedRoutes(currentState, action);
       const sourceListIndex = state.routes.findIndex(
         (route) => route.key === action.source && isList(route),
       );
@@ -55,9 +76,7 @@ export function createSplitStackRouter({
       }
 
       // A route beneath the visible list is not reused: returning to it would close that list.
-      const openIndex = state.routes.findLastIndex(
-        (route) => route.name === name && isEqual(route.params ?? {}, params ?? {}),
-      );
+      const openIndex = state.routes.findLastIndex((route) => isSameRoute(route, action.payload));
       const minOpenIndex = isExternal ? state.index : state.routes.findLastIndex(isList);
       if (openIndex >= minOpenIndex) {
         // A new `params` object signals to the screen that it was requested again.

@@ -18,12 +18,17 @@ import { ChannelAvatar } from '../ChannelAvatar';
 import { ChatPreview } from './ChatPreview';
 import { ChatStatus } from './ChatStatus';
 import { SwipeableRow } from './SwipeableRow';
+import type { ConversationPreload } from './useConversationPreload';
 import { useRowActions } from './useRowActions';
+
+/** React Native reports a press-in at once. react-native-web waits 50 ms without this prop. */
+const IMMEDIATE_PRESS_IN = { delayPressIn: 0 };
 
 interface ChatRowProps {
   chat: Chat;
   groupName: string | undefined;
   nowMs: number;
+  preload: ConversationPreload;
   isSwiped: boolean;
   setSwipedChannelId: Dispatch<SetStateAction<string | null>>;
 }
@@ -32,6 +37,7 @@ export const ChatRow = memo(function ChatRow({
   chat,
   groupName,
   nowMs,
+  preload,
   isSwiped,
   setSwipedChannelId,
 }: ChatRowProps): ReactElement {
@@ -60,7 +66,10 @@ export const ChatRow = memo(function ChatRow({
       actions={swipeActions}
       isSwiped={isSwiped}
       isDimmed={!isOnline}
-      onSwipeStart={() => setSwipedChannelId(channelId)}
+      onSwipeStart={() => {
+        setSwipedChannelId(channelId);
+        preload.endPreload();
+      }}
       onClose={() => setSwipedChannelId((id) => (id === channelId ? null : id))}
       onAction={runAction}
     >
@@ -75,10 +84,16 @@ export const ChatRow = memo(function ChatRow({
         }
         trailing={!isLargeText && status}
         isSelected={isSelected}
+        {...IMMEDIATE_PRESS_IN}
+        onPressIn={() => {
+          if (!isSwiped && !isSelected) preload.startPreload(channelId);
+        }}
+        onPressOut={preload.endPreload}
         onPress={() => {
           if (!isSwiped) navigation.navigate('Conversation', { channelId });
         }}
         onLongPress={() => {
+          preload.endPreload();
           if (!isSwiped) showActionSheet({ title, actions });
         }}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}

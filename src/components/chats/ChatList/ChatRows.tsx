@@ -9,6 +9,7 @@ import type { Chat } from '../../../types/Chat';
 import { AppList } from '../../common/AppList';
 import { AsyncContent } from '../../common/AsyncContent';
 import { ChatRow } from './ChatRow';
+import { useConversationPreload } from './useConversationPreload';
 
 /** With FlashList's default, the list would follow a row that a new message displaces. */
 const FIXED_SCROLL_OFFSET = { disabled: true };
@@ -33,6 +34,7 @@ export const ChatRows = memo(function ChatRows({
   const [swipedChannelId, setSwipedChannelId] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<Chat>>(null);
   useScrollToTop(listRef);
+  const preload = useConversationPreload();
 
   return (
     <AsyncContent result={result} empty={empty}>
@@ -46,6 +48,7 @@ export const ChatRows = memo(function ChatRows({
               chat={chat}
               groupName={groupNames.get(chat.channelId)}
               nowMs={nowMs}
+              preload={preload}
               isSwiped={chat.channelId === swipedChannelId}
               setSwipedChannelId={setSwipedChannelId}
             />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppList } from '../../../../components/common/AppList';
 import { Spinner } from '../../../../components/common/Spinner';
+import { useIsScreenPreloaded } from '../../../../hooks/useIsScreenPreloaded';
 import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
 import type { ConversationRow } from '../rows/ConversationRow';
 import { MessageRow } from '../rows/MessageRow';
@@ -88,9 +89,10 @@ export function MessageList({
   const { t } = useTranslation();
   const styles = useStyles();
   const isVisible = useIsScreenVisible();
+  const isPreloaded = useIsScreenPreloaded();
   const markedMessageId = useMarkedMessageId(target);
   const { isPressed, viewProps } = usePressObserver();
-  const drawProps = useDrawDistance(isPressed);
+  const drawProps = useDrawDistance(isPressed || isPreloaded);
   const listRef = useRef<FlashListRef<ConversationRow>>(null);
   const { rows, onViewportChange: applyPrepend } = useDeferredPrepend(listRef, loadedRows, [
     target?.messageId,
@@ -114,7 +116,7 @@ export function MessageList({
     target,
     dividerKey,
     hasNewer: list.hasNewer,
-    isVisible,
+    isVisible: isVisible || isPreloaded,
     isPressed,
     onScrolledUpChange,
     onViewportChange,

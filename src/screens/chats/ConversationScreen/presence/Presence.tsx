@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 import { participantStatesApi } from '../../../../api/participantStates.api';
 import { useMemberId } from '../../../../hooks/useAccount';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
+import { useIsScreenPreloaded } from '../../../../hooks/useIsScreenPreloaded';
 import type { RootState } from '../../../../reducers';
 import { selectDraft } from '../../../../reducers/drafts.reducer';
 import { createTypingSignal } from './createTypingSignal';
@@ -51,8 +52,9 @@ function useReadReceipts(
 ): void {
   const dispatch = useAppDispatch();
   const memberId = useMemberId();
+  const isPreloaded = useIsScreenPreloaded();
   const readAt =
-    isSharing && lastReadCursor
+    isSharing && !isPreloaded && lastReadCursor
       ? messages.find(
           (message) =>
             message.senderId !== memberId && compareCursors(message, lastReadCursor) <= 0,

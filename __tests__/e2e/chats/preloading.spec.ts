@@ -1,0 +1,57 @@
+import { SECOND_MS } from '@clubroom/domain';
+import { trackFirestoreReads } from '../../../benchmarks/support/trackFirestoreReads';
+import { createTestMember } from '../../support/admin';
+import { expect, getButton, test } from '../../support/browser';
+import { createDirectChat } from '../../support/chats';
+import { waitForCacheEntry } from '../../support/waitForCacheEntry';
+import { getMessage } from '../messages/conversationHelpers';
+import { getChatRow } from './chatHelpers';
+
+test('a press mounts the chat from the cache, a swipe unmounts it, and only the release reads', async ({
+  openApp,
+}) => {
+  const member = await createTestMember();
+  const { channelId, sendMessage } = await createDirectChat(member);
+  // The list prefetches a chat with unread messages, so all are the member's own.
+  await sendMessage('Cached', { senderId: member.id });
+  const page = await openApp(member, {
+    path: `/chats/${channelId}`,
+    preparePage: ({ clock }) => clock.install(),
+  });
+  await waitForCacheEntry(page, `${channelId}/messages`);
+  const countReads = await trackFirestoreReads(page);
+  await page.goto('/chats');
+  await sendMessage('Newer', { senderId: member.id });
+  const row = getChatRow(page, 'Ada Sample');
+  const mountedMessages = page.getByRole('article', { includeHidden: true });
+  await expect(row).toContainText('Newer');
+
+  async function pressRow() {
+    await row.hover();
+    await page.mouse.down();
+    // Stays below the long-press delay.
+    await page.clock.runFor(200);
+    await expect(mountedMessages).toHaveText([/Cached/]);
+    await expect(mountedMessages).toBeHidden();
+  }
+
+  await page.clock.pauseAt(Date.now() + 5 * SECOND_MS);
+  await pressRow();
+  const box = await row.boundingBox();
+  await page.mouse.move(box!.x + box!.width - 10, box!.y + box!.height / 2, { steps: 6 });
+  await page.clock.runFor(SECOND_MS);
+  await expect(mountedMessages).toHaveCount(0);
+  await page.mouse.up();
+  await page.clock.runFor(SECOND_MS);
+
+  await pressRow();
+  expect([await countReads('messages'), await countReads('participantStates')]).toEqual([0, 0]);
+  const preloadedMessage = await mountedMessages.elementHandle();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await expect(getMessage(page, 'Newer')).toBeInViewport();
+  expect(await preloadedMessage?.isVisible()).toBe(true);
+  await getButton(page, 'Back').click();
+  await expect(mountedMessages).toHaveCount(0);
+});
