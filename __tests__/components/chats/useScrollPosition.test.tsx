@@ -49,6 +49,7 @@ function renderScrollPosition(initialProps: ListState) {
         hasNewer,
         isVisible: true,
         onScrolledUpChange: noop,
+        onScrollUp: noop,
         onViewportChange: noop,
       });
       return Object.assign(list.props, props, { data: rows });

@@ -13,8 +13,8 @@ import { NoticeRow } from '../rows/NoticeRow';
 import { DaySeparator, UnreadSeparator } from '../rows/Separators';
 import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
-import { useDeferredPrepend } from './useDeferredPrepend';
 import { useDrawDistance } from './useDrawDistance';
+import { useMeasuredPrepend } from './useMeasuredPrepend';
 import type { MessageWindow, ScrollTarget } from './useMessageWindow';
 import { usePressObserver } from './usePressObserver';
 import { useScrollPosition } from './useScrollPosition';
@@ -24,6 +24,14 @@ const CONTENT_POSITION = { startRenderingFromBottom: true };
 // In viewport heights. Both are less than a page, so opening at a message reads no further page.
 const OLDER_PAGE_THRESHOLD = 1.5;
 const NEWER_PAGE_THRESHOLD = 1;
+/** A measurement mounts a page of rows, which would otherwise stay and slow every later commit. */
+const MAX_RECYCLED_ROW_COUNT = 16;
+/** More than the height of all rows in a measurement. */
+const MEASURED_DISTANCE = 200_000;
+const MEASUREMENT_PROPS = { drawDistance: MEASURED_DISTANCE, onEndReached: undefined };
+/** FlashList corrects the offset before it resizes the content, whose old end would clamp it. */
+const MEASURING_CONTENT_STYLE = { paddingBottom: MEASURED_DISTANCE };
+const SHORT_TEXT_LENGTH = 64;
 
 export interface MessageListProps {
   messageWindow: MessageWindow;
@@ -42,8 +50,12 @@ function getRowKey({ key }: ConversationRow): string {
   return key;
 }
 
-function getRowType({ type }: ConversationRow): string {
-  return type;
+/** FlashList estimates an unmeasured row from others of its type, so types follow the height. */
+function getRowType(row: ConversationRow): string {
+  if (row.type !== 'message') return row.type;
+  const { text, attachments } = row.message;
+  const lengthClass = Math.floor(Math.log2(1 + text.length / SHORT_TEXT_LENGTH));
+  return `${attachments[0]?.kind ?? 'text'}-${lengthClass}`;
 }
 
 /** `extraData` is the id of the marked message. */
@@ -94,10 +106,12 @@ export function MessageList({
   const { isPressed, viewProps } = usePressObserver();
   const drawProps = useDrawDistance(isPressed || isPreloaded);
   const listRef = useRef<FlashListRef<ConversationRow>>(null);
-  const { rows, onViewportChange: applyPrepend } = useDeferredPrepend(listRef, loadedRows, [
-    target?.messageId,
-    dividerKey,
-  ]);
+  const {
+    rows,
+    measurementPhase,
+    onScrollUp,
+    onViewportChange: applyPrepend,
+  } = useMeasuredPrepend(listRef, loadedRows, [target?.messageId, dividerKey]);
   const reportSeenMessage = useSeenMessageReport({
     listRef,
     isVisible,
@@ -119,6 +133,7 @@ export function MessageList({
     isVisible: isVisible || isPreloaded,
     isPressed,
     onScrolledUpChange,
+    onScrollUp,
     onViewportChange,
   });
 
@@ -134,7 +149,10 @@ export function MessageList({
         keyExtractor={getRowKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        contentContainerStyle={styles.content}
+        maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
+        contentContainerStyle={
+          measurementPhase === 'measuring' ? MEASURING_CONTENT_STYLE : styles.content
+        }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         onStartReached={list.loadOlder}
@@ -143,6 +161,7 @@ export function MessageList({
         onEndReachedThreshold={NEWER_PAGE_THRESHOLD}
         {...drawProps}
         {...scrollProps}
+        {...(measurementPhase && MEASUREMENT_PROPS)}
       />
       {list.isLoadingOlder && !list.isStale && (
         <Spinner style={[styles.spinner, styles.olderSpinner]} />

@@ -16,12 +16,6 @@ export function getDistanceToEnd(list: MessageListRef): number {
   return list.getChildContainerDimensions().height - viewportEnd;
 }
 
-/** Returns how far the first visible row extends above the viewport. */
-export function getFirstRowOverflow(list: MessageListRef): number {
-  const rowTop = list.getLayout(list.getFirstVisibleIndex())?.y ?? 0;
-  return list.getAbsoluteLastScrollOffset() - rowTop;
-}
-
 export async function scrollToRow(
   list: MessageListRef,
   key: string,

@@ -17,6 +17,8 @@ interface ScrollOptions {
   /** Defers every scroll but that to a new `target`, until it is false again. */
   isPressed: boolean;
   onScrolledUpChange: (isScrolledUp: boolean) => void;
+  /** Not called during `scrollToIndex`, in which FlashList does not hold its position. */
+  onScrollUp: () => void;
   onViewportChange: () => void;
 }
 
@@ -33,6 +35,7 @@ export function useScrollPosition({
   isVisible,
   isPressed,
   onScrolledUpChange,
+  onScrollUp,
   onViewportChange,
 }: ScrollOptions): Partial<FlashListProps<ConversationRow>> {
   const { sizes, spacing } = useTheme();
@@ -45,6 +48,7 @@ export function useScrollPosition({
   const stateRef = useRef({
     isFollowing: initialScrollIndex === undefined,
     isSeekingRow: false,
+    isSeekingEnd: false,
     isDeferring: false,
     hasDeferredScroll: false,
     hasNewer,
@@ -81,9 +85,12 @@ export function useScrollPosition({
       const row = data?.[index];
       if (!row) return;
       // `scrollToRow` would return to this row after newer ones have arrived.
-      if (stateRef.current.isFollowing)
-        void list.scrollToIndex({ index, viewOffset, animated: false });
-      else showRow(list, row.key);
+      if (stateRef.current.isFollowing) {
+        stateRef.current.isSeekingEnd = true;
+        void list.scrollToIndex({ index, viewOffset, animated: false }).then(() => {
+          stateRef.current.isSeekingEnd = false;
+        });
+      } else showRow(list, row.key);
     };
     return {
       followEnd,
@@ -122,10 +129,11 @@ export function useScrollPosition({
         state.offset = contentOffset.y;
         state.viewportHeight = layoutMeasurement.height;
         onScrolledUpChange(!state.isFollowing && !isAtEnd);
+        if (hasScrolledUp && !isAtEnd && !state.isSeekingRow && !state.isSeekingEnd) onScrollUp();
         onViewportChange();
       },
     };
-  }, [listRef, endThreshold, viewOffset, onScrolledUpChange, onViewportChange]);
+  }, [listRef, endThreshold, viewOffset, onScrolledUpChange, onScrollUp, onViewportChange]);
 
   const applyScrollRequests = useEffectEvent(() => {
     const list = listRef.current;
