@@ -41,6 +41,8 @@ test('a press mounts the chat from the cache, a swipe unmounts it, and only the 
   await page.mouse.move(box!.x + box!.width - 10, box!.y + box!.height / 2, { steps: 6 });
   await page.clock.runFor(SECOND_MS);
   await expect(mountedMessages).toHaveCount(0);
+  // Unlike a finger, a mouse that is released on the row clicks it even after a swipe.
+  await page.mouse.move(box!.x + box!.width - 10, box!.y + 2 * box!.height);
   await page.mouse.up();
   await page.clock.runFor(SECOND_MS);
 
