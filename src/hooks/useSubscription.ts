@@ -1,10 +1,14 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useMemo } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
 import type { LiveData } from '../api/core/createLiveEndpoint';
 import type { LiveState } from '../api/core/LiveController';
 import { isTransientError } from '../api/core/toAppError';
-import { connectLiveQuery, preloadLiveQuery, retryLiveQuery } from '../store/liveQueries';
-import type { AppThunk } from '../store/storeTypes';
+import {
+  connectLiveQuery,
+  preloadLiveQuery,
+  retryLiveQuery,
+  type PreloadableEndpoint,
+} from '../store/liveQueries';
 import type { AppError } from '../types/AppError';
 import { useAppDispatch } from './useAppStore';
 import { useIsOnline } from './useIsOnline';
@@ -18,13 +22,11 @@ const QUERY_OPTIONS = {
   }),
 };
 
-export interface LiveEndpointHooks<TValue, TArgument> {
+export interface LiveEndpointHooks<TValue, TArgument> extends PreloadableEndpoint<
+  NoInfer<TArgument>
+> {
   Types: { QueryArg: TArgument; ResultType: LiveData<TValue> | null };
   useQuery: (argument: NoInfer<TArgument> | SkipToken, options: typeof QUERY_OPTIONS) => object;
-  initiate: (
-    argument: NoInfer<TArgument>,
-    options: { subscribe: boolean },
-  ) => AppThunk<{ requestId: string }>;
 }
 
 export interface Subscription<TValue> extends LiveState<TValue> {
@@ -57,14 +59,10 @@ export function useSubscription<TValue, TArgument>(
   const isSkipped = argument === skipToken;
 
   const isPreloaded = useIsScreenPreloaded();
-  const preloadKey = isPreloaded && !isSkipped && JSON.stringify([argument]);
-  const preloadQuery = useEffectEvent(() =>
-    isPreloaded && argument !== skipToken
-      ? dispatch(preloadLiveQuery(endpoint.initiate(argument, { subscribe: false })))
-      : undefined,
-  );
   // A layout effect precedes the one in which `useQuery` initiates the query.
-  useLayoutEffect(() => preloadQuery(), [preloadKey]);
+  useLayoutEffect(() => {
+    if (isPreloaded && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
+  });
   useEffect(() => {
     if (!isPreloaded && queryId !== undefined) dispatch(connectLiveQuery(queryId));
   }, [dispatch, isPreloaded, queryId]);

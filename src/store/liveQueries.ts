@@ -22,15 +22,22 @@ export function retryLiveQuery(queryId: string): AppThunk {
   return (_dispatch, _getState, { liveQueries }) => liveQueries.getQuery(queryId)?.retry();
 }
 
-/**
- * Runs `initiateQuery`. If that opens a live query, it reads only the cache until
- * `connectLiveQuery`. Returns a cleanup function.
- */
-export function preloadLiveQuery(
-  initiateQuery: AppThunk<{ requestId: string }>,
-): AppThunk<() => void> {
-  return (dispatch, _getState, { liveQueries }) =>
-    liveQueries.markCacheOnly(dispatch(initiateQuery).requestId);
+export interface PreloadableEndpoint<TArgument> {
+  /** The type of `state` depends on the tag types of the endpoint's API. */
+  select: (argument: TArgument) => (state: never) => { isUninitialized: boolean };
+  initiate: (argument: TArgument, options: { subscribe: false }) => AppThunk<{ requestId: string }>;
+}
+
+/** Opens the live query unless it is open. It reads only the cache until `connectLiveQuery`. */
+export function preloadLiveQuery<TArgument>(
+  endpoint: PreloadableEndpoint<TArgument>,
+  argument: TArgument,
+): AppThunk {
+  return (dispatch, getState, { liveQueries }) => {
+    if (!endpoint.select(argument)(getState() as never).isUninitialized) return;
+    const { requestId } = dispatch(endpoint.initiate(argument, { subscribe: false }));
+    liveQueries.markCacheOnly(requestId);
+  };
 }
 
 export function connectLiveQuery(queryId: string): AppThunk {

@@ -18,10 +18,9 @@ export class LiveQueryRegistry {
 
   constructor(private readonly offlineCache: OfflineCache) {}
 
-  /** Makes `queryId` cache-only if it opens before the returned function is called. */
-  markCacheOnly(queryId: string): () => void {
+  /** Must precede the `openQuery` call for `queryId`. */
+  markCacheOnly(queryId: string): void {
     this.cacheOnlyQueryIds.add(queryId);
-    return () => this.cacheOnlyQueryIds.delete(queryId);
   }
 
   /** Returns the function that closes the query. */
@@ -33,7 +32,7 @@ export class LiveQueryRegistry {
     const query: OpenQuery = new LiveQuery({
       offlineCache: this.offlineCache,
       getSource: () => getSource(this.account),
-      isCacheOnly: this.cacheOnlyQueryIds.has(queryId),
+      isCacheOnly: this.cacheOnlyQueryIds.delete(queryId),
       onState,
       // The SDK reports a denial at once, but holds the account change that caused it until the
       // stream's next consistent snapshot. Reopening the account's listener requests one.
