@@ -61,6 +61,7 @@ export function createTestMediaServices(): MediaServices {
       downloadFile: async ({ fileName }) => `file:///cache/${fileName}`,
       openFile: async () => undefined,
       shareFile: async () => undefined,
+      openTextFile: async () => undefined,
       shareTextFile: async () => undefined,
       findCachedImage: async () => null,
       clearDownloads: async () => undefined,

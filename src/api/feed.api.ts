@@ -1,13 +1,16 @@
 import { collections, commentSchema, MAX_IN_FILTER_SIZE, postSchema } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { or, query, where, type Query } from 'firebase/firestore';
+import { limit, or, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
-import { createDocumentSubscription } from './core/createSubscription';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { resetConnection } from './network.api';
 
 const PAGE_SIZE = 20;
+export const RECENT_POST_COUNT = 3;
+/** The rules read each group that the member is not in, and a query may cause 10 such reads. */
+const MAX_PUBLIC_GROUPS_PER_QUERY = 8;
 
 /** Null among `groupIds` stands for news. */
 export function createPostQueries(posts: Query, groupIds: readonly (string | null)[]): Query[] {
@@ -31,6 +34,33 @@ export const feedApi = baseApi.injectEndpoints({
         getQueries: (posts, { groupId }: ListArgument & { groupId: string | null }, account) =>
           createPostQueries(posts, groupId === null ? [null, ...account.groupIds] : [groupId]),
         getCacheKey: ({ groupId }) => groupId ?? 'feed',
+      }),
+    ),
+
+    /** The author's newest posts in `publicGroupIds`, or for null in the member's Feed. */
+    getRecentPosts: build.query(
+      createQuerySubscription({
+        schema: postSchema,
+        getPath: () => collections.posts.getPath(),
+        getQueries: (
+          posts,
+          { authorId, publicGroupIds }: { authorId: string; publicGroupIds: string[] | null },
+          account,
+        ) => {
+          const newestPosts = query(
+            posts,
+            where('authorId', '==', authorId),
+            where('deletedAt', '==', null),
+            orderBy('createdAt', 'desc'),
+            limit(RECENT_POST_COUNT),
+          );
+          const groupIdChunks = publicGroupIds
+            ? chunk(publicGroupIds, MAX_PUBLIC_GROUPS_PER_QUERY)
+            : [[null, ...account.groupIds]];
+          return groupIdChunks.flatMap((groupIds) => createPostQueries(newestPosts, groupIds));
+        },
+        getCacheKey: ({ authorId, publicGroupIds }) =>
+          `author/${authorId}/${publicGroupIds ? 'public' : 'feed'}`,
       }),
     ),
 

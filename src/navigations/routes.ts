@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { requireAdminRole } from '../components/admin/requireAdminRole';
 import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
 import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
+import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
+import { ProfileFieldFormScreen } from '../screens/admin/ProfileFieldFormScreen/ProfileFieldFormScreen';
+import { ProfileFieldsScreen } from '../screens/admin/ProfileFieldsScreen/ProfileFieldsScreen';
 import { ReportContentScreen } from '../screens/admin/ReportContentScreen/ReportContentScreen';
 import { ReportsScreen } from '../screens/admin/ReportsScreen/ReportsScreen';
 import { RosterEntryFormScreen } from '../screens/admin/RosterEntryFormScreen/RosterEntryFormScreen';
@@ -164,6 +167,9 @@ export const routeDefinitions = {
     pane: 'detail',
     isTabBarHidden: true,
   },
+  ProfileFields: { component: requireAdminRole(ProfileFieldsScreen), pane: 'detail' },
+  ProfileFieldForm: { ...FORM, component: requireAdminRole(ProfileFieldFormScreen) },
+  MemberValues: { ...FORM, component: requireAdminRole(MemberValuesScreen) },
   OrganizationAuditLog: { component: requireAdminRole(OrganizationAuditLogScreen), pane: 'detail' },
   SystemStatus: { component: requireAdminRole(SystemStatusScreen), pane: 'detail' },
   Reports: { component: requireAdminRole(ReportsScreen), pane: 'detail' },

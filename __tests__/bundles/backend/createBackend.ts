@@ -26,6 +26,7 @@ export function createBackend(): RequestHandler {
     [PUBLIC_SETTINGS_PATH]: PUBLIC_SETTINGS,
     '/requestSignInCode': { result: { hasCode: true } },
     '/verifySignInCode': { result: { token: 'custom-token' } },
+    '/getMemberDetails': { result: { values: {}, groupIds: [] } },
     '/registerDeviceToken': { result: null },
     '/createDownloadUrls': { result: { downloadUrls: {} } },
     '/accounts:signInWithCustomToken': {

@@ -25,7 +25,13 @@ export async function createMemberWithData() {
     photoUrl: await storeSampleAvatar(memberId, 1),
   };
   const rosterFields = { email, name: randomUUID(), membershipNumber: randomUUID() };
-  await member.call('saveProfile', { ...profile, joinYear: null });
+  const [city, website] = [randomUUID(), `example.org/${randomUUID()}`];
+  await member.call('saveProfile', {
+    ...profile,
+    joinYear: null,
+    valueChanges: { city: [city] },
+    contactChanges: { website },
+  });
   await admin.call('saveRosterEntry', { ...buildRosterFields(rosterFields), entryId: memberId });
 
   const group = await createTestGroup({ admins: [member], members: [peer] });
@@ -95,6 +101,8 @@ export async function createMemberWithData() {
   const personalValues = [
     ...Object.values(profile),
     ...Object.values(rosterFields),
+    city,
+    website,
     requestNote,
     token,
   ];

@@ -21,7 +21,7 @@ test('directory and member profile', async ({ openApp }) => {
   await captureScreen(page, 'directory-search');
 
   await page.getByRole('button', { name: /^Noor Example/ }).click();
-  await page.getByText('Groups in common').waitFor();
+  await page.getByText('Recent posts').waitFor();
   await captureScreen(page, 'member-profile');
 });
 

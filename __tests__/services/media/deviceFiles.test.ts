@@ -153,6 +153,19 @@ describe('openFile', () => {
     expect(shareAsync).toHaveBeenCalledTimes(isAndroid ? 0 : 1);
   });
 
+  it('opens generated text, such as a contact card, in the same way', async () => {
+    const mime = 'text/x-vcard';
+    await deviceFileService.openTextFile({ fileName: 'Ada.vcf', mime, text: 'BEGIN:VCARD' });
+    const isAndroid = Platform.OS === 'android';
+    expect(await new File(Paths.cache, 'Downloads', 'exports', 'Ada.vcf').text()).toBe(
+      'BEGIN:VCARD',
+    );
+    expect(isAndroid ? startActivityAsync : shareAsync).toHaveBeenCalledWith(
+      expect.any(String),
+      expect.objectContaining(isAndroid ? { type: mime } : { mimeType: mime }),
+    );
+  });
+
   it('shares a file that no installed app opens', async () => {
     jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found'));
     await deviceFileService.openFile(file);

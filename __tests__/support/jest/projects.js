@@ -25,7 +25,7 @@ function createExpoProject(directory, platform) {
     preset: `jest-expo/${platform}`,
     setupFiles: [require.resolve('./mockNativeModules')],
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@reduxjs|immer|react-redux|react-error-boundary|standard-navigation))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@reduxjs|immer|react-redux|react-error-boundary|standard-navigation|vcard-creator))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
   };

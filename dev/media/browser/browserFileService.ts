@@ -32,6 +32,7 @@ export const browserFileService: FileService = {
 
   openFile: ({ uri, fileName }) => saveFile(uri, fileName),
   shareFile: ({ uri, fileName }) => saveFile(uri, fileName),
+  openTextFile: ({ text, fileName }) => saveFile(createDownloadUri(text), fileName),
   shareTextFile: ({ text, fileName }) => saveFile(createDownloadUri(text), fileName),
   // A page can neither read nor clear the browser's HTTP cache.
   findCachedImage: () => Promise.resolve(null),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { storedRosterFieldsSchema } from '../admin/rosterEntry';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
-import { contactChangesSchema } from '../profiles/contactDetails';
+import { contactsFormSchema } from '../profiles/contactDetails';
 import { fieldValueChangesSchema } from '../profiles/profileValues';
 import { profileSchema } from './profile';
 
@@ -25,7 +25,7 @@ export const memberCallables = {
       hasAcceptedTerms: z.boolean().default(false),
       baseline: editBaselineSchema,
       valueChanges: fieldValueChangesSchema.default({}),
-      contactChanges: contactChangesSchema.default({}),
+      contactChanges: contactsFormSchema.partial().default({}),
     }),
     output: z.null(),
   },

@@ -22,7 +22,7 @@ function normalizeScheme(address: string): string {
   return scheme + address.replace(SCHEME_PATTERN, '');
 }
 
-export const contactValueSchemas = {
+const contactValueSchemas = {
   phone: createLineSchema(MAX_PHONE_LENGTH).pipe(
     z
       .string()
@@ -40,11 +40,11 @@ export const contactValueSchemas = {
     .pipe(z.string().regex(WEBSITE_PATTERN, 'invalid_website')),
 } satisfies Record<ContactKind, z.ZodType<string, string>>;
 
-/** Only the changed details. Null stops sharing one. */
-export const contactChangesSchema = z.object({
-  phone: contactValueSchemas.phone.nullish(),
-  email: contactValueSchemas.email.nullish(),
-  website: contactValueSchemas.website.nullish(),
+/** Null stops sharing a detail. */
+export const contactsFormSchema = z.object({
+  phone: contactValueSchemas.phone.nullable(),
+  email: contactValueSchemas.email.nullable(),
+  website: contactValueSchemas.website.nullable(),
 });
 
 /** A detail that is not shared is null: it is stored nowhere. */
@@ -55,3 +55,14 @@ export const contactDetailsSchema = z.object({
 });
 
 export type ContactDetails = z.infer<typeof contactDetailsSchema>;
+
+export const NO_CONTACT_DETAILS: ContactDetails = { phone: null, email: null, website: null };
+
+/** Returns the URL that calls, writes to or opens `value`. */
+export function getContactUrl(kind: ContactKind, value: string): string {
+  if (kind === 'website') return value;
+  // An address may contain `?` and `&`, which would add header fields to the mail.
+  if (kind === 'email') return `mailto:${value.split('@').map(encodeURIComponent).join('@')}`;
+  // The trunk prefix in "+44 (0)20" is not dialled.
+  return `tel:${value.replace(/^(\+.*)\(0\)/, '$1').replace(/[^+\d]/g, '')}`;
+}

@@ -4,3 +4,4 @@ export * from './fieldShard';
 export * from './profileCallables';
 export * from './profileField';
 export * from './profileValues';
+export * from './valuesForm';

@@ -58,19 +58,18 @@ export function getValueKey(label: string): string {
   return normalizeSearchText(label).trim();
 }
 
-/** What an admin enters. */
-export const profileFieldFormSchema = profileFieldSchema
-  .pick({ type: true, editor: true, visibility: true })
-  .extend({
-    label: createNameSchema(MAX_FIELD_LABEL_LENGTH),
-    options: z
-      .array(z.object({ id: idSchema, label: createLineSchema(MAX_FIELD_TEXT_LENGTH) }))
-      .max(MAX_FIELD_OPTION_COUNT),
-  })
-  .overwrite((field) => ({
-    ...field,
-    options: field.type === 'choice' ? field.options.filter(({ label }) => label !== '') : [],
-  }))
+const fieldInputSchema = profileFieldSchema.omit({ id: true, isRetired: true }).extend({
+  label: createNameSchema(MAX_FIELD_LABEL_LENGTH),
+});
+const optionListSchema = z
+  .array(z.object({ id: idSchema, label: createLineSchema(MAX_FIELD_TEXT_LENGTH) }))
+  .max(MAX_FIELD_OPTION_COUNT)
+  .overwrite((options) => options.filter(({ label }) => label !== ''));
+
+/** What an admin enters. Options that were typed before another type was chosen are dropped. */
+export const profileFieldFormSchema = fieldInputSchema
+  .overwrite((field) => (field.type === 'choice' ? field : { ...field, options: [] }))
+  .pipe(fieldInputSchema.extend({ options: optionListSchema }))
   .refine(({ type, options }) => type !== 'choice' || options.length >= MIN_FIELD_OPTION_COUNT, {
     path: ['options'],
     error: 'too_few_options',

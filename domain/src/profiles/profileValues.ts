@@ -91,3 +91,12 @@ export function findCommonValues(
       .map((value) => ({ field, value }));
   });
 }
+
+/** Returns the value of `fieldId` for a summary, in which a private field must not appear. */
+export function getPublishedLabel(
+  filledFields: FilledField[],
+  fieldId: string,
+): string | undefined {
+  return filledFields.find(({ field }) => field.id === fieldId && isFieldPublished(field))
+    ?.labels[0];
+}

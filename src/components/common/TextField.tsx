@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../theme';
 import { AppText } from './AppText';
@@ -12,6 +12,8 @@ export interface TextFieldProps extends AppTextInputProps {
   error?: string;
   /** Shows a counter of code points. Longer text is kept, never cut. */
   maxLength?: number;
+  /** Between the label and the input, such as the tags that were entered. */
+  aboveInput?: ReactNode;
 }
 
 export function TextField({
@@ -19,6 +21,7 @@ export function TextField({
   hint,
   error,
   maxLength,
+  aboveInput,
   onFocus,
   onBlur,
   style,
@@ -33,6 +36,7 @@ export function TextField({
       <AppText variant="small" weight="semibold">
         {label}
       </AppText>
+      {aboveInput}
       <AppTextInput
         aria-label={label}
         accessibilityHint={note}

@@ -8,13 +8,14 @@ import { MediaImage } from '../media/MediaImage';
 interface MemberAvatarProps {
   memberId: string;
   size?: AvatarSize;
+  shape?: 'round' | 'square';
 }
 
-export function MemberAvatar({ memberId, size }: MemberAvatarProps): ReactElement {
+export function MemberAvatar({ memberId, size, shape }: MemberAvatarProps): ReactElement {
   const { displayName, photoUrl, status } = useMemberSummary(memberId);
   const hasName = status === 'active' || status === 'inactive';
   return (
-    <Avatar id={memberId} name={hasName ? displayName : ''} size={size}>
+    <Avatar id={memberId} name={hasName ? displayName : ''} size={size} shape={shape}>
       {photoUrl !== null && <MediaImage url={photoUrl} style={StyleSheet.absoluteFill} />}
     </Avatar>
   );

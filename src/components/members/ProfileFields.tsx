@@ -14,11 +14,13 @@ interface ProfileFieldsProps {
   form: ProfileForm;
   /** The roster's date (epoch ms), which replaces the join year. */
   rosterJoinedAt: number | null;
+  isBioFocused?: boolean;
 }
 
 export function ProfileFields({
   form: { control, setIsPhotoPending },
   rosterJoinedAt,
+  isBioFocused,
 }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
   const memberId = useMemberId();
@@ -52,6 +54,7 @@ export function ProfileFields({
         placeholder={t('members.form.bioPlaceholder')}
         hint={t('members.form.bioHint')}
         maxLength={MAX_TEXT_LENGTH}
+        autoFocus={isBioFocused}
         multiline
       />
       {rosterJoinedAt === null ? (

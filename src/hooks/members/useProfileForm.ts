@@ -1,17 +1,39 @@
 import {
+  CONTACT_KINDS,
+  contactsFormSchema,
+  createValuesFormSchema,
+  getValueChanges,
+  NO_CONTACT_DETAILS,
   parseJoinYear,
   profileFormSchema,
+  toFormValues,
   toProfileFormValues,
+  type ContactDetails,
+  type FieldValues,
+  type ProfileField,
   type ProfileFormOutput,
   type ProfileFormValues,
 } from '@clubroom/domain';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { useState } from 'react';
 import type { Control } from 'react-hook-form';
 import { membersApi } from '../../api/members.api';
 import { useEditForm } from '../useEditForm';
 
+export interface ProfileDetails {
+  fields: ProfileField[];
+  values: FieldValues;
+  contacts: ContactDetails;
+}
+
+type DetailInputs = Omit<ProfileDetails, 'fields'>;
+
+/** Profile setup asks for none of them. */
+const NO_DETAILS: ProfileDetails = { fields: [], values: {}, contacts: NO_CONTACT_DETAILS };
+
 export interface ProfileForm {
-  control: Control<ProfileFormValues, unknown, ProfileFormOutput>;
+  control: Control<ProfileFormValues & DetailInputs, unknown, ProfileFormOutput & DetailInputs>;
   isDirty: boolean;
   /** True while a chosen photo is uploading or has failed. */
   isPhotoPending: boolean;
@@ -22,17 +44,32 @@ export interface ProfileForm {
   submit: (onSaved?: () => void) => Promise<void>;
 }
 
-export function useProfileForm(storedValues: ProfileFormValues): ProfileForm {
+export function useProfileForm(
+  storedProfile: ProfileFormValues,
+  { fields, ...stored } = NO_DETAILS,
+): ProfileForm {
   const [saveProfile, { isLoading, isSuccess }] = membersApi.useSaveProfileMutation();
   const [isPhotoPending, setIsPhotoPending] = useState(false);
   const { form, isDirty, error, submit } = useEditForm({
-    schema: profileFormSchema,
-    storedValues,
+    schema: profileFormSchema.extend({
+      values: createValuesFormSchema(fields),
+      contacts: contactsFormSchema,
+    }),
+    storedValues: {
+      ...storedProfile,
+      values: toFormValues(fields, stored.values),
+      contacts: pick(stored.contacts, CONTACT_KINDS),
+    },
     mode: 'onTouched',
-    save: async (profile, { joinYear, ...otherValues }) => {
-      const baseline = { ...otherValues, joinYear: parseJoinYear(joinYear) };
-      await saveProfile({ ...profile, baseline }).unwrap();
-      return toProfileFormValues(profile);
+    save: async ({ values, contacts, ...profile }, formBaseline) => {
+      const { values: baselineValues, contacts: baselineContacts, ...baseline } = formBaseline;
+      await saveProfile({
+        ...profile,
+        baseline: { ...baseline, joinYear: parseJoinYear(baseline.joinYear) },
+        valueChanges: getValueChanges(values, baselineValues),
+        contactChanges: pickBy(contacts, (value, kind) => value !== baselineContacts[kind]),
+      }).unwrap();
+      return { ...toProfileFormValues(profile), values: toFormValues(fields, values), contacts };
     },
   });
 

@@ -35,7 +35,6 @@ export const groups = {
     whole: 'all earlier posts and the whole chat history',
     cutOff: 'all earlier posts, and the chat since {{date}}',
   },
-  inCommon: { title: 'Groups in common', empty: 'You aren’t in any of the same groups.' },
   list: {
     title: 'Groups',
     search: 'Search groups',

@@ -28,9 +28,7 @@ export const members = {
   profile: {
     message: 'Message',
     viewPhoto: 'View photo of {{name}}',
-    about: 'About',
     noBio: '{{name}} hasn’t written anything here yet.',
-    noOwnBio: 'Add a few words about yourself, so that others can get to know you.',
     inactive: 'This member is inactive and can’t receive messages.',
     unavailable: 'This profile isn’t available',
     unavailableHint: 'The member may have left, or the link may be wrong.',

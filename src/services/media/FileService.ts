@@ -10,6 +10,12 @@ interface DownloadRequest {
   signal: AbortSignal;
 }
 
+export interface TextFile {
+  text: string;
+  fileName: string;
+  mime: string;
+}
+
 export interface FileService {
   /** Opens the document picker. Resolves to an empty array if the member cancels. */
   pickFiles: (options?: { mimeTypes?: string[]; isMultiple?: boolean }) => Promise<PickedFile[]>;
@@ -20,7 +26,8 @@ export interface FileService {
   /** Opens `file` in another app, or in the share sheet if the system offers none. */
   openFile: (file: Omit<PickedFile, 'sizeBytes'>) => Promise<void>;
   shareFile: (file: Omit<PickedFile, 'sizeBytes'>) => Promise<void>;
-  shareTextFile: (file: { text: string; fileName: string; mime: string }) => Promise<void>;
+  openTextFile: (file: TextFile) => Promise<void>;
+  shareTextFile: (file: TextFile) => Promise<void>;
   /** Returns the local URI of the image cached under the stable reference `url`, or null. */
   findCachedImage: (url: string) => Promise<string | null>;
   /** Deletes cached images and downloaded files. */

@@ -64,6 +64,13 @@ export function AdministrationScreen(): ReactElement {
           />
         </CardSection>
         <CardSection title={t('admin.sections.organization')} isPadded={false}>
+          <ListRow
+            icon="id-card-outline"
+            title={t('profiles.fields.title')}
+            subtitle={t('profiles.fields.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('ProfileFields')}
+          />
           <SignUpPolicyRow />
           <ListRow
             icon="time-outline"

@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { AccessSection } from './AccessSection';
 import { BadgeSection } from './BadgeSection';
 import { EntryDetails } from './EntryDetails';
+import { FieldSection } from './FieldSection';
 import { useRosterPerson } from './useRosterPerson';
 
 export function RosterEntryScreen({
@@ -37,6 +38,7 @@ export function RosterEntryScreen({
         {(person) => (
           <FormScrollView>
             <EntryDetails person={person} />
+            {person.profile && <FieldSection profile={person.profile} />}
             {person.profile && <BadgeSection profile={person.profile} />}
             <AccessSection person={person} />
           </FormScrollView>

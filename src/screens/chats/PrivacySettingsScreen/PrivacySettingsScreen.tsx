@@ -11,6 +11,7 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useUpdateMemberSettings } from '../../../hooks/chats/useUpdateMemberSettings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { DirectoryListingRow } from './DirectoryListingRow';
 
 export function PrivacySettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function PrivacySettingsScreen(): ReactElement {
               onChange={(newChatPolicy) => updateSettings({ newChatPolicy })}
             />
             <Card isPadded={false}>
+              <DirectoryListingRow />
               <SwitchRow
                 label={t('chats.privacy.readReceipts')}
                 description={t('chats.privacy.readReceiptsDescription')}

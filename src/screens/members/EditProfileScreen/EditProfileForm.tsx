@@ -1,19 +1,47 @@
-import { hasRosterDate, toProfileFormValues, type Member } from '@clubroom/domain';
+import {
+  CONTACT_KINDS,
+  hasRosterDate,
+  listEditableFields,
+  toProfileFormValues,
+  type Member,
+} from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionBar } from '../../../components/common/ActionBar';
+import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { InlineError } from '../../../components/common/InlineError';
 import { ProfileFields } from '../../../components/members/ProfileFields';
-import { useProfileForm } from '../../../hooks/members/useProfileForm';
+import { FieldValueInput } from '../../../components/profiles/FieldValueInput';
+import { useProfileForm, type ProfileDetails } from '../../../hooks/members/useProfileForm';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { showToast } from '../../../utils/toast';
+import { ContactInput } from './ContactInput';
 
-export function EditProfileForm({ member }: { member: Member }): ReactElement {
+interface EditProfileFormProps extends ProfileDetails {
+  member: Member;
+  /** `bio` or a field id. */
+  focusedInput: string | undefined;
+}
+
+export function EditProfileForm({
+  member,
+  fields,
+  values,
+  contacts,
+  focusedInput,
+}: EditProfileFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const form = useProfileForm(toProfileFormValues(member));
+  const isCompactHeight = useIsCompactHeight();
+  const ownFields = listEditableFields(fields, 'member', { ...member, values });
+  const adminFields = listEditableFields(fields, 'admins', { ...member, values });
+  const form = useProfileForm(toProfileFormValues(member), { fields: ownFields, values, contacts });
   const allowLeaving = useDiscardPrompt(form.isDirty);
 
   function saveAndClose(): Promise<void> {
@@ -24,9 +52,8 @@ export function EditProfileForm({ member }: { member: Member }): ReactElement {
     });
   }
 
-  return (
-    <FormScrollView>
-      <ProfileFields form={form} rosterJoinedAt={hasRosterDate(member) ? member.joinedAt : null} />
+  const footer = (
+    <>
       <InlineError error={form.saveError} onRetry={saveAndClose} />
       <Button
         label={t('common.save')}
@@ -35,6 +62,48 @@ export function EditProfileForm({ member }: { member: Member }): ReactElement {
         requiresConnection
         onPress={saveAndClose}
       />
-    </FormScrollView>
+    </>
+  );
+
+  return (
+    <>
+      <FormScrollView>
+        <ProfileFields
+          form={form}
+          rosterJoinedAt={hasRosterDate(member) ? member.joinedAt : null}
+          isBioFocused={focusedInput === 'bio'}
+        />
+        {ownFields.map((field) => (
+          <FieldValueInput
+            key={field.id}
+            control={form.control}
+            field={field}
+            autoFocus={focusedInput === field.id}
+          />
+        ))}
+        {adminFields.length > 0 && (
+          <AppText variant="small" color="textSecondary">
+            {t('profiles.form.adminFields', {
+              labels: adminFields.map(({ label }) => label).join(', '),
+            })}
+          </AppText>
+        )}
+        <View>
+          <AppText role="heading" aria-level={2} variant="headline">
+            {t('profiles.contacts.title')}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {t('profiles.contacts.hint')}
+          </AppText>
+        </View>
+        <Card isPadded={false}>
+          {CONTACT_KINDS.map((kind) => (
+            <ContactInput key={kind} control={form.control} kind={kind} />
+          ))}
+        </Card>
+        {isCompactHeight && footer}
+      </FormScrollView>
+      {!isCompactHeight && <ActionBar>{footer}</ActionBar>}
+    </>
   );
 }

@@ -2,20 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { GroupsInCommon } from '../../../components/groups/GroupsInCommon';
-import { ProfileLayout } from '../../../components/members/ProfileLayout';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
-import { ProfileAction } from './ProfileAction';
+import { MemberProfile } from './MemberProfile';
 import { useProfileMenu } from './useProfileMenu';
 
 export function MemberProfileScreen({ route }: ScreenProps<{ memberId: string }>): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const member = useMemberSummary(route.params.memberId);
-  const isOwnProfile = useMemberId() === member.id;
   const menuAction = useProfileMenu(member);
 
   if (member.status === 'deleted') {
@@ -35,9 +31,7 @@ export function MemberProfileScreen({ route }: ScreenProps<{ memberId: string }>
   }
   return (
     <Screen actions={[menuAction]}>
-      <ProfileLayout memberId={member.id} action={<ProfileAction member={member} />}>
-        {!isOwnProfile && <GroupsInCommon memberId={member.id} />}
-      </ProfileLayout>
+      <MemberProfile key={member.id} member={member} />
     </Screen>
   );
 }

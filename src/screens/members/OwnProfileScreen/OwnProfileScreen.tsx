@@ -1,3 +1,4 @@
+import { listFilledFields } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
@@ -7,16 +8,21 @@ import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
 import { Spinner } from '../../../components/common/Spinner';
 import { Tag } from '../../../components/common/Tag';
-import { EditProfileButton } from '../../../components/members/EditProfileButton';
 import { LegalLinks } from '../../../components/members/LegalLinks';
-import { ProfileLayout } from '../../../components/members/ProfileLayout';
+import { AboutSection } from '../../../components/profiles/AboutSection';
+import { ContactSection } from '../../../components/profiles/ContactSection';
+import { OwnProfileActions } from '../../../components/profiles/ProfileActions';
+import { ProfileLayout } from '../../../components/profiles/ProfileLayout';
 import { usePendingAdminTaskCount } from '../../../hooks/admin/usePendingAdminTaskCount';
 import { useSessionRevocation } from '../../../components/auth/useSessionRevocation';
 import { useSignOut } from '../../../hooks/auth/useSignOut';
 import { useOwnDeletionRequest } from '../../../hooks/deletion/useOwnDeletionRequest';
+import { useContactDetails } from '../../../hooks/members/useContactDetails';
+import { useOwnValues, useProfileFields } from '../../../hooks/members/useProfileFields';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import { openUrl } from '../../../utils/openUrl';
+import { ProfileSuggestions } from './ProfileSuggestions';
 import { RouteRow } from './RouteRow';
 
 export function OwnProfileScreen(): ReactElement {
@@ -27,10 +33,16 @@ export function OwnProfileScreen(): ReactElement {
   const { revokeSessions, isRevoking } = useSessionRevocation();
   const adminTaskCount = usePendingAdminTaskCount();
   const deletionRequest = useOwnDeletionRequest().value;
+  const filledFields = listFilledFields(useProfileFields().value ?? [], useOwnValues().value ?? {});
+  const contacts = useContactDetails(account.id).value;
 
   return (
     <Screen title={t('members.ownProfile.title')} hasLargeTitle>
-      <ProfileLayout memberId={account.id} action={<EditProfileButton />}>
+      <ProfileLayout
+        memberId={account.id}
+        filledFields={filledFields}
+        action={<OwnProfileActions />}
+      >
         {account.isOrganizationAdmin && (
           <Card isPadded={false}>
             <RouteRow
@@ -40,6 +52,9 @@ export function OwnProfileScreen(): ReactElement {
             />
           </Card>
         )}
+        <ProfileSuggestions />
+        <AboutSection memberId={account.id} filledFields={filledFields} />
+        {contacts && <ContactSection contacts={contacts} />}
         <CardSection title={t('members.ownProfile.settings')} isPadded={false}>
           <RouteRow routeName="NotificationSettings" icon="notifications-outline" />
           <RouteRow routeName="PrivacySettings" icon="lock-closed-outline" />

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import type { FileService } from '../../media/FileService';
+import type { FileService, TextFile } from '../../media/FileService';
 import { withStallTimeout } from '../../media/withStallTimeout';
 import { getExistingFile } from './getExistingFile';
 import { pickFiles } from './pickFiles';
@@ -28,6 +28,12 @@ function createCacheFile(directoryName: string, fileName: string): File {
   const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, directoryName);
   directory.create({ intermediates: true, idempotent: true });
   return new File(directory, sanitizeFileName(fileName));
+}
+
+function writeTextFile({ text, fileName, mime }: TextFile): Parameters<FileService['openFile']>[0] {
+  const file = createCacheFile('exports', fileName);
+  file.write(text);
+  return { uri: file.uri, fileName, mime };
 }
 
 function listPickedFiles(): (File | Directory)[] {
@@ -93,11 +99,8 @@ export const deviceFileService: FileService = {
     return file.uri;
   },
 
-  async shareTextFile({ text, fileName, mime }) {
-    const file = createCacheFile('exports', fileName);
-    file.write(text);
-    await shareFile({ uri: file.uri, fileName, mime });
-  },
+  openTextFile: async (file) => openFile(writeTextFile(file)),
+  shareTextFile: async (file) => shareFile(writeTextFile(file)),
 
   async findCachedImage(url) {
     const path = await Image.getCachePathAsync(url);

@@ -1,27 +1,31 @@
+import type { FilledField } from '@clubroom/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createStyles } from '../../theme';
-import { AboutSection } from './AboutSection';
 import { ProfileHeader } from './ProfileHeader';
 
 interface ProfileLayoutProps {
   memberId: string;
+  filledFields: FilledField[];
   /** The control below the name. */
   action: ReactNode;
-  /** The sections below About. */
   children: ReactNode;
 }
 
-export function ProfileLayout({ memberId, action, children }: ProfileLayoutProps): ReactElement {
+export function ProfileLayout({
+  memberId,
+  filledFields,
+  action,
+  children,
+}: ProfileLayoutProps): ReactElement {
   const styles = useStyles();
-  // A bounce would separate the indigo banner from the screen header.
+  // A bounce would separate the banner from the screen header.
   return (
     <ScrollView bounces={false}>
-      <ProfileHeader memberId={memberId}>{action}</ProfileHeader>
-      <View style={styles.sections}>
-        <AboutSection memberId={memberId} />
-        {children}
-      </View>
+      <ProfileHeader memberId={memberId} filledFields={filledFields}>
+        {action}
+      </ProfileHeader>
+      <View style={styles.sections}>{children}</View>
     </ScrollView>
   );
 }
