@@ -384,7 +384,7 @@ service cloud.firestore {
             'isReadReceiptEnabled', 'newChatPolicy'])
           && settings.get('newChatPolicy', 'everyone') in ['everyone', 'sharedGroups']
           && preferences.keys().hasOnly(['directMessages', 'groupMessages', 'groupActivity',
-            'news', 'posts', 'comments', 'events', 'administration'])
+            'mentions', 'news', 'posts', 'comments', 'events', 'administration'])
           && preferences.values().hasOnly([true, false])
           && settings.get('isMessagePreviewEnabled', true) is bool
           && settings.get('isReadReceiptEnabled', true) is bool;

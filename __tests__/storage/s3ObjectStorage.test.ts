@@ -47,6 +47,18 @@ async function readContent(objectKey: string) {
 
 afterEach(async () => storage.deleteObjects(await storage.listObjectKeys(PREFIX)));
 
+test('a copy has the content and size of its source, and outlives it', async () => {
+  const [sourceKey, objectKey] = [await storeObject(), `${PREFIX}${randomUUID()}`];
+  await storage.copyObject(sourceKey, objectKey);
+  await storage.copyObject(sourceKey, objectKey);
+  await storage.deleteObjects([sourceKey]);
+
+  expect(await readContent(objectKey)).toEqual(CONTENT);
+  expect(await storage.readObjectSize(objectKey)).toBe(CONTENT.length);
+  expect(await storage.readObjectSize(sourceKey)).toBeNull();
+  await expect(storage.copyObject(sourceKey, objectKey)).rejects.toThrow();
+});
+
 describe('a signed upload', () => {
   it('is downloaded byte for byte', async () => {
     expect(await readContent(await storeObject())).toEqual(CONTENT);

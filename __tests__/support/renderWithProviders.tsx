@@ -35,7 +35,11 @@ export function renderWithProviders(
   element: ReactElement,
   { account, isOnline = true, services: overrides }: RenderOptions = {},
 ) {
-  const services = { haptics: { play: () => undefined }, ...overrides };
+  const services = {
+    config: { linkBaseUrl: 'https://club.example.org' },
+    haptics: { play: () => undefined },
+    ...overrides,
+  };
   const store = configureStore({
     reducer: rootReducer,
     middleware: (getDefaultMiddleware) =>

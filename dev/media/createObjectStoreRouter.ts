@@ -58,6 +58,19 @@ export function createObjectStoreRouter(): Router {
       if (!object) return response.sendStatus(404);
       return sendObject(request, response, object);
     })
+    .get('/sizes/*segments', ({ params }, response) => {
+      response.json(objects.get(params.segments.join('/'))?.content.length ?? null);
+    })
+    .post('/copies', json(), (request, response) => {
+      const [sourceKey, objectKey] = z.tuple([z.string(), z.string()]).parse(request.body);
+      const source = objects.get(sourceKey);
+      if (!source) return response.sendStatus(404);
+      if (objectKey.split('/').some((segment) => failingMemberIds.has(segment))) {
+        return response.sendStatus(503);
+      }
+      objects.set(objectKey, source);
+      return response.sendStatus(204);
+    })
     .get('/keys', (request, response) => {
       const prefix = z.string().parse(request.query.prefix);
       response.json([...objects.keys()].filter((objectKey) => objectKey.startsWith(prefix)));

@@ -19,6 +19,10 @@ export const fakeObjectStorage: ObjectStorage = {
       headers: { 'content-type': mime },
     }),
   signDownload: (objectKey) => Promise.resolve(getSignedUrl('GET', objectKey)),
+  readObjectSize: (objectKey) => fetchJson(`${MEDIA_URL}/sizes/${objectKey}`),
+  copyObject: async (sourceKey, objectKey) => {
+    await sendRequest('POST', `${MEDIA_URL}/copies`, [sourceKey, objectKey]);
+  },
   listObjectKeys: (prefix) => fetchJson(`${MEDIA_URL}/keys?prefix=${encodeURIComponent(prefix)}`),
   deleteObjects: async (objectKeys) => {
     await sendRequest('POST', `${MEDIA_URL}/deletions`, objectKeys);

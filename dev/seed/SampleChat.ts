@@ -6,6 +6,8 @@ interface SampleMessageOptions {
   /** The index of the quoted message in the chat. */
   replyToIndex?: number;
   isEdited?: boolean;
+  isForwarded?: true;
+  isPinned?: true;
   /** One other participant reacts with each. */
   reactions?: ReactionEmoji[];
 }

@@ -1,5 +1,11 @@
+import { createMentionToken, getShareUrl } from '@clubroom/domain';
+import { endpoints } from '../endpoints/nodeEndpoints';
+import { TEST_LOGINS } from '../testLogins/testLogins';
 import { DAY_MINUTES as DAY, HOUR_MINUTES as HOUR, type SampleChat } from './SampleChat';
+import { SAMPLE_EVENTS } from './sampleEvents';
 import { SAMPLE_GROUPS } from './sampleGroups';
+
+const TRAIL_RUN_URL = getShareUrl(endpoints.devServerUrl, 'events', SAMPLE_EVENTS.trailRun.id);
 
 export const SAMPLE_GROUP_CHATS: SampleChat[] = [
   {
@@ -14,6 +20,7 @@ export const SAMPLE_GROUP_CHATS: SampleChat[] = [
       ],
       [5 * DAY - 14, 'Ben Sample', 'And only one wrong turn.', { reactions: ['😂', '😂'] }],
       [5 * DAY - 16, 1, 'It was a scenic detour.', { replyToIndex: 1 }],
+      [DAY, 2, 'The north car park is closed for resurfacing until Friday.', { isForwarded: true }],
       [7 * HOUR, 2, 'Has anyone been along the river path since the storm?'],
       [
         7 * HOUR - 12,
@@ -32,8 +39,17 @@ export const SAMPLE_GROUP_CHATS: SampleChat[] = [
         'Mei Sample',
         'Will there be a shorter loop? I’m bringing a friend who is new to trails.',
       ],
-      [110, 0, 'Yes, 5 km and 12 km. We split at the lookout.', { replyToIndex: 7 }],
-      [104, 3, 'I can lead the short one.'],
+      [
+        110,
+        0,
+        'Yes, 5 km and 12 km. We split at the lookout.',
+        { replyToIndex: 8, isPinned: true },
+      ],
+      [
+        104,
+        3,
+        `I can lead the short one, ${createMentionToken(TEST_LOGINS.groupAdmin.id)}. ${TRAIL_RUN_URL}`,
+      ],
       [97, 4, 'Route is up for Saturday'],
     ],
   },

@@ -1,6 +1,8 @@
 import {
+  collections,
   getChannelKind,
   getDirectChannelId,
+  listMentionIds,
   MINUTE_MS,
   MUTED_FOREVER,
   type Message,
@@ -73,10 +75,13 @@ async function seedMessages(
       sample;
     const senderId = getSenderId(sample);
     const createdAt = Date.now() - ageMinutes * MINUTE_MS;
+    const mentionIds = listMentionIds(text);
     const message = buildMessage({
       channelId,
       senderId,
       text,
+      ...(mentionIds.length > 0 && { mentionIds }),
+      ...(sample[3]?.isForwarded && { isForwarded: true }),
       createdAt,
       attachments: await storeSampleAttachments(senderId, attachments),
       replyToId: replyToIndex === undefined ? null : (messages[replyToIndex]?.id ?? null),
@@ -105,6 +110,11 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
     await writeMultiChat(chat.multiChat, participantIds, (messages[0]?.createdAt ?? 0) - MINUTE_MS);
   }
   await updateChannel(adminFirestore, channelId, messages.at(-1)?.createdAt ?? 0);
+  const pins = messages
+    .filter((_message, index) => chat.messages[index]?.[3]?.isPinned)
+    .map(({ id, createdAt }) => ({ messageId: id, createdAt: toTimestamp(createdAt) }));
+  if (pins.length > 0)
+    await adminFirestore.doc(collections.channels.getDocumentPath(channelId)).update({ pins });
 
   const readers = (chat.groupId === undefined ? seedData.members : LOGINS).filter(({ id }) =>
     participantIds.includes(id),

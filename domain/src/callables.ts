@@ -10,6 +10,7 @@ import { feedCallables } from './feed/feedCallables';
 import { groupCallables } from './groups/groupCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
+import { messageCallables } from './messages/messageCallables';
 import { profileCallables } from './profiles/profileCallables';
 import { pushCallables } from './push/pushCallables';
 
@@ -24,6 +25,7 @@ export const callableContracts = {
   ...groupCallables,
   ...mediaCallables,
   ...memberCallables,
+  ...messageCallables,
   ...profileCallables,
   ...pushCallables,
 };

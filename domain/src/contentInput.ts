@@ -25,7 +25,12 @@ export const contentDestinationSchema = z.discriminatedUnion('kind', [
     isPublicPreviewEnabled: z.boolean(),
   }),
   z.object({ kind: z.literal('comment'), postId: z.string() }),
-  z.object({ kind: z.literal('message'), channelId: z.string(), replyToId: z.string().nullable() }),
+  z.object({
+    kind: z.literal('message'),
+    channelId: z.string(),
+    replyToId: z.string().nullable(),
+    isForwarded: z.literal(true).optional(),
+  }),
 ]);
 
 export type ContentInput = z.infer<typeof contentInputSchema>;

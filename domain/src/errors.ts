@@ -6,6 +6,7 @@ import { EVENT_ERROR_CODES } from './events/eventCallables';
 import { GROUP_ERROR_CODES } from './groups/groupCallables';
 import { MEDIA_ERROR_CODES } from './media/mediaCallables';
 import { MEMBER_ERROR_CODES } from './members/memberCallables';
+import { MESSAGE_ERROR_CODES } from './messages/messageCallables';
 import { PROFILE_ERROR_CODES } from './profiles/profileCallables';
 
 const ERROR_CODES = [
@@ -33,6 +34,7 @@ const ERROR_CODES = [
   ...GROUP_ERROR_CODES,
   ...MEDIA_ERROR_CODES,
   ...MEMBER_ERROR_CODES,
+  ...MESSAGE_ERROR_CODES,
   ...PROFILE_ERROR_CODES,
 ] as const;
 

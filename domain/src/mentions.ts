@@ -5,7 +5,7 @@ export const MAX_MENTION_COUNT = 20;
 
 const TOKEN_PREFIX = '<@';
 const TOKEN_PATTERN = /<@([\da-f-]{36})>/g;
-const CUT_TOKEN_PATTERN = /<(?:@[\da-f-]{0,36})?…$/;
+const CHARACTER_PATTERN = /<@[\da-f-]{36}>|[^]/gu;
 
 export type GetMemberName = (memberId: string) => string;
 
@@ -53,9 +53,10 @@ export function resolveMentions(text: string, getName: GetMemberName): string {
     : text;
 }
 
-/** Removes the part of a token that `truncateText` has left before its ellipsis. */
-export function removeCutMention(truncatedText: string): string {
-  return truncatedText.replace(CUT_TOKEN_PATTERN, '…');
+/** `truncateText` for stored text. A token counts as one character, so none is cut. */
+export function truncateContent(text: string, maxLength: number): string {
+  const characters = text.match(CHARACTER_PATTERN) ?? [];
+  return characters.length <= maxLength ? text : `${characters.slice(0, maxLength - 1).join('')}…`;
 }
 
 /** Counts code points, and one for each of the first `MAX_MENTION_COUNT` tokens. */

@@ -19,6 +19,8 @@ import {
   renameChat,
 } from './chats/multiChatCallables';
 import { saveAppearance } from './brand/saveAppearance';
+import { setMessagePinned } from './chats/pins';
+import { prepareForward } from './chats/prepareForward';
 import { repairChannel } from './chats/repairChannel';
 import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
@@ -110,6 +112,8 @@ export const callableHandlers: CallableHandlers = {
   renameChat,
   getDirectChatPermission,
   repairChannel,
+  setMessagePinned,
+  prepareForward,
 
   // Events
   saveEvent,

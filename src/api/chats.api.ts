@@ -42,20 +42,45 @@ async function countDocuments(documents: Query, maxCount: number): Promise<numbe
   return (await withTimeout(getCountFromServer(query(documents, limit(maxCount))))).data().count;
 }
 
-/** Counts the undeleted messages of other members in `range`, up to `MAX_UNREAD_COUNT`. */
-export async function countUnreadMessages(
+function createRangeQuery(
   { firebase }: AppServices,
   account: Account,
   channelId: string,
   { start, end }: UnreadRange,
-): Promise<number> {
-  const messages = query(
+): Query {
+  return query(
     createMessagesQuery(firebase.firestore, account, channelId),
-    where('deletedAt', '==', null),
     orderBy('createdAt'),
     orderBy(documentId()),
     ...(start === null ? [] : [startAfter(toTimestamp(start.createdAt), start.id)]),
     endAt(toTimestamp(end.createdAt), end.id),
+  );
+}
+
+/** Returns true if a message in `range` mentions `account`. A deletion removes `mentionIds`. */
+export async function hasMentionInRange(
+  services: AppServices,
+  account: Account,
+  channelId: string,
+  range: UnreadRange,
+): Promise<boolean> {
+  const mentions = query(
+    createRangeQuery(services, account, channelId, range),
+    where('mentionIds', 'array-contains', account.id),
+  );
+  return (await countDocuments(mentions, 1)) > 0;
+}
+
+/** Counts the undeleted messages of other members in `range`, up to `MAX_UNREAD_COUNT`. */
+export async function countUnreadMessages(
+  services: AppServices,
+  account: Account,
+  channelId: string,
+  range: UnreadRange,
+): Promise<number> {
+  const messages = query(
+    createRangeQuery(services, account, channelId, range),
+    where('deletedAt', '==', null),
   );
   const ownMessages = query(messages, where('senderId', '==', account.id));
   const ownCount = await countDocuments(ownMessages, MAX_OWN_MESSAGE_COUNT);

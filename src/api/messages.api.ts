@@ -2,6 +2,7 @@ import { collections, messageSchema, type Message, type SharedKind } from '@club
 import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
+import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
 import { createMessagesQuery } from './createMessagesQuery';
 import type { StoreServices } from './StoreServices';
@@ -71,5 +72,7 @@ export const messagesApi = baseApi.injectEndpoints({
         isPersisted: true,
       }),
     ),
+
+    setMessagePinned: build.mutation(createCallableMutation('setMessagePinned')),
   }),
 });

@@ -22,6 +22,7 @@ import { ChatsScreen } from '../screens/chats/ChatsScreen/ChatsScreen';
 import { ConversationScreen } from '../screens/chats/ConversationScreen/ConversationScreen';
 import { GroupChatMembersScreen } from '../screens/chats/GroupChatMembersScreen/GroupChatMembersScreen';
 import { NewChatScreen } from '../screens/chats/NewChatScreen/NewChatScreen';
+import { ForwardScreen } from '../screens/chats/ForwardScreen/ForwardScreen';
 import { NewMessageScreen } from '../screens/chats/NewMessageScreen/NewMessageScreen';
 import { PrivacySettingsScreen } from '../screens/chats/PrivacySettingsScreen/PrivacySettingsScreen';
 import { SharedContentScreen } from '../screens/chats/SharedContentScreen/SharedContentScreen';
@@ -133,6 +134,7 @@ export const routeDefinitions = {
     isTabBarHidden: true,
     link: { path: 'chats/:channelId/:messageId?', tab: 'ChatsTab' },
   },
+  Forward: { ...FORM, component: ForwardScreen },
   ChatSearch: { component: ChatSearchScreen, pane: 'list', emptyDetail: MessageSelectionPrompt },
 
   // Events

@@ -12,6 +12,7 @@ export interface Chat {
   isMarkedUnread: boolean;
   /** False while the chat is archived. */
   isPinned: boolean;
+  hasUnreadMention: boolean;
   isArchived: boolean;
   isMuted: boolean;
 }

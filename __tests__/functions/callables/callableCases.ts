@@ -73,6 +73,11 @@ export const CALLABLE_CASES: CallableCases = {
   renameChat: { role: 'active', input: { channelId: multiChannelId, name: 'Name' } },
   getDirectChatPermission: { role: 'active', input: { memberId: id } },
   repairChannel: { role: 'active', input: { channelId: groupId } },
+  setMessagePinned: {
+    role: 'active',
+    input: { channelId: groupId, messageId: id, isPinned: true },
+  },
+  prepareForward: { role: 'active', input: { channelId: groupId, messageId: id, forwardId: id } },
   reportContent: { role: 'active', input: { documentPath, reason: 'spam', details: 'Details' } },
   requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },
   setUnlisted: { role: 'active', input: { isUnlisted: true } },

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   getClosedReason,
   getDirectChannelId,
+  listCommonActions,
   listMessageActions,
   type Account,
 } from '@clubroom/domain';
@@ -10,25 +11,32 @@ import { buildMessage } from '../../builders/message';
 
 describe('listMessageActions', () => {
   test.each([
-    ['an incoming message', { senderId: 'ada' }, null, {}, 'react reply copy report'],
+    ['an incoming message', { senderId: 'ada' }, null, {}, 'react reply copy select report'],
     [
       'an incoming message, as an admin',
       { senderId: 'ada' },
       null,
       { canModerate: true },
-      'react reply copy report remove',
+      'react reply copy select report remove',
     ],
-    ['an own message', {}, 'seen', { canModerate: true }, 'react reply copy edit delete'],
-    ['an own message without text', { text: '' }, 'sent', {}, 'react reply edit delete'],
-    ['an own message in a closed chat', {}, 'sent', { canWrite: false }, 'copy delete'],
+    ['an own message', {}, 'seen', { canModerate: true }, 'react reply copy edit select delete'],
+    ['an own message without text', { text: '' }, 'sent', {}, 'react reply edit select delete'],
+    ['an own message in a closed chat', {}, 'sent', { canWrite: false }, 'copy select delete'],
     [
       'an incoming message in a closed chat',
       { senderId: 'ada' },
       null,
       { canWrite: false },
-      'copy report',
+      'copy select report',
     ],
-    ['a pending message', {}, 'pending', {}, 'copy'],
+    [
+      'an own forward',
+      { isForwarded: true },
+      'sent',
+      { canPin: true, canForward: true },
+      'react reply forward copy pin select delete',
+    ],
+    ['a pending message', {}, 'pending', { canPin: true, canForward: true }, 'copy'],
     ['a failed message', {}, 'failed', {}, 'retry copy discard'],
     ['a failed message in a closed chat', {}, 'failed', { canWrite: false }, 'copy discard'],
     ['an own deleted message', { deletedAt: 8 * DAY_MS }, 'sent', {}, ''],
@@ -42,18 +50,36 @@ describe('listMessageActions', () => {
     ['a message deleted 7 days ago', { senderId: 'ada', deletedAt: DAY_MS }, null, {}, ''],
   ] as const)('%s', (_name, message, status, viewer, expected) => {
     const actions = listMessageActions(
-      buildMessage({ senderId: 'me', ...message }),
+      { ...buildMessage({ senderId: 'me', ...message }), isPinned: false },
       status,
       {
         memberId: 'me',
         canWrite: true,
         canModerate: false,
+        canPin: false,
+        canForward: false,
         ...viewer,
       },
       8 * DAY_MS,
     );
     expect(actions.join(' ')).toBe(expected);
   });
+});
+
+test.each([
+  [['me', 'me'], {}, 'forward copy delete'],
+  [['me', 'ada'], {}, 'forward copy'],
+  [['me', 'ada'], { canModerate: true, canForward: false }, 'copy remove'],
+])('a selection of messages from %j with %j allows: %s', (senderIds, overrides, expected) => {
+  const viewer = {
+    memberId: 'me',
+    canWrite: true,
+    canModerate: false,
+    canPin: true,
+    canForward: true,
+  };
+  const messages = senderIds.map((senderId) => buildMessage({ senderId }));
+  expect(listCommonActions(messages, { ...viewer, ...overrides }).join(' ')).toBe(expected);
 });
 
 describe('getClosedReason', () => {

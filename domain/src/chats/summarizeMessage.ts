@@ -1,6 +1,6 @@
 import type { Attachment } from '../media/attachment';
 import { sanitizeFileName } from '../media/fileName';
-import { truncateText } from '../text';
+import { truncateContent } from '../mentions';
 import type { LastMessage } from './channel';
 
 const MAX_PREVIEW_LENGTH = 160;
@@ -14,7 +14,7 @@ export function summarizeMessage(content: {
 }): MessageSummary {
   const [attachment] = content.attachments;
   return {
-    text: truncateText(content.text.replace(/\s+/g, ' ').trim(), MAX_PREVIEW_LENGTH),
+    text: truncateContent(content.text.replace(/\s+/g, ' ').trim(), MAX_PREVIEW_LENGTH),
     // The rules do not check file names, and every participant's chat list loads this one.
     attachment: attachment
       ? { kind: attachment.kind, fileName: sanitizeFileName(attachment.fileName) }

@@ -19,7 +19,12 @@ const unreadRangeSchema = z.object({
   channelUpdatedAt: z.number(),
 });
 
-const countedRangeSchema = z.object({ range: unreadRangeSchema, count: z.number() });
+const countedRangeSchema = z.object({
+  range: unreadRangeSchema,
+  count: z.number(),
+  /** True if a message in the range mentions the member. */
+  hasMention: z.boolean().optional(),
+});
 
 /** One device's read state. Its records are keyed by channel id. */
 export const readStateSchema = z.object({
@@ -68,4 +73,14 @@ export function getUnreadCount(
   if (!counted || !isCursorAfter(counted.range.end, range.start)) return lastMessageCount;
   const newCount = isCursorAfter(range.end, counted.range.end) ? lastMessageCount : 0;
   return Math.min(counted.count + newCount, MAX_UNREAD_COUNT);
+}
+
+/** Like the count, the mark outlasts newer messages until the server has checked `range`. */
+export function hasUnreadMention(
+  range: UnreadRange | null,
+  counted: CountedRange | undefined,
+): boolean {
+  return (
+    range !== null && counted?.hasMention === true && isCursorAfter(counted.range.end, range.start)
+  );
 }

@@ -1,37 +1,95 @@
+import { compact } from 'es-toolkit/array/compact';
+import type { Account } from '../auth/account';
+import { getChannelKind, isChannelParticipant } from '../chats/channel';
+import type { Group } from '../groups/group';
+import { isGroupAdmin } from '../groups/groupPermissions';
 import { isReportable } from '../revision';
 import type { Message } from './message';
 
-export type MessageAction =
-  'retry' | 'react' | 'reply' | 'copy' | 'edit' | 'report' | 'delete' | 'remove' | 'discard';
+export const MAX_SELECTED_MESSAGE_COUNT = 30;
+export const MAX_FORWARD_CHAT_COUNT = 5;
 
-interface MessageViewer {
+export type MessageAction =
+  | 'retry'
+  | 'react'
+  | 'reply'
+  | 'forward'
+  | 'copy'
+  | 'edit'
+  | 'pin'
+  | 'unpin'
+  | 'select'
+  | 'report'
+  | 'delete'
+  | 'remove'
+  | 'discard';
+
+export interface MessageViewer {
   memberId: string;
   /** False in a closed chat. */
   canWrite: boolean;
   canModerate: boolean;
+  canPin: boolean;
+  canForward: boolean;
+}
+
+/** `status` is a message's delivery status, which is null for an incoming one. */
+export function isMessageSent(status: string | null): boolean {
+  return status !== 'failed' && status !== 'pending';
+}
+
+/** Any participant pins, but in a group's chat only its admins. */
+export function canPinMessages(account: Account, channelId: string): boolean {
+  return getChannelKind(channelId) === 'group'
+    ? isGroupAdmin(account, channelId)
+    : isChannelParticipant(account, channelId);
+}
+
+/** Returns false for the chat of a hidden group, and of one that is unknown. */
+export function isForwardingAllowed(
+  channelId: string,
+  group: Pick<Group, 'visibility'> | null | undefined,
+): boolean {
+  return getChannelKind(channelId) !== 'group' || (group?.visibility ?? 'hidden') !== 'hidden';
 }
 
 /** Returns what `viewer` may do with `message`, in menu order. `status` is its delivery status. */
 export function listMessageActions(
-  { senderId, text, deletedAt }: Pick<Message, 'senderId' | 'text' | 'deletedAt'>,
+  { senderId, text, deletedAt, isForwarded, isPinned }: Message & { isPinned: boolean },
   status: string | null,
-  { memberId, canWrite, canModerate }: MessageViewer,
+  { memberId, canWrite, canModerate, canPin, canForward }: MessageViewer,
   nowMs: number,
 ): MessageAction[] {
   const isOwn = senderId === memberId;
   if (deletedAt !== null) return !isOwn && isReportable({ deletedAt }, nowMs) ? ['report'] : [];
   const isFailed = status === 'failed';
-  const isSent = !isFailed && status !== 'pending';
+  const isSent = isMessageSent(status);
   const conditions: [MessageAction, boolean][] = [
     ['retry', isFailed && canWrite],
     ['react', isSent && canWrite],
     ['reply', isSent && canWrite],
+    ['forward', isSent && canForward],
     ['copy', text !== ''],
-    ['edit', isSent && isOwn && canWrite],
+    ['edit', isSent && isOwn && canWrite && !isForwarded],
+    [isPinned ? 'unpin' : 'pin', isSent && canPin],
+    ['select', isSent],
     ['report', !isOwn],
     ['delete', isSent && isOwn],
     ['remove', !isOwn && canModerate],
     ['discard', isFailed],
   ];
   return conditions.filter(([, isAllowed]) => isAllowed).map(([action]) => action);
+}
+
+/** Returns what `viewer` may do with all of the selected `messages` at once. */
+export function listCommonActions(
+  messages: readonly Pick<Message, 'senderId' | 'text'>[],
+  { memberId, canModerate, canForward }: MessageViewer,
+): MessageAction[] {
+  const isAllOwn = messages.every(({ senderId }) => senderId === memberId);
+  return compact<MessageAction | false>([
+    canForward && 'forward',
+    messages.some(({ text }) => text !== '') && 'copy',
+    isAllOwn ? 'delete' : canModerate && 'remove',
+  ]);
 }

@@ -13,6 +13,7 @@ const eventParameters = z.object({ eventId: z.string() });
 export const notificationParametersSchema = z.object({
   directMessage: messageParameters,
   groupMessage: messageParameters,
+  messageMention: messageParameters,
   chatParticipantAdded: z.object({ channelId: z.string() }),
   news: postParameters,
   post: postParameters,

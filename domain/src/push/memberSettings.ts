@@ -6,6 +6,7 @@ const enabledByDefaultSchema = z.boolean().default(true);
 const notificationPreferencesSchema = z.object({
   directMessages: enabledByDefaultSchema,
   groupMessages: enabledByDefaultSchema,
+  mentions: enabledByDefaultSchema,
   groupActivity: enabledByDefaultSchema,
   news: enabledByDefaultSchema,
   posts: enabledByDefaultSchema,

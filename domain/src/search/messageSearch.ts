@@ -1,5 +1,6 @@
 import moment from 'moment';
 import { getDirectMemberIds } from '../chats/channel';
+import { resolveMentions, type GetMemberName } from '../mentions';
 import { hasMessageContent, type Message } from '../messages/message';
 import { createSearchIndex, type SearchIndex } from './createSearchIndex';
 import { getSearchTerms } from './normalizeSearchText';
@@ -67,11 +68,17 @@ export function isMessageInScope(
   );
 }
 
-/** Indexes the text and the file names of the undeleted `messages`. */
-export function createMessageIndex(messages: readonly Message[]): SearchIndex<Message> {
+/** Indexes the text, the mentioned names and the file names of the undeleted `messages`. */
+export function createMessageIndex(
+  messages: readonly Message[],
+  getName: GetMemberName = () => '',
+): SearchIndex<Message> {
   return createSearchIndex(messages.filter(hasMessageContent), ({ text, attachments }) =>
-    attachments.length === 0
-      ? text
-      : [text, ...attachments.map(({ fileName }) => fileName)].join(' '),
+    resolveMentions(
+      attachments.length === 0
+        ? text
+        : [text, ...attachments.map(({ fileName }) => fileName)].join(' '),
+      getName,
+    ),
   );
 }

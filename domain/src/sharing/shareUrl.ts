@@ -11,11 +11,27 @@ export const APP_LINK_PATH_PREFIXES = [
   SIGN_IN_PATH_PREFIX,
 ];
 
+const SHARED_COLLECTIONS = ['posts', 'events', 'groups', 'members'] as const;
+const SHARE_PATH_PATTERN = /^\/(\w+)\/([\da-f-]{36})\/?(?:[?#].*)?$/;
+
+export interface ShareTarget {
+  collection: (typeof SHARED_COLLECTIONS)[number];
+  id: string;
+}
+
 /** Returns the public link of a document. It opens the app where that is installed. */
 export function getShareUrl(
   linkBaseUrl: string,
-  collection: 'posts' | 'events' | 'groups' | 'members',
+  collection: ShareTarget['collection'],
   id: string,
 ): string {
   return `${linkBaseUrl}/${collection}/${id}`;
+}
+
+/** The inverse of `getShareUrl`. Returns null for any other `url`. */
+export function parseShareUrl(linkBaseUrl: string, url: string): ShareTarget | null {
+  if (!url.startsWith(linkBaseUrl)) return null;
+  const [, name, id] = SHARE_PATH_PATTERN.exec(url.slice(linkBaseUrl.length)) ?? [];
+  const collection = SHARED_COLLECTIONS.find((candidate) => candidate === name);
+  return collection && id ? { collection, id } : null;
 }

@@ -14,6 +14,7 @@ import {
 import type { z } from 'zod';
 import { aggregates } from '../aggregates/aggregates';
 import { updateAggregate } from '../aggregates/updateAggregate';
+import { unpinDeletedMessage } from '../chats/pins';
 import { updateSharedKinds } from '../chats/sharedKinds';
 import { unarchiveChats } from '../chats/unarchiveChats';
 import { updateChannel } from '../chats/updateChannel';
@@ -67,6 +68,7 @@ export const messageType: ContentType<Message> = {
     Promise.all([
       updateChannel(firestore, message.channelId, timestampSchema.parse(after.updateTime)),
       !before.exists && unarchiveChats(firestore, message),
+      message.deletedAt !== null && unpinDeletedMessage(firestore, message),
       updateSharedKinds(after),
     ]),
   sendNotification: sendMessageNotification,

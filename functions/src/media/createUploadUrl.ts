@@ -1,4 +1,4 @@
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import {
   collections,
@@ -6,9 +6,40 @@ import {
   getObjectKeyPrefix,
   MAX_UPLOAD_BYTES_PER_HOUR,
   MAX_UPLOAD_URLS_PER_HOUR,
+  RateLimitError,
 } from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
-import { consumeRateLimit } from '../core/consumeRateLimit';
+import { reserveRateLimit } from '../core/consumeRateLimit';
+
+/** Counts against both hourly limits as the last read of `transaction`, or throws `RateLimitError`. */
+export async function reserveUploadLimits(
+  firestore: Firestore,
+  transaction: Transaction,
+  memberId: string,
+  { objectCount, sizeBytes }: { objectCount: number; sizeBytes: number },
+): Promise<void> {
+  const limits = [
+    {
+      key: `uploadUrls_${memberId}`,
+      maxAmountPerHour: MAX_UPLOAD_URLS_PER_HOUR,
+      amount: objectCount,
+    },
+    {
+      key: `uploadBytes_${memberId}`,
+      maxAmountPerHour: MAX_UPLOAD_BYTES_PER_HOUR,
+      amount: sizeBytes,
+    },
+  ];
+  const results = await Promise.all(
+    limits.map((limit) => reserveRateLimit(firestore, transaction, limit)),
+  );
+  const delaysMs = results.filter((retryAfterMs) => retryAfterMs !== null);
+  if (delaysMs.length > 0)
+    throw new RateLimitError(
+      Math.max(...delaysMs),
+      `objectCount=${objectCount}, sizeBytes=${sizeBytes}`,
+    );
+}
 
 export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
   context,
@@ -21,10 +52,11 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
       `namespace must be avatars: status=${caller.status}`,
     );
   }
-  await consumeRateLimit(context, `uploadUrls_${caller.id}`, MAX_UPLOAD_URLS_PER_HOUR);
-  await consumeRateLimit(context, `uploadBytes_${caller.id}`, MAX_UPLOAD_BYTES_PER_HOUR, sizeBytes);
-
   const { firestore, objectStorage } = context;
+  await firestore.runTransaction((transaction) =>
+    reserveUploadLimits(firestore, transaction, caller.id, { objectCount: 1, sizeBytes }),
+  );
+
   const uploadId = randomUUID();
   const objectKey = `${getObjectKeyPrefix(namespace, caller.id)}${uploadId}`;
   const url = `${objectStorage.urlScheme}://${objectKey}`;

@@ -7,8 +7,11 @@ import {
   eventSchema,
   getChannelKind,
   groupMembershipSchema,
+  listMentionIds,
+  memberDocumentSchema,
   messageSchema,
   postSchema,
+  resolveMentions,
   summarizeMessage,
   type Content,
   type NotificationParameters,
@@ -79,9 +82,22 @@ async function readMultiChatTitle(
   return channel && (channel.name ?? `Chat of ${channel.memberIds?.length ?? 0} people`);
 }
 
+async function resolveMentionNames(scope: RenderScope, text: string): Promise<string> {
+  const members = await Promise.all(
+    listMentionIds(text).map((id) =>
+      readDocument(scope, collections.members.getDocumentPath(id), memberDocumentSchema),
+    ),
+  );
+  return resolveMentions(text, (memberId) => {
+    const member = members.find((candidate) => candidate?.id === memberId);
+    return member && member.status !== 'deleted' ? member.displayName : FORMER_MEMBER_NAME;
+  });
+}
+
 async function renderMessage(
   { channelId, messageId }: NotificationParameters['groupMessage'],
   scope: RenderScope,
+  attribution = scope.actorName,
 ): Promise<NotificationContent | null> {
   const documentPath = collections.messages.getDocumentPath(channelId, messageId);
   const message = await readDocument(scope, documentPath, messageSchema);
@@ -92,11 +108,11 @@ async function renderMessage(
       ? { voice: 'Voice message', photo: 'Photo', video: 'Video', file: attachment.fileName }[
           attachment.kind
         ]
-      : text;
+      : await resolveMentionNames(scope, text);
   const chatTitle = scope.group?.name ?? (await readMultiChatTitle(scope, channelId));
   return {
     title: chatTitle ?? scope.actorName,
-    body: chatTitle ? `${scope.actorName}: ${preview}` : preview,
+    body: chatTitle ? `${attribution}: ${preview}` : preview,
     target: { type: 'channel', id: channelId },
     collapseId: messageId,
     message,
@@ -203,6 +219,11 @@ export const notificationCatalog: {
 } = {
   directMessage: { kind: 'directMessages', render: renderMessage },
   groupMessage: { kind: 'groupMessages', render: renderMessage },
+  messageMention: {
+    kind: 'mentions',
+    render: (parameters, scope) =>
+      renderMessage(parameters, scope, `${scope.actorName} mentioned you`),
+  },
   chatParticipantAdded: {
     kind: 'directMessages',
     render: async ({ channelId }, scope) => {

@@ -1,36 +1,45 @@
 import {
   getChannelKind,
   getOtherMemberId,
+  listMentionIds,
   type Comment,
   type Message,
+  type NotificationAudience,
   type Post,
 } from '@clubroom/domain';
 import { readPost } from '../content/readPost';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendNotification } from './notificationQueue';
 
-export function sendMessageNotification(
+/** A mentioned participant receives the mention in place of the ordinary notification. */
+export async function sendMessageNotification(
   context: FunctionsContext,
-  { id, channelId, senderId }: Pick<Message, 'id' | 'channelId' | 'senderId'>,
+  { id, channelId, senderId, text, isForwarded }: Message,
 ): Promise<void> {
   const recipientId = getOtherMemberId(channelId, senderId);
-  return sendNotification(context, {
-    parameters: { channelId, messageId: id },
-    actorId: senderId,
-    ...(getChannelKind(channelId) === 'group'
-      ? {
-          type: 'groupMessage',
-          audience: { type: 'group', groupId: channelId },
-          groupId: channelId,
-        }
-      : {
-          type: 'directMessage',
-          audience:
-            recipientId === null
-              ? { type: 'chat', channelId }
-              : { type: 'members', memberIds: [recipientId] },
-          groupId: null,
-        }),
+  const groupId = getChannelKind(channelId) === 'group' ? channelId : null;
+  const envelope = { parameters: { channelId, messageId: id }, actorId: senderId, groupId };
+  if (recipientId !== null) {
+    const audience: NotificationAudience = { type: 'members', memberIds: [recipientId] };
+    await sendNotification(context, { ...envelope, type: 'directMessage', audience });
+    return;
+  }
+
+  const memberIds = isForwarded ? [] : listMentionIds(text);
+  await sendNotification(context, {
+    ...envelope,
+    excludedMemberIds: memberIds,
+    ...(groupId === null
+      ? { type: 'directMessage', audience: { type: 'chat', channelId } }
+      : { type: 'groupMessage', audience: { type: 'group', groupId } }),
+  });
+  if (memberIds.length === 0) return;
+  // `groupId`, or the chat's audience, omits a mentioned member who cannot read the message.
+  await sendNotification(context, {
+    ...envelope,
+    type: 'messageMention',
+    audience:
+      groupId === null ? { type: 'chat', channelId, memberIds } : { type: 'members', memberIds },
   });
 }
 

@@ -45,9 +45,11 @@ async function readChatExclusions(
 
 async function selectDevices(firestore: Firestore, delivery: Delivery): Promise<Device[]> {
   const { content, recipients, deviceIds, attemptCount } = delivery;
-  // A retry would replace the later message in the chat's notification.
+  // A retry would replace the later message in the chat's notification. The member whom a
+  // message mentions may get no push for the later one.
   if (
     attemptCount > 0 &&
+    content.kind !== 'mentions' &&
     content.message &&
     (await isMessageSuperseded(firestore, content.message))
   ) {
@@ -108,10 +110,15 @@ async function deleteTokens(firestore: Firestore, tokens: string[]): Promise<voi
 /** Defers the latest of the pushes that exceed one rate limit. */
 async function deferPush(
   firestore: Firestore,
-  { notification, content: { message } }: Delivery,
+  { notification, content: { message, kind } }: Delivery,
 ): Promise<PushOutcome> {
   const rateLimitKey = getRateLimitKey(notification);
   if (message === undefined) return { status: 'rateLimited', coalescingKey: rateLimitKey };
+  if (kind === 'mentions')
+    return {
+      status: 'rateLimited',
+      coalescingKey: `mentions_${message.channelId}_${message.senderId}`,
+    };
   // Triggers run out of order, so the messages decide which is the latest, not the last write.
   if (await isMessageSuperseded(firestore, message)) return { status: 'complete' };
   return { status: 'rateLimited', coalescingKey: `${rateLimitKey}_${message.id}` };

@@ -14,6 +14,9 @@ export interface ObjectStorage {
   urlScheme: string;
   signUpload: (request: UploadRequest) => Promise<SignedUpload>;
   signDownload: (objectKey: string) => Promise<string>;
+  /** Returns null for a missing object. */
+  readObjectSize: (objectKey: string) => Promise<number | null>;
+  copyObject: (sourceKey: string, objectKey: string) => Promise<void>;
   listObjectKeys: (prefix: string) => Promise<string[]>;
   deleteObjects: (objectKeys: string[]) => Promise<void>;
   /** Returns true if deleting the unused `objectKey` leaves a delete marker. */

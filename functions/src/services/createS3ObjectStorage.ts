@@ -18,6 +18,7 @@ const RETRY_COUNT = 3;
 const DELETE_CONCURRENCY = 20;
 /** Object keys consist of UUIDs and slashes, so they contain no XML entities. */
 const LISTED_KEY_PATTERN = /(?<=<Key>)[^<]+/g;
+const LISTED_SIZE_PATTERN = /(?<=<Size>)\d+/;
 
 /** `getSettings` is called on first use: secrets are absent while a deploy discovers functions. */
 export function createS3ObjectStorage(getSettings: () => S3Settings): ObjectStorage {
@@ -32,11 +33,12 @@ export function createS3ObjectStorage(getSettings: () => S3Settings): ObjectStor
   }
 
   async function sendRequest(
-    method: 'GET' | 'DELETE',
+    method: 'GET' | 'PUT' | 'DELETE',
     url: string,
+    headers?: Record<string, string>,
   ): Promise<{ body: string; headers: Headers }> {
     const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
-    const response = await getClient().fetch(url, { method, signal });
+    const response = await getClient().fetch(url, { method, headers, signal });
     const body = await response.text();
     // Some S3-compatible servers return 404, not 204, for an object that is already deleted.
     if (response.ok || (method === 'DELETE' && body.includes('<Code>NoSuchKey<'))) {
@@ -67,6 +69,27 @@ export function createS3ObjectStorage(getSettings: () => S3Settings): ObjectStor
         'response-content-disposition': 'attachment',
       });
       return (await getClient().sign(url, { aws: { signQuery: true } })).url;
+    },
+
+    async readObjectSize(objectKey) {
+      // A proxy that compresses responses omits the content-length of a HEAD request.
+      const { body } = await sendRequest(
+        'GET',
+        createUrl('', { 'list-type': '2', prefix: objectKey }),
+      );
+      const size = LISTED_SIZE_PATTERN.exec(body)?.[0];
+      return size === undefined ? null : Number(size);
+    },
+
+    async copyObject(sourceKey, objectKey) {
+      const { hostname, pathname } = new URL(getSettings().bucketUrl);
+      const bucketName = pathname.split('/').findLast(Boolean) ?? hostname.replace(/\..*/, '');
+      const { body } = await sendRequest('PUT', createUrl(objectKey, {}), {
+        'x-amz-copy-source': `/${bucketName}/${sourceKey}`,
+      });
+      // S3 reports a failure during the copy with status 200.
+      if (!body.includes('<CopyObjectResult'))
+        throw new Error(`copy failed: sourceKey=${sourceKey}: ${body}`);
     },
 
     async listObjectKeys(prefix) {

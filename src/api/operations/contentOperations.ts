@@ -4,14 +4,18 @@ import {
   draftAttachmentSchema,
   getDestinationFields,
   getDestinationPath,
+  listMentionIds,
+  messageReferenceSchema,
   reactionSchema,
   toAttachments,
+  UPLOAD_LIFETIME_MS,
 } from '@clubroom/domain';
 import { omitBy } from 'es-toolkit/object/omitBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 import {
   deleteDoc,
+  deleteField,
   doc,
   serverTimestamp,
   setDoc,
@@ -20,6 +24,7 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
+import { callFunction } from '../core/createRequest';
 import { defineOperation, readStoredDocument } from './defineOperation';
 
 const creationSchema = z.object({
@@ -31,6 +36,8 @@ const creationSchema = z.object({
   channelUpdatedAt: z.number().optional(),
   /** See `Draft.attemptedContentId`. */
   attemptedContentId: z.string().nullish(),
+  /** The original of a forward. Until `copiedAt` (epoch ms), `attachments` name its objects. */
+  forwardSource: messageReferenceSchema.extend({ copiedAt: z.number().nullable() }).optional(),
 });
 
 /** An absent field stays as it is stored. */
@@ -87,17 +94,46 @@ async function resolveAttemptedContent(
     : { ...creation, attachments: attachments.map((file) => ({ ...file, uploadedAt: 0 })) };
 }
 
+/** Replaces a forward's references with the member's own copies, which expire like any upload. */
+async function copyForwardedFiles(
+  services: AppServices,
+  creation: ContentCreation,
+): Promise<ContentCreation> {
+  const { id: forwardId, forwardSource, attachments } = creation;
+  if (forwardSource === undefined) return creation;
+  const { copiedAt, ...source } = forwardSource;
+  if (copiedAt !== null && Date.now() - copiedAt < UPLOAD_LIFETIME_MS) return creation;
+  const { copiedUrls } = await callFunction(services, 'prepareForward', { ...source, forwardId });
+  const getCopy = (url: string | null): string | null => url && (copiedUrls[url] ?? url);
+  return {
+    ...creation,
+    forwardSource: { ...source, copiedAt: Date.now() },
+    attachments: attachments.map((file) => ({
+      ...file,
+      url: getCopy(file.url),
+      thumbnailUrl: getCopy(file.thumbnailUrl),
+    })),
+  };
+}
+
+function toMentionFields(text: string): { mentionIds?: string[] } {
+  const mentionIds = listMentionIds(text);
+  return mentionIds.length > 0 ? { mentionIds } : {};
+}
+
 /** The target of each is the content's collection, so a change never overtakes the creation. */
 export const contentOperations = {
   createContent: defineOperation({
     schema: creationSchema,
     getPath: getCreationPath,
     getTarget: ({ destination }) => getDestinationPath(destination),
-    prepare: resolveAttemptedContent,
+    prepare: async (services, creation) =>
+      copyForwardedFiles(services, await resolveAttemptedContent(services, creation)),
     write: (reference, creation, memberId) =>
       setDoc(reference, {
         ...getDestinationFields(creation.destination, memberId),
         ...toStoredFields(creation),
+        ...(!creation.forwardSource && toMentionFields(creation.text)),
         createdAt: serverTimestamp(),
         updatedAt: serverTimestamp(),
         editedAt: null,
@@ -113,6 +149,10 @@ export const contentOperations = {
     write: (reference, changes) =>
       updateDoc(reference, {
         ...toStoredFields(changes),
+        ...(changes.text !== undefined && {
+          mentionIds: deleteField(),
+          ...toMentionFields(changes.text),
+        }),
         ...(isVisibleEdit(changes) && { editedAt: serverTimestamp() }),
         updatedAt: serverTimestamp(),
       }),
@@ -126,6 +166,7 @@ export const contentOperations = {
     write: (reference) =>
       updateDoc(reference, {
         text: '',
+        mentionIds: deleteField(),
         attachments: [],
         deletedAt: serverTimestamp(),
         updatedAt: serverTimestamp(),

@@ -2,6 +2,7 @@ import {
   compareCursors,
   createMessageIndex,
   isMessageInScope,
+  type GetMemberName,
   type Message,
   type MessageSearchScope,
 } from '@clubroom/domain';
@@ -15,12 +16,13 @@ export function findMatches(
   { batches, changedMessages }: Pick<MessageScanState, 'batches' | 'changedMessages'>,
   scope: MessageSearchScope,
   text: string,
+  getName?: GetMemberName,
 ): Message[] {
   const changedIds = new Set(changedMessages.map(({ id }) => id));
   return batches
-    .flatMap((batch) => getMessageIndex(batch).filter(text))
+    .flatMap((batch) => getMessageIndex(batch, getName).filter(text))
     .filter(({ id }) => !changedIds.has(id))
-    .concat(getMessageIndex(changedMessages).filter(text))
+    .concat(getMessageIndex(changedMessages, getName).filter(text))
     .filter((message) => isMessageInScope(message, scope))
     .sort((left, right) => compareCursors(right, left));
 }

@@ -1,60 +1,127 @@
-import { tokenize } from 'linkifyjs';
+import { mayHaveMentions, parseShareUrl, splitMentions } from '@clubroom/domain';
+import { getLocales } from 'expo-localization';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { hasProfile } from '../../hooks/members/memberSummaries';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { useOpenShareTarget } from '../../hooks/sharing/useOpenShareTarget';
+import { useServices } from '../../hooks/useServices';
 import { createStyles } from '../../theme';
 import { openUrl } from '../../utils/openUrl';
+import { mayHaveLinks, splitLinks } from '../../utils/splitLinks';
 import { AppText, type AppTextProps } from './AppText';
 
-/** Most text has no dot inside a word, and skips the tokenizer. */
-const LINK_CANDIDATE_PATTERN = /[^\s.]\.[^\s.]/;
-const WEB_URL_PATTERN = /^https?:\/\//i;
+interface SpanProps extends Pick<TextProps, 'onLongPress'> {
+  isTinted: boolean;
+}
+
+function Mention({
+  memberId,
+  isTinted,
+  onLongPress,
+}: SpanProps & { memberId: string }): ReactElement {
+  const styles = useStyles();
+  const member = useMemberSummary(memberId);
+  const openTarget = useOpenShareTarget();
+  const linkProps: TextProps | null =
+    openTarget && hasProfile(member)
+      ? {
+          role: 'link',
+          onPress: () => openTarget({ collection: 'members', id: memberId }),
+          onLongPress,
+        }
+      : null;
+  return (
+    <Text {...linkProps} style={[styles.mention, isTinted && styles.tinted]}>
+      {`@${member.displayName}`}
+    </Text>
+  );
+}
+
+function Links({
+  text,
+  shouldLinkEmails,
+  isTinted,
+  onLongPress,
+}: SpanProps & { text: string; shouldLinkEmails: boolean }): ReactNode {
+  const styles = useStyles();
+  const { config } = useServices();
+  const openTarget = useOpenShareTarget();
+
+  function openLink(href: string): void {
+    // iOS opens an app's link to its own domain in the browser.
+    if (openTarget) {
+      const target = parseShareUrl(config.linkBaseUrl, href);
+      if (target) return openTarget(target);
+    }
+    return openUrl(href);
+  }
+
+  return splitLinks(text, getLocales()[0].regionCode ?? '').map((segment, index) =>
+    segment.kind === 'text' || (segment.kind === 'email' && !shouldLinkEmails) ? (
+      segment.text
+    ) : (
+      <Text
+        key={index}
+        role="link"
+        onPress={() => openLink(segment.href)}
+        onLongPress={onLongPress}
+        style={[styles.link, isTinted && styles.tinted]}
+      >
+        {segment.text}
+      </Text>
+    ),
+  );
+}
 
 interface LinkedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
   shouldLinkEmails?: boolean;
+  shouldLinkMentions?: boolean;
   /** A link takes the touch, so a long press on it does not reach an enclosing pressable. */
   onLinkLongPress?: () => void;
   /** Inline content after the text. */
   children?: ReactNode;
 }
 
-function renderLinks(text: string, shouldLinkEmails: boolean, linkProps: TextProps): ReactNode {
-  return tokenize(text).map((token, index) => {
-    const { type, value, href, isLink } = token.toObject('https');
-    const isAllowed = type === 'email' ? shouldLinkEmails : isLink && WEB_URL_PATTERN.test(href);
-    if (!isAllowed) return value;
-    return (
-      <Text key={index} role="link" onPress={() => openUrl(href)} {...linkProps}>
-        {value}
-      </Text>
-    );
-  });
-}
-
-/** Shows a member's text with tappable http(s) links. With a `color`, links keep that colour. */
+/** Shows a member's text with tappable web links and phone numbers, which keep a given `color`. */
 export function LinkedText({
   text,
   shouldLinkEmails = false,
+  shouldLinkMentions = false,
   onLinkLongPress,
   children,
   ...textProps
 }: LinkedTextProps): ReactElement {
-  const styles = useStyles();
-  const hasDefaultColor = (textProps.color ?? 'text') === 'text';
+  const spanProps = {
+    isTinted: (textProps.color ?? 'text') === 'text',
+    onLongPress: onLinkLongPress,
+  };
+  const renderRun = (run: string, key?: number): ReactNode =>
+    mayHaveLinks(run) ? (
+      <Links key={key} text={run} shouldLinkEmails={shouldLinkEmails} {...spanProps} />
+    ) : (
+      run
+    );
+
   return (
     <AppText {...textProps}>
-      {LINK_CANDIDATE_PATTERN.test(text)
-        ? renderLinks(text, shouldLinkEmails, {
-            style: [styles.link, hasDefaultColor && styles.tinted],
-            onLongPress: onLinkLongPress,
-          })
-        : text}
+      {shouldLinkMentions && mayHaveMentions(text)
+        ? splitMentions(text).map(({ text: run, memberId }, index) =>
+            memberId === null ? (
+              renderRun(run, index)
+            ) : (
+              <Mention key={index} memberId={memberId} {...spanProps} />
+            ),
+          )
+        : renderRun(text)}
       {children}
     </AppText>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, fonts }) => ({
   link: { textDecorationLine: 'underline' },
+  mention: { fontFamily: fonts.bold },
   tinted: { color: colors.primaryText },
 }));

@@ -1,4 +1,4 @@
-import { truncateText } from '@clubroom/domain';
+import { resolveMentions, truncateText } from '@clubroom/domain';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getOperationContent } from '../../api/operations/operations';
@@ -6,6 +6,7 @@ import type { SheetAction } from '../../context/DialogContext';
 import type { OutboxEntry } from '../../reducers/outbox.reducer';
 import { discardEntry, retryEntry } from '../../store/outbox/outboxActions';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { useReadMemberName } from '../members/useMemberNames';
 import { useAppDispatch } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
 
@@ -18,11 +19,15 @@ export function useEntryActions(): (
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { confirm } = useDialogs();
+  const readMemberName = useReadMemberName();
 
   return useCallback(
     ({ id, operation, sourceDraft }) => {
       function confirmDiscard(): Promise<boolean> {
-        const text = truncateText(getOperationContent(operation).text, MAX_QUOTE_LENGTH);
+        const text = truncateText(
+          resolveMentions(getOperationContent(operation).text, readMemberName),
+          MAX_QUOTE_LENGTH,
+        );
         const kind =
           operation.type === 'createContent' ? operation.payload.destination.kind : 'edit';
         return confirm({
@@ -57,6 +62,6 @@ export function useEntryActions(): (
         },
       };
     },
-    [t, dispatch, confirm],
+    [t, dispatch, confirm, readMemberName],
   );
 }

@@ -10,12 +10,13 @@ import {
   type MessageSearchScope,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { searchApi } from '../../api/search.api';
 import { findMatches } from '../../api/search/findMatches';
 import { MessageScan, type MessageScanState } from '../../api/search/MessageScan';
 import { useBlockedMemberIds } from '../chats/useBlockedMemberIds';
 import { useChannels } from '../chats/useChannels';
+import { useMemberLookup } from '../members/useMemberLookup';
 import { useAccount, useMemberId } from '../useAccount';
 import { useIsOnline } from '../useIsOnline';
 import type { AppError } from '../../types/AppError';
@@ -76,6 +77,8 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
   const { text, senderId, channelId, firstDay, lastDay, hasAttachment } = filter;
   const isOnline = useIsOnline();
   const blockedIds = useBlockedMemberIds();
+  const getMember = useMemberLookup();
+  const getName = useCallback((id: string) => getMember(id).displayName, [getMember]);
   const { value: allChannels, isStale, error: channelError, retry } = useChannels();
   const isIdle = !hasSearchCriteria(filter);
 
@@ -99,7 +102,7 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
     const isDirectChatSelected =
       scope.channelId !== null && getDirectMemberIds(scope.channelId) !== null;
     const shouldIncludeBlocked = isDirectChatSelected || scope.senderId !== null;
-    return findMatches({ batches, changedMessages }, scope, text).filter(
+    return findMatches({ batches, changedMessages }, scope, text, getName).filter(
       (message) =>
         channelsById.has(message.channelId) &&
         (isOnline || !isCachedMessageDeleted(message, channelsById.get(message.channelId))) &&
@@ -116,6 +119,7 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
     text,
     hasAttachment,
     blockedIds,
+    getName,
   ]);
 
   const activeStatus = scan.isScanning && channelError === null ? 'searching' : 'stopped';

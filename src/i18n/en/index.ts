@@ -29,6 +29,7 @@ const errors = {
   ...groups.errors,
   ...media.errors,
   ...members.errors,
+  ...messages.errors,
   ...multiChats.errors,
   ...profiles.errors,
 } as const satisfies Record<ErrorCode, string>;

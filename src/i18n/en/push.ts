@@ -20,6 +20,7 @@ export const push = {
   kinds: {
     directMessages: { label: 'Direct messages', description: 'Messages sent only to you' },
     groupMessages: { label: 'Group messages', description: 'Messages in your groups’ chats' },
+    mentions: { label: 'Mentions', description: 'When someone writes @ and your name' },
     groupActivity: {
       label: 'Group activity',
       description: 'Join requests, approvals and changes to your role',

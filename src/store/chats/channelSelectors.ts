@@ -6,6 +6,7 @@ import {
   getJoinCursor,
   getUnreadCount,
   getUnreadRange,
+  hasUnreadMention,
   isChannelMuted,
   isChannelParticipant,
   type Account,
@@ -226,5 +227,12 @@ export function selectUnreadCount(state: RootState, channelId: string): number {
     selectUnreadRange(state, channelId),
     state.chats.readState.countedRanges[channelId],
     lastSenderId === state.session.memberId,
+  );
+}
+
+export function selectHasUnreadMention(state: RootState, channelId: string): boolean {
+  return hasUnreadMention(
+    selectUnreadRange(state, channelId),
+    state.chats.readState.countedRanges[channelId],
   );
 }

@@ -22,6 +22,7 @@ import {
   selectChatSources,
   selectDraftChannelIds,
   selectHasOlderChats,
+  selectHasUnreadMention,
   selectIsChatArchived,
   selectIsChatMarkedUnread,
   selectIsChatPinned,
@@ -84,6 +85,7 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
     unreadCount: selectUnreadCount(state, channelId),
     isMarkedUnread: selectIsChatMarkedUnread(state, channelId),
     isPinned: !isArchived && selectIsChatPinned(state, channelId),
+    hasUnreadMention: selectHasUnreadMention(state, channelId),
     isArchived,
     isMuted: selectMutedUntil(state, channelId) !== null,
   };

@@ -6,7 +6,7 @@ import {
   type UnreadRange,
 } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { countUnreadMessages, saveReadCursor } from '../../api/chats.api';
+import { countUnreadMessages, hasMentionInRange, saveReadCursor } from '../../api/chats.api';
 import type { RootState } from '../../reducers';
 import { readStateRestored, unreadMessagesCounted } from '../../reducers/chats.reducer';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
@@ -79,8 +79,9 @@ export function syncUnreadCounts(api: AppListenerApi): Promise<never> {
     const account = selectAccount(api.getState());
     if (account === null) return;
     const count = await countUnreadMessages(api.extra, account, channelId, range);
+    const hasMention = count > 0 && (await hasMentionInRange(api.extra, account, channelId, range));
     api.throwIfCancelled();
-    api.dispatch(unreadMessagesCounted({ channelId, range, count }));
+    api.dispatch(unreadMessagesCounted({ channelId, range, count, hasMention }));
   });
 }
 

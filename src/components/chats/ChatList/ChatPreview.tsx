@@ -8,6 +8,7 @@ import {
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppSelector } from '../../../hooks/useAppStore';
@@ -25,8 +26,10 @@ const ATTACHMENT_ICONS: Record<Attachment['kind'], IconName> = {
   file: 'document-text',
 };
 
-function SummaryText({ summary: { text, attachment } }: { summary: MessageSummary }): ReactNode {
+function SummaryText({ summary }: { summary: MessageSummary }): ReactNode {
   const { t } = useTranslation();
+  const { attachment } = summary;
+  const text = useDisplayText(summary.text);
   if (attachment === null) return text;
   const { kind, fileName } = attachment;
   return (

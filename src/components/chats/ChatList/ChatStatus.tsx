@@ -35,6 +35,9 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
         {chat.isPinned && (
           <Icon name="pin" size="sm" color="textSecondary" label={t('chats.pin.pinned')} />
         )}
+        {chat.hasUnreadMention && (
+          <Icon name="at" size="md" color="accentText" label={t('messages.mentions.unread')} />
+        )}
         {isMuted && (
           <Icon
             name="notifications-off"

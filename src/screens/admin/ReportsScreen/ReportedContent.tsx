@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { AttachmentList } from '../../../components/media/AttachmentList';
 import { MediaImage } from '../../../components/media/MediaImage';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import { formatDate, formatTime } from '../../../utils/formatDate';
 import { useStyles } from './styles';
 
@@ -22,6 +23,7 @@ function ReportedVersion({
 }: ReportedVersionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const displayText = useDisplayText(text);
   const profilePhoto = getReportedContentType(documentPath) === 'profile' && attachments[0];
   return (
     <View style={styles.copy}>
@@ -30,7 +32,7 @@ function ReportedVersion({
           {label}
         </AppText>
       )}
-      {text !== '' && <AppText selectable>{text}</AppText>}
+      {text !== '' && <AppText selectable>{displayText}</AppText>}
       {text === '' && attachments.length === 0 && (
         <AppText color="textSecondary">{t('admin.reports.versions.empty')}</AppText>
       )}

@@ -1,13 +1,16 @@
-import { getDirectMemberIds, type ClosedReason } from '@clubroom/domain';
-import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { getDirectMemberIds, type ClosedReason, type Message } from '@clubroom/domain';
+import { pick } from 'es-toolkit/object/pick';
+import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { ChannelRepair } from './ChannelRepair';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
@@ -22,8 +25,14 @@ import { MessageList } from './list/MessageList';
 import { useConversationRows } from './list/useConversationRows';
 import type { ScrollTarget } from './list/useMessageWindow';
 import { useMessageMenu } from './menu/useMessageMenu';
+import { useMessageViewer } from './menu/useMessageViewer';
+import { PinBar } from './pins/PinBar';
+import { usePins } from './pins/usePins';
 import { Presence } from './presence/Presence';
+import { SelectionBar } from './selection/SelectionBar';
+import { useMessageSelection } from './selection/useMessageSelection';
 import { useStyles } from './styles';
+import { useReplySwipe } from './useReplySwipe';
 import { VoicePlaybackGuard } from './VoicePlaybackGuard';
 
 interface ConversationBodyProps {
@@ -43,6 +52,24 @@ function useToggleReaction(): ToggleReaction {
       });
     },
     [enqueueOperation],
+  );
+}
+
+/** The result keeps its identity when `navigation` changes, because every row depends on it. */
+function useForwardMessages(): (messages: readonly Message[]) => void {
+  const navigation = useAppNavigation();
+  const navigationRef = useRef(navigation);
+  useEffect(() => {
+    navigationRef.current = navigation;
+  }, [navigation]);
+  return useCallback(
+    (messages) =>
+      navigationRef.current.navigate('Forward', {
+        messages: messages.map((message) =>
+          pick(message, ['id', 'channelId', 'text', 'attachments']),
+        ),
+      }),
+    [],
   );
 }
 
@@ -94,13 +121,24 @@ export const ConversationBody = memo(function ConversationBody({
   );
   const { list, showMessage } = messageWindow;
   const toggleReaction = useToggleReaction();
+  const viewer = useMessageViewer(channelId, isClosed);
+  const pins = usePins(channelId);
+  const onForward = useForwardMessages();
+  const { gesture, setTouchedRow } = useReplySwipe();
+  const { selectedMessages, selectedIds, toggleSelection, clearSelection } = useMessageSelection(
+    messages,
+    closedReason !== 'notParticipant',
+  );
+  const isSelecting = selectedIds.length > 0;
   const openMenu = useMessageMenu({
     channelId,
     messages,
-    isGroup,
-    isClosed,
+    viewer,
+    pins,
     composerRef,
     toggleReaction,
+    toggleSelection,
+    onForward,
   });
   const conversation = useMemo(() => {
     const collapsedMemberIds = isGroup ? blockedMemberIds : new Set<string>();
@@ -111,43 +149,80 @@ export const ConversationBody = memo(function ConversationBody({
       collapsedMemberIds,
       showMessage,
       openMenu,
+      startReply: (messageId: string) => void composerRef.current?.startReply(messageId),
+      setTouchedRow,
+      selectedIds,
+      toggleSelection,
       toggleReaction,
     };
-  }, [memberId, isGroup, isClosed, blockedMemberIds, showMessage, openMenu, toggleReaction]);
+  }, [
+    memberId,
+    isGroup,
+    isClosed,
+    blockedMemberIds,
+    showMessage,
+    openMenu,
+    setTouchedRow,
+    selectedIds,
+    toggleSelection,
+    toggleReaction,
+  ]);
 
   return (
     <ConversationContext value={conversation}>
       <LoadedMessagesContext value={messages}>
-        <View style={styles.messages}>
-          <AsyncContent
-            result={{
-              ...list,
-              value: listProps.rows,
-              isLoading: messageWindow.isLoading,
-              isStale: list.isStale && list.value !== undefined,
+        {pins.length > 0 && <PinBar key={pins[0]?.messageId} channelId={channelId} pins={pins} />}
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            collapsable={false}
+            // The row under the touch, if any, reports itself after this.
+            onStartShouldSetResponderCapture={() => {
+              setTouchedRow(null);
+              return false;
             }}
-            // A cache hit resolves before the skeleton's delay.
-            skeleton={
-              <Deferred>
-                <ConversationSkeleton />
-              </Deferred>
-            }
-            empty={<EmptyConversation channelId={channelId} isClosed={isClosed} />}
+            style={styles.messages}
           >
-            {() => (
-              <MessageList
-                key={messageWindow.anchorId}
-                messageWindow={messageWindow}
-                {...listProps}
-              />
-            )}
-          </AsyncContent>
-        </View>
-        {isClosed ? (
-          <ClosedNotice channelId={channelId} reason={closedReason} />
-        ) : (
-          <MessageComposer ref={composerRef} channelId={channelId} onSent={handleSent} />
+            <AsyncContent
+              result={{
+                ...list,
+                value: listProps.rows,
+                isLoading: messageWindow.isLoading,
+                isStale: list.isStale && list.value !== undefined,
+              }}
+              // A cache hit resolves before the skeleton's delay.
+              skeleton={
+                <Deferred>
+                  <ConversationSkeleton />
+                </Deferred>
+              }
+              empty={<EmptyConversation channelId={channelId} isClosed={isClosed} />}
+            >
+              {() => (
+                <MessageList
+                  key={messageWindow.anchorId}
+                  messageWindow={messageWindow}
+                  {...listProps}
+                />
+              )}
+            </AsyncContent>
+          </View>
+        </GestureDetector>
+        {isSelecting && (
+          <SelectionBar
+            messages={selectedMessages}
+            viewer={viewer}
+            onForward={onForward}
+            onClose={clearSelection}
+          />
         )}
+        {/* The composer stays mounted, so that an edit or a recording outlasts a selection. */}
+        <View style={isSelecting && styles.hidden}>
+          {isClosed ? (
+            <ClosedNotice channelId={channelId} reason={closedReason} />
+          ) : (
+            <MessageComposer ref={composerRef} channelId={channelId} onSent={handleSent} />
+          )}
+        </View>
         {!isGroup && !isClosed && (
           <Deferred>
             <Presence {...presenceProps} />

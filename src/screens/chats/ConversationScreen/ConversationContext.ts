@@ -1,7 +1,9 @@
 import type { Message, ReactionEmoji } from '@clubroom/domain';
 import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, useContext } from 'react';
+import type { View } from 'react-native';
 import type { DeliveryStatus, DisplayMessage } from './rows/ConversationRow';
+import type { SwipeableRow } from './useReplySwipe';
 
 /** Sets the member's reaction to `emoji`, or removes it if `emoji` equals `ownEmoji`. */
 export type ToggleReaction = (
@@ -18,7 +20,12 @@ export interface Conversation {
   /** The senders whose messages are collapsed. */
   collapsedMemberIds: ReadonlySet<string>;
   showMessage: (messageId: string) => void;
-  openMenu: (message: DisplayMessage, status: DeliveryStatus | null) => void;
+  openMenu: (message: DisplayMessage, status: DeliveryStatus | null, bubble: View | null) => void;
+  startReply: (messageId: string) => void;
+  setTouchedRow: (row: SwipeableRow) => void;
+  /** Empty unless the member is selecting messages. */
+  selectedIds: readonly string[];
+  toggleSelection: (message: DisplayMessage) => void;
   toggleReaction: ToggleReaction;
 }
 

@@ -1,3 +1,4 @@
+import { resolveMentions } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
@@ -27,6 +28,6 @@ export function useQuote(channelId: string, messageId: string): Quote {
     return { sender: null, text: t('messages.row.blocked') };
   return {
     sender: { name: getMember(message.senderId).displayName, isOwn: message.senderId === memberId },
-    text: getMessageSummary(message),
+    text: resolveMentions(getMessageSummary(message), (id) => getMember(id).displayName),
   };
 }

@@ -9,6 +9,7 @@ import { Card } from '../../../components/common/Card';
 import { AttachmentList } from '../../../components/media/AttachmentList';
 import { FailedEntryActions } from '../../../components/outbox/OutboxStatus';
 import { createCopyAction } from '../../../hooks/content/useContentActions';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import type { OutboxEntry } from '../../../reducers/outbox.reducer';
 import { formatDateTime } from '../../../utils/formatDate';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
@@ -19,7 +20,8 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { operation, memberId, queuedAt, errorCode: code = 'permission_denied' } = entry;
-  const { text, attachments } = getOperationContent(operation);
+  const { text: storedText, attachments } = getOperationContent(operation);
+  const text = useDisplayText(storedText);
   const reason =
     code === 'permission_denied' || code === 'unauthenticated' || code === 'outbox_unreadable'
       ? t(`outbox.reasons.${code}`)

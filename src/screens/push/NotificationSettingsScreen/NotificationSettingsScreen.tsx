@@ -23,7 +23,7 @@ export function NotificationSettingsScreen(): ReactElement {
             <PermissionNotice />
             <NotificationSection
               title={t('push.sections.chats')}
-              kinds={['directMessages', 'groupMessages']}
+              kinds={['directMessages', 'groupMessages', 'mentions']}
               preferences={preferences}
             >
               <SwitchRow

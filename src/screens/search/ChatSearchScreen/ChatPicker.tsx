@@ -5,8 +5,8 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SearchField } from '../../../components/common/SearchField';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
-import { ChatOptionRow } from './ChatOptionRow';
-import { useChatOptions, type ChatOption } from './useChatOptions';
+import { ChatOptionRow } from '../../../components/chats/ChatOptionRow';
+import { useChatOptions, type ChatOption } from '../../../hooks/chats/useChatOptions';
 
 export function ChatPicker({ onSelect }: { onSelect: (channelId: string) => void }): ReactElement {
   const { t } = useTranslation();

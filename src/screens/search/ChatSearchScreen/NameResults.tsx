@@ -9,8 +9,8 @@ import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSelectedRouteParams } from '../../../hooks/useIsRouteSelected';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
-import { ChatOptionRow } from './ChatOptionRow';
-import { useChatOptions } from './useChatOptions';
+import { ChatOptionRow } from '../../../components/chats/ChatOptionRow';
+import { useChatOptions } from '../../../hooks/chats/useChatOptions';
 
 /** Leaves room for the first messages on a phone. */
 const INITIAL_ROW_COUNT = 3;

@@ -7,6 +7,7 @@ import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
 import { HighlightedText } from '../../../components/search/HighlightedText';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -33,6 +34,7 @@ export const SearchResultRow = memo(function SearchResultRow({
   const channelTitle = useChannelTitle(message.channelId);
   const sender = useMemberSummary(message.senderId);
   const name = useMemberId() === sender.id ? t('search.you') : sender.displayName;
+  const text = useDisplayText(message.text);
   const target = { channelId: message.channelId, messageId: message.id };
   const isSelected = useIsRouteSelected('Conversation', target);
 
@@ -60,7 +62,7 @@ export const SearchResultRow = memo(function SearchResultRow({
             <AppText variant="small">
               {message.text === '' ? name : t('search.senderPrefix', { name })}
             </AppText>
-            <HighlightedText text={createExcerpt(message.text, query)} query={query} />
+            <HighlightedText text={createExcerpt(text, query)} query={query} />
           </AppText>
           <AttachmentLine attachments={message.attachments} query={query} />
         </>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { IconButton } from '../../../../components/common/IconButton';
+import { useDisplayText } from '../../../../hooks/content/useMentions';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import type { IconName } from '../../../../types/icon';
 import { useStyles } from './styles';
@@ -23,6 +24,7 @@ export function ComposerBanner({
   onCancel,
 }: ComposerBannerProps): ReactElement {
   const styles = useStyles();
+  const displayText = useDisplayText(text);
   return (
     <View style={styles.banner}>
       <Icon name={icon} color="primaryText" />
@@ -37,7 +39,7 @@ export function ComposerBanner({
           {title}
         </AppText>
         <AppText variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-          {text}
+          {displayText}
         </AppText>
       </View>
       <IconButton icon="close" label={cancelLabel} onPress={onCancel} />

@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { ComposerBar } from '../../../../components/common/ComposerBar';
 import { IconButton } from '../../../../components/common/IconButton';
+import { MentionSuggestions } from '../../../../components/content/MentionSuggestions';
 import { AttachButton } from '../../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../../components/media/AttachmentTray';
+import { useChannelParticipantIds } from '../../../../hooks/chats/useChannelParticipantIds';
 import { useContentComposer } from '../../../../hooks/content/useContentComposer';
+import { useMentionInput } from '../../../../hooks/content/useMentions';
 import { useAttachmentSources } from '../../../../hooks/media/useAttachmentSources';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
@@ -63,6 +66,10 @@ export const MessageComposer = memo(function MessageComposer({
     original: editedMessage,
     onQueued: editedMessage ? () => setEditedMessage(null) : onSent,
   });
+  const { inputProps, suggestionProps } = useMentionInput(draft.text, (text) =>
+    updateDraft({ text }),
+  );
+  const memberIds = useChannelParticipantIds(channelId);
   const sources = useAttachmentSources(uploads);
   const recorder = useVoiceRecorder(channelId, sendDraft);
   const isEditing = editedMessage !== null;
@@ -141,11 +148,16 @@ export const MessageComposer = memo(function MessageComposer({
           : undefined
       }
       replacement={renderVoiceControls()}
-      value={draft.text}
-      onChangeText={(text) => updateDraft({ text })}
+      {...inputProps}
       canSend={canSend}
       onSend={sendMessage}
     >
+      {suggestionProps && (
+        <MentionSuggestions
+          audience={memberIds ? { memberIds } : { groupId: channelId }}
+          {...suggestionProps}
+        />
+      )}
       {editedMessage ? (
         <ComposerBanner
           icon="create-outline"

@@ -1,10 +1,8 @@
+import { REACTION_EMOJIS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../../../components/common/AppText';
+import { ScrollView, View } from 'react-native';
 import { createStyles } from '../../../../theme';
-import { formatDateTime } from '../../../../utils/formatDate';
 import type { ToggleReaction } from '../ConversationContext';
-import { getMessageSummary } from '../getMessageSummary';
 import { ReactionAuthors } from '../reactions/ReactionAuthors';
 import { ReactionPicker } from '../reactions/ReactionPicker';
 import type { DisplayMessage } from '../rows/ConversationRow';
@@ -22,22 +20,32 @@ export function MessageMenuHeader({
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <View>
-        <AppText weight="semibold" numberOfLines={1}>
-          {getMessageSummary(message)}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {formatDateTime(message.createdAt)}
-        </AppText>
-      </View>
-      {onToggleReaction && <ReactionPicker message={message} onToggle={onToggleReaction} />}
       {message.deletedAt === null && Object.keys(message.reactionCounts).length > 0 && (
-        <ReactionAuthors message={message} />
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={styles.authors}
+          contentContainerStyle={styles.authorLines}
+        >
+          <ReactionAuthors message={message} />
+        </ScrollView>
+      )}
+      {onToggleReaction && (
+        <View style={styles.picker}>
+          <ReactionPicker message={message} onToggle={onToggleReaction} />
+        </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  header: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-}));
+const useStyles = createStyles(({ colors, isDark, radii, sizes, spacing }) => {
+  const backgroundColor = isDark ? colors.field : colors.surface;
+  const pickerHeight = sizes.touchTarget + 2 * spacing.xs;
+  return {
+    header: { gap: spacing.sm, width: REACTION_EMOJIS.length * sizes.touchTarget + 2 * spacing.sm },
+    authors: { maxHeight: 2 * sizes.touchTarget, borderRadius: radii.card, backgroundColor },
+    authorLines: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+    picker: { padding: spacing.xs, borderRadius: pickerHeight / 2, backgroundColor },
+  };
+});

@@ -1,47 +1,55 @@
 import {
-  canModerateContent,
   collections,
   listMessageActions,
+  resolveMentions,
   type MessageAction,
+  type MessageViewer,
+  type Pin,
 } from '@clubroom/domain';
-import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../../../context/DialogContext';
 import { createCopyAction, useContentActions } from '../../../../hooks/content/useContentActions';
+import { useReadMemberName } from '../../../../hooks/members/useMemberNames';
 import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
-import { useAccount } from '../../../../hooks/useAccount';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import type { ComposerHandle } from '../composer/MessageComposer';
 import type { Conversation, ToggleReaction } from '../ConversationContext';
 import { getMessageSummary } from '../getMessageSummary';
+import { usePinActions } from '../pins/usePinActions';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { MessageMenuHeader } from './MessageMenuHeader';
+import { MessagePreview } from './MessagePreview';
 
-interface MenuOptions extends Pick<Conversation, 'isGroup' | 'isClosed' | 'toggleReaction'> {
+interface MenuOptions extends Pick<Conversation, 'toggleReaction' | 'toggleSelection'> {
   channelId: string;
   messages: readonly DisplayMessage[];
+  viewer: MessageViewer;
+  pins: readonly Pin[];
   composerRef: RefObject<ComposerHandle | null>;
+  onForward: (messages: readonly DisplayMessage[]) => void;
 }
 
 /** The menu and its confirmations close when the message is deleted or the chat closes. */
 export function useMessageMenu({
   channelId,
   messages,
-  isGroup,
-  isClosed,
+  viewer,
+  pins,
   composerRef,
   toggleReaction,
+  toggleSelection,
+  onForward,
 }: MenuOptions): Conversation['openMenu'] {
   const { t } = useTranslation();
-  const { showActionSheet } = useDialogs();
+  const { showMenu } = useDialogs();
   const createContentActions = useContentActions();
   const createEntryActions = useEntryActions();
-  const account = useAccount();
-  const memberId = account.id;
-  const canModerate = isGroup && canModerateContent(account, channelId);
+  const createPinActions = usePinActions(pins.length);
+  const readMemberName = useReadMemberName();
 
   const menuRef = useRef<{ message: DisplayMessage; controller: AbortController } | null>(null);
-  useEffect(() => () => menuRef.current?.controller.abort(), [isClosed]);
+  useEffect(() => () => menuRef.current?.controller.abort(), [viewer.canWrite]);
   useEffect(() => {
     const menu = menuRef.current;
     if (menu?.message.deletedAt !== null) return;
@@ -50,13 +58,14 @@ export function useMessageMenu({
   }, [messages]);
 
   return useCallback(
-    (message, status) => {
-      const viewer = { memberId, canWrite: !isClosed, canModerate };
-      const actionNames = listMessageActions(message, status, viewer, Date.now());
+    (message, status, bubble) => {
+      const isPinned = pins.some(({ messageId }) => messageId === message.id);
+      const actionNames = listMessageActions({ ...message, isPinned }, status, viewer, Date.now());
       if (actionNames.length === 0) return;
       const messageId = message.id;
       menuRef.current = { message, controller: new AbortController() };
       const { signal } = menuRef.current.controller;
+      const summary = resolveMentions(getMessageSummary(message), readMemberName);
 
       const actions: Partial<Record<MessageAction, SheetAction>> = {
         ...createContentActions({
@@ -64,12 +73,23 @@ export function useMessageMenu({
           authorId: message.senderId,
           getConfirmation: (name) => ({
             title: t(`messages.confirm.${name}.title`),
-            message: t(`messages.confirm.${name}.message`, { text: getMessageSummary(message) }),
+            message: t(`messages.confirm.${name}.message`, { text: summary }),
             signal,
           }),
         }),
         ...(message.outboxEntry && createEntryActions(message.outboxEntry)),
-        copy: createCopyAction(message.text),
+        ...createPinActions({ channelId, messageId }),
+        copy: createCopyAction(resolveMentions(message.text, readMemberName)),
+        forward: {
+          label: t('messages.menu.forward'),
+          icon: 'arrow-redo-outline',
+          onPress: () => onForward([message]),
+        },
+        select: {
+          label: t('messages.menu.select'),
+          icon: 'checkmark-circle-outline',
+          onPress: () => toggleSelection(message),
+        },
         reply: {
           label: t('messages.menu.reply'),
           icon: 'arrow-undo-outline',
@@ -83,34 +103,45 @@ export function useMessageMenu({
         },
       };
 
-      showActionSheet({
-        signal,
-        header: (close) => {
-          const toggleAndClose: ToggleReaction = (...reaction) => {
-            toggleReaction(...reaction);
-            close();
-          };
-          return (
-            <MessageMenuHeader
-              message={message}
-              onToggleReaction={actionNames.includes('react') ? toggleAndClose : undefined}
-            />
-          );
-        },
-        actions: actionNames.flatMap((name) => actions[name] ?? []),
-      });
+      function renderHeader(close: () => void): ReactElement {
+        const toggleAndClose: ToggleReaction = (...reaction) => {
+          toggleReaction(...reaction);
+          close();
+        };
+        return (
+          <MessageMenuHeader
+            message={message}
+            onToggleReaction={actionNames.includes('react') ? toggleAndClose : undefined}
+          />
+        );
+      }
+
+      bubble?.measure((_x, _y, width) =>
+        showMenu({
+          signal,
+          title: t('messages.row.options'),
+          target: bubble,
+          alignment: status === null ? 'start' : 'end',
+          header: renderHeader,
+          preview: <MessagePreview message={message} status={status} bubbleWidth={width} />,
+          actions: actionNames.flatMap((name) => actions[name] ?? []),
+        }),
+      );
     },
     [
       t,
-      showActionSheet,
+      showMenu,
       createContentActions,
       createEntryActions,
-      memberId,
+      createPinActions,
+      readMemberName,
       channelId,
-      isClosed,
-      canModerate,
+      viewer,
+      pins,
       composerRef,
       toggleReaction,
+      toggleSelection,
+      onForward,
     ],
   );
 }

@@ -1,13 +1,17 @@
 import { collections } from '@clubroom/domain';
-import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { Text, View, type ViewProps } from 'react-native';
+import { Icon } from '../../../../components/common/Icon';
 import { AttachmentList } from '../../../../components/media/AttachmentList';
 import { MemberName } from '../../../../components/members/MemberName';
 import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
+import { useServices } from '../../../../hooks/useServices';
 import { i18n } from '../../../../i18n';
+import { extractShareTargets } from '../../../../utils/extractShareTargets';
 import { formatTime } from '../../../../utils/formatDate';
 import { getMessageSummary } from '../getMessageSummary';
-import type { MessageRowData } from './ConversationRow';
+import type { DisplayMessage, MessageRowData } from './ConversationRow';
+import { LinkCard } from './LinkCard';
 import { MessageQuote } from './MessageQuote';
 import { MessageText } from './MessageText';
 import { useStyles } from './styles';
@@ -15,30 +19,63 @@ import { useStyles } from './styles';
 // Translated once, because every row needs them.
 const OWN_NAME = i18n.t('messages.you');
 const STATUS_LABELS = i18n.t('messages.status', { returnObjects: true });
-const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: i18n.t('messages.row.options') }];
+const MENU_ACTIONS = [{ name: 'longpress', label: i18n.t('messages.row.options') }];
+const MENU_AND_REPLY_ACTIONS = [
+  ...MENU_ACTIONS,
+  { name: 'reply', label: i18n.t('messages.menu.reply') },
+];
+
+export function getTimeLabel({ createdAt, editedAt, deletedAt }: DisplayMessage): string {
+  const time = formatTime(createdAt);
+  return editedAt === null || deletedAt !== null
+    ? time
+    : i18n.t('messages.row.editedTime', { time });
+}
+
+/** A queued forward shows the original's files until it has its own. */
+function getAttachmentOwnerPath({ id, channelId, outboxEntry }: DisplayMessage): string {
+  const operation = outboxEntry?.operation;
+  const source = operation?.type === 'createContent' ? operation.payload.forwardSource : undefined;
+  return source?.copiedAt === null
+    ? collections.messages.getDocumentPath(source.channelId, source.messageId)
+    : collections.messages.getDocumentPath(channelId, id);
+}
 
 interface MessageBubbleProps extends Pick<MessageRowData, 'message' | 'status' | 'isFirstInRun'> {
+  ref: Ref<View>;
   hasSenderName: boolean;
   onOpenMenu: () => void;
+  /** Omitted where the member cannot reply. */
+  onReply?: () => void;
 }
 
 export function MessageBubble({
+  ref,
   message,
   status,
   isFirstInRun,
   hasSenderName,
   onOpenMenu,
+  onReply,
 }: MessageBubbleProps): ReactElement {
   const styles = useStyles();
   const { id, channelId, senderId, replyToId, attachments } = message;
+  const { targets, remainingText } = extractShareTargets(
+    message.text,
+    useServices().config.linkBaseUrl,
+  );
   const { displayName } = useMemberSummary(senderId);
   const isOwn = status !== null;
   const isDeleted = message.deletedAt !== null;
+  const isForwarded = message.isForwarded === true && !isDeleted;
   const startsWithMedia =
-    !hasSenderName && replyToId === null && attachments.some(({ kind }) => kind !== 'file');
-  const time = formatTime(message.createdAt);
-  const timeLabel =
-    message.editedAt === null || isDeleted ? time : i18n.t('messages.row.editedTime', { time });
+    !hasSenderName &&
+    !isForwarded &&
+    replyToId === null &&
+    (attachments.length === 0
+      ? targets.length > 0
+      : attachments.some(({ kind }) => kind !== 'file'));
+  const timeLabel = getTimeLabel(message);
   // Screen readers reach the text, links and attachments singly. The time stands for the message.
   const metadataProps: ViewProps = {
     accessible: true,
@@ -46,12 +83,14 @@ export function MessageBubble({
     'aria-label': isOwn
       ? `${OWN_NAME}, ${timeLabel}, ${STATUS_LABELS[status]}`
       : `${displayName}, ${timeLabel}`,
-    accessibilityActions: ACCESSIBILITY_ACTIONS,
-    onAccessibilityAction: onOpenMenu,
+    accessibilityActions: onReply ? MENU_AND_REPLY_ACTIONS : MENU_ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      nativeEvent.actionName === 'reply' ? onReply?.() : onOpenMenu(),
   };
 
   return (
     <View
+      ref={ref}
       style={[
         isOwn ? styles.outgoingBubble : styles.incomingBubble,
         !isFirstInRun && (isOwn ? styles.continuedOutgoingBubble : styles.continuedIncomingBubble),
@@ -60,6 +99,18 @@ export function MessageBubble({
       ]}
     >
       {hasSenderName && <MemberName memberId={senderId} variant="small" color="primaryText" />}
+      {isForwarded && (
+        <View style={styles.forwardedLabel}>
+          <Icon
+            name="arrow-redo"
+            size="xs"
+            color={isOwn ? 'onPrimarySecondary' : 'textSecondary'}
+          />
+          <Text style={isOwn ? styles.timeOnPrimary : styles.time}>
+            {i18n.t('messages.row.forwarded')}
+          </Text>
+        </View>
+      )}
       {replyToId !== null && !isDeleted && (
         <MessageQuote
           channelId={channelId}
@@ -71,14 +122,17 @@ export function MessageBubble({
       {attachments.length > 0 && (
         <AttachmentList
           key={id}
-          documentPath={collections.messages.getDocumentPath(channelId, id)}
+          documentPath={getAttachmentOwnerPath(message)}
           attachments={attachments}
           variant={isOwn ? 'ownBubble' : 'bubble'}
           onLongPress={onOpenMenu}
         />
       )}
+      {targets.map((target) => (
+        <LinkCard key={target.id} target={target} isOnPrimary={isOwn} onLongPress={onOpenMenu} />
+      ))}
       <MessageText
-        text={isDeleted ? getMessageSummary(message) : message.text}
+        text={isDeleted ? getMessageSummary(message) : remainingText}
         isDeleted={isDeleted}
         timeLabel={timeLabel}
         status={isDeleted ? null : status}

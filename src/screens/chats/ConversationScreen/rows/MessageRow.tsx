@@ -1,7 +1,10 @@
-import { memo, useState, type ReactElement } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { isMessageSent } from '@clubroom/domain';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
+import { Icon } from '../../../../components/common/Icon';
 import { useConversation } from '../ConversationContext';
 import { ReactionPills } from '../reactions/ReactionPills';
+import { SelectionTarget } from '../selection/SelectionTarget';
 import { CollapsedMessage } from './CollapsedMessage';
 import type { MessageRowData } from './ConversationRow';
 import { FailedFooter } from './FailedFooter';
@@ -26,7 +29,11 @@ export const MessageRow = memo(function MessageRow({
   isMarked,
 }: MessageRowProps): ReactElement {
   const styles = useStyles();
-  const { isGroup, collapsedMemberIds, openMenu } = useConversation();
+  const conversation = useConversation();
+  const { isGroup, isClosed, collapsedMemberIds, selectedIds } = conversation;
+  const rowRef = useRef<View>(null);
+  const bubbleRef = useRef<View>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   // The list recycles this component for other messages, so the state names its message.
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const isDeleted = message.deletedAt !== null;
@@ -36,39 +43,66 @@ export const MessageRow = memo(function MessageRow({
     return <CollapsedMessage onExpand={() => setExpandedId(message.id)} />;
   }
 
-  const openMessageMenu = (): void => openMenu(message, status);
+  const isSelecting = selectedIds.length > 0;
+  const isSelected = selectedIds.includes(message.id);
+  const isSelectable = !isDeleted && isMessageSent(status);
+  const openMenu = (): void => conversation.openMenu(message, status, bubbleRef.current);
+  const onReply =
+    isSelectable && !isClosed && !isSelecting
+      ? () => conversation.startReply(message.id)
+      : undefined;
+
+  function reportTouch(): false {
+    const view = rowRef.current;
+    if (view && onReply)
+      conversation.setTouchedRow({ view, onReply, onSwipingChange: setIsSwiping });
+    return false;
+  }
+
   return (
     <Pressable
+      ref={rowRef}
       role="article"
       accessible={false}
       testID={isMarked ? 'marked-message' : undefined}
       delayLongPress={LONG_PRESS_DELAY_MS}
       unstable_pressDelay={PRESS_DELAY_MS}
-      onPress={Keyboard.dismiss}
-      onLongPress={openMessageMenu}
+      onStartShouldSetResponderCapture={reportTouch}
+      // A swipe with a mouse also ends in a press, which would take the focus from the composer.
+      onPress={isSwiping ? undefined : Keyboard.dismiss}
+      onLongPress={isSelecting ? undefined : openMenu}
       style={({ pressed }) => [
         status === null ? styles.incomingRow : styles.outgoingRow,
-        hasSender && styles.rowWithSender,
+        (hasSender || isSelecting) && styles.indentedRow,
         isFirstInRun && styles.firstRow,
-        pressed && styles.pressedRow,
+        pressed && !isSwiping && styles.pressedRow,
         isMarked && styles.markedRow,
+        isSelected && styles.selectedRow,
       ]}
     >
       <MessageBubble
+        ref={bubbleRef}
         message={message}
         status={status}
         isFirstInRun={isFirstInRun}
         hasSenderName={hasSender && isFirstInRun}
-        onOpenMenu={openMessageMenu}
+        onOpenMenu={openMenu}
+        onReply={onReply}
       />
-      {hasSender && isFirstInRun && <SenderAvatar memberId={message.senderId} />}
+      {hasSender && isFirstInRun && !isSelecting && <SenderAvatar memberId={message.senderId} />}
       {!isDeleted && Object.keys(message.reactionCounts).length > 0 && (
-        <ReactionPills message={message} onOpenMenu={openMessageMenu} />
+        <ReactionPills message={message} onOpenMenu={openMenu} />
       )}
       {message.outboxEntry?.status === 'pending' && <UploadFooter entry={message.outboxEntry} />}
       {message.outboxEntry?.status === 'failed' && (
-        <FailedFooter entry={message.outboxEntry} onOpenMenu={openMessageMenu} />
+        <FailedFooter entry={message.outboxEntry} onOpenMenu={openMenu} />
       )}
+      {isSwiping && (
+        <View style={styles.replyHint}>
+          <Icon name="arrow-undo" size="md" color="primaryText" />
+        </View>
+      )}
+      {isSelecting && isSelectable && <SelectionTarget message={message} isSelected={isSelected} />}
     </Pressable>
   );
 });

@@ -27,8 +27,8 @@ interface MessageTextProps {
   timeLabel: string;
   /** Null for a message on the surface colour, which shows no status. */
   status: DeliveryStatus | null;
-  metadataProps: ViewProps;
-  onOpenMenu: () => void;
+  metadataProps?: ViewProps;
+  onOpenMenu?: () => void;
 }
 
 /**
@@ -56,11 +56,12 @@ export function MessageText({
         <LinkedText
           text={text}
           shouldLinkEmails
+          shouldLinkMentions
           onLinkLongPress={onOpenMenu}
           variant={isEmojiOnly ? 'display' : 'body'}
           color={status ? 'onPrimary' : surfaceTextColor}
-          accessibilityActions={metadataProps.accessibilityActions}
-          onAccessibilityAction={onOpenMenu}
+          accessibilityActions={metadataProps?.accessibilityActions}
+          onAccessibilityAction={metadataProps?.onAccessibilityAction}
         >
           {isInline && <Text style={styles.time}>{` ${FIGURE_SPACE.repeat(spaceCount)}`}</Text>}
         </LinkedText>

@@ -16,10 +16,19 @@ export const useStyles = createStyles(
     return {
       incomingRow: { ...row, alignItems: 'flex-start' },
       outgoingRow: { ...row, alignItems: 'flex-end' },
-      rowWithSender: { paddingLeft: sizes.touchTarget + spacing.xxs },
+      indentedRow: { paddingLeft: sizes.touchTarget + spacing.xxs },
       firstRow: { paddingTop: spacing.xs + spacing.xxs },
       pressedRow: { backgroundColor: colors.pressed },
       markedRow: { backgroundColor: colors.highlight },
+      selectedRow: { backgroundColor: colors.primarySoft },
+      // Left of the row, so that the swipe brings it into view.
+      replyHint: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        left: -spacing.xxl,
+        justifyContent: 'center',
+      },
       senderAvatar: {
         position: 'absolute',
         top: 0,
@@ -44,6 +53,7 @@ export const useStyles = createStyles(
       continuedOutgoingBubble: { borderTopRightRadius: radii.xs },
       mediaBubble: { paddingTop: spacing.xs },
       deletedBubble: { borderColor: colors.border, backgroundColor: colors.field },
+      forwardedLabel: { ...metadata, gap: spacing.xs },
 
       inlineMetadata: { ...metadata, position: 'absolute', right: spacing.md, bottom: spacing.sm },
       blockMetadata: { ...metadata, alignSelf: 'flex-end' },

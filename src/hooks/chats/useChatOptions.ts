@@ -1,11 +1,11 @@
 import { createSearchIndex, getOtherMemberId } from '@clubroom/domain';
 import { useMemo } from 'react';
-import { useChannels } from '../../../hooks/chats/useChannels';
-import { useMyGroups } from '../../../hooks/groups/useMyGroups';
-import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
-import { useMemberId } from '../../../hooks/useAccount';
-import type { Subscription } from '../../../hooks/useSubscription';
-import { formatMultiChatTitle } from '../../../utils/chats/formatMultiChatTitle';
+import { useChannels } from './useChannels';
+import { useMyGroups } from '../groups/useMyGroups';
+import { useMemberLookup } from '../members/useMemberLookup';
+import { useMemberId } from '../useAccount';
+import type { Subscription } from '../useSubscription';
+import { formatMultiChatTitle } from '../../utils/chats/formatMultiChatTitle';
 
 export interface ChatOption {
   id: string;

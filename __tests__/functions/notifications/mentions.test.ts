@@ -1,0 +1,72 @@
+import { createMentionToken, MUTED_FOREVER } from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
+import { createTestMember } from '../../support/admin';
+import { createTestChat, storeMessage, writeChatPrefs } from '../../support/chats';
+import { registerTestDevice } from '../../support/deviceTokens';
+import {
+  createNotifiedGroup,
+  readPushBodies,
+  runDuringOutage,
+  runRetryJob,
+} from './notificationHelpers';
+
+const MENTIONS_ONLY = { settings: { notificationPreferences: { groupMessages: false } } };
+const MENTION_BODY = expect.stringMatching(/^Ben Sample mentioned you: @/);
+
+test('a mention reaches a participant once, with names, and no one outside the group', async () => {
+  const { member, token, sendMessage } = await createNotifiedGroup();
+  const nonMember = await createTestMember({ displayName: 'Tom Tester' });
+  const nonMemberToken = await registerTestDevice(nonMember);
+
+  await sendMessage([member.id, nonMember.id, randomUUID()].map(createMentionToken).join(' '));
+
+  expect(await readPushBodies(token)).toEqual([
+    `Ben Sample mentioned you: @${member.displayName} @Tom Tester @Former member`,
+  ]);
+  expect(await readPushBodies(nonMemberToken)).toEqual([]);
+});
+
+test('a mention in a multi-person chat reaches only a participant', async () => {
+  const [sender, member, third, nonParticipant] = await Promise.all([
+    createTestMember({ displayName: 'Ben Sample' }),
+    createTestMember(),
+    createTestMember(),
+    createTestMember(),
+  ]);
+  const channelId = await createTestChat([sender, member, third]);
+  const [token, otherToken] = [
+    await registerTestDevice(member),
+    await registerTestDevice(nonParticipant),
+  ];
+
+  const text = createMentionToken(member.id) + createMentionToken(nonParticipant.id);
+  await storeMessage({ channelId, senderId: sender.id, text });
+
+  expect(await readPushBodies(token)).toContainEqual(MENTION_BODY);
+  expect(await readPushBodies(otherToken)).toEqual([]);
+});
+
+test('a mention ignores the switch for group messages, unless it is forwarded', async () => {
+  const { actor, member, group, token, sendMessage } = await createNotifiedGroup(MENTIONS_ONLY);
+  const text = createMentionToken(member.id);
+  await sendMessage(text);
+  await storeMessage({ channelId: group.id, senderId: actor.id, text, isForwarded: true });
+  expect(await readPushBodies(token)).toEqual([MENTION_BODY]);
+});
+
+test('a failed mention is retried although its sender has written again', async () => {
+  const { member, token, sendMessage } = await createNotifiedGroup(MENTIONS_ONLY);
+  await runDuringOutage(token, () => sendMessage(createMentionToken(member.id)));
+  await sendMessage('And another thing');
+  await runRetryJob();
+  expect(await readPushBodies(token)).toEqual([MENTION_BODY]);
+});
+
+test.each(['mute', 'block'])('a %s stops the push of a mention', async (obstacle) => {
+  const { member, group, token, sendMessage, blockActor } = await createNotifiedGroup();
+  await (obstacle === 'block'
+    ? blockActor()
+    : writeChatPrefs([{ memberId: member.id, channelId: group.id, mutedUntil: MUTED_FOREVER }]));
+  await sendMessage(createMentionToken(member.id));
+  expect(await readPushBodies(token)).toEqual([]);
+});

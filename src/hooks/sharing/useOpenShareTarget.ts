@@ -1,0 +1,22 @@
+import type { ShareTarget } from '@clubroom/domain';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import type { AppNavigationProp } from '../../types/navigation';
+
+/** Returns a function that opens `target` above the current screen, or null outside the navigator. */
+export function useOpenShareTarget(): ((target: ShareTarget) => void) | null {
+  const navigation = useContext(NavigationContext) as AppNavigationProp | undefined;
+  if (navigation === undefined) return null;
+  return ({ collection, id }) => {
+    switch (collection) {
+      case 'posts':
+        return navigation.navigate('PostDetail', { postId: id });
+      case 'events':
+        return navigation.navigate('EventDetail', { eventId: id });
+      case 'groups':
+        return navigation.navigate('Group', { groupId: id });
+      case 'members':
+        return navigation.navigate('MemberProfile', { memberId: id });
+    }
+  };
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { AppPressable } from '../../../../components/common/AppPressable';
+import { Icon } from '../../../../components/common/Icon';
+import { useDisplayText } from '../../../../hooks/content/useMentions';
+import { createStyles } from '../../../../theme';
+import { useConversation } from '../ConversationContext';
+import { getMessageSummary } from '../getMessageSummary';
+import type { DisplayMessage } from '../rows/ConversationRow';
+
+interface SelectionTargetProps {
+  message: DisplayMessage;
+  isSelected: boolean;
+}
+
+/** Covers its row, so that a tap on a photo or a link also selects the message. */
+export function SelectionTarget({ message, isSelected }: SelectionTargetProps): ReactElement {
+  const styles = useStyles();
+  const { toggleSelection } = useConversation();
+  const summary = useDisplayText(getMessageSummary(message));
+  return (
+    <AppPressable
+      feedback="highlight"
+      role="checkbox"
+      aria-label={summary}
+      aria-checked={isSelected}
+      onPress={() => toggleSelection(message)}
+      style={styles.target}
+    >
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        color={isSelected ? 'primaryText' : 'borderStrong'}
+      />
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  target: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingLeft: spacing.md,
+  },
+}));

@@ -1,0 +1,141 @@
+import { MAX_FORWARD_CHAT_COUNT } from '@clubroom/domain';
+import { xorBy } from 'es-toolkit/array/xorBy';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ChatOptionRow } from '../../../components/chats/ChatOptionRow';
+import { ActionBar } from '../../../components/common/ActionBar';
+import { AppList } from '../../../components/common/AppList';
+import { AppText } from '../../../components/common/AppText';
+import { AsyncContent } from '../../../components/common/AsyncContent';
+import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
+import { Icon } from '../../../components/common/Icon';
+import { Screen } from '../../../components/common/Screen';
+import { SearchField } from '../../../components/common/SearchField';
+import type { ChatOption } from '../../../hooks/chats/useChatOptions';
+import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { forwardMessage, type ForwardedMessage } from '../../../store/outbox/forwardMessage';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
+import type { ScreenProps } from '../../../types/navigation';
+import { showErrorToast, showToast } from '../../../utils/toast';
+import { useForwardOptions } from './useForwardOptions';
+
+/** `messages` are oldest first, and arrive in that order. */
+export function ForwardScreen({
+  route,
+}: ScreenProps<{ messages: readonly ForwardedMessage[] }>): ReactElement {
+  const { messages } = route.params;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const [query, setQuery] = useState('');
+  const [selectedChats, setSelectedChats] = useState<ChatOption[]>([]);
+  const [isQueuing, setIsQueuing] = useState(false);
+  // If the device's storage fails midway, Send again queues only the remainder.
+  const queuedKeysRef = useRef(new Set<string>());
+  const options = useForwardOptions(query);
+  const listProps = useSearchListProps<ChatOption>(query);
+  const names = selectedChats.map(({ title }) => title).join(', ');
+
+  function toggleChat(chat: ChatOption): void {
+    const chats = xorBy(selectedChats, [chat], ({ id }) => id);
+    if (chats.length <= MAX_FORWARD_CHAT_COUNT) setSelectedChats(chats);
+    else showToast(t('messages.forward.limit', { count: MAX_FORWARD_CHAT_COUNT }));
+  }
+
+  async function queueForwards(): Promise<void> {
+    setIsQueuing(true);
+    try {
+      for (const { id: channelId } of selectedChats) {
+        for (const message of messages) {
+          const key = `${channelId}/${message.id}`;
+          if (!queuedKeysRef.current.has(key)) await dispatch(forwardMessage(message, channelId));
+          queuedKeysRef.current.add(key);
+        }
+      }
+      showToast(
+        t(isOnline ? 'messages.forward.queued' : 'messages.forward.queuedOffline', { names }),
+      );
+      navigation.goBack();
+    } catch (error) {
+      setIsQueuing(false);
+      showErrorToast(error);
+    }
+  }
+
+  function renderOption({ item: chat }: { item: ChatOption }): ReactElement {
+    const isChecked = selectedChats.some(({ id }) => id === chat.id);
+    return (
+      <ChatOptionRow
+        role="checkbox"
+        aria-checked={isChecked}
+        option={chat}
+        query={query}
+        trailing={
+          <Icon
+            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isChecked ? 'primaryText' : 'borderStrong'}
+          />
+        }
+        onPress={() => toggleChat(chat)}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('messages.forward.title', { count: messages.length })}
+      background="surface"
+      offlineMessage={t('messages.offlineBanner')}
+      footer={
+        selectedChats.length > 0 && (
+          <ActionBar>
+            <View style={styles.footer}>
+              <AppText
+                variant="small"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                style={styles.names}
+              >
+                {names}
+              </AppText>
+              <Button label={t('common.send')} disabled={isQueuing} onPress={queueForwards} />
+            </View>
+          </ActionBar>
+        )
+      }
+    >
+      <SearchField label={t('messages.forward.search')} value={query} onChangeText={setQuery} />
+      <AsyncContent
+        result={options}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title={t('messages.forward.emptyTitle')}
+            message={t('messages.forward.emptyMessage')}
+          />
+        }
+      >
+        {(data) => (
+          <AppList
+            {...listProps}
+            data={data}
+            keyExtractor={({ id }) => id}
+            renderItem={renderOption}
+          />
+        )}
+      </AsyncContent>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  names: { flex: 1 },
+}));
