@@ -12,7 +12,7 @@ import { createStub } from './runtime/createStub';
 const EXPECTED_TEXTS: Record<string, string[]> = {
   Feed: [post.text, otherMember.displayName, 'Agenda.pdf'],
   PostDetail: [post.text, comment.text],
-  Directory: ['All · 2', otherMember.displayName],
+  Directory: ['All · 2', otherMember.displayName, 'Zürich'],
   MemberProfile: [otherMember.displayName, otherMember.bio],
   Groups: [group.name, '2 members'],
   Group: ['2 members', post.text],

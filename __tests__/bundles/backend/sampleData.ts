@@ -78,6 +78,14 @@ export const documentsByPath: Record<string, object> = Object.fromEntries([
       role: memberId === account.id ? 'admin' : 'member',
     }),
   ]),
+  [
+    collections.fieldShards.getDocumentPath('city', '0'),
+    {
+      fieldId: 'city',
+      entries: JSON.stringify({ [otherMember.id]: ['Zürich'] }),
+      updatedAt: createdAt,
+    },
+  ],
   ...buildDirectory(members).value.map((entries, shardIndex) => [
     collections.directoryShards.getDocumentPath(String(shardIndex)),
     { entries, updatedAt: createdAt },

@@ -11,6 +11,7 @@ const ada = buildMember({ displayName: 'Ada Q. Sample', badges: ['admin'] });
 const renee = buildMember({ displayName: 'Renée Example' });
 const soren = buildMember({ displayName: 'Søren Tester' });
 const inactiveMember = buildMember({ displayName: 'Ines Inactive', status: 'inactive' });
+const unlistedMember = buildMember({ displayName: 'Ulla Unlisted', isUnlisted: true });
 
 function renderWithDirectory(element) {
   const { store } = renderWithProviders(element);
@@ -19,7 +20,7 @@ function renderWithDirectory(element) {
       void store.dispatch(
         buildLiveDataAction(
           membersApi.endpoints.getDirectory,
-          buildDirectory([soren, renee, ada, inactiveMember]),
+          buildDirectory([soren, renee, ada, inactiveMember, unlistedMember]),
         ),
       ),
   );
@@ -43,7 +44,7 @@ const typeQuery = (query) => fireEvent.changeText(screen.getByLabelText('Search 
 beforeAll(() => jest.useFakeTimers());
 
 describe('MemberPicker', () => {
-  it.each(['ada s', 'sample ada'])('finds "Ada Q. Sample" for "%s"', (query) => {
+  it.each(['ada s', 'sample ada', 'ada smaple'])('finds "Ada Q. Sample" for "%s"', (query) => {
     const onSelect = jest.fn();
     renderWithDirectory(<MemberPicker onSelect={onSelect} />);
 
@@ -53,12 +54,18 @@ describe('MemberPicker', () => {
     expect(onSelect).toHaveBeenCalledWith(ada.id);
   });
 
-  it('omits excluded and inactive members', () => {
+  it('omits excluded, inactive and unlisted members', () => {
     renderWithDirectory(<MultipleChoice />);
 
     expect(screen.getAllByRole('checkbox')).toHaveLength(2);
     typeQuery('ines');
     expect(screen.getByText('No members found')).toBeOnTheScreen();
+  });
+
+  it('lists an unlisted member who is among memberIds', () => {
+    renderWithDirectory(<MemberPicker onSelect={jest.fn()} memberIds={[unlistedMember.id]} />);
+
+    expect(screen.getByText('Ulla Unlisted')).toBeOnTheScreen();
   });
 
   it('lists an unavailable member only in a search, with the reason and no checkbox', () => {

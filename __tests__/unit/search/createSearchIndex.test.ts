@@ -138,6 +138,16 @@ describe('other spellings and typing errors', () => {
     expect(createIndex([...otherNames, ...expected]).search(query)).toEqual(expected);
   });
 
+  it.each(['john', 'maria', 'amelie', 'katherine'])('finds %s after any single edit', (name) => {
+    const queries = [...name].flatMap((letter, offset) => {
+      const [head, tail] = [name.slice(0, offset), name.slice(offset + 1)];
+      const edits = ['', 'x', `x${letter}`].map((replacement) => head + replacement + tail);
+      return [...edits, head + tail.slice(0, 1) + letter + tail.slice(1)];
+    });
+    const nameIndex = createIndex([`${name} Roy`]);
+    expect(queries.filter((query) => nameIndex.search(`${query} roy`).length === 0)).toEqual([]);
+  });
+
   it('adds no typing errors to ten exact matches, unless those are excluded', () => {
     const exactNames = Array.from({ length: 10 }, (_, nameIndex) => `Maria ${nameIndex}`);
     const nameIndex = createIndex([...exactNames, 'Mario']);

@@ -38,33 +38,54 @@ export interface DecodedFieldShard {
   entries: FieldEntries;
 }
 
-/** Returns a function that counts one use of a spelling, and appends a new value to `values`. */
-function createValueCounter(
-  fieldId: string,
-  values: IndexedValue[],
-): (label: string) => IndexedValue {
-  const valuesByKey = new Map<string, IndexedValue>();
-  const spellings = new Map<string, { value: IndexedValue; count: number }>();
-  return (label) => {
-    let spelling = spellings.get(label);
+/** Interns the values of one field, and appends each new one to `values`. */
+class ValueTable {
+  private readonly valuesByKey = new Map<string, IndexedValue>();
+  private readonly spellings = new Map<string, { value: IndexedValue; count: number }>();
+
+  constructor(
+    readonly field: ProfileField,
+    private readonly values: IndexedValue[],
+  ) {}
+
+  /** Counts one use of the spelling `label`. */
+  addLabel(label: string): IndexedValue {
+    let spelling = this.spellings.get(label);
     if (spelling === undefined) {
-      const key = getValueKey(label);
-      let value = valuesByKey.get(key);
-      if (value === undefined) {
-        value = { index: values.length, fieldId, key, label, count: 0 };
-        values.push(value);
-        valuesByKey.set(key, value);
-      }
-      spelling = { value, count: 0 };
-      spellings.set(label, spelling);
+      spelling = { value: this.internValue(label), count: 0 };
+      this.spellings.set(label, spelling);
     }
     const { value } = spelling;
-    value.count++;
-    spelling.count++;
-    if (spelling.count < value.count && spelling.count > (spellings.get(value.label)?.count ?? 0))
+    const hasOtherSpellings = ++spelling.count < ++value.count;
+    if (hasOtherSpellings && spelling.count > (this.spellings.get(value.label)?.count ?? 0))
       value.label = label;
     return value;
-  };
+  }
+
+  private internValue(label: string): IndexedValue {
+    const key = getValueKey(label);
+    let value = this.valuesByKey.get(key);
+    if (value === undefined) {
+      value = { index: this.values.length, fieldId: this.field.id, key, label, count: 0 };
+      this.values.push(value);
+      this.valuesByKey.set(key, value);
+    }
+    return value;
+  }
+}
+
+function joinShard(
+  entries: FieldEntries,
+  membersById: Map<string, IndexedMember>,
+  table: ValueTable,
+): void {
+  for (const memberId of Object.keys(entries)) {
+    const member = membersById.get(memberId);
+    if (member === undefined) continue;
+    const labels = getValueLabels(table.field, entries[memberId]);
+    for (let index = 0; index < labels.length; index++)
+      member.values.push(table.addLabel(labels[index] as string));
+  }
 }
 
 /**
@@ -83,14 +104,9 @@ export function createFieldIndex(
   for (const member of members) membersById.set(member.entry.id, member);
 
   for (const field of fields) {
-    const countValue = createValueCounter(field.id, values);
-    for (const shard of shards.filter(({ fieldId }) => fieldId === field.id)) {
-      for (const memberId of Object.keys(shard.entries)) {
-        const member = membersById.get(memberId);
-        if (member === undefined) continue;
-        for (const label of getValueLabels(field, shard.entries[memberId]))
-          member.values.push(countValue(label));
-      }
+    const table = new ValueTable(field, values);
+    for (const shard of shards) {
+      if (shard.fieldId === field.id) joinShard(shard.entries, membersById, table);
     }
   }
 
@@ -99,7 +115,7 @@ export function createFieldIndex(
     records: members.map((member) => ({
       item: member,
       name: createSearchText(member.entry.displayName, member.entry.normalizedName),
-      keywordIndices: member.values.map(({ index }) => index),
+      keywordReferences: member.values,
     })),
   }));
   return { fields, values, members, search: (query) => searchCorpus(getCorpus(), query) };

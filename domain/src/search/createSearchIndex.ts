@@ -29,7 +29,7 @@ export function createSearchIndex<T>(
     items.map((item, index) => ({
       item,
       name: createSearchText(getText(item), texts[index]),
-      keywordIndices: NO_KEYWORDS,
+      keywordReferences: NO_KEYWORDS,
     })),
   );
 

@@ -1,5 +1,5 @@
 import { listHangulContinuations } from './listHangulContinuations';
-import { matchFuzzyTerm } from './matchTerm';
+import { createTermMatcher } from './matchTerm';
 import { createSearchText, parseSearchQuery, SEARCH_FORMS, type SearchText } from './searchText';
 
 /** UTF-16 offsets; `end` is exclusive. */
@@ -33,7 +33,7 @@ function flagMatches(
   };
   for (const term of getMatchedTerms(text, query)) {
     let offset = text.normalized.indexOf(term.normalized);
-    const fuzzyMatch = isFuzzy && offset === -1 && matchFuzzyTerm(text, term);
+    const fuzzyMatch = isFuzzy && offset === -1 && createTermMatcher(term)(text);
     if (fuzzyMatch) flags[fuzzyMatch.form].fill(1, fuzzyMatch.start, fuzzyMatch.end);
     while (offset !== -1) {
       flags.normalized.fill(1, offset, offset + term.normalized.length);

@@ -1,4 +1,5 @@
 import measureEditDistance from 'damerau-levenshtein';
+import { range } from 'es-toolkit/math/range';
 import type { SearchText } from './searchText';
 
 /** Best first. */
@@ -15,8 +16,8 @@ export const MATCH_QUALITIES = {
 
 /** A shorter term occurs by chance inside many words, and is one edit away from many others. */
 const MIN_DISTINCTIVE_LENGTH = 5;
-const MIN_ONE_EDIT_LENGTH = 3;
-const MIN_TWO_EDIT_LENGTH = 8;
+/** The term lengths from which one edit and two edits are allowed. */
+const MIN_LENGTHS_PER_EDIT = [3, 8];
 const MAX_FUZZY_LENGTH = 60;
 
 /**
@@ -34,7 +35,7 @@ export interface TermMatch {
   end: number;
 }
 
-export type TermMatcher = (text: SearchText, term: SearchText) => TermMatch | null;
+export type TermMatcher = (text: SearchText) => TermMatch | null;
 
 /** Tests for a digit or a character of `WORD_PATTERN`. A pattern is too slow for each occurrence. */
 function isWordCharacter(text: string, offset: number): boolean {
@@ -62,22 +63,26 @@ function findOccurrence(text: string, term: string, form: keyof SearchText): Ter
   return match;
 }
 
+function hasVariant(text: SearchText, term: SearchText): boolean {
+  return text.variant !== text.normalized || term.variant !== term.normalized;
+}
+
 /** Finds `term` as typed, or in its other spelling. */
-export const matchExactTerm: TermMatcher = (text, term) => {
+function findExactTerm(text: SearchText, term: SearchText): TermMatch | null {
   const match = findOccurrence(text.normalized, term.normalized, 'normalized');
-  if (match || (text.variant === text.normalized && term.variant === term.normalized)) return match;
+  if (match || !hasVariant(text, term)) return match;
   const variantMatch = findOccurrence(text.variant, term.variant, 'variant');
   return variantMatch === null || isChanceMatch(variantMatch)
     ? null
     : { ...variantMatch, quality: MATCH_QUALITIES.variant };
-};
+}
 
 /** Returns true for a short term inside a word, such as "art" in "department". */
 export function isChanceMatch({ quality, start, end }: TermMatch): boolean {
   return quality === MATCH_QUALITIES.infix && end - start < MIN_DISTINCTIVE_LENGTH;
 }
 
-/** Each character of `term` that `text` lacks needs an edit, which rules out most texts cheaply. */
+/** Each character of `term` that `text` lacks needs an edit, which rules out most words cheaply. */
 function hasEnoughCharacters(text: string, term: string, maxEditCount: number): boolean {
   let missingCount = 0;
   for (let offset = 0; offset < term.length && missingCount <= maxEditCount; offset++) {
@@ -94,13 +99,17 @@ function isWithinDistance(word: string, term: string, maxEditCount: number): boo
   );
 }
 
-function getTypoQuality(word: string, term: string): TermMatch['quality'] | null {
+function getTypoQuality(
+  word: string,
+  term: string,
+  maxEditCount: number,
+): TermMatch['quality'] | null {
   const { typo, weakTypo } = MATCH_QUALITIES;
   const isShort = term.length < MIN_DISTINCTIVE_LENGTH;
   if (isWithinDistance(word, term, 1)) return isShort ? weakTypo : typo;
   if (isShort) return null;
   const isWeakMatch =
-    (term.length >= MIN_TWO_EDIT_LENGTH && isWithinDistance(word, term, 2)) ||
+    (maxEditCount > 1 && isWithinDistance(word, term, maxEditCount)) ||
     isWithinDistance(word.slice(0, term.length), term, 1) ||
     isWithinDistance(word.slice(0, term.length + 1), term, 1) ||
     (term.length > MIN_DISTINCTIVE_LENGTH &&
@@ -108,12 +117,12 @@ function getTypoQuality(word: string, term: string): TermMatch['quality'] | null
   return isWeakMatch ? weakTypo : null;
 }
 
-function findTypo(text: string, term: string, form: keyof SearchText): TermMatch | null {
-  if (term.length < MIN_ONE_EDIT_LENGTH || term.length > MAX_FUZZY_LENGTH) return null;
-  const maxEditCount = term.length < MIN_TWO_EDIT_LENGTH ? 1 : 2;
-  // A number or an address that differs in one character belongs to someone else.
-  if (!hasEnoughCharacters(text, term, maxEditCount) || !WHOLE_WORD_PATTERN.test(term)) return null;
-
+function findTypo(
+  text: string,
+  term: string,
+  form: keyof SearchText,
+  maxEditCount: number,
+): TermMatch | null {
   let match: TermMatch | null = null;
   let end = 0;
   for (const word of text.match(WORD_PATTERN) ?? []) {
@@ -122,7 +131,7 @@ function findTypo(text: string, term: string, form: keyof SearchText): TermMatch
     const joinedEnd = term.startsWith(word) ? findJoinedEnd(text, start, term) : null;
     if (joinedEnd !== null) return { quality: MATCH_QUALITIES.typo, form, start, end: joinedEnd };
     if (!hasEnoughCharacters(word, term, maxEditCount)) continue;
-    const quality = getTypoQuality(word, term);
+    const quality = getTypoQuality(word, term, maxEditCount);
     if (quality !== null) match = chooseBetterMatch(match, { quality, form, start, end });
   }
   return match;
@@ -138,12 +147,46 @@ function findJoinedEnd(text: string, start: number, term: string): number | null
   return offset;
 }
 
-/** Also finds `term` with a typing error. */
-export const matchFuzzyTerm: TermMatcher = (text, term) =>
-  matchExactTerm(text, term) ??
-  chooseBetterMatch(
-    findTypo(text.normalized, term.normalized, 'normalized'),
-    text.variant === text.normalized && term.variant === term.normalized
-      ? null
-      : findTypo(text.variant, term.variant, 'variant'),
+/**
+ * Splits `term` into one more piece than it may have edits, so a match keeps one piece intact. The
+ * character between two pieces is omitted, because a transposition there would change both.
+ */
+function createCandidatePattern(term: string, maxEditCount: number): RegExp {
+  const getOffset = (index: number): number =>
+    Math.round((index * (term.length + 1)) / (maxEditCount + 1));
+  const pieces = range(maxEditCount + 1).map((index) =>
+    [...term.slice(getOffset(index), getOffset(index + 1) - 1)].join(' ?'),
   );
+  return new RegExp(pieces.join('|'));
+}
+
+function createTypoMatcher(
+  term: string,
+  form: keyof SearchText,
+  editLimit: number,
+): (text: string) => TermMatch | null {
+  const maxEditCount = MIN_LENGTHS_PER_EDIT.slice(0, editLimit).filter(
+    (minLength) => term.length >= minLength,
+  ).length;
+  // A number or an address that differs in one character belongs to someone else.
+  if (maxEditCount === 0 || term.length > MAX_FUZZY_LENGTH || !WHOLE_WORD_PATTERN.test(term))
+    return () => null;
+  const candidatePattern = createCandidatePattern(term, maxEditCount);
+  return (text) => (candidatePattern.test(text) ? findTypo(text, term, form, maxEditCount) : null);
+}
+
+/** The matcher finds the best occurrence of `term` with at most `editLimit` typing errors. */
+export function createTermMatcher(
+  term: SearchText,
+  editLimit = MIN_LENGTHS_PER_EDIT.length,
+): TermMatcher {
+  if (editLimit === 0) return (text) => findExactTerm(text, term);
+  const matchNormalized = createTypoMatcher(term.normalized, 'normalized', editLimit);
+  const matchVariant = createTypoMatcher(term.variant, 'variant', editLimit);
+  return (text) =>
+    findExactTerm(text, term) ??
+    chooseBetterMatch(
+      matchNormalized(text.normalized),
+      hasVariant(text, term) ? matchVariant(text.variant) : null,
+    );
+}

@@ -1,10 +1,9 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { listHangulContinuations } from './listHangulContinuations';
 import {
+  createTermMatcher,
   isChanceMatch,
   MATCH_QUALITIES,
-  matchExactTerm,
-  matchFuzzyTerm,
   type TermMatch,
   type TermMatcher,
 } from './matchTerm';
@@ -19,17 +18,23 @@ const NO_MATCH_RANK = 12;
 const SUFFICIENT_MATCH_COUNT = 10;
 const MIN_FUZZY_QUERY_LENGTH = 4;
 
-export interface SearchRecord<T> {
+interface SearchRecord<T> {
   item: T;
   name: SearchText;
-  /** Indices into `keywords`. */
-  keywordIndices: readonly number[];
+  /** Each `index` refers to `keywords`. */
+  keywordReferences: readonly { index: number }[];
 }
 
-export interface SearchCorpus<T> {
+interface SearchCorpus<T> {
   records: readonly SearchRecord<T>[];
   /** Texts that records share, such as a city. A query is compared once with each. */
   keywords: readonly SearchText[];
+}
+
+interface RankedTerm {
+  matchTerm: TermMatcher;
+  /** By keyword index. A rank is 0 until a record needs it. */
+  keywordRanks: Uint8Array;
 }
 
 function getNameRank(match: TermMatch | null): number {
@@ -40,37 +45,41 @@ function getKeywordRank(match: TermMatch | null): number {
   return match === null || isChanceMatch(match) ? NO_MATCH_RANK : KEYWORD_RANKS[match.quality];
 }
 
+function getTermRank(
+  { name, keywordReferences }: SearchRecord<unknown>,
+  keywords: readonly SearchText[],
+  { matchTerm, keywordRanks }: RankedTerm,
+): number {
+  let rank = getNameRank(matchTerm(name));
+  for (let offset = 0; offset < keywordReferences.length && rank > KEYWORD_RANKS[0]; offset++) {
+    const { index } = keywordReferences[offset] as { index: number };
+    const keywordRank = (keywordRanks[index] ||= getKeywordRank(
+      matchTerm(keywords[index] as SearchText),
+    ));
+    if (keywordRank < rank) rank = keywordRank;
+  }
+  return rank;
+}
+
 /** Orders by the worst term, then by the best, then by whether the name starts with `query`. */
 function rankRecords<T>(
   { records, keywords }: SearchCorpus<T>,
   query: string,
-  matchTerm: TermMatcher,
+  editLimit: number,
 ): T[] {
-  const terms = parseSearchQuery(query);
+  const terms = parseSearchQuery(query).map((term): RankedTerm => ({
+    matchTerm: createTermMatcher(term, editLimit),
+    keywordRanks: new Uint8Array(keywords.length),
+  }));
   const phrase = normalizeSearchText(query).trim().replace(/\s+/g, ' ');
-  // Filled on demand, so that a term costs nothing for the records that an earlier term excludes.
-  const keywordRanks = new Uint8Array(terms.length * keywords.length);
-
-  // Indexed loops: without a JIT, a callback or an iterator per row costs more than the match.
-  function getTermRank({ name, keywordIndices }: SearchRecord<T>, termIndex: number): number {
-    const term = terms[termIndex] as SearchText;
-    let rank = getNameRank(matchTerm(name, term));
-    for (let index = 0; index < keywordIndices.length && rank > KEYWORD_RANKS[0]; index++) {
-      const keywordIndex = keywordIndices[index] as number;
-      const keywordRank = (keywordRanks[termIndex * keywords.length + keywordIndex] ||=
-        getKeywordRank(matchTerm(keywords[keywordIndex] as SearchText, term)));
-      if (keywordRank < rank) rank = keywordRank;
-    }
-    return rank;
-  }
-
   const itemsByScore: T[][] = [];
+  // Indexed loops: without a JIT, a callback or an iterator per row costs more than the match.
   for (let index = 0; index < records.length; index++) {
     const record = records[index] as SearchRecord<T>;
     let worstRank = 0;
     let bestRank = NO_MATCH_RANK;
     for (let termIndex = 0; termIndex < terms.length && worstRank < NO_MATCH_RANK; termIndex++) {
-      const rank = getTermRank(record, termIndex);
+      const rank = getTermRank(record, keywords, terms[termIndex] as RankedTerm);
       if (rank > worstRank) worstRank = rank;
       if (rank < bestRank) bestRank = rank;
     }
@@ -94,13 +103,13 @@ function getScore(worstRank: number, bestRank: number, isNamePrefix: boolean): n
  */
 export function searchCorpus<T>(corpus: SearchCorpus<T>, query: string): T[] {
   if (parseSearchQuery(query).length === 0) return corpus.records.map(({ item }) => item);
-  const exactMatches = rankRecords(corpus, query, matchExactTerm);
-  const matches =
-    exactMatches.length < SUFFICIENT_MATCH_COUNT && query.trim().length >= MIN_FUZZY_QUERY_LENGTH
-      ? rankRecords(corpus, query, matchFuzzyTerm)
-      : exactMatches;
+  let matches = rankRecords(corpus, query, 0);
+  if (query.trim().length >= MIN_FUZZY_QUERY_LENGTH) {
+    if (matches.length < SUFFICIENT_MATCH_COUNT) matches = rankRecords(corpus, query, 1);
+    if (matches.length === 0) matches = rankRecords(corpus, query, 2);
+  }
   const continuedMatches = listHangulContinuations(query).flatMap((continuation) =>
-    rankRecords(corpus, continuation, matchExactTerm),
+    rankRecords(corpus, continuation, 0),
   );
   return continuedMatches.length === 0 ? matches : uniq(matches.concat(continuedMatches));
 }
@@ -116,8 +125,9 @@ export function attributeQuery(
   for (const word of query.split(/\s+/)) {
     const [term] = parseSearchQuery(word);
     if (term === undefined) continue;
+    const matchTerm = createTermMatcher(term);
     const ranks = texts.map((text, index) =>
-      (index === 0 ? getNameRank : getKeywordRank)(matchFuzzyTerm(createSearchText(text), term)),
+      (index === 0 ? getNameRank : getKeywordRank)(matchTerm(createSearchText(text))),
     );
     wordsByText[ranks.indexOf(Math.min(...ranks))]?.push(word);
   }

@@ -1,6 +1,6 @@
 import { getSearchTerms, normalizeSearchText } from './normalizeSearchText';
 
-const NON_PLAIN_CHARACTER_PATTERN = /[^\w ]/;
+const VARIABLE_CHARACTER_PATTERN = /['`.\u0080-\uFFFF-]/;
 const DIGRAPH_LETTER_PATTERN = /[äöüøå]|[aou]\u0308|a\u030A/gi;
 const DIGRAPHS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa' };
 const JOINING_PUNCTUATION_PATTERN = /['.-]/g;
@@ -33,7 +33,7 @@ function foldPunctuationAndKana(normalizedText: string): string {
 }
 
 export function createSearchText(text: string, normalized = normalizeSearchText(text)): SearchText {
-  if (!NON_PLAIN_CHARACTER_PATTERN.test(text)) return { normalized, variant: normalized };
+  if (!VARIABLE_CHARACTER_PATTERN.test(text)) return { normalized, variant: normalized };
   const expandedText = expandDigraphs(text);
   return {
     normalized,

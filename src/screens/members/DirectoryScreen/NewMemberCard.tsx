@@ -48,7 +48,7 @@ export const NewMemberCard = memo(function NewMemberCard({
   const memberId = entry.id;
   const isBlocked = useBlockedMemberIds().has(memberId);
   const isSelected = useIsRouteSelected('MemberProfile', { memberId });
-  const commonText = useCommonText(memberId, fields, shouldReadGroups);
+  const commonText = useCommonText(member, shouldReadGroups);
   const { nameQuery, details } = describeMember(member, fields, query);
 
   function openChatWithGreeting(): void {

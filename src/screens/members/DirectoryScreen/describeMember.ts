@@ -46,6 +46,9 @@ export function describeMember(
     return { field, text, query: words.join(' ').trim() };
   });
   const [matchedDetails, otherDetails] = partition(details, (detail) => detail.query !== '');
+  // A list of tags fills the line.
+  if (matchedDetails.some(({ field }) => field.type === 'tags'))
+    return { nameQuery, details: matchedDetails };
   return {
     nameQuery,
     details: [...matchedDetails, ...sortBy(otherDetails, [getFieldPriority])].slice(

@@ -43,7 +43,7 @@ export const useStyles = createStyles(
     indexColumn: {
       position: 'absolute',
       // Below the chips.
-      top: sizes.touchTarget + spacing.sm,
+      top: sizes.touchTarget + spacing.md,
       right: 0,
       bottom: spacing.sm,
       justifyContent: 'center',

@@ -1,12 +1,13 @@
 import {
   DEFAULT_FIELD_IDS,
-  findCommonValues,
+  getValueKey,
+  listFilledFields,
   type CommonValue,
-  type ProfileField,
+  type IndexedMember,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { membershipsApi } from '../../../api/memberships.api';
-import { useDirectoryFieldValues } from '../../../hooks/members/useDirectoryFieldValues';
+import { useFieldIndex } from '../../../hooks/members/useFieldIndex';
 import { useOwnValues } from '../../../hooks/members/useProfileFields';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useSubscription } from '../../../hooks/useSubscription';
@@ -18,21 +19,26 @@ function formatCommonValue({ field, value }: CommonValue): string {
 }
 
 /**
- * Returns one thing that the signed-in member shares with `memberId`, or null. Groups cost a query,
+ * Returns one thing that the signed-in member shares with another, or null. Groups cost a query,
  * so they are read only with `shouldReadGroups`, and only if no value is shared.
  */
 export function useCommonText(
-  memberId: string,
-  fields: ProfileField[],
+  { entry: { id: memberId }, values }: IndexedMember,
   shouldReadGroups: boolean,
 ): string | null {
   const isOtherMember = memberId !== useMemberId();
   const ownValues = useOwnValues().value;
-  const values = useDirectoryFieldValues(memberId);
-  const commonValues = ownValues && values && findCommonValues(fields, ownValues, values);
+  const { index, hasValues } = useFieldIndex();
+  const commonValues =
+    ownValues &&
+    listFilledFields(index.fields, ownValues).flatMap(({ field, labels }) =>
+      values
+        .filter(({ fieldId, key }) => fieldId === field.id && labels.map(getValueKey).includes(key))
+        .map(({ label }) => ({ field, value: label })),
+    );
   const groupCount = useSubscription(
     membershipsApi.endpoints.getSharedMemberships,
-    isOtherMember && shouldReadGroups && commonValues?.length === 0
+    isOtherMember && shouldReadGroups && hasValues && commonValues?.length === 0
       ? { otherMemberId: memberId }
       : skipToken,
   ).value?.length;
