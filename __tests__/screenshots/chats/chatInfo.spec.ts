@@ -1,9 +1,11 @@
 import { SAMPLE_MULTI_CHANNEL_ID } from '../../../dev/seed/sampleMultiChats';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { chooseMembers, getChatRow } from '../../e2e/chats/chatHelpers';
+import { callAs } from '../../functions/groups/groupHelpers';
 import { createTestMember, writeDocuments } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
+import { createTestChat, storeCurrentMessage } from '../../support/chats';
 
 test('chat info of a multi-person chat', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.member, { path: `/chats/${SAMPLE_MULTI_CHANNEL_ID}` });
@@ -63,4 +65,26 @@ test('new chat with a refused member', async ({ openApp }) => {
   await expect(page.getByText('Rosalind Example can’t be added.')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await captureScreen(page, 'new-chat-refused');
+});
+
+test('joins, departures and a member who restricts new chats', async ({ openApp }) => {
+  const [late, creator, restricted, departed] = await Promise.all(
+    ['Lena', 'Oskar', 'Priya', 'Quentin'].map((name) =>
+      createTestMember({ displayName: `${name} Example` }),
+    ),
+  );
+  const channelId = await createTestChat([creator, restricted, departed]);
+  await callAs(creator, 'addChatParticipants', { channelId, memberIds: [late.id] });
+  await storeCurrentMessage({ channelId, senderId: creator.id, text: 'Welcome, Lena!' });
+  await callAs(departed, 'leaveChat', { channelId });
+  await writeDocuments([[`memberSettings/${restricted.id}`, { newChatPolicy: 'sharedGroups' }]]);
+  const page = await openApp(late, { path: `/chats/${channelId}` });
+  await expect(page.getByText('Quentin Example left')).toBeVisible();
+  await captureScreen(page, 'multi-chat-notices');
+
+  await page.getByRole('heading', { name: 'Oskar, Priya' }).click();
+  await page.getByRole('button', { name: 'Priya Example' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Message' }).click();
+  await expect(page.getByText('only accepts new chats from admins')).toBeVisible();
+  await captureScreen(page, 'restricted-chat');
 });

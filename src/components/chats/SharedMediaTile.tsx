@@ -46,6 +46,7 @@ export function SharedMediaTile({
     >
       <MediaImage
         url={attachment.thumbnailUrl ?? (isVideo ? null : attachment.url)}
+        thumbhash={attachment.thumbhash}
         documentPath={documentPath}
         fallback={!isVideo && <Icon name="image-outline" color="borderStrong" />}
         style={StyleSheet.absoluteFill}

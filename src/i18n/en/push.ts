@@ -18,7 +18,7 @@ export const push = {
     description: 'Show what a message says. Hidden groups never show it.',
   },
   kinds: {
-    directMessages: { label: 'Direct messages', description: 'Messages sent only to you' },
+    directMessages: { label: 'Direct messages', description: 'Chats with one or several people' },
     groupMessages: { label: 'Group messages', description: 'Messages in your groups’ chats' },
     mentions: { label: 'Mentions', description: 'When someone writes @ and your name' },
     groupActivity: {
