@@ -2,6 +2,7 @@ import { toDisplayAttachments } from '@clubroom/domain';
 import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { ComposerBar } from '../../../../components/common/ComposerBar';
 import { IconButton } from '../../../../components/common/IconButton';
 import { MentionSuggestions } from '../../../../components/content/MentionSuggestions';
@@ -47,6 +48,7 @@ function useEditedMessage(
   return [message, setSelectedMessage];
 }
 
+// Without a comparator, `memo` freezes the component's effect events in React 19.2.
 /** The only component that reads the typed text, so a keystroke renders nothing outside it. */
 export const MessageComposer = memo(function MessageComposer({
   ref,
@@ -184,4 +186,4 @@ export const MessageComposer = memo(function MessageComposer({
       )}
     </ComposerBar>
   );
-});
+}, shallowEqual);

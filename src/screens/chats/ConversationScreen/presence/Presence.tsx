@@ -1,6 +1,6 @@
 import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
 import { memo, useEffect, useEffectEvent } from 'react';
-import { useStore } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import { participantStatesApi } from '../../../../api/participantStates.api';
 import { useMemberId } from '../../../../hooks/useAccount';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
@@ -76,6 +76,7 @@ function useReadReceipts(
   }, [readAt]);
 }
 
+// Without a comparator, `memo` freezes the component's effect events in React 19.2.
 /** Exchanges receipts and sends typing signals in an open direct chat. It renders nothing. */
 export const Presence = memo(function Presence({
   channelId,
@@ -93,4 +94,4 @@ export const Presence = memo(function Presence({
     return () => onSeenUntilChange(null);
   }, [seenUntil, onSeenUntilChange]);
   return null;
-});
+}, shallowEqual);
