@@ -140,3 +140,14 @@ describe('during a press', () => {
     expect(scrollToEnd).not.toHaveBeenCalled();
   });
 });
+
+test('repeats a jump that was requested while the list opened at its end', async () => {
+  const rowKeys = ['a', 'b', 'c'];
+  const { rerender, scrollToIndex } = renderScrollPosition({ rowKeys, hasNewer: false });
+  scrollToIndex.mockClear();
+
+  rerender({ rowKeys, hasNewer: false, target: { messageId: 'a' } });
+  await flushPromises();
+
+  expect(scrollToIndex.mock.calls).toMatchObject([[{ index: 0 }], [{ index: 0 }]]);
+});

@@ -27,6 +27,7 @@ import type { AppThunk } from '../../store/storeTypes';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
+import { useIsScreenPreloaded } from '../useIsScreenPreloaded';
 import { useNow } from '../useNow';
 import { useServices } from '../useServices';
 
@@ -81,6 +82,7 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
   const { t } = useTranslation();
   const { generateId } = useServices();
   const dispatch = useAppDispatch();
+  const isPreloaded = useIsScreenPreloaded();
 
   // Uploads complete while a picker is open, so a change applies to the list as it is by then.
   const latestOptionsRef = useRef(options);
@@ -95,18 +97,17 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
   }
 
   // An upload starts offline too, because preparing its file reveals one that cannot be sent.
-  useEffect(
-    () => dispatch(startUploads(draftKey, attachments, undefined)),
-    [draftKey, attachments, dispatch],
-  );
+  useEffect(() => {
+    if (!isPreloaded) dispatch(startUploads(draftKey, attachments, undefined));
+  }, [draftKey, attachments, isPreloaded, dispatch]);
 
   const isOnline = useIsOnline();
   const resumeUploads = useEffectEvent(() =>
     dispatch(startUploads(draftKey, attachments, 'failed')),
   );
   useEffect(() => {
-    if (isOnline && ownerType === 'message') resumeUploads();
-  }, [isOnline, ownerType]);
+    if (isOnline && !isPreloaded && ownerType === 'message') resumeUploads();
+  }, [isOnline, isPreloaded, ownerType]);
 
   // Progress is not selected here, so it does not render the calling screen.
   const completedUploads = useAppSelector(

@@ -72,7 +72,10 @@ export function useScrollPosition({
       const state = stateRef.current;
       state.isFollowing = false;
       state.isSeekingRow = true;
+      // While the list opens, FlashList returns to its initial index at every commit.
+      const shouldRepeat = state.isSeekingEnd;
       void scrollToRow(list, key, viewOffset).then(() => {
+        if (shouldRepeat) return showRow(list, key);
         state.isSeekingRow = false;
         state.isFollowing ||= getDistanceToEnd(list) <= endThreshold;
         onScrolledUpChange(!state.isFollowing);
