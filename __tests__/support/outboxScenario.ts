@@ -8,11 +8,13 @@ import {
   type OperationPayloads,
   type OperationType,
 } from '../../src/api/operations/operations';
+import { connectivityChanged, selectIsOnline } from '../../src/reducers/connectivity.reducer';
 import { draftChanged } from '../../src/reducers/drafts.reducer';
 import type { OutboxEntry } from '../../src/reducers/outbox.reducer';
 import { sendDraft, sendEditDraft } from '../../src/store/outbox/contentDrafts';
 import { enqueueOperation } from '../../src/store/outbox/outboxActions';
 import type { AppDispatch } from '../../src/store/storeTypes';
+import { buildLocalAttachment, VOICE_FIELDS } from '../builders/attachment';
 import { buildMessage } from '../builders/message';
 
 /** One action of a member, which queues one operation. */
@@ -22,7 +24,7 @@ export interface ScenarioStep {
   expectedFields: object | null;
 }
 
-type ScenarioIds = Record<'channelId' | 'groupId' | 'postId' | 'eventId' | 'otherMemberId', string>;
+type ScenarioIds = Record<'channelId' | 'multiChannelId' | 'groupId' | 'postId' | 'eventId' | 'otherMemberId', string>;
 
 function findContentPath(entries: OutboxEntry[], text: string) {
   const entry = entries.find(({ operation }) => getOperationContent(operation).text === text);
@@ -85,11 +87,33 @@ function listContentSteps(destination: ContentDestination, round: number): Scena
   return [...creations, ...edits, ...linkChanges, ...reactions, deletion];
 }
 
+/** Messages that are written offline, so that the outbox uploads their attachments. */
+function listAttachmentSteps(channelId: string, round: number): ScenarioStep[] {
+  const file = buildLocalAttachment({ kind: 'file', mime: 'text/plain', fileName: 'minutes.txt' });
+  const attachmentLists = [[buildLocalAttachment(), file], [buildLocalAttachment(VOICE_FIELDS)], []];
+  return attachmentLists.map((attachments, index) => {
+    const text = `<attachments ${round}.${index}>`;
+    const url = expect.stringMatching(/^fake:/);
+    return {
+      expectedFields: { text, attachments: attachments.map(({ id, kind }) => ({ id, kind, url })) },
+      runStep: (dispatch) => {
+        const wasOnline = dispatch((_dispatch, getState) => selectIsOnline(getState()));
+        dispatch(connectivityChanged(false));
+        dispatch(draftChanged({ key: channelId, changes: { text, attachments } }));
+        const submission = dispatch(sendDraft(channelId, () => ({ kind: 'message', channelId, replyToId: null })));
+        dispatch(connectivityChanged(wasOnline));
+        return submission;
+      },
+    };
+  });
+}
+
 /** Each step of a sequence contradicts the one before it, so a late repeat changes the result. */
 function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
   const { channelId, groupId, postId, eventId, otherMemberId: blockedMemberId } = ids;
   return [
     listContentSteps({ kind: 'message', channelId, replyToId: null }, round),
+    listAttachmentSteps(ids.multiChannelId, round),
     listContentSteps({ kind: 'post', groupId, isPublicPreviewEnabled: false }, round),
     listContentSteps({ kind: 'comment', postId }, round),
     (['going', 'no'] as const).map((status) =>
@@ -123,7 +147,7 @@ function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
   ];
 }
 
-/** Returns 30 steps per round that cover every operation, interleaved as `faker` decides. */
+/** Returns steps that cover every operation in each round, interleaved as `faker` decides. */
 export function createOutboxScenario(faker: SimpleFaker, ids: ScenarioIds, roundCount = 1) {
   return range(roundCount).flatMap((round) =>
     faker.helpers

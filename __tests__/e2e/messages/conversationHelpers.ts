@@ -99,3 +99,9 @@ export function setVisibilityState(page: Page, visibilityState: 'hidden' | 'visi
     document.dispatchEvent(new Event('visibilitychange'));
   }, visibilityState);
 }
+
+/** Starts a voice message and returns once it has lasted at least `seconds` (below 10). */
+export async function startVoiceMessage(page: Page, seconds = 1) {
+  await getButton(page, 'Record a voice message').click();
+  await expect(page.getByRole('timer')).not.toHaveText(new RegExp(`^0:0[0-${seconds - 1}]$`));
+}

@@ -2,7 +2,7 @@ import { collections, HOUR_MS, MUTED_FOREVER, type Message } from '@clubroom/dom
 import { range } from 'es-toolkit';
 import { messageType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
-import { buildAttachment } from '../../builders/attachment';
+import { buildAttachment, VOICE_FIELDS } from '../../builders/attachment';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import {
   createDirectChat,
@@ -186,8 +186,8 @@ test('a message that was deleted before its event ran is not pushed', async () =
   expect(pushSender.send).not.toHaveBeenCalled();
 });
 
-test('a photo is pushed as "Photo"', async () => {
+test.each([['Photo', {}], ['Voice message', VOICE_FIELDS]])('an attachment is pushed as "%s"', async (body, fields) => {
   const { sendMessage, token } = await createChat();
-  await sendMessage('', { attachments: [buildAttachment()] });
-  await waitUntil(async () => expect(await readPushes(token)).toMatchObject([{ body: 'Photo' }]));
+  await sendMessage('', { attachments: [buildAttachment(fields)] });
+  await waitUntil(async () => expect(await readPushes(token)).toMatchObject([{ body }]));
 });

@@ -6,6 +6,7 @@ import { getOperationPath } from '../../../src/api/operations/operations';
 import { selectOutboxEntries, type OutboxEntry } from '../../../src/reducers/outbox.reducer';
 import { buildPost } from '../../builders/post';
 import { adminFirestore, createTestGroup, createTestMember, endpoints } from '../../support/admin';
+import { createTestChat } from '../../support/chats';
 import { createTestEvent } from '../../support/events';
 import { createOutboxScenario } from '../../support/outboxScenario';
 import { waitUntil } from '../../support/waitUntil';
@@ -35,7 +36,8 @@ test(
     await storeFeedContent([post]);
     const channelId = getDirectChannelId(member.id, otherMember.id);
     const { id: eventId } = await createTestEvent();
-    const ids = { channelId, groupId, postId: post.id, eventId, otherMemberId: otherMember.id };
+    const multiChannelId = await createTestChat([otherMember, member, await createTestMember()]);
+    const ids = { channelId, multiChannelId, groupId, postId: post.id, eventId, otherMemberId: otherMember.id };
     const steps = createOutboxScenario(faker, ids, ROUND_COUNT);
     const events = range(0, steps.length, EVENT_CYCLE.length).flatMap(() =>
       faker.helpers.shuffle(EVENT_CYCLE),
@@ -81,6 +83,7 @@ test(
     }
     for (const [collectionPath, authorField] of [
       [collections.messages.getPath(channelId), 'senderId'],
+      [collections.messages.getPath(multiChannelId), 'senderId'],
       [collections.posts.getPath(), 'authorId'],
       [collections.comments.getPath(), 'authorId'],
     ] as const) {

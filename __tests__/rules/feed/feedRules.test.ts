@@ -137,6 +137,7 @@ describe.each([
   test.each([
     ['text over the limit', { text: '😀'.repeat(MAX_TEXT_LENGTH + 1) }],
     ['blank content', { text: ' ' }],
+    ['a voice message', { attachments: buildAttachments('voice', 1) }],
     ['a photo over the limit', { attachments: buildAttachments('photo', limits.photo + 1) }],
     ['another author', { authorId: randomUUID() }],
     ['a client timestamp', { createdAt: new Date() }],

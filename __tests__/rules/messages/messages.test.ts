@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ATTACHMENT_LIMITS, collections, MAX_TEXT_LENGTH } from '@clubroom/domain';
+import { ATTACHMENT_LIMITS, collections, MAX_TEXT_LENGTH, MAX_VOICE_DURATION_MS } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -69,6 +69,15 @@ describe.each(['direct', 'group'] as const)('messages of a %s chat', (kind) => {
       await assertFails(getDoc(doc(nonMember.firestore, chat.messagePath)));
       await assertFails(createMessage(chat, nonMember));
     }
+  });
+
+  test('a voice message has no other attachment and is within the duration limit', async () => {
+    const voice = { kind: 'voice', durationMs: MAX_VOICE_DURATION_MS };
+    const sendAttachments = (...attachments: object[]) => createMessage(chat, chat.sender, { text: '', attachments });
+    await assertSucceeds(sendAttachments(voice));
+    await assertFails(sendAttachments({ ...voice, durationMs: MAX_VOICE_DURATION_MS + 1 }));
+    await assertFails(sendAttachments({ kind: 'voice' }));
+    await assertFails(sendAttachments(voice, ...buildPhotos(1)));
   });
 
   test('only the sender edits and deletes, and nobody hard-deletes', async () => {

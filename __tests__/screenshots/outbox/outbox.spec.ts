@@ -46,3 +46,13 @@ test('pending, paused and rejected content', async ({ openApp }) => {
   await expect(getArticle(page, 'Bring a head torch.')).toBeVisible();
   await captureScreen(page, 'not-sent');
 });
+
+test('an unreadable record', async ({ openApp }) => {
+  const member = await createTestMember();
+  const page = await openApp(member);
+  await page.evaluate((key) => localStorage.setItem(key, '{'), `data/v1/${member.id}/outbox/corrupt`);
+  await page.goto('/');
+  await getButton(page, 'Review').click();
+  await expect(page.getByText('An unsent item can’t be read')).toBeVisible();
+  await captureScreen(page, 'unreadable');
+});

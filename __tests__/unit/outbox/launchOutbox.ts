@@ -21,8 +21,9 @@ import type { AppStartListening } from '../../../src/store/storeTypes';
 import { buildServices } from '../../builders/services';
 
 const MEMBER_ID = 'me';
-/** It is on screen, so that a delivery loads no messages. */
+/** Both are on screen, so that a delivery loads no messages. */
 export const CHANNEL_ID = 'chat';
+export const MULTI_CHANNEL_ID = 'mp_chat';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -96,7 +97,7 @@ export function createOutboxApp(
       await store.dispatch(restoreDraftsAndOutbox(account.id));
       if (isTerminated) return;
       store.dispatch(accountChanged({ value: account, isStale: false, error: null }));
-      store.dispatch(channelShown(CHANNEL_ID));
+      for (const id of [CHANNEL_ID, MULTI_CHANNEL_ID]) store.dispatch(channelShown(id));
       store.dispatch(memberActivated({ memberId: account.id }));
     },
     terminateApp: () => {

@@ -1,6 +1,7 @@
 import { createFakeBackend } from './fakeBackend';
+import { DomainError } from '@clubroom/domain';
 import { SimpleFaker } from '@faker-js/faker';
-import { groupBy, isEqual, noop, range } from 'es-toolkit';
+import { delay, groupBy, isEqual, noop, range } from 'es-toolkit';
 import {
   getOperationContent,
   getOperationPath,
@@ -13,16 +14,20 @@ import {
   selectOutboxEntries,
   type OutboxEntry,
 } from '../../../src/reducers/outbox.reducer';
+import type { MediaStore } from '../../../src/services/media/MediaStore';
 import type { KeyValueStorage } from '../../../src/services/storage/KeyValueStorage';
+import { createTestMediaServices } from '../../builders/mediaServices';
 import { createMemoryStorage } from '../../builders/services';
 import { createOutboxScenario } from '../../support/outboxScenario';
-import { advanceMinutes, advanceUntilSettled, CHANNEL_ID, createOutboxApp } from './launchOutbox';
+import { advanceMinutes, advanceUntilSettled, CHANNEL_ID, createOutboxApp, MULTI_CHANNEL_ID } from './launchOutbox';
 
 const FIRST_SEED = Number(process.env.OUTBOX_FAULT_SEED ?? 1);
 const SEED_COUNT = Number(process.env.OUTBOX_FAULT_SEED_COUNT ?? 25);
 const MAX_DRAIN_MINUTE_COUNT = 120;
+const UPLOAD_DURATION_MS = 50;
 const IDS = {
   channelId: CHANNEL_ID,
+  multiChannelId: MULTI_CHANNEL_ID,
   groupId: 'group',
   postId: 'post',
   eventId: 'event',
@@ -49,6 +54,12 @@ async function runSimulation(plan: FaultPlan) {
       : 'none';
   const counts = { writeCount: 0, terminationCount: 0 };
   const queuedEntries: OutboxEntry[] = [];
+  const repeatedUploadUris: string[] = [];
+  const isUploadOnDisk = (uri: string) =>
+    [...disk.entries]
+      .filter(([key]) => key.includes('/outbox/'))
+      .flatMap(([, json]) => getOperationContent((JSON.parse(json) as OutboxEntry).operation).attachments)
+      .some(({ localUri, url }) => localUri === uri && url !== null);
 
   function createProcess() {
     let resolveTermination = noop;
@@ -76,7 +87,19 @@ async function runSimulation(plan: FaultPlan) {
       setItem: (key, value) => accessDisk(() => disk.setItem(key, value), true),
       multiRemove: (keys) => accessDisk(() => disk.multiRemove(keys), true),
     };
-    const app = createOutboxApp(backend, storage);
+    const { mediaStore } = createTestMediaServices();
+    const uploadedUris = new Set<string>();
+    const upload: MediaStore['upload'] = async (file, onProgress) => {
+      // Only a termination before the result is stored may repeat an upload.
+      if (uploadedUris.has(file.uri) || isUploadOnDisk(file.uri)) repeatedUploadUris.push(file.uri);
+      await delay(UPLOAD_DURATION_MS);
+      if (status.isTerminated) return new Promise(noop);
+      if (isChosen(plan.networkFaultRate)) throw new DomainError('upload_failed');
+      // The fake encoder gives a photo and its thumbnail the same URI.
+      if (!file.mime.startsWith('image/')) uploadedUris.add(file.uri);
+      return mediaStore.upload(file, onProgress);
+    };
+    const app = createOutboxApp(backend, storage, { services: { mediaStore: { ...mediaStore, upload } } });
     /** Resolves to true if `action` resolved, and to false if it rejected or the process ended. */
     const runAction = (action: Promise<void>) =>
       advanceUntilSettled(
@@ -134,6 +157,7 @@ async function runSimulation(plan: FaultPlan) {
     fields: steps[index]?.expectedFields,
   }));
   expect([...disk.entries.keys()]).toEqual([]);
+  expect(repeatedUploadUris).toEqual([]);
   expect(new Set(backend.writes.map(({ path }) => path))).toEqual(
     new Set(expectedWrites.map(({ path }) => path)),
   );
