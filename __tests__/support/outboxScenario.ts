@@ -24,7 +24,10 @@ export interface ScenarioStep {
   expectedFields: object | null;
 }
 
-type ScenarioIds = Record<'channelId' | 'multiChannelId' | 'groupId' | 'postId' | 'eventId' | 'otherMemberId', string>;
+type ScenarioIds = Record<
+  'channelId' | 'multiChannelId' | 'groupId' | 'postId' | 'eventId' | 'otherMemberId',
+  string
+>;
 
 function findContentPath(entries: OutboxEntry[], text: string) {
   const entry = entries.find(({ operation }) => getOperationContent(operation).text === text);
@@ -90,7 +93,11 @@ function listContentSteps(destination: ContentDestination, round: number): Scena
 /** Messages that are written offline, so that the outbox uploads their attachments. */
 function listAttachmentSteps(channelId: string, round: number): ScenarioStep[] {
   const file = buildLocalAttachment({ kind: 'file', mime: 'text/plain', fileName: 'minutes.txt' });
-  const attachmentLists = [[buildLocalAttachment(), file], [buildLocalAttachment(VOICE_FIELDS)], []];
+  const attachmentLists = [
+    [buildLocalAttachment(), file],
+    [buildLocalAttachment(VOICE_FIELDS)],
+    [],
+  ];
   return attachmentLists.map((attachments, index) => {
     const text = `<attachments ${round}.${index}>`;
     const url = expect.stringMatching(/^fake:/);
@@ -100,7 +107,9 @@ function listAttachmentSteps(channelId: string, round: number): ScenarioStep[] {
         const wasOnline = dispatch((_dispatch, getState) => selectIsOnline(getState()));
         dispatch(connectivityChanged(false));
         dispatch(draftChanged({ key: channelId, changes: { text, attachments } }));
-        const submission = dispatch(sendDraft(channelId, () => ({ kind: 'message', channelId, replyToId: null })));
+        const submission = dispatch(
+          sendDraft(channelId, () => ({ kind: 'message', channelId, replyToId: null })),
+        );
         dispatch(connectivityChanged(wasOnline));
         return submission;
       },

@@ -5,10 +5,28 @@ import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
 import { adminFirestore } from '../../support/admin';
 import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
-import { attachFiles, expectImageLoaded, getDraftAttachments, setPermission } from '../media/mediaHelpers';
-import { createDirectChat, getComposer, getMessage, getStatus, scrollToMessage, sendMessage, setVisibilityState, startVoiceMessage, writeHistory, writeReadCursor } from './conversationHelpers';
+import {
+  attachFiles,
+  expectImageLoaded,
+  getDraftAttachments,
+  setPermission,
+} from '../media/mediaHelpers';
+import {
+  createDirectChat,
+  getComposer,
+  getMessage,
+  getStatus,
+  scrollToMessage,
+  sendMessage,
+  setVisibilityState,
+  startVoiceMessage,
+  writeHistory,
+  writeReadCursor,
+} from './conversationHelpers';
 
-test('a voice message is recorded, survives an interruption and a restart, and is sent', async ({ openApp }) => {
+test('a voice message is recorded, survives an interruption and a restart, and is sent', async ({
+  openApp,
+}) => {
   const { mei, ada, path } = await createDirectChat();
   const page = await openApp(mei, { path });
 
@@ -40,11 +58,19 @@ test('a voice message is recorded, survives an interruption and a restart, and i
   await expect(recipientPage.getByText('Voice message')).toBeVisible();
 });
 
-test('a voice message seeks, and keeps playing while its row is scrolled away', async ({ openApp }) => {
+test('a voice message seeks, and keeps playing while its row is scrolled away', async ({
+  openApp,
+}) => {
   const { mei, channelId, path } = await createDirectChat();
   await writeHistory(channelId, mei.id, 80);
   const attachments = await storeSampleAttachments(mei.id, ['voice']);
-  const message = buildMessage({ channelId, senderId: mei.id, text: 'The tune', attachments, createdAt: Date.now() });
+  const message = buildMessage({
+    channelId,
+    senderId: mei.id,
+    text: 'The tune',
+    attachments,
+    createdAt: Date.now(),
+  });
   await writeMessages([message]);
   await writeReadCursor(mei.id, message);
   const page = await openApp(mei, { path });
@@ -66,7 +92,10 @@ test('a voice message seeks, and keeps playing while its row is scrolled away', 
   await expect(getButton(page, '1.5× speed')).toBeVisible();
 });
 
-test('voice, a photo and a file sent offline survive a restart and arrive in order', async ({ openApp, expectedErrors }) => {
+test('voice, a photo and a file sent offline survive a restart and arrive in order', async ({
+  openApp,
+  expectedErrors,
+}) => {
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
   const { mei, channelId, path } = await createDirectChat();
   await writeHistory(channelId, mei.id, 1);
@@ -92,7 +121,10 @@ test('voice, a photo and a file sent offline survive a restart and arrive in ord
 
   await page.unrouteAll();
   await expect(getStatus(page, 'See you', 'Sent')).toBeVisible();
-  const { docs } = await adminFirestore.collection(collections.messages.getPath(channelId)).orderBy('createdAt').get();
+  const { docs } = await adminFirestore
+    .collection(collections.messages.getPath(channelId))
+    .orderBy('createdAt')
+    .get();
   expect(docs.slice(1).map((message) => message.data())).toMatchObject([
     { attachments: [{ kind: 'voice' }] },
     { attachments: [{ kind: 'photo', width: 1200 }, { fileName: 'Route.pdf' }] },

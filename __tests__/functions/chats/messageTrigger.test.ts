@@ -186,7 +186,10 @@ test('a message that was deleted before its event ran is not pushed', async () =
   expect(pushSender.send).not.toHaveBeenCalled();
 });
 
-test.each([['Photo', {}], ['Voice message', VOICE_FIELDS]])('an attachment is pushed as "%s"', async (body, fields) => {
+test.each([
+  ['Photo', {}],
+  ['Voice message', VOICE_FIELDS],
+])('an attachment is pushed as "%s"', async (body, fields) => {
   const { sendMessage, token } = await createChat();
   await sendMessage('', { attachments: [buildAttachment(fields)] });
   await waitUntil(async () => expect(await readPushes(token)).toMatchObject([{ body }]));

@@ -37,7 +37,14 @@ test(
     const channelId = getDirectChannelId(member.id, otherMember.id);
     const { id: eventId } = await createTestEvent();
     const multiChannelId = await createTestChat([otherMember, member, await createTestMember()]);
-    const ids = { channelId, multiChannelId, groupId, postId: post.id, eventId, otherMemberId: otherMember.id };
+    const ids = {
+      channelId,
+      multiChannelId,
+      groupId,
+      postId: post.id,
+      eventId,
+      otherMemberId: otherMember.id,
+    };
     const steps = createOutboxScenario(faker, ids, ROUND_COUNT);
     const events = range(0, steps.length, EVENT_CYCLE.length).flatMap(() =>
       faker.helpers.shuffle(EVENT_CYCLE),

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { ATTACHMENT_LIMITS, collections, MAX_TEXT_LENGTH, MAX_VOICE_DURATION_MS } from '@clubroom/domain';
+import {
+  ATTACHMENT_LIMITS,
+  collections,
+  MAX_TEXT_LENGTH,
+  MAX_VOICE_DURATION_MS,
+} from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -73,7 +78,8 @@ describe.each(['direct', 'group'] as const)('messages of a %s chat', (kind) => {
 
   test('a voice message has no other attachment and is within the duration limit', async () => {
     const voice = { kind: 'voice', durationMs: MAX_VOICE_DURATION_MS };
-    const sendAttachments = (...attachments: object[]) => createMessage(chat, chat.sender, { text: '', attachments });
+    const sendAttachments = (...attachments: object[]) =>
+      createMessage(chat, chat.sender, { text: '', attachments });
     await assertSucceeds(sendAttachments(voice));
     await assertFails(sendAttachments({ ...voice, durationMs: MAX_VOICE_DURATION_MS + 1 }));
     await assertFails(sendAttachments({ kind: 'voice' }));

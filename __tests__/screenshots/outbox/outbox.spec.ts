@@ -50,7 +50,11 @@ test('pending, paused and rejected content', async ({ openApp }) => {
 test('an unreadable record', async ({ openApp }) => {
   const member = await createTestMember();
   const page = await openApp(member);
-  await page.evaluate((key) => localStorage.setItem(key, '{'), `data/v1/${member.id}/outbox/corrupt`);
+  await expect(page.getByRole('tab', { name: 'Chats' })).toBeVisible();
+  await page.evaluate(
+    (key) => localStorage.setItem(key, '{'),
+    `data/v1/${member.id}/outbox/corrupt`,
+  );
   await page.goto('/');
   await getButton(page, 'Review').click();
   await expect(page.getByText('An unsent item can’t be read')).toBeVisible();

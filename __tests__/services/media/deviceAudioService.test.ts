@@ -1,11 +1,20 @@
-import { AudioModule, createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioStatus } from 'expo-audio';
+import {
+  AudioModule,
+  createAudioPlayer,
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioStatus,
+} from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { deviceAudioService } from '../../../src/services/device/media/deviceAudioService';
 import { deviceFileService } from '../../../src/services/device/media/deviceFileService';
 
-jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('expo-audio', () => ({
   ...jest.requireActual<object>('expo-audio/src/RecordingConstants'),
   AudioModule: { AudioRecorder: jest.fn() },
@@ -36,7 +45,9 @@ function mockRecorder() {
 async function startPlayback() {
   const player = {
     isLoaded: false,
-    addListener: jest.fn((_name: string, _listener: (status: Partial<AudioStatus>) => void) => ({ remove: jest.fn() })),
+    addListener: jest.fn((_name: string, _listener: (status: Partial<AudioStatus>) => void) => ({
+      remove: jest.fn(),
+    })),
     seekTo: jest.fn(async () => undefined),
     setPlaybackRate: jest.fn(),
     play: jest.fn(),
@@ -47,10 +58,21 @@ async function startPlayback() {
   jest.mocked(createAudioPlayer).mockReturnValue(player as never);
   const controller = new AbortController();
   const onProgress = jest.fn();
-  const result = deviceAudioService.playFile({ uri: 'file:///a.m4a', positionMs: 2500, rate: 1.5, onProgress, signal: controller.signal });
+  const result = deviceAudioService.playFile({
+    uri: 'file:///a.m4a',
+    positionMs: 2500,
+    rate: 1.5,
+    onProgress,
+    signal: controller.signal,
+  });
   await flushPromises();
   function emitStatus(status: Partial<AudioStatus>) {
-    player.addListener.mock.lastCall?.[1]({ isLoaded: true, duration: 10, currentTime: 3, ...status });
+    player.addListener.mock.lastCall?.[1]({
+      isLoaded: true,
+      duration: 10,
+      currentTime: 3,
+      ...status,
+    });
     return flushPromises();
   }
   return { player, controller, onProgress, result, emitStatus };
@@ -64,9 +86,15 @@ afterEach(async () => {
 test('records metered AAC into a file that sign-out deletes', async () => {
   const { recorder, file } = mockRecorder();
   const { getStatus, stopRecording } = await deviceAudioService.startRecording();
-  expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: true, playsInSilentMode: true }));
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: true, playsInSilentMode: true }),
+  );
   expect(AudioModule.AudioRecorder).toHaveBeenLastCalledWith(
-    expect.objectContaining({ extension: '.m4a', isMeteringEnabled: true, outputFormat: Platform.OS === 'ios' ? 'aac ' : 'mpeg4' }),
+    expect.objectContaining({
+      extension: '.m4a',
+      isMeteringEnabled: true,
+      outputFormat: Platform.OS === 'ios' ? 'aac ' : 'mpeg4',
+    }),
   );
   expect(getStatus()).toEqual({ isRecording: false, durationMs: 1500, levelDb: -160 });
   expect(await stopRecording()).toMatchObject({ uri: file.uri, mime: 'audio/mp4' });

@@ -37,7 +37,11 @@ test('a stored voice message with a duration or a waveform out of range is omitt
 
 describe('recordVoice', () => {
   test('stops at the duration limit', async () => {
-    const recording = recordVoice(createTestMediaServices().audio, new AbortController().signal, noop);
+    const recording = recordVoice(
+      createTestMediaServices().audio,
+      new AbortController().signal,
+      noop,
+    );
     await jest.advanceTimersByTimeAsync(1000);
     jest.setSystemTime(Date.now() + MAX_VOICE_DURATION_MS);
     await jest.advanceTimersByTimeAsync(100);

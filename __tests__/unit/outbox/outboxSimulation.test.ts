@@ -9,6 +9,7 @@ import {
 } from '../../../src/api/operations/operations';
 import { contentOperations } from '../../../src/api/operations/contentOperations';
 import { preferenceOperations } from '../../../src/api/operations/preferenceOperations';
+import type { Draft } from '../../../src/reducers/drafts.reducer';
 import {
   selectIsOutboxRestored,
   selectOutboxEntries,
@@ -19,7 +20,13 @@ import type { KeyValueStorage } from '../../../src/services/storage/KeyValueStor
 import { createTestMediaServices } from '../../builders/mediaServices';
 import { createMemoryStorage } from '../../builders/services';
 import { createOutboxScenario } from '../../support/outboxScenario';
-import { advanceMinutes, advanceUntilSettled, CHANNEL_ID, createOutboxApp, MULTI_CHANNEL_ID } from './launchOutbox';
+import {
+  advanceMinutes,
+  advanceUntilSettled,
+  CHANNEL_ID,
+  createOutboxApp,
+  MULTI_CHANNEL_ID,
+} from './launchOutbox';
 
 const FIRST_SEED = Number(process.env.OUTBOX_FAULT_SEED ?? 1);
 const SEED_COUNT = Number(process.env.OUTBOX_FAULT_SEED_COUNT ?? 25);
@@ -54,11 +61,14 @@ async function runSimulation(plan: FaultPlan) {
       : 'none';
   const counts = { writeCount: 0, terminationCount: 0 };
   const queuedEntries: OutboxEntry[] = [];
+  const unreadDraftIds = new Set<Draft['id']>();
   const repeatedUploadUris: string[] = [];
   const isUploadOnDisk = (uri: string) =>
     [...disk.entries]
       .filter(([key]) => key.includes('/outbox/'))
-      .flatMap(([, json]) => getOperationContent((JSON.parse(json) as OutboxEntry).operation).attachments)
+      .flatMap(
+        ([, json]) => getOperationContent((JSON.parse(json) as OutboxEntry).operation).attachments,
+      )
       .some(({ localUri, url }) => localUri === uri && url !== null);
 
   function createProcess() {
@@ -99,7 +109,9 @@ async function runSimulation(plan: FaultPlan) {
       if (!file.mime.startsWith('image/')) uploadedUris.add(file.uri);
       return mediaStore.upload(file, onProgress);
     };
-    const app = createOutboxApp(backend, storage, { services: { mediaStore: { ...mediaStore, upload } } });
+    const app = createOutboxApp(backend, storage, {
+      services: { mediaStore: { ...mediaStore, upload } },
+    });
     /** Resolves to true if `action` resolved, and to false if it rejected or the process ended. */
     const runAction = (action: Promise<void>) =>
       advanceUntilSettled(
@@ -118,8 +130,16 @@ async function runSimulation(plan: FaultPlan) {
     const queuedTexts = [...queuedEntries, ...selectOutboxEntries(nextApp.getState())].map(
       ({ operation }) => getOperationContent(operation).text,
     );
-    const returnedDrafts = Object.values(nextApp.getState().drafts.draftsByKey).filter(
-      ({ text }) => text !== '' && queuedTexts.includes(text),
+    // If a launch fails to read an unsent draft, the member types it again. The original may return.
+    const { draftsByKey } = nextApp.getState().drafts;
+    for (const [storageKey, json] of disk.entries) {
+      const key = storageKey.split('/drafts/')[1];
+      if (key === undefined || key in draftsByKey) continue;
+      const { id, text } = JSON.parse(json) as Draft;
+      if (!queuedTexts.includes(text)) unreadDraftIds.add(id);
+    }
+    const returnedDrafts = Object.values(draftsByKey).filter(
+      ({ id, text }) => text !== '' && queuedTexts.includes(text) && !unreadDraftIds.has(id),
     );
     expect(returnedDrafts).toEqual([]);
     return nextApp;

@@ -45,6 +45,7 @@ export const media = {
   },
   camera: 'Camera',
   voice: {
+    label: 'Voice message',
     play: 'Play voice message',
     pause: 'Pause voice message',
     position: 'Position',

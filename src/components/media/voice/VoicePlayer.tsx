@@ -27,7 +27,7 @@ type VoicePlayerProps = VoiceTrack & Omit<AttachmentContextProps, 'documentPath'
 export function VoicePlayer({
   attachment,
   documentPath,
-  variant,
+  variant = 'card',
   onLongPress,
 }: VoicePlayerProps): ReactElement {
   const { t } = useTranslation();
@@ -47,10 +47,16 @@ export function VoicePlayer({
     };
   }, shallowEqual);
   const isOnPrimary = variant === 'ownBubble';
+  const isDraft = documentPath === undefined;
   const iconColor = isOnPrimary ? 'primary' : 'onPrimary';
 
   return (
-    <View>
+    <View style={variant !== 'card' && styles.inBubble}>
+      {variant === 'card' && !isDraft && (
+        <AppText variant="small" weight="semibold">
+          {t('media.voice.label')}
+        </AppText>
+      )}
       <View style={styles.controls}>
         <AppPressable
           aria-label={t(isActive ? 'media.voice.pause' : 'media.voice.play')}
@@ -81,7 +87,13 @@ export function VoicePlayer({
           onLongPress={onLongPress}
           style={styles.button}
         >
-          <View style={[styles.ratePill, isOnPrimary && styles.ratePillOnPrimary]}>
+          <View
+            style={[
+              styles.ratePill,
+              isOnPrimary && styles.ratePillOnPrimary,
+              isDraft && styles.ratePillOnField,
+            ]}
+          >
             <AppText
               variant="caption"
               weight="semibold"
@@ -110,6 +122,7 @@ const useStyles = createStyles(({ avatarSizes, colors, radii, sizes, spacing }) 
     gap: spacing.xs,
     marginHorizontal: -spacing.xs,
   },
+  inBubble: { marginBottom: -spacing.xs },
   button: { alignItems: 'center', justifyContent: 'center' },
   playCircle: {
     alignItems: 'center',
@@ -128,5 +141,6 @@ const useStyles = createStyles(({ avatarSizes, colors, radii, sizes, spacing }) 
     borderRadius: radii.pill,
     backgroundColor: colors.primarySoft,
   },
+  ratePillOnField: { backgroundColor: colors.surface },
   ratePillOnPrimary: { backgroundColor: colors.primaryInset },
 }));

@@ -96,12 +96,12 @@ export function WaveformSlider({
   );
 }
 
-const useStyles = createStyles(({ sizes }) => ({
+const useStyles = createStyles(({ sizes, spacing }) => ({
   slider: {
     flex: 1,
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     height: sizes.touchTarget,
   },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { marginLeft: spacing.xs, fontVariant: ['tabular-nums'] },
 }));

@@ -73,7 +73,6 @@ export const MessageComposer = memo(function MessageComposer({
   );
   const memberIds = useChannelParticipantIds(channelId);
   const sources = useAttachmentSources(uploads);
-  const recorder = useVoiceRecorder(channelId, sendDraft);
   const isEditing = editedMessage !== null;
   const cameraAction = sources.actions.find(({ name }) => name === 'takePhoto');
   const recording = toDisplayAttachments(draft.attachments).find(({ kind }) => kind === 'voice');
@@ -86,6 +85,8 @@ export const MessageComposer = memo(function MessageComposer({
     sentAtMsRef.current = performance.now();
     return sendDraft();
   }
+
+  const recorder = useVoiceRecorder(channelId, sendMessage);
 
   function startRecording(): void {
     if (performance.now() - sentAtMsRef.current > DOUBLE_TAP_MS) void recorder.startRecording();
