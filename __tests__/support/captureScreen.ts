@@ -70,14 +70,19 @@ async function captureStableFrame(page: Page) {
   return frame;
 }
 
+/** Saves `screenshots/<area>/<name>.png` as the page is now. */
+export async function captureViewport(page: Page, name: string) {
+  const areaDirectory = path.join(rootDirectory, path.basename(path.dirname(test.info().file)));
+  await mkdir(areaDirectory, { recursive: true });
+  await writeFile(path.join(areaDirectory, `${name}.png`), await captureStableFrame(page));
+}
+
 /** Saves `screenshots/<area>/<name>.<variant>.png` for each variant, and checks accessibility. */
 export async function captureScreen(page: Page, name: string) {
-  const outputDirectory = path.join(rootDirectory, path.basename(path.dirname(test.info().file)));
-  await mkdir(outputDirectory, { recursive: true });
   for (const variant of selectedVariants) {
     await applyVariant(page, variant);
-    const fileName = `${name}.${getVariantName(variant)}.png`;
-    await writeFile(path.join(outputDirectory, fileName), await captureStableFrame(page));
+    const fileName = `${name}.${getVariantName(variant)}`;
+    await captureViewport(page, fileName);
     await expectTouchTargets(page, fileName);
     await expectTextContained(page, fileName);
     if (variant.shouldRunAxe) await expectAccessible(page, fileName);

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { OverviewSectionName } from '../screens/overview/OverviewScreen/OverviewScreen';
 import type { TabName } from '../types/navigation';
 
 export interface RouteLayout {
@@ -6,6 +7,8 @@ export interface RouteLayout {
   pane: 'list' | 'detail' | 'full';
   /** For a `list` route: fills the detail pane while nothing is selected. */
   emptyDetail?: ComponentType;
+  /** For a `list` route: replaces `emptyDetail` on a tablet. */
+  overview?: readonly OverviewSectionName[];
   /** Hides the bottom tab bar. The landscape rail stays, unless `pane` is `full`. */
   isTabBarHidden?: boolean;
   /** Keeps the back button beside a list, for a task that the member may abandon. */

@@ -3,6 +3,7 @@ import { requireAdminRole } from '../components/admin/requireAdminRole';
 import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
 import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
 import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
+import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
 import { ProfileFieldFormScreen } from '../screens/admin/ProfileFieldFormScreen/ProfileFieldFormScreen';
 import { ProfileFieldsScreen } from '../screens/admin/ProfileFieldsScreen/ProfileFieldsScreen';
@@ -68,7 +69,12 @@ const FORM = { pane: 'detail', isTabBarHidden: true, isCancellable: true } as co
 /** Every route. Its parameters are those of its component's `ScreenProps`. */
 export const routeDefinitions = {
   // Feed
-  Feed: { component: FeedScreen, pane: 'list', emptyDetail: PostSelectionPrompt },
+  Feed: {
+    component: FeedScreen,
+    overview: ['nextEvents', 'newMembers', 'suggestedGroups'],
+    pane: 'list',
+    emptyDetail: PostSelectionPrompt,
+  },
   PostDetail: {
     component: PostDetailScreen,
     pane: 'detail',
@@ -80,6 +86,7 @@ export const routeDefinitions = {
   // Members
   Directory: {
     component: DirectoryScreen,
+    overview: ['newMembers', 'admins', 'suggestedGroups'],
     pane: 'list',
     emptyDetail: MemberSelectionPrompt,
     link: { path: 'members', tab: 'FeedTab' },
@@ -89,13 +96,19 @@ export const routeDefinitions = {
     pane: 'detail',
     link: { path: 'members/:memberId', tab: 'FeedTab' },
   },
-  OwnProfile: { component: OwnProfileScreen, pane: 'list', emptyDetail: SettingSelectionPrompt },
+  OwnProfile: {
+    component: OwnProfileScreen,
+    overview: ['myGroups', 'admins', 'nextEvents'],
+    pane: 'list',
+    emptyDetail: SettingSelectionPrompt,
+  },
   EditProfile: { ...FORM, component: EditProfileScreen },
   MyCode: { component: MyCodeScreen, pane: 'detail' },
 
   // Groups
   Groups: {
     component: GroupsScreen,
+    overview: ['suggestedGroups', 'myGroups'],
     pane: 'list',
     emptyDetail: GroupSelectionPrompt,
     link: { path: 'groups', tab: 'GroupsTab' },
@@ -114,6 +127,7 @@ export const routeDefinitions = {
   // Chats
   Chats: {
     component: ChatsScreen,
+    overview: ['newMembers', 'admins', 'myGroups'],
     pane: 'list',
     emptyDetail: ChatSelectionPrompt,
     link: { path: 'chats', tab: 'ChatsTab' },
@@ -138,7 +152,12 @@ export const routeDefinitions = {
   ChatSearch: { component: ChatSearchScreen, pane: 'list', emptyDetail: MessageSelectionPrompt },
 
   // Events
-  Events: { component: EventsScreen, pane: 'list', emptyDetail: EventSelectionPrompt },
+  Events: {
+    component: EventsScreen,
+    overview: ['nextEvents'],
+    pane: 'list',
+    emptyDetail: EventSelectionPrompt,
+  },
   EventDetail: {
     component: EventDetailScreen,
     pane: 'detail',
@@ -161,6 +180,7 @@ export const routeDefinitions = {
 
   // Administration
   Administration: { component: requireAdminRole(AdministrationScreen), pane: 'detail' },
+  Appearance: { ...FORM, component: requireAdminRole(AppearanceScreen) },
   Roster: { component: requireAdminRole(RosterScreen), pane: 'detail' },
   RosterEntry: { component: requireAdminRole(RosterEntryScreen), pane: 'detail' },
   RosterEntryForm: { ...FORM, component: requireAdminRole(RosterEntryFormScreen) },

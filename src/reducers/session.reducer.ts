@@ -18,6 +18,7 @@ interface SessionState {
   /** Undefined until the offline cache has been read. A null value is a deleted account. */
   account: LiveState<Account | null> | undefined;
   isPasskeyOffered: boolean;
+  isWelcomeShown: boolean;
 }
 
 const initialState: SessionState = {
@@ -25,6 +26,7 @@ const initialState: SessionState = {
   memberId: null,
   account: undefined,
   isPasskeyOffered: false,
+  isWelcomeShown: false,
 };
 
 const sessionSlice = createSlice({
@@ -37,8 +39,17 @@ const sessionSlice = createSlice({
       memberId,
     }),
     accountChanged: (state, { payload }: PayloadAction<LiveState<Account | null>>) => {
-      state.isPasskeyOffered ||= state.account?.value?.status === 'onboarding';
+      if (state.account?.value?.status === 'onboarding') {
+        state.isPasskeyOffered = true;
+        state.isWelcomeShown = true;
+      }
       state.account = payload;
+    },
+    welcomeRestored: (state) => {
+      state.isWelcomeShown = true;
+    },
+    welcomeDismissed: (state) => {
+      state.isWelcomeShown = false;
     },
     passkeyOfferDismissed: (state) => {
       state.isPasskeyOffered = false;
@@ -52,5 +63,11 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { memberChanged, accountChanged, passkeyOfferDismissed } = sessionSlice.actions;
+export const {
+  memberChanged,
+  accountChanged,
+  passkeyOfferDismissed,
+  welcomeDismissed,
+  welcomeRestored,
+} = sessionSlice.actions;
 export const { selectSession, selectAccount } = sessionSlice.selectors;

@@ -28,6 +28,8 @@ export const sizes = {
   rail: 76,
   swipeAction: 84,
   listPane: 340,
+  maxListPane: 480,
+  overviewCard: 200,
   splitBreakpoint: 700,
   /** A lower window is a phone in landscape. */
   compactHeightBreakpoint: 480,

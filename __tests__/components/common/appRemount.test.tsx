@@ -10,7 +10,11 @@ jest.mock('expo-linking', () => ({ createURL: () => 'clubroom:///' }));
 jest.mock('../../../src/Index', () => ({ Index: () => null }));
 jest.mock('../../../src/theme/useAppFonts', () => ({ useAppFonts: () => false }));
 jest.mock('../../../src/store/createAppStore', () => ({
-  createAppStore: jest.fn(() => ({ dispatch: mockDispatch })),
+  createAppStore: jest.fn(() => ({
+    dispatch: mockDispatch,
+    getState: () => ({ publicSettings: {} }),
+    subscribe: () => () => undefined,
+  })),
 }));
 jest.mock('../../../src/navigations/openRoute', () => ({ openRouteTarget: jest.fn() }));
 jest.mock('../../../src/navigations/routes', () => ({

@@ -49,7 +49,6 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   const memberPage = await openApp(null);
   await signInByCode(memberPage, email);
   await completeProfileSetup(memberPage, 'Renée Import');
-  await getButton(memberPage, 'Not now').click();
   await memberPage.getByRole('tab', { name: 'Profile' }).click();
   await expect(memberPage.getByText(/Member since .*1998/)).toBeVisible();
 });

@@ -14,6 +14,7 @@ test('a passkey is offered after the first sign-in, signs in without an address,
   const page = await openApp(null, { preparePage: addVirtualAuthenticator });
   await signInByCode(page, await addRosterAddress());
   await completeProfileSetup(page, 'Ada Passkey');
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Add a passkey' }).click();
   await expect(page.getByText('Passkey added')).toBeVisible();
   await expect(page.getByText('Sign in faster next time')).toBeHidden();

@@ -18,7 +18,7 @@ export async function openAttachmentSource(page: Page, label: SourceLabel) {
   await source.click();
 }
 
-async function chooseFiles(
+export async function chooseFiles(
   page: Page,
   openPicker: () => Promise<void>,
   files: SampleFile[] | string[],

@@ -89,3 +89,15 @@ test.each([false, true])(
     }
   },
 );
+
+test('only active members read the appearance, and no client writes it', async () => {
+  const path = 'organizationSettings/appearance';
+  await seedDocuments({ [path]: { name: 'Example Society' } });
+  const member = await createRulesMember({});
+  const admin = await createRulesMember({ isOrganizationAdmin: true });
+  const suspendedMember = await createRulesMember({ status: 'suspended' });
+  await assertSucceeds(getDoc(doc(member.firestore, path)));
+  await assertFails(getDoc(doc(suspendedMember.firestore, path)));
+  await assertFails(getDoc(doc(getFirestoreAs(null), path)));
+  await assertFails(updateDoc(doc(admin.firestore, path), { name: 'Other Society' }));
+});

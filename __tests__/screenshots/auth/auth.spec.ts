@@ -23,11 +23,13 @@ test('sign-in and passkeys', async ({ openApp }) => {
 
   await submitCode(page, await readEmailCode(EMAIL));
   await completeProfileSetup(page, 'Robin Example');
+  await expect(page.getByRole('button', { name: /^Join / }).first()).toBeVisible();
+  await captureScreen(page, 'welcome');
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(page.getByText('Sign in faster next time')).toBeVisible();
   await captureScreen(page, 'passkey-offer');
   await page.getByRole('button', { name: 'Add a passkey' }).click();
   await expect(page.getByText('Sign in faster next time')).toBeHidden();
-  await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Passkeys' }).click();
   await expect(page.getByText('Computer')).toBeVisible();
   await captureScreen(page, 'passkeys');

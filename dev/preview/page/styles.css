@@ -78,7 +78,7 @@ button {
   width: var(--width);
   height: var(--height);
   border: 0;
-  scale: var(--scale);
+  transform: scale(var(--scale));
   transform-origin: 0 0;
 }
 .inbox {

@@ -2,8 +2,8 @@ import { findKey } from 'es-toolkit/object/findKey';
 import { z } from 'zod';
 import { getFileExtension } from './fileName';
 
-/** Every photo, thumbnail and avatar is re-encoded to one of these. WebP keeps transparency. */
-export const PHOTO_MIMES = ['image/jpeg', 'image/webp'];
+/** Profile photos and the logo are re-encoded to one of these. */
+export const AVATAR_MIMES = ['image/jpeg', 'image/webp', 'image/png'];
 export const PDF_MIME = 'application/pdf';
 export const BINARY_MIME = 'application/octet-stream';
 

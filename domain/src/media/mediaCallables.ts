@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { contentPathSchema } from '../content';
 import { MAX_FILE_SIZE_BYTES } from '../limits';
-import { mimeSchema, PHOTO_MIMES } from './fileType';
+import { AVATAR_MIMES, mimeSchema } from './fileType';
 
 export const MEDIA_ERROR_CODES = [
   'file_too_large',
@@ -42,7 +42,7 @@ export const mediaCallables = {
       }),
       z.object({
         namespace: z.literal('avatars'),
-        mime: z.enum(PHOTO_MIMES),
+        mime: z.enum(AVATAR_MIMES),
         sizeBytes: createSizeSchema(MAX_AVATAR_SIZE_BYTES),
       }),
     ]),

@@ -1,4 +1,4 @@
-import { parseMediaUrl, PHOTO_MIMES, SECOND_MS, toBrand } from '@clubroom/domain';
+import { AVATAR_MIMES, parseMediaUrl, SECOND_MS, toBrand } from '@clubroom/domain';
 import type { Response } from 'express';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readAppearance } from './readBrand';
@@ -21,7 +21,7 @@ export async function serveLogo(
     signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
   });
   const content = Buffer.from(await download.arrayBuffer());
-  const mime = PHOTO_MIMES.find((type) => type === download.headers.get('content-type'));
+  const mime = AVATAR_MIMES.find((type) => type === download.headers.get('content-type'));
   if (!download.ok || mime === undefined) return response.sendStatus(502);
   return response.set('Cache-Control', LOGO_CACHE_CONTROL).type(mime).send(content);
 }

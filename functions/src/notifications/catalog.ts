@@ -20,8 +20,8 @@ import {
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
-import { readChannel } from '../chats/readChannel';
 import { readBrand } from '../brand/readBrand';
+import { readChannel } from '../chats/readChannel';
 import { parseDocument } from '../core/documents';
 import type {
   NotificationContent,

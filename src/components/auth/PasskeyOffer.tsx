@@ -11,7 +11,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 
-/** Offers a passkey once, right after profile setup. Renders nothing at other times. */
+/** Offers a passkey from profile setup until the app restarts. Renders nothing at other times. */
 export function PasskeyOffer(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -26,45 +26,36 @@ export function PasskeyOffer(): ReactElement | null {
   }
 
   return (
-    <View style={styles.column}>
-      <Card style={styles.card}>
-        <View style={styles.titleRow}>
-          <Icon name="key-outline" size="md" color="primaryText" />
-          <AppText weight="semibold" style={styles.title}>
-            {t('auth.passkeys.offerTitle')}
-          </AppText>
-        </View>
-        <AppText variant="small" color="textSecondary">
-          {t('auth.passkeys.explanation')}
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <Icon name="key-outline" size="md" color="primaryText" />
+        <AppText weight="semibold" style={styles.title}>
+          {t('auth.passkeys.offerTitle')}
         </AppText>
-        <View style={styles.row}>
-          <Button
-            isCompact
-            label={t('auth.passkeys.add')}
-            onPress={acceptOffer}
-            isLoading={isAdding}
-            requiresConnection
-          />
-          <Button
-            isCompact
-            variant="text"
-            label={t('auth.passkeys.notNow')}
-            onPress={() => dispatch(passkeyOfferDismissed())}
-          />
-        </View>
-      </Card>
-    </View>
+      </View>
+      <AppText variant="small" color="textSecondary">
+        {t('auth.passkeys.explanation')}
+      </AppText>
+      <View style={styles.row}>
+        <Button
+          isCompact
+          label={t('auth.passkeys.add')}
+          onPress={acceptOffer}
+          isLoading={isAdding}
+          requiresConnection
+        />
+        <Button
+          isCompact
+          variant="text"
+          label={t('auth.passkeys.notNow')}
+          onPress={() => dispatch(passkeyOfferDismissed())}
+        />
+      </View>
+    </Card>
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    padding: spacing.md,
-    paddingBottom: 0,
-  },
+const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.sm },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },

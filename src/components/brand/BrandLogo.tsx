@@ -1,5 +1,6 @@
+import { SECOND_MS } from '@clubroom/domain';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { DisplayedBrand } from '../../hooks/useBrand';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -13,11 +14,19 @@ const ICON_SIZES: Record<AvatarSize, IconSize> = {
   lg: 'xl',
   xl: 'xxl',
 };
+const RETRY_DELAY_MS = 30 * SECOND_MS;
 const CORNER_RADIUS_RATIO = 0.25;
 
 function LogoContent({ uri, size }: { uri: string | null; size: AvatarSize }): ReactElement {
   const styles = useStyles();
   const [hasFailed, setHasFailed] = useState(false);
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!hasFailed || !isOnline) return;
+    const timer = setTimeout(() => setHasFailed(false), RETRY_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasFailed, isOnline]);
+
   if (uri === null || hasFailed) {
     return (
       <>
@@ -47,7 +56,6 @@ interface BrandLogoProps {
 export function BrandLogo({ brand: { name, logoUri }, size }: BrandLogoProps): ReactElement {
   const styles = useStyles();
   const width = useTheme().avatarSizes[size];
-  const isOnline = useIsOnline();
   return (
     <View
       accessible
@@ -55,8 +63,7 @@ export function BrandLogo({ brand: { name, logoUri }, size }: BrandLogoProps): R
       aria-label={name}
       style={[styles.tile, { width, height: width, borderRadius: width * CORNER_RADIUS_RATIO }]}
     >
-      {/* The key retries a failed download when the connection returns. */}
-      <LogoContent key={[logoUri, isOnline].join()} uri={logoUri} size={size} />
+      <LogoContent key={logoUri} uri={logoUri} size={size} />
     </View>
   );
 }

@@ -30,12 +30,19 @@ interface PostListProps {
   groupId: string | null;
   /** Scrolls with the posts, or with the empty state. */
   header?: ReactNode;
+  /** Replaces the Feed's prompt to join a group, and stays after the first one is joined. */
+  welcome?: ReactNode;
   /** Follows the first post, so that the first screen always reaches one, or the empty state. */
   afterFirstPost?: ReactNode;
 }
 
 /** Lists the posts of `groupId`, or for null the Feed. */
-export function PostList({ groupId, header, afterFirstPost }: PostListProps): ReactElement {
+export function PostList({
+  groupId,
+  header,
+  welcome,
+  afterFirstPost,
+}: PostListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
@@ -58,12 +65,21 @@ export function PostList({ groupId, header, afterFirstPost }: PostListProps): Re
   return (
     <AsyncContent
       result={posts}
-      skeleton={<Skeleton variant="cards" />}
+      skeleton={
+        <>
+          {welcome}
+          <Skeleton variant="cards" />
+        </>
+      }
       empty={
         <ScrollView contentContainerStyle={styles.empty}>
           {header}
           {groupId === null ? (
-            <JoinGroupPrompt />
+            welcome ? (
+              <View style={styles.welcome}>{welcome}</View>
+            ) : (
+              <JoinGroupPrompt />
+            )
           ) : (
             <EmptyGroupPosts groupId={groupId} canPost={isGroupMember(account, groupId)} />
           )}
@@ -94,7 +110,8 @@ export function PostList({ groupId, header, afterFirstPost }: PostListProps): Re
             ListHeaderComponent={
               <>
                 {header}
-                {groupId === null && account.groupIds.length === 0 && <JoinGroupPrompt />}
+                {welcome ??
+                  (groupId === null && account.groupIds.length === 0 && <JoinGroupPrompt />)}
               </>
             }
             ListFooterComponent={
@@ -136,6 +153,7 @@ export function PostList({ groupId, header, afterFirstPost }: PostListProps): Re
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   empty: { flexGrow: 1 },
+  welcome: { paddingBottom: sizes.floatingButtonClearance },
   footer: {
     alignItems: 'center',
     justifyContent: 'center',

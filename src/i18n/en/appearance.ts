@@ -7,10 +7,8 @@ export const appearance = {
   name: 'Organization name',
   publicHint: 'The name, logo and colour also appear on sign-in, in e-mails and on public pages.',
   logo: 'Logo',
-  logoHint: 'A square picture works best.',
   addLogo: 'Add a logo',
   changeLogo: 'Change logo',
-  removeLogo: 'Remove logo',
   color: 'Colour',
   colors: {
     indigo: 'Indigo',

@@ -13,6 +13,13 @@ export const feed = {
   viewProfile: 'View the profile of {{name}}',
   openGroup: 'Go to {{groupName}}',
   showBlocked: 'Show',
+  welcome: {
+    title: 'Welcome to {{organizationName}}',
+    defaultText: 'We’re glad you’re here. This is where we share what’s on and keep in touch.',
+    groups: 'Groups to start with',
+    joined: 'Joined',
+    close: 'Close the welcome',
+  },
   joinPrompt: {
     title: 'Join a group to see posts',
     message: 'Posts from your groups appear here, together with the news.',

@@ -1,11 +1,13 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { NativeStackView, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { clamp } from 'es-toolkit/math/clamp';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Screen } from '../../components/common/Screen';
-import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
-import { createStyles } from '../../theme';
+import { useIsSplitLayout, useIsTabletLayout } from '../../hooks/useIsSplitLayout';
+import { OverviewScreen } from '../../screens/overview/OverviewScreen/OverviewScreen';
+import { createStyles, useTheme } from '../../theme';
 import type { RouteLayout } from '../RouteLayout';
 import { RouteFrame } from './RouteFrame';
 
@@ -15,6 +17,7 @@ interface SplitStackViewProps extends ComponentProps<typeof NativeStackView> {
 
 type Descriptor = ReturnType<SplitStackViewProps['describe']>;
 
+const TABLET_LIST_WIDTH_RATIO = 0.35;
 const EMPTY_DETAIL_LAYOUT: RouteLayout = { pane: 'detail' };
 
 /**
@@ -29,6 +32,12 @@ export function SplitStackView({
   const { state, descriptors, describe } = viewProps;
   const styles = useStyles();
   const isSplit = useIsSplitLayout();
+  const isTablet = useIsTabletLayout();
+  const { sizes } = useTheme();
+  const { width } = useWindowDimensions();
+  const listWidth = isTablet
+    ? clamp(Math.round(width * TABLET_LIST_WIDTH_RATIO), sizes.listPane, sizes.maxListPane)
+    : sizes.listPane;
   const isTabSelected = useIsFocused();
 
   const panes = state.routes.map((route) => getRouteLayout(route.name).pane);
@@ -90,9 +99,15 @@ export function SplitStackView({
   });
 
   const detailDescriptors = mapValues(screenDescriptors, (descriptor) => {
-    const { pane, emptyDetail: EmptyDetail } = getRouteLayout(descriptor.route.name);
+    const { pane, overview, emptyDetail: EmptyDetail } = getRouteLayout(descriptor.route.name);
     if (pane !== 'list') return descriptor;
-    const prompt = isSplit && <Screen>{EmptyDetail && <EmptyDetail />}</Screen>;
+    const empty = EmptyDetail && <EmptyDetail />;
+    const prompt =
+      isTablet && overview ? (
+        <OverviewScreen sectionNames={overview} empty={empty} />
+      ) : (
+        isSplit && <Screen>{empty}</Screen>
+      );
     return {
       ...descriptor,
       options: { headerShown: false, animation: 'none' as const, gestureEnabled: false },
@@ -108,7 +123,7 @@ export function SplitStackView({
         aria-hidden={!isTabSelected || !isListVisible}
         style={[
           styles.listPane,
-          isSplit && styles.splitListPane,
+          isSplit && [styles.splitListPane, { width: listWidth }],
           !isListVisible && styles.inactivePane,
         ]}
       >
@@ -129,7 +144,7 @@ export function SplitStackView({
         aria-hidden={!isTabSelected || !isDetailVisible}
         style={[
           StyleSheet.absoluteFill,
-          areBothPanesVisible && styles.splitDetailPane,
+          areBothPanesVisible && { left: listWidth },
           !isDetailVisible && styles.inactivePane,
         ]}
       >
@@ -143,15 +158,13 @@ export function SplitStackView({
   );
 }
 
-const useStyles = createStyles(({ borderWidths, colors, sizes }) => ({
+const useStyles = createStyles(({ borderWidths, colors }) => ({
   container: { flex: 1, backgroundColor: colors.background },
   opaqueContent: { backgroundColor: colors.background },
   listPane: { flex: 1 },
   splitListPane: {
-    width: sizes.listPane,
     borderRightWidth: borderWidths.thin,
     borderColor: colors.border,
   },
-  splitDetailPane: { left: sizes.listPane },
   inactivePane: { pointerEvents: 'none' },
 }));

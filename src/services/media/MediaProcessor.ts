@@ -9,6 +9,8 @@ export interface ImageVariant {
   isSquare?: boolean;
   /** Compresses only slightly. */
   isHighQuality?: boolean;
+  /** Keeps transparency in a format that every mail client shows. */
+  isPng?: boolean;
 }
 
 /** The encoders take at most 100 px, and an extreme aspect ratio crashes the one of iOS. */

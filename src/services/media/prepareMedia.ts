@@ -3,7 +3,7 @@ import type { LocalFile, LocalImage, PickedFile } from './LocalFile';
 import type { MediaProcessor } from './MediaProcessor';
 
 export interface UploadRequest {
-  kind: AttachmentKind | 'avatar' | 'cover';
+  kind: AttachmentKind | 'avatar' | 'cover' | 'logo';
   file: Omit<PickedFile, 'sizeBytes'>;
 }
 
@@ -16,6 +16,7 @@ interface PreparedMedia {
 const PHOTO_VARIANT = { maxEdgePx: 8192, maxPixelCount: 2048 * 2048 };
 const THUMBNAIL_VARIANT = { maxEdgePx: 4096, maxPixelCount: 800 * 600 };
 const AVATAR_VARIANT = { maxEdgePx: 640, isSquare: true };
+const LOGO_VARIANT = { maxEdgePx: 512, isPng: true };
 const COVER_VARIANT = { maxEdgePx: 4096, maxPixelCount: 1600 * 1200 };
 const FILE_VARIANT = { maxEdgePx: Infinity, isHighQuality: true };
 /** A list shows a still thumbnail of a larger animation. */
@@ -67,6 +68,8 @@ export async function prepareMedia(
       return { content: file };
     case 'file':
       return { content: await removeLocation(processor, file) };
+    case 'logo':
+      return { content: await processor.encodePhoto(file, LOGO_VARIANT) };
     case 'avatar':
       return { content: await processor.encodePhoto(file, AVATAR_VARIANT) };
     case 'cover': {

@@ -25,7 +25,7 @@ export async function uploadMedia(
   { onProgress = noop, onStored = noop, signal }: UploadObserver = {},
 ): Promise<UploadResult> {
   const { content, thumbnail } = await prepareMedia(mediaProcessor, request);
-  const namespace = request.kind === 'avatar' ? 'avatars' : 'uploads';
+  const namespace = request.kind === 'avatar' || request.kind === 'logo' ? 'avatars' : 'uploads';
   // The thumbnail is uploaded first, so that its failure cannot waste a large upload.
   const uploadedThumbnail = thumbnail && (await mediaStore.upload(thumbnail, noop, { signal }));
   if (uploadedThumbnail) onStored(uploadedThumbnail.url);

@@ -9,6 +9,7 @@ import { registerPushListeners } from './push.listeners';
 import { registerSessionListeners } from './session.listeners';
 import { registerSubscriptionListeners } from './subscriptions.listeners';
 import { registerVoiceListeners } from './voice.listeners';
+import { registerWelcomeListeners } from './welcome.listeners';
 
 export function registerListeners(startListening: AppStartListening): void {
   registerConnectivityListeners(startListening);
@@ -21,4 +22,5 @@ export function registerListeners(startListening: AppStartListening): void {
   registerOutboxListeners(startListening);
   registerPublicSettingsListeners(startListening);
   registerPushListeners(startListening);
+  registerWelcomeListeners(startListening);
 }

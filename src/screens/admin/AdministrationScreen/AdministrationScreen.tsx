@@ -71,6 +71,13 @@ export function AdministrationScreen(): ReactElement {
             hasChevron
             onPress={() => navigation.navigate('ProfileFields')}
           />
+          <ListRow
+            icon="color-palette-outline"
+            title={t('admin.appearance.title')}
+            subtitle={t('admin.appearance.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('Appearance')}
+          />
           <SignUpPolicyRow />
           <ListRow
             icon="time-outline"

@@ -1,6 +1,7 @@
 import { listFilledFields } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PasskeyOffer } from '../../../components/auth/PasskeyOffer';
 import { Card } from '../../../components/common/Card';
 import { CardSection } from '../../../components/common/CardSection';
 import { CountBadge } from '../../../components/common/CountBadge';
@@ -43,6 +44,7 @@ export function OwnProfileScreen(): ReactElement {
         filledFields={filledFields}
         action={<OwnProfileActions />}
       >
+        <PasskeyOffer />
         {account.isOrganizationAdmin && (
           <Card isPadded={false}>
             <RouteRow

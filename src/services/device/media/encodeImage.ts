@@ -56,7 +56,8 @@ export async function encodeImage(
 }
 
 export async function encodePhoto(file: LocalFile, variant: ImageVariant): Promise<LocalImage> {
-  const format = TRANSPARENT_MIMES.includes(file.mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const lossyFormat = TRANSPARENT_MIMES.includes(file.mime) ? SaveFormat.WEBP : SaveFormat.JPEG;
+  const format = variant.isPng ? SaveFormat.PNG : lossyFormat;
   try {
     return await runExclusively(() => encodeImage(file.uri, variant, format));
   } catch (error) {

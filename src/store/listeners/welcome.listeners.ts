@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import {
+  memberActivated,
+  selectSession,
+  welcomeDismissed,
+  welcomeRestored,
+} from '../../reducers/session.reducer';
+import type { AppStartListening } from '../storeTypes';
+
+const COLLECTION = 'prompts';
+const RECORD_ID = 'welcome';
+
+function logStorageError(error: unknown): void {
+  console.warn(`Cannot access ${COLLECTION}/${RECORD_ID}`, error);
+}
+
+/** Keeps the welcome across restarts, from profile setup until the member closes it. */
+export function registerWelcomeListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: memberActivated,
+    effect: async (
+      { payload: { memberId } },
+      { dispatch, getState, extra: { durableStorage } },
+    ) => {
+      try {
+        if (selectSession(getState()).isWelcomeShown)
+          await durableStorage.write(memberId, COLLECTION, RECORD_ID, {});
+        else if (await durableStorage.read(memberId, COLLECTION, RECORD_ID, z.object({})))
+          dispatch(welcomeRestored());
+      } catch (error) {
+        logStorageError(error);
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: welcomeDismissed,
+    effect: async (_action, { getState, extra: { durableStorage } }) => {
+      const { memberId } = selectSession(getState());
+      if (memberId !== null)
+        await durableStorage.remove(memberId, COLLECTION, RECORD_ID).catch(logStorageError);
+    },
+  });
+}
