@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './callableContract';
 export * from './callables';
 export * from './content';

@@ -20,6 +20,8 @@ test('a member swipes to reply, and pins a message that the other one then jumps
   const { mei, ada, channelId, path } = await createDirectChat();
   const getNote = await writeHistory(channelId, ada.id, 30);
   await writeReadCursor(ada.id, getNote(30));
+  const adaPage = await openApp(ada, { path });
+  await expect(getMessage(adaPage, 'Note 30.')).toBeInViewport();
   const meiPage = await openApp(mei, { path });
 
   await getMessage(meiPage, 'Note 3.').hover();
@@ -31,7 +33,6 @@ test('a member swipes to reply, and pins a message that the other one then jumps
   await expect(getComposer(meiPage)).toBeFocused();
   await chooseMessageAction(meiPage, 'Note 4.', 'Pin');
 
-  const adaPage = await openApp(ada, { path });
   const pinBar = adaPage.getByRole('button', { name: 'Pinned message Note 4.' });
   await pinBar.click();
   await expect(adaPage.getByTestId('marked-message')).toContainText('Note 4.');

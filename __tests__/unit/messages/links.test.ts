@@ -1,4 +1,4 @@
-import { getShareUrl } from '@clubroom/domain';
+import { getShareUrl, listWebUrls } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { extractShareTargets } from '../../../src/utils/extractShareTargets';
 import { splitLinks } from '../../../src/utils/splitLinks';
@@ -22,6 +22,10 @@ test.each([
     expected,
   );
   expect(segments.map((segment) => segment.text).join('')).toBe(text);
+});
+
+test('the links of Chat info omit a file name too', () => {
+  expect(listWebUrls('see Agenda.zip at example.org')).toEqual(['https://example.org']);
 });
 
 describe('extractShareTargets', () => {

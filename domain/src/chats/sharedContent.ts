@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array/uniq';
-import { find } from 'linkifyjs';
+import { splitAddresses } from '../addresses';
 import type { Content } from '../content';
 import type { Attachment, AttachmentKind } from '../media/attachment';
 import { getDisplayKind } from '../media/validateFile';
@@ -22,8 +22,9 @@ export function getSharedKind(attachment: Attachment): SharedKind | null {
 
 /** Lists the distinct http(s) URLs in `text`. One without a scheme gets `https`. */
 export function listWebUrls(text: string): string[] {
-  const urls = find(text, 'url', { defaultProtocol: 'https' }).map(({ href }) => href);
-  return uniq(urls.filter((url) => /^https?:\/\//i.test(url)));
+  return uniq(
+    splitAddresses(text).flatMap((segment) => (segment.kind === 'web' ? segment.href : [])),
+  );
 }
 
 export function listSharedKinds({
