@@ -6,6 +6,7 @@ import { saveIndexUsage } from '../indexes/indexUsage';
 runCommand(async (args) => {
   const playwrightArgs = ['test', ...args, '--project=e2e'];
   const stackCount = await startBrowserStacks(playwrightArgs);
-  await runProcess('playwright', playwrightArgs, { CLUBROOM_STACK_COUNT: String(stackCount) });
-  await saveIndexUsage('e2e', stackCount);
+  await runProcess('playwright', playwrightArgs, {
+    CLUBROOM_STACK_COUNT: String(stackCount),
+  }).finally(() => saveIndexUsage('e2e', stackCount));
 });

@@ -11,6 +11,7 @@ runCommand(async (args) => {
   const jestArgs = ['--config=jest.emulator.config.js', ...args];
   const stackCount = getStackCount(() => countTestFiles(jestArgs));
   await startTestStacks(stackCount);
-  await runProcess('jest', jestArgs, { CLUBROOM_STACK_COUNT: String(stackCount) });
-  await saveIndexUsage('emulator', stackCount);
+  await runProcess('jest', jestArgs, { CLUBROOM_STACK_COUNT: String(stackCount) }).finally(() =>
+    saveIndexUsage('emulator', stackCount),
+  );
 });

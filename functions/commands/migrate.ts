@@ -9,7 +9,8 @@ runOperatorCommand(async () => {
   const { values } = parseArgs({ options: { 'dry-run': { type: 'boolean', default: false } } });
   // Without `--` before it, npm consumes the option and passes it in the environment.
   const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
-  const { GCLOUD_PROJECT: projectId, FIRESTORE_EMULATOR_HOST: emulatorHost } = process.env;
+  const projectId = process.env.GCLOUD_PROJECT;
+  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
   // The credentials' default project may be another one than the operator intends.
   if (!projectId) throw new Error('GCLOUD_PROJECT is required: set it to the project to migrate.');
 

@@ -119,9 +119,9 @@ test('an event is in progress until its end', () => {
 });
 
 test('time zones are found by city and show the offset of the event date', () => {
-  expect(searchTimezones('new york', 'UTC')).toEqual(['America/New_York']);
-  expect(searchTimezones('São Paulo', 'UTC')).toEqual(['America/Sao_Paulo']);
-  expect(searchTimezones('', 'Asia/Tokyo')[0]).toBe('Asia/Tokyo');
+  expect(searchTimezones('new york', 'UTC')).toMatchObject([{ timezone: 'America/New_York' }]);
+  expect(searchTimezones('São Paulo', 'UTC')).toMatchObject([{ timezone: 'America/Sao_Paulo' }]);
+  expect(searchTimezones('', 'Asia/Tokyo')[0].timezone).toBe('Asia/Tokyo');
   expect(formatTimezone('America/New_York', Date.UTC(2027, 6))).toBe(
     'America/New York (UTC-04:00)',
   );

@@ -39,7 +39,7 @@ test('the directory entries of format version 1 decode to their members', () => 
   expect(entries).toHaveLength(members.filter(({ status }) => status !== 'deleted').length);
   for (const entry of entries) {
     expect(members.find(({ id }) => id === entry.id)).toMatchObject({
-      ...omit(entry, ['isJoinYearOnly']),
+      ...omit(entry, ['isJoinYearOnly', 'normalizedName']),
       joinedAt: expect.closeTo(entry.joinedAt, -1),
     });
   }

@@ -9,19 +9,19 @@ import type { AppStartListening } from '../storeTypes';
 export function registerPublicSettingsListeners(startListening: AppStartListening): void {
   startListening({
     matcher: isAnyOf(appStarted, connectivityChanged),
-    effect: async (action, { dispatch, getState }) => {
+    effect: async (action, api) => {
       if (appStarted.match(action))
-        await Promise.all([dispatch(restoreBrand()), dispatch(restorePublicSettings())]);
-      if (selectIsOnline(getState())) await dispatch(refreshPublicSettings());
+        await Promise.all([api.dispatch(restoreBrand()), api.dispatch(restorePublicSettings())]);
+      if (selectIsOnline(api.getState())) await api.dispatch(refreshPublicSettings());
     },
   });
 
   startListening({
     predicate: (_action, state, previousState) =>
       selectLiveAppearance(state) !== selectLiveAppearance(previousState),
-    effect: (_action, { dispatch, getState }) => {
-      const appearance = selectLiveAppearance(getState());
-      if (appearance) dispatch(applyBrand(toBrand(appearance)));
+    effect: (_action, api) => {
+      const appearance = selectLiveAppearance(api.getState());
+      if (appearance) api.dispatch(applyBrand(toBrand(appearance)));
     },
   });
 }
