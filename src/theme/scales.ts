@@ -21,6 +21,7 @@ export const sizes = {
   floatingButtonClearance: 88,
   cover: 168,
   coverThumbnail: 84,
+  barChart: 56,
   calendarDay: 40,
   calendarDot: 5,
   /** Fits a month of six weeks, so that the arrows stay in position between months. */

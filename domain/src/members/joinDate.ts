@@ -1,3 +1,4 @@
+import { countBy } from 'es-toolkit/array/countBy';
 import { DAY_MS } from '../time';
 import type { Member } from './member';
 
@@ -33,4 +34,20 @@ export function hasJoinYearOnly(member: MemberDates): boolean {
 
 export function isNewMember(joinedAt: number, nowMs: number): boolean {
   return nowMs - joinedAt <= NEW_MEMBER_PERIOD_DAYS * DAY_MS;
+}
+
+/**
+ * Counts the joins in each of the `weekCount` periods of 7 days that end at `nowMs`, oldest first.
+ * A join of which only the year is known belongs to no week.
+ */
+export function countWeeklyJoins(
+  members: readonly { joinedAt: number; isJoinYearOnly: boolean }[],
+  weekCount: number,
+  nowMs: number,
+): number[] {
+  const countsByAge: Partial<Record<number, number>> = countBy(
+    members.filter(({ isJoinYearOnly }) => !isJoinYearOnly),
+    ({ joinedAt }) => Math.floor((nowMs - joinedAt) / (7 * DAY_MS)),
+  );
+  return Array.from({ length: weekCount }, (_, index) => countsByAge[weekCount - 1 - index] ?? 0);
 }

@@ -10,6 +10,7 @@ import { useDeletionRequests, useReports } from '../../../hooks/admin/useAdminQu
 import { useRosterExport } from '../../../hooks/admin/useRosterExport';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { MemberGrowthCard } from './MemberGrowthCard';
 import { SignUpPolicyRow } from './SignUpPolicyRow';
 
 export function AdministrationScreen(): ReactElement {
@@ -39,6 +40,7 @@ export function AdministrationScreen(): ReactElement {
             onPress={() => navigation.navigate('DeletionRequests')}
           />
         </CardSection>
+        <MemberGrowthCard />
         <CardSection title={t('admin.sections.members')} isPadded={false}>
           <ListRow
             icon="people-outline"
