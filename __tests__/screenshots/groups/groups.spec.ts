@@ -17,12 +17,18 @@ const { groupAdmin, member, organizationAdmin } = TEST_LOGINS;
 
 test('Groups and the group page', async ({ openApp }) => {
   const page = await openApp(groupAdmin, { path: '/groups' });
-  await expect(page.getByRole('img', { name: '3 requests' })).toBeVisible();
+  await expect(page.getByText('3 requests')).toBeVisible();
+  await expect(page.getByText('You might like')).toBeVisible();
   await captureScreen(page, 'my-groups');
 
   await getRow(page, 'Book Circle').click();
   await expect(page.getByRole('article').first()).toBeVisible();
   await captureScreen(page, 'group-posts');
+  await page.getByRole('article').nth(1).evaluate((post) => post.scrollIntoView());
+  await captureScreen(page, 'group-collapsed');
+  await getTab(page, 'Members').click();
+  await expect(page.getByText('Group admin')).toBeVisible();
+  await captureScreen(page, 'group-members');
   await getTab(page, 'About').click();
   await captureScreen(page, 'group-about');
   await getButton(page, 'Back').click();

@@ -4,8 +4,10 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import type { ComponentPropsWithRef, ReactElement, Ref } from 'react';
+import { useContext, type ComponentPropsWithRef, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
+import { CoverHeaderContext } from '../../context/CoverHeaderContext';
+import { CoverScrollView } from './coverHeader/CoverScrollView';
 
 interface ListCellProps extends ComponentPropsWithRef<typeof View> {
   index: number;
@@ -30,5 +32,6 @@ function ListCell({ index, onLayout, ...viewProps }: ListCellProps): ReactElemen
 
 /** The FlashList that every screen uses. */
 export function AppList<TItem>(props: AppListProps<TItem>): ReactElement {
-  return <FlashList {...props} CellRendererComponent={ListCell} />;
+  const scrollComponent = useContext(CoverHeaderContext) ? CoverScrollView : undefined;
+  return <FlashList renderScrollComponent={scrollComponent} {...props} CellRendererComponent={ListCell} />;
 }

@@ -1,9 +1,12 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { CoverHeaderContext } from '../../context/CoverHeaderContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/getErrorMessage';
+import { CoverScrollView } from './coverHeader/CoverScrollView';
+import { PinnedView } from './coverHeader/PinnedView';
 import { EmptyState } from './EmptyState';
 import { InlineError } from './InlineError';
 import { Skeleton } from './Skeleton';
@@ -58,15 +61,16 @@ export function AsyncContent<TValue>({
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isBelowCover = useContext(CoverHeaderContext) !== null && !isInline;
   const hasContent = value !== null && value !== undefined && !isEmpty(value);
 
   function renderFailure(cause: unknown, onRetry?: () => unknown): ReactElement {
     if (isInline) return <InlineError error={cause} onRetry={onRetry} style={styles.error} />;
     if (hasContent) {
       return (
-        <ScrollView alwaysBounceVertical={false} style={styles.errorAboveList}>
+        <PinnedView style={styles.errorAboveList}><ScrollView alwaysBounceVertical={false}>
           <InlineError error={cause} onRetry={onRetry} />
-        </ScrollView>
+        </ScrollView></PinnedView>
       );
     }
     return (
@@ -80,12 +84,21 @@ export function AsyncContent<TValue>({
     );
   }
 
-  function renderContent(): ReactNode {
-    if (hasContent) return children(value);
+  function renderState(): ReactNode {
     if (error) return renderFailure(error, retry);
     if (!isLoading) return empty;
     if (isOnline) return skeleton;
     return <DelayedFailure skeleton={skeleton} failure={renderFailure({ code: 'offline' })} />;
+  }
+
+  function renderContent(): ReactNode {
+    if (hasContent) return children(value);
+    if (!isBelowCover) return renderState();
+    return (
+      <CoverScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.state}>
+        {renderState()}
+      </CoverScrollView>
+    );
   }
 
   return (
@@ -93,7 +106,7 @@ export function AsyncContent<TValue>({
       {hasContent && !!error && renderFailure(error, retry)}
       {renderContent()}
       {isStale && isOnline && !isLoading && !error && (
-        <Spinner label={t('common.updating')} style={styles.staleSpinner} />
+        <PinnedView style={styles.staleSpinner}><Spinner label={t('common.updating')} /></PinnedView>
       )}
     </View>
   );
@@ -101,9 +114,10 @@ export function AsyncContent<TValue>({
 
 const useStyles = createStyles(({ borderWidths, colors, radii, shadows, spacing }) => ({
   fill: { flex: 1 },
+  state: { flexGrow: 1 },
   error: { margin: spacing.md },
   // With large text in landscape, the message could otherwise leave no room for the list.
-  errorAboveList: { flexGrow: 0, maxHeight: '50%', margin: spacing.md, marginBottom: 0 },
+  errorAboveList: { maxHeight: '50%', margin: spacing.md, marginBottom: 0 },
   staleSpinner: {
     position: 'absolute',
     top: spacing.xs,

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles, MAX_BAR_FONT_SCALE, useTheme, type ColorName } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { CountBadge } from './CountBadge';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 
@@ -18,12 +20,17 @@ const LABEL_COLORS = {
   header: 'header',
 } as const satisfies Record<string, ColorName>;
 
+const PRESS_TRANSITION = { transitionProperty: 'transform', transitionDuration: 100 } as const;
+const PRESSED_SCALE = 0.96;
+
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   /** `secondary` is tonal. `header` is white, for the indigo header. */
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
+  /** Follows the label, such as unread messages. */
+  badge?: { count: number; label: string };
   isCompact?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
@@ -38,6 +45,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
+  badge,
   isCompact = false,
   isLoading = false,
   disabled = false,
@@ -50,6 +58,8 @@ export function Button({
   const { isLargeText } = useTheme();
   const isBlockedOffline = !useIsOnline() && requiresConnection;
   const isUnavailable = disabled || isBlockedOffline;
+  const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
   const color = LABEL_COLORS[variant];
 
   return (
@@ -57,17 +67,21 @@ export function Button({
       <AppPressable
         aria-label={accessibleLabel}
         aria-busy={isLoading}
-        accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : undefined}
+        accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : badge?.label}
         disabled={isUnavailable || isLoading}
         onPress={() => void onPress()}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
         style={styles.target}
       >
-        <View
+        <Animated.View
           style={[
             styles.pill,
             styles[variant],
             isCompact && styles.compact,
             isUnavailable && styles.disabled,
+            PRESS_TRANSITION,
+            { transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }] },
           ]}
         >
           {isLoading ? (
@@ -88,7 +102,8 @@ export function Button({
           >
             {label}
           </AppText>
-        </View>
+          {badge && <CountBadge count={badge.count} />}
+        </Animated.View>
       </AppPressable>
       {isBlockedOffline && !isCompact && (
         <AppText variant="caption" color="textSecondary" isCentered>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenFrameContext } from '../../context/ScreenContext';
 import { useIsSplitLayout } from '../../hooks/useIsSplitLayout';
 import { createStyles, useTheme } from '../../theme';
+import { CoverHeader, type CoverOptions } from './coverHeader/CoverHeader';
 import { FloatingButton } from './FloatingButton';
 import type { IconAction } from './IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -15,6 +16,8 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
   background?: 'background' | 'surface' | 'mediaBackground';
   /** A floating button, which moves into the header in the split layout. */
   primaryAction?: IconAction;
+  /** Its content is an `AppList`, an `AsyncContent` or a `CoverScrollView`. */
+  cover?: CoverOptions;
   offlineMessage?: string;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
@@ -24,6 +27,7 @@ interface ScreenLayoutProps extends ScreenHeaderProps {
 export function Screen({
   background = 'background',
   primaryAction,
+  cover,
   offlineMessage,
   footer,
   children,
@@ -41,6 +45,20 @@ export function Screen({
     paddingRight: edges.right ? insets.right : 0,
   };
   const headerColor = colors[background === 'mediaBackground' ? background : 'header'];
+  const bar = {
+    ...headerProps,
+    actions: primaryAction && isSplit ? [primaryAction, ...actions] : actions,
+    onBack: onBack === undefined ? goBack : onBack,
+  };
+  const banner = <StatusBanner message={offlineMessage} />;
+  const content = (
+    <View style={[styles.fill, sideInsets, { backgroundColor: colors[background] }]}>
+      <View style={styles.fill}>
+        {children}
+        {primaryAction && !isSplit && <FloatingButton {...primaryAction} />}
+      </View>
+    </View>
+  );
 
   // The bottom inset is outside KeyboardAvoidingView, so the keyboard covers it and leaves no gap.
   return (
@@ -54,20 +72,19 @@ export function Screen({
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[sideInsets, { paddingTop: insets.top, backgroundColor: headerColor }]}>
-          <ScreenHeader
-            {...headerProps}
-            actions={primaryAction && isSplit ? [primaryAction, ...actions] : actions}
-            onBack={onBack === undefined ? goBack : onBack}
-          />
-        </View>
-        <StatusBanner message={offlineMessage} />
-        <View style={[styles.fill, sideInsets, { backgroundColor: colors[background] }]}>
-          <View style={styles.fill}>
-            {children}
-            {primaryAction && !isSplit && <FloatingButton {...primaryAction} />}
-          </View>
-        </View>
+        {cover ? (
+          <CoverHeader {...cover} bar={bar} sideInsets={sideInsets} pinned={<>{banner}{cover.pinned}</>}>
+            {content}
+          </CoverHeader>
+        ) : (
+          <>
+            <View style={[sideInsets, { paddingTop: insets.top, backgroundColor: headerColor }]}>
+              <ScreenHeader {...bar} />
+            </View>
+            {banner}
+            {content}
+          </>
+        )}
         <View style={sideInsets}>{footer}</View>
       </KeyboardAvoidingView>
     </View>

@@ -21,6 +21,8 @@ export interface ScreenHeaderProps {
   actions?: readonly IconAction[];
   /** After the actions, such as a compact `header` button. */
   trailing?: ReactNode;
+  /** Gives each button a backing. */
+  isOverPicture?: boolean;
   /** Replaces the navigator's back action. Null hides the button. */
   onBack?: (() => void) | null;
 }
@@ -35,11 +37,13 @@ export function ScreenHeader({
   onTitlePress,
   actions = [],
   trailing,
+  isOverPicture,
   onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+  const buttonStyle = isOverPicture && styles.backedButton;
   const heading = (
     <>
       {leading}
@@ -82,6 +86,7 @@ export function ScreenHeader({
           label={t('common.back')}
           color="onHeader"
           onPress={onBack}
+          style={buttonStyle}
         />
       )}
       {onTitlePress ? (
@@ -92,20 +97,21 @@ export function ScreenHeader({
         <View style={styles.heading}>{heading}</View>
       )}
       {actions.map((action) => (
-        <IconButton key={action.label} {...action} color="onHeader" />
+        <IconButton key={action.label} {...action} color="onHeader" style={buttonStyle} />
       ))}
       {trailing}
     </View>
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: sizes.header,
     paddingHorizontal: spacing.xs,
   },
+  backedButton: { marginHorizontal: spacing.xs, backgroundColor: colors.scrim },
   withoutBackButton: { paddingLeft: spacing.lg },
   withoutActions: { paddingRight: spacing.lg },
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -14,9 +14,7 @@ export function SectionHeading({ title, isPadded = true }: SectionHeadingProps):
     <AppText
       role="heading"
       aria-level={2}
-      variant="small"
-      weight="semibold"
-      color="textSecondary"
+      weight="bold"
       style={isPadded ? styles.padded : styles.inset}
     >
       {title}

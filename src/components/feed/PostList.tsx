@@ -16,6 +16,7 @@ import { AppList } from '../common/AppList';
 import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
 import { Button } from '../common/Button';
+import { PinnedView } from '../common/coverHeader/PinnedView';
 import { Skeleton } from '../common/Skeleton';
 import { Spinner } from '../common/Spinner';
 import { EmptyGroupPosts } from './EmptyGroupPosts';
@@ -137,13 +138,12 @@ export function PostList({
             }
           />
           {posts.newPostCount > 0 && (
-            <Button
+            <PinnedView style={styles.newPostsButton}><Button
               isCompact
               icon="arrow-up"
               label={t('feed.newPosts', { count: posts.newPostCount })}
               onPress={posts.flushNewPosts}
-              style={styles.newPostsButton}
-            />
+            /></PinnedView>
           )}
         </>
       )}

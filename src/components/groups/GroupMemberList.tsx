@@ -24,28 +24,22 @@ interface GroupMemberListProps {
   getRowProps?: (membership: GroupMembership) => Partial<GroupMemberRowProps>;
 }
 
-/** The members of `group`, admins first, beneath a search across the whole group. */
-export function GroupMemberList({
+/** The members of `group` that match `query`, admins first. */
+export function GroupMemberResults({
   group,
+  query,
   shouldIncludeBans = false,
   shouldOmitAdmins = false,
   header,
   getRowProps,
-}: GroupMemberListProps): ReactElement {
+}: GroupMemberListProps & { query: string }): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const list = useGroupMemberList(group, query, shouldIncludeBans);
   const value = shouldOmitAdmins
     ? list.value?.filter((item) => typeof item !== 'string' && item.role !== 'admin')
     : list.value;
   const listProps = useSearchListProps<MemberListItem>(query);
   return (
-    <>
-      <SearchField
-        label={t('groups.members.search', { count: group.memberCount })}
-        value={query}
-        onChangeText={setQuery}
-      />
       <AsyncContent
         result={{ ...list, value }}
         empty={
@@ -83,6 +77,18 @@ export function GroupMemberList({
           />
         )}
       </AsyncContent>
+  );
+}
+
+/** The members of `group` beneath a search across the whole group. */
+export function GroupMemberList(props: GroupMemberListProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const label = t('groups.members.search', { count: props.group.memberCount });
+  return (
+    <>
+      <SearchField label={label} value={query} onChangeText={setQuery} />
+      <GroupMemberResults {...props} query={query} />
     </>
   );
 }

@@ -67,7 +67,8 @@ export const groups = {
     chat: 'Chat',
     openChat: 'Group chat',
     settings: 'Settings',
-    summaryWithAdmin: '{{summary}} · Run by {{names}}',
+    summaryWithAdmin_one: '{{summary}} · Run by {{name}}',
+    summaryWithAdmin_other: '{{summary}} · Run by {{name}} and others',
     newPost: 'New post',
     requestsWaiting_one: '{{count}} request to join is waiting.',
     requestsWaiting_other: '{{count}} requests to join are waiting.',
@@ -83,7 +84,6 @@ export const groups = {
     browse: 'Browse groups',
   },
   about: {
-    openChat: 'Open the chat',
     noDescription: 'This group has no description yet.',
     memberCount_one: '{{count}} member',
     memberCount_other: '{{count, number}} members',

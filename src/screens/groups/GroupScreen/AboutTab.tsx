@@ -3,42 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
-import { FormScrollView } from '../../../components/common/FormScrollView';
+import { CoverScrollView } from '../../../components/common/coverHeader/CoverScrollView';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { ListRow } from '../../../components/common/ListRow';
-import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { GROUP_VISIBILITY_ICONS } from '../../../constants/groupVisibilityIcons';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatMonthYear } from '../../../utils/formatDate';
 import { useStyles } from './styles';
 
-export function AboutTab({ group, isMember }: { group: Group; isMember: boolean }): ReactElement {
+export function AboutTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
-  const { name, description, visibility, memberCount, createdAt, chatChannelId } = group;
+  const { description, visibility, memberCount, createdAt } = group;
   return (
-    <FormScrollView>
-      <Card style={styles.introduction}>
-        <View style={styles.identity}>
-          <GroupAvatar group={group} size="lg" />
-          <AppText variant="title" style={styles.name}>
-            {name}
-          </AppText>
-        </View>
+    <CoverScrollView tabIndex={0}><View style={styles.about}>
+      <Card>
         {description === '' ? (
           <AppText color="textSecondary">{t('groups.about.noDescription')}</AppText>
         ) : (
           <LinkedText text={description} selectable />
-        )}
-        {isMember && (
-          <Button
-            icon="chatbubbles"
-            label={t('groups.about.openChat')}
-            onPress={() => navigation.navigate('Conversation', { channelId: chatChannelId })}
-          />
         )}
       </Card>
       <Card isPadded={false}>
@@ -56,6 +39,6 @@ export function AboutTab({ group, isMember }: { group: Group; isMember: boolean 
           title={t('groups.about.created', { date: formatMonthYear(createdAt) })}
         />
       </Card>
-    </FormScrollView>
+    </View></CoverScrollView>
   );
 }

@@ -1,13 +1,17 @@
 import { isRecentlyWidened, type Group } from '@clubroom/domain';
-import type { ReactElement } from 'react';
+import { compact } from 'es-toolkit/array/compact';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { SearchField } from '../../../components/common/SearchField';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { PostList } from '../../../components/feed/PostList';
-import { GroupMemberList } from '../../../components/groups/GroupMemberList';
+import { GroupCover } from '../../../components/groups/GroupCover';
+import { GroupMemberResults } from '../../../components/groups/GroupMemberList';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -15,6 +19,7 @@ import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { AboutTab } from './AboutTab';
+import { GroupSummary } from './GroupSummary';
 import { JoinBar } from './JoinBar';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
@@ -54,28 +59,42 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
 
 function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const { isMember, hasTabs, tab, selectTab, headerActions, primaryAction } = useGroupPage(group);
+  const { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction } = useGroupPage(group);
+  const [query, setQuery] = useState('');
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const pinned = hasTabs && (
+    <>
+      <TopTabs
+        tabs={GROUP_PAGE_TABS.map((key) => ({ key, label: t(`groups.page.tabs.${key}`) }))}
+        selectedKey={tab}
+        onSelect={selectTab}
+      />
+      {tab === 'members' && (
+        <SearchField label={t('groups.members.search', { count: group.memberCount })} value={query} onChangeText={setQuery} />
+      )}
+    </>
+  );
   return (
     <Screen
       title={group.name}
       subtitle={formatGroupSummary(group)}
       actions={headerActions}
       primaryAction={primaryAction}
+      cover={{
+        picture: <GroupCover group={group} isFullSize />,
+        renderSummary: (isCollapsed) => <GroupSummary group={group} isCollapsed={isCollapsed} {...shortcuts} />,
+        collapsedActions: compact([shortcuts.chat, shortcuts.settings]),
+        pinned,
+        isCollapseForced: tab === 'members' && (isKeyboardVisible || query !== ''),
+      }}
       background={tab === 'members' ? 'surface' : 'background'}
       footer={!isMember && <JoinBar group={group} />}
     >
-      {hasTabs && (
-        <TopTabs
-          tabs={GROUP_PAGE_TABS.map((key) => ({ key, label: t(`groups.page.tabs.${key}`) }))}
-          selectedKey={tab}
-          onSelect={selectTab}
-        />
-      )}
       {tab === 'posts' && (
         <PostList groupId={group.id} header={isMember && <GroupNotices group={group} />} />
       )}
-      {tab === 'members' && <GroupMemberList group={group} />}
-      {tab === 'about' && <AboutTab group={group} isMember={isMember} />}
+      {tab === 'members' && <GroupMemberResults group={group} query={query} />}
+      {tab === 'about' && <AboutTab group={group} />}
     </Screen>
   );
 }

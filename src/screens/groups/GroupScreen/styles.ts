@@ -1,8 +1,25 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ spacing }) => ({
-  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
-  introduction: { gap: spacing.lg },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  name: { flex: 1 },
+export const useStyles = createStyles(({ sizes, spacing }) => ({
+  fill: { flex: 1 },
+  summary: {
+    maxWidth: sizes.formMaxWidth,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  identity: { gap: spacing.xs, pointerEvents: 'none' },
+  members: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: spacing.xxl },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
+  shortcut: { flexGrow: 1 },
+  notice: { marginHorizontal: spacing.md, marginTop: spacing.md },
+  about: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    gap: spacing.md,
+    padding: spacing.md,
+  },
 }));

@@ -7,10 +7,13 @@ import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 
 export const GROUP_PAGE_TABS = ['posts', 'members', 'about'] as const;
 
 type GroupPageTab = (typeof GROUP_PAGE_TABS)[number];
+
+export type GroupShortcuts = Partial<Record<'chat' | 'settings', IconAction>>;
 
 interface GroupPageState {
   isMember: boolean;
@@ -18,6 +21,8 @@ interface GroupPageState {
   hasTabs: boolean;
   tab: GroupPageTab;
   selectTab: (tab: GroupPageTab) => void;
+  /** Buttons below the group's name. On a low screen they are among `headerActions` instead. */
+  shortcuts: GroupShortcuts;
   headerActions: IconAction[];
   primaryAction: IconAction | undefined;
 }
@@ -28,6 +33,7 @@ export function useGroupPage(group: Group): GroupPageState {
   const { showActionSheet } = useDialogs();
   const navigation = useAppNavigation();
   const account = useAccount();
+  const isCompactHeight = useIsCompactHeight();
   const { leave } = useDepartureActions(group);
   const [selectedTab, selectTab] = useState<GroupPageTab>('posts');
   const groupId = group.id;
@@ -35,17 +41,20 @@ export function useGroupPage(group: Group): GroupPageState {
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
 
+  const chat: IconAction = {
+    icon: 'chatbubbles-outline',
+    label: t('groups.page.openChat'),
+    onPress: () => navigation.navigate('Conversation', { channelId: group.chatChannelId }),
+  };
+  const settings: IconAction = {
+    icon: 'settings-outline',
+    label: t('groups.settings.title'),
+    onPress: () => navigation.navigate('GroupSettings', { groupId }),
+  };
+  const roleShortcuts = { ...(isMember && { chat }), ...(isGroupAdmin(account, groupId) && { settings }) };
+  const shortcuts = isCompactHeight ? {} : roleShortcuts;
   const headerActions = compact<IconAction | false>([
-    isMember && {
-      icon: 'chatbubbles-outline',
-      label: t('groups.page.openChat'),
-      onPress: () => navigation.navigate('Conversation', { channelId: group.chatChannelId }),
-    },
-    isGroupAdmin(account, groupId) && {
-      icon: 'settings-outline',
-      label: t('groups.settings.title'),
-      onPress: () => navigation.navigate('GroupSettings', { groupId }),
-    },
+    ...(isCompactHeight ? Object.values(roleShortcuts) : []),
     isMember && {
       icon: 'ellipsis-horizontal',
       label: t('common.moreOptions'),
@@ -59,5 +68,5 @@ export function useGroupPage(group: Group): GroupPageState {
   };
   const primaryAction = isMember && tab === 'posts' ? composeAction : undefined;
 
-  return { isMember, hasTabs, tab, selectTab, headerActions, primaryAction };
+  return { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction };
 }

@@ -46,7 +46,7 @@ export function GroupSettingsScreen({
             <DetailsTab group={group} />
           </View>
           {tab === 'members' && <MembersTab group={group} />}
-          {tab === 'requests' && <RequestsTab group={group} />}
+          {tab === 'requests' && <View style={styles.requests}><RequestsTab group={group} /></View>}
           {tab === 'activity' && <AuditLog groupId={groupId} />}
         </>
       )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
 import { GroupMemberRow } from '../../../components/groups/GroupMemberRow';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { formatDateTime } from '../../../utils/formatDate';
@@ -28,18 +29,14 @@ export function RequestRow({
   const { memberId, joinedAt, requestNote } = request;
   const { displayName: name } = useMemberSummary(memberId);
   return (
-    <View style={styles.request}>
+    <Card isPadded={false} style={styles.request}>
       <GroupMemberRow
         membership={request}
         subtitle={t('groups.settings.requests.asked', { date: formatDateTime(joinedAt) })}
         action={<MemberMenuButton memberId={memberId} isBusy={isBusy} onPress={onOpenMenu} />}
       />
       <View style={styles.requestBody}>
-        {requestNote !== null && (
-          <View style={styles.requestNote}>
-            <AppText variant="small">{requestNote}</AppText>
-          </View>
-        )}
+        {requestNote !== null && <AppText>{requestNote}</AppText>}
         <DecisionButtons
           disabled={isBusy}
           getButtonProps={(decision) => ({
@@ -49,6 +46,6 @@ export function RequestRow({
           })}
         />
       </View>
-    </View>
+    </Card>
   );
 }

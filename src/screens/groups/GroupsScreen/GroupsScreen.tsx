@@ -1,24 +1,22 @@
-import { isGroupMember, type Group } from '@clubroom/domain';
+import type { Group } from '@clubroom/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { AppList } from '../../../components/common/AppList';
 import { AsyncContent } from '../../../components/common/AsyncContent';
-import { CountBadge } from '../../../components/common/CountBadge';
 import { EmptyState } from '../../../components/common/EmptyState';
 import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { SearchField } from '../../../components/common/SearchField';
-import { Tag } from '../../../components/common/Tag';
 import { TopTabs } from '../../../components/common/TopTabs';
-import { GroupRow } from '../../../components/groups/GroupRow';
-import { useJoinOption } from '../../../hooks/groups/useJoinOption';
-import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
+import { GroupCard } from './GroupCard';
 import { useStyles } from './styles';
+import { SuggestedGroups } from './SuggestedGroups';
 import { useGroupList, type GroupListTab } from './useGroupList';
 
 interface EmptyGroupListProps {
@@ -45,25 +43,6 @@ function EmptyGroupList({ tab, isSearching, onSelectTab }: EmptyGroupListProps):
   );
 }
 
-function OwnRequestTag({ group }: { group: Group }): ReactElement | null {
-  const { t } = useTranslation();
-  const { type } = useJoinOption(group);
-  if (type === 'pending') return <Tag label={t('groups.list.pending')} tint="amber" />;
-  return type === 'cooldown' ? <Tag label={t('groups.list.declined')} tint="neutral" /> : null;
-}
-
-/** Shows the state of the member's own request, or counts those that await them as admin. */
-function RequestIndicator({ group }: { group: Group }): ReactElement {
-  const { t } = useTranslation();
-  const count = usePendingRequestCount(group.id);
-  const isMember = isGroupMember(useAccount(), group.id);
-  return group.visibility === 'request' && !isMember ? (
-    <OwnRequestTag group={group} />
-  ) : (
-    <CountBadge count={count} label={t('groups.list.requestCount', { count })} />
-  );
-}
-
 const TABS: GroupListTab[] = ['mine', 'discover'];
 
 export function GroupsScreen({
@@ -75,6 +54,7 @@ export function GroupsScreen({
   const styles = useStyles();
   const { isOrganizationAdmin } = useAccount();
   const [query, setQuery] = useState('');
+  const [isSearchRequested, setIsSearchRequested] = useState(false);
   const tab = route.params?.tab ?? 'mine';
   const selectTab = (nextTab: GroupListTab): void => setParams({ tab: nextTab });
   const groups = useGroupList(tab, query);
@@ -86,24 +66,32 @@ export function GroupsScreen({
     requiresConnection: true,
     onPress: () => navigation.navigate('CreateGroup'),
   };
+  const isSearching = query.trim() !== '';
+  const hasSearchField = tab === 'discover' || isSearchRequested || query !== '';
+  const searchAction: IconAction = {
+    icon: 'search',
+    label: t('groups.list.search'),
+    onPress: () => setIsSearchRequested(true),
+  };
+  const suggestions = tab === 'mine' && !isSearching ? <SuggestedGroups onSeeAll={() => selectTab('discover')} /> : null;
 
   return (
     <Screen
       title={t('groups.list.title')}
       hasLargeTitle
-      background="surface"
+      actions={hasSearchField ? [] : [searchAction]}
       primaryAction={isOrganizationAdmin ? createAction : undefined}
     >
-      <SearchField label={t('groups.list.search')} value={query} onChangeText={setQuery} />
       <TopTabs
         tabs={TABS.map((key) => ({ key, label: t(`groups.list.tabs.${key}`) }))}
         selectedKey={tab}
         onSelect={selectTab}
       />
+      {hasSearchField && <SearchField label={t('groups.list.search')} autoFocus={isSearchRequested} value={query} onChangeText={setQuery} style={styles.search} />}
       <AsyncContent
         result={groups}
         empty={
-          <EmptyGroupList tab={tab} isSearching={query.trim() !== ''} onSelectTab={selectTab} />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}><EmptyGroupList tab={tab} isSearching={isSearching} onSelectTab={selectTab} />{suggestions}</ScrollView>
         }
       >
         {(data) => (
@@ -111,14 +99,8 @@ export function GroupsScreen({
             {...listProps}
             data={data}
             keyExtractor={({ id }) => id}
-            renderItem={({ item: group }) => (
-              <GroupRow
-                group={group}
-                query={query}
-                hasDescription={tab === 'discover' || query !== ''}
-                trailing={<RequestIndicator group={group} />}
-              />
-            )}
+            renderItem={({ item: group }) => <GroupCard group={group} query={query} />}
+            ListFooterComponent={suggestions}
             contentContainerStyle={styles.list}
           />
         )}

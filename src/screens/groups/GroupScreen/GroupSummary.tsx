@@ -1,0 +1,71 @@
+import type { Group } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Button } from '../../../components/common/Button';
+import { AvatarStack } from '../../../components/members/AvatarStack';
+import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
+import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
+import { useAppSelector } from '../../../hooks/useAppStore';
+import { selectUnreadCount } from '../../../store/chats/channelSelectors';
+import { formatGroupSummary } from '../../../utils/groups/groupTexts';
+import { useStyles } from './styles';
+import type { GroupShortcuts } from './useGroupPage';
+
+interface GroupSummaryProps extends GroupShortcuts {
+  group: Group;
+  /** Disables the buttons, which are then out of view. */
+  isCollapsed: boolean;
+}
+
+export function GroupSummary({ group, chat, settings, isCollapsed }: GroupSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const memberIds = useRecentMemberIds(group);
+  const admins = useMemberSummaries(useRecentMemberIds(group, 'admin'));
+  const unreadCount = useAppSelector((state) => selectUnreadCount(state, group.chatChannelId));
+  const summary = formatGroupSummary(group);
+  const adminName = admins.at(-1)?.displayName;
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.identity}>
+        <AppText role="heading" variant="title" numberOfLines={3}>
+          {group.name}
+        </AppText>
+        <View style={styles.members}>
+          <AvatarStack memberIds={memberIds} />
+          <AppText variant="small" color="textSecondary" style={styles.fill}>
+            {adminName
+              ? t('groups.page.summaryWithAdmin', { summary, name: adminName, count: admins.length })
+              : summary}
+          </AppText>
+        </View>
+      </View>
+      {chat && (
+        <View style={styles.shortcuts}>
+          <Button
+            icon="chatbubbles"
+            label={t('groups.page.chat')}
+            aria-label={chat.label}
+            badge={unreadCount > 0 ? { count: unreadCount, label: t('chats.unreadCount', { count: unreadCount }) } : undefined}
+            disabled={isCollapsed}
+            onPress={chat.onPress}
+            style={styles.shortcut}
+          />
+          {settings && (
+            <Button
+              {...settings}
+              variant="secondary"
+              label={t('groups.page.settings')}
+              aria-label={settings.label}
+              disabled={isCollapsed}
+              style={styles.shortcut}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import { isGroupMember, type Group } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
+import { Card } from '../../../components/common/Card';
+import { Tag } from '../../../components/common/Tag';
+import { GroupCover } from '../../../components/groups/GroupCover';
+import { AvatarStack } from '../../../components/members/AvatarStack';
+import { HighlightedText } from '../../../components/search/HighlightedText';
+import { useJoinOption } from '../../../hooks/groups/useJoinOption';
+import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
+import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { formatGroupSummary } from '../../../utils/groups/groupTexts';
+import { useStyles } from './styles';
+
+export function OwnRequestTag({ group }: { group: Group }): ReactElement | null {
+  const { t } = useTranslation();
+  const { type } = useJoinOption(group);
+  if (type === 'pending') return <Tag label={t('groups.list.pending')} tint="amber" />;
+  return type === 'cooldown' ? <Tag label={t('groups.list.declined')} tint="neutral" /> : null;
+}
+
+/** Shows the state of the member's own request, or counts those that await them as admin. */
+function RequestTag({ group }: { group: Group }): ReactElement | null {
+  const { t } = useTranslation();
+  const count = usePendingRequestCount(group.id);
+  const isMember = isGroupMember(useAccount(), group.id);
+  if (group.visibility === 'request' && !isMember) return <OwnRequestTag group={group} />;
+  return count > 0 ? <Tag label={t('groups.list.requestCount', { count })} tint="brand" /> : null;
+}
+
+/** Opens the group's page, and highlights the matches of `query`. */
+export function GroupCard({ group, query }: { group: Group; query: string }): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const memberIds = useRecentMemberIds(group);
+  const params = { groupId: group.id };
+  return (
+    <Card
+      isSelected={useIsRouteSelected('Group', params)}
+      onPress={() => navigation.navigate('Group', params)}
+      style={styles.card}
+    >
+      <View style={styles.thumbnail}>
+        <GroupCover group={group} />
+      </View>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.name}>
+            <HighlightedText text={group.name} query={query} isFuzzy />
+          </AppText>
+          <RequestTag group={group} />
+        </View>
+        {group.description !== '' && (
+          <AppText variant="small" color="textSecondary" numberOfLines={query === '' ? 1 : 2}>
+            <HighlightedText text={group.description} query={query} />
+          </AppText>
+        )}
+        <View style={styles.members}>
+          <AvatarStack memberIds={memberIds} />
+          <AppText variant="caption" color="textSecondary" style={styles.fill}>
+            {formatGroupSummary(group)}
+          </AppText>
+        </View>
+      </View>
+    </Card>
+  );
+}
