@@ -10,7 +10,8 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
-  useReducedMotion: jest.fn(() => false),
+  // A sheet then leaves without a timer.
+  useReducedMotion: jest.fn(() => true),
 }));
 jest.mock(
   'react-native-safe-area-context',

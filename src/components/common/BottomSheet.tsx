@@ -1,129 +1,40 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, useTheme } from '../../theme';
-import { AppText } from './AppText';
-import { Button, type ButtonProps } from './Button';
-import { SheetHandle } from './SheetHandle';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { DialogModal, type DialogModalProps } from './dialogs/DialogModal';
+import { SHEET_EXIT_DURATION_MS, SheetPanel, type SheetContentProps } from './dialogs/SheetPanel';
 
-const ENTRANCE_TIMING = { animationDuration: 180, animationTimingFunction: 'ease-out' } as const;
-const FADE_IN = { ...ENTRANCE_TIMING, animationName: { from: { opacity: 0 } } };
-const SLIDE_IN = {
-  ...ENTRANCE_TIMING,
-  animationName: { from: { transform: [{ translateY: 96 }] } },
-};
-
-interface BottomSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-  title?: string;
-  /** `scroll` fits and scrolls the content. `fill` takes the full height, for a virtualized list. */
-  layout?: 'scroll' | 'fill';
-  /** Adds the padding and gaps of a form. */
-  isPadded?: boolean;
-  /** The sheet has left the screen. Not called on Android. */
-  onDismiss?: () => void;
-  /** A text button beside the title. */
-  headerAction?: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>;
-  /** Stays below the scrolling content. */
-  footer?: ReactNode;
-  children: ReactNode;
-}
-
+/**
+ * The modal supplies the dialog role and the back button, and outlasts `isVisible` for the exit. A
+ * timer ends it, because the library reports no end for a sheet that closes before its layout.
+ */
 export function BottomSheet({
-  isVisible,
-  onClose,
-  title,
-  layout = 'scroll',
-  isPadded,
   onDismiss,
-  headerAction,
-  footer,
-  children,
-}: BottomSheetProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  // A long title in large text could fill the sheet and leave the buttons out of reach.
-  const isHeadingScrollable = useTheme().isLargeText && layout === 'scroll';
-  const heading = !!title && (
-    <View style={styles.heading}>
-      <AppText role="heading" variant="headline" style={styles.title}>
-        {title}
-      </AppText>
-      {headerAction && <Button variant="text" isCompact {...headerAction} />}
-    </View>
-  );
+  ...panelProps
+}: DialogModalProps & SheetContentProps): ReactElement {
+  const { isVisible, title, onClose } = panelProps;
+  const isMotionReduced = useReducedMotion();
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  const [isExiting, setIsExiting] = useState(false);
+  const [openCount, setOpenCount] = useState(0);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    setIsExiting(!isVisible && !isMotionReduced);
+    if (isVisible) setOpenCount(openCount + 1);
+  }
+
+  useEffect(() => {
+    if (!isExiting) return;
+    const timer = setTimeout(() => setIsExiting(false), SHEET_EXIT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isExiting]);
+
+  function closeSheet(): void {
+    if (isVisible) onClose();
+  }
+
   return (
-    <Modal
-      visible={isVisible}
-      accessibilityLabel={title ?? t('common.moreOptions')}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, { paddingTop: insets.top }]}
-      >
-        <Animated.View style={[StyleSheet.absoluteFill, FADE_IN]}>
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={styles.scrim}
-          />
-        </Animated.View>
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            layout === 'fill' && styles.fill,
-            { paddingBottom: insets.bottom },
-            SLIDE_IN,
-          ]}
-        >
-          <SheetHandle onClose={onClose}>{!isHeadingScrollable && heading}</SheetHandle>
-          {layout === 'fill' ? (
-            children
-          ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {isHeadingScrollable && heading}
-              <View style={isPadded && styles.padded}>{children}</View>
-            </ScrollView>
-          )}
-          {!!footer && <View style={[styles.padded, styles.content]}>{footer}</View>}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <DialogModal isVisible={isVisible || isExiting} title={title} onClose={closeSheet} onDismiss={onDismiss}>
+      <SheetPanel key={openCount} {...panelProps} onClose={closeSheet} />
+    </DialogModal>
   );
 }
-
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
-  sheet: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    marginTop: spacing.xl,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  fill: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  content: { paddingBottom: spacing.lg },
-  padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
-}));

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CoverHeaderContext } from '../../../context/CoverHeaderContext';
 import { createStyles } from '../../../theme';
 
 export interface DialogModalProps {
@@ -34,7 +35,7 @@ export function DialogModal({
       onDismiss={onDismiss}
     >
       {/* On Android a modal lies outside the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}><CoverHeaderContext value={null}>{children}</CoverHeaderContext></GestureHandlerRootView>
     </Modal>
   );
 }

@@ -12,6 +12,7 @@ import { ActionList, type ActionHandlers } from './ActionList';
 import { AnchoredMenu } from './AnchoredMenu';
 import { Confirmation } from './Confirmation';
 import { DialogModal } from './DialogModal';
+import { SHEET_EXIT_DURATION_MS } from './SheetPanel';
 
 interface Dialog {
   Container: typeof BottomSheet | typeof DialogModal;
@@ -20,7 +21,7 @@ interface Dialog {
   cancel: () => void;
 }
 
-const WINDOW_FOCUS_TIMEOUT_MS = 500;
+const WINDOW_FOCUS_TIMEOUT_MS = SHEET_EXIT_DURATION_MS + 500;
 
 /**
  * An Android modal is a window of its own, and a window without the focus cannot show the keyboard.
