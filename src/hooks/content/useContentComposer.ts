@@ -24,6 +24,7 @@ import { useAttachmentUploads, type AttachmentUploads } from '../media/useAttach
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useDiscardPrompt } from '../useDiscardPrompt';
 import { useIsOnline } from '../useIsOnline';
+import { useServices } from '../useServices';
 
 interface ComposerOptions {
   /** Names the draft of new content. An edit has a draft of its own. */
@@ -55,6 +56,7 @@ export function useContentComposer({
 }: ComposerOptions): ContentComposer {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const { haptics } = useServices();
   const isEdit = original !== null;
   const key = isEdit ? `edit/${original.id}` : draftKey;
   const storedDraft = useAppSelector((state) => selectDraft(state, key));
@@ -96,6 +98,7 @@ export function useContentComposer({
     if (openKeyRef.current !== key) return;
     // The composers of comments and messages stay open, and must prompt again for the next edit.
     if (destination.kind === 'post') allowLeaving();
+    haptics.play('send');
     onQueued();
   }
 

@@ -10,6 +10,7 @@ import { useIsScreenVisible } from '../../../../hooks/useIsScreenVisible';
 import type { ConversationRow } from '../rows/ConversationRow';
 import { MessageRow } from '../rows/MessageRow';
 import { NoticeRow } from '../rows/NoticeRow';
+import { SendMotion } from '../rows/SendMotion';
 import { DaySeparator, UnreadSeparator } from '../rows/Separators';
 import { ShowNewestButton } from './ShowNewestButton';
 import { useStyles } from './styles';
@@ -65,12 +66,12 @@ function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): Re
   if (item.type === 'notice') return <NoticeRow actorId={item.actorId} notice={item.notice} />;
   if (item.type === 'unread') return <UnreadSeparator count={item.count} />;
   return (
-    <MessageRow
+    <SendMotion row={item}><MessageRow
       message={item.message}
       status={item.status}
       isFirstInRun={item.isFirstInRun}
       isMarked={item.key === extraData}
-    />
+    /></SendMotion>
   );
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppPressable } from '../../../../components/common/AppPressable';
 import { AppText } from '../../../../components/common/AppText';
+import { Entrance } from '../../../../components/common/Entrance';
 import { MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { formatCount } from '../../../../utils/formatNumber';
 import { useConversation } from '../ConversationContext';
@@ -21,7 +22,7 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
   const { t } = useTranslation();
   const styles = useStyles();
   const { isClosed, toggleReaction } = useConversation();
-  const { ownEmoji, canReact } = useOwnReaction(message);
+  const { ownEmoji, canReact, isChanged } = useOwnReaction(message);
 
   return (
     <View style={styles.pills}>
@@ -29,6 +30,18 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
         const count = message.reactionCounts[emoji];
         if (count === undefined) return null;
         const isOwn = emoji === ownEmoji;
+        const pill = (
+            <View style={[styles.pill, isOwn && styles.selected]}>
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color={isOwn ? 'primaryText' : 'text'}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {`${emoji} ${formatCount(count)}`}
+              </AppText>
+            </View>
+);
         return (
           <AppPressable
             key={emoji}
@@ -42,16 +55,7 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
             onLongPress={onOpenMenu}
             style={styles.pillTarget}
           >
-            <View style={[styles.pill, isOwn && styles.selected]}>
-              <AppText
-                variant="caption"
-                weight="semibold"
-                color={isOwn ? 'primaryText' : 'text'}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {`${emoji} ${formatCount(count)}`}
-              </AppText>
-            </View>
+{isOwn && isChanged ? <Entrance effect="pop">{pill}</Entrance> : pill}
           </AppPressable>
         );
       })}
