@@ -39,7 +39,8 @@ export const test = baseTest.extend<Fixtures>({
     const errors: string[] = [];
 
     await provide(async (member, { path, preparePage, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
+      // A sheet that animates out would keep the focus from the field that a test fills next.
+      const context = await browser.newContext({ reducedMotion: 'reduce', ...contextOptions });
       contexts.push(context);
       context.on('weberror', (event) => errors.push(event.error().stack || String(event.error())));
       context.on('console', (message) => {

@@ -3,6 +3,17 @@ require('react-native-gesture-handler/jestSetup');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+// The library needs the real Reanimated, and its own mock omits the handle, which holds the title.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { createElement } = require('react');
+  const { ScrollView, View } = require('react-native');
+  return {
+    __esModule: true,
+    default: ({ handleComponent, children }) =>
+      createElement(View, null, createElement(handleComponent), children),
+    BottomSheetScrollView: ScrollView,
+  };
+});
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -25,7 +25,6 @@ export function GroupSummary({ group, chat, settings, isCollapsed }: GroupSummar
   const memberIds = useRecentMemberIds(group);
   const admins = useMemberSummaries(useRecentMemberIds(group, 'admin'));
   const unreadCount = useAppSelector((state) => selectUnreadCount(state, group.chatChannelId));
-  const summary = formatGroupSummary(group);
   const adminName = admins.at(-1)?.displayName;
 
   return (
@@ -36,11 +35,14 @@ export function GroupSummary({ group, chat, settings, isCollapsed }: GroupSummar
         </AppText>
         <View style={styles.members}>
           <AvatarStack memberIds={memberIds} />
-          <AppText variant="small" color="textSecondary" style={styles.fill}>
-            {adminName
-              ? t('groups.page.summaryWithAdmin', { summary, name: adminName, count: admins.length })
-              : summary}
-          </AppText>
+          <View style={styles.fill}>
+            <AppText variant="small" color="textSecondary">{formatGroupSummary(group)}</AppText>
+            {!!adminName && (
+              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                {t('groups.page.admins', { name: adminName, count: admins.length })}
+              </AppText>
+            )}
+          </View>
         </View>
       </View>
       {chat && (

@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ sizes, spacing }) => ({
+export const useStyles = createStyles(({ sizes, spacing, typography }) => ({
   fill: { flex: 1 },
   summary: {
     maxWidth: sizes.formMaxWidth,
@@ -11,7 +11,7 @@ export const useStyles = createStyles(({ sizes, spacing }) => ({
     pointerEvents: 'box-none',
   },
   identity: { gap: spacing.xs, pointerEvents: 'none' },
-  members: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: spacing.xxl },
+  members: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: typography.small.lineHeight + typography.caption.lineHeight },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
   shortcut: { flexGrow: 1 },
   notice: { marginHorizontal: spacing.md, marginTop: spacing.md },
