@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { use, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { App } from '../App';
+import { cancelClickAfterSheetDrag } from './browser/cancelClickAfterSheetDrag';
 import { followBrowserFontScale } from './browser/followBrowserFontScale';
 import './browser/preview.css';
 import { restorePickedFiles } from './media/browser/pickedFiles';
@@ -11,7 +12,10 @@ import { createDevServices } from './services/createDevServices';
 import { applyLaunchOptions } from './testLogins/applyLaunchOptions';
 import { TestLoginBar } from './testLogins/TestLoginBar';
 
-if (Platform.OS === 'web') followBrowserFontScale();
+if (Platform.OS === 'web') {
+  followBrowserFontScale();
+  cancelClickAfterSheetDrag();
+}
 
 const services = createDevServices();
 const launchOptions = applyLaunchOptions(services.firebase.auth);

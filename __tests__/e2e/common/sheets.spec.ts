@@ -2,7 +2,9 @@ import { createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
-  test(`a sheet follows a drag, survives a rotation and runs its action (motion: ${reducedMotion})`, async ({ openApp }) => {
+  test(`a sheet follows a drag, survives a rotation and runs its action (motion: ${reducedMotion})`, async ({
+    openApp,
+  }) => {
     const [admin, member] = await createTestMembers([{}, {}]);
     const group = await createTestGroup({ admins: [admin], members: [member] });
     const page = await openApp(member, { path: `/groups/${group.id}`, reducedMotion });
@@ -15,7 +17,9 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await title.hover();
     const restingTop = await getTitleTop();
     await page.mouse.down();
-    await page.mouse.move(VIEWPORTS.portrait.width / 2, VIEWPORTS.portrait.height - 1, { steps: 20 });
+    await page.mouse.move(VIEWPORTS.portrait.width / 2, VIEWPORTS.portrait.height - 1, {
+      steps: 20,
+    });
     await expect.poll(getTitleTop).toBeGreaterThan(restingTop + 50);
     await page.mouse.up();
     await expect(dialog).toBeHidden();

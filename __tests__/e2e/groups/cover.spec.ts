@@ -8,7 +8,9 @@ import { getRow, getTab } from './groupSteps';
 
 const SIGNED_IMAGE_SELECTOR = 'img[src*="/uploads/"]';
 
-test('an admin sets a cover, which a member sees in the lists and in the collapsing header', async ({ openApp }) => {
+test('an admin sets a cover, which a member sees in the lists and in the collapsing header', async ({
+  openApp,
+}) => {
   const [admin, member] = await createTestMembers([{}, {}]);
   const group = await createTestGroup({ admins: [admin], members: [member] });
   await storeFeedContent(range(8).map(() => buildPost({ groupId: group.id, authorId: admin.id })));

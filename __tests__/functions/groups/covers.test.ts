@@ -16,7 +16,11 @@ async function uploadCover(member: Caller) {
 
 async function createGroupWithCover() {
   const [admin, member] = await Promise.all([createCaller(), createCaller()]);
-  const group = await createTestGroup({ admins: [admin], members: [member], visibility: 'request' });
+  const group = await createTestGroup({
+    admins: [admin],
+    members: [member],
+    visibility: 'request',
+  });
   const cover = await uploadCover(admin);
   await admin.call('updateGroup', { groupId: group.id, cover });
   return { admin, member, group, cover };
@@ -48,9 +52,15 @@ test('only a group admin sets a cover, and only from their own uploads', async (
   const { admin, member, group, cover } = await createGroupWithCover();
   const foreignCover = await uploadCover(member);
   const groupId = group.id;
-  await expectErrorCode(member.call('updateGroup', { groupId, cover: foreignCover }), 'permission_denied');
+  await expectErrorCode(
+    member.call('updateGroup', { groupId, cover: foreignCover }),
+    'permission_denied',
+  );
   for (const forgedCover of [foreignCover, { ...cover, thumbnailUrl: foreignCover.url }]) {
-    await expectErrorCode(admin.call('updateGroup', { groupId, cover: forgedCover }), 'invalid_input');
+    await expectErrorCode(
+      admin.call('updateGroup', { groupId, cover: forgedCover }),
+      'invalid_input',
+    );
   }
   expect(await readAuditLog(group)).toEqual([[admin.id, 'group_cover_changed', null]]);
 });

@@ -24,7 +24,10 @@ test('Groups and the group page', async ({ openApp }) => {
   await getRow(page, 'Book Circle').click();
   await expect(page.getByRole('article').first()).toBeVisible();
   await captureScreen(page, 'group-posts');
-  await page.getByRole('article').first().evaluate((post) => post.scrollIntoView());
+  await page
+    .getByRole('article')
+    .first()
+    .evaluate((post) => post.scrollIntoView());
   await captureScreen(page, 'group-collapsed');
   await getTab(page, 'Members').click();
   await expect(page.getByText('Group admin')).toBeVisible();

@@ -77,7 +77,12 @@ describe('isSameGroupName', () => {
 });
 
 describe('groupDetailsSchema', () => {
-  const details = { name: '😀'.repeat(100), description: '😀'.repeat(2000), visibility: 'hidden', cover: null };
+  const details = {
+    name: '😀'.repeat(100),
+    description: '😀'.repeat(2000),
+    visibility: 'hidden',
+    cover: null,
+  };
 
   it('accepts text at the limits', () => {
     expect(groupDetailsSchema.parse(details)).toEqual(details);

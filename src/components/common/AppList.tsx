@@ -33,5 +33,11 @@ function ListCell({ index, onLayout, ...viewProps }: ListCellProps): ReactElemen
 /** The FlashList that every screen uses. */
 export function AppList<TItem>(props: AppListProps<TItem>): ReactElement {
   const scrollComponent = useContext(CoverHeaderContext) ? CoverScrollView : undefined;
-  return <FlashList renderScrollComponent={scrollComponent} {...props} CellRendererComponent={ListCell} />;
+  return (
+    <FlashList
+      renderScrollComponent={scrollComponent}
+      {...props}
+      CellRendererComponent={ListCell}
+    />
+  );
 }

@@ -68,9 +68,11 @@ export function AsyncContent<TValue>({
     if (isInline) return <InlineError error={cause} onRetry={onRetry} style={styles.error} />;
     if (hasContent) {
       return (
-        <PinnedView style={styles.errorAboveList}><ScrollView alwaysBounceVertical={false}>
-          <InlineError error={cause} onRetry={onRetry} />
-        </ScrollView></PinnedView>
+        <PinnedView style={styles.errorAboveList}>
+          <ScrollView alwaysBounceVertical={false}>
+            <InlineError error={cause} onRetry={onRetry} />
+          </ScrollView>
+        </PinnedView>
       );
     }
     return (
@@ -95,7 +97,11 @@ export function AsyncContent<TValue>({
     if (hasContent) return children(value);
     if (!isBelowCover) return renderState();
     return (
-      <CoverScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.state}>
+      <CoverScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={styles.state}
+      >
         {renderState()}
       </CoverScrollView>
     );
@@ -106,7 +112,9 @@ export function AsyncContent<TValue>({
       {hasContent && !!error && renderFailure(error, retry)}
       {renderContent()}
       {isStale && isOnline && !isLoading && !error && (
-        <PinnedView style={styles.staleSpinner}><Spinner label={t('common.updating')} /></PinnedView>
+        <PinnedView style={styles.staleSpinner}>
+          <Spinner label={t('common.updating')} />
+        </PinnedView>
       )}
     </View>
   );

@@ -30,6 +30,11 @@ export function BarChart({ values, label }: BarChartProps): ReactElement {
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xs, height: sizes.barChart },
-  bar: { flex: 1, minHeight: spacing.xxs, borderRadius: radii.xs, backgroundColor: colors.primaryBorder },
+  bar: {
+    flex: 1,
+    minHeight: spacing.xxs,
+    borderRadius: radii.xs,
+    backgroundColor: colors.primaryBorder,
+  },
   lastBar: { backgroundColor: colors.primaryText },
 }));

@@ -33,7 +33,12 @@ export function BottomSheet({
   }
 
   return (
-    <DialogModal isVisible={isVisible || isExiting} title={title} onClose={closeSheet} onDismiss={onDismiss}>
+    <DialogModal
+      isVisible={isVisible || isExiting}
+      title={title}
+      onClose={closeSheet}
+      onDismiss={onDismiss}
+    >
       <SheetPanel key={openCount} {...panelProps} onClose={closeSheet} />
     </DialogModal>
   );

@@ -73,7 +73,17 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {cover ? (
-          <CoverHeader {...cover} bar={bar} sideInsets={sideInsets} pinned={<>{banner}{cover.pinned}</>}>
+          <CoverHeader
+            {...cover}
+            bar={bar}
+            sideInsets={sideInsets}
+            pinned={
+              <>
+                {banner}
+                {cover.pinned}
+              </>
+            }
+          >
             {content}
           </CoverHeader>
         ) : (

@@ -138,12 +138,14 @@ export function PostList({
             }
           />
           {posts.newPostCount > 0 && (
-            <PinnedView style={styles.newPostsButton}><Button
-              isCompact
-              icon="arrow-up"
-              label={t('feed.newPosts', { count: posts.newPostCount })}
-              onPress={posts.flushNewPosts}
-            /></PinnedView>
+            <PinnedView style={styles.newPostsButton}>
+              <Button
+                isCompact
+                icon="arrow-up"
+                label={t('feed.newPosts', { count: posts.newPostCount })}
+                onPress={posts.flushNewPosts}
+              />
+            </PinnedView>
           )}
         </>
       )}

@@ -40,43 +40,41 @@ export function GroupMemberResults({
     : list.value;
   const listProps = useSearchListProps<MemberListItem>(query);
   return (
-      <AsyncContent
-        result={{ ...list, value }}
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('groups.members.noMatchesTitle')}
-            message={t('groups.members.noMatchesMessage')}
-          />
-        }
-      >
-        {(items) => (
-          <AppList
-            {...listProps}
-            data={items}
-            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-            getItemType={(item) => typeof item}
-            renderItem={({ item }) =>
-              typeof item === 'string' ? (
-                <SectionHeading title={t(`groups.members.sections.${item}`)} />
-              ) : (
-                <GroupMemberRow membership={item} query={query} {...getRowProps?.(item)} />
-              )
-            }
-            ListHeaderComponent={query === '' ? header : null}
-            ListFooterComponent={
-              <>
-                {list.hasMore && !list.error && <Skeleton count={1} />}
-                {list.isTruncated && (
-                  <ListRow icon="search" title={t('groups.members.truncated')} />
-                )}
-              </>
-            }
-            onEndReached={list.loadMore}
-            onEndReachedThreshold={1}
-          />
-        )}
-      </AsyncContent>
+    <AsyncContent
+      result={{ ...list, value }}
+      empty={
+        <EmptyState
+          icon="search"
+          title={t('groups.members.noMatchesTitle')}
+          message={t('groups.members.noMatchesMessage')}
+        />
+      }
+    >
+      {(items) => (
+        <AppList
+          {...listProps}
+          data={items}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+          getItemType={(item) => typeof item}
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <SectionHeading title={t(`groups.members.sections.${item}`)} />
+            ) : (
+              <GroupMemberRow membership={item} query={query} {...getRowProps?.(item)} />
+            )
+          }
+          ListHeaderComponent={query === '' ? header : null}
+          ListFooterComponent={
+            <>
+              {list.hasMore && !list.error && <Skeleton count={1} />}
+              {list.isTruncated && <ListRow icon="search" title={t('groups.members.truncated')} />}
+            </>
+          }
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={1}
+        />
+      )}
+    </AsyncContent>
   );
 }
 

@@ -1,4 +1,11 @@
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -104,7 +111,9 @@ export function CoverHeader({
           ref={summaryRef}
           aria-hidden={isCollapsed}
           // A hidden screen reports a height of zero, which must not move its list.
-          onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height || summaryHeight)}
+          onLayout={({ nativeEvent }) =>
+            setSummaryHeight(nativeEvent.layout.height || summaryHeight)
+          }
           style={[styles.summary, sideInsets]}
         >
           {renderSummary(isCollapsed)}
@@ -119,7 +128,13 @@ export function CoverHeader({
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1, overflow: 'hidden' },
   bar: { zIndex: 3 },
-  statusBarBacking: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.scrim },
+  statusBarBacking: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    backgroundColor: colors.scrim,
+  },
   barColor: { ...StyleSheet.absoluteFill, backgroundColor: colors.header },
   header: { zIndex: 2, pointerEvents: 'box-none' },
   picture: { pointerEvents: 'none' },

@@ -35,7 +35,9 @@ export function DialogModal({
       onDismiss={onDismiss}
     >
       {/* On Android a modal lies outside the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onClose}><CoverHeaderContext value={null}>{children}</CoverHeaderContext></GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        <CoverHeaderContext value={null}>{children}</CoverHeaderContext>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

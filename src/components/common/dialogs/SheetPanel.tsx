@@ -115,7 +115,10 @@ export function SheetPanel({
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <Scrim onPress={onClose} />
       </Animated.View>
-      <View onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)} style={styles.column}>
+      <View
+        onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
+        style={styles.column}
+      >
         <HeadingContext value={!isHeadingScrollable && heading}>
           <Sheet
             ref={sheetRef}
@@ -149,11 +152,16 @@ export function SheetPanel({
                 <View style={isPadded && styles.padded}>{content}</View>
               </BottomSheetScrollView>
             ) : (
-              <View style={[styles.fill, { maxHeight, paddingBottom: bottomHeight }]}>{content}</View>
+              <View style={[styles.fill, { maxHeight, paddingBottom: bottomHeight }]}>
+                {content}
+              </View>
             )}
             {!!footer && (
               <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-                <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={[styles.padded, styles.footerContent]}>
+                <View
+                  onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                  style={[styles.padded, styles.footerContent]}
+                >
                   {footer}
                 </View>
               </View>
@@ -169,7 +177,13 @@ export function SheetPanel({
 
 const useStyles = createStyles(({ colors, opacities, radii, sizes, spacing }) => ({
   fill: { flex: 1 },
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth, pointerEvents: 'box-none' },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    pointerEvents: 'box-none',
+  },
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

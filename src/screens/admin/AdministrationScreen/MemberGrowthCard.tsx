@@ -43,7 +43,10 @@ export function MemberGrowthCard(): ReactElement {
                 </View>
               ))}
             </View>
-            <BarChart values={joinCounts} label={t('admin.growth.chart', { counts: joinCounts.join(', ') })} />
+            <BarChart
+              values={joinCounts}
+              label={t('admin.growth.chart', { counts: joinCounts.join(', ') })}
+            />
           </>
         )}
       </AsyncContent>
@@ -52,6 +55,11 @@ export function MemberGrowthCard(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginBottom: spacing.md },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.lg,
+    marginBottom: spacing.md,
+  },
   figure: { flexGrow: 1 },
 }));

@@ -11,6 +11,7 @@ import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useServices } from '../../../hooks/useServices';
 import { ChannelRepair } from './ChannelRepair';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
@@ -43,15 +44,17 @@ interface ConversationBodyProps {
 
 function useToggleReaction(): ToggleReaction {
   const enqueueOperation = useEnqueueOperation();
+  const { haptics } = useServices();
   return useCallback(
     ({ id: messageId, channelId, updatedAt: contentUpdatedAt }, pressedEmoji, previousEmoji) => {
       const emoji = pressedEmoji === previousEmoji ? null : pressedEmoji;
+      haptics.play('selection');
       enqueueOperation({
         type: 'setReaction',
         payload: { channelId, messageId, emoji, previousEmoji, contentUpdatedAt },
       });
     },
-    [enqueueOperation],
+    [enqueueOperation, haptics],
   );
 }
 

@@ -16,29 +16,31 @@ export function AboutTab({ group }: { group: Group }): ReactElement {
   const styles = useStyles();
   const { description, visibility, memberCount, createdAt } = group;
   return (
-    <CoverScrollView tabIndex={0}><View style={styles.about}>
-      <Card>
-        {description === '' ? (
-          <AppText color="textSecondary">{t('groups.about.noDescription')}</AppText>
-        ) : (
-          <LinkedText text={description} selectable />
-        )}
-      </Card>
-      <Card isPadded={false}>
-        <ListRow
-          icon={GROUP_VISIBILITY_ICONS[visibility]}
-          title={t(`groups.visibility.${visibility}.label`)}
-          subtitle={t(`groups.visibility.${visibility}.description`)}
-        />
-        <ListRow
-          icon="people-outline"
-          title={t('groups.about.memberCount', { count: memberCount })}
-        />
-        <ListRow
-          icon="calendar-outline"
-          title={t('groups.about.created', { date: formatMonthYear(createdAt) })}
-        />
-      </Card>
-    </View></CoverScrollView>
+    <CoverScrollView tabIndex={0}>
+      <View style={styles.about}>
+        <Card>
+          {description === '' ? (
+            <AppText color="textSecondary">{t('groups.about.noDescription')}</AppText>
+          ) : (
+            <LinkedText text={description} selectable />
+          )}
+        </Card>
+        <Card isPadded={false}>
+          <ListRow
+            icon={GROUP_VISIBILITY_ICONS[visibility]}
+            title={t(`groups.visibility.${visibility}.label`)}
+            subtitle={t(`groups.visibility.${visibility}.description`)}
+          />
+          <ListRow
+            icon="people-outline"
+            title={t('groups.about.memberCount', { count: memberCount })}
+          />
+          <ListRow
+            icon="calendar-outline"
+            title={t('groups.about.created', { date: formatMonthYear(createdAt) })}
+          />
+        </Card>
+      </View>
+    </CoverScrollView>
   );
 }

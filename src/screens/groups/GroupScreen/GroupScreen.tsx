@@ -59,7 +59,8 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
 
 function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction } = useGroupPage(group);
+  const { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction } =
+    useGroupPage(group);
   const [query, setQuery] = useState('');
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const pinned = hasTabs && (
@@ -70,7 +71,11 @@ function GroupPage({ group }: { group: Group }): ReactElement {
         onSelect={selectTab}
       />
       {tab === 'members' && (
-        <SearchField label={t('groups.members.search', { count: group.memberCount })} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('groups.members.search', { count: group.memberCount })}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
     </>
   );
@@ -82,7 +87,9 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       primaryAction={primaryAction}
       cover={{
         picture: <GroupCover group={group} isFullSize />,
-        renderSummary: (isCollapsed) => <GroupSummary group={group} isCollapsed={isCollapsed} {...shortcuts} />,
+        renderSummary: (isCollapsed) => (
+          <GroupSummary group={group} isCollapsed={isCollapsed} {...shortcuts} />
+        ),
         collapsedActions: compact([shortcuts.chat, shortcuts.settings]),
         pinned,
         isCollapseForced: tab === 'members' && (isKeyboardVisible || query !== ''),

@@ -19,7 +19,12 @@ interface GroupSummaryProps extends GroupShortcuts {
   isCollapsed: boolean;
 }
 
-export function GroupSummary({ group, chat, settings, isCollapsed }: GroupSummaryProps): ReactElement {
+export function GroupSummary({
+  group,
+  chat,
+  settings,
+  isCollapsed,
+}: GroupSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const memberIds = useRecentMemberIds(group);
@@ -36,7 +41,9 @@ export function GroupSummary({ group, chat, settings, isCollapsed }: GroupSummar
         <View style={styles.members}>
           <AvatarStack memberIds={memberIds} />
           <View style={styles.fill}>
-            <AppText variant="small" color="textSecondary">{formatGroupSummary(group)}</AppText>
+            <AppText variant="small" color="textSecondary">
+              {formatGroupSummary(group)}
+            </AppText>
             {!!adminName && (
               <AppText variant="caption" color="textSecondary" numberOfLines={1}>
                 {t('groups.page.admins', { name: adminName, count: admins.length })}
@@ -51,7 +58,11 @@ export function GroupSummary({ group, chat, settings, isCollapsed }: GroupSummar
             icon="chatbubbles"
             label={t('groups.page.chat')}
             aria-label={chat.label}
-            badge={unreadCount > 0 ? { count: unreadCount, label: t('chats.unreadCount', { count: unreadCount }) } : undefined}
+            badge={
+              unreadCount > 0
+                ? { count: unreadCount, label: t('chats.unreadCount', { count: unreadCount }) }
+                : undefined
+            }
             disabled={isCollapsed}
             onPress={chat.onPress}
             style={styles.shortcut}

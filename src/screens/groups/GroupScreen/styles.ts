@@ -11,7 +11,12 @@ export const useStyles = createStyles(({ sizes, spacing, typography }) => ({
     pointerEvents: 'box-none',
   },
   identity: { gap: spacing.xs, pointerEvents: 'none' },
-  members: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: typography.small.lineHeight + typography.caption.lineHeight },
+  members: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: typography.small.lineHeight + typography.caption.lineHeight,
+  },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
   shortcut: { flexGrow: 1 },
   notice: { marginHorizontal: spacing.md, marginTop: spacing.md },

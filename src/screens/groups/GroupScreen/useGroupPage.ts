@@ -51,7 +51,10 @@ export function useGroupPage(group: Group): GroupPageState {
     label: t('groups.settings.title'),
     onPress: () => navigation.navigate('GroupSettings', { groupId }),
   };
-  const roleShortcuts = { ...(isMember && { chat }), ...(isGroupAdmin(account, groupId) && { settings }) };
+  const roleShortcuts = {
+    ...(isMember && { chat }),
+    ...(isGroupAdmin(account, groupId) && { settings }),
+  };
   const shortcuts = isCompactHeight ? {} : roleShortcuts;
   const headerActions = compact<IconAction | false>([
     ...(isCompactHeight ? Object.values(roleShortcuts) : []),

@@ -46,7 +46,11 @@ export function GroupSettingsScreen({
             <DetailsTab group={group} />
           </View>
           {tab === 'members' && <MembersTab group={group} />}
-          {tab === 'requests' && <View style={styles.requests}><RequestsTab group={group} /></View>}
+          {tab === 'requests' && (
+            <View style={styles.requests}>
+              <RequestsTab group={group} />
+            </View>
+          )}
           {tab === 'activity' && <AuditLog groupId={groupId} />}
         </>
       )}

@@ -73,7 +73,10 @@ export function GroupsScreen({
     label: t('groups.list.search'),
     onPress: () => setIsSearchRequested(true),
   };
-  const suggestions = tab === 'mine' && !isSearching ? <SuggestedGroups onSeeAll={() => selectTab('discover')} /> : null;
+  const suggestions =
+    tab === 'mine' && !isSearching ? (
+      <SuggestedGroups onSeeAll={() => selectTab('discover')} />
+    ) : null;
 
   return (
     <Screen
@@ -87,11 +90,22 @@ export function GroupsScreen({
         selectedKey={tab}
         onSelect={selectTab}
       />
-      {hasSearchField && <SearchField label={t('groups.list.search')} autoFocus={isSearchRequested} value={query} onChangeText={setQuery} style={styles.search} />}
+      {hasSearchField && (
+        <SearchField
+          label={t('groups.list.search')}
+          autoFocus={isSearchRequested}
+          value={query}
+          onChangeText={setQuery}
+          style={styles.search}
+        />
+      )}
       <AsyncContent
         result={groups}
         empty={
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}><EmptyGroupList tab={tab} isSearching={isSearching} onSelectTab={selectTab} />{suggestions}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
+            <EmptyGroupList tab={tab} isSearching={isSearching} onSelectTab={selectTab} />
+            {suggestions}
+          </ScrollView>
         }
       >
         {(data) => (

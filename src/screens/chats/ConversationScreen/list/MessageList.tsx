@@ -66,12 +66,14 @@ function renderRow({ item, extraData }: ListRenderItemInfo<ConversationRow>): Re
   if (item.type === 'notice') return <NoticeRow actorId={item.actorId} notice={item.notice} />;
   if (item.type === 'unread') return <UnreadSeparator count={item.count} />;
   return (
-    <SendMotion row={item}><MessageRow
-      message={item.message}
-      status={item.status}
-      isFirstInRun={item.isFirstInRun}
-      isMarked={item.key === extraData}
-    /></SendMotion>
+    <SendMotion row={item}>
+      <MessageRow
+        message={item.message}
+        status={item.status}
+        isFirstInRun={item.isFirstInRun}
+        isMarked={item.key === extraData}
+      />
+    </SendMotion>
   );
 }
 

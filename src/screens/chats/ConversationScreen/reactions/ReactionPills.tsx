@@ -31,17 +31,17 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
         if (count === undefined) return null;
         const isOwn = emoji === ownEmoji;
         const pill = (
-            <View style={[styles.pill, isOwn && styles.selected]}>
-              <AppText
-                variant="caption"
-                weight="semibold"
-                color={isOwn ? 'primaryText' : 'text'}
-                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              >
-                {`${emoji} ${formatCount(count)}`}
-              </AppText>
-            </View>
-);
+          <View style={[styles.pill, isOwn && styles.selected]}>
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color={isOwn ? 'primaryText' : 'text'}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
+              {`${emoji} ${formatCount(count)}`}
+            </AppText>
+          </View>
+        );
         return (
           <AppPressable
             key={emoji}
@@ -55,7 +55,7 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
             onLongPress={onOpenMenu}
             style={styles.pillTarget}
           >
-{isOwn && isChanged ? <Entrance effect="pop">{pill}</Entrance> : pill}
+            {isOwn && isChanged ? <Entrance effect="pop">{pill}</Entrance> : pill}
           </AppPressable>
         );
       })}

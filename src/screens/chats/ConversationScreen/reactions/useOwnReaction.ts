@@ -25,12 +25,11 @@ export function useOwnReaction({
     channelId,
     messageId,
   });
-  const pendingReaction =
-    useAppSelector((state) =>
-      selectPendingPayloads(state, 'setReaction').findLast(
-        (change) => change.messageId === messageId,
-      ),
-    );
+  const pendingReaction = useAppSelector((state) =>
+    selectPendingPayloads(state, 'setReaction').findLast(
+      (change) => change.messageId === messageId,
+    ),
+  );
   const [changedMessageId, setChangedMessageId] = useState<string | null>(null);
   const isChanged = changedMessageId === messageId;
   if (pendingReaction && !isChanged) setChangedMessageId(messageId);
