@@ -13,13 +13,17 @@ test('a member and a company', async ({ openApp }) => {
   await page.getByText('Hydrologist at Example Water').waitFor();
   await getButton(page, 'Call').waitFor();
   await captureScreen(page, 'member');
-  await page.getByRole('button', { name: /@example.org/ }).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'member-activity');
 
   const path = await getProfilePath('Hilltop Outdoor Supplies');
   const companyPage = await openApp(TEST_LOGINS.organizationAdmin, { path });
   await companyPage.getByText(/members work here/).waitFor();
   await captureScreen(companyPage, 'company');
+});
+
+test('groups and recent posts', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.groupAdmin, { path: `/members/${TEST_LOGINS.member.id}` });
+  await getButton(page, /^Frosty start/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'member-activity');
 });
 
 test('completing the own profile', async ({ openApp }) => {

@@ -58,7 +58,7 @@ test('a new group whose admin has a 60-character name', async ({ openApp }) => {
   await captureScreen(page, 'group-members');
   await getButton(page, 'Back').click();
   await getTab(page, 'Profile').click();
-  await expect(page.getByText('Add a few words about yourself')).toBeVisible();
+  await expect(page.getByText('Help others get to know you')).toBeVisible();
   await captureScreen(page, 'profile-empty');
 
   await page.goto('/posts/unknown');

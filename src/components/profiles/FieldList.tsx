@@ -1,4 +1,4 @@
-import { isFieldPublished, type FilledField, type ProfileField } from '@clubroom/domain';
+import { isFieldPublished, type CommonValue, type FilledField } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,7 @@ import { ChipRow } from './ChipRow';
 export interface FieldListProps {
   filledFields: FilledField[];
   /** The values that the viewer has too. */
-  commonValues?: { field: ProfileField; value: string }[];
+  commonValues?: CommonValue[];
 }
 
 function FieldRow({

@@ -79,8 +79,10 @@ export function ProfileHeader({
           <AppText role="heading" variant="title" isCentered style={styles.text}>
             {displayName}
           </AppText>
-          <MemberBadges badges={member.badges} />
-          <NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />
+          <View style={styles.tags}>
+            <MemberBadges badges={member.badges} />
+            <NewMemberTag joinedAt={member.joinedAt} nowMs={nowMs} />
+          </View>
         </View>
         {!isCompany && !!headline && <AppText isCentered>{headline}</AppText>}
         <View style={styles.summary}>
@@ -131,6 +133,13 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing })
     justifyContent: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
+  },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
   },
   text: { flexShrink: 1, maxWidth: '100%' },
   summary: {
