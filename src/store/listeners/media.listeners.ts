@@ -108,11 +108,12 @@ export function registerMediaListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: localFilesDiscarded,
-    effect: async ({ payload: { uris } }, { extra, getState }) => {
+    effect: async ({ payload: { uris } }, api) => {
       if (uris.length === 0) return;
-      const pickedFileIds = await listPickedFileIds(extra);
-      const recordsJson = JSON.stringify([getState().drafts, getState().outbox]);
-      await extra.files.deletePickedFiles(
+      const pickedFileIds = await listPickedFileIds(api.extra);
+      const { drafts, outbox } = api.getState();
+      const recordsJson = JSON.stringify([drafts, outbox]);
+      await api.extra.files.deletePickedFiles(
         pickedFileIds.filter(
           (id) => uris.some((uri) => uri.includes(id)) && !recordsJson.includes(id),
         ),

@@ -76,9 +76,9 @@ export function registerVoiceListeners(startListening: AppStartListening): void 
 
   startListening({
     actionCreator: localFilesDiscarded,
-    effect: ({ payload: { uris } }, { dispatch, getState }) => {
-      const localUri = selectVoice(getState()).activeTrack?.attachment.localUri;
-      if (localUri && uris.includes(localUri)) dispatch(voicePaused());
+    effect: ({ payload: { uris } }, api) => {
+      const localUri = selectVoice(api.getState()).activeTrack?.attachment.localUri;
+      if (localUri && uris.includes(localUri)) api.dispatch(voicePaused());
     },
   });
 

@@ -6,7 +6,6 @@ import {
   setAudioModeAsync,
   setIsAudioActiveAsync,
   type AudioPlayer,
-  type AudioRecorder as NativeRecorder,
 } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
@@ -84,9 +83,9 @@ function runPlayer(
         if (state === 'background') endPlayback('interrupted');
       }),
       player.addListener('playbackStatusUpdate', (status) => {
-        if (status.error) return endPlayback('failed');
-        if (status.didJustFinish) return endPlayback('finished');
-        if (status.playing) {
+        if (status.error || status.didJustFinish) {
+          endPlayback(status.error ? 'failed' : 'finished');
+        } else if (status.playing) {
           phase = 'playing';
           onProgress(status.currentTime * SECOND_MS);
         } else if (phase === 'loading' && status.isLoaded) {
@@ -106,7 +105,7 @@ function runPlayer(
 export const deviceAudioService: AudioService = {
   async startRecording() {
     // Unlike `useAudioRecorder`, the constructor expects the platform's options at the top level.
-    const recorder: NativeRecorder = new AudioModule.AudioRecorder({
+    const recorder = new AudioModule.AudioRecorder({
       ...RECORDING_OPTIONS,
       ...(Platform.OS === 'ios' ? RECORDING_OPTIONS.ios : RECORDING_OPTIONS.android),
     });
