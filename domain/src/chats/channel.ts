@@ -43,7 +43,7 @@ export const channelSchema = z.object({
 export type LastMessage = z.infer<typeof lastMessageSchema>;
 export type PreviewCutoff = z.infer<typeof previewCutoffSchema>;
 export type Channel = z.infer<typeof channelSchema>;
-export type ChannelKind = Channel['kind'];
+type ChannelKind = Channel['kind'];
 
 const MULTI_CHANNEL_PREFIX = 'mp_';
 

@@ -1,6 +1,5 @@
 export const multiChats = {
   untitled: 'Chat',
-  cutOffHistory: 'Messages from before you were added aren’t shown.',
   notParticipant: 'You’re not in this chat. Someone who is can add you.',
   participantCount_one: 'Only you',
   participantCount_other: '{{count}} people',

@@ -32,7 +32,7 @@ export const NoticeRow = memo(function NoticeRow({
         actor: actorId === memberId ? t('multiChats.notices.ownActor') : actor.displayName,
         names: formatNameList(names),
       })}
-      {isOwnJoin && `\n${t('multiChats.cutOffHistory')}`}
+      {isOwnJoin && `\n${t('messages.cutOffHistory.title')}`}
     </AppText>
   );
 });
