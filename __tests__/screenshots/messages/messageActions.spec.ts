@@ -83,6 +83,6 @@ test('link cards', async ({ openApp }) => {
 
   const page = await openApp(mei, { path });
   await expect(page.getByText('Not available to you')).toBeVisible();
-  await expect(page.getByText(post.text)).toBeVisible();
+  await expect(page.getByRole('link', { name: post.text })).toBeVisible();
   await captureScreen(page, 'link-cards');
 });

@@ -54,7 +54,9 @@ function CardFrame({ target, content, isOnPrimary, onLongPress }: CardFrameProps
       onLongPress={onLongPress}
       style={[styles.card, isOnPrimary && styles.cardOnPrimary]}
     >
-      <View aria-hidden>{picture}</View>
+      <View aria-hidden style={styles.picture}>
+        {picture}
+      </View>
       <View style={styles.texts}>
         <AppText weight="semibold" color={isOnPrimary ? 'onPrimary' : 'text'} {...lineProps}>
           {title}
@@ -137,11 +139,14 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    minHeight: sizes.row + 2 * spacing.sm,
     marginHorizontal: -spacing.sm,
     padding: spacing.sm,
     borderRadius: radii.bubble - spacing.xs,
     backgroundColor: colors.field,
   },
   cardOnPrimary: { backgroundColor: colors.primaryInset },
+  // A date tile is larger than an avatar, and with a year it also takes the card's padding.
+  picture: { alignItems: 'center', minWidth: sizes.row, marginVertical: -spacing.sm },
   texts: { flexGrow: 1, flexShrink: 1, width: sizes.touchTarget * 4.5, gap: spacing.xxs },
 }));

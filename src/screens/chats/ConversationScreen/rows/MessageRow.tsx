@@ -73,7 +73,8 @@ export const MessageRow = memo(function MessageRow({
       onLongPress={isSelecting ? undefined : openMenu}
       style={({ pressed }) => [
         status === null ? styles.incomingRow : styles.outgoingRow,
-        (hasSender || isSelecting) && styles.indentedRow,
+        hasSender && styles.indentedRow,
+        isSelecting && (status === null ? styles.indentedRow : styles.selectableOutgoingRow),
         isFirstInRun && styles.firstRow,
         pressed && !isSwiping && styles.pressedRow,
         isMarked && styles.markedRow,

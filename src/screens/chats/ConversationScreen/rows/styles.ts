@@ -3,6 +3,7 @@ import { createStyles } from '../../../../theme';
 export const useStyles = createStyles(
   ({ borderWidths, colors, isLargeText, radii, sizes, spacing, typography, opacities }) => {
     const row = { paddingHorizontal: spacing.md, paddingVertical: spacing.xxs };
+    const indentedRow = { paddingLeft: sizes.touchTarget + spacing.xxs };
     const bubble = {
       maxWidth: isLargeText ? '94%' : '82%',
       gap: spacing.xs,
@@ -16,7 +17,9 @@ export const useStyles = createStyles(
     return {
       incomingRow: { ...row, alignItems: 'flex-start' },
       outgoingRow: { ...row, alignItems: 'flex-end' },
-      indentedRow: { paddingLeft: sizes.touchTarget + spacing.xxs },
+      indentedRow,
+      // Only a bubble of large text reaches the checkbox. Indenting any other would rewrap it.
+      selectableOutgoingRow: isLargeText ? indentedRow : {},
       firstRow: { paddingTop: spacing.xs + spacing.xxs },
       pressedRow: { backgroundColor: colors.pressed },
       markedRow: { backgroundColor: colors.highlight },
