@@ -7,7 +7,7 @@ import { waitForCacheEntry } from '../../support/waitForCacheEntry';
 import { getMessage } from '../messages/conversationHelpers';
 import { getChatRow } from './chatHelpers';
 
-test('a press mounts the chat from the cache, a swipe unmounts it, and only the release reads', async ({
+test('a press mounts the chat from the cache, only the release reads, and a swipe unmounts it', async ({
   openApp,
 }) => {
   const member = await createTestMember();
@@ -26,34 +26,30 @@ test('a press mounts the chat from the cache, a swipe unmounts it, and only the 
   const mountedMessages = page.getByRole('article', { includeHidden: true });
   await expect(row).toContainText('Newer');
 
-  async function pressRow() {
+  async function pressRow(expectedTexts: RegExp[]) {
     await row.hover();
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5 * SECOND_MS);
     await page.mouse.down();
     // Stays below the long-press delay.
     await page.clock.runFor(200);
-    await expect(mountedMessages).toHaveText([/Cached/]);
-    await expect(mountedMessages).toBeHidden();
+    await expect(mountedMessages).toHaveCount(expectedTexts.length);
+    for (const hasText of expectedTexts)
+      await expect(mountedMessages.filter({ hasText, visible: false })).toHaveCount(1);
   }
 
-  await page.clock.pauseAt(Date.now() + 5 * SECOND_MS);
-  await pressRow();
-  const box = await row.boundingBox();
-  await page.mouse.move(box!.x + box!.width - 10, box!.y + box!.height / 2, { steps: 6 });
-  await page.clock.runFor(SECOND_MS);
-  await expect(mountedMessages).toHaveCount(0);
-  // Unlike a finger, a mouse that is released on the row clicks it even after a swipe.
-  await page.mouse.move(box!.x + box!.width - 10, box!.y + 2 * box!.height);
-  await page.mouse.up();
-  await page.clock.runFor(SECOND_MS);
-
-  await pressRow();
+  await pressRow([/Cached/]);
   expect([await countReads('messages'), await countReads('participantStates')]).toEqual([0, 0]);
   const preloadedMessage = await mountedMessages.elementHandle();
   await page.mouse.up();
   await page.clock.resume();
-
   await expect(getMessage(page, 'Newer')).toBeInViewport();
   expect(await preloadedMessage?.isVisible()).toBe(true);
   await getButton(page, 'Back').click();
+  await expect(mountedMessages).toHaveCount(0);
+
+  await pressRow([/Cached/, /Newer/]);
+  const box = await row.boundingBox();
+  await page.mouse.move(box!.x + box!.width - 10, box!.y + box!.height / 2, { steps: 6 });
+  await page.clock.runFor(SECOND_MS);
   await expect(mountedMessages).toHaveCount(0);
 });
