@@ -112,7 +112,6 @@ function SuggestingInput({
         value={text}
         placeholder={hasTags ? t('profiles.form.tagPlaceholder') : undefined}
         submitBehavior={hasTags ? 'submit' : undefined}
-        blurOnSubmit={!hasTags}
         onChangeText={changeText}
         onSubmitEditing={hasTags ? () => addTags([text]) : undefined}
         onFocus={() => setWasFocused(true)}
