@@ -46,7 +46,8 @@ export function getDraftAttachments(page: Page) {
 
 /** Waits until the image inside `container` has been downloaded and decoded. */
 export async function expectImageLoaded(container: Locator) {
-  const image = container.locator('img').last();
+  // A blurred placeholder is a data URL.
+  const image = container.locator('img:not([src^="data:"])').last();
   await expect
     .poll(() => image.evaluate((element: HTMLImageElement) => element.naturalWidth))
     .toBeGreaterThan(0);

@@ -1,4 +1,5 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 import { readFileSync } from 'node:fs';
@@ -7,6 +8,7 @@ import { deviceMediaProcessor } from '../../../src/services/device/media/deviceM
 import { prepareMedia } from '../../../src/services/media/prepareMedia';
 import { addGifExtension, createAnimation } from '../../builders/animation';
 
+jest.mock('expo-image', () => ({ Image: { generateThumbhashAsync: jest.fn(async () => 'hash') } }));
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
@@ -48,6 +50,13 @@ function mockPlayer(status: 'readyToPlay' | 'error') {
   jest.mocked(createVideoPlayer).mockReturnValue(player as never);
   return { player, frame };
 }
+
+it('hashes a small square of a panorama, whose aspect ratio would crash iOS', async () => {
+  const { resize } = mockDecodedImage(30_000, 100);
+  expect(await deviceMediaProcessor.createThumbhash(HEIC_FILE)).toBe('hash');
+  expect(resize).toHaveBeenLastCalledWith({ width: 32, height: 32 });
+  expect(Image.generateThumbhashAsync).toHaveBeenLastCalledWith(ENCODED_URI);
+});
 
 describe('encodePhoto', () => {
   beforeEach(() => new File(HEIC_FILE.uri).write('photo'));

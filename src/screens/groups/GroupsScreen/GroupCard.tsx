@@ -38,6 +38,7 @@ export function GroupCard({ group, query }: { group: Group; query: string }): Re
   const styles = useStyles();
   const navigation = useAppNavigation();
   const memberIds = useRecentMemberIds(group);
+  const isDescriptionShort = isGroupMember(useAccount(), group.id) && query === '';
   const params = { groupId: group.id };
   return (
     <Card
@@ -56,7 +57,7 @@ export function GroupCard({ group, query }: { group: Group; query: string }): Re
           <RequestTag group={group} />
         </View>
         {group.description !== '' && (
-          <AppText variant="small" color="textSecondary" numberOfLines={query === '' ? 1 : 2}>
+          <AppText variant="small" color="textSecondary" numberOfLines={isDescriptionShort ? 1 : 2}>
             <HighlightedText text={group.description} query={query} />
           </AppText>
         )}
