@@ -1,5 +1,6 @@
 import { createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
+import { storeMessage } from '../../support/chats';
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   test(`a sheet follows a drag, survives a rotation and runs its action (motion: ${reducedMotion})`, async ({
@@ -34,3 +35,16 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await expect(getButton(page, 'Join group')).toBeVisible();
   });
 }
+
+test('a press beside an anchored menu closes it', async ({ openApp }) => {
+  const [admin] = await createTestMembers([{}]);
+  const group = await createTestGroup({ admins: [admin] });
+  await storeMessage({ channelId: group.id, senderId: admin.id, text: 'Hello' });
+  const page = await openApp(admin, { path: `/chats/${group.id}` });
+  await page.getByRole('article').getByText('Hello').hover();
+  await page.mouse.down();
+  await expect(getButton(page, 'Reply')).toBeVisible();
+  await page.mouse.up();
+  await page.mouse.click(20, 100);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});

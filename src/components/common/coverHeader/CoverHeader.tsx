@@ -104,6 +104,8 @@ export function CoverHeader({
         />
       </View>
       <Animated.View
+        // Reanimated inlines styles on the web, where `box-none` then has no effect.
+        pointerEvents="box-none"
         style={[styles.header, { marginTop: -barHeight, marginBottom: -maxOffset }, offsetStyle]}
       >
         <View style={[styles.picture, { height: barHeight + pictureOverhang }]}>{picture}</View>
@@ -136,7 +138,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.scrim,
   },
   barColor: { ...StyleSheet.absoluteFill, backgroundColor: colors.header },
-  header: { zIndex: 2, pointerEvents: 'box-none' },
+  header: { zIndex: 2 },
   picture: { pointerEvents: 'none' },
   summary: { backgroundColor: colors.surface, pointerEvents: 'box-none' },
   pinned: { backgroundColor: colors.surface },

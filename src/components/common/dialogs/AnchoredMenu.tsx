@@ -120,7 +120,7 @@ export function AnchoredMenu({
       <Entrance effect="fade" style={StyleSheet.absoluteFill}>
         <Scrim onPress={onClose} />
       </Entrance>
-      <Entrance effect="fade" style={[styles.window, rowStyle, padding]}>
+      <Entrance effect="fade" pointerEvents="box-none" style={[styles.window, rowStyle, padding]}>
         <View style={[styles.spacer, { width: Math.max(sideOffset, 0) }]} />
         <View style={styles.column}>
           <View testID="menu-offset" style={[styles.spacer, { height: Math.max(topOffset, 0) }]} />
@@ -171,7 +171,7 @@ export function AnchoredMenu({
 
 const useStyles = createStyles(
   ({ borderWidths, colors, fontScale, isDark, opacities, radii, spacing }) => ({
-    window: { flex: 1, pointerEvents: 'box-none' },
+    window: { flex: 1 },
     spacer: { flexShrink: 1, pointerEvents: 'none' },
     column: { pointerEvents: 'box-none' },
     menu: { gap: spacing.sm, pointerEvents: 'box-none' },
