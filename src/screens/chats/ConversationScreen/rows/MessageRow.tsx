@@ -33,6 +33,7 @@ export const MessageRow = memo(function MessageRow({
   const { isGroup, isClosed, collapsedMemberIds, selectedIds } = conversation;
   const rowRef = useRef<View>(null);
   const bubbleRef = useRef<View>(null);
+  const hasSwipedRef = useRef(false);
   const [isSwiping, setIsSwiping] = useState(false);
   // The list recycles this component for other messages, so the state names its message.
   const [expandedId, setExpandedId] = useState<string | null>(null);
@@ -52,10 +53,15 @@ export const MessageRow = memo(function MessageRow({
       ? () => conversation.startReply(message.id)
       : undefined;
 
+  function onSwipingChange(isNowSwiping: boolean): void {
+    if (isNowSwiping) hasSwipedRef.current = true;
+    setIsSwiping(isNowSwiping);
+  }
+
   function reportTouch(): false {
+    hasSwipedRef.current = false;
     const view = rowRef.current;
-    if (view && onReply)
-      conversation.setTouchedRow({ view, onReply, onSwipingChange: setIsSwiping });
+    if (view && onReply) conversation.setTouchedRow({ view, onReply, onSwipingChange });
     return false;
   }
 
@@ -69,7 +75,9 @@ export const MessageRow = memo(function MessageRow({
       unstable_pressDelay={PRESS_DELAY_MS}
       onStartShouldSetResponderCapture={reportTouch}
       // A swipe with a mouse also ends in a press, which would take the focus from the composer.
-      onPress={isSwiping ? undefined : Keyboard.dismiss}
+      onPress={() => {
+        if (!hasSwipedRef.current) Keyboard.dismiss();
+      }}
       onLongPress={isSelecting ? undefined : openMenu}
       style={({ pressed }) => [
         status === null ? styles.incomingRow : styles.outgoingRow,
