@@ -50,11 +50,9 @@ function Links({
 
   function openLink(href: string): void {
     // iOS opens an app's link to its own domain in the browser.
-    if (openTarget) {
-      const target = parseShareUrl(config.linkBaseUrl, href);
-      if (target) return openTarget(target);
-    }
-    return openUrl(href);
+    const target = openTarget && parseShareUrl(config.linkBaseUrl, href);
+    if (target) openTarget(target);
+    else openUrl(href);
   }
 
   return splitLinks(text, getLocales()[0].regionCode ?? '').map((segment, index) =>

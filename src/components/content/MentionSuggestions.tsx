@@ -37,7 +37,7 @@ function SuggestionList({
   return (
     <ScrollView
       role="group"
-      aria-label={t('messages.mentions.suggestions')}
+      accessibilityLabel={t('messages.mentions.suggestions')}
       horizontal={isCompactHeight}
       keyboardShouldPersistTaps="always"
       style={styles.list}

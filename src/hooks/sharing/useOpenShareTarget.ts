@@ -10,13 +10,17 @@ export function useOpenShareTarget(): ((target: ShareTarget) => void) | null {
   return ({ collection, id }) => {
     switch (collection) {
       case 'posts':
-        return navigation.navigate('PostDetail', { postId: id });
+        navigation.navigate('PostDetail', { postId: id });
+        break;
       case 'events':
-        return navigation.navigate('EventDetail', { eventId: id });
+        navigation.navigate('EventDetail', { eventId: id });
+        break;
       case 'groups':
-        return navigation.navigate('Group', { groupId: id });
+        navigation.navigate('Group', { groupId: id });
+        break;
       case 'members':
-        return navigation.navigate('MemberProfile', { memberId: id });
+        navigation.navigate('MemberProfile', { memberId: id });
+        break;
     }
   };
 }

@@ -60,6 +60,7 @@ export function useReplySwipe(): ReplySwipe {
     [playHaptic],
   );
 
+  /* eslint-disable react-hooks/refs -- The builder stores these callbacks and calls none in render. */
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -79,6 +80,7 @@ export function useReplySwipe(): ReplySwipe {
         }),
     [hasRow, offset, setSwiping, startReply],
   );
+  /* eslint-enable react-hooks/refs */
 
   const setTouchedRow = useCallback(
     (row: SwipeableRow | null) => {

@@ -10,8 +10,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { feedApi } from '../../../../api/feed.api';
-import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
+import { StatusText } from '../../../../components/common/StatusText';
 import { createCopyAction } from '../../../../hooks/content/useContentActions';
 import { useReadMemberName } from '../../../../hooks/members/useMemberNames';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
@@ -84,15 +84,14 @@ export function SelectionBar({
   return (
     <View role="toolbar" aria-label={t('messages.selection.label')} style={styles.bar}>
       <IconButton icon="close" label={t('messages.selection.cancel')} onPress={onClose} />
-      <AppText
-        aria-live="polite"
+      <StatusText
         weight="semibold"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.count}
       >
         {t('messages.selection.count', { count: messages.length })}
-      </AppText>
+      </StatusText>
       <IconButton
         icon="trash-outline"
         label={t(`common.${removalName}`)}
