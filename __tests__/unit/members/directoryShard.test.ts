@@ -36,6 +36,7 @@ describe('directory entries', () => {
       status,
       joinedAt,
       isJoinYearOnly: true,
+      isUnlisted: false,
     });
   });
 
