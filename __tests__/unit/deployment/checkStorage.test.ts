@@ -16,6 +16,8 @@ async function startBucket(defect: string | null) {
     if (defect === 'connection') return void request.socket.destroy();
     if (defect === 'missing') return sendResponse(404);
     if (defect === (objectKey ? request.method : 'LIST')) return sendResponse(403);
+    if (request.headers['x-amz-copy-source'])
+      return sendResponse(200, {}, defect === 'COPY' ? '<Error/>' : '<CopyObjectResult/>');
     if (request.method === 'PUT') {
       if (body.length > 1000) return sendResponse(413);
       if (defect === 'refusesPrecondition') return sendResponse(501);
@@ -73,6 +75,7 @@ test.each([
   ['inline', /ignores response-content-disposition/],
   ['PUT', /S3_SECRET_ACCESS_KEY: The key cannot put/],
   ['GET', /S3_SECRET_ACCESS_KEY: The key cannot get/],
+  ['COPY', /S3_SECRET_ACCESS_KEY: The key cannot copy/],
   ['LIST', /S3_SECRET_ACCESS_KEY: The key cannot list/],
   ['DELETE', /S3_SECRET_ACCESS_KEY: The key cannot delete/],
 ])('names the setting and the remedy for the defect %s', async (defect, expectedMessage) => {

@@ -97,23 +97,25 @@ async function checkDownload(downloadUrl: string, content: Uint8Array): Promise<
   );
 }
 
-/** Stores, reads, lists and deletes a small object, and throws for the first broken guarantee. */
+/** Stores, reads, copies, lists and deletes a small object, and throws for the first broken guarantee. */
 export async function checkStorage({ objectStorage }: StorageContext): Promise<void> {
   const objectKey = KEY_PREFIX + randomUUID();
+  const copyKey = KEY_PREFIX + randomUUID();
   const content = new Uint8Array(randomBytes(100));
   const downloadUrl = await objectStorage.signDownload(objectKey);
   try {
     await checkUpload(objectStorage, objectKey, content);
     await checkDownload(downloadUrl, content);
+    await objectStorage.copyObject(objectKey, copyKey).catch(createPermissionHandler('copy'));
     const objectKeys = await objectStorage
       .listObjectKeys(objectKey)
       .catch(createPermissionHandler('list'));
     assertBucket(objectKeys.includes(objectKey), 'does not list an uploaded object');
   } catch (error) {
-    await Promise.allSettled([objectStorage.deleteObjects([objectKey])]);
+    await Promise.allSettled([objectStorage.deleteObjects([objectKey, copyKey])]);
     throw error;
   }
-  await objectStorage.deleteObjects([objectKey]).catch(createPermissionHandler('delete'));
+  await objectStorage.deleteObjects([objectKey, copyKey]).catch(createPermissionHandler('delete'));
   const { ok } = await sendRequest(downloadUrl);
   assertBucket(!ok, 'still serves a deleted file', 'Remove the cache in front of it.');
   assertBucket(
