@@ -38,6 +38,7 @@ export function createFakeBackend() {
     /** The accepted writes, in order. `fields` is null for a deletion. */
     writes: [] as { path: string; fields: Fields | null }[],
     calls: [] as { name: CallableName; input: unknown }[],
+    callErrors: new Map<CallableName, Error>(),
     requestCount: 0,
     isDenyingWrites: false,
     /** While true, no read or write gets a response. A reset of the connection clears it. */
@@ -93,6 +94,8 @@ export function connectToBackend(backend: FakeBackend, isTerminated: () => boole
     async callFunction(name: CallableName, input: unknown) {
       await waitForNetwork();
       backend.calls.push({ name, input });
+      const error = backend.callErrors.get(name);
+      if (error) throw error;
       return { serverTimeMs: getServerTimeMs(), writingPausedUntil: backend.writingPausedUntil };
     },
     resetConnection() {

@@ -1,15 +1,18 @@
 import { createFakeBackend } from './fakeBackend';
 import { DomainError, type ContentDestination, type DraftAttachment } from '@clubroom/domain';
 import { noop } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { selectUnsentEntries } from '../../../src/reducers/outbox.reducer';
 import { uploadChanged } from '../../../src/reducers/uploads.reducer';
 import { sendDraft } from '../../../src/store/outbox/contentDrafts';
 import { listQueuedContent } from '../../../src/store/outbox/contentOverlay';
+import { forwardMessage } from '../../../src/store/outbox/forwardMessage';
 import { discardEntry } from '../../../src/store/outbox/outboxActions';
-import { buildLocalAttachment, VOICE_FIELDS } from '../../builders/attachment';
+import { buildAttachment, buildLocalAttachment, VOICE_FIELDS } from '../../builders/attachment';
 import { createTestMediaServices } from '../../builders/mediaServices';
+import { buildMessage } from '../../builders/message';
 import { createMemoryStorage } from '../../builders/services';
 import { advanceMinutes, CHANNEL_ID, launchOutbox } from './launchOutbox';
 
@@ -106,6 +109,22 @@ test('Discard during an upload aborts it, deletes the files and starts the next 
   ]);
   expect(deletePickedFiles.mock.calls).toEqual([[[AGENDA.id, MINUTES.id]]]);
   expect(device.storage.entries.size).toBe(0);
+});
+
+test('a forward that waits for the upload limit can be discarded, which unblocks its chat', async () => {
+  const device = await launchOfflineDevice();
+  device.backend.callErrors.set('prepareForward', new DomainError('rate_limited'));
+  const original = buildMessage({ channelId: randomUUID(), attachments: [buildAttachment()] });
+  await device.app.dispatch(forwardMessage(original, CHANNEL_ID));
+  await device.sendContent('Next');
+  await device.restartOnline();
+  await advanceMinutes(1);
+  expect(device.listUnsent()).toMatchObject([{ status: 'pending' }, { status: 'pending' }]);
+
+  await device.app.dispatch(discardEntry(device.listUnsent()[0]!.id));
+  await jest.advanceTimersByTimeAsync(500);
+  expect(device.listStoredTexts()).toEqual(['Next']);
+  expect(device.backend.calls.map(({ name }) => name)).not.toContain('deleteUploads');
 });
 
 test('a message whose file is missing fails and does not block the chat', async () => {

@@ -53,9 +53,11 @@ export function replaceAttachment(operation: Operation, attachment: DraftAttachm
   return operationSchema.parse({ ...operation, payload: { ...operation.payload, attachments } });
 }
 
-/** Returns true while an attachment has no `url`, so the write of `operation` has not started. */
+/** Returns true while an attachment is not uploaded or copied, so the write has not started. */
 export function isAwaitingUpload(operation: Operation): boolean {
-  return getOperationContent(operation).attachments.some(({ url }) => url === null);
+  const isAwaitingCopy =
+    operation.type === 'createContent' && operation.payload.forwardSource?.copiedAt === null;
+  return getOperationContent(operation).attachments.some(({ url }) => isAwaitingCopy || url === null);
 }
 
 export async function prepareOperation<TType extends OperationType>(

@@ -21,7 +21,7 @@ import { selectAccount } from '../../reducers/session.reducer';
 import { refreshPublicSettings } from '../publicSettings';
 import { retryUntilResolved } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
-import { removeStoredEntry, saveEntry } from './outboxStorage';
+import { removeStoredEntry, saveEntry, savePreparedEntry } from './outboxStorage';
 import { uploadAttachments } from './uploadAttachments';
 
 const RETRYABLE_ERROR_CODES: ErrorCode[] = [
@@ -70,7 +70,7 @@ async function sendEntry(api: AppListenerApi, entry: OutboxEntry): Promise<Error
   try {
     const operation = await api.pause(prepareOperation(api.extra, entry.operation, entry.memberId));
     if (!isEqual(operation, entry.operation))
-      await api.pause(api.dispatch(saveEntry({ ...entry, operation })));
+      await savePreparedEntry(api, { ...entry, operation });
     const uploadedOperation = await uploadAttachments(api, { ...entry, operation });
     const request = writeOperation(api.extra.firebase.firestore, uploadedOperation, entry.memberId);
     await waitForResponse(api, request);

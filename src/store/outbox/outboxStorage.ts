@@ -11,7 +11,7 @@ import {
   type OutboxEntry,
 } from '../../reducers/outbox.reducer';
 import { selectSession } from '../../reducers/session.reducer';
-import type { AppThunk } from '../storeTypes';
+import type { AppListenerApi, AppThunk } from '../storeTypes';
 import { clearSourceDraft, readDrafts, removeStoredSourceDraft } from './draftStorage';
 
 const COLLECTION = 'outbox';
@@ -115,4 +115,17 @@ export function removeStoredEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
     await dispatch(removeStoredSourceDraft(entry));
     await durableStorage.remove(entry.memberId, COLLECTION, entry.id);
   };
+}
+
+/**
+ * Stores `entry` during its delivery. Discard holds the same lock and cancels `api`, so a discarded
+ * entry is not stored again.
+ */
+export function savePreparedEntry(api: AppListenerApi, entry: OutboxEntry): Promise<void> {
+  return api.pause(
+    api.extra.durableStorage.runExclusively(async () => {
+      api.throwIfCancelled();
+      await api.dispatch(saveEntry(entry));
+    }),
+  );
 }

@@ -10,7 +10,7 @@ import { applyUploadResult, toUploadRequest } from '../../services/media/draftAt
 import type { UploadRequest } from '../../services/media/prepareMedia';
 import type { UploadResult } from '../../services/media/uploadMedia';
 import type { AppListenerApi } from '../storeTypes';
-import { saveEntry } from './outboxStorage';
+import { savePreparedEntry } from './outboxStorage';
 
 async function runUpload(
   api: AppListenerApi,
@@ -43,13 +43,7 @@ export async function uploadAttachments(
     if (request === null || (url !== null && !isUploadExpired(attachment, Date.now()))) continue;
     const result = await runUpload(api, id, request);
     operation = replaceAttachment(operation, applyUploadResult(attachment, result));
-    await api.pause(
-      // Discard holds the same lock and cancels `api`, so a discarded entry is not stored again.
-      api.extra.durableStorage.runExclusively(async () => {
-        api.throwIfCancelled();
-        await api.dispatch(saveEntry({ ...entry, operation }));
-      }),
-    );
+    await savePreparedEntry(api, { ...entry, operation });
     api.dispatch(uploadRemoved({ id }));
   }
   return operation;
