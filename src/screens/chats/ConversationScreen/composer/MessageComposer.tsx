@@ -15,7 +15,6 @@ import { useAttachmentSources } from '../../../../hooks/media/useAttachmentSourc
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { useServices } from '../../../../hooks/useServices';
 import { draftChanged } from '../../../../reducers/drafts.reducer';
 import { getMessageSummary } from '../getMessageSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
@@ -62,7 +61,6 @@ export const MessageComposer = memo(function MessageComposer({
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { confirm } = useDialogs();
-  const { haptics } = useServices();
   const [editedMessage, setEditedMessage] = useEditedMessage(channelId);
   const { draft, uploads, hasUnsavedEdit, canSend, updateDraft, sendDraft } = useContentComposer({
     draftKey: channelId,
@@ -85,7 +83,6 @@ export const MessageComposer = memo(function MessageComposer({
 
   function sendMessage(): Promise<void> {
     sentAtMsRef.current = performance.now();
-    haptics.play('send');
     return sendDraft();
   }
 
