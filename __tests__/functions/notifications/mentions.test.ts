@@ -54,6 +54,20 @@ test('a mention ignores the switch for group messages, unless it is forwarded', 
   expect(await readPushBodies(token)).toEqual([MENTION_BODY]);
 });
 
+test.each([
+  { groupMessages: true, expectedBodies: [MENTION_BODY] },
+  { groupMessages: false, expectedBodies: [] },
+])(
+  'with mentions off, a mention follows the switch groupMessages=$groupMessages',
+  async ({ groupMessages, expectedBodies }) => {
+    const { member, token, sendMessage } = await createNotifiedGroup({
+      settings: { notificationPreferences: { mentions: false, groupMessages } },
+    });
+    await sendMessage(createMentionToken(member.id));
+    expect(await readPushBodies(token)).toEqual(expectedBodies);
+  },
+);
+
 test('a failed mention is retried although its sender has written again', async () => {
   const { member, token, sendMessage } = await createNotifiedGroup(MENTIONS_ONLY);
   await runDuringOutage(token, () => sendMessage(createMentionToken(member.id)));

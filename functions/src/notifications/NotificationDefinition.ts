@@ -9,6 +9,8 @@ export interface NotificationContent {
   collapseId?: string;
   /** The chat message that `body` quotes. Mutes, previews and read state apply to it. */
   message?: Message;
+  /** The switch of the notification that this one replaces. Either switch allows the delivery. */
+  replacedKind?: NotificationKind;
 }
 
 export interface RenderScope extends FunctionsContext {

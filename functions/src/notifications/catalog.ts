@@ -221,8 +221,10 @@ export const notificationCatalog: {
   groupMessage: { kind: 'groupMessages', render: renderMessage },
   messageMention: {
     kind: 'mentions',
-    render: (parameters, scope) =>
-      renderMessage(parameters, scope, `${scope.actorName} mentioned you`),
+    render: async (parameters, scope) => {
+      const content = await renderMessage(parameters, scope, `${scope.actorName} mentioned you`);
+      return content && { ...content, replacedKind: scope.group ? 'groupMessages' : 'directMessages' };
+    },
   },
   chatParticipantAdded: {
     kind: 'directMessages',
