@@ -1,7 +1,10 @@
 import { isCursorAfter, type CountedRange, type Cursor, type ReadState } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { union } from 'es-toolkit/array/union';
 import { omit } from 'es-toolkit/object/omit';
 import { groupAccessRevoked, memberDeactivated } from './session.reducer';
+
+const MAX_RECENT_CHANNEL_COUNT = 10;
 
 interface ChatsState {
   readState: ReadState;
@@ -9,6 +12,8 @@ interface ChatsState {
   mutesCheckedAt: number;
   /** A list, because two tabs can show the same channel during a transition. */
   visibleChannelIds: string[];
+  /** The last shown first. They stay loaded for a covered conversation and its Chat info. */
+  recentChannelIds: string[];
 }
 
 const initialState: ChatsState = {
@@ -16,6 +21,7 @@ const initialState: ChatsState = {
   readState: { localCursors: {}, countedRanges: {}, unreadSince: Infinity },
   mutesCheckedAt: 0,
   visibleChannelIds: [],
+  recentChannelIds: [],
 };
 
 const chatsSlice = createSlice({
@@ -47,6 +53,8 @@ const chatsSlice = createSlice({
     },
     channelShown: (state, { payload: channelId }: PayloadAction<string>) => {
       state.visibleChannelIds.push(channelId);
+      const channelIds = union([channelId], state.recentChannelIds);
+      state.recentChannelIds = channelIds.slice(0, MAX_RECENT_CHANNEL_COUNT);
     },
     channelHidden: ({ visibleChannelIds }, { payload: channelId }: PayloadAction<string>) => {
       const index = visibleChannelIds.indexOf(channelId);

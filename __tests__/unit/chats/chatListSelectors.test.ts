@@ -3,9 +3,11 @@ import type { UnknownAction } from '@reduxjs/toolkit';
 import { range } from 'es-toolkit';
 import { CHAT_PAGE_SIZE, chatsApi } from '../../../src/api/chats.api';
 import { rootReducer } from '../../../src/reducers';
+import { channelHidden, channelShown } from '../../../src/reducers/chats.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { outboxEntrySaved, type OutboxEntry } from '../../../src/reducers/outbox.reducer';
 import { memberChanged } from '../../../src/reducers/session.reducer';
+import { selectOffPageChannelIds } from '../../../src/store/chats/channelSelectors';
 import {
   matchesChatFilter,
   selectArchivedChatCount,
@@ -203,4 +205,11 @@ test.each([
   const filters = ['direct', 'groups'] as const;
 
   expect(filters.filter((filter) => matchesChatFilter(chat, filter))).toEqual([expectedFilter]);
+});
+
+test('an opened chat beyond the loaded pages stays subscribed while another screen covers it', () => {
+  const firstPage = range(CHAT_PAGE_SIZE).map((index) => buildChannel({ id: `dm_a_c${index}` }));
+  const state = buildState(firstPage, channelShown(channelId), channelHidden(channelId));
+
+  expect(selectOffPageChannelIds(state)).toEqual([channelId]);
 });

@@ -113,15 +113,16 @@ export const selectOffPageChannelIds = createSelector(
     (state: RootState) => selectChatSources(state).directChannels.value,
     selectPrefsByChannelId,
     selectDraftChannelIds,
+    (state: RootState) => state.chats.recentChannelIds,
     selectAccount,
   ],
-  (directChannels = [], prefsByChannelId, draftChannelIds, account) => {
+  (directChannels = [], prefsByChannelId, draftChannelIds, recentChannelIds, account) => {
     if (directChannels.length < CHAT_PAGE_SIZE) return [];
     const loadedIds = new Set(directChannels.map(({ id }) => id));
     const flaggedIds = Object.values(prefsByChannelId)
       .filter(({ isPinned, isMarkedUnread }) => isPinned || isMarkedUnread)
       .map(({ channelId }) => channelId);
-    return union(flaggedIds, draftChannelIds).filter(
+    return union(flaggedIds, [...draftChannelIds, ...recentChannelIds]).filter(
       (id) => getChannelKind(id) !== 'group' && !loadedIds.has(id) && isParticipant(account, id),
     );
   },
