@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { useMemo, useRef, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
@@ -22,11 +23,25 @@ const tabScreens = TAB_DEFINITIONS.map(({ name, rootRouteName }) => (
   </Tabs.Screen>
 ));
 
+/**
+ * A voice message has no controls outside its screen. A touch on the chat list also changes the
+ * navigation state, by preloading a conversation, and must not pause it.
+ */
+function usePauseVoiceOnRouteChange(): () => void {
+  const dispatch = useAppDispatch();
+  const routeRef = useRef<object>(undefined);
+  return () => {
+    const route = navigationRef.getCurrentRoute();
+    if (!isEqual(route, routeRef.current)) dispatch(voicePaused());
+    routeRef.current = route;
+  };
+}
+
 export function AppNavigation(): ReactElement {
   const { colors, isDark, sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const isSplit = useIsSplitLayout();
-  const dispatch = useAppDispatch();
+  const pauseVoiceOnRouteChange = usePauseVoiceOnRouteChange();
   usePushNavigation();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -36,12 +51,14 @@ export function AppNavigation(): ReactElement {
 
   return (
     <NavigationContainer
-      // A voice message has no controls outside its screen.
-      onStateChange={() => dispatch(voicePaused())}
+      onStateChange={pauseVoiceOnRouteChange}
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
-      onReady={openPendingRoute}
+      onReady={() => {
+ pauseVoiceOnRouteChange();
+ openPendingRoute();
+ }}
     >
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}

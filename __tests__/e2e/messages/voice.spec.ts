@@ -3,8 +3,9 @@ import { createPdfFile, createPhotoFile } from '../../../dev/media/samples/sampl
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { buildMessage } from '../../builders/message';
-import { adminFirestore } from '../../support/admin';
-import { expect, getButton, OFFLINE_ERROR_PATTERN, test } from '../../support/browser';
+import { adminFirestore, createTestGroup } from '../../support/admin';
+import { expect, getButton, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
+import { getChatRow, swipeRow } from '../chats/chatHelpers';
 import {
   attachFiles,
   expectImageLoaded,
@@ -90,6 +91,21 @@ test('a voice message seeks, and keeps playing while its row is scrolled away', 
   await getButton(page, '1× speed').click();
   await getButton(page, 'Pause voice message').click();
   await expect(getButton(page, '1.5× speed')).toBeVisible();
+});
+
+test('a voice message keeps playing when a touch on the chat list preloads another chat', async ({
+  openApp,
+}) => {
+  const { mei, ada, channelId, path } = await createDirectChat();
+  const group = await createTestGroup({ admins: [mei] });
+  const attachments = await storeSampleAttachments(ada.id, ['voice']);
+  await writeMessages([buildMessage({ channelId, senderId: ada.id, attachments })]);
+  const page = await openApp(mei, { path, viewport: VIEWPORTS.landscape });
+  await getButton(page, 'Play voice message').click();
+
+  await swipeRow(getChatRow(page, group.name));
+  await expect(getButton(page, 'Mute')).toBeVisible();
+  await expect(getButton(page, 'Pause voice message')).toBeVisible();
 });
 
 test('voice, a photo and a file sent offline survive a restart and arrive in order', async ({
