@@ -56,9 +56,9 @@ export function AppNavigation(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
       onReady={() => {
- pauseVoiceOnRouteChange();
- openPendingRoute();
- }}
+        pauseVoiceOnRouteChange();
+        openPendingRoute();
+      }}
     >
       <Tabs.Navigator
         tabBar={(props) => <TabBar {...props} />}

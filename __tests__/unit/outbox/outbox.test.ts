@@ -133,7 +133,7 @@ describe('drafts', () => {
     await advanceMinutes(1);
 
     expect(backend.writes.map(({ fields }) => Object.keys(fields ?? {}))).toEqual([
-      ['text', 'editedAt', 'updatedAt'],
+      ['text', 'mentionIds', 'editedAt', 'updatedAt'],
       ['isPublicPreviewEnabled', 'updatedAt'],
     ]);
   });

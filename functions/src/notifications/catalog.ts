@@ -223,7 +223,9 @@ export const notificationCatalog: {
     kind: 'mentions',
     render: async (parameters, scope) => {
       const content = await renderMessage(parameters, scope, `${scope.actorName} mentioned you`);
-      return content && { ...content, replacedKind: scope.group ? 'groupMessages' : 'directMessages' };
+      return (
+        content && { ...content, replacedKind: scope.group ? 'groupMessages' : 'directMessages' }
+      );
     },
   },
   chatParticipantAdded: {

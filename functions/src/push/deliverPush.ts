@@ -56,7 +56,9 @@ async function selectDevices(firestore: Firestore, delivery: Delivery): Promise<
     return [];
   }
   const devices = (await readDevices(firestore, recipients, deviceIds)).filter(
-    ({ notificationPreferences }) => notificationPreferences[content.kind] || notificationPreferences[content.replacedKind ?? content.kind],
+    ({ notificationPreferences }) =>
+      notificationPreferences[content.kind] ||
+      notificationPreferences[content.replacedKind ?? content.kind],
   );
   if (devices.length === 0) return [];
   const excludedIds = new Set(await readChatExclusions(firestore, delivery));

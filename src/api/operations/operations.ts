@@ -57,7 +57,9 @@ export function replaceAttachment(operation: Operation, attachment: DraftAttachm
 export function isAwaitingUpload(operation: Operation): boolean {
   const isAwaitingCopy =
     operation.type === 'createContent' && operation.payload.forwardSource?.copiedAt === null;
-  return getOperationContent(operation).attachments.some(({ url }) => isAwaitingCopy || url === null);
+  return getOperationContent(operation).attachments.some(
+    ({ url }) => isAwaitingCopy || url === null,
+  );
 }
 
 export async function prepareOperation<TType extends OperationType>(

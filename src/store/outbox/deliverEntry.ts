@@ -69,8 +69,7 @@ function selectCanDeliver(state: RootState): boolean {
 async function sendEntry(api: AppListenerApi, entry: OutboxEntry): Promise<ErrorCode | null> {
   try {
     const operation = await api.pause(prepareOperation(api.extra, entry.operation, entry.memberId));
-    if (!isEqual(operation, entry.operation))
-      await savePreparedEntry(api, { ...entry, operation });
+    if (!isEqual(operation, entry.operation)) await savePreparedEntry(api, { ...entry, operation });
     const uploadedOperation = await uploadAttachments(api, { ...entry, operation });
     const request = writeOperation(api.extra.firebase.firestore, uploadedOperation, entry.memberId);
     await waitForResponse(api, request);

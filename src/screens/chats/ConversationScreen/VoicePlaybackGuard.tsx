@@ -8,7 +8,8 @@ import { useMessage } from './useMessage';
 export function VoicePlaybackGuard({ channelId }: { channelId: string }): null {
   const dispatch = useAppDispatch();
   const track = useAppSelector((state) => selectVoice(state).activeTrack);
-  const messageId = track?.documentPath?.split(`${collections.messages.getPath(channelId)}/`)[1] ?? null;
+  const messageId =
+    track?.documentPath?.split(`${collections.messages.getPath(channelId)}/`)[1] ?? null;
   const { message, isDenied } = useMessage(channelId, messageId);
   // A former participant still sees their own unsent recording.
   const isRemoved = Boolean(message?.deletedAt) || (isDenied && !track?.attachment.localUri);
