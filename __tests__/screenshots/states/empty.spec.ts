@@ -1,5 +1,5 @@
 import { openAdministration, openProfileRow } from '../../e2e/admin/adminSteps';
-import { getTab } from '../../e2e/groups/groupSteps';
+import { getRow, getTab } from '../../e2e/groups/groupSteps';
 import {
   adminFirestore,
   createTestGroup,
@@ -54,7 +54,7 @@ test('a new group whose admin has a 60-character name', async ({ openApp }) => {
   await expect(page.getByText('No posts yet')).toBeVisible();
   await captureScreen(page, 'group-empty');
   await getTab(page, 'Members').click();
-  await expect(page.getByText(displayName)).toBeVisible();
+  await expect(getRow(page, displayName)).toBeVisible();
   await captureScreen(page, 'group-members');
   await getButton(page, 'Back').click();
   await getTab(page, 'Profile').click();

@@ -11,10 +11,10 @@ import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsTabletLayout } from '../../../hooks/useIsSplitLayout';
 import { selectSession } from '../../../reducers/session.reducer';
 import { useTheme } from '../../../theme';
+import { NewMembersStrip } from './NewMembersStrip';
 import { WelcomeCard } from './WelcomeCard';
 
 const MAX_LARGE_TITLE_LENGTH = 20;
-import { NewMembersStrip } from './NewMembersStrip';
 
 export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
