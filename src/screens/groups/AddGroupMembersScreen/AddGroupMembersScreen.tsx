@@ -7,7 +7,7 @@ import { MemberPicker } from '../../../components/members/MemberPicker';
 import { useBulkMemberAction } from '../../../hooks/groups/useBulkMemberAction';
 import { useMemberships } from '../../../hooks/groups/useMemberships';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
-import { useMemberId } from '../../../hooks/useAccount';
+import { useAccount, useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';
@@ -80,9 +80,12 @@ function AddMembersForm({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const { isLoading, unavailableReasons, selectedIds, setSelectedIds, progressText, addMembers } =
     useMemberAddition(group);
+  const { isOrganizationAdmin } = useAccount();
   if (isLoading) return <Skeleton />;
   return (
     <MemberPicker
+      // Nobody can join a hidden group unaided, and these admins already read the whole roster.
+      shouldIncludeUnlisted={isOrganizationAdmin}
       selectedIds={selectedIds}
       onSelectionChange={setSelectedIds}
       unavailableReasons={unavailableReasons}

@@ -62,6 +62,7 @@ export function FirstAdminsField(): ReactElement {
         layout="fill"
       >
         <MemberPicker
+          shouldIncludeUnlisted
           selectedIds={adminIds}
           onSelectionChange={onChange}
           submitButton={{ label: t('common.done'), onPress: closePicker }}
