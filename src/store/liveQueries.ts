@@ -6,7 +6,8 @@ import type { AppThunk } from './storeTypes';
 const UNOPENED_DATA: LiveData<never> = { ...createInitialLiveState<never>(), queryId: '' };
 
 interface SessionEndpoint<TValue> {
-  select: (argument: undefined) => (state: RootState) => { data?: LiveData<TValue> | null };
+  /** The type of `state` depends on the tag types of the endpoint's API. */
+  select: (argument: undefined) => (state: never) => { data?: LiveData<TValue> | null };
 }
 
 /** Returns the selector of a live endpoint to which the session holds a subscription. */
@@ -14,7 +15,7 @@ export function createLiveSelector<TValue>(
   endpoint: SessionEndpoint<TValue>,
 ): (state: RootState) => LiveData<TValue> {
   const selectEntry = endpoint.select(undefined);
-  return (state) => selectEntry(state).data ?? UNOPENED_DATA;
+  return (state) => selectEntry(state as never).data ?? UNOPENED_DATA;
 }
 
 /** Reopens the live query `queryId` if it has failed. */

@@ -1,6 +1,7 @@
 import { DEFAULT_PROFILE_FIELDS, HOUR_MS } from '@clubroom/domain';
 import { storeProfileValues } from '../../../dev/seed/storeProfileValues';
 import { membersApi } from '../../../src/api/members.api';
+import { profilesApi } from '../../../src/api/profiles.api';
 import { createLiveSelector } from '../../../src/store/liveQueries';
 import { selectDirectory } from '../../../src/store/members/directorySelectors';
 import { adminFirestore, createTestMembers } from '../../support/admin';
@@ -12,6 +13,7 @@ import { waitUntil } from '../../support/waitUntil';
 
 const { getFieldShards } = membersApi.endpoints;
 const selectFieldShards = createLiveSelector(getFieldShards);
+const selectDefinitions = createLiveSelector(profilesApi.endpoints.getProfileFields);
 const cityField = DEFAULT_PROFILE_FIELDS.find(({ id }) => id === 'city');
 
 const getState = ({ store }) => selectFieldShards(store.getState());
@@ -33,6 +35,14 @@ async function openList(options?) {
   void device.store.dispatch(getFieldShards.initiate(undefined));
   await waitUntil(() => getState(device).value !== undefined);
   return device;
+}
+
+function waitForDefinitions({ store, storage }) {
+  return waitUntil(
+    () =>
+      !selectDefinitions(store.getState()).isStale &&
+      [...storage.entries.keys()].some((key) => key.includes('profileSettings')),
+  );
 }
 
 /** Returns the storage of a closed app that has cached `city`. */
@@ -100,3 +110,22 @@ it.each([
     expect(isInMemory(device, city)).toBe(false);
   }
 });
+
+it.each(['before', 'after'])(
+  'removes the values of a field retired %s launch from a device that opens no list',
+  async (retirementTime) => {
+    const firstLaunch = await openList();
+    const { storage } = firstLaunch;
+    await waitUntil(() => findStorageKey(firstLaunch, city));
+    await waitForDefinitions(firstLaunch);
+    firstLaunch.stopStore();
+    const adminClient = await createTestClient(member);
+
+    if (retirementTime === 'after')
+      await waitForDefinitions(await startTestStore(viewer, { storage }));
+    await adminClient.call('setProfileFieldRetired', { fieldId: 'city', isRetired: true });
+    if (retirementTime === 'before') await startTestStore(viewer, { storage });
+
+    await waitUntil(() => expect(findStorageKey({ storage }, city)).toBeNull());
+  },
+);

@@ -4,6 +4,7 @@ import { registerConnectivityListeners } from './connectivity.listeners';
 import { registerEventListeners } from './events.listeners';
 import { registerMediaListeners } from './media.listeners';
 import { registerOutboxListeners } from './outbox.listeners';
+import { registerProfileFieldListeners } from './profileFields.listeners';
 import { registerPublicSettingsListeners } from './publicSettings.listeners';
 import { registerPushListeners } from './push.listeners';
 import { registerSessionListeners } from './session.listeners';
@@ -20,6 +21,7 @@ export function registerListeners(startListening: AppStartListening): void {
   registerMediaListeners(startListening);
   registerVoiceListeners(startListening);
   registerOutboxListeners(startListening);
+  registerProfileFieldListeners(startListening);
   registerPublicSettingsListeners(startListening);
   registerPushListeners(startListening);
   registerWelcomeListeners(startListening);

@@ -3,6 +3,7 @@ import { blocksApi } from '../../api/blocks.api';
 import { chatsApi } from '../../api/chats.api';
 import { membersApi } from '../../api/members.api';
 import { membershipsApi } from '../../api/memberships.api';
+import { profilesApi } from '../../api/profiles.api';
 import { memberActivated } from '../../reducers/session.reducer';
 import type { AppStartListening, AppThunk } from '../storeTypes';
 
@@ -15,6 +16,8 @@ const SESSION_ENDPOINTS: { initiate: (argument: undefined) => AppThunk<unknown> 
   blocksApi.endpoints.getBlocks,
   membersApi.endpoints.getDirectory,
   appearanceApi.endpoints.getAppearance,
+  // Reports a private or retired field, whose cached values must leave the device.
+  profilesApi.endpoints.getProfileFields,
 ];
 
 /** The subscriptions end with the reset of the API state that follows `memberDeactivated`. */
