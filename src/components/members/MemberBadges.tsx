@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../common/Icon';
 import { Tag } from '../common/Tag';
 
-export const BADGE_APPEARANCES = {
+const BADGE_APPEARANCES = {
   admin: { icon: 'shield-checkmark', tint: 'brand' },
   company: { icon: 'business', tint: 'green' },
 } as const;

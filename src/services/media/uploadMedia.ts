@@ -9,7 +9,7 @@ export type UploadResult = Pick<
 > &
   Pick<DraftAttachment, 'uploadedAt'>;
 
-export type UploadServices = Pick<MediaServices, 'mediaProcessor' | 'mediaStore'>;
+type UploadServices = Pick<MediaServices, 'mediaProcessor' | 'mediaStore'>;
 
 interface UploadObserver {
   onProgress?: (fraction: number) => void;
