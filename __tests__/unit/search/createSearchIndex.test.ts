@@ -148,6 +148,16 @@ describe('other spellings and typing errors', () => {
     expect(queries.filter((query) => nameIndex.search(`${query} roy`).length === 0)).toEqual([]);
   });
 
+  it.each(['c++ (uk)', '[ada]*', 'ada\\roy', 'x'.repeat(100)])('matches %s literally', (query) => {
+    expect(createIndex(['Ada Roy', query]).search(query)).toEqual([query]);
+  });
+
+  it('omits a typing error that precedes the tenth exact match, and keeps it with nine', () => {
+    const exactNames = Array.from({ length: 9 }, (_, nameIndex) => `Maria ${nameIndex}`);
+    expect(createIndex(['Mario', ...exactNames]).search('maria')).toEqual([...exactNames, 'Mario']);
+    expect(createIndex(['Mario', ...exactNames, 'Maria']).search('maria')).not.toContain('Mario');
+  });
+
   it('adds no typing errors to ten exact matches, unless those are excluded', () => {
     const exactNames = Array.from({ length: 10 }, (_, nameIndex) => `Maria ${nameIndex}`);
     const nameIndex = createIndex([...exactNames, 'Mario']);

@@ -38,40 +38,44 @@ export interface DecodedFieldShard {
   entries: FieldEntries;
 }
 
-/** Interns the values of one field, and appends each new one to `values`. */
-class ValueTable {
-  private readonly valuesByKey = new Map<string, IndexedValue>();
-  private readonly spellings = new Map<string, { value: IndexedValue; count: number }>();
+interface Spelling {
+  value: IndexedValue;
+  count: number;
+}
 
-  constructor(
-    readonly field: ProfileField,
-    private readonly values: IndexedValue[],
-  ) {}
+/** Interns the values of one field. */
+interface ValueTable {
+  field: ProfileField;
+  /** The values of all fields. Each new one is appended. */
+  values: IndexedValue[];
+  valuesByKey: Map<string, IndexedValue>;
+  spellings: Map<string, Spelling>;
+}
 
-  /** Counts one use of the spelling `label`. */
-  addLabel(label: string): IndexedValue {
-    let spelling = this.spellings.get(label);
-    if (spelling === undefined) {
-      spelling = { value: this.internValue(label), count: 0 };
-      this.spellings.set(label, spelling);
-    }
-    const { value } = spelling;
-    const hasOtherSpellings = ++spelling.count < ++value.count;
-    if (hasOtherSpellings && spelling.count > (this.spellings.get(value.label)?.count ?? 0))
-      value.label = label;
-    return value;
+function addSpelling(
+  { field, values, valuesByKey, spellings }: ValueTable,
+  label: string,
+): Spelling {
+  const key = getValueKey(label);
+  let value = valuesByKey.get(key);
+  if (value === undefined) {
+    value = { index: values.length, fieldId: field.id, key, label, count: 0 };
+    values.push(value);
+    valuesByKey.set(key, value);
   }
+  const spelling = { value, count: 0 };
+  spellings.set(label, spelling);
+  return spelling;
+}
 
-  private internValue(label: string): IndexedValue {
-    const key = getValueKey(label);
-    let value = this.valuesByKey.get(key);
-    if (value === undefined) {
-      value = { index: this.values.length, fieldId: this.field.id, key, label, count: 0 };
-      this.values.push(value);
-      this.valuesByKey.set(key, value);
-    }
-    return value;
-  }
+/** Counts one use of the spelling `label`. */
+function addLabel(table: ValueTable, label: string): IndexedValue {
+  const spelling = table.spellings.get(label) ?? addSpelling(table, label);
+  const { value } = spelling;
+  const hasOtherSpellings = ++spelling.count < ++value.count;
+  if (hasOtherSpellings && spelling.count > (table.spellings.get(value.label)?.count ?? 0))
+    value.label = label;
+  return value;
 }
 
 function joinShard(
@@ -84,7 +88,7 @@ function joinShard(
     if (member === undefined) continue;
     const labels = getValueLabels(table.field, entries[memberId]);
     for (let index = 0; index < labels.length; index++)
-      member.values.push(table.addLabel(labels[index] as string));
+      member.values.push(addLabel(table, labels[index] as string));
   }
 }
 
@@ -99,12 +103,15 @@ export function createFieldIndex(
 ): FieldIndex {
   const fields = allFields.filter(isFieldPublished);
   const values: IndexedValue[] = [];
-  const members = entries.map((entry): IndexedMember => ({ entry, values: [] }));
   const membersById = new Map<string, IndexedMember>();
-  for (const member of members) membersById.set(member.entry.id, member);
+  const members = entries.map((entry) => {
+    const member: IndexedMember = { entry, values: [] };
+    membersById.set(entry.id, member);
+    return member;
+  });
 
   for (const field of fields) {
-    const table = new ValueTable(field, values);
+    const table: ValueTable = { field, values, valuesByKey: new Map(), spellings: new Map() };
     for (const shard of shards) {
       if (shard.fieldId === field.id) joinShard(shard.entries, membersById, table);
     }

@@ -1,6 +1,9 @@
 import measureEditDistance from 'damerau-levenshtein';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
 import { range } from 'es-toolkit/math/range';
-import type { SearchText } from './searchText';
+import { escapeRegExp } from 'es-toolkit/string/escapeRegExp';
+import { SEARCH_FORMS, type SearchText } from './searchText';
 
 /** Best first. */
 export const MATCH_QUALITIES = {
@@ -104,6 +107,7 @@ function getTypoQuality(
   term: string,
   maxEditCount: number,
 ): TermMatch['quality'] | null {
+  if (!hasEnoughCharacters(word, term, maxEditCount)) return null;
   const { typo, weakTypo } = MATCH_QUALITIES;
   const isShort = term.length < MIN_DISTINCTIVE_LENGTH;
   if (isWithinDistance(word, term, 1)) return isShort ? weakTypo : typo;
@@ -121,7 +125,7 @@ function findTypo(
   text: string,
   term: string,
   form: keyof SearchText,
-  maxEditCount: number,
+  getWordQuality: (word: string) => TermMatch['quality'] | null,
 ): TermMatch | null {
   let match: TermMatch | null = null;
   let end = 0;
@@ -130,8 +134,7 @@ function findTypo(
     end = start + word.length;
     const joinedEnd = term.startsWith(word) ? findJoinedEnd(text, start, term) : null;
     if (joinedEnd !== null) return { quality: MATCH_QUALITIES.typo, form, start, end: joinedEnd };
-    if (!hasEnoughCharacters(word, term, maxEditCount)) continue;
-    const quality = getTypoQuality(word, term, maxEditCount);
+    const quality = getWordQuality(word);
     if (quality !== null) match = chooseBetterMatch(match, { quality, form, start, end });
   }
   return match;
@@ -151,13 +154,30 @@ function findJoinedEnd(text: string, start: number, term: string): number | null
  * Splits `term` into one more piece than it may have edits, so a match keeps one piece intact. The
  * character between two pieces is omitted, because a transposition there would change both.
  */
-function createCandidatePattern(term: string, maxEditCount: number): RegExp {
+function listPiecePatterns(term: string, maxEditCount: number): string[] {
+  if (maxEditCount === 0) return [escapeRegExp(term.slice(0, MAX_FUZZY_LENGTH))];
   const getOffset = (index: number): number =>
     Math.round((index * (term.length + 1)) / (maxEditCount + 1));
-  const pieces = range(maxEditCount + 1).map((index) =>
+  return range(maxEditCount + 1).map((index) =>
     [...term.slice(getOffset(index), getOffset(index + 1) - 1)].join(' ?'),
   );
-  return new RegExp(pieces.join('|'));
+}
+
+function getMaxEditCount(term: string, editLimit: number): number {
+  // A number or an address that differs in one character belongs to someone else.
+  if (term.length > MAX_FUZZY_LENGTH || !WHOLE_WORD_PATTERN.test(term)) return 0;
+  return MIN_LENGTHS_PER_EDIT.slice(0, editLimit).filter((minLength) => term.length >= minLength)
+    .length;
+}
+
+/** One pattern rules out most texts. Every match of `term`, exact or not, passes it. */
+function createCandidateFilter(term: SearchText, editLimit: number): (text: SearchText) => boolean {
+  const pieces = SEARCH_FORMS.flatMap((form) =>
+    listPiecePatterns(term[form], getMaxEditCount(term[form], editLimit)),
+  );
+  const pattern = new RegExp(uniq(pieces).join('|'));
+  return ({ normalized, variant }) =>
+    pattern.test(normalized) || (variant !== normalized && pattern.test(variant));
 }
 
 function createTypoMatcher(
@@ -165,14 +185,11 @@ function createTypoMatcher(
   form: keyof SearchText,
   editLimit: number,
 ): (text: string) => TermMatch | null {
-  const maxEditCount = MIN_LENGTHS_PER_EDIT.slice(0, editLimit).filter(
-    (minLength) => term.length >= minLength,
-  ).length;
-  // A number or an address that differs in one character belongs to someone else.
-  if (maxEditCount === 0 || term.length > MAX_FUZZY_LENGTH || !WHOLE_WORD_PATTERN.test(term))
-    return () => null;
-  const candidatePattern = createCandidatePattern(term, maxEditCount);
-  return (text) => (candidatePattern.test(text) ? findTypo(text, term, form, maxEditCount) : null);
+  const maxEditCount = getMaxEditCount(term, editLimit);
+  if (maxEditCount === 0) return () => null;
+  // Many texts share a word, such as a first name.
+  const getWordQuality = memoize((word: string) => getTypoQuality(word, term, maxEditCount));
+  return (text) => findTypo(text, term, form, getWordQuality);
 }
 
 /** The matcher finds the best occurrence of `term` with at most `editLimit` typing errors. */
@@ -181,12 +198,17 @@ export function createTermMatcher(
   editLimit = MIN_LENGTHS_PER_EDIT.length,
 ): TermMatcher {
   if (editLimit === 0) return (text) => findExactTerm(text, term);
+  const isCandidate = createCandidateFilter(term, editLimit);
   const matchNormalized = createTypoMatcher(term.normalized, 'normalized', editLimit);
   const matchVariant = createTypoMatcher(term.variant, 'variant', editLimit);
-  return (text) =>
-    findExactTerm(text, term) ??
-    chooseBetterMatch(
-      matchNormalized(text.normalized),
-      hasVariant(text, term) ? matchVariant(text.variant) : null,
+  return (text) => {
+    if (!isCandidate(text)) return null;
+    return (
+      findExactTerm(text, term) ??
+      chooseBetterMatch(
+        matchNormalized(text.normalized),
+        hasVariant(text, term) ? matchVariant(text.variant) : null,
+      )
     );
+  };
 }

@@ -14,6 +14,8 @@ import { createSearchText, parseSearchQuery, type SearchText } from './searchTex
 const NAME_RANKS = [0, 1, 2, 3, 8, 10] as const;
 const KEYWORD_RANKS = [4, 5, 6, 7, 9, 11] as const;
 const NO_MATCH_RANK = 12;
+const MIN_TYPO_SCORE = getScore(NAME_RANKS[MATCH_QUALITIES.typo], 0, true);
+const MIN_WEAK_TYPO_SCORE = getScore(NAME_RANKS[MATCH_QUALITIES.weakTypo], 0, true);
 /** With this many exact matches, a query is taken to be spelled as intended. */
 const SUFFICIENT_MATCH_COUNT = 10;
 const MIN_FUZZY_QUERY_LENGTH = 4;
@@ -61,7 +63,28 @@ function getTermRank(
   return rank;
 }
 
-/** Orders by the worst term, then by the best, then by whether the name starts with `query`. */
+/** Returns null if a term does not match. */
+function scoreRecord(
+  record: SearchRecord<unknown>,
+  keywords: readonly SearchText[],
+  terms: RankedTerm[],
+  phrase: string,
+): number | null {
+  let worstRank = 0;
+  let bestRank = NO_MATCH_RANK;
+  for (let index = 0; index < terms.length; index++) {
+    const rank = getTermRank(record, keywords, terms[index] as RankedTerm);
+    if (rank === NO_MATCH_RANK) return null;
+    if (rank > worstRank) worstRank = rank;
+    if (rank < bestRank) bestRank = rank;
+  }
+  return getScore(worstRank, bestRank, record.name.normalized.startsWith(phrase));
+}
+
+/**
+ * Orders by the worst term, then by the best, then by whether the name starts with `query`. At
+ * `SUFFICIENT_MATCH_COUNT` exact matches, it restarts with an `editLimit` of 0.
+ */
 function rankRecords<T>(
   { records, keywords }: SearchCorpus<T>,
   query: string,
@@ -73,23 +96,18 @@ function rankRecords<T>(
   }));
   const phrase = normalizeSearchText(query).trim().replace(/\s+/g, ' ');
   const itemsByScore: T[][] = [];
+  let exactMatchCount = 0;
   // Indexed loops: without a JIT, a callback or an iterator per row costs more than the match.
   for (let index = 0; index < records.length; index++) {
     const record = records[index] as SearchRecord<T>;
-    let worstRank = 0;
-    let bestRank = NO_MATCH_RANK;
-    for (let termIndex = 0; termIndex < terms.length && worstRank < NO_MATCH_RANK; termIndex++) {
-      const rank = getTermRank(record, keywords, terms[termIndex] as RankedTerm);
-      if (rank > worstRank) worstRank = rank;
-      if (rank < bestRank) bestRank = rank;
-    }
-    if (worstRank === NO_MATCH_RANK) continue;
-    const score = getScore(worstRank, bestRank, record.name.normalized.startsWith(phrase));
+    const score = scoreRecord(record, keywords, terms, phrase);
+    if (score === null) continue;
+    if (editLimit > 0 && score < MIN_TYPO_SCORE && ++exactMatchCount === SUFFICIENT_MATCH_COUNT)
+      return rankRecords({ records, keywords }, query, 0);
     (itemsByScore[score] ??= []).push(record.item);
   }
 
-  const minWeakScore = getScore(NAME_RANKS[MATCH_QUALITIES.weakTypo], 0, true);
-  const strongMatches = itemsByScore.slice(0, minWeakScore).flat();
+  const strongMatches = itemsByScore.slice(0, MIN_WEAK_TYPO_SCORE).flat();
   return strongMatches.length > 0 ? strongMatches : itemsByScore.flat();
 }
 
@@ -103,11 +121,9 @@ function getScore(worstRank: number, bestRank: number, isNamePrefix: boolean): n
  */
 export function searchCorpus<T>(corpus: SearchCorpus<T>, query: string): T[] {
   if (parseSearchQuery(query).length === 0) return corpus.records.map(({ item }) => item);
-  let matches = rankRecords(corpus, query, 0);
-  if (query.trim().length >= MIN_FUZZY_QUERY_LENGTH) {
-    if (matches.length < SUFFICIENT_MATCH_COUNT) matches = rankRecords(corpus, query, 1);
-    if (matches.length === 0) matches = rankRecords(corpus, query, 2);
-  }
+  const isFuzzy = query.trim().length >= MIN_FUZZY_QUERY_LENGTH;
+  let matches = rankRecords(corpus, query, isFuzzy ? 1 : 0);
+  if (isFuzzy && matches.length === 0) matches = rankRecords(corpus, query, 2);
   const continuedMatches = listHangulContinuations(query).flatMap((continuation) =>
     rankRecords(corpus, continuation, 0),
   );

@@ -17,19 +17,25 @@ export interface SearchText {
 
 export const SEARCH_FORMS = ['normalized', 'variant'] as const;
 
+/** A `replace` with a callback is several times slower than `search`, also without a match. */
+function replaceMatches(text: string, pattern: RegExp, replace: (match: string) => string): string {
+  return text.search(pattern) === -1 ? text : text.replace(pattern, replace);
+}
+
 function expandDigraphs(text: string): string {
-  return text.replace(
+  return replaceMatches(
+    text,
     DIGRAPH_LETTER_PATTERN,
-    (letter) => DIGRAPHS[letter.normalize('NFC').toLowerCase()] ?? letter,
+    (letter) => DIGRAPHS[letter] ?? DIGRAPHS[letter.normalize('NFC').toLowerCase()] ?? letter,
   );
 }
 
 function foldPunctuationAndKana(normalizedText: string): string {
-  return normalizedText
-    .replace(JOINING_PUNCTUATION_PATTERN, '')
-    .replace(KATAKANA_PATTERN, (kana) =>
-      String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
-    );
+  return replaceMatches(
+    normalizedText.replace(JOINING_PUNCTUATION_PATTERN, ''),
+    KATAKANA_PATTERN,
+    (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA_OFFSET),
+  );
 }
 
 export function createSearchText(text: string, normalized = normalizeSearchText(text)): SearchText {
