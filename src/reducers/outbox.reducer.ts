@@ -3,6 +3,7 @@ import {
   createEntityAdapter,
   createSelector,
   createSlice,
+  prepareAutoBatched,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { groupBy } from 'es-toolkit/array/groupBy';
@@ -60,7 +61,11 @@ const outboxSlice = createSlice({
       adapter.setAll(state, action);
       state.isRestored = true;
     },
-    outboxEntrySaved: (state, action: PayloadAction<OutboxEntry>) => adapter.setOne(state, action),
+    outboxEntrySaved: {
+      // The selectors then run once for the entry and the clearing of its draft.
+      prepare: prepareAutoBatched<OutboxEntry>(),
+      reducer: (state, { payload }: PayloadAction<OutboxEntry>) => adapter.setOne(state, payload),
+    },
     outboxEntryRemoved: (state, action: PayloadAction<string>) => adapter.removeOne(state, action),
     unreadableRecordsChanged: (state, { payload }: PayloadAction<UnreadableRecord[]>) => {
       state.unreadableRecords = payload;

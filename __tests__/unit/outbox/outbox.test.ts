@@ -1,5 +1,6 @@
 import { createFakeBackend } from './fakeBackend';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type ContentDestination } from '@clubroom/domain';
+import { once } from 'es-toolkit';
 import { getOperationContent, type Operation } from '../../../src/api/operations/operations';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { draftChanged, selectDraft, type Draft } from '../../../src/reducers/drafts.reducer';
@@ -61,6 +62,23 @@ function sendText(text: string, destination = CHAT) {
 }
 
 describe('drafts', () => {
+  test('the entry, the cleared draft and `onQueued` all precede the next render', async () => {
+    const events: string[] = [];
+    const recordEntry = once(() => {
+      events.push(`entry with draft "${getDraft().text}"`);
+      // React renders a store update in a microtask.
+      void Promise.resolve().then(() => events.push('render'));
+    });
+    app.subscribe(() => {
+      if (listUnsent().length > 0) recordEntry();
+    });
+    changeDraft({ text: 'Hello' });
+    const onQueued = () => events.push('onQueued');
+    await app.dispatch(sendDraft(DRAFT_KEY, () => CHAT, onQueued));
+
+    expect(events).toEqual(['entry with draft ""', 'onQueued', 'render']);
+  });
+
   test('a post after one whose acknowledgement was lost is a second post', async () => {
     backend.getNetworkFault = () => 'dropAcknowledgement';
     await sendText('First', GROUP);

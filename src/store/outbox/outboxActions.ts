@@ -1,4 +1,5 @@
 import { DomainError } from '@clubroom/domain';
+import { once } from 'es-toolkit/function/once';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   getOperationContent,
@@ -39,18 +40,17 @@ function updateOutbox(update: (memberId: string) => Promise<void>): AppThunk<Pro
     });
 }
 
-function appendEntry(fields: EntryFields): AppThunk<Promise<void>> {
+function appendEntry(fields: EntryFields, onShown?: () => void): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const lastQueuedAt = selectOutboxEntries(getState()).at(-1)?.queuedAt ?? 0;
-    return dispatch(
-      saveEntry({
-        ...fields,
-        queuedAt: Math.max(Date.now(), lastQueuedAt + 1),
-        status: 'pending',
-        errorCode: undefined,
-        sessionsValidAfter: selectAccount(getState())?.sessionsValidAfter ?? null,
-      }),
-    );
+    const entry: OutboxEntry = {
+      ...fields,
+      queuedAt: Math.max(Date.now(), lastQueuedAt + 1),
+      status: 'pending',
+      errorCode: undefined,
+      sessionsValidAfter: selectAccount(getState())?.sessionsValidAfter ?? null,
+    };
+    return dispatch(saveEntry(entry, onShown));
   };
 }
 
@@ -88,7 +88,7 @@ export function enqueueOperation(operation: Operation): AppThunk<Promise<void>> 
 
 /**
  * Moves the draft of `key` to the outbox, unless `createOperation` returns null. If storage fails,
- * it rejects and keeps the draft. `onQueued` runs in the task that shows the entry.
+ * it rejects and keeps the draft. `onQueued` runs before the entry's first render.
  */
 export function submitDraft(
   key: string,
@@ -100,15 +100,22 @@ export function submitDraft(
     const operation = createOperation(draft);
     if (operation === null || key in selectSubmittedDrafts(getState())) return;
     const sourceDraft = { key, id: draft.id };
+    const endSubmission = once(() => dispatch(draftSubmissionEnded(key)));
+    const handleShown = (): void => {
+      // `onQueued` may close an edit, whose draft cannot be discarded during its submission.
+      endSubmission();
+      onQueued?.();
+    };
     const moveDraft = async (memberId: string): Promise<void> => {
       // An outbox that was unreadable at launch may already hold this draft.
       if (selectOutboxEntries(getState()).some((entry) => isEqual(entry.sourceDraft, sourceDraft)))
         return;
-      await dispatch(appendEntry({ id: generateId(), memberId, operation, sourceDraft }));
-      onQueued?.();
+      await dispatch(
+        appendEntry({ id: generateId(), memberId, operation, sourceDraft }, handleShown),
+      );
     };
     dispatch(draftSubmissionStarted(key));
-    await dispatch(updateOutbox(moveDraft)).finally(() => dispatch(draftSubmissionEnded(key)));
+    await dispatch(updateOutbox(moveDraft)).finally(endSubmission);
   };
 }
 

@@ -99,13 +99,17 @@ export function restoreDraftsAndOutbox(memberId: string): AppThunk<Promise<void>
   };
 }
 
-/** Writes `entry` to the device, and only then shows it and clears the draft that it replaces. */
-export function saveEntry(entry: OutboxEntry): AppThunk<Promise<void>> {
+/**
+ * Writes `entry` to the device, and only then shows it and clears the draft that it replaces.
+ * `onShown` runs before React renders the entry, so its state changes share that render.
+ */
+export function saveEntry(entry: OutboxEntry, onShown?: () => void): AppThunk<Promise<void>> {
   return async (dispatch, getState, { durableStorage }) => {
     await durableStorage.write(entry.memberId, COLLECTION, entry.id, entry);
     if (selectSession(getState()).memberId !== entry.memberId) return;
     dispatch(outboxEntrySaved(entry));
     dispatch(clearSourceDraft(entry));
+    onShown?.();
   };
 }
 
