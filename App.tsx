@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit/function/once';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
+import { useCallback, useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppErrorBoundary } from './src/components/common/AppErrorBoundary';
@@ -24,7 +24,7 @@ export function App({ services }: { services: AppServices }): ReactElement | nul
   const areFontsReady = useAppFonts();
   // Without the stored brand, the first frames would show the default colours.
   const isBrandRestored = useSyncExternalStore(
-    store.subscribe,
+    useCallback((onChange) => store.subscribe(onChange), [store]),
     () => selectBrand(store.getState()) !== undefined,
   );
   const isReady = areFontsReady && isBrandRestored;

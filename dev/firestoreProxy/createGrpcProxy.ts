@@ -13,6 +13,7 @@ import type { OperationLock } from './OperationLock';
 import { RequestTracker, type StreamMessage } from './RequestTracker';
 
 const TRACKED_METHOD_PATTERN = /\/(Listen|Write|Commit|BatchWrite)$/;
+const ABORTED_STATUS = '10';
 const FRAME_HEADER_BYTES = 5;
 /** In megabytes. The default of 10 rejects bulk writes. */
 const SESSION_OPTIONS = { maxSessionMemory: 1000 };
@@ -41,20 +42,31 @@ function createFrameSplitter(onFrame: (frame: Buffer) => void): (chunk: Buffer) 
   };
 }
 
+/** The emulator reports an aborted transaction as INVALID_ARGUMENT, which the SDK does not retry. */
+function correctStatus(headers: IncomingHttpHeaders): IncomingHttpHeaders {
+  const message = decodeURIComponent(String(headers['grpc-message']));
+  return message === 'Transaction is invalid or closed.'
+    ? { ...headers, 'grpc-status': ABORTED_STATUS }
+    : headers;
+}
+
 function forwardResponse(upstream: ClientHttp2Stream, client: ServerHttp2Stream): void {
   let trailers: IncomingHttpHeaders = {};
   upstream
     .on('response', (headers) => {
       if (client.closed || client.destroyed) return;
       const isTrailersOnly = 'grpc-status' in headers;
-      client.respond(headers, { endStream: isTrailersOnly, waitForTrailers: !isTrailersOnly });
+      client.respond(correctStatus(headers), {
+        endStream: isTrailersOnly,
+        waitForTrailers: !isTrailersOnly,
+      });
     })
     .on('data', (chunk: Buffer) => client.writable && client.write(chunk))
     .on('trailers', (headers: IncomingHttpHeaders) => (trailers = headers))
     .on('end', () => client.end())
     .on('error', (error: Error) => client.destroy(error));
   client
-    .on('wantTrailers', () => client.sendTrailers(trailers))
+    .on('wantTrailers', () => client.sendTrailers(correctStatus(trailers)))
     // The emulator keeps the listeners of a stream that is cancelled instead of ended.
     .on('close', () => upstream.end())
     .on('error', noop);

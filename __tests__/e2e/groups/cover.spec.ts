@@ -36,8 +36,13 @@ test('an admin sets a cover, which a member sees in the lists and in the collaps
   await expect(page.getByRole('article').first()).toBeVisible();
 
   await page.mouse.move(200, 120);
-  await page.mouse.wheel(0, 400);
-  await expect.poll(async () => (await getTab(page, 'Posts').boundingBox())!.y).toBe(56);
+  // The list is scrollable only once it has measured its rows.
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 400);
+      return (await getTab(page, 'Posts').boundingBox())!.y;
+    })
+    .toBe(56);
   await expect(page.getByRole('heading', { name: group.name })).toBeInViewport();
   await expect(getButton(page, 'Group chat')).toBeInViewport();
 });

@@ -159,7 +159,7 @@ function listPiecePatterns(term: string, maxEditCount: number): string[] {
   const getOffset = (index: number): number =>
     Math.round((index * (term.length + 1)) / (maxEditCount + 1));
   return range(maxEditCount + 1).map((index) =>
-    [...term.slice(getOffset(index), getOffset(index + 1) - 1)].join(' ?'),
+    Array.from(term.slice(getOffset(index), getOffset(index + 1) - 1)).join(' ?'),
   );
 }
 

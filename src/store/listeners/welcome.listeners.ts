@@ -18,15 +18,13 @@ function logStorageError(error: unknown): void {
 export function registerWelcomeListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: memberActivated,
-    effect: async (
-      { payload: { memberId } },
-      { dispatch, getState, extra: { durableStorage } },
-    ) => {
+    effect: async ({ payload: { memberId } }, api) => {
+      const { durableStorage } = api.extra;
       try {
-        if (selectSession(getState()).isWelcomeShown)
+        if (selectSession(api.getState()).isWelcomeShown)
           await durableStorage.write(memberId, COLLECTION, RECORD_ID, {});
         else if (await durableStorage.read(memberId, COLLECTION, RECORD_ID, z.object({})))
-          dispatch(welcomeRestored());
+          api.dispatch(welcomeRestored());
       } catch (error) {
         logStorageError(error);
       }
@@ -35,8 +33,9 @@ export function registerWelcomeListeners(startListening: AppStartListening): voi
 
   startListening({
     actionCreator: welcomeDismissed,
-    effect: async (_action, { getState, extra: { durableStorage } }) => {
-      const { memberId } = selectSession(getState());
+    effect: async (_action, api) => {
+      const { durableStorage } = api.extra;
+      const { memberId } = selectSession(api.getState());
       if (memberId !== null)
         await durableStorage.remove(memberId, COLLECTION, RECORD_ID).catch(logStorageError);
     },

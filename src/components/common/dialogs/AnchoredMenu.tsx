@@ -91,9 +91,10 @@ export function AnchoredMenu({
   useLayoutEffect(() => {
     headerRef.current?.measure((_x, _y, _width, height) => setHeaderHeight(height));
     // An unmounted target reports no values.
-    target?.measure((_x, _y, width = 0, height = 0, x = 0, y = 0) =>
-      setFrame({ x, y, width, height }),
-    );
+    target?.measure((...values: number[]) => {
+      const [, , width = 0, height = 0, x = 0, y = 0] = values;
+      setFrame({ x, y, width, height });
+    });
   }, [target, windowWidth]);
 
   const padding = {

@@ -54,8 +54,8 @@ function SheetHandle(): ReactElement {
 
 /** Keeps its last `children`, whose state the caller may already have reset during the exit. */
 const Freeze = memo(
-  function Freeze({ children }: { isFrozen: boolean; children: ReactNode }): ReactNode {
-    return children;
+  function Freeze(props: { isFrozen: boolean; children: ReactNode }): ReactNode {
+    return props.children;
   },
   (_previousProps, { isFrozen }) => isFrozen,
 );

@@ -70,7 +70,7 @@ function useRowLayout(hasLetterIndex: boolean): RowLayout {
 
 function getItemKey(item: DirectoryItem): string {
   if (typeof item === 'string') return item;
-  return Array.isArray(item) ? `cards/${item[0]?.entry.id}` : item.entry.id;
+  return Array.isArray(item) ? `cards/${item[0]?.entry.id ?? ''}` : item.entry.id;
 }
 
 function getItemType(item: DirectoryItem): string {

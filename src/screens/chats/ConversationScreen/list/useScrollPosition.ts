@@ -75,7 +75,10 @@ export function useScrollPosition({
       // While the list opens, FlashList returns to its initial index at every commit.
       const shouldRepeat = state.isSeekingEnd;
       void scrollToRow(list, key, viewOffset).then(() => {
-        if (shouldRepeat) return showRow(list, key);
+        if (shouldRepeat) {
+          showRow(list, key);
+          return;
+        }
         state.isSeekingRow = false;
         state.isFollowing ||= getDistanceToEnd(list) <= endThreshold;
         onScrolledUpChange(!state.isFollowing);
