@@ -1,7 +1,7 @@
 import type { IconName } from '../types/icon';
 import type { RouteName, TabName } from '../types/navigation';
 
-interface TabDefinition {
+export interface TabDefinition {
   name: TabName;
   rootRouteName: RouteName;
   icon: IconName;

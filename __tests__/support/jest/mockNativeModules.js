@@ -21,6 +21,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
+  css: { keyframes: (keyframes) => keyframes },
   // A sheet then leaves without a timer.
   useReducedMotion: jest.fn(() => true),
 }));

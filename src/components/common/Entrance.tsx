@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 
 const TIMING = { animationDuration: 180, animationTimingFunction: 'ease-out' } as const;
 
+// Without `css.keyframes`, each mount would process and register its own copy of the keyframes.
 const ANIMATIONS = {
-  fade: { ...TIMING, animationName: { from: { opacity: 0 } } },
-  pop: { ...TIMING, animationName: { from: { opacity: 0, transform: [{ scale: 0.8 }] } } },
-  rise: { ...TIMING, animationName: { from: { transform: [{ translateY: 16 }] } } },
+  fade: { ...TIMING, animationName: css.keyframes({ from: { opacity: 0 } }) },
+  pop: {
+    ...TIMING,
+    animationName: css.keyframes({ from: { opacity: 0, transform: [{ scale: 0.8 }] } }),
+  },
+  rise: { ...TIMING, animationName: css.keyframes({ from: { transform: [{ translateY: 16 }] } }) },
 };
 
 interface EntranceProps extends ViewProps {

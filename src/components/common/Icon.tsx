@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type ColorName, type IconSize, type TintName } from '../../theme';
 import type { IconName } from '../../types/icon';
 
@@ -13,7 +13,13 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 'lg', color = 'text', tint, label }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 'lg',
+  color = 'text',
+  tint,
+  label,
+}: IconProps): ReactElement {
   const { colors, iconSizes, tints } = useTheme();
   return (
     <Ionicons
@@ -25,4 +31,4 @@ export function Icon({ name, size = 'lg', color = 'text', tint, label }: IconPro
       aria-hidden={!label}
     />
   );
-}
+});

@@ -7,7 +7,7 @@ import type { ConfirmOptions, SheetAction } from '../../context/DialogContext';
 import { i18n } from '../../i18n';
 import { enqueueOperation } from '../../store/outbox/outboxActions';
 import { showErrorToast, showToast } from '../../utils/toast';
-import { useAppNavigation } from '../useAppNavigation';
+import { useAppNavigationRef } from '../useAppNavigation';
 import { useAppDispatch } from '../useAppStore';
 import { useDialogs } from '../useDialogs';
 
@@ -34,7 +34,7 @@ export function useContentActions(): (
 ) => Record<RemovalName | 'report', SheetAction> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const navigationRef = useAppNavigationRef();
   const { confirm } = useDialogs();
 
   return useCallback(
@@ -71,10 +71,11 @@ export function useContentActions(): (
           label: t('common.report'),
           icon: 'flag-outline',
           requiresConnection: true,
-          onPress: () => navigation.navigate('ReportContent', { documentPath, authorId }),
+          onPress: () =>
+            navigationRef.current.navigate('ReportContent', { documentPath, authorId }),
         },
       };
     },
-    [t, dispatch, navigation, confirm],
+    [t, dispatch, navigationRef, confirm],
   );
 }

@@ -70,17 +70,12 @@ function MessageText({
   );
 }
 
-interface ChatPreviewProps {
-  chat: Chat;
-  /** True while the composer is beside the list, so that typing re-renders no row. */
-  isDraftHidden: boolean;
-}
-
-export function ChatPreview({ chat, isDraftHidden }: ChatPreviewProps): ReactElement {
+export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
   const { t } = useTranslation();
   const { channelId, lastMessage } = chat;
+  // The draft is omitted while its composer is visible, so that typing and sending render no row.
   const draft = useAppSelector((state) =>
-    isDraftHidden ? EMPTY_DRAFT : selectDraft(state, channelId),
+    state.chats.visibleChannelIds.includes(channelId) ? EMPTY_DRAFT : selectDraft(state, channelId),
   );
 
   function renderText(): ReactNode {

@@ -78,7 +78,7 @@ export const ChatRow = memo(function ChatRow({
         title={otherMemberId === null ? title : <MemberName memberId={otherMemberId} />}
         subtitle={
           <>
-            <ChatPreview chat={chat} isDraftHidden={isSelected} />
+            <ChatPreview chat={chat} />
             {isLargeText && status}
           </>
         }

@@ -1,6 +1,6 @@
 import { getDirectMemberIds, type ClosedReason, type Message } from '@clubroom/domain';
 import { pick } from 'es-toolkit/object/pick';
-import { memo, useCallback, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useMemberId } from '../../../hooks/useAccount';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppNavigationRef } from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
 import { ChannelRepair } from './ChannelRepair';
 import { ClosedNotice } from './composer/ClosedNotice';
@@ -58,13 +58,8 @@ function useToggleReaction(): ToggleReaction {
   );
 }
 
-/** The result keeps its identity when `navigation` changes, because every row depends on it. */
 function useForwardMessages(): (messages: readonly Message[]) => void {
-  const navigation = useAppNavigation();
-  const navigationRef = useRef(navigation);
-  useEffect(() => {
-    navigationRef.current = navigation;
-  }, [navigation]);
+  const navigationRef = useAppNavigationRef();
   return useCallback(
     (messages) =>
       navigationRef.current.navigate('Forward', {
@@ -72,7 +67,7 @@ function useForwardMessages(): (messages: readonly Message[]) => void {
           pick(message, ['id', 'channelId', 'text', 'attachments']),
         ),
       }),
-    [],
+    [navigationRef],
   );
 }
 

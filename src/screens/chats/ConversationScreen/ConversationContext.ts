@@ -31,7 +31,7 @@ export interface Conversation {
 
 export const ConversationContext = createContext<Conversation | null>(null);
 
-/** Only quotes read this value. */
+/** Only `useMessage` reads this value. */
 export const LoadedMessagesContext = createContext<readonly Message[]>([]);
 
 export function useConversation(): Conversation {

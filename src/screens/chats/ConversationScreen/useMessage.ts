@@ -1,6 +1,6 @@
 import type { Message } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useContext } from 'react';
+import { use } from 'react';
 import { messagesApi } from '../../../api/messages.api';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { LoadedMessagesContext } from './ConversationContext';
@@ -10,7 +10,9 @@ export function useMessage(
   channelId: string,
   messageId: string | null,
 ): { message: Message | null; isDenied: boolean } {
-  const loadedMessage = useContext(LoadedMessagesContext).find(({ id }) => id === messageId);
+  // The conditional `use` keeps a caller without `messageId` from rendering at every new message.
+  const loadedMessage =
+    messageId === null ? undefined : use(LoadedMessagesContext).find(({ id }) => id === messageId);
   const { value, error } = useSubscription(
     messagesApi.endpoints.getMessage,
     loadedMessage || messageId === null ? skipToken : { channelId, messageId },

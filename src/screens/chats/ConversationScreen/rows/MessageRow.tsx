@@ -1,6 +1,7 @@
 import { isMessageSent } from '@clubroom/domain';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
+import { isAwaitingUpload } from '../../../../api/operations/operations';
 import { Icon } from '../../../../components/common/Icon';
 import { useConversation } from '../ConversationContext';
 import { ReactionPills } from '../reactions/ReactionPills';
@@ -102,7 +103,10 @@ export const MessageRow = memo(function MessageRow({
       {!isDeleted && Object.keys(message.reactionCounts).length > 0 && (
         <ReactionPills message={message} onOpenMenu={openMenu} />
       )}
-      {message.outboxEntry?.status === 'pending' && <UploadFooter entry={message.outboxEntry} />}
+      {message.outboxEntry?.status === 'pending' &&
+        isAwaitingUpload(message.outboxEntry.operation) && (
+          <UploadFooter entry={message.outboxEntry} />
+        )}
       {message.outboxEntry?.status === 'failed' && (
         <FailedFooter entry={message.outboxEntry} onOpenMenu={openMenu} />
       )}

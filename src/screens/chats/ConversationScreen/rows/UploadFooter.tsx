@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getOperationContent, isAwaitingUpload } from '../../../../api/operations/operations';
+import { getOperationContent } from '../../../../api/operations/operations';
 import { AppText } from '../../../../components/common/AppText';
 import { IconButton } from '../../../../components/common/IconButton';
 import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
@@ -24,12 +24,11 @@ function selectUploadPercent(state: RootState, { operation }: OutboxEntry): numb
 }
 
 /** The progress of a pending message whose files are not uploaded yet, and Discard. */
-export function UploadFooter({ entry }: { entry: OutboxEntry }): ReactElement | null {
+export function UploadFooter({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { discard } = useEntryActions()(entry);
   const percent = useAppSelector((state) => selectUploadPercent(state, entry));
-  if (!isAwaitingUpload(entry.operation)) return null;
   return (
     <View style={styles.failedFooter}>
       <AppText variant="caption" color="textSecondary">
