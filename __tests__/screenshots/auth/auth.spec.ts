@@ -67,7 +67,14 @@ test('sign-in link', async ({ openApp, expectedErrors }) => {
   await captureScreen(page, 'rate-limited');
 
   const url = await readEmailLink(email);
-  await page.goto(`${endpoints.functionsUrl}/servePublicPage${new URL(url).pathname}`);
+  // The dev server redirects a sign-in link to the app, as a phone does.
+  const pageUrl = `${endpoints.functionsUrl}/servePublicPage${new URL(url).pathname}`;
+  await page.route(
+    url,
+    async (route) => route.fulfill({ response: await route.fetch({ url: pageUrl }) }),
+    { times: 1 },
+  );
+  await page.goto(url);
   await captureScreen(page, 'link-page');
   await page.goto(url);
   await expect(page.getByText('This link signs you in')).toBeVisible();
