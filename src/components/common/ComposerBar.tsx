@@ -21,6 +21,7 @@ interface ComposerBarProps extends Omit<AppTextInputProps, 'style'> {
   canSend: boolean;
   /** Turns Send into Save. */
   isEditing?: boolean;
+  isHidden?: boolean;
   /** The attach button. */
   leading?: ReactNode;
   /** Inside the field while `value` is empty. */
@@ -50,6 +51,7 @@ export function ComposerBar({
   onSend,
   canSend,
   isEditing,
+  isHidden,
   leading,
   fieldAction,
   primaryAction,
@@ -74,7 +76,7 @@ export function ComposerBar({
   };
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isHidden && styles.hidden]}>
       {children}
       {length >= COUNTER_THRESHOLD && (
         <View style={styles.counter}>
@@ -115,6 +117,7 @@ const useStyles = createStyles(({ borderWidths, colors, sizes, spacing, typograp
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  hidden: { display: 'none' },
   counter: { alignItems: 'flex-end', paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.sm },
   field: {

@@ -214,13 +214,16 @@ export const ConversationBody = memo(function ConversationBody({
           />
         )}
         {/* The composer stays mounted, so that an edit or a recording outlasts a selection. */}
-        <View style={isSelecting && styles.hidden}>
-          {isClosed ? (
-            <ClosedNotice channelId={channelId} reason={closedReason} />
-          ) : (
-            <MessageComposer ref={composerRef} channelId={channelId} onSent={handleSent} />
-          )}
-        </View>
+        {isClosed ? (
+          !isSelecting && <ClosedNotice channelId={channelId} reason={closedReason} />
+        ) : (
+          <MessageComposer
+            ref={composerRef}
+            channelId={channelId}
+            isSelecting={isSelecting}
+            onSent={handleSent}
+          />
+        )}
         {!isGroup && !isClosed && (
           <Deferred>
             <Presence {...presenceProps} />

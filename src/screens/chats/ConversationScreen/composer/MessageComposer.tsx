@@ -35,6 +35,8 @@ export interface ComposerHandle {
 interface MessageComposerProps {
   ref: Ref<ComposerHandle>;
   channelId: string;
+  /** Hides the composer, unless it shows the controls of a recording. */
+  isSelecting: boolean;
   onSent: () => void;
 }
 
@@ -53,6 +55,7 @@ function useEditedMessage(
 export const MessageComposer = memo(function MessageComposer({
   ref,
   channelId,
+  isSelecting,
   onSent,
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
@@ -136,6 +139,7 @@ export const MessageComposer = memo(function MessageComposer({
     },
   }));
 
+  const voiceControls = renderVoiceControls();
   return (
     <ComposerBar
       ref={inputRef}
@@ -150,7 +154,8 @@ export const MessageComposer = memo(function MessageComposer({
           ? { icon: 'mic', label: t('media.voice.record'), onPress: startRecording }
           : undefined
       }
-      replacement={renderVoiceControls()}
+      replacement={voiceControls}
+      isHidden={isSelecting && voiceControls === undefined}
       {...inputProps}
       canSend={canSend}
       onSend={sendMessage}
