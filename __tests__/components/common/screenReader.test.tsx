@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { CharacterCounter } from '../../../src/components/common/CharacterCounter';
@@ -6,6 +6,7 @@ import { InlineError } from '../../../src/components/common/InlineError';
 import { ListRow } from '../../../src/components/common/ListRow';
 import { Spinner } from '../../../src/components/common/Spinner';
 import { SwitchRow } from '../../../src/components/common/SwitchRow';
+import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
 import { getErrorMessage } from '../../../src/utils/getErrorMessage';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
@@ -51,4 +52,13 @@ it('announces an error once, when it appears', () => {
   expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
     [getErrorMessage(error)],
   ]);
+});
+
+it('announces a lost connection once on iOS, which has no live regions', () => {
+  const { store } = renderWithProviders(<ListRow title="Privacy" />);
+  act(() => void store.dispatch(connectivityChanged(false)));
+  act(() => void store.dispatch(connectivityChanged(true)));
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual(
+    Platform.OS === 'ios' ? [['You’re offline. Showing saved content.']] : [],
+  );
 });

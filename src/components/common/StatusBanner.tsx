@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/useNow';
 import { selectOutboxPausedUntil } from '../../reducers/outbox.reducer';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { useAnnouncement } from './AlertText';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -38,6 +39,14 @@ export function StatusBanner({ message }: { message?: string }): ReactElement | 
   if (!useIsScreenVisible()) return null;
   if (isOnline) return pausedUntil === null ? null : <PauseBanner pausedUntil={pausedUntil} />;
   return <Banner icon="cloud-offline-outline" message={message ?? t('common.offlineBanner')} />;
+}
+
+/** iOS has no live regions. Mounted once, because each screen's banner would repeat the message. */
+export function OfflineAnnouncement(): null {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  useAnnouncement(Platform.OS === 'ios' && !isOnline ? t('common.offlineBanner') : null);
+  return null;
 }
 
 const useStyles = createStyles(({ spacing, tints }) => ({

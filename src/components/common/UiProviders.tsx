@@ -7,6 +7,7 @@ import { i18n } from '../../i18n';
 import { selectBrand } from '../../reducers/publicSettings.reducer';
 import { ThemeProvider } from '../../theme';
 import { DialogProvider } from './dialogs/DialogProvider';
+import { OfflineAnnouncement } from './StatusBanner';
 import { ToastHost } from './ToastHost';
 
 /** The providers and overlays that the shared components need. */
@@ -19,6 +20,7 @@ export function UiProviders({ children }: PropsWithChildren): ReactElement {
           <ThemeProvider brandColor={brandColor}>
             <DialogProvider>{children}</DialogProvider>
             <ToastHost />
+            <OfflineAnnouncement />
           </ThemeProvider>
         </I18nextProvider>
       </KeyboardProvider>
