@@ -6,7 +6,7 @@ import {
   type MessageViewer,
 } from '@clubroom/domain';
 import { usePreventRemove } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { feedApi } from '../../../../api/feed.api';
@@ -48,6 +48,10 @@ export function SelectionBar({
   const actions = listCommonActions(messages, viewer);
   const removalName = actions.includes('remove') ? 'remove' : 'delete';
 
+  // The selection also ends when its messages are deleted or the member loses the chat.
+  const confirmationControllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => confirmationControllerRef.current?.abort(), []);
+
   usePreventRemove(true, ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) onClose();
     else navigation.dispatch(action);
@@ -65,11 +69,13 @@ export function SelectionBar({
   }
 
   async function deleteMessages(): Promise<void> {
+    confirmationControllerRef.current = new AbortController();
     const isConfirmed = await confirm({
       title: t(`messages.selection.${removalName}Title`, { count: messages.length }),
       message: t('common.revisionNotice', { dayCount: REVISION_RETENTION_DAYS }),
       confirmLabel: t(`common.${removalName}`),
       isDestructive: true,
+      signal: confirmationControllerRef.current.signal,
     });
     if (!isConfirmed) return;
     for (const { id, channelId, senderId } of messages) {
