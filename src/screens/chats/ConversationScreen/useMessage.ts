@@ -9,13 +9,17 @@ import { LoadedMessagesContext } from './ConversationContext';
 export function useMessage(
   channelId: string,
   messageId: string | null,
-): { message: Message | null; isDenied: boolean } {
+): { message: Message | null; isDenied: boolean; isUnconfirmed: boolean } {
   // The conditional `use` keeps a caller without `messageId` from rendering at every new message.
   const loadedMessage =
     messageId === null ? undefined : use(LoadedMessagesContext).find(({ id }) => id === messageId);
-  const { value, error } = useSubscription(
+  const { value, isStale, error } = useSubscription(
     messagesApi.endpoints.getMessage,
     loadedMessage || messageId === null ? skipToken : { channelId, messageId },
   );
-  return { message: loadedMessage ?? value ?? null, isDenied: error?.code === 'permission_denied' };
+  return {
+    message: loadedMessage ?? value ?? null,
+    isDenied: error?.code === 'permission_denied',
+    isUnconfirmed: !loadedMessage && isStale && error === null,
+  };
 }

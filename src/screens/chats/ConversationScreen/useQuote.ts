@@ -12,13 +12,15 @@ interface Quote {
   text: string;
   /** The message precedes the member's history start. */
   isCutOff?: true;
+  /** `text` comes from a cached message that is not in the list, and may have been deleted. */
+  isUnconfirmed?: boolean;
 }
 
 export function useQuote(channelId: string, messageId: string): Quote {
   const { t } = useTranslation();
   const { memberId, collapsedMemberIds } = useConversation();
   const getMember = useMemberLookup();
-  const { message, isDenied } = useMessage(channelId, messageId);
+  const { message, isDenied, isUnconfirmed } = useMessage(channelId, messageId);
   const isHistoryCutOff = useIsHistoryCutOff(channelId);
 
   if (isDenied && isHistoryCutOff)
@@ -29,5 +31,6 @@ export function useQuote(channelId: string, messageId: string): Quote {
   return {
     sender: { name: getMember(message.senderId).displayName, isOwn: message.senderId === memberId },
     text: resolveMentions(getMessageSummary(message), (id) => getMember(id).displayName),
+    isUnconfirmed,
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../../components/common/AppPressable';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
+import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { useConversation } from '../ConversationContext';
 import { useQuote } from '../useQuote';
@@ -22,7 +23,8 @@ export function PinBar({ channelId, pins }: PinBarProps): ReactElement {
   const [pressCount, setPressCount] = useState(0);
   const index = pressCount % pins.length;
   const messageId = pins[index]?.messageId ?? '';
-  const { text } = useQuote(channelId, messageId);
+  const isOnline = useIsOnline();
+  const { text, isUnconfirmed } = useQuote(channelId, messageId);
   return (
     <AppPressable
       feedback="highlight"
@@ -40,7 +42,7 @@ export function PinBar({ channelId, pins }: PinBarProps): ReactElement {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
-        {text}
+        {isOnline && isUnconfirmed ? '' : text}
       </AppText>
       {pins.length > 1 && (
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
