@@ -34,6 +34,6 @@ test('directory lists and filters', async ({ openApp }) => {
 
 test('new members in the Feed', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.member);
-  await page.getByRole('link', { name: 'Ada Sample' }).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: 'New members' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'feed-new-members');
 });

@@ -72,7 +72,7 @@ export const roster = {
     emailHint: 'They sign in with this address.',
     emailLockedHint: 'This can’t be changed after the first sign-in.',
     nameHint: 'Optional. Members choose the name that others see.',
-    numberHint: 'Optional. Imports recognize people by this number.',
+    numberHint: 'Optional. Helps imports to recognize this person.',
     memberSinceHint: 'Optional. Decides who is shown as new.',
     added: '{{name}} can now sign in',
     addedSuspended: '{{name}} is back on the list, and still suspended',

@@ -2,6 +2,7 @@ import { resolveMentions } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useConversation } from './ConversationContext';
 import { getMessageSummary } from './getMessageSummary';
 import { useMessage } from './useMessage';
@@ -12,8 +13,6 @@ interface Quote {
   text: string;
   /** The message precedes the member's history start. */
   isCutOff?: true;
-  /** `text` comes from a cached message that is not in the list, and may have been deleted. */
-  isUnconfirmed?: boolean;
 }
 
 export function useQuote(channelId: string, messageId: string): Quote {
@@ -21,6 +20,7 @@ export function useQuote(channelId: string, messageId: string): Quote {
   const { memberId, collapsedMemberIds } = useConversation();
   const getMember = useMemberLookup();
   const { message, isDenied, isUnconfirmed } = useMessage(channelId, messageId);
+  const isOnline = useIsOnline();
   const isHistoryCutOff = useIsHistoryCutOff(channelId);
 
   if (isDenied && isHistoryCutOff)
@@ -30,7 +30,10 @@ export function useQuote(channelId: string, messageId: string): Quote {
     return { sender: null, text: t('messages.row.blocked') };
   return {
     sender: { name: getMember(message.senderId).displayName, isOwn: message.senderId === memberId },
-    text: resolveMentions(getMessageSummary(message), (id) => getMember(id).displayName),
-    isUnconfirmed,
+    // A cached message outside the list may have been deleted. The placeholder keeps the line's height.
+    text:
+      isOnline && isUnconfirmed
+        ? '…'
+        : resolveMentions(getMessageSummary(message), (id) => getMember(id).displayName),
   };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppPressable } from '../../../../components/common/AppPressable';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
-import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { useConversation } from '../ConversationContext';
 import { useQuote } from '../useQuote';
@@ -23,8 +22,7 @@ export function PinBar({ channelId, pins }: PinBarProps): ReactElement {
   const [pressCount, setPressCount] = useState(0);
   const index = pressCount % pins.length;
   const messageId = pins[index]?.messageId ?? '';
-  const isOnline = useIsOnline();
-  const { text, isUnconfirmed } = useQuote(channelId, messageId);
+  const { text } = useQuote(channelId, messageId);
   return (
     <AppPressable
       feedback="highlight"
@@ -42,7 +40,7 @@ export function PinBar({ channelId, pins }: PinBarProps): ReactElement {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
-        {isOnline && isUnconfirmed ? '' : text}
+        {text}
       </AppText>
       {pins.length > 1 && (
         <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
