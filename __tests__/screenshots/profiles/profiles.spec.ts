@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { getButton, test } from '../../support/browser';
@@ -5,7 +6,9 @@ import { captureScreen } from '../../support/captureScreen';
 
 async function getProfilePath(displayName: string) {
   const members = adminFirestore.collection('members').where('displayName', '==', displayName);
-  return `/members/${(await members.get()).docs[0].id}`;
+  // Other tests add members with the names of the sample organization.
+  const { id } = minBy((await members.get()).docs, ({ createTime }) => createTime.toMillis())!;
+  return `/members/${id}`;
 }
 
 test('a member and a company', async ({ openApp }) => {
