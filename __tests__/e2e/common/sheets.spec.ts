@@ -1,6 +1,7 @@
 import { createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { storeMessage } from '../../support/chats';
+import { openMessageMenu } from '../messages/conversationHelpers';
 
 for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   test(`a sheet follows a drag, survives a rotation and runs its action (motion: ${reducedMotion})`, async ({
@@ -41,10 +42,8 @@ test('a press beside an anchored menu closes it', async ({ openApp }) => {
   const group = await createTestGroup({ admins: [admin] });
   await storeMessage({ channelId: group.id, senderId: admin.id, text: 'Hello' });
   const page = await openApp(admin, { path: `/chats/${group.id}` });
-  await page.getByRole('article').getByText('Hello').hover();
-  await page.mouse.down();
+  await openMessageMenu(page, 'Hello');
   await expect(getButton(page, 'Reply')).toBeVisible();
-  await page.mouse.up();
   await page.mouse.click(20, 100);
   await expect(page.getByRole('dialog')).toBeHidden();
 });
