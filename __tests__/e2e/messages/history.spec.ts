@@ -115,9 +115,15 @@ test('an older page does not shift a tall message that is partly above the scree
   await expect(page.getByRole('progressbar')).toBeHidden();
   expect(await getHiddenHeight()).toBe(400);
 
-  await list.evaluate((element) => (element.scrollTop -= 390));
-  await expect(getMessage(page, 'Note 51.')).toBeAttached();
-  expect(await getHiddenHeight()).toBeCloseTo(10, -1);
+  await list.evaluate((element) => (element.scrollTop -= 360));
+  let expectedHeight = 40;
+  // The list prepends at an upward scroll, except while an earlier measurement settles.
+  await expect(async () => {
+    await list.evaluate((element) => (element.scrollTop -= 1));
+    expectedHeight -= 1;
+    await expect(getMessage(page, 'Note 51.')).toBeAttached({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
+  await expect.poll(getHiddenHeight).toBeCloseTo(expectedHeight, -1);
 });
 
 test('120 messages that arrive in the background stay unread and are all reachable', async ({
