@@ -21,10 +21,15 @@ async function setFailure(service: string, key: string, shouldFail: boolean) {
 export const readMails = (address: string) =>
   fetchJson<ReceivedMail[]>(getUrl('inbox/mails', address));
 
-/** Returns the pushes to the device `token`, oldest first, once the queued ones were attempted. */
-export async function readPushes(token: string) {
+/** Resolves once each queued notification has had its first attempt. */
+export async function waitForQueuedNotifications() {
   const queue = adminFirestore.collection(collections.queuedNotifications.getPath());
   if (!(await queue.limit(1).get()).empty) await waitForTriggers();
+}
+
+/** Returns the pushes to the device `token`, oldest first, once the queued ones were attempted. */
+export async function readPushes(token: string) {
+  await waitForQueuedNotifications();
   return fetchJson<PushNotification[]>(getUrl('push/notifications', token));
 }
 
