@@ -42,6 +42,7 @@ import { PostDetailScreen } from '../screens/feed/PostDetailScreen/PostDetailScr
 import { AddGroupMembersScreen } from '../screens/groups/AddGroupMembersScreen/AddGroupMembersScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen/CreateGroupScreen';
 import { GroupBansScreen } from '../screens/groups/GroupBansScreen/GroupBansScreen';
+import { GroupDetailsScreen } from '../screens/groups/GroupDetailsScreen/GroupDetailsScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen/GroupScreen';
 import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen/GroupSettingsScreen';
 import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelectionPrompt';
@@ -119,6 +120,7 @@ export const routeDefinitions = {
     link: { path: 'groups/:groupId', tab: 'GroupsTab' },
   },
   GroupSettings: { component: GroupSettingsScreen, pane: 'detail' },
+  GroupDetails: { component: GroupDetailsScreen, pane: 'detail' },
   CreateGroup: { ...FORM, component: CreateGroupScreen },
   AddGroupMembers: { ...FORM, component: AddGroupMembersScreen },
   GroupBans: { component: GroupBansScreen, pane: 'detail' },

@@ -5,7 +5,7 @@ import { getTimeFormat } from './deviceCalendar';
 
 const WEEK_DAY_COUNT = 7;
 
-function countCalendarDaysSince(epochMs: number, nowMs: number): number {
+export function countCalendarDaysSince(epochMs: number, nowMs: number): number {
   return moment(nowMs).startOf('day').diff(moment(epochMs).startOf('day'), 'days');
 }
 

@@ -2,8 +2,9 @@ import { REQUEST_COOLDOWN_DAYS } from '@clubroom/domain';
 
 export const groupSettings = {
   title: 'Group settings',
-  tabs: { details: 'Details', members: 'Members', requests: 'Requests', activity: 'Activity' },
+  tabs: { overview: 'Overview', members: 'Members', requests: 'Requests', activity: 'Activity' },
   details: {
+    title: 'Name, picture and visibility',
     save: 'Save changes',
     saved: 'Changes saved',
     confirmVisibility: {
@@ -99,7 +100,7 @@ export const groupSettings = {
     emptyTitle: 'No requests waiting',
     emptyMessages: {
       public:
-        'Anyone can join a public group. To approve members first, change who can see it under Details.',
+        'Anyone can join a public group. To approve members first, change its visibility under Overview.',
       request: 'You’ll get a notification when someone asks to join.',
       hidden: 'Nobody can ask to join a hidden group. Add people under Members.',
     },

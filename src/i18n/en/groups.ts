@@ -4,10 +4,12 @@ import {
   REQUEST_COOLDOWN_DAYS,
 } from '@clubroom/domain';
 import { groupAudit } from './groupAudit';
+import { groupOverview } from './groupOverview';
 import { groupSettings } from './groupSettings';
 
 export const groups = {
   audit: groupAudit,
+  overview: groupOverview,
   settings: groupSettings,
   summary_one: '{{visibility}} · {{count}} member',
   summary_other: '{{visibility}} · {{count, number}} members',

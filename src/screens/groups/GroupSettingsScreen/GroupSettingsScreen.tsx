@@ -6,16 +6,16 @@ import { AuditLog } from '../../../components/groups/AuditLog';
 import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
 import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import type { ScreenProps } from '../../../types/navigation';
-import { DetailsTab } from './DetailsTab';
 import { MembersTab } from './MembersTab';
+import { OverviewTab } from './OverviewTab';
 import { RequestsTab } from './RequestsTab';
 import { useStyles } from './styles';
 
-const TABS = ['details', 'members', 'requests', 'activity'] as const;
+const TABS = ['overview', 'members', 'requests', 'activity'] as const;
 
 interface GroupSettingsParams {
   groupId: string;
-  tab?: 'details' | 'members' | 'requests' | 'activity';
+  tab?: (typeof TABS)[number];
 }
 
 export function GroupSettingsScreen({
@@ -24,7 +24,7 @@ export function GroupSettingsScreen({
 }: ScreenProps<GroupSettingsParams>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { groupId, tab = 'members' } = route.params;
+  const { groupId, tab = 'overview' } = route.params;
   const requestCount = usePendingRequestCount(groupId);
   const tabs = TABS.map((key) => ({
     key,
@@ -41,13 +41,14 @@ export function GroupSettingsScreen({
             selectedKey={tab}
             onSelect={(key) => navigation.setParams({ tab: key })}
           />
-          {/* Stays mounted, so that unsaved edits survive a change of tab. */}
-          <View style={tab === 'details' ? styles.fill : styles.hidden}>
-            <DetailsTab group={group} />
-          </View>
+          {tab === 'overview' && (
+            <View style={styles.cards}>
+              <OverviewTab group={group} />
+            </View>
+          )}
           {tab === 'members' && <MembersTab group={group} />}
           {tab === 'requests' && (
-            <View style={styles.requests}>
+            <View style={styles.cards}>
               <RequestsTab group={group} />
             </View>
           )}

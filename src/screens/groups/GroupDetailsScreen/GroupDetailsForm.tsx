@@ -10,12 +10,10 @@ import { ListRow } from '../../../components/common/ListRow';
 import { ActionBar } from '../../../components/common/ActionBar';
 import { GroupDetailsFields } from '../../../components/groups/GroupDetailsFields';
 import { DeleteGroupSheet } from './DeleteGroupSheet';
-import { useStyles } from './styles';
 import { useGroupDetailsForm } from './useGroupDetailsForm';
 
-export function DetailsTab({ group }: { group: Group }): ReactElement {
+export function GroupDetailsForm({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isCoverPending, setIsCoverPending] = useState(false);
   const { form, isDirty, error, submit } = useGroupDetailsForm(group, isCoverPending);
   const [isDeletionVisible, setIsDeletionVisible] = useState(false);
@@ -26,7 +24,7 @@ export function DetailsTab({ group }: { group: Group }): ReactElement {
         <FormProvider {...form}>
           <GroupDetailsFields groupId={group.id} onCoverPendingChange={setIsCoverPending} />
         </FormProvider>
-        <Card isPadded={false} style={styles.deletion}>
+        <Card isPadded={false}>
           <ListRow
             icon="trash-outline"
             title={t('groups.settings.deletion.action')}

@@ -1,6 +1,6 @@
 import { DomainError, type Group } from '@clubroom/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DetailsTab } from '../../../src/screens/groups/GroupSettingsScreen/DetailsTab';
+import { GroupDetailsForm } from '../../../src/screens/groups/GroupDetailsScreen/GroupDetailsForm';
 import { buildGroup } from '../../builders/group';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
@@ -29,7 +29,7 @@ jest.mock('../../../src/hooks/groups/usePendingRequestCount', () => ({
 const GROUP = buildGroup({ name: 'Chess', description: 'Old', visibility: 'request' });
 
 const receiveGroup = (changes: Partial<Group>) =>
-  act(async () => screen.rerender(<DetailsTab group={{ ...GROUP, ...changes }} />));
+  act(async () => screen.rerender(<GroupDetailsForm group={{ ...GROUP, ...changes }} />));
 const typeDescription = (text: string) =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Description'), text));
 const getVisibility = (label: string) => screen.getByRole('radio', { name: new RegExp(label) });
@@ -39,7 +39,7 @@ const pressSave = () =>
 
 beforeEach(() => {
   mockUpdateGroup.mockReset().mockResolvedValue(null);
-  renderWithProviders(<DetailsTab group={GROUP} />);
+  renderWithProviders(<GroupDetailsForm group={GROUP} />);
 });
 
 it('shows a conflict and the stored visibility when another admin changed it after the selection', async () => {

@@ -1,0 +1,31 @@
+import { isGroupAdmin, type Group } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardSection } from '../../../components/common/CardSection';
+import { FormScrollView } from '../../../components/common/FormScrollView';
+import { NavigationRow } from '../../../components/common/NavigationRow';
+import { useAccount } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { PendingTasksCard } from './PendingTasksCard';
+
+export function OverviewTab({ group }: { group: Group }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const groupId = group.id;
+  const isAdmin = isGroupAdmin(useAccount(), groupId);
+  return (
+    <FormScrollView>
+      <PendingTasksCard groupId={groupId} />
+      {isAdmin && (
+        <CardSection title={t('groups.overview.settings')} isPadded={false}>
+          <NavigationRow
+            icon="image-outline"
+            title={t('groups.settings.details.title')}
+            subtitle={t(`groups.visibility.${group.visibility}.label`)}
+            onPress={() => navigation.navigate('GroupDetails', { groupId })}
+          />
+        </CardSection>
+      )}
+    </FormScrollView>
+  );
+}

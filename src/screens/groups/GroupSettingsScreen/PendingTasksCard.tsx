@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/common/Card';
+import { NavigationRow } from '../../../components/common/NavigationRow';
+import { AvatarStack } from '../../../components/members/AvatarStack';
+import { usePendingRequests } from '../../../hooks/groups/usePendingRequestCount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
+import { countCalendarDaysSince } from '../../../utils/formatDate';
+
+/** What awaits a decision of the group's admins and moderators. */
+export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const nowMs = useNow();
+  const requests = usePendingRequests(groupId);
+  const [oldestRequest] = requests;
+  const isEmpty = !oldestRequest;
+  return (
+    <Card isPadded={false}>
+      {oldestRequest && (
+        <NavigationRow
+          leading={<AvatarStack memberIds={requests.map(({ memberId }) => memberId)} />}
+          title={t('groups.overview.requests', { count: requests.length })}
+          subtitle={t('groups.overview.oldestRequest', {
+            count: Math.max(countCalendarDaysSince(oldestRequest.joinedAt, nowMs), 0),
+          })}
+          onPress={() => navigation.navigate('GroupSettings', { groupId, tab: 'requests' })}
+        />
+      )}
+      {isEmpty && (
+        <NavigationRow
+          icon="checkmark"
+          tint="green"
+          title={t('groups.overview.noTasks')}
+          subtitle={t('groups.overview.noTasksHint')}
+        />
+      )}
+    </Card>
+  );
+}
