@@ -41,6 +41,10 @@ service cloud.firestore {
       return groupId in getAccount().adminGroupIds;
     }
 
+    function canModerateGroup(groupId) {
+      return isGroupAdmin(groupId) || groupId in getAccount().get('moderatorGroupIds', []);
+    }
+
     function isBlockedBy(memberId) {
       return exists(/databases/$(database)/documents/blocks/$(memberId + '_' + request.auth.uid));
     }
@@ -215,9 +219,9 @@ service cloud.firestore {
     }
 
     match /comments/{commentId} {
-      // A block does not apply to news or to admins.
+      // A block does not apply to news, admins or moderators.
       function isBlockedByAuthor(post) {
-        return post.groupId != null && !isOrganizationAdmin() && !isGroupAdmin(post.groupId)
+        return post.groupId != null && !isOrganizationAdmin() && !canModerateGroup(post.groupId)
           && isBlockedBy(post.authorId);
       }
 
@@ -445,14 +449,21 @@ service cloud.firestore {
           || getVisibility(membership.groupId) != 'hidden');
       }
 
+      // Whoever can see a group sees its admins and moderators.
+      function isVisibleLeader(membership) {
+        return membership.role in ['admin', 'moderator']
+          && getVisibility(membership.groupId) == 'request';
+      }
+
       allow read: if isActive() && (isOwnVisibleMembership(resource.data)
-        || isGroupAdmin(resource.data.groupId)
-        || (resource.data.status == 'active' && canReadPosts(resource.data.groupId)));
+        || canModerateGroup(resource.data.groupId)
+        || (resource.data.status == 'active'
+          && (canReadPosts(resource.data.groupId) || isVisibleLeader(resource.data))));
     }
 
     match /auditEntries/{entryId} {
       allow read: if isActive() && (resource.data.groupId == null
-        ? isOrganizationAdmin() : isGroupAdmin(resource.data.groupId));
+        ? isOrganizationAdmin() : canModerateGroup(resource.data.groupId));
     }
 
     match /deletionRequests/{memberId} {

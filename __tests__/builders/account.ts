@@ -9,6 +9,7 @@ export function buildAccount({ id = randomUUID(), ...overrides }: Partial<Accoun
     isOrganizationAdmin: false,
     groupIds: [],
     adminGroupIds: [],
+    moderatorGroupIds: [],
     termsAcceptedAt: 0,
     ...overrides,
   });

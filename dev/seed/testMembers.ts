@@ -21,6 +21,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     isOrganizationAdmin: false,
     groupIds: [],
     adminGroupIds: [],
+    moderatorGroupIds: [],
     chatHistoryStarts: {},
     termsAcceptedAt: overrides.status === 'onboarding' ? null : createdAt,
     sessionsValidAfter: null,
@@ -40,7 +41,14 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
 function writeAccount(batch: WriteBatch, member: TestMember): void {
   const { id, email, termsAcceptedAt } = member;
   batch.set(adminFirestore.doc(collections.accounts.getDocumentPath(id)), {
-    ...pick(member, ['email', 'status', 'isOrganizationAdmin', 'groupIds', 'adminGroupIds']),
+    ...pick(member, [
+      'email',
+      'status',
+      'isOrganizationAdmin',
+      'groupIds',
+      'adminGroupIds',
+      'moderatorGroupIds',
+    ]),
     termsAcceptedAt: termsAcceptedAt === null ? null : toTimestamp(termsAcceptedAt),
   });
   batch.set(adminFirestore.doc(collections.rosterEntries.getDocumentPath(id)), {

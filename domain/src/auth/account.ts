@@ -8,6 +8,7 @@ export const accountSchema = z.object({
   isOrganizationAdmin: z.boolean(),
   groupIds: z.array(z.string()),
   adminGroupIds: z.array(z.string()),
+  moderatorGroupIds: z.array(z.string()).default([]),
   /**
    * By channel id, the earliest `createdAt` of a readable message. A group without an entry has no
    * limit. For a multi-person chat, the entry is what makes the member a participant.

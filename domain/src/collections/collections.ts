@@ -203,7 +203,7 @@ export const collections = {
   rateLimits: defineCollection('rateLimits/{key}', rateLimitSchema),
   accounts: defineCollection('accounts/{memberId}', accountSchema, {
     memberFields: { id: 'custom' },
-    groupFields: { groupIds: 'keep', adminGroupIds: 'keep' },
+    groupFields: { groupIds: 'keep', adminGroupIds: 'keep', moderatorGroupIds: 'keep' },
   }),
 
   // Each of these marks an unfinished deletion, which removes it after its last step.

@@ -1,5 +1,5 @@
 import type { Account } from '../auth/account';
-import { isGroupAdmin, isGroupMember } from '../groups/groupPermissions';
+import { canModerateGroup, isGroupMember } from '../groups/groupPermissions';
 import type { Comment, Post } from './post';
 
 /** `groupId` is null for news. */
@@ -27,5 +27,5 @@ export function canEditComment(account: Account, comment: Comment, post: Post): 
 
 /** Returns true if `account` may remove what others wrote in `groupId`, which is null for news. */
 export function canModerateContent(account: Account, groupId: string | null): boolean {
-  return account.isOrganizationAdmin || (groupId !== null && isGroupAdmin(account, groupId));
+  return account.isOrganizationAdmin || (groupId !== null && canModerateGroup(account, groupId));
 }

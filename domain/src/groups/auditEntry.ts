@@ -10,6 +10,8 @@ const auditActionSchema = z.enum([
   'group_made_public',
   'group_made_request',
   'group_made_hidden',
+  'group_archived',
+  'group_unarchived',
   // A group's members. `targetId` is the member.
   'member_joined',
   'member_left',
@@ -23,6 +25,10 @@ const auditActionSchema = z.enum([
   'request_declined',
   'group_admin_assigned',
   'group_admin_removed',
+  'group_admin_appointed',
+  'group_moderator_assigned',
+  'group_moderator_removed',
+  'group_title_changed',
   'group_successor_assigned',
   // Moderation. `targetId` is the content's author, or the reported member.
   'post_removed',

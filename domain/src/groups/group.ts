@@ -21,6 +21,8 @@ export const groupSchema = z.object({
   memberCount: z.number(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  /** Set while the group is read-only and admits nobody. */
+  archivedAt: timestampSchema.nullish(),
   /** Set while the latest change of `visibility` is a widening. */
   visibilityWidenedAt: timestampSchema.nullish(),
   /** The time of the latest widening, which becomes the history start of whoever joins. */
@@ -38,6 +40,10 @@ export const groupDetailsSchema = z.object({
 export type GroupVisibility = z.infer<typeof groupVisibilitySchema>;
 export type Group = z.infer<typeof groupSchema>;
 export type GroupDetails = z.infer<typeof groupDetailsSchema>;
+
+export function isGroupArchived({ archivedAt }: Pick<Group, 'archivedAt'>): boolean {
+  return typeof archivedAt === 'number';
+}
 
 export function isVisibilityWidened(from: GroupVisibility, to: GroupVisibility): boolean {
   const { options } = groupVisibilitySchema;

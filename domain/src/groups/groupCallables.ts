@@ -13,6 +13,7 @@ export const GROUP_ERROR_CODES = [
   'group_limit_reached',
   'group_member_unavailable',
   'group_already_created',
+  'group_archived',
   'group_not_empty',
   'group_name_mismatch',
   'visibility_conflict',

@@ -1,5 +1,6 @@
 import type { Account } from '../auth/account';
 import type { Group } from './group';
+import type { GroupRole } from './membership';
 
 type GroupAccess = Pick<Group, 'id' | 'visibility'>;
 
@@ -10,6 +11,22 @@ export function isGroupMember(account: Account, groupId: string): boolean {
 /** Organization admins cannot change a group's settings unless they are also its admins. */
 export function isGroupAdmin(account: Account, groupId: string): boolean {
   return account.adminGroupIds.includes(groupId);
+}
+
+/** Admins and moderators handle a group's requests, reports and content. */
+export function canModerateGroup(account: Account, groupId: string): boolean {
+  return isGroupAdmin(account, groupId) || account.moderatorGroupIds.includes(groupId);
+}
+
+/** Returns true if `account` has `role` or a higher one in `groupId`. */
+export function hasGroupRole(account: Account, groupId: string, role: GroupRole): boolean {
+  const hasRole = { member: isGroupMember, moderator: canModerateGroup, admin: isGroupAdmin }[role];
+  return hasRole(account, groupId);
+}
+
+/** Only an admin acts against an admin or a moderator. */
+export function canModerateRole(account: Account, groupId: string, targetRole: GroupRole): boolean {
+  return hasGroupRole(account, groupId, targetRole === 'member' ? 'moderator' : 'admin');
 }
 
 /** Returns true if `account` may know that `group` exists, and read its name and description. */

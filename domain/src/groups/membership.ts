@@ -4,11 +4,15 @@ import type { GroupVisibility } from './group';
 
 export const REQUEST_COOLDOWN_DAYS = 7;
 
+const groupRoleSchema = z.enum(['member', 'moderator', 'admin']);
+
 export const groupMembershipSchema = z.object({
   id: z.string(),
   groupId: z.string(),
   memberId: z.string(),
-  role: z.enum(['member', 'admin']),
+  role: groupRoleSchema,
+  /** Of an admin or a moderator, such as "Chair". */
+  title: z.string().nullish(),
   status: z.enum(['pending', 'active', 'declined', 'banned']),
   /** When `status` last changed: the time of joining, or of the request, decline or ban. */
   joinedAt: timestampSchema,
@@ -16,6 +20,7 @@ export const groupMembershipSchema = z.object({
   requestNote: z.string().nullable(),
 });
 
+export type GroupRole = z.infer<typeof groupRoleSchema>;
 export type GroupMembership = z.infer<typeof groupMembershipSchema>;
 
 /** Returns when a declined member may request again (epoch ms), or null if they may at `nowMs`. */

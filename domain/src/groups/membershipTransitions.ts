@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { AuditAction } from './auditEntry';
-import type { GroupMembership } from './membership';
+import type { GroupMembership, GroupRole } from './membership';
 
 /** A membership's `status` and `role` as one value. `none` has no document. */
-export type MembershipState = 'none' | 'pending' | 'declined' | 'banned' | 'member' | 'admin';
+export type MembershipState = 'none' | 'pending' | 'declined' | 'banned' | GroupRole;
 
 interface MembershipTransition {
   from: MembershipState[];
@@ -19,18 +19,20 @@ export const groupAdminActionSchema = z.enum([
   'ban',
   'unban',
   'promote',
+  'assignModerator',
   'demote',
 ]);
 
 export type GroupAdminAction = z.infer<typeof groupAdminActionSchema>;
 type SelfAction = 'join' | 'request' | 'withdraw' | 'leave';
-type ServerAction = 'assignFirstAdmin' | 'assignSuccessor';
+type ServerAction = 'assignFirstAdmin' | 'assignSuccessor' | 'appointAdmin';
 export type MembershipAction = GroupAdminAction | SelfAction | ServerAction;
 
 const JOINABLE_STATES: MembershipState[] = ['none', 'pending', 'declined'];
-const ACTIVE_STATES: MembershipState[] = ['member', 'admin'];
+const ACTIVE_STATES: MembershipState[] = ['member', 'moderator', 'admin'];
+const MODERATOR_ACTIONS: GroupAdminAction[] = ['approve', 'decline', 'remove', 'ban', 'unban'];
 
-const TRANSITIONS: Record<MembershipAction, MembershipTransition> = {
+const TRANSITIONS: Record<MembershipAction, MembershipTransition | MembershipTransition[]> = {
   join: { from: JOINABLE_STATES, to: 'member', auditAction: 'member_joined' },
   request: { from: ['none', 'declined'], to: 'pending', auditAction: 'request_sent' },
   withdraw: { from: ['pending'], to: 'none', auditAction: 'request_withdrawn' },
@@ -41,11 +43,24 @@ const TRANSITIONS: Record<MembershipAction, MembershipTransition> = {
   remove: { from: ACTIVE_STATES, to: 'none', auditAction: 'member_removed' },
   ban: { from: [...JOINABLE_STATES, ...ACTIVE_STATES], to: 'banned', auditAction: 'member_banned' },
   unban: { from: ['banned'], to: 'none', auditAction: 'member_unbanned' },
-  promote: { from: ['member'], to: 'admin', auditAction: 'group_admin_assigned' },
-  demote: { from: ['admin'], to: 'member', auditAction: 'group_admin_removed' },
+  promote: { from: ['member', 'moderator'], to: 'admin', auditAction: 'group_admin_assigned' },
+  assignModerator: {
+    from: ['member', 'admin'],
+    to: 'moderator',
+    auditAction: 'group_moderator_assigned',
+  },
+  demote: [
+    { from: ['admin'], to: 'member', auditAction: 'group_admin_removed' },
+    { from: ['moderator'], to: 'member', auditAction: 'group_moderator_removed' },
+  ],
+  appointAdmin: {
+    from: ['member', 'moderator'],
+    to: 'admin',
+    auditAction: 'group_admin_appointed',
+  },
   assignFirstAdmin: { from: ['none'], to: 'admin', auditAction: 'group_admin_assigned' },
   assignSuccessor: {
-    from: [...JOINABLE_STATES, 'banned', 'member'],
+    from: [...JOINABLE_STATES, 'banned', 'member', 'moderator'],
     to: 'admin',
     auditAction: 'group_successor_assigned',
   },
@@ -56,8 +71,12 @@ export function getMembershipState(membership: GroupMembership | null): Membersh
   return membership.status === 'active' ? membership.role : membership.status;
 }
 
-export function isActiveMembershipState(state: MembershipState): state is 'member' | 'admin' {
+export function isActiveMembershipState(state: MembershipState): state is GroupRole {
   return ACTIVE_STATES.includes(state);
+}
+
+export function getRequiredRole(action: GroupAdminAction): GroupRole {
+  return MODERATOR_ACTIONS.includes(action) ? 'moderator' : 'admin';
 }
 
 /** Returns null if `action` does not apply to `state`, which makes every action idempotent. */
@@ -65,6 +84,6 @@ export function getMembershipTransition(
   state: MembershipState,
   action: MembershipAction,
 ): Omit<MembershipTransition, 'from'> | null {
-  const { from, ...transition } = TRANSITIONS[action];
-  return from.includes(state) ? transition : null;
+  const transition = [TRANSITIONS[action]].flat().find(({ from }) => from.includes(state));
+  return transition ? { to: transition.to, auditAction: transition.auditAction } : null;
 }

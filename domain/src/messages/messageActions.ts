@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit/array/compact';
 import type { Account } from '../auth/account';
 import { getChannelKind, isChannelParticipant } from '../chats/channel';
 import type { Group } from '../groups/group';
-import { isGroupAdmin } from '../groups/groupPermissions';
+import { canModerateGroup } from '../groups/groupPermissions';
 import { isReportable } from '../revision';
 import type { Message } from './message';
 
@@ -41,7 +41,7 @@ export function isMessageSent(status: string | null): boolean {
 /** Any participant pins, but in a group's chat only its admins. */
 export function canPinMessages(account: Account, channelId: string): boolean {
   return getChannelKind(channelId) === 'group'
-    ? isGroupAdmin(account, channelId)
+    ? canModerateGroup(account, channelId)
     : isChannelParticipant(account, channelId);
 }
 

@@ -28,6 +28,7 @@ function createAccount(
     isOrganizationAdmin,
     groupIds: [],
     adminGroupIds: [],
+    moderatorGroupIds: [],
     termsAcceptedAt: null,
   });
   const { id, ...entry } = rosterEntry ?? {

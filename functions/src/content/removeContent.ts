@@ -1,4 +1,4 @@
-import { canModerateContent, DomainError, isGroupAdmin } from '@clubroom/domain';
+import { canModerateContent, DomainError, canModerateGroup } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -60,6 +60,6 @@ export async function removeContent(
   }
   await commitRemoval(context, documentPath, record, {
     actorId: caller.id,
-    usesOrganizationRole: groupId === null || !isGroupAdmin(caller, groupId),
+    usesOrganizationRole: groupId === null || !canModerateGroup(caller, groupId),
   });
 }

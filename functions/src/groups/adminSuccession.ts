@@ -19,7 +19,9 @@ async function findSuccessorId(
 ): Promise<string | null> {
   const filter = { groupId: group.id, excludedMemberIds: compact([departingMemberId]) };
   if (await findActiveMemberId(context, transaction, { ...filter, role: 'admin' })) return null;
-  const memberId = await findActiveMemberId(context, transaction, { ...filter, role: 'member' });
+  const memberId =
+    (await findActiveMemberId(context, transaction, { ...filter, role: 'moderator' })) ??
+    (await findActiveMemberId(context, transaction, { ...filter, role: 'member' }));
   if (memberId !== null || group.visibility === 'hidden') return memberId;
   const organizationAdmins = await transaction.get(
     queryOrganizationAdmins(context.firestore).limit(2),

@@ -1,4 +1,9 @@
-import { DomainError } from '@clubroom/domain';
+import {
+  canModerateRole,
+  DomainError,
+  isActiveMembershipState,
+  type Account,
+} from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import {
   runGroupTransaction,
@@ -13,6 +18,22 @@ import {
   type MembershipPlan,
 } from './planMembershipChanges';
 import { writeMembershipChanges } from './writeMembershipChanges';
+
+function assertCanModerateTargets(
+  actor: Account,
+  groupId: string,
+  changes: AcceptedChange[],
+): void {
+  for (const { memberId, from } of changes) {
+    if (memberId === actor.id || !isActiveMembershipState(from)) continue;
+    if (!canModerateRole(actor, groupId, from)) {
+      throw new DomainError(
+        'permission_denied',
+        `admin role required: memberId=${memberId}, role=${from}`,
+      );
+    }
+  }
+}
 
 async function assertGroupAdminRemains(
   context: FunctionsContext,
@@ -50,8 +71,9 @@ export function changeMemberships(
   authorization: GroupAuthorization,
   getChanges: (group: GroupTransaction['group']) => MembershipChange[],
 ): Promise<MembershipPlan> {
-  return runGroupTransaction(context, authorization, async (scope) => {
+  return runGroupTransaction(context, authorization, async (scope, actor) => {
     const plan = await planMembershipChanges(context, scope, getChanges(scope.group));
+    assertCanModerateTargets(actor, scope.group.id, plan.accepted);
     await assertGroupAdminRemains(context, scope, plan.accepted);
     await writeMembershipChanges(context, scope, plan.accepted);
     return plan;

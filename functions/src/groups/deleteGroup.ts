@@ -28,7 +28,12 @@ export async function startGroupDeletion(
 }
 
 export const deleteGroup: CallableHandler<'deleteGroup'> = async (context, { input, caller }) => {
-  const authorization = { groupId: input.groupId, actorId: caller.id, isAdminRequired: true };
+  const authorization = {
+    groupId: input.groupId,
+    actorId: caller.id,
+    requiredRole: 'admin',
+    isAllowedWhenArchived: true,
+  } as const;
   await runGroupTransaction(context, authorization, async (scope) => {
     const { id, name } = scope.group;
     if (await hasOtherMember(context, scope.transaction, id, caller.id)) {

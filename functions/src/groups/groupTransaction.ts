@@ -4,8 +4,11 @@ import {
   collections,
   DomainError,
   groupSchema,
-  isGroupAdmin,
+  hasGroupRole,
+  isGroupArchived,
+  type Account,
   type Group,
+  type GroupRole,
 } from '@clubroom/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
@@ -26,6 +29,7 @@ export interface GroupTransaction {
     | 'coverUploaderId'
     | 'visibilityWidenedAt'
     | 'chatHistoryStartAt'
+    | 'archivedAt'
   >;
   /** Null when the server acts by itself. */
   actorId: string | null;
@@ -34,7 +38,10 @@ export interface GroupTransaction {
 export interface GroupAuthorization {
   groupId: string;
   actorId: string;
-  isAdminRequired: boolean;
+  /** The lowest role that may act. Null admits everyone who can see the group. */
+  requiredRole: GroupRole | null;
+  /** Without it, an archived group fails with `group_archived`. */
+  isAllowedWhenArchived?: boolean;
 }
 
 /**
@@ -43,8 +50,8 @@ export interface GroupAuthorization {
  */
 export function runGroupTransaction<T>(
   { firestore }: FunctionsContext,
-  { groupId, actorId, isAdminRequired }: GroupAuthorization,
-  update: (scope: GroupTransaction) => Promise<T> | T,
+  { groupId, actorId, requiredRole, isAllowedWhenArchived = false }: GroupAuthorization,
+  update: (scope: GroupTransaction & { group: Group }, actor: Account) => Promise<T> | T,
 ): Promise<T> {
   return firestore.runTransaction(async (transaction) => {
     const [groupSnapshot, actorSnapshot] = await transaction.getAll(
@@ -59,10 +66,16 @@ export function runGroupTransaction<T>(
     if (group === null || !canSeeGroup(actor, group)) {
       throw new DomainError('not_found', `group not found: groupId=${groupId}`);
     }
-    if (isAdminRequired && !isGroupAdmin(actor, groupId)) {
-      throw new DomainError('permission_denied', `group admin role required: actorId=${actorId}`);
+    if (requiredRole !== null && !hasGroupRole(actor, groupId, requiredRole)) {
+      throw new DomainError(
+        'permission_denied',
+        `${requiredRole} role required: actorId=${actorId}`,
+      );
     }
-    return update({ transaction, group, actorId });
+    if (isGroupArchived(group) && !isAllowedWhenArchived) {
+      throw new DomainError('group_archived', `groupId=${groupId}`);
+    }
+    return update({ transaction, group, actorId }, actor);
   }, GROUP_TRANSACTION_OPTIONS);
 }
 

@@ -1,4 +1,9 @@
-import { DomainError, isGroupMember, MAX_GROUP_JOINS_PER_HOUR } from '@clubroom/domain';
+import {
+  DomainError,
+  getRequiredRole,
+  isGroupMember,
+  MAX_GROUP_JOINS_PER_HOUR,
+} from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { hashToDocumentId } from '../core/hashToDocumentId';
@@ -11,7 +16,7 @@ export const joinGroup: CallableHandler<'joinGroup'> = async (context, { input, 
   await consumeRateLimit(context, rateLimitKey, MAX_GROUP_JOINS_PER_HOUR);
   const { accepted, rejected } = await changeMemberships(
     context,
-    { groupId, actorId: caller.id, isAdminRequired: false },
+    { groupId, actorId: caller.id, requiredRole: null },
     ({ visibility }) => [
       { memberId: caller.id, action: visibility === 'public' ? 'join' : 'request', requestNote },
     ],
@@ -24,14 +29,19 @@ export const withdrawGroupRequest: CallableHandler<'withdrawGroupRequest'> = asy
   context,
   { input: { groupId }, caller },
 ) => {
-  await changeMemberships(context, { groupId, actorId: caller.id, isAdminRequired: false }, () => [
+  await changeMemberships(context, { groupId, actorId: caller.id, requiredRole: null }, () => [
     { memberId: caller.id, action: 'withdraw' },
   ]);
 };
 
 export const leaveGroup: CallableHandler<'leaveGroup'> = async (context, { input, caller }) => {
   const { groupId, successorId } = input;
-  const authorization = { groupId, actorId: caller.id, isAdminRequired: Boolean(successorId) };
+  const authorization = {
+    groupId,
+    actorId: caller.id,
+    requiredRole: successorId ? 'admin' : null,
+    isAllowedWhenArchived: true,
+  } as const;
   await changeMemberships(context, authorization, () =>
     addSuccessorChange([{ memberId: caller.id, action: 'leave' }], successorId),
   );
@@ -42,9 +52,16 @@ export const manageGroupMembers: CallableHandler<'manageGroupMembers'> = async (
   { input: { groupId, action, memberIds, successorId }, caller },
 ) => {
   const changes = memberIds.map((memberId) => ({ memberId, action }));
+  const isSelfDemotion = action === 'demote' && memberIds.every((id) => id === caller.id);
+  const actionRole = isSelfDemotion ? 'moderator' : getRequiredRole(action);
   const { accepted, rejected } = await changeMemberships(
     context,
-    { groupId, actorId: caller.id, isAdminRequired: true },
+    {
+      groupId,
+      actorId: caller.id,
+      requiredRole: successorId ? 'admin' : actionRole,
+      isAllowedWhenArchived: action !== 'add' && action !== 'approve',
+    },
     () => addSuccessorChange(changes, successorId),
   );
   return {

@@ -2,8 +2,7 @@ import {
   accountSchema,
   collections,
   groupMembershipSchema,
-  isGroupAdmin,
-  isGroupMember,
+  hasGroupRole,
   type GroupMembership,
 } from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
@@ -50,7 +49,6 @@ export async function findActiveMemberId(
   transaction: Transaction,
   { groupId, role, excludedMemberIds }: CandidateFilter,
 ): Promise<string | null> {
-  const hasRole = role === 'admin' ? isGroupAdmin : isGroupMember;
   let query = queryMemberships(context, groupId, 'active')
     .where('role', '==', role)
     .orderBy('joinedAt')
@@ -62,7 +60,7 @@ export async function findActiveMemberId(
       .map(({ memberId }) => context.firestore.doc(collections.accounts.getDocumentPath(memberId)));
     const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
     const match = parseDocuments(snapshots, accountSchema).find(
-      (account) => account.status === 'active' && hasRole(account, groupId),
+      (account) => account.status === 'active' && hasGroupRole(account, groupId, role),
     );
     if (match || docs.length < CANDIDATE_PAGE_SIZE) return match?.id ?? null;
     query = query.startAfter(docs.at(-1));

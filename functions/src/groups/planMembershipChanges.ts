@@ -6,6 +6,7 @@ import {
   getRequestCooldownEnd,
   groupMembershipSchema,
   isActiveMembershipState,
+  isGroupArchived,
   MAX_GROUPS_PER_MEMBER,
   type Account,
   type AuditAction,
@@ -80,6 +81,7 @@ async function readTargets(
 }
 
 function getRejectionCode(
+  { group }: GroupTransaction,
   { action, membership, account, hasBlockedActor }: ChangeTarget,
   to: MembershipState,
 ): ErrorCode | null {
@@ -90,10 +92,9 @@ function getRejectionCode(
     return 'request_cooldown';
   }
   // A successor may exceed the limit: the alternative is a group without an admin.
-  const isLimited = membership?.status !== 'active' && action !== 'assignSuccessor';
-  return isLimited && account.groupIds.length >= MAX_GROUPS_PER_MEMBER
-    ? 'group_limit_reached'
-    : null;
+  if (membership?.status === 'active' || action === 'assignSuccessor') return null;
+  if (isGroupArchived(group)) return 'group_archived';
+  return account.groupIds.length >= MAX_GROUPS_PER_MEMBER ? 'group_limit_reached' : null;
 }
 
 /** Reads what `changes` affect and decides each one. A change that is not needed is omitted. */
@@ -113,7 +114,7 @@ export async function planMembershipChanges(
     const transition = getMembershipTransition(from, action);
     const isBanOfUnknownMember = action === 'ban' && account === null;
     if (transition === null || isBanOfUnknownMember) continue;
-    const code = getRejectionCode(target, transition.to);
+    const code = getRejectionCode(scope, target, transition.to);
     if (code === null) plan.accepted.push({ ...target, from, ...transition });
     else plan.rejected.push({ memberId, code });
   }

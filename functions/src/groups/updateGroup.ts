@@ -78,7 +78,7 @@ function writeDetails(
 
 export const updateGroup: CallableHandler<'updateGroup'> = async (context, { input, caller }) => {
   const { groupId, visibilityChange } = input;
-  const authorization = { groupId, actorId: caller.id, isAdminRequired: true };
+  const authorization = { groupId, actorId: caller.id, requiredRole: 'admin' } as const;
   await runGroupTransaction(context, authorization, (scope) =>
     writeDetails(context, scope, caller.id, input),
   );

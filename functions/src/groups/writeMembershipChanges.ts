@@ -48,11 +48,14 @@ function writeMembership(
   { memberId, from, to, requestNote }: AcceptedChange,
 ): void {
   const reference = firestore.doc(collections.groupMemberships.getDocumentPath(group.id, memberId));
-  const role = to === 'admin' ? 'admin' : 'member';
+  const role = isActiveMembershipState(to) ? to : 'member';
   if (to === 'none') {
     transaction.delete(reference);
   } else if (isActiveMembershipState(from) && isActiveMembershipState(to)) {
-    transaction.update(reference, { role });
+    transaction.update(reference, {
+      role,
+      ...(role === 'member' && { title: FieldValue.delete() }),
+    });
   } else {
     transaction.set(reference, {
       groupId: group.id,
@@ -76,6 +79,7 @@ function writeAccount(
   scope.transaction.update(firestore.doc(collections.accounts.getDocumentPath(change.memberId)), {
     groupIds: toggleId(groupId, isActiveMembershipState(change.to)),
     adminGroupIds: toggleId(groupId, change.to === 'admin'),
+    moderatorGroupIds: toggleId(groupId, change.to === 'moderator'),
     ...(isAccessChanged(change) && {
       [`chatHistoryStarts.${groupId}`]:
         historyStart === null ? FieldValue.delete() : toTimestamp(historyStart),

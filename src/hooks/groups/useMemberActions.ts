@@ -15,6 +15,7 @@ const ICONS: Record<MemberAction, IconName> = {
   approve: 'checkmark-circle-outline',
   decline: 'close-circle-outline',
   promote: 'shield-checkmark-outline',
+  assignModerator: 'shield-half-outline',
   demote: 'shield-outline',
   remove: 'person-remove-outline',
   ban: 'ban-outline',

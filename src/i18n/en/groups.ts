@@ -192,6 +192,7 @@ export const groups = {
     group_member_unavailable: 'Someone you chose can’t take this role. Choose another member.',
     group_already_created:
       'Your earlier attempt created this group, and it is already in use. Its admins can make changes in Group settings.',
+    group_archived: 'This group is archived. One of its admins can reopen it.',
     group_not_empty: 'A group can be deleted only when you are its last member.',
     group_name_mismatch: 'That isn’t the name of this group.',
     visibility_conflict:
