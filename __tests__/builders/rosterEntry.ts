@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 export function buildRosterFields(overrides: Partial<RosterFields> = {}): RosterFields {
   const email = `${randomUUID()}@example.org`;
-  return { email, name: null, memberSince: null, membershipNumber: null, ...overrides };
+  return {
+    email,
+    name: null,
+    memberSince: null,
+    memberUntil: null,
+    membershipNumber: null,
+    ...overrides,
+  };
 }
 
 export function buildRosterEntry(overrides: Partial<RosterListEntry> = {}): RosterListEntry {
@@ -11,6 +18,7 @@ export function buildRosterEntry(overrides: Partial<RosterListEntry> = {}): Rost
     ...buildRosterFields(),
     id: randomUUID(),
     memberId: null,
+    endReason: null,
     isSuspended: false,
     ...overrides,
   };

@@ -63,6 +63,7 @@ export const adminCallables = {
   saveRosterEntry: {
     access: 'organizationAdmin',
     input: rosterFieldsSchema.extend({
+      memberUntil: rosterFieldsSchema.shape.memberUntil.default(null),
       entryId: idSchema.nullable(),
       /** For a null `entryId`: calls with the same key save the same entry. */
       idempotencyKey: idSchema.nullish(),

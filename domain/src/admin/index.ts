@@ -1,5 +1,6 @@
 export * from './adminCallables';
 export * from './decodeRosterFile';
+export * from './membershipEnd';
 export * from './organizationSettings';
 export * from './report';
 export * from './rosterEntry';

@@ -4,6 +4,7 @@ import { idSchema } from '../id';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
+import { endReasonSchema } from './membershipEnd';
 
 export const MAX_ROSTER_NAME_LENGTH = MAX_TITLE_LENGTH;
 export const MAX_MEMBERSHIP_NUMBER_LENGTH = 40;
@@ -30,11 +31,17 @@ const memberSinceSchema = z.iso.date('invalid_date').refine((date) => {
   return year >= MIN_MEMBER_SINCE_YEAR && year <= getMaxMemberSinceYear();
 }, 'invalid_date');
 
+/** Has no upper bound, because spreadsheets record a life membership as 9999-12-31. */
+const memberUntilSchema = z.iso
+  .date('invalid_date')
+  .refine((date) => Number.parseInt(date, 10) >= MIN_MEMBER_SINCE_YEAR, 'invalid_date');
+
 /** The fields that an admin enters, by hand or by import. */
 export const rosterFieldsSchema = z.object({
   email: emailSchema,
   name: createOptionalLineSchema(MAX_ROSTER_NAME_LENGTH),
   memberSince: memberSinceSchema.nullable(),
+  memberUntil: memberUntilSchema.nullable(),
   membershipNumber: createOptionalLineSchema(MAX_MEMBERSHIP_NUMBER_LENGTH),
 });
 
@@ -43,6 +50,8 @@ export const storedRosterFieldsSchema = z.object({
   name: z.string().nullable(),
   /** `YYYY-MM-DD`. */
   memberSince: z.string().nullable(),
+  /** The last day of the membership, as `YYYY-MM-DD`. */
+  memberUntil: z.string().nullable().default(null),
   membershipNumber: z.string().nullable(),
 });
 
@@ -52,6 +61,8 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   id: z.string(),
   /** Null until the first sign-in. */
   memberId: z.string().nullable(),
+  /** Null for a current member. */
+  endReason: endReasonSchema.nullable().default(null),
   updatedAt: timestampSchema,
 });
 
@@ -79,6 +90,14 @@ export type RosterIdentity = z.infer<typeof rosterIdentitySchema>;
 export type RosterFields = z.infer<typeof storedRosterFieldsSchema>;
 export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 export type RosterListEntry = z.infer<typeof rosterListEntrySchema>;
+
+/** Returns false if `entry` must receive no mail that its owner did not request. */
+export function canMailRosterEntry({
+  endReason,
+  isSuspended,
+}: Pick<RosterListEntry, 'endReason' | 'isSuspended'>): boolean {
+  return endReason === null && !isSuspended;
+}
 
 export function getChangedRosterFields(
   before: RosterFields,

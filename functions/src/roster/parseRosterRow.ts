@@ -49,6 +49,7 @@ export function parseRosterRow(
     name:
       joinNameParts(getCell('fullName'), getCell('firstName'), getCell('lastName')) || mailbox.name,
     memberSince: getCell('memberSince') || null,
+    memberUntil: null,
     membershipNumber: removeNumberFormat(getCell('membershipNumber')) || null,
   };
   const formatCells = (): string => cells.filter(Boolean).join(', ');

@@ -52,6 +52,7 @@ function mergeFields(entry: RosterFields, row: RosterFields): RosterFields {
     email: row.email,
     name: row.name ?? entry.name,
     memberSince: row.memberSince ?? entry.memberSince,
+    memberUntil: row.memberUntil ?? entry.memberUntil,
     membershipNumber: isNumberKept ? entry.membershipNumber : row.membershipNumber,
   };
 }

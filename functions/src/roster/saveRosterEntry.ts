@@ -4,6 +4,7 @@ import {
   DomainError,
   getChangedRosterFields,
   rosterEntrySchema,
+  rosterListEntrySchema,
   type RosterEntry,
   type RosterListEntry,
 } from '@clubroom/domain';
@@ -66,6 +67,7 @@ export async function saveRosterEntry(
         rosterEntryId: id,
       });
     }
-    return { ...entry, isSuspended: account?.status === 'suspended' };
+    const isSuspended = account?.status === 'suspended';
+    return rosterListEntrySchema.parse({ ...storedEntry, ...entry, isSuspended });
   });
 }

@@ -1,4 +1,10 @@
-import { collections, getJoinedAt, ROSTER_FIELD_NAMES, type RosterEntry } from '@clubroom/domain';
+import {
+  collections,
+  getJoinedAt,
+  ROSTER_FIELD_NAMES,
+  type RosterEntry,
+  type RosterFields,
+} from '@clubroom/domain';
 import { compact, pick } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { readMembers } from '../members/readMembers';
@@ -10,7 +16,7 @@ export type RosterEntryData = Omit<RosterEntry, 'updatedAt'>;
 export async function writeRosterEntries(
   firestore: Firestore,
   transaction: Transaction,
-  entries: RosterEntryData[],
+  entries: (RosterFields & Pick<RosterEntry, 'id' | 'memberId'>)[],
 ): Promise<void> {
   const memberSinceById = new Map(entries.map((entry) => [entry.memberId, entry.memberSince]));
   const members = await readMembers(firestore, transaction, compact([...memberSinceById.keys()]));
@@ -21,9 +27,13 @@ export async function writeRosterEntries(
   });
   writeMembers(firestore, transaction, changedMembers);
   for (const entry of entries) {
-    transaction.set(firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)), {
-      ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
-      updatedAt: FieldValue.serverTimestamp(),
-    });
+    transaction.set(
+      firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)),
+      {
+        ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
+        updatedAt: FieldValue.serverTimestamp(),
+      },
+      { merge: true },
+    );
   }
 }

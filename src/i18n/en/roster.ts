@@ -24,6 +24,7 @@ export const roster = {
     name: 'Name',
     membershipNumber: 'Membership number',
     memberSince: 'Member since',
+    memberUntil: 'Member until',
   },
   notSet: 'Not set',
   entry: {

@@ -16,7 +16,9 @@ export function formatRosterField(fields: RosterFields, fieldName: keyof RosterF
   const value = fields[fieldName];
   if (value === null) return i18n.t('admin.roster.notSet');
   if (fieldName === 'email') return formatEmail(value);
-  return fieldName === 'memberSince' ? formatMemberSince(value) : value;
+  return fieldName === 'memberSince' || fieldName === 'memberUntil'
+    ? formatMemberSince(value)
+    : value;
 }
 
 export function formatRosterError({ code, rowNumber, value }: RosterError): string {

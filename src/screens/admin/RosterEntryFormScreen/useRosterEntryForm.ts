@@ -27,6 +27,7 @@ const EMPTY_FIELDS: RosterFields = {
   email: '',
   name: null,
   memberSince: null,
+  memberUntil: null,
   membershipNumber: null,
 };
 
