@@ -14,6 +14,14 @@ export const getTab = (page: Page, name: string) =>
 
 export const getDialog = (page: Page, name: string) => page.getByRole('dialog', { name });
 
+export async function openMemberSettings(page: Page) {
+  await getButton(page, 'Group settings').click();
+  await getTab(page, 'Overview').waitFor();
+  await getTab(page, 'Members').click();
+}
+
+export const getDetailsRow = (page: Page) => getRow(page, 'Name, picture and visibility');
+
 export function createNamedMembers(...givenNames: string[]) {
   return createTestMembers(givenNames.map((name) => ({ displayName: createUniqueName(name) })));
 }

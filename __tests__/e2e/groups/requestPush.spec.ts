@@ -3,7 +3,7 @@ import { fakePushSender } from '../../../dev/push/fakePushSender';
 import { TOKEN_KEY } from '../../../dev/push/storageKeys';
 import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
-import { getDialog, getTab } from './groupSteps';
+import { getDetailsRow, getDialog, getTab } from './groupSteps';
 
 test("a request's push opens Requests from another tab of the settings", async ({ openApp }) => {
   const admin = await createTestMember();
@@ -28,10 +28,11 @@ test("a request's push opens Requests from another tab of the settings", async (
     ]);
     await getButton(page, title).click();
     await expect(getTab(page, 'Requests')).toHaveAttribute('aria-selected', 'true');
-    await getTab(page, 'Details').click();
+    await getTab(page, 'Overview').click();
   }
 
   await test.step('a tap beside a sheet closes it', async () => {
+    await getDetailsRow(page).click();
     await page.getByRole('button', { name: 'Delete group' }).click();
     const sheet = getDialog(page, `Delete ${group.name}?`);
     await sheet.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });

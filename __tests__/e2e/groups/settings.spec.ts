@@ -6,9 +6,11 @@ import { createUniqueName } from '../../support/createUniqueName';
 import {
   chooseMemberAction,
   createNamedMembers,
+  getDetailsRow,
   getDialog,
   getRow,
   getTab,
+  openMemberSettings,
   pickMember,
 } from './groupSteps';
 
@@ -18,7 +20,7 @@ test('acceptance 05: the only admin cannot step down until they assign another',
   const [admin, member] = await createNamedMembers('Mei', 'Ben');
   const group = await createTestGroup({ admins: [admin], members: [member] });
   const page = await openApp(admin, { path: `/groups/${group.id}` });
-  await getButton(page, 'Group settings').click();
+  await openMemberSettings(page);
 
   await chooseMemberAction(page, admin, 'Step down as admin');
   await getButton(getDialog(page, 'Assign another admin first'), 'Cancel').click();
@@ -79,7 +81,7 @@ test('two admins see each other’s edits, and a demoted admin’s settings clos
   ]);
   for (const adminPage of [page, otherPage]) {
     await getButton(adminPage, 'Group settings').click();
-    await getTab(adminPage, 'Details').click();
+    await getDetailsRow(adminPage).click();
   }
 
   const description = otherPage.getByRole('textbox', { name: 'Description' });
@@ -95,6 +97,7 @@ test('two admins see each other’s edits, and a demoted admin’s settings clos
   await expect(getButton(page, 'Save changes')).toBeHidden();
 
   await description.fill('Never saved');
+  await getButton(page, 'Back').click();
   await getTab(page, 'Members').click();
   await chooseMemberAction(page, otherAdmin, 'Remove as admin');
   await expect(otherPage.getByText('You are no longer an admin of this group')).toBeVisible();
@@ -204,7 +207,7 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Create group').click();
 
-  await getButton(page, 'Group settings').click();
+  await openMemberSettings(page);
   await getRow(page, 'Add members').click();
   await page.getByRole('searchbox', { name: 'Search members' }).fill(admin.displayName);
   await expect(page.getByText('Already in this group')).toBeVisible();
@@ -213,7 +216,8 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await expect(page.getByText(`${member.displayName} will see all earlier posts`)).toBeVisible();
   await getButton(page, 'Add').click();
 
-  await getTab(page, 'Details').click();
+  await getTab(page, 'Overview').click();
+  await getDetailsRow(page).click();
   await expect(getRow(page, 'Delete group')).toBeDisabled();
   await page.getByRole('radio', { name: /^Public/ }).click();
   await getButton(page, 'Save changes').click();
@@ -221,12 +225,15 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await getButton(page, 'Make public').click();
   await expect(page.getByText('Changes saved')).toBeVisible();
   await getButton(page, 'Back').click();
+  await expect(getDetailsRow(page)).toContainText('Public');
+  await getButton(page, 'Back').click();
   await expect(page.getByText('This group is now public.')).toBeVisible();
 
-  await getButton(page, 'Group settings').click();
+  await openMemberSettings(page);
   await chooseMemberAction(page, member, 'Remove from group');
   await getButton(page, 'Remove').click();
-  await getTab(page, 'Details').click();
+  await getTab(page, 'Overview').click();
+  await getDetailsRow(page).click();
   await getRow(page, 'Delete group').click();
   await expect(getButton(page, 'Delete for good')).toBeDisabled();
   await page.getByRole('textbox', { name: 'Type the group’s name' }).fill(name);

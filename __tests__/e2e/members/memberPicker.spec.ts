@@ -2,7 +2,7 @@ import { MAX_DISPLAY_NAME_LENGTH } from '@clubroom/domain';
 import { createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
-import { pickMember } from '../groups/groupSteps';
+import { openMemberSettings, pickMember } from '../groups/groupSteps';
 
 test('the chip of a chosen member with the longest name fits a narrow screen', async ({
   openApp,
@@ -11,7 +11,7 @@ test('the chip of a chosen member with the longest name fits a narrow screen', a
   const [admin] = await createTestMembers([{}, { displayName }]);
   const group = await createTestGroup({ admins: [admin] });
   const page = await openApp(admin, { path: `/groups/${group.id}`, viewport: VIEWPORTS.narrow });
-  await getButton(page, 'Group settings').click();
+  await openMemberSettings(page);
   await page.getByRole('button', { name: /^Add members/ }).click();
 
   await pickMember(page, { displayName });

@@ -4,8 +4,10 @@ import { openAdministration, openRosterEntry } from '../../e2e/admin/adminSteps'
 import {
   chooseMemberAction,
   createWidenedGroup,
+  getDetailsRow,
   getRow,
   getTab,
+  openMemberSettings,
   pickMember,
 } from '../../e2e/groups/groupSteps';
 import { createTestGroup, createTestMember } from '../../support/admin';
@@ -48,7 +50,7 @@ test('Groups and the group page', async ({ openApp }) => {
 
 test('Group settings', async ({ openApp }) => {
   const page = await openApp(groupAdmin, { path: `/groups/${SAMPLE_GROUPS.bookCircle.id}` });
-  await getButton(page, 'Group settings').click();
+  await openMemberSettings(page);
   await expect(getRow(page, member.displayName)).toBeVisible();
   await captureScreen(page, 'settings-members');
   await getButton(page, `Options for ${member.displayName}`).click();
@@ -68,7 +70,8 @@ test('Group settings', async ({ openApp }) => {
   await expect(page.getByText('asked to join')).toHaveCount(3);
   await captureScreen(page, 'settings-activity');
 
-  await getTab(page, 'Details').click();
+  await getTab(page, 'Overview').click();
+  await getDetailsRow(page).click();
   await page.getByRole('radio', { name: /^Public/ }).click();
   await captureScreen(page, 'settings-details');
   await getButton(page, 'Save changes').click();
@@ -89,7 +92,7 @@ test('Creating a group, adding members and bans', async ({ openApp }) => {
   await getButton(page, 'Discard').click();
 
   await getRow(page, 'Marketplace').click();
-  await getButton(page, 'Group settings').click();
+  await openMemberSettings(page);
   await getRow(page, 'Banned members').click();
   await expect(page.getByText('Banned on')).toBeVisible();
   await captureScreen(page, 'bans');
@@ -110,7 +113,7 @@ test('Deleting a group with a long name', async ({ openApp }) => {
   const group = await createTestGroup({ admins: [admin], name, visibility: 'hidden' });
   const page = await openApp(admin, { path: `/groups/${group.id}` });
   await getButton(page, 'Group settings').click();
-  await getTab(page, 'Details').click();
+  await getDetailsRow(page).click();
   await getRow(page, 'Delete group').click();
   await captureScreen(page, 'delete-group');
 });

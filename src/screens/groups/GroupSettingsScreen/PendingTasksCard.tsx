@@ -25,7 +25,7 @@ export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement
           subtitle={t('groups.overview.oldestRequest', {
             count: Math.max(countCalendarDaysSince(oldestRequest.joinedAt, nowMs), 0),
           })}
-          onPress={() => navigation.navigate('GroupSettings', { groupId, tab: 'requests' })}
+          onPress={() => navigation.setParams({ tab: 'requests' })}
         />
       )}
       {isEmpty && (
