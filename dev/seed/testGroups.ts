@@ -8,7 +8,8 @@ import { writeDocuments, type DocumentEntry } from './writeDocuments';
 
 const ACCOUNTS_PER_BATCH = 500;
 
-type GroupMember = Pick<Account, 'id' | 'groupIds' | 'adminGroupIds'>;
+type GroupIdsField = 'groupIds' | 'adminGroupIds' | 'moderatorGroupIds';
+type GroupMember = Pick<Account, 'id' | GroupIdsField>;
 
 interface TestGroupOptions extends Partial<
   Pick<
@@ -21,11 +22,14 @@ interface TestGroupOptions extends Partial<
     | 'coverUploaderId'
     | 'createdBy'
     | 'createdAt'
+    | 'archivedAt'
   >
 > {
   admins: GroupMember[];
+  moderators?: GroupMember[];
   members?: GroupMember[];
-  /** Receives the index among `admins`, then `members`. Defaults to 1 ms apart from `createdAt`. */
+  titlesByMemberId?: Record<string, string>;
+  /** Receives the index among `admins`, `moderators` and `members`. Defaults to 1 ms apart. */
   getJoinedAt?: (index: number) => number;
   /** Requests, refusals and bans. */
   inactiveMemberships?: (Pick<GroupMembership, 'memberId' | 'status'> & Partial<GroupMembership>)[];
@@ -35,18 +39,18 @@ export function createMembershipEntry(
   groupId: string,
   membership: Pick<GroupMembership, 'memberId' | 'status'> & Partial<GroupMembership>,
 ): DocumentEntry {
-  const { memberId, status, role = 'member', requestNote = null } = membership;
+  const { memberId, status, role = 'member', requestNote = null, title } = membership;
   const joinedAt = toTimestamp(membership.joinedAt ?? Date.now());
   const declinedAt = status === 'declined' ? joinedAt : null;
   return [
     collections.groupMemberships.getDocumentPath(groupId, memberId),
-    { groupId, memberId, role, status, joinedAt, declinedAt, requestNote },
+    { groupId, memberId, role, status, joinedAt, declinedAt, requestNote, ...(title && { title }) },
   ];
 }
 
 async function addGroupId(
   members: GroupMember[],
-  field: 'groupIds' | 'adminGroupIds',
+  field: GroupIdsField,
   groupId: string,
 ): Promise<void> {
   for (const batchMembers of chunk(members, ACCOUNTS_PER_BATCH)) {
@@ -71,12 +75,14 @@ export async function createTestGroup({
   id = randomUUID(),
   createdAt = Date.UTC(2024, 2, 15),
   admins,
+  moderators = [],
   members = [],
+  titlesByMemberId = {},
   getJoinedAt = (index) => createdAt + index,
   inactiveMemberships = [],
   ...overrides
 }: TestGroupOptions): Promise<Group> {
-  const activeMembers = [...admins, ...members];
+  const activeMembers = [...admins, ...moderators, ...members];
   const group: Group = {
     id,
     name: `Group ${id.slice(0, 8)}`,
@@ -93,7 +99,15 @@ export async function createTestGroup({
   };
   const updatedAt = toTimestamp(createdAt);
   await writeDocuments([
-    [`groups/${id}`, { ...group, createdAt: updatedAt, updatedAt }],
+    [
+      `groups/${id}`,
+      {
+        ...group,
+        createdAt: updatedAt,
+        updatedAt,
+        ...(group.archivedAt && { archivedAt: toTimestamp(group.archivedAt) }),
+      },
+    ],
     [
       collections.channels.getDocumentPath(id),
       { kind: 'group', memberIds: null, groupId: id, lastMessage: null, updatedAt },
@@ -102,7 +116,9 @@ export async function createTestGroup({
       createMembershipEntry(id, {
         memberId: member.id,
         status: 'active',
-        role: index < admins.length ? 'admin' : 'member',
+        role:
+          index < admins.length ? 'admin' : moderators.includes(member) ? 'moderator' : 'member',
+        title: titlesByMemberId[member.id],
         joinedAt: getJoinedAt(index),
       }),
     ),
@@ -110,5 +126,6 @@ export async function createTestGroup({
   ]);
   await addGroupId(activeMembers, 'groupIds', id);
   await addGroupId(admins, 'adminGroupIds', id);
+  await addGroupId(moderators, 'moderatorGroupIds', id);
   return group;
 }

@@ -1,6 +1,7 @@
 import {
   collections,
   groupMembershipSchema,
+  listModeratedGroupIds,
   MAX_IN_FILTER_SIZE,
   type GroupMembership,
 } from '@clubroom/domain';
@@ -178,8 +179,10 @@ export const membershipsApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: groupMembershipSchema,
         getPath: getMembershipsPath,
-        getQueries: ({ firestore }, _argument: undefined, { adminGroupIds }) =>
-          queryMembershipsInGroups(firestore, adminGroupIds, { status: 'pending' }),
+        getQueries: ({ firestore }, _argument: undefined, account) =>
+          queryMembershipsInGroups(firestore, listModeratedGroupIds(account), {
+            status: 'pending',
+          }),
       }),
     ),
 

@@ -18,6 +18,10 @@ export function canModerateGroup(account: Account, groupId: string): boolean {
   return isGroupAdmin(account, groupId) || account.moderatorGroupIds.includes(groupId);
 }
 
+export function listModeratedGroupIds(account: Account): string[] {
+  return [...account.adminGroupIds, ...account.moderatorGroupIds];
+}
+
 /** Returns true if `account` has `role` or a higher one in `groupId`. */
 export function hasGroupRole(account: Account, groupId: string, role: GroupRole): boolean {
   const hasRole = { member: isGroupMember, moderator: canModerateGroup, admin: isGroupAdmin }[role];

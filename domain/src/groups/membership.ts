@@ -23,6 +23,9 @@ export const groupMembershipSchema = z.object({
 export type GroupRole = z.infer<typeof groupRoleSchema>;
 export type GroupMembership = z.infer<typeof groupMembershipSchema>;
 
+/** The roles that run a group, highest first. */
+export const LEADER_ROLES: GroupRole[] = ['admin', 'moderator'];
+
 /** Returns when a declined member may request again (epoch ms), or null if they may at `nowMs`. */
 export function getRequestCooldownEnd(
   membership: GroupMembership | null,

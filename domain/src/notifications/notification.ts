@@ -39,9 +39,10 @@ const audienceSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('members'), memberIds: z.array(z.string()) }),
   z.object({ type: z.literal('group'), groupId: z.string() }),
   z.object({
-    type: z.literal('groupAdmins'),
+    /** `groupModerators` includes the admins. */
+    type: z.enum(['groupAdmins', 'groupModerators']),
     groupId: z.string(),
-    /** Restricts the audience to these admins. */
+    /** Restricts the audience to these members. */
     memberIds: z.array(z.string()).optional(),
   }),
   /** The participants of a multi-person chat, or those of them among `memberIds`. */

@@ -11,11 +11,11 @@ function createNotification(
   memberIds: string[],
 ): NotificationRequest | undefined {
   const fields = { parameters: {}, actorId, groupId };
-  const toAdmins = { ...fields, audience: { type: 'groupAdmins', groupId } } as const;
+  const toModerators = { ...fields, audience: { type: 'groupModerators', groupId } } as const;
   const toMembers = { ...fields, audience: { type: 'members', memberIds } } as const;
-  const toNewAdmins = { ...fields, audience: { ...toAdmins.audience, memberIds } };
+  const toNewAdmins = { ...fields, audience: { type: 'groupAdmins', groupId, memberIds } } as const;
   const notifications: Partial<Record<MembershipAction, NotificationRequest>> = {
-    request: { type: 'joinRequested', ...toAdmins },
+    request: { type: 'joinRequested', ...toModerators },
     approve: { type: 'requestApproved', ...toMembers },
     decline: {
       type: 'requestDeclined',

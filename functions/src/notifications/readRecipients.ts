@@ -3,6 +3,7 @@ import {
   canReadMessage,
   collections,
   getChannelKind,
+  LEADER_ROLES,
   MAX_MEMBER_COUNT,
   type Message,
   type NotificationAudience,
@@ -43,11 +44,13 @@ async function listAudience(
       return null;
     case 'members':
       return uniq(audience.memberIds);
-    case 'groupAdmins': {
-      const adminIds = await readMemberIds(
-        queryMemberships(context, audience.groupId, 'active').where('role', '==', 'admin'),
+    case 'groupAdmins':
+    case 'groupModerators': {
+      const roles = audience.type === 'groupAdmins' ? ['admin'] : LEADER_ROLES;
+      const leaderIds = await readMemberIds(
+        queryMemberships(context, audience.groupId, 'active').where('role', 'in', roles),
       );
-      return intersection(adminIds, audience.memberIds ?? adminIds);
+      return intersection(leaderIds, audience.memberIds ?? leaderIds);
     }
     case 'chat': {
       const participantIds = (await readChannel(firestore, audience.channelId))?.memberIds ?? [];

@@ -1,4 +1,9 @@
-import { getChatHistoryStart, listMultiChannelIds, type Account } from '@clubroom/domain';
+import {
+  getChatHistoryStart,
+  listModeratedGroupIds,
+  listMultiChannelIds,
+  type Account,
+} from '@clubroom/domain';
 import { difference } from 'es-toolkit/array/difference';
 
 /**
@@ -7,13 +12,16 @@ import { difference } from 'es-toolkit/array/difference';
  */
 export type Grant = string;
 
-/** `groupId` is null for the organization. */
+/** `groupId` is null for the organization. A group's moderators read what its admins read. */
 export function getAdminGrant(groupId: string | null): Grant {
   return `admin:${groupId ?? 'organization'}`;
 }
 
 export function listAccountGrants(account: Account): Grant[] {
-  const adminScopes = [...account.adminGroupIds, ...(account.isOrganizationAdmin ? [null] : [])];
+  const adminScopes = [
+    ...listModeratedGroupIds(account),
+    ...(account.isOrganizationAdmin ? [null] : []),
+  ];
   return [...account.groupIds, ...listMultiChannelIds(account), ...adminScopes.map(getAdminGrant)];
 }
 
