@@ -12,6 +12,8 @@ export function buildGroup(overrides: Partial<Group> = {}): Group {
     visibility: 'public',
     cover: null,
     coverUploaderId: null,
+    postPolicy: 'everyone',
+    chatPolicy: 'everyone',
     chatChannelId: id,
     createdBy: randomUUID(),
     memberCount: 1,

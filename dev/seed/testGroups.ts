@@ -90,6 +90,8 @@ export async function createTestGroup({
     visibility: 'public',
     cover: null,
     coverUploaderId: null,
+    postPolicy: 'everyone',
+    chatPolicy: 'everyone',
     chatChannelId: id,
     createdBy: admins[0]?.id ?? randomUUID(),
     memberCount: activeMembers.length,

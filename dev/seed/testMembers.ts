@@ -26,6 +26,8 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     termsAcceptedAt: overrides.status === 'onboarding' ? null : createdAt,
     sessionsValidAfter: null,
     writingPausedUntil: null,
+    groupPauses: {},
+    sanctionNotices: [],
     displayName: `Member ${id.slice(0, 8)}`,
     photoUrl: null,
     bio: '',

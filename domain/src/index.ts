@@ -28,6 +28,7 @@ export * from './groups';
 export * from './media';
 export * from './members';
 export * from './messages';
+export * from './moderation';
 export * from './notifications';
 export * from './profiles';
 export * from './push';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { groupPauseSchema, sanctionNoticeSchema } from '../moderation/sanction';
 import { timestampSchema } from '../time';
 
 export const accountSchema = z.object({
@@ -19,6 +20,10 @@ export const accountSchema = z.object({
   sessionsValidAfter: timestampSchema.nullable().default(null),
   /** Until then, the rules deny new and edited posts, comments, messages and reactions. */
   writingPausedUntil: timestampSchema.nullable().default(null),
+  /** By group id, a moderator's pause of the member's writing. It outlasts leaving the group. */
+  groupPauses: z.record(z.string(), groupPauseSchema).default({}),
+  /** The sanctions that the member has not acknowledged, oldest first. */
+  sanctionNotices: z.array(sanctionNoticeSchema).default([]),
 });
 
 export type Account = z.infer<typeof accountSchema>;

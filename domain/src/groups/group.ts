@@ -9,6 +9,9 @@ const WIDENING_NOTICE_DURATION_MS = 7 * DAY_MS;
 /** Ordered from the widest audience to the narrowest. */
 export const groupVisibilitySchema = z.enum(['public', 'request', 'hidden']);
 
+/** `moderators` includes the group's admins. */
+export const writePolicySchema = z.enum(['everyone', 'moderators']);
+
 export const groupSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -16,6 +19,8 @@ export const groupSchema = z.object({
   visibility: groupVisibilitySchema,
   cover: coverSchema.nullable().default(null),
   coverUploaderId: z.string().nullable().default(null),
+  postPolicy: writePolicySchema.default('everyone'),
+  chatPolicy: writePolicySchema.default('everyone'),
   chatChannelId: z.string(),
   createdBy: z.string(),
   memberCount: z.number(),
