@@ -442,6 +442,14 @@ service cloud.firestore {
         && (resource.data.visibility in ['public', 'request'] || isGroupMember(resource.data.id));
     }
 
+    match /groupWelcomes/{groupId} {
+      allow get: if isActive() && isGroupMember(groupId);
+    }
+
+    match /groupInvitations/{invitationId} {
+      allow list: if isActive() && isGroupAdmin(resource.data.groupId);
+    }
+
     match /groupMemberships/{membershipId} {
       // A declined or banned membership would reveal that a group still exists once it is hidden.
       function isOwnVisibleMembership(membership) {

@@ -14,6 +14,8 @@ export function buildGroup(overrides: Partial<Group> = {}): Group {
     coverUploaderId: null,
     postPolicy: 'everyone',
     chatPolicy: 'everyone',
+    rules: [],
+    joinQuestions: [],
     chatChannelId: id,
     createdBy: randomUUID(),
     memberCount: 1,

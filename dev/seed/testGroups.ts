@@ -18,6 +18,9 @@ interface TestGroupOptions extends Partial<
     | 'name'
     | 'description'
     | 'visibility'
+    | 'rules'
+    | 'joinQuestions'
+    | 'isEarlierChatHidden'
     | 'cover'
     | 'coverUploaderId'
     | 'createdBy'
@@ -92,6 +95,8 @@ export async function createTestGroup({
     coverUploaderId: null,
     postPolicy: 'everyone',
     chatPolicy: 'everyone',
+    rules: [],
+    joinQuestions: [],
     chatChannelId: id,
     createdBy: admins[0]?.id ?? randomUUID(),
     memberCount: activeMembers.length,

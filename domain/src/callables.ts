@@ -7,6 +7,7 @@ import { chatCallables } from './chats/chatCallables';
 import { deletionCallables } from './deletion/deletionCallables';
 import { eventCallables } from './events/eventCallables';
 import { feedCallables } from './feed/feedCallables';
+import { admissionCallables } from './groups/admissionCallables';
 import { groupCallables } from './groups/groupCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
@@ -16,6 +17,7 @@ import { pushCallables } from './push/pushCallables';
 
 export const callableContracts = {
   ...adminCallables,
+  ...admissionCallables,
   ...authCallables,
   ...brandCallables,
   ...chatCallables,

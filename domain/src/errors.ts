@@ -3,6 +3,7 @@ import { AUTH_ERROR_CODES } from './auth/authCallables';
 import { CHAT_ERROR_CODES } from './chats/chatCallables';
 import { DELETION_ERROR_CODES } from './deletion/deletionCallables';
 import { EVENT_ERROR_CODES } from './events/eventCallables';
+import { ADMISSION_ERROR_CODES } from './groups/admissionCallables';
 import { GROUP_ERROR_CODES } from './groups/groupCallables';
 import { MEDIA_ERROR_CODES } from './media/mediaCallables';
 import { MEMBER_ERROR_CODES } from './members/memberCallables';
@@ -27,6 +28,7 @@ const ERROR_CODES = [
   'last_admin',
   'edit_conflict',
   ...ADMIN_ERROR_CODES,
+  ...ADMISSION_ERROR_CODES,
   ...AUTH_ERROR_CODES,
   ...CHAT_ERROR_CODES,
   ...DELETION_ERROR_CODES,

@@ -33,11 +33,16 @@ import { setEventPublicPreview } from './events/setEventPublicPreview';
 import { createGroup } from './groups/createGroup';
 import { deleteGroup } from './groups/deleteGroup';
 import {
-  joinGroup,
-  leaveGroup,
-  manageGroupMembers,
-  withdrawGroupRequest,
-} from './groups/membershipCallables';
+  acceptGroupInvitation,
+  previewGroupInvitation,
+} from './groups/invitations/acceptInvitation';
+import {
+  createGroupInvitation,
+  revokeGroupInvitation,
+} from './groups/invitations/manageInvitations';
+import { joinGroup } from './groups/joinGroup';
+import { leaveGroup, manageGroupMembers, withdrawGroupRequest } from './groups/membershipCallables';
+import { saveAdmissionSettings } from './groups/saveAdmissionSettings';
 import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
 import { getSystemStatus } from './health/getSystemStatus';
@@ -103,6 +108,13 @@ export const callableHandlers: CallableHandlers = {
   withdrawGroupRequest,
   leaveGroup,
   manageGroupMembers,
+
+  // Admission to groups
+  saveAdmissionSettings,
+  createGroupInvitation,
+  revokeGroupInvitation,
+  previewGroupInvitation,
+  acceptGroupInvitation,
 
   // Chats
   createChat,

@@ -63,7 +63,17 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'active',
     input: { documentPaths: [documentPath], urls: ['fake://key'] },
   },
-  joinGroup: { role: 'active', input: { groupId, requestNote: 'Note' } },
+  joinGroup: {
+    role: 'active',
+    input: {
+      groupId,
+      acceptedRules: ['Rule'],
+      answers: [{ question: 'Question', answer: 'Answer' }],
+      requestNote: 'Note',
+    },
+  },
+  previewGroupInvitation: { role: 'active', input: { secret: id } },
+  acceptGroupInvitation: { role: 'active', input: { secret: id, acceptedRules: ['Rule'] } },
   withdrawGroupRequest: { role: 'active', input: { groupId } },
   leaveGroup: { role: 'active', input: { groupId, successorId: id } },
   createChat: { role: 'active', input: { idempotencyKey: id, memberIds: [id], name: 'Name' } },
@@ -91,8 +101,23 @@ export const CALLABLE_CASES: CallableCases = {
   deleteGroup: { role: 'groupAdmin', input: { groupId, typedName: GROUP_NAME } },
   manageGroupMembers: {
     role: 'groupAdmin',
-    input: { groupId, action: 'ban', memberIds: [id], successorId: id },
+    input: { groupId, action: 'ban', memberIds: [id], successorId: id, declineReason: 'Reason' },
   },
+  saveAdmissionSettings: {
+    role: 'groupAdmin',
+    input: {
+      groupId,
+      rules: ['Rule'],
+      joinQuestions: ['Question'],
+      welcomeText: 'Welcome',
+      isEarlierChatHidden: true,
+    },
+  },
+  createGroupInvitation: {
+    role: 'groupAdmin',
+    input: { groupId, idempotencyKey: id, lifetimeDays: 7, maxUseCount: 10 },
+  },
+  revokeGroupInvitation: { role: 'groupAdmin', input: { groupId, invitationId: id } },
   getWriteStatus: { role: 'active', input: {} },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 

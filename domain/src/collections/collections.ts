@@ -18,8 +18,10 @@ import { chatPrefSchema } from '../chats/chatPref';
 import { deletionRequestSchema } from '../deletion/deletionRequest';
 import { eventSchema, rsvpSchema } from '../events/event';
 import { commentSchema, postSchema } from '../feed/post';
+import { groupWelcomeSchema } from '../groups/admission';
 import { auditEntrySchema } from '../groups/auditEntry';
 import { groupSchema } from '../groups/group';
+import { groupInvitationSchema } from '../groups/groupInvitation';
 import { groupMembershipSchema } from '../groups/membership';
 import { pendingUploadSchema } from '../media/uploadExpiry';
 import { directoryShardSchema } from '../members/directoryShard';
@@ -92,6 +94,14 @@ export const collections = {
     memberFields: { createdBy: 'keep', coverUploaderId: 'keep' },
     groupFields: { id: 'delete' },
     uploads: { fields: ['cover'], namespace: 'uploads', uploaderField: 'coverUploaderId' },
+  }),
+  groupWelcomes: defineCollection('groupWelcomes/{groupId}', groupWelcomeSchema, {
+    groupFields: { id: 'delete' },
+  }),
+  groupInvitations: defineCollection('groupInvitations/{invitationId}', groupInvitationSchema, {
+    memberFields: { createdBy: 'keep' },
+    groupFields: { groupId: 'delete' },
+    retention: { startField: 'expiresAt', durationMs: DAY_MS },
   }),
   groupMemberships: defineCollection(
     'groupMemberships/{groupId}_{memberId}',

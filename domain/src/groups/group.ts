@@ -32,6 +32,10 @@ export const groupSchema = z.object({
   visibilityWidenedAt: timestampSchema.nullish(),
   /** The time of the latest widening, which becomes the history start of whoever joins. */
   chatHistoryStartAt: timestampSchema.optional(),
+  /** If true, the history start of whoever joins is the time of that join. */
+  isEarlierChatHidden: z.boolean().optional(),
+  rules: z.array(z.string()).default([]),
+  joinQuestions: z.array(z.string()).default([]),
 });
 
 /** The fields that an admin edits, shared by the forms and the callables. */

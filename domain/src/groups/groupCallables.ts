@@ -4,6 +4,7 @@ import { editBaselineSchema, type CallableContracts } from '../callableContract'
 import { idSchema } from '../id';
 import { MAX_BULK_MEMBER_COUNT } from '../limits';
 import { createTextSchema } from '../text';
+import { joinApplicationSchema, requestDeclineSchema } from './admission';
 import { groupDetailsSchema, groupSchema, groupVisibilitySchema } from './group';
 import { groupAdminActionSchema } from './membershipTransitions';
 
@@ -32,8 +33,6 @@ const groupReferenceSchema = z.object({ groupId: idSchema });
 
 /** A member who becomes admin in the same transaction, so that the last admin can be replaced. */
 const successorIdSchema = idSchema.nullish();
-
-export const joinRequestSchema = z.object({ requestNote: createTextSchema().nullish() });
 
 export const newGroupSchema = groupDetailsSchema.extend({ adminIds: memberIdsSchema });
 
@@ -75,7 +74,7 @@ export const groupCallables = {
   },
   joinGroup: {
     access: 'active',
-    input: groupReferenceSchema.extend(joinRequestSchema.shape),
+    input: groupReferenceSchema.extend(joinApplicationSchema.shape),
     /** The outcome follows the stored visibility, which may be newer than the caller's. */
     output: z.object({ isMember: z.boolean() }),
   },
@@ -88,6 +87,7 @@ export const groupCallables = {
   manageGroupMembers: {
     access: 'active',
     input: groupReferenceSchema.extend({
+      ...requestDeclineSchema.shape,
       action: groupAdminActionSchema,
       memberIds: memberIdsSchema,
       successorId: successorIdSchema,

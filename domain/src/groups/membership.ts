@@ -17,7 +17,11 @@ export const groupMembershipSchema = z.object({
   /** When `status` last changed: the time of joining, or of the request, decline or ban. */
   joinedAt: timestampSchema,
   declinedAt: timestampSchema.nullable(),
+  // Only a pending request has the next three, because the group's readers see an active membership.
   requestNote: z.string().nullable(),
+  answers: z.array(z.object({ question: z.string(), answer: z.string() })).optional(),
+  hasAcceptedRules: z.boolean().optional(),
+  declineReason: z.string().optional(),
 });
 
 export type GroupRole = z.infer<typeof groupRoleSchema>;
@@ -37,7 +41,8 @@ export function getRequestCooldownEnd(
 }
 
 export type JoinOption =
-  { type: 'join' | 'request' | 'pending' | 'banned' } | { type: 'cooldown'; endsAt: number };
+  | { type: 'join' | 'request' | 'pending' | 'banned' }
+  | { type: 'cooldown'; endsAt: number; declineReason?: string };
 
 /** Returns the join option of a non-member with `membership` at `nowMs`. */
 export function getJoinOption(
@@ -49,5 +54,6 @@ export function getJoinOption(
   if (visibility === 'public') return { type: 'join' };
   if (membership?.status === 'pending') return { type: 'pending' };
   const endsAt = getRequestCooldownEnd(membership, nowMs);
-  return endsAt === null ? { type: 'request' } : { type: 'cooldown', endsAt };
+  if (endsAt === null) return { type: 'request' };
+  return { type: 'cooldown', endsAt, declineReason: membership?.declineReason };
 }

@@ -24,7 +24,7 @@ export const groupAdminActionSchema = z.enum([
 ]);
 
 export type GroupAdminAction = z.infer<typeof groupAdminActionSchema>;
-type SelfAction = 'join' | 'request' | 'withdraw' | 'leave';
+type SelfAction = 'join' | 'acceptInvitation' | 'request' | 'withdraw' | 'leave';
 type ServerAction = 'assignFirstAdmin' | 'assignSuccessor' | 'appointAdmin';
 export type MembershipAction = GroupAdminAction | SelfAction | ServerAction;
 
@@ -34,6 +34,7 @@ const MODERATOR_ACTIONS: GroupAdminAction[] = ['approve', 'decline', 'remove', '
 
 const TRANSITIONS: Record<MembershipAction, MembershipTransition | MembershipTransition[]> = {
   join: { from: JOINABLE_STATES, to: 'member', auditAction: 'member_joined' },
+  acceptInvitation: { from: JOINABLE_STATES, to: 'member', auditAction: 'member_joined_by_link' },
   request: { from: ['none', 'declined'], to: 'pending', auditAction: 'request_sent' },
   withdraw: { from: ['pending'], to: 'none', auditAction: 'request_withdrawn' },
   leave: { from: ACTIVE_STATES, to: 'none', auditAction: 'member_left' },

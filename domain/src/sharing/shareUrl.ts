@@ -8,14 +8,16 @@ export const APP_LINK_PATH_PREFIXES = [
   '/events/',
   '/groups/',
   '/members/',
+  '/invitations/',
   SIGN_IN_PATH_PREFIX,
 ];
 
-const SHARED_COLLECTIONS = ['posts', 'events', 'groups', 'members'] as const;
+const SHARED_COLLECTIONS = ['posts', 'events', 'groups', 'members', 'invitations'] as const;
 const SHARE_PATH_PATTERN = /^\/(\w+)\/([\da-f-]{36})\/?(?:[?#].*)?$/;
 
 export interface ShareTarget {
   collection: (typeof SHARED_COLLECTIONS)[number];
+  /** For an invitation, its secret. */
   id: string;
 }
 

@@ -29,6 +29,7 @@ export interface GroupTransaction {
     | 'coverUploaderId'
     | 'visibilityWidenedAt'
     | 'chatHistoryStartAt'
+    | 'isEarlierChatHidden'
     | 'archivedAt'
   >;
   /** Null when the server acts by itself. */
@@ -83,7 +84,7 @@ export function runGroupTransaction<T>(
 export function runServerGroupTransaction<T>(
   { firestore }: FunctionsContext,
   groupId: string,
-  update: (scope: GroupTransaction) => Promise<T>,
+  update: (scope: GroupTransaction & { group: Group }) => Promise<T>,
 ): Promise<T | null> {
   const reference = firestore.doc(collections.groups.getDocumentPath(groupId));
   return firestore.runTransaction(async (transaction) => {

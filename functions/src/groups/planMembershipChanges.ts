@@ -12,6 +12,7 @@ import {
   type AuditAction,
   type ErrorCode,
   type GroupMembership,
+  type JoinApplication,
   type MembershipAction,
   type MembershipState,
 } from '@clubroom/domain';
@@ -23,7 +24,8 @@ import type { GroupTransaction } from './groupTransaction';
 export interface MembershipChange {
   memberId: string;
   action: MembershipAction;
-  requestNote?: string | null;
+  application?: JoinApplication;
+  declineReason?: string | null;
 }
 
 export interface AcceptedChange extends MembershipChange {
@@ -46,7 +48,7 @@ interface ChangeTarget extends MembershipChange {
 
 /** Actions that add a member to a group without a join request. */
 const BLOCKABLE_ACTIONS: MembershipAction[] = ['add', 'assignFirstAdmin'];
-const ACTIONS_REJECTED_BY_BAN: MembershipAction[] = ['join', 'request', 'add'];
+const ACTIONS_REJECTED_BY_BAN: MembershipAction[] = ['join', 'acceptInvitation', 'request', 'add'];
 
 async function readTargets(
   { firestore }: FunctionsContext,

@@ -15,6 +15,7 @@ import { mergeEdit } from '../core/mergeEdit';
 import { replaceCover } from '../media/replaceCover';
 import { enqueueNotification } from '../notifications/notificationQueue';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
+import { queryUsableInvitations } from './invitations/manageInvitations';
 import { resolvePendingRequests } from './pendingRequests';
 
 export function listDetailChanges(before: GroupDetails, after: GroupDetails): AuditAction[] {
@@ -79,8 +80,14 @@ function writeDetails(
 export const updateGroup: CallableHandler<'updateGroup'> = async (context, { input, caller }) => {
   const { groupId, visibilityChange } = input;
   const authorization = { groupId, actorId: caller.id, requiredRole: 'admin' } as const;
-  await runGroupTransaction(context, authorization, (scope) =>
-    writeDetails(context, scope, caller.id, input),
-  );
+  await runGroupTransaction(context, authorization, async (scope) => {
+    const { transaction, group } = scope;
+    // A link that was handed around for a visible group would disclose the hidden one.
+    if (visibilityChange?.to === 'hidden' && group.visibility !== 'hidden') {
+      const { docs } = await transaction.get(queryUsableInvitations(context, groupId));
+      for (const { ref } of docs) transaction.delete(ref);
+    }
+    writeDetails(context, scope, caller.id, input);
+  });
   if (visibilityChange) await resolvePendingRequests(context, groupId, caller.id);
 };

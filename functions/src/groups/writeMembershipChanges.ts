@@ -1,9 +1,14 @@
-import { collections, isActiveMembershipState, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
+import {
+  channelSchema,
+  collections,
+  isActiveMembershipState,
+  MAX_IN_FILTER_SIZE,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
-import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldValue, type QueryDocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import { advancePreviewCutoff } from '../chats/previewCutoff';
-import { toTimestamp } from '../core/documents';
+import { advancePreviewCutoff, createCommitCutoffUpdate } from '../chats/previewCutoff';
+import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueMembershipNotifications } from './enqueueMembershipNotifications';
 import type { GroupTransaction } from './groupTransaction';
@@ -22,8 +27,31 @@ function toggleId(id: string, isIncluded: boolean): FieldValue {
 }
 
 /** A group that 1.0.0 widened has only `visibilityWidenedAt` until it is migrated. */
-function getJoinHistoryStart({ group }: GroupTransaction): number | null {
+function getLastWideningTime({ group }: GroupTransaction): number | null {
   return group.chatHistoryStartAt ?? group.visibilityWidenedAt ?? null;
+}
+
+function getJoinHistoryStart(scope: GroupTransaction): FieldValue | Timestamp {
+  if (scope.group.isEarlierChatHidden) return FieldValue.serverTimestamp();
+  const widenedAt = getLastWideningTime(scope);
+  return widenedAt === null ? FieldValue.delete() : toTimestamp(widenedAt);
+}
+
+/** Keeps the channel's `lastMessage` within the history of `memberId`, who is joining. */
+async function writePreviewCutoff(
+  { firestore }: FunctionsContext,
+  scope: GroupTransaction,
+  memberId: string,
+): Promise<void> {
+  const { transaction, group } = scope;
+  const startAt = getLastWideningTime(scope);
+  if (group.isEarlierChatHidden) {
+    const reference = firestore.doc(collections.channels.getDocumentPath(group.id));
+    const channel = parseDocument(await transaction.get(reference), channelSchema);
+    if (channel) transaction.update(reference, createCommitCutoffUpdate(channel, memberId));
+  } else if (startAt !== null) {
+    await advancePreviewCutoff(firestore, transaction, group.id, { startAt, memberId });
+  }
 }
 
 async function readDeviceTokens(
@@ -45,7 +73,7 @@ async function readDeviceTokens(
 function writeMembership(
   { firestore }: FunctionsContext,
   { transaction, group }: GroupTransaction,
-  { memberId, from, to, requestNote }: AcceptedChange,
+  { memberId, from, to, application, declineReason }: AcceptedChange,
 ): void {
   const reference = firestore.doc(collections.groupMemberships.getDocumentPath(group.id, memberId));
   const role = isActiveMembershipState(to) ? to : 'member';
@@ -57,6 +85,7 @@ function writeMembership(
       ...(role === 'member' && { title: FieldValue.delete() }),
     });
   } else {
+    const request = to === 'pending' ? application : undefined;
     transaction.set(reference, {
       groupId: group.id,
       memberId,
@@ -64,7 +93,12 @@ function writeMembership(
       status: isActiveMembershipState(to) ? 'active' : to,
       joinedAt: FieldValue.serverTimestamp(),
       declinedAt: to === 'declined' ? FieldValue.serverTimestamp() : null,
-      requestNote: to === 'pending' && requestNote ? requestNote : null,
+      requestNote: request?.requestNote || null,
+      ...(request && {
+        answers: request.answers,
+        hasAcceptedRules: request.acceptedRules.length > 0,
+      }),
+      ...(to === 'declined' && declineReason && { declineReason }),
     });
   }
 }
@@ -75,14 +109,14 @@ function writeAccount(
   change: AcceptedChange,
 ): void {
   const groupId = scope.group.id;
-  const historyStart = isJoin(change) ? getJoinHistoryStart(scope) : null;
   scope.transaction.update(firestore.doc(collections.accounts.getDocumentPath(change.memberId)), {
     groupIds: toggleId(groupId, isActiveMembershipState(change.to)),
     adminGroupIds: toggleId(groupId, change.to === 'admin'),
     moderatorGroupIds: toggleId(groupId, change.to === 'moderator'),
     ...(isAccessChanged(change) && {
-      [`chatHistoryStarts.${groupId}`]:
-        historyStart === null ? FieldValue.delete() : toTimestamp(historyStart),
+      [`chatHistoryStarts.${groupId}`]: isJoin(change)
+        ? getJoinHistoryStart(scope)
+        : FieldValue.delete(),
     }),
   });
 }
@@ -102,13 +136,7 @@ export async function writeMembershipChanges(
   const groupId = scope.group.id;
   const deviceTokens = await readDeviceTokens(context, scope, changes);
   const join = changes.find(isJoin);
-  const startAt = getJoinHistoryStart(scope);
-  if (join && startAt !== null) {
-    await advancePreviewCutoff(firestore, transaction, groupId, {
-      startAt,
-      memberId: join.memberId,
-    });
-  }
+  if (join) await writePreviewCutoff(context, scope, join.memberId);
   enqueueMembershipNotifications(context, scope, changes);
   for (const change of changes) {
     const { memberId, auditAction: action } = change;

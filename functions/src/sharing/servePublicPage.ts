@@ -24,14 +24,19 @@ import { serveDeletionPage } from '../deletion/serveDeletionPage';
 import { createAssociationFiles } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
 import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
-import { createEventPage, createMembersOnlyPage, createPostPage } from './sharePages';
+import {
+  createEventPage,
+  createGroupInvitationPage,
+  createMembersOnlyPage,
+  createPostPage,
+} from './sharePages';
 
 /** Hosting's CDN serves most launches, and a device always revalidates. */
 const PUBLIC_SETTINGS_HEADERS = {
   'access-control-allow-origin': '*',
   'cache-control': 'public, max-age=0, s-maxage=60',
 };
-const CONTENT_PATH_PATTERN = /^\/(posts|events)\/([\da-f-]{36})\/?$/;
+const CONTENT_PATH_PATTERN = /^\/(posts|events|invitations)\/([\da-f-]{36})\/?$/;
 /** Outside `/events/`, so that a phone downloads the file instead of opening the app. */
 const CALENDAR_PATH_PATTERN = /^\/calendar\/([\da-f-]{36})\.ics$/;
 
@@ -71,6 +76,7 @@ async function readSharedPage(
 ): Promise<Page | null> {
   const [, collection, id] = CONTENT_PATH_PATTERN.exec(path) ?? [];
   if (id === undefined) return null;
+  if (collection === 'invitations') return createGroupInvitationPage(brand.name, path);
   if (collection === 'posts') {
     const post = await readPublicPost(firestore, id);
     return post && createPostPage(brand.name, post);

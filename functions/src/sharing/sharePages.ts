@@ -34,6 +34,19 @@ export function createMembersOnlyPage(organizationName: string, path: string): P
   };
 }
 
+/** The same for every secret, valid or not: the visitor may not be a member. */
+export function createGroupInvitationPage(organizationName: string, path: string): Page {
+  const title = `An invitation to a group of ${organizationName}`;
+  const description = 'Members can open this link in the app, to see the group and join it.';
+  return {
+    title,
+    description,
+    body: html`<h1>${title}</h1>
+      <p class="secondary">${description}</p>
+      ${renderOpenButton(path)}`,
+  };
+}
+
 export function createPostPage(organizationName: string, post: Post): Page {
   const title = `${post.isNews ? 'News' : 'A post'} from ${organizationName}`;
   return {

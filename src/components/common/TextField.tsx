@@ -14,6 +14,8 @@ export interface TextFieldProps extends AppTextInputProps {
   maxLength?: number;
   /** Between the label and the input, such as the tags that were entered. */
   aboveInput?: ReactNode;
+  /** With `multiline`, starts at the height of two lines. */
+  isCompact?: boolean;
 }
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   error,
   maxLength,
   aboveInput,
+  isCompact,
   onFocus,
   onBlur,
   style,
@@ -52,6 +55,7 @@ export function TextField({
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
+          isCompact && styles.compact,
           isFocused && styles.focused,
           !!error && styles.invalid,
           style,
@@ -91,6 +95,7 @@ const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing, t
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  compact: { minHeight: 2 * (typography.body.lineHeight + spacing.md + borderWidths.thin) },
   focused: {
     padding: spacing.md - borderWidths.thin,
     borderWidth: borderWidths.thick,

@@ -1,11 +1,11 @@
-import type { Group } from '@clubroom/domain';
+import type { Group, JoinApplication } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../api/memberships.api';
 import { useServices } from '../../hooks/useServices';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { Button } from '../common/Button';
-import { JoinRequestSheet } from './JoinRequestSheet';
+import { JoinSheet } from './JoinSheet';
 
 interface GroupJoinButtonProps {
   group: Group;
@@ -13,7 +13,7 @@ interface GroupJoinButtonProps {
   isCompact?: boolean;
 }
 
-/** Joins a public group at once, and asks for a note before a request. */
+/** Joins a public group without rules at once, and opens the `JoinSheet` of any other. */
 export function GroupJoinButton({ group, isCompact }: GroupJoinButtonProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
@@ -22,8 +22,8 @@ export function GroupJoinButton({ group, isCompact }: GroupJoinButtonProps): Rea
   const { id: groupId, name } = group;
   const action = group.visibility === 'public' ? 'join' : 'ask';
 
-  async function joinGroup(requestNote?: string | null): Promise<void> {
-    const { isMember } = await sendJoin({ groupId, requestNote }).unwrap();
+  async function joinGroup(application?: JoinApplication): Promise<void> {
+    const { isMember } = await sendJoin({ groupId, ...application }).unwrap();
     haptics.play('send');
     setIsSheetVisible(false);
     showToast(t(isMember ? 'groups.join.joined' : 'groups.join.requested', { name }));
@@ -39,11 +39,14 @@ export function GroupJoinButton({ group, isCompact }: GroupJoinButtonProps): Rea
         isLoading={isLoading}
         requiresConnection
         onPress={() =>
-          action === 'join' ? joinGroup().catch(showErrorToast) : setIsSheetVisible(true)
+          action === 'join' && group.rules.length === 0
+            ? joinGroup().catch(showErrorToast)
+            : setIsSheetVisible(true)
         }
       />
-      <JoinRequestSheet
+      <JoinSheet
         group={group}
+        action={action}
         isVisible={isSheetVisible}
         onSubmit={joinGroup}
         onClose={() => setIsSheetVisible(false)}

@@ -23,7 +23,7 @@ export const groupSettings = {
       hidden: {
         title: 'Hide {{name}}?',
         message:
-          'Only its members will know that the group exists. Others can get in only if an admin adds them.',
+          'Only its members will know that the group exists. Others can get in only if an admin adds or invites them. Existing invitation links stop working.',
         confirm: 'Hide group',
       },
     },

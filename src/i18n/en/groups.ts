@@ -3,11 +3,13 @@ import {
   MAX_GROUPS_PER_MEMBER,
   REQUEST_COOLDOWN_DAYS,
 } from '@clubroom/domain';
+import { groupAdmission } from './groupAdmission';
 import { groupAudit } from './groupAudit';
 import { groupOverview } from './groupOverview';
 import { groupSettings } from './groupSettings';
 
 export const groups = {
+  admission: groupAdmission,
   audit: groupAudit,
   overview: groupOverview,
   settings: groupSettings,
@@ -30,12 +32,14 @@ export const groups = {
     },
     hidden: {
       label: 'Hidden',
-      description: 'Only its members know that the group exists. Its admins add new members.',
+      description:
+        'Only its members know that the group exists. Its admins add or invite new members.',
     },
   },
   joinHistory: {
     whole: 'all earlier posts and the whole chat history',
     cutOff: 'all earlier posts, and the chat since {{date}}',
+    hidden: 'all earlier posts, but not the earlier chat',
   },
   list: {
     title: 'Groups',
@@ -98,15 +102,20 @@ export const groups = {
     ask: 'Ask to join',
     short: { join: 'Join', ask: 'Ask to join' },
     named: { join: 'Join {{name}}', ask: 'Ask to join {{name}}' },
-    sheetTitle: 'Ask to join {{name}}',
     noteLabel: 'Note (optional)',
-    noteHint: 'Only the group’s admins see your note.',
-    send: 'Send request',
+    noteHint: 'Only the group’s admins and moderators see what you write.',
+    submit: {
+      join: 'Join group',
+      join_rules: 'Accept rules and join',
+      ask: 'Send request',
+      ask_rules: 'Accept rules and send',
+    },
     pending: 'Your request is pending. An admin will answer it.',
     withdraw: 'Withdraw request',
     withdrawTitle: 'Withdraw your request to join {{name}}?',
     withdrawConfirm: 'Withdraw',
     declined: 'Your request was declined. You can ask again from {{date}}.',
+    declineReason: 'Reason: {{reason}}',
     banned: 'An admin has banned you from this group.',
   },
   members: {
@@ -134,9 +143,11 @@ export const groups = {
       messages: {
         public: 'Its chat will leave your list. You can join again at any time.',
         request: 'You will lose access to its posts and chat. To return, you have to ask again.',
-        hidden: 'You will no longer see this group. Only one of its admins can add you again.',
+        hidden:
+          'You will no longer see this group. Only one of its admins can add or invite you again.',
       },
       historyLoss: '{{message}} If you return, you won’t see messages from before {{date}}.',
+      wholeHistoryLoss: '{{message}} If you return, you won’t see the earlier chat.',
       confirm: 'Leave',
       done: 'You left {{name}}',
       successorHint: 'The member you choose becomes admin, and you leave the group.',
@@ -186,6 +197,7 @@ export const groups = {
     done: '{{name}} was created',
   },
   errors: {
+    ...groupAdmission.errors,
     banned_from_group: 'You can’t join this group.',
     request_cooldown: `You can ask again ${REQUEST_COOLDOWN_DAYS} days after a request is declined.`,
     group_limit_reached: `You can be in up to ${MAX_GROUPS_PER_MEMBER} groups. Leave one to join another.`,

@@ -15,8 +15,7 @@ export const messages = {
   },
   cutOffHistory: {
     title: 'Earlier messages aren’t shown',
-    message:
-      'This group used to be more private. Its chat from that time stays with those who were members then.',
+    message: 'This group’s earlier chat stays with those who were members then.',
     notice: '$t(messages.cutOffHistory.title). $t(messages.cutOffHistory.message)',
   },
   closed: {
@@ -108,7 +107,13 @@ export const messages = {
     unread: 'You were mentioned',
   },
   links: {
-    kinds: { posts: 'Post', events: 'Event', groups: 'Group', members: 'Member' },
+    kinds: {
+      posts: 'Post',
+      events: 'Event',
+      groups: 'Group',
+      members: 'Member',
+      invitations: 'Invitation to a group',
+    },
     open: 'Tap to open',
     unavailable: 'Not available to you',
     postBy: 'Post by {{name}}',

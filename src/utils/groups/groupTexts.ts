@@ -12,7 +12,8 @@ export function formatGroupSummary({ visibility, memberCount }: Group): string {
 }
 
 /** Describes the existing content that a new member of the group can read. */
-export function describeJoinHistory({ chatHistoryStartAt }: Group): string {
+export function describeJoinHistory({ chatHistoryStartAt, isEarlierChatHidden }: Group): string {
+  if (isEarlierChatHidden) return i18n.t('groups.joinHistory.hidden');
   return chatHistoryStartAt === undefined
     ? i18n.t('groups.joinHistory.whole')
     : i18n.t('groups.joinHistory.cutOff', { date: formatDate(chatHistoryStartAt) });
@@ -21,10 +22,11 @@ export function describeJoinHistory({ chatHistoryStartAt }: Group): string {
 /** Describes the access that the member loses, and how it can be restored. */
 export function describeDeparture(
   departure: GroupDeparture,
-  { visibility, chatHistoryStartAt }: Group,
+  { visibility, chatHistoryStartAt, isEarlierChatHidden }: Group,
 ): string {
   if (departure !== 'leave') return i18n.t('groups.departure.stepDown.message');
   const message = i18n.t(`groups.departure.leave.messages.${visibility}`);
+  if (isEarlierChatHidden) return i18n.t('groups.departure.leave.wholeHistoryLoss', { message });
   if (chatHistoryStartAt === undefined) return message;
   const date = formatDate(chatHistoryStartAt);
   return i18n.t('groups.departure.leave.historyLoss', { message, date });

@@ -126,7 +126,18 @@ function MemberCard(props: LinkCardProps): ReactElement {
   return <CardFrame {...props} content={content} />;
 }
 
-const CARDS = { posts: PostCard, events: EventCard, groups: GroupCard, members: MemberCard };
+/** Loads nothing, because a preview would cost a call for each reader. */
+function InvitationCard(props: LinkCardProps): ReactElement {
+  return <CardFrame {...props} content={undefined} />;
+}
+
+const CARDS = {
+  posts: PostCard,
+  events: EventCard,
+  groups: GroupCard,
+  members: MemberCard,
+  invitations: InvitationCard,
+};
 
 /** Each reader loads the target with their own access, so the message discloses nothing about it. */
 export function LinkCard(props: LinkCardProps): ReactElement {
