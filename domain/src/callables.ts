@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { adminCallables } from './admin/adminCallables';
+import { assignmentCallables } from './admin/rosterAssignments';
 import { authCallables } from './auth/authCallables';
 import { brandCallables } from './brand/appearance';
 import type { CallableContract } from './callableContract';
@@ -18,6 +19,7 @@ import { pushCallables } from './push/pushCallables';
 export const callableContracts = {
   ...adminCallables,
   ...admissionCallables,
+  ...assignmentCallables,
   ...authCallables,
   ...brandCallables,
   ...chatCallables,

@@ -1,4 +1,5 @@
 import { ADMIN_ERROR_CODES } from './admin/adminCallables';
+import { ASSIGNMENT_ERROR_CODES } from './admin/rosterAssignments';
 import { AUTH_ERROR_CODES } from './auth/authCallables';
 import { CHAT_ERROR_CODES } from './chats/chatCallables';
 import { DELETION_ERROR_CODES } from './deletion/deletionCallables';
@@ -29,6 +30,7 @@ const ERROR_CODES = [
   'edit_conflict',
   ...ADMIN_ERROR_CODES,
   ...ADMISSION_ERROR_CODES,
+  ...ASSIGNMENT_ERROR_CODES,
   ...AUTH_ERROR_CODES,
   ...CHAT_ERROR_CODES,
   ...DELETION_ERROR_CODES,

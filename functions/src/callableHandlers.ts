@@ -2,6 +2,12 @@ import { reinstateMember } from './admin/reinstateMember';
 import { setMemberBadge } from './admin/setMemberBadge';
 import { setSignUpPolicy } from './admin/setSignUpPolicy';
 import { suspendMembers } from './admin/suspendMembers';
+import {
+  listAssignableGroups,
+  listEntryGroups,
+  setEntryGroupRole,
+  setGroupDefault,
+} from './assignments/assignmentCallables';
 import { listPasskeys, removePasskey } from './auth/passkeys/managePasskeys';
 import {
   startPasskeyRegistration,
@@ -153,6 +159,12 @@ export const callableHandlers: CallableHandlers = {
   previewRosterImport,
   importRoster,
   exportRoster,
+
+  // Group assignments
+  listAssignableGroups,
+  listEntryGroups,
+  setEntryGroupRole,
+  setGroupDefault,
 
   // Administration
   getSystemStatus,

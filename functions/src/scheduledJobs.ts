@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, SECOND_MS, type ScheduledJobName } from '@clubroom/domain';
+import { applyDueAssignments } from './assignments/applyAssignments';
 import { deleteExpiredDocuments } from './collections/deleteDocuments';
 import type { ScheduledJob } from './core/runDueJobs';
 import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
@@ -20,6 +21,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
   resumeRequestResolutions: { intervalMs: HOUR_MS, run: resumeRequestResolutions },
   resumeAdminSuccessions: { intervalMs: DAY_MS, run: resumeAdminSuccessions },
+  applyDueAssignments: { intervalMs: SECOND_MS, run: applyDueAssignments },
   resumeFieldPublishing: { intervalMs: SECOND_MS, run: resumeFieldPublishing },
   deleteExpiredDocuments: { intervalMs: HOUR_MS, run: deleteExpiredDocuments },
   sweepUploads: { intervalMs: SECOND_MS, run: sweepUploads },

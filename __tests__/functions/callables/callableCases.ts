@@ -170,6 +170,10 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'organizationAdmin',
     input: { memberId: id, valueChanges: { city: ['London'] } },
   },
+  listAssignableGroups: { role: 'organizationAdmin', input: {} },
+  listEntryGroups: { role: 'organizationAdmin', input: { entryId: id } },
+  setEntryGroupRole: { role: 'organizationAdmin', input: { entryId: id, groupId, role: 'member' } },
+  setGroupDefault: { role: 'organizationAdmin', input: { groupId, isDefault: false } },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
   saveAppearance: {
     role: 'organizationAdmin',

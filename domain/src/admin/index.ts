@@ -3,6 +3,7 @@ export * from './decodeRosterFile';
 export * from './membershipEnd';
 export * from './organizationSettings';
 export * from './report';
+export * from './rosterAssignments';
 export * from './rosterEntry';
 export * from './rosterImport';
 export * from './serviceStatus';

@@ -9,6 +9,7 @@ const SCHEDULED_JOB_NAMES = [
   'resumeGroupDeletions',
   'resumeRequestResolutions',
   'resumeAdminSuccessions',
+  'applyDueAssignments',
   'resumeFieldPublishing',
   'deleteExpiredDocuments',
   'sweepUploads',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { organizationSettingsSchema } from '../admin/organizationSettings';
 import { reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
+import { rosterAssignmentsSchema } from '../admin/rosterAssignments';
 import {
   REMOVED_ENTRY_RETENTION_DAYS,
   removedRosterEntrySchema,
@@ -76,6 +77,10 @@ export const collections = {
   }),
   blocks: defineCollection('blocks/{memberId}_{blockedMemberId}', blockSchema, {
     memberFields: { memberId: 'delete', blockedMemberId: 'delete' },
+  }),
+  rosterAssignments: defineCollection('rosterAssignments/{entryId}', rosterAssignmentsSchema, {
+    memberFields: { memberId: 'delete' },
+    parent: { collectionId: 'rosterEntries', field: 'entryId' },
   }),
   rosterEntries: defineCollection('rosterEntries/{entryId}', rosterEntrySchema, {
     memberFields: { memberId: 'custom' },

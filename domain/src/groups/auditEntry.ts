@@ -5,6 +5,8 @@ const auditActionSchema = z.enum([
   // A group's details. `targetId` is null.
   'group_created',
   'group_renamed',
+  'group_default_set',
+  'group_default_unset',
   'group_description_changed',
   'group_cover_changed',
   'group_made_public',

@@ -23,6 +23,10 @@ export const groupSchema = z.object({
   chatPolicy: writePolicySchema.default('everyone'),
   chatChannelId: z.string(),
   createdBy: z.string(),
+  /** The name under which an import created the group. Later imports still match it. */
+  importedName: z.string().optional(),
+  /** Every new member joins the group. Narrowing its visibility ends that. */
+  isDefault: z.boolean().optional(),
   memberCount: z.number(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -65,7 +69,7 @@ export function isRecentlyWidened({ visibilityWidenedAt }: Group, nowMs: number)
 }
 
 /** Phone keyboards capitalize words and replace straight quotes while the admin types. */
-function normalizeTypedName(name: string): string {
+export function normalizeGroupName(name: string): string {
   return name
     .normalize()
     .toLowerCase()
@@ -75,5 +79,5 @@ function normalizeTypedName(name: string): string {
 }
 
 export function isSameGroupName(name: string, otherName: string): boolean {
-  return normalizeTypedName(name) === normalizeTypedName(otherName);
+  return normalizeGroupName(name) === normalizeGroupName(otherName);
 }

@@ -25,7 +25,8 @@ export const groupAdminActionSchema = z.enum([
 
 export type GroupAdminAction = z.infer<typeof groupAdminActionSchema>;
 type SelfAction = 'join' | 'acceptInvitation' | 'request' | 'withdraw' | 'leave';
-type ServerAction = 'assignFirstAdmin' | 'assignSuccessor' | 'appointAdmin';
+type ServerAction =
+  'addModerator' | 'addAdmin' | 'assignFirstAdmin' | 'assignSuccessor' | 'appointAdmin';
 export type MembershipAction = GroupAdminAction | SelfAction | ServerAction;
 
 const JOINABLE_STATES: MembershipState[] = ['none', 'pending', 'declined'];
@@ -41,6 +42,8 @@ const TRANSITIONS: Record<MembershipAction, MembershipTransition | MembershipTra
   approve: { from: ['pending'], to: 'member', auditAction: 'request_approved' },
   decline: { from: ['pending'], to: 'declined', auditAction: 'request_declined' },
   add: { from: JOINABLE_STATES, to: 'member', auditAction: 'member_added' },
+  addModerator: { from: JOINABLE_STATES, to: 'moderator', auditAction: 'group_moderator_assigned' },
+  addAdmin: { from: JOINABLE_STATES, to: 'admin', auditAction: 'group_admin_assigned' },
   remove: { from: ACTIVE_STATES, to: 'none', auditAction: 'member_removed' },
   ban: { from: [...JOINABLE_STATES, ...ACTIVE_STATES], to: 'banned', auditAction: 'member_banned' },
   unban: { from: ['banned'], to: 'none', auditAction: 'member_unbanned' },

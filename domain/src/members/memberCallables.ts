@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { storedRosterFieldsSchema } from '../admin/rosterEntry';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { contactsFormSchema } from '../profiles/contactDetails';
-import { fieldValueChangesSchema } from '../profiles/profileValues';
+import { profileFieldSchema } from '../profiles/profileField';
+import { fieldValueChangesSchema, fieldValuesSchema } from '../profiles/profileValues';
 import { profileSchema } from './profile';
 
 export const MEMBER_ERROR_CODES = [
@@ -11,12 +12,23 @@ export const MEMBER_ERROR_CODES = [
   'terms_not_accepted',
 ] as const;
 
+/** The imported values with their fields, and the groups that profile setup joins. */
+const profilePrefillSchema = z.object({
+  fields: z.array(profileFieldSchema),
+  values: fieldValuesSchema,
+  groupNames: z.array(z.string()),
+});
+
+export type ProfilePrefill = z.infer<typeof profilePrefillSchema>;
+
 export const memberCallables = {
   /** What the roster contributes to the caller's profile. */
   getProfileDefaults: {
     access: 'onboarding',
     input: z.object({}),
-    output: storedRosterFieldsSchema.pick({ name: true, memberSince: true }),
+    output: storedRosterFieldsSchema
+      .pick({ name: true, memberSince: true })
+      .extend({ prefill: profilePrefillSchema.optional() }),
   },
   saveProfile: {
     access: 'onboarding',

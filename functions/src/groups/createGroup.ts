@@ -4,6 +4,7 @@ import {
   groupMembershipSchema,
   groupSchema,
   type Group,
+  type ParsedCallableInput,
 } from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
@@ -64,10 +65,15 @@ async function readEarlierCreation(
  * Creates a group with its channel and its first admins. A call that repeats `idempotencyKey`
  * replaces the details and the admins of the earlier one.
  */
-export const createGroup: CallableHandler<'createGroup'> = async (
-  context,
-  { input: { idempotencyKey, adminIds, ...details }, caller: { id: actorId } },
-) => {
+export async function storeNewGroup(
+  context: FunctionsContext,
+  actorId: string,
+  {
+    idempotencyKey,
+    adminIds,
+    ...details
+  }: ParsedCallableInput<'createGroup'> & Pick<Group, 'importedName'>,
+): Promise<{ groupId: string }> {
   const { firestore } = context;
   const groupId = deriveDocumentId(actorId, idempotencyKey);
   const group = { ...details, id: groupId, coverUploaderId: null };
@@ -115,4 +121,7 @@ export const createGroup: CallableHandler<'createGroup'> = async (
     }
   });
   return { groupId };
-};
+}
+
+export const createGroup: CallableHandler<'createGroup'> = (context, { input, caller }) =>
+  storeNewGroup(context, caller.id, input);

@@ -23,6 +23,8 @@ function createNotification(
       ...(visibility === 'hidden' && { groupId: null }),
     },
     add: { type: 'memberAdded', ...toMembers },
+    addModerator: { type: 'memberAdded', ...toMembers },
+    addAdmin: { type: 'adminAssigned', ...toNewAdmins },
     promote: { type: 'adminAssigned', ...toNewAdmins },
     assignFirstAdmin: { type: 'firstAdminAssigned', ...toNewAdmins },
     assignSuccessor: { type: 'successorAssigned', ...toNewAdmins },

@@ -27,6 +27,8 @@ export interface GroupTransaction {
     | 'visibility'
     | 'cover'
     | 'coverUploaderId'
+    | 'importedName'
+    | 'isDefault'
     | 'visibilityWidenedAt'
     | 'chatHistoryStartAt'
     | 'isEarlierChatHidden'

@@ -61,6 +61,7 @@ function writeDetails(
     ...replaceCover(context.firestore, transaction, { stored: group, cover, actorId }),
     updatedAt: now,
     ...(isVisibilityChanged && { visibilityWidenedAt: isWidened ? now : null }),
+    ...(isVisibilityChanged && !isWidened && { isDefault: FieldValue.delete() }),
     ...(isWidened && { chatHistoryStartAt: now }),
   });
   for (const action of actions) {

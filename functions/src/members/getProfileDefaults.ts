@@ -1,13 +1,45 @@
+import { listFilledFields, type ProfilePrefill, type RosterEntry } from '@clubroom/domain';
+import { pick } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { readAssignedGroups } from '../assignments/groupAssignments';
+import { readAssignments } from '../assignments/storedAssignments';
 import type { CallableHandler } from '../core/CallableHandler';
+import { readProfileFields } from '../profiles/profileQueries';
 import { findRosterEntry } from '../roster/rosterQueries';
 
-export const getProfileDefaults: CallableHandler<'getProfileDefaults'> = async (
+async function readPrefill(
+  firestore: Firestore,
+  transaction: Transaction,
+  entry: RosterEntry,
+): Promise<ProfilePrefill | null> {
+  const [assignments] = await readAssignments(firestore, transaction, [entry.id]);
+  if (!assignments) return null;
+  const [allFields, assignedGroups] = await Promise.all([
+    readProfileFields(firestore, transaction),
+    readAssignedGroups(firestore, transaction, assignments, entry.email),
+  ]);
+  const fields = listFilledFields(allFields, assignments.profileValues).map(({ field }) => field);
+  const fieldIds = fields.map(({ id }) => id);
+  return {
+    fields,
+    values: pick(assignments.profileValues, fieldIds),
+    groupNames: assignedGroups.map(({ group }) => group.name),
+  };
+}
+
+export const getProfileDefaults: CallableHandler<'getProfileDefaults'> = (
   { firestore },
   { caller },
-) => {
-  const entry = await firestore.runTransaction(
-    (transaction) => findRosterEntry(firestore, transaction, 'memberId', caller.id),
+) =>
+  firestore.runTransaction(
+    async (transaction) => {
+      const entry = await findRosterEntry(firestore, transaction, 'memberId', caller.id);
+      const prefill = entry && (await readPrefill(firestore, transaction, entry));
+      return {
+        name: entry?.name ?? null,
+        memberSince: entry?.memberSince ?? null,
+        ...(prefill && { prefill }),
+      };
+    },
     { readOnly: true },
   );
-  return { name: entry?.name ?? null, memberSince: entry?.memberSince ?? null };
-};

@@ -8,6 +8,7 @@ import {
   memberSchema,
 } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
+import { applyMemberAssignments, planSetupAssignments } from '../assignments/applyAssignments';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument } from '../core/documents';
@@ -31,7 +32,7 @@ export async function saveProfile(
   context: FunctionsContext,
   {
     input: { hasAcceptedTerms, baseline, valueChanges, contactChanges, ...fields },
-    caller: { id },
+    caller: { id, status },
   }: CallableInvocation<'saveProfile'>,
 ): Promise<void> {
   const { firestore } = context;
@@ -61,8 +62,13 @@ export async function saveProfile(
         ...parseValueChanges(definitions, 'member', valueChanges),
       }),
     );
+    const writeAssignments =
+      account.status === 'onboarding' && rosterEntry
+        ? await planSetupAssignments(firestore, transaction, rosterEntry, valueChanges)
+        : null;
 
     writeValues();
+    writeAssignments?.();
     if (Object.keys(contactChanges).length > 0) {
       const contactsReference = firestore.doc(collections.contactDetails.getDocumentPath(id));
       transaction.set(contactsReference, contactChanges, { merge: true });
@@ -91,5 +97,6 @@ export async function saveProfile(
     return true;
   });
 
+  if (status === 'onboarding') await applyMemberAssignments(context, id);
   if (isPhotoReplaced) await deleteReleasedUploads(context, id);
 }

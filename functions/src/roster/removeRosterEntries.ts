@@ -2,6 +2,7 @@ import { collections, rosterEntrySchema } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { suspendMembers } from '../admin/suspendMembers';
+import { getAssignmentsReference } from '../assignments/storedAssignments';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
@@ -25,6 +26,7 @@ export async function removeRosterEntries(
   // The precondition fails after a concurrent first sign-in, whose account is not yet suspended.
   for (const { ref, updateTime } of snapshots) batch.delete(ref, { lastUpdateTime: updateTime });
   for (const { id, name, email, memberId } of entries) {
+    batch.delete(getAssignmentsReference(firestore, id));
     batch.set(firestore.doc(collections.removedRosterEntries.getDocumentPath(id)), {
       name,
       email,

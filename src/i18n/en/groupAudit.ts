@@ -5,6 +5,8 @@ export const groupAudit = {
   actions: {
     group_created: '{{actor}} created the group',
     group_renamed: '{{actor}} renamed the group',
+    group_default_set: '{{actor}} made this a group that every new member joins',
+    group_default_unset: '{{actor}} stopped adding every new member to this group',
     group_description_changed: '{{actor}} changed the description',
     group_cover_changed: '{{actor}} changed the cover picture',
     group_made_public: '{{actor}} made the group public',

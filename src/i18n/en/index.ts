@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@clubroom/domain';
 import { admin } from './admin';
+import { assignments } from './assignments';
 import { auth } from './auth';
 import { chatInfo } from './chatInfo';
 import { chats } from './chats';
@@ -23,6 +24,7 @@ import { update } from './update';
 const errors = {
   ...common.errors,
   ...admin.errors,
+  ...assignments.errors,
   ...auth.errors,
   ...deletion.errors,
   ...events.errors,
@@ -36,6 +38,7 @@ const errors = {
 
 export const en = {
   admin,
+  assignments,
   auth,
   chatInfo,
   chats,

@@ -18,6 +18,7 @@ export const systemStatus = {
     resumeGroupDeletions: 'Clearing deleted groups',
     resumeRequestResolutions: 'Closing leftover requests to join',
     resumeAdminSuccessions: 'Checking that each group has an admin',
+    applyDueAssignments: 'Adding new members to their groups',
     resumeFieldPublishing: 'Updating profile fields in the directory',
     deleteExpiredDocuments: 'Clearing deleted content and old reports',
     sweepUploads: 'Removing unused files',

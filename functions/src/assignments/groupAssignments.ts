@@ -1,0 +1,137 @@
+import {
+  auditEntrySchema,
+  canAssignGroupRole,
+  collections,
+  groupSchema,
+  MAX_IN_FILTER_SIZE,
+  type Account,
+  type AuditAction,
+  type Group,
+  type GroupAssignment,
+  type GroupRole,
+  type RosterAssignments,
+} from '@clubroom/domain';
+import { chunk } from 'es-toolkit';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { parseDocument, parseDocuments } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import type { GroupTransaction } from '../groups/groupTransaction';
+import { planMembershipChanges, type MembershipChange } from '../groups/planMembershipChanges';
+import { writeMembershipChanges } from '../groups/writeMembershipChanges';
+import {
+  getAssignmentsReference,
+  listPendingAssignments,
+  readActiveAccounts,
+  readAssignments,
+} from './storedAssignments';
+
+const ACTION_BY_ROLE = { member: 'add', moderator: 'addModerator', admin: 'addAdmin' } as const;
+const EXCLUDING_ACTIONS: AuditAction[] = [
+  'member_left',
+  'member_removed',
+  'member_banned',
+  'request_declined',
+];
+
+/**
+ * An assignment that only a group's admin may make requires that they still are one, and that the
+ * address is unchanged: any organization admin can replace an entry's address by their own.
+ */
+function isAssignmentValid(
+  assignment: GroupAssignment,
+  group: Group,
+  actor: Account | undefined,
+  email: string,
+): boolean {
+  if (assignment.source === 'default') return group.isDefault === true;
+  const authorizingActor = actor && assignment.email === email ? actor : null;
+  return canAssignGroupRole(authorizingActor, group, assignment.role);
+}
+
+/** Returns the groups that `assignments` would now give the person with the address `email`. */
+export async function readAssignedGroups(
+  firestore: Firestore,
+  transaction: Transaction,
+  assignments: RosterAssignments,
+  email: string,
+): Promise<{ group: Group; role: GroupRole }[]> {
+  const pending = listPendingAssignments(assignments);
+  if (pending.length === 0) return [];
+  const references = pending.map(([id]) => firestore.doc(collections.groups.getDocumentPath(id)));
+  const actorIds = pending.map(([, { actorId }]) => actorId);
+  const [snapshots, actors] = await Promise.all([
+    transaction.getAll(...references),
+    readActiveAccounts(firestore, transaction, actorIds),
+  ]);
+  return pending.flatMap(([, assignment], index) => {
+    const group = parseDocument(snapshots[index], groupSchema);
+    return group && isAssignmentValid(assignment, group, actors.get(assignment.actorId), email)
+      ? [{ group, role: assignment.role }]
+      : [];
+  });
+}
+
+/** A departure deletes the membership, so only the group's audit log records it. */
+async function omitExcludedMembers(
+  { firestore }: FunctionsContext,
+  { transaction, group }: GroupTransaction,
+  changes: MembershipChange[],
+): Promise<MembershipChange[]> {
+  const entries = firestore
+    .collection(collections.auditEntries.getPath())
+    .where('groupId', '==', group.id);
+  const memberIds = changes.map(({ memberId }) => memberId);
+  const results = await Promise.all(
+    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      transaction.get(entries.where('targetId', 'in', ids)),
+    ),
+  );
+  const excludedIds = results
+    .flatMap(({ docs }) => parseDocuments(docs, auditEntrySchema))
+    .filter(({ action }) => EXCLUDING_ACTIONS.includes(action))
+    .map(({ targetId }) => targetId);
+  return changes.filter(({ memberId }) => !excludedIds.includes(memberId));
+}
+
+/** Applies or refuses what `actorId` assigned in `groupId` to the active members of `entryIds`. */
+export function applyGroupAssignments(
+  context: FunctionsContext,
+  { groupId, actorId }: { groupId: string; actorId: string | null },
+  entryIds: string[],
+): Promise<void> {
+  const { firestore } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const [groupSnapshot, documents] = await Promise.all([
+      transaction.get(firestore.doc(collections.groups.getDocumentPath(groupId))),
+      readAssignments(firestore, transaction, entryIds),
+    ]);
+    const memberIds = documents.map(({ memberId }) => memberId);
+    const accounts = await readActiveAccounts(firestore, transaction, [actorId, ...memberIds]);
+    const targets = documents.flatMap(({ entryId, memberId, groups }) => {
+      const [assignment, account] = [groups[groupId], accounts.get(memberId)];
+      return account && assignment?.isPending && assignment.actorId === actorId
+        ? [{ entryId, assignment, account }]
+        : [];
+    });
+
+    const group = parseDocument(groupSnapshot, groupSchema);
+    if (group) {
+      const scope = { transaction, group, actorId };
+      const validChanges = targets
+        .filter(({ assignment, account }) =>
+          isAssignmentValid(assignment, group, accounts.get(actorId), account.email),
+        )
+        .map(({ assignment: { source, role }, account }): MembershipChange => ({
+          memberId: account.id,
+          action: source === 'default' ? 'join' : ACTION_BY_ROLE[role],
+        }));
+      const changes = await omitExcludedMembers(context, scope, validChanges);
+      const { accepted } = await planMembershipChanges(context, scope, changes);
+      await writeMembershipChanges(context, scope, accepted);
+    }
+    for (const { entryId } of targets) {
+      const reference = getAssignmentsReference(firestore, entryId);
+      transaction.update(reference, `groups.${groupId}.isPending`, false);
+    }
+  });
+}
