@@ -70,7 +70,9 @@ import { resolveReport } from './reports/resolveReport';
 import { exportRoster } from './roster/exportRoster';
 import { importRoster } from './roster/importRoster';
 import { previewRosterImport } from './roster/previewRosterImport';
+import { readRosterWorkbook } from './roster/readRosterWorkbook';
 import { removeRosterEntries } from './roster/removeRosterEntries';
+import { describeRosterFile } from './roster/rosterFiles';
 import { listRosterIdentities } from './roster/rosterIdentities';
 import { readRoster, readRosterEntry } from './roster/rosterQueries';
 import { saveRosterEntry } from './roster/saveRosterEntry';
@@ -156,6 +158,9 @@ export const callableHandlers: CallableHandlers = {
   listRosterIdentities,
   saveRosterEntry,
   removeRosterEntries,
+  readRosterWorkbook: (_context, { input }) =>
+    readRosterWorkbook(Buffer.from(input.base64, 'base64')),
+  describeRosterFile,
   previewRosterImport,
   importRoster,
   exportRoster,

@@ -19,7 +19,12 @@ const multiChannelId = `mp_${id}`;
 const email = `${id}@example.org`;
 const secret = 'a'.repeat(48);
 const documentPath = `posts/${POST_ID}`;
-const rosterFile = { text: email, dateOrder: 'dayFirst' } as const;
+const rosterFile = {
+  text: email,
+  dateOrder: 'dayFirst' as const,
+  mapping: { columnUses: ['email' as const], excludedStatuses: ['resigned'] },
+  areExistingMembers: true,
+};
 const challengeResponse = { challengeId: id, responseJson: '{}' };
 const groupDetails = { name: GROUP_NAME, description: 'Description' };
 
@@ -153,6 +158,8 @@ export const CALLABLE_CASES: CallableCases = {
     input: { entryId: id, email, name: 'Ada', memberSince: '2019-03-25', membershipNumber: '007' },
   },
   removeRosterEntries: { role: 'organizationAdmin', input: { entryIds: [id] } },
+  readRosterWorkbook: { role: 'organizationAdmin', input: { base64: 'UEsDBA==' } },
+  describeRosterFile: { role: 'organizationAdmin', input: { text: email } },
   previewRosterImport: { role: 'organizationAdmin', input: rosterFile },
   importRoster: { role: 'organizationAdmin', input: rosterFile },
   exportRoster: { role: 'organizationAdmin', input: {} },

@@ -21,6 +21,7 @@ const CALLABLE_NAMES = Object.keys(CALLABLE_CASES) as CallableName[];
 /** The fields whose limit is above `MAX_TEXT_LENGTH` or `MAX_BULK_MEMBER_COUNT`. */
 const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = {
   '.text': MAX_ROSTER_FILE_SIZE_BYTES,
+  '.base64': 4 * Math.ceil(MAX_ROSTER_FILE_SIZE_BYTES / 3),
   '.suspendedIds': MAX_MEMBER_COUNT,
   '.responseJson': 20_000,
 };

@@ -11,7 +11,13 @@ import {
   rosterIdentitySchema,
   rosterListEntrySchema,
 } from './rosterEntry';
-import { rosterFileSchema, rosterPreviewSchema } from './rosterImport';
+import {
+  rosterDescriptionSchema,
+  rosterFileSchema,
+  rosterPreviewSchema,
+  rosterSheetSchema,
+  rosterWorkbookSchema,
+} from './rosterImport';
 import { serviceHealthSchema } from './serviceStatus';
 
 export const ADMIN_ERROR_CODES = [
@@ -22,6 +28,8 @@ export const ADMIN_ERROR_CODES = [
   'roster_full',
   'roster_file_too_large',
   'roster_file_not_utf8',
+  'roster_workbook_too_large',
+  'roster_workbook_unreadable',
   'roster_import_running',
   'roster_entry_required',
   'account_not_active',
@@ -76,6 +84,18 @@ export const adminCallables = {
     isBulk: true,
     input: z.object({ entryIds: bulkIdsSchema }),
     output: z.null(),
+  },
+  readRosterWorkbook: {
+    access: 'organizationAdmin',
+    isBulk: true,
+    input: rosterWorkbookSchema,
+    output: z.array(rosterSheetSchema),
+  },
+  describeRosterFile: {
+    access: 'organizationAdmin',
+    isBulk: true,
+    input: rosterFileSchema.pick({ text: true }),
+    output: rosterDescriptionSchema,
   },
   previewRosterImport: {
     access: 'organizationAdmin',

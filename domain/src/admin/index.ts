@@ -6,4 +6,5 @@ export * from './report';
 export * from './rosterAssignments';
 export * from './rosterEntry';
 export * from './rosterImport';
+export * from './rosterMapping';
 export * from './serviceStatus';

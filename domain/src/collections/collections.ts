@@ -8,6 +8,7 @@ import {
   rosterEntrySchema,
 } from '../admin/rosterEntry';
 import { rosterImportProgressSchema } from '../admin/rosterImport';
+import { savedRosterMappingSchema } from '../admin/rosterMapping';
 import { serviceStatusSchema } from '../admin/serviceStatus';
 import { accountSchema } from '../auth/account';
 import { storedCodeSchema } from '../auth/emailCode';
@@ -186,6 +187,7 @@ export const collections = {
     uploads: { fields: ['logoUrl'], namespace: 'avatars' },
   }),
   rosterImport: defineCollection('organizationSettings/rosterImport', rosterImportProgressSchema),
+  rosterMapping: defineCollection('organizationSettings/rosterMapping', savedRosterMappingSchema),
   serviceStatuses: defineCollection('serviceStatuses/{serviceName}', serviceStatusSchema),
   revisions: defineCollection('revisions/{revisionId}', revisionSchema, {
     memberFields: { authorId: 'delete' },

@@ -11,9 +11,10 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runWithImportLock } from './importLock';
-import { parseRosterCsv } from './parseRosterCsv';
 import { planRosterImport } from './planRosterImport';
+import { parseRosterFile } from './rosterFiles';
 import { assertRosterCapacity, readRoster } from './rosterQueries';
+import { saveRosterMapping } from './savedRosterMapping';
 import { writeImportChunk, type PlannedRow } from './writeImportChunk';
 
 /** Returns the rows that need a write. Address changes come first: each releases an address. */
@@ -30,16 +31,17 @@ async function planWrites(firestore: Firestore, rows: RosterFields[]): Promise<P
 /** Writes the accepted rows of a file. After a failure, the same file writes only the remainder. */
 export async function importRoster(
   context: FunctionsContext,
-  { input: { text, dateOrder }, caller }: CallableInvocation<'importRoster'>,
+  { input, caller }: CallableInvocation<'importRoster'>,
 ): Promise<CallableOutput<'importRoster'>> {
   const { firestore } = context;
-  const { entries: rows, errors } = parseRosterCsv(text, { dateOrder });
+  const { rows, errors, table } = await parseRosterFile(firestore, input);
   const fileError = errors.find(isRosterFileError);
   if (fileError) {
     throw new DomainError('invalid_input', `text: ${fileError.code} in row ${fileError.rowNumber}`);
   }
 
   return runWithImportLock(firestore, async (reportProgress) => {
+    if (input.mapping) await saveRosterMapping(firestore, table, input.mapping);
     const plannedRows = await planWrites(firestore, rows);
     const totals = { addedCount: 0, changedCount: 0 };
     let completedCount = 0;

@@ -1,72 +1,80 @@
 import {
-  isRosterTextTooLarge,
-  MAX_ROSTER_ROW_COUNT,
+  DEFAULT_PROFILE_FIELDS,
   ROSTER_FIELD_NAMES,
-  type DateOrder,
+  type ProfileField,
   type RosterError,
   type RosterFields,
+  type RosterFile,
 } from '@clubroom/domain';
 import { pick } from 'es-toolkit';
-import { detectRosterLayout } from './detectRosterLayout';
-import { createRowError, parseRosterRow, type RosterRow } from './parseRosterRow';
-import { readCsvRows, SAMPLE_ROW_COUNT } from './readCsvRows';
+import { createRowError, parseRosterRow, type RosterRow, type RowContext } from './parseRosterRow';
+import { createFileError, readRosterTable, type RosterTable } from './readRosterTable';
 import { createDateParser } from './rosterDates';
+import { suggestRosterMapping } from './suggestRosterMapping';
 
-interface ParseOptions {
-  /** The order of day and month in dates that allow both. */
-  dateOrder?: DateOrder | null;
+interface ParseOptions extends Partial<
+  Pick<RosterFile, 'dateOrder' | 'mapping' | 'areExistingMembers'>
+> {
+  /** The active profile fields. */
+  profileFields?: ProfileField[];
 }
 
-interface ParsedRows {
+export interface ParsedRoster {
+  table: RosterTable;
   rows: RosterRow[];
   errors: RosterError[];
+  /** The rows with an excluded status, and the invalid cells of accepted rows. */
+  omissions: RosterError[];
 }
 
-/** Includes title and header rows. */
-const MAX_TABLE_ROW_COUNT = MAX_ROSTER_ROW_COUNT + SAMPLE_ROW_COUNT;
+function rejectFile(error: RosterError): ParsedRoster {
+  return { table: { headings: [], dataRows: [] }, rows: [], errors: [error], omissions: [] };
+}
 
-function rejectFile(code: RosterError['code'], rowNumber = 1): ParsedRows {
-  return {
-    rows: [],
-    errors: [{ rowNumber, code, value: null, email: null, membershipNumber: null }],
+/** Parses a roster as spreadsheets save it, by `options.mapping` or else by the suggested mapping. */
+export function parseRosterRows(text: string, options: ParseOptions = {}): ParsedRoster {
+  const table = readRosterTable(text);
+  if ('code' in table) return rejectFile(table);
+  const { profileFields = DEFAULT_PROFILE_FIELDS, dateOrder = null } = options;
+  const mapping = options.mapping ?? suggestRosterMapping(table, profileFields);
+  const { columnUses } = mapping;
+  if (!columnUses.includes('email')) return rejectFile(createFileError('missing_email_column'));
+
+  const dateCells = [columnUses.indexOf('memberSince'), columnUses.indexOf('memberUntil')].flatMap(
+    (index) => table.dataRows.map(({ cells }) => cells[index] ?? ''),
+  );
+  const context: RowContext = {
+    ...mapping,
+    headings: table.headings,
+    profileFields,
+    areExistingMembers: options.areExistingMembers ?? false,
+    parseDate: createDateParser(dateCells, dateOrder),
   };
-}
-
-/** As `parseRosterCsv`, with the `rowNumber` of each entry. */
-export function parseRosterRows(text: string, options: ParseOptions): ParsedRows {
-  if (isRosterTextTooLarge(text)) return rejectFile('file_too_large');
-  const table = readCsvRows(text, MAX_TABLE_ROW_COUNT + 1);
-  if (table.malformedRowNumber) return rejectFile('malformed_quotes', table.malformedRowNumber);
-  const layout = detectRosterLayout(table.rows);
-  if (typeof layout === 'string') return rejectFile(layout);
-  const { dataRows, columnIndexes } = layout;
-  const firstExcessRow = dataRows[MAX_ROSTER_ROW_COUNT] ?? table.rows[MAX_TABLE_ROW_COUNT];
-  if (firstExcessRow) return rejectFile('too_many_rows', firstExcessRow.rowNumber);
-
-  const dateCells = dataRows.map(({ cells }) => cells[columnIndexes.memberSince] ?? '');
-  const parseDate = createDateParser(dateCells, options.dateOrder ?? null);
-  const rows: RosterRow[] = [];
-  const errors: RosterError[] = [];
+  const roster: ParsedRoster = { table, rows: [], errors: [], omissions: [] };
   const emails = new Set<string>();
-  for (const dataRow of dataRows) {
-    const result = parseRosterRow(dataRow, layout, parseDate);
+  for (const dataRow of table.dataRows) {
+    const result = parseRosterRow(dataRow, context);
     if ('code' in result) {
-      errors.push(result);
-    } else if (emails.has(result.email)) {
-      errors.push(createRowError(result, 'duplicate_email', result.email));
+      roster[result.code === 'excluded_status' ? 'omissions' : 'errors'].push(result);
+    } else if (emails.has(result.row.email)) {
+      roster.errors.push(createRowError(result.row, 'duplicate_email', result.row.email));
     } else {
-      emails.add(result.email);
-      rows.push(result);
+      emails.add(result.row.email);
+      roster.rows.push(result.row);
+      roster.omissions.push(...result.omissions);
     }
   }
-  return { rows, errors };
+  return roster;
 }
 
-/** Parses a roster as spreadsheets save it. Each data row becomes one entry or one error. */
+/** As `parseRosterRows`, with only the list's fields. Each data row is one entry or one error. */
 export function parseRosterCsv(
   text: string,
-  options: ParseOptions = {},
+  options?: ParseOptions,
 ): { entries: RosterFields[]; errors: RosterError[] } {
-  const { rows, errors } = parseRosterRows(text, options);
-  return { entries: rows.map((row) => pick(row, ROSTER_FIELD_NAMES)), errors };
+  const { rows, errors, omissions } = parseRosterRows(text, options);
+  return {
+    entries: rows.map((row) => pick(row, ROSTER_FIELD_NAMES)),
+    errors: [...errors, ...omissions.filter(({ code }) => code === 'excluded_status')],
+  };
 }

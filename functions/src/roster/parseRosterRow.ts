@@ -1,74 +1,123 @@
 import {
+  MAX_COLUMN_VALUE_LENGTH,
   normalizeEmail,
   rosterFieldsSchema,
   truncateText,
+  type ColumnUse,
+  type FieldValues,
+  type ProfileField,
   type RosterError,
   type RosterFields,
+  type RosterMapping,
 } from '@clubroom/domain';
-import { parseMailbox, removeNumberFormat } from './csvCells';
-import type { RosterLayout } from './detectRosterLayout';
+import { getCellKey, parseMailbox, removeNumberFormat } from './csvCells';
+import { parseGroupNames, parseProfileValues, type OmissionReporter } from './parseListCells';
 import type { CsvRow } from './readCsvRows';
-import type { createDateParser } from './rosterDates';
-import type { ColumnIndexes } from './rosterHeader';
+import type { DateParser } from './rosterDates';
 
 export interface RosterRow extends RosterFields {
   rowNumber: number;
+  memberUntil: string | null;
+  /** Valid values by field id, without the fields whose cell is blank. */
+  profileValues: FieldValues;
+  /** Valid group names, each once. */
+  groupNames: string[];
+  /** True for someone who joined before the import, on an unknown date. */
+  isExistingMember: boolean;
 }
 
-const MAX_ERROR_VALUE_LENGTH = 80;
+/** What the rows of one file share. */
+export interface RowContext extends RosterMapping {
+  headings: string[];
+  profileFields: ProfileField[];
+  areExistingMembers: boolean;
+  parseDate: DateParser;
+}
+
 /** A spreadsheet saves a long number as `1.23457E+11`, which has lost digits. */
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
 
 export function createRowError(
-  { rowNumber, email, membershipNumber }: RosterRow,
+  {
+    rowNumber,
+    email,
+    membershipNumber,
+  }: Pick<RosterRow, 'rowNumber' | 'email' | 'membershipNumber'>,
   code: RosterError['code'],
   value: string | null,
 ): RosterError {
-  const truncatedValue = value ? truncateText(value, MAX_ERROR_VALUE_LENGTH) : null;
+  const truncatedValue = value ? truncateText(value, MAX_COLUMN_VALUE_LENGTH) : null;
   return { rowNumber, code, value: truncatedValue, email: email || null, membershipNumber };
 }
 
-/** Beside only a first or only a last name, a "Name" column may hold the other part. */
-function joinNameParts(fullName: string, firstName: string, lastName: string): string {
-  if (firstName && lastName) return `${firstName} ${lastName}`;
-  const paddedFullName = ` ${fullName.replace(',', ' ')} `;
-  const isComplete = paddedFullName.includes(` ${firstName || lastName} `);
-  return isComplete ? fullName : [firstName, fullName, lastName].filter(Boolean).join(' ');
+function joinName(getCell: (use: ColumnUse) => string): string {
+  const [firstName, lastName] = [getCell('firstName'), getCell('lastName')];
+  const joinedName = [firstName, getCell('lastNamePrefix'), lastName].filter(Boolean).join(' ');
+  return firstName && lastName ? joinedName : getCell('fullName') || joinedName;
 }
 
+/** Returns the row with the cells that it is imported without, or why it is not imported. */
 export function parseRosterRow(
   { rowNumber, cells }: CsvRow,
-  { columnIndexes, columnCount }: RosterLayout,
-  parseDate: ReturnType<typeof createDateParser>,
-): RosterRow | RosterError {
-  const getCell = (name: keyof ColumnIndexes): string => cells[columnIndexes[name]] ?? '';
+  context: RowContext,
+): { row: RosterRow; omissions: RosterError[] } | RosterError {
+  const { columnUses, headings, parseDate } = context;
+  const getCell = (use: ColumnUse): string => cells[columnUses.indexOf(use)] ?? '';
+  const formatCells = (): string =>
+    cells.filter((cell, index) => cell && columnUses[index] !== 'omit').join(', ');
   const mailbox = parseMailbox(getCell('email'));
-  const row: RosterRow = {
+  const name = joinName(getCell) || mailbox.name;
+  const identity = {
     rowNumber,
     email: normalizeEmail(mailbox.address),
-    name:
-      joinNameParts(getCell('fullName'), getCell('firstName'), getCell('lastName')) || mailbox.name,
-    memberSince: getCell('memberSince') || null,
-    memberUntil: null,
     membershipNumber: removeNumberFormat(getCell('membershipNumber')) || null,
   };
-  const formatCells = (): string => cells.filter(Boolean).join(', ');
+  const createError = (code: RosterError['code'], value: string | null): RosterError =>
+    createRowError(identity, code, value);
 
-  if (cells.slice(columnCount).some(Boolean)) {
+  // An unquoted delimiter has shifted the row.
+  if (cells.slice(headings.length).some(Boolean)) {
     const email = normalizeEmail(cells.find((cell) => cell.includes('@')) ?? '');
-    return createRowError({ ...row, email }, 'too_many_cells', formatCells());
+    return createRowError({ ...identity, email }, 'too_many_cells', formatCells());
   }
-  if (!row.email) return createRowError(row, 'missing_email', formatCells());
-  if (SCIENTIFIC_NOTATION_PATTERN.test(row.membershipNumber ?? '')) {
-    return createRowError(row, 'invalid_membership_number', row.membershipNumber);
+  const status = getCell('status');
+  if (columnUses.includes('status') && context.excludedStatuses.includes(getCellKey(status))) {
+    return createError('excluded_status', status);
   }
-  const parsedDate = row.memberSince === null ? { date: null } : parseDate(row.memberSince);
-  if ('code' in parsedDate) return createRowError(row, parsedDate.code, row.memberSince);
+  if (!identity.email) return createError('missing_email', formatCells());
+  if (SCIENTIFIC_NOTATION_PATTERN.test(identity.membershipNumber ?? '')) {
+    return createError('invalid_membership_number', identity.membershipNumber);
+  }
+  const start = parseDate(getCell('memberSince'), 'start');
+  if ('code' in start) return createError(start.code, getCell('memberSince'));
+  const end = parseDate(getCell('memberUntil'), 'end');
+  if ('code' in end) return createError(end.code, getCell('memberUntil'));
 
-  const { data, error } = rosterFieldsSchema.safeParse({ ...row, memberSince: parsedDate.date });
-  if (data) return { ...data, rowNumber };
-  const fieldName = error.issues[0]?.path[0];
-  if (fieldName === 'email') return createRowError(row, 'invalid_email', getCell('email'));
-  if (fieldName === 'memberSince') return createRowError(row, 'invalid_date', row.memberSince);
-  return createRowError(row, 'too_long', fieldName === 'name' ? row.name : row.membershipNumber);
+  const { data: fields, error } = rosterFieldsSchema.safeParse({
+    ...identity,
+    name,
+    memberSince: start.date,
+    memberUntil: end.date,
+  });
+  if (error) {
+    const fieldName = error.issues[0]?.path[0];
+    if (fieldName === 'email') return createError('invalid_email', getCell('email'));
+    if (fieldName === 'memberSince' || fieldName === 'memberUntil') {
+      return createError('invalid_date', getCell(fieldName));
+    }
+    return createError('too_long', fieldName === 'name' ? name : identity.membershipNumber);
+  }
+
+  const omissions: RosterError[] = [];
+  const reportOmission: OmissionReporter = (code, value) =>
+    omissions.push(createError(code, value));
+  const row = {
+    ...fields,
+    rowNumber,
+    memberUntil: end.date,
+    profileValues: parseProfileValues(context.profileFields, getCell, reportOmission),
+    groupNames: parseGroupNames(cells, context, reportOmission),
+    isExistingMember: context.areExistingMembers && start.date === null,
+  };
+  return { row, omissions };
 }

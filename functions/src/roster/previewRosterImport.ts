@@ -5,12 +5,12 @@ import {
   type RosterListEntry,
   type RosterPreview,
 } from '@clubroom/domain';
-import { compact, pick, sortBy } from 'es-toolkit';
+import { compact, partition, pick, sortBy } from 'es-toolkit';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { parseRosterRows } from './parseRosterCsv';
 import { createRowError } from './parseRosterRow';
 import { planRosterImport } from './planRosterImport';
+import { parseRosterFile } from './rosterFiles';
 import { assertRosterCapacity, readRoster } from './rosterQueries';
 
 /** Omits whom an invalid row may mean, so that a typing error never proposes a suspension. */
@@ -28,11 +28,19 @@ function findAbsentEntries(
 /** Returns what `importRoster` would do with the same input. It writes nothing. */
 export async function previewRosterImport(
   { firestore }: FunctionsContext,
-  { input: { text, dateOrder }, caller }: CallableInvocation<'previewRosterImport'>,
+  { input, caller }: CallableInvocation<'previewRosterImport'>,
 ): Promise<RosterPreview> {
-  const { rows, errors } = parseRosterRows(text, { dateOrder });
+  const { rows, errors, omissions } = await parseRosterFile(firestore, input);
   if (errors.some(isRosterFileError)) {
-    return { additions: [], changes: [], errors, unchangedCount: 0, absentEntries: [] };
+    return {
+      additions: [],
+      changes: [],
+      errors,
+      omissions,
+      unchangedCount: 0,
+      absentEntries: [],
+      excludedEntryIds: [],
+    };
   }
   const entries = await readRoster(firestore);
   const { additions, changes, rejections, unchangedCount, unmatchedEntries } = planRosterImport(
@@ -45,6 +53,13 @@ export async function previewRosterImport(
   const absentEntries = findAbsentEntries(unmatchedEntries, errors).filter(
     ({ isSuspended, memberId }) => !isSuspended && memberId !== caller.id,
   );
+  const excludedEmails = new Set(
+    omissions.filter(({ code }) => code === 'excluded_status').map(({ email }) => email),
+  );
+  const [excludedEntries, unlistedEntries] = partition(
+    sortBy(absentEntries, ['email']),
+    ({ email }) => excludedEmails.has(email),
+  );
   return {
     additions: additions.map(({ rowNumber, ...after }) => ({ rowNumber, after })),
     changes: changes.map(({ row: { rowNumber }, before, after }) => ({
@@ -53,7 +68,9 @@ export async function previewRosterImport(
       after,
     })),
     errors: sortBy([...errors, ...planErrors], ['rowNumber']),
+    omissions,
     unchangedCount,
-    absentEntries: sortBy(absentEntries, ['email']),
+    absentEntries: [...excludedEntries, ...unlistedEntries],
+    excludedEntryIds: excludedEntries.map(({ id }) => id),
   };
 }

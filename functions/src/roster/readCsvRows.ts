@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { isEmailCell, normalizeCell } from './csvCells';
-import { countMatchedHeadings } from './rosterHeader';
+import { countKnownHeadings } from './rosterHeader';
 
 export interface CsvRow {
   rowNumber: number;
@@ -44,7 +44,7 @@ export function readCsvRows(text: string, maxRowCount: number): CsvTable {
   const delimiter = maxBy(DELIMITERS, (candidate) =>
     sumBy(
       parseTable(normalizedText, candidate, SAMPLE_ROW_COUNT).rows,
-      ({ cells }) => cells.filter(isEmailCell).length + countMatchedHeadings(cells),
+      ({ cells }) => Number(cells.some(isEmailCell)) + countKnownHeadings(cells),
     ),
   );
   return parseTable(normalizedText, delimiter, maxRowCount);

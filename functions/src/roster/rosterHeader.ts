@@ -1,57 +1,50 @@
-import { deburr, mapValues, maxBy } from 'es-toolkit';
+import type { BuiltInColumnUse } from '@clubroom/domain';
+import { deburr } from 'es-toolkit';
 
-/** Patterns of a heading without case, spaces and punctuation. An earlier pattern takes precedence. */
-const HEADING_PATTERNS = {
-  email: [
-    /^(members?|primary|preferred|main)?email(s|add?ress(es?)?|addr|id)?1?$/,
-    /^(contact|personal|private|home|work|user|login)e?mail(address)?$/,
-    /^e?mail(address)?(primary|personal|private|home|work|required|1value)$/,
-    /^mail$/,
+/** Patterns of a normalized heading. Among columns with one use, an earlier pattern takes precedence. */
+export const HEADING_PATTERNS: [BuiltInColumnUse, RegExp][] = [
+  ['email', /^(members?|primary|preferred|main)?email(s|add?ress?(es?)?|addr|id)?1?$/],
+  ['email', /^(contact|personal|private|home|work|user|login)e?mail(address)?$/],
+  ['email', /^e?mail(address)?(primary|personal|private|home|work|required|1value)$/],
+  ['email', /^mail$/],
+  ['fullName', /^(members?)?full?name$/],
+  ['fullName', /^((members?)?names?|naam|nom|nombre|nome)$/],
+  ['fullName', /^(display|contact)name$/],
+  ['firstName', /^(members?)?((first|given|fore|f)names?|first|vorname|voornaam|prenom)$/],
+  [
+    'lastName',
+    /^(members?)?((last|family|sur|l)name|last|nachname|achternaam|apellidos?|cognome)$/,
   ],
-  fullName: [/^(members?)?full?name$/, /^(members?)?names?$/, /^(display|contact)name$/],
-  firstName: [/^(members?)?((first|given|fore|f)names?|first|vorname|prenom)$/],
-  lastName: [/^(members?)?((last|family|sur|l)name|last|nachname|nom)$/],
-  memberSince: [
-    /^(member(ship)?(since|from|start)(date)?|membershipdate|mitgliedseit)$/,
-    /^((date|year)(of)?)?(join(ed|ing)?|admission|admitted)(date|on|at|year)?$/,
-    /^(since|start(date)?|entrydate|(ein|bei)tritt(sdatum)?)$/,
+  ['lastNamePrefix', /^tussenvoegsels?$/],
+  [
+    'memberSince',
+    /^(member(ship)?(since|from|start)(date)?|membershipdate|mitgliedseit|lidsinds)$/,
   ],
-  membershipNumber: [
-    /^(mem(bers?(hip)?)?|mitglieds?)(number|nummer|num|no|nr|#)$/,
-    /^member(ship)?(id|code)$/,
-    /^(number|id)$/,
+  ['memberSince', /^((date|year)(of)?)?(join(ed|ing)?|admission|admitted)(date|on|at|year)?$/],
+  ['memberSince', /^(since|start(date)?|(entry|registration)date|(ein|bei)tritt(sdatum)?)$/],
+  [
+    'memberUntil',
+    /^((member(ship)?|paid|valid)(until|(up)?to|through|end)|mitgliedbis|lidtot)(date)?$/,
   ],
-};
+  ['memberUntil', /^(membership)?(expir(es|y|ation)(date|on)?|renewal(date|due))$/],
+  ['membershipNumber', /^(mem(bers?(hip)?)?|mitglieds?|lid)(number|nummer|num|no|nr|#)$/],
+  ['membershipNumber', /^member(ship)?(id|code)$/],
+  ['membershipNumber', /^(number|id)$/],
+  ['status', /^member(ship)?status$/],
+  ['status', /^status$/],
+  ['groups', /^((group|chapter|section|committee|team)s?|branch(es)?|gruppen?|afdeling)$/],
+];
 
-type ColumnName = keyof typeof HEADING_PATTERNS;
-
-/** The index of each column, or -1 if the file lacks it. */
-export type ColumnIndexes = Record<ColumnName, number>;
-
-function normalizeHeading(cell: string): string {
+/** Removes case, diacritics, spaces, punctuation and a bracketed hint. */
+export function normalizeHeading(cell: string): string {
   const [withoutHint = ''] = cell.split(/[([]/, 1);
   return deburr(withoutHint)
     .toLowerCase()
-    .replace(/[^a-z\d#@]/g, '');
+    .replace(/[^\p{L}\d#@]/gu, '');
 }
 
-export function matchHeadings(cells: string[]): ColumnIndexes {
-  const headings = cells.map(normalizeHeading);
-  return mapValues(
-    HEADING_PATTERNS,
-    (patterns) =>
-      patterns
-        .map((pattern) => headings.findIndex((heading) => pattern.test(heading)))
-        .find((index) => index >= 0) ?? -1,
-  );
-}
-
-export function countMatchedHeadings(cells: string[]): number {
-  return Object.values(matchHeadings(cells)).filter((index) => index >= 0).length;
-}
-
-/** Returns the row of `candidates` with the most known headings, if any has one. */
-export function findHeaderRow<TRow extends { cells: string[] }>(candidates: TRow[]): TRow | null {
-  const row = maxBy(candidates, ({ cells }) => countMatchedHeadings(cells));
-  return row && countMatchedHeadings(row.cells) > 0 ? row : null;
+export function countKnownHeadings(cells: string[]): number {
+  const headings = [...new Set(cells.map(normalizeHeading))];
+  return HEADING_PATTERNS.filter(([, pattern]) => headings.some((heading) => pattern.test(heading)))
+    .length;
 }

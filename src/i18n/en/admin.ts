@@ -45,7 +45,11 @@ export const admin = {
     roster_full: 'The member list holds up to 50,000 people. An admin has to remove some first.',
     roster_file_too_large: 'This file is larger than 5 MB. Remove the columns you don’t need.',
     roster_file_not_utf8:
-      'This file isn’t saved as UTF-8. In Excel, choose File › Save As › “CSV UTF-8”. In Numbers or LibreOffice, export as CSV and pick “Unicode (UTF-8)”.',
+      'This file isn’t saved as UTF-8. Choose the Excel workbook (.xlsx) itself, or save it again as “CSV UTF-8”.',
+    roster_workbook_too_large:
+      'This workbook holds more than 50,000 rows or 5 MB of text. Copy the rows and columns you need into a new one.',
+    roster_workbook_unreadable:
+      'This file can’t be opened. Save it as an Excel workbook (.xlsx) without a password.',
     roster_import_running: 'An import is running. Try again when it has finished.',
     roster_entry_required: 'Add this person to the member list again first.',
     report_resolved: 'This report has already been resolved.',

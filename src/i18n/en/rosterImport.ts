@@ -71,14 +71,13 @@ export const rosterImport = {
     file_too_large: 'This file is larger than 5 MB. Remove the columns you don’t need.',
     too_many_rows: 'This file has more than 50,000 rows.',
     missing_email_column:
-      'No e-mail addresses were found. Put them in a column with the heading “E-mail”, and save the file as CSV.',
-    missing_header:
-      'It isn’t clear which column is which. Add a first row with headings such as “E-mail”, “First name”, “Last name”, “Member since” and “Membership number”.',
+      'No e-mail addresses were found. Put them in a column with the heading “E-mail”.',
+    too_many_columns: 'This file has more than 500 columns. Remove those you don’t need.',
     malformed_quotes:
       'Row {{rowNumber}} has a stray quotation mark ("). Remove it, or save the file again from your spreadsheet.',
     missing_email: 'The e-mail address is missing.',
-    invalid_email: 'This isn’t a single, valid e-mail address.',
-    invalid_date: 'This isn’t a date between 1900 and next year. Write it like 2019-03-25.',
+    invalid_email: 'This isn’t a valid e-mail address.',
+    invalid_date: 'This date can’t be right. Write it like 2019-03-25, or leave it empty.',
     ambiguous_date: 'Row {{rowNumber}} has the date “{{value}}”, which can be read in two ways.',
     invalid_membership_number:
       'The spreadsheet shortened this membership number. Format its column as text.',
@@ -88,5 +87,10 @@ export const rosterImport = {
     email_locked:
       'The member with this name and number has signed in with another address, which can’t be changed.',
     email_in_use: 'This address belongs to someone else on the member list.',
+    excluded_status: 'Not imported, because their status is “{{value}}”.',
+    invalid_profile_value: 'Imported without “{{value}}”, which is too long for a profile.',
+    unknown_profile_option:
+      'Imported without “{{value}}”, which isn’t a choice of that profile field.',
+    invalid_group_name: 'Imported without “{{value}}”, which can’t be the name of a group.',
   },
 } as const;

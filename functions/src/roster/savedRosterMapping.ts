@@ -1,0 +1,90 @@
+import {
+  assignColumnUse,
+  canBeStatusColumn,
+  collections,
+  savedRosterMappingSchema,
+  suggestExcludedStatuses,
+  type ColumnUse,
+  type RosterDescription,
+  type RosterMapping,
+  type SavedRosterMapping,
+} from '@clubroom/domain';
+import { isEqual, uniqBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { parseDocument } from '../core/documents';
+import { hashToDocumentId } from '../core/hashToDocumentId';
+import { getCellKey } from './csvCells';
+import type { RosterTable } from './readRosterTable';
+import { describeColumn } from './suggestRosterMapping';
+
+/** Holds the choices of several files, far within the size of a document. */
+const MAX_SAVED_CHOICE_COUNT = 1000;
+
+/** Returns null for a blank heading. A repeated heading is told apart by its occurrence. */
+function hashHeadings(headings: string[]): (string | null)[] {
+  return headings.map(getCellKey).map((key, index, keys) => {
+    const occurrence = keys.slice(0, index).filter((other) => other === key).length;
+    return key ? hashToDocumentId(`${occurrence} ${key}`) : null;
+  });
+}
+
+/** Includes the heading, because "No" means the opposite under "Active" and under "Resigned". */
+function hashStatus(heading: string, key: string): string {
+  return hashToDocumentId(JSON.stringify([getCellKey(heading), key]));
+}
+
+export async function readSavedMapping(firestore: Firestore): Promise<SavedRosterMapping> {
+  const snapshot = await firestore.doc(collections.rosterMapping.getDocumentPath()).get();
+  return parseDocument(snapshot, savedRosterMappingSchema) ?? { columns: [], statuses: [] };
+}
+
+/** Saves the choices of `mapping` by heading. The caller holds the import lock. */
+export async function saveRosterMapping(
+  firestore: Firestore,
+  table: RosterTable,
+  { columnUses, excludedStatuses }: RosterMapping,
+): Promise<void> {
+  const columns = hashHeadings(table.headings).flatMap((hash, index) =>
+    hash ? [{ hash, use: columnUses[index] ?? 'omit' }] : [],
+  );
+  const { heading, values } = describeColumn(table, columnUses.indexOf('status'));
+  const statuses = (heading ? values : []).map(({ key }) => ({
+    hash: hashStatus(heading, key),
+    isExcluded: excludedStatuses.includes(key),
+  }));
+  const keepNewest = <TChoice extends { hash: string }>(choices: TChoice[]): TChoice[] =>
+    uniqBy(choices, ({ hash }) => hash).slice(0, MAX_SAVED_CHOICE_COUNT);
+  const previous = await readSavedMapping(firestore);
+  const next = {
+    columns: keepNewest([...columns, ...previous.columns]),
+    statuses: keepNewest([...statuses, ...previous.statuses]),
+  };
+  if (isEqual(next, previous)) return;
+  await firestore.doc(collections.rosterMapping.getDocumentPath()).set(next);
+}
+
+/** Describes `table`, with the choices in `saved` in place of `suggestedUses` where they apply. */
+export function applySavedMapping(
+  table: RosterTable,
+  suggestedUses: ColumnUse[],
+  saved: SavedRosterMapping,
+): RosterDescription {
+  const useByHash = new Map(saved.columns.map(({ hash, use }) => [hash, use]));
+  const exclusionByHash = new Map(saved.statuses.map(({ hash, isExcluded }) => [hash, isExcluded]));
+  const columns = table.headings.map((_heading, index) => {
+    const column = describeColumn(table, index);
+    const values = column.values.map((value) => ({
+      ...value,
+      isExcluded: exclusionByHash.get(hashStatus(column.heading, value.key)) ?? value.isExcluded,
+    }));
+    return { ...column, values };
+  });
+  const hashes = hashHeadings(table.headings);
+  const columnUses = columns.reduce((uses, column, index) => {
+    const use = useByHash.get(hashes[index] ?? '');
+    const isApplicable = use && (use !== 'status' || canBeStatusColumn(column));
+    return isApplicable ? assignColumnUse(uses, index, use) : uses;
+  }, suggestedUses);
+  const excludedStatuses = suggestExcludedStatuses(columns[columnUses.indexOf('status')]);
+  return { rowCount: table.dataRows.length, columns, mapping: { columnUses, excludedStatuses } };
+}
