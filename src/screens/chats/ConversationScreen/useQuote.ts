@@ -4,7 +4,7 @@ import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useConversation } from './ConversationContext';
-import { getMessageSummary } from './getMessageSummary';
+import { getContentSummary } from '../../../utils/getContentSummary';
 import { useMessage } from './useMessage';
 
 interface Quote {
@@ -34,6 +34,6 @@ export function useQuote(channelId: string, messageId: string): Quote {
     text:
       isOnline && isUnconfirmed
         ? '…'
-        : resolveMentions(getMessageSummary(message), (id) => getMember(id).displayName),
+        : resolveMentions(getContentSummary(message), (id) => getMember(id).displayName),
   };
 }

@@ -16,7 +16,7 @@ import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { draftChanged } from '../../../../reducers/drafts.reducer';
-import { getMessageSummary } from '../getMessageSummary';
+import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { useMessage } from '../useMessage';
 import { ComposerBanner } from './ComposerBanner';
@@ -170,7 +170,7 @@ export const MessageComposer = memo(function MessageComposer({
         <ComposerBanner
           icon="create-outline"
           title={t('messages.composer.editing')}
-          text={isOnline ? getMessageSummary(editedMessage) : t('common.requiresConnection')}
+          text={isOnline ? getContentSummary(editedMessage) : t('common.requiresConnection')}
           cancelLabel={t('messages.composer.cancelEdit')}
           onCancel={() => setEditedMessage(null)}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getMessageSummary } from '../getMessageSummary';
+import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { MessageRowData } from '../rows/ConversationRow';
 import { getTimeLabel } from '../rows/MessageBubble';
 import { MessageText } from '../rows/MessageText';
@@ -29,7 +29,7 @@ export function MessagePreview({
       ]}
     >
       <MessageText
-        text={message.text || getMessageSummary(message)}
+        text={message.text || getContentSummary(message)}
         isDeleted={isDeleted}
         timeLabel={getTimeLabel(message)}
         status={status}

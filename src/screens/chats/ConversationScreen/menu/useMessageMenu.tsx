@@ -15,7 +15,7 @@ import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import type { ComposerHandle } from '../composer/MessageComposer';
 import type { Conversation, ToggleReaction } from '../ConversationContext';
-import { getMessageSummary } from '../getMessageSummary';
+import { getContentSummary } from '../../../../utils/getContentSummary';
 import { usePinActions } from '../pins/usePinActions';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { MessageMenuHeader } from './MessageMenuHeader';
@@ -65,7 +65,7 @@ export function useMessageMenu({
       const messageId = message.id;
       menuRef.current = { message, controller: new AbortController() };
       const { signal } = menuRef.current.controller;
-      const summary = resolveMentions(getMessageSummary(message), readMemberName);
+      const summary = resolveMentions(getContentSummary(message), readMemberName);
 
       const actions: Partial<Record<MessageAction, SheetAction>> = {
         ...createContentActions({

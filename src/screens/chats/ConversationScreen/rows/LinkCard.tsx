@@ -22,8 +22,8 @@ import { useAppSelector } from '../../../../hooks/useAppStore';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { formatDateTime } from '../../../../utils/formatDate';
 import { formatCount } from '../../../../utils/formatNumber';
+import { getContentSummary } from '../../../../utils/getContentSummary';
 import { formatJoinDate } from '../../../../utils/members/formatJoinDate';
-import { getMessageSummary } from '../getMessageSummary';
 
 interface LinkCardProps {
   target: ShareTarget;
@@ -78,7 +78,7 @@ function PostCard(props: LinkCardProps): ReactElement {
   const post = usePost(props.target.id).value;
   const blockedMemberIds = useBlockedMemberIds();
   const name = useAppSelector((state) => (post ? selectMemberName(state, post.authorId) : ''));
-  const title = useDisplayText(post ? getMessageSummary(post) : '');
+  const title = useDisplayText(post ? getContentSummary(post) : '');
   if (!post) return <CardFrame {...props} content={post} />;
   const isShown = post.deletedAt === null && (post.isNews || !blockedMemberIds.has(post.authorId));
   const subtitle = t(post.isNews ? 'messages.links.newsBy' : 'messages.links.postBy', { name });

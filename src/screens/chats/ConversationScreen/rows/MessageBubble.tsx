@@ -9,7 +9,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { i18n } from '../../../../i18n';
 import { extractShareTargets } from '../../../../utils/extractShareTargets';
 import { formatTime } from '../../../../utils/formatDate';
-import { getMessageSummary } from '../getMessageSummary';
+import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage, MessageRowData } from './ConversationRow';
 import { LinkCard } from './LinkCard';
 import { MessageQuote } from './MessageQuote';
@@ -132,7 +132,7 @@ export function MessageBubble({
         <LinkCard key={target.id} target={target} isOnPrimary={isOwn} onLongPress={onOpenMenu} />
       ))}
       <MessageText
-        text={isDeleted ? getMessageSummary(message) : remainingText}
+        text={isDeleted ? getContentSummary(message) : remainingText}
         isDeleted={isDeleted}
         timeLabel={timeLabel}
         status={isDeleted ? null : status}

@@ -4,7 +4,7 @@ import { Icon } from '../../../../components/common/Icon';
 import { useDisplayText } from '../../../../hooks/content/useMentions';
 import { createStyles } from '../../../../theme';
 import { useConversation } from '../ConversationContext';
-import { getMessageSummary } from '../getMessageSummary';
+import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
 
 interface SelectionTargetProps {
@@ -16,7 +16,7 @@ interface SelectionTargetProps {
 export function SelectionTarget({ message, isSelected }: SelectionTargetProps): ReactElement {
   const styles = useStyles();
   const { toggleSelection } = useConversation();
-  const summary = useDisplayText(getMessageSummary(message));
+  const summary = useDisplayText(getContentSummary(message));
   return (
     <AppPressable
       feedback="highlight"

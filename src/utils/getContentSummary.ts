@@ -1,10 +1,10 @@
 import { truncateContent, type Content } from '@clubroom/domain';
-import { i18n } from '../../../i18n';
+import { i18n } from '../i18n';
 
 const MAX_SUMMARY_LENGTH = 100;
 
 /** Returns one short line of stored text, with its mention tokens, for a quote or a confirmation. */
-export function getMessageSummary({
+export function getContentSummary({
   text,
   attachments: [attachment],
   deletedAt,
