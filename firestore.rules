@@ -264,6 +264,17 @@ service cloud.firestore {
         return isDirectParticipant(channelId) ? canWriteDirect() : hasJoinedChannel(channelId);
       }
 
+      // The id is `EVERYONE_MENTION_ID` in domain/.
+      function mentionsEveryone(message) {
+        return '00000000-0000-0000-0000-000000000000' in message.get('mentionIds', []);
+      }
+
+      // A former admin can still edit a message in which they mentioned everyone.
+      function hasAllowedMentions() {
+        return !mentionsEveryone(request.resource.data) || isGroupAdmin(channelId)
+          || (resource != null && mentionsEveryone(resource.data));
+      }
+
       function getMessage(messageId) {
         return get(/databases/$(database)/documents/channels/$(channelId)/messages/$(messageId)).data;
       }
@@ -291,10 +302,10 @@ service cloud.firestore {
           && request.resource.data.get('isForwarded', true) == true
           && request.resource.data.channelId == channelId
           && (request.resource.data.replyToId == null || isUuid(request.resource.data.replyToId))
-          && hasMessageAttachments() && canWrite();
+          && hasMessageAttachments() && hasAllowedMentions() && canWrite();
         allow update: if isActive() && isCaller(resource.data.senderId) && isContentUpdate()
           && (isContentDeletion() || (isContentEdit([]) && hasMessageAttachments() && canWrite()
-            && !('isForwarded' in resource.data)));
+            && hasAllowedMentions() && !('isForwarded' in resource.data)));
       }
 
       match /reactions/{reactionId} {
@@ -338,11 +349,12 @@ service cloud.firestore {
       function isValidChatPref(chatPref) {
         return chatPref.keys().hasOnly(
             ['memberId', 'channelId', 'archived', 'archivedAt', 'mutedUntil', 'isPinned',
-              'isMarkedUnread', 'lastReadCursor'])
+              'isMarkedUnread', 'lastReadCursor', 'postsReadAt'])
           && isCaller(chatPref.memberId) && chatPrefId == chatPref.memberId + '_' + chatPref.channelId
           && chatPref.get('archived', false) is bool && isServerTimeOrUnchanged('archivedAt')
           && isTimestampOrNull(chatPref.get('mutedUntil', null))
           && chatPref.get('isPinned', false) is bool && chatPref.get('isMarkedUnread', false) is bool
+          && chatPref.get('postsReadAt', request.time) is timestamp
           && isValidCursor(chatPref.get('lastReadCursor', null));
       }
 

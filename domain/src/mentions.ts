@@ -2,6 +2,8 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { countCodePoints } from './text';
 
 export const MAX_MENTION_COUNT = 20;
+/** The nil UUID, in place of a member's id, mentions the whole group. Only its admins may use it. */
+export const EVERYONE_MENTION_ID = '00000000-0000-0000-0000-000000000000';
 
 const TOKEN_PREFIX = '<@';
 const TOKEN_PATTERN = /<@([\da-f-]{36})>/g;

@@ -38,6 +38,7 @@ import { saveEvent } from './events/saveEvent';
 import { setEventPublicPreview } from './events/setEventPublicPreview';
 import { createGroup } from './groups/createGroup';
 import { deleteGroup } from './groups/deleteGroup';
+import { getGroupStatistics } from './groups/getGroupStatistics';
 import {
   acceptGroupInvitation,
   previewGroupInvitation,
@@ -49,6 +50,7 @@ import {
 import { joinGroup } from './groups/joinGroup';
 import { leaveGroup, manageGroupMembers, withdrawGroupRequest } from './groups/membershipCallables';
 import { saveAdmissionSettings } from './groups/saveAdmissionSettings';
+import { setPostPinned } from './groups/setPostPinned';
 import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
 import { getSystemStatus } from './health/getSystemStatus';
@@ -111,6 +113,8 @@ export const callableHandlers: CallableHandlers = {
   // Groups
   createGroup,
   updateGroup,
+  setPostPinned,
+  getGroupStatistics,
   deleteGroup,
   joinGroup,
   withdrawGroupRequest,

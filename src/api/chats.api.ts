@@ -2,6 +2,7 @@ import {
   channelSchema,
   chatPrefSchema,
   collections,
+  EVERYONE_MENTION_ID,
   MAX_IN_FILTER_SIZE,
   MAX_UNREAD_COUNT,
   type Account,
@@ -66,7 +67,7 @@ export async function hasMentionInRange(
 ): Promise<boolean> {
   const mentions = query(
     createRangeQuery(services, account, channelId, range),
-    where('mentionIds', 'array-contains', account.id),
+    where('mentionIds', 'array-contains-any', [account.id, EVERYONE_MENTION_ID]),
   );
   return (await countDocuments(mentions, 1)) > 0;
 }

@@ -103,6 +103,8 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'groupAdmin',
     input: { groupId, ...groupDetails, visibilityChange: { from: 'public', to: 'hidden' } },
   },
+  setPostPinned: { role: 'groupAdmin', input: { groupId, postId: POST_ID, isPinned: true } },
+  getGroupStatistics: { role: 'groupAdmin', input: { groupId } },
   deleteGroup: { role: 'groupAdmin', input: { groupId, typedName: GROUP_NAME } },
   manageGroupMembers: {
     role: 'groupAdmin',

@@ -27,6 +27,8 @@ export const chatPrefSchema = z.object({
     .object({ createdAt: timestampSchema, messageId: z.string() })
     .nullable()
     .default(null),
+  /** For a group's chat: `createdAt` of the newest post that the member saw on the group's page. */
+  postsReadAt: timestampSchema.optional(),
 });
 
 export type ChatPref = z.infer<typeof chatPrefSchema>;

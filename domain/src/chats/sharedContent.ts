@@ -4,7 +4,7 @@ import type { Content } from '../content';
 import type { Attachment, AttachmentKind } from '../media/attachment';
 import { getDisplayKind } from '../media/validateFile';
 
-/** The lists of Chat info. The server stores those that apply in a message's `sharedKinds`. */
+/** The server stores those that apply in the `sharedKinds` of a message or a group's post. */
 export const SHARED_KINDS = ['media', 'file', 'link'] as const;
 
 export type SharedKind = (typeof SHARED_KINDS)[number];

@@ -120,7 +120,7 @@ export const collections = {
 
   // Feed
   posts: defineCollection('posts/{postId}', postSchema, {
-    memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },
+    memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep', pinnedBy: 'keep' },
     groupFields: { groupId: 'delete' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),

@@ -1,5 +1,9 @@
 import { z } from 'zod';
 import { contentSchema } from '../content';
+import { DAY_MS, timestampSchema } from '../time';
+
+export const MAX_PINNED_POST_COUNT = 3;
+const MAX_NEW_POST_AGE_MS = 30 * DAY_MS;
 
 export const postSchema = contentSchema.extend({
   authorId: z.string(),
@@ -7,6 +11,9 @@ export const postSchema = contentSchema.extend({
   isNews: z.boolean(),
   isPublicPreviewEnabled: z.boolean(),
   commentCount: z.number(),
+  /** Absent unless the post is pinned, so that ordering by it selects the pins. */
+  pinnedAt: timestampSchema.optional(),
+  pinnedBy: z.string().optional(),
 });
 
 export const commentSchema = contentSchema.extend({
@@ -16,3 +23,26 @@ export const commentSchema = contentSchema.extend({
 
 export type Post = z.infer<typeof postSchema>;
 export type Comment = z.infer<typeof commentSchema>;
+
+export function isPostPinned({ pinnedAt, deletedAt }: Post): boolean {
+  return pinnedAt !== undefined && deletedAt === null;
+}
+
+interface PostReadState {
+  memberId: string;
+  /** When the member joined the post's group. */
+  joinedAt: number;
+  postsReadAt: number | undefined;
+}
+
+/** The age limit keeps a quiet group that the member never opens from being marked permanently. */
+export function isNewPost(
+  { authorId, createdAt }: Post,
+  { memberId, joinedAt, postsReadAt = 0 }: PostReadState,
+  nowMs: number,
+): boolean {
+  return (
+    authorId !== memberId &&
+    createdAt > Math.max(joinedAt, postsReadAt, nowMs - MAX_NEW_POST_AGE_MS)
+  );
+}

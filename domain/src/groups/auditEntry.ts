@@ -41,6 +41,8 @@ const auditActionSchema = z.enum([
   'group_title_changed',
   'group_successor_assigned',
   // Moderation. `targetId` is the content's author, or the reported member.
+  'post_pinned',
+  'post_unpinned',
   'post_removed',
   'comment_removed',
   'message_removed',

@@ -8,6 +8,8 @@ import { joinApplicationSchema, requestDeclineSchema } from './admission';
 import { groupDetailsSchema, groupSchema, groupVisibilitySchema } from './group';
 import { groupAdminActionSchema } from './membershipTransitions';
 
+export const STATISTICS_WEEK_COUNT = 12;
+
 export const GROUP_ERROR_CODES = [
   'banned_from_group',
   'request_cooldown',
@@ -17,6 +19,7 @@ export const GROUP_ERROR_CODES = [
   'group_archived',
   'group_not_empty',
   'group_name_mismatch',
+  'too_many_pinned_posts',
   'visibility_conflict',
   'visibility_required',
   'no_member_selected',
@@ -66,6 +69,22 @@ export const groupCallables = {
         .nullish(),
     }),
     output: z.null(),
+  },
+  setPostPinned: {
+    access: 'active',
+    input: groupReferenceSchema.extend({ postId: idSchema, isPinned: z.boolean() }),
+    output: z.null(),
+  },
+  getGroupStatistics: {
+    access: 'active',
+    input: groupReferenceSchema,
+    /** One count for each period of 7 days, oldest first. The last one ends now. */
+    output: z.object({
+      /** The current members, by the time they joined. */
+      joinCounts: z.array(z.number()),
+      /** Undeleted posts, and undeleted messages within the caller's chat history. */
+      contentCounts: z.array(z.number()),
+    }),
   },
   deleteGroup: {
     access: 'active',

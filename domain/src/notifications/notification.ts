@@ -14,6 +14,7 @@ export const notificationParametersSchema = z.object({
   directMessage: messageParameters,
   groupMessage: messageParameters,
   messageMention: messageParameters,
+  everyoneMention: messageParameters,
   chatParticipantAdded: z.object({ channelId: z.string() }),
   news: postParameters,
   post: postParameters,

@@ -15,7 +15,6 @@ import type { z } from 'zod';
 import { aggregates } from '../aggregates/aggregates';
 import { updateAggregate } from '../aggregates/updateAggregate';
 import { unpinDeletedMessage } from '../chats/pins';
-import { updateSharedKinds } from '../chats/sharedKinds';
 import { unarchiveChats } from '../chats/unarchiveChats';
 import { updateChannel } from '../chats/updateChannel';
 import type { DocumentChange } from '../core/documents';
@@ -25,6 +24,7 @@ import {
   sendMessageNotification,
   sendPostNotification,
 } from '../notifications/contentNotifications';
+import { updateSharedKinds } from './sharedKinds';
 
 /** What differs between posts, comments and messages. `handleContentWrite` does the rest. */
 export interface ContentType<TContent extends Content> {
@@ -46,6 +46,9 @@ export const postType: ContentType<Post> = {
   collection: collections.posts,
   schema: postSchema,
   getAuthorId: ({ authorId }) => authorId,
+  updateDerivedData: async (_context, { groupId }, { after }) => {
+    if (groupId !== null) await updateSharedKinds(after);
+  },
   sendNotification: sendPostNotification,
 };
 

@@ -1,8 +1,8 @@
 import { collections, type CollectionDefinition } from '@clubroom/domain';
-import { addSharedKindsUpdate } from '../chats/sharedKinds';
 import { queryCollection } from '../collections/queryByField';
 import { listUploadUrls } from '../collections/uploadReferences';
 import { addAttachmentRepair } from '../content/repairAttachments';
+import { addSharedKindsUpdate } from '../content/sharedKinds';
 import { releaseUploads } from '../media/pendingUploads';
 import type { MigrationStep } from './runMigration';
 
@@ -44,6 +44,13 @@ const sharedKindsStep: MigrationStep = {
   migrateDocument: addSharedKindsUpdate,
 };
 
+const groupFilesStep: MigrationStep = {
+  description: 'Index the photos and files of group posts',
+  createQuery: (firestore) => queryCollection(firestore, collections.posts),
+  migrateDocument: (post, batch) =>
+    post.get('groupId') !== null && addSharedKindsUpdate(post, batch),
+};
+
 export const CONTENT_STEPS: readonly MigrationStep[] = [
   openReportsStep,
   orphanedCommentsStep,
@@ -51,4 +58,5 @@ export const CONTENT_STEPS: readonly MigrationStep[] = [
     createAttachmentRepairStep,
   ),
   sharedKindsStep,
+  groupFilesStep,
 ];

@@ -5,6 +5,7 @@ import {
   DELETION_PERIOD_DAYS,
   deletionRequestSchema,
   eventSchema,
+  EVERYONE_MENTION_ID,
   getChannelKind,
   groupMembershipSchema,
   listMentionIds,
@@ -89,6 +90,7 @@ async function resolveMentionNames(scope: RenderScope, text: string): Promise<st
     ),
   );
   return resolveMentions(text, (memberId) => {
+    if (memberId === EVERYONE_MENTION_ID) return 'everyone';
     const member = members.find((candidate) => candidate?.id === memberId);
     return member && member.status !== 'deleted' ? member.displayName : FORMER_MEMBER_NAME;
   });
@@ -226,6 +228,13 @@ export const notificationCatalog: {
       return (
         content && { ...content, replacedKind: scope.group ? 'groupMessages' : 'directMessages' }
       );
+    },
+  },
+  everyoneMention: {
+    kind: 'mentions',
+    render: async (parameters, scope) => {
+      const content = await renderMessage(parameters, scope);
+      return content && { ...content, replacedKind: 'groupMessages' };
     },
   },
   chatParticipantAdded: {

@@ -1,4 +1,5 @@
 import {
+  EVERYONE_MENTION_ID,
   getChannelKind,
   getOtherMemberId,
   listMentionIds,
@@ -7,6 +8,7 @@ import {
   type NotificationAudience,
   type Post,
 } from '@clubroom/domain';
+import { without } from 'es-toolkit';
 import { readPost } from '../content/readPost';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendNotification } from './notificationQueue';
@@ -14,7 +16,7 @@ import { sendNotification } from './notificationQueue';
 /** A mentioned participant receives the mention in place of the ordinary notification. */
 export async function sendMessageNotification(
   context: FunctionsContext,
-  { id, channelId, senderId, text, isForwarded }: Message,
+  { id, channelId, senderId, text, mentionIds, isForwarded }: Message,
 ): Promise<void> {
   const recipientId = getOtherMemberId(channelId, senderId);
   const groupId = getChannelKind(channelId) === 'group' ? channelId : null;
@@ -25,13 +27,15 @@ export async function sendMessageNotification(
     return;
   }
 
-  const memberIds = isForwarded ? [] : listMentionIds(text);
+  const memberIds = isForwarded ? [] : without(listMentionIds(text), EVERYONE_MENTION_ID);
+  // The rules check the sender's role for `mentionIds`, but not for a token in `text`.
+  const groupType = mentionIds?.includes(EVERYONE_MENTION_ID) ? 'everyoneMention' : 'groupMessage';
   await sendNotification(context, {
     ...envelope,
     excludedMemberIds: memberIds,
     ...(groupId === null
       ? { type: 'directMessage', audience: { type: 'chat', channelId } }
-      : { type: 'groupMessage', audience: { type: 'group', groupId } }),
+      : { type: groupType, audience: { type: 'group', groupId } }),
   });
   if (memberIds.length === 0) return;
   // `groupId`, or the chat's audience, omits a mentioned member who cannot read the message.

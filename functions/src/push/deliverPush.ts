@@ -119,7 +119,7 @@ async function deferPush(
   if (kind === 'mentions')
     return {
       status: 'rateLimited',
-      coalescingKey: `mentions_${message.channelId}_${message.senderId}`,
+      coalescingKey: `${notification.type}_${message.channelId}_${message.senderId}`,
     };
   // Triggers run out of order, so the messages decide which is the latest, not the last write.
   if (await isMessageSuperseded(firestore, message)) return { status: 'complete' };

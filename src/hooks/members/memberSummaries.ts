@@ -1,4 +1,8 @@
-import { getDirectoryShardIndex, type DirectoryEntries } from '@clubroom/domain';
+import {
+  EVERYONE_MENTION_ID,
+  getDirectoryShardIndex,
+  type DirectoryEntries,
+} from '@clubroom/domain';
 import { i18n } from '../../i18n';
 import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
@@ -18,6 +22,11 @@ export function findEncodedEntry(
   return shards?.[getDirectoryShardIndex(memberId)]?.[memberId];
 }
 
+function getFallbackName(memberId: string, isPending: boolean): string {
+  if (memberId === EVERYONE_MENTION_ID) return i18n.t('messages.mentions.everyone');
+  return i18n.t(isPending ? 'members.unknownMember' : 'members.formerMember');
+}
+
 export function createMemberSummary(
   memberId: string,
   encodedEntry: string | undefined,
@@ -27,7 +36,7 @@ export function createMemberSummary(
   return (
     entry ?? {
       id: memberId,
-      displayName: i18n.t(isPending ? 'members.unknownMember' : 'members.formerMember'),
+      displayName: getFallbackName(memberId, isPending),
       photoUrl: null,
       badges: [],
       status: isPending ? 'loading' : 'deleted',

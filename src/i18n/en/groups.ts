@@ -1,6 +1,7 @@
 import {
   MAX_BULK_MEMBER_COUNT,
   MAX_GROUPS_PER_MEMBER,
+  MAX_PINNED_POST_COUNT,
   REQUEST_COOLDOWN_DAYS,
 } from '@clubroom/domain';
 import { groupAdmission } from './groupAdmission';
@@ -47,6 +48,8 @@ export const groups = {
     tabs: { mine: 'My groups', discover: 'Discover' },
     suggestions: 'You might like',
     seeAll: 'See all',
+    newPosts: 'New posts',
+    latestPost: '{{name}}: {{text}}',
     pending: 'Pending',
     declined: 'Declined',
     requestCount_one: '{{count}} request',
@@ -69,7 +72,7 @@ export const groups = {
   },
   page: {
     title: 'Group',
-    tabs: { posts: 'Posts', members: 'Members', about: 'About' },
+    tabs: { posts: 'Posts', files: 'Files', members: 'Members', about: 'About' },
     chat: 'Chat',
     openChat: 'Group chat',
     settings: 'Settings',
@@ -88,6 +91,24 @@ export const groups = {
     unavailableTitle: 'This group isn’t available',
     unavailableMessage: 'Check the link, or look for another group.',
     browse: 'Browse groups',
+  },
+  pins: {
+    heading: 'Pinned posts',
+    pin: 'Pin to the top of the group',
+    unpin: 'Unpin',
+    pinned: 'Pinned to the top of the group',
+    unpinned: 'Post unpinned',
+    pinnedBy: 'Pinned by {{name}}',
+  },
+  files: {
+    search: 'Search by name',
+    kindLabel: 'Kind of file',
+    kinds: { file: 'Documents', media: 'Photos' },
+    empty: { file: 'No documents yet', media: 'No photos or videos yet' },
+    emptyMessage: 'Those attached to this group’s posts are collected here.',
+    noMatchesTitle: 'Nothing has this name',
+    noMatchesMessage: 'Check the spelling or try part of the name.',
+    showPost: 'Show the post',
   },
   about: {
     noDescription: 'This group has no description yet.',
@@ -207,6 +228,7 @@ export const groups = {
     group_archived: 'This group is archived. One of its admins can reopen it.',
     group_not_empty: 'A group can be deleted only when you are its last member.',
     group_name_mismatch: 'That isn’t the name of this group.',
+    too_many_pinned_posts: `A group can have ${MAX_PINNED_POST_COUNT} pinned posts. Unpin one first.`,
     visibility_conflict:
       'Another admin has just changed who can see this group. Check it and try again.',
     visibility_required: 'Choose who can see this group.',

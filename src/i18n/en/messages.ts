@@ -104,6 +104,9 @@ export const messages = {
   mentions: {
     suggestions: 'People to mention',
     mention: 'Mention {{name}}',
+    everyone: 'everyone',
+    everyoneLabel: 'Everyone',
+    everyoneHint: 'Notifies the whole group',
     unread: 'You were mentioned',
   },
   links: {

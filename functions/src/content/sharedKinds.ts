@@ -1,20 +1,21 @@
-import { listSharedKinds, messageSchema } from '@clubroom/domain';
+import { contentSchema, listSharedKinds } from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { FieldValue, type DocumentSnapshot, type WriteBatch } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseDocument } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 
-const indexedMessageSchema = messageSchema.extend({ sharedKinds: z.array(z.string()).default([]) });
+const indexedContentSchema = contentSchema.extend({ sharedKinds: z.array(z.string()).default([]) });
 
 function listMissingKinds(snapshot: DocumentSnapshot): string[] {
-  const message = parseDocument(snapshot, indexedMessageSchema);
-  return message ? difference(listSharedKinds(message), message.sharedKinds) : [];
+  const content = parseDocument(snapshot, indexedContentSchema);
+  return content ? difference(listSharedKinds(content), content.sharedKinds) : [];
 }
 
 /**
- * Adds the update to `batch` that lists the message `snapshot` in Chat info, or returns false if it
- * needs none. A kind is never removed: a list learns of an edit or deletion only while it matches.
+ * Adds the update to `batch` that lists a message in Chat info, or a post in its group's Files.
+ * Returns false if `snapshot` needs none. A kind is never removed: a list learns of an edit or
+ * deletion only while it matches.
  */
 export function addSharedKindsUpdate(snapshot: DocumentSnapshot, batch: WriteBatch): boolean {
   const kinds = listMissingKinds(snapshot);
