@@ -8,6 +8,7 @@ export const MAX_FILE_SIZE_BYTES = 100_000_000;
 export const MAX_RECORDING_DURATION_SECONDS = 180;
 
 export const MAX_MEMBER_COUNT = 50_000;
+export const MAX_ROLE_TITLE_LENGTH = 30;
 export const MAX_GROUPS_PER_MEMBER = 200;
 export const MAX_BULK_MEMBER_COUNT = 200;
 

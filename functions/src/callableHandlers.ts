@@ -39,6 +39,7 @@ import { setEventPublicPreview } from './events/setEventPublicPreview';
 import { createGroup } from './groups/createGroup';
 import { deleteGroup } from './groups/deleteGroup';
 import { getGroupStatistics } from './groups/getGroupStatistics';
+import { appointGroupAdmin, listAdminCandidates, listGroups } from './groups/groupAdministration';
 import {
   acceptGroupInvitation,
   previewGroupInvitation,
@@ -51,6 +52,8 @@ import { joinGroup } from './groups/joinGroup';
 import { leaveGroup, manageGroupMembers, withdrawGroupRequest } from './groups/membershipCallables';
 import { saveAdmissionSettings } from './groups/saveAdmissionSettings';
 import { setPostPinned } from './groups/setPostPinned';
+import { setGroupArchived } from './groups/setGroupArchived';
+import { setRoleTitle } from './groups/setRoleTitle';
 import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
 import { getSystemStatus } from './health/getSystemStatus';
@@ -115,6 +118,11 @@ export const callableHandlers: CallableHandlers = {
   updateGroup,
   setPostPinned,
   getGroupStatistics,
+  setGroupArchived,
+  setRoleTitle,
+  listGroups,
+  listAdminCandidates,
+  appointGroupAdmin,
   deleteGroup,
   joinGroup,
   withdrawGroupRequest,

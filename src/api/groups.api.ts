@@ -36,7 +36,7 @@ function createVisibleGroupsSubscription(
   });
 }
 
-export const groupsApi = baseApi.injectEndpoints({
+export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }).injectEndpoints({
   endpoints: (build) => ({
     getGroup: build.query(
       createDocumentSubscription({
@@ -70,6 +70,20 @@ export const groupsApi = baseApi.injectEndpoints({
     createGroup: build.mutation(createCallableMutation('createGroup')),
     updateGroup: build.mutation(createCallableMutation('updateGroup')),
     deleteGroup: build.mutation(createCallableMutation('deleteGroup')),
+    setGroupArchived: build.mutation(createCallableMutation('setGroupArchived')),
+    listGroups: build.query({
+      ...createCallableMutation('listGroups'),
+      keepUnusedDataFor: 0,
+      providesTags: ['GroupList'],
+    }),
+    listAdminCandidates: build.query({
+      ...createCallableMutation('listAdminCandidates'),
+      keepUnusedDataFor: 0,
+    }),
+    appointGroupAdmin: build.mutation({
+      ...createCallableMutation('appointGroupAdmin'),
+      invalidatesTags: ['GroupList'],
+    }),
     listRequiredSuccessions: build.mutation(createCallableMutation('listRequiredSuccessions')),
   }),
 });

@@ -174,7 +174,7 @@ export const membershipsApi = baseApi.injectEndpoints({
       }),
     ),
 
-    /** The requests in every group that the member administers. */
+    /** The requests in every group that the member moderates. */
     getPendingRequests: build.query(
       createQuerySubscription({
         schema: groupMembershipSchema,
@@ -205,6 +205,7 @@ export const membershipsApi = baseApi.injectEndpoints({
 
     joinGroup: build.mutation(createCallableMutation('joinGroup')),
     withdrawGroupRequest: build.mutation(createCallableMutation('withdrawGroupRequest')),
+    setRoleTitle: build.mutation(createCallableMutation('setRoleTitle')),
     leaveGroup: build.mutation(createCallableMutation('leaveGroup')),
     manageGroupMembers: build.mutation(createCallableMutation('manageGroupMembers')),
   }),

@@ -105,6 +105,8 @@ export const CALLABLE_CASES: CallableCases = {
   },
   setPostPinned: { role: 'groupAdmin', input: { groupId, postId: POST_ID, isPinned: true } },
   getGroupStatistics: { role: 'groupAdmin', input: { groupId } },
+  setGroupArchived: { role: 'groupAdmin', input: { groupId, isArchived: false } },
+  setRoleTitle: { role: 'groupAdmin', input: { groupId, memberId: id, title: 'Chair' } },
   deleteGroup: { role: 'groupAdmin', input: { groupId, typedName: GROUP_NAME } },
   manageGroupMembers: {
     role: 'groupAdmin',
@@ -128,6 +130,9 @@ export const CALLABLE_CASES: CallableCases = {
   getWriteStatus: { role: 'active', input: {} },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 
+  listGroups: { role: 'organizationAdmin', input: {} },
+  listAdminCandidates: { role: 'organizationAdmin', input: { groupId } },
+  appointGroupAdmin: { role: 'organizationAdmin', input: { groupId, memberId: id } },
   createGroup: {
     role: 'organizationAdmin',
     input: { ...groupDetails, visibility: 'public', adminIds: [id], idempotencyKey: id },

@@ -97,7 +97,7 @@ export const collections = {
 
   // Groups
   groups: defineCollection('groups/{groupId}', groupSchema, {
-    memberFields: { createdBy: 'keep', coverUploaderId: 'keep' },
+    memberFields: { createdBy: 'keep', coverUploaderId: 'keep', appointedAdminIds: 'keep' },
     groupFields: { id: 'delete' },
     uploads: { fields: ['cover'], namespace: 'uploads', uploaderField: 'coverUploaderId' },
   }),

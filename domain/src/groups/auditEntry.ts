@@ -36,6 +36,7 @@ const auditActionSchema = z.enum([
   'group_admin_assigned',
   'group_admin_removed',
   'group_admin_appointed',
+  'group_admin_transferred',
   'group_moderator_assigned',
   'group_moderator_removed',
   'group_title_changed',

@@ -4,7 +4,7 @@ import { coverSchema } from '../media/cover';
 import { createNameSchema, createTextSchema } from '../text';
 import { DAY_MS, timestampSchema } from '../time';
 
-const WIDENING_NOTICE_DURATION_MS = 7 * DAY_MS;
+const NOTICE_DURATION_MS = 7 * DAY_MS;
 
 /** Ordered from the widest audience to the narrowest. */
 export const groupVisibilitySchema = z.enum(['public', 'request', 'hidden']);
@@ -32,6 +32,9 @@ export const groupSchema = z.object({
   updatedAt: timestampSchema,
   /** Set while the group is read-only and admits nobody. */
   archivedAt: timestampSchema.nullish(),
+  /** The members whom organization admins appointed shortly before or at `adminAppointedAt`. */
+  appointedAdminIds: z.array(z.string()).optional(),
+  adminAppointedAt: timestampSchema.optional(),
   /** Set while the latest change of `visibility` is a widening. */
   visibilityWidenedAt: timestampSchema.nullish(),
   /** The time of the latest widening, which becomes the history start of whoever joins. */
@@ -65,7 +68,18 @@ export function isVisibilityWidened(from: GroupVisibility, to: GroupVisibility):
 
 /** Members who receive no pushes learn of a widening from a notice on the group's page. */
 export function isRecentlyWidened({ visibilityWidenedAt }: Group, nowMs: number): boolean {
-  return nowMs < (visibilityWidenedAt ?? -Infinity) + WIDENING_NOTICE_DURATION_MS;
+  return nowMs < (visibilityWidenedAt ?? -Infinity) + NOTICE_DURATION_MS;
+}
+
+/** Returns the appointments that the group's page still shows at `nowMs`. */
+export function listRecentlyAppointedIds(
+  {
+    appointedAdminIds = [],
+    adminAppointedAt = -Infinity,
+  }: Pick<Group, 'appointedAdminIds' | 'adminAppointedAt'>,
+  nowMs: number,
+): string[] {
+  return nowMs < adminAppointedAt + NOTICE_DURATION_MS ? appointedAdminIds : [];
 }
 
 /** Phone keyboards capitalize words and replace straight quotes while the admin types. */

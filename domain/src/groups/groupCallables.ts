@@ -2,8 +2,8 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
-import { MAX_BULK_MEMBER_COUNT } from '../limits';
-import { createTextSchema } from '../text';
+import { MAX_BULK_MEMBER_COUNT, MAX_ROLE_TITLE_LENGTH } from '../limits';
+import { createLineSchema, createTextSchema } from '../text';
 import { joinApplicationSchema, requestDeclineSchema } from './admission';
 import { groupDetailsSchema, groupSchema, groupVisibilitySchema } from './group';
 import { groupAdminActionSchema } from './membershipTransitions';
@@ -17,6 +17,7 @@ export const GROUP_ERROR_CODES = [
   'group_member_unavailable',
   'group_already_created',
   'group_archived',
+  'title_requires_role',
   'group_not_empty',
   'group_name_mismatch',
   'too_many_pinned_posts',
@@ -34,7 +35,9 @@ const memberIdsSchema = z
 
 const groupReferenceSchema = z.object({ groupId: idSchema });
 
-/** A member who becomes admin in the same transaction, so that the last admin can be replaced. */
+const membershipReferenceSchema = groupReferenceSchema.extend({ memberId: idSchema });
+
+/** A member who receives the caller's admin role and title in the same transaction. */
 const successorIdSchema = idSchema.nullish();
 
 export const newGroupSchema = groupDetailsSchema.extend({ adminIds: memberIdsSchema });
@@ -45,6 +48,19 @@ const membershipChangeResultSchema = z.object({
   rejectedMemberIds: z.array(z.string()),
 });
 
+/** An empty `title` removes it. */
+export const roleTitleSchema = z.object({ title: createLineSchema(MAX_ROLE_TITLE_LENGTH) });
+
+const groupListEntrySchema = groupSchema
+  .pick({ id: true, name: true, visibility: true, cover: true, memberCount: true })
+  .extend({
+    archivedAt: z.number().nullable(),
+    adminIds: z.array(z.string()),
+    /** The time of the newest post or message. */
+    lastActivityAt: z.number().nullable(),
+  });
+
+export type GroupListEntry = z.infer<typeof groupListEntrySchema>;
 export type NewGroup = z.infer<typeof newGroupSchema>;
 export type MembershipChangeResult = z.infer<typeof membershipChangeResultSchema>;
 
@@ -112,5 +128,30 @@ export const groupCallables = {
       successorId: successorIdSchema,
     }),
     output: membershipChangeResultSchema,
+  },
+  setRoleTitle: {
+    access: 'active',
+    input: membershipReferenceSchema.extend(roleTitleSchema.shape),
+    output: z.null(),
+  },
+  setGroupArchived: {
+    access: 'active',
+    input: groupReferenceSchema.extend({ isArchived: z.boolean() }),
+    output: z.null(),
+  },
+  listGroups: {
+    access: 'organizationAdmin',
+    input: z.object({}),
+    output: z.array(groupListEntrySchema),
+  },
+  listAdminCandidates: {
+    access: 'organizationAdmin',
+    input: groupReferenceSchema,
+    output: z.array(z.string()),
+  },
+  appointGroupAdmin: {
+    access: 'organizationAdmin',
+    input: membershipReferenceSchema,
+    output: z.null(),
   },
 } satisfies CallableContracts;

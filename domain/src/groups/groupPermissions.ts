@@ -18,6 +18,13 @@ export function canModerateGroup(account: Account, groupId: string): boolean {
   return isGroupAdmin(account, groupId) || account.moderatorGroupIds.includes(groupId);
 }
 
+/** Returns undefined for a non-member. */
+export function getGroupRole(account: Account, groupId: string): GroupRole | undefined {
+  return (['admin', 'moderator', 'member'] as const).find((role) =>
+    hasGroupRole(account, groupId, role),
+  );
+}
+
 export function listModeratedGroupIds(account: Account): string[] {
   return [...account.adminGroupIds, ...account.moderatorGroupIds];
 }

@@ -26,7 +26,12 @@ export const groupAdminActionSchema = z.enum([
 export type GroupAdminAction = z.infer<typeof groupAdminActionSchema>;
 type SelfAction = 'join' | 'acceptInvitation' | 'request' | 'withdraw' | 'leave';
 type ServerAction =
-  'addModerator' | 'addAdmin' | 'assignFirstAdmin' | 'assignSuccessor' | 'appointAdmin';
+  | 'addModerator'
+  | 'addAdmin'
+  | 'assignFirstAdmin'
+  | 'assignSuccessor'
+  | 'appointAdmin'
+  | 'transferAdminRole';
 export type MembershipAction = GroupAdminAction | SelfAction | ServerAction;
 
 const JOINABLE_STATES: MembershipState[] = ['none', 'pending', 'declined'];
@@ -62,6 +67,7 @@ const TRANSITIONS: Record<MembershipAction, MembershipTransition | MembershipTra
     to: 'admin',
     auditAction: 'group_admin_appointed',
   },
+  transferAdminRole: { from: ACTIVE_STATES, to: 'admin', auditAction: 'group_admin_transferred' },
   assignFirstAdmin: { from: ['none'], to: 'admin', auditAction: 'group_admin_assigned' },
   assignSuccessor: {
     from: [...JOINABLE_STATES, 'banned', 'member', 'moderator'],

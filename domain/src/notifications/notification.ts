@@ -27,6 +27,8 @@ export const notificationParametersSchema = z.object({
   requestDeclined: noParameters,
   memberAdded: noParameters,
   adminAssigned: noParameters,
+  moderatorAssigned: noParameters,
+  adminAppointed: noParameters,
   firstAdminAssigned: noParameters,
   successorAssigned: noParameters,
   groupWidened: noParameters,

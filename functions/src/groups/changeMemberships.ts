@@ -50,6 +50,20 @@ async function assertGroupAdminRemains(
   }
 }
 
+/** Gives the title of `actorId` to their successor among `changes`. */
+function transferTitle(changes: AcceptedChange[], actorId: string): AcceptedChange[] {
+  const title = changes.find(({ memberId }) => memberId === actorId)?.membership?.title;
+  return changes.map((change) =>
+    title && change.action === 'transferAdminRole' ? { ...change, title } : change,
+  );
+}
+
+function assertSuccessorAccepted(changes: MembershipChange[], { rejected }: MembershipPlan): void {
+  const successorId = changes.find(({ action }) => action === 'transferAdminRole')?.memberId;
+  const rejection = rejected.find(({ memberId }) => memberId === successorId);
+  if (rejection) throw new DomainError(rejection.code, `successorId=${rejection.memberId}`);
+}
+
 /** Adds the promotion of `successorId` to `changes`, so that both commit or neither does. */
 export function addSuccessorChange(
   changes: MembershipChange[],
@@ -59,7 +73,7 @@ export function addSuccessorChange(
   if (changes.some(({ memberId }) => memberId === successorId)) {
     throw new DomainError('invalid_input', 'successorId must differ from the changed members');
   }
-  return [{ memberId: successorId, action: 'promote' }, ...changes];
+  return [{ memberId: successorId, action: 'transferAdminRole' }, ...changes];
 }
 
 /**
@@ -72,10 +86,12 @@ export function changeMemberships(
   getChanges: (group: GroupTransaction['group']) => MembershipChange[],
 ): Promise<MembershipPlan> {
   return runGroupTransaction(context, authorization, async (scope, actor) => {
-    const plan = await planMembershipChanges(context, scope, getChanges(scope.group));
+    const changes = getChanges(scope.group);
+    const plan = await planMembershipChanges(context, scope, changes);
     assertCanModerateTargets(actor, scope.group.id, plan.accepted);
     await assertGroupAdminRemains(context, scope, plan.accepted);
-    await writeMembershipChanges(context, scope, plan.accepted);
+    assertSuccessorAccepted(changes, plan);
+    await writeMembershipChanges(context, scope, transferTitle(plan.accepted, actor.id));
     return plan;
   });
 }

@@ -26,6 +26,13 @@ function createNotification(
     addModerator: { type: 'memberAdded', ...toMembers },
     addAdmin: { type: 'adminAssigned', ...toNewAdmins },
     promote: { type: 'adminAssigned', ...toNewAdmins },
+    transferAdminRole: { type: 'adminAssigned', ...toNewAdmins },
+    assignModerator: {
+      type: 'moderatorAssigned',
+      ...fields,
+      audience: { ...toModerators.audience, memberIds },
+    },
+    appointAdmin: { type: 'adminAppointed', ...fields, audience: { type: 'group', groupId } },
     assignFirstAdmin: { type: 'firstAdminAssigned', ...toNewAdmins },
     assignSuccessor: { type: 'successorAssigned', ...toNewAdmins },
   };

@@ -3,6 +3,7 @@ import {
   collections,
   groupMembershipSchema,
   hasGroupRole,
+  MAX_MEMBER_COUNT,
   type GroupMembership,
 } from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
@@ -32,6 +33,25 @@ export async function hasOtherMember(
 ): Promise<boolean> {
   const { docs } = await transaction.get(queryMemberships(context, groupId, 'active').limit(2));
   return docs.some((membership) => membership.get('memberId') !== memberId);
+}
+
+/** Lists the moderators of `groupId`, then its ordinary members, each longest-standing first. */
+export async function readAdminCandidateIds(
+  context: FunctionsContext,
+  groupId: string,
+): Promise<string[]> {
+  const results = await Promise.all(
+    ['moderator', 'member'].map((role) =>
+      queryMemberships(context, groupId, 'active')
+        .where('role', '==', role)
+        .orderBy('joinedAt')
+        .limit(MAX_MEMBER_COUNT)
+        .get(),
+    ),
+  );
+  return results
+    .flatMap(({ docs }) => parseDocuments(docs, groupMembershipSchema))
+    .map(({ memberId }) => memberId);
 }
 
 interface CandidateFilter {

@@ -1,6 +1,7 @@
 import {
   collections,
   groupMembershipSchema,
+  isGroupArchived,
   MAX_BULK_MEMBER_COUNT,
   type MembershipAction,
 } from '@clubroom/domain';
@@ -18,7 +19,8 @@ async function resolveRequestBatch(
   scope: GroupTransaction,
 ): Promise<number> {
   const { id, visibility } = scope.group;
-  if (visibility === 'request') return 0;
+  const isArchived = isGroupArchived(scope.group);
+  if (visibility === 'request' && !isArchived) return 0;
   const planAction = (action: MembershipAction, requests: { memberId: string }[]) =>
     planMembershipChanges(
       context,
@@ -29,7 +31,7 @@ async function resolveRequestBatch(
     .limit(MAX_BULK_MEMBER_COUNT)
     .get();
   const { accepted, rejected } = await planAction(
-    visibility === 'public' ? 'approve' : 'decline',
+    visibility === 'public' && !isArchived ? 'approve' : 'decline',
     parseDocuments(docs, groupMembershipSchema),
   );
   const changes = [...accepted, ...(await planAction('decline', rejected)).accepted];
@@ -38,8 +40,8 @@ async function resolveRequestBatch(
 }
 
 /**
- * Approves the requests of a public group. Declines those of a hidden group, and of applicants who
- * cannot join. Each batch follows the visibility that it reads. Idempotent.
+ * Approves the requests of a public group. Declines those of a hidden or archived group, and of
+ * applicants who cannot join. Each batch follows the visibility that it reads. Idempotent.
  */
 export async function resolvePendingRequests(
   context: FunctionsContext,

@@ -32,6 +32,9 @@ export interface AcceptedChange extends MembershipChange {
   from: MembershipState;
   to: MembershipState;
   auditAction: AuditAction;
+  membership: GroupMembership | null;
+  /** Replaces the title of an admin or a moderator. */
+  title?: string;
   account: Account | null;
 }
 
@@ -48,6 +51,7 @@ interface ChangeTarget extends MembershipChange {
 
 /** Actions that add a member to a group without a join request. */
 const BLOCKABLE_ACTIONS: MembershipAction[] = ['add', 'assignFirstAdmin'];
+const ACTIONS_REQUIRING_MEMBERSHIP: MembershipAction[] = ['transferAdminRole', 'appointAdmin'];
 const ACTIONS_REJECTED_BY_BAN: MembershipAction[] = ['join', 'acceptInvitation', 'request', 'add'];
 
 async function readTargets(
@@ -111,6 +115,10 @@ export async function planMembershipChanges(
     const from = getMembershipState(target.membership);
     if (from === 'banned' && ACTIONS_REJECTED_BY_BAN.includes(action)) {
       plan.rejected.push({ memberId, code: 'banned_from_group' });
+      continue;
+    }
+    if (!isActiveMembershipState(from) && ACTIONS_REQUIRING_MEMBERSHIP.includes(action)) {
+      plan.rejected.push({ memberId, code: 'group_member_unavailable' });
       continue;
     }
     const transition = getMembershipTransition(from, action);

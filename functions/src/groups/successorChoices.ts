@@ -3,9 +3,8 @@ import {
   canSeeGroup,
   collections,
   DomainError,
-  groupMembershipSchema,
   groupSchema,
-  MAX_MEMBER_COUNT,
+  isActiveMembershipState,
   type Account,
   type Group,
   type SuccessorChoice,
@@ -17,7 +16,7 @@ import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { GroupTransaction } from './groupTransaction';
-import { findActiveMemberId, queryMemberships } from './membershipQueries';
+import { findActiveMemberId, readAdminCandidateIds } from './membershipQueries';
 import { planMembershipChanges, type AcceptedChange } from './planMembershipChanges';
 
 interface Suspension {
@@ -78,12 +77,7 @@ export const listRequiredSuccessions: CallableHandler<'listRequiredSuccessions'>
   );
   return Promise.all(
     groups.map(async ({ id: groupId, name: groupName }) => {
-      const { docs } = await queryMemberships(context, groupId, 'active')
-        .where('role', '==', 'member')
-        .orderBy('joinedAt')
-        .limit(MAX_MEMBER_COUNT)
-        .get();
-      const memberIds = parseDocuments(docs, groupMembershipSchema).map(({ memberId }) => memberId);
+      const memberIds = await readAdminCandidateIds(context, groupId);
       return { groupId, groupName, candidateIds: difference(memberIds, suspendedIds) };
     }),
   );
@@ -108,7 +102,8 @@ export async function planSuccessorChoices(
     const { accepted: changes } = await planMembershipChanges(context, scope, [
       { memberId, action: 'assignSuccessor' },
     ]);
-    if (changes[0]?.from !== 'member' || accounts.some(({ id }) => id === memberId)) {
+    const isMember = isActiveMembershipState(changes[0]?.from ?? 'none');
+    if (!isMember || accounts.some(({ id }) => id === memberId)) {
       throw new DomainError(
         'group_member_unavailable',
         `groupId=${group.id}, memberId=${memberId}`,

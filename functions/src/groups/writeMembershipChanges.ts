@@ -73,7 +73,7 @@ async function readDeviceTokens(
 function writeMembership(
   { firestore }: FunctionsContext,
   { transaction, group }: GroupTransaction,
-  { memberId, from, to, application, declineReason }: AcceptedChange,
+  { memberId, from, to, title, application, declineReason }: AcceptedChange,
 ): void {
   const reference = firestore.doc(collections.groupMemberships.getDocumentPath(group.id, memberId));
   const role = isActiveMembershipState(to) ? to : 'member';
@@ -82,7 +82,8 @@ function writeMembership(
   } else if (isActiveMembershipState(from) && isActiveMembershipState(to)) {
     transaction.update(reference, {
       role,
-      ...(role === 'member' && { title: FieldValue.delete() }),
+      ...(title && { title }),
+      ...(role === 'member' && { title: null }),
     });
   } else {
     const request = to === 'pending' ? application : undefined;

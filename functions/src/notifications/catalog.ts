@@ -287,6 +287,13 @@ export const notificationCatalog: {
   adminAssigned: defineGroupActivity(
     ({ actorName }) => `${actorName} made you an admin of this group.`,
   ),
+  moderatorAssigned: defineGroupActivity(
+    ({ actorName }) => `${actorName} made you a moderator of this group.`,
+  ),
+  adminAppointed: {
+    ...defineGroupActivity(() => 'The organization has appointed a new admin for this group.'),
+    ignoresBlocks: true,
+  },
   firstAdminAssigned: defineGroupActivity(
     ({ actorName }) => `${actorName} made you an admin of this new group.`,
   ),

@@ -1,52 +1,57 @@
-import { isGroupAdmin, isGroupMember, type Group } from '@clubroom/domain';
+import { getGroupRole, hasGroupRole, type Group, type GroupRole } from '@clubroom/domain';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useLastDefined } from '../../hooks/useLastDefined';
 import { selectSession } from '../../reducers/session.reducer';
 import { showToast } from '../../utils/toast';
 import { AsyncContent } from '../common/AsyncContent';
 import { Screen } from '../common/Screen';
 import { Skeleton } from '../common/Skeleton';
 
-/** Returns true while the member is an admin of `groupId`, and closes the screen otherwise. */
-function useGroupAdminGuard(groupId: string): boolean {
+/** Returns true while the member has `requiredRole`, and closes the screen otherwise. */
+function useGroupRoleGuard(groupId: string, requiredRole: GroupRole): boolean {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const account = useAccount();
-  const isAdmin = isGroupAdmin(account, groupId);
-  const isMember = isGroupMember(account, groupId);
+  const hasRole = hasGroupRole(account, groupId, requiredRole);
+  const role = getGroupRole(account, groupId);
+  const formerRole = useLastDefined(hasRole ? role : undefined);
+  const isMember = role !== undefined;
   // A push can open the screen at launch, while the cached account still lacks a new role.
   const isAccountStale = useAppSelector((state) => selectSession(state).account?.isStale ?? true);
 
   useEffect(() => {
-    if (isAdmin || isAccountStale) return;
-    if (isMember) showToast(t('groups.departure.stepDown.done'));
+    if (hasRole || isAccountStale) return;
+    if (isMember) showToast(t('groups.departure.stepDown.done', { context: formerRole }));
     navigation.goBack();
-  }, [isAdmin, isAccountStale, isMember, navigation, t]);
+  }, [formerRole, hasRole, isAccountStale, isMember, navigation, t]);
 
-  return isAdmin;
+  return hasRole;
 }
 
 interface GroupAdminScreenProps {
   groupId: string;
   title: string;
+  requiredRole?: GroupRole;
   children: (group: Group) => ReactNode;
 }
 
-/** A screen for the admins of `groupId`. It closes when the member stops being one. */
+/** A screen for those who run `groupId`. It closes when the member loses `requiredRole`. */
 export function GroupAdminScreen({
   groupId,
   title,
+  requiredRole = 'admin',
   children,
 }: GroupAdminScreenProps): ReactElement {
   const group = useGroup(groupId);
-  const isAdmin = useGroupAdminGuard(groupId);
+  const hasRole = useGroupRoleGuard(groupId, requiredRole);
   return (
     <Screen title={title} subtitle={group.value?.name} background="surface">
-      {isAdmin ? <AsyncContent result={group}>{children}</AsyncContent> : <Skeleton />}
+      {hasRole ? <AsyncContent result={group}>{children}</AsyncContent> : <Skeleton />}
     </Screen>
   );
 }

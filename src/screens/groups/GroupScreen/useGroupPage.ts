@@ -1,4 +1,4 @@
-import { canReadGroupPosts, isGroupAdmin, isGroupMember, type Group } from '@clubroom/domain';
+import { canReadGroupPosts, canModerateGroup, isGroupMember, type Group } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +53,7 @@ export function useGroupPage(group: Group): GroupPageState {
   };
   const roleShortcuts = {
     ...(isMember && { chat }),
-    ...(isGroupAdmin(account, groupId) && { settings }),
+    ...(canModerateGroup(account, groupId) && { settings }),
   };
   const shortcuts = isCompactHeight ? {} : roleShortcuts;
   const headerActions = compact<IconAction | false>([

@@ -33,7 +33,7 @@ export function GroupSettingsScreen({
   }));
 
   return (
-    <GroupAdminScreen groupId={groupId} title={t('groups.settings.title')}>
+    <GroupAdminScreen groupId={groupId} requiredRole="moderator" title={t('groups.settings.title')}>
       {(group) => (
         <>
           <TopTabs
