@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { requireAdminRole } from '../components/admin/requireAdminRole';
 import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
 import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
+import { DefaultGroupsScreen } from '../screens/admin/DefaultGroupsScreen/DefaultGroupsScreen';
 import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
 import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
@@ -191,6 +192,7 @@ export const routeDefinitions = {
     pane: 'detail',
     isTabBarHidden: true,
   },
+  DefaultGroups: { component: requireAdminRole(DefaultGroupsScreen), pane: 'detail' },
   ProfileFields: { component: requireAdminRole(ProfileFieldsScreen), pane: 'detail' },
   ProfileFieldForm: { ...FORM, component: requireAdminRole(ProfileFieldFormScreen) },
   MemberValues: { ...FORM, component: requireAdminRole(MemberValuesScreen) },

@@ -16,7 +16,12 @@ export const MAX_IMPORT_GROUP_COUNT = MAX_GROUPS_PER_MEMBER;
 export const ASSIGNMENT_ERROR_CODES = ['too_many_import_groups', 'profile_exists'] as const;
 
 const roleSchema = groupMembershipSchema.shape.role;
-const groupSummarySchema = groupSchema.pick({ id: true, name: true, visibility: true });
+const groupSummarySchema = groupSchema.pick({
+  id: true,
+  name: true,
+  visibility: true,
+  cover: true,
+});
 
 const groupAssignmentSchema = z.object({
   role: roleSchema,

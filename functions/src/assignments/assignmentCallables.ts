@@ -33,12 +33,12 @@ function toAssignableGroup(
   caller: Account,
   group: GroupTransaction['group'],
 ): AssignableGroup | null {
-  const { id, name, visibility, isDefault = false } = group;
+  const { id, name, visibility, cover, isDefault = false } = group;
   const roles = groupMembershipSchema.shape.role.options.filter((role) =>
     canAssignGroupRole(caller, group, role),
   );
   return canSeeGroup(caller, group) && roles.length > 0
-    ? { id, name, visibility, isDefault, roles }
+    ? { id, name, visibility, cover, isDefault, roles }
     : null;
 }
 

@@ -13,7 +13,7 @@ import {
   type ImportGroup,
   type ImportGroupOptions,
 } from '@clubroom/domain';
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { compact, pick, sortBy, uniqBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -37,8 +37,10 @@ function matchGroup(name: string, candidates: Group[], importer: Account): Impor
   ]).find((candidate) => canAssignGroupRole(importer, candidate, 'member'));
   const group = match ?? candidates.find((candidate) => canSeeGroup(importer, candidate));
   if (!group) return { name, status: 'new', existingGroup: null, rowNumbers: [] };
-  const { id, visibility } = group;
-  const existingGroup = { id, visibility, name: canSeeGroup(importer, group) ? group.name : name };
+  const existingGroup = {
+    ...pick(group, ['id', 'name', 'visibility', 'cover']),
+    ...(!canSeeGroup(importer, group) && { name, cover: null }),
+  };
   return { name, status: match ? 'matched' : 'unavailable', existingGroup, rowNumbers: [] };
 }
 

@@ -72,18 +72,18 @@ function ChoiceInput({ field, value, hint, error, onChange }: InputProps): React
 }
 
 /** A text, or tags. Suggestions outlast the focus, because a press on one blurs the input first. */
-function SuggestingInput({
+function TextValueInput({
   field,
   value,
+  labelsInUse = [],
   inputRef,
   onChange,
   onBlur,
   ...textFieldProps
-}: InputProps): ReactElement {
+}: InputProps & { labelsInUse?: string[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [wasFocused, setWasFocused] = useState(false);
-  const labelsInUse = useFieldValueCounts(field.id).map(({ label }) => label);
   const hasTags = field.type === 'tags';
   const tags = value.slice(0, -1);
   const text = value.at(-1) ?? '';
@@ -158,24 +158,33 @@ function SuggestingInput({
   );
 }
 
+function SuggestingInput(props: InputProps): ReactElement {
+  const labelsInUse = useFieldValueCounts(props.field.id).map(({ label }) => label);
+  return <TextValueInput {...props} labelsInUse={labelsInUse} />;
+}
+
 interface FieldValueInputProps<TValues extends FieldValues, TOutput> {
   /** Of a form whose `values` come from `toFormValues`. */
   control: Control<TValues, unknown, TOutput>;
   field: ProfileField;
   autoFocus?: boolean;
+  /** Suggestions are other members' values, which only an active account may read. */
+  hasSuggestions?: boolean;
 }
 
 export function FieldValueInput<TValues extends FieldValues, TOutput>({
   control,
   field,
   autoFocus,
+  hasSuggestions = true,
 }: FieldValueInputProps<TValues, TOutput>): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: `values.${field.id}` as FieldPath<TValues> });
-  const Input = field.type === 'choice' ? ChoiceInput : SuggestingInput;
+  const FreeTextInput = hasSuggestions ? SuggestingInput : TextValueInput;
+  const Input = field.type === 'choice' ? ChoiceInput : FreeTextInput;
 
   function translateError(code: string | undefined): string {
     if (code !== 'too_long')

@@ -3,7 +3,6 @@ import {
   contactsFormSchema,
   createValuesFormSchema,
   getValueChanges,
-  NO_CONTACT_DETAILS,
   parseJoinYear,
   profileFormSchema,
   toFormValues,
@@ -29,9 +28,6 @@ export interface ProfileDetails {
 
 type DetailInputs = Omit<ProfileDetails, 'fields'>;
 
-/** Profile setup asks for none of them. */
-const NO_DETAILS: ProfileDetails = { fields: [], values: {}, contacts: NO_CONTACT_DETAILS };
-
 export interface ProfileForm {
   control: Control<ProfileFormValues & DetailInputs, unknown, ProfileFormOutput & DetailInputs>;
   isDirty: boolean;
@@ -46,7 +42,8 @@ export interface ProfileForm {
 
 export function useProfileForm(
   storedProfile: ProfileFormValues,
-  { fields, ...stored } = NO_DETAILS,
+  { fields, ...stored }: ProfileDetails,
+  confirmSave?: (profile: ProfileFormOutput, values: FieldValues) => Promise<boolean> | boolean,
 ): ProfileForm {
   const [saveProfile, { isLoading, isSuccess }] = membersApi.useSaveProfileMutation();
   const [isPhotoPending, setIsPhotoPending] = useState(false);
@@ -63,10 +60,13 @@ export function useProfileForm(
     mode: 'onTouched',
     save: async ({ values, contacts, ...profile }, formBaseline) => {
       const { values: baselineValues, contacts: baselineContacts, ...baseline } = formBaseline;
+      if (confirmSave && !(await confirmSave(profile, values))) return null;
+      // Profile setup starts from imported values, which the profile does not hold yet.
+      const isSetup = !storedProfile.hasAcceptedTerms;
       await saveProfile({
         ...profile,
         baseline: { ...baseline, joinYear: parseJoinYear(baseline.joinYear) },
-        valueChanges: getValueChanges(values, baselineValues),
+        valueChanges: getValueChanges(values, isSetup ? {} : baselineValues),
         contactChanges: pickBy(contacts, (value, kind) => value !== baselineContacts[kind]),
       }).unwrap();
       return { ...toProfileFormValues(profile), values: toFormValues(fields, values), contacts };

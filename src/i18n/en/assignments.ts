@@ -35,7 +35,7 @@ export const assignments = {
   setup: {
     prefilled: 'We filled these in from the member list. Change or clear whatever you like.',
     title: 'What other members will see',
-    groups: 'Your groups',
+    groups: 'You will join {{names}}.',
     publish: 'Publish profile',
   },
   errors: {

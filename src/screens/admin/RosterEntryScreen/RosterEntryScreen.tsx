@@ -10,6 +10,7 @@ import { AccessSection } from './AccessSection';
 import { BadgeSection } from './BadgeSection';
 import { EntryDetails } from './EntryDetails';
 import { FieldSection } from './FieldSection';
+import { GroupSection } from './GroupSection';
 import { useRosterPerson } from './useRosterPerson';
 
 export function RosterEntryScreen({
@@ -38,6 +39,7 @@ export function RosterEntryScreen({
         {(person) => (
           <FormScrollView>
             <EntryDetails person={person} />
+            {!person.profile && <GroupSection entryId={person.id} />}
             {person.profile && <FieldSection profile={person.profile} />}
             {person.profile && <BadgeSection profile={person.profile} />}
             <AccessSection person={person} />

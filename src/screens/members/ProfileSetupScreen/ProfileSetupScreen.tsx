@@ -1,4 +1,3 @@
-import { parseRosterDate, type ProfileFormValues } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,9 +8,10 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { Button } from '../../../components/common/Button';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { InlineError } from '../../../components/common/InlineError';
+import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { ProfileFields } from '../../../components/members/ProfileFields';
-import { useProfileForm } from '../../../hooks/members/useProfileForm';
+import { FieldValueInput } from '../../../components/profiles/FieldValueInput';
 import { toAsyncResult } from '../../../hooks/toAsyncResult';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -19,17 +19,10 @@ import { useBrand } from '../../../hooks/useBrand';
 import { signOut } from '../../../store/signOut';
 import { useStyles } from './styles';
 import { TermsField } from './TermsField';
+import { useSetupForm } from './useSetupForm';
 
 /** In a shorter window, a fixed footer would leave too little height for the fields. */
 const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
-
-const EMPTY_PROFILE: ProfileFormValues = {
-  displayName: '',
-  photoUrl: null,
-  bio: '',
-  joinYear: '',
-  hasAcceptedTerms: false,
-};
 
 /** Returns a function that signs out, and asks first if the form `isDirty`. */
 function useSetupSignOut(isDirty: boolean): () => Promise<void> {
@@ -57,7 +50,7 @@ export function ProfileSetupScreen(): ReactElement {
   const { height, fontScale } = useWindowDimensions();
   const organizationName = useBrand().name;
   const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
-  const form = useProfileForm({ ...EMPTY_PROFILE, displayName: defaults.value?.name ?? '' });
+  const { form, prefilledFields, rosterJoinedAt } = useSetupForm(defaults.value);
   const confirmSignOut = useSetupSignOut(form.isDirty);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isFooterFixed = !isKeyboardVisible && height / fontScale >= MIN_FIXED_FOOTER_WINDOW_HEIGHT;
@@ -91,15 +84,31 @@ export function ProfileSetupScreen(): ReactElement {
       footer={isFooterFixed && defaults.value && <View style={styles.footer}>{footer}</View>}
     >
       <AsyncContent result={defaults}>
-        {({ memberSince }) => (
+        {({ prefill }) => (
           <FormScrollView>
             <AppText variant="small" color="textSecondary" isCentered>
               {t('members.setup.introduction')}
             </AppText>
-            <ProfileFields
-              form={form}
-              rosterJoinedAt={memberSince === null ? null : parseRosterDate(memberSince)}
-            />
+            <ProfileFields form={form} rosterJoinedAt={rosterJoinedAt} />
+            {prefilledFields.length > 0 && (
+              <AppText variant="small" color="textSecondary">
+                {t('assignments.setup.prefilled')}
+              </AppText>
+            )}
+            {prefilledFields.map((field) => (
+              <FieldValueInput
+                key={field.id}
+                control={form.control}
+                field={field}
+                hasSuggestions={false}
+              />
+            ))}
+            {!!prefill?.groupNames.length && (
+              <Notice
+                icon="people-outline"
+                message={t('assignments.setup.groups', { names: prefill.groupNames.join(', ') })}
+              />
+            )}
             {!isFooterFixed && footer}
           </FormScrollView>
         )}

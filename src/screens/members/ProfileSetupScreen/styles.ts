@@ -3,6 +3,19 @@ import { createStyles } from '../../../theme';
 export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   checkboxLabel: { flex: 1 },
+  previewHeader: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
+  previewField: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: borderWidths.thin,
+    borderColor: colors.border,
+  },
+  previewText: { maxWidth: '100%' },
   footer: {
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.lg,
