@@ -14,6 +14,7 @@ export interface SamplePost extends SampleContent {
   group: keyof typeof SAMPLE_GROUPS | null;
   ageHours: number;
   isEdited?: boolean;
+  isPinned?: boolean;
   comments?: SampleContent[];
 }
 
@@ -114,5 +115,28 @@ export const SAMPLE_POSTS: SamplePost[] = [
     author: 'organizationAdmin',
     ageHours: 240,
     text: 'Welcome to Clubroom! Add a photo to your profile, join a group or two, and say hello to someone new.',
+  },
+  {
+    group: 'bookCircle',
+    author: 'member',
+    ageHours: 430,
+    text: 'My notes from the last evening, for those who missed it.',
+    attachments: [{ pdf: 'Discussion notes' }],
+  },
+  {
+    group: 'bookCircle',
+    author: 'groupAdmin',
+    ageHours: 900,
+    isPinned: true,
+    text: 'Start here: our books and dates\n\nWe meet on the last Thursday. The list says who hosts each evening.',
+    attachments: [{ pdf: 'Reading list' }, { pdf: 'Hosting rota' }],
+  },
+  {
+    group: 'trailRunners',
+    author: 0,
+    ageHours: 1400,
+    isPinned: true,
+    text: 'Start here: routes and safety\n\nBring water and a light, and tell the back marker if you turn round early.',
+    attachments: [{ pdf: 'Routes' }],
   },
 ];

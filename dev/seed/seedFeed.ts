@@ -52,6 +52,8 @@ async function createThread(
     isPublicPreviewEnabled: groupId === null,
     commentCount: comments.length,
     editedAt: sample.isEdited ? createdAt : null,
+    // A group's first member is its admin.
+    ...(sample.isPinned && { pinnedAt: createdAt, pinnedBy: memberIds[0] }),
   };
   return [post, ...comments.map((comment) => ({ ...comment, postId: post.id }))];
 }

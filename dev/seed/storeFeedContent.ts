@@ -1,4 +1,4 @@
-import type { Comment, Post } from '@clubroom/domain';
+import { listSharedKinds, type Comment, type Post } from '@clubroom/domain';
 import { mapValues, pick } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
@@ -11,7 +11,13 @@ export function storeFeedContent(items: readonly (Post | Comment)[]): Promise<vo
       const timestamps = mapValues(times, (epochMs) =>
         epochMs === null ? null : toTimestamp(epochMs),
       );
-      return [`${'postId' in fields ? 'comments' : 'posts'}/${id}`, { ...fields, ...timestamps }];
+      if ('postId' in fields) return [`comments/${id}`, { ...fields, ...timestamps }];
+      const sharedKinds = listSharedKinds(fields);
+      const derivedFields = {
+        ...(sharedKinds.length > 0 && { sharedKinds }),
+        ...(fields.pinnedAt !== undefined && { pinnedAt: toTimestamp(fields.pinnedAt) }),
+      };
+      return [`posts/${id}`, { ...fields, ...timestamps, ...derivedFields }];
     }),
   );
 }

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
-import { createCallableMutation } from './core/createRequest';
+import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import type { Grant } from './core/grants';
 
@@ -65,6 +65,13 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
 
     getLargestGroups: build.query(
       createVisibleGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT),
+    ),
+
+    /** `memberCount` is only part of the cache key. */
+    getGroupStatistics: build.query(
+      createRequest((services, { groupId }: { groupId: string; memberCount: number }) =>
+        callFunction(services, 'getGroupStatistics', { groupId }),
+      ),
     ),
 
     createGroup: build.mutation(createCallableMutation('createGroup')),

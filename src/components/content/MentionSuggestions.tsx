@@ -1,15 +1,22 @@
-import type { Group } from '@clubroom/domain';
+import {
+  EVERYONE_MENTION_ID,
+  isGroupAdmin,
+  normalizeSearchText,
+  type Group,
+} from '@clubroom/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useBlockedMemberIds } from '../../hooks/chats/useBlockedMemberIds';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useGroupMemberList } from '../../hooks/groups/useGroupMemberList';
 import { useMemberSearch } from '../../hooks/members/useMemberSearch';
-import { useMemberId } from '../../hooks/useAccount';
+import { useAccount, useMemberId } from '../../hooks/useAccount';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { createStyles } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { MemberName } from '../members/MemberName';
 
@@ -22,18 +29,43 @@ interface SuggestionProps {
   onSelect: (memberId: string) => void;
 }
 
+function EveryoneSuggestion({ onSelect }: Pick<SuggestionProps, 'onSelect'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <AppPressable
+      aria-label={t('messages.mentions.mention', { name: t('messages.mentions.everyone') })}
+      accessibilityHint={t('messages.mentions.everyoneHint')}
+      feedback="highlight"
+      onPress={() => onSelect(EVERYONE_MENTION_ID)}
+      style={styles.row}
+    >
+      <View style={styles.icon}>
+        <Icon name="megaphone" size="md" color="primaryText" />
+      </View>
+      <AppText weight="semibold">{t('messages.mentions.everyoneLabel')}</AppText>
+      <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.hint}>
+        {t('messages.mentions.everyoneHint')}
+      </AppText>
+    </AppPressable>
+  );
+}
+
 /** Beside a landscape keyboard there is room for one line, so the list is horizontal there. */
 function SuggestionList({
   memberIds,
+  canMentionEveryone,
   query,
   onSelect,
-}: SuggestionProps & { memberIds: readonly string[] }): ReactNode {
+}: SuggestionProps & { memberIds: readonly string[]; canMentionEveryone?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompactHeight = useIsCompactHeight();
   const excludedIds = [useMemberId(), ...useBlockedMemberIds()];
   const members = useMemberSearch(query, { memberIds, excludedIds });
-  if (members.length === 0) return null;
+  const isEveryoneMatch =
+    canMentionEveryone && t('messages.mentions.everyone').startsWith(normalizeSearchText(query));
+  if (members.length === 0 && !isEveryoneMatch) return null;
   return (
     <ScrollView
       role="group"
@@ -42,6 +74,7 @@ function SuggestionList({
       keyboardShouldPersistTaps="always"
       style={styles.list}
     >
+      {isEveryoneMatch && <EveryoneSuggestion onSelect={onSelect} />}
       {members.slice(0, MAX_SUGGESTION_COUNT).map(({ id, displayName }) => (
         <AppPressable
           key={id}
@@ -61,7 +94,8 @@ function SuggestionList({
 function GroupSuggestions({ group, ...props }: SuggestionProps & { group: Group }): ReactElement {
   const items = useGroupMemberList(group, props.query, false).value ?? [];
   const memberIds = items.flatMap((item) => (typeof item === 'string' ? [] : item.memberId));
-  return <SuggestionList memberIds={memberIds} {...props} />;
+  const isAdmin = isGroupAdmin(useAccount(), group.id);
+  return <SuggestionList memberIds={memberIds} canMentionEveryone={isAdmin} {...props} />;
 }
 
 interface MentionSuggestionsProps extends SuggestionProps {
@@ -75,7 +109,7 @@ export function MentionSuggestions({ audience, ...props }: MentionSuggestionsPro
   return group && <GroupSuggestions group={group} {...props} />;
 }
 
-const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
+const useStyles = createStyles(({ avatarSizes, borderWidths, colors, sizes, spacing }) => ({
   list: {
     flexGrow: 0,
     maxHeight: sizes.touchTarget * VISIBLE_ROW_COUNT,
@@ -88,4 +122,6 @@ const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  icon: { alignItems: 'center', width: avatarSizes.xs },
+  hint: { flexShrink: 1 },
 }));

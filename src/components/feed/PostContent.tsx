@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SheetAction } from '../../context/DialogContext';
 import { useContentMenu } from '../../hooks/feed/useContentMenu';
+import { usePostPinAction } from '../../hooks/feed/usePostPinAction';
 import { usePostSharing } from '../../hooks/feed/usePostSharing';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -37,6 +38,7 @@ export function PostContent({
   const account = useAccount();
   const navigation = useAppNavigation();
   const { isLinkPublic, sharePost, disablePublicPreview } = usePostSharing(post, group);
+  const pinAction = usePostPinAction(post, group);
 
   const menuActions = compact<SheetAction | false>([
     canEditPost(account, post) && {
@@ -52,6 +54,7 @@ export function PostContent({
         requiresConnection: true,
         onPress: disablePublicPreview,
       },
+    pinAction,
     !!group && {
       label: t('feed.openGroup', { groupName: group.name }),
       icon: 'people-outline',

@@ -6,5 +6,15 @@ export const groupOverview = {
   oldestRequest_other: 'Waiting for up to {{count}} days',
   noTasks: 'Nothing is waiting',
   noTasksHint: 'Requests and reports appear here.',
+  statistics: 'Last {{weekCount}} weeks',
+  figures: {
+    members_one: 'member',
+    members_other: 'members',
+    joins: 'of them new',
+    content_one: 'post or message',
+    content_other: 'posts and messages',
+  },
+  charts: { joinCounts: 'New members by week', contentCounts: 'Activity by week' },
+  chartLabel: '{{title}}, oldest first: {{counts}}',
   settings: 'How this group works',
 } as const;

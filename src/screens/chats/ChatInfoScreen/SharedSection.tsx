@@ -3,11 +3,11 @@ import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SharedMediaTile } from '../../../components/chats/SharedMediaTile';
 import { CardSection } from '../../../components/common/CardSection';
 import { ListRow } from '../../../components/common/ListRow';
+import { SharedMediaTile } from '../../../components/content/shared/SharedMediaTile';
 import { SHARED_KIND_ICONS } from '../../../constants/sharedKindIcons';
-import { useSharedItems } from '../../../hooks/chats/useSharedItems';
+import { useSharedItems } from '../../../hooks/content/useSharedItems';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStyles } from './styles';
 
@@ -17,7 +17,7 @@ export function SharedSection({ channelId }: { channelId: string }): ReactElemen
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { items } = useSharedItems(channelId, 'media');
+  const { items } = useSharedItems({ channelId }, 'media');
   return (
     <CardSection title={t('chatInfo.shared.title')} isPadded={false}>
       {items.length > 0 && (

@@ -2,12 +2,12 @@ import { SHARED_KINDS, type SharedKind } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ParticipantScreen } from '../../../components/chats/ParticipantScreen';
+import { EmptyState } from '../../../components/common/EmptyState';
 import { TopTabs } from '../../../components/common/TopTabs';
+import { SharedContentList } from '../../../components/content/shared/SharedContentList';
+import { SHARED_KIND_ICONS } from '../../../constants/sharedKindIcons';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import type { ScreenProps } from '../../../types/navigation';
-import { FileList, LinkList, MediaGrid } from './SharedLists';
-
-const LIST_COMPONENTS = { media: MediaGrid, file: FileList, link: LinkList };
 
 export function SharedContentScreen({
   route,
@@ -16,7 +16,6 @@ export function SharedContentScreen({
   const { t } = useTranslation();
   const channelTitle = useChannelTitle(channelId);
   const [kind, setKind] = useState(route.params.kind);
-  const ListComponent = LIST_COMPONENTS[kind];
   return (
     <ParticipantScreen
       channelId={channelId}
@@ -29,7 +28,17 @@ export function SharedContentScreen({
         selectedKey={kind}
         onSelect={setKind}
       />
-      <ListComponent channelId={channelId} />
+      <SharedContentList
+        scope={{ channelId }}
+        kind={kind}
+        empty={
+          <EmptyState
+            icon={SHARED_KIND_ICONS[kind]}
+            title={t(`chatInfo.shared.empty.${kind}`)}
+            message={t('chatInfo.shared.emptyMessage')}
+          />
+        }
+      />
     </ParticipantScreen>
   );
 }

@@ -19,8 +19,10 @@ import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { AboutTab } from './AboutTab';
+import { FileFilterBar, FilesTab, type FileFilter } from './FilesTab';
 import { GroupSummary } from './GroupSummary';
 import { JoinBar } from './JoinBar';
+import { PinnedPosts } from './PinnedPosts';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
 
@@ -62,6 +64,8 @@ function GroupPage({ group }: { group: Group }): ReactElement {
   const { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction } =
     useGroupPage(group);
   const [query, setQuery] = useState('');
+  const [fileFilter, setFileFilter] = useState<FileFilter>({ kind: 'file', query: '' });
+  const tabQuery = { posts: null, files: fileFilter.query, members: query, about: null }[tab];
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const pinned = hasTabs && (
     <>
@@ -70,6 +74,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
         selectedKey={tab}
         onSelect={selectTab}
       />
+      {tab === 'files' && <FileFilterBar filter={fileFilter} onChange={setFileFilter} />}
       {tab === 'members' && (
         <SearchField
           label={t('groups.members.search', { count: group.memberCount })}
@@ -92,14 +97,23 @@ function GroupPage({ group }: { group: Group }): ReactElement {
         ),
         collapsedActions: compact([shortcuts.chat, shortcuts.settings]),
         pinned,
-        isCollapseForced: tab === 'members' && (isKeyboardVisible || query !== ''),
+        isCollapseForced: tabQuery !== null && (isKeyboardVisible || tabQuery !== ''),
       }}
-      background={tab === 'members' ? 'surface' : 'background'}
+      background={tabQuery === null ? 'background' : 'surface'}
       footer={!isMember && <JoinBar group={group} />}
     >
       {tab === 'posts' && (
-        <PostList groupId={group.id} header={isMember && <GroupNotices group={group} />} />
+        <PostList
+          groupId={group.id}
+          header={
+            <>
+              {isMember && <GroupNotices group={group} />}
+              <PinnedPosts groupId={group.id} />
+            </>
+          }
+        />
       )}
+      {tab === 'files' && <FilesTab groupId={group.id} {...fileFilter} />}
       {tab === 'members' && <GroupMemberResults group={group} query={query} />}
       {tab === 'about' && <AboutTab group={group} />}
     </Screen>

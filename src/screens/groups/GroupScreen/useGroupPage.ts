@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../../components/common/IconButton';
 import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
+import { useMarkPostsRead } from '../../../hooks/groups/useLatestPost';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 
-export const GROUP_PAGE_TABS = ['posts', 'members', 'about'] as const;
+export const GROUP_PAGE_TABS = ['posts', 'files', 'members', 'about'] as const;
 
 type GroupPageTab = (typeof GROUP_PAGE_TABS)[number];
 
@@ -40,6 +41,7 @@ export function useGroupPage(group: Group): GroupPageState {
   const isMember = isGroupMember(account, groupId);
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
+  useMarkPostsRead(groupId, tab === 'posts');
 
   const chat: IconAction = {
     icon: 'chatbubbles-outline',

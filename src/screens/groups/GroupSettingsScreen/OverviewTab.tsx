@@ -7,6 +7,7 @@ import { NavigationRow } from '../../../components/common/NavigationRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { PendingTasksCard } from './PendingTasksCard';
+import { StatisticsCard } from './StatisticsCard';
 
 export function OverviewTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
   return (
     <FormScrollView>
       <PendingTasksCard groupId={groupId} />
+      <StatisticsCard group={group} />
       {isAdmin && (
         <CardSection title={t('groups.overview.settings')} isPadded={false}>
           <NavigationRow

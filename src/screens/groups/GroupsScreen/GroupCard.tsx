@@ -1,4 +1,4 @@
-import { isGroupMember, type Group } from '@clubroom/domain';
+import { isGroupMember, type Group, type Post } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,13 +8,19 @@ import { Tag } from '../../../components/common/Tag';
 import { GroupCover } from '../../../components/groups/GroupCover';
 import { AvatarStack } from '../../../components/members/AvatarStack';
 import { HighlightedText } from '../../../components/search/HighlightedText';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import { useJoinOption } from '../../../hooks/groups/useJoinOption';
+import { useLatestPost } from '../../../hooks/groups/useLatestPost';
 import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
+import { hasProfile } from '../../../hooks/members/memberSummaries';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { getContentSummary } from '../../../utils/getContentSummary';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
+import { getShortName } from '../../../utils/members/getShortName';
 import { useStyles } from './styles';
 
 export function OwnRequestTag({ group }: { group: Group }): ReactElement | null {
@@ -33,12 +39,27 @@ function RequestTag({ group }: { group: Group }): ReactElement | null {
   return count > 0 ? <Tag label={t('groups.list.requestCount', { count })} tint="brand" /> : null;
 }
 
+function PostPreview({ post, isNew }: { post: Post; isNew: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const author = useMemberSummary(post.authorId);
+  const name = hasProfile(author) ? getShortName(author) : author.displayName;
+  const text = useDisplayText(getContentSummary(post));
+  return (
+    <AppText variant="small" color={isNew ? 'text' : 'textSecondary'} numberOfLines={1}>
+      {t('groups.list.latestPost', { name, text })}
+    </AppText>
+  );
+}
+
 /** Opens the group's page, and highlights the matches of `query`. */
 export function GroupCard({ group, query }: { group: Group; query: string }): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const memberIds = useRecentMemberIds(group);
   const isDescriptionShort = isGroupMember(useAccount(), group.id) && query === '';
+  const latestPost = useLatestPost(group.id);
+  const hasPreview = latestPost !== null && query === '';
   const params = { groupId: group.id };
   return (
     <Card
@@ -54,9 +75,13 @@ export function GroupCard({ group, query }: { group: Group; query: string }): Re
           <AppText weight="semibold" numberOfLines={1} style={styles.name}>
             <HighlightedText text={group.name} query={query} isFuzzy />
           </AppText>
-          <RequestTag group={group} />
+          <View style={styles.tags}>
+            {latestPost?.isNew && <Tag label={t('groups.list.newPosts')} tint="pink" />}
+            <RequestTag group={group} />
+          </View>
         </View>
-        {group.description !== '' && (
+        {hasPreview && <PostPreview {...latestPost} />}
+        {!hasPreview && group.description !== '' && (
           <AppText variant="small" color="textSecondary" numberOfLines={isDescriptionShort ? 1 : 2}>
             <HighlightedText text={group.description} query={query} />
           </AppText>

@@ -34,6 +34,7 @@ export const useStyles = createStyles(
       columnGap: spacing.sm,
     },
     name: { flexShrink: 1 },
+    tags: { alignItems: 'flex-end', gap: spacing.xxs },
     members: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,9 +1,10 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
+  fill: { flex: 1 },
   list: { paddingVertical: spacing.xs },
   spinner: { padding: spacing.lg },
-  grid: { flex: 1, paddingHorizontal: spacing.xs },
+  grid: { paddingHorizontal: spacing.xs },
   cell: { padding: spacing.xxs },
   fileItem: {
     gap: spacing.xs,
@@ -12,5 +13,4 @@ export const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   fileLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  file: { flex: 1 },
 }));

@@ -1,31 +1,30 @@
-import { collections, getDisplayKind, type Attachment } from '@clubroom/domain';
+import { getDisplayKind, type Attachment } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SharedItem } from '../../hooks/chats/useSharedItems';
-import { useMemberSummary } from '../../hooks/members/useMemberSummary';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { createStyles } from '../../theme';
-import { formatDate } from '../../utils/formatDate';
-import { AppPressable } from '../common/AppPressable';
-import { Icon } from '../common/Icon';
-import { MediaImage } from '../media/MediaImage';
+import type { SharedItem } from '../../../hooks/content/useSharedItems';
+import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { createStyles } from '../../../theme';
+import { formatDate } from '../../../utils/formatDate';
+import { AppPressable } from '../../common/AppPressable';
+import { Icon } from '../../common/Icon';
+import { MediaImage } from '../../media/MediaImage';
 
-/** A square of its parent's width that opens a photo or video of a message. */
+/** A square of its parent's width that opens a photo or video. */
 export function SharedMediaTile({
-  item: { message, content: attachment },
+  item: { source, authorId, documentPath, content: attachment },
 }: {
   item: SharedItem<Attachment>;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const name = useMemberSummary(message.senderId).displayName;
-  const documentPath = collections.messages.getDocumentPath(message.channelId, message.id);
+  const name = useMemberSummary(authorId).displayName;
   const isVideo = getDisplayKind(attachment) === 'video';
 
   function openViewer(): void {
-    const photos = message.attachments.filter((item) => getDisplayKind(item) === 'photo');
+    const photos = source.attachments.filter((item) => getDisplayKind(item) === 'photo');
     if (isVideo) navigation.navigate('VideoViewer', { attachment, documentPath });
     else
       navigation.navigate('PhotoViewer', {
@@ -39,7 +38,7 @@ export function SharedMediaTile({
     <AppPressable
       aria-label={t(isVideo ? 'chatInfo.shared.video' : 'chatInfo.shared.photo', {
         name,
-        date: formatDate(message.createdAt),
+        date: formatDate(source.createdAt),
       })}
       onPress={openViewer}
       style={styles.tile}

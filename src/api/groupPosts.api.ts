@@ -1,0 +1,81 @@
+import {
+  collections,
+  MAX_PINNED_POST_COUNT,
+  postSchema,
+  type Post,
+  type SharedKind,
+} from '@clubroom/domain';
+import { doc, limit, orderBy, query, setDoc, where } from 'firebase/firestore';
+import { baseApi } from './baseApi';
+import type { LiveEndpoint } from './core/createLiveEndpoint';
+import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
+import { createCallableMutation, createRequest } from './core/createRequest';
+import { createQuerySubscription } from './core/createSubscription';
+import { toTimestamp } from './core/documents';
+import { withTimeout } from './core/withTimeout';
+import { SHARED_PAGE_SIZE } from './messages.api';
+import type { MemberArgument, StoreServices } from './StoreServices';
+
+interface GroupArgument {
+  groupId: string;
+}
+
+/** Lists the `maxCount` undeleted posts of a group that have the latest `timeField`. */
+function createNewestPostsSubscription(
+  timeField: 'createdAt' | 'pinnedAt',
+  maxCount: number,
+): LiveEndpoint<Post[], GroupArgument> {
+  return createQuerySubscription({
+    schema: postSchema,
+    getPath: () => collections.posts.getPath(),
+    getQueries: (posts, { groupId }: GroupArgument) => [
+      query(
+        posts,
+        where('groupId', '==', groupId),
+        where('deletedAt', '==', null),
+        orderBy(timeField, 'desc'),
+        limit(maxCount),
+      ),
+    ],
+    getCacheKey: ({ groupId }) => `${groupId}/${timeField}`,
+  });
+}
+
+/** Like a chat's read cursor, it bypasses the outbox: a failure is nothing for the member to review. */
+function savePostsReadAt(
+  { firebase }: StoreServices,
+  { memberId, groupId, readAt }: MemberArgument & GroupArgument & { readAt: number },
+): Promise<void> {
+  const reference = doc(
+    firebase.firestore,
+    collections.chatPrefs.getDocumentPath(memberId, groupId),
+  );
+  const fields = { memberId, channelId: groupId, postsReadAt: toTimestamp(readAt) };
+  return withTimeout(setDoc(reference, fields, { merge: true }));
+}
+
+export const groupPostsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getLatestPost: build.query(createNewestPostsSubscription('createdAt', 1)),
+    getPinnedPosts: build.query(createNewestPostsSubscription('pinnedAt', MAX_PINNED_POST_COUNT)),
+
+    listSharedPosts: build.query(
+      createPaginatedList<Post, ListArgument & GroupArgument & { kind: SharedKind }>({
+        schema: postSchema,
+        pageSize: SHARED_PAGE_SIZE,
+        getPath: () => collections.posts.getPath(),
+        getQueries: (posts, { groupId, kind }) => [
+          query(
+            posts,
+            where('groupId', '==', groupId),
+            where('sharedKinds', 'array-contains', kind),
+          ),
+        ],
+        getCacheKey: ({ groupId, kind }) => `${groupId}/shared/${kind}`,
+      }),
+    ),
+
+    setPostPinned: build.mutation(createCallableMutation('setPostPinned')),
+    savePostsReadAt: build.mutation(createRequest(savePostsReadAt)),
+  }),
+});
