@@ -58,9 +58,9 @@ describe.each(PLATFORMS)('the %s bundle', (platform) => {
       await expectScreen(app, expectedTexts);
     });
 
-    it.each(linkCases)('renders $routeName from a launch link', async ({ url, expectedTexts }) => {
+    it.each(linkCases)('renders $routeName from a launch link', async ({ url, offlineTexts }) => {
       const app = launchApp(createDevice(platform, populatedDevice), { launchUrl: url });
-      await expectScreen(app, expectedTexts);
+      await expectScreen(app, offlineTexts);
     });
   });
 });

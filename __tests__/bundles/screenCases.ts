@@ -1,11 +1,12 @@
 import { transformSync } from 'esbuild';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import vm from 'node:vm';
 import { linkBaseUrl } from '../../config/production.sample.json';
 import { common } from '../../src/i18n/en/common';
 import type { RouteLayout } from '../../src/navigations/RouteLayout';
 import { TAB_DEFINITIONS } from '../../src/navigations/tabDefinitions';
-import { comment, event, group, message, otherMember, ownMember, post } from './backend/sampleData';
+import { comment, event, group, invitingGroup, message, otherMember, ownMember, post } from './backend/sampleData';
 import { createStub } from './runtime/createStub';
 
 /** By route name. Each tab and each route with a link needs an entry. */
@@ -16,11 +17,17 @@ const EXPECTED_TEXTS: Record<string, string[]> = {
   MemberProfile: [otherMember.displayName, otherMember.bio],
   Groups: [group.name, '2 members'],
   Group: ['2 members', post.text],
+  AcceptInvitation: [invitingGroup.name, ...invitingGroup.rules],
   Chats: [group.name, message.text],
   Conversation: [message.text, 'Agenda.pdf'],
   Events: [event.title],
   EventDetail: [event.title, event.description],
   OwnProfile: [ownMember.displayName, ownMember.bio],
+};
+
+/** Replaces `EXPECTED_TEXTS` offline, for a route that caches nothing. */
+const OFFLINE_TEXTS: Record<string, string[]> = {
+  AcceptInvitation: ['Connect to open this invitation'],
 };
 
 const LINK_PARAMETERS: Record<string, string> = {
@@ -30,6 +37,7 @@ const LINK_PARAMETERS: Record<string, string> = {
   memberId: otherMember.id,
   messageId: message.id,
   postId: post.id,
+  secret: randomUUID(),
 };
 
 /** Evaluates routes.ts with a stub for each import, because the screens do not load in Node. */
@@ -65,5 +73,6 @@ export const linkCases = Object.entries(readRouteLayouts()).flatMap(([routeName,
     routeName,
     url: `${linkBaseUrl}/${linkPath}`,
     expectedTexts: getExpectedTexts(routeName),
+    offlineTexts: OFFLINE_TEXTS[routeName] ?? getExpectedTexts(routeName),
   };
 });

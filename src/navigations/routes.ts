@@ -40,10 +40,13 @@ import { FeedScreen } from '../screens/feed/FeedScreen/FeedScreen';
 import { PostSelectionPrompt } from '../screens/feed/FeedScreen/PostSelectionPrompt';
 import { PostComposerScreen } from '../screens/feed/PostComposerScreen/PostComposerScreen';
 import { PostDetailScreen } from '../screens/feed/PostDetailScreen/PostDetailScreen';
+import { AcceptInvitationScreen } from '../screens/groups/AcceptInvitationScreen/AcceptInvitationScreen';
 import { AddGroupMembersScreen } from '../screens/groups/AddGroupMembersScreen/AddGroupMembersScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen/CreateGroupScreen';
+import { GroupAdmissionScreen } from '../screens/groups/GroupAdmissionScreen/GroupAdmissionScreen';
 import { GroupBansScreen } from '../screens/groups/GroupBansScreen/GroupBansScreen';
 import { GroupDetailsScreen } from '../screens/groups/GroupDetailsScreen/GroupDetailsScreen';
+import { GroupInvitationsScreen } from '../screens/groups/GroupInvitationsScreen/GroupInvitationsScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen/GroupScreen';
 import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen/GroupSettingsScreen';
 import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelectionPrompt';
@@ -122,6 +125,13 @@ export const routeDefinitions = {
   },
   GroupSettings: { component: GroupSettingsScreen, pane: 'detail' },
   GroupDetails: { component: GroupDetailsScreen, pane: 'detail' },
+  GroupAdmission: { ...FORM, component: GroupAdmissionScreen },
+  GroupInvitations: { component: GroupInvitationsScreen, pane: 'detail' },
+  AcceptInvitation: {
+    component: AcceptInvitationScreen,
+    pane: 'detail',
+    link: { path: 'invitations/:secret', tab: 'GroupsTab' },
+  },
   CreateGroup: { ...FORM, component: CreateGroupScreen },
   AddGroupMembers: { ...FORM, component: AddGroupMembersScreen },
   GroupBans: { component: GroupBansScreen, pane: 'detail' },

@@ -63,6 +63,11 @@ export function formatRelativeTime(epochMs: number, nowMs: number): string {
   return formatShortDate(epochMs, nowMs);
 }
 
+/** "2 days ago" or "in 6 days". */
+export function formatTimeDistance(epochMs: number, nowMs: number): string {
+  return moment(epochMs).from(nowMs);
+}
+
 /** "0:24". */
 export function formatDuration(durationMs: number): string {
   return moment.utc(durationMs).format('m:ss');

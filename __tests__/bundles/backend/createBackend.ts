@@ -2,7 +2,7 @@ import { PUBLIC_SETTINGS_PATH, type PublicSettings } from '@clubroom/domain';
 import { expo } from '../../../app.json';
 import type { RequestHandler } from '../runtime/Device';
 import { createFirestoreChannel } from './createFirestoreChannel';
-import { account, documentsByPath } from './sampleData';
+import { account, documentsByPath, invitingGroup } from './sampleData';
 
 const TOKEN_LIFETIME_SECONDS = 3600;
 
@@ -27,6 +27,7 @@ export function createBackend(): RequestHandler {
     '/requestSignInCode': { result: { hasCode: true } },
     '/verifySignInCode': { result: { token: 'custom-token' } },
     '/getMemberDetails': { result: { values: {}, groupIds: [] } },
+    '/previewGroupInvitation': { result: { group: invitingGroup } },
     '/registerDeviceToken': { result: null },
     '/createDownloadUrls': { result: { downloadUrls: {} } },
     '/accounts:signInWithCustomToken': {

@@ -26,6 +26,7 @@ export const otherMember = buildMember({
   joinedAt: createdAt,
 });
 export const group = buildGroup({ memberCount: 2 });
+export const invitingGroup = buildGroup({ name: 'Sailing', rules: ['Wear a life jacket.'] });
 export const event = buildEvent({ createdBy: ownMember.id });
 const authorId = otherMember.id;
 export const post = buildPost({

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@clubroom/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { dismissalsApi } from '../../../src/api/dismissals.api';
 import { membersApi } from '../../../src/api/members.api';
 import { NewMembersStrip } from '../../../src/screens/feed/FeedScreen/NewMembersStrip';
 import type { AppServices } from '../../../src/services/AppServices';
@@ -31,7 +32,7 @@ async function renderStrip(dismissedAt: number) {
   const { store } = renderWithProviders(<NewMembersStrip />, { account, services });
   await act(async () => {
     store.dispatch(buildLiveDataAction(membersApi.endpoints.getDirectory, directory));
-    await store.dispatch(membersApi.endpoints.getStripDismissal.initiate(account.id));
+    await store.dispatch(dismissalsApi.endpoints.getDismissal.initiate({ memberId: account.id, id: 'newMembers' }));
   });
   return durableStorage;
 }

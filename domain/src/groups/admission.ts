@@ -46,6 +46,7 @@ export const requestDeclineSchema = z.object({
 });
 
 export type AdmissionSettings = z.infer<typeof admissionSettingsSchema>;
+export type RequestDecline = z.infer<typeof requestDeclineSchema>;
 export type JoinApplication = z.infer<typeof joinApplicationSchema>;
 
 export function getAdmissionSettings(

@@ -9,11 +9,10 @@ import { showErrorToast, showToast } from '../../utils/toast';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useDialogs } from '../useDialogs';
 
-type MemberAction = Exclude<GroupAdminAction, 'add'>;
+type MemberAction = Exclude<GroupAdminAction, 'add' | 'decline'>;
 
 const ICONS: Record<MemberAction, IconName> = {
   approve: 'checkmark-circle-outline',
-  decline: 'close-circle-outline',
   promote: 'shield-checkmark-outline',
   assignModerator: 'shield-half-outline',
   demote: 'shield-outline',
@@ -35,8 +34,8 @@ export interface MemberActions {
   createSheetAction: (action: MemberAction, memberId: string) => SheetAction;
 }
 
-function isDestructive(action: MemberAction): action is 'decline' | 'remove' | 'ban' {
-  return action === 'decline' || action === 'remove' || action === 'ban';
+function isDestructive(action: MemberAction): action is 'remove' | 'ban' {
+  return action === 'remove' || action === 'ban';
 }
 
 /** An admin's actions on one member. Each requires confirmation or, if reversible, offers Undo. */

@@ -18,6 +18,9 @@ export function useOpenShareTarget(): ((target: ShareTarget) => void) | null {
       case 'groups':
         navigation.navigate('Group', { groupId: id });
         break;
+      case 'invitations':
+        navigation.navigate('AcceptInvitation', { secret: id });
+        break;
       case 'members':
         navigation.navigate('MemberProfile', { memberId: id });
         break;

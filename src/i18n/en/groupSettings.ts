@@ -61,11 +61,6 @@ export const groupSettings = {
       unban: 'Unban',
     },
     confirmations: {
-      decline: {
-        title: 'Decline {{name}}’s request?',
-        message: `They can ask again after ${REQUEST_COOLDOWN_DAYS} days.`,
-        confirm: 'Decline',
-      },
       remove: {
         title: 'Remove {{name}} from {{groupName}}?',
         message: 'They lose access to the chat at once. What they have written stays.',
@@ -81,7 +76,6 @@ export const groupSettings = {
     },
     results: {
       approve: '{{name}} is now a member',
-      decline: '{{name}}’s request was declined',
       promote: '{{name}} is now an admin',
       assignModerator: '{{name}} is now a moderator',
       demote: '{{name}} is no longer an admin',
@@ -98,7 +92,8 @@ export const groupSettings = {
     emptyMessage: 'To keep someone out, choose Ban from group in the member list.',
   },
   requests: {
-    asked: 'Asked {{date}}',
+    asked: 'Asked {{time}}',
+    asked_rules: 'Accepted the rules · asked {{time}}',
     approveMember: 'Approve {{name}}',
     declineMember: 'Decline {{name}}',
     emptyTitle: 'No requests waiting',
@@ -116,9 +111,11 @@ export const groupSettings = {
     },
     decline: {
       all: 'Decline all',
-      title_one: 'Decline {{count}} request?',
+      title_one: 'Decline {{name}}’s request?',
       title_other: 'Decline {{count, number}} requests?',
-      message: `They can ask to join {{name}} again after ${REQUEST_COOLDOWN_DAYS} days.`,
+      message: `They can ask again after ${REQUEST_COOLDOWN_DAYS} days.`,
+      reasonLabel: 'Reason (optional)',
+      reasonHint: 'They see it, without your name.',
     },
   },
   addMembers: {

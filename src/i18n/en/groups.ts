@@ -136,7 +136,7 @@ export const groups = {
     withdrawTitle: 'Withdraw your request to join {{name}}?',
     withdrawConfirm: 'Withdraw',
     declined: 'Your request was declined. You can ask again from {{date}}.',
-    declineReason: 'Reason: {{reason}}',
+    declined_reason: 'Your request was declined: “{{reason}}” You can ask again from {{date}}.',
     banned: 'An admin has banned you from this group.',
   },
   members: {

@@ -1,7 +1,7 @@
-import type { Group } from '@clubroom/domain';
+import type { Group, GroupInvitation } from '@clubroom/domain';
 import { i18n } from '../../i18n';
 import type { GroupDeparture } from '../../types/GroupDeparture';
-import { formatDate } from '../formatDate';
+import { formatDate, formatTimeDistance } from '../formatDate';
 
 /** "By request · 24 members". */
 export function formatGroupSummary({ visibility, memberCount }: Group): string {
@@ -9,6 +9,12 @@ export function formatGroupSummary({ visibility, memberCount }: Group): string {
     visibility: i18n.t(`groups.visibility.${visibility}.label`),
     count: memberCount,
   });
+}
+
+/** "Expires in 6 days". */
+export function formatInvitationExpiry({ expiresAt }: GroupInvitation, nowMs: number): string {
+  const time = formatTimeDistance(expiresAt, nowMs);
+  return i18n.t('groups.admission.invitations.expiry', { time });
 }
 
 /** Describes the existing content that a new member of the group can read. */

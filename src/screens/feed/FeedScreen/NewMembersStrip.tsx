@@ -2,15 +2,13 @@ import { DAY_MS, HOUR_MS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { membersApi } from '../../../api/members.api';
 import { AppPressable } from '../../../components/common/AppPressable';
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { MemberAvatar } from '../../../components/members/MemberAvatar';
 import { useNewMembers } from '../../../hooks/members/useNewMembers';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useDismissal } from '../../../hooks/useDismissal';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
 import { getShortName } from '../../../utils/members/getShortName';
@@ -102,17 +100,9 @@ function Strip({ sinceMs, onDismiss }: StripProps): ReactElement | null {
 /** After a dismissal, it returns only with members who have joined since. */
 export function NewMembersStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const memberId = useMemberId();
   const nowMs = useNow(HOUR_MS);
-  const { currentData: dismissedAt } = membersApi.useGetStripDismissalQuery(memberId);
-  const [setDismissal] = membersApi.useSetStripDismissalMutation();
+  const { dismissedAt, storeDismissal } = useDismissal('newMembers');
   if (dismissedAt === undefined || nowMs < dismissedAt + DISMISSAL_DURATION_MS) return null;
-
-  async function storeDismissal(timeMs: number): Promise<void> {
-    await setDismissal({ memberId, dismissedAt: timeMs }).unwrap();
-    await dispatch(membersApi.util.upsertQueryData('getStripDismissal', memberId, timeMs));
-  }
 
   const onUndo = (): void => void storeDismissal(dismissedAt).catch(showErrorToast);
 

@@ -11,8 +11,13 @@ import { showErrorToast } from '../../../utils/toast';
 import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
 import { useStyles } from './styles';
 
+interface BulkRequestActionsProps {
+  group: Group;
+  onDecline: (memberIds: string[]) => void;
+}
+
 /** Decides the requests that existed when the admin confirmed, loaded or not, and no later one. */
-export function BulkRequestActions({ group }: { group: Group }): ReactElement {
+export function BulkRequestActions({ group, onDecline }: BulkRequestActionsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { confirm } = useDialogs();
@@ -21,14 +26,17 @@ export function BulkRequestActions({ group }: { group: Group }): ReactElement {
 
   async function decideAllRequests(decision: JoinRequestDecision): Promise<void> {
     const memberIds = (await readAllRequests(group.id).unwrap()).map(({ memberId }) => memberId);
+    if (decision === 'decline') {
+      onDecline(memberIds);
+      return;
+    }
     const isConfirmed = await confirm({
-      title: t(`groups.settings.requests.${decision}.title`, { count: memberIds.length }),
-      message: t(`groups.settings.requests.${decision}.message`, {
+      title: t('groups.settings.requests.approve.title', { count: memberIds.length }),
+      message: t('groups.settings.requests.approve.message', {
         name: group.name,
         history: describeJoinHistory(group),
       }),
-      confirmLabel: t(`groups.settings.requests.${decision}.all`),
-      isDestructive: decision === 'decline',
+      confirmLabel: t('groups.settings.requests.approve.all'),
     });
     if (isConfirmed) await runBulkAction(decision, memberIds);
   }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '../../../components/common/Button';
 import { useStyles } from './styles';
@@ -10,9 +10,11 @@ export type JoinRequestDecision = (typeof DECISIONS)[number];
 interface DecisionButtonsProps {
   disabled: boolean;
   getButtonProps: (decision: JoinRequestDecision) => ButtonProps;
+  /** Follows the two buttons. */
+  children?: ReactNode;
 }
 
-export function DecisionButtons({ disabled, getButtonProps }: DecisionButtonsProps): ReactElement {
+export function DecisionButtons({ disabled, getButtonProps, children }: DecisionButtonsProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.buttons}>
@@ -27,6 +29,7 @@ export function DecisionButtons({ disabled, getButtonProps }: DecisionButtonsPro
           {...getButtonProps(decision)}
         />
       ))}
+      {children}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { FormScrollView } from '../../../components/common/FormScrollView';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { AdmissionSettingsRow, InvitationsRow } from './AdmissionRows';
 import { PendingTasksCard } from './PendingTasksCard';
 import { StatisticsCard } from './StatisticsCard';
 
@@ -26,6 +27,8 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
             subtitle={t(`groups.visibility.${group.visibility}.label`)}
             onPress={() => navigation.navigate('GroupDetails', { groupId })}
           />
+          <AdmissionSettingsRow group={group} />
+          <InvitationsRow groupId={groupId} />
         </CardSection>
       )}
     </FormScrollView>

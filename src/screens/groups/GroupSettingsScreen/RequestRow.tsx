@@ -1,15 +1,48 @@
-import type { GroupMembership } from '@clubroom/domain';
+import { getDirectChannelId, listFilledFields, type GroupMembership } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { Icon } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
 import { GroupMemberRow } from '../../../components/groups/GroupMemberRow';
+import { DetailText } from '../../../components/profiles/DetailText';
+import { useDirectoryFieldValues } from '../../../hooks/members/useDirectoryFieldValues';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
-import { formatDateTime } from '../../../utils/formatDate';
+import { useProfileFields } from '../../../hooks/members/useProfileFields';
+import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
+import { formatTimeDistance } from '../../../utils/formatDate';
+import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
 import { MemberMenuButton } from './MemberMenuButton';
 import { useStyles } from './styles';
+
+/** The profile fields that every member can see, and the join date. */
+function ApplicantDetails({ memberId }: { memberId: string }): ReactElement {
+  const fields = useProfileFields().value ?? [];
+  const values = useDirectoryFieldValues(memberId) ?? {};
+  const member = useMemberSummary(memberId);
+  const details = listFilledFields(fields, values).map(({ field, labels }) => ({
+    field,
+    text: labels.join(', '),
+    query: '',
+  }));
+  return (
+    <>
+      {details.length > 0 && (
+        <AppText variant="small" color="textSecondary">
+          <DetailText details={details} />
+        </AppText>
+      )}
+      <AppText variant="caption" color="textSecondary">
+        {formatJoinDate(member)}
+      </AppText>
+    </>
+  );
+}
 
 interface RequestRowProps {
   request: GroupMembership;
@@ -18,25 +51,40 @@ interface RequestRowProps {
   onOpenMenu: () => void;
 }
 
-export function RequestRow({
-  request,
-  isBusy,
-  onDecide,
-  onOpenMenu,
-}: RequestRowProps): ReactElement {
+export function RequestRow({ request, isBusy, onDecide, onOpenMenu }: RequestRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { memberId, joinedAt, requestNote } = request;
-  const { displayName: name } = useMemberSummary(memberId);
+  const navigation = useAppNavigation();
+  const { memberId, joinedAt, requestNote, answers = [], hasAcceptedRules } = request;
+  const { displayName: name, status } = useMemberSummary(memberId);
+  const channelId = getDirectChannelId(useMemberId(), memberId);
+  const time = formatTimeDistance(joinedAt, Math.max(useNow(), joinedAt));
   return (
     <Card isPadded={false} style={styles.request}>
       <GroupMemberRow
         membership={request}
-        subtitle={t('groups.settings.requests.asked', { date: formatDateTime(joinedAt) })}
+        subtitle={<ApplicantDetails memberId={memberId} />}
         action={<MemberMenuButton memberId={memberId} isBusy={isBusy} onPress={onOpenMenu} />}
       />
       <View style={styles.requestBody}>
+        {answers.map(({ question, answer }, index) => (
+          <View key={index}>
+            <AppText variant="caption" color="textSecondary">
+              {question}
+            </AppText>
+            <AppText>{answer}</AppText>
+          </View>
+        ))}
         {requestNote !== null && <AppText>{requestNote}</AppText>}
+        <View style={styles.requestLine}>
+          {hasAcceptedRules && <Icon name="checkmark-circle" size="sm" tint="green" />}
+          <AppText variant="caption" color="textSecondary" style={styles.requestFill}>
+            {t('groups.settings.requests.asked', {
+              time,
+              context: hasAcceptedRules ? 'rules' : undefined,
+            })}
+          </AppText>
+        </View>
         <DecisionButtons
           disabled={isBusy}
           getButtonProps={(decision) => ({
@@ -44,7 +92,18 @@ export function RequestRow({
             'aria-label': t(`groups.settings.requests.${decision}Member`, { name }),
             onPress: () => onDecide(decision),
           })}
-        />
+        >
+          {status === 'active' && (
+            <IconButton
+              icon="chatbubble-outline"
+              size="md"
+              color="primaryText"
+              label={t('directory.messageMember', { name })}
+              onPress={() => navigation.navigate('Conversation', { channelId })}
+              style={styles.messageButton}
+            />
+          )}
+        </DecisionButtons>
       </View>
     </Card>
   );

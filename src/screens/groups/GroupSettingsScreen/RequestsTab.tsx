@@ -1,11 +1,12 @@
 import type { Group } from '@clubroom/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { MembershipFlatList } from '../../../components/groups/MembershipFlatList';
 import { useMemberActions } from '../../../hooks/groups/useMemberActions';
 import { useMemberships } from '../../../hooks/groups/useMemberships';
 import { BulkRequestActions } from './BulkRequestActions';
+import { DeclineSheet } from './DeclineSheet';
 import { RequestRow } from './RequestRow';
 import { useMemberMenu } from './useMemberMenu';
 
@@ -14,8 +15,16 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
   const requests = useMemberships({ groupId: group.id, status: 'pending' });
   const actions = useMemberActions(group);
   const openMenu = useMemberMenu(group, actions);
+  const [declinedIds, setDeclinedIds] = useState<string[]>([]);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openDeclineSheet(memberIds: string[]): void {
+    setDeclinedIds(memberIds);
+    setIsSheetVisible(true);
+  }
+
   return (
-    <MembershipFlatList
+    <><MembershipFlatList
       list={requests}
       empty={
         <EmptyState
@@ -24,15 +33,24 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
           message={t(`groups.settings.requests.emptyMessages.${group.visibility}`)}
         />
       }
-      header={requests.value?.length === 1 ? null : <BulkRequestActions group={group} />}
+      header={requests.value?.length === 1 ? null : <BulkRequestActions group={group} onDecline={openDeclineSheet} />}
       renderRow={(request) => (
         <RequestRow
           request={request}
           isBusy={actions.busyMemberIds.includes(request.memberId)}
-          onDecide={(decision) => actions.runAction(decision, request.memberId)}
+          onDecide={(decision) => decision === 'approve' ? actions.runAction(decision, request.memberId) : openDeclineSheet([request.memberId])}
           onOpenMenu={() => openMenu(request)}
         />
       )}
     />
+      {/* The key keeps a typed reason for the same applicants only. */}
+      <DeclineSheet
+        key={declinedIds.join()}
+        groupId={group.id}
+        memberIds={declinedIds}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
   );
 }

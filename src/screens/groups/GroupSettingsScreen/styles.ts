@@ -11,6 +11,9 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  requestLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  requestFill: { flex: 1 },
+  messageButton: { backgroundColor: colors.primarySoft },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   button: { flexGrow: 1 },
 }));

@@ -11,13 +11,13 @@ import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { NewMemberTag } from '../../../components/members/NewMemberTag';
+import { DetailText } from '../../../components/profiles/DetailText';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
 import { MAX_BAR_FONT_SCALE, useTheme } from '../../../theme';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { describeMember } from './describeMember';
-import { DetailText } from './DetailText';
 import { useStyles } from './styles';
 
 /** The approximate width of the New tag, in characters of the name. */

@@ -9,6 +9,7 @@ import { Card } from '../../../components/common/Card';
 import { MemberAvatar } from '../../../components/members/MemberAvatar';
 import { MemberBadges } from '../../../components/members/MemberBadges';
 import { HighlightedText } from '../../../components/search/HighlightedText';
+import { DetailText } from '../../../components/profiles/DetailText';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -19,7 +20,6 @@ import { prefillDraft } from '../../../store/outbox/draftStorage';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { getShortName } from '../../../utils/members/getShortName';
 import { describeMember } from './describeMember';
-import { DetailText } from './DetailText';
 import { useStyles } from './styles';
 import { useCommonText } from './useCommonText';
 

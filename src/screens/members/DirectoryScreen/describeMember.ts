@@ -6,17 +6,10 @@ import {
 } from '@clubroom/domain';
 import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import type { MemberDetail } from '../../../components/profiles/DetailText';
 import { removeStopWords } from './directoryFilter';
 
 const DETAIL_COUNT = 2;
-
-/** A member's values of one field. */
-export interface MemberDetail {
-  field: ProfileField;
-  text: string;
-  /** The words of the query that `text` matches. */
-  query: string;
-}
 
 function getFieldPriority({ field }: MemberDetail): number {
   if (field.type === 'tags') return 2;
