@@ -6,7 +6,16 @@ import { linkBaseUrl } from '../../config/production.sample.json';
 import { common } from '../../src/i18n/en/common';
 import type { RouteLayout } from '../../src/navigations/RouteLayout';
 import { TAB_DEFINITIONS } from '../../src/navigations/tabDefinitions';
-import { comment, event, group, invitingGroup, message, otherMember, ownMember, post } from './backend/sampleData';
+import {
+  comment,
+  event,
+  group,
+  invitingGroup,
+  message,
+  otherMember,
+  ownMember,
+  post,
+} from './backend/sampleData';
 import { createStub } from './runtime/createStub';
 
 /** By route name. Each tab and each route with a link needs an entry. */

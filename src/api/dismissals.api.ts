@@ -23,8 +23,10 @@ export const dismissalsApi = baseApi.injectEndpoints({
     }),
     setDismissal: build.mutation(
       createRequest(
-        ({ durableStorage }, { memberId, id, dismissedAt }: DismissalKey & { dismissedAt: number }) =>
-          durableStorage.write(memberId, COLLECTION, id, { dismissedAt }),
+        (
+          { durableStorage },
+          { memberId, id, dismissedAt }: DismissalKey & { dismissedAt: number },
+        ) => durableStorage.write(memberId, COLLECTION, id, { dismissedAt }),
       ),
     ),
   }),

@@ -32,7 +32,9 @@ async function renderStrip(dismissedAt: number) {
   const { store } = renderWithProviders(<NewMembersStrip />, { account, services });
   await act(async () => {
     store.dispatch(buildLiveDataAction(membersApi.endpoints.getDirectory, directory));
-    await store.dispatch(dismissalsApi.endpoints.getDismissal.initiate({ memberId: account.id, id: 'newMembers' }));
+    await store.dispatch(
+      dismissalsApi.endpoints.getDismissal.initiate({ memberId: account.id, id: 'newMembers' }),
+    );
   });
   return durableStorage;
 }

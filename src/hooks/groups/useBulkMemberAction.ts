@@ -1,4 +1,8 @@
-import { MAX_BULK_MEMBER_COUNT, type MembershipChangeResult, type RequestDecline } from '@clubroom/domain';
+import {
+  MAX_BULK_MEMBER_COUNT,
+  type MembershipChangeResult,
+  type RequestDecline,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useState } from 'react';
@@ -15,7 +19,11 @@ interface BulkMemberAction {
   /** "200 of 450 done", or null while idle. */
   progressText: string | null;
   /** Rejects at the first failed batch. Repeating the call is harmless for the earlier ones. */
-  runBulkAction: (action: BulkAction, memberIds: string[], options?: RequestDecline) => Promise<void>;
+  runBulkAction: (
+    action: BulkAction,
+    memberIds: string[],
+    options?: RequestDecline,
+  ) => Promise<void>;
 }
 
 /** Applies an action to any number of members of `groupId` in batches, and reports the result. */
@@ -42,7 +50,11 @@ export function useBulkMemberAction(groupId: string): BulkMemberAction {
     });
   }
 
-  async function runBulkAction(action: BulkAction, allMemberIds: string[], options?: RequestDecline): Promise<void> {
+  async function runBulkAction(
+    action: BulkAction,
+    allMemberIds: string[],
+    options?: RequestDecline,
+  ): Promise<void> {
     const results: MembershipChangeResult[] = [];
     try {
       for (const memberIds of chunk(allMemberIds, MAX_BULK_MEMBER_COUNT)) {

@@ -1,10 +1,10 @@
-import type { Group, GroupInvitation } from '@clubroom/domain';
+import type { Group, GroupInvitation, GroupPreview } from '@clubroom/domain';
 import { i18n } from '../../i18n';
 import type { GroupDeparture } from '../../types/GroupDeparture';
 import { formatDate, formatTimeDistance } from '../formatDate';
 
 /** "By request · 24 members". */
-export function formatGroupSummary({ visibility, memberCount }: Group): string {
+export function formatGroupSummary({ visibility, memberCount }: GroupPreview): string {
   return i18n.t('groups.summary', {
     visibility: i18n.t(`groups.visibility.${visibility}.label`),
     count: memberCount,

@@ -1,4 +1,5 @@
 import { isGroupMember, type GroupPreview } from '@clubroom/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,18 +28,23 @@ interface InvitationPreviewProps {
 }
 
 /** The group's page replaces this screen once the member is in `group`. */
-export function InvitationPreview({ group, secret, onError }: InvitationPreviewProps): ReactElement {
+export function InvitationPreview({
+  group,
+  secret,
+  onError,
+}: InvitationPreviewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const isCompactHeight = useIsCompactHeight();
   const [sendAcceptance, acceptance] = admissionApi.useAcceptGroupInvitationMutation();
   const { id: groupId, name, description, rules } = group;
   const isMember = isGroupMember(useAccount(), groupId);
 
   useEffect(() => {
-    if (isMember) navigation.replace('Group', { groupId });
-  }, [groupId, isMember, navigation]);
+    if (isMember && isFocused) navigation.replace('Group', { groupId });
+  }, [groupId, isFocused, isMember, navigation]);
 
   async function acceptInvitation(): Promise<void> {
     const { error } = await sendAcceptance({ secret, acceptedRules: rules });

@@ -32,7 +32,10 @@ function InvitationList({ group }: { group: Group }): ReactElement {
   return (
     <>
       <AsyncContent
-        result={{ ...status, value: invitations.find(({ id }) => id === selectedId) ?? invitations[0] }}
+        result={{
+          ...status,
+          value: invitations.find(({ id }) => id === selectedId) ?? invitations[0],
+        }}
         empty={
           <EmptyState
             icon="qr-code-outline"
@@ -78,7 +81,10 @@ function InvitationList({ group }: { group: Group }): ReactElement {
 export function GroupInvitationsScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   return (
-    <GroupAdminScreen groupId={route.params.groupId} title={t('groups.admission.invitations.title')}>
+    <GroupAdminScreen
+      groupId={route.params.groupId}
+      title={t('groups.admission.invitations.title')}
+    >
       {(group) => <InvitationList group={group} />}
     </GroupAdminScreen>
   );

@@ -25,7 +25,11 @@ interface NewInvitationSheetProps {
   onClose: () => void;
 }
 
-export function NewInvitationSheet({ group, onCreate, ...sheetProps }: NewInvitationSheetProps): ReactElement {
+export function NewInvitationSheet({
+  group,
+  onCreate,
+  ...sheetProps
+}: NewInvitationSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { generateId } = useServices();

@@ -1,4 +1,4 @@
-import type { Group } from '@clubroom/domain';
+import { isGroupMember, type Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,14 +7,18 @@ import { Card } from '../../../components/common/Card';
 import { CoverScrollView } from '../../../components/common/coverHeader/CoverScrollView';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { ListRow } from '../../../components/common/ListRow';
+import { GroupRules } from '../../../components/groups/GroupRules';
 import { GROUP_VISIBILITY_ICONS } from '../../../constants/groupVisibilityIcons';
+import { useAccount } from '../../../hooks/useAccount';
 import { formatMonthYear } from '../../../utils/formatDate';
+import { GroupWelcome } from './GroupWelcome';
 import { useStyles } from './styles';
 
 export function AboutTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { description, visibility, memberCount, createdAt } = group;
+  const isMember = isGroupMember(useAccount(), group.id);
   return (
     <CoverScrollView tabIndex={0}>
       <View style={styles.about}>
@@ -25,6 +29,7 @@ export function AboutTab({ group }: { group: Group }): ReactElement {
             <LinkedText text={description} selectable />
           )}
         </Card>
+        <GroupRules rules={group.rules} />
         <Card isPadded={false}>
           <ListRow
             icon={GROUP_VISIBILITY_ICONS[visibility]}
@@ -40,6 +45,7 @@ export function AboutTab({ group }: { group: Group }): ReactElement {
             title={t('groups.about.created', { date: formatMonthYear(createdAt) })}
           />
         </Card>
+        {isMember && <GroupWelcome group={group} />}
       </View>
     </CoverScrollView>
   );

@@ -21,6 +21,7 @@ import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { AboutTab } from './AboutTab';
 import { FileFilterBar, FilesTab, type FileFilter } from './FilesTab';
 import { GroupSummary } from './GroupSummary';
+import { NewMemberWelcome } from './GroupWelcome';
 import { JoinBar } from './JoinBar';
 import { PinnedPosts } from './PinnedPosts';
 import { useStyles } from './styles';
@@ -35,6 +36,7 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
   const isWidened = isRecentlyWidened(group, useNow());
   return (
     <>
+      <NewMemberWelcome group={group} style={styles.notice} />
       {count > 0 && (
         <Notice
           icon="person-add-outline"

@@ -52,7 +52,11 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
         <Notice
           role="status"
           tint="neutral"
-          message={t('groups.join.declined', { date: formatDateTime(option.endsAt), reason: option.declineReason, context: option.declineReason ? 'reason' : undefined })}
+          message={t('groups.join.declined', {
+            date: formatDateTime(option.endsAt),
+            reason: option.declineReason,
+            context: option.declineReason ? 'reason' : undefined,
+          })}
         />
       )}
       {option.type === 'banned' && (

@@ -34,7 +34,7 @@ export function InvitationsRow({ groupId }: { groupId: string }): ReactElement {
       title={t('groups.admission.invitations.title')}
       subtitle={t('groups.admission.invitations.summary', {
         count: invitations.length,
-        expiry: invitations[0] && formatInvitationExpiry(invitations[0], nowMs),
+        expiry: invitations[0] ? formatInvitationExpiry(invitations[0], nowMs) : '',
       })}
       onPress={() => navigation.navigate('GroupInvitations', { groupId })}
     />

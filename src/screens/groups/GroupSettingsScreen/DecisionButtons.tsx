@@ -14,7 +14,11 @@ interface DecisionButtonsProps {
   children?: ReactNode;
 }
 
-export function DecisionButtons({ disabled, getButtonProps, children }: DecisionButtonsProps): ReactElement {
+export function DecisionButtons({
+  disabled,
+  getButtonProps,
+  children,
+}: DecisionButtonsProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.buttons}>

@@ -19,7 +19,11 @@ interface DeclineSheetProps {
 }
 
 /** Declines the requests of `memberIds` with one optional reason. */
-export function DeclineSheet({ groupId, memberIds, ...sheetProps }: DeclineSheetProps): ReactElement {
+export function DeclineSheet({
+  groupId,
+  memberIds,
+  ...sheetProps
+}: DeclineSheetProps): ReactElement {
   const { t } = useTranslation();
   const getMember = useMemberLookup();
   const { progressText, runBulkAction } = useBulkMemberAction(groupId);
@@ -32,10 +36,14 @@ export function DeclineSheet({ groupId, memberIds, ...sheetProps }: DeclineSheet
     await runBulkAction('decline', memberIds, options).then(sheetProps.onClose, setError);
   });
   const count = memberIds.length;
-  const name = memberIds[0] && getMember(memberIds[0]).displayName;
+  const name = memberIds[0] ? getMember(memberIds[0]).displayName : '';
 
   return (
-    <BottomSheet {...sheetProps} title={t('groups.settings.requests.decline.title', { count, name })} isPadded>
+    <BottomSheet
+      {...sheetProps}
+      title={t('groups.settings.requests.decline.title', { count, name })}
+      isPadded
+    >
       <AppText color="textSecondary">{t('groups.settings.requests.decline.message')}</AppText>
       <FormTextField
         control={control}

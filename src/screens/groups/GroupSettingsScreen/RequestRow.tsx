@@ -51,7 +51,12 @@ interface RequestRowProps {
   onOpenMenu: () => void;
 }
 
-export function RequestRow({ request, isBusy, onDecide, onOpenMenu }: RequestRowProps): ReactElement {
+export function RequestRow({
+  request,
+  isBusy,
+  onDecide,
+  onOpenMenu,
+}: RequestRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();

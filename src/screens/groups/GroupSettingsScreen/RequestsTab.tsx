@@ -24,25 +24,34 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
   }
 
   return (
-    <><MembershipFlatList
-      list={requests}
-      empty={
-        <EmptyState
-          icon="checkmark-done-outline"
-          title={t('groups.settings.requests.emptyTitle')}
-          message={t(`groups.settings.requests.emptyMessages.${group.visibility}`)}
-        />
-      }
-      header={requests.value?.length === 1 ? null : <BulkRequestActions group={group} onDecline={openDeclineSheet} />}
-      renderRow={(request) => (
-        <RequestRow
-          request={request}
-          isBusy={actions.busyMemberIds.includes(request.memberId)}
-          onDecide={(decision) => decision === 'approve' ? actions.runAction(decision, request.memberId) : openDeclineSheet([request.memberId])}
-          onOpenMenu={() => openMenu(request)}
-        />
-      )}
-    />
+    <>
+      <MembershipFlatList
+        list={requests}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={t('groups.settings.requests.emptyTitle')}
+            message={t(`groups.settings.requests.emptyMessages.${group.visibility}`)}
+          />
+        }
+        header={
+          requests.value?.length === 1 ? null : (
+            <BulkRequestActions group={group} onDecline={openDeclineSheet} />
+          )
+        }
+        renderRow={(request) => (
+          <RequestRow
+            request={request}
+            isBusy={actions.busyMemberIds.includes(request.memberId)}
+            onDecide={(decision) =>
+              decision === 'approve'
+                ? actions.runAction(decision, request.memberId)
+                : openDeclineSheet([request.memberId])
+            }
+            onOpenMenu={() => openMenu(request)}
+          />
+        )}
+      />
       {/* The key keeps a typed reason for the same applicants only. */}
       <DeclineSheet
         key={declinedIds.join()}
