@@ -18,6 +18,8 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     authId: id,
     email: `${id}@example.org`,
     status: 'active',
+    endReason: null,
+    movedAt: null,
     isOrganizationAdmin: false,
     groupIds: [],
     adminGroupIds: [],

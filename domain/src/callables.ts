@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { adminCallables } from './admin/adminCallables';
 import { assignmentCallables } from './admin/rosterAssignments';
+import { lifecycleCallables } from './admin/lifecycleCallables';
 import { authCallables } from './auth/authCallables';
 import { brandCallables } from './brand/appearance';
 import type { CallableContract } from './callableContract';
@@ -27,6 +28,7 @@ export const callableContracts = {
   ...eventCallables,
   ...feedCallables,
   ...groupCallables,
+  ...lifecycleCallables,
   ...mediaCallables,
   ...memberCallables,
   ...messageCallables,

@@ -8,6 +8,8 @@ import {
   setEntryGroupRole,
   setGroupDefault,
 } from './assignments/assignmentCallables';
+import { confirmEmailChange, requestEmailChange } from './auth/emailChange/changeEmail';
+import { moveAccount } from './auth/emailChange/moveAccount';
 import { listPasskeys, removePasskey } from './auth/passkeys/managePasskeys';
 import {
   startPasskeyRegistration,
@@ -57,6 +59,8 @@ import { setRoleTitle } from './groups/setRoleTitle';
 import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
 import { getSystemStatus } from './health/getSystemStatus';
+import { endMemberships, restoreMemberships } from './lifecycle/memberships';
+import { saveRenewalSettings } from './lifecycle/renewals';
 import { createDownloadUrls } from './media/createDownloadUrls';
 import { createUploadUrl } from './media/createUploadUrl';
 import { deleteUploads } from './media/deleteUploads';
@@ -192,6 +196,15 @@ export const callableHandlers: CallableHandlers = {
   suspendMembers: (context, { input, caller }) =>
     suspendMembers(context, caller.id, input.memberIds, input.successors),
   reinstateMember,
+
+  // Address changes and renewals
+  requestEmailChange,
+  confirmEmailChange,
+  moveAccount,
+  endMemberships: (context, { input: { entryIds, ...options }, caller }) =>
+    endMemberships(context, { entryIds }, { ...options, actorId: caller.id }),
+  restoreMemberships: (context, { input, caller }) => restoreMemberships(context, input, caller.id),
+  saveRenewalSettings,
 
   // Data deletion
   requestDeletion: async (context, { input, caller }) => {

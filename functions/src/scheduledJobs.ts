@@ -7,6 +7,7 @@ import { resumeAdminSuccessions } from './groups/adminSuccession';
 import { resumeGroupDeletions } from './groups/deleteGroupContent';
 import { resumeRequestResolutions } from './groups/pendingRequests';
 import { checkStorage } from './health/checkStorage';
+import { updateMemberships } from './lifecycle/renewals';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
 import { resumeFieldPublishing } from './profiles/fieldShards';
@@ -18,6 +19,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   retryNotifications: { intervalMs: SECOND_MS, run: retryNotifications },
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
+  updateMemberships: { intervalMs: DAY_MS, run: updateMemberships },
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
   resumeRequestResolutions: { intervalMs: HOUR_MS, run: resumeRequestResolutions },
   resumeAdminSuccessions: { intervalMs: DAY_MS, run: resumeAdminSuccessions },

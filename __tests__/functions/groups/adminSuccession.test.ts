@@ -26,8 +26,8 @@ import {
 /** Both run twice, as a retried call does. */
 async function suspendMember(member: TestMember) {
   await setAccountStatus(member, 'suspended');
-  await ensureGroupAdmins(functionsContext, member.id);
-  await ensureGroupAdmins(functionsContext, member.id);
+  await ensureGroupAdmins(functionsContext, [member.id]);
+  await ensureGroupAdmins(functionsContext, [member.id]);
 }
 
 async function deleteMember(member: TestMember) {
@@ -98,7 +98,7 @@ describe.each([
     expect(await readStates(group)).toEqual({ [admin.id]: expectedState, [member.id]: 'member' });
 
     await setAccountStatus(member, 'active');
-    await ensureGroupAdmins(functionsContext, member.id);
+    await ensureGroupAdmins(functionsContext, [member.id]);
     await expectConsistentGroup(group, [admin, member]);
   });
 });

@@ -1,6 +1,6 @@
 export * from './adminCallables';
 export * from './decodeRosterFile';
-export * from './membershipEnd';
+export * from './membershipTerm';
 export * from './organizationSettings';
 export * from './report';
 export * from './rosterAssignments';

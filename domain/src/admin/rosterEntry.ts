@@ -4,7 +4,7 @@ import { idSchema } from '../id';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
-import { endReasonSchema } from './membershipEnd';
+import { endReasonSchema } from './membershipTerm';
 
 export const MAX_ROSTER_NAME_LENGTH = MAX_TITLE_LENGTH;
 export const MAX_MEMBERSHIP_NUMBER_LENGTH = 40;
@@ -63,6 +63,10 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   memberId: z.string().nullable(),
   /** Null for a current member. */
   endReason: endReasonSchema.nullable().default(null),
+  /** The value of `memberUntil` when the membership last ended. */
+  endedMemberUntil: z.string().nullish(),
+  /** The account's earlier addresses, which a spreadsheet may still hold. */
+  formerEmails: z.array(z.string()).optional(),
   updatedAt: timestampSchema,
 });
 
@@ -85,6 +89,13 @@ export const removedRosterEntrySchema = rosterIdentitySchema.extend({
   removedAt: timestampSchema,
 });
 
+/** Keeps imports from adding a person who has no entry. `id` is the hash of what identifies them. */
+export const suppressedIdentitySchema = z.object({
+  id: z.string(),
+  reason: z.enum(['deleted', 'deceased']),
+});
+
+export type SuppressionReason = z.infer<typeof suppressedIdentitySchema>['reason'];
 export type RosterEntryKey = z.infer<typeof rosterEntryKeySchema>;
 export type RosterIdentity = z.infer<typeof rosterIdentitySchema>;
 export type RosterFields = z.infer<typeof storedRosterFieldsSchema>;

@@ -6,6 +6,7 @@ const SCHEDULED_JOB_NAMES = [
   'retryNotifications',
   'completeDueDeletions',
   'sendDeletionReminder',
+  'updateMemberships',
   'resumeGroupDeletions',
   'resumeRequestResolutions',
   'resumeAdminSuccessions',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { endReasonSchema } from '../admin/membershipTerm';
 import { groupPauseSchema, sanctionNoticeSchema } from '../moderation/sanction';
 import { timestampSchema } from '../time';
 
@@ -6,6 +7,10 @@ export const accountSchema = z.object({
   id: z.string(),
   email: z.string(),
   status: z.enum(['onboarding', 'active', 'suspended']),
+  /** Set if `status` is `suspended` only because the membership has ended. */
+  endReason: endReasonSchema.nullable().default(null),
+  /** When an admin last moved the account to another address, which may be the admin's own. */
+  movedAt: timestampSchema.nullable().default(null),
   isOrganizationAdmin: z.boolean(),
   groupIds: z.array(z.string()),
   adminGroupIds: z.array(z.string()),
@@ -27,3 +32,11 @@ export const accountSchema = z.object({
 });
 
 export type Account = z.infer<typeof accountSchema>;
+
+/** Distinguishes an admin's suspension from the end of a membership. */
+export function isSanctioned({
+  status,
+  endReason,
+}: Pick<Account, 'status' | 'endReason'>): boolean {
+  return status === 'suspended' && endReason === null;
+}

@@ -11,6 +11,7 @@ export const AUTH_ERROR_CODES = [
   'code_malformed',
   'code_incorrect',
   'code_expired',
+  'email_unchanged',
   'link_malformed',
   'link_expired',
   'mail_unavailable',
@@ -29,6 +30,11 @@ const challengeResponseSchema = z.object({
 });
 /** Lets the same device redeem a code or link again after a lost response. */
 const idempotencyKeySchema = idSchema.optional();
+const codeRedemptionSchema = z.object({
+  email: emailSchema,
+  code: emailCodeSchema,
+  idempotencyKey: idempotencyKeySchema,
+});
 const revocationSchema = z.object({ shouldRemovePasskeys: z.boolean() });
 
 export const authCallables = {
@@ -40,11 +46,7 @@ export const authCallables = {
   },
   verifySignInCode: {
     access: 'public',
-    input: z.object({
-      email: emailSchema,
-      code: emailCodeSchema,
-      idempotencyKey: idempotencyKeySchema,
-    }),
+    input: codeRedemptionSchema,
     output: customTokenSchema,
   },
   readSignInLink: {
@@ -57,6 +59,12 @@ export const authCallables = {
     input: z.object({ secret: linkSecretSchema, idempotencyKey: idempotencyKeySchema }),
     output: customTokenSchema,
   },
+  requestEmailChange: {
+    access: 'active',
+    input: z.object({ email: emailSchema }),
+    output: z.null(),
+  },
+  confirmEmailChange: { access: 'active', input: codeRedemptionSchema, output: z.null() },
   revokeOwnSessions: { access: 'active', input: revocationSchema, output: z.null() },
   revokeMemberSessions: {
     access: 'organizationAdmin',

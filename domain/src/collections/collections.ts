@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { renewalSettingsSchema } from '../admin/membershipTerm';
 import { organizationSettingsSchema } from '../admin/organizationSettings';
 import { reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
 import { rosterAssignmentsSchema } from '../admin/rosterAssignments';
@@ -6,11 +7,13 @@ import {
   REMOVED_ENTRY_RETENTION_DAYS,
   removedRosterEntrySchema,
   rosterEntrySchema,
+  suppressedIdentitySchema,
 } from '../admin/rosterEntry';
 import { rosterImportProgressSchema } from '../admin/rosterImport';
 import { savedRosterMappingSchema } from '../admin/rosterMapping';
 import { serviceStatusSchema } from '../admin/serviceStatus';
 import { accountSchema } from '../auth/account';
+import { EMAIL_UNDO_PERIOD_MS, emailChangeSchema } from '../auth/emailChange';
 import { storedCodeSchema } from '../auth/emailCode';
 import { storedChallengeSchema, storedPasskeySchema } from '../auth/passkey';
 import { appearanceSchema } from '../brand/appearance';
@@ -86,6 +89,7 @@ export const collections = {
   rosterEntries: defineCollection('rosterEntries/{entryId}', rosterEntrySchema, {
     memberFields: { memberId: 'custom' },
   }),
+  suppressedIdentities: defineCollection('suppressedIdentities/{hash}', suppressedIdentitySchema),
   removedRosterEntries: defineCollection(
     'removedRosterEntries/{entryId}',
     removedRosterEntrySchema,
@@ -183,6 +187,7 @@ export const collections = {
     'organizationSettings/general',
     organizationSettingsSchema,
   ),
+  renewalSettings: defineCollection('organizationSettings/renewals', renewalSettingsSchema),
   appearance: defineCollection('organizationSettings/appearance', appearanceSchema, {
     uploads: { fields: ['logoUrl'], namespace: 'avatars' },
   }),
@@ -217,6 +222,10 @@ export const collections = {
     memberFields: { memberId: 'delete' },
   }),
   signInCodes: defineCollection('signInCodes/{purpose}_{emailHash}', storedCodeSchema),
+  emailChanges: defineCollection('emailChanges/{secretHash}', emailChangeSchema, {
+    memberFields: { memberId: 'delete' },
+    retention: { startField: 'changedAt', durationMs: EMAIL_UNDO_PERIOD_MS },
+  }),
   rateLimits: defineCollection('rateLimits/{key}', rateLimitSchema),
   accounts: defineCollection('accounts/{memberId}', accountSchema, {
     memberFields: { id: 'custom' },

@@ -10,6 +10,8 @@ export const deletionRequestSchema = z.object({
   shouldDeleteContent: z.boolean(),
   /** Set by the first step of the deletion, after which it cannot be cancelled. */
   startedAt: timestampSchema.nullable().default(null),
+  /** Until then, a run of the deletion excludes any other. */
+  lockedUntil: timestampSchema.optional(),
 });
 
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;

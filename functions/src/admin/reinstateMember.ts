@@ -1,41 +1,42 @@
-import { collections, DomainError } from '@clubroom/domain';
+import { collections, DomainError, isSanctioned } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import { planSessionRevocation, revokeRefreshTokens } from '../auth/sessions';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readUnstartedDeletionRequest } from '../deletion/deletionRequests';
-import { ensureGroupAdmins } from '../groups/adminSuccession';
-import { writeMember } from '../members/writeMember';
 import { findRosterEntry } from '../roster/rosterQueries';
+import { completeAccessChange, reactivateAccounts } from './accountAccess';
 import { readAccountAndMember } from './readAccountAndMember';
 
+/** Lifts a suspension. A member whose membership has ended remains without access. */
 export async function reinstateMember(
   context: FunctionsContext,
   { input: { memberId }, caller }: CallableInvocation<'reinstateMember'>,
 ): Promise<void> {
   const { firestore } = context;
-  const isChanged = await firestore.runTransaction(async (transaction) => {
-    const { account, member } = await readAccountAndMember(firestore, transaction, memberId);
-    if (account.status !== 'suspended') return false;
+  const reactivatedAccounts = await firestore.runTransaction(async (transaction) => {
+    const { account } = await readAccountAndMember(firestore, transaction, memberId);
+    if (account.status !== 'suspended') return [];
     await readUnstartedDeletionRequest(firestore, transaction, memberId);
-    if (!(await findRosterEntry(firestore, transaction, 'memberId', memberId))) {
+    const entry = await findRosterEntry(firestore, transaction, 'memberId', memberId);
+    if (entry === null) {
       throw new DomainError('roster_entry_required', `memberId ${memberId} has no roster entry`);
     }
-    // A lost phone can open a session during the suspension, with its passkey or its mail app.
-    const writeRevocation = await planSessionRevocation(firestore, transaction, [memberId]);
-
-    writeRevocation();
-    const status = member ? 'active' : 'onboarding';
-    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), { status });
-    if (member) writeMember(firestore, transaction, { ...member, status: 'active' });
+    const { endReason } = entry;
+    if (endReason === null) {
+      await reactivateAccounts(firestore, transaction, [account]);
+    } else if (isSanctioned(account)) {
+      const reference = firestore.doc(collections.accounts.getDocumentPath(memberId));
+      transaction.update(reference, { endReason });
+    } else {
+      return [];
+    }
     writeAuditEntry(context, transaction, {
       groupId: null,
       actorId: caller.id,
       action: 'member_reinstated',
       targetId: memberId,
     });
-    return true;
+    return endReason === null ? [account] : [];
   });
-  if (isChanged) await revokeRefreshTokens(context, memberId);
-  await ensureGroupAdmins(context, memberId);
+  await completeAccessChange(context, reactivatedAccounts);
 }

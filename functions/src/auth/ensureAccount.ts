@@ -24,7 +24,9 @@ function createAccount(
   const memberId = randomUUID();
   transaction.create(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
     email,
-    status: 'onboarding',
+    // A former member gets an account without access, so that the app can tell them why.
+    status: rosterEntry?.endReason ? 'suspended' : 'onboarding',
+    ...(rosterEntry?.endReason && { endReason: rosterEntry.endReason }),
     isOrganizationAdmin,
     groupIds: [],
     adminGroupIds: [],

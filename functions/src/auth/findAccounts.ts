@@ -1,5 +1,5 @@
 import { accountSchema, collections, MAX_IN_FILTER_SIZE, type Account } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 
@@ -17,4 +17,17 @@ export async function findAccounts(
     ),
   );
   return results.flatMap(({ docs }) => parseDocuments(docs, accountSchema));
+}
+
+/** Returns the accounts of those `memberIds` that have one. */
+export async function readAccounts(
+  firestore: Firestore,
+  reader: Firestore | Transaction,
+  memberIds: string[],
+): Promise<Account[]> {
+  if (memberIds.length === 0) return [];
+  const references = uniq(memberIds).map((id) =>
+    firestore.doc(collections.accounts.getDocumentPath(id)),
+  );
+  return parseDocuments(await reader.getAll(...references), accountSchema);
 }

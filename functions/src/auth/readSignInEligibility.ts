@@ -1,14 +1,29 @@
 import { collections, organizationSettingsSchema, type RosterEntry } from '@clubroom/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readEmailSuppression } from '../lifecycle/suppressedIdentities';
 import { findRosterEntry } from '../roster/rosterQueries';
+import { findEmailChanges } from './emailChange/accountEmail';
 
 interface SignInEligibility {
   isEligible: boolean;
   /** True if `email` is the bootstrap address and the organization has no admin yet. */
   isFirstAdmin: boolean;
   rosterEntry: RosterEntry | null;
+}
+
+/** A new account for an address that can undo a change would prevent that. */
+async function isEmailReserved(
+  firestore: Firestore,
+  transaction: Transaction,
+  email: string,
+): Promise<boolean> {
+  const [changes, suppressionReason] = await Promise.all([
+    findEmailChanges(firestore, transaction, 'oldEmail', email),
+    readEmailSuppression(firestore, transaction, email),
+  ]);
+  return changes.length > 0 || suppressionReason === 'deceased';
 }
 
 export async function readSignInEligibility(
@@ -30,5 +45,8 @@ export async function readSignInEligibility(
   ]);
   const isOpen = parseDocument(settings, organizationSettingsSchema)?.signUpPolicy === 'open';
   const isFirstAdmin = admins?.empty === true;
-  return { isEligible: rosterEntry !== null || isOpen || isFirstAdmin, isFirstAdmin, rosterEntry };
+  const isEligible = rosterEntry
+    ? rosterEntry.endReason !== 'deceased'
+    : isFirstAdmin || (isOpen && !(await isEmailReserved(firestore, transaction, email)));
+  return { isEligible, isFirstAdmin, rosterEntry };
 }

@@ -1,10 +1,12 @@
 import {
+  BULK_TIMEOUT_SECONDS,
   collections,
   DAY_MS,
   deletionRequestSchema,
   DomainError,
   getDeletionDueAt,
   HOUR_MS,
+  SECOND_MS,
   type DeletionRequest,
 } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
@@ -12,18 +14,21 @@ import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { readBrand } from '../brand/readBrand';
 import { renderMail } from '../brand/renderMail';
-import { parseDocument } from '../core/documents';
+import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { logMailFailure } from '../core/logMailFailure';
 import { DELETION_STEPS, type DeletionSubject } from './deletionSteps';
 
 /** Leaves the schedule a day of retries before a request is overdue. */
 const FINAL_PERIOD_MS = DAY_MS + HOUR_MS;
+/** No run outlasts the timeout of its function. */
+const LOCK_DURATION_MS = BULK_TIMEOUT_SECONDS * SECOND_MS;
 
 async function sendDeletionConfirmation(
   context: FunctionsContext,
-  { email, shouldDeleteContent }: DeletionSubject,
+  { email, isDeceased, shouldDeleteContent }: DeletionSubject,
 ): Promise<void> {
+  if (isDeceased) return;
   const config = context.getConfig();
   const brand = await readBrand(context);
   const blocks = [
@@ -42,7 +47,10 @@ export function isDeletionDue(request: DeletionRequest, nowMs: number): boolean 
   return getDeletionDueAt(request) - nowMs <= FINAL_PERIOD_MS;
 }
 
-/** Ends the member's access, so that no write races with the deletion steps, and prevents cancelling. */
+/**
+ * Ends the member's access, so that no write races with the deletion steps, and prevents cancelling.
+ * Throws `deletion_started` while another run holds the request's lock.
+ */
 function startDeletion(
   { firestore }: FunctionsContext,
   memberId: string,
@@ -52,13 +60,32 @@ function startDeletion(
     const request = parseDocument(await transaction.get(requestReference), deletionRequestSchema);
     if (!request)
       throw new DomainError('not_found', `memberId ${memberId} has no deletion request`);
+    if ((request.lockedUntil ?? 0) > Date.now())
+      throw new DomainError('deletion_started', `deletion is running: memberId=${memberId}`);
     const { account } = await readAccountAndMember(firestore, transaction, memberId);
     transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
       status: 'suspended',
     });
-    transaction.update(requestReference, { startedAt: FieldValue.serverTimestamp() });
-    return { ...request, email: account.email };
+    transaction.update(requestReference, {
+      startedAt: FieldValue.serverTimestamp(),
+      lockedUntil: toTimestamp(Date.now() + LOCK_DURATION_MS),
+    });
+    return { ...request, email: account.email, isDeceased: account.endReason === 'deceased' };
   });
+}
+
+async function deleteDataAndConfirm(
+  context: FunctionsContext,
+  subject: DeletionSubject,
+): Promise<void> {
+  for (const runStep of DELETION_STEPS) await runStep(context, subject);
+  try {
+    await sendDeletionConfirmation(context, subject);
+  } catch (error) {
+    logMailFailure(`the deletion confirmation of member ${subject.id}`, subject.email, error);
+    // A closed mailbox must not keep its address stored past the due date.
+    if (!isDeletionDue(subject, Date.now())) throw new DomainError('confirmation_undelivered');
+  }
 }
 
 /**
@@ -72,23 +99,18 @@ export async function deleteMember(
 ): Promise<void> {
   const { firestore } = context;
   const subject = await startDeletion(context, memberId);
-  for (const runStep of DELETION_STEPS) await runStep(context, subject);
+  const requestReference = firestore.doc(collections.deletionRequests.getDocumentPath(memberId));
   try {
-    await sendDeletionConfirmation(context, subject);
+    await deleteDataAndConfirm(context, subject);
   } catch (error) {
-    logMailFailure(`the deletion confirmation of member ${memberId}`, subject.email, error);
-    // A closed mailbox must not keep its address stored past the due date.
-    if (!isDeletionDue(subject, Date.now())) throw new DomainError('confirmation_undelivered');
+    await requestReference.update({ lockedUntil: FieldValue.delete() });
+    throw error;
   }
 
-  await firestore.runTransaction(async (transaction) => {
-    const request = await transaction.get(
-      firestore.doc(collections.deletionRequests.getDocumentPath(memberId)),
-    );
-    if (!request.exists) return;
-    transaction.delete(request.ref);
-    transaction.delete(firestore.doc(collections.accounts.getDocumentPath(memberId)));
-    const action = 'member_deleted';
-    writeAuditEntry(context, transaction, { groupId: null, actorId, action, targetId: memberId });
-  });
+  const batch = firestore.batch();
+  batch.delete(requestReference);
+  batch.delete(firestore.doc(collections.accounts.getDocumentPath(memberId)));
+  const action = 'member_deleted';
+  writeAuditEntry(context, batch, { groupId: null, actorId, action, targetId: memberId });
+  await batch.commit();
 }

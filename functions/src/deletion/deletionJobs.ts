@@ -2,6 +2,7 @@ import {
   collections,
   countRemainingDeletionDays,
   deletionRequestSchema,
+  DomainError,
   type DeletionRequest,
 } from '@clubroom/domain';
 import { partition } from 'es-toolkit';
@@ -41,12 +42,18 @@ export async function sendDeletionReminder(context: FunctionsContext): Promise<v
   }
 }
 
+function isHandledByOtherRun(error: unknown): boolean {
+  return error instanceof DomainError && ['deletion_started', 'not_found'].includes(error.code);
+}
+
 /** Completes the deletions that are due or were interrupted. */
 export async function completeDueDeletions(context: FunctionsContext): Promise<void> {
   const { dueRequests } = await readRequests(context);
   const errors: unknown[] = [];
   for (const { id } of dueRequests) {
-    await deleteMember(context, null, id).catch((error: unknown) => errors.push(error));
+    await deleteMember(context, null, id).catch((error: unknown) => {
+      if (!isHandledByOtherRun(error)) errors.push(error);
+    });
   }
   if (errors.length > 0) {
     throw new AggregateError(errors, `${errors.length} of ${dueRequests.length} deletions failed`);

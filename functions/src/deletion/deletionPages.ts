@@ -125,7 +125,7 @@ export function createConfirmationPage(form: DeletionForm, error: DomainError | 
 }
 
 export function createResultPage(
-  { email, status }: Account,
+  { email, status, endReason }: Account,
   shouldDeleteContent: boolean,
   dueAt: number,
 ): Page {
@@ -139,7 +139,7 @@ export function createResultPage(
       ${contentText}
     </p>
     <p class="secondary">
-      We’ll e-mail ${formatEmail(email)} when it’s done.
+      ${endReason !== 'deceased' && `We’ll e-mail ${formatEmail(email)} when it’s done.`}
       ${status === 'active' && 'Until then, you can cancel in the app under Profile.'}
     </p>`;
   return { title, body };

@@ -30,6 +30,7 @@ import { deleteRosterIdentity } from '../roster/rosterIdentities';
 
 export interface DeletionSubject extends DeletionRequest {
   email: string;
+  isDeceased: boolean;
 }
 
 type DeletionStep = (context: FunctionsContext, subject: DeletionSubject) => Promise<void>;

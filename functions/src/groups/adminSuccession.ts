@@ -1,6 +1,7 @@
-import { accountSchema, collections, groupMembershipSchema } from '@clubroom/domain';
-import { chunk, compact } from 'es-toolkit';
+import { collections, groupMembershipSchema } from '@clubroom/domain';
+import { chunk, compact, uniq } from 'es-toolkit';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
+import { readAccounts } from '../auth/findAccounts';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { startGroupDeletion } from './deleteGroup';
@@ -33,7 +34,7 @@ async function findSuccessorId(
  * Removes `departingMemberId`, if given, and assigns a successor if `groupId` then has no admin
  * with an active account. A hidden group is deleted when its last member departs.
  */
-async function runAdminSuccession(
+export async function runAdminSuccession(
   context: FunctionsContext,
   groupId: string,
   departingMemberId: string | null,
@@ -58,21 +59,19 @@ async function runAdminSuccession(
 }
 
 /**
- * Gives the groups of `memberId` an admin with an active account. Call it after committing a
+ * Gives the groups of `memberIds` an admin with an active account. Call it after committing a
  * suspension or a reinstatement: a hidden group whose members are all suspended has no such admin
  * until one of them returns. Idempotent.
  */
 export async function ensureGroupAdmins(
   context: FunctionsContext,
-  memberId: string,
+  memberIds: string[],
 ): Promise<void> {
-  const snapshot = await context.firestore
-    .doc(collections.accounts.getDocumentPath(memberId))
-    .get();
-  const account = parseDocument(snapshot, accountSchema);
-  if (account === null) return;
-  const groupIds = account.status === 'active' ? account.groupIds : account.adminGroupIds;
-  for (const groupId of groupIds) await runAdminSuccession(context, groupId, null);
+  const accounts = await readAccounts(context.firestore, context.firestore, memberIds);
+  const groupIds = accounts.flatMap((account) =>
+    account.status === 'active' ? account.groupIds : account.adminGroupIds,
+  );
+  for (const groupId of uniq(groupIds)) await runAdminSuccession(context, groupId, null);
 }
 
 /** Completes every interrupted `ensureGroupAdmins` by checking each group. */

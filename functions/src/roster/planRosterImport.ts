@@ -22,7 +22,10 @@ function normalizeNumber(membershipNumber: string | null): string {
  * Returns what identifies a person apart from their address: the number together with the words of
  * the name. A number alone may be a row counter, a placeholder such as `TBC`, or a family's.
  */
-function getIdentityKey({ name, membershipNumber }: RosterFields): string | null {
+export function getIdentityKey({
+  name,
+  membershipNumber,
+}: Pick<RosterFields, 'name' | 'membershipNumber'>): string | null {
   const plainNumber = normalizeNumber(membershipNumber);
   if (!/\d/.test(plainNumber)) return null;
   const words = normalizeSearchText(name ?? '').match(/[\p{L}\p{M}\p{N}]+/gu);

@@ -7,8 +7,9 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { suppressIdentity } from '../lifecycle/suppressedIdentities';
 
-/** Suspends the accounts of `entryIds`, then deletes the entries. */
+/** Suspends the current members among `entryIds`, then deletes the entries. */
 export async function removeRosterEntries(
   context: FunctionsContext,
   { input: { entryIds }, caller }: CallableInvocation<'removeRosterEntries'>,
@@ -19,13 +20,15 @@ export async function removeRosterEntries(
   );
   const snapshots = (await firestore.getAll(...references)).filter(({ exists }) => exists);
   const entries = parseDocuments(snapshots, rosterEntrySchema);
-  const memberIds = entries.map(({ memberId }) => memberId);
+  const memberIds = entries.map(({ memberId, endReason }) => endReason === null && memberId);
   await suspendMembers(context, caller.id, compact(memberIds));
 
   const batch = firestore.batch();
   // The precondition fails after a concurrent first sign-in, whose account is not yet suspended.
   for (const { ref, updateTime } of snapshots) batch.delete(ref, { lastUpdateTime: updateTime });
-  for (const { id, name, email, memberId } of entries) {
+  for (const entry of entries) {
+    const { id, name, email, memberId } = entry;
+    if (entry.endReason === 'deceased') suppressIdentity(firestore, batch, entry, 'deceased');
     batch.delete(getAssignmentsReference(firestore, id));
     batch.set(firestore.doc(collections.removedRosterEntries.getDocumentPath(id)), {
       name,

@@ -10,6 +10,8 @@ import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { suppressIdentity } from '../lifecycle/suppressedIdentities';
+import { findRosterEntry } from './rosterQueries';
 
 /** Returns the current entries, then the removed ones, whose `field` holds `value`. */
 async function findIdentities(
@@ -62,7 +64,13 @@ export async function deleteRosterIdentity(
   { id, email }: { id: string; email: string },
 ): Promise<void> {
   const { rosterEntries, removedRosterEntries } = collections;
-  for (const { name } of await findIdentities(context.firestore, 'email', email)) {
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const entry = await findRosterEntry(firestore, transaction, 'memberId', id);
+    const identity = entry ?? { email, name: null, membershipNumber: null };
+    suppressIdentity(firestore, transaction, identity, 'deleted');
+  });
+  for (const { name } of await findIdentities(firestore, 'email', email)) {
     if (name !== null) await deleteDocumentsByField(context, removedRosterEntries, 'name', name);
   }
   for (const collection of [removedRosterEntries, rosterEntries]) {

@@ -1,31 +1,34 @@
 import {
+  accountSchema,
   collections,
   DomainError,
   MAX_MEMBER_COUNT,
   rosterEntrySchema,
+  type Account,
   type RosterEntry,
   type RosterEntryKey,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { omit } from 'es-toolkit';
+import { keyBy, omit } from 'es-toolkit';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { findAccounts } from '../auth/findAccounts';
 import { parseDocument, parseDocuments } from '../core/documents';
 
+/** A former member whose entry was removed and added again counts as suspended, like any other. */
+function toRosterListEntry(entry: RosterEntry, account: Account | undefined): RosterListEntry {
+  const isSuspended = account?.status === 'suspended' && !(account.endReason && entry.endReason);
+  return { ...omit(entry, ['updatedAt']), isSuspended };
+}
+
 export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
   const [entries, suspendedAccounts] = await Promise.all([
     firestore.collection(collections.rosterEntries.getPath()).get(),
-    firestore
-      .collection(collections.accounts.getPath())
-      .where('status', '==', 'suspended')
-      .select()
-      .get(),
+    firestore.collection(collections.accounts.getPath()).where('status', '==', 'suspended').get(),
   ]);
-  const suspendedIds = new Set<string | null>(suspendedAccounts.docs.map(({ id }) => id));
-  return parseDocuments(entries.docs, rosterEntrySchema).map((entry) => ({
-    ...omit(entry, ['updatedAt']),
-    isSuspended: suspendedIds.has(entry.memberId),
-  }));
+  const accountById = keyBy(parseDocuments(suspendedAccounts.docs, accountSchema), ({ id }) => id);
+  return parseDocuments(entries.docs, rosterEntrySchema).map((entry) =>
+    toRosterListEntry(entry, accountById[entry.memberId ?? '']),
+  );
 }
 
 export async function findRosterEntry(
@@ -53,7 +56,7 @@ export function readRosterEntry(
           : await findRosterEntry(firestore, transaction, FieldPath.documentId(), key.entryId);
       if (entry === null) return null;
       const [account] = await findAccounts(firestore, transaction, [entry.email]);
-      return { ...omit(entry, ['updatedAt']), isSuspended: account?.status === 'suspended' };
+      return toRosterListEntry(entry, account);
     },
     { readOnly: true },
   );

@@ -4,7 +4,6 @@ import {
   DomainError,
   getChangedRosterFields,
   rosterEntrySchema,
-  rosterListEntrySchema,
   type RosterEntry,
   type RosterListEntry,
 } from '@clubroom/domain';
@@ -16,8 +15,9 @@ import { deriveDocumentId } from '../core/deriveDocumentId';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
+import { restoreRenewedMemberships } from '../lifecycle/renewals';
 import { assertNoImportRunning } from './importLock';
-import { assertRosterNotFull, findRosterEntry } from './rosterQueries';
+import { assertRosterNotFull, findRosterEntry, readRosterEntry } from './rosterQueries';
 import { writeRosterEntries } from './writeRosterEntries';
 
 async function assertEmailAssignable(
@@ -44,7 +44,7 @@ export async function saveRosterEntry(
   const id = entryId ?? deriveDocumentId(caller.id, idempotencyKey ?? randomUUID());
   if (entryId === null) await assertRosterNotFull(firestore);
 
-  return firestore.runTransaction(async (transaction) => {
+  const endReason = await firestore.runTransaction(async (transaction) => {
     const [entrySnapshot] = await Promise.all([
       transaction.get(firestore.doc(collections.rosterEntries.getDocumentPath(id))),
       assertNoImportRunning(firestore, transaction),
@@ -67,7 +67,12 @@ export async function saveRosterEntry(
         rosterEntryId: id,
       });
     }
-    const isSuspended = account?.status === 'suspended';
-    return rosterListEntrySchema.parse({ ...storedEntry, ...entry, isSuspended });
+    return storedEntry?.endReason;
   });
+
+  if (endReason === 'lapsed') await restoreRenewedMemberships(context, caller.id);
+  const savedEntry = await readRosterEntry(firestore, { entryId: id });
+  if (savedEntry === null)
+    throw new DomainError('not_found', `roster entry removed: entryId=${id}`);
+  return savedEntry;
 }

@@ -14,6 +14,7 @@ import type { Response } from 'express';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 import { createSignInPage } from '../auth/createSignInPage';
+import { serveUndoPage, UNDO_PATH_PREFIX } from '../auth/emailChange/undoEmailChange';
 import { readBrand } from '../brand/readBrand';
 import { serveLogo } from '../brand/serveLogo';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
@@ -106,6 +107,8 @@ export async function servePublicPage(
     const { status, page } = await serveDeletionPage(context, request);
     return response.status(status).send(renderPage(config, brand, page));
   }
+  if (path.startsWith(UNDO_PATH_PREFIX))
+    return response.send(renderPage(config, brand, await serveUndoPage(context, request)));
   const linkSecret = parseSignInLink(path);
   if (linkSecret !== null)
     return response.send(renderPage(config, brand, await createSignInPage(context, linkSecret)));

@@ -77,6 +77,7 @@ export const auth = {
     code_malformed: `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`,
     code_incorrect: 'That code isn’t right. Check the latest e-mail and try again.',
     code_expired: 'This code no longer works. Open the link in the e-mail, or ask for a new code.',
+    email_unchanged: 'This is already the account’s address.',
     link_malformed: 'This link is incomplete. Open it again from the e-mail.',
     link_expired: `This link no longer works. A link works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
     mail_unavailable: 'We can’t send e-mail right now. Try again in a few minutes.',

@@ -15,6 +15,7 @@ export const systemStatus = {
     retryNotifications: 'Resending notifications',
     completeDueDeletions: 'Deleting data on time',
     sendDeletionReminder: 'Reminders of deletion requests',
+    updateMemberships: 'Checking “Member until” dates',
     resumeGroupDeletions: 'Clearing deleted groups',
     resumeRequestResolutions: 'Closing leftover requests to join',
     resumeAdminSuccessions: 'Checking that each group has an admin',

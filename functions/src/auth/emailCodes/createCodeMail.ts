@@ -31,9 +31,20 @@ export function createCodeMail(
   code: string | null,
   linkSecret: string,
 ): Mail {
+  const terms = `works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes. Don’t share this e-mail with anyone. If you didn’t ask for it, you can ignore it.`;
+  if (purpose === 'emailChange') {
+    return renderMail(config, brand, {
+      to: email,
+      subject: 'Confirm your new e-mail address for Clubroom',
+      blocks: [
+        'Enter this code in Clubroom to confirm this address:',
+        { code: code ?? '' },
+        `It ${terms}`,
+      ],
+    });
+  }
   const { getSubject, action, linkLabel, linkPrefix } = TEMPLATES[purpose];
   const link = { label: linkLabel, url: config.linkBaseUrl + linkPrefix + linkSecret };
-  const terms = `works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes. Don’t share this e-mail with anyone. If you didn’t ask for it, you can ignore it.`;
   const blocks: MailBlock[] =
     code === null
       ? [

@@ -63,6 +63,8 @@ function reserveMail(
       amount: 1,
     });
     const hasCode = retryAfterMs === null;
+    // A change of address is confirmed in the session that requested it, so it has no link.
+    if (!hasCode && request.purpose === 'emailChange') throw new RateLimitError(retryAfterMs);
     const nowMs = Date.now();
     if (!hasCode && previousCode) {
       throw new RateLimitError(Math.min(retryAfterMs, previousCode.expiresAt - nowMs));
@@ -88,6 +90,16 @@ function reserveMail(
   });
 }
 
+export async function assertMailAvailable(
+  { mailSender }: FunctionsContext,
+  recipient: string,
+): Promise<void> {
+  await mailSender.verifyConnection().catch((cause: unknown) => {
+    logMailFailure('mail', recipient, cause);
+    throw new DomainError('mail_unavailable');
+  });
+}
+
 /**
  * Mails a link to `email` if `isEligible`, with a code unless the hour's codes are used up. An
  * ineligible address gets the same limits and errors, so that no response reveals who is a member.
@@ -104,10 +116,7 @@ export async function sendEmailCode(
     `codeIp_${hashToDocumentId(ipAddress)}`,
     MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
   );
-  await mailSender.verifyConnection().catch((cause: unknown) => {
-    logFailure(cause);
-    throw new DomainError('mail_unavailable');
-  });
+  await assertMailAvailable(context, email);
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const [codeFields, brand] = await Promise.all([createCodeFields(code), readBrand(context)]);

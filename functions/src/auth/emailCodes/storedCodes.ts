@@ -11,7 +11,7 @@ import {
 import { parseDocument } from '../../core/documents';
 import { hashToDocumentId } from '../../core/hashToDocumentId';
 
-const EMAIL_CODE_PURPOSES = ['signIn', 'deletion'] as const;
+const EMAIL_CODE_PURPOSES = ['signIn', 'deletion', 'emailChange'] as const;
 
 export type EmailCodePurpose = (typeof EMAIL_CODE_PURPOSES)[number];
 

@@ -1,0 +1,88 @@
+import { collections, type Account, type EndReason, type SuccessorChoice } from '@clubroom/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { planSessionRevocation, revokeRefreshTokens } from '../auth/sessions';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { ensureGroupAdmins } from '../groups/adminSuccession';
+import { planSuccessorChoices } from '../groups/successorChoices';
+import { writeMembershipChanges } from '../groups/writeMembershipChanges';
+import { readMembers } from '../members/readMembers';
+import { writeMembers } from '../members/writeMember';
+import { assertOrganizationAdminRemains } from './organizationAdmins';
+
+export interface Deactivation {
+  /** Null when the server acts by itself. */
+  actorId: string | null;
+  /** Null for a suspension. */
+  endReason: EndReason | null;
+  successors: SuccessorChoice[];
+}
+
+/**
+ * Ends the access of `accounts` and promotes `successors`. It reads, so call it before any other
+ * write, and call `completeAccessChange` after the commit.
+ */
+export async function deactivateAccounts(
+  context: FunctionsContext,
+  transaction: Transaction,
+  accounts: Account[],
+  { actorId, endReason, successors }: Deactivation,
+): Promise<void> {
+  const { firestore } = context;
+  const activeIds = accounts.filter(({ status }) => status !== 'suspended').map(({ id }) => id);
+  await assertOrganizationAdminRemains(firestore, transaction, accounts);
+  const members = await readMembers(firestore, transaction, activeIds);
+  const promotions =
+    actorId === null
+      ? []
+      : await planSuccessorChoices(context, { transaction, actorId, accounts }, successors);
+  const writeRevocation = await planSessionRevocation(firestore, transaction, activeIds);
+
+  for (const { scope, changes } of promotions) {
+    await writeMembershipChanges(context, scope, changes);
+  }
+  for (const { id } of accounts) {
+    const reference = firestore.doc(collections.accounts.getDocumentPath(id));
+    transaction.update(reference, { status: 'suspended', endReason });
+  }
+  writeMembers(
+    firestore,
+    transaction,
+    members.map((member) => ({ ...member, status: 'inactive' })),
+  );
+  writeRevocation();
+}
+
+/** The inverse of `deactivateAccounts`. Call `completeAccessChange` after the commit. */
+export async function reactivateAccounts(
+  firestore: Firestore,
+  transaction: Transaction,
+  accounts: Account[],
+): Promise<void> {
+  const memberIds = accounts.map(({ id }) => id);
+  const members = await readMembers(firestore, transaction, memberIds);
+  // A lost phone can open a session while access is denied, with its passkey or its mail app.
+  const writeRevocation = await planSessionRevocation(firestore, transaction, memberIds);
+
+  writeRevocation();
+  for (const memberId of memberIds) {
+    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
+      status: members.some(({ id }) => id === memberId) ? 'active' : 'onboarding',
+      endReason: null,
+    });
+  }
+  writeMembers(
+    firestore,
+    transaction,
+    members.map((member) => ({ ...member, status: 'active' })),
+  );
+}
+
+/** Idempotent. */
+export async function completeAccessChange(
+  context: FunctionsContext,
+  accounts: Account[],
+): Promise<void> {
+  const memberIds = accounts.map(({ id }) => id);
+  await Promise.all(memberIds.map((id) => revokeRefreshTokens(context, id)));
+  await ensureGroupAdmins(context, memberIds);
+}
