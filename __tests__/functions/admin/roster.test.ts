@@ -1,6 +1,8 @@
 import { collections } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import { resolveImportTargets } from '../../../functions/src/assignments/importGroups';
+import { parseRosterRows } from '../../../functions/src/roster/parseRosterCsv';
 import { writeImportChunk } from '../../../functions/src/roster/writeImportChunk';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { adminFirestore, createTestMember } from '../../support/admin';
@@ -178,9 +180,10 @@ describe('import', () => {
 
   test('updates the entry of a member who signed up after the import was planned', async () => {
     const { id, email } = await createTestMember();
-    const row = buildRosterFields({ email, name: 'Ada Sample' });
+    const [row] = parseRosterRows(createFile(`${email},Ada Sample`).text).rows;
+    const targets = await resolveImportTargets([], { actorId: id }, String);
     const counts = await adminFirestore.runTransaction((transaction) =>
-      writeImportChunk(adminFirestore, transaction, [{ row }]),
+      writeImportChunk(adminFirestore, transaction, [{ row }], targets),
     );
     expect(counts).toEqual({ addedCount: 0, changedCount: 1 });
     const { docs } = await adminFirestore

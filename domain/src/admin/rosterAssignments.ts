@@ -61,12 +61,11 @@ export const importGroupSchema = z.object({
 export const importGroupOptionsSchema = newGroupSchema
   .pick({ visibility: true, adminIds: true })
   .extend({
-    skippedNames: z.array(createTextSchema()).max(MAX_IMPORT_GROUP_COUNT).default([]),
+    skippedNames: z.array(createTextSchema()).max(MAX_IMPORT_GROUP_COUNT),
     /** People of the file who become admins of one new group, besides `adminIds`. */
     rowAdmins: z
       .array(z.object({ groupName: createTextSchema(), rowNumber: z.int() }))
-      .max(MAX_MEMBER_COUNT)
-      .default([]),
+      .max(MAX_MEMBER_COUNT),
   });
 
 /** What an import changes in the assignments of one row. */

@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { timestampSchema } from '../time';
+import {
+  assignmentChangesSchema,
+  importGroupOptionsSchema,
+  importGroupSchema,
+} from './rosterAssignments';
 import { rosterListEntrySchema, storedRosterFieldsSchema } from './rosterEntry';
 import { rosterColumnSchema, rosterMappingSchema } from './rosterMapping';
 
@@ -19,6 +24,7 @@ export const rosterFileSchema = z.object({
   mapping: rosterMappingSchema.nullish(),
   /** True if the people whom the file adds without a join date were members before. */
   areExistingMembers: z.boolean().nullish(),
+  groupOptions: importGroupOptionsSchema.nullish(),
 });
 
 export const rosterWorkbookSchema = z.object({
@@ -79,15 +85,16 @@ export const rosterDescriptionSchema = z.union([
   rosterErrorSchema,
 ]);
 
+const acceptedRowSchema = z.object({
+  rowNumber: z.number(),
+  after: storedRosterFieldsSchema,
+  assignmentChanges: assignmentChangesSchema.nullable(),
+});
+
 export const rosterPreviewSchema = z.object({
-  additions: z.array(z.object({ rowNumber: z.number(), after: storedRosterFieldsSchema })),
-  changes: z.array(
-    z.object({
-      rowNumber: z.number(),
-      before: storedRosterFieldsSchema,
-      after: storedRosterFieldsSchema,
-    }),
-  ),
+  additions: z.array(acceptedRowSchema),
+  changes: z.array(acceptedRowSchema.extend({ before: storedRosterFieldsSchema })),
+  groups: z.array(importGroupSchema),
   errors: z.array(rosterErrorSchema),
   /** The rows with an excluded status, and the cells that accepted rows are imported without. */
   omissions: z.array(rosterErrorSchema),

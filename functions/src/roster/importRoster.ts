@@ -3,30 +3,18 @@ import {
   isRosterFileError,
   MAX_BULK_MEMBER_COUNT,
   type CallableOutput,
-  type RosterFields,
 } from '@clubroom/domain';
 import { chunk, partition } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
+import { applyDueAssignments } from '../assignments/applyAssignments';
+import { createImportedGroup, resolveImportTargets } from '../assignments/importGroups';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runWithImportLock } from './importLock';
-import { planRosterImport } from './planRosterImport';
+import { readImportPlan } from './readImportPlan';
 import { parseRosterFile } from './rosterFiles';
-import { assertRosterCapacity, readRoster } from './rosterQueries';
 import { saveRosterMapping } from './savedRosterMapping';
-import { writeImportChunk, type PlannedRow } from './writeImportChunk';
-
-/** Returns the rows that need a write. Address changes come first: each releases an address. */
-async function planWrites(firestore: Firestore, rows: RosterFields[]): Promise<PlannedRow[]> {
-  const entries = await readRoster(firestore);
-  const { additions, changes } = planRosterImport(rows, entries);
-  assertRosterCapacity(entries.length, additions.length);
-  return [
-    ...partition(changes, ({ before, after }) => before.email !== after.email).flat(),
-    ...additions.map((row) => ({ row })),
-  ];
-}
+import { writeImportChunk } from './writeImportChunk';
 
 /** Writes the accepted rows of a file. After a failure, the same file writes only the remainder. */
 export async function importRoster(
@@ -42,12 +30,28 @@ export async function importRoster(
 
   return runWithImportLock(firestore, async (reportProgress) => {
     if (input.mapping) await saveRosterMapping(firestore, table, input.mapping);
-    const plannedRows = await planWrites(firestore, rows);
+    const options = input.groupOptions;
+    const { additions, changes, groups } = await readImportPlan(firestore, rows, caller, options);
+    const targets = await resolveImportTargets(
+      groups,
+      { actorId: caller.id, options },
+      async (name) => {
+        // Renews the lock.
+        await reportProgress(0, 0);
+        return createImportedGroup(context, caller.id, name, options);
+      },
+    );
+    // Address changes come first: each releases an address.
+    const plannedRows = [
+      ...partition(changes, ({ before, after }) => before.email !== after.email).flat(),
+      ...additions.map((row) => ({ row })),
+    ];
+    await applyDueAssignments(context);
     const totals = { addedCount: 0, changedCount: 0 };
     let completedCount = 0;
     for (const rowChunk of chunk(plannedRows, MAX_BULK_MEMBER_COUNT)) {
       const { addedCount, changedCount } = await firestore.runTransaction(async (transaction) => {
-        const counts = await writeImportChunk(firestore, transaction, rowChunk);
+        const counts = await writeImportChunk(firestore, transaction, rowChunk, targets);
         if (completedCount === 0) {
           writeAuditEntry(context, transaction, {
             groupId: null,
@@ -58,6 +62,7 @@ export async function importRoster(
         }
         return counts;
       });
+      await applyDueAssignments(context);
       totals.addedCount += addedCount;
       totals.changedCount += changedCount;
       completedCount += rowChunk.length;

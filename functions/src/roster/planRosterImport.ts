@@ -4,7 +4,7 @@ import type { RosterEntryData } from './writeRosterEntries';
 
 type RejectionCode = 'email_locked' | 'email_in_use';
 
-interface RosterImportPlan<TRow, TEntry> {
+export interface RosterImportPlan<TRow, TEntry> {
   additions: TRow[];
   changes: { row: TRow; before: RosterEntryData; after: RosterFields }[];
   rejections: { row: TRow; code: RejectionCode }[];
@@ -83,10 +83,14 @@ function findRejectedEmailChanges(
   return codeByEntry;
 }
 
-/** Matches `rows`, whose addresses are unique, to `entries` by identity key, then by address. */
+/**
+ * Matches `rows`, whose addresses are unique, to `entries` by identity key, then by address.
+ * `hasOtherChanges` makes a match a change although its roster fields are equal.
+ */
 export function planRosterImport<TRow extends RosterFields, TEntry extends RosterEntryData>(
   rows: TRow[],
   entries: TEntry[],
+  hasOtherChanges: (row: TRow, entry: RosterEntryData) => boolean = () => false,
 ): RosterImportPlan<TRow, TEntry> {
   const entryByEmail = new Map(entries.map((entry) => [entry.email, entry]));
   const entryByIdentity = indexByIdentity(entries);
@@ -127,8 +131,10 @@ export function planRosterImport<TRow extends RosterFields, TEntry extends Roste
       plan.rejections.push({ row, code: match });
     } else {
       const after = mergeFields(match, row);
-      if (getChangedRosterFields(match, after).length === 0) plan.unchangedCount += 1;
-      else plan.changes.push({ row, before: match, after });
+      const isChanged = getChangedRosterFields(match, after).length > 0;
+      if (isChanged || hasOtherChanges(row, match))
+        plan.changes.push({ row, before: match, after });
+      else plan.unchangedCount += 1;
     }
   }
   return plan;

@@ -9,9 +9,8 @@ import { compact, partition, pick, sortBy } from 'es-toolkit';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { createRowError } from './parseRosterRow';
-import { planRosterImport } from './planRosterImport';
+import { readImportPlan } from './readImportPlan';
 import { parseRosterFile } from './rosterFiles';
-import { assertRosterCapacity, readRoster } from './rosterQueries';
 
 /** Omits whom an invalid row may mean, so that a typing error never proposes a suspension. */
 function findAbsentEntries(
@@ -35,6 +34,7 @@ export async function previewRosterImport(
     return {
       additions: [],
       changes: [],
+      groups: [],
       errors,
       omissions,
       unchangedCount: 0,
@@ -42,12 +42,8 @@ export async function previewRosterImport(
       excludedEntryIds: [],
     };
   }
-  const entries = await readRoster(firestore);
-  const { additions, changes, rejections, unchangedCount, unmatchedEntries } = planRosterImport(
-    rows,
-    entries,
-  );
-  assertRosterCapacity(entries.length, additions.length);
+  const plan = await readImportPlan(firestore, rows, caller, input.groupOptions);
+  const { additions, changes, groups, rejections, unchangedCount, unmatchedEntries } = plan;
 
   const planErrors = rejections.map(({ row, code }) => createRowError(row, code, row.email));
   const absentEntries = findAbsentEntries(unmatchedEntries, errors).filter(
@@ -61,12 +57,18 @@ export async function previewRosterImport(
     ({ email }) => excludedEmails.has(email),
   );
   return {
-    additions: additions.map(({ rowNumber, ...after }) => ({ rowNumber, after })),
-    changes: changes.map(({ row: { rowNumber }, before, after }) => ({
-      rowNumber,
+    additions: additions.map((row) => ({
+      rowNumber: row.rowNumber,
+      after: pick(row, ROSTER_FIELD_NAMES),
+      assignmentChanges: plan.getAssignmentChanges(row),
+    })),
+    changes: changes.map(({ row, before, after }) => ({
+      rowNumber: row.rowNumber,
       before: pick(before, ROSTER_FIELD_NAMES),
       after,
+      assignmentChanges: plan.getAssignmentChanges(row, before),
     })),
+    groups,
     errors: sortBy([...errors, ...planErrors], ['rowNumber']),
     omissions,
     unchangedCount,

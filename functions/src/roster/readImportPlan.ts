@@ -1,0 +1,61 @@
+import {
+  collections,
+  rosterAssignmentsSchema,
+  type Account,
+  type AssignmentChanges,
+  type ImportGroup,
+  type RosterAssignments,
+  type RosterFile,
+  type RosterListEntry,
+} from '@clubroom/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import { readImportGroups, resolveImportTargets } from '../assignments/importGroups';
+import { mergeAssignments } from '../assignments/mergeAssignments';
+import { parseDocuments } from '../core/documents';
+import type { RosterRow } from './parseRosterRow';
+import { planRosterImport, type RosterImportPlan } from './planRosterImport';
+import { assertRosterCapacity, readRoster } from './rosterQueries';
+
+interface ImportPlan extends RosterImportPlan<RosterRow, RosterListEntry> {
+  groups: ImportGroup[];
+  getAssignmentChanges: (row: RosterRow, entry?: { id: string }) => AssignmentChanges | null;
+}
+
+async function readAssignmentsByEntryId(
+  firestore: Firestore,
+  rows: RosterRow[],
+): Promise<Map<string, RosterAssignments>> {
+  const hasAssignments = rows.some(
+    ({ groupNames, profileValues }) => groupNames.length + Object.keys(profileValues).length > 0,
+  );
+  if (!hasAssignments) return new Map();
+  const { docs } = await firestore.collection(collections.rosterAssignments.getPath()).get();
+  return new Map(
+    parseDocuments(docs, rosterAssignmentsSchema).map((document) => [document.entryId, document]),
+  );
+}
+
+/** Plans the import of `rows` on the stored roster, groups and assignments. It writes nothing. */
+export async function readImportPlan(
+  firestore: Firestore,
+  rows: RosterRow[],
+  importer: Account,
+  options: RosterFile['groupOptions'],
+): Promise<ImportPlan> {
+  const [entries, groups, assignmentsByEntryId] = await Promise.all([
+    readRoster(firestore),
+    readImportGroups(firestore, rows, importer),
+    readAssignmentsByEntryId(firestore, rows),
+  ]);
+  // Until a new group exists, its name stands in for its id.
+  const targets = await resolveImportTargets(groups, { actorId: importer.id, options }, String);
+  const getAssignmentChanges: ImportPlan['getAssignmentChanges'] = (row, entry) =>
+    mergeAssignments(row, targets, entry && assignmentsByEntryId.get(entry.id))?.changes ?? null;
+  const plan = planRosterImport(
+    rows,
+    entries,
+    (row, entry) => getAssignmentChanges(row, entry) !== null,
+  );
+  assertRosterCapacity(entries.length, plan.additions.length);
+  return { ...plan, groups, getAssignmentChanges };
+}
