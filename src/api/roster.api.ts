@@ -107,6 +107,8 @@ export const rosterApi = rosterListApi.injectEndpoints({
         patchRoster(lifecycle, (entries) => setSuspended(entries, [memberId], false)),
     }),
     setMemberBadge: build.mutation(createCallableMutation('setMemberBadge')),
+    readRosterWorkbook: build.mutation(createCallableMutation('readRosterWorkbook')),
+    describeRosterFile: build.mutation(createCallableMutation('describeRosterFile')),
     previewRosterImport: build.mutation(createCallableMutation('previewRosterImport')),
     importRoster: build.mutation({
       ...createCallableMutation('importRoster'),

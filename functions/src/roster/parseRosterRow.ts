@@ -17,7 +17,6 @@ import type { DateParser } from './rosterDates';
 
 export interface RosterRow extends RosterFields {
   rowNumber: number;
-  memberUntil: string | null;
   /** Valid values by field id, without the fields whose cell is blank. */
   profileValues: FieldValues;
   /** Valid group names, each once. */
@@ -114,7 +113,6 @@ export function parseRosterRow(
   const row = {
     ...fields,
     rowNumber,
-    memberUntil: end.date,
     profileValues: parseProfileValues(context.profileFields, getCell, reportOmission),
     groupNames: parseGroupNames(cells, context, reportOmission),
     isExistingMember: context.areExistingMembers && start.date === null,

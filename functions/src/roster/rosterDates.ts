@@ -20,7 +20,9 @@ const WEEKDAY_PREFIX_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/i;
 const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(st|nd|rd|th)\b( of\b)?/i;
 /** The zero date of databases, and serial number 0 as spreadsheets display it. */
 const ZERO_DATE_PATTERN = /^([0\s./:-]+|1899-12-3[01]|0?[01][./]0?0[./]1900|0?0[./]0?1[./]1900)$/;
-const OPEN_END_PATTERN = /^(life|honorary|never|permanent|unlimited)|\b9999\b/i;
+const OPEN_END_PATTERN = /^(life|honorary|permanent|unlimited)/i;
+/** Unlike a blank cell, it replaces an earlier end date. */
+const OPEN_END_DATE = '9999-12-31';
 /** How far ahead a two-digit year of an end date may lie. */
 const END_YEAR_WINDOW = 30;
 /** Day 0 of the serial numbers that spreadsheets store for dates. */
@@ -96,11 +98,6 @@ export function isDateCell(cell: string): boolean {
   return /\D/.test(cell) && (dayFirst ?? monthFirst) !== null;
 }
 
-function isDateAbsent(cell: string, boundary: DateBoundary): boolean {
-  if (isPlaceholderCell(cell) || ZERO_DATE_PATTERN.test(cell)) return true;
-  return boundary === 'end' && OPEN_END_PATTERN.test(cell);
-}
-
 function inferDateOrder(candidates: DateCandidates[]): DateOrder | null {
   const hasDayFirst = candidates.some(({ dayFirst, monthFirst }) => dayFirst && !monthFirst);
   const hasMonthFirst = candidates.some(({ dayFirst, monthFirst }) => monthFirst && !dayFirst);
@@ -119,7 +116,8 @@ export function createDateParser(dateCells: string[], explicitOrder: DateOrder |
   };
   const order = explicitOrder ?? inferDateOrder(dateCells.map((cell) => parsers.start(cell)));
   return (cell, boundary) => {
-    if (isDateAbsent(cell, boundary)) return { date: null };
+    if (isPlaceholderCell(cell) || ZERO_DATE_PATTERN.test(cell)) return { date: null };
+    if (boundary === 'end' && OPEN_END_PATTERN.test(cell)) return { date: OPEN_END_DATE };
     const { dayFirst, monthFirst } = parsers[boundary](cell);
     if (dayFirst && monthFirst && dayFirst !== monthFirst) {
       return order ? { date: { dayFirst, monthFirst }[order] } : { code: 'ambiguous_date' };

@@ -10,6 +10,8 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  /** For a picker that has a value. */
+  isTinted?: boolean;
   icon?: IconName;
   /** Such as `chevron-down` for a picker, or `close` for a removable value. */
   trailingIcon?: IconName;
@@ -22,13 +24,15 @@ interface ChipProps {
 export function Chip({
   label,
   isSelected = false,
+  isTinted = false,
   icon,
   trailingIcon,
   role = 'button',
   ...pressableProps
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'onPrimary' : 'textSecondary';
+  const unselectedColor = isTinted ? 'primaryText' : 'textSecondary';
+  const color = isSelected ? 'onPrimary' : unselectedColor;
   return (
     <AppPressable
       {...pressableProps}
@@ -39,6 +43,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
+          isTinted && styles.tinted,
           isSelected && styles.selected,
           pressableProps.disabled && styles.disabled,
         ]}
@@ -73,6 +78,7 @@ const useStyles = createStyles(({ borderWidths, colors, opacities, radii, sizes,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  tinted: { borderColor: colors.primarySoft, backgroundColor: colors.primarySoft },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: opacities.disabled },
   label: { flexShrink: 1 },

@@ -2,22 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
-import { Button } from '../../../components/common/Button';
 import { CardSection } from '../../../components/common/CardSection';
-import { FormScrollView } from '../../../components/common/FormScrollView';
 import { Icon } from '../../../components/common/Icon';
-import { InlineError } from '../../../components/common/InlineError';
 import { useStyles } from './styles';
-import type { RosterFileState } from './useRosterFile';
 
 const RULE_KEYS = ['matching', 'blanks', 'limits'] as const;
 
-export function ImportIntro({ error, pickFile }: RosterFileState): ReactElement {
+export function ImportIntro(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const exampleColumns = t('admin.rosterImport.intro.exampleColumns', { returnObjects: true });
   return (
-    <FormScrollView>
+    <>
       <View style={styles.stack}>
         <AppText variant="title">{t('admin.rosterImport.intro.title')}</AppText>
         <AppText color="textSecondary">{t('admin.rosterImport.intro.message')}</AppText>
@@ -53,13 +49,6 @@ export function ImportIntro({ error, pickFile }: RosterFileState): ReactElement 
           </View>
         ))}
       </View>
-      <InlineError error={error} />
-      <Button
-        label={t('admin.rosterImport.chooseFile')}
-        icon="document-text-outline"
-        requiresConnection
-        onPress={pickFile}
-      />
-    </FormScrollView>
+    </>
   );
 }

@@ -1,28 +1,29 @@
 import type { RosterFile, RosterPreview } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/common/Screen';
 import { ImportFooter } from './ImportFooter';
 import { ImportProgressView, ImportResultView } from './ImportStatus';
 import { PreviewList } from './PreviewList';
 import { useRosterImport } from './useRosterImport';
+import { WizardStep } from './WizardStep';
 
 interface ImportReviewProps {
   file: RosterFile;
   preview: RosterPreview;
-  header: ReactElement;
+  onBack: () => void;
 }
 
-export function ImportReview({ file, preview, header }: ImportReviewProps): ReactElement {
-  const { t } = useTranslation();
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+export function ImportReview({ file, preview, onBack }: ImportReviewProps): ReactElement {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(
+    new Set(preview.excludedEntryIds),
+  );
   const { progress, counts, error, startImport } = useRosterImport();
   const selectedEntries = preview.absentEntries.filter(({ id }) => selectedIds.has(id));
   const isReviewing = !progress && !counts;
 
   return (
-    <Screen
-      title={t('admin.rosterImport.title')}
+    <WizardStep
+      step={counts ? 'invitations' : 'review'}
+      onBack={isReviewing ? onBack : undefined}
       background="surface"
       footer={
         isReviewing && (
@@ -38,13 +39,12 @@ export function ImportReview({ file, preview, header }: ImportReviewProps): Reac
       {isReviewing && (
         <PreviewList
           preview={preview}
-          header={header}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
         />
       )}
       {progress && <ImportProgressView {...progress} />}
       {counts && <ImportResultView counts={{ ...counts, skippedCount: preview.errors.length }} />}
-    </Screen>
+    </WizardStep>
   );
 }

@@ -7,16 +7,16 @@ import { AppList } from '../../../components/common/AppList';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { TopTabs } from '../../../components/common/TopTabs';
-import { AbsentEntryRow, AcceptedRow, RejectedRow } from './PreviewRows';
+import { AbsentEntryRow, AcceptedRow, ErrorRow } from './PreviewRows';
 import { useStyles } from './styles';
+import { StepHeading } from './WizardStep';
 
-const TAB_KEYS = ['additions', 'changes', 'errors', 'absentEntries'] as const;
+const TAB_KEYS = ['additions', 'changes', 'errors', 'omissions', 'absentEntries'] as const;
 
 type PreviewItem = RosterPreview[(typeof TAB_KEYS)[number]][number];
 
 interface PreviewListProps {
   preview: RosterPreview;
-  header: ReactElement;
   /** The ids of the absent entries that lose access. */
   selectedIds: ReadonlySet<string>;
   onSelectionChange: (selectedIds: ReadonlySet<string>) => void;
@@ -24,7 +24,6 @@ interface PreviewListProps {
 
 export function PreviewList({
   preview,
-  header,
   selectedIds,
   onSelectionChange,
 }: PreviewListProps): ReactElement {
@@ -33,10 +32,11 @@ export function PreviewList({
   const [tabKey, setTabKey] = useState(
     TAB_KEYS.find((key) => preview[key].length > 0) ?? 'additions',
   );
+  const tabKeys = TAB_KEYS.filter((key) => key !== 'omissions' || preview.omissions.length > 0);
   const hasSelection = selectedIds.size > 0;
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
-    if ('code' in item) return <RejectedRow error={item} />;
+    if ('code' in item) return <ErrorRow error={item} isRejected={tabKey === 'errors'} />;
     if ('after' in item) return <AcceptedRow {...item} />;
     return (
       <AbsentEntryRow
@@ -54,9 +54,14 @@ export function PreviewList({
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
-          <View style={styles.listHeader}>{header}</View>
+          <View style={styles.listHeader}>
+            <StepHeading
+              title={t('admin.rosterImport.review.title')}
+              message={t('admin.rosterImport.review.message', { count: preview.unchangedCount })}
+            />
+          </View>
           <TopTabs
-            tabs={TAB_KEYS.map((key) => ({
+            tabs={tabKeys.map((key) => ({
               key,
               label: t(`admin.rosterImport.tabs.${key}`),
               count: preview[key].length,

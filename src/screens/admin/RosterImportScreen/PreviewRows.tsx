@@ -1,4 +1,5 @@
 import {
+  formatEmail,
   getChangedRosterFields,
   type RosterError,
   type RosterFields,
@@ -78,10 +79,20 @@ export function AcceptedRow({ rowNumber, before, after }: AcceptedRowProps): Rea
   return <NumberedRow rowNumber={rowNumber} title={name ?? email} lines={lines} />;
 }
 
-export function RejectedRow({ error }: { error: RosterError }): ReactElement {
-  const lines = [formatRosterError(error)];
+interface ErrorRowProps {
+  error: RosterError;
+  /** False for an omission, which is titled by its person and not by the cell to correct. */
+  isRejected: boolean;
+}
+
+export function ErrorRow({ error, isRejected }: ErrorRowProps): ReactElement {
   return (
-    <NumberedRow rowNumber={error.rowNumber} title={error.value ?? ''} lines={lines} isRejected />
+    <NumberedRow
+      rowNumber={error.rowNumber}
+      title={isRejected ? (error.value ?? '') : formatEmail(error.email ?? '')}
+      lines={[formatRosterError(error)]}
+      isRejected={isRejected}
+    />
   );
 }
 

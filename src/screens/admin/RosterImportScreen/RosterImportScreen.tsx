@@ -1,31 +1,15 @@
-import { isRosterFileError } from '@clubroom/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/common/Screen';
-import { FileCheck } from './FileCheck';
-import { ImportIntro } from './ImportIntro';
-import { ImportReview } from './ImportReview';
-import { FileCard } from './FileCard';
+import { FileStep } from './FileStep';
+import { SourceSteps } from './SourceSteps';
 import { useRosterFile } from './useRosterFile';
+import { FileNameContext } from './WizardStep';
 
 export function RosterImportScreen(): ReactElement {
-  const { t } = useTranslation();
   const fileState = useRosterFile();
-  const { fileName, file, preview } = fileState;
-  const blockingError = preview?.errors.find(
-    (error) => isRosterFileError(error) || error.code === 'ambiguous_date',
-  );
-
-  if (file && preview && !blockingError) {
-    return <ImportReview file={file} preview={preview} header={<FileCard {...fileState} />} />;
-  }
+  const { fileName, source, clearSource } = fileState;
   return (
-    <Screen title={t('admin.rosterImport.title')} background="surface">
-      {fileName === null ? (
-        <ImportIntro {...fileState} />
-      ) : (
-        <FileCheck fileState={fileState} blockingError={blockingError} />
-      )}
-    </Screen>
+    <FileNameContext value={fileName}>
+      {source ? <SourceSteps source={source} onBack={clearSource} /> : <FileStep {...fileState} />}
+    </FileNameContext>
   );
 }

@@ -2,6 +2,9 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, isLargeText, spacing }) => ({
   fill: { flex: 1 },
+  heading: { gap: spacing.xxs },
+  stepTrack: { backgroundColor: colors.border },
+  stepBar: { height: spacing.xs, backgroundColor: colors.primary },
   stack: { gap: spacing.sm },
   table: { flexGrow: 1 },
   column: { flexGrow: 1 },

@@ -2,55 +2,79 @@ import {
   decodeRosterFile,
   DomainError,
   MAX_ROSTER_FILE_SIZE_BYTES,
-  type DateOrder,
-  type RosterFile,
-  type RosterPreview,
+  type RosterDescription,
+  type RosterError,
+  type RosterSheet,
 } from '@clubroom/domain';
 import { useState } from 'react';
 import { rosterApi } from '../../../api/roster.api';
 import { useServices } from '../../../hooks/useServices';
 
-/** Android's providers label a .csv file with any of these. */
-const CSV_MIME_TYPES = ['text/*', 'application/csv', 'application/vnd.ms-excel'];
+const MIME_TYPES = [
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  // Android's providers label a .csv file with any of these.
+  'text/*',
+  'application/csv',
+  'application/vnd.ms-excel',
+];
 
-export interface RosterFileState {
-  /** Null until a file is chosen. */
-  fileName: string | null;
-  file: RosterFile | undefined;
-  preview: RosterPreview | undefined;
-  error: unknown;
-  pickFile: () => Promise<void>;
-  loadPreview: (dateOrder: DateOrder | null) => void;
+export interface RosterSource extends RosterDescription {
+  text: string;
 }
 
+interface LoadState {
+  fileName?: string;
+  /** Defined for a workbook with several sheets. */
+  sheets?: RosterSheet[];
+  source?: RosterSource;
+  fileError?: RosterError;
+  error?: unknown;
+  isLoading?: boolean;
+}
+
+export interface RosterFileState extends LoadState {
+  pickFile: () => Promise<void>;
+  selectSheet: (sheet: RosterSheet) => Promise<void>;
+  clearSource: () => void;
+}
+
+/** Loads a CSV file or one sheet of a workbook, with the description of its columns. */
 export function useRosterFile(): RosterFileState {
   const { files } = useServices();
-  const [fileName, setFileName] = useState<string | null>(null);
-  const [readError, setReadError] = useState<unknown>();
-  const [previewRosterImport, { data, error, originalArgs: file, reset }] =
-    rosterApi.usePreviewRosterImportMutation();
+  const [state, setState] = useState<LoadState>({});
+  const [readRosterWorkbook] = rosterApi.useReadRosterWorkbookMutation();
+  const [describeRosterFile] = rosterApi.useDescribeRosterFileMutation();
 
-  async function readPickedFile(): Promise<void> {
-    const [pickedFile] = await files.pickFiles({ mimeTypes: CSV_MIME_TYPES });
+  function setStatus(status: LoadState): void {
+    setState(({ fileName, sheets }) => ({ fileName, sheets, ...status }));
+  }
+
+  async function loadSource(text: string | null): Promise<void> {
+    if (text === null) throw new DomainError('roster_workbook_too_large', 'text is null');
+    setStatus({ isLoading: true });
+    const result = await describeRosterFile({ text }).unwrap();
+    setStatus('code' in result ? { fileError: result } : { source: { ...result, text } });
+  }
+
+  async function loadPickedFile(): Promise<void> {
+    const [pickedFile] = await files.pickFiles({ mimeTypes: MIME_TYPES });
     if (!pickedFile) return;
-    reset();
-    setReadError(undefined);
-    setFileName(pickedFile.fileName);
+    setState({ fileName: pickedFile.fileName, isLoading: true });
     if (pickedFile.sizeBytes > MAX_ROSTER_FILE_SIZE_BYTES) {
       throw new DomainError('roster_file_too_large', `sizeBytes is ${pickedFile.sizeBytes}`);
     }
-    const text = decodeRosterFile(await files.readBytes(pickedFile.uri));
-    await previewRosterImport({ text, dateOrder: null });
+    const content = decodeRosterFile(await files.readBytes(pickedFile.uri));
+    if ('text' in content) return loadSource(content.text);
+    const sheets = await readRosterWorkbook(content).unwrap();
+    if (sheets.length > 1) setStatus({ sheets });
+    else await loadSource(sheets[0] ? sheets[0].text : '');
   }
 
+  const setError = (error: unknown): void => setStatus({ error });
   return {
-    fileName,
-    file,
-    preview: data,
-    error: readError ?? error,
-    pickFile: () => readPickedFile().catch(setReadError),
-    loadPreview: (dateOrder) => {
-      if (file) void previewRosterImport({ ...file, dateOrder });
-    },
+    ...state,
+    pickFile: () => loadPickedFile().catch(setError),
+    selectSheet: ({ text }) => loadSource(text).catch(setError),
+    clearSource: () => setStatus({}),
   };
 }

@@ -5,7 +5,6 @@ import {
   REVISION_RETENTION_DAYS,
   type MessageViewer,
 } from '@clubroom/domain';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,15 +13,13 @@ import { IconButton } from '../../../../components/common/IconButton';
 import { StatusText } from '../../../../components/common/StatusText';
 import { createCopyAction } from '../../../../hooks/content/useContentActions';
 import { useReadMemberName } from '../../../../hooks/members/useMemberNames';
-import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { useBackAction } from '../../../../hooks/useBackAction';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import { enqueueOperation } from '../../../../store/outbox/outboxActions';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../../theme';
 import { showErrorToast } from '../../../../utils/toast';
 import type { DisplayMessage } from '../rows/ConversationRow';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface SelectionBarProps {
   /** Oldest first. */
@@ -42,7 +39,6 @@ export function SelectionBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const { confirm } = useDialogs();
   const readMemberName = useReadMemberName();
   const actions = listCommonActions(messages, viewer);
@@ -52,10 +48,7 @@ export function SelectionBar({
   const confirmationControllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => confirmationControllerRef.current?.abort(), []);
 
-  usePreventRemove(true, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) onClose();
-    else navigation.dispatch(action);
-  });
+  useBackAction(onClose);
 
   function copyMessages(): void {
     const hasSeveralSenders = new Set(messages.map(({ senderId }) => senderId)).size > 1;
