@@ -494,6 +494,10 @@ service cloud.firestore {
       allow read: if isActive() && isOrganizationAdmin();
     }
 
+    match /mailings/{mailingId} {
+      allow read: if isActive() && isOrganizationAdmin();
+    }
+
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
       allow get: if isActive() && settingsId == 'appearance';

@@ -12,11 +12,12 @@ export const devFunctionsServices: FunctionsServices = {
     bootstrapAdminEmail: 'founder@example.org',
     linkBaseUrl: endpoints.devServerUrl,
     minimumAppVersion: '2.0.0',
-    appStoreUrl: null,
+    appStoreUrl: 'https://apps.example.org/clubroom',
     appleAppId: 'ABCDE12345.org.example.clubroom',
     androidPackageName: 'org.example.clubroom',
     androidCertificateFingerprints: [Array<string>(32).fill('AB').join(':')],
     passkeyOrigin: endpoints.appUrl,
+    mailLimits: { dailyLimit: 100_000, minuteLimit: 60_000, reservedPercent: 50 },
   }),
   mailSender: createSmtpMailSender(() => ({
     transport: { host: endpoints.host, port: endpoints.ports.smtp },

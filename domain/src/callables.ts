@@ -11,6 +11,7 @@ import { eventCallables } from './events/eventCallables';
 import { feedCallables } from './feed/feedCallables';
 import { admissionCallables } from './groups/admissionCallables';
 import { groupCallables } from './groups/groupCallables';
+import { invitationMailCallables } from './mail/invitationCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
 import { messageCallables } from './messages/messageCallables';
@@ -29,6 +30,7 @@ export const callableContracts = {
   ...feedCallables,
   ...groupCallables,
   ...lifecycleCallables,
+  ...invitationMailCallables,
   ...mediaCallables,
   ...memberCallables,
   ...messageCallables,

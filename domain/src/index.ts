@@ -25,6 +25,7 @@ export * from './deletion';
 export * from './events';
 export * from './feed';
 export * from './groups';
+export * from './mail';
 export * from './media';
 export * from './members';
 export * from './messages';

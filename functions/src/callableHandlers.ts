@@ -61,6 +61,9 @@ import { updateGroup } from './groups/updateGroup';
 import { getSystemStatus } from './health/getSystemStatus';
 import { endMemberships, restoreMemberships } from './lifecycle/memberships';
 import { saveRenewalSettings } from './lifecycle/renewals';
+import { listRefusedEntries, readInvitationSummary } from './invitations/invitationQueries';
+import { sendInvitations, sendTestInvitation } from './invitations/sendInvitations';
+import { stopMailing } from './mail/stopMailing';
 import { createDownloadUrls } from './media/createDownloadUrls';
 import { createUploadUrl } from './media/createUploadUrl';
 import { deleteUploads } from './media/deleteUploads';
@@ -186,6 +189,13 @@ export const callableHandlers: CallableHandlers = {
   listEntryGroups,
   setEntryGroupRole,
   setGroupDefault,
+
+  // Invitations and bulk mail
+  getInvitationSummary: ({ firestore }) => readInvitationSummary(firestore),
+  listRefusedEntries: ({ firestore }) => listRefusedEntries(firestore),
+  sendInvitations,
+  sendTestInvitation,
+  stopMailing,
 
   // Administration
   getSystemStatus,

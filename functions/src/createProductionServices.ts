@@ -27,6 +27,7 @@ export function createProductionServices(
       ]),
       appleAppId: `${settings.appleTeamId}.${iosBundleIdentifier}`,
       passkeyOrigin: settings.linkBaseUrl,
+      mailLimits: pick(smtp, ['dailyLimit', 'minuteLimit', 'reservedPercent']),
     }),
     mailSender: createSmtpMailSender(() => ({
       from: smtp.from ?? smtp.user,

@@ -6,6 +6,7 @@ import { commentType, messageType, postType } from './content/contentTypes';
 import { handleContentWrite, handleReactionWrite } from './content/handleContentWrite';
 import type { FunctionsContext } from './core/FunctionsContext';
 import { deleteGroupContent } from './groups/deleteGroupContent';
+import { sendQueuedMail } from './mail/mailQueue';
 import { deliverQueuedNotification } from './notifications/notificationQueue';
 import { syncDeviceTokens } from './push/syncDeviceTokens';
 
@@ -55,6 +56,11 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
         // Every later attempt is the schedule's.
         if (data?.get('attemptCount') === 0) await deliverQueuedNotification(context, data.id);
       },
+    ),
+    // The schedule continues where this run ends.
+    onMailingCreated: onDocumentCreated(
+      { document: collections.mailings.triggerPattern, timeoutSeconds: 540 },
+      () => sendQueuedMail(context),
     ),
     onMemberSettingsWritten: onDocumentWritten(
       { document: collections.memberSettings.triggerPattern, retry: true },

@@ -8,6 +8,7 @@ import { resumeGroupDeletions } from './groups/deleteGroupContent';
 import { resumeRequestResolutions } from './groups/pendingRequests';
 import { checkStorage } from './health/checkStorage';
 import { updateMemberships } from './lifecycle/renewals';
+import { sendQueuedMail } from './mail/mailQueue';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
 import { resumeFieldPublishing } from './profiles/fieldShards';
@@ -17,6 +18,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   // Signing needs no request, so only a check shows whether uploads work.
   checkStorage: { intervalMs: HOUR_MS, run: checkStorage },
   retryNotifications: { intervalMs: SECOND_MS, run: retryNotifications },
+  sendQueuedMail: { intervalMs: SECOND_MS, run: sendQueuedMail },
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
   updateMemberships: { intervalMs: DAY_MS, run: updateMemberships },

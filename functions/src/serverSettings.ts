@@ -26,6 +26,11 @@ const smtpSchema = z
       user: requiredSettingSchema,
       /** Defaults to `user`. */
       from: requiredSettingSchema.optional(),
+      /** The defaults are within the limits of both Google Workspace and Microsoft 365. */
+      dailyLimit: z.int().min(1).default(2000),
+      minuteLimit: z.int().min(1).default(30),
+      /** Half, because each invitation causes a sign-in mail. */
+      reservedPercent: z.int().min(10).max(90).default(50),
       /** The client credentials grant, with the client secret in `SMTP_PASSWORD`. */
       oauth2: z
         .object({

@@ -3,6 +3,8 @@ import { requireAdminRole } from '../components/admin/requireAdminRole';
 import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
 import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
 import { DefaultGroupsScreen } from '../screens/admin/DefaultGroupsScreen/DefaultGroupsScreen';
+import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen/InvitationFormScreen';
+import { InvitationsScreen } from '../screens/admin/InvitationsScreen/InvitationsScreen';
 import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
 import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
@@ -203,6 +205,8 @@ export const routeDefinitions = {
     isTabBarHidden: true,
   },
   DefaultGroups: { component: requireAdminRole(DefaultGroupsScreen), pane: 'detail' },
+  Invitations: { component: requireAdminRole(InvitationsScreen), pane: 'detail' },
+  InvitationForm: { ...FORM, component: requireAdminRole(InvitationFormScreen) },
   ProfileFields: { component: requireAdminRole(ProfileFieldsScreen), pane: 'detail' },
   ProfileFieldForm: { ...FORM, component: requireAdminRole(ProfileFieldFormScreen) },
   MemberValues: { ...FORM, component: requireAdminRole(MemberValuesScreen) },

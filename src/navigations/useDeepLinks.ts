@@ -1,8 +1,8 @@
-import { APP_URL_SCHEME, parseSignInLink } from '@clubroom/domain';
+import { APP_URL_SCHEME, parseJoinLink, parseSignInLink } from '@clubroom/domain';
 import { createURL } from 'expo-linking';
 import { useEffect, useLayoutEffect } from 'react';
 import { BackHandler, Linking, Platform } from 'react-native';
-import { signInLinkOpened } from '../reducers/signIn.reducer';
+import { joinLinkOpened, signInLinkOpened } from '../reducers/signIn.reducer';
 import type { AppDispatch } from '../store/storeTypes';
 import { showErrorToast } from '../utils/toast';
 import { openRouteTarget } from './openRoute';
@@ -30,6 +30,8 @@ export function useDeepLinks(linkBaseUrl: string, dispatch: AppDispatch): void {
       if (url === null) return;
       const linkSecret = parseSignInLink(url);
       if (linkSecret !== null) dispatch(signInLinkOpened(linkSecret));
+      const invitedEmail = parseJoinLink(url);
+      if (invitedEmail !== null) dispatch(joinLinkOpened(invitedEmail));
       const target = parseDeepLink(url, prefixes, routeDefinitions);
       if (target) openRouteTarget(target);
     }

@@ -190,6 +190,17 @@ export const CALLABLE_CASES: CallableCases = {
   listEntryGroups: { role: 'organizationAdmin', input: { entryId: id } },
   setEntryGroupRole: { role: 'organizationAdmin', input: { entryId: id, groupId, role: 'member' } },
   setGroupDefault: { role: 'organizationAdmin', input: { groupId, isDefault: false } },
+  getInvitationSummary: { role: 'organizationAdmin', input: {} },
+  listRefusedEntries: { role: 'organizationAdmin', input: {} },
+  sendInvitations: {
+    role: 'organizationAdmin',
+    input: { type: 'invitation', message: 'Welcome', entryIds: [id], idempotencyKey: id },
+  },
+  sendTestInvitation: {
+    role: 'organizationAdmin',
+    input: { type: 'invitation', message: 'Welcome' },
+  },
+  stopMailing: { role: 'organizationAdmin', input: { mailingId: id } },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
   saveAppearance: {
     role: 'organizationAdmin',

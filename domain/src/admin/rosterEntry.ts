@@ -67,6 +67,10 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   endedMemberUntil: z.string().nullish(),
   /** The account's earlier addresses, which a spreadsheet may still hold. */
   formerEmails: z.array(z.string()).optional(),
+  /** Of the latest invitation or reminder to the current address. Absent before the first. */
+  invitationStatus: z.enum(['queued', 'sent', 'refused']).optional(),
+  /** When the SMTP server last accepted one. */
+  invitedAt: timestampSchema.optional(),
   updatedAt: timestampSchema,
 });
 

@@ -4,6 +4,7 @@ import { timestampSchema } from '../time';
 const SCHEDULED_JOB_NAMES = [
   'checkStorage',
   'retryNotifications',
+  'sendQueuedMail',
   'completeDueDeletions',
   'sendDeletionReminder',
   'updateMemberships',

@@ -28,6 +28,12 @@ import { auditEntrySchema } from '../groups/auditEntry';
 import { groupSchema } from '../groups/group';
 import { groupInvitationSchema } from '../groups/groupInvitation';
 import { groupMembershipSchema } from '../groups/membership';
+import {
+  mailDeliverySchema,
+  MAILING_RETENTION_DAYS,
+  mailingSchema,
+  mailQueueStateSchema,
+} from '../mail/mailing';
 import { pendingUploadSchema } from '../media/uploadExpiry';
 import { directoryShardSchema } from '../members/directoryShard';
 import { memberDocumentSchema } from '../members/member';
@@ -181,6 +187,16 @@ export const collections = {
       groupFields: { groupId: 'delete' },
     },
   ),
+
+  // Bulk mail
+  mailings: defineCollection('mailings/{mailingId}', mailingSchema, {
+    memberFields: { actorId: 'keep' },
+    retention: { startField: 'createdAt', durationMs: MAILING_RETENTION_DAYS * DAY_MS },
+  }),
+  mailDeliveries: defineCollection('mailDeliveries/{mailingId}_{entryId}', mailDeliverySchema, {
+    parent: { collectionId: 'mailings', field: 'mailingId' },
+  }),
+  mailQueueState: defineCollection('organizationSettings/mailQueue', mailQueueStateSchema),
 
   // Administration
   organizationSettings: defineCollection(

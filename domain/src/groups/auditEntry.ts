@@ -90,6 +90,10 @@ const auditActionSchema = z.enum([
   'roster_exported',
   'sign_up_opened',
   'sign_up_restricted',
+  // Mailings. `targetId` is null.
+  'invitations_sent',
+  'invitation_reminders_sent',
+  'mailing_stopped',
 ]);
 
 /** Holds ids only, so a member's deletion leaves no name or e-mail address in the log. */

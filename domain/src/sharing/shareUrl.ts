@@ -1,4 +1,5 @@
 import { SIGN_IN_PATH_PREFIX } from '../auth/emailCode';
+import { JOIN_PATH } from '../mail/joinLink';
 
 export const APP_URL_SCHEME = 'clubroom';
 
@@ -9,6 +10,7 @@ export const APP_LINK_PATH_PREFIXES = [
   '/groups/',
   '/members/',
   '/invitations/',
+  JOIN_PATH,
   SIGN_IN_PATH_PREFIX,
 ];
 

@@ -3,28 +3,52 @@ import type { FunctionsConfig } from '../core/FunctionsContext';
 import type { Mail } from '../services/MailSender';
 import { html, type Html } from '../sharing/html';
 
-/** A paragraph, a code to type, or a link that the HTML part shows as a button. */
-export type MailBlock = string | { code: string } | { label: string; url: string };
+interface MailLink {
+  label: string;
+  url: string;
+}
+
+/** A paragraph, a heading, a code to type, the main button, or a row of secondary buttons. */
+export type MailBlock =
+  string | { heading: string } | { code: string } | MailLink | { links: MailLink[] };
 
 interface MailContent extends Pick<Mail, 'to' | 'subject'> {
   blocks: MailBlock[];
 }
 
+const BUTTON_STYLE =
+  'padding: 12px 24px; border-radius: 24px; font-weight: 600; text-align: center; text-decoration: none';
+
 function formatBlock(block: MailBlock): string {
   if (typeof block === 'string') return block;
+  if ('heading' in block) return block.heading;
+  if ('links' in block) return block.links.map(({ label, url }) => `${label}: ${url}`).join('\n');
   return 'code' in block ? block.code : block.url;
 }
 
+function renderButton({ label, url }: MailLink, style: string): Html {
+  return html`<a href="${url}" target="_blank" style="${`${BUTTON_STYLE}; ${style}`}">${label}</a>`;
+}
+
 function renderBlock(block: MailBlock, colors: Palette['colors']): Html {
-  if (typeof block === 'string') return html`<p style="margin: 0 0 16px">${block}</p>`;
+  if (typeof block === 'string') {
+    // Outlook ignores `white-space`.
+    const lines = block.split('\n').map((line, index) => html`${index > 0 && html`<br />`}${line}`);
+    return html`<p style="margin: 0 0 16px">${lines}</p>`;
+  }
+  if ('heading' in block)
+    return html`<p style="margin: 0 0 8px; font-weight: 700">${block.heading}</p>`;
   if ('code' in block) {
     const style = `margin: 0 0 16px; padding: 12px; border-radius: 12px; background: ${colors.primarySoft}; font-size: 28px; font-weight: 700; letter-spacing: 4px; text-align: center`;
     return html`<p style="${style}">${block.code}</p>`;
   }
-  const style = `display: block; padding: 12px 24px; border-radius: 24px; background: ${colors.primary}; color: ${colors.onPrimary}; font-weight: 600; text-align: center; text-decoration: none`;
-  return html`<p style="margin: 0 0 16px">
-    <a href="${block.url}" target="_blank" style="${style}">${block.label}</a>
-  </p>`;
+  if ('links' in block) {
+    const style = `display: inline-block; margin: 0 8px 8px 0; background: ${colors.primarySoft}; color: ${colors.primaryText}`;
+    const buttons = block.links.map((link) => renderButton(link, style));
+    return html`<p style="margin: 0 0 8px">${buttons}</p>`;
+  }
+  const style = `display: block; background: ${colors.primary}; color: ${colors.onPrimary}`;
+  return html`<p style="margin: 0 0 16px">${renderButton(block, style)}</p>`;
 }
 
 /** Returns `content` as plain text and as HTML. Mail clients need tables and inline styles. */
@@ -36,7 +60,7 @@ export function renderMail(
   const { colors } = createPalette(color, false);
   const styles = {
     body: `margin: 0; padding: 12px; background: ${colors.background}`,
-    table: `max-width: 520px; margin: auto; color: ${colors.text}; font: 16px/1.5 Inter, Helvetica, Arial, sans-serif`,
+    table: `max-width: 520px; margin: auto; color: ${colors.text}; font: 16px/1.5 Inter, Helvetica, Arial, sans-serif; overflow-wrap: anywhere`,
     header: `padding: 16px 24px; border-radius: 12px 12px 0 0; background: ${colors.header}; color: ${colors.onHeader}; font-size: 20px; font-weight: 700`,
     logo: `max-width: 160px; margin-right: 8px; padding: 4px; border-radius: 8px; background: ${colors.onHeader}; object-fit: contain; vertical-align: middle`,
     content: `padding: 24px 24px 8px; border-radius: 0 0 12px 12px; background: ${colors.surface}`,

@@ -4,6 +4,9 @@ import type { MailSender } from '../services/MailSender';
 import type { ObjectStorage } from '../services/ObjectStorage';
 import type { PushSender } from '../services/PushSender';
 
+/** What the SMTP server accepts, and the share of both limits that bulk mail leaves unused. */
+export type MailLimits = Record<'dailyLimit' | 'minuteLimit' | 'reservedPercent', number>;
+
 export interface FunctionsConfig {
   organizationName: string;
   supportEmail: string;
@@ -20,6 +23,7 @@ export interface FunctionsConfig {
   androidCertificateFingerprints: string[];
   /** The passkeys' web origin. Its host name is the relying party id. */
   passkeyOrigin: string;
+  mailLimits: MailLimits;
 }
 
 export interface FunctionsServices {

@@ -3,19 +3,22 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import { toTimestamp } from '../core/documents';
 import type { FunctionsServices } from '../core/FunctionsContext';
+import { classifyMailFailure } from '../mail/classifyMailFailure';
 
 /** An instance stores an unchanged outcome at most this often, so a push costs no write of its own. */
 const RECORD_INTERVAL_MS = 5 * MINUTE_MS;
 
-type Monitor = <T>(request: Promise<T>, isSuccess?: (result: T) => boolean) => Promise<T>;
+type Monitor = <T>(
+  request: Promise<T>,
+  isSuccess: (outcome: PromiseSettledResult<T>) => boolean,
+) => Promise<T>;
 
 function createMonitor(firestore: Firestore, name: 'mail' | 'push'): Monitor {
   const reference = firestore.doc(collections.serviceStatuses.getDocumentPath(name));
   let lastRecord = { field: '', recordedAt: 0 };
-  return async (request, isSuccess = () => true) => {
+  return async (request, isSuccess) => {
     const [outcome] = await Promise.allSettled([request]);
-    const field =
-      outcome.status === 'fulfilled' && isSuccess(outcome.value) ? 'succeededAt' : 'failedAt';
+    const field = isSuccess(outcome) ? 'succeededAt' : 'failedAt';
     const nowMs = Date.now();
     if (field !== lastRecord.field || nowMs - lastRecord.recordedAt >= RECORD_INTERVAL_MS) {
       lastRecord = { field, recordedAt: nowMs };
@@ -38,18 +41,24 @@ export function monitorServices(
   return {
     ...services,
     mailSender: {
-      send: (mail) => monitorMail(mailSender.send(mail)),
+      // A server that refuses one address still works.
+      send: (mail) =>
+        monitorMail(
+          mailSender.send(mail),
+          (outcome) =>
+            outcome.status === 'fulfilled' || classifyMailFailure(outcome.reason) === 'refused',
+        ),
       // Only a failure is recorded: a server that accepts the login may still refuse mail.
       verifyConnection: () => {
         const request = mailSender.verifyConnection();
-        return request.catch(() => monitorMail(request));
+        return request.catch(() => monitorMail(request, () => false));
       },
     },
     pushSender: {
       send: (notifications) =>
         monitorPush(
           pushSender.send(notifications),
-          ({ failedTokens }) => failedTokens.length === 0,
+          (outcome) => outcome.status === 'fulfilled' && outcome.value.failedTokens.length === 0,
         ),
     },
   };

@@ -12,12 +12,19 @@ import { writeMembers } from '../members/writeMember';
 
 export type RosterEntryData = Omit<RosterEntry, 'updatedAt'>;
 
+/** An invitation belongs to the address that it was sent to. */
+const INVITATION_RESET = { invitationStatus: FieldValue.delete(), invitedAt: FieldValue.delete() };
+
 /** Writes `entries` and their members' `joinedAt`. It reads, so call it before any other write. */
 export async function writeRosterEntries(
   firestore: Firestore,
   transaction: Transaction,
   entries: (RosterFields & Pick<RosterEntry, 'id' | 'memberId'>)[],
 ): Promise<void> {
+  if (entries.length === 0) return;
+  const snapshots = await transaction.getAll(
+    ...entries.map(({ id }) => firestore.doc(collections.rosterEntries.getDocumentPath(id))),
+  );
   const memberSinceById = new Map(entries.map((entry) => [entry.memberId, entry.memberSince]));
   const members = await readMembers(firestore, transaction, compact([...memberSinceById.keys()]));
   const changedMembers = members.flatMap((member) => {
@@ -26,11 +33,12 @@ export async function writeRosterEntries(
     return joinedAt === member.joinedAt ? [] : [{ ...member, joinedAt }];
   });
   writeMembers(firestore, transaction, changedMembers);
-  for (const entry of entries) {
+  for (const [index, entry] of entries.entries()) {
     transaction.set(
       firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)),
       {
         ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
+        ...(snapshots[index]?.get('email') !== entry.email && INVITATION_RESET),
         updatedAt: FieldValue.serverTimestamp(),
       },
       { merge: true },

@@ -1,5 +1,6 @@
 export interface Mail {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
   html?: string;

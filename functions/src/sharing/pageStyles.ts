@@ -44,6 +44,12 @@ const PAGE_STYLES = html`<style>
     border-radius: 20px;
     background: var(--surface);
   }
+  aside {
+    width: min(360px, 100% - 32px);
+    margin: 24px auto 0;
+    color: var(--secondary);
+    text-align: center;
+  }
   footer {
     padding: 24px 16px;
     color: var(--secondary);
@@ -54,6 +60,10 @@ const PAGE_STYLES = html`<style>
     margin: 0 0 12px;
     font-size: 1.375rem;
     line-height: 1.3;
+  }
+  h2 {
+    margin: 24px 0 0;
+    font-size: 1rem;
   }
   a {
     color: var(--link);
@@ -133,6 +143,15 @@ const PAGE_STYLES = html`<style>
     text-align: center;
     text-decoration: none;
     cursor: pointer;
+  }
+  .stores {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 12px;
+  }
+  .stores .button {
+    flex: 1 1 8rem;
+    padding-inline: 12px;
   }
   .button.outline {
     background: none;

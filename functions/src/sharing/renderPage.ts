@@ -2,6 +2,7 @@ import type { Brand } from '@clubroom/domain';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import { html, type Html } from './html';
 import { renderPageStyles } from './pageStyles';
+import { renderStoreLinks } from './storeLinks';
 
 export interface Page {
   title: string;
@@ -9,6 +10,8 @@ export interface Page {
   /** The Open Graph description that link previews show. */
   description?: string;
   url?: string;
+  /** True if `body` shows the store links, which otherwise follow it. */
+  hasStoreLinks?: boolean;
 }
 
 /** No script runs, and nothing is cached, so that turning a preview off takes effect at once. */
@@ -23,10 +26,12 @@ export const PAGE_HEADERS = {
 
 /** Returns the complete document for `page`. Send it with `PAGE_HEADERS`. */
 export function renderPage(
-  { supportEmail }: FunctionsConfig,
+  config: FunctionsConfig,
   { name, color, logoPath }: Brand,
   page: Page,
 ): string {
+  const { supportEmail } = config;
+  const storeSection = html`<aside>Don’t have the app yet? ${renderStoreLinks(config)}</aside>`;
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -47,6 +52,7 @@ export function renderPage(
           the app for members
         </header>
         <main>${page.body}</main>
+        ${!page.hasStoreLinks && storeSection}
         <footer>Questions? Write to <a href="mailto:${supportEmail}">${supportEmail}</a>.</footer>
       </body>
     </html>`.markup;

@@ -3,6 +3,7 @@ import {
   DELETION_PAGE_PATH,
   eventSchema,
   LOGO_PATH_PREFIX,
+  parseJoinLink,
   parseSignInLink,
   PUBLIC_SETTINGS_PATH,
   type Brand,
@@ -22,6 +23,7 @@ import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
 import type { FunctionsConfig, FunctionsContext } from '../core/FunctionsContext';
 import { serveDeletionPage } from '../deletion/serveDeletionPage';
+import { createJoinPage } from '../invitations/createJoinPage';
 import { createAssociationFiles } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
 import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
@@ -31,6 +33,7 @@ import {
   createMembersOnlyPage,
   createPostPage,
 } from './sharePages';
+import { getStoreUrls } from './storeLinks';
 
 /** Hosting's CDN serves most launches, and a device always revalidates. */
 const PUBLIC_SETTINGS_HEADERS = {
@@ -63,10 +66,7 @@ function createPublicSettings(config: FunctionsConfig, brand: Brand): PublicSett
   return {
     brand,
     minimumAppVersion: config.minimumAppVersion,
-    storeUrls: {
-      ios: config.appStoreUrl,
-      android: `https://play.google.com/store/apps/details?id=${config.androidPackageName}`,
-    },
+    storeUrls: getStoreUrls(config),
   };
 }
 
@@ -109,6 +109,11 @@ export async function servePublicPage(
   }
   if (path.startsWith(UNDO_PATH_PREFIX))
     return response.send(renderPage(config, brand, await serveUndoPage(context, request)));
+  const invitedEmail = parseJoinLink(request.url);
+  if (invitedEmail !== null)
+    return response.send(
+      renderPage(config, brand, createJoinPage(config, brand.name, invitedEmail)),
+    );
   const linkSecret = parseSignInLink(path);
   if (linkSecret !== null)
     return response.send(renderPage(config, brand, await createSignInPage(context, linkSecret)));

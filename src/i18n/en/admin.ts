@@ -1,4 +1,5 @@
 import { appearance } from './appearance';
+import { invitations } from './invitations';
 import { reports } from './reports';
 import { roster } from './roster';
 import { rosterImport } from './rosterImport';
@@ -8,7 +9,12 @@ export const admin = {
   title: 'Administration',
   roleRequired: 'For organization admins',
   roleRequiredHint: 'Ask an admin if you need access to this.',
-  sections: { review: 'To review', members: 'Members', organization: 'Organization' },
+  sections: {
+    review: 'To review',
+    members: 'Members',
+    roster: 'Manage members',
+    organization: 'Organization',
+  },
   growth: {
     title: 'Last {{weekCount}} weeks',
     members_one: 'member',
@@ -33,6 +39,7 @@ export const admin = {
     confirm: 'Open sign-up',
   },
   appearance,
+  invitations,
   roster,
   rosterImport,
   reports,

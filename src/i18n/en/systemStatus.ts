@@ -13,6 +13,7 @@ export const systemStatus = {
     push: 'Notifications',
     checkStorage: 'Photos and files',
     retryNotifications: 'Resending notifications',
+    sendQueuedMail: 'Sending invitations and reminders',
     completeDueDeletions: 'Deleting data on time',
     sendDeletionReminder: 'Reminders of deletion requests',
     updateMemberships: 'Checking “Member until” dates',

@@ -1,16 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { JoinedCard } from '../../../components/admin/invitations/JoinedCard';
 import { CardSection } from '../../../components/common/CardSection';
 import { CountBadge } from '../../../components/common/CountBadge';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { ListRow } from '../../../components/common/ListRow';
 import { Screen } from '../../../components/common/Screen';
+import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Spinner } from '../../../components/common/Spinner';
 import { useDeletionRequests, useReports } from '../../../hooks/admin/useAdminQueues';
+import { useInvitationSummary } from '../../../hooks/admin/useInvitations';
 import { useRosterExport } from '../../../hooks/admin/useRosterExport';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MemberGrowthCard } from './MemberGrowthCard';
+import { SetupChecklist } from './SetupChecklist';
 import { SignUpPolicyRow } from './SignUpPolicyRow';
 
 export function AdministrationScreen(): ReactElement {
@@ -19,11 +24,17 @@ export function AdministrationScreen(): ReactElement {
   const isOnline = useIsOnline();
   const reportCount = useReports().value?.length ?? 0;
   const deletionRequestCount = useDeletionRequests().value?.length ?? 0;
+  const summary = useInvitationSummary();
   const { exportRoster, isExporting } = useRosterExport();
 
   return (
     <Screen title={t('admin.title')}>
       <FormScrollView>
+        <SetupChecklist summary={summary.value} />
+        <View>
+          <SectionHeading title={t('admin.sections.members')} isPadded={false} />
+          <JoinedCard summary={summary} />
+        </View>
         <CardSection title={t('admin.sections.review')} isPadded={false}>
           <ListRow
             icon="flag-outline"
@@ -41,7 +52,7 @@ export function AdministrationScreen(): ReactElement {
           />
         </CardSection>
         <MemberGrowthCard />
-        <CardSection title={t('admin.sections.members')} isPadded={false}>
+        <CardSection title={t('admin.sections.roster')} isPadded={false}>
           <ListRow
             icon="people-outline"
             title={t('admin.roster.title')}
@@ -55,6 +66,13 @@ export function AdministrationScreen(): ReactElement {
             subtitle={t('admin.importHint')}
             hasChevron
             onPress={() => navigation.navigate('RosterImport')}
+          />
+          <ListRow
+            icon="mail-outline"
+            title={t('admin.invitations.title')}
+            subtitle={t('admin.invitations.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('Invitations')}
           />
           <ListRow
             icon="download-outline"

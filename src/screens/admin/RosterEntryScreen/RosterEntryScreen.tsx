@@ -11,6 +11,7 @@ import { BadgeSection } from './BadgeSection';
 import { EntryDetails } from './EntryDetails';
 import { FieldSection } from './FieldSection';
 import { GroupSection } from './GroupSection';
+import { InvitationSection } from './InvitationSection';
 import { useRosterPerson } from './useRosterPerson';
 
 export function RosterEntryScreen({
@@ -39,6 +40,7 @@ export function RosterEntryScreen({
         {(person) => (
           <FormScrollView>
             <EntryDetails person={person} />
+            <InvitationSection person={person} />
             {!person.profile && <GroupSection entryId={person.id} />}
             {person.profile && <FieldSection profile={person.profile} />}
             {person.profile && <BadgeSection profile={person.profile} />}

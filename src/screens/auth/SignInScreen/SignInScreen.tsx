@@ -13,7 +13,7 @@ import { MailSentStep } from './MailSentStep';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { linkSecret } = useAppSelector(selectSignIn);
+  const { linkSecret, invitedEmail } = useAppSelector(selectSignIn);
   const [request, setRequest] = useState<CodeRequest | null>();
   const [previousEmail, setPreviousEmail] = useState('');
 
@@ -40,7 +40,11 @@ export function SignInScreen(): ReactElement {
       {request ? (
         <MailSentStep request={request} onResent={setRequest} onChangeEmail={discardRequest} />
       ) : (
-        <EmailForm initialEmail={previousEmail} onSent={setRequest} />
+        <EmailForm
+          key={invitedEmail}
+          initialEmail={invitedEmail ?? previousEmail}
+          onSent={setRequest}
+        />
       )}
     </AuthLayout>
   );

@@ -1,0 +1,3 @@
+export * from './invitationCallables';
+export * from './joinLink';
+export * from './mailing';

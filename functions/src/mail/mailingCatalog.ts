@@ -1,0 +1,8 @@
+import type { MailingType } from '@clubroom/domain';
+import { invitationMailing, invitationReminderMailing } from '../invitations/invitationMailings';
+import type { MailingDefinition } from './MailingDefinition';
+
+export const mailingCatalog: { [TType in MailingType]: MailingDefinition<TType> } = {
+  invitation: invitationMailing,
+  invitationReminder: invitationReminderMailing,
+};

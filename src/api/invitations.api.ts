@@ -1,0 +1,53 @@
+import { collections, mailingSchema, mailQueueStateSchema } from '@clubroom/domain';
+import { limit, orderBy, query } from 'firebase/firestore';
+import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
+import { getAdminGrant } from './core/grants';
+import { patchRoster, rosterApi } from './roster.api';
+
+const RECENT_MAILING_COUNT = 20;
+
+export const invitationsApi = rosterApi.injectEndpoints({
+  endpoints: (build) => ({
+    getInvitationSummary: build.query({
+      ...createRequest((services, _progressKey: string) =>
+        callFunction(services, 'getInvitationSummary', {}),
+      ),
+      keepUnusedDataFor: 0,
+    }),
+    listRefusedEntries: build.query({
+      ...createRequest((services, _refusedCount: number) =>
+        callFunction(services, 'listRefusedEntries', {}),
+      ),
+      keepUnusedDataFor: 0,
+    }),
+    listRecentMailings: build.query(
+      createQuerySubscription({
+        schema: mailingSchema,
+        getPath: () => collections.mailings.getPath(),
+        getQueries: (mailings, _argument: undefined) => [
+          query(mailings, orderBy('updatedAt', 'desc'), limit(RECENT_MAILING_COUNT)),
+        ],
+        getRequiredGrant: () => getAdminGrant(null),
+      }),
+    ),
+    getMailQueueState: build.query(
+      createDocumentSubscription({
+        schema: mailQueueStateSchema,
+        getPath: (_argument: undefined) => collections.mailQueueState.getDocumentPath(),
+        isPersisted: false,
+      }),
+    ),
+    sendInvitations: build.mutation({
+      ...createCallableMutation('sendInvitations'),
+      onQueryStarted: ({ entryIds }, lifecycle) =>
+        patchRoster(lifecycle, (entries) =>
+          entries.map((entry) =>
+            entryIds?.includes(entry.id) ? { ...entry, invitationStatus: 'queued' } : entry,
+          ),
+        ),
+    }),
+    sendTestInvitation: build.mutation(createCallableMutation('sendTestInvitation')),
+    stopMailing: build.mutation(createCallableMutation('stopMailing')),
+  }),
+});

@@ -1,0 +1,54 @@
+import {
+  getMailingPercent,
+  isMailingFinished,
+  type InvitationSummary,
+  type Mailing,
+  type RosterListEntry,
+} from '@clubroom/domain';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { useEffect } from 'react';
+import { invitationsApi } from '../../api/invitations.api';
+import { toAsyncResult } from '../toAsyncResult';
+import { useIsOnline } from '../useIsOnline';
+import { useIsScreenVisible } from '../useIsScreenVisible';
+import { getVisibleError, useSubscription, type Subscription } from '../useSubscription';
+
+/** The summary is counted again each time a mailing has advanced by this much. */
+const RECOUNT_STEP_PERCENT = 10;
+
+/** Returns the newest mailing and the unfinished ones, newest first. */
+export function useCurrentMailings(): Subscription<Mailing[]> {
+  const result = useSubscription(invitationsApi.endpoints.listRecentMailings, undefined);
+  const mailings = result.value && sortBy(result.value, ['createdAt']).reverse();
+  return {
+    ...result,
+    value: mailings?.filter((mailing, index) => index === 0 || !isMailingFinished(mailing)),
+  };
+}
+
+/** Reloads when the screen becomes visible, and keeps the previous value meanwhile. */
+export function useInvitationSummary(): Subscription<InvitationSummary> {
+  const isOnline = useIsOnline();
+  const isVisible = useIsScreenVisible();
+  const progressKey = (useCurrentMailings().value ?? [])
+    .filter((mailing) => !isMailingFinished(mailing))
+    .map((mailing) => [
+      mailing.isListed,
+      Math.floor(getMailingPercent(mailing) / RECOUNT_STEP_PERCENT),
+    ])
+    .join();
+  const { data, refetch, ...query } = invitationsApi.useGetInvitationSummaryQuery(progressKey, {
+    refetchOnMountOrArgChange: true,
+  });
+  useEffect(() => {
+    if (isOnline && isVisible) void refetch();
+  }, [isOnline, isVisible, refetch]);
+  const result = toAsyncResult({ ...query, refetch, currentData: data });
+  return { ...result, error: getVisibleError(result, isOnline) };
+}
+
+/** Reloads when `refusedCount` changes. */
+export function useRefusedEntries(refusedCount: number): Subscription<RosterListEntry[]> {
+  const { data, ...query } = invitationsApi.useListRefusedEntriesQuery(refusedCount);
+  return toAsyncResult({ ...query, currentData: data && sortBy(data, ['email']) });
+}
