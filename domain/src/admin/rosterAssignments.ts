@@ -9,6 +9,7 @@ import { idSchema } from '../id';
 import { MAX_GROUPS_PER_MEMBER, MAX_MEMBER_COUNT } from '../limits';
 import { fieldValuesSchema } from '../profiles/profileValues';
 import { createTextSchema } from '../text';
+import { storedRosterFieldsSchema } from './rosterEntry';
 
 /** The first admins of an import's new groups are members of all of them. */
 export const MAX_IMPORT_GROUP_COUNT = MAX_GROUPS_PER_MEMBER;
@@ -55,7 +56,13 @@ export const importGroupSchema = z.object({
   /** `unavailable` is archived, or admits people only through its own admins. */
   status: z.enum(['new', 'matched', 'unavailable']),
   existingGroup: groupSummarySchema.nullable(),
-  rowNumbers: z.array(z.number()),
+  /** By the import's options, or else as in the latest import that named the group. */
+  isSkipped: z.boolean(),
+  personCount: z.number(),
+  /** Empty unless the group is new. */
+  people: z.array(
+    storedRosterFieldsSchema.pick({ name: true, email: true }).extend({ rowNumber: z.number() }),
+  ),
 });
 
 export const importGroupOptionsSchema = newGroupSchema

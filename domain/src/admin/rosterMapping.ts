@@ -93,6 +93,7 @@ export const rosterColumnSchema = z.object({
 export const savedRosterMappingSchema = z.object({
   columns: z.array(z.object({ hash: z.string(), use: columnUseSchema })),
   statuses: z.array(z.object({ hash: z.string(), isExcluded: z.boolean() })),
+  groups: z.array(z.object({ hash: z.string(), isSkipped: z.boolean() })).optional(),
 });
 
 export type RosterMapping = z.infer<typeof rosterMappingSchema>;

@@ -8,14 +8,8 @@ import {
   type RosterAssignments,
 } from '@clubroom/domain';
 import { compact, isEqual, omit, pick, pickBy, uniqBy } from 'es-toolkit';
+import type { RosterRow } from '../roster/parseRosterRow';
 import { listPendingAssignments } from './storedAssignments';
-
-export interface AssignmentRow {
-  rowNumber: number;
-  email: string;
-  groupNames: string[];
-  profileValues: FieldValues;
-}
 
 interface TargetGroup {
   id: string;
@@ -38,7 +32,7 @@ type ImportedAssignments = Pick<RosterAssignments, 'groups' | 'profileValues'>;
  * replaces the wrong one, while a second file, of committees, leaves the chapter.
  */
 export function mergeAssignments(
-  row: AssignmentRow,
+  row: Pick<RosterRow, 'rowNumber' | 'email' | 'groupNames' | 'profileValues'>,
   { actorId, groupsByNormalizedName, groupsById }: ImportTargets,
   stored: ImportedAssignments = { groups: {}, profileValues: {} },
 ): { assignments: ImportedAssignments; changes: AssignmentChanges } | null {

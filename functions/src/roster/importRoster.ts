@@ -29,9 +29,9 @@ export async function importRoster(
   }
 
   return runWithImportLock(firestore, async (reportProgress) => {
-    if (input.mapping) await saveRosterMapping(firestore, table, input.mapping);
     const options = input.groupOptions;
     const { additions, changes, groups } = await readImportPlan(firestore, rows, caller, options);
+    if (input.mapping) await saveRosterMapping(firestore, table, input.mapping, groups);
     const targets = await resolveImportTargets(
       groups,
       { actorId: caller.id, options },

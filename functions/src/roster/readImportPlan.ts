@@ -44,7 +44,7 @@ export async function readImportPlan(
 ): Promise<ImportPlan> {
   const [entries, groups, assignmentsByEntryId] = await Promise.all([
     readRoster(firestore),
-    readImportGroups(firestore, rows, importer),
+    readImportGroups(firestore, rows, importer, options),
     readAssignmentsByEntryId(firestore, rows),
   ]);
   // Until a new group exists, its name stands in for its id.

@@ -2,9 +2,11 @@ import {
   assignColumnUse,
   canBeStatusColumn,
   collections,
+  normalizeGroupName,
   savedRosterMappingSchema,
   suggestExcludedStatuses,
   type ColumnUse,
+  type ImportGroup,
   type RosterDescription,
   type RosterMapping,
   type SavedRosterMapping,
@@ -33,16 +35,26 @@ function hashStatus(heading: string, key: string): string {
   return hashToDocumentId(JSON.stringify([getCellKey(heading), key]));
 }
 
+function hashGroupName(name: string): string {
+  return hashToDocumentId(normalizeGroupName(name));
+}
+
+export function wasGroupSkipped({ groups = [] }: SavedRosterMapping, name: string): boolean {
+  const nameHash = hashGroupName(name);
+  return groups.some(({ hash, isSkipped }) => isSkipped && hash === nameHash);
+}
+
 export async function readSavedMapping(firestore: Firestore): Promise<SavedRosterMapping> {
   const snapshot = await firestore.doc(collections.rosterMapping.getDocumentPath()).get();
   return parseDocument(snapshot, savedRosterMappingSchema) ?? { columns: [], statuses: [] };
 }
 
-/** Saves the choices of `mapping` by heading. The caller holds the import lock. */
+/** Saves the choices of `mapping` by heading, and of `groups`. The caller holds the import lock. */
 export async function saveRosterMapping(
   firestore: Firestore,
   table: RosterTable,
   { columnUses, excludedStatuses }: RosterMapping,
+  groups: ImportGroup[],
 ): Promise<void> {
   const columns = hashHeadings(table.headings).flatMap((hash, index) =>
     hash ? [{ hash, use: columnUses[index] ?? 'omit' }] : [],
@@ -58,6 +70,10 @@ export async function saveRosterMapping(
   const next = {
     columns: keepNewest([...columns, ...previous.columns]),
     statuses: keepNewest([...statuses, ...previous.statuses]),
+    groups: keepNewest([
+      ...groups.map(({ name, isSkipped }) => ({ hash: hashGroupName(name), isSkipped })),
+      ...(previous.groups ?? []),
+    ]),
   };
   if (isEqual(next, previous)) return;
   await firestore.doc(collections.rosterMapping.getDocumentPath()).set(next);

@@ -1,6 +1,5 @@
 import {
   collections,
-  groupVisibilitySchema,
   MAX_TEXT_LENGTH,
   MAX_TITLE_LENGTH,
   type GroupDetails,
@@ -8,12 +7,10 @@ import {
 import type { ReactElement } from 'react';
 import { useController, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { GROUP_VISIBILITY_ICONS } from '../../constants/groupVisibilityIcons';
 import { FormTextField } from '../common/FormTextField';
-import { InlineError } from '../common/InlineError';
-import { RadioGroup } from '../common/RadioGroup';
 import { CoverField } from '../media/cover/CoverField';
 import { DuplicateNameNotice } from './DuplicateNameNotice';
+import { VisibilityField } from './VisibilityField';
 
 interface GroupDetailsFieldsProps {
   groupId?: string;
@@ -27,7 +24,6 @@ export function GroupDetailsFields({
 }: GroupDetailsFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<GroupDetails>();
-  const { field, fieldState } = useController({ control, name: 'visibility' });
   const { field: coverField } = useController({ control, name: 'cover' });
   const name = useWatch({ control, name: 'name' });
   const { dirtyFields, isSubmitting } = useFormState({ control });
@@ -57,18 +53,7 @@ export function GroupDetailsFields({
         maxLength={MAX_TEXT_LENGTH}
         multiline
       />
-      <RadioGroup
-        label={t('groups.form.visibility')}
-        options={groupVisibilitySchema.options.map((value) => ({
-          value,
-          label: t(`groups.visibility.${value}.label`),
-          description: t(`groups.visibility.${value}.description`),
-          icon: GROUP_VISIBILITY_ICONS[value],
-        }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
-      <InlineError error={fieldState.error && { code: fieldState.error.message }} />
+      <VisibilityField label={t('groups.form.visibility')} />
     </>
   );
 }

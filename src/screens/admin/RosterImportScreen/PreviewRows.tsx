@@ -1,6 +1,9 @@
 import {
   formatEmail,
   getChangedRosterFields,
+  listFilledFields,
+  type AssignmentChanges,
+  type ProfileField,
   type RosterError,
   type RosterFields,
   type RosterListEntry,
@@ -14,6 +17,8 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { Tag } from '../../../components/common/Tag';
 import { useRosterPersonLookup } from '../../../hooks/admin/useRoster';
+import { useProfileFields } from '../../../hooks/members/useProfileFields';
+import { i18n } from '../../../i18n';
 import {
   formatMembershipNumber,
   formatMemberSince,
@@ -57,10 +62,31 @@ interface AcceptedRowProps {
   /** Absent for a new entry. */
   before?: RosterFields;
   after: RosterFields;
+  assignmentChanges: AssignmentChanges | null;
 }
 
-export function AcceptedRow({ rowNumber, before, after }: AcceptedRowProps): ReactElement {
+function formatAssignmentChanges(changes: AssignmentChanges, fields: ProfileField[]): string[] {
+  const formatGroups = (key: 'addedGroupNames' | 'removedGroupNames'): string | false =>
+    changes[key].length > 0 &&
+    i18n.t(`assignments.changes.${key}`, { names: changes[key].join(', ') });
+  const values = listFilledFields(fields, changes.profileValues).map(({ field, labels }) =>
+    i18n.t('assignments.changes.value', { label: field.label, value: labels.join(', ') }),
+  );
+  return compact([
+    values.join(' · '),
+    formatGroups('addedGroupNames'),
+    formatGroups('removedGroupNames'),
+  ]);
+}
+
+export function AcceptedRow({
+  rowNumber,
+  before,
+  after,
+  assignmentChanges,
+}: AcceptedRowProps): ReactElement {
   const { t } = useTranslation();
+  const fields = useProfileFields().value ?? [];
   const { name, memberSince, membershipNumber } = after;
   const email = formatRosterField(after, 'email');
   const membership = compact([
@@ -76,6 +102,7 @@ export function AcceptedRow({ rowNumber, before, after }: AcceptedRowProps): Rea
         }),
       )
     : compact([name && email, membership.join(' · ')]);
+  if (assignmentChanges) lines.push(...formatAssignmentChanges(assignmentChanges, fields));
   return <NumberedRow rowNumber={rowNumber} title={name ?? email} lines={lines} />;
 }
 

@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { rosterApi } from '../../../api/roster.api';
 import { DateOrderStep } from './DateOrderStep';
 import { ExistingMembersStep } from './ExistingMembersStep';
-import { ImportReview } from './ImportReview';
 import { MappingStep } from './MappingStep';
+import { ReviewSteps } from './ReviewSteps';
 import type { RosterSource } from './useRosterFile';
 
 interface SourceStepsProps {
@@ -53,7 +53,7 @@ export function SourceSteps({ source, onBack }: SourceStepsProps): ReactElement 
     );
   }
   return (
-    <ImportReview
+    <ReviewSteps
       file={{ ...file, areExistingMembers }}
       preview={preview}
       onBack={undatedCount > 0 ? () => setAreExistingMembers(null) : reset}

@@ -6,8 +6,8 @@ import { FormScrollView } from '../../../components/common/FormScrollView';
 import { InlineError } from '../../../components/common/InlineError';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { FirstAdminsField } from '../../../components/groups/FirstAdminsField';
 import { GroupDetailsFields } from '../../../components/groups/GroupDetailsFields';
-import { FirstAdminsField } from './FirstAdminsField';
 import { useCreateGroupForm } from './useCreateGroupForm';
 
 export function CreateGroupScreen(): ReactElement {
@@ -19,7 +19,10 @@ export function CreateGroupScreen(): ReactElement {
       <FormScrollView>
         <FormProvider {...form}>
           <GroupDetailsFields onCoverPendingChange={setIsCoverPending} />
-          <FirstAdminsField />
+          <FirstAdminsField
+            label={t('groups.create.admins')}
+            hint={t('groups.create.adminsHint')}
+          />
         </FormProvider>
         {isHiddenFromCreator && (
           <Notice

@@ -4,19 +4,19 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { BottomSheet } from '../../../components/common/BottomSheet';
-import { Card } from '../../../components/common/Card';
-import { IconButton } from '../../../components/common/IconButton';
-import { InlineError } from '../../../components/common/InlineError';
-import { ListRow } from '../../../components/common/ListRow';
-import { MemberPicker } from '../../../components/members/MemberPicker';
-import { MemberRow } from '../../../components/members/MemberRow';
-import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
-import { useStyles } from './styles';
+import { useMemberLookup } from '../../hooks/members/useMemberLookup';
+import { createStyles } from '../../theme';
+import { AppText } from '../common/AppText';
+import { BottomSheet } from '../common/BottomSheet';
+import { Card } from '../common/Card';
+import { IconButton } from '../common/IconButton';
+import { InlineError } from '../common/InlineError';
+import { ListRow } from '../common/ListRow';
+import { MemberPicker } from '../members/MemberPicker';
+import { MemberRow } from '../members/MemberRow';
 
 /** The `adminIds` of the form in the enclosing `FormProvider`. */
-export function FirstAdminsField(): ReactElement {
+export function FirstAdminsField({ label, hint }: { label: string; hint: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const getMember = useMemberLookup();
@@ -30,7 +30,7 @@ export function FirstAdminsField(): ReactElement {
   return (
     <View style={styles.field}>
       <AppText variant="small" weight="semibold">
-        {t('groups.create.admins')}
+        {label}
       </AppText>
       <Card isPadded={false}>
         {adminIds.map((memberId) => (
@@ -49,7 +49,7 @@ export function FirstAdminsField(): ReactElement {
         <ListRow
           icon="person-add-outline"
           title={t('groups.create.chooseAdmins')}
-          subtitle={t('groups.create.adminsHint')}
+          subtitle={hint}
           hasChevron
           onPress={() => setIsPickerVisible(true)}
         />
@@ -71,3 +71,5 @@ export function FirstAdminsField(): ReactElement {
     </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.sm } }));

@@ -1,3 +1,0 @@
-import { createStyles } from '../../../theme';
-
-export const useStyles = createStyles(({ spacing }) => ({ field: { gap: spacing.sm } }));
