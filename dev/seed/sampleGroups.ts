@@ -11,8 +11,10 @@ export interface SampleGroup extends Pick<
   /** Without any, the group's first other member is its admin. */
   adminLogins: LoginName[];
   memberLogins: LoginName[];
-  /** One pending request each. */
-  requestNotes?: (string | null)[];
+  rules?: string[];
+  joinQuestions?: string[];
+  /** One pending request each, with its answers to `joinQuestions`. */
+  requestAnswers?: string[][];
   banCount?: number;
   /** Without one, the group shows its generated cover. */
   coverScene?: SceneName;
@@ -29,10 +31,17 @@ export const SAMPLE_GROUPS = {
     memberCount: 24,
     adminLogins: ['groupAdmin'],
     memberLogins: ['member', 'organizationAdmin'],
-    requestNotes: [
-      'I have just moved here and read mostly history and crime. I’d love to come along.',
-      'Ben said you are reading Middlemarch next. Count me in!',
-      null,
+    rules: [
+      'Be kind, also about books you dislike.',
+      'No spoilers before the meeting.',
+      'Tell the host if you can’t come.',
+      'Return borrowed books within a month.',
+    ],
+    joinQuestions: ['What do you like to read?', 'Could you host an evening?'],
+    requestAnswers: [
+      ['Mostly history and crime.', 'Yes, for up to ten people.'],
+      ['Anything with a map in the front.', 'Not yet, but I bake.'],
+      ['Ben said you are reading Middlemarch next. Count me in!', 'In summer, in the garden.'],
     ],
   },
   trailRunners: {
@@ -84,6 +93,8 @@ export const SAMPLE_GROUPS = {
       'We rehearse on Tuesdays and sing three concerts a year. Tell us your voice when you ask to join.',
     visibility: 'request',
     memberCount: 32,
+    rules: ['Come to the last two rehearsals before a concert.', 'Bring a pencil.'],
+    joinQuestions: ['Which voice do you sing?', 'Have you sung in a choir before?'],
     adminLogins: [],
     memberLogins: [],
   },

@@ -25,7 +25,7 @@ async function seedGroup(
     adminLogins,
     memberLogins,
     memberCount,
-    requestNotes = [],
+    requestAnswers = [],
     banCount = 0,
     coverScene,
     ...details
@@ -47,12 +47,16 @@ async function seedGroup(
   const createdBy = TEST_LOGINS.organizationAdmin.id;
   const getJoinedAt = (index: number): number => createdAt + (JOIN_PERIOD_MS * index) / memberCount;
   const requests = candidates
-    .slice(memberCount, memberCount + requestNotes.length)
+    .slice(memberCount, memberCount + requestAnswers.length)
     .map(({ id }, index) => ({
       memberId: id,
       status: 'pending' as const,
-      requestNote: requestNotes[index],
-      joinedAt: Date.now() - (requestNotes.length - index) ** 3 * HOUR_MS,
+      answers: details.joinQuestions?.map((question, questionIndex) => ({
+        question,
+        answer: requestAnswers[index]?.[questionIndex] ?? '',
+      })),
+      hasAcceptedRules: details.rules !== undefined,
+      joinedAt: Date.now() - (requestAnswers.length - index) ** 3 * HOUR_MS,
     }));
   const bans = takeRight(candidates, banCount).map(({ id }) => ({
     memberId: id,

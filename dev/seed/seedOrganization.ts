@@ -2,6 +2,7 @@ import { collections } from '@clubroom/domain';
 import { adminFirestore } from '../emulators/adminContext';
 import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { seedAdmin } from './seedAdmin';
+import { seedAdmission } from './seedAdmission';
 import { seedAppearance } from './seedAppearance';
 import { seedChats } from './seedChats';
 import { seedEvents } from './seedEvents';
@@ -20,7 +21,14 @@ export function seedOrganization(brandColor?: string): Promise<void> {
     await seedAppearance(brandColor);
     const members = [...(await seedTestLogins()), ...(await seedMembers())];
     const seedData = { members, groups: await seedGroups(members) };
-    for (const seedArea of [seedProfileValues, seedChats, seedFeed, seedEvents, seedAdmin])
+    for (const seedArea of [
+      seedProfileValues,
+      seedAdmission,
+      seedChats,
+      seedFeed,
+      seedEvents,
+      seedAdmin,
+    ])
       await seedArea(seedData);
   });
 }

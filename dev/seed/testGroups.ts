@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { collections, type Account, type Group, type GroupMembership } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
-import { chunk } from 'es-toolkit';
+import { chunk, isUndefined, omitBy, pick } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { adminFirestore } from '../emulators/adminContext';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
@@ -42,12 +42,27 @@ export function createMembershipEntry(
   groupId: string,
   membership: Pick<GroupMembership, 'memberId' | 'status'> & Partial<GroupMembership>,
 ): DocumentEntry {
-  const { memberId, status, role = 'member', requestNote = null, title } = membership;
+  const { memberId, status, role = 'member', requestNote = null } = membership;
+  const optionalFields = pick(membership, [
+    'title',
+    'answers',
+    'hasAcceptedRules',
+    'declineReason',
+  ]);
   const joinedAt = toTimestamp(membership.joinedAt ?? Date.now());
   const declinedAt = status === 'declined' ? joinedAt : null;
   return [
     collections.groupMemberships.getDocumentPath(groupId, memberId),
-    { groupId, memberId, role, status, joinedAt, declinedAt, requestNote, ...(title && { title }) },
+    {
+      groupId,
+      memberId,
+      role,
+      status,
+      joinedAt,
+      declinedAt,
+      requestNote,
+      ...omitBy(optionalFields, isUndefined),
+    },
   ];
 }
 

@@ -61,6 +61,22 @@ export function changeVisibility(
   return callAs(admin, 'updateGroup', { groupId: group.id, visibilityChange: { from, to } });
 }
 
+export async function createInvitation(
+  admin: Entity,
+  group: Entity,
+  overrides: Partial<CallableInput<'createGroupInvitation'>> = {},
+) {
+  const { invitationId } = await callAs(admin, 'createGroupInvitation', {
+    groupId: group.id,
+    idempotencyKey: randomUUID(),
+    lifetimeDays: 7,
+    maxUseCount: null,
+    ...overrides,
+  });
+  const reference = adminFirestore.doc(`groupInvitations/${invitationId}`);
+  return { invitationId, reference, secret: String((await reference.get()).get('secret')) };
+}
+
 export function createMembers(count: number) {
   return createTestMembers(range(count).map(() => ({})));
 }

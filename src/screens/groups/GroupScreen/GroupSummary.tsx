@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
+import { IconButton } from '../../../components/common/IconButton';
 import { AvatarStack } from '../../../components/members/AvatarStack';
 import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
 import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
@@ -23,6 +24,7 @@ export function GroupSummary({
   group,
   chat,
   settings,
+  invite,
   isCollapsed,
 }: GroupSummaryProps): ReactElement {
   const { t } = useTranslation();
@@ -75,6 +77,15 @@ export function GroupSummary({
               aria-label={settings.label}
               disabled={isCollapsed}
               style={styles.shortcut}
+            />
+          )}
+          {invite && (
+            <IconButton
+              {...invite}
+              size="md"
+              color="primaryText"
+              disabled={isCollapsed}
+              style={styles.iconShortcut}
             />
           )}
         </View>

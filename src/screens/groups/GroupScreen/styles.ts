@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ sizes, spacing, typography }) => ({
+export const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
   fill: { flex: 1 },
   summary: {
     maxWidth: sizes.formMaxWidth,
@@ -19,6 +19,7 @@ export const useStyles = createStyles(({ sizes, spacing, typography }) => ({
   },
   shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, pointerEvents: 'box-none' },
   shortcut: { flexGrow: 1 },
+  iconShortcut: { minWidth: sizes.control, backgroundColor: colors.primarySoft },
   notice: { marginHorizontal: spacing.md, marginTop: spacing.md },
   pinnedPosts: {
     alignSelf: 'center',

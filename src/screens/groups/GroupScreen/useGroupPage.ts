@@ -1,4 +1,11 @@
-import { canReadGroupPosts, canModerateGroup, isGroupMember, type Group } from '@clubroom/domain';
+import {
+  canReadGroupPosts,
+  canModerateGroup,
+  isGroupAdmin,
+  isGroupArchived,
+  isGroupMember,
+  type Group,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +21,7 @@ export const GROUP_PAGE_TABS = ['posts', 'files', 'members', 'about'] as const;
 
 type GroupPageTab = (typeof GROUP_PAGE_TABS)[number];
 
-export type GroupShortcuts = Partial<Record<'chat' | 'settings', IconAction>>;
+export type GroupShortcuts = Partial<Record<'chat' | 'settings' | 'invite', IconAction>>;
 
 interface GroupPageState {
   isMember: boolean;
@@ -53,9 +60,15 @@ export function useGroupPage(group: Group): GroupPageState {
     label: t('groups.settings.title'),
     onPress: () => navigation.navigate('GroupSettings', { groupId }),
   };
+  const invite: IconAction = {
+    icon: 'person-add-outline',
+    label: t('groups.admission.invitations.invite'),
+    onPress: () => navigation.navigate('GroupInvitations', { groupId }),
+  };
   const roleShortcuts = {
     ...(isMember && { chat }),
     ...(canModerateGroup(account, groupId) && { settings }),
+    ...(isGroupAdmin(account, groupId) && !isGroupArchived(group) && { invite }),
   };
   const shortcuts = isCompactHeight ? {} : roleShortcuts;
   const headerActions = compact<IconAction | false>([
