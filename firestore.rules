@@ -107,6 +107,15 @@ service cloud.firestore {
       return pausedUntil == null || pausedUntil <= request.time;
     }
 
+    // The same check as `getWriteRestriction` in domain/. Comments and reactions have no `policyKey`.
+    function canWriteInGroup(groupId, policyKey) {
+      let group = getData('groups', groupId);
+      return isGroupMember(groupId) && group.get('archivedAt', null) == null
+        && getAccount().get(['groupPauses', groupId, 'endsAt'], request.time) <= request.time
+        && (policyKey == null || group.get(policyKey, 'everyone') == 'everyone'
+          || canModerateGroup(groupId));
+    }
+
     // size() counts UTF-16 units; the replacement makes it count code points, and one for a mention.
     function isValidText(text) {
       return text is string
@@ -193,7 +202,7 @@ service cloud.firestore {
     match /posts/{postId} {
       function canPublish(post) {
         return post.isNews == (post.groupId == null)
-          && (post.isNews ? isOrganizationAdmin() : isGroupMember(post.groupId));
+          && (post.isNews ? isOrganizationAdmin() : canWriteInGroup(post.groupId, 'postPolicy'));
       }
 
       // An author who is paused or has left the group can still turn the preview off, but not on.
@@ -227,7 +236,8 @@ service cloud.firestore {
 
       function canComment() {
         let post = getData('posts', request.resource.data.postId);
-        return post.deletedAt == null && (post.groupId == null || isGroupMember(post.groupId))
+        return post.deletedAt == null
+          && (post.groupId == null || canWriteInGroup(post.groupId, null))
           && !isBlockedByAuthor(post);
       }
 
@@ -260,8 +270,10 @@ service cloud.firestore {
             || acceptsNewChat(recipientId));
       }
 
-      function canWrite() {
-        return isDirectParticipant(channelId) ? canWriteDirect() : hasJoinedChannel(channelId);
+      function canWrite(policyKey) {
+        return isDirectParticipant(channelId) ? canWriteDirect()
+          : (channelId.matches('mp_.+') ? hasJoinedChannel(channelId)
+            : canWriteInGroup(channelId, policyKey));
       }
 
       // The id is `EVERYONE_MENTION_ID` in domain/.
@@ -302,10 +314,10 @@ service cloud.firestore {
           && request.resource.data.get('isForwarded', true) == true
           && request.resource.data.channelId == channelId
           && (request.resource.data.replyToId == null || isUuid(request.resource.data.replyToId))
-          && hasMessageAttachments() && hasAllowedMentions() && canWrite();
+          && hasMessageAttachments() && hasAllowedMentions() && canWrite('chatPolicy');
         allow update: if isActive() && isCaller(resource.data.senderId) && isContentUpdate()
-          && (isContentDeletion() || (isContentEdit([]) && hasMessageAttachments() && canWrite()
-            && hasAllowedMentions() && !('isForwarded' in resource.data)));
+          && (isContentDeletion() || (isContentEdit([]) && hasMessageAttachments()
+            && canWrite('chatPolicy') && hasAllowedMentions() && !('isForwarded' in resource.data)));
       }
 
       match /reactions/{reactionId} {
@@ -322,8 +334,8 @@ service cloud.firestore {
           && (hasWholeHistory() || isInHistory(getMessage(reactionId.split('_')[0])));
         allow list: if isActive() && isParticipant(channelId)
           && (hasWholeHistory() || isInHistory(getMessage(resource.data.messageId)));
-        allow create, update: if isActive() && isValidReaction(request.resource.data) && canWrite()
-          && isWritingAllowed();
+        allow create, update: if isActive() && isValidReaction(request.resource.data)
+          && canWrite(null) && isWritingAllowed();
         allow delete: if isActive() && isCaller(reactionId.split('_')[1]);
       }
 
@@ -501,6 +513,11 @@ service cloud.firestore {
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
       allow get: if isActive() && settingsId == 'appearance';
+    }
+
+    match /groupReports/{reportId} {
+      allow read: if isActive() && canModerateGroup(resource.data.groupId)
+        && resource.data.authorId != request.auth.uid;
     }
 
     match /reports/{reportId} {

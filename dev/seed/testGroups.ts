@@ -21,6 +21,8 @@ interface TestGroupOptions extends Partial<
     | 'rules'
     | 'joinQuestions'
     | 'isEarlierChatHidden'
+    | 'postPolicy'
+    | 'chatPolicy'
     | 'cover'
     | 'coverUploaderId'
     | 'createdBy'

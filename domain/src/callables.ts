@@ -15,6 +15,7 @@ import { invitationMailCallables } from './mail/invitationCallables';
 import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
 import { messageCallables } from './messages/messageCallables';
+import { moderationCallables } from './moderation/moderationCallables';
 import { profileCallables } from './profiles/profileCallables';
 import { pushCallables } from './push/pushCallables';
 
@@ -34,6 +35,7 @@ export const callableContracts = {
   ...mediaCallables,
   ...memberCallables,
   ...messageCallables,
+  ...moderationCallables,
   ...profileCallables,
   ...pushCallables,
 };

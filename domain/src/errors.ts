@@ -9,6 +9,7 @@ import { GROUP_ERROR_CODES } from './groups/groupCallables';
 import { MEDIA_ERROR_CODES } from './media/mediaCallables';
 import { MEMBER_ERROR_CODES } from './members/memberCallables';
 import { MESSAGE_ERROR_CODES } from './messages/messageCallables';
+import { MODERATION_ERROR_CODES } from './moderation/moderationCallables';
 import { PROFILE_ERROR_CODES } from './profiles/profileCallables';
 
 const ERROR_CODES = [
@@ -39,6 +40,7 @@ const ERROR_CODES = [
   ...MEDIA_ERROR_CODES,
   ...MEMBER_ERROR_CODES,
   ...MESSAGE_ERROR_CODES,
+  ...MODERATION_ERROR_CODES,
   ...PROFILE_ERROR_CODES,
 ] as const;
 

@@ -69,6 +69,10 @@ import { createUploadUrl } from './media/createUploadUrl';
 import { deleteUploads } from './media/deleteUploads';
 import { getProfileDefaults } from './members/getProfileDefaults';
 import { saveProfile } from './members/saveProfile';
+import { endGroupPause, listPausedMembers } from './moderation/groupPauses';
+import { countRecentContent } from './moderation/recentContent';
+import { acknowledgeSanction, sanctionMember } from './moderation/sanctionMember';
+import { setGroupWritePolicy } from './moderation/setGroupWritePolicy';
 import {
   orderProfileFields,
   saveProfileField,
@@ -78,6 +82,7 @@ import { getMemberDetails, saveMemberValues, setUnlisted } from './profiles/valu
 import { registerDeviceToken } from './push/registerDeviceToken';
 import { unregisterDeviceToken } from './push/unregisterDeviceToken';
 import { reportContent } from './reports/reportContent';
+import { resolveGroupReport } from './reports/resolveGroupReport';
 import { resolveReport } from './reports/resolveReport';
 import { exportRoster } from './roster/exportRoster';
 import { importRoster } from './roster/importRoster';
@@ -170,6 +175,13 @@ export const callableHandlers: CallableHandlers = {
   removeContent,
   reportContent,
   resolveReport,
+  resolveGroupReport,
+  setGroupWritePolicy,
+  countRecentContent,
+  sanctionMember,
+  acknowledgeSanction,
+  listPausedMembers,
+  endGroupPause,
 
   // Roster
   listRosterEntries: ({ firestore }) => readRoster(firestore),

@@ -1,4 +1,10 @@
-import { collections, reportSchema, type CallableInput, type ReportStatus } from '@clubroom/domain';
+import {
+  collections,
+  groupReportSchema,
+  reportSchema,
+  type CallableInput,
+  type ReportStatus,
+} from '@clubroom/domain';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -29,6 +35,23 @@ export const reportsApi = baseApi.injectEndpoints({
         getRequiredGrant: () => getAdminGrant(null),
       }),
     ),
+    listGroupReports: build.query(
+      createQuerySubscription({
+        schema: groupReportSchema,
+        getPath: () => collections.groupReports.getPath(),
+        getQueries: (reports, { groupId }: { groupId: string }, account) => [
+          query(
+            reports,
+            where('groupId', '==', groupId),
+            where('authorId', '!=', account.id),
+            orderBy('createdAt'),
+            limit(REPORT_QUEUE_SIZE),
+          ),
+        ],
+        getRequiredGrant: ({ groupId }) => getAdminGrant(groupId),
+      }),
+    ),
+    resolveGroupReport: build.mutation(createCallableMutation('resolveGroupReport')),
     reportContent: build.mutation(createCallableMutation('reportContent')),
     resolveReport: build.mutation<null, CallableInput<'resolveReport'> & { authorId: string }>({
       ...createCallableMutation('resolveReport'),

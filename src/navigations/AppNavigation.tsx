@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SanctionProvider } from '../components/moderation/SanctionProvider';
 import { useAppDispatch } from '../hooks/useAppStore';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';
 import { voicePaused } from '../reducers/voice.reducer';
@@ -60,18 +61,20 @@ export function AppNavigation(): ReactElement {
         openPendingRoute();
       }}
     >
-      <Tabs.Navigator
-        tabBar={(props) => <TabBar {...props} />}
-        // Changing `tabBarPosition` would reorder the navigator's views and reset scroll positions.
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          sceneStyle: getTabBarVariant(route, isSplit) === 'rail' && {
-            marginLeft: sizes.rail + insets.left,
-          },
-        })}
-      >
-        {tabScreens}
-      </Tabs.Navigator>
+      <SanctionProvider>
+        <Tabs.Navigator
+          tabBar={(props) => <TabBar {...props} />}
+          // Changing `tabBarPosition` would reorder the navigator's views and reset scroll positions.
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            sceneStyle: getTabBarVariant(route, isSplit) === 'rail' && {
+              marginLeft: sizes.rail + insets.left,
+            },
+          })}
+        >
+          {tabScreens}
+        </Tabs.Navigator>
+      </SanctionProvider>
     </NavigationContainer>
   );
 }

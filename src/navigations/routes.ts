@@ -49,11 +49,13 @@ import { GroupAdmissionScreen } from '../screens/groups/GroupAdmissionScreen/Gro
 import { GroupBansScreen } from '../screens/groups/GroupBansScreen/GroupBansScreen';
 import { GroupDetailsScreen } from '../screens/groups/GroupDetailsScreen/GroupDetailsScreen';
 import { GroupInvitationsScreen } from '../screens/groups/GroupInvitationsScreen/GroupInvitationsScreen';
+import { GroupReportsScreen } from '../screens/groups/GroupReportsScreen/GroupReportsScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen/GroupScreen';
 import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen/GroupSettingsScreen';
 import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelectionPrompt';
 import { GroupsScreen } from '../screens/groups/GroupsScreen/GroupsScreen';
 import { GroupSuccessorScreen } from '../screens/groups/GroupSuccessorScreen/GroupSuccessorScreen';
+import { GroupWritePolicyScreen } from '../screens/groups/GroupWritePolicyScreen/GroupWritePolicyScreen';
 import { PdfViewerScreen } from '../screens/media/PdfViewerScreen/PdfViewerScreen';
 import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen/PhotoViewerScreen';
 import { VideoViewerScreen } from '../screens/media/VideoViewerScreen/VideoViewerScreen';
@@ -138,6 +140,8 @@ export const routeDefinitions = {
   AddGroupMembers: { ...FORM, component: AddGroupMembersScreen },
   GroupBans: { component: GroupBansScreen, pane: 'detail' },
   GroupSuccessor: { ...FORM, component: GroupSuccessorScreen },
+  GroupWritePolicy: { component: GroupWritePolicyScreen, pane: 'detail' },
+  GroupReports: { component: GroupReportsScreen, pane: 'detail' },
 
   // Chats
   Chats: {

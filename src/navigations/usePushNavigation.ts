@@ -9,6 +9,7 @@ const TARGET_HANDLERS: Record<PushTarget['type'], (id: string) => void> = {
   group: (groupId) => openRoute('GroupsTab', 'Group', { groupId }),
   groups: () => openRoute('GroupsTab', 'Groups', { tab: 'discover' }),
   groupRequests: (groupId) => openRoute('GroupsTab', 'GroupSettings', { groupId, tab: 'requests' }),
+  groupReports: (groupId) => openRoute('GroupsTab', 'GroupReports', { groupId }),
   post: (postId) => openRoute('FeedTab', 'PostDetail', { postId }),
   event: (eventId) => openRoute('EventsTab', 'EventDetail', { eventId }),
   reports: () => openRoute('ProfileTab', 'Reports'),

@@ -15,6 +15,7 @@ function renderRow(fields: Partial<Message>, overrides: Partial<Conversation> = 
     memberId: 'me',
     isGroup: false,
     isClosed: false,
+    isReactionAllowed: true,
     collapsedMemberIds: new Set(),
     selectedIds: [],
     showMessage: jest.fn(),

@@ -129,6 +129,30 @@ export const CALLABLE_CASES: CallableCases = {
     input: { groupId, idempotencyKey: id, lifetimeDays: 7, maxUseCount: 10 },
   },
   revokeGroupInvitation: { role: 'groupAdmin', input: { groupId, invitationId: id } },
+  setGroupWritePolicy: {
+    role: 'groupAdmin',
+    input: { groupId, field: 'postPolicy', policy: 'everyone' },
+  },
+  countRecentContent: { role: 'groupAdmin', input: { groupId, memberId: id } },
+  sanctionMember: {
+    role: 'groupAdmin',
+    input: {
+      groupId,
+      memberId: id,
+      type: 'pause',
+      duration: 'day',
+      reason: 'Reason',
+      shouldRemoveContent: true,
+      idempotencyKey: id,
+    },
+  },
+  acknowledgeSanction: { role: 'active', input: { sanctionId: id } },
+  listPausedMembers: { role: 'groupAdmin', input: { groupId } },
+  endGroupPause: { role: 'groupAdmin', input: { groupId, memberId: id } },
+  resolveGroupReport: {
+    role: 'groupAdmin',
+    input: { groupId, reportId: id, shouldRemoveContent: true },
+  },
   getWriteStatus: { role: 'active', input: {} },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 

@@ -9,6 +9,8 @@ import {
 } from '@clubroom/domain';
 import { buildMessage } from '../../builders/message';
 
+const CLOSED = { canWrite: false, canReact: false };
+
 describe('listMessageActions', () => {
   test.each([
     ['an incoming message', { senderId: 'ada' }, null, {}, 'react reply copy select report'],
@@ -19,14 +21,34 @@ describe('listMessageActions', () => {
       { canModerate: true },
       'react reply copy select report remove',
     ],
-    ['an own message', {}, 'seen', { canModerate: true }, 'react reply copy edit select delete'],
+    [
+      'an incoming message, as a moderator',
+      { senderId: 'ada' },
+      null,
+      { canModerate: true, canSanction: true },
+      'react reply copy select report remove sanction',
+    ],
+    [
+      'an incoming message where only moderators write',
+      { senderId: 'ada' },
+      null,
+      { canWrite: false },
+      'react copy select report',
+    ],
+    [
+      'an own message',
+      {},
+      'seen',
+      { canModerate: true, canSanction: true },
+      'react reply copy edit select delete',
+    ],
     ['an own message without text', { text: '' }, 'sent', {}, 'react reply edit select delete'],
-    ['an own message in a closed chat', {}, 'sent', { canWrite: false }, 'copy select delete'],
+    ['an own message in a closed chat', {}, 'sent', CLOSED, 'copy select delete'],
     [
       'an incoming message in a closed chat',
       { senderId: 'ada' },
       null,
-      { canWrite: false },
+      CLOSED,
       'copy select report',
     ],
     [
@@ -38,7 +60,7 @@ describe('listMessageActions', () => {
     ],
     ['a pending message', {}, 'pending', { canPin: true, canForward: true }, 'copy'],
     ['a failed message', {}, 'failed', {}, 'retry copy discard'],
-    ['a failed message in a closed chat', {}, 'failed', { canWrite: false }, 'copy discard'],
+    ['a failed message in a closed chat', {}, 'failed', CLOSED, 'copy discard'],
     ['an own deleted message', { deletedAt: 8 * DAY_MS }, 'sent', {}, ''],
     [
       'a message deleted 6 days ago',
@@ -55,6 +77,8 @@ describe('listMessageActions', () => {
       {
         memberId: 'me',
         canWrite: true,
+        canReact: true,
+        canSanction: false,
         canModerate: false,
         canPin: false,
         canForward: false,
@@ -74,6 +98,8 @@ test.each([
   const viewer = {
     memberId: 'me',
     canWrite: true,
+    canReact: true,
+    canSanction: false,
     canModerate: false,
     canPin: true,
     canForward: true,

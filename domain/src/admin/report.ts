@@ -25,14 +25,16 @@ export const reportablePathSchema = z.union([
 export const reportFormSchema = z.object({
   reason: reportReasonSchema,
   details: createTextSchema(),
+  /** Withholds a report on a group's content from that group's admins and moderators. */
+  isOrganizationOnly: z.boolean().optional(),
 });
 
-export const reportSchema = z.object({
+/** The fields that the organization's report and a group's copy of it share. */
+export const reportedContentSchema = z.object({
   id: z.string(),
   documentPath: z.string(),
   /** The reported member. */
   authorId: z.string(),
-  reporterId: z.string(),
   reason: reportReasonSchema,
   details: z.string(),
   /** The content's last version when it was reported. For a profile: the name, bio and fields. */
@@ -43,6 +45,10 @@ export const reportSchema = z.object({
   /** True if the content was already deleted when it was reported. */
   isContentDeleted: z.boolean().default(false),
   createdAt: timestampSchema,
+});
+
+export const reportSchema = reportedContentSchema.extend({
+  reporterId: z.string(),
   resolvedAt: timestampSchema.nullable().default(null),
   resolvedBy: z.string().nullable().default(null),
   /** The resolution. With neither flag set, the report was dismissed. */
@@ -50,6 +56,13 @@ export const reportSchema = z.object({
   isAuthorSuspended: z.boolean().default(false),
 });
 
+/** The copy of an open report for a group's admins and moderators, which omits the reporter. */
+export const groupReportSchema = reportedContentSchema.extend({
+  groupId: z.string(),
+  reportId: z.string(),
+});
+
+export type GroupReport = z.infer<typeof groupReportSchema>;
 export type ReportForm = z.infer<typeof reportFormSchema>;
 export type Report = z.infer<typeof reportSchema>;
 export type ReportStatus = 'open' | 'resolved';

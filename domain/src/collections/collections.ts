@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { renewalSettingsSchema } from '../admin/membershipTerm';
 import { organizationSettingsSchema } from '../admin/organizationSettings';
-import { reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
+import { groupReportSchema, reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
 import { rosterAssignmentsSchema } from '../admin/rosterAssignments';
 import {
   REMOVED_ENTRY_RETENTION_DAYS,
@@ -220,6 +220,12 @@ export const collections = {
   reports: defineCollection('reports/{reportId}', reportSchema, {
     memberFields: { authorId: 'custom', reporterId: 'keep', resolvedBy: 'keep' },
     retention: { startField: 'resolvedAt', durationMs: RESOLVED_REPORT_RETENTION_DAYS * DAY_MS },
+    uploads: { fields: ['attachments', 'earlierVersions'], uploaderField: 'authorId' },
+  }),
+  groupReports: defineCollection('groupReports/{reportId}', groupReportSchema, {
+    memberFields: { authorId: 'delete' },
+    groupFields: { groupId: 'delete' },
+    parent: { collectionId: 'reports', field: 'reportId' },
     uploads: { fields: ['attachments', 'earlierVersions'], uploaderField: 'authorId' },
   }),
   auditEntries: defineCollection('auditEntries/{entryId}', auditEntrySchema, {

@@ -22,6 +22,7 @@ export const groupMembershipSchema = z.object({
   answers: z.array(z.object({ question: z.string(), answer: z.string() })).optional(),
   hasAcceptedRules: z.boolean().optional(),
   declineReason: z.string().optional(),
+  banReason: z.string().optional(),
 });
 
 export type GroupRole = z.infer<typeof groupRoleSchema>;
@@ -41,7 +42,8 @@ export function getRequestCooldownEnd(
 }
 
 export type JoinOption =
-  | { type: 'join' | 'request' | 'pending' | 'banned' }
+  | { type: 'join' | 'request' | 'pending' }
+  | { type: 'banned'; banReason?: string }
   | { type: 'cooldown'; endsAt: number; declineReason?: string };
 
 /** Returns the join option of a non-member with `membership` at `nowMs`. */
@@ -50,7 +52,7 @@ export function getJoinOption(
   membership: GroupMembership | null,
   nowMs: number,
 ): JoinOption {
-  if (membership?.status === 'banned') return { type: 'banned' };
+  if (membership?.status === 'banned') return { type: 'banned', banReason: membership.banReason };
   if (visibility === 'public') return { type: 'join' };
   if (membership?.status === 'pending') return { type: 'pending' };
   const endsAt = getRequestCooldownEnd(membership, nowMs);

@@ -62,7 +62,12 @@ export const mediaCallables = {
     input: z.object({
       /** Posts, comments, messages and reports whose attachments to sign, and groups for their cover. */
       documentPaths: z
-        .array(z.union([contentPathSchema, z.string().regex(/^(reports|groups)\/[\w-]{1,200}$/)]))
+        .array(
+          z.union([
+            contentPathSchema,
+            z.string().regex(/^(reports|groupReports|groups)\/[\w-]{1,200}$/),
+          ]),
+        )
         .max(MAX_DOWNLOAD_BATCH_SIZE)
         .default([]),
       /** References that need no document: avatars, and the caller's own uploads. */

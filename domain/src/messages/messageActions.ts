@@ -22,13 +22,17 @@ export type MessageAction =
   | 'report'
   | 'delete'
   | 'remove'
+  | 'sanction'
   | 'discard';
 
 export interface MessageViewer {
   memberId: string;
   /** False in a closed chat. */
   canWrite: boolean;
+  /** Also true where only moderators can write. */
+  canReact: boolean;
   canModerate: boolean;
+  canSanction: boolean;
   canPin: boolean;
   canForward: boolean;
 }
@@ -57,7 +61,7 @@ export function isForwardingAllowed(
 export function listMessageActions(
   { senderId, text, deletedAt, isForwarded, isPinned }: Message & { isPinned: boolean },
   status: string | null,
-  { memberId, canWrite, canModerate, canPin, canForward }: MessageViewer,
+  { memberId, canWrite, canReact, canModerate, canSanction, canPin, canForward }: MessageViewer,
   nowMs: number,
 ): MessageAction[] {
   const isOwn = senderId === memberId;
@@ -66,7 +70,7 @@ export function listMessageActions(
   const isSent = isMessageSent(status);
   const conditions: [MessageAction, boolean][] = [
     ['retry', isFailed && canWrite],
-    ['react', isSent && canWrite],
+    ['react', isSent && canReact],
     ['reply', isSent && canWrite],
     ['forward', isSent && canForward],
     ['copy', text !== ''],
@@ -76,6 +80,7 @@ export function listMessageActions(
     ['report', !isOwn],
     ['delete', isSent && isOwn],
     ['remove', !isOwn && canModerate],
+    ['sanction', !isOwn && canSanction],
     ['discard', isFailed],
   ];
   return conditions.filter(([, isAllowed]) => isAllowed).map(([action]) => action);

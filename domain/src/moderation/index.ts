@@ -1,1 +1,3 @@
+export * from './moderationCallables';
 export * from './sanction';
+export * from './writeRestriction';

@@ -29,15 +29,13 @@ export const groupPauseSchema = z.object({ endsAt: timestampSchema, reason: z.st
 export const sanctionNoticeSchema = z.object({
   id: z.string(),
   type: sanctionTypeSchema,
+  groupId: z.string(),
   /** A copy, because a member who is banned from a hidden group cannot read it. */
   groupName: z.string(),
   reason: z.string(),
-  /** Null unless `type` is `pause`. */
-  endsAt: timestampSchema.nullable(),
   isContentRemoved: z.boolean(),
 });
 
-export type SanctionType = z.infer<typeof sanctionTypeSchema>;
 export type SanctionForm = z.infer<typeof sanctionFormSchema>;
 export type GroupPause = z.infer<typeof groupPauseSchema>;
 export type SanctionNotice = z.infer<typeof sanctionNoticeSchema>;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { sanctionTypeSchema } from '../moderation/sanction';
 import { timestampSchema } from '../time';
 
 const noParameters = z.object({});
 const messageParameters = z.object({ channelId: z.string(), messageId: z.string() });
 const postParameters = z.object({ postId: z.string() });
+const reportParameters = z.object({ contentType: z.string() });
 const eventParameters = z.object({ eventId: z.string() });
 
 /**
@@ -32,7 +34,9 @@ export const notificationParametersSchema = z.object({
   firstAdminAssigned: noParameters,
   successorAssigned: noParameters,
   groupWidened: noParameters,
-  reportFiled: z.object({ contentType: z.string() }),
+  memberSanctioned: z.object({ sanctionType: sanctionTypeSchema }),
+  groupReportFiled: reportParameters,
+  reportFiled: reportParameters,
   deletionRequested: noParameters,
   deletionReminder: z.object({ requestCount: z.number(), dayCount: z.number() }),
 });

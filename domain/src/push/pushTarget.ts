@@ -7,6 +7,7 @@ export const pushTargetSchema = z.object({
     'group',
     'groups',
     'groupRequests',
+    'groupReports',
     'post',
     'event',
     'reports',

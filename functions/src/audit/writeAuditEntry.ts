@@ -13,8 +13,9 @@ export function writeAuditEntry(
   { firestore }: FunctionsContext,
   writer: AtomicWriter,
   entry: Omit<AuditEntry, 'id' | 'createdAt' | 'updatedAt'>,
+  entryId: string = randomUUID(),
 ): void {
-  writer.create(firestore.doc(collections.auditEntries.getDocumentPath(randomUUID())), {
+  writer.create(firestore.doc(collections.auditEntries.getDocumentPath(entryId)), {
     ...entry,
     createdAt: FieldValue.serverTimestamp(),
     updatedAt: FieldValue.serverTimestamp(),

@@ -4,6 +4,7 @@ import {
   channelSchema,
   collections,
   DomainError,
+  getChannelKind,
   getOtherMemberId,
   hasMessageContent,
   MAX_PIN_CHANGES_PER_HOUR,
@@ -18,6 +19,7 @@ import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { assertCanWrite } from '../moderation/assertCanWrite';
 import { updateChannel } from './updateChannel';
 
 /** A pin beyond `MAX_PIN_COUNT` replaces the oldest one. */
@@ -66,6 +68,8 @@ export async function setMessagePinned(
   ) {
     throw new DomainError('permission_denied', `caller cannot pin: channelId=${channelId}`);
   }
+  if (getChannelKind(channelId) === 'group')
+    await assertCanWrite(context, caller, channelId, 'message');
   await consumeRateLimit(context, `pins_${caller.id}`, MAX_PIN_CHANGES_PER_HOUR);
 
   const reference = firestore.doc(collections.messages.getDocumentPath(channelId, messageId));

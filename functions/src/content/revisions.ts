@@ -1,7 +1,7 @@
 import {
   collections,
   MAX_REPORTED_VERSION_COUNT,
-  reportSchema,
+  reportedContentSchema,
   revisionSchema,
   timestampSchema,
   type Content,
@@ -48,13 +48,14 @@ export function copyRevisionsToReports(firestore: Firestore, documentPath: strin
   return retryOnConflict(async () => {
     const reportSnapshots = await readDocuments(collections.reports.getPath());
     if (reportSnapshots.length === 0) return;
+    const groupReportSnapshots = await readDocuments(collections.groupReports.getPath());
     const revisions = parseDocuments(
       await readDocuments(collections.revisions.getPath()),
       revisionSchema,
     );
     const deletedVersion = revisions.find(({ isDeletion }) => isDeletion);
-    for (const snapshot of reportSnapshots) {
-      const report = parseDocument(snapshot, reportSchema);
+    for (const snapshot of [...reportSnapshots, ...groupReportSnapshots]) {
+      const report = parseDocument(snapshot, reportedContentSchema);
       if (report === null) continue;
       const filedAt = timestampSchema.parse(snapshot.createTime);
       const editedVersions = revisions

@@ -76,6 +76,21 @@ export function addSuccessorChange(
   return [{ memberId: successorId, action: 'transferAdminRole' }, ...changes];
 }
 
+/** Plans, checks and writes `changes` for the authorized `actor`. `scope` cannot read afterwards. */
+export async function applyMembershipChanges(
+  context: FunctionsContext,
+  scope: GroupTransaction,
+  actor: Account,
+  changes: MembershipChange[],
+): Promise<MembershipPlan> {
+  const plan = await planMembershipChanges(context, scope, changes);
+  assertCanModerateTargets(actor, scope.group.id, plan.accepted);
+  await assertGroupAdminRemains(context, scope, plan.accepted);
+  assertSuccessorAccepted(changes, plan);
+  await writeMembershipChanges(context, scope, transferTitle(plan.accepted, actor.id));
+  return plan;
+}
+
 /**
  * Changes memberships of one group in one transaction. `getChanges` runs inside it and returns at
  * most one change per member. Throws `last_admin` if no admin with an active account would remain.
@@ -85,13 +100,7 @@ export function changeMemberships(
   authorization: GroupAuthorization,
   getChanges: (group: GroupTransaction['group']) => MembershipChange[],
 ): Promise<MembershipPlan> {
-  return runGroupTransaction(context, authorization, async (scope, actor) => {
-    const changes = getChanges(scope.group);
-    const plan = await planMembershipChanges(context, scope, changes);
-    assertCanModerateTargets(actor, scope.group.id, plan.accepted);
-    await assertGroupAdminRemains(context, scope, plan.accepted);
-    assertSuccessorAccepted(changes, plan);
-    await writeMembershipChanges(context, scope, transferTitle(plan.accepted, actor.id));
-    return plan;
-  });
+  return runGroupTransaction(context, authorization, (scope, actor) =>
+    applyMembershipChanges(context, scope, actor, getChanges(scope.group)),
+  );
 }

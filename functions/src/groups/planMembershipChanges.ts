@@ -26,6 +26,7 @@ export interface MembershipChange {
   action: MembershipAction;
   application?: JoinApplication;
   declineReason?: string | null;
+  banReason?: string;
 }
 
 export interface AcceptedChange extends MembershipChange {

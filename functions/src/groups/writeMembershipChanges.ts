@@ -73,7 +73,7 @@ async function readDeviceTokens(
 function writeMembership(
   { firestore }: FunctionsContext,
   { transaction, group }: GroupTransaction,
-  { memberId, from, to, title, application, declineReason }: AcceptedChange,
+  { memberId, from, to, title, application, declineReason, banReason }: AcceptedChange,
 ): void {
   const reference = firestore.doc(collections.groupMemberships.getDocumentPath(group.id, memberId));
   const role = isActiveMembershipState(to) ? to : 'member';
@@ -100,6 +100,7 @@ function writeMembership(
         hasAcceptedRules: request.acceptedRules.length > 0,
       }),
       ...(to === 'declined' && declineReason && { declineReason }),
+      ...(banReason && { banReason }),
     });
   }
 }

@@ -1,7 +1,10 @@
 import {
+  canModerateGroup,
   canSeeGroup,
   collections,
+  contentPathSchema,
   getOwnedObjectKey,
+  groupReportSchema,
   groupSchema,
   isDocumentOf,
   listAttachmentUrls,
@@ -10,6 +13,8 @@ import {
   reportSchema,
   type Account,
   type Attachment,
+  type GroupReport,
+  type Report,
 } from '@clubroom/domain';
 import { chunk, uniq } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
@@ -32,6 +37,20 @@ async function readCoverOwner(
   return { authorId: group.coverUploaderId, attachments: [group.cover] };
 }
 
+/** Returns null unless `caller` has the role that reviews the report at `documentPath`. */
+async function readReport(
+  { firestore }: FunctionsContext,
+  caller: Account,
+  documentPath: string,
+): Promise<Report | GroupReport | null> {
+  const snapshot = await firestore.doc(documentPath).get();
+  if (isDocumentOf(collections.reports, documentPath)) {
+    return caller.isOrganizationAdmin ? parseDocument(snapshot, reportSchema) : null;
+  }
+  const report = parseDocument(snapshot, groupReportSchema);
+  return report && canModerateGroup(caller, report.groupId) ? report : null;
+}
+
 async function readAttachmentOwner(
   context: FunctionsContext,
   caller: Account,
@@ -40,12 +59,11 @@ async function readAttachmentOwner(
   if (isDocumentOf(collections.groups, documentPath)) {
     return readCoverOwner(context, caller, documentPath);
   }
-  if (!isDocumentOf(collections.reports, documentPath)) {
+  if (contentPathSchema.safeParse(documentPath).success) {
     const record = await readAccessibleContent(context, caller, documentPath);
     return record && { authorId: record.authorId, attachments: record.content.attachments };
   }
-  if (!caller.isOrganizationAdmin) return null;
-  const report = parseDocument(await context.firestore.doc(documentPath).get(), reportSchema);
+  const report = await readReport(context, caller, documentPath);
   if (report === null || report.authorId === caller.id) return null;
   const attachments = [report, ...report.earlierVersions].flatMap((version) => version.attachments);
   return { authorId: report.authorId, attachments };

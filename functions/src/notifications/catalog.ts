@@ -43,6 +43,12 @@ const EVENT_HEADINGS = {
   cancelled: 'Cancelled',
 };
 
+const SANCTION_SUMMARIES = {
+  warning: 'You received a warning.',
+  pause: 'Your writing in this group was paused.',
+  ban: 'You were banned from this group.',
+};
+
 /** Returns the body that replaces one which must not be shown. */
 export function getGenericBody({ message }: NotificationContent): string {
   return message ? 'New message' : 'There is something new for you';
@@ -313,6 +319,28 @@ export const notificationCatalog: {
     ignoresBlocks: true,
   },
 
+  memberSanctioned: {
+    kind: 'groupActivity',
+    ignoresBlocks: true,
+    reachesNonMembers: true,
+    render: ({ sanctionType }, { group }) =>
+      group && {
+        title: group.name,
+        body: `${SANCTION_SUMMARIES[sanctionType]} Open the app to see why.`,
+        target:
+          sanctionType === 'ban' ? { type: 'groups', id: '' } : { type: 'group', id: group.id },
+      },
+  },
+  groupReportFiled: {
+    kind: 'groupActivity',
+    ignoresBlocks: true,
+    render: ({ contentType }, { group }) =>
+      group && {
+        title: group.name,
+        body: `A member reported a ${contentType}.`,
+        target: { type: 'groupReports', id: group.id },
+      },
+  },
   reportFiled: {
     kind: 'administration',
     ignoresBlocks: true,

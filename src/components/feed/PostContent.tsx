@@ -7,6 +7,7 @@ import type { SheetAction } from '../../context/DialogContext';
 import { useContentMenu } from '../../hooks/feed/useContentMenu';
 import { usePostPinAction } from '../../hooks/feed/usePostPinAction';
 import { usePostSharing } from '../../hooks/feed/usePostSharing';
+import { useWriteRestriction } from '../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
@@ -37,16 +38,18 @@ export function PostContent({
   const styles = useStyles();
   const account = useAccount();
   const navigation = useAppNavigation();
+  const restriction = useWriteRestriction(group, 'post');
   const { isLinkPublic, sharePost, disablePublicPreview } = usePostSharing(post, group);
   const pinAction = usePostPinAction(post, group);
 
   const menuActions = compact<SheetAction | false>([
-    canEditPost(account, post) && {
-      label: t('common.edit'),
-      icon: 'create-outline',
-      requiresConnection: true,
-      onPress: () => navigation.navigate('PostComposer', { postId: post.id }),
-    },
+    canEditPost(account, post) &&
+      !restriction && {
+        label: t('common.edit'),
+        icon: 'create-outline',
+        requiresConnection: true,
+        onPress: () => navigation.navigate('PostComposer', { postId: post.id }),
+      },
     post.authorId === account.id &&
       post.isPublicPreviewEnabled && {
         label: t('sharing.disablePreview'),

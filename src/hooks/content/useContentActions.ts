@@ -16,6 +16,8 @@ type RemovalName = 'delete' | 'remove';
 interface ContentTarget {
   documentPath: string;
   authorId: string;
+  /** Null outside groups. */
+  groupId: string | null;
   getConfirmation: (name: RemovalName) => Pick<ConfirmOptions, 'title' | 'message' | 'signal'>;
 }
 
@@ -38,7 +40,7 @@ export function useContentActions(): (
   const { confirm } = useDialogs();
 
   return useCallback(
-    ({ documentPath, authorId, getConfirmation }) => {
+    ({ documentPath, authorId, groupId, getConfirmation }) => {
       const createRemovalAction = (
         name: RemovalName,
         removeContent: () => Promise<unknown>,
@@ -72,7 +74,7 @@ export function useContentActions(): (
           icon: 'flag-outline',
           requiresConnection: true,
           onPress: () =>
-            navigationRef.current.navigate('ReportContent', { documentPath, authorId }),
+            navigationRef.current.navigate('ReportContent', { documentPath, authorId, groupId }),
         },
       };
     },

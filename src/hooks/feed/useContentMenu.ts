@@ -1,16 +1,25 @@
-import { canModerateContent, collections, type Comment, type Post } from '@clubroom/domain';
+import {
+  canModerateContent,
+  canModerateGroup,
+  collections,
+  type Comment,
+  type Post,
+} from '@clubroom/domain';
+import { compact } from 'es-toolkit/array/compact';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../context/DialogContext';
 import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { createCopyAction, useContentActions } from '../content/useContentActions';
 import { useMemberSummary } from '../members/useMemberSummary';
+import { useSanctionActions } from '../moderation/useSanctionActions';
 import { useAccount } from '../useAccount';
 import { useDialogs } from '../useDialogs';
 
 /**
  * Returns the function that opens the menu of a post or comment, or undefined if it has no action.
- * After `leadingActions`, the author gets Delete, others Report, and admins also Remove.
+ * After `leadingActions`, the author gets Delete, others Report, and moderators also Remove
+ * and the sanctions.
  */
 export function useContentMenu(
   kind: 'post' | 'comment',
@@ -22,6 +31,7 @@ export function useContentMenu(
   const account = useAccount();
   const { showActionSheet } = useDialogs();
   const createActions = useContentActions();
+  const { createSanctionAction } = useSanctionActions();
   const { id, authorId, text, outboxEntry } = content;
   const { displayName: name } = useMemberSummary(authorId);
   const isDeleted = content.deletedAt !== null;
@@ -32,6 +42,7 @@ export function useContentMenu(
     const actions = createActions({
       documentPath: collections[`${kind}s`].getDocumentPath(id),
       authorId,
+      groupId,
       getConfirmation: (actionName) => ({
         title: t(`feed.${kind}.${actionName}Title`, { name }),
         message: t(`feed.${kind}.deleteMessage`),
@@ -39,9 +50,13 @@ export function useContentMenu(
       }),
     });
     if (authorId === account.id) return [actions.delete];
-    return canModerateContent(account, groupId)
-      ? [actions.report, actions.remove]
-      : [actions.report];
+    return compact<SheetAction | false>([
+      actions.report,
+      canModerateContent(account, groupId) && actions.remove,
+      groupId !== null &&
+        canModerateGroup(account, groupId) &&
+        createSanctionAction({ groupId, memberId: authorId }),
+    ]);
   }
 
   const isUnsent = !isPublished(content) || outboxEntry?.status === 'failed';

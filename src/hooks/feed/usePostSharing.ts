@@ -1,6 +1,7 @@
 import { canEditPost, collections, getShareUrl, type Group, type Post } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { enqueueOperation } from '../../store/outbox/outboxActions';
+import { useWriteRestriction } from '../moderation/useWriteRestriction';
 import { useContentSharing } from '../sharing/useContentSharing';
 import { useAccount } from '../useAccount';
 import { useAppDispatch } from '../useAppStore';
@@ -15,6 +16,7 @@ interface PostSharing {
 export function usePostSharing(post: Post, group: Group | null | undefined): PostSharing {
   const { t } = useTranslation();
   const account = useAccount();
+  const canEdit = useWriteRestriction(group, 'post') === null && canEditPost(account, post);
   const dispatch = useAppDispatch();
   const url = getShareUrl(useServices().config.linkBaseUrl, 'posts', post.id);
   const { shareTextAndLink, showContentChoice, showAudienceChoice } = useContentSharing(
@@ -34,7 +36,7 @@ export function usePostSharing(post: Post, group: Group | null | undefined): Pos
   async function sharePost(): Promise<void> {
     if (isRestricted) {
       showContentChoice('group');
-    } else if (canEditPost(account, post) && !post.isPublicPreviewEnabled) {
+    } else if (canEdit && !post.isPublicPreviewEnabled) {
       showAudienceChoice({
         description: t('feed.composer.publicPreviewHint'),
         enablePublicPreview: () => setPublicPreview(true),

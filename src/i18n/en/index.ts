@@ -13,6 +13,7 @@ import { groups } from './groups';
 import { media } from './media';
 import { members } from './members';
 import { messages } from './messages';
+import { moderation } from './moderation';
 import { multiChats } from './multiChats';
 import { outbox } from './outbox';
 import { profiles } from './profiles';
@@ -32,6 +33,7 @@ const errors = {
   ...media.errors,
   ...members.errors,
   ...messages.errors,
+  ...moderation.errors,
   ...multiChats.errors,
   ...profiles.errors,
 } as const satisfies Record<ErrorCode, string>;
@@ -51,6 +53,7 @@ export const en = {
   media,
   members,
   messages,
+  moderation,
   multiChats,
   outbox,
   profiles,

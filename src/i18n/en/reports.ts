@@ -30,6 +30,10 @@ export const reports = {
       '{{name}} is the only admin and can’t see this report, so it waits until there is a second one. For help sooner, block them from their profile, or write to {{organizationName}} at {{supportEmail}}.',
     reason: 'What’s wrong?',
     details: 'Anything to add? (optional)',
+    organizationOnly: 'Send to the organization’s admins only',
+    groupIncluded:
+      'Otherwise this group’s admins and moderators also see your reason and note, but not your name.',
+    groupExcluded: 'This group’s admins and moderators won’t be told.',
     submit: 'Send report',
     sent: 'Thank you. Your report was sent to the admins.',
   },

@@ -32,6 +32,8 @@ export interface SheetContentProps {
   layout?: 'scroll' | 'fill';
   /** Adds the padding and gaps of a form. */
   isPadded?: boolean;
+  /** An avatar before the title. Omitted with large text. */
+  titleLeading?: ReactNode;
   /** A text button beside the title. */
   headerAction?: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>;
   /** Stays below the scrolling content. */
@@ -67,6 +69,7 @@ export function SheetPanel({
   onClose,
   layout = 'scroll',
   isPadded,
+  titleLeading,
   headerAction,
   footer,
   children,
@@ -100,6 +103,9 @@ export function SheetPanel({
     <Freeze isFrozen={!isVisible}>
       {!!title && (
         <View style={styles.heading}>
+          {!!titleLeading && !isLargeText && (
+            <View style={styles.titleLeading}>{titleLeading}</View>
+          )}
           <AppText role="heading" variant="headline" style={styles.title}>
             {title}
           </AppText>
@@ -199,6 +205,7 @@ const useStyles = createStyles(({ colors, opacities, radii, sizes, spacing }) =>
     opacity: opacities.disabled,
   },
   heading: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
+  titleLeading: { marginLeft: spacing.lg, marginRight: -spacing.xs },
   title: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.surface },

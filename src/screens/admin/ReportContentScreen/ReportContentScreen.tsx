@@ -8,12 +8,14 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/common/Button';
+import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { InlineError } from '../../../components/common/InlineError';
 import { Notice } from '../../../components/common/Notice';
 import { RadioGroup } from '../../../components/common/RadioGroup';
 import { Screen } from '../../../components/common/Screen';
+import { SwitchRow } from '../../../components/common/SwitchRow';
 import type { ScreenProps } from '../../../types/navigation';
 import { SoleAdminNotice } from './SoleAdminNotice';
 import { useReportForm } from './useReportForm';
@@ -21,9 +23,9 @@ import { useReportForm } from './useReportForm';
 /** `documentPath` names a post, comment, message or `members/{id}`. */
 export function ReportContentScreen({
   route,
-}: ScreenProps<{ documentPath: string; authorId: string }>): ReactElement {
+}: ScreenProps<{ documentPath: string; authorId: string; groupId?: string | null }>): ReactElement {
   const { t } = useTranslation();
-  const { documentPath, authorId } = route.params;
+  const { documentPath, authorId, groupId } = route.params;
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);
   const contentType = getReportedContentType(documentPath);
   const notice = t('admin.reports.form.notice');
@@ -65,6 +67,22 @@ export function ReportContentScreen({
           maxLength={MAX_TEXT_LENGTH}
           multiline
         />
+        {!!groupId && (
+          <Controller
+            control={control}
+            name="isOrganizationOnly"
+            render={({ field: { value = false, onChange } }) => (
+              <Card isPadded={false}>
+                <SwitchRow
+                  label={t('admin.reports.form.organizationOnly')}
+                  description={t(`admin.reports.form.${value ? 'groupExcluded' : 'groupIncluded'}`)}
+                  value={value}
+                  onValueChange={onChange}
+                />
+              </Card>
+            )}
+          />
+        )}
         <InlineError error={error} />
         <Button
           label={t('admin.reports.form.submit')}

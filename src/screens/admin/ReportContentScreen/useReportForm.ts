@@ -21,7 +21,7 @@ export function useReportForm(documentPath: string): ReportFormState {
   const [reportContent, { error, isLoading }] = reportsApi.useReportContentMutation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportFormSchema),
-    defaultValues: { details: '' },
+    defaultValues: { details: '', isOrganizationOnly: false },
     mode: 'onChange',
   });
   const allowLeaving = useDiscardPrompt(formState.dirtyFields.details ?? false);

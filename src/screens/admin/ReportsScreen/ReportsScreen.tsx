@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { useReports } from '../../../hooks/admin/useAdminQueues';
-import { ReportCard } from './ReportCard';
+import { OrganizationReportCard } from './OrganizationReportCard';
 
 const STATUSES: ReportStatus[] = ['open', 'resolved'];
 
@@ -24,7 +24,7 @@ export function ReportsScreen(): ReactElement {
       <QueueList
         key={status}
         result={reports}
-        renderCard={(report) => <ReportCard report={report} />}
+        renderCard={(report) => <OrganizationReportCard report={report} />}
         empty={
           <EmptyState
             icon="checkmark-done"

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { reportsApi } from '../../../api/reports.api';
 import { rosterApi } from '../../../api/roster.api';
 import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
+import type { ReportResolution } from '../../../components/reports/ReportCard';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { IconName } from '../../../types/icon';
@@ -20,12 +21,6 @@ interface Resolution {
   successMessage: string;
   shouldRemoveContent?: boolean;
   shouldSuspendAuthor?: boolean;
-}
-
-interface ReportResolution {
-  dismissReport: () => Promise<void>;
-  showActions: () => void;
-  isResolving: boolean;
 }
 
 export function useReportResolution({ id, authorId, documentPath }: Report): ReportResolution {

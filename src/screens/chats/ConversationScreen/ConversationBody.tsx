@@ -110,7 +110,8 @@ export const ConversationBody = memo(function ConversationBody({
   const blockedMemberIds = useBlockedMemberIds();
   const composerRef = useRef<ComposerHandle>(null);
   const isGroup = getDirectMemberIds(channelId) === null;
-  const isClosed = closedReason !== null;
+  const { viewer, restriction } = useMessageViewer(channelId, closedReason);
+  const isClosed = !viewer.canWrite;
 
   const { messageWindow, listProps, presenceProps, messages, handleSent } = useConversationRows(
     channelId,
@@ -119,7 +120,6 @@ export const ConversationBody = memo(function ConversationBody({
   );
   const { list, showMessage } = messageWindow;
   const toggleReaction = useToggleReaction();
-  const viewer = useMessageViewer(channelId, isClosed);
   const pins = usePins(channelId);
   const onForward = useForwardMessages();
   const { gesture, setTouchedRow } = useReplySwipe();
@@ -144,6 +144,7 @@ export const ConversationBody = memo(function ConversationBody({
       memberId,
       isGroup,
       isClosed,
+      isReactionAllowed: viewer.canReact,
       collapsedMemberIds,
       showMessage,
       openMenu,
@@ -157,6 +158,7 @@ export const ConversationBody = memo(function ConversationBody({
     memberId,
     isGroup,
     isClosed,
+    viewer.canReact,
     blockedMemberIds,
     showMessage,
     openMenu,
@@ -215,7 +217,9 @@ export const ConversationBody = memo(function ConversationBody({
         )}
         {/* The composer stays mounted, so that an edit or a recording outlasts a selection. */}
         {isClosed ? (
-          !isSelecting && <ClosedNotice channelId={channelId} reason={closedReason} />
+          !isSelecting && (
+            <ClosedNotice channelId={channelId} reason={closedReason} restriction={restriction} />
+          )
         ) : (
           <MessageComposer
             ref={composerRef}

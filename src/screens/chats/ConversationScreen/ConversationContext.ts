@@ -17,6 +17,7 @@ export interface Conversation {
   memberId: string;
   isGroup: boolean;
   isClosed: boolean;
+  isReactionAllowed: boolean;
   /** The senders whose messages are collapsed. */
   collapsedMemberIds: ReadonlySet<string>;
   showMessage: (messageId: string) => void;

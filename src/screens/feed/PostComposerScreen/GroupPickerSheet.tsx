@@ -1,4 +1,4 @@
-import { createSearchIndex } from '@clubroom/domain';
+import { createSearchIndex, type Group } from '@clubroom/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AsyncContent } from '../../../components/common/AsyncContent';
@@ -8,8 +8,33 @@ import { ListRow } from '../../../components/common/ListRow';
 import { SearchField } from '../../../components/common/SearchField';
 import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 
 const MIN_SEARCHABLE_GROUP_COUNT = 8;
+
+interface GroupOptionProps {
+  group: Group;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function GroupOption({ group, ...rowProps }: GroupOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const restriction = useWriteRestriction(group, 'post');
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<GroupAvatar group={group} size="md" />}
+      title={group.name}
+      subtitle={
+        restriction
+          ? t(`moderation.restrictions.${restriction.type}`)
+          : t(`feed.composer.audience.${group.visibility}`)
+      }
+      disabled={restriction !== null}
+    />
+  );
+}
 
 interface GroupPickerSheetProps {
   isVisible: boolean;
@@ -48,11 +73,9 @@ export function GroupPickerSheet({
       >
         {(groups) =>
           groups.map((group) => (
-            <ListRow
+            <GroupOption
               key={group.id}
-              leading={<GroupAvatar group={group} size="md" />}
-              title={group.name}
-              subtitle={t(`feed.composer.audience.${group.visibility}`)}
+              group={group}
               isSelected={group.id === selectedGroupId}
               onPress={() => {
                 onSelect(group.id);

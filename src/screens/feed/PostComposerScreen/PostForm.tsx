@@ -11,6 +11,7 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
 import { AttachToolbar } from '../../../components/media/AttachToolbar';
+import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { PostDestination } from './PostDestination';
 import { useStyles } from './styles';
@@ -64,6 +65,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
     >
       <FormScrollView>
         <PostDestination composer={composer} />
+        <WriteRestrictionNotice restriction={composer.restriction} />
         <TextField
           multiline
           label={t('feed.composer.textLabel')}

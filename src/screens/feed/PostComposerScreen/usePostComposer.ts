@@ -1,10 +1,11 @@
-import { canPublishPost, type Group, type Post } from '@clubroom/domain';
+import { canPublishPost, type Group, type Post, type WriteRestriction } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import {
   useContentComposer,
   type ContentComposer,
 } from '../../../hooks/content/useContentComposer';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -13,6 +14,7 @@ import type { Draft } from '../../../reducers/drafts.reducer';
 export interface PostComposer extends ContentComposer {
   /** Undefined for news, and until a group is chosen. */
   group: Group | undefined;
+  restriction: WriteRestriction | null;
   isEdit: boolean;
   canPublishNews: boolean;
   /** False where the shared link never shows the text. */
@@ -53,12 +55,15 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
 
   const { draft } = composer;
   const group = myGroups?.find(({ id }) => id === getGroupId(draft));
+  const restriction = useWriteRestriction(group, 'post');
   const canPublishNews = canPublishPost(account, null);
   return {
     ...composer,
-    canSend: composer.canSend && (draft.isNews ? canPublishNews : group !== undefined),
+    canSend:
+      composer.canSend && (draft.isNews ? canPublishNews : group !== undefined && !restriction),
     canEnablePreview: draft.isNews || group?.visibility === 'public',
     group,
+    restriction,
     isEdit,
     canPublishNews,
     confirmDiscard,

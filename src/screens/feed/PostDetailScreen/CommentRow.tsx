@@ -17,7 +17,7 @@ interface CommentRowProps {
   comment: LocalContent<Comment>;
   post: Post;
   isAuthorBlocked: boolean;
-  /** Undefined while an edit is open, whose changes another one would discard. */
+  /** Undefined under a write restriction, and while an edit is open, which another would discard. */
   onEdit: ((commentId: string) => void) | undefined;
 }
 

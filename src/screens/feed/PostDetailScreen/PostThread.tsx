@@ -8,9 +8,11 @@ import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { CollapsedContent } from '../../../components/feed/CollapsedContent';
 import { PostContent } from '../../../components/feed/PostContent';
+import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useComments } from '../../../hooks/feed/useComments';
 import { useGroup } from '../../../hooks/groups/useGroup';
+import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { CommentComposer } from './CommentComposer';
@@ -24,6 +26,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
   const navigation = useAppNavigation();
   const canComment = canCommentOnPost(useAccount(), post);
   const group = useGroup(post.groupId).value;
+  const restriction = useWriteRestriction(group, 'comment');
   const blockedMemberIds = useBlockedMemberIds();
   const comments = useComments(post);
   const oldestFirst = useMemo(() => [...comments.items].reverse(), [comments.items]);
@@ -39,7 +42,9 @@ export function PostThread({ post }: { post: Post }): ReactElement {
     if (sentCommentCount > 0) listRef.current?.scrollToEnd({ animated: false });
   }, [sentCommentCount]);
 
-  const footer = canComment ? (
+  const footer = restriction ? (
+    <WriteRestrictionNotice restriction={restriction} style={styles.notice} />
+  ) : canComment ? (
     <CommentComposer
       key={editedComment?.id}
       postId={post.id}
@@ -66,7 +71,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
       title={t(post.isNews ? 'feed.news' : 'feed.post.title')}
       subtitle={group?.name}
       background="surface"
-      offlineMessage={canComment ? t('feed.comment.offline') : undefined}
+      offlineMessage={canComment && !restriction ? t('feed.comment.offline') : undefined}
       footer={footer}
     >
       <AppList
@@ -99,7 +104,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
             comment={comment}
             post={post}
             isAuthorBlocked={blockedMemberIds.has(comment.authorId)}
-            onEdit={editedComment === null ? setEditedCommentId : undefined}
+            onEdit={editedComment === null && !restriction ? setEditedCommentId : undefined}
           />
         )}
       />

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../../components/common/IconButton';
 import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
 import { useMarkPostsRead } from '../../../hooks/groups/useLatestPost';
+import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -46,6 +47,7 @@ export function useGroupPage(group: Group): GroupPageState {
   const [selectedTab, selectTab] = useState<GroupPageTab>('posts');
   const groupId = group.id;
   const isMember = isGroupMember(account, groupId);
+  const canPost = useWriteRestriction(group, 'post') === null && isMember;
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
   useMarkPostsRead(groupId, tab === 'posts');
@@ -84,7 +86,7 @@ export function useGroupPage(group: Group): GroupPageState {
     label: t('groups.page.newPost'),
     onPress: () => navigation.navigate('PostComposer', { groupId }),
   };
-  const primaryAction = isMember && tab === 'posts' ? composeAction : undefined;
+  const primaryAction = canPost && tab === 'posts' ? composeAction : undefined;
 
   return { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction };
 }

@@ -1,12 +1,14 @@
+import { getReportedContentType } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { AvatarStack } from '../../../components/members/AvatarStack';
 import { usePendingRequests } from '../../../hooks/groups/usePendingRequestCount';
+import { useGroupReports } from '../../../hooks/moderation/useGroupReports';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { countCalendarDaysSince } from '../../../utils/formatDate';
+import { countCalendarDaysSince, formatRelativeTime } from '../../../utils/formatDate';
 
 /** What awaits a decision of the group's admins and moderators. */
 export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement {
@@ -15,7 +17,9 @@ export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement
   const nowMs = useNow();
   const requests = usePendingRequests(groupId);
   const [oldestRequest] = requests;
-  const isEmpty = !oldestRequest;
+  const reports = useGroupReports(groupId).value ?? [];
+  const [oldestReport] = reports;
+  const isEmpty = !oldestRequest && !oldestReport;
   return (
     <Card isPadded={false}>
       {oldestRequest && (
@@ -26,6 +30,21 @@ export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement
             count: Math.max(countCalendarDaysSince(oldestRequest.joinedAt, nowMs), 0),
           })}
           onPress={() => navigation.setParams({ tab: 'requests' })}
+        />
+      )}
+      {oldestReport && (
+        <NavigationRow
+          icon="flag"
+          tint="red"
+          title={t('moderation.reports.count', { count: reports.length })}
+          subtitle={t('moderation.reports.summary', {
+            contentType: t(
+              `admin.reports.contentTypes.${getReportedContentType(oldestReport.documentPath)}`,
+            ),
+            reason: t(`admin.reports.reasons.${oldestReport.reason}`),
+            time: formatRelativeTime(oldestReport.createdAt, nowMs),
+          })}
+          onPress={() => navigation.navigate('GroupReports', { groupId })}
         />
       )}
       {isEmpty && (

@@ -1,13 +1,55 @@
-import { collections } from '@clubroom/domain';
+import { canModerateRole, collections } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
+import { membershipsApi } from '../../../api/memberships.api';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { hasProfile } from '../../../hooks/members/memberSummaries';
 import { useProfileLink } from '../../../hooks/members/useProfileLink';
+import { useSanctionActions } from '../../../hooks/moderation/useSanctionActions';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useSubscription } from '../../../hooks/useSubscription';
 import type { MemberSummary } from '../../../types/MemberSummary';
+
+/** Returns null unless the viewer moderates `member` in a group. Among several groups, it asks. */
+function useSanctionAction(member: MemberSummary): SheetAction | null {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const { showActionSheet } = useDialogs();
+  const { createSanctionAction } = useSanctionActions();
+  const { value: memberships = [] } = useSubscription(
+    membershipsApi.endpoints.getSharedMemberships,
+    hasProfile(member) && member.id !== account.id ? { otherMemberId: member.id } : skipToken,
+  );
+  const moderatedGroupIds = memberships
+    .filter(({ groupId, role }) => canModerateRole(account, groupId, role))
+    .map(({ groupId }) => groupId);
+  const groupActions = (useMyGroups().value ?? [])
+    .filter(({ id }) => moderatedGroupIds.includes(id))
+    .map(({ id, name }) => ({
+      ...createSanctionAction({ groupId: id, memberId: member.id }),
+      description: name,
+    }));
+  const [firstAction, secondAction] = groupActions;
+  if (!secondAction) return firstAction ?? null;
+  return {
+    ...secondAction,
+    description: undefined,
+    onPress: () =>
+      showActionSheet({
+        title: t('moderation.sanction.chooseGroup'),
+        actions: groupActions.map(({ description, onPress }) => ({
+          label: description,
+          icon: 'people-outline',
+          onPress,
+        })),
+      }),
+  };
+}
 
 /** Returns the header button that opens the menu of `member`'s profile. */
 export function useProfileMenu(member: MemberSummary): IconAction {
@@ -16,6 +58,7 @@ export function useProfileMenu(member: MemberSummary): IconAction {
   const account = useAccount();
   const { shareLink } = useProfileLink(member);
   const { showActionSheet } = useDialogs();
+  const sanctionAction = useSanctionAction(member);
   const blockAction = useBlockAction(member.id);
 
   const shareAction: SheetAction = {
@@ -44,6 +87,7 @@ export function useProfileMenu(member: MemberSummary): IconAction {
     shareAction,
     ...(account.isOrganizationAdmin ? [manageAction] : []),
     ...(account.id === member.id ? [] : [blockAction, reportAction]),
+    ...(sanctionAction ? [sanctionAction] : []),
   ];
 
   return {

@@ -3,16 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlertText } from '../../../components/common/AlertText';
-import { AppPressable } from '../../../components/common/AppPressable';
-import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
+import { Checkbox } from '../../../components/common/Checkbox';
 import { LegalLinks } from '../../../components/members/LegalLinks';
 import type { ProfileForm } from '../../../hooks/members/useProfileForm';
-import { useStyles } from './styles';
 
 export function TermsField({ control }: Pick<ProfileForm, 'control'>): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const {
     field: { value: isChecked, onChange },
     fieldState: { invalid: isInvalid },
@@ -20,20 +16,12 @@ export function TermsField({ control }: Pick<ProfileForm, 'control'>): ReactElem
 
   return (
     <View>
-      <AppPressable
-        role="checkbox"
-        aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
-        style={styles.checkbox}
-      >
-        <Icon
-          name={isChecked ? 'checkbox' : 'square-outline'}
-          color={isInvalid ? 'danger' : 'primaryText'}
-        />
-        <AppText variant="small" style={styles.checkboxLabel}>
-          {t('members.setup.acceptTerms')}
-        </AppText>
-      </AppPressable>
+      <Checkbox
+        label={t('members.setup.acceptTerms')}
+        isChecked={isChecked}
+        isInvalid={isInvalid}
+        onChange={onChange}
+      />
       {isInvalid && (
         <AlertText variant="small" color="danger">
           {t('errors.terms_not_accepted')}

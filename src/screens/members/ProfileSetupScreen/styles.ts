@@ -1,8 +1,6 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
-  checkbox: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  checkboxLabel: { flex: 1 },
   previewHeader: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
   previewField: {
     flexDirection: 'row',

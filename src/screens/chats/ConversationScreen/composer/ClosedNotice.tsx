@@ -1,8 +1,14 @@
-import { getChannelKind, getOtherMemberId, type ClosedReason } from '@clubroom/domain';
+import {
+  getChannelKind,
+  getOtherMemberId,
+  type ClosedReason,
+  type WriteRestriction,
+} from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../../../components/common/Notice';
+import { WriteRestrictionNotice } from '../../../../components/moderation/WriteRestrictionNotice';
 import { useBlockAction } from '../../../../hooks/chats/useBlockAction';
 import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../../hooks/useAccount';
@@ -10,11 +16,13 @@ import { useStyles } from './styles';
 
 interface ClosedNoticeProps {
   channelId: string;
-  reason: ClosedReason;
+  /** Null if only `restriction` closes the chat. */
+  reason: ClosedReason | null;
+  restriction: WriteRestriction | null;
 }
 
 /** Replaces the composer. The draft stays stored in case the chat opens again. */
-export function ClosedNotice({ channelId, reason }: ClosedNoticeProps): ReactElement {
+export function ClosedNotice({ channelId, reason, restriction }: ClosedNoticeProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const memberId = useMemberId();
@@ -23,17 +31,23 @@ export function ClosedNotice({ channelId, reason }: ClosedNoticeProps): ReactEle
   const { onPress } = useBlockAction(otherId);
   return (
     <View style={styles.closedBar}>
-      <Notice
-        role="status"
-        tint="neutral"
-        icon="lock-closed-outline"
-        message={
-          getChannelKind(channelId) === 'multi'
-            ? t('multiChats.notParticipant')
-            : t(`messages.closed.${reason}`, { name: displayName })
-        }
-        action={reason === 'blocked' ? { label: t('messages.closed.unblock'), onPress } : undefined}
-      />
+      {reason === null ? (
+        <WriteRestrictionNotice restriction={restriction} />
+      ) : (
+        <Notice
+          role="status"
+          tint="neutral"
+          icon="lock-closed-outline"
+          message={
+            getChannelKind(channelId) === 'multi'
+              ? t('multiChats.notParticipant')
+              : t(`messages.closed.${reason}`, { name: displayName })
+          }
+          action={
+            reason === 'blocked' ? { label: t('messages.closed.unblock'), onPress } : undefined
+          }
+        />
+      )}
     </View>
   );
 }

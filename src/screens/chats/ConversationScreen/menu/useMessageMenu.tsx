@@ -1,5 +1,6 @@
 import {
   collections,
+  getChannelKind,
   listMessageActions,
   resolveMentions,
   type MessageAction,
@@ -11,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../../../context/DialogContext';
 import { createCopyAction, useContentActions } from '../../../../hooks/content/useContentActions';
 import { useReadMemberName } from '../../../../hooks/members/useMemberNames';
+import { useSanctionActions } from '../../../../hooks/moderation/useSanctionActions';
 import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import type { ComposerHandle } from '../composer/MessageComposer';
@@ -46,6 +48,7 @@ export function useMessageMenu({
   const createContentActions = useContentActions();
   const createEntryActions = useEntryActions();
   const createPinActions = usePinActions(pins.length);
+  const { createSanctionAction } = useSanctionActions();
   const readMemberName = useReadMemberName();
 
   const menuRef = useRef<{ message: DisplayMessage; controller: AbortController } | null>(null);
@@ -71,6 +74,7 @@ export function useMessageMenu({
         ...createContentActions({
           documentPath: collections.messages.getDocumentPath(channelId, messageId),
           authorId: message.senderId,
+          groupId: getChannelKind(channelId) === 'group' ? channelId : null,
           getConfirmation: (name) => ({
             title: t(`messages.confirm.${name}.title`),
             message: t(`messages.confirm.${name}.message`, { text: summary }),
@@ -79,6 +83,7 @@ export function useMessageMenu({
         }),
         ...(message.outboxEntry && createEntryActions(message.outboxEntry)),
         ...createPinActions({ channelId, messageId }),
+        sanction: createSanctionAction({ groupId: channelId, memberId: message.senderId }),
         copy: createCopyAction(resolveMentions(message.text, readMemberName)),
         forward: {
           label: t('messages.menu.forward'),
@@ -134,6 +139,7 @@ export function useMessageMenu({
       createContentActions,
       createEntryActions,
       createPinActions,
+      createSanctionAction,
       readMemberName,
       channelId,
       viewer,

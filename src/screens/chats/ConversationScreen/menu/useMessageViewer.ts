@@ -1,25 +1,37 @@
 import {
   canModerateContent,
+  canModerateGroup,
   canPinMessages,
   getChannelKind,
   isForwardingAllowed,
+  type ClosedReason,
   type MessageViewer,
+  type WriteRestriction,
 } from '@clubroom/domain';
 import { useMemo } from 'react';
 import { useMyGroups } from '../../../../hooks/groups/useMyGroups';
+import { useWriteRestriction } from '../../../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../../../hooks/useAccount';
 
-/** Returns what the member may do with the messages of `channelId`. */
-export function useMessageViewer(channelId: string, isClosed: boolean): MessageViewer {
+/** Returns what the member may do with the messages of `channelId`, and a group's reason against writing. */
+export function useMessageViewer(
+  channelId: string,
+  closedReason: ClosedReason | null,
+): { viewer: MessageViewer; restriction: WriteRestriction | null } {
   const account = useAccount();
   const group = useMyGroups().value?.find(({ id }) => id === channelId);
+  const restriction = useWriteRestriction(group, 'message');
   const memberId = account.id;
+  const canWrite = restriction === null && closedReason === null;
+  const canReact = useWriteRestriction(group, 'reaction') === null && closedReason === null;
   const canModerate =
     getChannelKind(channelId) === 'group' && canModerateContent(account, channelId);
-  const canPin = !isClosed && canPinMessages(account, channelId);
+  const canSanction = canModerateGroup(account, channelId);
+  const canPin = canWrite && canPinMessages(account, channelId);
   const canForward = isForwardingAllowed(channelId, group);
-  return useMemo(
-    () => ({ memberId, canWrite: !isClosed, canModerate, canPin, canForward }),
-    [memberId, isClosed, canModerate, canPin, canForward],
+  const viewer = useMemo(
+    () => ({ memberId, canWrite, canReact, canModerate, canSanction, canPin, canForward }),
+    [memberId, canWrite, canReact, canModerate, canSanction, canPin, canForward],
   );
+  return { viewer, restriction };
 }

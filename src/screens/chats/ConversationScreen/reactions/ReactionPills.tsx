@@ -21,7 +21,7 @@ interface ReactionPillsProps {
 export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isClosed, toggleReaction } = useConversation();
+  const { isReactionAllowed, toggleReaction } = useConversation();
   const { ownEmoji, canReact, isChanged } = useOwnReaction(message);
 
   return (
@@ -50,7 +50,9 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
               count,
             })}
             onPress={
-              canReact && !isClosed ? () => toggleReaction(message, emoji, ownEmoji) : onOpenMenu
+              canReact && isReactionAllowed
+                ? () => toggleReaction(message, emoji, ownEmoji)
+                : onOpenMenu
             }
             onLongPress={onOpenMenu}
             style={styles.pillTarget}

@@ -1,30 +1,36 @@
-import { collections, getReportedContentType, type Report } from '@clubroom/domain';
+import {
+  collections,
+  getReportedContentType,
+  type GroupReport,
+  type Report,
+} from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
-import { AttachmentList } from '../../../components/media/AttachmentList';
-import { MediaImage } from '../../../components/media/MediaImage';
-import { useDisplayText } from '../../../hooks/content/useMentions';
-import { formatDate, formatTime } from '../../../utils/formatDate';
+import { AppText } from '../common/AppText';
+import { AttachmentList } from '../media/AttachmentList';
+import { MediaImage } from '../media/MediaImage';
+import { useDisplayText } from '../../hooks/content/useMentions';
+import { formatDate, formatTime } from '../../utils/formatDate';
 import { useStyles } from './styles';
 
 interface ReportedVersionProps {
-  report: Report;
+  report: Report | GroupReport;
   version: Pick<Report, 'text' | 'attachments'>;
   label: string | null;
 }
 
 /** Its links stay plain text, because they may be what was reported. */
 function ReportedVersion({
-  report: { id, documentPath },
+  report,
   version: { text, attachments },
   label,
 }: ReportedVersionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const displayText = useDisplayText(text);
-  const profilePhoto = getReportedContentType(documentPath) === 'profile' && attachments[0];
+  const profilePhoto = getReportedContentType(report.documentPath) === 'profile' && attachments[0];
+  const collection = 'groupId' in report ? collections.groupReports : collections.reports;
   return (
     <View style={styles.copy}>
       {label !== null && (
@@ -44,7 +50,7 @@ function ReportedVersion({
         />
       ) : (
         <AttachmentList
-          documentPath={collections.reports.getDocumentPath(id)}
+          documentPath={collection.getDocumentPath(report.id)}
           attachments={attachments}
         />
       )}
@@ -53,7 +59,7 @@ function ReportedVersion({
 }
 
 /** Shows the report's copy of each version, oldest first. */
-export function ReportedContent({ report }: { report: Report }): ReactElement {
+export function ReportedContent({ report }: { report: Report | GroupReport }): ReactElement {
   const { t } = useTranslation();
   const { earlierVersions, isContentDeleted } = report;
   const editedLabel = earlierVersions.length > 0 ? t('admin.reports.versions.edited') : null;

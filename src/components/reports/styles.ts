@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme';
+import { createStyles } from '../../theme';
 
 export const useStyles = createStyles(({ avatarSizes, colors, radii, spacing }) => ({
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

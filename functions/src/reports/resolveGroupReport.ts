@@ -1,0 +1,45 @@
+import { collections, DomainError, groupReportSchema } from '@clubroom/domain';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { deleteDocumentsByField } from '../collections/deleteDocuments';
+import { readContent } from '../content/readContent';
+import { commitRemoval } from '../content/removeContent';
+import type { CallableHandler } from '../core/CallableHandler';
+import { parseDocument } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { runGroupTransaction } from '../groups/groupTransaction';
+
+/** Closes every group report on the content at `documentPath`, which an admin has removed. */
+export function closeGroupReports(context: FunctionsContext, documentPath: string): Promise<void> {
+  return deleteDocumentsByField(context, collections.groupReports, 'documentPath', documentPath);
+}
+
+/** The organization's report stays open, so a group cannot suppress one. */
+export const resolveGroupReport: CallableHandler<'resolveGroupReport'> = async (
+  context,
+  { input: { groupId, reportId, shouldRemoveContent }, caller: { id: actorId } },
+) => {
+  const reference = context.firestore.doc(collections.groupReports.getDocumentPath(reportId));
+  const { documentPath } = await runGroupTransaction(
+    context,
+    { groupId, actorId, requiredRole: 'moderator', isAllowedWhenArchived: true },
+    async ({ transaction }) => {
+      const report = parseDocument(await transaction.get(reference), groupReportSchema);
+      if (report?.groupId !== groupId || report.authorId === actorId) {
+        throw new DomainError('report_resolved', `no open report: reportId=${reportId}`);
+      }
+      if (!shouldRemoveContent) {
+        transaction.delete(reference);
+        // No `targetId`: the author may be a moderator, who reads this log.
+        const action = 'report_dismissed';
+        writeAuditEntry(context, transaction, { groupId, actorId, action, targetId: null });
+      }
+      return report;
+    },
+  );
+  if (!shouldRemoveContent) return;
+  const record = await readContent(context, documentPath);
+  if (record) {
+    await commitRemoval(context, documentPath, record, { actorId, usesOrganizationRole: false });
+  }
+  await closeGroupReports(context, documentPath);
+};

@@ -1,0 +1,113 @@
+import {
+  MAX_SANCTION_REASON_LENGTH,
+  pauseDurationSchema,
+  sanctionTypeSchema,
+} from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { formatNameList } from '../../utils/groups/formatNameList';
+import { getShortName } from '../../utils/members/getShortName';
+import { BottomSheet } from '../common/BottomSheet';
+import { Button } from '../common/Button';
+import { Checkbox } from '../common/Checkbox';
+import { Chip } from '../common/Chip';
+import { FormTextField } from '../common/FormTextField';
+import { InlineError } from '../common/InlineError';
+import { TopTabs } from '../common/TopTabs';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { ChipRow } from '../profiles/ChipRow';
+import { REASON_PRESETS, useSanctionForm, type SanctionFormOptions } from './useSanctionForm';
+
+export function SanctionSheet({
+  onClose,
+  ...options
+}: SanctionFormOptions & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { target, isVisible } = options;
+  const member = useMemberSummary(target.memberId);
+  const groupName = useGroup(isVisible ? target.groupId : null).value?.name ?? '';
+  const { form, values, contentCounts, error, selectPreset, submit } = useSanctionForm(options);
+  const { type, duration, reason, shouldRemoveContent } = values;
+  const name = getShortName(member);
+  const content = formatNameList(
+    contentCounts.map(({ kind, count }) => t(`moderation.sanction.counts.${kind}`, { count })),
+  );
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={t(`moderation.sanction.titles.${type}`, { name: member.displayName, groupName })}
+      titleLeading={<MemberAvatar memberId={member.id} />}
+      isPadded
+    >
+      <TopTabs
+        tabs={sanctionTypeSchema.options.map((key) => ({
+          key,
+          label: t(`moderation.sanction.types.${key}`),
+        }))}
+        selectedKey={type}
+        onSelect={(key) => form.setValue('type', key)}
+      />
+      {type === 'pause' && (
+        <View role="radiogroup" aria-label={t('moderation.sanction.durationLabel')}>
+          <ChipRow>
+            {pauseDurationSchema.options.map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                label={t(`moderation.sanction.durations.${option}`)}
+                isSelected={option === duration}
+                onPress={() => form.setValue('duration', option)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <FormTextField
+        control={form.control}
+        name="reason"
+        label={t('moderation.sanction.reason')}
+        placeholder={t('moderation.sanction.reasonPlaceholder')}
+        hint={t(`moderation.sanction.hints.${type}`, { name })}
+        maxLength={MAX_SANCTION_REASON_LENGTH}
+        aboveInput={
+          <ChipRow>
+            {REASON_PRESETS.map((preset) => (
+              <Chip
+                key={preset}
+                label={t(`moderation.sanction.presets.${preset}.label`)}
+                isSelected={reason.includes(t(`moderation.sanction.presets.${preset}.text`))}
+                onPress={() => selectPreset(preset)}
+              />
+            ))}
+          </ChipRow>
+        }
+      />
+      <Checkbox
+        label={
+          content === ''
+            ? t('moderation.sanction.uncountedRemoval', { name })
+            : t('moderation.sanction.removal', { name, content })
+        }
+        isChecked={shouldRemoveContent}
+        onChange={(isChecked) =>
+          form.setValue('shouldRemoveContent', isChecked, { shouldTouch: true })
+        }
+      />
+      <InlineError error={error} />
+      <Button
+        label={t(`moderation.sanction.submit.${type}`, {
+          duration: t(`moderation.sanction.durations.${duration}`),
+        })}
+        variant={type === 'ban' ? 'danger' : 'primary'}
+        isLoading={form.formState.isSubmitting}
+        requiresConnection
+        onPress={submit}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,97 @@
+export const moderation = {
+  restrictions: {
+    archived: 'This group is archived. You can read it, but nobody can write here.',
+    paused: 'Your writing in this group is paused.',
+    pausedUntil: 'Your writing in this group is paused until {{date}}.\nReason: {{reason}}',
+    postPolicy: 'Only admins and moderators can post in this group. You can still comment.',
+    chatPolicy: 'Only admins and moderators can write in this chat. You can still react.',
+  },
+  writePolicy: {
+    title: 'Who can write',
+    summary: 'Posts: {{posts}} · Chat: {{chat}}',
+    shortLabels: { everyone: 'everyone', moderators: 'admins' },
+    labels: { everyone: 'Everyone in the group', moderators: 'Admins and moderators' },
+    postPolicy: {
+      label: 'Who can post',
+      everyone: 'Any member can start a topic.',
+      moderators: 'For announcements. Everyone can still comment.',
+    },
+    chatPolicy: {
+      label: 'Who can chat',
+      everyone: 'Any member can send messages.',
+      moderators: 'Everyone can still read and react.',
+    },
+    saved: 'Saved',
+  },
+  sanction: {
+    action: 'Warn, pause or ban',
+    chooseGroup: 'In which group?',
+    types: { warning: 'Warn', pause: 'Pause', ban: 'Ban' },
+    titles: {
+      warning: 'Warn {{name}}',
+      pause: 'Pause {{name}}’s writing',
+      ban: 'Ban {{name}} from {{groupName}}',
+    },
+    durationLabel: 'For how long',
+    durations: { hour: '1 hour', day: '1 day', week: '1 week' },
+    reason: 'Reason',
+    reasonPlaceholder: 'Choose one above, or write your own',
+    presets: {
+      spam: { label: 'Spam', text: 'Please don’t post spam or adverts here.' },
+      disrespect: { label: 'Rude', text: 'Please treat other members with respect.' },
+      offTopic: { label: 'Off topic', text: 'Please keep to this group’s topic.' },
+    },
+    hints: {
+      warning: '{{name}} sees this reason and can still write.',
+      pause: '{{name}} sees this reason and can still read the group.',
+      ban: '{{name}} sees this reason, leaves the group and can’t join again.',
+    },
+    removal: 'Remove {{name}}’s {{content}} from the last 24 hours',
+    uncountedRemoval: 'Remove what {{name}} wrote here in the last 24 hours',
+    counts: {
+      message_one: '{{count}} message',
+      message_other: '{{count}} messages',
+      post_one: '{{count}} post',
+      post_other: '{{count}} posts',
+      comment_one: '{{count}} comment',
+      comment_other: '{{count}} comments',
+    },
+    submit: { warning: 'Send warning', pause: 'Pause for {{duration}}', ban: 'Ban from group' },
+    results: {
+      warning: '{{name}} was warned',
+      pause: '{{name}}’s writing is paused for {{duration}}',
+      ban: '{{name}} was banned',
+    },
+  },
+  resume: {
+    action: 'End pause',
+    done: '{{name}} can write again',
+  },
+  notice: {
+    titles: {
+      warning: 'A warning from {{groupName}}',
+      pause: 'Your writing in {{groupName}} was paused',
+      ban: 'You were banned from {{groupName}}',
+    },
+    reason: 'Reason: {{reason}}',
+    pauseEnd: 'Until {{date}}, you can read the group but not write in it.',
+    contentRemoved: 'What you wrote there in the 24 hours before was removed.',
+    confirm: 'I understand',
+  },
+  reports: {
+    count_one: '{{count}} report to review',
+    count_other: '{{count}} reports to review',
+    summary: '{{contentType}} · {{reason}} · {{time}}',
+    review: 'Review',
+    anonymousReporter: 'a member',
+    dismissMessage: 'The content stays. The organization’s admins keep their copy of the report.',
+    emptyHint:
+      'When a member reports a post, comment or message in this group, it appears here without their name.',
+  },
+  errors: {
+    reason_required: 'Give a reason, so that they know what to change.',
+    writing_paused: 'Your writing in this group is paused.',
+    sanction_requires_admin: 'Only an admin of this group can do that to an admin or a moderator.',
+    sanction_requires_member: 'They are no longer in this group. You can still ban them.',
+  },
+} as const;
