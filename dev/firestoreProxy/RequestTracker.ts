@@ -3,6 +3,7 @@ import type { OperationLock } from './OperationLock';
 
 /** The fields of the Listen and Write streams' messages that the proxy reads. */
 export interface StreamMessage {
+  database?: string;
   addTarget?: { targetId?: number };
   removeTarget?: number;
   writes?: unknown[];
@@ -17,6 +18,9 @@ interface PendingRequest {
 
 /** Holds the lock for each request of one stream, until the emulator has completed that request. */
 export class RequestTracker {
+  /** The targets that were added, and that neither the client nor the emulator has removed. */
+  private readonly activeTargetIds = new Set<number>();
+  private database: string | undefined;
   private readonly pendingRequests: PendingRequest[] = [];
 
   constructor(
@@ -31,6 +35,9 @@ export class RequestTracker {
     const releaseLock = after(requests.length, await this.lock.acquire(kind));
     for (const request of requests) {
       this.pendingRequests.push({ request, releaseLock, isCurrent: false });
+      this.database ??= request.database;
+      if (request.addTarget?.targetId) this.activeTargetIds.add(request.addTarget.targetId);
+      if (request.removeTarget) this.activeTargetIds.delete(request.removeTarget);
     }
   }
 
@@ -40,12 +47,25 @@ export class RequestTracker {
     const { targetChangeType = 'NO_CHANGE', targetIds = [] } = targetChange;
     const isAddressed = ({ request }: PendingRequest): boolean =>
       targetIds.includes(request.addTarget?.targetId ?? request.removeTarget ?? 0);
-    if (targetChangeType === 'REMOVE') this.completeRequests(isAddressed);
+    if (targetChangeType === 'ADD') for (const id of targetIds) this.activeTargetIds.add(id);
+    if (targetChangeType === 'REMOVE') {
+      for (const id of targetIds) this.activeTargetIds.delete(id);
+      this.completeRequests(isAddressed);
+    }
     // An added target is complete at the first snapshot after it has become current.
     if (targetChangeType === 'NO_CHANGE') this.completeRequests(({ isCurrent }) => isCurrent);
     if (targetChangeType === 'CURRENT') {
       for (const pending of this.pendingRequests.filter(isAddressed)) pending.isCurrent = true;
     }
+  }
+
+  /**
+   * The emulator keeps the listeners of a closed stream. It evaluates them at every commit, which
+   * fails with UNKNOWN once the rules deny one.
+   */
+  createRemovalRequests(): StreamMessage[] {
+    const { database } = this;
+    return Array.from(this.activeTargetIds, (removeTarget) => ({ database, removeTarget }));
   }
 
   /** Call it when no further response can arrive. */

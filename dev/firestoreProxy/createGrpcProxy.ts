@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import {
   connect,
   constants,
@@ -18,11 +18,11 @@ const FRAME_HEADER_BYTES = 5;
 /** In megabytes. The default of 10 rejects bulk writes. */
 const SESSION_OPTIONS = { maxSessionMemory: 1000 };
 
-/** The part of google/firestore/v1/firestore.proto that `StreamMessage` has. */
+/** The part of google/firestore/v1/firestore.proto that the proxy reads and writes. */
 const { root: messageTypes } = parse(`
   syntax = "proto3";
   message Target { int32 target_id = 5; }
-  message ListenRequest { Target add_target = 2; int32 remove_target = 3; }
+  message ListenRequest { string database = 1; Target add_target = 2; int32 remove_target = 3; }
   enum TargetChangeType { NO_CHANGE = 0; ADD = 1; REMOVE = 2; CURRENT = 3; RESET = 4; }
   message TargetChange { TargetChangeType target_change_type = 1; repeated int32 target_ids = 2; }
   message ListenResponse { TargetChange target_change = 2; }
@@ -40,6 +40,13 @@ function createFrameSplitter(onFrame: (frame: Buffer) => void): (chunk: Buffer) 
       buffer = buffer.subarray(frameBytes);
     }
   };
+}
+
+function encodeListenRequest(request: StreamMessage): Buffer {
+  const message = messageTypes.lookupType('ListenRequest').encode(request).finish();
+  const frame = Buffer.concat([Buffer.alloc(FRAME_HEADER_BYTES), message]);
+  frame.writeUInt32BE(message.length, 1);
+  return frame;
 }
 
 /** The emulator reports an aborted transaction as INVALID_ARGUMENT, which the SDK does not retry. */
@@ -65,11 +72,7 @@ function forwardResponse(upstream: ClientHttp2Stream, client: ServerHttp2Stream)
     .on('trailers', (headers: IncomingHttpHeaders) => (trailers = headers))
     .on('end', () => client.end())
     .on('error', (error: Error) => client.destroy(error));
-  client
-    .on('wantTrailers', () => client.sendTrailers(correctStatus(trailers)))
-    // The emulator keeps the listeners of a stream that is cancelled instead of ended.
-    .on('close', () => upstream.end())
-    .on('error', noop);
+  client.on('wantTrailers', () => client.sendTrailers(correctStatus(trailers))).on('error', noop);
 }
 
 function forwardTrackedRequests(
@@ -84,20 +87,26 @@ function forwardTrackedRequests(
     const type = messageTypes.lookupType(typeName);
     return type.toObject(type.decode(frame.subarray(FRAME_HEADER_BYTES)), { enums: String });
   };
+  const forwardFrames = async (frames: Buffer[]): Promise<void> => {
+    await tracker.admitRequests(frames.map((frame) => decodeFrame('ListenRequest', frame)));
+    if (upstream.writable && upstream.readable) upstream.write(Buffer.concat(frames));
+    else tracker.releaseRequests();
+  };
+  const endUpstream = async (): Promise<void> => {
+    await forwardFrames(tracker.createRemovalRequests().map(encodeListenRequest));
+    upstream.end();
+  };
   let queue = Promise.resolve();
   const enqueueFrame = (frame: Buffer): void => {
-    queue = queue.then(async () => {
-      await tracker.admitRequests([decodeFrame('ListenRequest', frame)]);
-      if (upstream.writable && upstream.readable) upstream.write(frame);
-      else tracker.releaseRequests();
-    });
+    queue = queue.then(() => forwardFrames([frame]));
   };
+  const enqueueEnd = once(() => void queue.then(endUpstream));
   const trackFrame = (frame: Buffer): void =>
     tracker.handleResponse(decodeFrame('ListenResponse', frame));
   client
     .on('data', createFrameSplitter(enqueueFrame))
-    .on('end', () => void queue.then(() => upstream.end()))
-    .on('close', () => tracker.releaseRequests());
+    .on('end', enqueueEnd)
+    .on('close', enqueueEnd);
   upstream.on('data', createFrameSplitter(trackFrame)).on('end', () => tracker.releaseRequests());
 }
 
@@ -118,7 +127,7 @@ export function createGrpcProxy(emulatorUrl: string, lock: OperationLock): Http2
       forwardResponse(upstream, client);
       const method = TRACKED_METHOD_PATTERN.exec(headers[':path'] ?? '')?.[1];
       if (method) forwardTrackedRequests(client, upstream, lock, method === 'Listen');
-      else client.pipe(upstream);
+      else client.on('close', () => upstream.end()).pipe(upstream);
     });
   });
 }

@@ -9,6 +9,7 @@ import {
 import { pipeline } from 'node:stream';
 import { buffer as readBuffer } from 'node:stream/consumers';
 import { StringDecoder } from 'node:string_decoder';
+import { ChannelSession } from './ChannelSession';
 import type { OperationLock } from './OperationLock';
 import { RequestTracker, type StreamMessage } from './RequestTracker';
 
@@ -38,8 +39,8 @@ function createPayloadSplitter(
 }
 
 /** Omits a Write stream's handshake: it commits nothing, and the SDK may never fetch its response. */
-function parseChannelRequests(body: Buffer): StreamMessage[] {
-  return [...new URLSearchParams(body.toString())]
+function parseChannelRequests(form: URLSearchParams): StreamMessage[] {
+  return [...form]
     .filter(([fieldName]) => MESSAGE_FIELD_PATTERN.test(fieldName))
     .map(([, json]) => JSON.parse(json) as StreamMessage)
     .filter(({ addTarget, removeTarget, writes }) => addTarget ?? removeTarget ?? writes?.length);
@@ -50,20 +51,20 @@ function parseChannelRequests(body: Buffer): StreamMessage[] {
  * POST requests carry the client's messages and whose GET responses carry the emulator's.
  */
 export function createHttpProxy(emulatorUrl: string, lock: OperationLock): Server {
-  const trackersBySessionId = new Map<string, RequestTracker>();
+  const sessionsById = new Map<string, ChannelSession>();
 
-  function getTracker({ pathname, searchParams }: URL): RequestTracker | null {
-    const streamName = CHANNEL_PATH_PATTERN.exec(pathname)?.[1];
+  function getSession(url: URL): ChannelSession | null {
+    const streamName = CHANNEL_PATH_PATTERN.exec(url.pathname)?.[1];
     if (!streamName) return null;
-    const tracker = trackersBySessionId.get(searchParams.get('SID') ?? '');
-    return tracker ?? new RequestTracker(lock, streamName === 'Listen');
+    const session = sessionsById.get(url.searchParams.get('SID') ?? '');
+    return session ?? new ChannelSession(new RequestTracker(lock, streamName === 'Listen'), url);
   }
 
-  function trackPayload(tracker: RequestTracker, [message, sessionId = '']: ChannelPayload): void {
-    if (message === 'c') trackersBySessionId.set(sessionId, tracker);
+  function trackPayload(session: ChannelSession, [message, sessionId = '']: ChannelPayload): void {
+    if (message === 'c') sessionsById.set((session.id = sessionId), session);
     if (typeof message === 'string') return;
-    if (message.error) tracker.releaseRequests();
-    else tracker.handleResponse(message);
+    if (message.error) session.tracker.releaseRequests();
+    else session.tracker.handleResponse(message);
   }
 
   async function forwardRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
@@ -71,17 +72,19 @@ export function createHttpProxy(emulatorUrl: string, lock: OperationLock): Serve
     const { pathname, search } = new URL(request.url ?? '', emulatorUrl);
     Object.assign(url, { pathname, search });
     const body = await readBuffer(request);
-    const tracker = getTracker(url);
-    await tracker?.admitRequests(parseChannelRequests(body));
+    const session = getSession(url);
+    if (url.searchParams.get('TYPE') === 'terminate') await session?.removeTargets();
+    const form = new URLSearchParams(session ? body.toString() : '');
+    session?.trackRequest(url, form, response);
+    await session?.tracker.admitRequests(parseChannelRequests(form));
     const releaseLock = pathname.endsWith(':commit') ? await lock.acquire('commit') : noop;
 
     const { method, headers } = request;
     // The emulator closes a kept-alive connection without notice, so none is reused.
     const upstreamRequest = sendHttpRequest(url, { method, headers, agent: false }, (upstream) => {
       response.writeHead(upstream.statusCode ?? 502, upstream.headers).flushHeaders();
-      pipeline(upstream, response, (error) => error && tracker?.releaseRequests());
-      if (!tracker) return;
-      upstream.on('data', createPayloadSplitter(partial(trackPayload, tracker)));
+      pipeline(upstream, response, (error) => error && session?.tracker.releaseRequests());
+      if (session) upstream.on('data', createPayloadSplitter(partial(trackPayload, session)));
     });
     upstreamRequest
       .on('error', () => response.destroy())

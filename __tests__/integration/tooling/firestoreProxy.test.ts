@@ -1,6 +1,6 @@
 import { collections } from '@clubroom/domain';
 import { range } from 'es-toolkit';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { disableNetwork, doc, onSnapshot } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createRulesMember } from '../../support/rules';
 import { triggerlessContext } from '../../support/triggerlessContext';
@@ -25,4 +25,14 @@ test('new document listeners receive the commits that run concurrently with them
     await waitUntil(() => expect([...pendingPaths]).toEqual([]));
     for (const unsubscribe of unsubscribers) unsubscribe();
   }
+});
+
+test('a commit succeeds after a client that the rules now deny has closed its stream', async () => {
+  const path = createEventPath();
+  const { id, firestore } = await createRulesMember();
+  await new Promise((resolve) => onSnapshot(doc(firestore, path), resolve, resolve));
+  await disableNetwork(firestore);
+  await adminFirestore.doc(collections.accounts.getDocumentPath(id)).delete();
+
+  await expect(adminFirestore.doc(path).delete()).resolves.toHaveProperty('writeTime');
 });
