@@ -1,0 +1,13 @@
+import writeExcelFile from 'write-excel-file/node';
+
+type CellValue = string | number | boolean | Date | null;
+
+/** Returns an `.xlsx` file with the rows of each named sheet. */
+export function buildWorkbook(rowsBySheetName: Record<string, CellValue[][]>): Promise<Buffer> {
+  const sheets = Object.entries(rowsBySheetName).map(([sheet, data]) => ({
+    sheet,
+    data,
+    dateFormat: 'dd/mm/yyyy',
+  }));
+  return writeExcelFile(sheets).toBuffer();
+}
