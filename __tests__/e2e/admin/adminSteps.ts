@@ -19,10 +19,18 @@ export async function openRosterEntry(page: Page, query: string, name: string) {
   await page.getByRole('button', { name }).click();
 }
 
-export async function chooseRosterFile(page: Page, contents: string | Buffer, fileName = 'Members.csv') {
+export async function chooseRosterFile(
+  page: Page,
+  contents: string | Buffer,
+  fileName = 'Members.csv',
+) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^(Choose a|Change) file$/ }).click();
   await (
     await fileChooser
-  ).setFiles({ name: fileName, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+  ).setFiles({
+    name: fileName,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(contents),
+  });
 }

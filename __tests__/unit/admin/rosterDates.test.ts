@@ -37,6 +37,8 @@ test.each([
 test.each([
   ['1998', '1998-01-01'],
   ['Sept 1998', '1998-09-01'],
+  ['Mar-19', '2019-03-01'],
+  ['Dec-98', '1998-12-01'],
   ['09/1998', '1998-09-01'],
   ['25.12.65', '1965-12-25'],
   ['4 Mar 2020', '2020-03-04'],
@@ -53,13 +55,47 @@ test.each([
   '13/13/2020',
   '1850-01-01',
   '2999-01-01',
-  'Mar-19',
+  '19-Mar',
   '25 Foo 2019',
   'May June 2019',
-  '0',
   '#VALUE!',
 ])('rejects %s', (cell) => {
   expect(parseDates([cell])).toEqual(['invalid_date']);
+});
+
+test.each([
+  'n/a',
+  'N/A',
+  '#N/A',
+  '-',
+  '—',
+  '?',
+  'unknown',
+  '0',
+  '0000-00-00',
+  '0000-00-00 00:00:00',
+  '00/01/1900',
+])('imports a person without a date for %s', (cell) => {
+  expect(parseDates([cell])).toEqual([null]);
+});
+
+test.each([
+  ['31.12.2031', '2031-12-31'],
+  ['31/12/35', '2035-12-31'],
+  ['2027', '2027-12-31'],
+  ['Feb-28', '2028-02-29'],
+  ['06/2027', '2027-06-30'],
+  ['Life member', '9999-12-31'],
+  ['-', null],
+])('reads %s under Member until as %s', (cell, memberUntil) => {
+  expect(parseRosterCsv(`email;paid to\nada@example.org;${cell}`).entries).toMatchObject([
+    { memberUntil },
+  ]);
+});
+
+test('takes the order of day and month from the other date column', () => {
+  const { entries } = parseRosterCsv('email;joined;paid to\nada@example.org;03/04/2020;31/12/2027');
+  expect(entries).toMatchObject([{ memberSince: '2020-04-03' }]);
 });
 
 test('takes the order of day and month from any row of the file', () => {

@@ -18,7 +18,7 @@ import { isDateCell } from './rosterDates';
 import { HEADING_PATTERNS, normalizeHeading } from './rosterHeader';
 
 const ENDED_STATUS_PATTERN =
-  /\b(resigned|left|former|ex|lapsed|expired|cancell?ed|terminated|expelled|inactive|deceased|died|ausgetreten|verstorben|opgezegd|overleden)\b/;
+  /\b(resigned|left|(former|ex).?member|^former$|lapsed|expired|cancell?ed|terminated|expelled|inactive|deceased|died|ausgetreten|verstorben|opgezegd|overleden)\b/;
 /** By the normalized label of a default profile field. */
 const FIELD_SYNONYMS = new Map([
   ['jobtitle', 'job|occupation|profession|position|beruf|beroep'],
