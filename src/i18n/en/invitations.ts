@@ -79,7 +79,8 @@ export const invitations = {
     title: 'Set up {{organizationName}}',
     progress: '{{doneCount}} of {{stepCount}}',
     done: 'Done',
-    hide: 'Hide this list',
+    hide: 'Hide the checklist',
+    hidden: 'Checklist hidden',
     steps: {
       brand: 'Add your logo and colour',
       roster: 'Import your members',

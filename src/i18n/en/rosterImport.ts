@@ -135,7 +135,6 @@ export const rosterImport = {
     suspendedCount: '{{count, number}} suspended',
     removedCount: '{{count, number}} removed',
     skippedCount: '{{count, number}} skipped',
-    action: 'Show member list',
   },
   errors: {
     file_too_large: 'This file is larger than 5 MB. Remove the columns you don’t need.',

@@ -6,9 +6,12 @@ import { AppPressable } from '../../../components/common/AppPressable';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';
+import { IconButton } from '../../../components/common/IconButton';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useBrand } from '../../../hooks/useBrand';
+import { useDismissal } from '../../../hooks/useDismissal';
 import { createStyles } from '../../../theme';
+import { showErrorToast, showToast } from '../../../utils/toast';
 import { useSetupSteps } from './useSetupSteps';
 
 export function SetupChecklist({ summary }: { summary?: InvitationSummary }): ReactElement | null {
@@ -18,17 +21,29 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
   const organizationName = useBrand().name;
   const steps = useSetupSteps(summary);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
-  if (doneCount === steps.length) return null;
+  const { dismissedAt, storeDismissal } = useDismissal('setupChecklist');
+  if (doneCount === steps.length || dismissedAt !== 0) return null;
+
+  async function hideChecklist(): Promise<void> {
+    await storeDismissal(Date.now());
+    showToast(t('hidden'), { onUndo: () => void storeDismissal(0).catch(showErrorToast) });
+  }
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.header}>
         <AppText role="heading" aria-level={2} weight="bold" style={styles.label}>
           {t('title', { organizationName })}
         </AppText>
         <AppText variant="small" color="textSecondary">
           {t('progress', { doneCount, stepCount: steps.length })}
         </AppText>
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          label={t('hide')}
+          onPress={() => void hideChecklist().catch(showErrorToast)}
+        />
       </View>
       {steps.map(({ name, routeName, isDone }) =>
         isDone ? (
@@ -57,6 +72,13 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
   card: { paddingVertical: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

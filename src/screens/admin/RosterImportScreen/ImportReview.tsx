@@ -24,7 +24,7 @@ export function ImportReview({ file, preview, onBack }: ImportReviewProps): Reac
     <WizardStep
       step={counts ? 'invitations' : 'review'}
       onBack={isReviewing ? onBack : undefined}
-      background="surface"
+      background={counts ? 'background' : 'surface'}
       footer={
         isReviewing && (
           <ImportFooter

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
-import { EmptyState } from '../../../components/common/EmptyState';
+import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
+import { NavigationRow } from '../../../components/common/NavigationRow';
 import { TransferProgress } from '../../../components/media/TransferProgress';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { InvitationStep } from './InvitationStep';
 import type { ImportCounts, ImportProgress } from './useRosterImport';
 
 const COUNT_KEYS = [
@@ -47,18 +48,21 @@ export function ImportResultView({
   counts: ImportCounts & { skippedCount: number };
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const summary = COUNT_KEYS.filter((key) => counts[key] > 0)
+    .map((key) => t(`admin.rosterImport.result.${key}`, { count: counts[key] }))
+    .join(' · ');
   return (
-    <EmptyState
-      icon="checkmark"
-      title={t('admin.rosterImport.result.title')}
-      message={COUNT_KEYS.filter((key) => counts[key] > 0)
-        .map((key) => t(`admin.rosterImport.result.${key}`, { count: counts[key] }))
-        .join(' · ')}
-      action={{
-        label: t('admin.rosterImport.result.action'),
-        onPress: () => navigation.popTo('Roster'),
-      }}
+    <InvitationStep
+      header={
+        <Card isPadded={false}>
+          <NavigationRow
+            icon="checkmark"
+            tint="green"
+            title={t('admin.rosterImport.result.title')}
+            subtitle={summary || undefined}
+          />
+        </Card>
+      }
     />
   );
 }

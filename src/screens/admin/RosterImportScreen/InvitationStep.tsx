@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InvitationForm } from '../../../components/admin/invitations/InvitationForm';
+import { InvitationOverview } from '../../../components/admin/invitations/InvitationOverview';
+import { ActionBar } from '../../../components/common/ActionBar';
+import { Button } from '../../../components/common/Button';
 import { useInvitationSummary } from '../../../hooks/admin/useInvitations';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { ActionBar } from '../../common/ActionBar';
-import { Button } from '../../common/Button';
-import { InvitationForm } from './InvitationForm';
-import { InvitationOverview } from './InvitationOverview';
 
 /** The content of the import's last step, with its own action bar. `header` is the import's result. */
 export function InvitationStep({ header }: { header: ReactNode }): ReactElement {
