@@ -9,6 +9,7 @@ import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
 import { seedGroups } from './seedGroups';
 import { seedMembers } from './seedMembers';
+import { seedModeration } from './seedModeration';
 import { seedProfileValues } from './seedProfileValues';
 import { seedTestLogins } from './seedTestLogins';
 
@@ -26,6 +27,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedAdmission,
       seedChats,
       seedFeed,
+      seedModeration,
       seedEvents,
       seedAdmin,
     ])

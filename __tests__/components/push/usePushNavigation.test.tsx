@@ -29,6 +29,7 @@ test.each([
   ['channel', 'dm_a_b', ['ChatsTab', 'Conversation', { channelId: 'dm_a_b' }]],
   ['channel', 'id', ['ChatsTab', 'Conversation', { channelId: 'id' }]],
   ['group', 'id', ['GroupsTab', 'Group', { groupId: 'id' }]],
+  ['groupReports', 'id', ['GroupsTab', 'GroupReports', { groupId: 'id' }]],
   ['groupRequests', 'id', ['GroupsTab', 'GroupSettings', { groupId: 'id', tab: 'requests' }]],
   ['post', 'id', ['FeedTab', 'PostDetail', { postId: 'id' }]],
   ['event', 'id', ['EventsTab', 'EventDetail', { eventId: 'id' }]],

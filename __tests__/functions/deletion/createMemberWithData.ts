@@ -93,8 +93,12 @@ export async function createMemberWithData() {
     registerTestDevice(member),
     member.call('requestSignInCode', { email }),
     member.call('startPasskeyRegistration', {}),
-    ...[`members/${memberId}`, collections.messages.getDocumentPath(channelId, message.id)].map(
-      (documentPath) => peer.call('reportContent', { documentPath, reason: 'other', details: '' }),
+    ...[
+      `members/${memberId}`,
+      `posts/${post.id}`,
+      collections.messages.getDocumentPath(channelId, message.id),
+    ].map((documentPath) =>
+      peer.call('reportContent', { documentPath, reason: 'other', details: '' }),
     ),
   ]);
 

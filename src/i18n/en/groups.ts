@@ -138,6 +138,7 @@ export const groups = {
     declined: 'Your request was declined. You can ask again from {{date}}.',
     declined_reason: 'Your request was declined: “{{reason}}” You can ask again from {{date}}.',
     banned: 'An admin has banned you from this group.',
+    banned_reason: 'An admin has banned you from this group.\nReason: {{reason}}',
   },
   members: {
     search_one: 'Search {{count}} member',

@@ -82,7 +82,7 @@ export const moderation = {
     count_one: '{{count}} report to review',
     count_other: '{{count}} reports to review',
     summary: '{{contentType}} · {{reason}} · {{time}}',
-    review: 'Review',
+    open: 'Open',
     anonymousReporter: 'a member',
     dismissMessage: 'The content stays. The organization’s admins keep their copy of the report.',
     emptyHint:

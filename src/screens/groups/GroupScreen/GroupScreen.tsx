@@ -12,8 +12,11 @@ import { TopTabs } from '../../../components/common/TopTabs';
 import { PostList } from '../../../components/feed/PostList';
 import { GroupCover } from '../../../components/groups/GroupCover';
 import { GroupMemberResults } from '../../../components/groups/GroupMemberList';
+import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
+import { useGroupReports } from '../../../hooks/moderation/useGroupReports';
+import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
@@ -27,12 +30,14 @@ import { PinnedPosts } from './PinnedPosts';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
 
-/** Shows pending join requests to admins, and a widened visibility to members. */
+/** Shows requests and reports to moderators, and to members what has changed for them. */
 function GroupNotices({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const count = usePendingRequestCount(group.id);
+  const reportCount = useGroupReports(group.id).value?.length ?? 0;
+  const restriction = useWriteRestriction(group, 'post');
   const isWidened = isRecentlyWidened(group, useNow());
   return (
     <>
@@ -49,6 +54,19 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
           style={styles.notice}
         />
       )}
+      {reportCount > 0 && (
+        <Notice
+          icon="flag-outline"
+          tint="red"
+          message={t('moderation.reports.count', { count: reportCount })}
+          action={{
+            label: t('moderation.reports.open'),
+            onPress: () => navigation.navigate('GroupReports', { groupId: group.id }),
+          }}
+          style={styles.notice}
+        />
+      )}
+      <WriteRestrictionNotice restriction={restriction} style={styles.notice} />
       {isWidened && group.visibility !== 'hidden' && (
         <Notice
           icon="eye-outline"

@@ -60,7 +60,15 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
         />
       )}
       {option.type === 'banned' && (
-        <Notice role="status" icon="ban-outline" tint="neutral" message={t('groups.join.banned')} />
+        <Notice
+          role="status"
+          icon="ban-outline"
+          tint="neutral"
+          message={t('groups.join.banned', {
+            reason: option.banReason,
+            context: option.banReason ? 'reason' : undefined,
+          })}
+        />
       )}
     </ActionBar>
   );

@@ -28,6 +28,15 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
             onPress={() => navigation.navigate('GroupDetails', { groupId })}
           />
           <AdmissionSettingsRow group={group} />
+          <NavigationRow
+            icon="megaphone-outline"
+            title={t('moderation.writePolicy.title')}
+            subtitle={t('moderation.writePolicy.summary', {
+              posts: t(`moderation.writePolicy.shortLabels.${group.postPolicy}`),
+              chat: t(`moderation.writePolicy.shortLabels.${group.chatPolicy}`),
+            })}
+            onPress={() => navigation.navigate('GroupWritePolicy', { groupId })}
+          />
           <InvitationsRow groupId={groupId} />
         </CardSection>
       )}
