@@ -1,4 +1,11 @@
-import { DAY_MS, getJoinedAt, hasJoinYearOnly, isNewMember } from '@clubroom/domain';
+import {
+  DAY_MS,
+  getJoinedAt,
+  hasJoinYearOnly,
+  hasRosterDate,
+  isNewMember,
+  UNKNOWN_JOINED_AT,
+} from '@clubroom/domain';
 
 const nowMs = Date.parse('2027-01-07T10:00:00Z');
 
@@ -27,6 +34,22 @@ describe('join dates', () => {
         isNew: isNewMember(joinedAt, nowMs),
         isYearOnly: hasJoinYearOnly({ joinedAt, joinYear, createdAt: nowMs }),
       }).toEqual(expected);
+    },
+  );
+
+  it.each([
+    [null, UNKNOWN_JOINED_AT],
+    [2027, UNKNOWN_JOINED_AT],
+    [1998, Date.UTC(1998, 0, 1)],
+  ])(
+    'an existing member without a date and with join year %s is not new',
+    (joinYear, expectedJoinedAt) => {
+      const member = { joinYear, createdAt: nowMs };
+      const joinedAt = getJoinedAt({ ...member, memberSince: null, isExistingMember: true });
+
+      expect(joinedAt).toBe(expectedJoinedAt);
+      expect(isNewMember(joinedAt, nowMs)).toBe(false);
+      expect(hasRosterDate({ ...member, joinedAt })).toBe(false);
     },
   );
 });

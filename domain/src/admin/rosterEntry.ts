@@ -61,6 +61,8 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   id: z.string(),
   /** Null until the first sign-in. */
   memberId: z.string().nullable(),
+  /** True if the person joined before their import. Without `memberSince`, they are then not new. */
+  isExistingMember: z.boolean().optional(),
   /** Null for a current member. */
   endReason: endReasonSchema.nullable().default(null),
   /** The value of `memberUntil` when the membership last ended. */

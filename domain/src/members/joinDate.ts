@@ -3,12 +3,15 @@ import { DAY_MS } from '../time';
 import type { Member } from './member';
 
 export const NEW_MEMBER_PERIOD_DAYS = 90;
+/** The `joinedAt` of an existing member without a date. It precedes every valid date. */
+export const UNKNOWN_JOINED_AT = Date.UTC(1899, 0, 1);
 
 type MemberDates = Pick<Member, 'joinedAt' | 'joinYear' | 'createdAt'>;
 
 interface JoinDateSources extends Pick<Member, 'joinYear' | 'createdAt'> {
   /** The roster's date, as `YYYY-MM-DD`. */
   memberSince: string | null;
+  isExistingMember?: boolean;
 }
 
 export function parseRosterDate(memberSince: string): number {
@@ -16,18 +19,25 @@ export function parseRosterDate(memberSince: string): number {
 }
 
 /** Returns `joinedAt` in epoch ms. A roster date or a join year starts at midnight UTC. */
-export function getJoinedAt({ memberSince, joinYear, createdAt }: JoinDateSources): number {
+export function getJoinedAt({
+  memberSince,
+  isExistingMember,
+  joinYear,
+  createdAt,
+}: JoinDateSources): number {
   if (memberSince !== null) return parseRosterDate(memberSince);
   const isEarlierYear = joinYear !== null && joinYear < new Date(createdAt).getUTCFullYear();
-  return isEarlierYear ? Date.UTC(joinYear, 0, 1) : createdAt;
+  if (isEarlierYear) return Date.UTC(joinYear, 0, 1);
+  return isExistingMember ? UNKNOWN_JOINED_AT : createdAt;
 }
 
 /** Returns true if `joinedAt` derives from the roster, so that `joinYear` has no effect. */
 export function hasRosterDate({ joinedAt, joinYear, createdAt }: MemberDates): boolean {
-  return joinedAt !== getJoinedAt({ memberSince: null, joinYear, createdAt });
+  const isExistingMember = joinedAt === UNKNOWN_JOINED_AT;
+  return joinedAt !== getJoinedAt({ memberSince: null, isExistingMember, joinYear, createdAt });
 }
 
-/** Returns true if `joinedAt` derives from `joinYear`, so that its month and day are unknown. */
+/** Returns true if the month and day of `joinedAt` are unknown. */
 export function hasJoinYearOnly(member: MemberDates): boolean {
   return member.joinedAt !== member.createdAt && !hasRosterDate(member);
 }

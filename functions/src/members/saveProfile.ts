@@ -89,7 +89,7 @@ export async function saveProfile(
       badges: member?.badges ?? (account.isOrganizationAdmin ? ['admin'] : []),
       status: 'active',
       isUnlisted,
-      joinedAt: getJoinedAt({ memberSince, joinYear: profile.joinYear, createdAt }),
+      joinedAt: getJoinedAt({ ...rosterEntry, memberSince, joinYear: profile.joinYear, createdAt }),
       createdAt,
     });
     if (!member?.photoUrl || member.photoUrl === profile.photoUrl) return false;

@@ -56,7 +56,12 @@ export async function saveRosterEntry(
     const [account] = await findAccounts(firestore, transaction, [fields.email]);
     await assertEmailAssignable(firestore, transaction, storedEntry, fields.email);
 
-    const entry = { ...fields, id, memberId: storedEntry?.memberId ?? account?.id ?? null };
+    const entry = {
+      ...storedEntry,
+      ...fields,
+      id,
+      memberId: storedEntry?.memberId ?? account?.id ?? null,
+    };
     if (!storedEntry || getChangedRosterFields(storedEntry, fields).length > 0) {
       await writeRosterEntries(firestore, transaction, [entry]);
       writeAuditEntry(context, transaction, {

@@ -19,17 +19,17 @@ const INVITATION_RESET = { invitationStatus: FieldValue.delete(), invitedAt: Fie
 export async function writeRosterEntries(
   firestore: Firestore,
   transaction: Transaction,
-  entries: (RosterFields & Pick<RosterEntry, 'id' | 'memberId'>)[],
+  entries: (RosterFields & Pick<RosterEntry, 'id' | 'memberId' | 'isExistingMember'>)[],
 ): Promise<void> {
   if (entries.length === 0) return;
   const snapshots = await transaction.getAll(
     ...entries.map(({ id }) => firestore.doc(collections.rosterEntries.getDocumentPath(id))),
   );
-  const memberSinceById = new Map(entries.map((entry) => [entry.memberId, entry.memberSince]));
-  const members = await readMembers(firestore, transaction, compact([...memberSinceById.keys()]));
+  const entryByMemberId = new Map(entries.map((entry) => [entry.memberId, entry]));
+  const members = await readMembers(firestore, transaction, compact([...entryByMemberId.keys()]));
   const changedMembers = members.flatMap((member) => {
-    const memberSince = memberSinceById.get(member.id) ?? null;
-    const joinedAt = getJoinedAt({ ...member, memberSince });
+    const { memberSince = null, isExistingMember } = entryByMemberId.get(member.id) ?? {};
+    const joinedAt = getJoinedAt({ ...member, memberSince, isExistingMember });
     return joinedAt === member.joinedAt ? [] : [{ ...member, joinedAt }];
   });
   writeMembers(firestore, transaction, changedMembers);
@@ -38,6 +38,7 @@ export async function writeRosterEntries(
       firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)),
       {
         ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
+        ...(entry.isExistingMember && { isExistingMember: true }),
         ...(snapshots[index]?.get('email') !== entry.email && INVITATION_RESET),
         updatedAt: FieldValue.serverTimestamp(),
       },

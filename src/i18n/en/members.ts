@@ -17,6 +17,8 @@ export const members = {
     daysAgo_compact: '{{count}} days ago',
     onDay_compact: '{{date}}',
     since_compact: 'Since {{date}}',
+    unknown: 'Member',
+    unknownYear: 'Year not known',
     future: 'Joins {{date}}',
     futurePeriod: 'Joining soon',
     thisWeek: 'This week',

@@ -1,4 +1,4 @@
-import { DAY_MS, isNewMember } from '@clubroom/domain';
+import { DAY_MS, isNewMember, UNKNOWN_JOINED_AT } from '@clubroom/domain';
 import moment, { type Moment } from 'moment';
 import { i18n } from '../../i18n';
 import type { MemberSummary } from '../../types/MemberSummary';
@@ -35,6 +35,7 @@ export function formatJoinDate(
   context?: 'compact',
 ): string {
   if (joinedAt === null) return '';
+  if (joinedAt === UNKNOWN_JOINED_AT) return i18n.t('members.joinDate.unknown');
   const joinDay = getJoinDay(joinedAt);
   if (!isNewMember(joinedAt, nowMs)) {
     const date = joinDay.format(isJoinYearOnly ? 'YYYY' : 'MMM YYYY');

@@ -1,5 +1,11 @@
-import { getIndexLetter, type DirectoryEntry, type IndexedMember } from '@clubroom/domain';
+import {
+  getIndexLetter,
+  UNKNOWN_JOINED_AT,
+  type DirectoryEntry,
+  type IndexedMember,
+} from '@clubroom/domain';
 import { memoize } from 'es-toolkit/function/memoize';
+import { i18n } from '../../../i18n';
 import { formatJoinPeriod, getJoinDay, getJoinYear } from '../../../utils/members/formatJoinDate';
 
 /** A string is a heading, and an array a row of cards. */
@@ -54,11 +60,14 @@ export function listByJoinDate(members: IndexedMember[], nowMs: number): Directo
   return insertHeadings(newestFirst, ({ joinedAt }) => getHeading(getJoinDayMs(joinedAt)));
 }
 
-/** Earliest first. */
+/** Earliest first, and unknown years last. */
 export function listByJoinYear(members: IndexedMember[]): DirectoryListing {
-  const getYear = memoize(getJoinYear);
+  const getYear = memoize((joinedAt: number) =>
+    joinedAt === UNKNOWN_JOINED_AT ? Number.MAX_SAFE_INTEGER : getJoinYear(joinedAt),
+  );
+  const unknownHeading = i18n.t('members.joinDate.unknownYear');
   return insertHeadings([...members].sort(createJoinComparator(getYear)), ({ joinedAt }) =>
-    String(getYear(joinedAt)),
+    joinedAt === UNKNOWN_JOINED_AT ? unknownHeading : String(getYear(joinedAt)),
   );
 }
 
