@@ -1,9 +1,4 @@
-import {
-  accountSchema,
-  collections,
-  type AdmissionSettings,
-  type Group,
-} from '@clubroom/domain';
+import { accountSchema, collections, type AdmissionSettings, type Group } from '@clubroom/domain';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { parseDocument } from '../../../functions/src/core/documents';
 import { adminFirestore, createTestGroup, type TestMember } from '../../support/admin';
@@ -54,7 +49,9 @@ it('merges the settings of two admins, and logs each change once', async () => {
     joinQuestions: ['Why?'],
     isEarlierChatHidden: true,
   });
-  expect(await readData(collections.groups.getDocumentPath(group.id))).not.toHaveProperty('welcomeText');
+  expect(await readData(collections.groups.getDocumentPath(group.id))).not.toHaveProperty(
+    'welcomeText',
+  );
   expect(await readData(collections.groupWelcomes.getDocumentPath(group.id))).toEqual({
     text: changes.welcomeText,
   });
@@ -96,7 +93,10 @@ it('stores the answers only while a request is pending, and the reason only for 
   for (const [index, action] of (['approve', 'decline'] as const).entries()) {
     const applicant = applicants[index];
     await callAs(applicant, 'joinGroup', { ...input, answers });
-    expect(await readMembership(group, applicant)).toMatchObject({ answers, hasAcceptedRules: true });
+    expect(await readMembership(group, applicant)).toMatchObject({
+      answers,
+      hasAcceptedRules: true,
+    });
 
     const decision = { groupId, action, memberIds: [applicant.id], declineReason: 'We are full' };
     await callAs(admin, 'manageGroupMembers', decision);
@@ -111,13 +111,18 @@ it('hides the earlier chat only from members who join while isEarlierChatHidden 
   const group = await createTestGroup({ admins: [admin], members: [member] });
   const sender = { channelId: group.id, senderId: admin.id };
   const earlierMessage = await storeMessage({ ...sender, text: 'Secret' });
-  await waitUntil(async () => expect((await readChannel(group.id))?.lastMessage?.text).toBe('Secret'));
+  await waitUntil(async () =>
+    expect((await readChannel(group.id))?.lastMessage?.text).toBe('Secret'),
+  );
 
   await saveSettings(admin, group, { isEarlierChatHidden: true });
   await manageMembersAs(admin, group, 'promote', member);
   await manageMembersAs(admin, group, 'add', newMember);
 
-  expect((await readChannel(group.id))?.lastMessage).toMatchObject({ text: '', isJoinNotice: true });
+  expect((await readChannel(group.id))?.lastMessage).toMatchObject({
+    text: '',
+    isJoinNotice: true,
+  });
   const account = await adminFirestore.doc(collections.accounts.getDocumentPath(member.id)).get();
   expect(parseDocument(account, accountSchema)?.chatHistoryStarts).toEqual({});
 

@@ -61,7 +61,9 @@ it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
   [
     'the group is archived',
     ({ group }) =>
-      adminFirestore.doc(collections.groups.getDocumentPath(group.id)).update({ archivedAt: new Date() }),
+      adminFirestore
+        .doc(collections.groups.getDocumentPath(group.id))
+        .update({ archivedAt: new Date() }),
   ],
   [
     'the group has become hidden since',
@@ -70,7 +72,10 @@ it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
       await changeVisibility(admin, group, 'public', 'hidden');
     },
   ],
-  ['the member is banned', ({ admin, group, invitee }) => manageMembersAs(admin, group, 'ban', invitee)],
+  [
+    'the member is banned',
+    ({ admin, group, invitee }) => manageMembersAs(admin, group, 'ban', invitee),
+  ],
   [
     'the member has been removed since',
     async ({ admin, group, invitee }) => {
@@ -88,7 +93,10 @@ it.each<[string, (fixture: Fixture) => Promise<unknown>]>([
       await acceptInvitation(fixture.invitee, secret).catch((error) => error.toJSON()),
     ]),
   );
-  expect(responses).toMatchObject([{ group: null }, { details: { code: 'group_invitation_unusable' } }]);
+  expect(responses).toMatchObject([
+    { group: null },
+    { details: { code: 'group_invitation_unusable' } },
+  ]);
   expect(responses).toEqual(unknownResponses);
 });
 
@@ -109,10 +117,14 @@ it.each([
   const invitees = await createMembers(5);
 
   const errorCodes = await Promise.all(
-    invitees.map((invitee) => acceptInvitation(invitee, secret).catch((error) => error.details.code)),
+    invitees.map((invitee) =>
+      acceptInvitation(invitee, secret).catch((error) => error.details.code),
+    ),
   );
 
-  expect(errorCodes.filter(Boolean)).toEqual(Array(5 - expectedCount).fill('group_invitation_unusable'));
+  expect(errorCodes.filter(Boolean)).toEqual(
+    Array(5 - expectedCount).fill('group_invitation_unusable'),
+  );
   expect(Object.keys(await readStates(group))).toHaveLength(1 + expectedCount);
   expect((await reference.get()).get('useCount')).toBe(expectedCount);
 });

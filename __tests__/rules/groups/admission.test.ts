@@ -38,7 +38,10 @@ test.each<[string, string[], Partial<Account>]>([
     readableNames.includes(name) ? assertSucceeds(read) : assertFails(read);
 
   await assertRead('welcome', getDoc(welcome));
-  await assertRead('invitations', getDocs(query(invitation.parent, where('groupId', '==', groupId))));
+  await assertRead(
+    'invitations',
+    getDocs(query(invitation.parent, where('groupId', '==', groupId))),
+  );
   for (const request of requests)
     await assertRead('requests', getDoc(doc(firestore, getRequestPath(request))));
   await assertFails(getDocs(query(invitation.parent, where('secret', '==', secret))));
