@@ -60,6 +60,7 @@ import { listRequiredSuccessions } from './groups/successorChoices';
 import { updateGroup } from './groups/updateGroup';
 import { getSystemStatus } from './health/getSystemStatus';
 import { endMemberships, restoreMemberships } from './lifecycle/memberships';
+import { sendRenewalReminders } from './lifecycle/renewalReminders';
 import { saveRenewalSettings } from './lifecycle/renewals';
 import { listRefusedEntries, readInvitationSummary } from './invitations/invitationQueries';
 import { sendInvitations, sendTestInvitation } from './invitations/sendInvitations';
@@ -226,6 +227,7 @@ export const callableHandlers: CallableHandlers = {
   endMemberships: (context, { input: { entryIds, ...options }, caller }) =>
     endMemberships(context, { entryIds }, { ...options, actorId: caller.id }),
   restoreMemberships: (context, { input, caller }) => restoreMemberships(context, input, caller.id),
+  sendRenewalReminders,
   saveRenewalSettings,
 
   // Data deletion

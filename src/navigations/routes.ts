@@ -6,10 +6,12 @@ import { DefaultGroupsScreen } from '../screens/admin/DefaultGroupsScreen/Defaul
 import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen/InvitationFormScreen';
 import { InvitationsScreen } from '../screens/admin/InvitationsScreen/InvitationsScreen';
 import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
+import { MoveAccountScreen } from '../screens/admin/MoveAccountScreen/MoveAccountScreen';
 import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
 import { ProfileFieldFormScreen } from '../screens/admin/ProfileFieldFormScreen/ProfileFieldFormScreen';
 import { ProfileFieldsScreen } from '../screens/admin/ProfileFieldsScreen/ProfileFieldsScreen';
+import { RenewalsScreen } from '../screens/admin/RenewalsScreen/RenewalsScreen';
 import { ReportContentScreen } from '../screens/admin/ReportContentScreen/ReportContentScreen';
 import { ReportsScreen } from '../screens/admin/ReportsScreen/ReportsScreen';
 import { RosterEntryFormScreen } from '../screens/admin/RosterEntryFormScreen/RosterEntryFormScreen';
@@ -17,6 +19,7 @@ import { RosterEntryScreen } from '../screens/admin/RosterEntryScreen/RosterEntr
 import { RosterImportScreen } from '../screens/admin/RosterImportScreen/RosterImportScreen';
 import { RosterScreen } from '../screens/admin/RosterScreen/RosterScreen';
 import { SystemStatusScreen } from '../screens/admin/SystemStatusScreen/SystemStatusScreen';
+import { ChangeEmailScreen } from '../screens/auth/ChangeEmailScreen/ChangeEmailScreen';
 import { PasskeysScreen } from '../screens/auth/PasskeysScreen/PasskeysScreen';
 import { AddChatParticipantsScreen } from '../screens/chats/AddChatParticipantsScreen/AddChatParticipantsScreen';
 import { ArchivedChatsScreen } from '../screens/chats/ArchivedChatsScreen/ArchivedChatsScreen';
@@ -193,6 +196,7 @@ export const routeDefinitions = {
 
   // Account
   Unsent: { component: UnsentScreen, pane: 'detail' },
+  ChangeEmail: { component: ChangeEmailScreen, pane: 'detail', isTabBarHidden: true },
   Passkeys: { component: PasskeysScreen, pane: 'detail' },
   DataDeletion: { component: DataDeletionScreen, pane: 'detail' },
   DeletionRequests: { component: requireAdminRole(DeletionRequestsScreen), pane: 'detail' },
@@ -202,6 +206,8 @@ export const routeDefinitions = {
   Appearance: { ...FORM, component: requireAdminRole(AppearanceScreen) },
   Roster: { component: requireAdminRole(RosterScreen), pane: 'detail' },
   RosterEntry: { component: requireAdminRole(RosterEntryScreen), pane: 'detail' },
+  MoveAccount: { ...FORM, component: requireAdminRole(MoveAccountScreen) },
+  Renewals: { component: requireAdminRole(RenewalsScreen), pane: 'detail', isTabBarHidden: true },
   RosterEntryForm: { ...FORM, component: requireAdminRole(RosterEntryFormScreen) },
   RosterImport: {
     component: requireAdminRole(RosterImportScreen),

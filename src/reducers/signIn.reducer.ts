@@ -1,7 +1,8 @@
+import type { EndReason } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { memberChanged } from './session.reducer';
 
-type SessionEndReason = 'revoked' | 'suspended';
+type SessionEndReason = 'revoked' | 'suspended' | EndReason;
 
 /** Outlives a change of member, because a launch link can arrive before the session is known. */
 interface SignInState {

@@ -244,6 +244,7 @@ export const CALLABLE_CASES: CallableCases = {
   moveAccount: { role: 'organizationAdmin', input: { memberId: id, email } },
   endMemberships: { role: 'organizationAdmin', input: { entryIds: [id], endReason: 'left' } },
   restoreMemberships: { role: 'organizationAdmin', input: { entryIds: [id] } },
+  sendRenewalReminders: { role: 'organizationAdmin', input: { entryIds: [id], message: 'Text' } },
   saveRenewalSettings: { role: 'organizationAdmin', input: { gracePeriodDays: 30 } },
   reinstateMember: { role: 'organizationAdmin', input: { memberId: id } },
   resolveReport: {

@@ -3,6 +3,7 @@ import type { CallableContracts } from '../callableContract';
 import { emailSchema } from '../email';
 import { idSchema } from '../id';
 import { MAX_MEMBER_COUNT } from '../limits';
+import { createTextSchema } from '../text';
 import { adminCallables } from './adminCallables';
 import { endReasonSchema, renewalSettingsSchema } from './membershipTerm';
 
@@ -24,6 +25,11 @@ export const lifecycleCallables = {
     access: 'organizationAdmin',
     isBulk: true,
     input: entrySelectionSchema,
+    output: z.null(),
+  },
+  sendRenewalReminders: {
+    access: 'organizationAdmin',
+    input: entrySelectionSchema.extend({ message: createTextSchema() }),
     output: z.null(),
   },
   saveRenewalSettings: {

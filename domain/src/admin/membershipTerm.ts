@@ -22,6 +22,7 @@ interface MembershipTerm {
   memberUntil: string | null;
   endReason: EndReason | null;
   endedMemberUntil?: string | null;
+  remindedAt?: number;
 }
 
 export function getMembershipStatus(
@@ -32,6 +33,12 @@ export function getMembershipStatus(
   if (memberUntil === null) return 'current';
   if (memberUntil < toIsoDate(nowMs)) return 'overdue';
   return memberUntil <= toIsoDate(nowMs + RENEWAL_PERIOD_DAYS * DAY_MS) ? 'due' : 'current';
+}
+
+/** Nobody is reminded twice in a day. */
+export function isRenewalReminderDue(term: MembershipTerm, nowMs: number): boolean {
+  const status = getMembershipStatus(term, nowMs);
+  return (status === 'due' || status === 'overdue') && (term.remindedAt ?? 0) <= nowMs - DAY_MS;
 }
 
 /** Returns the earliest `memberUntil` that is still within `gracePeriodDays` at `nowMs`. */

@@ -67,6 +67,8 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   endReason: endReasonSchema.nullable().default(null),
   /** The value of `memberUntil` when the membership last ended. */
   endedMemberUntil: z.string().nullish(),
+  /** The time of the latest renewal reminder. */
+  remindedAt: timestampSchema.optional(),
   /** The account's earlier addresses, which a spreadsheet may still hold. */
   formerEmails: z.array(z.string()).optional(),
   /** Of the latest invitation or reminder to the current address. Absent before the first. */

@@ -92,6 +92,7 @@ const auditActionSchema = z.enum([
   'membership_left',
   'membership_deceased',
   'membership_restored',
+  'renewal_reminders_sent',
   'automatic_lapse_enabled',
   'automatic_lapse_disabled',
   'roster_imported',

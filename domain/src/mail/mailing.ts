@@ -9,6 +9,7 @@ const adminMessageSchema = z.object({ message: z.string() });
 const mailingParametersSchema = z.object({
   invitation: adminMessageSchema,
   invitationReminder: adminMessageSchema,
+  renewalReminder: adminMessageSchema,
 });
 
 /** `sent` means that the SMTP server accepted the mail, and `skipped` that none was due any more. */

@@ -1,5 +1,6 @@
 import { collections, type Account, type EndReason, type SuccessorChoice } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { applyMemberAssignments } from '../assignments/applyAssignments';
 import { planSessionRevocation, revokeRefreshTokens } from '../auth/sessions';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { ensureGroupAdmins } from '../groups/adminSuccession';
@@ -52,7 +53,7 @@ export async function deactivateAccounts(
   writeRevocation();
 }
 
-/** The inverse of `deactivateAccounts`. Call `completeAccessChange` after the commit. */
+/** The inverse of `deactivateAccounts`. Call `completeReactivation` after the commit. */
 export async function reactivateAccounts(
   firestore: Firestore,
   transaction: Transaction,
@@ -85,4 +86,13 @@ export async function completeAccessChange(
   const memberIds = accounts.map(({ id }) => id);
   await Promise.all(memberIds.map((id) => revokeRefreshTokens(context, id)));
   await ensureGroupAdmins(context, memberIds);
+}
+
+/** Also applies the groups and profile values that were assigned while `accounts` had no access. */
+export async function completeReactivation(
+  context: FunctionsContext,
+  accounts: Account[],
+): Promise<void> {
+  await completeAccessChange(context, accounts);
+  for (const { id } of accounts) await applyMemberAssignments(context, id);
 }

@@ -4,7 +4,7 @@ import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readUnstartedDeletionRequest } from '../deletion/deletionRequests';
 import { findRosterEntry } from '../roster/rosterQueries';
-import { completeAccessChange, reactivateAccounts } from './accountAccess';
+import { completeReactivation, reactivateAccounts } from './accountAccess';
 import { readAccountAndMember } from './readAccountAndMember';
 
 /** Lifts a suspension. A member whose membership has ended remains without access. */
@@ -38,5 +38,5 @@ export async function reinstateMember(
     });
     return endReason === null ? [account] : [];
   });
-  await completeAccessChange(context, reactivatedAccounts);
+  await completeReactivation(context, reactivatedAccounts);
 }

@@ -12,6 +12,7 @@ import { chunk, compact, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import {
   completeAccessChange,
+  completeReactivation,
   deactivateAccounts,
   reactivateAccounts,
   type Deactivation,
@@ -118,6 +119,6 @@ export async function restoreMemberships(
       writeEndReason(context, transaction, entries, { actorId, endReason: null });
       return restorableAccounts;
     });
-    await completeAccessChange(context, restoredAccounts);
+    await completeReactivation(context, restoredAccounts);
   }
 }

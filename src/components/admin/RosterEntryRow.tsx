@@ -13,11 +13,14 @@ import { RosterEntryTags } from './RosterEntryTags';
 interface RosterEntryRowProps extends Omit<ComponentProps<typeof ListRow>, 'title'> {
   person: RosterPerson;
   query?: string;
+  hasStatusTag?: boolean;
 }
 
 export function RosterEntryRow({
   person,
   query = '',
+  hasStatusTag,
+  subtitle,
   ...rowProps
 }: RosterEntryRowProps): ReactElement {
   const styles = useStyles();
@@ -32,15 +35,16 @@ export function RosterEntryRow({
           <AppText weight="semibold" numberOfLines={1} style={styles.label}>
             <HighlightedText text={label} query={query} isFuzzy />
           </AppText>
-          <RosterEntryTags person={person} />
+          <RosterEntryTags person={person} hasStatusTag={hasStatusTag} />
         </View>
       }
       subtitle={
-        details.length > 0 && (
+        subtitle ??
+        (details.length > 0 && (
           <AppText variant="small" color="textSecondary" numberOfLines={1}>
             <HighlightedText text={details.join(' · ')} query={query} />
           </AppText>
-        )
+        ))
       }
     />
   );

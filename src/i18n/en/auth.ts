@@ -33,6 +33,10 @@ export const auth = {
     revoked: 'You’ve been signed out on this device. Sign in again to continue.',
     suspended:
       'Your account is suspended. To find out more, write to {{organizationName}} at {{supportEmail}}.',
+    lapsed:
+      'Your membership has lapsed. To renew it, write to {{organizationName}} at {{supportEmail}}.',
+    left: 'Your membership has ended. Thank you for having been part of {{organizationName}}.',
+    deceased: 'This account is closed. You can reach {{organizationName}} at {{supportEmail}}.',
   },
   revocation: {
     action: 'Sign out everywhere',
@@ -52,9 +56,28 @@ export const auth = {
     },
   },
   accountUnavailable: 'We can’t open your account',
-  suspendedTitle: 'Your account is suspended',
-  suspendedMessage:
-    'You can’t use Clubroom at the moment. To find out more, write to {{organizationName}} at {{supportEmail}}.',
+  noAccess: {
+    suspended: {
+      title: 'Your account is suspended',
+      message:
+        'You can’t use Clubroom at the moment. To find out more, write to {{organizationName}} at {{supportEmail}}.',
+    },
+    lapsed: {
+      title: 'Your membership has lapsed',
+      message:
+        'Renew it, and everything is back as you left it. To find out how, write to {{organizationName}} at {{supportEmail}}.',
+    },
+    left: {
+      title: 'Your membership has ended',
+      message:
+        'Thank you for having been part of {{organizationName}}. If you’d like to come back, write to {{supportEmail}}.',
+    },
+    deceased: {
+      title: 'This account is closed',
+      message:
+        'If there is anything we can help with, write to {{organizationName}} at {{supportEmail}}.',
+    },
+  },
   draftNotSaved: 'Your phone is out of storage, so this draft is lost if you close the app.',
   passkeys: {
     title: 'Passkeys',
@@ -76,7 +99,8 @@ export const auth = {
   errors: {
     code_malformed: `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`,
     code_incorrect: 'That code isn’t right. Check the latest e-mail and try again.',
-    code_expired: 'This code no longer works. Open the link in the e-mail, or ask for a new code.',
+    code_expired:
+      'This code no longer works. Ask for a new one, or open the link if the e-mail has one.',
     email_unchanged: 'This is already the account’s address.',
     link_malformed: 'This link is incomplete. Open it again from the e-mail.',
     link_expired: `This link no longer works. A link works once, for ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,

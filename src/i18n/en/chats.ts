@@ -40,6 +40,7 @@ export const chats = {
     video: 'Video',
     voice: 'Voice message',
     join: '{{name}} joined',
+    accountMoved: 'Now signs in with a new e-mail address',
     ownJoin: 'You joined',
     noMessages: 'No messages',
     blocked: 'Message from a blocked member',

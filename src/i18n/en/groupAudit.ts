@@ -102,6 +102,7 @@ export const groupAudit = {
     membership_deceased_untargeted: '{{actor}} recorded that a member has died',
     membership_restored: '{{actor}} restored the membership of {{target}}',
     membership_restored_untargeted: '{{actor}} restored a membership',
+    renewal_reminders_sent: '{{actor}} sent reminders to renew',
     automatic_lapse_enabled: '{{actor}} set overdue memberships to lapse automatically',
     automatic_lapse_disabled: '{{actor}} stopped overdue memberships from lapsing automatically',
     roster_imported: '{{actor}} imported a member list',

@@ -10,6 +10,7 @@ import { directory } from './directory';
 import { events } from './events';
 import { feed } from './feed';
 import { groups } from './groups';
+import { lifecycle } from './lifecycle';
 import { media } from './media';
 import { members } from './members';
 import { messages } from './messages';
@@ -50,6 +51,7 @@ export const en = {
   events,
   feed,
   groups,
+  lifecycle,
   media,
   members,
   messages,

@@ -42,7 +42,11 @@ export const invitations = {
     testSent: 'Test sent to {{email}}',
   },
   progress: {
-    types: { invitation: 'Invitations', invitationReminder: 'Reminders to join' },
+    types: {
+      invitation: 'Invitations',
+      invitationReminder: 'Reminders to join',
+      renewalReminder: 'Reminders to renew',
+    },
     states: {
       sending: 'Sending',
       waiting: 'Waiting',

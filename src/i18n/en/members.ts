@@ -51,6 +51,7 @@ export const members = {
       PrivacySettings: 'Privacy',
       BlockedMembers: 'Blocked members',
       Passkeys: 'Passkeys',
+      ChangeEmail: 'E-mail address',
       DataDeletion: 'Request data deletion',
     },
     deletionPending: 'Pending',

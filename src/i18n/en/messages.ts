@@ -15,7 +15,7 @@ export const messages = {
   },
   cutOffHistory: {
     title: 'Earlier messages aren’t shown',
-    message: 'This group’s earlier chat stays with those who were members then.',
+    message: 'The earlier part of this chat stays with those who were in it then.',
     notice: '$t(messages.cutOffHistory.title). $t(messages.cutOffHistory.message)',
   },
   closed: {

@@ -2,8 +2,17 @@ export const roster = {
   title: 'Member list',
   search: 'Name, e-mail or number',
   add: 'Add a person',
-  filters: { all: 'All', neverSignedIn: 'Never signed in', suspended: 'Suspended' },
+  filters: {
+    all: 'All',
+    neverSignedIn: 'Never signed in',
+    suspended: 'Suspended',
+    former: 'Former',
+  },
   empty: {
+    former: {
+      title: 'No former members',
+      message: 'People whose membership has ended appear here.',
+    },
     all: { title: 'Nobody is on the list yet', message: 'Add a person or import a spreadsheet.' },
     neverSignedIn: {
       title: 'Everyone has signed in',
@@ -71,10 +80,11 @@ export const roster = {
     editTitle: 'Edit details',
     submitAdd: 'Add to member list',
     emailHint: 'They sign in with this address.',
-    emailLockedHint: 'This can’t be changed after the first sign-in.',
+    emailLockedHint: 'They change this themselves, under Profile.',
     nameHint: 'Optional. Members choose the name that others see.',
     numberHint: 'Optional. Helps imports to recognize this person.',
     memberSinceHint: 'Optional. Decides who is shown as new.',
+    memberUntilHint: 'Optional. Decides when they are due under Renewals.',
     added: '{{name}} can now sign in',
     addedSuspended: '{{name}} is back on the list, and still suspended',
     saved: 'Changes saved',

@@ -190,7 +190,7 @@ export function selectMutedUntil(state: RootState, channelId: string): number | 
 
 export function selectJoinedAt(state: RootState, channelId: string): number | null {
   const account = selectAccount(state);
-  return account && getChannelKind(channelId) === 'multi'
+  return account && getChannelKind(channelId) !== 'group'
     ? getChatHistoryStart(account, channelId)
     : (selectMembershipsByGroupId(state)[channelId]?.joinedAt ?? null);
 }

@@ -36,9 +36,9 @@ async function watchAuthentication(api: AppListenerApi): Promise<void> {
     // `signOut` has reset `session.memberId` by now, so this is a session that the server ended.
     if (session.memberId !== null) {
       void extra.offlineCache.clear(session.memberId);
-      dispatch(
-        sessionEnded(session.account?.value?.status === 'suspended' ? 'suspended' : 'revoked'),
-      );
+      const account = session.account?.value;
+      const reason = account?.status === 'suspended' ? 'suspended' : 'revoked';
+      dispatch(sessionEnded(account?.endReason ?? reason));
     }
     dispatch(memberChanged(memberId));
     dispatch(clearDeletedMembers()).catch((error: unknown) => {

@@ -17,8 +17,9 @@ import { consumeRateLimit } from '../../core/consumeRateLimit';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { hashToDocumentId } from '../../core/hashToDocumentId';
 import { logMailFailure } from '../../core/logMailFailure';
+import { classifyMailFailure } from '../../mail/classifyMailFailure';
 import { redeemCredential } from '../emailCodes/redeemCredential';
-import { assertMailAvailable, sendEmailCode } from '../emailCodes/sendEmailCode';
+import { sendEmailCode } from '../emailCodes/sendEmailCode';
 import { assertNoRevocationSince } from '../sessions';
 import { planEmailWrite } from './accountEmail';
 import { UNDO_PATH_PREFIX } from './undoEmailChange';
@@ -52,9 +53,10 @@ async function sendUndoLink(
       { label: 'Undo the change', url: config.linkBaseUrl + UNDO_PATH_PREFIX + secret },
     ],
   });
-  await context.mailSender
-    .send(mail)
-    .catch((cause: unknown) => logMailFailure('an undo link', oldEmail, cause));
+  await context.mailSender.send(mail).catch((cause: unknown) => {
+    logMailFailure('an undo link', oldEmail, cause);
+    if (classifyMailFailure(cause) === 'outage') throw new DomainError('mail_unavailable');
+  });
 }
 
 /** Stores and mails the undo link first, so that no interruption leaves a change without one. */
@@ -66,7 +68,6 @@ async function changeEmail(
   const { firestore } = context;
   const change = { memberId: caller.id, oldEmail: caller.email, newEmail };
   const secret = randomBytes(LINK_SECRET_BYTE_COUNT).toString('hex');
-  await assertMailAvailable(context, caller.email);
   await firestore.runTransaction(async (transaction) => {
     await planEmailWrite(firestore, transaction, caller, newEmail);
     transaction.create(

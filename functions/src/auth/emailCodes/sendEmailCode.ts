@@ -90,16 +90,6 @@ function reserveMail(
   });
 }
 
-export async function assertMailAvailable(
-  { mailSender }: FunctionsContext,
-  recipient: string,
-): Promise<void> {
-  await mailSender.verifyConnection().catch((cause: unknown) => {
-    logMailFailure('mail', recipient, cause);
-    throw new DomainError('mail_unavailable');
-  });
-}
-
 /**
  * Mails a link to `email` if `isEligible`, with a code unless the hour's codes are used up. An
  * ineligible address gets the same limits and errors, so that no response reveals who is a member.
@@ -116,7 +106,10 @@ export async function sendEmailCode(
     `codeIp_${hashToDocumentId(ipAddress)}`,
     MAX_SIGN_IN_REQUESTS_PER_IP_ADDRESS,
   );
-  await assertMailAvailable(context, email);
+  await mailSender.verifyConnection().catch((cause: unknown) => {
+    logFailure(cause);
+    throw new DomainError('mail_unavailable');
+  });
 
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
   const [codeFields, brand] = await Promise.all([createCodeFields(code), readBrand(context)]);

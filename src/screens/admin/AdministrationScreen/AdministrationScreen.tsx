@@ -75,6 +75,13 @@ export function AdministrationScreen(): ReactElement {
             onPress={() => navigation.navigate('Invitations')}
           />
           <ListRow
+            icon="hourglass-outline"
+            title={t('lifecycle.renewals.title')}
+            subtitle={t('lifecycle.renewals.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('Renewals')}
+          />
+          <ListRow
             icon="download-outline"
             title={t('admin.export')}
             subtitle={t(isOnline ? 'admin.exportHint' : 'common.requiresConnection')}

@@ -9,7 +9,7 @@ import { Button } from '../../../components/common/Button';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { InlineError } from '../../../components/common/InlineError';
-import { MemberSinceField } from './MemberSinceField';
+import { RosterDateField } from './RosterDateField';
 import { useStyles } from './styles';
 import { useRosterEntryForm } from './useRosterEntryForm';
 
@@ -52,7 +52,8 @@ export function RosterEntryForm({ entry }: { entry: RosterListEntry | null }): R
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <MemberSinceField control={control} />
+      <RosterDateField control={control} name="memberSince" />
+      <RosterDateField control={control} name="memberUntil" />
       <InlineError error={error} />
       <Button
         label={t(entry ? 'common.save' : 'admin.roster.form.submitAdd')}

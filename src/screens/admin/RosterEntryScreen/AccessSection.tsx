@@ -24,7 +24,7 @@ export function AccessSection({ person }: { person: RosterPerson }): ReactElemen
           trailing={isRunning && <Spinner />}
           isDestructive={isDestructive}
           disabled={!isOnline || isBusy}
-          onPress={() => void onPress().catch(showErrorToast)}
+          onPress={() => void Promise.resolve(onPress()).catch(showErrorToast)}
         />
       ))}
     </CardSection>

@@ -1,24 +1,21 @@
 import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
+import { useMembershipActions } from '../../../components/admin/useMembershipActions';
 import { useSuspensionConfirmation } from '../../../components/admin/useSuspensionConfirmation';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useSessionRevocation } from '../../../components/auth/useSessionRevocation';
+import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RosterPerson } from '../../../types/RosterPerson';
 import { showToast } from '../../../utils/toast';
 
 interface AccessAction extends SheetAction {
   isRunning: boolean;
-  onPress: () => Promise<void>;
 }
 
-export function useAccessActions({
-  id,
-  memberId,
-  isSuspended,
-  label: name,
-}: RosterPerson): AccessAction[] {
+export function useAccessActions(person: RosterPerson): AccessAction[] {
+  const { id, memberId, isSuspended, endReason, label: name } = person;
   const { t } = useTranslation();
   const suspensionDialog = useSuspensionConfirmation();
   const removalDialog = useSuspensionConfirmation();
@@ -26,20 +23,44 @@ export function useAccessActions({
   const [suspendMembers, suspension] = rosterApi.useSuspendMembersMutation();
   const [reinstateMember, reinstatement] = rosterApi.useReinstateMemberMutation();
   const [removeRosterEntries, removal] = rosterApi.useRemoveRosterEntriesMutation();
+  const membership = useMembershipActions();
+  const isOwnEntry = memberId === useMemberId();
   const { revokeSessions, isRevoking } = useSessionRevocation();
 
   return compact<AccessAction | false>([
-    memberId !== null && {
-      label: t('auth.revocation.action'),
-      description: t('auth.revocation.hint'),
-      icon: 'phone-portrait-outline',
-      isRunning: isRevoking,
-      onPress: () => {
-        revokeSessions({ memberId, name });
-        return Promise.resolve();
+    memberId !== null &&
+      endReason === null && {
+        label: t('auth.revocation.action'),
+        description: t('auth.revocation.hint'),
+        icon: 'phone-portrait-outline',
+        isRunning: isRevoking,
+        onPress: () => revokeSessions({ memberId, name }),
       },
+    memberId !== null &&
+      !isOwnEntry &&
+      endReason !== 'deceased' && {
+        label: t('lifecycle.move.action'),
+        description: t('lifecycle.move.hint'),
+        icon: 'swap-horizontal-outline',
+        isRunning: false,
+        onPress: () => navigation.navigate('MoveAccount', { memberId, name }),
+      },
+    endReason !== null && {
+      label: t('lifecycle.restore.action', { count: 1 }),
+      description: t('lifecycle.restore.hint'),
+      icon: 'arrow-undo-outline',
+      isRunning: membership.isRestoring,
+      onPress: () => membership.restoreMemberships([person]),
+    },
+    {
+      label: t(endReason === null ? 'lifecycle.end.action' : 'lifecycle.end.changeAction'),
+      description: t('lifecycle.end.hint'),
+      icon: 'exit-outline',
+      isRunning: membership.isEnding,
+      onPress: () => membership.chooseEndReason(person),
     },
     memberId !== null &&
+      endReason === null &&
       !isSuspended && {
         label: t('admin.roster.entry.suspend'),
         description: t('admin.roster.entry.suspendHint'),
@@ -75,10 +96,12 @@ export function useAccessActions({
       isDestructive: true,
       isRunning: removalDialog.isLoading || removal.isLoading,
       onPress: async () => {
-        const memberIds = memberId === null || isSuspended ? [] : [memberId];
+        const memberIds = memberId === null || isSuspended || endReason ? [] : [memberId];
         const successors = await removalDialog.confirmSuspension(memberIds, {
           title: t('admin.roster.entry.removeTitle', { name }),
-          message: t(`admin.roster.entry.${memberId ? 'removeAccountMessage' : 'removeMessage'}`),
+          message: t(
+            `admin.roster.entry.${memberId && !endReason ? 'removeAccountMessage' : 'removeMessage'}`,
+          ),
           confirmLabel: t('common.remove'),
           isDestructive: true,
         });

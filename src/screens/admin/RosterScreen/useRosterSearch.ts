@@ -8,7 +8,7 @@ import type { RosterPerson } from '../../../types/RosterPerson';
 
 const SEARCH_DELAY_MS = 100;
 
-export const ROSTER_FILTERS = ['all', 'neverSignedIn', 'suspended'] as const;
+export const ROSTER_FILTERS = ['all', 'neverSignedIn', 'suspended', 'former'] as const;
 
 export type RosterFilter = (typeof ROSTER_FILTERS)[number];
 
@@ -34,8 +34,9 @@ export function useRosterSearch(query: string): Subscription<Record<RosterFilter
     return (
       all && {
         all,
-        neverSignedIn: all.filter(({ memberId }) => memberId === null),
+        neverSignedIn: all.filter(({ memberId, endReason }) => memberId === null && !endReason),
         suspended: all.filter(({ isSuspended }) => isSuspended),
+        former: all.filter(({ endReason }) => endReason !== null),
       }
     );
   }, [index, debouncedQuery]);

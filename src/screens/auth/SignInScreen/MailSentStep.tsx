@@ -3,13 +3,17 @@ import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useRequestSignInCodeMutation, type CodeRequest } from '../../../api/signIn.api';
+import {
+  useRequestSignInCodeMutation,
+  useSignInWithCodeMutation,
+  type CodeRequest,
+} from '../../../api/signIn.api';
+import { CodeForm } from '../../../components/auth/CodeForm';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { useServices } from '../../../hooks/useServices';
 import { showToast } from '../../../utils/toast';
-import { CodeForm } from './CodeForm';
 import { CodeRequestError } from './CodeRequestError';
 import { useStyles } from './styles';
 import { useAndroidBackButton } from './useAndroidBackButton';
@@ -45,6 +49,7 @@ export function MailSentStep({
   const styles = useStyles();
   const { supportEmail } = useServices().config;
   const [requestCode, { error, isLoading }] = useRequestSignInCodeMutation();
+  const signIn = useSignInWithCodeMutation();
   const seconds = useSecondsUntilResend(sentAt);
   const context = hasCode ? undefined : 'link';
   useAndroidBackButton(onChangeEmail);
@@ -53,6 +58,7 @@ export function MailSentStep({
     if (isLoading) return;
     const { data } = await requestCode(email);
     if (!data) return;
+    signIn[1].reset();
     onResent(data);
     showToast(t('auth.resent', { context: data.hasCode ? undefined : 'link' }));
   }
@@ -62,7 +68,15 @@ export function MailSentStep({
       <AppText variant="small" color="textSecondary">
         {t('auth.sent', { context, email: formatEmail(email) })}
       </AppText>
-      {hasCode && <CodeForm key={sentAt} email={email} onResend={resendMail} />}
+      {hasCode && (
+        <CodeForm
+          key={sentAt}
+          email={email}
+          submitLabel={t('auth.signIn')}
+          mutation={signIn}
+          onResend={resendMail}
+        />
+      )}
       <CodeRequestError error={error} onRetry={resendMail} />
       <View style={styles.secondaryActions}>
         <Button

@@ -64,6 +64,7 @@ export function OwnProfileScreen(): ReactElement {
           <RouteRow routeName="Passkeys" icon="key-outline" />
         </CardSection>
         <CardSection title={t('members.ownProfile.account')} isPadded={false}>
+          <RouteRow routeName="ChangeEmail" icon="mail-outline" />
           <ListRow
             icon="help-circle-outline"
             title={t('members.ownProfile.support')}

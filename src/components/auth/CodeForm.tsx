@@ -1,27 +1,33 @@
-import { emailCodeSchema } from '@clubroom/domain';
+import { emailCodeSchema, type CallableInput } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useSignInWithCodeMutation } from '../../../api/signIn.api';
-import { Button } from '../../../components/common/Button';
-import { FormTextField } from '../../../components/common/FormTextField';
-import { InlineError } from '../../../components/common/InlineError';
-import { useServices } from '../../../hooks/useServices';
+import { useServices } from '../../hooks/useServices';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+import { InlineError } from '../common/InlineError';
 
 const formSchema = z.object({ code: emailCodeSchema });
 
 interface CodeFormProps {
   email: string;
+  submitLabel: string;
+  /** The result of the hook of the mutation that redeems the code. */
+  mutation: readonly [
+    redeemCode: (input: CallableInput<'verifySignInCode'>) => PromiseLike<unknown>,
+    state: { error?: { code?: string }; isLoading: boolean },
+  ];
   onResend: () => unknown;
 }
 
-export function CodeForm({ email, onResend }: CodeFormProps): ReactElement {
+/** Submits itself when the code is complete. */
+export function CodeForm({ email, submitLabel, mutation, onResend }: CodeFormProps): ReactElement {
   const { t } = useTranslation();
   const { generateId } = useServices();
   const [idempotencyKey] = useState(() => generateId());
-  const [signInWithCode, { error, isLoading }] = useSignInWithCodeMutation();
+  const [redeemCode, { error, isLoading }] = mutation;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { code: '' },
@@ -29,11 +35,11 @@ export function CodeForm({ email, onResend }: CodeFormProps): ReactElement {
   const completeCode = emailCodeSchema.safeParse(useWatch({ control, name: 'code' })).data;
 
   useEffect(() => {
-    if (completeCode) void signInWithCode({ email, code: completeCode, idempotencyKey });
-  }, [completeCode, email, idempotencyKey, signInWithCode]);
+    if (completeCode) void redeemCode({ email, code: completeCode, idempotencyKey });
+  }, [completeCode, email, idempotencyKey, redeemCode]);
 
   const submitCode = handleSubmit(async ({ code }) => {
-    if (!isLoading) await signInWithCode({ email, code, idempotencyKey });
+    if (!isLoading) await redeemCode({ email, code, idempotencyKey });
   });
 
   return (
@@ -48,12 +54,7 @@ export function CodeForm({ email, onResend }: CodeFormProps): ReactElement {
         onSubmitEditing={() => void submitCode()}
       />
       <InlineError error={error} onRetry={error?.code === 'code_expired' ? onResend : submitCode} />
-      <Button
-        label={t('auth.signIn')}
-        onPress={submitCode}
-        isLoading={isLoading}
-        requiresConnection
-      />
+      <Button label={submitLabel} onPress={submitCode} isLoading={isLoading} requiresConnection />
     </>
   );
 }

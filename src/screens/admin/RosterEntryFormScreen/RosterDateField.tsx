@@ -7,11 +7,16 @@ import { DatePickerSheet } from '../../../components/events/DatePickerSheet';
 import { PickerField } from '../../../components/events/PickerField';
 import { formatMemberSince } from '../../../utils/admin/formatRosterFields';
 
-export function MemberSinceField({ control }: { control: Control<RosterFields> }): ReactElement {
+interface RosterDateFieldProps {
+  control: Control<RosterFields>;
+  name: 'memberSince' | 'memberUntil';
+}
+
+export function RosterDateField({ control, name }: RosterDateFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: 'memberSince' }).field;
+  const { value, onChange } = useController({ control, name }).field;
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const label = t('admin.roster.fields.memberSince');
+  const label = t(`admin.roster.fields.${name}`);
   return (
     <PickerField
       icon="calendar-outline"
@@ -20,14 +25,14 @@ export function MemberSinceField({ control }: { control: Control<RosterFields> }
       onPress={() => setIsPickerVisible(true)}
     >
       <AppText variant="caption" color="textSecondary">
-        {t('admin.roster.form.memberSinceHint')}
+        {t(`admin.roster.form.${name}Hint`)}
       </AppText>
       <DatePickerSheet
         isVisible={isPickerVisible}
         title={label}
         value={value}
         minDate={`${MIN_MEMBER_SINCE_YEAR}-01-01`}
-        maxDate={`${getMaxMemberSinceYear()}-12-31`}
+        maxDate={name === 'memberSince' ? `${getMaxMemberSinceYear()}-12-31` : undefined}
         onSelect={onChange}
         onClear={() => onChange(null)}
         onClose={() => setIsPickerVisible(false)}
