@@ -37,10 +37,10 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await page.getByRole('checkbox', { name: absent.displayName }).click();
   await page.setViewportSize(VIEWPORTS.landscape);
-  await expect(page.getByText('Add 1, suspend 1')).toBeVisible();
+  await expect(page.getByText('Add 1, end access for 1')).toBeVisible();
   await getButton(page, 'Import').click();
   await chooseInDialog(page, 'Import and end access');
-  await expect(page.getByText('1 added · 1 suspended · 1 skipped')).toBeVisible();
+  await expect(page.getByText('1 added · 1 lost access · 1 skipped')).toBeVisible();
   await getButton(page, 'Show member list').click();
   await page.getByRole('tab', { name: 'Never signed in' }).click();
   await page.getByRole('searchbox').fill(`renee ${email}`);

@@ -25,6 +25,12 @@ interface MembershipTerm {
   remindedAt?: number;
 }
 
+/** Returns the reason that `status`, a cell of a spreadsheet's status column, stands for. */
+export function inferEndReason(status: string): EndReason {
+  if (/deceased|died|verstorben|overleden/i.test(status)) return 'deceased';
+  return /lapsed|expired|unpaid/i.test(status) ? 'lapsed' : 'left';
+}
+
 export function getMembershipStatus(
   { memberUntil, endReason }: MembershipTerm,
   nowMs: number,

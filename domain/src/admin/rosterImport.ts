@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { timestampSchema } from '../time';
+import { endReasonSchema } from './membershipTerm';
 import {
   assignmentChangesSchema,
   importGroupOptionsSchema,
@@ -91,6 +92,12 @@ const acceptedRowSchema = z.object({
   assignmentChanges: assignmentChangesSchema.nullable(),
 });
 
+/** A row whose person has no access, or regains it. `deceased` and `deleted` rows are skipped. */
+const rosterNoticeSchema = storedRosterFieldsSchema.pick({ name: true, email: true }).extend({
+  rowNumber: z.number(),
+  type: z.enum([...endReasonSchema.options, 'deleted', 'suspended', 'renewed']),
+});
+
 export const rosterPreviewSchema = z.object({
   additions: z.array(acceptedRowSchema),
   changes: z.array(acceptedRowSchema.extend({ before: storedRosterFieldsSchema })),
@@ -98,6 +105,7 @@ export const rosterPreviewSchema = z.object({
   errors: z.array(rosterErrorSchema),
   /** The rows with an excluded status, and the cells that accepted rows are imported without. */
   omissions: z.array(rosterErrorSchema),
+  notices: z.array(rosterNoticeSchema),
   unchangedCount: z.number(),
   absentEntries: z.array(rosterListEntrySchema),
   /** Those of `absentEntries` whose row has an excluded status. */
@@ -116,6 +124,7 @@ export type RosterFile = z.infer<typeof rosterFileSchema>;
 export type RosterSheet = z.infer<typeof rosterSheetSchema>;
 export type RosterDescription = Exclude<z.infer<typeof rosterDescriptionSchema>, RosterError>;
 export type RosterError = z.infer<typeof rosterErrorSchema>;
+export type RosterNotice = z.infer<typeof rosterNoticeSchema>;
 export type RosterPreview = z.infer<typeof rosterPreviewSchema>;
 
 export function isRosterFileError({ code }: RosterError): boolean {

@@ -1,9 +1,11 @@
 import type { RosterListEntry } from '@clubroom/domain';
+import { capitalize } from 'es-toolkit';
 import Papa from 'papaparse';
 
-const HEADINGS = ['E-mail', 'Name', 'Member since', 'Membership number', 'Status'];
+const HEADINGS = ['E-mail', 'Name', 'Member since', 'Membership number', 'Status', 'Member until'];
 
-function getStatusLabel({ memberId, isSuspended }: RosterListEntry): string {
+function getStatusLabel({ memberId, isSuspended, endReason }: RosterListEntry): string {
+  if (endReason !== null) return capitalize(endReason);
   if (isSuspended) return 'Suspended';
   return memberId === null ? 'Never signed in' : 'Signed in';
 }
@@ -16,6 +18,7 @@ export function formatRosterCsv(entries: RosterListEntry[]): string {
     entry.memberSince,
     entry.membershipNumber,
     getStatusLabel(entry),
+    entry.memberUntil,
   ]);
   return `\uFEFF${Papa.unparse([HEADINGS, ...rows], { escapeFormulae: true, quotes: true })}\r\n`;
 }

@@ -10,6 +10,7 @@ import { createImportedGroup, resolveImportTargets } from '../assignments/import
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { restoreRenewedMemberships } from '../lifecycle/renewals';
 import { runWithImportLock } from './importLock';
 import { readImportPlan } from './readImportPlan';
 import { parseRosterFile } from './rosterFiles';
@@ -68,6 +69,7 @@ export async function importRoster(
       completedCount += rowChunk.length;
       await reportProgress(completedCount, plannedRows.length);
     }
+    await restoreRenewedMemberships(context, caller.id);
     return totals;
   });
 }

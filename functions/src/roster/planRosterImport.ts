@@ -33,7 +33,7 @@ export function getIdentityKey({
 }
 
 /** Omits a key that several of `items` share, because it identifies none of them. */
-function indexByIdentity<TItem extends RosterFields>(items: TItem[]): Map<string, TItem> {
+export function indexByIdentity<TItem extends RosterFields>(items: TItem[]): Map<string, TItem> {
   const itemByKey = new Map<string, TItem>();
   const seenKeys = new Set<string>();
   for (const item of items) {

@@ -12,7 +12,7 @@ import { createRowError } from './parseRosterRow';
 import { readImportPlan } from './readImportPlan';
 import { parseRosterFile } from './rosterFiles';
 
-/** Omits whom an invalid row may mean, so that a typing error never proposes a suspension. */
+/** Omits whom an invalid row may mean, so that a typing error never proposes to end access. */
 function findAbsentEntries(
   unmatchedEntries: RosterListEntry[],
   errors: RosterError[],
@@ -37,6 +37,7 @@ export async function previewRosterImport(
       groups: [],
       errors,
       omissions,
+      notices: [],
       unchangedCount: 0,
       absentEntries: [],
       excludedEntryIds: [],
@@ -47,7 +48,7 @@ export async function previewRosterImport(
 
   const planErrors = rejections.map(({ row, code }) => createRowError(row, code, row.email));
   const absentEntries = findAbsentEntries(unmatchedEntries, errors).filter(
-    ({ isSuspended, memberId }) => !isSuspended && memberId !== caller.id,
+    ({ isSuspended, endReason, memberId }) => !isSuspended && !endReason && memberId !== caller.id,
   );
   const excludedEmails = new Set(
     omissions.filter(({ code }) => code === 'excluded_status').map(({ email }) => email),
@@ -71,6 +72,7 @@ export async function previewRosterImport(
     groups,
     errors: sortBy([...errors, ...planErrors], ['rowNumber']),
     omissions,
+    notices: plan.notices,
     unchangedCount,
     absentEntries: [...excludedEntries, ...unlistedEntries],
     excludedEntryIds: excludedEntries.map(({ id }) => id),

@@ -7,17 +7,21 @@ import {
   type RosterAssignments,
   type RosterFile,
   type RosterListEntry,
+  type RosterNotice,
 } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readImportGroups, resolveImportTargets } from '../assignments/importGroups';
 import { mergeAssignments } from '../assignments/mergeAssignments';
 import { parseDocuments } from '../core/documents';
+import { screenRosterRows } from '../lifecycle/screenRosterRows';
+import { readSuppressionReasons } from '../lifecycle/suppressedIdentities';
 import type { RosterRow } from './parseRosterRow';
 import { planRosterImport, type RosterImportPlan } from './planRosterImport';
 import { assertRosterCapacity, readRoster } from './rosterQueries';
 
 interface ImportPlan extends RosterImportPlan<RosterRow, RosterListEntry> {
   groups: ImportGroup[];
+  notices: RosterNotice[];
   getAssignmentChanges: (row: RosterRow, entry?: { id: string }) => AssignmentChanges | null;
 }
 
@@ -35,15 +39,19 @@ async function readAssignmentsByEntryId(
   );
 }
 
-/** Plans the import of `rows` on the stored roster, groups and assignments. It writes nothing. */
+/** Plans the import of `fileRows` on the stored roster, groups and assignments. It writes nothing. */
 export async function readImportPlan(
   firestore: Firestore,
-  rows: RosterRow[],
+  fileRows: RosterRow[],
   importer: Account,
   options: RosterFile['groupOptions'],
 ): Promise<ImportPlan> {
-  const [entries, groups, assignmentsByEntryId] = await Promise.all([
+  const [entries, reasons] = await Promise.all([
     readRoster(firestore),
+    readSuppressionReasons(firestore),
+  ]);
+  const { acceptedRows: rows, notices } = screenRosterRows(fileRows, entries, reasons, Date.now());
+  const [groups, assignmentsByEntryId] = await Promise.all([
     readImportGroups(firestore, rows, importer, options),
     readAssignmentsByEntryId(firestore, rows),
   ]);
@@ -57,5 +65,5 @@ export async function readImportPlan(
     (row, entry) => getAssignmentChanges(row, entry) !== null,
   );
   assertRosterCapacity(entries.length, plan.additions.length);
-  return { ...plan, groups, getAssignmentChanges };
+  return { ...plan, groups, notices, getAssignmentChanges };
 }

@@ -90,6 +90,7 @@ export const rosterImport = {
   tabs: {
     additions: 'New',
     changes: 'Changed',
+    notices: 'To note',
     errors: 'Rejected',
     omissions: 'Left out',
     absentEntries: 'Absent',
@@ -97,12 +98,25 @@ export const rosterImport = {
   emptyTabs: {
     additions: 'This file adds nobody.',
     changes: 'This file changes nobody’s details.',
+    notices: 'Everyone in this file has access.',
     errors: 'Every row can be read.',
     omissions: 'Nothing is left out.',
     absentEntries: 'Everyone on the member list is in this file.',
   },
   rowNumber: 'Row {{rowNumber}}',
   change: '{{field}}: {{before}} → {{after}}',
+  notices: {
+    summary_one: '1 person in this file is suspended or no longer a member.',
+    summary_other: '{{count, number}} people in this file are suspended or no longer members.',
+    show: 'Show',
+    renewed: 'Has renewed, and gets their profile, groups and chats back.',
+    suspended: 'Is suspended, and stays so until you reinstate them.',
+    lapsed: 'Stays lapsed, because the file has no new “Member until” date.',
+    left: 'Has left. If they are back, restore them in the member list.',
+    deceased: 'Not imported, because they have died.',
+    deleted:
+      'Not imported, because they had their data deleted. If they are back, add them by hand.',
+  },
   errorsHint: 'These rows are skipped. Fix them and import the file again whenever you like.',
   absentHint: 'These people aren’t in the file. Tick those who should lose access.',
   selectAll: 'Select all',
@@ -110,7 +124,8 @@ export const rosterImport = {
   summary: {
     additions: 'add {{count, number}}',
     changes: 'update {{count, number}}',
-    suspensions: 'suspend {{count, number}}',
+    renewals: 'restore {{count, number}}',
+    endings: 'end access for {{count, number}}',
     removals: 'remove {{count, number}}',
   },
   nothingToImport: 'Nothing to change',
@@ -118,7 +133,8 @@ export const rosterImport = {
   confirm: {
     title_one: 'End access for {{name}}?',
     title_other: 'End access for {{count, number}} people?',
-    message: 'Members are suspended at once. People who never signed in are removed from the list.',
+    message:
+      'They are marked as Left, or as Lapsed or Deceased if the file says so. People who left without ever signing in are removed from the list.',
     action: 'Import and end access',
   },
   progress: {
@@ -132,7 +148,7 @@ export const rosterImport = {
     title: 'Import finished',
     addedCount: '{{count, number}} added',
     changedCount: '{{count, number}} updated',
-    suspendedCount: '{{count, number}} suspended',
+    endedCount: '{{count, number}} lost access',
     removedCount: '{{count, number}} removed',
     skippedCount: '{{count, number}} skipped',
   },

@@ -1,4 +1,4 @@
-import type { RosterListEntry, RosterPreview, SuccessorChoice } from '@clubroom/domain';
+import type { RosterPreview, SuccessorChoice } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactElement } from 'react';
@@ -12,10 +12,11 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MAX_BAR_FONT_SCALE } from '../../../theme';
 import { showErrorToast } from '../../../utils/toast';
 import { useStyles } from './styles';
+import type { DepartingEntry } from './useRosterImport';
 
 interface ImportFooterProps {
   preview: RosterPreview;
-  selectedEntries: RosterListEntry[];
+  selectedEntries: DepartingEntry[];
   error: unknown;
   onImport: (successors: SuccessorChoice[]) => Promise<void>;
 }
@@ -30,11 +31,12 @@ export function ImportFooter({
   const styles = useStyles();
   const isOnline = useIsOnline();
   const { confirmSuspension, isLoading } = useSuspensionConfirmation();
-  const removalCount = selectedEntries.filter(({ memberId }) => memberId === null).length;
+  const removalCount = selectedEntries.filter(({ outcome }) => outcome === 'removed').length;
   const effects = [
     ['additions', preview.additions.length],
     ['changes', preview.changes.length],
-    ['suspensions', selectedEntries.length - removalCount],
+    ['renewals', preview.notices.filter(({ type }) => type === 'renewed').length],
+    ['endings', selectedEntries.length - removalCount],
     ['removals', removalCount],
   ] as const;
   const summary = effects

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ImportFooter } from './ImportFooter';
 import { ImportProgressView, ImportResultView } from './ImportStatus';
 import { PreviewList } from './PreviewList';
-import { useRosterImport } from './useRosterImport';
+import { listDepartingEntries, useRosterImport } from './useRosterImport';
 import { WizardStep } from './WizardStep';
 
 interface ImportReviewProps {
@@ -17,7 +17,7 @@ export function ImportReview({ file, preview, onBack }: ImportReviewProps): Reac
     new Set(preview.excludedEntryIds),
   );
   const { progress, counts, error, startImport } = useRosterImport();
-  const selectedEntries = preview.absentEntries.filter(({ id }) => selectedIds.has(id));
+  const selectedEntries = listDepartingEntries(preview, selectedIds);
   const isReviewing = !progress && !counts;
 
   return (

@@ -11,7 +11,7 @@ import type { ImportCounts, ImportProgress } from './useRosterImport';
 const COUNT_KEYS = [
   'addedCount',
   'changedCount',
-  'suspendedCount',
+  'endedCount',
   'removedCount',
   'skippedCount',
 ] as const;

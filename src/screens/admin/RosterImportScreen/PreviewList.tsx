@@ -7,11 +7,18 @@ import { AppList } from '../../../components/common/AppList';
 import { AppText } from '../../../components/common/AppText';
 import { Notice } from '../../../components/common/Notice';
 import { TopTabs } from '../../../components/common/TopTabs';
-import { AbsentEntryRow, AcceptedRow, ErrorRow } from './PreviewRows';
+import { AbsentEntryRow, AcceptedRow, ErrorRow, NoticeRow } from './PreviewRows';
 import { useStyles } from './styles';
 import { StepHeading } from './WizardStep';
 
-const TAB_KEYS = ['additions', 'changes', 'errors', 'omissions', 'absentEntries'] as const;
+const TAB_KEYS = [
+  'additions',
+  'changes',
+  'notices',
+  'errors',
+  'omissions',
+  'absentEntries',
+] as const;
 
 type PreviewItem = RosterPreview[(typeof TAB_KEYS)[number]][number];
 
@@ -32,11 +39,15 @@ export function PreviewList({
   const [tabKey, setTabKey] = useState(
     TAB_KEYS.find((key) => preview[key].length > 0) ?? 'additions',
   );
-  const tabKeys = TAB_KEYS.filter((key) => key !== 'omissions' || preview.omissions.length > 0);
+  const tabKeys = TAB_KEYS.filter(
+    (key) => (key !== 'omissions' && key !== 'notices') || preview[key].length > 0,
+  );
+  const deniedCount = preview.notices.filter(({ type }) => type !== 'renewed').length;
   const hasSelection = selectedIds.size > 0;
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
     if ('code' in item) return <ErrorRow error={item} isRejected={tabKey === 'errors'} />;
+    if ('type' in item) return <NoticeRow {...item} />;
     if ('after' in item) return <AcceptedRow {...item} />;
     return (
       <AbsentEntryRow
@@ -60,6 +71,17 @@ export function PreviewList({
               message={t('admin.rosterImport.review.message', { count: preview.unchangedCount })}
             />
           </View>
+          {deniedCount > 0 && (
+            <Notice
+              tint="amber"
+              message={t('admin.rosterImport.notices.summary', { count: deniedCount })}
+              style={styles.listHeader}
+              action={{
+                label: t('admin.rosterImport.notices.show'),
+                onPress: () => setTabKey('notices'),
+              }}
+            />
+          )}
           <TopTabs
             tabs={tabKeys.map((key) => ({
               key,

@@ -7,6 +7,7 @@ import {
   type RosterError,
   type RosterFields,
   type RosterListEntry,
+  type RosterNotice,
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
@@ -121,6 +122,12 @@ export function ErrorRow({ error, isRejected }: ErrorRowProps): ReactElement {
       isRejected={isRejected}
     />
   );
+}
+
+export function NoticeRow({ type, rowNumber, name, email }: RosterNotice): ReactElement {
+  const { t } = useTranslation();
+  const lines = [t(`admin.rosterImport.notices.${type}`)];
+  return <NumberedRow rowNumber={rowNumber} title={name ?? formatEmail(email)} lines={lines} />;
 }
 
 interface AbsentEntryRowProps {
