@@ -11,8 +11,9 @@ import type { TestMember } from './testMembers';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
 
 const GROUP_AGE_MS = 1030 * DAY_MS;
-/** The period in which members joined. It ends well before the oldest seeded message. */
-const JOIN_PERIOD_MS = 900 * DAY_MS;
+/** Below 1, so that joins become more frequent and the overview's chart shows some. */
+const JOIN_CURVE_EXPONENT = 0.25;
+const MIN_CANDIDATE_AGE_MS = 130 * DAY_MS;
 const MEMBER_OFFSET_PER_GROUP = 3;
 
 function createAuditEntry(entry: Omit<AuditEntry, 'id' | 'updatedAt'>): DocumentEntry {
@@ -45,7 +46,8 @@ async function seedGroup(
   );
   const createdAt = Date.now() - GROUP_AGE_MS;
   const createdBy = TEST_LOGINS.organizationAdmin.id;
-  const getJoinedAt = (index: number): number => createdAt + (JOIN_PERIOD_MS * index) / memberCount;
+  const getJoinedAt = (index: number): number =>
+    createdAt + GROUP_AGE_MS * (index / memberCount) ** JOIN_CURVE_EXPONENT;
   const requests = candidates
     .slice(memberCount, memberCount + requestAnswers.length)
     .map(({ id }, index) => ({
@@ -114,7 +116,7 @@ async function seedGroup(
 export async function seedGroups(members: TestMember[]): Promise<SeededGroup[]> {
   const loginIds = Object.values(TEST_LOGINS).map(({ id }) => id);
   const [logins, others] = partition(members, ({ id }) => loginIds.includes(id));
-  const latestJoinMs = Date.now() - GROUP_AGE_MS + JOIN_PERIOD_MS;
+  const latestJoinMs = Date.now() - MIN_CANDIDATE_AGE_MS;
   const candidates = others.filter(
     ({ status, joinedAt }) => status === 'active' && joinedAt < latestJoinMs,
   );

@@ -16,7 +16,8 @@ test('deletes the comments of deleted posts, repairs and indexes attachments and
   const authorId = randomUUID();
   const keyPrefix = `uploads/${authorId}/`;
   const url = await storeObject(keyPrefix + randomUUID(), 'image/jpeg', Buffer.from('photo'));
-  const [post, deletedPost] = [buildPost(), buildPost({ text: '', deletedAt: 1 })];
+  const post = buildPost({ attachments: [buildAttachment()] });
+  const deletedPost = buildPost({ text: '', deletedAt: 1 });
   const comment = buildComment({ postId: post.id, attachments: [buildAttachment()] });
   const orphan = buildComment({
     authorId,
@@ -45,6 +46,7 @@ test('deletes the comments of deleted posts, repairs and indexes attachments and
   expect(await listObjectKeys(keyPrefix)).toEqual([]);
   expect((await readData(messagePath))?.attachments).toEqual(comment.attachments);
   expect((await readData(messagePath))?.sharedKinds).toEqual(['media']);
+  expect((await readData(`posts/${post.id}`))?.sharedKinds).toEqual(['media']);
   expect(await readData(reportPath)).toEqual({ resolvedAt: null });
   expect(await runMigration(firestore, CONTENT_STEPS)).toBe(0);
 });

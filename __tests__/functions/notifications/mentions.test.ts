@@ -1,4 +1,4 @@
-import { createMentionToken, MUTED_FOREVER } from '@clubroom/domain';
+import { createMentionToken, EVERYONE_MENTION_ID, MUTED_FOREVER } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { createTestMember } from '../../support/admin';
 import { createTestChat, storeMessage, writeChatPrefs } from '../../support/chats';
@@ -67,6 +67,20 @@ test.each([
     expect(await readPushBodies(token)).toEqual(expectedBodies);
   },
 );
+
+test('mentioning everyone pushes once to each member, unless the rules did not check it', async () => {
+  const { actor, member, group, token } = await createNotifiedGroup(MENTIONS_ONLY);
+  const text = createMentionToken(EVERYONE_MENTION_ID);
+  const message = { channelId: group.id, senderId: actor.id, text };
+  const mentionIds = [EVERYONE_MENTION_ID];
+
+  await storeMessage(message);
+  await storeMessage({ ...message, mentionIds });
+  expect(await readPushBodies(token)).toEqual(['Ben Sample: @everyone']);
+
+  await storeMessage({ ...message, mentionIds, text: text + createMentionToken(member.id) });
+  expect(await readPushBodies(token)).toEqual(['Ben Sample: @everyone', MENTION_BODY]);
+});
 
 test('a failed mention is retried although its sender has written again', async () => {
   const { member, token, sendMessage } = await createNotifiedGroup(MENTIONS_ONLY);

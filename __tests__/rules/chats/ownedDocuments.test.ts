@@ -33,6 +33,7 @@ const OWNED_DOCUMENTS = [
       mutedUntil: new Date(MUTED_FOREVER),
       isPinned: true,
       isMarkedUnread: true,
+      postsReadAt: new Date(),
       lastReadCursor: { createdAt: new Date(), messageId: randomUUID() },
     }),
     invalidChanges: [
@@ -43,6 +44,7 @@ const OWNED_DOCUMENTS = [
       { mutedUntil: 1 },
       { isPinned: 1 },
       { isMarkedUnread: null },
+      { postsReadAt: 1 },
       { lastReadCursor: { createdAt: new Date() } },
     ],
   },

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { collections } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { buildPost } from '../../builders/post';
 import { createRulesMember, seedDocuments } from '../../support/rules';
 import { buildMessageData, createRulesChat, DELETION } from '../messages/createRulesChat';
 
@@ -16,6 +17,28 @@ test.each([{ isRemovedByAdmin: true }, { aggregatedAt: { reactionCounts: new Dat
 
     await seedDocuments({ [newPath]: data });
     await assertSucceeds(updateDoc(doc(sender.firestore, newPath), DELETION));
+  },
+);
+
+test.each([{ pinnedAt: new Date(0) }, { pinnedBy: randomUUID() }, { sharedKinds: ['file'] }])(
+  "not even a group's admin can write %j to their post",
+  async (fields) => {
+    const groupId = randomUUID();
+    const admin = await createRulesMember({ groupIds: [groupId], adminGroupIds: [groupId] });
+    await seedDocuments({
+      [collections.groups.getDocumentPath(groupId)]: { visibility: 'public' },
+    });
+    const { id, ...post } = buildPost({ authorId: admin.id, groupId });
+    const reference = doc(admin.firestore, collections.posts.getDocumentPath(id));
+    const now = serverTimestamp();
+    const data = { ...post, createdAt: now, updatedAt: now };
+    const edit = { text: 'Edited', editedAt: now, updatedAt: now };
+
+    await assertFails(setDoc(reference, { ...data, ...fields }));
+    await assertSucceeds(setDoc(reference, data));
+    await assertFails(updateDoc(reference, { ...edit, ...fields }));
+    await seedDocuments({ [reference.path]: { ...data, ...fields } });
+    await assertSucceeds(updateDoc(reference, edit));
   },
 );
 

@@ -1,12 +1,14 @@
 import {
   collections,
   createMentionToken,
+  EVERYONE_MENTION_ID,
   MAX_MENTION_COUNT,
   MAX_TEXT_LENGTH,
 } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { deleteField, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
+import { createRulesMember } from '../../support/rules';
 import { buildMessageData, createRulesChat, DELETION, type RulesChat } from './createRulesChat';
 
 const EDIT = { text: 'Hello again', editedAt: serverTimestamp(), updatedAt: serverTimestamp() };
@@ -17,8 +19,8 @@ beforeAll(async () => {
   chat = await createRulesChat('group');
 });
 
-async function createMessage(overrides: object) {
-  const { sender, channelId } = chat;
+async function createMessage(overrides: object, sender = chat.sender) {
+  const { channelId } = chat;
   const reference = doc(
     sender.firestore,
     collections.messages.getDocumentPath(channelId, randomUUID()),
@@ -48,6 +50,19 @@ test('an edit changes mentionIds, and a deletion must remove them', async () => 
   await assertSucceeds(updateDoc(reference, { ...EDIT, mentionIds }));
   await assertFails(updateDoc(reference, DELETION));
   await assertSucceeds(updateDoc(reference, { ...DELETION, mentionIds: deleteField() }));
+});
+
+test("only a group's admin mentions everyone, and can still edit it after stepping down", async () => {
+  const groupIds = [chat.channelId];
+  const mention = { mentionIds: [EVERYONE_MENTION_ID] };
+  const admin = await createRulesMember({ groupIds, adminGroupIds: groupIds });
+  for (const roles of [{}, { moderatorGroupIds: groupIds }, { isOrganizationAdmin: true }])
+    await assertFails(createMessage(mention, await createRulesMember({ groupIds, ...roles })));
+  await assertFails(updateDoc(await createMessage({}), { ...EDIT, ...mention }));
+
+  const reference = await assertSucceeds(createMessage(mention, admin));
+  await createRulesMember({ id: admin.id, groupIds });
+  await assertSucceeds(updateDoc(reference, { ...EDIT, ...mention }));
 });
 
 test('a forward can be deleted but neither edited nor unmarked', async () => {
