@@ -37,8 +37,8 @@ export interface MembershipSearch {
   groupId: string;
   /** The directory's matches, best first. */
   candidateIds: string[];
-  /** Admins only. */
-  shouldIncludeBans: boolean;
+  /** Without it, the search finds members and bans, which only admins and moderators may read. */
+  status?: 'active' | 'banned';
   /** The search stops reading once it has this many results. */
   minCount: number;
   /** Any text that changes with the group's memberships, which repeats the search. */
@@ -75,9 +75,9 @@ function queryMembershipsInGroups(
 
 async function searchMemberships(
   { firebase: { firestore } }: StoreServices,
-  { groupId, candidateIds, shouldIncludeBans, minCount }: MembershipSearch,
+  { groupId, candidateIds, status, minCount }: MembershipSearch,
 ): Promise<{ memberships: GroupMembership[]; hasMore: boolean }> {
-  const filter = shouldIncludeBans ? { groupId } : { groupId, status: 'active' as const };
+  const filter = { groupId, ...(status && { status }) };
   const memberships: GroupMembership[] = [];
   for (const idChunks of chunk(
     chunk(candidateIds, MAX_IN_FILTER_SIZE),
@@ -93,7 +93,7 @@ async function searchMemberships(
       ),
     );
     memberships.push(
-      ...results.flat().filter(({ status }) => status === 'active' || status === 'banned'),
+      ...results.flat().filter((result) => result.status === 'active' || result.status === 'banned'),
     );
   }
   return { memberships, hasMore: false };

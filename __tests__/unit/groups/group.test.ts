@@ -6,6 +6,7 @@ import {
   isSameGroupName,
   isRecentlyWidened,
   isVisibilityWidened,
+  listRecentlyAppointedIds,
 } from '@clubroom/domain';
 import { buildGroup, buildMembership } from '../../builders/group';
 
@@ -62,7 +63,21 @@ describe('getJoinOption', () => {
     ['request', 'banned', 'banned'],
   ] as const)('in a %s group with status %s is %s', (visibility, status, expectedType) => {
     const membership = status && buildMembership({ status, declinedAt: NOW_MS });
-    expect(getJoinOption(visibility, membership, NOW_MS).type).toBe(expectedType);
+    expect(getJoinOption({ visibility }, membership, NOW_MS).type).toBe(expectedType);
+  });
+
+  it('offers no way into an archived group', () => {
+    expect(getJoinOption(buildGroup({ archivedAt: NOW_MS }), null, NOW_MS).type).toBe('archived');
+  });
+});
+
+describe('listRecentlyAppointedIds', () => {
+  it.each([
+    [undefined, []],
+    [NOW_MS - 6 * DAY_MS, ['admin']],
+    [NOW_MS - 7 * DAY_MS, []],
+  ])('with adminAppointedAt %s is %j', (adminAppointedAt, expected) => {
+    expect(listRecentlyAppointedIds({ appointedAdminIds: ['admin'], adminAppointedAt }, NOW_MS)).toEqual(expected);
   });
 });
 

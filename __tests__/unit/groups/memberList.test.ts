@@ -6,15 +6,16 @@ import { buildMembership } from '../../builders/group';
 describe('buildMemberListItems', () => {
   const [unknown, kofi, ada] = range(3).map(() => buildMembership());
   const zoe = buildMembership({ role: 'admin' });
+  const mei = buildMembership({ role: 'moderator' });
   const ben = buildMembership({ status: 'banned' });
   const ranks = new Map([ada, ben, kofi, zoe].map(({ memberId }, index) => [memberId, index]));
 
-  it('lists admins, members and bans, each in the order of the directory', () => {
-    const items = buildMemberListItems([ben, unknown, kofi, ada, zoe], {
+  it('lists admins, moderators, members and bans, each in the order of the directory', () => {
+    const items = buildMemberListItems([ben, unknown, kofi, ada, mei, zoe], {
       ranks,
       isPaginated: false,
     });
-    expect(items).toEqual(['admins', zoe, 'members', ada, kofi, unknown, 'banned', ben]);
+    expect(items).toEqual(['admins', zoe, 'moderators', mei, 'members', ada, kofi, unknown, 'banned', ben]);
   });
 
   it('keeps the order of pages, and omits empty sections', () => {

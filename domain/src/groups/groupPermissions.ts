@@ -1,5 +1,5 @@
 import type { Account } from '../auth/account';
-import type { Group } from './group';
+import { isGroupArchived, type Group } from './group';
 import type { GroupRole } from './membership';
 
 type GroupAccess = Pick<Group, 'id' | 'visibility'>;
@@ -43,6 +43,11 @@ export function canModerateRole(account: Account, groupId: string, targetRole: G
 /** Returns true if `account` may know that `group` exists, and read its name and description. */
 export function canSeeGroup(account: Account, group: GroupAccess): boolean {
   return group.visibility !== 'hidden' || isGroupMember(account, group.id);
+}
+
+/** Returns true if Discover and the suggestions offer `group` to `account`. */
+export function isGroupJoinable(account: Account, group: Group): boolean {
+  return !isGroupMember(account, group.id) && !isGroupArchived(group);
 }
 
 /** Covers the posts, their comments and the member list. The chat needs membership. */

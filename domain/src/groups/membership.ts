@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_MS, timestampSchema } from '../time';
-import type { GroupVisibility } from './group';
+import { isGroupArchived, type Group } from './group';
 
 export const REQUEST_COOLDOWN_DAYS = 7;
 
@@ -26,10 +26,11 @@ export const groupMembershipSchema = z.object({
 });
 
 export type GroupRole = z.infer<typeof groupRoleSchema>;
+export type LeaderRole = Exclude<GroupRole, 'member'>;
 export type GroupMembership = z.infer<typeof groupMembershipSchema>;
 
 /** The roles that run a group, highest first. */
-export const LEADER_ROLES: GroupRole[] = ['admin', 'moderator'];
+export const LEADER_ROLES: LeaderRole[] = ['admin', 'moderator'];
 
 /** Returns when a declined member may request again (epoch ms), or null if they may at `nowMs`. */
 export function getRequestCooldownEnd(
@@ -42,18 +43,19 @@ export function getRequestCooldownEnd(
 }
 
 export type JoinOption =
-  | { type: 'join' | 'request' | 'pending' }
+  | { type: 'join' | 'request' | 'pending' | 'archived' }
   | { type: 'banned'; banReason?: string }
   | { type: 'cooldown'; endsAt: number; declineReason?: string };
 
 /** Returns the join option of a non-member with `membership` at `nowMs`. */
 export function getJoinOption(
-  visibility: GroupVisibility,
+  group: Pick<Group, 'visibility' | 'archivedAt'>,
   membership: GroupMembership | null,
   nowMs: number,
 ): JoinOption {
   if (membership?.status === 'banned') return { type: 'banned', banReason: membership.banReason };
-  if (visibility === 'public') return { type: 'join' };
+  if (isGroupArchived(group)) return { type: 'archived' };
+  if (group.visibility === 'public') return { type: 'join' };
   if (membership?.status === 'pending') return { type: 'pending' };
   const endsAt = getRequestCooldownEnd(membership, nowMs);
   if (endsAt === null) return { type: 'request' };

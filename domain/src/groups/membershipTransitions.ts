@@ -34,6 +34,9 @@ type ServerAction =
   | 'transferAdminRole';
 export type MembershipAction = GroupAdminAction | SelfAction | ServerAction;
 
+/** The action that gives a member each role. */
+export const ROLE_ACTIONS = { admin: 'promote', moderator: 'assignModerator', member: 'demote' } as const satisfies Record<GroupRole, GroupAdminAction>;
+
 const JOINABLE_STATES: MembershipState[] = ['none', 'pending', 'declined'];
 const ACTIVE_STATES: MembershipState[] = ['member', 'moderator', 'admin'];
 const MODERATOR_ACTIONS: GroupAdminAction[] = ['approve', 'decline', 'remove', 'ban', 'unban'];

@@ -92,7 +92,7 @@ function SuggestionList({
 }
 
 function GroupSuggestions({ group, ...props }: SuggestionProps & { group: Group }): ReactElement {
-  const items = useGroupMemberList(group, props.query, false).value ?? [];
+  const items = useGroupMemberList(group, props.query).value ?? [];
   const memberIds = items.flatMap((item) => (typeof item === 'string' ? [] : item.memberId));
   const isAdmin = isGroupAdmin(useAccount(), group.id);
   return <SuggestionList memberIds={memberIds} canMentionEveryone={isAdmin} {...props} />;

@@ -37,6 +37,7 @@ interface GroupAdminScreenProps {
   groupId: string;
   title: string;
   requiredRole?: GroupRole;
+  background?: 'background' | 'surface';
   children: (group: Group) => ReactNode;
 }
 
@@ -45,12 +46,13 @@ export function GroupAdminScreen({
   groupId,
   title,
   requiredRole = 'admin',
+  background = 'surface',
   children,
 }: GroupAdminScreenProps): ReactElement {
   const group = useGroup(groupId);
   const hasRole = useGroupRoleGuard(groupId, requiredRole);
   return (
-    <Screen title={title} subtitle={group.value?.name} background="surface">
+    <Screen title={title} subtitle={group.value?.name} background={background}>
       {hasRole ? <AsyncContent result={group}>{children}</AsyncContent> : <Skeleton />}
     </Screen>
   );

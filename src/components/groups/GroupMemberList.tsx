@@ -1,7 +1,7 @@
 import type { Group, GroupMembership } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGroupMemberList } from '../../hooks/groups/useGroupMemberList';
+import { useGroupMemberList, type MemberListFilter } from '../../hooks/groups/useGroupMemberList';
 import { useSearchListProps } from '../../hooks/search/useSearchListProps';
 import type { MemberListItem } from '../../utils/groups/buildMemberListItems';
 import { AppList } from '../common/AppList';
@@ -15,10 +15,13 @@ import { GroupMemberRow, type GroupMemberRowProps } from './GroupMemberRow';
 
 interface GroupMemberListProps {
   group: Group;
-  /** Admins only: a search also finds banned members. */
-  shouldIncludeBans?: boolean;
-  /** For a picker: omits the admins and the section headings. */
-  shouldOmitAdmins?: boolean;
+  filter?: MemberListFilter;
+  /** For a picker: omits these roles and the section headings. */
+  omittedRoles?: GroupMembership['role'][];
+  /** Scrolls with the list, and stays during a search and above an empty list. */
+  toolbar?: ReactElement;
+  /** Replaces a list that is empty without a search. */
+  empty?: ReactElement;
   /** Scrolls with the list, and is hidden during a search. */
   header?: ReactElement;
   getRowProps?: (membership: GroupMembership) => Partial<GroupMemberRowProps>;
@@ -28,22 +31,26 @@ interface GroupMemberListProps {
 export function GroupMemberResults({
   group,
   query,
-  shouldIncludeBans = false,
-  shouldOmitAdmins = false,
+  filter,
+  omittedRoles,
+  toolbar,
+  empty,
   header,
   getRowProps,
 }: GroupMemberListProps & { query: string }): ReactElement {
   const { t } = useTranslation();
-  const list = useGroupMemberList(group, query, shouldIncludeBans);
-  const value = shouldOmitAdmins
-    ? list.value?.filter((item) => typeof item !== 'string' && item.role !== 'admin')
+  const list = useGroupMemberList(group, query, filter);
+  const value = omittedRoles
+    ? list.value?.filter((item) => typeof item !== 'string' && !omittedRoles.includes(item.role))
     : list.value;
   const listProps = useSearchListProps<MemberListItem>(query);
   return (
-    <AsyncContent
+    <>
+{!value?.length && toolbar}
+<AsyncContent
       result={{ ...list, value }}
       empty={
-        <EmptyState
+        query === '' && empty ? empty : <EmptyState
           icon="search"
           title={t('groups.members.noMatchesTitle')}
           message={t('groups.members.noMatchesMessage')}
@@ -63,7 +70,7 @@ export function GroupMemberResults({
               <GroupMemberRow membership={item} query={query} {...getRowProps?.(item)} />
             )
           }
-          ListHeaderComponent={query === '' ? header : null}
+          ListHeaderComponent={<>{toolbar}{query === '' && header}</>}
           ListFooterComponent={
             <>
               {list.hasMore && !list.error && <Skeleton count={1} />}
@@ -74,7 +81,7 @@ export function GroupMemberResults({
           onEndReachedThreshold={1}
         />
       )}
-    </AsyncContent>
+    </AsyncContent></>
   );
 }
 

@@ -16,7 +16,7 @@ export interface GroupMemberRowProps extends Omit<ComponentProps<typeof MemberRo
 export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { memberId, role, status, joinedAt } = membership;
+  const { memberId, role, title, status, joinedAt } = membership;
   const isInactive = useMemberSummary(memberId).status === 'inactive';
   const sinceKey = useMemberId() === memberId ? 'ownSince' : 'since';
   return (
@@ -25,11 +25,11 @@ export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps)
       subtitle={
         status === 'banned'
           ? t('groups.members.bannedOn', { date: formatDate(joinedAt) })
-          : t(`groups.members.${sinceKey}`, { date: formatMonthYear(joinedAt) })
+          : (title ?? t(`groups.members.${sinceKey}`, { date: formatMonthYear(joinedAt) }))
       }
       tags={
         <>
-          {role === 'admin' && <Tag label={t('groups.members.adminTag')} />}
+          {role !== 'member' && <Tag label={t(`groups.roles.${role}.tag`)} />}
           {isInactive && <Tag label={t('groups.members.inactiveTag')} tint="amber" />}
         </>
       }

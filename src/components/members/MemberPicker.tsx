@@ -14,7 +14,6 @@ import { AppList } from '../common/AppList';
 import { AsyncContent } from '../common/AsyncContent';
 import { Button, type ButtonProps } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Icon } from '../common/Icon';
 import { SearchField } from '../common/SearchField';
 import { Tag } from '../common/Tag';
 import { MemberRow } from './MemberRow';
@@ -70,7 +69,6 @@ export function MemberPicker({
   const chooseMember = onSelect ?? ((id: string) => onSelectionChange(xor(selectedIds, [id])));
 
   function renderMember({ item: member }: { item: DirectoryEntry }): ReactElement {
-    const isChecked = selectedIds?.includes(member.id);
     const unavailableReason = unavailableReasons?.get(member.id);
     if (unavailableReason !== undefined) {
       return <MemberRow memberId={member.id} query={query} subtitle={unavailableReason} />;
@@ -85,16 +83,7 @@ export function MemberPicker({
             <Tag label={t('groups.members.inactiveTag')} tint="amber" />
           )
         }
-        role={selectedIds ? 'checkbox' : 'button'}
-        aria-checked={isChecked}
-        trailing={
-          selectedIds && (
-            <Icon
-              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-              color={isChecked ? 'primaryText' : 'borderStrong'}
-            />
-          )
-        }
+        isChecked={selectedIds?.includes(member.id)}
         onPress={() => chooseMember(member.id)}
       />
     );

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberName } from './MemberName';
@@ -9,6 +10,8 @@ interface MemberRowProps
     Pick<ComponentProps<typeof MemberName>, 'memberId' | 'query' | 'lineLength'> {
   /** Further tags, after the badges. */
   tags?: ReactNode;
+  /** Makes the row a checkbox. */
+  isChecked?: boolean;
 }
 
 export function MemberRow({
@@ -16,10 +19,14 @@ export function MemberRow({
   query,
   lineLength,
   tags,
+  isChecked,
   ...rowProps
 }: MemberRowProps): ReactElement {
   return (
     <ListRow
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
+      trailing={isChecked !== undefined && <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} color={isChecked ? 'primaryText' : 'borderStrong'} />}
       {...rowProps}
       leading={<MemberAvatar memberId={memberId} />}
       title={

@@ -13,7 +13,9 @@ import { showToast } from '../../utils/toast';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useDialogs } from '../useDialogs';
 
-type BulkAction = 'add' | 'approve' | 'decline';
+const MESSAGE_KEYS = { add: 'add', approve: 'approve', decline: 'decline', remove: 'remove', promote: 'role', assignModerator: 'role', demote: 'role' } as const;
+
+type BulkAction = keyof typeof MESSAGE_KEYS;
 
 interface BulkMemberAction {
   /** "200 of 450 done", or null while idle. */
@@ -35,16 +37,17 @@ export function useBulkMemberAction(groupId: string): BulkMemberAction {
   const [progressText, setProgressText] = useState<string | null>(null);
 
   function reportResults(action: BulkAction, results: MembershipChangeResult[]): void {
+    const context = MESSAGE_KEYS[action];
     const changedCount = sumBy(results, ({ changedMemberIds }) => changedMemberIds.length);
     const rejectedIds = results.flatMap(({ rejectedMemberIds }) => rejectedMemberIds);
     if (changedCount > 0 || rejectedIds.length === 0) {
-      showToast(t(`groups.settings.bulk.${action}`, { count: changedCount }));
+      showToast(t(`groups.settings.bulk.${context}`, { count: changedCount }));
     }
     if (rejectedIds.length === 0) return;
     const names = formatNameList(rejectedIds.map((id) => getMember(id).displayName));
     void confirm({
-      title: t('groups.settings.bulk.rejectedTitle', { count: rejectedIds.length }),
-      message: t('groups.settings.bulk.rejectedMessage', { names }),
+      title: t('groups.settings.bulk.rejectedTitle', { context, count: rejectedIds.length }),
+      message: t('groups.settings.bulk.rejectedMessage', { context, names }),
       confirmLabel: t('common.done'),
       cancelLabel: null,
     });

@@ -1,9 +1,9 @@
-import type { Group } from '@clubroom/domain';
+import { getGroupRole, type Group } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { membershipsApi } from '../../api/memberships.api';
 import type { GroupDeparture } from '../../types/GroupDeparture';
 import { showToast } from '../../utils/toast';
-import { useMemberId } from '../useAccount';
+import { useAccount } from '../useAccount';
 import { useAppNavigation } from '../useAppNavigation';
 
 interface DepartureCompletion {
@@ -20,7 +20,7 @@ export function useCompleteDeparture({
 }: Group): DepartureCompletion {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const memberId = useMemberId();
+  const account = useAccount();
   const [leaveGroup, leaving] = membershipsApi.useLeaveGroupMutation();
   const [manageMembers, steppingDown] = membershipsApi.useManageGroupMembersMutation();
 
@@ -31,14 +31,14 @@ export function useCompleteDeparture({
         await manageMembers({
           groupId,
           action: 'demote',
-          memberIds: [memberId],
+          memberIds: [account.id],
           successorId,
         }).unwrap();
       } else {
         await leaveGroup({ groupId, successorId }).unwrap();
         if (visibility === 'hidden') navigation.popToTop();
       }
-      showToast(t(`groups.departure.${departure}.done`, { name }));
+      showToast(t(`groups.departure.${departure}.done`, { name, context: getGroupRole(account, groupId) }));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { isGroupAdmin, type Group } from '@clubroom/domain';
+import { getGroupRole, type Group } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { toAppError } from '../../api/core/toAppError';
 import type { SheetAction } from '../../context/DialogContext';
@@ -20,8 +20,9 @@ export function useDepartureActions(group: Group): Record<GroupDeparture, SheetA
   const getMember = useMemberLookup();
   const { completeDeparture } = useCompleteDeparture(group);
   const { id: groupId, name } = group;
+  const role = getGroupRole(account, groupId);
   const admins = useMemberships(
-    isGroupAdmin(account, groupId) ? { groupId, status: 'active', role: 'admin' } : null,
+    role === 'admin' ? { groupId, status: 'active', role: 'admin' } : null,
   );
   const isLastAdmin =
     !admins.isStale &&
@@ -48,7 +49,7 @@ export function useDepartureActions(group: Group): Record<GroupDeparture, SheetA
   async function startDeparture(departure: GroupDeparture): Promise<void> {
     if (isLastAdmin) return offerSuccessor(departure);
     const isConfirmed = await confirm({
-      title: t(`groups.departure.${departure}.title`, { name }),
+      title: t(`groups.departure.${departure}.title`, { name, context: role }),
       message: describeDeparture(departure, group),
       confirmLabel: t(`groups.departure.${departure}.confirm`),
       isDestructive: true,
@@ -65,7 +66,7 @@ export function useDepartureActions(group: Group): Record<GroupDeparture, SheetA
 
   return {
     stepDown: {
-      label: t('groups.departure.stepDown.action'),
+      label: t('groups.departure.stepDown.action', { context: role }),
       icon: 'shield-outline',
       requiresConnection: true,
       onPress: () => startDeparture('stepDown'),

@@ -1,4 +1,5 @@
-import type { Group } from '@clubroom/domain';
+import type { Group, GroupRole } from '@clubroom/domain';
+import { union } from 'es-toolkit/array/union';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { buildMemberListItems, type MemberListItem } from '../../utils/groups/buildMemberListItems';
@@ -7,6 +8,14 @@ import { useMemberSearch } from '../members/useMemberSearch';
 import { useMemberships, type MembershipList } from './useMemberships';
 import { useMembershipSearch } from './useMembershipSearch';
 
+export interface MemberListFilter {
+  role?: GroupRole;
+  /** Defaults to `active`. With `any`, a search also finds bans. */
+  status?: 'active' | 'banned' | 'any';
+  /** Lists only these members. Must keep its identity between renders. */
+  memberIds?: readonly string[];
+}
+
 /**
  * Lists the members of `group`, admins first. `query` is matched in the directory; the server is
  * asked only about those matches, and only if part of the group is not loaded.
@@ -14,18 +23,23 @@ import { useMembershipSearch } from './useMembershipSearch';
 export function useGroupMemberList(
   group: Group,
   query: string,
-  shouldIncludeBans: boolean,
+  { role, status = 'active', memberIds }: MemberListFilter = {},
 ): MembershipList<MemberListItem> & { isTruncated: boolean } {
   const groupId = group.id;
-  const isSearching = query.trim() !== '';
+  const isSearching = query.trim() !== '' || memberIds !== undefined;
   const admins = useMemberships({ groupId, status: 'active', role: 'admin' });
+  const moderators = useMemberships({ groupId, status: 'active', role: 'moderator' });
   const members = useMemberships({ groupId, status: 'active', role: 'member' });
-  const isSearchingBans = isSearching && shouldIncludeBans;
-  const bans = useMemberships(isSearchingBans ? { groupId, status: 'banned' } : null);
-  const liveLists = isSearchingBans ? [admins, members, bans] : [admins, members];
+  const hasBans = status === 'banned' || (status === 'any' && isSearching);
+  const bans = useMemberships(hasBans ? { groupId, status: 'banned' } : null);
+  const listsByRole = { admin: admins, moderator: moderators, member: members };
+  const activeLists = role ? [listsByRole[role]] : Object.values(listsByRole);
+  const requiredLists = status === 'banned' ? [bans] : activeLists;
+  const liveLists = hasBans ? union(requiredLists, [bans]) : requiredLists;
 
   const directory = useDirectoryStatus();
   const matches = useMemberSearch(query, {
+    memberIds,
     shouldIncludeInactive: true,
     shouldIncludeUnlisted: true,
   });
@@ -36,8 +50,8 @@ export function useGroupMemberList(
     isSearching && liveLists.some(({ hasMore, isTruncated }) => hasMore || isTruncated);
   const search = useMembershipSearch(isServerSearch ? matchIds : null, {
     groupId,
-    shouldIncludeBans,
-    revision: JSON.stringify([group.updatedAt, admins.value, bans.value]),
+    status: status === 'any' ? undefined : status,
+    revision: JSON.stringify([group.updatedAt, admins.value, moderators.value, bans.value]),
   });
 
   // The live lists come first, so that they override an older search result.
@@ -45,19 +59,18 @@ export function useGroupMemberList(
   const memberships = uniqBy(
     sources.flatMap(({ value }) => value ?? []),
     ({ memberId }) => memberId,
-  ).filter(({ memberId }) => !isSearching || ranks.has(memberId));
+  ).filter((membership) => (!isSearching || ranks.has(membership.memberId)) && (!role || membership.role === role));
   const isPaginated = !isSearching && members.isPaginated;
   const nextSource = isServerSearch ? search : liveLists.find(({ hasMore }) => hasMore);
   const statuses = isSearching ? [...sources, directory] : sources;
 
   return {
-    value:
-      admins.value && members.value && buildMemberListItems(memberships, { ranks, isPaginated }),
+    value: requiredLists.every(({ value }) => value) ? buildMemberListItems(memberships, { ranks, isPaginated }) : undefined,
     isLoading: statuses.some(({ isLoading }) => isLoading),
     isStale: statuses.some(({ isStale }) => isStale),
     error: statuses.find(({ error }) => error)?.error ?? null,
     retry: () => statuses.forEach(({ retry }) => retry()),
-    isTruncated: !isSearching && members.isTruncated,
+    isTruncated: !isSearching && liveLists.some(({ isTruncated }) => isTruncated),
     hasMore: nextSource?.hasMore ?? false,
     loadMore: () => nextSource?.loadMore(),
   };

@@ -4,7 +4,8 @@ import { useNow } from '../useNow';
 import { useSubscription } from '../useSubscription';
 
 /** Returns the join option of the member, who is not in `group`. */
-export function useJoinOption({ id: groupId, visibility }: Group): JoinOption {
+export function useJoinOption(group: Group): JoinOption {
+  const groupId = group.id;
   const membershipsInGroup = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
     groupId,
   });
@@ -13,5 +14,5 @@ export function useJoinOption({ id: groupId, visibility }: Group): JoinOption {
   const membership = (membershipsInGroup.value ?? ownMemberships.value)?.find(
     (own) => own.groupId === groupId,
   );
-  return getJoinOption(visibility, membership ?? null, useNow());
+  return getJoinOption(group, membership ?? null, useNow());
 }

@@ -1,4 +1,4 @@
-import type { Group, GroupAdminAction } from '@clubroom/domain';
+import { ROLE_ACTIONS, type Group, type GroupAdminAction, type GroupMembership } from '@clubroom/domain';
 import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,33 +9,24 @@ import { showErrorToast, showToast } from '../../utils/toast';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useDialogs } from '../useDialogs';
 
-type MemberAction = Exclude<GroupAdminAction, 'add' | 'decline'>;
+type MemberAction = Exclude<GroupAdminAction, 'add' | 'decline' | 'ban'>;
+type FormerRole = Pick<GroupMembership, 'role' | 'title'>;
 
-const ICONS: Record<MemberAction, IconName> = {
+export const MEMBER_ACTION_ICONS: Record<MemberAction, IconName> = {
   approve: 'checkmark-circle-outline',
   promote: 'shield-checkmark-outline',
   assignModerator: 'shield-half-outline',
   demote: 'shield-outline',
   remove: 'person-remove-outline',
-  ban: 'ban-outline',
   unban: 'lock-open-outline',
-};
-
-const INVERSE_ACTIONS: Partial<Record<MemberAction, MemberAction>> = {
-  promote: 'demote',
-  demote: 'promote',
-  unban: 'ban',
 };
 
 export interface MemberActions {
   /** Members whose change is in flight. */
   busyMemberIds: string[];
-  runAction: (action: MemberAction, memberId: string) => Promise<void>;
-  createSheetAction: (action: MemberAction, memberId: string) => SheetAction;
-}
-
-function isDestructive(action: MemberAction): action is 'remove' | 'ban' {
-  return action === 'remove' || action === 'ban';
+  /** `formerRole` is given for a change of role, which Undo then restores. */
+  runAction: (action: MemberAction, memberId: string, formerRole?: FormerRole) => Promise<void>;
+  createSheetAction: (action: MemberAction, memberId: string, formerRole?: FormerRole) => SheetAction;
 }
 
 /** An admin's actions on one member. Each requires confirmation or, if reversible, offers Undo. */
@@ -44,12 +35,13 @@ export function useMemberActions(group: Group): MemberActions {
   const { confirm } = useDialogs();
   const getMember = useMemberLookup();
   const [manageMembers] = membershipsApi.useManageGroupMembersMutation();
+  const [setRoleTitle] = membershipsApi.useSetRoleTitleMutation();
   const [busyMemberIds, setBusyMemberIds] = useState<string[]>([]);
 
   async function sendAction(
-    action: MemberAction,
+    action: MemberAction | 'ban',
     memberId: string,
-    undoAction?: MemberAction,
+    undoAction?: () => Promise<void>,
   ): Promise<void> {
     const name = getMember(memberId).displayName;
     setBusyMemberIds((ids) => [...ids, memberId]);
@@ -67,40 +59,41 @@ export function useMemberActions(group: Group): MemberActions {
       showToast(t('groups.settings.memberActions.unchanged'));
     } else {
       showToast(t(`groups.settings.memberActions.results.${action}`, { name }), {
-        onUndo: undoAction && (() => void sendAction(undoAction, memberId)),
+        onUndo: undoAction && (() => void undoAction().catch(showErrorToast)),
       });
     }
   }
 
-  async function runAction(action: MemberAction, memberId: string): Promise<void> {
-    if (isDestructive(action)) {
-      const keyPrefix = `groups.settings.memberActions.confirmations.${action}` as const;
-      const isConfirmed = await confirm({
-        title: t(`${keyPrefix}.title`, {
-          name: getMember(memberId).displayName,
-          groupName: group.name,
-        }),
-        message:
-          action === 'remove' && group.visibility === 'public'
-            ? t('groups.settings.memberActions.confirmations.remove.publicMessage')
-            : t(`${keyPrefix}.message`),
-        confirmLabel: t(`${keyPrefix}.confirm`),
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-    }
-    await sendAction(action, memberId, INVERSE_ACTIONS[action]);
+  function confirmRemoval(memberId: string): Promise<boolean> {
+    const keyPrefix = 'groups.settings.memberActions.removal';
+    return confirm({
+      title: t(`${keyPrefix}.title`, { name: getMember(memberId).displayName, groupName: group.name }),
+      message: t(`${keyPrefix}.${group.visibility === 'public' ? 'publicMessage' : 'message'}`),
+      confirmLabel: t(`${keyPrefix}.confirm`),
+      isDestructive: true,
+    });
+  }
+
+  async function restoreRole(memberId: string, { role, title }: FormerRole): Promise<void> {
+    await sendAction(ROLE_ACTIONS[role], memberId);
+    if (title) await setRoleTitle({ groupId: group.id, memberId, title }).unwrap();
+  }
+
+  async function runAction(action: MemberAction, memberId: string, formerRole?: FormerRole): Promise<void> {
+    if (action === 'remove' && !(await confirmRemoval(memberId))) return;
+    const undoAction = action === 'unban' ? () => sendAction('ban', memberId) : formerRole && (() => restoreRole(memberId, formerRole));
+    await sendAction(action, memberId, undoAction);
   }
 
   return {
     busyMemberIds,
     runAction,
-    createSheetAction: (action, memberId) => ({
-      label: t(`groups.settings.memberActions.labels.${action}`),
-      icon: ICONS[action],
-      isDestructive: isDestructive(action),
+    createSheetAction: (action, memberId, formerRole) => ({
+      label: t(`groups.settings.memberActions.labels.${action}`, { context: formerRole?.role }),
+      icon: MEMBER_ACTION_ICONS[action],
+      isDestructive: action === 'remove',
       requiresConnection: true,
-      onPress: () => runAction(action, memberId),
+      onPress: () => runAction(action, memberId, formerRole),
     }),
   };
 }

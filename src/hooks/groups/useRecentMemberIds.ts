@@ -1,4 +1,4 @@
-import { canReadGroupPosts, type Group, type GroupMembership } from '@clubroom/domain';
+import { canReadGroupPosts, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { membershipsApi } from '../../api/memberships.api';
 import { useAccount } from '../useAccount';
@@ -7,8 +7,8 @@ import { useSubscription } from '../useSubscription';
 const MAX_MEMBER_COUNT = 3;
 
 /** Returns the newest members of `group`, or none if the member may not read its member list. */
-export function useRecentMemberIds(group: Group, role?: GroupMembership['role']): string[] {
-  const filter = { groupId: group.id, status: 'active', ...(role && { role }) } as const;
+export function useRecentMemberIds(group: Group): string[] {
+  const filter = { groupId: group.id, status: 'active' } as const;
   const { value = [] } = useSubscription(
     membershipsApi.endpoints.getMemberships,
     canReadGroupPosts(useAccount(), group) ? { filter, maxCount: MAX_MEMBER_COUNT } : skipToken,

@@ -7,6 +7,7 @@ import {
 import { groupAdmission } from './groupAdmission';
 import { groupAudit } from './groupAudit';
 import { groupOverview } from './groupOverview';
+import { groupAdministration, groupRoles } from './groupRoles';
 import { groupSettings } from './groupSettings';
 
 export const groups = {
@@ -14,6 +15,9 @@ export const groups = {
   audit: groupAudit,
   overview: groupOverview,
   settings: groupSettings,
+  roles: groupRoles,
+  administration: groupAdministration,
+  archived: 'Archived',
   summary_one: '{{visibility}} · {{count}} member',
   summary_other: '{{visibility}} · {{count, number}} members',
   nameList: {
@@ -108,6 +112,27 @@ export const groups = {
     emptyMessage: 'Those attached to this group’s posts are collected here.',
     noMatchesTitle: 'Nothing has this name',
     noMatchesMessage: 'Check the spelling or try part of the name.',
+    pausedUntil: 'Paused until {{date}}',
+    filter: {
+      role: 'Role',
+      state: 'Status',
+      options: { all: 'Everyone', admin: 'Admins', moderator: 'Moderators', member: 'Members', paused: 'Paused', inactive: 'Inactive', banned: 'Banned' },
+      emptyTitle: 'Nobody matches',
+      emptyTitle_paused: 'Nobody is paused',
+      emptyTitle_banned: 'Nobody is banned',
+      clear: 'Show everyone',
+    },
+    selection: {
+      start: 'Select',
+      count: '{{count, number}} selected',
+      cancel: 'Cancel selection',
+      changeRole: 'Change role',
+      roles: { admin: 'Make admins', moderator: 'Make moderators', member: 'Make ordinary members' },
+      remove: 'Remove',
+      removeTitle_one: 'Remove {{count}} member from {{name}}?',
+      removeTitle_other: 'Remove {{count, number}} members from {{name}}?',
+      removeMessage: '{{names}} will lose access to the chat at once. What they have written stays.',
+    },
     showPost: 'Show the post',
   },
   about: {
@@ -132,6 +157,7 @@ export const groups = {
       ask_rules: 'Accept rules and send',
     },
     pending: 'Your request is pending. An admin will answer it.',
+    archived: 'This group is archived and takes no new members.',
     withdraw: 'Withdraw request',
     withdrawTitle: 'Withdraw your request to join {{name}}?',
     withdrawConfirm: 'Withdraw',
@@ -145,11 +171,11 @@ export const groups = {
     search_other: 'Search {{count, number}} members',
     sections: {
       admins: 'Admins',
+      moderators: 'Moderators',
       members: 'Members',
       newestMembers: 'Members, newest first',
       banned: 'Banned',
     },
-    adminTag: 'Group admin',
     inactiveTag: 'Inactive',
     since: 'Since {{date}}',
     ownSince: 'You · since {{date}}',
@@ -204,7 +230,7 @@ export const groups = {
     change: 'Change',
     changeLabel: 'Change the new admin of {{name}}',
     hiddenGroups:
-      'If a hidden group that you aren’t in loses its only admin, its longest-standing member takes over.',
+      'If a hidden group that you aren’t in loses its only admin, a moderator or its longest-standing member takes over.',
   },
   form: {
     name: 'Name',

@@ -1,6 +1,6 @@
 import { getMembershipState, type GroupMembership, type MembershipState } from '@clubroom/domain';
 
-export type MemberListSection = 'admins' | 'members' | 'newestMembers' | 'banned';
+export type MemberListSection = 'admins' | 'moderators' | 'members' | 'newestMembers' | 'banned';
 
 /** A string is the heading of the memberships that follow it. */
 export type MemberListItem = MemberListSection | GroupMembership;
@@ -12,7 +12,7 @@ interface MemberListOptions {
   isPaginated: boolean;
 }
 
-/** Groups `memberships` into admins, members and bans, and omits an empty section. */
+/** Groups `memberships` by role, followed by bans, and omits an empty section. */
 export function buildMemberListItems(
   memberships: GroupMembership[],
   { ranks, isPaginated }: MemberListOptions,
@@ -20,6 +20,7 @@ export function buildMemberListItems(
   const getRank = ({ memberId }: GroupMembership): number => ranks.get(memberId) ?? ranks.size;
   const sections: [MemberListSection, MembershipState][] = [
     ['admins', 'admin'],
+    ['moderators', 'moderator'],
     [isPaginated ? 'newestMembers' : 'members', 'member'],
     ['banned', 'banned'],
   ];

@@ -6,9 +6,14 @@ import { formatDate, formatTimeDistance } from '../formatDate';
 /** "By request · 24 members". */
 export function formatGroupSummary({ visibility, memberCount }: GroupPreview): string {
   return i18n.t('groups.summary', {
-    visibility: i18n.t(`groups.visibility.${visibility}.label`),
-    count: memberCount,
+    visibility: i18n.t(isGroupArchived(group) ? 'groups.archived' : `groups.visibility.${group.visibility}.label`),
+    count: group.memberCount,
   });
+}
+
+/** "Mei Tanaka (Chair)". */
+export function formatLeaderName(name: string, title: string | null | undefined): string {
+  return title ? i18n.t('groups.roles.nameWithTitle', { name, title }) : name;
 }
 
 /** "Expires in 6 days". */

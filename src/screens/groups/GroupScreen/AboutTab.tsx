@@ -12,6 +12,7 @@ import { GROUP_VISIBILITY_ICONS } from '../../../constants/groupVisibilityIcons'
 import { useAccount } from '../../../hooks/useAccount';
 import { formatMonthYear } from '../../../utils/formatDate';
 import { GroupWelcome } from './GroupWelcome';
+import { LeadersSection } from './LeadersSection';
 import { useStyles } from './styles';
 
 export function AboutTab({ group }: { group: Group }): ReactElement {
@@ -46,6 +47,7 @@ export function AboutTab({ group }: { group: Group }): ReactElement {
           />
         </Card>
         {isMember && <GroupWelcome group={group} />}
+        <LeadersSection groupId={group.id} />
       </View>
     </CoverScrollView>
   );

@@ -6,11 +6,12 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { IconButton } from '../../../components/common/IconButton';
 import { AvatarStack } from '../../../components/members/AvatarStack';
+import { useGroupLeaders } from '../../../hooks/groups/useGroupLeaders';
 import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
-import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
+import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectUnreadCount } from '../../../store/chats/channelSelectors';
-import { formatGroupSummary } from '../../../utils/groups/groupTexts';
+import { formatGroupSummary, formatLeaderName } from '../../../utils/groups/groupTexts';
 import { useStyles } from './styles';
 import type { GroupShortcuts } from './useGroupPage';
 
@@ -30,9 +31,11 @@ export function GroupSummary({
   const { t } = useTranslation();
   const styles = useStyles();
   const memberIds = useRecentMemberIds(group);
-  const admins = useMemberSummaries(useRecentMemberIds(group, 'admin'));
+  const getMember = useMemberLookup();
+  const leaders = useGroupLeaders(group.id).value ?? [];
   const unreadCount = useAppSelector((state) => selectUnreadCount(state, group.chatChannelId));
-  const adminName = admins.at(-1)?.displayName;
+  const [admin] = leaders;
+  const adminName = admin && formatLeaderName(getMember(admin.memberId).displayName, admin.title);
 
   return (
     <View style={styles.summary}>
@@ -48,7 +51,7 @@ export function GroupSummary({
             </AppText>
             {!!adminName && (
               <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                {t('groups.page.admins', { name: adminName, count: admins.length })}
+                {t('groups.page.admins', { name: adminName, count: leaders.length })}
               </AppText>
             )}
           </View>

@@ -59,6 +59,9 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
           })}
         />
       )}
+      {option.type === 'archived' && (
+        <Notice role="status" icon="archive-outline" tint="neutral" message={t('groups.join.archived')} />
+      )}
       {option.type === 'banned' && (
         <Notice
           role="status"

@@ -1,7 +1,10 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  rowSpinner: { width: sizes.touchTarget },
+  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  selectButton: { marginLeft: 'auto' },
+  selectionCount: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  shrinkable: { flexShrink: 1 },
   cards: { flex: 1, backgroundColor: colors.background },
   bulkActions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   request: { marginHorizontal: spacing.md, marginTop: spacing.sm, marginBottom: spacing.xs },

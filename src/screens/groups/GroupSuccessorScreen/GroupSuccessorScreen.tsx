@@ -1,17 +1,16 @@
-import type { Group } from '@clubroom/domain';
+import type { Group, GroupMembership } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components/common/Notice';
 import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
-import { GroupMemberList } from '../../../components/groups/GroupMemberList';
+import { RoleCandidateList } from '../../../components/groups/RoleCandidateList';
 import { useCompleteDeparture } from '../../../hooks/groups/useCompleteDeparture';
+import { useMemberships } from '../../../hooks/groups/useMemberships';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
+import { useMemberId } from '../../../hooks/useAccount';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { GroupDeparture } from '../../../types/GroupDeparture';
 import type { ScreenProps } from '../../../types/navigation';
 import { describeDeparture } from '../../../utils/groups/groupTexts';
-import { showErrorToast } from '../../../utils/toast';
-import { useStyles } from './styles';
 
 interface SuccessorPickerProps {
   group: Group;
@@ -20,33 +19,26 @@ interface SuccessorPickerProps {
 
 function SuccessorPicker({ group, departure }: SuccessorPickerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { confirm } = useDialogs();
   const getMember = useMemberLookup();
   const { isCompleting, completeDeparture } = useCompleteDeparture(group);
+  const ownId = useMemberId();
+  const admins = useMemberships({ groupId: group.id, status: 'active', role: 'admin' });
+  const title = admins.value?.find(({ memberId }) => memberId === ownId)?.title;
 
-  async function chooseSuccessor(memberId: string): Promise<void> {
+  async function chooseSuccessor({ memberId }: GroupMembership): Promise<void> {
     const memberName = getMember(memberId).displayName;
+    const message = describeDeparture(departure, group);
     const isConfirmed = await confirm({
       title: t('groups.departure.successorTitle', { memberName, name: group.name }),
-      message: describeDeparture(departure, group),
+      message: title ? t('groups.departure.titleTransfer', { title, message }) : message,
       confirmLabel: t(`groups.departure.${departure}.successorConfirm`),
     });
     if (isConfirmed) await completeDeparture(departure, memberId);
   }
 
   return (
-    <GroupMemberList
-      group={group}
-      shouldOmitAdmins
-      header={
-        <Notice message={t(`groups.departure.${departure}.successorHint`)} style={styles.hint} />
-      }
-      getRowProps={({ memberId }) => ({
-        disabled: isCompleting || getMember(memberId).status === 'inactive',
-        onPress: () => void chooseSuccessor(memberId).catch(showErrorToast),
-      })}
-    />
+    <RoleCandidateList group={group} targetRole="admin" hint={t(`groups.departure.${departure}.successorHint`)} disabled={isCompleting} onSelect={chooseSuccessor} />
   );
 }
 
@@ -55,7 +47,7 @@ interface GroupSuccessorParams {
   departure: GroupDeparture;
 }
 
-/** The last admin picks a successor, which completes `departure`. */
+/** An admin picks a successor, which completes `departure`. */
 export function GroupSuccessorScreen({ route }: ScreenProps<GroupSuccessorParams>): ReactElement {
   const { t } = useTranslation();
   const { groupId, departure } = route.params;

@@ -1,5 +1,6 @@
-import { createSearchIndex, isGroupMember, type Group } from '@clubroom/domain';
+import { createSearchIndex, isGroupArchived, isGroupJoinable, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { partition } from 'es-toolkit/array/partition';
 import { union } from 'es-toolkit/array/union';
 import { useMemo } from 'react';
 import { groupsApi } from '../../../api/groups.api';
@@ -20,8 +21,8 @@ export function useGroupList(tab: GroupListTab, query: string): Subscription<Gro
   const source = tab === 'mine' ? myGroups : discoverableGroups;
 
   const searchGroups = useMemo(() => {
-    const groups = source.value?.filter(({ id }) => tab === 'mine' || !isGroupMember(account, id));
-    if (groups === undefined) return null;
+    if (source.value === undefined) return null;
+    const groups = tab === 'mine' ? partition(source.value, (group) => !isGroupArchived(group)).flat() : source.value.filter((group) => isGroupJoinable(account, group));
     const nameIndex = createSearchIndex(groups, ({ name }) => name);
     const textIndex = createSearchIndex(
       groups,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../../components/common/IconButton';
-import { Spinner } from '../../../components/common/Spinner';
-import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
-import { useStyles } from './styles';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { createStyles } from '../../theme';
+import { IconButton } from '../common/IconButton';
+import { Spinner } from '../common/Spinner';
 
 interface MemberMenuButtonProps {
   memberId: string;
@@ -20,7 +20,7 @@ export function MemberMenuButton({
   const styles = useStyles();
   const { displayName: name } = useMemberSummary(memberId);
   return isBusy ? (
-    <Spinner label={t('common.updating')} style={styles.rowSpinner} />
+    <Spinner label={t('common.updating')} style={styles.spinner} />
   ) : (
     <IconButton
       icon="ellipsis-horizontal"
@@ -30,3 +30,5 @@ export function MemberMenuButton({
     />
   );
 }
+
+const useStyles = createStyles(({ sizes }) => ({ spinner: { width: sizes.touchTarget } }));

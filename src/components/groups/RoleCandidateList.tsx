@@ -1,0 +1,40 @@
+import type { Group, GroupMembership, LeaderRole } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberLookup } from '../../hooks/members/useMemberLookup';
+import { createStyles } from '../../theme';
+import { showErrorToast } from '../../utils/toast';
+import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
+import { GroupMemberList } from './GroupMemberList';
+
+interface RoleCandidateListProps {
+  group: Group;
+  targetRole: LeaderRole;
+  hint: string;
+  disabled: boolean;
+  onSelect: (membership: GroupMembership) => Promise<void>;
+}
+
+/** A picker for the members of `group` whose role is below `targetRole`. */
+export function RoleCandidateList({ group, targetRole, hint, disabled, onSelect }: RoleCandidateListProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const getMember = useMemberLookup();
+  return (
+    <GroupMemberList
+      group={group}
+      omittedRoles={['admin', targetRole]}
+      header={<Notice message={hint} style={styles.hint} />}
+      empty={<EmptyState icon="people-outline" title={t('groups.roles.noCandidatesTitle')} message={t('groups.roles.noCandidatesMessage')} />}
+      getRowProps={(membership) => ({
+        disabled: disabled || getMember(membership.memberId).status === 'inactive',
+        onPress: () => void onSelect(membership).catch(showErrorToast),
+      })}
+    />
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  hint: { marginHorizontal: spacing.lg, marginTop: spacing.xs },
+}));
