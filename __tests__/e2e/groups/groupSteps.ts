@@ -35,6 +35,11 @@ export async function chooseMemberAction(
   await getButton(page, label).click();
 }
 
+export async function filterMembers(page: Page, filter: 'Role' | 'Status', option: string) {
+  await getRow(page, `${filter}:`).click();
+  await getButton(getDialog(page, filter), option).click();
+}
+
 export async function pickMember(scope: Page | Locator, { displayName }: { displayName: string }) {
   await scope.getByRole('searchbox', { name: 'Search members' }).fill(displayName);
   await scope.getByRole('checkbox', { name: displayName }).first().click();

@@ -6,6 +6,7 @@ import { createUniqueName } from '../../support/createUniqueName';
 import {
   chooseMemberAction,
   createNamedMembers,
+  filterMembers,
   getDetailsRow,
   getDialog,
   getRow,
@@ -146,15 +147,16 @@ test('an admin approves 210 requests, then finds, bans and unbans a member beyon
   await searchField.fill(`${oldest.displayName.slice(-6)} renee`);
   await chooseMemberAction(page, oldest, 'Make admin');
   await expect(getRow(page, oldest.displayName)).toContainText('Group admin');
-  await chooseMemberAction(page, oldest, 'Ban from group');
-  await getButton(getDialog(page, `Ban ${oldest.displayName} from ${group.name}?`), 'Ban').click();
+  await chooseMemberAction(page, oldest, 'Warn, pause or ban');
+  await page.getByRole('dialog').getByText('Ban', { exact: true }).click();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Adverts');
+  await getButton(page, 'Ban from group').click();
   await expect(getRow(page, oldest.displayName)).toContainText('Banned on');
 
   await searchField.clear();
-  await getRow(page, 'Banned members').click();
-  await getButton(page, `Unban ${oldest.displayName}`).click();
+  await filterMembers(page, 'Status', 'Banned');
+  await chooseMemberAction(page, oldest, 'Unban');
   await expect(page.getByText('Nobody is banned')).toBeVisible();
-  await getButton(page, 'Back').click();
   await getTab(page, 'Activity').click();
   await expect(getRow(page, `${admin.displayName} unbanned ${oldest.displayName}`)).toBeVisible();
   await expect(

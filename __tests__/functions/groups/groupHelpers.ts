@@ -126,14 +126,15 @@ export async function expectConsistentGroup(group: Entity, members: Entity[]) {
     adminFirestore.getAll(...members.map(({ id }) => adminFirestore.doc(`accounts/${id}`))),
   ]);
   const accounts = parseDocuments(snapshots, accountSchema);
-  const isActive = (state?: string) => state === 'member' || state === 'admin';
+  const isActive = (state?: string) => state === 'member' || state === 'moderator' || state === 'admin';
   const countGroupId = (ids: string[]) => ids.filter((id) => id === group.id).length;
 
   const memberCount = Object.values(states).filter(isActive).length;
   await waitUntil(async () => expect(await readGroup(group)).toMatchObject({ memberCount }));
-  for (const { id, groupIds, adminGroupIds } of accounts) {
+  for (const { id, groupIds, adminGroupIds, moderatorGroupIds } of accounts) {
     expect(countGroupId(groupIds)).toBe(Number(isActive(states[id])));
     expect(countGroupId(adminGroupIds)).toBe(Number(states[id] === 'admin'));
+    expect(countGroupId(moderatorGroupIds)).toBe(Number(states[id] === 'moderator'));
   }
   expect(accounts.some(({ id, status }) => states[id] === 'admin' && status === 'active')).toBe(
     true,

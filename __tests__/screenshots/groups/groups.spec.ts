@@ -4,6 +4,7 @@ import { openAdministration, openRosterEntry } from '../../e2e/admin/adminSteps'
 import {
   chooseMemberAction,
   createWidenedGroup,
+  filterMembers,
   getDetailsRow,
   getRow,
   getTab,
@@ -93,10 +94,10 @@ test('Creating a group, adding members and bans', async ({ openApp }) => {
 
   await getRow(page, 'Marketplace').click();
   await openMemberSettings(page);
-  await getRow(page, 'Banned members').click();
+  await filterMembers(page, 'Status', 'Banned');
   await expect(page.getByText('Banned on')).toBeVisible();
   await captureScreen(page, 'bans');
-  await getButton(page, 'Back').click();
+  await filterMembers(page, 'Status', 'Everyone');
 
   await getRow(page, 'Add members').click();
   await pickMember(page, { displayName: 'Tom Tester' });
