@@ -16,6 +16,9 @@ export interface SampleGroup extends Pick<
   /** One pending request each, with its answers to `joinQuestions`. */
   requestAnswers?: string[][];
   banCount?: number;
+  adminTitle?: string;
+  /** One moderator each. */
+  moderatorTitles?: string[];
   /** Without one, the group shows its generated cover. */
   coverScene?: SceneName;
 }
@@ -30,6 +33,8 @@ export const SAMPLE_GROUPS = {
     visibility: 'request',
     memberCount: 24,
     adminLogins: ['groupAdmin'],
+    adminTitle: 'Chair',
+    moderatorTitles: ['Librarian'],
     memberLogins: ['member', 'organizationAdmin'],
     rules: [
       'Be kind, also about books you dislike.',
@@ -93,6 +98,8 @@ export const SAMPLE_GROUPS = {
       'We rehearse on Tuesdays and sing three concerts a year. Tell us your voice when you ask to join.',
     visibility: 'request',
     memberCount: 32,
+    adminTitle: 'Conductor',
+    moderatorTitles: ['Secretary', 'Treasurer'],
     rules: ['Come to the last two rehearsals before a concert.', 'Bring a pencil.'],
     joinQuestions: ['Which voice do you sing?', 'Have you sung in a choir before?'],
     adminLogins: [],

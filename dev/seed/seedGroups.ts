@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, type AuditEntry } from '@clubroom/domain';
-import { partition, takeRight } from 'es-toolkit';
+import { difference, partition, takeRight, zipObject } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { storeSampleCover } from '../media/samples/storeSamples';
 import { TEST_LOGINS } from '../testLogins/testLogins';
@@ -28,6 +28,8 @@ async function seedGroup(
     memberCount,
     requestAnswers = [],
     banCount = 0,
+    adminTitle = '',
+    moderatorTitles = [],
     coverScene,
     ...details
   }: SampleGroup,
@@ -65,6 +67,7 @@ async function seedGroup(
     status: 'banned' as const,
     joinedAt: Date.now() - 12 * DAY_MS,
   }));
+  const moderators = takeRight(participants, moderatorTitles.length);
   await createTestGroup({
     ...details,
     ...(coverScene && {
@@ -74,7 +77,12 @@ async function seedGroup(
     createdAt,
     createdBy,
     admins,
-    members: participants,
+    moderators,
+    members: difference(participants, moderators),
+    titlesByMemberId: zipObject(
+      [...admins, ...moderators].map(({ id }) => id),
+      [...admins.map(() => adminTitle), ...moderatorTitles],
+    ),
     getJoinedAt,
     inactiveMemberships: [...requests, ...bans],
   });

@@ -93,7 +93,9 @@ async function searchMemberships(
       ),
     );
     memberships.push(
-      ...results.flat().filter((result) => result.status === 'active' || result.status === 'banned'),
+      ...results
+        .flat()
+        .filter((result) => result.status === 'active' || result.status === 'banned'),
     );
   }
   return { memberships, hasMore: false };

@@ -8,7 +8,9 @@ import { InvitationsScreen } from '../screens/admin/InvitationsScreen/Invitation
 import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
 import { MoveAccountScreen } from '../screens/admin/MoveAccountScreen/MoveAccountScreen';
 import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
+import { AppointGroupAdminScreen } from '../screens/admin/AppointGroupAdminScreen/AppointGroupAdminScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
+import { OrganizationGroupsScreen } from '../screens/admin/OrganizationGroupsScreen/OrganizationGroupsScreen';
 import { ProfileFieldFormScreen } from '../screens/admin/ProfileFieldFormScreen/ProfileFieldFormScreen';
 import { ProfileFieldsScreen } from '../screens/admin/ProfileFieldsScreen/ProfileFieldsScreen';
 import { RenewalsScreen } from '../screens/admin/RenewalsScreen/RenewalsScreen';
@@ -47,12 +49,13 @@ import { PostComposerScreen } from '../screens/feed/PostComposerScreen/PostCompo
 import { PostDetailScreen } from '../screens/feed/PostDetailScreen/PostDetailScreen';
 import { AcceptInvitationScreen } from '../screens/groups/AcceptInvitationScreen/AcceptInvitationScreen';
 import { AddGroupMembersScreen } from '../screens/groups/AddGroupMembersScreen/AddGroupMembersScreen';
+import { AssignGroupRoleScreen } from '../screens/groups/AssignGroupRoleScreen/AssignGroupRoleScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen/CreateGroupScreen';
 import { GroupAdmissionScreen } from '../screens/groups/GroupAdmissionScreen/GroupAdmissionScreen';
-import { GroupBansScreen } from '../screens/groups/GroupBansScreen/GroupBansScreen';
 import { GroupDetailsScreen } from '../screens/groups/GroupDetailsScreen/GroupDetailsScreen';
 import { GroupInvitationsScreen } from '../screens/groups/GroupInvitationsScreen/GroupInvitationsScreen';
 import { GroupReportsScreen } from '../screens/groups/GroupReportsScreen/GroupReportsScreen';
+import { GroupLeadersScreen } from '../screens/groups/GroupLeadersScreen/GroupLeadersScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen/GroupScreen';
 import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen/GroupSettingsScreen';
 import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelectionPrompt';
@@ -141,7 +144,8 @@ export const routeDefinitions = {
   },
   CreateGroup: { ...FORM, component: CreateGroupScreen },
   AddGroupMembers: { ...FORM, component: AddGroupMembersScreen },
-  GroupBans: { component: GroupBansScreen, pane: 'detail' },
+  GroupLeaders: { component: GroupLeadersScreen, pane: 'detail' },
+  AssignGroupRole: { ...FORM, component: AssignGroupRoleScreen },
   GroupSuccessor: { ...FORM, component: GroupSuccessorScreen },
   GroupWritePolicy: { component: GroupWritePolicyScreen, pane: 'detail' },
   GroupReports: { component: GroupReportsScreen, pane: 'detail' },
@@ -220,6 +224,8 @@ export const routeDefinitions = {
   ProfileFields: { component: requireAdminRole(ProfileFieldsScreen), pane: 'detail' },
   ProfileFieldForm: { ...FORM, component: requireAdminRole(ProfileFieldFormScreen) },
   MemberValues: { ...FORM, component: requireAdminRole(MemberValuesScreen) },
+  OrganizationGroups: { component: requireAdminRole(OrganizationGroupsScreen), pane: 'detail' },
+  AppointGroupAdmin: { ...FORM, component: requireAdminRole(AppointGroupAdminScreen) },
   OrganizationAuditLog: { component: requireAdminRole(OrganizationAuditLogScreen), pane: 'detail' },
   SystemStatus: { component: requireAdminRole(SystemStatusScreen), pane: 'detail' },
   Reports: { component: requireAdminRole(ReportsScreen), pane: 'detail' },

@@ -1,13 +1,31 @@
 import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { chooseInDialog, openAdministration } from '../admin/adminSteps';
-import { chooseMemberAction, createNamedMembers, filterMembers, getDetailsRow, getRow, getTab, openMemberSettings } from './groupSteps';
+import {
+  chooseMemberAction,
+  createNamedMembers,
+  filterMembers,
+  getDetailsRow,
+  getRow,
+  getTab,
+  openMemberSettings,
+} from './groupSteps';
 
-test('an admin assigns roles in bulk, takes a title, archives the group and hands it over', async ({ openApp }) => {
-  const [admin, successor, moderator, member] = await createNamedMembers('Mei', 'Ben', 'Kofi', 'Sam');
+test('an admin assigns roles in bulk, takes a title, archives the group and hands it over', async ({
+  openApp,
+}) => {
+  const [admin, successor, moderator, member] = await createNamedMembers(
+    'Mei',
+    'Ben',
+    'Kofi',
+    'Sam',
+  );
   const group = await createTestGroup({ admins: [admin], members: [successor, moderator, member] });
   const path = `/groups/${group.id}`;
-  const [page, moderatorPage] = await Promise.all([openApp(admin, { path }), openApp(moderator, { path })]);
+  const [page, moderatorPage] = await Promise.all([
+    openApp(admin, { path }),
+    openApp(moderator, { path }),
+  ]);
   const selectMembers = async (...members: { displayName: string }[]) => {
     await getButton(page, 'Select').click();
     for (const { displayName: name } of members) await page.getByRole('checkbox', { name }).click();
@@ -49,9 +67,15 @@ test('an admin assigns roles in bulk, takes a title, archives the group and hand
   await expect(getButton(page, 'Group settings')).toBeHidden();
 });
 
-test('an organization admin appoints an admin of a group that they are not in', async ({ openApp }) => {
+test('an organization admin appoints an admin of a group that they are not in', async ({
+  openApp,
+}) => {
   const [admin, member] = await createNamedMembers('Mei', 'Ben');
-  const group = await createTestGroup({ admins: [admin], members: [member], visibility: 'request' });
+  const group = await createTestGroup({
+    admins: [admin],
+    members: [member],
+    visibility: 'request',
+  });
   const page = await openApp(await createTestMember({ isOrganizationAdmin: true }));
   await openAdministration(page, 'Their admins, size and last activity');
   await page.getByRole('searchbox', { name: 'Search groups' }).fill(group.name);

@@ -148,7 +148,7 @@ test('an admin approves 210 requests, then finds, bans and unbans a member beyon
   await chooseMemberAction(page, oldest, 'Make admin');
   await expect(getRow(page, oldest.displayName)).toContainText('Group admin');
   await chooseMemberAction(page, oldest, 'Warn, pause or ban');
-  await page.getByRole('dialog').getByText('Ban', { exact: true }).click();
+  await getTab(page, 'Ban').click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('Adverts');
   await getButton(page, 'Ban from group').click();
   await expect(getRow(page, oldest.displayName)).toContainText('Banned on');

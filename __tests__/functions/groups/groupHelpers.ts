@@ -126,7 +126,8 @@ export async function expectConsistentGroup(group: Entity, members: Entity[]) {
     adminFirestore.getAll(...members.map(({ id }) => adminFirestore.doc(`accounts/${id}`))),
   ]);
   const accounts = parseDocuments(snapshots, accountSchema);
-  const isActive = (state?: string) => state === 'member' || state === 'moderator' || state === 'admin';
+  const isActive = (state?: string) =>
+    state === 'member' || state === 'moderator' || state === 'admin';
   const countGroupId = (ids: string[]) => ids.filter((id) => id === group.id).length;
 
   const memberCount = Object.values(states).filter(isActive).length;

@@ -11,7 +11,7 @@ import fc from 'fast-check';
 import { createTestGroup, createTestMember, type TestMember } from '../../support/admin';
 import {
   callAs,
-  createInvitationAs,
+  createInvitation,
   createMembers,
   expectConsistentGroup,
   readAuditLog,
@@ -72,7 +72,10 @@ interface StepContext {
 const isActive = (state?: string) => state === 'member' || isLeader(state);
 const isLeader = (state?: string) => state === 'admin' || state === 'moderator';
 
-function runOperation(operation: Operation, { group, members, states, organizationAdmin, invitationSecret }: StepContext) {
+function runOperation(
+  operation: Operation,
+  { group, members, states, organizationAdmin, invitationSecret }: StepContext,
+) {
   const { action, actorIndex, targetIndexes, successorIndex } = operation;
   const groupId = group.id;
   const member = members[actorIndex];
@@ -91,13 +94,23 @@ function runOperation(operation: Operation, { group, members, states, organizati
     case 'acceptInvitation':
       return callAs(member, 'acceptGroupInvitation', { secret: invitationSecret });
     case 'transferAdminRole':
-      return callAs(leader, 'manageGroupMembers', { groupId, action: 'demote', memberIds: [leader.id], successorId: memberId });
+      return callAs(leader, 'manageGroupMembers', {
+        groupId,
+        action: 'demote',
+        memberIds: [leader.id],
+        successorId: memberId,
+      });
     case 'appointAdmin':
       return callAs(organizationAdmin, 'appointGroupAdmin', { groupId, memberId });
     case 'setTitle':
       return callAs(leader, 'setRoleTitle', { groupId, memberId, title: 'Treasurer' });
     case 'sanction':
-      return callAs(leader, 'sanctionMember', { ...BAN, groupId, memberId, idempotencyKey: randomUUID() });
+      return callAs(leader, 'sanctionMember', {
+        ...BAN,
+        groupId,
+        memberId,
+        idempotencyKey: randomUUID(),
+      });
     case 'archive':
       return callAs(leader, 'setGroupArchived', { groupId, isArchived: true });
     case 'changeVisibility':
@@ -131,20 +144,23 @@ async function runSteps(steps: Operation[][]) {
     visibility: 'request',
   });
   const organizationAdmin = await createTestMember({ isOrganizationAdmin: true });
-  const { secret: invitationSecret } = await createInvitationAs(members[0], initialGroup);
+  const { secret: invitationSecret } = await createInvitation(members[0], initialGroup);
   for (const [stepIndex, operations] of steps.entries()) {
     const [group, states] = await Promise.all([readGroup(initialGroup), readStates(initialGroup)]);
     const context = { group: group!, members, states, organizationAdmin, invitationSecret };
     await Promise.all(
-      operations.map((operation) =>
-        runOperation(operation, context).catch(ignoreDomainError),
-      ),
+      operations.map((operation) => runOperation(operation, context).catch(ignoreDomainError)),
     );
     await expectConsistentGroup(initialGroup, members);
-    const memberships = (await readGroupDocuments('groupMemberships', initialGroup)).map((snapshot) => snapshot.data());
+    const memberships = (await readGroupDocuments('groupMemberships', initialGroup)).map(
+      (snapshot) => snapshot.data(),
+    );
     expect(memberships.filter(({ role, title }) => title && !isLeader(role))).toEqual([]);
     if (!isGroupArchived(context.group)) continue;
-    const admissions = memberships.filter(({ memberId, status }) => status === 'pending' || (status === 'active' && !isActive(states[memberId])));
+    const admissions = memberships.filter(
+      ({ memberId, status }) =>
+        status === 'pending' || (status === 'active' && !isActive(states[memberId])),
+    );
     expect(admissions).toEqual([]);
     if (stepIndex % UNARCHIVE_STEP_INTERVAL === 0) {
       const admin = { id: memberships.find(({ role }) => role === 'admin')?.memberId };

@@ -1,7 +1,12 @@
 import { SAMPLE_GROUPS } from '../../../dev/seed/sampleGroups';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { chooseInDialog, openAdministration } from '../../e2e/admin/adminSteps';
-import { chooseMemberAction, getRow, getTab, openMemberSettings } from '../../e2e/groups/groupSteps';
+import {
+  chooseMemberAction,
+  getRow,
+  getTab,
+  openMemberSettings,
+} from '../../e2e/groups/groupSteps';
 import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
@@ -29,7 +34,11 @@ test('Roles and titles', async ({ openApp }) => {
 
 test('An archived group', async ({ openApp }) => {
   const admin = await createTestMember({ displayName: 'Ivy Sample' });
-  const group = await createTestGroup({ admins: [admin], name: 'Centenary Dinner', archivedAt: Date.now() });
+  const group = await createTestGroup({
+    admins: [admin],
+    name: 'Centenary Dinner',
+    archivedAt: Date.now(),
+  });
   const page = await openApp(admin, { path: `/groups/${group.id}` });
   await getButton(page, 'Group settings').click();
   await expect(getRow(page, 'Reopen group')).toBeVisible();

@@ -77,7 +77,9 @@ describe('listRecentlyAppointedIds', () => {
     [NOW_MS - 6 * DAY_MS, ['admin']],
     [NOW_MS - 7 * DAY_MS, []],
   ])('with adminAppointedAt %s is %j', (adminAppointedAt, expected) => {
-    expect(listRecentlyAppointedIds({ appointedAdminIds: ['admin'], adminAppointedAt }, NOW_MS)).toEqual(expected);
+    expect(
+      listRecentlyAppointedIds({ appointedAdminIds: ['admin'], adminAppointedAt }, NOW_MS),
+    ).toEqual(expected);
   });
 });
 

@@ -15,7 +15,18 @@ describe('buildMemberListItems', () => {
       ranks,
       isPaginated: false,
     });
-    expect(items).toEqual(['admins', zoe, 'moderators', mei, 'members', ada, kofi, unknown, 'banned', ben]);
+    expect(items).toEqual([
+      'admins',
+      zoe,
+      'moderators',
+      mei,
+      'members',
+      ada,
+      kofi,
+      unknown,
+      'banned',
+      ben,
+    ]);
   });
 
   it('keeps the order of pages, and omits empty sections', () => {

@@ -35,7 +35,11 @@ type ServerAction =
 export type MembershipAction = GroupAdminAction | SelfAction | ServerAction;
 
 /** The action that gives a member each role. */
-export const ROLE_ACTIONS = { admin: 'promote', moderator: 'assignModerator', member: 'demote' } as const satisfies Record<GroupRole, GroupAdminAction>;
+export const ROLE_ACTIONS = {
+  admin: 'promote',
+  moderator: 'assignModerator',
+  member: 'demote',
+} as const satisfies Record<GroupRole, GroupAdminAction>;
 
 const JOINABLE_STATES: MembershipState[] = ['none', 'pending', 'declined'];
 const ACTIVE_STATES: MembershipState[] = ['member', 'moderator', 'admin'];

@@ -46,42 +46,54 @@ export function GroupMemberResults({
   const listProps = useSearchListProps<MemberListItem>(query);
   return (
     <>
-{!value?.length && toolbar}
-<AsyncContent
-      result={{ ...list, value }}
-      empty={
-        query === '' && empty ? empty : <EmptyState
-          icon="search"
-          title={t('groups.members.noMatchesTitle')}
-          message={t('groups.members.noMatchesMessage')}
-        />
-      }
-    >
-      {(items) => (
-        <AppList
-          {...listProps}
-          data={items}
-          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-          getItemType={(item) => typeof item}
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <SectionHeading title={t(`groups.members.sections.${item}`)} />
-            ) : (
-              <GroupMemberRow membership={item} query={query} {...getRowProps?.(item)} />
-            )
-          }
-          ListHeaderComponent={<>{toolbar}{query === '' && header}</>}
-          ListFooterComponent={
-            <>
-              {list.hasMore && !list.error && <Skeleton count={1} />}
-              {list.isTruncated && <ListRow icon="search" title={t('groups.members.truncated')} />}
-            </>
-          }
-          onEndReached={list.loadMore}
-          onEndReachedThreshold={1}
-        />
-      )}
-    </AsyncContent></>
+      {!value?.length && toolbar}
+      <AsyncContent
+        result={{ ...list, value }}
+        empty={
+          query === '' && empty ? (
+            empty
+          ) : (
+            <EmptyState
+              icon="search"
+              title={t('groups.members.noMatchesTitle')}
+              message={t('groups.members.noMatchesMessage')}
+            />
+          )
+        }
+      >
+        {(items) => (
+          <AppList
+            {...listProps}
+            data={items}
+            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+            getItemType={(item) => typeof item}
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <SectionHeading title={t(`groups.members.sections.${item}`)} />
+              ) : (
+                <GroupMemberRow membership={item} query={query} {...getRowProps?.(item)} />
+              )
+            }
+            ListHeaderComponent={
+              <>
+                {toolbar}
+                {query === '' && header}
+              </>
+            }
+            ListFooterComponent={
+              <>
+                {list.hasMore && !list.error && <Skeleton count={1} />}
+                {list.isTruncated && (
+                  <ListRow icon="search" title={t('groups.members.truncated')} />
+                )}
+              </>
+            }
+            onEndReached={list.loadMore}
+            onEndReachedThreshold={1}
+          />
+        )}
+      </AsyncContent>
+    </>
   );
 }
 

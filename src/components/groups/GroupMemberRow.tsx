@@ -16,7 +16,7 @@ export interface GroupMemberRowProps extends Omit<ComponentProps<typeof MemberRo
 export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { memberId, role, title, status, joinedAt } = membership;
+  const { memberId, role, title, status, joinedAt, banReason: reason } = membership;
   const isInactive = useMemberSummary(memberId).status === 'inactive';
   const sinceKey = useMemberId() === memberId ? 'ownSince' : 'since';
   return (
@@ -24,7 +24,11 @@ export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps)
       memberId={memberId}
       subtitle={
         status === 'banned'
-          ? t('groups.members.bannedOn', { date: formatDate(joinedAt) })
+          ? t('groups.members.bannedOn', {
+              date: formatDate(joinedAt),
+              reason,
+              context: reason ? 'reason' : undefined,
+            })
           : (title ?? t(`groups.members.${sinceKey}`, { date: formatMonthYear(joinedAt) }))
       }
       tags={

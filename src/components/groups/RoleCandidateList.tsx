@@ -17,7 +17,13 @@ interface RoleCandidateListProps {
 }
 
 /** A picker for the members of `group` whose role is below `targetRole`. */
-export function RoleCandidateList({ group, targetRole, hint, disabled, onSelect }: RoleCandidateListProps): ReactElement {
+export function RoleCandidateList({
+  group,
+  targetRole,
+  hint,
+  disabled,
+  onSelect,
+}: RoleCandidateListProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const getMember = useMemberLookup();
@@ -26,7 +32,13 @@ export function RoleCandidateList({ group, targetRole, hint, disabled, onSelect 
       group={group}
       omittedRoles={['admin', targetRole]}
       header={<Notice message={hint} style={styles.hint} />}
-      empty={<EmptyState icon="people-outline" title={t('groups.roles.noCandidatesTitle')} message={t('groups.roles.noCandidatesMessage')} />}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title={t('groups.roles.noCandidatesTitle')}
+          message={t('groups.roles.noCandidatesMessage')}
+        />
+      }
       getRowProps={(membership) => ({
         disabled: disabled || getMember(membership.memberId).status === 'inactive',
         onPress: () => void onSelect(membership).catch(showErrorToast),

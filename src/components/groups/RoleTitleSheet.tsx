@@ -16,7 +16,10 @@ interface RoleTitleSheetProps {
   onClose: () => void;
 }
 
-function RoleTitleForm({ membership: { groupId, memberId, title }, onClose }: Required<RoleTitleSheetProps>): ReactElement {
+function RoleTitleForm({
+  membership: { groupId, memberId, title },
+  onClose,
+}: Required<RoleTitleSheetProps>): ReactElement {
   const { t } = useTranslation();
   const [setRoleTitle] = membershipsApi.useSetRoleTitleMutation();
   const { form, error, submit } = useEditForm({
@@ -39,7 +42,12 @@ function RoleTitleForm({ membership: { groupId, memberId, title }, onClose }: Re
         onSubmitEditing={() => void submit(onClose)}
       />
       <InlineError error={error} />
-      <Button label={t('groups.roles.titleForm.save')} isLoading={form.formState.isSubmitting} requiresConnection onPress={() => submit(onClose)} />
+      <Button
+        label={t('groups.roles.titleForm.save')}
+        isLoading={form.formState.isSubmitting}
+        requiresConnection
+        onPress={() => submit(onClose)}
+      />
     </>
   );
 }
@@ -48,9 +56,14 @@ export function RoleTitleSheet({ membership, onClose }: RoleTitleSheetProps): Re
   const { t } = useTranslation();
   const getMember = useMemberLookup();
   const lastMembership = useLastDefined(membership);
-  const name = lastMembership && getMember(lastMembership.memberId).displayName;
+  const name = lastMembership ? getMember(lastMembership.memberId).displayName : '';
   return (
-    <BottomSheet isVisible={membership !== undefined} onClose={onClose} title={t('groups.roles.titleForm.heading', { name })} isPadded>
+    <BottomSheet
+      isVisible={membership !== undefined}
+      onClose={onClose}
+      title={t('groups.roles.titleForm.heading', { name })}
+      isPadded
+    >
       {lastMembership && <RoleTitleForm membership={lastMembership} onClose={onClose} />}
     </BottomSheet>
   );

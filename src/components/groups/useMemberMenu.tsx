@@ -1,4 +1,12 @@
-import { canModerateRole, getDirectChannelId, isGroupAdmin, LEADER_ROLES, ROLE_ACTIONS, type Group, type GroupMembership } from '@clubroom/domain';
+import {
+  canModerateRole,
+  getDirectChannelId,
+  isGroupAdmin,
+  LEADER_ROLES,
+  ROLE_ACTIONS,
+  type Group,
+  type GroupMembership,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +24,12 @@ import { MemberMenuButton } from './MemberMenuButton';
 import { RoleTitleSheet } from './RoleTitleSheet';
 
 interface MemberMenu {
-  renderButton: (membership: GroupMembership) => ReactElement;
+  renderButton: (membership: GroupMembership, isBusy?: boolean) => ReactElement;
   /** Rendered once, beside the list. */
   titleSheet: ReactElement;
 }
 
-/** The actions that the member's role allows on a membership or a ban in `group`. */
+/** The actions that the member's role allows on a membership, request or ban in `group`. */
 export function useMemberMenu(group: Group, pausedIds: string[] = []): MemberMenu {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
@@ -51,14 +59,18 @@ export function useMemberMenu(group: Group, pausedIds: string[] = []): MemberMen
       requiresConnection: true,
       onPress: () => navigation.navigate('GroupSuccessor', { groupId, departure: 'stepDown' }),
     };
-    return [...(isAdmin ? [createTitleAction(membership), transferAdminRole] : []), stepDown, leave];
+    return [
+      ...(isAdmin ? [createTitleAction(membership), transferAdminRole] : []),
+      stepDown,
+      leave,
+    ];
   }
 
   function listRoleActions(membership: GroupMembership, isAccountActive: boolean): SheetAction[] {
     const { memberId, role } = membership;
     const roleActions = [...(isAccountActive ? LEADER_ROLES : []), 'member' as const]
       .filter((targetRole) => targetRole !== role)
-      .map((targetRole) => createSheetAction(ROLE_ACTIONS[targetRole], memberId, role));
+      .map((targetRole) => createSheetAction(ROLE_ACTIONS[targetRole], memberId, membership));
     return role === 'member' ? roleActions : [createTitleAction(membership), ...roleActions];
   }
 
@@ -73,11 +85,15 @@ export function useMemberMenu(group: Group, pausedIds: string[] = []): MemberMen
       isAccountActive && {
         label: t('groups.settings.memberActions.message'),
         icon: 'chatbubble-outline',
-        onPress: () => navigation.navigate('Conversation', { channelId: getDirectChannelId(account.id, memberId) }),
+        onPress: () =>
+          navigation.navigate('Conversation', {
+            channelId: getDirectChannelId(account.id, memberId),
+          }),
       },
       canModerate && pausedIds.includes(memberId) && createResumeAction({ groupId, memberId }),
       canModerate && createSanctionAction({ groupId, memberId }),
       canModerate && createSheetAction('remove', memberId),
+      status === 'pending' && createSheetAction('ban', memberId),
     ]);
   }
 
@@ -88,15 +104,23 @@ export function useMemberMenu(group: Group, pausedIds: string[] = []): MemberMen
       date: formatMonthYear(joinedAt),
     });
     showActionSheet({
-      header: <MemberRow memberId={memberId} subtitle={status === 'active' ? joinDateLabel : null} />,
+      header: (
+        <MemberRow memberId={memberId} subtitle={status === 'active' ? joinDateLabel : null} />
+      ),
       actions: listActions(membership),
     });
   }
 
   return {
-    renderButton: (membership) => (
-      <MemberMenuButton memberId={membership.memberId} isBusy={busyMemberIds.includes(membership.memberId)} onPress={() => openMenu(membership)} />
+    renderButton: (membership, isBusy = false) => (
+      <MemberMenuButton
+        memberId={membership.memberId}
+        isBusy={isBusy || busyMemberIds.includes(membership.memberId)}
+        onPress={() => openMenu(membership)}
+      />
     ),
-    titleSheet: <RoleTitleSheet membership={titleTarget} onClose={() => setTitleTarget(undefined)} />,
+    titleSheet: (
+      <RoleTitleSheet membership={titleTarget} onClose={() => setTitleTarget(undefined)} />
+    ),
   };
 }

@@ -26,7 +26,14 @@ export function MemberRow({
     <ListRow
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      trailing={isChecked !== undefined && <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} color={isChecked ? 'primaryText' : 'borderStrong'} />}
+      trailing={
+        isChecked !== undefined && (
+          <Icon
+            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isChecked ? 'primaryText' : 'borderStrong'}
+          />
+        )
+      }
       {...rowProps}
       leading={<MemberAvatar memberId={memberId} />}
       title={

@@ -13,7 +13,15 @@ import { showToast } from '../../utils/toast';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useDialogs } from '../useDialogs';
 
-const MESSAGE_KEYS = { add: 'add', approve: 'approve', decline: 'decline', remove: 'remove', promote: 'role', assignModerator: 'role', demote: 'role' } as const;
+const MESSAGE_KEYS = {
+  add: 'add',
+  approve: 'approve',
+  decline: 'decline',
+  remove: 'remove',
+  promote: 'role',
+  assignModerator: 'role',
+  demote: 'role',
+} as const;
 
 type BulkAction = keyof typeof MESSAGE_KEYS;
 

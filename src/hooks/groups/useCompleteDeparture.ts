@@ -38,7 +38,9 @@ export function useCompleteDeparture({
         await leaveGroup({ groupId, successorId }).unwrap();
         if (visibility === 'hidden') navigation.popToTop();
       }
-      showToast(t(`groups.departure.${departure}.done`, { name, context: getGroupRole(account, groupId) }));
+      showToast(
+        t(`groups.departure.${departure}.done`, { name, context: getGroupRole(account, groupId) }),
+      );
     },
   };
 }

@@ -15,6 +15,11 @@ export function useGroupLeaders(groupId: string): Subscription<GroupMembership[]
   });
   return {
     ...status,
-    value: value && sortBy(unionBy(value.admins, value.moderators, ({ id }) => id), ['role', 'joinedAt']).filter(({ memberId }) => getMember(memberId).status !== 'inactive'),
+    value:
+      value &&
+      sortBy(
+        unionBy(value.admins, value.moderators, ({ id }) => id),
+        ['role', 'joinedAt'],
+      ).filter(({ memberId }) => getMember(memberId).status !== 'inactive'),
   };
 }

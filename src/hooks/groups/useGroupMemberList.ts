@@ -59,13 +59,18 @@ export function useGroupMemberList(
   const memberships = uniqBy(
     sources.flatMap(({ value }) => value ?? []),
     ({ memberId }) => memberId,
-  ).filter((membership) => (!isSearching || ranks.has(membership.memberId)) && (!role || membership.role === role));
+  ).filter(
+    (membership) =>
+      (!isSearching || ranks.has(membership.memberId)) && (!role || membership.role === role),
+  );
   const isPaginated = !isSearching && members.isPaginated;
   const nextSource = isServerSearch ? search : liveLists.find(({ hasMore }) => hasMore);
   const statuses = isSearching ? [...sources, directory] : sources;
 
   return {
-    value: requiredLists.every(({ value }) => value) ? buildMemberListItems(memberships, { ranks, isPaginated }) : undefined,
+    value: requiredLists.every(({ value }) => value)
+      ? buildMemberListItems(memberships, { ranks, isPaginated })
+      : undefined,
     isLoading: statuses.some(({ isLoading }) => isLoading),
     isStale: statuses.some(({ isStale }) => isStale),
     error: statuses.find(({ error }) => error)?.error ?? null,

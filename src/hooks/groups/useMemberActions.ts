@@ -1,4 +1,9 @@
-import { ROLE_ACTIONS, type Group, type GroupAdminAction, type GroupMembership } from '@clubroom/domain';
+import {
+  ROLE_ACTIONS,
+  type Group,
+  type GroupAdminAction,
+  type GroupMembership,
+} from '@clubroom/domain';
 import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +14,7 @@ import { showErrorToast, showToast } from '../../utils/toast';
 import { useMemberLookup } from '../members/useMemberLookup';
 import { useDialogs } from '../useDialogs';
 
-type MemberAction = Exclude<GroupAdminAction, 'add' | 'decline' | 'ban'>;
+type MemberAction = Exclude<GroupAdminAction, 'add' | 'decline'>;
 type FormerRole = Pick<GroupMembership, 'role' | 'title'>;
 
 export const MEMBER_ACTION_ICONS: Record<MemberAction, IconName> = {
@@ -18,15 +23,24 @@ export const MEMBER_ACTION_ICONS: Record<MemberAction, IconName> = {
   assignModerator: 'shield-half-outline',
   demote: 'shield-outline',
   remove: 'person-remove-outline',
+  ban: 'ban-outline',
   unban: 'lock-open-outline',
 };
 
-export interface MemberActions {
+interface MemberActions {
   /** Members whose change is in flight. */
   busyMemberIds: string[];
   /** `formerRole` is given for a change of role, which Undo then restores. */
   runAction: (action: MemberAction, memberId: string, formerRole?: FormerRole) => Promise<void>;
-  createSheetAction: (action: MemberAction, memberId: string, formerRole?: FormerRole) => SheetAction;
+  createSheetAction: (
+    action: MemberAction,
+    memberId: string,
+    formerRole?: FormerRole,
+  ) => SheetAction;
+}
+
+function isDestructive(action: MemberAction): action is 'remove' | 'ban' {
+  return action === 'remove' || action === 'ban';
 }
 
 /** An admin's actions on one member. Each requires confirmation or, if reversible, offers Undo. */
@@ -39,7 +53,7 @@ export function useMemberActions(group: Group): MemberActions {
   const [busyMemberIds, setBusyMemberIds] = useState<string[]>([]);
 
   async function sendAction(
-    action: MemberAction | 'ban',
+    action: MemberAction,
     memberId: string,
     undoAction?: () => Promise<void>,
   ): Promise<void> {
@@ -64,11 +78,14 @@ export function useMemberActions(group: Group): MemberActions {
     }
   }
 
-  function confirmRemoval(memberId: string): Promise<boolean> {
-    const keyPrefix = 'groups.settings.memberActions.removal';
+  function confirmAction(action: 'remove' | 'ban', memberId: string): Promise<boolean> {
+    const keyPrefix = `groups.settings.memberActions.confirmations.${action}` as const;
     return confirm({
-      title: t(`${keyPrefix}.title`, { name: getMember(memberId).displayName, groupName: group.name }),
-      message: t(`${keyPrefix}.${group.visibility === 'public' ? 'publicMessage' : 'message'}`),
+      title: t(`${keyPrefix}.title`, {
+        name: getMember(memberId).displayName,
+        groupName: group.name,
+      }),
+      message: t(`${keyPrefix}.message`, { context: group.visibility }),
       confirmLabel: t(`${keyPrefix}.confirm`),
       isDestructive: true,
     });
@@ -79,9 +96,16 @@ export function useMemberActions(group: Group): MemberActions {
     if (title) await setRoleTitle({ groupId: group.id, memberId, title }).unwrap();
   }
 
-  async function runAction(action: MemberAction, memberId: string, formerRole?: FormerRole): Promise<void> {
-    if (action === 'remove' && !(await confirmRemoval(memberId))) return;
-    const undoAction = action === 'unban' ? () => sendAction('ban', memberId) : formerRole && (() => restoreRole(memberId, formerRole));
+  async function runAction(
+    action: MemberAction,
+    memberId: string,
+    formerRole?: FormerRole,
+  ): Promise<void> {
+    if (isDestructive(action) && !(await confirmAction(action, memberId))) return;
+    const undoAction =
+      action === 'unban'
+        ? () => sendAction('ban', memberId)
+        : formerRole && (() => restoreRole(memberId, formerRole));
     await sendAction(action, memberId, undoAction);
   }
 
@@ -91,7 +115,7 @@ export function useMemberActions(group: Group): MemberActions {
     createSheetAction: (action, memberId, formerRole) => ({
       label: t(`groups.settings.memberActions.labels.${action}`, { context: formerRole?.role }),
       icon: MEMBER_ACTION_ICONS[action],
-      isDestructive: action === 'remove',
+      isDestructive: isDestructive(action),
       requiresConnection: true,
       onPress: () => runAction(action, memberId, formerRole),
     }),

@@ -9,7 +9,8 @@ export const groupRoles = {
   },
   moderator: {
     tag: 'Moderator',
-    description: 'Moderators answer requests and reports, and keep order. They can’t change settings or roles.',
+    description:
+      'Moderators answer requests and reports, and keep order. They can’t change settings or roles.',
     add: 'Add a moderator',
   },
   noCandidatesTitle: 'Nobody to choose yet',
@@ -41,7 +42,8 @@ export const groupAdministration = {
   open: 'Open group',
   appoint: {
     title: 'Appoint an admin',
-    confirmMessage: 'Its other admins stay. The group’s members are told, and this is recorded in the activity log.',
+    confirmMessage:
+      'Its other admins stay. The group’s members are told, and this is recorded in the activity log.',
     confirm: 'Appoint',
     emptyMessage: 'This group has no members besides its admins.',
   },

@@ -57,15 +57,23 @@ export const groupSettings = {
       demote: 'Remove as admin',
       demote_moderator: 'Remove as moderator',
       remove: 'Remove from group',
+      ban: 'Ban from group',
       unban: 'Unban',
     },
-    removal: {
+    confirmations: {
+      remove: {
         title: 'Remove {{name}} from {{groupName}}?',
         message: 'They lose access to the chat at once. What they have written stays.',
-        publicMessage:
+        message_public:
           'What they have written stays. This group is public, so they can join again: to keep them out, ban them instead.',
         confirm: 'Remove',
       },
+      ban: {
+        title: 'Ban {{name}} from {{groupName}}?',
+        message: 'They can’t take part, join or ask to join until an admin unbans them.',
+        confirm: 'Ban',
+      },
+    },
     results: {
       approve: '{{name}} is now a member',
       promote: '{{name}} is now an admin',
@@ -80,7 +88,8 @@ export const groupSettings = {
     action: 'Archive group',
     hint: 'Keeps everything, but nobody can write or join',
     title: 'Archive {{name}}?',
-    message: 'Its posts and chat stay readable, but nobody can write or join, and it leaves Discover. Waiting requests are declined. You can reopen it at any time.',
+    message:
+      'Its posts and chat stay readable, but nobody can write or join, and it leaves Discover. Waiting requests are declined. You can reopen it at any time.',
     confirm: 'Archive',
     done: '{{name}} is archived',
   },

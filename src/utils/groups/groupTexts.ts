@@ -1,12 +1,16 @@
-import type { Group, GroupInvitation, GroupPreview } from '@clubroom/domain';
+import { isGroupArchived, type Group, type GroupInvitation } from '@clubroom/domain';
 import { i18n } from '../../i18n';
 import type { GroupDeparture } from '../../types/GroupDeparture';
 import { formatDate, formatTimeDistance } from '../formatDate';
 
 /** "By request · 24 members". */
-export function formatGroupSummary({ visibility, memberCount }: GroupPreview): string {
+export function formatGroupSummary(
+  group: Pick<Group, 'visibility' | 'memberCount' | 'archivedAt'>,
+): string {
   return i18n.t('groups.summary', {
-    visibility: i18n.t(isGroupArchived(group) ? 'groups.archived' : `groups.visibility.${group.visibility}.label`),
+    visibility: i18n.t(
+      isGroupArchived(group) ? 'groups.archived' : `groups.visibility.${group.visibility}.label`,
+    ),
     count: group.memberCount,
   });
 }

@@ -1,14 +1,38 @@
 import { randomUUID } from 'node:crypto';
-import { DomainError, type AuditAction, type CallableInput, type CallableName, type GroupAdminAction } from '@clubroom/domain';
+import {
+  DomainError,
+  type AuditAction,
+  type CallableInput,
+  type CallableName,
+  type GroupAdminAction,
+} from '@clubroom/domain';
 import { callAs, manageMembersAs } from '../groupHelpers';
-import { ALLOWED, CAN_READ_MESSAGE, canModerate, getMessagePath, isAdmin, isGroupVisible, isMember, isOrganizationAdmin, type Fixture, type MessageAge, type Predicate, type Scenario } from './scenario';
+import {
+  ALLOWED,
+  CAN_READ_MESSAGE,
+  canModerate,
+  getMessagePath,
+  isAdmin,
+  isGroupVisible,
+  isMember,
+  isOrganizationAdmin,
+  type Fixture,
+  type MessageAge,
+  type Predicate,
+  type Scenario,
+} from './scenario';
 
 type Expectation = (scenario: Scenario) => string;
-type CallableOperation = [getExpected: Expectation, run: (fixture: Fixture) => Promise<unknown>, auditAction?: AuditAction];
+type CallableOperation = [
+  getExpected: Expectation,
+  run: (fixture: Fixture) => Promise<unknown>,
+  auditAction?: AuditAction,
+];
 
 export const REPORT_DETAILS = randomUUID();
 
-const expectUnarchived: Expectation = ({ mode }) => (mode === 'archived' ? 'group_archived' : ALLOWED);
+const expectUnarchived: Expectation = ({ mode }) =>
+  mode === 'archived' ? 'group_archived' : ALLOWED;
 
 function expectVisibleGroup(getResult: Expectation = () => ALLOWED): Expectation {
   return (scenario) => (isGroupVisible(scenario) ? getResult(scenario) : 'not_found');
@@ -19,27 +43,43 @@ function expectRole(hasRole: Predicate, getResult: Expectation = () => ALLOWED):
 }
 
 const expectAdmin = (getResult?: Expectation) => expectVisibleGroup(expectRole(isAdmin, getResult));
-const expectModerator = (getResult?: Expectation) => expectVisibleGroup(expectRole(canModerate, getResult));
+const expectModerator = (getResult?: Expectation) =>
+  expectVisibleGroup(expectRole(canModerate, getResult));
 const expectOrganizationAdmin = expectRole(isOrganizationAdmin, expectVisibleGroup());
 const expectAdmission: Expectation = (scenario) =>
-  isMember(scenario) || (scenario.role !== 'banned' && scenario.mode !== 'archived') ? ALLOWED : 'group_invitation_unusable';
+  isMember(scenario) || (scenario.role !== 'banned' && scenario.mode !== 'archived')
+    ? ALLOWED
+    : 'group_invitation_unusable';
 
 /** Completes `input` with the fixture's ids. A contract ignores those that it does not name. */
-function createCall<TName extends CallableName>(name: TName, input: Partial<CallableInput<TName>> = {}) {
+function createCall<TName extends CallableName>(
+  name: TName,
+  input: Partial<CallableInput<TName>> = {},
+) {
   return ({ caller, group, otherMember, postId, invitation }: Fixture) => {
-    const { id: invitationId, secret } = invitation;
+    const { invitationId, secret } = invitation;
     const ids = { groupId: group.id, memberId: otherMember.id, postId, invitationId, secret };
-    return callAs(caller, name, { ...ids, idempotencyKey: randomUUID(), ...input } as CallableInput<TName>);
+    return callAs(caller, name, {
+      ...ids,
+      idempotencyKey: randomUUID(),
+      ...input,
+    } as CallableInput<TName>);
   };
 }
 
-function createMemberCall(action: GroupAdminAction, getTarget = (fixture: Fixture) => fixture.otherMember) {
-  return (fixture: Fixture) => manageMembersAs(fixture.caller, fixture.group, action, getTarget(fixture));
+function createMemberCall(
+  action: GroupAdminAction,
+  getTarget = (fixture: Fixture) => fixture.otherMember,
+) {
+  return (fixture: Fixture) =>
+    manageMembersAs(fixture.caller, fixture.group, action, getTarget(fixture));
 }
 
 function createMessageOperations(age: MessageAge): Record<string, CallableOperation> {
-  const expectReader = (getResult: Expectation = () => ALLOWED): Expectation => (scenario) =>
-    CAN_READ_MESSAGE[age](scenario) ? getResult(scenario) : 'not_found';
+  const expectReader =
+    (getResult: Expectation = () => ALLOWED): Expectation =>
+    (scenario) =>
+      CAN_READ_MESSAGE[age](scenario) ? getResult(scenario) : 'not_found';
   return {
     [`createDownloadUrls for the ${age} message`]: [
       expectReader(),
@@ -51,11 +91,17 @@ function createMessageOperations(age: MessageAge): Record<string, CallableOperat
     ],
     [`reportContent for the ${age} message`]: [
       expectReader(),
-      (fixture) => callAs(fixture.caller, 'reportContent', { documentPath: getMessagePath(fixture, age), reason: 'spam', details: REPORT_DETAILS }),
+      (fixture) =>
+        callAs(fixture.caller, 'reportContent', {
+          documentPath: getMessagePath(fixture, age),
+          reason: 'spam',
+          details: REPORT_DETAILS,
+        }),
     ],
     [`removeContent for the ${age} message`]: [
       expectReader(expectRole(canModerate)),
-      (fixture) => callAs(fixture.caller, 'removeContent', { documentPath: getMessagePath(fixture, age) }),
+      (fixture) =>
+        callAs(fixture.caller, 'removeContent', { documentPath: getMessagePath(fixture, age) }),
       'message_removed',
     ],
   };
@@ -68,7 +114,8 @@ export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
 
   createGroup: [
     expectRole(isOrganizationAdmin),
-    ({ caller, group, subject }) => callAs(caller, 'createGroup', { ...group, adminIds: [subject.id], idempotencyKey: group.id }),
+    ({ caller, group, subject }) =>
+      callAs(caller, 'createGroup', { ...group, adminIds: [subject.id], idempotencyKey: group.id }),
   ],
   listGroups: [
     expectOrganizationAdmin,
@@ -78,36 +125,101 @@ export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
     },
   ],
   listAdminCandidates: [expectOrganizationAdmin, createCall('listAdminCandidates')],
-  appointGroupAdmin: [expectOrganizationAdmin, createCall('appointGroupAdmin'), 'group_admin_appointed'],
+  appointGroupAdmin: [
+    expectOrganizationAdmin,
+    createCall('appointGroupAdmin'),
+    'group_admin_appointed',
+  ],
 
-  updateGroup: [expectAdmin(expectUnarchived), createCall('updateGroup', { description: 'New' }), 'group_description_changed'],
+  updateGroup: [
+    expectAdmin(expectUnarchived),
+    createCall('updateGroup', { description: 'New' }),
+    'group_description_changed',
+  ],
   saveAdmissionSettings: [
     expectAdmin(expectUnarchived),
-    createCall('saveAdmissionSettings', { rules: [], joinQuestions: [], welcomeText: 'Welcome', isEarlierChatHidden: false }),
+    createCall('saveAdmissionSettings', {
+      rules: [],
+      joinQuestions: [],
+      welcomeText: 'Welcome',
+      isEarlierChatHidden: false,
+    }),
     'group_welcome_changed',
   ],
-  setGroupWritePolicy: [expectAdmin(expectUnarchived), createCall('setGroupWritePolicy', { field: 'chatPolicy', policy: 'moderators' }), 'group_chat_restricted'],
-  createGroupInvitation: [expectAdmin(expectUnarchived), createCall('createGroupInvitation', { lifetimeDays: 1, maxUseCount: null }), 'group_invitation_created'],
+  setGroupWritePolicy: [
+    expectAdmin(expectUnarchived),
+    createCall('setGroupWritePolicy', { field: 'chatPolicy', policy: 'moderators' }),
+    'group_chat_restricted',
+  ],
+  createGroupInvitation: [
+    expectAdmin(expectUnarchived),
+    createCall('createGroupInvitation', { lifetimeDays: 1, maxUseCount: null }),
+    'group_invitation_created',
+  ],
   deleteGroup: [expectAdmin(() => 'group_not_empty'), createCall('deleteGroup', { typedName: '' })],
 
   getGroupStatistics: [expectModerator(), createCall('getGroupStatistics')],
-  setPostPinned: [expectModerator(expectUnarchived), createCall('setPostPinned', { isPinned: true }), 'post_pinned'],
-  resolveGroupReport: [expectModerator(() => 'report_resolved'), createCall('resolveGroupReport', { reportId: randomUUID(), shouldRemoveContent: false })],
+  setPostPinned: [
+    expectModerator(expectUnarchived),
+    createCall('setPostPinned', { isPinned: true }),
+    'post_pinned',
+  ],
+  resolveGroupReport: [
+    expectModerator(() => 'report_resolved'),
+    createCall('resolveGroupReport', { reportId: randomUUID(), shouldRemoveContent: false }),
+  ],
   countRecentContent: [expectModerator(), createCall('countRecentContent')],
-  sanctionMember: [expectModerator(), createCall('sanctionMember', { type: 'pause', duration: 'hour', reason: 'Spam', shouldRemoveContent: false }), 'member_paused'],
+  sanctionMember: [
+    expectModerator(),
+    createCall('sanctionMember', {
+      type: 'pause',
+      duration: 'hour',
+      reason: 'Spam',
+      shouldRemoveContent: false,
+    }),
+    'member_paused',
+  ],
   listPausedMembers: [expectModerator(), createCall('listPausedMembers')],
   endGroupPause: [expectModerator(), createCall('endGroupPause'), 'member_pause_ended'],
 
-  'manageGroupMembers decline': [expectModerator(), createMemberCall('decline', ({ applicants }) => applicants[0]), 'request_declined'],
-  'manageGroupMembers approve': [expectModerator(expectUnarchived), createMemberCall('approve', ({ applicants }) => applicants[1]), 'request_approved'],
-  'manageGroupMembers promote': [expectAdmin(), createMemberCall('promote'), 'group_admin_assigned'],
-  setRoleTitle: [expectAdmin(), createCall('setRoleTitle', { title: 'Chair' }), 'group_title_changed'],
-  'manageGroupMembers assignModerator': [expectAdmin(), createMemberCall('assignModerator'), 'group_moderator_assigned'],
-  'manageGroupMembers demote': [expectAdmin(), createMemberCall('demote'), 'group_moderator_removed'],
+  'manageGroupMembers decline': [
+    expectModerator(),
+    createMemberCall('decline', ({ applicants }) => applicants[0]),
+    'request_declined',
+  ],
+  'manageGroupMembers approve': [
+    expectModerator(expectUnarchived),
+    createMemberCall('approve', ({ applicants }) => applicants[1]),
+    'request_approved',
+  ],
+  'manageGroupMembers promote': [
+    expectAdmin(),
+    createMemberCall('promote'),
+    'group_admin_assigned',
+  ],
+  setRoleTitle: [
+    expectAdmin(),
+    createCall('setRoleTitle', { title: 'Chair' }),
+    'group_title_changed',
+  ],
+  'manageGroupMembers assignModerator': [
+    expectAdmin(),
+    createMemberCall('assignModerator'),
+    'group_moderator_assigned',
+  ],
+  'manageGroupMembers demote': [
+    expectAdmin(),
+    createMemberCall('demote'),
+    'group_moderator_removed',
+  ],
   'manageGroupMembers remove': [expectModerator(), createMemberCall('remove'), 'member_removed'],
   'manageGroupMembers ban': [expectModerator(), createMemberCall('ban'), 'member_banned'],
   'manageGroupMembers unban': [expectModerator(), createMemberCall('unban'), 'member_unbanned'],
-  'manageGroupMembers add': [expectAdmin(expectUnarchived), createMemberCall('add'), 'member_added'],
+  'manageGroupMembers add': [
+    expectAdmin(expectUnarchived),
+    createMemberCall('add'),
+    'member_added',
+  ],
 
   previewGroupInvitation: [
     expectAdmission,
@@ -117,7 +229,9 @@ export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
     },
   ],
   joinGroup: [
-    expectVisibleGroup((scenario) => (scenario.role === 'banned' ? 'banned_from_group' : expectUnarchived(scenario))),
+    expectVisibleGroup((scenario) =>
+      scenario.role === 'banned' ? 'banned_from_group' : expectUnarchived(scenario),
+    ),
     createCall('joinGroup'),
   ],
   withdrawGroupRequest: [expectVisibleGroup(expectUnarchived), createCall('withdrawGroupRequest')],
@@ -125,10 +239,19 @@ export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
     expectAdmission,
     async (fixture) => {
       await createCall('acceptGroupInvitation')(fixture);
-      if (!fixture.subject.groupIds.includes(fixture.group.id)) await createCall('leaveGroup')(fixture);
+      if (!fixture.subject.groupIds.includes(fixture.group.id))
+        await createCall('leaveGroup')(fixture);
     },
   ],
-  revokeGroupInvitation: [expectAdmin(), createCall('revokeGroupInvitation'), 'group_invitation_revoked'],
-  setGroupArchived: [expectAdmin(), createCall('setGroupArchived', { isArchived: true }), 'group_archived'],
+  revokeGroupInvitation: [
+    expectAdmin(),
+    createCall('revokeGroupInvitation'),
+    'group_invitation_revoked',
+  ],
+  setGroupArchived: [
+    expectAdmin(),
+    createCall('setGroupArchived', { isArchived: true }),
+    'group_archived',
+  ],
   leaveGroup: [expectVisibleGroup(), createCall('leaveGroup')],
 };

@@ -1,13 +1,38 @@
 import { randomUUID } from 'node:crypto';
 import { collections, EVERYONE_MENTION_ID } from '@clubroom/domain';
-import { collection, doc, getDocFromServer, getDocsFromServer, query, serverTimestamp, setDoc, where, type Firestore } from 'firebase/firestore';
-import { CAN_READ_MESSAGE, canModerate, getMessagePath, hasWholeHistory, HISTORY_START_MS, isAdmin, isGroupVisible, isMember, type Fixture, type MessageAge, type Predicate } from './scenario';
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+  type Firestore,
+} from 'firebase/firestore';
+import {
+  CAN_READ_MESSAGE,
+  canModerate,
+  getMessagePath,
+  hasWholeHistory,
+  HISTORY_START_MS,
+  isAdmin,
+  isGroupVisible,
+  isMember,
+  type Fixture,
+  type MessageAge,
+  type Predicate,
+} from './scenario';
 
 type RuleOperation = [isAllowed: Predicate, run: (fixture: Fixture) => Promise<unknown>];
 
-const canReadPosts: Predicate = (scenario) => scenario.visibility === 'public' || isMember(scenario);
-const canRespond: Predicate = (scenario) => isMember(scenario) && scenario.role !== 'pausedMember' && scenario.mode !== 'archived';
-const canPublish: Predicate = (scenario) => canRespond(scenario) && (scenario.mode !== 'restricted' || canModerate(scenario));
+const canReadPosts: Predicate = (scenario) =>
+  scenario.visibility === 'public' || isMember(scenario);
+const canRespond: Predicate = (scenario) =>
+  isMember(scenario) && scenario.role !== 'pausedMember' && scenario.mode !== 'archived';
+const canPublish: Predicate = (scenario) =>
+  canRespond(scenario) && (scenario.mode !== 'restricted' || canModerate(scenario));
 const isNeverAllowed = () => false;
 
 function readDocument(getPath: (fixture: Fixture) => string) {
@@ -41,12 +66,20 @@ function mergeFields(getPath: (fixture: Fixture) => string, fields: object) {
 }
 
 function sendMessage({ firestore, group, subject }: Fixture, fields: object = {}) {
-  return createContent(firestore, collections.messages.getPath(group.id), { channelId: group.id, senderId: subject.id, replyToId: null, ...fields });
+  return createContent(firestore, collections.messages.getPath(group.id), {
+    channelId: group.id,
+    senderId: subject.id,
+    replyToId: null,
+    ...fields,
+  });
 }
 
 function createMessageOperations(age: MessageAge): Record<string, RuleOperation> {
   return {
-    [`read the ${age} message`]: [CAN_READ_MESSAGE[age], readDocument((fixture) => getMessagePath(fixture, age))],
+    [`read the ${age} message`]: [
+      CAN_READ_MESSAGE[age],
+      readDocument((fixture) => getMessagePath(fixture, age)),
+    ],
     [`list the reactions to the ${age} message`]: [
       CAN_READ_MESSAGE[age],
       ({ firestore, group, messageIds }) => {
@@ -63,16 +96,31 @@ export const RULE_OPERATIONS: Record<string, RuleOperation> = {
   'read the welcome': [isMember, readDocument(({ group }) => `groupWelcomes/${group.id}`)],
   'read the channel': [isMember, readDocument(({ group }) => `channels/${group.id}`)],
   'list posts': [canReadPosts, listByGroup('posts')],
-  'list admins': [isGroupVisible, listByGroup('groupMemberships', { status: 'active', role: 'admin' })],
-  'list moderators': [isGroupVisible, listByGroup('groupMemberships', { status: 'active', role: 'moderator' })],
-  'list ordinary members': [canReadPosts, listByGroup('groupMemberships', { status: 'active', role: 'member' })],
+  'list admins': [
+    isGroupVisible,
+    listByGroup('groupMemberships', { status: 'active', role: 'admin' }),
+  ],
+  'list moderators': [
+    isGroupVisible,
+    listByGroup('groupMemberships', { status: 'active', role: 'moderator' }),
+  ],
+  'list ordinary members': [
+    canReadPosts,
+    listByGroup('groupMemberships', { status: 'active', role: 'member' }),
+  ],
   'list all members': [canReadPosts, listByGroup('groupMemberships', { status: 'active' })],
   'list requests': [canModerate, listByGroup('groupMemberships', { status: 'pending' })],
   'list bans': [canModerate, listByGroup('groupMemberships', { status: 'banned' })],
   'list activity': [canModerate, listByGroup('auditEntries')],
   'list invitations': [isAdmin, listByGroup('groupInvitations')],
-  'list the reports on another member': [canModerate, (fixture) => listByGroup('groupReports', { authorId: fixture.otherMember.id })(fixture)],
-  'list the reports on oneself': [isNeverAllowed, (fixture) => listByGroup('groupReports', { authorId: fixture.subject.id })(fixture)],
+  'list the reports on another member': [
+    canModerate,
+    (fixture) => listByGroup('groupReports', { authorId: fixture.otherMember.id })(fixture),
+  ],
+  'list the reports on oneself': [
+    isNeverAllowed,
+    (fixture) => listByGroup('groupReports', { authorId: fixture.subject.id })(fixture),
+  ],
   'look up the own membership': [
     isGroupVisible,
     (fixture) => {
@@ -105,9 +153,16 @@ export const RULE_OPERATIONS: Record<string, RuleOperation> = {
   'react to a message': [
     canRespond,
     ({ firestore, group, subject, messageIds: { later: messageId } }) =>
-      setDoc(doc(firestore, collections.reactions.getDocumentPath(group.id, messageId, subject.id)), { messageId, memberId: subject.id, emoji: '👍' }),
+      setDoc(
+        doc(firestore, collections.reactions.getDocumentPath(group.id, messageId, subject.id)),
+        { messageId, memberId: subject.id, emoji: '👍' },
+      ),
   ],
-  'comment on a post': [canRespond, ({ firestore, subject, postId }) => createContent(firestore, 'comments', { postId, authorId: subject.id })],
+  'comment on a post': [
+    canRespond,
+    ({ firestore, subject, postId }) =>
+      createContent(firestore, 'comments', { postId, authorId: subject.id }),
+  ],
   'publish a post': [
     canPublish,
     ({ firestore, group, subject }) =>

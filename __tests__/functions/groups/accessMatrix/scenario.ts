@@ -4,10 +4,15 @@ import type { Firestore } from 'firebase/firestore';
 import { storeFeedContent } from '../../../../dev/seed/storeFeedContent';
 import { buildAttachment, buildMediaUrl } from '../../../builders/attachment';
 import { buildPost } from '../../../builders/post';
-import { adminFirestore, createTestGroup, createTestMember, type TestMember } from '../../../support/admin';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMember,
+  type TestMember,
+} from '../../../support/admin';
 import { storeMessage } from '../../../support/chats';
 import { createTestClient } from '../../../support/client';
-import { callAs, createInvitationAs, createMembers } from '../groupHelpers';
+import { callAs, createInvitation, createMembers } from '../groupHelpers';
 
 export const ROLES = [
   'signedOut',
@@ -50,12 +55,15 @@ export interface Fixture {
   postId: string;
   /** Messages with a photo, from before and after `HISTORY_START_MS`. */
   messageIds: Record<MessageAge, string>;
-  invitation: { id: string; secret: string };
+  invitation: { invitationId: string; secret: string };
 }
 
 export type Predicate = (scenario: Scenario) => boolean;
 
-const matchRoles = (...roles: Scenario['role'][]): Predicate => ({ role }) => roles.includes(role);
+const matchRoles =
+  (...roles: Scenario['role'][]): Predicate =>
+  ({ role }) =>
+    roles.includes(role);
 const isCutOff = matchRoles('cutOffMember', 'cutOffAdmin');
 const isOrdinaryMember = matchRoles('member', 'pausedMember', 'cutOffMember');
 
@@ -63,9 +71,11 @@ export const isDeniedByState = matchRoles('signedOut', 'suspended', 'revokedSess
 export const isOrganizationAdmin = matchRoles('organizationAdmin');
 export const isAdmin = matchRoles('groupAdmin', 'cutOffAdmin');
 export const canModerate = matchRoles('groupAdmin', 'cutOffAdmin', 'moderator');
-export const isMember: Predicate = (scenario) => isOrdinaryMember(scenario) || canModerate(scenario);
+export const isMember: Predicate = (scenario) =>
+  isOrdinaryMember(scenario) || canModerate(scenario);
 export const hasWholeHistory: Predicate = (scenario) => isMember(scenario) && !isCutOff(scenario);
-export const isGroupVisible: Predicate = (scenario) => scenario.visibility !== 'hidden' || isMember(scenario);
+export const isGroupVisible: Predicate = (scenario) =>
+  scenario.visibility !== 'hidden' || isMember(scenario);
 export const CAN_READ_MESSAGE = { earlier: hasWholeHistory, later: isMember };
 
 export function getMessagePath({ group, messageIds }: Fixture, age: MessageAge) {
@@ -110,8 +120,9 @@ export async function createFixture(scenario: Scenario): Promise<Fixture> {
       }),
     ),
   );
-  const invitation = await createInvitationAs(otherAdmin, group);
-  if (mode === 'archived') await callAs(otherAdmin, 'setGroupArchived', { groupId: group.id, isArchived: true });
+  const invitation = await createInvitation(otherAdmin, group);
+  if (mode === 'archived')
+    await callAs(otherAdmin, 'setGroupArchived', { groupId: group.id, isArchived: true });
   const caller = role === 'signedOut' ? null : subject;
   const { firestore } = await createTestClient(caller ?? undefined);
   if (role === 'revokedSession')

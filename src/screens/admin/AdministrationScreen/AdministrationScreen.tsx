@@ -92,6 +92,13 @@ export function AdministrationScreen(): ReactElement {
         </CardSection>
         <CardSection title={t('admin.sections.organization')} isPadded={false}>
           <ListRow
+            icon="people-circle-outline"
+            title={t('groups.administration.title')}
+            subtitle={t('groups.administration.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('OrganizationGroups')}
+          />
+          <ListRow
             icon="id-card-outline"
             title={t('profiles.fields.title')}
             subtitle={t('profiles.fields.hint')}

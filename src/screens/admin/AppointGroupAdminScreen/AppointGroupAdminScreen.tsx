@@ -7,13 +7,17 @@ import { Screen } from '../../../components/common/Screen';
 import { MemberPicker } from '../../../components/members/MemberPicker';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { toAsyncResult } from '../../../hooks/toAsyncResult';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import type { ScreenProps } from '../../../types/navigation';
 import { showErrorToast, showToast } from '../../../utils/toast';
 
-export function AppointGroupAdminScreen({ route, navigation }: ScreenProps<{ groupId: string; groupName: string }>): ReactElement {
+export function AppointGroupAdminScreen({
+  route,
+}: ScreenProps<{ groupId: string; groupName: string }>): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
+  const navigation = useAppNavigation();
   const getMember = useMemberLookup();
   const { groupId, groupName } = route.params;
   const candidates = toAsyncResult(groupsApi.useListAdminCandidatesQuery({ groupId }));
@@ -33,12 +37,27 @@ export function AppointGroupAdminScreen({ route, navigation }: ScreenProps<{ gro
   }
 
   return (
-    <Screen title={t('groups.administration.appoint.title')} subtitle={groupName} background="surface">
+    <Screen
+      title={t('groups.administration.appoint.title')}
+      subtitle={groupName}
+      background="surface"
+    >
       <AsyncContent
         result={{ ...candidates, isStale: candidates.isStale || isLoading }}
-        empty={<EmptyState icon="people-outline" title={t('groups.roles.noCandidatesTitle')} message={t('groups.administration.appoint.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon="people-outline"
+            title={t('groups.roles.noCandidatesTitle')}
+            message={t('groups.administration.appoint.emptyMessage')}
+          />
+        }
       >
-        {(memberIds) => <MemberPicker memberIds={memberIds} onSelect={(memberId) => void appointAdmin(memberId).catch(showErrorToast)} />}
+        {(memberIds) => (
+          <MemberPicker
+            memberIds={memberIds}
+            onSelect={(memberId) => void appointAdmin(memberId).catch(showErrorToast)}
+          />
+        )}
       </AsyncContent>
     </Screen>
   );

@@ -33,7 +33,11 @@ export function OrganizationGroupRow({ group }: { group: GroupListEntry }): Reac
           requiresConnection: true,
           onPress: () => navigation.navigate('AppointGroupAdmin', { groupId, groupName: name }),
         },
-        { label: t('groups.administration.open'), icon: 'people-outline', onPress: () => navigation.navigate('Group', { groupId }) },
+        {
+          label: t('groups.administration.open'),
+          icon: 'people-outline',
+          onPress: () => navigation.navigate('Group', { groupId }),
+        },
       ],
     });
   }
@@ -44,12 +48,24 @@ export function OrganizationGroupRow({ group }: { group: GroupListEntry }): Reac
       title={name}
       subtitle={
         <>
-          <AppText variant="small" color={adminNames.length > 0 ? 'text' : 'danger'} numberOfLines={2}>
-            {adminNames.length > 0 ? t('groups.administration.admins', { names: formatNameList(adminNames) }) : t('groups.administration.noActiveAdmin')}
+          <AppText
+            variant="small"
+            color={adminNames.length > 0 ? 'text' : 'danger'}
+            numberOfLines={2}
+          >
+            {adminNames.length > 0
+              ? t('groups.administration.admins', { names: formatNameList(adminNames) })
+              : t('groups.administration.noActiveAdmin')}
           </AppText>
-          <AppText variant="small" color="textSecondary">{formatGroupSummary(group)}</AppText>
           <AppText variant="small" color="textSecondary">
-            {lastActivityAt === null ? t('groups.administration.noActivity') : t('groups.administration.lastActivity', { date: formatDaySeparator(lastActivityAt, nowMs) })}
+            {formatGroupSummary(group)}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {lastActivityAt === null
+              ? t('groups.administration.noActivity')
+              : t('groups.administration.lastActivity', {
+                  date: formatDaySeparator(lastActivityAt, nowMs),
+                })}
           </AppText>
         </>
       }

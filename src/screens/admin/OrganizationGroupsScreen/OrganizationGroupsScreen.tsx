@@ -1,4 +1,9 @@
-import { createSearchIndex, isGroupArchived, normalizeSearchText, type GroupListEntry } from '@clubroom/domain';
+import {
+  createSearchIndex,
+  isGroupArchived,
+  normalizeSearchText,
+  type GroupListEntry,
+} from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,20 +24,29 @@ export function OrganizationGroupsScreen(): ReactElement {
   const listProps = useSearchListProps<GroupListEntry>(query);
   const groups = toAsyncResult(groupsApi.useListGroupsQuery({}));
   const searchIndex = useMemo(() => {
-    const sortedGroups = sortBy(groups.value ?? [], [isGroupArchived, ({ name }) => normalizeSearchText(name)]);
+    const sortedGroups = sortBy(groups.value ?? [], [
+      isGroupArchived,
+      ({ name }) => normalizeSearchText(name),
+    ]);
     return createSearchIndex(sortedGroups, ({ name }) => name);
   }, [groups.value]);
   const isSearching = query.trim() !== '';
 
   return (
-    <Screen title={t('groups.administration.title')} subtitle={groups.value && t('groups.administration.count', { count: groups.value.length })} background="surface">
+    <Screen
+      title={t('groups.administration.title')}
+      subtitle={groups.value && t('groups.administration.count', { count: groups.value.length })}
+      background="surface"
+    >
       <SearchField label={t('groups.list.search')} value={query} onChangeText={setQuery} />
       <AsyncContent
         result={{ ...groups, value: searchIndex.search(query) }}
         empty={
           <EmptyState
             icon={isSearching ? 'search' : 'people-outline'}
-            title={t(isSearching ? 'groups.list.empty.search.title' : 'groups.administration.emptyTitle')}
+            title={t(
+              isSearching ? 'groups.list.empty.search.title' : 'groups.administration.emptyTitle',
+            )}
             message={t(`groups.administration.${isSearching ? 'hiddenGroups' : 'emptyMessage'}`)}
           />
         }
@@ -43,7 +57,13 @@ export function OrganizationGroupsScreen(): ReactElement {
             data={data}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <OrganizationGroupRow group={item} />}
-            ListFooterComponent={<ListRow icon="eye-off-outline" title={null} subtitle={t('groups.administration.hiddenGroups')} />}
+            ListFooterComponent={
+              <ListRow
+                icon="eye-off-outline"
+                title={null}
+                subtitle={t('groups.administration.hiddenGroups')}
+              />
+            }
           />
         )}
       </AsyncContent>

@@ -17,15 +17,17 @@ function RolePicker({ group, targetRole }: { group: Group; targetRole: LeaderRol
       targetRole={targetRole}
       hint={t(`groups.roles.${targetRole}.description`)}
       disabled={busyMemberIds.length > 0}
-      onSelect={async ({ memberId, role }) => {
-        await runAction(ROLE_ACTIONS[targetRole], memberId, role);
+      onSelect={async (membership) => {
+        await runAction(ROLE_ACTIONS[targetRole], membership.memberId, membership);
         if (navigation.isFocused()) navigation.goBack();
       }}
     />
   );
 }
 
-export function AssignGroupRoleScreen({ route }: ScreenProps<{ groupId: string; role: LeaderRole }>): ReactElement {
+export function AssignGroupRoleScreen({
+  route,
+}: ScreenProps<{ groupId: string; role: LeaderRole }>): ReactElement {
   const { t } = useTranslation();
   const { groupId, role } = route.params;
   return (

@@ -26,11 +26,20 @@ function LeaderSections({ group }: { group: Group }): ReactElement {
         {(memberships) => (
           <FormScrollView>
             {LEADER_ROLES.map((role) => (
-              <CardSection key={role} title={t(`groups.members.sections.${role}s`)} isPadded={false}>
+              <CardSection
+                key={role}
+                title={t(`groups.members.sections.${role}s`)}
+                isPadded={false}
+              >
                 {memberships
                   .filter((membership) => membership.role === role)
                   .map((membership) => (
-                    <GroupMemberRow key={membership.id} membership={membership} tags={null} action={menu.renderButton(membership)} />
+                    <GroupMemberRow
+                      key={membership.id}
+                      membership={membership}
+                      tags={null}
+                      action={menu.renderButton(membership)}
+                    />
                   ))}
                 <NavigationRow
                   leading={<RowIcon name="person-add" />}
@@ -45,7 +54,9 @@ function LeaderSections({ group }: { group: Group }): ReactElement {
                 leading={<RowIcon name="swap-horizontal" />}
                 title={t('groups.departure.handOver')}
                 subtitle={t('groups.departure.handOverHint')}
-                onPress={() => navigation.navigate('GroupSuccessor', { groupId, departure: 'stepDown' })}
+                onPress={() =>
+                  navigation.navigate('GroupSuccessor', { groupId, departure: 'stepDown' })
+                }
               />
             </Card>
           </FormScrollView>
@@ -59,7 +70,11 @@ function LeaderSections({ group }: { group: Group }): ReactElement {
 export function GroupLeadersScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   return (
-    <GroupAdminScreen groupId={route.params.groupId} title={t('groups.roles.title')} background="background">
+    <GroupAdminScreen
+      groupId={route.params.groupId}
+      title={t('groups.roles.title')}
+      background="background"
+    >
       {(group) => <LeaderSections group={group} />}
     </GroupAdminScreen>
   );

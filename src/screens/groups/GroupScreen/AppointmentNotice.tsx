@@ -14,6 +14,10 @@ export function AppointmentNotice({ group }: { group: Group }): ReactElement | n
   const names = listRecentlyAppointedIds(group, useNow()).map((id) => getMember(id).displayName);
   if (names.length === 0) return null;
   return (
-    <Notice icon="shield-checkmark-outline" message={t('groups.roles.appointed', { names: formatNameList(names), count: names.length })} style={styles.notice} />
+    <Notice
+      icon="shield-checkmark-outline"
+      message={t('groups.roles.appointed', { names: formatNameList(names), count: names.length })}
+      style={styles.notice}
+    />
   );
 }

@@ -22,6 +22,7 @@ import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { AboutTab } from './AboutTab';
+import { AppointmentNotice } from './AppointmentNotice';
 import { FileFilterBar, FilesTab, type FileFilter } from './FilesTab';
 import { GroupSummary } from './GroupSummary';
 import { NewMemberWelcome } from './GroupWelcome';
@@ -67,6 +68,7 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
         />
       )}
       <WriteRestrictionNotice restriction={restriction} style={styles.notice} />
+      <AppointmentNotice group={group} />
       {isWidened && group.visibility !== 'hidden' && (
         <Notice
           icon="eye-outline"

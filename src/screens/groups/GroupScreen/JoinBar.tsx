@@ -60,7 +60,12 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
         />
       )}
       {option.type === 'archived' && (
-        <Notice role="status" icon="archive-outline" tint="neutral" message={t('groups.join.archived')} />
+        <Notice
+          role="status"
+          icon="archive-outline"
+          tint="neutral"
+          message={t('groups.join.archived')}
+        />
       )}
       {option.type === 'banned' && (
         <Notice

@@ -20,11 +20,13 @@ export function ArchiveCard({ group }: { group: Group }): ReactElement {
   const action = isArchived ? 'unarchive' : 'archive';
 
   async function toggleArchived(): Promise<void> {
-    const isConfirmed = isArchived || (await confirm({
-      title: t('groups.settings.archive.title', { name }),
-      message: t('groups.settings.archive.message'),
-      confirmLabel: t('groups.settings.archive.confirm'),
-    }));
+    const isConfirmed =
+      isArchived ||
+      (await confirm({
+        title: t('groups.settings.archive.title', { name }),
+        message: t('groups.settings.archive.message'),
+        confirmLabel: t('groups.settings.archive.confirm'),
+      }));
     if (!isConfirmed) return;
     await setArchived({ groupId, isArchived: !isArchived }).unwrap();
     showToast(t(`groups.settings.${action}.done`, { name }));

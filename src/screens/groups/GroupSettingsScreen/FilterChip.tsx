@@ -15,10 +15,16 @@ interface FilterChipProps<TOption> {
   onChange: (value: TOption | undefined) => void;
 }
 
-export function FilterChip<TOption extends FilterOption>({ label, options, value, onChange }: FilterChipProps<TOption>): ReactElement {
+export function FilterChip<TOption extends FilterOption>({
+  label,
+  options,
+  value,
+  onChange,
+}: FilterChipProps<TOption>): ReactElement {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
-  const getLabel = (option?: FilterOption): string => t(`groups.members.filter.options.${option ?? 'all'}`);
+  const getLabel = (option?: FilterOption): string =>
+    t(`groups.members.filter.options.${option ?? 'all'}`);
   return (
     <Chip
       label={value ? getLabel(value) : label}

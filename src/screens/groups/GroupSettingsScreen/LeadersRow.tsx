@@ -6,6 +6,7 @@ import { useGroupLeaders } from '../../../hooks/groups/useGroupLeaders';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatLeaderName } from '../../../utils/groups/groupTexts';
+import { getShortName } from '../../../utils/members/getShortName';
 
 export function LeadersRow({ groupId }: { groupId: string }): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +19,11 @@ export function LeadersRow({ groupId }: { groupId: string }): ReactElement {
       title={t('groups.roles.title')}
       subtitle={
         <AppText variant="small" color="textSecondary" numberOfLines={2}>
-          {leaders.map(({ memberId, title }) => formatLeaderName(getMember(memberId).displayName, title)).join(', ')}
+          {leaders
+            .map(({ memberId, title }) =>
+              formatLeaderName(getShortName(getMember(memberId)), title),
+            )
+            .join(', ')}
         </AppText>
       }
       onPress={() => navigation.navigate('GroupLeaders', { groupId })}

@@ -22,7 +22,11 @@ interface MemberSelectionBarProps {
   onClose: () => void;
 }
 
-export function MemberSelectionBar({ group, memberIds, onClose }: MemberSelectionBarProps): ReactElement {
+export function MemberSelectionBar({
+  group,
+  memberIds,
+  onClose,
+}: MemberSelectionBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { confirm, showActionSheet } = useDialogs();
@@ -31,7 +35,12 @@ export function MemberSelectionBar({ group, memberIds, onClose }: MemberSelectio
   const { progressText, runBulkAction } = useBulkMemberAction(group.id);
   const count = memberIds.length;
   const countText = t('groups.members.selection.count', { count });
-  const buttonProps = { isCompact: true, requiresConnection: true, disabled: count === 0 || progressText !== null, style: styles.button };
+  const buttonProps = {
+    isCompact: true,
+    requiresConnection: true,
+    disabled: count === 0 || progressText !== null,
+    style: styles.button,
+  };
 
   function chooseRole(): void {
     showActionSheet({
@@ -67,8 +76,20 @@ export function MemberSelectionBar({ group, memberIds, onClose }: MemberSelectio
           </AppText>
         </View>
         <View style={[styles.buttons, styles.button, styles.shrinkable]}>
-          {isAdmin && <Button {...buttonProps} label={t('groups.members.selection.changeRole')} variant="secondary" onPress={chooseRole} />}
-          <Button {...buttonProps} label={t('groups.members.selection.remove')} variant="dangerText" onPress={removeMembers} />
+          {isAdmin && (
+            <Button
+              {...buttonProps}
+              label={t('groups.members.selection.changeRole')}
+              variant="secondary"
+              onPress={chooseRole}
+            />
+          )}
+          <Button
+            {...buttonProps}
+            label={t('groups.members.selection.remove')}
+            variant="dangerText"
+            onPress={removeMembers}
+          />
         </View>
       </View>
     </ActionBar>

@@ -1,4 +1,11 @@
-import { canModerateRole, isGroupAdmin, isGroupArchived, LEADER_ROLES, type Group, type GroupMembership } from '@clubroom/domain';
+import {
+  canModerateRole,
+  isGroupAdmin,
+  isGroupArchived,
+  LEADER_ROLES,
+  type Group,
+  type GroupMembership,
+} from '@clubroom/domain';
 import { xor } from 'es-toolkit/array/xor';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +34,10 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
   const account = useAccount();
   const groupId = group.id;
   const pauses = usePausedMembers(groupId);
-  const pausedIds = useMemo(() => pauses.value?.map(({ memberId }) => memberId) ?? [], [pauses.value]);
+  const pausedIds = useMemo(
+    () => pauses.value?.map(({ memberId }) => memberId) ?? [],
+    [pauses.value],
+  );
   const menu = useMemberMenu(group, pausedIds);
   const { criteria, setCriteria, listFilter } = useMemberFilter(pausedIds);
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
@@ -39,12 +49,15 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
       const pause = status === 'active' && pauses.value?.find((item) => item.memberId === memberId);
       return {
         action: menu.renderButton(membership),
-        ...(pause && { subtitle: t('groups.members.pausedUntil', { date: formatDateTime(pause.endsAt) }) }),
+        ...(pause && {
+          subtitle: t('groups.members.pausedUntil', { date: formatDateTime(pause.endsAt) }),
+        }),
       };
     }
     return {
       isChecked: selectedIds.includes(memberId),
-      disabled: memberId === account.id || status !== 'active' || !canModerateRole(account, groupId, role),
+      disabled:
+        memberId === account.id || status !== 'active' || !canModerateRole(account, groupId, role),
       onPress: () => setSelectedIds(xor(selectedIds, [memberId])),
     };
   }
@@ -56,10 +69,26 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
         filter={listFilter}
         toolbar={
           <View style={styles.toolbar}>
-            <FilterChip label={t('groups.members.filter.role')} options={[...LEADER_ROLES, 'member']} value={criteria.role} onChange={(role) => setCriteria({ ...criteria, role })} />
-            <FilterChip label={t('groups.members.filter.state')} options={MEMBER_STATES} value={criteria.state} onChange={(state) => setCriteria({ ...criteria, state })} />
+            <FilterChip
+              label={t('groups.members.filter.role')}
+              options={[...LEADER_ROLES, 'member']}
+              value={criteria.role}
+              onChange={(role) => setCriteria({ ...criteria, role })}
+            />
+            <FilterChip
+              label={t('groups.members.filter.state')}
+              options={MEMBER_STATES}
+              value={criteria.state}
+              onChange={(state) => setCriteria({ ...criteria, state })}
+            />
             {selectedIds === null && (
-              <Button label={t('groups.members.selection.start')} variant="text" isCompact onPress={() => setSelectedIds([])} style={styles.selectButton} />
+              <Button
+                label={t('groups.members.selection.start')}
+                variant="text"
+                isCompact
+                onPress={() => setSelectedIds([])}
+                style={styles.selectButton}
+              />
             )}
           </View>
         }
@@ -77,15 +106,28 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
           criteria.state === 'paused' && pauses.value === undefined ? (
             <AsyncContent result={pauses}>{() => null}</AsyncContent>
           ) : (
-          <EmptyState
-            icon="people-outline"
-            title={t('groups.members.filter.emptyTitle', { context: criteria.role ? undefined : criteria.state })}
-            action={{ label: t('groups.members.filter.clear'), variant: 'secondary', onPress: () => setCriteria({}) }}
-          />)
+            <EmptyState
+              icon="people-outline"
+              title={t('groups.members.filter.emptyTitle', {
+                context: criteria.role ? undefined : criteria.state,
+              })}
+              action={{
+                label: t('groups.members.filter.clear'),
+                variant: 'secondary',
+                onPress: () => setCriteria({}),
+              }}
+            />
+          )
         }
         getRowProps={getRowProps}
       />
-      {selectedIds && <MemberSelectionBar group={group} memberIds={selectedIds} onClose={() => setSelectedIds(null)} />}
+      {selectedIds && (
+        <MemberSelectionBar
+          group={group}
+          memberIds={selectedIds}
+          onClose={() => setSelectedIds(null)}
+        />
+      )}
       {menu.titleSheet}
     </>
   );

@@ -1,4 +1,4 @@
-import { isGroupAdmin, type Group } from '@clubroom/domain';
+import { isGroupAdmin, isGroupArchived, type Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardSection } from '../../../components/common/CardSection';
@@ -7,6 +7,8 @@ import { NavigationRow } from '../../../components/common/NavigationRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { AdmissionSettingsRow, InvitationsRow } from './AdmissionRows';
+import { ArchiveCard } from './ArchiveCard';
+import { LeadersRow } from './LeadersRow';
 import { PendingTasksCard } from './PendingTasksCard';
 import { StatisticsCard } from './StatisticsCard';
 
@@ -19,7 +21,7 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
     <FormScrollView>
       <PendingTasksCard groupId={groupId} />
       <StatisticsCard group={group} />
-      {isAdmin && (
+      {isAdmin && !isGroupArchived(group) && (
         <CardSection title={t('groups.overview.settings')} isPadded={false}>
           <NavigationRow
             icon="image-outline"
@@ -37,9 +39,11 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
             })}
             onPress={() => navigation.navigate('GroupWritePolicy', { groupId })}
           />
+          <LeadersRow groupId={groupId} />
           <InvitationsRow groupId={groupId} />
         </CardSection>
       )}
+      {isAdmin && <ArchiveCard group={group} />}
     </FormScrollView>
   );
 }

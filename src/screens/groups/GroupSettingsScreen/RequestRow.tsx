@@ -17,7 +17,6 @@ import { useNow } from '../../../hooks/useNow';
 import { formatTimeDistance } from '../../../utils/formatDate';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
-import { MemberMenuButton } from './MemberMenuButton';
 import { useStyles } from './styles';
 
 /** The profile fields that every member can see, and the join date. */
@@ -48,14 +47,14 @@ interface RequestRowProps {
   request: GroupMembership;
   isBusy: boolean;
   onDecide: (decision: JoinRequestDecision) => unknown;
-  onOpenMenu: () => void;
+  renderMenuButton: (request: GroupMembership, isBusy: boolean) => ReactElement;
 }
 
 export function RequestRow({
   request,
   isBusy,
   onDecide,
-  onOpenMenu,
+  renderMenuButton,
 }: RequestRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -69,7 +68,7 @@ export function RequestRow({
       <GroupMemberRow
         membership={request}
         subtitle={<ApplicantDetails memberId={memberId} />}
-        action={<MemberMenuButton memberId={memberId} isBusy={isBusy} onPress={onOpenMenu} />}
+        action={renderMenuButton(request, isBusy)}
       />
       <View style={styles.requestBody}>
         {answers.map(({ question, answer }, index) => (

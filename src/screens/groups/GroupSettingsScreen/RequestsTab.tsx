@@ -3,18 +3,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { MembershipFlatList } from '../../../components/groups/MembershipFlatList';
+import { useMemberMenu } from '../../../components/groups/useMemberMenu';
 import { useMemberActions } from '../../../hooks/groups/useMemberActions';
 import { useMemberships } from '../../../hooks/groups/useMemberships';
 import { BulkRequestActions } from './BulkRequestActions';
 import { DeclineSheet } from './DeclineSheet';
 import { RequestRow } from './RequestRow';
-import { useMemberMenu } from './useMemberMenu';
 
 export function RequestsTab({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const requests = useMemberships({ groupId: group.id, status: 'pending' });
   const actions = useMemberActions(group);
-  const openMenu = useMemberMenu(group, actions);
+  const menu = useMemberMenu(group);
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -48,7 +48,7 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
                 ? actions.runAction(decision, request.memberId)
                 : openDeclineSheet([request.memberId])
             }
-            onOpenMenu={() => openMenu(request)}
+            renderMenuButton={menu.renderButton}
           />
         )}
       />

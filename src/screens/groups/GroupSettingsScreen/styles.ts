@@ -1,7 +1,14 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
   selectButton: { marginLeft: 'auto' },
   selectionCount: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   shrinkable: { flexShrink: 1 },

@@ -20,8 +20,14 @@ interface MemberFilter {
 export function useMemberFilter(pausedIds: string[]): MemberFilter {
   const [criteria, setCriteria] = useState<MemberCriteria>({});
   const { role, state } = criteria;
-  const directory = useMemberSearch('', { shouldIncludeInactive: true, shouldIncludeUnlisted: true });
-  const inactiveIds = useMemo(() => directory.filter(({ status }) => status === 'inactive').map(({ id }) => id), [directory]);
+  const directory = useMemberSearch('', {
+    shouldIncludeInactive: true,
+    shouldIncludeUnlisted: true,
+  });
+  const inactiveIds = useMemo(
+    () => directory.filter(({ status }) => status === 'inactive').map(({ id }) => id),
+    [directory],
+  );
   const filtersByState: Record<(typeof MEMBER_STATES)[number], MemberListFilter> = {
     paused: { memberIds: pausedIds },
     inactive: { memberIds: inactiveIds },

@@ -38,7 +38,13 @@ function SuccessorPicker({ group, departure }: SuccessorPickerProps): ReactEleme
   }
 
   return (
-    <RoleCandidateList group={group} targetRole="admin" hint={t(`groups.departure.${departure}.successorHint`)} disabled={isCompleting} onSelect={chooseSuccessor} />
+    <RoleCandidateList
+      group={group}
+      targetRole="admin"
+      hint={t(`groups.departure.${departure}.successorHint`)}
+      disabled={isCompleting}
+      onSelect={chooseSuccessor}
+    />
   );
 }
 

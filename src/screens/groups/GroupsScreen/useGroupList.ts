@@ -22,7 +22,10 @@ export function useGroupList(tab: GroupListTab, query: string): Subscription<Gro
 
   const searchGroups = useMemo(() => {
     if (source.value === undefined) return null;
-    const groups = tab === 'mine' ? partition(source.value, (group) => !isGroupArchived(group)).flat() : source.value.filter((group) => isGroupJoinable(account, group));
+    const groups =
+      tab === 'mine'
+        ? partition(source.value, (group) => !isGroupArchived(group)).flat()
+        : source.value.filter((group) => isGroupJoinable(account, group));
     const nameIndex = createSearchIndex(groups, ({ name }) => name);
     const textIndex = createSearchIndex(
       groups,
