@@ -4,6 +4,7 @@ import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { seedAdmin } from './seedAdmin';
 import { seedAdmission } from './seedAdmission';
 import { seedAppearance } from './seedAppearance';
+import { seedAssignments } from './seedAssignments';
 import { seedChats } from './seedChats';
 import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
@@ -30,6 +31,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedModeration,
       seedEvents,
       seedAdmin,
+      seedAssignments,
     ])
       await seedArea(seedData);
   });

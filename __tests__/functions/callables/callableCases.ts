@@ -24,6 +24,12 @@ const rosterFile = {
   dateOrder: 'dayFirst' as const,
   mapping: { columnUses: ['email' as const], excludedStatuses: ['resigned'] },
   areExistingMembers: true,
+  groupOptions: {
+    visibility: 'request' as const,
+    adminIds: [id],
+    skippedNames: [GROUP_NAME],
+    rowAdmins: [{ groupName: GROUP_NAME, rowNumber: 1 }],
+  },
 };
 const challengeResponse = { challengeId: id, responseJson: '{}' };
 const groupDetails = { name: GROUP_NAME, description: 'Description' };

@@ -24,6 +24,7 @@ const MAX_LENGTH_BY_FIELD_PATH: Record<string, number> = {
   '.base64': 4 * Math.ceil(MAX_ROSTER_FILE_SIZE_BYTES / 3),
   '.suspendedIds': MAX_MEMBER_COUNT,
   '.entryIds': MAX_MEMBER_COUNT,
+  '.groupOptions.rowAdmins': MAX_MEMBER_COUNT,
   '.responseJson': 20_000,
 };
 const VALIDATION_CODE_PATTERN = /^invalid_|too_(long|large|many)|_(malformed|required)$/;

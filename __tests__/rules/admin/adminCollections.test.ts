@@ -48,13 +48,16 @@ describe.each(['rosterEntries', 'organizationSettings', 'deletionRequests', 'rep
   },
 );
 
-test('an organization admin can neither read nor write a removed roster entry', async () => {
-  const { firestore } = await createRulesMember({ isOrganizationAdmin: true });
-  const reference = doc(firestore, 'removedRosterEntries', randomUUID());
-  await seedDocuments({ [reference.path]: { name: 'Ada Sample' } });
-  await assertFails(getDoc(reference));
-  await assertFails(setDoc(reference, { name: 'Tom Tester' }));
-});
+test.each(['removedRosterEntries', 'rosterAssignments'])(
+  'an organization admin can neither read nor write %s',
+  async (collectionId) => {
+    const { firestore } = await createRulesMember({ isOrganizationAdmin: true });
+    const reference = doc(firestore, collectionId, randomUUID());
+    await seedDocuments({ [reference.path]: { name: 'Ada Sample' } });
+    await assertFails(getDoc(reference));
+    await assertFails(setDoc(reference, { name: 'Tom Tester' }));
+  },
+);
 
 test('an admin cannot read a report about themself', async () => {
   const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppList } from '../../../../components/common/AppList';
 import { Avatar } from '../../../../components/common/Avatar';
-import { EmptyState } from '../../../../components/common/EmptyState';
 import { Icon } from '../../../../components/common/Icon';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Notice } from '../../../../components/common/Notice';
