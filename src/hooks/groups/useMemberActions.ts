@@ -85,7 +85,10 @@ export function useMemberActions(group: Group): MemberActions {
         name: getMember(memberId).displayName,
         groupName: group.name,
       }),
-      message: t(`${keyPrefix}.message`, { context: group.visibility }),
+      message:
+        action === 'remove' && group.visibility === 'public'
+          ? t('groups.settings.memberActions.confirmations.remove.publicMessage')
+          : t(`${keyPrefix}.message`),
       confirmLabel: t(`${keyPrefix}.confirm`),
       isDestructive: true,
     });

@@ -64,7 +64,7 @@ export const groupSettings = {
       remove: {
         title: 'Remove {{name}} from {{groupName}}?',
         message: 'They lose access to the chat at once. What they have written stays.',
-        message_public:
+        publicMessage:
           'What they have written stays. This group is public, so they can join again: to keep them out, ban them instead.',
         confirm: 'Remove',
       },
