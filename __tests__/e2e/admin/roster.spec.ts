@@ -1,7 +1,8 @@
-import { getDirectChannelId, MAX_ROSTER_FILE_SIZE_BYTES } from '@clubroom/domain';
+import { collections, getDirectChannelId, MAX_ROSTER_FILE_SIZE_BYTES } from '@clubroom/domain';
 import { readFile } from 'node:fs/promises';
 import { buildRosterFields } from '../../builders/rosterEntry';
-import { createTestGroup, createTestMember } from '../../support/admin';
+import { buildWorkbook } from '../../builders/workbook';
+import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { completeProfileSetup, signInByCode } from '../auth/signInSteps';
 import { createNamedMembers, getRow, getTab } from '../groups/groupSteps';
@@ -14,21 +15,43 @@ import {
   openRosterEntry,
 } from './adminSteps';
 
+test.afterEach(() => adminFirestore.doc(collections.rosterMapping.getDocumentPath()).delete());
+
 test('an imported member signs in for the first time', async ({ openApp }) => {
   const admin = await createTestMember({ isOrganizationAdmin: true });
   // Sorts before every other address in the list of absent members.
   const absent = await createTestMember({ email: `0.${admin.id}@example.org` });
   const { email } = buildRosterFields();
-  const text = `Our members\r\nFirst name;Last name;E-mail;Joined\r\nRenée;Import;${email};03/04/1998\r\nTom;Typo;tom.example.org;\r\n`;
+  const workbook = await buildWorkbook({
+    Notes: [['Updated in May']],
+    People: [
+      ['Our members'],
+      ['First name', 'Last name', 'E-mail', 'Elected', 'Status'],
+      ['Renée', 'Import', email, '03/04/1998', 'Active'],
+      ['Tom', 'Typo', 'tom.example.org', null, 'Active'],
+      ['Una', 'Undated', buildRosterFields().email, 'n/a', 'Active'],
+      ['Gus', 'Guest', buildRosterFields().email, null, 'Guest'],
+    ],
+  });
   const page = await openApp(admin);
   await openAdministration(page, 'Import members');
 
   await chooseRosterFile(page, Buffer.alloc(MAX_ROSTER_FILE_SIZE_BYTES + 1));
   await expect(page.getByRole('alert')).toContainText('larger than 5 MB');
-  await chooseRosterFile(page, Buffer.from(text, 'latin1'));
-  await expect(page.getByRole('alert')).toContainText('CSV UTF-8');
-  await chooseRosterFile(page, text);
+  await chooseRosterFile(page, Buffer.from(`Renée,${email}`, 'latin1'));
+  await expect(page.getByRole('alert')).toContainText('workbook (.xlsx) itself');
+  await chooseRosterFile(page, workbook, 'Members.xlsx');
+  await page.getByRole('button', { name: /^People/ }).click();
+  await getButton(page, 'Elected: Leave out').click();
+  await page.getByRole('radio', { name: 'Member since' }).click();
+  await getButton(page, 'Check 4 rows').click();
+  await expect(page.getByRole('radio', { name: 'Day first' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Elected: Member since')).toBeVisible();
+  await page.getByRole('switch', { name: 'Guest' }).click();
+  await getButton(page, 'Check 4 rows').click();
   await page.getByRole('radio', { name: 'Day first' }).click();
+  await page.getByRole('button', { name: 'Yes, an existing member' }).click();
   await expect(page.getByText('since 3 April 1998')).toBeVisible();
   await page.getByRole('tab', { name: 'Rejected · 1' }).click();
   await expect(page.getByText('Row 4')).toBeVisible();
@@ -41,7 +64,8 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   await getButton(page, 'Import').click();
   await chooseInDialog(page, 'Import and end access');
   await expect(page.getByText('1 added · 1 lost access · 1 skipped')).toBeVisible();
-  await getButton(page, 'Show member list').click();
+  await getButton(page, 'Not now').click();
+  await page.getByRole('button', { name: /^Member list/ }).click();
   await page.getByRole('tab', { name: 'Never signed in' }).click();
   await page.getByRole('searchbox').fill(`renee ${email}`);
   await expect(page.getByRole('button', { name: 'Renée Import' })).toBeVisible();

@@ -1,5 +1,6 @@
 import { collections } from '@clubroom/domain';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
+import { buildWorkbook } from '../../builders/workbook';
 import {
   chooseRosterFile,
   openAdministration,
@@ -10,15 +11,16 @@ import { adminFirestore } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
 
-const ROSTER_CSV = [
-  'Member no.;First name;Last name;E-mail;Joined',
-  '00901;Nadia;Petrov;nadia@example.org;03/04/2021',
-  '00902;Oscar;Lindqvist;oscar@example.org;01/09/2025',
-  '00903;Wanjiru;Kamau;wanjiru@example.org;',
-  `;Benjamin;Sample;${TEST_LOGINS.member.email};02/03/2024`,
-  '00904;Peter;Novak;peter.example.org;',
-  '00905;Nadia;Petrova;nadia@example.org;',
-].join('\n');
+const ROSTER_ROWS = [
+  'Mail;Given name;Surname;Occupation;Admitted;Paid to;Status;IBAN',
+  'nadia@example.org;Nadia;Petrov;Hydrologist;03/04/2021;2035;Active;GB00 0000 0000 0001',
+  'oscar@example.org;Oscar;Lindqvist;Teacher;01/09/2025;2035;Active;GB00 0000 0000 0002',
+  'wanjiru@example.org;Wanjiru;Kamau;;;;Honorary;',
+  `${TEST_LOGINS.member.email};Benjamin;Sample;;02/03/2024;;Active;`,
+  'peter.example.org;Peter;Novak;;;;Active;',
+  'nadia@example.org;Nadia;Petrova;;;;Active;',
+  'rosa@example.org;Rosa;Marin;;;;Resigned;',
+].map((line) => line.split(';'));
 
 test('administration and the member list', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
@@ -38,13 +40,28 @@ test('import', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
   await openAdministration(page, 'Import members');
   await captureScreen(page, 'import');
-  await chooseRosterFile(page, ROSTER_CSV);
-  await expect(page.getByRole('radiogroup')).toBeVisible();
+  const workbook = await buildWorkbook({ Everyone: ROSTER_ROWS, Fees: [['Yearly', 40]] });
+  await chooseRosterFile(page, workbook, 'Members 2027.xlsx');
+  await expect(page.getByText('Which sheet')).toBeVisible();
+  await captureScreen(page, 'import-sheets');
+  await page.getByRole('button', { name: /^Everyone/ }).click();
+  await expect(getButton(page, 'Check 7 rows')).toBeVisible();
+  await captureScreen(page, 'import-columns');
+  await getButton(page, 'Occupation: Job title').click();
+  await captureScreen(page, 'import-column-use');
+  await page.getByRole('radio', { name: 'Job title' }).click();
+  await page.getByRole('switch', { name: 'Resigned' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-statuses');
+  await getButton(page, 'Check 7 rows').click();
+  await expect(page.getByRole('radio', { name: 'Day first' })).toBeVisible();
   await captureScreen(page, 'import-date-order');
   await page.getByRole('radio', { name: 'Day first' }).click();
-  for (const tabName of ['New', 'Changed', 'Rejected', 'Absent']) {
+  await expect(page.getByText('without a join date')).toBeVisible();
+  await captureScreen(page, 'import-existing-members');
+  await page.getByRole('button', { name: 'Yes, an existing member' }).click();
+  for (const tabName of ['New', 'Changed', 'Rejected', 'Left out', 'Absent']) {
     await page.getByRole('tab', { name: tabName }).click();
-    await captureScreen(page, `import-${tabName.toLowerCase()}`);
+    await captureScreen(page, `import-${tabName.toLowerCase().replace(' ', '-')}`);
   }
   await page.route('**/importRoster', async (route) => {
     const progressReference = adminFirestore.doc(collections.rosterImport.getDocumentPath());

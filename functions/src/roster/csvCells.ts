@@ -32,7 +32,7 @@ export function isPlaceholderCell(cell: string): boolean {
 
 /** Returns the same key for the spellings of one value, such as "Resigned" and "resigned". */
 export function getCellKey(cell: string): string {
-  return cell.toLowerCase().slice(0, MAX_COLUMN_VALUE_LENGTH);
+  return cell.normalize('NFKC').toLowerCase().slice(0, MAX_COLUMN_VALUE_LENGTH);
 }
 
 /** Returns the mailboxes of a cell that lists several, otherwise the cell itself. */

@@ -47,15 +47,16 @@ export async function previewRosterImport(
   const { additions, changes, groups, rejections, unchangedCount, unmatchedEntries } = plan;
 
   const planErrors = rejections.map(({ row, code }) => createRowError(row, code, row.email));
-  const absentEntries = findAbsentEntries(unmatchedEntries, errors).filter(
+  const currentEntries = unmatchedEntries.filter(
     ({ isSuspended, endReason, memberId }) => !isSuspended && !endReason && memberId !== caller.id,
   );
   const excludedEmails = new Set(
     omissions.filter(({ code }) => code === 'excluded_status').map(({ email }) => email),
   );
   const [excludedEntries, unlistedEntries] = partition(
-    sortBy(absentEntries, ['email']),
-    ({ email }) => excludedEmails.has(email),
+    sortBy(currentEntries, ['email']),
+    ({ email, formerEmails = [] }) =>
+      [email, ...formerEmails].some((address) => excludedEmails.has(address)),
   );
   return {
     additions: additions.map((row) => ({
@@ -74,7 +75,7 @@ export async function previewRosterImport(
     omissions,
     notices: plan.notices,
     unchangedCount,
-    absentEntries: [...excludedEntries, ...unlistedEntries],
+    absentEntries: [...excludedEntries, ...findAbsentEntries(unlistedEntries, errors)],
     excludedEntryIds: excludedEntries.map(({ id }) => id),
   };
 }

@@ -118,7 +118,8 @@ export const rosterImport = {
       'Not imported, because they had their data deleted. If they are back, add them by hand.',
   },
   errorsHint: 'These rows are skipped. Fix them and import the file again whenever you like.',
-  absentHint: 'These people aren’t in the file. Tick those who should lose access.',
+  absentHint:
+    'These people aren’t in the file, or have a status that you left out. Tick those who should lose access.',
   selectAll: 'Select all',
   selectNone: 'Select none',
   summary: {
