@@ -99,6 +99,13 @@ export function AdministrationScreen(): ReactElement {
             onPress={() => navigation.navigate('OrganizationGroups')}
           />
           <ListRow
+            icon="enter-outline"
+            title={t('assignments.defaults.title')}
+            subtitle={t('assignments.defaults.hint')}
+            hasChevron
+            onPress={() => navigation.navigate('DefaultGroups')}
+          />
+          <ListRow
             icon="id-card-outline"
             title={t('profiles.fields.title')}
             subtitle={t('profiles.fields.hint')}
