@@ -25,15 +25,19 @@ function createPayloadSplitter(
 ): (chunk: Buffer) => void {
   const decoder = new StringDecoder();
   let text = '';
+  let endIndex = 0;
   return (chunk) => {
     text += decoder.write(chunk);
+    // Matching copies the whole text, so doing it for every chunk of an entry is quadratic.
+    if (text.length < endIndex) return;
     for (let prefix; (prefix = /^\d+\n/.exec(text)?.[0]);) {
-      const endIndex = prefix.length + Number(prefix);
+      endIndex = prefix.length + Number(prefix);
       if (text.length < endIndex) return;
       for (const entry of JSON.parse(text.slice(prefix.length, endIndex)) as unknown[]) {
         if (Array.isArray(entry) && Array.isArray(entry[1])) onPayload(entry[1] as ChannelPayload);
       }
       text = text.slice(endIndex);
+      endIndex = 0;
     }
   };
 }
