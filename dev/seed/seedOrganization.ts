@@ -9,6 +9,7 @@ import { seedChats } from './seedChats';
 import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
 import { seedGroups } from './seedGroups';
+import { seedInvitations } from './seedInvitations';
 import { seedMembers } from './seedMembers';
 import { seedModeration } from './seedModeration';
 import { seedProfileValues } from './seedProfileValues';
@@ -31,6 +32,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedModeration,
       seedEvents,
       seedAdmin,
+      seedInvitations,
       seedAssignments,
     ])
       await seedArea(seedData);

@@ -6,6 +6,7 @@ import { authCallables } from './auth/authCallables';
 import { brandCallables } from './brand/appearance';
 import type { CallableContract } from './callableContract';
 import { chatCallables } from './chats/chatCallables';
+import { dataExportCallables } from './collections/dataExport';
 import { deletionCallables } from './deletion/deletionCallables';
 import { eventCallables } from './events/eventCallables';
 import { feedCallables } from './feed/feedCallables';
@@ -26,6 +27,7 @@ export const callableContracts = {
   ...authCallables,
   ...brandCallables,
   ...chatCallables,
+  ...dataExportCallables,
   ...deletionCallables,
   ...eventCallables,
   ...feedCallables,

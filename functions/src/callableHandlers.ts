@@ -32,6 +32,7 @@ import { prepareForward } from './chats/prepareForward';
 import { repairChannel } from './chats/repairChannel';
 import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
+import { exportOwnData } from './dataExport/exportOwnData';
 import { deleteMember } from './deletion/deleteMember';
 import { cancelDeletion, requestDeletion } from './deletion/deletionRequests';
 import { getDeletionStatus } from './deletion/getDeletionStatus';
@@ -230,7 +231,8 @@ export const callableHandlers: CallableHandlers = {
   sendRenewalReminders,
   saveRenewalSettings,
 
-  // Data deletion
+  // Data export and deletion
+  exportOwnData,
   requestDeletion: async (context, { input, caller }) => {
     await requestDeletion(context, caller.id, input.shouldDeleteContent);
   },

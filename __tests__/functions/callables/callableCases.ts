@@ -102,6 +102,7 @@ export const CALLABLE_CASES: CallableCases = {
   },
   prepareForward: { role: 'active', input: { channelId: groupId, messageId: id, forwardId: id } },
   reportContent: { role: 'active', input: { documentPath, reason: 'spam', details: 'Details' } },
+  exportOwnData: { role: 'active', input: { collectionName: 'posts', cursor: documentPath } },
   requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },
   setUnlisted: { role: 'active', input: { isUnlisted: true } },
   getMemberDetails: { role: 'active', input: { memberId: id } },

@@ -124,7 +124,7 @@ test('the public settings need no sign-in, and a device revalidates them', async
   expect(JSON.parse(body)).toMatchObject({
     minimumAppVersion: '2.0.0',
     storeUrls: {
-      ios: null,
+      ios: 'https://apps.example.org/clubroom',
       android: 'https://play.google.com/store/apps/details?id=org.example.clubroom',
     },
   });

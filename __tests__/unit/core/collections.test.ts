@@ -56,3 +56,20 @@ test.each(COLLECTION_DEFINITIONS)(
     expect([undefined, ...collectionIds]).toContain(parent?.collectionId);
   },
 );
+
+test('the data export covers what a deletion removes, apart from secrets and evidence', () => {
+  const withheldIds = COLLECTION_DEFINITIONS.filter(
+    ({ memberFields = {}, dataExport }) =>
+      !dataExport && Object.values(memberFields).some((policy) => policy !== 'keep'),
+  ).map(({ id }) => id);
+  expect(withheldIds.sort()).toEqual([
+    'channels',
+    'emailChanges',
+    'groupReports',
+    'participantStates',
+    'passkeyChallenges',
+    'pendingUploads',
+    'queuedNotifications',
+    'revisions',
+  ]);
+});

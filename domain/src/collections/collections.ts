@@ -66,34 +66,42 @@ export const collections = {
   // People
   members: defineCollection('members/{memberId}', memberDocumentSchema, {
     memberFields: { id: 'custom' },
+    dataExport: { ownerField: 'id' },
     uploads: { fields: ['photoUrl'], namespace: 'avatars', uploaderField: 'id' },
   }),
   directoryShards: defineCollection('directoryShards/{shardIndex}', directoryShardSchema),
   profileFields: defineCollection('profileSettings/fields', profileFieldsSchema),
   profileValues: defineCollection('profileValues/{memberId}', profileValuesSchema, {
     memberFields: { id: 'custom' },
+    dataExport: { ownerField: 'id' },
   }),
   fieldShards: defineCollection('fieldShards/{fieldId}_{shardIndex}', fieldShardSchema),
   fieldShardState: defineCollection('profileSettings/shards', fieldShardStateSchema),
   contactDetails: defineCollection('contactDetails/{memberId}', contactDetailsSchema, {
     memberFields: { id: 'delete' },
+    dataExport: { ownerField: 'id' },
   }),
   memberSettings: defineCollection('memberSettings/{memberId}', memberSettingsSchema, {
     memberFields: { id: 'delete' },
+    dataExport: { ownerField: 'id' },
   }),
   deviceTokens: defineCollection('deviceTokens/{tokenHash}', deviceTokenSchema, {
     memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', fields: ['platform', 'updatedAt'] },
     groupFields: { groupIds: 'keep' },
   }),
   blocks: defineCollection('blocks/{memberId}_{blockedMemberId}', blockSchema, {
     memberFields: { memberId: 'delete', blockedMemberId: 'delete' },
+    dataExport: { ownerField: 'memberId', isPrivate: true },
   }),
   rosterAssignments: defineCollection('rosterAssignments/{entryId}', rosterAssignmentsSchema, {
     memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', fields: ['profileValues'] },
     parent: { collectionId: 'rosterEntries', field: 'entryId' },
   }),
   rosterEntries: defineCollection('rosterEntries/{entryId}', rosterEntrySchema, {
     memberFields: { memberId: 'custom' },
+    dataExport: { ownerField: 'memberId' },
   }),
   suppressedIdentities: defineCollection('suppressedIdentities/{hash}', suppressedIdentitySchema),
   removedRosterEntries: defineCollection(
@@ -101,6 +109,7 @@ export const collections = {
     removedRosterEntrySchema,
     {
       memberFields: { memberId: 'delete' },
+      dataExport: { ownerField: 'memberId' },
       retention: { startField: 'removedAt', durationMs: REMOVED_ENTRY_RETENTION_DAYS * DAY_MS },
     },
   ),
@@ -124,6 +133,7 @@ export const collections = {
     groupMembershipSchema,
     {
       memberFields: { memberId: 'custom' },
+      dataExport: { ownerField: 'memberId' },
       groupFields: { groupId: 'delete' },
     },
   ),
@@ -131,11 +141,13 @@ export const collections = {
   // Feed
   posts: defineCollection('posts/{postId}', postSchema, {
     memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep', pinnedBy: 'keep' },
+    dataExport: { ownerField: 'authorId', isPrivate: true },
     groupFields: { groupId: 'delete' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
   comments: defineCollection('comments/{commentId}', commentSchema, {
     memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },
+    dataExport: { ownerField: 'authorId', isPrivate: true },
     parent: { collectionId: 'posts', field: 'postId' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
@@ -148,6 +160,7 @@ export const collections = {
   }),
   messages: defineCollection('channels/{channelId}/messages/{messageId}', messageSchema, {
     memberFields: { senderId: 'removeOnRequest', mentionIds: 'keep' },
+    dataExport: { ownerField: 'senderId', isPrivate: true },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'senderId' },
   }),
   reactions: defineCollection(
@@ -155,6 +168,7 @@ export const collections = {
     reactionSchema,
     {
       memberFields: { memberId: 'delete' },
+      dataExport: { ownerField: 'memberId', isPrivate: true },
     },
   ),
   participantStates: defineCollection(
@@ -166,6 +180,7 @@ export const collections = {
   ),
   chatPrefs: defineCollection('chatPrefs/{memberId}_{channelId}', chatPrefSchema, {
     memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', isPrivate: true },
     groupFields: { channelId: 'delete' },
   }),
 
@@ -175,6 +190,7 @@ export const collections = {
   }),
   rsvps: defineCollection('rsvps/{eventId}_{memberId}', rsvpSchema, {
     memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId' },
     parent: { collectionId: 'events', field: 'eventId' },
   }),
 
@@ -219,6 +235,11 @@ export const collections = {
   }),
   reports: defineCollection('reports/{reportId}', reportSchema, {
     memberFields: { authorId: 'custom', reporterId: 'keep', resolvedBy: 'keep' },
+    dataExport: {
+      ownerField: 'reporterId',
+      fields: ['reason', 'details', 'createdAt'],
+      isPrivate: true,
+    },
     retention: { startField: 'resolvedAt', durationMs: RESOLVED_REPORT_RETENTION_DAYS * DAY_MS },
     uploads: { fields: ['attachments', 'earlierVersions'], uploaderField: 'authorId' },
   }),
@@ -239,6 +260,7 @@ export const collections = {
   // Sign-in
   passkeys: defineCollection('passkeys/{credentialHash}', storedPasskeySchema, {
     memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', fields: ['platform', 'createdAt', 'lastUsedAt'] },
   }),
   passkeyChallenges: defineCollection('passkeyChallenges/{challengeId}', storedChallengeSchema, {
     memberFields: { memberId: 'delete' },
@@ -251,12 +273,14 @@ export const collections = {
   rateLimits: defineCollection('rateLimits/{key}', rateLimitSchema),
   accounts: defineCollection('accounts/{memberId}', accountSchema, {
     memberFields: { id: 'custom' },
+    dataExport: { ownerField: 'id' },
     groupFields: { groupIds: 'keep', adminGroupIds: 'keep', moderatorGroupIds: 'keep' },
   }),
 
   // Each of these marks an unfinished deletion, which removes it after its last step.
   deletionRequests: defineCollection('deletionRequests/{memberId}', deletionRequestSchema, {
     memberFields: { id: 'keep' },
+    dataExport: { ownerField: 'id' },
   }),
   groupDeletions: defineCollection(
     'groupDeletions/{groupId}',

@@ -31,6 +31,14 @@ interface CollectionOptions<TField extends string> {
   parent?: { collectionId: string; field: TField };
   /** A document is deleted, with its uploads, `durationMs` after its `startField`. */
   retention?: { startField: TField; durationMs: number };
+  /** "Download my data" contains the documents whose `ownerField` holds the member's id. */
+  dataExport?: {
+    ownerField: TField;
+    /** Without it, every field is exported, with links to the member's uploads. */
+    fields?: readonly TField[];
+    /** Withheld from an account that an admin moved after the document was created. */
+    isPrivate?: true;
+  };
   uploads?: {
     /** The fields that hold media references, at any depth. */
     fields: readonly TField[];

@@ -1,2 +1,3 @@
 export * from './collections';
+export * from './dataExport';
 export type { CollectionDefinition } from './defineCollection';

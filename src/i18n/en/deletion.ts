@@ -14,6 +14,12 @@ export const deletion = {
     content: 'Your posts, comments and messages, shown as “Former member”',
     placeholders: 'Only a note where each post, comment or message was removed',
   },
+  dataExport: {
+    title: 'Download my data',
+    hint: 'Your profile, posts and messages, as a file',
+    about:
+      'Your data at {{organizationName}} on {{time}}. The links to your photos and files, under “downloadUrls”, work for one hour. Download your data again for new ones.',
+  },
   deleteContent: 'Also delete my posts, comments and messages',
   submit: 'Request deletion',
   confirmTitle: 'Delete the account {{email}}?',

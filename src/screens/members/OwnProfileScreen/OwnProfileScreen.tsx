@@ -23,6 +23,7 @@ import { useOwnValues, useProfileFields } from '../../../hooks/members/useProfil
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import { openUrl } from '../../../utils/openUrl';
+import { DataExportRow } from './DataExportRow';
 import { ProfileSuggestions } from './ProfileSuggestions';
 import { RouteRow } from './RouteRow';
 
@@ -70,6 +71,7 @@ export function OwnProfileScreen(): ReactElement {
             title={t('members.ownProfile.support')}
             onPress={() => openUrl(`mailto:${supportEmail}`)}
           />
+          <DataExportRow />
           <RouteRow
             routeName="DataDeletion"
             icon="trash-outline"

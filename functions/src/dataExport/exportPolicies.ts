@@ -1,0 +1,69 @@
+import {
+  canSeeGroup,
+  collections,
+  eventSchema,
+  fieldValuesSchema,
+  getValueLabels,
+  groupSchema,
+  type Account,
+  type CollectionDefinition,
+  type CollectionName,
+} from '@clubroom/domain';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
+import { readPost } from '../content/readPost';
+import { parseDocument } from '../core/documents';
+import { readProfileFields } from '../profiles/profileQueries';
+
+export type ExportRecord = Record<string, unknown>;
+
+/** Adds the names that make `record` readable. Null omits it. */
+type RecordDescriber = (
+  firestore: Firestore,
+  account: Account,
+  record: ExportRecord,
+) => Promise<ExportRecord | null>;
+
+async function describeValues(firestore: Firestore, storedValues: unknown): Promise<ExportRecord> {
+  const values = fieldValuesSchema.parse(storedValues);
+  const fields = await firestore.runTransaction(
+    (transaction) => readProfileFields(firestore, transaction),
+    { readOnly: true },
+  );
+  return {
+    fields: fields
+      .filter(({ id }) => id in values)
+      .map((field) => ({ label: field.label, values: getValueLabels(field, values[field.id]) })),
+  };
+}
+
+export const RECORD_DESCRIBERS: Partial<Record<CollectionName, RecordDescriber>> = {
+  profileValues: (firestore, _account, record) => describeValues(firestore, record.values),
+  rosterAssignments: (firestore, _account, record) =>
+    describeValues(firestore, record.profileValues),
+  // A declined or banned membership would reveal that a hidden group still exists.
+  groupMemberships: async (firestore, account, record) => {
+    const reference = firestore.doc(collections.groups.getDocumentPath(String(record.groupId)));
+    const group = parseDocument(await reference.get(), groupSchema);
+    return group && canSeeGroup(account, group) ? { groupName: group.name, ...record } : null;
+  },
+  rsvps: async (firestore, _account, record) => {
+    const reference = firestore.doc(collections.events.getDocumentPath(String(record.eventId)));
+    const event = parseDocument(await reference.get(), eventSchema);
+    return { eventTitle: event?.title ?? null, ...record };
+  },
+};
+
+/** Whoever moved `account` may control it, and must not read what was private before the move. */
+export async function isWithheldAfterMove(
+  firestore: Firestore,
+  { movedAt }: Account,
+  { id, dataExport }: CollectionDefinition,
+  snapshot: QueryDocumentSnapshot,
+): Promise<boolean> {
+  if (!dataExport?.isPrivate || movedAt === null || snapshot.createTime.toMillis() > movedAt)
+    return false;
+  const postId: unknown = id === collections.posts.id ? snapshot.id : snapshot.get('postId');
+  const post = typeof postId === 'string' ? await readPost({ firestore }, postId) : null;
+  return post === null || !(await isVisibleToAllMembers(firestore, post.groupId));
+}
