@@ -40,7 +40,7 @@ export const sizes = {
   /** Includes the gaps beside the card. */
   memberCardMinWidth: 160,
   memberChipMaxWidth: 240,
-  minSearchField: 200,
+  minSearchField: 180,
   multilineField: 120,
 } as const;
 

@@ -5,7 +5,7 @@ import { buildAttachment } from '../../builders/attachment';
 import { buildPost } from '../../builders/post';
 import { createTestGroup } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
-import { getComposer } from '../messages/conversationHelpers';
+import { getComposer, getMentionSuggestions } from '../messages/conversationHelpers';
 import { createNamedMembers, getRow, getTab } from './groupSteps';
 
 /** More than one page of the Files tab. */
@@ -46,21 +46,21 @@ test('an admin pins a post and mentions everyone, and a member finds both and an
   );
 
   await getTab(page, 'Files').click();
-  await expect(page.getByText('Minutes 0.pdf')).toBeVisible();
+  await expect(getRow(page, 'Open Minutes 0.pdf')).toBeVisible();
   await page.getByRole('searchbox', { name: 'Search by name' }).fill('reglement');
-  await expect(page.getByText('Règlement.pdf')).toBeVisible();
+  await expect(getRow(page, 'Open Règlement.pdf')).toBeVisible();
   await expect(getButton(page, 'Show the post')).toHaveCount(1);
   await getButton(page, 'Back').click();
   await expect(groupCard).not.toContainText('New posts');
 
   await getButton(adminPage, 'Group settings').click();
-  await expect(adminPage.getByRole('img', { name: 'Activity by week' })).toHaveAccessibleName(
+  await expect(adminPage.getByRole('img', { name: 'Posts and messages' })).toHaveAccessibleName(
     new RegExp(`, 0, ${POST_COUNT}$`),
   );
   await getButton(adminPage, 'Back').click();
   await getButton(adminPage, 'Group chat').click();
   await getComposer(adminPage).pressSequentially('@Ev');
-  await getButton(adminPage, 'Mention everyone').click();
+  await getMentionSuggestions(adminPage, 'Everyone').click();
   await getButton(adminPage, 'Send').click();
 
   await getTab(page, 'Chats').click();

@@ -105,3 +105,6 @@ export async function startVoiceMessage(page: Page, seconds = 1) {
   await getButton(page, 'Record a voice message').click();
   await expect(page.getByRole('timer')).not.toHaveText(new RegExp(`^0:0[0-${seconds - 1}]$`));
 }
+
+export const getMentionSuggestions = (page: Page, name?: string) =>
+  page.getByRole('group', { name: 'People to mention' }).getByRole('button', { name });

@@ -8,6 +8,7 @@ import {
   chooseMessageAction,
   createDirectChat,
   getComposer,
+  getMentionSuggestions,
   getMessage,
   openMessageMenu,
   writeHistory,
@@ -81,8 +82,8 @@ test('a mention marks the chat, and a link is a card only for those who may see 
   const meiPage = await openApp(mei, { path: `/chats/${group.id}` });
 
   await getComposer(meiPage).pressSequentially('Look, @ad');
-  await expect(meiPage.getByRole('button', { name: /^Mention / })).toHaveCount(1);
-  await getButton(meiPage, 'Mention Ada Sample').click();
+  await expect(getMentionSuggestions(meiPage)).toHaveCount(1);
+  await getMentionSuggestions(meiPage, 'Ada Sample').click();
   const url = getShareUrl(endpoints.devServerUrl, 'groups', committee.id);
   await getComposer(meiPage).fill(`Look, @Ada Sample ${url}`);
   await getButton(meiPage, 'Send').click();

@@ -83,6 +83,15 @@ describe('pinned posts', () => {
     for (const post of posts) await expectErrorCode(setPinned(post, true), 'not_found');
   });
 
+  test('a paused moderator cannot pin', async () => {
+    const { moderator, group, posts, setPinned } = await createGroupWithPosts([{}]);
+    const pause = { endsAt: toTimestamp(Date.now() + DAY_MS), reason: 'Spam' };
+    await adminFirestore
+      .doc(`accounts/${moderator.id}`)
+      .update({ groupPauses: { [group.id]: pause } });
+    await expectErrorCode(setPinned(posts[0], true), 'writing_paused');
+  });
+
   test('an archived group keeps its pins', async () => {
     const { posts, setPinned } = await createGroupWithPosts([{ pinnedAt: 1000 }], Date.now());
     await expectErrorCode(setPinned(posts[0], false), 'group_archived');

@@ -6,6 +6,7 @@ import { expectImageLoaded } from '../../e2e/media/mediaHelpers';
 import {
   createDirectChat,
   getComposer,
+  getMentionSuggestions,
   getMessage,
   openMessageMenu,
   writeReadCursor,
@@ -41,7 +42,7 @@ test('message actions', async ({ openApp }) => {
   await captureScreen(page, 'pin-mention-link');
 
   await getComposer(page).fill('Thanks, @');
-  await expect(getButton(page, 'Mention Ada Sample')).toBeVisible();
+  await expect(getMentionSuggestions(page, 'Ada Sample')).toBeVisible();
   await captureScreen(page, 'mention-suggestions');
   await getComposer(page).clear();
 

@@ -1,6 +1,7 @@
 import {
   collections,
   DomainError,
+  getWriteRestriction,
   isPostPinned,
   MAX_PIN_CHANGES_PER_HOUR,
   MAX_PINNED_POST_COUNT,
@@ -28,7 +29,9 @@ export async function setPostPinned(
   await consumeRateLimit(context, `pins_${actorId}`, MAX_PIN_CHANGES_PER_HOUR);
 
   const authorization = { groupId, actorId, requiredRole: 'moderator' } as const;
-  await runGroupTransaction(context, authorization, async ({ transaction }) => {
+  await runGroupTransaction(context, authorization, async ({ transaction, group }, actor) => {
+    if (getWriteRestriction(actor, group, 'post', Date.now())?.type === 'paused')
+      throw new DomainError('writing_paused', `groupId=${groupId}, actorId=${actorId}`);
     const post = parseDocument(await transaction.get(posts.doc(postId)), postSchema);
     if (post?.groupId !== groupId || (isPinned && post.deletedAt !== null))
       throw new DomainError('not_found', `post not found: groupId=${groupId}, postId=${postId}`);

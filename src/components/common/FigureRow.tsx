@@ -30,6 +30,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.lg,
+    rowGap: spacing.sm,
     marginBottom: spacing.md,
   },
   figure: { flexGrow: 1 },

@@ -34,8 +34,6 @@ function EveryoneSuggestion({ onSelect }: Pick<SuggestionProps, 'onSelect'>): Re
   const styles = useStyles();
   return (
     <AppPressable
-      aria-label={t('messages.mentions.mention', { name: t('messages.mentions.everyone') })}
-      accessibilityHint={t('messages.mentions.everyoneHint')}
       feedback="highlight"
       onPress={() => onSelect(EVERYONE_MENTION_ID)}
       style={styles.row}
@@ -75,14 +73,8 @@ function SuggestionList({
       style={styles.list}
     >
       {isEveryoneMatch && <EveryoneSuggestion onSelect={onSelect} />}
-      {members.slice(0, MAX_SUGGESTION_COUNT).map(({ id, displayName }) => (
-        <AppPressable
-          key={id}
-          aria-label={t('messages.mentions.mention', { name: displayName })}
-          feedback="highlight"
-          onPress={() => onSelect(id)}
-          style={styles.row}
-        >
+      {members.slice(0, MAX_SUGGESTION_COUNT).map(({ id }) => (
+        <AppPressable key={id} feedback="highlight" onPress={() => onSelect(id)} style={styles.row}>
           <MemberAvatar memberId={id} size="xs" />
           <MemberName memberId={id} query={query} />
         </AppPressable>

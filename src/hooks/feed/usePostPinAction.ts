@@ -1,14 +1,9 @@
-import {
-  canModerateGroup,
-  isGroupArchived,
-  isPostPinned,
-  type Group,
-  type Post,
-} from '@clubroom/domain';
+import { canModerateGroup, isPostPinned, type Group, type Post } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { groupPostsApi } from '../../api/groupPosts.api';
 import type { SheetAction } from '../../context/DialogContext';
 import { showErrorToast, showToast } from '../../utils/toast';
+import { useWriteRestriction } from '../moderation/useWriteRestriction';
 import { useAccount } from '../useAccount';
 import { useAppDispatch } from '../useAppStore';
 
@@ -17,7 +12,8 @@ export function usePostPinAction(post: Post, group: Group | null | undefined): S
   const { t } = useTranslation();
   const account = useAccount();
   const dispatch = useAppDispatch();
-  if (!group || isGroupArchived(group) || !canModerateGroup(account, group.id)) return false;
+  const restriction = useWriteRestriction(group, 'post');
+  if (!group || restriction || !canModerateGroup(account, group.id)) return false;
 
   const wasPinned = isPostPinned(post);
   const setPinned = (isPinned: boolean): Promise<null> =>

@@ -1,20 +1,17 @@
 import type { GroupMembership } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { membershipsApi } from '../../api/memberships.api';
-import { useSubscription } from '../useSubscription';
+import { useSubscription, type Subscription } from '../useSubscription';
 
 /** Returns the requests that the member can decide, oldest first: in `groupId`, or in any group. */
-export function usePendingRequests(groupId?: string): GroupMembership[] {
-  const { value: requests = [] } = useSubscription(
-    membershipsApi.endpoints.getPendingRequests,
-    undefined,
+export function usePendingRequests(groupId?: string): Subscription<GroupMembership[]> {
+  const subscription = useSubscription(membershipsApi.endpoints.getPendingRequests, undefined);
+  const requests = subscription.value?.filter(
+    (request) => groupId === undefined || request.groupId === groupId,
   );
-  return sortBy(
-    requests.filter((request) => groupId === undefined || request.groupId === groupId),
-    ['joinedAt'],
-  );
+  return { ...subscription, value: requests && sortBy(requests, ['joinedAt']) };
 }
 
 export function usePendingRequestCount(groupId?: string): number {
-  return usePendingRequests(groupId).length;
+  return usePendingRequests(groupId).value?.length ?? 0;
 }

@@ -10,11 +10,11 @@ export const groupOverview = {
   figures: {
     members_one: 'member',
     members_other: 'members',
-    joins: 'of them new',
-    content_one: 'post or message',
-    content_other: 'posts and messages',
+    joins: 'joined',
+    content_one: 'contribution',
+    content_other: 'contributions',
   },
-  charts: { joinCounts: 'New members by week', contentCounts: 'Activity by week' },
-  chartLabel: '{{title}}, oldest first: {{counts}}',
+  charts: { joinCounts: 'New members', contentCounts: 'Posts and messages' },
+  chartLabel: '{{title}} by week, oldest first: {{counts}}',
   settings: 'How this group works',
 } as const;

@@ -103,7 +103,6 @@ export const messages = {
   },
   mentions: {
     suggestions: 'People to mention',
-    mention: 'Mention {{name}}',
     everyone: 'everyone',
     everyoneLabel: 'Everyone',
     everyoneHint: 'Notifies the whole group',

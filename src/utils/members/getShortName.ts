@@ -1,4 +1,4 @@
-import type { DirectoryEntry } from '@clubroom/domain';
+import type { MemberSummary } from '../../types/MemberSummary';
 
 /** A first word such as "Dr.", "J." or "Sample," is no given name. */
 const NON_GIVEN_NAME_PATTERN = /[.,]$|^(?:\p{L}|dr|mr|mrs|ms|mx|prof|rev|sir)$/iu;
@@ -7,7 +7,9 @@ const NON_GIVEN_NAME_PATTERN = /[.,]$|^(?:\p{L}|dr|mr|mrs|ms|mx|prof|rev|sir)$/i
 export function getShortName({
   displayName,
   badges,
-}: Pick<DirectoryEntry, 'displayName' | 'badges'>): string {
+  status,
+}: Pick<MemberSummary, 'displayName' | 'badges' | 'status'>): string {
+  if (status === 'deleted' || status === 'loading') return displayName;
   const [firstWord = displayName] = displayName.split(/\s/);
   return badges.includes('company') || NON_GIVEN_NAME_PATTERN.test(firstWord)
     ? displayName

@@ -11,13 +11,14 @@ import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { getContentSummary } from '../../../utils/getContentSummary';
+import { getShortName } from '../../../utils/members/getShortName';
 import { useStyles } from './styles';
 
 function PinnedPostRow({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAuthorBlocked = useBlockedMemberIds().has(post.authorId);
-  const name = useMemberSummary(post.pinnedBy ?? post.authorId).displayName;
+  const name = getShortName(useMemberSummary(post.pinnedBy ?? post.authorId));
   const [firstLine = ''] = post.text.trim().split('\n', 1);
   const summary = useDisplayText(getContentSummary({ ...post, text: firstLine }));
   return (

@@ -2,6 +2,7 @@ import { getReportedContentType } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
+import { InlineError } from '../../../components/common/InlineError';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { AvatarStack } from '../../../components/members/AvatarStack';
 import { usePendingRequests } from '../../../hooks/groups/usePendingRequestCount';
@@ -15,11 +16,16 @@ export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow();
-  const requests = usePendingRequests(groupId);
+  const requestResult = usePendingRequests(groupId);
+  const reportResult = useGroupReports(groupId);
+  const requests = requestResult.value ?? [];
+  const reports = reportResult.value ?? [];
   const [oldestRequest] = requests;
-  const reports = useGroupReports(groupId).value ?? [];
   const [oldestReport] = reports;
   const isEmpty = !oldestRequest && !oldestReport;
+  const unresolvedResult = [requestResult, reportResult].find(({ value }) => value === undefined);
+  if (isEmpty && unresolvedResult)
+    return <InlineError error={unresolvedResult.error} onRetry={unresolvedResult.retry} />;
   return (
     <Card isPadded={false}>
       {oldestRequest && (

@@ -13,7 +13,6 @@ import { useJoinOption } from '../../../hooks/groups/useJoinOption';
 import { useLatestPost } from '../../../hooks/groups/useLatestPost';
 import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
 import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
-import { hasProfile } from '../../../hooks/members/memberSummaries';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -41,8 +40,7 @@ function RequestTag({ group }: { group: Group }): ReactElement | null {
 
 function PostPreview({ post, isNew }: { post: Post; isNew: boolean }): ReactElement {
   const { t } = useTranslation();
-  const author = useMemberSummary(post.authorId);
-  const name = hasProfile(author) ? getShortName(author) : author.displayName;
+  const name = getShortName(useMemberSummary(post.authorId));
   const text = useDisplayText(getContentSummary(post));
   return (
     <AppText variant="small" color={isNew ? 'text' : 'textSecondary'} numberOfLines={1}>
