@@ -8,7 +8,10 @@ test('an applicant answers a question, is declined with a reason, and joins by a
   const [admin, member] = await createNamedMembers('Mei', 'Ben');
   const group = await createTestGroup({ admins: [admin], visibility: 'request' });
   const path = `/groups/${group.id}`;
-  const [adminPage, page] = await Promise.all([openApp(admin, { path }), openApp(member, { path })]);
+  const [adminPage, page] = await Promise.all([
+    openApp(admin, { path }),
+    openApp(member, { path }),
+  ]);
 
   await test.step('the admin adds a rule, a question and a welcome', async () => {
     await getButton(adminPage, 'Group settings').click();

@@ -28,9 +28,10 @@ test('Admission settings, invitation links and declining', async ({ openApp }) =
   await getButton(page, 'Back').click();
 
   await getTab(page, 'Requests').click();
-  await page.getByRole('button', { name: /^Decline (?!all)/ }).first().waitFor();
-  await captureScreen(page, 'tmp-requests');
-  await page.getByRole('button', { name: /^Decline (?!all)/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Decline (?!all)/ })
+    .first()
+    .click();
   await captureScreen(page, 'decline-request');
 });
 
@@ -41,7 +42,6 @@ test('Opening an invitation link', async ({ openApp }) => {
   await page.goto(`/invitations/${randomUUID()}`);
   await expect(page.getByText('This link no longer works')).toBeVisible();
   await captureScreen(page, 'invitation-unusable');
-  await page.goto(`/groups/${SAMPLE_GROUPS.chamberChoir.id}`); await getButton(page, 'Ask to join').click(); await captureScreen(page, 'tmp-join');
 });
 
 test('The welcome of a new member', async ({ openApp }) => {

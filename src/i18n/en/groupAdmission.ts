@@ -18,7 +18,7 @@ export const groupAdmission = {
     count_zero: 'no questions',
     count_one: '{{count}} question',
     count_other: '{{count}} questions',
-    hint: `Up to ${MAX_JOIN_QUESTION_COUNT}, asked while people join by request. Only admins and moderators see the answers.`,
+    hint: `Up to ${MAX_JOIN_QUESTION_COUNT}, for people who ask to join. Only admins and moderators see the answers.`,
     item: 'Question {{number}}',
     add: 'Add a question',
     remove: 'Remove question {{number}}',

@@ -9,6 +9,7 @@ import {
 import { compact } from 'es-toolkit/array/compact';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { IconAction } from '../../../components/common/IconButton';
 import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
 import { useMarkPostsRead } from '../../../hooks/groups/useLatestPost';
@@ -19,6 +20,9 @@ import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 
 export const GROUP_PAGE_TABS = ['posts', 'files', 'members', 'about'] as const;
+
+/** In dp at the default text size. In a narrower window a third shortcut would wrap. */
+const MIN_INVITE_SHORTCUT_WIDTH = 390;
 
 type GroupPageTab = (typeof GROUP_PAGE_TABS)[number];
 
@@ -43,11 +47,13 @@ export function useGroupPage(group: Group): GroupPageState {
   const navigation = useAppNavigation();
   const account = useAccount();
   const isCompactHeight = useIsCompactHeight();
+  const { width, fontScale } = useWindowDimensions();
   const { leave } = useDepartureActions(group);
   const [selectedTab, selectTab] = useState<GroupPageTab>('posts');
   const groupId = group.id;
   const isMember = isGroupMember(account, groupId);
   const canPost = useWriteRestriction(group, 'post') === null && isMember;
+  const canInvite = isGroupAdmin(account, groupId) && !isGroupArchived(group);
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
   useMarkPostsRead(groupId, tab === 'posts');
@@ -70,15 +76,18 @@ export function useGroupPage(group: Group): GroupPageState {
   const roleShortcuts = {
     ...(isMember && { chat }),
     ...(canModerateGroup(account, groupId) && { settings }),
-    ...(isGroupAdmin(account, groupId) && !isGroupArchived(group) && { invite }),
   };
-  const shortcuts = isCompactHeight ? {} : roleShortcuts;
+  const hasInviteShortcut = canInvite && width / fontScale >= MIN_INVITE_SHORTCUT_WIDTH;
+  const shortcuts = isCompactHeight
+    ? {}
+    : { ...roleShortcuts, ...(hasInviteShortcut && { invite }) };
   const headerActions = compact<IconAction | false>([
     ...(isCompactHeight ? Object.values(roleShortcuts) : []),
     isMember && {
       icon: 'ellipsis-horizontal',
       label: t('common.moreOptions'),
-      onPress: () => showActionSheet({ title: group.name, actions: [leave] }),
+      onPress: () =>
+        showActionSheet({ title: group.name, actions: canInvite ? [invite, leave] : [leave] }),
     },
   ]);
   const composeAction: IconAction = {

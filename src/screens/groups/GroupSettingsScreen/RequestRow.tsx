@@ -19,27 +19,20 @@ import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { DecisionButtons, type JoinRequestDecision } from './DecisionButtons';
 import { useStyles } from './styles';
 
-/** The profile fields that every member can see, and the join date. */
-function ApplicantDetails({ memberId }: { memberId: string }): ReactElement {
+/** The profile fields that every member can see. */
+function ApplicantDetails({ memberId }: { memberId: string }): ReactElement | null {
   const fields = useProfileFields().value ?? [];
   const values = useDirectoryFieldValues(memberId) ?? {};
-  const member = useMemberSummary(memberId);
   const details = listFilledFields(fields, values).map(({ field, labels }) => ({
     field,
     text: labels.join(', '),
     query: '',
   }));
+  if (details.length === 0) return null;
   return (
-    <>
-      {details.length > 0 && (
-        <AppText variant="small" color="textSecondary">
-          <DetailText details={details} />
-        </AppText>
-      )}
-      <AppText variant="caption" color="textSecondary">
-        {formatJoinDate(member)}
-      </AppText>
-    </>
+    <AppText variant="small" color="textSecondary">
+      <DetailText details={details} />
+    </AppText>
   );
 }
 
@@ -60,17 +53,19 @@ export function RequestRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { memberId, joinedAt, requestNote, answers = [], hasAcceptedRules } = request;
-  const { displayName: name, status } = useMemberSummary(memberId);
+  const applicant = useMemberSummary(memberId);
+  const { displayName: name, status } = applicant;
   const channelId = getDirectChannelId(useMemberId(), memberId);
   const time = formatTimeDistance(joinedAt, Math.max(useNow(), joinedAt));
   return (
     <Card isPadded={false} style={styles.request}>
       <GroupMemberRow
         membership={request}
-        subtitle={<ApplicantDetails memberId={memberId} />}
+        subtitle={formatJoinDate(applicant)}
         action={renderMenuButton(request, isBusy)}
       />
       <View style={styles.requestBody}>
+        <ApplicantDetails memberId={memberId} />
         {answers.map(({ question, answer }, index) => (
           <View key={index}>
             <AppText variant="caption" color="textSecondary">
