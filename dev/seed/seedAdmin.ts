@@ -38,7 +38,7 @@ function getSampleEmail(name: string): string {
   return `${name.split(' ', 1).join().toLowerCase()}@example.org`;
 }
 
-function createMember(
+export function createSampleMember(
   displayName: string,
   overrides: Partial<TestMember> = {},
 ): Promise<TestMember> {
@@ -150,14 +150,14 @@ function createServiceStatuses(): DocumentEntry[] {
 
 export async function seedAdmin({ members }: SeedData): Promise<void> {
   const reportedId = randomUUID();
-  const reportedMember = await createMember('Victor Sterling', {
+  const reportedMember = await createSampleMember('Victor Sterling', {
     id: reportedId,
     photoUrl: await storeSampleAvatar(reportedId, 5),
     bio: 'Official treasurer. Ask me about investments.',
   });
-  const suspended = await createMember('Barry Quill', { status: 'suspended' });
-  const firstRequester = await createMember('Paula Winter');
-  const secondRequester = await createMember('Jonas Hale');
+  const suspended = await createSampleMember('Barry Quill', { status: 'suspended' });
+  const firstRequester = await createSampleMember('Paula Winter');
+  const secondRequester = await createSampleMember('Jonas Hale');
   await seedReports(reportedMember, secondRequester);
   await writeDocuments([
     ...createRosterEntries([

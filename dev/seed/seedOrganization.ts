@@ -13,6 +13,7 @@ import { seedInvitations } from './seedInvitations';
 import { seedMembers } from './seedMembers';
 import { seedModeration } from './seedModeration';
 import { seedProfileValues } from './seedProfileValues';
+import { seedRenewals } from './seedRenewals';
 import { seedTestLogins } from './seedTestLogins';
 
 /** Creates the sample organization. No trigger runs, so each step writes its derived fields. */
@@ -34,6 +35,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedAdmin,
       seedInvitations,
       seedAssignments,
+      seedRenewals,
     ])
       await seedArea(seedData);
   });

@@ -75,6 +75,10 @@ export async function createMemberWithData() {
       { memberId: admin.id, blockedMemberId: memberId, createdAt },
     ],
     [`pendingUploads/${randomUUID()}`, { memberId, url: buildMediaUrl(memberId), createdAt }],
+    [
+      `emailChanges/${randomUUID()}`,
+      { memberId, oldEmail: `old.${email}`, newEmail: email, changedAt: createdAt },
+    ],
     [`memberSettings/${memberId}`, { isReadReceiptEnabled: true }],
     [
       `passkeys/${randomUUID()}`,

@@ -51,12 +51,15 @@ async function endOverdueMemberships(context: FunctionsContext, cutoffDate: stri
 }
 
 /** Completes interrupted renewals and, if the organization has enabled it, ends overdue memberships. */
-export async function updateMemberships(context: FunctionsContext): Promise<void> {
+export async function updateMemberships(
+  context: FunctionsContext,
+  nowMs = Date.now(),
+): Promise<void> {
   await restoreRenewedMemberships(context, null);
   const snapshot = await context.firestore.doc(collections.renewalSettings.getDocumentPath()).get();
   const gracePeriodDays = parseDocument(snapshot, renewalSettingsSchema)?.gracePeriodDays ?? null;
   if (gracePeriodDays === null) return;
-  await endOverdueMemberships(context, getLapseCutoffDate(gracePeriodDays, Date.now()));
+  await endOverdueMemberships(context, getLapseCutoffDate(gracePeriodDays, nowMs));
 }
 
 export const saveRenewalSettings: CallableHandler<'saveRenewalSettings'> = async (
