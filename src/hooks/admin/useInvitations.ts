@@ -49,6 +49,9 @@ export function useInvitationSummary(): Subscription<InvitationSummary> {
 
 /** Reloads when `refusedCount` changes. */
 export function useRefusedEntries(refusedCount: number): Subscription<RosterListEntry[]> {
-  const { data, ...query } = invitationsApi.useListRefusedEntriesQuery(refusedCount);
-  return toAsyncResult({ ...query, currentData: data && sortBy(data, ['email']) });
+  const { data, ...query } = invitationsApi.useListRefusedEntriesQuery(refusedCount, {
+    skip: refusedCount === 0,
+  });
+  const entries = refusedCount === 0 ? [] : data;
+  return toAsyncResult({ ...query, currentData: entries && sortBy(entries, ['email']) });
 }

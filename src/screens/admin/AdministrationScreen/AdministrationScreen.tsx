@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { JoinedCard } from '../../../components/admin/invitations/JoinedCard';
+import { Card } from '../../../components/common/Card';
 import { CardSection } from '../../../components/common/CardSection';
 import { CountBadge } from '../../../components/common/CountBadge';
 import { FormScrollView } from '../../../components/common/FormScrollView';
-import { ListRow } from '../../../components/common/ListRow';
+import { NavigationRow } from '../../../components/common/NavigationRow';
 import { Screen } from '../../../components/common/Screen';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Spinner } from '../../../components/common/Spinner';
@@ -36,102 +37,93 @@ export function AdministrationScreen(): ReactElement {
           <JoinedCard summary={summary} />
         </View>
         <CardSection title={t('admin.sections.review')} isPadded={false}>
-          <ListRow
+          <NavigationRow
             icon="flag-outline"
             title={t('admin.reports.title')}
             trailing={<CountBadge count={reportCount} />}
-            hasChevron
             onPress={() => navigation.navigate('Reports')}
           />
-          <ListRow
+          <NavigationRow
             icon="trash-outline"
             title={t('deletion.queue.title')}
             trailing={<CountBadge count={deletionRequestCount} />}
-            hasChevron
             onPress={() => navigation.navigate('DeletionRequests')}
           />
         </CardSection>
-        <MemberGrowthCard />
         <CardSection title={t('admin.sections.roster')} isPadded={false}>
-          <ListRow
+          <NavigationRow
             icon="people-outline"
             title={t('admin.roster.title')}
             subtitle={t('admin.rosterHint')}
-            hasChevron
             onPress={() => navigation.navigate('Roster')}
           />
-          <ListRow
+          <NavigationRow
             icon="cloud-upload-outline"
             title={t('admin.rosterImport.title')}
             subtitle={t('admin.importHint')}
-            hasChevron
             onPress={() => navigation.navigate('RosterImport')}
           />
-          <ListRow
+          <NavigationRow
             icon="mail-outline"
             title={t('admin.invitations.title')}
             subtitle={t('admin.invitations.hint')}
-            hasChevron
             onPress={() => navigation.navigate('Invitations')}
           />
-          <ListRow
+          <NavigationRow
             icon="hourglass-outline"
             title={t('lifecycle.renewals.title')}
             subtitle={t('lifecycle.renewals.hint')}
-            hasChevron
             onPress={() => navigation.navigate('Renewals')}
           />
-          <ListRow
+          <NavigationRow
             icon="download-outline"
             title={t('admin.export')}
             subtitle={t(isOnline ? 'admin.exportHint' : 'common.requiresConnection')}
             trailing={isExporting && <Spinner />}
             disabled={!isOnline || isExporting}
+            hasChevron={false}
             onPress={exportRoster}
           />
         </CardSection>
+        <Card isPadded={false}>
+          <SignUpPolicyRow />
+        </Card>
+        <MemberGrowthCard />
         <CardSection title={t('admin.sections.organization')} isPadded={false}>
-          <ListRow
+          <NavigationRow
             icon="people-circle-outline"
             title={t('groups.administration.title')}
             subtitle={t('groups.administration.hint')}
-            hasChevron
             onPress={() => navigation.navigate('OrganizationGroups')}
           />
-          <ListRow
+          <NavigationRow
             icon="enter-outline"
             title={t('assignments.defaults.title')}
             subtitle={t('assignments.defaults.hint')}
-            hasChevron
             onPress={() => navigation.navigate('DefaultGroups')}
           />
-          <ListRow
+          <NavigationRow
             icon="id-card-outline"
             title={t('profiles.fields.title')}
             subtitle={t('profiles.fields.hint')}
-            hasChevron
             onPress={() => navigation.navigate('ProfileFields')}
           />
-          <ListRow
+          <NavigationRow
             icon="color-palette-outline"
             title={t('admin.appearance.title')}
             subtitle={t('admin.appearance.hint')}
-            hasChevron
             onPress={() => navigation.navigate('Appearance')}
           />
-          <SignUpPolicyRow />
-          <ListRow
+          <NavigationRow
             icon="time-outline"
             title={t('admin.auditLog')}
             subtitle={t('admin.auditLogHint')}
-            hasChevron
             onPress={() => navigation.navigate('OrganizationAuditLog')}
           />
-          <ListRow
+          <NavigationRow
             icon="pulse-outline"
             title={t('admin.systemStatus.title')}
             subtitle={t('admin.systemStatus.hint')}
-            hasChevron
             onPress={() => navigation.navigate('SystemStatus')}
           />
         </CardSection>
