@@ -28,6 +28,7 @@ async function createCutOffChat() {
     groupIds: [channelId],
     chatHistoryStarts: { [channelId]: HISTORY_START },
   });
+  await seedDocuments({ [collections.groups.getDocumentPath(channelId)]: {} });
   const reactions = collection(firestore, collections.reactions.getPath(channelId));
 
   async function seedMessage(createdAt: Timestamp) {

@@ -87,7 +87,7 @@ test('who can write', async ({ openApp }) => {
   const memberPage = await openApp(member, { path });
   await expect(memberPage.getByText('Only admins and moderators can post')).toBeVisible();
   await captureScreen(memberPage, 'post-policy');
-  await getButton(memberPage, /chat/i).first().click();
+  await getButton(memberPage, 'Group chat').click();
   await expect(memberPage.getByText('Only admins and moderators can write')).toBeVisible();
   await captureScreen(memberPage, 'chat-policy');
   await captureScreen(page, 'write-policy');

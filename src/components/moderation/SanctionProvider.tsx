@@ -2,8 +2,8 @@ import type { SanctionTarget } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { SanctionContext } from '../../context/SanctionContext';
-import { useSanctionNotices } from '../../hooks/moderation/useSanctionNotices';
 import { useServices } from '../../hooks/useServices';
+import { SanctionNoticeSheet } from './SanctionNoticeSheet';
 import { SanctionSheet } from './SanctionSheet';
 
 interface SheetState {
@@ -19,7 +19,6 @@ interface SheetState {
 export function SanctionProvider({ children }: PropsWithChildren): ReactElement {
   const { generateId } = useServices();
   const [sheet, setSheet] = useState<SheetState | null>(null);
-  useSanctionNotices();
 
   const openSheet = useCallback(
     (target: SanctionTarget) => {
@@ -55,6 +54,7 @@ export function SanctionProvider({ children }: PropsWithChildren): ReactElement 
           onApplied={() => setStatus('applied')}
         />
       )}
+      <SanctionNoticeSheet />
     </SanctionContext>
   );
 }

@@ -6,11 +6,12 @@ import {
 } from '@clubroom/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { moderationApi } from '../../api/moderation.api';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
-import { showToast } from '../../utils/toast';
+import { showErrorToast, showToast } from '../../utils/toast';
 
 export const REASON_PRESETS = ['spam', 'disrespect', 'offTopic'] as const;
 
@@ -58,6 +59,14 @@ export function useSanctionForm({
   const isRemovalChosen = form.formState.touchedFields.shouldRemoveContent;
   const getPresetText = (preset: ReasonPreset): string =>
     t(`moderation.sanction.presets.${preset}.text`);
+
+  // The sheet may have been closed while the request was in flight.
+  const reportHiddenError = useEffectEvent(() => {
+    if (!isVisible) showErrorToast(error);
+  });
+  useEffect(() => {
+    if (error) reportHiddenError();
+  }, [error]);
 
   /** Replaces another preset and keeps typed text. Spam also suggests the removal. */
   function selectPreset(preset: ReasonPreset): void {
