@@ -30,6 +30,7 @@ export function AboutTab({ group }: { group: Group }): ReactElement {
             <LinkedText text={description} selectable />
           )}
         </Card>
+        <LeadersSection groupId={group.id} />
         <GroupRules rules={group.rules} />
         <Card isPadded={false}>
           <ListRow
@@ -47,7 +48,6 @@ export function AboutTab({ group }: { group: Group }): ReactElement {
           />
         </Card>
         {isMember && <GroupWelcome group={group} />}
-        <LeadersSection groupId={group.id} />
       </View>
     </CoverScrollView>
   );
