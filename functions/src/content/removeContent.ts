@@ -1,4 +1,4 @@
-import { canModerateContent, DomainError, canModerateGroup } from '@clubroom/domain';
+import { canModerateContent, canModerateGroup, DomainError } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';

@@ -5,6 +5,7 @@ import {
   doc,
   getDocFromServer,
   getDocsFromServer,
+  orderBy,
   query,
   serverTimestamp,
   setDoc,
@@ -113,14 +114,19 @@ export const RULE_OPERATIONS: Record<string, RuleOperation> = {
   'list bans': [canModerate, listByGroup('groupMemberships', { status: 'banned' })],
   'list activity': [canModerate, listByGroup('auditEntries')],
   'list invitations': [isAdmin, listByGroup('groupInvitations')],
-  'list the reports on another member': [
+  'list the reports on others': [
     canModerate,
-    (fixture) => listByGroup('groupReports', { authorId: fixture.otherMember.id })(fixture),
+    ({ firestore, group, subject }) =>
+      getDocsFromServer(
+        query(
+          collection(firestore, 'groupReports'),
+          where('groupId', '==', group.id),
+          where('authorId', '!=', subject.id),
+          orderBy('createdAt'),
+        ),
+      ),
   ],
-  'list the reports on oneself': [
-    isNeverAllowed,
-    (fixture) => listByGroup('groupReports', { authorId: fixture.subject.id })(fixture),
-  ],
+  'list all reports': [isNeverAllowed, listByGroup('groupReports')],
   'look up the own membership': [
     isGroupVisible,
     (fixture) => {

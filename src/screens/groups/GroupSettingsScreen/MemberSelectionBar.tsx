@@ -46,7 +46,7 @@ export function MemberSelectionBar({
     showActionSheet({
       title: countText,
       actions: [...LEADER_ROLES, 'member' as const].map((role) => ({
-        label: t(`groups.members.selection.roles.${role}`),
+        label: t(`groups.members.selection.roles.${role}`, { count }),
         description: role === 'member' ? undefined : t(`groups.roles.${role}.description`),
         icon: MEMBER_ACTION_ICONS[ROLE_ACTIONS[role]],
         requiresConnection: true,
