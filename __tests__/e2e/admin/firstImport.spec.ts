@@ -49,7 +49,9 @@ test('a workbook becomes groups and invitations, and an invitee lands in their c
   const inviteePage = await openApp(null);
   await signInByCode(inviteePage, email);
   await expect(inviteePage.getByText(`You will join ${leeds}.`)).toBeVisible();
-  await inviteePage.getByRole('textbox', { name: 'City' }).clear();
+  const cityField = inviteePage.getByRole('textbox', { name: 'City' });
+  await expect(cityField).toHaveValue('Otley');
+  await cityField.clear();
   await inviteePage.getByRole('checkbox').click();
   await getButton(inviteePage, 'Continue').click();
   await expect(inviteePage.getByRole('dialog')).toContainText('Limnologist');

@@ -21,7 +21,7 @@ export const assignments = {
       'Your file names {{count}} groups. People who aren’t here yet join theirs when they arrive.',
     visibility: 'Who can see the new groups?',
     admins: 'Admins of all the new groups',
-    adminsHint: 'Below, each group can also get its own.',
+    adminsHint: 'Add a group’s own admins below.',
     newGroups: 'New groups',
     existingGroups: 'Existing groups',
     people_one: '1 person',

@@ -1,3 +1,4 @@
+import type { CallableOutput } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -16,6 +17,7 @@ import { toAsyncResult } from '../../../hooks/toAsyncResult';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useBrand } from '../../../hooks/useBrand';
+import type { Subscription } from '../../../hooks/useSubscription';
 import { signOut } from '../../../store/signOut';
 import { useStyles } from './styles';
 import { TermsField } from './TermsField';
@@ -43,13 +45,15 @@ function useSetupSignOut(isDirty: boolean): () => Promise<void> {
   };
 }
 
-/** Saving activates the account, and the session gate then replaces this screen with the tabs. */
-export function ProfileSetupScreen(): ReactElement {
+function SetupForm({
+  defaults,
+}: {
+  defaults: Subscription<CallableOutput<'getProfileDefaults'>>;
+}): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const organizationName = useBrand().name;
-  const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
   const { form, prefilledFields, rosterJoinedAt } = useSetupForm(defaults.value);
   const confirmSignOut = useSetupSignOut(form.isDirty);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -115,4 +119,11 @@ export function ProfileSetupScreen(): ReactElement {
       </AsyncContent>
     </Screen>
   );
+}
+
+/** Saving activates the account, and the session gate then replaces this screen with the tabs. */
+export function ProfileSetupScreen(): ReactElement {
+  const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
+  // An input that is added to a mounted form counts as edited, and would not take its imported value.
+  return <SetupForm key={defaults.value?.prefill ? 'prefilled' : 'empty'} defaults={defaults} />;
 }

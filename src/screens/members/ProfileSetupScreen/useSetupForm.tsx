@@ -22,7 +22,7 @@ const EMPTY_PROFILE: ProfileFormValues = {
   hasAcceptedTerms: false,
 };
 
-interface SetupForm {
+interface SetupFormState {
   form: ProfileForm;
   /** The member's own fields that an import has filled in. */
   prefilledFields: ProfileField[];
@@ -32,7 +32,7 @@ interface SetupForm {
 /** If the profile would publish imported values, the member confirms a preview of it first. */
 export function useSetupForm(
   defaults: CallableOutput<'getProfileDefaults'> | undefined,
-): SetupForm {
+): SetupFormState {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const memberId = useMemberId();
