@@ -5,9 +5,11 @@ export async function openProfileRow(page: Page, rowName: string | RegExp) {
   await page.getByRole('button', { name: rowName }).click();
 }
 
-export async function openAdministration(page: Page, rowName: string) {
+export async function openAdministration(page: Page, rowName?: string) {
   await openProfileRow(page, 'Administration');
-  await page.getByRole('button', { name: rowName }).click();
+  // The rows move when the figures above them load, which could split a click.
+  await page.getByText('In the app', { exact: true }).waitFor();
+  if (rowName) await page.getByRole('button', { name: rowName }).click();
 }
 
 export async function chooseInDialog(page: Page, buttonName: string) {

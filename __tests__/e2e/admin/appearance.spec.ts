@@ -4,7 +4,7 @@ import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
 import { adminFirestore, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { chooseFiles } from '../media/mediaHelpers';
-import { openProfileRow } from './adminSteps';
+import { openAdministration } from './adminSteps';
 
 const GREEN = 'rgb(11, 107, 79)';
 const DEFAULT_HEADER_COLOR = 'rgb(29, 18, 131)';
@@ -30,7 +30,7 @@ test('an admin’s brand reaches a running app and sign-in, and a later launch n
   await expect(memberPage.getByRole('heading', { name: 'Feed' })).toHaveText('Example Society');
 
   const page = await openApp(await createTestMember({ isOrganizationAdmin: true }));
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   await page.getByRole('button', { name: 'Appearance' }).click();
   await page.getByRole('textbox', { name: 'Organization name' }).fill('Rowing Club');
   await page.getByRole('textbox', { name: 'Colour code' }).fill('green');

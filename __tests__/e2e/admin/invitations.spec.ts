@@ -3,7 +3,7 @@ import { createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { readMails, setMailFailure } from '../../support/devServer';
 import { addRosterAddress } from '../../support/rosterEntries';
-import { openProfileRow } from './adminSteps';
+import { openAdministration, openProfileRow } from './adminSteps';
 
 const INVITE_LABEL_PATTERN = /^Invite [\d,]+ people$/;
 
@@ -14,7 +14,7 @@ test('an admin tests and sends invitations, and the link fills in the address', 
   const [email, refusedEmail] = await Promise.all([addRosterAddress(), addRosterAddress()]);
   await setMailFailure(refusedEmail, true);
   const page = await openApp(admin);
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   await getButton(page, INVITE_LABEL_PATTERN).click();
   await page.getByRole('textbox', { name: 'Your message' }).fill('See you in the app!');
   await getButton(page, 'Send me a test').click();

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@clubroom/domain';
 import { mapKeys, range } from 'es-toolkit';
-import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
+import { initializeApp, type App } from 'firebase-admin/app';
 import { getFirestore, type Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { deriveDocumentId } from '../../../functions/src/core/deriveDocumentId';
@@ -17,7 +17,7 @@ beforeEach(() => {
   jest.spyOn(jest.requireActual('firebase-functions/logger'), 'error').mockImplementation();
 });
 afterEach(() => jest.restoreAllMocks());
-afterAll(() => Promise.all(apps.map(deleteApp)));
+afterAll(() => Promise.all(apps.map((app) => getFirestore(app).terminate())));
 
 export function createRecipientError(response: string) {
   return Object.assign(new Error(response), { command: 'RCPT TO', response });

@@ -1,12 +1,7 @@
 import { collections } from '@clubroom/domain';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { buildWorkbook } from '../../builders/workbook';
-import {
-  chooseRosterFile,
-  openAdministration,
-  openProfileRow,
-  openRosterEntry,
-} from '../../e2e/admin/adminSteps';
+import { chooseRosterFile, openAdministration, openRosterEntry } from '../../e2e/admin/adminSteps';
 import { adminFirestore } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
@@ -24,7 +19,7 @@ const ROSTER_ROWS = [
 
 test('administration and the member list', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   await expect(page.getByRole('switch', { name: 'Open sign-up' })).toBeChecked();
   await captureScreen(page, 'administration');
   await page.getByRole('button', { name: 'Member list' }).click();

@@ -1,6 +1,6 @@
 import { collections, getJoinPath } from '@clubroom/domain';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
-import { openProfileRow } from '../../e2e/admin/adminSteps';
+import { openAdministration } from '../../e2e/admin/adminSteps';
 import { adminFirestore, endpoints } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { captureScreen, captureViewport } from '../../support/captureScreen';
@@ -10,8 +10,9 @@ const admin = TEST_LOGINS.organizationAdmin;
 
 test('the invitation form, its mail and its page', async ({ openApp }) => {
   const page = await openApp(admin);
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   await expect(page.getByText('have joined')).toBeVisible();
+  await expect(page.getByText('5 of 5')).toBeVisible();
   await captureScreen(page, 'setup-checklist');
   await getButton(page, /^Invite \d+ people$/).click();
   await expect(page.getByRole('textbox', { name: 'Your message' })).toBeVisible();
@@ -37,7 +38,7 @@ test('a mailing that waits for the daily limit', async ({ openApp }) => {
   await stateReference.set({ pauseReason: 'dailyLimit' });
   try {
     const page = await openApp(admin);
-    await openProfileRow(page, 'Administration');
+    await openAdministration(page);
     await page.getByRole('button', { name: 'Progress and refused addresses' }).click();
     await expect(page.getByRole('button', { name: '@example.org' })).toBeVisible();
     await captureScreen(page, 'invitations');

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
 import { buildPublicSettings } from '../../builders/services';
-import { openProfileRow } from '../../e2e/admin/adminSteps';
+import { openAdministration } from '../../e2e/admin/adminSteps';
 import { adminFirestore } from '../../support/admin';
 import { expect, test } from '../../support/browser';
 import { captureScreen } from '../../support/captureScreen';
@@ -8,7 +8,7 @@ import { captureScreen } from '../../support/captureScreen';
 test('system status', async ({ openApp }) => {
   await adminFirestore.doc('serviceStatuses/mail').update({ failedAt: new Date() });
   const page = await openApp(TEST_LOGINS.organizationAdmin);
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   await page.getByRole('button', { name: 'System status' }).click();
   await expect(page.getByText('Sign-in codes may not arrive.')).toBeVisible();
   await captureScreen(page, 'system-status');

@@ -1,13 +1,13 @@
 import { getPreviewUrl } from '../../../dev/preview/createPreviewRouter';
 import { TEST_LOGINS } from '../../../dev/testLogins/testLogins';
-import { openProfileRow } from '../../e2e/admin/adminSteps';
+import { openAdministration } from '../../e2e/admin/adminSteps';
 import { requestCode } from '../../e2e/auth/signInSteps';
 import { expect, test, VIEWPORTS } from '../../support/browser';
 import { captureScreen, captureViewport } from '../../support/captureScreen';
 
 test('appearance', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   await page.getByRole('button', { name: 'Appearance' }).click();
   await page.getByRole('radio', { name: 'Burgundy' }).click();
   await captureScreen(page, 'appearance');

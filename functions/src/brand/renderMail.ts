@@ -43,7 +43,7 @@ function renderBlock(block: MailBlock, colors: Palette['colors']): Html {
     return html`<p style="${style}">${block.code}</p>`;
   }
   if ('links' in block) {
-    const style = `display: inline-block; margin: 0 8px 8px 0; background: ${colors.primarySoft}; color: ${colors.primaryText}`;
+    const style = `display: inline-block; margin: 0 4px 8px 0; padding: 12px 16px; background: ${colors.primarySoft}; color: ${colors.primaryText}`;
     const buttons = block.links.map((link) => renderButton(link, style));
     return html`<p style="margin: 0 0 8px">${buttons}</p>`;
   }

@@ -22,7 +22,7 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
   const steps = useSetupSteps(summary);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
   const { dismissedAt, storeDismissal } = useDismissal('setupChecklist');
-  if (doneCount === steps.length || dismissedAt !== 0) return null;
+  if (dismissedAt !== 0) return null;
 
   async function hideChecklist(): Promise<void> {
     await storeDismissal(Date.now());
