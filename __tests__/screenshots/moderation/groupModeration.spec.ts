@@ -38,7 +38,7 @@ test('a warning from a post and a ban from a profile', async ({ openApp }) => {
   await captureScreen(page, 'warning-sheet');
 
   const profilePage = await openApp(moderator, { path: `/members/${spammer.id}` });
-  await expect(profilePage.getByText(group.name).filter({ visible: true })).toBeVisible();
+  await expect(profilePage.getByText('You are both members')).toBeVisible();
   await getButton(profilePage, 'More options').click();
   await getRow(profilePage, 'Warn, pause or ban').click();
   await getTab(profilePage, 'Ban').click();
@@ -73,7 +73,7 @@ test("a group's report", async ({ openApp }) => {
 });
 
 test('who can write', async ({ openApp }) => {
-  const { admin, member, group } = await createSpammedGroup();
+  const { admin, spammer: member, group } = await createSpammedGroup();
   const path = `/groups/${group.id}`;
   const page = await openApp(admin, { path });
   await getButton(page, 'Group settings').click();

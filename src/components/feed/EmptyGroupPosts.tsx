@@ -1,17 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGroup } from '../../hooks/groups/useGroup';
+import { useWriteRestriction } from '../../hooks/moderation/useWriteRestriction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { EmptyState } from '../common/EmptyState';
 
 export function EmptyGroupPosts({
   groupId,
-  canPost,
+  isMember,
 }: {
   groupId: string;
-  canPost: boolean;
+  isMember: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const restriction = useWriteRestriction(useGroup(groupId).value, 'post');
+  const prompt = t(isMember ? 'feed.emptyGroup.memberMessage' : 'feed.emptyGroup.visitorMessage');
   const action = {
     label: t('feed.emptyGroup.action'),
     onPress: () => navigation.navigate('PostComposer', { groupId }),
@@ -20,8 +24,8 @@ export function EmptyGroupPosts({
     <EmptyState
       icon="newspaper-outline"
       title={t('feed.emptyGroup.title')}
-      message={t(canPost ? 'feed.emptyGroup.memberMessage' : 'feed.emptyGroup.visitorMessage')}
-      action={canPost ? action : undefined}
+      message={restriction ? undefined : prompt}
+      action={isMember && !restriction ? action : undefined}
     />
   );
 }

@@ -9,7 +9,6 @@ import { useBlockedMemberIds } from '../../hooks/chats/useBlockedMemberIds';
 import { usePosts } from '../../hooks/feed/usePosts';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMyGroups } from '../../hooks/groups/useMyGroups';
-import { useWriteRestriction } from '../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles, useTheme } from '../../theme';
@@ -52,7 +51,6 @@ export function PostList({
   const isOnline = useIsOnline();
   const posts = usePosts(groupId);
   const pageGroup = useGroup(groupId).value;
-  const restriction = useWriteRestriction(pageGroup, 'post');
   const myGroups = useMyGroups().value;
   const blockedMemberIds = useBlockedMemberIds();
   const [refreshPosts, { isLoading: isRefreshing }] = feedApi.useRefreshPostsMutation();
@@ -84,10 +82,7 @@ export function PostList({
               <JoinGroupPrompt />
             )
           ) : (
-            <EmptyGroupPosts
-              groupId={groupId}
-              canPost={isGroupMember(account, groupId) && !restriction}
-            />
+            <EmptyGroupPosts groupId={groupId} isMember={isGroupMember(account, groupId)} />
           )}
           {afterFirstPost}
         </ScrollView>

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { createStyles } from '../../theme';
 import { formatNameList } from '../../utils/groups/formatNameList';
 import { getShortName } from '../../utils/members/getShortName';
 import { BottomSheet } from '../common/BottomSheet';
@@ -26,6 +27,7 @@ export function SanctionSheet({
   ...options
 }: SanctionFormOptions & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { target, isVisible } = options;
   const member = useMemberSummary(target.memberId);
   const groupName = useGroup(isVisible ? target.groupId : null).value?.name ?? '';
@@ -74,6 +76,8 @@ export function SanctionSheet({
         placeholder={t('moderation.sanction.reasonPlaceholder')}
         hint={t(`moderation.sanction.hints.${type}`, { name })}
         maxLength={MAX_SANCTION_REASON_LENGTH}
+        multiline
+        style={styles.reason}
         aboveInput={
           <ChipRow>
             {REASON_PRESETS.map((preset) => (
@@ -111,3 +115,5 @@ export function SanctionSheet({
     </BottomSheet>
   );
 }
+
+const useStyles = createStyles(({ sizes }) => ({ reason: { minHeight: sizes.control } }));

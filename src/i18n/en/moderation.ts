@@ -3,6 +3,7 @@ export const moderation = {
     archived: 'This group is archived. You can read it, but nobody can write here.',
     paused: 'Your writing in this group is paused.',
     pausedUntil: 'Your writing in this group is paused until {{date}}.\nReason: {{reason}}',
+    showReason: 'More',
     postPolicy: 'Only admins and moderators can post in this group. You can still comment.',
     chatPolicy: 'Only admins and moderators can write in this chat. You can still react.',
   },
