@@ -63,5 +63,5 @@ test('a workbook becomes groups and invitations, and an invitee lands in their c
   await expect(inviteePage.getByText('Otley')).toHaveCount(0);
   await inviteePage.getByRole('tab', { name: /^Groups/ }).click();
   await inviteePage.getByRole('button', { name: leeds }).click();
-  await expect(getButton(inviteePage, /settings$/i)).toBeVisible();
+  await expect(getButton(inviteePage, 'Group settings')).toBeVisible();
 });
