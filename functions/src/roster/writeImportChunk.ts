@@ -15,7 +15,7 @@ import { planRosterImport } from './planRosterImport';
 import { findRosterEntry } from './rosterQueries';
 import { writeRosterEntries, type RosterEntryData } from './writeRosterEntries';
 
-export interface PlannedRow {
+interface PlannedRow {
   row: RosterRow;
   /** The entry that `row` matched when the import started. */
   before?: RosterEntryData;

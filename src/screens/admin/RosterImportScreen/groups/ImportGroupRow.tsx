@@ -4,6 +4,7 @@ import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { ListRow } from '../../../../components/common/ListRow';
 import { useRowAdmins } from './useGroupOptions';
@@ -44,7 +45,7 @@ export function ImportGroupRow({ group, onChooseAdmins }: ImportGroupRowProps): 
           color={isIncluded ? 'primaryText' : 'borderStrong'}
         />
       }
-      title={existingGroup?.name ?? name}
+      title={<AppText weight="semibold">{existingGroup?.name ?? name}</AppText>}
       subtitle={[
         t('assignments.step.people', { count: personCount }),
         ...(isIncluded ? details : [t('assignments.step.skipped')]),
