@@ -406,21 +406,36 @@ service cloud.firestore {
     }
 
     match /memberSettings/{memberId} {
+      // Every device token copies the map, so its size is bounded.
+      function hasValidLevels(levels) {
+        return levels.size() <= 1000
+          && (levels.size() == 0 || levels.keys().join(',').size() < 37 * levels.size())
+          && levels.values().hasOnly(['everything', 'posts', 'mentions', 'nothing']);
+      }
+
       function isValidSettings(settings) {
         let preferences = settings.get('notificationPreferences', {});
         return settings.keys().hasOnly(['notificationPreferences', 'isMessagePreviewEnabled',
-            'isReadReceiptEnabled', 'newChatPolicy'])
+            'isReadReceiptEnabled', 'groupNotificationLevels', 'newChatPolicy'])
           && settings.get('newChatPolicy', 'everyone') in ['everyone', 'sharedGroups']
           && preferences.keys().hasOnly(['directMessages', 'groupMessages', 'groupActivity',
             'mentions', 'news', 'posts', 'comments', 'events', 'administration'])
           && preferences.values().hasOnly([true, false])
           && settings.get('isMessagePreviewEnabled', true) is bool
+          && hasValidLevels(settings.get('groupNotificationLevels', {}))
           && settings.get('isReadReceiptEnabled', true) is bool;
       }
 
       allow get: if isActive() && isCaller(memberId);
       allow create, update: if isActive() && isCaller(memberId)
         && isValidSettings(request.resource.data);
+    }
+
+    // The server creates an entry, and its owner marks it as read.
+    match /inboxEntries/{entryId} {
+      allow read: if isActive() && isCaller(resource.data.memberId);
+      allow update: if isActive() && isCaller(resource.data.memberId) && changesOnly(['isRead'])
+        && request.resource.data.isRead == true;
     }
 
     // Written only by the server

@@ -40,6 +40,7 @@ import { memberDocumentSchema } from '../members/member';
 import { messageSchema } from '../messages/message';
 import { participantStateSchema } from '../messages/participantState';
 import { reactionSchema } from '../messages/reaction';
+import { INBOX_RETENTION_DAYS, inboxEntrySchema } from '../notifications/inboxEntry';
 import { queuedNotificationSchema } from '../notifications/notification';
 import { contactDetailsSchema } from '../profiles/contactDetails';
 import { fieldShardSchema, fieldShardStateSchema } from '../profiles/fieldShard';
@@ -203,6 +204,16 @@ export const collections = {
       groupFields: { groupId: 'delete' },
     },
   ),
+  inboxEntries: defineCollection('inboxEntries/{entryId}', inboxEntrySchema, {
+    memberFields: { memberId: 'delete', actorIds: 'delete' },
+    dataExport: {
+      ownerField: 'memberId',
+      fields: ['type', 'isRead', 'createdAt'],
+      isPrivate: true,
+    },
+    groupFields: { groupId: 'delete' },
+    retention: { startField: 'createdAt', durationMs: INBOX_RETENTION_DAYS * DAY_MS },
+  }),
 
   // Bulk mail
   mailings: defineCollection('mailings/{mailingId}', mailingSchema, {

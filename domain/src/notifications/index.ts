@@ -1,1 +1,3 @@
+export * from './inboxEntry';
 export * from './notification';
+export * from './notificationLevel';

@@ -5,7 +5,11 @@ import { pushDeviceSchema } from './pushCallables';
 
 /** The fields of a member's account and settings that each of their tokens duplicates. */
 export const tokenSettingsSchema = memberSettingsSchema
-  .pick({ notificationPreferences: true, isMessagePreviewEnabled: true })
+  .pick({
+    notificationPreferences: true,
+    isMessagePreviewEnabled: true,
+    groupNotificationLevels: true,
+  })
   .extend({ groupIds: z.array(z.string()) });
 
 export const deviceTokenSchema = tokenSettingsSchema.extend({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { NEW_CHAT_POLICIES } from '../chats/newChatPolicy';
+import { NOTIFICATION_LEVELS } from '../notifications/notificationLevel';
 
 const enabledByDefaultSchema = z.boolean().default(true);
 
@@ -19,6 +20,8 @@ const notificationPreferencesSchema = z.object({
 export const memberSettingsSchema = z.object({
   notificationPreferences: notificationPreferencesSchema.prefault({}),
   isMessagePreviewEnabled: enabledByDefaultSchema,
+  /** By group id. `getNotificationLevel` supplies the default. */
+  groupNotificationLevels: z.record(z.string(), z.enum(NOTIFICATION_LEVELS)).default({}),
   isReadReceiptEnabled: enabledByDefaultSchema,
   newChatPolicy: z.enum(NEW_CHAT_POLICIES).default('everyone'),
 });

@@ -6,6 +6,7 @@ import { deleteDependents } from '../collections/deleteDocuments';
 import { parseDocument, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { markUploadsPublished } from '../media/pendingUploads';
+import { deleteInboxEntries } from '../notifications/inboxEntries';
 import { closeGroupReports } from '../reports/resolveGroupReport';
 import type { ContentType } from './contentTypes';
 import { repairAttachments } from './repairAttachments';
@@ -49,6 +50,7 @@ export async function handleContentWrite<TContent extends Content>(
     markUploadsPublished(firestore, memberId, listAttachmentUrls(after.attachments)),
     before && storeRevision(context, type, before, change),
     before && after.deletedAt !== null && deleteDependents(context, change.after.ref),
+    after.deletedAt !== null && deleteInboxEntries(firestore, change.after.ref.path),
     after.isRemovedByAdmin && closeGroupReports(context, change.after.ref.path),
   ]);
   // Last, so that a retry after a failure above does not repeat it.

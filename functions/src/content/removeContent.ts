@@ -4,6 +4,7 @@ import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { enqueueNotification } from '../notifications/notificationQueue';
 import { readAccessibleContent } from './readAccessibleContent';
 import type { ContentRecord } from './readContent';
 
@@ -39,6 +40,14 @@ export function commitRemoval(
     transaction.update(reference, { ...createRemovalFields(), isRemovedByAdmin: true });
     for (const logGroupId of uniq(usesOrganizationRole ? [groupId, null] : [groupId]))
       writeAuditEntry(context, transaction, { ...entry, groupId: logGroupId });
+    if (groupId === null) return;
+    enqueueNotification(context, transaction, {
+      type: 'contentRemoved',
+      parameters: { contentType: kind },
+      audience: { type: 'members', memberIds: [authorId] },
+      actorId,
+      groupId,
+    });
   });
 }
 

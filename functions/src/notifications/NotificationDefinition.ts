@@ -40,4 +40,4 @@ export interface NotificationDefinition<TParameters> extends NotificationPolicy 
 }
 
 export type RenderedNotification = NotificationContent &
-  NotificationPolicy & { collapseId: string };
+  NotificationPolicy & { collapseId: string; group: Group | null };

@@ -221,21 +221,29 @@ function defineGroupActivity(
   };
 }
 
+/** Defines the notification that replaces a chat's ordinary one for a member whom it addresses. */
+function defineAddressedMessage(
+  action: string,
+): NotificationDefinition<NotificationParameters['groupMessage']> {
+  return {
+    kind: 'mentions',
+    render: async (parameters, scope) => {
+      const content = await renderMessage(parameters, scope, `${scope.actorName} ${action}`);
+      return (
+        content && { ...content, replacedKind: scope.group ? 'groupMessages' : 'directMessages' }
+      );
+    },
+  };
+}
+
 /** The text and the delivery policy of every notification. */
 export const notificationCatalog: {
   [TType in NotificationType]: NotificationDefinition<NotificationParameters[TType]>;
 } = {
   directMessage: { kind: 'directMessages', render: renderMessage },
   groupMessage: { kind: 'groupMessages', render: renderMessage },
-  messageMention: {
-    kind: 'mentions',
-    render: async (parameters, scope) => {
-      const content = await renderMessage(parameters, scope, `${scope.actorName} mentioned you`);
-      return (
-        content && { ...content, replacedKind: scope.group ? 'groupMessages' : 'directMessages' }
-      );
-    },
-  },
+  messageMention: defineAddressedMessage('mentioned you'),
+  messageReply: defineAddressedMessage('replied to you'),
   everyoneMention: {
     kind: 'mentions',
     render: async (parameters, scope) => {
@@ -330,6 +338,10 @@ export const notificationCatalog: {
         target:
           sanctionType === 'ban' ? { type: 'groups', id: '' } : { type: 'group', id: group.id },
       },
+  },
+  contentRemoved: {
+    ...defineGroupActivity(() => 'A moderator removed something that you wrote.'),
+    ignoresBlocks: true,
   },
   groupReportFiled: {
     kind: 'groupActivity',

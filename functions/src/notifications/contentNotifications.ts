@@ -1,23 +1,38 @@
 import {
+  collections,
   EVERYONE_MENTION_ID,
   getChannelKind,
   getOtherMemberId,
   listMentionIds,
+  messageSchema,
   type Comment,
   type Message,
   type NotificationAudience,
   type Post,
 } from '@clubroom/domain';
-import { without } from 'es-toolkit';
+import { difference, without } from 'es-toolkit';
 import { readPost } from '../content/readPost';
+import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendNotification } from './notificationQueue';
 
-/** A mentioned participant receives the mention in place of the ordinary notification. */
+/** Lists the sender of the message that `message` replies to, if any. */
+async function readQuotedSenderIds(
+  { firestore }: FunctionsContext,
+  { channelId, replyToId }: Message,
+): Promise<string[]> {
+  if (replyToId === null) return [];
+  const reference = firestore.doc(collections.messages.getDocumentPath(channelId, replyToId));
+  const quotedMessage = parseDocument(await reference.get(), messageSchema);
+  return quotedMessage ? [quotedMessage.senderId] : [];
+}
+
+/** A mention or a reply replaces the ordinary notification for the participant whom it addresses. */
 export async function sendMessageNotification(
   context: FunctionsContext,
-  { id, channelId, senderId, text, mentionIds, isForwarded }: Message,
+  message: Message,
 ): Promise<void> {
+  const { id, channelId, senderId, text, mentionIds, isForwarded } = message;
   const recipientId = getOtherMemberId(channelId, senderId);
   const groupId = getChannelKind(channelId) === 'group' ? channelId : null;
   const envelope = { parameters: { channelId, messageId: id }, actorId: senderId, groupId };
@@ -27,24 +42,30 @@ export async function sendMessageNotification(
     return;
   }
 
-  const memberIds = isForwarded ? [] : without(listMentionIds(text), EVERYONE_MENTION_ID);
+  const mentionedIds = isForwarded ? [] : without(listMentionIds(text), EVERYONE_MENTION_ID);
+  const quotedIds = difference(await readQuotedSenderIds(context, message), mentionedIds);
   // The rules check the sender's role for `mentionIds`, but not for a token in `text`.
   const groupType = mentionIds?.includes(EVERYONE_MENTION_ID) ? 'everyoneMention' : 'groupMessage';
   await sendNotification(context, {
     ...envelope,
-    excludedMemberIds: memberIds,
+    excludedMemberIds: [...mentionedIds, ...quotedIds],
     ...(groupId === null
       ? { type: 'directMessage', audience: { type: 'chat', channelId } }
       : { type: groupType, audience: { type: 'group', groupId } }),
   });
-  if (memberIds.length === 0) return;
-  // `groupId`, or the chat's audience, omits a mentioned member who cannot read the message.
-  await sendNotification(context, {
-    ...envelope,
-    type: 'messageMention',
-    audience:
-      groupId === null ? { type: 'chat', channelId, memberIds } : { type: 'members', memberIds },
-  });
+  for (const [type, memberIds] of [
+    ['messageMention', mentionedIds],
+    ['messageReply', quotedIds],
+  ] as const) {
+    if (memberIds.length === 0) continue;
+    // `groupId`, or the chat's audience, omits a member who cannot read the message.
+    await sendNotification(context, {
+      ...envelope,
+      type,
+      audience:
+        groupId === null ? { type: 'chat', channelId, memberIds } : { type: 'members', memberIds },
+    });
+  }
 }
 
 export function sendPostNotification(

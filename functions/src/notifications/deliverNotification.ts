@@ -1,11 +1,15 @@
 import type { QueuedNotification, NotificationRecord } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deliverPush, type PushOutcome } from '../push/deliverPush';
+import { writeInboxEntries } from './inboxEntries';
 import type { RenderedNotification } from './NotificationDefinition';
 import { readRecipients, type Recipients } from './readRecipients';
 import { renderNotification } from './renderNotification';
 
-type DeliveryProgress = Pick<QueuedNotification, 'attemptCount' | 'deviceIds'>;
+interface DeliveryProgress extends Pick<QueuedNotification, 'attemptCount' | 'deviceIds'> {
+  /** Tells a retry from a new notification with the same cause. Null if it was not queued. */
+  queuedAt: number | null;
+}
 
 /** What a delivery channel receives. `attemptCount` is 0 at the first attempt. */
 export interface Delivery extends DeliveryProgress {
@@ -21,10 +25,13 @@ export interface Delivery extends DeliveryProgress {
 export async function deliverNotification(
   context: FunctionsContext,
   notification: NotificationRecord,
-  { attemptCount, deviceIds }: DeliveryProgress,
+  progress: DeliveryProgress,
 ): Promise<PushOutcome> {
   const content = await renderNotification(context, notification);
   if (content === null) return { status: 'complete' };
   const recipients = await readRecipients(context, notification, content);
-  return deliverPush(context, { notification, content, recipients, attemptCount, deviceIds });
+  const delivery = { ...progress, notification, content, recipients };
+  // An attempt that is left with `deviceIds` follows one that wrote the entries.
+  if (progress.deviceIds === null) await writeInboxEntries(context.firestore, delivery);
+  return deliverPush(context, delivery);
 }

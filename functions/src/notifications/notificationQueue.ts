@@ -91,9 +91,9 @@ export async function sendNotification(
   context: FunctionsContext,
   notification: NotificationRequest,
 ): Promise<void> {
-  const progress = { attemptCount: 0, deviceIds: null };
-  const outcome = await deliverNotification(context, notification, progress);
   const document = { ...createQueueDocument(notification), attemptCount: 1 };
+  const progress = { attemptCount: 0, deviceIds: null, queuedAt: null };
+  const outcome = await deliverNotification(context, notification, progress);
   await Promise.all(
     listRemainder(context, document, outcome).map(([reference, data]) => reference.set(data)),
   );
@@ -122,11 +122,13 @@ export async function deliverQueuedNotification(
   });
   if (queued === null) return;
 
-  const outcome = await deliverNotification(context, queued, queued);
-  const ageMs = Date.now() - (queued.expiresAt - NOTIFICATION_LIFETIME_MS);
+  const { attemptCount, deviceIds } = queued;
+  const queuedAt = queued.expiresAt - NOTIFICATION_LIFETIME_MS;
+  const outcome = await deliverNotification(context, queued, { attemptCount, deviceIds, queuedAt });
+  const ageMs = Date.now() - queuedAt;
   const document = {
     ...createQueueDocument(queued),
-    attemptCount: queued.attemptCount + 1,
+    attemptCount: attemptCount + 1,
     nextAttemptAt: toTimestamp(Date.now() + (ageMs > BACKOFF_AGE_MS ? HOUR_MS : 0)),
     expiresAt: toTimestamp(queued.expiresAt),
   };

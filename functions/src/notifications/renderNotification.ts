@@ -58,6 +58,7 @@ export async function renderNotification(
     content && {
       ...omit(notificationCatalog[type], ['render']),
       ...content,
+      group,
       // Hashed, because the type would disclose to APNs what happened in a hidden group.
       collapseId: content.collapseId ?? hashToDocumentId(`${type}_${content.target.id}`),
       ...(group?.visibility === 'hidden' && {

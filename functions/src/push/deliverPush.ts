@@ -11,6 +11,7 @@ import type { RenderedNotification } from '../notifications/NotificationDefiniti
 import { readMemberIds } from '../notifications/readRecipients';
 import type { PushNotification, PushResult } from '../services/PushSender';
 import { getDeviceTokenReference } from './deviceTokens';
+import { isAllowedByLevel } from './isAllowedByLevel';
 import { acquirePushQuota, getRateLimitKey, isMessageSuperseded } from './pushRateLimit';
 import { readDevices, type Device } from './readDevices';
 
@@ -56,9 +57,10 @@ async function selectDevices(firestore: Firestore, delivery: Delivery): Promise<
     return [];
   }
   const devices = (await readDevices(firestore, recipients, deviceIds)).filter(
-    ({ notificationPreferences }) =>
-      notificationPreferences[content.kind] ||
-      notificationPreferences[content.replacedKind ?? content.kind],
+    ({ notificationPreferences, groupNotificationLevels }) =>
+      (notificationPreferences[content.kind] ||
+        notificationPreferences[content.replacedKind ?? content.kind]) &&
+      isAllowedByLevel(delivery, groupNotificationLevels),
   );
   if (devices.length === 0) return [];
   const excludedIds = new Set(await readChatExclusions(firestore, delivery));

@@ -10,6 +10,7 @@ import { directory } from './directory';
 import { events } from './events';
 import { feed } from './feed';
 import { groups } from './groups';
+import { inbox } from './inbox';
 import { lifecycle } from './lifecycle';
 import { media } from './media';
 import { members } from './members';
@@ -51,6 +52,7 @@ export const en = {
   events,
   feed,
   groups,
+  inbox,
   lifecycle,
   media,
   members,

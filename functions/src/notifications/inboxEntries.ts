@@ -1,0 +1,115 @@
+import {
+  accountSchema,
+  collections,
+  inboxEntrySchema,
+  inboxTypeSchema,
+  isGroupMember,
+  MAX_INBOX_ACTOR_COUNT,
+  type InboxEntry,
+  type NotificationAudience,
+} from '@clubroom/domain';
+import { chunk, compact, difference, uniq } from 'es-toolkit';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
+import { drainQuery } from '../core/drainQuery';
+import { hashToDocumentId } from '../core/hashToDocumentId';
+import { retryOnConflict } from '../core/retryOnConflict';
+import type { Delivery } from './deliverNotification';
+
+const BATCH_SIZE = 250;
+
+const AUDIENCE_ROLES: Partial<Record<NotificationAudience['type'], InboxEntry['requiredRole']>> = {
+  groupAdmins: 'admin',
+  groupModerators: 'moderator',
+  organizationAdmins: 'organizationAdmin',
+};
+
+function listContentPaths({ notification, content: { target } }: Delivery): string[] {
+  const { channelId, messageId, commentId } = notification.parameters;
+  return compact([
+    typeof channelId === 'string' &&
+      typeof messageId === 'string' &&
+      collections.messages.getDocumentPath(channelId, messageId),
+    typeof commentId === 'string' && collections.comments.getDocumentPath(commentId),
+    target.type === 'post' && collections.posts.getDocumentPath(target.id),
+  ]);
+}
+
+/** Returns true if `entry` already stands for this notification, as after a repeated trigger. */
+function isRecorded(entry: InboxEntry, actorIds: string[], queuedAt: number | null): boolean {
+  if (!entry.isRead && entry.actorIds.length >= MAX_INBOX_ACTOR_COUNT) return true;
+  return difference(actorIds, entry.actorIds).length === 0 && (queuedAt ?? 0) <= entry.createdAt;
+}
+
+async function writeEntryBatch(
+  firestore: Firestore,
+  delivery: Delivery,
+  memberIds: string[],
+): Promise<void> {
+  const { notification, content, queuedAt } = delivery;
+  const { type, parameters, groupId, actorId, audience } = notification;
+  const actorIds = actorId === null || content.ignoresBlocks ? [] : [actorId];
+  const snapshots = await firestore.getAll(
+    ...memberIds.map((memberId) => {
+      const entryId = hashToDocumentId([memberId, type, groupId, content.collapseId].join());
+      return firestore.doc(collections.inboxEntries.getDocumentPath(entryId));
+    }),
+  );
+  const batch = firestore.batch();
+  for (const [index, snapshot] of snapshots.entries()) {
+    const stored = parseDocument(snapshot, inboxEntrySchema);
+    if (stored && isRecorded(stored, actorIds, queuedAt)) continue;
+    const fields = {
+      memberId: memberIds[index],
+      type,
+      parameters,
+      groupId,
+      actorIds,
+      target: content.target,
+      contentPaths: listContentPaths(delivery),
+      requiredRole: AUDIENCE_ROLES[audience.type] ?? (content.reachesNonMembers ? null : 'member'),
+      isRead: false,
+      createdAt: toTimestamp(Math.max(queuedAt ?? Date.now(), stored?.createdAt ?? 0)),
+    };
+    if (stored?.isRead) {
+      batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+    } else {
+      // A union needs no precondition, so simultaneous actors do not contend.
+      const union = actorIds.length > 0 && { actorIds: FieldValue.arrayUnion(...actorIds) };
+      batch.set(snapshot.ref, { ...fields, ...union }, { merge: true });
+    }
+  }
+  await batch.commit();
+}
+
+/**
+ * Stores one entry per named recipient and `collapseId`. An unread entry collects further actors,
+ * and a read one starts anew. Idempotent.
+ */
+export async function writeInboxEntries(firestore: Firestore, delivery: Delivery): Promise<void> {
+  const { memberIds, excludedMemberIds, groupIds } = delivery.recipients;
+  if (memberIds === null || !inboxTypeSchema.safeParse(delivery.notification.type).success) return;
+  for (const batchIds of chunk(difference(uniq(memberIds), excludedMemberIds), BATCH_SIZE)) {
+    const snapshots = await firestore.getAll(
+      ...batchIds.map((id) => firestore.doc(collections.accounts.getDocumentPath(id))),
+    );
+    const recipientIds = parseDocuments(snapshots, accountSchema)
+      .filter(
+        (account) =>
+          account.status === 'active' && groupIds.every((id) => isGroupMember(account, id)),
+      )
+      .map(({ id }) => id);
+    if (recipientIds.length > 0)
+      await retryOnConflict(() => writeEntryBatch(firestore, delivery, recipientIds));
+  }
+}
+
+/** Deletes the entries about the post, comment or message at `documentPath`. */
+export function deleteInboxEntries(firestore: Firestore, documentPath: string): Promise<void> {
+  return drainQuery(
+    firestore
+      .collection(collections.inboxEntries.getPath())
+      .where('contentPaths', 'array-contains', documentPath),
+    (batch, { ref }) => batch.delete(ref),
+  );
+}

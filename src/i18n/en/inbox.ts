@@ -1,0 +1,68 @@
+import type { InboxEntry } from '@clubroom/domain';
+
+/**
+ * `<actors>`, `<place>` (the group or chat) and `<event>` become names. A key can have variants for
+ * the parameter `field`, `sanctionType` or `contentType`, as in `eventChanged_location`.
+ */
+const sentences = {
+  messageMention: '<actors> mentioned you in <place>',
+  messageReply: '<actors> replied to your message in <place>',
+  chatParticipantAdded: '<actors> added you to a chat',
+
+  comment: '<actors> commented on your post',
+
+  eventChanged: '<event> has a new time',
+  eventChanged_endsAt: '<event> has a new end time',
+  eventChanged_location: '<event> has a new location',
+  eventCancelled: '<event> was cancelled',
+
+  joinRequested: '<actors> asked to join <place>',
+  requestApproved: 'Your request to join <place> was approved',
+  requestDeclined: 'Your request to join <place> was declined',
+  memberAdded: '<actors> added you to <place>',
+  adminAssigned: 'You are now an admin of <place>',
+  moderatorAssigned: 'You are now a moderator of <place>',
+  firstAdminAssigned: '<actors> made you an admin of the new group <place>',
+  successorAssigned: '<place> had no admin left, so you are now its admin',
+
+  memberSanctioned: 'You received a warning in <place>',
+  memberSanctioned_pause: 'Your writing in <place> was paused',
+  memberSanctioned_ban: 'You were banned from <place>',
+  contentRemoved: 'A moderator removed your post in <place>',
+  contentRemoved_comment: 'A moderator removed your comment in <place>',
+  contentRemoved_message: 'A moderator removed your message in <place>',
+  groupReportFiled: 'There is a new report in <place>',
+  reportFiled: 'There is a new report for the admins',
+  deletionRequested: 'A member asked for their data to be deleted',
+} as const;
+
+export const inbox = {
+  title: 'Notifications',
+  open: 'Notifications, {{amount}} new',
+  markAllRead: 'Mark all as read',
+  sections: { unread: 'New', read: 'Earlier' },
+  sentences: sentences satisfies Record<InboxEntry['type'], string>,
+  otherActors_one: ' and {{count}} other',
+  otherActors_other: ' and {{count}} others',
+  manyOtherActors: ' and many others',
+  unknownPlace: 'a group',
+  unknownEvent: 'An event',
+  quote: '“{{text}}”',
+  unavailable: 'No longer available',
+  empty: {
+    title: 'You’re all caught up',
+    message: 'Mentions, replies and changes that concern you stay here for {{count}} days.',
+    action: 'Notification settings',
+  },
+  emptyDetail: { title: 'Choose a notification', message: 'What it is about opens here.' },
+  levels: {
+    title: 'Group notifications',
+    label: 'Notify me about',
+    hint: 'You always hear about your membership, your duties and events you’re going to.',
+    muted: 'You muted this chat, so its messages and mentions stay silent.',
+    everything: { label: 'Everything', description: 'Every chat message, post and event' },
+    posts: { label: 'Posts and mentions', description: 'Posts, events, and chat messages for you' },
+    mentions: { label: 'Only mentions', description: 'When someone writes @ and your name' },
+    nothing: { label: 'Nothing', description: 'Look in when it suits you' },
+  },
+} as const;
