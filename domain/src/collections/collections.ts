@@ -34,6 +34,7 @@ import {
   mailingSchema,
   mailQueueStateSchema,
 } from '../mail/mailing';
+import { mailLinkKeySchema, mailSettingsSchema } from '../mail/mailSettings';
 import { pendingUploadSchema } from '../media/uploadExpiry';
 import { directoryShardSchema } from '../members/directoryShard';
 import { memberDocumentSchema } from '../members/member';
@@ -224,6 +225,8 @@ export const collections = {
     parent: { collectionId: 'mailings', field: 'mailingId' },
   }),
   mailQueueState: defineCollection('organizationSettings/mailQueue', mailQueueStateSchema),
+  mailSettings: defineCollection('organizationSettings/mail', mailSettingsSchema),
+  mailLinkKey: defineCollection('signingKeys/mailLinks', mailLinkKeySchema),
 
   // Administration
   organizationSettings: defineCollection(

@@ -1,5 +1,6 @@
 import { toTimestampParts } from '@clubroom/domain';
 import {
+  GrpcStatus,
   Timestamp,
   type DocumentData,
   type DocumentReference,
@@ -34,6 +35,11 @@ export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodTy
   return snapshots
     .map((snapshot) => parseDocument(snapshot, schema))
     .filter((data) => data !== null);
+}
+
+/** Rethrows `error` unless a `create` failed because its document exists. */
+export function ignoreAlreadyExists(error: unknown): void {
+  if ((error as { code?: unknown }).code !== GrpcStatus.ALREADY_EXISTS) throw error;
 }
 
 export function toTimestamp(epochMs: number): Timestamp {

@@ -24,6 +24,8 @@ import { parseDocument } from '../core/documents';
 import type { FunctionsConfig, FunctionsContext } from '../core/FunctionsContext';
 import { serveDeletionPage } from '../deletion/serveDeletionPage';
 import { createJoinPage } from '../invitations/createJoinPage';
+import { MAIL_LINK_PATH_PREFIX } from '../mail/mailLinks';
+import { serveMailLink } from '../mail/serveMailLink';
 import { createAssociationFiles } from './associationFiles';
 import { createEventCalendar } from './createEventCalendar';
 import { PAGE_HEADERS, renderPage, type Page } from './renderPage';
@@ -105,6 +107,10 @@ export async function servePublicPage(
   response.set(PAGE_HEADERS);
   if (path.replace(/\/$/, '') === DELETION_PAGE_PATH) {
     const { status, page } = await serveDeletionPage(context, request);
+    return response.status(status).send(renderPage(config, brand, page));
+  }
+  if (path.startsWith(MAIL_LINK_PATH_PREFIX)) {
+    const { status, page } = await serveMailLink(context, brand, request);
     return response.status(status).send(renderPage(config, brand, page));
   }
   if (path.startsWith(UNDO_PATH_PREFIX))
