@@ -42,7 +42,7 @@ test('an admin pins a post and mentions everyone, and a member finds both and an
   await expect(groupCard).toContainText('Mei: Meeting 0');
   await groupCard.click();
   await expect(page.getByRole('group', { name: 'Pinned posts' })).toContainText(
-    `Meeting 0Pinned by ${admin.displayName}`,
+    'Meeting 0Pinned by Mei',
   );
 
   await getTab(page, 'Files').click();
