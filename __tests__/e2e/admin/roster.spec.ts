@@ -60,10 +60,10 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await page.getByRole('checkbox', { name: absent.displayName }).click();
   await page.setViewportSize(VIEWPORTS.landscape);
-  await expect(page.getByText('Add 1, end access for 1')).toBeVisible();
+  await expect(page.getByText('Add 2, end access for 1')).toBeVisible();
   await getButton(page, 'Import').click();
   await chooseInDialog(page, 'Import and end access');
-  await expect(page.getByText('1 added · 1 lost access · 1 skipped')).toBeVisible();
+  await expect(page.getByText('2 added · 1 lost access · 1 skipped')).toBeVisible();
   await getButton(page, 'Not now').click();
   await page.getByRole('button', { name: /^Member list/ }).click();
   await page.getByRole('tab', { name: 'Never signed in' }).click();
