@@ -9,6 +9,7 @@ import { seedChats } from './seedChats';
 import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
 import { seedGroups } from './seedGroups';
+import { seedInbox } from './seedInbox';
 import { seedInvitations } from './seedInvitations';
 import { seedMembers } from './seedMembers';
 import { seedModeration } from './seedModeration';
@@ -36,6 +37,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedInvitations,
       seedAssignments,
       seedRenewals,
+      seedInbox,
     ])
       await seedArea(seedData);
   });

@@ -62,6 +62,7 @@ import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelect
 import { GroupsScreen } from '../screens/groups/GroupsScreen/GroupsScreen';
 import { GroupSuccessorScreen } from '../screens/groups/GroupSuccessorScreen/GroupSuccessorScreen';
 import { GroupWritePolicyScreen } from '../screens/groups/GroupWritePolicyScreen/GroupWritePolicyScreen';
+import { InboxScreen, InboxSelectionPrompt } from '../screens/inbox/InboxScreen/InboxScreen';
 import { PdfViewerScreen } from '../screens/media/PdfViewerScreen/PdfViewerScreen';
 import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen/PhotoViewerScreen';
 import { VideoViewerScreen } from '../screens/media/VideoViewerScreen/VideoViewerScreen';
@@ -89,6 +90,12 @@ export const routeDefinitions = {
     overview: ['nextEvents', 'newMembers', 'suggestedGroups'],
     pane: 'list',
     emptyDetail: PostSelectionPrompt,
+  },
+  Inbox: {
+    component: InboxScreen,
+    overview: ['nextEvents', 'myGroups'],
+    pane: 'list',
+    emptyDetail: InboxSelectionPrompt,
   },
   PostDetail: {
     component: PostDetailScreen,

@@ -33,8 +33,8 @@ test.each([
   ['groupRequests', 'id', ['GroupsTab', 'GroupSettings', { groupId: 'id', tab: 'requests' }]],
   ['post', 'id', ['FeedTab', 'PostDetail', { postId: 'id' }]],
   ['event', 'id', ['EventsTab', 'EventDetail', { eventId: 'id' }]],
-  ['reports', '', ['ProfileTab', 'Reports']],
-  ['deletionRequests', '', ['ProfileTab', 'DeletionRequests']],
+  ['reports', '', ['ProfileTab', 'Reports', undefined]],
+  ['deletionRequests', '', ['ProfileTab', 'DeletionRequests', undefined]],
 ] as const)('a push for %s %s opens its screen', (type, id, expectedRoute) => {
   expect(launchWithPush({ type, id })).toEqual([expectedRoute]);
 });

@@ -26,23 +26,32 @@ const PUSH_ONLY_TYPES = [
 export const inboxTypeSchema = notificationSchema.shape.type.exclude(PUSH_ONLY_TYPES);
 
 /** Holds no text: the app reads each name and quote from its source, under the rules. */
-export const inboxEntrySchema = notificationSchema
-  .pick({ parameters: true, groupId: true })
-  .extend({
-    id: z.string(),
-    memberId: z.string(),
-    type: inboxTypeSchema,
-    /** Oldest first. Empty if the notification must not name its actor. */
-    actorIds: z.array(z.string()),
-    target: pushTargetSchema,
-    /** The quoted post, comment or message, then the post it belongs to. Deleting one deletes the entry. */
-    contentPaths: z.array(z.string()),
-    /** The entry is hidden once the member lacks this role, in `groupId` or the organization. */
-    requiredRole: z.enum(['member', 'moderator', 'admin', 'organizationAdmin']).nullable(),
-    isRead: z.boolean(),
-    /** The time of the latest notification that it stands for. */
-    createdAt: timestampSchema,
-  });
+export const inboxEntrySchema = notificationSchema.pick({ groupId: true }).extend({
+  id: z.string(),
+  memberId: z.string(),
+  type: inboxTypeSchema,
+  /** Those of the notification's parameters that select a quote, or a variant of the sentence. */
+  parameters: z
+    .object({
+      channelId: z.string(),
+      messageId: z.string(),
+      commentId: z.string().nullable(),
+      field: z.string(),
+      sanctionType: z.string(),
+      contentType: z.string(),
+    })
+    .partial(),
+  /** Oldest first. Empty if the notification must not name its actor. */
+  actorIds: z.array(z.string()),
+  target: pushTargetSchema,
+  /** The quoted post, comment or message, then the post it belongs to. Deleting one deletes the entry. */
+  contentPaths: z.array(z.string()),
+  /** The entry is hidden once the member lacks this role, in `groupId` or the organization. */
+  requiredRole: z.enum(['member', 'moderator', 'admin', 'organizationAdmin']).nullable(),
+  isRead: z.boolean(),
+  /** The time of the latest notification that it stands for. */
+  createdAt: timestampSchema,
+});
 
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;
 

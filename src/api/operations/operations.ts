@@ -4,9 +4,10 @@ import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
 import { contentOperations } from './contentOperations';
 import { readStoredDocument, type OperationDefinition } from './defineOperation';
+import { inboxOperations } from './inboxOperations';
 import { preferenceOperations } from './preferenceOperations';
 
-type Definitions = typeof contentOperations & typeof preferenceOperations;
+type Definitions = typeof contentOperations & typeof inboxOperations & typeof preferenceOperations;
 
 export type OperationType = keyof Definitions;
 export type OperationPayloads = { [TType in OperationType]: z.infer<Definitions[TType]['schema']> };
@@ -16,6 +17,7 @@ export type Operation<TTypes extends OperationType = OperationType> = {
 
 const definitions: { [TType in OperationType]: OperationDefinition<OperationPayloads[TType]> } = {
   ...contentOperations,
+  ...inboxOperations,
   ...preferenceOperations,
 };
 

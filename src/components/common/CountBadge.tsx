@@ -3,20 +3,28 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { AppText } from './AppText';
 
-const MAX_DISPLAYED_COUNT = 99;
+const DEFAULT_MAX_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
+  /** A higher count shows as this one and a plus sign. */
+  maxCount?: number;
   isMuted?: boolean;
   /** Read in place of the bare number, such as "2 unread". */
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function CountBadge({ count, isMuted, label, style }: CountBadgeProps): ReactElement | null {
+export function CountBadge({
+  count,
+  maxCount = DEFAULT_MAX_COUNT,
+  isMuted,
+  label,
+  style,
+}: CountBadgeProps): ReactElement | null {
   const styles = useStyles();
   if (count <= 0) return null;
-  const text = count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count;
+  const text = count > maxCount ? `${maxCount}+` : count;
   return (
     <View
       role={label ? 'img' : undefined}

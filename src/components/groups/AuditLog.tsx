@@ -10,16 +10,15 @@ import { useMemberLookup } from '../../hooks/members/useMemberLookup';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDateTime } from '../../utils/formatDate';
 import { AppList } from '../common/AppList';
-import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
+import { SentenceText } from '../common/SentenceText';
 import { Skeleton } from '../common/Skeleton';
 import { MemberAvatar } from '../members/MemberAvatar';
 
 /** Placeholders for the names in a translated sentence, so that each can be set in semibold. */
 const NAME_MARKERS = { actor: '<actor>', target: '<target>', field: '<field>' };
-const NAME_MARKER_PATTERN = /<(actor|target|field)>/;
 
 function getPersonId({ targetId, rosterEntryId }: AuditEntry): string {
   return targetId ?? rosterEntryId ?? '';
@@ -68,19 +67,7 @@ function AuditEntryRow({ entry, identities }: AuditEntryRowProps): ReactElement 
   return (
     <ListRow
       leading={avatarMemberId && <MemberAvatar memberId={avatarMemberId} size="sm" />}
-      title={
-        <AppText>
-          {sentence.split(NAME_MARKER_PATTERN).map((part, index) =>
-            index % 2 === 0 ? (
-              part
-            ) : (
-              <AppText key={part} weight="semibold">
-                {getName(part)}
-              </AppText>
-            ),
-          )}
-        </AppText>
-      }
+      title={<SentenceText sentence={sentence} getName={getName} />}
       subtitle={formatDateTime(entry.createdAt)}
       onPress={profileMemberId === null ? undefined : openPerson}
     />

@@ -38,17 +38,17 @@ const sentences = {
 
 export const inbox = {
   title: 'Notifications',
-  open: 'Notifications, {{amount}} new',
+  open: 'Notifications, {{count}} new',
+  openMany: 'Notifications, more than {{count}} new',
   markAllRead: 'Mark all as read',
   sections: { unread: 'New', read: 'Earlier' },
   sentences: sentences satisfies Record<InboxEntry['type'], string>,
-  otherActors_one: ' and {{count}} other',
-  otherActors_other: ' and {{count}} others',
-  manyOtherActors: ' and many others',
-  unknownPlace: 'a group',
-  unknownEvent: 'An event',
+  actors_one: '<actors> and {{count}} other',
+  actors_other: '<actors> and {{count}} others',
+  manyActors: '<actors> and many others',
+  unknown: { actors: 'Someone', group: 'a group', event: 'An event' },
   quote: '“{{text}}”',
-  unavailable: 'No longer available',
+  timeAfterQuote: '· {{time}}',
   empty: {
     title: 'You’re all caught up',
     message: 'Mentions, replies and changes that concern you stay here for {{count}} days.',
@@ -62,7 +62,10 @@ export const inbox = {
     muted: 'You muted this chat, so its messages and mentions stay silent.',
     everything: { label: 'Everything', description: 'Every chat message, post and event' },
     posts: { label: 'Posts and mentions', description: 'Posts, events, and chat messages for you' },
-    mentions: { label: 'Only mentions', description: 'When someone writes @ and your name' },
+    mentions: {
+      label: 'Only mentions',
+      description: 'When someone names you or answers your message',
+    },
     nothing: { label: 'Nothing', description: 'Look in when it suits you' },
   },
 } as const;

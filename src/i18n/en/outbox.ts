@@ -25,6 +25,7 @@ export const outbox = {
     setChatMuted: 'Your change to muted chats wasn’t saved',
     setChatPinned: 'Your change to pinned chats wasn’t saved',
     setChatMarkedUnread: 'Your change to unread chats wasn’t saved',
+    markInboxRead: 'Your notifications weren’t marked as read',
     updateMemberSettings: 'Your setting wasn’t saved',
   },
   unreadable: {

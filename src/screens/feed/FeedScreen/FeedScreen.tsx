@@ -11,6 +11,7 @@ import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsTabletLayout } from '../../../hooks/useIsSplitLayout';
 import { selectSession } from '../../../reducers/session.reducer';
 import { useTheme } from '../../../theme';
+import { InboxButton } from './InboxButton';
 import { NewMembersStrip } from './NewMembersStrip';
 import { WelcomeCard } from './WelcomeCard';
 
@@ -39,6 +40,7 @@ export function FeedScreen(): ReactElement {
           onPress: () => navigation.navigate('Directory'),
         },
       ]}
+      trailing={<InboxButton />}
       primaryAction={{
         icon: 'create-outline',
         label: t('feed.newPost'),

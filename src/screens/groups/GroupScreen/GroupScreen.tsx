@@ -27,6 +27,7 @@ import { FileFilterBar, FilesTab, type FileFilter } from './FilesTab';
 import { GroupSummary } from './GroupSummary';
 import { NewMemberWelcome } from './GroupWelcome';
 import { JoinBar } from './JoinBar';
+import { NotificationLevelSheet } from './NotificationLevelSheet';
 import { PinnedPosts } from './PinnedPosts';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
@@ -83,8 +84,9 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
 
 function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
+  const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
   const { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction } =
-    useGroupPage(group);
+    useGroupPage(group, () => setIsLevelSheetVisible(true));
   const [query, setQuery] = useState('');
   const [fileFilter, setFileFilter] = useState<FileFilter>({ kind: 'file', query: '' });
   const tabQuery = { posts: null, files: fileFilter.query, members: query, about: null }[tab];
@@ -138,6 +140,11 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       {tab === 'files' && <FilesTab groupId={group.id} {...fileFilter} />}
       {tab === 'members' && <GroupMemberResults group={group} query={query} />}
       {tab === 'about' && <AboutTab group={group} />}
+      <NotificationLevelSheet
+        group={group}
+        isVisible={isLevelSheetVisible && isMember}
+        onClose={() => setIsLevelSheetVisible(false)}
+      />
     </Screen>
   );
 }

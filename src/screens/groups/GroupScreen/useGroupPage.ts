@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { IconAction } from '../../../components/common/IconButton';
+import { useMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
 import { useMarkPostsRead } from '../../../hooks/groups/useLatestPost';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
@@ -41,7 +42,7 @@ interface GroupPageState {
 }
 
 /** Returns what the member's role lets them see and do on the page of `group`. */
-export function useGroupPage(group: Group): GroupPageState {
+export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPageState {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
   const navigation = useAppNavigation();
@@ -54,6 +55,7 @@ export function useGroupPage(group: Group): GroupPageState {
   const isMember = isGroupMember(account, groupId);
   const canPost = useWriteRestriction(group, 'post') === null && isMember;
   const canInvite = isGroupAdmin(account, groupId) && !isGroupArchived(group);
+  const isSilenced = useMemberSettings().value?.groupNotificationLevels[groupId] === 'nothing';
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
   useMarkPostsRead(groupId, tab === 'posts');
@@ -83,6 +85,11 @@ export function useGroupPage(group: Group): GroupPageState {
     : { ...roleShortcuts, ...(hasInviteShortcut && { invite }) };
   const headerActions = compact<IconAction | false>([
     ...(isCompactHeight ? Object.values(roleShortcuts) : []),
+    isMember && {
+      icon: isSilenced ? 'notifications-off-outline' : 'notifications-outline',
+      label: t('inbox.levels.title'),
+      onPress: openLevelSheet,
+    },
     isMember && {
       icon: 'ellipsis-horizontal',
       label: t('common.moreOptions'),

@@ -1,0 +1,50 @@
+import { collections } from '@clubroom/domain';
+import {
+  endAt,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAt,
+  where,
+  writeBatch,
+  type Query,
+} from 'firebase/firestore';
+import { z } from 'zod';
+import { toTimestamp } from '../core/documents';
+import { withTimeout } from '../core/withTimeout';
+import { defineOperation } from './defineOperation';
+
+const BATCH_SIZE = 200;
+
+export function queryInboxEntries(entries: Query, memberId: string): Query {
+  return query(entries, where('memberId', '==', memberId), orderBy('createdAt', 'desc'));
+}
+
+export function queryUnreadInboxEntries(entries: Query, memberId: string): Query {
+  return query(queryInboxEntries(entries, memberId), where('isRead', '==', false));
+}
+
+export const inboxOperations = {
+  /** An entry that has been renewed since `createdAt` stays unread. */
+  markInboxRead: defineOperation({
+    schema: z.object({ entryId: z.string(), createdAt: z.number(), includesOlder: z.boolean() }),
+    getPath: ({ entryId }) => collections.inboxEntries.getDocumentPath(entryId),
+    write: async (reference, { entryId, createdAt, includesOlder }, memberId) => {
+      const unreadEntries = query(
+        queryUnreadInboxEntries(reference.parent, memberId),
+        startAt(toTimestamp(createdAt)),
+        endAt(toTimestamp(includesOlder ? 0 : createdAt)),
+        limit(BATCH_SIZE),
+      );
+      for (;;) {
+        const { docs } = await withTimeout(getDocsFromServer(unreadEntries));
+        const snapshots = docs.filter(({ id }) => includesOlder || id === entryId);
+        const batch = writeBatch(reference.firestore);
+        for (const { ref } of snapshots) batch.update(ref, { isRead: true });
+        await batch.commit();
+        if (snapshots.length < BATCH_SIZE) return;
+      }
+    },
+  }),
+};

@@ -1,0 +1,64 @@
+import { HOUR_MS, listVisibleInboxEntries, type InboxEntry } from '@clubroom/domain';
+import { useCallback, useEffect, useMemo } from 'react';
+import { inboxApi } from '../../api/inbox.api';
+import { loadListPage } from '../../store/liveQueries';
+import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
+import { useBlockedMemberIds } from '../chats/useBlockedMemberIds';
+import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
+import { useAccount } from '../useAccount';
+import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useNow } from '../useNow';
+import { useSubscription, type Subscription } from '../useSubscription';
+
+interface Inbox extends Subscription<InboxEntry[]> {
+  loadOlder: () => void;
+  markRead: (entry: InboxEntry, options: { includesOlder: boolean }) => void;
+}
+
+/** Applies the member's current access and their queued read marks to `entries`. */
+function useVisibleEntries(entries: InboxEntry[] | undefined): InboxEntry[] | undefined {
+  const account = useAccount();
+  const blockedMemberIds = useBlockedMemberIds();
+  const nowMs = useNow(HOUR_MS);
+  const marks = useAppSelector((state) => selectPendingPayloads(state, 'markInboxRead'));
+  return useMemo(() => {
+    const isMarked = ({ id, createdAt }: InboxEntry): boolean =>
+      marks.some(
+        (mark) => createdAt <= mark.createdAt && (mark.includesOlder || id === mark.entryId),
+      );
+    return (
+      entries &&
+      listVisibleInboxEntries(entries, account, blockedMemberIds, nowMs).map((entry) =>
+        isMarked(entry) ? { ...entry, isRead: true } : entry,
+      )
+    );
+  }, [entries, account, blockedMemberIds, nowMs, marks]);
+}
+
+/** Returns the member's entries, newest first. */
+export function useInbox(): Inbox {
+  const dispatch = useAppDispatch();
+  const enqueueOperation = useEnqueueOperation();
+  const subscription = useSubscription(inboxApi.endpoints.getInboxEntries, undefined);
+  const value = useVisibleEntries(subscription.value);
+  const { queryId } = subscription;
+  const loadOlder = useCallback(() => {
+    if (queryId !== undefined) dispatch(loadListPage(queryId, 'older'));
+  }, [dispatch, queryId]);
+  // A page of hidden entries renders no list whose end could request the next one.
+  useEffect(() => {
+    if (value?.length === 0) loadOlder();
+  }, [value, loadOlder]);
+  return {
+    ...subscription,
+    value,
+    loadOlder,
+    markRead: ({ id: entryId, createdAt }, options) =>
+      enqueueOperation({ type: 'markInboxRead', payload: { entryId, createdAt, ...options } }),
+  };
+}
+
+export function useUnreadInboxCount(): number {
+  const { value } = useSubscription(inboxApi.endpoints.getUnreadInboxEntries, undefined);
+  return useVisibleEntries(value)?.filter(({ isRead }) => !isRead).length ?? 0;
+}

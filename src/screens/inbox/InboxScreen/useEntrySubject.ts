@@ -1,0 +1,65 @@
+import {
+  resolveMentions,
+  type Content,
+  type Group,
+  type InboxEntry,
+  type OrganizationEvent,
+} from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { eventsApi } from '../../../api/events.api';
+import { feedApi } from '../../../api/feed.api';
+import { inboxApi } from '../../../api/inbox.api';
+import { messagesApi } from '../../../api/messages.api';
+import { useChannelRowTitle } from '../../../hooks/chats/useChannelTitle';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSubscription } from '../../../hooks/useSubscription';
+import { getContentSummary } from '../../../utils/getContentSummary';
+
+/** Each is null while it is unknown, and if the member may not read it. */
+interface EntrySubject {
+  group: Group | null;
+  event: OrganizationEvent | null;
+  chatTitle: string | null;
+  quote: string | null;
+}
+
+function useQuotedContent({ parameters, target }: InboxEntry): Content | null {
+  const { channelId, messageId, commentId } = parameters;
+  const isOnline = useIsOnline();
+  const result = [
+    useSubscription(
+      messagesApi.endpoints.getMessage,
+      channelId && messageId ? { channelId, messageId } : skipToken,
+    ),
+    useSubscription(inboxApi.endpoints.getQuotedComment, commentId ? { commentId } : skipToken),
+    useSubscription(
+      feedApi.endpoints.getPost,
+      target.type === 'post' && !commentId ? { postId: target.id } : skipToken,
+    ),
+  ].find(({ value }) => value);
+  // A cached copy may have been deleted since.
+  const isUnconfirmed = isOnline && result?.isStale;
+  return result?.value?.deletedAt === null && !isUnconfirmed ? result.value : null;
+}
+
+/** Follows the documents that `entry` refers to, so that the rules decide what it shows. */
+export function useEntrySubject(entry: InboxEntry): EntrySubject {
+  const { groupId, target } = entry;
+  const getMember = useMemberLookup();
+  const content = useQuotedContent(entry);
+  const group = useGroup(groupId).value ?? null;
+  const event = useSubscription(
+    eventsApi.endpoints.getEvent,
+    target.type === 'event' ? { eventId: target.id } : skipToken,
+  );
+  const chatTitle = useChannelRowTitle(target.id, group?.name);
+  return {
+    group,
+    event: event.value ?? null,
+    chatTitle: target.type === 'channel' ? chatTitle : null,
+    quote:
+      content && resolveMentions(getContentSummary(content), (id) => getMember(id).displayName),
+  };
+}
