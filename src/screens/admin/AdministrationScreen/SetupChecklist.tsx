@@ -32,12 +32,14 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
   return (
     <Card isPadded={false} style={styles.card}>
       <View style={styles.header}>
-        <AppText role="heading" aria-level={2} weight="bold" style={styles.label}>
-          {t('title', { organizationName })}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {t('progress', { doneCount, stepCount: steps.length })}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText role="heading" aria-level={2} weight="bold" style={styles.title}>
+            {t('title', { organizationName })}
+          </AppText>
+          <AppText variant="small" color="textSecondary">
+            {t('progress', { doneCount, stepCount: steps.length })}
+          </AppText>
+        </View>
         <IconButton
           icon="close"
           color="textSecondary"
@@ -79,6 +81,14 @@ const useStyles = createStyles(({ sizes, spacing }) => ({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
+  titles: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
