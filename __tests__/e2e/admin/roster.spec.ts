@@ -11,7 +11,6 @@ import {
   chooseInDialog,
   chooseRosterFile,
   openAdministration,
-  openProfileRow,
   openRosterEntry,
 } from './adminSteps';
 
@@ -65,6 +64,7 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   await chooseInDialog(page, 'Import and end access');
   await expect(page.getByText('2 added · 1 lost access · 1 skipped')).toBeVisible();
   await getButton(page, 'Not now').click();
+  await expect(getButton(page, /^Invite /)).toBeVisible();
   await page.getByRole('button', { name: /^Member list/ }).click();
   await page.getByRole('tab', { name: 'Never signed in' }).click();
   await page.getByRole('searchbox').fill(`renee ${email}`);
@@ -108,7 +108,7 @@ test('an admin adds, corrects, exports and removes an entry', async ({
   await expect(getButton(page, 'Edit details')).toBeVisible();
   await expect(page.getByText(/^15 \w+ \d{4}$/)).toBeVisible();
 
-  await openProfileRow(page, 'Administration');
+  await openAdministration(page);
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Export members' }).click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
