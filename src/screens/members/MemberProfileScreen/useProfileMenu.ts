@@ -7,6 +7,7 @@ import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { hasProfile } from '../../../hooks/members/memberSummaries';
+import { useMemberDetails } from '../../../hooks/members/useMemberDetails';
 import { useProfileLink } from '../../../hooks/members/useProfileLink';
 import { useSanctionActions } from '../../../hooks/moderation/useSanctionActions';
 import { useAccount } from '../../../hooks/useAccount';
@@ -21,15 +22,22 @@ function useSanctionAction(member: MemberSummary): SheetAction | null {
   const account = useAccount();
   const { showActionSheet } = useDialogs();
   const { createSanctionAction } = useSanctionActions();
-  const { value: memberships = [] } = useSubscription(
+  const otherMemberId = hasProfile(member) && member.id !== account.id ? member.id : null;
+  const listedGroupIds = useMemberDetails(otherMemberId).value?.groupIds;
+  const { value: memberships } = useSubscription(
     membershipsApi.endpoints.getSharedMemberships,
-    hasProfile(member) && member.id !== account.id ? { otherMemberId: member.id } : skipToken,
+    otherMemberId === null ? skipToken : { otherMemberId },
   );
-  const moderatedGroupIds = memberships
-    .filter(({ groupId, role }) => canModerateRole(account, groupId, role))
-    .map(({ groupId }) => groupId);
+
+  // The profile can list a group before its membership, which holds the role, has loaded.
+  function canSanctionIn(groupId: string): boolean {
+    const membership = memberships?.find((candidate) => candidate.groupId === groupId);
+    if (!membership && !listedGroupIds?.includes(groupId)) return false;
+    return canModerateRole(account, groupId, membership?.role ?? 'member');
+  }
+
   const groupActions = (useMyGroups().value ?? [])
-    .filter(({ id }) => moderatedGroupIds.includes(id))
+    .filter(({ id }) => canSanctionIn(id))
     .map(({ id, name }) => ({
       ...createSanctionAction({ groupId: id, memberId: member.id }),
       description: name,
