@@ -48,7 +48,7 @@ export const admin = {
     invalid_color: 'Enter a colour code such as #0B6B4F, or pick a colour above.',
     invalid_date: 'Enter a real date between 1900 and next year.',
     email_in_use: 'This e-mail address is already on the member list.',
-    email_locked: 'This member has signed in, so their e-mail address can’t be changed.',
+    email_locked: 'This member has signed in, so they change their address themselves.',
     roster_full: 'The member list holds up to 50,000 people. An admin has to remove some first.',
     roster_file_too_large: 'This file is larger than 5 MB. Remove the columns you don’t need.',
     roster_file_not_utf8:

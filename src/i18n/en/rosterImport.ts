@@ -171,7 +171,7 @@ export const rosterImport = {
     too_many_cells: 'This row has more cells than there are headings. Look for an extra comma.',
     duplicate_email: 'An earlier row has the same e-mail address.',
     email_locked:
-      'The member with this name and number has signed in with another address, which can’t be changed.',
+      'The member with this name and number has signed in with another address, which an import can’t change.',
     email_in_use: 'This address belongs to someone else on the member list.',
     excluded_status: 'Not imported, because their status is “{{value}}”.',
     invalid_profile_value: 'Imported without “{{value}}”, which is too long for a profile.',
