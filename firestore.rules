@@ -415,12 +415,17 @@ service cloud.firestore {
 
       function isValidSettings(settings) {
         let preferences = settings.get('notificationPreferences', {});
-        return settings.keys().hasOnly(['notificationPreferences', 'isMessagePreviewEnabled',
+        let emailPreferences = settings.get('emailPreferences', {});
+        return settings.keys().hasOnly(['notificationPreferences', 'emailPreferences',
+            'isMessagePreviewEnabled',
             'isReadReceiptEnabled', 'groupNotificationLevels', 'newChatPolicy'])
           && settings.get('newChatPolicy', 'everyone') in ['everyone', 'sharedGroups']
           && preferences.keys().hasOnly(['directMessages', 'groupMessages', 'groupActivity',
             'mentions', 'news', 'posts', 'comments', 'events', 'administration'])
           && preferences.values().hasOnly([true, false])
+          && emailPreferences.keys().hasOnly(['directMessages', 'mentions', 'news', 'events',
+            'weeklySummary'])
+          && emailPreferences.values().hasOnly([true, false])
           && settings.get('isMessagePreviewEnabled', true) is bool
           && hasValidLevels(settings.get('groupNotificationLevels', {}))
           && settings.get('isReadReceiptEnabled', true) is bool;
@@ -521,8 +526,10 @@ service cloud.firestore {
       allow read: if isActive() && isOrganizationAdmin();
     }
 
+    // A digest's recipients show who has unread messages or is inactive.
     match /mailings/{mailingId} {
-      allow read: if isActive() && isOrganizationAdmin();
+      allow read: if isActive() && isOrganizationAdmin()
+        && (resource == null || !(resource.data.type in ['unreadDigest', 'weeklyDigest']));
     }
 
     match /organizationSettings/{settingsId} {

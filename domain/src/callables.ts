@@ -13,6 +13,7 @@ import { feedCallables } from './feed/feedCallables';
 import { admissionCallables } from './groups/admissionCallables';
 import { groupCallables } from './groups/groupCallables';
 import { invitationMailCallables } from './mail/invitationCallables';
+import { mailSettingsCallables } from './mail/mailSettings';
 import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
 import { messageCallables } from './messages/messageCallables';
@@ -34,6 +35,7 @@ export const callableContracts = {
   ...groupCallables,
   ...lifecycleCallables,
   ...invitationMailCallables,
+  ...mailSettingsCallables,
   ...mediaCallables,
   ...memberCallables,
   ...messageCallables,

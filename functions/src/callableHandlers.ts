@@ -65,6 +65,7 @@ import { sendRenewalReminders } from './lifecycle/renewalReminders';
 import { saveRenewalSettings } from './lifecycle/renewals';
 import { listRefusedEntries, readInvitationSummary } from './invitations/invitationQueries';
 import { sendInvitations, sendTestInvitation } from './invitations/sendInvitations';
+import { setMailEnabled } from './mail/mailSettings';
 import { stopMailing } from './mail/stopMailing';
 import { createDownloadUrls } from './media/createDownloadUrls';
 import { createUploadUrl } from './media/createUploadUrl';
@@ -210,6 +211,7 @@ export const callableHandlers: CallableHandlers = {
   sendInvitations,
   sendTestInvitation,
   stopMailing,
+  setMailEnabled,
 
   // Administration
   getSystemStatus,

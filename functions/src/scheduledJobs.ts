@@ -9,6 +9,8 @@ import { resumeRequestResolutions } from './groups/pendingRequests';
 import { checkStorage } from './health/checkStorage';
 import { updateMemberships } from './lifecycle/renewals';
 import { sendQueuedMail } from './mail/mailQueue';
+import { unreadDigestJob } from './mailNotifications/unreadDigest';
+import { weeklyDigestJob } from './mailNotifications/weeklyDigest';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
 import { resumeFieldPublishing } from './profiles/fieldShards';
@@ -19,6 +21,8 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   checkStorage: { intervalMs: HOUR_MS, run: checkStorage },
   retryNotifications: { intervalMs: SECOND_MS, run: retryNotifications },
   sendQueuedMail: { intervalMs: SECOND_MS, run: sendQueuedMail },
+  enqueueUnreadDigest: unreadDigestJob,
+  enqueueWeeklyDigest: weeklyDigestJob,
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
   updateMemberships: { intervalMs: DAY_MS, run: updateMemberships },

@@ -1,5 +1,5 @@
-import { collections, mailingSchema, mailQueueStateSchema } from '@clubroom/domain';
-import { limit, orderBy, query } from 'firebase/firestore';
+import { adminMailingSchema, collections, mailQueueStateSchema } from '@clubroom/domain';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { getAdminGrant } from './core/grants';
@@ -23,10 +23,10 @@ export const invitationsApi = rosterApi.injectEndpoints({
     }),
     listRecentMailings: build.query(
       createQuerySubscription({
-        schema: mailingSchema,
+        schema: adminMailingSchema,
         getPath: () => collections.mailings.getPath(),
         getQueries: (mailings, _argument: undefined) => [
-          query(mailings, orderBy('updatedAt', 'desc'), limit(RECENT_MAILING_COUNT)),
+          query(mailings, where('type', 'in', adminMailingSchema.shape.type.options), orderBy('updatedAt', 'desc'), limit(RECENT_MAILING_COUNT)),
         ],
         getRequiredGrant: () => getAdminGrant(null),
       }),

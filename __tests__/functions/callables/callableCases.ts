@@ -231,6 +231,7 @@ export const CALLABLE_CASES: CallableCases = {
     role: 'organizationAdmin',
     input: { type: 'invitation', message: 'Welcome' },
   },
+  setMailEnabled: { role: 'organizationAdmin', input: { isEnabled: false } },
   stopMailing: { role: 'organizationAdmin', input: { mailingId: id } },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
   saveAppearance: {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from '../email';
 import { idSchema } from '../id';
 import { MAX_TITLE_LENGTH } from '../limits';
+import { emailPreferencesSchema } from '../mail/emailPreferences';
 import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
 import { endReasonSchema } from './membershipTerm';
@@ -75,6 +76,8 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   invitationStatus: z.enum(['queued', 'sent', 'refused']).optional(),
   /** When the SMTP server last accepted one. */
   invitedAt: timestampSchema.optional(),
+  /** Set by unsubscribing. The first sign-in copies it to the member's settings. */
+  emailPreferences: emailPreferencesSchema.optional(),
   updatedAt: timestampSchema,
 });
 

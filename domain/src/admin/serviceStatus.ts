@@ -5,6 +5,8 @@ const SCHEDULED_JOB_NAMES = [
   'checkStorage',
   'retryNotifications',
   'sendQueuedMail',
+  'enqueueUnreadDigest',
+  'enqueueWeeklyDigest',
   'completeDueDeletions',
   'sendDeletionReminder',
   'updateMemberships',

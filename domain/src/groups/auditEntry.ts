@@ -100,6 +100,8 @@ const auditActionSchema = z.enum([
   'sign_up_opened',
   'sign_up_restricted',
   // Mailings. `targetId` is null.
+  'mail_enabled',
+  'mail_disabled',
   'invitations_sent',
   'invitation_reminders_sent',
   'mailing_stopped',

@@ -2,14 +2,17 @@ import { z } from 'zod';
 
 const enabledByDefaultSchema = z.boolean().default(true);
 
-/** The kinds of mail from which a person can unsubscribe. */
 export const emailPreferencesSchema = z.object({
+  directMessages: enabledByDefaultSchema,
+  mentions: enabledByDefaultSchema,
   news: enabledByDefaultSchema,
   events: enabledByDefaultSchema,
-  unreadMessages: enabledByDefaultSchema,
   weeklySummary: enabledByDefaultSchema,
 });
 
-export const emailKindSchema = emailPreferencesSchema.keyof();
+export type EmailPreferences = z.infer<typeof emailPreferencesSchema>;
+export type EmailKind = keyof EmailPreferences;
 
-export type EmailKind = z.infer<typeof emailKindSchema>;
+export function isEmailKind(kind: string): kind is EmailKind {
+  return kind in emailPreferencesSchema.shape;
+}

@@ -3,10 +3,21 @@ import { timestampSchema } from '../time';
 
 export const MAILING_RETENTION_DAYS = 365;
 
+/** Admins cannot read these: their recipients show who has unread messages or is inactive. */
+const DIGEST_TYPES = ['unreadDigest', 'weeklyDigest'] as const;
+
 const adminMessageSchema = z.object({ message: z.string() });
 
 /** The parameters of each type of mailing. */
 const mailingParametersSchema = z.object({
+  news: z.object({ postId: z.string() }),
+  eventCreated: z.object({ eventId: z.string() }),
+  unreadDigest: z.object({ sinceMs: z.number() }),
+  weeklyDigest: z.object({
+    postIds: z.array(z.string()),
+    eventIds: z.array(z.string()),
+    postCountsByGroupId: z.record(z.string(), z.number()),
+  }),
   invitation: adminMessageSchema,
   invitationReminder: adminMessageSchema,
   renewalReminder: adminMessageSchema,
@@ -34,6 +45,9 @@ export const mailingSchema = z.object({
   updatedAt: timestampSchema,
 });
 
+/** A mailing that admins can read. */
+export const adminMailingSchema = mailingSchema.extend({ type: mailingSchema.shape.type.exclude(DIGEST_TYPES) });
+
 /** One recipient's outcome. It holds no address, so it can outlive the roster entry. */
 export const mailDeliverySchema = z.object({
   mailingId: z.string(),
@@ -54,7 +68,9 @@ export const mailQueueStateSchema = z.object({
 });
 
 export type Mailing = z.infer<typeof mailingSchema>;
+export type AdminMailing = z.infer<typeof adminMailingSchema>;
 export type MailingType = Mailing['type'];
+export type DigestType = (typeof DIGEST_TYPES)[number];
 export type MailingParameters<TType extends MailingType> = z.infer<
   typeof mailingParametersSchema
 >[TType];

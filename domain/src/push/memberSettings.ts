@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { NEW_CHAT_POLICIES } from '../chats/newChatPolicy';
+import { emailPreferencesSchema } from '../mail/emailPreferences';
 import { NOTIFICATION_LEVELS } from '../notifications/notificationLevel';
 
 const enabledByDefaultSchema = z.boolean().default(true);
@@ -19,6 +20,7 @@ const notificationPreferencesSchema = z.object({
 /** Every field has a default: the document is absent until the member changes a setting. */
 export const memberSettingsSchema = z.object({
   notificationPreferences: notificationPreferencesSchema.prefault({}),
+  emailPreferences: emailPreferencesSchema.prefault({}),
   isMessagePreviewEnabled: enabledByDefaultSchema,
   /** By group id. `getNotificationLevel` supplies the default. */
   groupNotificationLevels: z.record(z.string(), z.enum(NOTIFICATION_LEVELS)).default({}),

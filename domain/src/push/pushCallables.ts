@@ -8,6 +8,8 @@ const MAX_TOKEN_LENGTH = 2000;
 export const pushDeviceSchema = z.object({
   token: z.string().min(1).max(MAX_TOKEN_LENGTH, 'too_long'),
   platform: z.enum(['ios', 'android']),
+  /** True while the system shows none of the app's notifications. */
+  isPermissionMissing: z.boolean().optional(),
 });
 
 export type PushDevice = z.infer<typeof pushDeviceSchema>;

@@ -45,6 +45,11 @@ function createAccount(
     { ...entry, memberId, updatedAt: FieldValue.serverTimestamp() },
     { merge: true },
   );
+  if (rosterEntry?.emailPreferences) {
+    transaction.create(firestore.doc(collections.memberSettings.getDocumentPath(memberId)), {
+      emailPreferences: rosterEntry.emailPreferences,
+    });
+  }
   return memberId;
 }
 

@@ -1,4 +1,5 @@
 import { createPalette, type Brand, type Palette } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import type { Mail } from '../services/MailSender';
 import { html, type Html } from '../sharing/html';
@@ -8,12 +9,19 @@ interface MailLink {
   url: string;
 }
 
-/** A paragraph, a heading, a code to type, the main button, or a row of secondary buttons. */
+interface MailRow {
+  term: string;
+  description?: string;
+  url?: string;
+}
+
+/** A paragraph, a title, a heading, a list row, a code to type, the main button, or secondary buttons. */
 export type MailBlock =
-  string | { heading: string } | { code: string } | MailLink | { links: MailLink[] };
+  string | { title: string } | { heading: string } | MailRow | { code: string } | MailLink | { links: MailLink[] };
 
 interface MailContent extends Pick<Mail, 'to' | 'subject'> {
   blocks: MailBlock[];
+  unsubscribeLink?: MailLink;
 }
 
 const BUTTON_STYLE =
@@ -21,7 +29,9 @@ const BUTTON_STYLE =
 
 function formatBlock(block: MailBlock): string {
   if (typeof block === 'string') return block;
+  if ('title' in block) return block.title;
   if ('heading' in block) return block.heading;
+  if ('term' in block) return compact([block.term, block.description, block.url]).join('\n');
   if ('links' in block) return block.links.map(({ label, url }) => `${label}: ${url}`).join('\n');
   return 'code' in block ? block.code : block.url;
 }
@@ -30,12 +40,23 @@ function renderButton({ label, url }: MailLink, style: string): Html {
   return html`<a href="${url}" target="_blank" style="${`${BUTTON_STYLE}; ${style}`}">${label}</a>`;
 }
 
+function renderRow({ term, description, url }: MailRow, colors: Palette['colors']): Html {
+  const linkStyle = `color: ${colors.primaryText}; text-decoration: none`;
+  return html`<p style="margin: 0 0 16px; padding-left: 12px; border-left: 3px solid ${colors.primary}">
+    <strong>${url ? html`<a href="${url}" target="_blank" style="${linkStyle}">${term}</a>` : term}</strong>
+    ${!!description && html`<br />${description}`}
+  </p>`;
+}
+
 function renderBlock(block: MailBlock, colors: Palette['colors']): Html {
   if (typeof block === 'string') {
     // Outlook ignores `white-space`.
     const lines = block.split('\n').map((line, index) => html`${index > 0 && html`<br />`}${line}`);
     return html`<p style="margin: 0 0 16px">${lines}</p>`;
   }
+  if ('title' in block)
+    return html`<h1 style="margin: 0 0 16px; font-size: 22px; line-height: 1.3">${block.title}</h1>`;
+  if ('term' in block) return renderRow(block, colors);
   if ('heading' in block)
     return html`<p style="margin: 0 0 8px; font-weight: 700">${block.heading}</p>`;
   if ('code' in block) {
@@ -55,7 +76,7 @@ function renderBlock(block: MailBlock, colors: Palette['colors']): Html {
 export function renderMail(
   { linkBaseUrl, supportEmail }: FunctionsConfig,
   { name, color, logoPath }: Brand,
-  { to, subject, blocks }: MailContent,
+  { to, subject, blocks, unsubscribeLink }: MailContent,
 ): Mail {
   const { colors } = createPalette(color, false);
   const styles = {
@@ -87,11 +108,13 @@ export function renderMail(
           <tr>
             <td style="${styles.footer}">
               ${name} · <a href="mailto:${supportEmail}" style="${styles.link}">${supportEmail}</a>
+              ${unsubscribeLink ? html`<p style="margin: 12px 0 0"><a href="${unsubscribeLink.url}" target="_blank" style="${styles.link}">${unsubscribeLink.label}</a></p>` : null}
             </td>
           </tr>
         </table>
       </body>
     </html>`;
-  const text = [...blocks.map(formatBlock), `${name}\n${supportEmail}`].join('\n\n');
-  return { to, subject, text, html: document.markup };
+  const footerBlocks = compact([`${name}\n${supportEmail}`, unsubscribeLink && { links: [unsubscribeLink] }]);
+  const text = [...blocks, ...footerBlocks].map(formatBlock).join('\n\n');
+  return { to, subject, text, html: document.markup, unsubscribeUrl: unsubscribeLink?.url };
 }

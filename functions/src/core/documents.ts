@@ -1,14 +1,18 @@
 import { toTimestampParts } from '@clubroom/domain';
+import { chunk, uniq } from 'es-toolkit';
 import {
   GrpcStatus,
   Timestamp,
   type DocumentData,
   type DocumentReference,
   type DocumentSnapshot,
+  type Firestore,
   type SetOptions,
 } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
+
+const READ_BATCH_SIZE = 500;
 
 /** A `Transaction` or a `WriteBatch`. */
 export interface AtomicWriter {
@@ -35,6 +39,14 @@ export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodTy
   return snapshots
     .map((snapshot) => parseDocument(snapshot, schema))
     .filter((data) => data !== null);
+}
+
+/** Reads each of `paths` once. Unlike `getAll`, it accepts none. */
+export async function readSnapshots(firestore: Firestore, paths: string[]): Promise<DocumentSnapshot[]> {
+  const snapshots: DocumentSnapshot[] = [];
+  for (const batchPaths of chunk(uniq(paths), READ_BATCH_SIZE))
+    snapshots.push(...(await firestore.getAll(...batchPaths.map((path) => firestore.doc(path)))));
+  return snapshots;
 }
 
 /** Rethrows `error` unless a `create` failed because its document exists. */

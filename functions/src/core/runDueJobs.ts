@@ -12,18 +12,21 @@ export interface ScheduledJob {
   run: (context: FunctionsContext) => Promise<void>;
 }
 
+export function getIntervalStart({ intervalMs, offsetMs = 0 }: Omit<ScheduledJob, 'run'>, nowMs: number): number {
+  return nowMs - ((nowMs - offsetMs) % intervalMs);
+}
+
 async function runJobIfDue(
   context: FunctionsContext,
   name: string,
-  { intervalMs, offsetMs = 0, run }: ScheduledJob,
+  job: ScheduledJob,
   nowMs: number,
 ): Promise<void> {
   const reference = context.firestore.doc(collections.serviceStatuses.getDocumentPath(name));
   const status = parseDocument(await reference.get(), serviceStatusSchema);
-  const intervalStartMs = nowMs - ((nowMs - offsetMs) % intervalMs);
-  if ((status?.succeededAt ?? 0) >= intervalStartMs) return;
+  if ((status?.succeededAt ?? 0) >= getIntervalStart(job, nowMs)) return;
   try {
-    await run(context);
+    await job.run(context);
     await reference.set({ succeededAt: toTimestamp(nowMs) }, { merge: true });
   } catch (error) {
     logError(`scheduled job failed: name=${name}`, error);

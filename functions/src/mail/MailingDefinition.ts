@@ -1,17 +1,19 @@
 import type {
+  Account,
   Brand,
   Mailing,
   MailingParameters,
   MailingType,
   MailStatus,
+  MemberSettings,
   RosterEntry,
 } from '@clubroom/domain';
-import type { DocumentData } from 'firebase-admin/firestore';
+import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import type { Mail } from '../services/MailSender';
 
-export interface MailingContent {
-  subject: string;
+export interface MailingContent extends Pick<Mail, 'subject' | 'attachments'> {
   blocks: MailBlock[];
 }
 
@@ -20,12 +22,17 @@ export interface MailingInput<TType extends MailingType> {
   brand: Brand;
   parameters: MailingParameters<TType>;
   entry: RosterEntry;
+  /** Null until the person's first sign-in. */
+  account: Account | null;
+  settings: MemberSettings;
 }
 
 /** The queue itself excludes an entry that `canMailRosterEntry` refuses. */
 export interface MailingDefinition<TType extends MailingType> {
   /** Runs once per candidate, when the recipients are listed. */
   isRecipient: (entry: RosterEntry, mailing: Mailing) => boolean;
+  /** Narrows a page of recipients, for a condition that needs a query. */
+  filterRecipients?: (firestore: Firestore, entries: RosterEntry[]) => Promise<RosterEntry[]>;
   /** Runs at send time, which can be days later. Null skips the recipient. */
   createContent: (
     input: MailingInput<TType>,

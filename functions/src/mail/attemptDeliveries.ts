@@ -1,20 +1,16 @@
 import {
-  canMailRosterEntry,
   collections,
   rosterEntrySchema,
   type Brand,
   type Mailing,
-  type MailingParameters,
-  type MailingType,
   type RosterEntry,
 } from '@clubroom/domain';
-import { renderMail } from '../brand/renderMail';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { logMailFailure } from '../core/logMailFailure';
+import type { Mail } from '../services/MailSender';
 import { classifyMailFailure, type MailFailure } from './classifyMailFailure';
-import { mailingCatalog } from './mailingCatalog';
-import type { MailingContent, MailingInput } from './MailingDefinition';
+import { createMail } from './createMail';
 
 export interface MailAttempt {
   entryId: string;
@@ -23,38 +19,21 @@ export interface MailAttempt {
   email?: string;
 }
 
-async function createContent<TType extends MailingType>(
-  type: TType,
-  input: MailingInput<TType>,
-): Promise<MailingContent | null> {
-  const { context, entry } = input;
-  const account = entry.memberId
-    ? await context.firestore.doc(collections.accounts.getDocumentPath(entry.memberId)).get()
-    : null;
-  const isSuspended = account?.get('status') === 'suspended';
-  return canMailRosterEntry({ ...entry, isSuspended })
-    ? mailingCatalog[type].createContent(input)
-    : null;
-}
-
 async function attemptDelivery(
   context: FunctionsContext,
   brand: Brand,
   mailing: Mailing,
   entry: RosterEntry,
 ): Promise<MailAttempt['outcome']> {
-  const config = context.getConfig();
-  const parameters = mailing.parameters as MailingParameters<MailingType>;
-  let content: MailingContent | null = null;
+  let mail: Mail | null = null;
   try {
-    content = await createContent(mailing.type, { context, brand, parameters, entry });
-    if (content === null) return 'skipped';
-    const mail = renderMail(config, brand, { ...content, to: entry.email });
-    await context.mailSender.send({ ...mail, replyTo: config.supportEmail });
+    mail = await createMail(context, brand, mailing, entry);
+    if (mail === null) return 'skipped';
+    await context.mailSender.send(mail);
     return 'sent';
   } catch (error) {
     logMailFailure(`a mail of mailingId=${mailing.id}`, entry.email, error);
-    return content === null ? 'deferred' : classifyMailFailure(error);
+    return mail === null ? 'deferred' : classifyMailFailure(error);
   }
 }
 

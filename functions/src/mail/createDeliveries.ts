@@ -35,13 +35,14 @@ function createDeliveryPage(firestore: Firestore, mailingId: string): Promise<bo
   return firestore.runTransaction(async (transaction) => {
     const mailing = parseDocument(await transaction.get(reference), mailingSchema);
     if (mailing === null || mailing.isListed) return true;
-    const { isRecipient, createEntryUpdate } = mailingCatalog[mailing.type];
+    const { isRecipient, filterRecipients, createEntryUpdate } = mailingCatalog[mailing.type];
     const candidates = await readCandidatePage(firestore, transaction, mailing);
-    const recipients = parseDocuments(candidates, rosterEntrySchema).filter(
+    const entries = parseDocuments(candidates, rosterEntrySchema).filter(
       (entry) => entry.endReason === null && isRecipient(entry, mailing),
     );
-    // A mail to named people does not wait for one to the whole roster.
-    const nextAttemptAt = toTimestamp(mailing.entryIds ? 0 : Date.now());
+    const recipients = (await filterRecipients?.(firestore, entries)) ?? entries;
+    // An admin's mail to named people does not wait for one to the whole roster.
+    const nextAttemptAt = toTimestamp(mailing.entryIds && mailing.actorId ? 0 : Date.now());
     const updatedAt = FieldValue.serverTimestamp();
     for (const entry of recipients) {
       transaction.create(

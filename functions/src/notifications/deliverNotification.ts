@@ -1,5 +1,6 @@
 import type { QueuedNotification, NotificationRecord } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { deliverMail } from '../mailNotifications/broadcastMailings';
 import { deliverPush, type PushOutcome } from '../push/deliverPush';
 import { writeInboxEntries } from './inboxEntries';
 import type { RenderedNotification } from './NotificationDefinition';
@@ -33,5 +34,8 @@ export async function deliverNotification(
   const delivery = { ...progress, notification, content, recipients };
   // An attempt that is left with `deviceIds` follows one that wrote the entries.
   if (progress.deviceIds === null) await writeInboxEntries(context.firestore, delivery);
-  return deliverPush(context, delivery);
+  const outcome = await deliverPush(context, delivery);
+  // After the push, which deletes the tokens of uninstalled apps.
+  if (progress.deviceIds === null) await deliverMail(context, delivery);
+  return outcome;
 }

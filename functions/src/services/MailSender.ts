@@ -4,6 +4,9 @@ export interface Mail {
   subject: string;
   text: string;
   html?: string;
+  /** A POST to it unsubscribes (RFC 8058). */
+  unsubscribeUrl?: string;
+  attachments?: Record<'filename' | 'contentType' | 'content', string>[];
 }
 
 export interface MailSender {

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@clubroom/domain';
-import type { Transporter } from 'nodemailer';
+import type { SendMailOptions, Transporter } from 'nodemailer';
 import { z } from 'zod';
-import type { MailSender } from './MailSender';
+import type { Mail, MailSender } from './MailSender';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -97,6 +97,16 @@ async function createTransporter({ from, transport, login }: SmtpSettings): Prom
   return transporter;
 }
 
+function toSendOptions({ unsubscribeUrl, ...mail }: Mail): SendMailOptions {
+  if (unsubscribeUrl === undefined) return mail;
+  const headers = {
+    // `prepared` keeps the URL on the header's first line.
+    'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+  return { ...mail, headers };
+}
+
 /** Rejects with nodemailer's errors, whose `code` names the failed step. */
 export function createSmtpMailSender(getSettings: () => SmtpSettings): MailSender {
   let transporter: Promise<Transporter> | null = null;
@@ -113,7 +123,7 @@ export function createSmtpMailSender(getSettings: () => SmtpSettings): MailSende
     }
   }
   return {
-    send: (mail) => runRequest((client) => client.sendMail(mail)),
+    send: (mail) => runRequest((client) => client.sendMail(toSendOptions(mail))),
     verifyConnection: () => runRequest((client) => client.verify()),
   };
 }

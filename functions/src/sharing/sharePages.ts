@@ -15,7 +15,7 @@ function renderOpenButton(path: string): Html {
   return html`<a class="button" href="${APP_URL_SCHEME}:/${path}">Open in Clubroom</a>`;
 }
 
-function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): string {
+export function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): string {
   const start = createZonedMoment(startsAt, timezone);
   const end = createZonedMoment(endsAt, timezone);
   const endText = end.format(end.isSame(start, 'day') ? 'HH:mm' : DATE_TIME_FORMAT);

@@ -2,7 +2,7 @@ import {
   getMailingPercent,
   isMailingFinished,
   type InvitationSummary,
-  type Mailing,
+  type AdminMailing,
   type RosterListEntry,
 } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -16,13 +16,14 @@ import { getVisibleError, useSubscription, type Subscription } from '../useSubsc
 /** The summary is counted again each time a mailing has advanced by this much. */
 const RECOUNT_STEP_PERCENT = 10;
 
-/** Returns the newest mailing and the unfinished ones, newest first. */
-export function useCurrentMailings(): Subscription<Mailing[]> {
+/** Returns an admin's newest mailing and the unfinished ones, newest first. */
+export function useCurrentMailings(): Subscription<AdminMailing[]> {
   const result = useSubscription(invitationsApi.endpoints.listRecentMailings, undefined);
   const mailings = result.value && sortBy(result.value, ['createdAt']).reverse();
+  const newestMailing = mailings?.find(({ actorId }) => actorId !== null);
   return {
     ...result,
-    value: mailings?.filter((mailing, index) => index === 0 || !isMailingFinished(mailing)),
+    value: mailings?.filter((mailing) => mailing === newestMailing || !isMailingFinished(mailing)),
   };
 }
 

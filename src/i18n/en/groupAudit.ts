@@ -107,6 +107,8 @@ export const groupAudit = {
     automatic_lapse_disabled: '{{actor}} stopped overdue memberships from lapsing automatically',
     roster_imported: '{{actor}} imported a member list',
     roster_exported: '{{actor}} exported the member list',
+    mail_enabled: '{{actor}} turned on notifications by e-mail',
+    mail_disabled: '{{actor}} turned off notifications by e-mail',
     invitations_sent: '{{actor}} sent invitations to the app',
     invitation_reminders_sent: '{{actor}} reminded those who haven’t joined',
     mailing_stopped: '{{actor}} stopped e-mails that were being sent',

@@ -43,6 +43,8 @@ export const invitations = {
   },
   progress: {
     types: {
+      news: 'News',
+      eventCreated: 'A new event',
       invitation: 'Invitations',
       invitationReminder: 'Reminders to join',
       renewalReminder: 'Reminders to renew',

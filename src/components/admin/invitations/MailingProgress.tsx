@@ -2,7 +2,7 @@ import {
   countMailingRecipients,
   getMailingPercent,
   isMailingFinished,
-  type Mailing,
+  type AdminMailing,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { compact } from 'es-toolkit/array/compact';
@@ -29,13 +29,13 @@ const STATE_TINTS = {
   finished: 'green',
 } as const;
 
-function getMailingState(mailing: Mailing, isQueuePaused: boolean): keyof typeof STATE_TINTS {
+function getMailingState(mailing: AdminMailing, isQueuePaused: boolean): keyof typeof STATE_TINTS {
   if (mailing.isStopped) return 'stopped';
   if (isMailingFinished(mailing)) return 'finished';
   return isQueuePaused ? 'waiting' : 'sending';
 }
 
-function MailingCard({ mailing }: { mailing: Mailing }): ReactElement {
+function MailingCard({ mailing }: { mailing: AdminMailing }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.invitations.progress' });
   const styles = useStyles();
   const { confirm } = useDialogs();

@@ -1,0 +1,130 @@
+import {
+  collections,
+  deviceTokenSchema,
+  eventSchema,
+  getShareUrl,
+  MAX_IN_FILTER_SIZE,
+  type OrganizationEvent,
+  type RosterEntry,
+} from '@clubroom/domain';
+import { chunk, compact } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { MailBlock } from '../brand/renderMail';
+import { readPost } from '../content/readPost';
+import { ignoreAlreadyExists, parseDocument, parseDocuments } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { enqueueMailing } from '../mail/enqueueMailing';
+import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
+import { isMailEnabled } from '../mail/mailSettings';
+import type { Delivery } from '../notifications/deliverNotification';
+import { createEventCalendar } from '../sharing/createEventCalendar';
+import { formatEventTime } from '../sharing/sharePages';
+import { createOpenAppButton, getNewsTitle, isMailableEvent } from './mailedContent';
+
+function hasJoinedOrInvitation({ memberId, invitedAt }: RosterEntry): boolean {
+  return memberId !== null || invitedAt !== undefined;
+}
+
+/** Omits the members who have a device that shows pushes of `kind`. */
+async function omitPushRecipients(
+  firestore: Firestore,
+  entries: RosterEntry[],
+  kind: 'news' | 'events',
+): Promise<RosterEntry[]> {
+  const tokens = firestore.collection(collections.deviceTokens.getPath());
+  const results = await Promise.all(
+    chunk(compact(entries.map(({ memberId }) => memberId)), MAX_IN_FILTER_SIZE).map((memberIds) =>
+      tokens.where('memberId', 'in', memberIds).get(),
+    ),
+  );
+  const pushRecipientIds = new Set<string | null>(
+    parseDocuments(results.flatMap(({ docs }) => docs), deviceTokenSchema)
+      .filter((device) => !device.isPermissionMissing && device.notificationPreferences[kind])
+      .map(({ memberId }) => memberId),
+  );
+  return entries.filter(({ memberId }) => !pushRecipientIds.has(memberId));
+}
+
+async function readMailableEvent(
+  firestore: Firestore,
+  eventId: string,
+): Promise<OrganizationEvent | null> {
+  const snapshot = await firestore.doc(collections.events.getDocumentPath(eventId)).get();
+  const event = parseDocument(snapshot, eventSchema);
+  return event && isMailableEvent(event) ? event : null;
+}
+
+function createContentButton(
+  input: MailingInput<'news' | 'eventCreated'>,
+  collection: 'posts' | 'events',
+  id: string,
+): MailBlock {
+  if (input.entry.memberId === null) return createOpenAppButton(input);
+  const url = getShareUrl(input.context.getConfig().linkBaseUrl, collection, id);
+  return { label: 'Open in Clubroom', url };
+}
+
+export const newsMailing: MailingDefinition<'news'> = {
+  isRecipient: hasJoinedOrInvitation,
+  filterRecipients: (firestore, entries) => omitPushRecipients(firestore, entries, 'news'),
+  createContent: async (input) => {
+    const { context, brand, entry, parameters } = input;
+    const post = await readPost(context, parameters.postId);
+    if (post?.deletedAt !== null || post.authorId === entry.memberId) return null;
+    // A changed address has lost its invitation.
+    if (!hasJoinedOrInvitation(entry)) return null;
+    return {
+      subject: `News from ${brand.name}: ${getNewsTitle(post)}`,
+      blocks: compact([
+        { title: `News from ${brand.name}` },
+        post.text,
+        post.attachments.length > 0 && 'This news has photos or files, which you can see in the app.',
+        createContentButton(input, 'posts', post.id),
+      ]),
+    };
+  },
+};
+
+export const eventCreatedMailing: MailingDefinition<'eventCreated'> = {
+  isRecipient: hasJoinedOrInvitation,
+  filterRecipients: (firestore, entries) => omitPushRecipients(firestore, entries, 'events'),
+  createContent: async (input) => {
+    const { context, entry, parameters } = input;
+    const event = await readMailableEvent(context.firestore, parameters.eventId);
+    if (!event || event.createdBy === entry.memberId || !hasJoinedOrInvitation(entry)) return null;
+    const calendar = createEventCalendar(context.getConfig(), event);
+    return {
+      subject: `New event: ${event.title}`,
+      blocks: compact([
+        { title: event.title },
+        { term: 'When', description: formatEventTime(event) },
+        event.location && { term: 'Where', description: event.location },
+        event.description,
+        createContentButton(input, 'events', event.id),
+        'To add this event to your calendar, open the attached file.',
+      ]),
+      attachments: [{ filename: 'event.ics', contentType: 'text/calendar', content: calendar }],
+    };
+  },
+};
+
+/** Queues the mail for news, or for a new event of the whole organization. Idempotent. */
+export async function deliverMail(
+  context: FunctionsContext,
+  { notification: { type, audience }, content: { target } }: Delivery,
+): Promise<void> {
+  const { firestore } = context;
+  if (audience.type !== 'everyone' || !(await isMailEnabled(firestore))) return;
+  const batch = firestore.batch();
+  const id = `${type}_${target.id}`;
+  if (type === 'news') {
+    enqueueMailing(context, batch, { id, type, parameters: { postId: target.id }, actorId: null });
+  } else if (type === 'eventCreated') {
+    const event = await readMailableEvent(firestore, target.id);
+    if (event === null) return;
+    const parameters = { eventId: event.id };
+    // An ended event that gets another start counts as new.
+    enqueueMailing(context, batch, { id: `${id}_${event.startsAt}`, type, parameters, actorId: null });
+  }
+  await batch.commit().catch(ignoreAlreadyExists);
+}

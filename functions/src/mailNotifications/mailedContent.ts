@@ -1,0 +1,22 @@
+import { getJoinPath, truncateText, type MailingType, type OrganizationEvent, type Post } from '@clubroom/domain';
+import type { MailBlock } from '../brand/renderMail';
+import type { MailingInput } from '../mail/MailingDefinition';
+
+const MAX_NEWS_TITLE_LENGTH = 70;
+
+export function getNewsTitle({ text }: Post): string {
+  const [firstLine = ''] = text.trim().split('\n', 1);
+  return truncateText(firstLine.trim(), MAX_NEWS_TITLE_LENGTH) || 'Photos or files';
+}
+
+export function isMailableEvent({ cancelledAt, endsAt }: OrganizationEvent): boolean {
+  return cancelledAt === null && endsAt > Date.now();
+}
+
+/** The join link opens the app, fills in the address at sign-in, or explains the installation. */
+export function createOpenAppButton({ context, entry }: Pick<MailingInput<MailingType>, 'context' | 'entry'>): MailBlock {
+  return {
+    label: entry.memberId === null ? 'Get the app' : 'Open in Clubroom',
+    url: context.getConfig().linkBaseUrl + getJoinPath(entry.email),
+  };
+}
