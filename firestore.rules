@@ -417,8 +417,8 @@ service cloud.firestore {
         let preferences = settings.get('notificationPreferences', {});
         let emailPreferences = settings.get('emailPreferences', {});
         return settings.keys().hasOnly(['notificationPreferences', 'emailPreferences',
-            'isMessagePreviewEnabled',
-            'isReadReceiptEnabled', 'groupNotificationLevels', 'newChatPolicy'])
+            'isMessagePreviewEnabled', 'isReadReceiptEnabled', 'groupNotificationLevels',
+            'newChatPolicy'])
           && settings.get('newChatPolicy', 'everyone') in ['everyone', 'sharedGroups']
           && preferences.keys().hasOnly(['directMessages', 'groupMessages', 'groupActivity',
             'mentions', 'news', 'posts', 'comments', 'events', 'administration'])

@@ -26,7 +26,12 @@ export const invitationsApi = rosterApi.injectEndpoints({
         schema: adminMailingSchema,
         getPath: () => collections.mailings.getPath(),
         getQueries: (mailings, _argument: undefined) => [
-          query(mailings, where('type', 'in', adminMailingSchema.shape.type.options), orderBy('updatedAt', 'desc'), limit(RECENT_MAILING_COUNT)),
+          query(
+            mailings,
+            where('type', 'in', adminMailingSchema.shape.type.options),
+            orderBy('updatedAt', 'desc'),
+            limit(RECENT_MAILING_COUNT),
+          ),
         ],
         getRequiredGrant: () => getAdminGrant(null),
       }),

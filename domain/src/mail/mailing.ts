@@ -46,7 +46,9 @@ export const mailingSchema = z.object({
 });
 
 /** A mailing that admins can read. */
-export const adminMailingSchema = mailingSchema.extend({ type: mailingSchema.shape.type.exclude(DIGEST_TYPES) });
+export const adminMailingSchema = mailingSchema.extend({
+  type: mailingSchema.shape.type.exclude(DIGEST_TYPES),
+});
 
 /** One recipient's outcome. It holds no address, so it can outlive the roster entry. */
 export const mailDeliverySchema = z.object({

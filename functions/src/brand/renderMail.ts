@@ -17,7 +17,13 @@ interface MailRow {
 
 /** A paragraph, a title, a heading, a list row, a code to type, the main button, or secondary buttons. */
 export type MailBlock =
-  string | { title: string } | { heading: string } | MailRow | { code: string } | MailLink | { links: MailLink[] };
+  | string
+  | { title: string }
+  | { heading: string }
+  | MailRow
+  | { code: string }
+  | MailLink
+  | { links: MailLink[] };
 
 interface MailContent extends Pick<Mail, 'to' | 'subject'> {
   blocks: MailBlock[];
@@ -42,8 +48,12 @@ function renderButton({ label, url }: MailLink, style: string): Html {
 
 function renderRow({ term, description, url }: MailRow, colors: Palette['colors']): Html {
   const linkStyle = `color: ${colors.primaryText}; text-decoration: none`;
-  return html`<p style="margin: 0 0 16px; padding-left: 12px; border-left: 3px solid ${colors.primary}">
-    <strong>${url ? html`<a href="${url}" target="_blank" style="${linkStyle}">${term}</a>` : term}</strong>
+  return html`<p
+    style="margin: 0 0 16px; padding-left: 12px; border-left: 3px solid ${colors.primary}"
+  >
+    <strong
+      >${url ? html`<a href="${url}" target="_blank" style="${linkStyle}">${term}</a>` : term}</strong
+    >
     ${!!description && html`<br />${description}`}
   </p>`;
 }
@@ -55,7 +65,9 @@ function renderBlock(block: MailBlock, colors: Palette['colors']): Html {
     return html`<p style="margin: 0 0 16px">${lines}</p>`;
   }
   if ('title' in block)
-    return html`<h1 style="margin: 0 0 16px; font-size: 22px; line-height: 1.3">${block.title}</h1>`;
+    return html`<h1 style="margin: 0 0 16px; font-size: 22px; line-height: 1.3">
+      ${block.title}
+    </h1>`;
   if ('term' in block) return renderRow(block, colors);
   if ('heading' in block)
     return html`<p style="margin: 0 0 8px; font-weight: 700">${block.heading}</p>`;
@@ -114,7 +126,10 @@ export function renderMail(
         </table>
       </body>
     </html>`;
-  const footerBlocks = compact([`${name}\n${supportEmail}`, unsubscribeLink && { links: [unsubscribeLink] }]);
+  const footerBlocks = compact([
+    `${name}\n${supportEmail}`,
+    unsubscribeLink && { links: [unsubscribeLink] },
+  ]);
   const text = [...blocks, ...footerBlocks].map(formatBlock).join('\n\n');
   return { to, subject, text, html: document.markup, unsubscribeUrl: unsubscribeLink?.url };
 }

@@ -42,7 +42,10 @@ export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodTy
 }
 
 /** Reads each of `paths` once. Unlike `getAll`, it accepts none. */
-export async function readSnapshots(firestore: Firestore, paths: string[]): Promise<DocumentSnapshot[]> {
+export async function readSnapshots(
+  firestore: Firestore,
+  paths: string[],
+): Promise<DocumentSnapshot[]> {
   const snapshots: DocumentSnapshot[] = [];
   for (const batchPaths of chunk(uniq(paths), READ_BATCH_SIZE))
     snapshots.push(...(await firestore.getAll(...batchPaths.map((path) => firestore.doc(path)))));

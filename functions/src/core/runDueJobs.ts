@@ -12,7 +12,10 @@ export interface ScheduledJob {
   run: (context: FunctionsContext) => Promise<void>;
 }
 
-export function getIntervalStart({ intervalMs, offsetMs = 0 }: Omit<ScheduledJob, 'run'>, nowMs: number): number {
+export function getIntervalStart(
+  { intervalMs, offsetMs = 0 }: Omit<ScheduledJob, 'run'>,
+  nowMs: number,
+): number {
   return nowMs - ((nowMs - offsetMs) % intervalMs);
 }
 

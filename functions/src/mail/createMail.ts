@@ -24,7 +24,8 @@ async function createContent<TType extends MailingType>(
 ): Promise<MailingContent | null> {
   const isAllowed =
     !isSubscriptionType(type) ||
-    (isSubscribed(input.settings.emailPreferences, type) && (await isMailEnabled(input.context.firestore)));
+    (isSubscribed(input.settings.emailPreferences, type) &&
+      (await isMailEnabled(input.context.firestore)));
   return isAllowed ? mailingCatalog[type].createContent(input) : null;
 }
 
@@ -56,7 +57,9 @@ export async function createMail(
   });
   if (content === null) return null;
   const config = context.getConfig();
-  const unsubscribeLink = isSubscriptionType(type) ? await createUnsubscribeLink(context, entry, type) : undefined;
+  const unsubscribeLink = isSubscriptionType(type)
+    ? await createUnsubscribeLink(context, entry, type)
+    : undefined;
   const mail = renderMail(config, brand, { ...content, to: entry.email, unsubscribeLink });
   return { ...mail, replyTo: config.supportEmail, attachments: content.attachments };
 }

@@ -10,7 +10,10 @@ export async function isMailEnabled(firestore: Firestore): Promise<boolean> {
   return parseDocument(snapshot, mailSettingsSchema)?.isEnabled ?? false;
 }
 
-export const setMailEnabled: CallableHandler<'setMailEnabled'> = async (context, { input, caller }) => {
+export const setMailEnabled: CallableHandler<'setMailEnabled'> = async (
+  context,
+  { input, caller },
+) => {
   const { firestore } = context;
   const batch = firestore.batch();
   batch.set(firestore.doc(collections.mailSettings.getDocumentPath()), input);

@@ -1,4 +1,10 @@
-import { collections, type EmailKind, type EmailPreferences, type MailingType, type RosterEntry } from '@clubroom/domain';
+import {
+  collections,
+  type EmailKind,
+  type EmailPreferences,
+  type MailingType,
+  type RosterEntry,
+} from '@clubroom/domain';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { html } from '../sharing/html';
@@ -39,9 +45,15 @@ export async function createUnsubscribeLink(
 }
 
 /** Reads the entry again, because a first sign-in moves its preferences to the member's settings. */
-function disableSubscription(firestore: Firestore, entryId: string, type: SubscriptionType): Promise<void> {
+function disableSubscription(
+  firestore: Firestore,
+  entryId: string,
+  type: SubscriptionType,
+): Promise<void> {
   const reference = firestore.doc(collections.rosterEntries.getDocumentPath(entryId));
-  const emailPreferences = Object.fromEntries(SUBSCRIPTIONS[type].kinds.map((kind) => [kind, false]));
+  const emailPreferences = Object.fromEntries(
+    SUBSCRIPTIONS[type].kinds.map((kind) => [kind, false]),
+  );
   return firestore.runTransaction(async (transaction) => {
     const memberId: unknown = (await transaction.get(reference)).get('memberId');
     if (typeof memberId === 'string') {

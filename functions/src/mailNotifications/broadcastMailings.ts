@@ -19,7 +19,12 @@ import { isMailEnabled } from '../mail/mailSettings';
 import type { Delivery } from '../notifications/deliverNotification';
 import { createEventCalendar } from '../sharing/createEventCalendar';
 import { formatEventTime } from '../sharing/sharePages';
-import { createOpenAppButton, getNewsTitle, isMailableEvent } from './mailedContent';
+import {
+  createNewsBlocks,
+  createOpenAppButton,
+  getNewsTitle,
+  isMailableEvent,
+} from './mailedContent';
 
 function hasJoinedOrInvitation({ memberId, invitedAt }: RosterEntry): boolean {
   return memberId !== null || invitedAt !== undefined;
@@ -38,7 +43,10 @@ async function omitPushRecipients(
     ),
   );
   const pushRecipientIds = new Set<string | null>(
-    parseDocuments(results.flatMap(({ docs }) => docs), deviceTokenSchema)
+    parseDocuments(
+      results.flatMap(({ docs }) => docs),
+      deviceTokenSchema,
+    )
       .filter((device) => !device.isPermissionMissing && device.notificationPreferences[kind])
       .map(({ memberId }) => memberId),
   );
@@ -75,12 +83,10 @@ export const newsMailing: MailingDefinition<'news'> = {
     if (!hasJoinedOrInvitation(entry)) return null;
     return {
       subject: `News from ${brand.name}: ${getNewsTitle(post)}`,
-      blocks: compact([
-        { title: `News from ${brand.name}` },
-        post.text,
-        post.attachments.length > 0 && 'This news has photos or files, which you can see in the app.',
+      blocks: [
+        ...createNewsBlocks(post, `News from ${brand.name}`),
         createContentButton(input, 'posts', post.id),
-      ]),
+      ],
     };
   },
 };
@@ -124,7 +130,12 @@ export async function deliverMail(
     if (event === null) return;
     const parameters = { eventId: event.id };
     // An ended event that gets another start counts as new.
-    enqueueMailing(context, batch, { id: `${id}_${event.startsAt}`, type, parameters, actorId: null });
+    enqueueMailing(context, batch, {
+      id: `${id}_${event.startsAt}`,
+      type,
+      parameters,
+      actorId: null,
+    });
   }
   await batch.commit().catch(ignoreAlreadyExists);
 }

@@ -1,4 +1,11 @@
-import { getJoinPath, truncateText, type MailingType, type OrganizationEvent, type Post } from '@clubroom/domain';
+import {
+  getJoinPath,
+  truncateText,
+  type MailingType,
+  type OrganizationEvent,
+  type Post,
+} from '@clubroom/domain';
+import { compact } from 'es-toolkit';
 import type { MailBlock } from '../brand/renderMail';
 import type { MailingInput } from '../mail/MailingDefinition';
 
@@ -9,12 +16,23 @@ export function getNewsTitle({ text }: Post): string {
   return truncateText(firstLine.trim(), MAX_NEWS_TITLE_LENGTH) || 'Photos or files';
 }
 
+export function createNewsBlocks({ text, attachments }: Post, defaultTitle: string): MailBlock[] {
+  return compact([
+    { title: defaultTitle },
+    text,
+    attachments.length > 0 && 'The photos and files that come with it are in the app.',
+  ]);
+}
+
 export function isMailableEvent({ cancelledAt, endsAt }: OrganizationEvent): boolean {
   return cancelledAt === null && endsAt > Date.now();
 }
 
 /** The join link opens the app, fills in the address at sign-in, or explains the installation. */
-export function createOpenAppButton({ context, entry }: Pick<MailingInput<MailingType>, 'context' | 'entry'>): MailBlock {
+export function createOpenAppButton({
+  context,
+  entry,
+}: Pick<MailingInput<MailingType>, 'context' | 'entry'>): MailBlock {
   return {
     label: entry.memberId === null ? 'Get the app' : 'Open in Clubroom',
     url: context.getConfig().linkBaseUrl + getJoinPath(entry.email),

@@ -34,12 +34,19 @@ async function filterUnread<TMessage extends ReceivedMessage>(
   firestore: Firestore,
   messages: TMessage[],
 ): Promise<TMessage[]> {
-  const getPrefPath = ({ memberId, channelId }: Omit<ReceivedMessage, 'id' | 'createdAt'>): string =>
+  const getPrefPath = ({
+    memberId,
+    channelId,
+  }: Omit<ReceivedMessage, 'id' | 'createdAt'>): string =>
     collections.chatPrefs.getDocumentPath(memberId, channelId);
-  const prefs = parseDocuments(await readSnapshots(firestore, messages.map(getPrefPath)), chatPrefSchema);
+  const prefs = parseDocuments(
+    await readSnapshots(firestore, messages.map(getPrefPath)),
+    chatPrefSchema,
+  );
   const prefsByPath = new Map(prefs.map((pref) => [getPrefPath(pref), pref]));
   return messages.filter((message) => {
-    const { mutedUntil = null, lastReadCursor = null } = prefsByPath.get(getPrefPath(message)) ?? {};
+    const { mutedUntil = null, lastReadCursor = null } =
+      prefsByPath.get(getPrefPath(message)) ?? {};
     const readCursor = lastReadCursor && { ...lastReadCursor, id: lastReadCursor.messageId };
     return !isChannelMuted(mutedUntil, Date.now()) && isCursorAfter(message, readCursor);
   });
@@ -53,7 +60,9 @@ function queryChannels(firestore: Firestore, sinceMs: number): Query {
 }
 
 function queryMentions(firestore: Firestore, sinceMs: number): Query {
-  const types = inboxTypeSchema.options.filter((type) => notificationCatalog[type].kind === 'mentions');
+  const types = inboxTypeSchema.options.filter(
+    (type) => notificationCatalog[type].kind === 'mentions',
+  );
   return firestore
     .collection(collections.inboxEntries.getPath())
     .where('isRead', '==', false)
@@ -68,7 +77,10 @@ function listLastMessages({ id: channelId, memberIds, lastMessage }: Channel): R
 }
 
 /** Lists the members who may have unread items. Its reads grow with the activity, not the roster. */
-export async function findUnreadMemberIds(firestore: Firestore, sinceMs: number): Promise<string[]> {
+export async function findUnreadMemberIds(
+  firestore: Firestore,
+  sinceMs: number,
+): Promise<string[]> {
   const [channels, mentions] = await Promise.all([
     queryChannels(firestore, sinceMs).get(),
     queryMentions(firestore, sinceMs).get(),
@@ -86,7 +98,9 @@ async function readDirectMessages(
   memberId: string,
   sinceMs: number,
 ): Promise<DocumentSnapshot[]> {
-  const { docs } = await queryChannels(firestore, sinceMs).where('memberIds', 'array-contains', memberId).get();
+  const { docs } = await queryChannels(firestore, sinceMs)
+    .where('memberIds', 'array-contains', memberId)
+    .get();
   const lastMessages = parseDocuments(docs, channelSchema)
     .flatMap(listLastMessages)
     .filter((message) => message.memberId === memberId);
@@ -113,7 +127,11 @@ async function listMessageItems(
   const messages = parseDocuments(snapshots, messageSchema)
     .filter((message) => message.deletedAt === null && canReadMessage(account, message))
     .map((message) => ({ ...message, memberId: account.id }));
-  return (await filterUnread(firestore, messages)).map(({ senderId, createdAt }) => ({ kind, senderId, createdAt }));
+  return (await filterUnread(firestore, messages)).map(({ senderId, createdAt }) => ({
+    kind,
+    senderId,
+    createdAt,
+  }));
 }
 
 /** A mention in a chat is also read once that chat is. */
@@ -156,5 +174,7 @@ export async function readUnreadItems(
     listMessageItems(firestore, account, 'directMessages', directMessages),
     listMentionItems(firestore, account, entries),
   ]);
-  return items.flat().filter(({ senderId }) => senderId !== account.id && !blockedIds.has(senderId));
+  return items
+    .flat()
+    .filter(({ senderId }) => senderId !== account.id && !blockedIds.has(senderId));
 }

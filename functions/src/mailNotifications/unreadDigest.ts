@@ -1,4 +1,10 @@
-import { collections, DAY_MS, HOUR_MS, mailDeliverySchema, type DigestType } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  HOUR_MS,
+  mailDeliverySchema,
+  type DigestType,
+} from '@clubroom/domain';
 import { compact, pickBy, sortBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocuments, toTimestamp } from '../core/documents';
@@ -28,12 +34,21 @@ export const unreadDigestJob: ScheduledJob = {
     const intervalStartMs = getIntervalStart(SCHEDULE, Date.now());
     const sinceMs = intervalStartMs - LOOKBACK_MS;
     const memberIds = await findUnreadMemberIds(firestore, sinceMs);
-    await enqueueDigest(firestore, { type: TYPE, intervalStartMs, parameters: { sinceMs }, memberIds });
+    await enqueueDigest(firestore, {
+      type: TYPE,
+      intervalStartMs,
+      parameters: { sinceMs },
+      memberIds,
+    });
   },
 };
 
 /** Returns when `entryId` was last sent this digest, or 0 if that was before `sinceMs`. */
-async function readLastSentAt(firestore: Firestore, entryId: string, sinceMs: number): Promise<number> {
+async function readLastSentAt(
+  firestore: Firestore,
+  entryId: string,
+  sinceMs: number,
+): Promise<number> {
   const { docs } = await firestore
     .collection(collections.mailDeliveries.getPath())
     .where('entryId', '==', entryId)
@@ -54,22 +69,41 @@ function formatNames(names: string[], maxCount: number): string {
 export const unreadDigestMailing: MailingDefinition<typeof TYPE> = {
   isRecipient: ({ memberId }) => memberId !== null,
   createContent: async (input) => {
-    const { context: { firestore }, entry, account, settings, parameters: { sinceMs } } = input;
+    const {
+      context: { firestore },
+      entry,
+      account,
+      settings,
+      parameters: { sinceMs },
+    } = input;
     const nowMs = Date.now();
     const lastSentAt = await readLastSentAt(firestore, entry.id, sinceMs);
     if (account?.status !== 'active' || nowMs - lastSentAt < MIN_MAIL_INTERVAL_MS) return null;
 
     const silencedGroups = pickBy(settings.groupNotificationLevels, (level) => level === 'nothing');
-    const unreadItems = await readUnreadItems(firestore, account, Object.keys(silencedGroups), sinceMs);
-    const senderIds = uniq(sortBy(unreadItems, ['createdAt']).reverse().map(({ senderId }) => senderId));
+    const unreadItems = await readUnreadItems(
+      firestore,
+      account,
+      Object.keys(silencedGroups),
+      sinceMs,
+    );
+    const senderIds = uniq(
+      sortBy(unreadItems, ['createdAt'])
+        .reverse()
+        .map(({ senderId }) => senderId),
+    );
     const senders = await firestore.runTransaction(
       (transaction) => readMembers(firestore, transaction, senderIds),
       { readOnly: true },
     );
     const items = unreadItems.filter(
-      ({ kind, senderId }) => settings.emailPreferences[kind] && senders.some(({ id, status }) => id === senderId && status === 'active'),
+      ({ kind, senderId }) =>
+        settings.emailPreferences[kind] &&
+        senders.some(({ id, status }) => id === senderId && status === 'active'),
     );
-    const isDue = items.some(({ createdAt }) => createdAt > lastSentAt && nowMs - createdAt >= MIN_UNREAD_AGE_MS);
+    const isDue = items.some(
+      ({ createdAt }) => createdAt > lastSentAt && nowMs - createdAt >= MIN_UNREAD_AGE_MS,
+    );
     if (!isDue) return null;
 
     const listNames = (kind: UnreadItem['kind']): string[] =>
@@ -85,8 +119,14 @@ export const unreadDigestMailing: MailingDefinition<typeof TYPE> = {
           : `${formatNames(mentionNames, MAX_SUBJECT_NAME_COUNT)} mentioned or answered you`,
       blocks: compact([
         { title: 'You have unread messages' },
-        messageNames.length > 0 && { term: formatNames(messageNames, MAX_NAME_COUNT), description: 'wrote to you' },
-        mentionNames.length > 0 && { term: formatNames(mentionNames, MAX_NAME_COUNT), description: 'mentioned or answered you' },
+        messageNames.length > 0 && {
+          term: formatNames(messageNames, MAX_NAME_COUNT),
+          description: 'wrote to you',
+        },
+        mentionNames.length > 0 && {
+          term: formatNames(mentionNames, MAX_NAME_COUNT),
+          description: 'mentioned or answered you',
+        },
         createOpenAppButton(input),
         'You can read and answer them in the app. A reply to this e-mail does not reach the sender.',
       ]),

@@ -45,7 +45,10 @@ async function listInactiveMemberIds(auth: Auth, sinceMs: number): Promise<strin
 }
 
 /** Finds the week's content once for all recipients. */
-async function readActivity(firestore: Firestore, nowMs: number): Promise<MailingParameters<'weeklyDigest'>> {
+async function readActivity(
+  firestore: Firestore,
+  nowMs: number,
+): Promise<MailingParameters<'weeklyDigest'>> {
   const [postResult, eventResult] = await Promise.all([
     firestore
       .collection(collections.posts.getPath())
@@ -58,13 +61,18 @@ async function readActivity(firestore: Firestore, nowMs: number): Promise<Mailin
       .where('startsAt', '<', toTimestamp(nowMs + EVENT_HORIZON_MS))
       .get(),
   ]);
-  const posts = parseDocuments(postResult.docs, postSchema).filter(({ deletedAt }) => deletedAt === null);
+  const posts = parseDocuments(postResult.docs, postSchema).filter(
+    ({ deletedAt }) => deletedAt === null,
+  );
   const news = posts.filter(({ groupId }) => groupId === null);
   const events = parseDocuments(eventResult.docs, eventSchema).filter(isMailableEvent);
   return {
     postIds: news.slice(0, MAX_SECTION_LENGTH).map(({ id }) => id),
     eventIds: events.slice(0, MAX_SECTION_LENGTH).map(({ id }) => id),
-    postCountsByGroupId: countBy(compact(posts.map(({ groupId }) => groupId)), (groupId) => groupId),
+    postCountsByGroupId: countBy(
+      compact(posts.map(({ groupId }) => groupId)),
+      (groupId) => groupId,
+    ),
   };
 }
 
@@ -105,7 +113,12 @@ async function createEventRows({ context, parameters }: Input): Promise<MailBloc
     }));
 }
 
-async function createGroupRows({ context, parameters, account, settings }: Input): Promise<MailBlock[]> {
+async function createGroupRows({
+  context,
+  parameters,
+  account,
+  settings,
+}: Input): Promise<MailBlock[]> {
   const getPostCount = (groupId: string): number => parameters.postCountsByGroupId[groupId] ?? 0;
   const paths = (account?.groupIds ?? [])
     .filter((id) => getPostCount(id) > 0)
@@ -113,7 +126,9 @@ async function createGroupRows({ context, parameters, account, settings }: Input
   const groups = parseDocuments(await readSnapshots(context.firestore, paths), groupSchema).filter(
     (group) =>
       group.visibility !== 'hidden' &&
-      ['everything', 'posts'].includes(getNotificationLevel(settings.groupNotificationLevels, group)),
+      ['everything', 'posts'].includes(
+        getNotificationLevel(settings.groupNotificationLevels, group),
+      ),
   );
   return sortBy(groups, [({ id }) => -getPostCount(id)])
     .slice(0, MAX_SECTION_LENGTH)
