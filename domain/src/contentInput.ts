@@ -23,6 +23,7 @@ export const contentDestinationSchema = z.discriminatedUnion('kind', [
     /** Null for news. */
     groupId: z.string().nullable(),
     isPublicPreviewEnabled: z.boolean(),
+    isOfficialNotice: z.literal(true).optional(),
   }),
   z.object({ kind: z.literal('comment'), postId: z.string() }),
   z.object({

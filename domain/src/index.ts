@@ -30,6 +30,7 @@ export * from './media';
 export * from './members';
 export * from './messages';
 export * from './moderation';
+export * from './notices';
 export * from './notifications';
 export * from './profiles';
 export * from './push';

@@ -41,6 +41,11 @@ import { memberDocumentSchema } from '../members/member';
 import { messageSchema } from '../messages/message';
 import { participantStateSchema } from '../messages/participantState';
 import { reactionSchema } from '../messages/reaction';
+import {
+  NOTICE_RETENTION_MS,
+  noticeConfirmationSchema,
+  officialNoticeSchema,
+} from '../notices/officialNotice';
 import { INBOX_RETENTION_DAYS, inboxEntrySchema } from '../notifications/inboxEntry';
 import { queuedNotificationSchema } from '../notifications/notification';
 import { contactDetailsSchema } from '../profiles/contactDetails';
@@ -153,6 +158,18 @@ export const collections = {
     parent: { collectionId: 'posts', field: 'postId' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
+  officialNotices: defineCollection('officialNotices/{postId}', officialNoticeSchema, {
+    retention: { startField: 'createdAt', durationMs: NOTICE_RETENTION_MS },
+  }),
+  noticeConfirmations: defineCollection(
+    'noticeConfirmations/{postId}_{memberOrEntryId}',
+    noticeConfirmationSchema,
+    {
+      memberFields: { memberId: 'delete' },
+      dataExport: { ownerField: 'memberId' },
+      retention: { startField: 'confirmedAt', durationMs: NOTICE_RETENTION_MS },
+    },
+  ),
 
   // Chats. The id of a group's channel is the group's id.
   channels: defineCollection('channels/{channelId}', channelSchema, {

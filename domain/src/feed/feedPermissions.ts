@@ -11,8 +11,15 @@ export function canPublishAnywhere(account: Account): boolean {
   return canPublishPost(account, null) || account.groupIds.length > 0;
 }
 
-export function canEditPost(account: Account, { authorId, groupId, deletedAt }: Post): boolean {
-  return authorId === account.id && deletedAt === null && canPublishPost(account, groupId);
+/** An official notice is immutable, so that everyone is sent and confirms the same text. */
+export function canEditPost(account: Account, post: Post): boolean {
+  const { authorId, groupId, deletedAt, isOfficialNotice } = post;
+  return (
+    authorId === account.id &&
+    deletedAt === null &&
+    !isOfficialNotice &&
+    canPublishPost(account, groupId)
+  );
 }
 
 export function canCommentOnPost(account: Account, { groupId, deletedAt }: Post): boolean {

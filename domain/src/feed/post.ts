@@ -9,6 +9,8 @@ export const postSchema = contentSchema.extend({
   authorId: z.string(),
   groupId: z.string().nullable(),
   isNews: z.boolean(),
+  /** Only for news, and fixed at its creation. */
+  isOfficialNotice: z.boolean().optional(),
   isPublicPreviewEnabled: z.boolean(),
   commentCount: z.number(),
   /** Absent unless the post is pinned, so that ordering by it selects the pins. */

@@ -1,0 +1,2 @@
+export * from './noticeRecipient';
+export * from './officialNotice';

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import {
+  canMailRosterEntry,
+  rosterListEntrySchema,
+  type RosterListEntry,
+} from '../admin/rosterEntry';
+import { MIN_REMINDER_INTERVAL_MS } from '../mail/invitationCallables';
+import type { MailDelivery } from '../mail/mailing';
+import { noticeConfirmationSchema, type NoticeConfirmation } from './officialNotice';
+
+/** `sent` means only that the SMTP server accepted a mail. */
+export const NOTICE_STATUSES = ['confirmed', 'sent', 'pending', 'unreached'] as const;
+
+export const noticeRecipientSchema = z.object({
+  entry: rosterListEntrySchema,
+  status: z.enum(NOTICE_STATUSES),
+  /** When the SMTP server first accepted a mail, in epoch ms. */
+  sentAt: z.number().nullable(),
+  confirmation: noticeConfirmationSchema.pick({ source: true, confirmedAt: true }).nullable(),
+  isRefused: z.boolean(),
+  isRemindable: z.boolean(),
+});
+
+export type NoticeRecipient = z.infer<typeof noticeRecipientSchema>;
+export type NoticeStatus = NoticeRecipient['status'];
+
+/**
+ * `deliveries` has one element for each of the notice's `mailingIds`. Returns null for a person to
+ * whom the notice was not addressed: one who was listed later, or who has no access.
+ */
+export function getNoticeRecipient(
+  entry: RosterListEntry,
+  deliveries: (Pick<MailDelivery, 'status' | 'updatedAt'> | null)[],
+  confirmation: Pick<NoticeConfirmation, 'source' | 'confirmedAt'> | null,
+  nowMs: number,
+): NoticeRecipient | null {
+  const statuses = deliveries.flatMap((delivery) => delivery?.status ?? []);
+  const sentAt = deliveries.find((delivery) => delivery?.status === 'sent')?.updatedAt ?? null;
+  const hasAccess = canMailRosterEntry(entry);
+  if (confirmation === null && sentAt === null && (statuses.length === 0 || !hasAccess))
+    return null;
+
+  const isPending = statuses.includes('pending');
+  const mailStatus = sentAt !== null ? 'sent' : isPending ? 'pending' : 'unreached';
+  const isRecentlyReminded = deliveries
+    .slice(1)
+    .some(
+      (reminder) =>
+        reminder?.status === 'sent' && reminder.updatedAt > nowMs - MIN_REMINDER_INTERVAL_MS,
+    );
+  return {
+    entry,
+    status: confirmation ? 'confirmed' : mailStatus,
+    sentAt,
+    confirmation: confirmation && {
+      source: confirmation.source,
+      confirmedAt: confirmation.confirmedAt,
+    },
+    isRefused: sentAt === null && statuses.at(-1) === 'refused',
+    isRemindable: hasAccess && confirmation === null && !isPending && !isRecentlyReminded,
+  };
+}
