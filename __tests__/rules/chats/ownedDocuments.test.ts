@@ -70,6 +70,8 @@ const OWNED_DOCUMENTS = [
       { isMessagePreviewEnabled: 'no' },
       { isReadReceiptEnabled: null },
       { newChatPolicy: 'nobody' },
+      { groupNotificationLevels: { group: 'loud' } },
+      { groupNotificationLevels: { ['x'.repeat(37)]: 'nothing' } },
       { notificationPreferences: { news: 1 } },
       { notificationPreferences: { unknownKind: true } },
     ],

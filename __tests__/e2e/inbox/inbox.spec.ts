@@ -1,0 +1,53 @@
+import { collections, createMentionToken } from '@clubroom/domain';
+import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
+import { expect, getButton, test } from '../../support/browser';
+import { deleteMessage, storeMessage } from '../../support/chats';
+import { getDialog, getRow, getTab } from '../groups/groupSteps';
+
+test('a member reads notifications on one device, and the bell of another follows', async ({
+  openApp,
+}) => {
+  const [sender, member] = await Promise.all([createTestMember(), createTestMember()]);
+  const group = await createTestGroup({ admins: [sender], members: [member] });
+  const sendMention = (text: string) =>
+    storeMessage({
+      channelId: group.id,
+      senderId: sender.id,
+      text: `${text} ${createMentionToken(member.id)}`,
+      createdAt: Date.now(),
+    });
+  const [deletedMessage] = await Promise.all(['Oops', 'Gloves', 'Torch', 'Soup'].map(sendMention));
+  const [page, otherPage] = await Promise.all([openApp(member), openApp(member)]);
+  const entries = getButton(page, new RegExp(`mentioned you in ${group.name}`));
+
+  await test.step('an entry quotes its message until that is deleted', async () => {
+    await getButton(page, 'Notifications, 4 new').click();
+    await expect(entries.filter({ hasText: `Oops @${member.displayName}` })).toBeVisible();
+    await deleteMessage(deletedMessage!);
+    await expect(entries).toHaveCount(3);
+    await expect(entries.filter({ hasText: 'Oops' })).toBeHidden();
+  });
+
+  await test.step('opening an entry marks it as read', async () => {
+    await entries.filter({ hasText: 'Gloves' }).click();
+    await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+    await expect(getButton(otherPage, 'Notifications, 2 new')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Mark all as read').click();
+    await expect(page.getByRole('heading', { name: 'New', exact: true })).toBeHidden();
+    await expect(getButton(otherPage, 'Notifications')).toBeVisible();
+  });
+
+  await test.step("the group's bell stores a level", async () => {
+    await getTab(page, 'Groups').click();
+    await getRow(page, group.name).click();
+    await getButton(page, 'Group notifications').click();
+    const sheet = getDialog(page, 'Group notifications');
+    await expect(sheet.getByRole('radio', { name: /^Everything/ })).toBeChecked();
+    await sheet.getByRole('radio', { name: /^Only mentions/ }).click();
+    const settings = adminFirestore.doc(collections.memberSettings.getDocumentPath(member.id));
+    await expect
+      .poll(async () => (await settings.get()).get('groupNotificationLevels'))
+      .toEqual({ [group.id]: 'mentions' });
+  });
+});

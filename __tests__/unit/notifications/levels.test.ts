@@ -1,0 +1,35 @@
+import {
+  getNotificationLevel,
+  NOTIFICATION_LEVELS,
+  type NotificationKind,
+  type NotificationLevel,
+} from '@clubroom/domain';
+import type { Delivery } from '../../../functions/src/notifications/deliverNotification';
+import { isAllowedByLevel } from '../../../functions/src/push/isAllowedByLevel';
+
+test.each<[NotificationKind, string[] | null, NotificationLevel[]]>([
+  ['groupMessages', null, ['everything']],
+  ['posts', null, ['everything', 'posts']],
+  ['comments', ['member'], ['everything', 'posts']],
+  ['events', null, ['everything', 'posts']],
+  ['mentions', ['member'], ['everything', 'posts', 'mentions']],
+  ['events', ['member'], [...NOTIFICATION_LEVELS]],
+  ['groupActivity', ['member'], [...NOTIFICATION_LEVELS]],
+])('kind=%s with memberIds=%j is pushed at the levels %j', (kind, memberIds, expectedLevels) => {
+  const delivery = {
+    content: { kind, group: { id: 'group', memberCount: 101 } },
+    recipients: { memberIds },
+  } as Delivery;
+  expect(NOTIFICATION_LEVELS.filter((group) => isAllowedByLevel(delivery, { group }))).toEqual(
+    expectedLevels,
+  );
+});
+
+test.each([
+  [100, 'everything'],
+  [101, 'posts'],
+])('the default level for memberCount=%i is %s', (memberCount, expectedLevel) => {
+  expect(getNotificationLevel({ other: 'nothing' }, { id: 'group', memberCount })).toBe(
+    expectedLevel,
+  );
+});
