@@ -555,7 +555,7 @@ service cloud.firestore {
 
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
-      allow get: if isActive() && settingsId == 'appearance';
+      allow get: if isActive() && settingsId in ['appearance', 'mail'];
     }
 
     match /groupReports/{reportId} {

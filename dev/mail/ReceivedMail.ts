@@ -5,5 +5,8 @@ export interface ReceivedMail {
   subject: string;
   text: string;
   html?: string;
+  /** By lower-case name. */
+  headers: Record<string, string>;
+  attachments: { fileName: string; text: string }[];
   receivedAt: number;
 }

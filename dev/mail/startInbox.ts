@@ -22,18 +22,24 @@ const STYLES = `
   pre { margin-bottom: 0; font: inherit; white-space: pre-wrap; overflow-wrap: anywhere }`;
 
 const POLL_INTERVAL_MS = 1000;
+/** A mailing adds over a thousand mails. */
+const MAX_SHOWN_MAIL_COUNT = 20;
 
-function renderMail({ to, subject, text, html, receivedAt }: ReceivedMail): string {
+function renderMail({ to, subject, text, html, attachments, receivedAt }: ReceivedMail): string {
   const body = html
     ? `<iframe title="${escape(subject)}" sandbox="allow-popups allow-popups-to-escape-sandbox" srcdoc="${escape(html)}"></iframe>`
     : `<pre>${escape(text)}</pre>`;
+  const fileLinks = attachments.map(
+    (file) =>
+      `<a download="${escape(file.fileName)}" href="data:,${encodeURIComponent(file.text)}">${escape(file.fileName)}</a>`,
+  );
   return `<article><h2>${escape(subject)}</h2>
     <small>To ${escape(to.join(', '))} · ${new Date(receivedAt).toLocaleTimeString()}</small>
-    ${body}</article>`;
+    ${body}${fileLinks.join(' ')}</article>`;
 }
 
 function renderInboxPage(mails: ReceivedMail[]): string {
-  const content = mails.map(renderMail).reverse().join('');
+  const content = mails.slice(-MAX_SHOWN_MAIL_COUNT).map(renderMail).reverse().join('');
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>Clubroom inbox</title>
     <meta name="viewport" content="width=device-width"><link rel="icon" href="data:,">
     <script>setInterval(async () => {
@@ -49,9 +55,20 @@ export async function startInbox(): Promise<{ router: Router; stop: StopFunction
   const failingAddresses = new Set<string>();
 
   async function storeMail(stream: Readable, session: SMTPServerSession): Promise<void> {
-    const { from, subject = '', text = '', html } = await PostalMime.parse(await buffer(stream));
-    const to = session.envelope.rcptTo.map(({ address }) => address);
-    mails.push({ to, from: from?.address ?? '', subject, text, html, receivedAt: Date.now() });
+    const mail = await PostalMime.parse(await buffer(stream), { attachmentEncoding: 'utf8' });
+    mails.push({
+      to: session.envelope.rcptTo.map(({ address }) => address),
+      from: mail.from?.address ?? '',
+      subject: mail.subject ?? '',
+      text: mail.text ?? '',
+      html: mail.html,
+      headers: Object.fromEntries(mail.headers.map(({ key, value }) => [key, value])),
+      attachments: mail.attachments.map(({ filename, content }) => ({
+        fileName: filename ?? '',
+        text: content as string,
+      })),
+      receivedAt: Date.now(),
+    });
   }
 
   const smtpServer = new SMTPServer({

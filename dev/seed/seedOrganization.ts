@@ -23,6 +23,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
     await adminFirestore
       .doc(collections.organizationSettings.getDocumentPath())
       .set({ signUpPolicy: 'open' });
+    await adminFirestore.doc(collections.mailSettings.getDocumentPath()).set({ isEnabled: true });
     await seedAppearance(brandColor);
     const members = [...(await seedTestLogins()), ...(await seedMembers())];
     const seedData = { members, groups: await seedGroups(members) };

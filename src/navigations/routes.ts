@@ -5,6 +5,7 @@ import { AdministrationScreen } from '../screens/admin/AdministrationScreen/Admi
 import { DefaultGroupsScreen } from '../screens/admin/DefaultGroupsScreen/DefaultGroupsScreen';
 import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen/InvitationFormScreen';
 import { InvitationsScreen } from '../screens/admin/InvitationsScreen/InvitationsScreen';
+import { MailSettingsScreen } from '../screens/admin/MailSettingsScreen/MailSettingsScreen';
 import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberValuesScreen';
 import { MoveAccountScreen } from '../screens/admin/MoveAccountScreen/MoveAccountScreen';
 import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
@@ -226,6 +227,7 @@ export const routeDefinitions = {
     isTabBarHidden: true,
   },
   DefaultGroups: { component: requireAdminRole(DefaultGroupsScreen), pane: 'detail' },
+  MailSettings: { component: requireAdminRole(MailSettingsScreen), pane: 'detail' },
   Invitations: { component: requireAdminRole(InvitationsScreen), pane: 'detail' },
   InvitationForm: { ...FORM, component: requireAdminRole(InvitationFormScreen) },
   ProfileFields: { component: requireAdminRole(ProfileFieldsScreen), pane: 'detail' },

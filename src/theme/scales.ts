@@ -28,6 +28,8 @@ export const sizes = {
   datePicker: 332,
   rail: 76,
   swipeAction: 84,
+  /** Fits the widest system switch. */
+  switchColumn: 68,
   listPane: 340,
   maxListPane: 480,
   overviewCard: 200,

@@ -12,7 +12,7 @@ test('the invitation form, its mail and its page', async ({ openApp }) => {
   const page = await openApp(admin);
   await openAdministration(page);
   await expect(page.getByText('have joined')).toBeVisible();
-  await expect(page.getByText('5 of 5')).toBeVisible();
+  await expect(page.getByText('6 of 6')).toBeVisible();
   await captureScreen(page, 'setup-checklist');
   await getButton(page, /^Invite \d+ people$/).click();
   await expect(page.getByRole('textbox', { name: 'Your message' })).toBeVisible();

@@ -12,7 +12,3 @@ export const emailPreferencesSchema = z.object({
 
 export type EmailPreferences = z.infer<typeof emailPreferencesSchema>;
 export type EmailKind = keyof EmailPreferences;
-
-export function isEmailKind(kind: string): kind is EmailKind {
-  return kind in emailPreferencesSchema.shape;
-}

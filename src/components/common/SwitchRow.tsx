@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Switch } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createStyles, useTheme } from '../../theme';
+import { createStyles } from '../../theme';
 import type { IconName } from '../../types/icon';
+import { AppSwitch } from './AppSwitch';
 import { ListRow } from './ListRow';
 
 interface SwitchRowProps {
@@ -29,7 +29,6 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const isBlockedOffline = !useIsOnline() && requiresConnection;
   const isDisabled = disabled || isBlockedOffline;
   return (
@@ -43,14 +42,7 @@ export function SwitchRow({
       tabIndex={-1}
       onPress={isDisabled ? undefined : () => switchProps.onValueChange(!switchProps.value)}
       action={
-        <Switch
-          {...switchProps}
-          accessibilityLabel={label}
-          disabled={isDisabled}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.borderStrong, true: colors.primary }}
-          style={styles.switch}
-        />
+        <AppSwitch {...switchProps} label={label} disabled={isDisabled} style={styles.switch} />
       }
     />
   );

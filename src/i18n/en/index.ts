@@ -12,6 +12,7 @@ import { feed } from './feed';
 import { groups } from './groups';
 import { inbox } from './inbox';
 import { lifecycle } from './lifecycle';
+import { mail } from './mail';
 import { media } from './media';
 import { members } from './members';
 import { messages } from './messages';
@@ -54,6 +55,7 @@ export const en = {
   groups,
   inbox,
   lifecycle,
+  mail,
   media,
   members,
   messages,

@@ -91,6 +91,7 @@ export const invitations = {
       brand: 'Add your logo and colour',
       roster: 'Import your members',
       invitations: 'Send the invitations',
+      mail: 'Turn on news by e-mail',
       welcome: 'Publish a welcome',
       secondAdmin: 'Name a second admin',
     },

@@ -13,9 +13,18 @@ export const push = {
     openSettings: 'Open settings',
   },
   sections: { chats: 'Chats', groups: 'Groups and posts', organization: 'Organization' },
+  columns: {
+    notificationPreferences: { title: 'Push', switch: '{{kind}} by push' },
+    emailPreferences: { title: 'E-mail', switch: '{{kind}} by e-mail' },
+  },
+  footnotes: {
+    chats: 'You get at most one e-mail a day, and only about messages you haven’t read.',
+    organization: 'News and new events come by e-mail when no push can reach you.',
+    mailDisabled: 'Your organization doesn’t send these e-mails at the moment.',
+  },
   previews: {
     label: 'Message previews',
-    description: 'Show what a message says. Hidden groups never show it.',
+    description: 'Show in a push what a message says. Hidden groups never show it.',
   },
   kinds: {
     directMessages: { label: 'Direct messages', description: 'Chats with one or several people' },
@@ -29,6 +38,10 @@ export const push = {
     comments: { label: 'Comments', description: 'Comments on your posts' },
     news: { label: 'News', description: 'Announcements for all members' },
     events: { label: 'Events', description: 'New events, and changes to those you may attend' },
+    weeklySummary: {
+      label: 'Weekly summary',
+      description: 'When you haven’t opened the app for a week',
+    },
     administration: { label: 'Administration', description: 'Reports and deletion requests' },
   },
 } as const;

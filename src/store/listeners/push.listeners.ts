@@ -1,6 +1,8 @@
+import type { PushDevice } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { withTimeout } from '../../api/core/withTimeout';
-import { readRegistration, registerDevice, unregisterDevice } from '../../api/push.api';
+import { pushApi, readRegistration, registerDevice, unregisterDevice } from '../../api/push.api';
 import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
 import {
   appStopped,
@@ -19,8 +21,8 @@ const pushTokenChanged = createAction('push/tokenChanged');
 interface RegistrationState {
   /** Orders the removal for one member before the registration for the next. */
   runExclusively: SerialQueue;
-  /** The token that the server confirmed since the member was last activated. */
-  registeredToken: string | null;
+  /** What the server confirmed since the member was last activated. */
+  registeredDevice: PushDevice | null;
 }
 
 /** Makes this device's token belong to the active member, and to nobody once they signed out. */
@@ -35,10 +37,14 @@ async function reconcileRegistration(api: AppListenerApi, state: RegistrationSta
 
   const account = selectAccount(api.getState());
   if (account?.status !== 'active' || !selectIsOnline(api.getState())) return;
-  const device = await api.pause(withTimeout(services.push.register()));
-  if (device.token === state.registeredToken) return;
+  const permissionStatus = await services.permissions.getStatus('notifications');
+  const device = {
+    ...(await api.pause(withTimeout(services.push.register()))),
+    isPermissionMissing: permissionStatus !== 'granted',
+  };
+  if (isEqual(device, state.registeredDevice)) return;
   await registerDevice(services, account.id, device);
-  if (selectAccount(api.getState())?.id === account.id) state.registeredToken = device.token;
+  if (selectAccount(api.getState())?.id === account.id) state.registeredDevice = device;
 }
 
 async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
@@ -71,7 +77,7 @@ async function listenForPushes(api: AppListenerApi): Promise<void> {
 }
 
 export function registerPushListeners(startListening: AppStartListening): void {
-  const state: RegistrationState = { runExclusively: createSerialQueue(), registeredToken: null };
+  const state: RegistrationState = { runExclusively: createSerialQueue(), registeredDevice: null };
 
   startListening({
     actionCreator: memberActivated,
@@ -94,12 +100,13 @@ export function registerPushListeners(startListening: AppStartListening): void {
       memberActivated,
       connectivityChanged,
       pushTokenChanged,
+      pushApi.endpoints.getNotificationPermission.matchFulfilled,
       appStopped,
     ),
     effect: async (action, api) => {
       api.cancelActiveListeners();
       // The server deletes the tokens of a suspended member.
-      if (memberActivated.match(action)) state.registeredToken = null;
+      if (memberActivated.match(action)) state.registeredDevice = null;
       await reconcileWithBackoff(api, state);
     },
   });

@@ -115,6 +115,12 @@ export function AdministrationScreen(): ReactElement {
             onPress={() => navigation.navigate('Appearance')}
           />
           <NavigationRow
+            icon="at-outline"
+            title={t('mail.title')}
+            subtitle={t('mail.hint')}
+            onPress={() => navigation.navigate('MailSettings')}
+          />
+          <NavigationRow
             icon="time-outline"
             title={t('admin.auditLog')}
             subtitle={t('admin.auditLogHint')}

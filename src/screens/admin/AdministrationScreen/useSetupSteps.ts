@@ -2,11 +2,12 @@ import { DEFAULT_BRAND_COLOR, type InvitationSummary } from '@clubroom/domain';
 import { sum } from 'es-toolkit/math/sum';
 import { appearanceApi } from '../../../api/appearance.api';
 import { useMemberSearch } from '../../../hooks/members/useMemberSearch';
+import { useIsMailEnabled } from '../../../hooks/push/useIsMailEnabled';
 import { useSubscription } from '../../../hooks/useSubscription';
 
 interface SetupStep {
-  name: 'brand' | 'roster' | 'invitations' | 'welcome' | 'secondAdmin';
-  routeName: 'Appearance' | 'RosterImport' | 'Invitations' | 'Roster';
+  name: 'brand' | 'roster' | 'invitations' | 'mail' | 'welcome' | 'secondAdmin';
+  routeName: 'Appearance' | 'RosterImport' | 'Invitations' | 'MailSettings' | 'Roster';
   isDone: boolean;
 }
 
@@ -14,6 +15,7 @@ interface SetupStep {
 export function useSetupSteps(summary: InvitationSummary | undefined): SetupStep[] {
   const appearance = useSubscription(appearanceApi.endpoints.getAppearance, undefined).value;
   const members = useMemberSearch('', { shouldIncludeUnlisted: true });
+  const isMailEnabled = useIsMailEnabled().value ?? false;
   const hasRoster = summary !== undefined && sum(Object.values(summary.counts)) > 1;
   const hasInvited = hasRoster && (summary.lastMessage !== null || summary.counts.uninvited === 0);
   const hasBrand =
@@ -27,6 +29,7 @@ export function useSetupSteps(summary: InvitationSummary | undefined): SetupStep
       routeName: hasRoster ? 'Invitations' : 'RosterImport',
       isDone: hasInvited,
     },
+    { name: 'mail', routeName: 'MailSettings', isDone: isMailEnabled },
     { name: 'welcome', routeName: 'Appearance', isDone: !!appearance?.welcomeText },
     { name: 'secondAdmin', routeName: 'Roster', isDone: adminCount > 1 },
   ];

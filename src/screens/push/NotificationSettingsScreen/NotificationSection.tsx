@@ -1,48 +1,57 @@
-import type { MemberSettings, NotificationKind } from '@clubroom/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { EmailKind, MemberSettings, NotificationKind } from '@clubroom/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useUpdateMemberSettings } from '../../../hooks/chats/useUpdateMemberSettings';
+import { useTheme } from '../../../theme';
+import { NotificationRow, PREFERENCE_FIELDS } from './NotificationRow';
 import { useStyles } from './styles';
 
 interface NotificationSectionProps {
   title: string;
-  kinds: NotificationKind[];
-  preferences: MemberSettings['notificationPreferences'];
-  /** Further rows, after those of `kinds`. */
-  children?: ReactNode;
+  kinds: (NotificationKind | EmailKind)[];
+  settings: MemberSettings;
+  footnote?: string;
 }
 
 export function NotificationSection({
   title,
   kinds,
-  preferences,
-  children,
+  settings,
+  footnote,
 }: NotificationSectionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const updateSettings = useUpdateMemberSettings();
+  const { isLargeText } = useTheme();
   return (
     <View style={styles.section}>
-      <SectionHeading title={title} isPadded={false} />
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <SectionHeading title={title} isPadded={false} />
+        </View>
+        {!isLargeText &&
+          PREFERENCE_FIELDS.map((field) => (
+            <View key={field} aria-hidden style={styles.cell}>
+              {kinds.some((kind) => kind in settings[field]) && (
+                <AppText variant="small" weight="semibold" color="textSecondary">
+                  {t(`push.columns.${field}.title`)}
+                </AppText>
+              )}
+            </View>
+          ))}
+      </View>
       <Card isPadded={false}>
         {kinds.map((kind) => (
-          <SwitchRow
-            key={kind}
-            label={t(`push.kinds.${kind}.label`)}
-            description={t(`push.kinds.${kind}.description`)}
-            value={preferences[kind]}
-            requiresConnection
-            onValueChange={(isEnabled) =>
-              updateSettings({ notificationPreferences: { [kind]: isEnabled } })
-            }
-          />
+          <NotificationRow key={kind} kind={kind} settings={settings} />
         ))}
-        {children}
       </Card>
+      {!!footnote && (
+        <AppText variant="small" color="textSecondary" style={styles.footnote}>
+          {footnote}
+        </AppText>
+      )}
     </View>
   );
 }
