@@ -45,7 +45,9 @@ describe('the suggested mapping', () => {
     ['ID,Member no.,Email,Email,Teams,Committee', 'omit membershipNumber email omit groups groups'],
     ['Achternaam,Tussenvoegsel,Voornaam,E-mailadres', 'lastName lastNamePrefix firstName email'],
     ['Ada,Berlin,ada@example.org', 'fullName omit email'],
-  ])('of %s is %s', (text, expectedUses) => {
+    ['Committee\nEmail,Notes\nada@example.org,', 'email omit'],
+    ['ada@example.org,Ada,Choir\n,Tom,Committee', 'email fullName omit'],
+  ])('of %j is %s', (text, expectedUses) => {
     expect(suggestMapping(text).columnUses.join(' ')).toBe(expectedUses);
   });
 

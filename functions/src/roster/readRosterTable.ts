@@ -4,7 +4,7 @@ import {
   MAX_ROSTER_ROW_COUNT,
   type RosterError,
 } from '@clubroom/domain';
-import { isEqual, maxBy, range } from 'es-toolkit';
+import { isEqual, maxBy, range, takeWhile } from 'es-toolkit';
 import { isEmailCell, splitMailboxes } from './csvCells';
 import { readCsvRows, SAMPLE_ROW_COUNT, type CsvRow } from './readCsvRows';
 import { countKnownHeadings } from './rosterHeader';
@@ -39,14 +39,19 @@ export function findEmailColumn(rows: CsvRow[]): number {
 
 /** Returns the row with the most known headings, else the fullest row that labels the addresses. */
 function findHeaderRow(sampleRows: CsvRow[], emailIndex: number): CsvRow | undefined {
-  const candidates = sampleRows.filter((row) => !hasEmail(row));
+  const countFilledCells = ({ cells }: CsvRow): number => cells.filter(Boolean).length;
+  const leadingRows = takeWhile(sampleRows, (row) => !hasEmail(row));
+  // Among the data, a row without an address is a person, whose cells may resemble headings.
+  const candidates = sampleRows
+    .filter((row) => leadingRows.includes(row) || (row.cells[emailIndex] && !hasEmail(row)))
+    .sort((left, right) => countFilledCells(right) - countFilledCells(left));
   const bestMatch = maxBy(candidates, ({ cells }) => countKnownHeadings(cells));
   if (bestMatch && countKnownHeadings(bestMatch.cells) > 0) return bestMatch;
-  const labelRows = sampleRows.slice(0, sampleRows.findIndex(hasEmail)).filter(({ cells }) => {
-    const label = cells[emailIndex];
-    return label && !ADDRESS_LIKE_PATTERN.test(label) && cells.filter(Boolean).length > 1;
+  const labelRows = leadingRows.filter((row) => {
+    const label = row.cells[emailIndex];
+    return label && !ADDRESS_LIKE_PATTERN.test(label) && countFilledCells(row) > 1;
   });
-  return maxBy(labelRows, ({ cells }) => cells.filter(Boolean).length);
+  return maxBy(labelRows, countFilledCells);
 }
 
 function readHeaderlessTable(rows: CsvRow[], emailIndex: number): RosterTable {

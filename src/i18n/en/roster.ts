@@ -28,6 +28,7 @@ export const roster = {
   statuses: { neverSignedIn: 'Never signed in', suspended: 'Suspended' },
   shortNumber: 'No. {{membershipNumber}}',
   shortSince: 'since {{date}}',
+  shortUntil: 'until {{date}}',
   fields: {
     email: 'E-mail',
     name: 'Name',

@@ -88,11 +88,12 @@ export function AcceptedRow({
 }: AcceptedRowProps): ReactElement {
   const { t } = useTranslation();
   const fields = useProfileFields().value ?? [];
-  const { name, memberSince, membershipNumber } = after;
+  const { name, memberSince, memberUntil, membershipNumber } = after;
   const email = formatRosterField(after, 'email');
   const membership = compact([
     formatMembershipNumber(membershipNumber),
     memberSince && t('admin.roster.shortSince', { date: formatMemberSince(memberSince) }),
+    memberUntil && t('admin.roster.shortUntil', { date: formatRosterField(after, 'memberUntil') }),
   ]);
   const lines = before
     ? getChangedRosterFields(before, after).map((fieldName) =>
