@@ -64,6 +64,7 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   await chooseInDialog(page, 'Import and end access');
   await expect(page.getByText('2 added · 1 lost access · 1 skipped')).toBeVisible();
   await getButton(page, 'Not now').click();
+  await expect(getButton(page, 'Not now')).toBeHidden();
   await expect(getButton(page, /^Invite /)).toBeVisible();
   await page.getByRole('button', { name: /^Member list/ }).click();
   await page.getByRole('tab', { name: 'Never signed in' }).click();
