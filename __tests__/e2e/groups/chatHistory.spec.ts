@@ -8,7 +8,7 @@ test('a member who joins a widened group sees a notice that its earlier chat is 
   const { admin, newMember, group, earlierMessage } = await createWidenedGroup();
   const page = await openApp(newMember, { path: `/groups/${group.id}` });
   await getButton(page, 'Join group').click();
-  await expect(getButton(page, 'Group chat')).toBeVisible();
+  await expect(getButton(page, /^Group chat/)).toBeVisible();
   await getTab(page, 'Chats').click();
   await expect(getRow(page, group.name)).toContainText('You joined');
 

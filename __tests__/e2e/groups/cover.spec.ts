@@ -44,5 +44,5 @@ test('an admin sets a cover, which a member sees in the lists and in the collaps
     })
     .toBe(56);
   await expect(page.getByRole('heading', { name: group.name })).toBeInViewport();
-  await expect(getButton(page, 'Group chat')).toBeInViewport();
+  await expect(getButton(page, /^Group chat/)).toBeInViewport();
 });

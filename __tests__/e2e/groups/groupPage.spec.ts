@@ -58,7 +58,7 @@ test('an admin pins a post and mentions everyone, and a member finds both and an
     new RegExp(`, 0, ${POST_COUNT}$`),
   );
   await getButton(adminPage, 'Back').click();
-  await getButton(adminPage, 'Group chat').click();
+  await getButton(adminPage, /^Group chat/).click();
   await getComposer(adminPage).pressSequentially('@Ev');
   await getMentionSuggestions(adminPage, 'Everyone').click();
   await getButton(adminPage, 'Send').click();

@@ -60,7 +60,7 @@ test('a member joins a public group, finds its history read, and leaves', async 
 
   const page = await openApp(member, { path: `/groups/${group.id}` });
   await expect(page.getByText('Route is up')).toBeVisible();
-  await expect(getButton(page, 'Group chat')).toBeHidden();
+  await expect(getButton(page, /^Group chat/)).toBeHidden();
   await getButton(page, 'Join group').dblclick();
   await getTab(page, 'Members').click();
   await expect(getRow(page, member.displayName)).toContainText('You · since');
@@ -70,7 +70,7 @@ test('a member joins a public group, finds its history read, and leaves', async 
   await expect(getRow(page, group.name)).toContainText('Earlier message');
   await expect(getTab(page, 'Chats')).toHaveAccessibleName('Chats');
   await getTab(page, 'Groups').click();
-  await getButton(page, 'Group chat').click();
+  await getButton(page, /^Group chat/).click();
   await expect(page.getByRole('article').filter({ hasText: 'Earlier message' })).toBeVisible();
   await getButton(page, 'Back').click();
 
@@ -128,7 +128,7 @@ test('a request is sent, withdrawn and approved; removal and refusal apply live'
   await chooseMemberAction(adminPage, member, 'Remove from group');
   await getButton(adminPage, 'Remove').click();
   await expect(page.getByText('Members-only news')).toHaveCount(0);
-  await expect(getButton(page, 'Group chat')).toBeHidden();
+  await expect(getButton(page, /^Group chat/)).toBeHidden();
   await expect.poll(readStorage).not.toContain('Members-only news');
 
   await sendRequest();

@@ -32,7 +32,7 @@ test('The overview, and mentioning everyone', async ({ openApp }) => {
   await captureScreen(page, 'settings-overview');
   await getButton(page, 'Back').click();
 
-  await getButton(page, 'Group chat').click();
+  await getButton(page, /^Group chat/).click();
   await getComposer(page).pressSequentially('@');
   await expect(getMentionSuggestions(page, 'Ben Sample')).toBeAttached();
   await captureScreen(page, 'mention-everyone');

@@ -123,7 +123,7 @@ test('A chat whose history is cut off', async ({ openApp }) => {
   const { admin, newMember, group, earlierMessage } = await createWidenedGroup('Summer Festival');
   const page = await openApp(newMember, { path: `/groups/${group.id}` });
   await getButton(page, 'Join group').click();
-  await getButton(page, 'Group chat').click();
+  await getButton(page, /^Group chat/).click();
   await expect(page.getByText('Earlier messages aren’t shown')).toBeVisible();
   await expect(page.getByText(`You joined ${group.name}`)).not.toBeInViewport();
   await captureScreen(page, 'cut-off-chat-empty');

@@ -73,7 +73,7 @@ test("a group's report", async ({ openApp }) => {
 });
 
 test('who can write', async ({ openApp }) => {
-  const { admin, spammer: member, group } = await createSpammedGroup();
+  const { admin, member, group } = await createSpammedGroup();
   const path = `/groups/${group.id}`;
   const page = await openApp(admin, { path });
   await getButton(page, 'Group settings').click();
@@ -86,8 +86,9 @@ test('who can write', async ({ openApp }) => {
 
   const memberPage = await openApp(member, { path });
   await expect(memberPage.getByText('Only admins and moderators can post')).toBeVisible();
+  await expect(getButton(memberPage, 'Group chat, 6 unread')).toBeVisible();
   await captureScreen(memberPage, 'post-policy');
-  await getButton(memberPage, 'Group chat').click();
+  await getButton(memberPage, /^Group chat/).click();
   await expect(memberPage.getByText('Only admins and moderators can write')).toBeVisible();
   await captureScreen(memberPage, 'chat-policy');
   await captureScreen(page, 'write-policy');

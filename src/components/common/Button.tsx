@@ -29,8 +29,8 @@ export interface ButtonProps {
   /** `secondary` is tonal. `header` is white, for the indigo header. */
   variant?: keyof typeof LABEL_COLORS;
   icon?: IconName;
-  /** Follows the label, such as unread messages. */
-  badge?: { count: number; label: string };
+  /** Follows the label, so `aria-label` must contain both in that order. */
+  badgeCount?: number;
   isCompact?: boolean;
   isLoading?: boolean;
   disabled?: boolean;
@@ -45,7 +45,7 @@ export function Button({
   onPress,
   variant = 'primary',
   icon,
-  badge,
+  badgeCount = 0,
   isCompact = false,
   isLoading = false,
   disabled = false,
@@ -67,7 +67,7 @@ export function Button({
       <AppPressable
         aria-label={accessibleLabel}
         aria-busy={isLoading}
-        accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : badge?.label}
+        accessibilityHint={isBlockedOffline ? t('common.requiresConnection') : undefined}
         disabled={isUnavailable || isLoading}
         onPress={() => void onPress()}
         onPressIn={() => setIsPressed(true)}
@@ -102,7 +102,7 @@ export function Button({
           >
             {label}
           </AppText>
-          {badge && <CountBadge count={badge.count} />}
+          {badgeCount > 0 && <CountBadge count={badgeCount} />}
         </Animated.View>
       </AppPressable>
       {isBlockedOffline && !isCompact && (

@@ -1,6 +1,7 @@
 export const chats = {
   title: 'Chats',
   groupChat: 'Group chat',
+  unreadGroupChat: 'Group chat, {{count}} unread',
   newMessage: 'New message',
   searchMessages: 'Search messages and people',
   unreadCount: '{{count}} unread',

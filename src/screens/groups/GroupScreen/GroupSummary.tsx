@@ -62,12 +62,10 @@ export function GroupSummary({
           <Button
             icon="chatbubbles"
             label={t('groups.page.chat')}
-            aria-label={chat.label}
-            badge={
-              unreadCount > 0
-                ? { count: unreadCount, label: t('chats.unreadCount', { count: unreadCount }) }
-                : undefined
+            aria-label={
+              unreadCount > 0 ? t('chats.unreadGroupChat', { count: unreadCount }) : chat.label
             }
+            badgeCount={unreadCount}
             disabled={isCollapsed}
             onPress={chat.onPress}
             style={styles.shortcut}
