@@ -1,11 +1,15 @@
 import { DAY_MS, type Account } from '@clubroom/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CollapsedContent } from '../../../src/components/feed/CollapsedContent';
 import { buildComment, buildPost } from '../../builders/post';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
-jest.mock('../../../src/hooks/useAppNavigation');
+const mockNavigate = jest.fn();
+
+jest.mock('../../../src/hooks/useAppNavigation', () => ({
+  useAppNavigation: () => ({ navigate: mockNavigate }),
+}));
 
 test.each([
   { name: 'news', kind: 'post', content: buildPost({ groupId: null }), isShown: true },
@@ -13,7 +17,7 @@ test.each([
   { name: 'comment', kind: 'comment', content: buildComment(), isShown: false },
 ] as const)("a blocked author's $name is shown: $isShown", ({ kind, content, isShown }) => {
   renderWithProviders(
-    <CollapsedContent isAuthorBlocked kind={kind} content={content}>
+    <CollapsedContent isAuthorBlocked kind={kind} content={content} groupId={null}>
       <Text>{content.text}</Text>
     </CollapsedContent>,
   );
@@ -31,7 +35,7 @@ test.each([
   (_, overrides, expectedText, hasReportAction) => {
     const comment = buildComment({ text: '', deletedAt: Date.now(), ...overrides });
     renderWithProviders(
-      <CollapsedContent isAuthorBlocked={false} kind="comment" content={comment}>
+      <CollapsedContent isAuthorBlocked={false} kind="comment" content={comment} groupId={null}>
         <Text />
       </CollapsedContent>,
       { account: { id: 'me' } as Account },
@@ -41,3 +45,20 @@ test.each([
     expect(screen.queryByText('Report') !== null).toBe(hasReportAction);
   },
 );
+
+test('the report of a deleted comment names its group, so that the form can exclude the group', () => {
+  const comment = buildComment({ text: '', deletedAt: Date.now() });
+  renderWithProviders(
+    <CollapsedContent isAuthorBlocked={false} kind="comment" content={comment} groupId="choir">
+      <Text />
+    </CollapsedContent>,
+    { account: { id: 'me' } as Account },
+  );
+
+  fireEvent.press(screen.getByText('Report'));
+  expect(mockNavigate).toHaveBeenCalledWith('ReportContent', {
+    documentPath: `comments/${comment.id}`,
+    authorId: comment.authorId,
+    groupId: 'choir',
+  });
+});

@@ -9,6 +9,7 @@ import { Notice } from '../common/Notice';
 interface CollapsedContentProps {
   kind: 'post' | 'comment';
   content: Post | Comment;
+  groupId: string | null;
   isAuthorBlocked: boolean;
   children: ReactElement;
 }
@@ -16,7 +17,8 @@ interface CollapsedContentProps {
 function RemovalNotice({
   kind,
   content,
-}: Pick<CollapsedContentProps, 'kind' | 'content'>): ReactElement {
+  groupId,
+}: Pick<CollapsedContentProps, 'kind' | 'content' | 'groupId'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const memberId = useMemberId();
@@ -26,7 +28,7 @@ function RemovalNotice({
   const canReport = !isRemovedByAdmin && authorId !== memberId && isReportable(content, nowMs);
   const reportAction = {
     label: t('common.report'),
-    onPress: () => navigation.navigate('ReportContent', { documentPath, authorId }),
+    onPress: () => navigation.navigate('ReportContent', { documentPath, authorId, groupId }),
   };
   return (
     <Notice
@@ -42,6 +44,7 @@ function RemovalNotice({
 export function CollapsedContent({
   kind,
   content,
+  groupId,
   isAuthorBlocked,
   children,
 }: CollapsedContentProps): ReactElement {
@@ -49,7 +52,7 @@ export function CollapsedContent({
   // The list recycles this component, so the state names the content that it applies to.
   const [expandedId, setExpandedId] = useState<string | null>(null);
 
-  if (content.deletedAt !== null) return <RemovalNotice kind={kind} content={content} />;
+  if (content.deletedAt !== null) return <RemovalNotice kind={kind} content={content} groupId={groupId} />;
   const isNews = 'isNews' in content && content.isNews;
   if (!isAuthorBlocked || isNews || expandedId === content.id) return children;
   return (

@@ -20,10 +20,10 @@ import type { ScreenProps } from '../../../types/navigation';
 import { SoleAdminNotice } from './SoleAdminNotice';
 import { useReportForm } from './useReportForm';
 
-/** `documentPath` names a post, comment, message or `members/{id}`. */
+/** `documentPath` names a post, comment, message or `members/{id}`. `groupId` is its group. */
 export function ReportContentScreen({
   route,
-}: ScreenProps<{ documentPath: string; authorId: string; groupId?: string | null }>): ReactElement {
+}: ScreenProps<{ documentPath: string; authorId: string; groupId: string | null }>): ReactElement {
   const { t } = useTranslation();
   const { documentPath, authorId, groupId } = route.params;
   const { control, sendReport, isValid, isSending, error } = useReportForm(documentPath);

@@ -64,6 +64,7 @@ export function MultiChatSections({ channelId }: { channelId: string }): ReactEl
       navigation.navigate('ReportContent', {
         documentPath: collections.channels.getDocumentPath(channelId),
         authorId: chat?.namedBy ?? memberId,
+        groupId: null,
       }),
   };
 

@@ -87,6 +87,7 @@ export function PostThread({ post }: { post: Post }): ReactElement {
             <CollapsedContent
               kind="post"
               content={post}
+              groupId={post.groupId}
               isAuthorBlocked={blockedMemberIds.has(post.authorId)}
             >
               <PostContent

@@ -84,6 +84,7 @@ export function useProfileMenu(member: MemberSummary): IconAction {
       navigation.navigate('ReportContent', {
         documentPath: collections.members.getDocumentPath(member.id),
         authorId: member.id,
+        groupId: null,
       }),
   };
   const manageAction: SheetAction = {
