@@ -52,7 +52,8 @@ export function CollapsedContent({
   // The list recycles this component, so the state names the content that it applies to.
   const [expandedId, setExpandedId] = useState<string | null>(null);
 
-  if (content.deletedAt !== null) return <RemovalNotice kind={kind} content={content} groupId={groupId} />;
+  if (content.deletedAt !== null)
+    return <RemovalNotice kind={kind} content={content} groupId={groupId} />;
   const isNews = 'isNews' in content && content.isNews;
   if (!isAuthorBlocked || isNews || expandedId === content.id) return children;
   return (

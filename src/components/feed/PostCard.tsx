@@ -30,7 +30,12 @@ export const PostCard = memo(function PostCard({
   return (
     <View style={styles.cell}>
       <Card isPadded={false} isSelected={isSelected}>
-        <CollapsedContent kind="post" content={post} groupId={post.groupId} isAuthorBlocked={isAuthorBlocked}>
+        <CollapsedContent
+          kind="post"
+          content={post}
+          groupId={post.groupId}
+          isAuthorBlocked={isAuthorBlocked}
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}

@@ -11,11 +11,14 @@ import {
   type SharedKind,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { groupPostsApi } from '../../api/groupPosts.api';
 import { messagesApi, SHARED_PAGE_SIZE } from '../../api/messages.api';
 import { useBlockedMemberIds } from '../chats/useBlockedMemberIds';
 import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
+
+/** A search pauses after it has read this many messages or posts. */
+const SEARCH_BATCH_SIZE = 4 * SHARED_PAGE_SIZE;
 
 /** The messages of a chat, or the posts of a group. */
 export type SharedScope = { channelId: string } | { groupId: string };
@@ -36,6 +39,12 @@ interface SharedContents {
 }
 
 export type SharedItemOfKind<TKind extends SharedKind> = SharedItem<SharedContents[TKind]>;
+
+interface SharedItemList<TKind extends SharedKind> extends PaginatedList<SharedItemOfKind<TKind>> {
+  /** While the search is paused, the creation time of the oldest source that it has read. */
+  scannedUntil: number | null;
+  resumeSearch: () => void;
+}
 
 const CONTENT_SELECTORS: { [TKind in SharedKind]: (source: Content) => SharedContents[TKind][] } = {
   media: ({ attachments }) => attachments.filter((item) => getSharedKind(item) === 'media'),
@@ -76,7 +85,7 @@ export function useSharedItems<TKind extends SharedKind>(
   scope: SharedScope,
   kind: TKind,
   query = '',
-): PaginatedList<SharedItemOfKind<TKind>> {
+): SharedItemList<TKind> {
   const isChat = 'channelId' in scope;
   const messages = usePaginatedList(
     messagesApi.endpoints.listSharedMessages,
@@ -98,12 +107,21 @@ export function useSharedItems<TKind extends SharedKind>(
   }, [isDirect, kind, sources, blockedMemberIds]);
   const items = useMemo(() => searchIndex.filter(query), [searchIndex, query]);
 
+  const [maxSourceCount, setMaxSourceCount] = useState(SEARCH_BATCH_SIZE);
+  const isPaused = query.trim() !== '' && hasOlder && sources.length >= maxSourceCount;
+  const scannedUntil = isPaused ? (sources.at(-1)?.createdAt ?? null) : null;
+
+  function resumeSearch(): void {
+    setMaxSourceCount(sources.length + SEARCH_BATCH_SIZE);
+    loadOlder();
+  }
+
   // Deletions and `query` shorten a page, and a list that is too short cannot scroll to its end.
-  const needsOlderPage = hasOlder && items.length < SHARED_PAGE_SIZE;
+  const needsOlderPage = hasOlder && !isPaused && items.length < SHARED_PAGE_SIZE;
   useEffect(() => {
     if (needsOlderPage) loadOlder();
   }, [needsOlderPage, loadOlder, sources]);
 
-  const isLoading = list.isLoading || (items.length === 0 && hasOlder && list.error === null);
-  return { ...list, items, value: list.value && items, isLoading };
+  const isLoading = list.isLoading || (items.length === 0 && needsOlderPage && list.error === null);
+  return { ...list, items, value: list.value && items, isLoading, scannedUntil, resumeSearch };
 }

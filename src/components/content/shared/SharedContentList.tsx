@@ -10,6 +10,7 @@ import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { AppList } from '../../common/AppList';
 import { AsyncContent } from '../../common/AsyncContent';
 import { Spinner } from '../../common/Spinner';
+import { PausedSearchStatus } from '../../search/PausedSearchStatus';
 import { SharedFileRow, SharedLinkRow, SharedMediaCell } from './SharedRows';
 import { useStyles } from './styles';
 
@@ -43,12 +44,21 @@ export function SharedContentList<TKind extends SharedKind>({
   const [width, setWidth] = useState(0);
   const isGrid = kind === 'media';
   const ItemComponent: ComponentType<{ item: SharedItemOfKind<TKind> }> = ITEM_COMPONENTS[kind];
+  const pausedStatus = list.scannedUntil !== null && (
+    <PausedSearchStatus
+      sourceKind={'channelId' in scope ? 'messages' : 'posts'}
+      scannedUntil={list.scannedUntil}
+      hasMatches={list.items.length > 0}
+      onResume={list.resumeSearch}
+    />
+  );
+  const spinner = list.isLoadingOlder ? <Spinner style={styles.spinner} /> : null;
   return (
     <View
       style={[styles.fill, isGrid && styles.grid]}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <AsyncContent key={kind} result={list} empty={empty}>
+      <AsyncContent key={kind} result={list} empty={pausedStatus || empty}>
         {(items) => (
           <AppList
             {...listProps}
@@ -58,8 +68,8 @@ export function SharedContentList<TKind extends SharedKind>({
             }
             keyExtractor={({ key }) => key}
             renderItem={({ item }) => <ItemComponent item={item} />}
-            ListFooterComponent={list.isLoadingOlder ? <Spinner style={styles.spinner} /> : null}
-            onEndReached={list.loadOlder}
+            ListFooterComponent={pausedStatus || spinner}
+            onEndReached={pausedStatus ? undefined : list.loadOlder}
             onEndReachedThreshold={1}
             contentContainerStyle={styles.list}
           />

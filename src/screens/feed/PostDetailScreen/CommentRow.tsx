@@ -41,7 +41,12 @@ export const CommentRow = memo(function CommentRow({
 
   return (
     <View role="article" style={[styles.column, styles.comment]}>
-      <CollapsedContent kind="comment" content={comment} groupId={post.groupId} isAuthorBlocked={isAuthorBlocked}>
+      <CollapsedContent
+        kind="comment"
+        content={comment}
+        groupId={post.groupId}
+        isAuthorBlocked={isAuthorBlocked}
+      >
         <>
           <ContentHeader
             content={comment}

@@ -10,6 +10,5 @@ export const useStyles = createStyles(({ spacing }) => ({
   },
   resultLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   resultText: { flex: 1 },
-  status: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
   error: { margin: spacing.lg },
 }));
