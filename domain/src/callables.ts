@@ -18,6 +18,7 @@ import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
 import { messageCallables } from './messages/messageCallables';
 import { moderationCallables } from './moderation/moderationCallables';
+import { noticeCallables } from './notices/noticeCallables';
 import { profileCallables } from './profiles/profileCallables';
 import { pushCallables } from './push/pushCallables';
 
@@ -40,6 +41,7 @@ export const callableContracts = {
   ...memberCallables,
   ...messageCallables,
   ...moderationCallables,
+  ...noticeCallables,
   ...profileCallables,
   ...pushCallables,
 };

@@ -76,6 +76,8 @@ import { endGroupPause, listPausedMembers } from './moderation/groupPauses';
 import { countRecentContent } from './moderation/recentContent';
 import { acknowledgeSanction, sanctionMember } from './moderation/sanctionMember';
 import { setGroupWritePolicy } from './moderation/setGroupWritePolicy';
+import { exportNoticeReport, getNoticeSummary, readNoticeReport } from './notices/noticeReport';
+import { sendNoticeReminder } from './notices/sendNotice';
 import {
   orderProfileFields,
   saveProfileField,
@@ -211,6 +213,12 @@ export const callableHandlers: CallableHandlers = {
   sendInvitations,
   sendTestInvitation,
   stopMailing,
+
+  // Official notices
+  getNoticeSummary,
+  getNoticeReport: ({ firestore }, { input }) => readNoticeReport(firestore, input.postId),
+  exportNoticeReport,
+  sendNoticeReminder,
   setMailEnabled,
 
   // Administration

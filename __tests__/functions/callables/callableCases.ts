@@ -233,6 +233,10 @@ export const CALLABLE_CASES: CallableCases = {
   },
   setMailEnabled: { role: 'organizationAdmin', input: { isEnabled: false } },
   stopMailing: { role: 'organizationAdmin', input: { mailingId: id } },
+  getNoticeSummary: { role: 'organizationAdmin', input: { postId: id } },
+  getNoticeReport: { role: 'organizationAdmin', input: { postId: id } },
+  exportNoticeReport: { role: 'organizationAdmin', input: { postId: id, statuses: ['sent'] } },
+  sendNoticeReminder: { role: 'organizationAdmin', input: { postId: id, reminderCount: 0 } },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
   saveAppearance: {
     role: 'organizationAdmin',

@@ -105,6 +105,9 @@ const auditActionSchema = z.enum([
   'invitations_sent',
   'invitation_reminders_sent',
   'mailing_stopped',
+  'notice_published',
+  'notice_reminders_sent',
+  'notice_exported',
 ]);
 
 /** Holds ids only, so a member's deletion leaves no name or e-mail address in the log. */

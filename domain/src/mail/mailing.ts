@@ -18,6 +18,8 @@ const mailingParametersSchema = z.object({
     eventIds: z.array(z.string()),
     postCountsByGroupId: z.record(z.string(), z.number()),
   }),
+  officialNotice: z.object({ postId: z.string() }),
+  noticeReminder: z.object({ postId: z.string(), earlierMailingIds: z.array(z.string()) }),
   invitation: adminMessageSchema,
   invitationReminder: adminMessageSchema,
   renewalReminder: adminMessageSchema,

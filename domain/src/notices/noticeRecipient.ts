@@ -9,7 +9,7 @@ import type { MailDelivery } from '../mail/mailing';
 import { noticeConfirmationSchema, type NoticeConfirmation } from './officialNotice';
 
 /** `sent` means only that the SMTP server accepted a mail. */
-export const NOTICE_STATUSES = ['confirmed', 'sent', 'pending', 'unreached'] as const;
+export const NOTICE_STATUSES = ['confirmed', 'sent', 'pending', 'addedLater', 'unreached'] as const;
 
 export const noticeRecipientSchema = z.object({
   entry: rosterListEntrySchema,
@@ -25,8 +25,8 @@ export type NoticeRecipient = z.infer<typeof noticeRecipientSchema>;
 export type NoticeStatus = NoticeRecipient['status'];
 
 /**
- * `deliveries` has one element for each of the notice's `mailingIds`. Returns null for a person to
- * whom the notice was not addressed: one who was listed later, or who has no access.
+ * `deliveries` has one element for each of the notice's `mailingIds`. Returns null for a person
+ * without access, unless they were sent the notice or confirmed it before they lost it.
  */
 export function getNoticeRecipient(
   entry: RosterListEntry,
@@ -37,11 +37,11 @@ export function getNoticeRecipient(
   const statuses = deliveries.flatMap((delivery) => delivery?.status ?? []);
   const sentAt = deliveries.find((delivery) => delivery?.status === 'sent')?.updatedAt ?? null;
   const hasAccess = canMailRosterEntry(entry);
-  if (confirmation === null && sentAt === null && (statuses.length === 0 || !hasAccess))
-    return null;
+  if (confirmation === null && sentAt === null && !hasAccess) return null;
 
   const isPending = statuses.includes('pending');
-  const mailStatus = sentAt !== null ? 'sent' : isPending ? 'pending' : 'unreached';
+  const unsentStatus = statuses.length === 0 ? 'addedLater' : 'unreached';
+  const mailStatus = sentAt !== null ? 'sent' : isPending ? 'pending' : unsentStatus;
   const isRecentlyReminded = deliveries
     .slice(1)
     .some(

@@ -19,6 +19,7 @@ import { unarchiveChats } from '../chats/unarchiveChats';
 import { updateChannel } from '../chats/updateChannel';
 import type { DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { sendNotice } from '../notices/sendNotice';
 import {
   sendCommentNotification,
   sendMessageNotification,
@@ -46,8 +47,9 @@ export const postType: ContentType<Post> = {
   collection: collections.posts,
   schema: postSchema,
   getAuthorId: ({ authorId }) => authorId,
-  updateDerivedData: async (_context, { groupId }, { after }) => {
-    if (groupId !== null) await updateSharedKinds(after);
+  updateDerivedData: async (context, post, { before, after }) => {
+    if (post.groupId !== null) await updateSharedKinds(after);
+    if (post.isOfficialNotice && !before.exists) await sendNotice(context, post);
   },
   sendNotification: sendPostNotification,
 };

@@ -32,7 +32,11 @@ export interface MailingDefinition<TType extends MailingType> {
   /** Runs once per candidate, when the recipients are listed. */
   isRecipient: (entry: RosterEntry, mailing: Mailing) => boolean;
   /** Narrows a page of recipients, for a condition that needs a query. */
-  filterRecipients?: (firestore: Firestore, entries: RosterEntry[]) => Promise<RosterEntry[]>;
+  filterRecipients?: (
+    firestore: Firestore,
+    entries: RosterEntry[],
+    mailing: Mailing,
+  ) => Promise<RosterEntry[]>;
   /** Runs at send time, which can be days later. Null skips the recipient. */
   createContent: (
     input: MailingInput<TType>,

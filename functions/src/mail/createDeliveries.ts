@@ -40,7 +40,7 @@ function createDeliveryPage(firestore: Firestore, mailingId: string): Promise<bo
     const entries = parseDocuments(candidates, rosterEntrySchema).filter(
       (entry) => entry.endReason === null && isRecipient(entry, mailing),
     );
-    const recipients = (await filterRecipients?.(firestore, entries)) ?? entries;
+    const recipients = (await filterRecipients?.(firestore, entries, mailing)) ?? entries;
     // An admin's mail to named people does not wait for one to the whole roster.
     const nextAttemptAt = toTimestamp(mailing.entryIds && mailing.actorId ? 0 : Date.now());
     const updatedAt = FieldValue.serverTimestamp();

@@ -17,7 +17,7 @@ const TOKEN_PATTERN =
   /^(?<purpose>[a-z-]+)\/(?<targetId>[\w-]{1,100})\/(?<entryId>[a-z\d-]{1,100})\/(?<expiresAt>\d{1,16})\/(?<signature>[\da-f]{64})$/;
 
 const mailLinkSchema = z.object({
-  purpose: z.enum(['unsubscribe']),
+  purpose: z.enum(['unsubscribe', 'confirm-notice']),
   /** What the link acts on, such as a post's id. */
   targetId: z.string(),
   /** In epoch ms. */

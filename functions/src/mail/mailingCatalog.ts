@@ -4,6 +4,7 @@ import { renewalReminderMailing } from '../lifecycle/renewalReminders';
 import { eventCreatedMailing, newsMailing } from '../mailNotifications/broadcastMailings';
 import { unreadDigestMailing } from '../mailNotifications/unreadDigest';
 import { weeklyDigestMailing } from '../mailNotifications/weeklyDigest';
+import { noticeReminderMailing, officialNoticeMailing } from '../notices/noticeMailings';
 import type { MailingDefinition } from './MailingDefinition';
 
 export const mailingCatalog: { [TType in MailingType]: MailingDefinition<TType> } = {
@@ -11,6 +12,8 @@ export const mailingCatalog: { [TType in MailingType]: MailingDefinition<TType> 
   eventCreated: eventCreatedMailing,
   unreadDigest: unreadDigestMailing,
   weeklyDigest: weeklyDigestMailing,
+  officialNotice: officialNoticeMailing,
+  noticeReminder: noticeReminderMailing,
   invitation: invitationMailing,
   invitationReminder: invitationReminderMailing,
   renewalReminder: renewalReminderMailing,

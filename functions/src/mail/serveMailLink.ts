@@ -1,6 +1,7 @@
 import type { Brand } from '@clubroom/domain';
 import type { Request } from 'firebase-functions/https';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { confirmNoticeHandler } from '../notices/confirmNoticePage';
 import { html } from '../sharing/html';
 import type { Page } from '../sharing/renderPage';
 import { verifyMailLink, type MailLink } from './mailLinks';
@@ -21,6 +22,7 @@ export interface MailLinkHandler {
 
 const mailLinkHandlers: Record<MailLink['purpose'], MailLinkHandler> = {
   unsubscribe: unsubscribeHandler,
+  'confirm-notice': confirmNoticeHandler,
 };
 
 const INVALID_LINK_PAGE: Page = {

@@ -124,6 +124,8 @@ export async function deliverMail(
   const batch = firestore.batch();
   const id = `${type}_${target.id}`;
   if (type === 'news') {
+    // A notice has a mailing of its own, to everyone.
+    if ((await readPost(context, target.id))?.isOfficialNotice) return;
     enqueueMailing(context, batch, { id, type, parameters: { postId: target.id }, actorId: null });
   } else if (type === 'eventCreated') {
     const event = await readMailableEvent(firestore, target.id);

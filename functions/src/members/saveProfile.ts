@@ -16,6 +16,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { mergeEdit } from '../core/mergeEdit';
 import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
+import { planConfirmationTransfer } from '../notices/noticeConfirmations';
 import { parseValueChanges, planValuesWrite } from '../profiles/planValuesWrite';
 import { findRosterEntry } from '../roster/rosterQueries';
 import { writeMember } from './writeMember';
@@ -62,13 +63,16 @@ export async function saveProfile(
         ...parseValueChanges(definitions, 'member', valueChanges),
       }),
     );
-    const writeAssignments =
+    const setupWrites =
       account.status === 'onboarding' && rosterEntry
-        ? await planSetupAssignments(firestore, transaction, rosterEntry, valueChanges)
-        : null;
+        ? [
+            await planSetupAssignments(firestore, transaction, rosterEntry, valueChanges),
+            await planConfirmationTransfer(firestore, transaction, rosterEntry.id, id),
+          ]
+        : [];
 
     writeValues();
-    writeAssignments?.();
+    for (const applyWrite of setupWrites) applyWrite();
     if (Object.keys(contactChanges).length > 0) {
       const contactsReference = firestore.doc(collections.contactDetails.getDocumentPath(id));
       transaction.set(contactsReference, contactChanges, { merge: true });

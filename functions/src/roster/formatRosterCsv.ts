@@ -10,7 +10,11 @@ function getStatusLabel({ memberId, isSuspended, endReason }: RosterListEntry): 
   return memberId === null ? 'Never signed in' : 'Signed in';
 }
 
-/** Formats `entries` for a spreadsheet. Excel needs the byte-order mark to read UTF-8. */
+/** Formats `rows` for a spreadsheet. Excel needs the byte-order mark to read UTF-8. */
+export function formatCsv(rows: unknown[][]): string {
+  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: true, quotes: true })}\r\n`;
+}
+
 export function formatRosterCsv(entries: RosterListEntry[]): string {
   const rows = entries.map((entry) => [
     entry.email,
@@ -20,5 +24,5 @@ export function formatRosterCsv(entries: RosterListEntry[]): string {
     getStatusLabel(entry),
     entry.memberUntil,
   ]);
-  return `\uFEFF${Papa.unparse([HEADINGS, ...rows], { escapeFormulae: true, quotes: true })}\r\n`;
+  return formatCsv([HEADINGS, ...rows]);
 }

@@ -12,7 +12,7 @@ import {
 import { keyBy, omit } from 'es-toolkit';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { findAccounts } from '../auth/findAccounts';
-import { parseDocument, parseDocuments } from '../core/documents';
+import { parseDocument, parseDocuments, readSnapshots } from '../core/documents';
 
 /** A former member whose entry was removed and added again counts as suspended, like any other. */
 function toRosterListEntry(entry: RosterEntry, account: Account | undefined): RosterListEntry {
@@ -20,13 +20,19 @@ function toRosterListEntry(entry: RosterEntry, account: Account | undefined): Ro
   return { ...omit(entry, ['updatedAt']), isSuspended };
 }
 
-export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
+/** Without `entryIds`, reads every entry. */
+export async function readRoster(
+  firestore: Firestore,
+  entryIds?: string[],
+): Promise<RosterListEntry[]> {
+  const roster = firestore.collection(collections.rosterEntries.getPath());
+  const paths = entryIds?.map((id) => collections.rosterEntries.getDocumentPath(id));
   const [entries, suspendedAccounts] = await Promise.all([
-    firestore.collection(collections.rosterEntries.getPath()).get(),
+    paths ? readSnapshots(firestore, paths) : roster.get().then(({ docs }) => docs),
     firestore.collection(collections.accounts.getPath()).where('status', '==', 'suspended').get(),
   ]);
   const accountById = keyBy(parseDocuments(suspendedAccounts.docs, accountSchema), ({ id }) => id);
-  return parseDocuments(entries.docs, rosterEntrySchema).map((entry) =>
+  return parseDocuments(entries, rosterEntrySchema).map((entry) =>
     toRosterListEntry(entry, accountById[entry.memberId ?? '']),
   );
 }

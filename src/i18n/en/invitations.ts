@@ -47,6 +47,8 @@ export const invitations = {
       eventCreated: 'A new event',
       invitation: 'Invitations',
       invitationReminder: 'Reminders to join',
+      officialNotice: 'Official notice',
+      noticeReminder: 'Reminders of a notice',
       renewalReminder: 'Reminders to renew',
     },
     states: {
