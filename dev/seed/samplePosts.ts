@@ -15,6 +15,7 @@ export interface SamplePost extends SampleContent {
   ageHours: number;
   isEdited?: boolean;
   isPinned?: boolean;
+  isOfficialNotice?: boolean;
   comments?: SampleContent[];
 }
 
@@ -23,8 +24,8 @@ export const SAMPLE_POSTS: SamplePost[] = [
     group: null,
     author: 'organizationAdmin',
     ageHours: 2,
-    isEdited: true,
-    text: 'Our annual meeting is in two weeks. The agenda is attached, and every member has a vote.',
+    isOfficialNotice: true,
+    text: 'Notice of the annual meeting\nOur annual meeting is in two weeks. The agenda is attached, and every member has a vote.',
     attachments: [{ pdf: 'Agenda' }],
     comments: [
       { author: 'groupAdmin', text: 'Can members who are travelling vote by proxy?' },
@@ -114,6 +115,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
     group: null,
     author: 'organizationAdmin',
     ageHours: 240,
+    isEdited: true,
     text: 'Welcome to Clubroom! Add a photo to your profile, join a group or two, and say hello to someone new.',
   },
   {

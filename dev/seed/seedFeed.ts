@@ -52,6 +52,7 @@ async function createThread(
     isPublicPreviewEnabled: groupId === null,
     commentCount: comments.length,
     editedAt: sample.isEdited ? createdAt : null,
+    ...(sample.isOfficialNotice && { isOfficialNotice: true }),
     // A group's first member is its admin.
     ...(sample.isPinned && { pinnedAt: createdAt, pinnedBy: memberIds[0] }),
   };

@@ -13,6 +13,7 @@ import { seedInbox } from './seedInbox';
 import { seedInvitations } from './seedInvitations';
 import { seedMembers } from './seedMembers';
 import { seedModeration } from './seedModeration';
+import { seedNotices } from './seedNotices';
 import { seedProfileValues } from './seedProfileValues';
 import { seedRenewals } from './seedRenewals';
 import { seedTestLogins } from './seedTestLogins';
@@ -38,6 +39,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedInvitations,
       seedAssignments,
       seedRenewals,
+      seedNotices,
       seedInbox,
     ])
       await seedArea(seedData);

@@ -10,6 +10,8 @@ import { MemberValuesScreen } from '../screens/admin/MemberValuesScreen/MemberVa
 import { MoveAccountScreen } from '../screens/admin/MoveAccountScreen/MoveAccountScreen';
 import { AppearanceScreen } from '../screens/admin/AppearanceScreen/AppearanceScreen';
 import { AppointGroupAdminScreen } from '../screens/admin/AppointGroupAdminScreen/AppointGroupAdminScreen';
+import { NoticeReportScreen } from '../screens/admin/NoticeReportScreen/NoticeReportScreen';
+import { NoticesScreen } from '../screens/admin/NoticesScreen/NoticesScreen';
 import { OrganizationAuditLogScreen } from '../screens/admin/OrganizationAuditLogScreen/OrganizationAuditLogScreen';
 import { OrganizationGroupsScreen } from '../screens/admin/OrganizationGroupsScreen/OrganizationGroupsScreen';
 import { ProfileFieldFormScreen } from '../screens/admin/ProfileFieldFormScreen/ProfileFieldFormScreen';
@@ -228,6 +230,8 @@ export const routeDefinitions = {
   },
   DefaultGroups: { component: requireAdminRole(DefaultGroupsScreen), pane: 'detail' },
   MailSettings: { component: requireAdminRole(MailSettingsScreen), pane: 'detail' },
+  Notices: { component: requireAdminRole(NoticesScreen), pane: 'detail' },
+  NoticeReport: { component: requireAdminRole(NoticeReportScreen), pane: 'detail' },
   Invitations: { component: requireAdminRole(InvitationsScreen), pane: 'detail' },
   InvitationForm: { ...FORM, component: requireAdminRole(InvitationFormScreen) },
   ProfileFields: { component: requireAdminRole(ProfileFieldsScreen), pane: 'detail' },

@@ -15,6 +15,7 @@ export const draftSchema = z.object({
   replyToId: z.string().nullable().default(null),
   groupId: z.string().nullable().default(null),
   isNews: z.boolean().default(false),
+  isOfficialNotice: z.boolean().default(false),
   isPublicPreviewEnabled: z.boolean().default(false),
   /** For an edit, the fields that the member changed. The others follow the published content. */
   editedFields: z.array(z.enum(EDITABLE_FIELDS)).default([]),

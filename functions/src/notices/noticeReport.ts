@@ -5,6 +5,7 @@ import {
   type NoticeStatus,
 } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { readSnapshots } from '../core/documents';

@@ -26,6 +26,15 @@ export const preferenceOperations = {
     isApplied: (rsvp, { status }) => rsvp.status === status,
   }),
 
+  confirmNotice: defineOperation({
+    schema: z.object({ postId: z.string() }),
+    getPath: ({ postId }, memberId) =>
+      collections.noticeConfirmations.getDocumentPath(postId, memberId),
+    write: (reference, { postId }, memberId) =>
+      setDoc(reference, { postId, memberId, source: 'app', confirmedAt: serverTimestamp() }),
+    isApplied: () => true,
+  }),
+
   setMemberBlocked: defineOperation({
     schema: z.object({ blockedMemberId: z.string(), isBlocked: z.boolean() }),
     getPath: ({ blockedMemberId }, memberId) =>

@@ -18,6 +18,7 @@ import { LinkedText } from '../common/LinkedText';
 import { AttachmentList } from '../media/AttachmentList';
 import { OutboxStatus } from '../outbox/OutboxStatus';
 import { ContentHeader } from './ContentHeader';
+import { NoticeActions } from './NoticeActions';
 import { PostFooterButton } from './PostFooterButton';
 import { PostText } from './PostText';
 
@@ -67,7 +68,7 @@ export function PostContent({
   const openMenu = useContentMenu('post', post, post.groupId, menuActions);
   const newsLabel = (
     <AppText variant="caption" weight="semibold" color="accentText">
-      {t('feed.news')}
+      {t(post.isOfficialNotice ? 'notices.label' : 'feed.news')}
     </AppText>
   );
 
@@ -94,6 +95,7 @@ export function PostContent({
           attachments={post.attachments}
         />
       </View>
+      {post.isOfficialNotice && isPublished(post) && <NoticeActions post={post} />}
       {isPublished(post) && (
         <View style={styles.footer}>
           <PostFooterButton

@@ -63,6 +63,10 @@ export function PostList({
     posts.retry();
   }
 
+  const noticeCards = posts.unconfirmedNotices.map((post) => (
+    <PostCard key={post.id} post={post} group={null} isAuthorBlocked={false} />
+  ));
+
   return (
     <AsyncContent
       result={posts}
@@ -75,6 +79,7 @@ export function PostList({
       empty={
         <ScrollView contentContainerStyle={styles.empty}>
           {header}
+          {noticeCards}
           {groupId === null ? (
             welcome ? (
               <View style={styles.welcome}>{welcome}</View>
@@ -111,6 +116,7 @@ export function PostList({
             ListHeaderComponent={
               <>
                 {header}
+                {noticeCards}
                 {welcome ??
                   (groupId === null && account.groupIds.length === 0 && <JoinGroupPrompt />)}
               </>

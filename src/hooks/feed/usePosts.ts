@@ -1,12 +1,16 @@
 import { collections, compareCursors, type Cursor, type Post } from '@clubroom/domain';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useMemo, useState } from 'react';
 import { feedApi } from '../../api/feed.api';
 import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { useLocalContent } from '../content/useLocalContent';
+import { useUnconfirmedNotices } from '../notices/useUnconfirmedNotices';
 import { useAccount } from '../useAccount';
 import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
 
 interface Posts extends PaginatedList<LocalContent<Post>> {
+  /** They precede `items`, which omit them. */
+  unconfirmedNotices: Post[];
   /** Posts that arrived after the list was shown. They are not in `items` until `flushNewPosts`. */
   newPostCount: number;
   flushNewPosts: () => void;
@@ -27,6 +31,7 @@ export function usePosts(groupId: string | null): Posts {
     collections.posts.getPath(),
     list.items,
   );
+  const unconfirmedNotices = useUnconfirmedNotices(storedPosts, groupId === null);
   const listKey = groupIds.join();
   const [flushPosition, setFlushPosition] = useState<{ listKey: string; newest: Cursor } | null>(
     null,
@@ -35,9 +40,14 @@ export function usePosts(groupId: string | null): Posts {
 
   const { items, newPostCount } = useMemo(() => {
     // The cached page may predate the loss of a group.
-    const posts = storedPosts.filter((post) => groupIds.includes(post.groupId));
+    const posts = differenceBy(storedPosts, unconfirmedNotices, ({ id }) => id).filter((post) =>
+      groupIds.includes(post.groupId),
+    );
     const isFlushed = (post: Post) =>
-      boundary === null || post.authorId === memberId || compareCursors(post, boundary) <= 0;
+      boundary === null ||
+      post.authorId === memberId ||
+      post.isOfficialNotice ||
+      compareCursors(post, boundary) <= 0;
     const firstIndex = Math.max(posts.findIndex(isFlushed), 0);
     const queuedPosts = queuedItems.filter(
       (post) => groupIds.includes(post.groupId) || (groupId === null && !isPublished(post)),
@@ -46,7 +56,7 @@ export function usePosts(groupId: string | null): Posts {
       items: [...queuedPosts.reverse(), ...posts.slice(firstIndex)],
       newPostCount: posts.slice(0, firstIndex).filter((post) => post.deletedAt === null).length,
     };
-  }, [storedPosts, queuedItems, groupId, groupIds, boundary, memberId]);
+  }, [storedPosts, unconfirmedNotices, queuedItems, groupId, groupIds, boundary, memberId]);
 
   const [newest] = list.items;
   const flushNewPosts = (): void => newest && setFlushPosition({ listKey, newest });
@@ -59,6 +69,7 @@ export function usePosts(groupId: string | null): Posts {
     ...list,
     items,
     value: items.length > 0 ? items : list.value && items,
+    unconfirmedNotices,
     newPostCount,
     flushNewPosts,
     bufferNewPosts,

@@ -18,6 +18,7 @@ import { members } from './members';
 import { messages } from './messages';
 import { moderation } from './moderation';
 import { multiChats } from './multiChats';
+import { notices } from './notices';
 import { outbox } from './outbox';
 import { profiles } from './profiles';
 import { push } from './push';
@@ -61,6 +62,7 @@ export const en = {
   messages,
   moderation,
   multiChats,
+  notices,
   outbox,
   profiles,
   push,

@@ -20,6 +20,7 @@ export const outbox = {
     deleteContent: 'What you deleted is still there',
     setReaction: 'Your reaction wasn’t saved',
     setRsvp: 'Your answer to an event wasn’t saved',
+    confirmNotice: 'Your confirmation of a notice wasn’t saved',
     setMemberBlocked: 'Your change to blocked members wasn’t saved',
     setChatArchived: 'Your change to archived chats wasn’t saved',
     setChatMuted: 'Your change to muted chats wasn’t saved',

@@ -5,21 +5,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { Subscription } from '../../../hooks/useSubscription';
-import { formatCount } from '../../../utils/formatNumber';
 import { AppText } from '../../common/AppText';
 import { AsyncContent } from '../../common/AsyncContent';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Skeleton } from '../../common/Skeleton';
+import { StatusBreakdown } from '../StatusBreakdown';
 import { useStyles } from './styles';
 
-const STATUSES = ['joined', 'sent', 'queued', 'uninvited', 'refused'] as const;
+const SEGMENTS = [
+  { status: 'joined', color: 'primaryText' },
+  { status: 'sent', color: 'primaryBorder' },
+  { status: 'queued', color: 'borderStrong' },
+  { status: 'uninvited', color: 'border' },
+  { status: 'refused', color: 'accent' },
+] as const;
 
 function JoinedFigures({ counts, remindableCount }: InvitationSummary): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const statuses = STATUSES.filter((status) => counts[status] > 0);
   const totalCount = sum(Object.values(counts));
   const actions = [
     { type: 'invitation', count: counts.uninvited, variant: 'primary' },
@@ -28,24 +33,15 @@ function JoinedFigures({ counts, remindableCount }: InvitationSummary): ReactEle
 
   return (
     <View style={styles.card}>
-      <View accessible style={styles.wrappingLine}>
-        <AppText variant="title">{formatCount(counts.joined)}</AppText>
-        <AppText variant="small" color="textSecondary" style={styles.title}>
-          {t('admin.invitations.joined.total', { count: counts.joined, totalCount })}
-        </AppText>
-      </View>
-      <View aria-hidden style={styles.bar}>
-        {statuses.map((status) => (
-          <View key={status} style={[styles.segment, styles[status], { flex: counts[status] }]} />
-        ))}
-      </View>
-      {statuses.map((status) => (
-        <View key={status} accessible style={styles.line}>
-          <View style={[styles.dot, styles[status]]} />
-          <AppText style={styles.fill}>{t(`admin.invitations.joined.statuses.${status}`)}</AppText>
-          <AppText weight="semibold">{formatCount(counts[status])}</AppText>
-        </View>
-      ))}
+      <StatusBreakdown
+        count={counts.joined}
+        caption={t('admin.invitations.joined.total', { count: counts.joined, totalCount })}
+        segments={SEGMENTS.map(({ status, color }) => ({
+          label: t(`admin.invitations.joined.statuses.${status}`),
+          count: counts[status],
+          color,
+        }))}
+      />
       {actions.map(
         ({ type, count, variant }) =>
           count > 0 && (

@@ -35,7 +35,7 @@ function getMailingState(mailing: AdminMailing, isQueuePaused: boolean): keyof t
   return isQueuePaused ? 'waiting' : 'sending';
 }
 
-function MailingCard({ mailing }: { mailing: AdminMailing }): ReactElement {
+export function MailingCard({ mailing }: { mailing: AdminMailing }): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'admin.invitations.progress' });
   const styles = useStyles();
   const { confirm } = useDialogs();

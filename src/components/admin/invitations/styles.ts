@@ -1,6 +1,6 @@
 import { createStyles } from '../../../theme';
 
-export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   fill: { flex: 1 },
   heading: { gap: spacing.xxs },
   list: {
@@ -13,7 +13,6 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   sections: { gap: spacing.lg },
   sectionHint: { paddingHorizontal: spacing.xs },
   card: { gap: spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -31,19 +30,5 @@ export const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
   },
   mailBody: { gap: spacing.sm, padding: spacing.lg },
   messageInput: { minHeight: sizes.multilineField + spacing.xl },
-  bar: {
-    flexDirection: 'row',
-    gap: spacing.xxs,
-    height: spacing.md,
-    overflow: 'hidden',
-    borderRadius: radii.pill,
-  },
   action: { marginVertical: -spacing.xs },
-  segment: { minWidth: spacing.xs },
-  dot: { width: spacing.md, height: spacing.md, borderRadius: radii.pill },
-  joined: { backgroundColor: colors.primaryText },
-  sent: { backgroundColor: colors.primaryBorder },
-  queued: { backgroundColor: colors.borderStrong },
-  uninvited: { backgroundColor: colors.border },
-  refused: { backgroundColor: colors.accent },
 }));

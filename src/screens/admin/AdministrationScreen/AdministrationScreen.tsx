@@ -16,6 +16,7 @@ import { useRosterExport } from '../../../hooks/admin/useRosterExport';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { MemberGrowthCard } from './MemberGrowthCard';
+import { NoticesCard } from './NoticesCard';
 import { SetupChecklist } from './SetupChecklist';
 import { SignUpPolicyRow } from './SignUpPolicyRow';
 
@@ -36,6 +37,7 @@ export function AdministrationScreen(): ReactElement {
           <SectionHeading title={t('admin.sections.members')} isPadded={false} />
           <JoinedCard summary={summary} />
         </View>
+        <NoticesCard />
         <CardSection title={t('admin.sections.review')} isPadded={false}>
           <NavigationRow
             icon="flag-outline"

@@ -1,10 +1,9 @@
-import { createSearchIndex, normalizeSearchText } from '@clubroom/domain';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { Subscription } from '../../../hooks/useSubscription';
 import type { RosterPerson } from '../../../types/RosterPerson';
+import { createRosterSearchIndex } from '../../../utils/admin/createRosterSearchIndex';
 
 const SEARCH_DELAY_MS = 100;
 
@@ -12,22 +11,16 @@ export const ROSTER_FILTERS = ['all', 'neverSignedIn', 'suspended', 'former'] as
 
 export type RosterFilter = (typeof ROSTER_FILTERS)[number];
 
-function getSearchText({ label, profile, email, membershipNumber }: RosterPerson): string {
-  return [label, profile?.displayName, email, membershipNumber].join(' ');
-}
-
 /** Returns the matches of `query` for each filter, ranked and then alphabetical. */
 export function useRosterSearch(query: string): Subscription<Record<RosterFilter, RosterPerson[]>> {
   const roster = useRoster();
   const getPerson = useRosterPersonLookup();
   const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
 
-  const index = useMemo(() => {
-    const people = roster.value
-      ?.map(getPerson)
-      .map((person) => ({ ...person, sortKey: normalizeSearchText(person.label) }));
-    return people && createSearchIndex(sortBy(people, ['sortKey']), getSearchText);
-  }, [roster.value, getPerson]);
+  const index = useMemo(
+    () => roster.value && createRosterSearchIndex(roster.value.map(getPerson)),
+    [roster.value, getPerson],
+  );
 
   const value = useMemo(() => {
     const all = index?.search(debouncedQuery);

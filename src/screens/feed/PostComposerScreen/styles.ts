@@ -2,6 +2,7 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
   text: { minHeight: sizes.multilineField + sizes.control },
+  mailNotice: { marginHorizontal: spacing.lg },
   toolbar: {
     flexDirection: 'row',
     flexWrap: 'wrap',

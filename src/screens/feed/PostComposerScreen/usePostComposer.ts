@@ -6,6 +6,7 @@ import {
 } from '../../../hooks/content/useContentComposer';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
+import { useIsMailEnabled } from '../../../hooks/push/useIsMailEnabled';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
@@ -17,6 +18,8 @@ export interface PostComposer extends ContentComposer {
   restriction: WriteRestriction | null;
   isEdit: boolean;
   canPublishNews: boolean;
+  /** True while an official notice cannot be sent, because the organization's mail is off. */
+  isMailRequired: boolean;
   /** False where the shared link never shows the text. */
   canEnablePreview: boolean;
   confirmDiscard: () => Promise<void>;
@@ -29,6 +32,7 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
   const { confirm } = useDialogs();
   const myGroups = useMyGroups().value;
   const isEdit = original !== null;
+  const canPublishNews = canPublishPost(account, null);
 
   const getGroupId = ({ isNews, groupId }: Draft) => (isNews ? null : (groupId ?? presetGroupId));
 
@@ -38,6 +42,7 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
       kind: 'post',
       groupId: getGroupId(draft),
       isPublicPreviewEnabled: draft.isPublicPreviewEnabled,
+      ...(draft.isOfficialNotice && { isOfficialNotice: true }),
     }),
     original,
     onQueued: () => navigation.goBack(),
@@ -53,14 +58,28 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
     if (isConfirmed) composer.discardDraft();
   }
 
+  async function confirmNotice(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('notices.composer.confirmTitle'),
+      message: t('notices.composer.confirmMessage'),
+      confirmLabel: t('notices.composer.confirmLabel'),
+    });
+    if (isConfirmed) await composer.sendDraft();
+  }
+
   const { draft } = composer;
+  const isMailEnabled = useIsMailEnabled(canPublishNews).value;
+  const isMailRequired = draft.isOfficialNotice && !isMailEnabled;
   const group = myGroups?.find(({ id }) => id === getGroupId(draft));
   const restriction = useWriteRestriction(group, 'post');
-  const canPublishNews = canPublishPost(account, null);
   return {
     ...composer,
     canSend:
-      composer.canSend && (draft.isNews ? canPublishNews : group !== undefined && !restriction),
+      composer.canSend &&
+      !isMailRequired &&
+      (draft.isNews ? canPublishNews : group !== undefined && !restriction),
+    sendDraft: draft.isOfficialNotice ? confirmNotice : composer.sendDraft,
+    isMailRequired,
     canEnablePreview: draft.isNews || group?.visibility === 'public',
     group,
     restriction,

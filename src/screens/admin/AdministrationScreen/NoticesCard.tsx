@@ -1,0 +1,57 @@
+import type { OfficialNotice } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { noticesApi } from '../../../api/notices.api';
+import { Card } from '../../../components/common/Card';
+import { NavigationRow } from '../../../components/common/NavigationRow';
+import { useNoticeProgress } from '../../../hooks/notices/useNoticeProgress';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { useLastDefined } from '../../../hooks/useLastDefined';
+import { useSubscription } from '../../../hooks/useSubscription';
+import { formatDate } from '../../../utils/formatDate';
+
+function NewestNoticeRow({ notice }: { notice: OfficialNotice }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const isVisible = useIsScreenVisible();
+  const { queryArgument } = useNoticeProgress(notice);
+  const summary = useLastDefined(
+    noticesApi.useGetNoticeSummaryQuery(isOnline && isVisible ? queryArgument : skipToken).data,
+  );
+  return (
+    <NavigationRow
+      icon="mail-open-outline"
+      title={notice.title}
+      subtitle={
+        summary
+          ? t('notices.list.summary', summary)
+          : t('notices.report.published', { date: formatDate(notice.createdAt) })
+      }
+      onPress={() => navigation.navigate('NoticeReport', { postId: notice.id })}
+    />
+  );
+}
+
+export function NoticesCard(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const notices = useSubscription(noticesApi.endpoints.listNotices, undefined).value ?? [];
+  const [newestNotice] = notices;
+  return (
+    <Card isPadded={false}>
+      {newestNotice && <NewestNoticeRow key={newestNotice.id} notice={newestNotice} />}
+      {notices.length !== 1 && (
+        <NavigationRow
+          icon={newestNotice ? 'albums-outline' : 'mail-open-outline'}
+          title={t(newestNotice ? 'notices.list.all' : 'notices.list.title')}
+          subtitle={newestNotice ? undefined : t('notices.list.hint')}
+          onPress={() => navigation.navigate('Notices')}
+        />
+      )}
+    </Card>
+  );
+}
