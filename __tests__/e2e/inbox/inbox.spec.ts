@@ -1,4 +1,6 @@
 import { collections, createMentionToken } from '@clubroom/domain';
+import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
+import { buildComment, buildPost } from '../../builders/post';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { deleteMessage, storeMessage } from '../../support/chats';
@@ -16,22 +18,28 @@ test('a member reads notifications on one device, and the bell of another follow
       text: `${text} ${createMentionToken(member.id)}`,
       createdAt: Date.now(),
     });
-  const [deletedMessage] = await Promise.all(['Oops', 'Gloves', 'Torch', 'Soup'].map(sendMention));
+  const [deletedMessage] = await Promise.all(['Oops', 'Gloves', 'Torch'].map(sendMention));
+  const post = buildPost({ authorId: member.id, groupId: group.id });
+  await storeFeedContent([
+    post,
+    buildComment({ postId: post.id, authorId: sender.id, text: 'Soup' }),
+  ]);
   const [page, otherPage] = await Promise.all([openApp(member), openApp(member)]);
   const entries = getButton(page, new RegExp(`mentioned you in ${group.name}`));
 
-  await test.step('an entry quotes its message until that is deleted', async () => {
+  await test.step('an entry quotes its content until that is deleted', async () => {
     await getButton(page, 'Notifications, 4 new').click();
     await expect(entries.filter({ hasText: `Oops @${member.displayName}` })).toBeVisible();
+    await expect(getButton(page, /commented on your post “Soup”/)).toBeVisible();
     await deleteMessage(deletedMessage!);
     await expect(entries).toHaveCount(3);
     await expect(entries.filter({ hasText: 'Oops' })).toBeHidden();
   });
 
-  await test.step('opening an entry marks it as read', async () => {
+  await test.step('opening a chat marks its entries as read', async () => {
     await entries.filter({ hasText: 'Gloves' }).click();
     await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
-    await expect(getButton(otherPage, 'Notifications, 2 new')).toBeVisible();
+    await expect(getButton(otherPage, 'Notifications, 1 new')).toBeVisible();
     await getButton(page, 'Back').click();
     await getButton(page, 'Mark all as read').click();
     await expect(page.getByRole('heading', { name: 'New', exact: true })).toBeHidden();

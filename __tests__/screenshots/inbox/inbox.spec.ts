@@ -17,7 +17,7 @@ test('Notifications', async ({ openApp }) => {
 test('No notifications', async ({ openApp }) => {
   const page = await openApp(await createTestMember({ displayName: 'Iris Sample' }));
   await getButton(page, 'Notifications').click();
-  await expect(page.getByText('You’re all caught up')).toBeVisible();
+  await expect(page.getByText('No notifications yet')).toBeVisible();
   await captureScreen(page, 'empty');
 });
 

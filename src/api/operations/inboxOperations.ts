@@ -1,4 +1,5 @@
 import { collections } from '@clubroom/domain';
+import { retry } from 'es-toolkit/function/retry';
 import {
   endAt,
   getDocsFromServer,
@@ -12,10 +13,16 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import { toTimestamp } from '../core/documents';
+import { toAppError } from '../core/toAppError';
 import { withTimeout } from '../core/withTimeout';
 import { defineOperation } from './defineOperation';
 
 const BATCH_SIZE = 200;
+/** The rules deny a batch if one of its entries was deleted after the read. */
+const RETRY_OPTIONS = {
+  retries: 2,
+  shouldRetry: (error: unknown) => toAppError(error).code === 'permission_denied',
+};
 
 export function queryInboxEntries(entries: Query, memberId: string): Query {
   return query(entries, where('memberId', '==', memberId), orderBy('createdAt', 'desc'));
@@ -37,14 +44,16 @@ export const inboxOperations = {
         endAt(toTimestamp(includesOlder ? 0 : createdAt)),
         limit(BATCH_SIZE),
       );
-      for (;;) {
+      async function markPage(): Promise<boolean> {
         const { docs } = await withTimeout(getDocsFromServer(unreadEntries));
         const snapshots = docs.filter(({ id }) => includesOlder || id === entryId);
         const batch = writeBatch(reference.firestore);
         for (const { ref } of snapshots) batch.update(ref, { isRead: true });
         await batch.commit();
-        if (snapshots.length < BATCH_SIZE) return;
+        return snapshots.length === BATCH_SIZE;
       }
+      let hasMore = true;
+      while (hasMore) hasMore = await retry(markPage, RETRY_OPTIONS);
     },
   }),
 };

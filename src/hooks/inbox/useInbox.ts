@@ -12,7 +12,6 @@ import { useSubscription, type Subscription } from '../useSubscription';
 
 interface Inbox extends Subscription<InboxEntry[]> {
   loadOlder: () => void;
-  markRead: (entry: InboxEntry, options: { includesOlder: boolean }) => void;
 }
 
 /** Applies the member's current access and their queued read marks to `entries`. */
@@ -38,7 +37,6 @@ function useVisibleEntries(entries: InboxEntry[] | undefined): InboxEntry[] | un
 /** Returns the member's entries, newest first. */
 export function useInbox(): Inbox {
   const dispatch = useAppDispatch();
-  const enqueueOperation = useEnqueueOperation();
   const subscription = useSubscription(inboxApi.endpoints.getInboxEntries, undefined);
   const value = useVisibleEntries(subscription.value);
   const { queryId } = subscription;
@@ -49,16 +47,20 @@ export function useInbox(): Inbox {
   useEffect(() => {
     if (value?.length === 0) loadOlder();
   }, [value, loadOlder]);
-  return {
-    ...subscription,
-    value,
-    loadOlder,
-    markRead: ({ id: entryId, createdAt }, options) =>
-      enqueueOperation({ type: 'markInboxRead', payload: { entryId, createdAt, ...options } }),
-  };
+  return { ...subscription, value, loadOlder };
 }
 
-export function useUnreadInboxCount(): number {
+/** Returns the newest of the member's unread entries. */
+export function useUnreadInboxEntries(): InboxEntry[] {
   const { value } = useSubscription(inboxApi.endpoints.getUnreadInboxEntries, undefined);
-  return useVisibleEntries(value)?.filter(({ isRead }) => !isRead).length ?? 0;
+  return useVisibleEntries(value)?.filter(({ isRead }) => !isRead) ?? [];
+}
+
+export function useMarkInboxRead(): (entry: InboxEntry, options?: { includesOlder: true }) => void {
+  const enqueueOperation = useEnqueueOperation();
+  return ({ id: entryId, createdAt }, options) =>
+    enqueueOperation({
+      type: 'markInboxRead',
+      payload: { entryId, createdAt, includesOlder: false, ...options },
+    });
 }

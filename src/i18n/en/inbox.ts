@@ -1,12 +1,12 @@
 import type { InboxEntry } from '@clubroom/domain';
 
 /**
- * `<actors>`, `<place>` (the group or chat) and `<event>` become names. A key can have variants for
+ * `<actors>`, `<group>` (also a chat) and `<event>` become names. A key can have variants for
  * the parameter `field`, `sanctionType` or `contentType`, as in `eventChanged_location`.
  */
 const sentences = {
-  messageMention: '<actors> mentioned you in <place>',
-  messageReply: '<actors> replied to your message in <place>',
+  messageMention: '<actors> mentioned you in <group>',
+  messageReply: '<actors> replied to your message in <group>',
   chatParticipantAdded: '<actors> added you to a chat',
 
   comment: '<actors> commented on your post',
@@ -16,22 +16,22 @@ const sentences = {
   eventChanged_location: '<event> has a new location',
   eventCancelled: '<event> was cancelled',
 
-  joinRequested: '<actors> asked to join <place>',
-  requestApproved: 'Your request to join <place> was approved',
-  requestDeclined: 'Your request to join <place> was declined',
-  memberAdded: '<actors> added you to <place>',
-  adminAssigned: 'You are now an admin of <place>',
-  moderatorAssigned: 'You are now a moderator of <place>',
-  firstAdminAssigned: '<actors> made you an admin of the new group <place>',
-  successorAssigned: '<place> had no admin left, so you are now its admin',
+  joinRequested: '<actors> asked to join <group>',
+  requestApproved: 'Your request to join <group> was approved',
+  requestDeclined: 'Your request to join <group> was declined',
+  memberAdded: '<actors> added you to <group>',
+  adminAssigned: 'You are now an admin of <group>',
+  moderatorAssigned: 'You are now a moderator of <group>',
+  firstAdminAssigned: '<actors> made you an admin of the new group <group>',
+  successorAssigned: '<group> had no admin left, so you are now its admin',
 
-  memberSanctioned: 'You received a warning in <place>',
-  memberSanctioned_pause: 'Your writing in <place> was paused',
-  memberSanctioned_ban: 'You were banned from <place>',
-  contentRemoved: 'A moderator removed your post in <place>',
-  contentRemoved_comment: 'A moderator removed your comment in <place>',
-  contentRemoved_message: 'A moderator removed your message in <place>',
-  groupReportFiled: 'There is a new report in <place>',
+  memberSanctioned: 'You received a warning in <group>',
+  memberSanctioned_pause: 'Your writing in <group> was paused',
+  memberSanctioned_ban: 'You were banned from <group>',
+  contentRemoved: 'A moderator removed your post in <group>',
+  contentRemoved_comment: 'A moderator removed your comment in <group>',
+  contentRemoved_message: 'A moderator removed your message in <group>',
+  groupReportFiled: 'There is a new report in <group>',
   reportFiled: 'There is a new report for the admins',
   deletionRequested: 'A member asked for their data to be deleted',
 } as const;
@@ -48,13 +48,13 @@ export const inbox = {
   manyActors: '<actors> and many others',
   unknown: { actors: 'Someone', group: 'a group', event: 'An event' },
   quote: '“{{text}}”',
-  timeAfterQuote: '· {{time}}',
+  timeAfterDetail: '· {{time}}',
   empty: {
-    title: 'You’re all caught up',
+    title: 'No notifications yet',
     message: 'Mentions, replies and changes that concern you stay here for {{count}} days.',
     action: 'Notification settings',
   },
-  emptyDetail: { title: 'Choose a notification', message: 'What it is about opens here.' },
+  emptyDetail: { title: 'Choose a notification', message: 'Its chat, post or event opens here.' },
   levels: {
     title: 'Group notifications',
     label: 'Notify me about',

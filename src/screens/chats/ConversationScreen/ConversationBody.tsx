@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
+import { InboxReadMarker } from '../../../components/inbox/InboxReadMarker';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
@@ -231,6 +232,11 @@ export const ConversationBody = memo(function ConversationBody({
         {!isGroup && !isClosed && (
           <Deferred>
             <Presence {...presenceProps} />
+          </Deferred>
+        )}
+        {isGroup && (
+          <Deferred>
+            <InboxReadMarker type="channel" id={channelId} />
           </Deferred>
         )}
         <VoicePlaybackGuard channelId={channelId} />

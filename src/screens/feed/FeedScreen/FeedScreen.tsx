@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
@@ -15,7 +16,8 @@ import { InboxButton } from './InboxButton';
 import { NewMembersStrip } from './NewMembersStrip';
 import { WelcomeCard } from './WelcomeCard';
 
-const MAX_LARGE_TITLE_LENGTH = 20;
+/** In dp of window width. The logo and the header's buttons take about half of it. */
+const LARGE_TITLE_WIDTH_PER_CHARACTER = 24;
 
 export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -23,7 +25,8 @@ export function FeedScreen(): ReactElement {
   const brand = useBrand();
   const isCompactHeight = useIsCompactHeight();
   const isTablet = useIsTabletLayout();
-  const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  const { isLargeText, sizes } = useTheme();
   const isWelcomeShown = useAppSelector((state) => selectSession(state).isWelcomeShown);
   return (
     <Screen
@@ -31,7 +34,9 @@ export function FeedScreen(): ReactElement {
       accessibleTitle={t('feed.title')}
       leading={<BrandLogo brand={brand} size="sm" />}
       hasLargeTitle={
-        brand.name.length <= MAX_LARGE_TITLE_LENGTH && !isCompactHeight && !isLargeText
+        brand.name.length * LARGE_TITLE_WIDTH_PER_CHARACTER <= Math.min(width, sizes.maxListPane) &&
+        !isCompactHeight &&
+        !isLargeText
       }
       actions={[
         {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountBadge } from '../../../components/common/CountBadge';
 import { IconButton } from '../../../components/common/IconButton';
-import { useUnreadInboxCount } from '../../../hooks/inbox/useInbox';
+import { useUnreadInboxEntries } from '../../../hooks/inbox/useInbox';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { createStyles } from '../../../theme';
 
@@ -13,7 +13,7 @@ export function InboxButton(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const count = useUnreadInboxCount();
+  const count = useUnreadInboxEntries().length;
   const countLabel =
     count > MAX_DISPLAYED_COUNT
       ? t('inbox.openMany', { count: MAX_DISPLAYED_COUNT })

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PostPlaceholderScreen } from '../../../components/feed/PostPlaceholderScreen';
+import { InboxReadMarker } from '../../../components/inbox/InboxReadMarker';
 import { usePost } from '../../../hooks/feed/usePost';
 import type { ScreenProps } from '../../../types/navigation';
 import { PostThread } from './PostThread';
@@ -7,7 +8,10 @@ import { PostThread } from './PostThread';
 export function PostDetailScreen({ route }: ScreenProps<{ postId: string }>): ReactElement {
   const result = usePost(route.params.postId);
   return result.value?.deletedAt === null ? (
-    <PostThread post={result.value} />
+    <>
+      <PostThread post={result.value} />
+      <InboxReadMarker type="post" id={result.value.id} />
+    </>
   ) : (
     <PostPlaceholderScreen result={result} />
   );

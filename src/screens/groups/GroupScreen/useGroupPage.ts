@@ -75,6 +75,11 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
     label: t('groups.admission.invitations.invite'),
     onPress: () => navigation.navigate('GroupInvitations', { groupId }),
   };
+  const notifications: IconAction = {
+    icon: isSilenced ? 'notifications-off-outline' : 'notifications-outline',
+    label: t('inbox.levels.title'),
+    onPress: openLevelSheet,
+  };
   const roleShortcuts = {
     ...(isMember && { chat }),
     ...(canModerateGroup(account, groupId) && { settings }),
@@ -85,16 +90,15 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
     : { ...roleShortcuts, ...(hasInviteShortcut && { invite }) };
   const headerActions = compact<IconAction | false>([
     ...(isCompactHeight ? Object.values(roleShortcuts) : []),
-    isMember && {
-      icon: isSilenced ? 'notifications-off-outline' : 'notifications-outline',
-      label: t('inbox.levels.title'),
-      onPress: openLevelSheet,
-    },
+    isMember && !isCompactHeight && notifications,
     isMember && {
       icon: 'ellipsis-horizontal',
       label: t('common.moreOptions'),
       onPress: () =>
-        showActionSheet({ title: group.name, actions: canInvite ? [invite, leave] : [leave] }),
+        showActionSheet({
+          title: group.name,
+          actions: compact([isCompactHeight && notifications, canInvite && invite, leave]),
+        }),
     },
   ]);
   const composeAction: IconAction = {

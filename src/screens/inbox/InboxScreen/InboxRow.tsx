@@ -3,15 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
+import { Avatar } from '../../../components/common/Avatar';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowIcon } from '../../../components/common/RowIcon';
 import { SentenceText } from '../../../components/common/SentenceText';
 import { GroupAvatar } from '../../../components/groups/GroupAvatar';
+import { CoverPicture } from '../../../components/media/cover/CoverPicture';
 import { MemberAvatar } from '../../../components/members/MemberAvatar';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useNow } from '../../../hooks/useNow';
 import { i18n } from '../../../i18n';
-import { createStyles } from '../../../theme';
+import { createStyles, useTheme } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/formatDate';
 import { useEntrySubject } from './useEntrySubject';
 
@@ -36,20 +38,27 @@ interface InboxRowProps {
 export function InboxRow({ entry, onPress }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const getMember = useMemberLookup();
-  const { group, event, chatTitle, quote } = useEntrySubject(entry);
+  const { group, event, chatTitle, detail } = useEntrySubject(entry);
   const time = formatRelativeTime(entry.createdAt, useNow());
   const sentence = getSentence(entry);
   const actorId = entry.actorIds.at(-1);
   const names: Record<string, string> = {
     actors: actorId ? getMember(actorId).displayName : t('inbox.unknown.actors'),
-    place: group?.name ?? chatTitle ?? t('inbox.unknown.group'),
+    group: group?.name ?? chatTitle ?? t('inbox.unknown.group'),
     event: event?.title ?? t('inbox.unknown.event'),
   };
 
   function renderPicture(): ReactElement {
     if (actorId && sentence.includes(ACTORS_MARKER)) return <MemberAvatar memberId={actorId} />;
-    if (event) return <RowIcon name="calendar-outline" />;
+    if (event) {
+      return (
+        <Avatar id={event.id} name={event.title} shape="square">
+          <CoverPicture id={event.id} cover={null} />
+        </Avatar>
+      );
+    }
     return group ? <GroupAvatar group={group} /> : <RowIcon name="notifications-outline" />;
   }
 
@@ -58,14 +67,14 @@ export function InboxRow({ entry, onPress }: InboxRowProps): ReactElement {
       leading={renderPicture()}
       title={<SentenceText sentence={sentence} getName={(marker) => names[marker]} />}
       subtitle={
-        <View style={styles.details}>
-          {!!quote && (
-            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.quote}>
-              {t('inbox.quote', { text: quote })}
+        <View style={!isLargeText && styles.line}>
+          {!!detail && (
+            <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.detail}>
+              {detail}
             </AppText>
           )}
           <AppText variant="small" color="textSecondary">
-            {quote ? t('inbox.timeAfterQuote', { time }) : time}
+            {detail && !isLargeText ? t('inbox.timeAfterDetail', { time }) : time}
           </AppText>
         </View>
       }
@@ -77,6 +86,6 @@ export function InboxRow({ entry, onPress }: InboxRowProps): ReactElement {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   unread: { backgroundColor: colors.primarySoft },
-  details: { flexDirection: 'row', gap: spacing.xs },
-  quote: { flexShrink: 1 },
+  line: { flexDirection: 'row', gap: spacing.xs },
+  detail: { flexShrink: 1 },
 }));

@@ -8,7 +8,7 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { SectionHeading } from '../../../components/common/SectionHeading';
-import { useInbox } from '../../../hooks/inbox/useInbox';
+import { useInbox, useMarkInboxRead } from '../../../hooks/inbox/useInbox';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { getTargetRoute } from '../../../utils/getTargetRoute';
 import { InboxRow } from './InboxRow';
@@ -28,13 +28,14 @@ export function InboxScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const inbox = useInbox();
+  const markRead = useMarkInboxRead();
   const [openedIds, setOpenedIds] = useState<string[]>([]);
   const newestUnreadEntry = inbox.value?.find(({ isRead }) => !isRead);
 
   function openEntry(entry: InboxEntry): void {
     if (!entry.isRead) {
       setOpenedIds([...openedIds, entry.id]);
-      inbox.markRead(entry, { includesOlder: false });
+      markRead(entry);
     }
     const [, name, params] = getTargetRoute(entry.target);
     const { messageId } = entry.parameters;
@@ -44,7 +45,7 @@ export function InboxScreen(): ReactElement {
   }
 
   function markAllRead(): void {
-    if (newestUnreadEntry) inbox.markRead(newestUnreadEntry, { includesOlder: true });
+    if (newestUnreadEntry) markRead(newestUnreadEntry, { includesOlder: true });
     setOpenedIds([]);
   }
 

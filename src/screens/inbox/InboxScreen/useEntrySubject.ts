@@ -6,6 +6,7 @@ import {
   type OrganizationEvent,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
 import { feedApi } from '../../../api/feed.api';
 import { inboxApi } from '../../../api/inbox.api';
@@ -15,6 +16,7 @@ import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSubscription } from '../../../hooks/useSubscription';
+import { formatDateTime } from '../../../utils/formatDate';
 import { getContentSummary } from '../../../utils/getContentSummary';
 
 /** Each is null while it is unknown, and if the member may not read it. */
@@ -22,7 +24,16 @@ interface EntrySubject {
   group: Group | null;
   event: OrganizationEvent | null;
   chatTitle: string | null;
-  quote: string | null;
+  /** The quoted content, or the new value of a changed event. */
+  detail: string | null;
+}
+
+function formatChangedField(
+  event: OrganizationEvent,
+  { parameters: { field } }: InboxEntry,
+): string | null {
+  if (field === 'startsAt' || field === 'endsAt') return formatDateTime(event[field]);
+  return field === 'location' ? event.location : null;
 }
 
 function useQuotedContent({ parameters, target }: InboxEntry): Content | null {
@@ -47,19 +58,21 @@ function useQuotedContent({ parameters, target }: InboxEntry): Content | null {
 /** Follows the documents that `entry` refers to, so that the rules decide what it shows. */
 export function useEntrySubject(entry: InboxEntry): EntrySubject {
   const { groupId, target } = entry;
+  const { t } = useTranslation();
   const getMember = useMemberLookup();
   const content = useQuotedContent(entry);
+  const quote =
+    content && resolveMentions(getContentSummary(content), (id) => getMember(id).displayName);
   const group = useGroup(groupId).value ?? null;
-  const event = useSubscription(
+  const { value: event = null } = useSubscription(
     eventsApi.endpoints.getEvent,
     target.type === 'event' ? { eventId: target.id } : skipToken,
   );
   const chatTitle = useChannelRowTitle(target.id, group?.name);
   return {
     group,
-    event: event.value ?? null,
+    event,
     chatTitle: target.type === 'channel' ? chatTitle : null,
-    quote:
-      content && resolveMentions(getContentSummary(content), (id) => getMember(id).displayName),
+    detail: quote ? t('inbox.quote', { text: quote }) : event && formatChangedField(event, entry),
   };
 }
