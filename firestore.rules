@@ -45,6 +45,11 @@ service cloud.firestore {
       return isGroupAdmin(groupId) || groupId in getAccount().get('moderatorGroupIds', []);
     }
 
+    // The admin who moved the account may control it.
+    function getMoveTime() {
+      return getAccount().get('movedAt', null);
+    }
+
     function isBlockedBy(memberId) {
       return exists(/databases/$(database)/documents/blocks/$(memberId + '_' + request.auth.uid));
     }
@@ -308,16 +313,24 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/channels/$(channelId)/messages/$(messageId)).data;
       }
 
+      // The same as `getChatHistoryStart` in domain/.
+      function getHistoryStart() {
+        return channelId.matches('dm_.+') ? getMoveTime()
+          : getAccount().get(['chatHistoryStarts', channelId], null);
+      }
+
       function hasWholeHistory() {
-        return !(channelId in getAccount().get('chatHistoryStarts', {}));
+        return getHistoryStart() == null;
       }
 
       // A query passes only with a `createdAt` filter that implies this.
       function isInHistory(message) {
-        return message.createdAt >= getAccount().chatHistoryStarts[channelId];
+        return message.createdAt >= getHistoryStart();
       }
 
-      allow get: if isActive() && isParticipant(channelId);
+      // To a moved account, an earlier direct chat is denied exactly like a missing one.
+      allow get: if isActive() && (hasJoinedChannel(channelId) || (isDirectParticipant(channelId)
+        && (hasWholeHistory() || request.auth.uid in resource.data.memberIds)));
       allow list: if isActive()
         && (request.auth.uid in resource.data.memberIds || isGroupMember(resource.data.groupId));
 
@@ -417,8 +430,14 @@ service cloud.firestore {
           && block.createdAt == request.time;
       }
 
-      allow get, delete: if isActive() && isCaller(blockId.split('_')[0]);
-      allow list: if isActive() && isCaller(resource.data.memberId);
+      // A block from before a move still applies, but cannot be read.
+      function isReadable() {
+        return getMoveTime() == null || resource.data.createdAt >= getMoveTime();
+      }
+
+      allow get: if isActive() && isCaller(blockId.split('_')[0]) && isReadable();
+      allow list: if isActive() && isCaller(resource.data.memberId) && isReadable();
+      allow delete: if isActive() && isCaller(blockId.split('_')[0]);
       allow create, update: if isActive() && isValidBlock(request.resource.data);
     }
 

@@ -2,6 +2,7 @@ import { blockSchema, collections } from '@clubroom/domain';
 import { limit, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createQuerySubscription } from './core/createSubscription';
+import { toTimestamp } from './core/documents';
 
 const MAX_BLOCK_COUNT = 5000;
 
@@ -11,8 +12,9 @@ export const blocksApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: blockSchema,
         getPath: () => collections.blocks.getPath(),
-        getQueries: (blocks, _argument: undefined, account) => [
-          query(blocks, where('memberId', '==', account.id), limit(MAX_BLOCK_COUNT)),
+        // The rules deny a moved account its earlier blocks.
+        getQueries: (blocks, _argument: undefined, { id, movedAt }) => [
+          query(blocks, where('memberId', '==', id), ...(movedAt === null ? [] : [where('createdAt', '>=', toTimestamp(movedAt))]), limit(MAX_BLOCK_COUNT)),
         ],
         getCacheKey: () => 'own',
       }),

@@ -1,6 +1,6 @@
 import { collections, EMAIL_UNDO_PERIOD_MS } from '@clubroom/domain';
 import { signInWithCustomToken } from 'firebase/auth';
-import { doc, getDoc } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, orderBy, query, where } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import {
   adminFirestore,
@@ -147,6 +147,12 @@ test('an account that an admin moves loses its sessions and all private content'
     ),
   );
   await waitUntil(async () => (await readChannel(channelId))?.lastMessage?.text === text);
+  const blockPath = `blocks/${member.id}_${thirdMember.id}`;
+  await adminFirestore.doc(blockPath).set({ memberId: member.id, blockedMemberId: thirdMember.id, createdAt: new Date() });
+  const chatPrefPath = `chatPrefs/${member.id}_${channelId}`;
+  await adminFirestore.doc(chatPrefPath).set({ memberId: member.id, channelId });
+  const statePath = `channels/${channelId}/participantStates/${peer.id}`;
+  await adminFirestore.doc(statePath).set({ readAt: new Date() });
   const expectSignedOut = await storePasskey(member);
   const moveAccount = (email: string) =>
     callAs(admin, 'moveAccount', { memberId: member.id, email });
@@ -168,10 +174,26 @@ test('an account that an admin moves loses its sessions and all private content'
   const { auth, firestore, call } = await createTestClient();
   const { token } = await call('verifySignInCode', { email, code: await readEmailCode(email) });
   expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
-  for (const { path } of earlierMessages) {
-    await expect(getDoc(doc(firestore, path))).rejects.toMatchObject({ code: 'permission-denied' });
+  const denial = { code: 'permission-denied' };
+  for (const path of [...earlierMessages.map((message) => message.path), `channels/${channelId}`, blockPath]) {
+    await expect(getDoc(doc(firestore, path))).rejects.toMatchObject(denial);
   }
-  expect((await getDoc(doc(firestore, 'channels', channelId))).get('lastMessage.text')).toBe('');
+  const account = await getDoc(doc(firestore, 'accounts', member.id));
+  expect(JSON.stringify(account.data())).not.toContain(peer.id);
+  for (const path of [chatPrefPath, statePath]) expect(await readData(path)).toBeUndefined();
+
+  expect(await readData(blockPath)).toBeDefined();
+  const blockQuery = query(collection(firestore, 'blocks'), where('memberId', '==', member.id));
+  await expect(getDocs(blockQuery)).rejects.toMatchObject(denial);
+  const laterBlockQuery = query(blockQuery, where('createdAt', '>=', account.get('movedAt')));
+  expect((await getDocs(laterBlockQuery)).size).toBe(0);
+
+  const chatQuery = query(collection(firestore, 'channels'), where('memberIds', 'array-contains', member.id), orderBy('updatedAt', 'desc'));
+  await call('repairChannel', { channelId });
+  expect((await getDocs(chatQuery)).size).toBe(0);
+  expect((await readChannel(channelId))?.memberIds).toEqual([peer.id]);
   const laterMessage = await storeCurrentMessage({ channelId, senderId: peer.id });
-  expect((await getDoc(doc(firestore, laterMessage.path))).exists()).toBe(true);
+  await waitUntil(async () => (await getDocs(chatQuery)).size === 1);
+  for (const path of [laterMessage.path, `channels/${channelId}`])
+    expect((await getDoc(doc(firestore, path))).exists()).toBe(true);
 });

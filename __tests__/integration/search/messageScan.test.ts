@@ -14,7 +14,7 @@ import { triggerlessContext } from '../../support/triggerlessContext';
 import { waitUntil } from '../../support/waitUntil';
 
 const OPEN_SCOPE = { senderId: null, channelId: null, startMs: null, endMs: null };
-const ACCOUNT = { chatHistoryStarts: {} };
+const ACCOUNT = { chatHistoryStarts: {}, movedAt: null };
 const NEWEST_AT = Date.UTC(2026, 5, 1);
 
 let member, firestore, messages, channels;

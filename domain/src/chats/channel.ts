@@ -22,7 +22,10 @@ export const channelSchema = z.object({
   id: z.string(),
   /** `direct` has two members, `multi` the members whom its participants add, `group` a group's. */
   kind: z.enum(['direct', 'multi', 'group']),
-  /** Null for a group's channel. In a multi-person chat, in order of joining. */
+  /**
+   * Null for a group's channel. In a multi-person chat, in order of joining. A direct chat omits a
+   * moved account until the next message.
+   */
   memberIds: z.array(z.string()).nullable(),
   groupId: z.string().nullable(),
   lastMessage: lastMessageSchema.nullable(),

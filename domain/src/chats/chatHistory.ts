@@ -1,12 +1,14 @@
 import type { Account } from '../auth/account';
 import type { Message } from '../messages/message';
-import { isChannelParticipant } from './channel';
+import { getChannelKind, isChannelParticipant } from './channel';
 
 /** Returns the earliest `createdAt` that `account` may read in `channelId`, or null for no limit. */
 export function getChatHistoryStart(
-  account: Pick<Account, 'chatHistoryStarts'>,
+  account: Pick<Account, 'chatHistoryStarts' | 'movedAt'>,
   channelId: string,
 ): number | null {
+  // An entry per direct chat would show the mover of the account whom it chatted with.
+  if (getChannelKind(channelId) === 'direct') return account.movedAt;
   return account.chatHistoryStarts[channelId] ?? null;
 }
 

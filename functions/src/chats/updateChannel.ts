@@ -54,7 +54,9 @@ export function updateChannel(
       updatedAt: toTimestamp(updatedAt),
     };
     if (snapshot.exists) {
-      await reference.update(fields, { lastUpdateTime: snapshot.updateTime });
+      // A later message lists a direct chat again for a member whose account was moved.
+      const isListed = memberIds !== null && lastMessage !== null && !lastMessage.isJoinNotice;
+      await reference.update({ ...fields, ...(isListed && { memberIds }) }, { lastUpdateTime: snapshot.updateTime });
     } else if (memberIds !== null) {
       // Direct channels only: a missing group channel was deleted with its group.
       await reference.create({ kind: 'direct', memberIds, groupId: null, ...fields });

@@ -1,78 +1,14 @@
-import {
-  collections,
-  DomainError,
-  formatEmail,
-  getChannelKind,
-  groupMembershipSchema,
-  groupSchema,
-  type Account,
-} from '@clubroom/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import { DomainError, formatEmail, type Account } from '@clubroom/domain';
 import { readAccountAndMember } from '../../admin/readAccountAndMember';
 import { writeAuditEntry } from '../../audit/writeAuditEntry';
 import { readBrand } from '../../brand/readBrand';
 import { renderMail } from '../../brand/renderMail';
-import { leaveAllChats } from '../../chats/multiChatCallables';
-import { createCutoffUpdate } from '../../chats/previewCutoff';
 import type { CallableHandler } from '../../core/CallableHandler';
-import { parseDocument, parseDocuments, toTimestamp } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { logMailFailure } from '../../core/logMailFailure';
-import { retryOnConflict } from '../../core/retryOnConflict';
-import { runAdminSuccession } from '../../groups/adminSuccession';
 import { planSessionRevocation, revokeRefreshTokens } from '../sessions';
 import { findEmailChanges, planEmailWrite } from './accountEmail';
-
-/** Also deletes pending requests, whose approval would admit the new address. Bans remain. */
-async function leaveNonPublicGroups(context: FunctionsContext, memberId: string): Promise<void> {
-  const { firestore } = context;
-  const { groupMemberships, groups } = collections;
-  const { docs } = await firestore
-    .collection(groupMemberships.getPath())
-    .where('memberId', '==', memberId)
-    .get();
-  for (const { groupId, status } of parseDocuments(docs, groupMembershipSchema)) {
-    if (status === 'pending') {
-      await firestore.doc(groupMemberships.getDocumentPath(groupId, memberId)).delete();
-    } else if (status === 'active') {
-      const snapshot = await firestore.doc(groups.getDocumentPath(groupId)).get();
-      const isPublic = parseDocument(snapshot, groupSchema)?.visibility === 'public';
-      if (!isPublic) await runAdminSuccession(context, groupId, memberId);
-    }
-  }
-}
-
-async function listDirectChannelIds(firestore: Firestore, memberId: string): Promise<string[]> {
-  const { docs } = await firestore
-    .collection(collections.channels.getPath())
-    .where('memberIds', 'array-contains', memberId)
-    .select()
-    .get();
-  return docs.map(({ id }) => id).filter((id) => getChannelKind(id) === 'direct');
-}
-
-/** Sets the history start of each direct and group chat of `memberId` to `startAt`. */
-async function cutOffChats(firestore: Firestore, memberId: string, startAt: number): Promise<void> {
-  const directChannelIds = await listDirectChannelIds(firestore, memberId);
-  const channelIds = await firestore.runTransaction(async (transaction) => {
-    const { account } = await readAccountAndMember(firestore, transaction, memberId);
-    const ids = [...directChannelIds, ...account.groupIds];
-    transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
-      ...Object.fromEntries(ids.map((id) => [`chatHistoryStarts.${id}`, toTimestamp(startAt)])),
-      movedAt: toTimestamp(startAt),
-    });
-    return ids;
-  });
-  await Promise.all(
-    channelIds.map((channelId) =>
-      retryOnConflict(async () => {
-        const channel = await firestore.doc(collections.channels.getDocumentPath(channelId)).get();
-        const update = createCutoffUpdate(channel, { memberId, startAt });
-        if (update) await channel.ref.update(update, { lastUpdateTime: channel.updateTime });
-      }),
-    ),
-  );
-}
+import { revokePrivateAccess } from './revokePrivateAccess';
 
 async function sendMoveNotices(
   context: FunctionsContext,
@@ -85,6 +21,7 @@ async function sendMoveNotices(
   const blocks = [
     `An admin of ${brand.name} moved your Clubroom account to ${formatEmail(newEmail)}. Sign in with that address from now on.`,
     'To protect what is private, the account no longer has its earlier chats, or the groups that aren’t public. Their admins can add you again.',
+    'Anyone you had blocked still can’t message you, but is no longer listed. To lift such a block, block them again and then unblock them.',
     `If you didn’t ask for this, write to ${config.supportEmail}.`,
   ];
   for (const to of [oldEmail, newEmail]) {
@@ -119,9 +56,7 @@ export const moveAccount: CallableHandler<'moveAccount'> = async (
     throw new DomainError('email_unchanged');
   }
 
-  await leaveNonPublicGroups(context, memberId);
-  await leaveAllChats(context, memberId);
-  await cutOffChats(firestore, memberId, Date.now());
+  await revokePrivateAccess(context, memberId);
   await firestore.runTransaction(async (transaction) => {
     const [writeEmail, writeRevocation, changes] = await Promise.all([
       planEmailWrite(firestore, transaction, account, email),

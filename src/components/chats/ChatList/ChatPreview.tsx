@@ -53,7 +53,7 @@ function MessageText({
   const isSenderBlocked = useBlockedMemberIds().has(message.senderId);
   const isGroup = getDirectMemberIds(channelId) === null;
   if (message.isJoinNotice) {
-    if (!isGroup) return t(isOwn ? 'messages.cutOffHistory.title' : 'chats.preview.accountMoved');
+    if (!isGroup) return t('chats.preview.accountMoved');
     return isOwn
       ? t('chats.preview.ownJoin')
       : t('chats.preview.join', { name: sender.displayName });
