@@ -52,6 +52,19 @@ test('a reminder reaches only those whose last mail was accepted a day ago', asy
   expect(mails).toMatchObject([{ to: entry!.email, subject: expect.stringMatching(/^Reminder/) }]);
 });
 
+test('a person who abandoned profile setup has not joined, and is reminded', async () => {
+  const { context, firestore, mails, addEntries, enqueueInvitations } = createMailOrganization();
+  for (const status of ['onboarding', 'active'] as const) {
+    const { id, ...account } = buildAccount({ id: randomUUID(), status, termsAcceptedAt: null });
+    await firestore.doc(`accounts/${id}`).set(account);
+    await addEntries(1, { memberId: id, name: status, invitationStatus: 'sent', invitedAt: new Date(0) });
+  }
+  expect(await readInvitationSummary(firestore)).toMatchObject({ counts: { joined: 1, sent: 1 }, remindableCount: 1 });
+  await enqueueInvitations({ type: 'invitationReminder' });
+  await sendQueuedMail(context);
+  expect(mails).toMatchObject([{ text: expect.stringContaining('Hello onboarding') }]);
+});
+
 test('a refused address is listed until it is corrected, and is then invited again', async () => {
   const { context, firestore, caller, mails, acceptMail, ...organization } =
     createMailOrganization();

@@ -2,13 +2,15 @@ import {
   formatEmail,
   getJoinPath,
   MIN_REMINDER_INTERVAL_MS,
+  type Account,
   type Brand,
   type InvitationMailType,
   type MailStatus,
   type RosterEntry,
 } from '@clubroom/domain';
-import { compact } from 'es-toolkit';
-import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { compact, keyBy } from 'es-toolkit';
+import { FieldValue, type DocumentData, type Firestore } from 'firebase-admin/firestore';
+import { readAccounts } from '../auth/findAccounts';
 import { toTimestamp } from '../core/documents';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import type { MailingContent, MailingDefinition } from '../mail/MailingDefinition';
@@ -48,14 +50,26 @@ function createEntryUpdate(entry: RosterEntry, status: MailStatus): DocumentData
   }
 }
 
+/** A person has joined once their profile setup is complete. */
+function isUnjoined({ memberId }: RosterEntry, account: Account | null | undefined): boolean {
+  return memberId === null || account?.status === 'onboarding';
+}
+
+async function omitJoinedEntries(firestore: Firestore, entries: RosterEntry[]): Promise<RosterEntry[]> {
+  const memberIds = compact(entries.map(({ memberId }) => memberId));
+  const accountById = keyBy(await readAccounts(firestore, firestore, memberIds), ({ id }) => id);
+  return entries.filter((entry) => isUnjoined(entry, accountById[entry.memberId ?? '']));
+}
+
 function defineInvitationMailing(
   type: InvitationMailType,
-  isDue: MailingDefinition<InvitationMailType>['isRecipient'],
+  isRecipient: MailingDefinition<InvitationMailType>['isRecipient'],
 ): MailingDefinition<InvitationMailType> {
   return {
-    isRecipient: (entry, mailing) => entry.memberId === null && isDue(entry, mailing),
-    createContent: ({ context, brand, parameters, entry }) =>
-      entry.memberId === null && entry.invitationStatus === 'queued'
+    isRecipient,
+    filterRecipients: omitJoinedEntries,
+    createContent: ({ context, brand, parameters, entry, account }) =>
+      isUnjoined(entry, account) && entry.invitationStatus === 'queued'
         ? createInvitationContent(context.getConfig(), brand, { ...parameters, type }, entry)
         : null,
     createEntryUpdate,
@@ -68,8 +82,8 @@ export const invitationMailing = defineInvitationMailing(
     entryIds === null ? invitationStatus === undefined : invitationStatus !== 'queued',
 );
 
-export const invitationReminderMailing = defineInvitationMailing(
-  'invitationReminder',
-  ({ invitationStatus, invitedAt = 0 }) =>
-    invitationStatus === 'sent' && invitedAt <= Date.now() - MIN_REMINDER_INTERVAL_MS,
-);
+export function isReminderDue({ invitationStatus, invitedAt = 0 }: RosterEntry): boolean {
+  return invitationStatus === 'sent' && invitedAt <= Date.now() - MIN_REMINDER_INTERVAL_MS;
+}
+
+export const invitationReminderMailing = defineInvitationMailing('invitationReminder', isReminderDue);

@@ -1,15 +1,18 @@
 import {
   collections,
   endReasonSchema,
+  MAX_IN_FILTER_SIZE,
   MIN_REMINDER_INTERVAL_MS,
   rosterEntrySchema,
+  type Account,
   type InvitationSummary,
   type RosterEntry,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { omit } from 'es-toolkit';
+import { chunk, omit } from 'es-toolkit';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments, toTimestamp } from '../core/documents';
+import { isReminderDue } from './invitationMailings';
 
 function queryUnjoined(firestore: Firestore, status?: RosterEntry['invitationStatus']): Query {
   const query = firestore
@@ -31,11 +34,23 @@ async function countCurrentEntries(transaction: Transaction, query: Query): Prom
   return totalCount - endedCount;
 }
 
+function queryAccounts(firestore: Firestore, status: Account['status']): Query {
+  return firestore.collection(collections.accounts.getPath()).where('status', '==', status);
+}
+
+/** Returns the entries of those who have signed in, but have not completed profile setup. */
+async function readOnboardingEntries(firestore: Firestore, transaction: Transaction): Promise<RosterEntry[]> {
+  const accounts = await transaction.get(queryAccounts(firestore, 'onboarding').select());
+  const roster = firestore.collection(collections.rosterEntries.getPath());
+  const memberIds = accounts.docs.map(({ id }) => id);
+  const results = await Promise.all(
+    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) => transaction.get(roster.where('memberId', 'in', ids))),
+  );
+  return results.flatMap(({ docs }) => parseDocuments(docs, rosterEntrySchema));
+}
+
 /** Counts at one read time. An aggregation costs one read per 1,000 entries. */
 export function readInvitationSummary(firestore: Firestore): Promise<InvitationSummary> {
-  const accountQuery = firestore
-    .collection(collections.accounts.getPath())
-    .where('status', 'in', ['onboarding', 'active']);
   const sentQuery = queryUnjoined(firestore, 'sent');
   const reminderCutoff = toTimestamp(Date.now() - MIN_REMINDER_INTERVAL_MS);
   const lastMailingQuery = firestore
@@ -47,7 +62,7 @@ export function readInvitationSummary(firestore: Firestore): Promise<InvitationS
     async (transaction) => {
       const [joined, unjoined, sent, queued, refused, remindableCount, { docs }] =
         await Promise.all([
-          countDocuments(transaction, accountQuery),
+          countDocuments(transaction, queryAccounts(firestore, 'active')),
           countCurrentEntries(transaction, queryUnjoined(firestore)),
           countCurrentEntries(transaction, sentQuery),
           countCurrentEntries(transaction, queryUnjoined(firestore, 'queued')),
@@ -55,9 +70,12 @@ export function readInvitationSummary(firestore: Firestore): Promise<InvitationS
           countCurrentEntries(transaction, sentQuery.where('invitedAt', '<=', reminderCutoff)),
           transaction.get(lastMailingQuery),
         ]);
+      const counts = { joined, sent, queued, refused, uninvited: unjoined - sent - queued - refused };
+      const onboardingEntries = await readOnboardingEntries(firestore, transaction);
+      for (const { invitationStatus } of onboardingEntries) counts[invitationStatus ?? 'uninvited'] += 1;
       return {
-        counts: { joined, sent, queued, refused, uninvited: unjoined - sent - queued - refused },
-        remindableCount,
+        counts,
+        remindableCount: remindableCount + onboardingEntries.filter(isReminderDue).length,
         lastMessage: docs[0] ? String(docs[0].get('parameters.message')) : null,
       };
     },
