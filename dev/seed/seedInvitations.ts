@@ -19,7 +19,7 @@ export async function seedInvitations({ members }: SeedData): Promise<void> {
   const sentAt = new Date(Date.now() - 20 * DAY_MS);
   const batch = adminFirestore.batch();
   for (const [index, { ref }] of invitedEntries.entries()) {
-    if (index === 0) batch.update(ref, { invitationStatus: 'refused' });
+    if (index === 0) batch.update(ref, { invitationStatus: 'refused', isAddressRefused: true });
     else batch.update(ref, { invitationStatus: 'sent', invitedAt: sentAt });
   }
   batch.create(adminFirestore.doc(collections.mailings.getDocumentPath(randomUUID())), {

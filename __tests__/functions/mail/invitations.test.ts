@@ -6,6 +6,7 @@ import {
   readInvitationSummary,
 } from '../../../functions/src/invitations/invitationQueries';
 import { sendTestInvitation } from '../../../functions/src/invitations/sendInvitations';
+import { sendRenewalReminders } from '../../../functions/src/lifecycle/renewalReminders';
 import { sendQueuedMail } from '../../../functions/src/mail/mailQueue';
 import { saveRosterEntry } from '../../../functions/src/roster/saveRosterEntry';
 import { endpoints } from '../../support/admin';
@@ -85,6 +86,18 @@ test('a refused address is listed until it is corrected, and is then invited aga
   await organization.enqueueInvitations();
   await sendQueuedMail(context);
   expect(mails).toMatchObject([{ to: 'ada@example.org' }]);
+});
+
+test('a refused renewal reminder is listed until a mail is accepted', async () => {
+  const { context, firestore, caller, acceptMail, addEntries } = createMailOrganization();
+  const [entry] = await addEntries(1, { memberId: randomUUID(), memberUntil: '2020-01-01' });
+  acceptMail.mockRejectedValueOnce(createRecipientError('552 5.2.2 Mailbox full'));
+  for (const expectedCount of [1, 0]) {
+    await sendRenewalReminders(context, { input: { entryIds: [entry!.id], message: '' }, caller });
+    await sendQueuedMail(context);
+    expect(await listRefusedEntries(firestore)).toHaveLength(expectedCount);
+    expect((await readInvitationSummary(firestore)).refusedAddressCount).toBe(expectedCount);
+  }
 });
 
 test('a named entry is invited again, ahead of a mailing to the whole roster', async () => {

@@ -76,6 +76,8 @@ export const rosterEntrySchema = storedRosterFieldsSchema.extend({
   invitationStatus: z.enum(['queued', 'sent', 'refused']).optional(),
   /** When the SMTP server last accepted one. */
   invitedAt: timestampSchema.optional(),
+  /** True if the SMTP server refused the latest bulk mail to the current address. */
+  isAddressRefused: z.literal(true).optional(),
   /** Set by unsubscribing. The first sign-in copies it to the member's settings. */
   emailPreferences: emailPreferencesSchema.optional(),
   updatedAt: timestampSchema,

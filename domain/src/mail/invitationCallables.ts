@@ -20,6 +20,8 @@ const invitationSummarySchema = z.object({
   counts: z.record(z.enum(['joined', 'sent', 'queued', 'uninvited', 'refused']), z.number()),
   /** Those of `counts.sent` whom a reminder would reach now. */
   remindableCount: z.number(),
+  /** Of any mailing, so it includes people who have joined. */
+  refusedAddressCount: z.number(),
   /** The admin's words in the latest invitation. Null before the first one. */
   lastMessage: z.string().nullable(),
 });

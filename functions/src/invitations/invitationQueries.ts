@@ -9,9 +9,10 @@ import {
   type RosterEntry,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { chunk, omit } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments, toTimestamp } from '../core/documents';
+import { readRoster } from '../roster/rosterQueries';
 import { isReminderDue } from './invitationMailings';
 
 function queryUnjoined(firestore: Firestore, status?: RosterEntry['invitationStatus']): Query {
@@ -19,6 +20,10 @@ function queryUnjoined(firestore: Firestore, status?: RosterEntry['invitationSta
     .collection(collections.rosterEntries.getPath())
     .where('memberId', '==', null);
   return status ? query.where('invitationStatus', '==', status) : query;
+}
+
+function queryRefused(firestore: Firestore): Query {
+  return firestore.collection(collections.rosterEntries.getPath()).where('isAddressRefused', '==', true);
 }
 
 async function countDocuments(transaction: Transaction, query: Query): Promise<number> {
@@ -76,6 +81,7 @@ export function readInvitationSummary(firestore: Firestore): Promise<InvitationS
       return {
         counts,
         remindableCount: remindableCount + onboardingEntries.filter(isReminderDue).length,
+        refusedAddressCount: await countCurrentEntries(transaction, queryRefused(firestore)),
         lastMessage: docs[0] ? String(docs[0].get('parameters.message')) : null,
       };
     },
@@ -84,8 +90,8 @@ export function readInvitationSummary(firestore: Firestore): Promise<InvitationS
 }
 
 export async function listRefusedEntries(firestore: Firestore): Promise<RosterListEntry[]> {
-  const { docs } = await queryUnjoined(firestore, 'refused').get();
-  return parseDocuments(docs, rosterEntrySchema)
-    .filter(({ endReason }) => endReason === null)
-    .map((entry) => ({ ...omit(entry, ['updatedAt']), isSuspended: false }));
+  const { docs } = await queryRefused(firestore).select().get();
+  const entryIds = docs.map(({ id }) => id);
+  const entries = await readRoster(firestore, entryIds);
+  return entries.filter(({ endReason }) => endReason === null);
 }

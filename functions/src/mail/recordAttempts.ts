@@ -1,13 +1,16 @@
 import {
+  adminMailingSchema,
   collections,
   mailDeliverySchema,
   MINUTE_MS,
   rosterEntrySchema,
   type MailDelivery,
   type Mailing,
+  type MailStatus,
+  type RosterEntry,
 } from '@clubroom/domain';
 import { mapValues } from 'es-toolkit';
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { MailAttempt } from './attemptDeliveries';
 import { mailingCatalog } from './mailingCatalog';
@@ -30,6 +33,13 @@ function getNextState({ deferralCount }: MailDelivery, { outcome }: MailAttempt)
     deferralCount,
     nextAttemptAt: null,
   };
+}
+
+/** A digest's refusal is not recorded, because admins must not learn its recipients. */
+function createRefusalUpdate(mailing: Mailing, entry: RosterEntry, status: MailStatus): DocumentData | null {
+  if (!adminMailingSchema.shape.type.safeParse(mailing.type).success) return null;
+  if (status === 'refused') return { isAddressRefused: true };
+  return status === 'sent' && entry.isAddressRefused ? { isAddressRefused: FieldValue.delete() } : null;
 }
 
 /** Updates the deliveries, their roster entries and the counts. It reads before it writes. */
@@ -66,8 +76,11 @@ export async function recordAttempts(
     const entry = parseDocument(entrySnapshot, rosterEntrySchema);
     const isAddressChanged = attempt.email !== undefined && attempt.email !== entry?.email;
     if (!entry || isAddressChanged || state.status === 'pending') continue;
-    const entryUpdate = mailingCatalog[mailing.type].createEntryUpdate?.(entry, state.status);
-    if (entryUpdate) transaction.update(entrySnapshot.ref, { ...entryUpdate, updatedAt });
+    const entryUpdate = {
+      ...createRefusalUpdate(mailing, entry, state.status),
+      ...mailingCatalog[mailing.type].createEntryUpdate?.(entry, state.status),
+    };
+    if (Object.keys(entryUpdate).length > 0) transaction.update(entrySnapshot.ref, { ...entryUpdate, updatedAt });
   }
   transaction.set(
     firestore.doc(collections.mailings.getDocumentPath(mailing.id)),

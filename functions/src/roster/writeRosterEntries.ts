@@ -12,8 +12,8 @@ import { writeMembers } from '../members/writeMember';
 
 export type RosterEntryData = Omit<RosterEntry, 'updatedAt'>;
 
-/** An invitation belongs to the address that it was sent to. */
-const INVITATION_RESET = { invitationStatus: FieldValue.delete(), invitedAt: FieldValue.delete() };
+/** These fields describe one address, so a change of address deletes them. */
+export const MAIL_STATUS_RESET = { invitationStatus: FieldValue.delete(), invitedAt: FieldValue.delete(), isAddressRefused: FieldValue.delete() };
 
 /** Writes `entries` and their members' `joinedAt`. It reads, so call it before any other write. */
 export async function writeRosterEntries(
@@ -39,7 +39,7 @@ export async function writeRosterEntries(
       {
         ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
         ...(entry.isExistingMember && { isExistingMember: true }),
-        ...(snapshots[index]?.get('email') !== entry.email && INVITATION_RESET),
+        ...(snapshots[index]?.get('email') !== entry.email && MAIL_STATUS_RESET),
         updatedAt: FieldValue.serverTimestamp(),
       },
       { merge: true },

@@ -74,7 +74,7 @@ export const invitations = {
   },
   refused: {
     title: 'Refused addresses',
-    hint: 'Your mail server refused these. Open one to correct it and invite that person again.',
+    hint: 'Your mail server refused these. Open one to correct it and invite that person again. Anyone who has joined changes their own, under Profile.',
   },
   entry: {
     title: 'Invitation',

@@ -17,6 +17,7 @@ import {
 import { parseDocument } from '../../core/documents';
 import { readUnstartedDeletionRequest } from '../../deletion/deletionRequests';
 import { findRosterEntry } from '../../roster/rosterQueries';
+import { MAIL_STATUS_RESET } from '../../roster/writeRosterEntries';
 import { findAccounts } from '../findAccounts';
 
 const MAX_FORMER_EMAIL_COUNT = 10;
@@ -69,6 +70,7 @@ export async function planEmailWrite(
     const formerEmails = without([...(entry.formerEmails ?? []), entry.email], email);
     transaction.update(firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)), {
       email,
+      ...MAIL_STATUS_RESET,
       formerEmails: formerEmails.slice(-MAX_FORMER_EMAIL_COUNT),
       updatedAt: FieldValue.serverTimestamp(),
     });

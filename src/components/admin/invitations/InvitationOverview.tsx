@@ -27,7 +27,7 @@ export function InvitationOverview({ summary, header }: InvitationOverviewProps)
   const styles = useStyles();
   const navigation = useAppNavigation();
   const getPerson = useRosterPersonLookup();
-  const refusedCount = summary.value?.counts.refused ?? 0;
+  const refusedCount = summary.value?.refusedAddressCount ?? 0;
   const refusedEntries = useRefusedEntries(refusedCount);
 
   return (

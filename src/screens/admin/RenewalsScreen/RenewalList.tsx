@@ -45,6 +45,7 @@ export function RenewalList({
           memberUntil &&
             t('lifecycle.renewals.until', { date: formatRosterField(person, 'memberUntil') }),
           remindedAt && t('lifecycle.renewals.reminded', { date: formatDate(remindedAt) }),
+          person.isAddressRefused && t('admin.invitations.joined.statuses.refused'),
         ]).join('\n')}
         role="checkbox"
         aria-checked={isChecked}
