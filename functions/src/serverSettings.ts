@@ -30,7 +30,7 @@ const smtpSchema = z
       dailyLimit: z.int().min(1).default(2000),
       minuteLimit: z.int().min(1).default(30),
       /** Half, because each invitation causes a sign-in mail. */
-      reservedPercent: z.int().min(10).max(90).default(50),
+      reservedPercent: z.int().min(10).max(90).default(15),
       /** The client credentials grant, with the client secret in `SMTP_PASSWORD`. */
       oauth2: z
         .object({

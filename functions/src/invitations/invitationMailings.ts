@@ -66,6 +66,7 @@ function defineInvitationMailing(
   isRecipient: MailingDefinition<InvitationMailType>['isRecipient'],
 ): MailingDefinition<InvitationMailType> {
   return {
+    expectedCodeCount: 0.5,
     isRecipient,
     filterRecipients: omitJoinedEntries,
     createContent: ({ context, brand, parameters, entry, account }) =>

@@ -29,6 +29,8 @@ export interface MailingInput<TType extends MailingType> {
 
 /** The queue itself excludes an entry that `canMailRosterEntry` refuses. */
 export interface MailingDefinition<TType extends MailingType> {
+  /** The sign-in codes that one mail is expected to cause. They count against the queue's limits. */
+  expectedCodeCount?: number;
   /** Runs once per candidate, when the recipients are listed. */
   isRecipient: (entry: RosterEntry, mailing: Mailing) => boolean;
   /** Narrows a page of recipients, for a condition that needs a query. */

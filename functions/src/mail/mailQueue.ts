@@ -17,6 +17,7 @@ import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext, MailLimits } from '../core/FunctionsContext';
 import { attemptDeliveries, type MailAttempt } from './attemptDeliveries';
 import { createDeliveries } from './createDeliveries';
+import { mailingCatalog } from './mailingCatalog';
 import { recordAttempts } from './recordAttempts';
 
 /** Renewed for each batch. It exceeds the SMTP timeouts and the pause after a batch. */
@@ -80,7 +81,7 @@ function claimBatch(
       .orderBy('nextAttemptAt');
     const dueSnapshots = pauseReason
       ? []
-      : (await transaction.get(dueQuery.limit(Math.min(batchSize, remainingCount)))).docs;
+      : (await transaction.get(dueQuery.limit(Math.min(batchSize, Math.ceil(remainingCount))))).docs;
     const deliveries = parseDocuments(dueSnapshots, mailDeliverySchema);
     const mailingPath =
       deliveries[0] && collections.mailings.getDocumentPath(deliveries[0].mailingId);
@@ -105,7 +106,7 @@ function completeBatch(
   const hasOutage = attempts.some(({ outcome }) => outcome === 'outage');
   const shouldContinue = !hasOutage && Date.now() < deadlineMs;
   const stateUpdate = {
-    hourlyCounts: { [getHourIndex(Date.now())]: FieldValue.increment(countSubmissions(attempts)) },
+    hourlyCounts: { [getHourIndex(Date.now())]: FieldValue.increment(countSubmissions(mailing, attempts)) },
     pauseReason: hasOutage ? 'outage' : null,
     ...(!shouldContinue && { lease: null }),
   };
@@ -116,9 +117,10 @@ function completeBatch(
   });
 }
 
-/** Counts the `attempts` that a provider counts against its limits. */
-function countSubmissions(attempts: MailAttempt[]): number {
-  return attempts.filter(({ outcome }) => outcome !== 'skipped' && outcome !== 'outage').length;
+/** Counts the `attempts` that a provider counts against its limits, and the codes that they cause. */
+function countSubmissions({ type }: Mailing, attempts: MailAttempt[]): number {
+  const submissions = attempts.filter(({ outcome }) => outcome !== 'skipped' && outcome !== 'outage');
+  return submissions.length * (1 + (mailingCatalog[type].expectedCodeCount ?? 0));
 }
 
 /**
@@ -143,7 +145,7 @@ export async function sendQueuedMail(context: FunctionsContext): Promise<void> {
     const startMs = Date.now();
     const attempts = await attemptDeliveries(context, await getBrand(), mailing, entryIds);
     if (!(await completeBatch(firestore, mailing, attempts, deadlineMs))) return;
-    const resumeMs = startMs + countSubmissions(attempts) * limits.mailIntervalMs;
+    const resumeMs = startMs + countSubmissions(mailing, attempts) * limits.mailIntervalMs;
     await delay(Math.max(0, resumeMs - Date.now()));
   }
 }
