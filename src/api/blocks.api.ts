@@ -14,7 +14,12 @@ export const blocksApi = baseApi.injectEndpoints({
         getPath: () => collections.blocks.getPath(),
         // The rules deny a moved account its earlier blocks.
         getQueries: (blocks, _argument: undefined, { id, movedAt }) => [
-          query(blocks, where('memberId', '==', id), ...(movedAt === null ? [] : [where('createdAt', '>=', toTimestamp(movedAt))]), limit(MAX_BLOCK_COUNT)),
+          query(
+            blocks,
+            where('memberId', '==', id),
+            ...(movedAt === null ? [] : [where('createdAt', '>=', toTimestamp(movedAt))]),
+            limit(MAX_BLOCK_COUNT),
+          ),
         ],
         getCacheKey: () => 'own',
       }),

@@ -148,7 +148,9 @@ test('an account that an admin moves loses its sessions and all private content'
   );
   await waitUntil(async () => (await readChannel(channelId))?.lastMessage?.text === text);
   const blockPath = `blocks/${member.id}_${thirdMember.id}`;
-  await adminFirestore.doc(blockPath).set({ memberId: member.id, blockedMemberId: thirdMember.id, createdAt: new Date() });
+  await adminFirestore
+    .doc(blockPath)
+    .set({ memberId: member.id, blockedMemberId: thirdMember.id, createdAt: new Date() });
   const chatPrefPath = `chatPrefs/${member.id}_${channelId}`;
   await adminFirestore.doc(chatPrefPath).set({ memberId: member.id, channelId });
   const statePath = `channels/${channelId}/participantStates/${peer.id}`;
@@ -175,7 +177,11 @@ test('an account that an admin moves loses its sessions and all private content'
   const { token } = await call('verifySignInCode', { email, code: await readEmailCode(email) });
   expect((await signInWithCustomToken(auth, token)).user.uid).toBe(member.id);
   const denial = { code: 'permission-denied' };
-  for (const path of [...earlierMessages.map((message) => message.path), `channels/${channelId}`, blockPath]) {
+  for (const path of [
+    ...earlierMessages.map((message) => message.path),
+    `channels/${channelId}`,
+    blockPath,
+  ]) {
     await expect(getDoc(doc(firestore, path))).rejects.toMatchObject(denial);
   }
   const account = await getDoc(doc(firestore, 'accounts', member.id));
@@ -188,7 +194,11 @@ test('an account that an admin moves loses its sessions and all private content'
   const laterBlockQuery = query(blockQuery, where('createdAt', '>=', account.get('movedAt')));
   expect((await getDocs(laterBlockQuery)).size).toBe(0);
 
-  const chatQuery = query(collection(firestore, 'channels'), where('memberIds', 'array-contains', member.id), orderBy('updatedAt', 'desc'));
+  const chatQuery = query(
+    collection(firestore, 'channels'),
+    where('memberIds', 'array-contains', member.id),
+    orderBy('updatedAt', 'desc'),
+  );
   await call('repairChannel', { channelId });
   expect((await getDocs(chatQuery)).size).toBe(0);
   expect((await readChannel(channelId))?.memberIds).toEqual([peer.id]);

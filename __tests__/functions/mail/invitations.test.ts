@@ -9,6 +9,7 @@ import { sendTestInvitation } from '../../../functions/src/invitations/sendInvit
 import { sendRenewalReminders } from '../../../functions/src/lifecycle/renewalReminders';
 import { sendQueuedMail } from '../../../functions/src/mail/mailQueue';
 import { saveRosterEntry } from '../../../functions/src/roster/saveRosterEntry';
+import { buildAccount } from '../../builders/account';
 import { endpoints } from '../../support/admin';
 import { createMailOrganization, createRecipientError } from './createMailOrganization';
 
@@ -56,11 +57,19 @@ test('a reminder reaches only those whose last mail was accepted a day ago', asy
 test('a person who abandoned profile setup has not joined, and is reminded', async () => {
   const { context, firestore, mails, addEntries, enqueueInvitations } = createMailOrganization();
   for (const status of ['onboarding', 'active'] as const) {
-    const { id, ...account } = buildAccount({ id: randomUUID(), status, termsAcceptedAt: null });
+    const { id, ...account } = buildAccount({ status, termsAcceptedAt: null });
     await firestore.doc(`accounts/${id}`).set(account);
-    await addEntries(1, { memberId: id, name: status, invitationStatus: 'sent', invitedAt: new Date(0) });
+    await addEntries(1, {
+      memberId: id,
+      name: status,
+      invitationStatus: 'sent',
+      invitedAt: new Date(0),
+    });
   }
-  expect(await readInvitationSummary(firestore)).toMatchObject({ counts: { joined: 1, sent: 1 }, remindableCount: 1 });
+  expect(await readInvitationSummary(firestore)).toMatchObject({
+    counts: { joined: 1, sent: 1 },
+    remindableCount: 1,
+  });
   await enqueueInvitations({ type: 'invitationReminder' });
   await sendQueuedMail(context);
   expect(mails).toMatchObject([{ text: expect.stringContaining('Hello onboarding') }]);

@@ -56,7 +56,10 @@ export function updateChannel(
     if (snapshot.exists) {
       // A later message lists a direct chat again for a member whose account was moved.
       const isListed = memberIds !== null && lastMessage !== null && !lastMessage.isJoinNotice;
-      await reference.update({ ...fields, ...(isListed && { memberIds }) }, { lastUpdateTime: snapshot.updateTime });
+      await reference.update(
+        { ...fields, ...(isListed && { memberIds }) },
+        { lastUpdateTime: snapshot.updateTime },
+      );
     } else if (memberIds !== null) {
       // Direct channels only: a missing group channel was deleted with its group.
       await reference.create({ kind: 'direct', memberIds, groupId: null, ...fields });

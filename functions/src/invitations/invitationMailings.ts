@@ -55,7 +55,10 @@ function isUnjoined({ memberId }: RosterEntry, account: Account | null | undefin
   return memberId === null || account?.status === 'onboarding';
 }
 
-async function omitJoinedEntries(firestore: Firestore, entries: RosterEntry[]): Promise<RosterEntry[]> {
+async function omitJoinedEntries(
+  firestore: Firestore,
+  entries: RosterEntry[],
+): Promise<RosterEntry[]> {
   const memberIds = compact(entries.map(({ memberId }) => memberId));
   const accountById = keyBy(await readAccounts(firestore, firestore, memberIds), ({ id }) => id);
   return entries.filter((entry) => isUnjoined(entry, accountById[entry.memberId ?? '']));
@@ -87,4 +90,7 @@ export function isReminderDue({ invitationStatus, invitedAt = 0 }: RosterEntry):
   return invitationStatus === 'sent' && invitedAt <= Date.now() - MIN_REMINDER_INTERVAL_MS;
 }
 
-export const invitationReminderMailing = defineInvitationMailing('invitationReminder', isReminderDue);
+export const invitationReminderMailing = defineInvitationMailing(
+  'invitationReminder',
+  isReminderDue,
+);

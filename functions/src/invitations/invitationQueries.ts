@@ -23,7 +23,9 @@ function queryUnjoined(firestore: Firestore, status?: RosterEntry['invitationSta
 }
 
 function queryRefused(firestore: Firestore): Query {
-  return firestore.collection(collections.rosterEntries.getPath()).where('isAddressRefused', '==', true);
+  return firestore
+    .collection(collections.rosterEntries.getPath())
+    .where('isAddressRefused', '==', true);
 }
 
 async function countDocuments(transaction: Transaction, query: Query): Promise<number> {
@@ -44,12 +46,17 @@ function queryAccounts(firestore: Firestore, status: Account['status']): Query {
 }
 
 /** Returns the entries of those who have signed in, but have not completed profile setup. */
-async function readOnboardingEntries(firestore: Firestore, transaction: Transaction): Promise<RosterEntry[]> {
+async function readOnboardingEntries(
+  firestore: Firestore,
+  transaction: Transaction,
+): Promise<RosterEntry[]> {
   const accounts = await transaction.get(queryAccounts(firestore, 'onboarding').select());
   const roster = firestore.collection(collections.rosterEntries.getPath());
   const memberIds = accounts.docs.map(({ id }) => id);
   const results = await Promise.all(
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) => transaction.get(roster.where('memberId', 'in', ids))),
+    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      transaction.get(roster.where('memberId', 'in', ids)),
+    ),
   );
   return results.flatMap(({ docs }) => parseDocuments(docs, rosterEntrySchema));
 }
@@ -75,9 +82,16 @@ export function readInvitationSummary(firestore: Firestore): Promise<InvitationS
           countCurrentEntries(transaction, sentQuery.where('invitedAt', '<=', reminderCutoff)),
           transaction.get(lastMailingQuery),
         ]);
-      const counts = { joined, sent, queued, refused, uninvited: unjoined - sent - queued - refused };
+      const counts = {
+        joined,
+        sent,
+        queued,
+        refused,
+        uninvited: unjoined - sent - queued - refused,
+      };
       const onboardingEntries = await readOnboardingEntries(firestore, transaction);
-      for (const { invitationStatus } of onboardingEntries) counts[invitationStatus ?? 'uninvited'] += 1;
+      for (const { invitationStatus } of onboardingEntries)
+        counts[invitationStatus ?? 'uninvited'] += 1;
       return {
         counts,
         remindableCount: remindableCount + onboardingEntries.filter(isReminderDue).length,

@@ -81,7 +81,8 @@ function claimBatch(
       .orderBy('nextAttemptAt');
     const dueSnapshots = pauseReason
       ? []
-      : (await transaction.get(dueQuery.limit(Math.min(batchSize, Math.ceil(remainingCount))))).docs;
+      : (await transaction.get(dueQuery.limit(Math.min(batchSize, Math.ceil(remainingCount)))))
+          .docs;
     const deliveries = parseDocuments(dueSnapshots, mailDeliverySchema);
     const mailingPath =
       deliveries[0] && collections.mailings.getDocumentPath(deliveries[0].mailingId);
@@ -106,7 +107,9 @@ function completeBatch(
   const hasOutage = attempts.some(({ outcome }) => outcome === 'outage');
   const shouldContinue = !hasOutage && Date.now() < deadlineMs;
   const stateUpdate = {
-    hourlyCounts: { [getHourIndex(Date.now())]: FieldValue.increment(countSubmissions(mailing, attempts)) },
+    hourlyCounts: {
+      [getHourIndex(Date.now())]: FieldValue.increment(countSubmissions(mailing, attempts)),
+    },
     pauseReason: hasOutage ? 'outage' : null,
     ...(!shouldContinue && { lease: null }),
   };
@@ -119,7 +122,9 @@ function completeBatch(
 
 /** Counts the `attempts` that a provider counts against its limits, and the codes that they cause. */
 function countSubmissions({ type }: Mailing, attempts: MailAttempt[]): number {
-  const submissions = attempts.filter(({ outcome }) => outcome !== 'skipped' && outcome !== 'outage');
+  const submissions = attempts.filter(
+    ({ outcome }) => outcome !== 'skipped' && outcome !== 'outage',
+  );
   return submissions.length * (1 + (mailingCatalog[type].expectedCodeCount ?? 0));
 }
 

@@ -10,7 +10,12 @@ import {
   type RosterEntry,
 } from '@clubroom/domain';
 import { mapValues } from 'es-toolkit';
-import { FieldValue, type DocumentData, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentData,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { MailAttempt } from './attemptDeliveries';
 import { mailingCatalog } from './mailingCatalog';
@@ -36,10 +41,16 @@ function getNextState({ deferralCount }: MailDelivery, { outcome }: MailAttempt)
 }
 
 /** A digest's refusal is not recorded, because admins must not learn its recipients. */
-function createRefusalUpdate(mailing: Mailing, entry: RosterEntry, status: MailStatus): DocumentData | null {
+function createRefusalUpdate(
+  mailing: Mailing,
+  entry: RosterEntry,
+  status: MailStatus,
+): DocumentData | null {
   if (!adminMailingSchema.shape.type.safeParse(mailing.type).success) return null;
   if (status === 'refused') return { isAddressRefused: true };
-  return status === 'sent' && entry.isAddressRefused ? { isAddressRefused: FieldValue.delete() } : null;
+  return status === 'sent' && entry.isAddressRefused
+    ? { isAddressRefused: FieldValue.delete() }
+    : null;
 }
 
 /** Updates the deliveries, their roster entries and the counts. It reads before it writes. */
@@ -80,7 +91,8 @@ export async function recordAttempts(
       ...createRefusalUpdate(mailing, entry, state.status),
       ...mailingCatalog[mailing.type].createEntryUpdate?.(entry, state.status),
     };
-    if (Object.keys(entryUpdate).length > 0) transaction.update(entrySnapshot.ref, { ...entryUpdate, updatedAt });
+    if (Object.keys(entryUpdate).length > 0)
+      transaction.update(entrySnapshot.ref, { ...entryUpdate, updatedAt });
   }
   transaction.set(
     firestore.doc(collections.mailings.getDocumentPath(mailing.id)),

@@ -13,7 +13,11 @@ import { writeMembers } from '../members/writeMember';
 export type RosterEntryData = Omit<RosterEntry, 'updatedAt'>;
 
 /** These fields describe one address, so a change of address deletes them. */
-export const MAIL_STATUS_RESET = { invitationStatus: FieldValue.delete(), invitedAt: FieldValue.delete(), isAddressRefused: FieldValue.delete() };
+export const MAIL_STATUS_RESET = {
+  invitationStatus: FieldValue.delete(),
+  invitedAt: FieldValue.delete(),
+  isAddressRefused: FieldValue.delete(),
+};
 
 /** Writes `entries` and their members' `joinedAt`. It reads, so call it before any other write. */
 export async function writeRosterEntries(

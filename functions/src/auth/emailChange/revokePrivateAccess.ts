@@ -1,4 +1,10 @@
-import { collections, getChannelKind, groupMembershipSchema, groupSchema, type PreviewCutoff } from '@clubroom/domain';
+import {
+  collections,
+  getChannelKind,
+  groupMembershipSchema,
+  groupSchema,
+  type PreviewCutoff,
+} from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { readAccountAndMember } from '../../admin/readAccountAndMember';
