@@ -69,8 +69,8 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
 
     /** `memberCount` is only part of the cache key. */
     getGroupStatistics: build.query(
-      createRequest((services, { groupId }: { groupId: string; memberCount: number }) =>
-        callFunction(services, 'getGroupStatistics', { groupId }),
+      createRequest((services, group: { groupId: string; memberCount: number }) =>
+        callFunction(services, 'getGroupStatistics', { groupId: group.groupId }),
       ),
     ),
 

@@ -1,7 +1,7 @@
 import { collections, memberDocumentSchema } from '@clubroom/domain';
 import { baseApi } from './baseApi';
 import { createLiveEndpoint } from './core/createLiveEndpoint';
-import { createCallableMutation, createRequest } from './core/createRequest';
+import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
 import { REQUEST_TIMEOUT_MS } from './core/withTimeout';
 import { createDirectorySource } from './directory/createDirectorySource';
