@@ -124,7 +124,7 @@ function runOperation(
         groupId,
         action: groupAdminActionSchema.parse(action),
         memberIds,
-        successorId,
+        successorId: memberIds.includes(leader.id) ? successorId : null,
       });
     }
   }

@@ -120,6 +120,25 @@ describe('transferring the admin role', () => {
     ]);
   });
 
+  it('gives the title to a successor who is already an admin', async () => {
+    const { admin, moderator, group, transferAdminRole, readTitles } = await createFixture();
+    await manageMembersAs(admin, group, 'promote', moderator);
+    await transferAdminRole(moderator.id);
+    expect(await readTitles()).toEqual({ [moderator.id]: 'Chair' });
+  });
+
+  it('fails if the caller would remain an admin', async () => {
+    const { admin, moderator, member, group, groupId } = await createFixture();
+    for (const [action, target] of [
+      ['remove', moderator],
+      ['promote', admin],
+    ] as const) {
+      const input = { groupId, action, memberIds: [target.id], successorId: member.id };
+      await expectErrorCode(callAs(admin, 'manageGroupMembers', input), 'invalid_input');
+    }
+    expect(await readAuditLog(group)).toEqual([]);
+  });
+
   it('fails for an unavailable successor although another admin remains', async () => {
     const { admin, moderator, member, applicant, group, transferAdminRole } = await createFixture();
     await manageMembersAs(admin, group, 'promote', moderator);
@@ -130,16 +149,18 @@ describe('transferring the admin role', () => {
   });
 });
 
-it('archives once, declines the pending requests, and admits members again after unarchiving', async () => {
+it('archives once, declines the pending requests, and accepts them without a cooldown after unarchiving', async () => {
   const { admin, applicant, group, groupId } = await createFixture();
   for (const isArchived of [true, true, false])
     await callAs(admin, 'setGroupArchived', { groupId, isArchived });
-  await manageMembersAs(admin, group, 'add', applicant);
+  await callAs(applicant, 'joinGroup', { groupId });
+  await manageMembersAs(admin, group, 'approve', applicant);
   expect((await readAuditLog(group)).map(([, action]) => action)).toEqual([
     'group_archived',
     'request_declined',
     'group_unarchived',
-    'member_added',
+    'request_sent',
+    'request_approved',
   ]);
 });
 

@@ -16,6 +16,7 @@ export const groupMembershipSchema = z.object({
   status: z.enum(['pending', 'active', 'declined', 'banned']),
   /** When `status` last changed: the time of joining, or of the request, decline or ban. */
   joinedAt: timestampSchema,
+  /** The start of the request cooldown. Null if archiving the group declined the request. */
   declinedAt: timestampSchema.nullable(),
   // Only a pending request has the next three, because the group's readers see an active membership.
   requestNote: z.string().nullable(),

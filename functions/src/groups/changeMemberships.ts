@@ -58,8 +58,19 @@ function transferTitle(changes: AcceptedChange[], actorId: string): AcceptedChan
   );
 }
 
-function assertSuccessorAccepted(changes: MembershipChange[], { rejected }: MembershipPlan): void {
+function assertRoleTransferComplete(
+  changes: MembershipChange[],
+  { accepted, rejected }: MembershipPlan,
+  actorId: string,
+): void {
   const successorId = changes.find(({ action }) => action === 'transferAdminRole')?.memberId;
+  if (successorId === undefined) return;
+  if (!accepted.some(({ memberId, from }) => memberId === actorId && from === 'admin')) {
+    throw new DomainError(
+      'invalid_input',
+      'successorId requires that the caller stops being admin',
+    );
+  }
   const rejection = rejected.find(({ memberId }) => memberId === successorId);
   if (rejection) throw new DomainError(rejection.code, `successorId=${rejection.memberId}`);
 }
@@ -86,7 +97,7 @@ export async function applyMembershipChanges(
   const plan = await planMembershipChanges(context, scope, changes);
   assertCanModerateTargets(actor, scope.group.id, plan.accepted);
   await assertGroupAdminRemains(context, scope, plan.accepted);
-  assertSuccessorAccepted(changes, plan);
+  assertRoleTransferComplete(changes, plan, actor.id);
   await writeMembershipChanges(context, scope, transferTitle(plan.accepted, actor.id));
   return plan;
 }

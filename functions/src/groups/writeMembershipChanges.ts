@@ -2,6 +2,7 @@ import {
   channelSchema,
   collections,
   isActiveMembershipState,
+  isGroupArchived,
   MAX_IN_FILTER_SIZE,
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
@@ -93,7 +94,8 @@ function writeMembership(
       role,
       status: isActiveMembershipState(to) ? 'active' : to,
       joinedAt: FieldValue.serverTimestamp(),
-      declinedAt: to === 'declined' ? FieldValue.serverTimestamp() : null,
+      declinedAt:
+        to === 'declined' && !isGroupArchived(group) ? FieldValue.serverTimestamp() : null,
       requestNote: request?.requestNote || null,
       ...(request && {
         answers: request.answers,
