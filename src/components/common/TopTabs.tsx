@@ -85,7 +85,8 @@ const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
     justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    // With more, four labels and a badge overflow a width of 320 dp.
+    paddingHorizontal: spacing.xs + spacing.xxs,
     borderBottomWidth: borderWidths.indicator,
     borderColor: colors.transparent,
   },
