@@ -55,5 +55,5 @@ export async function createEmptyOrganization() {
 
   const admin = await signIn(context.getConfig().bootstrapAdminEmail);
   await admin.saveProfile();
-  return { context, admin, signIn, mailedAddresses };
+  return { projectId, context, admin, signIn, mailedAddresses };
 }

@@ -1,26 +1,14 @@
 import type { Account } from '@clubroom/domain';
-import {
-  initializeTestEnvironment,
-  type RulesTestEnvironment,
-  type TokenOptions,
-} from '@firebase/rules-unit-testing';
-import { setLogLevel, type DocumentData, type Firestore } from 'firebase/firestore';
+import type { RulesTestEnvironment, TokenOptions } from '@firebase/rules-unit-testing';
+import type { DocumentData, Firestore } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import { RULES_PROJECT_ID } from '../../dev/endpoints/endpoints';
-import { endpoints } from '../../dev/endpoints/nodeEndpoints';
+import { createRulesEnvironment } from './createRulesEnvironment';
 
 let environment: RulesTestEnvironment;
 
-// The SDK logs every denied write, which these tests provoke on purpose.
-setLogLevel('silent');
-
 beforeAll(async () => {
-  const { host, ports } = endpoints;
-  environment = await initializeTestEnvironment({
-    projectId: RULES_PROJECT_ID,
-    firestore: { host, port: ports.firestore, rules: readFileSync('firestore.rules', 'utf8') },
-  });
+  environment = await createRulesEnvironment(RULES_PROJECT_ID);
 });
 
 afterAll(() => environment.cleanup());

@@ -1,10 +1,14 @@
 import { listSharedKinds, type Comment, type Post } from '@clubroom/domain';
 import { mapValues, pick } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
 /** Stores posts and comments, bypassing the rules. */
-export function storeFeedContent(items: readonly (Post | Comment)[]): Promise<void> {
+export function storeFeedContent(
+  items: readonly (Post | Comment)[],
+  firestore?: Firestore,
+): Promise<void> {
   return writeDocuments(
     items.map(({ id, ...fields }) => {
       const times = pick(fields, ['createdAt', 'updatedAt', 'editedAt', 'deletedAt']);
@@ -19,5 +23,6 @@ export function storeFeedContent(items: readonly (Post | Comment)[]): Promise<vo
       };
       return [`posts/${id}`, { ...fields, ...timestamps, ...derivedFields }];
     }),
+    firestore,
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collections, type Account, type Group, type GroupMembership } from '@clubroom/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { chunk, isUndefined, omitBy, pick } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { adminFirestore } from '../emulators/adminContext';
@@ -69,16 +69,17 @@ export function createMembershipEntry(
 }
 
 async function addGroupId(
+  firestore: Firestore,
   members: GroupMember[],
   field: GroupIdsField,
   groupId: string,
 ): Promise<void> {
   for (const batchMembers of chunk(members, ACCOUNTS_PER_BATCH)) {
-    const batch = adminFirestore.batch();
+    const batch = firestore.batch();
     for (const member of batchMembers) {
       member[field] = [...member[field], groupId];
       batch.update(
-        adminFirestore.doc(collections.accounts.getDocumentPath(member.id)),
+        firestore.doc(collections.accounts.getDocumentPath(member.id)),
         field,
         FieldValue.arrayUnion(groupId),
       );
@@ -91,17 +92,20 @@ async function addGroupId(
  * Stores a group, public by default, with its channel and memberships. It updates the stored
  * accounts and the given member objects alike, but no device token that is already registered.
  */
-export async function createTestGroup({
-  id = randomUUID(),
-  createdAt = Date.UTC(2024, 2, 15),
-  admins,
-  moderators = [],
-  members = [],
-  titlesByMemberId = {},
-  getJoinedAt = (index) => createdAt + index,
-  inactiveMemberships = [],
-  ...overrides
-}: TestGroupOptions): Promise<Group> {
+export async function createTestGroup(
+  {
+    id = randomUUID(),
+    createdAt = Date.UTC(2024, 2, 15),
+    admins,
+    moderators = [],
+    members = [],
+    titlesByMemberId = {},
+    getJoinedAt = (index) => createdAt + index,
+    inactiveMemberships = [],
+    ...overrides
+  }: TestGroupOptions,
+  firestore = adminFirestore,
+): Promise<Group> {
   const activeMembers = [...admins, ...moderators, ...members];
   const group: Group = {
     id,
@@ -122,7 +126,7 @@ export async function createTestGroup({
     ...overrides,
   };
   const updatedAt = toTimestamp(createdAt);
-  await writeDocuments([
+  const entries: DocumentEntry[] = [
     [
       `groups/${id}`,
       {
@@ -147,9 +151,10 @@ export async function createTestGroup({
       }),
     ),
     ...inactiveMemberships.map((membership) => createMembershipEntry(id, membership)),
-  ]);
-  await addGroupId(activeMembers, 'groupIds', id);
-  await addGroupId(admins, 'adminGroupIds', id);
-  await addGroupId(moderators, 'moderatorGroupIds', id);
+  ];
+  await writeDocuments(entries, firestore);
+  await addGroupId(firestore, activeMembers, 'groupIds', id);
+  await addGroupId(firestore, admins, 'adminGroupIds', id);
+  await addGroupId(firestore, moderators, 'moderatorGroupIds', id);
   return group;
 }

@@ -1,6 +1,6 @@
 import { collections, type Account, type Member } from '@clubroom/domain';
 import { chunk, pick } from 'es-toolkit';
-import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeMembers } from '../../functions/src/members/writeMember';
@@ -42,9 +42,9 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
   };
 }
 
-function writeAccount(batch: WriteBatch, member: TestMember): void {
+function writeAccount(firestore: Firestore, batch: WriteBatch, member: TestMember): void {
   const { id, email, termsAcceptedAt } = member;
-  batch.set(adminFirestore.doc(collections.accounts.getDocumentPath(id)), {
+  batch.set(firestore.doc(collections.accounts.getDocumentPath(id)), {
     ...pick(member, [
       'email',
       'status',
@@ -55,7 +55,7 @@ function writeAccount(batch: WriteBatch, member: TestMember): void {
     ]),
     termsAcceptedAt: termsAcceptedAt === null ? null : toTimestamp(termsAcceptedAt),
   });
-  batch.set(adminFirestore.doc(collections.rosterEntries.getDocumentPath(id)), {
+  batch.set(firestore.doc(collections.rosterEntries.getDocumentPath(id)), {
     email,
     name: null,
     memberSince: null,
@@ -65,24 +65,37 @@ function writeAccount(batch: WriteBatch, member: TestMember): void {
   });
 }
 
-/** Stores each member's auth user, account, roster entry and, after onboarding, profile. */
+/** Stores each member's account, roster entry and, after onboarding, profile in one batch. */
+export async function storeTestMembers(
+  overrides: Partial<TestMember>[],
+  firestore: Firestore,
+): Promise<TestMember[]> {
+  const members = overrides.map(buildTestMember);
+  const batch = firestore.batch();
+  for (const member of members) writeAccount(firestore, batch, member);
+  writeMembers(
+    firestore,
+    batch,
+    members
+      .filter(({ status }) => status !== 'onboarding')
+      .map((member) => ({
+        ...member,
+        status: member.status === 'active' ? 'active' : 'inactive',
+      })),
+  );
+  await batch.commit();
+  return members;
+}
+
+/** Stores each member's documents and auth user. */
 export async function createTestMembers(overrides: Partial<TestMember>[]): Promise<TestMember[]> {
   const members = overrides.map(buildTestMember);
   for (const batchMembers of chunk(members, MEMBERS_PER_BATCH)) {
-    const batch = adminFirestore.batch();
-    for (const member of batchMembers) writeAccount(batch, member);
-    writeMembers(
-      adminFirestore,
-      batch,
-      batchMembers
-        .filter(({ status }) => status !== 'onboarding')
-        .map((member) => ({
-          ...member,
-          status: member.status === 'active' ? 'active' : 'inactive',
-        })),
-    );
     const users = batchMembers.map(({ id, email }) => ({ uid: id, email, emailVerified: true }));
-    const [{ errors }] = await Promise.all([adminAuth.importUsers(users), batch.commit()]);
+    const [{ errors }] = await Promise.all([
+      adminAuth.importUsers(users),
+      storeTestMembers(batchMembers, adminFirestore),
+    ]);
     if (errors[0]) throw new Error(`importUsers failed: ${errors[0].error.message}`);
   }
   return members;

@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import {
   admissionCallables,
-  collections,
   groupCallables,
   groupVisibilitySchema,
   moderationCallables,
 } from '@clubroom/domain';
 import { compact, mapValues, omit } from 'es-toolkit';
-import { adminFirestore } from '../../support/admin';
-import { CALLABLE_OPERATIONS, REPORT_DETAILS } from './accessMatrix/callableOperations';
+import { CALLABLE_OPERATIONS } from './accessMatrix/callableOperations';
 import { RULE_OPERATIONS } from './accessMatrix/ruleOperations';
 import {
   ALLOWED,
   createFixture,
   isDeniedByState,
+  readSubjectAuditActions,
   ROLES,
   type Scenario,
 } from './accessMatrix/scenario';
-import { readAuditLog } from './groupHelpers';
 
 const SCENARIOS: Scenario[] = [
   ...groupVisibilitySchema.options.flatMap((visibility) =>
@@ -47,12 +45,6 @@ function getExpectedResults(scenario: Scenario) {
   };
 }
 
-afterAll(async () => {
-  const { docs } = await adminFirestore.collection(collections.reports.getPath()).get();
-  const ownReports = docs.filter((report) => report.get('details') === REPORT_DETAILS);
-  await Promise.all(ownReports.map(({ ref }) => ref.delete()));
-});
-
 it.each(SCENARIOS)(
   'grants the role $role exactly its operations in a $visibility group ($mode), and logs them',
   async (scenario) => {
@@ -76,10 +68,7 @@ it.each(SCENARIOS)(
     const expectedActions = Object.entries(CALLABLE_OPERATIONS).map(
       ([name, [, , auditAction]]) => results[name] === ALLOWED && auditAction,
     );
-    const ownEntries = (await readAuditLog(fixture.group)).filter(
-      ([actorId]) => actorId === fixture.subject.id,
-    );
-    expect(ownEntries.map(([, action]) => action)).toEqual(
+    expect(await readSubjectAuditActions(fixture)).toEqual(
       expect.arrayContaining(compact(expectedActions)),
     );
   },

@@ -65,15 +65,17 @@ export async function createInvitation(
   admin: Entity,
   group: Entity,
   overrides: Partial<CallableInput<'createGroupInvitation'>> = {},
+  context = functionsContext,
 ) {
-  const { invitationId } = await callAs(admin, 'createGroupInvitation', {
+  const input = {
     groupId: group.id,
     idempotencyKey: randomUUID(),
     lifetimeDays: 7,
     maxUseCount: null,
     ...overrides,
-  });
-  const reference = adminFirestore.doc(`groupInvitations/${invitationId}`);
+  };
+  const { invitationId } = await callAs(admin, 'createGroupInvitation', input, context);
+  const reference = context.firestore.doc(`groupInvitations/${invitationId}`);
   return { invitationId, reference, secret: String((await reference.get()).get('secret')) };
 }
 

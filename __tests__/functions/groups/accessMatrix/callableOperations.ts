@@ -6,7 +6,6 @@ import {
   type CallableName,
   type GroupAdminAction,
 } from '@clubroom/domain';
-import { callAs, manageMembersAs } from '../groupHelpers';
 import {
   ALLOWED,
   CAN_READ_MESSAGE,
@@ -28,8 +27,6 @@ type CallableOperation = [
   run: (fixture: Fixture) => Promise<unknown>,
   auditAction?: AuditAction,
 ];
-
-export const REPORT_DETAILS = randomUUID();
 
 const expectUnarchived: Expectation = ({ mode }) =>
   mode === 'archived' ? 'group_archived' : ALLOWED;
@@ -56,10 +53,10 @@ function createCall<TName extends CallableName>(
   name: TName,
   input: Partial<CallableInput<TName>> = {},
 ) {
-  return ({ caller, group, otherMember, postId, invitation }: Fixture) => {
+  return ({ call, group, otherMember, postId, invitation }: Fixture) => {
     const { invitationId, secret } = invitation;
     const ids = { groupId: group.id, memberId: otherMember.id, postId, invitationId, secret };
-    return callAs(caller, name, {
+    return call(name, {
       ...ids,
       idempotencyKey: randomUUID(),
       ...input,
@@ -72,7 +69,11 @@ function createMemberCall(
   getTarget = (fixture: Fixture) => fixture.otherMember,
 ) {
   return (fixture: Fixture) =>
-    manageMembersAs(fixture.caller, fixture.group, action, getTarget(fixture));
+    fixture.call('manageGroupMembers', {
+      groupId: fixture.group.id,
+      action,
+      memberIds: [getTarget(fixture).id],
+    });
 }
 
 function createMessageOperations(age: MessageAge): Record<string, CallableOperation> {
@@ -85,23 +86,22 @@ function createMessageOperations(age: MessageAge): Record<string, CallableOperat
       expectReader(),
       async (fixture) => {
         const input = { documentPaths: [getMessagePath(fixture, age)], urls: [] };
-        const { downloadUrls } = await callAs(fixture.caller, 'createDownloadUrls', input);
+        const { downloadUrls } = await fixture.call('createDownloadUrls', input);
         if (Object.keys(downloadUrls).length === 0) throw new DomainError('not_found');
       },
     ],
     [`reportContent for the ${age} message`]: [
       expectReader(),
       (fixture) =>
-        callAs(fixture.caller, 'reportContent', {
+        fixture.call('reportContent', {
           documentPath: getMessagePath(fixture, age),
           reason: 'spam',
-          details: REPORT_DETAILS,
+          details: 'Details',
         }),
     ],
     [`removeContent for the ${age} message`]: [
       expectReader(expectRole(canModerate)),
-      (fixture) =>
-        callAs(fixture.caller, 'removeContent', { documentPath: getMessagePath(fixture, age) }),
+      (fixture) => fixture.call('removeContent', { documentPath: getMessagePath(fixture, age) }),
       'message_removed',
     ],
   };
@@ -114,13 +114,13 @@ export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
 
   createGroup: [
     expectRole(isOrganizationAdmin),
-    ({ caller, group, subject }) =>
-      callAs(caller, 'createGroup', { ...group, adminIds: [subject.id], idempotencyKey: group.id }),
+    ({ call, group, subject }) =>
+      call('createGroup', { ...group, adminIds: [subject.id], idempotencyKey: group.id }),
   ],
   listGroups: [
     expectOrganizationAdmin,
-    async ({ caller, group }) => {
-      const groups = await callAs(caller, 'listGroups', {});
+    async ({ call, group }) => {
+      const groups = await call('listGroups', {});
       if (!groups.some(({ id }) => id === group.id)) throw new DomainError('not_found');
     },
   ],
@@ -223,8 +223,8 @@ export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
 
   previewGroupInvitation: [
     expectAdmission,
-    async ({ caller, invitation: { secret } }) => {
-      const { group } = await callAs(caller, 'previewGroupInvitation', { secret });
+    async ({ call, invitation: { secret } }) => {
+      const { group } = await call('previewGroupInvitation', { secret });
       if (group === null) throw new DomainError('group_invitation_unusable');
     },
   ],

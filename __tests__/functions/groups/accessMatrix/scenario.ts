@@ -1,18 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { collections, DAY_MS, type Group, type GroupVisibility } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  type CallableInput,
+  type CallableName,
+  type CallableOutput,
+  type Group,
+  type GroupVisibility,
+} from '@clubroom/domain';
+import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import type { Firestore } from 'firebase/firestore';
 import { storeFeedContent } from '../../../../dev/seed/storeFeedContent';
+import { storeTestMembers } from '../../../../dev/seed/testMembers';
+import { writeMessages } from '../../../../dev/seed/writeMessages';
+import type { FunctionsContext } from '../../../../functions/src/core/FunctionsContext';
 import { buildAttachment, buildMediaUrl } from '../../../builders/attachment';
+import { buildMessage } from '../../../builders/message';
 import { buildPost } from '../../../builders/post';
-import {
-  adminFirestore,
-  createTestGroup,
-  createTestMember,
-  type TestMember,
-} from '../../../support/admin';
-import { storeMessage } from '../../../support/chats';
-import { createTestClient } from '../../../support/client';
-import { callAs, createInvitation, createMembers } from '../groupHelpers';
+import { createTestGroup, type TestMember } from '../../../support/admin';
+import { createRulesEnvironment } from '../../../support/createRulesEnvironment';
+import { createEmptyOrganization } from '../../../support/emptyOrganization';
+import { callAs, createInvitation } from '../groupHelpers';
 
 export const ROLES = [
   'signedOut',
@@ -47,8 +55,11 @@ export interface Fixture {
   firestore: Firestore;
   /** The member who holds the role. */
   subject: TestMember;
-  /** `subject`, or null when signed out. */
-  caller: TestMember | null;
+  /** Runs a callable as `subject`, or signed out. */
+  call: <TName extends CallableName>(
+    name: TName,
+    input: CallableInput<TName>,
+  ) => Promise<CallableOutput<TName>>;
   group: Group;
   otherMember: TestMember;
   applicants: TestMember[];
@@ -82,52 +93,89 @@ export function getMessagePath({ group, messageIds }: Fixture, age: MessageAge) 
   return collections.messages.getDocumentPath(group.id, messageIds[age]);
 }
 
+let context: FunctionsContext;
+let environment: RulesTestEnvironment;
+
+// No expectation depends on a trigger, and the scenarios would leave a backlog of them.
+beforeAll(async () => {
+  const organization = await createEmptyOrganization();
+  context = organization.context;
+  environment = await createRulesEnvironment(organization.projectId);
+});
+
+afterAll(() => environment.cleanup());
+
 /** A subject for whom `isDeniedByState` is true is a group admin, so nothing else denies them. */
 export async function createFixture(scenario: Scenario): Promise<Fixture> {
   const { role, visibility, mode } = scenario;
-  const [otherAdmin, otherMember, ...applicants] = await createMembers(4);
-  const subject = await createTestMember({
-    status: role === 'suspended' ? 'suspended' : 'active',
-    isOrganizationAdmin: isOrganizationAdmin(scenario),
-  });
+  const status = role === 'suspended' ? 'suspended' : 'active';
+  const [subject, otherAdmin, otherMember, ...applicants] = await storeTestMembers(
+    [{ status, isOrganizationAdmin: isOrganizationAdmin(scenario) }, {}, {}, {}, {}],
+    context.firestore,
+  );
   const policy = mode === 'restricted' ? 'moderators' : 'everyone';
-  const group = await createTestGroup({
-    visibility,
-    postPolicy: policy,
-    chatPolicy: policy,
-    admins: isAdmin(scenario) || isDeniedByState(scenario) ? [otherAdmin, subject] : [otherAdmin],
-    moderators: role === 'moderator' ? [subject] : [],
-    members: isOrdinaryMember(scenario) ? [otherMember, subject] : [otherMember],
-    inactiveMemberships: [
-      ...applicants.map(({ id }) => ({ memberId: id, status: 'pending' as const })),
-      ...(role === 'pending' || role === 'banned' ? [{ memberId: subject.id, status: role }] : []),
-    ],
-  });
+  const group = await createTestGroup(
+    {
+      visibility,
+      postPolicy: policy,
+      chatPolicy: policy,
+      admins: isAdmin(scenario) || isDeniedByState(scenario) ? [otherAdmin, subject] : [otherAdmin],
+      moderators: role === 'moderator' ? [subject] : [],
+      members: isOrdinaryMember(scenario) ? [otherMember, subject] : [otherMember],
+      inactiveMemberships: [
+        ...applicants.map(({ id }) => ({ memberId: id, status: 'pending' as const })),
+        ...(role === 'pending' || role === 'banned'
+          ? [{ memberId: subject.id, status: role }]
+          : []),
+      ],
+    },
+    context.firestore,
+  );
   const pause = { endsAt: new Date(Date.now() + DAY_MS), reason: 'Spam' };
-  await adminFirestore.doc(collections.accounts.getDocumentPath(subject.id)).update({
+  await context.firestore.doc(collections.accounts.getDocumentPath(subject.id)).update({
     chatHistoryStarts: isCutOff(scenario) ? { [group.id]: new Date(HISTORY_START_MS) } : {},
     groupPauses: role === 'pausedMember' ? { [group.id]: pause } : {},
+    sessionsValidAfter: role === 'revokedSession' ? new Date() : null,
   });
   const post = buildPost({ groupId: group.id, authorId: otherAdmin.id });
-  await storeFeedContent([post]);
-  const [earlier, later] = await Promise.all(
-    [HISTORY_START_MS - 1, HISTORY_START_MS].map((createdAt) =>
-      storeMessage({
-        channelId: group.id,
-        senderId: otherAdmin.id,
-        attachments: [buildAttachment({ url: buildMediaUrl(otherAdmin.id) })],
-        createdAt,
-      }),
-    ),
+  const [earlier, later] = [HISTORY_START_MS - 1, HISTORY_START_MS].map((createdAt) =>
+    buildMessage({
+      channelId: group.id,
+      senderId: otherAdmin.id,
+      attachments: [buildAttachment({ url: buildMediaUrl(otherAdmin.id) })],
+      createdAt,
+    }),
   );
-  const invitation = await createInvitation(otherAdmin, group);
+  const [invitation] = await Promise.all([
+    createInvitation(otherAdmin, group, {}, context),
+    storeFeedContent([post], context.firestore),
+    writeMessages([earlier, later], context.firestore),
+  ]);
   if (mode === 'archived')
-    await callAs(otherAdmin, 'setGroupArchived', { groupId: group.id, isArchived: true });
+    await callAs(otherAdmin, 'setGroupArchived', { groupId: group.id, isArchived: true }, context);
   const caller = role === 'signedOut' ? null : subject;
-  const { firestore } = await createTestClient(caller ?? undefined);
-  if (role === 'revokedSession')
-    await callAs(caller, 'revokeOwnSessions', { shouldRemovePasskeys: false });
-  const messageIds = { earlier: earlier.id, later: later.id };
-  const members = { subject, caller, otherMember, applicants };
-  return { ...members, firestore, group, postId: post.id, messageIds, invitation };
+  const client = caller
+    ? environment.authenticatedContext(caller.id)
+    : environment.unauthenticatedContext();
+  return {
+    firestore: client.firestore() as unknown as Firestore,
+    subject,
+    call: (name, input) => callAs(caller, name, input, context),
+    group,
+    otherMember,
+    applicants,
+    postId: post.id,
+    messageIds: { earlier: earlier.id, later: later.id },
+    invitation,
+  };
+}
+
+export async function readSubjectAuditActions({ group, subject }: Fixture) {
+  const { docs } = await context.firestore
+    .collection(collections.auditEntries.getPath())
+    .where('groupId', '==', group.id)
+    .get();
+  return docs
+    .filter((entry) => entry.get('actorId') === subject.id)
+    .map((entry) => entry.get('action'));
 }
