@@ -16,8 +16,8 @@ import { GroupMemberRow, type GroupMemberRowProps } from './GroupMemberRow';
 interface GroupMemberListProps {
   group: Group;
   filter?: MemberListFilter;
-  /** For a picker: omits these roles and the section headings. */
-  omittedRoles?: GroupMembership['role'][];
+  /** For a picker: lists only the candidates, without section headings. */
+  isCandidate?: (membership: GroupMembership) => boolean;
   /** Scrolls with the list, and stays during a search and above an empty list. */
   toolbar?: ReactElement;
   /** Replaces a list that is empty without a search. */
@@ -32,7 +32,7 @@ export function GroupMemberResults({
   group,
   query,
   filter,
-  omittedRoles,
+  isCandidate,
   toolbar,
   empty,
   header,
@@ -40,8 +40,8 @@ export function GroupMemberResults({
 }: GroupMemberListProps & { query: string }): ReactElement {
   const { t } = useTranslation();
   const list = useGroupMemberList(group, query, filter);
-  const value = omittedRoles
-    ? list.value?.filter((item) => typeof item !== 'string' && !omittedRoles.includes(item.role))
+  const value = isCandidate
+    ? list.value?.filter((item) => typeof item !== 'string' && isCandidate(item))
     : list.value;
   const listProps = useSearchListProps<MemberListItem>(query);
   return (

@@ -1,4 +1,4 @@
-import type { Group, GroupMembership, LeaderRole } from '@clubroom/domain';
+import type { Group, GroupMembership } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberLookup } from '../../hooks/members/useMemberLookup';
@@ -10,16 +10,16 @@ import { GroupMemberList } from './GroupMemberList';
 
 interface RoleCandidateListProps {
   group: Group;
-  targetRole: LeaderRole;
+  isCandidate: (membership: GroupMembership) => boolean;
   hint: string;
   disabled: boolean;
   onSelect: (membership: GroupMembership) => Promise<void>;
 }
 
-/** A picker for the members of `group` whose role is below `targetRole`. */
+/** A picker for the members of `group` who can receive a role. */
 export function RoleCandidateList({
   group,
-  targetRole,
+  isCandidate,
   hint,
   disabled,
   onSelect,
@@ -30,7 +30,7 @@ export function RoleCandidateList({
   return (
     <GroupMemberList
       group={group}
-      omittedRoles={['admin', targetRole]}
+      isCandidate={isCandidate}
       header={<Notice message={hint} style={styles.hint} />}
       empty={
         <EmptyState

@@ -217,6 +217,7 @@ export const groups = {
       done: 'You left {{name}}',
       successorHint: 'The member you choose becomes admin, and you leave the group.',
       successorConfirm: 'Make admin and leave',
+      successorConfirm_admin: 'Hand over and leave',
     },
     stepDown: {
       action: 'Step down as admin',
@@ -229,6 +230,7 @@ export const groups = {
       done_moderator: 'You are no longer a moderator of this group',
       successorHint: 'The member you choose becomes admin in your place.',
       successorConfirm: 'Make admin and step down',
+      successorConfirm_admin: 'Hand over and step down',
     },
     lastAdminMessage: 'You are the only admin of {{name}}. Choose who takes over.',
     soleMemberMessage:
@@ -238,6 +240,7 @@ export const groups = {
     titleTransfer: 'Your title, {{title}}, goes to them. {{message}}',
     chooseSuccessor: 'Choose a new admin',
     successorTitle: 'Make {{memberName}} admin of {{name}}?',
+    successorTitle_admin: 'Hand {{name}} over to {{memberName}}?',
   },
   succession: {
     heading_one: 'This group needs a new admin',

@@ -14,7 +14,7 @@ function RolePicker({ group, targetRole }: { group: Group; targetRole: LeaderRol
   return (
     <RoleCandidateList
       group={group}
-      targetRole={targetRole}
+      isCandidate={({ role }) => role !== 'admin' && role !== targetRole}
       hint={t(`groups.roles.${targetRole}.description`)}
       disabled={busyMemberIds.length > 0}
       onSelect={async (membership) => {

@@ -26,13 +26,13 @@ function SuccessorPicker({ group, departure }: SuccessorPickerProps): ReactEleme
   const admins = useMemberships({ groupId: group.id, status: 'active', role: 'admin' });
   const title = admins.value?.find(({ memberId }) => memberId === ownId)?.title;
 
-  async function chooseSuccessor({ memberId }: GroupMembership): Promise<void> {
+  async function chooseSuccessor({ memberId, role }: GroupMembership): Promise<void> {
     const memberName = getMember(memberId).displayName;
     const message = describeDeparture(departure, group);
     const isConfirmed = await confirm({
-      title: t('groups.departure.successorTitle', { memberName, name: group.name }),
+      title: t('groups.departure.successorTitle', { memberName, name: group.name, context: role }),
       message: title ? t('groups.departure.titleTransfer', { title, message }) : message,
-      confirmLabel: t(`groups.departure.${departure}.successorConfirm`),
+      confirmLabel: t(`groups.departure.${departure}.successorConfirm`, { context: role }),
     });
     if (isConfirmed) await completeDeparture(departure, memberId);
   }
@@ -40,7 +40,7 @@ function SuccessorPicker({ group, departure }: SuccessorPickerProps): ReactEleme
   return (
     <RoleCandidateList
       group={group}
-      targetRole="admin"
+      isCandidate={({ memberId }) => memberId !== ownId}
       hint={t(`groups.departure.${departure}.successorHint`)}
       disabled={isCompleting}
       onSelect={chooseSuccessor}
