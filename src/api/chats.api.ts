@@ -14,7 +14,6 @@ import {
   doc,
   documentId,
   endAt,
-  getCountFromServer,
   limit,
   orderBy,
   query,
@@ -25,6 +24,7 @@ import {
 } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
+import { countDocuments } from './core/countDocuments';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
@@ -37,10 +37,6 @@ const MAX_OWN_MESSAGE_COUNT = 5000;
 
 interface ChatArgument extends MemberArgument {
   channelId: string;
-}
-
-async function countDocuments(documents: Query, maxCount: number): Promise<number> {
-  return (await withTimeout(getCountFromServer(query(documents, limit(maxCount))))).data().count;
 }
 
 function createRangeQuery(

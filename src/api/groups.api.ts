@@ -1,7 +1,8 @@
 import { collections, groupSchema, MAX_IN_FILTER_SIZE, type Group } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { collection, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { countDocuments } from './core/countDocuments';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
@@ -15,6 +16,10 @@ function listGroupGrants({ id, visibility }: Group): Grant[] {
   return visibility === 'public' ? [id] : [];
 }
 
+function createVisibleGroupsQuery(groups: Query): Query {
+  return query(groups, where('visibility', 'in', ['public', 'request']));
+}
+
 /** Lists the `maxCount` largest groups that are not hidden. */
 function createVisibleGroupsSubscription(
   cacheKey: string,
@@ -24,12 +29,7 @@ function createVisibleGroupsSubscription(
     schema: groupSchema,
     getPath: () => collections.groups.getPath(),
     getQueries: (groups) => [
-      query(
-        groups,
-        where('visibility', 'in', ['public', 'request']),
-        orderBy('memberCount', 'desc'),
-        limit(maxCount),
-      ),
+      query(createVisibleGroupsQuery(groups), orderBy('memberCount', 'desc'), limit(maxCount)),
     ],
     getCacheKey: () => cacheKey,
     listGrants: listGroupGrants,
@@ -67,6 +67,17 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
       createVisibleGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT),
     ),
 
+    countVisibleGroups: build.query({
+      ...createRequest(({ firebase }, _argument: undefined) =>
+        countDocuments(
+          createVisibleGroupsQuery(collection(firebase.firestore, collections.groups.getPath())),
+          MAX_DISCOVERABLE_GROUP_COUNT,
+        ),
+      ),
+      keepUnusedDataFor: 0,
+      providesTags: ['GroupList'],
+    }),
+
     /** `memberCount` is only part of the cache key. */
     getGroupStatistics: build.query(
       createRequest((services, group: { groupId: string; memberCount: number }) =>
@@ -74,9 +85,18 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
       ),
     ),
 
-    createGroup: build.mutation(createCallableMutation('createGroup')),
-    updateGroup: build.mutation(createCallableMutation('updateGroup')),
-    deleteGroup: build.mutation(createCallableMutation('deleteGroup')),
+    createGroup: build.mutation({
+      ...createCallableMutation('createGroup'),
+      invalidatesTags: ['GroupList'],
+    }),
+    updateGroup: build.mutation({
+      ...createCallableMutation('updateGroup'),
+      invalidatesTags: ['GroupList'],
+    }),
+    deleteGroup: build.mutation({
+      ...createCallableMutation('deleteGroup'),
+      invalidatesTags: ['GroupList'],
+    }),
     setGroupArchived: build.mutation(createCallableMutation('setGroupArchived')),
     listGroups: build.query({
       ...createCallableMutation('listGroups'),

@@ -55,6 +55,8 @@ test('an admin assigns roles in bulk, takes a title, archives the group and hand
   await getRow(page, 'Reopen group').click();
 
   await getRow(page, 'Admins and moderators').click();
+  await chooseMemberAction(page, successor, 'Make admin');
+  await expect(getButton(page, 'Undo')).toBeVisible();
   await chooseMemberAction(page, admin, 'Add a title');
   await page.getByRole('textbox', { name: 'Title' }).fill('Chair');
   await getButton(page, 'Save title').click();
@@ -62,7 +64,7 @@ test('an admin assigns roles in bulk, takes a title, archives the group and hand
   await getRow(page, 'Hand over').click();
   await expect(page.getByText('becomes admin in your place')).toBeVisible();
   await getRow(page, successor.displayName).click();
-  await getButton(page, 'Make admin and step down').click();
+  await getButton(page, 'Hand over and step down').click();
   await expect(page.getByText(`Run by ${successor.displayName} (Chair)`)).toBeVisible();
   await expect(getButton(page, 'Group settings')).toBeHidden();
 });
@@ -77,7 +79,7 @@ test('an organization admin appoints an admin of a group that they are not in', 
     visibility: 'request',
   });
   const page = await openApp(await createTestMember({ isOrganizationAdmin: true }));
-  await openAdministration(page, 'Their admins, size and last activity');
+  await openAdministration(page, 'and who runs');
   await page.getByRole('searchbox', { name: 'Search groups' }).fill(group.name);
   await getRow(page, group.name).click();
   await chooseInDialog(page, 'Appoint an admin');

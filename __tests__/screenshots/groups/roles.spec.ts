@@ -47,7 +47,7 @@ test('An archived group', async ({ openApp }) => {
 
 test('The groups of the organization', async ({ openApp }) => {
   const page = await openApp(organizationAdmin);
-  await openAdministration(page, 'Their admins, size and last activity');
+  await openAdministration(page, 'and who runs');
   await expect(getRow(page, 'Chamber Choir')).toBeVisible();
   await captureScreen(page, 'organization-groups');
   await getRow(page, 'Chamber Choir').click();

@@ -29,7 +29,10 @@ export const groupRoles = {
 
 export const groupAdministration = {
   title: 'Groups',
-  hint: 'Their admins, size and last activity',
+  hint: 'See who runs them',
+  summary_one: '{{count}} group and who runs it',
+  summary_other: '{{count, number}} groups and who runs them',
+  summary_zero: 'No groups yet',
   count_one: '{{count}} group',
   count_other: '{{count, number}} groups',
   admins: 'Run by {{names}}',

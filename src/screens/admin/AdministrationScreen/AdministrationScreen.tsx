@@ -15,6 +15,7 @@ import { useInvitationSummary } from '../../../hooks/admin/useInvitations';
 import { useRosterExport } from '../../../hooks/admin/useRosterExport';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { GroupsRow } from './GroupsRow';
 import { MemberGrowthCard } from './MemberGrowthCard';
 import { NoticesCard } from './NoticesCard';
 import { SetupChecklist } from './SetupChecklist';
@@ -92,12 +93,7 @@ export function AdministrationScreen(): ReactElement {
         </Card>
         <MemberGrowthCard />
         <CardSection title={t('admin.sections.organization')} isPadded={false}>
-          <NavigationRow
-            icon="people-circle-outline"
-            title={t('groups.administration.title')}
-            subtitle={t('groups.administration.hint')}
-            onPress={() => navigation.navigate('OrganizationGroups')}
-          />
+          <GroupsRow />
           <NavigationRow
             icon="enter-outline"
             title={t('assignments.defaults.title')}
