@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   collections,
   DAY_MS,
