@@ -10,7 +10,7 @@ import {
 } from '../../support/chats';
 import { expectErrorCode } from '../../support/expectErrorCode';
 import { waitUntil } from '../../support/waitUntil';
-import { callAs } from '../groups/groupHelpers';
+import { callAs, readAuditLog } from '../groups/groupHelpers';
 
 function setPinned(caller: { id: string }, { id, channelId }: Message, isPinned = true) {
   return callAs(caller, 'setMessagePinned', { channelId, messageId: id, isPinned });
@@ -58,7 +58,7 @@ test('denies a non-participant and a blocked member', async () => {
     await expectErrorCode(setPinned(caller, message), 'permission_denied');
 });
 
-test("only a group's admins pin in its chat", async () => {
+test("only a group's admins pin in its chat, and each change is logged once", async () => {
   const [admin, member] = await Promise.all([createTestMember(), createTestMember()]);
   const group = await createTestGroup({ admins: [admin], members: [member] });
   const message = await storeMessage({ channelId: group.id, senderId: member.id });
@@ -67,6 +67,12 @@ test("only a group's admins pin in its chat", async () => {
   for (const isPinned of [true, false])
     await expectErrorCode(setPinned(member, message, isPinned), 'permission_denied');
   expect(await readPinnedIds(group.id)).toEqual([message.id]);
+
+  for (const isPinned of [true, false]) await setPinned(admin, message, isPinned);
+  expect(await readAuditLog(group)).toEqual([
+    [admin.id, 'message_pinned', member.id],
+    [admin.id, 'message_unpinned', member.id],
+  ]);
 });
 
 test("a message before the caller's history start cannot be pinned", async () => {

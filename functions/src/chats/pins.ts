@@ -15,6 +15,7 @@ import {
 } from '@clubroom/domain';
 import { isEqual, uniqBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
@@ -22,24 +23,25 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { assertCanWrite } from '../moderation/assertCanWrite';
 import { updateChannel } from './updateChannel';
 
-/** A pin beyond `MAX_PIN_COUNT` replaces the oldest one. */
+/** A pin beyond `MAX_PIN_COUNT` replaces the oldest one. Returns true if the pins change. */
 async function writePin(
   firestore: Firestore,
   transaction: Transaction,
   { id: messageId, channelId, createdAt }: Message,
   isPinned: boolean,
-): Promise<void> {
+): Promise<boolean> {
   const reference = firestore.doc(collections.channels.getDocumentPath(channelId));
   const storedPins = parseDocument(await transaction.get(reference), channelSchema)?.pins ?? [];
   const pins: Pin[] = isPinned
     ? uniqBy([{ messageId, createdAt }, ...storedPins], (pin) => pin.messageId)
     : storedPins.filter((pin) => pin.messageId !== messageId);
-  if (isEqual(pins, storedPins)) return;
+  if (isEqual(pins, storedPins)) return false;
   transaction.update(reference, {
     pins: pins
       .slice(0, MAX_PIN_COUNT)
       .map((pin) => ({ ...pin, createdAt: toTimestamp(pin.createdAt) })),
   });
+  return true;
 }
 
 /** Returns true if the other member of a direct `channelId` is inactive or has blocked `memberId`. */
@@ -68,8 +70,8 @@ export async function setMessagePinned(
   ) {
     throw new DomainError('permission_denied', `caller cannot pin: channelId=${channelId}`);
   }
-  if (getChannelKind(channelId) === 'group')
-    await assertCanWrite(context, caller, channelId, 'message');
+  const isGroupChat = getChannelKind(channelId) === 'group';
+  if (isGroupChat) await assertCanWrite(context, caller, channelId, 'message');
   await consumeRateLimit(context, `pins_${caller.id}`, MAX_PIN_CHANGES_PER_HOUR);
 
   const reference = firestore.doc(collections.messages.getDocumentPath(channelId, messageId));
@@ -81,7 +83,15 @@ export async function setMessagePinned(
   await firestore.runTransaction(async (transaction) => {
     // A deletion that commits after this read finds the pin, and its trigger removes it.
     const isDeleted = (await transaction.get(reference)).get('deletedAt') !== null;
-    await writePin(firestore, transaction, message, isPinned && !isDeleted);
+    const shouldPin = isPinned && !isDeleted;
+    const hasChanged = await writePin(firestore, transaction, message, shouldPin);
+    if (!hasChanged || !isGroupChat) return;
+    writeAuditEntry(context, transaction, {
+      groupId: channelId,
+      actorId: caller.id,
+      action: shouldPin ? 'message_pinned' : 'message_unpinned',
+      targetId: message.senderId,
+    });
   });
 }
 
