@@ -16,7 +16,11 @@ import { SummaryCard } from './SummaryCard';
 function NoticeReport({ notice }: { notice: OfficialNotice }): ReactElement {
   const { runningMailings, queryArgument } = useNoticeProgress(notice);
   const { data, ...query } = noticesApi.useGetNoticeReportQuery(queryArgument);
-  const result = toAsyncResult({ ...query, currentData: data });
+  const result = toAsyncResult({
+    ...query,
+    currentData: data,
+    isFetching: query.isFetching || query.isUninitialized,
+  });
   return (
     <AsyncContent result={result}>
       {(report) => (
