@@ -3,7 +3,7 @@ import type { Group } from '../groups/group';
 /** Each level includes those after it. */
 export const NOTIFICATION_LEVELS = ['everything', 'posts', 'mentions', 'nothing'] as const;
 /** In a group with more members, the chat notifies only of mentions by default. */
-export const LARGE_GROUP_THRESHOLD = 100;
+const LARGE_GROUP_THRESHOLD = 100;
 
 export type NotificationLevel = (typeof NOTIFICATION_LEVELS)[number];
 
