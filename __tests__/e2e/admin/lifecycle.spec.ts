@@ -60,7 +60,9 @@ test('a moved account signs in without its earlier messages', async ({ openApp }
   const memberPage = await openApp(null);
   await signInByCode(memberPage, email);
   await memberPage.getByRole('tab', { name: 'Chats' }).click();
-  await memberPage.getByRole('button', { name: RegExp(`${sender.displayName}.*Earlier`) }).click();
+  await expect(memberPage.getByText('No chats yet')).toBeVisible();
+  await sendMessage('Welcome back');
+  await memberPage.getByRole('button', { name: RegExp(`${sender.displayName}.*Welcome`) }).click();
   await expect(memberPage.getByText('The earlier part of this chat')).toBeVisible();
   await expect(memberPage.getByText('A private matter')).toHaveCount(0);
 });
