@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cloneDeep } from 'es-toolkit/object/cloneDeep';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
@@ -31,6 +33,11 @@ export interface EditForm<TValues extends FieldValues, TOutput = TValues> {
   submit: (onFinished?: () => void) => Promise<void>;
 }
 
+/** Registering the input `parent.child` adds `child: undefined` to `parent`, which is no edit. */
+function omitUndefinedProperties(value: unknown): unknown {
+  return isPlainObject(value) ? pickBy(value, (property) => property !== undefined) : value;
+}
+
 /**
  * A form for a document that others may change. An unedited field follows `storedValues`. An edited
  * one keeps its text and its baseline, the value that the member saw before editing, by which the
@@ -59,6 +66,11 @@ export function useEditForm<TValues extends FieldValues, TOutput extends FieldVa
     const value = form.getValues(name);
     baseline.current = { ...baseline.current, [name]: values[name] };
     form.resetField(name, { defaultValue: values[name], keepError: shouldKeepValue });
+    if (!isEqual(form.getValues(name), values[name])) {
+      // `resetField` ignores a field whose input has not mounted yet.
+      form.setValue(name, values[name]);
+      form.resetDefaultValues(baseline.current, { keepDirty: true });
+    }
     if (shouldKeepValue) form.setValue(name, value, { shouldDirty: true });
   }
 
@@ -68,7 +80,8 @@ export function useEditForm<TValues extends FieldValues, TOutput extends FieldVa
     for (const name of fieldNames) {
       const storedValue: unknown = storedValues[name];
       if (isEqual(storedValue, appliedValues.current[name])) continue;
-      const [value, baselineValue]: unknown[] = [form.getValues(name), baseline.current[name]];
+      const value = omitUndefinedProperties(form.getValues(name));
+      const baselineValue: unknown = baseline.current[name];
       const isEdited = !isEqual(value, baselineValue);
       if (isEdited && !isEqual(storedValue, baselineValue) && !isEqual(storedValue, value)) {
         if (!canRebaseEdits) continue;

@@ -1,4 +1,3 @@
-import type { CallableOutput } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -17,7 +16,6 @@ import { toAsyncResult } from '../../../hooks/toAsyncResult';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useBrand } from '../../../hooks/useBrand';
-import type { Subscription } from '../../../hooks/useSubscription';
 import { signOut } from '../../../store/signOut';
 import { useStyles } from './styles';
 import { TermsField } from './TermsField';
@@ -45,15 +43,13 @@ function useSetupSignOut(isDirty: boolean): () => Promise<void> {
   };
 }
 
-function SetupForm({
-  defaults,
-}: {
-  defaults: Subscription<CallableOutput<'getProfileDefaults'>>;
-}): ReactElement {
+/** Saving activates the account, and the session gate then replaces this screen with the tabs. */
+export function ProfileSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const organizationName = useBrand().name;
+  const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
   const { form, prefilledFields, rosterJoinedAt } = useSetupForm(defaults.value);
   const confirmSignOut = useSetupSignOut(form.isDirty);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -119,11 +115,4 @@ function SetupForm({
       </AsyncContent>
     </Screen>
   );
-}
-
-/** Saving activates the account, and the session gate then replaces this screen with the tabs. */
-export function ProfileSetupScreen(): ReactElement {
-  const defaults = toAsyncResult(membersApi.useGetProfileDefaultsQuery({}));
-  // An input that is added to a mounted form counts as edited, and would not take its imported value.
-  return <SetupForm key={defaults.value?.prefill ? 'prefilled' : 'empty'} defaults={defaults} />;
 }
