@@ -9,6 +9,7 @@ import { fetchJson } from '../../dev/server/sendRequest';
 import { SMOKE_SECRETS } from '../../dev/smoke/smokeSettings';
 import { startSmtpServer, type SmtpServer } from '../../dev/smoke/startSmtpServer';
 import { hosting } from '../../firebase.json';
+import { buildWorkbook } from '../builders/workbook';
 import { createTestClient } from '../support/client';
 import { expectErrorCode } from '../support/expectErrorCode';
 
@@ -44,7 +45,7 @@ test('the CLI discovers every callable and Hosting target, each with the secrets
   }
 });
 
-test('a code arrives over TLS and signs the bootstrap admin in', async () => {
+test('a code arrives over TLS and signs in the bootstrap admin, who reads a workbook', async () => {
   smtpServer = await startSmtpServer(functionsDirectory);
   const { logins, mails } = smtpServer;
   const { auth, firestore, call } = await createTestClient();
@@ -72,6 +73,9 @@ test('a code arrives over TLS and signs the bootstrap admin in', async () => {
   const account = await getDoc(doc(firestore, 'accounts', user.uid));
   expect(account.data()).toMatchObject({ email, status: 'active', isOrganizationAdmin: true });
   expect((await call('exportRoster', {})).text).toContain(email);
+  // The parser's child process resolves its library outside the bundle.
+  const base64 = (await buildWorkbook({ Members: [[email]] })).toString('base64');
+  expect(await call('readRosterWorkbook', { base64 })).toMatchObject([{ text: email }]);
 });
 
 test('a server without STARTTLS receives neither the password nor a code', async () => {
