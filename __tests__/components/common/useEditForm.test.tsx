@@ -6,7 +6,10 @@ import { useEditForm } from '../../../src/hooks/useEditForm';
 
 const schema = z.object({ values: z.record(z.string(), z.array(z.string())) });
 
-function ValuesForm({ values, hasInputs = true }: z.infer<typeof schema> & { hasInputs?: boolean }) {
+function ValuesForm({
+  values,
+  hasInputs = true,
+}: z.infer<typeof schema> & { hasInputs?: boolean }) {
   const { form, isDirty } = useEditForm({
     schema,
     storedValues: { values },

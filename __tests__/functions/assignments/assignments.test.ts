@@ -71,6 +71,19 @@ test('a new group gets the chosen visibility and admins, and a skipped one is re
   });
 });
 
+test('a later import adds nobody to a hidden group that its importer does not administer', async () => {
+  const chair = await completeSetup(await addEntry());
+  await admin.call('importRoster', createFile(['tom@example.org,Leeds'], { adminIds: [chair.id] }));
+
+  await importRows('tom@example.org,Leeds', `${admin.email},Leeds`);
+  expect(await readGroupIds(admin)).toEqual([]);
+  const entries = await admin.call('listRosterEntries', {});
+  const entryId = entries.find(({ email }) => email === 'tom@example.org')!.id;
+  const fields = buildRosterFields();
+  await admin.call('saveRosterEntry', { ...fields, entryId });
+  expect(await readGroupIds(await completeSetup(fields))).toEqual([]);
+});
+
 test('an import adds a member at once, but never to a group that they left', async () => {
   const member = await completeSetup(await addEntry());
   const groupId = await createGroup('Choir', 'public', admin);

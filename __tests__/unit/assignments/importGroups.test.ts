@@ -26,12 +26,25 @@ test.each<[Partial<Group>, string]>([
   [{ visibility: 'public', archivedAt: 1 }, 'unavailable'],
   [{ visibility: 'request' }, 'unavailable'],
   [{ visibility: 'hidden', id: 'joined' }, 'unavailable'],
+  [{ visibility: 'hidden', importedName: 'Leeds', createdBy: importer.id }, 'unavailable'],
+  [{ visibility: 'hidden', importedName: 'Leeds', id: 'joined' }, 'unavailable'],
+  [{ visibility: 'hidden', importedName: 'York' }, 'new'],
   [{ visibility: 'hidden' }, 'new'],
   [{ visibility: 'public', name: 'York' }, 'new'],
 ])('a group with %j is %s', (overrides, status) => {
   const groups = [buildGroup({ name: 'Leeds', ...overrides })];
   expect(matchImportGroups(createRows('Leeds', 'LEEDS'), groups, importer)).toMatchObject([
     { name: 'Leeds', status, personCount: 2 },
+  ]);
+});
+
+test('names that differ in case or final punctuation are one group, in the most frequent spelling', () => {
+  const rows = createRows('london.', 'London', 'London', 'St. Ives', 'St Ives', 'U1.5', 'U15');
+  expect(matchImportGroups(rows, [], importer)).toMatchObject([
+    { name: 'London', personCount: 3 },
+    { name: 'St. Ives', personCount: 2 },
+    { name: 'U1.5' },
+    { name: 'U15' },
   ]);
 });
 
@@ -68,7 +81,7 @@ test.each([
       ...group,
       isSkipped: false,
     }));
-    const targets = await resolveImportTargets(groups, { actorId: importer.id }, String);
+    const targets = await resolveImportTargets(groups, { actorId: importer.id });
     return mergeAssignments(rows[0], targets, stored)?.assignments;
   }
   const merged = await mergeFirstRow(testCase.cells, await mergeFirstRow(['Leeds']));

@@ -51,10 +51,11 @@ export const rosterAssignmentsSchema = z.object({
 
 /** A group that an imported file names. */
 export const importGroupSchema = z.object({
-  /** As the file spells it. */
+  /** The file's most frequent spelling. */
   name: z.string(),
   /** `unavailable` is archived, or admits people only through its own admins. */
   status: z.enum(['new', 'matched', 'unavailable']),
+  /** Null unless `status` is `matched`. */
   existingGroup: groupSummarySchema.nullable(),
   /** By the import's options, or else as in the latest import that named the group. */
   isSkipped: z.boolean(),
@@ -105,7 +106,9 @@ export function canAssignGroupRole(
   role: GroupRole,
 ): boolean {
   if (isGroupArchived(group)) return false;
-  if (group.importedName !== undefined || (actor && isGroupAdmin(actor, group.id))) return true;
+  if (actor && isGroupAdmin(actor, group.id)) return true;
+  if (group.visibility === 'hidden') return false;
+  if (group.importedName !== undefined) return true;
   return role === 'member' && (group.visibility === 'public' || group.isDefault === true);
 }
 

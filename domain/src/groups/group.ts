@@ -25,6 +25,8 @@ export const groupSchema = z.object({
   createdBy: z.string(),
   /** The name under which an import created the group. Later imports still match it. */
   importedName: z.string().optional(),
+  /** Of the importer and the people for whom an import created the group as hidden. */
+  importHash: z.string().optional(),
   /** Every new member joins the group. Narrowing its visibility ends that. */
   isDefault: z.boolean().optional(),
   memberCount: z.number(),

@@ -3,6 +3,7 @@ import {
   canAssignGroupRole,
   collections,
   groupSchema,
+  isGroupArchived,
   MAX_IN_FILTER_SIZE,
   type Account,
   type AuditAction,
@@ -34,8 +35,9 @@ const EXCLUDING_ACTIONS: AuditAction[] = [
 ];
 
 /**
- * An assignment that only a group's admin may make requires that they still are one, and that the
- * address is unchanged: any organization admin can replace an entry's address by their own.
+ * An assignment that not every organization admin may make requires an unchanged address, since any
+ * of them can replace it by their own. Its actor must still be the group's admin, or have created
+ * the group by import.
  */
 function isAssignmentValid(
   assignment: GroupAssignment,
@@ -44,8 +46,11 @@ function isAssignmentValid(
   email: string,
 ): boolean {
   if (assignment.source === 'default') return group.isDefault === true;
-  const authorizingActor = actor && assignment.email === email ? actor : null;
-  return canAssignGroupRole(authorizingActor, group, assignment.role);
+  if (assignment.email !== email) return canAssignGroupRole(null, group, assignment.role);
+  const isActorImporter =
+    group.importedName !== undefined && assignment.actorId === group.createdBy;
+  if (assignment.source === 'import' && isActorImporter) return !isGroupArchived(group);
+  return canAssignGroupRole(actor ?? null, group, assignment.role);
 }
 
 /** Returns the groups that `assignments` would now give the person with the address `email`. */

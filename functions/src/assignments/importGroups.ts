@@ -6,18 +6,20 @@ import {
   DomainError,
   groupSchema,
   groupVisibilitySchema,
+  isGroupArchived,
   MAX_IMPORT_GROUP_COUNT,
-  normalizeGroupName,
   type Account,
   type Group,
   type ImportGroup,
   type ImportGroupOptions,
 } from '@clubroom/domain';
-import { compact, pick, sortBy, uniqBy } from 'es-toolkit';
+import { compact, maxBy, pick, sortBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { hashToDocumentId } from '../core/hashToDocumentId';
 import { storeNewGroup } from '../groups/createGroup';
+import { getGroupKey } from '../roster/parseListCells';
 import type { RosterRow } from '../roster/parseRosterRow';
 import { readSavedMapping, wasGroupSkipped } from '../roster/savedRosterMapping';
 import type { ImportTargets } from './mergeAssignments';
@@ -29,27 +31,60 @@ export async function readAllGroups(firestore: Firestore): Promise<Group[]> {
   return parseDocuments(docs, groupSchema);
 }
 
+function getImportHash(importerId: string, people: ImportGroup['people']): string {
+  return hashToDocumentId(JSON.stringify([importerId, people.map(({ email }) => email).sort()]));
+}
+
 /**
  * Of several groups with one name, an imported one wins, then the one with the widest audience. A
- * hidden group that `importer` may neither see nor fill counts as missing, which reveals nothing.
+ * hidden group matches only for its admins, and for a repetition of the import that created it.
+ * Otherwise it counts as missing, unless it was imported under `name` and would be duplicated.
  */
 function matchGroup(
-  name: string,
+  { name, people }: Pick<ImportGroup, 'name' | 'people'>,
   candidates: Group[],
   importer: Account,
 ): Pick<ImportGroup, 'status' | 'existingGroup'> {
+  const importHash = getImportHash(importer.id, people);
   const match = sortBy(candidates, [
     ({ importedName }) => Number(importedName === undefined),
     ({ visibility }) => groupVisibilitySchema.options.indexOf(visibility),
     'createdAt',
-  ]).find((candidate) => canAssignGroupRole(importer, candidate, 'member'));
-  const group = match ?? candidates.find((candidate) => canSeeGroup(importer, candidate));
-  if (!group) return { status: 'new', existingGroup: null };
+  ]).find(
+    (group) =>
+      canAssignGroupRole(importer, group, 'member') ||
+      (group.importHash === importHash && !isGroupArchived(group)),
+  );
+  if (!match) {
+    const isKnown = candidates.some(
+      (group) =>
+        canSeeGroup(importer, group) || getGroupKey(group.importedName ?? '') === getGroupKey(name),
+    );
+    return { status: isKnown ? 'unavailable' : 'new', existingGroup: null };
+  }
   const existingGroup = {
-    ...pick(group, ['id', 'name', 'visibility', 'cover']),
-    ...(!canSeeGroup(importer, group) && { name, cover: null }),
+    ...pick(match, ['id', 'name', 'visibility', 'cover']),
+    ...(!canSeeGroup(importer, match) && { name, cover: null }),
   };
-  return { status: match ? 'matched' : 'unavailable', existingGroup };
+  return { status: 'matched', existingGroup };
+}
+
+function indexRowsByGroupKey(rows: RosterRow[]): Map<string, { name: string; row: RosterRow }[]> {
+  const occurrencesByKey = new Map<string, { name: string; row: RosterRow }[]>();
+  for (const row of rows) {
+    for (const name of row.groupNames) {
+      const key = getGroupKey(name);
+      const occurrences = occurrencesByKey.get(key) ?? [];
+      occurrences.push({ name, row });
+      if (occurrencesByKey.set(key, occurrences).size > MAX_IMPORT_GROUP_COUNT) {
+        throw new DomainError(
+          'too_many_import_groups',
+          `limit exceeded: rowNumber=${row.rowNumber}`,
+        );
+      }
+    }
+  }
+  return occurrencesByKey;
 }
 
 /** Lists the groups that `rows` name, each with its match among `groups`. */
@@ -59,32 +94,24 @@ export function matchImportGroups(
   importer: Account,
 ): GroupMatch[] {
   const groupKeys = groups.map(({ name, importedName }) =>
-    compact([name, importedName]).map(normalizeGroupName),
+    compact([name, importedName]).map(getGroupKey),
   );
-  const listCandidates = (key: string): Group[] =>
-    groups.filter((_, index) => groupKeys[index]?.includes(key));
-  const importGroups = new Map<string, GroupMatch>();
-  for (const row of rows) {
-    for (const name of uniqBy(row.groupNames, normalizeGroupName)) {
-      const key = normalizeGroupName(name);
-      const importGroup = importGroups.get(key) ?? {
-        name,
-        personCount: 0,
-        people: [],
-        ...matchGroup(name, listCandidates(key), importer),
-      };
-      importGroup.personCount += 1;
-      if (importGroup.status === 'new')
-        importGroup.people.push(pick(row, ['rowNumber', 'name', 'email']));
-      if (importGroups.set(key, importGroup).size > MAX_IMPORT_GROUP_COUNT) {
-        throw new DomainError(
-          'too_many_import_groups',
-          `limit exceeded: rowNumber=${row.rowNumber}`,
-        );
-      }
+  return sortBy([...indexRowsByGroupKey(rows)], [([key]) => key]).map(([key, occurrences]) => {
+    const countBySpelling = new Map<string, number>();
+    for (const { name } of occurrences) {
+      countBySpelling.set(name, (countBySpelling.get(name) ?? 0) + 1);
     }
-  }
-  return sortBy([...importGroups.values()], [({ name }) => normalizeGroupName(name)]);
+    const [name = key] = maxBy([...countBySpelling], ([, count]) => count) ?? [];
+    const people = occurrences.map(({ row }) => pick(row, ['rowNumber', 'name', 'email']));
+    const candidates = groups.filter((_, index) => groupKeys[index]?.includes(key));
+    const match = matchGroup({ name, people }, candidates, importer);
+    return {
+      ...match,
+      name,
+      personCount: people.length,
+      people: match.status === 'new' ? people : [],
+    };
+  });
 }
 
 export async function readImportGroups(
@@ -108,13 +135,14 @@ export async function readImportGroups(
 export async function createImportedGroup(
   context: FunctionsContext,
   actorId: string,
-  name: string,
+  { name, people }: ImportGroup,
   options?: ImportGroupOptions | null,
 ): Promise<string> {
   const { groupId } = await storeNewGroup(context, actorId, {
     idempotencyKey: randomUUID(),
     name,
     importedName: name,
+    ...(options?.visibility === 'hidden' && { importHash: getImportHash(actorId, people) }),
     description: '',
     cover: null,
     visibility: options?.visibility ?? 'request',
@@ -123,25 +151,26 @@ export async function createImportedGroup(
   return groupId;
 }
 
-/** Selects the groups that receive people. `createGroup` supplies the id of each new one. */
+/** Selects the groups that receive people. Without `createGroup`, a new one's id is its name. */
 export async function resolveImportTargets(
   importGroups: ImportGroup[],
   { actorId, options }: { actorId: string; options?: ImportGroupOptions | null },
-  createGroup: (name: string) => Promise<string> | string,
+  createGroup: (group: ImportGroup) => Promise<string> | string = ({ name }) => name,
 ): Promise<ImportTargets> {
   const groups = [];
-  for (const { name, status, existingGroup, isSkipped } of importGroups) {
+  for (const importGroup of importGroups) {
+    const { name, status, existingGroup, isSkipped } = importGroup;
     if (status === 'unavailable' || isSkipped) continue;
     const admins = options?.rowAdmins.filter(({ groupName }) => groupName === name) ?? [];
     groups.push({
-      id: existingGroup?.id ?? (await createGroup(name)),
+      id: existingGroup?.id ?? (await createGroup(importGroup)),
       name,
       adminRowNumbers: new Set(admins.map(({ rowNumber }) => rowNumber)),
     });
   }
   return {
     actorId,
-    groupsByNormalizedName: new Map(groups.map((group) => [normalizeGroupName(group.name), group])),
+    groupsByKey: new Map(groups.map((group) => [getGroupKey(group.name), group])),
     groupsById: new Map(groups.map((group) => [group.id, group])),
   };
 }

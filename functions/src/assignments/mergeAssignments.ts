@@ -1,6 +1,5 @@
 import {
   listActiveFields,
-  normalizeGroupName,
   type AssignmentChanges,
   type FieldValues,
   type GroupAssignment,
@@ -8,6 +7,7 @@ import {
   type RosterAssignments,
 } from '@clubroom/domain';
 import { compact, isEqual, omit, pick, pickBy, uniqBy } from 'es-toolkit';
+import { getGroupKey } from '../roster/parseListCells';
 import type { RosterRow } from '../roster/parseRosterRow';
 import { listPendingAssignments } from './storedAssignments';
 
@@ -20,7 +20,7 @@ interface TargetGroup {
 /** The importer, and the groups of the file that receive its people. */
 export interface ImportTargets {
   actorId: string;
-  groupsByNormalizedName: ReadonlyMap<string, TargetGroup>;
+  groupsByKey: ReadonlyMap<string, TargetGroup>;
   groupsById: ReadonlyMap<string, TargetGroup>;
 }
 
@@ -33,12 +33,12 @@ type ImportedAssignments = Pick<RosterAssignments, 'groups' | 'profileValues'>;
  */
 export function mergeAssignments(
   row: Pick<RosterRow, 'rowNumber' | 'email' | 'groupNames' | 'profileValues'>,
-  { actorId, groupsByNormalizedName, groupsById }: ImportTargets,
+  { actorId, groupsByKey, groupsById }: ImportTargets,
   stored: ImportedAssignments = { groups: {}, profileValues: {} },
 ): { assignments: ImportedAssignments; changes: AssignmentChanges } | null {
   const { email } = row;
   const rowGroups = uniqBy(
-    compact(row.groupNames.map((name) => groupsByNormalizedName.get(normalizeGroupName(name)))),
+    compact(row.groupNames.map((name) => groupsByKey.get(getGroupKey(name)))),
     ({ id }) => id,
   );
   const addedGroups = rowGroups.filter(({ id }) => {

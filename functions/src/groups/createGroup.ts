@@ -72,7 +72,7 @@ export async function storeNewGroup(
     idempotencyKey,
     adminIds,
     ...details
-  }: ParsedCallableInput<'createGroup'> & Pick<Group, 'importedName'>,
+  }: ParsedCallableInput<'createGroup'> & Pick<Group, 'importedName' | 'importHash'>,
 ): Promise<{ groupId: string }> {
   const { firestore } = context;
   const groupId = deriveDocumentId(actorId, idempotencyKey);

@@ -36,10 +36,10 @@ export async function importRoster(
     const targets = await resolveImportTargets(
       groups,
       { actorId: caller.id, options },
-      async (name) => {
+      async (group) => {
         // Renews the lock.
         await reportProgress(0, 0);
-        return createImportedGroup(context, caller.id, name, options);
+        return createImportedGroup(context, caller.id, group, options);
       },
     );
     // Address changes come first: each releases an address.

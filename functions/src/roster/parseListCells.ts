@@ -6,6 +6,7 @@ import {
   isGroupUse,
   MAX_TAG_COUNT,
   MAX_TITLE_LENGTH,
+  normalizeGroupName,
   type ColumnUse,
   type FieldValues,
   type ProfileField,
@@ -71,6 +72,11 @@ export function parseProfileValues(
   return profileValues;
 }
 
+/** Names with the same key, such as "St. Albans" and "st albans.", mean one group. */
+export function getGroupKey(name: string): string {
+  return normalizeGroupName(name.replace(/[.,:!]+(?=\s|$)/g, ''));
+}
+
 /** Returns the names in every group column. An invalid one is reported, and rejects no row. */
 export function parseGroupNames(
   cells: string[],
@@ -88,5 +94,5 @@ export function parseGroupNames(
       else reportOmission('invalid_group_name', item);
     }
   }
-  return uniqBy(groupNames, getValueKey);
+  return uniqBy(groupNames, getGroupKey);
 }

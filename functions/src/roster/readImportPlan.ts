@@ -55,8 +55,7 @@ export async function readImportPlan(
     readImportGroups(firestore, rows, importer, options),
     readAssignmentsByEntryId(firestore, rows),
   ]);
-  // Until a new group exists, its name stands in for its id.
-  const targets = await resolveImportTargets(groups, { actorId: importer.id, options }, String);
+  const targets = await resolveImportTargets(groups, { actorId: importer.id, options });
   const getAssignmentChanges: ImportPlan['getAssignmentChanges'] = (row, entry) =>
     mergeAssignments(row, targets, entry && assignmentsByEntryId.get(entry.id))?.changes ?? null;
   const plan = planRosterImport(

@@ -2,7 +2,6 @@ import {
   assignColumnUse,
   canBeStatusColumn,
   collections,
-  normalizeGroupName,
   savedRosterMappingSchema,
   suggestExcludedStatuses,
   type ColumnUse,
@@ -16,6 +15,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { getCellKey } from './csvCells';
+import { getGroupKey } from './parseListCells';
 import type { RosterTable } from './readRosterTable';
 import { describeColumn } from './suggestRosterMapping';
 
@@ -36,7 +36,7 @@ function hashStatus(heading: string, key: string): string {
 }
 
 function hashGroupName(name: string): string {
-  return hashToDocumentId(normalizeGroupName(name));
+  return hashToDocumentId(getGroupKey(name));
 }
 
 export function wasGroupSkipped({ groups = [] }: SavedRosterMapping, name: string): boolean {
