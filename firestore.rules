@@ -498,6 +498,10 @@ service cloud.firestore {
       allow get: if isActive();
     }
 
+    match /calendarSubscriptions/{memberId} {
+      allow get: if isActive() && isCaller(memberId);
+    }
+
     // Holds admin-only values. Admins read them through `getMemberDetails`.
     match /profileValues/{memberId} {
       allow get: if isActive() && isCaller(memberId);

@@ -8,6 +8,7 @@ import type { CallableContract } from './callableContract';
 import { chatCallables } from './chats/chatCallables';
 import { dataExportCallables } from './collections/dataExport';
 import { deletionCallables } from './deletion/deletionCallables';
+import { calendarSubscriptionCallables } from './events/calendarSubscription';
 import { eventCallables } from './events/eventCallables';
 import { feedCallables } from './feed/feedCallables';
 import { admissionCallables } from './groups/admissionCallables';
@@ -31,6 +32,7 @@ export const callableContracts = {
   ...chatCallables,
   ...dataExportCallables,
   ...deletionCallables,
+  ...calendarSubscriptionCallables,
   ...eventCallables,
   ...feedCallables,
   ...groupCallables,

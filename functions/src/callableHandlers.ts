@@ -36,6 +36,10 @@ import { exportOwnData } from './dataExport/exportOwnData';
 import { deleteMember } from './deletion/deleteMember';
 import { cancelDeletion, requestDeletion } from './deletion/deletionRequests';
 import { getDeletionStatus } from './deletion/getDeletionStatus';
+import {
+  createCalendarSubscription,
+  revokeCalendarSubscription,
+} from './events/calendarSubscriptions';
 import { cancelEvent } from './events/cancelEvent';
 import { saveEvent } from './events/saveEvent';
 import { setEventPublicPreview } from './events/setEventPublicPreview';
@@ -165,6 +169,8 @@ export const callableHandlers: CallableHandlers = {
   prepareForward,
 
   // Events
+  createCalendarSubscription,
+  revokeCalendarSubscription,
   saveEvent,
   cancelEvent,
   setEventPublicPreview,

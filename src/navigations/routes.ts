@@ -40,6 +40,7 @@ import { PrivacySettingsScreen } from '../screens/chats/PrivacySettingsScreen/Pr
 import { SharedContentScreen } from '../screens/chats/SharedContentScreen/SharedContentScreen';
 import { DataDeletionScreen } from '../screens/deletion/DataDeletionScreen/DataDeletionScreen';
 import { DeletionRequestsScreen } from '../screens/deletion/DeletionRequestsScreen/DeletionRequestsScreen';
+import { CalendarSubscriptionScreen } from '../screens/events/CalendarSubscriptionScreen/CalendarSubscriptionScreen';
 import { CreateEventScreen } from '../screens/events/CreateEventScreen/CreateEventScreen';
 import { EditEventScreen } from '../screens/events/EditEventScreen/EditEventScreen';
 import { RsvpListScreen } from '../screens/events/RsvpListScreen/RsvpListScreen';
@@ -202,6 +203,7 @@ export const routeDefinitions = {
   RsvpList: { component: RsvpListScreen, pane: 'detail' },
   CreateEvent: { ...FORM, component: CreateEventScreen },
   EditEvent: { ...FORM, component: EditEventScreen },
+  CalendarSubscription: { component: CalendarSubscriptionScreen, pane: 'detail' },
 
   // Media
   PhotoViewer: { ...FULL_SCREEN, component: PhotoViewerScreen },

@@ -70,6 +70,8 @@ export const CALLABLE_CASES: CallableCases = {
   requestEmailChange: { role: 'active', input: { email } },
   confirmEmailChange: { role: 'active', input: { email, code: '12345678', idempotencyKey: id } },
   revokeOwnSessions: { role: 'active', input: { shouldRemovePasskeys: true } },
+  createCalendarSubscription: { role: 'active', input: {} },
+  revokeCalendarSubscription: { role: 'active', input: {} },
   registerDeviceToken: { role: 'active', input: { token: id, platform: 'ios' } },
   deleteUploads: { role: 'active', input: { urls: [] } },
   createDownloadUrls: {

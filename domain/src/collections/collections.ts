@@ -21,6 +21,7 @@ import { blockSchema } from '../chats/block';
 import { channelSchema } from '../chats/channel';
 import { chatPrefSchema } from '../chats/chatPref';
 import { deletionRequestSchema } from '../deletion/deletionRequest';
+import { calendarSubscriptionSchema } from '../events/calendarSubscription';
 import { eventSchema, rsvpSchema } from '../events/event';
 import { commentSchema, postSchema } from '../feed/post';
 import { groupWelcomeSchema } from '../groups/admission';
@@ -204,6 +205,14 @@ export const collections = {
   }),
 
   // Events
+  calendarSubscriptions: defineCollection(
+    'calendarSubscriptions/{memberId}',
+    calendarSubscriptionSchema,
+    {
+      memberFields: { memberId: 'delete' },
+      dataExport: { ownerField: 'memberId', fields: ['createdAt'] },
+    },
+  ),
   events: defineCollection('events/{eventId}', eventSchema, {
     memberFields: { createdBy: 'keep' },
   }),

@@ -1,5 +1,7 @@
+export * from './calendarSubscription';
 export * from './event';
 export * from './eventCallables';
 export * from './eventDates';
 export * from './eventFields';
+export * from './recurrence';
 export * from './timezoneDatabase';

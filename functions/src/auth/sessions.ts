@@ -5,7 +5,7 @@ import {
   MAX_IN_FILTER_SIZE,
   type Account,
 } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
+import { chunk, compact } from 'es-toolkit';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
@@ -38,12 +38,15 @@ export async function planSessionRevocation(
   memberIds: string[],
   { shouldRemovePasskeys = false } = {},
 ): Promise<() => void> {
-  const { accounts, deviceTokens, passkeys } = collections;
-  const queries = (shouldRemovePasskeys ? [deviceTokens, passkeys] : [deviceTokens]).flatMap(
-    (collection) =>
-      chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-        firestore.collection(collection.getPath()).where('memberId', 'in', ids).select(),
-      ),
+  const { accounts, calendarSubscriptions, deviceTokens, passkeys } = collections;
+  const queries = compact([
+    deviceTokens,
+    calendarSubscriptions,
+    shouldRemovePasskeys && passkeys,
+  ]).flatMap((collection) =>
+    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      firestore.collection(collection.getPath()).where('memberId', 'in', ids).select(),
+    ),
   );
   const results = await Promise.all(queries.map((query) => transaction.get(query)));
   return () => {

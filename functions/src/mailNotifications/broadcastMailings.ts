@@ -98,7 +98,7 @@ export const eventCreatedMailing: MailingDefinition<'eventCreated'> = {
     const { context, entry, parameters } = input;
     const event = await readMailableEvent(context.firestore, parameters.eventId);
     if (!event || event.createdBy === entry.memberId || !hasJoinedOrInvitation(entry)) return null;
-    const calendar = createEventCalendar(context.getConfig(), event);
+    const calendar = createEventCalendar(context.getConfig(), [event]);
     return {
       subject: `New event: ${event.title}`,
       blocks: compact([

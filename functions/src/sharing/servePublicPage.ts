@@ -1,4 +1,5 @@
 import {
+  CALENDAR_SUBSCRIPTION_PATH_PREFIX,
   collections,
   DELETION_PAGE_PATH,
   eventSchema,
@@ -23,6 +24,7 @@ import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
 import type { FunctionsConfig, FunctionsContext } from '../core/FunctionsContext';
 import { serveDeletionPage } from '../deletion/serveDeletionPage';
+import { serveCalendarSubscription } from '../events/serveCalendarSubscription';
 import { createJoinPage } from '../invitations/createJoinPage';
 import { MAIL_LINK_PATH_PREFIX } from '../mail/mailLinks';
 import { serveMailLink } from '../mail/serveMailLink';
@@ -113,6 +115,8 @@ export async function servePublicPage(
     const { status, page } = await serveMailLink(context, brand, request);
     return response.status(status).send(renderPage(config, brand, page));
   }
+  if (path.startsWith(CALENDAR_SUBSCRIPTION_PATH_PREFIX))
+    return serveCalendarSubscription(context, brand, path, response);
   if (path.startsWith(UNDO_PATH_PREFIX))
     return response.send(renderPage(config, brand, await serveUndoPage(context, request)));
   const invitedEmail = parseJoinLink(request.url);
@@ -126,7 +130,7 @@ export async function servePublicPage(
 
   const eventId = CALENDAR_PATH_PATTERN.exec(path)?.[1];
   const event = eventId && (await readPublicEvent(context.firestore, eventId));
-  if (event) return response.attachment('event.ics').send(createEventCalendar(config, event));
+  if (event) return response.attachment('event.ics').send(createEventCalendar(config, [event]));
 
   const page =
     (await readSharedPage(context, brand, path)) ?? createMembersOnlyPage(brand.name, path);

@@ -2,6 +2,7 @@ import type { ErrorCode } from '@clubroom/domain';
 import { admin } from './admin';
 import { assignments } from './assignments';
 import { auth } from './auth';
+import { calendarSubscription } from './calendarSubscription';
 import { chatInfo } from './chatInfo';
 import { chats } from './chats';
 import { common } from './common';
@@ -46,6 +47,7 @@ export const en = {
   admin,
   assignments,
   auth,
+  calendarSubscription,
   chatInfo,
   chats,
   common,

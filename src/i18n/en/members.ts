@@ -48,6 +48,7 @@ export const members = {
     routes: {
       Administration: 'Administration',
       NotificationSettings: 'Notifications',
+      CalendarSubscription: 'Calendar subscription',
       PrivacySettings: 'Privacy',
       BlockedMembers: 'Blocked members',
       Passkeys: 'Passkeys',

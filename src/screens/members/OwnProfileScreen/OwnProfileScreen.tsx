@@ -60,6 +60,7 @@ export function OwnProfileScreen(): ReactElement {
         {contacts && <ContactSection contacts={contacts} />}
         <CardSection title={t('members.ownProfile.settings')} isPadded={false}>
           <RouteRow routeName="NotificationSettings" icon="notifications-outline" />
+          <RouteRow routeName="CalendarSubscription" icon="calendar-outline" />
           <RouteRow routeName="PrivacySettings" icon="lock-closed-outline" />
           <RouteRow routeName="BlockedMembers" icon="ban-outline" />
           <RouteRow routeName="Passkeys" icon="key-outline" />

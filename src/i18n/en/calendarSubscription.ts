@@ -1,0 +1,39 @@
+export const calendarSubscription = {
+  title: 'Calendar subscription',
+  offer: {
+    title: 'Every event in your own calendar',
+    message:
+      'Connect once, and the events of the organization and your groups appear there and stay up to date.',
+    action: 'Connect my calendar',
+  },
+  choose: 'Which calendar do you use?',
+  apple: { title: 'Apple Calendar', hint: 'Opens it and asks you to subscribe' },
+  google: {
+    title: 'Google Calendar',
+    steps:
+      '1. Send the address to yourself.\n2. On a computer, open calendar.google.com.\n3. Beside “Other calendars”, choose + and “From URL”.\n4. Paste the address.',
+  },
+  outlook: {
+    title: 'Outlook',
+    steps:
+      '1. Send the address to yourself.\n2. On a computer, open your Outlook calendar in the browser.\n3. Choose “Add calendar” and “Subscribe from web”.\n4. Paste the address.',
+  },
+  webHint: 'Set it up once on a computer',
+  send: 'Send the address',
+  shareText: 'My private calendar address',
+  updateHint:
+    'A change can take up to a day to reach your calendar. Events of hidden groups stay in this app.',
+  address: 'Your private address',
+  privacyHint:
+    'Anyone who has it can see your events, so keep it to yourself. “Sign out everywhere” also turns it off.',
+  copy: 'Copy address',
+  copied: 'Address copied',
+  revoke: {
+    action: 'Turn off this address',
+    title: 'Turn off this address?',
+    message:
+      'The events disappear from every calendar that uses it. You can connect again with a new address.',
+    confirm: 'Turn off',
+    done: 'The address no longer works',
+  },
+} as const;
