@@ -1,4 +1,11 @@
-import { collections, MINUTE_MS, postSchema, type MailStatus, type Post } from '@clubroom/domain';
+import {
+  canMailRosterEntry,
+  collections,
+  MINUTE_MS,
+  postSchema,
+  type MailStatus,
+  type Post,
+} from '@clubroom/domain';
 import { countBy, sortBy } from 'es-toolkit';
 import { parseDocuments } from '../../functions/src/core/documents';
 import { getNewsTitle } from '../../functions/src/mailNotifications/mailedContent';
@@ -16,7 +23,7 @@ function getMailStatus(entryIndex: number): MailStatus {
 /** Stores the finished mailing of `post`. Most people have confirmed, but no test login has. */
 async function storeNotice(post: Post): Promise<void> {
   const { id: postId, authorId } = post;
-  const entries = sortBy(await readRoster(adminFirestore), ['email']);
+  const entries = sortBy(await readRoster(adminFirestore), ['email']).filter(canMailRosterEntry);
   const updatedAt = new Date(post.createdAt);
   const times = { createdAt: updatedAt, updatedAt };
   const counts = countBy([...entries.keys()], getMailStatus);
