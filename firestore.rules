@@ -62,6 +62,16 @@ service cloud.firestore {
       return groupId == null || isGroupMember(groupId) || getVisibility(groupId) == 'public';
     }
 
+    // The same checks as in domain/src/events/eventPermissions.ts.
+    function canSeeEvent(event) {
+      return canReadPosts(event.get('groupId', null));
+    }
+
+    function canManageEvent(event) {
+      let groupId = event.get('groupId', null);
+      return groupId == null ? isOrganizationAdmin() : isGroupAdmin(groupId);
+    }
+
     // A direct `channelId` is `dm_` and the two member ids in ascending order, joined by `_`.
     function isDirectParticipant(channelId) {
       let parts = channelId.split('_');
@@ -516,8 +526,10 @@ service cloud.firestore {
       allow get: if isActive() && getData('accounts', memberId).status == 'active';
     }
 
+    // A missing event is denied exactly like a hidden one. A query needs a `groupId` filter.
     match /events/{eventId} {
-      allow read: if isActive();
+      allow get: if isActive() && canSeeEvent(resource.data);
+      allow list: if isActive() && canReadPosts(resource.data.groupId);
     }
 
     // A missing group is denied exactly like a hidden one.
@@ -578,7 +590,7 @@ service cloud.firestore {
 
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
-      allow get: if isActive() && settingsId in ['appearance', 'mail'];
+      allow get: if isActive() && settingsId in ['appearance', 'mail', 'events'];
     }
 
     match /groupReports/{reportId} {

@@ -22,6 +22,7 @@ function createDocuments(sample: SampleEvent, otherMemberIds: string[]): Documen
     .isoWeekday(schedule.weekday)
     .add(schedule.weekOffset, 'weeks');
   const event = {
+    groupId: null,
     ...omit(sample, ['id', 'schedule', 'rsvpOptions', 'isCancelled']),
     timezone,
     startsAt: start.toDate(),

@@ -41,6 +41,7 @@ import {
   revokeCalendarSubscription,
 } from './events/calendarSubscriptions';
 import { cancelEvent } from './events/cancelEvent';
+import { setGroupEventsEnabled } from './events/eventSettings';
 import { saveEvent } from './events/saveEvent';
 import { setEventPublicPreview } from './events/setEventPublicPreview';
 import { createGroup } from './groups/createGroup';
@@ -174,6 +175,7 @@ export const callableHandlers: CallableHandlers = {
   saveEvent,
   cancelEvent,
   setEventPublicPreview,
+  setGroupEventsEnabled,
 
   // Media
   createUploadUrl,

@@ -2,10 +2,14 @@ import {
   addMonths,
   collections,
   eventSchema,
+  eventSettingsSchema,
   getMonthStartMs,
   rsvpSchema,
+  type Account,
+  type OrganizationEvent,
   type Rsvp,
 } from '@clubroom/domain';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import {
   collection,
@@ -21,15 +25,25 @@ import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, readQuery, toTimestamp } from './core/documents';
 import { getAdminGrant } from './core/grants';
-import type { MemberArgument, StoreServices } from './StoreServices';
+import { createPostQueries } from './feed.api';
+import type { StoreServices } from './StoreServices';
 
 export const MAX_UPCOMING_EVENT_COUNT = 100;
 export const PREFETCHED_EVENT_COUNT = 20;
+/** Leaves room for events that the member has declined. */
+const NEXT_EVENT_COUNT = 5;
 const MAX_EVENTS_PER_MONTH = 1000;
 const UPCOMING_CACHE_KEY = 'upcoming';
 
 interface EventArgument {
   eventId: string;
+}
+
+/** Selects the events of one group, or of the organization. Undefined is the member's calendar. */
+export type EventFilter = Pick<OrganizationEvent, 'groupId'> | undefined;
+
+function createOwnerQueries(events: Query, account: Account, filter?: EventFilter): Query[] {
+  return createPostQueries(events, filter ? [filter.groupId] : [null, ...account.groupIds]);
 }
 
 function createEventQuery(
@@ -46,19 +60,31 @@ function createUpcomingQuery(events: Query, maxCount: number): Query {
   return createEventQuery(events, new Date().setHours(0, 0, 0, 0), limit(maxCount));
 }
 
+/** Merges the results of queries that each had the limit `maxCount`, so that no event is skipped. */
+export function takeEarliestEvents(
+  events: OrganizationEvent[],
+  maxCount: number,
+): OrganizationEvent[] {
+  return sortBy(events, ['endsAt']).slice(0, maxCount);
+}
+
 /** Replaces the start of the cached upcoming list, and keeps the later events that it holds. */
 async function cacheUpcomingEvents(
   { firebase, offlineCache }: StoreServices,
-  { memberId }: MemberArgument,
+  account: Account,
 ): Promise<void> {
   const path = collections.events.getPath();
-  const events = await readQuery(
-    createUpcomingQuery(collection(firebase.firestore, path), PREFETCHED_EVENT_COUNT),
-    eventSchema,
+  const upcoming = createUpcomingQuery(
+    collection(firebase.firestore, path),
+    PREFETCHED_EVENT_COUNT,
   );
+  const results = await Promise.all(
+    createOwnerQueries(upcoming, account).map((source) => readQuery(source, eventSchema)),
+  );
+  const events = takeEarliestEvents(results.flat(), PREFETCHED_EVENT_COUNT);
   const lastEndsAt = events[PREFETCHED_EVENT_COUNT - 1]?.endsAt ?? Infinity;
   const location = { schema: eventSchema, tableKey: path, resultKey: UPCOMING_CACHE_KEY };
-  await offlineCache.withView(memberId, location, (view) => {
+  await offlineCache.withView(account.id, location, (view) => {
     const laterEvents = view.readResult()?.filter(({ endsAt }) => endsAt >= lastEndsAt) ?? [];
     view.storeDocuments(events);
     view.storeResult(unionBy(events, laterEvents, ({ id }) => id));
@@ -71,10 +97,25 @@ export const eventsApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: eventSchema,
         getPath: () => collections.events.getPath(),
-        getQueries: (events, _argument: undefined) => [
-          createUpcomingQuery(events, MAX_UPCOMING_EVENT_COUNT),
-        ],
-        getCacheKey: () => UPCOMING_CACHE_KEY,
+        getQueries: (events, filter: EventFilter, account) =>
+          createOwnerQueries(
+            createUpcomingQuery(events, MAX_UPCOMING_EVENT_COUNT),
+            account,
+            filter,
+          ),
+        getCacheKey: (filter) => (filter ? (filter.groupId ?? 'organization') : UPCOMING_CACHE_KEY),
+      }),
+    ),
+
+    getNextEvents: build.query(
+      createQuerySubscription({
+        schema: eventSchema,
+        getPath: () => collections.events.getPath(),
+        getQueries: (events, _argument: undefined, account) => {
+          const scheduled = query(events, where('cancelledAt', '==', null));
+          return createOwnerQueries(createUpcomingQuery(scheduled, NEXT_EVENT_COUNT), account);
+        },
+        getCacheKey: () => 'next',
       }),
     ),
 
@@ -84,14 +125,16 @@ export const eventsApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: eventSchema,
         getPath: () => collections.events.getPath(),
-        getQueries: (events, { month }: { month: string }) => [
-          createEventQuery(
-            events,
-            getMonthStartMs(month),
-            where('startsAt', '<', toTimestamp(getMonthStartMs(addMonths(month, 1)))),
-            limit(MAX_EVENTS_PER_MONTH),
+        getQueries: (events, { month }: { month: string }, account) =>
+          createOwnerQueries(
+            createEventQuery(
+              events,
+              getMonthStartMs(month),
+              where('startsAt', '<', toTimestamp(getMonthStartMs(addMonths(month, 1)))),
+              limit(MAX_EVENTS_PER_MONTH),
+            ),
+            account,
           ),
-        ],
         getCacheKey: ({ month }) => month,
       }),
     ),
@@ -129,6 +172,15 @@ export const eventsApi = baseApi.injectEndpoints({
       }),
     ),
 
+    getEventSettings: build.query(
+      createDocumentSubscription({
+        schema: eventSettingsSchema,
+        getPath: (_argument: undefined) => collections.eventSettings.getDocumentPath(),
+        isPersisted: true,
+      }),
+    ),
+
+    setGroupEventsEnabled: build.mutation(createCallableMutation('setGroupEventsEnabled')),
     saveEvent: build.mutation(createCallableMutation('saveEvent')),
     setEventPublicPreview: build.mutation(createCallableMutation('setEventPublicPreview')),
     cancelEvent: build.mutation(createCallableMutation('cancelEvent')),

@@ -17,6 +17,8 @@ jest.mock('../../../src/components/common/Screen', () => ({
   Screen: ({ children }: PropsWithChildren) => children,
 }));
 jest.mock('../../../src/hooks/events/useEvent', () => ({ useEvent: jest.fn() }));
+jest.mock('../../../src/hooks/groups/useGroup', () => ({ useGroup: () => ({ value: null }) }));
+jest.mock('../../../src/hooks/media/useRecoverablePicker');
 jest.mock('../../../src/hooks/useAppNavigation', () => ({
   useAppNavigation: () => ({ replace: jest.fn(), goBack: jest.fn() }),
 }));
@@ -113,7 +115,7 @@ test.each([
   [NEXT_YEAR_MS, ['2027']],
   [NOW_MS, []],
 ])('the date tile of %d shows the years %j', (startsAt, expectedYears) => {
-  renderWithEvent(<EventDateTile startsAt={startsAt} isMuted={false} />);
+  renderWithEvent(<EventDateTile event={buildEvent({ startsAt })} isMuted={false} />);
   expect(screen.queryAllByText(/^\d{4}$/).flatMap(({ children }) => children)).toEqual(
     expectedYears,
   );

@@ -51,7 +51,7 @@ test.each(COLLECTION_DEFINITIONS)(
     expect(listUndeclaredFields(memberPattern, Object.keys(memberFields))).toEqual([]);
     expect(listUndeclaredFields(/groupIds?$/i, Object.keys(groupFields))).toEqual([]);
     expect(
-      listUndeclaredFields(/Urls?$|^(attachments|cover|logo)$/, uploads?.fields ?? []),
+      listUndeclaredFields(/(?<!online)Urls?$|^(attachments|cover|logo)$/, uploads?.fields ?? []),
     ).toEqual([]);
     expect([undefined, ...collectionIds]).toContain(parent?.collectionId);
   },

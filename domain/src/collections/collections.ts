@@ -23,6 +23,7 @@ import { chatPrefSchema } from '../chats/chatPref';
 import { deletionRequestSchema } from '../deletion/deletionRequest';
 import { calendarSubscriptionSchema } from '../events/calendarSubscription';
 import { eventSchema, rsvpSchema } from '../events/event';
+import { eventSettingsSchema } from '../events/eventCallables';
 import { commentSchema, postSchema } from '../feed/post';
 import { groupWelcomeSchema } from '../groups/admission';
 import { auditEntrySchema } from '../groups/auditEntry';
@@ -214,8 +215,15 @@ export const collections = {
     },
   ),
   events: defineCollection('events/{eventId}', eventSchema, {
-    memberFields: { createdBy: 'keep' },
+    memberFields: { createdBy: 'keep', editedBy: 'keep', uploaderIds: 'keep' },
+    groupFields: { groupId: 'delete' },
+    uploads: {
+      fields: ['cover', 'attachments'],
+      namespace: 'uploads',
+      uploaderField: 'uploaderIds',
+    },
   }),
+  eventSettings: defineCollection('organizationSettings/events', eventSettingsSchema),
   rsvps: defineCollection('rsvps/{eventId}_{memberId}', rsvpSchema, {
     memberFields: { memberId: 'delete' },
     dataExport: { ownerField: 'memberId' },

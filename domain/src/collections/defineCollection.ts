@@ -44,7 +44,7 @@ interface CollectionOptions<TField extends string> {
     fields: readonly TField[];
     /** The only namespace whose references count. Without it, all do. */
     namespace?: ObjectNamespace;
-    /** Holds the id of their uploader. Without it, the sweep reads the whole collection. */
+    /** Holds the ids of their uploaders. Without it, the sweep reads the whole collection. */
     uploaderField?: TField;
     /** Advances at every write, so the sweep skips documents that are older than an upload. */
     updateTimeField?: TField;

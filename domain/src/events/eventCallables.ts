@@ -7,23 +7,38 @@ export const EVENT_ERROR_CODES = [
   'end_before_start',
   'skipped_local_time',
   'event_cancelled',
+  'group_events_disabled',
   'no_calendar',
 ] as const;
 
+/** The document is absent, and groups may create events, until an admin changes that. */
+export const eventSettingsSchema = z.object({ areGroupEventsEnabled: z.boolean() });
+
 export const eventCallables = {
+  setGroupEventsEnabled: {
+    access: 'organizationAdmin',
+    input: eventSettingsSchema,
+    output: z.null(),
+  },
   /** Creates or updates. The app generates `eventId`, so a retry cannot create a second event. */
   saveEvent: {
-    access: 'organizationAdmin',
-    input: z.object({ eventId: idSchema, fields: eventFieldsSchema, baseline: editBaselineSchema }),
+    access: 'active',
+    input: z.object({
+      eventId: idSchema,
+      /** The group of a new event. An event never changes its group. */
+      groupId: idSchema.nullable().default(null),
+      fields: eventFieldsSchema,
+      baseline: editBaselineSchema,
+    }),
     output: z.null(),
   },
   setEventPublicPreview: {
-    access: 'organizationAdmin',
+    access: 'active',
     input: z.object({ eventId: idSchema, isPublicPreviewEnabled: z.boolean() }),
     output: z.null(),
   },
   cancelEvent: {
-    access: 'organizationAdmin',
+    access: 'active',
     input: z.object({ eventId: idSchema }),
     output: z.null(),
   },

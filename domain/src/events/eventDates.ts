@@ -1,12 +1,14 @@
 import { range } from 'es-toolkit/math/range';
 import moment from 'moment';
 import type { OrganizationEvent } from './event';
+import { createZonedMoment } from './timezoneDatabase';
 
 // Dates (`YYYY-MM-DD`) and months (`YYYY-MM`) are in the device's time zone.
 export const ISO_DATE_FORMAT = 'YYYY-MM-DD';
 const ISO_MONTH_FORMAT = 'YYYY-MM';
 
 export type EventPeriod = Pick<OrganizationEvent, 'startsAt' | 'endsAt'>;
+export type EventSchedule = EventPeriod & Pick<OrganizationEvent, 'timezone' | 'isAllDay'>;
 export type EventPhase = 'upcoming' | 'inProgress' | 'ended' | 'cancelled';
 
 export function toIsoDate(epochMs: number): string {
@@ -39,16 +41,21 @@ export function isEventOpen(phase: EventPhase): boolean {
   return phase === 'upcoming' || phase === 'inProgress';
 }
 
-/** The end is exclusive: an event that ends at midnight does not reach the next date. */
-export function getEventDateRange({ startsAt, endsAt }: EventPeriod): {
+/**
+ * The end is exclusive: an event that ends at midnight does not reach the next date. An all-day
+ * event has the same dates in every zone.
+ */
+export function getEventDateRange({ startsAt, endsAt, timezone, isAllDay }: EventSchedule): {
   firstDate: string;
   lastDate: string;
 } {
-  return { firstDate: toIsoDate(startsAt), lastDate: toIsoDate(Math.max(startsAt, endsAt - 1)) };
+  const toDate = (epochMs: number): string =>
+    isAllDay ? createZonedMoment(epochMs, timezone).format(ISO_DATE_FORMAT) : toIsoDate(epochMs);
+  return { firstDate: toDate(startsAt), lastDate: toDate(Math.max(startsAt, endsAt - 1)) };
 }
 
 /** Returns, for every date of `month`, the `events` that take place on it. */
-export function groupEventsByDate<TEvent extends EventPeriod>(
+export function groupEventsByDate<TEvent extends EventSchedule>(
   events: TEvent[],
   month: string,
 ): Record<string, TEvent[]> {

@@ -3,5 +3,6 @@ export * from './event';
 export * from './eventCallables';
 export * from './eventDates';
 export * from './eventFields';
+export * from './eventPermissions';
 export * from './recurrence';
 export * from './timezoneDatabase';

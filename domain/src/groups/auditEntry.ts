@@ -53,6 +53,7 @@ const auditActionSchema = z.enum([
   'post_removed',
   'comment_removed',
   'message_removed',
+  'event_removed',
   'recent_content_removed',
   'member_warned',
   'member_paused',
@@ -101,6 +102,9 @@ const auditActionSchema = z.enum([
   'roster_exported',
   'sign_up_opened',
   'sign_up_restricted',
+  // The event settings. `targetId` is null.
+  'group_events_enabled',
+  'group_events_disabled',
   // Mailings. `targetId` is null.
   'mail_enabled',
   'mail_disabled',

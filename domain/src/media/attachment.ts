@@ -32,7 +32,7 @@ export const attachmentSchema = z.object({
 const boundedStringSchema = z.string().max(255);
 const dimensionSchema = z.number().positive().nullable().catch(null);
 
-const boundedAttachmentSchema = attachmentSchema.extend({
+export const boundedAttachmentSchema = attachmentSchema.extend({
   id: boundedStringSchema,
   url: boundedStringSchema,
   mime: boundedStringSchema,
@@ -66,12 +66,13 @@ export type DraftAttachment = z.infer<typeof draftAttachmentSchema>;
 /** An attachment to display. In queued content it still has its `localUri`. */
 export type StoredAttachment = Attachment & { localUri?: string | null };
 export type AttachmentKind = Attachment['kind'];
-export type AttachmentOwnerType = 'post' | 'comment' | 'message';
+export type AttachmentOwnerType = 'post' | 'comment' | 'message' | 'event';
 
 export const ATTACHMENT_LIMITS: Record<AttachmentOwnerType, Record<AttachmentKind, number>> = {
   post: { voice: 0, photo: 10, video: 1, file: 5 },
   message: { voice: 1, photo: 10, video: 1, file: 5 },
   comment: { voice: 0, photo: 4, video: 0, file: 0 },
+  event: { voice: 0, photo: 0, video: 0, file: 10 },
 };
 
 /** Returns how many more attachments of `kind` fit beside `attachments`. */

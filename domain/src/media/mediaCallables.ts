@@ -60,12 +60,12 @@ export const mediaCallables = {
   createDownloadUrls: {
     access: 'active',
     input: z.object({
-      /** Posts, comments, messages and reports whose attachments to sign, and groups for their cover. */
+      /** The documents whose attachments and cover to sign. */
       documentPaths: z
         .array(
           z.union([
             contentPathSchema,
-            z.string().regex(/^(reports|groupReports|groups)\/[\w-]{1,200}$/),
+            z.string().regex(/^(reports|groupReports|groups|events)\/[\w-]{1,200}$/),
           ]),
         )
         .max(MAX_DOWNLOAD_BATCH_SIZE)

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema } from '../email';
 import { createLineSchema, toAsciiDigits } from '../text';
+import { createWebUrlSchema } from '../webUrl';
 
 const MAX_PHONE_LENGTH = 30;
 const MAX_WEBSITE_LENGTH = 200;
@@ -9,18 +10,9 @@ const PHONE_PATTERN = /^\(?\+?(?:[ ()./-]*\d){5,15}\)?$/;
 /** A number that is copied from a phone's contacts has direction marks and non-breaking hyphens. */
 const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 const DASH_PATTERN = /\p{Pd}/gu;
-const SCHEME_PATTERN = /^https?:\/\//i;
-/** Allows no credentials, with which an address could pose as another host. */
-const WEBSITE_PATTERN =
-  /^https?:\/\/[\p{L}\p{M}\p{N}-]+(?:\.[\p{L}\p{M}\p{N}-]+)+(?::\d+)?(?:[/?#]\S*)?$/u;
 
 export const CONTACT_KINDS = ['phone', 'email', 'website'] as const;
 export type ContactKind = (typeof CONTACT_KINDS)[number];
-
-function normalizeScheme(address: string): string {
-  const scheme = SCHEME_PATTERN.exec(address)?.[0].toLowerCase() ?? 'https://';
-  return scheme + address.replace(SCHEME_PATTERN, '');
-}
 
 const contactValueSchemas = {
   phone: createLineSchema(MAX_PHONE_LENGTH).pipe(
@@ -32,12 +24,7 @@ const contactValueSchemas = {
       .regex(PHONE_PATTERN, 'invalid_phone'),
   ),
   email: emailSchema,
-  website: z
-    .string()
-    .trim()
-    .overwrite(normalizeScheme)
-    .pipe(createLineSchema(MAX_WEBSITE_LENGTH))
-    .pipe(z.string().regex(WEBSITE_PATTERN, 'invalid_website')),
+  website: createWebUrlSchema(MAX_WEBSITE_LENGTH),
 } satisfies Record<ContactKind, z.ZodType<string, string>>;
 
 /** Null stops sharing a detail. */

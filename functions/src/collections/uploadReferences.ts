@@ -26,7 +26,10 @@ export function listUploadUrls(
     .filter(isString)
     .filter((value) => {
       const object = parseMediaUrl(value);
-      return object && (uploaderField === undefined || object.memberId === data[uploaderField]);
+      return (
+        object &&
+        (uploaderField === undefined || [data[uploaderField]].flat().includes(object.memberId))
+      );
     });
 }
 

@@ -29,7 +29,7 @@ import { updateSharedKinds } from './sharedKinds';
 
 /** What differs between posts, comments and messages. `handleContentWrite` does the rest. */
 export interface ContentType<TContent extends Content> {
-  kind: AttachmentOwnerType;
+  kind: Exclude<AttachmentOwnerType, 'event'>;
   collection: CollectionDefinition;
   schema: z.ZodType<TContent>;
   getAuthorId: (content: TContent) => string;

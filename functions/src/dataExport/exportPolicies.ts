@@ -1,7 +1,6 @@
 import {
   canSeeGroup,
   collections,
-  eventSchema,
   fieldValuesSchema,
   getValueLabels,
   groupSchema,
@@ -13,6 +12,7 @@ import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore'
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
 import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
+import { readVisibleEvent } from '../events/readEvent';
 import { readProfileFields } from '../profiles/profileQueries';
 
 export type ExportRecord = Record<string, unknown>;
@@ -47,9 +47,8 @@ export const RECORD_DESCRIBERS: Partial<Record<CollectionName, RecordDescriber>>
     const group = parseDocument(await reference.get(), groupSchema);
     return group && canSeeGroup(account, group) ? { groupName: group.name, ...record } : null;
   },
-  rsvps: async (firestore, _account, record) => {
-    const reference = firestore.doc(collections.events.getDocumentPath(String(record.eventId)));
-    const event = parseDocument(await reference.get(), eventSchema);
+  rsvps: async (firestore, account, record) => {
+    const event = await readVisibleEvent(firestore, account, String(record.eventId));
     return { eventTitle: event?.title ?? null, ...record };
   },
 };

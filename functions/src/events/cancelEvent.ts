@@ -1,9 +1,9 @@
-import { collections, DomainError, eventSchema } from '@clubroom/domain';
+import { collections } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
-import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueNotification } from '../notifications/notificationQueue';
+import { readManagedEvent } from './readEvent';
 
 /** Idempotent: only the call that cancels the event notifies its attendees. */
 export async function cancelEvent(
@@ -12,8 +12,7 @@ export async function cancelEvent(
 ): Promise<void> {
   const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
   await context.firestore.runTransaction(async (transaction) => {
-    const event = parseDocument(await transaction.get(reference), eventSchema);
-    if (event === null) throw new DomainError('not_found', `event not found: eventId=${eventId}`);
+    const event = await readManagedEvent(context.firestore, caller, eventId, transaction);
     if (event.cancelledAt !== null) return;
     const cancelledAt = FieldValue.serverTimestamp();
     transaction.update(reference, { cancelledAt, updatedAt: cancelledAt });
@@ -22,7 +21,7 @@ export async function cancelEvent(
       parameters: { eventId },
       audience: { type: 'attendees', eventId },
       actorId: caller.id,
-      groupId: null,
+      groupId: event.groupId,
     });
   });
 }

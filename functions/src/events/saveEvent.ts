@@ -11,11 +11,16 @@ import {
 import { mapValues, omit } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
+import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
 import { enqueueNotification } from '../notifications/notificationQueue';
+import { assertCanSaveEvent } from './assertCanSaveEvent';
+import { assertUploadsAllowed, replaceEventUploads } from './eventUploads';
 
+/** Each save can notify a whole group. */
+const MAX_GROUP_ADMIN_SAVES_PER_HOUR = 60;
 /** In order of precedence: a notification names the first that changed. */
 const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'location'] as const;
 
@@ -29,11 +34,11 @@ function createNotification(
   eventId: string,
   before: (NotifiedFields & { createdAt: number }) | null,
   after: NotifiedFields,
-  actorId: string,
+  origin: { actorId: string; groupId: string | null },
 ): NotificationRequest | null {
   const nowMs = Date.now();
   if (after.endsAt <= nowMs) return null;
-  const origin = { actorId, groupId: null };
+  const { groupId } = origin;
   if (
     before === null ||
     before.endsAt <= before.createdAt ||
@@ -43,7 +48,7 @@ function createNotification(
       ...origin,
       type: 'eventCreated',
       parameters: { eventId },
-      audience: { type: 'everyone' },
+      audience: groupId === null ? { type: 'everyone' } : { type: 'group', groupId },
     };
   }
   const field = NOTIFIED_FIELDS.find((name) => before[name] !== after[name]);
@@ -58,31 +63,40 @@ function createNotification(
 
 export async function saveEvent(
   context: FunctionsContext,
-  { caller, input: { eventId, fields, baseline } }: CallableInvocation<'saveEvent'>,
+  { caller, input }: CallableInvocation<'saveEvent'>,
 ): Promise<void> {
-  const reference = context.firestore.doc(collections.events.getDocumentPath(eventId));
+  const { firestore } = context;
+  const { eventId, fields, baseline } = input;
+  const reference = firestore.doc(collections.events.getDocumentPath(eventId));
+  if (!caller.isOrganizationAdmin)
+    await consumeRateLimit(context, `eventSaves_${caller.id}`, MAX_GROUP_ADMIN_SAVES_PER_HOUR);
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
     const storedEvent = parseDocument(snapshot, eventSchema);
+    const { groupId } = storedEvent ?? input;
+    await assertCanSaveEvent(context, caller, { groupId, isNew: storedEvent === null });
     if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId=${eventId}`);
     const mergedFields = mergeEdit(fields, storedEvent && toEventFields(storedEvent), baseline);
     if (!eventFieldsSchema.safeParse(mergedFields).success) {
       throw new DomainError('edit_conflict', `merged schedule is invalid: eventId=${eventId}`);
     }
+    await assertUploadsAllowed(firestore, caller, storedEvent, mergedFields);
     const details = omit(mergedFields, ['start', 'end']);
     const period = toEventPeriod(mergedFields);
     const data = {
       ...details,
       ...mapValues(period, toTimestamp),
+      ...replaceEventUploads(firestore, transaction, storedEvent, mergedFields),
       updatedAt: FieldValue.serverTimestamp(),
     };
     if (storedEvent) {
-      transaction.update(reference, data);
+      transaction.update(reference, { ...data, editedBy: caller.id });
     } else {
       const rsvpCounts = { going: 0, maybe: 0, no: 0 };
       transaction.create(reference, {
         ...data,
+        groupId,
         createdBy: caller.id,
         cancelledAt: null,
         rsvpCounts,
@@ -92,7 +106,7 @@ export async function saveEvent(
       eventId,
       storedEvent && { ...storedEvent, createdAt: snapshot.createTime?.toMillis() ?? 0 },
       { ...details, ...period },
-      caller.id,
+      { actorId: caller.id, groupId },
     );
     if (notification) enqueueNotification(context, transaction, notification);
   });

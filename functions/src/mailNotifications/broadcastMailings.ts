@@ -1,7 +1,6 @@
 import {
   collections,
   deviceTokenSchema,
-  eventSchema,
   getShareUrl,
   MAX_IN_FILTER_SIZE,
   type OrganizationEvent,
@@ -11,8 +10,9 @@ import { chunk, compact } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
 import { readPost } from '../content/readPost';
-import { ignoreAlreadyExists, parseDocument, parseDocuments } from '../core/documents';
+import { ignoreAlreadyExists, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readEvent } from '../events/readEvent';
 import { enqueueMailing } from '../mail/enqueueMailing';
 import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
 import { isMailEnabled } from '../mail/mailSettings';
@@ -57,9 +57,9 @@ async function readMailableEvent(
   firestore: Firestore,
   eventId: string,
 ): Promise<OrganizationEvent | null> {
-  const snapshot = await firestore.doc(collections.events.getDocumentPath(eventId)).get();
-  const event = parseDocument(snapshot, eventSchema);
-  return event && isMailableEvent(event) ? event : null;
+  const event = await readEvent(firestore, eventId);
+  // Mail is forwarded, and reaches people who have no account.
+  return event && isMailableEvent(event) ? { ...event, onlineUrl: '' } : null;
 }
 
 function createContentButton(

@@ -24,8 +24,9 @@ export function createNewsBlocks({ text, attachments }: Post, defaultTitle: stri
   ]);
 }
 
-export function isMailableEvent({ cancelledAt, endsAt }: OrganizationEvent): boolean {
-  return cancelledAt === null && endsAt > Date.now();
+/** Mail goes to the whole roster, so it never names a group's event. */
+export function isMailableEvent({ groupId, cancelledAt, endsAt }: OrganizationEvent): boolean {
+  return groupId === null && cancelledAt === null && endsAt > Date.now();
 }
 
 /** The join link opens the app, fills in the address at sign-in, or explains the installation. */

@@ -12,7 +12,6 @@ import {
   parseMediaUrl,
   reportSchema,
   type Account,
-  type Attachment,
   type GroupReport,
   type Report,
 } from '@clubroom/domain';
@@ -21,10 +20,13 @@ import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { listEventUploadUrls } from '../events/eventUploads';
+import { readVisibleEvent } from '../events/readEvent';
 
 interface AttachmentOwner {
-  authorId: string;
-  attachments: Pick<Attachment, 'url' | 'thumbnailUrl'>[];
+  /** Only their objects are signed. */
+  uploaderIds: string[];
+  urls: string[];
 }
 
 async function readCoverOwner(
@@ -34,7 +36,7 @@ async function readCoverOwner(
 ): Promise<AttachmentOwner | null> {
   const group = parseDocument(await firestore.doc(groupPath).get(), groupSchema);
   if (!group?.cover || group.coverUploaderId === null || !canSeeGroup(caller, group)) return null;
-  return { authorId: group.coverUploaderId, attachments: [group.cover] };
+  return { uploaderIds: [group.coverUploaderId], urls: listAttachmentUrls([group.cover]) };
 }
 
 /** Returns null unless `caller` has the role that reviews the report at `documentPath`. */
@@ -59,14 +61,24 @@ async function readAttachmentOwner(
   if (isDocumentOf(collections.groups, documentPath)) {
     return readCoverOwner(context, caller, documentPath);
   }
+  if (isDocumentOf(collections.events, documentPath)) {
+    const { firestore } = context;
+    const event = await readVisibleEvent(firestore, caller, firestore.doc(documentPath).id);
+    return event && { uploaderIds: event.uploaderIds, urls: listEventUploadUrls(event) };
+  }
   if (contentPathSchema.safeParse(documentPath).success) {
     const record = await readAccessibleContent(context, caller, documentPath);
-    return record && { authorId: record.authorId, attachments: record.content.attachments };
+    return (
+      record && {
+        uploaderIds: [record.authorId],
+        urls: listAttachmentUrls(record.content.attachments),
+      }
+    );
   }
   const report = await readReport(context, caller, documentPath);
   if (report === null || report.authorId === caller.id) return null;
   const attachments = [report, ...report.earlierVersions].flatMap((version) => version.attachments);
-  return { authorId: report.authorId, attachments };
+  return { uploaderIds: [report.authorId], urls: listAttachmentUrls(attachments) };
 }
 
 /**
@@ -105,9 +117,9 @@ export const createDownloadUrls: CallableHandler<'createDownloadUrls'> = async (
   const owners = await Promise.all(
     uniq(input.documentPaths).map((path) => readAttachmentOwner(context, caller, path)),
   );
-  for (const { authorId, attachments } of owners.filter((owner) => owner !== null)) {
-    for (const url of listAttachmentUrls(attachments)) {
-      await signObject(url, getOwnedObjectKey(url, 'uploads', authorId));
+  for (const { uploaderIds, urls } of owners.filter((owner) => owner !== null)) {
+    for (const uploaderId of uploaderIds) {
+      for (const url of urls) await signObject(url, getOwnedObjectKey(url, 'uploads', uploaderId));
     }
   }
 

@@ -16,6 +16,16 @@ const openReportsStep: MigrationStep = {
   },
 };
 
+const eventOwnerStep: MigrationStep = {
+  description: 'Assign the events to the organization',
+  createQuery: (firestore) => queryCollection(firestore, collections.events),
+  migrateDocument: (event, batch) => {
+    if (event.get('groupId') !== undefined) return false;
+    batch.update(event.ref, { groupId: null });
+    return true;
+  },
+};
+
 /** The next sweep deletes the released photos. */
 const orphanedCommentsStep: MigrationStep = {
   description: 'Delete the comments of deleted posts',
@@ -53,6 +63,7 @@ const groupFilesStep: MigrationStep = {
 
 export const CONTENT_STEPS: readonly MigrationStep[] = [
   openReportsStep,
+  eventOwnerStep,
   orphanedCommentsStep,
   ...[collections.posts, collections.comments, collections.messages].map(
     createAttachmentRepairStep,

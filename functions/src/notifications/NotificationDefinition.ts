@@ -2,6 +2,8 @@ import type { Group, Message, NotificationKind, PushTarget } from '@clubroom/dom
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export interface NotificationContent {
+  /** Overrides the policy of the same name. */
+  reachesNonMembers?: boolean;
   title: string;
   body: string;
   target: PushTarget;
@@ -26,7 +28,7 @@ export interface NotificationPolicy {
   /** Also reaches the members who blocked the actor. Its text must not name the actor. */
   ignoresBlocks?: true;
   /** Also reaches an audience outside the notification's group. */
-  reachesNonMembers?: true;
+  reachesNonMembers?: boolean;
   /** Overrides how many pushes an actor causes at once for one audience. Null is unlimited. */
   maxCountPerHour?: number | null;
 }

@@ -65,10 +65,11 @@ function describeContent({ text, attachments }: Content): string {
   return count > 1 ? `Shared ${count} ${kind}s` : `Shared a ${kind}`;
 }
 
-function formatEventTime({ timezone }: OrganizationEvent, epochMs: number): string {
+function formatEventTime({ timezone, isAllDay }: OrganizationEvent, epochMs: number): string {
   const time = createZonedMoment(epochMs, timezone);
   const isCurrentYear = time.year() === createZonedMoment(Date.now(), timezone).year();
-  return time.format(isCurrentYear ? 'ddd D MMM, HH:mm z' : 'ddd D MMM YYYY, HH:mm z');
+  const dateFormat = isCurrentYear ? 'ddd D MMM' : 'ddd D MMM YYYY';
+  return time.format(isAllDay ? dateFormat : `${dateFormat}, HH:mm z`);
 }
 
 async function readDocument<T>(
@@ -171,13 +172,14 @@ async function renderEvent(
   if (event.cancelledAt !== null && change !== 'cancelled') return null;
   const timeText =
     change === 'endsAt'
-      ? `Now ends ${formatEventTime(event, event.endsAt)}`
+      ? `Now ends ${formatEventTime(event, event.isAllDay ? event.endsAt - 1 : event.endsAt)}`
       : formatEventTime(event, event.startsAt);
   return {
     title: `${EVENT_HEADINGS[change]}: ${event.title}`,
-    body: compact([timeText, event.location]).join(' · '),
+    body: compact([scope.group?.name, timeText, event.location]).join(' · '),
     target: { type: 'event', id: eventId },
     collapseId: eventId,
+    reachesNonMembers: scope.group?.visibility === 'public',
   };
 }
 

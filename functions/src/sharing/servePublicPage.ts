@@ -1,8 +1,6 @@
 import {
   CALENDAR_SUBSCRIPTION_PATH_PREFIX,
-  collections,
   DELETION_PAGE_PATH,
-  eventSchema,
   LOGO_PATH_PREFIX,
   parseJoinLink,
   parseSignInLink,
@@ -21,10 +19,10 @@ import { readBrand } from '../brand/readBrand';
 import { serveLogo } from '../brand/serveLogo';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
 import { readPost } from '../content/readPost';
-import { parseDocument } from '../core/documents';
 import type { FunctionsConfig, FunctionsContext } from '../core/FunctionsContext';
 import { serveDeletionPage } from '../deletion/serveDeletionPage';
 import { serveCalendarSubscription } from '../events/serveCalendarSubscription';
+import { readEvent } from '../events/readEvent';
 import { createJoinPage } from '../invitations/createJoinPage';
 import { MAIL_LINK_PATH_PREFIX } from '../mail/mailLinks';
 import { serveMailLink } from '../mail/serveMailLink';
@@ -55,15 +53,15 @@ async function readPublicPost(firestore: Firestore, postId: string): Promise<Pos
   return (await isVisibleToAllMembers(firestore, post.groupId)) ? post : null;
 }
 
+/** Like `readPublicPost`. The result lacks the fields that only members may see. */
 async function readPublicEvent(
   firestore: Firestore,
   eventId: string,
 ): Promise<OrganizationEvent | null> {
-  const event = parseDocument(
-    await firestore.doc(collections.events.getDocumentPath(eventId)).get(),
-    eventSchema,
-  );
-  return event?.isPublicPreviewEnabled ? event : null;
+  const event = await readEvent(firestore, eventId);
+  if (!event?.isPublicPreviewEnabled) return null;
+  if (!(await isVisibleToAllMembers(firestore, event.groupId))) return null;
+  return { ...event, onlineUrl: '', attachments: [] };
 }
 
 function createPublicSettings(config: FunctionsConfig, brand: Brand): PublicSettings {

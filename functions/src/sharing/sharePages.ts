@@ -5,17 +5,30 @@ import {
   type OrganizationEvent,
   type Post,
 } from '@clubroom/domain';
+import { uniq } from 'es-toolkit';
 import { html, type Html } from './html';
 import type { Page } from './renderPage';
 
 const MAX_DESCRIPTION_LENGTH = 200;
-const DATE_TIME_FORMAT = 'dddd, D MMMM YYYY, HH:mm';
+const DATE_FORMAT = 'dddd, D MMMM YYYY';
+const DATE_TIME_FORMAT = `${DATE_FORMAT}, HH:mm`;
 
 function renderOpenButton(path: string): Html {
   return html`<a class="button" href="${APP_URL_SCHEME}:/${path}">Open in Clubroom</a>`;
 }
 
-export function formatEventTime({ startsAt, endsAt, timezone }: OrganizationEvent): string {
+export function formatEventTime({
+  startsAt,
+  endsAt,
+  timezone,
+  isAllDay,
+}: OrganizationEvent): string {
+  if (isAllDay) {
+    const dates = [startsAt, endsAt - 1].map((epochMs) =>
+      createZonedMoment(epochMs, timezone).format(DATE_FORMAT),
+    );
+    return `${uniq(dates).join(' – ')}, all day`;
+  }
   const start = createZonedMoment(startsAt, timezone);
   const end = createZonedMoment(endsAt, timezone);
   const endText = end.format(end.isSame(start, 'day') ? 'HH:mm' : DATE_TIME_FORMAT);

@@ -1,3 +1,4 @@
+import { getEventDateRange, type EventSchedule } from '@clubroom/domain';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,14 +7,14 @@ import { isInCurrentYear } from '../../utils/events/formatEventTime';
 import { AppText } from '../common/AppText';
 
 interface EventDateTileProps {
-  startsAt: number;
+  event: EventSchedule;
   isMuted: boolean;
 }
 
-export function EventDateTile({ startsAt, isMuted }: EventDateTileProps): ReactElement {
+export function EventDateTile({ event, isMuted }: EventDateTileProps): ReactElement {
   const styles = useStyles();
   const { background, foreground: color } = useTheme().tints[isMuted ? 'neutral' : 'brand'];
-  const start = moment(startsAt);
+  const start = moment(getEventDateRange(event).firstDate);
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
       <AppText

@@ -29,6 +29,7 @@ export const events = {
   time: {
     range: '{{start}} – {{end}}',
     dateAndTime: '{{date}}, {{time}}',
+    allDay: 'All day',
     until: '{{time}} until {{date}}',
     inZone: '{{time}} in {{zone}}',
   },
@@ -44,7 +45,8 @@ export const events = {
   },
   detail: {
     title: 'Event',
-    about: 'About',
+    openMaps: 'Open in maps',
+    joinOnline: 'Join online',
     cancelled: 'This event has been cancelled.',
     missingTitle: 'This event isn’t available',
     missingMessage: 'Check the link, or look for the event in the calendar.',
@@ -77,11 +79,18 @@ export const events = {
     noTimezoneMessage: 'Try a country, or the nearest large city.',
     location: 'Location',
     description: 'Description',
+    addFiles: 'Add files',
+    moreOptions: 'More settings',
+    moreOptionsHint: 'Online link, time zone and more',
+    onlineUrl: 'Link for joining online',
     publicPreview: 'Anyone with the link can see this',
     publicPreviewHint:
-      'The link shows the title, time, location and description, but not who is going.',
+      'The link shows the title, time, location and description, but not the online link, the files or who is going.',
     publish: 'Publish event',
-    publishHint: 'Members are notified, unless the event is already over.',
+    publishHints: {
+      organization: 'Members are notified, unless the event is already over.',
+      group: 'The group’s members are notified, unless the event is already over.',
+    },
     save: 'Save changes',
     saveHint: 'If the time or location changes, members who answered Going or Maybe are notified.',
     pastDate: {
@@ -98,6 +107,7 @@ export const events = {
     end_before_start: 'The end can’t be before the start.',
     skipped_local_time: 'The clocks go forward on this day and skip this time. Choose another.',
     event_cancelled: 'This event has been cancelled and can’t be changed.',
+    group_events_disabled: 'Your organization has turned off new events in groups.',
     no_calendar: 'This device has no calendar to add to. Set one up in your calendar app first.',
   },
 } as const;

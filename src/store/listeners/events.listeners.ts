@@ -23,7 +23,7 @@ const ATTEMPT_DELAYS_MS = [0, 2 * SECOND_MS, 30 * SECOND_MS];
  * Keeps the next events in the offline cache: once the feed has loaded, and again when the app
  * resumes or reconnects at least `MIN_PREFETCH_INTERVAL_MS` later.
  */
-async function prefetchEvents(api: AppListenerApi, memberId: string): Promise<never> {
+async function prefetchEvents(api: AppListenerApi): Promise<never> {
   await api.condition(
     (_action, state) => selectFeed(state).data?.isStale === false,
     FEED_TIMEOUT_MS,
@@ -32,10 +32,11 @@ async function prefetchEvents(api: AppListenerApi, memberId: string): Promise<ne
     await retryWithBackoff(api, async () => {
       if (!selectIsOnline(api.getState()))
         await api.condition((_action, state) => selectIsOnline(state));
+      const account = selectAccount(api.getState());
       // The listener of the Events tab already writes the cache.
-      if (getUpcomingEvents.select(undefined)(api.getState()).data) return true;
+      if (!account || getUpcomingEvents.select(undefined)(api.getState()).data) return true;
       const { error } = await api.pause(
-        api.dispatch(cacheUpcomingEvents.initiate({ memberId }, { track: false })),
+        api.dispatch(cacheUpcomingEvents.initiate(account, { track: false })),
       );
       if (!error) return true;
       console.warn('cacheUpcomingEvents failed', error);

@@ -17,6 +17,10 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     timezone: timezoneDatabase.guess(true),
     location: '',
     description: '',
+    isAllDay: false,
+    onlineUrl: '',
+    cover: null,
+    attachments: [],
     isPublicPreviewEnabled: false,
   };
 }

@@ -1,21 +1,24 @@
-import {
-  createZonedMoment,
-  getEventDateRange,
-  type EventPeriod,
-  type OrganizationEvent,
-} from '@clubroom/domain';
+import { createZonedMoment, getEventDateRange, type EventSchedule } from '@clubroom/domain';
 import moment, { type Moment } from 'moment';
 import { i18n } from '../../i18n';
 import { getTimeFormat } from '../deviceCalendar';
 import { formatTime } from '../formatDate';
 import { getTimezoneCity } from './timezones';
 
-type ZonedPeriod = EventPeriod & Pick<OrganizationEvent, 'timezone'>;
-
+const FULL_DATE_FORMAT = 'dddd D MMMM YYYY';
 const SHORT_DATE_FORMAT = 'ddd D MMM';
 
 export function isInCurrentYear(date: Moment): boolean {
   return date.year() === moment().year();
+}
+
+function getShortDateFormat(dates: Moment[]): string {
+  return SHORT_DATE_FORMAT + (dates.every(isInCurrentYear) ? '' : ' YYYY');
+}
+
+function getDays(event: EventSchedule): [first: Moment, last: Moment] {
+  const { firstDate, lastDate } = getEventDateRange(event);
+  return [moment(firstDate), moment(lastDate)];
 }
 
 function formatRange(start: Moment, end: Moment, format: string): string {
@@ -48,25 +51,39 @@ function formatZonedRange(
 
 /** "Saturday 9 January 2027". */
 export function formatFullDate(date: string | number): string {
-  return moment(date).format('dddd D MMMM YYYY');
+  return moment(date).format(FULL_DATE_FORMAT);
 }
 
-/** "09:00", or "17:00 until 7 Feb" for an event of several days. */
-export function formatEventStart(event: EventPeriod): string {
+/** "09:00", "All day", or "17:00 until 7 Feb" for an event of several days. */
+export function formatEventStart(event: EventSchedule): string {
   const { firstDate, lastDate } = getEventDateRange(event);
-  const time = formatTime(event.startsAt);
+  const time = event.isAllDay ? i18n.t('events.time.allDay') : formatTime(event.startsAt);
   if (firstDate === lastDate) return time;
   const lastDay = moment(lastDate);
   const date = lastDay.format(lastDay.isSame(firstDate, 'year') ? 'D MMM' : 'D MMM YYYY');
   return i18n.t('events.time.until', { time, date });
 }
 
+/** "Sat 9 Jan, 09:00". */
+export function formatEventDateAndStart(event: EventSchedule): string {
+  const [firstDay] = getDays(event);
+  const date = firstDay.format(getShortDateFormat([firstDay]));
+  return i18n.t('events.time.dateAndTime', { date, time: formatEventStart(event) });
+}
+
 /** Returns the dates and times in the device's zone, and in the event's where those differ. */
-export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): {
+export function formatEventPeriod(event: EventSchedule): {
   dates: string;
   times: string;
   zonedTimes: string | null;
 } {
+  if (event.isAllDay) {
+    const [firstDay, lastDay] = getDays(event);
+    const format = firstDay.isSame(lastDay) ? FULL_DATE_FORMAT : 'D MMM YYYY';
+    const times = i18n.t('events.time.allDay');
+    return { dates: formatRange(firstDay, lastDay, format), times, zonedTimes: null };
+  }
+  const { startsAt, endsAt, timezone } = event;
   const [start, end] = [moment(startsAt), moment(endsAt)];
   const [zonedStart, zonedEnd] = [
     createZonedMoment(startsAt, timezone),
@@ -87,8 +104,12 @@ export function formatEventPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): 
 }
 
 /** "Sun 28 Mar, 19:00 – 21:00 in Berlin", with the year unless it is the current one. */
-export function formatZonedPeriod({ startsAt, endsAt, timezone }: ZonedPeriod): string {
+export function formatZonedPeriod(event: EventSchedule): string {
+  if (event.isAllDay) {
+    const days = getDays(event);
+    return formatRange(...days, getShortDateFormat(days));
+  }
+  const { startsAt, endsAt, timezone } = event;
   const [start, end] = [createZonedMoment(startsAt, timezone), createZonedMoment(endsAt, timezone)];
-  const dateFormat = SHORT_DATE_FORMAT + ([start, end].every(isInCurrentYear) ? '' : ' YYYY');
-  return formatZonedRange(start, end, dateFormat, timezone);
+  return formatZonedRange(start, end, getShortDateFormat([start, end]), timezone);
 }

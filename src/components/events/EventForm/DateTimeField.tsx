@@ -18,6 +18,7 @@ const TIME_BUTTON_WIDTH = 124;
 interface DateTimeFieldProps {
   name: 'start' | 'end';
   value: LocalDateTime;
+  hasTime: boolean;
   errorCode: string | undefined;
   onChange: (value: LocalDateTime) => void;
 }
@@ -25,6 +26,7 @@ interface DateTimeFieldProps {
 export function DateTimeField({
   name,
   value,
+  hasTime,
   errorCode,
   onChange,
 }: DateTimeFieldProps): ReactElement {
@@ -53,14 +55,16 @@ export function DateTimeField({
           isInvalid={isInvalid}
           onPress={() => setOpenSheet('date')}
         />
-        <PickerButton
-          icon="time-outline"
-          label={timeLabel}
-          value={timeText}
-          baseWidth={TIME_BUTTON_WIDTH}
-          isInvalid={isInvalid}
-          onPress={() => setOpenSheet('time')}
-        />
+        {hasTime && (
+          <PickerButton
+            icon="time-outline"
+            label={timeLabel}
+            value={timeText}
+            baseWidth={TIME_BUTTON_WIDTH}
+            isInvalid={isInvalid}
+            onPress={() => setOpenSheet('time')}
+          />
+        )}
       </View>
       {isInvalid && (
         <AlertText variant="small" color="danger">

@@ -1,24 +1,44 @@
-import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@clubroom/domain';
-import type { ReactElement } from 'react';
+import { collections, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '@clubroom/domain';
+import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
-import { Card } from '../../common/Card';
 import { FormScrollView } from '../../common/FormScrollView';
 import { FormTextField } from '../../common/FormTextField';
 import { InlineError } from '../../common/InlineError';
-import { SwitchRow } from '../../common/SwitchRow';
+import { CoverField } from '../../media/cover/CoverField';
+import { FilesField } from './FilesField';
+import { MoreOptions } from './MoreOptions';
 import { ScheduleFields } from './ScheduleFields';
 import { useEventForm, type EventFormOptions } from './useEventForm';
 
 export function EventForm(options: EventFormOptions): ReactElement {
   const { t } = useTranslation();
-  const { form, submitForm, isSaving, error } = useEventForm(options);
+  const { eventId, groupId, templateId } = options;
+  const [isCoverPending, setIsCoverPending] = useState(false);
+  const [isFilePending, setIsFilePending] = useState(false);
+  const isUploading = isCoverPending || isFilePending;
+  const { form, submitForm, isSaving, error } = useEventForm(options, isUploading);
   const { control } = form;
-  const isNew = options.eventId === null;
+  const isNew = eventId === null;
+  const formKey = eventId ?? 'newEvent';
+  const coverOwnerId = eventId ?? templateId;
   return (
     <FormScrollView>
+      <Controller
+        control={control}
+        name="cover"
+        render={({ field }) => (
+          <CoverField
+            id={formKey}
+            documentPath={coverOwnerId && collections.events.getDocumentPath(coverOwnerId)}
+            value={field.value}
+            onChange={field.onChange}
+            onPendingChange={setIsCoverPending}
+          />
+        )}
+      />
       <FormTextField
         control={control}
         name="title"
@@ -34,29 +54,22 @@ export function EventForm(options: EventFormOptions): ReactElement {
         maxLength={MAX_TEXT_LENGTH}
         multiline
       />
-      <Card isPadded={false}>
-        <Controller
-          control={control}
-          name="isPublicPreviewEnabled"
-          render={({ field }) => (
-            <SwitchRow
-              label={t('events.form.publicPreview')}
-              description={t('events.form.publicPreviewHint')}
-              value={field.value}
-              onValueChange={field.onChange}
-            />
-          )}
-        />
-      </Card>
+      <FilesField control={control} formKey={formKey} onPendingChange={setIsFilePending} />
+      <MoreOptions form={form} groupId={groupId} />
       <InlineError error={error} />
       <Button
         label={t(isNew ? 'events.form.publish' : 'events.form.save')}
         onPress={submitForm}
         isLoading={isSaving}
+        disabled={isUploading}
         requiresConnection
       />
       <AppText variant="caption" color="textSecondary" isCentered>
-        {t(isNew ? 'events.form.publishHint' : 'events.form.saveHint')}
+        {t(
+          isNew
+            ? `events.form.publishHints.${groupId ? 'group' : 'organization'}`
+            : 'events.form.saveHint',
+        )}
       </AppText>
     </FormScrollView>
   );

@@ -1,15 +1,20 @@
-import { shiftEventEnd, toInstant, type EventFields } from '@clubroom/domain';
+import { shiftEventEnd, type EventFields } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SwitchRow } from '../../common/SwitchRow';
 import { DateTimeField } from './DateTimeField';
-import { TimezoneField } from './TimezoneField';
+import { useStyles } from './styles';
 
-/** The start, end and zone are validated together, as soon as one of them changes. */
+/** The start and end are validated together, as soon as one of them changes. */
 export function ScheduleFields({ form }: { form: UseFormReturn<EventFields> }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { control, getValues, trigger } = form;
   const start = useController({ control, name: 'start' });
   const end = useController({ control, name: 'end' });
-  const timezone = useController({ control, name: 'timezone' });
+  const { field: allDayField } = useController({ control, name: 'isAllDay' });
   const validateSchedule = () => void trigger(['start', 'end']);
 
   return (
@@ -17,6 +22,7 @@ export function ScheduleFields({ form }: { form: UseFormReturn<EventFields> }): 
       <DateTimeField
         name="start"
         value={start.field.value}
+        hasTime={!allDayField.value}
         errorCode={start.fieldState.error?.message}
         onChange={(value) => {
           end.field.onChange(shiftEventEnd(getValues(), value));
@@ -27,20 +33,23 @@ export function ScheduleFields({ form }: { form: UseFormReturn<EventFields> }): 
       <DateTimeField
         name="end"
         value={end.field.value}
+        hasTime={!allDayField.value}
         errorCode={end.fieldState.error?.message}
         onChange={(value) => {
           end.field.onChange(value);
           validateSchedule();
         }}
       />
-      <TimezoneField
-        value={timezone.field.value}
-        startsAt={toInstant(start.field.value, timezone.field.value)}
-        onChange={(value) => {
-          timezone.field.onChange(value);
-          validateSchedule();
-        }}
-      />
+      <View style={styles.flushRow}>
+        <SwitchRow
+          label={t('events.time.allDay')}
+          value={allDayField.value}
+          onValueChange={(value) => {
+            allDayField.onChange(value);
+            validateSchedule();
+          }}
+        />
+      </View>
     </>
   );
 }

@@ -19,6 +19,10 @@ import { showToast } from '../../../utils/toast';
 export interface EventFormOptions {
   /** Null creates an event. */
   eventId: string | null;
+  /** Null for an event of the organization. */
+  groupId: string | null;
+  /** The event that a new one duplicates. */
+  templateId?: string;
   initialFields: EventFields;
 }
 
@@ -29,7 +33,10 @@ interface EventFormState {
   error: unknown;
 }
 
-export function useEventForm({ eventId, initialFields }: EventFormOptions): EventFormState {
+export function useEventForm(
+  { eventId, groupId, initialFields }: EventFormOptions,
+  isUploading: boolean,
+): EventFormState {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [newEventId] = useState(useServices().generateId);
@@ -47,7 +54,7 @@ export function useEventForm({ eventId, initialFields }: EventFormOptions): Even
     return confirm({
       title: t('events.form.pastDate.title'),
       message: t(`events.form.pastDate.${period.endsAt <= Date.now() ? 'ended' : 'started'}`, {
-        time: formatZonedPeriod({ ...period, timezone: fields.timezone }),
+        time: formatZonedPeriod({ ...fields, ...period }),
       }),
       confirmLabel: t('events.form.pastDate.keep'),
       cancelLabel: t('events.form.pastDate.change'),
@@ -59,14 +66,14 @@ export function useEventForm({ eventId, initialFields }: EventFormOptions): Even
     storedValues: isNew ? newEventFields : initialFields,
     save: async (fields, baseline) => {
       if (!(await confirmPastDate(fields, baseline))) return null;
-      const target = isNew ? { eventId: newEventId } : { eventId, baseline };
+      const target = isNew ? { eventId: newEventId, groupId } : { eventId, baseline };
       await saveEvent({ ...target, fields }).unwrap();
       showToast(t(isNew ? 'events.form.published' : 'events.form.saved'));
       return fields;
     },
   });
   const { errors, isSubmitted, isSubmitting } = form.formState;
-  const allowLeaving = useDiscardPrompt(isDirty);
+  const allowLeaving = useDiscardPrompt(isDirty || isUploading);
 
   function closeForm(): void {
     allowLeaving();

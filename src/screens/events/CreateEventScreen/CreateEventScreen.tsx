@@ -2,15 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { EventForm } from '../../../components/events/EventForm/EventForm';
+import { useGroup } from '../../../hooks/groups/useGroup';
 import type { ScreenProps } from '../../../types/navigation';
 import { createDefaultEventFields } from '../../../utils/events/eventFormValues';
 
-/** `date` (`YYYY-MM-DD`) presets the start. */
-export function CreateEventScreen({ route }: ScreenProps<{ date: string | null }>): ReactElement {
+/** `date` (`YYYY-MM-DD`) presets the start. Without `groupId`, the event is the organization's. */
+export function CreateEventScreen({
+  route,
+}: ScreenProps<{ date: string | null; groupId?: string | null }>): ReactElement {
   const { t } = useTranslation();
+  const { date, groupId = null } = route.params;
+  const group = useGroup(groupId).value;
   return (
-    <Screen title={t('events.form.createTitle')}>
-      <EventForm eventId={null} initialFields={createDefaultEventFields(route.params.date)} />
+    <Screen title={t('events.form.createTitle')} subtitle={group?.name}>
+      <EventForm eventId={null} groupId={groupId} initialFields={createDefaultEventFields(date)} />
     </Screen>
   );
 }

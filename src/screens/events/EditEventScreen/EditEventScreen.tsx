@@ -18,9 +18,18 @@ export function EditEventScreen({
       <EventContent eventId={eventId}>
         {(event) =>
           isDuplicate ? (
-            <EventForm eventId={null} initialFields={createDuplicateEventFields(event)} />
+            <EventForm
+              eventId={null}
+              groupId={event.groupId}
+              templateId={eventId}
+              initialFields={createDuplicateEventFields(event)}
+            />
           ) : (
-            <EventForm eventId={eventId} initialFields={toEventFields(event)} />
+            <EventForm
+              eventId={eventId}
+              groupId={event.groupId}
+              initialFields={toEventFields(event)}
+            />
           )
         }
       </EventContent>

@@ -7,8 +7,8 @@ import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
 import { usePermissionRequest } from '../../../hooks/media/usePermissionRequest';
 import { useMemberId } from '../../../hooks/useAccount';
+import { createStyles } from '../../../theme';
 import { showErrorToast, showToast } from '../../../utils/toast';
-import { useStyles } from './styles';
 
 export function AddToCalendarButton({ event }: { event: OrganizationEvent }): ReactElement {
   const { t } = useTranslation();
@@ -27,19 +27,22 @@ export function AddToCalendarButton({ event }: { event: OrganizationEvent }): Re
   }
 
   return (
-    <View style={styles.calendarAction}>
+    <View style={styles.action}>
       <Button
         label={t('events.detail.addToCalendar')}
         icon={isInCalendar ? 'checkmark-circle' : 'calendar-outline'}
         variant="secondary"
+        isCompact
         isLoading={isLoading}
         onPress={() => addEvent().catch(showErrorToast)}
       />
       {isInCalendar && (
-        <AppText variant="caption" color="textSecondary" isCentered>
+        <AppText variant="caption" color="textSecondary">
           {t('events.detail.inCalendar')}
         </AppText>
       )}
     </View>
   );
 }
+
+const useStyles = createStyles(() => ({ action: { alignItems: 'flex-start' } }));

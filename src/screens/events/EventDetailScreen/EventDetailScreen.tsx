@@ -2,16 +2,32 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
 import { EventContent } from '../../../components/events/EventContent';
+import { EventCover } from '../../../components/events/EventCover';
+import { useEvent } from '../../../hooks/events/useEvent';
 import type { ScreenProps } from '../../../types/navigation';
 import { EventDetails } from './EventDetails';
+import { EventSummary } from './EventSummary';
 import { useEventActions } from './useEventActions';
 
 export function EventDetailScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
   const { t } = useTranslation();
   const { eventId } = route.params;
+  const event = useEvent(eventId).value ?? undefined;
   return (
-    <Screen title={t('events.detail.title')} actions={useEventActions(eventId)}>
-      <EventContent eventId={eventId}>{(event) => <EventDetails event={event} />}</EventContent>
+    <Screen
+      title={event?.title ?? t('events.detail.title')}
+      actions={useEventActions(eventId)}
+      background="surface"
+      cover={
+        event && {
+          picture: <EventCover event={event} isFullSize />,
+          renderSummary: (isCollapsed) => <EventSummary event={event} isCollapsed={isCollapsed} />,
+        }
+      }
+    >
+      <EventContent eventId={eventId}>
+        {(loadedEvent) => <EventDetails event={loadedEvent} />}
+      </EventContent>
     </Screen>
   );
 }

@@ -1,19 +1,20 @@
-import { getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
+import { collections, getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calendarApi } from '../../../api/calendar.api';
-import { Card } from '../../../components/common/Card';
-import { FormScrollView } from '../../../components/common/FormScrollView';
+import { CoverScrollView } from '../../../components/common/coverHeader/CoverScrollView';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { Notice } from '../../../components/common/Notice';
-import { SectionHeading } from '../../../components/common/SectionHeading';
+import { AttachmentList } from '../../../components/media/AttachmentList';
+import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useNow } from '../../../hooks/useNow';
+import { createStyles } from '../../../theme';
 import { AddToCalendarButton } from './AddToCalendarButton';
-import { EventSummary } from './EventSummary';
+import { LocationRow, OnlineRow } from './LocationRows';
 import { RsvpSection } from './RsvpSection';
-import { useStyles } from './styles';
+import { ScheduleRow } from './ScheduleRow';
 
 /** Updates the calendar entry of `event`. A notification can open it without a new launch. */
 function useCalendarEntrySync(event: OrganizationEvent): void {
@@ -28,25 +29,43 @@ export function EventDetails({ event }: { event: OrganizationEvent }): ReactElem
   const { t } = useTranslation();
   const styles = useStyles();
   const phase = getEventPhase(event, useNow());
+  const isPublicPageAllowed = useIsPublicPageAllowed(event.groupId);
+  const isOpen = isEventOpen(phase);
   useCalendarEntrySync(event);
   return (
-    <FormScrollView>
-      {phase === 'cancelled' && (
-        <Notice message={t('events.detail.cancelled')} icon="close-circle-outline" tint="red" />
-      )}
-      <Card style={styles.summary}>
-        <EventSummary event={event} phase={phase} />
-        {isEventOpen(phase) && <AddToCalendarButton event={event} />}
-      </Card>
-      <RsvpSection event={event} isOpen={isEventOpen(phase)} />
-      {event.description !== '' && (
-        <View style={styles.section}>
-          <SectionHeading title={t('events.detail.about')} isPadded={false} />
-          <Card>
-            <LinkedText text={event.description} shouldLinkEmails selectable />
-          </Card>
+    <CoverScrollView tabIndex={0}>
+      <View style={styles.column}>
+        {phase === 'cancelled' && (
+          <Notice message={t('events.detail.cancelled')} icon="close-circle-outline" tint="red" />
+        )}
+        <View>
+          <ScheduleRow event={event} isOpen={isOpen} />
+          {event.location !== '' && <LocationRow location={event.location} />}
+          {event.onlineUrl !== '' && phase !== 'cancelled' && <OnlineRow url={event.onlineUrl} />}
+          <RsvpSection event={event} isOpen={isOpen} />
         </View>
-      )}
-    </FormScrollView>
+        {event.description !== '' && (
+          <LinkedText text={event.description} shouldLinkEmails selectable />
+        )}
+        <AttachmentList
+          attachments={event.attachments}
+          documentPath={collections.events.getDocumentPath(event.id)}
+        />
+        {event.isPublicPreviewEnabled && isPublicPageAllowed && (
+          <Notice message={t('events.detail.publicLink')} icon="globe-outline" />
+        )}
+      </View>
+    </CoverScrollView>
   );
 }
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: 0,
+  },
+}));

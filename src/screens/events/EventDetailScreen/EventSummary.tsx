@@ -1,67 +1,65 @@
-import { isEventOpen, type EventPhase, type OrganizationEvent } from '@clubroom/domain';
-import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { getEventPhase, type OrganizationEvent } from '@clubroom/domain';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppPressable } from '../../../components/common/AppPressable';
 import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
-import { LinkedText } from '../../../components/common/LinkedText';
-import { EventDateTile } from '../../../components/events/EventDateTile';
 import { EventPhaseTag } from '../../../components/events/EventPhaseTag';
-import type { IconName } from '../../../types/icon';
-import { formatEventPeriod } from '../../../utils/events/formatEventTime';
-import { useStyles } from './styles';
+import { useGroup } from '../../../hooks/groups/useGroup';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
+import { createStyles } from '../../../theme';
 
-function DetailRow({ icon, children }: { icon: IconName; children: ReactNode }): ReactElement {
+interface EventSummaryProps {
+  event: OrganizationEvent;
+  /** Disables the link, which is then out of view. */
+  isCollapsed: boolean;
+}
+
+export function EventSummary({ event, isCollapsed }: EventSummaryProps): ReactElement {
   const styles = useStyles();
+  const navigation = useAppNavigation();
+  const group = useGroup(event.groupId).value;
+  const phase = getEventPhase(event, useNow());
   return (
-    <View style={styles.detailRow}>
-      <View style={styles.detailIcon}>
-        <Icon name={icon} size="md" color="primaryText" />
+    <View style={styles.summary}>
+      {group && (
+        <AppPressable
+          role="link"
+          disabled={isCollapsed}
+          onPress={() => navigation.navigate('Group', { groupId: group.id })}
+          style={styles.groupLink}
+        >
+          <AppText variant="small" weight="semibold" color="primaryText" numberOfLines={1}>
+            {group.name}
+          </AppText>
+        </AppPressable>
+      )}
+      <View style={styles.title}>
+        <AppText role="heading" variant="title">
+          {event.title}
+        </AppText>
+        <EventPhaseTag phase={phase} />
       </View>
-      <View style={styles.texts}>{children}</View>
     </View>
   );
 }
 
-interface EventSummaryProps {
-  event: OrganizationEvent;
-  phase: EventPhase;
-}
-
-export function EventSummary({ event, phase }: EventSummaryProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { dates, times, zonedTimes } = formatEventPeriod(event);
-  return (
-    <>
-      <View style={styles.titleRow}>
-        <EventDateTile startsAt={event.startsAt} isMuted={!isEventOpen(phase)} />
-        <View style={styles.texts}>
-          <AppText role="heading" aria-level={2} variant="title" selectable>
-            {event.title}
-          </AppText>
-          <EventPhaseTag phase={phase} />
-        </View>
-      </View>
-      <DetailRow icon="time-outline">
-        <AppText weight="semibold">{dates}</AppText>
-        <AppText>{times}</AppText>
-        {zonedTimes !== null && (
-          <AppText variant="small" color="textSecondary">
-            {zonedTimes}
-          </AppText>
-        )}
-      </DetailRow>
-      {event.location !== '' && (
-        <DetailRow icon="location-outline">
-          <LinkedText text={event.location} selectable />
-        </DetailRow>
-      )}
-      {event.isPublicPreviewEnabled && (
-        <DetailRow icon="globe-outline">
-          <AppText>{t('events.detail.publicLink')}</AppText>
-        </DetailRow>
-      )}
-    </>
-  );
-}
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  summary: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    padding: spacing.lg,
+    paddingBottom: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  // The touch target extends into the padding and the title.
+  groupLink: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.sm,
+  },
+  title: { gap: spacing.xxs, pointerEvents: 'none' },
+}));

@@ -1,10 +1,17 @@
-import { getShareUrl, type OrganizationEvent } from '@clubroom/domain';
+import {
+  canManageEvent,
+  collections,
+  getEventAuthorId,
+  getShareUrl,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useEvent } from '../../../hooks/events/useEvent';
+import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
 import { useContentSharing } from '../../../hooks/sharing/useContentSharing';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -20,13 +27,13 @@ function formatShareText(event: OrganizationEvent): string {
   return compact([heading, formatZonedPeriod(event), location]).join('\n');
 }
 
-/** Returns Share and, for organization admins, the menu that manages the event. */
+/** Returns Share, and the menu that manages or reports the event. */
 export function useEventActions(eventId: string): IconAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { config } = useServices();
   const { confirm, showActionSheet } = useDialogs();
-  const { isOrganizationAdmin } = useAccount();
+  const account = useAccount();
   const [cancelEvent] = eventsApi.useCancelEventMutation();
   const [setEventPublicPreview] = eventsApi.useSetEventPublicPreviewMutation();
   const { value: event } = useEvent(eventId);
@@ -34,7 +41,9 @@ export function useEventActions(eventId: string): IconAction[] {
     event ? formatShareText(event) : '',
     getShareUrl(config.linkBaseUrl, 'events', eventId),
   );
+  const isPublicPageAllowed = useIsPublicPageAllowed(event?.groupId ?? null);
   if (!event) return [];
+  const isOrganizer = canManageEvent(account, event);
 
   const setPublicPreview = (isPublicPreviewEnabled: boolean) =>
     setEventPublicPreview({ eventId, isPublicPreviewEnabled }).unwrap();
@@ -80,8 +89,24 @@ export function useEventActions(eventId: string): IconAction[] {
     },
   ]).map((action) => ({ ...action, requiresConnection: true }));
 
+  const authorId = getEventAuthorId(event);
+  const menuActions = compact<SheetAction | false>([
+    ...(isOrganizer ? adminActions : []),
+    authorId !== account.id && {
+      label: t('common.report'),
+      icon: 'flag-outline',
+      requiresConnection: true,
+      onPress: () =>
+        navigation.navigate('ReportContent', {
+          documentPath: collections.events.getDocumentPath(eventId),
+          authorId,
+          groupId: event.groupId,
+        }),
+    },
+  ]);
+
   const shareEvent = (): void => {
-    if (isOrganizationAdmin && !event.isPublicPreviewEnabled) {
+    if (isOrganizer && isPublicPageAllowed && !event.isPublicPreviewEnabled) {
       showAudienceChoice({
         description: t('events.form.publicPreviewHint'),
         enablePublicPreview: () => setPublicPreview(true),
@@ -97,10 +122,10 @@ export function useEventActions(eventId: string): IconAction[] {
       label: t('common.share'),
       onPress: shareEvent,
     },
-    isOrganizationAdmin && {
+    menuActions.length > 0 && {
       icon: 'ellipsis-horizontal',
       label: t('common.moreOptions'),
-      onPress: () => showActionSheet({ title: event.title, actions: adminActions }),
+      onPress: () => showActionSheet({ title: event.title, actions: menuActions }),
     },
   ]);
 }

@@ -44,7 +44,7 @@ export function EventCard({ event, nowMs }: EventCardProps): ReactElement {
       onPress={() => navigation.navigate('EventDetail', params)}
       style={[styles.inset, styles.card]}
     >
-      <EventDateTile startsAt={event.startsAt} isMuted={!isEventOpen(phase)} />
+      <EventDateTile event={event} isMuted={!isEventOpen(phase)} />
       <View style={styles.cardTexts}>
         <AppText weight="semibold" numberOfLines={2}>
           {event.title}

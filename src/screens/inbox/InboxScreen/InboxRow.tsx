@@ -7,8 +7,8 @@ import { Avatar } from '../../../components/common/Avatar';
 import { ListRow } from '../../../components/common/ListRow';
 import { RowIcon } from '../../../components/common/RowIcon';
 import { SentenceText } from '../../../components/common/SentenceText';
+import { EventCover } from '../../../components/events/EventCover';
 import { GroupAvatar } from '../../../components/groups/GroupAvatar';
-import { CoverPicture } from '../../../components/media/cover/CoverPicture';
 import { MemberAvatar } from '../../../components/members/MemberAvatar';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useNow } from '../../../hooks/useNow';
@@ -55,7 +55,7 @@ export function InboxRow({ entry, onPress }: InboxRowProps): ReactElement {
     if (event) {
       return (
         <Avatar id={event.id} name={event.title} shape="square">
-          <CoverPicture id={event.id} cover={null} />
+          <EventCover event={event} />
         </Avatar>
       );
     }

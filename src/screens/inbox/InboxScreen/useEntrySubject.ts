@@ -16,6 +16,7 @@ import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSubscription } from '../../../hooks/useSubscription';
+import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { formatDateTime } from '../../../utils/formatDate';
 import { getContentSummary } from '../../../utils/getContentSummary';
 
@@ -32,7 +33,8 @@ function formatChangedField(
   event: OrganizationEvent,
   { parameters: { field } }: InboxEntry,
 ): string | null {
-  if (field === 'startsAt' || field === 'endsAt') return formatDateTime(event[field]);
+  if (field === 'startsAt' || field === 'endsAt')
+    return event.isAllDay ? formatZonedPeriod(event) : formatDateTime(event[field]);
   return field === 'location' ? event.location : null;
 }
 

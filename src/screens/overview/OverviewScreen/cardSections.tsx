@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { eventsApi } from '../../../api/events.api';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { EventCover } from '../../../components/events/EventCover';
 import { EventDateTile } from '../../../components/events/EventDateTile';
 import { GroupCover } from '../../../components/groups/GroupCover';
-import { CoverPicture } from '../../../components/media/cover/CoverPicture';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useSuggestedGroups } from '../../../hooks/groups/useSuggestedGroups';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -62,8 +62,8 @@ export function NextEvents(props: SectionProps): ReactElement {
           subtitle={compact([formatEventStart(event), event.location]).join(' · ')}
           onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
         >
-          <CoverPicture id={event.id} cover={null} />
-          <EventDateTile startsAt={event.startsAt} isMuted={false} />
+          <EventCover event={event} />
+          <EventDateTile event={event} isMuted={false} />
         </CoverCard>
       )}
     />

@@ -20,6 +20,7 @@ import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
 import { useOpenShareTarget } from '../../../../hooks/sharing/useOpenShareTarget';
 import { useAppSelector } from '../../../../hooks/useAppStore';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../../theme';
+import { formatZonedPeriod } from '../../../../utils/events/formatEventTime';
 import { formatDateTime } from '../../../../utils/formatDate';
 import { formatCount } from '../../../../utils/formatNumber';
 import { getContentSummary } from '../../../../utils/getContentSummary';
@@ -90,11 +91,14 @@ function EventCard(props: LinkCardProps): ReactElement {
   const { t } = useTranslation();
   const event = useEvent(props.target.id).value;
   const content = event && {
-    picture: <EventDateTile startsAt={event.startsAt} isMuted={event.cancelledAt !== null} />,
+    picture: <EventDateTile event={event} isMuted={event.cancelledAt !== null} />,
     title: event.title,
     subtitle:
       event.cancelledAt === null
-        ? compact([formatDateTime(event.startsAt), event.location]).join(' · ')
+        ? compact([
+            event.isAllDay ? formatZonedPeriod(event) : formatDateTime(event.startsAt),
+            event.location,
+          ]).join(' · ')
         : t('messages.links.cancelled'),
   };
   return <CardFrame {...props} content={content} />;
