@@ -74,9 +74,10 @@ test('a revoked permission postpones the synchronization', async () => {
   const { calendar, services, addEvent, syncEntries } = await startDevice();
   await addEvent(event);
   await changeEvent(event, { cancelledAt: Date.now() });
-  jest.spyOn(services.permissions, 'getStatus').mockResolvedValueOnce('denied');
+  const getStatus = jest.spyOn(services.permissions, 'getStatus').mockResolvedValue('denied');
   await syncEntries();
   expect(calendar.listEntries()).toHaveLength(1);
+  getStatus.mockRestore();
   await syncEntries();
   expect(calendar.listEntries()).toEqual([]);
 });

@@ -72,6 +72,8 @@ const OWNED_DOCUMENTS = [
       { newChatPolicy: 'nobody' },
       { groupNotificationLevels: { group: 'loud' } },
       { groupNotificationLevels: { ['x'.repeat(37)]: 'nothing' } },
+      { emailPreferences: { news: 1 } },
+      { emailPreferences: { posts: true } },
       { notificationPreferences: { news: 1 } },
       { notificationPreferences: { unknownKind: true } },
     ],
