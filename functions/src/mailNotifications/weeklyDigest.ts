@@ -36,8 +36,8 @@ async function listInactiveMemberIds(auth: Auth, sinceMs: number): Promise<strin
   do {
     const page = await auth.listUsers(undefined, pageToken);
     for (const { uid, metadata } of page.users) {
-      const activityTimes = compact([metadata.lastRefreshTime, metadata.lastSignInTime]);
-      if (activityTimes.every((time) => Date.parse(time) < sinceMs)) memberIds.push(uid);
+      const { lastRefreshTime } = metadata;
+      if (!lastRefreshTime || Date.parse(lastRefreshTime) < sinceMs) memberIds.push(uid);
     }
     pageToken = page.pageToken;
   } while (pageToken !== undefined);
