@@ -31,8 +31,9 @@ async function enqueueEventMail(memberId: string) {
 
 test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes again', async ({ openApp }) => {
   const admin = await createTestMember({ isOrganizationAdmin: true });
-  const readField = async (collectionPath: string, field: string) =>
-    (await readOwnDocument(collectionPath, admin.id))?.get(field);
+  const readEmailPreferences = async () =>
+    (await adminFirestore.doc(`memberSettings/${admin.id}`).get()).get('emailPreferences');
+  const readDevice = async () => (await readOwnDocument('deviceTokens', admin.id))?.data();
   const page = await openApp(admin);
   await openAdministration(page, 'E-mail to members');
   await page.getByRole('switch', { name: 'Send e-mails' }).click();
@@ -58,13 +59,13 @@ test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes
   await openProfileRow(page, /^Notifications$/);
   await expect(page.getByRole('switch', { checked: false })).toHaveAccessibleName('Events by e-mail');
   await page.getByRole('switch', { name: 'Events by e-mail' }).click();
-  await expect.poll(() => readField('memberSettings', 'emailPreferences.events')).toBe(true);
+  await expect.poll(readEmailPreferences).toEqual({ events: true });
 
   // A mail client's own button, as RFC 8058 specifies it.
   await page.request.post(unsubscribeUrl, { multipart: { 'List-Unsubscribe': 'One-Click' } });
   await expect(page.getByRole('switch', { name: 'Events by e-mail' })).not.toBeChecked();
 
-  await expect.poll(() => readField('deviceTokens', 'isPermissionMissing')).toBe(true);
+  await expect.poll(readDevice).toMatchObject({ isPermissionMissing: true });
   await getButton(page, 'Turn on').click();
-  await expect.poll(() => readField('deviceTokens', 'isPermissionMissing')).toBe(false);
+  await expect.poll(readDevice).toMatchObject({ isPermissionMissing: false });
 });

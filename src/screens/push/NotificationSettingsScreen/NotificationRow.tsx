@@ -1,7 +1,7 @@
 import type { EmailKind, MemberSettings, NotificationKind } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppPressable } from '../../../components/common/AppPressable';
 import { AppSwitch } from '../../../components/common/AppSwitch';
 import { AppText } from '../../../components/common/AppText';
@@ -36,13 +36,16 @@ function PreferenceCell({ kind, settings, field }: PreferenceCellProps): ReactEl
 
   const setValue = (isEnabled: boolean): void => updateSettings({ [field]: { [kind]: isEnabled } });
   return (
-    <AppPressable
-      role={undefined}
-      accessible={false}
-      tabIndex={-1}
-      onPress={isOnline ? () => setValue(!value) : undefined}
-      style={isLargeText ? styles.labelledCell : styles.cell}
-    >
+    <View style={isLargeText ? styles.labelledCell : styles.cell}>
+      <AppPressable
+        feedback="highlight"
+        role={undefined}
+        accessible={false}
+        tabIndex={-1}
+        disabled={!isOnline}
+        onPress={() => setValue(!value)}
+        style={StyleSheet.absoluteFill}
+      />
       <AppSwitch
         label={t(`push.columns.${field}.switch`, { kind: t(`push.kinds.${kind}.label`) })}
         value={value}
@@ -51,11 +54,11 @@ function PreferenceCell({ kind, settings, field }: PreferenceCellProps): ReactEl
         style={styles.switch}
       />
       {isLargeText && (
-        <AppText variant="small" aria-hidden>
+        <AppText variant="small" aria-hidden style={styles.cellLabel}>
           {t(`push.columns.${field}.title`)}
         </AppText>
       )}
-    </AppPressable>
+    </View>
   );
 }
 

@@ -15,6 +15,7 @@ export const useStyles = createStyles(({ borderWidths, sizes, spacing }) => ({
     paddingBottom: spacing.md,
   },
   labelledCell: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  cellLabel: { pointerEvents: 'none' },
   // On iOS a switch aligns itself to the start.
   switch: { alignSelf: 'center' },
 }));
