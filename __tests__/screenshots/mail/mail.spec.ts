@@ -5,14 +5,31 @@ import { readBrand } from '../../../functions/src/brand/readBrand';
 import { parseDocument } from '../../../functions/src/core/documents';
 import { createMail } from '../../../functions/src/mail/createMail';
 import { openAdministration } from '../../e2e/admin/adminSteps';
-import { adminFirestore, functionsContext } from '../../support/admin';
+import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { captureScreen, captureViewport } from '../../support/captureScreen';
+import { createDirectChat, readChannel } from '../../support/chats';
+import { waitUntil } from '../../support/waitUntil';
 
 const MAIL_WIDTHS = { narrow: 320, wide: 900 };
 
 async function readIds(query: Query) {
   return (await query.get()).docs.map(({ id }) => id);
+}
+
+async function readEntry(memberId: string) {
+  const query = adminFirestore.collection('rosterEntries').where('memberId', '==', memberId);
+  return parseDocument((await query.get()).docs[0], rosterEntrySchema)!;
+}
+
+async function createEntryWithUnreadMessages() {
+  const member = await createTestMember();
+  for (const senderName of ['Ada Sample', 'Tom Tester']) {
+    const { channelId, sendMessage } = await createDirectChat(member, senderName);
+    await sendMessage('Hello', { createdAt: Date.now() - DAY_MS });
+    await waitUntil(() => readChannel(channelId));
+  }
+  return readEntry(member.id);
 }
 
 test('the admin’s switch', async ({ openApp }) => {
@@ -23,8 +40,7 @@ test('the admin’s switch', async ({ openApp }) => {
 });
 
 test('each mail, narrow and wide, and the unsubscribe pages', async ({ page }) => {
-  const entryQuery = adminFirestore.collection('rosterEntries').where('memberId', '==', TEST_LOGINS.member.id);
-  const entry = parseDocument((await entryQuery.get()).docs[0], rosterEntrySchema)!;
+  const sampleEntry = await readEntry(TEST_LOGINS.member.id);
   const postIds = await readIds(adminFirestore.collection('posts').where('isNews', '==', true).limit(2));
   const eventIds = await readIds(adminFirestore.collection('events').where('startsAt', '>', new Date()).limit(5));
   const groupIds = await readIds(adminFirestore.collection('groups'));
@@ -38,6 +54,7 @@ test('each mail, narrow and wide, and the unsubscribe pages', async ({ page }) =
     ['unreadDigest', [{ sinceMs: Date.now() - 7 * DAY_MS }]],
     ['weeklyDigest', [{ postIds, eventIds, postCountsByGroupId }]],
   ] as const) {
+    const entry = type === 'unreadDigest' ? await createEntryWithUnreadMessages() : sampleEntry;
     const mails = await Promise.all(
       parameterCandidates.map((parameters) => createMail(functionsContext, brand, { type, parameters }, entry)),
     );
