@@ -29,7 +29,9 @@ async function enqueueEventMail(memberId: string) {
   await batch.commit();
 }
 
-test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes again', async ({ openApp }) => {
+test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes again', async ({
+  openApp,
+}) => {
   const admin = await createTestMember({ isOrganizationAdmin: true });
   const readEmailPreferences = async () =>
     (await adminFirestore.doc(`memberSettings/${admin.id}`).get()).get('emailPreferences');
@@ -40,12 +42,16 @@ test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes
   await expect(page.getByText('The e-mails below go out by themselves')).toBeVisible();
 
   await enqueueEventMail(admin.id);
-  await expect.poll(() => readMails(admin.email)).toMatchObject([
-    {
-      headers: { 'list-unsubscribe-post': 'List-Unsubscribe=One-Click' },
-      attachments: [{ fileName: 'event.ics', text: expect.stringContaining('SUMMARY:Annual meeting') }],
-    },
-  ]);
+  await expect
+    .poll(() => readMails(admin.email))
+    .toMatchObject([
+      {
+        headers: { 'list-unsubscribe-post': 'List-Unsubscribe=One-Click' },
+        attachments: [
+          { fileName: 'event.ics', text: expect.stringContaining('SUMMARY:Annual meeting') },
+        ],
+      },
+    ]);
   const [mail] = await readMails(admin.email);
   const unsubscribeUrl = mail!.headers['list-unsubscribe']!.slice(1, -1);
   expect(mail!.html).toContain(`href="${unsubscribeUrl}"`);
@@ -57,7 +63,9 @@ test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes
 
   await page.goto('/');
   await openProfileRow(page, /^Notifications$/);
-  await expect(page.getByRole('switch', { checked: false })).toHaveAccessibleName('Events by e-mail');
+  await expect(page.getByRole('switch', { checked: false })).toHaveAccessibleName(
+    'Events by e-mail',
+  );
   await page.getByRole('switch', { name: 'Events by e-mail' }).click();
   await expect.poll(readEmailPreferences).toEqual({ events: true });
 

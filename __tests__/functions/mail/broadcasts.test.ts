@@ -35,11 +35,15 @@ async function createScenario() {
 }
 
 test('news is mailed once to invited people and to members whom no push reaches', async () => {
-  const { context, addEntries, addMember, storeDocument, publishNews, drainQueue } = await createScenario();
+  const { context, addEntries, addMember, storeDocument, publishNews, drainQueue } =
+    await createScenario();
   async function addMemberWithDevice(device = {}, settings = {}) {
     const caller = await addMember();
     await storeDocument('memberSettings', { id: caller.id, ...settings });
-    await registerDeviceToken(context, { caller, input: { token: randomUUID(), platform: 'ios', ...device } });
+    await registerDeviceToken(context, {
+      caller,
+      input: { token: randomUUID(), platform: 'ios', ...device },
+    });
     return caller;
   }
   const expectedRecipients = [
@@ -63,7 +67,9 @@ test('news is mailed once to invited people and to members whom no push reaches'
   await publishNews(await publishNews({ authorId: author.id, text }));
 
   const mails = await drainQueue();
-  expect(mails.map(({ to }) => to).sort()).toEqual(expectedRecipients.map(({ email }) => email).sort());
+  expect(mails.map(({ to }) => to).sort()).toEqual(
+    expectedRecipients.map(({ email }) => email).sort(),
+  );
   expect(mails[0]!.subject).toMatch(/^News from .*: <a href="x">Hall<\/a> reopens$/);
   expect(mails[0]!.text).toContain(text);
   expect(mails[0]!.html).toContain('&lt;a href=&quot;x&quot;&gt;Hall');
@@ -84,7 +90,8 @@ test('nothing is mailed before an admin turns mail on, or after they turn it off
 });
 
 test('deleted news, a cancelled event and an official notice cause no such mail', async () => {
-  const { addMember, storeDocument, publishNews, publishEvent, drainQueue } = await createScenario();
+  const { addMember, storeDocument, publishNews, publishEvent, drainQueue } =
+    await createScenario();
   await addMember();
   await storeDocument('posts', { ...(await publishNews()), deletedAt: Date.now() });
   await storeDocument('events', { ...(await publishEvent()), cancelledAt: Date.now() });
@@ -93,7 +100,8 @@ test('deleted news, a cancelled event and an official notice cause no such mail'
 });
 
 test('only a POST unsubscribes, from one kind, and that outlasts the first sign-in', async () => {
-  const { context, addEntries, publishNews, publishEvent, drainQueue, requestLink } = await createScenario();
+  const { context, addEntries, publishNews, publishEvent, drainQueue, requestLink } =
+    await createScenario();
   const [entry] = await addEntries(1, INVITATION);
   async function publishBoth() {
     await Promise.all([publishNews(), publishEvent()]);

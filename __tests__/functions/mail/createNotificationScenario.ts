@@ -10,7 +10,8 @@ import { createMailOrganization } from './createMailOrganization';
 export async function createNotificationScenario() {
   const organization = createMailOrganization();
   const { context, firestore, caller, mails } = organization;
-  const setEnabled = (isEnabled: boolean) => setMailEnabled(context, { input: { isEnabled }, caller });
+  const setEnabled = (isEnabled: boolean) =>
+    setMailEnabled(context, { input: { isEnabled }, caller });
   await setEnabled(true);
 
   async function storeDocument<TData extends { id: string }>(collectionPath: string, data: TData) {

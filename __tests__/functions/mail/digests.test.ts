@@ -14,11 +14,18 @@ import { createNotificationScenario } from './createNotificationScenario';
 async function createScenario() {
   const scenario = await createNotificationScenario();
   const { context, firestore, storeDocument, addMember, drainQueue } = scenario;
-  const hiddenGroup = await storeDocument('groups', buildGroup({ name: 'Secret Board', visibility: 'hidden' }));
+  const hiddenGroup = await storeDocument(
+    'groups',
+    buildGroup({ name: 'Secret Board', visibility: 'hidden' }),
+  );
   const member = await addMember('Ben Sample', { groupIds: [hiddenGroup.id] });
 
   function storeMessage(overrides: Partial<Message>) {
-    const message = buildMessage({ text: 'Secret text', createdAt: Date.now() - 2 * HOUR_MS, ...overrides });
+    const message = buildMessage({
+      text: 'Secret text',
+      createdAt: Date.now() - 2 * HOUR_MS,
+      ...overrides,
+    });
     return storeDocument(`channels/${message.channelId}/messages`, message);
   }
   async function receiveMessage(senderName: string, overrides: Partial<Message> = {}) {
@@ -27,11 +34,17 @@ async function createScenario() {
     const message = await storeMessage({ channelId: id, senderId, ...overrides });
     const lastMessage = buildLastMessage(message);
     const memberIds = [member.id, senderId];
-    await storeDocument('channels', buildChannel({ id, kind: 'direct', groupId: null, memberIds, lastMessage }));
+    await storeDocument(
+      'channels',
+      buildChannel({ id, kind: 'direct', groupId: null, memberIds, lastMessage }),
+    );
     return message;
   }
   async function receiveMention(senderName: string) {
-    const message = await storeMessage({ channelId: hiddenGroup.id, senderId: (await addMember(senderName)).id });
+    const message = await storeMessage({
+      channelId: hiddenGroup.id,
+      senderId: (await addMember(senderName)).id,
+    });
     await sendNotification(context, {
       type: 'messageMention',
       parameters: { channelId: hiddenGroup.id, messageId: message.id },
@@ -46,7 +59,9 @@ async function createScenario() {
     return storeDocument('chatPrefs', { id, memberId: member.id, channelId, ...fields });
   }
   function markRead(message: Message) {
-    return storeChatPref(message, { lastReadCursor: { createdAt: message.createdAt, messageId: message.id } });
+    return storeChatPref(message, {
+      lastReadCursor: { createdAt: message.createdAt, messageId: message.id },
+    });
   }
   /** Renames and backdates the earlier runs' documents, as if `elapsedMs` had started a new interval. */
   async function ageDeliveries(elapsedMs: number) {
@@ -61,7 +76,17 @@ async function createScenario() {
     await unreadDigestJob.run(context);
     return drainQueue();
   }
-  return { ...scenario, hiddenGroup, member, receiveMessage, receiveMention, storeChatPref, markRead, ageDeliveries, sendUnreadDigest };
+  return {
+    ...scenario,
+    hiddenGroup,
+    member,
+    receiveMessage,
+    receiveMention,
+    storeChatPref,
+    markRead,
+    ageDeliveries,
+    sendUnreadDigest,
+  };
 }
 
 type Scenario = Awaited<ReturnType<typeof createScenario>>;
@@ -101,7 +126,9 @@ describe('the unread digest', () => {
 
     await ageDeliveries(0);
     await receiveMessage('Tom Tester');
-    expect(await sendUnreadDigest()).toMatchObject([{ subject: 'Mei Sample, Tom Tester and Ada Sample wrote to you' }]);
+    expect(await sendUnreadDigest()).toMatchObject([
+      { subject: 'Mei Sample, Tom Tester and Ada Sample wrote to you' },
+    ]);
 
     await ageDeliveries(12 * HOUR_MS);
     expect(await sendUnreadDigest()).toEqual([]);
@@ -109,16 +136,26 @@ describe('the unread digest', () => {
 
   test.each<[string, (scenario: Scenario, mention: Message) => Promise<unknown>]>([
     ['read the chat', ({ markRead }, mention) => markRead(mention)],
-    ['muted the chat', ({ storeChatPref }, mention) => storeChatPref(mention, { mutedUntil: MUTED_FOREVER })],
-    ['left the group', ({ storeDocument, member }) => storeDocument('accounts', { ...member, groupIds: [] })],
+    [
+      'muted the chat',
+      ({ storeChatPref }, mention) => storeChatPref(mention, { mutedUntil: MUTED_FOREVER }),
+    ],
+    [
+      'left the group',
+      ({ storeDocument, member }) => storeDocument('accounts', { ...member, groupIds: [] }),
+    ],
     [
       'chose the level "nothing"',
       ({ storeDocument, member }, { channelId }) =>
-        storeDocument('memberSettings', { id: member.id, groupNotificationLevels: { [channelId]: 'nothing' } }),
+        storeDocument('memberSettings', {
+          id: member.id,
+          groupNotificationLevels: { [channelId]: 'nothing' },
+        }),
     ],
     [
       'turned its mail off',
-      ({ storeDocument, member }) => storeDocument('memberSettings', { id: member.id, emailPreferences: { mentions: false } }),
+      ({ storeDocument, member }) =>
+        storeDocument('memberSettings', { id: member.id, emailPreferences: { mentions: false } }),
     ],
   ])('omits a mention once the member has %s', async (_description, applyChange) => {
     const scenario = await createScenario();
@@ -161,13 +198,16 @@ describe('the weekly digest', () => {
       ...[
         { title: 'Annual meeting' },
         { title: 'Omitted event', cancelledAt: Date.now() },
+        { title: 'Secret event', groupId: hiddenGroup.id },
       ].map((event) => storeDocument('events', buildEvent(event))),
     ]);
 
     const mails = await sendWeeklyDigest(scenario, [member.id, activeMember.id]);
 
     expect(mails).toMatchObject([{ to: member.email }]);
-    expect(mails[0]!.text).toMatch(/The hall reopens[^]*Annual meeting[^]*Book Circle\n1 new post\n/);
+    expect(mails[0]!.text).toMatch(
+      /The hall reopens[^]*Annual meeting[^]*Book Circle\n1 new post\n/,
+    );
     expect(JSON.stringify(mails)).not.toMatch(/Omitted|Secret/);
   });
 

@@ -1,7 +1,16 @@
 import { adminMailingSchema, mailingSchema } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { difference } from 'es-toolkit';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/rules';
 
@@ -39,7 +48,9 @@ test('an admin reads no digest, by id or by query', async () => {
 test('active members read the mail settings, and no client writes them', async () => {
   const path = 'organizationSettings/mail';
   await assertSucceeds(getDoc(doc((await createRulesMember()).firestore, path)));
-  await assertFails(getDoc(doc((await createRulesMember({ status: 'suspended' })).firestore, path)));
+  await assertFails(
+    getDoc(doc((await createRulesMember({ status: 'suspended' })).firestore, path)),
+  );
   await assertFails(getDoc(doc(getFirestoreAs(null), path)));
   const admin = await createRulesMember({ isOrganizationAdmin: true });
   await assertFails(setDoc(doc(admin.firestore, path), { isEnabled: true }));

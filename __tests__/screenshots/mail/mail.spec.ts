@@ -41,8 +41,12 @@ test('the admin’s switch', async ({ openApp }) => {
 
 test('each mail, narrow and wide, and the unsubscribe pages', async ({ page }) => {
   const sampleEntry = await readEntry(TEST_LOGINS.member.id);
-  const postIds = await readIds(adminFirestore.collection('posts').where('isNews', '==', true).limit(2));
-  const eventIds = await readIds(adminFirestore.collection('events').where('startsAt', '>', new Date()).limit(5));
+  const postIds = await readIds(
+    adminFirestore.collection('posts').where('isNews', '==', true).limit(2),
+  );
+  const eventIds = await readIds(
+    adminFirestore.collection('events').where('startsAt', '>', new Date()).limit(5),
+  );
   const groupIds = await readIds(adminFirestore.collection('groups'));
   const postCountsByGroupId = Object.fromEntries(groupIds.map((id, index) => [id, index % 3]));
   const brand = await readBrand(functionsContext);
@@ -56,7 +60,9 @@ test('each mail, narrow and wide, and the unsubscribe pages', async ({ page }) =
   ] as const) {
     const entry = type === 'unreadDigest' ? await createEntryWithUnreadMessages() : sampleEntry;
     const mails = await Promise.all(
-      parameterCandidates.map((parameters) => createMail(functionsContext, brand, { type, parameters }, entry)),
+      parameterCandidates.map((parameters) =>
+        createMail(functionsContext, brand, { type, parameters }, entry),
+      ),
     );
     const mail = mails.find((candidate) => candidate !== null)!;
     unsubscribeUrl = mail.unsubscribeUrl!;
@@ -64,7 +70,9 @@ test('each mail, narrow and wide, and the unsubscribe pages', async ({ page }) =
     for (const [widthName, width] of Object.entries(MAIL_WIDTHS)) {
       await page.setViewportSize({ width, height: 1200 });
       await captureViewport(page, `${type}.${widthName}`);
-      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(width);
+      expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBeLessThanOrEqual(
+        width,
+      );
     }
   }
 

@@ -14,7 +14,12 @@ export const useStyles = createStyles(({ borderWidths, sizes, spacing }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
-  labelledCell: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: sizes.touchTarget },
+  labelledCell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
   cellLabel: { pointerEvents: 'none' },
   // On iOS a switch aligns itself to the start.
   switch: { alignSelf: 'center' },
