@@ -1,0 +1,36 @@
+import { accountSchema, collections, eventSchema, isInvitedToEvent, MAX_IN_FILTER_SIZE, rsvpSchema, type Account, type OrganizationEvent } from '@clubroom/domain';
+import { chunk, keyBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
+import { parseDocuments, readSnapshots, type DocumentChange } from '../core/documents';
+
+/** A suspended member's RSVP remains for their reinstatement, unless it competes for a seat. */
+function shouldWithdraw(account: Account, event: OrganizationEvent): boolean {
+  const isBlockingSeat = account.status !== 'active' && event.rsvpSettings.capacity !== null;
+  return event.startsAt > Date.now() && (isBlockingSeat || !isInvitedToEvent(account, event));
+}
+
+/** Deletes the RSVPs of `memberIds` to upcoming events that they can no longer attend. Idempotent. */
+export async function withdrawRsvps(firestore: Firestore, memberIds: string[]): Promise<void> {
+  const rsvpCollection = firestore.collection(collections.rsvps.getPath());
+  for (const batchIds of chunk(memberIds, MAX_IN_FILTER_SIZE)) {
+    const { docs } = await rsvpCollection.where('memberId', 'in', batchIds).get();
+    const rsvps = parseDocuments(docs, rsvpSchema);
+    const [eventSnapshots, accountSnapshots] = await Promise.all([
+      readSnapshots(firestore, rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId))),
+      readSnapshots(firestore, rsvps.map(({ memberId }) => collections.accounts.getDocumentPath(memberId))),
+    ]);
+    const events = keyBy(parseDocuments(eventSnapshots, eventSchema), ({ id }) => id);
+    const accounts = keyBy(parseDocuments(accountSnapshots, accountSchema), ({ id }) => id);
+    const withdrawn = rsvps.filter(({ eventId, memberId }) => {
+      const [account, event] = [accounts[memberId], events[eventId]];
+      return !!account && !!event && shouldWithdraw(account, event);
+    });
+    await Promise.all(withdrawn.map(({ id }) => rsvpCollection.doc(id).delete()));
+  }
+}
+
+/** `change` is a write to a group membership. */
+export async function withdrawRsvpsOnDeparture(firestore: Firestore, { before, after }: DocumentChange): Promise<void> {
+  if (before.get('status') === 'active' && after.get('status') !== 'active')
+    await withdrawRsvps(firestore, [String(before.get('memberId'))]);
+}
