@@ -1,59 +1,67 @@
-import { RSVP_STATUSES, type RsvpStatus } from '@clubroom/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { canManageEvent, canSeeAttendees, toIsoDate, type OrganizationEvent } from '@clubroom/domain';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { eventsApi } from '../../../api/events.api';
-import { AsyncContent } from '../../../components/common/AsyncContent';
+import { rsvpsApi } from '../../../api/rsvps.api';
 import { EmptyState } from '../../../components/common/EmptyState';
+import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
-import { TopTabs } from '../../../components/common/TopTabs';
-import { MemberPicker } from '../../../components/members/MemberPicker';
+import { EventContent } from '../../../components/events/EventContent';
 import { useEvent } from '../../../hooks/events/useEvent';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useSubscription } from '../../../hooks/useSubscription';
+import { useAccount } from '../../../hooks/useAccount';
+import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../types/navigation';
+import { showErrorToast } from '../../../utils/toast';
+import { OrganizerBar } from './OrganizerBar';
+import { RsvpList } from './RsvpList';
+import { useCheckIns } from './useCheckIns';
+
+function useExportActions(event: OrganizationEvent | null): IconAction[] {
+  const { t } = useTranslation();
+  const { files } = useServices();
+  const [exportRsvps, { isLoading }] = rsvpsApi.useExportRsvpsMutation();
+  if (event === null) return [];
+  const fileName = `answers-${toIsoDate(event.startsAt)}.csv`;
+  return [
+    {
+      icon: 'download-outline',
+      label: t('rsvps.list.export'),
+      disabled: isLoading,
+      requiresConnection: true,
+      onPress: () =>
+        exportRsvps({ eventId: event.id })
+          .unwrap()
+          .then(({ text }) => files.shareTextFile({ fileName, mime: 'text/csv', text }))
+          .catch(showErrorToast),
+    },
+  ];
+}
 
 export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { t } = useTranslation(undefined, { keyPrefix: 'rsvps.list' });
   const { eventId } = route.params;
-  const { value: event } = useEvent(eventId);
-  const [status, setStatus] = useState<RsvpStatus>('going');
-  const rsvps = useSubscription(eventsApi.endpoints.getEventRsvps, {
-    eventId,
-    status,
-  });
-  const memberIds = useMemo(() => rsvps.value?.map(({ memberId }) => memberId), [rsvps.value]);
+  const account = useAccount();
+  const event = useEvent(eventId).value;
+  const managedEvent = event && canManageEvent(account, event) ? event : null;
+  const [isCheckingIn, setIsCheckingIn] = useState(false);
+  const checkIns = useCheckIns(isCheckingIn ? managedEvent : null);
 
   return (
-    <Screen title={t('events.rsvp.listTitle')} subtitle={event?.title} background="surface">
-      <TopTabs
-        tabs={RSVP_STATUSES.map((key) => ({
-          key,
-          label: t(`events.rsvp.statuses.${key}`),
-          count: event?.rsvpCounts[key],
-        }))}
-        selectedKey={status}
-        onSelect={setStatus}
-      />
-      <AsyncContent
-        result={rsvps}
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title={t('events.rsvp.emptyTitle')}
-            message={t('events.rsvp.emptyMessage')}
-          />
+    <Screen
+      title={t(managedEvent ? 'organizerTitle' : 'title')}
+      subtitle={event?.title}
+      background="surface"
+      actions={useExportActions(managedEvent)}
+      footer={managedEvent && <OrganizerBar eventId={eventId} checkIns={checkIns} onToggleCheckIn={() => setIsCheckingIn(!isCheckingIn)} />}
+    >
+      <EventContent eventId={eventId}>
+        {(loadedEvent) =>
+          canSeeAttendees(account, loadedEvent) ? (
+            <RsvpList event={loadedEvent} checkIns={checkIns} />
+          ) : (
+            <EmptyState icon="lock-closed-outline" title={t('hiddenTitle')} message={t('hiddenMessage')} />
+          )
         }
-      >
-        {() => (
-          <MemberPicker
-            memberIds={memberIds}
-            // `rsvpCounts` includes them, and their RSVP applies again once they are reinstated.
-            shouldIncludeInactive
-            onSelect={(memberId) => navigation.navigate('MemberProfile', { memberId })}
-          />
-        )}
-      </AsyncContent>
+      </EventContent>
     </Screen>
   );
 }

@@ -1,0 +1,49 @@
+import { canSeeAttendees, countFreeSeats, type OrganizationEvent } from '@clubroom/domain';
+import { compact } from 'es-toolkit/array/compact';
+import type { ReactElement } from 'react';
+import { AvatarStack } from '../../../../components/members/AvatarStack';
+import { useRsvpStates } from '../../../../hooks/rsvps/useRsvpStates';
+import { useAccount } from '../../../../hooks/useAccount';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
+import { i18n } from '../../../../i18n';
+import { formatCount } from '../../../../utils/formatNumber';
+import { DetailRow } from '../DetailRow';
+
+const MAX_AVATAR_COUNT = 4;
+
+function formatGoingCount({ occupancy, rsvpCounts }: OrganizationEvent): string {
+  const count = occupancy?.seatedMemberCount ?? rsvpCounts.going;
+  const going = i18n.t('rsvps.summary.going', { count, formattedCount: formatCount(count) });
+  const guestCount = (occupancy?.seatCount ?? count) - count;
+  return guestCount > 0 ? i18n.t('rsvps.summary.withGuests', { going, count: guestCount }) : going;
+}
+
+function formatAvailability(event: OrganizationEvent): string | undefined {
+  const { capacity } = event.rsvpSettings;
+  const { maybe: maybeCount } = event.rsvpCounts;
+  if (capacity === null)
+    return maybeCount > 0 ? i18n.t('rsvps.summary.maybe', { formattedCount: formatCount(maybeCount) }) : undefined;
+  const freeCount = countFreeSeats(event);
+  const waitlistCount = event.occupancy?.waitlistCount ?? 0;
+  return compact([
+    freeCount === 0 ? i18n.t('rsvps.summary.full') : i18n.t('rsvps.summary.freeSeats', { freeCount, count: capacity }),
+    waitlistCount > 0 && i18n.t('rsvps.summary.waitlist', { formattedCount: formatCount(waitlistCount) }),
+  ]).join(' · ');
+}
+
+export function AttendeesRow({ event, isOpen }: { event: OrganizationEvent; isOpen: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const canOpenList = canSeeAttendees(useAccount(), event);
+  const memberIds = [...(useRsvpStates(event, MAX_AVATAR_COUNT).value ?? [])]
+    .filter(([, { status }]) => status === 'going')
+    .map(([memberId]) => memberId);
+  return (
+    <DetailRow
+      icon="people"
+      leading={memberIds.length > 0 ? <AvatarStack memberIds={memberIds} maxCount={MAX_AVATAR_COUNT} size="sm" /> : undefined}
+      title={formatGoingCount(event)}
+      subtitle={isOpen ? formatAvailability(event) : undefined}
+      onPress={canOpenList ? () => navigation.navigate('RsvpList', { eventId: event.id }) : undefined}
+    />
+  );
+}
