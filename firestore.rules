@@ -417,18 +417,55 @@ service cloud.firestore {
         && isParticipant(request.resource.data.channelId);
     }
 
+    function isOrganizer(eventId) {
+      return canManageEvent(getData('events', eventId));
+    }
+
+    // An RSVP of version 1.0.0 has no `answeredAt`, and its allocation has the epoch as `queuedAt`.
+    function canSeeAttendee(eventId, answeredAt) {
+      let event = getData('events', eventId);
+      return answeredAt > timestamp.value(0) && canSeeEvent(event)
+        && !event.get(['rsvpSettings', 'isAttendeeListHidden'], false);
+    }
+
     match /rsvps/{rsvpId} {
       function isValidRsvp(rsvp) {
-        return hasExactKeys(rsvp, ['eventId', 'memberId', 'status']) && isUuid(rsvp.eventId)
-          && isCaller(rsvp.memberId) && rsvpId == rsvp.eventId + '_' + rsvp.memberId
-          && rsvp.status in ['going', 'maybe', 'no']
-          && getData('events', rsvp.eventId).cancelledAt == null;
+        return hasExactKeys(rsvp, ['eventId', 'memberId', 'status', 'guestCount', 'answeredAt'])
+          && isUuid(rsvp.eventId) && isCaller(rsvp.memberId)
+          && rsvpId == rsvp.eventId + '_' + rsvp.memberId && rsvp.answeredAt == request.time
+          && rsvp.status in ['going', 'maybe', 'no'] && rsvp.guestCount is int
+          && (rsvp.status == 'going' ? rsvp.guestCount >= 0 : rsvp.guestCount == 0);
       }
 
-      allow get: if isActive() && (isCaller(rsvpId.split('_')[1]) || isOrganizationAdmin());
-      allow list: if isActive() && (isCaller(resource.data.memberId) || isOrganizationAdmin());
-      allow create, update: if isActive() && isValidRsvp(request.resource.data);
-      allow delete: if isActive() && isCaller(rsvpId.split('_')[1]);
+      function isInvited(groupId) {
+        return groupId == null
+          || (isGroupMember(groupId) && getData('groups', groupId).get('archivedAt', null) == null);
+      }
+
+      function isWithinLimits(rsvp, event) {
+        let deadlineHours = event.get(['rsvpSettings', 'deadlineHours'], null);
+        return rsvp.guestCount <= event.get(['rsvpSettings', 'maxGuestCount'], 0)
+          && (deadlineHours == null
+            || request.time + duration.value(deadlineHours, 'h') < event.startsAt);
+      }
+
+      function releasesSeats(rsvp) {
+        return rsvp.status == 'no' || (rsvp.status == 'going' && resource != null
+          && rsvp.guestCount < resource.data.get('guestCount', 0));
+      }
+
+      function canWriteRsvp(rsvp) {
+        let event = getData('events', rsvp.eventId);
+        return event.cancelledAt == null && isInvited(event.get('groupId', null))
+          && (isWithinLimits(rsvp, event) || releasesSeats(rsvp));
+      }
+
+      allow get, delete: if isActive() && isCaller(rsvpId.split('_')[1]);
+      allow read: if isActive() && (isCaller(resource.data.memberId)
+        || isOrganizer(resource.data.eventId) || (resource.data.status == 'going'
+          && canSeeAttendee(resource.data.eventId, resource.data.answeredAt)));
+      allow create, update: if isActive() && isValidRsvp(request.resource.data)
+        && canWriteRsvp(request.resource.data) && isWritingAllowed();
     }
 
     match /blocks/{blockId} {
@@ -530,6 +567,26 @@ service cloud.firestore {
     match /events/{eventId} {
       allow get: if isActive() && canSeeEvent(resource.data);
       allow list: if isActive() && canReadPosts(resource.data.groupId);
+    }
+
+    match /allocations/{allocationId} {
+      allow get: if isActive() && isCaller(allocationId.split('_')[1]);
+      allow list: if isActive() && (isOrganizer(resource.data.eventId)
+        || canSeeAttendee(resource.data.eventId, resource.data.queuedAt));
+    }
+
+    match /checkIns/{checkInId} {
+      allow list: if isActive() && isOrganizer(resource.data.eventId);
+    }
+
+    match /eventMessages/{eventMessageId} {
+      function isAttendee(eventId) {
+        return canSeeEvent(getData('events', eventId))
+          && getData('rsvps', eventId + '_' + request.auth.uid).status in ['going', 'maybe'];
+      }
+
+      allow list: if isActive()
+        && (isOrganizer(resource.data.eventId) || isAttendee(resource.data.eventId));
     }
 
     // A missing group is denied exactly like a hidden one.

@@ -1,4 +1,10 @@
-import { DAY_MS, HOUR_MS, type EventFields, type OrganizationEvent } from '@clubroom/domain';
+import {
+  DAY_MS,
+  DEFAULT_RSVP_SETTINGS,
+  HOUR_MS,
+  type EventFields,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 
 /** Starts at this time tomorrow and lasts two hours. */
@@ -22,7 +28,9 @@ export function buildEvent(overrides: Partial<OrganizationEvent> = {}): Organiza
     updatedAt: Date.now(),
     cancelledAt: null,
     isPublicPreviewEnabled: true,
+    rsvpSettings: DEFAULT_RSVP_SETTINGS,
     rsvpCounts: { going: 0, maybe: 0, no: 0 },
+    occupancy: null,
     ...overrides,
   };
 }
@@ -40,6 +48,7 @@ export function buildEventFields(overrides: Partial<EventFields> = {}): EventFie
     cover: null,
     attachments: [],
     isPublicPreviewEnabled: true,
+    rsvpSettings: DEFAULT_RSVP_SETTINGS,
     ...overrides,
   };
 }

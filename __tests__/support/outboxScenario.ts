@@ -126,7 +126,7 @@ function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
     listContentSteps({ kind: 'post', groupId, isPublicPreviewEnabled: false }, round),
     listContentSteps({ kind: 'comment', postId }, round),
     (['going', 'no'] as const).map((status) =>
-      createStep('setRsvp', () => ({ eventId, status }), { status }),
+      createStep('setRsvp', () => ({ eventId, status, guestCount: 0 }), { status }),
     ),
     [true, false].map((isBlocked) =>
       createStep(

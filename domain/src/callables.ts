@@ -22,6 +22,7 @@ import { moderationCallables } from './moderation/moderationCallables';
 import { noticeCallables } from './notices/noticeCallables';
 import { profileCallables } from './profiles/profileCallables';
 import { pushCallables } from './push/pushCallables';
+import { rsvpCallables } from './rsvps/rsvpCallables';
 
 export const callableContracts = {
   ...adminCallables,
@@ -46,6 +47,7 @@ export const callableContracts = {
   ...noticeCallables,
   ...profileCallables,
   ...pushCallables,
+  ...rsvpCallables,
 };
 
 type Contracts = typeof callableContracts;

@@ -34,5 +34,6 @@ export * from './notices';
 export * from './notifications';
 export * from './profiles';
 export * from './push';
+export * from './rsvps';
 export * from './search';
 export * from './sharing';

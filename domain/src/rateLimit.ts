@@ -17,6 +17,7 @@ export const MAX_WRITES_PER_WINDOW = {
   reaction: 300,
   comment: 100,
   edit: 100,
+  rsvp: 100,
   post: 50,
 };
 

@@ -103,6 +103,8 @@ import { describeRosterFile } from './roster/rosterFiles';
 import { listRosterIdentities } from './roster/rosterIdentities';
 import { readRoster, readRosterEntry } from './roster/rosterQueries';
 import { saveRosterEntry } from './roster/saveRosterEntry';
+import { exportRsvps, setCheckIn } from './rsvps/attendance';
+import { deleteEventMessage, sendEventMessage } from './rsvps/eventMessages';
 
 /** The handler of every contract in `callableContracts`. */
 export const callableHandlers: CallableHandlers = {
@@ -176,6 +178,12 @@ export const callableHandlers: CallableHandlers = {
   cancelEvent,
   setEventPublicPreview,
   setGroupEventsEnabled,
+
+  // Organizers
+  setCheckIn,
+  exportRsvps,
+  sendEventMessage,
+  deleteEventMessage,
 
   // Media
   createUploadUrl,

@@ -9,6 +9,8 @@ import { deleteGroupContent } from './groups/deleteGroupContent';
 import { sendQueuedMail } from './mail/mailQueue';
 import { deliverQueuedNotification } from './notifications/notificationQueue';
 import { syncDeviceTokens } from './push/syncDeviceTokens';
+import { handleRsvpWrite } from './rsvps/handleRsvpWrite';
+import { withdrawRsvpsOnDeparture } from './rsvps/withdrawRsvps';
 
 /** Cloud Functions by their deployed name. */
 export type FunctionExports = Record<string, { __endpoint: unknown }>;
@@ -40,11 +42,16 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     ),
     onRsvpWritten: onDocumentWritten(
       { document: collections.rsvps.triggerPattern, retry: true },
-      ({ data }) => data && updateAggregate(aggregates.rsvpCounts, data),
+      ({ data }) => data && handleRsvpWrite(context, data),
     ),
     onGroupMembershipWritten: onDocumentWritten(
       { document: collections.groupMemberships.triggerPattern, retry: true },
-      ({ data }) => data && updateAggregate(aggregates.memberCount, data),
+      ({ data }) =>
+        data &&
+        Promise.all([
+          updateAggregate(aggregates.memberCount, data),
+          withdrawRsvpsOnDeparture(context.firestore, data),
+        ]),
     ),
     onNotificationQueued: onDocumentCreated(
       {

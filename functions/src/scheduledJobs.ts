@@ -14,6 +14,7 @@ import { weeklyDigestJob } from './mailNotifications/weeklyDigest';
 import { sweepUploads } from './media/sweepUploads';
 import { retryNotifications } from './notifications/notificationQueue';
 import { resumeFieldPublishing } from './profiles/fieldShards';
+import { sendEventReminders } from './rsvps/sendEventReminders';
 
 /** The jobs of the one schedule, by the id of their `serviceStatuses` document. */
 export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
@@ -23,6 +24,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   sendQueuedMail: { intervalMs: SECOND_MS, run: sendQueuedMail },
   enqueueUnreadDigest: unreadDigestJob,
   enqueueWeeklyDigest: weeklyDigestJob,
+  sendEventReminders: { intervalMs: HOUR_MS, run: sendEventReminders },
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
   updateMemberships: { intervalMs: DAY_MS, run: updateMemberships },

@@ -4,10 +4,8 @@ import {
   eventSchema,
   eventSettingsSchema,
   getMonthStartMs,
-  rsvpSchema,
   type Account,
   type OrganizationEvent,
-  type Rsvp,
 } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
@@ -23,8 +21,7 @@ import {
 import { baseApi } from './baseApi';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
-import { MAX_QUERY_LIMIT, readQuery, toTimestamp } from './core/documents';
-import { getAdminGrant } from './core/grants';
+import { readQuery, toTimestamp } from './core/documents';
 import { createPostQueries } from './feed.api';
 import type { StoreServices } from './StoreServices';
 
@@ -144,31 +141,6 @@ export const eventsApi = baseApi.injectEndpoints({
         schema: eventSchema,
         getPath: ({ eventId }: EventArgument) => collections.events.getDocumentPath(eventId),
         isPersisted: true,
-      }),
-    ),
-
-    getOwnRsvp: build.query(
-      createDocumentSubscription({
-        schema: rsvpSchema,
-        getPath: ({ eventId }: EventArgument, account) =>
-          collections.rsvps.getDocumentPath(eventId, account.id),
-        isPersisted: true,
-      }),
-    ),
-
-    getEventRsvps: build.query(
-      createQuerySubscription({
-        schema: rsvpSchema,
-        getPath: () => collections.rsvps.getPath(),
-        getQueries: (rsvps, { eventId, status }: Pick<Rsvp, 'eventId' | 'status'>) => [
-          query(
-            rsvps,
-            where('eventId', '==', eventId),
-            where('status', '==', status),
-            limit(MAX_QUERY_LIMIT),
-          ),
-        ],
-        getRequiredGrant: () => getAdminGrant(null),
       }),
     ),
 

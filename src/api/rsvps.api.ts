@@ -1,4 +1,12 @@
-import { allocationSchema, canManageEvent, checkInSchema, collections, eventMessageSchema, RSVP_STATUSES, rsvpSchema } from '@clubroom/domain';
+import {
+  allocationSchema,
+  canManageEvent,
+  checkInSchema,
+  collections,
+  eventMessageSchema,
+  RSVP_STATUSES,
+  rsvpSchema,
+} from '@clubroom/domain';
 import { limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -17,7 +25,11 @@ interface EventListArgument extends EventArgument {
   maxCount?: number;
 }
 
-function queryByEvent(source: Query, { eventId, maxCount = MAX_QUERY_LIMIT }: EventListArgument, ...constraints: QueryConstraint[]): Query {
+function queryByEvent(
+  source: Query,
+  { eventId, maxCount = MAX_QUERY_LIMIT }: EventListArgument,
+  ...constraints: QueryConstraint[]
+): Query {
   return query(source, where('eventId', '==', eventId), ...constraints, limit(maxCount));
 }
 
@@ -31,14 +43,16 @@ export const rsvpsApi = baseApi.injectEndpoints({
     getOwnRsvp: build.query(
       createDocumentSubscription({
         schema: rsvpSchema,
-        getPath: ({ eventId }: EventArgument, account) => collections.rsvps.getDocumentPath(eventId, account.id),
+        getPath: ({ eventId }: EventArgument, account) =>
+          collections.rsvps.getDocumentPath(eventId, account.id),
         isPersisted: true,
       }),
     ),
     getOwnAllocation: build.query(
       createDocumentSubscription({
         schema: allocationSchema,
-        getPath: ({ eventId }: EventArgument, account) => collections.allocations.getDocumentPath(eventId, account.id),
+        getPath: ({ eventId }: EventArgument, account) =>
+          collections.allocations.getDocumentPath(eventId, account.id),
         isPersisted: true,
       }),
     ),
@@ -49,8 +63,17 @@ export const rsvpsApi = baseApi.injectEndpoints({
         getPath: () => collections.rsvps.getPath(),
         getQueries: (rsvps, argument: EventListArgument, account) =>
           canManageEvent(account, argument)
-            ? RSVP_STATUSES.map((status) => queryByEvent(rsvps, argument, where('status', '==', status)))
-            : [queryByEvent(rsvps, argument, where('status', '==', 'going'), createVisibilityFilter('answeredAt'))],
+            ? RSVP_STATUSES.map((status) =>
+                queryByEvent(rsvps, argument, where('status', '==', status)),
+              )
+            : [
+                queryByEvent(
+                  rsvps,
+                  argument,
+                  where('status', '==', 'going'),
+                  createVisibilityFilter('answeredAt'),
+                ),
+              ],
       }),
     ),
     listAllocations: build.query(
@@ -58,7 +81,13 @@ export const rsvpsApi = baseApi.injectEndpoints({
         schema: allocationSchema,
         getPath: () => collections.allocations.getPath(),
         getQueries: (allocations, argument: EventListArgument, account) => [
-          queryByEvent(allocations, argument, canManageEvent(account, argument) ? orderBy('queuedAt') : createVisibilityFilter('queuedAt')),
+          queryByEvent(
+            allocations,
+            argument,
+            canManageEvent(account, argument)
+              ? orderBy('queuedAt')
+              : createVisibilityFilter('queuedAt'),
+          ),
         ],
       }),
     ),
@@ -74,7 +103,11 @@ export const rsvpsApi = baseApi.injectEndpoints({
         schema: eventMessageSchema,
         getPath: () => collections.eventMessages.getPath(),
         getQueries: (messages, argument: EventListArgument) => [
-          queryByEvent(messages, { ...argument, maxCount: MAX_EVENT_MESSAGE_COUNT }, orderBy('createdAt', 'desc')),
+          queryByEvent(
+            messages,
+            { ...argument, maxCount: MAX_EVENT_MESSAGE_COUNT },
+            orderBy('createdAt', 'desc'),
+          ),
         ],
         getCacheKey: ({ groupId, eventId }) => [groupId, eventId].join(),
       }),

@@ -4,7 +4,9 @@ import { expect, getButton, test } from '../../support/browser';
 import { createTestEvent } from '../../support/events';
 import { storeRsvp } from '../../support/rsvps';
 
-test('a waitlisted member gets a seat when the organizer adds some, then a message and a check-in', async ({ openApp }) => {
+test('a waitlisted member gets a seat when the organizer adds some, then a message and a check-in', async ({
+  openApp,
+}) => {
   const [organizer, ...members] = await createTestMembers([{}, {}, {}, {}]);
   const [member, seated, unanswered] = members;
   const group = await createTestGroup({ admins: [organizer], members });
@@ -15,7 +17,10 @@ test('a waitlisted member gets a seat when the organizer adds some, then a messa
   });
   await storeRsvp(event.id, seated.id);
   const path = `/events/${event.id}`;
-  const [page, organizerPage] = await Promise.all([openApp(member, { path }), openApp(organizer, { path })]);
+  const [page, organizerPage] = await Promise.all([
+    openApp(member, { path }),
+    openApp(organizer, { path }),
+  ]);
 
   await page.getByRole('radio', { name: 'Join waiting list' }).click();
   await getButton(page, /^Me and 1 guest/).click();

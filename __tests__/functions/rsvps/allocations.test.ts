@@ -1,4 +1,11 @@
-import { allocationSchema, collections, DEFAULT_RSVP_SETTINGS, toEpochMs, toEventFields, type OrganizationEvent } from '@clubroom/domain';
+import {
+  allocationSchema,
+  collections,
+  DEFAULT_RSVP_SETTINGS,
+  toEpochMs,
+  toEventFields,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { partition, range, sortBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
@@ -6,7 +13,12 @@ import { suspendMembers } from '../../../functions/src/admin/suspendMembers';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { queryByEvent } from '../../../functions/src/rsvps/queryByEvent';
 import { updateAllocations } from '../../../functions/src/rsvps/updateAllocations';
-import { adminFirestore, createTestGroup, createTestMembers, functionsContext } from '../../support/admin';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMembers,
+  functionsContext,
+} from '../../support/admin';
 import { createTestClient } from '../../support/client';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { readPushes } from '../../support/devServer';
@@ -25,12 +37,16 @@ async function readAllocations(eventId: string) {
 function waitForSeatCounts(eventId: string, expectedCounts: Record<string, number>) {
   return waitUntil(async () => {
     const allocations = await readAllocations(eventId);
-    expect(Object.fromEntries(allocations.map(({ memberId, seatCount }) => [memberId, seatCount]))).toEqual(expectedCounts);
+    expect(
+      Object.fromEntries(allocations.map(({ memberId, seatCount }) => [memberId, seatCount])),
+    ).toEqual(expectedCounts);
   });
 }
 
 function waitForPushTitles(token: string, expectedTitles: string[]) {
-  return waitUntil(async () => expect((await readPushes(token)).map(({ title }) => title).sort()).toEqual(expectedTitles));
+  return waitUntil(async () =>
+    expect((await readPushes(token)).map(({ title }) => title).sort()).toEqual(expectedTitles),
+  );
 }
 
 test('100 simultaneous RSVPs for 30 seats seat exactly 30 and waitlist the others in order', async () => {
@@ -41,7 +57,8 @@ test('100 simultaneous RSVPs for 30 seats seat exactly 30 and waitlist the other
       range(100).map(async (index) => {
         const memberId = randomUUID();
         const committedAt = toEpochMs((await storeRsvp(eventId, memberId)).writeTime);
-        if (index % 10 === 0) await updateAllocations(adminFirestore, eventId, { memberId, committedAt });
+        if (index % 10 === 0)
+          await updateAllocations(adminFirestore, eventId, { memberId, committedAt });
         return [memberId, committedAt] as [string, number];
       }),
     ),
@@ -54,17 +71,27 @@ test('100 simultaneous RSVPs for 30 seats seat exactly 30 and waitlist the other
     }),
   );
 
-  const [seated, waitlist] = partition(await readAllocations(eventId), ({ seatCount }) => seatCount > 0);
+  const [seated, waitlist] = partition(
+    await readAllocations(eventId),
+    ({ seatCount }) => seatCount > 0,
+  );
   expect(seated).toHaveLength(30);
   expect(waitlist.map(({ waitlistPosition }) => waitlistPosition)).toEqual(range(1, 71));
   expect(Math.max(...seated.map(({ queuedAt }) => queuedAt))).toBeLessThanOrEqual(
     Math.min(...waitlist.map(({ memberId }) => commitTimes.get(memberId)!)),
   );
 
-  await Promise.all(seated.slice(0, 3).map(({ memberId }) => storeRsvp(eventId, memberId, { status: 'no' })));
+  await Promise.all(
+    seated.slice(0, 3).map(({ memberId }) => storeRsvp(eventId, memberId, { status: 'no' })),
+  );
   await waitForSeatCounts(
     eventId,
-    Object.fromEntries([...seated.slice(3), ...waitlist].map(({ memberId }, index) => [memberId, index < 30 ? 1 : 0])),
+    Object.fromEntries(
+      [...seated.slice(3), ...waitlist].map(({ memberId }, index) => [
+        memberId,
+        index < 30 ? 1 : 0,
+      ]),
+    ),
   );
   await waitForTriggers();
 }, 120_000);
@@ -75,10 +102,15 @@ test('a changed capacity reallocates, and notifies whoever loses or gains a seat
   const event = await createTestEvent();
   const eventId = event.id;
   const saveCapacity = (capacity: number | null) =>
-    client.call('saveEvent', { eventId, fields: { ...toEventFields(event), rsvpSettings: { ...event.rsvpSettings, capacity } } });
+    client.call('saveEvent', {
+      eventId,
+      fields: { ...toEventFields(event), rsvpSettings: { ...event.rsvpSettings, capacity } },
+    });
   await storeRsvp(eventId, member.id, { guestCount: 1 });
   // An RSVP of version 1.0.0 has no time, and precedes every other.
-  await adminFirestore.doc(collections.rsvps.getDocumentPath(eventId, admin.id)).set({ eventId, memberId: admin.id, status: 'going' });
+  await adminFirestore
+    .doc(collections.rsvps.getDocumentPath(eventId, admin.id))
+    .set({ eventId, memberId: admin.id, status: 'going' });
 
   await saveCapacity(2);
   await waitForSeatCounts(eventId, { [admin.id]: 1, [member.id]: 0 });
@@ -86,7 +118,10 @@ test('a changed capacity reallocates, and notifies whoever loses or gains a seat
 
   await saveCapacity(null);
   await waitForSeatCounts(eventId, {});
-  await waitForPushTitles(token, ['A place came free for you: Annual meeting', 'On the waiting list: Annual meeting']);
+  await waitForPushTitles(token, [
+    'A place came free for you: Annual meeting',
+    'On the waiting list: Annual meeting',
+  ]);
   expect((await readEvent(eventId)).occupancy).toBeNull();
 });
 

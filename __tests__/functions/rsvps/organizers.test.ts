@@ -1,10 +1,21 @@
-import { collections, DEFAULT_RSVP_SETTINGS, MAX_WRITES_PER_WINDOW, WRITE_WINDOW_MS } from '@clubroom/domain';
+import {
+  collections,
+  DEFAULT_RSVP_SETTINGS,
+  MAX_WRITES_PER_WINDOW,
+  WRITE_WINDOW_MS,
+} from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
 import { getWriteCounterPath } from '../../../functions/src/content/writeRateLimit';
 import { sendEventReminders } from '../../../functions/src/rsvps/sendEventReminders';
-import { adminFirestore, createTestGroup, createTestMembers, functionsContext, type TestMember } from '../../support/admin';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMembers,
+  functionsContext,
+  type TestMember,
+} from '../../support/admin';
 import { createTestClient, type TestClient } from '../../support/client';
 import { registerTestDevice } from '../../support/deviceTokens';
 import { readPushes } from '../../support/devServer';
@@ -23,7 +34,11 @@ let eventId: string;
 beforeAll(async () => {
   const [admin] = await createTestMembers([{}]);
   members = await createTestMembers(NAMES.map((displayName) => ({ displayName })));
-  const group = await createTestGroup({ visibility: 'public', admins: [admin], members: members.slice(0, -1) });
+  const group = await createTestGroup({
+    visibility: 'public',
+    admins: [admin],
+    members: members.slice(0, -1),
+  });
   organizer = await createTestClient(admin);
   ({ id: eventId } = await createTestEvent({
     groupId: group.id,
@@ -36,21 +51,26 @@ beforeAll(async () => {
   await storeRsvp(eventId, members[2].id, { status: 'maybe' });
   await storeRsvp(eventId, members[3].id, { status: 'no' });
   tokens = await Promise.all(members.map((member) => registerTestDevice(member)));
-  await waitUntil(async () => expect((await readEvent(eventId)).occupancy).toMatchObject({ seatCount: 2, waitlistCount: 1 }));
+  await waitUntil(async () =>
+    expect((await readEvent(eventId)).occupancy).toMatchObject({ seatCount: 2, waitlistCount: 1 }),
+  );
 });
 
 /** Lists a member's name once for each of their pushes whose title starts with `prefix`. */
 async function listRecipientNames(prefix: string) {
   await waitForTriggers();
   const pushLists = await Promise.all(tokens.map((token) => readPushes(token)));
-  return pushLists.flatMap((pushes, index) => pushes.filter(({ title }) => title.startsWith(prefix)).map(() => NAMES[index]));
+  return pushLists.flatMap((pushes, index) =>
+    pushes.filter(({ title }) => title.startsWith(prefix)).map(() => NAMES[index]),
+  );
 }
 
 test.each([
   ['Please answer', '2077-06-02', 'Unanswered'],
   ['Reminder', '2077-06-09', 'Seated'],
 ])('"%s" is sent once, at 19:00 on %s, to the %s member', async (prefix, date, expectedName) => {
-  const runJob = (time: string) => sendEventReminders(functionsContext, Date.parse(`${date}T${time}+02:00`));
+  const runJob = (time: string) =>
+    sendEventReminders(functionsContext, Date.parse(`${date}T${time}+02:00`));
   await runJob('18:59');
   expect(await listRecipientNames(prefix)).toEqual([]);
   await runJob('19:00');
@@ -62,17 +82,32 @@ test('a repeated message reaches each attendee once, and its deletion removes th
   const input = { eventId, idempotencyKey: randomUUID(), text: 'Bring a torch' };
   await organizer.call('sendEventMessage', input);
   await organizer.call('sendEventMessage', input);
-  await waitUntil(async () => expect(await listRecipientNames('Message about')).toEqual(['Seated', 'Waitlisted', 'Undecided']));
+  await waitUntil(async () =>
+    expect(await listRecipientNames('Message about')).toEqual([
+      'Seated',
+      'Waitlisted',
+      'Undecided',
+    ]),
+  );
 
-  const [message] = (await adminFirestore.collection('eventMessages').where('eventId', '==', eventId).get()).docs;
-  const entries = adminFirestore.collection('inboxEntries').where('contentPaths', 'array-contains', message.ref.path);
+  const [message] = (
+    await adminFirestore.collection('eventMessages').where('eventId', '==', eventId).get()
+  ).docs;
+  const entries = adminFirestore
+    .collection('inboxEntries')
+    .where('contentPaths', 'array-contains', message.ref.path);
   expect((await entries.get()).size).toBe(3);
   await organizer.call('deleteEventMessage', { eventId, eventMessageId: message.id });
   expect([(await entries.get()).size, (await message.ref.get()).exists]).toEqual([0, false]);
 });
 
 test('the export lists RSVPs and check-ins, with formulas escaped', async () => {
-  for (const [index, isCheckedIn] of [[0, true], [2, true], [2, false], [4, true]] as const)
+  for (const [index, isCheckedIn] of [
+    [0, true],
+    [2, true],
+    [2, false],
+    [4, true],
+  ] as const)
     await organizer.call('setCheckIn', { eventId, memberId: members[index].id, isCheckedIn });
   const { text } = await organizer.call('exportRsvps', { eventId });
   expect(Papa.parse(text, { header: true, skipEmptyLines: true }).data).toMatchObject([
@@ -86,17 +121,33 @@ test('the export lists RSVPs and check-ins, with formulas escaped', async () => 
 
 test('an ordinary member cannot use an organizer callable', async () => {
   const client = await createTestClient(members[0]);
-  const input = { eventId, memberId: members[0].id, isCheckedIn: true, idempotencyKey: eventId, eventMessageId: eventId, text: 'Text' };
-  for (const name of ['setCheckIn', 'exportRsvps', 'sendEventMessage', 'deleteEventMessage'] as const)
+  const input = {
+    eventId,
+    memberId: members[0].id,
+    isCheckedIn: true,
+    idempotencyKey: eventId,
+    eventMessageId: eventId,
+    text: 'Text',
+  };
+  for (const name of [
+    'setCheckIn',
+    'exportRsvps',
+    'sendEventMessage',
+    'deleteEventMessage',
+  ] as const)
     await expectErrorCode(client.call(name, input), 'permission_denied');
 });
 
 test('the last RSVP change within the rate limit pauses writing', async () => {
   const [{ id: memberId }] = await createTestMembers([{}]);
   for (const writtenAt of [Date.now(), Date.now() + WRITE_WINDOW_MS]) {
-    await adminFirestore.doc(getWriteCounterPath({ memberId, kind: 'rsvp', writtenAt })).set({ count: MAX_WRITES_PER_WINDOW.rsvp - 1 });
+    await adminFirestore
+      .doc(getWriteCounterPath({ memberId, kind: 'rsvp', writtenAt }))
+      .set({ count: MAX_WRITES_PER_WINDOW.rsvp - 1 });
   }
   await storeRsvp(randomUUID(), memberId);
   const account = adminFirestore.doc(collections.accounts.getDocumentPath(memberId));
-  await waitUntil(async () => expect((await account.get()).get('writingPausedUntil')).toBeDefined());
+  await waitUntil(async () =>
+    expect((await account.get()).get('writingPausedUntil')).toBeDefined(),
+  );
 });

@@ -53,7 +53,7 @@ const listUnsent = () =>
   }));
 const createRsvp = (status: 'going' | 'no'): Operation => ({
   type: 'setRsvp',
-  payload: { eventId: 'event', status },
+  payload: { eventId: 'event', status, guestCount: 0 },
 });
 
 function sendText(text: string, destination = CHAT) {

@@ -9,7 +9,9 @@ function applySteps(initialCapacity: number, steps: Step[]) {
   let capacity = initialCapacity;
   let allocations: Allocation[] = [];
   for (const [answeredAt, [memberId, count]] of steps.entries()) {
-    const requests: Parameters<typeof allocateSeats>[0] = allocations.filter((other) => other.memberId !== memberId);
+    const requests: Parameters<typeof allocateSeats>[0] = allocations.filter(
+      (other) => other.memberId !== memberId,
+    );
     if (memberId === 'capacity') {
       capacity = count;
     } else if (count > 0) {
@@ -22,7 +24,8 @@ function applySteps(initialCapacity: number, steps: Step[]) {
   return allocations;
 }
 
-const parseSteps = (text: string) => text.split(' ').map((step): Step => [step.slice(0, -1), Number(step.at(-1))]);
+const parseSteps = (text: string) =>
+  text.split(' ').map((step): Step => [step.slice(0, -1), Number(step.at(-1))]);
 
 test.each([
   ['seats go in order', 'c1 b1 a1 d1 e1', 'c1 b1 a1', 'd e'],
@@ -38,8 +41,12 @@ test.each([
 ])('%s', (_, steps, expectedSeats, expectedWaitlist) => {
   const allocations = applySteps(3, parseSteps(steps));
   expect({
-    seats: allocations.flatMap(({ memberId, seatCount }) => (seatCount ? memberId + seatCount : [])).join(' '),
-    waitlist: allocations.flatMap(({ memberId, waitlistPosition }) => (waitlistPosition ? memberId : [])).join(' '),
+    seats: allocations
+      .flatMap(({ memberId, seatCount }) => (seatCount ? memberId + seatCount : []))
+      .join(' '),
+    waitlist: allocations
+      .flatMap(({ memberId, waitlistPosition }) => (waitlistPosition ? memberId : []))
+      .join(' '),
   }).toEqual({ seats: expectedSeats, waitlist: expectedWaitlist });
 });
 
@@ -48,14 +55,23 @@ test('random changes never overbook, leave no fitting request waiting, and are s
   faker.seed(22);
   for (const stepCount of range(1, 200)) {
     const capacity = faker.number.int({ min: 1, max: 15 });
-    const steps = range(stepCount).map((): Step => [`member${faker.number.int(12)}`, faker.number.int(4)]);
+    const steps = range(stepCount).map((): Step => [
+      `member${faker.number.int(12)}`,
+      faker.number.int(4),
+    ]);
     const allocations = applySteps(capacity, steps);
     const freeCount = capacity - sumBy(allocations, ({ seatCount }) => seatCount);
-    const waitlist = allocations.filter(({ seatCount, requestedCount }) => seatCount < requestedCount);
+    const waitlist = allocations.filter(
+      ({ seatCount, requestedCount }) => seatCount < requestedCount,
+    );
 
     expect(freeCount).toBeGreaterThanOrEqual(0);
-    expect(waitlist.filter(({ seatCount, requestedCount }) => requestedCount - seatCount <= freeCount)).toEqual([]);
-    expect(waitlist.map(({ waitlistPosition }) => waitlistPosition)).toEqual(range(1, waitlist.length + 1));
+    expect(
+      waitlist.filter(({ seatCount, requestedCount }) => requestedCount - seatCount <= freeCount),
+    ).toEqual([]);
+    expect(waitlist.map(({ waitlistPosition }) => waitlistPosition)).toEqual(
+      range(1, waitlist.length + 1),
+    );
     expect(allocateSeats(faker.helpers.shuffle(allocations), capacity)).toEqual(allocations);
   }
 });

@@ -7,6 +7,7 @@ const SCHEDULED_JOB_NAMES = [
   'sendQueuedMail',
   'enqueueUnreadDigest',
   'enqueueWeeklyDigest',
+  'sendEventReminders',
   'completeDueDeletions',
   'sendDeletionReminder',
   'updateMemberships',

@@ -22,7 +22,7 @@ import { channelSchema } from '../chats/channel';
 import { chatPrefSchema } from '../chats/chatPref';
 import { deletionRequestSchema } from '../deletion/deletionRequest';
 import { calendarSubscriptionSchema } from '../events/calendarSubscription';
-import { eventSchema, rsvpSchema } from '../events/event';
+import { eventSchema } from '../events/event';
 import { eventSettingsSchema } from '../events/eventCallables';
 import { commentSchema, postSchema } from '../feed/post';
 import { groupWelcomeSchema } from '../groups/admission';
@@ -58,6 +58,10 @@ import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
 import { rateLimitSchema } from '../rateLimit';
 import { REVISION_RETENTION_DAYS, revisionSchema } from '../revision';
+import { allocationSchema } from '../rsvps/allocation';
+import { checkInSchema } from '../rsvps/attendees';
+import { eventMessageSchema } from '../rsvps/eventMessage';
+import { rsvpSchema } from '../rsvps/rsvp';
 import { DAY_MS, timestampSchema } from '../time';
 import { defineCollection, type CollectionDefinition } from './defineCollection';
 
@@ -65,6 +69,12 @@ const CONTENT_UPLOADS = {
   fields: ['attachments'],
   namespace: 'uploads',
   updateTimeField: 'updatedAt',
+} as const;
+
+const PER_EVENT_AND_MEMBER = {
+  memberFields: { memberId: 'delete' },
+  dataExport: { ownerField: 'memberId' },
+  parent: { collectionId: 'events', field: 'eventId' },
 } as const;
 
 /**
@@ -224,9 +234,17 @@ export const collections = {
     },
   }),
   eventSettings: defineCollection('organizationSettings/events', eventSettingsSchema),
-  rsvps: defineCollection('rsvps/{eventId}_{memberId}', rsvpSchema, {
-    memberFields: { memberId: 'delete' },
-    dataExport: { ownerField: 'memberId' },
+  // Precedes `rsvps`, whose deletion reallocates the seats.
+  allocations: defineCollection(
+    'allocations/{eventId}_{memberId}',
+    allocationSchema,
+    PER_EVENT_AND_MEMBER,
+  ),
+  rsvps: defineCollection('rsvps/{eventId}_{memberId}', rsvpSchema, PER_EVENT_AND_MEMBER),
+  checkIns: defineCollection('checkIns/{eventId}_{memberId}', checkInSchema, PER_EVENT_AND_MEMBER),
+  eventMessages: defineCollection('eventMessages/{eventMessageId}', eventMessageSchema, {
+    memberFields: { authorId: 'delete' },
+    dataExport: { ownerField: 'authorId', isPrivate: true },
     parent: { collectionId: 'events', field: 'eventId' },
   }),
 

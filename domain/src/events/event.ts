@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { attachmentListSchema } from '../media/attachment';
 import { coverSchema } from '../media/cover';
+import { occupancySchema } from '../rsvps/allocation';
+import { DEFAULT_RSVP_SETTINGS, rsvpSettingsSchema, rsvpStatusSchema } from '../rsvps/rsvp';
 import { timestampSchema } from '../time';
-
-export const RSVP_STATUSES = ['going', 'maybe', 'no'] as const;
-
-const rsvpStatusSchema = z.enum(RSVP_STATUSES);
 
 export const eventSchema = z.object({
   id: z.string(),
@@ -32,17 +30,12 @@ export const eventSchema = z.object({
   updatedAt: timestampSchema,
   cancelledAt: timestampSchema.nullable(),
   isPublicPreviewEnabled: z.boolean(),
+  rsvpSettings: rsvpSettingsSchema.default(DEFAULT_RSVP_SETTINGS),
+  /** `going` includes the waitlist. */
   rsvpCounts: z.record(rsvpStatusSchema, z.number()),
-});
-
-export const rsvpSchema = z.object({
-  id: z.string(),
-  eventId: z.string(),
-  memberId: z.string(),
-  status: rsvpStatusSchema,
+  /** Null without a capacity, and until the first allocation. */
+  occupancy: occupancySchema.nullable().default(null),
 });
 
 /** Not named `Event`, which is a global type. */
 export type OrganizationEvent = z.infer<typeof eventSchema>;
-export type Rsvp = z.infer<typeof rsvpSchema>;
-export type RsvpStatus = z.infer<typeof rsvpStatusSchema>;

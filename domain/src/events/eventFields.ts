@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import { ATTACHMENT_LIMITS, boundedAttachmentSchema } from '../media/attachment';
 import { coverSchema } from '../media/cover';
+import { rsvpSettingsSchema } from '../rsvps/rsvp';
 import { createNameSchema, createTextSchema } from '../text';
 import { createWebUrlSchema } from '../webUrl';
 import type { OrganizationEvent } from './event';
@@ -63,6 +64,7 @@ export const eventFieldsSchema = z
       .array(boundedAttachmentSchema.refine(({ kind }): boolean => kind === 'file'))
       .max(ATTACHMENT_LIMITS.event.file),
     isPublicPreviewEnabled: z.boolean(),
+    rsvpSettings: rsvpSettingsSchema,
   })
   .overwrite((fields) =>
     fields.isAllDay
@@ -97,6 +99,7 @@ export function toEventFields(event: OrganizationEvent): EventFields {
       'cover',
       'attachments',
       'isPublicPreviewEnabled',
+      'rsvpSettings',
     ]),
     start: toLocalDateTime(event.startsAt, event.timezone),
     end: toLocalDateTime(event.endsAt, event.timezone),

@@ -18,6 +18,7 @@ const PUSH_ONLY_TYPES = [
   'news',
   'post',
   'eventCreated',
+  'rsvpReminder',
   'adminAppointed',
   'groupWidened',
   'deletionReminder',

@@ -25,6 +25,11 @@ export const notificationParametersSchema = z.object({
   eventCreated: eventParameters,
   eventChanged: eventParameters.extend({ field: z.enum(['startsAt', 'endsAt', 'location']) }),
   eventCancelled: eventParameters,
+  eventReminder: eventParameters,
+  rsvpReminder: eventParameters,
+  seatGranted: eventParameters,
+  rsvpWaitlisted: eventParameters,
+  eventMessage: z.object({ eventMessageId: z.string() }),
   joinRequested: noParameters,
   requestApproved: noParameters,
   requestDeclined: noParameters,
@@ -63,6 +68,8 @@ const audienceSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('organizationAdmins') }),
   /** The members whose RSVP is `going` or `maybe`. */
   z.object({ type: z.literal('attendees'), eventId: z.string() }),
+  /** `seated` is `going` and not waitlisted. `unanswered` is everyone without an RSVP. */
+  z.object({ type: z.enum(['seated', 'unanswered']), eventId: z.string() }),
 ]);
 
 const envelopeSchema = z.object({

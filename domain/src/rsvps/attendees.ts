@@ -20,7 +20,11 @@ export interface RsvpState {
 
 type CapacitySource = Pick<OrganizationEvent, 'rsvpSettings' | 'occupancy'>;
 
-export function getRsvpState({ rsvpSettings }: CapacitySource, { status, guestCount }: RsvpChoice, allocation: Allocation | null | undefined): RsvpState {
+export function getRsvpState(
+  { rsvpSettings }: CapacitySource,
+  { status, guestCount }: RsvpChoice,
+  allocation: Allocation | null | undefined,
+): RsvpState {
   const state = { status, guestCount, waitingGuestCount: 0, waitlistPosition: null };
   if (status !== 'going' || rsvpSettings.capacity === null) return state;
   if (!allocation) return { ...state, status: 'pending' };
@@ -30,10 +34,17 @@ export function getRsvpState({ rsvpSettings }: CapacitySource, { status, guestCo
     : { ...state, waitlistPosition, waitingGuestCount: requestedCount - seatCount };
 }
 
-export function mapRsvpStatesByMemberId(event: CapacitySource, rsvps: Rsvp[], allocations: Allocation[]): Map<string, RsvpState> {
+export function mapRsvpStatesByMemberId(
+  event: CapacitySource,
+  rsvps: Rsvp[],
+  allocations: Allocation[],
+): Map<string, RsvpState> {
   const allocationsByMemberId = keyBy(allocations, ({ memberId }) => memberId);
   return new Map(
-    rsvps.map((rsvp) => [rsvp.memberId, getRsvpState(event, rsvp, allocationsByMemberId[rsvp.memberId])]),
+    rsvps.map((rsvp) => [
+      rsvp.memberId,
+      getRsvpState(event, rsvp, allocationsByMemberId[rsvp.memberId]),
+    ]),
   );
 }
 

@@ -15,6 +15,9 @@ export function canSeeAttendees(account: Account, event: OrganizationEvent): boo
 }
 
 /** Returns epoch ms. After it, the rules only let a member decline or bring fewer guests. */
-export function getRsvpDeadline({ startsAt, rsvpSettings: { deadlineHours } }: Pick<OrganizationEvent, 'startsAt' | 'rsvpSettings'>): number | null {
+export function getRsvpDeadline({
+  startsAt,
+  rsvpSettings: { deadlineHours },
+}: Pick<OrganizationEvent, 'startsAt' | 'rsvpSettings'>): number | null {
   return deadlineHours === null ? null : startsAt - deadlineHours * HOUR_MS;
 }

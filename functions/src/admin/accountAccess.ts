@@ -8,6 +8,7 @@ import { planSuccessorChoices } from '../groups/successorChoices';
 import { writeMembershipChanges } from '../groups/writeMembershipChanges';
 import { readMembers } from '../members/readMembers';
 import { writeMembers } from '../members/writeMember';
+import { withdrawRsvps } from '../rsvps/withdrawRsvps';
 import { assertOrganizationAdminRemains } from './organizationAdmins';
 
 export interface Deactivation {
@@ -86,6 +87,7 @@ export async function completeAccessChange(
   const memberIds = accounts.map(({ id }) => id);
   await Promise.all(memberIds.map((id) => revokeRefreshTokens(context, id)));
   await ensureGroupAdmins(context, memberIds);
+  await withdrawRsvps(context.firestore, memberIds);
 }
 
 /** Also applies the groups and profile values that were assigned while `accounts` had no access. */

@@ -2,8 +2,6 @@ import type { Group, Message, NotificationKind, PushTarget } from '@clubroom/dom
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export interface NotificationContent {
-  /** Overrides the policy of the same name. */
-  reachesNonMembers?: boolean;
   title: string;
   body: string;
   target: PushTarget;

@@ -4,6 +4,7 @@ import {
   createZonedMoment,
   DELETION_PERIOD_DAYS,
   deletionRequestSchema,
+  eventMessageSchema,
   eventSchema,
   EVERYONE_MENTION_ID,
   getChannelKind,
@@ -41,6 +42,10 @@ const EVENT_HEADINGS = {
   endsAt: 'New end time',
   location: 'New location',
   cancelled: 'Cancelled',
+  eventReminder: 'Reminder',
+  rsvpReminder: 'Please answer by tomorrow',
+  seatGranted: 'A place came free for you',
+  rsvpWaitlisted: 'On the waiting list',
 };
 
 const SANCTION_SUMMARIES = {
@@ -179,7 +184,35 @@ async function renderEvent(
     body: compact([scope.group?.name, timeText, event.location]).join(' · '),
     target: { type: 'event', id: eventId },
     collapseId: eventId,
-    reachesNonMembers: scope.group?.visibility === 'public',
+  };
+}
+
+function defineEventNotice(
+  heading: keyof typeof EVENT_HEADINGS,
+): NotificationDefinition<{ eventId: string }> {
+  return {
+    ...OFFICIAL,
+    kind: 'events',
+    render: ({ eventId }, scope) => renderEvent(eventId, heading, scope),
+  };
+}
+
+/** Also applies to an event that has ended or was cancelled. */
+async function renderEventMessage(
+  { eventMessageId }: NotificationParameters['eventMessage'],
+  scope: RenderScope,
+): Promise<NotificationContent | null> {
+  const documentPath = collections.eventMessages.getDocumentPath(eventMessageId);
+  const message = await readDocument(scope, documentPath, eventMessageSchema);
+  const event =
+    message &&
+    (await readDocument(scope, collections.events.getDocumentPath(message.eventId), eventSchema));
+  if (!message || !event) return null;
+  return {
+    title: `Message about ${event.title}`,
+    body: message.text,
+    target: { type: 'event', id: event.id },
+    collapseId: eventMessageId,
   };
 }
 
@@ -282,6 +315,11 @@ export const notificationCatalog: {
     kind: 'events',
     render: ({ eventId }, scope) => renderEvent(eventId, 'cancelled', scope),
   },
+  eventReminder: defineEventNotice('eventReminder'),
+  rsvpReminder: defineEventNotice('rsvpReminder'),
+  seatGranted: defineEventNotice('seatGranted'),
+  rsvpWaitlisted: defineEventNotice('rsvpWaitlisted'),
+  eventMessage: { ...OFFICIAL, kind: 'events', render: renderEventMessage },
 
   joinRequested: { kind: 'groupActivity', render: (_, scope) => renderJoinRequest(scope) },
   requestApproved: {

@@ -25,12 +25,13 @@ const AUDIENCE_ROLES: Partial<Record<NotificationAudience['type'], InboxEntry['r
 };
 
 function listContentPaths({ notification, content: { target } }: Delivery): string[] {
-  const { channelId, messageId, commentId } = notification.parameters;
+  const { channelId, messageId, commentId, eventMessageId } = notification.parameters;
   return compact([
     typeof channelId === 'string' &&
       typeof messageId === 'string' &&
       collections.messages.getDocumentPath(channelId, messageId),
     typeof commentId === 'string' && collections.comments.getDocumentPath(commentId),
+    typeof eventMessageId === 'string' && collections.eventMessages.getDocumentPath(eventMessageId),
     target.type === 'post' && collections.posts.getDocumentPath(target.id),
   ]);
 }

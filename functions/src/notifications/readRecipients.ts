@@ -9,13 +9,14 @@ import {
   type NotificationAudience,
   type NotificationRecord,
 } from '@clubroom/domain';
-import { compact, intersection, uniq } from 'es-toolkit';
+import { compact, difference, intersection, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
 import { readChannel } from '../chats/readChannel';
 import { parseDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { queryMemberships } from '../groups/membershipQueries';
+import { queryByEvent } from '../rsvps/queryByEvent';
 import type { RenderedNotification } from './NotificationDefinition';
 
 /** A filter on the active members, so that a large audience is never listed. */
@@ -40,6 +41,7 @@ async function listAudience(
   const { firestore } = context;
   switch (audience.type) {
     case 'everyone':
+    case 'unanswered':
     case 'group':
       return null;
     case 'members':
@@ -58,6 +60,14 @@ async function listAudience(
     }
     case 'organizationAdmins':
       return (await queryOrganizationAdmins(firestore).get()).docs.map(({ id }) => id);
+    case 'seated': {
+      const rsvps = queryByEvent(firestore, collections.rsvps, audience.eventId);
+      const allocations = queryByEvent(firestore, collections.allocations, audience.eventId);
+      return difference(
+        await readMemberIds(rsvps.where('status', '==', 'going')),
+        await readMemberIds(allocations.where('seatCount', '==', 0)),
+      );
+    }
     case 'attendees':
       return readMemberIds(
         firestore
@@ -111,18 +121,27 @@ export async function readRecipients(
   { ignoresBlocks, reachesNonMembers, message }: RenderedNotification,
 ): Promise<Recipients> {
   const blocks = context.firestore.collection(collections.blocks.getPath());
-  const [memberIds, blockerIds, cutOffMemberIds] = await Promise.all([
+  const [memberIds, blockerIds, cutOffMemberIds, answeredIds] = await Promise.all([
     listAudience(context, audience),
     actorId === null || ignoresBlocks
       ? []
       : readMemberIds(blocks.where('blockedMemberId', '==', actorId)),
     message ? readCutOffMemberIds(context, message) : [],
+    audience.type === 'unanswered'
+      ? readMemberIds(queryByEvent(context.firestore, collections.rsvps, audience.eventId))
+      : [],
   ]);
   return {
     memberIds,
     groupIds: uniq(
       compact([audience.type === 'group' && audience.groupId, !reachesNonMembers && groupId]),
     ),
-    excludedMemberIds: compact([actorId, ...excludedMemberIds, ...blockerIds, ...cutOffMemberIds]),
+    excludedMemberIds: compact([
+      actorId,
+      ...excludedMemberIds,
+      ...blockerIds,
+      ...cutOffMemberIds,
+      ...answeredIds,
+    ]),
   };
 }

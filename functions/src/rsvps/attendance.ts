@@ -1,4 +1,13 @@
-import { allocationSchema, collections, createZonedMoment, DomainError, mapRsvpStatesByMemberId, normalizeSearchText, rsvpSchema, type RsvpState } from '@clubroom/domain';
+import {
+  allocationSchema,
+  collections,
+  createZonedMoment,
+  DomainError,
+  mapRsvpStatesByMemberId,
+  normalizeSearchText,
+  rsvpSchema,
+  type RsvpState,
+} from '@clubroom/domain';
 import { keyBy, sortBy } from 'es-toolkit';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocuments, readSnapshots } from '../core/documents';
@@ -8,7 +17,15 @@ import { readMemberIds } from '../notifications/readRecipients';
 import { formatCsv } from '../roster/formatRosterCsv';
 import { queryByEvent } from './queryByEvent';
 
-const HEADINGS = ['Name', 'Answer', 'Guests', 'Guests waiting', 'Waiting list', 'Answered', 'Attended'];
+const HEADINGS = [
+  'Name',
+  'Answer',
+  'Guests',
+  'Guests waiting',
+  'Waiting list',
+  'Answered',
+  'Attended',
+];
 /** In the order of the export. */
 const STATUS_LABELS: Record<RsvpState['status'] | 'unanswered', string> = {
   going: 'Going',
@@ -20,7 +37,10 @@ const STATUS_LABELS: Record<RsvpState['status'] | 'unanswered', string> = {
 };
 
 /** Also accepts a member without an RSVP, who came unannounced. */
-export const setCheckIn: CallableHandler<'setCheckIn'> = async ({ firestore }, { caller, input: { eventId, memberId, isCheckedIn } }) => {
+export const setCheckIn: CallableHandler<'setCheckIn'> = async (
+  { firestore },
+  { caller, input: { eventId, memberId, isCheckedIn } },
+) => {
   await readManagedEvent(firestore, caller, eventId);
   const reference = firestore.doc(collections.checkIns.getDocumentPath(eventId, memberId));
   await firestore.runTransaction(async (transaction) => {
@@ -32,16 +52,25 @@ export const setCheckIn: CallableHandler<'setCheckIn'> = async ({ firestore }, {
 };
 
 /** Lists those who answered or attended. It has no addresses, which a group's admins may not see. */
-export const exportRsvps: CallableHandler<'exportRsvps'> = async ({ firestore }, { caller, input: { eventId } }) => {
+export const exportRsvps: CallableHandler<'exportRsvps'> = async (
+  { firestore },
+  { caller, input: { eventId } },
+) => {
   const event = await readManagedEvent(firestore, caller, eventId);
   const [rsvpResult, allocationResult, checkedInIds] = await Promise.all([
     queryByEvent(firestore, collections.rsvps, eventId).get(),
     queryByEvent(firestore, collections.allocations, eventId).get(),
-    readMemberIds(queryByEvent(firestore, collections.checkIns, eventId)).then((ids) => new Set(ids)),
+    readMemberIds(queryByEvent(firestore, collections.checkIns, eventId)).then(
+      (ids) => new Set(ids),
+    ),
   ]);
   const rsvps = parseDocuments(rsvpResult.docs, rsvpSchema);
   const rsvpsByMemberId = keyBy(rsvps, ({ memberId }) => memberId);
-  const states = mapRsvpStatesByMemberId(event, rsvps, parseDocuments(allocationResult.docs, allocationSchema));
+  const states = mapRsvpStatesByMemberId(
+    event,
+    rsvps,
+    parseDocuments(allocationResult.docs, allocationSchema),
+  );
   const profiles = await readSnapshots(
     firestore,
     [...states.keys(), ...checkedInIds].map((id) => collections.members.getDocumentPath(id)),

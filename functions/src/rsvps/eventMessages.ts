@@ -10,7 +10,10 @@ import { assertCanWrite } from '../moderation/assertCanWrite';
 import { deleteInboxEntries } from '../notifications/inboxEntries';
 import { enqueueNotification } from '../notifications/notificationQueue';
 
-export const sendEventMessage: CallableHandler<'sendEventMessage'> = async (context, { caller, input: { eventId, idempotencyKey, text } }) => {
+export const sendEventMessage: CallableHandler<'sendEventMessage'> = async (
+  context,
+  { caller, input: { eventId, idempotencyKey, text } },
+) => {
   const { firestore } = context;
   const { groupId } = await readManagedEvent(firestore, caller, eventId);
   if (groupId !== null) await assertCanWrite(context, caller, groupId, 'post');
@@ -18,10 +21,19 @@ export const sendEventMessage: CallableHandler<'sendEventMessage'> = async (cont
   const eventMessageId = deriveDocumentId(caller.id, idempotencyKey + text);
   const reference = firestore.doc(collections.eventMessages.getDocumentPath(eventMessageId));
   if ((await reference.get()).exists) return;
-  await consumeRateLimit(context, `eventMessages_${hashToDocumentId(caller.id)}`, MAX_EVENT_MESSAGES_PER_HOUR);
+  await consumeRateLimit(
+    context,
+    `eventMessages_${hashToDocumentId(caller.id)}`,
+    MAX_EVENT_MESSAGES_PER_HOUR,
+  );
 
   const batch = firestore.batch();
-  batch.create(reference, { eventId, authorId: caller.id, text, createdAt: FieldValue.serverTimestamp() });
+  batch.create(reference, {
+    eventId,
+    authorId: caller.id,
+    text,
+    createdAt: FieldValue.serverTimestamp(),
+  });
   enqueueNotification(context, batch, {
     type: 'eventMessage',
     parameters: { eventMessageId },
@@ -32,7 +44,10 @@ export const sendEventMessage: CallableHandler<'sendEventMessage'> = async (cont
   await batch.commit().catch(ignoreAlreadyExists);
 };
 
-export const deleteEventMessage: CallableHandler<'deleteEventMessage'> = async ({ firestore }, { caller, input: { eventId, eventMessageId } }) => {
+export const deleteEventMessage: CallableHandler<'deleteEventMessage'> = async (
+  { firestore },
+  { caller, input: { eventId, eventMessageId } },
+) => {
   await readManagedEvent(firestore, caller, eventId);
   const reference = firestore.doc(collections.eventMessages.getDocumentPath(eventMessageId));
   if ((await reference.get()).get('eventId') !== eventId) return;

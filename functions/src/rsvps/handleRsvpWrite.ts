@@ -6,7 +6,10 @@ import { parseDocument, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { updateAllocations } from './updateAllocations';
 
-export async function handleRsvpWrite({ firestore }: FunctionsContext, change: DocumentChange): Promise<void> {
+export async function handleRsvpWrite(
+  { firestore }: FunctionsContext,
+  change: DocumentChange,
+): Promise<void> {
   const before = parseDocument(change.before, rsvpSchema);
   const after = parseDocument(change.after, rsvpSchema);
   const rsvp = after ?? before;

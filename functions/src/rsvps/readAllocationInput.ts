@@ -1,4 +1,12 @@
-import { allocationSchema, collections, rsvpSchema, SECOND_MS, type Allocation, type OrganizationEvent, type Rsvp } from '@clubroom/domain';
+import {
+  allocationSchema,
+  collections,
+  rsvpSchema,
+  SECOND_MS,
+  type Allocation,
+  type OrganizationEvent,
+  type Rsvp,
+} from '@clubroom/domain';
 import { difference, sumBy } from 'es-toolkit';
 import { AggregateField, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 import { parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
@@ -52,19 +60,28 @@ export async function readAllocationInput(
       .get(),
     allocationQuery.where('waitlistPosition', '>', 0).get(),
     allocationQuery
-      .aggregate({ seatCount: AggregateField.sum('seatCount'), memberCount: AggregateField.count() })
+      .aggregate({
+        seatCount: AggregateField.sum('seatCount'),
+        memberCount: AggregateField.count(),
+      })
       .get(),
   ]);
   const changedIds = [...memberIds, ...listMemberIds(recent.docs)];
 
-  async function addChanged(name: 'rsvps' | 'allocations', snapshots: DocumentSnapshot[]): Promise<DocumentSnapshot[]> {
+  async function addChanged(
+    name: 'rsvps' | 'allocations',
+    snapshots: DocumentSnapshot[],
+  ): Promise<DocumentSnapshot[]> {
     const paths = difference(changedIds, listMemberIds(snapshots)).map((memberId) =>
       collections[name].getDocumentPath(eventId, memberId),
     );
     return [...snapshots, ...(await readSnapshots(firestore, paths))];
   }
 
-  const allocations = parseDocuments(await addChanged('allocations', waitlist.docs), allocationSchema);
+  const allocations = parseDocuments(
+    await addChanged('allocations', waitlist.docs),
+    allocationSchema,
+  );
   return {
     changedIds: new Set(changedIds),
     rsvps: parseDocuments(await addChanged('rsvps', recent.docs), rsvpSchema),

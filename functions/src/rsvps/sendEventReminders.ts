@@ -1,4 +1,14 @@
-import { collections, createZonedMoment, DAY_MS, eventSchema, getRsvpDeadline, HOUR_MS, MAX_DEADLINE_HOURS, timestampSchema, type NotificationRequest } from '@clubroom/domain';
+import {
+  collections,
+  createZonedMoment,
+  DAY_MS,
+  eventSchema,
+  getRsvpDeadline,
+  HOUR_MS,
+  MAX_DEADLINE_HOURS,
+  timestampSchema,
+  type NotificationRequest,
+} from '@clubroom/domain';
 import { clamp, uniqBy } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
@@ -13,7 +23,10 @@ const MAX_LEAD_MS = 2 * DAY_MS;
 /** Returns the hour of `targetMs` on the day before, moved into `REMINDER_HOURS`. */
 function getReminderTime(targetMs: number, timezone: string): number {
   const time = createZonedMoment(targetMs, timezone).subtract(1, 'day');
-  return time.hour(clamp(time.hour(), REMINDER_HOURS.min, REMINDER_HOURS.max)).startOf('hour').valueOf();
+  return time
+    .hour(clamp(time.hour(), REMINDER_HOURS.min, REMINDER_HOURS.max))
+    .startOf('hour')
+    .valueOf();
 }
 
 /** A reminder is due again after a postponement, and never if it would precede the event's creation. */
@@ -29,7 +42,9 @@ function listDueReminders(snapshot: DocumentSnapshot, nowMs: number): Notificati
     .filter(({ type, targetMs }) => {
       if (targetMs === null || targetMs <= nowMs) return false;
       const reminderMs = getReminderTime(targetMs, event.timezone);
-      const remindedAt = timestampSchema.parse(snapshot.get(`remindedAt.${type}`) ?? snapshot.createTime);
+      const remindedAt = timestampSchema.parse(
+        snapshot.get(`remindedAt.${type}`) ?? snapshot.createTime,
+      );
       return remindedAt < reminderMs && reminderMs <= nowMs;
     })
     .map(({ type, audienceType }) => ({
@@ -41,7 +56,11 @@ function listDueReminders(snapshot: DocumentSnapshot, nowMs: number): Notificati
     }));
 }
 
-function enqueueReminders(firestore: Firestore, { ref }: DocumentSnapshot, nowMs: number): Promise<void> {
+function enqueueReminders(
+  firestore: Firestore,
+  { ref }: DocumentSnapshot,
+  nowMs: number,
+): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     for (const reminder of listDueReminders(await transaction.get(ref), nowMs)) {
       transaction.update(ref, { [`remindedAt.${reminder.type}`]: toTimestamp(nowMs) });
@@ -51,17 +70,27 @@ function enqueueReminders(firestore: Firestore, { ref }: DocumentSnapshot, nowMs
 }
 
 /** Reminds seated members the day before an event, and those without an RSVP the day before its deadline. */
-export async function sendEventReminders({ firestore }: FunctionsContext, nowMs = Date.now()): Promise<void> {
+export async function sendEventReminders(
+  { firestore }: FunctionsContext,
+  nowMs = Date.now(),
+): Promise<void> {
   const queryStartingWithin = (durationMs: number) =>
     firestore
       .collection(collections.events.getPath())
       .where('startsAt', '>', toTimestamp(nowMs))
-      .where('startsAt', '<', toTimestamp(nowMs + durationMs));
+      .where('startsAt', '<', toTimestamp(nowMs + durationMs))
+      .orderBy('startsAt');
   const results = await Promise.all([
     queryStartingWithin(MAX_LEAD_MS).get(),
-    queryStartingWithin(MAX_LEAD_MS + MAX_DEADLINE_HOURS * HOUR_MS).where('rsvpSettings.deadlineHours', '>', 0).get(),
+    queryStartingWithin(MAX_LEAD_MS + MAX_DEADLINE_HOURS * HOUR_MS)
+      .where('rsvpSettings.deadlineHours', '>', 0)
+      .get(),
   ]);
-  for (const snapshot of uniqBy(results.flatMap(({ docs }) => docs), ({ id }) => id)) {
-    if (listDueReminders(snapshot, nowMs).length > 0) await enqueueReminders(firestore, snapshot, nowMs);
+  for (const snapshot of uniqBy(
+    results.flatMap(({ docs }) => docs),
+    ({ id }) => id,
+  )) {
+    if (listDueReminders(snapshot, nowMs).length > 0)
+      await enqueueReminders(firestore, snapshot, nowMs);
   }
 }

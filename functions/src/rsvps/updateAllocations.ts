@@ -1,4 +1,11 @@
-import { allocateSeats, collections, createSeatRequest, eventSchema, type Allocation, type OrganizationEvent } from '@clubroom/domain';
+import {
+  allocateSeats,
+  collections,
+  createSeatRequest,
+  eventSchema,
+  type Allocation,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { chunk, differenceBy, isEqual, keyBy, sumBy } from 'es-toolkit';
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
@@ -18,7 +25,10 @@ function keyByMemberId(allocations: Allocation[]): Partial<Record<string, Alloca
   return keyBy(allocations, ({ memberId }) => memberId);
 }
 
-function computeAllocations({ changedIds, rsvps, allocations, retained }: AllocationInput, capacity: number): Allocation[] {
+function computeAllocations(
+  { changedIds, rsvps, allocations, retained }: AllocationInput,
+  capacity: number,
+): Allocation[] {
   const stored = keyByMemberId(allocations);
   const changedRequests = rsvps
     .filter(({ status }) => status === 'going')
@@ -29,24 +39,40 @@ function computeAllocations({ changedIds, rsvps, allocations, retained }: Alloca
   );
 }
 
-function writeAllocations(firestore: Firestore, batch: WriteBatch, before: Allocation[], after: Allocation[]): void {
+function writeAllocations(
+  firestore: Firestore,
+  batch: WriteBatch,
+  before: Allocation[],
+  after: Allocation[],
+): void {
   const stored = keyByMemberId(before);
   const getReference = ({ eventId, memberId }: Allocation) =>
     firestore.doc(collections.allocations.getDocumentPath(eventId, memberId));
   for (const allocation of differenceBy(before, after, ({ memberId }) => memberId))
     batch.delete(getReference(allocation));
   for (const allocation of after.filter((next) => !isEqual(next, stored[next.memberId])))
-    batch.set(getReference(allocation), { ...allocation, queuedAt: toTimestamp(allocation.queuedAt) });
+    batch.set(getReference(allocation), {
+      ...allocation,
+      queuedAt: toTimestamp(allocation.queuedAt),
+    });
 }
 
-function enqueueSeatNotifications(firestore: Firestore, batch: WriteBatch, { id: eventId, groupId }: OrganizationEvent, before: Allocation[], after: Allocation[]): void {
+function enqueueSeatNotifications(
+  firestore: Firestore,
+  batch: WriteBatch,
+  { id: eventId, groupId }: OrganizationEvent,
+  before: Allocation[],
+  after: Allocation[],
+): void {
   const stored = keyByMemberId(before);
   const recipientsByType = {
     seatGranted: after.filter(({ memberId, seatCount }) => {
       const previous = stored[memberId];
       return !!previous?.waitlistPosition && seatCount > previous.seatCount;
     }),
-    rsvpWaitlisted: after.filter(({ memberId, seatCount }) => seatCount === 0 && stored[memberId]?.seatCount !== 0),
+    rsvpWaitlisted: after.filter(
+      ({ memberId, seatCount }) => seatCount === 0 && stored[memberId]?.seatCount !== 0,
+    ),
   };
   for (const type of ['seatGranted', 'rsvpWaitlisted'] as const) {
     for (const recipients of chunk(recipientsByType[type], MAX_RECIPIENTS_PER_NOTIFICATION)) {
@@ -61,16 +87,26 @@ function enqueueSeatNotifications(firestore: Firestore, batch: WriteBatch, { id:
   }
 }
 
-function isAllocationCurrent({ rsvpSettings, occupancy }: OrganizationEvent, change?: RsvpChange): boolean {
+function isAllocationCurrent(
+  { rsvpSettings, occupancy }: OrganizationEvent,
+  change?: RsvpChange,
+): boolean {
   if (occupancy === null) return rsvpSettings.capacity === null;
-  return occupancy.capacity === rsvpSettings.capacity && occupancy.allocatedAt >= (change?.committedAt ?? 0);
+  return (
+    occupancy.capacity === rsvpSettings.capacity &&
+    occupancy.allocatedAt >= (change?.committedAt ?? 0)
+  );
 }
 
 /**
  * Applies `change`, every other new RSVP and a changed capacity in one commit, which therefore
  * settles a burst. The precondition on the event serializes concurrent runs without a lock.
  */
-export function updateAllocations(firestore: Firestore, eventId: string, change?: RsvpChange): Promise<void> {
+export function updateAllocations(
+  firestore: Firestore,
+  eventId: string,
+  change?: RsvpChange,
+): Promise<void> {
   return retryOnConflict(async () => {
     const snapshot = await firestore.doc(collections.events.getDocumentPath(eventId)).get();
     const event = parseDocument(snapshot, eventSchema);

@@ -1,4 +1,13 @@
-import { accountSchema, collections, eventSchema, isInvitedToEvent, MAX_IN_FILTER_SIZE, rsvpSchema, type Account, type OrganizationEvent } from '@clubroom/domain';
+import {
+  accountSchema,
+  collections,
+  eventSchema,
+  isInvitedToEvent,
+  MAX_IN_FILTER_SIZE,
+  rsvpSchema,
+  type Account,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { chunk, keyBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocuments, readSnapshots, type DocumentChange } from '../core/documents';
@@ -16,8 +25,14 @@ export async function withdrawRsvps(firestore: Firestore, memberIds: string[]): 
     const { docs } = await rsvpCollection.where('memberId', 'in', batchIds).get();
     const rsvps = parseDocuments(docs, rsvpSchema);
     const [eventSnapshots, accountSnapshots] = await Promise.all([
-      readSnapshots(firestore, rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId))),
-      readSnapshots(firestore, rsvps.map(({ memberId }) => collections.accounts.getDocumentPath(memberId))),
+      readSnapshots(
+        firestore,
+        rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId)),
+      ),
+      readSnapshots(
+        firestore,
+        rsvps.map(({ memberId }) => collections.accounts.getDocumentPath(memberId)),
+      ),
     ]);
     const events = keyBy(parseDocuments(eventSnapshots, eventSchema), ({ id }) => id);
     const accounts = keyBy(parseDocuments(accountSnapshots, accountSchema), ({ id }) => id);
@@ -30,7 +45,10 @@ export async function withdrawRsvps(firestore: Firestore, memberIds: string[]): 
 }
 
 /** `change` is a write to a group membership. */
-export async function withdrawRsvpsOnDeparture(firestore: Firestore, { before, after }: DocumentChange): Promise<void> {
+export async function withdrawRsvpsOnDeparture(
+  firestore: Firestore,
+  { before, after }: DocumentChange,
+): Promise<void> {
   if (before.get('status') === 'active' && after.get('status') !== 'active')
     await withdrawRsvps(firestore, [String(before.get('memberId'))]);
 }

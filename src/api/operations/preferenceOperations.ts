@@ -20,10 +20,12 @@ function getChatPrefPath({ channelId }: { channelId: string }, memberId: string)
 
 export const preferenceOperations = {
   setRsvp: defineOperation({
-    schema: rsvpSchema.pick({ eventId: true, status: true }),
+    schema: rsvpSchema.pick({ eventId: true, status: true, guestCount: true }),
     getPath: ({ eventId }, memberId) => collections.rsvps.getDocumentPath(eventId, memberId),
-    write: (reference, rsvp, memberId) => setDoc(reference, { ...rsvp, memberId }),
-    isApplied: (rsvp, { status }) => rsvp.status === status,
+    write: (reference, rsvp, memberId) =>
+      setDoc(reference, { ...rsvp, memberId, answeredAt: serverTimestamp() }),
+    isApplied: (rsvp, { status, guestCount }) =>
+      rsvp.status === status && rsvp.guestCount === guestCount,
   }),
 
   confirmNotice: defineOperation({

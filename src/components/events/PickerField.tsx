@@ -6,7 +6,7 @@ import { PickerButton } from './PickerButton';
 
 interface PickerFieldProps extends ComponentProps<typeof PickerButton> {
   /** The sheet that the button opens, and any hint. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A `PickerButton` under its label. */

@@ -14,6 +14,9 @@ export function useOwnRsvp(event: OrganizationEvent): RsvpState | null {
   );
   const rsvp = pendingRsvp ?? storedRsvp;
   const needsSeat = rsvp?.status === 'going' && event.rsvpSettings.capacity !== null;
-  const allocation = useSubscription(rsvpsApi.endpoints.getOwnAllocation, needsSeat ? { eventId } : skipToken);
+  const allocation = useSubscription(
+    rsvpsApi.endpoints.getOwnAllocation,
+    needsSeat ? { eventId } : skipToken,
+  );
   return rsvp ? getRsvpState(event, rsvp, allocation.value) : null;
 }

@@ -1,4 +1,9 @@
-import { canSeeAttendees, mapRsvpStatesByMemberId, type OrganizationEvent, type RsvpState } from '@clubroom/domain';
+import {
+  canSeeAttendees,
+  mapRsvpStatesByMemberId,
+  type OrganizationEvent,
+  type RsvpState,
+} from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 import { rsvpsApi } from '../../api/rsvps.api';
@@ -7,14 +12,24 @@ import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 
 /** Follows the RSVPs that the member may see, by member id, and at most `maxCount` of each status. */
-export function useRsvpStates(event: OrganizationEvent, maxCount?: number): Subscription<ReadonlyMap<string, RsvpState>> {
-  const argument = canSeeAttendees(useAccount(), event) ? { eventId: event.id, groupId: event.groupId, maxCount } : skipToken;
+export function useRsvpStates(
+  event: OrganizationEvent,
+  maxCount?: number,
+): Subscription<ReadonlyMap<string, RsvpState>> {
+  const argument = canSeeAttendees(useAccount(), event)
+    ? { eventId: event.id, groupId: event.groupId, maxCount }
+    : skipToken;
   const hasCapacity = event.rsvpSettings.capacity !== null;
   const rsvps = useSubscription(rsvpsApi.endpoints.listRsvps, argument);
-  const allocations = useSubscription(rsvpsApi.endpoints.listAllocations, hasCapacity ? argument : skipToken);
+  const allocations = useSubscription(
+    rsvpsApi.endpoints.listAllocations,
+    hasCapacity ? argument : skipToken,
+  );
   const value = useMemo(() => {
     const allocationList = hasCapacity ? allocations.value : [];
-    return rsvps.value && allocationList && mapRsvpStatesByMemberId(event, rsvps.value, allocationList);
+    return (
+      rsvps.value && allocationList && mapRsvpStatesByMemberId(event, rsvps.value, allocationList)
+    );
   }, [event, hasCapacity, rsvps.value, allocations.value]);
   return { ...(hasCapacity ? combineSubscriptions({ rsvps, allocations }) : rsvps), value };
 }

@@ -34,15 +34,6 @@ export const events = {
     inZone: '{{time}} in {{zone}}',
   },
   phases: { inProgress: 'Happening now', ended: 'Ended', cancelled: 'Cancelled' },
-  rsvp: {
-    question: 'Are you going?',
-    listTitle: 'Answers',
-    statuses: { going: 'Going', maybe: 'Maybe', no: 'Not going' },
-    option: '{{label}}, {{formattedCount}}',
-    openList: 'See who answered',
-    emptyTitle: 'Nobody yet',
-    emptyMessage: 'Members who give this answer appear here.',
-  },
   detail: {
     title: 'Event',
     openMaps: 'Open in maps',
@@ -81,7 +72,7 @@ export const events = {
     description: 'Description',
     addFiles: 'Add files',
     moreOptions: 'More settings',
-    moreOptionsHint: 'Online link, time zone and more',
+    moreOptionsHint: 'Places, guests, online link and more',
     onlineUrl: 'Link for joining online',
     publicPreview: 'Anyone with the link can see this',
     publicPreviewHint:

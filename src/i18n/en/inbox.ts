@@ -15,6 +15,10 @@ const sentences = {
   eventChanged_endsAt: '<event> has a new end time',
   eventChanged_location: '<event> has a new location',
   eventCancelled: '<event> was cancelled',
+  eventReminder: 'Reminder: you are going to <event>',
+  seatGranted: 'A place came free: you are going to <event>',
+  rsvpWaitlisted: 'You were put on the waiting list for <event>',
+  eventMessage: 'The organizers sent a message about <event>',
 
   joinRequested: '<actors> asked to join <group>',
   requestApproved: 'Your request to join <group> was approved',

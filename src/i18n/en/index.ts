@@ -23,6 +23,7 @@ import { notices } from './notices';
 import { outbox } from './outbox';
 import { profiles } from './profiles';
 import { push } from './push';
+import { rsvps } from './rsvps';
 import { search } from './search';
 import { sharing } from './sharing';
 import { update } from './update';
@@ -68,6 +69,7 @@ export const en = {
   outbox,
   profiles,
   push,
+  rsvps,
   search,
   sharing,
   update,

@@ -1,6 +1,12 @@
 export const rsvps = {
   question: 'Are you going?',
-  options: { going: 'I’m going', waitlisted: 'Waiting list', joinWaitlist: 'Join waiting list', maybe: 'Maybe', no: 'No' },
+  options: {
+    going: 'I’m going',
+    waitlisted: 'Waiting list',
+    joinWaitlist: 'Join waiting list',
+    maybe: 'Maybe',
+    no: 'No',
+  },
   statuses: {
     going: 'Going',
     waitlisted: 'Waiting list',
@@ -89,7 +95,8 @@ export const rsvps = {
   settings: {
     capacity: 'Number of places',
     noCapacity: 'No limit',
-    capacityHint: 'Guests count too. Those who answered last wait for a free place, also if you lower the number.',
+    capacityHint:
+      'Guests count too. Those who answered last wait for a free place, also if you lower the number.',
     capacityError: 'Enter a number from 1 to {{max}}, or leave it empty.',
     guests: 'Guests per member',
     maxGuests_zero: 'No guests',

@@ -16,6 +16,7 @@ export const systemStatus = {
     sendQueuedMail: 'Sending e-mails to many people',
     enqueueUnreadDigest: 'Reminders of unread messages',
     enqueueWeeklyDigest: 'The weekly summary',
+    sendEventReminders: 'Reminders of events',
     completeDueDeletions: 'Deleting data on time',
     sendDeletionReminder: 'Reminders of deletion requests',
     updateMemberships: 'Checking “Member until” dates',

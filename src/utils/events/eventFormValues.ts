@@ -1,4 +1,5 @@
 import {
+  DEFAULT_RSVP_SETTINGS,
   ISO_DATE_FORMAT,
   timezoneDatabase,
   toEventFields,
@@ -22,6 +23,7 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     cover: null,
     attachments: [],
     isPublicPreviewEnabled: false,
+    rsvpSettings: DEFAULT_RSVP_SETTINGS,
   };
 }
 

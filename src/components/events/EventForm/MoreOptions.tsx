@@ -1,4 +1,10 @@
-import { timezoneDatabase, toInstant, type EventFields } from '@clubroom/domain';
+import {
+  DEFAULT_RSVP_SETTINGS,
+  timezoneDatabase,
+  toInstant,
+  type EventFields,
+} from '@clubroom/domain';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +15,7 @@ import { FormTextField } from '../../common/FormTextField';
 import { Icon } from '../../common/Icon';
 import { ListRow } from '../../common/ListRow';
 import { SwitchRow } from '../../common/SwitchRow';
+import { RsvpSettingsFields } from './RsvpSettingsFields';
 import { useStyles } from './styles';
 import { TimezoneField } from './TimezoneField';
 
@@ -17,8 +24,18 @@ interface MoreOptionsProps {
   groupId: string | null;
 }
 
-function isAnyOptionSet({ onlineUrl, timezone, isPublicPreviewEnabled }: EventFields): boolean {
-  return onlineUrl !== '' || timezone !== timezoneDatabase.guess(true) || isPublicPreviewEnabled;
+function isAnyOptionSet({
+  onlineUrl,
+  timezone,
+  isPublicPreviewEnabled,
+  rsvpSettings,
+}: EventFields): boolean {
+  return (
+    onlineUrl !== '' ||
+    timezone !== timezoneDatabase.guess(true) ||
+    isPublicPreviewEnabled ||
+    !isEqual(rsvpSettings, DEFAULT_RSVP_SETTINGS)
+  );
 }
 
 /** The rarely used fields. They start collapsed unless one is set, and never collapse again. */
@@ -47,6 +64,7 @@ export function MoreOptions({ form, groupId }: MoreOptionsProps): ReactElement {
         </Card>
       )}
       <View style={isExpanded ? styles.section : styles.collapsedSection}>
+        <RsvpSettingsFields form={form} />
         <FormTextField
           control={control}
           name="onlineUrl"

@@ -1,4 +1,13 @@
-import { getRsvpDeadline, MAX_DEADLINE_HOURS, MAX_EVENT_CAPACITY, MAX_GUEST_COUNT, toAsciiDigits, toEventPeriod, type EventFields, type RsvpSettings } from '@clubroom/domain';
+import {
+  getRsvpDeadline,
+  MAX_DEADLINE_HOURS,
+  MAX_EVENT_CAPACITY,
+  MAX_GUEST_COUNT,
+  toAsciiDigits,
+  toEventPeriod,
+  type EventFields,
+  type RsvpSettings,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -14,7 +23,13 @@ import { TextField } from '../../common/TextField';
 import { PickerField } from '../PickerField';
 
 const HOURS_PER_DAY = 24;
-const DEADLINE_HOURS = [null, 1, 3, ...[1, 2, 3, 5, 7, 14].map((days) => days * HOURS_PER_DAY), MAX_DEADLINE_HOURS];
+const DEADLINE_HOURS = [
+  null,
+  1,
+  3,
+  ...[1, 2, 3, 5, 7, 14].map((days) => days * HOURS_PER_DAY),
+  MAX_DEADLINE_HOURS,
+];
 
 function formatDeadline(hours: number | null): string {
   if (hours === null) return i18n.t('rsvps.settings.noDeadline');
@@ -33,7 +48,8 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
   const { showActionSheet } = useDialogs();
   const { field, fieldState } = useController({ control: form.control, name: 'rsvpSettings' });
   const settings = field.value;
-  const updateSettings = (changes: Partial<RsvpSettings>): void => field.onChange({ ...settings, ...changes });
+  const updateSettings = (changes: Partial<RsvpSettings>): void =>
+    field.onChange({ ...settings, ...changes });
 
   function chooseMaxGuestCount(): void {
     showActionSheet({
@@ -50,7 +66,10 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
     showActionSheet({
       title: t('deadline'),
       actions: DEADLINE_HOURS.map((deadlineHours) => {
-        const deadline = getRsvpDeadline({ startsAt, rsvpSettings: { ...settings, deadlineHours } });
+        const deadline = getRsvpDeadline({
+          startsAt,
+          rsvpSettings: { ...settings, deadlineHours },
+        });
         return {
           label: formatDeadline(deadlineHours),
           description: deadline === null ? undefined : formatDateTime(deadline),
@@ -72,10 +91,22 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
         value={String(settings.capacity ?? '')}
         onChangeText={(text) => updateSettings({ capacity: parseCapacity(text) })}
       />
-      <PickerField icon="person-add-outline" label={t('guests')} value={t('maxGuests', { count: settings.maxGuestCount })} onPress={chooseMaxGuestCount} />
-      <PickerField icon="hourglass-outline" label={t('deadline')} value={formatDeadline(settings.deadlineHours)} onPress={chooseDeadline}>
+      <PickerField
+        icon="person-add-outline"
+        label={t('guests')}
+        value={t('maxGuests', { count: settings.maxGuestCount })}
+        onPress={chooseMaxGuestCount}
+      />
+      <PickerField
+        icon="hourglass-outline"
+        label={t('deadline')}
+        value={formatDeadline(settings.deadlineHours)}
+        onPress={chooseDeadline}
+      >
         {settings.deadlineHours !== null && (
-          <AppText variant="caption" color="textSecondary">{t('deadlineHint')}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('deadlineHint')}
+          </AppText>
         )}
       </PickerField>
       <Card isPadded={false}>

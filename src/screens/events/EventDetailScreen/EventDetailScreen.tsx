@@ -7,6 +7,7 @@ import { useEvent } from '../../../hooks/events/useEvent';
 import type { ScreenProps } from '../../../types/navigation';
 import { EventDetails } from './EventDetails';
 import { EventSummary } from './EventSummary';
+import { RsvpBar } from './rsvp/RsvpBar';
 import { useEventActions } from './useEventActions';
 
 export function EventDetailScreen({ route }: ScreenProps<{ eventId: string }>): ReactElement {
@@ -18,6 +19,7 @@ export function EventDetailScreen({ route }: ScreenProps<{ eventId: string }>): 
       title={event?.title ?? t('events.detail.title')}
       actions={useEventActions(eventId)}
       background="surface"
+      footer={event && <RsvpBar event={event} />}
       cover={
         event && {
           picture: <EventCover event={event} isFullSize />,

@@ -13,7 +13,8 @@ import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { LocationRow, OnlineRow } from './LocationRows';
-import { RsvpSection } from './RsvpSection';
+import { AttendeesRow } from './rsvp/AttendeesRow';
+import { EventMessages } from './rsvp/EventMessages';
 import { ScheduleRow } from './ScheduleRow';
 
 /** Updates the calendar entry of `event`. A notification can open it without a new launch. */
@@ -42,8 +43,9 @@ export function EventDetails({ event }: { event: OrganizationEvent }): ReactElem
           <ScheduleRow event={event} isOpen={isOpen} />
           {event.location !== '' && <LocationRow location={event.location} />}
           {event.onlineUrl !== '' && phase !== 'cancelled' && <OnlineRow url={event.onlineUrl} />}
-          <RsvpSection event={event} isOpen={isOpen} />
+          <AttendeesRow event={event} isOpen={isOpen} />
         </View>
+        <EventMessages event={event} />
         {event.description !== '' && (
           <LinkedText text={event.description} shouldLinkEmails selectable />
         )}

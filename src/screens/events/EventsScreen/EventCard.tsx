@@ -1,14 +1,12 @@
 import { getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
-import { Tag } from '../../../components/common/Tag';
 import { EventDateTile } from '../../../components/events/EventDateTile';
 import { EventPhaseTag } from '../../../components/events/EventPhaseTag';
-import { useOwnRsvpStatus } from '../../../hooks/events/useOwnRsvpStatus';
+import { RsvpTag } from '../../../components/events/RsvpTag';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
 import { useTheme } from '../../../theme';
@@ -21,22 +19,13 @@ interface EventCardProps {
 }
 
 export function EventCard({ event, nowMs }: EventCardProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const navigation = useAppNavigation();
   const params = { eventId: event.id };
-  const rsvpStatus = useOwnRsvpStatus(event.id);
   const phase = getEventPhase(event, nowMs);
   const summary = compact([formatEventStart(event), event.location]).join(' · ');
-  const rsvpTag = rsvpStatus && isEventOpen(phase) && (
-    <View style={styles.tagRow}>
-      <Tag
-        label={t(`events.rsvp.statuses.${rsvpStatus}`)}
-        tint={rsvpStatus === 'going' ? 'green' : 'neutral'}
-      />
-    </View>
-  );
+  const rsvpTag = isEventOpen(phase) && <RsvpTag event={event} style={styles.tagRow} />;
 
   return (
     <Card

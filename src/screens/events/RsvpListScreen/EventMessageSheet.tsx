@@ -23,7 +23,10 @@ interface EventMessageSheetProps {
 }
 
 /** Keeps the typed text while it is closed. */
-export function EventMessageSheet({ eventId, ...sheetProps }: EventMessageSheetProps): ReactElement {
+export function EventMessageSheet({
+  eventId,
+  ...sheetProps
+}: EventMessageSheetProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'rsvps.messages' });
   const { generateId } = useServices();
   const [idempotencyKey, setIdempotencyKey] = useState(generateId);
@@ -42,9 +45,22 @@ export function EventMessageSheet({ eventId, ...sheetProps }: EventMessageSheetP
   useDiscardPrompt(isDirty);
   return (
     <BottomSheet {...sheetProps} title={t('compose')} isPadded>
-      <FormTextField control={form.control} name="text" label={t('label')} hint={t('hint')} maxLength={MAX_TEXT_LENGTH} multiline />
+      <FormTextField
+        control={form.control}
+        name="text"
+        label={t('label')}
+        hint={t('hint')}
+        maxLength={MAX_TEXT_LENGTH}
+        multiline
+      />
       <InlineError error={error} />
-      <Button label={t('send')} isLoading={form.formState.isSubmitting} disabled={isEmpty} requiresConnection onPress={() => submit(sheetProps.onClose)} />
+      <Button
+        label={t('send')}
+        isLoading={form.formState.isSubmitting}
+        disabled={isEmpty}
+        requiresConnection
+        onPress={() => submit(sheetProps.onClose)}
+      />
     </BottomSheet>
   );
 }

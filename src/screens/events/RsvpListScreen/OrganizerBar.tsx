@@ -18,7 +18,11 @@ interface OrganizerBarProps {
   onToggleCheckIn: () => void;
 }
 
-export function OrganizerBar({ eventId, checkIns, onToggleCheckIn }: OrganizerBarProps): ReactElement {
+export function OrganizerBar({
+  eventId,
+  checkIns,
+  onToggleCheckIn,
+}: OrganizerBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isComposing, setIsComposing] = useState(false);
@@ -28,18 +32,39 @@ export function OrganizerBar({ eventId, checkIns, onToggleCheckIn }: OrganizerBa
       {checkIns ? (
         <View style={styles.row}>
           <View style={styles.texts}>
-            <StatusText weight="semibold">{t('rsvps.list.checkedIn', { formattedCount: formatCount(checkIns.memberIds.size) })}</StatusText>
-            <AppText variant="small" color="textSecondary">{t('rsvps.list.checkInHint')}</AppText>
+            <StatusText weight="semibold">
+              {t('rsvps.list.checkedIn', { formattedCount: formatCount(checkIns.memberIds.size) })}
+            </StatusText>
+            <AppText variant="small" color="textSecondary">
+              {t('rsvps.list.checkInHint')}
+            </AppText>
           </View>
           <Button label={t('common.done')} isCompact onPress={onToggleCheckIn} />
         </View>
       ) : (
         <View style={styles.row}>
-          <Button label={t('rsvps.messages.compose')} variant="secondary" isCompact requiresConnection onPress={() => setIsComposing(true)} style={styles.button} />
-          <Button label={t('rsvps.list.startCheckIn')} isCompact requiresConnection onPress={onToggleCheckIn} style={styles.button} />
+          <Button
+            label={t('rsvps.messages.compose')}
+            variant="secondary"
+            isCompact
+            requiresConnection
+            onPress={() => setIsComposing(true)}
+            style={styles.button}
+          />
+          <Button
+            label={t('rsvps.list.startCheckIn')}
+            isCompact
+            requiresConnection
+            onPress={onToggleCheckIn}
+            style={styles.button}
+          />
         </View>
       )}
-      <EventMessageSheet eventId={eventId} isVisible={isComposing} onClose={() => setIsComposing(false)} />
+      <EventMessageSheet
+        eventId={eventId}
+        isVisible={isComposing}
+        onClose={() => setIsComposing(false)}
+      />
     </ActionBar>
   );
 }

@@ -18,11 +18,18 @@ import { formatCount } from '../../../utils/formatNumber';
 import type { CheckIns } from './useCheckIns';
 import { useRsvpTabs } from './useRsvpTabs';
 
-function formatRsvpDetails({ status, guestCount, waitingGuestCount, waitlistPosition }: RsvpState): string | undefined {
+function formatRsvpDetails({
+  status,
+  guestCount,
+  waitingGuestCount,
+  waitlistPosition,
+}: RsvpState): string | undefined {
   const details = compact([
-    status === 'waitlisted' && i18n.t('rsvps.list.position', { position: waitlistPosition }),
+    status === 'waitlisted' &&
+      i18n.t('rsvps.list.position', { position: String(waitlistPosition) }),
     guestCount > 0 && i18n.t('rsvps.list.withGuests', { count: guestCount }),
-    waitingGuestCount > 0 && i18n.t('rsvps.summary.waitlist', { formattedCount: formatCount(waitingGuestCount) }),
+    waitingGuestCount > 0 &&
+      i18n.t('rsvps.summary.waitlist', { formattedCount: formatCount(waitingGuestCount) }),
   ]);
   return details.length > 0 ? details.join(' · ') : undefined;
 }
@@ -42,10 +49,18 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
   const listProps = useSearchListProps<DirectoryEntry>(query);
   const privacyNotice =
     privateCount > 0 && selectedKey === 'going' ? (
-      <Notice icon="lock-closed-outline" message={t('rsvps.list.private', { count: privateCount })} style={styles.notice} />
+      <Notice
+        icon="lock-closed-outline"
+        message={t('rsvps.list.private', { count: privateCount })}
+        style={styles.notice}
+      />
     ) : null;
 
-  function renderMember({ item: { id: memberId, status } }: { item: DirectoryEntry }): ReactElement {
+  function renderMember({
+    item: { id: memberId, status },
+  }: {
+    item: DirectoryEntry;
+  }): ReactElement {
     const state = states?.get(memberId);
     return (
       <MemberRow
@@ -54,7 +69,11 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
         subtitle={state && formatRsvpDetails(state)}
         tags={status === 'inactive' && <Tag label={t('groups.members.inactiveTag')} tint="amber" />}
         isChecked={checkIns?.memberIds.has(memberId)}
-        onPress={() => (checkIns ? checkIns.toggleMember(memberId) : navigation.navigate('MemberProfile', { memberId }))}
+        onPress={() =>
+          checkIns
+            ? checkIns.toggleMember(memberId)
+            : navigation.navigate('MemberProfile', { memberId })
+        }
       />
     );
   }
@@ -62,21 +81,38 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
   return (
     <>
       {tabs.length > 1 && (
-        <TopTabs tabs={tabs.map((tab) => ({ ...tab, label: t(`rsvps.statuses.${tab.key}`) }))} selectedKey={selectedKey} onSelect={selectTab} />
+        <TopTabs
+          tabs={tabs.map((tab) => ({ ...tab, label: t(`rsvps.statuses.${tab.key}`) }))}
+          selectedKey={selectedKey}
+          onSelect={selectTab}
+        />
       )}
       <SearchField label={t('members.searchLabel')} value={query} onChangeText={setQuery} />
       <AsyncContent
         result={members}
         empty={
           query.trim() === '' ? (
-            (privacyNotice ?? <EmptyState icon="people-outline" title={t(`rsvps.list.empty.${selectedKey}`)} />)
+            (privacyNotice ?? (
+              <EmptyState icon="people-outline" title={t(`rsvps.list.empty.${selectedKey}`)} />
+            ))
           ) : (
-            <EmptyState icon="search" title={t('members.noMatches')} message={t('members.noMatchesHint')} />
+            <EmptyState
+              icon="search"
+              title={t('members.noMatches')}
+              message={t('members.noMatchesHint')}
+            />
           )
         }
       >
         {(data) => (
-          <AppList key={selectedKey} {...listProps} data={data} keyExtractor={({ id }) => id} renderItem={renderMember} ListFooterComponent={privacyNotice} />
+          <AppList
+            key={selectedKey}
+            {...listProps}
+            data={data}
+            keyExtractor={({ id }) => id}
+            renderItem={renderMember}
+            ListFooterComponent={privacyNotice}
+          />
         )}
       </AsyncContent>
     </>

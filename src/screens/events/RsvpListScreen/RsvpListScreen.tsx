@@ -1,4 +1,9 @@
-import { canManageEvent, canSeeAttendees, toIsoDate, type OrganizationEvent } from '@clubroom/domain';
+import {
+  canManageEvent,
+  canSeeAttendees,
+  toIsoDate,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rsvpsApi } from '../../../api/rsvps.api';
@@ -51,14 +56,26 @@ export function RsvpListScreen({ route }: ScreenProps<{ eventId: string }>): Rea
       subtitle={event?.title}
       background="surface"
       actions={useExportActions(managedEvent)}
-      footer={managedEvent && <OrganizerBar eventId={eventId} checkIns={checkIns} onToggleCheckIn={() => setIsCheckingIn(!isCheckingIn)} />}
+      footer={
+        managedEvent && (
+          <OrganizerBar
+            eventId={eventId}
+            checkIns={checkIns}
+            onToggleCheckIn={() => setIsCheckingIn(!isCheckingIn)}
+          />
+        )
+      }
     >
       <EventContent eventId={eventId}>
         {(loadedEvent) =>
           canSeeAttendees(account, loadedEvent) ? (
             <RsvpList event={loadedEvent} checkIns={checkIns} />
           ) : (
-            <EmptyState icon="lock-closed-outline" title={t('hiddenTitle')} message={t('hiddenMessage')} />
+            <EmptyState
+              icon="lock-closed-outline"
+              title={t('hiddenTitle')}
+              message={t('hiddenMessage')}
+            />
           )
         }
       </EventContent>

@@ -14,7 +14,11 @@ export interface CheckIns extends Pick<Subscription<unknown>, 'error' | 'retry'>
 
 /** Follows who attended `event`; null reads nothing. */
 export function useCheckIns(event: OrganizationEvent | null): CheckIns | null {
-  const { value = [], error, retry } = useSubscription(
+  const {
+    value = [],
+    error,
+    retry,
+  } = useSubscription(
     rsvpsApi.endpoints.listCheckIns,
     event ? { eventId: event.id, groupId: event.groupId } : skipToken,
   );
@@ -26,7 +30,9 @@ export function useCheckIns(event: OrganizationEvent | null): CheckIns | null {
   const pendingIds = Object.keys(pendingChanges);
   const confirmedIds = pendingIds.filter((id) => pendingChanges[id] === storedIds.includes(id));
   if (confirmedIds.length > 0) setPendingChanges(omit(pendingChanges, confirmedIds));
-  const memberIds = new Set([...storedIds, ...pendingIds].filter((id) => pendingChanges[id] ?? true));
+  const memberIds = new Set(
+    [...storedIds, ...pendingIds].filter((id) => pendingChanges[id] ?? true),
+  );
 
   const toggleMember = (memberId: string): void => {
     // Two calls for one member could arrive out of order.

@@ -1,4 +1,9 @@
-import { canManageEvent, type DirectoryEntry, type OrganizationEvent, type RsvpState } from '@clubroom/domain';
+import {
+  canManageEvent,
+  type DirectoryEntry,
+  type OrganizationEvent,
+  type RsvpState,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { countBy } from 'es-toolkit/array/countBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -31,14 +36,21 @@ interface RsvpTabs {
 export function useRsvpTabs(event: OrganizationEvent, query: string): RsvpTabs {
   const { groupId, rsvpSettings, rsvpCounts } = event;
   const isOrganizer = canManageEvent(useAccount(), event);
-  const keys = compact<TabKey | false>(['going', rsvpSettings.capacity !== null && 'waitlisted', ...(isOrganizer ? ORGANIZER_TABS : [])]);
+  const keys = compact<TabKey | false>([
+    'going',
+    rsvpSettings.capacity !== null && 'waitlisted',
+    ...(isOrganizer ? ORGANIZER_TABS : []),
+  ]);
   const [chosenKey, selectTab] = useState<TabKey>('going');
   const selectedKey = keys.includes(chosenKey) ? chosenKey : 'going';
   const rsvps = useRsvpStates(event);
   const directory = useDirectoryStatus();
   // The organization's members are on the device. A group's cost a read each, so they load with the tab.
   const needsMemberships = groupId !== null && selectedKey === 'unanswered';
-  const memberships = useMemberships(needsMemberships ? { groupId, status: 'active' } : null, MAX_QUERY_LIMIT);
+  const memberships = useMemberships(
+    needsMemberships ? { groupId, status: 'active' } : null,
+    MAX_QUERY_LIMIT,
+  );
   const states = rsvps.value;
 
   const getTabKey = useMemo(() => {
@@ -53,12 +65,18 @@ export function useRsvpTabs(event: OrganizationEvent, query: string): RsvpTabs {
   const counts = useMemo(() => countBy(allMembers, getTabKey), [allMembers, getTabKey]);
   const members = useMemo(() => {
     const tabMembers = matches.filter((member) => getTabKey(member) === selectedKey);
-    return selectedKey === 'waitlisted' ? sortBy(tabMembers, [({ id }) => states?.get(id)?.waitlistPosition]) : tabMembers;
+    return selectedKey === 'waitlisted'
+      ? sortBy(tabMembers, [({ id }) => states?.get(id)?.waitlistPosition])
+      : tabMembers;
   }, [matches, getTabKey, selectedKey, states]);
 
-  const sources = needsMemberships ? combineSubscriptions({ rsvps, directory, memberships }) : combineSubscriptions({ rsvps, directory });
+  const sources = needsMemberships
+    ? combineSubscriptions({ rsvps, directory, memberships })
+    : combineSubscriptions({ rsvps, directory });
   const isCounted = (key: TabKey): boolean =>
-    !!states && !!directory.value && (key !== 'unanswered' || groupId === null || !!memberships.value);
+    !!states &&
+    !!directory.value &&
+    (key !== 'unanswered' || groupId === null || !!memberships.value);
   return {
     tabs: keys.map((key) => ({ key, count: isCounted(key) ? (counts[key] ?? 0) : undefined })),
     selectedKey,

@@ -22,16 +22,27 @@ function formatAvailability(event: OrganizationEvent): string | undefined {
   const { capacity } = event.rsvpSettings;
   const { maybe: maybeCount } = event.rsvpCounts;
   if (capacity === null)
-    return maybeCount > 0 ? i18n.t('rsvps.summary.maybe', { formattedCount: formatCount(maybeCount) }) : undefined;
+    return maybeCount > 0
+      ? i18n.t('rsvps.summary.maybe', { formattedCount: formatCount(maybeCount) })
+      : undefined;
   const freeCount = countFreeSeats(event);
   const waitlistCount = event.occupancy?.waitlistCount ?? 0;
   return compact([
-    freeCount === 0 ? i18n.t('rsvps.summary.full') : i18n.t('rsvps.summary.freeSeats', { freeCount, count: capacity }),
-    waitlistCount > 0 && i18n.t('rsvps.summary.waitlist', { formattedCount: formatCount(waitlistCount) }),
+    freeCount === 0
+      ? i18n.t('rsvps.summary.full')
+      : i18n.t('rsvps.summary.freeSeats', { freeCount, count: capacity }),
+    waitlistCount > 0 &&
+      i18n.t('rsvps.summary.waitlist', { formattedCount: formatCount(waitlistCount) }),
   ]).join(' · ');
 }
 
-export function AttendeesRow({ event, isOpen }: { event: OrganizationEvent; isOpen: boolean }): ReactElement {
+export function AttendeesRow({
+  event,
+  isOpen,
+}: {
+  event: OrganizationEvent;
+  isOpen: boolean;
+}): ReactElement {
   const navigation = useAppNavigation();
   const canOpenList = canSeeAttendees(useAccount(), event);
   const memberIds = [...(useRsvpStates(event, MAX_AVATAR_COUNT).value ?? [])]
@@ -40,10 +51,16 @@ export function AttendeesRow({ event, isOpen }: { event: OrganizationEvent; isOp
   return (
     <DetailRow
       icon="people"
-      leading={memberIds.length > 0 ? <AvatarStack memberIds={memberIds} maxCount={MAX_AVATAR_COUNT} size="sm" /> : undefined}
+      leading={
+        memberIds.length > 0 ? (
+          <AvatarStack memberIds={memberIds} maxCount={MAX_AVATAR_COUNT} size="sm" />
+        ) : undefined
+      }
       title={formatGoingCount(event)}
       subtitle={isOpen ? formatAvailability(event) : undefined}
-      onPress={canOpenList ? () => navigation.navigate('RsvpList', { eventId: event.id }) : undefined}
+      onPress={
+        canOpenList ? () => navigation.navigate('RsvpList', { eventId: event.id }) : undefined
+      }
     />
   );
 }

@@ -20,13 +20,21 @@ import { formatRelativeTime } from '../../../../utils/formatDate';
 import { showErrorToast } from '../../../../utils/toast';
 
 /** The rules check the server's copy of the member's RSVP, so the query waits for a queued one. */
-function useEventMessages({ id: eventId, groupId }: OrganizationEvent, isOrganizer: boolean): EventMessage[] {
+function useEventMessages(
+  { id: eventId, groupId }: OrganizationEvent,
+  isOrganizer: boolean,
+): EventMessage[] {
   const rsvp = useSubscription(rsvpsApi.endpoints.getOwnRsvp, { eventId }).value;
   const isRsvpQueued = useAppSelector((state) =>
     selectPendingPayloads(state, 'setRsvp').some((payload) => payload.eventId === eventId),
   );
   const canRead = isOrganizer || (!!rsvp && rsvp.status !== 'no' && !isRsvpQueued);
-  return useSubscription(rsvpsApi.endpoints.listEventMessages, canRead ? { eventId, groupId } : skipToken).value ?? [];
+  return (
+    useSubscription(
+      rsvpsApi.endpoints.listEventMessages,
+      canRead ? { eventId, groupId } : skipToken,
+    ).value ?? []
+  );
 }
 
 export function EventMessages({ event }: { event: OrganizationEvent }): ReactElement | null {
@@ -49,29 +57,50 @@ export function EventMessages({ event }: { event: OrganizationEvent }): ReactEle
 
   return (
     <View style={styles.box}>
-      <AppText role="heading" aria-level={3} variant="small" weight="semibold" color="primaryText">{t('title')}</AppText>
+      <AppText role="heading" aria-level={3} variant="small" weight="semibold" color="primaryText">
+        {t('title')}
+      </AppText>
       {(isExpanded ? messages : messages.slice(0, 1)).map((message) => (
         <View key={message.id} style={styles.message}>
           <View style={styles.texts}>
             <LinkedText text={message.text} shouldLinkEmails selectable />
             <AppText variant="caption" color="textSecondary">
-              {t('byline', { name: getMember(message.authorId).displayName, time: formatRelativeTime(message.createdAt, nowMs) })}
+              {t('byline', {
+                name: getMember(message.authorId).displayName,
+                time: formatRelativeTime(message.createdAt, nowMs),
+              })}
             </AppText>
           </View>
           {isOrganizer && (
-            <IconButton icon="trash-outline" size="md" label={t('delete')} requiresConnection onPress={() => confirmDeletion(message).catch(showErrorToast)} />
+            <IconButton
+              icon="trash-outline"
+              size="md"
+              label={t('delete')}
+              requiresConnection
+              onPress={() => confirmDeletion(message).catch(showErrorToast)}
+            />
           )}
         </View>
       ))}
       {!isExpanded && messages.length > 1 && (
-        <Button label={t('showEarlier', { count: messages.length - 1 })} variant="text" isCompact onPress={() => setIsExpanded(true)} />
+        <Button
+          label={t('showEarlier', { count: messages.length - 1 })}
+          variant="text"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
-  box: { gap: spacing.xs, marginTop: spacing.lg, padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.primarySoft },
+  box: {
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.primarySoft,
+  },
   message: { flexDirection: 'row', alignItems: 'flex-start' },
   texts: { flex: 1, gap: spacing.xxs },
 }));

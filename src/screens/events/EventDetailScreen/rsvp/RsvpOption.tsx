@@ -14,7 +14,13 @@ interface RsvpOptionProps {
   onPress: () => void;
 }
 
-export function RsvpOption({ label, isSelected, isFilled, isWide, ...pressableProps }: RsvpOptionProps): ReactElement {
+export function RsvpOption({
+  label,
+  isSelected,
+  isFilled,
+  isWide,
+  ...pressableProps
+}: RsvpOptionProps): ReactElement {
   const styles = useStyles();
   const color = isFilled ? 'onPrimary' : 'primaryText';
   return (
@@ -23,10 +29,21 @@ export function RsvpOption({ label, isSelected, isFilled, isWide, ...pressablePr
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.option, isWide && styles.wide, isFilled && styles.filled, pressableProps.disabled && styles.disabled]}
+      style={[
+        styles.option,
+        isWide && styles.wide,
+        isFilled && styles.filled,
+        pressableProps.disabled && styles.disabled,
+      ]}
     >
       {isSelected && <Icon name="checkmark-circle" size="md" color={color} />}
-      <AppText weight="semibold" color={color} isCentered maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+      <AppText
+        weight="semibold"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </AppPressable>

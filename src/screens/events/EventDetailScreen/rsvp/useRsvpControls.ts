@@ -1,4 +1,12 @@
-import { countFreeSeats, getRsvpDeadline, isGroupArchived, isInvitedToEvent, type OrganizationEvent, type RsvpState, type RsvpStatus } from '@clubroom/domain';
+import {
+  countFreeSeats,
+  getRsvpDeadline,
+  isGroupArchived,
+  isInvitedToEvent,
+  type OrganizationEvent,
+  type RsvpState,
+  type RsvpStatus,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit/math/range';
 import { useTranslation } from 'react-i18next';
 import { useGroup } from '../../../../hooks/groups/useGroup';
@@ -36,8 +44,12 @@ export function useRsvpControls(event: OrganizationEvent): RsvpControls {
   const rsvp = useOwnRsvp(event);
   const deadline = getRsvpDeadline(event);
   const isPastDeadline = useNow() >= (deadline ?? Infinity);
-  const selectedStatus = rsvp?.status === 'waitlisted' || rsvp?.status === 'pending' ? 'going' : rsvp?.status;
-  const maxGuestCount = Math.max(rsvp?.guestCount ?? 0, isPastDeadline ? 0 : event.rsvpSettings.maxGuestCount);
+  const selectedStatus =
+    rsvp?.status === 'waitlisted' || rsvp?.status === 'pending' ? 'going' : rsvp?.status;
+  const maxGuestCount = Math.max(
+    rsvp?.guestCount ?? 0,
+    isPastDeadline ? 0 : event.rsvpSettings.maxGuestCount,
+  );
 
   function setRsvp(status: RsvpStatus, guestCount = 0): void {
     if (status !== selectedStatus || guestCount !== rsvp?.guestCount)
@@ -60,7 +72,8 @@ export function useRsvpControls(event: OrganizationEvent): RsvpControls {
 
   /** Asks only if answering `going` again would not restore the member's seat or position. */
   async function confirmRelease(): Promise<boolean> {
-    if (selectedStatus !== 'going' || (!isPastDeadline && !event.occupancy?.waitlistCount)) return true;
+    if (selectedStatus !== 'going' || (!isPastDeadline && !event.occupancy?.waitlistCount))
+      return true;
     return confirm({
       title: t('release.title'),
       message: t(isPastDeadline ? 'release.closed' : 'release.full'),
