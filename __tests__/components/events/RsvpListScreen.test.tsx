@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { eventsApi } from '../../../src/api/events.api';
 import { membersApi } from '../../../src/api/members.api';
+import { rsvpsApi } from '../../../src/api/rsvps.api';
 import { RsvpListScreen } from '../../../src/screens/events/RsvpListScreen/RsvpListScreen';
 import { buildEvent } from '../../builders/event';
 import { buildLiveDataAction } from '../../builders/liveData';
@@ -13,27 +14,40 @@ jest.mock('../../../src/components/common/Screen', () => ({
   Screen: ({ children }: PropsWithChildren) => children,
 }));
 
-test('lists every counted member, a suspended one as inactive', async () => {
-  const event = buildEvent({ rsvpCounts: { going: 2, maybe: 0, no: 0 } });
+test('lists guests and an inactive member, and counts the RSVPs that only admins see', async () => {
+  const event = buildEvent({ rsvpCounts: { going: 3, maybe: 0, no: 0 } });
   const eventId = event.id;
   const members = [
     buildMember({ displayName: 'Ada Sample' }),
     buildMember({ displayName: 'Ben Sample', status: 'inactive' }),
   ];
-  const rsvps = members.map(({ id }) => ({ memberId: id }));
+  const rsvps = members.map(({ id }, index) => ({
+    memberId: id,
+    status: 'going',
+    guestCount: index,
+  }));
   const { store } = renderWithProviders(<RsvpListScreen route={{ params: { eventId } }} />);
-  const { getEvent, getEventRsvps } = eventsApi.endpoints;
   // The endpoints' initial state arrives asynchronously and would replace the data below.
   await act(() => Promise.resolve());
-  act(() => {
+  await act(async () => {
     store.dispatch(buildLiveDataAction(membersApi.endpoints.getDirectory, buildDirectory(members)));
-    store.dispatch(buildLiveDataAction(getEvent, { value: event }, { eventId }));
     store.dispatch(
-      buildLiveDataAction(getEventRsvps, { value: rsvps }, { eventId, status: 'going' }),
+      buildLiveDataAction(eventsApi.endpoints.getEvent, { value: event }, { eventId }),
+    );
+  });
+  await screen.findByPlaceholderText(/Search/);
+  await act(() => Promise.resolve());
+  act(() => {
+    store.dispatch(
+      buildLiveDataAction(
+        rsvpsApi.endpoints.listRsvps,
+        { value: rsvps },
+        { eventId, groupId: null },
+      ),
     );
   });
 
-  expect(await screen.findByText('Going · 2')).toBeOnTheScreen();
-  expect(screen.getAllByText(/Sample$/)).toHaveLength(2);
-  expect(screen.getByText('Inactive')).toBeOnTheScreen();
+  expect(await screen.findAllByText(/Sample$/)).toHaveLength(2);
+  for (const text of ['Inactive', 'With 1 guest', '1 earlier answer is visible to admins only.'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });

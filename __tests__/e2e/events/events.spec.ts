@@ -83,9 +83,10 @@ test('a member browses the calendar, sets an RSVP, shares and reads events offli
   await expect(getButton(page, /July 2026, 1 event/)).toHaveText(['10']);
 
   await getButton(page, /Annual meeting/).click();
-  await page.getByRole('radio', { name: 'Maybe, 0' }).click();
-  await expect(page.getByRole('radio', { name: 'Maybe, 1' })).toBeChecked();
-  await expect(getButton(page, /More options|See who answered/)).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Maybe' }).click();
+  await expect(page.getByText('1 maybe')).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Maybe' })).toBeChecked();
+  await expect(getButton(page, 'More options')).toHaveCount(0);
   await getButton(page, 'Share').click();
   await expect
     .poll(() => page.evaluate('navigator.clipboard.readText()'))
@@ -103,7 +104,7 @@ test('a member browses the calendar, sets an RSVP, shares and reads events offli
   await expect(cards).toHaveText([/Summer camp/, /Annual meeting.*Maybe/]);
   await getButton(page, /Summer camp/).click();
   await expect(page.getByText('Every member has a vote.')).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'Maybe, 0' })).toBeDisabled();
+  await expect(page.getByRole('radio', { name: 'Maybe' })).toBeDisabled();
   await expect(page.getByText('You need a connection for this.')).toBeVisible();
 });
 
@@ -207,7 +208,7 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await adminFirestore
     .doc(`rsvps/${eventId}_${attendee.id}`)
     .set({ eventId, memberId: attendee.id, status: 'maybe' });
-  await getButton(page, 'See who answered').click();
+  await getButton(page, /Nobody is going yet/).click();
   await page.getByRole('tab', { name: /^Maybe.*1/ }).click();
   await expect(page.getByText(attendee.displayName)).toBeVisible();
   await getButton(page, 'Back').click();

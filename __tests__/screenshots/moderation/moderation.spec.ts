@@ -101,7 +101,7 @@ test('the RSVP list after a suspension', async ({ openApp }) => {
       .set({ eventId, memberId, status: 'going' });
   }
   const page = await openApp(TEST_LOGINS.organizationAdmin, { path: `/events/${eventId}` });
-  await page.getByRole('button', { name: 'See who answered' }).click();
+  await page.getByRole('button', { name: '2 going' }).click();
   await expect(page.getByRole('tab', { name: 'Going · 2' })).toBeVisible();
   await expect(page.getByText('Inactive')).toBeVisible();
   await captureScreen(page, 'suspended-rsvp');
