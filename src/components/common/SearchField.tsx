@@ -58,7 +58,7 @@ export function SearchButton({
   return (
     <AppPressable onPress={onPress} style={[styles.frame, style]}>
       <Icon name="search" size="md" color="textSecondary" />
-      <AppText color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+      <AppText color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </AppPressable>
@@ -77,5 +77,6 @@ const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.field,
   },
+  label: { flex: 1, marginRight: spacing.md },
   input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget, padding: 0 },
 }));
