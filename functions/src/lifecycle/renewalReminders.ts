@@ -1,16 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import { getMembershipStatus, isRenewalReminderDue } from '@clubroom/domain';
+import { collections, getMembershipStatus, isRenewalReminderDue, mailDeliverySchema, type RosterEntry } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import moment from 'moment';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
-import { toTimestamp } from '../core/documents';
+import { parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
 import { enqueueMailing } from '../mail/enqueueMailing';
 import type { MailingDefinition } from '../mail/MailingDefinition';
 
+/** A reminder can stay queued for longer than the day in which `remindedAt` prevents another. */
+async function omitQueuedEntries(firestore: Firestore, entries: RosterEntry[]): Promise<RosterEntry[]> {
+  const { docs } = await firestore
+    .collection(collections.mailings.getPath())
+    .where('counts.pending', '>', 0)
+    .select('type')
+    .get();
+  const paths = docs
+    .filter((mailing) => mailing.get('type') === 'renewalReminder')
+    .flatMap((mailing) => entries.map(({ id }) => collections.mailDeliveries.getDocumentPath(mailing.id, id)));
+  const queuedIds = new Set(
+    parseDocuments(await readSnapshots(firestore, paths), mailDeliverySchema)
+      .filter(({ status }) => status === 'pending')
+      .map(({ entryId }) => entryId),
+  );
+  return entries.filter(({ id }) => !queuedIds.has(id));
+}
+
 export const renewalReminderMailing: MailingDefinition<'renewalReminder'> = {
   isRecipient: (entry) => isRenewalReminderDue(entry, Date.now()),
+  filterRecipients: omitQueuedEntries,
   createContent: ({ brand, entry, parameters }) => {
     const status = getMembershipStatus(entry, Date.now());
     if (status !== 'due' && status !== 'overdue') return null;
