@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { sendEmailCode } from '../../../functions/src/auth/emailCodes/sendEmailCode';
+import { sendRenewalReminders } from '../../../functions/src/lifecycle/renewalReminders';
 import { createDeliveries } from '../../../functions/src/mail/createDeliveries';
 import {
   MAIL_LEASE_MS,
@@ -90,6 +91,48 @@ test('a deferred address delays no other, is retried, and finally counts as refu
     await sendQueuedMail(context);
   }
   expect(await readCounts(mailingId)).toMatchObject({ pending: 0, sent: 2, refused: 1 });
+});
+
+test('rejected content delays no other mailing, ends as refused and marks no address', async () => {
+  const organization = createMailOrganization();
+  const { context, firestore, acceptMail, readCounts } = organization;
+  acceptMail.mockImplementation(({ text }) => {
+    if (text.includes('Lottery'))
+      throw Object.assign(new Error(), { command: 'DATA', response: '554 5.7.1 Spam detected' });
+  });
+  const [entry] = await organization.addEntries(1);
+  const rejectedMailingId = await organization.enqueueInvitations({ message: 'Lottery' });
+  await createDeliveries(firestore, rejectedMailingId);
+  await organization.addEntries(1);
+  const nextMailingId = await organization.enqueueInvitations();
+  await sendQueuedMail(context);
+  expect(await readCounts(nextMailingId)).toMatchObject({ pending: 0, sent: 1 });
+
+  for (const delayMs of [HOUR_MS, DAY_MS]) {
+    expect(await readCounts(rejectedMailingId)).toMatchObject({ pending: 1 });
+    await organization.ageQueue(delayMs);
+    await sendQueuedMail(context);
+  }
+  expect(await readCounts(rejectedMailingId)).toMatchObject({ pending: 0, refused: 1 });
+  const storedEntry = (await firestore.doc(`rosterEntries/${entry!.id}`).get()).data();
+  expect(storedEntry).not.toHaveProperty('isAddressRefused');
+  expect(storedEntry).not.toHaveProperty('invitationStatus');
+});
+
+test('a renewal reminder that is still queued after a day is not queued again', async () => {
+  const { context, firestore, caller, mails, acceptMail, addEntries } = createMailOrganization();
+  const [entry] = await addEntries(1, { memberUntil: '2020-01-01' });
+  async function sendReminderAndAgeEntry() {
+    await sendRenewalReminders(context, { input: { entryIds: [entry!.id], message: '' }, caller });
+    await sendQueuedMail(context);
+    const remindedAt = new Date(Date.now() - 2 * DAY_MS);
+    await firestore.doc(`rosterEntries/${entry!.id}`).update({ remindedAt });
+  }
+  acceptMail.mockRejectedValueOnce(new Error('ECONNREFUSED'));
+  for (const expectedMailCount of [0, 1, 2]) {
+    await sendReminderAndAgeEntry();
+    expect(mails).toHaveLength(expectedMailCount);
+  }
 });
 
 test('an entry that was removed, ended or signed in after listing is skipped', async () => {

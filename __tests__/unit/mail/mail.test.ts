@@ -17,6 +17,13 @@ test.each([
   ['RCPT TO', '554 5.7.1 <a@example.org>: Relay access denied', 'outage'],
   ['MAIL FROM', '550 5.1.1 Unknown sender', 'outage'],
   ['DATA', '554 5.2.0 Submission quota exceeded', 'outage'],
+  ['DATA', '550 5.4.5 Daily user sending limit exceeded', 'outage'],
+  ['DATA', '554 5.2.252 SendAsDenied', 'outage'],
+  ['DATA', '554 Message rejected: Email address is not verified', 'outage'],
+  ['DATA', '451 4.7.1 Content filter unavailable', 'outage'],
+  ['DATA', '554 5.7.1 Message rejected as spam', 'contentRejected'],
+  ['DATA', '552 5.3.4 Message exceeds the fixed limit', 'contentRejected'],
+  ['DATA', '550 Administrative prohibition', 'contentRejected'],
   ['CONN', undefined, 'outage'],
 ])('%s with the response %s is classified as %s', (command, response, expected) => {
   expect(classifyMailFailure(Object.assign(new Error(), { command, response }))).toBe(expected);

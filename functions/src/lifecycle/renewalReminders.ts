@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { collections, getMembershipStatus, isRenewalReminderDue, mailDeliverySchema, type RosterEntry } from '@clubroom/domain';
+import {
+  collections,
+  getMembershipStatus,
+  isRenewalReminderDue,
+  mailDeliverySchema,
+  type RosterEntry,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import moment from 'moment';
@@ -10,7 +16,10 @@ import { enqueueMailing } from '../mail/enqueueMailing';
 import type { MailingDefinition } from '../mail/MailingDefinition';
 
 /** A reminder can stay queued for longer than the day in which `remindedAt` prevents another. */
-async function omitQueuedEntries(firestore: Firestore, entries: RosterEntry[]): Promise<RosterEntry[]> {
+async function omitQueuedEntries(
+  firestore: Firestore,
+  entries: RosterEntry[],
+): Promise<RosterEntry[]> {
   const { docs } = await firestore
     .collection(collections.mailings.getPath())
     .where('counts.pending', '>', 0)
@@ -18,7 +27,9 @@ async function omitQueuedEntries(firestore: Firestore, entries: RosterEntry[]): 
     .get();
   const paths = docs
     .filter((mailing) => mailing.get('type') === 'renewalReminder')
-    .flatMap((mailing) => entries.map(({ id }) => collections.mailDeliveries.getDocumentPath(mailing.id, id)));
+    .flatMap((mailing) =>
+      entries.map(({ id }) => collections.mailDeliveries.getDocumentPath(mailing.id, id)),
+    );
   const queuedIds = new Set(
     parseDocuments(await readSnapshots(firestore, paths), mailDeliverySchema)
       .filter(({ status }) => status === 'pending')

@@ -1,6 +1,8 @@
 import {
   adminMailingSchema,
   collections,
+  DAY_MS,
+  HOUR_MS,
   mailDeliverySchema,
   MINUTE_MS,
   rosterEntrySchema,
@@ -9,7 +11,7 @@ import {
   type MailStatus,
   type RosterEntry,
 } from '@clubroom/domain';
-import { mapValues } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 import {
   FieldValue,
   type DocumentData,
@@ -20,24 +22,26 @@ import { parseDocument, toTimestamp } from '../core/documents';
 import type { MailAttempt } from './attemptDeliveries';
 import { mailingCatalog } from './mailingCatalog';
 
-const FIRST_DEFERRAL_MS = 10 * MINUTE_MS;
-/** The delay doubles each time, so an address counts as refused after about 3.5 days. */
-const MAX_DEFERRAL_COUNT = 9;
+/** After its last delay, a delivery counts as refused. */
+const RETRY_DELAYS_MS = {
+  refused: [],
+  // About 3.5 days in all.
+  deferred: range(9).map((index) => 10 * MINUTE_MS * 2 ** index),
+  // The response may be an hourly or daily quota in unknown words.
+  contentRejected: [HOUR_MS, DAY_MS],
+} satisfies Partial<Record<MailAttempt['outcome'], number[]>>;
 
 type DeliveryState = Pick<MailDelivery, 'status' | 'deferralCount' | 'nextAttemptAt'>;
 
 function getNextState({ deferralCount }: MailDelivery, { outcome }: MailAttempt): DeliveryState {
   // An outage moves the mail to the end of the queue, in case the mail itself is the cause.
   if (outcome === 'outage') return { status: 'pending', deferralCount, nextAttemptAt: Date.now() };
-  if (outcome === 'deferred' && deferralCount < MAX_DEFERRAL_COUNT) {
-    const nextAttemptAt = Date.now() + FIRST_DEFERRAL_MS * 2 ** deferralCount;
-    return { status: 'pending', deferralCount: deferralCount + 1, nextAttemptAt };
-  }
-  return {
-    status: outcome === 'deferred' ? 'refused' : outcome,
-    deferralCount,
-    nextAttemptAt: null,
-  };
+  if (outcome === 'sent' || outcome === 'skipped')
+    return { status: outcome, deferralCount, nextAttemptAt: null };
+  const delayMs = RETRY_DELAYS_MS[outcome][deferralCount];
+  return delayMs === undefined
+    ? { status: 'refused', deferralCount, nextAttemptAt: null }
+    : { status: 'pending', deferralCount: deferralCount + 1, nextAttemptAt: Date.now() + delayMs };
 }
 
 /** A digest's refusal is not recorded, because admins must not learn its recipients. */
@@ -87,9 +91,11 @@ export async function recordAttempts(
     const entry = parseDocument(entrySnapshot, rosterEntrySchema);
     const isAddressChanged = attempt.email !== undefined && attempt.email !== entry?.email;
     if (!entry || isAddressChanged || state.status === 'pending') continue;
+    // Rejected content says nothing about the address.
+    const entryStatus = attempt.outcome === 'contentRejected' ? 'skipped' : state.status;
     const entryUpdate = {
-      ...createRefusalUpdate(mailing, entry, state.status),
-      ...mailingCatalog[mailing.type].createEntryUpdate?.(entry, state.status),
+      ...createRefusalUpdate(mailing, entry, entryStatus),
+      ...mailingCatalog[mailing.type].createEntryUpdate?.(entry, entryStatus),
     };
     if (Object.keys(entryUpdate).length > 0)
       transaction.update(entrySnapshot.ref, { ...entryUpdate, updatedAt });

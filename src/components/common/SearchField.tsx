@@ -58,7 +58,12 @@ export function SearchButton({
   return (
     <AppPressable onPress={onPress} style={[styles.frame, style]}>
       <Icon name="search" size="md" color="textSecondary" />
-      <AppText color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
+      <AppText
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </AppPressable>
