@@ -185,12 +185,23 @@ service cloud.firestore {
         && (data.text.trim().size() > 0 || data.attachments.size() > 0);
     }
 
+    // `.` matches one code point other than a line break.
+    function isValidPoll(poll) {
+      return hasExactKeys(poll, ['options', 'timezone', 'isMultipleChoice', 'isAnonymous', 'closesAt'])
+        && poll.options.size() >= 2 && poll.options.toSet().size() == poll.options.size()
+        && poll.options.join('\n').matches('.{1,100}(\n.{1,100}){1,9}')
+        && (poll.timezone == null || poll.timezone.matches('[A-Za-z0-9_/+-]{1,64}'))
+        && poll.isMultipleChoice is bool && poll.isAnonymous is bool
+        && (poll.closesAt == null ? !poll.isAnonymous : poll.closesAt > request.time);
+    }
+
     function isContentCreation(id, ownKeys, optionalKeys) {
       let data = request.resource.data;
       let contentKeys = ['text', 'attachments', 'createdAt', 'updatedAt', 'editedAt', 'deletedAt'];
       let keys = contentKeys.concat(ownKeys);
       return isUuid(id) && data.keys().hasAll(keys)
         && data.keys().hasOnly(keys.concat(optionalKeys).concat(['mentionIds'])) && hasValidContent()
+        && (!('poll' in data) || isValidPoll(data.poll))
         && data.createdAt == request.time && data.updatedAt == request.time
         && data.editedAt == null && data.deletedAt == null && isWritingAllowed();
     }
@@ -207,8 +218,9 @@ service cloud.firestore {
 
     function isContentDeletion() {
       let data = request.resource.data;
-      return changesOnly(['text', 'mentionIds', 'attachments', 'updatedAt', 'deletedAt'])
-        && !('mentionIds' in data)
+      let removedKeys = ['mentionIds', 'poll', 'pollTally'];
+      return changesOnly(['text', 'attachments', 'updatedAt', 'deletedAt'].concat(removedKeys))
+        && !data.keys().hasAny(removedKeys)
         && data.text == '' && data.attachments == [] && data.deletedAt == request.time;
     }
 
@@ -232,7 +244,7 @@ service cloud.firestore {
       allow create: if isActive() && isCaller(request.resource.data.authorId)
         && isContentCreation(postId,
           ['authorId', 'groupId', 'isNews', 'isPublicPreviewEnabled', 'commentCount'],
-          ['isOfficialNotice'])
+          ['poll', 'isOfficialNotice'])
         && request.resource.data.get('isOfficialNotice', false) in [false, request.resource.data.isNews]
         && canPublish(request.resource.data) && hasPostAttachments()
         && request.resource.data.isPublicPreviewEnabled is bool
@@ -350,7 +362,8 @@ service cloud.firestore {
         allow list: if isActive() && isParticipant(channelId)
           && (hasWholeHistory() || isInHistory(resource.data));
         allow create: if isActive() && isCaller(request.resource.data.senderId)
-          && isContentCreation(messageId, ['channelId', 'senderId', 'replyToId'], ['isForwarded'])
+          && isContentCreation(messageId, ['channelId', 'senderId', 'replyToId'],
+            channelId.matches('dm_.+') ? ['isForwarded'] : ['isForwarded', 'poll'])
           && request.resource.data.get('isForwarded', true) == true
           && request.resource.data.channelId == channelId
           && (request.resource.data.replyToId == null || isUuid(request.resource.data.replyToId))
@@ -390,6 +403,57 @@ service cloud.firestore {
         allow create, update: if isActive() && isCaller(memberId) && isDirectParticipant(channelId)
           && isValidState(request.resource.data) && canWriteDirect();
       }
+    }
+
+    // `parts` are the segments of a vote's `documentPath`, which names a post or a message.
+    match /pollVotes/{voteId} {
+      function getContent(parts) {
+        return parts[0] == 'posts' ? getData('posts', parts[1])
+          : get(/databases/$(database)/documents/channels/$(parts[1])/messages/$(parts[3])).data;
+      }
+
+      function canReadPoll(parts) {
+        let content = getContent(parts);
+        return parts[0] == 'posts' ? canReadPosts(content.groupId)
+          : hasJoinedChannel(parts[1])
+            && content.createdAt >= getAccount().get(['chatHistoryStarts', parts[1]], content.createdAt);
+      }
+
+      // Deleted content has no `poll`.
+      function canVote(parts) {
+        let content = getContent(parts);
+        let groupId = parts[0] == 'posts' ? content.groupId
+          : (parts[1].matches('mp_.+') ? null : parts[1]);
+        return canReadPoll(parts) && (groupId == null || canWriteInGroup(groupId, null))
+          && (content.poll.closesAt == null || request.time < content.poll.closesAt);
+      }
+
+      function isValidChoice(indexes, poll) {
+        return indexes is list && indexes.toSet().size() == indexes.size()
+          && (indexes.size() == 1 || (indexes.size() > 1 && poll.isMultipleChoice))
+          && indexes.hasOnly([0, 1, 2, 3, 4, 5, 6, 7, 8, 9][0:poll.options.size()]);
+      }
+
+      function isValidVote(vote) {
+        let parts = vote.documentPath.split('/');
+        return hasExactKeys(vote, ['documentPath', 'memberId', 'optionIndexes', 'votedAt'])
+          && vote.documentPath.matches('(posts|channels/[^/]+/messages)/[0-9a-f-]{36}')
+          && isCaller(vote.memberId) && voteId == vote.memberId + '_' + parts.join('_')
+          && vote.votedAt == request.time && canVote(parts)
+          && isValidChoice(vote.optionIndexes, getContent(parts).poll);
+      }
+
+      function canListVoters(parts) {
+        return canReadPoll(parts) && getContent(parts).poll.isAnonymous == false;
+      }
+
+      // A vote from before a move still counts and can be replaced, but cannot be read.
+      allow get: if isActive() && isCaller(voteId.split('_')[0])
+        && (resource == null || getMoveTime() == null || resource.data.votedAt >= getMoveTime());
+      allow list: if isActive() && canListVoters(resource.data.documentPath.split('/'));
+      allow create, update: if isActive() && isValidVote(request.resource.data) && isWritingAllowed();
+      allow delete: if isActive() && isCaller(voteId.split('_')[0])
+        && (resource == null || canVote(resource.data.documentPath.split('/')));
     }
 
     match /chatPrefs/{chatPrefId} {

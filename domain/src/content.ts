@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { attachmentListSchema } from './media/attachment';
+import { pollSchema, pollTallySchema } from './polls/poll';
 import { timestampSchema } from './time';
 
 /** The fields that posts, comments and messages share. */
@@ -10,6 +11,9 @@ export const contentSchema = z.object({
   /** The members whom `text` mentions, for queries. Absent if there are none. */
   mentionIds: z.array(z.string()).optional().catch(undefined),
   attachments: attachmentListSchema,
+  /** Never in a comment or a direct message. */
+  poll: pollSchema.optional().catch(undefined),
+  pollTally: pollTallySchema.optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   editedAt: timestampSchema.nullable(),

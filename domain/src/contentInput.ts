@@ -3,6 +3,7 @@ import { collections } from './collections';
 import { MAX_TEXT_LENGTH } from './limits';
 import { draftAttachmentSchema, orderAttachments } from './media/attachment';
 import { countContentLength } from './mentions';
+import { pollInputSchema } from './polls/pollInput';
 
 /** Accepts the draft of a post, comment or message that is within the limit and not empty. */
 export const contentInputSchema = z
@@ -12,6 +13,7 @@ export const contentInputSchema = z
       .trim()
       .refine((text) => countContentLength(text) <= MAX_TEXT_LENGTH, 'too_long'),
     attachments: z.array(draftAttachmentSchema).overwrite(orderAttachments),
+    poll: pollInputSchema.nullish(),
   })
   .refine(({ text, attachments }) => text !== '' || attachments.length > 0)
   .refine(({ attachments }) => attachments[0]?.kind !== 'voice' || attachments.length === 1);

@@ -32,6 +32,7 @@ export * from './messages';
 export * from './moderation';
 export * from './notices';
 export * from './notifications';
+export * from './polls';
 export * from './profiles';
 export * from './push';
 export * from './rsvps';

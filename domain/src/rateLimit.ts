@@ -15,6 +15,7 @@ export const WRITING_PAUSE_MS = 2 * MINUTE_MS;
 export const MAX_WRITES_PER_WINDOW = {
   message: 300,
   reaction: 300,
+  vote: 300,
   comment: 100,
   edit: 100,
   rsvp: 100,

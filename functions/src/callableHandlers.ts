@@ -83,6 +83,7 @@ import { acknowledgeSanction, sanctionMember } from './moderation/sanctionMember
 import { setGroupWritePolicy } from './moderation/setGroupWritePolicy';
 import { exportNoticeReport, getNoticeSummary, readNoticeReport } from './notices/noticeReport';
 import { sendNoticeReminder } from './notices/sendNotice';
+import { publishPollResult } from './polls/pollTally';
 import {
   orderProfileFields,
   saveProfileField,
@@ -194,6 +195,7 @@ export const callableHandlers: CallableHandlers = {
   getWriteStatus: (_context, { caller: { writingPausedUntil } }) =>
     Promise.resolve({ serverTimeMs: Date.now(), writingPausedUntil }),
   removeContent,
+  publishPollResult,
   reportContent,
   resolveReport,
   resolveGroupReport,

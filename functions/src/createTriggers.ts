@@ -8,6 +8,7 @@ import type { FunctionsContext } from './core/FunctionsContext';
 import { deleteGroupContent } from './groups/deleteGroupContent';
 import { sendQueuedMail } from './mail/mailQueue';
 import { deliverQueuedNotification } from './notifications/notificationQueue';
+import { handleVoteWrite } from './polls/pollTally';
 import { syncDeviceTokens } from './push/syncDeviceTokens';
 import { handleRsvpWrite } from './rsvps/handleRsvpWrite';
 import { withdrawRsvpsOnDeparture } from './rsvps/withdrawRsvps';
@@ -39,6 +40,10 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     onReactionWritten: onDocumentWritten(
       { document: collections.reactions.triggerPattern, retry: true },
       ({ data }) => data && handleReactionWrite(context, data),
+    ),
+    onPollVoteWritten: onDocumentWritten(
+      { document: collections.pollVotes.triggerPattern, retry: true },
+      ({ data }) => data && handleVoteWrite(context, data),
     ),
     onRsvpWritten: onDocumentWritten(
       { document: collections.rsvps.triggerPattern, retry: true },

@@ -1,4 +1,4 @@
-import { draftAttachmentSchema } from '@clubroom/domain';
+import { draftAttachmentSchema, pollSchema } from '@clubroom/domain';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -12,6 +12,7 @@ export const draftSchema = z.object({
   id: z.string().nullable().default(null),
   text: z.string().default(''),
   attachments: z.array(draftAttachmentSchema).default([]),
+  poll: pollSchema.nullable().default(null),
   replyToId: z.string().nullable().default(null),
   groupId: z.string().nullable().default(null),
   isNews: z.boolean().default(false),

@@ -164,6 +164,7 @@ export const CALLABLE_CASES: CallableCases = {
     input: { groupId, reportId: id, shouldRemoveContent: true },
   },
   getWriteStatus: { role: 'active', input: {} },
+  publishPollResult: { role: 'member', input: { documentPath } },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 
   listGroups: { role: 'organizationAdmin', input: {} },

@@ -50,6 +50,7 @@ import {
 } from '../notices/officialNotice';
 import { INBOX_RETENTION_DAYS, inboxEntrySchema } from '../notifications/inboxEntry';
 import { queuedNotificationSchema } from '../notifications/notification';
+import { pollVoteSchema } from '../polls/poll';
 import { contactDetailsSchema } from '../profiles/contactDetails';
 import { fieldShardSchema, fieldShardStateSchema } from '../profiles/fieldShard';
 import { profileFieldsSchema } from '../profiles/profileField';
@@ -169,6 +170,11 @@ export const collections = {
     dataExport: { ownerField: 'authorId', isPrivate: true },
     parent: { collectionId: 'posts', field: 'postId' },
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
+  }),
+  pollVotes: defineCollection('pollVotes/{memberId}_{pollId}', pollVoteSchema, {
+    memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', isPrivate: true },
+    parentPathField: 'documentPath',
   }),
   officialNotices: defineCollection('officialNotices/{postId}', officialNoticeSchema, {
     retention: { startField: 'createdAt', durationMs: NOTICE_RETENTION_MS },

@@ -29,6 +29,8 @@ interface CollectionOptions<TField extends string> {
   groupFields?: Partial<Record<TField, 'delete' | 'keep'>>;
   /** A document is deleted with the one that `field` names, like a subcollection with its parent. */
   parent?: { collectionId: string; field: TField };
+  /** Like `parent`, where the field holds the path of a post, comment or message. */
+  parentPathField?: TField;
   /** A document is deleted, with its uploads, `durationMs` after its `startField`. */
   retention?: { startField: TField; durationMs: number };
   /** "Download my data" contains the documents whose `ownerField` holds the member's id. */

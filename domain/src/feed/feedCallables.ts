@@ -8,6 +8,12 @@ export const feedCallables = {
     input: z.object({ documentPath: contentPathSchema }),
     output: z.null(),
   },
+  /** Stores the tally of an anonymous poll. Does nothing before its `closesAt`, or a second time. */
+  publishPollResult: {
+    access: 'active',
+    input: z.object({ documentPath: contentPathSchema }),
+    output: z.null(),
+  },
   /** Returns the server's time and the caller's `writingPausedUntil`, for the outbox. */
   getWriteStatus: {
     access: 'active',

@@ -59,7 +59,7 @@ export function isForwardingAllowed(
 
 /** Returns what `viewer` may do with `message`, in menu order. `status` is its delivery status. */
 export function listMessageActions(
-  { senderId, text, deletedAt, isForwarded, isPinned }: Message & { isPinned: boolean },
+  { senderId, text, poll, deletedAt, isForwarded, isPinned }: Message & { isPinned: boolean },
   status: string | null,
   { memberId, canWrite, canReact, canModerate, canSanction, canPin, canForward }: MessageViewer,
   nowMs: number,
@@ -72,7 +72,7 @@ export function listMessageActions(
     ['retry', isFailed && canWrite],
     ['react', isSent && canReact],
     ['reply', isSent && canWrite],
-    ['forward', isSent && canForward],
+    ['forward', isSent && canForward && !poll],
     ['copy', text !== ''],
     ['edit', isSent && isOwn && canWrite && !isForwarded],
     [isPinned ? 'unpin' : 'pin', isSent && canPin],
@@ -88,12 +88,12 @@ export function listMessageActions(
 
 /** Returns what `viewer` may do with all of the selected `messages` at once. */
 export function listCommonActions(
-  messages: readonly Pick<Message, 'senderId' | 'text'>[],
+  messages: readonly Pick<Message, 'senderId' | 'text' | 'poll'>[],
   { memberId, canModerate, canForward }: MessageViewer,
 ): MessageAction[] {
   const isAllOwn = messages.every(({ senderId }) => senderId === memberId);
   return compact<MessageAction | false>([
-    canForward && 'forward',
+    canForward && messages.every(({ poll }) => !poll) && 'forward',
     messages.some(({ text }) => text !== '') && 'copy',
     isAllOwn ? 'delete' : canModerate && 'remove',
   ]);

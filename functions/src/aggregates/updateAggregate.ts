@@ -1,6 +1,11 @@
 import { timestampSchema, toEpochMs, type CollectionDefinition } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
-import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Timestamp,
+} from 'firebase-admin/firestore';
 import { toTimestamp, type DocumentChange } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 
@@ -23,10 +28,50 @@ function getAggregatedAt(target: DocumentSnapshot, targetField: string): number 
   return timestampSchema.parse(target.get(`aggregatedAt.${targetField}`) ?? target.createTime);
 }
 
+/** A counted value, with the query results that it was computed from. */
+export interface Recount {
+  value: unknown;
+  results: { readTime: Timestamp }[];
+}
+
 /**
- * Recounts the sources of the target that `change` affects, unless the stored count was read after
- * that change. One write therefore settles a whole burst of events, in any order and repeated.
+ * Stores what `recount` returns in `targetField` of `reference`, unless that is null or the stored
+ * value was read after `changeTime`. One write therefore settles a whole burst of events, in any
+ * order and repeated.
  */
+export function recountField(
+  {
+    targetField,
+    shouldAdvanceUpdatedAt,
+  }: Pick<Aggregate, 'targetField' | 'shouldAdvanceUpdatedAt'>,
+  reference: DocumentReference,
+  changeTime: Timestamp | undefined,
+  recount: (target: DocumentSnapshot) => Promise<Recount> | null,
+): Promise<void> {
+  return retryOnConflict(async () => {
+    const target = await reference.get();
+    // A deleted source has no `updateTime`. The first read's time is an upper bound for it.
+    changeTime ??= target.readTime;
+    if (!target.exists || target.get('deletedAt')) return;
+    if (getAggregatedAt(target, targetField) >= toEpochMs(changeTime)) return;
+
+    const count = await recount(target);
+    if (count === null) return;
+    const aggregatedAt = Math.min(...count.results.map(({ readTime }) => toEpochMs(readTime)));
+    const isChanged = !isEqual(count.value, target.get(targetField));
+    // An unchanged value is written too: that fails the precondition of an older concurrent count.
+    await reference.update(
+      {
+        [targetField]: count.value,
+        [`aggregatedAt.${targetField}`]: toTimestamp(aggregatedAt),
+        ...(isChanged && shouldAdvanceUpdatedAt && { updatedAt: FieldValue.serverTimestamp() }),
+      },
+      { lastUpdateTime: target.updateTime },
+    );
+  });
+}
+
+/** Recounts the sources of the target that `change` affects. */
 export async function updateAggregate(aggregate: Aggregate, change: DocumentChange): Promise<void> {
   const { targetField, targetIdField, bucketField, bucketValues } = aggregate;
   const [bucketBefore, bucketAfter] = [change.before, change.after].map((snapshot) =>
@@ -39,30 +84,11 @@ export async function updateAggregate(aggregate: Aggregate, change: DocumentChan
   const sources = source.ref.parent.where(targetIdField, '==', targetId);
   const container = source.ref.parent.parent ?? source.ref.firestore;
   const reference = container.collection(aggregate.targetCollection.id).doc(targetId);
-  let changeTime = change.after.updateTime;
 
-  await retryOnConflict(async () => {
-    const target = await reference.get();
-    // A deleted source has no `updateTime`. The first read's time is an upper bound for it.
-    changeTime ??= target.readTime;
-    if (!target.exists || target.get('deletedAt')) return;
-    if (getAggregatedAt(target, targetField) >= toEpochMs(changeTime)) return;
-
+  await recountField(aggregate, reference, change.after.updateTime, async () => {
     const results = await Promise.all(
       bucketValues.map((value) => sources.where(bucketField, '==', value).count().get()),
     );
-    const value = aggregate.createValue(results.map((result) => result.data().count));
-    const aggregatedAt = Math.min(...results.map(({ readTime }) => toEpochMs(readTime)));
-    const isChanged = !isEqual(value, target.get(targetField));
-    // An unchanged value is written too: that fails the precondition of an older concurrent count.
-    await reference.update(
-      {
-        [targetField]: value,
-        [`aggregatedAt.${targetField}`]: toTimestamp(aggregatedAt),
-        ...(isChanged &&
-          aggregate.shouldAdvanceUpdatedAt && { updatedAt: FieldValue.serverTimestamp() }),
-      },
-      { lastUpdateTime: target.updateTime },
-    );
+    return { value: aggregate.createValue(results.map((result) => result.data().count)), results };
   });
 }

@@ -1,4 +1,9 @@
-import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
+import {
+  COLLECTION_DEFINITIONS,
+  contentPathSchema,
+  parseMediaUrl,
+  type CollectionDefinition,
+} from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
 import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
@@ -17,6 +22,10 @@ function selectDependents({ firestore, parent, id, path }: DocumentReference): S
   return COLLECTION_DEFINITIONS.flatMap((collection) => {
     if (collection.containerId === parent.id) {
       return [{ collection, query: firestore.doc(path).collection(collection.id) }];
+    }
+    if (collection.parentPathField && contentPathSchema.safeParse(path).success) {
+      const documents = queryCollection(firestore, collection);
+      return [{ collection, query: documents.where(collection.parentPathField, '==', path) }];
     }
     if (collection.parent?.collectionId !== parent.id) return [];
     const query = queryCollection(firestore, collection).where(collection.parent.field, '==', id);

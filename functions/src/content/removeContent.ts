@@ -21,6 +21,8 @@ export function createRemovalFields(): DocumentData {
     text: '',
     mentionIds: FieldValue.delete(),
     attachments: [],
+    poll: FieldValue.delete(),
+    pollTally: FieldValue.delete(),
     deletedAt: now,
     updatedAt: now,
   };

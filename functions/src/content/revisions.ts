@@ -1,4 +1,5 @@
 import {
+  appendPollOptions,
   collections,
   MAX_REPORTED_VERSION_COUNT,
   reportedContentSchema,
@@ -100,7 +101,12 @@ export async function storeRevision<TContent extends Content>(
       return;
     }
     transaction.set(firestore.doc(collections.revisions.getDocumentPath(revisionId)), {
-      ...toVersionData({ ...replacedContent, writtenAt, replacedAt }),
+      ...toVersionData({
+        ...replacedContent,
+        text: appendPollOptions(replacedContent),
+        writtenAt,
+        replacedAt,
+      }),
       documentPath,
       authorId,
       groupId: record.groupId,

@@ -1,4 +1,5 @@
 import {
+  appendPollOptions,
   channelSchema,
   collections,
   contactDetailsSchema,
@@ -86,7 +87,8 @@ export async function readContentCopy(
   if (contentType !== 'profile') {
     const record = await readAccessibleContent(context, reporter, documentPath);
     if (record === null || !isReportable(record.content, Date.now())) return null;
-    const { text, attachments, deletedAt } = record.content;
+    const { attachments, deletedAt } = record.content;
+    const text = appendPollOptions(record.content);
     const { authorId, groupId } = record;
     return { authorId, groupId, text, attachments, isContentDeleted: deletedAt !== null };
   }

@@ -4,11 +4,15 @@ import {
   draftAttachmentSchema,
   getDestinationFields,
   getDestinationPath,
+  getPollId,
   listMentionIds,
   messageReferenceSchema,
+  pollSchema,
+  pollVoteSchema,
   reactionSchema,
   toAttachments,
   UPLOAD_LIFETIME_MS,
+  type Poll,
 } from '@clubroom/domain';
 import { omitBy } from 'es-toolkit/object/omitBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -25,6 +29,7 @@ import {
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
 import { callFunction } from '../core/createRequest';
+import { toTimestamp } from '../core/documents';
 import { defineOperation, readStoredDocument } from './defineOperation';
 
 const creationSchema = z.object({
@@ -32,6 +37,7 @@ const creationSchema = z.object({
   destination: contentDestinationSchema,
   text: z.string(),
   attachments: z.array(draftAttachmentSchema),
+  poll: pollSchema.nullish(),
   /** For a message, the channel's `updatedAt` when it was queued. Absent for a new chat. */
   channelUpdatedAt: z.number().optional(),
   /** See `Draft.attemptedContentId`. */
@@ -89,7 +95,7 @@ async function resolveAttemptedContent(
   const document = await readStoredDocument(doc(firebase.firestore, getCreationPath(attempt)));
   if (document === null) return creation;
   const groupId = destination.kind === 'post' ? destination.groupId : undefined;
-  return hasFields(document, { ...toStoredFields(creation), groupId })
+  return !creation.poll && hasFields(document, { ...toStoredFields(creation), groupId })
     ? attempt
     : { ...creation, attachments: attachments.map((file) => ({ ...file, uploadedAt: 0 })) };
 }
@@ -121,6 +127,10 @@ function toMentionFields(text: string): { mentionIds?: string[] } {
   return mentionIds.length > 0 ? { mentionIds } : {};
 }
 
+function toStoredPoll(poll: Poll): object {
+  return { ...poll, closesAt: poll.closesAt === null ? null : toTimestamp(poll.closesAt) };
+}
+
 /** The target of each is the content's collection, so a change never overtakes the creation. */
 export const contentOperations = {
   createContent: defineOperation({
@@ -134,6 +144,7 @@ export const contentOperations = {
         ...getDestinationFields(creation.destination, memberId),
         ...toStoredFields(creation),
         ...(!creation.forwardSource && toMentionFields(creation.text)),
+        ...(creation.poll && { poll: toStoredPoll(creation.poll) }),
         createdAt: serverTimestamp(),
         updatedAt: serverTimestamp(),
         editedAt: null,
@@ -159,6 +170,25 @@ export const contentOperations = {
     isApplied: (document, changes) => hasFields(document, toStoredFields(changes)),
   }),
 
+  setVote: defineOperation({
+    schema: z.object({
+      documentPath: z.string(),
+      /** Empty to withdraw the vote. */
+      optionIndexes: pollVoteSchema.shape.optionIndexes,
+      /** The vote that the tally of the content's version `contentUpdatedAt` includes. */
+      previousIndexes: pollVoteSchema.shape.optionIndexes,
+      contentUpdatedAt: z.number(),
+    }),
+    getPath: ({ documentPath }, memberId) =>
+      collections.pollVotes.getDocumentPath(memberId, getPollId(documentPath)),
+    getTarget: getCollectionPath,
+    write: (reference, { documentPath, optionIndexes }, memberId) =>
+      optionIndexes.length === 0
+        ? deleteDoc(reference)
+        : setDoc(reference, { documentPath, memberId, optionIndexes, votedAt: serverTimestamp() }),
+    isApplied: (vote, { optionIndexes }) => isEqual(vote.optionIndexes, optionIndexes),
+  }),
+
   deleteContent: defineOperation({
     schema: z.object({ documentPath: z.string() }),
     getPath: ({ documentPath }) => documentPath,
@@ -168,6 +198,8 @@ export const contentOperations = {
         text: '',
         mentionIds: deleteField(),
         attachments: [],
+        poll: deleteField(),
+        pollTally: deleteField(),
         deletedAt: serverTimestamp(),
         updatedAt: serverTimestamp(),
       }),

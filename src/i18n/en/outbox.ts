@@ -19,6 +19,7 @@ export const outbox = {
     editContent: 'Your edit wasn’t saved',
     deleteContent: 'What you deleted is still there',
     setReaction: 'Your reaction wasn’t saved',
+    setVote: 'Your vote wasn’t saved',
     setRsvp: 'Your answer to an event wasn’t saved',
     confirmNotice: 'Your confirmation of a notice wasn’t saved',
     setMemberBlocked: 'Your change to blocked members wasn’t saved',

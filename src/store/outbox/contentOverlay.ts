@@ -1,5 +1,6 @@
 import {
   applyReactionChange,
+  applyVoteChange,
   commentSchema,
   getDestinationFields,
   messageSchema,
@@ -41,14 +42,32 @@ function applyEdit(content: AnyContent, edit: OperationPayloads['editContent']):
   return { ...content, ...omit(edit, ['documentPath']), attachments };
 }
 
+function applyVote(
+  content: AnyContent,
+  { previousIndexes, optionIndexes, contentUpdatedAt }: OperationPayloads['setVote'],
+  status: OutboxEntry['status'],
+): AnyContent {
+  const { poll, pollTally, updatedAt } = content;
+  const isCounted = status === 'sent' && updatedAt !== contentUpdatedAt;
+  if (!poll || poll.isAnonymous || isCounted) return content;
+  return {
+    ...content,
+    pollTally: applyVoteChange({ poll, pollTally }, previousIndexes, optionIndexes),
+  };
+}
+
 // Both are memoized, because lists compare their rows by identity.
 const buildContent = weakMapMemoize(
-  (entry: OutboxEntry, { id, destination, text, attachments }: ContentCreation): AnyContent => {
+  (
+    entry: OutboxEntry,
+    { id, destination, text, attachments, poll }: ContentCreation,
+  ): AnyContent => {
     const content = SCHEMAS_BY_KIND[destination.kind].parse({
       ...getDestinationFields(destination, entry.memberId),
       id,
       text,
       attachments: [],
+      ...(poll && { poll }),
       createdAt: entry.queuedAt,
       updatedAt: entry.queuedAt,
       editedAt: null,
@@ -64,6 +83,7 @@ const applyEntry = weakMapMemoize((content: AnyContent, entry: OutboxEntry): Any
   if (operation.type === 'editContent' && isVisibleEdit(operation.payload))
     return { ...applyEdit(content, operation.payload), editedAt: queuedAt, outboxEntry: entry };
   if (status === 'failed') return content;
+  if (operation.type === 'setVote') return applyVote(content, operation.payload, status);
   if (operation.type === 'editContent')
     return { ...applyEdit(content, operation.payload), outboxEntry: entry };
   if (operation.type !== 'setReaction')

@@ -1,0 +1,3 @@
+export * from './dateOption';
+export * from './poll';
+export * from './pollInput';
