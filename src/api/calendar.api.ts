@@ -13,6 +13,7 @@ import { createSerialQueue } from '../services/createSerialQueue';
 import { baseApi } from './baseApi';
 import { createRequest } from './core/createRequest';
 import { readDocument } from './core/documents';
+import { toAppError } from './core/toAppError';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
 /** Event id → the calendar entry that this device wrote for it. */
@@ -44,7 +45,15 @@ function writeRecord(
 
 function toCalendarEntry({ config }: StoreServices, event: OrganizationEvent): CalendarEntry {
   return {
-    ...pick(event, ['title', 'startsAt', 'endsAt', 'timezone', 'location', 'description']),
+    ...pick(event, [
+      'title',
+      'startsAt',
+      'endsAt',
+      'timezone',
+      'isAllDay',
+      'location',
+      'description',
+    ]),
     url: getShareUrl(config.linkBaseUrl, 'events', event.id),
   };
 }
@@ -90,6 +99,24 @@ async function syncEntry(
   }
 }
 
+/** Returns null for a deleted event, and for one whose group the member has lost. */
+async function readTrackedEvent(
+  { firebase: { firestore } }: StoreServices,
+  eventId: string,
+): Promise<OrganizationEvent | null> {
+  try {
+    return await readDocument(
+      doc(firestore, collections.events.getDocumentPath(eventId)),
+      eventSchema,
+    );
+  } catch (error) {
+    if (toAppError(error).code !== 'permission_denied') throw error;
+    // Every active member can read this. It throws for a revoked session, which keeps its entries.
+    await readDocument(doc(firestore, collections.eventSettings.getDocumentPath()), z.unknown());
+    return null;
+  }
+}
+
 export const calendarApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['CalendarEntries'] })
   .injectEndpoints({
@@ -118,11 +145,7 @@ export const calendarApi = baseApi
       syncCalendar: build.mutation({
         ...createRequest(async (services, { memberId }: MemberArgument) => {
           const syncEvent = async (eventId: string): Promise<void> => {
-            const reference = doc(
-              services.firebase.firestore,
-              collections.events.getDocumentPath(eventId),
-            );
-            const event = await readDocument(reference, eventSchema);
+            const event = await readTrackedEvent(services, eventId);
             await runExclusively(() => syncEntry(services, memberId, eventId, event));
           };
           await Promise.all(Object.keys(await readRecords(services, memberId)).map(syncEvent));

@@ -3,6 +3,7 @@ export interface CalendarEntry {
   startsAt: number;
   endsAt: number;
   timezone: string;
+  isAllDay: boolean;
   location: string;
   description: string;
   /** The event's link. It identifies the entry after a sign-out has cleared the stored id. */

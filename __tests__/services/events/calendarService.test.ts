@@ -14,6 +14,7 @@ const entry = {
   startsAt: Date.parse('2027-03-28T17:00Z'),
   endsAt: Date.parse('2027-03-28T19:00Z'),
   timezone: 'Europe/Berlin',
+  isAllDay: false,
   location: 'Main hall',
   description: 'Bring your card.',
   url: 'https://club.example.org/events/1',
@@ -47,11 +48,27 @@ test('createEntry writes the instants and the zone to the default or primary cal
     startDate: '2027-03-28T17:00:00.000Z',
     endDate: '2027-03-28T19:00:00.000Z',
     timeZone: 'Europe/Berlin',
+    allDay: false,
     location: 'Main hall',
     notes: `Bring your card.\n\n${entry.url}`,
     ...(isIos
       ? { calendarId: 'default', url: entry.url }
       : { calendarId: 'primary', endTimeZone: 'Europe/Berlin' }),
+  });
+});
+
+test('createEntry writes an all-day event as the days that the platform expects', async () => {
+  const startsAt = Date.parse('2027-03-27T00:00+01:00');
+  const endsAt = Date.parse('2027-03-29T00:00+02:00');
+  await calendar.createEntry({ ...entry, isAllDay: true, startsAt, endsAt });
+  const [start, end] = isIos
+    ? [new Date(2027, 2, 27), new Date(2027, 2, 28, 23, 59, 59)]
+    : [new Date('2027-03-27T00:00Z'), new Date('2027-03-29T00:00Z')];
+  expect(getSavedEvent()).toMatchObject({
+    allDay: true,
+    startDate: start.toISOString(),
+    endDate: end.toISOString(),
+    ...(!isIos && { timeZone: 'UTC', endTimeZone: 'UTC' }),
   });
 });
 

@@ -16,8 +16,10 @@ export const events = {
     title: 'Events',
     create: 'Create event',
     goToToday: 'Go to this month',
+    next: 'Your next event',
     upcoming: 'Upcoming',
     showUpcoming: 'Show upcoming',
+    filter: { title: 'Which events?', label: 'Show: {{name}}', all: 'All events' },
     emptyTitle: 'No upcoming events',
     emptyMessage: 'New events appear here as soon as they are announced.',
     emptyDayTitle: 'No events on this day',
@@ -25,6 +27,11 @@ export const events = {
     laterEvents: 'Use the calendar to see later events.',
     selectTitle: 'Select an event',
     selectMessage: 'See the details, answer, and add it to your calendar.',
+  },
+  groupSwitch: {
+    label: 'Groups can create events',
+    enabled: 'A group’s admins create events for their group.',
+    disabled: 'Groups keep their events, but can’t create new ones.',
   },
   time: {
     range: '{{start}} – {{end}}',

@@ -76,7 +76,7 @@ export const groups = {
   },
   page: {
     title: 'Group',
-    tabs: { posts: 'Posts', files: 'Files', members: 'Members', about: 'About' },
+    tabs: { posts: 'Posts', events: 'Events', files: 'Files', members: 'Members', about: 'About' },
     chat: 'Chat',
     openChat: 'Group chat',
     settings: 'Settings',

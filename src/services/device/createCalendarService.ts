@@ -1,4 +1,4 @@
-import { DAY_MS, DomainError } from '@clubroom/domain';
+import { DAY_MS, DomainError, getEventDateRange } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { pick } from 'es-toolkit/object/pick';
@@ -12,15 +12,30 @@ const notFoundErrorSchema = z.object({
   code: z.enum(['ERR_EVENT_NOT_FOUND', 'E_EVENT_NOT_FOUND']),
 });
 
+function toSchedule(entry: CalendarEntry): Partial<Calendar.Event> {
+  const { startsAt, endsAt, timezone, isAllDay } = entry;
+  if (!isAllDay)
+    return { startDate: new Date(startsAt), endDate: new Date(endsAt), timeZone: timezone };
+  const { firstDate, lastDate } = getEventDateRange(entry);
+  // iOS takes local times on the first and last day. Android takes UTC midnights, the end exclusive.
+  return Platform.OS === 'ios'
+    ? { startDate: new Date(`${firstDate}T00:00:00`), endDate: new Date(`${lastDate}T23:59:59`) }
+    : {
+        startDate: new Date(firstDate),
+        endDate: new Date(Date.parse(lastDate) + DAY_MS),
+        timeZone: 'UTC',
+      };
+}
+
 function toEventDetails(entry: CalendarEntry): Partial<Calendar.Event> {
+  const schedule = toSchedule(entry);
   return {
+    ...schedule,
     title: entry.title,
-    startDate: new Date(entry.startsAt),
-    endDate: new Date(entry.endsAt),
-    timeZone: entry.timezone,
+    allDay: entry.isAllDay,
     location: entry.location,
     notes: compact([entry.description, entry.url]).join('\n\n'),
-    ...(Platform.OS === 'ios' ? { url: entry.url } : { endTimeZone: entry.timezone }),
+    ...(Platform.OS === 'ios' ? { url: entry.url } : { endTimeZone: schedule.timeZone }),
   };
 }
 

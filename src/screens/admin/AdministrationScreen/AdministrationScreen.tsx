@@ -15,6 +15,7 @@ import { useInvitationSummary } from '../../../hooks/admin/useInvitations';
 import { useRosterExport } from '../../../hooks/admin/useRosterExport';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { GroupEventsRow } from './GroupEventsRow';
 import { GroupsRow } from './GroupsRow';
 import { MemberGrowthCard } from './MemberGrowthCard';
 import { NoticesCard } from './NoticesCard';
@@ -90,6 +91,7 @@ export function AdministrationScreen(): ReactElement {
         </CardSection>
         <Card isPadded={false}>
           <SignUpPolicyRow />
+          <GroupEventsRow />
         </Card>
         <MemberGrowthCard />
         <CardSection title={t('admin.sections.organization')} isPadded={false}>

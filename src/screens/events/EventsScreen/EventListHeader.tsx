@@ -10,6 +10,7 @@ import { Skeleton } from '../../../components/common/Skeleton';
 import { MonthCalendar } from '../../../components/events/MonthCalendar/MonthCalendar';
 import { MonthHeader } from '../../../components/events/MonthCalendar/MonthHeader';
 import { formatFullDate } from '../../../utils/events/formatEventTime';
+import { EventFilterChip } from './EventFilterChip';
 import { useStyles } from './styles';
 import type { EventCalendar } from './useEventCalendar';
 
@@ -37,14 +38,17 @@ export function EventListHeader({ calendar }: { calendar: EventCalendar }): Reac
           title={selectedDate ? formatFullDate(selectedDate) : t('events.list.upcoming')}
           isPadded={false}
         />
-        {selectedDate !== null && (
-          <Button
-            label={t('events.list.showUpcoming')}
-            variant="text"
-            isCompact
-            onPress={() => toggleDate(selectedDate)}
-          />
-        )}
+        <View style={styles.controls}>
+          {selectedDate !== null && (
+            <Button
+              label={t('events.list.showUpcoming')}
+              variant="text"
+              isCompact
+              onPress={() => toggleDate(selectedDate)}
+            />
+          )}
+          <EventFilterChip filter={calendar.filter} setFilter={calendar.setFilter} />
+        </View>
       </View>
       <AsyncContent
         result={calendar.list}

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
+import { EventCard } from '../../../components/events/EventCard';
+import { useCreateEventAction } from '../../../components/events/useCreateEventAction';
 import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
-import { useAccount } from '../../../hooks/useAccount';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { EventCard } from './EventCard';
 import { EventListHeader } from './EventListHeader';
 import { useStyles } from './styles';
 import { useEventCalendar } from './useEventCalendar';
@@ -17,10 +16,12 @@ import { useEventCalendar } from './useEventCalendar';
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
-  const { isOrganizationAdmin } = useAccount();
   const nowMs = useNow();
   const calendar = useEventCalendar(nowMs);
+  const createAction = useCreateEventAction(
+    calendar.filter?.groupId ?? null,
+    calendar.selectedDate,
+  );
   const listRef = useRef<FlatList<OrganizationEvent>>(null);
   useScrollToTop(listRef);
 
@@ -29,25 +30,19 @@ export function EventsScreen(): ReactElement {
     label: t('events.list.goToToday'),
     onPress: () => calendar.showMonth(calendar.currentMonth),
   } as const;
-  const createAction = {
-    icon: 'add',
-    label: t('events.list.create'),
-    onPress: () => navigation.navigate('CreateEvent', { date: calendar.selectedDate }),
-    requiresConnection: true,
-  } as const;
 
   return (
     <Screen
       title={t('events.list.title')}
       hasLargeTitle
       actions={calendar.month === calendar.currentMonth ? [] : [todayAction]}
-      primaryAction={isOrganizationAdmin ? createAction : undefined}
+      primaryAction={createAction}
     >
       <UnsentNotice />
       <FlatList
         ref={listRef}
         data={calendar.list.value}
-        renderItem={({ item }) => <EventCard event={item} nowMs={nowMs} />}
+        renderItem={({ item }) => <EventCard event={item} nowMs={nowMs} isGroupNamed />}
         // Each mounted card listens to the member's own RSVP.
         windowSize={3}
         ListHeaderComponent={<EventListHeader calendar={calendar} />}

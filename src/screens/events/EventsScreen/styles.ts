@@ -26,7 +26,5 @@ export const useStyles = createStyles(({ borderWidths, sizes, spacing }) => ({
     minHeight: sizes.control,
     paddingLeft: spacing.md,
   },
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  tagRow: { flexDirection: 'row' },
-  cardTexts: { flex: 1, gap: spacing.xxs },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', paddingRight: spacing.md },
 }));

@@ -1,13 +1,17 @@
-import { groupEventsByDate, toIsoDate, toIsoMonth, type OrganizationEvent } from '@clubroom/domain';
+import {
+  canSeeEvent,
+  groupEventsByDate,
+  toIsoDate,
+  toIsoMonth,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { useState } from 'react';
-import {
-  eventsApi,
-  MAX_UPCOMING_EVENT_COUNT,
-  PREFETCHED_EVENT_COUNT,
-} from '../../../api/events.api';
+import { eventsApi, type EventFilter } from '../../../api/events.api';
+import { useUpcomingEvents } from '../../../hooks/events/useUpcomingEvents';
+import { useAccount } from '../../../hooks/useAccount';
 import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
 
 export interface EventCalendar {
@@ -19,34 +23,39 @@ export interface EventCalendar {
   toggleDate: (date: string) => void;
   /** Cancelled events are listed but not counted. */
   eventCountsByDate: Record<string, number>;
+  filter: EventFilter;
+  setFilter: (filter: EventFilter) => void;
   /** The events of `selectedDate`, or else the upcoming ones, by start. */
   list: Subscription<OrganizationEvent[]>;
   hasLaterEvents: boolean;
 }
 
 export function useEventCalendar(nowMs: number): EventCalendar {
+  const account = useAccount();
   const today = toIsoDate(nowMs);
   const currentMonth = toIsoMonth(today);
   const [month, setMonth] = useState(currentMonth);
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const upcomingEvents = useSubscription(eventsApi.endpoints.getUpcomingEvents, undefined);
+  const [selectedFilter, setFilter] = useState<EventFilter>();
+  // A filter ends with the membership of its group.
+  const filter =
+    selectedFilter && canSeeEvent(account, selectedFilter, null) ? selectedFilter : undefined;
+  const upcomingEvents = useUpcomingEvents(filter, nowMs);
+  const { loadedEvents, boundaryEvent } = upcomingEvents;
   const monthEvents = useSubscription(eventsApi.endpoints.getMonthEvents, { month });
 
   // The upcoming events also cover later months that are still loading or were never cached.
-  const knownEvents = unionBy(upcomingEvents.value ?? [], monthEvents.value ?? [], ({ id }) => id);
-  const eventsByDate = groupEventsByDate(knownEvents, month);
-  // A cached list may have been written by the prefetch, whose limit is lower.
-  const maxEventCount = upcomingEvents.isStale ? PREFETCHED_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
-  const isTruncated = (upcomingEvents.value?.length ?? 0) >= maxEventCount;
-  const lastEvent = isTruncated ? upcomingEvents.value?.at(-1) : undefined;
-  const isInUpcomingRange = (date: string): boolean =>
-    date >= today && (lastEvent === undefined || date < toIsoDate(lastEvent.startsAt));
-  const source =
-    selectedDate === null || isInUpcomingRange(selectedDate) ? upcomingEvents : monthEvents;
-  const listedEvents =
-    selectedDate === null
-      ? upcomingEvents.value?.filter(({ endsAt }) => endsAt > nowMs)
-      : eventsByDate[selectedDate];
+  const knownEvents = unionBy(loadedEvents, monthEvents.value ?? [], ({ id }) => id).filter(
+    ({ groupId }) => !filter || groupId === filter.groupId,
+  );
+  const eventsByDate = groupEventsByDate(sortBy(knownEvents, ['startsAt']), month);
+
+  function getDayList(date: string): EventCalendar['list'] {
+    const isInUpcomingRange =
+      date >= today && (!boundaryEvent || date < toIsoDate(boundaryEvent.startsAt));
+    const source = isInUpcomingRange ? upcomingEvents : monthEvents;
+    return { ...source, value: eventsByDate[date] };
+  }
 
   return {
     month,
@@ -61,7 +70,9 @@ export function useEventCalendar(nowMs: number): EventCalendar {
       eventsByDate,
       (events) => events.filter(({ cancelledAt }) => cancelledAt === null).length,
     ),
-    list: { ...source, value: listedEvents && sortBy(listedEvents, ['startsAt']) },
-    hasLaterEvents: selectedDate === null && isTruncated,
+    filter,
+    setFilter,
+    list: selectedDate === null ? upcomingEvents : getDayList(selectedDate),
+    hasLaterEvents: selectedDate === null && boundaryEvent !== undefined,
   };
 }

@@ -14,6 +14,7 @@ import { selectSession } from '../../../reducers/session.reducer';
 import { useTheme } from '../../../theme';
 import { InboxButton } from './InboxButton';
 import { NewMembersStrip } from './NewMembersStrip';
+import { NextEventCard } from './NextEventCard';
 import { WelcomeCard } from './WelcomeCard';
 
 /** In dp of window width. The logo and the header's buttons take about half of it. */
@@ -55,8 +56,15 @@ export function FeedScreen(): ReactElement {
       <UnsentNotice />
       <PostList
         groupId={null}
-        // A tablet shows the new members beside the Feed.
-        afterFirstPost={!isTablet && <NewMembersStrip />}
+        // A tablet shows both beside the Feed.
+        afterFirstPost={
+          !isTablet && (
+            <>
+              <NextEventCard />
+              <NewMembersStrip />
+            </>
+          )
+        }
         welcome={isWelcomeShown ? <WelcomeCard /> : null}
       />
     </Screen>

@@ -23,6 +23,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { AboutTab } from './AboutTab';
 import { AppointmentNotice } from './AppointmentNotice';
+import { EventsTab } from './EventsTab';
 import { FileFilterBar, FilesTab, type FileFilter } from './FilesTab';
 import { GroupSummary } from './GroupSummary';
 import { NewMemberWelcome } from './GroupWelcome';
@@ -89,7 +90,13 @@ function GroupPage({ group }: { group: Group }): ReactElement {
     useGroupPage(group, () => setIsLevelSheetVisible(true));
   const [query, setQuery] = useState('');
   const [fileFilter, setFileFilter] = useState<FileFilter>({ kind: 'file', query: '' });
-  const tabQuery = { posts: null, files: fileFilter.query, members: query, about: null }[tab];
+  const tabQuery = {
+    posts: null,
+    events: null,
+    files: fileFilter.query,
+    members: query,
+    about: null,
+  }[tab];
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const pinned = hasTabs && (
     <>
@@ -137,6 +144,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
           }
         />
       )}
+      {tab === 'events' && <EventsTab groupId={group.id} />}
       {tab === 'files' && <FilesTab groupId={group.id} {...fileFilter} />}
       {tab === 'members' && <GroupMemberResults group={group} query={query} />}
       {tab === 'about' && <AboutTab group={group} />}

@@ -28,6 +28,9 @@ export const useStyles = createStyles(({ colors, sizes, spacing, typography }) =
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
   },
+  column: { alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth },
+  listHeader: { height: spacing.md },
+  listFooter: { paddingHorizontal: spacing.md, paddingBottom: sizes.floatingButtonClearance },
   fileFilter: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { IconAction } from '../../../components/common/IconButton';
+import { useCreateEventAction } from '../../../components/events/useCreateEventAction';
 import { useMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useDepartureActions } from '../../../hooks/groups/useDepartureActions';
 import { useMarkPostsRead } from '../../../hooks/groups/useLatestPost';
@@ -20,7 +21,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 
-export const GROUP_PAGE_TABS = ['posts', 'files', 'members', 'about'] as const;
+export const GROUP_PAGE_TABS = ['posts', 'events', 'files', 'members', 'about'] as const;
 
 /** In dp at the default text size. In a narrower window a third shortcut would wrap. */
 const MIN_INVITE_SHORTCUT_WIDTH = 390;
@@ -58,6 +59,7 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
   const isSilenced = useMemberSettings().value?.groupNotificationLevels[groupId] === 'nothing';
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
+  const createEventAction = useCreateEventAction(groupId);
   useMarkPostsRead(groupId, tab === 'posts');
 
   const chat: IconAction = {
@@ -106,7 +108,11 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
     label: t('groups.page.newPost'),
     onPress: () => navigation.navigate('PostComposer', { groupId }),
   };
-  const primaryAction = canPost && tab === 'posts' ? composeAction : undefined;
+  const primaryActions: Partial<Record<GroupPageTab, IconAction>> = {
+    posts: canPost ? composeAction : undefined,
+    events: createEventAction,
+  };
+  const primaryAction = primaryActions[tab];
 
   return { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction };
 }

@@ -1,0 +1,43 @@
+import type { OrganizationEvent } from '@clubroom/domain';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import {
+  eventsApi,
+  MAX_UPCOMING_EVENT_COUNT,
+  PREFETCHED_EVENT_COUNT,
+  takeEarliestEvents,
+  type EventFilter,
+} from '../../api/events.api';
+import { useSubscription, type Subscription } from '../useSubscription';
+
+/** `value` holds the events that have not ended, by start. */
+interface UpcomingEvents extends Subscription<OrganizationEvent[]> {
+  /** Also holds the events that ended earlier today. */
+  loadedEvents: OrganizationEvent[];
+  /** The last loaded event, if later ones may exist. */
+  boundaryEvent: OrganizationEvent | undefined;
+}
+
+export function useUpcomingEvents(filter: EventFilter, nowMs: number): UpcomingEvents {
+  const subscription = useSubscription(eventsApi.endpoints.getUpcomingEvents, filter);
+  const loadedEvents = takeEarliestEvents(subscription.value ?? [], MAX_UPCOMING_EVENT_COUNT);
+  const remainingEvents = loadedEvents.filter(({ endsAt }) => endsAt > nowMs);
+  // A cached list may have been written by the prefetch, whose limit is lower.
+  const maxCount =
+    subscription.isStale && !filter ? PREFETCHED_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
+  return {
+    ...subscription,
+    value: subscription.value && sortBy(remainingEvents, ['startsAt']),
+    loadedEvents,
+    boundaryEvent: loadedEvents.length >= maxCount ? loadedEvents.at(-1) : undefined,
+  };
+}
+
+/** Returns a few events of the member's calendar that are neither over nor cancelled, by start. */
+export function useNextEvents(nowMs: number): OrganizationEvent[] {
+  const { value = [] } = useSubscription(eventsApi.endpoints.getNextEvents, undefined);
+  return sortBy(
+    value.filter(({ endsAt }) => endsAt > nowMs),
+    // An event that has begun yields to those that start before its end, since it can last months.
+    [({ startsAt, endsAt }) => (startsAt > nowMs ? startsAt : endsAt)],
+  );
+}

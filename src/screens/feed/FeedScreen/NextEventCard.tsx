@@ -1,0 +1,40 @@
+import type { OrganizationEvent } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EventCard } from '../../../components/events/EventCard';
+import { useNextEvents } from '../../../hooks/events/useUpcomingEvents';
+import { useOwnRsvp } from '../../../hooks/rsvps/useOwnRsvp';
+import { useNow } from '../../../hooks/useNow';
+import { createStyles } from '../../../theme';
+
+interface CandidateProps {
+  event: OrganizationEvent;
+  nowMs: number;
+  /** Shown instead if the member has declined `event`. */
+  fallback: ReactElement | null;
+}
+
+function Candidate({ event, nowMs, fallback }: CandidateProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useOwnRsvp(event)?.status === 'no') return fallback;
+  return (
+    <View role="group" aria-label={t('events.list.next')} style={styles.frame}>
+      <EventCard role="link" event={event} nowMs={nowMs} isGroupNamed style={styles.card} />
+    </View>
+  );
+}
+
+export function NextEventCard(): ReactElement | null {
+  const nowMs = useNow();
+  return useNextEvents(nowMs).reduceRight<ReactElement | null>(
+    (fallback, event) => <Candidate event={event} nowMs={nowMs} fallback={fallback} />,
+    null,
+  );
+}
+
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth },
+  card: { marginTop: spacing.md, marginBottom: 0 },
+}));
