@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 
-/** Waits until the offline cache of `page` has an entry whose key ends with `keySuffix`. */
-export async function waitForCacheEntry(page: Page, keySuffix: string) {
+/** Waits until the offline cache of `page` has an entry whose key ends with `keySuffix`, with `text`. */
+export async function waitForCacheEntry(page: Page, keySuffix: string, text = '') {
   await page.waitForFunction(
-    (suffix) => Object.keys(localStorage).some((key) => key.endsWith(suffix)),
-    keySuffix,
+    (expected) =>
+      Object.entries<string>(localStorage).some(
+        ([key, value]) => key.endsWith(expected.keySuffix) && value.includes(expected.text),
+      ),
+    { keySuffix, text },
   );
 }

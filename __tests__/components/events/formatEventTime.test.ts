@@ -28,3 +28,18 @@ test.each([
   expect(formatEventPeriod(event)).toEqual({ dates, times, zonedTimes });
   expect(formatEventStart(event)).toBe(startText);
 });
+
+test.each(['Pacific/Honolulu', 'Pacific/Auckland'])(
+  'an all-day event keeps its date in %s',
+  (timezone) => {
+    moment.tz.setDefault(timezone);
+    const [startsAt, endsAt] = ['2027-03-28T00:00+01:00', '2027-03-29T00:00+02:00'].map(Date.parse);
+    const allDayEvent = { ...event, isAllDay: true, startsAt, endsAt };
+    expect(formatEventPeriod(allDayEvent)).toEqual({
+      dates: 'Sunday 28 March 2027',
+      times: 'All day',
+      zonedTimes: null,
+    });
+    expect(formatEventStart(allDayEvent)).toBe('All day');
+  },
+);

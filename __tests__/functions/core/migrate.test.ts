@@ -90,6 +90,13 @@ test('the command migrates format version 1 once, and a dry run writes nothing',
   expect(await readUpdateTimes()).toEqual(initialUpdateTimes);
   expect(await runCommand([])).toContain(`Documents changed: ${expectedCount}\n`);
   expect(await runCommand([])).toContain('Documents changed: 0\n');
+
+  const { docs } = await firestore.collection('events').where('groupId', '==', null).get();
+  expect(docs.map(({ ref }) => ref.path)).toEqual(
+    Object.keys(documentsByPath)
+      .filter((path) => path.startsWith('events/'))
+      .sort(),
+  );
 });
 
 test('the command refuses to run without a project or with an unknown option', async () => {

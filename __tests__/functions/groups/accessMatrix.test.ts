@@ -88,20 +88,25 @@ it.each(['nonMember', 'banned', 'organizationAdmin'] as const)(
   'returns the same result to the role %s for a hidden and a missing group',
   async (role) => {
     const fixture = await createFixture({ role, visibility: 'hidden', mode: 'default' });
-    const missingGroup = { ...fixture.group, id: randomUUID() };
+    const missing = { group: { ...fixture.group, id: randomUUID() }, eventId: randomUUID() };
     // The emulator, unlike production, names the failed rule in a Firestore error's message.
-    const describeError = (error: { code: string; toJSON?: () => unknown }, groupId: string) =>
-      JSON.stringify(error.toJSON?.() ?? error.code).replaceAll(groupId, '<groupId>');
+    const describeError = (
+      error: { code: string; toJSON?: () => unknown },
+      { group, eventId }: typeof missing,
+    ) =>
+      JSON.stringify(error.toJSON?.() ?? error.code)
+        .replaceAll(group.id, '<groupId>')
+        .replaceAll(eventId, '<eventId>');
     const operations = {
       ...RULE_OPERATIONS,
       ...omit(CALLABLE_OPERATIONS, ['createGroup', 'acceptGroupInvitation']),
     };
     for (const [name, [, runOperation]] of Object.entries(operations)) {
       const [hiddenResult, missingResult] = await Promise.all(
-        [fixture.group, missingGroup].map((group) =>
-          runOperation({ ...fixture, group }).then(
+        [fixture, missing].map((target) =>
+          runOperation({ ...fixture, ...target }).then(
             () => ALLOWED,
-            (error) => describeError(error, group.id),
+            (error) => describeError(error, target),
           ),
         ),
       );

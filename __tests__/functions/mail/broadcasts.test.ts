@@ -1,4 +1,4 @@
-import { DAY_MS, type Post } from '@clubroom/domain';
+import { DAY_MS, groupVisibilitySchema, type OrganizationEvent, type Post } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { ensureAccount } from '../../../functions/src/auth/ensureAccount';
 import { readBrand } from '../../../functions/src/brand/readBrand';
@@ -7,6 +7,7 @@ import { serveMailLink } from '../../../functions/src/mail/serveMailLink';
 import { sendNotification } from '../../../functions/src/notifications/notificationQueue';
 import { registerDeviceToken } from '../../../functions/src/push/registerDeviceToken';
 import { buildEvent } from '../../builders/event';
+import { buildGroup } from '../../builders/group';
 import { buildPost } from '../../builders/post';
 import { createNotificationScenario } from './createNotificationScenario';
 
@@ -21,8 +22,8 @@ async function createScenario() {
     await sendNotification(context, { ...ENVELOPE, type: 'news', parameters: { postId: post.id } });
     return post;
   }
-  async function publishEvent() {
-    const event = await storeDocument('events', buildEvent());
+  async function publishEvent(overrides: Partial<OrganizationEvent> = {}) {
+    const event = await storeDocument('events', buildEvent(overrides));
     const parameters = { eventId: event.id };
     await sendNotification(context, { ...ENVELOPE, type: 'eventCreated', parameters });
     return event;
@@ -97,6 +98,19 @@ test('deleted news, a cancelled event and an official notice cause no such mail'
   await storeDocument('events', { ...(await publishEvent()), cancelledAt: Date.now() });
   await publishNews({ isOfficialNotice: true });
   expect(await drainQueue()).toEqual([]);
+});
+
+test('only an event of the organization is mailed, without its online link', async () => {
+  const { addMember, storeDocument, publishEvent, drainQueue } = await createScenario();
+  const groups = groupVisibilitySchema.options.map((visibility) => buildGroup({ visibility }));
+  await addMember('Ben Sample', { groupIds: groups.map(({ id }) => id) });
+  for (const group of groups)
+    await publishEvent({ title: 'Secret', groupId: (await storeDocument('groups', group)).id });
+  await publishEvent({ onlineUrl: 'https://Secret.example.org' });
+
+  const mails = await drainQueue();
+  expect(mails).toMatchObject([{ subject: 'New event: Annual meeting' }]);
+  expect(JSON.stringify(mails)).not.toContain('Secret');
 });
 
 test('only a POST unsubscribes, from one kind, and that outlasts the first sign-in', async () => {

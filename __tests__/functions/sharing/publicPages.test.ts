@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { randomUUID } from 'node:crypto';
+import { buildAttachment } from '../../builders/attachment';
 import { adminFirestore, endpoints } from '../../support/admin';
 
 const TEXT = 'Bring <b>tea</b> & "cake"';
@@ -24,8 +25,8 @@ async function storeDocument(collection: string, data: object) {
   return id;
 }
 
-async function storePost(visibility: string, overrides = {}) {
-  const groupId = await storeDocument('groups', {
+function storeGroup(visibility: string) {
+  return storeDocument('groups', {
     name: 'Secret Garden',
     description: '',
     visibility,
@@ -33,9 +34,12 @@ async function storePost(visibility: string, overrides = {}) {
     createdBy: '',
     memberCount: 1,
   });
+}
+
+async function storePost(visibility: string, overrides = {}) {
   return storeDocument('posts', {
     authorId: randomUUID(),
-    groupId,
+    groupId: await storeGroup(visibility),
     isNews: false,
     isPublicPreviewEnabled: true,
     text: TEXT,
@@ -102,8 +106,28 @@ test('an event shows its own local time, and its .ics parses back to the same in
   ]);
 });
 
-test('an event without the preview flag has neither a page nor an .ics', async () => {
-  const eventId = await storeDocument('events', { ...EVENT, isPublicPreviewEnabled: false });
+test('the page and the .ics of a group event omit the group, the online link and the files', async () => {
+  const eventId = await storeDocument('events', {
+    ...EVENT,
+    groupId: await storeGroup('public'),
+    onlineUrl: 'https://example.org/Secret',
+    attachments: [buildAttachment({ kind: 'file', fileName: 'Secret.pdf' })],
+  });
+  for (const path of [`/events/${eventId}`, `/calendar/${eventId}.ics`]) {
+    const unfoldedBody = (await fetchPage(path)).body.replaceAll('\r\n ', '');
+    expect(unfoldedBody).toContain('First line');
+    expect(unfoldedBody).not.toMatch(/Secret|uploads/);
+  }
+});
+
+test.each([
+  { visibility: null, isPublicPreviewEnabled: false },
+  { visibility: 'public', isPublicPreviewEnabled: false },
+  { visibility: 'request', isPublicPreviewEnabled: true },
+  { visibility: 'hidden', isPublicPreviewEnabled: true },
+])('an event with %j has neither a page nor an .ics', async ({ visibility, ...fields }) => {
+  const groupId = visibility && (await storeGroup(visibility));
+  const eventId = await storeDocument('events', { ...EVENT, ...fields, groupId });
   expect(await fetchMaskedPage('events', eventId)).toEqual(
     await fetchMaskedPage('events', randomUUID()),
   );

@@ -3,9 +3,12 @@ import {
   collection,
   deleteDoc,
   doc,
+  getDoc,
   getDocs,
+  query,
   setDoc,
   updateDoc,
+  where,
   type Firestore,
 } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
@@ -18,11 +21,27 @@ async function seedEvent() {
 }
 
 test('only active members read events', async () => {
-  const listEvents = (firestore: Firestore) => getDocs(collection(firestore, 'events'));
+  const listEvents = (firestore: Firestore) =>
+    getDocs(query(collection(firestore, 'events'), where('groupId', '==', null)));
   await assertSucceeds(listEvents((await createRulesMember()).firestore));
   await assertFails(listEvents((await createRulesMember({ status: 'suspended' })).firestore));
   await assertFails(listEvents((await createRulesMember({ status: 'onboarding' })).firestore));
   await assertFails(listEvents(getFirestoreAs(null)));
+});
+
+test('an event without a `groupId` field opens, but a query needs a `groupId` filter', async () => {
+  const { firestore } = await createRulesMember({ isOrganizationAdmin: true });
+  await assertSucceeds(getDoc(doc(firestore, 'events', await seedEvent())));
+  await assertFails(getDocs(collection(firestore, 'events')));
+});
+
+test('members read the event settings, and no client writes them', async () => {
+  const getSettings = ({ firestore }: { firestore: Firestore }) =>
+    doc(firestore, 'organizationSettings/events');
+  await assertSucceeds(getDoc(getSettings(await createRulesMember())));
+  await assertFails(getDoc(getSettings(await createRulesMember({ status: 'suspended' }))));
+  const admin = await createRulesMember({ isOrganizationAdmin: true });
+  await assertFails(setDoc(getSettings(admin), { areGroupEventsEnabled: true }));
 });
 
 test('no client writes an event, not even an organization admin', async () => {

@@ -126,3 +126,32 @@ test('time zones are found by city and show the offset of the event date', () =>
     'America/New York (UTC-04:00)',
   );
 });
+
+test.each([
+  ['Europe/Berlin', '2027-03-28', '2027-03-28', '2027-03-27T23:00Z', '2027-03-28T22:00Z'],
+  ['Pacific/Auckland', '2027-01-30', '2027-02-01', '2027-01-29T11:00Z', '2027-02-01T11:00Z'],
+  // Daylight saving skips midnight on 2027-09-05.
+  ['America/Santiago', '2027-09-04', '2027-09-04', '2027-09-04T04:00Z', '2027-09-05T04:00Z'],
+  ['America/Santiago', '2027-09-05', '2027-09-05', '2027-09-05T04:00Z', '2027-09-06T03:00Z'],
+])(
+  'an all-day event in %s covers %s to %s, whatever its times',
+  (timezone, first, last, ...instants) => {
+    const schedule = buildSchedule(`${first} 02:30`, `${last} 00:30`, timezone);
+    const fields = eventFieldsSchema.parse({ ...schedule, isAllDay: true });
+    const period = toEventPeriod(fields);
+    expect([period.startsAt, period.endsAt]).toEqual(instants.map(Date.parse));
+    expect(toEventFields(buildEvent({ ...period, timezone, isAllDay: true }))).toEqual(fields);
+  },
+);
+
+test.each([
+  [' ', ''],
+  ['meet.example.org/a?pwd=1', 'https://meet.example.org/a?pwd=1'],
+  ['javascript:alert(1)', undefined],
+  ['https://example.org@example.com', undefined],
+  ['ask the chair', undefined],
+])('the online link %j parses to %j', (onlineUrl, expectedUrl) => {
+  expect(eventFieldsSchema.safeParse(buildEventFields({ onlineUrl })).data?.onlineUrl).toBe(
+    expectedUrl,
+  );
+});

@@ -19,7 +19,7 @@ export const reportReasonSchema = z.enum([
 
 export const reportablePathSchema = z.union([
   contentPathSchema,
-  z.string().regex(/^(members\/|channels\/mp_)[\da-f-]{36}$/),
+  z.string().regex(/^(members\/|events\/|channels\/mp_)[\da-f-]{36}$/),
 ]);
 
 export const reportFormSchema = z.object({
@@ -66,11 +66,12 @@ export type GroupReport = z.infer<typeof groupReportSchema>;
 export type ReportForm = z.infer<typeof reportFormSchema>;
 export type Report = z.infer<typeof reportSchema>;
 export type ReportStatus = 'open' | 'resolved';
-type ReportedContentType = 'post' | 'comment' | 'message' | 'profile' | 'chat';
+type ReportedContentType = 'post' | 'comment' | 'message' | 'profile' | 'chat' | 'event';
 
 export function getReportedContentType(documentPath: string): ReportedContentType {
   if (documentPath.startsWith('posts/')) return 'post';
   if (documentPath.startsWith('comments/')) return 'comment';
+  if (documentPath.startsWith('events/')) return 'event';
   if (documentPath.startsWith('members/')) return 'profile';
   return documentPath.includes('/messages/') ? 'message' : 'chat';
 }

@@ -1,6 +1,6 @@
 import { canModerateContent, canModerateGroup, DomainError } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
-import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -8,10 +8,14 @@ import { enqueueNotification } from '../notifications/notificationQueue';
 import { readAccessibleContent } from './readAccessibleContent';
 import type { ContentRecord } from './readContent';
 
-interface Moderator {
+export interface Moderator {
   actorId: string;
   /** A use of the organization role inside a group belongs in the organization's log too. */
   usesOrganizationRole: boolean;
+}
+
+interface RemovedContent extends Pick<ContentRecord, 'authorId' | 'groupId'> {
+  kind: ContentRecord['kind'] | 'event';
 }
 
 /** Returns the update that soft-deletes a post, comment or message. */
@@ -28,28 +32,38 @@ export function createRemovalFields(): DocumentData {
   };
 }
 
+/** Logs a removal and, in a group, notifies the author. */
+export function recordRemoval(
+  context: FunctionsContext,
+  transaction: Transaction,
+  { kind, authorId, groupId }: RemovedContent,
+  { actorId, usesOrganizationRole }: Moderator,
+): void {
+  const entry = { actorId, action: `${kind}_removed`, targetId: authorId } as const;
+  for (const logGroupId of uniq(usesOrganizationRole ? [groupId, null] : [groupId]))
+    writeAuditEntry(context, transaction, { ...entry, groupId: logGroupId });
+  if (groupId === null) return;
+  enqueueNotification(context, transaction, {
+    type: 'contentRemoved',
+    parameters: { contentType: kind },
+    audience: { type: 'members', memberIds: [authorId] },
+    actorId,
+    groupId,
+  });
+}
+
 /** Soft-deletes the content at `documentPath` for an admin and logs that, unless it is deleted. */
 export function commitRemoval(
   context: FunctionsContext,
   documentPath: string,
-  { kind, authorId, groupId }: ContentRecord,
-  { actorId, usesOrganizationRole }: Moderator,
+  record: ContentRecord,
+  moderator: Moderator,
 ): Promise<void> {
   const reference = context.firestore.doc(documentPath);
-  const entry = { actorId, action: `${kind}_removed`, targetId: authorId } as const;
   return context.firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).get('deletedAt') !== null) return;
     transaction.update(reference, { ...createRemovalFields(), isRemovedByAdmin: true });
-    for (const logGroupId of uniq(usesOrganizationRole ? [groupId, null] : [groupId]))
-      writeAuditEntry(context, transaction, { ...entry, groupId: logGroupId });
-    if (groupId === null) return;
-    enqueueNotification(context, transaction, {
-      type: 'contentRemoved',
-      parameters: { contentType: kind },
-      audience: { type: 'members', memberIds: [authorId] },
-      actorId,
-      groupId,
-    });
+    recordRemoval(context, transaction, record, moderator);
   });
 }
 

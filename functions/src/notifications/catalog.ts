@@ -63,6 +63,10 @@ function formatQuantity(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+function describeReport(contentType: string): string {
+  return `A member reported ${contentType === 'event' ? 'an' : 'a'} ${contentType}.`;
+}
+
 function describeContent({ text, attachments }: Content): string {
   if (text !== '') return text;
   const kind = attachments[0]?.kind ?? 'file';
@@ -389,7 +393,7 @@ export const notificationCatalog: {
     render: ({ contentType }, { group }) =>
       group && {
         title: group.name,
-        body: `A member reported a ${contentType}.`,
+        body: describeReport(contentType),
         target: { type: 'groupReports', id: group.id },
       },
   },
@@ -398,7 +402,7 @@ export const notificationCatalog: {
     ignoresBlocks: true,
     render: ({ contentType }) => ({
       title: 'New report',
-      body: `A member reported a ${contentType}.`,
+      body: describeReport(contentType),
       target: { type: 'reports', id: '' },
     }),
   },

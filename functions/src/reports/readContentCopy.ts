@@ -3,6 +3,7 @@ import {
   channelSchema,
   collections,
   contactDetailsSchema,
+  getEventAuthorId,
   getReportedContentType,
   isChannelParticipant,
   isReportable,
@@ -17,24 +18,25 @@ import { compact } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readVisibleEvent } from '../events/readEvent';
 import { readVisibleValues } from '../profiles/profileQueries';
 
 export interface ContentCopy extends Pick<
   Report,
   'authorId' | 'text' | 'attachments' | 'isContentDeleted'
 > {
-  /** Set for a group's post, comment or message. */
+  /** Set for a group's post, comment, message or event. */
   groupId?: string | null;
 }
 
-function createProfilePhotoAttachment(memberId: string, url: string): Attachment {
+function createPhotoAttachment(id: string, url: string, fileName: string): Attachment {
   return {
-    id: memberId,
+    id,
     kind: 'photo',
     url,
     mime: 'image/jpeg',
     sizeBytes: 0,
-    fileName: 'profile.jpg',
+    fileName,
     order: 0,
     width: null,
     height: null,
@@ -76,6 +78,23 @@ async function readChatNameCopy(
   };
 }
 
+async function readEventCopy(
+  { firestore }: FunctionsContext,
+  reporter: Account,
+  documentPath: string,
+): Promise<ContentCopy | null> {
+  const event = await readVisibleEvent(firestore, reporter, firestore.doc(documentPath).id);
+  if (event === null) return null;
+  const cover = event.cover && createPhotoAttachment(event.id, event.cover.url, 'cover.jpg');
+  return {
+    authorId: getEventAuthorId(event),
+    groupId: event.groupId,
+    text: compact([event.title, event.location, event.onlineUrl, event.description]).join('\n'),
+    attachments: compact([cover, ...event.attachments]),
+    isContentDeleted: false,
+  };
+}
+
 /** Returns null unless `reporter` can read and report what `documentPath` names. */
 export async function readContentCopy(
   context: FunctionsContext,
@@ -83,6 +102,7 @@ export async function readContentCopy(
   documentPath: string,
 ): Promise<ContentCopy | null> {
   const contentType = getReportedContentType(documentPath);
+  if (contentType === 'event') return readEventCopy(context, reporter, documentPath);
   if (contentType === 'chat') return readChatNameCopy(context, reporter, documentPath);
   if (contentType !== 'profile') {
     const record = await readAccessibleContent(context, reporter, documentPath);
@@ -98,7 +118,9 @@ export async function readContentCopy(
   return {
     authorId: member.id,
     text: await readProfileText(context, reporter, member),
-    attachments: member.photoUrl ? [createProfilePhotoAttachment(member.id, member.photoUrl)] : [],
+    attachments: member.photoUrl
+      ? [createPhotoAttachment(member.id, member.photoUrl, 'profile.jpg')]
+      : [],
     isContentDeleted: false,
   };
 }

@@ -1,4 +1,9 @@
-import { collections, DomainError, groupReportSchema } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  getReportedContentType,
+  groupReportSchema,
+} from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import { readContent } from '../content/readContent';
@@ -6,6 +11,7 @@ import { commitRemoval } from '../content/removeContent';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { removeEvent } from '../events/removeEvent';
 import { runGroupTransaction } from '../groups/groupTransaction';
 
 /** Closes every group report on the content at `documentPath`, which an admin has removed. */
@@ -37,9 +43,12 @@ export const resolveGroupReport: CallableHandler<'resolveGroupReport'> = async (
     },
   );
   if (!shouldRemoveContent) return;
-  const record = await readContent(context, documentPath);
-  if (record) {
-    await commitRemoval(context, documentPath, record, { actorId, usesOrganizationRole: false });
+  const moderator = { actorId, usesOrganizationRole: false };
+  if (getReportedContentType(documentPath) === 'event') {
+    await removeEvent(context, documentPath, moderator);
+  } else {
+    const record = await readContent(context, documentPath);
+    if (record) await commitRemoval(context, documentPath, record, moderator);
   }
   await closeGroupReports(context, documentPath);
 };

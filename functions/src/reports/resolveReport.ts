@@ -16,6 +16,7 @@ import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { removeEvent } from '../events/removeEvent';
 import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
 import { readMembers } from '../members/readMembers';
 import { writeMember } from '../members/writeMember';
@@ -72,9 +73,13 @@ async function removeReportedContent(
   if (getReportedContentType(documentPath) === 'chat') {
     return removeChatName(context, actorId, { documentPath, authorId });
   }
+  const moderator = { actorId, usesOrganizationRole: true };
+  if (getReportedContentType(documentPath) === 'event') {
+    return removeEvent(context, documentPath, moderator);
+  }
   const record = await readContent(context, documentPath);
   if (record === null) return;
-  await commitRemoval(context, documentPath, record, { actorId, usesOrganizationRole: true });
+  await commitRemoval(context, documentPath, record, moderator);
 }
 
 /** Acts on an open report. Removing the content also resolves its other reports. */

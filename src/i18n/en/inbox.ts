@@ -34,6 +34,7 @@ const sentences = {
   memberSanctioned_ban: 'You were banned from <group>',
   contentRemoved: 'A moderator removed your post in <group>',
   contentRemoved_comment: 'A moderator removed your comment in <group>',
+  contentRemoved_event: 'A moderator removed your event in <group>',
   contentRemoved_message: 'A moderator removed your message in <group>',
   groupReportFiled: 'There is a new report in <group>',
   reportFiled: 'There is a new report for the admins',

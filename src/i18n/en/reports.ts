@@ -6,6 +6,7 @@ export const reports = {
     message: 'Message',
     profile: 'Profile',
     chat: 'Chat name',
+    event: 'Event',
   },
   reasons: {
     spam: 'Spam or scam',
@@ -21,6 +22,7 @@ export const reports = {
       message: 'Report message',
       profile: 'Report profile',
       chat: 'Report chat name',
+      event: 'Report event',
     },
     notice:
       'Organization admins will see your name, your reason and a copy of what you report. The person you report isn’t told.',
@@ -71,6 +73,7 @@ export const reports = {
     comment: 'Remove comment',
     message: 'Remove message',
     chat: 'Remove chat name',
+    event: 'Cancel and remove event',
     profile: 'Remove photo and bio',
   },
   removeTitle: '{{action}} from {{name}}?',

@@ -6,10 +6,12 @@ import {
   type CallableName,
   type GroupAdminAction,
 } from '@clubroom/domain';
+import { buildEventFields } from '../../../builders/event';
 import {
   ALLOWED,
   CAN_READ_MESSAGE,
   canModerate,
+  canReadPosts,
   getMessagePath,
   isAdmin,
   isGroupVisible,
@@ -76,6 +78,43 @@ function createMemberCall(
     });
 }
 
+async function signUploads({ call }: Fixture, documentPath: string) {
+  const { downloadUrls } = await call('createDownloadUrls', { documentPaths: [documentPath] });
+  if (Object.keys(downloadUrls).length === 0) throw new DomainError('not_found');
+}
+
+function createEventOperations(): Record<string, CallableOperation> {
+  const expectReader =
+    (getResult: Expectation = () => ALLOWED): Expectation =>
+    (scenario) =>
+      canReadPosts(scenario) ? getResult(scenario) : 'not_found';
+  const fields = buildEventFields();
+  return {
+    'createDownloadUrls for an event': [
+      expectReader(),
+      (fixture) => signUploads(fixture, `events/${fixture.eventId}`),
+    ],
+    'reportContent for an event': [
+      expectReader(),
+      ({ call, eventId }) =>
+        call('reportContent', { documentPath: `events/${eventId}`, reason: 'spam', details: '' }),
+    ],
+    'saveEvent for a new event': [
+      expectRole(isAdmin, expectUnarchived),
+      ({ call, group }) => call('saveEvent', { eventId: randomUUID(), groupId: group.id, fields }),
+    ],
+    setEventPublicPreview: [
+      expectReader(expectRole(isAdmin)),
+      ({ call, eventId }) =>
+        call('setEventPublicPreview', { eventId, isPublicPreviewEnabled: false }),
+    ],
+    cancelEvent: [
+      expectReader(expectRole(isAdmin)),
+      ({ call, eventId }) => call('cancelEvent', { eventId }),
+    ],
+  };
+}
+
 function createMessageOperations(age: MessageAge): Record<string, CallableOperation> {
   const expectReader =
     (getResult: Expectation = () => ALLOWED): Expectation =>
@@ -84,11 +123,7 @@ function createMessageOperations(age: MessageAge): Record<string, CallableOperat
   return {
     [`createDownloadUrls for the ${age} message`]: [
       expectReader(),
-      async (fixture) => {
-        const input = { documentPaths: [getMessagePath(fixture, age)], urls: [] };
-        const { downloadUrls } = await fixture.call('createDownloadUrls', input);
-        if (Object.keys(downloadUrls).length === 0) throw new DomainError('not_found');
-      },
+      (fixture) => signUploads(fixture, getMessagePath(fixture, age)),
     ],
     [`reportContent for the ${age} message`]: [
       expectReader(),
@@ -111,6 +146,7 @@ function createMessageOperations(age: MessageAge): Record<string, CallableOperat
 export const CALLABLE_OPERATIONS: Record<string, CallableOperation> = {
   ...createMessageOperations('earlier'),
   ...createMessageOperations('later'),
+  ...createEventOperations(),
 
   createGroup: [
     expectRole(isOrganizationAdmin),

@@ -15,6 +15,7 @@ import {
 import {
   CAN_READ_MESSAGE,
   canModerate,
+  canReadPosts,
   getMessagePath,
   hasWholeHistory,
   HISTORY_START_MS,
@@ -28,8 +29,6 @@ import {
 
 type RuleOperation = [isAllowed: Predicate, run: (fixture: Fixture) => Promise<unknown>];
 
-const canReadPosts: Predicate = (scenario) =>
-  scenario.visibility === 'public' || isMember(scenario);
 const canRespond: Predicate = (scenario) =>
   isMember(scenario) && scenario.role !== 'pausedMember' && scenario.mode !== 'archived';
 const canPublish: Predicate = (scenario) =>
@@ -97,6 +96,23 @@ export const RULE_OPERATIONS: Record<string, RuleOperation> = {
   'read the welcome': [isMember, readDocument(({ group }) => `groupWelcomes/${group.id}`)],
   'read the channel': [isMember, readDocument(({ group }) => `channels/${group.id}`)],
   'list posts': [canReadPosts, listByGroup('posts')],
+  'read an event': [canReadPosts, readDocument(({ eventId }) => `events/${eventId}`)],
+  'list events': [canReadPosts, listByGroup('events')],
+  'write an event': [
+    isNeverAllowed,
+    mergeFields(({ eventId }) => `events/${eventId}`, { title: 'Renamed' }),
+  ],
+  'answer an event': [
+    (scenario) => isMember(scenario) && scenario.mode !== 'archived',
+    ({ firestore, eventId, subject: { id: memberId } }) =>
+      setDoc(doc(firestore, collections.rsvps.getDocumentPath(eventId, memberId)), {
+        eventId,
+        memberId,
+        status: 'going',
+        guestCount: 0,
+        answeredAt: serverTimestamp(),
+      }),
+  ],
   'list admins': [
     isGroupVisible,
     listByGroup('groupMemberships', { status: 'active', role: 'admin' }),

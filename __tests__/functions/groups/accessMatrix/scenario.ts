@@ -19,6 +19,7 @@ import { buildPost } from '../../../builders/post';
 import { createTestGroup, type TestMember } from '../../../support/admin';
 import { createRulesEnvironment } from '../../../support/createRulesEnvironment';
 import { createEmptyOrganization } from '../../../support/emptyOrganization';
+import { createTestEvent } from '../../../support/events';
 import { callAs, createInvitation } from '../groupHelpers';
 
 export const ROLES = [
@@ -63,6 +64,8 @@ export interface Fixture {
   otherMember: TestMember;
   applicants: TestMember[];
   postId: string;
+  /** Has a file. */
+  eventId: string;
   /** Messages with a photo, from before and after `HISTORY_START_MS`. */
   messageIds: Record<MessageAge, string>;
   invitation: { invitationId: string; secret: string };
@@ -86,6 +89,8 @@ export const isMember: Predicate = (scenario) =>
 export const hasWholeHistory: Predicate = (scenario) => isMember(scenario) && !isCutOff(scenario);
 export const isGroupVisible: Predicate = (scenario) =>
   scenario.visibility !== 'hidden' || isMember(scenario);
+export const canReadPosts: Predicate = (scenario) =>
+  scenario.visibility === 'public' || isMember(scenario);
 export const CAN_READ_MESSAGE = { earlier: hasWholeHistory, later: isMember };
 
 export function getMessagePath({ group, messageIds }: Fixture, age: MessageAge) {
@@ -145,8 +150,18 @@ export async function createFixture(scenario: Scenario): Promise<Fixture> {
       createdAt,
     }),
   );
-  const [invitation] = await Promise.all([
+  const file = buildAttachment({ kind: 'file', url: buildMediaUrl(otherAdmin.id) });
+  const [invitation, event] = await Promise.all([
     createInvitation(otherAdmin, group, {}, context),
+    createTestEvent(
+      {
+        groupId: group.id,
+        createdBy: otherAdmin.id,
+        attachments: [file],
+        uploaderIds: [otherAdmin.id],
+      },
+      context.firestore,
+    ),
     storeFeedContent([post], context.firestore),
     writeMessages([earlier, later], context.firestore),
   ]);
@@ -164,6 +179,7 @@ export async function createFixture(scenario: Scenario): Promise<Fixture> {
     otherMember,
     applicants,
     postId: post.id,
+    eventId: event.id,
     messageIds: { earlier: earlier.id, later: later.id },
     invitation,
   };

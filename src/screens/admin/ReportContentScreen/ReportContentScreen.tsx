@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../../types/navigation';
 import { SoleAdminNotice } from './SoleAdminNotice';
 import { useReportForm } from './useReportForm';
 
-/** `documentPath` names a post, comment, message or `members/{id}`. `groupId` is its group. */
+/** `documentPath` names a post, comment, message, event or `members/{id}`. `groupId` is its group. */
 export function ReportContentScreen({
   route,
 }: ScreenProps<{ documentPath: string; authorId: string; groupId: string | null }>): ReactElement {
@@ -39,7 +39,7 @@ export function ReportContentScreen({
         <Notice
           icon="shield-checkmark-outline"
           message={
-            contentType === 'profile' || contentType === 'chat'
+            ['profile', 'chat', 'event'].includes(contentType)
               ? notice
               : `${notice} ${revisionNotice}`
           }

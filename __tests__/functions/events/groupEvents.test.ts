@@ -1,0 +1,154 @@
+import type { EventFields } from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
+import { readReferencedObjectKeys } from '../../../functions/src/collections/uploadReferences';
+import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
+import { buildEventFields } from '../../builders/event';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMember,
+  type TestMember,
+} from '../../support/admin';
+import { registerTestDevice } from '../../support/deviceTokens';
+import { readPushes } from '../../support/devServer';
+import { createTestEvent, readEvent } from '../../support/events';
+import { expectErrorCode } from '../../support/expectErrorCode';
+import { storeRsvp } from '../../support/rsvps';
+import { callAs, createMembers } from '../groups/groupHelpers';
+
+async function createScenario(visibility: 'request' | 'hidden' = 'request') {
+  const [admin, otherAdmin, member] = await createMembers(3);
+  const group = await createTestGroup({
+    visibility,
+    admins: [admin, otherAdmin],
+    members: [member],
+  });
+  const eventId = randomUUID();
+  const saveEvent = (caller: TestMember, fields: Partial<EventFields> = {}, input = {}) =>
+    callAs(caller, 'saveEvent', {
+      eventId,
+      groupId: group.id,
+      fields: buildEventFields(fields),
+      ...input,
+    });
+  return { admin, otherAdmin, member, group, eventId, saveEvent };
+}
+
+const buildFile = ({ id }: TestMember) => buildAttachment({ kind: 'file', url: buildMediaUrl(id) });
+const buildCover = ({ id }: TestMember) => ({ url: buildMediaUrl(id), thumbnailUrl: null });
+
+async function listSignedUrls(caller: TestMember, documentPath: string) {
+  const result = await callAs(caller, 'createDownloadUrls', { documentPaths: [documentPath] });
+  return Object.keys(result.downloadUrls);
+}
+
+const countReferencedObjects = async ({ id }: TestMember) =>
+  (await readReferencedObjectKeys(adminFirestore, 'uploads', id, 0)).size;
+
+afterEach(() => adminFirestore.doc('organizationSettings/events').delete());
+
+test.each([
+  ['request', /^New event: Annual meeting$/],
+  ['hidden', /^(?!.*Annual)/],
+] as const)(
+  'an event of a %s group notifies only its members',
+  async (visibility, titlePattern) => {
+    const { admin, member, saveEvent } = await createScenario(visibility);
+    const memberToken = await registerTestDevice(member);
+    const nonMemberToken = await registerTestDevice(await createTestMember());
+    await saveEvent(admin);
+    expect(await readPushes(memberToken)).toMatchObject([
+      { title: expect.stringMatching(titlePattern) },
+    ]);
+    expect(await readPushes(nonMemberToken)).toEqual([]);
+  },
+);
+
+test('the stored group decides who edits an event, and never changes', async () => {
+  const { admin, otherAdmin, group, eventId, saveEvent } = await createScenario();
+  const organizationAdmin = await createTestMember({ isOrganizationAdmin: true });
+  const organizationEvent = await createTestEvent();
+  await expectErrorCode(saveEvent(admin, {}, { groupId: null }), 'permission_denied');
+  await expectErrorCode(
+    saveEvent(admin, {}, { eventId: organizationEvent.id }),
+    'permission_denied',
+  );
+
+  await saveEvent(admin);
+  await expectErrorCode(saveEvent(organizationAdmin, {}, { groupId: null }), 'permission_denied');
+  await saveEvent(otherAdmin, { title: 'Picnic' }, { groupId: null });
+  expect(await readEvent(eventId)).toMatchObject({ groupId: group.id, editedBy: otherAdmin.id });
+});
+
+test('turning group events off stops new ones only', async () => {
+  const { admin, eventId, saveEvent } = await createScenario();
+  const organizationAdmin = await createTestMember({ isOrganizationAdmin: true });
+  await saveEvent(admin);
+  await callAs(organizationAdmin, 'setGroupEventsEnabled', { areGroupEventsEnabled: false });
+
+  await expectErrorCode(saveEvent(admin, {}, { eventId: randomUUID() }), 'group_events_disabled');
+  await saveEvent(admin, { title: 'Picnic' });
+  expect((await readEvent(eventId)).title).toBe('Picnic');
+});
+
+test('an event holds the uploads of several organizers, and of nobody else', async () => {
+  const { admin, otherAdmin, member, eventId, saveEvent } = await createScenario();
+  const [cover, file, foreignFile] = [buildCover(admin), buildFile(otherAdmin), buildFile(member)];
+  await createTestEvent({ attachments: [foreignFile], uploaderIds: [member.id] });
+  await expectErrorCode(saveEvent(admin, { attachments: [foreignFile] }), 'invalid_input');
+  await expectErrorCode(saveEvent(otherAdmin, { cover }), 'invalid_input');
+
+  await saveEvent(admin, { cover });
+  await saveEvent(otherAdmin, { cover, attachments: [file] });
+  expect(await listSignedUrls(member, `events/${eventId}`)).toEqual([cover.url, file.url]);
+
+  await saveEvent(admin, { attachments: [file] }, { eventId: randomUUID() });
+  await saveEvent(admin);
+  expect(await Promise.all([admin, otherAdmin].map(countReferencedObjects))).toEqual([0, 1]);
+  const releasedCover = await adminFirestore
+    .doc(`pendingUploads/${cover.url.split('/').at(-1)}`)
+    .get();
+  expect(releasedCover.get('releasedAt')).toBeDefined();
+});
+
+test.each(['reports', 'groupReports'])(
+  'a removal through %s empties and cancels the event',
+  async (collectionId) => {
+    const { admin, otherAdmin, member, group, eventId, saveEvent } = await createScenario();
+    const isGroupReport = collectionId === 'groupReports';
+    const reviewer = isGroupReport
+      ? otherAdmin
+      : await createTestMember({ isOrganizationAdmin: true });
+    const [cover, file] = [buildCover(otherAdmin), buildFile(admin)];
+    await saveEvent(otherAdmin, { cover });
+    await saveEvent(admin, { cover, attachments: [file], onlineUrl: 'example.org/spam' });
+    await storeRsvp(eventId, member.id);
+    const token = await registerTestDevice(member);
+
+    const documentPath = `events/${eventId}`;
+    await callAs(member, 'reportContent', { documentPath, reason: 'spam', details: '' });
+    const reports = adminFirestore
+      .collection(collectionId)
+      .where('documentPath', '==', documentPath);
+    const [report] = (await reports.get()).docs;
+    expect(report.data()).toMatchObject({
+      authorId: admin.id,
+      text: 'Annual meeting\nMain hall\nhttps://example.org/spam\nEvery member has a vote.',
+    });
+    expect(await listSignedUrls(reviewer, report.ref.path)).toEqual([cover.url, file.url]);
+
+    await callAs(reviewer, isGroupReport ? 'resolveGroupReport' : 'resolveReport', {
+      groupId: group.id,
+      reportId: report.id,
+      shouldRemoveContent: true,
+      shouldSuspendAuthor: false,
+    });
+    await adminFirestore.doc(`reports/${report.id}`).delete();
+    const event = await readEvent(eventId);
+    expect(event).toMatchObject({ cancelledAt: expect.any(Number), isPublicPreviewEnabled: false });
+    expect(JSON.stringify(event)).not.toMatch(/Annual|hall|spam|vote|uploads\//);
+    expect((await readPushes(token)).map(({ title }) => title)).toContain(
+      'Cancelled: Removed event',
+    );
+  },
+);
