@@ -1,4 +1,4 @@
-import type { OrganizationEvent, RsvpStatus } from '@clubroom/domain';
+import type { OrganizationEvent, RsvpSettings, RsvpStatus } from '@clubroom/domain';
 import type { SceneName } from '../media/samples/sampleFiles';
 import { SAMPLE_GROUPS } from './sampleGroups';
 
@@ -8,7 +8,12 @@ export interface SampleEvent extends Pick<
 > {
   /** Relative to the current week. Monday is weekday 1. */
   schedule: { weekOffset: number; weekday: number; time: string; durationHours: number };
-  rsvpOptions: { count: number; memberLogin?: RsvpStatus };
+  rsvpOptions: {
+    count: number;
+    memberLogin?: RsvpStatus;
+    settings?: Partial<RsvpSettings>;
+    message?: string;
+  };
   groupId?: string;
   timezone?: string;
   isAllDay?: boolean;
@@ -75,7 +80,12 @@ export const SAMPLE_EVENTS = {
     location: 'Fellside bunkhouse',
     description: 'Two nights, with walks for every pace. Bring a sleeping bag and a head torch.',
     schedule: { weekOffset: 3, weekday: 5, time: '17:00', durationHours: 46 },
-    rsvpOptions: { count: 24 },
+    rsvpOptions: {
+      count: 24,
+      memberLogin: 'going',
+      settings: { capacity: 16, maxGuestCount: 2, deadlineHours: 168 },
+      message: 'The minibus leaves the clubhouse at 17:00 sharp.',
+    },
   },
   partnerTalk: {
     id: 'e1000000-0000-4000-8000-000000000007',
@@ -97,7 +107,7 @@ export const SAMPLE_EVENTS = {
     description:
       'Eight easy kilometres, then soup by the fire. Bring a head torch. Guests are welcome.',
     schedule: { weekOffset: 2, weekday: 5, time: '18:30', durationHours: 3.5 },
-    rsvpOptions: { count: 40 },
+    rsvpOptions: { count: 33, settings: { capacity: 30, maxGuestCount: 2, deadlineHours: 24 } },
   },
   bookSwap: {
     id: 'e1000000-0000-4000-8000-000000000022',

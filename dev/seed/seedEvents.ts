@@ -1,13 +1,11 @@
-import { collections, RSVP_STATUSES, type RsvpStatus } from '@clubroom/domain';
-import { countBy, omit } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import moment from 'moment-timezone';
 import { storeSampleAttachments, storeSampleCover } from '../media/samples/storeSamples';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_EVENTS, type SampleEvent } from './sampleEvents';
+import { createSampleRsvps } from './sampleRsvps';
 import type { SeedData } from './SeedData';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
-
-const STATUS_CYCLE: RsvpStatus[] = ['going', 'going', 'going', 'maybe', 'going', ...RSVP_STATUSES];
 
 async function storeUploads({ coverScene, pdfTitle }: SampleEvent): Promise<object> {
   const { id } = TEST_LOGINS.organizationAdmin;
@@ -22,14 +20,8 @@ async function createDocuments(
   sample: SampleEvent,
   otherMemberIds: string[],
 ): Promise<DocumentEntry[]> {
-  const { id: eventId, schedule, rsvpOptions, timezone = 'Europe/London' } = sample;
-  const rsvps = otherMemberIds.slice(0, rsvpOptions.count).map((memberId, index) => ({
-    memberId,
-    status: STATUS_CYCLE[index % STATUS_CYCLE.length] ?? 'going',
-  }));
-  if (rsvpOptions.memberLogin)
-    rsvps.push({ memberId: TEST_LOGINS.member.id, status: rsvpOptions.memberLogin });
-
+  const { id: eventId, schedule, timezone = 'Europe/London' } = sample;
+  const rsvps = createSampleRsvps(sample, otherMemberIds);
   const start = moment
     .tz(schedule.time, 'HH:mm', timezone)
     .isoWeekday(schedule.weekday)
@@ -45,18 +37,9 @@ async function createDocuments(
     updatedAt: new Date(),
     cancelledAt: sample.isCancelled ? new Date() : null,
     isPublicPreviewEnabled: sample.groupId === undefined,
-    rsvpCounts: Object.assign(
-      { going: 0, maybe: 0, no: 0 },
-      countBy(rsvps, ({ status }) => status),
-    ),
+    ...rsvps.eventFields,
   };
-  return [
-    [`events/${eventId}`, event],
-    ...rsvps.map((rsvp): DocumentEntry => [
-      collections.rsvps.getDocumentPath(eventId, rsvp.memberId),
-      { eventId, ...rsvp },
-    ]),
-  ];
+  return [[`events/${eventId}`, event], ...rsvps.documents];
 }
 
 export async function seedEvents({ members, groups }: SeedData): Promise<void> {

@@ -4,6 +4,7 @@ import { eventsApi } from '../../../src/api/events.api';
 import { membersApi } from '../../../src/api/members.api';
 import { rsvpsApi } from '../../../src/api/rsvps.api';
 import { RsvpListScreen } from '../../../src/screens/events/RsvpListScreen/RsvpListScreen';
+import { buildAccount } from '../../builders/account';
 import { buildEvent } from '../../builders/event';
 import { buildLiveDataAction } from '../../builders/liveData';
 import { buildDirectory, buildMember } from '../../builders/member';
@@ -26,7 +27,9 @@ test('lists guests and an inactive member, and counts the RSVPs that only admins
     status: 'going',
     guestCount: index,
   }));
-  const { store } = renderWithProviders(<RsvpListScreen route={{ params: { eventId } }} />);
+  const { store } = renderWithProviders(<RsvpListScreen route={{ params: { eventId } }} />, {
+    account: buildAccount(),
+  });
   // The endpoints' initial state arrives asynchronously and would replace the data below.
   await act(() => Promise.resolve());
   await act(async () => {

@@ -99,7 +99,7 @@ test('100 simultaneous RSVPs for 30 seats seat exactly 30 and waitlist the other
 test('a changed capacity reallocates, and notifies whoever loses or gains a seat', async () => {
   const [admin, member] = await createTestMembers([{ isOrganizationAdmin: true }, {}]);
   const [client, token] = await Promise.all([createTestClient(admin), registerTestDevice(member)]);
-  const event = await createTestEvent();
+  const event = await createTestEvent({ startsAt: Date.parse('2090-06-10T17:00Z') });
   const eventId = event.id;
   const saveCapacity = (capacity: number | null) =>
     client.call('saveEvent', {

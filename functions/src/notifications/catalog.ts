@@ -8,7 +8,9 @@ import {
   eventSchema,
   EVERYONE_MENTION_ID,
   getChannelKind,
+  getRsvpDeadline,
   groupMembershipSchema,
+  isGroupArchived,
   listMentionIds,
   memberDocumentSchema,
   messageSchema,
@@ -25,6 +27,7 @@ import type { z } from 'zod';
 import { readBrand } from '../brand/readBrand';
 import { readChannel } from '../chats/readChannel';
 import { parseDocument } from '../core/documents';
+import { readEvent } from '../events/readEvent';
 import type {
   NotificationContent,
   NotificationDefinition,
@@ -43,7 +46,6 @@ const EVENT_HEADINGS = {
   location: 'New location',
   cancelled: 'Cancelled',
   eventReminder: 'Reminder',
-  rsvpReminder: 'Please answer by tomorrow',
   seatGranted: 'A place came free for you',
   rsvpWaitlisted: 'On the waiting list',
 };
@@ -201,6 +203,22 @@ function defineEventNotice(
   };
 }
 
+async function renderRsvpReminder(
+  { eventId }: NotificationParameters['rsvpReminder'],
+  { firestore, group }: RenderScope,
+): Promise<NotificationContent | null> {
+  const event = await readEvent(firestore, eventId);
+  if (event?.cancelledAt !== null || (group && isGroupArchived(group))) return null;
+  const deadline = getRsvpDeadline(event);
+  if (deadline === null || deadline <= Date.now()) return null;
+  return {
+    title: `Please answer: ${event.title}`,
+    body: `Answers close ${formatEventTime({ ...event, isAllDay: false }, deadline)}`,
+    target: { type: 'event', id: eventId },
+    collapseId: eventId,
+  };
+}
+
 /** Also applies to an event that has ended or was cancelled. */
 async function renderEventMessage(
   { eventMessageId }: NotificationParameters['eventMessage'],
@@ -208,9 +226,7 @@ async function renderEventMessage(
 ): Promise<NotificationContent | null> {
   const documentPath = collections.eventMessages.getDocumentPath(eventMessageId);
   const message = await readDocument(scope, documentPath, eventMessageSchema);
-  const event =
-    message &&
-    (await readDocument(scope, collections.events.getDocumentPath(message.eventId), eventSchema));
+  const event = message && (await readEvent(scope.firestore, message.eventId));
   if (!message || !event) return null;
   return {
     title: `Message about ${event.title}`,
@@ -320,7 +336,7 @@ export const notificationCatalog: {
     render: ({ eventId }, scope) => renderEvent(eventId, 'cancelled', scope),
   },
   eventReminder: defineEventNotice('eventReminder'),
-  rsvpReminder: defineEventNotice('rsvpReminder'),
+  rsvpReminder: { ...OFFICIAL, kind: 'events', render: renderRsvpReminder },
   seatGranted: defineEventNotice('seatGranted'),
   rsvpWaitlisted: defineEventNotice('rsvpWaitlisted'),
   eventMessage: { ...OFFICIAL, kind: 'events', render: renderEventMessage },

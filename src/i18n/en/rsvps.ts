@@ -108,7 +108,9 @@ export const rsvps = {
     hours_other: '{{count}} hours before',
     days_one: '{{count}} day before',
     days_other: '{{count}} days before',
-    deadlineHint: 'Those who haven’t answered are reminded a day earlier.',
+    deadlineHint:
+      'Answers close on {{time}}. Those who haven’t answered are reminded a day earlier.',
+    deadlinePassed: '{{time}} has passed, so members can only decline.',
     showAttendees: 'Show who’s going',
     showAttendeesHint: 'Organizers always see the answers.',
   },

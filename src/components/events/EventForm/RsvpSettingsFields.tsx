@@ -10,9 +10,10 @@ import {
 } from '@clubroom/domain';
 import { range } from 'es-toolkit/math/range';
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useNow } from '../../../hooks/useNow';
 import { i18n } from '../../../i18n';
 import { formatDateTime } from '../../../utils/formatDate';
 import { formatCount } from '../../../utils/formatNumber';
@@ -48,6 +49,14 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
   const { showActionSheet } = useDialogs();
   const { field, fieldState } = useController({ control: form.control, name: 'rsvpSettings' });
   const settings = field.value;
+  const startsAt = useWatch({
+    control: form.control,
+    compute: (fields: EventFields) => toEventPeriod(fields).startsAt,
+  });
+  const nowMs = useNow();
+  const getDeadline = (deadlineHours: number | null): number | null =>
+    getRsvpDeadline({ startsAt, rsvpSettings: { ...settings, deadlineHours } });
+  const chosenDeadline = getDeadline(settings.deadlineHours);
   const updateSettings = (changes: Partial<RsvpSettings>): void =>
     field.onChange({ ...settings, ...changes });
 
@@ -62,18 +71,14 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
   }
 
   function chooseDeadline(): void {
-    const { startsAt } = toEventPeriod(form.getValues());
     showActionSheet({
       title: t('deadline'),
       actions: DEADLINE_HOURS.map((deadlineHours) => {
-        const deadline = getRsvpDeadline({
-          startsAt,
-          rsvpSettings: { ...settings, deadlineHours },
-        });
+        const deadline = getDeadline(deadlineHours);
         return {
           label: formatDeadline(deadlineHours),
           description: deadline === null ? undefined : formatDateTime(deadline),
-          disabled: deadline !== null && deadline <= Date.now(),
+          disabled: deadline !== null && deadline <= nowMs,
           onPress: () => updateSettings({ deadlineHours }),
         };
       }),
@@ -103,9 +108,11 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
         value={formatDeadline(settings.deadlineHours)}
         onPress={chooseDeadline}
       >
-        {settings.deadlineHours !== null && (
-          <AppText variant="caption" color="textSecondary">
-            {t('deadlineHint')}
+        {chosenDeadline !== null && (
+          <AppText variant="caption" color={chosenDeadline <= nowMs ? 'danger' : 'textSecondary'}>
+            {t(chosenDeadline <= nowMs ? 'deadlinePassed' : 'deadlineHint', {
+              time: formatDateTime(chosenDeadline),
+            })}
           </AppText>
         )}
       </PickerField>
