@@ -5,11 +5,12 @@ import { adminFirestore, createTestGroup, createTestMember, endpoints } from '..
 import { expect, getButton, test } from '../../support/browser';
 import { readMails } from '../../support/devServer';
 import { addRosterAddress } from '../../support/rosterEntries';
-import { chooseInDialog } from '../admin/adminSteps';
+import { chooseInDialog, openAdministration } from '../admin/adminSteps';
 import { getArticle } from '../feed/feedHelpers';
 
 const NOTICE_TEXT = 'Notice of the general meeting';
 const mailSettings = adminFirestore.doc('organizationSettings/mail');
+const earlierNotice = adminFirestore.doc('officialNotices/earlier-notice');
 
 // A notice would head the Feed of every later test.
 test.afterEach(async () => {
@@ -21,7 +22,9 @@ test.afterEach(async () => {
     ref,
     adminFirestore.doc(`officialNotices/${id}`),
   ]);
-  await Promise.all([mailSettings, ...references].map((reference) => reference.delete()));
+  await Promise.all(
+    [mailSettings, earlierNotice, ...references].map((reference) => reference.delete()),
+  );
 });
 
 test('an admin sends a notice, people confirm it in the app and by mail, and the rest are exported', async ({
@@ -33,6 +36,12 @@ test('an admin sends a notice, people confirm it in the app and by mail, and the
     addRosterAddress(),
     addRosterAddress(),
     mailSettings.delete(),
+    earlierNotice.set({
+      title: 'Earlier notice',
+      mailingIds: [earlierNotice.id],
+      createdAt: new Date(),
+      updatedAt: new Date(),
+    }),
   ]);
   const page = await openApp(admin);
   await getButton(page, 'New post').click();
@@ -65,7 +74,10 @@ test('an admin sends a notice, people confirm it in the app and by mail, and the
   await expect(linkPage.getByRole('heading')).toHaveText('Thank you for confirming');
   await linkPage.close();
 
-  await getButton(page, 'See who confirmed').click();
+  await openAdministration(page);
+  await getButton(page, 'All official notices').click();
+  await expect(getButton(page, /^Earlier notice/)).toBeVisible();
+  await page.getByRole('button', { name: NOTICE_TEXT }).click();
   await page.getByRole('tab', { name: 'Confirmed · 3' }).click();
   await page.getByRole('searchbox').fill(email);
   await expect(page.getByRole('button', { name: email })).toContainText('By the e-mail’s link');

@@ -13,6 +13,7 @@ import {
 } from '../../../functions/src/notices/noticeReport';
 import { sendNotice, sendNoticeReminder } from '../../../functions/src/notices/sendNotice';
 import { sendPostNotification } from '../../../functions/src/notifications/contentNotifications';
+import { removeRosterEntries } from '../../../functions/src/roster/removeRosterEntries';
 import { buildAccount } from '../../builders/account';
 import { buildAttachment } from '../../builders/attachment';
 import { buildPost } from '../../builders/post';
@@ -155,7 +156,7 @@ test('reminders reach the unconfirmed once a day, and a corrected address at onc
       .split('\r\n')
       .slice(1);
   expect(await exportRows(['unreached'])).toEqual([
-    `"'=Ada","${refused.email}","7","Address refused",,,`,
+    `"'=Ada","${refused.email}","7","Address refused",,,,`,
   ]);
   expect(await exportRows(NOTICE_STATUSES)).toHaveLength(3);
 
@@ -197,4 +198,44 @@ test('nothing is mailed while mail is off or after the deletion, which keeps the
   expect(mails).toHaveLength(1);
   expect((await requestLink(email, 'POST')).status).toBe(410);
   expect(await readStatuses()).toMatchObject({ [email]: 'sent' });
+});
+
+test('the record keeps removed people, a relisted person once, and a deleted one anonymously', async () => {
+  const {
+    context,
+    firestore,
+    caller,
+    postId,
+    acceptMail,
+    addEntries,
+    publishNotice,
+    requestLink,
+    readStatuses,
+    readSummary,
+  } = await createNoticeOrganization();
+  const entries = await addEntries(4);
+  const [confirmed, refused, relisted, deleted] = entries;
+  acceptMail.mockImplementation(({ to }) => {
+    if (to === refused.email) throw createRecipientError('550 5.1.1 User unknown');
+  });
+  await publishNotice();
+  await requestLink(confirmed.email, 'POST');
+
+  await removeRosterEntries(context, { input: { entryIds: entries.map(({ id }) => id) }, caller });
+  await addEntries(1, { email: relisted.email });
+  await firestore.doc(`removedRosterEntries/${deleted.id}`).delete();
+
+  expect(await readStatuses()).toEqual({
+    [confirmed.email]: 'confirmed',
+    [refused.email]: 'unreached',
+    [relisted.email]: 'sent',
+    '': 'sent',
+  });
+  // The other confirmation is the author's.
+  expect(await readSummary()).toEqual({ confirmedCount: 2, unreachedCount: 1 });
+  const input = { postId, statuses: [...NOTICE_STATUSES] };
+  const { text } = await exportNoticeReport(context, { input, caller });
+  expect(text.trim().split('\r\n').slice(1)).toHaveLength(4);
+  expect(text.match(/No longer has access/g)).toHaveLength(3);
+  expect(text).toContain('Former member');
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@clubroom/domain';
 import { readBrand } from '../../../functions/src/brand/readBrand';
 import { createMail } from '../../../functions/src/mail/createMail';
 import { readRosterEntry } from '../../../functions/src/roster/rosterQueries';
@@ -44,4 +45,37 @@ test('the composer and the report of a notice', async ({ openApp }) => {
   await captureScreen(page, 'notice-report');
   await getButton(page, 'Export the list').click();
   await captureScreen(page, 'notice-export');
+});
+
+test('all notices, and the report of one whose recipient was deleted', async ({ openApp }) => {
+  const notice = adminFirestore.doc('officialNotices/earlier-notice');
+  const delivery = adminFirestore.doc(`mailDeliveries/${notice.id}_deleted-entry`);
+  const updatedAt = new Date(Date.now() - 100 * DAY_MS);
+  await notice.set({
+    title: 'Change to the membership fee',
+    mailingIds: [notice.id],
+    createdAt: updatedAt,
+    updatedAt,
+  });
+  await delivery.set({
+    mailingId: notice.id,
+    entryId: 'deleted-entry',
+    status: 'sent',
+    deferralCount: 0,
+    nextAttemptAt: null,
+    updatedAt,
+  });
+  try {
+    const page = await openApp(TEST_LOGINS.organizationAdmin);
+    await openAdministration(page);
+    await getButton(page, 'All official notices').click();
+    const row = getButton(page, /^Change to the membership fee/);
+    await expect(row).toBeVisible();
+    await captureScreen(page, 'notice-list');
+    await row.click();
+    await expect(page.getByText('No longer on the list')).toBeVisible();
+    await captureScreen(page, 'notice-report-former-member');
+  } finally {
+    await Promise.all([notice.delete(), delivery.delete()]);
+  }
 });

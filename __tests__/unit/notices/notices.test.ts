@@ -48,11 +48,15 @@ test.each<[MailStatus[], number, boolean]>([
   expect(recipient?.isRemindable).toBe(expected);
 });
 
-test.each([{ isSuspended: true }, { endReason: 'left' } as const])(
-  'a person with %j is listed only if they were sent the notice',
+test.each([{ isSuspended: true }, { endReason: 'left' }] as const)(
+  'a person with %j is listed only if a mail to them was sent or refused',
   (overrides) => {
-    const entry = buildRosterEntry(overrides);
+    const entry = { ...buildRosterEntry(), ...overrides };
     expect(getNoticeRecipient(entry, buildDeliveries(['skipped']), null, nowMs)).toBeNull();
+    expect(getNoticeRecipient(entry, buildDeliveries(['refused']), null, nowMs)).toMatchObject({
+      status: 'unreached',
+      isRemindable: false,
+    });
     expect(getNoticeRecipient(entry, buildDeliveries(['sent']), null, nowMs)).toMatchObject({
       status: 'sent',
       isRemindable: false,

@@ -1,18 +1,14 @@
 import { z } from 'zod';
-import {
-  canMailRosterEntry,
-  rosterListEntrySchema,
-  type RosterListEntry,
-} from '../admin/rosterEntry';
+import { canMailRosterEntry, rosterListEntrySchema } from '../admin/rosterEntry';
 import { MIN_REMINDER_INTERVAL_MS } from '../mail/invitationCallables';
 import type { MailDelivery } from '../mail/mailing';
 import { noticeConfirmationSchema, type NoticeConfirmation } from './officialNotice';
 
-/** `sent` means only that the SMTP server accepted a mail. */
+/** Ordered by strength of evidence. `sent` means only that the SMTP server accepted a mail. */
 export const NOTICE_STATUSES = ['confirmed', 'sent', 'pending', 'addedLater', 'unreached'] as const;
 
 export const noticeRecipientSchema = z.object({
-  entry: rosterListEntrySchema,
+  entry: rosterListEntrySchema.extend({ isRemoved: z.literal(true).optional() }),
   status: z.enum(NOTICE_STATUSES),
   /** When the SMTP server first accepted a mail, in epoch ms. */
   sentAt: z.number().nullable(),
@@ -23,13 +19,14 @@ export const noticeRecipientSchema = z.object({
 
 export type NoticeRecipient = z.infer<typeof noticeRecipientSchema>;
 export type NoticeStatus = NoticeRecipient['status'];
+export type NoticeEntry = NoticeRecipient['entry'];
 
 /**
  * `deliveries` has one element for each of the notice's `mailingIds`. Returns null for a person
- * without access, unless they were sent the notice or confirmed it before they lost it.
+ * without access, unless they confirmed, or a mail was sent or refused, before they lost it.
  */
 export function getNoticeRecipient(
-  entry: RosterListEntry,
+  entry: NoticeEntry,
   deliveries: (Pick<MailDelivery, 'status' | 'updatedAt'> | null)[],
   confirmation: Pick<NoticeConfirmation, 'source' | 'confirmedAt'> | null,
   nowMs: number,
@@ -37,7 +34,8 @@ export function getNoticeRecipient(
   const statuses = deliveries.flatMap((delivery) => delivery?.status ?? []);
   const sentAt = deliveries.find((delivery) => delivery?.status === 'sent')?.updatedAt ?? null;
   const hasAccess = canMailRosterEntry(entry);
-  if (confirmation === null && sentAt === null && !hasAccess) return null;
+  const isAttempted = sentAt !== null || statuses.includes('refused');
+  if (confirmation === null && !isAttempted && !hasAccess) return null;
 
   const isPending = statuses.includes('pending');
   const unsentStatus = statuses.length === 0 ? 'addedLater' : 'unreached';

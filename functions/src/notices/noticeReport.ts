@@ -1,10 +1,11 @@
 import {
+  canMailRosterEntry,
   collections,
   type CallableOutput,
   type NoticeRecipient,
   type NoticeStatus,
 } from '@clubroom/domain';
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
@@ -12,7 +13,7 @@ import { readSnapshots } from '../core/documents';
 import { createDeliveries } from '../mail/createDeliveries';
 import { formatCsv } from '../roster/formatRosterCsv';
 import { readRoster } from '../roster/rosterQueries';
-import { readNotice, readNoticeRecipients } from './noticeRecipients';
+import { readAllNoticeRecipients, readNotice, readNoticeRecipients } from './noticeRecipients';
 
 const HEADINGS = [
   'Name',
@@ -22,6 +23,7 @@ const HEADINGS = [
   'Sent (UTC)',
   'Confirmed (UTC)',
   'Confirmed by',
+  'Note',
 ];
 const STATUS_LABELS: Record<NoticeStatus, string> = {
   confirmed: 'Confirmed',
@@ -32,7 +34,7 @@ const STATUS_LABELS: Record<NoticeStatus, string> = {
 };
 const SOURCE_LABELS = { app: 'App', mail: 'Link in the e-mail' };
 
-/** Reads only the people with a failed delivery, and counts the confirmations. */
+/** Counts the confirmations, and reads only the people with a failed delivery if all are listed. */
 export const getNoticeSummary: CallableHandler<'getNoticeSummary'> = async (
   { firestore },
   { input: { postId } },
@@ -50,12 +52,11 @@ export const getNoticeSummary: CallableHandler<'getNoticeSummary'> = async (
       .where('status', 'in', ['refused', 'skipped'])
       .get(),
   ]);
-  const entryIds = failedDeliveries.docs.map((delivery) => String(delivery.get('entryId')));
-  const recipients = await readNoticeRecipients(
-    firestore,
-    notice,
-    await readRoster(firestore, entryIds),
-  );
+  const entryIds = uniq(failedDeliveries.docs.map((delivery) => String(delivery.get('entryId'))));
+  const entries = await readRoster(firestore, entryIds);
+  const recipients = await (entries.length === entryIds.length
+    ? readNoticeRecipients(firestore, notice, entries)
+    : readAllNoticeRecipients(firestore, notice));
   return {
     confirmedCount: confirmations.data().count,
     unreachedCount: recipients.filter(({ status }) => status === 'unreached').length,
@@ -70,7 +71,7 @@ export async function readNoticeReport(
   // Until a mailing is listed, a missing delivery says nothing about its recipient.
   for (const mailingId of notice.mailingIds) await createDeliveries(firestore, mailingId);
   return {
-    recipients: await readNoticeRecipients(firestore, notice, await readRoster(firestore)),
+    recipients: await readAllNoticeRecipients(firestore, notice),
     reminderCount: notice.mailingIds.length - 1,
   };
 }
@@ -87,6 +88,7 @@ function toCells({ entry, status, isRefused, sentAt, confirmation }: NoticeRecip
     sentAt && formatUtcTime(sentAt),
     confirmation && formatUtcTime(confirmation.confirmedAt),
     confirmation && SOURCE_LABELS[confirmation.source],
+    canMailRosterEntry(entry) ? null : 'No longer has access',
   ];
 }
 

@@ -1,4 +1,4 @@
-import type { NoticeRecipient, NoticeStatus } from '@clubroom/domain';
+import type { NoticeEntry, NoticeRecipient, NoticeStatus } from '@clubroom/domain';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { union } from 'es-toolkit/array/union';
 import { uniq } from 'es-toolkit/array/uniq';
@@ -20,7 +20,7 @@ import { useStyles } from './styles';
 
 const PERMANENT_TABS = ['unreached', 'sent', 'confirmed'] as const;
 
-type RecipientRow = RosterPerson & Omit<NoticeRecipient, 'entry'>;
+type RecipientRow = NoticeEntry & RosterPerson & Omit<NoticeRecipient, 'entry'>;
 
 function describeOutcome({ confirmation, sentAt, isRefused, email }: RecipientRow): string {
   if (confirmation) {
@@ -29,6 +29,7 @@ function describeOutcome({ confirmation, sentAt, isRefused, email }: RecipientRo
   }
   if (sentAt !== null)
     return i18n.t('notices.report.details.sent', { date: formatDateTime(sentAt) });
+  if (email === '') return i18n.t('notices.report.details.refusedAnonymous');
   return i18n.t(`notices.report.details.${isRefused ? 'refused' : 'notSent'}`, { email });
 }
 
@@ -48,7 +49,7 @@ export function RecipientList({ recipients, header, onRefresh }: RecipientListPr
   const index = useMemo(
     () =>
       createRosterSearchIndex(
-        recipients.map(({ entry, ...outcome }) => ({ ...getPerson(entry), ...outcome })),
+        recipients.map(({ entry, ...outcome }) => ({ ...entry, ...getPerson(entry), ...outcome })),
       ),
     [recipients, getPerson],
   );
@@ -73,9 +74,17 @@ export function RecipientList({ recipients, header, onRefresh }: RecipientListPr
           person={item}
           query={deferredQuery}
           hasStatusTag={false}
-          subtitle={describeOutcome(item)}
-          hasChevron
-          onPress={() => navigation.navigate('RosterEntry', { entryId: item.id })}
+          subtitle={
+            item.isRemoved
+              ? t('details.removed', { outcome: describeOutcome(item) })
+              : describeOutcome(item)
+          }
+          hasChevron={!item.isRemoved}
+          onPress={
+            item.isRemoved
+              ? undefined
+              : () => navigation.navigate('RosterEntry', { entryId: item.id })
+          }
         />
       )}
       refreshing={false}
