@@ -14,7 +14,8 @@ test.each<[NotificationKind, string[] | null, NotificationLevel[]]>([
   ['events', null, ['everything', 'posts']],
   ['mentions', ['member'], ['everything', 'posts', 'mentions']],
   ['events', ['member'], [...NOTIFICATION_LEVELS]],
-  ['groupActivity', ['member'], [...NOTIFICATION_LEVELS]],
+  ['groupActivity', ['member'], ['everything', 'posts', 'mentions']],
+  ['groupActivity', null, ['everything', 'posts', 'mentions']],
 ])('kind=%s with memberIds=%j is pushed at the levels %j', (kind, memberIds, expectedLevels) => {
   const delivery = {
     content: { kind, group: { id: 'group', memberCount: 101 } },

@@ -12,10 +12,9 @@ function getMinimumLevel({ content, recipients }: Delivery): NotificationLevel {
     case 'groupMessages':
       return 'everything';
     case 'mentions':
-      return 'mentions';
-    // No level hides a change to the member's own standing, or to an event that they attend.
     case 'groupActivity':
-      return 'nothing';
+      return 'mentions';
+    // An RSVP subscribes to the changes of its event, whatever the level.
     case 'events':
       return recipients.memberIds === null ? 'posts' : 'nothing';
     default:

@@ -63,13 +63,13 @@ export const inbox = {
   levels: {
     title: 'Group notifications',
     label: 'Notify me about',
-    hint: 'You always hear about your membership, your duties and events you’re going to.',
+    hint: 'You always hear about changes to events you’re going to.',
     muted: 'You muted this chat, so its messages and mentions stay silent.',
     everything: { label: 'Everything', description: 'Every chat message, post and event' },
     posts: { label: 'Posts and mentions', description: 'Posts, events, and chat messages for you' },
     mentions: {
       label: 'Only mentions',
-      description: 'When someone names you or answers your message',
+      description: 'Mentions, replies, and your membership and duties',
     },
     nothing: { label: 'Nothing', description: 'Look in when it suits you' },
   },
