@@ -1,10 +1,33 @@
-import { collections, createMentionToken } from '@clubroom/domain';
+import { collections, createMentionToken, DAY_MS } from '@clubroom/domain';
+import { range } from 'es-toolkit';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
+import { buildInboxEntry } from '../../builders/inboxEntry';
 import { buildComment, buildPost } from '../../builders/post';
 import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { deleteMessage, storeMessage } from '../../support/chats';
 import { getDialog, getRow, getTab } from '../groups/groupSteps';
+
+/** Exceeds two pages. */
+const READ_ENTRY_COUNT = 65;
+
+/** Only the oldest entry is a ban. */
+async function storeReadEntries(memberId: string) {
+  const batch = adminFirestore.batch();
+  for (const ageDays of range(1, READ_ENTRY_COUNT + 1)) {
+    const { id, ...entry } = buildInboxEntry({
+      memberId,
+      isRead: true,
+      type: 'memberSanctioned',
+      parameters: { sanctionType: ageDays === READ_ENTRY_COUNT ? 'ban' : 'warning' },
+    });
+    batch.set(adminFirestore.doc(collections.inboxEntries.getDocumentPath(id)), {
+      ...entry,
+      createdAt: new Date(Date.now() - ageDays * DAY_MS),
+    });
+  }
+  await batch.commit();
+}
 
 test('a member reads notifications on one device, and the bell of another follows', async ({
   openApp,
@@ -24,6 +47,7 @@ test('a member reads notifications on one device, and the bell of another follow
     post,
     buildComment({ postId: post.id, authorId: sender.id, text: 'Soup' }),
   ]);
+  await storeReadEntries(member.id);
   const [page, otherPage] = await Promise.all([openApp(member), openApp(member)]);
   const entries = getButton(page, new RegExp(`mentioned you in ${group.name}`));
 
@@ -44,6 +68,14 @@ test('a member reads notifications on one device, and the bell of another follow
     await getButton(page, 'Mark all as read').click();
     await expect(page.getByRole('heading', { name: 'New', exact: true })).toBeHidden();
     await expect(getButton(otherPage, 'Notifications')).toBeVisible();
+  });
+
+  await test.step('scrolling loads the older pages', async () => {
+    await getButton(page, /commented on your post/).hover();
+    await expect(async () => {
+      await page.mouse.wheel(0, 2000);
+      await expect(getButton(page, /You were banned/)).toBeVisible({ timeout: 200 });
+    }).toPass({ intervals: [0] });
   });
 
   await test.step("the group's bell stores a level", async () => {
