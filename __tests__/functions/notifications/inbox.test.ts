@@ -13,7 +13,9 @@ import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { deleteExpiredDocuments } from '../../../functions/src/collections/deleteDocuments';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { sendMessageNotification } from '../../../functions/src/notifications/contentNotifications';
+import { removeInboxActor } from '../../../functions/src/notifications/inboxEntries';
 import { sendNotification } from '../../../functions/src/notifications/notificationQueue';
+import { buildInboxEntry } from '../../builders/inboxEntry';
 import { buildComment } from '../../builders/post';
 import { adminFirestore, createTestMember, functionsContext } from '../../support/admin';
 import { deleteMessage, storeMessage, writeChatPrefs } from '../../support/chats';
@@ -91,6 +93,22 @@ describe('entries', () => {
       expect(entries.map((entry) => entry.actorIds.sort())).toEqual([actorIds.sort()]);
       await updateEntries(member, { isRead: true });
     }
+  });
+
+  test('a deleted actor is removed from a grouped entry, which ends with its last actor', async () => {
+    const member = { id: randomUUID() };
+    const [deletedId, otherId] = [randomUUID(), randomUUID()];
+    const { id, ...entry } = buildInboxEntry({
+      memberId: member.id,
+      actorIds: [deletedId, otherId],
+    });
+    await adminFirestore.doc(collections.inboxEntries.getDocumentPath(id)).set(entry);
+
+    await removeInboxActor(adminFirestore, deletedId);
+    expect(await readEntries(member)).toMatchObject([{ actorIds: [otherId] }]);
+
+    await removeInboxActor(adminFirestore, otherId);
+    expect(await readEntries(member)).toEqual([]);
   });
 
   test('a second promotion by the same admin renews the read entry', async () => {

@@ -264,7 +264,7 @@ export const collections = {
     },
   ),
   inboxEntries: defineCollection('inboxEntries/{entryId}', inboxEntrySchema, {
-    memberFields: { memberId: 'delete', actorIds: 'delete' },
+    memberFields: { memberId: 'delete', actorIds: 'custom' },
     dataExport: {
       ownerField: 'memberId',
       fields: ['type', 'isRead', 'createdAt'],

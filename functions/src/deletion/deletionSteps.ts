@@ -24,6 +24,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
+import { removeInboxActor } from '../notifications/inboxEntries';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
 import { planValuesWrite } from '../profiles/planValuesWrite';
 import { deleteRosterIdentity } from '../roster/rosterIdentities';
@@ -128,6 +129,7 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   accounts: deleteCredentials,
   channels: withdrawFromChats,
   groupMemberships: (context, { id }) => leaveAllGroups(context, id),
+  inboxEntries: ({ firestore }, { id }) => removeInboxActor(firestore, id),
   members: deleteProfile,
   pendingUploads: deleteUploads,
   posts: disablePublicPreviews,

@@ -114,3 +114,16 @@ export function deleteInboxEntries(firestore: Firestore, documentPath: string): 
     (batch, { ref }) => batch.delete(ref),
   );
 }
+
+/** Removes `actorId` from each entry, and deletes those that have no other actor. */
+export function removeInboxActor(firestore: Firestore, actorId: string): Promise<void> {
+  return drainQuery(
+    firestore
+      .collection(collections.inboxEntries.getPath())
+      .where('actorIds', 'array-contains', actorId),
+    (batch, snapshot) =>
+      (parseDocument(snapshot, inboxEntrySchema)?.actorIds.length ?? 0) > 1
+        ? batch.update(snapshot.ref, { actorIds: FieldValue.arrayRemove(actorId) })
+        : batch.delete(snapshot.ref),
+  );
+}
