@@ -19,6 +19,7 @@ import { mediaCallables } from './media/mediaCallables';
 import { memberCallables } from './members/memberCallables';
 import { messageCallables } from './messages/messageCallables';
 import { moderationCallables } from './moderation/moderationCallables';
+import { newsCallables } from './news/newsCallables';
 import { noticeCallables } from './notices/noticeCallables';
 import { profileCallables } from './profiles/profileCallables';
 import { pushCallables } from './push/pushCallables';
@@ -44,6 +45,7 @@ export const callableContracts = {
   ...memberCallables,
   ...messageCallables,
   ...moderationCallables,
+  ...newsCallables,
   ...noticeCallables,
   ...profileCallables,
   ...pushCallables,

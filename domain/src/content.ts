@@ -1,7 +1,14 @@
 import { z } from 'zod';
+import { MAX_TEXT_LENGTH } from './limits';
 import { attachmentListSchema } from './media/attachment';
+import { countContentLength } from './mentions';
 import { pollSchema, pollTallySchema } from './polls/poll';
 import { timestampSchema } from './time';
+
+export const contentTextSchema = z
+  .string()
+  .trim()
+  .refine((text) => countContentLength(text) <= MAX_TEXT_LENGTH, 'too_long');
 
 /** The fields that posts, comments and messages share. */
 export const contentSchema = z.object({

@@ -1,17 +1,14 @@
 import { z } from 'zod';
 import { collections } from './collections';
-import { MAX_TEXT_LENGTH } from './limits';
+import { contentTextSchema } from './content';
 import { draftAttachmentSchema, orderAttachments } from './media/attachment';
-import { countContentLength } from './mentions';
+import { newsFieldsSchema } from './news/news';
 import { pollInputSchema } from './polls/pollInput';
 
 /** Accepts the draft of a post, comment or message that is within the limit and not empty. */
 export const contentInputSchema = z
   .object({
-    text: z
-      .string()
-      .trim()
-      .refine((text) => countContentLength(text) <= MAX_TEXT_LENGTH, 'too_long'),
+    text: contentTextSchema,
     attachments: z.array(draftAttachmentSchema).overwrite(orderAttachments),
     poll: pollInputSchema.nullish(),
   })
@@ -26,6 +23,7 @@ export const contentDestinationSchema = z.discriminatedUnion('kind', [
     groupId: z.string().nullable(),
     isPublicPreviewEnabled: z.boolean(),
     isOfficialNotice: z.literal(true).optional(),
+    ...newsFieldsSchema.shape,
   }),
   z.object({ kind: z.literal('comment'), postId: z.string() }),
   z.object({

@@ -10,6 +10,7 @@ import { MEDIA_ERROR_CODES } from './media/mediaCallables';
 import { MEMBER_ERROR_CODES } from './members/memberCallables';
 import { MESSAGE_ERROR_CODES } from './messages/messageCallables';
 import { MODERATION_ERROR_CODES } from './moderation/moderationCallables';
+import { NEWS_ERROR_CODES } from './news/newsCallables';
 import { PROFILE_ERROR_CODES } from './profiles/profileCallables';
 
 const ERROR_CODES = [
@@ -41,6 +42,7 @@ const ERROR_CODES = [
   ...MEMBER_ERROR_CODES,
   ...MESSAGE_ERROR_CODES,
   ...MODERATION_ERROR_CODES,
+  ...NEWS_ERROR_CODES,
   ...PROFILE_ERROR_CODES,
 ] as const;
 

@@ -30,6 +30,7 @@ export * from './media';
 export * from './members';
 export * from './messages';
 export * from './moderation';
+export * from './news';
 export * from './notices';
 export * from './notifications';
 export * from './polls';

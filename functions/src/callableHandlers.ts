@@ -81,6 +81,7 @@ import { endGroupPause, listPausedMembers } from './moderation/groupPauses';
 import { countRecentContent } from './moderation/recentContent';
 import { acknowledgeSanction, sanctionMember } from './moderation/sanctionMember';
 import { setGroupWritePolicy } from './moderation/setGroupWritePolicy';
+import { resolveScheduledNews, saveScheduledNews } from './news/newsCallables';
 import { exportNoticeReport, getNoticeSummary, readNoticeReport } from './notices/noticeReport';
 import { sendNoticeReminder } from './notices/sendNotice';
 import { publishPollResult } from './polls/pollTally';
@@ -142,6 +143,8 @@ export const callableHandlers: CallableHandlers = {
   createGroup,
   updateGroup,
   setPostPinned,
+  saveScheduledNews,
+  resolveScheduledNews,
   getGroupStatistics,
   setGroupArchived,
   setRoleTitle,

@@ -12,6 +12,7 @@ import { sendQueuedMail } from './mail/mailQueue';
 import { unreadDigestJob } from './mailNotifications/unreadDigest';
 import { weeklyDigestJob } from './mailNotifications/weeklyDigest';
 import { sweepUploads } from './media/sweepUploads';
+import { publishDueNews } from './news/publishNews';
 import { retryNotifications } from './notifications/notificationQueue';
 import { resumeFieldPublishing } from './profiles/fieldShards';
 import { sendEventReminders } from './rsvps/sendEventReminders';
@@ -25,6 +26,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   enqueueUnreadDigest: unreadDigestJob,
   enqueueWeeklyDigest: weeklyDigestJob,
   sendEventReminders: { intervalMs: HOUR_MS, run: sendEventReminders },
+  publishDueNews: { intervalMs: SECOND_MS, run: publishDueNews },
   completeDueDeletions: { intervalMs: HOUR_MS, run: completeDueDeletions },
   sendDeletionReminder: { intervalMs: DAY_MS, offsetMs: 9 * HOUR_MS, run: sendDeletionReminder },
   updateMemberships: { intervalMs: DAY_MS, run: updateMemberships },

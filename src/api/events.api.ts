@@ -39,7 +39,7 @@ interface EventArgument {
 /** Selects the events of one group, or of the organization. Undefined is the member's calendar. */
 export type EventFilter = Pick<OrganizationEvent, 'groupId'> | undefined;
 
-function createOwnerQueries(events: Query, account: Account, filter?: EventFilter): Query[] {
+export function createOwnerQueries(events: Query, account: Account, filter?: EventFilter): Query[] {
   return createPostQueries(events, filter ? [filter.groupId] : [null, ...account.groupIds]);
 }
 
@@ -53,7 +53,7 @@ function createEventQuery(
 }
 
 /** Starts at midnight, so that the result covers all of today and the query is stable for a day. */
-function createUpcomingQuery(events: Query, maxCount: number): Query {
+export function createUpcomingQuery(events: Query, maxCount: number): Query {
   return createEventQuery(events, new Date().setHours(0, 0, 0, 0), limit(maxCount));
 }
 

@@ -1,4 +1,11 @@
-import { collections, commentSchema, MAX_IN_FILTER_SIZE, postSchema } from '@clubroom/domain';
+import {
+  collections,
+  commentSchema,
+  listFeedGroupIds,
+  MAX_IN_FILTER_SIZE,
+  postSchema,
+  type FeedScope,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { limit, or, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
@@ -25,15 +32,14 @@ export function createPostQueries(posts: Query, groupIds: readonly (string | nul
 
 export const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** A null `groupId` selects the Feed: news and the posts of joined groups. */
     getPosts: build.query(
       createPaginatedList({
         schema: postSchema,
         pageSize: PAGE_SIZE,
         getPath: () => collections.posts.getPath(),
-        getQueries: (posts, { groupId }: ListArgument & { groupId: string | null }, account) =>
-          createPostQueries(posts, groupId === null ? [null, ...account.groupIds] : [groupId]),
-        getCacheKey: ({ groupId }) => groupId ?? 'feed',
+        getQueries: (posts, scope: ListArgument & FeedScope, account) =>
+          createPostQueries(posts, listFeedGroupIds(scope, account.groupIds)),
+        getCacheKey: ({ groupId, filter }) => groupId ?? filter ?? 'feed',
       }),
     ),
 

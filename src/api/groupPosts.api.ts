@@ -1,5 +1,6 @@
 import {
   collections,
+  listFeedGroupIds,
   MAX_PINNED_POST_COUNT,
   postSchema,
   type Post,
@@ -13,14 +14,15 @@ import { createCallableMutation, createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
+import { createPostQueries } from './feed.api';
 import { SHARED_PAGE_SIZE } from './messages.api';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
 interface GroupArgument {
-  groupId: string;
+  groupId: string | null;
 }
 
-/** Lists the `maxCount` undeleted posts of a group that have the latest `timeField`. */
+/** Lists the `maxCount` undeleted posts of a group, or for null news, with the latest `timeField`. */
 function createNewestPostsSubscription(
   timeField: 'createdAt' | 'pinnedAt',
   maxCount: number,
@@ -37,14 +39,14 @@ function createNewestPostsSubscription(
         limit(maxCount),
       ),
     ],
-    getCacheKey: ({ groupId }) => `${groupId}/${timeField}`,
+    getCacheKey: ({ groupId }) => `${groupId ?? 'news'}/${timeField}`,
   });
 }
 
 /** Like a chat's read cursor, it bypasses the outbox: a failure is nothing for the member to review. */
 function savePostsReadAt(
   { firebase }: StoreServices,
-  { memberId, groupId, readAt }: MemberArgument & GroupArgument & { readAt: number },
+  { memberId, groupId, readAt }: MemberArgument & { groupId: string; readAt: number },
 ): Promise<void> {
   const reference = doc(
     firebase.firestore,
@@ -59,19 +61,18 @@ export const groupPostsApi = baseApi.injectEndpoints({
     getLatestPost: build.query(createNewestPostsSubscription('createdAt', 1)),
     getPinnedPosts: build.query(createNewestPostsSubscription('pinnedAt', MAX_PINNED_POST_COUNT)),
 
+    /** A null `groupId` selects the Feed. */
     listSharedPosts: build.query(
       createPaginatedList<Post, ListArgument & GroupArgument & { kind: SharedKind }>({
         schema: postSchema,
         pageSize: SHARED_PAGE_SIZE,
         getPath: () => collections.posts.getPath(),
-        getQueries: (posts, { groupId, kind }) => [
-          query(
-            posts,
-            where('groupId', '==', groupId),
-            where('sharedKinds', 'array-contains', kind),
+        getQueries: (posts, { groupId, kind }, account) =>
+          createPostQueries(
+            query(posts, where('sharedKinds', 'array-contains', kind)),
+            listFeedGroupIds({ groupId }, account.groupIds),
           ),
-        ],
-        getCacheKey: ({ groupId, kind }) => `${groupId}/shared/${kind}`,
+        getCacheKey: ({ groupId, kind }) => `${groupId ?? 'feed'}/shared/${kind}`,
       }),
     ),
 

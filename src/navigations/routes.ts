@@ -51,6 +51,7 @@ import { FeedScreen } from '../screens/feed/FeedScreen/FeedScreen';
 import { PostSelectionPrompt } from '../screens/feed/FeedScreen/PostSelectionPrompt';
 import { PostComposerScreen } from '../screens/feed/PostComposerScreen/PostComposerScreen';
 import { PostDetailScreen } from '../screens/feed/PostDetailScreen/PostDetailScreen';
+import { ScheduledNewsScreen } from '../screens/feed/ScheduledNewsScreen/ScheduledNewsScreen';
 import { AcceptInvitationScreen } from '../screens/groups/AcceptInvitationScreen/AcceptInvitationScreen';
 import { AddGroupMembersScreen } from '../screens/groups/AddGroupMembersScreen/AddGroupMembersScreen';
 import { AssignGroupRoleScreen } from '../screens/groups/AssignGroupRoleScreen/AssignGroupRoleScreen';
@@ -81,6 +82,7 @@ import { UnsentScreen } from '../screens/outbox/UnsentScreen/UnsentScreen';
 import { NotificationSettingsScreen } from '../screens/push/NotificationSettingsScreen/NotificationSettingsScreen';
 import { ChatSearchScreen } from '../screens/search/ChatSearchScreen/ChatSearchScreen';
 import { MessageSelectionPrompt } from '../screens/search/ChatSearchScreen/MessageSelectionPrompt';
+import { ResultSelectionPrompt, SearchScreen } from '../screens/search/SearchScreen/SearchScreen';
 import type { RouteLayout } from './RouteLayout';
 
 const FULL_SCREEN = { pane: 'full', isTabBarHidden: true } as const;
@@ -108,6 +110,8 @@ export const routeDefinitions = {
     link: { path: 'posts/:postId', tab: 'FeedTab' },
   },
   PostComposer: { ...FORM, component: PostComposerScreen },
+  ScheduledNews: { component: requireAdminRole(ScheduledNewsScreen), pane: 'detail' },
+  Search: { component: SearchScreen, pane: 'list', emptyDetail: ResultSelectionPrompt },
 
   // Members
   Directory: {

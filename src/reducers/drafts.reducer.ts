@@ -1,10 +1,17 @@
-import { draftAttachmentSchema, pollSchema } from '@clubroom/domain';
+import { coverSchema, draftAttachmentSchema, pollSchema } from '@clubroom/domain';
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { z } from 'zod';
 
-export const EDITABLE_FIELDS = ['text', 'attachments', 'isPublicPreviewEnabled'] as const;
+export const EDITABLE_FIELDS = [
+  'text',
+  'attachments',
+  'isPublicPreviewEnabled',
+  'headline',
+  'cover',
+  'publishAt',
+] as const;
 
 /** The stored format of an unsent message, post, comment or edit. A new field needs a default. */
 export const draftSchema = z.object({
@@ -16,6 +23,12 @@ export const draftSchema = z.object({
   replyToId: z.string().nullable().default(null),
   groupId: z.string().nullable().default(null),
   isNews: z.boolean().default(false),
+  headline: z.string().default(''),
+  cover: coverSchema.nullable().default(null),
+  /** Epoch ms. Null unless this device uploaded `cover`. */
+  coverUploadedAt: z.number().nullable().default(null),
+  /** Epoch ms. Null publishes at once. */
+  publishAt: z.number().nullable().default(null),
   isOfficialNotice: z.boolean().default(false),
   isPublicPreviewEnabled: z.boolean().default(false),
   /** For an edit, the fields that the member changed. The others follow the published content. */

@@ -21,6 +21,9 @@ export const sizes = {
   floatingButtonClearance: 88,
   cover: 168,
   coverThumbnail: 84,
+  newsCover: 112,
+  /** The cover of news without a picture, or on a low screen. */
+  newsBanner: 64,
   barChart: 56,
   calendarDay: 40,
   calendarDot: 5,

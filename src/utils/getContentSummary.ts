@@ -1,17 +1,19 @@
-import { truncateContent, type Content } from '@clubroom/domain';
+import { truncateContent, type Content, type NewsFields } from '@clubroom/domain';
 import { i18n } from '../i18n';
 
 const MAX_SUMMARY_LENGTH = 100;
 
 /** Returns one short line of stored text, with its mention tokens, for a quote or a confirmation. */
 export function getContentSummary({
+  headline,
   text,
   attachments: [attachment],
   deletedAt,
   isRemovedByAdmin,
-}: Content): string {
+}: Content & NewsFields): string {
   if (deletedAt !== null)
     return i18n.t(isRemovedByAdmin ? 'messages.row.removedByAdmin' : 'messages.row.deleted');
+  if (headline) return headline;
   if (text === '' && attachment && attachment.kind !== 'file')
     return i18n.t(`messages.quote.${attachment.kind}`);
   return truncateContent(

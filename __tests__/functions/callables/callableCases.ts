@@ -231,6 +231,23 @@ export const CALLABLE_CASES: CallableCases = {
   getNoticeSummary: { role: 'organizationAdmin', input: { postId: id } },
   getNoticeReport: { role: 'organizationAdmin', input: { postId: id } },
   exportNoticeReport: { role: 'organizationAdmin', input: { postId: id, statuses: ['sent'] } },
+  saveScheduledNews: {
+    role: 'organizationAdmin',
+    input: {
+      postId: id,
+      idempotencyKey: id,
+      fields: {
+        headline: 'Headline',
+        cover: null,
+        text: 'Text',
+        attachments: [],
+        isOfficialNotice: false,
+        isPublicPreviewEnabled: false,
+        publishAt: 0,
+      },
+    },
+  },
+  resolveScheduledNews: { role: 'organizationAdmin', input: { postId: id, resolution: 'deleted' } },
   sendNoticeReminder: { role: 'organizationAdmin', input: { postId: id, reminderCount: 0 } },
   getSystemStatus: { role: 'organizationAdmin', input: {} },
   saveAppearance: {

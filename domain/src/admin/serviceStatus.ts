@@ -8,6 +8,7 @@ const SCHEDULED_JOB_NAMES = [
   'enqueueUnreadDigest',
   'enqueueWeeklyDigest',
   'sendEventReminders',
+  'publishDueNews',
   'completeDueDeletions',
   'sendDeletionReminder',
   'updateMemberships',

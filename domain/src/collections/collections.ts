@@ -43,6 +43,7 @@ import { memberDocumentSchema } from '../members/member';
 import { messageSchema } from '../messages/message';
 import { participantStateSchema } from '../messages/participantState';
 import { reactionSchema } from '../messages/reaction';
+import { scheduledNewsSchema } from '../news/news';
 import {
   NOTICE_RETENTION_MS,
   noticeConfirmationSchema,
@@ -163,7 +164,12 @@ export const collections = {
     memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep', pinnedBy: 'keep' },
     dataExport: { ownerField: 'authorId', isPrivate: true },
     groupFields: { groupId: 'delete' },
-    uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
+    uploads: { ...CONTENT_UPLOADS, fields: ['attachments', 'cover'], uploaderField: 'authorId' },
+  }),
+  scheduledNews: defineCollection('scheduledNews/{postId}', scheduledNewsSchema, {
+    memberFields: { authorId: 'delete', mentionIds: 'keep' },
+    dataExport: { ownerField: 'authorId' },
+    uploads: { fields: ['attachments', 'cover'], namespace: 'uploads', uploaderField: 'authorId' },
   }),
   comments: defineCollection('comments/{commentId}', commentSchema, {
     memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },

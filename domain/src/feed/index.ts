@@ -1,4 +1,5 @@
 export * from './feedCallables';
 export * from './feedPermissions';
+export * from './feedScope';
 export * from './getTextPreview';
 export * from './post';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { contentSchema } from '../content';
+import { newsFieldsSchema } from '../news/news';
 import { DAY_MS, timestampSchema } from '../time';
 
 export const MAX_PINNED_POST_COUNT = 3;
@@ -9,6 +10,7 @@ export const postSchema = contentSchema.extend({
   authorId: z.string(),
   groupId: z.string().nullable(),
   isNews: z.boolean(),
+  ...newsFieldsSchema.shape,
   /** Only for news, and fixed at its creation. */
   isOfficialNotice: z.boolean().optional(),
   isPublicPreviewEnabled: z.boolean(),

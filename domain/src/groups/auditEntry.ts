@@ -48,6 +48,8 @@ const auditActionSchema = z.enum([
   // Moderation. `targetId` is the content's author, or the reported member.
   'post_pinned',
   'post_unpinned',
+  'scheduled_news_published',
+  'scheduled_news_deleted',
   'message_pinned',
   'message_unpinned',
   'post_removed',

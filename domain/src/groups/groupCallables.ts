@@ -86,9 +86,10 @@ export const groupCallables = {
     }),
     output: z.null(),
   },
+  /** `groupId` is null for news. */
   setPostPinned: {
     access: 'active',
-    input: groupReferenceSchema.extend({ postId: idSchema, isPinned: z.boolean() }),
+    input: z.object({ groupId: idSchema.nullable(), postId: idSchema, isPinned: z.boolean() }),
     output: z.null(),
   },
   getGroupStatistics: {

@@ -65,7 +65,7 @@ export const mediaCallables = {
         .array(
           z.union([
             contentPathSchema,
-            z.string().regex(/^(reports|groupReports|groups|events)\/[\w-]{1,200}$/),
+            z.string().regex(/^(reports|groupReports|groups|events|scheduledNews)\/[\w-]{1,200}$/),
           ]),
         )
         .max(MAX_DOWNLOAD_BATCH_SIZE)

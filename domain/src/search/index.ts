@@ -1,3 +1,4 @@
+export * from './contentSearch';
 export * from './createExcerpt';
 export * from './createSearchIndex';
 export * from './findHighlightRanges';

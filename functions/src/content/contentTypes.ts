@@ -48,7 +48,7 @@ export const postType: ContentType<Post> = {
   schema: postSchema,
   getAuthorId: ({ authorId }) => authorId,
   updateDerivedData: async (context, post, { before, after }) => {
-    if (post.groupId !== null) await updateSharedKinds(after);
+    await updateSharedKinds(after);
     if (post.isOfficialNotice && !before.exists) await sendNotice(context, post);
   },
   sendNotification: sendPostNotification,

@@ -1,4 +1,9 @@
-import { listAttachmentUrls, timestampSchema, type Content } from '@clubroom/domain';
+import {
+  listContentUploadUrls,
+  timestampSchema,
+  type Content,
+  type NewsFields,
+} from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import { aggregates } from '../aggregates/aggregates';
 import { updateAggregate } from '../aggregates/updateAggregate';
@@ -13,7 +18,7 @@ import { repairAttachments } from './repairAttachments';
 import { storeRevision } from './revisions';
 import { countWrite } from './writeRateLimit';
 
-const VERSION_FIELDS = ['text', 'attachments', 'deletedAt'] as const;
+const VERSION_FIELDS = ['headline', 'cover', 'text', 'attachments', 'deletedAt'] as const;
 
 function isPreviewChange({ before, after }: DocumentChange): boolean {
   return before.get('isPublicPreviewEnabled') !== after.get('isPublicPreviewEnabled');
@@ -23,7 +28,7 @@ function isPreviewChange({ before, after }: DocumentChange): boolean {
  * Applies the creation, edit or soft deletion of a post, comment or message. Safe to run twice and
  * out of order. A hard deletion needs nothing: `deleteDocumentsByField` has done it all.
  */
-export async function handleContentWrite<TContent extends Content>(
+export async function handleContentWrite<TContent extends Content & NewsFields>(
   context: FunctionsContext,
   type: ContentType<TContent>,
   change: DocumentChange,
@@ -47,7 +52,7 @@ export async function handleContentWrite<TContent extends Content>(
 
   await Promise.all([
     type.updateDerivedData?.(context, after, change),
-    markUploadsPublished(firestore, memberId, listAttachmentUrls(after.attachments)),
+    markUploadsPublished(firestore, memberId, listContentUploadUrls(after)),
     before && storeRevision(context, type, before, change),
     before && after.deletedAt !== null && deleteDependents(context, change.after.ref),
     after.deletedAt !== null && deleteInboxEntries(firestore, change.after.ref.path),

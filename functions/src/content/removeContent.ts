@@ -25,6 +25,8 @@ export function createRemovalFields(): DocumentData {
     text: '',
     mentionIds: FieldValue.delete(),
     attachments: [],
+    headline: FieldValue.delete(),
+    cover: FieldValue.delete(),
     poll: FieldValue.delete(),
     pollTally: FieldValue.delete(),
     deletedAt: now,

@@ -1,5 +1,4 @@
 import {
-  appendPollOptions,
   collections,
   MAX_REPORTED_VERSION_COUNT,
   reportedContentSchema,
@@ -18,6 +17,7 @@ import { retryOnConflict } from '../core/retryOnConflict';
 import { releaseUploads } from '../media/pendingUploads';
 import type { ContentType } from './contentTypes';
 import { readContent } from './readContent';
+import { toReportedVersion } from './toReportedVersion';
 
 function toVersionData({ text, attachments, writtenAt, replacedAt }: ContentVersion): DocumentData {
   return {
@@ -101,12 +101,7 @@ export async function storeRevision<TContent extends Content>(
       return;
     }
     transaction.set(firestore.doc(collections.revisions.getDocumentPath(revisionId)), {
-      ...toVersionData({
-        ...replacedContent,
-        text: appendPollOptions(replacedContent),
-        writtenAt,
-        replacedAt,
-      }),
+      ...toVersionData({ ...toReportedVersion(replacedContent), writtenAt, replacedAt }),
       documentPath,
       authorId,
       groupId: record.groupId,

@@ -13,7 +13,7 @@ function listMissingKinds(snapshot: DocumentSnapshot): string[] {
 }
 
 /**
- * Adds the update to `batch` that lists a message in Chat info, or a post in its group's Files.
+ * Adds the update to `batch` that lists a message in Chat info, or a post in Files and the search.
  * Returns false if `snapshot` needs none. A kind is never removed: a list learns of an edit or
  * deletion only while it matches.
  */

@@ -7,7 +7,7 @@ import {
   MAX_PINNED_POST_COUNT,
   postSchema,
 } from '@clubroom/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
@@ -28,16 +28,13 @@ export async function setPostPinned(
     .orderBy('pinnedAt', 'desc');
   await consumeRateLimit(context, `pins_${actorId}`, MAX_PIN_CHANGES_PER_HOUR);
 
-  const authorization = { groupId, actorId, requiredRole: 'moderator' } as const;
-  await runGroupTransaction(context, authorization, async ({ transaction, group }, actor) => {
-    if (getWriteRestriction(actor, group, 'post', Date.now())?.type === 'paused')
-      throw new DomainError('writing_paused', `groupId=${groupId}, actorId=${actorId}`);
+  async function updatePin(transaction: Transaction): Promise<void> {
     const post = parseDocument(await transaction.get(posts.doc(postId)), postSchema);
     if (post?.groupId !== groupId || (isPinned && post.deletedAt !== null))
-      throw new DomainError('not_found', `post not found: groupId=${groupId}, postId=${postId}`);
+      throw new DomainError('not_found', `post not found: postId=${postId}`);
     if (isPostPinned(post) === isPinned) return;
     if (isPinned && (await transaction.get(pinnedPosts)).size >= MAX_PINNED_POST_COUNT)
-      throw new DomainError('too_many_pinned_posts', `groupId=${groupId}`);
+      throw new DomainError('too_many_pinned_posts', `postId=${postId}`);
 
     transaction.update(posts.doc(postId), {
       pinnedAt: isPinned ? FieldValue.serverTimestamp() : FieldValue.delete(),
@@ -46,5 +43,17 @@ export async function setPostPinned(
     });
     const action = isPinned ? 'post_pinned' : 'post_unpinned';
     writeAuditEntry(context, transaction, { groupId, actorId, action, targetId: post.authorId });
+  }
+
+  if (groupId === null) {
+    if (!caller.isOrganizationAdmin)
+      throw new DomainError('permission_denied', `caller cannot pin news: actorId=${actorId}`);
+    return context.firestore.runTransaction(updatePin);
+  }
+  const authorization = { groupId, actorId, requiredRole: 'moderator' } as const;
+  await runGroupTransaction(context, authorization, ({ transaction, group }, actor) => {
+    if (getWriteRestriction(actor, group, 'post', Date.now())?.type === 'paused')
+      throw new DomainError('writing_paused', `groupId=${groupId}, actorId=${actorId}`);
+    return updatePin(transaction);
   });
 }

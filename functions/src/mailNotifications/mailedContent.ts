@@ -11,14 +11,17 @@ import type { MailingInput } from '../mail/MailingDefinition';
 
 const MAX_NEWS_TITLE_LENGTH = 70;
 
-export function getNewsTitle({ text }: Post): string {
+export function getNewsTitle({ headline, text }: Post): string {
   const [firstLine = ''] = text.trim().split('\n', 1);
-  return truncateText(firstLine.trim(), MAX_NEWS_TITLE_LENGTH) || 'Photos or files';
+  return headline || truncateText(firstLine.trim(), MAX_NEWS_TITLE_LENGTH) || 'Photos or files';
 }
 
-export function createNewsBlocks({ text, attachments }: Post, defaultTitle: string): MailBlock[] {
+export function createNewsBlocks(
+  { headline, text, attachments }: Post,
+  defaultTitle: string,
+): MailBlock[] {
   return compact([
-    { title: defaultTitle },
+    { title: headline || defaultTitle },
     text,
     attachments.length > 0 && 'The photos and files that come with it are in the app.',
   ]);

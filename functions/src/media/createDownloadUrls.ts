@@ -8,9 +8,11 @@ import {
   groupSchema,
   isDocumentOf,
   listAttachmentUrls,
+  listContentUploadUrls,
   MAX_IN_FILTER_SIZE,
   parseMediaUrl,
   reportSchema,
+  scheduledNewsSchema,
   type Account,
   type GroupReport,
   type Report,
@@ -66,12 +68,18 @@ async function readAttachmentOwner(
     const event = await readVisibleEvent(firestore, caller, firestore.doc(documentPath).id);
     return event && { uploaderIds: event.uploaderIds, urls: listEventUploadUrls(event) };
   }
+  if (isDocumentOf(collections.scheduledNews, documentPath)) {
+    if (!caller.isOrganizationAdmin) return null;
+    const snapshot = await context.firestore.doc(documentPath).get();
+    const news = parseDocument(snapshot, scheduledNewsSchema);
+    return news && { uploaderIds: [news.authorId], urls: listContentUploadUrls(news) };
+  }
   if (contentPathSchema.safeParse(documentPath).success) {
     const record = await readAccessibleContent(context, caller, documentPath);
     return (
       record && {
         uploaderIds: [record.authorId],
-        urls: listAttachmentUrls(record.content.attachments),
+        urls: listContentUploadUrls(record.content),
       }
     );
   }

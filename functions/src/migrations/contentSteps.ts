@@ -54,11 +54,10 @@ const sharedKindsStep: MigrationStep = {
   migrateDocument: addSharedKindsUpdate,
 };
 
-const groupFilesStep: MigrationStep = {
-  description: 'Index the photos and files of group posts',
+const postFilesStep: MigrationStep = {
+  description: 'Index the photos and files of posts',
   createQuery: (firestore) => queryCollection(firestore, collections.posts),
-  migrateDocument: (post, batch) =>
-    post.get('groupId') !== null && addSharedKindsUpdate(post, batch),
+  migrateDocument: addSharedKindsUpdate,
 };
 
 export const CONTENT_STEPS: readonly MigrationStep[] = [
@@ -69,5 +68,5 @@ export const CONTENT_STEPS: readonly MigrationStep[] = [
     createAttachmentRepairStep,
   ),
   sharedKindsStep,
-  groupFilesStep,
+  postFilesStep,
 ];

@@ -37,6 +37,7 @@ async function createNoticePage(
   const title = isConfirmed ? 'Thank you for confirming' : 'Official notice';
   const body = html`<h1>${title}</h1>
     ${isConfirmed && html`<p class="secondary">${brand.name} knows that you have read this notice.</p>`}
+    ${!!post.headline && html`<h2>${post.headline}</h2>`}
     <p class="text">${post.text}</p>
     ${await renderAttachmentLinks(context, post)}
     ${!isConfirmed && html`<form method="post"><button>I’ve read this</button></form>`}`;

@@ -149,7 +149,7 @@ async function renderPost(
     title: scope.group
       ? `${scope.actorName} in ${scope.group.name}`
       : `News from ${(await readBrand(scope)).name}`,
-    body: describeContent(post),
+    body: post.headline || describeContent(post),
     target: { type: 'post', id: postId },
     collapseId: postId,
   };

@@ -61,7 +61,7 @@ export function createGroupInvitationPage(organizationName: string, path: string
 }
 
 export function createPostPage(organizationName: string, post: Post): Page {
-  const title = `${post.isNews ? 'News' : 'A post'} from ${organizationName}`;
+  const title = post.headline || `${post.isNews ? 'News' : 'A post'} from ${organizationName}`;
   return {
     title,
     description: truncateText(post.text, MAX_DESCRIPTION_LENGTH),

@@ -5,8 +5,10 @@ import {
   getDestinationFields,
   getDestinationPath,
   getPollId,
+  headlineSchema,
   listMentionIds,
   messageReferenceSchema,
+  newsFieldsSchema,
   pollSchema,
   pollVoteSchema,
   reactionSchema,
@@ -52,6 +54,7 @@ const changesSchema = z
     text: z.string(),
     attachments: z.array(draftAttachmentSchema),
     isPublicPreviewEnabled: z.boolean(),
+    ...newsFieldsSchema.shape,
   })
   .partial();
 
@@ -59,13 +62,15 @@ export type ContentCreation = z.infer<typeof creationSchema>;
 type ContentChanges = z.infer<typeof changesSchema>;
 
 /** Returns false for a change of the public link alone, which does not set `editedAt`. */
-export function isVisibleEdit({ text, attachments }: ContentChanges): boolean {
-  return text !== undefined || attachments !== undefined;
+export function isVisibleEdit({ headline, cover, text, attachments }: ContentChanges): boolean {
+  return ![headline, cover, text, attachments].every(isUndefined);
 }
 
-function toStoredFields({ text, attachments, isPublicPreviewEnabled }: ContentChanges): object {
-  const storedAttachments = attachments && toAttachments(attachments);
-  return omitBy({ text, attachments: storedAttachments, isPublicPreviewEnabled }, isUndefined);
+function toStoredFields(changes: ContentChanges): object {
+  const { cover, text, isPublicPreviewEnabled } = changes;
+  const headline = changes.headline && headlineSchema.parse(changes.headline);
+  const attachments = changes.attachments && toAttachments(changes.attachments);
+  return omitBy({ headline, cover, text, attachments, isPublicPreviewEnabled }, isUndefined);
 }
 
 function hasFields(document: DocumentData, fields: object): boolean {
@@ -198,6 +203,8 @@ export const contentOperations = {
         text: '',
         mentionIds: deleteField(),
         attachments: [],
+        headline: deleteField(),
+        cover: deleteField(),
         poll: deleteField(),
         pollTally: deleteField(),
         deletedAt: serverTimestamp(),

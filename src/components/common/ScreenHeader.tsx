@@ -13,6 +13,8 @@ export interface ScreenHeaderProps {
   subtitle?: ReactNode;
   /** For the root screen of a tab. */
   hasLargeTitle?: boolean;
+  /** Lets a title without a subtitle take two lines. */
+  isTitleWrapped?: boolean;
   /** An avatar before the title. */
   leading?: ReactNode;
   /** Badges after the title. */
@@ -32,6 +34,7 @@ export function ScreenHeader({
   accessibleTitle,
   subtitle,
   hasLargeTitle,
+  isTitleWrapped,
   leading,
   titleAccessory,
   onTitlePress,
@@ -57,6 +60,7 @@ export function ScreenHeader({
               color="onHeader"
               style={styles.title}
               {...lineProps}
+              numberOfLines={isTitleWrapped ? 2 : 1}
             >
               {title}
             </AppText>

@@ -1,12 +1,13 @@
 import type { Group, Post } from '@clubroom/domain';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../hooks/useIsRouteSelected';
 import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { createStyles } from '../../theme';
 import { Card } from '../common/Card';
 import { CollapsedContent } from './CollapsedContent';
+import { FeedCell } from './FeedCell';
 import { PostContent } from './PostContent';
 
 interface PostCardProps {
@@ -28,7 +29,7 @@ export const PostCard = memo(function PostCard({
 
   // The card holds other controls, so screen readers and keyboards open it by its comments button.
   return (
-    <View style={styles.cell}>
+    <FeedCell>
       <Card isPadded={false} isSelected={isSelected}>
         <CollapsedContent
           kind="post"
@@ -46,17 +47,10 @@ export const PostCard = memo(function PostCard({
           </Pressable>
         </CollapsedContent>
       </Card>
-    </View>
+    </FeedCell>
   );
 });
 
-const useStyles = createStyles(({ colors, sizes, spacing }) => ({
-  cell: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
-  },
+const useStyles = createStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.pressed },
 }));

@@ -13,11 +13,11 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { createStyles } from '../../theme';
 import { showErrorToast } from '../../utils/toast';
-import { AppText } from '../common/AppText';
 import { LinkedText } from '../common/LinkedText';
 import { AttachmentList } from '../media/AttachmentList';
 import { OutboxStatus } from '../outbox/OutboxStatus';
 import { ContentHeader } from './ContentHeader';
+import { NewsHeading } from './NewsHeading';
 import { NoticeActions } from './NoticeActions';
 import { PostFooterButton } from './PostFooterButton';
 import { PostText } from './PostText';
@@ -66,18 +66,21 @@ export function PostContent({
     },
   ]);
   const openMenu = useContentMenu('post', post, post.groupId, menuActions);
-  const newsLabel = (
-    <AppText variant="caption" weight="semibold" color="accentText">
-      {t(post.isOfficialNotice ? 'notices.label' : 'feed.news')}
-    </AppText>
-  );
+  const documentPath = collections.posts.getDocumentPath(post.id);
 
   return (
     <View role="article" style={styles.post}>
+      {post.isNews && (
+        <NewsHeading
+          news={post}
+          documentPath={post.authorId === account.id ? undefined : documentPath}
+          isLarge={hasFullText}
+        />
+      )}
       <ContentHeader
         content={post}
-        avatarSize="md"
-        source={post.isNews ? newsLabel : group?.name}
+        avatarSize={post.isNews ? 'sm' : 'md'}
+        source={group?.name}
         isLinkPublic={isLinkPublic}
         menuLabel={t('feed.post.options')}
         onOpenMenu={openMenu}
@@ -90,10 +93,7 @@ export function PostContent({
           ) : (
             <PostText post={post} />
           ))}
-        <AttachmentList
-          documentPath={collections.posts.getDocumentPath(post.id)}
-          attachments={post.attachments}
-        />
+        <AttachmentList documentPath={documentPath} attachments={post.attachments} />
       </View>
       {post.isOfficialNotice && isPublished(post) && <NoticeActions post={post} />}
       {isPublished(post) && (

@@ -1,4 +1,4 @@
-import { isGroupMember, type Post } from '@clubroom/domain';
+import { isGroupMember, type FeedScope, type Post } from '@clubroom/domain';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
@@ -17,18 +17,19 @@ import { AppText } from '../common/AppText';
 import { AsyncContent } from '../common/AsyncContent';
 import { Button } from '../common/Button';
 import { PinnedView } from '../common/coverHeader/PinnedView';
+import { EmptyState } from '../common/EmptyState';
 import { Skeleton } from '../common/Skeleton';
 import { Spinner } from '../common/Spinner';
 import { EmptyGroupPosts } from './EmptyGroupPosts';
 import { JoinGroupPrompt } from './JoinGroupPrompt';
+import { PinnedPosts } from './PinnedPosts';
 import { PostCard } from './PostCard';
 
 function getPostType({ deletedAt, attachments }: Post): string {
   return deletedAt === null ? (attachments[0]?.kind ?? 'text') : 'removed';
 }
 
-interface PostListProps {
-  groupId: string | null;
+interface PostListProps extends FeedScope {
   /** Scrolls with the posts, or with the empty state. */
   header?: ReactNode;
   /** Replaces the Feed's prompt to join a group, and stays after the first one is joined. */
@@ -37,9 +38,9 @@ interface PostListProps {
   afterFirstPost?: ReactNode;
 }
 
-/** Lists the posts of `groupId`, or for null the Feed. */
 export function PostList({
   groupId,
+  filter,
   header,
   welcome,
   afterFirstPost,
@@ -49,7 +50,7 @@ export function PostList({
   const { colors } = useTheme();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const posts = usePosts(groupId);
+  const posts = usePosts({ groupId, filter });
   const pageGroup = useGroup(groupId).value;
   const myGroups = useMyGroups().value;
   const blockedMemberIds = useBlockedMemberIds();
@@ -66,6 +67,28 @@ export function PostList({
   const noticeCards = posts.unconfirmedNotices.map((post) => (
     <PostCard key={post.id} post={post} group={null} isAuthorBlocked={false} />
   ));
+  const needsGroup = groupId === null && filter !== 'news' && account.groupIds.length === 0;
+  const introduction = welcome ?? (needsGroup && <JoinGroupPrompt />);
+  const pinnedNews = groupId === null && filter !== 'groups' && (
+    <PinnedPosts
+      groupId={null}
+      excludedPosts={[...posts.unconfirmedNotices, ...posts.items.slice(0, 1)]}
+    />
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (groupId !== null)
+      return <EmptyGroupPosts groupId={groupId} isMember={isGroupMember(account, groupId)} />;
+    if (welcome) return <View style={styles.welcome}>{welcome}</View>;
+    if (filter === undefined || needsGroup) return <JoinGroupPrompt />;
+    return (
+      <EmptyState
+        icon="newspaper-outline"
+        title={t(noticeCards.length > 0 ? 'feed.endOfList' : `feed.emptyFilter.${filter}.title`)}
+        message={t(`feed.emptyFilter.${filter}.message`)}
+      />
+    );
+  }
 
   return (
     <AsyncContent
@@ -80,15 +103,7 @@ export function PostList({
         <ScrollView contentContainerStyle={styles.empty}>
           {header}
           {noticeCards}
-          {groupId === null ? (
-            welcome ? (
-              <View style={styles.welcome}>{welcome}</View>
-            ) : (
-              <JoinGroupPrompt />
-            )
-          ) : (
-            <EmptyGroupPosts groupId={groupId} isMember={isGroupMember(account, groupId)} />
-          )}
+          {renderEmptyState()}
           {afterFirstPost}
         </ScrollView>
       }
@@ -110,6 +125,7 @@ export function PostList({
                   group={pageGroup ?? myGroups?.find((group) => group.id === post.groupId)}
                   isAuthorBlocked={blockedMemberIds.has(post.authorId)}
                 />
+                {index === 0 && !!introduction && pinnedNews}
                 {index === 0 && afterFirstPost}
               </>
             )}
@@ -117,8 +133,9 @@ export function PostList({
               <>
                 {header}
                 {noticeCards}
-                {welcome ??
-                  (groupId === null && account.groupIds.length === 0 && <JoinGroupPrompt />)}
+                {introduction}
+                {/* With both above it, the first post would start below the screen. */}
+                {!introduction && pinnedNews}
               </>
             }
             ListFooterComponent={

@@ -9,6 +9,7 @@ import { describeFile, getFileIcon } from '../../utils/media/describeFile';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { HighlightedText } from '../search/HighlightedText';
 import type { AttachmentProps } from './attachmentProps';
 import { TransferProgress } from './TransferProgress';
 
@@ -25,7 +26,8 @@ export function FileRow({
   documentPath,
   variant = 'card',
   onLongPress,
-}: AttachmentProps): ReactElement {
+  query = '',
+}: AttachmentProps & { query?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -60,7 +62,7 @@ export function FileRow({
           color={colors.name}
           numberOfLines={2}
         >
-          {fileName}
+          <HighlightedText text={fileName} query={query} />
         </AppText>
         <AppText variant="caption" color={colors.details}>
           {describeFile(attachment)}

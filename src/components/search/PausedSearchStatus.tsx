@@ -6,7 +6,7 @@ import { EmptyState } from '../common/EmptyState';
 import { StatusLine } from './StatusLine';
 
 interface PausedSearchStatusProps {
-  sourceKind: 'messages' | 'posts';
+  sourceKind: 'messages' | 'posts' | 'all';
   /** The creation time of the oldest source that was searched. */
   scannedUntil: number;
   hasMatches: boolean;

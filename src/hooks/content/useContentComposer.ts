@@ -32,8 +32,10 @@ interface ComposerOptions {
   getDestination: (draft: Draft) => ContentDestination;
   /** The content being edited. */
   original: Content | null;
-  /** Runs once the outbox has stored the draft, unless the composer has closed by then. */
-  onQueued: () => void;
+  /** Saves a draft that bypasses the outbox. Returns null for any other. */
+  saveDirectly?: (draft: Draft) => Promise<unknown> | null;
+  /** Runs once `draft` is stored, unless the composer has closed by then. */
+  onQueued: (draft: Draft) => void;
 }
 
 export interface ContentComposer {
@@ -52,6 +54,7 @@ export function useContentComposer({
   draftKey,
   getDestination,
   original,
+  saveDirectly,
   onQueued,
 }: ComposerOptions): ContentComposer {
   const dispatch = useAppDispatch();
@@ -99,10 +102,12 @@ export function useContentComposer({
     // The composers of comments and messages stay open, and must prompt again for the next edit.
     if (destination.kind === 'post') allowLeaving();
     haptics.play('send');
-    onQueued();
+    onQueued(draft);
   }
 
   function queueDraft(): Promise<void> {
+    const request = saveDirectly?.(draft);
+    if (request) return request.then(() => dispatch(discardDraft(key))).then(handleQueued);
     if (!isEdit) return dispatch(sendDraft(key, getDestination, handleQueued));
     const documentPath = `${getDestinationPath(destination)}/${original.id}`;
     return dispatch(sendEditDraft(key, original, documentPath, handleQueued));

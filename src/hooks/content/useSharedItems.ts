@@ -11,17 +11,18 @@ import {
   type SharedKind,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { groupPostsApi } from '../../api/groupPosts.api';
 import { messagesApi, SHARED_PAGE_SIZE } from '../../api/messages.api';
 import { useBlockedMemberIds } from '../chats/useBlockedMemberIds';
+import { useListScan, type ListScan } from '../search/useListScan';
 import { usePaginatedList, type PaginatedList } from '../usePaginatedList';
 
 /** A search pauses after it has read this many messages or posts. */
 const SEARCH_BATCH_SIZE = 4 * SHARED_PAGE_SIZE;
 
-/** The messages of a chat, or the posts of a group. */
-export type SharedScope = { channelId: string } | { groupId: string };
+/** The messages of a chat, or the posts of a group. A null `groupId` selects the Feed. */
+export type SharedScope = { channelId: string } | { groupId: string | null };
 
 export interface SharedItem<TContent> {
   key: string;
@@ -39,12 +40,6 @@ interface SharedContents {
 }
 
 export type SharedItemOfKind<TKind extends SharedKind> = SharedItem<SharedContents[TKind]>;
-
-interface SharedItemList<TKind extends SharedKind> extends PaginatedList<SharedItemOfKind<TKind>> {
-  /** While the search is paused, the creation time of the oldest source that it has read. */
-  scannedUntil: number | null;
-  resumeSearch: () => void;
-}
 
 const CONTENT_SELECTORS: { [TKind in SharedKind]: (source: Content) => SharedContents[TKind][] } = {
   media: ({ attachments }) => attachments.filter((item) => getSharedKind(item) === 'media'),
@@ -78,14 +73,14 @@ function getSearchText({ content, source }: SharedItem<Attachment | string>): st
 }
 
 /**
- * Lists what was shared in `scope` and matches `query`, newest first. Outside a direct chat it omits
- * what blocked members shared.
+ * Lists what was shared in `scope` and matches `query`, newest first. Outside a direct chat and
+ * news, it omits what blocked members shared.
  */
 export function useSharedItems<TKind extends SharedKind>(
   scope: SharedScope,
   kind: TKind,
   query = '',
-): SharedItemList<TKind> {
+): PaginatedList<SharedItemOfKind<TKind>> & ListScan {
   const isChat = 'channelId' in scope;
   const messages = usePaginatedList(
     messagesApi.endpoints.listSharedMessages,
@@ -96,32 +91,26 @@ export function useSharedItems<TKind extends SharedKind>(
     isChat ? skipToken : { ...scope, kind },
   );
   const list: PaginatedList<Message | Post> = isChat ? messages : posts;
-  const { items: sources, hasOlder, loadOlder } = list;
+  const sources = list.items;
   const blockedMemberIds = useBlockedMemberIds();
   const isDirect = isChat && getChannelKind(scope.channelId) === 'direct';
   const searchIndex = useMemo(() => {
     const visibleItems = sources
       .flatMap((source) => listItems(source, kind))
-      .filter(({ authorId }) => isDirect || !blockedMemberIds.has(authorId));
+      .filter(
+        ({ source, authorId }) =>
+          isDirect || ('isNews' in source && source.isNews) || !blockedMemberIds.has(authorId),
+      );
     return createSearchIndex(visibleItems, getSearchText);
   }, [isDirect, kind, sources, blockedMemberIds]);
   const items = useMemo(() => searchIndex.filter(query), [searchIndex, query]);
 
-  const [maxSourceCount, setMaxSourceCount] = useState(SEARCH_BATCH_SIZE);
-  const isPaused = query.trim() !== '' && hasOlder && sources.length >= maxSourceCount;
-  const scannedUntil = isPaused ? (sources.at(-1)?.createdAt ?? null) : null;
-
-  function resumeSearch(): void {
-    setMaxSourceCount(sources.length + SEARCH_BATCH_SIZE);
-    loadOlder();
-  }
-
   // Deletions and `query` shorten a page, and a list that is too short cannot scroll to its end.
-  const needsOlderPage = hasOlder && !isPaused && items.length < SHARED_PAGE_SIZE;
-  useEffect(() => {
-    if (needsOlderPage) loadOlder();
-  }, [needsOlderPage, loadOlder, sources]);
-
-  const isLoading = list.isLoading || (items.length === 0 && needsOlderPage && list.error === null);
-  return { ...list, items, value: list.value && items, isLoading, scannedUntil, resumeSearch };
+  const scan = useListScan(list, {
+    needsMatches: items.length < SHARED_PAGE_SIZE,
+    batchSize: query.trim() === '' ? Infinity : SEARCH_BATCH_SIZE,
+  });
+  const isLoading =
+    list.isLoading || (items.length === 0 && scan.isScanning && list.error === null);
+  return { ...list, ...scan, items, value: list.value && items, isLoading };
 }

@@ -13,24 +13,28 @@ export function usePostPinAction(post: Post, group: Group | null | undefined): S
   const account = useAccount();
   const dispatch = useAppDispatch();
   const restriction = useWriteRestriction(group, 'post');
-  if (!group || restriction || !canModerateGroup(account, group.id)) return false;
+  const canPin = post.isNews
+    ? account.isOrganizationAdmin
+    : !!group && !restriction && canModerateGroup(account, group.id);
+  if (!canPin) return false;
 
+  const keyPrefix = post.isNews ? 'news' : 'groups.pins';
   const wasPinned = isPostPinned(post);
   const setPinned = (isPinned: boolean): Promise<null> =>
     dispatch(
       groupPostsApi.endpoints.setPostPinned.initiate({
-        groupId: group.id,
+        groupId: post.groupId,
         postId: post.id,
         isPinned,
       }),
     ).unwrap();
   return {
-    label: t(wasPinned ? 'groups.pins.unpin' : 'groups.pins.pin'),
+    label: t(wasPinned ? 'groups.pins.unpin' : `${keyPrefix}.pin`),
     icon: wasPinned ? 'pin' : 'pin-outline',
     requiresConnection: true,
     onPress: async () => {
       await setPinned(!wasPinned);
-      showToast(t(wasPinned ? 'groups.pins.unpinned' : 'groups.pins.pinned'), {
+      showToast(t(wasPinned ? 'groups.pins.unpinned' : `${keyPrefix}.pinned`), {
         onUndo: () => void setPinned(wasPinned).catch(showErrorToast),
       });
     },

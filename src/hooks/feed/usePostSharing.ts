@@ -1,4 +1,11 @@
-import { canEditPost, collections, getShareUrl, type Group, type Post } from '@clubroom/domain';
+import {
+  canEditPost,
+  collections,
+  getShareUrl,
+  getTextWithHeadline,
+  type Group,
+  type Post,
+} from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { enqueueOperation } from '../../store/outbox/outboxActions';
 import { useWriteRestriction } from '../moderation/useWriteRestriction';
@@ -20,7 +27,7 @@ export function usePostSharing(post: Post, group: Group | null | undefined): Pos
   const dispatch = useAppDispatch();
   const url = getShareUrl(useServices().config.linkBaseUrl, 'posts', post.id);
   const { shareTextAndLink, showContentChoice, showAudienceChoice } = useContentSharing(
-    post.text,
+    getTextWithHeadline(post),
     url,
   );
 

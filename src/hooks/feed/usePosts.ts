@@ -1,4 +1,11 @@
-import { collections, compareCursors, type Cursor, type Post } from '@clubroom/domain';
+import {
+  collections,
+  compareCursors,
+  listFeedGroupIds,
+  type Cursor,
+  type FeedScope,
+  type Post,
+} from '@clubroom/domain';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useMemo, useState } from 'react';
 import { feedApi } from '../../api/feed.api';
@@ -18,20 +25,19 @@ interface Posts extends PaginatedList<LocalContent<Post>> {
   bufferNewPosts: () => void;
 }
 
-/** Returns the posts of `groupId`, or for null the Feed: news and the posts of joined groups. */
-export function usePosts(groupId: string | null): Posts {
+export function usePosts({ groupId, filter }: FeedScope): Posts {
   const { id: memberId, groupIds: joinedGroupIds } = useAccount();
   const groupIds = useMemo(
-    () => (groupId === null ? [null, ...joinedGroupIds] : [groupId]),
-    [groupId, joinedGroupIds],
+    () => listFeedGroupIds({ groupId, filter }, joinedGroupIds),
+    [groupId, filter, joinedGroupIds],
   );
-  const list = usePaginatedList(feedApi.endpoints.getPosts, { groupId });
+  const list = usePaginatedList(feedApi.endpoints.getPosts, { groupId, filter });
   const { items: storedPosts, queuedItems } = useLocalContent(
     'post',
     collections.posts.getPath(),
     list.items,
   );
-  const unconfirmedNotices = useUnconfirmedNotices(storedPosts, groupId === null);
+  const unconfirmedNotices = useUnconfirmedNotices(storedPosts, groupIds.includes(null));
   const listKey = groupIds.join();
   const [flushPosition, setFlushPosition] = useState<{ listKey: string; newest: Cursor } | null>(
     null,

@@ -13,6 +13,11 @@ export const feed = {
   viewProfile: 'View the profile of {{name}}',
   openGroup: 'Go to {{groupName}}',
   showBlocked: 'Show',
+  filters: { label: 'Show in the Feed', all: 'All', news: 'News', groups: 'My groups' },
+  emptyFilter: {
+    news: { title: 'No news yet', message: 'Announcements for all members appear here.' },
+    groups: { title: 'No posts yet', message: 'Posts from your groups appear here.' },
+  },
   welcome: {
     title: 'Welcome to {{organizationName}}',
     defaultText: 'We’re glad you’re here. This is where we share what’s on and keep in touch.',

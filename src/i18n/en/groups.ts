@@ -282,7 +282,7 @@ export const groups = {
     title_requires_role: 'Only an admin or a moderator can have a title.',
     group_not_empty: 'A group can be deleted only when you are its last member.',
     group_name_mismatch: 'That isn’t the name of this group.',
-    too_many_pinned_posts: `A group can have ${MAX_PINNED_POST_COUNT} pinned posts. Unpin one first.`,
+    too_many_pinned_posts: `Up to ${MAX_PINNED_POST_COUNT} posts can be pinned here. Unpin one first.`,
     visibility_conflict:
       'Another admin has just changed who can see this group. Check it and try again.',
     visibility_required: 'Choose who can see this group.',

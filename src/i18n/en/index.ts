@@ -19,6 +19,7 @@ import { members } from './members';
 import { messages } from './messages';
 import { moderation } from './moderation';
 import { multiChats } from './multiChats';
+import { news } from './news';
 import { notices } from './notices';
 import { outbox } from './outbox';
 import { profiles } from './profiles';
@@ -41,6 +42,7 @@ const errors = {
   ...messages.errors,
   ...moderation.errors,
   ...multiChats.errors,
+  ...news.errors,
   ...profiles.errors,
 } as const satisfies Record<ErrorCode, string>;
 
@@ -65,6 +67,7 @@ export const en = {
   messages,
   moderation,
   multiChats,
+  news,
   notices,
   outbox,
   profiles,

@@ -17,6 +17,7 @@ export const systemStatus = {
     enqueueUnreadDigest: 'Reminders of unread messages',
     enqueueWeeklyDigest: 'The weekly summary',
     sendEventReminders: 'Reminders of events',
+    publishDueNews: 'Publishing scheduled news',
     completeDueDeletions: 'Deleting data on time',
     sendDeletionReminder: 'Reminders of deletion requests',
     updateMemberships: 'Checking “Member until” dates',

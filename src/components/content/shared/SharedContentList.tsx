@@ -44,7 +44,7 @@ export function SharedContentList<TKind extends SharedKind>({
   const [width, setWidth] = useState(0);
   const isGrid = kind === 'media';
   const ItemComponent: ComponentType<{ item: SharedItemOfKind<TKind> }> = ITEM_COMPONENTS[kind];
-  const pausedStatus = list.scannedUntil !== null && (
+  const pausedStatus = list.isPaused && list.scannedUntil !== null && (
     <PausedSearchStatus
       sourceKind={'channelId' in scope ? 'messages' : 'posts'}
       scannedUntil={list.scannedUntil}

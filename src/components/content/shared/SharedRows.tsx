@@ -57,7 +57,10 @@ export function SharedMediaCell({ item }: ItemProps<Attachment>): ReactElement {
   );
 }
 
-export function SharedFileRow({ item }: ItemProps<Attachment>): ReactElement {
+export function SharedFileRow({
+  item,
+  query,
+}: ItemProps<Attachment> & { query?: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.fileItem}>
@@ -65,7 +68,12 @@ export function SharedFileRow({ item }: ItemProps<Attachment>): ReactElement {
       <View style={styles.fileLine}>
         <View style={styles.fill}>
           {/* The key keeps a recycled row from showing another file's download. */}
-          <FileRow key={item.key} attachment={item.content} documentPath={item.documentPath} />
+          <FileRow
+            key={item.key}
+            attachment={item.content}
+            documentPath={item.documentPath}
+            query={query}
+          />
         </View>
         <ShowSourceButton item={item} />
       </View>

@@ -16,7 +16,8 @@ const DATE_BUTTON_WIDTH = 188;
 const TIME_BUTTON_WIDTH = 124;
 
 interface DateTimeFieldProps {
-  name: 'start' | 'end';
+  labels: Record<'label' | 'date' | 'time', string>;
+  minDate?: string;
   value: LocalDateTime;
   hasTime: boolean;
   errorCode: string | undefined;
@@ -24,7 +25,8 @@ interface DateTimeFieldProps {
 }
 
 export function DateTimeField({
-  name,
+  labels,
+  minDate = MIN_EVENT_DATE,
   value,
   hasTime,
   errorCode,
@@ -34,7 +36,6 @@ export function DateTimeField({
   const styles = useStyles();
   const [openSheet, setOpenSheet] = useState<'date' | 'time' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const [dateLabel, timeLabel] = [t(`events.form.${name}.date`), t(`events.form.${name}.time`)];
   const isInvalid = errorCode !== undefined;
 
   // UTC has no daylight saving, so the device's zone cannot shift the displayed value.
@@ -44,12 +45,12 @@ export function DateTimeField({
   return (
     <View style={styles.field}>
       <AppText variant="small" weight="semibold">
-        {t(`events.form.${name}.label`)}
+        {labels.label}
       </AppText>
       <View style={styles.row}>
         <PickerButton
           icon="calendar-outline"
-          label={dateLabel}
+          label={labels.date}
           value={dateText}
           baseWidth={DATE_BUTTON_WIDTH}
           isInvalid={isInvalid}
@@ -58,7 +59,7 @@ export function DateTimeField({
         {hasTime && (
           <PickerButton
             icon="time-outline"
-            label={timeLabel}
+            label={labels.time}
             value={timeText}
             baseWidth={TIME_BUTTON_WIDTH}
             isInvalid={isInvalid}
@@ -73,15 +74,15 @@ export function DateTimeField({
       )}
       <DatePickerSheet
         isVisible={openSheet === 'date'}
-        title={dateLabel}
+        title={labels.date}
         value={value.date}
-        minDate={MIN_EVENT_DATE}
+        minDate={minDate}
         onSelect={(date) => onChange({ ...value, date })}
         onClose={closeSheet}
       />
       <TimePickerSheet
         isVisible={openSheet === 'time'}
-        title={t('events.form.fieldValue', { label: timeLabel, value: timeText })}
+        title={t('events.form.fieldValue', { label: labels.time, value: timeText })}
         value={value.time}
         onChange={(time) => onChange({ ...value, time })}
         onClose={closeSheet}

@@ -20,7 +20,7 @@ export function ScheduleFields({ form }: { form: UseFormReturn<EventFields> }): 
   return (
     <>
       <DateTimeField
-        name="start"
+        labels={t('events.form.start', { returnObjects: true })}
         value={start.field.value}
         hasTime={!allDayField.value}
         errorCode={start.fieldState.error?.message}
@@ -31,7 +31,7 @@ export function ScheduleFields({ form }: { form: UseFormReturn<EventFields> }): 
         }}
       />
       <DateTimeField
-        name="end"
+        labels={t('events.form.end', { returnObjects: true })}
         value={end.field.value}
         hasTime={!allDayField.value}
         errorCode={end.fieldState.error?.message}

@@ -52,6 +52,11 @@ export function NoticesCard(): ReactElement {
           onPress={() => navigation.navigate('Notices')}
         />
       )}
+      <NavigationRow
+        icon="time-outline"
+        title={t('news.scheduled.title')}
+        onPress={() => navigation.navigate('ScheduledNews')}
+      />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Chip } from '../../../components/common/Chip';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import type { ChatFilter } from '../../../types/Chat';
 import { useStyles } from './styles';
 
@@ -16,16 +15,13 @@ export function ChatFilters({ selectedFilter, onSelect }: ChatFiltersProps): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={t('chats.filters.label')} style={styles.filters}>
-      {FILTERS.map((filter) => (
-        <Chip
-          key={filter}
-          role="radio"
-          label={t(`chats.filters.${filter}`)}
-          isSelected={filter === selectedFilter}
-          onPress={() => onSelect(filter)}
-        />
-      ))}
-    </View>
+    <ChipGroup
+      label={t('chats.filters.label')}
+      options={FILTERS}
+      getOptionLabel={(filter) => t(`chats.filters.${filter}`)}
+      value={selectedFilter}
+      onChange={onSelect}
+      style={styles.filters}
+    />
   );
 }

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { BrandLogo } from '../../../components/brand/BrandLogo';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
+import { ScheduledNewsRow } from '../../../components/feed/ScheduledNewsRow';
 import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
+import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useBrand } from '../../../hooks/useBrand';
@@ -15,14 +18,19 @@ import { useTheme } from '../../../theme';
 import { InboxButton } from './InboxButton';
 import { NewMembersStrip } from './NewMembersStrip';
 import { NextEventCard } from './NextEventCard';
+import { useStyles } from './styles';
 import { WelcomeCard } from './WelcomeCard';
 
 /** In dp of window width. The logo and the header's buttons take about half of it. */
-const LARGE_TITLE_WIDTH_PER_CHARACTER = 24;
+const LARGE_TITLE_WIDTH_PER_CHARACTER = 26;
+const FILTERS = ['all', 'news', 'groups'] as const;
 
 export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { isOrganizationAdmin } = useAccount();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const brand = useBrand();
   const isCompactHeight = useIsCompactHeight();
   const isTablet = useIsTabletLayout();
@@ -39,7 +47,9 @@ export function FeedScreen(): ReactElement {
         !isCompactHeight &&
         !isLargeText
       }
+      isTitleWrapped={!isLargeText}
       actions={[
+        { icon: 'search', label: t('search.title'), onPress: () => navigation.navigate('Search') },
         {
           icon: 'people-outline',
           label: t('feed.members'),
@@ -54,19 +64,36 @@ export function FeedScreen(): ReactElement {
       }}
     >
       <UnsentNotice />
-      <PostList
-        groupId={null}
-        // A tablet shows both beside the Feed.
-        afterFirstPost={
-          !isTablet && (
-            <>
-              <NextEventCard />
-              <NewMembersStrip />
-            </>
-          )
-        }
-        welcome={isWelcomeShown ? <WelcomeCard /> : null}
+      <ChipGroup
+        label={t('feed.filters.label')}
+        options={FILTERS}
+        getOptionLabel={(option) => t(`feed.filters.${option}`)}
+        value={filter}
+        onChange={setFilter}
+        style={styles.filters}
       />
+      {filter === 'all' ? (
+        <PostList
+          groupId={null}
+          // A tablet shows both beside the Feed.
+          afterFirstPost={
+            !isTablet && (
+              <>
+                <NextEventCard />
+                <NewMembersStrip />
+              </>
+            )
+          }
+          welcome={isWelcomeShown ? <WelcomeCard /> : null}
+        />
+      ) : (
+        <PostList
+          key={filter}
+          groupId={null}
+          filter={filter}
+          header={filter === 'news' && isOrganizationAdmin && <ScheduledNewsRow />}
+        />
+      )}
     </Screen>
   );
 }

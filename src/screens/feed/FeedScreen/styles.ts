@@ -1,6 +1,16 @@
 import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, isLargeText, sizes, spacing }) => ({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    columnGap: spacing.sm,
+    width: '100%',
+    maxWidth: sizes.formMaxWidth,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs,
+  },
   welcome: {
     alignSelf: 'center',
     width: '100%',

@@ -1,11 +1,14 @@
 import { canPublishAnywhere } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newsApi } from '../../../api/news.api';
 import { Screen } from '../../../components/common/Screen';
 import { JoinGroupPrompt } from '../../../components/feed/JoinGroupPrompt';
 import { PostPlaceholderScreen } from '../../../components/feed/PostPlaceholderScreen';
 import { usePost } from '../../../hooks/feed/usePost';
 import { useAccount } from '../../../hooks/useAccount';
+import { useLastDefined } from '../../../hooks/useLastDefined';
+import { useSubscription } from '../../../hooks/useSubscription';
 import type { ScreenProps } from '../../../types/navigation';
 import { PostForm } from './PostForm';
 
@@ -18,12 +21,20 @@ function PostEditor({ postId }: { postId: string }): ReactElement {
   );
 }
 
+/** The form stays open if the news is published meanwhile, so that the typed text is not lost. */
+function ScheduledNewsEditor({ postId }: { postId: string }): ReactElement {
+  const { value } = useSubscription(newsApi.endpoints.listScheduledNews, undefined);
+  const news = useLastDefined(value?.find(({ id }) => id === postId));
+  return news ? <PostForm original={news} presetGroupId={null} /> : <PostEditor postId={postId} />;
+}
+
 export function PostComposerScreen({
   route,
-}: ScreenProps<{ groupId?: string; postId?: string }>): ReactElement {
+}: ScreenProps<{ groupId?: string; postId?: string; scheduledNewsId?: string }>): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  const { groupId = null, postId } = route.params;
+  const { groupId = null, postId, scheduledNewsId } = route.params;
+  if (scheduledNewsId !== undefined) return <ScheduledNewsEditor postId={scheduledNewsId} />;
   if (postId !== undefined) return <PostEditor postId={postId} />;
   if (canPublishAnywhere(account)) return <PostForm original={null} presetGroupId={groupId} />;
   return (

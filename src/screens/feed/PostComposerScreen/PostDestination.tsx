@@ -37,7 +37,12 @@ export function PostDestination({ composer }: { composer: PostComposer }): React
           value={draft.isNews}
           disabled={isEdit}
           onValueChange={(isNews) =>
-            updateDraft({ isNews, isOfficialNotice: false, isPublicPreviewEnabled: false })
+            updateDraft({
+              isNews,
+              isOfficialNotice: false,
+              isPublicPreviewEnabled: false,
+              publishAt: null,
+            })
           }
         />
       )}

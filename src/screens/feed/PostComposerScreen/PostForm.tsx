@@ -1,4 +1,4 @@
-import type { Post } from '@clubroom/domain';
+import type { Post, ScheduledNews } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,12 +13,14 @@ import { AttachmentTray } from '../../../components/media/AttachmentTray';
 import { AttachToolbar } from '../../../components/media/AttachToolbar';
 import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { NewsFields } from './NewsFields';
 import { PostDestination } from './PostDestination';
+import { PublishTimeFields } from './PublishTimeFields';
 import { useStyles } from './styles';
 import { usePostComposer } from './usePostComposer';
 
 interface PostFormProps {
-  original: Post | null;
+  original: Post | ScheduledNews | null;
   presetGroupId: string | null;
 }
 
@@ -28,7 +30,13 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
   const navigation = useAppNavigation();
   const composer = usePostComposer(original, presetGroupId);
   const { draft, updateDraft, uploads, isEdit, canSend, sendDraft } = composer;
-  const canDiscard = !isEdit && (draft.text !== '' || draft.attachments.length > 0);
+  const canDiscard =
+    !isEdit &&
+    (draft.text !== '' ||
+      draft.headline !== '' ||
+      draft.cover !== null ||
+      draft.attachments.length > 0);
+  const sendLabel = t(draft.publishAt === null ? 'common.send' : 'news.schedule.submit');
 
   return (
     <Screen
@@ -51,7 +59,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
         <Button
           variant="header"
           isCompact
-          label={t(isEdit ? 'common.save' : 'common.send')}
+          label={isEdit ? t('common.save') : sendLabel}
           disabled={!canSend}
           onPress={sendDraft}
         />
@@ -66,6 +74,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
       <FormScrollView>
         <PostDestination composer={composer} />
         <WriteRestrictionNotice restriction={composer.restriction} />
+        {draft.isNews && <NewsFields composer={composer} />}
         <TextField
           multiline
           label={t('feed.composer.textLabel')}
@@ -75,6 +84,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
           style={styles.text}
         />
         <AttachmentTray uploads={uploads} />
+        {draft.isNews && <PublishTimeFields composer={composer} />}
         {(composer.canEnablePreview || draft.isPublicPreviewEnabled) && (
           <Card isPadded={false}>
             <SwitchRow

@@ -2,6 +2,7 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing }) => ({
   text: { minHeight: sizes.multilineField + sizes.control },
+  publishTime: { padding: spacing.lg, paddingTop: 0 },
   mailNotice: { marginHorizontal: spacing.lg },
   toolbar: {
     flexDirection: 'row',

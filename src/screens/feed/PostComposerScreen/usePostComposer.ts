@@ -1,5 +1,17 @@
-import { canPublishPost, type Group, type Post, type WriteRestriction } from '@clubroom/domain';
+import {
+  canPublishPost,
+  headlineSchema,
+  isValidPublishTime,
+  toAttachments,
+  type Group,
+  type Post,
+  type ScheduledNews,
+  type WriteRestriction,
+} from '@clubroom/domain';
+import { pick } from 'es-toolkit/object/pick';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { newsApi } from '../../../api/news.api';
 import {
   useContentComposer,
   type ContentComposer,
@@ -10,6 +22,8 @@ import { useIsMailEnabled } from '../../../hooks/push/useIsMailEnabled';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useNow } from '../../../hooks/useNow';
+import { useServices } from '../../../hooks/useServices';
 import type { Draft } from '../../../reducers/drafts.reducer';
 
 export interface PostComposer extends ContentComposer {
@@ -17,6 +31,9 @@ export interface PostComposer extends ContentComposer {
   group: Group | undefined;
   restriction: WriteRestriction | null;
   isEdit: boolean;
+  originalId: string | null;
+  isPublishTimeValid: boolean;
+  setIsCoverPending: (isPending: boolean) => void;
   canPublishNews: boolean;
   /** True while an official notice cannot be sent, because the organization's mail is off. */
   isMailRequired: boolean;
@@ -25,13 +42,34 @@ export interface PostComposer extends ContentComposer {
   confirmDiscard: () => Promise<void>;
 }
 
-export function usePostComposer(original: Post | null, presetGroupId: string | null): PostComposer {
+/** Returns the function that saves a scheduled draft over `postId`, or for null as new. */
+function useNewsScheduling(postId: string | null): (draft: Draft) => Promise<null> | null {
+  const [idempotencyKey] = useState(useServices().generateId);
+  const [saveNews] = newsApi.useSaveScheduledNewsMutation();
+  return ({ publishAt, attachments, ...draft }) => {
+    if (publishAt === null) return null;
+    const fields = {
+      ...pick(draft, ['headline', 'cover', 'text', 'isOfficialNotice', 'isPublicPreviewEnabled']),
+      attachments: toAttachments(attachments),
+      publishAt,
+    };
+    return saveNews({ postId, idempotencyKey, fields }).unwrap();
+  };
+}
+
+export function usePostComposer(
+  original: Post | ScheduledNews | null,
+  presetGroupId: string | null,
+): PostComposer {
   const { t } = useTranslation();
   const account = useAccount();
   const navigation = useAppNavigation();
   const { confirm } = useDialogs();
   const myGroups = useMyGroups().value;
+  const nowMs = useNow();
+  const [isCoverPending, setIsCoverPending] = useState(false);
   const isEdit = original !== null;
+  const originalId = original?.id ?? null;
   const canPublishNews = canPublishPost(account, null);
 
   const getGroupId = ({ isNews, groupId }: Draft) => (isNews ? null : (groupId ?? presetGroupId));
@@ -43,9 +81,15 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
       groupId: getGroupId(draft),
       isPublicPreviewEnabled: draft.isPublicPreviewEnabled,
       ...(draft.isOfficialNotice && { isOfficialNotice: true }),
+      ...(draft.isNews && {
+        headline: headlineSchema.safeParse(draft.headline).data,
+        cover: draft.cover,
+      }),
     }),
     original,
-    onQueued: () => navigation.goBack(),
+    saveDirectly: useNewsScheduling(originalId),
+    onQueued: ({ publishAt }) =>
+      publishAt === null || isEdit ? navigation.goBack() : navigation.replace('ScheduledNews'),
   });
 
   async function confirmDiscard(): Promise<void> {
@@ -72,18 +116,29 @@ export function usePostComposer(original: Post | null, presetGroupId: string | n
   const isMailRequired = draft.isOfficialNotice && !isMailEnabled;
   const group = myGroups?.find(({ id }) => id === getGroupId(draft));
   const restriction = useWriteRestriction(group, 'post');
+  const isPublishTimeValid = draft.publishAt === null || isValidPublishTime(draft.publishAt, nowMs);
+  const isNewsReady =
+    !isCoverPending &&
+    isPublishTimeValid &&
+    (draft.publishAt === null || draft.poll === null) &&
+    headlineSchema.safeParse(draft.headline).success;
   return {
     ...composer,
     canSend:
       composer.canSend &&
       !isMailRequired &&
-      (draft.isNews ? canPublishNews : group !== undefined && !restriction),
-    sendDraft: draft.isOfficialNotice ? confirmNotice : composer.sendDraft,
+      (draft.isNews ? canPublishNews && isNewsReady : group !== undefined && !restriction),
+    // A scheduled notice can still be edited and deleted.
+    sendDraft:
+      draft.isOfficialNotice && draft.publishAt === null ? confirmNotice : composer.sendDraft,
     isMailRequired,
     canEnablePreview: draft.isNews || group?.visibility === 'public',
     group,
     restriction,
     isEdit,
+    originalId,
+    isPublishTimeValid,
+    setIsCoverPending,
     canPublishNews,
     confirmDiscard,
   };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip } from '../../../components/common/Chip';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SearchField } from '../../../components/common/SearchField';
 import { SharedContentList } from '../../../components/content/shared/SharedContentList';
@@ -31,17 +31,14 @@ export function FileFilterBar({ filter, onChange }: FileFilterBarProps): ReactEl
         onChangeText={(query) => onChange({ ...filter, query })}
         style={styles.fileSearch}
       />
-      <View role="radiogroup" aria-label={t('groups.files.kindLabel')} style={styles.fileKinds}>
-        {FILE_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            label={t(`groups.files.kinds.${kind}`)}
-            isSelected={kind === filter.kind}
-            onPress={() => onChange({ ...filter, kind })}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={t('groups.files.kindLabel')}
+        options={FILE_KINDS}
+        getOptionLabel={(kind) => t(`groups.files.kinds.${kind}`)}
+        value={filter.kind}
+        onChange={(kind) => onChange({ ...filter, kind })}
+        style={styles.fileKinds}
+      />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { SearchField } from '../../../components/common/SearchField';
 import { TopTabs } from '../../../components/common/TopTabs';
+import { PinnedPosts } from '../../../components/feed/PinnedPosts';
 import { PostList } from '../../../components/feed/PostList';
 import { GroupCover } from '../../../components/groups/GroupCover';
 import { GroupMemberResults } from '../../../components/groups/GroupMemberList';
@@ -29,7 +30,6 @@ import { GroupSummary } from './GroupSummary';
 import { NewMemberWelcome } from './GroupWelcome';
 import { JoinBar } from './JoinBar';
 import { NotificationLevelSheet } from './NotificationLevelSheet';
-import { PinnedPosts } from './PinnedPosts';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
 

@@ -21,13 +21,6 @@ export const useStyles = createStyles(({ colors, sizes, spacing, typography }) =
   shortcut: { flexGrow: 1 },
   iconShortcut: { minWidth: sizes.control, backgroundColor: colors.primarySoft },
   notice: { marginHorizontal: spacing.md, marginTop: spacing.md },
-  pinnedPosts: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.formMaxWidth,
-    paddingHorizontal: spacing.md,
-    paddingTop: spacing.md,
-  },
   column: { alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth },
   listHeader: { height: spacing.md },
   listFooter: { paddingHorizontal: spacing.md, paddingBottom: sizes.floatingButtonClearance },

@@ -1,7 +1,6 @@
-import { createSearchIndex, isGroupArchived, isGroupJoinable, type Group } from '@clubroom/domain';
+import { createGroupSearch, isGroupArchived, isGroupJoinable, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { partition } from 'es-toolkit/array/partition';
-import { union } from 'es-toolkit/array/union';
 import { useMemo } from 'react';
 import { groupsApi } from '../../../api/groups.api';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
@@ -26,12 +25,7 @@ export function useGroupList(tab: GroupListTab, query: string): Subscription<Gro
       tab === 'mine'
         ? partition(source.value, (group) => !isGroupArchived(group)).flat()
         : source.value.filter((group) => isGroupJoinable(account, group));
-    const nameIndex = createSearchIndex(groups, ({ name }) => name);
-    const textIndex = createSearchIndex(
-      groups,
-      ({ name, description }) => `${name} ${description}`,
-    );
-    return (text: string) => union(nameIndex.search(text), textIndex.filter(text));
+    return createGroupSearch(groups);
   }, [source.value, tab, account]);
 
   return { ...source, value: searchGroups?.(query) };

@@ -35,7 +35,8 @@ function PostRow({ post }: { post: Post }): ReactElement {
     <ListRow
       title={
         <AppText numberOfLines={2}>
-          {post.text.replace(/\s+/g, ' ') ||
+          {post.headline ||
+            post.text.replace(/\s+/g, ' ') ||
             t(photo ? 'profiles.posts.photo' : 'profiles.posts.attachment')}
         </AppText>
       }

@@ -18,11 +18,14 @@ import { NameResults } from './NameResults';
 import { SearchResultRow } from './SearchResultRow';
 import { SearchStatus } from './SearchStatus';
 
-export function ChatSearchScreen({ route }: ScreenProps<{ channelId?: string }>): ReactElement {
+export function ChatSearchScreen({
+  route,
+}: ScreenProps<{ channelId?: string; text?: string }>): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const [filter, setFilter] = useState({
     ...EMPTY_MESSAGE_SEARCH_FILTER,
+    text: route.params.text ?? '',
     channelId: route.params.channelId ?? null,
   });
   const search = useMessageSearch(filter);

@@ -1,9 +1,9 @@
 import { getDirectChannelId } from '@clubroom/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/common/Button';
 import { SectionHeading } from '../../../components/common/SectionHeading';
 import { MemberRow } from '../../../components/members/MemberRow';
+import { ResultSection } from '../../../components/search/ResultSection';
 import { useMemberSearch } from '../../../hooks/members/useMemberSearch';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -11,39 +11,6 @@ import { useSelectedRouteParams } from '../../../hooks/useIsRouteSelected';
 import { formatJoinDate } from '../../../utils/members/formatJoinDate';
 import { ChatOptionRow } from '../../../components/chats/ChatOptionRow';
 import { useChatOptions } from '../../../hooks/chats/useChatOptions';
-
-/** Leaves room for the first messages on a phone. */
-const INITIAL_ROW_COUNT = 3;
-const ROW_COUNT_INCREMENT = 10;
-
-interface ResultSectionProps<TItem> {
-  name: 'chats' | 'people';
-  items: TItem[];
-  renderItem: (item: TItem) => ReactElement;
-}
-
-function ResultSection<TItem>({
-  name,
-  items,
-  renderItem,
-}: ResultSectionProps<TItem>): ReactElement | null {
-  const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  if (items.length === 0) return null;
-  return (
-    <>
-      <SectionHeading title={t(`search.sections.${name}`)} />
-      {items.slice(0, rowCount).map(renderItem)}
-      {items.length > rowCount && (
-        <Button
-          variant="text"
-          label={t(`search.sections.showMore.${name}`)}
-          onPress={() => setRowCount(rowCount + ROW_COUNT_INCREMENT)}
-        />
-      )}
-    </>
-  );
-}
 
 /** Lists the chats whose title matches `query`, then the matching members who have no chat yet. */
 export function NameResults({ query }: { query: string }): ReactElement | null {

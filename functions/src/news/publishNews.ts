@@ -1,0 +1,77 @@
+import {
+  collections,
+  getDestinationFields,
+  listMentionIds,
+  scheduledNewsSchema,
+  type ScheduledNews,
+} from '@clubroom/domain';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import { readAccounts } from '../auth/findAccounts';
+import { parseDocument, toTimestamp } from '../core/documents';
+import type { FunctionsContext } from '../core/FunctionsContext';
+import { isMailEnabled } from '../mail/mailSettings';
+
+/** Moves `news` to the posts, whose trigger then notifies and mails as for any other news. */
+export function publishNews(
+  firestore: Firestore,
+  transaction: Transaction,
+  news: ScheduledNews,
+): void {
+  const { id, authorId, headline, cover, text, attachments, isPublicPreviewEnabled } = news;
+  const mentionIds = listMentionIds(text);
+  const now = FieldValue.serverTimestamp();
+  transaction.create(firestore.doc(collections.posts.getDocumentPath(id)), {
+    ...getDestinationFields(
+      { kind: 'post', groupId: null, headline, cover, isPublicPreviewEnabled },
+      authorId,
+    ),
+    ...(news.isOfficialNotice && { isOfficialNotice: true }),
+    ...(mentionIds.length > 0 && { mentionIds }),
+    text,
+    attachments,
+    createdAt: now,
+    updatedAt: now,
+    editedAt: null,
+    deletedAt: null,
+  });
+  transaction.delete(firestore.doc(collections.scheduledNews.getDocumentPath(id)));
+}
+
+/** An official notice must reach the whole roster, which takes mail. */
+export async function isMissingMail(
+  firestore: Firestore,
+  { isOfficialNotice }: ScheduledNews,
+): Promise<boolean> {
+  return isOfficialNotice && !(await isMailEnabled(firestore));
+}
+
+async function readHoldReason(
+  firestore: Firestore,
+  transaction: Transaction,
+  news: ScheduledNews,
+): Promise<ScheduledNews['holdReason']> {
+  const [author] = await readAccounts(firestore, transaction, [news.authorId]);
+  if (author?.status !== 'active' || !author.isOrganizationAdmin) return 'authorNotAdmin';
+  return (await isMissingMail(firestore, news)) ? 'mailDisabled' : null;
+}
+
+/** Publishes the news that is due at `nowMs`, in the order of its `publishAt`. Idempotent. */
+export async function publishDueNews(
+  { firestore }: FunctionsContext,
+  nowMs = Date.now(),
+): Promise<void> {
+  const { docs } = await firestore
+    .collection(collections.scheduledNews.getPath())
+    .where('publishAt', '<=', toTimestamp(nowMs))
+    .orderBy('publishAt')
+    .get();
+  for (const { ref } of docs) {
+    await firestore.runTransaction(async (transaction) => {
+      const news = parseDocument(await transaction.get(ref), scheduledNewsSchema);
+      if (news?.holdReason !== null || news.publishAt > nowMs) return;
+      const holdReason = await readHoldReason(firestore, transaction, news);
+      if (holdReason === null) publishNews(firestore, transaction, news);
+      else transaction.update(ref, { holdReason, updatedAt: FieldValue.serverTimestamp() });
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import { collections, type Post } from '@clubroom/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useDisplayText } from '../../hooks/content/useMentions';
+import { useMemberSummary } from '../../hooks/members/useMemberSummary';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsRouteSelected } from '../../hooks/useIsRouteSelected';
+import { useNow } from '../../hooks/useNow';
+import { createStyles } from '../../theme';
+import { formatRelativeTime } from '../../utils/formatDate';
+import { getContentSummary } from '../../utils/getContentSummary';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { MemberAvatar } from '../members/MemberAvatar';
+import { NewsHeading } from './NewsHeading';
+
+/** A teaser of bounded height, so that a long pinned post cannot fill the first screen. */
+export function PinnedNewsCard({ post }: { post: Post }): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const nowMs = useNow();
+  const summary = useDisplayText(getContentSummary({ ...post, headline: '' }));
+  const { displayName } = useMemberSummary(post.authorId);
+  const params = { postId: post.id };
+  return (
+    <Card
+      isSelected={useIsRouteSelected('PostDetail', params)}
+      onPress={() => navigation.navigate('PostDetail', params)}
+    >
+      <NewsHeading news={post} documentPath={collections.posts.getDocumentPath(post.id)} />
+      <AppText variant="small" color={post.headline ? 'textSecondary' : 'text'} numberOfLines={2}>
+        {summary}
+      </AppText>
+      <View style={styles.byline}>
+        <MemberAvatar memberId={post.authorId} size="xs" />
+        <AppText variant="small" color="textSecondary" style={styles.bylineText}>
+          {[displayName, formatRelativeTime(post.createdAt, nowMs)].join(' · ')}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.sm },
+  bylineText: { flex: 1 },
+}));

@@ -1,0 +1,113 @@
+import {
+  createEventSearch,
+  createGroupSearch,
+  createPostSearch,
+  HOUR_MS,
+  isGroupJoinable,
+  isGroupMember,
+  type Account,
+  type Group,
+  type OrganizationEvent,
+  type Post,
+} from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { useMemo, useState } from 'react';
+import { eventsApi } from '../../../api/events.api';
+import { feedApi } from '../../../api/feed.api';
+import { groupsApi } from '../../../api/groups.api';
+import { SEARCH_PAGE_SIZE, searchApi } from '../../../api/search.api';
+import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
+import { combineSubscriptions } from '../../../hooks/combineSubscriptions';
+import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
+import { useListScan, type ListScan } from '../../../hooks/search/useListScan';
+import { useAccount } from '../../../hooks/useAccount';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLastDefined } from '../../../hooks/useLastDefined';
+import { useNow } from '../../../hooks/useNow';
+import { usePaginatedList } from '../../../hooks/usePaginatedList';
+import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
+
+/** The search of posts stops at this many matches, or after this many reads. */
+const SUFFICIENT_MATCH_COUNT = 20;
+const POST_BATCH_SIZE = 5 * SEARCH_PAGE_SIZE;
+
+/** The progress of one kind of result. Without `scannedUntil`, it has no history to read. */
+export type SearchProgress = Pick<Subscription<unknown>, 'isLoading' | 'error' | 'retry'> &
+  Partial<ListScan> & { isLoadingOlder?: boolean };
+
+type SearchSource<TItem> = SearchProgress & { items: TItem[] };
+
+/** A result that was loaded earlier may predate the loss of a group. */
+function isInFeed(account: Account, { groupId }: Post | OrganizationEvent): boolean {
+  return groupId === null || isGroupMember(account, groupId);
+}
+
+export function useGroupMatches(query: string): SearchSource<Group> {
+  const account = useAccount();
+  const joined = useMyGroups();
+  const visible = useSubscription(groupsApi.endpoints.getDiscoverableGroups, undefined);
+  const searchGroups = useMemo(() => {
+    const joinable = visible.value?.filter((group) => isGroupJoinable(account, group));
+    return createGroupSearch([...(joined.value ?? []), ...(joinable ?? [])]);
+  }, [account, joined.value, visible.value]);
+  return { ...combineSubscriptions({ joined, visible }), items: searchGroups(query) };
+}
+
+export function useEventMatches(query: string): SearchSource<OrganizationEvent> {
+  const account = useAccount();
+  const nowMs = useNow(HOUR_MS);
+  const [maxCount, setMaxCount] = useState(SEARCH_PAGE_SIZE);
+  const future = useSubscription(searchApi.endpoints.listFutureEvents, undefined);
+  const past = useSubscription(searchApi.endpoints.listPastEvents, { maxCount });
+  const cached = useSubscription(
+    eventsApi.endpoints.getUpcomingEvents,
+    useIsOnline() ? skipToken : undefined,
+  );
+  const futureEvents = future.value ?? cached.value;
+  const loadedPastEvents = useLastDefined(past.value);
+
+  const { searchEvents, scannedUntil } = useMemo(() => {
+    // Each query has the limit `maxCount`, so only that many of the merged events have no gap.
+    const pastEvents = orderBy(loadedPastEvents ?? [], ['endsAt'], ['desc']).slice(0, maxCount);
+    const events = unionBy(futureEvents ?? [], pastEvents, ({ id }) => id).filter((event) =>
+      isInFeed(account, event),
+    );
+    return {
+      searchEvents: createEventSearch(events, nowMs),
+      scannedUntil: pastEvents[maxCount - 1]?.endsAt ?? null,
+    };
+  }, [account, futureEvents, loadedPastEvents, maxCount, nowMs]);
+
+  return {
+    ...combineSubscriptions({ future, past }),
+    items: searchEvents(query),
+    scannedUntil,
+    resumeSearch: () => setMaxCount(2 * maxCount),
+  };
+}
+
+/** Until its own list has loaded, and offline, it searches the posts that the Feed holds. */
+export function usePostMatches(query: string): SearchSource<Post> {
+  const account = useAccount();
+  const getMember = useMemberLookup();
+  const blockedMemberIds = useBlockedMemberIds();
+  const feed = usePaginatedList(feedApi.endpoints.getPosts, { groupId: null });
+  const list = usePaginatedList(searchApi.endpoints.listSearchedPosts, {});
+  const posts = list.value ?? feed.items;
+
+  const searchPosts = useMemo(() => {
+    const visiblePosts = posts.filter(
+      (post) => isInFeed(account, post) && (post.isNews || !blockedMemberIds.has(post.authorId)),
+    );
+    return createPostSearch(visiblePosts, (id) => getMember(id).displayName);
+  }, [account, posts, blockedMemberIds, getMember]);
+  const items = searchPosts(query);
+  const scan = useListScan(list, {
+    needsMatches: items.length < SUFFICIENT_MATCH_COUNT,
+    batchSize: POST_BATCH_SIZE,
+  });
+  return { ...list, ...scan, items };
+}

@@ -1,0 +1,6 @@
+import { createStyles } from '../../../theme';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  error: { margin: spacing.lg },
+  chatSearch: { margin: spacing.lg, marginTop: 0 },
+}));
