@@ -176,9 +176,14 @@ export const CALLABLE_CASES: CallableCases = {
   },
   saveEvent: {
     role: 'groupAdmin',
-    input: { eventId: randomUUID(), groupId, fields: buildEventFields() },
+    input: {
+      eventId: randomUUID(),
+      groupId,
+      fields: buildEventFields({ recurrence: { frequency: 'weekly', untilDate: '2090-06-17' } }),
+      scope: 'following',
+    },
   },
-  cancelEvent: { role: 'active', input: { eventId: id } },
+  cancelEvent: { role: 'active', input: { eventId: id, scope: 'following' } },
   setEventPublicPreview: { role: 'active', input: { eventId: id, isPublicPreviewEnabled: true } },
   setGroupEventsEnabled: { role: 'organizationAdmin', input: { areGroupEventsEnabled: true } },
   setCheckIn: { role: 'active', input: { eventId: id, memberId: id, isCheckedIn: true } },

@@ -4,6 +4,7 @@ import { coverSchema } from '../media/cover';
 import { occupancySchema } from '../rsvps/allocation';
 import { DEFAULT_RSVP_SETTINGS, rsvpSettingsSchema, rsvpStatusSchema } from '../rsvps/rsvp';
 import { timestampSchema } from '../time';
+import { eventSeriesSchema } from './recurrence';
 
 export const eventSchema = z.object({
   id: z.string(),
@@ -16,6 +17,7 @@ export const eventSchema = z.object({
   timezone: z.string(),
   /** If true, `startsAt` and the exclusive `endsAt` are midnights in `timezone`. */
   isAllDay: z.boolean().default(false),
+  series: eventSeriesSchema.nullable().default(null),
   location: z.string(),
   /** Empty if there is none. */
   onlineUrl: z.string().default(''),

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
 import { eventFieldsSchema } from './eventFields';
+import { seriesScopeSchema } from './recurrence';
+import { SERIES_ERROR_CODES } from './recurrenceLimits';
 
 export const EVENT_ERROR_CODES = [
   'end_before_start',
@@ -9,6 +11,7 @@ export const EVENT_ERROR_CODES = [
   'event_cancelled',
   'group_events_disabled',
   'no_calendar',
+  ...SERIES_ERROR_CODES,
 ] as const;
 
 /** The document is absent, and groups may create events, until an admin changes that. */
@@ -29,6 +32,7 @@ export const eventCallables = {
       groupId: idSchema.nullable().default(null),
       fields: eventFieldsSchema,
       baseline: editBaselineSchema,
+      scope: seriesScopeSchema.default('single'),
     }),
     output: z.null(),
   },
@@ -39,7 +43,7 @@ export const eventCallables = {
   },
   cancelEvent: {
     access: 'active',
-    input: z.object({ eventId: idSchema }),
+    input: z.object({ eventId: idSchema, scope: seriesScopeSchema.default('single') }),
     output: z.null(),
   },
 } satisfies CallableContracts;

@@ -8,6 +8,7 @@ import { createNameSchema, createTextSchema } from '../text';
 import { createWebUrlSchema } from '../webUrl';
 import type { OrganizationEvent } from './event';
 import { getEventDateRange, ISO_DATE_FORMAT, type EventPeriod } from './eventDates';
+import { recurrenceSchema } from './recurrence';
 import { createZonedMoment, timezoneDatabase } from './timezoneDatabase';
 
 export const ISO_TIME_FORMAT = 'HH:mm';
@@ -29,7 +30,7 @@ export function toInstant({ date, time }: LocalDateTime, timezone: string): numb
   return createZonedMoment(`${date}T${time}`, timezone).valueOf();
 }
 
-function toLocalDateTime(epochMs: number, timezone: string): LocalDateTime {
+export function toLocalDateTime(epochMs: number, timezone: string): LocalDateTime {
   const zonedTime = createZonedMoment(epochMs, timezone);
   return { date: zonedTime.format(ISO_DATE_FORMAT), time: zonedTime.format(ISO_TIME_FORMAT) };
 }
@@ -56,6 +57,7 @@ export const eventFieldsSchema = z
     end: localDateTimeSchema,
     timezone: z.string().refine((name) => timezoneDatabase.names().includes(name)),
     isAllDay: z.boolean(),
+    recurrence: recurrenceSchema.nullable(),
     location: createTextSchema(),
     onlineUrl: createWebUrlSchema(MAX_TEXT_LENGTH, { isOptional: true }),
     description: createTextSchema(),
@@ -101,6 +103,7 @@ export function toEventFields(event: OrganizationEvent): EventFields {
       'isPublicPreviewEnabled',
       'rsvpSettings',
     ]),
+    recurrence: event.series?.recurrence ?? null,
     start: toLocalDateTime(event.startsAt, event.timezone),
     end: toLocalDateTime(event.endsAt, event.timezone),
     ...(event.isAllDay && createAllDayRange(firstDate, lastDate)),

@@ -5,4 +5,5 @@ export * from './eventDates';
 export * from './eventFields';
 export * from './eventPermissions';
 export * from './recurrence';
+export * from './recurrenceLimits';
 export * from './timezoneDatabase';

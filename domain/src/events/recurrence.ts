@@ -1,8 +1,6 @@
 import moment from 'moment';
 import { z } from 'zod';
 
-export const MAX_SERIES_YEARS = 2;
-
 const DAYS_PER_WEEK = 7;
 /** Most months lack a fifth of any weekday, so a fifth repeats only as the last. */
 const MAX_WEEKDAY_ORDINAL = 4;
@@ -30,14 +28,15 @@ export const eventSeriesSchema = z.object({
 /** `following` also applies a change to the later occurrences of the event's series. */
 export const seriesScopeSchema = z.enum(['single', 'following']);
 
+type WeekdayOrdinal = 1 | 2 | 3 | 4 | 5;
 export type RecurrenceFrequency = z.infer<typeof frequencySchema>;
 export type Recurrence = z.infer<typeof recurrenceSchema>;
 export type EventSeries = z.infer<typeof eventSeriesSchema>;
 export type SeriesScope = z.infer<typeof seriesScopeSchema>;
 
 /** Returns 2 if `date` is the second Tuesday of its month. */
-export function getWeekdayOrdinal(date: string): number {
-  return Math.ceil(moment.utc(date).date() / DAYS_PER_WEEK);
+export function getWeekdayOrdinal(date: string): WeekdayOrdinal {
+  return Math.ceil(moment.utc(date).date() / DAYS_PER_WEEK) as WeekdayOrdinal;
 }
 
 /** Lists the frequencies whose pattern `date` fits. */

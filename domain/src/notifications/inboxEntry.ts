@@ -38,6 +38,7 @@ export const inboxEntrySchema = notificationSchema.pick({ groupId: true }).exten
       messageId: z.string(),
       commentId: z.string().nullable(),
       field: z.string(),
+      scope: z.string(),
       sanctionType: z.string(),
       contentType: z.string(),
     })

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { seriesScopeSchema } from '../events/recurrence';
 import { sanctionTypeSchema } from '../moderation/sanction';
 import { timestampSchema } from '../time';
 
@@ -7,6 +8,7 @@ const messageParameters = z.object({ channelId: z.string(), messageId: z.string(
 const postParameters = z.object({ postId: z.string() });
 const reportParameters = z.object({ contentType: z.string() });
 const eventParameters = z.object({ eventId: z.string() });
+const eventChangeParameters = eventParameters.extend({ scope: seriesScopeSchema.optional() });
 
 /**
  * The parameters of each notification type. They hold no member's id or text: every delivery
@@ -23,8 +25,8 @@ export const notificationParametersSchema = z.object({
   post: postParameters,
   comment: z.object({ commentId: z.string() }),
   eventCreated: eventParameters,
-  eventChanged: eventParameters.extend({ field: z.enum(['startsAt', 'endsAt', 'location']) }),
-  eventCancelled: eventParameters,
+  eventChanged: eventChangeParameters.extend({ field: z.enum(['startsAt', 'endsAt', 'location']) }),
+  eventCancelled: eventChangeParameters,
   eventReminder: eventParameters,
   rsvpReminder: eventParameters,
   seatGranted: eventParameters,

@@ -5,7 +5,7 @@ import {
   type CollectionDefinition,
 } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
-import type { DocumentReference, Query } from 'firebase-admin/firestore';
+import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -66,6 +66,16 @@ export async function deleteDocumentsByField(
     context,
     queries.map((query) => ({ collection, query })),
   );
+}
+
+export async function hasDependents(
+  transaction: Transaction,
+  reference: DocumentReference,
+): Promise<boolean> {
+  const results = await Promise.all(
+    selectDependents(reference).map(({ query }) => transaction.get(query.select().limit(1))),
+  );
+  return results.some(({ empty }) => !empty);
 }
 
 /** Deletes what is declared to depend on `reference`, with its uploads. Resumable. */

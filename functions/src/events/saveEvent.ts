@@ -5,60 +5,52 @@ import {
   eventSchema,
   toEventFields,
   toEventPeriod,
-  type NotificationRequest,
-  type OrganizationEvent,
 } from '@clubroom/domain';
 import { mapValues, omit } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
-import { enqueueNotification } from '../notifications/notificationQueue';
+import { updateAllocations } from '../rsvps/updateAllocations';
 import { assertCanSaveEvent } from './assertCanSaveEvent';
+import { enqueueCancellationNotifications, enqueueSaveNotifications } from './eventNotifications';
 import { assertUploadsAllowed, replaceEventUploads } from './eventUploads';
+import { planSeries, type SeriesPlan } from './series/planSeries';
+import { readSiblings, removeOccurrences, writeSeriesLinks } from './series/storedSeries';
 
 /** Each save can notify a whole group. */
 const MAX_GROUP_ADMIN_SAVES_PER_HOUR = 60;
-/** In order of precedence: a notification names the first that changed. */
-const NOTIFIED_FIELDS = ['startsAt', 'endsAt', 'location'] as const;
 
-type NotifiedFields = Pick<OrganizationEvent, (typeof NOTIFIED_FIELDS)[number]>;
-
-/**
- * Everyone is notified of a new event, and of an ended one that gets a new start or had ended
- * before `createdAt`. Attendees are notified of a change. An ended event notifies nobody.
- */
-function createNotification(
-  eventId: string,
-  before: (NotifiedFields & { createdAt: number }) | null,
-  after: NotifiedFields,
-  origin: { actorId: string; groupId: string | null },
-): NotificationRequest | null {
-  const nowMs = Date.now();
-  if (after.endsAt <= nowMs) return null;
-  const { groupId } = origin;
-  if (
-    before === null ||
-    before.endsAt <= before.createdAt ||
-    (before.endsAt <= nowMs && before.startsAt !== after.startsAt)
-  ) {
-    return {
-      ...origin,
-      type: 'eventCreated',
-      parameters: { eventId },
-      audience: groupId === null ? { type: 'everyone' } : { type: 'group', groupId },
+function writeEvents(
+  firestore: Firestore,
+  transaction: Transaction,
+  saves: SeriesPlan['saves'],
+  { actorId, groupId }: { actorId: string; groupId: string | null },
+): void {
+  for (const { id, stored, fields, series } of saves) {
+    const reference = firestore.doc(collections.events.getDocumentPath(id));
+    const data = {
+      ...omit(fields, ['start', 'end', 'recurrence']),
+      ...mapValues(toEventPeriod(fields), toTimestamp),
+      ...replaceEventUploads(firestore, transaction, stored, fields),
+      series,
+      updatedAt: FieldValue.serverTimestamp(),
     };
+    if (stored) {
+      transaction.update(reference, { ...data, editedBy: actorId });
+    } else {
+      const rsvpCounts = { going: 0, maybe: 0, no: 0 };
+      transaction.create(reference, {
+        ...data,
+        groupId,
+        createdBy: actorId,
+        cancelledAt: null,
+        rsvpCounts,
+      });
+    }
   }
-  const field = NOTIFIED_FIELDS.find((name) => before[name] !== after[name]);
-  if (field === undefined) return null;
-  return {
-    ...origin,
-    type: 'eventChanged',
-    parameters: { eventId, field },
-    audience: { type: 'attendees', eventId },
-  };
 }
 
 export async function saveEvent(
@@ -66,48 +58,49 @@ export async function saveEvent(
   { caller, input }: CallableInvocation<'saveEvent'>,
 ): Promise<void> {
   const { firestore } = context;
-  const { eventId, fields, baseline } = input;
-  const reference = firestore.doc(collections.events.getDocumentPath(eventId));
+  const { eventId, baseline, scope } = input;
   if (!caller.isOrganizationAdmin)
     await consumeRateLimit(context, `eventSaves_${caller.id}`, MAX_GROUP_ADMIN_SAVES_PER_HOUR);
 
-  await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    const storedEvent = parseDocument(snapshot, eventSchema);
-    const { groupId } = storedEvent ?? input;
-    await assertCanSaveEvent(context, caller, { groupId, isNew: storedEvent === null });
-    if (storedEvent?.cancelledAt) throw new DomainError('event_cancelled', `eventId=${eventId}`);
-    const mergedFields = mergeEdit(fields, storedEvent && toEventFields(storedEvent), baseline);
-    if (!eventFieldsSchema.safeParse(mergedFields).success) {
+  const editedEvents = await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(
+      firestore.doc(collections.events.getDocumentPath(eventId)),
+    );
+    const stored = parseDocument(snapshot, eventSchema);
+    if (baseline && !stored)
+      throw new DomainError('not_found', `event not found: eventId=${eventId}`);
+    const { groupId } = stored ?? input;
+    await assertCanSaveEvent(context, caller, { groupId, isNew: stored === null });
+    if (stored?.cancelledAt) throw new DomainError('event_cancelled', `eventId=${eventId}`);
+    const fields = mergeEdit(input.fields, stored && toEventFields(stored), baseline);
+    if (!eventFieldsSchema.safeParse(fields).success) {
       throw new DomainError('edit_conflict', `merged schedule is invalid: eventId=${eventId}`);
     }
-    await assertUploadsAllowed(firestore, caller, storedEvent, mergedFields);
-    const details = omit(mergedFields, ['start', 'end']);
-    const period = toEventPeriod(mergedFields);
-    const data = {
-      ...details,
-      ...mapValues(period, toTimestamp),
-      ...replaceEventUploads(firestore, transaction, storedEvent, mergedFields),
-      updatedAt: FieldValue.serverTimestamp(),
-    };
-    if (storedEvent) {
-      transaction.update(reference, { ...data, editedBy: caller.id });
-    } else {
-      const rsvpCounts = { going: 0, maybe: 0, no: 0 };
-      transaction.create(reference, {
-        ...data,
-        groupId,
-        createdBy: caller.id,
-        cancelledAt: null,
-        rsvpCounts,
-      });
-    }
-    const notification = createNotification(
-      eventId,
-      storedEvent && { ...storedEvent, createdAt: snapshot.createTime?.toMillis() ?? 0 },
-      { ...details, ...period },
-      { actorId: caller.id, groupId },
-    );
-    if (notification) enqueueNotification(context, transaction, notification);
+    await assertUploadsAllowed(firestore, caller, stored, fields);
+    const siblings = await readSiblings(firestore, transaction, stored, scope);
+    const plan = await planSeries({ id: eventId, stored, fields }, scope, siblings);
+    if (stored && plan.saves.some((save) => save.stored === null))
+      await assertCanSaveEvent(context, caller, { groupId, isNew: true });
+
+    const origin = { actorId: caller.id, groupId };
+    const cancelledEvents = await removeOccurrences(firestore, transaction, plan.removals);
+    writeEvents(firestore, transaction, plan.saves, origin);
+    writeSeriesLinks(firestore, transaction, plan.links);
+    await enqueueSaveNotifications(context, transaction, {
+      ...origin,
+      saves: plan.saves,
+      createdAt: snapshot.createTime?.toMillis() ?? 0,
+    });
+    await enqueueCancellationNotifications(context, transaction, {
+      actorId: caller.id,
+      events: cancelledEvents,
+      scope: cancelledEvents.every(
+        ({ series }) => series.date > (fields.recurrence?.untilDate ?? ''),
+      )
+        ? 'following'
+        : 'single',
+    });
+    return stored ? [stored, ...siblings.later] : [];
   });
+  await Promise.all(editedEvents.map(({ id }) => updateAllocations(firestore, id)));
 }

@@ -174,7 +174,7 @@ async function renderComment(
 }
 
 async function renderEvent(
-  eventId: string,
+  { eventId, scope: seriesScope }: NotificationParameters['eventCancelled'],
   change: keyof typeof EVENT_HEADINGS,
   scope: RenderScope,
 ): Promise<NotificationContent | null> {
@@ -185,9 +185,14 @@ async function renderEvent(
     change === 'endsAt'
       ? `Now ends ${formatEventTime(event, event.isAllDay ? event.endsAt - 1 : event.endsAt)}`
       : formatEventTime(event, event.startsAt);
+  const hasLaterDates = change === 'created' ? event.series !== null : seriesScope === 'following';
   return {
     title: `${EVENT_HEADINGS[change]}: ${event.title}`,
-    body: compact([scope.group?.name, timeText, event.location]).join(' · '),
+    body: compact([
+      scope.group?.name,
+      hasLaterDates ? `${timeText} and later dates` : timeText,
+      event.location,
+    ]).join(' · '),
     target: { type: 'event', id: eventId },
     collapseId: eventId,
   };
@@ -199,7 +204,7 @@ function defineEventNotice(
   return {
     ...OFFICIAL,
     kind: 'events',
-    render: ({ eventId }, scope) => renderEvent(eventId, heading, scope),
+    render: (parameters, scope) => renderEvent(parameters, heading, scope),
   };
 }
 
@@ -323,17 +328,17 @@ export const notificationCatalog: {
   eventCreated: {
     ...OFFICIAL,
     kind: 'events',
-    render: ({ eventId }, scope) => renderEvent(eventId, 'created', scope),
+    render: (parameters, scope) => renderEvent(parameters, 'created', scope),
   },
   eventChanged: {
     ...OFFICIAL,
     kind: 'events',
-    render: ({ eventId, field }, scope) => renderEvent(eventId, field, scope),
+    render: (parameters, scope) => renderEvent(parameters, parameters.field, scope),
   },
   eventCancelled: {
     ...OFFICIAL,
     kind: 'events',
-    render: ({ eventId }, scope) => renderEvent(eventId, 'cancelled', scope),
+    render: (parameters, scope) => renderEvent(parameters, 'cancelled', scope),
   },
   eventReminder: defineEventNotice('eventReminder'),
   rsvpReminder: { ...OFFICIAL, kind: 'events', render: renderRsvpReminder },

@@ -34,7 +34,7 @@ export async function readMemberIds(query: Query): Promise<string[]> {
   return docs.map((snapshot) => String(snapshot.get('memberId')));
 }
 
-async function listAudience(
+export async function listAudience(
   context: FunctionsContext,
   audience: NotificationAudience,
 ): Promise<string[] | null> {

@@ -1,10 +1,29 @@
-import { getShareUrl, SECOND_MS, type OrganizationEvent } from '@clubroom/domain';
-import { ICalCalendar, ICalEventStatus, type ICalCalendarData } from 'ical-generator';
+import {
+  DAY_MS,
+  getEventDateRange,
+  getShareUrl,
+  SECOND_MS,
+  type OrganizationEvent,
+} from '@clubroom/domain';
+import {
+  ICalCalendar,
+  ICalEventStatus,
+  type ICalCalendarData,
+  type ICalEventData,
+} from 'ical-generator';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 
 /** RFC 5545 allows no control character in a text, and a strict parser rejects the whole file. */
 function toCalendarText(text: string): string {
   return text.replace(/[^\P{Cc}\r\n\t]/gu, '');
+}
+
+function toCalendarPeriod(
+  event: OrganizationEvent,
+): Pick<ICalEventData, 'start' | 'end' | 'allDay'> {
+  if (!event.isAllDay) return { start: new Date(event.startsAt), end: new Date(event.endsAt) };
+  const { firstDate, lastDate } = getEventDateRange(event);
+  return { allDay: true, start: new Date(firstDate), end: new Date(Date.parse(lastDate) + DAY_MS) };
 }
 
 /** Returns `events` as an iCalendar file. Times are in UTC, which needs no time zone definition. */
@@ -21,8 +40,7 @@ export function createEventCalendar(
       // A calendar replaces an imported event only with one of a higher sequence.
       sequence: Math.floor(event.updatedAt / SECOND_MS),
       stamp: new Date(event.updatedAt),
-      start: new Date(event.startsAt),
-      end: new Date(event.endsAt),
+      ...toCalendarPeriod(event),
       summary: toCalendarText(event.title),
       location: toCalendarText(event.location) || null,
       description: toCalendarText(event.description) || null,

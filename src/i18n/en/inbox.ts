@@ -50,6 +50,7 @@ export const inbox = {
   sentences: sentences satisfies Record<InboxEntry['type'], string>,
   actors_one: '<actors> and {{count}} other',
   actors_other: '<actors> and {{count}} others',
+  followingDates: '{{sentence}} (this and later dates)',
   manyActors: '<actors> and many others',
   unknown: { actors: 'Someone', group: 'a group', event: 'An event' },
   quote: '“{{text}}”',

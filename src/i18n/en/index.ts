@@ -26,6 +26,7 @@ import { profiles } from './profiles';
 import { push } from './push';
 import { rsvps } from './rsvps';
 import { search } from './search';
+import { series } from './series';
 import { sharing } from './sharing';
 import { update } from './update';
 
@@ -44,6 +45,7 @@ const errors = {
   ...multiChats.errors,
   ...news.errors,
   ...profiles.errors,
+  ...series.errors,
 } as const satisfies Record<ErrorCode, string>;
 
 export const en = {
@@ -74,6 +76,7 @@ export const en = {
   push,
   rsvps,
   search,
+  series,
   sharing,
   update,
   errors,

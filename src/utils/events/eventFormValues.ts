@@ -16,6 +16,7 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
     start: { date, time: '19:00' },
     end: { date, time: '21:00' },
     timezone: timezoneDatabase.guess(true),
+    recurrence: null,
     location: '',
     description: '',
     isAllDay: false,
@@ -27,7 +28,7 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
   };
 }
 
-/** A duplicate is a new event, so it starts as members only. */
+/** A duplicate is a new event, so it starts as members only and does not repeat. */
 export function createDuplicateEventFields(event: OrganizationEvent): EventFields {
-  return { ...toEventFields(event), isPublicPreviewEnabled: false };
+  return { ...toEventFields(event), recurrence: null, isPublicPreviewEnabled: false };
 }

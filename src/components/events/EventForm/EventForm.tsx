@@ -7,15 +7,17 @@ import { Button } from '../../common/Button';
 import { FormScrollView } from '../../common/FormScrollView';
 import { FormTextField } from '../../common/FormTextField';
 import { InlineError } from '../../common/InlineError';
+import { Notice } from '../../common/Notice';
 import { CoverField } from '../../media/cover/CoverField';
 import { FilesField } from './FilesField';
 import { MoreOptions } from './MoreOptions';
+import { RecurrenceFields } from './RecurrenceFields';
 import { ScheduleFields } from './ScheduleFields';
 import { useEventForm, type EventFormOptions } from './useEventForm';
 
 export function EventForm(options: EventFormOptions): ReactElement {
   const { t } = useTranslation();
-  const { eventId, groupId, templateId } = options;
+  const { eventId, groupId, templateId, scope } = options;
   const [isCoverPending, setIsCoverPending] = useState(false);
   const [isFilePending, setIsFilePending] = useState(false);
   const isUploading = isCoverPending || isFilePending;
@@ -26,6 +28,7 @@ export function EventForm(options: EventFormOptions): ReactElement {
   const coverOwnerId = eventId ?? templateId;
   return (
     <FormScrollView>
+      {scope && <Notice icon="repeat-outline" message={t(`series.editNotices.${scope}`)} />}
       <Controller
         control={control}
         name="cover"
@@ -46,6 +49,7 @@ export function EventForm(options: EventFormOptions): ReactElement {
         maxLength={MAX_TITLE_LENGTH}
       />
       <ScheduleFields form={form} />
+      <RecurrenceFields form={form} isHidden={scope === 'single'} />
       <FormTextField control={control} name="location" label={t('events.form.location')} />
       <FormTextField
         control={control}

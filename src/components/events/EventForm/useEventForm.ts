@@ -3,6 +3,7 @@ import {
   toEventPeriod,
   type EventFields,
   type EventPeriod,
+  type SeriesScope,
 } from '@clubroom/domain';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -23,6 +24,8 @@ export interface EventFormOptions {
   groupId: string | null;
   /** The event that a new one duplicates. */
   templateId?: string;
+  /** Set for an occurrence of a series. */
+  scope?: SeriesScope;
   initialFields: EventFields;
 }
 
@@ -34,7 +37,7 @@ interface EventFormState {
 }
 
 export function useEventForm(
-  { eventId, groupId, initialFields }: EventFormOptions,
+  { eventId, groupId, scope = 'following', initialFields }: EventFormOptions,
   isUploading: boolean,
 ): EventFormState {
   const { t } = useTranslation();
@@ -67,7 +70,7 @@ export function useEventForm(
     save: async (fields, baseline) => {
       if (!(await confirmPastDate(fields, baseline))) return null;
       const target = isNew ? { eventId: newEventId, groupId } : { eventId, baseline };
-      await saveEvent({ ...target, fields }).unwrap();
+      await saveEvent({ ...target, fields, scope }).unwrap();
       showToast(t(isNew ? 'events.form.published' : 'events.form.saved'));
       return fields;
     },

@@ -1,4 +1,4 @@
-import { toEventFields } from '@clubroom/domain';
+import { toEventFields, type SeriesScope } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
@@ -10,9 +10,9 @@ import { createDuplicateEventFields } from '../../../utils/events/eventFormValue
 /** With `isDuplicate`, saving creates a new event. */
 export function EditEventScreen({
   route,
-}: ScreenProps<{ eventId: string; isDuplicate?: boolean }>): ReactElement {
+}: ScreenProps<{ eventId: string; isDuplicate?: boolean; scope?: SeriesScope }>): ReactElement {
   const { t } = useTranslation();
-  const { eventId, isDuplicate } = route.params;
+  const { eventId, isDuplicate, scope } = route.params;
   return (
     <Screen title={t(isDuplicate ? 'events.form.createTitle' : 'events.detail.edit')}>
       <EventContent eventId={eventId}>
@@ -28,6 +28,7 @@ export function EditEventScreen({
             <EventForm
               eventId={eventId}
               groupId={event.groupId}
+              scope={scope}
               initialFields={toEventFields(event)}
             />
           )

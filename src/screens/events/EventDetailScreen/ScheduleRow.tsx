@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../../components/common/AppText';
 import { EventDateTile } from '../../../components/events/EventDateTile';
 import { formatEventPeriod } from '../../../utils/events/formatEventTime';
+import { formatSeries } from '../../../utils/events/formatRecurrence';
 import { AddToCalendarButton } from './AddToCalendarButton';
 import { DetailRow } from './DetailRow';
 
@@ -19,6 +20,11 @@ export function ScheduleRow({ event, isOpen }: ScheduleRowProps): ReactElement {
       {zonedTimes !== null && (
         <AppText variant="small" color="textSecondary">
           {zonedTimes}
+        </AppText>
+      )}
+      {event.series && (
+        <AppText variant="small" color="textSecondary">
+          {formatSeries(event.series)}
         </AppText>
       )}
       {isOpen && <AddToCalendarButton event={event} />}

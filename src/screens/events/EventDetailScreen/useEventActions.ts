@@ -20,6 +20,7 @@ import { useServices } from '../../../hooks/useServices';
 import { i18n } from '../../../i18n';
 import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { showErrorToast, showToast } from '../../../utils/toast';
+import { useEventChangeActions } from './useEventChangeActions';
 
 function formatShareText(event: OrganizationEvent): string {
   const { title, cancelledAt, location } = event;
@@ -32,9 +33,9 @@ export function useEventActions(eventId: string): IconAction[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { config } = useServices();
-  const { confirm, showActionSheet } = useDialogs();
+  const { showActionSheet } = useDialogs();
   const account = useAccount();
-  const [cancelEvent] = eventsApi.useCancelEventMutation();
+  const { editEvent, cancelEvent } = useEventChangeActions();
   const [setEventPublicPreview] = eventsApi.useSetEventPublicPreviewMutation();
   const { value: event } = useEvent(eventId);
   const { shareTextAndLink, showAudienceChoice } = useContentSharing(
@@ -48,25 +49,12 @@ export function useEventActions(eventId: string): IconAction[] {
   const setPublicPreview = (isPublicPreviewEnabled: boolean) =>
     setEventPublicPreview({ eventId, isPublicPreviewEnabled }).unwrap();
 
-  async function confirmCancellation({ title }: OrganizationEvent): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('events.detail.cancelTitle', { title }),
-      message: t('events.detail.cancelMessage'),
-      confirmLabel: t('events.detail.cancel'),
-      cancelLabel: t('events.detail.keep'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await cancelEvent({ eventId }).unwrap();
-    showToast(t('events.detail.cancelDone'));
-  }
-
   const isEditable = event.cancelledAt === null;
   const adminActions = compact<SheetAction | false>([
     isEditable && {
       label: t('events.detail.edit'),
       icon: 'create-outline',
-      onPress: () => navigation.navigate('EditEvent', { eventId }),
+      onPress: () => editEvent(event),
     },
     {
       label: t('events.detail.duplicate'),
@@ -85,7 +73,7 @@ export function useEventActions(eventId: string): IconAction[] {
       label: t('events.detail.cancel'),
       icon: 'close-circle-outline',
       isDestructive: true,
-      onPress: () => confirmCancellation(event),
+      onPress: () => cancelEvent(event),
     },
   ]).map((action) => ({ ...action, requiresConnection: true }));
 

@@ -22,6 +22,7 @@ const ACTORS_MARKER = '<actors>';
 function getSentence({ type, parameters, actorIds }: InboxEntry): string {
   const variant = parameters.field ?? parameters.sanctionType ?? parameters.contentType ?? '';
   const sentence = i18n.t(`inbox.sentences.${type}_${variant}`, i18n.t(`inbox.sentences.${type}`));
+  if (parameters.scope === 'following') return i18n.t('inbox.followingDates', { sentence });
   if (actorIds.length <= 1) return sentence;
   const actors =
     actorIds.length >= MAX_INBOX_ACTOR_COUNT
