@@ -1,4 +1,9 @@
-import type { OrganizationEvent, RsvpSettings, RsvpStatus } from '@clubroom/domain';
+import type {
+  OrganizationEvent,
+  RecurrenceFrequency,
+  RsvpSettings,
+  RsvpStatus,
+} from '@clubroom/domain';
 import type { SceneName } from '../media/samples/sampleFiles';
 import { SAMPLE_GROUPS } from './sampleGroups';
 
@@ -14,6 +19,7 @@ export interface SampleEvent extends Pick<
     settings?: Partial<RsvpSettings>;
     message?: string;
   };
+  frequency?: RecurrenceFrequency;
   groupId?: string;
   timezone?: string;
   isAllDay?: boolean;
@@ -101,6 +107,7 @@ export const SAMPLE_EVENTS = {
     id: 'e1000000-0000-4000-8000-000000000021',
     title: 'Full-moon run and campfire',
     groupId: SAMPLE_GROUPS.trailRunners.id,
+    frequency: 'monthlyByWeekday',
     coverScene: 'campfire',
     pdfTitle: 'Route',
     location: 'North gate',

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { getDefaultUntilDate, ISO_DATE_FORMAT, resolveFrequency } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import moment from 'moment-timezone';
+import { expandRecurrence } from '../../functions/src/events/series/expandRecurrence';
 import { storeSampleAttachments, storeSampleCover } from '../media/samples/storeSamples';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_EVENTS, type SampleEvent } from './sampleEvents';
@@ -20,26 +23,57 @@ async function createDocuments(
   sample: SampleEvent,
   otherMemberIds: string[],
 ): Promise<DocumentEntry[]> {
-  const { id: eventId, schedule, timezone = 'Europe/London' } = sample;
+  const { id: eventId, schedule, frequency, timezone = 'Europe/London' } = sample;
   const rsvps = createSampleRsvps(sample, otherMemberIds);
-  const start = moment
+  const firstDate = moment
     .tz(schedule.time, 'HH:mm', timezone)
     .isoWeekday(schedule.weekday)
-    .add(schedule.weekOffset, 'weeks');
+    .add(schedule.weekOffset, 'weeks')
+    .format(ISO_DATE_FORMAT);
+  function getPeriod(date: string): object {
+    const start = moment.tz(`${date}T${schedule.time}`, timezone);
+    return {
+      startsAt: start.toDate(),
+      endsAt: start.add(schedule.durationHours, 'hours').toDate(),
+    };
+  }
   const event = {
     groupId: null,
-    ...omit(sample, ['id', 'schedule', 'rsvpOptions', 'isCancelled', 'coverScene', 'pdfTitle']),
+    ...omit(sample, [
+      'id',
+      'schedule',
+      'frequency',
+      'rsvpOptions',
+      'isCancelled',
+      'coverScene',
+      'pdfTitle',
+    ]),
     ...(await storeUploads(sample)),
     timezone,
-    startsAt: start.toDate(),
-    endsAt: start.clone().add(schedule.durationHours, 'hours').toDate(),
+    ...getPeriod(firstDate),
     createdBy: TEST_LOGINS.organizationAdmin.id,
     updatedAt: new Date(),
     cancelledAt: sample.isCancelled ? new Date() : null,
     isPublicPreviewEnabled: sample.groupId === undefined,
     ...rsvps.eventFields,
   };
-  return [[`events/${eventId}`, event], ...rsvps.documents];
+  if (frequency === undefined) return [[`events/${eventId}`, event], ...rsvps.documents];
+
+  const recurrence = {
+    frequency: resolveFrequency(frequency, firstDate),
+    untilDate: getDefaultUntilDate(firstDate),
+  };
+  const series = { id: randomUUID(), recurrence, date: firstDate };
+  const { dates } = await expandRecurrence(recurrence, firstDate);
+  const laterEvent = { ...event, rsvpCounts: { going: 0, maybe: 0, no: 0 }, occupancy: null };
+  return [
+    [`events/${eventId}`, { ...event, series }],
+    ...dates.map((date): DocumentEntry => [
+      `events/${randomUUID()}`,
+      { ...laterEvent, ...getPeriod(date), series: { ...series, date } },
+    ]),
+    ...rsvps.documents,
+  ];
 }
 
 export async function seedEvents({ members, groups }: SeedData): Promise<void> {

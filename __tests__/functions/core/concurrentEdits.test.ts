@@ -31,7 +31,7 @@ async function createEditedEvent(): Promise<EditedDocument> {
   const baseline = buildEventFields();
   const save = (changes: object) =>
     callAs(admin, 'saveEvent', { eventId, fields: { ...baseline, ...changes }, baseline });
-  await save({});
+  await callAs(admin, 'saveEvent', { eventId, fields: baseline });
   return { path: collections.events.getDocumentPath(eventId), save };
 }
 

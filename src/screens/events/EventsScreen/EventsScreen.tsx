@@ -8,6 +8,7 @@ import { Screen } from '../../../components/common/Screen';
 import { EventCard } from '../../../components/events/EventCard';
 import { useCreateEventAction } from '../../../components/events/useCreateEventAction';
 import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { EventListHeader } from './EventListHeader';
 import { useStyles } from './styles';
@@ -16,6 +17,7 @@ import { useEventCalendar } from './useEventCalendar';
 export function EventsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const nowMs = useNow();
   const calendar = useEventCalendar(nowMs);
   const createAction = useCreateEventAction(
@@ -30,12 +32,21 @@ export function EventsScreen(): ReactElement {
     label: t('events.list.goToToday'),
     onPress: () => calendar.showMonth(calendar.currentMonth),
   } as const;
+  const subscriptionAction = {
+    icon: 'sync-outline',
+    label: t('calendarSubscription.title'),
+    onPress: () => navigation.navigate('CalendarSubscription'),
+  } as const;
 
   return (
     <Screen
       title={t('events.list.title')}
       hasLargeTitle
-      actions={calendar.month === calendar.currentMonth ? [] : [todayAction]}
+      actions={
+        calendar.month === calendar.currentMonth
+          ? [subscriptionAction]
+          : [todayAction, subscriptionAction]
+      }
       primaryAction={createAction}
     >
       <UnsentNotice />
