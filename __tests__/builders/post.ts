@@ -28,5 +28,9 @@ export function buildPost(overrides: Partial<Post> = {}): Post {
 }
 
 export function buildComment(overrides: Partial<Comment> = {}): Comment {
-  return { ...buildContent(overrides), postId: randomUUID(), ...overrides };
+  return {
+    ...buildContent(overrides),
+    ...(!overrides.eventId && { postId: randomUUID() }),
+    ...overrides,
+  };
 }

@@ -75,10 +75,12 @@ function listContentSteps(destination: ContentDestination, round: number): Scena
   const reactions = (kind === 'message' ? (['👍', null, '🙏'] as const) : []).map((emoji) =>
     createStep(
       'setReaction',
-      (entries) => {
-        const [, channelId = '', , messageId = ''] = findContentPath(entries, firstText).split('/');
-        return { channelId, messageId, emoji, previousEmoji: null, contentUpdatedAt: 0 };
-      },
+      (entries) => ({
+        documentPath: findContentPath(entries, firstText),
+        emoji,
+        previousEmoji: null,
+        contentUpdatedAt: 0,
+      }),
       emoji && { emoji },
     ),
   );

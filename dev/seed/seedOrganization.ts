@@ -6,6 +6,7 @@ import { seedAdmission } from './seedAdmission';
 import { seedAppearance } from './seedAppearance';
 import { seedAssignments } from './seedAssignments';
 import { seedChats } from './seedChats';
+import { seedDiscussions } from './seedDiscussions';
 import { seedEvents } from './seedEvents';
 import { seedFeed } from './seedFeed';
 import { seedGroups } from './seedGroups';
@@ -41,6 +42,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedRenewals,
       seedNotices,
       seedInbox,
+      seedDiscussions,
     ])
       await seedArea(seedData);
   });

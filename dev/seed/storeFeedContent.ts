@@ -15,7 +15,7 @@ export function storeFeedContent(
       const timestamps = mapValues(times, (epochMs) =>
         epochMs === null ? null : toTimestamp(epochMs),
       );
-      if ('postId' in fields) return [`comments/${id}`, { ...fields, ...timestamps }];
+      if (!('isNews' in fields)) return [`comments/${id}`, { ...fields, ...timestamps }];
       const sharedKinds = listSharedKinds(fields);
       const derivedFields = {
         ...(sharedKinds.length > 0 && { sharedKinds }),

@@ -3,6 +3,7 @@ import { MAX_TEXT_LENGTH } from './limits';
 import { attachmentListSchema } from './media/attachment';
 import { countContentLength } from './mentions';
 import { pollSchema, pollTallySchema } from './polls/poll';
+import { reactionCountsSchema } from './reaction';
 import { timestampSchema } from './time';
 
 export const contentTextSchema = z
@@ -26,6 +27,7 @@ export const contentSchema = z.object({
   editedAt: timestampSchema.nullable(),
   deletedAt: timestampSchema.nullable(),
   isRemovedByAdmin: z.boolean().optional(),
+  reactionCounts: reactionCountsSchema.optional(),
 });
 
 /** The Firestore path of a post, comment or message. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { collections } from './collections';
 import { contentTextSchema } from './content';
+import { threadFieldsSchema } from './feed/thread';
 import { draftAttachmentSchema, orderAttachments } from './media/attachment';
 import { newsFieldsSchema } from './news/news';
 import { pollInputSchema } from './polls/pollInput';
@@ -25,7 +26,7 @@ export const contentDestinationSchema = z.discriminatedUnion('kind', [
     isOfficialNotice: z.literal(true).optional(),
     ...newsFieldsSchema.shape,
   }),
-  z.object({ kind: z.literal('comment'), postId: z.string() }),
+  threadFieldsSchema.extend({ kind: z.literal('comment'), replyToId: z.string().optional() }),
   z.object({
     kind: z.literal('message'),
     channelId: z.string(),

@@ -11,6 +11,7 @@ export * from './limits';
 export * from './mentionInput';
 export * from './mentions';
 export * from './rateLimit';
+export * from './reaction';
 export * from './revision';
 export * from './settings';
 export * from './text';

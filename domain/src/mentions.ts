@@ -48,6 +48,11 @@ export function listMentionIds(text: string): string[] {
   return uniq(memberIds).slice(0, MAX_MENTION_COUNT);
 }
 
+/** `listMentionIds` without `EVERYONE_MENTION_ID`. */
+export function listMentionedMemberIds(text: string): string[] {
+  return listMentionIds(text).filter((id) => id !== EVERYONE_MENTION_ID);
+}
+
 /** Returns `text` as members read it, with "@" and the current name for each token. */
 export function resolveMentions(text: string, getName: GetMemberName): string {
   return mayHaveMentions(text)

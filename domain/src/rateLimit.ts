@@ -24,6 +24,7 @@ export const MAX_WRITES_PER_WINDOW = {
 
 export type WriteKind = keyof typeof MAX_WRITES_PER_WINDOW;
 
+export const MAX_COMMENT_LOCK_CHANGES_PER_HOUR = 60;
 export const MAX_PROFILE_SAVES_PER_HOUR = 30;
 /** Joins and join requests of one member for one group. */
 export const MAX_GROUP_JOINS_PER_HOUR = 10;

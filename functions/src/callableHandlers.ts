@@ -107,6 +107,7 @@ import { readRoster, readRosterEntry } from './roster/rosterQueries';
 import { saveRosterEntry } from './roster/saveRosterEntry';
 import { exportRsvps, setCheckIn } from './rsvps/attendance';
 import { deleteEventMessage, sendEventMessage } from './rsvps/eventMessages';
+import { setCommentsClosed } from './threads/setCommentsClosed';
 
 /** The handler of every contract in `callableContracts`. */
 export const callableHandlers: CallableHandlers = {
@@ -198,6 +199,7 @@ export const callableHandlers: CallableHandlers = {
   getWriteStatus: (_context, { caller: { writingPausedUntil } }) =>
     Promise.resolve({ serverTimeMs: Date.now(), writingPausedUntil }),
   removeContent,
+  setCommentsClosed,
   publishPollResult,
   reportContent,
   resolveReport,

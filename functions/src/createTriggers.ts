@@ -3,7 +3,8 @@ import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firesto
 import { aggregates } from './aggregates/aggregates';
 import { updateAggregate } from './aggregates/updateAggregate';
 import { commentType, messageType, postType } from './content/contentTypes';
-import { handleContentWrite, handleReactionWrite } from './content/handleContentWrite';
+import { handleContentWrite } from './content/handleContentWrite';
+import { handleReactionWrite } from './content/handleReactionWrite';
 import type { FunctionsContext } from './core/FunctionsContext';
 import { deleteGroupContent } from './groups/deleteGroupContent';
 import { sendQueuedMail } from './mail/mailQueue';
@@ -36,6 +37,10 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
     onMessageWritten: onDocumentWritten(
       { document: collections.messages.triggerPattern, retry: true },
       ({ data }) => data && handleContentWrite(context, messageType, data),
+    ),
+    onFeedReactionWritten: onDocumentWritten(
+      { document: collections.feedReactions.triggerPattern, retry: true },
+      ({ data }) => data && handleReactionWrite(context, data),
     ),
     onReactionWritten: onDocumentWritten(
       { document: collections.reactions.triggerPattern, retry: true },

@@ -1,6 +1,5 @@
 import {
   collections,
-  commentSchema,
   listFeedGroupIds,
   MAX_IN_FILTER_SIZE,
   postSchema,
@@ -75,21 +74,6 @@ export const feedApi = baseApi.injectEndpoints({
         schema: postSchema,
         getPath: ({ postId }: { postId: string }) => collections.posts.getDocumentPath(postId),
         isPersisted: true,
-      }),
-    ),
-
-    getComments: build.query(
-      createPaginatedList({
-        schema: commentSchema,
-        pageSize: PAGE_SIZE,
-        getPath: () => collections.comments.getPath(),
-        getQueries: (
-          comments,
-          { postId }: ListArgument & { postId: string; groupId: string | null },
-        ) => [query(comments, where('postId', '==', postId))],
-        // A comment has no group id, by which the loss of its group would remove it.
-        getPartitionKey: ({ postId, groupId }) => `${groupId ?? 'news'}/${postId}`,
-        getCacheKey: () => 'newest',
       }),
     ),
 

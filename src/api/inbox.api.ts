@@ -1,7 +1,7 @@
-import { collections, commentSchema, inboxEntrySchema } from '@clubroom/domain';
+import { collections, inboxEntrySchema } from '@clubroom/domain';
 import { limit, query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
-import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
+import { createQuerySubscription } from './core/createSubscription';
 import { queryInboxEntries, queryUnreadInboxEntries } from './operations/inboxOperations';
 
 const PAGE_SIZE = 30;
@@ -29,16 +29,6 @@ export const inboxApi = baseApi.injectEndpoints({
           query(queryUnreadInboxEntries(entries, id), limit(MAX_UNREAD_ENTRY_COUNT)),
         ],
         getCacheKey: () => 'unread',
-      }),
-    ),
-
-    getQuotedComment: build.query(
-      createDocumentSubscription({
-        schema: commentSchema,
-        getPath: ({ commentId }: { commentId: string }) =>
-          collections.comments.getDocumentPath(commentId),
-        // A comment has no group id, by which the loss of its group would remove it.
-        isPersisted: false,
       }),
     ),
   }),

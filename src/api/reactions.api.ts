@@ -1,18 +1,22 @@
-import { collections, reactionSchema } from '@clubroom/domain';
-import { limit, query, where } from 'firebase/firestore';
+import { reactionSchema } from '@clubroom/domain';
+import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
-import type { MessageArgument } from './messages.api';
+import { getReactionScope } from './reactionPaths';
 
-const MAX_LISTED_REACTION_COUNT = 30;
+export const REACTION_PAGE_SIZE = 30;
+
+interface ContentArgument {
+  documentPath: string;
+}
 
 export const reactionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getOwnReaction: build.query(
       createDocumentSubscription({
         schema: reactionSchema,
-        getPath: ({ channelId, messageId }: MessageArgument, account) =>
-          collections.reactions.getDocumentPath(channelId, messageId, account.id),
+        getPath: ({ documentPath }: ContentArgument, account) =>
+          getReactionScope(documentPath).getDocumentPath(account.id),
         isPersisted: false,
       }),
     ),
@@ -20,10 +24,13 @@ export const reactionsApi = baseApi.injectEndpoints({
     listReactions: build.query(
       createQuerySubscription({
         schema: reactionSchema,
-        getPath: ({ channelId }: MessageArgument) => collections.reactions.getPath(channelId),
-        getQueries: (reactions, { messageId }) => [
-          query(reactions, where('messageId', '==', messageId), limit(MAX_LISTED_REACTION_COUNT)),
-        ],
+        pageSize: REACTION_PAGE_SIZE,
+        getPath: ({ documentPath }: ContentArgument) =>
+          getReactionScope(documentPath).collectionPath,
+        getQueries: (reactions, { documentPath }) => {
+          const { idField, contentId } = getReactionScope(documentPath);
+          return [query(reactions, where(idField, '==', contentId))];
+        },
       }),
     ),
   }),

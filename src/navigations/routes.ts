@@ -44,6 +44,7 @@ import { CalendarSubscriptionScreen } from '../screens/events/CalendarSubscripti
 import { CreateEventScreen } from '../screens/events/CreateEventScreen/CreateEventScreen';
 import { EditEventScreen } from '../screens/events/EditEventScreen/EditEventScreen';
 import { RsvpListScreen } from '../screens/events/RsvpListScreen/RsvpListScreen';
+import { EventCommentsScreen } from '../screens/events/EventCommentsScreen/EventCommentsScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen/EventDetailScreen';
 import { EventSelectionPrompt } from '../screens/events/EventsScreen/EventSelectionPrompt';
 import { EventsScreen } from '../screens/events/EventsScreen/EventsScreen';
@@ -204,6 +205,7 @@ export const routeDefinitions = {
     pane: 'detail',
     link: { path: 'events/:eventId', tab: 'EventsTab' },
   },
+  EventComments: { component: EventCommentsScreen, pane: 'detail', isTabBarHidden: true },
   RsvpList: { component: RsvpListScreen, pane: 'detail' },
   CreateEvent: { ...FORM, component: CreateEventScreen },
   EditEvent: { ...FORM, component: EditEventScreen },

@@ -13,6 +13,7 @@ const TARGET_ROUTES: Record<PushTarget['type'], (id: string) => TargetRoute> = {
   groupReports: (groupId) => ['GroupsTab', 'GroupReports', { groupId }],
   post: (postId) => ['FeedTab', 'PostDetail', { postId }],
   event: (eventId) => ['EventsTab', 'EventDetail', { eventId }],
+  eventComments: (eventId) => ['EventsTab', 'EventComments', { eventId }],
   reports: () => ['ProfileTab', 'Reports'],
   deletionRequests: () => ['ProfileTab', 'DeletionRequests'],
 };

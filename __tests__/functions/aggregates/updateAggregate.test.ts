@@ -11,7 +11,8 @@ import { recordChange } from '../../support/recordChange';
 import { triggerlessContext } from '../../support/triggerlessContext';
 import { waitUntil } from '../../support/waitUntil';
 
-const deliverEvent = (change: DocumentChange) => updateAggregate(aggregates.reactionCounts, change);
+const deliverEvent = (change: DocumentChange) =>
+  updateAggregate(aggregates.messageReactionCounts, change);
 
 async function createMessage(
   overrides: Partial<Message> = {},

@@ -165,6 +165,7 @@ export const CALLABLE_CASES: CallableCases = {
   },
   getWriteStatus: { role: 'active', input: {} },
   publishPollResult: { role: 'member', input: { documentPath } },
+  setCommentsClosed: { role: 'groupAdmin', input: { kind: 'post', id: POST_ID, isClosed: true } },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 
   listGroups: { role: 'organizationAdmin', input: {} },

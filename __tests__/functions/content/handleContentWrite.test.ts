@@ -12,10 +12,8 @@ import {
 import { range } from 'es-toolkit';
 import { countOperations } from '../../../benchmarks/suites/groups/countOperations';
 import { commentType, messageType, postType } from '../../../functions/src/content/contentTypes';
-import {
-  handleContentWrite,
-  handleReactionWrite,
-} from '../../../functions/src/content/handleContentWrite';
+import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
+import { handleReactionWrite } from '../../../functions/src/content/handleReactionWrite';
 import { createRemovalFields } from '../../../functions/src/content/removeContent';
 import { getWriteCounterPath } from '../../../functions/src/content/writeRateLimit';
 import { parseDocuments, type DocumentChange } from '../../../functions/src/core/documents';

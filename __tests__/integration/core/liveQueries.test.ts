@@ -1,6 +1,7 @@
 import type { Group } from '@clubroom/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
+import { commentsApi } from '../../../src/api/comments.api';
 import { feedApi } from '../../../src/api/feed.api';
 import { groupsApi } from '../../../src/api/groups.api';
 import { membershipsApi } from '../../../src/api/memberships.api';
@@ -14,7 +15,8 @@ import { waitUntil } from '../../support/waitUntil';
 
 const DENIED_STATE = { value: undefined, error: { code: 'permission_denied' } };
 const CONFIRMED_STATE = { isStale: false, error: null };
-const { getComments, getPost, getPosts } = feedApi.endpoints;
+const { getComments } = commentsApi.endpoints;
+const { getPost, getPosts } = feedApi.endpoints;
 const { getDiscoverableGroups, getGroup } = groupsApi.endpoints;
 
 async function startDevice(...parameters: Parameters<typeof startTestStore>) {
@@ -54,7 +56,11 @@ async function openThread(visibility: Group['visibility'], isMember: boolean) {
   const { id: postId, groupId } = thread.post;
   await device.openQuery(getGroup, { groupId });
   const waitForPost = await device.openQuery(getPost, { postId });
-  const waitForComments = await device.openQuery(getComments, { postId, groupId });
+  const waitForComments = await device.openQuery(getComments, {
+    kind: 'post',
+    id: postId,
+    groupId,
+  });
   await waitUntil(() => device.isStored('Post text') && device.isStored('Comment text'));
   async function waitForPurge() {
     await Promise.all([waitForPost(DENIED_STATE), waitForComments(DENIED_STATE)]);

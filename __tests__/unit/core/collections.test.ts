@@ -53,7 +53,8 @@ test.each(COLLECTION_DEFINITIONS)(
     expect(
       listUndeclaredFields(/(?<!online)Urls?$|^(attachments|cover|logo)$/, uploads?.fields ?? []),
     ).toEqual([]);
-    expect([undefined, ...collectionIds]).toContain(parent?.collectionId);
+    for (const { collectionId } of [parent ?? []].flat())
+      expect(collectionIds).toContain(collectionId);
   },
 );
 

@@ -16,7 +16,7 @@ const edit: Operation = { type: 'editContent', payload: { documentPath, text: 'E
 const deletion: Operation = { type: 'deleteContent', payload: { documentPath } };
 const reaction: Operation = {
   type: 'setReaction',
-  payload: { channelId, messageId, emoji: '🙏', previousEmoji: '👍', contentUpdatedAt: updatedAt },
+  payload: { documentPath, emoji: '🙏', previousEmoji: '👍', contentUpdatedAt: updatedAt },
 };
 
 function applyOperation(operation: Operation, status: OutboxEntry['status'], overrides = {}) {

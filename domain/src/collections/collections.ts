@@ -25,6 +25,7 @@ import { calendarSubscriptionSchema } from '../events/calendarSubscription';
 import { eventSchema } from '../events/event';
 import { eventSettingsSchema } from '../events/eventCallables';
 import { commentSchema, postSchema } from '../feed/post';
+import { threadFollowSchema } from '../feed/thread';
 import { groupWelcomeSchema } from '../groups/admission';
 import { auditEntrySchema } from '../groups/auditEntry';
 import { groupSchema } from '../groups/group';
@@ -42,7 +43,6 @@ import { directoryShardSchema } from '../members/directoryShard';
 import { memberDocumentSchema } from '../members/member';
 import { messageSchema } from '../messages/message';
 import { participantStateSchema } from '../messages/participantState';
-import { reactionSchema } from '../messages/reaction';
 import { scheduledNewsSchema } from '../news/news';
 import {
   NOTICE_RETENTION_MS,
@@ -59,6 +59,7 @@ import { profileValuesSchema } from '../profiles/profileValues';
 import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
 import { rateLimitSchema } from '../rateLimit';
+import { reactionSchema } from '../reaction';
 import { REVISION_RETENTION_DAYS, revisionSchema } from '../revision';
 import { allocationSchema } from '../rsvps/allocation';
 import { checkInSchema } from '../rsvps/attendees';
@@ -78,6 +79,11 @@ const PER_EVENT_AND_MEMBER = {
   dataExport: { ownerField: 'memberId' },
   parent: { collectionId: 'events', field: 'eventId' },
 } as const;
+
+const THREAD_PARENTS = [
+  { collectionId: 'posts', field: 'postId' },
+  { collectionId: 'events', field: 'eventId' },
+] as const;
 
 /**
  * Every Firestore collection. The deletion of a member or a group, and the upload sweep, follow
@@ -171,10 +177,23 @@ export const collections = {
     dataExport: { ownerField: 'authorId' },
     uploads: { fields: ['attachments', 'cover'], namespace: 'uploads', uploaderField: 'authorId' },
   }),
+  feedReactions: defineCollection('feedReactions/{contentId}_{memberId}', reactionSchema, {
+    memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', isPrivate: true },
+    parent: [
+      { collectionId: 'posts', field: 'postId' },
+      { collectionId: 'comments', field: 'commentId' },
+    ],
+  }),
+  threadFollows: defineCollection('threadFollows/{threadId}_{memberId}', threadFollowSchema, {
+    memberFields: { memberId: 'delete' },
+    dataExport: { ownerField: 'memberId', isPrivate: true },
+    parent: THREAD_PARENTS,
+  }),
   comments: defineCollection('comments/{commentId}', commentSchema, {
     memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },
     dataExport: { ownerField: 'authorId', isPrivate: true },
-    parent: { collectionId: 'posts', field: 'postId' },
+    parent: THREAD_PARENTS,
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
   pollVotes: defineCollection('pollVotes/{memberId}_{pollId}', pollVoteSchema, {

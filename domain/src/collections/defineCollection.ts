@@ -22,13 +22,18 @@ type FieldName<TDocument> = 'id' | (TDocument extends unknown ? keyof TDocument 
  */
 type MemberDeletionPolicy = 'delete' | 'removeOnRequest' | 'keep' | 'custom';
 
+interface ParentReference<TField extends string> {
+  collectionId: string;
+  field: TField;
+}
+
 interface CollectionOptions<TField extends string> {
   /** The fields that hold a member id, with what the deletion of that member does. */
   memberFields?: Partial<Record<TField, MemberDeletionPolicy>>;
   /** The fields that hold a group id, with what the deletion of that group does. */
   groupFields?: Partial<Record<TField, 'delete' | 'keep'>>;
   /** A document is deleted with the one that `field` names, like a subcollection with its parent. */
-  parent?: { collectionId: string; field: TField };
+  parent?: ParentReference<TField> | readonly ParentReference<TField>[];
   /** Like `parent`, where the field holds the path of a post, comment or message. */
   parentPathField?: TField;
   /** A document is deleted, with its uploads, `durationMs` after its `startField`. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { commentLockSchema } from '../feed/thread';
 import { attachmentListSchema } from '../media/attachment';
 import { coverSchema } from '../media/cover';
 import { occupancySchema } from '../rsvps/allocation';
@@ -26,6 +27,8 @@ export const eventSchema = z.object({
   attachments: attachmentListSchema.default([]),
   /** The members who uploaded `cover` and `attachments`. */
   uploaderIds: z.array(z.string()).default([]),
+  commentCount: z.number().optional(),
+  commentLock: commentLockSchema.optional(),
   createdBy: z.string(),
   /** The last editor, whom a report names in place of `createdBy`. */
   editedBy: z.string().optional(),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { contentPathSchema } from '../content';
+import { threadKeySchema } from './thread';
 
 export const feedCallables = {
   removeContent: {
@@ -12,6 +13,11 @@ export const feedCallables = {
   publishPollResult: {
     access: 'active',
     input: z.object({ documentPath: contentPathSchema }),
+    output: z.null(),
+  },
+  setCommentsClosed: {
+    access: 'active',
+    input: threadKeySchema.extend({ isClosed: z.boolean() }),
     output: z.null(),
   },
   /** Returns the server's time and the caller's `writingPausedUntil`, for the outbox. */

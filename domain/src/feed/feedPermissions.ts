@@ -1,6 +1,7 @@
 import type { Account } from '../auth/account';
 import { canModerateGroup, isGroupMember } from '../groups/groupPermissions';
-import type { Comment, Post } from './post';
+import type { Post } from './post';
+import type { Thread } from './thread';
 
 /** `groupId` is null for news. */
 export function canPublishPost(account: Account, groupId: string | null): boolean {
@@ -22,14 +23,22 @@ export function canEditPost(account: Account, post: Post): boolean {
   );
 }
 
-export function canCommentOnPost(account: Account, { groupId, deletedAt }: Post): boolean {
-  return deletedAt === null && (groupId === null || isGroupMember(account, groupId));
+/** A reader of a public group must join it to comment, react or follow. */
+export function isThreadParticipant(
+  account: Account,
+  { groupId }: Pick<Thread, 'groupId'>,
+): boolean {
+  return groupId === null || isGroupMember(account, groupId);
 }
 
-export function canEditComment(account: Account, comment: Comment, post: Post): boolean {
-  return (
-    comment.authorId === account.id && comment.deletedAt === null && canCommentOnPost(account, post)
-  );
+/** Returns the lock that `account` would set on `thread`, or null if it cannot close or reopen it. */
+export function getCommentLockRole(account: Account, thread: Thread): Thread['commentLock'] {
+  if (canModerateContent(account, thread.groupId)) return 'moderator';
+  const isAuthor =
+    thread.kind === 'post' &&
+    thread.authorId === account.id &&
+    isThreadParticipant(account, thread);
+  return isAuthor && thread.commentLock !== 'moderator' ? 'author' : null;
 }
 
 /** Returns true if `account` may remove what others wrote in `groupId`, which is null for news. */

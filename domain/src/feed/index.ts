@@ -3,3 +3,4 @@ export * from './feedPermissions';
 export * from './feedScope';
 export * from './getTextPreview';
 export * from './post';
+export * from './thread';

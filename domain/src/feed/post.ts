@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { contentSchema } from '../content';
 import { newsFieldsSchema } from '../news/news';
 import { DAY_MS, timestampSchema } from '../time';
+import { commentLockSchema, threadFieldsSchema } from './thread';
 
 export const MAX_PINNED_POST_COUNT = 3;
 const MAX_NEW_POST_AGE_MS = 30 * DAY_MS;
@@ -15,14 +16,17 @@ export const postSchema = contentSchema.extend({
   isOfficialNotice: z.boolean().optional(),
   isPublicPreviewEnabled: z.boolean(),
   commentCount: z.number(),
+  commentLock: commentLockSchema.optional(),
   /** Absent unless the post is pinned, so that ordering by it selects the pins. */
   pinnedAt: timestampSchema.optional(),
   pinnedBy: z.string().optional(),
 });
 
 export const commentSchema = contentSchema.extend({
-  postId: z.string(),
+  ...threadFieldsSchema.shape,
   authorId: z.string(),
+  /** A comment of the same thread that is not itself a reply. */
+  replyToId: z.string().optional(),
 });
 
 export type Post = z.infer<typeof postSchema>;

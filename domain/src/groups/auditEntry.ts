@@ -54,6 +54,8 @@ const auditActionSchema = z.enum([
   'message_unpinned',
   'post_removed',
   'comment_removed',
+  'comments_closed',
+  'comments_reopened',
   'message_removed',
   'event_removed',
   'recent_content_removed',

@@ -4,4 +4,3 @@ export * from './messageActions';
 export * from './messageCallables';
 export * from './participantState';
 export * from './pin';
-export * from './reaction';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { contentSchema } from '../content';
+import { reactionCountsSchema } from '../reaction';
 
 /** A change of a multi-person chat. The message's sender made it, and it concerns `memberIds`. */
 const chatNoticeSchema = z.object({
@@ -12,7 +13,7 @@ export const messageSchema = contentSchema.extend({
   senderId: z.string(),
   replyToId: z.string().nullable(),
   isForwarded: z.literal(true).optional(),
-  reactionCounts: z.record(z.string(), z.number()).default({}),
+  reactionCounts: reactionCountsSchema.default({}),
   /**
    * Only the server writes a notice, and without `deletedAt`. So no query or rule for undeleted
    * messages matches it: it is never unread, previewed, edited, deleted or reacted to.

@@ -17,6 +17,7 @@ const PUSH_ONLY_TYPES = [
   'everyoneMention',
   'news',
   'post',
+  'postEveryoneMention',
   'eventCreated',
   'rsvpReminder',
   'adminAppointed',

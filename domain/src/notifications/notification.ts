@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { seriesScopeSchema } from '../events/recurrence';
+import { threadKeySchema } from '../feed/thread';
 import { sanctionTypeSchema } from '../moderation/sanction';
 import { timestampSchema } from '../time';
 
 const noParameters = z.object({});
 const messageParameters = z.object({ channelId: z.string(), messageId: z.string() });
 const postParameters = z.object({ postId: z.string() });
+const commentParameters = z.object({ commentId: z.string() });
 const reportParameters = z.object({ contentType: z.string() });
 const eventParameters = z.object({ eventId: z.string() });
 const eventChangeParameters = eventParameters.extend({ scope: seriesScopeSchema.optional() });
@@ -19,11 +21,19 @@ export const notificationParametersSchema = z.object({
   groupMessage: messageParameters,
   messageMention: messageParameters,
   messageReply: messageParameters,
+  messageReaction: messageParameters,
   everyoneMention: messageParameters,
   chatParticipantAdded: z.object({ channelId: z.string() }),
   news: postParameters,
   post: postParameters,
-  comment: z.object({ commentId: z.string() }),
+  postMention: postParameters,
+  postEveryoneMention: postParameters,
+  postReaction: postParameters,
+  comment: commentParameters,
+  followedComment: commentParameters,
+  commentMention: commentParameters,
+  commentReply: commentParameters,
+  commentReaction: commentParameters,
   eventCreated: eventParameters,
   eventChanged: eventChangeParameters.extend({ field: z.enum(['startsAt', 'endsAt', 'location']) }),
   eventCancelled: eventChangeParameters,
@@ -67,6 +77,7 @@ const audienceSchema = z.discriminatedUnion('type', [
     channelId: z.string(),
     memberIds: z.array(z.string()).optional(),
   }),
+  z.object({ type: z.literal('followers'), thread: threadKeySchema }),
   z.object({ type: z.literal('organizationAdmins') }),
   /** The members whose RSVP is `going` or `maybe`. */
   z.object({ type: z.literal('attendees'), eventId: z.string() }),

@@ -10,6 +10,7 @@ export const pushTargetSchema = z.object({
     'groupReports',
     'post',
     'event',
+    'eventComments',
     'reports',
     'deletionRequests',
   ]),

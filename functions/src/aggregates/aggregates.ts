@@ -7,26 +7,38 @@ import {
 import { sum, zipObject } from 'es-toolkit';
 import type { Aggregate } from './updateAggregate';
 
-/** Each count lags behind its sources, so it is for display only and decides nothing. */
-export const aggregates = {
-  commentCount: {
-    targetCollection: collections.posts,
+function defineCommentCount(kind: 'post' | 'event'): Aggregate {
+  return {
+    targetCollection: collections[`${kind}s`],
     targetField: 'commentCount',
-    targetIdField: 'postId',
+    targetIdField: `${kind}Id`,
     bucketField: 'deletedAt',
     bucketValues: [null],
     createValue: sum,
-    shouldAdvanceUpdatedAt: true,
-  },
-  reactionCounts: {
-    targetCollection: collections.messages,
+    // Calendars use `updatedAt` as an event's version.
+    shouldAdvanceUpdatedAt: kind === 'post',
+  };
+}
+
+function defineReactionCounts(kind: 'post' | 'comment' | 'message'): Aggregate {
+  return {
+    targetCollection: collections[`${kind}s`],
     targetField: 'reactionCounts',
-    targetIdField: 'messageId',
+    targetIdField: `${kind}Id`,
     bucketField: 'emoji',
     bucketValues: REACTION_EMOJIS,
     createValue: (counts) => createReactionCounts((_, index) => counts[index] ?? 0),
     shouldAdvanceUpdatedAt: true,
-  },
+  };
+}
+
+/** Each count lags behind its sources, so it is for display only and decides nothing. */
+export const aggregates = {
+  postCommentCount: defineCommentCount('post'),
+  eventCommentCount: defineCommentCount('event'),
+  postReactionCounts: defineReactionCounts('post'),
+  commentReactionCounts: defineReactionCounts('comment'),
+  messageReactionCounts: defineReactionCounts('message'),
   rsvpCounts: {
     targetCollection: collections.events,
     targetField: 'rsvpCounts',

@@ -27,9 +27,13 @@ function selectDependents({ firestore, parent, id, path }: DocumentReference): S
       const documents = queryCollection(firestore, collection);
       return [{ collection, query: documents.where(collection.parentPathField, '==', path) }];
     }
-    if (collection.parent?.collectionId !== parent.id) return [];
-    const query = queryCollection(firestore, collection).where(collection.parent.field, '==', id);
-    return [{ collection, query }];
+    return [collection.parent ?? []]
+      .flat()
+      .filter(({ collectionId }) => collectionId === parent.id)
+      .map(({ field }) => ({
+        collection,
+        query: queryCollection(firestore, collection).where(field, '==', id),
+      }));
   });
 }
 

@@ -1,6 +1,7 @@
 import {
   collections,
   commentSchema,
+  getThreadKey,
   messageSchema,
   postSchema,
   timestampSchema,
@@ -21,10 +22,10 @@ import type { DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendNotice } from '../notices/sendNotice';
 import {
-  sendCommentNotification,
   sendMessageNotification,
   sendPostNotification,
 } from '../notifications/contentNotifications';
+import { sendCommentNotification } from '../threads/sendCommentNotification';
 import { updateSharedKinds } from './sharedKinds';
 
 /** What differs between posts, comments and messages. `handleContentWrite` does the rest. */
@@ -59,8 +60,8 @@ export const commentType: ContentType<Comment> = {
   collection: collections.comments,
   schema: commentSchema,
   getAuthorId: ({ authorId }) => authorId,
-  updateDerivedData: (_context, _comment, change) =>
-    updateAggregate(aggregates.commentCount, change),
+  updateDerivedData: (_context, comment, change) =>
+    updateAggregate(aggregates[`${getThreadKey(comment).kind}CommentCount`], change),
   sendNotification: sendCommentNotification,
 };
 

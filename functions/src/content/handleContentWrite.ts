@@ -5,8 +5,6 @@ import {
   type NewsFields,
 } from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
-import { aggregates } from '../aggregates/aggregates';
-import { updateAggregate } from '../aggregates/updateAggregate';
 import { deleteDependents } from '../collections/deleteDocuments';
 import { parseDocument, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -60,19 +58,4 @@ export async function handleContentWrite<TContent extends Content & NewsFields>(
   ]);
   // Last, so that a retry after a failure above does not repeat it.
   if (before === null) await type.sendNotification(context, after);
-}
-
-export async function handleReactionWrite(
-  { firestore }: FunctionsContext,
-  change: DocumentChange,
-): Promise<void> {
-  const { after } = change;
-  if (after.exists) {
-    await countWrite(firestore, {
-      memberId: String(after.get('memberId')),
-      kind: 'reaction',
-      writtenAt: timestampSchema.parse(after.updateTime),
-    });
-  }
-  await updateAggregate(aggregates.reactionCounts, change);
 }

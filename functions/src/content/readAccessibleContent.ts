@@ -13,7 +13,7 @@ async function canReadContent(
 ): Promise<boolean> {
   if (record.kind === 'message') return canReadMessage(account, record.content);
   const { groupId } = record;
-  if (record.kind === 'comment' && record.post.deletedAt !== null) return false;
+  if (record.kind === 'comment' && record.thread.isDeleted) return false;
   if (groupId !== null && account.groupIds.includes(groupId)) return true;
   return isVisibleToAllMembers(firestore, groupId);
 }

@@ -2,20 +2,22 @@ import {
   collections,
   commentSchema,
   getChannelKind,
+  getThreadKey,
   messageSchema,
   postSchema,
   type Comment,
   type Message,
   type Post,
+  type Thread,
 } from '@clubroom/domain';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { readPost } from './readPost';
+import { readThread } from '../threads/readThread';
 
-/** `groupId` is null for news, comments on news and messages outside groups. */
+/** `groupId` is null for content outside groups. */
 export type ContentRecord = { authorId: string; groupId: string | null } & (
   | { kind: 'post'; content: Post }
-  | { kind: 'comment'; content: Comment; post: Post }
+  | { kind: 'comment'; content: Comment; thread: Thread }
   | { kind: 'message'; content: Message }
 );
 
@@ -35,14 +37,14 @@ export async function readContent(
     case collections.comments.id: {
       const content = parseDocument(snapshot, commentSchema);
       if (content === null) return null;
-      const post = await readPost({ firestore }, content.postId);
+      const thread = await readThread(firestore, getThreadKey(content));
       return (
-        post && {
+        thread && {
           kind: 'comment',
           content,
-          post,
+          thread,
           authorId: content.authorId,
-          groupId: post.groupId,
+          groupId: thread.groupId,
         }
       );
     }

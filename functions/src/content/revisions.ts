@@ -89,14 +89,14 @@ export async function storeRevision<TContent extends Content>(
   const replacedAt = timestampSchema.parse(after.updateTime);
   const revisionId = hashToDocumentId(`${documentPath}@${replacedAt}`);
   const record = await readContent(context, documentPath);
-  const parentPost = record?.kind === 'comment' ? record.post : null;
+  const thread = record?.kind === 'comment' ? record.thread : null;
 
   await firestore.runTransaction(async (transaction) => {
     const author = await transaction.get(
       firestore.doc(collections.members.getDocumentPath(authorId)),
     );
     // The deletion of the group, the post or the author may already have passed the revisions.
-    if (record === null || parentPost?.deletedAt || author.get('status') === 'deleted') {
+    if (record === null || thread?.isDeleted || author.get('status') === 'deleted') {
       releaseUploads(firestore, transaction, listUploadUrls(type.collection, before));
       return;
     }
@@ -105,7 +105,7 @@ export async function storeRevision<TContent extends Content>(
       documentPath,
       authorId,
       groupId: record.groupId,
-      parentPostId: parentPost?.id ?? null,
+      parentPostId: thread?.kind === 'post' ? thread.id : null,
       isDeletion: after.get('deletedAt') !== null,
     });
   });

@@ -9,7 +9,7 @@ import {
 import { chunk, compact } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
-import { readPost } from '../content/readPost';
+import { readPost, readResolvedPost } from '../content/readPost';
 import { ignoreAlreadyExists, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readEvent } from '../events/readEvent';
@@ -77,7 +77,7 @@ export const newsMailing: MailingDefinition<'news'> = {
   filterRecipients: (firestore, entries) => omitPushRecipients(firestore, entries, 'news'),
   createContent: async (input) => {
     const { context, brand, entry, parameters } = input;
-    const post = await readPost(context, parameters.postId);
+    const post = await readResolvedPost(context, parameters.postId);
     if (post?.deletedAt !== null || post.authorId === entry.memberId) return null;
     // A changed address has lost its invitation.
     if (!hasJoinedOrInvitation(entry)) return null;

@@ -13,6 +13,7 @@ import { compact, countBy, sortBy } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
+import { readResolvedPost } from '../content/readPost';
 import { parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
 import { getIntervalStart, type ScheduledJob } from '../core/runDueJobs';
 import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
@@ -93,8 +94,7 @@ export const weeklyDigestJob: ScheduledJob = {
 };
 
 async function createNewsRows({ context, parameters }: Input): Promise<MailBlock[]> {
-  const paths = parameters.postIds.map((id) => collections.posts.getDocumentPath(id));
-  return parseDocuments(await readSnapshots(context.firestore, paths), postSchema)
+  return compact(await Promise.all(parameters.postIds.map((id) => readResolvedPost(context, id))))
     .filter(({ deletedAt }) => deletedAt === null)
     .map((post) => ({
       term: getNewsTitle(post),

@@ -1,24 +1,26 @@
 import {
   collections,
   getChatHistoryStart,
+  getThreadKey,
   RECENT_CONTENT_WINDOW_MS,
   timestampSchema,
   type Account,
   type SanctionTarget,
 } from '@clubroom/domain';
-import { chunk, noop, uniq } from 'es-toolkit';
+import { chunk, noop } from 'es-toolkit';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { createRemovalFields } from '../content/removeContent';
 import type { CallableHandler } from '../core/CallableHandler';
-import { toTimestamp } from '../core/documents';
+import { readSnapshots, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { getThreadReference } from '../threads/readThread';
 import { runSanctionTransaction } from './sanctionTransaction';
 
 const CONTENT_KINDS = ['message', 'post', 'comment'] as const;
 const REMOVALS_PER_TRANSACTION = 200;
 
-/** A comment does not store its group, so its post decides. */
+/** A comment does not store its group, so its post or event decides. */
 async function readRecentComments(
   firestore: Firestore,
   { groupId, memberId }: SanctionTarget,
@@ -28,22 +30,20 @@ async function readRecentComments(
     .collection(collections.comments.getPath())
     .where('authorId', '==', memberId)
     .where('updatedAt', '>=', toTimestamp(sinceMs))
-    .select('postId', 'createdAt', 'deletedAt')
+    .select('postId', 'eventId', 'createdAt', 'deletedAt')
     .get();
   const comments = docs.filter(
     (comment) =>
       comment.get('deletedAt') === null &&
       timestampSchema.parse(comment.get('createdAt')) >= sinceMs,
   );
-  const getPostPath = (comment: QueryDocumentSnapshot): string =>
-    collections.posts.getDocumentPath(String(comment.get('postId')));
-  const posts = await Promise.all(
-    uniq(comments.map(getPostPath)).map((path) => firestore.doc(path).get()),
+  const getThreadPath = (comment: QueryDocumentSnapshot): string =>
+    getThreadReference(firestore, getThreadKey(comment.data())).path;
+  const threads = await readSnapshots(firestore, comments.map(getThreadPath));
+  const groupThreadPaths = new Set(
+    threads.filter((thread) => thread.get('groupId') === groupId).map(({ ref }) => ref.path),
   );
-  const groupPostPaths = new Set(
-    posts.filter((post) => post.get('groupId') === groupId).map(({ ref }) => ref.path),
-  );
-  return comments.filter((comment) => groupPostPaths.has(getPostPath(comment)));
+  return comments.filter((comment) => groupThreadPaths.has(getThreadPath(comment)));
 }
 
 /** Reads what `target` recently wrote in its group, apart from messages that `actor` cannot read. */

@@ -1,5 +1,5 @@
 import { canMailRosterEntry, getOwnedObjectKey, type Post } from '@clubroom/domain';
-import { readPost } from '../content/readPost';
+import { readResolvedPost } from '../content/readPost';
 import { ignoreAlreadyExists } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { MailLinkHandler, MailLinkInput } from '../mail/serveMailLink';
@@ -11,7 +11,7 @@ import { createConfirmation, hasConfirmed } from './noticeConfirmations';
 /** Returns null once the notice is deleted, or the owner of `entry` has lost their access. */
 async function readLinkedPost({ context, entry, targetId }: MailLinkInput): Promise<Post | null> {
   const [post, listEntry] = await Promise.all([
-    readPost(context, targetId),
+    readResolvedPost(context, targetId),
     readRosterEntry(context.firestore, { entryId: entry.id }),
   ]);
   return post?.deletedAt === null && listEntry && canMailRosterEntry(listEntry) ? post : null;

@@ -1,6 +1,6 @@
 import { DAY_MS, type MailingParameters } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
-import { readPost } from '../content/readPost';
+import { readResolvedPost } from '../content/readPost';
 import type { MailingContent, MailingDefinition, MailingInput } from '../mail/MailingDefinition';
 import { createMailLinkUrl } from '../mail/mailLinks';
 import { isMailEnabled } from '../mail/mailSettings';
@@ -15,7 +15,7 @@ async function createNoticeContent(
   subjectPrefix: string,
 ): Promise<MailingContent | null> {
   const [post, isEnabled] = await Promise.all([
-    readPost(context, parameters.postId),
+    readResolvedPost(context, parameters.postId),
     isMailEnabled(context.firestore),
   ]);
   if (!isEnabled || post?.deletedAt !== null) return null;

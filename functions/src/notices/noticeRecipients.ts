@@ -14,7 +14,7 @@ import {
 import { compact, difference, keyBy, uniq } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
-import { FORMER_MEMBER_NAME } from '../notifications/catalog';
+import { FORMER_MEMBER_NAME } from '../content/resolveMentionNames';
 import { readRoster } from '../roster/rosterQueries';
 import { listConfirmationPaths } from './noticeConfirmations';
 

@@ -7,6 +7,8 @@ export interface NotificationContent {
   target: PushTarget;
   /** The id of the cause, if a target has several. A device shows one notification for each. */
   collapseId?: string;
+  /** The time of the cause, if several share `collapseId`. A later one renews the inbox entry. */
+  occurredAt?: number;
   /** The chat message that `body` quotes. Mutes, previews and read state apply to it. */
   message?: Message;
   /** The switch of the notification that this one replaces. Either switch allows the delivery. */
@@ -27,6 +29,8 @@ export interface NotificationPolicy {
   ignoresBlocks?: true;
   /** Also reaches an audience outside the notification's group. */
   reachesNonMembers?: boolean;
+  /** Writes an inbox entry and sends no push. */
+  isInboxOnly?: true;
   /** Overrides how many pushes an actor causes at once for one audience. Null is unlimited. */
   maxCountPerHour?: number | null;
 }

@@ -1,21 +1,15 @@
 import {
   collections,
-  commentSchema,
   createZonedMoment,
   DELETION_PERIOD_DAYS,
   deletionRequestSchema,
   eventMessageSchema,
   eventSchema,
-  EVERYONE_MENTION_ID,
   getChannelKind,
   getRsvpDeadline,
   groupMembershipSchema,
   isGroupArchived,
-  listMentionIds,
-  memberDocumentSchema,
   messageSchema,
-  postSchema,
-  resolveMentions,
   summarizeMessage,
   type Content,
   type NotificationParameters,
@@ -26,15 +20,16 @@ import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import { readBrand } from '../brand/readBrand';
 import { readChannel } from '../chats/readChannel';
+import { readResolvedPost } from '../content/readPost';
+import { resolveMentionNames } from '../content/resolveMentionNames';
 import { parseDocument } from '../core/documents';
 import { readEvent } from '../events/readEvent';
+import { commentCatalog } from '../threads/commentCatalog';
 import type {
   NotificationContent,
   NotificationDefinition,
   RenderScope,
 } from './NotificationDefinition';
-
-export const FORMER_MEMBER_NAME = 'Former member';
 
 /** The organization speaks, so neither a block nor a rate limit applies. */
 const OFFICIAL = { ignoresBlocks: true, maxCountPerHour: null } as const;
@@ -101,19 +96,6 @@ async function readMultiChatTitle(
   return channel && (channel.name ?? `Chat of ${channel.memberIds?.length ?? 0} people`);
 }
 
-async function resolveMentionNames(scope: RenderScope, text: string): Promise<string> {
-  const members = await Promise.all(
-    listMentionIds(text).map((id) =>
-      readDocument(scope, collections.members.getDocumentPath(id), memberDocumentSchema),
-    ),
-  );
-  return resolveMentions(text, (memberId) => {
-    if (memberId === EVERYONE_MENTION_ID) return 'everyone';
-    const member = members.find((candidate) => candidate?.id === memberId);
-    return member && member.status !== 'deleted' ? member.displayName : FORMER_MEMBER_NAME;
-  });
-}
-
 async function renderMessage(
   { channelId, messageId }: NotificationParameters['groupMessage'],
   scope: RenderScope,
@@ -143,7 +125,7 @@ async function renderPost(
   { postId }: NotificationParameters['post'],
   scope: RenderScope,
 ): Promise<NotificationContent | null> {
-  const post = await readDocument(scope, collections.posts.getDocumentPath(postId), postSchema);
+  const post = await readResolvedPost(scope, postId);
   if (post?.deletedAt !== null) return null;
   return {
     title: scope.group
@@ -153,24 +135,6 @@ async function renderPost(
     target: { type: 'post', id: postId },
     collapseId: postId,
   };
-}
-
-async function renderComment(
-  { commentId }: NotificationParameters['comment'],
-  scope: RenderScope,
-): Promise<NotificationContent | null> {
-  const documentPath = collections.comments.getDocumentPath(commentId);
-  const comment = await readDocument(scope, documentPath, commentSchema);
-  if (comment?.deletedAt !== null) return null;
-  const postContent = await renderPost(comment, scope);
-  return (
-    postContent && {
-      title: `${scope.actorName} commented on your post`,
-      body: describeContent(comment),
-      target: postContent.target,
-      collapseId: commentId,
-    }
-  );
 }
 
 async function renderEvent(
@@ -296,6 +260,20 @@ function defineAddressedMessage(
   };
 }
 
+function definePostMention(
+  addressee: string,
+): NotificationDefinition<NotificationParameters['post']> {
+  return {
+    kind: 'mentions',
+    maxCountPerHour: 5,
+    render: async (parameters, scope) => {
+      const content = await renderPost(parameters, scope);
+      const title = `${scope.actorName} mentioned ${addressee} in ${scope.group?.name ?? 'the news'}`;
+      return content && { ...content, title, replacedKind: scope.group ? 'posts' : undefined };
+    },
+  };
+}
+
 /** The text and the delivery policy of every notification. */
 export const notificationCatalog: {
   [TType in NotificationType]: NotificationDefinition<NotificationParameters[TType]>;
@@ -304,6 +282,7 @@ export const notificationCatalog: {
   groupMessage: { kind: 'groupMessages', render: renderMessage },
   messageMention: defineAddressedMessage('mentioned you'),
   messageReply: defineAddressedMessage('replied to you'),
+  messageReaction: { kind: 'directMessages', isInboxOnly: true, render: renderMessage },
   everyoneMention: {
     kind: 'mentions',
     render: async (parameters, scope) => {
@@ -323,7 +302,10 @@ export const notificationCatalog: {
 
   news: { ...OFFICIAL, kind: 'news', render: renderPost },
   post: { kind: 'posts', maxCountPerHour: 5, render: renderPost },
-  comment: { kind: 'comments', maxCountPerHour: 5, render: renderComment },
+  postMention: definePostMention('you'),
+  postEveryoneMention: definePostMention('everyone'),
+  postReaction: { kind: 'comments', isInboxOnly: true, render: renderPost },
+  ...commentCatalog,
 
   eventCreated: {
     ...OFFICIAL,

@@ -3,15 +3,14 @@ import {
   EVERYONE_MENTION_ID,
   getChannelKind,
   getOtherMemberId,
-  listMentionIds,
+  listMentionedMemberIds,
   messageSchema,
-  type Comment,
   type Message,
   type NotificationAudience,
   type Post,
 } from '@clubroom/domain';
-import { difference, without } from 'es-toolkit';
-import { readPost } from '../content/readPost';
+import { difference } from 'es-toolkit';
+import type { ContentRecord } from '../content/readContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { sendNotification } from './notificationQueue';
@@ -42,7 +41,7 @@ export async function sendMessageNotification(
     return;
   }
 
-  const mentionedIds = isForwarded ? [] : without(listMentionIds(text), EVERYONE_MENTION_ID);
+  const mentionedIds = isForwarded ? [] : listMentionedMemberIds(text);
   const quotedIds = difference(await readQuotedSenderIds(context, message), mentionedIds);
   // The rules check the sender's role for `mentionIds`, but not for a token in `text`.
   const groupType = mentionIds?.includes(EVERYONE_MENTION_ID) ? 'everyoneMention' : 'groupMessage';
@@ -68,30 +67,58 @@ export async function sendMessageNotification(
   }
 }
 
-export function sendPostNotification(
+export async function sendPostNotification(
   context: FunctionsContext,
-  { id, authorId, groupId }: Pick<Post, 'id' | 'authorId' | 'groupId'>,
+  { id, authorId, groupId, text, mentionIds }: Post,
 ): Promise<void> {
-  return sendNotification(context, {
-    type: groupId === null ? 'news' : 'post',
-    parameters: { postId: id },
-    audience: groupId === null ? { type: 'everyone' } : { type: 'group', groupId },
-    actorId: authorId,
-    groupId,
-  });
+  const envelope = { parameters: { postId: id }, actorId: authorId, groupId };
+  const memberIds = listMentionedMemberIds(text);
+  await sendNotification(
+    context,
+    // News excludes nobody, because a block stops a mention but must not stop the news.
+    groupId === null
+      ? { ...envelope, type: 'news', audience: { type: 'everyone' } }
+      : {
+          ...envelope,
+          type: mentionIds?.includes(EVERYONE_MENTION_ID) ? 'postEveryoneMention' : 'post',
+          audience: { type: 'group', groupId },
+          excludedMemberIds: memberIds,
+        },
+  );
+  if (memberIds.length === 0) return;
+  const audience = { type: 'members', memberIds } as const;
+  await sendNotification(context, { ...envelope, type: 'postMention', audience });
 }
 
-export async function sendCommentNotification(
+export function sendReactionNotification(
   context: FunctionsContext,
-  { id, authorId, postId }: Pick<Comment, 'id' | 'authorId' | 'postId'>,
+  { kind, content, authorId, groupId }: ContentRecord,
+  actorId: string,
 ): Promise<void> {
-  const post = await readPost(context, postId);
-  if (post === null || post.authorId === authorId) return;
-  await sendNotification(context, {
-    type: 'comment',
-    parameters: { commentId: id },
-    audience: { type: 'members', memberIds: [post.authorId] },
-    actorId: authorId,
-    groupId: post.groupId,
-  });
+  const memberIds = [authorId];
+  const envelope = { actorId, groupId, audience: { type: 'members', memberIds } } as const;
+  const { id } = content;
+  switch (kind) {
+    case 'post':
+      return sendNotification(context, {
+        ...envelope,
+        type: 'postReaction',
+        parameters: { postId: id },
+      });
+    case 'comment':
+      return sendNotification(context, {
+        ...envelope,
+        type: 'commentReaction',
+        parameters: { commentId: id },
+      });
+    case 'message': {
+      const { channelId } = content;
+      return sendNotification(context, {
+        ...envelope,
+        type: 'messageReaction',
+        parameters: { channelId, messageId: id },
+        ...(groupId === null && { audience: { type: 'chat', channelId, memberIds } }),
+      });
+    }
+  }
 }

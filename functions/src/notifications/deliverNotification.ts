@@ -34,6 +34,7 @@ export async function deliverNotification(
   const delivery = { ...progress, notification, content, recipients };
   // An attempt that is left with `deviceIds` follows one that wrote the entries.
   if (progress.deviceIds === null) await writeInboxEntries(context.firestore, delivery);
+  if (content.isInboxOnly) return { status: 'complete' };
   const outcome = await deliverPush(context, delivery);
   // After the push, which deletes the tokens of uninstalled apps.
   if (progress.deviceIds === null) await deliverMail(context, delivery);

@@ -47,7 +47,8 @@ async function writeEntryBatch(
   delivery: Delivery,
   memberIds: string[],
 ): Promise<void> {
-  const { notification, content, queuedAt } = delivery;
+  const { notification, content } = delivery;
+  const queuedAt = content.occurredAt ?? delivery.queuedAt;
   const { type, parameters, groupId, actorId, audience } = notification;
   const actorIds = actorId === null || content.ignoresBlocks ? [] : [actorId];
   const snapshots = await firestore.getAll(

@@ -58,6 +58,13 @@ export async function listAudience(
       const participantIds = (await readChannel(firestore, audience.channelId))?.memberIds ?? [];
       return intersection(participantIds, audience.memberIds ?? participantIds);
     }
+    case 'followers':
+      return readMemberIds(
+        firestore
+          .collection(collections.threadFollows.getPath())
+          .where(`${audience.thread.kind}Id`, '==', audience.thread.id)
+          .where('isFollowing', '==', true),
+      );
     case 'organizationAdmins':
       return (await queryOrganizationAdmins(firestore).get()).docs.map(({ id }) => id);
     case 'seated': {

@@ -10,10 +10,11 @@ import {
 import { omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { readBrand } from '../brand/readBrand';
+import { FORMER_MEMBER_NAME } from '../content/resolveMentionNames';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
-import { FORMER_MEMBER_NAME, getGenericBody, notificationCatalog } from './catalog';
+import { getGenericBody, notificationCatalog } from './catalog';
 import type {
   NotificationContent,
   RenderedNotification,

@@ -1,6 +1,8 @@
 import {
   APP_URL_SCHEME,
   createZonedMoment,
+  EVERYONE_MENTION_ID,
+  resolveMentions,
   truncateText,
   type OrganizationEvent,
   type Post,
@@ -61,12 +63,16 @@ export function createGroupInvitationPage(organizationName: string, path: string
 }
 
 export function createPostPage(organizationName: string, post: Post): Page {
+  // A public page names no member.
+  const text = resolveMentions(post.text, (id) =>
+    id === EVERYONE_MENTION_ID ? 'everyone' : 'member',
+  );
   const title = post.headline || `${post.isNews ? 'News' : 'A post'} from ${organizationName}`;
   return {
     title,
-    description: truncateText(post.text, MAX_DESCRIPTION_LENGTH),
+    description: truncateText(text, MAX_DESCRIPTION_LENGTH),
     body: html`<h1>${title}</h1>
-      <p class="text">${post.text}</p>
+      <p class="text">${text}</p>
       ${post.attachments.length > 0 && html`<p class="secondary">Members can see the attachments in the app.</p>`}
       ${renderOpenButton(`/posts/${post.id}`)}`,
   };

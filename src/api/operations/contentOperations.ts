@@ -32,6 +32,7 @@ import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
 import { callFunction } from '../core/createRequest';
 import { toTimestamp } from '../core/documents';
+import { getReactionScope } from '../reactionPaths';
 import { defineOperation, readStoredDocument } from './defineOperation';
 
 const creationSchema = z.object({
@@ -215,19 +216,21 @@ export const contentOperations = {
 
   setReaction: defineOperation({
     schema: z.object({
-      channelId: z.string(),
-      messageId: z.string(),
+      documentPath: z.string(),
       /** Null removes the reaction. */
       emoji: reactionSchema.shape.emoji.nullable(),
       /** The reaction that the counts of the message's version `contentUpdatedAt` include. */
       previousEmoji: reactionSchema.shape.emoji.nullable(),
       contentUpdatedAt: z.number(),
     }),
-    getPath: ({ channelId, messageId }, memberId) =>
-      collections.reactions.getDocumentPath(channelId, messageId, memberId),
-    getTarget: ({ channelId }) => collections.messages.getPath(channelId),
-    write: (reference, { messageId, emoji }, memberId) =>
-      emoji === null ? deleteDoc(reference) : setDoc(reference, { messageId, memberId, emoji }),
+    getPath: ({ documentPath }, memberId) =>
+      getReactionScope(documentPath).getDocumentPath(memberId),
+    getTarget: getCollectionPath,
+    write: (reference, { documentPath, emoji }, memberId) => {
+      if (emoji === null) return deleteDoc(reference);
+      const { idField, contentId } = getReactionScope(documentPath);
+      return setDoc(reference, { [idField]: contentId, memberId, emoji });
+    },
     isApplied: (reaction, { emoji }) => reaction.emoji === emoji,
   }),
 };

@@ -1,6 +1,8 @@
 import {
   channelSchema,
   collections,
+  getThreadFields,
+  threadKeySchema,
   rsvpSchema,
   type MemberSettingsChanges,
 } from '@clubroom/domain';
@@ -35,6 +37,13 @@ export const preferenceOperations = {
     write: (reference, { postId }, memberId) =>
       setDoc(reference, { postId, memberId, source: 'app', confirmedAt: serverTimestamp() }),
     isApplied: () => true,
+  }),
+
+  setThreadFollowed: defineOperation({
+    schema: threadKeySchema.extend({ isFollowing: z.boolean() }),
+    getPath: ({ id }, memberId) => collections.threadFollows.getDocumentPath(id, memberId),
+    write: (reference, { isFollowing, ...thread }, memberId) =>
+      setDoc(reference, { ...getThreadFields(thread), memberId, isFollowing }),
   }),
 
   setMemberBlocked: defineOperation({

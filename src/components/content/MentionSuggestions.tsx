@@ -27,6 +27,8 @@ const VISIBLE_ROW_COUNT = 3.5;
 interface SuggestionProps {
   query: string;
   onSelect: (memberId: string) => void;
+  /** Applies only to a group's admins. */
+  canMentionEveryone?: boolean;
 }
 
 function EveryoneSuggestion({ onSelect }: Pick<SuggestionProps, 'onSelect'>): ReactElement {
@@ -55,7 +57,7 @@ function SuggestionList({
   canMentionEveryone,
   query,
   onSelect,
-}: SuggestionProps & { memberIds: readonly string[]; canMentionEveryone?: boolean }): ReactNode {
+}: SuggestionProps & { memberIds?: readonly string[] }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompactHeight = useIsCompactHeight();
@@ -87,18 +89,26 @@ function GroupSuggestions({ group, ...props }: SuggestionProps & { group: Group 
   const items = useGroupMemberList(group, props.query).value ?? [];
   const memberIds = items.flatMap((item) => (typeof item === 'string' ? [] : item.memberId));
   const isAdmin = isGroupAdmin(useAccount(), group.id);
-  return <SuggestionList memberIds={memberIds} canMentionEveryone={isAdmin} {...props} />;
+  return (
+    <SuggestionList
+      memberIds={memberIds}
+      {...props}
+      canMentionEveryone={isAdmin && props.canMentionEveryone}
+    />
+  );
 }
 
 interface MentionSuggestionsProps extends SuggestionProps {
-  /** Those who can read the content. */
-  audience: { memberIds: readonly string[] } | { groupId: string };
+  /** Those who can read the content. A null `groupId` stands for all members. */
+  audience: { memberIds: readonly string[] } | { groupId: string | null };
 }
 
 export function MentionSuggestions({ audience, ...props }: MentionSuggestionsProps): ReactNode {
-  const group = useGroup('groupId' in audience ? audience.groupId : null).value;
-  if ('memberIds' in audience) return <SuggestionList memberIds={audience.memberIds} {...props} />;
-  return group && <GroupSuggestions group={group} {...props} />;
+  const groupId = 'groupId' in audience ? audience.groupId : null;
+  const group = useGroup(groupId).value;
+  if (groupId !== null) return group && <GroupSuggestions group={group} {...props} />;
+  const memberIds = 'memberIds' in audience ? audience.memberIds : undefined;
+  return <SuggestionList memberIds={memberIds} {...props} canMentionEveryone={false} />;
 }
 
 const useStyles = createStyles(({ avatarSizes, borderWidths, colors, sizes, spacing }) => ({

@@ -1,9 +1,10 @@
-import { canEditPost, collections, type Group, type Post } from '@clubroom/domain';
+import { canEditPost, collections, toThread, type Group, type Post } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SheetAction } from '../../context/DialogContext';
+import { useCommentLockAction } from '../../hooks/feed/useCommentLockAction';
 import { useContentMenu } from '../../hooks/feed/useContentMenu';
 import { usePostPinAction } from '../../hooks/feed/usePostPinAction';
 import { usePostSharing } from '../../hooks/feed/usePostSharing';
@@ -19,7 +20,7 @@ import { OutboxStatus } from '../outbox/OutboxStatus';
 import { ContentHeader } from './ContentHeader';
 import { NewsHeading } from './NewsHeading';
 import { NoticeActions } from './NoticeActions';
-import { PostFooterButton } from './PostFooterButton';
+import { PostFooter } from './PostFooter';
 import { PostText } from './PostText';
 
 interface PostContentProps {
@@ -42,6 +43,7 @@ export function PostContent({
   const restriction = useWriteRestriction(group, 'post');
   const { isLinkPublic, sharePost, disablePublicPreview } = usePostSharing(post, group);
   const pinAction = usePostPinAction(post, group);
+  const lockAction = useCommentLockAction(toThread(post), group);
 
   const menuActions = compact<SheetAction | false>([
     canEditPost(account, post) &&
@@ -59,6 +61,7 @@ export function PostContent({
         onPress: disablePublicPreview,
       },
     pinAction,
+    lockAction,
     !!group && {
       label: t('feed.openGroup', { groupName: group.name }),
       icon: 'people-outline',
@@ -89,7 +92,7 @@ export function PostContent({
       <View style={[styles.body, !isPublished(post) && styles.unpublishedBody]}>
         {post.text !== '' &&
           (hasFullText ? (
-            <LinkedText text={post.text} shouldLinkEmails selectable />
+            <LinkedText text={post.text} shouldLinkEmails shouldLinkMentions selectable />
           ) : (
             <PostText post={post} />
           ))}
@@ -97,18 +100,12 @@ export function PostContent({
       </View>
       {post.isOfficialNotice && isPublished(post) && <NoticeActions post={post} />}
       {isPublished(post) && (
-        <View style={styles.footer}>
-          <PostFooterButton
-            icon="chatbubble-outline"
-            label={t('feed.commentCount', { count: post.commentCount })}
-            onPress={onCommentsPress}
-          />
-          <PostFooterButton
-            icon="share-outline"
-            label={t('common.share')}
-            onPress={() => sharePost().catch(showErrorToast)}
-          />
-        </View>
+        <PostFooter
+          post={post}
+          group={group}
+          onCommentsPress={onCommentsPress}
+          onShare={() => sharePost().catch(showErrorToast)}
+        />
       )}
     </View>
   );
@@ -118,5 +115,4 @@ const useStyles = createStyles(({ spacing }) => ({
   post: { padding: spacing.lg, paddingBottom: spacing.xs },
   body: { gap: spacing.md, paddingTop: spacing.md },
   unpublishedBody: { paddingTop: 0, paddingBottom: spacing.md },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 }));

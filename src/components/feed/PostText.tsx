@@ -15,7 +15,7 @@ export function PostText({ post: { id, text } }: { post: Post }): ReactElement {
   const visibleText = expandedPostId === id ? text : getTextPreview(text);
   return (
     <View>
-      <LinkedText text={visibleText} shouldLinkEmails />
+      <LinkedText text={visibleText} shouldLinkEmails shouldLinkMentions />
       {visibleText !== text && (
         <AppPressable onPress={() => setExpandedPostId(id)} style={styles.readMore}>
           <AppText variant="small" weight="semibold" color="primaryText">

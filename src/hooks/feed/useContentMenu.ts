@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../context/DialogContext';
 import { isPublished, type LocalContent } from '../../store/outbox/contentOverlay';
 import { createCopyAction, useContentActions } from '../content/useContentActions';
+import { useDisplayText } from '../content/useMentions';
 import { useMemberSummary } from '../members/useMemberSummary';
 import { useSanctionActions } from '../moderation/useSanctionActions';
 import { useAccount } from '../useAccount';
@@ -32,7 +33,8 @@ export function useContentMenu(
   const { showActionSheet } = useDialogs();
   const createActions = useContentActions();
   const { createSanctionAction } = useSanctionActions();
-  const { id, authorId, text, outboxEntry } = content;
+  const { id, authorId, outboxEntry } = content;
+  const text = useDisplayText(content.text);
   const { displayName: name } = useMemberSummary(authorId);
   const isDeleted = content.deletedAt !== null;
   const menuControllerRef = useRef<AbortController | null>(null);

@@ -8,6 +8,7 @@ import {
 } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { enqueueOperation } from '../../store/outbox/outboxActions';
+import { useDisplayText } from '../content/useMentions';
 import { useWriteRestriction } from '../moderation/useWriteRestriction';
 import { useContentSharing } from '../sharing/useContentSharing';
 import { useAccount } from '../useAccount';
@@ -27,7 +28,7 @@ export function usePostSharing(post: Post, group: Group | null | undefined): Pos
   const dispatch = useAppDispatch();
   const url = getShareUrl(useServices().config.linkBaseUrl, 'posts', post.id);
   const { shareTextAndLink, showContentChoice, showAudienceChoice } = useContentSharing(
-    getTextWithHeadline(post),
+    useDisplayText(getTextWithHeadline(post)),
     url,
   );
 

@@ -2,14 +2,24 @@ import type { InboxEntry } from '@clubroom/domain';
 
 /**
  * `<actors>`, `<group>` (also a chat) and `<event>` become names. A key can have variants for
- * the parameter `field`, `sanctionType` or `contentType`, as in `eventChanged_location`.
+ * the parameter `field`, `sanctionType` or `contentType`, or else the target's type, as in
+ * `eventChanged_location`.
  */
 const sentences = {
   messageMention: '<actors> mentioned you in <group>',
   messageReply: '<actors> replied to your message in <group>',
+  messageReaction: '<actors> reacted to your message',
   chatParticipantAdded: '<actors> added you to a chat',
 
+  postMention: '<actors> mentioned you in a post',
+  postReaction: '<actors> reacted to your post',
   comment: '<actors> commented on your post',
+  comment_eventComments: '<actors> commented on <event>',
+  followedComment: '<actors> commented on a post you follow',
+  followedComment_eventComments: '<actors> commented on <event>',
+  commentMention: '<actors> mentioned you in a comment',
+  commentReply: '<actors> replied to your comment',
+  commentReaction: '<actors> reacted to your comment',
 
   eventChanged: '<event> has a new time',
   eventChanged_endsAt: '<event> has a new end time',

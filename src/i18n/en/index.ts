@@ -5,6 +5,7 @@ import { auth } from './auth';
 import { calendarSubscription } from './calendarSubscription';
 import { chatInfo } from './chatInfo';
 import { chats } from './chats';
+import { comments } from './comments';
 import { common } from './common';
 import { deletion } from './deletion';
 import { directory } from './directory';
@@ -55,6 +56,7 @@ export const en = {
   calendarSubscription,
   chatInfo,
   chats,
+  comments,
   common,
   deletion,
   directory,

@@ -22,6 +22,7 @@ export const outbox = {
     setVote: 'Your vote wasn’t saved',
     setRsvp: 'Your answer to an event wasn’t saved',
     confirmNotice: 'Your confirmation of a notice wasn’t saved',
+    setThreadFollowed: 'Your choice to follow comments wasn’t saved',
     setMemberBlocked: 'Your change to blocked members wasn’t saved',
     setChatArchived: 'Your change to archived chats wasn’t saved',
     setChatMuted: 'Your change to muted chats wasn’t saved',

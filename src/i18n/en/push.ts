@@ -29,13 +29,16 @@ export const push = {
   kinds: {
     directMessages: { label: 'Direct messages', description: 'Chats with one or several people' },
     groupMessages: { label: 'Group messages', description: 'Messages in your groups’ chats' },
-    mentions: { label: 'Mentions', description: 'When someone writes @ and your name' },
+    mentions: {
+      label: 'Mentions',
+      description: 'When someone names you with @, or replies to you',
+    },
     groupActivity: {
       label: 'Group activity',
       description: 'Join requests, approvals and changes to your role',
     },
     posts: { label: 'Posts', description: 'New posts in your groups' },
-    comments: { label: 'Comments', description: 'Comments on your posts' },
+    comments: { label: 'Comments', description: 'On your posts and events, and those you follow' },
     news: { label: 'News', description: 'Announcements for all members' },
     events: { label: 'Events', description: 'New events, and changes to those you may attend' },
     weeklySummary: {

@@ -7,7 +7,6 @@ import {
   postSchema,
   toDisplayAttachments,
   type Content,
-  type Message,
 } from '@clubroom/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { omit } from 'es-toolkit/object/omit';
@@ -28,7 +27,7 @@ export type LocalContent<TContent extends Content> = TContent & {
   outboxEntry?: OutboxEntry;
 };
 
-type AnyContent = LocalContent<Content> & Partial<Pick<Message, 'reactionCounts'>>;
+type AnyContent = LocalContent<Content>;
 
 /** Returns false while the creation of `content` is pending or has failed. */
 export function isPublished({ outboxEntry }: LocalContent<Content>): boolean {
@@ -96,7 +95,6 @@ const applyEntry = weakMapMemoize((content: AnyContent, entry: OutboxEntry): Any
 });
 
 function isChangeOf({ operation }: OutboxEntry, contentId: string): boolean {
-  if (operation.type === 'setReaction') return operation.payload.messageId === contentId;
   return 'documentPath' in operation.payload && operation.payload.documentPath.endsWith(contentId);
 }
 

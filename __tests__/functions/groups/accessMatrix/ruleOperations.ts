@@ -185,6 +185,25 @@ export const RULE_OPERATIONS: Record<string, RuleOperation> = {
     ({ firestore, subject, postId }) =>
       createContent(firestore, 'comments', { postId, authorId: subject.id }),
   ],
+  'react to a post': [
+    canRespond,
+    ({ firestore, postId, subject: { id: memberId } }) =>
+      setDoc(doc(firestore, collections.feedReactions.getDocumentPath(postId, memberId)), {
+        postId,
+        memberId,
+        emoji: '👍',
+      }),
+  ],
+  'list the comments of an event': [
+    canReadPosts,
+    ({ firestore, eventId }) =>
+      getDocsFromServer(query(collection(firestore, 'comments'), where('eventId', '==', eventId))),
+  ],
+  'comment on an event': [
+    canRespond,
+    ({ firestore, subject, eventId }) =>
+      createContent(firestore, 'comments', { eventId, authorId: subject.id }),
+  ],
   'publish a post': [
     canPublish,
     ({ firestore, group, subject }) =>

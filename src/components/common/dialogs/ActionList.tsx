@@ -23,7 +23,9 @@ export function ActionList({
   return (
     <>
       {!!header && (
-        <View style={styles.header}>{typeof header === 'function' ? header(onClose) : header}</View>
+        <View style={actions.length > 0 && styles.header}>
+          {typeof header === 'function' ? header(onClose) : header}
+        </View>
       )}
       {actions.map((action, index) => {
         const isBlockedOffline = !isOnline && action.requiresConnection === true;

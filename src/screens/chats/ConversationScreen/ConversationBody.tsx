@@ -9,18 +9,13 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { InboxReadMarker } from '../../../components/inbox/InboxReadMarker';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
-import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
+import { useToggleReaction } from '../../../hooks/content/useReactions';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigationRef } from '../../../hooks/useAppNavigation';
-import { useServices } from '../../../hooks/useServices';
 import { ChannelRepair } from './ChannelRepair';
 import { ClosedNotice } from './composer/ClosedNotice';
 import { MessageComposer, type ComposerHandle } from './composer/MessageComposer';
-import {
-  ConversationContext,
-  LoadedMessagesContext,
-  type ToggleReaction,
-} from './ConversationContext';
+import { ConversationContext, LoadedMessagesContext } from './ConversationContext';
 import { Deferred } from './Deferred';
 import { ConversationSkeleton } from './list/ConversationSkeleton';
 import { MessageList } from './list/MessageList';
@@ -41,22 +36,6 @@ interface ConversationBodyProps {
   channelId: string;
   routeTarget: ScrollTarget | null;
   closedReason: ClosedReason | null;
-}
-
-function useToggleReaction(): ToggleReaction {
-  const enqueueOperation = useEnqueueOperation();
-  const { haptics } = useServices();
-  return useCallback(
-    ({ id: messageId, channelId, updatedAt: contentUpdatedAt }, pressedEmoji, previousEmoji) => {
-      const emoji = pressedEmoji === previousEmoji ? null : pressedEmoji;
-      haptics.play('selection');
-      enqueueOperation({
-        type: 'setReaction',
-        payload: { channelId, messageId, emoji, previousEmoji, contentUpdatedAt },
-      });
-    },
-    [enqueueOperation, haptics],
-  );
 }
 
 function useForwardMessages(): (messages: readonly Message[]) => void {

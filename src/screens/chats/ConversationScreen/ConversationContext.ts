@@ -1,16 +1,10 @@
-import type { Message, ReactionEmoji } from '@clubroom/domain';
+import type { Message } from '@clubroom/domain';
 import { invariant } from 'es-toolkit/util/invariant';
 import { createContext, useContext } from 'react';
 import type { View } from 'react-native';
+import type { ToggleReaction } from '../../../hooks/content/useReactions';
 import type { DeliveryStatus, DisplayMessage } from './rows/ConversationRow';
 import type { SwipeableRow } from './useReplySwipe';
-
-/** Sets the member's reaction to `emoji`, or removes it if `emoji` equals `ownEmoji`. */
-export type ToggleReaction = (
-  message: DisplayMessage,
-  emoji: ReactionEmoji,
-  ownEmoji: ReactionEmoji | null,
-) => void;
 
 /** Every row reads this value, so it must not change when a message arrives. */
 export interface Conversation {

@@ -9,9 +9,11 @@ import { Notice } from '../../../components/common/Notice';
 import { AttachmentList } from '../../../components/media/AttachmentList';
 import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
 import { useMemberId } from '../../../hooks/useAccount';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
 import { AddToCalendarButton } from './AddToCalendarButton';
+import { DetailRow } from './DetailRow';
 import { LocationRow, OnlineRow } from './LocationRows';
 import { AttendeesRow } from './rsvp/AttendeesRow';
 import { EventMessages } from './rsvp/EventMessages';
@@ -29,6 +31,7 @@ function useCalendarEntrySync(event: OrganizationEvent): void {
 export function EventDetails({ event }: { event: OrganizationEvent }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const phase = getEventPhase(event, useNow());
   const isPublicPageAllowed = useIsPublicPageAllowed(event.groupId);
   const isOpen = isEventOpen(phase);
@@ -52,6 +55,12 @@ export function EventDetails({ event }: { event: OrganizationEvent }): ReactElem
         <AttachmentList
           attachments={event.attachments}
           documentPath={collections.events.getDocumentPath(event.id)}
+        />
+        <DetailRow
+          icon="chatbubble"
+          title={t('comments.eventCount', { count: event.commentCount ?? 0 })}
+          subtitle={event.commentLock && t('comments.lock.closed')}
+          onPress={() => navigation.navigate('EventComments', { eventId: event.id })}
         />
         {event.isPublicPreviewEnabled && isPublicPageAllowed && (
           <Notice message={t('events.detail.publicLink')} icon="globe-outline" />

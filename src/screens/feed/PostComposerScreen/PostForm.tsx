@@ -9,9 +9,11 @@ import { FormScrollView } from '../../../components/common/FormScrollView';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
+import { MentionSuggestions } from '../../../components/content/MentionSuggestions';
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
 import { AttachToolbar } from '../../../components/media/AttachToolbar';
 import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
+import { useMentionInput } from '../../../hooks/content/useMentions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { NewsFields } from './NewsFields';
 import { PostDestination } from './PostDestination';
@@ -30,6 +32,9 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
   const navigation = useAppNavigation();
   const composer = usePostComposer(original, presetGroupId);
   const { draft, updateDraft, uploads, isEdit, canSend, sendDraft } = composer;
+  const { inputProps, suggestionProps } = useMentionInput(draft.text, (text) =>
+    updateDraft({ text }),
+  );
   const canDiscard =
     !isEdit &&
     (draft.text !== '' ||
@@ -65,10 +70,19 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
         />
       }
       footer={
-        <View style={styles.toolbar}>
-          <AttachToolbar uploads={uploads} />
-          <CharacterCounter text={draft.text} />
-        </View>
+        <>
+          {suggestionProps && (
+            <MentionSuggestions
+              audience={{ groupId: composer.group?.id ?? null }}
+              canMentionEveryone
+              {...suggestionProps}
+            />
+          )}
+          <View style={styles.toolbar}>
+            <AttachToolbar uploads={uploads} />
+            <CharacterCounter text={inputProps.value} />
+          </View>
+        </>
       }
     >
       <FormScrollView>
@@ -79,8 +93,8 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
           multiline
           label={t('feed.composer.textLabel')}
           placeholder={t('feed.composer.placeholder')}
-          value={draft.text}
-          onChangeText={(text) => updateDraft({ text })}
+          {...inputProps}
+          error={composer.hasForbiddenMention ? t('comments.everyoneForbidden') : undefined}
           style={styles.text}
         />
         <AttachmentTray uploads={uploads} />

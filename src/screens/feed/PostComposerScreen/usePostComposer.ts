@@ -1,7 +1,12 @@
 import {
   canPublishPost,
+  countCodePoints,
+  EVERYONE_MENTION_ID,
   headlineSchema,
+  isGroupAdmin,
   isValidPublishTime,
+  listMentionIds,
+  MAX_TEXT_LENGTH,
   toAttachments,
   type Group,
   type Post,
@@ -16,6 +21,7 @@ import {
   useContentComposer,
   type ContentComposer,
 } from '../../../hooks/content/useContentComposer';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useIsMailEnabled } from '../../../hooks/push/useIsMailEnabled';
@@ -37,6 +43,8 @@ export interface PostComposer extends ContentComposer {
   canPublishNews: boolean;
   /** True while an official notice cannot be sent, because the organization's mail is off. */
   isMailRequired: boolean;
+  /** True if the draft adds a mention of everyone where the member is no admin. */
+  hasForbiddenMention: boolean;
   /** False where the shared link never shows the text. */
   canEnablePreview: boolean;
   confirmDiscard: () => Promise<void>;
@@ -122,10 +130,19 @@ export function usePostComposer(
     isPublishTimeValid &&
     (draft.publishAt === null || draft.poll === null) &&
     headlineSchema.safeParse(draft.headline).success;
+  const hasForbiddenMention =
+    listMentionIds(draft.text).includes(EVERYONE_MENTION_ID) &&
+    !original?.mentionIds?.includes(EVERYONE_MENTION_ID) &&
+    !(group && isGroupAdmin(account, group.id));
+  // The counter includes the names of mentions, which the stored text counts as one each.
+  const isWithinLimit = countCodePoints(useDisplayText(draft.text)) <= MAX_TEXT_LENGTH;
   return {
     ...composer,
+    hasForbiddenMention,
     canSend:
       composer.canSend &&
+      isWithinLimit &&
+      !hasForbiddenMention &&
       !isMailRequired &&
       (draft.isNews ? canPublishNews && isNewsReady : group !== undefined && !restriction),
     // A scheduled notice can still be edited and deleted.

@@ -19,8 +19,9 @@ import { useEntrySubject } from './useEntrySubject';
 
 const ACTORS_MARKER = '<actors>';
 
-function getSentence({ type, parameters, actorIds }: InboxEntry): string {
-  const variant = parameters.field ?? parameters.sanctionType ?? parameters.contentType ?? '';
+function getSentence({ type, parameters, actorIds, target }: InboxEntry): string {
+  const variant =
+    parameters.field ?? parameters.sanctionType ?? parameters.contentType ?? target.type;
   const sentence = i18n.t(`inbox.sentences.${type}_${variant}`, i18n.t(`inbox.sentences.${type}`));
   if (parameters.scope === 'following') return i18n.t('inbox.followingDates', { sentence });
   if (actorIds.length <= 1) return sentence;

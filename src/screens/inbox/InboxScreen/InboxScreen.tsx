@@ -1,6 +1,7 @@
 import { INBOX_RETENTION_DAYS, type InboxEntry } from '@clubroom/domain';
 import { CommonActions } from '@react-navigation/native';
 import { partition } from 'es-toolkit/array/partition';
+import { pick } from 'es-toolkit/object/pick';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppList } from '../../../components/common/AppList';
@@ -38,10 +39,8 @@ export function InboxScreen(): ReactElement {
       markRead(entry);
     }
     const [, name, params] = getTargetRoute(entry.target);
-    const { messageId } = entry.parameters;
-    navigation.dispatch(
-      CommonActions.navigate(name, messageId ? { ...params, messageId } : params),
-    );
+    const position = pick(entry.parameters, ['messageId', 'commentId']);
+    navigation.dispatch(CommonActions.navigate(name, params && { ...params, ...position }));
   }
 
   function markAllRead(): void {

@@ -7,9 +7,9 @@ import {
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
+import { commentsApi } from '../../../api/comments.api';
 import { eventsApi } from '../../../api/events.api';
 import { feedApi } from '../../../api/feed.api';
-import { inboxApi } from '../../../api/inbox.api';
 import { messagesApi } from '../../../api/messages.api';
 import { useChannelRowTitle } from '../../../hooks/chats/useChannelTitle';
 import { useGroup } from '../../../hooks/groups/useGroup';
@@ -46,7 +46,7 @@ function useQuotedContent({ parameters, target }: InboxEntry): Content | null {
       messagesApi.endpoints.getMessage,
       channelId && messageId ? { channelId, messageId } : skipToken,
     ),
-    useSubscription(inboxApi.endpoints.getQuotedComment, commentId ? { commentId } : skipToken),
+    useSubscription(commentsApi.endpoints.getComment, commentId ? { commentId } : skipToken),
     useSubscription(
       feedApi.endpoints.getPost,
       target.type === 'post' && !commentId ? { postId: target.id } : skipToken,
@@ -68,7 +68,7 @@ export function useEntrySubject(entry: InboxEntry): EntrySubject {
   const group = useGroup(groupId).value ?? null;
   const { value: event = null } = useSubscription(
     eventsApi.endpoints.getEvent,
-    target.type === 'event' ? { eventId: target.id } : skipToken,
+    target.type === 'event' || target.type === 'eventComments' ? { eventId: target.id } : skipToken,
   );
   const chatTitle = useChannelRowTitle(target.id, group?.name);
   return {

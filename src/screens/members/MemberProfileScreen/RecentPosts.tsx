@@ -11,6 +11,7 @@ import { AppText } from '../../../components/common/AppText';
 import { CardSection } from '../../../components/common/CardSection';
 import { ListRow } from '../../../components/common/ListRow';
 import { MediaImage } from '../../../components/media/MediaImage';
+import { useDisplayText } from '../../../hooks/content/useMentions';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -25,6 +26,7 @@ function PostRow({ post }: { post: Post }): ReactElement {
   const navigation = useAppNavigation();
   const nowMs = useNow();
   const group = useGroup(post.groupId).value;
+  const text = useDisplayText(post.text);
   const photo = post.attachments.find(({ kind }) => kind === 'photo');
   const details = compact([
     post.isNews ? t('feed.news') : group?.name,
@@ -36,7 +38,7 @@ function PostRow({ post }: { post: Post }): ReactElement {
       title={
         <AppText numberOfLines={2}>
           {post.headline ||
-            post.text.replace(/\s+/g, ' ') ||
+            text.replace(/\s+/g, ' ') ||
             t(photo ? 'profiles.posts.photo' : 'profiles.posts.attachment')}
         </AppText>
       }

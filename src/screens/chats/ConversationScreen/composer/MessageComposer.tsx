@@ -5,6 +5,7 @@ import { View, type TextInput } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { ComposerBar } from '../../../../components/common/ComposerBar';
 import { IconButton } from '../../../../components/common/IconButton';
+import { ComposerBanner } from '../../../../components/content/ComposerBanner';
 import { MentionSuggestions } from '../../../../components/content/MentionSuggestions';
 import { AttachButton } from '../../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../../components/media/AttachmentTray';
@@ -19,7 +20,6 @@ import { draftChanged } from '../../../../reducers/drafts.reducer';
 import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { useMessage } from '../useMessage';
-import { ComposerBanner } from './ComposerBanner';
 import { ReplyBanner } from './ReplyBanner';
 import { useStyles } from './styles';
 import { useVoiceRecorder } from './useVoiceRecorder';
@@ -163,6 +163,7 @@ export const MessageComposer = memo(function MessageComposer({
       {suggestionProps && (
         <MentionSuggestions
           audience={memberIds ? { memberIds } : { groupId: channelId }}
+          canMentionEveryone
           {...suggestionProps}
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ComposerBanner } from '../../../../components/content/ComposerBanner';
 import { useQuote } from '../useQuote';
-import { ComposerBanner } from './ComposerBanner';
 
 interface ReplyBannerProps {
   channelId: string;

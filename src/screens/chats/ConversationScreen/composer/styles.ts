@@ -1,20 +1,6 @@
 import { createStyles } from '../../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, radii, sizes, spacing }) => ({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.sm,
-    paddingLeft: spacing.lg + spacing.xxs,
-    paddingRight: spacing.sm,
-  },
-  bannerText: {
-    flex: 1,
-    paddingLeft: spacing.sm,
-    borderLeftWidth: borderWidths.indicator,
-    borderColor: colors.primaryText,
-  },
   tray: { paddingTop: spacing.sm, paddingHorizontal: spacing.md },
   fill: { flex: 1 },
   recordingField: {

@@ -1,10 +1,10 @@
 import { REACTION_EMOJIS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
+import { ReactionPicker } from '../../../../components/reactions/ReactionPicker';
+import type { ToggleReaction } from '../../../../hooks/content/useReactions';
 import { createStyles } from '../../../../theme';
-import type { ToggleReaction } from '../ConversationContext';
 import { ReactionAuthors } from '../reactions/ReactionAuthors';
-import { ReactionPicker } from '../reactions/ReactionPicker';
 import type { DisplayMessage } from '../rows/ConversationRow';
 
 interface MessageMenuHeaderProps {
@@ -32,7 +32,7 @@ export function MessageMenuHeader({
       )}
       {onToggleReaction && (
         <View style={styles.picker}>
-          <ReactionPicker message={message} onToggle={onToggleReaction} />
+          <ReactionPicker content={message} onToggle={onToggleReaction} />
         </View>
       )}
     </View>

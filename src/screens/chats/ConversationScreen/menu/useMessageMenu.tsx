@@ -11,12 +11,13 @@ import { useCallback, useEffect, useRef, type ReactElement, type RefObject } fro
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../../../context/DialogContext';
 import { createCopyAction, useContentActions } from '../../../../hooks/content/useContentActions';
+import type { ToggleReaction } from '../../../../hooks/content/useReactions';
 import { useReadMemberName } from '../../../../hooks/members/useMemberNames';
 import { useSanctionActions } from '../../../../hooks/moderation/useSanctionActions';
 import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import type { ComposerHandle } from '../composer/MessageComposer';
-import type { Conversation, ToggleReaction } from '../ConversationContext';
+import type { Conversation } from '../ConversationContext';
 import { getContentSummary } from '../../../../utils/getContentSummary';
 import { usePinActions } from '../pins/usePinActions';
 import type { DisplayMessage } from '../rows/ConversationRow';

@@ -1,11 +1,10 @@
 import { REACTION_EMOJIS } from '@clubroom/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reactionsApi } from '../../../../api/reactions.api';
 import { AppText } from '../../../../components/common/AppText';
+import { useReactionList } from '../../../../hooks/content/useReactions';
 import { useMemberLookup } from '../../../../hooks/members/useMemberLookup';
 import { useMemberId } from '../../../../hooks/useAccount';
-import { useSubscription } from '../../../../hooks/useSubscription';
 import { formatCount } from '../../../../utils/formatNumber';
 import type { DisplayMessage } from '../rows/ConversationRow';
 
@@ -14,10 +13,7 @@ export function ReactionAuthors({ message }: { message: DisplayMessage }): React
   const { t } = useTranslation();
   const memberId = useMemberId();
   const getMember = useMemberLookup();
-  const { value: reactions = [] } = useSubscription(reactionsApi.endpoints.listReactions, {
-    channelId: message.channelId,
-    messageId: message.id,
-  });
+  const { value: reactions = [] } = useReactionList(message);
 
   function describeAuthors(emoji: string, count: number): string {
     const authorNames = reactions

@@ -2,15 +2,12 @@ import { REACTION_EMOJIS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppPressable } from '../../../../components/common/AppPressable';
-import { AppText } from '../../../../components/common/AppText';
-import { Entrance } from '../../../../components/common/Entrance';
-import { MAX_BAR_FONT_SCALE } from '../../../../theme';
+import { ReactionPill } from '../../../../components/reactions/ReactionPill';
+import { useOwnReaction } from '../../../../hooks/content/useReactions';
+import { createStyles } from '../../../../theme';
 import { formatCount } from '../../../../utils/formatNumber';
 import { useConversation } from '../ConversationContext';
 import type { DisplayMessage } from '../rows/ConversationRow';
-import { useStyles } from './styles';
-import { useOwnReaction } from './useOwnReaction';
 
 interface ReactionPillsProps {
   message: DisplayMessage;
@@ -30,20 +27,11 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
         const count = message.reactionCounts[emoji];
         if (count === undefined) return null;
         const isOwn = emoji === ownEmoji;
-        const pill = (
-          <View style={[styles.pill, isOwn && styles.selected]}>
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color={isOwn ? 'primaryText' : 'text'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {`${emoji} ${formatCount(count)}`}
-            </AppText>
-          </View>
-        );
         return (
-          <AppPressable
+          <ReactionPill
+            text={`${emoji} ${formatCount(count)}`}
+            isOwn={isOwn}
+            isAnimated={isOwn && isChanged}
             key={emoji}
             aria-label={t(isOwn ? 'messages.reactions.ownCount' : 'messages.reactions.count', {
               emoji,
@@ -55,12 +43,22 @@ export function ReactionPills({ message, onOpenMenu }: ReactionPillsProps): Reac
                 : onOpenMenu
             }
             onLongPress={onOpenMenu}
-            style={styles.pillTarget}
-          >
-            {isOwn && isChanged ? <Entrance effect="pop">{pill}</Entrance> : pill}
-          </AppPressable>
+          />
         );
       })}
     </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  // The pills overlap the bubble's edge, and their touch targets extend beyond them.
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    maxWidth: '100%',
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
+}));

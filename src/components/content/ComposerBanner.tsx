@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../../components/common/AppText';
-import { Icon } from '../../../../components/common/Icon';
-import { IconButton } from '../../../../components/common/IconButton';
-import { useDisplayText } from '../../../../hooks/content/useMentions';
-import { MAX_BAR_FONT_SCALE } from '../../../../theme';
-import type { IconName } from '../../../../types/icon';
-import { useStyles } from './styles';
+import { useDisplayText } from '../../hooks/content/useMentions';
+import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
+import type { IconName } from '../../types/icon';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
 
 interface ComposerBannerProps {
   icon: IconName;
@@ -46,3 +45,20 @@ export function ComposerBanner({
     </View>
   );
 }
+
+const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg + spacing.xxs,
+    paddingRight: spacing.sm,
+  },
+  bannerText: {
+    flex: 1,
+    paddingLeft: spacing.sm,
+    borderLeftWidth: borderWidths.indicator,
+    borderColor: colors.primaryText,
+  },
+}));

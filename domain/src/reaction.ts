@@ -1,17 +1,21 @@
 import { z } from 'zod';
-import type { Message } from './message';
 
 export const REACTION_EMOJIS = ['👍', '❤️', '😂', '😮', '😢', '🙏'] as const;
 
+/** Exactly one of the three ids names the content. */
 export const reactionSchema = z.object({
-  messageId: z.string(),
+  postId: z.string().optional(),
+  commentId: z.string().optional(),
+  messageId: z.string().optional(),
   memberId: z.string(),
   emoji: z.enum(REACTION_EMOJIS),
 });
 
+export const reactionCountsSchema = z.record(z.string(), z.number());
+
 export type Reaction = z.infer<typeof reactionSchema>;
 export type ReactionEmoji = Reaction['emoji'];
-type ReactionCounts = Message['reactionCounts'];
+type ReactionCounts = z.infer<typeof reactionCountsSchema>;
 
 /** Builds `reactionCounts` from `getCount`, without the emojis whose count is not positive. */
 export function createReactionCounts(

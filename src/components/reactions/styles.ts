@@ -1,16 +1,6 @@
-import { createStyles } from '../../../../theme';
+import { createStyles } from '../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, opacities, radii, spacing }) => ({
-  // The pills overlap the bubble's edge, and their touch targets extend beyond them.
-  pills: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xs,
-    maxWidth: '100%',
-    marginTop: -spacing.lg,
-    marginBottom: -spacing.sm,
-    paddingHorizontal: spacing.sm,
-  },
   pillTarget: { justifyContent: 'center' },
   pill: {
     alignItems: 'center',
@@ -21,6 +11,8 @@ export const useStyles = createStyles(({ borderWidths, colors, opacities, radii,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  largePill: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs + borderWidths.thin },
+  sheetPicker: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   picker: { flexDirection: 'row', justifyContent: 'space-between' },
   option: {
     alignItems: 'center',

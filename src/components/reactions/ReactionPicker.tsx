@@ -2,25 +2,27 @@ import { REACTION_EMOJIS } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppPressable } from '../../../../components/common/AppPressable';
-import { AppText } from '../../../../components/common/AppText';
-import { useIsOnline } from '../../../../hooks/useIsOnline';
-import { MAX_BAR_FONT_SCALE } from '../../../../theme';
-import type { ToggleReaction } from '../ConversationContext';
-import type { DisplayMessage } from '../rows/ConversationRow';
+import {
+  useOwnReaction,
+  type ReactableContent,
+  type ToggleReaction,
+} from '../../hooks/content/useReactions';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
+import { AppPressable } from '../common/AppPressable';
+import { AppText } from '../common/AppText';
 import { useStyles } from './styles';
-import { useOwnReaction } from './useOwnReaction';
 
 interface ReactionPickerProps {
-  message: DisplayMessage;
+  content: ReactableContent;
   onToggle: ToggleReaction;
 }
 
-export function ReactionPicker({ message, onToggle }: ReactionPickerProps): ReactElement {
+export function ReactionPicker({ content, onToggle }: ReactionPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const { ownEmoji, canReact } = useOwnReaction(message);
+  const { ownEmoji, canReact } = useOwnReaction(content);
   return (
     <>
       <View style={[styles.picker, !isOnline && styles.disabled]}>
@@ -32,7 +34,7 @@ export function ReactionPicker({ message, onToggle }: ReactionPickerProps): Reac
               { emoji },
             )}
             disabled={!canReact}
-            onPress={() => onToggle(message, emoji, ownEmoji)}
+            onPress={() => onToggle(content, emoji, ownEmoji)}
             style={[styles.option, emoji === ownEmoji && styles.selected]}
           >
             <AppText variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

@@ -1,0 +1,99 @@
+import {
+  collections,
+  type Comment,
+  type Message,
+  type Post,
+  type Reaction,
+  type ReactionEmoji,
+} from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useState } from 'react';
+import { reactionsApi } from '../../api/reactions.api';
+import { loadListPage } from '../../store/liveQueries';
+import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
+import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
+import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useIsOnline } from '../useIsOnline';
+import { useServices } from '../useServices';
+import { useSubscription, type Subscription } from '../useSubscription';
+
+export type ReactableContent = Post | Comment | Message;
+
+/** Sets the member's reaction to `emoji`, or removes it if `emoji` equals `ownEmoji`. */
+export type ToggleReaction = (
+  content: ReactableContent,
+  emoji: ReactionEmoji,
+  ownEmoji: ReactionEmoji | null,
+) => void;
+
+interface OwnReaction {
+  ownEmoji: ReactionEmoji | null;
+  /** False offline, and while one of the content's reactions may turn out to be the member's. */
+  canReact: boolean;
+  /** True once the member has changed the reaction while the caller is mounted. */
+  isChanged: boolean;
+}
+
+function getContentPath(content: ReactableContent): string {
+  return 'channelId' in content
+    ? collections.messages.getDocumentPath(content.channelId, content.id)
+    : collections['isNews' in content ? 'posts' : 'comments'].getDocumentPath(content.id);
+}
+
+/** Opens no listener for content without reactions. */
+export function useOwnReaction(content: ReactableContent): OwnReaction {
+  const isOnline = useIsOnline();
+  const documentPath = getContentPath(content);
+  const hasReactions = Object.keys(content.reactionCounts ?? {}).length > 0;
+  const pendingReaction = useAppSelector((state) =>
+    selectPendingPayloads(state, 'setReaction').findLast(
+      (change) => change.documentPath === documentPath,
+    ),
+  );
+  // Bridges the time between the acknowledgement and the first value of a new listener.
+  const [lastChange, setLastChange] = useState(pendingReaction);
+  if (pendingReaction && pendingReaction !== lastChange) setLastChange(pendingReaction);
+  const isChanged = lastChange?.documentPath === documentPath;
+  const { value = isChanged ? lastChange : undefined } = useSubscription(
+    reactionsApi.endpoints.getOwnReaction,
+    hasReactions || isChanged ? { documentPath } : skipToken,
+  );
+  const reaction = pendingReaction ?? value;
+  const isKnown = reaction !== undefined || !hasReactions;
+  return { ownEmoji: reaction?.emoji ?? null, canReact: isOnline && isKnown, isChanged };
+}
+
+export function useReactionList(
+  content: ReactableContent,
+): Subscription<Reaction[]> & { loadMore: () => void } {
+  const dispatch = useAppDispatch();
+  const { queryId, ...subscription } = useSubscription(reactionsApi.endpoints.listReactions, {
+    documentPath: getContentPath(content),
+  });
+  return {
+    ...subscription,
+    loadMore: () => {
+      if (queryId !== undefined) dispatch(loadListPage(queryId, 'older'));
+    },
+  };
+}
+
+export function useToggleReaction(): ToggleReaction {
+  const enqueueOperation = useEnqueueOperation();
+  const { haptics } = useServices();
+  return useCallback(
+    (content, pressedEmoji, previousEmoji) => {
+      haptics.play('selection');
+      enqueueOperation({
+        type: 'setReaction',
+        payload: {
+          documentPath: getContentPath(content),
+          emoji: pressedEmoji === previousEmoji ? null : pressedEmoji,
+          previousEmoji,
+          contentUpdatedAt: content.updatedAt,
+        },
+      });
+    },
+    [enqueueOperation, haptics],
+  );
+}

@@ -1,0 +1,33 @@
+export const comments = {
+  eventTitle: 'Event comments',
+  eventCount_zero: 'Comments and questions',
+  eventCount_one: '{{count}} comment',
+  eventCount_other: '{{count}} comments',
+  closedCount_one: '{{count}} comment, closed',
+  closedCount_other: '{{count}} comments, closed',
+  none: 'No comments.',
+  earlierComment: 'An earlier comment',
+  everyoneForbidden: 'You can mention everyone only in a group where you are an admin.',
+  reactions: {
+    title: 'Reactions',
+    like: 'Like',
+    unlike: 'Remove your like',
+    choose: 'Choose a reaction',
+    showMore: 'Show more',
+  },
+  follow: {
+    start: 'Follow',
+    stop: 'Stop following',
+    started: 'You’ll hear about new comments',
+    stopped: 'You’ll only hear if someone mentions you',
+  },
+  lock: {
+    menu: 'Manage comments',
+    close: 'Close comments',
+    reopen: 'Reopen comments',
+    closed: 'Comments closed',
+    reopened: 'Comments reopened',
+    author: 'The author has closed the comments.',
+    moderator: 'An admin or moderator has closed the comments.',
+  },
+} as const;
