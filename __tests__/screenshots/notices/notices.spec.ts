@@ -1,4 +1,5 @@
 import { DAY_MS } from '@clubroom/domain';
+import { randomUUID } from 'node:crypto';
 import { readBrand } from '../../../functions/src/brand/readBrand';
 import { createMail } from '../../../functions/src/mail/createMail';
 import { readRosterEntry } from '../../../functions/src/roster/rosterQueries';
@@ -48,7 +49,7 @@ test('the composer and the report of a notice', async ({ openApp }) => {
 });
 
 test('all notices, and the report of one whose recipient was deleted', async ({ openApp }) => {
-  const notice = adminFirestore.doc('officialNotices/earlier-notice');
+  const notice = adminFirestore.doc(`officialNotices/${randomUUID()}`);
   const delivery = adminFirestore.doc(`mailDeliveries/${notice.id}_deleted-entry`);
   const updatedAt = new Date(Date.now() - 100 * DAY_MS);
   await notice.set({
