@@ -1,12 +1,14 @@
 import type { EventFields } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { readReferencedObjectKeys } from '../../../functions/src/collections/uploadReferences';
+import { removeEvent } from '../../../functions/src/events/removeEvent';
 import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { buildEventFields } from '../../builders/event';
 import {
   adminFirestore,
   createTestGroup,
   createTestMember,
+  functionsContext,
   type TestMember,
 } from '../../support/admin';
 import { registerTestDevice } from '../../support/deviceTokens';
@@ -152,3 +154,18 @@ test.each(['reports', 'groupReports'])(
     );
   },
 );
+
+test('a removal reaches the dates of a series that have the same content', async () => {
+  const { admin, otherAdmin, member, group, saveEvent } = await createScenario();
+  await saveEvent(admin, { recurrence: { frequency: 'weekly', untilDate: '2090-07-01' } });
+  const events = adminFirestore.collection('events').where('groupId', '==', group.id).orderBy('endsAt');
+  const [answered, reported, , renamed] = (await events.get()).docs;
+  await Promise.all([storeRsvp(answered.id, member.id), renamed.ref.update({ title: 'Picnic' })]);
+
+  await removeEvent(functionsContext, reported.ref.path, { actorId: otherAdmin.id, usesOrganizationRole: false });
+  expect((await events.get()).docs.map((event) => [event.id, event.get('title')])).toEqual([
+    [answered.id, 'Removed event'],
+    [reported.id, 'Removed event'],
+    [renamed.id, 'Picnic'],
+  ]);
+});

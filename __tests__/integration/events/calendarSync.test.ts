@@ -1,7 +1,7 @@
 import { DAY_MS, type OrganizationEvent } from '@clubroom/domain';
 import { calendarApi } from '../../../src/api/calendar.api';
 import { createTestCalendar } from '../../builders/calendarService';
-import { createTestMember } from '../../support/admin';
+import { createTestGroup, createTestMember } from '../../support/admin';
 import { createTestEvent } from '../../support/events';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
@@ -67,6 +67,15 @@ test('an entry that the member deleted returns only when they add it again', asy
   await changeEvent(event, { location: 'Garden' });
   await syncEntries();
   expect(calendar.listEntries()).toEqual([]);
+});
+
+test('the entry of an event that the member can no longer see is removed, and no other', async () => {
+  const { id: groupId } = await createTestGroup({ visibility: 'hidden', admins: [await createTestMember()] });
+  const { calendar, addEvent, syncEntries } = await startDevice();
+  await addEvent(await createTestEvent({ groupId }));
+  await addEvent(await createTestEvent({ title: 'Concert' }));
+  await syncEntries();
+  expect(calendar.listEntries()).toMatchObject([{ title: 'Concert' }]);
 });
 
 test('a revoked permission postpones the synchronization', async () => {

@@ -1,11 +1,13 @@
-import { eventSchema, getEventAuthorId, type OrganizationEvent } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
+import { collections, eventSchema, getEventAuthorId, type OrganizationEvent } from '@clubroom/domain';
+import { isEqual, partition } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { hasDependents } from '../collections/deleteDocuments';
 import { recordRemoval, type Moderator } from '../content/removeContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { enqueueNotification } from '../notifications/notificationQueue';
+import { enqueueCancellationNotifications } from './eventNotifications';
 import { replaceEventUploads } from './eventUploads';
+import { readSiblings } from './series/storedSeries';
 
 const REMOVED_CONTENT = {
   title: 'Removed event',
@@ -14,41 +16,51 @@ const REMOVED_CONTENT = {
   description: '',
   cover: null,
   attachments: [],
-  isPublicPreviewEnabled: false,
 } satisfies Partial<OrganizationEvent>;
 
-function isRemoved(event: OrganizationEvent): boolean {
-  return event.cancelledAt !== null && isEqual(event, { ...event, ...REMOVED_CONTENT });
+type EventContent = Pick<OrganizationEvent, keyof typeof REMOVED_CONTENT>;
+
+function hasSameContent(event: EventContent, otherEvent: EventContent): boolean {
+  const names = Object.keys(REMOVED_CONTENT) as (keyof EventContent)[];
+  return names.every((name) => isEqual(event[name], otherEvent[name]));
 }
 
-/** Empties and cancels a reported event. It keeps its date, so that its attendees recognize it. */
+/**
+ * Empties and cancels a reported event, which keeps its date so that its attendees recognize it.
+ * The dates of its series that have the same content follow it, or are deleted if they are unused.
+ */
 export function removeEvent(
   context: FunctionsContext,
   documentPath: string,
   moderator: Moderator,
 ): Promise<void> {
   const { firestore } = context;
-  const reference = firestore.doc(documentPath);
+  const getReference = ({ id }: OrganizationEvent) => firestore.doc(collections.events.getDocumentPath(id));
   return firestore.runTransaction(async (transaction) => {
-    const event = parseDocument(await transaction.get(reference), eventSchema);
-    if (event === null || isRemoved(event)) return;
-    const { id: eventId, groupId } = event;
+    const event = parseDocument(await transaction.get(firestore.doc(documentPath)), eventSchema);
+    if (event === null || (event.cancelledAt && hasSameContent(event, REMOVED_CONTENT))) return;
+    const { earlier, later } = await readSiblings(firestore, transaction, event, 'following');
+    const copies = [...earlier, event, ...later].filter((copy) => hasSameContent(copy, event));
+    const usageFlags = await Promise.all(copies.map((copy) => hasDependents(transaction, getReference(copy))));
+    const [kept, unused] = partition(copies, (copy) => copy === event || usageFlags[copies.indexOf(copy)] === true);
+
     const now = FieldValue.serverTimestamp();
-    transaction.update(reference, {
+    const removal = {
       ...REMOVED_CONTENT,
       ...replaceEventUploads(firestore, transaction, event, REMOVED_CONTENT),
+      isPublicPreviewEnabled: false,
+      series: null,
       cancelledAt: now,
       updatedAt: now,
-    });
-    const authorId = getEventAuthorId(event);
-    recordRemoval(context, transaction, { kind: 'event', authorId, groupId }, moderator);
-    if (event.cancelledAt !== null) return;
-    enqueueNotification(context, transaction, {
-      type: 'eventCancelled',
-      parameters: { eventId },
-      audience: { type: 'attendees', eventId },
+    };
+    for (const copy of kept) transaction.update(getReference(copy), removal);
+    for (const copy of unused) transaction.delete(getReference(copy));
+    const authorship = { authorId: getEventAuthorId(event), groupId: event.groupId };
+    recordRemoval(context, transaction, { kind: 'event', ...authorship }, moderator);
+    await enqueueCancellationNotifications(context, transaction, {
       actorId: moderator.actorId,
-      groupId,
+      events: kept.filter(({ cancelledAt }) => cancelledAt === null),
+      scope: 'single',
     });
   });
 }

@@ -12,7 +12,6 @@ import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
-import { AddToCalendarButton } from './AddToCalendarButton';
 import { DetailRow } from './DetailRow';
 import { LocationRow, OnlineRow } from './LocationRows';
 import { AttendeesRow } from './rsvp/AttendeesRow';
