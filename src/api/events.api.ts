@@ -19,10 +19,10 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { createGroupQueries } from './core/createGroupQueries';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { readQuery, toTimestamp } from './core/documents';
-import { createPostQueries } from './feed.api';
 import type { StoreServices } from './StoreServices';
 
 export const MAX_UPCOMING_EVENT_COUNT = 100;
@@ -40,7 +40,7 @@ interface EventArgument {
 export type EventFilter = Pick<OrganizationEvent, 'groupId'> | undefined;
 
 export function createOwnerQueries(events: Query, account: Account, filter?: EventFilter): Query[] {
-  return createPostQueries(events, filter ? [filter.groupId] : [null, ...account.groupIds]);
+  return createGroupQueries(events, filter ? [filter.groupId] : [null, ...account.groupIds]);
 }
 
 function createEventQuery(

@@ -1,13 +1,8 @@
-import {
-  collections,
-  listFeedGroupIds,
-  MAX_IN_FILTER_SIZE,
-  postSchema,
-  type FeedScope,
-} from '@clubroom/domain';
+import { collections, listFeedGroupIds, postSchema, type FeedScope } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { limit, or, orderBy, query, where, type Query } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { createGroupQueries } from './core/createGroupQueries';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
@@ -18,17 +13,6 @@ export const RECENT_POST_COUNT = 3;
 /** The rules read each group that the member is not in, and a query may cause 10 such reads. */
 const MAX_PUBLIC_GROUPS_PER_QUERY = 8;
 
-/** Null among `groupIds` stands for news. */
-export function createPostQueries(posts: Query, groupIds: readonly (string | null)[]): Query[] {
-  return chunk(groupIds, MAX_IN_FILTER_SIZE).map((chunkIds) => {
-    // An `in` filter does not match null.
-    const ids = chunkIds.filter((id) => id !== null);
-    const newsFilters = ids.length < chunkIds.length ? [where('groupId', '==', null)] : [];
-    const groupFilters = ids.length > 0 ? [where('groupId', 'in', ids)] : [];
-    return query(posts, or(...newsFilters, ...groupFilters));
-  });
-}
-
 export const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getPosts: build.query(
@@ -37,7 +21,7 @@ export const feedApi = baseApi.injectEndpoints({
         pageSize: PAGE_SIZE,
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, scope: ListArgument & FeedScope, account) =>
-          createPostQueries(posts, listFeedGroupIds(scope, account.groupIds)),
+          createGroupQueries(posts, listFeedGroupIds(scope, account.groupIds)),
         getCacheKey: ({ groupId, filter }) => groupId ?? filter ?? 'feed',
       }),
     ),
@@ -62,7 +46,7 @@ export const feedApi = baseApi.injectEndpoints({
           const groupIdChunks = publicGroupIds
             ? chunk(publicGroupIds, MAX_PUBLIC_GROUPS_PER_QUERY)
             : [[null, ...account.groupIds]];
-          return groupIdChunks.flatMap((groupIds) => createPostQueries(newestPosts, groupIds));
+          return groupIdChunks.flatMap((groupIds) => createGroupQueries(newestPosts, groupIds));
         },
         getCacheKey: ({ authorId, publicGroupIds }) =>
           `author/${authorId}/${publicGroupIds ? 'public' : 'feed'}`,

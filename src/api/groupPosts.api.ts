@@ -8,13 +8,13 @@ import {
 } from '@clubroom/domain';
 import { doc, limit, orderBy, query, setDoc, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { createGroupQueries } from './core/createGroupQueries';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
-import { createPostQueries } from './feed.api';
 import { SHARED_PAGE_SIZE } from './messages.api';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
@@ -68,7 +68,7 @@ export const groupPostsApi = baseApi.injectEndpoints({
         pageSize: SHARED_PAGE_SIZE,
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, { groupId, kind }, account) =>
-          createPostQueries(
+          createGroupQueries(
             query(posts, where('sharedKinds', 'array-contains', kind)),
             listFeedGroupIds({ groupId }, account.groupIds),
           ),

@@ -1,12 +1,12 @@
 import { collections, eventSchema, postSchema } from '@clubroom/domain';
 import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { createGroupQueries } from './core/createGroupQueries';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { createOwnerQueries, createUpcomingQuery } from './events.api';
-import { createPostQueries } from './feed.api';
 import { readCachedMessages } from './messages.api';
 import type { MemberArgument } from './StoreServices';
 
@@ -21,7 +21,7 @@ export const searchApi = baseApi.injectEndpoints({
         pageSize: SEARCH_PAGE_SIZE,
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, _argument: ListArgument, account) =>
-          createPostQueries(posts, [null, ...account.groupIds]),
+          createGroupQueries(posts, [null, ...account.groupIds]),
       }),
     ),
 

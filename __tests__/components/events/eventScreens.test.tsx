@@ -18,7 +18,9 @@ jest.mock('../../../src/components/common/Screen', () => ({
 }));
 jest.mock('../../../src/hooks/events/useEvent', () => ({ useEvent: jest.fn() }));
 jest.mock('../../../src/hooks/groups/useGroup', () => ({ useGroup: () => ({ value: null }) }));
-jest.mock('../../../src/hooks/media/useRecoverablePicker', () => ({ useRecoverablePicker: jest.fn() }));
+jest.mock('../../../src/hooks/media/useRecoverablePicker', () => ({
+  useRecoverablePicker: jest.fn(),
+}));
 jest.mock('../../../src/hooks/useAppNavigation', () => ({
   useAppNavigation: () => ({ replace: jest.fn(), goBack: jest.fn() }),
 }));
@@ -46,7 +48,13 @@ function renderWithEvent(
   const config = { linkBaseUrl: 'https://example.org' };
   renderWithProviders(element, {
     account: buildAccount({ isOrganizationAdmin }),
-    services: { config, firebase: {}, mediaPicker: {}, share: { share }, generateId: () => 'new-event' },
+    services: {
+      config,
+      firebase: {},
+      mediaPicker: {},
+      share: { share },
+      generateId: () => 'new-event',
+    },
   });
 }
 

@@ -158,11 +158,17 @@ test.each(['reports', 'groupReports'])(
 test('a removal reaches the dates of a series that have the same content', async () => {
   const { admin, otherAdmin, member, group, saveEvent } = await createScenario();
   await saveEvent(admin, { recurrence: { frequency: 'weekly', untilDate: '2090-07-01' } });
-  const events = adminFirestore.collection('events').where('groupId', '==', group.id).orderBy('endsAt');
+  const events = adminFirestore
+    .collection('events')
+    .where('groupId', '==', group.id)
+    .orderBy('endsAt');
   const [answered, reported, , renamed] = (await events.get()).docs;
   await Promise.all([storeRsvp(answered.id, member.id), renamed.ref.update({ title: 'Picnic' })]);
 
-  await removeEvent(functionsContext, reported.ref.path, { actorId: otherAdmin.id, usesOrganizationRole: false });
+  await removeEvent(functionsContext, reported.ref.path, {
+    actorId: otherAdmin.id,
+    usesOrganizationRole: false,
+  });
   expect((await events.get()).docs.map((event) => [event.id, event.get('title')])).toEqual([
     [answered.id, 'Removed event'],
     [reported.id, 'Removed event'],

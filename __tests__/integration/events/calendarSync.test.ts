@@ -70,7 +70,10 @@ test('an entry that the member deleted returns only when they add it again', asy
 });
 
 test('the entry of an event that the member can no longer see is removed, and no other', async () => {
-  const { id: groupId } = await createTestGroup({ visibility: 'hidden', admins: [await createTestMember()] });
+  const { id: groupId } = await createTestGroup({
+    visibility: 'hidden',
+    admins: [await createTestMember()],
+  });
   const { calendar, addEvent, syncEntries } = await startDevice();
   await addEvent(await createTestEvent({ groupId }));
   await addEvent(await createTestEvent({ title: 'Concert' }));

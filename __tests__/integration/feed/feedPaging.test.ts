@@ -2,11 +2,11 @@ import { compareCursors, DAY_MS, MINUTE_MS, postSchema, type Post } from '@clubr
 import { noop, range } from 'es-toolkit';
 import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
+import { createGroupQueries } from '../../../src/api/core/createGroupQueries';
 import type { LiveState } from '../../../src/api/core/LiveController';
 import type { ListPage } from '../../../src/api/core/pagination/ListItem';
 import { PageReader } from '../../../src/api/core/pagination/PageReader';
 import { PaginatedListController } from '../../../src/api/core/pagination/PaginatedListController';
-import { createPostQueries } from '../../../src/api/feed.api';
 import { buildPost } from '../../builders/post';
 import { createRulesMember } from '../../support/rules';
 import { triggerlessContext } from '../../support/triggerlessContext';
@@ -62,7 +62,7 @@ test(
     const { firestore } = await createRulesMember({ groupIds });
     const states: LiveState<ListPage<Post>>[] = [];
     controller = new PaginatedListController({
-      sources: createPostQueries(collection(firestore, 'posts'), [null, ...groupIds]),
+      sources: createGroupQueries(collection(firestore, 'posts'), [null, ...groupIds]),
       schema: postSchema,
       pageSize: PAGE_SIZE,
       anchor: null,

@@ -1,4 +1,9 @@
-import { collections, eventSchema, getEventAuthorId, type OrganizationEvent } from '@clubroom/domain';
+import {
+  collections,
+  eventSchema,
+  getEventAuthorId,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { isEqual, partition } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { hasDependents } from '../collections/deleteDocuments';
@@ -35,14 +40,20 @@ export function removeEvent(
   moderator: Moderator,
 ): Promise<void> {
   const { firestore } = context;
-  const getReference = ({ id }: OrganizationEvent) => firestore.doc(collections.events.getDocumentPath(id));
+  const getReference = ({ id }: OrganizationEvent) =>
+    firestore.doc(collections.events.getDocumentPath(id));
   return firestore.runTransaction(async (transaction) => {
     const event = parseDocument(await transaction.get(firestore.doc(documentPath)), eventSchema);
     if (event === null || (event.cancelledAt && hasSameContent(event, REMOVED_CONTENT))) return;
     const { earlier, later } = await readSiblings(firestore, transaction, event, 'following');
     const copies = [...earlier, event, ...later].filter((copy) => hasSameContent(copy, event));
-    const usageFlags = await Promise.all(copies.map((copy) => hasDependents(transaction, getReference(copy))));
-    const [kept, unused] = partition(copies, (copy) => copy === event || usageFlags[copies.indexOf(copy)] === true);
+    const usageFlags = await Promise.all(
+      copies.map((copy) => hasDependents(transaction, getReference(copy))),
+    );
+    const [kept, unused] = partition(
+      copies,
+      (copy) => copy === event || usageFlags[copies.indexOf(copy)] === true,
+    );
 
     const now = FieldValue.serverTimestamp();
     const removal = {

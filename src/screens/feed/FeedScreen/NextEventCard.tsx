@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EventCard } from '../../../components/events/EventCard';
+import { FeedCell } from '../../../components/feed/FeedCell';
 import { useNextEvents } from '../../../hooks/events/useUpcomingEvents';
 import { useOwnRsvp } from '../../../hooks/rsvps/useOwnRsvp';
 import { useNow } from '../../../hooks/useNow';
@@ -20,8 +21,10 @@ function Candidate({ event, nowMs, fallback }: CandidateProps): ReactElement | n
   const styles = useStyles();
   if (useOwnRsvp(event)?.status === 'no') return fallback;
   return (
-    <View role="group" aria-label={t('events.list.next')} style={styles.frame}>
-      <EventCard role="link" event={event} nowMs={nowMs} isGroupNamed style={styles.card} />
+    <View role="group" aria-label={t('events.list.next')}>
+      <FeedCell>
+        <EventCard role="link" event={event} nowMs={nowMs} isGroupNamed style={styles.card} />
+      </FeedCell>
     </View>
   );
 }
@@ -34,7 +37,4 @@ export function NextEventCard(): ReactElement | null {
   );
 }
 
-const useStyles = createStyles(({ sizes, spacing }) => ({
-  frame: { alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth },
-  card: { marginTop: spacing.md, marginBottom: 0 },
-}));
+const useStyles = createStyles(() => ({ card: { marginHorizontal: 0, marginBottom: 0 } }));

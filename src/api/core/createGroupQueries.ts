@@ -1,0 +1,14 @@
+import { MAX_IN_FILTER_SIZE } from '@clubroom/domain';
+import { chunk } from 'es-toolkit/array/chunk';
+import { or, query, where, type Query } from 'firebase/firestore';
+
+/** Restricts `source` to `groupIds`, among which null stands for the organization. */
+export function createGroupQueries(source: Query, groupIds: readonly (string | null)[]): Query[] {
+  return chunk(groupIds, MAX_IN_FILTER_SIZE).map((chunkIds) => {
+    // An `in` filter does not match null.
+    const ids = chunkIds.filter((id) => id !== null);
+    const organizationFilters = ids.length < chunkIds.length ? [where('groupId', '==', null)] : [];
+    const groupFilters = ids.length > 0 ? [where('groupId', 'in', ids)] : [];
+    return query(source, or(...organizationFilters, ...groupFilters));
+  });
+}
