@@ -2,11 +2,15 @@ import { DAY_MS, groupVisibilitySchema, type OrganizationEvent, type Post } from
 import { randomUUID } from 'node:crypto';
 import { ensureAccount } from '../../../functions/src/auth/ensureAccount';
 import { readBrand } from '../../../functions/src/brand/readBrand';
+import { saveEvent } from '../../../functions/src/events/saveEvent';
 import { createMailLinkUrl } from '../../../functions/src/mail/mailLinks';
 import { serveMailLink } from '../../../functions/src/mail/serveMailLink';
-import { sendNotification } from '../../../functions/src/notifications/notificationQueue';
+import {
+  deliverQueuedNotification,
+  sendNotification,
+} from '../../../functions/src/notifications/notificationQueue';
 import { registerDeviceToken } from '../../../functions/src/push/registerDeviceToken';
-import { buildEvent } from '../../builders/event';
+import { buildEvent, buildEventFields } from '../../builders/event';
 import { buildGroup } from '../../builders/group';
 import { buildPost } from '../../builders/post';
 import { createNotificationScenario } from './createNotificationScenario';
@@ -111,6 +115,34 @@ test('only an event of the organization is mailed, without its online link', asy
   const mails = await drainQueue();
   expect(mails).toMatchObject([{ subject: 'New event: Annual meeting' }]);
   expect(JSON.stringify(mails)).not.toContain('Secret');
+});
+
+test('a series is mailed once with its remaining dates, also if the first is cancelled', async () => {
+  const { context, firestore, addMember, drainQueue } = await createScenario();
+  const caller = await addMember('Mei Sample', { isOrganizationAdmin: true });
+  const member = await addMember();
+  const fields = buildEventFields({
+    recurrence: { frequency: 'weekly', untilDate: '2090-07-01' },
+    onlineUrl: 'https://meet.example.org/secret',
+  });
+  const input = {
+    eventId: randomUUID(),
+    groupId: null,
+    fields,
+    baseline: null,
+    scope: 'single',
+  } as const;
+  await saveEvent(context, { caller, input });
+  for (const { id } of (await firestore.collection('queuedNotifications').get()).docs)
+    await deliverQueuedNotification(context, id);
+  const [firstEvent] = (await firestore.collection('events').orderBy('startsAt').get()).docs;
+  await firstEvent!.ref.update({ cancelledAt: new Date() });
+
+  const mails = await drainQueue();
+  expect(mails).toMatchObject([{ to: member.email }]);
+  expect(mails[0]!.text).toMatch(/17 June 2090[^]*2 more dates, until 1 July 2090/);
+  expect(mails[0]!.attachments![0]!.content.match(/BEGIN:VEVENT/g)).toHaveLength(3);
+  expect(JSON.stringify(mails)).not.toContain('meet.example.org');
 });
 
 test('only a POST unsubscribes, from one kind, and that outlasts the first sign-in', async () => {

@@ -145,7 +145,7 @@ describe('the unread digest', () => {
       ({ storeDocument, member }) => storeDocument('accounts', { ...member, groupIds: [] }),
     ],
     [
-      'chose the level "nothing"',
+      'chosen the level "nothing"',
       ({ storeDocument, member }, { channelId }) =>
         storeDocument('memberSettings', {
           id: member.id,
@@ -182,6 +182,11 @@ describe('the weekly digest', () => {
     const activeMember = await createTestMember();
     const group = await storeDocument('groups', buildGroup());
     const otherGroup = await storeDocument('groups', buildGroup({ name: 'Omitted Group' }));
+    const series = {
+      id: 'series',
+      date: '2090-06-10',
+      recurrence: { frequency: 'weekly', untilDate: '2090-07-01' },
+    } as const;
     await Promise.all([
       adminAuth.createUser({ uid: member.id }),
       createTestClient(activeMember),
@@ -196,7 +201,8 @@ describe('the weekly digest', () => {
         { groupId: hiddenGroup.id, text: 'Secret text' },
       ].map((post) => storeDocument('posts', buildPost(post))),
       ...[
-        { title: 'Annual meeting' },
+        { title: 'Annual meeting', series },
+        { title: 'Omitted occurrence', series, startsAt: Date.now() + 8 * DAY_MS },
         { title: 'Omitted event', cancelledAt: Date.now() },
         { title: 'Secret event', groupId: hiddenGroup.id },
       ].map((event) => storeDocument('events', buildEvent(event))),

@@ -1,5 +1,6 @@
 import {
   collections,
+  createZonedMoment,
   deviceTokenSchema,
   getShareUrl,
   MAX_IN_FILTER_SIZE,
@@ -25,6 +26,7 @@ import {
   getNewsTitle,
   isMailableEvent,
 } from './mailedContent';
+import { readMailableEvents } from './readMailableEvents';
 
 function hasJoinedOrInvitation({ memberId, invitedAt }: RosterEntry): boolean {
   return memberId !== null || invitedAt !== undefined;
@@ -53,13 +55,16 @@ async function omitPushRecipients(
   return entries.filter(({ memberId }) => !pushRecipientIds.has(memberId));
 }
 
-async function readMailableEvent(
-  firestore: Firestore,
-  eventId: string,
-): Promise<OrganizationEvent | null> {
-  const event = await readEvent(firestore, eventId);
-  // Mail is forwarded, and reaches people who have no account.
-  return event && isMailableEvent(event) ? { ...event, onlineUrl: '' } : null;
+/** Describes the occurrences after the first, or returns null if there are none. */
+function createRepeatsRow(laterEvents: OrganizationEvent[]): MailBlock | null {
+  const lastEvent = laterEvents.at(-1);
+  if (lastEvent === undefined) return null;
+  const lastDate = createZonedMoment(lastEvent.startsAt, lastEvent.timezone).format('D MMMM YYYY');
+  const description =
+    laterEvents.length === 1
+      ? `Once more, on ${lastDate}`
+      : `${laterEvents.length} more dates, until ${lastDate}`;
+  return { term: 'Repeats', description };
 }
 
 function createContentButton(
@@ -96,14 +101,15 @@ export const eventCreatedMailing: MailingDefinition<'eventCreated'> = {
   filterRecipients: (firestore, entries) => omitPushRecipients(firestore, entries, 'events'),
   createContent: async (input) => {
     const { context, entry, parameters } = input;
-    const event = await readMailableEvent(context.firestore, parameters.eventId);
+    const [event, ...laterEvents] = await readMailableEvents(context.firestore, parameters.eventId);
     if (!event || event.createdBy === entry.memberId || !hasJoinedOrInvitation(entry)) return null;
-    const calendar = createEventCalendar(context.getConfig(), [event]);
+    const calendar = createEventCalendar(context.getConfig(), [event, ...laterEvents]);
     return {
       subject: `New event: ${event.title}`,
       blocks: compact([
         { title: event.title },
         { term: 'When', description: formatEventTime(event) },
+        createRepeatsRow(laterEvents),
         event.location && { term: 'Where', description: event.location },
         event.description,
         createContentButton(input, 'events', event.id),
@@ -128,8 +134,8 @@ export async function deliverMail(
     if ((await readPost(context, target.id))?.isOfficialNotice) return;
     enqueueMailing(context, batch, { id, type, parameters: { postId: target.id }, actorId: null });
   } else if (type === 'eventCreated') {
-    const event = await readMailableEvent(firestore, target.id);
-    if (event === null) return;
+    const event = await readEvent(firestore, target.id);
+    if (event === null || !isMailableEvent(event)) return;
     const parameters = { eventId: event.id };
     // An ended event that gets another start counts as new.
     enqueueMailing(context, batch, {

@@ -9,7 +9,7 @@ import {
   postSchema,
   type MailingParameters,
 } from '@clubroom/domain';
-import { compact, countBy, sortBy } from 'es-toolkit';
+import { compact, countBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
@@ -66,7 +66,10 @@ async function readActivity(
     ({ deletedAt }) => deletedAt === null,
   );
   const news = posts.filter(({ groupId }) => groupId === null);
-  const events = parseDocuments(eventResult.docs, eventSchema).filter(isMailableEvent);
+  const events = uniqBy(
+    parseDocuments(eventResult.docs, eventSchema).filter(isMailableEvent),
+    ({ id, series }) => series?.id ?? id,
+  );
   return {
     postIds: news.slice(0, MAX_SECTION_LENGTH).map(({ id }) => id),
     eventIds: events.slice(0, MAX_SECTION_LENGTH).map(({ id }) => id),
