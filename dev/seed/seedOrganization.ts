@@ -15,6 +15,7 @@ import { seedInvitations } from './seedInvitations';
 import { seedMembers } from './seedMembers';
 import { seedModeration } from './seedModeration';
 import { seedNotices } from './seedNotices';
+import { seedPolls } from './seedPolls';
 import { seedProfileValues } from './seedProfileValues';
 import { seedRenewals } from './seedRenewals';
 import { seedTestLogins } from './seedTestLogins';
@@ -42,6 +43,7 @@ export function seedOrganization(brandColor?: string): Promise<void> {
       seedRenewals,
       seedNotices,
       seedInbox,
+      seedPolls,
       seedDiscussions,
     ])
       await seedArea(seedData);

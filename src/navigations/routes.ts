@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { requireAdminRole } from '../components/admin/requireAdminRole';
+import { ChatPollScreen } from '../screens/chats/ChatPollScreen/ChatPollScreen';
 import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
 import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
 import { DefaultGroupsScreen } from '../screens/admin/DefaultGroupsScreen/DefaultGroupsScreen';
@@ -190,6 +191,7 @@ export const routeDefinitions = {
     isTabBarHidden: true,
     link: { path: 'chats/:channelId/:messageId?', tab: 'ChatsTab' },
   },
+  ChatPoll: { ...FORM, component: ChatPollScreen },
   Forward: { ...FORM, component: ForwardScreen },
   ChatSearch: { component: ChatSearchScreen, pane: 'list', emptyDetail: MessageSelectionPrompt },
 

@@ -17,12 +17,13 @@ export function getNewsTitle({ headline, text }: Post): string {
 }
 
 export function createNewsBlocks(
-  { headline, text, attachments }: Post,
+  { headline, text, attachments, poll }: Post,
   defaultTitle: string,
 ): MailBlock[] {
   return compact([
     { title: headline || defaultTitle },
     text,
+    poll && 'It comes with a poll. You can vote in the app.',
     attachments.length > 0 && 'The photos and files that come with it are in the app.',
   ]);
 }

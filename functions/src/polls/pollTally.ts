@@ -19,7 +19,10 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 const SAMPLE_VOTER_COUNT = 3;
 const TALLY_FIELD = { targetField: 'pollTally', shouldAdvanceUpdatedAt: true };
 
-async function countVotes({ firestore, path }: DocumentReference, poll: Poll): Promise<Recount> {
+export async function countVotes(
+  { firestore, path }: DocumentReference,
+  poll: Poll,
+): Promise<Recount> {
   const votes = firestore
     .collection(collections.pollVotes.getPath())
     .where('documentPath', '==', path);

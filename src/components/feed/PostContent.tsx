@@ -17,6 +17,7 @@ import { showErrorToast } from '../../utils/toast';
 import { LinkedText } from '../common/LinkedText';
 import { AttachmentList } from '../media/AttachmentList';
 import { OutboxStatus } from '../outbox/OutboxStatus';
+import { PollView } from '../polls/PollView/PollView';
 import { ContentHeader } from './ContentHeader';
 import { NewsHeading } from './NewsHeading';
 import { NoticeActions } from './NoticeActions';
@@ -97,6 +98,15 @@ export function PostContent({
             <PostText post={post} />
           ))}
         <AttachmentList documentPath={documentPath} attachments={post.attachments} />
+        {post.poll && (
+          <PollView
+            key={post.id}
+            poll={post.poll}
+            content={post}
+            documentPath={documentPath}
+            groupId={post.groupId}
+          />
+        )}
       </View>
       {post.isOfficialNotice && isPublished(post) && <NoticeActions post={post} />}
       {isPublished(post) && (

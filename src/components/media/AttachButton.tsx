@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '../../context/DialogContext';
 import type { AttachmentSources } from '../../hooks/media/useAttachmentSources';
 import { useDialogs } from '../../hooks/useDialogs';
 import { IconButton } from '../common/IconButton';
@@ -7,14 +8,20 @@ import { VideoRecorder } from './recorder/VideoRecorder';
 
 interface AttachButtonProps {
   sources: AttachmentSources;
+  extraActions?: readonly SheetAction[];
   isDisabled?: boolean;
 }
 
 /** Offers the attachment sources in a sheet. */
-export function AttachButton({ sources, isDisabled }: AttachButtonProps): ReactElement {
+export function AttachButton({
+  sources,
+  extraActions = [],
+  isDisabled,
+}: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
-  const { actions, recorder } = sources;
+  const { recorder } = sources;
+  const actions = [...sources.actions, ...extraActions];
   return (
     <>
       <IconButton

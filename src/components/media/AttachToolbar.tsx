@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAttachmentSources } from '../../hooks/media/useAttachmentSources';
 import type { AttachmentUploads } from '../../hooks/media/useAttachmentUploads';
@@ -9,10 +9,12 @@ import { VideoRecorder } from './recorder/VideoRecorder';
 interface AttachToolbarProps {
   uploads: AttachmentUploads;
   isDisabled?: boolean;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
 /** Offers each attachment source as a button of its own. */
-export function AttachToolbar({ uploads, isDisabled }: AttachToolbarProps): ReactElement {
+export function AttachToolbar({ uploads, isDisabled, children }: AttachToolbarProps): ReactElement {
   const styles = useStyles();
   const { actions, recorder } = useAttachmentSources(uploads);
   return (
@@ -20,6 +22,7 @@ export function AttachToolbar({ uploads, isDisabled }: AttachToolbarProps): Reac
       {actions.map((action) => (
         <IconButton key={action.label} {...action} color="primaryText" disabled={isDisabled} />
       ))}
+      {children}
       {recorder && <VideoRecorder {...recorder} />}
     </View>
   );

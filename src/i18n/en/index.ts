@@ -23,6 +23,7 @@ import { multiChats } from './multiChats';
 import { news } from './news';
 import { notices } from './notices';
 import { outbox } from './outbox';
+import { polls } from './polls';
 import { profiles } from './profiles';
 import { push } from './push';
 import { rsvps } from './rsvps';
@@ -74,6 +75,7 @@ export const en = {
   news,
   notices,
   outbox,
+  polls,
   profiles,
   push,
   rsvps,

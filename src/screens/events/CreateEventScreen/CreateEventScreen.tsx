@@ -1,3 +1,4 @@
+import type { EventFields } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/common/Screen';
@@ -6,16 +7,20 @@ import { useGroup } from '../../../hooks/groups/useGroup';
 import type { ScreenProps } from '../../../types/navigation';
 import { createDefaultEventFields } from '../../../utils/events/eventFormValues';
 
-/** `date` (`YYYY-MM-DD`) presets the start. Without `groupId`, the event is the organization's. */
+/** `date` (`YYYY-MM-DD`) presets the start, and `fields` the whole form. Without `groupId`, the event is the organization's. */
 export function CreateEventScreen({
   route,
-}: ScreenProps<{ date: string | null; groupId?: string | null }>): ReactElement {
+}: ScreenProps<{
+  date: string | null;
+  groupId?: string | null;
+  fields?: EventFields;
+}>): ReactElement {
   const { t } = useTranslation();
-  const { date, groupId = null } = route.params;
+  const { date, groupId = null, fields = createDefaultEventFields(date) } = route.params;
   const group = useGroup(groupId).value;
   return (
     <Screen title={t('events.form.createTitle')} subtitle={group?.name}>
-      <EventForm eventId={null} groupId={groupId} initialFields={createDefaultEventFields(date)} />
+      <EventForm eventId={null} groupId={groupId} initialFields={fields} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { Post, ScheduledNews } from '@clubroom/domain';
+import { EMPTY_POLL, type Post, type ScheduledNews } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { CharacterCounter } from '../../../components/common/CharacterCounter';
 import { FormScrollView } from '../../../components/common/FormScrollView';
+import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
@@ -13,6 +14,7 @@ import { MentionSuggestions } from '../../../components/content/MentionSuggestio
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
 import { AttachToolbar } from '../../../components/media/AttachToolbar';
 import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
+import { PollEditor } from '../../../components/polls/PollEditor/PollEditor';
 import { useMentionInput } from '../../../hooks/content/useMentions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { NewsFields } from './NewsFields';
@@ -40,6 +42,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
     (draft.text !== '' ||
       draft.headline !== '' ||
       draft.cover !== null ||
+      draft.poll !== null ||
       draft.attachments.length > 0);
   const sendLabel = t(draft.publishAt === null ? 'common.send' : 'news.schedule.submit');
 
@@ -79,7 +82,17 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
             />
           )}
           <View style={styles.toolbar}>
-            <AttachToolbar uploads={uploads} />
+            <AttachToolbar uploads={uploads}>
+              {!isEdit && draft.publishAt === null && (
+                <IconButton
+                  icon="stats-chart-outline"
+                  label={t('polls.editor.add')}
+                  color="primaryText"
+                  disabled={draft.poll !== null}
+                  onPress={() => updateDraft({ poll: EMPTY_POLL })}
+                />
+              )}
+            </AttachToolbar>
             <CharacterCounter text={inputProps.value} />
           </View>
         </>
@@ -91,13 +104,23 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
         {draft.isNews && <NewsFields composer={composer} />}
         <TextField
           multiline
-          label={t('feed.composer.textLabel')}
-          placeholder={t('feed.composer.placeholder')}
+          label={t(draft.poll ? 'polls.editor.question' : 'feed.composer.textLabel')}
+          placeholder={t(
+            draft.poll ? 'polls.editor.questionPlaceholder' : 'feed.composer.placeholder',
+          )}
           {...inputProps}
           error={composer.hasForbiddenMention ? t('comments.everyoneForbidden') : undefined}
-          style={styles.text}
+          isCompact={draft.poll !== null}
+          style={!draft.poll && styles.text}
         />
         <AttachmentTray uploads={uploads} />
+        {draft.poll && (
+          <PollEditor
+            poll={draft.poll}
+            onChange={(poll) => updateDraft({ poll })}
+            onRemove={() => updateDraft({ poll: null })}
+          />
+        )}
         {draft.isNews && <PublishTimeFields composer={composer} />}
         {(composer.canEnablePreview || draft.isPublicPreviewEnabled) && (
           <Card isPadded={false}>

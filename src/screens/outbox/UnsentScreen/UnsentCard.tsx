@@ -1,4 +1,4 @@
-import { toDisplayAttachments } from '@clubroom/domain';
+import { appendPollOptions, toDisplayAttachments } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,8 +20,8 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { operation, memberId, queuedAt, errorCode: code = 'permission_denied' } = entry;
-  const { text: storedText, attachments } = getOperationContent(operation);
-  const text = useDisplayText(storedText);
+  const content = getOperationContent(operation);
+  const text = useDisplayText(appendPollOptions(content));
   const reason =
     code === 'permission_denied' || code === 'unauthenticated' || code === 'outbox_unreadable'
       ? t(`outbox.reasons.${code}`)
@@ -40,7 +40,7 @@ export function UnsentCard({ entry }: { entry: OutboxEntry }): ReactElement {
           {text !== '' && <AppText selectable>{text}</AppText>}
           <AttachmentList
             documentPath={getOperationPath(operation, memberId)}
-            attachments={toDisplayAttachments(attachments)}
+            attachments={toDisplayAttachments(content.attachments)}
           />
           <AppText variant="small" color="textSecondary">
             {reason}

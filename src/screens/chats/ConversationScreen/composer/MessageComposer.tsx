@@ -1,4 +1,4 @@
-import { toDisplayAttachments } from '@clubroom/domain';
+import { getChannelKind, toDisplayAttachments } from '@clubroom/domain';
 import { memo, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
@@ -9,10 +9,12 @@ import { ComposerBanner } from '../../../../components/content/ComposerBanner';
 import { MentionSuggestions } from '../../../../components/content/MentionSuggestions';
 import { AttachButton } from '../../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../../components/media/AttachmentTray';
+import type { SheetAction } from '../../../../context/DialogContext';
 import { useChannelParticipantIds } from '../../../../hooks/chats/useChannelParticipantIds';
 import { useContentComposer } from '../../../../hooks/content/useContentComposer';
 import { useMentionInput } from '../../../../hooks/content/useMentions';
 import { useAttachmentSources } from '../../../../hooks/media/useAttachmentSources';
+import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
@@ -50,6 +52,19 @@ function useEditedMessage(
   return [message, setSelectedMessage];
 }
 
+/** `onOpen` scrolls the chat to its end, where the poll will appear. */
+function usePollActions(channelId: string, onOpen: () => void): SheetAction[] {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  function onPress(): void {
+    onOpen();
+    navigation.navigate('ChatPoll', { channelId });
+  }
+  return getChannelKind(channelId) === 'direct'
+    ? []
+    : [{ label: t('polls.editor.add'), icon: 'stats-chart-outline', onPress }];
+}
+
 // Without a comparator, `memo` freezes the component's effect events in React 19.2.
 /** The only component that reads the typed text, so a keystroke renders nothing outside it. */
 export const MessageComposer = memo(function MessageComposer({
@@ -76,6 +91,7 @@ export const MessageComposer = memo(function MessageComposer({
   );
   const memberIds = useChannelParticipantIds(channelId);
   const sources = useAttachmentSources(uploads);
+  const pollActions = usePollActions(channelId, onSent);
   const isEditing = editedMessage !== null;
   const cameraAction = sources.actions.find(({ name }) => name === 'takePhoto');
   const recording = toDisplayAttachments(draft.attachments).find(({ kind }) => kind === 'voice');
@@ -145,7 +161,7 @@ export const MessageComposer = memo(function MessageComposer({
       ref={inputRef}
       label={t('messages.composer.label')}
       isEditing={isEditing}
-      leading={<AttachButton sources={sources} isDisabled={isEditing} />}
+      leading={<AttachButton sources={sources} extraActions={pollActions} isDisabled={isEditing} />}
       fieldAction={
         cameraAction && !isEditing && <IconButton {...cameraAction} label={t('media.camera')} />
       }

@@ -54,7 +54,8 @@ function getRowKey({ key }: ConversationRow): string {
 /** FlashList estimates an unmeasured row from others of its type, so types follow the height. */
 function getRowType(row: ConversationRow): string {
   if (row.type !== 'message') return row.type;
-  const { text, attachments } = row.message;
+  const { text, attachments, poll } = row.message;
+  if (poll) return 'poll';
   const lengthClass = Math.floor(Math.log2(1 + text.length / SHORT_TEXT_LENGTH));
   return `${attachments[0]?.kind ?? 'text'}-${lengthClass}`;
 }

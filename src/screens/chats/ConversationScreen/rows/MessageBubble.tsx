@@ -1,9 +1,10 @@
-import { collections } from '@clubroom/domain';
+import { collections, getChannelKind } from '@clubroom/domain';
 import type { ReactElement, Ref } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 import { Icon } from '../../../../components/common/Icon';
 import { AttachmentList } from '../../../../components/media/AttachmentList';
 import { MemberName } from '../../../../components/members/MemberName';
+import { PollView } from '../../../../components/polls/PollView/PollView';
 import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
 import { useServices } from '../../../../hooks/useServices';
 import { i18n } from '../../../../i18n';
@@ -67,6 +68,7 @@ export function MessageBubble({
   const { displayName } = useMemberSummary(senderId);
   const isOwn = status !== null;
   const isDeleted = message.deletedAt !== null;
+  const poll = isDeleted ? undefined : message.poll;
   const isForwarded = message.isForwarded === true && !isDeleted;
   const startsWithMedia =
     !hasSenderName &&
@@ -95,6 +97,7 @@ export function MessageBubble({
         isOwn ? styles.outgoingBubble : styles.incomingBubble,
         !isFirstInRun && (isOwn ? styles.continuedOutgoingBubble : styles.continuedIncomingBubble),
         startsWithMedia && styles.mediaBubble,
+        poll && styles.pollBubble,
         isDeleted && styles.deletedBubble,
       ]}
     >
@@ -138,7 +141,19 @@ export function MessageBubble({
         status={isDeleted ? null : status}
         metadataProps={metadataProps}
         onOpenMenu={onOpenMenu}
-      />
+      >
+        {poll && (
+          <PollView
+            key={id}
+            poll={poll}
+            content={message}
+            documentPath={collections.messages.getDocumentPath(channelId, id)}
+            groupId={getChannelKind(channelId) === 'group' ? channelId : null}
+            onLongPress={onOpenMenu}
+            style={isOwn && styles.pollOnPrimary}
+          />
+        )}
+      </MessageText>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 import { Icon } from '../../../../components/common/Icon';
 import { LinkedText } from '../../../../components/common/LinkedText';
@@ -29,6 +29,8 @@ interface MessageTextProps {
   status: DeliveryStatus | null;
   metadataProps?: ViewProps;
   onOpenMenu?: () => void;
+  /** Between the text and its time. */
+  children?: ReactNode;
 }
 
 /**
@@ -42,11 +44,12 @@ export function MessageText({
   status,
   metadataProps,
   onOpenMenu,
+  children,
 }: MessageTextProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const isEmojiOnly = EMOJI_ONLY_PATTERN.test(text);
-  const isInline = text !== '' && !isLargeText && !RIGHT_TO_LEFT_PATTERN.test(text);
+  const isInline = text !== '' && !children && !isLargeText && !RIGHT_TO_LEFT_PATTERN.test(text);
   const spaceCount = timeLabel.length + (status ? STATUS_ICON_SPACE_COUNT : 0);
   const surfaceTextColor = isDeleted ? 'textSecondary' : 'text';
 
@@ -66,6 +69,7 @@ export function MessageText({
           {isInline && <Text style={styles.time}>{` ${FIGURE_SPACE.repeat(spaceCount)}`}</Text>}
         </LinkedText>
       )}
+      {children}
       <View {...metadataProps} style={isInline ? styles.inlineMetadata : styles.blockMetadata}>
         <Text style={status ? styles.timeOnPrimary : styles.time}>{timeLabel}</Text>
         {status && <Icon name={STATUS_ICONS[status]} size="sm" color="onPrimarySecondary" />}

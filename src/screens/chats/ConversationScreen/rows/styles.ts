@@ -55,6 +55,13 @@ export const useStyles = createStyles(
       continuedIncomingBubble: { borderTopLeftRadius: radii.xs },
       continuedOutgoingBubble: { borderTopRightRadius: radii.xs },
       mediaBubble: { paddingTop: spacing.xs },
+      pollBubble: { width: sizes.promptMaxWidth },
+      pollOnPrimary: {
+        marginHorizontal: -spacing.sm,
+        padding: spacing.sm,
+        borderRadius: radii.card,
+        backgroundColor: colors.surface,
+      },
       deletedBubble: { borderColor: colors.border, backgroundColor: colors.field },
       forwardedLabel: { ...metadata, gap: spacing.xs },
 

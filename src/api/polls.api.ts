@@ -1,0 +1,46 @@
+import { collections, getPollId, pollVoteSchema } from '@clubroom/domain';
+import { query, where } from 'firebase/firestore';
+import { baseApi } from './baseApi';
+import { createCallableMutation } from './core/createRequest';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
+
+export const VOTER_PAGE_SIZE = 20;
+
+interface PollArgument {
+  documentPath: string;
+}
+
+export const pollsApi = baseApi.injectEndpoints({
+  endpoints: (build) => ({
+    getOwnVote: build.query(
+      createDocumentSubscription({
+        schema: pollVoteSchema,
+        getPath: ({ documentPath }: PollArgument, account) =>
+          collections.pollVotes.getDocumentPath(account.id, getPollId(documentPath)),
+        isPersisted: true,
+      }),
+    ),
+
+    listVotes: build.query(
+      createQuerySubscription({
+        schema: pollVoteSchema,
+        getPath: (_argument: PollArgument & { optionIndex: number }) =>
+          collections.pollVotes.getPath(),
+        getQueries: (votes, { documentPath, optionIndex }) => [
+          query(
+            votes,
+            where('documentPath', '==', documentPath),
+            where('optionIndexes', 'array-contains', optionIndex),
+          ),
+        ],
+        pageSize: VOTER_PAGE_SIZE,
+      }),
+    ),
+
+    // A query, so that it is polled, and sent once for all the screens that show the poll.
+    publishPollResult: build.query({
+      ...createCallableMutation('publishPollResult'),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { createStyles } from '../../../theme';
+import { formatCount } from '../../../utils/formatNumber';
+import { AppPressable, type AppPressableProps } from '../../common/AppPressable';
+import { AppText } from '../../common/AppText';
+import { Icon } from '../../common/Icon';
+
+const BAR_TRANSITION = { transitionProperty: 'width', transitionDuration: 200 } as const;
+const ICONS = {
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+} as const;
+
+interface PollOptionProps extends Pick<AppPressableProps, 'disabled' | 'onPress' | 'onLongPress'> {
+  label: string;
+  role: keyof typeof ICONS;
+  isChecked: boolean;
+  isClosed: boolean;
+  isLeading: boolean;
+  voteCount: number;
+  /** Zero hides the result. */
+  voterCount: number;
+}
+
+export function PollOption({
+  label,
+  role,
+  isChecked,
+  isClosed,
+  isLeading,
+  voteCount,
+  voterCount,
+  ...pressableProps
+}: PollOptionProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const hasResult = voterCount > 0;
+  const percent = Math.round((100 * voteCount) / Math.max(voterCount, voteCount, 1));
+  const votes = t('polls.voteCount', { count: voteCount, formattedCount: formatCount(voteCount) });
+
+  return (
+    <AppPressable
+      {...pressableProps}
+      role={role}
+      aria-checked={isChecked}
+      aria-label={hasResult ? t('polls.optionResult', { option: label, votes, percent }) : label}
+      style={styles.option}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <Animated.View
+          style={[
+            styles.bar,
+            (isClosed ? isLeading : isChecked) && styles.emphasizedBar,
+            { width: `${percent}%` },
+            !isMotionReduced && BAR_TRANSITION,
+          ]}
+        />
+      </View>
+      {!isClosed && (
+        <Icon
+          name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
+          size="md"
+          color={isChecked ? 'primaryText' : 'textSecondary'}
+        />
+      )}
+      <AppText weight={isClosed && isLeading ? 'semibold' : 'regular'} style={styles.label}>
+        {label}
+      </AppText>
+      {isClosed && isChecked && <Icon name="checkmark-circle" size="md" color="primaryText" />}
+      {hasResult && (
+        <AppText variant="small" weight="bold">
+          {t('polls.percent', { percent })}
+        </AppText>
+      )}
+    </AppPressable>
+  );
+}
+
+const useStyles = createStyles(({ borderWidths, colors, opacities, radii, spacing }) => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    overflow: 'hidden',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: borderWidths.thin,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+  },
+  bar: { height: '100%', backgroundColor: colors.field },
+  emphasizedBar: { backgroundColor: colors.primaryBorder, opacity: opacities.disabled },
+  label: { flex: 1 },
+}));

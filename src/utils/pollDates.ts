@@ -1,0 +1,83 @@
+import {
+  ISO_TIME_FORMAT,
+  MAX_TITLE_LENGTH,
+  parseDateOption,
+  shiftEventEnd,
+  timezoneDatabase,
+  truncateText,
+  type DateOption,
+  type EventFields,
+  type Poll,
+} from '@clubroom/domain';
+import moment from 'moment';
+import { getTimeFormat } from './deviceCalendar';
+import { createDefaultEventFields } from './events/eventFormValues';
+import { isInCurrentYear } from './events/formatEventTime';
+import { getTimezoneCity } from './events/timezones';
+
+const DEFAULT_POLL_DURATION_DAYS = 7;
+const DEFAULT_CLOSING_HOUR = 20;
+const DATE_FORMATS = { long: 'dddd D MMMM', short: 'ddd D MMM' };
+
+function formatDay(day: moment.Moment, dateFormat: string, hasTime: boolean): string {
+  const date = day.format(dateFormat + (isInCurrentYear(day) ? '' : ' YYYY'));
+  return hasTime ? `${date}, ${day.format(getTimeFormat())}` : date;
+}
+
+/** "Tuesday 2 February" or "Tue 2 Feb, 19:00" for a date, and otherwise `option` itself. */
+export function formatPollOption({ timezone }: Poll, option: string, isShort = false): string {
+  const dateOption = timezone === null ? undefined : parseDateOption(option);
+  if (dateOption === undefined) return option;
+  const hasTime = dateOption.time !== undefined;
+  // UTC has no daylight saving, so the device's zone cannot shift the displayed value.
+  return formatDay(
+    moment.utc(option),
+    DATE_FORMATS[isShort || hasTime ? 'short' : 'long'],
+    hasTime,
+  );
+}
+
+/** "Fri 15 Jan, 20:00". */
+export function formatClosingTime(closesAt: number): string {
+  return formatDay(moment(closesAt), DATE_FORMATS.short, true);
+}
+
+/** `time` is `HH:mm`. */
+export function formatTimeOfDay(time: string): string {
+  return moment.utc(time, ISO_TIME_FORMAT).format(getTimeFormat());
+}
+
+/** The rules cannot check that a zone exists. */
+function isKnownTimezone(timezone: string | null): timezone is string {
+  return timezone !== null && timezoneDatabase.zone(timezone) !== null;
+}
+
+/** Returns the city of the poll's zone if one of its times means another instant on this device. */
+export function getForeignTimezoneCity({ options, timezone }: Poll): string | null {
+  if (!isKnownTimezone(timezone)) return null;
+  const isForeign = (option: string): boolean =>
+    parseDateOption(option)?.time !== undefined &&
+    !timezoneDatabase(option, timezone).isSame(moment(option));
+  return options.some(isForeign) ? getTimezoneCity(timezone) : null;
+}
+
+export function createPollEventFields(
+  question: string,
+  { date, time }: DateOption,
+  timezone: string | null,
+): EventFields {
+  const fields = createDefaultEventFields(date);
+  const start = { date, time: time ?? fields.start.time };
+  return {
+    ...fields,
+    ...(isKnownTimezone(timezone) && { timezone }),
+    title: truncateText(question.split('\n', 1).join(''), MAX_TITLE_LENGTH),
+    start,
+    end: shiftEventEnd(fields, start),
+  };
+}
+
+export function getDefaultClosingTime(): number {
+  const day = moment().add(DEFAULT_POLL_DURATION_DAYS, 'days');
+  return day.hour(DEFAULT_CLOSING_HOUR).startOf('hour').valueOf();
+}
