@@ -1,5 +1,6 @@
 import {
   ATTACHMENT_LIMITS,
+  createEventSearch,
   toEventFields,
   type EventFields,
   type OrganizationEvent,
@@ -129,6 +130,11 @@ test('a file that a later occurrence cannot take rejects the edit', async () => 
   await expect(editSeries(events, 0, { attachments: [buildFile('map')] })).rejects.toMatchObject({
     code: 'occurrence_too_many_files',
   });
+});
+
+test('a search finds the next occurrence, and each one that differs from it', async () => {
+  events = await editSeries(events, 4, { location: 'Garden' }, 'single');
+  expect(createEventSearch(events, events[0]!.endsAt)('annual')).toEqual([events[1], events[4]]);
 });
 
 test('the last occurrence alone can move past the end of its series', async () => {

@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { union } from 'es-toolkit/array/union';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { OrganizationEvent } from '../events/event';
 import type { Post } from '../feed/post';
 import type { Group } from '../groups/group';
@@ -47,7 +48,16 @@ export function createEventSearch(
 ): Search<OrganizationEvent> {
   const byDistance = sortBy(events, [({ startsAt }) => Math.abs(startsAt - nowMs)]);
   const orderedEvents = partition(byDistance, ({ endsAt }) => endsAt > nowMs).flat();
-  return createTitleSearch(orderedEvents, ({ title }) => title, getEventSearchText);
+  // The first of a series' identical occurrences stands for the others.
+  const distinctEvents = uniqBy(orderedEvents, (event) =>
+    [
+      event.series?.id ?? event.id,
+      event.cancelledAt,
+      event.title,
+      getEventSearchText(event),
+    ].join(),
+  );
+  return createTitleSearch(distinctEvents, ({ title }) => title, getEventSearchText);
 }
 
 /** Matches the undeleted `posts` as messages are matched, and keeps their order. */
