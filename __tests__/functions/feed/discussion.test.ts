@@ -12,6 +12,8 @@ import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { storeTestMembers } from '../../../dev/seed/testMembers';
 import { writeMessages } from '../../../dev/seed/writeMessages';
+import { aggregates } from '../../../functions/src/aggregates/aggregates';
+import { updateAggregate } from '../../../functions/src/aggregates/updateAggregate';
 import { commentType, postType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
 import { handleReactionWrite } from '../../../functions/src/content/handleReactionWrite';
@@ -113,7 +115,7 @@ test("a follower's read entry is renewed by a later comment, but not by a repeat
   expect(await readEntries(ada)).toMatchObject([{ isRead: false, parameters: { commentId } }]);
 });
 
-test('reactions share one entry, and a deleted post takes them, its replies and follows along', async () => {
+test('reactions share one entry, and deleting a post deletes its reactions, replies and follows', async () => {
   const { author, ada, ben, postId } = await createThread();
   const { id: replyToId } = await addComment(author, { postId });
   const reply = await addComment(ben, { postId, replyToId });
@@ -153,10 +155,17 @@ test('a reaction to a message gives its sender an entry', async () => {
 test('300 simultaneous reactions give exact counts', async () => {
   const post = buildPost({ groupId: null });
   await storeFeedContent([post], firestore);
+  const before = await firestore.collection(collections.feedReactions.getPath()).doc().get();
   await Promise.all(
-    range(300).map((index) =>
-      addReaction('postId', post.id, randomUUID(), REACTION_EMOJIS[index % 3]),
-    ),
+    range(300).map(async (index) => {
+      const memberId = randomUUID();
+      const reference = firestore.doc(collections.feedReactions.getDocumentPath(post.id, memberId));
+      await reference.set({ postId: post.id, memberId, emoji: REACTION_EMOJIS[index % 3] });
+      await updateAggregate(aggregates.postReactionCounts, {
+        before,
+        after: await reference.get(),
+      });
+    }),
   );
   expect(await readField(`posts/${post.id}`, 'reactionCounts')).toEqual({
     '👍': 100,
@@ -165,7 +174,7 @@ test('300 simultaneous reactions give exact counts', async () => {
   });
 }, 90_000);
 
-test('an event counts its comments, tells its creator, and loses them with its group', async () => {
+test('an event counts its comments, notifies its creator, and is deleted with them and its group', async () => {
   const { admin, ada, groupId } = await createThread();
   const { id: eventId } = await createTestEvent({ groupId, createdBy: admin.id }, firestore);
   await addComment(ada, { eventId });
