@@ -1,3 +1,4 @@
+import type { SceneName } from '../media/samples/sampleFiles';
 import type { Sample } from '../media/samples/storeSamples';
 import type { TEST_LOGINS } from '../testLogins/testLogins';
 import type { SAMPLE_GROUPS } from './sampleGroups';
@@ -13,6 +14,8 @@ export interface SamplePost extends SampleContent {
   /** Null for news. */
   group: keyof typeof SAMPLE_GROUPS | null;
   ageHours: number;
+  headline?: string;
+  coverScene?: SceneName;
   isEdited?: boolean;
   isPinned?: boolean;
   isOfficialNotice?: boolean;
@@ -25,7 +28,9 @@ export const SAMPLE_POSTS: SamplePost[] = [
     author: 'organizationAdmin',
     ageHours: 2,
     isOfficialNotice: true,
-    text: 'Notice of the annual meeting\nOur annual meeting is in two weeks. The agenda is attached, and every member has a vote.',
+    headline: 'Notice of the annual meeting',
+    coverScene: 'clubhouse',
+    text: 'Our annual meeting is in two weeks. The agenda is attached, and every member has a vote.',
     attachments: [{ pdf: 'Agenda' }],
     comments: [
       { author: 'groupAdmin', text: 'Can members who are travelling vote by proxy?' },
@@ -116,7 +121,9 @@ export const SAMPLE_POSTS: SamplePost[] = [
     author: 'organizationAdmin',
     ageHours: 240,
     isEdited: true,
-    text: 'Welcome to Clubroom! Add a photo to your profile, join a group or two, and say hello to someone new.',
+    isPinned: true,
+    headline: 'Welcome to Clubroom',
+    text: 'Add a photo to your profile, join a group or two, and say hello to someone new.',
   },
   {
     group: 'bookCircle',

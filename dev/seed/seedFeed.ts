@@ -1,14 +1,16 @@
-import { HOUR_MS, MINUTE_MS, type Comment, type Post } from '@clubroom/domain';
+import { collections, DAY_MS, getDefaultPublishTime, HOUR_MS, MINUTE_MS, type Comment, type Post } from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { storeSampleAttachments } from '../media/samples/storeSamples';
+import { storeSampleAttachments, storeSampleCover } from '../media/samples/storeSamples';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_GROUPS } from './sampleGroups';
 import { SAMPLE_POSTS, type SampleContent, type SamplePost } from './samplePosts';
 import type { SeedData } from './SeedData';
 import { storeFeedContent } from './storeFeedContent';
+import { writeDocuments } from './writeDocuments';
 
 const COMMENT_INTERVAL_MS = 25 * MINUTE_MS;
+const NEWS_AUTHOR_ID = TEST_LOGINS.organizationAdmin.id;
 const LOGIN_IDS = Object.values(TEST_LOGINS).map(({ id }) => id);
 
 async function createContent(
@@ -53,13 +55,36 @@ async function createThread(
     commentCount: comments.length,
     editedAt: sample.isEdited ? createdAt : null,
     ...(sample.isOfficialNotice && { isOfficialNotice: true }),
+    ...(sample.headline && { headline: sample.headline }),
+    ...(sample.coverScene && { cover: await storeSampleCover(NEWS_AUTHOR_ID, sample.coverScene) }),
     // A group's first member is its admin.
-    ...(sample.isPinned && { pinnedAt: createdAt, pinnedBy: memberIds[0] }),
+    ...(sample.isPinned && { pinnedAt: createdAt, pinnedBy: groupId ? memberIds[0] : NEWS_AUTHOR_ID }),
   };
   return [post, ...comments.map((comment) => ({ ...comment, postId: post.id }))];
+}
+
+async function storeScheduledNews(): Promise<void> {
+  const now = new Date();
+  const news = {
+    authorId: NEWS_AUTHOR_ID,
+    headline: 'Bookings open for the summer camp',
+    cover: await storeSampleCover(NEWS_AUTHOR_ID, 'campfire'),
+    text: 'Three nights by the lake, with room for forty tents. Families are welcome.',
+    attachments: [],
+    isOfficialNotice: false,
+    isPublicPreviewEnabled: false,
+    publishAt: new Date(getDefaultPublishTime(now.getTime() + 2 * DAY_MS)),
+    holdReason: null,
+    createdAt: now,
+    updatedAt: now,
+    editedAt: null,
+    deletedAt: null,
+  };
+  await writeDocuments([[collections.scheduledNews.getDocumentPath(randomUUID()), news]]);
 }
 
 export async function seedFeed(seedData: SeedData): Promise<void> {
   const threads = await Promise.all(SAMPLE_POSTS.map((sample) => createThread(sample, seedData)));
   await storeFeedContent(threads.flat());
+  await storeScheduledNews();
 }
