@@ -1,4 +1,12 @@
-import { collections, DAY_MS, getDefaultPublishTime, HOUR_MS, MINUTE_MS, type Comment, type Post } from '@clubroom/domain';
+import {
+  collections,
+  DAY_MS,
+  getDefaultPublishTime,
+  HOUR_MS,
+  MINUTE_MS,
+  type Comment,
+  type Post,
+} from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { storeSampleAttachments, storeSampleCover } from '../media/samples/storeSamples';
@@ -58,7 +66,10 @@ async function createThread(
     ...(sample.headline && { headline: sample.headline }),
     ...(sample.coverScene && { cover: await storeSampleCover(NEWS_AUTHOR_ID, sample.coverScene) }),
     // A group's first member is its admin.
-    ...(sample.isPinned && { pinnedAt: createdAt, pinnedBy: groupId ? memberIds[0] : NEWS_AUTHOR_ID }),
+    ...(sample.isPinned && {
+      pinnedAt: createdAt,
+      pinnedBy: groupId ? memberIds[0] : NEWS_AUTHOR_ID,
+    }),
   };
   return [post, ...comments.map((comment) => ({ ...comment, postId: post.id }))];
 }

@@ -12,12 +12,17 @@ const NEWS_TEXT = 'Doors open at six.';
 // Pinned news would head the Feed of every later test.
 test.afterEach(async () => {
   for (const collectionId of ['scheduledNews', 'posts']) {
-    const { docs } = await adminFirestore.collection(collectionId).where('text', '==', NEWS_TEXT).get();
+    const { docs } = await adminFirestore
+      .collection(collectionId)
+      .where('text', '==', NEWS_TEXT)
+      .get();
     await Promise.all(docs.map(({ ref }) => ref.delete()));
   }
 });
 
-test('an admin schedules, edits and pins news with a cover, and a member filters the Feed', async ({ openApp }) => {
+test('an admin schedules, edits and pins news with a cover, and a member filters the Feed', async ({
+  openApp,
+}) => {
   const { author: member, group } = await createGroupWithPost();
   const [page, memberPage] = await Promise.all([
     openApp(await createTestMember({ isOrganizationAdmin: true })),

@@ -1,4 +1,11 @@
-import { DAY_MS, HOUR_MS, MAX_PINNED_POST_COUNT, MAX_SCHEDULED_NEWS_COUNT, postSchema, type CallableName } from '@clubroom/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MAX_PINNED_POST_COUNT,
+  MAX_SCHEDULED_NEWS_COUNT,
+  postSchema,
+  type CallableName,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { storeObject } from '../../../dev/media/storeObject';
@@ -22,34 +29,85 @@ import { createMailOrganization } from '../mail/createMailOrganization';
 async function createScenario() {
   const { context, firestore, caller: author } = createMailOrganization();
   const [otherAdmin, member] = [buildAccount({ isOrganizationAdmin: true }), buildAccount()];
-  await writeDocuments([author, otherAdmin, member].map((account) => [`accounts/${account.id}`, account]), firestore);
-  const call = (name: CallableName, input: object, caller = author) => callAs(caller, name, input as never, context);
+  await writeDocuments(
+    [author, otherAdmin, member].map((account) => [`accounts/${account.id}`, account]),
+    firestore,
+  );
+  const call = (name: CallableName, input: object, caller = author) =>
+    callAs(caller, name, input as never, context);
   const publishAt = Date.now() + HOUR_MS;
 
   async function scheduleNews(overrides = {}, inputOverrides = {}, caller = author) {
-    const fields = { headline: 'Summer party', cover: null, text: 'Save the date', attachments: [], isOfficialNotice: false, isPublicPreviewEnabled: false, publishAt, ...overrides };
+    const fields = {
+      headline: 'Summer party',
+      cover: null,
+      text: 'Save the date',
+      attachments: [],
+      isOfficialNotice: false,
+      isPublicPreviewEnabled: false,
+      publishAt,
+      ...overrides,
+    };
     const input = { postId: null, idempotencyKey: randomUUID(), fields, ...inputOverrides };
     await call('saveScheduledNews', input, caller);
     return deriveDocumentId(caller.id, input.idempotencyKey);
   }
 
   async function storeCover() {
-    const url = await storeObject(`uploads/${author.id}/${randomUUID()}`, 'image/jpeg', Buffer.from('x'));
+    const url = await storeObject(
+      `uploads/${author.id}/${randomUUID()}`,
+      'image/jpeg',
+      Buffer.from('x'),
+    );
     return { url, thumbnailUrl: null };
   }
 
   async function listSignedUrls(documentPath: string, caller: typeof author) {
-    const { downloadUrls } = await callAs(caller, 'createDownloadUrls', { documentPaths: [documentPath] }, context);
+    const { downloadUrls } = await callAs(
+      caller,
+      'createDownloadUrls',
+      { documentPaths: [documentPath] },
+      context,
+    );
     return Object.keys(downloadUrls);
   }
 
-  const readPosts = async () => parseDocuments((await firestore.collection('posts').orderBy('createdAt').get()).docs, postSchema);
-  const readScheduled = async (field: string) => (await firestore.collection('scheduledNews').get()).docs.map((news) => news.get(field));
-  return { context, firestore, author, otherAdmin, member, publishAt, call, scheduleNews, storeCover, listSignedUrls, readPosts, readScheduled };
+  const readPosts = async () =>
+    parseDocuments(
+      (await firestore.collection('posts').orderBy('createdAt').get()).docs,
+      postSchema,
+    );
+  const readScheduled = async (field: string) =>
+    (await firestore.collection('scheduledNews').get()).docs.map((news) => news.get(field));
+  return {
+    context,
+    firestore,
+    author,
+    otherAdmin,
+    member,
+    publishAt,
+    call,
+    scheduleNews,
+    storeCover,
+    listSignedUrls,
+    readPosts,
+    readScheduled,
+  };
 }
 
 test('due news is published once and in order, and its cover is signed for members only then', async () => {
-  const { context, author, otherAdmin, member, publishAt, scheduleNews, storeCover, listSignedUrls, readPosts, readScheduled } = await createScenario();
+  const {
+    context,
+    author,
+    otherAdmin,
+    member,
+    publishAt,
+    scheduleNews,
+    storeCover,
+    listSignedUrls,
+    readPosts,
+    readScheduled,
+  } = await createScenario();
   const [cover, idempotencyKey] = [await storeCover(), randomUUID()];
   const postId = await scheduleNews({ cover }, { idempotencyKey });
   await scheduleNews({ cover }, { idempotencyKey });
@@ -75,11 +133,18 @@ test('scheduling rejects a bad time, a foreign upload, another author and a full
   const { firestore, otherAdmin, scheduleNews } = await createScenario();
   for (const publishAt of [Date.now() - 1, Date.now() + 400 * DAY_MS])
     await expectErrorCode(scheduleNews({ publishAt }), 'invalid_publish_time');
-  for (const fields of [{ text: ' ' }, { attachments: [buildAttachment()] }, { cover: { url: buildMediaUrl(), thumbnailUrl: null } }])
+  for (const fields of [
+    { text: ' ' },
+    { attachments: [buildAttachment()] },
+    { cover: { url: buildMediaUrl(), thumbnailUrl: null } },
+  ])
     await expectErrorCode(scheduleNews(fields), 'invalid_input');
   const postId = await scheduleNews();
   await expectErrorCode(scheduleNews({}, { postId }, otherAdmin), 'permission_denied');
-  await writeDocuments(range(1, MAX_SCHEDULED_NEWS_COUNT).map((index) => [`scheduledNews/${index}`, {}]), firestore);
+  await writeDocuments(
+    range(1, MAX_SCHEDULED_NEWS_COUNT).map((index) => [`scheduledNews/${index}`, {}]),
+    firestore,
+  );
   await expectErrorCode(scheduleNews(), 'too_many_scheduled_news');
   await scheduleNews({ text: 'Edited' }, { postId });
 });
@@ -88,24 +153,45 @@ test.each([
   ['authorNotAdmin', { isOrganizationAdmin: false }, {}],
   ['authorNotAdmin', { status: 'suspended' }, {}],
   ['mailDisabled', { status: 'active' }, { isOfficialNotice: true }],
-])('holds news with %s for the author %j until an admin publishes it', async (holdReason, accountChanges, fields) => {
-  const { context, firestore, author, otherAdmin, publishAt, call, scheduleNews, readPosts, readScheduled } = await createScenario();
-  const postId = await scheduleNews(fields);
-  await firestore.doc(`accounts/${author.id}`).update(accountChanges);
-  await publishDueNews(context, publishAt);
-  await writeDocuments([[`accounts/${author.id}`, author], ['organizationSettings/mail', { isEnabled: true }]], firestore);
-  await publishDueNews(context, publishAt);
-  expect(await readScheduled('holdReason')).toEqual([holdReason]);
+])(
+  'holds news with %s for the author %j until an admin publishes it',
+  async (holdReason, accountChanges, fields) => {
+    const {
+      context,
+      firestore,
+      author,
+      otherAdmin,
+      publishAt,
+      call,
+      scheduleNews,
+      readPosts,
+      readScheduled,
+    } = await createScenario();
+    const postId = await scheduleNews(fields);
+    await firestore.doc(`accounts/${author.id}`).update(accountChanges);
+    await publishDueNews(context, publishAt);
+    await writeDocuments(
+      [
+        [`accounts/${author.id}`, author],
+        ['organizationSettings/mail', { isEnabled: true }],
+      ],
+      firestore,
+    );
+    await publishDueNews(context, publishAt);
+    expect(await readScheduled('holdReason')).toEqual([holdReason]);
 
-  const resolveNews = (resolution: string) => call('resolveScheduledNews', { postId, resolution }, otherAdmin);
-  await resolveNews('published');
-  await resolveNews('published');
-  await expectErrorCode(resolveNews('deleted'), 'news_not_scheduled');
-  expect(await readPosts()).toMatchObject([{ id: postId, ...fields }]);
-});
+    const resolveNews = (resolution: string) =>
+      call('resolveScheduledNews', { postId, resolution }, otherAdmin);
+    await resolveNews('published');
+    await resolveNews('published');
+    await expectErrorCode(resolveNews('deleted'), 'news_not_scheduled');
+    expect(await readPosts()).toMatchObject([{ id: postId, ...fields }]);
+  },
+);
 
 test('editing and deleting scheduled news deletes the files that it drops', async () => {
-  const { context, author, otherAdmin, call, scheduleNews, storeCover, readScheduled } = await createScenario();
+  const { context, author, otherAdmin, call, scheduleNews, storeCover, readScheduled } =
+    await createScenario();
   const postId = await scheduleNews({ cover: await storeCover() });
   const cover = await storeCover();
   await scheduleNews({ cover }, { postId });
@@ -121,7 +207,13 @@ test('editing and deleting scheduled news deletes the files that it drops', asyn
 test('removing news moves its headline and cover to the revision', async () => {
   const { context, firestore, author, otherAdmin, call, storeCover } = await createScenario();
   const cover = await storeCover();
-  const post = buildPost({ groupId: null, authorId: author.id, headline: 'Headline', text: 'Text', cover });
+  const post = buildPost({
+    groupId: null,
+    authorId: author.id,
+    headline: 'Headline',
+    text: 'Text',
+    cover,
+  });
   await storeFeedContent([post], firestore);
   const before = await firestore.doc(`posts/${post.id}`).get();
   await call('removeContent', { documentPath: before.ref.path }, otherAdmin);
@@ -130,15 +222,20 @@ test('removing news moves its headline and cover to the revision', async () => {
 
   expect([after.get('headline'), after.get('cover')]).toEqual([undefined, undefined]);
   const { docs } = await firestore.collection('revisions').get();
-  expect(docs.map((revision) => revision.data())).toMatchObject([{ text: 'Headline\nText', attachments: [cover] }]);
+  expect(docs.map((revision) => revision.data())).toMatchObject([
+    { text: 'Headline\nText', attachments: [cover] },
+  ]);
 });
 
 test('only organization admins pin news, up to the limit', async () => {
   const { firestore, member, call } = await createScenario();
-  const [lastNews, ...news] = range(MAX_PINNED_POST_COUNT + 1).map(() => buildPost({ groupId: null }));
+  const [lastNews, ...news] = range(MAX_PINNED_POST_COUNT + 1).map(() =>
+    buildPost({ groupId: null }),
+  );
   const groupPost = buildPost();
   await storeFeedContent([lastNews!, ...news, groupPost], firestore);
-  const pinPost = (postId: string, caller?: typeof member) => call('setPostPinned', { groupId: null, postId, isPinned: true }, caller);
+  const pinPost = (postId: string, caller?: typeof member) =>
+    call('setPostPinned', { groupId: null, postId, isPinned: true }, caller);
 
   await expectErrorCode(pinPost(lastNews!.id, member), 'permission_denied');
   await expectErrorCode(pinPost(groupPost.id), 'not_found');

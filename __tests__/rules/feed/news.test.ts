@@ -1,7 +1,17 @@
 import { MAX_TITLE_LENGTH } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { omit } from 'es-toolkit';
-import { collection, deleteDoc, deleteField, doc, getDoc, getDocs, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  deleteField,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 import { buildMediaUrl, SAMPLE_THUMBHASH } from '../../builders/attachment';
 import { buildPost } from '../../builders/post';
 import { createRulesMember, seedDocuments } from '../../support/rules';
@@ -19,7 +29,12 @@ beforeAll(async () => {
 });
 
 function buildCover({ id }: RulesMember, overrides = {}) {
-  return { url: buildMediaUrl(id), thumbnailUrl: buildMediaUrl(id), thumbhash: SAMPLE_THUMBHASH, ...overrides };
+  return {
+    url: buildMediaUrl(id),
+    thumbnailUrl: buildMediaUrl(id),
+    thumbhash: SAMPLE_THUMBHASH,
+    ...overrides,
+  };
 }
 
 async function publishPost(author: RulesMember, overrides = {}) {
@@ -33,7 +48,9 @@ test('only news has a headline and a cover, which its author edits and a deletio
   await assertFails(publishPost(member, { groupId, headline: 'Official' }));
   await assertFails(publishPost(member, { groupId, cover: buildCover(member) }));
   const edit = { editedAt: now, updatedAt: now };
-  await assertFails(updateDoc(await publishPost(member, { groupId }), { ...edit, headline: 'Official' }));
+  await assertFails(
+    updateDoc(await publishPost(member, { groupId }), { ...edit, headline: 'Official' }),
+  );
 
   const headline = '😀'.repeat(MAX_TITLE_LENGTH);
   const news = await assertSucceeds(publishPost(admin, { headline, cover: buildCover(admin) }));
@@ -41,7 +58,9 @@ test('only news has a headline and a cover, which its author edits and a deletio
   await assertSucceeds(updateDoc(news, { ...edit, headline: 'Changed', cover: null }));
   const deletion = { text: '', attachments: [], deletedAt: now, updatedAt: now };
   await assertFails(updateDoc(news, deletion));
-  await assertSucceeds(updateDoc(news, { ...deletion, headline: deleteField(), cover: deleteField() }));
+  await assertSucceeds(
+    updateDoc(news, { ...deletion, headline: deleteField(), cover: deleteField() }),
+  );
 });
 
 test('denies a malformed headline or cover at creation and in an edit', async () => {

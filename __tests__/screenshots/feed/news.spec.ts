@@ -25,7 +25,11 @@ test('one search', async ({ openApp }) => {
   await getButton(page, 'Search').click();
   await expect(page.getByText('What are you looking for?')).toBeVisible();
   await captureScreen(page, 'one-search-prompt');
-  for (const [name, query] of Object.entries({ results: 'trail', files: 'route', empty: 'xylophone' })) {
+  for (const [name, query] of Object.entries({
+    results: 'trail',
+    files: 'route',
+    empty: 'xylophone',
+  })) {
     await page.getByRole('searchbox').fill(query);
     await expect(getButton(page, `Search your chats for “${query}”`)).toBeVisible();
     await expect(page.getByText('back to the beginning')).toBeVisible();

@@ -1,4 +1,11 @@
-import { createEventSearch, createGroupSearch, createMentionToken, createPostSearch, DAY_MS, HOUR_MS } from '@clubroom/domain';
+import {
+  createEventSearch,
+  createGroupSearch,
+  createMentionToken,
+  createPostSearch,
+  DAY_MS,
+  HOUR_MS,
+} from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { buildAttachment } from '../../builders/attachment';
 import { buildEvent } from '../../builders/event';
@@ -11,7 +18,13 @@ const POSTS = {
   mention: buildPost({ text: `Thanks, ${createMentionToken(memberId)}` }),
   poll: buildPost({
     text: 'Which day?',
-    poll: { options: ['Monday', 'Friday'], timezone: null, isMultipleChoice: false, isAnonymous: false, closesAt: null },
+    poll: {
+      options: ['Monday', 'Friday'],
+      timezone: null,
+      isMultipleChoice: false,
+      isAnonymous: false,
+      closesAt: null,
+    },
   }),
   deleted: buildPost({ text: 'Monday', deletedAt: 1 }),
 };
@@ -40,9 +53,18 @@ describe('createEventSearch', () => {
     return buildEvent({ title: 'Meeting', startsAt, endsAt: startsAt + HOUR_MS, ...overrides });
   }
 
+  test('shows the next date of a series', () => {
+    const series = { id: randomUUID() };
+    const dates = [-1, 6, 13].map((dayOffset) => buildMeeting(dayOffset, { series }));
+    expect(createEventSearch(dates, nowMs)('meeting')).toEqual([dates[1]]);
+  });
+
   test('orders upcoming before past events, and details after titles', () => {
     const attachments = [buildAttachment({ kind: 'file', fileName: 'Meeting notes.pdf' })];
-    const expected = [...[2, 30, -1, -300].map((dayOffset) => buildMeeting(dayOffset)), buildMeeting(1, { title: 'Party', attachments })];
+    const expected = [
+      ...[2, 30, -1, -300].map((dayOffset) => buildMeeting(dayOffset)),
+      buildMeeting(1, { title: 'Party', attachments }),
+    ];
     expect(createEventSearch([...expected].reverse(), nowMs)('meeting')).toEqual(expected);
   });
 });

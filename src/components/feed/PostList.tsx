@@ -69,6 +69,8 @@ export function PostList({
   ));
   const needsGroup = groupId === null && filter !== 'news' && account.groupIds.length === 0;
   const introduction = welcome ?? (needsGroup && <JoinGroupPrompt />);
+  // With more above it, the first post would start below the screen.
+  const arePinsFirst = !introduction && noticeCards.length === 0;
   const pinnedNews = groupId === null && filter !== 'groups' && (
     <PinnedPosts
       groupId={null}
@@ -125,7 +127,7 @@ export function PostList({
                   group={pageGroup ?? myGroups?.find((group) => group.id === post.groupId)}
                   isAuthorBlocked={blockedMemberIds.has(post.authorId)}
                 />
-                {index === 0 && !!introduction && pinnedNews}
+                {index === 0 && !arePinsFirst && pinnedNews}
                 {index === 0 && afterFirstPost}
               </>
             )}
@@ -134,8 +136,7 @@ export function PostList({
                 {header}
                 {noticeCards}
                 {introduction}
-                {/* With both above it, the first post would start below the screen. */}
-                {!introduction && pinnedNews}
+                {arePinsFirst && pinnedNews}
               </>
             }
             ListFooterComponent={
