@@ -37,3 +37,10 @@ test('the RSVPs of an organizer', async ({ openApp }) => {
   await expect(getButton(page, 'Send message')).toBeVisible();
   await captureScreen(page, 'event-message');
 });
+
+test('the RSVP settings of the form', async ({ openApp }) => {
+  const page = await openApp(TEST_LOGINS.organizationAdmin, { path });
+  for (const name of ['More options', 'Edit event']) await getButton(page, name).click();
+  await page.getByText('Organizers always see the answers.').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'rsvp-settings');
+});

@@ -11,9 +11,10 @@ import { DetailRow } from '../DetailRow';
 
 const MAX_AVATAR_COUNT = 4;
 
-function formatGoingCount({ occupancy, rsvpCounts }: OrganizationEvent): string {
+function formatGoingCount({ occupancy, rsvpCounts }: OrganizationEvent, isOpen: boolean): string {
   const count = occupancy?.seatedMemberCount ?? rsvpCounts.going;
-  const going = i18n.t('rsvps.summary.going', { count, formattedCount: formatCount(count) });
+  if (count === 0 && isOpen) return i18n.t('rsvps.list.empty.going');
+  const going = i18n.t('rsvps.summary.going', { formattedCount: formatCount(count) });
   const guestCount = (occupancy?.seatCount ?? count) - count;
   return guestCount > 0 ? i18n.t('rsvps.summary.withGuests', { going, count: guestCount }) : going;
 }
@@ -56,7 +57,7 @@ export function AttendeesRow({
           <AvatarStack memberIds={memberIds} maxCount={MAX_AVATAR_COUNT} size="sm" />
         ) : undefined
       }
-      title={formatGoingCount(event)}
+      title={formatGoingCount(event, isOpen)}
       subtitle={isOpen ? formatAvailability(event) : undefined}
       onPress={
         canOpenList ? () => navigation.navigate('RsvpList', { eventId: event.id }) : undefined

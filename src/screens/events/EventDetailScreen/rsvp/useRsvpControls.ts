@@ -58,7 +58,10 @@ export function useRsvpControls(event: OrganizationEvent): RsvpControls {
 
   function chooseGuestCount(): void {
     const heldCount = rsvp?.status === 'going' ? 1 + rsvp.guestCount - rsvp.waitingGuestCount : 0;
-    const waitlistHint = t(heldCount > 0 ? 'guests.guestsWait' : 'guests.partyWaits');
+    const waitlistHint =
+      rsvp?.status === 'waitlisted'
+        ? undefined
+        : t(heldCount > 0 ? 'guests.guestsWait' : 'guests.partyWaits');
     showActionSheet({
       title: t('guests.title'),
       actions: range(maxGuestCount + 1).map((count) => ({
