@@ -164,7 +164,7 @@ export const CALLABLE_CASES: CallableCases = {
     input: { groupId, reportId: id, shouldRemoveContent: true },
   },
   getWriteStatus: { role: 'active', input: {} },
-  publishPollResult: { role: 'member', input: { documentPath } },
+  publishPollResult: { role: 'active', input: { documentPath } },
   setCommentsClosed: { role: 'groupAdmin', input: { kind: 'post', id: POST_ID, isClosed: true } },
   removeContent: { role: 'groupAdmin', input: { documentPath } },
 
