@@ -1,7 +1,7 @@
-import { collections, EMPTY_POLL, getPollId } from '@clubroom/domain';
+import { collections, EMPTY_POLL, getPollId, type Poll } from '@clubroom/domain';
 
-/** `overrides` may hold a `Date` in `closesAt`, for a stored poll. */
-export function buildPoll<TOverrides extends object>(overrides?: TOverrides) {
+/** `overrides` is untyped, because a stored poll holds a `Date` in `closesAt`. */
+export function buildPoll(overrides: object = {}): Poll {
   return { ...EMPTY_POLL, options: ['Tuesday', 'Thursday', 'Friday'], ...overrides };
 }
 

@@ -16,6 +16,7 @@ import { enqueueOperation } from '../../src/store/outbox/outboxActions';
 import type { AppDispatch } from '../../src/store/storeTypes';
 import { buildLocalAttachment, VOICE_FIELDS } from '../builders/attachment';
 import { buildMessage } from '../builders/message';
+import { buildPoll } from '../builders/poll';
 
 /** One action of a member, which queues one operation. */
 export interface ScenarioStep {
@@ -119,12 +120,38 @@ function listAttachmentSteps(channelId: string, round: number): ScenarioStep[] {
   });
 }
 
+function listPollSteps(channelId: string, round: number): ScenarioStep[] {
+  const content = { text: `<poll ${round}>`, poll: buildPoll() };
+  const creation: ScenarioStep = {
+    expectedFields: content,
+    runStep: (dispatch) => {
+      dispatch(draftChanged({ key: 'poll', changes: content }));
+      return dispatch(sendDraft('poll', () => ({ kind: 'message', channelId, replyToId: null })));
+    },
+  };
+  const votes = [[0], [1]].map((optionIndexes) =>
+    createStep(
+      'setVote',
+      (entries) => ({
+        documentPath: findContentPath(entries, content.text),
+        optionIndexes,
+        previousIndexes: [],
+        contentUpdatedAt: 0,
+      }),
+      { optionIndexes },
+    ),
+  );
+  return [creation, ...votes];
+}
+
 /** Each step of a sequence contradicts the one before it, so a late repeat changes the result. */
 function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
   const { channelId, groupId, postId, eventId, otherMemberId: blockedMemberId } = ids;
   return [
     listContentSteps({ kind: 'message', channelId, replyToId: null }, round),
     listAttachmentSteps(ids.multiChannelId, round),
+    listPollSteps(ids.multiChannelId, round),
+    [createStep('confirmNotice', () => ({ postId }), { postId })],
     listContentSteps({ kind: 'post', groupId, isPublicPreviewEnabled: false }, round),
     listContentSteps({ kind: 'comment', postId }, round),
     (['going', 'no'] as const).map((status) =>

@@ -34,6 +34,8 @@ test(
     const { id: groupId } = await createTestGroup({ admins: [member] });
     const post = buildPost({ groupId });
     await storeFeedContent([post]);
+    // Set after the creation, whose trigger would mail the notice.
+    await adminFirestore.doc(`posts/${post.id}`).update({ isOfficialNotice: true });
     const channelId = getDirectChannelId(member.id, otherMember.id);
     const { id: eventId } = await createTestEvent();
     const multiChannelId = await createTestChat([otherMember, member, await createTestMember()]);
