@@ -7,6 +7,7 @@ import { deleteDependents } from '../../../functions/src/collections/deleteDocum
 import { postType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
 import { createRemovalFields } from '../../../functions/src/content/removeContent';
+import { exportOwnData } from '../../../functions/src/dataExport/exportOwnData';
 import { deleteGroupContent } from '../../../functions/src/groups/deleteGroupContent';
 import { handleVoteWrite, publishPollResult } from '../../../functions/src/polls/pollTally';
 import { buildAccount } from '../../builders/account';
@@ -106,6 +107,22 @@ test('removing a post removes its poll and votes, and its revision keeps the opt
   expect([post.get('poll'), post.get('pollTally')]).toEqual([undefined, undefined]);
   expect((await queryByPath('pollVotes')).size).toBe(0);
   expect((await queryByPath('revisions')).docs[0].get('text')).toBe('Which day?\n• A\n• B');
+});
+
+test('the data export names the chosen options, but not to an account that was moved since', async () => {
+  const { groupId, castVote } = await createPoll('post');
+  const account = buildAccount({ groupIds: [groupId] });
+  await castVote(account.id, [1]);
+  const exportVotes = (movedAt: number | null) =>
+    exportOwnData(context, {
+      caller: { ...account, movedAt },
+      input: { collectionName: 'pollVotes', cursor: null },
+      ipAddress: '',
+    });
+  expect((await exportVotes(null)).records).toMatchObject([
+    { question: 'Which day?', options: ['Thursday'] },
+  ]);
+  expect((await exportVotes(Date.now() + HOUR_MS)).records).toEqual([]);
 });
 
 test('deleting a message with the id of a post leaves the votes of that post', async () => {

@@ -4,12 +4,14 @@ import {
   fieldValuesSchema,
   getValueLabels,
   groupSchema,
+  pollVoteSchema,
   type Account,
   type CollectionDefinition,
   type CollectionName,
 } from '@clubroom/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
+import { readAccessibleContent } from '../content/readAccessibleContent';
 import { readPost } from '../content/readPost';
 import { parseDocument } from '../core/documents';
 import { readVisibleEvent } from '../events/readEvent';
@@ -46,6 +48,14 @@ export const RECORD_DESCRIBERS: Partial<Record<CollectionName, RecordDescriber>>
     const reference = firestore.doc(collections.groups.getDocumentPath(String(record.groupId)));
     const group = parseDocument(await reference.get(), groupSchema);
     return group && canSeeGroup(account, group) ? { groupName: group.name, ...record } : null;
+  },
+  pollVotes: async (firestore, account, record) => {
+    const { documentPath, optionIndexes } = pollVoteSchema.parse(record);
+    const { content } = (await readAccessibleContent({ firestore }, account, documentPath)) ?? {};
+    const options = content?.poll?.options.filter((_option, index) =>
+      optionIndexes.includes(index),
+    );
+    return { question: content?.text ?? null, options: options ?? null, ...record };
   },
   rsvps: async (firestore, account, record) => {
     const event = await readVisibleEvent(firestore, account, String(record.eventId));

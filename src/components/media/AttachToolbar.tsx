@@ -28,4 +28,4 @@ export function AttachToolbar({ uploads, isDisabled, children }: AttachToolbarPr
   );
 }
 
-const useStyles = createStyles(() => ({ toolbar: { flexDirection: 'row' } }));
+const useStyles = createStyles(() => ({ toolbar: { flexGrow: 1, flexDirection: 'row' } }));

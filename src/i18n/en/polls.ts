@@ -48,7 +48,7 @@ export const polls = {
     multipleChoice: 'Allow several answers',
     anonymousHints: {
       on: 'No member or admin sees who chose what. The result appears when the poll closes.',
-      off: 'Everyone sees who chose what.',
+      off: 'While this is off, everyone sees who chose what.',
     },
     hasClosingTime: 'Set a closing time',
     closingTimeRequired: 'A secret vote needs one.',

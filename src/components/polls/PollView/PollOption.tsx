@@ -71,9 +71,10 @@ export function PollOption({
         {label}
       </AppText>
       {isClosed && isChecked && <Icon name="checkmark-circle" size="md" color="primaryText" />}
+      {/* A rounded percentage could hide a narrow win. */}
       {hasResult && (
         <AppText variant="small" weight="bold">
-          {t('polls.percent', { percent })}
+          {isClosed ? votes : t('polls.percent', { percent })}
         </AppText>
       )}
     </AppPressable>

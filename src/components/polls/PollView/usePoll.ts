@@ -8,7 +8,7 @@ import {
   type Poll,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDenied } from '../../../api/core/LiveController';
 import { pollsApi } from '../../../api/polls.api';
@@ -27,6 +27,8 @@ import { showToast } from '../../../utils/toast';
 
 /** The server stores no result while its clock is still before the closing time. */
 const RESULT_QUERY_OPTIONS = { pollingInterval: 15 * SECOND_MS };
+/** The second tap of a double tap would withdraw the vote. */
+const DOUBLE_TAP_MS = 400;
 
 export interface PollSource {
   poll: Poll;
@@ -96,7 +98,11 @@ export function usePoll(source: PollSource): PollState {
     return t(`polls.notes.${ownIndexes.length > 0 ? 'anonymousVoted' : 'anonymous'}`);
   }
 
+  const lastPressRef = useRef({ optionIndex: -1, timeMs: 0 });
   function toggleOption(optionIndex: number): void {
+    const [lastPress, timeMs] = [lastPressRef.current, performance.now()];
+    if (lastPress.optionIndex === optionIndex && timeMs - lastPress.timeMs < DOUBLE_TAP_MS) return;
+    lastPressRef.current = { optionIndex, timeMs };
     if (!isOnline) {
       showToast(t('common.requiresConnection'));
       return;

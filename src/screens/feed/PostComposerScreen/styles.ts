@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ borderWidths, colors, sizes, spacing })
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     padding: spacing.xs,
     paddingRight: spacing.lg,
     borderTopWidth: borderWidths.thin,
