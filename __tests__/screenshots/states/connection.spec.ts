@@ -100,7 +100,7 @@ test('offline', async ({ openApp }) => {
     await captureOffline(list.name);
   }
   await page.getByRole('button', { name: /New members’ evening/ }).click();
-  await expect(page.getByText('Are you going?')).toBeVisible();
+  await expect(page.getByRole('radiogroup', { name: 'Are you going?' })).toBeVisible();
   await captureOffline('event');
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Edit profile' }).click();
