@@ -154,6 +154,11 @@ function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
     [createStep('confirmNotice', () => ({ postId }), { postId })],
     listContentSteps({ kind: 'post', groupId, isPublicPreviewEnabled: false }, round),
     listContentSteps({ kind: 'comment', postId }, round),
+    [true, false].map((isFollowing) =>
+      createStep('setThreadFollowed', () => ({ kind: 'post', id: postId, isFollowing }), {
+        isFollowing,
+      }),
+    ),
     (['going', 'no'] as const).map((status) =>
       createStep('setRsvp', () => ({ eventId, status, guestCount: 0 }), { status }),
     ),
