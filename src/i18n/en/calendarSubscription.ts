@@ -1,7 +1,7 @@
 export const calendarSubscription = {
   title: 'Calendar subscription',
   offer: {
-    title: 'Every event in your own calendar',
+    title: 'See events in your own calendar',
     message:
       'Connect once, and the events of the organization and your groups appear there and stay up to date.',
     action: 'Connect my calendar',

@@ -29,6 +29,6 @@ export function formatSeries({ recurrence, date }: EventSeries): string {
   const untilDay = moment(recurrence.untilDate);
   return i18n.t('series.summary', {
     frequency: formatFrequency(recurrence.frequency, date),
-    date: untilDay.format(isInCurrentYear(untilDay) ? 'D MMM' : 'D MMM YYYY'),
+    date: untilDay.format(isInCurrentYear(untilDay) ? 'D\u00A0MMM' : 'D\u00A0MMM\u00A0YYYY'),
   });
 }

@@ -33,7 +33,7 @@ export function EventsScreen(): ReactElement {
     onPress: () => calendar.showMonth(calendar.currentMonth),
   } as const;
   const subscriptionAction = {
-    icon: 'sync-outline',
+    icon: 'link-outline',
     label: t('calendarSubscription.title'),
     onPress: () => navigation.navigate('CalendarSubscription'),
   } as const;
