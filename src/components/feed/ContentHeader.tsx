@@ -1,5 +1,5 @@
 import type { Comment, Post } from '@clubroom/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
@@ -18,8 +18,7 @@ const SEPARATOR = ' · ';
 interface ContentHeaderProps {
   content: Post | Comment;
   avatarSize: AvatarSize;
-  /** The group's name or "News". */
-  source?: ReactNode;
+  groupName?: string;
   isLinkPublic?: boolean;
   menuLabel: string;
   onOpenMenu: (() => void) | undefined;
@@ -29,7 +28,7 @@ interface ContentHeaderProps {
 export function ContentHeader({
   content: { authorId, createdAt, editedAt },
   avatarSize,
-  source,
+  groupName,
   isLinkPublic,
   menuLabel,
   onOpenMenu,
@@ -53,8 +52,8 @@ export function ContentHeader({
       <View style={styles.texts}>
         <MemberName memberId={authorId} />
         <AppText variant="caption" color="textSecondary">
-          {source}
-          {!!source && SEPARATOR}
+          {groupName}
+          {!!groupName && SEPARATOR}
           {formatRelativeTime(createdAt, nowMs)}
           {editedAt !== null && SEPARATOR + t('common.edited')}
           {isLinkPublic && SEPARATOR + t('sharing.publicLink')}

@@ -84,7 +84,7 @@ export function PostContent({
       <ContentHeader
         content={post}
         avatarSize={post.isNews ? 'sm' : 'md'}
-        source={group?.name}
+        groupName={group?.name}
         isLinkPublic={isLinkPublic}
         menuLabel={t('feed.post.options')}
         onOpenMenu={openMenu}
