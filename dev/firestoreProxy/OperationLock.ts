@@ -2,6 +2,7 @@ type OperationKind = 'commit' | 'targetChange';
 
 interface Operation {
   kind: OperationKind;
+  leaseMs: number;
   isStalled: boolean;
   onStart: (releaseLock: () => void) => void;
 }
@@ -17,9 +18,9 @@ export class OperationLock {
   private readonly queuedOperations = new Set<Operation>();
 
   /** Resolves to the function that releases the lock, which may be called more than once. */
-  acquire(kind: OperationKind): Promise<() => void> {
+  acquire(kind: OperationKind, leaseMs = LEASE_MS): Promise<() => void> {
     return new Promise((onStart) => {
-      this.queuedOperations.add({ kind, isStalled: false, onStart });
+      this.queuedOperations.add({ kind, leaseMs, isStalled: false, onStart });
       this.startCompatibleOperations();
     });
   }
@@ -40,7 +41,7 @@ export class OperationLock {
       timers.forEach(clearTimeout);
       if (this.runningOperations.delete(operation)) this.startCompatibleOperations();
     };
-    const timers = [setTimeout(releaseLock, LEASE_MS)];
+    const timers = [setTimeout(releaseLock, operation.leaseMs)];
     if (operation.kind === 'commit') {
       timers.push(setTimeout(() => this.handleStalledCommit(operation), COMMIT_STALL_MS));
     }

@@ -26,18 +26,20 @@ export class RequestTracker {
   constructor(
     private readonly lock: OperationLock,
     private readonly isListenStream: boolean,
+    private readonly leaseMs?: number,
   ) {}
 
   /** Resolves once `requests` may be forwarded together. */
   async admitRequests(requests: StreamMessage[]): Promise<void> {
     if (requests.length === 0) return;
     const kind = this.isListenStream ? 'targetChange' : 'commit';
-    const releaseLock = after(requests.length, await this.lock.acquire(kind));
+    const releaseLock = after(requests.length, await this.lock.acquire(kind, this.leaseMs));
     for (const request of requests) {
-      this.pendingRequests.push({ request, releaseLock, isCurrent: false });
       this.database ??= request.database;
       if (request.addTarget?.targetId) this.activeTargetIds.add(request.addTarget.targetId);
-      if (request.removeTarget) this.activeTargetIds.delete(request.removeTarget);
+      // The emulator does not answer the removal of a target that it has denied.
+      if (request.removeTarget && !this.activeTargetIds.delete(request.removeTarget)) releaseLock();
+      else this.pendingRequests.push({ request, releaseLock, isCurrent: false });
     }
   }
 

@@ -15,6 +15,8 @@ import { RequestTracker, type StreamMessage } from './RequestTracker';
 const TRACKED_METHOD_PATTERN = /\/(Listen|Write|Commit|BatchWrite)$/;
 const ABORTED_STATUS = '10';
 const FRAME_HEADER_BYTES = 5;
+/** The proxy reads every gRPC response, so the lease can outlast a slow query on a busy machine. */
+const GRPC_LEASE_MS = 20_000;
 /** In megabytes. The default of 10 rejects bulk writes. */
 const SESSION_OPTIONS = { maxSessionMemory: 1000 };
 
@@ -81,7 +83,7 @@ function forwardTrackedRequests(
   lock: OperationLock,
   isListenStream: boolean,
 ): void {
-  const tracker = new RequestTracker(lock, isListenStream);
+  const tracker = new RequestTracker(lock, isListenStream, GRPC_LEASE_MS);
   const decodeFrame = (typeName: string, frame: Buffer): StreamMessage => {
     if (!isListenStream) return {};
     const type = messageTypes.lookupType(typeName);
@@ -107,7 +109,10 @@ function forwardTrackedRequests(
     .on('data', createFrameSplitter(enqueueFrame))
     .on('end', enqueueEnd)
     .on('close', enqueueEnd);
-  upstream.on('data', createFrameSplitter(trackFrame)).on('end', () => tracker.releaseRequests());
+  upstream
+    .on('data', createFrameSplitter(trackFrame))
+    .on('end', () => tracker.releaseRequests())
+    .on('close', () => tracker.releaseRequests());
 }
 
 /** Forwards the gRPC calls of the Node SDKs to `emulatorUrl`. */
