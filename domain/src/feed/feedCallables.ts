@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { contentPathSchema } from '../content';
+import { idSchema } from '../id';
 import { threadKeySchema } from './thread';
 
 export const feedCallables = {
@@ -17,7 +18,7 @@ export const feedCallables = {
   },
   setCommentsClosed: {
     access: 'active',
-    input: threadKeySchema.extend({ isClosed: z.boolean() }),
+    input: threadKeySchema.extend({ id: idSchema, isClosed: z.boolean() }),
     output: z.null(),
   },
   /** Returns the server's time and the caller's `writingPausedUntil`, for the outbox. */

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import type { OrganizationEvent } from '../events/event';
-import { idSchema } from '../id';
 import type { Comment, Post } from './post';
 
 /** Who closed the comments. Only a moderator removes a moderator's lock. */
 export const commentLockSchema = z.enum(['author', 'moderator']);
 
-export const threadKeySchema = z.object({ kind: z.enum(['post', 'event']), id: idSchema });
+export const threadKeySchema = z.object({ kind: z.enum(['post', 'event']), id: z.string() });
 
 /** Exactly one of these names the thread in a stored document. */
 export const threadFieldsSchema = z.object({ postId: z.string(), eventId: z.string() }).partial();

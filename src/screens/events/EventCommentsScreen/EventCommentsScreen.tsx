@@ -12,6 +12,7 @@ import { useCommentLockAction } from '../../../hooks/feed/useCommentLockAction';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { useTheme } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { formatEventDateAndStart } from '../../../utils/events/formatEventTime';
 
@@ -25,6 +26,7 @@ function EventThread({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showActionSheet } = useDialogs();
+  const { isLargeText } = useTheme();
   const thread = toThread(event);
   const group = useGroup(event.groupId).value;
   const lockAction = useCommentLockAction(thread, group);
@@ -49,7 +51,7 @@ function EventThread({
     >
       <ListRow
         hasChevron
-        leading={<EventDateTile event={event} isMuted={isCancelled} />}
+        leading={!isLargeText && <EventDateTile event={event} isMuted={isCancelled} />}
         title={event.title}
         subtitle={isCancelled ? t('events.detail.cancelled') : formatEventDateAndStart(event)}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
