@@ -272,7 +272,7 @@ describe('rejected files', () => {
           parseRosterCsv(tokens.join('')).entries.every(({ email }) => email.includes('@')),
         ).toBe(true);
       }),
-      { numRuns: 1000 },
+      { seed: 1, numRuns: 1000 },
     );
   });
 });

@@ -131,6 +131,6 @@ test('any import keeps every person listed, addresses unique and addresses locke
       fc.pre(!hasRejections || [entries, result].every(hasUniqueIdentities));
       expect(planRosterImport(rows, result)).toMatchObject({ additions: [], changes: [] });
     }),
-    { numRuns: 3000 },
+    { seed: 1, numRuns: 3000 },
   );
 });

@@ -76,6 +76,7 @@ test.each(['light', 'dark'])('the %s palette of any brand colour meets WCAG AA',
       expect(listContrastFailures(brandColor, scheme === 'dark')).toEqual([]);
     }),
     {
+      seed: 1,
       numRuns: 200,
       examples: [DEFAULT_BRAND_COLOR, '#808080', ...GAMUT_CORNERS].map((color): [string] => [
         color,

@@ -57,7 +57,10 @@ test('rejects an over-long domain without encoding it', () => {
 
 test('an address that format version 1 stored is its own normal form', () => {
   const storedEmails = fc.emailAddress().filter((email) => z.email().safeParse(email).success);
-  fc.assert(fc.property(storedEmails, (email) => normalizeEmail(email) === email));
+  fc.assert(
+    fc.property(storedEmails, (email) => normalizeEmail(email) === email),
+    { seed: 1 },
+  );
 });
 
 test.each([

@@ -121,6 +121,18 @@ function createSchedule(
   };
 }
 
+/** A year of Sundays whose start is skipped or repeated on one of them, which few random runs hit. */
+const TRANSITION_EXAMPLES = Object.entries({
+  'Europe/Berlin': 10,
+  'America/New_York': 6,
+  'America/Santiago': 0,
+  'Australia/Lord_Howe': 9,
+}).map(([timezone, startQuarter]) => {
+  const timing = { timezone, startQuarter, durationQuarters: 4, isAllDay: false };
+  const editedTiming = { ...timing, isAllDay: true };
+  return { dayIndex: 4, dayCount: 365, frequencyIndex: 0, editIndex: 1, timing, editedTiming };
+});
+
 test('the subscription holds the dates of a series, before and after an edit of the following', async () => {
   await fc.assert(
     fc.asyncProperty(
@@ -172,7 +184,11 @@ test('the subscription holds the dates of a series, before and after an edit of 
         );
       },
     ),
-    { numRuns: 60, seed: 22 },
+    {
+      numRuns: 60,
+      seed: 22,
+      examples: TRANSITION_EXAMPLES.map((example): [typeof example] => [example]),
+    },
   );
 });
 

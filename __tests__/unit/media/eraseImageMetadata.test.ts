@@ -173,6 +173,7 @@ test.each(['png', 'webp', 'tiff'] as const)(
           if (error !== null) expect(error).toMatchObject({ code: 'unsupported_photo' });
         }
       }),
+      { seed: 1 },
     );
   },
 );

@@ -30,5 +30,6 @@ test('no value of thumbhash hides a photo', () => {
     fc.property(fc.jsonValue(), (thumbhash) => {
       expect(attachmentListSchema.parse([{ ...buildAttachment(), thumbhash }])).toHaveLength(1);
     }),
+    { seed: 1 },
   );
 });

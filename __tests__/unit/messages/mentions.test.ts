@@ -50,6 +50,7 @@ describe('applyDisplayText', () => {
           );
         },
       ),
+      { seed: 1 },
     );
   });
 });
