@@ -12,6 +12,7 @@ import { parseDocument, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 import { enqueueNotification } from '../notifications/notificationQueue';
 import { readAllocationInput, type AllocationInput } from './readAllocationInput';
+import { withdrawRetainedRsvps } from './withdrawRsvps';
 
 const MAX_RECIPIENTS_PER_NOTIFICATION = 2000;
 
@@ -111,6 +112,7 @@ export function updateAllocations(
     const snapshot = await firestore.doc(collections.events.getDocumentPath(eventId)).get();
     const event = parseDocument(snapshot, eventSchema);
     if (event === null || isAllocationCurrent(event, change)) return;
+    if (event.occupancy === null) await withdrawRetainedRsvps(firestore, eventId);
     const { capacity } = event.rsvpSettings;
     const input = await readAllocationInput(firestore, event, change ? [change.memberId] : []);
     const allocations = computeAllocations(input, capacity ?? Infinity);

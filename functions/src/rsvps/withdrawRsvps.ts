@@ -9,8 +9,9 @@ import {
   type OrganizationEvent,
 } from '@clubroom/domain';
 import { chunk, keyBy } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { parseDocuments, readSnapshots, type DocumentChange } from '../core/documents';
+import { queryByEvent } from './queryByEvent';
 
 /** A suspended member's RSVP remains for their reinstatement, unless it competes for a seat. */
 function shouldWithdraw(account: Account, event: OrganizationEvent): boolean {
@@ -18,30 +19,43 @@ function shouldWithdraw(account: Account, event: OrganizationEvent): boolean {
   return event.startsAt > Date.now() && (isBlockingSeat || !isInvitedToEvent(account, event));
 }
 
-/** Deletes the RSVPs of `memberIds` to upcoming events that they can no longer attend. Idempotent. */
+/** Deletes the matches of `rsvpQuery` whose member can no longer attend. Idempotent. */
+async function withdrawMatchingRsvps(firestore: Firestore, rsvpQuery: Query): Promise<void> {
+  const rsvps = parseDocuments((await rsvpQuery.get()).docs, rsvpSchema);
+  const [eventSnapshots, accountSnapshots] = await Promise.all([
+    readSnapshots(
+      firestore,
+      rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId)),
+    ),
+    readSnapshots(
+      firestore,
+      rsvps.map(({ memberId }) => collections.accounts.getDocumentPath(memberId)),
+    ),
+  ]);
+  const events = keyBy(parseDocuments(eventSnapshots, eventSchema), ({ id }) => id);
+  const accounts = keyBy(parseDocuments(accountSnapshots, accountSchema), ({ id }) => id);
+  const withdrawn = rsvps.filter(({ eventId, memberId }) => {
+    const [account, event] = [accounts[memberId], events[eventId]];
+    return !!account && !!event && shouldWithdraw(account, event);
+  });
+  await Promise.all(
+    withdrawn.map(({ eventId, memberId }) =>
+      firestore.doc(collections.rsvps.getDocumentPath(eventId, memberId)).delete(),
+    ),
+  );
+}
+
+/** Deletes the RSVPs of `memberIds` to upcoming events that they can no longer attend. */
 export async function withdrawRsvps(firestore: Firestore, memberIds: string[]): Promise<void> {
   const rsvpCollection = firestore.collection(collections.rsvps.getPath());
-  for (const batchIds of chunk(memberIds, MAX_IN_FILTER_SIZE)) {
-    const { docs } = await rsvpCollection.where('memberId', 'in', batchIds).get();
-    const rsvps = parseDocuments(docs, rsvpSchema);
-    const [eventSnapshots, accountSnapshots] = await Promise.all([
-      readSnapshots(
-        firestore,
-        rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId)),
-      ),
-      readSnapshots(
-        firestore,
-        rsvps.map(({ memberId }) => collections.accounts.getDocumentPath(memberId)),
-      ),
-    ]);
-    const events = keyBy(parseDocuments(eventSnapshots, eventSchema), ({ id }) => id);
-    const accounts = keyBy(parseDocuments(accountSnapshots, accountSchema), ({ id }) => id);
-    const withdrawn = rsvps.filter(({ eventId, memberId }) => {
-      const [account, event] = [accounts[memberId], events[eventId]];
-      return !!account && !!event && shouldWithdraw(account, event);
-    });
-    await Promise.all(withdrawn.map(({ id }) => rsvpCollection.doc(id).delete()));
-  }
+  for (const batchIds of chunk(memberIds, MAX_IN_FILTER_SIZE))
+    await withdrawMatchingRsvps(firestore, rsvpCollection.where('memberId', 'in', batchIds));
+}
+
+/** Deletes the `going` RSVPs that suspended members kept while the event had no capacity. */
+export function withdrawRetainedRsvps(firestore: Firestore, eventId: string): Promise<void> {
+  const rsvps = queryByEvent(firestore, collections.rsvps, eventId);
+  return withdrawMatchingRsvps(firestore, rsvps.where('status', '==', 'going'));
 }
 
 /** `change` is a write to a group membership. */
