@@ -1,8 +1,11 @@
+import { DEFAULT_RSVP_SETTINGS } from '@clubroom/domain';
 import { act, screen } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
+import { Text } from 'react-native';
 import { eventsApi } from '../../../src/api/events.api';
 import { membersApi } from '../../../src/api/members.api';
 import { rsvpsApi } from '../../../src/api/rsvps.api';
+import { useFirstAttendeeIds } from '../../../src/hooks/rsvps/useFirstAttendeeIds';
 import { RsvpListScreen } from '../../../src/screens/events/RsvpListScreen/RsvpListScreen';
 import { buildAccount } from '../../builders/account';
 import { buildEvent } from '../../builders/event';
@@ -51,6 +54,34 @@ test('lists guests and an inactive member, and counts the RSVPs that only admins
   });
 
   expect(await screen.findAllByText(/Sample$/)).toHaveLength(2);
-  for (const text of ['Inactive', 'With 1 guest', '1 earlier answer is visible to admins only.'])
+  for (const text of [
+    'Inactive',
+    'With 1 guest',
+    '1 guest is coming too.',
+    '1 earlier answer is visible to admins only.',
+  ])
     expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test('with a capacity, the first attendees come from the allocations alone', async () => {
+  const event = buildEvent({ rsvpSettings: { ...DEFAULT_RSVP_SETTINGS, capacity: 1 } });
+  const allocations = [1, 0].map((seatCount) => ({ memberId: buildMember().id, seatCount }));
+  function AttendeeIds() {
+    return <Text>{useFirstAttendeeIds(event, 4).join()}</Text>;
+  }
+  const { store } = renderWithProviders(<AttendeeIds />, {
+    account: buildAccount(),
+  });
+  await act(() => Promise.resolve());
+  await act(async () => {
+    store.dispatch(
+      buildLiveDataAction(
+        rsvpsApi.endpoints.listAllocations,
+        { value: allocations },
+        { eventId: event.id, groupId: null, maxCount: 4 },
+      ),
+    );
+  });
+
+  expect(await screen.findByText(allocations[0]!.memberId)).toBeOnTheScreen();
 });

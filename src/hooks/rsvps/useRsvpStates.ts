@@ -11,13 +11,12 @@ import { combineSubscriptions } from '../combineSubscriptions';
 import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 
-/** Follows the RSVPs that the member may see, by member id, and at most `maxCount` of each status. */
+/** Follows the RSVPs that the member may see, by member id. */
 export function useRsvpStates(
   event: OrganizationEvent,
-  maxCount?: number,
 ): Subscription<ReadonlyMap<string, RsvpState>> {
   const argument = canSeeAttendees(useAccount(), event)
-    ? { eventId: event.id, groupId: event.groupId, maxCount }
+    ? { eventId: event.id, groupId: event.groupId }
     : skipToken;
   const hasCapacity = event.rsvpSettings.capacity !== null;
   const rsvps = useSubscription(rsvpsApi.endpoints.listRsvps, argument);

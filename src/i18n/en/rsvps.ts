@@ -72,6 +72,8 @@ export const rsvps = {
     position: 'Number {{position}}',
     withGuests_one: 'With {{count}} guest',
     withGuests_other: 'With {{count}} guests',
+    guestTotal_one: '{{count}} guest is coming too.',
+    guestTotal_other: '{{count}} guests are coming too.',
     export: 'Export the list',
     startCheckIn: 'Take attendance',
     checkedIn: '{{formattedCount}} attended',

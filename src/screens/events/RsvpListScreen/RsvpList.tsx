@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit/array/compact';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppList } from '../../../components/common/AppList';
+import { AppText } from '../../../components/common/AppText';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
@@ -45,7 +46,10 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
-  const { tabs, selectedKey, selectTab, states, members, privateCount } = useRsvpTabs(event, query);
+  const { tabs, selectedKey, selectTab, states, members, privateCount, guestCount } = useRsvpTabs(
+    event,
+    query,
+  );
   const listProps = useSearchListProps<DirectoryEntry>(query);
   const privacyNotice =
     privateCount > 0 && selectedKey === 'going' ? (
@@ -54,6 +58,12 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
         message={t('rsvps.list.private', { count: privateCount })}
         style={styles.notice}
       />
+    ) : null;
+  const guestTotal =
+    guestCount > 0 && selectedKey === 'going' ? (
+      <AppText variant="small" color="textSecondary" style={styles.guestTotal}>
+        {t('rsvps.list.guestTotal', { count: guestCount })}
+      </AppText>
     ) : null;
 
   function renderMember({
@@ -111,6 +121,7 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
             data={data}
             keyExtractor={({ id }) => id}
             renderItem={renderMember}
+            ListHeaderComponent={guestTotal}
             ListFooterComponent={privacyNotice}
           />
         )}
@@ -119,4 +130,7 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ notice: { margin: spacing.lg } }));
+const useStyles = createStyles(({ spacing }) => ({
+  notice: { margin: spacing.lg },
+  guestTotal: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+}));

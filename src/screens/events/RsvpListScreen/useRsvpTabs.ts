@@ -7,6 +7,7 @@ import {
 import { compact } from 'es-toolkit/array/compact';
 import { countBy } from 'es-toolkit/array/countBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { useMemo, useState } from 'react';
 import { MAX_QUERY_LIMIT } from '../../../api/core/documents';
 import { combineSubscriptions } from '../../../hooks/combineSubscriptions';
@@ -31,6 +32,8 @@ interface RsvpTabs {
   members: Subscription<DirectoryEntry[]>;
   /** The `going` RSVPs that the event counts and the member cannot read. */
   privateCount: number;
+  /** The guests of the `going` tab, without those on the waitlist. */
+  guestCount: number;
 }
 
 export function useRsvpTabs(event: OrganizationEvent, query: string): RsvpTabs {
@@ -84,5 +87,8 @@ export function useRsvpTabs(event: OrganizationEvent, query: string): RsvpTabs {
     states,
     members: { ...sources, value: sources.value && members },
     privateCount: isOrganizer || !states ? 0 : Math.max(0, rsvpCounts.going - states.size),
+    guestCount: sumBy([...(states?.values() ?? [])], (state) =>
+      state.status === 'going' ? state.guestCount - state.waitingGuestCount : 0,
+    ),
   };
 }

@@ -2,7 +2,7 @@ import { canSeeAttendees, countFreeSeats, type OrganizationEvent } from '@clubro
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { AvatarStack } from '../../../../components/members/AvatarStack';
-import { useRsvpStates } from '../../../../hooks/rsvps/useRsvpStates';
+import { useFirstAttendeeIds } from '../../../../hooks/rsvps/useFirstAttendeeIds';
 import { useAccount } from '../../../../hooks/useAccount';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { i18n } from '../../../../i18n';
@@ -46,9 +46,7 @@ export function AttendeesRow({
 }): ReactElement {
   const navigation = useAppNavigation();
   const canOpenList = canSeeAttendees(useAccount(), event);
-  const memberIds = [...(useRsvpStates(event, MAX_AVATAR_COUNT).value ?? [])]
-    .filter(([, { status }]) => status === 'going')
-    .map(([memberId]) => memberId);
+  const memberIds = useFirstAttendeeIds(event, MAX_AVATAR_COUNT);
   return (
     <DetailRow
       icon="people"
