@@ -223,7 +223,7 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await expect(getRow(page, 'Delete group')).toBeDisabled();
   await page.getByRole('radio', { name: /^Public/ }).click();
   await getButton(page, 'Save changes').click();
-  await expect(getDialog(page, `Make ${name} public?`)).toContainText('read all existing posts');
+  await expect(getDialog(page, `Make ${name} public?`)).toContainText('existing posts and events');
   await getButton(page, 'Make public').click();
   await expect(page.getByText('Changes saved')).toBeVisible();
   await getButton(page, 'Back').click();

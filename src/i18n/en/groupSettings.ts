@@ -11,13 +11,13 @@ export const groupSettings = {
       public: {
         title: 'Make {{name}} public?',
         message:
-          'Everyone in the organization will be able to read all existing posts and see who is in the group. Anyone can join. The chat so far stays with today’s members.\n\nThe group’s members will be notified.',
+          'Everyone in the organization will be able to read all existing posts and events, and see who is in the group. Anyone can join. The chat so far stays with today’s members.\n\nThe group’s members will be notified.',
         confirm: 'Make public',
       },
       request: {
         title: 'Let everyone find {{name}}?',
         message:
-          'Everyone in the organization will see its name and description, and can ask to join. Anyone you approve can read the existing posts. The chat so far stays with today’s members.\n\nThe group’s members will be notified.',
+          'Everyone in the organization will see its name and description, and can ask to join. Anyone you approve can read the existing posts and events. The chat so far stays with today’s members.\n\nThe group’s members will be notified.',
         confirm: 'Allow requests',
       },
       hidden: {
@@ -34,11 +34,11 @@ export const groupSettings = {
   },
   deletion: {
     action: 'Delete group',
-    hint: 'Deletes its posts, chat and files for good.',
+    hint: 'Deletes its posts, events, chat and files for good.',
     unavailableHint: 'Possible once you are its only member.',
     title: 'Delete {{name}}?',
     message:
-      'All of its posts, comments, messages and files will be deleted. This can’t be undone.',
+      'All of its posts, events, comments, messages and files will be deleted. This can’t be undone.',
     nameLabel: 'Type the group’s name to confirm',
     confirm: 'Delete for good',
     done: '{{name}} was deleted',

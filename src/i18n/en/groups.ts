@@ -207,7 +207,8 @@ export const groups = {
       title: 'Leave {{name}}?',
       messages: {
         public: 'Its chat will leave your list. You can join again at any time.',
-        request: 'You will lose access to its posts and chat. To return, you have to ask again.',
+        request:
+          'You will lose access to its posts, events and chat. To return, you have to ask again.',
         hidden:
           'You will no longer see this group. Only one of its admins can add or invite you again.',
       },
