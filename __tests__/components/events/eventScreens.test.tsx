@@ -16,6 +16,9 @@ import { renderWithProviders } from '../../support/renderWithProviders';
 jest.mock('../../../src/components/common/Screen', () => ({
   Screen: ({ children }: PropsWithChildren) => children,
 }));
+jest.mock('../../../src/hooks/events/useAreGroupEventsEnabled', () => ({
+  useAreGroupEventsEnabled: () => ({ value: false }),
+}));
 jest.mock('../../../src/hooks/events/useEvent', () => ({ useEvent: jest.fn() }));
 jest.mock('../../../src/hooks/groups/useGroup', () => ({ useGroup: () => ({ value: null }) }));
 jest.mock('../../../src/hooks/media/useRecoverablePicker', () => ({
@@ -47,7 +50,7 @@ function renderWithEvent(
   jest.mocked(useEvent).mockReturnValue({ value: buildEvent({ id: 'event', ...overrides }) });
   const config = { linkBaseUrl: 'https://example.org' };
   renderWithProviders(element, {
-    account: buildAccount({ isOrganizationAdmin }),
+    account: buildAccount({ isOrganizationAdmin, groupIds: ['group'], adminGroupIds: ['group'] }),
     services: {
       config,
       firebase: {},
@@ -101,7 +104,27 @@ describe('the form', () => {
   });
 });
 
+test.each([
+  [null, 1],
+  ['group', 0],
+])(
+  'with group events off, the menu for groupId %s has %d Duplicate actions',
+  async (groupId, expectedCount) => {
+    renderWithEvent(<EventActions />, { groupId });
+    await pressButton('More options');
+    expect(screen.getByText('Edit event')).toBeTruthy();
+    expect(screen.queryAllByText(/^Duplicate/)).toHaveLength(expectedCount);
+  },
+);
+
 describe('sharing', () => {
+  test('can omit the text of an event whose group is not public', async () => {
+    renderWithEvent(<EventActions />, { groupId: 'group' });
+    await pressButton('Share');
+    await pressDialogButton(/Link only/);
+    expect(share.mock.calls).toEqual([[{ message: '', url: 'https://example.org/events/event' }]]);
+  });
+
   test('offers an admin to make the event public', async () => {
     renderWithEvent(<EventActions />, { isPublicPreviewEnabled: false });
     await pressButton('Share');

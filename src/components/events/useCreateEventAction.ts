@@ -1,9 +1,5 @@
-import { canManageEvent } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
-import { useAreGroupEventsEnabled } from '../../hooks/events/useAreGroupEventsEnabled';
-import { useGroup } from '../../hooks/groups/useGroup';
-import { useWriteRestriction } from '../../hooks/moderation/useWriteRestriction';
-import { useAccount } from '../../hooks/useAccount';
+import { useEventPermissions } from '../../hooks/events/useEventPermissions';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { IconAction } from '../common/IconButton';
 
@@ -14,11 +10,7 @@ export function useCreateEventAction(
 ): IconAction | undefined {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOrganizer = canManageEvent(useAccount(), { groupId });
-  const setting = useAreGroupEventsEnabled({ isSkipped: !isOrganizer || groupId === null });
-  const restriction = useWriteRestriction(useGroup(groupId).value, 'post');
-  const isAllowed = groupId === null || (setting.value === true && restriction === null);
-  if (!isOrganizer || !isAllowed) return undefined;
+  if (!useEventPermissions(groupId).canCreate) return undefined;
   return {
     icon: 'add',
     label: t('events.list.create'),

@@ -11,6 +11,7 @@ import { eventsApi } from '../../../api/events.api';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useEvent } from '../../../hooks/events/useEvent';
+import { useEventPermissions } from '../../../hooks/events/useEventPermissions';
 import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
 import { useContentSharing } from '../../../hooks/sharing/useContentSharing';
 import { useAccount } from '../../../hooks/useAccount';
@@ -38,25 +39,28 @@ export function useEventActions(eventId: string): IconAction[] {
   const { editEvent, cancelEvent } = useEventChangeActions();
   const [setEventPublicPreview] = eventsApi.useSetEventPublicPreviewMutation();
   const { value: event } = useEvent(eventId);
-  const { shareTextAndLink, showAudienceChoice } = useContentSharing(
+  const { shareTextAndLink, showContentChoice, showAudienceChoice } = useContentSharing(
     event ? formatShareText(event) : '',
     getShareUrl(config.linkBaseUrl, 'events', eventId),
   );
-  const isPublicPageAllowed = useIsPublicPageAllowed(event?.groupId ?? null);
+  const groupId = event?.groupId ?? null;
+  const isPublicPageAllowed = useIsPublicPageAllowed(groupId);
+  const { canCreate, canEdit } = useEventPermissions(groupId);
   if (!event) return [];
   const isOrganizer = canManageEvent(account, event);
 
   const setPublicPreview = (isPublicPreviewEnabled: boolean) =>
     setEventPublicPreview({ eventId, isPublicPreviewEnabled }).unwrap();
 
-  const isEditable = event.cancelledAt === null;
+  const isCancelled = event.cancelledAt !== null;
   const adminActions = compact<SheetAction | false>([
-    isEditable && {
-      label: t('events.detail.edit'),
-      icon: 'create-outline',
-      onPress: () => editEvent(event),
-    },
-    {
+    canEdit &&
+      !isCancelled && {
+        label: t('events.detail.edit'),
+        icon: 'create-outline',
+        onPress: () => editEvent(event),
+      },
+    canCreate && {
       label: t('events.detail.duplicate'),
       icon: 'copy-outline',
       onPress: () => navigation.navigate('EditEvent', { eventId, isDuplicate: true }),
@@ -69,7 +73,7 @@ export function useEventActions(eventId: string): IconAction[] {
         showToast(t('events.detail.previewDisabled'));
       },
     },
-    isEditable && {
+    !isCancelled && {
       label: t('events.detail.cancel'),
       icon: 'close-circle-outline',
       isDestructive: true,
@@ -88,13 +92,15 @@ export function useEventActions(eventId: string): IconAction[] {
         navigation.navigate('ReportContent', {
           documentPath: collections.events.getDocumentPath(eventId),
           authorId,
-          groupId: event.groupId,
+          groupId,
         }),
     },
   ]);
 
   const shareEvent = (): void => {
-    if (isOrganizer && isPublicPageAllowed && !event.isPublicPreviewEnabled) {
+    if (!isPublicPageAllowed) {
+      showContentChoice('group');
+    } else if (isOrganizer && !event.isPublicPreviewEnabled) {
       showAudienceChoice({
         description: t('events.form.publicPreviewHint'),
         enablePublicPreview: () => setPublicPreview(true),
