@@ -12,7 +12,7 @@ import {
   type TestMember,
 } from '../../support/admin';
 import { registerTestDevice } from '../../support/deviceTokens';
-import { readPushes } from '../../support/devServer';
+import { readPushes, waitForQueuedNotifications } from '../../support/devServer';
 import { createTestEvent, readEvent } from '../../support/events';
 import { expectErrorCode } from '../../support/expectErrorCode';
 import { storeRsvp } from '../../support/rsvps';
@@ -47,6 +47,8 @@ async function listSignedUrls(caller: TestMember, documentPath: string) {
 const countReferencedObjects = async ({ id }: TestMember) =>
   (await readReferencedObjectKeys(adminFirestore, 'uploads', id, 0)).size;
 
+// A notification to everyone that an earlier file queued would reach the devices of these tests.
+beforeAll(waitForQueuedNotifications);
 afterEach(() => adminFirestore.doc('organizationSettings/events').delete());
 
 test.each([
@@ -123,7 +125,10 @@ test.each(['reports', 'groupReports'])(
       : await createTestMember({ isOrganizationAdmin: true });
     const [cover, file] = [buildCover(otherAdmin), buildFile(admin)];
     await saveEvent(otherAdmin, { cover });
-    await saveEvent(admin, { cover, attachments: [file], onlineUrl: 'example.org/spam' });
+    const content = { cover, attachments: [file], onlineUrl: 'example.org/spam' };
+    await saveEvent(admin, content);
+    // A change of the schedule alone does not make `otherAdmin` the reported author.
+    await saveEvent(otherAdmin, { ...content, isAllDay: true });
     await storeRsvp(eventId, member.id);
     const token = await registerTestDevice(member);
 
@@ -145,7 +150,10 @@ test.each(['reports', 'groupReports'])(
       shouldRemoveContent: true,
       shouldSuspendAuthor: false,
     });
+    const evidenceCounts = await Promise.all([admin, otherAdmin].map(countReferencedObjects));
     await adminFirestore.doc(`reports/${report.id}`).delete();
+    expect(evidenceCounts).toEqual([1, 1]);
+    expect((await adminFirestore.doc(`groupReports/${report.id}`).get()).exists).toBe(false);
     const event = await readEvent(eventId);
     expect(event).toMatchObject({ cancelledAt: expect.any(Number), isPublicPreviewEnabled: false });
     expect(JSON.stringify(event)).not.toMatch(/Annual|hall|spam|vote|uploads\//);

@@ -40,6 +40,8 @@ export const reportedContentSchema = z.object({
   /** The content's last version when it was reported. For a profile: the name, bio and fields. */
   text: z.string(),
   attachments: attachmentListSchema,
+  /** Set for an event, whose uploads can come from members other than `authorId`. */
+  uploaderIds: z.array(z.string()).optional(),
   /** What edits had replaced by then, oldest first. */
   earlierVersions: z.array(contentVersionSchema).default([]),
   /** True if the content was already deleted when it was reported. */

@@ -74,6 +74,11 @@ const CONTENT_UPLOADS = {
   updateTimeField: 'updatedAt',
 } as const;
 
+const REPORT_UPLOADS = {
+  fields: ['attachments', 'earlierVersions'],
+  uploaderField: ['authorId', 'uploaderIds'],
+} as const;
+
 const PER_EVENT_AND_MEMBER = {
   memberFields: { memberId: 'delete' },
   dataExport: { ownerField: 'memberId' },
@@ -331,20 +336,25 @@ export const collections = {
     uploads: { fields: ['attachments'], namespace: 'uploads', uploaderField: 'authorId' },
   }),
   reports: defineCollection('reports/{reportId}', reportSchema, {
-    memberFields: { authorId: 'custom', reporterId: 'keep', resolvedBy: 'keep' },
+    memberFields: {
+      authorId: 'custom',
+      reporterId: 'keep',
+      resolvedBy: 'keep',
+      uploaderIds: 'keep',
+    },
     dataExport: {
       ownerField: 'reporterId',
       fields: ['reason', 'details', 'createdAt'],
       isPrivate: true,
     },
     retention: { startField: 'resolvedAt', durationMs: RESOLVED_REPORT_RETENTION_DAYS * DAY_MS },
-    uploads: { fields: ['attachments', 'earlierVersions'], uploaderField: 'authorId' },
+    uploads: REPORT_UPLOADS,
   }),
   groupReports: defineCollection('groupReports/{reportId}', groupReportSchema, {
-    memberFields: { authorId: 'delete' },
+    memberFields: { authorId: 'delete', uploaderIds: 'keep' },
     groupFields: { groupId: 'delete' },
     parent: { collectionId: 'reports', field: 'reportId' },
-    uploads: { fields: ['attachments', 'earlierVersions'], uploaderField: 'authorId' },
+    uploads: REPORT_UPLOADS,
   }),
   auditEntries: defineCollection('auditEntries/{entryId}', auditEntrySchema, {
     memberFields: { actorId: 'keep', targetId: 'keep' },

@@ -52,7 +52,7 @@ interface CollectionOptions<TField extends string> {
     /** The only namespace whose references count. Without it, all do. */
     namespace?: ObjectNamespace;
     /** Holds the ids of their uploaders. Without it, the sweep reads the whole collection. */
-    uploaderField?: TField;
+    uploaderField?: TField | readonly TField[];
     /** Advances at every write, so the sweep skips documents that are older than an upload. */
     updateTimeField?: TField;
   };

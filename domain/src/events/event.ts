@@ -30,7 +30,7 @@ export const eventSchema = z.object({
   commentCount: z.number().optional(),
   commentLock: commentLockSchema.optional(),
   createdBy: z.string(),
-  /** The last editor, whom a report names in place of `createdBy`. */
+  /** The last editor of a text or an upload, whom a report names in place of `createdBy`. */
   editedBy: z.string().optional(),
   updatedAt: timestampSchema,
   cancelledAt: timestampSchema.nullable(),

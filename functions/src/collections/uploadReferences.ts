@@ -22,14 +22,12 @@ export function listUploadUrls(
   if (uploads === undefined) return [];
   const data: Record<string, unknown> = { ...snapshot.data(), id: snapshot.id };
   const { fields, uploaderField } = uploads;
+  const uploaderIds = [uploaderField ?? []].flat().flatMap((field) => data[field]);
   return Object.values<unknown>(flattenObject(pick(data, fields)))
     .filter(isString)
     .filter((value) => {
       const object = parseMediaUrl(value);
-      return (
-        object &&
-        (uploaderField === undefined || [data[uploaderField]].flat().includes(object.memberId))
-      );
+      return object && (uploaderField === undefined || uploaderIds.includes(object.memberId));
     });
 }
 
@@ -41,14 +39,17 @@ async function readCollectionUrls(
 ): Promise<string[]> {
   if (collection.uploads === undefined) return [];
   const { fields, uploaderField, updateTimeField } = collection.uploads;
-  const queries =
-    uploaderField === undefined
-      ? [firestore.collectionGroup(collection.id)]
-      : await queryByField(firestore, collection, uploaderField, uploaderId);
+  const uploaderFields = [uploaderField ?? []].flat();
+  const uploaderQueries = await Promise.all(
+    uploaderFields.map((field) => queryByField(firestore, collection, field, uploaderId)),
+  );
+  const queries = uploaderField
+    ? uploaderQueries.flat()
+    : [firestore.collectionGroup(collection.id)];
   const results = await Promise.all(
     queries.map((query) =>
       (updateTimeField ? query.where(updateTimeField, '>=', toTimestamp(sinceMs)) : query)
-        .select(...fields, uploaderField ?? 'id')
+        .select(...fields, ...uploaderFields)
         .get(),
     ),
   );

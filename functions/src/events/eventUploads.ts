@@ -20,7 +20,7 @@ export function listEventUploadUrls(event: EventUploads | null): string[] {
   return event ? listAttachmentUrls(compact([event.cover, ...event.attachments])) : [];
 }
 
-export function listUploaderIds(urls: string[]): string[] {
+function listUploaderIds(urls: string[]): string[] {
   return uniq(compact(urls.map((url) => parseMediaUrl(url)?.memberId)));
 }
 

@@ -4,31 +4,16 @@ import {
   getEventAuthorId,
   type OrganizationEvent,
 } from '@clubroom/domain';
-import { isEqual, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { hasDependents } from '../collections/deleteDocuments';
 import { recordRemoval, type Moderator } from '../content/removeContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { hasSameContent, REMOVED_CONTENT } from './eventContent';
 import { enqueueCancellationNotifications } from './eventNotifications';
 import { replaceEventUploads } from './eventUploads';
 import { readSiblings } from './series/storedSeries';
-
-const REMOVED_CONTENT = {
-  title: 'Removed event',
-  location: '',
-  onlineUrl: '',
-  description: '',
-  cover: null,
-  attachments: [],
-} satisfies Partial<OrganizationEvent>;
-
-type EventContent = Pick<OrganizationEvent, keyof typeof REMOVED_CONTENT>;
-
-function hasSameContent(event: EventContent, otherEvent: EventContent): boolean {
-  const names = Object.keys(REMOVED_CONTENT) as (keyof EventContent)[];
-  return names.every((name) => isEqual(event[name], otherEvent[name]));
-}
 
 /**
  * Empties and cancels a reported event, which keeps its date so that its attendees recognize it.

@@ -15,8 +15,10 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
 import { updateAllocations } from '../rsvps/updateAllocations';
 import { assertCanSaveEvent } from './assertCanSaveEvent';
+import { hasSameContent } from './eventContent';
 import { enqueueCancellationNotifications, enqueueSaveNotifications } from './eventNotifications';
 import { assertUploadsAllowed, replaceEventUploads } from './eventUploads';
+import { readManagedEvent } from './readEvent';
 import { planSeries, type SeriesPlan } from './series/planSeries';
 import { readSiblings, removeOccurrences, writeSeriesLinks } from './series/storedSeries';
 
@@ -39,7 +41,8 @@ function writeEvents(
       updatedAt: FieldValue.serverTimestamp(),
     };
     if (stored) {
-      transaction.update(reference, { ...data, editedBy: actorId });
+      const authorship = hasSameContent(stored, fields) ? {} : { editedBy: actorId };
+      transaction.update(reference, { ...data, ...authorship });
     } else {
       const rsvpCounts = { going: 0, maybe: 0, no: 0 };
       transaction.create(reference, {
@@ -67,8 +70,7 @@ export async function saveEvent(
       firestore.doc(collections.events.getDocumentPath(eventId)),
     );
     const stored = parseDocument(snapshot, eventSchema);
-    if (baseline && !stored)
-      throw new DomainError('not_found', `event not found: eventId=${eventId}`);
+    if (baseline) await readManagedEvent(firestore, caller, eventId, transaction);
     const { groupId } = stored ?? input;
     await assertCanSaveEvent(context, caller, { groupId, isNew: stored === null });
     if (stored?.cancelledAt) throw new DomainError('event_cancelled', `eventId=${eventId}`);

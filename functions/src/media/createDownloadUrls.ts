@@ -22,7 +22,7 @@ import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { listEventUploadUrls, listUploaderIds } from '../events/eventUploads';
+import { listEventUploadUrls } from '../events/eventUploads';
 import { readVisibleEvent } from '../events/readEvent';
 
 interface AttachmentOwner {
@@ -86,10 +86,8 @@ async function readAttachmentOwner(
   const report = await readReport(context, caller, documentPath);
   if (report === null || report.authorId === caller.id) return null;
   const attachments = [report, ...report.earlierVersions].flatMap((version) => version.attachments);
-  const urls = listAttachmentUrls(attachments);
-  // `saveEvent` has checked an event's uploads, which can come from several organizers.
-  const isEvent = isDocumentOf(collections.events, report.documentPath);
-  return { uploaderIds: isEvent ? listUploaderIds(urls) : [report.authorId], urls };
+  const { uploaderIds = [report.authorId] } = report;
+  return { uploaderIds, urls: listAttachmentUrls(attachments) };
 }
 
 /**

@@ -22,7 +22,7 @@ import { readVisibleValues } from '../profiles/profileQueries';
 
 export interface ContentCopy extends Pick<
   Report,
-  'authorId' | 'text' | 'attachments' | 'isContentDeleted'
+  'authorId' | 'text' | 'attachments' | 'uploaderIds' | 'isContentDeleted'
 > {
   /** Set for a group's post, comment, message or event. */
   groupId?: string | null;
@@ -75,6 +75,7 @@ async function readEventCopy(
     groupId: event.groupId,
     text: compact([event.title, event.location, event.onlineUrl, event.description]).join('\n'),
     attachments: compact([cover, ...event.attachments]),
+    uploaderIds: event.uploaderIds,
     isContentDeleted: false,
   };
 }

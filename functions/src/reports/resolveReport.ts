@@ -21,6 +21,7 @@ import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
 import { readMembers } from '../members/readMembers';
 import { writeMember } from '../members/writeMember';
 import { planValuesWrite } from '../profiles/planValuesWrite';
+import { closeGroupReports } from './resolveGroupReport';
 
 /** Removes what the member entered, except their name. Values that admins edit remain. */
 async function clearProfile(
@@ -75,7 +76,9 @@ async function removeReportedContent(
   }
   const moderator = { actorId, usesOrganizationRole: true };
   if (getReportedContentType(documentPath) === 'event') {
-    return removeEvent(context, documentPath, moderator);
+    await removeEvent(context, documentPath, moderator);
+    // Other content has a trigger for this.
+    return closeGroupReports(context, documentPath);
   }
   const record = await readContent(context, documentPath);
   if (record === null) return;

@@ -103,6 +103,10 @@ function createEventOperations(): Record<string, CallableOperation> {
       expectRole(isAdmin, expectUnarchived),
       ({ call, group }) => call('saveEvent', { eventId: randomUUID(), groupId: group.id, fields }),
     ],
+    'saveEvent for an edit': [
+      expectReader(expectRole(isAdmin, expectUnarchived)),
+      ({ call, eventId }) => call('saveEvent', { eventId, fields, baseline: fields }),
+    ],
     setEventPublicPreview: [
       expectReader(expectRole(isAdmin)),
       ({ call, eventId }) =>
