@@ -12,22 +12,27 @@ import { randomUUID } from 'node:crypto';
 import { useState } from 'react';
 import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Button } from '../../../src/components/common/Button';
 import { AttachmentTray } from '../../../src/components/media/AttachmentTray';
 import { AttachToolbar } from '../../../src/components/media/AttachToolbar';
 import { MediaImage } from '../../../src/components/media/MediaImage';
+import { useContentComposer } from '../../../src/hooks/content/useContentComposer';
 import {
   useAttachmentUploads,
   type AttachmentUploads,
 } from '../../../src/hooks/media/useAttachmentUploads';
 import { connectivityChanged } from '../../../src/reducers/connectivity.reducer';
+import { draftChanged } from '../../../src/reducers/drafts.reducer';
 import { selectUpload, uploadChanged } from '../../../src/reducers/uploads.reducer';
 import type { PickedFile } from '../../../src/services/media/LocalFile';
 import { DurableStorage } from '../../../src/services/storage/DurableStorage';
+import { buildAccount } from '../../builders/account';
 import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { createTestMediaServices } from '../../builders/mediaServices';
 import { createMemoryStorage } from '../../builders/services';
 import { renderWithProviders } from '../../support/renderWithProviders';
 
+jest.mock('../../../src/hooks/useDiscardPrompt', () => ({ useDiscardPrompt: jest.fn() }));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-image', () => ({ Image: () => null }));
 jest.useFakeTimers();
@@ -85,6 +90,41 @@ function renderComposer(
 function pressButton(name: string) {
   return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
+
+it('disables Send until every picker has settled', async () => {
+  function Composer() {
+    const { uploads, canSend } = useContentComposer({
+      draftKey: 'chat-a',
+      getDestination: () => ({ kind: 'message', channelId: 'chat-a', replyToId: null }),
+      original: null,
+      onQueued: jest.fn(),
+    });
+    return (
+      <>
+        <AttachmentTray uploads={uploads} />
+        <AttachToolbar uploads={uploads} />
+        <Button label="Send" disabled={!canSend} onPress={jest.fn()} />
+      </>
+    );
+  }
+  const services = createServices();
+  const resolvers: ((files: PickedFile[]) => void)[] = [];
+  const pickFiles = () => new Promise<PickedFile[]>((resolve) => resolvers.push(resolve));
+  jest.spyOn(services.mediaPicker, 'pickPhotos').mockImplementation(pickFiles);
+  jest.spyOn(services.mediaPicker, 'pickVideo').mockImplementation(pickFiles);
+  const { store } = renderWithProviders(<Composer />, { services, account: buildAccount() });
+  await act(async () => store.dispatch(draftChanged({ key: 'chat-a', changes: { text: 'Hi' } })));
+  await pressButton('Choose a video');
+  await pressButton('Choose photos');
+
+  expect(resolvers).toHaveLength(2);
+  for (const resolve of resolvers) {
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+    expect(screen.getByText('Adding…')).toBeOnTheScreen();
+    await act(async () => resolve([]));
+  }
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
+});
 
 describe('useAttachmentUploads', () => {
   it('resumes the upload of a restored draft and applies its result', async () => {

@@ -134,7 +134,7 @@ export function CommentComposer({
       {replyToId !== null && (
         <ReplyBanner comment={replyTarget} onCancel={() => updateDraft({ replyToId: null })} />
       )}
-      {draft.attachments.length > 0 && (
+      {(uploads.isPicking || draft.attachments.length > 0) && (
         <View style={styles.composerAccessory}>
           <AttachmentTray uploads={uploads} />
         </View>

@@ -12,7 +12,7 @@ import { UploadTile } from './UploadTile';
 
 /** The attachments of a draft, with their progress or failure. */
 export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): ReactElement | null {
-  const { attachments, isDeferred, removeAttachment, retryUploads } = uploads;
+  const { attachments, isDeferred, isPicking, removeAttachment, retryUploads } = uploads;
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
@@ -25,7 +25,12 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
       .filter((upload) => upload?.status === 'failed')
       .find((upload) => !isDeferred || isUploadRejected(upload)),
   );
-  if (attachments.length === 0) return null;
+  const pickingTag = isPicking ? (
+    <View style={styles.summary}>
+      <Tag icon="attach" tint="brand" label={t('media.picking')} />
+    </View>
+  ) : null;
+  if (attachments.length === 0) return pickingTag;
 
   // Above a landscape keyboard, the tiles would push Send out of view.
   if (isKeyboardVisible && width > height) {
@@ -37,6 +42,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
           label={t('media.attachmentCount', { count: attachments.length })}
         />
         {failedUpload && <Tag tint="red" label={t('media.failed')} />}
+        {pickingTag}
       </View>
     );
   }
@@ -68,6 +74,7 @@ export function AttachmentTray({ uploads }: { uploads: AttachmentUploads }): Rea
           </View>
         ))}
       </ScrollView>
+      {pickingTag}
       <InlineError error={failedUpload?.error} onRetry={() => retryUploads(attachments)} />
     </View>
   );

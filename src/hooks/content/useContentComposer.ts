@@ -117,7 +117,7 @@ export function useContentComposer({
   const areAttachmentsReady = useAppSelector((state) =>
     selectAreAttachmentsReady(state, draft.attachments, isNewMessage),
   );
-  const isWritable = (isOnline || isNewMessage) && areAttachmentsReady;
+  const isWritable = (isOnline || isNewMessage) && areAttachmentsReady && !uploads.isPicking;
   return {
     draft,
     uploads,

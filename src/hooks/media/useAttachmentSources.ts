@@ -40,7 +40,7 @@ export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSour
   const { t } = useTranslation();
   const { files, mediaPicker } = useServices();
   const requestPermission = usePermissionRequest();
-  const openPicker = useRecoverablePicker(uploads.draftKey, uploads.addFiles);
+  const openPicker = useRecoverablePicker(uploads.draftKey, uploads.addFiles, uploads.setIsPicking);
   const [recorder, setRecorder] = useState<Recorder | null>(null);
 
   async function recordVideo(): Promise<PickedFile[]> {

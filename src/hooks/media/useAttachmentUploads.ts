@@ -11,7 +11,7 @@ import {
 } from '@clubroom/domain';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { partition } from 'es-toolkit/array/partition';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { selectSubmittedDrafts } from '../../reducers/drafts.reducer';
@@ -43,8 +43,11 @@ export interface AttachmentUploads extends Pick<
   AttachmentUploadOptions,
   'draftKey' | 'ownerType' | 'attachments'
 > {
-  /** False while an attachment is uploading or has failed. */
+  /** False while an attachment is being picked, is uploading or has failed. */
   isComplete: boolean;
+  /** True until the result of a picker is in `attachments`. */
+  isPicking: boolean;
+  setIsPicking: (isPicking: boolean) => void;
   /** True offline in a chat, where an upload waits for the connection and has not failed. */
   isDeferred: boolean;
   /** Adds and uploads the valid `files` that fit, and shows an error for the others. */
@@ -83,6 +86,7 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
   const { generateId } = useServices();
   const dispatch = useAppDispatch();
   const isPreloaded = useIsScreenPreloaded();
+  const [isPicking, setIsPicking] = useState(false);
 
   // Uploads complete while a picker is open, so a change applies to the list as it is by then.
   const latestOptionsRef = useRef(options);
@@ -160,7 +164,9 @@ export function useAttachmentUploads(options: AttachmentUploadOptions): Attachme
     draftKey,
     ownerType,
     attachments,
-    isComplete: attachments.every(({ url }) => url !== null),
+    isComplete: !isPicking && attachments.every(({ url }) => url !== null),
+    isPicking,
+    setIsPicking,
     isDeferred: !isOnline && ownerType === 'message',
     showLimit,
 

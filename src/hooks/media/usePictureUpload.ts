@@ -25,7 +25,7 @@ interface PictureUploadOptions {
   /** True if the form already holds a picture. */
   hasValue: boolean;
   onChange: (result: UploadResult | null) => void;
-  /** `isPending` is true while the chosen picture is uploading or has failed. */
+  /** `isPending` is true while a picture is being picked, is uploading or has failed. */
   onPendingChange: (isPending: boolean) => void;
 }
 
@@ -57,14 +57,17 @@ export function usePictureUpload({
   const upload = useAppSelector((state) => selectUpload(state, id));
   const result = upload?.status === 'complete' ? upload.result : null;
   const pendingUpload = upload?.status === 'complete' ? undefined : upload;
-  const isPending = pendingUpload !== undefined;
+  const [isPicking, setIsPicking] = useState(false);
+  const isPending = isPicking || pendingUpload !== undefined;
 
   const reportResult = useEffectEvent(onChange);
   const reportPending = useEffectEvent(onPendingChange);
   useEffect(() => {
     if (result !== null) reportResult(result);
+  }, [result]);
+  useEffect(() => {
     reportPending(isPending);
-  }, [result, isPending]);
+  }, [isPending]);
   useEffect(() => () => void dispatch(uploadRemoved({ id })), [dispatch, id]);
 
   function startUpload(file: PickedFile): void {
@@ -77,12 +80,14 @@ export function usePictureUpload({
     dispatch(uploadRemoved({ id }));
   }
 
-  const openPicker = useRecoverablePicker(formKey, (fileKind, [file]) => {
+  function handlePicked(fileKind: AttachmentKind, [file]: PickedFile[]): void {
     if (file === undefined) return;
     const errorCode = validateFile(file, fileKind);
     if (errorCode !== null) throw new DomainError(errorCode);
     startUpload(file);
-  });
+  }
+
+  const openPicker = useRecoverablePicker(formKey, handlePicked, setIsPicking);
 
   async function pickPicture(source: PhotoSource): Promise<void> {
     if (source === 'camera' && !(await requestPermission('camera'))) return;
@@ -106,7 +111,7 @@ export function usePictureUpload({
       requiresConnection: true,
       onPress: () => pickPicture('camera'),
     },
-    isPending &&
+    pendingUpload !== undefined &&
       hasValue && {
         label: t('media.picture.keepPrevious'),
         icon: 'arrow-undo-outline',

@@ -1,5 +1,5 @@
 import type { AttachmentKind } from '@clubroom/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { PickedFile } from '../../services/media/LocalFile';
 import { runPicker, takePendingPickerResult } from '../../store/pickerRequests';
 import { showErrorToast } from '../../utils/toast';
@@ -8,10 +8,12 @@ import { useAppDispatch } from '../useAppStore';
 /**
  * Returns a function that runs a picker and passes its result to `onPicked`. If Android destroys the
  * activity behind the picker, `onPicked` receives the result when the form `formKey` mounts again.
+ * `isPicking` is true until every result has arrived: a closed picker may still be copying its files.
  */
 export function useRecoverablePicker(
   formKey: string,
   onPicked: (kind: AttachmentKind, files: PickedFile[]) => void,
+  onPickingChange: (isPicking: boolean) => void,
 ): (kind: AttachmentKind, pickFiles: () => Promise<PickedFile[]>) => Promise<void> {
   const dispatch = useAppDispatch();
   const reportRecoveredFiles = useEffectEvent(onPicked);
@@ -23,6 +25,15 @@ export function useRecoverablePicker(
       .catch(showErrorToast);
   }, [dispatch, formKey]);
 
-  return async (kind, pickFiles) =>
-    onPicked(kind, await dispatch(runPicker({ formKey, kind }, pickFiles)));
+  const pendingCountRef = useRef(0);
+  return async (kind, pickFiles) => {
+    pendingCountRef.current += 1;
+    onPickingChange(true);
+    try {
+      onPicked(kind, await dispatch(runPicker({ formKey, kind }, pickFiles)));
+    } finally {
+      pendingCountRef.current -= 1;
+      onPickingChange(pendingCountRef.current > 0);
+    }
+  };
 }

@@ -19,6 +19,7 @@ export const media = {
   },
   uploading: 'Uploading {{fileName}}',
   percent: '{{percent}}%',
+  picking: 'Adding…',
   failed: 'Failed',
   retryUpload: 'Failed. Retry uploading {{fileName}}',
   removeAttachment: 'Remove {{fileName}}',

@@ -6,7 +6,7 @@ import {
 } from '@clubroom/domain';
 import { partition } from 'es-toolkit/array/partition';
 import { unionBy } from 'es-toolkit/array/unionBy';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ import { useStyles } from './styles';
 interface FilesFieldProps {
   control: Control<EventFields>;
   formKey: string;
-  /** `isPending` is true while a file is uploading or has failed. */
+  /** `isPending` is true while a file is being picked, is uploading or has failed. */
   onPendingChange: (isPending: boolean) => void;
 }
 
@@ -40,10 +40,11 @@ export function FilesField({ control, formKey, onPendingChange }: FilesFieldProp
       const [pending, uploaded] = partition(attachments, ({ url }) => url === null);
       field.onChange(toAttachments(uploaded));
       setPendingFiles(pending);
-      onPendingChange(pending.length > 0);
     },
   });
   const { actions } = useAttachmentSources(uploads);
+  const { isComplete } = uploads;
+  useEffect(() => onPendingChange(!isComplete), [isComplete, onPendingChange]);
 
   return (
     <View style={styles.field}>

@@ -19,7 +19,7 @@ interface CoverFieldProps {
   documentPath?: string;
   value: Cover | null;
   onChange: (cover: Cover | null) => void;
-  /** `isPending` is true while the chosen picture is uploading or has failed. */
+  /** `isPending` is true while a picture is being picked, is uploading or has failed. */
   onPendingChange: (isPending: boolean) => void;
 }
 

@@ -88,7 +88,7 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
                   icon="stats-chart-outline"
                   label={t('polls.editor.add')}
                   color="primaryText"
-                  disabled={draft.poll !== null || draft.publishAt !== null}
+                  disabled={draft.poll !== null}
                   onPress={() => updateDraft({ poll: EMPTY_POLL })}
                 />
               )}
