@@ -17,7 +17,7 @@ interface ProfilePhotoFieldProps {
   displayName: string;
   value: string | null;
   onChange: (url: string | null) => void;
-  /** `isPending` is true while the chosen photo is uploading or has failed. */
+  /** `isPending` is true while a photo is being picked, is uploading or has failed. */
   onPendingChange: (isPending: boolean) => void;
 }
 

@@ -1,18 +1,18 @@
 import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
+import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { SharedFileRow } from '../../../components/content/shared/SharedRows';
 import { ResultSection } from '../../../components/search/ResultSection';
-import { useSharedItems } from '../../../hooks/content/useSharedItems';
 import { useDirectoryStatus } from '../../../hooks/members/useDirectoryStatus';
 import { useFieldIndex } from '../../../hooks/members/useFieldIndex';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { searchDirectory } from '../../members/DirectoryScreen/directoryFilter';
 import { EventResultRow, GroupResultRow, PersonResultRow, PostResultRow } from './resultRows';
 import { SearchExtent } from './SearchExtent';
-import { useEventMatches, useGroupMatches, usePostMatches } from './searchSources';
+import { useEventMatches, useFileMatches, useGroupMatches, usePostMatches } from './searchSources';
 import { useStyles } from './styles';
 
 export function SearchResults({ query }: { query: string }): ReactElement {
@@ -25,7 +25,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   const groups = useGroupMatches(query);
   const events = useEventMatches(query);
   const posts = usePostMatches(query);
-  const files = useSharedItems({ groupId: null }, 'file', query);
+  const files = useFileMatches(query);
   const sources = [groups, events, posts, files];
 
   const scrollRef = useRef<ScrollView>(null);
@@ -75,13 +75,16 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         sources={[names, profileValues, ...sources]}
         hasMatches={people.length > 0 || sources.some(({ items }) => items.length > 0)}
       />
-      <Card isPadded={false} style={styles.chatSearch}>
+      <Card isPadded={false} style={styles.footer}>
         <NavigationRow
           icon="chatbubbles-outline"
           title={t('search.all.searchChats', { query })}
           onPress={() => navigation.navigate('ChatSearch', { text: query })}
         />
       </Card>
+      <AppText variant="small" color="textSecondary" isCentered style={styles.footer}>
+        {t('search.all.scope')}
+      </AppText>
     </ScrollView>
   );
 }

@@ -20,6 +20,7 @@ import { groupsApi } from '../../../api/groups.api';
 import { SEARCH_PAGE_SIZE, searchApi } from '../../../api/search.api';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { combineSubscriptions } from '../../../hooks/combineSubscriptions';
+import { useSharedItems, type SharedItemOfKind } from '../../../hooks/content/useSharedItems';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useListScan, type ListScan } from '../../../hooks/search/useListScan';
@@ -110,4 +111,14 @@ export function usePostMatches(query: string): SearchSource<Post> {
     batchSize: POST_BATCH_SIZE,
   });
   return { ...list, ...scan, items };
+}
+
+export function useFileMatches(query: string): SearchSource<SharedItemOfKind<'file'>> {
+  const account = useAccount();
+  const feed = usePaginatedList(feedApi.endpoints.getPosts, { groupId: null });
+  const files = useSharedItems({ groupId: null }, 'file', query, feed.items);
+  return {
+    ...files,
+    items: files.items.filter(({ source }) => 'isNews' in source && isInFeed(account, source)),
+  };
 }

@@ -2,5 +2,5 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
   error: { margin: spacing.lg },
-  chatSearch: { margin: spacing.lg, marginTop: 0 },
+  footer: { margin: spacing.lg, marginTop: 0 },
 }));

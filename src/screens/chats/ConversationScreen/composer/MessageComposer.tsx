@@ -95,7 +95,8 @@ export const MessageComposer = memo(function MessageComposer({
   const isEditing = editedMessage !== null;
   const cameraAction = sources.actions.find(({ name }) => name === 'takePhoto');
   const recording = toDisplayAttachments(draft.attachments).find(({ kind }) => kind === 'voice');
-  const canRecord = !isEditing && draft.text === '' && draft.attachments.length === 0 && !uploads.isPicking;
+  const canRecord =
+    !isEditing && draft.text === '' && draft.attachments.length === 0 && !uploads.isPicking;
 
   // The microphone takes the position of Send, where the second tap of a double tap would hit it.
   const sentAtMsRef = useRef(-Infinity);
