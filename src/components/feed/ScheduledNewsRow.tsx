@@ -1,3 +1,4 @@
+import type { ScheduledNews } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newsApi } from '../../api/news.api';
@@ -8,29 +9,38 @@ import { Card } from '../common/Card';
 import { NavigationRow } from '../common/NavigationRow';
 import { FeedCell } from './FeedCell';
 
-/** For organization admins. It shows nothing while no news is scheduled. */
-export function ScheduledNewsRow(): ReactElement | null {
+function useScheduledNews(): ScheduledNews[] {
+  return useSubscription(newsApi.endpoints.listScheduledNews, undefined).value ?? [];
+}
+
+/** For organization admins. */
+export function ScheduledNewsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { value: items = [] } = useSubscription(newsApi.endpoints.listScheduledNews, undefined);
+  const items = useScheduledNews();
   const [nextNews] = items;
-  if (!nextNews) return null;
   const heldCount = items.filter(({ holdReason }) => holdReason !== null).length;
-  const time = formatDateTime(nextNews.publishAt);
+  const summary =
+    nextNews &&
+    t('news.scheduled.summary', { count: items.length, time: formatDateTime(nextNews.publishAt) });
+  return (
+    <NavigationRow
+      icon="time-outline"
+      tint={heldCount > 0 ? 'amber' : undefined}
+      title={t('news.scheduled.title')}
+      subtitle={heldCount > 0 ? t('news.scheduled.heldSummary', { count: heldCount }) : summary}
+      onPress={() => navigation.navigate('ScheduledNews')}
+    />
+  );
+}
+
+/** Renders nothing while no news is scheduled. */
+export function ScheduledNewsCell(): ReactElement | null {
+  if (useScheduledNews().length === 0) return null;
   return (
     <FeedCell>
       <Card isPadded={false}>
-        <NavigationRow
-          icon="time-outline"
-          tint={heldCount > 0 ? 'amber' : undefined}
-          title={t('news.scheduled.title')}
-          subtitle={
-            heldCount > 0
-              ? t('news.scheduled.heldSummary', { count: heldCount })
-              : t('news.scheduled.summary', { count: items.length, time })
-          }
-          onPress={() => navigation.navigate('ScheduledNews')}
-        />
+        <ScheduledNewsRow />
       </Card>
     </FeedCell>
   );

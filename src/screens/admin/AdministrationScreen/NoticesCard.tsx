@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { noticesApi } from '../../../api/notices.api';
 import { Card } from '../../../components/common/Card';
 import { NavigationRow } from '../../../components/common/NavigationRow';
+import { ScheduledNewsRow } from '../../../components/feed/ScheduledNewsRow';
 import { useNoticeProgress } from '../../../hooks/notices/useNoticeProgress';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -52,11 +53,7 @@ export function NoticesCard(): ReactElement {
           onPress={() => navigation.navigate('Notices')}
         />
       )}
-      <NavigationRow
-        icon="time-outline"
-        title={t('news.scheduled.title')}
-        onPress={() => navigation.navigate('ScheduledNews')}
-      />
+      <ScheduledNewsRow />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { ChipGroup } from '../../../components/common/ChipGroup';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
-import { ScheduledNewsRow } from '../../../components/feed/ScheduledNewsRow';
+import { ScheduledNewsCell } from '../../../components/feed/ScheduledNewsRow';
 import { UnsentNotice } from '../../../components/outbox/UnsentNotice';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -91,7 +91,7 @@ export function FeedScreen(): ReactElement {
           key={filter}
           groupId={null}
           filter={filter}
-          header={filter === 'news' && isOrganizationAdmin && <ScheduledNewsRow />}
+          header={filter === 'news' && isOrganizationAdmin && <ScheduledNewsCell />}
         />
       )}
     </Screen>
