@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useDisplayText } from '../../../hooks/content/useMentions';
+import { useEventPermissions } from '../../../hooks/events/useEventPermissions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNow } from '../../../hooks/useNow';
 import { createPollEventFields, formatPollOption } from '../../../utils/pollDates';
 import { Button } from '../../common/Button';
-import { useCreateEventAction } from '../../events/useCreateEventAction';
 import type { PollSource } from './usePoll';
 
 /** Opens the event form, filled in from the winning date. In a tie, the organizer chooses. */
@@ -18,7 +18,7 @@ export function CreateEventButton({ poll, content, groupId }: PollSource): React
   const { showActionSheet } = useDialogs();
   const question = useDisplayText(content.text);
   const today = toIsoDate(useNow());
-  const canCreateEvent = useCreateEventAction(groupId) !== undefined;
+  const canCreateEvent = useEventPermissions(groupId).canCreate;
 
   const actions = listLeadingOptions({ ...content, poll }).flatMap((option): SheetAction[] => {
     const dateOption = parseDateOption(option);
