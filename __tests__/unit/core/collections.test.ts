@@ -43,7 +43,7 @@ test('the functions and the app reach a collection only through its declaration'
 test.each(COLLECTION_DEFINITIONS)(
   '$id declares its member, group and upload fields',
   (collection) => {
-    const { schema, memberFields = {}, groupFields = {}, uploads, parent } = collection;
+    const { schema, memberFields = {}, groupFields = {}, uploads, parentFields = {} } = collection;
     const listUndeclaredFields = (pattern: RegExp, declaredFields: readonly string[]) =>
       difference(listFieldNames(schema), declaredFields).filter((name) => pattern.test(name));
     const memberPattern = /(member|author|sender|actor|reporter|recipient|voter)Ids?$|edBy$/i;
@@ -53,7 +53,7 @@ test.each(COLLECTION_DEFINITIONS)(
     expect(
       listUndeclaredFields(/(?<!online)Urls?$|^(attachments|cover|logo)$/, uploads?.fields ?? []),
     ).toEqual([]);
-    for (const { collectionId } of [parent ?? []].flat())
+    for (const collectionId of Object.keys(parentFields))
       expect(collectionIds).toContain(collectionId);
   },
 );

@@ -82,13 +82,10 @@ const REPORT_UPLOADS = {
 const PER_EVENT_AND_MEMBER = {
   memberFields: { memberId: 'delete' },
   dataExport: { ownerField: 'memberId' },
-  parent: { collectionId: 'events', field: 'eventId' },
+  parentFields: { events: 'eventId' },
 } as const;
 
-const THREAD_PARENTS = [
-  { collectionId: 'posts', field: 'postId' },
-  { collectionId: 'events', field: 'eventId' },
-] as const;
+const THREAD_PARENT_FIELDS = { posts: 'postId', events: 'eventId' } as const;
 
 /**
  * Every Firestore collection. The deletion of a member or a group, and the upload sweep, follow
@@ -129,7 +126,7 @@ export const collections = {
   rosterAssignments: defineCollection('rosterAssignments/{entryId}', rosterAssignmentsSchema, {
     memberFields: { memberId: 'delete' },
     dataExport: { ownerField: 'memberId', fields: ['profileValues'] },
-    parent: { collectionId: 'rosterEntries', field: 'entryId' },
+    parentFields: { rosterEntries: 'entryId' },
   }),
   rosterEntries: defineCollection('rosterEntries/{entryId}', rosterEntrySchema, {
     memberFields: { memberId: 'custom' },
@@ -185,26 +182,23 @@ export const collections = {
   feedReactions: defineCollection('feedReactions/{contentId}_{memberId}', reactionSchema, {
     memberFields: { memberId: 'delete' },
     dataExport: { ownerField: 'memberId', isPrivate: true },
-    parent: [
-      { collectionId: 'posts', field: 'postId' },
-      { collectionId: 'comments', field: 'commentId' },
-    ],
+    parentFields: { posts: 'postId', comments: 'commentId' },
   }),
   threadFollows: defineCollection('threadFollows/{threadId}_{memberId}', threadFollowSchema, {
     memberFields: { memberId: 'delete' },
     dataExport: { ownerField: 'memberId', isPrivate: true },
-    parent: THREAD_PARENTS,
+    parentFields: THREAD_PARENT_FIELDS,
   }),
   comments: defineCollection('comments/{commentId}', commentSchema, {
     memberFields: { authorId: 'removeOnRequest', mentionIds: 'keep' },
     dataExport: { ownerField: 'authorId', isPrivate: true },
-    parent: THREAD_PARENTS,
+    parentFields: THREAD_PARENT_FIELDS,
     uploads: { ...CONTENT_UPLOADS, uploaderField: 'authorId' },
   }),
   pollVotes: defineCollection('pollVotes/{memberId}_{pollId}', pollVoteSchema, {
     memberFields: { memberId: 'delete' },
     dataExport: { ownerField: 'memberId', isPrivate: true },
-    parentPathField: 'documentPath',
+    parentFields: { posts: 'documentPath', messages: 'documentPath' },
   }),
   officialNotices: defineCollection('officialNotices/{postId}', officialNoticeSchema, {
     retention: { startField: 'createdAt', durationMs: NOTICE_RETENTION_MS },
@@ -281,7 +275,7 @@ export const collections = {
   eventMessages: defineCollection('eventMessages/{eventMessageId}', eventMessageSchema, {
     memberFields: { authorId: 'delete' },
     dataExport: { ownerField: 'authorId', isPrivate: true },
-    parent: { collectionId: 'events', field: 'eventId' },
+    parentFields: { events: 'eventId' },
   }),
 
   // Notifications
@@ -310,7 +304,7 @@ export const collections = {
     retention: { startField: 'createdAt', durationMs: MAILING_RETENTION_DAYS * DAY_MS },
   }),
   mailDeliveries: defineCollection('mailDeliveries/{mailingId}_{entryId}', mailDeliverySchema, {
-    parent: { collectionId: 'mailings', field: 'mailingId' },
+    parentFields: { mailings: 'mailingId' },
   }),
   mailQueueState: defineCollection('organizationSettings/mailQueue', mailQueueStateSchema),
   mailSettings: defineCollection('organizationSettings/mail', mailSettingsSchema),
@@ -331,7 +325,7 @@ export const collections = {
   revisions: defineCollection('revisions/{revisionId}', revisionSchema, {
     memberFields: { authorId: 'delete' },
     groupFields: { groupId: 'delete' },
-    parent: { collectionId: 'posts', field: 'parentPostId' },
+    parentFields: { posts: 'parentPostId' },
     retention: { startField: 'replacedAt', durationMs: REVISION_RETENTION_DAYS * DAY_MS },
     uploads: { fields: ['attachments'], namespace: 'uploads', uploaderField: 'authorId' },
   }),
@@ -353,7 +347,7 @@ export const collections = {
   groupReports: defineCollection('groupReports/{reportId}', groupReportSchema, {
     memberFields: { authorId: 'delete', uploaderIds: 'keep' },
     groupFields: { groupId: 'delete' },
-    parent: { collectionId: 'reports', field: 'reportId' },
+    parentFields: { reports: 'reportId' },
     uploads: REPORT_UPLOADS,
   }),
   auditEntries: defineCollection('auditEntries/{entryId}', auditEntrySchema, {

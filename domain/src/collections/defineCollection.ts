@@ -22,20 +22,16 @@ type FieldName<TDocument> = 'id' | (TDocument extends unknown ? keyof TDocument 
  */
 type MemberDeletionPolicy = 'delete' | 'removeOnRequest' | 'keep' | 'custom';
 
-interface ParentReference<TField extends string> {
-  collectionId: string;
-  field: TField;
-}
-
 interface CollectionOptions<TField extends string> {
   /** The fields that hold a member id, with what the deletion of that member does. */
   memberFields?: Partial<Record<TField, MemberDeletionPolicy>>;
   /** The fields that hold a group id, with what the deletion of that group does. */
   groupFields?: Partial<Record<TField, 'delete' | 'keep'>>;
-  /** A document is deleted with the one that `field` names, like a subcollection with its parent. */
-  parent?: ParentReference<TField> | readonly ParentReference<TField>[];
-  /** Like `parent`, where the field holds the path of a post, comment or message. */
-  parentPathField?: TField;
+  /**
+   * Maps a parent's collection id to the field that holds the parent's id, or its path if the
+   * field's name ends in `Path`. A document is deleted with its parent, like a subcollection.
+   */
+  parentFields?: Record<string, TField>;
   /** A document is deleted, with its uploads, `durationMs` after its `startField`. */
   retention?: { startField: TField; durationMs: number };
   /** "Download my data" contains the documents whose `ownerField` holds the member's id. */

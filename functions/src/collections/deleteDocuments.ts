@@ -1,6 +1,5 @@
 import {
   COLLECTION_DEFINITIONS,
-  contentPathSchema,
   parseMediaUrl,
   type CollectionDefinition,
 } from '@clubroom/domain';
@@ -23,17 +22,10 @@ function selectDependents({ firestore, parent, id, path }: DocumentReference): S
     if (collection.containerId === parent.id) {
       return [{ collection, query: firestore.doc(path).collection(collection.id) }];
     }
-    if (collection.parentPathField && contentPathSchema.safeParse(path).success) {
-      const documents = queryCollection(firestore, collection);
-      return [{ collection, query: documents.where(collection.parentPathField, '==', path) }];
-    }
-    return [collection.parent ?? []]
-      .flat()
-      .filter(({ collectionId }) => collectionId === parent.id)
-      .map(({ field }) => ({
-        collection,
-        query: queryCollection(firestore, collection).where(field, '==', id),
-      }));
+    const field = collection.parentFields?.[parent.id];
+    if (field === undefined) return [];
+    const value = field.endsWith('Path') ? path : id;
+    return [{ collection, query: queryCollection(firestore, collection).where(field, '==', value) }];
   });
 }
 
