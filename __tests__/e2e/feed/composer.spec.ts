@@ -1,8 +1,10 @@
+import { EVERYONE_MENTION_ID } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { createPhotoFile } from '../../../dev/media/samples/sampleFiles';
-import { adminFirestore, createTestMember } from '../../support/admin';
+import { adminFirestore, createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { attachFiles, getDraftAttachments, openAttachmentSource } from '../media/mediaHelpers';
+import { getMentionSuggestions } from '../messages/conversationHelpers';
 import { chooseMenuAction, createGroupWithPost, getArticle } from './feedHelpers';
 
 test('acceptance 02: 2,001 characters turn the counter red and disable Send', async ({
@@ -42,6 +44,38 @@ test('acceptance 02: 2,001 characters turn the counter red and disable Send', as
       { groupId: group.id, isPublicPreviewEnabled: false },
     ]);
   });
+});
+
+test('a post mentions the members of its group, and news cannot mention everyone', async ({
+  openApp,
+}) => {
+  const admin = await createTestMember({ isOrganizationAdmin: true });
+  const member = await createTestMember();
+  const name = `Choir ${admin.id.slice(0, 8)}`;
+  await createTestGroup({ name, admins: [admin], members: [member] });
+  const page = await openApp(admin);
+  const input = page.getByRole('textbox', { name: 'Your post' });
+  const newsSwitch = page.getByRole('switch', { name: 'Publish as news' });
+  await getButton(page, 'New post').click();
+  await page.getByRole('button', { name: 'Choose a group' }).click();
+  await page.getByRole('button', { name }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await input.fill('Hello @');
+  await expect(getMentionSuggestions(page)).toHaveCount(2);
+  await getMentionSuggestions(page, 'everyone').click();
+  await input.fill('Hello @everyone and @');
+  await getMentionSuggestions(page, member.displayName).click();
+
+  await newsSwitch.check();
+  await expect(getButton(page, 'Send')).toBeDisabled();
+  await newsSwitch.uncheck();
+  await getButton(page, 'Send').click();
+  await expect(page.getByText('Post published')).toBeVisible();
+  await expect(getArticle(page, name)).toContainText(`Hello @everyone and @${member.displayName}`);
+  const posts = await adminFirestore.collection('posts').where('authorId', '==', admin.id).get();
+  expect(posts.docs.map((post) => post.get('mentionIds'))).toEqual([
+    [EVERYONE_MENTION_ID, member.id],
+  ]);
 });
 
 test('acceptance 03: an 11th photo is blocked with a message about the limit', async ({

@@ -1,4 +1,4 @@
-import { DAY_MS, groupVisibilitySchema, type OrganizationEvent, type Post } from '@clubroom/domain';
+import { createMentionToken, DAY_MS, groupVisibilitySchema, type OrganizationEvent, type Post } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { ensureAccount } from '../../../functions/src/auth/ensureAccount';
 import { readBrand } from '../../../functions/src/brand/readBrand';
@@ -79,6 +79,17 @@ test('news is mailed once to invited people and to members whom no push reaches'
   expect(mails[0]!.text).toContain(text);
   expect(mails[0]!.html).toContain('&lt;a href=&quot;x&quot;&gt;Hall');
   expect(mails[0]!.html).not.toContain('<a href="x">');
+});
+
+test('news mail shows a name in place of each mention token', async () => {
+  const { addMember, publishNews, drainQueue } = await createScenario();
+  const memberIds = [(await addMember('Ada <b>')).id, randomUUID()];
+  await publishNews({ text: memberIds.map(createMentionToken).join(' and ') });
+
+  const mails = await drainQueue();
+  const expectedText = expect.stringContaining('@Ada <b> and @Former member');
+  expect(mails).toMatchObject([{ subject: expectedText, text: expectedText }]);
+  expect(mails[0]!.html).toContain('@Ada &lt;b&gt; and @Former member');
 });
 
 test('nothing is mailed before an admin turns mail on, or after they turn it off', async () => {

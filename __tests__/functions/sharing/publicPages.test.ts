@@ -1,7 +1,8 @@
+import { createMentionToken, EVERYONE_MENTION_ID } from '@clubroom/domain';
 import ICAL from 'ical.js';
 import { randomUUID } from 'node:crypto';
 import { buildAttachment } from '../../builders/attachment';
-import { adminFirestore, endpoints } from '../../support/admin';
+import { adminFirestore, createTestMember, endpoints } from '../../support/admin';
 
 const TEXT = 'Bring <b>tea</b> & "cake"';
 const ESCAPED_TEXT = 'Bring &lt;b&gt;tea&lt;/b&gt; &amp; &quot;cake&quot;';
@@ -71,6 +72,15 @@ test('a public post shows its escaped text, Open Graph tags and the app link, bu
   expect(body).toContain(`href="clubroom://posts/${postId}"`);
   expect(body).not.toMatch(/<b>|Secret Garden/);
   expect(headers.get('cache-control')).toBe('no-store');
+});
+
+test('a public post shows neither the name nor the id of a mentioned member', async () => {
+  const member = await createTestMember();
+  const text = [member.id, EVERYONE_MENTION_ID].map(createMentionToken).join(' and ');
+  const { body } = await fetchPage(`/posts/${await storePost('public', { text })}`);
+  expect(body).toContain('<meta property="og:description" content="@member and @everyone" />');
+  expect(body).not.toContain(member.id);
+  expect(body).not.toContain(member.displayName);
 });
 
 test.each([
