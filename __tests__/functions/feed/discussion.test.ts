@@ -20,6 +20,7 @@ import { handleReactionWrite } from '../../../functions/src/content/handleReacti
 import { createRemovalFields } from '../../../functions/src/content/removeContent';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { deleteGroupContent } from '../../../functions/src/groups/deleteGroupContent';
+import { getRateLimitKey } from '../../../functions/src/push/pushRateLimit';
 import { buildMessage } from '../../builders/message';
 import { buildComment, buildPost } from '../../builders/post';
 import { adminFirestore, createTestGroup, type TestMember } from '../../support/admin';
@@ -113,6 +114,38 @@ test("a follower's read entry is renewed by a later comment, but not by a repeat
 
   const { id: commentId } = await addComment(ben, { postId });
   expect(await readEntries(ada)).toMatchObject([{ isRead: false, parameters: { commentId } }]);
+});
+
+test.each([
+  { unreadCount: 1, expectedTypes: [] },
+  { unreadCount: 2, expectedTypes: ['followedComment'] },
+])(
+  'deleting the latest of $unreadCount unread comments leaves a follower $expectedTypes',
+  async ({ unreadCount, expectedTypes }) => {
+    const { author, ada, ben, postId } = await createThread();
+    await addComment(ada, { postId });
+    if (unreadCount > 1) await addComment(author, { postId });
+    const { id } = await addComment(ben, { postId });
+    const deletion = await recordChange(firestore.doc(`comments/${id}`), (comment) =>
+      comment.update(createRemovalFields()),
+    );
+    await handleContentWrite(context, commentType, deletion);
+    expect(await readEntryTypes(ada)).toEqual(expectedTypes);
+  },
+);
+
+test("each thread's followers have their own push rate limit key", () => {
+  const [firstKey, repeatedKey, otherKey] = ['first', 'first', 'other'].map((id) =>
+    getRateLimitKey({
+      type: 'followedComment',
+      parameters: { commentId: randomUUID() },
+      audience: { type: 'followers', thread: { kind: 'post', id } },
+      actorId: 'actor',
+      groupId: null,
+    }),
+  );
+  expect(repeatedKey).toBe(firstKey);
+  expect(otherKey).not.toBe(firstKey);
 });
 
 test('reactions share one entry, and deleting a post deletes its reactions, replies and follows', async () => {

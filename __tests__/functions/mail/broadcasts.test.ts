@@ -1,4 +1,10 @@
-import { createMentionToken, DAY_MS, groupVisibilitySchema, type OrganizationEvent, type Post } from '@clubroom/domain';
+import {
+  createMentionToken,
+  DAY_MS,
+  groupVisibilitySchema,
+  type OrganizationEvent,
+  type Post,
+} from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { ensureAccount } from '../../../functions/src/auth/ensureAccount';
 import { readBrand } from '../../../functions/src/brand/readBrand';

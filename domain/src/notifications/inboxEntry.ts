@@ -47,7 +47,10 @@ export const inboxEntrySchema = notificationSchema.pick({ groupId: true }).exten
   /** Oldest first. Empty if the notification must not name its actor. */
   actorIds: z.array(z.string()),
   target: pushTargetSchema,
-  /** The quoted post, comment or message, then the post it belongs to. Deleting one deletes the entry. */
+  /**
+   * The quoted post, comment or message, then its post. Deleting one deletes the entry. An entry
+   * that groups several comments lists none of them.
+   */
   contentPaths: z.array(z.string()),
   /** The entry is hidden once the member lacks this role, in `groupId` or the organization. */
   requiredRole: z.enum(['member', 'moderator', 'admin', 'organizationAdmin']).nullable(),

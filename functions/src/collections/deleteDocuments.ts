@@ -1,8 +1,4 @@
-import {
-  COLLECTION_DEFINITIONS,
-  parseMediaUrl,
-  type CollectionDefinition,
-} from '@clubroom/domain';
+import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
 import { compact, uniq } from 'es-toolkit';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
@@ -25,7 +21,9 @@ function selectDependents({ firestore, parent, id, path }: DocumentReference): S
     const field = collection.parentFields?.[parent.id];
     if (field === undefined) return [];
     const value = field.endsWith('Path') ? path : id;
-    return [{ collection, query: queryCollection(firestore, collection).where(field, '==', value) }];
+    return [
+      { collection, query: queryCollection(firestore, collection).where(field, '==', value) },
+    ];
   });
 }
 

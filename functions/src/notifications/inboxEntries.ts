@@ -8,7 +8,7 @@ import {
   type InboxEntry,
   type NotificationAudience,
 } from '@clubroom/domain';
-import { chunk, compact, difference, uniq } from 'es-toolkit';
+import { chunk, compact, difference, intersection, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
@@ -57,6 +57,7 @@ async function writeEntryBatch(
       return firestore.doc(collections.inboxEntries.getDocumentPath(entryId));
     }),
   );
+  const contentPaths = listContentPaths(delivery);
   const batch = firestore.batch();
   for (const [index, snapshot] of snapshots.entries()) {
     const stored = parseDocument(snapshot, inboxEntrySchema);
@@ -68,7 +69,9 @@ async function writeEntryBatch(
       groupId,
       actorIds,
       target: content.target,
-      contentPaths: listContentPaths(delivery),
+      // An entry that groups several unread comments must survive the deletion of one.
+      contentPaths:
+        stored?.isRead === false ? intersection(contentPaths, stored.contentPaths) : contentPaths,
       requiredRole: AUDIENCE_ROLES[audience.type] ?? (content.reachesNonMembers ? null : 'member'),
       isRead: false,
       createdAt: toTimestamp(Math.max(queuedAt ?? Date.now(), stored?.createdAt ?? 0)),

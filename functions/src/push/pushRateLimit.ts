@@ -52,7 +52,8 @@ export async function isMessageSuperseded(
 /** Notifications with one key count against one limit. */
 export function getRateLimitKey({ type, actorId, groupId, audience }: NotificationRecord): string {
   const memberIds = 'memberIds' in audience ? audience.memberIds : null;
-  return `pushes_${hashToDocumentId(JSON.stringify([type, actorId, groupId, memberIds]))}`;
+  const audienceKey = audience.type === 'followers' ? audience.thread.id : memberIds;
+  return `pushes_${hashToDocumentId(JSON.stringify([type, actorId, groupId, audienceKey]))}`;
 }
 
 /** Counts the push of a delivery, and returns false if it exceeds its rate limit. */
