@@ -145,7 +145,7 @@ function listPollSteps(channelId: string, round: number): ScenarioStep[] {
 }
 
 /** Each step of a sequence contradicts the one before it, so a late repeat changes the result. */
-function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
+export function listSequences(ids: ScenarioIds, round: number): ScenarioStep[][] {
   const { channelId, groupId, postId, eventId, otherMemberId: blockedMemberId } = ids;
   return [
     listContentSteps({ kind: 'message', channelId, replyToId: null }, round),

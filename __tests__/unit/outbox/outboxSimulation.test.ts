@@ -19,7 +19,11 @@ import type { MediaStore } from '../../../src/services/media/MediaStore';
 import type { KeyValueStorage } from '../../../src/services/storage/KeyValueStorage';
 import { createTestMediaServices } from '../../builders/mediaServices';
 import { createMemoryStorage } from '../../builders/services';
-import { createOutboxScenario } from '../../support/outboxScenario';
+import {
+  createOutboxScenario,
+  listSequences,
+  type ScenarioStep,
+} from '../../support/outboxScenario';
 import {
   advanceMinutes,
   advanceUntilSettled,
@@ -43,6 +47,7 @@ const IDS = {
 
 interface FaultPlan {
   seed: number;
+  createSteps: (faker: SimpleFaker) => ScenarioStep[];
   networkFaultRate: number;
   storageFailureRate: number;
   /** Decides whether the process ends just before or just after storage write `writeIndex`. */
@@ -150,7 +155,7 @@ async function runSimulation(plan: FaultPlan) {
     selectOutboxEntries(app.getState()).find(
       ({ id }) => !queuedEntries.some((entry) => entry.id === id),
     );
-  const steps = createOutboxScenario(faker, IDS);
+  const steps = plan.createSteps(faker);
   for (const { runStep } of steps) {
     // The member repeats an action only if it was not confirmed and the app does not show it.
     let entry: OutboxEntry | undefined;
@@ -195,6 +200,7 @@ async function runSimulation(plan: FaultPlan) {
 
 const FAULTLESS_PLAN: FaultPlan = {
   seed: FIRST_SEED,
+  createSteps: (faker) => createOutboxScenario(faker, IDS),
   networkFaultRate: 0,
   storageFailureRate: 0,
   getTermination: () => null,
@@ -207,16 +213,21 @@ test('the scenario covers every declared operation', async () => {
   );
 });
 
+// The cost is quadratic in the step count, so each sequence runs alone. The seeds interleave them.
 test.each(['before', 'after'] as const)(
   'termination %s each storage write loses, repeats and reorders nothing',
   async (terminationPoint) => {
-    const { writeCount } = await runSimulation(FAULTLESS_PLAN);
-    for (const terminationIndex of range(writeCount)) {
-      const { terminationCount } = await runSimulation({
-        ...FAULTLESS_PLAN,
-        getTermination: (writeIndex) => (writeIndex === terminationIndex ? terminationPoint : null),
-      });
-      expect(terminationCount).toBe(1);
+    for (const steps of listSequences(IDS, 0)) {
+      const plan = { ...FAULTLESS_PLAN, createSteps: () => steps };
+      const { writeCount } = await runSimulation(plan);
+      for (const terminationIndex of range(writeCount)) {
+        const { terminationCount } = await runSimulation({
+          ...plan,
+          getTermination: (writeIndex) =>
+            writeIndex === terminationIndex ? terminationPoint : null,
+        });
+        expect(terminationCount).toBe(1);
+      }
     }
   },
   120_000,
@@ -226,6 +237,7 @@ test.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
   'network faults, storage failures and terminations lose, repeat and reorder nothing (seed %d)',
   async (seed) => {
     const { terminationCount } = await runSimulation({
+      ...FAULTLESS_PLAN,
       seed,
       networkFaultRate: 0.3,
       storageFailureRate: 0.3,
