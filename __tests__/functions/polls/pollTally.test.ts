@@ -9,7 +9,11 @@ import { handleContentWrite } from '../../../functions/src/content/handleContent
 import { createRemovalFields } from '../../../functions/src/content/removeContent';
 import { exportOwnData } from '../../../functions/src/dataExport/exportOwnData';
 import { deleteGroupContent } from '../../../functions/src/groups/deleteGroupContent';
-import { handleVoteWrite, publishPollResult } from '../../../functions/src/polls/pollTally';
+import {
+  handleVoteWrite,
+  publishPollResult,
+  VOTE_COMMIT_MARGIN_MS,
+} from '../../../functions/src/polls/pollTally';
 import { buildAccount } from '../../builders/account';
 import { buildMessage } from '../../builders/message';
 import { buildPoll, getVotePath } from '../../builders/poll';
@@ -94,6 +98,15 @@ test('an anonymous poll stores nothing before it closes, and then one final tall
   await castVote('ada', []);
   await publishResult();
   expect(await readTally()).toEqual({ voteCounts: [1, 0, 1], voterCount: 2, sampleVoterIds: [] });
+});
+
+test('the final tally is not counted while a vote can still commit', async () => {
+  const { reference, publishResult } = await createPoll('post', { isAnonymous: true });
+  const closesAt = Date.now();
+  await reference.update({ 'poll.closesAt': new Date(closesAt) });
+  await publishResult();
+  const countedAt = (await reference.get()).get('aggregatedAt.pollTally')?.toMillis() ?? Infinity;
+  expect(countedAt).toBeGreaterThanOrEqual(closesAt + VOTE_COMMIT_MARGIN_MS);
 });
 
 test('removing a post removes its poll and votes, and its revision keeps the options', async () => {

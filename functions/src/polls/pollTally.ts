@@ -3,6 +3,7 @@ import {
   contentSchema,
   DomainError,
   isPollClosed,
+  SECOND_MS,
   timestampSchema,
   toEpochMs,
   type Poll,
@@ -16,6 +17,8 @@ import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
+/** A vote that the rules accept just before `closesAt` commits after it. */
+export const VOTE_COMMIT_MARGIN_MS = 3 * SECOND_MS;
 const SAMPLE_VOTER_COUNT = 3;
 const TALLY_FIELD = { targetField: 'pollTally', shouldAdvanceUpdatedAt: true };
 
@@ -74,7 +77,8 @@ export const publishPollResult: CallableHandler<'publishPollResult'> = async (
   await recountField(TALLY_FIELD, reference, undefined, (target) => {
     const { poll, pollTally } = parseDocument(target, contentSchema) ?? {};
     // The rules close the poll by Firestore's clock, not by this process's.
-    const isDue = poll && !pollTally && isPollClosed({ poll }, toEpochMs(target.readTime));
+    const cutoffMs = toEpochMs(target.readTime) - VOTE_COMMIT_MARGIN_MS;
+    const isDue = poll && !pollTally && isPollClosed({ poll }, cutoffMs);
     return isDue ? countVotes(reference, poll) : null;
   });
 };

@@ -25,8 +25,8 @@ import { isPublished, type LocalContent } from '../../../store/outbox/contentOve
 import { selectPendingPayloads } from '../../../store/outbox/pendingPayloads';
 import { showToast } from '../../../utils/toast';
 
-/** The server stores no result while its clock is still before the closing time. */
-const RESULT_QUERY_OPTIONS = { pollingInterval: 15 * SECOND_MS };
+/** The server stores no result until shortly after the closing time, by its own clock. */
+const RESULT_QUERY_OPTIONS = { pollingInterval: 5 * SECOND_MS };
 /** The second tap of a double tap would withdraw the vote. */
 const DOUBLE_TAP_MS = 400;
 
