@@ -221,10 +221,11 @@ service cloud.firestore {
       return resource.data.deletedAt == null && request.resource.data.updatedAt == request.time;
     }
 
+    // An edit of a poll's question would change what its votes mean.
     function isContentEdit(ownKeys) {
       return changesOnly(['text', 'mentionIds', 'attachments', 'updatedAt', 'editedAt'].concat(ownKeys))
         && hasValidContent() && request.resource.data.editedAt == request.time
-        && isWritingAllowed();
+        && !('poll' in resource.data) && isWritingAllowed();
     }
 
     function isContentDeletion() {

@@ -149,7 +149,7 @@ describe('publishing', () => {
   });
 
   test.each(LOCATIONS)(
-    'in a %s, only a deletion changes the poll or its tally',
+    'in a %s, only a deletion changes the question, the poll or its tally',
     async (_name, channelId) => {
       const pollTally = { voteCounts: [1, 0, 0], voterCount: 1, sampleVoterIds: [] };
       await assertFails(publishPoll(channelId, { pollTally }));
@@ -158,13 +158,21 @@ describe('publishing', () => {
       const deletion = { text: '', attachments: [], deletedAt: now, updatedAt: now };
       await assertFails(updateDoc(reference, { ...edit, 'poll.options': ['A', 'B'] }));
       await assertFails(updateDoc(reference, { ...edit, 'pollTally.voterCount': 9 }));
-      await assertSucceeds(updateDoc(reference, edit));
+      await assertFails(updateDoc(reference, edit));
       await assertFails(updateDoc(reference, deletion));
       await assertSucceeds(
         updateDoc(reference, { ...deletion, poll: deleteField(), pollTally: deleteField() }),
       );
       await assertFails(castVote(voter, reference.path));
     },
+  );
+});
+
+test('the author of a poll can enable its public preview', async () => {
+  const member = await createParticipant({ groupIds: [publicGroupId] });
+  const path = await seedPoll(null, {}, { groupId: publicGroupId, authorId: member.id });
+  await assertSucceeds(
+    updateDoc(doc(member.firestore, path), { isPublicPreviewEnabled: true, updatedAt: now }),
   );
 });
 

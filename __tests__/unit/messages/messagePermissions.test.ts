@@ -8,6 +8,7 @@ import {
   type Account,
 } from '@clubroom/domain';
 import { buildMessage } from '../../builders/message';
+import { buildPoll } from '../../builders/poll';
 
 const CLOSED = { canWrite: false, canReact: false };
 
@@ -57,6 +58,13 @@ describe('listMessageActions', () => {
       'sent',
       { canPin: true, canForward: true },
       'react reply forward copy pin select delete',
+    ],
+    [
+      'an own poll',
+      { poll: buildPoll() },
+      'sent',
+      { canForward: true },
+      'react reply copy select delete',
     ],
     ['a pending message', {}, 'pending', { canPin: true, canForward: true }, 'copy'],
     ['a failed message', {}, 'failed', {}, 'retry copy discard'],

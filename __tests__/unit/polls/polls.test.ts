@@ -1,4 +1,6 @@
 import {
+  canEditPost,
+  canUpdatePost,
   contentInputSchema,
   isPollClosed,
   listLeadingOptions,
@@ -9,6 +11,7 @@ import {
 } from '@clubroom/domain';
 import type { OutboxEntry } from '../../../src/reducers/outbox.reducer';
 import { applyQueuedChanges } from '../../../src/store/outbox/contentOverlay';
+import { buildAccount } from '../../builders/account';
 import { buildPoll } from '../../builders/poll';
 import { buildPost } from '../../builders/post';
 
@@ -69,6 +72,14 @@ test('a poll closes at its time, and an anonymous one also once it has a tally',
   expect(isPollClosed({ poll, pollTally }, 999)).toBe(false);
   expect(isPollClosed({ poll }, 1000)).toBe(true);
   expect(isPollClosed({ poll: { ...poll, isAnonymous: true }, pollTally }, 999)).toBe(true);
+});
+
+test('the author can update a post with a poll, but not edit its question', () => {
+  const account = buildAccount({ groupIds: ['group'] });
+  const post = buildPost({ authorId: account.id, groupId: 'group', poll: buildPoll() });
+  expect(canUpdatePost(account, post)).toBe(true);
+  expect(canEditPost(account, post)).toBe(false);
+  expect(canEditPost(account, { ...post, poll: undefined })).toBe(true);
 });
 
 describe('a queued vote', () => {

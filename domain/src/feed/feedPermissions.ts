@@ -13,7 +13,7 @@ export function canPublishAnywhere(account: Account): boolean {
 }
 
 /** An official notice is immutable, so that everyone is sent and confirms the same text. */
-export function canEditPost(account: Account, post: Post): boolean {
+export function canUpdatePost(account: Account, post: Post): boolean {
   const { authorId, groupId, deletedAt, isOfficialNotice } = post;
   return (
     authorId === account.id &&
@@ -21,6 +21,11 @@ export function canEditPost(account: Account, post: Post): boolean {
     !isOfficialNotice &&
     canPublishPost(account, groupId)
   );
+}
+
+/** An edit of a poll's question would change what its votes mean. */
+export function canEditPost(account: Account, post: Post): boolean {
+  return !post.poll && canUpdatePost(account, post);
 }
 
 /** A reader of a public group must join it to comment, react or follow. */

@@ -74,7 +74,7 @@ export function listMessageActions(
     ['reply', isSent && canWrite],
     ['forward', isSent && canForward && !poll],
     ['copy', text !== ''],
-    ['edit', isSent && isOwn && canWrite && !isForwarded],
+    ['edit', isSent && isOwn && canWrite && !isForwarded && !poll],
     [isPinned ? 'unpin' : 'pin', isSent && canPin],
     ['select', isSent],
     ['report', !isOwn],

@@ -1,5 +1,5 @@
 import {
-  canEditPost,
+  canUpdatePost,
   collections,
   getShareUrl,
   getTextWithHeadline,
@@ -24,7 +24,7 @@ interface PostSharing {
 export function usePostSharing(post: Post, group: Group | null | undefined): PostSharing {
   const { t } = useTranslation();
   const account = useAccount();
-  const canEdit = useWriteRestriction(group, 'post') === null && canEditPost(account, post);
+  const canUpdate = useWriteRestriction(group, 'post') === null && canUpdatePost(account, post);
   const dispatch = useAppDispatch();
   const url = getShareUrl(useServices().config.linkBaseUrl, 'posts', post.id);
   const { shareTextAndLink, showContentChoice, showAudienceChoice } = useContentSharing(
@@ -44,7 +44,7 @@ export function usePostSharing(post: Post, group: Group | null | undefined): Pos
   async function sharePost(): Promise<void> {
     if (isRestricted) {
       showContentChoice('group');
-    } else if (canEdit && !post.isPublicPreviewEnabled) {
+    } else if (canUpdate && !post.isPublicPreviewEnabled) {
       showAudienceChoice({
         description: t('feed.composer.publicPreviewHint'),
         enablePublicPreview: () => setPublicPreview(true),

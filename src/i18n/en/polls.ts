@@ -53,7 +53,7 @@ export const polls = {
     hasClosingTime: 'Set a closing time',
     closingTimeRequired: 'A secret vote needs one.',
     closingTime: { label: 'Closes', date: 'Closing date', time: 'Closing time' },
-    fixedHint: 'The options can’t be changed once the poll is sent.',
+    fixedHint: 'The question and options can’t be changed once the poll is sent.',
     issues: {
       too_few_options: 'A poll needs at least two options.',
       duplicate_options: 'Two options are the same. Change or remove one.',

@@ -25,13 +25,8 @@ import { discardUploads } from '../discardUploads';
 import type { AppThunk } from '../storeTypes';
 import { submitDraft } from './outboxActions';
 
-/** An edit cannot change a poll, so its draft has none. */
 function toDraft(original: Content): Draft {
-  return draftSchema.parse({
-    ...original,
-    attachments: toDraftAttachments(original.attachments),
-    poll: null,
-  });
+  return draftSchema.parse({ ...original, attachments: toDraftAttachments(original.attachments) });
 }
 
 /** Returns `original` as it is now, with the fields that the member changed in `draft`. */
