@@ -4,6 +4,7 @@ import {
   checkInSchema,
   collections,
   eventMessageSchema,
+  MAX_EVENT_MESSAGE_COUNT,
   RSVP_STATUSES,
   rsvpSchema,
 } from '@clubroom/domain';
@@ -12,8 +13,6 @@ import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
-
-const MAX_EVENT_MESSAGE_COUNT = 20;
 
 interface EventArgument {
   eventId: string;

@@ -2,6 +2,8 @@ import type { EventFields } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { readReferencedObjectKeys } from '../../../functions/src/collections/uploadReferences';
 import { removeEvent } from '../../../functions/src/events/removeEvent';
+import { readContentCopy } from '../../../functions/src/reports/readContentCopy';
+import { buildAccount } from '../../builders/account';
 import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { buildEventFields } from '../../builders/event';
 import {
@@ -162,6 +164,30 @@ test.each(['reports', 'groupReports'])(
     );
   },
 );
+
+test('a report copies the messages that its reporter sees, and each removal deletes them', async () => {
+  const { admin, otherAdmin, member, group, eventId, saveEvent } = await createScenario();
+  const documentPath = `events/${eventId}`;
+  const reporter = buildAccount({ id: member.id, groupIds: [group.id] });
+  const readCopyText = async () =>
+    (await readContentCopy(functionsContext, reporter, documentPath))?.text;
+  const sendMessage = (caller: TestMember, text: string) =>
+    callAs(caller, 'sendEventMessage', { eventId, idempotencyKey: randomUUID(), text });
+  const moderator = { actorId: otherAdmin.id, usesOrganizationRole: false };
+  await saveEvent(admin);
+  await sendMessage(admin, 'Buy now');
+  expect(await readCopyText()).not.toContain('Buy now');
+  await storeRsvp(eventId, member.id);
+  expect(await readCopyText()).toContain('Message to attendees: Buy now');
+
+  await removeEvent(functionsContext, documentPath, moderator);
+  await sendMessage(otherAdmin, 'Sorry');
+  expect(await readCopyText()).toBe(
+    'Removed event\nMessage to attendees from another organizer: Sorry',
+  );
+  await removeEvent(functionsContext, documentPath, moderator);
+  expect(await readCopyText()).toBe('Removed event');
+});
 
 test('a removal reaches the dates of a series that have the same content', async () => {
   const { admin, otherAdmin, member, group, saveEvent } = await createScenario();

@@ -3,6 +3,8 @@ import { createTextSchema } from '../text';
 import { timestampSchema } from '../time';
 
 export const MAX_EVENT_MESSAGES_PER_HOUR = 10;
+/** How many of the newest messages an event shows, and a report copies. */
+export const MAX_EVENT_MESSAGE_COUNT = 20;
 
 export const eventMessageTextSchema = createTextSchema().min(1);
 

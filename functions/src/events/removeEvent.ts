@@ -5,21 +5,39 @@ import {
   type OrganizationEvent,
 } from '@clubroom/domain';
 import { partition } from 'es-toolkit';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { hasDependents } from '../collections/deleteDocuments';
 import { recordRemoval, type Moderator } from '../content/removeContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { deleteInboxEntries } from '../notifications/inboxEntries';
+import { queryByEvent } from '../rsvps/queryByEvent';
 import { hasSameContent, REMOVED_CONTENT } from './eventContent';
 import { enqueueCancellationNotifications } from './eventNotifications';
 import { replaceEventUploads } from './eventUploads';
 import { readSiblings } from './series/storedSeries';
 
+/** Returns the deleted paths. It reads first, so it must precede the other writes of `transaction`. */
+async function deleteEventMessages(
+  firestore: Firestore,
+  transaction: Transaction,
+  events: OrganizationEvent[],
+): Promise<string[]> {
+  const results = await Promise.all(
+    events.map(({ id }) =>
+      transaction.get(queryByEvent(firestore, collections.eventMessages, id).select()),
+    ),
+  );
+  const messages = results.flatMap(({ docs }) => docs);
+  for (const { ref } of messages) transaction.delete(ref);
+  return messages.map(({ ref }) => ref.path);
+}
+
 /**
  * Empties and cancels a reported event, which keeps its date so that its attendees recognize it.
  * The dates of its series that have the same content follow it, or are deleted if they are unused.
  */
-export function removeEvent(
+export async function removeEvent(
   context: FunctionsContext,
   documentPath: string,
   moderator: Moderator,
@@ -27,9 +45,11 @@ export function removeEvent(
   const { firestore } = context;
   const getReference = ({ id }: OrganizationEvent) =>
     firestore.doc(collections.events.getDocumentPath(id));
-  return firestore.runTransaction(async (transaction) => {
+  const messagePaths = await firestore.runTransaction(async (transaction) => {
     const event = parseDocument(await transaction.get(firestore.doc(documentPath)), eventSchema);
-    if (event === null || (event.cancelledAt && hasSameContent(event, REMOVED_CONTENT))) return;
+    if (event === null) return [];
+    if (event.cancelledAt && hasSameContent(event, REMOVED_CONTENT))
+      return deleteEventMessages(firestore, transaction, [event]);
     const { earlier, later } = await readSiblings(firestore, transaction, event, 'following');
     const copies = [...earlier, event, ...later].filter((copy) => hasSameContent(copy, event));
     const usageFlags = await Promise.all(
@@ -40,6 +60,7 @@ export function removeEvent(
       (copy) => copy === event || usageFlags[copies.indexOf(copy)] === true,
     );
 
+    const deletedPaths = await deleteEventMessages(firestore, transaction, kept);
     const now = FieldValue.serverTimestamp();
     const removal = {
       ...REMOVED_CONTENT,
@@ -58,5 +79,7 @@ export function removeEvent(
       events: kept.filter(({ cancelledAt }) => cancelledAt === null),
       scope: 'single',
     });
+    return deletedPaths;
   });
+  for (const path of messagePaths) await deleteInboxEntries(firestore, path);
 }

@@ -1,24 +1,31 @@
 import {
+  canManageEvent,
   channelSchema,
   collections,
   contactDetailsSchema,
+  eventMessageSchema,
   getEventAuthorId,
   getReportedContentType,
   isChannelParticipant,
   isReportable,
   listFilledFields,
+  MAX_EVENT_MESSAGE_COUNT,
   memberDocumentSchema,
+  rsvpSchema,
   type Account,
   type Member,
+  type OrganizationEvent,
   type Report,
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import { createPhotoAttachment, toReportedVersion } from '../content/toReportedVersion';
-import { parseDocument } from '../core/documents';
+import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readVisibleEvent } from '../events/readEvent';
 import { readVisibleValues } from '../profiles/profileQueries';
+import { queryByEvent } from '../rsvps/queryByEvent';
 
 export interface ContentCopy extends Pick<
   Report,
@@ -62,6 +69,25 @@ async function readChatNameCopy(
   };
 }
 
+/** Returns the organizers' messages that `reporter` sees on `event`, newest first. */
+async function readEventMessageLines(
+  firestore: Firestore,
+  reporter: Account,
+  event: OrganizationEvent,
+): Promise<string[]> {
+  const rsvpPath = collections.rsvps.getDocumentPath(event.id, reporter.id);
+  const rsvp = parseDocument(await firestore.doc(rsvpPath).get(), rsvpSchema);
+  if ((rsvp?.status ?? 'no') === 'no' && !canManageEvent(reporter, event)) return [];
+  const { docs } = await queryByEvent(firestore, collections.eventMessages, event.id)
+    .orderBy('createdAt', 'desc')
+    .limit(MAX_EVENT_MESSAGE_COUNT)
+    .get();
+  return parseDocuments(docs, eventMessageSchema).map(({ authorId, text }) => {
+    const attribution = authorId === getEventAuthorId(event) ? '' : ' from another organizer';
+    return `Message to attendees${attribution}: ${text}`;
+  });
+}
+
 async function readEventCopy(
   { firestore }: FunctionsContext,
   reporter: Account,
@@ -69,11 +95,13 @@ async function readEventCopy(
 ): Promise<ContentCopy | null> {
   const event = await readVisibleEvent(firestore, reporter, firestore.doc(documentPath).id);
   if (event === null) return null;
+  const { title, location, onlineUrl, description } = event;
+  const messageLines = await readEventMessageLines(firestore, reporter, event);
   const cover = event.cover && createPhotoAttachment(event.id, event.cover.url, 'cover.jpg');
   return {
     authorId: getEventAuthorId(event),
     groupId: event.groupId,
-    text: compact([event.title, event.location, event.onlineUrl, event.description]).join('\n'),
+    text: compact([title, location, onlineUrl, description, ...messageLines]).join('\n'),
     attachments: compact([cover, ...event.attachments]),
     uploaderIds: event.uploaderIds,
     isContentDeleted: false,
