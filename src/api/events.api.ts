@@ -28,7 +28,7 @@ import type { StoreServices } from './StoreServices';
 export const MAX_UPCOMING_EVENT_COUNT = 100;
 export const PREFETCHED_EVENT_COUNT = 20;
 /** Leaves room for events that the member has declined. */
-const NEXT_EVENT_COUNT = 5;
+export const NEXT_EVENT_COUNT = 5;
 const MAX_EVENTS_PER_MONTH = 1000;
 const UPCOMING_CACHE_KEY = 'upcoming';
 

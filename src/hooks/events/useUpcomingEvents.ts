@@ -1,8 +1,10 @@
 import type { OrganizationEvent } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import {
   eventsApi,
   MAX_UPCOMING_EVENT_COUNT,
+  NEXT_EVENT_COUNT,
   PREFETCHED_EVENT_COUNT,
   takeEarliestEvents,
   type EventFilter,
@@ -32,12 +34,21 @@ export function useUpcomingEvents(filter: EventFilter, nowMs: number): UpcomingE
   };
 }
 
-/** Returns a few events of the member's calendar that are neither over nor cancelled, by start. */
-export function useNextEvents(nowMs: number): OrganizationEvent[] {
-  const { value = [] } = useSubscription(eventsApi.endpoints.getNextEvents, undefined);
-  return sortBy(
-    value.filter(({ endsAt }) => endsAt > nowMs),
+/**
+ * Returns a few events of the member's calendar that are neither over nor cancelled, by start. With
+ * `isExtended`, it reads the whole upcoming list, which may add events if `hasMore` was true.
+ */
+export function useNextEvents(
+  nowMs: number,
+  isExtended: boolean,
+): { events: OrganizationEvent[]; hasMore: boolean } {
+  const { getNextEvents, getUpcomingEvents } = eventsApi.endpoints;
+  const next = useSubscription(getNextEvents, isExtended ? skipToken : undefined).value ?? [];
+  const upcoming = useSubscription(getUpcomingEvents, isExtended ? undefined : skipToken).value;
+  const events = sortBy(
+    (upcoming ?? next).filter(({ endsAt, cancelledAt }) => endsAt > nowMs && cancelledAt === null),
     // An event that has begun yields to those that start before its end, since it can last months.
     [({ startsAt, endsAt }) => (startsAt > nowMs ? startsAt : endsAt)],
   );
+  return { events, hasMore: next.length >= NEXT_EVENT_COUNT };
 }

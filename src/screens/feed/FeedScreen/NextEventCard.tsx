@@ -29,11 +29,16 @@ function Candidate({ event, nowMs, fallback }: CandidateProps): ReactElement | n
   );
 }
 
-export function NextEventCard(): ReactElement | null {
+export function NextEventCard({
+  isExtended = false,
+}: {
+  isExtended?: boolean;
+}): ReactElement | null {
   const nowMs = useNow();
-  return useNextEvents(nowMs).reduceRight<ReactElement | null>(
+  const { events, hasMore } = useNextEvents(nowMs, isExtended);
+  return events.reduceRight<ReactElement | null>(
     (fallback, event) => <Candidate event={event} nowMs={nowMs} fallback={fallback} />,
-    null,
+    hasMore ? <NextEventCard isExtended /> : null,
   );
 }
 
