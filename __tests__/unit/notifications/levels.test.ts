@@ -4,6 +4,7 @@ import {
   type NotificationKind,
   type NotificationLevel,
 } from '@clubroom/domain';
+import { notificationCatalog } from '../../../functions/src/notifications/catalog';
 import type { Delivery } from '../../../functions/src/notifications/deliverNotification';
 import { isAllowedByLevel } from '../../../functions/src/push/isAllowedByLevel';
 
@@ -24,6 +25,13 @@ test.each<[NotificationKind, string[] | null, NotificationLevel[]]>([
   expect(NOTIFICATION_LEVELS.filter((group) => isAllowedByLevel(delivery, { group }))).toEqual(
     expectedLevels,
   );
+});
+
+test('groupWidened is pushed at the level nothing', () => {
+  const delivery = {
+    content: { ...notificationCatalog.groupWidened, group: { id: 'group', memberCount: 2 } },
+  } as unknown as Delivery;
+  expect(isAllowedByLevel(delivery, { group: 'nothing' })).toBe(true);
 });
 
 test.each([

@@ -27,6 +27,8 @@ export interface NotificationPolicy {
   kind: NotificationKind;
   /** Also reaches the members who blocked the actor. Its text must not name the actor. */
   ignoresBlocks?: true;
+  /** Is pushed at every notification level of its group. */
+  ignoresLevel?: true;
   /** Also reaches an audience outside the notification's group. */
   reachesNonMembers?: boolean;
   /** Writes an inbox entry and sends no push. */

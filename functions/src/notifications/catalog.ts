@@ -372,6 +372,7 @@ export const notificationCatalog: {
         })[group?.visibility ?? 'hidden'],
     ),
     ignoresBlocks: true,
+    ignoresLevel: true,
   },
 
   memberSanctioned: {

@@ -8,6 +8,7 @@ import type { Delivery } from '../notifications/deliverNotification';
 
 /** Returns the most restrictive level that still receives the notification. */
 function getMinimumLevel({ content, recipients }: Delivery): NotificationLevel {
+  if (content.ignoresLevel) return 'nothing';
   switch (content.kind) {
     case 'groupMessages':
       return 'everything';
