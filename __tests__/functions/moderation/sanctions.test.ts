@@ -124,6 +124,19 @@ test("a ban removes only the member's recent content in that group that the mode
   ]);
 });
 
+test('manageGroupMembers stores the reason of a restored ban', async () => {
+  const { moderator, nonMember, groupId } = await createModeratedGroup('hidden');
+  await callAs(moderator, 'manageGroupMembers', {
+    groupId,
+    action: 'ban',
+    memberIds: [nonMember.id],
+    banReason: 'Spam',
+  });
+  expect(
+    await readData(collections.groupMemberships.getDocumentPath(groupId, nonMember.id)),
+  ).toMatchObject({ status: 'banned', banReason: 'Spam' });
+});
+
 test('a non-member can only be banned, and is not told of a hidden group', async () => {
   const { moderator, nonMember, groupId, buildSanction } = await createModeratedGroup('hidden');
   const memberId = nonMember.id;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
 import { idSchema } from '../id';
 import { MAX_BULK_MEMBER_COUNT, MAX_ROLE_TITLE_LENGTH } from '../limits';
+import { MAX_SANCTION_REASON_LENGTH } from '../moderation/sanction';
 import { createLineSchema, createTextSchema } from '../text';
 import { joinApplicationSchema, requestDeclineSchema } from './admission';
 import { groupDetailsSchema, groupSchema, groupVisibilitySchema } from './group';
@@ -124,6 +125,7 @@ export const groupCallables = {
     access: 'active',
     input: groupReferenceSchema.extend({
       ...requestDeclineSchema.shape,
+      banReason: createTextSchema(MAX_SANCTION_REASON_LENGTH).optional(),
       action: groupAdminActionSchema,
       memberIds: memberIdsSchema,
       successorId: successorIdSchema,

@@ -26,9 +26,14 @@ export const leaveGroup: CallableHandler<'leaveGroup'> = async (context, { input
 
 export const manageGroupMembers: CallableHandler<'manageGroupMembers'> = async (
   context,
-  { input: { groupId, action, memberIds, successorId, declineReason }, caller },
+  { input: { groupId, action, memberIds, successorId, declineReason, banReason }, caller },
 ) => {
-  const changes = memberIds.map((memberId) => ({ memberId, action, declineReason }));
+  const changes = memberIds.map((memberId) => ({
+    memberId,
+    action,
+    declineReason,
+    ...(action === 'ban' && { banReason }),
+  }));
   const isSelfDemotion = action === 'demote' && memberIds.every((id) => id === caller.id);
   const actionRole = isSelfDemotion ? 'moderator' : getRequiredRole(action);
   const { accepted, rejected } = await changeMemberships(

@@ -81,7 +81,7 @@ export function useMemberMenu(group: Group, pausedIds: string[] = []): MemberMen
     const canModerate = status === 'active' && canModerateRole(account, groupId, role);
     return compact<SheetAction | false>([
       ...(isAdmin && status === 'active' ? listRoleActions(membership, isAccountActive) : []),
-      status === 'banned' && createSheetAction('unban', memberId),
+      status === 'banned' && createSheetAction('unban', memberId, membership),
       isAccountActive && {
         label: t('groups.settings.memberActions.message'),
         icon: 'chatbubble-outline',

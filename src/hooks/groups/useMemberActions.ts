@@ -15,7 +15,7 @@ import { useMemberLookup } from '../members/useMemberLookup';
 import { useDialogs } from '../useDialogs';
 
 type MemberAction = Exclude<GroupAdminAction, 'add' | 'decline'>;
-type FormerRole = Pick<GroupMembership, 'role' | 'title'>;
+type FormerState = Pick<GroupMembership, 'role' | 'title' | 'banReason'>;
 
 export const MEMBER_ACTION_ICONS: Record<MemberAction, IconName> = {
   approve: 'checkmark-circle-outline',
@@ -30,12 +30,12 @@ export const MEMBER_ACTION_ICONS: Record<MemberAction, IconName> = {
 interface MemberActions {
   /** Members whose change is in flight. */
   busyMemberIds: string[];
-  /** `formerRole` is given for a change of role, which Undo then restores. */
-  runAction: (action: MemberAction, memberId: string, formerRole?: FormerRole) => Promise<void>;
+  /** `formerState` is given for a change of role or an unban, and Undo restores it. */
+  runAction: (action: MemberAction, memberId: string, formerState?: FormerState) => Promise<void>;
   createSheetAction: (
     action: MemberAction,
     memberId: string,
-    formerRole?: FormerRole,
+    formerState?: FormerState,
   ) => SheetAction;
 }
 
@@ -55,7 +55,7 @@ export function useMemberActions(group: Group): MemberActions {
   async function sendAction(
     action: MemberAction,
     memberId: string,
-    undoAction?: () => Promise<void>,
+    { undoAction, banReason }: { undoAction?: () => Promise<void>; banReason?: string } = {},
   ): Promise<void> {
     const name = getMember(memberId).displayName;
     setBusyMemberIds((ids) => [...ids, memberId]);
@@ -63,6 +63,7 @@ export function useMemberActions(group: Group): MemberActions {
       groupId: group.id,
       action,
       memberIds: [memberId],
+      ...(banReason && { banReason }),
     });
     setBusyMemberIds((ids) => without(ids, memberId));
     if (data === undefined) {
@@ -94,7 +95,7 @@ export function useMemberActions(group: Group): MemberActions {
     });
   }
 
-  async function restoreRole(memberId: string, { role, title }: FormerRole): Promise<void> {
+  async function restoreRole(memberId: string, { role, title }: FormerState): Promise<void> {
     await sendAction(ROLE_ACTIONS[role], memberId);
     if (title) await setRoleTitle({ groupId: group.id, memberId, title }).unwrap();
   }
@@ -102,25 +103,25 @@ export function useMemberActions(group: Group): MemberActions {
   async function runAction(
     action: MemberAction,
     memberId: string,
-    formerRole?: FormerRole,
+    formerState?: FormerState,
   ): Promise<void> {
     if (isDestructive(action) && !(await confirmAction(action, memberId))) return;
     const undoAction =
       action === 'unban'
-        ? () => sendAction('ban', memberId)
-        : formerRole && (() => restoreRole(memberId, formerRole));
-    await sendAction(action, memberId, undoAction);
+        ? () => sendAction('ban', memberId, { banReason: formerState?.banReason })
+        : formerState && (() => restoreRole(memberId, formerState));
+    await sendAction(action, memberId, { undoAction });
   }
 
   return {
     busyMemberIds,
     runAction,
-    createSheetAction: (action, memberId, formerRole) => ({
-      label: t(`groups.settings.memberActions.labels.${action}`, { context: formerRole?.role }),
+    createSheetAction: (action, memberId, formerState) => ({
+      label: t(`groups.settings.memberActions.labels.${action}`, { context: formerState?.role }),
       icon: MEMBER_ACTION_ICONS[action],
       isDestructive: isDestructive(action),
       requiresConnection: true,
-      onPress: () => runAction(action, memberId, formerRole),
+      onPress: () => runAction(action, memberId, formerState),
     }),
   };
 }
