@@ -195,6 +195,65 @@ test('an assignment to a private group ends with its admin’s role or the entry
   expect(await readGroupIds(await completeSetup(lateEntry))).toEqual([]);
 });
 
+test.each([
+  ['hidden', []],
+  ['request', ['Leeds']],
+] as const)(
+  'after its importer’s removal, a %s group’s assignment gives %j',
+  async (visibility, expectedNames) => {
+    const chair = await completeSetup(await addEntry());
+    const adminIds = [admin.id, chair.id];
+    await admin.call(
+      'importRoster',
+      createFile(['tom@example.org,Leeds'], { visibility, adminIds }),
+    );
+    const [groupId] = await readGroupIds(chair);
+    await chair.call('manageGroupMembers', { groupId, action: 'remove', memberIds: [admin.id] });
+
+    const member = await signIn('tom@example.org');
+    expect((await member.call('getProfileDefaults', {})).prefill?.groupNames).toEqual(
+      expectedNames,
+    );
+    await member.saveProfile();
+    expect(await readGroupIds(member)).toHaveLength(expectedNames.length);
+  },
+);
+
+test('the assignment callables deny a group admin who is no organization admin', async () => {
+  const [chair, { id: entryId }] = [await completeSetup(await addEntry()), await addEntry()];
+  const groupId = await createGroup('Choir', 'public', chair);
+  for (const [name, input] of [
+    ['listAssignableGroups', {}],
+    ['listEntryGroups', { entryId }],
+    ['setEntryGroupRole', { entryId, groupId, role: 'member' }],
+    ['setGroupDefault', { groupId, isDefault: true }],
+  ] as const) {
+    await expectErrorCode(chair.call(name, input), 'permission_denied');
+  }
+});
+
+test('an organization admin neither lists nor withdraws an assignment to another’s hidden group', async () => {
+  const [chair, { id: entryId, email }] = [await completeSetup(await addEntry()), await addEntry()];
+  await admin.call('importRoster', createFile([`${email},Leeds`], { adminIds: [chair.id] }));
+  const [groupId] = await readGroupIds(chair);
+
+  expect(await admin.call('listEntryGroups', { entryId })).toEqual([]);
+  await expectErrorCode(
+    admin.call('setEntryGroupRole', { entryId, groupId, role: null }),
+    'not_found',
+  );
+  await expectErrorCode(admin.call('setGroupDefault', { groupId, isDefault: false }), 'not_found');
+  expect(await readGroupIds(await completeSetup({ email }))).toEqual([groupId]);
+});
+
+test('not even its own admin makes a hidden group a default group', async () => {
+  const groupId = await createGroup('Board', 'hidden', admin);
+  await expectErrorCode(
+    admin.call('setGroupDefault', { groupId, isDefault: true }),
+    'invalid_input',
+  );
+});
+
 test('a default group takes in each new member, until its visibility is narrowed', async () => {
   const earlierMember = await completeSetup(await addEntry());
   const groupId = await createGroup('Lounge', 'public', admin);

@@ -16,7 +16,6 @@ import { chunk } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import type { GroupTransaction } from '../groups/groupTransaction';
 import { planMembershipChanges, type MembershipChange } from '../groups/planMembershipChanges';
 import { writeMembershipChanges } from '../groups/writeMembershipChanges';
 import {
@@ -34,22 +33,53 @@ const EXCLUDING_ACTIONS: AuditAction[] = [
   'request_declined',
 ];
 
+/** A departure deletes the membership, so only the group's audit log records it. */
+async function readExcludedIds(
+  firestore: Firestore,
+  transaction: Transaction,
+  groupId: string,
+  memberIds: string[],
+): Promise<(string | null)[]> {
+  const entries = firestore
+    .collection(collections.auditEntries.getPath())
+    .where('groupId', '==', groupId);
+  const results = await Promise.all(
+    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      transaction.get(entries.where('targetId', 'in', ids)),
+    ),
+  );
+  return results
+    .flatMap(({ docs }) => parseDocuments(docs, auditEntrySchema))
+    .filter(({ action }) => EXCLUDING_ACTIONS.includes(action))
+    .map(({ targetId }) => targetId);
+}
+
+/** Returns the member whose import created the hidden `group`, unless they left it or were removed. */
+async function readAuthorizedImporterId(
+  firestore: Firestore,
+  transaction: Transaction,
+  group: Group | null,
+): Promise<string | undefined> {
+  if (group?.visibility !== 'hidden' || group.importedName === undefined) return undefined;
+  const excludedIds = await readExcludedIds(firestore, transaction, group.id, [group.createdBy]);
+  return excludedIds.length === 0 ? group.createdBy : undefined;
+}
+
 /**
  * An assignment that not every organization admin may make requires an unchanged address, since any
- * of them can replace it by their own. Its actor must still be the group's admin, or have created
- * the group by import.
+ * of them can replace it by their own. Its actor must still be the group's admin, or be `importerId`.
  */
 function isAssignmentValid(
   assignment: GroupAssignment,
   group: Group,
   actor: Account | undefined,
   email: string,
+  importerId: string | undefined,
 ): boolean {
   if (assignment.source === 'default') return group.isDefault === true;
   if (assignment.email !== email) return canAssignGroupRole(null, group, assignment.role);
-  const isActorImporter =
-    group.importedName !== undefined && assignment.actorId === group.createdBy;
-  if (assignment.source === 'import' && isActorImporter) return !isGroupArchived(group);
+  if (assignment.source === 'import' && assignment.actorId === importerId)
+    return !isGroupArchived(group);
   return canAssignGroupRole(actor ?? null, group, assignment.role);
 }
 
@@ -68,34 +98,16 @@ export async function readAssignedGroups(
     transaction.getAll(...references),
     readActiveAccounts(firestore, transaction, actorIds),
   ]);
+  const groups = snapshots.map((snapshot) => parseDocument(snapshot, groupSchema));
+  const importerIds = await Promise.all(
+    groups.map((group) => readAuthorizedImporterId(firestore, transaction, group)),
+  );
   return pending.flatMap(([, assignment], index) => {
-    const group = parseDocument(snapshots[index], groupSchema);
-    return group && isAssignmentValid(assignment, group, actors.get(assignment.actorId), email)
+    const [group, actor] = [groups[index], actors.get(assignment.actorId)];
+    return group && isAssignmentValid(assignment, group, actor, email, importerIds[index])
       ? [{ group, role: assignment.role }]
       : [];
   });
-}
-
-/** A departure deletes the membership, so only the group's audit log records it. */
-async function omitExcludedMembers(
-  { firestore }: FunctionsContext,
-  { transaction, group }: GroupTransaction,
-  changes: MembershipChange[],
-): Promise<MembershipChange[]> {
-  const entries = firestore
-    .collection(collections.auditEntries.getPath())
-    .where('groupId', '==', group.id);
-  const memberIds = changes.map(({ memberId }) => memberId);
-  const results = await Promise.all(
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(entries.where('targetId', 'in', ids)),
-    ),
-  );
-  const excludedIds = results
-    .flatMap(({ docs }) => parseDocuments(docs, auditEntrySchema))
-    .filter(({ action }) => EXCLUDING_ACTIONS.includes(action))
-    .map(({ targetId }) => targetId);
-  return changes.filter(({ memberId }) => !excludedIds.includes(memberId));
 }
 
 /** Applies or refuses what `actorId` assigned in `groupId` to the active members of `entryIds`. */
@@ -122,15 +134,18 @@ export function applyGroupAssignments(
     const group = parseDocument(groupSnapshot, groupSchema);
     if (group) {
       const scope = { transaction, group, actorId };
+      const importerId = await readAuthorizedImporterId(firestore, transaction, group);
       const validChanges = targets
         .filter(({ assignment, account }) =>
-          isAssignmentValid(assignment, group, accounts.get(actorId), account.email),
+          isAssignmentValid(assignment, group, accounts.get(actorId), account.email, importerId),
         )
         .map(({ assignment: { source, role }, account }): MembershipChange => ({
           memberId: account.id,
           action: source === 'default' ? 'join' : ACTION_BY_ROLE[role],
         }));
-      const changes = await omitExcludedMembers(context, scope, validChanges);
+      const validIds = validChanges.map(({ memberId }) => memberId);
+      const excludedIds = await readExcludedIds(firestore, transaction, groupId, validIds);
+      const changes = validChanges.filter(({ memberId }) => !excludedIds.includes(memberId));
       const { accepted } = await planMembershipChanges(context, scope, changes);
       await writeMembershipChanges(context, scope, accepted);
     }
