@@ -1,8 +1,9 @@
 import { MAX_FORWARD_CHAT_COUNT } from '@clubroom/domain';
 import { xorBy } from 'es-toolkit/array/xorBy';
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { messagesApi } from '../../../api/messages.api';
 import { ChatOptionRow } from '../../../components/chats/ChatOptionRow';
 import { ActionBar } from '../../../components/common/ActionBar';
 import { AppList } from '../../../components/common/AppList';
@@ -18,17 +19,33 @@ import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSubscription } from '../../../hooks/useSubscription';
 import { forwardMessage, type ForwardedMessage } from '../../../store/outbox/forwardMessage';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { showErrorToast, showToast } from '../../../utils/toast';
 import { useForwardOptions } from './useForwardOptions';
 
+interface DeletionObserverProps {
+  message: ForwardedMessage;
+  onDeleted: (messageId: string) => void;
+}
+
+function DeletionObserver({ message, onDeleted }: DeletionObserverProps): null {
+  const { channelId, id: messageId } = message;
+  const { value } = useSubscription(messagesApi.endpoints.getMessage, { channelId, messageId });
+  const isDeleted = Boolean(value?.deletedAt);
+  useEffect(() => {
+    if (isDeleted) onDeleted(messageId);
+  }, [isDeleted, messageId, onDeleted]);
+  return null;
+}
+
 /** `messages` are oldest first, and arrive in that order. */
 export function ForwardScreen({
   route,
 }: ScreenProps<{ messages: readonly ForwardedMessage[] }>): ReactElement {
-  const { messages } = route.params;
+  const [messages, setMessages] = useState(route.params.messages);
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -42,6 +59,17 @@ export function ForwardScreen({
   const options = useForwardOptions(query);
   const listProps = useSearchListProps<ChatOption>(query);
   const names = selectedChats.map(({ title }) => title).join(', ');
+
+  const omitMessage = useCallback(
+    (messageId: string) => setMessages((current) => current.filter(({ id }) => id !== messageId)),
+    [],
+  );
+  const shouldClose = messages.length === 0 && !isQueuing;
+  useEffect(() => {
+    if (!shouldClose) return;
+    showErrorToast({ code: 'forward_unavailable' });
+    navigation.goBack();
+  }, [navigation, shouldClose]);
 
   function toggleChat(chat: ChatOption): void {
     const chats = xorBy(selectedChats, [chat], ({ id }) => id);
@@ -111,6 +139,9 @@ export function ForwardScreen({
         )
       }
     >
+      {messages.map((message) => (
+        <DeletionObserver key={message.id} message={message} onDeleted={omitMessage} />
+      ))}
       <SearchField label={t('messages.forward.search')} value={query} onChangeText={setQuery} />
       <AsyncContent
         result={options}
