@@ -67,7 +67,11 @@ export function createSampleRsvps(
     ]),
     ...allocations.map((allocation): DocumentEntry => [
       collections.allocations.getDocumentPath(eventId, allocation.memberId),
-      { ...allocation, queuedAt: new Date(allocation.queuedAt) },
+      {
+        ...allocation,
+        queuedAt: new Date(allocation.queuedAt),
+        firstQueuedAt: new Date(allocation.firstQueuedAt),
+      },
     ]),
   ];
   if (rsvpOptions.message) {

@@ -37,6 +37,7 @@ test.each([
   ['a repeated write keeps its position', 'a3 b1 c1 b1 a3', 'a3', 'b c'],
   ['declining forfeits the position', 'a3 b1 c1 b0 b1', 'a3', 'c b'],
   ['a lower capacity waitlists the latest first', 'a1 b1 c1 d1 capacity1', 'a1', 'b c d'],
+  ['an added guest does not move a member behind later ones', 'a1 b1 a2 capacity2', 'a2', 'b'],
   ['restoring the capacity restores the seats', 'a1 b1 c1 d1 capacity1 capacity3', 'a1 b1 c1', 'd'],
 ])('%s', (_, steps, expectedSeats, expectedWaitlist) => {
   const allocations = applySteps(3, parseSteps(steps));

@@ -12,8 +12,10 @@ export const allocationSchema = z.object({
   seatCount: z.number(),
   /** Starts at 1. Null if every requested seat is granted. */
   waitlistPosition: z.number().nullable(),
-  /** The `answeredAt` that determines the order. */
+  /** The `answeredAt` that determines the order of the waitlist. */
   queuedAt: timestampSchema,
+  /** `queuedAt` before any guest was added. A lower capacity unseats the latest first. */
+  firstQueuedAt: timestampSchema,
 });
 
 /** The totals of an event's allocations. */
@@ -45,6 +47,7 @@ export function createSeatRequest(rsvp: Rsvp, stored: Allocation | undefined): S
     requestedCount,
     seatCount: Math.min(stored?.seatCount ?? 0, requestedCount),
     queuedAt: isNewRequest ? rsvp.answeredAt : stored.queuedAt,
+    firstQueuedAt: stored?.firstQueuedAt ?? rsvp.answeredAt,
   };
 }
 
@@ -62,11 +65,12 @@ export function allocateSeats(requests: SeatRequest[], capacity: number): Alloca
     return isAvailable;
   }
 
-  return sortBy(requests, ['queuedAt', 'memberId'])
-    .map((request) => (takeSeats(request.seatCount) ? request : { ...request, seatCount: 0 }))
-    .map((request) =>
-      takeSeats(request.requestedCount - request.seatCount)
-        ? { ...request, seatCount: request.requestedCount, waitlistPosition: null }
-        : { ...request, waitlistPosition: ++waitlistCount },
-    );
+  const retained = sortBy(requests, ['firstQueuedAt', 'memberId']).map((request) =>
+    takeSeats(request.seatCount) ? request : { ...request, seatCount: 0 },
+  );
+  return sortBy(retained, ['queuedAt', 'memberId']).map((request) =>
+    takeSeats(request.requestedCount - request.seatCount)
+      ? { ...request, seatCount: request.requestedCount, waitlistPosition: null }
+      : { ...request, waitlistPosition: ++waitlistCount },
+  );
 }

@@ -55,6 +55,7 @@ function writeAllocations(
     batch.set(getReference(allocation), {
       ...allocation,
       queuedAt: toTimestamp(allocation.queuedAt),
+      firstQueuedAt: toTimestamp(allocation.firstQueuedAt),
     });
 }
 
