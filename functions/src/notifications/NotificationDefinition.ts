@@ -1,4 +1,4 @@
-import type { Group, Message, NotificationKind, PushTarget } from '@clubroom/domain';
+import type { Group, Message, NotificationKind, NotificationParameters, NotificationType, PushTarget } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export interface NotificationContent {
@@ -37,6 +37,9 @@ export interface NotificationPolicy {
   maxCountPerHour?: number | null;
 }
 
+/** The organization speaks, so neither a block nor a rate limit applies. */
+export const OFFICIAL_POLICY = { ignoresBlocks: true, maxCountPerHour: null } as const;
+
 export interface NotificationDefinition<TParameters> extends NotificationPolicy {
   /** Runs at every delivery attempt. Returns null if the notification no longer applies. */
   render: (
@@ -44,6 +47,10 @@ export interface NotificationDefinition<TParameters> extends NotificationPolicy 
     scope: RenderScope,
   ) => Promise<NotificationContent | null> | NotificationContent | null;
 }
+
+export type NotificationCatalog = {
+  [TType in NotificationType]: NotificationDefinition<NotificationParameters[TType]>;
+};
 
 export type RenderedNotification = NotificationContent &
   NotificationPolicy & { collapseId: string; group: Group | null };

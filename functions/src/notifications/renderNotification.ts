@@ -14,7 +14,7 @@ import { FORMER_MEMBER_NAME } from '../content/resolveMentionNames';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
-import { getGenericBody, notificationCatalog } from './catalog';
+import { notificationCatalog } from './catalog';
 import type {
   NotificationContent,
   RenderedNotification,
@@ -23,6 +23,11 @@ import type {
 
 const parameterSchemas: { [TType in NotificationType]: z.ZodType<NotificationParameters[TType]> } =
   notificationParametersSchema.shape;
+
+/** Returns the body that replaces one which must not be shown. */
+export function getGenericBody({ message }: NotificationContent): string {
+  return message ? 'New message' : 'There is something new for you';
+}
 
 async function renderContent<TType extends NotificationType>(
   type: TType,

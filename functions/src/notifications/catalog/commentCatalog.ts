@@ -1,10 +1,11 @@
 import { collections, type NotificationParameters, type Thread } from '@clubroom/domain';
-import { readContent } from '../content/readContent';
-import { resolveMentionNames } from '../content/resolveMentionNames';
+import { readContent } from '../../content/readContent';
+import { resolveMentionNames } from '../../content/resolveMentionNames';
 import type {
+  NotificationCatalog,
   NotificationDefinition,
   NotificationPolicy,
-} from '../notifications/NotificationDefinition';
+} from '../NotificationDefinition';
 
 interface CommentPolicy extends NotificationPolicy {
   /** Keeps one inbox entry and one push for the whole thread. */
@@ -59,4 +60,4 @@ export const commentCatalog = {
     { kind: 'comments', isInboxOnly: true },
     () => 'reacted to your comment',
   ),
-};
+} satisfies Partial<NotificationCatalog>;
