@@ -18,10 +18,10 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
+import { readAllGroups } from '../groups/groupQueries';
 import { runGroupTransaction, type GroupTransaction } from '../groups/groupTransaction';
 import { readMembers } from '../members/readMembers';
 import { readAssignedGroups } from './groupAssignments';
-import { readAllGroups } from './importGroups';
 import {
   createEmptyAssignments,
   getAssignmentsReference,

@@ -1,35 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import {
-  canAssignGroupRole,
-  canSeeGroup,
-  collections,
-  DomainError,
-  groupSchema,
-  groupVisibilitySchema,
-  isGroupArchived,
-  MAX_IMPORT_GROUP_COUNT,
-  type Account,
-  type Group,
-  type ImportGroup,
-  type ImportGroupOptions,
-} from '@clubroom/domain';
+import { canAssignGroupRole, canSeeGroup, DomainError, groupVisibilitySchema, isGroupArchived, MAX_IMPORT_GROUP_COUNT, type Account, type Group, type ImportGroup, type ImportGroupOptions } from '@clubroom/domain';
 import { compact, maxBy, pick, sortBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { storeNewGroup } from '../groups/createGroup';
+import { readAllGroups } from '../groups/groupQueries';
 import { getGroupKey } from '../roster/parseListCells';
 import type { RosterRow } from '../roster/parseRosterRow';
 import { readSavedMapping, wasGroupSkipped } from '../roster/savedRosterMapping';
 import type { ImportTargets } from './mergeAssignments';
 
 type GroupMatch = Omit<ImportGroup, 'isSkipped'>;
-
-export async function readAllGroups(firestore: Firestore): Promise<Group[]> {
-  const { docs } = await firestore.collection(collections.groups.getPath()).get();
-  return parseDocuments(docs, groupSchema);
-}
 
 function getImportHash(importerId: string, people: ImportGroup['people']): string {
   return hashToDocumentId(JSON.stringify([importerId, people.map(({ email }) => email).sort()]));

@@ -1,14 +1,8 @@
-import {
-  accountSchema,
-  collections,
-  rosterAssignmentsSchema,
-  type Account,
-  type GroupAssignment,
-  type RosterAssignments,
-} from '@clubroom/domain';
+import { collections, rosterAssignmentsSchema, type Account, type GroupAssignment, type RosterAssignments } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocuments } from '../core/documents';
+import { readAccounts } from '../auth/findAccounts';
+import { readDocuments } from '../core/documents';
 
 export function getAssignmentsReference(firestore: Firestore, entryId: string): DocumentReference {
   return firestore.doc(collections.rosterAssignments.getDocumentPath(entryId));
@@ -32,14 +26,13 @@ export function listPendingAssignments({
 }
 
 /** Omits the entries that have no assignments. */
-export async function readAssignments(
+export function readAssignments(
   firestore: Firestore,
   transaction: Transaction,
   entryIds: string[],
 ): Promise<RosterAssignments[]> {
-  if (entryIds.length === 0) return [];
-  const references = entryIds.map((entryId) => getAssignmentsReference(firestore, entryId));
-  return parseDocuments(await transaction.getAll(...references), rosterAssignmentsSchema);
+  const paths = entryIds.map((id) => collections.rosterAssignments.getDocumentPath(id));
+  return readDocuments(firestore, paths, rosterAssignmentsSchema, transaction);
 }
 
 /** Returns the active accounts among `memberIds`, by id. */
@@ -48,12 +41,9 @@ export async function readActiveAccounts(
   transaction: Transaction,
   memberIds: (string | null)[],
 ): Promise<Map<string | null, Account>> {
-  const references = compact(memberIds).map((id) =>
-    firestore.doc(collections.accounts.getDocumentPath(id)),
-  );
-  const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
+  const accounts = await readAccounts(firestore, transaction, compact(memberIds));
   return new Map(
-    parseDocuments(snapshots, accountSchema)
+    accounts
       .filter(({ status }) => status === 'active')
       .map((account) => [account.id, account]),
   );

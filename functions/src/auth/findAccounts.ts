@@ -1,7 +1,7 @@
 import { accountSchema, collections, MAX_IN_FILTER_SIZE, type Account } from '@clubroom/domain';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocuments } from '../core/documents';
+import { parseDocuments, readDocuments } from '../core/documents';
 
 /** Returns the accounts of those `emails` that have one. */
 export async function findAccounts(
@@ -20,14 +20,11 @@ export async function findAccounts(
 }
 
 /** Returns the accounts of those `memberIds` that have one. */
-export async function readAccounts(
+export function readAccounts(
   firestore: Firestore,
   reader: Firestore | Transaction,
   memberIds: string[],
 ): Promise<Account[]> {
-  if (memberIds.length === 0) return [];
-  const references = uniq(memberIds).map((id) =>
-    firestore.doc(collections.accounts.getDocumentPath(id)),
-  );
-  return parseDocuments(await reader.getAll(...references), accountSchema);
+  const paths = memberIds.map((id) => collections.accounts.getDocumentPath(id));
+  return readDocuments(firestore, paths, accountSchema, reader);
 }

@@ -1,22 +1,11 @@
-import {
-  collections,
-  DomainError,
-  getObjectKeyPrefix,
-  getOwnedObjectKey,
-  groupSchema,
-  hasMessageContent,
-  isForwardingAllowed,
-  listAttachmentUrls,
-  type Account,
-  type Message,
-} from '@clubroom/domain';
+import { collections, DomainError, getObjectKeyPrefix, getOwnedObjectKey, hasMessageContent, isForwardingAllowed, listAttachmentUrls, type Account, type Message } from '@clubroom/domain';
 import { sum, uniq } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/CallableHandler';
 import { deriveDocumentId } from '../core/deriveDocumentId';
-import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readGroup } from '../groups/groupQueries';
 import { reserveUploadLimits } from '../media/createUploadUrl';
 
 interface ObjectCopy {
@@ -34,11 +23,7 @@ async function readForwardableMessage(
   const record = await readAccessibleContent(context, caller, documentPath);
   if (record?.kind !== 'message' || !hasMessageContent(record.content)) return null;
   const { content: message, groupId } = record;
-  const groupSnapshot =
-    groupId === null
-      ? undefined
-      : await context.firestore.doc(collections.groups.getDocumentPath(groupId)).get();
-  const group = parseDocument(groupSnapshot, groupSchema);
+  const group = groupId === null ? null : await readGroup(context.firestore, groupId);
   return isForwardingAllowed(message.channelId, group) ? message : null;
 }
 

@@ -8,7 +8,7 @@ import {
 import { compact, flattenObject, isString, pick } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
-import { queryByField } from './queryByField';
+import { queryByField, queryCollection } from './queryByField';
 
 /**
  * Lists the media references in the upload fields of `snapshot`, without those of a member other
@@ -45,7 +45,7 @@ async function readCollectionUrls(
   );
   const queries = uploaderField
     ? uploaderQueries.flat()
-    : [firestore.collectionGroup(collection.id)];
+    : [queryCollection(firestore, collection)];
   const results = await Promise.all(
     queries.map((query) =>
       (updateTimeField ? query.where(updateTimeField, '>=', toTimestamp(sinceMs)) : query)

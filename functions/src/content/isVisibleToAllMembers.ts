@@ -1,6 +1,5 @@
-import { collections, groupSchema } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { parseDocument } from '../core/documents';
+import { readGroup } from '../groups/groupQueries';
 
 /** Returns true if every member may read the posts of `groupId`, which is null for news. */
 export async function isVisibleToAllMembers(
@@ -8,9 +7,6 @@ export async function isVisibleToAllMembers(
   groupId: string | null,
 ): Promise<boolean> {
   if (groupId === null) return true;
-  const group = parseDocument(
-    await firestore.doc(collections.groups.getDocumentPath(groupId)).get(),
-    groupSchema,
-  );
+  const group = await readGroup(firestore, groupId);
   return group?.visibility === 'public';
 }

@@ -5,7 +5,7 @@ import {
   memberDocumentSchema,
   resolveMentions,
 } from '@clubroom/domain';
-import { parseDocuments, readSnapshots } from '../core/documents';
+import { readDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export const FORMER_MEMBER_NAME = 'Former member';
@@ -16,7 +16,7 @@ export async function resolveMentionNames(
   text: string,
 ): Promise<string> {
   const paths = listMentionedMemberIds(text).map((id) => collections.members.getDocumentPath(id));
-  const members = parseDocuments(await readSnapshots(firestore, paths), memberDocumentSchema);
+  const members = await readDocuments(firestore, paths, memberDocumentSchema);
   return resolveMentions(text, (memberId) => {
     if (memberId === EVERYONE_MENTION_ID) return 'everyone';
     const member = members.find(({ id }) => id === memberId);

@@ -1,14 +1,6 @@
 import { toTimestampParts } from '@clubroom/domain';
 import { chunk, uniq } from 'es-toolkit';
-import {
-  GrpcStatus,
-  Timestamp,
-  type DocumentData,
-  type DocumentReference,
-  type DocumentSnapshot,
-  type Firestore,
-  type SetOptions,
-} from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp, type DocumentData, type DocumentReference, type DocumentSnapshot, type Firestore, type SetOptions, type Transaction } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
 
@@ -45,11 +37,22 @@ export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodTy
 export async function readSnapshots(
   firestore: Firestore,
   paths: string[],
+  reader: Firestore | Transaction = firestore,
 ): Promise<DocumentSnapshot[]> {
   const snapshots: DocumentSnapshot[] = [];
   for (const batchPaths of chunk(uniq(paths), READ_BATCH_SIZE))
-    snapshots.push(...(await firestore.getAll(...batchPaths.map((path) => firestore.doc(path)))));
+    snapshots.push(...(await reader.getAll(...batchPaths.map((path) => firestore.doc(path)))));
   return snapshots;
+}
+
+/** Reads each of `paths` once, and omits the missing and the malformed. */
+export async function readDocuments<T>(
+  firestore: Firestore,
+  paths: string[],
+  schema: z.ZodType<T>,
+  reader: Firestore | Transaction = firestore,
+): Promise<T[]> {
+  return parseDocuments(await readSnapshots(firestore, paths, reader), schema);
 }
 
 /** Rethrows `error` unless a `create` failed because its document exists. */

@@ -1,20 +1,10 @@
-import {
-  canSeeGroup,
-  collections,
-  fieldValuesSchema,
-  getValueLabels,
-  groupSchema,
-  pollVoteSchema,
-  type Account,
-  type CollectionDefinition,
-  type CollectionName,
-} from '@clubroom/domain';
+import { canSeeGroup, collections, fieldValuesSchema, getValueLabels, pollVoteSchema, type Account, type CollectionDefinition, type CollectionName } from '@clubroom/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import { readPost } from '../content/readPost';
-import { parseDocument } from '../core/documents';
 import { readVisibleEvent } from '../events/readEvent';
+import { readGroup } from '../groups/groupQueries';
 import { readProfileFields } from '../profiles/profileQueries';
 
 export type ExportRecord = Record<string, unknown>;
@@ -45,8 +35,7 @@ export const RECORD_DESCRIBERS: Partial<Record<CollectionName, RecordDescriber>>
     describeValues(firestore, record.profileValues),
   // A declined or banned membership would reveal that a hidden group still exists.
   groupMemberships: async (firestore, account, record) => {
-    const reference = firestore.doc(collections.groups.getDocumentPath(String(record.groupId)));
-    const group = parseDocument(await reference.get(), groupSchema);
+    const group = await readGroup(firestore, String(record.groupId));
     return group && canSeeGroup(account, group) ? { groupName: group.name, ...record } : null;
   },
   pollVotes: async (firestore, account, record) => {

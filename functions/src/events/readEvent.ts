@@ -1,15 +1,7 @@
-import {
-  canManageEvent,
-  canSeeEvent,
-  collections,
-  DomainError,
-  eventSchema,
-  groupSchema,
-  type Account,
-  type OrganizationEvent,
-} from '@clubroom/domain';
+import { canManageEvent, canSeeEvent, collections, DomainError, eventSchema, type Account, type OrganizationEvent } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
+import { readGroup } from '../groups/groupQueries';
 
 /** Applies no access check. */
 export async function readEvent(
@@ -30,8 +22,7 @@ export async function readVisibleEvent(
 ): Promise<OrganizationEvent | null> {
   const event = await readEvent(firestore, eventId, transaction);
   if (!event?.groupId || canSeeEvent(caller, event, null)) return event;
-  const snapshot = await firestore.doc(collections.groups.getDocumentPath(event.groupId)).get();
-  return canSeeEvent(caller, event, parseDocument(snapshot, groupSchema)) ? event : null;
+  return canSeeEvent(caller, event, await readGroup(firestore, event.groupId)) ? event : null;
 }
 
 /** Throws `not_found` unless `caller` sees the event, and `permission_denied` unless they manage it. */

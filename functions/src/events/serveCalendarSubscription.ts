@@ -16,7 +16,7 @@ import { chunk, sortBy } from 'es-toolkit';
 import type { Response } from 'express';
 import type { Firestore } from 'firebase-admin/firestore';
 import { reserveRateLimit } from '../core/consumeRateLimit';
-import { parseDocument, parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
+import { parseDocument, parseDocuments, readDocuments, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { createEventCalendar } from '../sharing/createEventCalendar';
 
@@ -44,7 +44,7 @@ async function readSubscribedEvents(
   account: Account,
 ): Promise<OrganizationEvent[]> {
   const groupPaths = account.groupIds.map((id) => collections.groups.getDocumentPath(id));
-  const groupIds = parseDocuments(await readSnapshots(firestore, groupPaths), groupSchema)
+  const groupIds = (await readDocuments(firestore, groupPaths, groupSchema))
     .filter(({ visibility }) => visibility !== 'hidden')
     .map(({ id }) => id);
   const query = firestore

@@ -1,13 +1,4 @@
-import {
-  canSeeGroup,
-  collections,
-  DomainError,
-  groupMembershipSchema,
-  groupSchema,
-  listRecentlyAppointedIds,
-  MAX_MEMBER_COUNT,
-  postSchema,
-} from '@clubroom/domain';
+import { canSeeGroup, collections, DomainError, groupMembershipSchema, listRecentlyAppointedIds, MAX_MEMBER_COUNT, postSchema } from '@clubroom/domain';
 import { groupBy, limitAsync, pick, union } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -15,6 +6,7 @@ import { readChannel } from '../chats/readChannel';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readAllGroups, readGroup } from './groupQueries';
 import { runGroupTransaction } from './groupTransaction';
 import { readAdminCandidateIds } from './membershipQueries';
 import { planMembershipChanges } from './planMembershipChanges';
@@ -43,7 +35,7 @@ async function readLastActivityAt(
 export const listGroups: CallableHandler<'listGroups'> = async (context, { caller }) => {
   const { firestore } = context;
   const [groups, admins] = await Promise.all([
-    firestore.collection(collections.groups.getPath()).get(),
+    readAllGroups(firestore),
     firestore
       .collection(collections.groupMemberships.getPath())
       .where('role', '==', 'admin')
@@ -56,7 +48,7 @@ export const listGroups: CallableHandler<'listGroups'> = async (context, { calle
   );
   const readActivity = limitAsync(readLastActivityAt, CONCURRENT_GROUP_COUNT);
   return Promise.all(
-    parseDocuments(groups.docs, groupSchema)
+    groups
       .filter((group) => canSeeGroup(caller, group))
       .map(async (group) => ({
         ...pick(group, ['id', 'name', 'visibility', 'cover', 'memberCount']),
@@ -71,8 +63,7 @@ export const listAdminCandidates: CallableHandler<'listAdminCandidates'> = async
   context,
   { input: { groupId }, caller },
 ) => {
-  const snapshot = await context.firestore.doc(collections.groups.getDocumentPath(groupId)).get();
-  const group = parseDocument(snapshot, groupSchema);
+  const group = await readGroup(context.firestore, groupId);
   if (group === null || !canSeeGroup(caller, group)) {
     throw new DomainError('not_found', `group not found: groupId=${groupId}`);
   }

@@ -1,12 +1,6 @@
-import {
-  accountSchema,
-  collections,
-  groupMembershipSchema,
-  hasGroupRole,
-  MAX_MEMBER_COUNT,
-  type GroupMembership,
-} from '@clubroom/domain';
+import { collections, groupMembershipSchema, hasGroupRole, MAX_MEMBER_COUNT, type GroupMembership } from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
+import { readAccounts } from '../auth/findAccounts';
 import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
@@ -75,11 +69,10 @@ export async function findActiveMemberId(
     .limit(CANDIDATE_PAGE_SIZE);
   for (;;) {
     const { docs } = await query.get();
-    const references = parseDocuments(docs, groupMembershipSchema)
-      .filter(({ memberId }) => !excludedMemberIds.includes(memberId))
-      .map(({ memberId }) => context.firestore.doc(collections.accounts.getDocumentPath(memberId)));
-    const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-    const match = parseDocuments(snapshots, accountSchema).find(
+    const candidateIds = parseDocuments(docs, groupMembershipSchema)
+      .map(({ memberId }) => memberId)
+      .filter((memberId) => !excludedMemberIds.includes(memberId));
+    const match = (await readAccounts(context.firestore, transaction, candidateIds)).find(
       (account) => account.status === 'active' && hasGroupRole(account, groupId, role),
     );
     if (match || docs.length < CANDIDATE_PAGE_SIZE) return match?.id ?? null;

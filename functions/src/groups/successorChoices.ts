@@ -1,19 +1,9 @@
-import {
-  accountSchema,
-  canSeeGroup,
-  collections,
-  DomainError,
-  groupSchema,
-  isActiveMembershipState,
-  type Account,
-  type Group,
-  type SuccessorChoice,
-} from '@clubroom/domain';
-import { difference, uniq } from 'es-toolkit';
+import { canSeeGroup, collections, DomainError, groupSchema, isActiveMembershipState, type Account, type Group, type SuccessorChoice } from '@clubroom/domain';
+import { difference } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
-import type { z } from 'zod';
+import { readAccounts } from '../auth/findAccounts';
 import type { CallableHandler } from '../core/CallableHandler';
-import { parseDocuments } from '../core/documents';
+import { readDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { GroupTransaction } from './groupTransaction';
 import { findActiveMemberId, readAdminCandidateIds } from './membershipQueries';
@@ -26,18 +16,6 @@ interface Suspension {
   accounts: Account[];
 }
 
-async function readDocuments<T>(
-  { firestore }: FunctionsContext,
-  transaction: Transaction,
-  documentPaths: string[],
-  schema: z.ZodType<T>,
-): Promise<T[]> {
-  const references = uniq(documentPaths).map((path) => firestore.doc(path));
-  return references.length > 0
-    ? parseDocuments(await transaction.getAll(...references), schema)
-    : [];
-}
-
 /** Returns the groups that the suspension leaves without an active admin, if its actor can see them. */
 async function readAffectedGroups(
   context: FunctionsContext,
@@ -48,10 +26,9 @@ async function readAffectedGroups(
   const groupPaths = admins
     .flatMap(({ adminGroupIds }) => adminGroupIds)
     .map((groupId) => collections.groups.getDocumentPath(groupId));
-  const actorPath = collections.accounts.getDocumentPath(actorId);
   const [groups, [actor]] = await Promise.all([
-    readDocuments(context, transaction, groupPaths, groupSchema),
-    readDocuments(context, transaction, [actorPath], accountSchema),
+    readDocuments(context.firestore, groupPaths, groupSchema, transaction),
+    readAccounts(context.firestore, transaction, [actorId]),
   ]);
   const visibleGroups = groups.filter((group) => actor && canSeeGroup(actor, group));
   const excludedMemberIds = admins.map(({ id }) => id);
@@ -67,10 +44,9 @@ export const listRequiredSuccessions: CallableHandler<'listRequiredSuccessions'>
   context,
   { input: { suspendedIds }, caller },
 ) => {
-  const accountPaths = suspendedIds.map((id) => collections.accounts.getDocumentPath(id));
   const groups = await context.firestore.runTransaction(
     async (transaction) => {
-      const accounts = await readDocuments(context, transaction, accountPaths, accountSchema);
+      const accounts = await readAccounts(context.firestore, transaction, suspendedIds);
       return readAffectedGroups(context, { transaction, actorId: caller.id, accounts });
     },
     { readOnly: true },

@@ -19,7 +19,7 @@ import {
 } from '../admin/accountAccess';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { readAccounts } from '../auth/findAccounts';
-import { parseDocuments } from '../core/documents';
+import { readDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export interface EntrySelection {
@@ -34,10 +34,9 @@ async function readSelection(
   transaction: Transaction,
   { entryIds, isSelected = () => true }: EntrySelection,
 ): Promise<{ entries: RosterEntry[]; accounts: Account[] }> {
-  const snapshots = await transaction.getAll(
-    ...entryIds.map((id) => firestore.doc(collections.rosterEntries.getDocumentPath(id))),
-  );
-  const entries = parseDocuments(snapshots, rosterEntrySchema).filter(isSelected);
+  const paths = entryIds.map((id) => collections.rosterEntries.getDocumentPath(id));
+  const storedEntries = await readDocuments(firestore, paths, rosterEntrySchema, transaction);
+  const entries = storedEntries.filter(isSelected);
   const memberIds = compact(entries.map(({ memberId }) => memberId));
   const accounts = await readAccounts(firestore, transaction, memberIds);
   return { entries, accounts: accounts.filter((account) => !isSanctioned(account)) };
@@ -91,13 +90,8 @@ async function listRestorableAccounts(
   accounts: Account[],
 ): Promise<Account[]> {
   const endedAccounts = accounts.filter(({ status }) => status === 'suspended');
-  if (endedAccounts.length === 0) return [];
-  const snapshots = await transaction.getAll(
-    ...endedAccounts.map(({ id }) =>
-      firestore.doc(collections.deletionRequests.getDocumentPath(id)),
-    ),
-  );
-  const requests = parseDocuments(snapshots, deletionRequestSchema);
+  const paths = endedAccounts.map(({ id }) => collections.deletionRequests.getDocumentPath(id));
+  const requests = await readDocuments(firestore, paths, deletionRequestSchema, transaction);
   return endedAccounts.filter(
     (account) => !requests.some(({ id, startedAt }) => id === account.id && startedAt !== null),
   );

@@ -11,7 +11,7 @@ import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import moment from 'moment';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
-import { parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
+import { readDocuments, toTimestamp } from '../core/documents';
 import { enqueueMailing } from '../mail/enqueueMailing';
 import type { MailingDefinition } from '../mail/MailingDefinition';
 
@@ -31,7 +31,7 @@ async function omitQueuedEntries(
       entries.map(({ id }) => collections.mailDeliveries.getDocumentPath(mailing.id, id)),
     );
   const queuedIds = new Set(
-    parseDocuments(await readSnapshots(firestore, paths), mailDeliverySchema)
+    (await readDocuments(firestore, paths, mailDeliverySchema))
       .filter(({ status }) => status === 'pending')
       .map(({ entryId }) => entryId),
   );

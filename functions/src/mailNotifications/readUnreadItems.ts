@@ -16,7 +16,7 @@ import {
 } from '@clubroom/domain';
 import { compact, partition, uniq } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
-import { parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
+import { parseDocuments, readDocuments, readSnapshots, toTimestamp } from '../core/documents';
 import { notificationCatalog } from '../notifications/catalog';
 
 const MAX_MESSAGES_PER_CHAT = 10;
@@ -39,10 +39,7 @@ async function filterUnread<TMessage extends ReceivedMessage>(
     channelId,
   }: Omit<ReceivedMessage, 'id' | 'createdAt'>): string =>
     collections.chatPrefs.getDocumentPath(memberId, channelId);
-  const prefs = parseDocuments(
-    await readSnapshots(firestore, messages.map(getPrefPath)),
-    chatPrefSchema,
-  );
+  const prefs = await readDocuments(firestore, messages.map(getPrefPath), chatPrefSchema);
   const prefsByPath = new Map(prefs.map((pref) => [getPrefPath(pref), pref]));
   return messages.filter((message) => {
     const { mutedUntil = null, lastReadCursor = null } =

@@ -14,7 +14,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
 import { readResolvedPost } from '../content/readPost';
-import { parseDocuments, readSnapshots, toTimestamp } from '../core/documents';
+import { parseDocuments, readDocuments, toTimestamp } from '../core/documents';
 import { getIntervalStart, type ScheduledJob } from '../core/runDueJobs';
 import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
 import { isMailEnabled } from '../mail/mailSettings';
@@ -107,7 +107,7 @@ async function createNewsRows({ context, parameters }: Input): Promise<MailBlock
 
 async function createEventRows({ context, parameters }: Input): Promise<MailBlock[]> {
   const paths = parameters.eventIds.map((id) => collections.events.getDocumentPath(id));
-  return parseDocuments(await readSnapshots(context.firestore, paths), eventSchema)
+  return (await readDocuments(context.firestore, paths, eventSchema))
     .filter(isMailableEvent)
     .map((event) => ({
       term: event.title,
@@ -126,7 +126,7 @@ async function createGroupRows({
   const paths = (account?.groupIds ?? [])
     .filter((id) => getPostCount(id) > 0)
     .map((id) => collections.groups.getDocumentPath(id));
-  const groups = parseDocuments(await readSnapshots(context.firestore, paths), groupSchema).filter(
+  const groups = (await readDocuments(context.firestore, paths, groupSchema)).filter(
     (group) =>
       group.visibility !== 'hidden' &&
       ['everything', 'posts'].includes(

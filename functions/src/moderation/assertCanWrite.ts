@@ -1,15 +1,6 @@
-import {
-  collections,
-  DomainError,
-  getWriteRestriction,
-  groupSchema,
-  type Account,
-  type ErrorCode,
-  type GroupWriteKind,
-  type WriteRestriction,
-} from '@clubroom/domain';
-import { parseDocument } from '../core/documents';
+import { DomainError, getWriteRestriction, type Account, type ErrorCode, type GroupWriteKind, type WriteRestriction } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { readGroup } from '../groups/groupQueries';
 
 const ERROR_CODES: Record<WriteRestriction['type'], ErrorCode> = {
   archived: 'group_archived',
@@ -25,8 +16,7 @@ export async function assertCanWrite(
   groupId: string,
   kind: GroupWriteKind,
 ): Promise<void> {
-  const snapshot = await firestore.doc(collections.groups.getDocumentPath(groupId)).get();
-  const group = parseDocument(snapshot, groupSchema);
+  const group = await readGroup(firestore, groupId);
   const restriction = group && getWriteRestriction(caller, group, kind, Date.now());
   if (restriction) {
     throw new DomainError(ERROR_CODES[restriction.type], `groupId=${groupId}, kind=${kind}`);

@@ -1,5 +1,4 @@
 import {
-  accountSchema,
   collections,
   inboxEntrySchema,
   inboxTypeSchema,
@@ -10,7 +9,8 @@ import {
 } from '@clubroom/domain';
 import { chunk, compact, difference, intersection, uniq } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
-import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
+import { readAccounts } from '../auth/findAccounts';
+import { parseDocument, toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { retryOnConflict } from '../core/retryOnConflict';
@@ -95,10 +95,7 @@ export async function writeInboxEntries(firestore: Firestore, delivery: Delivery
   const { memberIds, excludedMemberIds, groupIds } = delivery.recipients;
   if (memberIds === null || !inboxTypeSchema.safeParse(delivery.notification.type).success) return;
   for (const batchIds of chunk(difference(uniq(memberIds), excludedMemberIds), BATCH_SIZE)) {
-    const snapshots = await firestore.getAll(
-      ...batchIds.map((id) => firestore.doc(collections.accounts.getDocumentPath(id))),
-    );
-    const recipientIds = parseDocuments(snapshots, accountSchema)
+    const recipientIds = (await readAccounts(firestore, firestore, batchIds))
       .filter(
         (account) =>
           account.status === 'active' && groupIds.every((id) => isGroupMember(account, id)),

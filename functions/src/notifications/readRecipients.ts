@@ -1,19 +1,10 @@
-import {
-  accountSchema,
-  canReadMessage,
-  collections,
-  getChannelKind,
-  LEADER_ROLES,
-  MAX_MEMBER_COUNT,
-  type Message,
-  type NotificationAudience,
-  type NotificationRecord,
-} from '@clubroom/domain';
+import { canReadMessage, collections, getChannelKind, LEADER_ROLES, MAX_MEMBER_COUNT, type Message, type NotificationAudience, type NotificationRecord } from '@clubroom/domain';
 import { compact, difference, intersection, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
+import { readAccounts } from '../auth/findAccounts';
 import { readChannel } from '../chats/readChannel';
-import { parseDocuments, toTimestamp } from '../core/documents';
+import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { queryMemberships } from '../groups/membershipQueries';
 import { queryByEvent } from '../rsvps/queryByEvent';
@@ -112,11 +103,7 @@ async function readLateJoinerIds(
 async function readCutOffMemberIds(context: FunctionsContext, message: Message): Promise<string[]> {
   const { firestore } = context;
   const memberIds = await readLateJoinerIds(context, message);
-  if (memberIds.length === 0) return [];
-  const snapshots = await firestore.getAll(
-    ...memberIds.map((id) => firestore.doc(collections.accounts.getDocumentPath(id))),
-  );
-  return parseDocuments(snapshots, accountSchema)
+  return (await readAccounts(firestore, firestore, memberIds))
     .filter((account) => !canReadMessage(account, message))
     .map(({ id }) => id);
 }

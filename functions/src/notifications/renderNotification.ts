@@ -1,12 +1,4 @@
-import {
-  collections,
-  groupSchema,
-  memberDocumentSchema,
-  notificationParametersSchema,
-  type NotificationParameters,
-  type NotificationRecord,
-  type NotificationType,
-} from '@clubroom/domain';
+import { collections, memberDocumentSchema, notificationParametersSchema, type NotificationParameters, type NotificationRecord, type NotificationType } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { readBrand } from '../brand/readBrand';
@@ -14,6 +6,7 @@ import { FORMER_MEMBER_NAME } from '../content/resolveMentionNames';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { hashToDocumentId } from '../core/hashToDocumentId';
+import { readGroup } from '../groups/groupQueries';
 import { notificationCatalog } from './catalog';
 import type {
   NotificationContent,
@@ -47,13 +40,12 @@ export async function renderNotification(
   { type, parameters, actorId, groupId }: NotificationRecord,
 ): Promise<RenderedNotification | null> {
   const { firestore } = context;
-  const [actorSnapshot, groupSnapshot] = await Promise.all([
+  const [actorSnapshot, group] = await Promise.all([
     actorId === null
       ? undefined
       : firestore.doc(collections.members.getDocumentPath(actorId)).get(),
-    groupId === null ? undefined : firestore.doc(collections.groups.getDocumentPath(groupId)).get(),
+    groupId === null ? null : readGroup(firestore, groupId),
   ]);
-  const group = parseDocument(groupSnapshot, groupSchema);
   if (groupId !== null && group === null) return null;
   const actor = parseDocument(actorSnapshot, memberDocumentSchema);
   const actorName = actor?.status === 'deleted' ? FORMER_MEMBER_NAME : (actor?.displayName ?? '');

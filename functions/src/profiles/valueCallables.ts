@@ -12,7 +12,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
-import { parseDocument, parseDocuments } from '../core/documents';
+import { parseDocument, readDocuments } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { readMembers } from '../members/readMembers';
 import { writeMember } from '../members/writeMember';
@@ -78,9 +78,8 @@ async function readVisibleGroupIds(
     parseDocument(snapshot, accountSchema)?.groupIds ?? [],
     (groupId) => viewer.groupIds.includes(groupId),
   );
-  if (otherIds.length === 0) return sharedIds;
-  const references = otherIds.map((id) => firestore.doc(collections.groups.getDocumentPath(id)));
-  const publicIds = parseDocuments(await firestore.getAll(...references), groupSchema)
+  const paths = otherIds.map((id) => collections.groups.getDocumentPath(id));
+  const publicIds = (await readDocuments(firestore, paths, groupSchema))
     .filter(({ visibility }) => visibility === 'public')
     .map(({ id }) => id);
   return [...sharedIds, ...publicIds];

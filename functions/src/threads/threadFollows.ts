@@ -1,6 +1,6 @@
 import { collections, getThreadFields, threadFollowSchema, type ThreadKey } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { ignoreAlreadyExists, parseDocuments, readSnapshots } from '../core/documents';
+import { ignoreAlreadyExists, readDocuments } from '../core/documents';
 
 /** Makes `memberId` a follower of `thread`, unless they have stopped following it. */
 export async function addFollower(
@@ -21,7 +21,7 @@ export async function readUnfollowerIds(
   memberIds: string[],
 ): Promise<string[]> {
   const paths = memberIds.map((id) => collections.threadFollows.getDocumentPath(thread.id, id));
-  return parseDocuments(await readSnapshots(firestore, paths), threadFollowSchema)
+  return (await readDocuments(firestore, paths, threadFollowSchema))
     .filter(({ isFollowing }) => !isFollowing)
     .map(({ memberId }) => memberId);
 }

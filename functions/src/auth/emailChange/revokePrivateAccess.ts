@@ -1,26 +1,21 @@
-import {
-  collections,
-  getChannelKind,
-  groupMembershipSchema,
-  groupSchema,
-  type PreviewCutoff,
-} from '@clubroom/domain';
+import { collections, getChannelKind, groupMembershipSchema, type PreviewCutoff } from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { readAccountAndMember } from '../../admin/readAccountAndMember';
 import { leaveAllChats } from '../../chats/multiChatCallables';
 import { createCutoffUpdate } from '../../chats/previewCutoff';
 import { deleteDocumentsByField } from '../../collections/deleteDocuments';
-import { parseDocument, parseDocuments, toTimestamp } from '../../core/documents';
+import { parseDocuments, toTimestamp } from '../../core/documents';
 import { drainQuery } from '../../core/drainQuery';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { retryOnConflict } from '../../core/retryOnConflict';
 import { runAdminSuccession } from '../../groups/adminSuccession';
+import { readGroup } from '../../groups/groupQueries';
 
 /** Also deletes pending requests, whose approval would admit the new address. Bans remain. */
 async function leaveNonPublicGroups(context: FunctionsContext, memberId: string): Promise<void> {
   const { firestore } = context;
-  const { groupMemberships, groups } = collections;
+  const { groupMemberships } = collections;
   const { docs } = await firestore
     .collection(groupMemberships.getPath())
     .where('memberId', '==', memberId)
@@ -29,8 +24,7 @@ async function leaveNonPublicGroups(context: FunctionsContext, memberId: string)
     if (status === 'pending') {
       await firestore.doc(groupMemberships.getDocumentPath(groupId, memberId)).delete();
     } else if (status === 'active') {
-      const snapshot = await firestore.doc(groups.getDocumentPath(groupId)).get();
-      const isPublic = parseDocument(snapshot, groupSchema)?.visibility === 'public';
+      const isPublic = (await readGroup(firestore, groupId))?.visibility === 'public';
       if (!isPublic) await runAdminSuccession(context, groupId, memberId);
     }
   }
