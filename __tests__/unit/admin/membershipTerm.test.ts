@@ -8,7 +8,7 @@ import {
   type RosterListEntry,
   type SuppressionReason,
 } from '@clubroom/domain';
-import { screenRosterRows } from '../../../functions/src/lifecycle/screenRosterRows';
+import { prepareRosterRows } from '../../../functions/src/lifecycle/prepareRosterRows';
 import { listIdentityHashes } from '../../../functions/src/lifecycle/suppressedIdentities';
 import { buildRosterEntry, buildRosterFields } from '../../builders/rosterEntry';
 
@@ -48,7 +48,7 @@ test.each([
   expect(inferEndReason(status)).toBe(endReason);
 });
 
-describe('screenRosterRows', () => {
+describe('prepareRosterRows', () => {
   const person = { email: 'ada@example.org', name: 'Ada Sample', membershipNumber: '7' };
   const otherEmail = 'other@example.org';
   const lapsed = {
@@ -62,7 +62,7 @@ describe('screenRosterRows', () => {
     entries: Partial<RosterListEntry>[],
     reasons = new Map<string, SuppressionReason>(),
   ) {
-    const { acceptedRows, notices } = screenRosterRows(
+    const { acceptedRows, notices } = prepareRosterRows(
       rows.map((row, index) => ({ ...buildRosterFields(row), rowNumber: index + 1 })),
       entries.map(buildRosterEntry),
       reasons,

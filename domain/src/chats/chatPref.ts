@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { DAY_MS, HOUR_MS, timestampSchema } from '../time';
+import { HOUR_MS, timestampSchema, WEEK_MS } from '../time';
 
 export const MUTED_FOREVER = Date.UTC(9999, 0, 1);
 export const MUTE_DURATIONS = ['oneHour', 'eightHours', 'oneWeek', 'forever'] as const;
@@ -9,7 +9,7 @@ export type MuteDuration = (typeof MUTE_DURATIONS)[number];
 export const MUTE_DURATION_MS: Record<MuteDuration, number> = {
   oneHour: HOUR_MS,
   eightHours: 8 * HOUR_MS,
-  oneWeek: 7 * DAY_MS,
+  oneWeek: WEEK_MS,
   forever: Infinity,
 };
 

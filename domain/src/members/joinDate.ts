@@ -1,5 +1,5 @@
 import { countBy } from 'es-toolkit/array/countBy';
-import { DAY_MS } from '../time';
+import { DAY_MS, WEEK_MS } from '../time';
 import type { Member } from './member';
 
 export const NEW_MEMBER_PERIOD_DAYS = 90;
@@ -57,7 +57,7 @@ export function countWeeklyJoins(
 ): number[] {
   const countsByAge: Partial<Record<number, number>> = countBy(
     members.filter(({ isJoinYearOnly }) => !isJoinYearOnly),
-    ({ joinedAt }) => Math.floor((nowMs - joinedAt) / (7 * DAY_MS)),
+    ({ joinedAt }) => Math.floor((nowMs - joinedAt) / WEEK_MS),
   );
   return Array.from({ length: weekCount }, (_, index) => countsByAge[weekCount - 1 - index] ?? 0);
 }

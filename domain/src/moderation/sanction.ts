@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema } from '../text';
-import { DAY_MS, HOUR_MS, timestampSchema } from '../time';
+import { DAY_MS, HOUR_MS, timestampSchema, WEEK_MS } from '../time';
 
 export const MAX_SANCTION_REASON_LENGTH = 300;
 /** A sanction can remove what its target wrote in the group during this time. */
@@ -12,7 +12,7 @@ export const pauseDurationSchema = z.enum(['hour', 'day', 'week']);
 export const PAUSE_DURATIONS_MS: Record<z.infer<typeof pauseDurationSchema>, number> = {
   hour: HOUR_MS,
   day: DAY_MS,
-  week: 7 * DAY_MS,
+  week: WEEK_MS,
 };
 
 export const sanctionFormSchema = z.object({

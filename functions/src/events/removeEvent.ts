@@ -4,9 +4,8 @@ import {
   getEventAuthorId,
   type OrganizationEvent,
 } from '@clubroom/domain';
-import { partition } from 'es-toolkit';
+import { difference, without } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { hasDependents } from '../collections/deleteDocuments';
 import { recordRemoval, type Moderator } from '../content/removeContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -15,7 +14,7 @@ import { queryByEvent } from '../rsvps/queryByEvent';
 import { hasSameContent, REMOVED_CONTENT } from './eventContent';
 import { enqueueCancellationNotifications } from './eventNotifications';
 import { replaceEventUploads } from './eventUploads';
-import { readSiblings } from './series/storedSeries';
+import { findUnusedEvents, readSiblings } from './series/storedSeries';
 
 /** Returns the deleted paths. It reads first, so it must precede the other writes of `transaction`. */
 async function deleteEventMessages(
@@ -52,13 +51,8 @@ export async function removeEvent(
       return deleteEventMessages(firestore, transaction, [event]);
     const { earlier, later } = await readSiblings(firestore, transaction, event, 'following');
     const copies = [...earlier, event, ...later].filter((copy) => hasSameContent(copy, event));
-    const usageFlags = await Promise.all(
-      copies.map((copy) => hasDependents(transaction, getReference(copy))),
-    );
-    const [kept, unused] = partition(
-      copies,
-      (copy) => copy === event || usageFlags[copies.indexOf(copy)] === true,
-    );
+    const unused = without(await findUnusedEvents(firestore, transaction, copies), event);
+    const kept = difference(copies, unused);
 
     const deletedPaths = await deleteEventMessages(firestore, transaction, kept);
     const now = FieldValue.serverTimestamp();

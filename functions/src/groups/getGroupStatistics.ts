@@ -1,10 +1,4 @@
-import {
-  collections,
-  DAY_MS,
-  getChatHistoryStart,
-  STATISTICS_WEEK_COUNT,
-  type CallableOutput,
-} from '@clubroom/domain';
+import { collections, getChatHistoryStart, STATISTICS_WEEK_COUNT, WEEK_MS, type CallableOutput } from '@clubroom/domain';
 import { range, zipWith } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
@@ -13,7 +7,6 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { runGroupTransaction } from './groupTransaction';
 import { queryMemberships } from './membershipQueries';
 
-const WEEK_MS = 7 * DAY_MS;
 
 /** Counts when asked, at one read per week, kind and 1,000 documents, so nothing keeps a counter. */
 export async function getGroupStatistics(

@@ -1,14 +1,4 @@
-import {
-  collections,
-  DAY_MS,
-  eventSchema,
-  getNotificationLevel,
-  getShareUrl,
-  groupSchema,
-  HOUR_MS,
-  postSchema,
-  type MailingParameters,
-} from '@clubroom/domain';
+import { collections, eventSchema, getNotificationLevel, getShareUrl, groupSchema, HOUR_MS, postSchema, WEEK_MS, type MailingParameters } from '@clubroom/domain';
 import { compact, countBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -22,7 +12,6 @@ import { formatEventTime } from '../sharing/sharePages';
 import { enqueueDigest } from './enqueueDigest';
 import { createOpenAppButton, getNewsTitle, isMailableEvent } from './mailedContent';
 
-const WEEK_MS = 7 * DAY_MS;
 /** The epoch was a Thursday. */
 const SCHEDULE = { intervalMs: WEEK_MS, offsetMs: 14 * HOUR_MS };
 const EVENT_HORIZON_MS = 2 * WEEK_MS;

@@ -20,7 +20,7 @@ import type { CallableHandler } from '../core/CallableHandler';
 import { deriveDocumentId } from '../core/deriveDocumentId';
 import { parseDocument, toTimestamp } from '../core/documents';
 import { releaseUploads } from '../media/pendingUploads';
-import { isMissingMail, publishNews } from './publishNews';
+import { isRequiredMailDisabled, publishNews } from './publishNews';
 
 async function readNewsState(
   firestore: Firestore,
@@ -87,7 +87,7 @@ export const resolveScheduledNews: CallableHandler<'resolveScheduledNews'> = asy
       throw new DomainError('news_not_scheduled', `postId=${postId}`);
     }
     if (shouldPublish) {
-      if (await isMissingMail(firestore, news))
+      if (await isRequiredMailDisabled(firestore, news))
         throw new DomainError('mail_disabled', `postId=${postId}`);
       publishNews(firestore, transaction, news);
     } else {

@@ -38,7 +38,7 @@ export function publishNews(
 }
 
 /** An official notice must reach the whole roster, which takes mail. */
-export async function isMissingMail(
+export async function isRequiredMailDisabled(
   firestore: Firestore,
   { isOfficialNotice }: ScheduledNews,
 ): Promise<boolean> {
@@ -52,7 +52,7 @@ async function readHoldReason(
 ): Promise<ScheduledNews['holdReason']> {
   const [author] = await readAccounts(firestore, transaction, [news.authorId]);
   if (author?.status !== 'active' || !author.isOrganizationAdmin) return 'authorNotAdmin';
-  return (await isMissingMail(firestore, news)) ? 'mailDisabled' : null;
+  return (await isRequiredMailDisabled(firestore, news)) ? 'mailDisabled' : null;
 }
 
 /** Publishes the news that is due at `nowMs`, in the order of its `publishAt`. Idempotent. */

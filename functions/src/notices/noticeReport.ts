@@ -10,8 +10,8 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { readSnapshots } from '../core/documents';
+import { formatCsv } from '../core/formatCsv';
 import { createDeliveries } from '../mail/createDeliveries';
-import { formatCsv } from '../roster/formatRosterCsv';
 import { readRoster } from '../roster/rosterQueries';
 import { readAllNoticeRecipients, readNotice, readNoticeRecipients } from './noticeRecipients';
 

@@ -1,6 +1,6 @@
 import type { RosterListEntry } from '@clubroom/domain';
 import { capitalize } from 'es-toolkit';
-import Papa from 'papaparse';
+import { formatCsv } from '../core/formatCsv';
 
 const HEADINGS = ['E-mail', 'Name', 'Member since', 'Membership number', 'Status', 'Member until'];
 
@@ -8,11 +8,6 @@ function getStatusLabel({ memberId, isSuspended, endReason }: RosterListEntry): 
   if (endReason !== null) return capitalize(endReason);
   if (isSuspended) return 'Suspended';
   return memberId === null ? 'Never signed in' : 'Signed in';
-}
-
-/** Formats `rows` for a spreadsheet. Excel needs the byte-order mark to read UTF-8. */
-export function formatCsv(rows: unknown[][]): string {
-  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: true, quotes: true })}\r\n`;
 }
 
 export function formatRosterCsv(entries: RosterListEntry[]): string {

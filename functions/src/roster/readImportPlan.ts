@@ -13,7 +13,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { readImportGroups, resolveImportTargets } from '../assignments/importGroups';
 import { mergeAssignments } from '../assignments/mergeAssignments';
 import { parseDocuments } from '../core/documents';
-import { screenRosterRows } from '../lifecycle/screenRosterRows';
+import { prepareRosterRows } from '../lifecycle/prepareRosterRows';
 import { readSuppressionReasons } from '../lifecycle/suppressedIdentities';
 import type { RosterRow } from './parseRosterRow';
 import { planRosterImport, type RosterImportPlan } from './planRosterImport';
@@ -50,7 +50,7 @@ export async function readImportPlan(
     readRoster(firestore),
     readSuppressionReasons(firestore),
   ]);
-  const { acceptedRows: rows, notices } = screenRosterRows(fileRows, entries, reasons, Date.now());
+  const { acceptedRows: rows, notices } = prepareRosterRows(fileRows, entries, reasons, Date.now());
   const [groups, assignmentsByEntryId] = await Promise.all([
     readImportGroups(firestore, rows, importer, options),
     readAssignmentsByEntryId(firestore, rows),

@@ -11,10 +11,10 @@ import {
 import { keyBy, sortBy } from 'es-toolkit';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocuments, readSnapshots } from '../core/documents';
+import { formatCsv } from '../core/formatCsv';
 import { readManagedEvent } from '../events/readEvent';
 import { readMembers } from '../members/readMembers';
 import { readMemberIds } from '../notifications/readRecipients';
-import { formatCsv } from '../roster/formatRosterCsv';
 import { queryByEvent } from './queryByEvent';
 
 const HEADINGS = [

@@ -5,7 +5,7 @@ import {
   type OrganizationEvent,
   type SeriesScope,
 } from '@clubroom/domain';
-import { partition, sortBy } from 'es-toolkit';
+import { difference, partition, sortBy } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { hasDependents } from '../../collections/deleteDocuments';
 import { parseDocuments } from '../../core/documents';
@@ -60,6 +60,20 @@ export function writeSeriesLinks(
   }
 }
 
+/** Returns those of `events` that have no dependent document, such as an RSVP or a comment. */
+export async function findUnusedEvents<TEvent extends OrganizationEvent>(
+  firestore: Firestore,
+  transaction: Transaction,
+  events: TEvent[],
+): Promise<TEvent[]> {
+  const usageFlags = await Promise.all(
+    events.map(({ id }) =>
+      hasDependents(transaction, firestore.doc(collections.events.getDocumentPath(id))),
+    ),
+  );
+  return events.filter((_event, index) => !usageFlags[index]);
+}
+
 /**
  * Takes `events` out of their series, as the last read of `transaction`. One with an RSVP or a
  * comment stays, as cancelled. The others are deleted, so that they do not fill the calendar.
@@ -72,10 +86,8 @@ export async function removeOccurrences(
 ): Promise<SeriesEvent[]> {
   const getReference = ({ id }: SeriesEvent) =>
     firestore.doc(collections.events.getDocumentPath(id));
-  const usageFlags = await Promise.all(
-    events.map((event) => hasDependents(transaction, getReference(event))),
-  );
-  const [used, unused] = partition(events, (event) => usageFlags[events.indexOf(event)] === true);
+  const unused = await findUnusedEvents(firestore, transaction, events);
+  const used = difference(events, unused);
   const cancelled = used.filter(({ cancelledAt }) => cancelledAt === null);
   const updatedAt = FieldValue.serverTimestamp();
   for (const event of used) {

@@ -24,7 +24,7 @@ function getNoticeType(
  * Prepares `rows` for planning: drops those of deceased and deleted people, replaces an address that
  * its member has changed, and reports each row whose person has no access.
  */
-export function screenRosterRows<TRow extends NumberedRow>(
+export function prepareRosterRows<TRow extends NumberedRow>(
   rows: TRow[],
   entries: RosterListEntry[],
   suppressionReasons: Map<string, SuppressionReason>,
