@@ -1,9 +1,7 @@
 import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import type { PageDirection } from '../api/core/LiveController';
 import { EMPTY_LIST_PAGE, type ListPage } from '../api/core/pagination/ListItem';
-import { loadListPage } from '../store/liveQueries';
-import { useAppDispatch } from './useAppStore';
+import { usePageLoader } from './usePageLoader';
 import { useSubscription, type LiveEndpointHooks, type Subscription } from './useSubscription';
 
 /** `value` equals `items`, but is undefined until the first page is known. */
@@ -16,19 +14,18 @@ export function usePaginatedList<TItem, TArgument>(
   endpoint: LiveEndpointHooks<ListPage<TItem>, TArgument>,
   argument: NoInfer<TArgument> | SkipToken,
 ): PaginatedList<TItem> {
-  const dispatch = useAppDispatch();
   const subscription = useSubscription(endpoint, argument);
-  const { queryId } = subscription;
-
-  const pageLoaders = useMemo(() => {
-    const createPageLoader = (direction: PageDirection) => (): void => {
-      if (queryId !== undefined) dispatch(loadListPage(queryId, direction));
-    };
-    return { loadOlder: createPageLoader('older'), loadNewer: createPageLoader('newer') };
-  }, [dispatch, queryId]);
+  const loadOlder = usePageLoader(subscription.queryId, 'older');
+  const loadNewer = usePageLoader(subscription.queryId, 'newer');
 
   return useMemo(() => {
     const page = subscription.value;
-    return { ...subscription, ...(page ?? EMPTY_LIST_PAGE), ...pageLoaders, value: page?.items };
-  }, [subscription, pageLoaders]);
+    return {
+      ...subscription,
+      ...(page ?? EMPTY_LIST_PAGE),
+      loadOlder,
+      loadNewer,
+      value: page?.items,
+    };
+  }, [subscription, loadOlder, loadNewer]);
 }

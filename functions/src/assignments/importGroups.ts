@@ -1,5 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { canAssignGroupRole, canSeeGroup, DomainError, groupVisibilitySchema, isGroupArchived, MAX_IMPORT_GROUP_COUNT, type Account, type Group, type ImportGroup, type ImportGroupOptions } from '@clubroom/domain';
+import {
+  canAssignGroupRole,
+  canSeeGroup,
+  DomainError,
+  groupVisibilitySchema,
+  isGroupArchived,
+  MAX_IMPORT_GROUP_COUNT,
+  type Account,
+  type Group,
+  type ImportGroup,
+  type ImportGroupOptions,
+} from '@clubroom/domain';
 import { compact, maxBy, pick, sortBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { FunctionsContext } from '../core/FunctionsContext';

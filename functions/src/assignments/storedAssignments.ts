@@ -1,4 +1,10 @@
-import { collections, rosterAssignmentsSchema, type Account, type GroupAssignment, type RosterAssignments } from '@clubroom/domain';
+import {
+  collections,
+  rosterAssignmentsSchema,
+  type Account,
+  type GroupAssignment,
+  type RosterAssignments,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 import { readAccounts } from '../auth/findAccounts';
@@ -43,8 +49,6 @@ export async function readActiveAccounts(
 ): Promise<Map<string | null, Account>> {
   const accounts = await readAccounts(firestore, transaction, compact(memberIds));
   return new Map(
-    accounts
-      .filter(({ status }) => status === 'active')
-      .map((account) => [account.id, account]),
+    accounts.filter(({ status }) => status === 'active').map((account) => [account.id, account]),
   );
 }

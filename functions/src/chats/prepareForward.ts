@@ -1,4 +1,14 @@
-import { collections, DomainError, getObjectKeyPrefix, getOwnedObjectKey, hasMessageContent, isForwardingAllowed, listAttachmentUrls, type Account, type Message } from '@clubroom/domain';
+import {
+  collections,
+  DomainError,
+  getObjectKeyPrefix,
+  getOwnedObjectKey,
+  hasMessageContent,
+  isForwardingAllowed,
+  listAttachmentUrls,
+  type Account,
+  type Message,
+} from '@clubroom/domain';
 import { sum, uniq } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAccessibleContent } from '../content/readAccessibleContent';

@@ -43,9 +43,7 @@ async function readCollectionUrls(
   const uploaderQueries = await Promise.all(
     uploaderFields.map((field) => queryByField(firestore, collection, field, uploaderId)),
   );
-  const queries = uploaderField
-    ? uploaderQueries.flat()
-    : [queryCollection(firestore, collection)];
+  const queries = uploaderField ? uploaderQueries.flat() : [queryCollection(firestore, collection)];
   const results = await Promise.all(
     queries.map((query) =>
       (updateTimeField ? query.where(updateTimeField, '>=', toTimestamp(sinceMs)) : query)

@@ -1,6 +1,15 @@
 import { toTimestampParts } from '@clubroom/domain';
 import { chunk, uniq } from 'es-toolkit';
-import { GrpcStatus, Timestamp, type DocumentData, type DocumentReference, type DocumentSnapshot, type Firestore, type SetOptions, type Transaction } from 'firebase-admin/firestore';
+import {
+  GrpcStatus,
+  Timestamp,
+  type DocumentData,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  type SetOptions,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
 import type { z } from 'zod';
 

@@ -1,4 +1,13 @@
-import { canSeeGroup, collections, fieldValuesSchema, getValueLabels, pollVoteSchema, type Account, type CollectionDefinition, type CollectionName } from '@clubroom/domain';
+import {
+  canSeeGroup,
+  collections,
+  fieldValuesSchema,
+  getValueLabels,
+  pollVoteSchema,
+  type Account,
+  type CollectionDefinition,
+  type CollectionName,
+} from '@clubroom/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { isVisibleToAllMembers } from '../content/isVisibleToAllMembers';
 import { readAccessibleContent } from '../content/readAccessibleContent';

@@ -1,4 +1,12 @@
-import { canManageEvent, canSeeEvent, collections, DomainError, eventSchema, type Account, type OrganizationEvent } from '@clubroom/domain';
+import {
+  canManageEvent,
+  canSeeEvent,
+  collections,
+  DomainError,
+  eventSchema,
+  type Account,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import { readGroup } from '../groups/groupQueries';

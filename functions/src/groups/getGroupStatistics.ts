@@ -1,4 +1,10 @@
-import { collections, getChatHistoryStart, STATISTICS_WEEK_COUNT, WEEK_MS, type CallableOutput } from '@clubroom/domain';
+import {
+  collections,
+  getChatHistoryStart,
+  STATISTICS_WEEK_COUNT,
+  WEEK_MS,
+  type CallableOutput,
+} from '@clubroom/domain';
 import { range, zipWith } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import type { CallableInvocation } from '../core/CallableHandler';
@@ -6,7 +12,6 @@ import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { runGroupTransaction } from './groupTransaction';
 import { queryMemberships } from './membershipQueries';
-
 
 /** Counts when asked, at one read per week, kind and 1,000 documents, so nothing keeps a counter. */
 export async function getGroupStatistics(

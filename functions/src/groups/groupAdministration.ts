@@ -1,4 +1,12 @@
-import { canSeeGroup, collections, DomainError, groupMembershipSchema, listRecentlyAppointedIds, MAX_MEMBER_COUNT, postSchema } from '@clubroom/domain';
+import {
+  canSeeGroup,
+  collections,
+  DomainError,
+  groupMembershipSchema,
+  listRecentlyAppointedIds,
+  MAX_MEMBER_COUNT,
+  postSchema,
+} from '@clubroom/domain';
 import { groupBy, limitAsync, pick, union } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';

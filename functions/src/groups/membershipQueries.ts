@@ -1,4 +1,10 @@
-import { collections, groupMembershipSchema, hasGroupRole, MAX_MEMBER_COUNT, type GroupMembership } from '@clubroom/domain';
+import {
+  collections,
+  groupMembershipSchema,
+  hasGroupRole,
+  MAX_MEMBER_COUNT,
+  type GroupMembership,
+} from '@clubroom/domain';
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { readAccounts } from '../auth/findAccounts';
 import { parseDocuments } from '../core/documents';

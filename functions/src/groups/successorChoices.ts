@@ -1,4 +1,13 @@
-import { canSeeGroup, collections, DomainError, groupSchema, isActiveMembershipState, type Account, type Group, type SuccessorChoice } from '@clubroom/domain';
+import {
+  canSeeGroup,
+  collections,
+  DomainError,
+  groupSchema,
+  isActiveMembershipState,
+  type Account,
+  type Group,
+  type SuccessorChoice,
+} from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import type { Transaction } from 'firebase-admin/firestore';
 import { readAccounts } from '../auth/findAccounts';

@@ -1,4 +1,14 @@
-import { collections, eventSchema, getNotificationLevel, getShareUrl, groupSchema, HOUR_MS, postSchema, WEEK_MS, type MailingParameters } from '@clubroom/domain';
+import {
+  collections,
+  eventSchema,
+  getNotificationLevel,
+  getShareUrl,
+  groupSchema,
+  HOUR_MS,
+  postSchema,
+  WEEK_MS,
+  type MailingParameters,
+} from '@clubroom/domain';
 import { compact, countBy, sortBy, uniqBy } from 'es-toolkit';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';

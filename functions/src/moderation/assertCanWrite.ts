@@ -1,4 +1,11 @@
-import { DomainError, getWriteRestriction, type Account, type ErrorCode, type GroupWriteKind, type WriteRestriction } from '@clubroom/domain';
+import {
+  DomainError,
+  getWriteRestriction,
+  type Account,
+  type ErrorCode,
+  type GroupWriteKind,
+  type WriteRestriction,
+} from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readGroup } from '../groups/groupQueries';
 

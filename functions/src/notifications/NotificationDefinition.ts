@@ -1,4 +1,11 @@
-import type { Group, Message, NotificationKind, NotificationParameters, NotificationType, PushTarget } from '@clubroom/domain';
+import type {
+  Group,
+  Message,
+  NotificationKind,
+  NotificationParameters,
+  NotificationType,
+  PushTarget,
+} from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 export interface NotificationContent {

@@ -1,4 +1,13 @@
-import { canReadMessage, collections, getChannelKind, LEADER_ROLES, MAX_MEMBER_COUNT, type Message, type NotificationAudience, type NotificationRecord } from '@clubroom/domain';
+import {
+  canReadMessage,
+  collections,
+  getChannelKind,
+  LEADER_ROLES,
+  MAX_MEMBER_COUNT,
+  type Message,
+  type NotificationAudience,
+  type NotificationRecord,
+} from '@clubroom/domain';
 import { compact, difference, intersection, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';

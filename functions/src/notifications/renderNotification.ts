@@ -1,4 +1,11 @@
-import { collections, memberDocumentSchema, notificationParametersSchema, type NotificationParameters, type NotificationRecord, type NotificationType } from '@clubroom/domain';
+import {
+  collections,
+  memberDocumentSchema,
+  notificationParametersSchema,
+  type NotificationParameters,
+  type NotificationRecord,
+  type NotificationType,
+} from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import type { z } from 'zod';
 import { readBrand } from '../brand/readBrand';

@@ -8,9 +8,8 @@ import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Icon } from '../common/Icon';
-import { InlineError } from '../common/InlineError';
 import { MediaImage } from './MediaImage';
-import { UploadOverlay } from './UploadOverlay';
+import { PictureUploadStatus } from './PictureUploadStatus';
 
 interface ProfilePhotoFieldProps {
   memberId: string;
@@ -31,7 +30,7 @@ export function ProfilePhotoField({
   const { t } = useTranslation();
   const styles = useStyles();
   const { showActionSheet } = useDialogs();
-  const { localUri, hasPicture, pendingUpload, actions, retryUpload } = usePictureUpload({
+  const { localUri, hasPicture, actions, ...uploadStatus } = usePictureUpload({
     kind: 'avatar',
     formKey: 'profilePhoto',
     hasValue: value !== null,
@@ -59,18 +58,11 @@ export function ProfilePhotoField({
           </AppText>
         </View>
       </AppPressable>
-      {pendingUpload && retryUpload && (
-        <View style={styles.overlay}>
-          <UploadOverlay
-            upload={pendingUpload}
-            fileName={t('media.profilePhoto.name')}
-            onRetry={retryUpload}
-          />
-        </View>
-      )}
-      {pendingUpload?.status === 'failed' && (
-        <InlineError error={pendingUpload.error} onRetry={retryUpload} />
-      )}
+      <PictureUploadStatus
+        {...uploadStatus}
+        fileName={t('media.profilePhoto.name')}
+        overlayStyle={styles.overlay}
+      />
     </View>
   );
 }

@@ -9,11 +9,11 @@ import {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useState } from 'react';
 import { reactionsApi } from '../../api/reactions.api';
-import { loadListPage } from '../../store/liveQueries';
 import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
 import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
-import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useAppSelector } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
+import { usePageLoader } from '../usePageLoader';
 import { useServices } from '../useServices';
 import { useSubscription, type Subscription } from '../useSubscription';
 
@@ -66,16 +66,10 @@ export function useOwnReaction(content: ReactableContent): OwnReaction {
 export function useReactionList(
   content: ReactableContent,
 ): Subscription<Reaction[]> & { loadMore: () => void } {
-  const dispatch = useAppDispatch();
   const { queryId, ...subscription } = useSubscription(reactionsApi.endpoints.listReactions, {
     documentPath: getContentPath(content),
   });
-  return {
-    ...subscription,
-    loadMore: () => {
-      if (queryId !== undefined) dispatch(loadListPage(queryId, 'older'));
-    },
-  };
+  return { ...subscription, loadMore: usePageLoader(queryId, 'older') };
 }
 
 export function useToggleReaction(): ToggleReaction {

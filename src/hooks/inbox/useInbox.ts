@@ -1,13 +1,13 @@
 import { HOUR_MS, listVisibleInboxEntries, type InboxEntry } from '@clubroom/domain';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { inboxApi } from '../../api/inbox.api';
-import { loadListPage } from '../../store/liveQueries';
 import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
 import { useBlockedMemberIds } from '../chats/useBlockedMemberIds';
 import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 import { useAccount } from '../useAccount';
-import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useAppSelector } from '../useAppStore';
 import { useNow } from '../useNow';
+import { usePageLoader } from '../usePageLoader';
 import { useSubscription, type Subscription } from '../useSubscription';
 
 interface Inbox extends Subscription<InboxEntry[]> {
@@ -36,13 +36,9 @@ function useVisibleEntries(entries: InboxEntry[] | undefined): InboxEntry[] | un
 
 /** Returns the member's entries, newest first. */
 export function useInbox(): Inbox {
-  const dispatch = useAppDispatch();
   const subscription = useSubscription(inboxApi.endpoints.getInboxEntries, undefined);
   const value = useVisibleEntries(subscription.value);
-  const { queryId } = subscription;
-  const loadOlder = useCallback(() => {
-    if (queryId !== undefined) dispatch(loadListPage(queryId, 'older'));
-  }, [dispatch, queryId]);
+  const loadOlder = usePageLoader(subscription.queryId, 'older');
   // A page of hidden entries renders no list whose end could request the next one.
   useEffect(() => {
     if (value?.length === 0) loadOlder();

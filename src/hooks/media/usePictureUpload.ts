@@ -29,7 +29,7 @@ interface PictureUploadOptions {
   onPendingChange: (isPending: boolean) => void;
 }
 
-interface PictureUpload {
+export interface PictureUpload {
   localUri: string | undefined;
   hasPicture: boolean;
   /** Uploading or failed. */

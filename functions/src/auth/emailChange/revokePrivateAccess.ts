@@ -1,4 +1,9 @@
-import { collections, getChannelKind, groupMembershipSchema, type PreviewCutoff } from '@clubroom/domain';
+import {
+  collections,
+  getChannelKind,
+  groupMembershipSchema,
+  type PreviewCutoff,
+} from '@clubroom/domain';
 import { difference } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { readAccountAndMember } from '../../admin/readAccountAndMember';

@@ -1,8 +1,19 @@
-import { collections, getChannelKind, messageSchema, summarizeMessage, type NotificationParameters } from '@clubroom/domain';
+import {
+  collections,
+  getChannelKind,
+  messageSchema,
+  summarizeMessage,
+  type NotificationParameters,
+} from '@clubroom/domain';
 import { readChannel } from '../../chats/readChannel';
 import { resolveMentionNames } from '../../content/resolveMentionNames';
 import { parseDocument } from '../../core/documents';
-import type { NotificationCatalog, NotificationContent, NotificationDefinition, RenderScope } from '../NotificationDefinition';
+import type {
+  NotificationCatalog,
+  NotificationContent,
+  NotificationDefinition,
+  RenderScope,
+} from '../NotificationDefinition';
 
 /** Returns null unless `channelId` is an existing multi-person chat. */
 async function readMultiChatTitle(

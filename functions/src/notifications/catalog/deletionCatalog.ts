@@ -1,6 +1,11 @@
 import { collections, DELETION_PERIOD_DAYS, deletionRequestSchema } from '@clubroom/domain';
 import { parseDocument } from '../../core/documents';
-import { OFFICIAL_POLICY, type NotificationCatalog, type NotificationContent, type RenderScope } from '../NotificationDefinition';
+import {
+  OFFICIAL_POLICY,
+  type NotificationCatalog,
+  type NotificationContent,
+  type RenderScope,
+} from '../NotificationDefinition';
 
 function formatQuantity(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,9 +1,23 @@
-import { collections, createZonedMoment, eventMessageSchema, getRsvpDeadline, isGroupArchived, type NotificationParameters, type OrganizationEvent } from '@clubroom/domain';
+import {
+  collections,
+  createZonedMoment,
+  eventMessageSchema,
+  getRsvpDeadline,
+  isGroupArchived,
+  type NotificationParameters,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import { parseDocument } from '../../core/documents';
 import { readEvent } from '../../events/readEvent';
-import { OFFICIAL_POLICY, type NotificationCatalog, type NotificationContent, type NotificationDefinition, type RenderScope } from '../NotificationDefinition';
+import {
+  OFFICIAL_POLICY,
+  type NotificationCatalog,
+  type NotificationContent,
+  type NotificationDefinition,
+  type RenderScope,
+} from '../NotificationDefinition';
 
 const EVENT_HEADINGS = {
   created: 'New event',

@@ -1,7 +1,12 @@
 import { collections, groupMembershipSchema } from '@clubroom/domain';
 import { readBrand } from '../../brand/readBrand';
 import { parseDocument } from '../../core/documents';
-import type { NotificationCatalog, NotificationContent, NotificationDefinition, RenderScope } from '../NotificationDefinition';
+import type {
+  NotificationCatalog,
+  NotificationContent,
+  NotificationDefinition,
+  RenderScope,
+} from '../NotificationDefinition';
 
 const SANCTION_SUMMARIES = {
   warning: 'You received a warning.',
@@ -13,7 +18,10 @@ async function renderJoinRequest(scope: RenderScope): Promise<NotificationConten
   const { group, actorId, actorName } = scope;
   if (group === null || actorId === null) return null;
   const documentPath = collections.groupMemberships.getDocumentPath(group.id, actorId);
-  const membership = parseDocument(await scope.firestore.doc(documentPath).get(), groupMembershipSchema);
+  const membership = parseDocument(
+    await scope.firestore.doc(documentPath).get(),
+    groupMembershipSchema,
+  );
   if (membership?.status !== 'pending') return null;
   return {
     title: group.name,

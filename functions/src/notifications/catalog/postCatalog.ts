@@ -1,7 +1,13 @@
 import type { Content, NotificationParameters } from '@clubroom/domain';
 import { readBrand } from '../../brand/readBrand';
 import { readResolvedPost } from '../../content/readPost';
-import { OFFICIAL_POLICY, type NotificationCatalog, type NotificationContent, type NotificationDefinition, type RenderScope } from '../NotificationDefinition';
+import {
+  OFFICIAL_POLICY,
+  type NotificationCatalog,
+  type NotificationContent,
+  type NotificationDefinition,
+  type RenderScope,
+} from '../NotificationDefinition';
 
 function describeContent({ text, attachments }: Content): string {
   if (text !== '') return text;

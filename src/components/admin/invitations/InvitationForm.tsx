@@ -10,6 +10,7 @@ import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { FormScrollView } from '../../common/FormScrollView';
 import { FormTextField } from '../../common/FormTextField';
+import { HeadingBlock } from '../../common/HeadingBlock';
 import { InlineError } from '../../common/InlineError';
 import { useStyles } from './styles';
 import { useInvitationForm, type InvitationFormOptions } from './useInvitationForm';
@@ -36,14 +37,10 @@ export function InvitationForm({
     <>
       <FormScrollView>
         {header}
-        <View style={styles.heading}>
-          <AppText variant="headline" role="heading" aria-level={2}>
-            {t(`admin.invitations.${options.type}.heading`)}
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            {t('admin.invitations.form.explanation')}
-          </AppText>
-        </View>
+        <HeadingBlock
+          title={t(`admin.invitations.${options.type}.heading`)}
+          message={t('admin.invitations.form.explanation')}
+        />
         <Card isPadded={false}>
           <View style={styles.mailHeader}>
             <BrandLogo brand={brand} size="xs" />

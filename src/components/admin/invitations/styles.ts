@@ -2,7 +2,6 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   fill: { flex: 1 },
-  heading: { gap: spacing.xxs },
   list: {
     alignSelf: 'center',
     width: '100%',

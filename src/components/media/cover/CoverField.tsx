@@ -9,8 +9,7 @@ import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
 import { AppPressable } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
-import { InlineError } from '../../common/InlineError';
-import { UploadOverlay } from '../UploadOverlay';
+import { PictureUploadStatus } from '../PictureUploadStatus';
 import { CoverPicture } from './CoverPicture';
 
 interface CoverFieldProps {
@@ -34,7 +33,7 @@ export function CoverField({
   const styles = useStyles();
   const { showActionSheet } = useDialogs();
   const isCompactHeight = useIsCompactHeight();
-  const { localUri, hasPicture, pendingUpload, actions, retryUpload } = usePictureUpload({
+  const { localUri, hasPicture, actions, ...uploadStatus } = usePictureUpload({
     kind: 'cover',
     formKey: `cover/${id}`,
     hasValue: value !== null,
@@ -68,19 +67,12 @@ export function CoverField({
             </AppText>
           </View>
         </AppPressable>
-        {pendingUpload && retryUpload && (
-          <View style={styles.overlay}>
-            <UploadOverlay
-              upload={pendingUpload}
-              fileName={t('media.cover.name')}
-              onRetry={retryUpload}
-            />
-          </View>
-        )}
       </View>
-      {pendingUpload?.status === 'failed' && (
-        <InlineError error={pendingUpload.error} onRetry={retryUpload} />
-      )}
+      <PictureUploadStatus
+        {...uploadStatus}
+        fileName={t('media.cover.name')}
+        overlayStyle={styles.overlay}
+      />
     </View>
   );
 }

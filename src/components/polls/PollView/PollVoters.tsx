@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pollsApi, VOTER_PAGE_SIZE } from '../../../api/polls.api';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useDialogs } from '../../../hooks/useDialogs';
+import { usePageLoader } from '../../../hooks/usePageLoader';
 import { useSubscription } from '../../../hooks/useSubscription';
-import { loadListPage } from '../../../store/liveQueries';
 import { createStyles } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { formatPollOption } from '../../../utils/pollDates';
@@ -37,9 +36,9 @@ function OptionVoters({
 }: OptionVotersProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const result = useSubscription(pollsApi.endpoints.listVotes, argument);
   const { value: votes, maxCount = VOTER_PAGE_SIZE, queryId } = result;
+  const loadMore = usePageLoader(queryId, 'older');
   const hasMore = votes?.length === maxCount;
   const count = votes && !hasMore && !result.isStale ? votes.length : voteCount;
   return (
@@ -58,11 +57,7 @@ function OptionVoters({
         <MemberRow key={memberId} memberId={memberId} onPress={() => onSelect(memberId)} />
       ))}
       {hasMore && queryId !== undefined && (
-        <Button
-          variant="text"
-          label={t('polls.voters.showMore')}
-          onPress={() => dispatch(loadListPage(queryId, 'older'))}
-        />
+        <Button variant="text" label={t('polls.voters.showMore')} onPress={loadMore} />
       )}
     </View>
   );

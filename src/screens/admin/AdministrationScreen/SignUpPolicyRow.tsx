@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { rosterApi } from '../../../api/roster.api';
-import { InlineError } from '../../../components/common/InlineError';
-import { SwitchRow } from '../../../components/common/SwitchRow';
+import { SettingSwitchRow } from '../../../components/admin/SettingSwitchRow';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { showErrorToast } from '../../../utils/toast';
@@ -26,17 +25,14 @@ export function SignUpPolicyRow(): ReactElement {
       await setSignUpPolicy({ signUpPolicy: shouldOpen ? 'open' : 'roster' }).unwrap();
   }
 
-  if (settings.error && settings.error.code !== 'offline') {
-    return <InlineError error={settings.error} onRetry={settings.retry} />;
-  }
   return (
-    <SwitchRow
+    <SettingSwitchRow
       icon={isOpen ? 'lock-open-outline' : 'lock-closed-outline'}
       label={t('admin.signUp.label')}
       description={t(isOpen ? 'admin.signUp.open' : 'admin.signUp.roster')}
       value={isOpen}
-      disabled={settings.isLoading || isLoading}
-      requiresConnection
+      subscription={settings}
+      isSaving={isLoading}
       onValueChange={(shouldOpen) => void changePolicy(shouldOpen).catch(showErrorToast)}
     />
   );

@@ -11,9 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { noticesApi } from '../../../api/notices.api';
 import { Button } from '../../../components/common/Button';
 import type { SheetAction } from '../../../context/DialogContext';
+import { useShareCsv } from '../../../hooks/sharing/useShareCsv';
 import { useDialogs } from '../../../hooks/useDialogs';
-import { useServices } from '../../../hooks/useServices';
-import { showErrorToast } from '../../../utils/toast';
 
 interface ExportScope {
   name: 'unreached' | 'unconfirmed' | 'all';
@@ -33,7 +32,7 @@ interface ExportButtonProps {
 
 export function ExportButton({ notice, recipients }: ExportButtonProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'notices.report' });
-  const { files } = useServices();
+  const shareCsv = useShareCsv();
   const { showActionSheet } = useDialogs();
   const [exportReport, { isLoading }] = noticesApi.useExportNoticeReportMutation();
 
@@ -44,11 +43,7 @@ export function ExportButton({ notice, recipients }: ExportButtonProps): ReactEl
       label: t(`exports.${name}`),
       description: t('personCount', { count }),
       disabled: count === 0,
-      onPress: () =>
-        exportReport({ postId: notice.id, statuses })
-          .unwrap()
-          .then(({ text }) => files.shareTextFile({ fileName, mime: 'text/csv', text }))
-          .catch(showErrorToast),
+      onPress: () => shareCsv(fileName, exportReport({ postId: notice.id, statuses }).unwrap()),
     };
   }
 

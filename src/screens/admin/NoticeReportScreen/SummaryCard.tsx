@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { StatusBreakdown } from '../../../components/admin/StatusBreakdown';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
 import { formatDate } from '../../../utils/formatDate';
 import { ExportButton } from './ExportButton';
 import { ReminderButton } from './ReminderButton';
@@ -35,14 +36,10 @@ export function SummaryCard({ notice, recipients, reminderCount }: SummaryCardPr
   const confirmedCount = counts.confirmed ?? 0;
   return (
     <Card style={styles.card}>
-      <View style={styles.heading}>
-        <AppText role="heading" aria-level={2} variant="headline">
-          {notice.title}
-        </AppText>
-        <AppText variant="small" color="textSecondary">
-          {t('published', { date: formatDate(notice.createdAt) })}
-        </AppText>
-      </View>
+      <HeadingBlock
+        title={notice.title}
+        message={t('published', { date: formatDate(notice.createdAt) })}
+      />
       <StatusBreakdown
         count={confirmedCount}
         caption={t('total', { count: confirmedCount, totalCount: recipients.length })}

@@ -10,6 +10,5 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     padding: spacing.md,
   },
   card: { gap: spacing.md },
-  heading: { gap: spacing.xxs },
   search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
 }));

@@ -8,8 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { lifecycleApi } from '../../../api/lifecycle.api';
-import { InlineError } from '../../../components/common/InlineError';
-import { SwitchRow } from '../../../components/common/SwitchRow';
+import { SettingSwitchRow } from '../../../components/admin/SettingSwitchRow';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useSubscription } from '../../../hooks/useSubscription';
 import type { RosterPerson } from '../../../types/RosterPerson';
@@ -50,19 +49,16 @@ export function AutomaticLapseRow({ overduePeople, nowMs }: AutomaticLapseRowPro
     });
   }
 
-  if (settings.error && settings.error.code !== 'offline') {
-    return <InlineError error={settings.error} onRetry={settings.retry} />;
-  }
   return (
-    <SwitchRow
+    <SettingSwitchRow
       icon="timer-outline"
       label={t('lifecycle.automatic.label')}
       description={
         dayCount === null ? t('lifecycle.automatic.off') : t('lifecycle.automatic.on', { dayCount })
       }
       value={dayCount !== null}
-      disabled={settings.isLoading || isLoading}
-      requiresConnection
+      subscription={settings}
+      isSaving={isLoading}
       onValueChange={(isEnabled) => (isEnabled ? chooseGracePeriod() : saveGracePeriod(null))}
     />
   );

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
 import { NavigationRow } from '../../../components/common/NavigationRow';
-import { StepHeading, WizardStep } from './WizardStep';
+import { WizardStep } from './WizardStep';
 
 interface ExistingMembersStepProps {
   /** The number of people whom the file adds without a join date. */
@@ -22,7 +23,7 @@ export function ExistingMembersStep({
   return (
     <WizardStep step="columns" onBack={onBack}>
       <FormScrollView>
-        <StepHeading
+        <HeadingBlock
           title={t('admin.rosterImport.undated.title', { count })}
           message={t('admin.rosterImport.undated.message', { count })}
         />

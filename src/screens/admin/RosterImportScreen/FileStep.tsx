@@ -4,6 +4,7 @@ import { ActionBar } from '../../../components/common/ActionBar';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
 import { InlineError } from '../../../components/common/InlineError';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { Notice } from '../../../components/common/Notice';
@@ -11,13 +12,13 @@ import { Skeleton } from '../../../components/common/Skeleton';
 import { formatRosterError } from '../../../utils/admin/formatRosterFields';
 import { ImportIntro } from './ImportIntro';
 import type { RosterFileState } from './useRosterFile';
-import { StepHeading, WizardStep } from './WizardStep';
+import { WizardStep } from './WizardStep';
 
 function SheetList({ sheets, selectSheet }: RosterFileState): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <StepHeading
+      <HeadingBlock
         title={t('admin.rosterImport.sheets.title')}
         message={t('admin.rosterImport.sheets.message')}
       />

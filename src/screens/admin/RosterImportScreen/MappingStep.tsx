@@ -14,6 +14,7 @@ import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
 import { InlineError } from '../../../components/common/InlineError';
 import { Notice } from '../../../components/common/Notice';
 import { RadioGroup } from '../../../components/common/RadioGroup';
@@ -21,7 +22,7 @@ import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useProfileFields } from '../../../hooks/members/useProfileFields';
 import { ColumnRow } from './ColumnRow';
 import { formatColumnHeading, formatColumnSamples, listUseOptions } from './columnLabels';
-import { StepHeading, WizardStep } from './WizardStep';
+import { WizardStep } from './WizardStep';
 
 interface MappingStepProps extends RosterDescription {
   error: unknown;
@@ -38,7 +39,7 @@ function StatusValues({ columns, mapping, onChange }: MappingStepProps): ReactEl
   if (!statusColumn) return null;
   return (
     <>
-      <StepHeading
+      <HeadingBlock
         title={t('admin.rosterImport.statuses.title')}
         message={t('admin.rosterImport.statuses.message')}
       />
@@ -111,7 +112,7 @@ export function MappingStep(props: MappingStepProps): ReactElement {
       }
     >
       <FormScrollView>
-        <StepHeading
+        <HeadingBlock
           title={t('admin.rosterImport.columns.title')}
           message={t('admin.rosterImport.columns.message', { count: rowCount })}
         />

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppList } from '../../../components/common/AppList';
 import { AppText } from '../../../components/common/AppText';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
 import { Notice } from '../../../components/common/Notice';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { AbsentEntryRow, AcceptedRow, ErrorRow, NoticeRow } from './PreviewRows';
 import { useStyles } from './styles';
-import { StepHeading } from './WizardStep';
 
 const TAB_KEYS = [
   'additions',
@@ -66,7 +66,7 @@ export function PreviewList({
       ListHeaderComponent={
         <>
           <View style={styles.listHeader}>
-            <StepHeading
+            <HeadingBlock
               title={t('admin.rosterImport.review.title')}
               message={t('admin.rosterImport.review.message', { count: preview.unchangedCount })}
             />

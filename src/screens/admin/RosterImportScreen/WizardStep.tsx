@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit/array/compact';
 import { createContext, useContext, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/common/AppText';
 import { Screen } from '../../../components/common/Screen';
 import { useBackAction } from '../../../hooks/useBackAction';
 import { useStyles } from './styles';
@@ -44,19 +43,5 @@ export function WizardStep({
       </View>
       {children}
     </Screen>
-  );
-}
-
-export function StepHeading({ title, message }: { title: string; message: string }): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.heading}>
-      <AppText role="heading" aria-level={2} variant="headline">
-        {title}
-      </AppText>
-      <AppText variant="small" color="textSecondary">
-        {message}
-      </AppText>
-    </View>
   );
 }

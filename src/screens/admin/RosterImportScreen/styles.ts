@@ -2,7 +2,6 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ borderWidths, colors, isLargeText, spacing }) => ({
   fill: { flex: 1 },
-  heading: { gap: spacing.xxs },
   stepTrack: { backgroundColor: colors.border },
   stepBar: { height: spacing.xs, backgroundColor: colors.primary },
   stack: { gap: spacing.sm },

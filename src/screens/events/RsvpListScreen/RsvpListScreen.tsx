@@ -12,17 +12,16 @@ import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { EventContent } from '../../../components/events/EventContent';
 import { useEvent } from '../../../hooks/events/useEvent';
+import { useShareCsv } from '../../../hooks/sharing/useShareCsv';
 import { useAccount } from '../../../hooks/useAccount';
-import { useServices } from '../../../hooks/useServices';
 import type { ScreenProps } from '../../../types/navigation';
-import { showErrorToast } from '../../../utils/toast';
 import { OrganizerBar } from './OrganizerBar';
 import { RsvpList } from './RsvpList';
 import { useCheckIns } from './useCheckIns';
 
 function useExportActions(event: OrganizationEvent | null): IconAction[] {
   const { t } = useTranslation();
-  const { files } = useServices();
+  const shareCsv = useShareCsv();
   const [exportRsvps, { isLoading }] = rsvpsApi.useExportRsvpsMutation();
   if (event === null) return [];
   const fileName = `answers-${toIsoDate(event.startsAt)}.csv`;
@@ -32,11 +31,7 @@ function useExportActions(event: OrganizationEvent | null): IconAction[] {
       label: t('rsvps.list.export'),
       disabled: isLoading,
       requiresConnection: true,
-      onPress: () =>
-        exportRsvps({ eventId: event.id })
-          .unwrap()
-          .then(({ text }) => files.shareTextFile({ fileName, mime: 'text/csv', text }))
-          .catch(showErrorToast),
+      onPress: () => shareCsv(fileName, exportRsvps({ eventId: event.id }).unwrap()),
     },
   ];
 }

@@ -8,10 +8,11 @@ import { BottomSheet } from '../../../../components/common/BottomSheet';
 import { Button } from '../../../../components/common/Button';
 import { CardSection } from '../../../../components/common/CardSection';
 import { FormScrollView } from '../../../../components/common/FormScrollView';
+import { HeadingBlock } from '../../../../components/common/HeadingBlock';
 import { InlineError } from '../../../../components/common/InlineError';
 import { FirstAdminsField } from '../../../../components/groups/FirstAdminsField';
 import { VisibilityField } from '../../../../components/groups/VisibilityField';
-import { StepHeading, WizardStep } from '../WizardStep';
+import { WizardStep } from '../WizardStep';
 import { ImportGroupRow } from './ImportGroupRow';
 import { RowAdminPicker } from './RowAdminPicker';
 
@@ -72,7 +73,7 @@ export function GroupsStep({
         }
       >
         <FormScrollView>
-          <StepHeading
+          <HeadingBlock
             title={t('assignments.step.title')}
             message={t('assignments.step.message', { count: groups.length })}
           />
