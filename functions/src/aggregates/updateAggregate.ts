@@ -73,7 +73,7 @@ export function recountField(
 
 /** Recounts the sources of the target that `change` affects. */
 export async function updateAggregate(aggregate: Aggregate, change: DocumentChange): Promise<void> {
-  const { targetField, targetIdField, bucketField, bucketValues } = aggregate;
+  const { targetIdField, bucketField, bucketValues } = aggregate;
   const [bucketBefore, bucketAfter] = [change.before, change.after].map((snapshot) =>
     bucketValues.indexOf(snapshot.get(bucketField)),
   );

@@ -1,9 +1,4 @@
-import {
-  listContentUploadUrls,
-  timestampSchema,
-  type Content,
-  type NewsFields,
-} from '@clubroom/domain';
+import { listContentUploadUrls, type Content, type NewsFields } from '@clubroom/domain';
 import { isEqual, pick } from 'es-toolkit';
 import { deleteDependents } from '../collections/deleteDocuments';
 import { parseDocument, type DocumentChange } from '../core/documents';

@@ -8,7 +8,6 @@ import {
   type OrganizationEvent,
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
-import type { z } from 'zod';
 import { parseDocument } from '../../core/documents';
 import { readEvent } from '../../events/readEvent';
 import {
