@@ -17,7 +17,7 @@ import { callableHandlers } from '../../../functions/src/callableHandlers';
 import { dispatchCallable } from '../../../functions/src/core/dispatchCallable';
 import { parseDocument, parseDocuments } from '../../../functions/src/core/documents';
 import { adminFirestore, createTestMembers, functionsContext } from '../../support/admin';
-import { readPushes } from '../../support/devServer';
+import { readPushes, waitForQueuedNotifications } from '../../support/devServer';
 import { waitUntil } from '../../support/waitUntil';
 
 type Entity = { id: string };
@@ -89,6 +89,8 @@ export function setAccountStatus(member: Entity, status: 'active' | 'suspended')
 
 /** Registers a device for `member` and returns a function that reads its pushes. */
 export async function registerDevice(member: Entity) {
+  // A notification to everyone that an earlier file queued would otherwise reach this device.
+  await waitForQueuedNotifications();
   const token = randomUUID();
   await callAs(member, 'registerDeviceToken', { token, platform: 'ios' });
   return () => readPushes(token);
