@@ -9,6 +9,7 @@ export async function openAdministration(page: Page, rowName?: string) {
   await openProfileRow(page, 'Administration');
   // The rows move when the figures above them load, which could split a click.
   await page.getByText('In the app', { exact: true }).waitFor();
+  await page.getByRole('img', { name: 'New members in each week' }).waitFor();
   if (rowName) await page.getByRole('button', { name: rowName }).click();
 }
 

@@ -1,6 +1,6 @@
 import { createTestGroup } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
-import { createNamedMembers, getRow, getTab } from './groupSteps';
+import { createNamedMembers, getRow, getTab, waitForGroupOverview } from './groupSteps';
 
 test('an applicant answers a question, is declined with a reason, and joins by a link', async ({
   openApp,
@@ -15,6 +15,7 @@ test('an applicant answers a question, is declined with a reason, and joins by a
 
   await test.step('the admin adds a rule, a question and a welcome', async () => {
     await getButton(adminPage, 'Group settings').click();
+    await waitForGroupOverview(adminPage);
     await getRow(adminPage, 'Rules, questions and welcome').click();
     await getButton(adminPage, 'Add a rule').click();
     await adminPage.getByRole('textbox', { name: 'Rule 1' }).fill('x'.repeat(301));
@@ -52,6 +53,7 @@ test('an applicant answers a question, is declined with a reason, and joins by a
 
   await test.step('a link admits the member until the admin revokes it', async () => {
     await getTab(adminPage, 'Overview').click();
+    await waitForGroupOverview(adminPage);
     await getRow(adminPage, 'Invitation links').click();
     await getButton(adminPage, 'New link').click();
     await adminPage.getByRole('radio', { name: '10 times' }).click();

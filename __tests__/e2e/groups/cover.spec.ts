@@ -4,7 +4,7 @@ import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { buildPost } from '../../builders/post';
 import { adminFirestore, createTestGroup, createTestMembers } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
-import { getDetailsRow, getRow, getTab } from './groupSteps';
+import { getDetailsRow, getRow, getTab, waitForGroupOverview } from './groupSteps';
 
 const SIGNED_IMAGE_SELECTOR = 'img[src*="/uploads/"]';
 
@@ -17,6 +17,7 @@ test('an admin sets a cover, which a member sees in the lists and in the collaps
 
   const adminPage = await openApp(admin, { path: `/groups/${group.id}` });
   await getButton(adminPage, 'Group settings').click();
+  await waitForGroupOverview(adminPage);
   await getDetailsRow(adminPage).click();
   await getButton(adminPage, 'Add cover').click();
   const fileChooser = adminPage.waitForEvent('filechooser');

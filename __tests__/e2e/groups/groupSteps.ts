@@ -20,6 +20,12 @@ export async function openMemberSettings(page: Page) {
   await getTab(page, 'Members').click();
 }
 
+/** For a group without pending tasks. The rows move as these cards load, which could split a click. */
+export async function waitForGroupOverview(page: Page) {
+  await page.getByText('Nothing is waiting').filter({ visible: true }).waitFor();
+  await page.getByRole('img', { name: 'Posts and messages' }).waitFor();
+}
+
 export const getDetailsRow = (page: Page) => getRow(page, 'Name, picture and visibility');
 
 export function createNamedMembers(...givenNames: string[]) {

@@ -3,7 +3,7 @@ import { fakePushSender } from '../../../dev/push/fakePushSender';
 import { TOKEN_KEY } from '../../../dev/push/storageKeys';
 import { createTestGroup, createTestMember } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
-import { getDetailsRow, getDialog, getTab } from './groupSteps';
+import { getDetailsRow, getDialog, getTab, waitForGroupOverview } from './groupSteps';
 
 test("a request's push opens Requests from another tab of the settings", async ({ openApp }) => {
   const admin = await createTestMember();
@@ -32,6 +32,7 @@ test("a request's push opens Requests from another tab of the settings", async (
   }
 
   await test.step('a tap beside a sheet closes it', async () => {
+    await waitForGroupOverview(page);
     await getDetailsRow(page).click();
     await page.getByRole('button', { name: 'Delete group' }).click();
     const sheet = getDialog(page, `Delete ${group.name}?`);

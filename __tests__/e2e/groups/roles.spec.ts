@@ -9,6 +9,7 @@ import {
   getRow,
   getTab,
   openMemberSettings,
+  waitForGroupOverview,
 } from './groupSteps';
 
 test('an admin assigns roles in bulk, takes a title, archives the group and hands it over', async ({
@@ -48,6 +49,7 @@ test('an admin assigns roles in bulk, takes a title, archives the group and hand
   await expect(getDetailsRow(moderatorPage)).toBeHidden();
 
   await getTab(page, 'Overview').click();
+  await waitForGroupOverview(page);
   await getRow(page, 'Archive group').click();
   await chooseInDialog(page, 'Archive');
   await expect(getRow(page, 'Reopen group')).toBeVisible();

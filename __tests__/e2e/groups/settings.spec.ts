@@ -13,6 +13,7 @@ import {
   getTab,
   openMemberSettings,
   pickMember,
+  waitForGroupOverview,
 } from './groupSteps';
 
 test('acceptance 05: the only admin cannot step down until they assign another', async ({
@@ -82,6 +83,7 @@ test('two admins see each other’s edits, and a demoted admin’s settings clos
   ]);
   for (const adminPage of [page, otherPage]) {
     await getButton(adminPage, 'Group settings').click();
+    await waitForGroupOverview(adminPage);
     await getDetailsRow(adminPage).click();
   }
 
@@ -219,6 +221,7 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await getButton(page, 'Add').click();
 
   await getTab(page, 'Overview').click();
+  await waitForGroupOverview(page);
   await getDetailsRow(page).click();
   await expect(getRow(page, 'Delete group')).toBeDisabled();
   await page.getByRole('radio', { name: /^Public/ }).click();
@@ -235,6 +238,7 @@ test('an organization admin creates a hidden group, adds a member, widens and de
   await chooseMemberAction(page, member, 'Remove from group');
   await getButton(page, 'Remove').click();
   await getTab(page, 'Overview').click();
+  await waitForGroupOverview(page);
   await getDetailsRow(page).click();
   await getRow(page, 'Delete group').click();
   await expect(getButton(page, 'Delete for good')).toBeDisabled();
