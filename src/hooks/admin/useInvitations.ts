@@ -32,8 +32,8 @@ export function useInvitationSummary(): Subscription<InvitationSummary> {
   const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
   const progressKey = (useCurrentMailings().value ?? [])
-    .filter((mailing) => !isMailingFinished(mailing))
     .map((mailing) => [
+      mailing.id,
       mailing.isListed,
       Math.floor(getMailingPercent(mailing) / RECOUNT_STEP_PERCENT),
     ])
