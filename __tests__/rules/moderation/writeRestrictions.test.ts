@@ -12,7 +12,9 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { mapValues, omit, range } from 'es-toolkit';
 import { deleteDoc, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 import { buildAccount } from '../../builders/account';
+import { buildMediaUrl, SAMPLE_THUMBHASH } from '../../builders/attachment';
 import { buildGroup } from '../../builders/group';
+import { buildPoll } from '../../builders/poll';
 import { getFirestoreAs, seedDocuments } from '../../support/rules';
 import { buildMessageData, DELETION } from '../messages/createRulesChat';
 
@@ -125,20 +127,33 @@ test.each<[string, Partial<Account>, Partial<Group>, GroupWriteKind[]]>([
   },
 );
 
-test("a moderator's largest content stays within the rules' limit on evaluated expressions", async () => {
-  const { firestore, storedId, contents } = await createWriter(
-    { moderatorGroupIds: [groupId], ...buildPause(-HOUR_MS) },
+test("the largest content stays within the rules' limit on evaluated expressions", async () => {
+  const { account, firestore, storedId, contents } = await createWriter(
+    { isOrganizationAdmin: true, moderatorGroupIds: [groupId], ...buildPause(-HOUR_MS) },
     RESTRICTED,
   );
+  const [post] = contents;
+  const url = buildMediaUrl(account.id);
+  const cover = { url, thumbnailUrl: url, thumbhash: SAMPLE_THUMBHASH };
+  const newsData = { ...post.data, groupId: null, isNews: true, headline: 'Headline', cover };
+  const poll = buildPoll({ timezone: 'Europe/London', closesAt: new Date(Date.now() + HOUR_MS) });
   const mentionIds = range(20).map(() => randomUUID());
   const text = mentionIds.map((id) => createMentionToken(id)).join('') + '😀'.repeat(1900);
-  for (const { kind, path, data } of contents) {
+  for (const { kind, path, data } of [...contents, { ...post, data: newsData }]) {
     const attachments = range(kind === 'comment' ? 4 : 16).map((index) => ({
       kind: index < 10 ? 'photo' : 'file',
     }));
-    const fields = { text, mentionIds, attachments };
-    await assertSucceeds(setDoc(doc(firestore, path, randomUUID()), { ...data, ...fields }));
-    await assertSucceeds(updateDoc(doc(firestore, path, storedId), { ...fields, ...EDIT_TIMES }));
+    const content = { ...data, text, mentionIds, attachments };
+    const reference = doc(firestore, path, randomUUID());
+    await assertSucceeds(setDoc(reference, content));
+    await assertSucceeds(updateDoc(reference, { text: `${text}!`, ...EDIT_TIMES }));
+    await assertSucceeds(
+      setDoc(doc(firestore, path, randomUUID()), {
+        ...content,
+        ...(kind !== 'comment' && { poll }),
+        ...(kind !== 'post' && { replyToId: storedId }),
+      }),
+    );
   }
 });
 
