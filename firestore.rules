@@ -190,10 +190,11 @@ service cloud.firestore {
         && isAbsentOrOfKind(attachments, 2, kinds) && isAbsentOrOfKind(attachments, 3, kinds);
     }
 
+    // The `text` of content with a poll is its question.
     function hasValidContent() {
       let data = request.resource.data;
       return isValidText(data.text) && hasValidMentionIds(data) && data.attachments is list
-        && (data.text.trim().size() > 0 || data.attachments.size() > 0);
+        && (data.text.trim().size() > 0 || (data.attachments.size() > 0 && !('poll' in data)));
     }
 
     // `.` matches one code point other than a line break.

@@ -13,7 +13,7 @@ export const contentInputSchema = z
     attachments: z.array(draftAttachmentSchema).overwrite(orderAttachments),
     poll: pollInputSchema.nullish(),
   })
-  .refine(({ text, attachments }) => text !== '' || attachments.length > 0)
+  .refine(({ text, attachments, poll }) => text !== '' || (attachments.length > 0 && !poll))
   .refine(({ attachments }) => attachments[0]?.kind !== 'voice' || attachments.length === 1);
 
 /** The destination of new content, with the fields that only its kind has. */

@@ -142,6 +142,12 @@ describe('publishing', () => {
     await expectAccess(isAllowed, publishPoll(null, { poll: buildPoll(settings) }));
   });
 
+  test('an attachment does not replace the question', async () => {
+    const attachments = [{ kind: 'photo' }];
+    await assertSucceeds(publishPoll(null, { attachments }));
+    await assertFails(publishPoll(null, { attachments, text: '' }));
+  });
+
   test('a chat of more than two accepts a poll, and a direct chat does not', async () => {
     await assertSucceeds(publishPoll(groupId));
     await assertSucceeds(publishPoll(multiChannelId));

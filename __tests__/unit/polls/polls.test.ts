@@ -12,6 +12,7 @@ import {
 import type { OutboxEntry } from '../../../src/reducers/outbox.reducer';
 import { applyQueuedChanges } from '../../../src/store/outbox/contentOverlay';
 import { buildAccount } from '../../builders/account';
+import { buildLocalAttachment } from '../../builders/attachment';
 import { buildPoll } from '../../builders/poll';
 import { buildPost } from '../../builders/post';
 
@@ -24,6 +25,12 @@ const buildTally = (voteCounts: number[], voterCount = 3) => ({
 describe('the draft of a poll', () => {
   const parseDraft = (settings: Partial<Poll>) =>
     contentInputSchema.safeParse({ text: 'When?', attachments: [], poll: buildPoll(settings) });
+
+  test('needs a question even with an attachment', () => {
+    const draft = { text: ' ', attachments: [buildLocalAttachment()] };
+    expect(contentInputSchema.safeParse(draft).error).toBeUndefined();
+    expect(contentInputSchema.safeParse({ ...draft, poll: buildPoll() }).success).toBe(false);
+  });
 
   test('loses its blank options, and each other becomes one line', () => {
     const { data } = parseDraft({ options: [' A\nB ', '', '\u200B', 'C'] });
