@@ -108,7 +108,7 @@ test('due news is published once and in order, and its cover is signed for membe
     readPosts,
     readScheduled,
   } = await createScenario();
-  const [cover, idempotencyKey] = [await storeCover(), randomUUID()];
+  const [cover, idempotencyKey] = [await storeCover(), 'draft_id'];
   const postId = await scheduleNews({ cover }, { idempotencyKey });
   await scheduleNews({ cover }, { idempotencyKey });
   await scheduleNews({ headline: 'Earlier', publishAt: publishAt - 1 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
 import { contentTextSchema } from '../content';
 import { idSchema } from '../id';
+import { MAX_TEXT_LENGTH } from '../limits';
 import { ATTACHMENT_LIMITS, boundedAttachmentSchema, orderAttachments } from '../media/attachment';
 import { coverSchema } from '../media/cover';
 import { headlineSchema } from './news';
@@ -39,7 +40,8 @@ export const newsCallables = {
     access: 'organizationAdmin',
     input: z.object({
       postId: idSchema.nullable(),
-      idempotencyKey: idSchema,
+      /** The id of the draft, which is not a UUID. The server uses only its hash. */
+      idempotencyKey: z.string().min(1).max(MAX_TEXT_LENGTH),
       fields: scheduledFieldsSchema,
     }),
     output: z.null(),

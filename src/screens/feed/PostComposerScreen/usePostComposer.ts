@@ -52,7 +52,7 @@ export interface PostComposer extends ContentComposer {
 
 /** Returns the function that saves a scheduled draft over `postId`, or for null as new. */
 function useNewsScheduling(postId: string | null): (draft: Draft) => Promise<null> | null {
-  const [idempotencyKey] = useState(useServices().generateId);
+  const { generateId } = useServices();
   const [saveNews] = newsApi.useSaveScheduledNewsMutation();
   return ({ publishAt, attachments, ...draft }) => {
     if (publishAt === null) return null;
@@ -61,6 +61,9 @@ function useNewsScheduling(postId: string | null): (draft: Draft) => Promise<nul
       attachments: toAttachments(attachments),
       publishAt,
     };
+    // The draft's id is stored with it, so a reopened composer repeats the same key. The id of a
+    // migrated draft contains its text, and can exceed the limit.
+    const idempotencyKey = draft.id?.slice(0, MAX_TEXT_LENGTH) ?? generateId();
     return saveNews({ postId, idempotencyKey, fields }).unwrap();
   };
 }
