@@ -65,6 +65,17 @@ test('the trigger adds two writes to that of a message', async () => {
   });
 });
 
+test("deleting a message deletes its reactions, but not those to the same id in another channel", async () => {
+  const { message, deleteMessage } = await createMessage();
+  const { id: messageId, senderId: memberId } = message;
+  const references = [message.channelId, randomUUID()].map((channelId) =>
+    firestore.doc(collections.reactions.getDocumentPath(channelId, messageId, memberId)),
+  );
+  for (const reference of references) await reference.set({ messageId, memberId, emoji: '👍' });
+  await deliverMessageEvent(await deleteMessage());
+  expect((await firestore.getAll(...references)).map(({ exists }) => exists)).toEqual([false, true]);
+});
+
 describe('revisions', () => {
   test('late, repeated and reordered events complete a report that was filed first', async () => {
     const { editMessage, deleteMessage, fileReport, readReports } = await createMessage();

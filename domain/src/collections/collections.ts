@@ -230,6 +230,7 @@ export const collections = {
     {
       memberFields: { memberId: 'delete' },
       dataExport: { ownerField: 'memberId', isPrivate: true },
+      parentFields: { messages: 'messageId' },
     },
   ),
   participantStates: defineCollection(

@@ -21,9 +21,13 @@ function selectDependents({ firestore, parent, id, path }: DocumentReference): S
     const field = collection.parentFields?.[parent.id];
     if (field === undefined) return [];
     const value = field.endsWith('Path') ? path : id;
-    return [
-      { collection, query: queryCollection(firestore, collection).where(field, '==', value) },
-    ];
+    // An id is unique only within its container: two channels can hold the same message id.
+    const container = parent.parent;
+    const documents =
+      container !== null && container.parent.id === collection.containerId
+        ? container.collection(collection.id)
+        : queryCollection(firestore, collection);
+    return [{ collection, query: documents.where(field, '==', value) }];
   });
 }
 
