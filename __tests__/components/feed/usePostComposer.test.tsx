@@ -29,7 +29,12 @@ test('a reopened composer repeats the `idempotencyKey` of a draft whose response
     account: buildAccount({ isOrganizationAdmin: true }),
     services: { generateId: () => randomUUID() },
   });
-  const changes = { isNews: true, headline: 'Party', text: 'Text', publishAt: Date.now() + HOUR_MS };
+  const changes = {
+    isNews: true,
+    headline: 'Party',
+    text: 'Text',
+    publishAt: Date.now() + HOUR_MS,
+  };
   act(() => {
     store.dispatch(draftChanged({ key: 'post/feed', changes }));
   });

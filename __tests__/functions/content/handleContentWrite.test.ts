@@ -65,7 +65,7 @@ test('the trigger adds two writes to that of a message', async () => {
   });
 });
 
-test("deleting a message deletes its reactions, but not those to the same id in another channel", async () => {
+test('deleting a message deletes its reactions, but not those to the same id in another channel', async () => {
   const { message, deleteMessage } = await createMessage();
   const { id: messageId, senderId: memberId } = message;
   const references = [message.channelId, randomUUID()].map((channelId) =>
@@ -73,7 +73,10 @@ test("deleting a message deletes its reactions, but not those to the same id in 
   );
   for (const reference of references) await reference.set({ messageId, memberId, emoji: '👍' });
   await deliverMessageEvent(await deleteMessage());
-  expect((await firestore.getAll(...references)).map(({ exists }) => exists)).toEqual([false, true]);
+  expect((await firestore.getAll(...references)).map(({ exists }) => exists)).toEqual([
+    false,
+    true,
+  ]);
 });
 
 describe('revisions', () => {

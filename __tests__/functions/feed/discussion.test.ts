@@ -20,6 +20,7 @@ import { handleReactionWrite } from '../../../functions/src/content/handleReacti
 import { createRemovalFields } from '../../../functions/src/content/removeContent';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { deleteGroupContent } from '../../../functions/src/groups/deleteGroupContent';
+import { deliverNotification } from '../../../functions/src/notifications/deliverNotification';
 import { getRateLimitKey } from '../../../functions/src/push/pushRateLimit';
 import { buildMessage } from '../../builders/message';
 import { buildComment, buildPost } from '../../builders/post';
@@ -48,6 +49,13 @@ async function addComment({ id: authorId }: TestMember, fields: Partial<Comment>
   const deliverEvent = () => handleContentWrite(context, commentType, change);
   await deliverEvent();
   return { id: comment.id, deliverEvent };
+}
+
+async function deleteComment(id: string) {
+  const deletion = await recordChange(firestore.doc(`comments/${id}`), (comment) =>
+    comment.update(createRemovalFields()),
+  );
+  await handleContentWrite(context, commentType, deletion);
 }
 
 async function addReaction(
@@ -126,11 +134,51 @@ test.each([
     await addComment(ada, { postId });
     if (unreadCount > 1) await addComment(author, { postId });
     const { id } = await addComment(ben, { postId });
-    const deletion = await recordChange(firestore.doc(`comments/${id}`), (comment) =>
-      comment.update(createRemovalFields()),
-    );
-    await handleContentWrite(context, commentType, deletion);
+    await deleteComment(id);
     expect(await readEntryTypes(ada)).toEqual(expectedTypes);
+  },
+);
+
+test('a grouped entry names and quotes only undeleted comments, and is deleted with the last', async () => {
+  const { author, ada, ben, postId } = await createThread();
+  await addComment(ada, { postId });
+  const first = await addComment(author, { postId });
+  const second = await addComment(ben, { postId });
+  const third = await addComment(ben, { postId });
+
+  for (const [{ id }, expectedEntries] of [
+    [third, [{ actorIds: [author.id, ben.id], parameters: { commentId: second.id } }]],
+    [second, [{ actorIds: [author.id], parameters: { commentId: first.id } }]],
+    [first, []],
+  ] as const) {
+    await deleteComment(id);
+    expect(await readEntries(ada)).toMatchObject(expectedEntries);
+  }
+});
+
+test.each([true, false])(
+  "a retried push leaves a later comment's entry with isRead=%s unchanged",
+  async (isRead) => {
+    const { author, ada, ben, groupId, postId } = await createThread();
+    await addComment(ada, { postId });
+    const { id: commentId } = await addComment(ben, { postId });
+    const [entry] = await findDocuments('inboxEntries', 'memberId', ada.id);
+    await entry.ref.update({ isRead: true });
+    await addComment(author, { postId });
+    await entry.ref.update({ isRead });
+
+    await deliverNotification(
+      context,
+      {
+        type: 'followedComment',
+        parameters: { commentId },
+        audience: { type: 'followers', thread: { kind: 'post', id: postId } },
+        actorId: ben.id,
+        groupId,
+      },
+      { attemptCount: 1, deviceIds: null, queuedAt: Date.now() },
+    );
+    expect(await readEntries(ada)).toMatchObject([{ isRead, actorIds: [author.id] }]);
   },
 );
 

@@ -52,6 +52,8 @@ export const inboxEntrySchema = notificationSchema.pick({ groupId: true }).exten
    * that groups several comments lists none of them.
    */
   contentPaths: z.array(z.string()),
+  /** The comments that an entry for a whole thread stands for. It is deleted with the last one. */
+  commentIds: z.array(z.string()).optional(),
   /** The entry is hidden once the member lacks this role, in `groupId` or the organization. */
   requiredRole: z.enum(['member', 'moderator', 'admin', 'organizationAdmin']).nullable(),
   isRead: z.boolean(),

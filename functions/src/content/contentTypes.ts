@@ -25,6 +25,7 @@ import {
   sendMessageNotification,
   sendPostNotification,
 } from '../notifications/contentNotifications';
+import { removeInboxComment } from '../notifications/inboxEntries';
 import { sendCommentNotification } from '../threads/sendCommentNotification';
 import { updateSharedKinds } from './sharedKinds';
 
@@ -60,8 +61,11 @@ export const commentType: ContentType<Comment> = {
   collection: collections.comments,
   schema: commentSchema,
   getAuthorId: ({ authorId }) => authorId,
-  updateDerivedData: (_context, comment, change) =>
-    updateAggregate(aggregates[`${getThreadKey(comment).kind}CommentCount`], change),
+  updateDerivedData: ({ firestore }, comment, change) =>
+    Promise.all([
+      updateAggregate(aggregates[`${getThreadKey(comment).kind}CommentCount`], change),
+      comment.deletedAt !== null && removeInboxComment(firestore, comment.id),
+    ]),
   sendNotification: sendCommentNotification,
 };
 

@@ -1,5 +1,6 @@
 import {
   collections,
+  commentSchema,
   inboxEntrySchema,
   inboxTypeSchema,
   isGroupMember,
@@ -7,7 +8,16 @@ import {
   type InboxEntry,
   type NotificationAudience,
 } from '@clubroom/domain';
-import { chunk, compact, difference, intersection, uniq } from 'es-toolkit';
+import {
+  chunk,
+  compact,
+  difference,
+  intersection,
+  maxBy,
+  memoize,
+  uniq,
+  without,
+} from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { readAccounts } from '../auth/findAccounts';
 import { parseDocument, toTimestamp } from '../core/documents';
@@ -36,10 +46,19 @@ function listContentPaths({ notification, content: { target } }: Delivery): stri
   ]);
 }
 
+function getGroupedCommentId({ notification, content }: Delivery): string | null {
+  const { commentId } = notification.parameters;
+  return content.occurredAt !== undefined && typeof commentId === 'string' ? commentId : null;
+}
+
 /** Returns true if `entry` already stands for this notification, as after a repeated trigger. */
-function isRecorded(entry: InboxEntry, actorIds: string[], queuedAt: number | null): boolean {
+function isRecorded(entry: InboxEntry, actorIds: string[], delivery: Delivery): boolean {
   if (!entry.isRead && entry.actorIds.length >= MAX_INBOX_ACTOR_COUNT) return true;
-  return difference(actorIds, entry.actorIds).length === 0 && (queuedAt ?? 0) <= entry.createdAt;
+  if ((delivery.content.occurredAt ?? delivery.queuedAt ?? 0) > entry.createdAt) return false;
+  const commentId = getGroupedCommentId(delivery);
+  if (commentId === null) return difference(actorIds, entry.actorIds).length === 0;
+  // A renewed entry no longer lists the comments that were read, whose push may still be retried.
+  return entry.isRead || delivery.attemptCount > 0 || (entry.commentIds ?? []).includes(commentId);
 }
 
 async function writeEntryBatch(
@@ -58,10 +77,11 @@ async function writeEntryBatch(
     }),
   );
   const contentPaths = listContentPaths(delivery);
+  const commentId = getGroupedCommentId(delivery);
   const batch = firestore.batch();
   for (const [index, snapshot] of snapshots.entries()) {
     const stored = parseDocument(snapshot, inboxEntrySchema);
-    if (stored && isRecorded(stored, actorIds, queuedAt)) continue;
+    if (stored && isRecorded(stored, actorIds, delivery)) continue;
     const fields = {
       memberId: memberIds[index],
       type,
@@ -72,6 +92,9 @@ async function writeEntryBatch(
       // An entry that groups several unread comments must survive the deletion of one.
       contentPaths:
         stored?.isRead === false ? intersection(contentPaths, stored.contentPaths) : contentPaths,
+      ...(commentId !== null && {
+        commentIds: stored?.isRead ? [commentId] : FieldValue.arrayUnion(commentId),
+      }),
       requiredRole: AUDIENCE_ROLES[audience.type] ?? (content.reachesNonMembers ? null : 'member'),
       isRead: false,
       createdAt: toTimestamp(Math.max(queuedAt ?? Date.now(), stored?.createdAt ?? 0)),
@@ -113,6 +136,38 @@ export function deleteInboxEntries(firestore: Firestore, documentPath: string): 
       .collection(collections.inboxEntries.getPath())
       .where('contentPaths', 'array-contains', documentPath),
     (batch, { ref }) => batch.delete(ref),
+  );
+}
+
+/** Rebuilds each entry that lists `commentId` from its other comments, or deletes it if none remains. */
+export function removeInboxComment(firestore: Firestore, commentId: string): Promise<void> {
+  const readComment = memoize(async (id: string) =>
+    parseDocument(
+      await firestore.doc(collections.comments.getDocumentPath(id)).get(),
+      commentSchema,
+    ),
+  );
+  const query = firestore
+    .collection(collections.inboxEntries.getPath())
+    .where('commentIds', 'array-contains', commentId);
+  return retryOnConflict(() =>
+    drainQuery(query, async (batch, snapshot) => {
+      const entry = parseDocument(snapshot, inboxEntrySchema);
+      const otherIds = without(entry?.commentIds ?? [], commentId);
+      const comments = compact(await Promise.all(otherIds.map((id) => readComment(id)))).filter(
+        ({ deletedAt, authorId }) => deletedAt === null && entry?.actorIds.includes(authorId),
+      );
+      const latestComment = maxBy(comments, ({ createdAt }) => createdAt);
+      const precondition = { lastUpdateTime: snapshot.updateTime };
+      if (latestComment === undefined) return batch.delete(snapshot.ref, precondition);
+      const authorIds = uniq(comments.map(({ authorId }) => authorId));
+      const fields = {
+        commentIds: comments.map(({ id }) => id),
+        actorIds: [...without(authorIds, latestComment.authorId), latestComment.authorId],
+        'parameters.commentId': latestComment.id,
+      };
+      return batch.update(snapshot.ref, fields, precondition);
+    }),
   );
 }
 
