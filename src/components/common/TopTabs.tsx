@@ -33,6 +33,8 @@ export function TopTabs<TKey extends string>({
 
   // Two tabs always fit, and equal widths keep the indicator still while their counts change.
   const equalWidthStyle = tabs.length === 2 && styles.fill;
+  // Labels without counts then fit a width of 320 dp. Those with counts scroll anyway.
+  const compactStyle = tabs.every(({ count }) => count === undefined) && styles.compactTab;
 
   return (
     <View style={styles.bar}>
@@ -52,7 +54,12 @@ export function TopTabs<TKey extends string>({
             aria-selected={key === selectedKey}
             feedback="highlight"
             onPress={() => onSelect(key)}
-            style={[styles.tab, equalWidthStyle, key === selectedKey && styles.selectedTab]}
+            style={[
+              styles.tab,
+              compactStyle,
+              equalWidthStyle,
+              key === selectedKey && styles.selectedTab,
+            ]}
           >
             <AppText
               variant="small"
@@ -85,11 +92,11 @@ const useStyles = createStyles(({ borderWidths, colors, spacing }) => ({
     justifyContent: 'center',
     alignItems: 'center',
     gap: spacing.xs,
-    // With more, four labels and a badge overflow a width of 320 dp.
-    paddingHorizontal: spacing.xs + spacing.xxs,
+    paddingHorizontal: spacing.md,
     borderBottomWidth: borderWidths.indicator,
     borderColor: colors.transparent,
   },
+  compactTab: { paddingHorizontal: spacing.xs + spacing.xxs },
   fill: { flex: 1 },
   selectedTab: { borderColor: colors.primaryText },
 }));
