@@ -8,12 +8,13 @@ import { waitUntil } from '../../support/waitUntil';
 
 const adminFirestore = triggerlessContext.firestore;
 
-const createEventPath = () => collections.events.getDocumentPath(randomUUID());
+/** The rules allow a listener on a missing shard. */
+const createShardPath = () => collections.fieldShards.getDocumentPath(randomUUID(), '0');
 
 test('new document listeners receive the commits that run concurrently with them', async () => {
   const { firestore } = await createRulesMember();
   for (const roundIndex of range(20)) {
-    const paths = range(3).map(createEventPath);
+    const paths = range(3).map(createShardPath);
     const pendingPaths = new Set(paths);
     const unsubscribers = paths.map((path) =>
       onSnapshot(
@@ -28,9 +29,9 @@ test('new document listeners receive the commits that run concurrently with them
 });
 
 test('a commit succeeds after a client that the rules now deny has closed its stream', async () => {
-  const path = createEventPath();
+  const path = createShardPath();
   const { id, firestore } = await createRulesMember();
-  await new Promise((resolve) => onSnapshot(doc(firestore, path), resolve, resolve));
+  await new Promise((resolve, reject) => onSnapshot(doc(firestore, path), resolve, reject));
   await disableNetwork(firestore);
   await adminFirestore.doc(collections.accounts.getDocumentPath(id)).delete();
 
