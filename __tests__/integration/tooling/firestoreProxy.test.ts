@@ -25,6 +25,7 @@ test('new document listeners receive the commits that run concurrently with them
     await Promise.all(paths.map((path) => adminFirestore.doc(path).set({ roundIndex })));
     await waitUntil(() => expect([...pendingPaths]).toEqual([]));
     for (const unsubscribe of unsubscribers) unsubscribe();
+    await Promise.all(paths.map((path) => adminFirestore.doc(path).delete()));
   }
 });
 
