@@ -556,7 +556,8 @@ service cloud.firestore {
       function isValidChatPref(chatPref) {
         return chatPref.keys().hasOnly(
             ['memberId', 'channelId', 'archived', 'archivedAt', 'mutedUntil', 'isPinned',
-              'isMarkedUnread', 'lastReadCursor', 'postsReadAt'])
+              'isMarkedUnread', 'lastReadCursor', 'postsReadAt', 'updatedAt'])
+          && chatPref.updatedAt == request.time
           && isCaller(chatPref.memberId) && chatPrefId == chatPref.memberId + '_' + chatPref.channelId
           && chatPref.get('archived', false) is bool && isServerTimeOrUnchanged('archivedAt')
           && isTimestampOrNull(chatPref.get('mutedUntil', null))

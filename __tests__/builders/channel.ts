@@ -28,6 +28,7 @@ export function buildChatPref(overrides: Partial<ChatPref> = {}): ChatPref {
     isPinned: false,
     isMarkedUnread: false,
     lastReadCursor: null,
+    updatedAt: 0,
     ...overrides,
   };
 }

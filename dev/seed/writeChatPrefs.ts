@@ -1,9 +1,10 @@
 import { collections, type ChatPref } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
 type ChatPrefFields = Pick<ChatPref, 'memberId' | 'channelId'> &
-  Partial<Omit<ChatPref, 'archived'>>;
+  Partial<Omit<ChatPref, 'archived' | 'updatedAt'>>;
 
 /** Stores `prefs`, bypassing the rules. A pref with `archivedAt` is archived. */
 export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> {
@@ -22,6 +23,7 @@ export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> 
           memberId,
           channelId,
           ...flags,
+          updatedAt: FieldValue.serverTimestamp(),
           archived: archivedAt !== null,
           archivedAt: archivedAt === null ? null : toTimestamp(archivedAt),
           mutedUntil: mutedUntil === null ? null : toTimestamp(mutedUntil),

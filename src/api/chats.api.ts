@@ -11,13 +11,11 @@ import {
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import {
-  doc,
   documentId,
   endAt,
   limit,
   orderBy,
   query,
-  setDoc,
   startAfter,
   where,
   type Query,
@@ -30,6 +28,7 @@ import { createDocumentSubscription, createQuerySubscription } from './core/crea
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import { createMessagesQuery } from './createMessagesQuery';
+import { mergeChatPref } from './mergeChatPref';
 import type { MemberArgument } from './StoreServices';
 
 export const CHAT_PAGE_SIZE = 50;
@@ -90,11 +89,8 @@ export function saveReadCursor(
   { memberId, channelId }: ChatArgument,
   { createdAt, id }: Cursor,
 ): Promise<void> {
-  const path = collections.chatPrefs.getDocumentPath(memberId, channelId);
   const lastReadCursor = { createdAt: toTimestamp(createdAt), messageId: id };
-  return withTimeout(
-    setDoc(doc(firebase.firestore, path), { memberId, channelId, lastReadCursor }, { merge: true }),
-  );
+  return withTimeout(mergeChatPref(firebase.firestore, memberId, { channelId, lastReadCursor }));
 }
 
 export const chatsApi = baseApi.injectEndpoints({

@@ -6,7 +6,7 @@ import {
   type Post,
   type SharedKind,
 } from '@clubroom/domain';
-import { doc, limit, orderBy, query, setDoc, where } from 'firebase/firestore';
+import { limit, orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createGroupQueries } from './core/createGroupQueries';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
@@ -15,6 +15,7 @@ import { createCallableMutation, createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
+import { mergeChatPref } from './mergeChatPref';
 import { SHARED_PAGE_SIZE } from './messages.api';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
@@ -48,12 +49,8 @@ function savePostsReadAt(
   { firebase }: StoreServices,
   { memberId, groupId, readAt }: MemberArgument & { groupId: string; readAt: number },
 ): Promise<void> {
-  const reference = doc(
-    firebase.firestore,
-    collections.chatPrefs.getDocumentPath(memberId, groupId),
-  );
-  const fields = { memberId, channelId: groupId, postsReadAt: toTimestamp(readAt) };
-  return withTimeout(setDoc(reference, fields, { merge: true }));
+  const changes = { channelId: groupId, postsReadAt: toTimestamp(readAt) };
+  return withTimeout(mergeChatPref(firebase.firestore, memberId, changes));
 }
 
 export const groupPostsApi = baseApi.injectEndpoints({

@@ -7,6 +7,7 @@ import {
   getDocFromServer,
   getDocsFromServer,
   query,
+  serverTimestamp,
   setDoc,
   Timestamp,
   updateDoc,
@@ -187,6 +188,7 @@ const OPERATIONS: Record<string, Operation> = {
         memberId: subject.id,
         channelId,
         mutedUntil: new Date(),
+        updatedAt: serverTimestamp(),
       }),
   ],
   'write the channel': [

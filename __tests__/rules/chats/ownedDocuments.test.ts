@@ -35,6 +35,7 @@ const OWNED_DOCUMENTS = [
       isMarkedUnread: true,
       postsReadAt: new Date(),
       lastReadCursor: { createdAt: new Date(), messageId: randomUUID() },
+      updatedAt: serverTimestamp(),
     }),
     invalidChanges: [
       { memberId: randomUUID() },
@@ -45,6 +46,7 @@ const OWNED_DOCUMENTS = [
       { isPinned: 1 },
       { isMarkedUnread: null },
       { postsReadAt: 1 },
+      { updatedAt: new Date(0) },
       { lastReadCursor: { createdAt: new Date() } },
     ],
   },
@@ -121,19 +123,24 @@ test.each([
   async (_name, channelId) => {
     const { id: memberId, firestore } = await createRulesMember({ isOrganizationAdmin: true });
     const reference = doc(firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
-    await assertFails(setDoc(reference, { memberId, channelId, archived: true }));
+    await assertFails(
+      setDoc(reference, { memberId, channelId, archived: true, updatedAt: serverTimestamp() }),
+    );
   },
 );
 
-test('the owner lists chat preferences and changes single fields', async () => {
+test('the owner lists chat preferences and changes single fields, each with `updatedAt`', async () => {
   const channelId = randomUUID();
   const { id: memberId, firestore } = await createRulesMember({ groupIds: [channelId] });
   const reference = doc(firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
+  const updatedAt = serverTimestamp();
 
+  await assertFails(setDoc(reference, { memberId, channelId }));
   await assertSucceeds(
-    setDoc(reference, { memberId, channelId, archived: true, archivedAt: serverTimestamp() }),
+    setDoc(reference, { memberId, channelId, archived: true, archivedAt: updatedAt, updatedAt }),
   );
-  await assertSucceeds(updateDoc(reference, { mutedUntil: null }));
+  await assertFails(updateDoc(reference, { isPinned: true }));
+  await assertSucceeds(updateDoc(reference, { isPinned: true, updatedAt }));
   await assertSucceeds(getDocs(query(reference.parent, where('memberId', '==', memberId))));
 });
 

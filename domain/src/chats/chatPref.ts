@@ -29,6 +29,7 @@ export const chatPrefSchema = z.object({
     .default(null),
   /** For a group's chat: `createdAt` of the newest post that the member saw on the group's page. */
   postsReadAt: timestampSchema.optional(),
+  updatedAt: timestampSchema.default(0),
 });
 
 export type ChatPref = z.infer<typeof chatPrefSchema>;

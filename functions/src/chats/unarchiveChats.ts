@@ -6,7 +6,7 @@ import {
   type Message,
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit';
-import type { Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 
@@ -33,7 +33,11 @@ export function unarchiveChats(firestore: Firestore, message: Message): Promise<
     for (const batchSnapshots of chunk(snapshots, BATCH_SIZE)) {
       const batch = firestore.batch();
       for (const { ref, updateTime } of batchSnapshots) {
-        batch.update(ref, { archived: false, archivedAt: null }, { lastUpdateTime: updateTime });
+        batch.update(
+          ref,
+          { archived: false, archivedAt: null, updatedAt: FieldValue.serverTimestamp() },
+          { lastUpdateTime: updateTime },
+        );
       }
       await batch.commit();
     }

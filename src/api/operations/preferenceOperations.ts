@@ -10,11 +10,9 @@ import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { z } from 'zod';
 import { toTimestamp } from '../core/documents';
+import { mergeChatPref } from '../mergeChatPref';
 import { readWriteStatus } from '../network.api';
 import { defineOperation, readStoredDocument } from './defineOperation';
-
-/** Two devices that change different fields keep both changes. */
-const MERGE = { merge: true };
 
 function getChatPrefPath({ channelId }: { channelId: string }, memberId: string): string {
   return collections.chatPrefs.getDocumentPath(memberId, channelId);
@@ -76,9 +74,9 @@ export const preferenceOperations = {
         message && message.senderId !== memberId && message.createdAt > lastMessageAt;
       return { ...change, archived: !hasNewMessage };
     },
-    write: (reference, { channelId, archived }, memberId) => {
+    write: ({ firestore }, { channelId, archived }, memberId) => {
       const archivedAt = archived ? serverTimestamp() : null;
-      return setDoc(reference, { memberId, channelId, archived, archivedAt }, MERGE);
+      return mergeChatPref(firestore, memberId, { channelId, archived, archivedAt });
     },
   }),
 
@@ -95,28 +93,28 @@ export const preferenceOperations = {
       const { serverTimeMs } = await readWriteStatus(services);
       return { channelId: mute.channelId, mutedUntil: serverTimeMs + mute.durationMs };
     },
-    write: (reference, { channelId, mutedUntil }, memberId) => {
+    write: ({ firestore }, { channelId, mutedUntil }, memberId) => {
       const timestamp = mutedUntil === null ? null : toTimestamp(mutedUntil);
-      return setDoc(reference, { memberId, channelId, mutedUntil: timestamp }, MERGE);
+      return mergeChatPref(firestore, memberId, { channelId, mutedUntil: timestamp });
     },
   }),
 
   setChatPinned: defineOperation({
     schema: z.object({ channelId: z.string(), isPinned: z.boolean() }),
     getPath: getChatPrefPath,
-    write: (reference, change, memberId) => setDoc(reference, { ...change, memberId }, MERGE),
+    write: ({ firestore }, change, memberId) => mergeChatPref(firestore, memberId, change),
   }),
 
   setChatMarkedUnread: defineOperation({
     schema: z.object({ channelId: z.string(), isMarkedUnread: z.boolean() }),
     getPath: getChatPrefPath,
-    write: (reference, change, memberId) => setDoc(reference, { ...change, memberId }, MERGE),
+    write: ({ firestore }, change, memberId) => mergeChatPref(firestore, memberId, change),
   }),
 
   updateMemberSettings: defineOperation({
     // `memberSettingsSchema` would add a default for every setting that did not change.
     schema: z.custom<MemberSettingsChanges>(isPlainObject),
     getPath: (_changes, memberId) => collections.memberSettings.getDocumentPath(memberId),
-    write: (reference, changes) => setDoc(reference, changes, MERGE),
+    write: (reference, changes) => setDoc(reference, changes, { merge: true }),
   }),
 };
