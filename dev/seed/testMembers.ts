@@ -30,6 +30,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     writingPausedUntil: null,
     groupPauses: {},
     sanctionNotices: [],
+    deletionTimes: {},
     displayName: `Member ${id.slice(0, 8)}`,
     photoUrl: null,
     bio: '',

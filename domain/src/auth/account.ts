@@ -29,6 +29,8 @@ export const accountSchema = z.object({
   groupPauses: z.record(z.string(), groupPauseSchema).default({}),
   /** The sanctions that the member has not acknowledged, oldest first. */
   sanctionNotices: z.array(sanctionNoticeSchema).default([]),
+  /** By collection id, when a document that the member's devices replicate was last hard-deleted. */
+  deletionTimes: z.record(z.string(), timestampSchema).default({}),
 });
 
 export type Account = z.infer<typeof accountSchema>;

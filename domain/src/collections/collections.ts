@@ -121,6 +121,7 @@ export const collections = {
   }),
   blocks: defineCollection('blocks/{memberId}_{blockedMemberId}', blockSchema, {
     memberFields: { memberId: 'delete', blockedMemberId: 'delete' },
+    replicaOwnerField: 'memberId',
     dataExport: { ownerField: 'memberId', isPrivate: true },
   }),
   rosterAssignments: defineCollection('rosterAssignments/{entryId}', rosterAssignmentsSchema, {
@@ -244,6 +245,7 @@ export const collections = {
     memberFields: { memberId: 'delete' },
     dataExport: { ownerField: 'memberId', isPrivate: true },
     groupFields: { channelId: 'delete' },
+    replicaOwnerField: 'memberId',
   }),
 
   // Events
@@ -290,6 +292,7 @@ export const collections = {
   ),
   inboxEntries: defineCollection('inboxEntries/{entryId}', inboxEntrySchema, {
     memberFields: { memberId: 'delete', actorIds: 'custom' },
+    replicaOwnerField: 'memberId',
     dataExport: {
       ownerField: 'memberId',
       fields: ['type', 'isRead', 'createdAt'],

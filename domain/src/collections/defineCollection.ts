@@ -34,6 +34,11 @@ interface CollectionOptions<TField extends string> {
   parentFields?: Record<string, TField>;
   /** A document is deleted, with its uploads, `durationMs` after its `startField`. */
   retention?: { startField: TField; durationMs: number };
+  /**
+   * Holds the ids of the members whose devices replicate the document. Its deletion, except by
+   * `retention`, is recorded in their accounts' `deletionTimes`.
+   */
+  replicaOwnerField?: TField;
   /** "Download my data" contains the documents whose `ownerField` holds the member's id. */
   dataExport?: {
     ownerField: TField;

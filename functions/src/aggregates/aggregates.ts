@@ -15,8 +15,6 @@ function defineCommentCount(kind: 'post' | 'event'): Aggregate {
     bucketField: 'deletedAt',
     bucketValues: [null],
     createValue: sum,
-    // Calendars use `updatedAt` as an event's version.
-    shouldAdvanceUpdatedAt: kind === 'post',
   };
 }
 
@@ -28,7 +26,6 @@ function defineReactionCounts(kind: 'post' | 'comment' | 'message'): Aggregate {
     bucketField: 'emoji',
     bucketValues: REACTION_EMOJIS,
     createValue: (counts) => createReactionCounts((_, index) => counts[index] ?? 0),
-    shouldAdvanceUpdatedAt: true,
   };
 }
 
@@ -46,8 +43,6 @@ export const aggregates = {
     bucketField: 'status',
     bucketValues: RSVP_STATUSES,
     createValue: (counts) => zipObject(RSVP_STATUSES, counts),
-    // Calendars use `updatedAt` as the event's version.
-    shouldAdvanceUpdatedAt: false,
   },
   memberCount: {
     targetCollection: collections.groups,
@@ -56,6 +51,5 @@ export const aggregates = {
     bucketField: 'status',
     bucketValues: ['active'],
     createValue: sum,
-    shouldAdvanceUpdatedAt: true,
   },
 } satisfies Record<string, Aggregate>;

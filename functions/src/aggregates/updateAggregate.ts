@@ -20,7 +20,6 @@ export interface Aggregate {
   bucketValues: readonly unknown[];
   /** Receives one count for each of `bucketValues`. */
   createValue: (counts: number[]) => unknown;
-  shouldAdvanceUpdatedAt: boolean;
 }
 
 /** Returns the time up to which `targetField` counts every commit. A new document's count is exact. */
@@ -40,10 +39,7 @@ export interface Recount {
  * order and repeated.
  */
 export function recountField(
-  {
-    targetField,
-    shouldAdvanceUpdatedAt,
-  }: Pick<Aggregate, 'targetField' | 'shouldAdvanceUpdatedAt'>,
+  targetField: string,
   reference: DocumentReference,
   changeTime: Timestamp | undefined,
   recount: (target: DocumentSnapshot) => Promise<Recount> | null,
@@ -64,7 +60,7 @@ export function recountField(
       {
         [targetField]: count.value,
         [`aggregatedAt.${targetField}`]: toTimestamp(aggregatedAt),
-        ...(isChanged && shouldAdvanceUpdatedAt && { updatedAt: FieldValue.serverTimestamp() }),
+        ...(isChanged && { updatedAt: FieldValue.serverTimestamp() }),
       },
       { lastUpdateTime: target.updateTime },
     );
@@ -85,7 +81,7 @@ export async function updateAggregate(aggregate: Aggregate, change: DocumentChan
   const container = source.ref.parent.parent ?? source.ref.firestore;
   const reference = container.collection(aggregate.targetCollection.id).doc(targetId);
 
-  await recountField(aggregate, reference, change.after.updateTime, async () => {
+  await recountField(aggregate.targetField, reference, change.after.updateTime, async () => {
     const results = await Promise.all(
       bucketValues.map((value) => sources.where(bucketField, '==', value).count().get()),
     );

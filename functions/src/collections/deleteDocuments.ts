@@ -1,11 +1,12 @@
 import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
-import { compact, uniq } from 'es-toolkit';
+import { compact, omit, uniq } from 'es-toolkit';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
 import { queryByField, queryCollection } from './queryByField';
+import { createDocumentDeleter } from './recordDeletion';
 import { listUploadUrls } from './uploadReferences';
 
 interface Selection {
@@ -35,11 +36,12 @@ function selectDependents({ firestore, parent, id, path }: DocumentReference): S
 async function drainSelections(selections: Selection[]): Promise<string[]> {
   const releasedUrls: string[][] = [];
   for (const { collection, query } of selections) {
+    const deleteDocument = createDocumentDeleter(query.firestore, collection);
     await drainQuery(query, async (batch, snapshot) => {
       const urls = listUploadUrls(collection, snapshot);
       releasedUrls.push(urls, await drainSelections(selectDependents(snapshot.ref)));
       releaseUploads(query.firestore, batch, urls);
-      batch.delete(snapshot.ref);
+      await deleteDocument(batch, snapshot);
     });
   }
   return releasedUrls.flat();
@@ -94,6 +96,9 @@ export async function deleteExpiredDocuments(
     const { startField, durationMs } = collection.retention;
     const cutoff = toTimestamp(nowMs - durationMs);
     const query = queryCollection(context.firestore, collection).where(startField, '<', cutoff);
-    await deleteSelections(context, [{ collection, query }]);
+    // A device detects expiry by itself, so it keeps its replica.
+    await deleteSelections(context, [
+      { collection: omit(collection, ['replicaOwnerField']), query },
+    ]);
   }
 }

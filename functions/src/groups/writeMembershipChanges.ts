@@ -9,6 +9,7 @@ import { chunk } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { advancePreviewCutoff, createCommitCutoffUpdate } from '../chats/previewCutoff';
+import { recordDeletion } from '../collections/recordDeletion';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueMembershipNotifications } from './enqueueMembershipNotifications';
@@ -151,6 +152,8 @@ export async function writeMembershipChanges(
     // Un-archiving by a later message would disclose to a former member when it was sent.
     if (isAccessChanged(change) && !isMember) {
       transaction.delete(firestore.doc(collections.chatPrefs.getDocumentPath(memberId, groupId)));
+      if (change.account !== null)
+        recordDeletion(transaction, firestore, collections.chatPrefs, memberId);
     }
     for (const { ref } of deviceTokens.filter((token) => token.get('memberId') === memberId)) {
       transaction.update(ref, { groupIds: toggleId(groupId, isMember) });

@@ -20,7 +20,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 /** A vote that the rules accept just before `closesAt` commits after it. */
 export const VOTE_COMMIT_MARGIN_MS = 3 * SECOND_MS;
 const SAMPLE_VOTER_COUNT = 3;
-const TALLY_FIELD = { targetField: 'pollTally', shouldAdvanceUpdatedAt: true };
+const TALLY_FIELD = 'pollTally';
 
 export async function countVotes(
   { firestore, path }: DocumentReference,
