@@ -678,8 +678,9 @@ service cloud.firestore {
     // The server creates an entry, and its owner marks it as read.
     match /inboxEntries/{entryId} {
       allow read: if isActive() && isCaller(resource.data.memberId);
-      allow update: if isActive() && isCaller(resource.data.memberId) && changesOnly(['isRead'])
-        && request.resource.data.isRead == true;
+      allow update: if isActive() && isCaller(resource.data.memberId)
+        && changesOnly(['isRead', 'updatedAt']) && request.resource.data.isRead == true
+        && request.resource.data.updatedAt == request.time;
     }
 
     // Written only by the server
@@ -807,7 +808,7 @@ service cloud.firestore {
 
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
-      allow get: if isActive() && settingsId in ['appearance', 'mail', 'events'];
+      allow get: if isActive() && settingsId in ['appearance', 'mail', 'events', 'groups'];
     }
 
     match /groupReports/{reportId} {

@@ -14,6 +14,7 @@ export function buildInboxEntry(overrides: Partial<InboxEntry> = {}): InboxEntry
     requiredRole: null,
     isRead: false,
     createdAt: Date.now(),
+    updatedAt: Date.now(),
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { collections, DAY_MS } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { invariant } from 'es-toolkit';
 import { sanctionMember } from '../../functions/src/moderation/sanctionMember';
 import { reportContent } from '../../functions/src/reports/reportContent';
@@ -48,5 +49,5 @@ export async function seedModeration({ members }: SeedData): Promise<void> {
   });
   await adminFirestore
     .doc(collections.groups.getDocumentPath(SAMPLE_GROUPS.photoWalks.id))
-    .update({ postPolicy: 'moderators' });
+    .update({ postPolicy: 'moderators', updatedAt: FieldValue.serverTimestamp() });
 }

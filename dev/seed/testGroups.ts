@@ -73,16 +73,16 @@ async function addGroupId(
   members: GroupMember[],
   field: GroupIdsField,
   groupId: string,
+  getFields: (index: number) => object = () => ({}),
 ): Promise<void> {
-  for (const batchMembers of chunk(members, ACCOUNTS_PER_BATCH)) {
+  for (const batchMembers of chunk([...members.entries()], ACCOUNTS_PER_BATCH)) {
     const batch = firestore.batch();
-    for (const member of batchMembers) {
+    for (const [index, member] of batchMembers) {
       member[field] = [...member[field], groupId];
-      batch.update(
-        firestore.doc(collections.accounts.getDocumentPath(member.id)),
-        field,
-        FieldValue.arrayUnion(groupId),
-      );
+      batch.update(firestore.doc(collections.accounts.getDocumentPath(member.id)), {
+        [field]: FieldValue.arrayUnion(groupId),
+        ...getFields(index),
+      });
     }
     await batch.commit();
   }
@@ -131,9 +131,9 @@ export async function createTestGroup(
       `groups/${id}`,
       {
         ...group,
-        createdAt: updatedAt,
-        updatedAt,
-        ...(group.archivedAt && { archivedAt: toTimestamp(group.archivedAt) }),
+        createdAt: toTimestamp(createdAt),
+        updatedAt: FieldValue.serverTimestamp(),
+        archivedAt: group.archivedAt ? toTimestamp(group.archivedAt) : null,
       },
     ],
     [
@@ -153,7 +153,9 @@ export async function createTestGroup(
     ...inactiveMemberships.map((membership) => createMembershipEntry(id, membership)),
   ];
   await writeDocuments(entries, firestore);
-  await addGroupId(firestore, activeMembers, 'groupIds', id);
+  await addGroupId(firestore, activeMembers, 'groupIds', id, (index) => ({
+    [`groupJoinTimes.${id}`]: toTimestamp(getJoinedAt(index)),
+  }));
   await addGroupId(firestore, admins, 'adminGroupIds', id);
   await addGroupId(firestore, moderators, 'moderatorGroupIds', id);
   return group;

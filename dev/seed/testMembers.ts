@@ -24,6 +24,7 @@ function buildTestMember(overrides: Partial<TestMember>): TestMember {
     groupIds: [],
     adminGroupIds: [],
     moderatorGroupIds: [],
+    groupJoinTimes: {},
     chatHistoryStarts: {},
     termsAcceptedAt: overrides.status === 'onboarding' ? null : createdAt,
     sessionsValidAfter: null,

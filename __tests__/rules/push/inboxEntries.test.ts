@@ -1,9 +1,19 @@
 import { collections } from '@clubroom/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 import { queryInboxEntries } from '../../../src/api/operations/inboxOperations';
 import { buildInboxEntry } from '../../builders/inboxEntry';
 import { createRulesMember, seedDocuments } from '../../support/rules';
+
+const READ_MARK = { isRead: true, updatedAt: serverTimestamp() };
 
 async function createEntry(account: Parameters<typeof createRulesMember>[0] = {}) {
   const { id: memberId, firestore } = await createRulesMember(account);
@@ -17,9 +27,10 @@ test('the owner reads an entry and marks it as read, and can write nothing else'
   const { memberId, entry, reference } = await createEntry();
 
   await assertSucceeds(getDocs(queryInboxEntries(reference.parent, memberId)));
-  await assertSucceeds(updateDoc(reference, { isRead: true }));
-  await assertFails(updateDoc(reference, { isRead: 'yes' }));
-  await assertFails(updateDoc(reference, { isRead: true, memberId: 'other' }));
+  await assertFails(updateDoc(reference, { isRead: true }));
+  await assertSucceeds(updateDoc(reference, READ_MARK));
+  await assertFails(updateDoc(reference, { ...READ_MARK, isRead: 'yes' }));
+  await assertFails(updateDoc(reference, { ...READ_MARK, memberId: 'other' }));
   await assertFails(setDoc(doc(reference.parent), entry));
   await assertFails(deleteDoc(reference));
 });
@@ -31,6 +42,6 @@ test('neither an organization admin nor a suspended owner reads or marks an entr
   for (const reference of [ownReference, doc(admin.firestore, ownReference.path)]) {
     await assertFails(getDoc(reference));
     await assertFails(getDocs(queryInboxEntries(reference.parent, memberId)));
-    await assertFails(updateDoc(reference, { isRead: true }));
+    await assertFails(updateDoc(reference, READ_MARK));
   }
 });

@@ -15,6 +15,8 @@ export const accountSchema = z.object({
   groupIds: z.array(z.string()),
   adminGroupIds: z.array(z.string()),
   moderatorGroupIds: z.array(z.string()).default([]),
+  /** By group id, the `joinedAt` of the active membership. */
+  groupJoinTimes: z.record(z.string(), timestampSchema).default({}),
   /**
    * By channel id, the earliest `createdAt` of a readable message. A group without an entry has no
    * limit. For a multi-person chat, the entry is what makes the member a participant.

@@ -12,6 +12,11 @@ export function getChatHistoryStart(
   return account.chatHistoryStarts[channelId] ?? null;
 }
 
+/** Returns when `account` joined the group or multi-person chat `channelId`, and otherwise null. */
+export function getJoinTime(account: Account, channelId: string): number | null {
+  return account.groupJoinTimes[channelId] ?? account.chatHistoryStarts[channelId] ?? null;
+}
+
 /** Mirrors the read condition of messages in firestore.rules, for an active `account`. */
 export function canReadMessage(
   account: Account,

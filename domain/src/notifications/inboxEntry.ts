@@ -59,6 +59,7 @@ export const inboxEntrySchema = notificationSchema.pick({ groupId: true }).exten
   isRead: z.boolean(),
   /** The time of the latest notification that it stands for. */
   createdAt: timestampSchema,
+  updatedAt: timestampSchema.default(0),
 });
 
 export type InboxEntry = z.infer<typeof inboxEntrySchema>;

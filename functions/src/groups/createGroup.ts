@@ -16,6 +16,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { replaceCover } from '../media/replaceCover';
 import { queryMemberships } from './membershipQueries';
 import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
+import { recordGroupUnlisting } from './recordGroupUnlisting';
 import { listDetailChanges } from './updateGroup';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
@@ -104,8 +105,11 @@ export async function storeNewGroup(
       createdBy: actorId,
       createdAt: now,
       updatedAt: now,
+      archivedAt: null,
       visibilityWidenedAt: null,
     });
+    if (earlier && details.visibility === 'hidden')
+      recordGroupUnlisting(firestore, { transaction, group: earlier.group });
     transaction.set(firestore.doc(collections.channels.getDocumentPath(groupId)), {
       kind: 'group',
       memberIds: null,

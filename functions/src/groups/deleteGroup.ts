@@ -6,6 +6,7 @@ import { releaseUploads } from '../media/pendingUploads';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
 import { hasOtherMember } from './membershipQueries';
 import { planMembershipChanges, type AcceptedChange } from './planMembershipChanges';
+import { recordGroupUnlisting } from './recordGroupUnlisting';
 import { writeMembershipChanges } from './writeMembershipChanges';
 
 /**
@@ -22,6 +23,7 @@ export async function startGroupDeletion(
   if (group.cover)
     releaseUploads(context.firestore, transaction, listAttachmentUrls([group.cover]));
   transaction.delete(context.firestore.doc(collections.groups.getDocumentPath(group.id)));
+  recordGroupUnlisting(context.firestore, scope);
   transaction.set(context.firestore.doc(collections.groupDeletions.getDocumentPath(group.id)), {
     createdAt: FieldValue.serverTimestamp(),
   });

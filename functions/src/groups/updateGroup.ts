@@ -17,6 +17,7 @@ import { enqueueNotification } from '../notifications/notificationQueue';
 import { runGroupTransaction, type GroupTransaction } from './groupTransaction';
 import { queryUsableInvitations } from './invitations/manageInvitations';
 import { resolvePendingRequests } from './pendingRequests';
+import { recordGroupUnlisting } from './recordGroupUnlisting';
 
 export function listDetailChanges(before: GroupDetails, after: GroupDetails): AuditAction[] {
   return compact<AuditAction | false>([
@@ -64,6 +65,7 @@ function writeDetails(
     ...(isVisibilityChanged && !isWidened && { isDefault: FieldValue.delete() }),
     ...(isWidened && { chatHistoryStartAt: now }),
   });
+  if (visibility === 'hidden') recordGroupUnlisting(context.firestore, { transaction, group });
   for (const action of actions) {
     writeAuditEntry(context, transaction, { groupId: group.id, actorId, action, targetId: null });
   }

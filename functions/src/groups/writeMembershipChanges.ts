@@ -119,6 +119,9 @@ function writeAccount(
     adminGroupIds: toggleId(groupId, change.to === 'admin'),
     moderatorGroupIds: toggleId(groupId, change.to === 'moderator'),
     ...(isAccessChanged(change) && {
+      [`groupJoinTimes.${groupId}`]: isJoin(change)
+        ? FieldValue.serverTimestamp()
+        : FieldValue.delete(),
       [`chatHistoryStarts.${groupId}`]: isJoin(change)
         ? getJoinHistoryStart(scope)
         : FieldValue.delete(),

@@ -12,7 +12,7 @@ import {
   type PreviewCutoff,
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
-import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { createCutoffUpdate } from '../chats/previewCutoff';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import { queryMemberships } from '../groups/membershipQueries';
@@ -71,7 +71,12 @@ export const cutOffChatHistories: MigrationStep = {
     if (lastWidenedAt === undefined) return false;
 
     let isChanged = group.chatHistoryStartAt !== lastWidenedAt;
-    if (isChanged) batch.update(snapshot.ref, { chatHistoryStartAt: toTimestamp(lastWidenedAt) });
+    if (isChanged) {
+      batch.update(snapshot.ref, {
+        chatHistoryStartAt: toTimestamp(lastWidenedAt),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+    }
 
     const cutoffs = await readCutoffs(firestore, group.id, wideningTimes);
     await Promise.all(

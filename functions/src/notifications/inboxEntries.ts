@@ -20,6 +20,7 @@ import {
 } from 'es-toolkit';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { readAccounts } from '../auth/findAccounts';
+import { createDocumentDeleter } from '../collections/recordDeletion';
 import { parseDocument, toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import { hashToDocumentId } from '../core/hashToDocumentId';
@@ -98,6 +99,7 @@ async function writeEntryBatch(
       requiredRole: AUDIENCE_ROLES[audience.type] ?? (content.reachesNonMembers ? null : 'member'),
       isRead: false,
       createdAt: toTimestamp(Math.max(queuedAt ?? Date.now(), stored?.createdAt ?? 0)),
+      updatedAt: FieldValue.serverTimestamp(),
     };
     if (stored?.isRead) {
       batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
@@ -135,7 +137,7 @@ export function deleteInboxEntries(firestore: Firestore, documentPath: string): 
     firestore
       .collection(collections.inboxEntries.getPath())
       .where('contentPaths', 'array-contains', documentPath),
-    (batch, { ref }) => batch.delete(ref),
+    createDocumentDeleter(firestore, collections.inboxEntries),
   );
 }
 
@@ -150,6 +152,7 @@ export function removeInboxComment(firestore: Firestore, commentId: string): Pro
   const query = firestore
     .collection(collections.inboxEntries.getPath())
     .where('commentIds', 'array-contains', commentId);
+  const deleteEntry = createDocumentDeleter(firestore, collections.inboxEntries);
   return retryOnConflict(() =>
     drainQuery(query, async (batch, snapshot) => {
       const entry = parseDocument(snapshot, inboxEntrySchema);
@@ -159,12 +162,13 @@ export function removeInboxComment(firestore: Firestore, commentId: string): Pro
       );
       const latestComment = maxBy(comments, ({ createdAt }) => createdAt);
       const precondition = { lastUpdateTime: snapshot.updateTime };
-      if (latestComment === undefined) return batch.delete(snapshot.ref, precondition);
+      if (latestComment === undefined) return deleteEntry(batch, snapshot, precondition);
       const authorIds = uniq(comments.map(({ authorId }) => authorId));
       const fields = {
         commentIds: comments.map(({ id }) => id),
         actorIds: [...without(authorIds, latestComment.authorId), latestComment.authorId],
         'parameters.commentId': latestComment.id,
+        updatedAt: FieldValue.serverTimestamp(),
       };
       return batch.update(snapshot.ref, fields, precondition);
     }),
@@ -173,13 +177,18 @@ export function removeInboxComment(firestore: Firestore, commentId: string): Pro
 
 /** Removes `actorId` from each entry, and deletes those that have no other actor. */
 export function removeInboxActor(firestore: Firestore, actorId: string): Promise<void> {
+  const deleteEntry = createDocumentDeleter(firestore, collections.inboxEntries);
+  const fields = {
+    actorIds: FieldValue.arrayRemove(actorId),
+    updatedAt: FieldValue.serverTimestamp(),
+  };
   return drainQuery(
     firestore
       .collection(collections.inboxEntries.getPath())
       .where('actorIds', 'array-contains', actorId),
     (batch, snapshot) =>
       (parseDocument(snapshot, inboxEntrySchema)?.actorIds.length ?? 0) > 1
-        ? batch.update(snapshot.ref, { actorIds: FieldValue.arrayRemove(actorId) })
-        : batch.delete(snapshot.ref),
+        ? batch.update(snapshot.ref, fields)
+        : deleteEntry(batch, snapshot),
   );
 }

@@ -6,6 +6,7 @@ import {
   limit,
   orderBy,
   query,
+  serverTimestamp,
   startAt,
   where,
   writeBatch,
@@ -48,7 +49,8 @@ export const inboxOperations = {
         const { docs } = await withTimeout(getDocsFromServer(unreadEntries));
         const snapshots = docs.filter(({ id }) => includesOlder || id === entryId);
         const batch = writeBatch(reference.firestore);
-        for (const { ref } of snapshots) batch.update(ref, { isRead: true });
+        for (const { ref } of snapshots)
+          batch.update(ref, { isRead: true, updatedAt: serverTimestamp() });
         await batch.commit();
         return snapshots.length === BATCH_SIZE;
       }
