@@ -586,8 +586,9 @@ service cloud.firestore {
 
     match /rsvps/{rsvpId} {
       function isValidRsvp(rsvp) {
-        return hasExactKeys(rsvp, ['eventId', 'memberId', 'status', 'guestCount', 'answeredAt'])
-          && isUuid(rsvp.eventId) && isCaller(rsvp.memberId)
+        return hasExactKeys(rsvp,
+            ['eventId', 'memberId', 'status', 'guestCount', 'answeredAt', 'updatedAt'])
+          && isUuid(rsvp.eventId) && isCaller(rsvp.memberId) && rsvp.updatedAt == request.time
           && rsvpId == rsvp.eventId + '_' + rsvp.memberId && rsvp.answeredAt == request.time
           && rsvp.status in ['going', 'maybe', 'no'] && rsvp.guestCount is int
           && (rsvp.status == 'going' ? rsvp.guestCount >= 0 : rsvp.guestCount == 0);
@@ -722,14 +723,15 @@ service cloud.firestore {
 
     // A missing event is denied exactly like a hidden one. A query needs a `groupId` filter.
     match /events/{eventId} {
-      allow get: if isActive() && canSeeEvent(resource.data);
+      allow get: if isActive() && canSeeEvent(resource.data) && !('deletedAt' in resource.data);
       allow list: if isActive() && canReadPosts(resource.data.groupId);
     }
 
     match /allocations/{allocationId} {
       allow get: if isActive() && isCaller(allocationId.split('_')[1]);
-      allow list: if isActive() && (isOrganizer(resource.data.eventId)
-        || canSeeAttendee(resource.data.eventId, resource.data.queuedAt));
+      allow list: if isActive()
+        && (isCaller(resource.data.memberId) || isOrganizer(resource.data.eventId)
+          || canSeeAttendee(resource.data.eventId, resource.data.queuedAt));
     }
 
     match /checkIns/{checkInId} {
@@ -804,6 +806,11 @@ service cloud.firestore {
     match /mailings/{mailingId} {
       allow read: if isActive() && isOrganizationAdmin()
         && (resource == null || !(resource.data.type in ['unreadDigest', 'weeklyDigest']));
+    }
+
+    // It holds only times, and every connection reads it, so it saves the look-up of the account.
+    match /organizationSettings/changes {
+      allow get: if request.auth != null;
     }
 
     match /organizationSettings/{settingsId} {

@@ -27,6 +27,7 @@ export function buildEvent(overrides: Partial<OrganizationEvent> = {}): Organiza
     uploaderIds: [],
     createdBy: randomUUID(),
     updatedAt: Date.now(),
+    revisedAt: Date.now(),
     cancelledAt: null,
     isPublicPreviewEnabled: true,
     rsvpSettings: DEFAULT_RSVP_SETTINGS,

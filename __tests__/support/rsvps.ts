@@ -10,6 +10,7 @@ export function storeRsvp(eventId: string, memberId: string, choice: Partial<Rsv
     status: 'going',
     guestCount: 0,
     answeredAt: FieldValue.serverTimestamp(),
+    updatedAt: FieldValue.serverTimestamp(),
     ...choice,
   });
 }

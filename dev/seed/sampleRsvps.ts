@@ -11,6 +11,7 @@ import {
   type RsvpStatus,
 } from '@clubroom/domain';
 import { countBy, sumBy } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { TEST_LOGINS } from '../testLogins/testLogins';
 import type { SampleEvent } from './sampleEvents';
 import type { DocumentEntry } from './writeDocuments';
@@ -33,6 +34,7 @@ function createRsvps({ id: eventId, rsvpOptions }: SampleEvent, otherMemberIds: 
     id: `${eventId}_${choice.memberId}`,
     eventId,
     answeredAt: Date.now() - (choices.length - index) * MINUTE_MS,
+    updatedAt: 0,
   }));
 }
 
@@ -60,10 +62,11 @@ export function createSampleRsvps(
     .filter(({ status }) => status === 'going')
     .map((rsvp) => createSeatRequest(rsvp, undefined));
   const allocations = capacity === null ? [] : allocateSeats(requests, capacity);
+  const updatedAt = FieldValue.serverTimestamp();
   const documents = [
     ...rsvps.map(({ id, ...rsvp }): DocumentEntry => [
       collections.rsvps.getDocumentPath(eventId, rsvp.memberId),
-      { ...rsvp, answeredAt: new Date(rsvp.answeredAt) },
+      { ...rsvp, answeredAt: new Date(rsvp.answeredAt), updatedAt },
     ]),
     ...allocations.map((allocation): DocumentEntry => [
       collections.allocations.getDocumentPath(eventId, allocation.memberId),
@@ -71,6 +74,7 @@ export function createSampleRsvps(
         ...allocation,
         queuedAt: new Date(allocation.queuedAt),
         firstQueuedAt: new Date(allocation.firstQueuedAt),
+        updatedAt,
       },
     ]),
   ];

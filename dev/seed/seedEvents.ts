@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getDefaultUntilDate, ISO_DATE_FORMAT, resolveFrequency } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import moment from 'moment-timezone';
 import { expandRecurrence } from '../../functions/src/events/series/expandRecurrence';
 import { storeSampleAttachments, storeSampleCover } from '../media/samples/storeSamples';
@@ -52,7 +53,8 @@ async function createDocuments(
     timezone,
     ...getPeriod(firstDate),
     createdBy: TEST_LOGINS.organizationAdmin.id,
-    updatedAt: new Date(),
+    updatedAt: FieldValue.serverTimestamp(),
+    revisedAt: FieldValue.serverTimestamp(),
     cancelledAt: sample.isCancelled ? new Date() : null,
     isPublicPreviewEnabled: sample.groupId === undefined,
     ...rsvps.eventFields,

@@ -2,6 +2,7 @@ import {
   collections,
   DAY_MS,
   eventSchema,
+  getRevisionTime,
   getShareUrl,
   type OrganizationEvent,
 } from '@clubroom/domain';
@@ -23,6 +24,7 @@ const TRACKING_PERIOD_AFTER_END_MS = 30 * DAY_MS;
 
 type EventArgument = MemberArgument & { event: OrganizationEvent };
 
+/** `eventUpdatedAt` is the revision time of the event as it was written. */
 const recordSchema = z.object({ entryId: z.string(), eventUpdatedAt: z.number() });
 /** Without it, two overlapping calls would both find no entry and create one each. */
 const runExclusively = createSerialQueue();
@@ -39,7 +41,7 @@ function writeRecord(
 ): Promise<void> {
   return durableStorage.write(memberId, COLLECTION, event.id, {
     entryId,
-    eventUpdatedAt: event.updatedAt,
+    eventUpdatedAt: getRevisionTime(event),
   });
 }
 
@@ -91,7 +93,7 @@ async function syncEntry(
   if (event === null || event.cancelledAt !== null) {
     await calendar.removeEntry(entryId);
     await removeRecord();
-  } else if (event.updatedAt > eventUpdatedAt) {
+  } else if (getRevisionTime(event) > eventUpdatedAt) {
     const isUpdated = await calendar.updateEntry(entryId, toCalendarEntry(services, event));
     await (isUpdated ? writeRecord(services, memberId, event, entryId) : removeRecord());
   } else if (Date.now() > event.endsAt + TRACKING_PERIOD_AFTER_END_MS) {

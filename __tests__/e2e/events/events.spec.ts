@@ -183,7 +183,9 @@ test('an admin in New York creates, edits and cancels an event in Berlin', async
   await getButton(page, 'More options').click();
   await getButton(page, 'Edit event').click();
   await page.getByRole('textbox', { name: 'Location' }).fill('Old chapel');
-  await adminFirestore.doc(`events/${eventId}`).update({ description: 'From another admin' });
+  await adminFirestore
+    .doc(`events/${eventId}`)
+    .update({ description: 'From another admin', updatedAt: new Date() });
   await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(
     'From another admin',
   );

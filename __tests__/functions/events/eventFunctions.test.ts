@@ -127,15 +127,15 @@ test('cancelEvent rejects an unknown event', async () => {
   await expectErrorCode(client.call('cancelEvent', { eventId: randomUUID() }), 'not_found');
 });
 
-test('the counts follow concurrent, changed and deleted RSVPs and keep updatedAt', async () => {
-  const { id: eventId, updatedAt } = await createTestEvent();
+test('the counts follow concurrent, changed and deleted RSVPs and keep revisedAt', async () => {
+  const { id: eventId, revisedAt } = await createTestEvent();
   const references = await Promise.all(
     Array.from({ length: 8 }, () => writeRsvp(eventId, randomUUID(), 'going')),
   );
   await Promise.all([references[0]?.update({ status: 'maybe' }), references[1]?.delete()]);
   await waitUntil(async () =>
     expect(await readEvent(eventId)).toMatchObject({
-      updatedAt,
+      revisedAt,
       rsvpCounts: { going: 6, maybe: 1, no: 0 },
     }),
   );

@@ -195,8 +195,9 @@ test('a removal reaches the dates of a series that have the same content', async
   const events = adminFirestore
     .collection('events')
     .where('groupId', '==', group.id)
+    .where('endsAt', '>', new Date())
     .orderBy('endsAt');
-  const [answered, reported, , renamed] = (await events.get()).docs;
+  const [answered, reported, unused, renamed] = (await events.get()).docs;
   await Promise.all([storeRsvp(answered.id, member.id), renamed.ref.update({ title: 'Picnic' })]);
 
   await removeEvent(functionsContext, reported.ref.path, {
@@ -208,4 +209,7 @@ test('a removal reaches the dates of a series that have the same content', async
     [reported.id, 'Removed event'],
     [renamed.id, 'Picnic'],
   ]);
+  const tombstone = await readEvent(unused.id);
+  expect(tombstone).toMatchObject({ groupId: group.id, deletedAt: tombstone.updatedAt });
+  expect(JSON.stringify(tombstone)).not.toMatch(/Annual|hall|vote/);
 });

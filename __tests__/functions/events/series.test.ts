@@ -36,7 +36,8 @@ beforeEach(async () => {
 
 async function readEvents() {
   const { docs } = await adminFirestore.collection('events').where('groupId', '==', groupId).get();
-  return sortBy(parseDocuments(docs, eventSchema), ['startsAt']);
+  const events = parseDocuments(docs, eventSchema).filter(({ deletedAt }) => !deletedAt);
+  return sortBy(events, ['startsAt']);
 }
 
 async function createSeries(overrides: Partial<EventFields> = {}, eventId: string = randomUUID()) {

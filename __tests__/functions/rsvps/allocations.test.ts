@@ -50,7 +50,7 @@ function waitForPushTitles(token: string, expectedTitles: string[]) {
 }
 
 test('100 simultaneous RSVPs for 30 seats seat exactly 30 and waitlist the others in order', async () => {
-  const { id: eventId, updatedAt } = await createLimitedEvent(30);
+  const { id: eventId, revisedAt } = await createLimitedEvent(30);
   // The emulator runs one trigger at a time, so direct calls supply the concurrent ones.
   const commitTimes = new Map(
     await Promise.all(
@@ -67,7 +67,7 @@ test('100 simultaneous RSVPs for 30 seats seat exactly 30 and waitlist the other
   await waitForTriggers();
   await waitUntil(async () =>
     expect(await readEvent(eventId)).toMatchObject({
-      updatedAt,
+      revisedAt,
       rsvpCounts: { going: 100 },
       occupancy: { seatCount: 30, seatedMemberCount: 30, waitlistCount: 70 },
     }),

@@ -27,7 +27,7 @@ async function startDevice(calendar = createTestCalendar()) {
 }
 
 const changeEvent = (event: OrganizationEvent, changes: Partial<OrganizationEvent>) =>
-  createTestEvent({ ...event, updatedAt: event.updatedAt + 1, ...changes });
+  createTestEvent({ ...event, updatedAt: Date.now(), revisedAt: Date.now(), ...changes });
 
 test('adding twice at once, and again after local data was cleared, leaves one entry', async () => {
   const event = await createTestEvent();

@@ -14,9 +14,9 @@ import {
 import { randomUUID } from 'node:crypto';
 import { createRulesMember, getFirestoreAs, seedDocuments } from '../../support/rules';
 
-async function seedEvent() {
+async function seedEvent(fields: object = {}) {
   const eventId = randomUUID();
-  await seedDocuments({ [`events/${eventId}`]: { title: 'Annual meeting' } });
+  await seedDocuments({ [`events/${eventId}`]: { title: 'Annual meeting', ...fields } });
   return eventId;
 }
 
@@ -33,6 +33,11 @@ test('an event without a `groupId` field opens, but a query needs a `groupId` fi
   const { firestore } = await createRulesMember({ isOrganizationAdmin: true });
   await assertSucceeds(getDoc(doc(firestore, 'events', await seedEvent())));
   await assertFails(getDocs(collection(firestore, 'events')));
+});
+
+test('a tombstone is denied like a missing event', async () => {
+  const { firestore } = await createRulesMember();
+  await assertFails(getDoc(doc(firestore, 'events', await seedEvent({ deletedAt: new Date() }))));
 });
 
 test('members read the event settings, and no client writes them', async () => {

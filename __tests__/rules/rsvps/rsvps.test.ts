@@ -68,6 +68,7 @@ async function createFixture({ account, event, settings }: FixtureOptions = {}) 
       setDoc(getReference('rsvps', ownerId), {
         ...rsvp,
         answeredAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
         ...overrides,
       }),
     listDocuments: (path: string, ...filters: QueryConstraint[]) =>
@@ -87,6 +88,17 @@ test('a member reads, sets, changes and deletes their own RSVP', async () => {
   await assertSucceeds(deleteDoc(getReference('rsvps')));
 });
 
+test.each(['rsvps', 'allocations'])(
+  'a member lists only their own %s of all events',
+  async (path) => {
+    const { id, firestore } = await createRulesMember({ isOrganizationAdmin: true });
+    const listByMember = (memberId: string) =>
+      getDocs(query(collection(firestore, path), where('memberId', '==', memberId)));
+    await assertSucceeds(listByMember(id));
+    await assertFails(listByMember(randomUUID()));
+  },
+);
+
 test('an RSVP needs exact fields, the server time and an allowed guest count', async () => {
   const { writeRsvp } = await createFixture({ settings: { maxGuestCount: 2 } });
   for (const overrides of [
@@ -94,6 +106,7 @@ test('an RSVP needs exact fields, the server time and an allowed guest count', a
     { seatCount: 1 },
     { eventId: randomUUID() },
     { answeredAt: new Date(1) },
+    { updatedAt: new Date(1) },
     { guestCount: 3 },
     { guestCount: -1 },
     { guestCount: 0.5 },

@@ -15,7 +15,14 @@ function applySteps(initialCapacity: number, steps: Step[]) {
     if (memberId === 'capacity') {
       capacity = count;
     } else if (count > 0) {
-      const rsvp = { id: '', eventId: '', memberId, guestCount: count - 1, answeredAt };
+      const rsvp = {
+        id: '',
+        eventId: '',
+        memberId,
+        guestCount: count - 1,
+        answeredAt,
+        updatedAt: answeredAt,
+      };
       const stored = allocations.find((other) => other.memberId === memberId);
       requests.push(createSeatRequest({ ...rsvp, status: 'going' }, stored));
     }

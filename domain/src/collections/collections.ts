@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { renewalSettingsSchema } from '../admin/membershipTerm';
-import { organizationSettingsSchema } from '../admin/organizationSettings';
+import { organizationSettingsSchema, settingsChangesSchema } from '../admin/organizationSettings';
 import { groupReportSchema, reportSchema, RESOLVED_REPORT_RETENTION_DAYS } from '../admin/report';
 import { rosterAssignmentsSchema } from '../admin/rosterAssignments';
 import {
@@ -61,7 +61,7 @@ import { memberSettingsSchema } from '../push/memberSettings';
 import { rateLimitSchema } from '../rateLimit';
 import { reactionSchema } from '../reaction';
 import { REVISION_RETENTION_DAYS, revisionSchema } from '../revision';
-import { allocationSchema } from '../rsvps/allocation';
+import { allocationDocumentSchema } from '../rsvps/allocation';
 import { checkInSchema } from '../rsvps/attendees';
 import { eventMessageSchema } from '../rsvps/eventMessage';
 import { rsvpSchema } from '../rsvps/rsvp';
@@ -271,7 +271,7 @@ export const collections = {
   // Precedes `rsvps`, whose deletion reallocates the seats.
   allocations: defineCollection(
     'allocations/{eventId}_{memberId}',
-    allocationSchema,
+    allocationDocumentSchema,
     PER_EVENT_AND_MEMBER,
   ),
   rsvps: defineCollection('rsvps/{eventId}_{memberId}', rsvpSchema, PER_EVENT_AND_MEMBER),
@@ -320,6 +320,7 @@ export const collections = {
     'organizationSettings/general',
     organizationSettingsSchema,
   ),
+  settingsChanges: defineCollection('organizationSettings/changes', settingsChangesSchema),
   renewalSettings: defineCollection('organizationSettings/renewals', renewalSettingsSchema),
   appearance: defineCollection('organizationSettings/appearance', appearanceSchema, {
     uploads: { fields: ['logoUrl'], namespace: 'avatars' },

@@ -33,7 +33,11 @@ export const eventSchema = z.object({
   /** The last editor of a text or an upload, whom a report names in place of `createdBy`. */
   editedBy: z.string().optional(),
   updatedAt: timestampSchema,
+  /** The last edit or cancellation. Unlike `updatedAt`, no count or allocation moves it. */
+  revisedAt: timestampSchema.optional(),
   cancelledAt: timestampSchema.nullable(),
+  /** Set on the tombstone of a date that its series dropped. */
+  deletedAt: timestampSchema.optional(),
   isPublicPreviewEnabled: z.boolean(),
   rsvpSettings: rsvpSettingsSchema.default(DEFAULT_RSVP_SETTINGS),
   /** `going` includes the waitlist. */
@@ -44,3 +48,8 @@ export const eventSchema = z.object({
 
 /** Not named `Event`, which is a global type. */
 export type OrganizationEvent = z.infer<typeof eventSchema>;
+
+/** Returns the version of `event` in a calendar. An unmigrated event has no `revisedAt`. */
+export function getRevisionTime({ revisedAt, updatedAt }: OrganizationEvent): number {
+  return revisedAt ?? updatedAt;
+}

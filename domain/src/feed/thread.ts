@@ -28,10 +28,10 @@ export interface Thread extends ThreadKey {
 
 export function toThread(parent: Post | OrganizationEvent): Thread {
   const { id, groupId, commentLock = null } = parent;
-  const fields = { id, groupId, commentLock };
+  const fields = { id, groupId, commentLock, isDeleted: typeof parent.deletedAt === 'number' };
   return 'authorId' in parent
-    ? { ...fields, kind: 'post', authorId: parent.authorId, isDeleted: parent.deletedAt !== null }
-    : { ...fields, kind: 'event', authorId: parent.createdBy, isDeleted: false };
+    ? { ...fields, kind: 'post', authorId: parent.authorId }
+    : { ...fields, kind: 'event', authorId: parent.createdBy };
 }
 
 export function getThreadKey({

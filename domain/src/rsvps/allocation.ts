@@ -18,6 +18,11 @@ export const allocationSchema = z.object({
   firstQueuedAt: timestampSchema,
 });
 
+export const allocationDocumentSchema = allocationSchema.extend({
+  id: z.string(),
+  updatedAt: timestampSchema.default(0),
+});
+
 /** The totals of an event's allocations. */
 export const occupancySchema = z.object({
   /** The capacity for which they were computed. */

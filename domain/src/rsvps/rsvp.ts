@@ -16,6 +16,7 @@ export const rsvpSchema = z.object({
   guestCount: z.number().default(0),
   /** 0 for an RSVP of version 1.0.0, which other members cannot read. */
   answeredAt: timestampSchema.default(0),
+  updatedAt: timestampSchema.default(0),
 });
 
 export const rsvpSettingsSchema = z.object({

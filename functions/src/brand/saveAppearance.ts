@@ -8,6 +8,7 @@ import {
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableHandler } from '../core/CallableHandler';
 import { mergeEdit } from '../core/mergeEdit';
+import { recordSettingsChange } from '../core/recordSettingsChange';
 import { releaseUploads } from '../media/pendingUploads';
 import { readAppearance } from './readBrand';
 
@@ -34,6 +35,7 @@ export const saveAppearance: CallableHandler<'saveAppearance'> = (
       if (stored.logoUrl !== null) releaseUploads(firestore, transaction, [stored.logoUrl]);
     }
     transaction.set(firestore.doc(collections.appearance.getDocumentPath()), appearance);
+    recordSettingsChange(firestore, transaction, 'appearanceChangedAt');
     for (const [field, action] of AUDIT_ACTIONS) {
       if (appearance[field] === stored[field]) continue;
       const entry = { groupId: null, actorId: caller.id, action, targetId: null };

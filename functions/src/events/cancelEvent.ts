@@ -29,7 +29,7 @@ export async function cancelEvent(
     const updatedAt = FieldValue.serverTimestamp();
     transaction.update(firestore.doc(collections.events.getDocumentPath(eventId)), {
       updatedAt,
-      ...(!wasCancelled && { cancelledAt: updatedAt }),
+      ...(!wasCancelled && { cancelledAt: updatedAt, revisedAt: updatedAt }),
       ...(isEndingSeries && { series: null }),
     });
     await enqueueCancellationNotifications(context, transaction, {

@@ -18,7 +18,8 @@ export async function readEvent(
   transaction?: Transaction,
 ): Promise<OrganizationEvent | null> {
   const reference = firestore.doc(collections.events.getDocumentPath(eventId));
-  return parseDocument(await (transaction?.get(reference) ?? reference.get()), eventSchema);
+  const event = parseDocument(await (transaction?.get(reference) ?? reference.get()), eventSchema);
+  return event?.deletedAt ? null : event;
 }
 
 /** A missing and a forbidden event both return null, so the result reveals no hidden event. */

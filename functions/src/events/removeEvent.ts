@@ -11,6 +11,7 @@ import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deleteInboxEntries } from '../notifications/inboxEntries';
 import { queryByEvent } from '../rsvps/queryByEvent';
+import { createTombstone } from './createTombstone';
 import { hasSameContent, REMOVED_CONTENT } from './eventContent';
 import { enqueueCancellationNotifications } from './eventNotifications';
 import { replaceEventUploads } from './eventUploads';
@@ -62,10 +63,11 @@ export async function removeEvent(
       isPublicPreviewEnabled: false,
       series: null,
       cancelledAt: now,
+      revisedAt: now,
       updatedAt: now,
     };
     for (const copy of kept) transaction.update(getReference(copy), removal);
-    for (const copy of unused) transaction.delete(getReference(copy));
+    for (const copy of unused) transaction.set(getReference(copy), createTombstone(copy));
     const authorship = { authorId: getEventAuthorId(event), groupId: event.groupId };
     recordRemoval(context, transaction, { kind: 'event', ...authorship }, moderator);
     await enqueueCancellationNotifications(context, transaction, {

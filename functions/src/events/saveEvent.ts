@@ -39,6 +39,7 @@ function writeEvents(
       ...replaceEventUploads(firestore, transaction, stored, fields),
       series,
       updatedAt: FieldValue.serverTimestamp(),
+      revisedAt: FieldValue.serverTimestamp(),
     };
     if (stored) {
       const authorship = hasSameContent(stored, fields) ? {} : { editedBy: actorId };

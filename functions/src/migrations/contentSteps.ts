@@ -1,4 +1,5 @@
 import { collections, type CollectionDefinition } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { queryCollection } from '../collections/queryByField';
 import { listUploadUrls } from '../collections/uploadReferences';
 import { addAttachmentRepair } from '../content/repairAttachments';
@@ -21,7 +22,19 @@ const eventOwnerStep: MigrationStep = {
   createQuery: (firestore) => queryCollection(firestore, collections.events),
   migrateDocument: (event, batch) => {
     if (event.get('groupId') !== undefined) return false;
-    batch.update(event.ref, { groupId: null });
+    batch.update(event.ref, { groupId: null, updatedAt: FieldValue.serverTimestamp() });
+    return true;
+  },
+};
+
+/** Precedes every step that moves an event's `updatedAt`. */
+const eventRevisionStep: MigrationStep = {
+  description: 'Store the calendar version of the events',
+  createQuery: (firestore) => queryCollection(firestore, collections.events),
+  migrateDocument: (event, batch) => {
+    if (event.get('revisedAt') !== undefined || event.get('deletedAt')) return false;
+    const revisedAt: unknown = event.get('updatedAt') ?? event.updateTime;
+    batch.update(event.ref, { revisedAt }, { lastUpdateTime: event.updateTime });
     return true;
   },
 };
@@ -62,6 +75,7 @@ const postFilesStep: MigrationStep = {
 
 export const CONTENT_STEPS: readonly MigrationStep[] = [
   openReportsStep,
+  eventRevisionStep,
   eventOwnerStep,
   orphanedCommentsStep,
   ...[collections.posts, collections.comments, collections.messages].map(

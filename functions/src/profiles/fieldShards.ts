@@ -10,6 +10,7 @@ import { omit, range } from 'es-toolkit';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parseDocuments, type AtomicWriter } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { recordSettingsChange } from '../core/recordSettingsChange';
 import { readFieldShardState } from './profileQueries';
 
 export function writeFieldShard(
@@ -70,6 +71,7 @@ export async function setFieldPublished(
     writeFieldShard(firestore, transaction, { fieldId, shardIndex, entries: {} });
   }
   writePublishingCursor(firestore, transaction, state, { fieldId, shardIndex: emptiedShardCount });
+  if (!isPublished) recordSettingsChange(firestore, transaction, 'fieldWithdrawnAt');
 }
 
 /** Returns false if no shard is left. Withdrawing a field removes its cursor, which ends this. */

@@ -10,7 +10,7 @@ import {
   type NotificationRequest,
 } from '@clubroom/domain';
 import { clamp, uniqBy } from 'es-toolkit';
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueNotification } from '../notifications/notificationQueue';
@@ -63,7 +63,10 @@ function enqueueReminders(
 ): Promise<void> {
   return firestore.runTransaction(async (transaction) => {
     for (const reminder of listDueReminders(await transaction.get(ref), nowMs)) {
-      transaction.update(ref, { [`remindedAt.${reminder.type}`]: toTimestamp(nowMs) });
+      transaction.update(ref, {
+        [`remindedAt.${reminder.type}`]: toTimestamp(nowMs),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
       enqueueNotification({ firestore }, transaction, reminder);
     }
   });

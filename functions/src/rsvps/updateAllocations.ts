@@ -7,8 +7,9 @@ import {
   type OrganizationEvent,
 } from '@clubroom/domain';
 import { chunk, differenceBy, isEqual, keyBy, sumBy } from 'es-toolkit';
-import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
-import { parseDocument, toTimestamp } from '../core/documents';
+import { FieldValue, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
+import { recordDeletion } from '../collections/recordDeletion';
+import { parseDocument, readSnapshots, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 import { enqueueNotification } from '../notifications/notificationQueue';
 import { readAllocationInput, type AllocationInput } from './readAllocationInput';
@@ -56,7 +57,22 @@ function writeAllocations(
       ...allocation,
       queuedAt: toTimestamp(allocation.queuedAt),
       firstQueuedAt: toTimestamp(allocation.firstQueuedAt),
+      updatedAt: FieldValue.serverTimestamp(),
     });
+}
+
+/** A removed capacity needs no record, because the app ignores the allocations of such an event. */
+async function recordWithdrawals(
+  firestore: Firestore,
+  batch: WriteBatch,
+  before: Allocation[],
+  after: Allocation[],
+): Promise<void> {
+  const accountPaths = differenceBy(before, after, ({ memberId }) => memberId).map(({ memberId }) =>
+    collections.accounts.getDocumentPath(memberId),
+  );
+  for (const { id, exists } of await readSnapshots(firestore, accountPaths))
+    if (exists) recordDeletion(batch, firestore, collections.allocations, id);
 }
 
 function enqueueSeatNotifications(
@@ -127,8 +143,10 @@ export function updateAllocations(
     };
 
     const batch = firestore.batch();
-    batch.update(snapshot.ref, { occupancy }, { lastUpdateTime: snapshot.updateTime });
+    const updatedAt = FieldValue.serverTimestamp();
+    batch.update(snapshot.ref, { occupancy, updatedAt }, { lastUpdateTime: snapshot.updateTime });
     writeAllocations(firestore, batch, input.allocations, occupancy ? allocations : []);
+    await recordWithdrawals(firestore, batch, input.allocations, allocations);
     enqueueSeatNotifications(firestore, batch, event, input.allocations, allocations);
     await batch.commit();
   });

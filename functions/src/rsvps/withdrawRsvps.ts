@@ -10,6 +10,7 @@ import {
 } from '@clubroom/domain';
 import { chunk, keyBy } from 'es-toolkit';
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { recordDeletion } from '../collections/recordDeletion';
 import { parseDocuments, readSnapshots, type DocumentChange } from '../core/documents';
 import { queryByEvent } from './queryByEvent';
 
@@ -39,9 +40,12 @@ async function withdrawMatchingRsvps(firestore: Firestore, rsvpQuery: Query): Pr
     return !!account && !!event && shouldWithdraw(account, event);
   });
   await Promise.all(
-    withdrawn.map(({ eventId, memberId }) =>
-      firestore.doc(collections.rsvps.getDocumentPath(eventId, memberId)).delete(),
-    ),
+    withdrawn.map(({ eventId, memberId }) => {
+      const batch = firestore.batch();
+      batch.delete(firestore.doc(collections.rsvps.getDocumentPath(eventId, memberId)));
+      recordDeletion(batch, firestore, collections.rsvps, memberId);
+      return batch.commit();
+    }),
   );
 }
 

@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   getEventDateRange,
+  getRevisionTime,
   getShareUrl,
   SECOND_MS,
   type OrganizationEvent,
@@ -38,8 +39,8 @@ export function createEventCalendar(
     events: events.map((event) => ({
       id: event.id,
       // A calendar replaces an imported event only with one of a higher sequence.
-      sequence: Math.floor(event.updatedAt / SECOND_MS),
-      stamp: new Date(event.updatedAt),
+      sequence: Math.floor(getRevisionTime(event) / SECOND_MS),
+      stamp: new Date(getRevisionTime(event)),
       ...toCalendarPeriod(event),
       summary: toCalendarText(event.title),
       location: toCalendarText(event.location) || null,

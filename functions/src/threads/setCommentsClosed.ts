@@ -42,8 +42,7 @@ export async function setCommentsClosed(
 
     transaction.update(reference, {
       commentLock: isClosed ? role : FieldValue.delete(),
-      // Calendars use `updatedAt` as an event's version.
-      ...(key.kind === 'post' && { updatedAt: FieldValue.serverTimestamp() }),
+      updatedAt: FieldValue.serverTimestamp(),
     });
     if (role === 'author') return;
     const action = isClosed ? 'comments_closed' : 'comments_reopened';

@@ -23,7 +23,12 @@ export const preferenceOperations = {
     schema: rsvpSchema.pick({ eventId: true, status: true, guestCount: true }),
     getPath: ({ eventId }, memberId) => collections.rsvps.getDocumentPath(eventId, memberId),
     write: (reference, rsvp, memberId) =>
-      setDoc(reference, { ...rsvp, memberId, answeredAt: serverTimestamp() }),
+      setDoc(reference, {
+        ...rsvp,
+        memberId,
+        answeredAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
+      }),
     isApplied: (rsvp, { status, guestCount }) =>
       rsvp.status === status && rsvp.guestCount === guestCount,
   }),

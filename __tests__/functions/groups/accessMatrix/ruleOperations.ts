@@ -111,6 +111,7 @@ export const RULE_OPERATIONS: Record<string, RuleOperation> = {
         status: 'going',
         guestCount: 0,
         answeredAt: serverTimestamp(),
+        updatedAt: serverTimestamp(),
       }),
   ],
   'list admins': [

@@ -10,6 +10,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { hasDependents } from '../../collections/deleteDocuments';
 import { parseDocuments } from '../../core/documents';
 import { releaseUploads } from '../../media/pendingUploads';
+import { createTombstone } from '../createTombstone';
 import { listEventUploadUrls } from '../eventUploads';
 
 export type SeriesEvent = OrganizationEvent & { series: EventSeries };
@@ -91,10 +92,13 @@ export async function removeOccurrences(
   const cancelled = used.filter(({ cancelledAt }) => cancelledAt === null);
   const updatedAt = FieldValue.serverTimestamp();
   for (const event of used) {
-    const cancellation = event.cancelledAt === null && { cancelledAt: updatedAt };
+    const cancellation = event.cancelledAt === null && {
+      cancelledAt: updatedAt,
+      revisedAt: updatedAt,
+    };
     transaction.update(getReference(event), { series: null, updatedAt, ...cancellation });
   }
-  for (const event of unused) transaction.delete(getReference(event));
+  for (const event of unused) transaction.set(getReference(event), createTombstone(event));
   releaseUploads(firestore, transaction, [...new Set(unused.flatMap(listEventUploadUrls))]);
   return cancelled;
 }
