@@ -1,5 +1,5 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
+import { createToolingFirestore } from '../../dev/emulators/adminContext';
 import { RULES_PROJECT_ID } from '../../dev/endpoints/endpoints';
 import { functionsContext } from './admin';
 
@@ -8,4 +8,4 @@ const app = initializeApp({ projectId: RULES_PROJECT_ID }, 'triggerless');
 afterAll(() => deleteApp(app));
 
 /** Runs handlers on a project that no trigger listens to. */
-export const triggerlessContext = { ...functionsContext, firestore: getFirestore(app) };
+export const triggerlessContext = { ...functionsContext, firestore: createToolingFirestore(app) };

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { ServerResponse } from 'node:http';
+import type { CallMeter } from './CallMeter';
 import type { RequestTracker } from './RequestTracker';
 
 /** A connected page always has a request open. A closed one sends no `terminate` request. */
@@ -14,6 +15,7 @@ export class ChannelSession {
 
   constructor(
     readonly tracker: RequestTracker,
+    readonly meter: CallMeter,
     private lastPostUrl: URL,
   ) {}
 

@@ -1,17 +1,9 @@
 import { after, remove } from 'es-toolkit';
+import type { RequestMessage, ResponseMessage } from './messages';
 import type { OperationLock } from './OperationLock';
 
-/** The fields of the Listen and Write streams' messages that the proxy reads. */
-export interface StreamMessage {
-  database?: string;
-  addTarget?: { targetId?: number };
-  removeTarget?: number;
-  writes?: unknown[];
-  targetChange?: { targetChangeType?: string; targetIds?: number[] };
-}
-
 interface PendingRequest {
-  request: StreamMessage;
+  request: RequestMessage;
   releaseLock: () => void;
   isCurrent: boolean;
 }
@@ -30,7 +22,7 @@ export class RequestTracker {
   ) {}
 
   /** Resolves once `requests` may be forwarded together. */
-  async admitRequests(requests: StreamMessage[]): Promise<void> {
+  async admitRequests(requests: RequestMessage[]): Promise<void> {
     if (requests.length === 0) return;
     const kind = this.isListenStream ? 'targetChange' : 'commit';
     const releaseLock = after(requests.length, await this.lock.acquire(kind, this.leaseMs));
@@ -43,7 +35,7 @@ export class RequestTracker {
     }
   }
 
-  handleResponse({ targetChange }: StreamMessage): void {
+  handleResponse({ targetChange }: ResponseMessage): void {
     if (!this.isListenStream) this.pendingRequests.shift()?.releaseLock();
     if (!targetChange) return;
     const { targetChangeType = 'NO_CHANGE', targetIds = [] } = targetChange;
@@ -65,7 +57,7 @@ export class RequestTracker {
    * The emulator keeps the listeners of a closed stream. It evaluates them at every commit, which
    * fails with UNKNOWN once the rules deny one.
    */
-  createRemovalRequests(): StreamMessage[] {
+  createRemovalRequests(): RequestMessage[] {
     const { database } = this;
     return Array.from(this.activeTargetIds, (removeTarget) => ({ database, removeTarget }));
   }

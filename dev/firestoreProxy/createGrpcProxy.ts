@@ -8,27 +8,19 @@ import {
   type IncomingHttpHeaders,
   type ServerHttp2Stream,
 } from 'node:http2';
-import { parse } from 'protobufjs';
+import { CallMeter } from './CallMeter';
+import { messageTypes, type RequestMessage, type ResponseMessage } from './messages';
 import type { OperationLock } from './OperationLock';
-import { RequestTracker, type StreamMessage } from './RequestTracker';
+import { RequestTracker } from './RequestTracker';
+import { CALLER_HEADER, type UsageLedger } from './UsageLedger';
 
-const TRACKED_METHOD_PATTERN = /\/(Listen|Write|Commit|BatchWrite)$/;
+const TRACKED_METHODS = ['Listen', 'Write', 'Commit', 'BatchWrite'];
 const ABORTED_STATUS = '10';
 const FRAME_HEADER_BYTES = 5;
 /** The proxy reads every gRPC response, so the lease can outlast a slow query on a busy machine. */
 const GRPC_LEASE_MS = 20_000;
 /** In megabytes. The default of 10 rejects bulk writes. */
 const SESSION_OPTIONS = { maxSessionMemory: 1000 };
-
-/** The part of google/firestore/v1/firestore.proto that the proxy reads and writes. */
-const { root: messageTypes } = parse(`
-  syntax = "proto3";
-  message Target { int32 target_id = 5; }
-  message ListenRequest { string database = 1; Target add_target = 2; int32 remove_target = 3; }
-  enum TargetChangeType { NO_CHANGE = 0; ADD = 1; REMOVE = 2; CURRENT = 3; RESET = 4; }
-  message TargetChange { TargetChangeType target_change_type = 1; repeated int32 target_ids = 2; }
-  message ListenResponse { TargetChange target_change = 2; }
-`);
 
 /** Returns a chunk handler that calls `onFrame` with each length-prefixed gRPC message. */
 function createFrameSplitter(onFrame: (frame: Buffer) => void): (chunk: Buffer) => void {
@@ -44,7 +36,7 @@ function createFrameSplitter(onFrame: (frame: Buffer) => void): (chunk: Buffer) 
   };
 }
 
-function encodeListenRequest(request: StreamMessage): Buffer {
+function encodeListenRequest(request: RequestMessage): Buffer {
   const message = messageTypes.lookupType('ListenRequest').encode(request).finish();
   const frame = Buffer.concat([Buffer.alloc(FRAME_HEADER_BYTES), message]);
   frame.writeUInt32BE(message.length, 1);
@@ -77,20 +69,22 @@ function forwardResponse(upstream: ClientHttp2Stream, client: ServerHttp2Stream)
   client.on('wantTrailers', () => client.sendTrailers(correctStatus(trailers))).on('error', noop);
 }
 
+/** Returns an empty message if `messageTypes` lacks `typeName`. */
+function decodeFrame(typeName: string, frame: Buffer): RequestMessage & ResponseMessage {
+  if (!messageTypes.get(typeName)) return {};
+  const type = messageTypes.lookupType(typeName);
+  const message = type.decode(frame.subarray(FRAME_HEADER_BYTES));
+  return type.toObject(message, { enums: String, longs: String, bytes: String });
+}
+
 function forwardTrackedRequests(
   client: ServerHttp2Stream,
   upstream: ClientHttp2Stream,
-  lock: OperationLock,
-  isListenStream: boolean,
+  tracker: RequestTracker,
+  method: string,
 ): void {
-  const tracker = new RequestTracker(lock, isListenStream, GRPC_LEASE_MS);
-  const decodeFrame = (typeName: string, frame: Buffer): StreamMessage => {
-    if (!isListenStream) return {};
-    const type = messageTypes.lookupType(typeName);
-    return type.toObject(type.decode(frame.subarray(FRAME_HEADER_BYTES)), { enums: String });
-  };
   const forwardFrames = async (frames: Buffer[]): Promise<void> => {
-    await tracker.admitRequests(frames.map((frame) => decodeFrame('ListenRequest', frame)));
+    await tracker.admitRequests(frames.map((frame) => decodeFrame(`${method}Request`, frame)));
     if (upstream.writable && upstream.readable) upstream.write(Buffer.concat(frames));
     else tracker.releaseRequests();
   };
@@ -103,20 +97,17 @@ function forwardTrackedRequests(
     queue = queue.then(() => forwardFrames([frame]));
   };
   const enqueueEnd = once(() => void queue.then(endUpstream));
-  const trackFrame = (frame: Buffer): void =>
-    tracker.handleResponse(decodeFrame('ListenResponse', frame));
   client
     .on('data', createFrameSplitter(enqueueFrame))
     .on('end', enqueueEnd)
     .on('close', enqueueEnd);
   upstream
-    .on('data', createFrameSplitter(trackFrame))
     .on('end', () => tracker.releaseRequests())
     .on('close', () => tracker.releaseRequests());
 }
 
 /** Forwards the gRPC calls of the Node SDKs to `emulatorUrl`. */
-export function createGrpcProxy(emulatorUrl: string, lock: OperationLock): Http2Server {
+export function createGrpcProxy(emulatorUrl: string, lock: OperationLock, ledger: UsageLedger): Http2Server {
   return createServer(SESSION_OPTIONS).on('session', (session) => {
     const upstreamSession = connect(emulatorUrl, SESSION_OPTIONS)
       .on('goaway', () => session.close())
@@ -130,8 +121,21 @@ export function createGrpcProxy(emulatorUrl: string, lock: OperationLock): Http2
       }
       const upstream = upstreamSession.request(headers);
       forwardResponse(upstream, client);
-      const method = TRACKED_METHOD_PATTERN.exec(headers[':path'] ?? '')?.[1];
-      if (method) forwardTrackedRequests(client, upstream, lock, method === 'Listen');
+      const method = headers[':path']?.split('/').at(-1) ?? '';
+      const meter = new CallMeter(ledger, headers.authorization, headers[CALLER_HEADER]?.toString());
+      const tracker = TRACKED_METHODS.includes(method)
+        ? new RequestTracker(lock, method === 'Listen', GRPC_LEASE_MS)
+        : null;
+      const handleRequestFrame = (frame: Buffer): void =>
+        meter.handleRequest(decodeFrame(`${method}Request`, frame));
+      const handleResponseFrame = (frame: Buffer): void => {
+        const response = decodeFrame(`${method}Response`, frame);
+        meter.handleResponse(response);
+        tracker?.handleResponse(response);
+      };
+      client.on('data', createFrameSplitter(handleRequestFrame));
+      upstream.on('data', createFrameSplitter(handleResponseFrame));
+      if (tracker) forwardTrackedRequests(client, upstream, tracker, method);
       else client.on('close', () => upstream.end()).pipe(upstream);
     });
   });

@@ -5,6 +5,7 @@ import { LOOPBACK_HOST, type Endpoints } from '../endpoints/endpoints';
 import { createGrpcProxy } from './createGrpcProxy';
 import { createHttpProxy } from './createHttpProxy';
 import { OperationLock } from './OperationLock';
+import { UsageLedger } from './UsageLedger';
 
 const HTTP2_PREFACE = 'PRI';
 
@@ -16,8 +17,9 @@ const HTTP2_PREFACE = 'PRI';
 export async function startFirestoreProxy({ host, ports }: Endpoints): Promise<void> {
   const emulatorUrl = `http://${LOOPBACK_HOST}:${ports.firestoreEmulator}`;
   const lock = new OperationLock();
-  const grpcProxy = createGrpcProxy(emulatorUrl, lock);
-  const httpProxy = createHttpProxy(emulatorUrl, lock);
+  const ledger = new UsageLedger();
+  const grpcProxy = createGrpcProxy(emulatorUrl, lock, ledger);
+  const httpProxy = createHttpProxy(emulatorUrl, lock, ledger);
   const server = createServer({ noDelay: true }, (socket) => {
     socket.on('error', noop).once('data', (chunk) => {
       socket.pause().unshift(chunk);

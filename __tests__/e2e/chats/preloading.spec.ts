@@ -1,6 +1,5 @@
 import { SECOND_MS } from '@clubroom/domain';
-import { trackFirestoreReads } from '../../../benchmarks/support/trackFirestoreReads';
-import { createTestMember } from '../../support/admin';
+import { createTestMember, startUsageMeter } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { createDirectChat } from '../../support/chats';
 import { waitForCacheEntry } from '../../support/waitForCacheEntry';
@@ -19,8 +18,8 @@ test('a press mounts the chat from the cache, only the release reads, and a swip
     preparePage: ({ clock }) => clock.install(),
   });
   await waitForCacheEntry(page, `${channelId}/messages`);
-  const countReads = await trackFirestoreReads(page);
   await page.goto('/chats');
+  const readUsage = await startUsageMeter([member.id]);
   await sendMessage('Newer', { senderId: member.id });
   const row = getChatRow(page, 'Ada Sample');
   const mountedMessages = page.getByRole('article', { includeHidden: true });
@@ -38,7 +37,7 @@ test('a press mounts the chat from the cache, only the release reads, and a swip
   }
 
   await pressRow([/Cached/]);
-  expect([await countReads('messages'), await countReads('participantStates')]).toEqual([0, 0]);
+  expect((await readUsage(['messages', 'participantStates'])).rows).toEqual([]);
   const preloadedMessage = await mountedMessages.elementHandle();
   await page.mouse.up();
   await page.clock.resume();

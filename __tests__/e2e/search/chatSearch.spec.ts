@@ -1,13 +1,12 @@
 import { collections, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import moment from 'moment-timezone';
-import { trackFirestoreReads } from '../../../benchmarks/support/trackFirestoreReads';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
 import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples';
 import { buildMessage } from '../../../dev/seed/buildMessage';
 import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
 import { writeMessages } from '../../../dev/seed/writeMessages';
-import { adminFirestore, createTestGroup, createTestMembers } from '../../support/admin';
+import { adminFirestore, createTestGroup, createTestMembers, startUsageMeter } from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
 import { expectRowTexts } from '../../support/expectRowTexts';
@@ -208,11 +207,7 @@ test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openA
       ),
     ),
   );
-  let countReads;
-  const page = await openApp(member, {
-    path: `/chats/${channelId}`,
-    preparePage: async (newPage) => (countReads = await trackFirestoreReads(newPage)),
-  });
+  const page = await openApp(member, { path: `/chats/${channelId}` });
   await page.getByRole('button', { name: 'Search this chat' }).click();
   await expect(
     page.getByRole('button', { name: 'Remove filter: With Tilda Treasurer' }),
@@ -222,21 +217,21 @@ test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openA
   await getSearchField(page).fill('boat');
   await expect(page.getByText(/^Searched back to \d+ \w+ \d{4}$/)).toBeVisible({ timeout: 60_000 });
   await expect(page.getByText('No messages found')).toBeHidden();
-  const readCountAtPause = await countReads('messages');
+  const readUsageSincePause = await startUsageMeter([member.id]);
   await getSearchField(page).fill('note 1999');
   await expectRowTexts(getResults(page), ['Note 1999.']);
   await getSearchField(page).fill('boathouse key');
-  expect(await countReads('messages')).toBe(readCountAtPause);
+  expect((await readUsageSincePause(['messages'])).rows).toEqual([]);
 
   await searchOlderButton.click();
   await searchOlderButton.click({ timeout: 60_000 });
   await expect(page.getByText('1 message found')).toBeVisible({ timeout: 60_000 });
-  const readCountBeforeJump = await countReads();
+  const readJumpUsage = await startUsageMeter([member.id]);
   await getResults(page).click();
   const markedMessage = page.getByTestId('marked-message');
   await expect(markedMessage).toContainText('The boathouse key');
   await expect(markedMessage).toBeInViewport();
-  expect((await countReads()) - readCountBeforeJump).toBeLessThanOrEqual(150);
+  expect((await readJumpUsage()).readCount).toBeLessThanOrEqual(150);
 
   await markedMessage.hover();
   for (const [deltaY, textPattern] of [

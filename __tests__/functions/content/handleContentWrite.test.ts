@@ -10,7 +10,6 @@ import {
   type WriteKind,
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
-import { countOperations } from '../../../benchmarks/suites/groups/countOperations';
 import { commentType, messageType, postType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
 import { handleReactionWrite } from '../../../functions/src/content/handleReactionWrite';
@@ -20,7 +19,7 @@ import { parseDocuments, type DocumentChange } from '../../../functions/src/core
 import { reportContent } from '../../../functions/src/reports/reportContent';
 import { buildMessage } from '../../builders/message';
 import { buildComment, buildPost } from '../../builders/post';
-import { createTestMember } from '../../support/admin';
+import { createTestMember, measureUsage, TOOLING_CALLER } from '../../support/admin';
 import { recordChange } from '../../support/recordChange';
 import { triggerlessContext as context } from '../../support/triggerlessContext';
 import { REPORT_FORM } from './contentHelpers';
@@ -60,7 +59,7 @@ type TestMessage = Awaited<ReturnType<typeof createMessage>>;
 
 test('the trigger adds two writes to that of a message', async () => {
   const { creation } = await createMessage();
-  expect(await countOperations(() => deliverMessageEvent(creation))).toMatchObject({
+  expect(await measureUsage([TOOLING_CALLER], () => deliverMessageEvent(creation))).toMatchObject({
     writeCount: 2,
   });
 });
