@@ -101,13 +101,15 @@ function forwardTrackedRequests(
     .on('data', createFrameSplitter(enqueueFrame))
     .on('end', enqueueEnd)
     .on('close', enqueueEnd);
-  upstream
-    .on('end', () => tracker.releaseRequests())
-    .on('close', () => tracker.releaseRequests());
+  upstream.on('end', () => tracker.releaseRequests()).on('close', () => tracker.releaseRequests());
 }
 
 /** Forwards the gRPC calls of the Node SDKs to `emulatorUrl`. */
-export function createGrpcProxy(emulatorUrl: string, lock: OperationLock, ledger: UsageLedger): Http2Server {
+export function createGrpcProxy(
+  emulatorUrl: string,
+  lock: OperationLock,
+  ledger: UsageLedger,
+): Http2Server {
   return createServer(SESSION_OPTIONS).on('session', (session) => {
     const upstreamSession = connect(emulatorUrl, SESSION_OPTIONS)
       .on('goaway', () => session.close())
@@ -122,7 +124,11 @@ export function createGrpcProxy(emulatorUrl: string, lock: OperationLock, ledger
       const upstream = upstreamSession.request(headers);
       forwardResponse(upstream, client);
       const method = headers[':path']?.split('/').at(-1) ?? '';
-      const meter = new CallMeter(ledger, headers.authorization, headers[CALLER_HEADER]?.toString());
+      const meter = new CallMeter(
+        ledger,
+        headers.authorization,
+        headers[CALLER_HEADER]?.toString(),
+      );
       const tracker = TRACKED_METHODS.includes(method)
         ? new RequestTracker(lock, method === 'Listen', GRPC_LEASE_MS)
         : null;

@@ -69,7 +69,11 @@ function meterRestCall(meter: CallMeter, requestBody: Buffer, upstream: Incoming
  * Forwards REST and WebChannel requests to `emulatorUrl`. A WebChannel stream is a session, whose
  * POST requests carry the client's messages and whose GET responses carry the emulator's.
  */
-export function createHttpProxy(emulatorUrl: string, lock: OperationLock, ledger: UsageLedger): Server {
+export function createHttpProxy(
+  emulatorUrl: string,
+  lock: OperationLock,
+  ledger: UsageLedger,
+): Server {
   const sessionsById = new Map<string, ChannelSession>();
 
   function getSession(url: URL, form: URLSearchParams): ChannelSession | null {

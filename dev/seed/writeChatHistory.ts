@@ -5,7 +5,7 @@ import { runWithoutTriggers } from '../emulators/runWithoutTriggers';
 import { writeDocuments } from './writeDocuments';
 import { writeMessages } from './writeMessages';
 
-async function writeChannel(newestMessage: Message): Promise<void> {
+export async function writeChannel(newestMessage: Message): Promise<void> {
   const { channelId: id, createdAt } = newestMessage;
   const memberIds = getDirectMemberIds(id);
   const fields = {

@@ -6,7 +6,12 @@ import { storeSampleAttachments } from '../../../dev/media/samples/storeSamples'
 import { buildMessage } from '../../../dev/seed/buildMessage';
 import { writeChatHistory } from '../../../dev/seed/writeChatHistory';
 import { writeMessages } from '../../../dev/seed/writeMessages';
-import { adminFirestore, createTestGroup, createTestMembers, startUsageMeter } from '../../support/admin';
+import {
+  adminFirestore,
+  createTestGroup,
+  createTestMembers,
+  startUsageMeter,
+} from '../../support/admin';
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
 import { expectRowTexts } from '../../support/expectRowTexts';
