@@ -1,10 +1,17 @@
 import { auditEntrySchema, collections } from '@clubroom/domain';
-import { query, where } from 'firebase/firestore';
+import { query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { getAdminGrant } from './core/grants';
 
 const AUDIT_PAGE_SIZE = 30;
+
+function createAuditQueries(
+  entries: Query,
+  { groupId }: ListArgument & { groupId: string | null },
+): Query[] {
+  return [query(entries, where('groupId', '==', groupId))];
+}
 
 export const auditApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -13,9 +20,14 @@ export const auditApi = baseApi.injectEndpoints({
         schema: auditEntrySchema,
         pageSize: AUDIT_PAGE_SIZE,
         getPath: () => collections.auditEntries.getPath(),
-        getQueries: (entries, { groupId }: ListArgument & { groupId: string | null }) => [
-          query(entries, where('groupId', '==', groupId)),
-        ],
+        getQueries: createAuditQueries,
+        getScope: (entries, argument) => ({
+          name: null,
+          version: '',
+          queries: createAuditQueries(entries, argument),
+        }),
+        getPartitionKey: ({ groupId }) => getAdminGrant(groupId),
+        getCacheKey: () => 'newest',
         getRequiredGrant: ({ groupId }) => getAdminGrant(groupId),
       }),
     ),

@@ -1,11 +1,18 @@
 import { collections, commentSchema, threadFollowSchema, type Thread } from '@clubroom/domain';
-import { query, where } from 'firebase/firestore';
+import { query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
 
 const PAGE_SIZE = 20;
+
+function createThreadQueries(
+  comments: Query,
+  { kind, id }: ListArgument & Pick<Thread, 'kind' | 'id' | 'groupId'>,
+): Query[] {
+  return [query(comments, where(`${kind}Id`, '==', id))];
+}
 
 export const commentsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -15,10 +22,13 @@ export const commentsApi = baseApi.injectEndpoints({
         schema: commentSchema,
         pageSize: PAGE_SIZE,
         getPath: () => collections.comments.getPath(),
-        getQueries: (
-          comments,
-          { kind, id }: ListArgument & Pick<Thread, 'kind' | 'id' | 'groupId'>,
-        ) => [query(comments, where(`${kind}Id`, '==', id))],
+        getQueries: createThreadQueries,
+        getScope: (comments, thread) => ({
+          name: 'thread',
+          version: '',
+          queries: createThreadQueries(comments, thread),
+          isHistory: () => true,
+        }),
         // A comment has no group id, by which the loss of its group would remove it.
         getPartitionKey: ({ kind, id, groupId }) => `${groupId ?? 'organization'}/${kind}/${id}`,
         getCacheKey: () => 'newest',

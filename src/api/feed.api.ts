@@ -7,6 +7,7 @@ import { createPaginatedList, type ListArgument } from './core/createPaginatedLi
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { resetConnection } from './network.api';
+import { createPostScope } from './postScope';
 
 const PAGE_SIZE = 20;
 export const RECENT_POST_COUNT = 3;
@@ -22,6 +23,9 @@ export const feedApi = baseApi.injectEndpoints({
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, scope: ListArgument & FeedScope, account) =>
           createGroupQueries(posts, listFeedGroupIds(scope, account.groupIds)),
+        getScope: createPostScope,
+        matches: (post, scope, account) =>
+          listFeedGroupIds(scope, account.groupIds).includes(post.groupId),
         getCacheKey: ({ groupId, filter }) => groupId ?? filter ?? 'feed',
       }),
     ),

@@ -1,5 +1,6 @@
 import {
   collections,
+  hasSharedKind,
   listFeedGroupIds,
   MAX_PINNED_POST_COUNT,
   postSchema,
@@ -17,6 +18,7 @@ import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import { mergeChatPref } from './mergeChatPref';
 import { SHARED_PAGE_SIZE } from './messages.api';
+import { createPostScope } from './postScope';
 import type { MemberArgument, StoreServices } from './StoreServices';
 
 interface GroupArgument {
@@ -69,6 +71,9 @@ export const groupPostsApi = baseApi.injectEndpoints({
             query(posts, where('sharedKinds', 'array-contains', kind)),
             listFeedGroupIds({ groupId }, account.groupIds),
           ),
+        getScope: createPostScope,
+        matches: (post, { groupId, kind }) =>
+          (groupId === null || post.groupId === groupId) && hasSharedKind(post, kind),
         getCacheKey: ({ groupId, kind }) => `${groupId ?? 'feed'}/shared/${kind}`,
       }),
     ),

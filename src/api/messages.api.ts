@@ -1,9 +1,18 @@
-import { collections, messageSchema, type Message, type SharedKind } from '@clubroom/domain';
-import { query, where } from 'firebase/firestore';
+import {
+  collections,
+  getChatHistoryStart,
+  hasSharedKind,
+  messageSchema,
+  type Account,
+  type Message,
+  type SharedKind,
+} from '@clubroom/domain';
+import { query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
+import type { Scope } from './core/pagination/ListDefinition';
 import { createMessagesQuery } from './createMessagesQuery';
 import type { StoreServices } from './StoreServices';
 
@@ -19,6 +28,19 @@ export interface MessageArgument {
 
 function getMessagesPath({ channelId }: { channelId: string }): string {
   return collections.messages.getPath(channelId);
+}
+
+function createMessageScope(
+  { firestore }: Query,
+  { channelId }: { channelId: string },
+  account: Account,
+): Scope<Message> {
+  return {
+    name: 'channel',
+    version: String(getChatHistoryStart(account, channelId)),
+    queries: [createMessagesQuery(firestore, account, channelId)],
+    isHistory: () => true,
+  };
 }
 
 /** Returns the messages of `channelId` in the offline cache, newest first. */
@@ -45,6 +67,7 @@ export const messagesApi = baseApi.injectEndpoints({
         getQueries: ({ firestore }, { channelId }, account) => [
           createMessagesQuery(firestore, account, channelId),
         ],
+        getScope: createMessageScope,
         getCacheKey: () => NEWEST_PAGE_CACHE_KEY,
       }),
     ),
@@ -60,6 +83,8 @@ export const messagesApi = baseApi.injectEndpoints({
             where('sharedKinds', 'array-contains', kind),
           ),
         ],
+        getScope: createMessageScope,
+        matches: (message, { kind }) => hasSharedKind(message, kind),
         getCacheKey: ({ kind }) => `shared/${kind}`,
       }),
     ),

@@ -3,10 +3,15 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
 import { callFunction } from './core/createRequest';
 import { withTimeout } from './core/withTimeout';
+import type { StoreServices } from './StoreServices';
 
 /** Drops Firestore's connection and, if `isOnline`, opens a new one without the SDK's backoff. */
-export async function resetConnection({ firebase }: AppServices, isOnline: boolean): Promise<void> {
+export async function resetConnection(
+  { firebase, liveQueries }: StoreServices,
+  isOnline: boolean,
+): Promise<void> {
   const { firestore } = firebase;
+  liveQueries.reconnectQueries();
   // The SDK runs operations in call order, so later requests see the new connection.
   await Promise.all([disableNetwork(firestore), isOnline && enableNetwork(firestore)]);
 }

@@ -8,6 +8,7 @@ import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { createOwnerQueries, createUpcomingQuery } from './events.api';
 import { readCachedMessages } from './messages.api';
+import { createPostScope } from './postScope';
 import type { MemberArgument } from './StoreServices';
 
 export const SEARCH_PAGE_SIZE = 100;
@@ -22,6 +23,8 @@ export const searchApi = baseApi.injectEndpoints({
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, _argument: ListArgument, account) =>
           createGroupQueries(posts, [null, ...account.groupIds]),
+        getScope: (posts, _argument, account) => createPostScope(posts, { groupId: null }, account),
+        getCacheKey: () => 'feed',
       }),
     ),
 

@@ -1,6 +1,6 @@
 import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { EMPTY_LIST_PAGE, type ListPage } from '../api/core/pagination/ListItem';
+import { EMPTY_LIST_PAGE, type ListPage } from '../api/core/pagination/ListPage';
 import { usePageLoader } from './usePageLoader';
 import { useSubscription, type LiveEndpointHooks, type Subscription } from './useSubscription';
 

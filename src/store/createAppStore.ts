@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { LiveQueryRegistry } from '../api/core/LiveQueryRegistry';
+import { ReplicaRegistry } from '../api/core/replica/ReplicaRegistry';
 import type { StoreServices } from '../api/StoreServices';
 import { rootReducer, type RootState } from '../reducers';
 import { appStarted } from '../reducers/session.reducer';
@@ -15,11 +16,13 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 /** Creates the store and restores the session. Dispatching `appStopped` closes every listener. */
 export function createAppStore(services: AppServices): AppStore {
   const offlineCache = new OfflineCache(services.storage);
+  const replicas = new ReplicaRegistry(offlineCache, services.firebase.auth);
   const extra: StoreServices = {
     ...services,
     offlineCache,
     durableStorage: new DurableStorage(services.storage, services.files),
-    liveQueries: new LiveQueryRegistry(offlineCache),
+    liveQueries: new LiveQueryRegistry(offlineCache, replicas),
+    replicas,
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, StoreServices>({ extra });
   registerListeners(listeners.startListening);

@@ -4,7 +4,7 @@ import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createGroupQueries } from '../../../src/api/core/createGroupQueries';
 import type { LiveState } from '../../../src/api/core/LiveController';
-import type { ListPage } from '../../../src/api/core/pagination/ListItem';
+import type { ListPage } from '../../../src/api/core/pagination/ListPage';
 import { PageReader } from '../../../src/api/core/pagination/PageReader';
 import { PaginatedListController } from '../../../src/api/core/pagination/PaginatedListController';
 import { buildPost } from '../../builders/post';

@@ -27,12 +27,14 @@ export function listWebUrls(text: string): string[] {
   );
 }
 
-export function listSharedKinds({
-  text,
-  attachments,
-}: Pick<Content, 'text' | 'attachments'>): SharedKind[] {
-  const attachmentKinds = attachments.map(getSharedKind);
-  return SHARED_KINDS.filter((kind) =>
-    kind === 'link' ? listWebUrls(text).length > 0 : attachmentKinds.includes(kind),
-  );
+type SharedContent = Pick<Content, 'text' | 'attachments'>;
+
+export function hasSharedKind({ text, attachments }: SharedContent, kind: SharedKind): boolean {
+  return kind === 'link'
+    ? listWebUrls(text).length > 0
+    : attachments.some((attachment) => getSharedKind(attachment) === kind);
+}
+
+export function listSharedKinds(content: SharedContent): SharedKind[] {
+  return SHARED_KINDS.filter((kind) => hasSharedKind(content, kind));
 }

@@ -14,8 +14,8 @@ function listMissingKinds(snapshot: DocumentSnapshot): string[] {
 
 /**
  * Adds the update to `batch` that lists a message in Chat info, or a post in Files and the search.
- * Returns false if `snapshot` needs none. A kind is never removed: a list learns of an edit or
- * deletion only while it matches.
+ * Returns false if `snapshot` needs none. The field serves only queries: a device derives the kinds
+ * from the content, so this write leaves `updatedAt`, and a kind is never removed.
  */
 export function addSharedKindsUpdate(snapshot: DocumentSnapshot, batch: WriteBatch): boolean {
   const kinds = listMissingKinds(snapshot);

@@ -19,6 +19,8 @@ export interface LiveController {
   close: () => void;
   /** Replaces a working listener, so that the server sends its result again. */
   refresh?: () => void;
+  /** Reopens the listeners from their cursors, before the connection is replaced. */
+  reconnect?: () => void;
   loadPage?: (direction: PageDirection) => void;
 }
 

@@ -25,7 +25,7 @@ export interface LiveSource<TValue, TFields> {
   cache: CacheLocation<TFields>;
   /** The live query restarts when a change of the account changes these. */
   queries: Query[];
-  /** Contains every grant on which the access to `queries` depends. */
+  /** Contains every grant on which the access to `queries` depends. A change restarts too. */
   accessKey: string;
   /** Returns the grants that follow from `value`, such as the id of a public group. */
   listGrants?: (value: TValue) => Grant[];
@@ -119,6 +119,10 @@ export class LiveQuery<TValue, TFields extends object> {
     this.connection?.controller?.refresh?.();
   }
 
+  reconnect(): void {
+    this.connection?.controller?.reconnect?.();
+  }
+
   loadPage(direction: PageDirection): void {
     this.connection?.controller?.loadPage?.(direction);
   }
@@ -131,6 +135,7 @@ export class LiveQuery<TValue, TFields extends object> {
     const fieldValues = Object.values(this.state?.value ?? {});
     return (
       source.memberId !== nextSource.memberId ||
+      source.accessKey !== nextSource.accessKey ||
       source.queries.length !== nextSource.queries.length ||
       source.queries.some(
         (query, index) => !queryEqual(query, nextSource.queries[index] as Query),

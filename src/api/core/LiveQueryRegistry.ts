@@ -4,6 +4,7 @@ import type { OfflineCache } from '../../services/storage/OfflineCache';
 import { listAccountGrants, listRevokedGrants, type Grant } from './grants';
 import type { LiveState } from './LiveController';
 import { LiveQuery, type LiveSource } from './LiveQuery';
+import type { ReplicaRegistry } from './replica/ReplicaRegistry';
 
 export const ACCOUNT_QUERY_ID = 'account';
 
@@ -16,7 +17,10 @@ export class LiveQueryRegistry {
   private readonly cacheOnlyQueryIds = new Set<string>();
   private account: Account | null = null;
 
-  constructor(private readonly offlineCache: OfflineCache) {}
+  constructor(
+    private readonly offlineCache: OfflineCache,
+    private readonly replicas: ReplicaRegistry,
+  ) {}
 
   /** Must precede the `openQuery` call for `queryId`. */
   markCacheOnly(queryId: string): void {
@@ -57,6 +61,10 @@ export class LiveQueryRegistry {
     for (const query of this.queries.values()) query.retry();
   }
 
+  reconnectQueries(): void {
+    for (const query of this.queries.values()) query.reconnect();
+  }
+
   setAccount(account: Account | null): void {
     const previousAccount = this.account;
     if (account === previousAccount) return;
@@ -79,6 +87,7 @@ export class LiveQueryRegistry {
       (query) => query !== sourceQuery && query.isOutdated(revokedGrants),
     );
     for (const query of outdatedQueries) query.stop();
+    this.replicas.revokeGrants(revokedGrants);
     if (account && revokedGrants.length > 0)
       void this.offlineCache.removeReferences(account.id, revokedGrants);
     for (const query of outdatedQueries) query.start();

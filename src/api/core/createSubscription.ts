@@ -10,6 +10,7 @@ import type { LiveSource } from './LiveQuery';
 import { combineObservables, observeDocument, observeQuery } from './observe';
 import { openSubscription } from './openSubscription';
 import { bindQueryDefinition, type QueryDefinition } from './QueryDefinition';
+import { followDocument } from './replica/followDocument';
 
 interface DocumentOptions<TFields> {
   schema: z.ZodType<TFields>;
@@ -26,7 +27,7 @@ interface QuerySubscriptionOptions<TFields> {
 
 /** The value is null while the document at `path` is missing. */
 export function createDocumentSource<TFields extends object>(
-  { firebase }: StoreServices,
+  { firebase, replicas }: StoreServices,
   memberId: string,
   path: string,
   { schema, isPersisted, listGrants }: DocumentOptions<TFields>,
@@ -42,16 +43,22 @@ export function createDocumentSource<TFields extends object>(
     readCache: (view) => view.readDocument(id) ?? (view.readResult() && null),
     resolveValue: (view, document) => view.holdDocuments(document ? [document] : [])[0] ?? null,
     open: (view, cachedDocument, publishState) =>
-      openSubscription({
-        view,
-        cachedDocuments: cachedDocument === null ? [] : cachedDocument && [cachedDocument],
-        createObservable: () => observeDocument(reference, schema),
-        publishState: ({ value: documents, ...state }) => {
-          if (isDenied(state) || (!state.isStale && documents?.length === 0))
-            view.deleteDocument(id);
-          publishState({ ...state, value: documents && (documents[0] ?? null) });
-        },
-      }),
+      followDocument(
+        replicas.listReplicas(memberId, reference.parent.path),
+        id,
+        (isStale) => publishState({ value: view.readDocument(id), isStale, error: null }),
+        () =>
+          openSubscription({
+            view,
+            cachedDocuments: cachedDocument === null ? [] : cachedDocument && [cachedDocument],
+            createObservable: () => observeDocument(reference, schema),
+            publishState: ({ value: documents, ...state }) => {
+              if (isDenied(state) || (!state.isStale && documents?.length === 0))
+                view.deleteDocument(id);
+              publishState({ ...state, value: documents && (documents[0] ?? null) });
+            },
+          }),
+      ),
   };
 }
 

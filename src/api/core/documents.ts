@@ -28,6 +28,12 @@ export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T
   return null;
 }
 
+/** The cache identifies a document by its id, also if `schema` omits it. */
+export function parseWithId<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): WithId<T> | null {
+  const fields = parseDocument(snapshot, schema);
+  return fields === null ? null : { ...fields, id: snapshot.id };
+}
+
 /** Parses `snapshots` and omits the malformed. */
 export function parseDocuments<T>(snapshots: DocumentSnapshot[], schema: z.ZodType<T>): T[] {
   return snapshots

@@ -2,12 +2,11 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import {
   onSnapshot,
   type DocumentReference,
-  type DocumentSnapshot,
   type Query,
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import type { z } from 'zod';
-import { parseDocument, type WithId } from './documents';
+import { parseWithId, type WithId } from './documents';
 
 type Metadata = Pick<SnapshotMetadata, 'fromCache' | 'hasPendingWrites'>;
 
@@ -18,12 +17,6 @@ export type Observable<TDocument> = (
 ) => () => void;
 
 export const INCLUDE_METADATA = { includeMetadataChanges: true };
-
-/** The cache identifies a document by its id, also if `schema` omits it. */
-function parseWithId<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): WithId<T> | null {
-  const fields = parseDocument(snapshot, schema);
-  return fields === null ? null : { ...fields, id: snapshot.id };
-}
 
 /** Emits the parsed document, or no document while it is missing. */
 export function observeDocument<T>(

@@ -5,7 +5,8 @@ import type { LiveSource } from '../core/LiveQuery';
 import type { Observable } from '../core/observe';
 import { openSubscription } from '../core/openSubscription';
 import type { StoreServices } from '../StoreServices';
-import { getTokenIssuedAt, observeFieldShards } from './directoryQueries';
+import { getTokenIssuedAt } from '../core/getTokenIssuedAt';
+import { observeFieldShards } from './directoryQueries';
 import { ShardCache } from './ShardCache';
 
 /** A shard keeps its index, so that its new version overwrites its cached row. */

@@ -11,7 +11,6 @@ import {
 } from '@clubroom/domain';
 import { keyBy } from 'es-toolkit/array/keyBy';
 import { range } from 'es-toolkit/math/range';
-import type { Auth } from 'firebase/auth';
 import {
   collection,
   getDocsFromServer,
@@ -24,6 +23,7 @@ import {
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../services/AppServices';
 import { parseDocuments, toTimestamp } from '../core/documents';
+import { getTokenIssuedAt } from '../core/getTokenIssuedAt';
 import { INCLUDE_METADATA, observeQuery, type Observable } from '../core/observe';
 import { withTimeout } from '../core/withTimeout';
 
@@ -46,11 +46,6 @@ interface DirectoryShards {
   updatedAt: number;
   /** The latest server time that is known to precede the read. */
   cursor: number;
-}
-
-/** Returns a past time on the server's clock. The device's clock may be ahead of it. */
-export async function getTokenIssuedAt({ currentUser }: Auth): Promise<number> {
-  return currentUser ? Date.parse((await currentUser.getIdTokenResult()).issuedAtTime) : 0;
 }
 
 export async function readDirectoryShards({

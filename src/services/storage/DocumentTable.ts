@@ -9,7 +9,7 @@ export interface CachedDocument {
 
 /** A document is validated when a query first reads it, so a large table does not delay a launch. */
 export const storedTableSchema = z.object({
-  results: z.array(z.tuple([z.string(), z.array(z.string())])),
+  results: z.array(z.tuple([z.string(), z.array(z.string()), z.looseObject({}).optional()])),
   documents: z.array(z.custom<CachedDocument>(isPlainObject)),
 });
 
@@ -17,15 +17,22 @@ export const storedTableSchema = z.object({
 export interface TableView<TDocument> {
   /** Returns undefined if the query has no stored result. */
   readResult: () => TDocument[] | undefined;
+  readMetadata: () => object | undefined;
   readDocument: (id: string) => TDocument | undefined;
   /** Makes `documents`, which the server has confirmed, the current versions for every view. */
   storeDocuments: (documents: TDocument[]) => void;
-  storeResult: (documents: TDocument[]) => void;
+  /** A result with `metadata` is dropped as soon as one of its documents is. */
+  storeResult: (documents: TDocument[], metadata?: object) => void;
   deleteDocument: (id: string) => void;
   deleteResult: () => void;
   /** Holds `documents` and returns their current versions, as the same array if none changed. */
   holdDocuments: (documents: TDocument[]) => TDocument[];
   close: () => void;
+}
+
+interface QueryResult {
+  ids: string[];
+  metadata?: object;
 }
 
 interface ViewState<TDocument> {
@@ -42,7 +49,7 @@ interface TableOptions {
   onUnused: () => void;
 }
 
-function areItemsIdentical<T>(left: T[], right: T[] | undefined): boolean {
+export function areItemsIdentical<T>(left: T[], right: T[] | undefined): boolean {
   return left.length === right?.length && left.every((item, index) => item === right[index]);
 }
 
@@ -53,8 +60,8 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
   private readonly documents = new Map<string, CachedDocument>();
   /** Every validated object that is or was current, so that a superseded one cannot return. */
   private readonly knownVersions = new WeakSet<CachedDocument>();
-  /** Document ids by result key, least recently used first. */
-  private readonly results = new Map<string, string[]>();
+  /** By result key, least recently used first. */
+  private readonly results = new Map<string, QueryResult>();
   private readonly views = new Set<ViewState<TDocument>>();
   private isStoredTableRevoked = false;
 
@@ -62,7 +69,8 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
     this.loaded = options.storedTable.then((storedTable) => {
       if (storedTable === undefined || this.isStoredTableRevoked) return;
       for (const document of storedTable.documents) this.documents.set(document.id, document);
-      for (const [key, ids] of storedTable.results) this.results.set(key, ids);
+      for (const [key, ids, metadata] of storedTable.results)
+        this.results.set(key, { ids, metadata });
     });
   }
 
@@ -79,9 +87,10 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
     this.views.add(view);
     return {
       readResult: () => this.readResult(view),
+      readMetadata: () => this.getResult(resultKey)?.metadata,
       readDocument: (id) => this.readDocument(id),
       storeDocuments: (documents) => this.storeDocuments(view, documents),
-      storeResult: (documents) => this.storeResult(view, documents),
+      storeResult: (documents, metadata) => this.storeResult(view, documents, metadata),
       deleteDocument: (id) => {
         if (this.documents.delete(id)) this.publishChanges(view, new Set([id]));
       },
@@ -104,7 +113,7 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
   }
 
   /**
-   * Deletes the results whose key contains one of `ids`, and the documents that have one as a field.
+   * Deletes the results whose key or metadata contains one of `ids`, and the documents that have one as a field.
    * What an open view holds stays, because its query does not depend on `ids`.
    */
   removeReferences(ids: string[]): void {
@@ -115,9 +124,10 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
       if (!heldIds.has(documentId) && ids.some((id) => fieldValues.includes(id)))
         this.documents.delete(documentId);
     }
-    for (const [key, documentIds] of this.results) {
+    for (const [key, { ids: documentIds, metadata }] of this.results) {
+      const description = JSON.stringify([key, metadata]);
       const isEmptied = documentIds.length > 0 && !documentIds.some((id) => this.documents.has(id));
-      if (isEmptied || ids.some((id) => key.includes(id))) this.results.delete(key);
+      if (isEmptied || ids.some((id) => description.includes(id))) this.results.delete(key);
     }
     this.deleteUnreferencedDocuments();
   }
@@ -133,9 +143,9 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
     const resultJsons: string[] = [];
     let totalLength = 0;
     for (const key of new Set([...openKeys, ...[...this.results.keys()].reverse()])) {
-      const ids = this.results.get(key)?.filter((id) => this.documents.has(id));
+      const { ids, metadata } = this.getResult(key) ?? {};
       if (ids === undefined) continue;
-      const resultJson = JSON.stringify([key, ids]);
+      const resultJson = JSON.stringify(metadata ? [key, ids, metadata] : [key, ids]);
       const newEntries = ids
         .filter((id) => !documentJsonById.has(id))
         .map((id) => [id, JSON.stringify(this.documents.get(id))] as const);
@@ -161,11 +171,16 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
     return document;
   }
 
+  /** Returns the result `resultKey` without its deleted documents. */
+  private getResult(resultKey: string | null): QueryResult | undefined {
+    const result = resultKey === null ? undefined : this.results.get(resultKey);
+    if (result === undefined) return undefined;
+    const ids = result.ids.filter((id) => this.documents.has(id));
+    return result.metadata && ids.length < result.ids.length ? undefined : { ...result, ids };
+  }
+
   private readResult({ resultKey }: ViewState<TDocument>): TDocument[] | undefined {
-    const ids = resultKey === null ? undefined : this.results.get(resultKey);
-    const documents = ids
-      ?.filter((id) => this.documents.has(id))
-      .map((id) => this.readDocument(id));
+    const documents = this.getResult(resultKey)?.ids.map((id) => this.readDocument(id));
     return documents?.every((document) => document !== undefined) ? documents : undefined;
   }
 
@@ -181,13 +196,13 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
     if (changedIds.size > 0) this.publishChanges(view, changedIds);
   }
 
-  private storeResult(view: ViewState<TDocument>, documents: TDocument[]): void {
+  private storeResult(view: ViewState<TDocument>, documents: TDocument[], metadata?: object): void {
     const { resultKey } = view;
     if (resultKey === null || !this.views.has(view)) return;
-    const ids = documents.map(({ id }) => id);
-    if (!areItemsIdentical(ids, this.results.get(resultKey))) this.options.onDirty();
+    const result = { ids: documents.map(({ id }) => id), metadata };
+    if (!isEqual(result, this.results.get(resultKey))) this.options.onDirty();
     this.results.delete(resultKey);
-    this.results.set(resultKey, ids);
+    this.results.set(resultKey, result);
   }
 
   private holdDocuments(view: ViewState<TDocument>, documents: TDocument[]): TDocument[] {
@@ -202,7 +217,7 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
   }
 
   private publishChanges(sourceView: ViewState<TDocument>, changedIds: Set<string>): void {
-    if ([...this.results.values()].some((ids) => ids.some((id) => changedIds.has(id))))
+    if ([...this.results.values()].some(({ ids }) => ids.some((id) => changedIds.has(id))))
       this.options.onDirty();
     for (const view of this.views) if (view !== sourceView) view.onChange();
   }
@@ -212,7 +227,10 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
   }
 
   private deleteUnreferencedDocuments(): void {
-    const referencedIds = new Set([...this.results.values(), this.listHeldIds()].flat());
+    const referencedIds = new Set([
+      ...[...this.results.values()].flatMap(({ ids }) => ids),
+      ...this.listHeldIds(),
+    ]);
     for (const id of this.documents.keys()) if (!referencedIds.has(id)) this.documents.delete(id);
   }
 }

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array/difference';
 import { noop } from 'es-toolkit/function/noop';
 import { z } from 'zod';
 import {
@@ -107,10 +108,21 @@ export class OfflineCache {
     return value;
   }
 
-  write(memberId: string, key: string, value: unknown): Promise<void> {
-    return this.enqueue(() => {
+  /** Resolves to false if the entry may still have its earlier value. */
+  async write(memberId: string, key: string, value: unknown): Promise<boolean> {
+    let isWritten = false;
+    await this.enqueue(async () => {
       const json = JSON.stringify(value);
-      return this.writeEntry(memberId, key, json.length > MAX_CACHE_ENTRY_LENGTH ? null : json);
+      await this.writeEntry(memberId, key, json.length > MAX_CACHE_ENTRY_LENGTH ? null : json);
+      isWritten = true;
+    });
+    return isWritten;
+  }
+
+  removeByPrefix(memberId: string, keyPrefix: string, keptKeys: string[]): Promise<void> {
+    return this.enqueue(() => {
+      const keys = [...this.index.keys()].filter((key) => key.startsWith(keyPrefix));
+      return this.removeEntries(memberId, difference(keys, keptKeys));
     });
   }
 

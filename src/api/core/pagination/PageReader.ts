@@ -1,77 +1,126 @@
-import { compareCursors, type Cursor } from '@clubroom/domain';
-import { startAfter, startAt, type Query, type QueryConstraint } from 'firebase/firestore';
-import type { z } from 'zod';
-import { parseDocuments, toTimestamp } from '../documents';
+import {
+  documentId,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  startAt,
+  waitForPendingWrites,
+  where,
+  type Query,
+  type QueryConstraint,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore';
+import {
+  comparePositions,
+  FULL_RANGE,
+  getPosition,
+  MAX_ID,
+  type Position,
+} from '../../../services/storage/positions';
+import type { ReplicatedDocument } from '../../../services/storage/ReplicaStore';
+import { parseWithId, toTimestamp } from '../documents';
 import type { PageDirection } from '../LiveController';
-import { readConfirmedPage } from './readConfirmedPage';
+import { withTimeout } from '../withTimeout';
+import type { ListBinding } from './ListDefinition';
 
 /** Merged sources rarely contribute equally; the margin saves most refills. */
 const MERGE_MARGIN = 3;
-const NEWEST_CURSOR: Cursor = { createdAt: Number.MAX_VALUE, id: '' };
 
-interface SourcePosition {
+interface SourceProgress {
   source: Query;
-  cursor: Cursor;
+  position: Position;
   start: QueryConstraint[];
 }
 
-function getAnchorStart(anchor: Cursor, direction: PageDirection): QueryConstraint {
-  const values = [toTimestamp(anchor.createdAt), ...(anchor.id === '' ? [] : [anchor.id])];
-  return direction === 'older' ? startAt(...values) : startAfter(...values);
+/** The SDK applies this device's unconfirmed writes to every result, and one may yet be rejected. */
+async function readConfirmedDocs(pageQuery: Query): Promise<QueryDocumentSnapshot[]> {
+  const { docs } = await withTimeout(getDocsFromServer(pageQuery));
+  if (docs.every(({ metadata }) => !metadata.hasPendingWrites)) return docs;
+  await withTimeout(waitForPendingWrites(pageQuery.firestore));
+  return readConfirmedDocs(pageQuery);
 }
 
-/** Reads several queries in one direction, and tracks how far their merged result is complete. */
-export class PageReader<TItem extends Cursor> {
+function createStart(
+  position: Position,
+  direction: PageDirection,
+  isIncluded: boolean,
+): QueryConstraint[] {
+  const [timeMs, id] = position;
+  if (Math.abs(timeMs) === Number.MAX_VALUE) return [];
+  if (id === MAX_ID) return [(direction === 'older' ? startAt : startAfter)(toTimestamp(timeMs))];
+  return [(isIncluded ? startAt : startAfter)(toTimestamp(timeMs), id)];
+}
+
+/** Reads a list's queries from the server in one direction, and tracks how far all have come. */
+export class PageReader<TItem extends ReplicatedDocument> {
   /** The sources that have more documents, least advanced first. */
-  private positions: SourcePosition[];
-  private readonly batchSize: number;
+  private sources: SourceProgress[];
+  private pageSize = 0;
 
   constructor(
-    sources: Query[],
-    private readonly schema: z.ZodType<TItem>,
+    private readonly list: ListBinding<TItem>,
     private readonly direction: PageDirection,
-    pageSize: number,
-    anchor: Cursor | null,
-    private readonly onItems: (items: TItem[]) => void,
+    position: Position,
+    isPositionIncluded: boolean,
   ) {
-    const start = anchor ? [getAnchorStart(anchor, direction)] : [];
-    this.positions = sources.map((source) => ({ source, cursor: anchor ?? NEWEST_CURSOR, start }));
-    this.batchSize =
-      sources.length > 1 ? Math.ceil(pageSize / sources.length) + MERGE_MARGIN : pageSize;
+    const start = createStart(position, direction, isPositionIncluded);
+    this.sources = list.sources.map((source) => ({ source, position, start }));
   }
 
-  get hasMore(): boolean {
-    return this.positions.length > 0;
+  /** Every source has been read up to this position. */
+  get position(): Position {
+    return this.sources[0]?.position ?? FULL_RANGE[this.direction];
   }
 
-  /** Returns true if every source has been read at least as far as `cursor`. */
-  hasReached(cursor: Cursor): boolean {
-    const boundary = this.positions[0]?.cursor;
-    return boundary === undefined || this.compareProgress(cursor, boundary) <= 0;
+  /** Reads about `itemCount` items from the sources that limit `position`. */
+  async readBatches(
+    itemCount: number,
+    storeItems: (items: TItem[]) => Promise<void>,
+  ): Promise<void> {
+    const sourceCount = this.list.sources.length;
+    this.pageSize = Math.max(this.pageSize, itemCount);
+    const batchSize =
+      sourceCount > 1 ? Math.ceil(this.pageSize / sourceCount) + MERGE_MARGIN : itemCount;
+    const limitingSources = this.sources.filter(({ position }) => position === this.position);
+    if (limitingSources.length === 0) await storeItems([]);
+    await Promise.all(
+      limitingSources.map((progress) => this.readBatch(progress, batchSize, storeItems)),
+    );
   }
 
-  async readAllSources(): Promise<void> {
-    await Promise.all(this.positions.map((position) => this.readBatch(position)));
+  private async readBatch(
+    progress: SourceProgress,
+    batchSize: number,
+    storeItems: (items: TItem[]) => Promise<void>,
+  ): Promise<void> {
+    const { scope, timeField } = this.list;
+    const docs = await readConfirmedDocs(this.createQuery(progress, batchSize));
+    const items = docs.map((doc) => parseWithId(doc, scope.schema)).filter((item) => item !== null);
+    await storeItems(items);
+    const lastItem = items.at(-1);
+    const hasMore = timeField !== null && docs.length === batchSize;
+    const sign = this.direction === 'older' ? -1 : 1;
+    if (lastItem) progress.position = getPosition(lastItem, timeField);
+    if (hasMore) progress.start = [startAfter(docs.at(-1))];
+    this.sources = this.sources
+      .filter((other) => other !== progress || hasMore)
+      .sort((left, right) => sign * comparePositions(left.position, right.position));
   }
 
-  /** Reads from the source that limits the merged result. */
-  async readLimitingSource(): Promise<void> {
-    if (this.positions[0]) await this.readBatch(this.positions[0]);
-  }
-
-  private async readBatch(position: SourcePosition): Promise<void> {
-    const { source, start } = position;
-    const docs = await readConfirmedPage(source, this.direction, this.batchSize, start);
-    const items = parseDocuments(docs, this.schema);
-    this.onItems(items);
-    position.cursor = items.at(-1) ?? position.cursor;
-    if (docs.length > 0) position.start = [startAfter(docs.at(-1))];
-    this.positions = this.positions
-      .filter((other) => other !== position || docs.length === this.batchSize)
-      .sort((left, right) => this.compareProgress(left.cursor, right.cursor));
-  }
-
-  private compareProgress(left: Cursor, right: Cursor): number {
-    return this.direction === 'older' ? compareCursors(right, left) : compareCursors(left, right);
+  private createQuery({ source, start }: SourceProgress, batchSize: number): Query {
+    const { timeField } = this.list;
+    if (timeField === null) return source;
+    const order = this.direction === 'older' ? 'desc' : 'asc';
+    return query(
+      source,
+      // Excludes unconfirmed new documents, which have no timestamp yet.
+      where(timeField, '>=', toTimestamp(0)),
+      orderBy(timeField, order),
+      orderBy(documentId(), order),
+      ...start,
+      limit(batchSize),
+    );
   }
 }

@@ -1,10 +1,3 @@
-import type { Cursor } from '@clubroom/domain';
-
-/** A document of a paginated list. Every write to it sets `updatedAt`. */
-export interface ListItem extends Cursor {
-  updatedAt: number;
-}
-
 /** The loaded, gapless range of a list. */
 export interface ListPage<TItem> {
   /** Newest first. An unchanged item keeps its identity. */

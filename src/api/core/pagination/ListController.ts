@@ -1,0 +1,181 @@
+import { SECOND_MS } from '@clubroom/domain';
+import type { Position } from '../../../services/storage/positions';
+import type { ReplicatedDocument } from '../../../services/storage/ReplicaStore';
+import type { AppError } from '../../../types/AppError';
+import type { LiveController, LiveState, PageDirection } from '../LiveController';
+import type { ReplicaReference, ReplicaRegistry } from '../replica/ReplicaRegistry';
+import { isTransientError, toAppError } from '../toAppError';
+import type { ListBinding } from './ListDefinition';
+import type { ListPage } from './ListPage';
+import { ListWindow } from './ListWindow';
+
+const MIN_RETRY_DELAY_MS = 250;
+const MAX_RETRY_DELAY_MS = 10 * SECOND_MS;
+
+interface ListOptions<TItem> {
+  replicas: ReplicaRegistry;
+  list: ListBinding<TItem>;
+  start: Position;
+  /** The list extends from `start` in these directions. The first replaces items that leave. */
+  directions: [PageDirection, ...PageDirection[]];
+  pageSize: number;
+  cachedPage: ListPage<TItem> | undefined;
+  publishState: (state: LiveState<ListPage<TItem>>) => void;
+  /** Receives each page that the replica yields, before it is published. */
+  storePage: (page: ListPage<TItem>) => void;
+}
+
+interface Session<TItem extends ReplicatedDocument> extends ReplicaReference<TItem> {
+  window: ListWindow<TItem>;
+  /** Equals `window` once that has its first page. */
+  filledWindow?: ListWindow<TItem>;
+  unsubscribe: () => void;
+}
+
+/** Reads the requested pages of a list, with retries, and publishes them at each change. */
+export class ListController<TItem extends ReplicatedDocument> implements LiveController {
+  private readonly requestedDirections = new Set<PageDirection>();
+  /** Null before the start and after `close`. */
+  private session: Session<TItem> | null = null;
+  private page: ListPage<TItem> | undefined;
+  private error: AppError | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = MIN_RETRY_DELAY_MS;
+  private isReading = false;
+
+  constructor(private readonly options: ListOptions<TItem>) {
+    this.page = options.cachedPage;
+    // A cached page is painted first.
+    if (this.page) this.timer = setTimeout(() => this.startSession());
+    else this.startSession();
+  }
+
+  loadPage(direction: PageDirection): void {
+    const hasMore = direction === 'older' ? this.page?.hasOlder : this.page?.hasNewer;
+    if (!hasMore || this.requestedDirections.has(direction)) return;
+    this.requestedDirections.add(direction);
+    this.publishState();
+    if (this.error === null) void this.readPages();
+  }
+
+  retry(): void {
+    if (this.session?.replica.error) this.reconnect();
+    if (this.error === null) return;
+    this.error = null;
+    this.publishState();
+    void this.readPages();
+  }
+
+  reconnect(): void {
+    this.session?.replica.reconnect();
+  }
+
+  close(): void {
+    const { session } = this;
+    this.session = null;
+    clearTimeout(this.timer);
+    session?.unsubscribe();
+    session?.release();
+  }
+
+  private startSession(): void {
+    const { replicas, list, start } = this.options;
+    const { replica, release } = replicas.acquireReplica(list.scope);
+    const session: Session<TItem> = {
+      replica,
+      release,
+      window: new ListWindow(replica, list, start),
+      unsubscribe: replica.subscribe(() => {
+        if (session.window.store !== replica.store)
+          session.window = new ListWindow(replica, list, start);
+        this.publishState();
+        if (this.error === null) void this.readPages();
+      }),
+    };
+    this.session = session;
+    void this.readPages();
+  }
+
+  private async readPages(): Promise<void> {
+    if (this.isReading || this.session === null) return;
+    this.isReading = true;
+    clearTimeout(this.timer);
+    try {
+      for (let read = this.startNextRead(); read !== null; read = this.startNextRead()) {
+        await read;
+        this.error = null;
+        this.retryDelayMs = MIN_RETRY_DELAY_MS;
+        this.publishState();
+      }
+    } catch (error) {
+      this.handleError(error);
+    } finally {
+      this.isReading = false;
+    }
+  }
+
+  /** Returns null if the window has every item that is needed. */
+  private startNextRead(): Promise<unknown> | null {
+    const { session } = this;
+    if (session === null) return null;
+    const { window } = session;
+    const { directions, pageSize } = this.options;
+    const publishState = (): void => this.publishState();
+    if (session.filledWindow !== window) {
+      return window
+        .extend(directions, pageSize, publishState)
+        .then(() => (session.filledWindow = window));
+    }
+    const [direction] = this.requestedDirections;
+    if (direction) {
+      return window
+        .extend([direction], pageSize, publishState)
+        .then(() => this.requestedDirections.delete(direction));
+    }
+    const missingCount = pageSize - (this.page?.items.length ?? 0);
+    return missingCount > 0 && window.hasMore(directions[0])
+      ? window.extend([directions[0]], missingCount, publishState)
+      : null;
+  }
+
+  private handleError(cause: unknown): void {
+    if (this.session === null) return;
+    this.error = toAppError(cause);
+    if (isTransientError(this.error)) {
+      // A reconnection aborts the running read, so a first failure is retried without showing.
+      if (this.error.code === 'unavailable' && this.retryDelayMs === MIN_RETRY_DELAY_MS) {
+        this.error = null;
+      }
+      this.timer = setTimeout(() => void this.readPages(), this.retryDelayMs);
+      this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    }
+    this.publishState();
+  }
+
+  private publishState(): void {
+    if (this.session === null) return;
+    const { replica, window, filledWindow } = this.session;
+    const error = replica.error ?? this.error;
+    const hasMore = (direction: PageDirection): boolean =>
+      this.options.directions.includes(direction) && window.hasMore(direction);
+    const loadingFlags = {
+      isLoadingOlder: error === null && this.requestedDirections.has('older'),
+      isLoadingNewer: error === null && this.requestedDirections.has('newer'),
+    };
+    const items = window.selectItems();
+    if (items) {
+      this.page = {
+        items,
+        hasOlder: hasMore('older'),
+        hasNewer: hasMore('newer'),
+        ...loadingFlags,
+      };
+      this.options.storePage(this.page);
+    }
+    this.options.publishState({
+      value: this.page && { ...this.page, ...loadingFlags },
+      isStale: filledWindow !== window || !replica.isSynchronized,
+      error,
+    });
+  }
+}

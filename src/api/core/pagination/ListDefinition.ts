@@ -1,0 +1,87 @@
+import type { Account } from '@clubroom/domain';
+import { collection, type CollectionReference, type Query } from 'firebase/firestore';
+import type { z } from 'zod';
+import type { StoreServices } from '../../StoreServices';
+import type { WithId } from '../documents';
+import { bindQueryDefinition, type QueryDefinition } from '../QueryDefinition';
+import type { ReplicaBinding } from '../replica/Replica';
+
+/**
+ * The documents that one replica follows. Every write to one of them must set `updatedAt` to the
+ * server's time, and none may be hard-deleted or leave `queries` unless `version` changes.
+ */
+export interface Scope<TFields> {
+  /** Lists of one collection share the replica of this name. Null keeps it in memory only. */
+  name: string | null;
+  /** Contains every value on which `queries` depend. A change discards the replica. */
+  version: string;
+  /** Without order or limit. */
+  queries: Query[];
+  /**
+   * Returns true for a document that only lists ordered by an immutable `createdAt` select. The
+   * older ones are loaded when a list reaches them.
+   */
+  isHistory?: (document: TFields) => boolean;
+}
+
+export type TimeField<TFields> = Extract<keyof TFields, `${string}At`>;
+
+/** Defines a list that the device selects from a replica. */
+export interface ListDefinition<TFields, TArgument> extends QueryDefinition<TFields, TArgument> {
+  /** With the scope's `version`, it must determine which documents belong to the list. */
+  getCacheKey: (argument: TArgument) => string;
+  getScope: (
+    collection: CollectionReference,
+    argument: NoInfer<TArgument>,
+    account: Account,
+  ) => Scope<NoInfer<TFields>>;
+  /** Evaluates `getQueries` on the device. Without it, the list is the whole scope. */
+  matches?: (document: NoInfer<TFields>, argument: TArgument, account: Account) => boolean;
+}
+
+/** A list for one argument and account. */
+export interface ListBinding<TItem> {
+  key: string;
+  scope: ReplicaBinding<TItem>;
+  sources: Query[];
+  /** Null for a list whose `sources` are read whole. */
+  timeField: string | null;
+  matches: (item: TItem) => boolean;
+}
+
+export function bindListDefinition<TFields extends object, TArgument>(
+  definition: ListDefinition<TFields, TArgument>,
+  timeField: string | null,
+  services: StoreServices,
+  argument: TArgument,
+  account: Account,
+): ReturnType<typeof bindQueryDefinition<TFields, TArgument>> & {
+  list: ListBinding<WithId<TFields>>;
+} {
+  const { cache, accessKey, ...binding } = bindQueryDefinition(
+    definition,
+    services,
+    argument,
+    account,
+  );
+  const documents = collection(services.firebase.firestore, definition.getPath(argument));
+  const { name, ...scope } = definition.getScope(documents, argument, account);
+  return {
+    ...binding,
+    cache: name === null ? { ...cache, resultKey: null } : cache,
+    accessKey: [accessKey, name, scope.version].join(),
+    list: {
+      key: definition.getCacheKey(argument),
+      scope: {
+        ...scope,
+        memberId: account.id,
+        schema: cache.schema as z.ZodType<WithId<TFields>>,
+        tableKey: cache.tableKey,
+        resultKey: name && `replica/${name}`,
+      },
+      sources: binding.queries,
+      timeField,
+      matches: (item) => definition.matches?.(item, argument, account) ?? true,
+    },
+  };
+}

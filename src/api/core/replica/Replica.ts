@@ -1,0 +1,175 @@
+import { SECOND_MS } from '@clubroom/domain';
+import { noop } from 'es-toolkit/function/noop';
+import type { Auth } from 'firebase/auth';
+import type { Query } from 'firebase/firestore';
+import type { OfflineCache } from '../../../services/storage/OfflineCache';
+import {
+  ReplicaStore,
+  type ReplicaLocation,
+  type ReplicatedDocument,
+} from '../../../services/storage/ReplicaStore';
+import type { AppError } from '../../../types/AppError';
+import { getTokenIssuedAt } from '../getTokenIssuedAt';
+import { isDenied } from '../LiveController';
+import { isTransientError, toAppError } from '../toAppError';
+import { REQUEST_TIMEOUT_MS } from '../withTimeout';
+import { watchChanges } from './watchChanges';
+
+const RETRY_DELAY_MS = 5 * SECOND_MS;
+
+export interface ReplicaBinding<TDocument> extends ReplicaLocation<TDocument> {
+  queries: Query[];
+}
+
+/** The device's copy of a scope. While it has a subscriber, one listener per query updates it. */
+export class Replica<TDocument extends ReplicatedDocument> {
+  /** Replaced by an empty one when the copy can no longer be trusted. */
+  store: ReplicaStore<TDocument>;
+  isSynchronized = false;
+  error: AppError | null = null;
+  private subscriberCount = 0;
+  private readonly observers = new Set<() => void>();
+  /** Null while no listener is open or opening. */
+  private unsubscribers: (() => void)[] | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly offlineCache: OfflineCache,
+    private readonly auth: Auth,
+    public binding: ReplicaBinding<TDocument>,
+  ) {
+    this.store = this.createStore();
+  }
+
+  get hasSubscriber(): boolean {
+    return this.subscriberCount > 0;
+  }
+
+  /** Reports each change without opening the listeners. Returns the unsubscribe function. */
+  observe(onChange: () => void): () => void {
+    this.observers.add(onChange);
+    return () => void this.observers.delete(onChange);
+  }
+
+  /** Keeps the listeners open, and reports each change. Returns the unsubscribe function. */
+  subscribe(onChange: () => void): () => void {
+    const stopObserving = this.observe(onChange);
+    this.subscriberCount++;
+    void this.startListeners();
+    return () => {
+      stopObserving();
+      if (--this.subscriberCount === 0) this.reconnect();
+    };
+  }
+
+  /** Reopens the listeners from their cursors. The SDK would repeat, and bill, their old results. */
+  reconnect(): void {
+    this.stopListeners();
+    void this.startListeners();
+    this.setStatus(false, null);
+  }
+
+  /** Returns a function that adds to `store` the results of the queries sent after this call. */
+  async createPageWriter(
+    store: ReplicaStore<TDocument>,
+  ): Promise<(documents: TDocument[]) => Promise<void>> {
+    const { binding } = this;
+    const tokenIssuedAt = store.cursors ? 0 : await getTokenIssuedAt(this.auth);
+    return async (documents) => {
+      const isFirstPage = store.cursors === null;
+      const cursor = Math.max(tokenIssuedAt, ...documents.map(({ updatedAt }) => updatedAt));
+      await store.storePage(
+        documents,
+        binding.queries.map(() => cursor),
+      );
+      if (!isFirstPage || store !== this.store || !this.hasSubscriber) return;
+      this.stopListeners();
+      void this.startListeners({ isNewStore: true });
+      this.setStatus(true, null);
+    };
+  }
+
+  /** Discards the copy, so that each list reads its pages again. */
+  reset(binding: ReplicaBinding<TDocument> = this.binding, error: AppError | null = null): void {
+    const previousStore = this.store;
+    previousStore.clear();
+    this.stopListeners();
+    this.binding = binding;
+    this.store = this.createStore();
+    previousStore.close();
+    this.setStatus(false, error);
+  }
+
+  close(): void {
+    this.stopListeners();
+    this.store.close();
+  }
+
+  private createStore(): ReplicaStore<TDocument> {
+    return new ReplicaStore(this.offlineCache, this.binding, {
+      onChange: () => this.setStatus(this.isSynchronized, this.error),
+      onDocumentDeleted: () => this.reset(),
+    });
+  }
+
+  private async startListeners({ isNewStore = false } = {}): Promise<void> {
+    if (this.unsubscribers !== null || !this.hasSubscriber) return;
+    const { store, binding } = this;
+    const unsubscribers: (() => void)[] = [];
+    this.unsubscribers = unsubscribers;
+    await store.loaded;
+    const { cursors } = store;
+    if (cursors === null || unsubscribers !== this.unsubscribers) return;
+    this.timer = setTimeout(() => this.setStatus(false, { code: 'timeout' }), REQUEST_TIMEOUT_MS);
+    const openedAt = await getTokenIssuedAt(this.auth).catch(() => 0);
+    if (unsubscribers !== this.unsubscribers) return;
+
+    const staleSources = new Set(isNewStore ? [] : binding.queries);
+    const publishStatus = (error = this.error): void => {
+      if (unsubscribers !== this.unsubscribers) return;
+      if (staleSources.size === 0) clearTimeout(this.timer);
+      this.setStatus(staleSources.size === 0, staleSources.size === 0 ? null : error);
+    };
+    const watchSource = (source: Query, index: number): (() => void) =>
+      watchChanges({
+        source,
+        schema: binding.schema,
+        cursor: cursors[index] ?? 0,
+        openedAt,
+        onChanges: (documents, cursor) =>
+          void store.storeChanges(documents, index, cursor).then(() => {
+            staleSources.delete(source);
+            publishStatus();
+          }, noop),
+        onStale: (isUnreachable) => {
+          staleSources.add(source);
+          publishStatus(isUnreachable ? { code: 'unavailable' } : this.error);
+        },
+        // A new store would start from the same cursor again.
+        onOverflow: isNewStore ? undefined : () => this.reset(),
+        onError: (cause) => this.handleError(toAppError(cause)),
+      });
+    unsubscribers.push(...binding.queries.map(watchSource));
+    publishStatus();
+  }
+
+  private stopListeners(): void {
+    clearTimeout(this.timer);
+    for (const unsubscribe of this.unsubscribers ?? []) unsubscribe();
+    this.unsubscribers = null;
+  }
+
+  private handleError(error: AppError): void {
+    if (isDenied({ error })) return this.reset(this.binding, error);
+    this.stopListeners();
+    if (isTransientError(error))
+      this.timer = setTimeout(() => void this.startListeners(), RETRY_DELAY_MS);
+    this.setStatus(false, error);
+  }
+
+  private setStatus(isSynchronized: boolean, error: AppError | null): void {
+    this.isSynchronized = isSynchronized;
+    this.error = error;
+    for (const onChange of this.observers) onChange();
+  }
+}
