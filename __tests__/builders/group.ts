@@ -21,6 +21,7 @@ export function buildGroup(overrides: Partial<Group> = {}): Group {
     memberCount: 1,
     createdAt: CREATED_AT,
     updatedAt: CREATED_AT,
+    archivedAt: null,
     ...overrides,
   };
 }

@@ -7,6 +7,7 @@ import {
   messageSchema,
   type NotificationRequest,
 } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { readPost } from '../../functions/src/content/readPost';
 import { parseDocuments, toTimestamp } from '../../functions/src/core/documents';
 import { queryMemberships } from '../../functions/src/groups/membershipQueries';
@@ -107,5 +108,5 @@ export async function seedInbox(): Promise<void> {
     .collection(collections.inboxEntries.getPath())
     .where('createdAt', '<', toTimestamp(Date.now() - MAX_UNREAD_AGE_MS))
     .get();
-  await Promise.all(docs.map(({ ref }) => ref.update({ isRead: true })));
+  await Promise.all(docs.map(({ ref }) => ref.update({ isRead: true, updatedAt: FieldValue.serverTimestamp() })));
 }

@@ -1,14 +1,16 @@
-import { collections, groupSchema, MAX_IN_FILTER_SIZE, type Group } from '@clubroom/domain';
+import { collections, groupListingSchema, groupSchema, MAX_IN_FILTER_SIZE, type Account, type Group } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { collection, limit, orderBy, query, where, type Query } from 'firebase/firestore';
+import { collection, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { countDocuments } from './core/countDocuments';
+import { createListSubscription } from './core/createListSubscription';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import type { Grant } from './core/grants';
 
-const MAX_DISCOVERABLE_GROUP_COUNT = 2000;
+const MAX_COUNTED_GROUP_COUNT = 2000;
+const DISCOVER_PAGE_SIZE = 20;
 const SUGGESTION_CANDIDATE_COUNT = 12;
 
 /** Every member may read the posts and the member list of a public group. */
@@ -20,16 +22,23 @@ function createVisibleGroupsQuery(groups: Query): Query {
   return query(groups, where('visibility', 'in', ['public', 'request']));
 }
 
-/** Lists the `maxCount` largest groups that are not hidden. */
-function createVisibleGroupsSubscription(
-  cacheKey: string,
-  maxCount: number,
-): LiveEndpoint<Group[], undefined> {
+/** The next unlisting revokes it, which removes the stored list of visible groups. */
+function getListingGrant(unlistedAt = 0): Grant {
+  return `groupListing:${unlistedAt}`;
+}
+
+function createJoinedGroupQueries(groups: Query, { groupIds }: Account): Query[] {
+  return chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) => query(groups, where('id', 'in', ids)));
+}
+
+/** Lists the groups that are neither hidden nor archived, largest first. */
+function createLargestGroupsSubscription(cacheKey: string, pageSize: number): LiveEndpoint<Group[], undefined> {
   return createQuerySubscription({
     schema: groupSchema,
+    pageSize,
     getPath: () => collections.groups.getPath(),
     getQueries: (groups) => [
-      query(createVisibleGroupsQuery(groups), orderBy('memberCount', 'desc'), limit(maxCount)),
+      query(createVisibleGroupsQuery(groups), where('archivedAt', '==', null), orderBy('memberCount', 'desc')),
     ],
     getCacheKey: () => cacheKey,
     listGrants: listGroupGrants,
@@ -48,30 +57,55 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
     ),
 
     getJoinedGroups: build.query(
-      createQuerySubscription({
+      createListSubscription({
         schema: groupSchema,
         getPath: () => collections.groups.getPath(),
-        getQueries: (groups, _argument: undefined, { groupIds }) =>
-          chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
-            query(groups, where('id', 'in', ids), limit(ids.length)),
-          ),
+        getQueries: (groups, _argument: undefined, account) => createJoinedGroupQueries(groups, account),
         getCacheKey: () => 'joined',
+        getScope: (groups, _argument, account) => ({
+          name: 'joined',
+          version: account.groupIds.join(),
+          queries: createJoinedGroupQueries(groups, account),
+        }),
       }),
     ),
 
-    getDiscoverableGroups: build.query(
-      createVisibleGroupsSubscription('discoverable', MAX_DISCOVERABLE_GROUP_COUNT),
+    getGroupListing: build.query(
+      createDocumentSubscription({
+        schema: groupListingSchema,
+        getPath: (_argument: undefined) => collections.groupListing.getDocumentPath(),
+        isPersisted: true,
+        listGrants: (listing) => [getListingGrant(listing?.unlistedAt)],
+      }),
     ),
 
-    getLargestGroups: build.query(
-      createVisibleGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT),
-    ),
+    /** Every group that is not hidden. `unlistedAt` is that of `getGroupListing`. */
+    getVisibleGroups: build.query({
+      ...createListSubscription({
+        schema: groupSchema,
+        getPath: (_argument: { unlistedAt: number }) => collections.groups.getPath(),
+        getQueries: (groups) => [createVisibleGroupsQuery(groups)],
+        getCacheKey: ({ unlistedAt }) => getListingGrant(unlistedAt),
+        getScope: (groups, { unlistedAt }) => ({
+          name: 'visible',
+          version: getListingGrant(unlistedAt),
+          queries: [createVisibleGroupsQuery(groups)],
+        }),
+        matches: ({ visibility }) => visibility !== 'hidden',
+      }),
+      // An entry for an earlier `unlistedAt` would store a list that no revocation removes.
+      keepUnusedDataFor: 0,
+    }),
+
+    getDiscoverableGroups: build.query(createLargestGroupsSubscription('discoverable', DISCOVER_PAGE_SIZE)),
+
+    getLargestGroups: build.query(createLargestGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT)),
 
     countVisibleGroups: build.query({
       ...createRequest(({ firebase }, _argument: undefined) =>
         countDocuments(
           createVisibleGroupsQuery(collection(firebase.firestore, collections.groups.getPath())),
-          MAX_DISCOVERABLE_GROUP_COUNT,
+          MAX_COUNTED_GROUP_COUNT,
         ),
       ),
       keepUnusedDataFor: 0,

@@ -150,6 +150,7 @@ export const membershipsApi = baseApi.injectEndpoints({
         getQueries: ({ firestore }, { groupId }: { groupId: string }, account) => [
           queryMemberships(firestore, { memberId: account.id, groupId }, limit(1)),
         ],
+        getCacheKey: ({ groupId }) => `own/${groupId}`,
       }),
     ),
 

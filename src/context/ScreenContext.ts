@@ -16,6 +16,9 @@ export const ScreenFrameContext = createContext<ScreenFrame>({
 
 export const ScreenVisibilityContext = createContext(true);
 
+/** Constant for a screen, so that hiding it does not render each of its subscribers again. */
+export const ScreenIdContext = createContext<string | null>(null);
+
 /** True while the screen is mounted but not opened. It must then not contact the server. */
 export const ScreenPreloadContext = createContext(false);
 

@@ -11,8 +11,12 @@ function isAppInForeground(): boolean {
   return AppState.currentState !== 'background';
 }
 
+export function useIsAppInForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, isAppInForeground);
+}
+
 /** Returns true while the screen is uncovered, in the selected tab, with the app in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const isInForeground = useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  const isInForeground = useIsAppInForeground();
   return useContext(ScreenVisibilityContext) && isInForeground;
 }

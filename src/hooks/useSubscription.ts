@@ -1,13 +1,14 @@
 import { skipToken, type SkipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useEffect, useLayoutEffect, useMemo } from 'react';
+import { useCallback, useContext, useEffect, useLayoutEffect, useMemo } from 'react';
 import type { LiveData } from '../api/core/createLiveEndpoint';
 import type { LiveState } from '../api/core/LiveController';
 import { isTransientError } from '../api/core/toAppError';
+import { ScreenIdContext } from '../context/ScreenContext';
 import {
-  connectLiveQuery,
+  addLiveSubscriber,
   preloadLiveQuery,
   retryLiveQuery,
-  type PreloadableEndpoint,
+  type LiveEndpointActions,
 } from '../store/liveQueries';
 import type { AppError } from '../types/AppError';
 import { useAppDispatch } from './useAppStore';
@@ -22,7 +23,7 @@ const QUERY_OPTIONS = {
   }),
 };
 
-export interface LiveEndpointHooks<TValue, TArgument> extends PreloadableEndpoint<
+export interface LiveEndpointHooks<TValue, TArgument> extends LiveEndpointActions<
   NoInfer<TArgument>
 > {
   Types: { QueryArg: TArgument; ResultType: LiveData<TValue> | null };
@@ -35,6 +36,12 @@ export interface Subscription<TValue> extends LiveState<TValue> {
   retry: () => void;
 }
 
+interface SubscriptionOptions {
+  /** True to open no listener, as on a preloaded screen. Another subscriber may still open one. */
+  isCacheOnly?: boolean;
+  isLiveWhileHidden?: boolean;
+}
+
 /** Offline, a cached value shows without an error: the banner already explains it. */
 export function getVisibleError(
   state: LiveState<unknown> | undefined,
@@ -45,10 +52,11 @@ export function getVisibleError(
   return state.value === undefined ? OFFLINE_ERROR : null;
 }
 
-/** On a preloaded screen, the value comes from the cache and no listener opens. */
+/** While the screen is hidden, the query may pause. It then keeps its value, as a stale one. */
 export function useSubscription<TValue, TArgument>(
   endpoint: LiveEndpointHooks<TValue, TArgument>,
   argument: NoInfer<TArgument> | SkipToken,
+  options: SubscriptionOptions = {},
 ): Subscription<TValue> & { queryId: string | undefined } {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
@@ -58,14 +66,17 @@ export function useSubscription<TValue, TArgument>(
   const queryId = currentData?.queryId;
   const isSkipped = argument === skipToken;
 
-  const isPreloaded = useIsScreenPreloaded();
+  const isCacheOnly = useIsScreenPreloaded() || options.isCacheOnly;
+  const ownScreenId = useContext(ScreenIdContext);
+  const screenId = options.isLiveWhileHidden ? null : ownScreenId;
   // A layout effect precedes the one in which `useQuery` initiates the query.
   useLayoutEffect(() => {
-    if (isPreloaded && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
+    if (isCacheOnly && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
   });
   useEffect(() => {
-    if (!isPreloaded && queryId !== undefined) dispatch(connectLiveQuery(queryId));
-  }, [dispatch, isPreloaded, queryId]);
+    if (isCacheOnly || queryId === undefined) return undefined;
+    return dispatch(addLiveSubscriber(queryId, screenId));
+  }, [dispatch, isCacheOnly, queryId, screenId]);
 
   const retry = useCallback(() => {
     if (queryId !== undefined) dispatch(retryLiveQuery(queryId));

@@ -11,6 +11,7 @@ import { useTheme } from '../theme';
 import type { TabParamList } from '../types/navigation';
 import { getTabBarVariant } from './getTabBarVariant';
 import { navigationRef, openPendingRoute } from './openRoute';
+import { SubscriptionBoundary } from './SubscriptionBoundary';
 import { TabBar } from './TabBar';
 import { TAB_DEFINITIONS } from './tabDefinitions';
 import { TabStack } from './TabStack';
@@ -63,7 +64,7 @@ export function AppNavigation(): ReactElement {
     >
       <SanctionProvider>
         <Tabs.Navigator
-          tabBar={(props) => <TabBar {...props} />}
+          tabBar={(props) => <SubscriptionBoundary isVisible><TabBar {...props} /></SubscriptionBoundary>}
           // Changing `tabBarPosition` would reorder the navigator's views and reset scroll positions.
           screenOptions={({ route }) => ({
             headerShown: false,

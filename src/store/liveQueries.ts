@@ -23,15 +23,15 @@ export function retryLiveQuery(queryId: string): AppThunk {
   return (_dispatch, _getState, { liveQueries }) => liveQueries.getQuery(queryId)?.retry();
 }
 
-export interface PreloadableEndpoint<TArgument> {
+export interface LiveEndpointActions<TArgument> {
   /** The type of `state` depends on the tag types of the endpoint's API. */
-  select: (argument: TArgument) => (state: never) => { isUninitialized: boolean };
-  initiate: (argument: TArgument, options: { subscribe: false }) => AppThunk<{ requestId: string }>;
+  select: (argument: TArgument) => (state: never) => { isUninitialized: boolean; requestId?: string };
+  initiate: (argument: TArgument, options?: { subscribe: false }) => AppThunk<{ requestId: string; unsubscribe: () => void }>;
 }
 
-/** Opens the live query unless it is open. It reads only the cache until `connectLiveQuery`. */
+/** Opens the live query unless it is open. It reads only the cache until it has a subscriber. */
 export function preloadLiveQuery<TArgument>(
-  endpoint: PreloadableEndpoint<TArgument>,
+  endpoint: LiveEndpointActions<TArgument>,
   argument: TArgument,
 ): AppThunk {
   return (dispatch, getState, { liveQueries }) => {
@@ -41,8 +41,31 @@ export function preloadLiveQuery<TArgument>(
   };
 }
 
-export function connectLiveQuery(queryId: string): AppThunk {
-  return (_dispatch, _getState, { liveQueries }) => liveQueries.getQuery(queryId)?.connect();
+/** Keeps `queryId` live while `screenId` is visible, or always for null. Returns the removal function. */
+export function addLiveSubscriber(queryId: string, screenId: string | null): AppThunk<() => void> {
+  return (_dispatch, _getState, { liveQueries }) => liveQueries.subscribers.addSubscriber(queryId, screenId);
+}
+
+/** Returns the function that marks `screenId` as hidden again. */
+export function markScreenVisible(screenId: string): AppThunk<() => void> {
+  return (_dispatch, _getState, { liveQueries }) => liveQueries.subscribers.markScreenVisible(screenId);
+}
+
+/** Subscribes from outside a screen. Unlike `initiate`, it prevents a pause until it is unsubscribed. */
+export function subscribeToLiveQuery<TArgument>(
+  endpoint: LiveEndpointActions<TArgument>,
+  argument: NoInfer<TArgument>,
+): AppThunk<() => void> {
+  return (dispatch, getState) => {
+    const subscription = dispatch(endpoint.initiate(argument));
+    // The id of a query is that of the request which created its entry.
+    const { requestId = subscription.requestId } = endpoint.select(argument)(getState() as never);
+    const removeSubscriber = dispatch(addLiveSubscriber(requestId, null));
+    return () => {
+      removeSubscriber();
+      subscription.unsubscribe();
+    };
+  };
 }
 
 export function loadListPage(queryId: string, direction: PageDirection): AppThunk {

@@ -136,7 +136,8 @@ export async function expectConsistentGroup(group: Entity, members: Entity[]) {
 
   const memberCount = Object.values(states).filter(isActive).length;
   await waitUntil(async () => expect(await readGroup(group)).toMatchObject({ memberCount }));
-  for (const { id, groupIds, adminGroupIds, moderatorGroupIds } of accounts) {
+  for (const { id, groupIds, adminGroupIds, moderatorGroupIds, groupJoinTimes } of accounts) {
+    expect(group.id in groupJoinTimes).toBe(isActive(states[id]));
     expect(countGroupId(groupIds)).toBe(Number(isActive(states[id])));
     expect(countGroupId(adminGroupIds)).toBe(Number(states[id] === 'admin'));
     expect(countGroupId(moderatorGroupIds)).toBe(Number(states[id] === 'moderator'));

@@ -26,7 +26,7 @@ const RETRY_OPTIONS = {
 };
 
 export function queryInboxEntries(entries: Query, memberId: string): Query {
-  return query(entries, where('memberId', '==', memberId), orderBy('createdAt', 'desc'));
+  return query(entries, where('memberId', '==', memberId));
 }
 
 export function queryUnreadInboxEntries(entries: Query, memberId: string): Query {
@@ -41,6 +41,7 @@ export const inboxOperations = {
     write: async (reference, { entryId, createdAt, includesOlder }, memberId) => {
       const unreadEntries = query(
         queryUnreadInboxEntries(reference.parent, memberId),
+        orderBy('createdAt', 'desc'),
         startAt(toTimestamp(createdAt)),
         endAt(toTimestamp(includesOlder ? 0 : createdAt)),
         limit(BATCH_SIZE),

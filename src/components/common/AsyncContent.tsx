@@ -2,7 +2,9 @@ import { useContext, useEffect, useState, type ReactElement, type ReactNode } fr
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { CoverHeaderContext } from '../../context/CoverHeaderContext';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { createStyles } from '../../theme';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { CoverScrollView } from './coverHeader/CoverScrollView';
@@ -13,6 +15,7 @@ import { Skeleton } from './Skeleton';
 import { Spinner } from './Spinner';
 
 const CACHE_READ_TIMEOUT_MS = 1000;
+const RESUME_TIMEOUT_MS = 1000;
 
 interface AsyncContentProps<TValue> {
   result: {
@@ -47,6 +50,18 @@ function DelayedFailure({
     return () => clearTimeout(timer);
   }, []);
   return hasTimedOut ? failure : skeleton;
+}
+
+/** A paused screen usually catches up within `RESUME_TIMEOUT_MS` of being shown again. */
+function StaleSpinner(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!useDebouncedValue(useIsScreenVisible(), RESUME_TIMEOUT_MS)) return null;
+  return (
+    <PinnedView style={styles.staleSpinner}>
+      <Spinner label={t('common.updating')} />
+    </PinnedView>
+  );
 }
 
 /** Renders the loading, error, cached, empty and loaded states of `result`. */
@@ -111,11 +126,7 @@ export function AsyncContent<TValue>({
     <View style={!isInline && styles.fill}>
       {hasContent && !!error && renderFailure(error, retry)}
       {renderContent()}
-      {isStale && isOnline && !isLoading && !error && (
-        <PinnedView style={styles.staleSpinner}>
-          <Spinner label={t('common.updating')} />
-        </PinnedView>
-      )}
+      {isStale && isOnline && !isLoading && !error && <StaleSpinner />}
     </View>
   );
 }

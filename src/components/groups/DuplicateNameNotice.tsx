@@ -1,9 +1,8 @@
 import { isSameGroupName } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { groupsApi } from '../../api/groups.api';
 import { useMyGroups } from '../../hooks/groups/useMyGroups';
-import { useSubscription } from '../../hooks/useSubscription';
+import { useVisibleGroups } from '../../hooks/groups/useVisibleGroups';
 import { Notice } from '../common/Notice';
 
 interface DuplicateNameNoticeProps {
@@ -19,9 +18,8 @@ export function DuplicateNameNotice({
 }: DuplicateNameNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const ownGroups = useMyGroups().value ?? [];
-  const discoverableGroups =
-    useSubscription(groupsApi.endpoints.getDiscoverableGroups, undefined).value ?? [];
-  const duplicate = [...ownGroups, ...discoverableGroups].find(
+  const visibleGroups = useVisibleGroups().value ?? [];
+  const duplicate = [...ownGroups, ...visibleGroups].find(
     (group) => group.id !== groupId && isSameGroupName(group.name, name),
   );
   if (!duplicate) return null;

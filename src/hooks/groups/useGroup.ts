@@ -21,6 +21,8 @@ export function useGroup(groupId: string | null): Subscription<Group | null> {
   const subscription = useSubscription(
     groupsApi.endpoints.getGroup,
     groupId === null || isFromMyGroups ? skipToken : { groupId },
+    // Only this query reports that the group stopped being public, which purges its posts.
+    { isLiveWhileHidden: true },
   );
 
   if (isFromMyGroups) return { ...myGroups, value: joinedGroup };

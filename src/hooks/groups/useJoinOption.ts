@@ -5,14 +5,8 @@ import { useSubscription } from '../useSubscription';
 
 /** Returns the join option of the member, who is not in `group`. */
 export function useJoinOption(group: Group): JoinOption {
-  const groupId = group.id;
-  const membershipsInGroup = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
-    groupId,
+  const { value } = useSubscription(membershipsApi.endpoints.getOwnMembershipInGroup, {
+    groupId: group.id,
   });
-  // Already loaded and cached, but without declined requests and bans.
-  const ownMemberships = useSubscription(membershipsApi.endpoints.getOwnMemberships, undefined);
-  const membership = (membershipsInGroup.value ?? ownMemberships.value)?.find(
-    (own) => own.groupId === groupId,
-  );
-  return getJoinOption(group, membership ?? null, useNow());
+  return getJoinOption(group, value?.[0] ?? null, useNow());
 }

@@ -7,7 +7,7 @@ import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 import { useAccount } from '../useAccount';
 import { useAppSelector } from '../useAppStore';
 import { useNow } from '../useNow';
-import { usePageLoader } from '../usePageLoader';
+import { usePaginatedList } from '../usePaginatedList';
 import { useSubscription, type Subscription } from '../useSubscription';
 
 interface Inbox extends Subscription<InboxEntry[]> {
@@ -36,14 +36,14 @@ function useVisibleEntries(entries: InboxEntry[] | undefined): InboxEntry[] | un
 
 /** Returns the member's entries, newest first. */
 export function useInbox(): Inbox {
-  const subscription = useSubscription(inboxApi.endpoints.getInboxEntries, undefined);
-  const value = useVisibleEntries(subscription.value);
-  const loadOlder = usePageLoader(subscription.queryId, 'older');
+  const list = usePaginatedList(inboxApi.endpoints.getInboxEntries, undefined);
+  const value = useVisibleEntries(list.value);
+  const { loadOlder } = list;
   // A page of hidden entries renders no list whose end could request the next one.
   useEffect(() => {
     if (value?.length === 0) loadOlder();
   }, [value, loadOlder]);
-  return { ...subscription, value, loadOlder };
+  return { ...list, value };
 }
 
 /** Returns the newest of the member's unread entries. */

@@ -9,6 +9,7 @@ import { useIsSplitLayout, useIsTabletLayout } from '../../hooks/useIsSplitLayou
 import { OverviewScreen } from '../../screens/overview/OverviewScreen/OverviewScreen';
 import { createStyles, useTheme } from '../../theme';
 import type { RouteLayout } from '../RouteLayout';
+import { SubscriptionBoundary } from '../SubscriptionBoundary';
 import { RouteFrame } from './RouteFrame';
 
 interface SplitStackViewProps extends ComponentProps<typeof NativeStackView> {
@@ -58,20 +59,21 @@ export function SplitStackView({
     const index = isPreloaded ? listIndex + 1 : getRouteIndex(route.key);
     const isPlaceholder = layout === EMPTY_DETAIL_LAYOUT;
     const isBesideList = isSplit && layout.pane === 'detail' && panes[index - 1] === 'list';
-    const isUncovered = index === listIndex ? isListVisible : index === state.index;
+    const isUncovered = index === listIndex && !isPlaceholder ? isListVisible : index === state.index;
+    const isShown = isTabSelected && isUncovered && !isPreloaded;
     return (
       <NavigationContext value={navigation}>
         <RouteFrame
           layout={layout}
           isSplit={isSplit}
-          isVisible={isTabSelected && isUncovered && !isPlaceholder && !isPreloaded}
+          isVisible={isShown && !isPlaceholder}
           isPreloaded={isPreloaded}
           hasBackButton={
             index > 0 && !isPlaceholder && (!isBesideList || layout.isCancellable === true)
           }
           selectedRoute={(isSplit && layout.pane === 'list' && state.routes[index + 1]) || null}
         >
-          {children}
+          <SubscriptionBoundary isVisible={isShown}>{children}</SubscriptionBoundary>
         </RouteFrame>
       </NavigationContext>
     );

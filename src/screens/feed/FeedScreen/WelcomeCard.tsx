@@ -1,4 +1,4 @@
-import { isGroupArchived, isGroupMember, type Group } from '@clubroom/domain';
+import { isGroupMember, type Group } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +62,7 @@ export function WelcomeCard(): ReactElement {
   const appearance = useSubscription(appearanceApi.endpoints.getAppearance, undefined).value;
   const largestGroups = useSubscription(groupsApi.endpoints.getLargestGroups, undefined);
   const publicGroups = (useLastDefined(largestGroups.value) ?? []).filter(
-    (group) => group.visibility === 'public' && !isGroupArchived(group),
+    ({ visibility }) => visibility === 'public',
   );
   // By name, so that joining a group does not move the rows.
   const groups = sortBy(publicGroups.slice(0, MAX_GROUP_COUNT), ['name']);

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { admissionApi } from '../../../api/admission.api';
-import { membershipsApi } from '../../../api/memberships.api';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { LinkedText } from '../../../components/common/LinkedText';
+import { useAccount } from '../../../hooks/useAccount';
 import { useDismissal } from '../../../hooks/useDismissal';
 import { useNow } from '../../../hooks/useNow';
 import { useSubscription } from '../../../hooks/useSubscription';
@@ -55,8 +55,7 @@ export function NewMemberWelcome(props: GroupWelcomeProps): ReactElement | null 
   const { id } = props.group;
   const nowMs = useNow(HOUR_MS);
   const { dismissedAt = Infinity, storeDismissal } = useDismissal(`welcome_${id}`);
-  const memberships = useSubscription(membershipsApi.endpoints.getOwnMemberships, undefined).value;
-  const joinedAt = memberships?.find(({ groupId }) => groupId === id)?.joinedAt ?? 0;
+  const joinedAt = useAccount().groupJoinTimes[id] ?? 0;
   if (joinedAt <= Math.max(dismissedAt, nowMs - WELCOME_DURATION_MS)) return null;
   // The device's clock may be behind `joinedAt`.
   const closeWelcome = () => storeDismissal(Math.max(Date.now(), joinedAt)).catch(showErrorToast);

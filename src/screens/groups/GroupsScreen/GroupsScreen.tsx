@@ -114,6 +114,7 @@ export function GroupsScreen({
             data={data}
             keyExtractor={({ id }) => id}
             renderItem={({ item: group }) => <GroupCard group={group} query={query} />}
+            onEndReached={groups.loadMore}
             ListFooterComponent={suggestions}
             contentContainerStyle={styles.list}
           />

@@ -1,32 +1,58 @@
 import { createGroupSearch, isGroupArchived, isGroupJoinable, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { partition } from 'es-toolkit/array/partition';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { groupsApi } from '../../../api/groups.api';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useVisibleGroups } from '../../../hooks/groups/useVisibleGroups';
 import { useAccount } from '../../../hooks/useAccount';
+import { usePageLoader } from '../../../hooks/usePageLoader';
 import { useSubscription, type Subscription } from '../../../hooks/useSubscription';
+
+/** Fills a screen. */
+const MIN_DISCOVER_COUNT = 8;
 
 export type GroupListTab = 'mine' | 'discover';
 
-/** Returns the groups of `tab` that match `query`: by name first, then by description. */
-export function useGroupList(tab: GroupListTab, query: string): Subscription<Group[]> {
+interface GroupList extends Subscription<Group[]> {
+  loadMore?: () => void;
+}
+
+/** Returns the joinable groups, largest first. Pages of joined groups are passed over. */
+function useDiscoverPages(isSkipped: boolean): GroupList {
   const account = useAccount();
-  const myGroups = useMyGroups();
-  const discoverableGroups = useSubscription(
-    groupsApi.endpoints.getDiscoverableGroups,
-    tab === 'discover' ? undefined : skipToken,
+  const pages = useSubscription(groupsApi.endpoints.getDiscoverableGroups, isSkipped ? skipToken : undefined);
+  const value = useMemo(
+    () => pages.value?.filter((group) => isGroupJoinable(account, group)),
+    [pages.value, account],
   );
-  const source = tab === 'mine' ? myGroups : discoverableGroups;
+  const groupCount = value?.length ?? 0;
+  const [minCount, setMinCount] = useState(MIN_DISCOVER_COUNT);
+  const loadPage = usePageLoader(pages.queryId, 'older');
+  useEffect(() => {
+    if (groupCount < minCount && !pages.isStale) loadPage();
+  }, [groupCount, minCount, pages, loadPage]);
+  return { ...pages, value, loadMore: () => setMinCount(groupCount + 1) };
+}
+
+/** Returns the groups of `tab` that match `query`: by name first, then by description. */
+export function useGroupList(tab: GroupListTab, query: string): GroupList {
+  const account = useAccount();
+  const isSearching = query.trim() !== '';
+  const myGroups = useMyGroups();
+  const pages = useDiscoverPages(tab === 'mine');
+  const visibleGroups = useVisibleGroups({ isSkipped: tab === 'mine', isCacheOnly: !isSearching });
 
   const searchGroups = useMemo(() => {
-    if (source.value === undefined) return null;
-    const groups =
-      tab === 'mine'
-        ? partition(source.value, (group) => !isGroupArchived(group)).flat()
-        : source.value.filter((group) => isGroupJoinable(account, group));
-    return createGroupSearch(groups);
-  }, [source.value, tab, account]);
+    const joinable = visibleGroups.value?.filter((group) => isGroupJoinable(account, group));
+    const groupsByTab = {
+      mine: myGroups.value && partition(myGroups.value, (group) => !isGroupArchived(group)).flat(),
+      discover: joinable ? orderBy(joinable, ['memberCount'], ['desc']) : pages.value,
+    };
+    return groupsByTab[tab] && createGroupSearch(groupsByTab[tab]);
+  }, [myGroups.value, visibleGroups.value, pages.value, tab, account]);
 
-  return { ...source, value: searchGroups?.(query) };
+  if (tab === 'mine') return { ...myGroups, value: searchGroups?.(query) };
+  return isSearching ? { ...visibleGroups, value: searchGroups?.(query) } : pages;
 }

@@ -15,6 +15,7 @@ import { useChannelRowTitle } from '../../../hooks/chats/useChannelTitle';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useLastDefined } from '../../../hooks/useLastDefined';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { formatDateTime } from '../../../utils/formatDate';
@@ -52,8 +53,9 @@ function useQuotedContent({ parameters, target }: InboxEntry): Content | null {
       target.type === 'post' && !commentId ? { postId: target.id } : skipToken,
     ),
   ].find(({ value }) => value);
+  const confirmedId = useLastDefined(result?.isStale ? undefined : result?.value?.id);
   // A cached copy may have been deleted since.
-  const isUnconfirmed = isOnline && result?.isStale;
+  const isUnconfirmed = isOnline && result?.value?.id !== confirmedId;
   return result?.value?.deletedAt === null && !isUnconfirmed ? result.value : null;
 }
 
