@@ -108,5 +108,7 @@ export async function seedInbox(): Promise<void> {
     .collection(collections.inboxEntries.getPath())
     .where('createdAt', '<', toTimestamp(Date.now() - MAX_UNREAD_AGE_MS))
     .get();
-  await Promise.all(docs.map(({ ref }) => ref.update({ isRead: true, updatedAt: FieldValue.serverTimestamp() })));
+  await Promise.all(
+    docs.map(({ ref }) => ref.update({ isRead: true, updatedAt: FieldValue.serverTimestamp() })),
+  );
 }

@@ -1,4 +1,11 @@
-import { collections, groupListingSchema, groupSchema, MAX_IN_FILTER_SIZE, type Account, type Group } from '@clubroom/domain';
+import {
+  collections,
+  groupListingSchema,
+  groupSchema,
+  MAX_IN_FILTER_SIZE,
+  type Account,
+  type Group,
+} from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { collection, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
@@ -14,8 +21,8 @@ const DISCOVER_PAGE_SIZE = 20;
 const SUGGESTION_CANDIDATE_COUNT = 12;
 
 /** Every member may read the posts and the member list of a public group. */
-function listGroupGrants({ id, visibility }: Group): Grant[] {
-  return visibility === 'public' ? [id] : [];
+function listGroupGrants(group: Group | null): Grant[] {
+  return group?.visibility === 'public' ? [group.id] : [];
 }
 
 function createVisibleGroupsQuery(groups: Query): Query {
@@ -32,13 +39,20 @@ function createJoinedGroupQueries(groups: Query, { groupIds }: Account): Query[]
 }
 
 /** Lists the groups that are neither hidden nor archived, largest first. */
-function createLargestGroupsSubscription(cacheKey: string, pageSize: number): LiveEndpoint<Group[], undefined> {
+function createLargestGroupsSubscription(
+  cacheKey: string,
+  pageSize: number,
+): LiveEndpoint<Group[], undefined> {
   return createQuerySubscription({
     schema: groupSchema,
     pageSize,
     getPath: () => collections.groups.getPath(),
     getQueries: (groups) => [
-      query(createVisibleGroupsQuery(groups), where('archivedAt', '==', null), orderBy('memberCount', 'desc')),
+      query(
+        createVisibleGroupsQuery(groups),
+        where('archivedAt', '==', null),
+        orderBy('memberCount', 'desc'),
+      ),
     ],
     getCacheKey: () => cacheKey,
     listGrants: listGroupGrants,
@@ -60,7 +74,8 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
       createListSubscription({
         schema: groupSchema,
         getPath: () => collections.groups.getPath(),
-        getQueries: (groups, _argument: undefined, account) => createJoinedGroupQueries(groups, account),
+        getQueries: (groups, _argument: undefined, account) =>
+          createJoinedGroupQueries(groups, account),
         getCacheKey: () => 'joined',
         getScope: (groups, _argument, account) => ({
           name: 'joined',
@@ -97,9 +112,13 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
       keepUnusedDataFor: 0,
     }),
 
-    getDiscoverableGroups: build.query(createLargestGroupsSubscription('discoverable', DISCOVER_PAGE_SIZE)),
+    getDiscoverableGroups: build.query(
+      createLargestGroupsSubscription('discoverable', DISCOVER_PAGE_SIZE),
+    ),
 
-    getLargestGroups: build.query(createLargestGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT)),
+    getLargestGroups: build.query(
+      createLargestGroupsSubscription('largest', SUGGESTION_CANDIDATE_COUNT),
+    ),
 
     countVisibleGroups: build.query({
       ...createRequest(({ firebase }, _argument: undefined) =>

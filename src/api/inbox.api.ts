@@ -10,7 +10,11 @@ const PAGE_SIZE = 30;
 /** It exceeds what the bell shows, because some may be hidden. */
 const MAX_UNREAD_ENTRY_COUNT = 20;
 
-function createInboxScope(entries: Query, _argument: undefined, account: Account): Scope<InboxEntry> {
+function createInboxScope(
+  entries: Query,
+  _argument: undefined,
+  account: Account,
+): Scope<InboxEntry> {
   return {
     name: 'own',
     version: String(account.deletionTimes[collections.inboxEntries.id] ?? 0),
@@ -35,7 +39,9 @@ export const inboxApi = baseApi.injectEndpoints({
       createListSubscription({
         schema: inboxEntrySchema,
         getPath: () => collections.inboxEntries.getPath(),
-        getQueries: (entries, _argument: undefined, { id }) => [queryUnreadInboxEntries(entries, id)],
+        getQueries: (entries, _argument: undefined, { id }) => [
+          queryUnreadInboxEntries(entries, id),
+        ],
         getCacheKey: () => 'unread',
         getScope: createInboxScope,
         matches: ({ isRead }) => !isRead,

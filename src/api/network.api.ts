@@ -11,9 +11,10 @@ export async function resetConnection(
   isOnline: boolean,
 ): Promise<void> {
   const { firestore } = firebase;
+  const disconnection = disableNetwork(firestore);
   liveQueries.reconnectQueries();
   // The SDK runs operations in call order, so later requests see the new connection.
-  await Promise.all([disableNetwork(firestore), isOnline && enableNetwork(firestore)]);
+  await Promise.all([disconnection, isOnline && enableNetwork(firestore)]);
 }
 
 export function readWriteStatus(services: AppServices): Promise<CallableOutput<'getWriteStatus'>> {

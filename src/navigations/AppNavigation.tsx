@@ -64,7 +64,11 @@ export function AppNavigation(): ReactElement {
     >
       <SanctionProvider>
         <Tabs.Navigator
-          tabBar={(props) => <SubscriptionBoundary isVisible><TabBar {...props} /></SubscriptionBoundary>}
+          tabBar={(props) => (
+            <SubscriptionBoundary isVisible>
+              <TabBar {...props} />
+            </SubscriptionBoundary>
+          )}
           // Changing `tabBarPosition` would reorder the navigator's views and reset scroll positions.
           screenOptions={({ route }) => ({
             headerShown: false,

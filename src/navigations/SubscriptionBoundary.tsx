@@ -10,7 +10,10 @@ interface SubscriptionBoundaryProps {
 }
 
 /** Lets the live queries of `children` pause while they are hidden or the app is in the background. */
-export function SubscriptionBoundary({ isVisible, children }: SubscriptionBoundaryProps): ReactElement {
+export function SubscriptionBoundary({
+  isVisible,
+  children,
+}: SubscriptionBoundaryProps): ReactElement {
   const dispatch = useAppDispatch();
   const screenId = useId();
   const isActive = useIsAppInForeground() && isVisible;

@@ -25,8 +25,13 @@ export function retryLiveQuery(queryId: string): AppThunk {
 
 export interface LiveEndpointActions<TArgument> {
   /** The type of `state` depends on the tag types of the endpoint's API. */
-  select: (argument: TArgument) => (state: never) => { isUninitialized: boolean; requestId?: string };
-  initiate: (argument: TArgument, options?: { subscribe: false }) => AppThunk<{ requestId: string; unsubscribe: () => void }>;
+  select: (
+    argument: TArgument,
+  ) => (state: never) => { isUninitialized: boolean; requestId?: string };
+  initiate: (
+    argument: TArgument,
+    options?: { subscribe: false },
+  ) => AppThunk<{ requestId: string; unsubscribe: () => void }>;
 }
 
 /** Opens the live query unless it is open. It reads only the cache until it has a subscriber. */
@@ -43,12 +48,14 @@ export function preloadLiveQuery<TArgument>(
 
 /** Keeps `queryId` live while `screenId` is visible, or always for null. Returns the removal function. */
 export function addLiveSubscriber(queryId: string, screenId: string | null): AppThunk<() => void> {
-  return (_dispatch, _getState, { liveQueries }) => liveQueries.subscribers.addSubscriber(queryId, screenId);
+  return (_dispatch, _getState, { liveQueries }) =>
+    liveQueries.subscribers.addSubscriber(queryId, screenId);
 }
 
 /** Returns the function that marks `screenId` as hidden again. */
 export function markScreenVisible(screenId: string): AppThunk<() => void> {
-  return (_dispatch, _getState, { liveQueries }) => liveQueries.subscribers.markScreenVisible(screenId);
+  return (_dispatch, _getState, { liveQueries }) =>
+    liveQueries.subscribers.markScreenVisible(screenId);
 }
 
 /** Subscribes from outside a screen. Unlike `initiate`, it prevents a pause until it is unsubscribed. */

@@ -21,7 +21,9 @@ const largeGroups = range(45).map((index) =>
 );
 const getPath = ({ id }: { id: string }) => collections.groups.getDocumentPath(id);
 
-test.afterAll(() => Promise.all(largeGroups.map((group) => adminFirestore.doc(getPath(group)).delete())));
+test.afterAll(() =>
+  Promise.all(largeGroups.map((group) => adminFirestore.doc(getPath(group)).delete())),
+);
 
 test('Discover loads pages, keeps them while it is paused, and searches beyond them', async ({
   openApp,

@@ -14,15 +14,18 @@ function subscribeFromScreen() {
   return { query, tracker, hideScreen, unsubscribe };
 }
 
-test.each(['hideScreen', 'unsubscribe'] as const)('%s pauses a query after the timeout', (action) => {
-  const { query, ...actions } = subscribeFromScreen();
+test.each(['hideScreen', 'unsubscribe'] as const)(
+  '%s pauses a query after the timeout',
+  (action) => {
+    const { query, ...actions } = subscribeFromScreen();
 
-  actions[action]();
-  jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
-  expect(query.isPaused).toBe(false);
-  jest.advanceTimersByTime(1);
-  expect(query.isPaused).toBe(true);
-});
+    actions[action]();
+    jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
+    expect(query.isPaused).toBe(false);
+    jest.advanceTimersByTime(1);
+    expect(query.isPaused).toBe(true);
+  },
+);
 
 test('showing the screen again connects its query and cancels the timeout', () => {
   const { query, tracker, hideScreen } = subscribeFromScreen();
@@ -39,13 +42,16 @@ test.each([
   { screenId: null, isPaused: false },
   { screenId: 'visible', isPaused: false },
   { screenId: 'hidden', isPaused: true },
-])('with a second subscriber on screen $screenId, isPaused is $isPaused', ({ screenId, isPaused }) => {
-  const { query, tracker, hideScreen } = subscribeFromScreen();
-  tracker.markScreenVisible('visible');
-  tracker.addSubscriber('query', screenId);
+])(
+  'with a second subscriber on screen $screenId, isPaused is $isPaused',
+  ({ screenId, isPaused }) => {
+    const { query, tracker, hideScreen } = subscribeFromScreen();
+    tracker.markScreenVisible('visible');
+    tracker.addSubscriber('query', screenId);
 
-  hideScreen();
-  tracker.pauseIdleQueries();
+    hideScreen();
+    tracker.pauseIdleQueries();
 
-  expect(query.isPaused).toBe(isPaused);
-});
+    expect(query.isPaused).toBe(isPaused);
+  },
+);

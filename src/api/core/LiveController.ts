@@ -21,6 +21,8 @@ export interface LiveController {
   refresh?: () => void;
   /** Reopens the listeners from their cursors, before the connection is replaced. */
   reconnect?: () => void;
+  /** Stops or restarts the listeners and keeps the loaded pages. Without it, a pause closes the controller. */
+  setPaused?: (isPaused: boolean) => void;
   loadPage?: (direction: PageDirection) => void;
 }
 

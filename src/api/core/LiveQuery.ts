@@ -53,13 +53,16 @@ interface LiveQueryOptions<TValue, TFields> {
 interface Connection<TValue, TFields> {
   source: LiveSource<TValue, TFields>;
   view: SourceView<TFields>;
-  /** Undefined until the cache has been read, and while the query is cache-only. */
+  /** Undefined until the query first connects. */
   controller?: LiveController;
-  /** Continues the opening of a cache-only query. */
-  resumeOpening?: () => void;
+  /** Undefined until the cache has been read. */
+  openController?: () => LiveController;
   /** The last state of `source`, before `resolveValue`. */
   sourceState?: LiveState<TValue>;
 }
+
+/** The public methods of a query, none of which depends on the type of its value. */
+export type OpenQuery = Omit<LiveQuery<unknown, object>, never>;
 
 /** The life cycle of all live data: cache first, then the server, and again when access changes. */
 export class LiveQuery<TValue, TFields extends object> {
@@ -86,7 +89,7 @@ export class LiveQuery<TValue, TFields extends object> {
     );
     const connection: Connection<TValue, TFields> = { source, view };
     this.connection = connection;
-    void loaded.then(() => this.openController(connection, shouldKeepDenial));
+    void loaded.then(() => this.readCache(connection, shouldKeepDenial));
   }
 
   stop(): void {
@@ -98,8 +101,30 @@ export class LiveQuery<TValue, TFields extends object> {
 
   /** Does nothing unless the query is cache-only. */
   connect(): void {
+    if (!this.isCacheOnly) return;
     this.isCacheOnly = false;
-    this.connection?.resumeOpening?.();
+    const { connection } = this;
+    if (connection?.controller) connection.controller.setPaused?.(false);
+    else if (connection) connection.controller = connection.openController?.();
+    this.checkAccess();
+  }
+
+  /** Makes the query cache-only. It keeps its value, and still restarts when access changes. */
+  pause(): void {
+    if (this.isCacheOnly) return;
+    this.isCacheOnly = true;
+    const { connection } = this;
+    if (!connection?.controller) return;
+    if (connection.sourceState && connection.controller.setPaused)
+      return connection.controller.setPaused(true);
+    connection.controller.close();
+    connection.controller = undefined;
+    if (connection.sourceState)
+      this.publishSourceState(connection, {
+        ...connection.sourceState,
+        isStale: true,
+        error: null,
+      });
   }
 
   /** Does nothing unless the query has failed. */
@@ -144,7 +169,7 @@ export class LiveQuery<TValue, TFields extends object> {
     );
   }
 
-  private async openController(
+  private async readCache(
     connection: Connection<TValue, TFields>,
     shouldKeepDenial: boolean,
   ): Promise<void> {
@@ -158,10 +183,10 @@ export class LiveQuery<TValue, TFields extends object> {
       else if (!isDenialKept) this.publishSourceState(connection, state);
     };
     handleState(createInitialLiveState(cachedValue));
-    if (this.isCacheOnly)
-      await new Promise<void>((resolve) => (connection.resumeOpening = resolve));
-    if (connection === this.connection)
-      connection.controller = source.open(view, cachedValue, handleState);
+    connection.openController = () =>
+      source.open(view, connection.sourceState ? this.state?.value : cachedValue, handleState);
+    if (connection === this.connection && !this.isCacheOnly)
+      connection.controller = connection.openController();
   }
 
   private handleDenial(

@@ -3,19 +3,18 @@ import { difference } from 'es-toolkit/array/difference';
 import type { OfflineCache } from '../../services/storage/OfflineCache';
 import { listAccountGrants, listRevokedGrants, type Grant } from './grants';
 import type { LiveState } from './LiveController';
-import { LiveQuery, type LiveSource } from './LiveQuery';
+import { LiveQuery, type LiveSource, type OpenQuery } from './LiveQuery';
 import type { ReplicaRegistry } from './replica/ReplicaRegistry';
+import { SubscriberTracker } from './SubscriberTracker';
 
 export const ACCOUNT_QUERY_ID = 'account';
-
-/** The public methods of a query, none of which depends on the type of its value. */
-type OpenQuery = Omit<LiveQuery<unknown, object>, never>;
 
 /** Holds the open live queries, and applies each change of access to them and to the cache. */
 export class LiveQueryRegistry {
   private readonly queries = new Map<string, OpenQuery>();
   private readonly cacheOnlyQueryIds = new Set<string>();
   private account: Account | null = null;
+  readonly subscribers = new SubscriberTracker(this.queries);
 
   constructor(
     private readonly offlineCache: OfflineCache,
@@ -49,6 +48,7 @@ export class LiveQueryRegistry {
     query.start();
     return () => {
       if (this.queries.get(queryId) === query) this.queries.delete(queryId);
+      this.subscribers.removeQuery(queryId);
       query.stop();
     };
   }
@@ -62,6 +62,7 @@ export class LiveQueryRegistry {
   }
 
   reconnectQueries(): void {
+    this.subscribers.pauseIdleQueries();
     for (const query of this.queries.values()) query.reconnect();
   }
 

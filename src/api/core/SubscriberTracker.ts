@@ -18,7 +18,9 @@ export class SubscriberTracker {
   private readonly idleTimersByQueryId = new Map<string, ReturnType<typeof setTimeout>>();
   private readonly visibleScreenIds = new Set<string>();
 
-  constructor(private readonly queries: ReadonlyMap<string, Pick<OpenQuery, 'connect' | 'pause'>>) {}
+  constructor(
+    private readonly queries: ReadonlyMap<string, Pick<OpenQuery, 'connect' | 'pause'>>,
+  ) {}
 
   /** Returns the function that removes the subscriber. */
   addSubscriber(queryId: string, screenId: string | null): () => void {

@@ -16,7 +16,7 @@ interface DocumentOptions<TFields> {
   schema: z.ZodType<TFields>;
   /** False for a document that is kept in memory only. */
   isPersisted: boolean;
-  listGrants?: (document: NoInfer<TFields>) => Grant[];
+  listGrants?: (document: NoInfer<TFields> | null) => Grant[];
 }
 
 interface QuerySubscriptionOptions<TFields> {
@@ -39,7 +39,7 @@ export function createDocumentSource<TFields extends object>(
     cache: { schema, tableKey: reference.parent.path, resultKey: isPersisted ? `id:${id}` : null },
     queries: [],
     accessKey: path,
-    listGrants: (document) => (document && listGrants?.(document)) ?? [],
+    listGrants,
     readCache: (view) => view.readDocument(id) ?? (view.readResult() && null),
     resolveValue: (view, document) => view.holdDocuments(document ? [document] : [])[0] ?? null,
     open: (view, cachedDocument, publishState) =>

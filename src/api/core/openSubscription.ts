@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function/noop';
 import type { TableView } from '../../services/storage/DocumentTable';
 import {
   createInitialLiveState,
@@ -26,6 +27,7 @@ export function openSubscription<TDocument>({
   publishState,
 }: SubscriptionOptions<TDocument>): LiveController {
   let state = createInitialLiveState(cachedDocuments);
+  let isPaused = false;
 
   function setState(changes: Partial<LiveState<TDocument[]>>): void {
     state = { ...state, ...changes };
@@ -68,7 +70,7 @@ export function openSubscription<TDocument>({
   function restartListener(changes: Partial<LiveState<TDocument[]>>): void {
     stopListener();
     setState(changes);
-    stopListener = startListener();
+    stopListener = isPaused ? noop : startListener();
   }
 
   let stopListener = startListener();
@@ -78,6 +80,10 @@ export function openSubscription<TDocument>({
     },
     refresh: () => {
       if (state.error === null) restartListener({});
+    },
+    setPaused: (value) => {
+      isPaused = value;
+      restartListener({ isStale: true, error: null });
     },
     loadPage: () => {
       const maxCount = state.maxCount ?? pageSize ?? Infinity;

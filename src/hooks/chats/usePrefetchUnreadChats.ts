@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { messagesApi } from '../../api/messages.api';
 import { selectUnreadDirectChannelIds } from '../../store/chats/chatListSelectors';
-import { connectLiveQuery } from '../../store/liveQueries';
+import { subscribeToLiveQuery } from '../../store/liveQueries';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useIsScreenVisible } from '../useIsScreenVisible';
 
@@ -18,12 +18,11 @@ export function usePrefetchUnreadChats(): void {
     shallowEqual,
   );
   useEffect(() => {
-    const subscriptions = channelIds.map((channelId) =>
-      dispatch(messagesApi.endpoints.listMessages.initiate({ channelId, anchor: null })),
+    const unsubscribers = channelIds.map((channelId) =>
+      dispatch(
+        subscribeToLiveQuery(messagesApi.endpoints.listMessages, { channelId, anchor: null }),
+      ),
     );
-    // A cancelled press may have left the query cache-only.
-    for (const subscription of subscriptions)
-      void subscription.then(({ data }) => data && dispatch(connectLiveQuery(data.queryId)));
-    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [dispatch, channelIds]);
 }

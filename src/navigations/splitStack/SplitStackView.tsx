@@ -59,7 +59,8 @@ export function SplitStackView({
     const index = isPreloaded ? listIndex + 1 : getRouteIndex(route.key);
     const isPlaceholder = layout === EMPTY_DETAIL_LAYOUT;
     const isBesideList = isSplit && layout.pane === 'detail' && panes[index - 1] === 'list';
-    const isUncovered = index === listIndex && !isPlaceholder ? isListVisible : index === state.index;
+    const isUncovered =
+      index === listIndex && !isPlaceholder ? isListVisible : index === state.index;
     const isShown = isTabSelected && isUncovered && !isPreloaded;
     return (
       <NavigationContext value={navigation}>

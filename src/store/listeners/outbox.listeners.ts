@@ -15,6 +15,7 @@ import {
   type OutboxEntry,
 } from '../../reducers/outbox.reducer';
 import { memberActivated, memberDeactivated } from '../../reducers/session.reducer';
+import { subscribeToLiveQuery } from '../liveQueries';
 import { deliverEntry, outboxRequestTimedOut } from '../outbox/deliverEntry';
 import { saveDraft } from '../outbox/draftStorage';
 import { restoreOutbox } from '../outbox/outboxStorage';
@@ -38,10 +39,11 @@ function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi):
   const state = api.getState();
   // One read after the last of a batch covers them all.
   const isLast = selectNextEntry(state, collections.messages.getPath(channelId)) === undefined;
-  if (isLast && !state.chats.visibleChannelIds.includes(channelId))
-    api
-      .dispatch(messagesApi.endpoints.listMessages.initiate({ channelId, anchor: null }))
-      .unsubscribe();
+  if (!isLast || state.chats.visibleChannelIds.includes(channelId)) return;
+  const unsubscribe = api.dispatch(
+    subscribeToLiveQuery(messagesApi.endpoints.listMessages, { channelId, anchor: null }),
+  );
+  unsubscribe();
 }
 
 /** A member's action also restores the outbox, which ends the backoff. */

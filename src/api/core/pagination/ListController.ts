@@ -29,7 +29,7 @@ interface Session<TItem extends ReplicatedDocument> extends ReplicaReference<TIt
   window: ListWindow<TItem>;
   /** Equals `window` once that has its first page. */
   filledWindow?: ListWindow<TItem>;
-  unsubscribe: () => void;
+  unsubscribe?: () => void;
 }
 
 /** Reads the requested pages of a list, with retries, and publishes them at each change. */
@@ -42,6 +42,7 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
   private timer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isReading = false;
+  private isPaused = false;
 
   constructor(private readonly options: ListOptions<TItem>) {
     this.page = options.cachedPage;
@@ -70,34 +71,45 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     this.session?.replica.reconnect();
   }
 
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
+    if (this.session) this.followReplica(this.session);
+  }
+
   close(): void {
     const { session } = this;
     this.session = null;
     clearTimeout(this.timer);
-    session?.unsubscribe();
+    session?.unsubscribe?.();
     session?.release();
   }
 
   private startSession(): void {
     const { replicas, list, start } = this.options;
     const { replica, release } = replicas.acquireReplica(list.scope);
-    const session: Session<TItem> = {
-      replica,
-      release,
-      window: new ListWindow(replica, list, start),
-      unsubscribe: replica.subscribe(() => {
-        if (session.window.store !== replica.store)
-          session.window = new ListWindow(replica, list, start);
-        this.publishState();
-        if (this.error === null) void this.readPages();
-      }),
+    this.session = { replica, release, window: new ListWindow(replica, list, start) };
+    this.followReplica(this.session);
+  }
+
+  /** A paused list receives the changes for which another list keeps the listeners open. */
+  private followReplica(session: Session<TItem>): void {
+    const { list, start } = this.options;
+    const { replica, unsubscribe } = session;
+    const handleChange = (): void => {
+      if (session.window.store !== replica.store)
+        session.window = new ListWindow(replica, list, start);
+      this.publishState();
+      if (this.error === null) void this.readPages();
     };
-    this.session = session;
+    session.unsubscribe = this.isPaused
+      ? replica.observe(handleChange)
+      : replica.subscribe(handleChange);
+    unsubscribe?.();
     void this.readPages();
   }
 
   private async readPages(): Promise<void> {
-    if (this.isReading || this.session === null) return;
+    if (this.isReading || this.isPaused || this.session === null) return;
     this.isReading = true;
     clearTimeout(this.timer);
     try {

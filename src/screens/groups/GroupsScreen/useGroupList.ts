@@ -1,6 +1,5 @@
 import { createGroupSearch, isGroupArchived, isGroupJoinable, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { orderBy } from 'es-toolkit/array/orderBy';
 import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useMemo, useState } from 'react';
 import { groupsApi } from '../../../api/groups.api';
@@ -22,7 +21,10 @@ interface GroupList extends Subscription<Group[]> {
 /** Returns the joinable groups, largest first. Pages of joined groups are passed over. */
 function useDiscoverPages(isSkipped: boolean): GroupList {
   const account = useAccount();
-  const pages = useSubscription(groupsApi.endpoints.getDiscoverableGroups, isSkipped ? skipToken : undefined);
+  const pages = useSubscription(
+    groupsApi.endpoints.getDiscoverableGroups,
+    isSkipped ? skipToken : undefined,
+  );
   const value = useMemo(
     () => pages.value?.filter((group) => isGroupJoinable(account, group)),
     [pages.value, account],
@@ -43,16 +45,18 @@ export function useGroupList(tab: GroupListTab, query: string): GroupList {
   const myGroups = useMyGroups();
   const pages = useDiscoverPages(tab === 'mine');
   const visibleGroups = useVisibleGroups({ isSkipped: tab === 'mine', isCacheOnly: !isSearching });
+  const source = tab === 'mine' ? myGroups : visibleGroups;
+  // The loaded pages are searched until the complete list is known.
+  const groups = source.value ?? pages.value;
 
   const searchGroups = useMemo(() => {
-    const joinable = visibleGroups.value?.filter((group) => isGroupJoinable(account, group));
-    const groupsByTab = {
-      mine: myGroups.value && partition(myGroups.value, (group) => !isGroupArchived(group)).flat(),
-      discover: joinable ? orderBy(joinable, ['memberCount'], ['desc']) : pages.value,
-    };
-    return groupsByTab[tab] && createGroupSearch(groupsByTab[tab]);
-  }, [myGroups.value, visibleGroups.value, pages.value, tab, account]);
+    if (groups === undefined) return null;
+    return createGroupSearch(
+      tab === 'mine'
+        ? partition(groups, (group) => !isGroupArchived(group)).flat()
+        : groups.filter((group) => isGroupJoinable(account, group)),
+    );
+  }, [groups, tab, account]);
 
-  if (tab === 'mine') return { ...myGroups, value: searchGroups?.(query) };
-  return isSearching ? { ...visibleGroups, value: searchGroups?.(query) } : pages;
+  return tab === 'discover' && !isSearching ? pages : { ...source, value: searchGroups?.(query) };
 }

@@ -16,12 +16,12 @@ import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo, useState } from 'react';
 import { eventsApi } from '../../../api/events.api';
 import { feedApi } from '../../../api/feed.api';
-import { groupsApi } from '../../../api/groups.api';
 import { SEARCH_PAGE_SIZE, searchApi } from '../../../api/search.api';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { combineSubscriptions } from '../../../hooks/combineSubscriptions';
 import { useSharedItems, type SharedItemOfKind } from '../../../hooks/content/useSharedItems';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useVisibleGroups } from '../../../hooks/groups/useVisibleGroups';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useListScan, type ListScan } from '../../../hooks/search/useListScan';
 import { useAccount } from '../../../hooks/useAccount';
@@ -49,7 +49,7 @@ function isInFeed(account: Account, { groupId }: Post | OrganizationEvent): bool
 export function useGroupMatches(query: string): SearchSource<Group> {
   const account = useAccount();
   const joined = useMyGroups();
-  const visible = useSubscription(groupsApi.endpoints.getDiscoverableGroups, undefined);
+  const visible = useVisibleGroups();
   const searchGroups = useMemo(() => {
     const joinable = visible.value?.filter((group) => isGroupJoinable(account, group));
     return createGroupSearch([...(joined.value ?? []), ...(joinable ?? [])]);

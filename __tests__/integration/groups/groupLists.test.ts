@@ -1,0 +1,92 @@
+import { collections, type Group } from '@clubroom/domain';
+import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
+import { groupsApi } from '../../../src/api/groups.api';
+import {
+  callAs,
+  changeVisibility,
+  createMembers,
+  manageMembersAs,
+} from '../../functions/groups/groupHelpers';
+import {
+  adminFirestore,
+  createTestGroup,
+  startUsageMeter,
+  type TestMember,
+} from '../../support/admin';
+import { openLiveQuery } from '../../support/openLiveQuery';
+import { startTestStore } from '../../support/testStore';
+import { waitUntil } from '../../support/waitUntil';
+
+const { getGroupListing, getJoinedGroups, getVisibleGroups } = groupsApi.endpoints;
+
+type Device = Awaited<ReturnType<typeof startTestStore>>;
+
+const isStored = ({ storage }: Device, text: string) => [...storage.entries].join().includes(text);
+const listNames = (groups: Group[]) => groups.map(({ name }) => name).sort();
+
+test('a restart reads only the joined groups that changed, and a removal purges its group', async () => {
+  const [admin, member] = await createMembers(2);
+  const groups: Group[] = [];
+  for (const name of ['Archery', 'Bowling', 'Curling']) {
+    const group = await createTestGroup({
+      admins: [admin],
+      members: [member],
+      name,
+      visibility: 'hidden',
+    });
+    await adminFirestore
+      .doc(collections.groups.getDocumentPath(group.id))
+      .update({ updatedAt: new Date(group.createdAt) });
+    groups.push(group);
+  }
+  await waitForTriggers();
+  const device = await startTestStore(member);
+  await openLiveQuery(device.store, getJoinedGroups);
+  await waitUntil(() => isStored(device, 'Archery'));
+  device.stopStore();
+  await callAs(admin, 'updateGroup', { groupId: groups[0].id, name: 'Angling' });
+
+  const readUsage = await startUsageMeter([member.id]);
+  const { store } = await startTestStore(member, { storage: device.storage });
+  const { getState } = await openLiveQuery(store, getJoinedGroups);
+
+  expect(listNames(getState().value)).toEqual(['Angling', 'Bowling', 'Curling']);
+  expect(await readUsage(['groups', 'groupMemberships'])).toMatchObject({
+    readCount: 2,
+    lookupCount: 1,
+  });
+
+  await manageMembersAs(admin, groups[1], 'remove', member);
+  await waitUntil(() => expect(listNames(getState().value)).toEqual(['Angling', 'Curling']));
+  await waitUntil(() => !isStored(device, 'Bowling'));
+});
+
+test.each<[string, (admin: TestMember, group: Group) => Promise<unknown>]>([
+  ['hidden', (admin, group) => changeVisibility(admin, group, 'request', 'hidden')],
+  [
+    'deleted',
+    (admin, { id, name }) => callAs(admin, 'deleteGroup', { groupId: id, typedName: name }),
+  ],
+])(
+  'a group that is %s while the app is closed leaves the stored list',
+  async (_name, unlistGroup) => {
+    const [admin, member] = await createMembers(2);
+    const group = await createTestGroup({ admins: [admin], visibility: 'request' });
+    async function listVisibleNames({ store }: Device) {
+      const listing = (await openLiveQuery(store, getGroupListing)).getState().value;
+      const argument = { unlistedAt: listing?.unlistedAt ?? 0 };
+      return listNames((await openLiveQuery(store, getVisibleGroups, argument)).getState().value);
+    }
+    const device = await startTestStore(member);
+    expect(await listVisibleNames(device)).toContain(group.name);
+    await waitUntil(() => isStored(device, group.name));
+    device.stopStore();
+
+    await unlistGroup(admin, group);
+
+    const restartedDevice = await startTestStore(member, { storage: device.storage });
+    await openLiveQuery(restartedDevice.store, getGroupListing);
+    await waitUntil(() => !isStored(device, group.name));
+    expect(await listVisibleNames(restartedDevice)).not.toContain(group.name);
+  },
+);
