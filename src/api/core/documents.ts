@@ -2,6 +2,7 @@ import { SECOND_MS, toTimestampParts } from '@clubroom/domain';
 import {
   getDocFromServer,
   getDocsFromServer,
+  queryEqual,
   Timestamp,
   type DocumentReference,
   type DocumentSnapshot,
@@ -52,6 +53,13 @@ export async function readDocument<T>(
 /** Runs `query` on the server once, with a timeout. */
 export async function readQuery<T>(query: Query, schema: z.ZodType<T>): Promise<T[]> {
   return parseDocuments((await withTimeout(getDocsFromServer(query))).docs, schema);
+}
+
+export function areQueriesEqual(left: Query[], right: Query[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every((query, index) => queryEqual(query, right[index] as Query))
+  );
 }
 
 export function toTimestamp(epochMs: number): Timestamp {

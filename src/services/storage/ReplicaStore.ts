@@ -79,8 +79,17 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     return this.state.cursors;
   }
 
-  findRange(listKey: string, position: Position): Range | undefined {
-    return this.state.ranges[listKey]?.find((range) => isInRange(position, range));
+  /** Returns true if no stored document lacks a change from before `serverTime`. */
+  isCurrentAt(serverTime: number): boolean {
+    return this.cursors?.every((cursor) => cursor >= serverTime) ?? true;
+  }
+
+  /** Searches the union of the ranges of `listKeys`. */
+  findRange(listKeys: string[], position: Position): Range | undefined {
+    return listKeys
+      .flatMap((listKey) => this.state.ranges[listKey] ?? [])
+      .reduce(addRange, [])
+      .find((range) => isInRange(position, range));
   }
 
   isHistoryLoaded(position: Position): boolean {
@@ -109,6 +118,11 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     return this.update(documents, ({ cursors }) => ({
       cursors: cursors && cursors.map((value, index) => (index === queryIndex ? cursor : value)),
     }));
+  }
+
+  /** Resolves once the operations that were started have reached the table. `close` aborts them. */
+  flush(): Promise<void> {
+    return this.lastOperation;
   }
 
   /** The next store of this location starts empty. */

@@ -2,7 +2,7 @@ import type { Account } from '@clubroom/domain';
 import { collection, type CollectionReference, type Query } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { StoreServices } from '../../StoreServices';
-import type { WithId } from '../documents';
+import { areQueriesEqual, type WithId } from '../documents';
 import { bindQueryDefinition, type QueryDefinition } from '../QueryDefinition';
 import type { ReplicaBinding } from '../replica/Replica';
 
@@ -49,6 +49,11 @@ export interface ListBinding<TItem> {
   matches: (item: TItem) => boolean;
 }
 
+/** The key of every list whose queries are those of its scope. */
+export function getScopeListKey(timeField: string | null): string {
+  return `scope/${timeField}`;
+}
+
 export function bindListDefinition<TFields extends object, TArgument>(
   definition: ListDefinition<TFields, TArgument>,
   timeField: string | null,
@@ -71,7 +76,9 @@ export function bindListDefinition<TFields extends object, TArgument>(
     cache: name === null ? { ...cache, resultKey: null } : cache,
     accessKey: [accessKey, name, scope.version].join(),
     list: {
-      key: definition.getCacheKey(argument),
+      key: areQueriesEqual(binding.queries, scope.queries)
+        ? getScopeListKey(timeField)
+        : definition.getCacheKey(argument),
       scope: {
         ...scope,
         memberId: account.id,

@@ -11,7 +11,7 @@ import type { ReplicaStore, ReplicatedDocument } from '../../../services/storage
 import type { PageDirection } from '../LiveController';
 import type { Replica } from '../replica/Replica';
 import { withTimeout } from '../withTimeout';
-import type { ListBinding } from './ListDefinition';
+import { getScopeListKey, type ListBinding } from './ListDefinition';
 import { PageReader } from './PageReader';
 
 /** Moves through a list in one direction. Only ranges that the replica lacks come from the server. */
@@ -50,7 +50,7 @@ export class ListReader<TItem extends ReplicatedDocument> {
   async readStoredItems(itemCount: number): Promise<TItem[]> {
     const { store, list, direction } = this;
     await store.loaded;
-    const end = store.findRange(list.key, this.position)?.[direction];
+    const end = this.findRange()?.[direction];
     if (end === undefined || itemCount <= 0) return [];
     const items = this.selectItems(end).slice(0, itemCount);
     const lastItem = items[itemCount - 1];
@@ -63,6 +63,12 @@ export class ListReader<TItem extends ReplicatedDocument> {
     this.position = position;
     this.isPositionIncluded = false;
     return items;
+  }
+
+  /** A range that is complete for the whole scope is complete for each of its lists. */
+  private findRange(): Range | undefined {
+    const { key, timeField } = this.list;
+    return this.store.findRange([key, getScopeListKey(timeField)], this.position);
   }
 
   private selectItems(end: Position): TItem[] {
@@ -78,7 +84,7 @@ export class ListReader<TItem extends ReplicatedDocument> {
 
   private async readFromServer(itemCount: number): Promise<void> {
     const { store, list, direction, position } = this;
-    const isPositionMissing = store.findRange(list.key, position) === undefined;
+    const isPositionMissing = this.findRange() === undefined;
     if (!this.pageReader || comparePositions(this.pageReader.position, position) !== 0)
       this.pageReader = new PageReader(list, direction, position, isPositionMissing);
     // A range includes the item at its start, also if this reader does not return it.

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@clubroom/domain';
+import { DomainError, SECOND_MS } from '@clubroom/domain';
 import { noop } from 'es-toolkit/function/noop';
 import type { Auth } from 'firebase/auth';
 import type { Query } from 'firebase/firestore';
@@ -28,6 +28,7 @@ export class Replica<TDocument extends ReplicatedDocument> {
   isSynchronized = false;
   error: AppError | null = null;
   private subscriberCount = 0;
+  private knownServerTime = 0;
   private readonly observers = new Set<() => void>();
   /** Null while no listener is open or opening. */
   private unsubscribers: (() => void)[] | null = null;
@@ -69,15 +70,32 @@ export class Replica<TDocument extends ReplicatedDocument> {
     this.setStatus(false, null);
   }
 
+  /** Reads the changes up to `serverTime`, which has passed, unless the cursors have reached it. */
+  async catchUp(serverTime: number): Promise<void> {
+    this.knownServerTime = Math.max(this.knownServerTime, serverTime);
+    await this.store.loaded;
+    const isCurrent = (): boolean => this.isSynchronized || this.store.isCurrentAt(serverTime);
+    if (isCurrent()) return;
+    let unsubscribe = noop;
+    await new Promise<void>((resolve, reject) => {
+      const checkStatus = (): void => {
+        if (this.error) reject(new DomainError(this.error.code));
+        else if (isCurrent()) resolve();
+      };
+      unsubscribe = this.subscribe(checkStatus);
+      checkStatus();
+    }).finally(() => unsubscribe());
+  }
+
   /** Returns a function that adds to `store` the results of the queries sent after this call. */
   async createPageWriter(
     store: ReplicaStore<TDocument>,
   ): Promise<(documents: TDocument[]) => Promise<void>> {
     const { binding } = this;
-    const tokenIssuedAt = store.cursors ? 0 : await getTokenIssuedAt(this.auth);
+    const serverTime = store.cursors ? 0 : await this.getPastServerTime();
     return async (documents) => {
       const isFirstPage = store.cursors === null;
-      const cursor = Math.max(tokenIssuedAt, ...documents.map(({ updatedAt }) => updatedAt));
+      const cursor = Math.max(serverTime, ...documents.map(({ updatedAt }) => updatedAt));
       await store.storePage(
         documents,
         binding.queries.map(() => cursor),
@@ -105,6 +123,10 @@ export class Replica<TDocument extends ReplicatedDocument> {
     this.store.close();
   }
 
+  private async getPastServerTime(): Promise<number> {
+    return Math.max(this.knownServerTime, await getTokenIssuedAt(this.auth));
+  }
+
   private createStore(): ReplicaStore<TDocument> {
     return new ReplicaStore(this.offlineCache, this.binding, {
       onChange: () => this.setStatus(this.isSynchronized, this.error),
@@ -121,7 +143,7 @@ export class Replica<TDocument extends ReplicatedDocument> {
     const { cursors } = store;
     if (cursors === null || unsubscribers !== this.unsubscribers) return;
     this.timer = setTimeout(() => this.setStatus(false, { code: 'timeout' }), REQUEST_TIMEOUT_MS);
-    const openedAt = await getTokenIssuedAt(this.auth).catch(() => 0);
+    const openedAt = await this.getPastServerTime().catch(() => 0);
     if (unsubscribers !== this.unsubscribers) return;
 
     const staleSources = new Set(isNewStore ? [] : binding.queries);
