@@ -44,7 +44,8 @@ const LOOKUPS: Record<'read' | 'write', Record<string, GetLookups>> = {
 /** Returns the distinct documents that the rules read for one request. The emulator reports none. */
 export function countRuleLookups(method: 'read' | 'write', accesses: DocumentAccess[]): number {
   const lookups = accesses.flatMap((access) =>
-    access.collectionId === 'accounts'
+    access.collectionId === 'accounts' ||
+    access.documentName.endsWith('organizationSettings/changes')
       ? []
       : ['account', ...(LOOKUPS[method][access.collectionId]?.(access) ?? [])],
   );

@@ -24,8 +24,13 @@ const TRACKING_PERIOD_AFTER_END_MS = 30 * DAY_MS;
 
 type EventArgument = MemberArgument & { event: OrganizationEvent };
 
-/** `eventUpdatedAt` is the revision time of the event as it was written. */
-const recordSchema = z.object({ entryId: z.string(), eventUpdatedAt: z.number() });
+const recordSchema = z.object({
+  entryId: z.string(),
+  /** The revision time of the event as it was written. */
+  eventUpdatedAt: z.number(),
+  /** Absent in an earlier release's record, until its next synchronization. */
+  endsAt: z.number().optional(),
+});
 /** Without it, two overlapping calls would both find no entry and create one each. */
 const runExclusively = createSerialQueue();
 
@@ -42,6 +47,7 @@ function writeRecord(
   return durableStorage.write(memberId, COLLECTION, event.id, {
     entryId,
     eventUpdatedAt: getRevisionTime(event),
+    endsAt: event.endsAt,
   });
 }
 
@@ -85,9 +91,9 @@ async function syncEntry(
   eventId: string,
   event: OrganizationEvent | null,
 ): Promise<void> {
-  const { calendar, durableStorage, permissions } = services;
+  const { calendar, durableStorage } = services;
   const record = (await readRecords(services, memberId))[eventId];
-  if (record === undefined || (await permissions.getStatus('calendar')) !== 'granted') return;
+  if (record === undefined) return;
   const { entryId, eventUpdatedAt } = record;
   const removeRecord = () => durableStorage.remove(memberId, COLLECTION, eventId);
   if (event === null || event.cancelledAt !== null) {
@@ -98,6 +104,8 @@ async function syncEntry(
     await (isUpdated ? writeRecord(services, memberId, event, entryId) : removeRecord());
   } else if (Date.now() > event.endsAt + TRACKING_PERIOD_AFTER_END_MS) {
     await removeRecord();
+  } else if (record.endsAt !== event.endsAt) {
+    await writeRecord(services, memberId, event, entryId);
   }
 }
 
@@ -119,13 +127,27 @@ async function readTrackedEvent(
   }
 }
 
+/** `events` must be current. A tracked event that is not among them is read from the server. */
+async function syncEntries(
+  services: StoreServices,
+  { memberId, events }: MemberArgument & { events: OrganizationEvent[] },
+): Promise<void> {
+  if ((await services.permissions.getStatus('calendar')) !== 'granted') return;
+  const syncEvent = async (eventId: string): Promise<void> => {
+    const event =
+      events.find(({ id }) => id === eventId) ?? (await readTrackedEvent(services, eventId));
+    await runExclusively(() => syncEntry(services, memberId, eventId, event));
+  };
+  await Promise.all(Object.keys(await readRecords(services, memberId)).map(syncEvent));
+}
+
 export const calendarApi = baseApi
   .enhanceEndpoints({ addTagTypes: ['CalendarEntries'] })
   .injectEndpoints({
     endpoints: (build) => ({
-      getCalendarEventIds: build.query({
-        ...createRequest(async (services, { memberId }: MemberArgument) =>
-          Object.keys(await readRecords(services, memberId)),
+      getCalendarRecords: build.query({
+        ...createRequest((services, { memberId }: MemberArgument) =>
+          readRecords(services, memberId),
         ),
         providesTags: ['CalendarEntries'],
       }),
@@ -137,21 +159,8 @@ export const calendarApi = baseApi
         invalidatesTags: ['CalendarEntries'],
       }),
 
-      syncCalendarEntry: build.mutation({
-        ...createRequest((services, { memberId, event }: EventArgument) =>
-          runExclusively(() => syncEntry(services, memberId, event.id, event)),
-        ),
-        invalidatesTags: ['CalendarEntries'],
-      }),
-
       syncCalendar: build.mutation({
-        ...createRequest(async (services, { memberId }: MemberArgument) => {
-          const syncEvent = async (eventId: string): Promise<void> => {
-            const event = await readTrackedEvent(services, eventId);
-            await runExclusively(() => syncEntry(services, memberId, eventId, event));
-          };
-          await Promise.all(Object.keys(await readRecords(services, memberId)).map(syncEvent));
-        }),
+        ...createRequest(syncEntries),
         invalidatesTags: ['CalendarEntries'],
       }),
     }),

@@ -5,32 +5,24 @@ import {
   eventSettingsSchema,
   getMonthStartMs,
   type Account,
+  type EventPeriod,
   type OrganizationEvent,
 } from '@clubroom/domain';
-import { sortBy } from 'es-toolkit/array/sortBy';
-import { unionBy } from 'es-toolkit/array/unionBy';
-import {
-  collection,
-  limit,
-  orderBy,
-  query,
-  where,
-  type Query,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import { memoize } from 'es-toolkit/function/memoize';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
-import { createGroupQueries } from './core/createGroupQueries';
-import { createCallableMutation, createRequest } from './core/createRequest';
-import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
-import { readQuery, toTimestamp } from './core/documents';
-import type { StoreServices } from './StoreServices';
+import { createGroupQueries, createGroupScope } from './core/createGroupQueries';
+import { createListSubscription } from './core/createListSubscription';
+import { createCallableMutation } from './core/createRequest';
+import { createDocumentSubscription } from './core/createSubscription';
+import { toTimestamp } from './core/documents';
+import type { ListDefinition } from './core/pagination/ListDefinition';
 
 export const MAX_UPCOMING_EVENT_COUNT = 100;
-export const PREFETCHED_EVENT_COUNT = 20;
-/** Leaves room for events that the member has declined. */
-export const NEXT_EVENT_COUNT = 5;
+/** The session keeps this many on the device, for the Feed and for offline use. */
+export const NEXT_EVENT_COUNT = 20;
 const MAX_EVENTS_PER_MONTH = 1000;
-const UPCOMING_CACHE_KEY = 'upcoming';
+const MAX_FUTURE_EVENT_COUNT = 2000;
 
 interface EventArgument {
   eventId: string;
@@ -39,100 +31,99 @@ interface EventArgument {
 /** Selects the events of one group, or of the organization. Undefined is the member's calendar. */
 export type EventFilter = Pick<OrganizationEvent, 'groupId'> | undefined;
 
-export function createOwnerQueries(events: Query, account: Account, filter?: EventFilter): Query[] {
+const getMonthPeriod = memoize((month: string): EventPeriod => ({
+  startsAt: getMonthStartMs(month),
+  endsAt: getMonthStartMs(addMonths(month, 1)),
+}));
+
+function createOwnerQueries(events: Query, account: Account, filter?: EventFilter): Query[] {
   return createGroupQueries(events, filter ? [filter.groupId] : [null, ...account.groupIds]);
 }
 
-function createEventQuery(
-  events: Query,
-  minEndsAt: number,
-  ...constraints: QueryConstraint[]
-): Query {
-  const endFilter = where('endsAt', '>=', toTimestamp(minEndsAt));
-  return query(events, endFilter, orderBy('endsAt'), ...constraints);
-}
+/** The member's calendar. The lists that keep its key share the ranges that any of them has read. */
+const CALENDAR_LIST: ListDefinition<OrganizationEvent, unknown> = {
+  schema: eventSchema,
+  getPath: () => collections.events.getPath(),
+  getScope: (events, _argument, account) => createGroupScope(events, null, account),
+  // A tombstone ends at the epoch.
+  getQueries: (events, _argument, account) =>
+    createOwnerQueries(query(events, where('endsAt', '>', toTimestamp(0))), account),
+  matches: ({ endsAt }) => endsAt > 0,
+  getCacheKey: () => 'calendar',
+};
 
-/** Starts at midnight, so that the result covers all of today and the query is stable for a day. */
-export function createUpcomingQuery(events: Query, maxCount: number): Query {
-  return createEventQuery(events, new Date().setHours(0, 0, 0, 0), limit(maxCount));
-}
-
-/** Merges the results of queries that each had the limit `maxCount`, so that no event is skipped. */
-export function takeEarliestEvents(
-  events: OrganizationEvent[],
-  maxCount: number,
-): OrganizationEvent[] {
-  return sortBy(events, ['endsAt']).slice(0, maxCount);
-}
-
-/** Replaces the start of the cached upcoming list, and keeps the later events that it holds. */
-async function cacheUpcomingEvents(
-  { firebase, offlineCache }: StoreServices,
-  account: Account,
-): Promise<void> {
-  const path = collections.events.getPath();
-  const upcoming = createUpcomingQuery(
-    collection(firebase.firestore, path),
-    PREFETCHED_EVENT_COUNT,
-  );
-  const results = await Promise.all(
-    createOwnerQueries(upcoming, account).map((source) => readQuery(source, eventSchema)),
-  );
-  const events = takeEarliestEvents(results.flat(), PREFETCHED_EVENT_COUNT);
-  const lastEndsAt = events[PREFETCHED_EVENT_COUNT - 1]?.endsAt ?? Infinity;
-  const location = { schema: eventSchema, tableKey: path, resultKey: UPCOMING_CACHE_KEY };
-  await offlineCache.withView(account.id, location, (view) => {
-    const laterEvents = view.readResult()?.filter(({ endsAt }) => endsAt >= lastEndsAt) ?? [];
-    view.storeDocuments(events);
-    view.storeResult(unionBy(events, laterEvents, ({ id }) => id));
-  });
-}
+const FROM_TODAY = {
+  field: 'endsAt',
+  direction: 'newer',
+  getStartMs: (): number => new Date().setHours(0, 0, 0, 0),
+} as const;
 
 export const eventsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getUpcomingEvents: build.query(
-      createQuerySubscription({
-        schema: eventSchema,
-        getPath: () => collections.events.getPath(),
-        getQueries: (events, filter: EventFilter, account) =>
-          createOwnerQueries(
-            createUpcomingQuery(events, MAX_UPCOMING_EVENT_COUNT),
-            account,
-            filter,
-          ),
-        getCacheKey: (filter) => (filter ? (filter.groupId ?? 'organization') : UPCOMING_CACHE_KEY),
-      }),
-    ),
-
     getNextEvents: build.query(
-      createQuerySubscription({
-        schema: eventSchema,
-        getPath: () => collections.events.getPath(),
-        getQueries: (events, _argument: undefined, account) => {
-          const scheduled = query(events, where('cancelledAt', '==', null));
-          return createOwnerQueries(createUpcomingQuery(scheduled, NEXT_EVENT_COUNT), account);
-        },
-        getCacheKey: () => 'next',
+      createListSubscription<OrganizationEvent>({
+        ...CALENDAR_LIST,
+        order: { ...FROM_TODAY, maxCount: NEXT_EVENT_COUNT },
       }),
     ),
 
-    cacheUpcomingEvents: build.mutation(createRequest(cacheUpcomingEvents)),
+    getUpcomingEvents: build.query(
+      createListSubscription<OrganizationEvent, EventFilter>({
+        ...CALENDAR_LIST,
+        getScope: (events, filter, account) =>
+          createGroupScope(events, filter?.groupId ?? null, account),
+        getQueries: (events, filter, account) => createOwnerQueries(events, account, filter),
+        matches: ({ groupId }, filter) => !filter || groupId === filter.groupId,
+        getCacheKey: (filter) =>
+          filter ? (filter.groupId ?? 'organization') : CALENDAR_LIST.getCacheKey(filter),
+        order: { ...FROM_TODAY, maxCount: MAX_UPCOMING_EVENT_COUNT },
+      }),
+    ),
+
+    listFutureEvents: build.query(
+      createListSubscription<OrganizationEvent>({
+        ...CALENDAR_LIST,
+        order: { ...FROM_TODAY, maxCount: MAX_FUTURE_EVENT_COUNT },
+      }),
+    ),
+
+    listPastEvents: build.query(
+      createListSubscription<OrganizationEvent, { maxCount: number }>({
+        ...CALENDAR_LIST,
+        order: { ...FROM_TODAY, direction: 'older', maxCount: ({ maxCount }) => maxCount },
+      }),
+    ),
 
     getMonthEvents: build.query(
-      createQuerySubscription({
-        schema: eventSchema,
-        getPath: () => collections.events.getPath(),
-        getQueries: (events, { month }: { month: string }, account) =>
+      createListSubscription<OrganizationEvent, { month: string }>({
+        ...CALENDAR_LIST,
+        getQueries: (events, { month }, account) =>
           createOwnerQueries(
-            createEventQuery(
+            query(
               events,
-              getMonthStartMs(month),
-              where('startsAt', '<', toTimestamp(getMonthStartMs(addMonths(month, 1)))),
+              where('endsAt', '>=', toTimestamp(getMonthPeriod(month).startsAt)),
+              where('startsAt', '<', toTimestamp(getMonthPeriod(month).endsAt)),
+              orderBy('endsAt'),
               limit(MAX_EVENTS_PER_MONTH),
             ),
             account,
           ),
+        matches: ({ startsAt, endsAt }, { month }) =>
+          endsAt >= getMonthPeriod(month).startsAt && startsAt < getMonthPeriod(month).endsAt,
         getCacheKey: ({ month }) => month,
+      }),
+    ),
+
+    /** Follows known events without a listener each, since the rules allow no query by id. */
+    listEventsByEnd: build.query(
+      createListSubscription<OrganizationEvent, { endTimes: number[] }>({
+        ...CALENDAR_LIST,
+        getQueries: (events, { endTimes }, account) =>
+          endTimes.flatMap((endsAt) =>
+            createOwnerQueries(query(events, where('endsAt', '==', toTimestamp(endsAt))), account),
+          ),
+        matches: ({ endsAt }, { endTimes }) => endTimes.includes(endsAt),
+        getCacheKey: ({ endTimes }) => `ends/${endTimes.join()}`,
       }),
     ),
 

@@ -1,5 +1,5 @@
 import {
-  allocationSchema,
+  allocationDocumentSchema,
   canManageEvent,
   checkInSchema,
   collections,
@@ -7,18 +7,22 @@ import {
   MAX_EVENT_MESSAGE_COUNT,
   RSVP_STATUSES,
   rsvpSchema,
+  type CollectionDefinition,
 } from '@clubroom/domain';
 import { limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
+import type { z } from 'zod';
 import { baseApi } from './baseApi';
+import { createListSubscription } from './core/createListSubscription';
+import type { LiveEndpoint } from './core/createLiveEndpoint';
 import { createCallableMutation } from './core/createRequest';
-import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
+import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
 
-interface EventArgument {
-  eventId: string;
-}
+/** Without an argument, the list is live. With one, it is only as current as that event. */
+type OwnListArgument = { eventUpdatedAt: number } | undefined;
 
-interface EventListArgument extends EventArgument {
+interface EventListArgument {
+  eventId: string;
   /** The event's. The query restarts when the access to this group ends. */
   groupId: string | null;
   maxCount?: number;
@@ -37,23 +41,34 @@ function createVisibilityFilter(field: 'answeredAt' | 'queuedAt'): QueryConstrai
   return where(field, '>', toTimestamp(0));
 }
 
+/** Defines the list of the member's documents for all events. */
+function createOwnList<TFields extends { updatedAt: number }>(
+  { id: collectionId }: CollectionDefinition,
+  schema: z.ZodType<TFields>,
+): LiveEndpoint<TFields[], OwnListArgument> {
+  const createQueries = (source: Query, memberId: string): Query[] => [
+    query(source, where('memberId', '==', memberId)),
+  ];
+  return createListSubscription<TFields, OwnListArgument>({
+    schema,
+    getPath: () => collectionId,
+    getQueries: (source, _argument, { id }) => createQueries(source, id),
+    getScope: (source, _argument, { id, deletionTimes }) => ({
+      name: 'own',
+      version: String(deletionTimes[collectionId] ?? 0),
+      queries: createQueries(source, id),
+    }),
+    getCacheKey: () => 'own',
+    // A changed status or seat changes the event's counts or occupancy.
+    getChangeTime: (argument) => argument?.eventUpdatedAt,
+  });
+}
+
 export const rsvpsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getOwnRsvp: build.query(
-      createDocumentSubscription({
-        schema: rsvpSchema,
-        getPath: ({ eventId }: EventArgument, account) =>
-          collections.rsvps.getDocumentPath(eventId, account.id),
-        isPersisted: true,
-      }),
-    ),
-    getOwnAllocation: build.query(
-      createDocumentSubscription({
-        schema: allocationSchema,
-        getPath: ({ eventId }: EventArgument, account) =>
-          collections.allocations.getDocumentPath(eventId, account.id),
-        isPersisted: true,
-      }),
+    listOwnRsvps: build.query(createOwnList(collections.rsvps, rsvpSchema)),
+    listOwnAllocations: build.query(
+      createOwnList(collections.allocations, allocationDocumentSchema),
     ),
 
     listRsvps: build.query(
@@ -77,7 +92,7 @@ export const rsvpsApi = baseApi.injectEndpoints({
     ),
     listAllocations: build.query(
       createQuerySubscription({
-        schema: allocationSchema,
+        schema: allocationDocumentSchema,
         getPath: () => collections.allocations.getPath(),
         getQueries: (allocations, argument: EventListArgument, account) => [
           queryByEvent(

@@ -1,24 +1,32 @@
 import { DAY_MS, type OrganizationEvent } from '@clubroom/domain';
 import { calendarApi } from '../../../src/api/calendar.api';
+import { eventsApi } from '../../../src/api/events.api';
 import { createTestCalendar } from '../../builders/calendarService';
-import { createTestGroup, createTestMember } from '../../support/admin';
-import { createTestEvent } from '../../support/events';
+import { createTestGroup, createTestMember, startUsageMeter } from '../../support/admin';
+import { createTestEvent, deleteAllEvents } from '../../support/events';
+import { storeRsvp } from '../../support/rsvps';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
-const { addToCalendar, getCalendarEventIds, syncCalendar } = calendarApi.endpoints;
+const { addToCalendar, getCalendarRecords, syncCalendar } = calendarApi.endpoints;
 
 async function startDevice(calendar = createTestCalendar()) {
   const member = await createTestMember();
   const memberId = member.id;
-  const { store, storage, services, stopStore } = await startTestStore(member, { calendar });
+  const { store, storage, services, setOnline, stopStore } = await startTestStore(member, {
+    calendar,
+  });
   return {
     calendar,
     services,
+    memberId,
+    setOnline,
     addEvent: (event: OrganizationEvent) =>
       store.dispatch(addToCalendar.initiate({ memberId, event })).unwrap(),
-    syncEntries: () => store.dispatch(syncCalendar.initiate({ memberId })).unwrap(),
-    readTrackedIds: () => store.dispatch(getCalendarEventIds.initiate({ memberId })).unwrap(),
+    syncEntries: () => store.dispatch(syncCalendar.initiate({ memberId, events: [] })).unwrap(),
+    getRecords: () => getCalendarRecords.select({ memberId })(store.getState()).data,
+    getFollowedEvents: ({ endsAt }: OrganizationEvent) =>
+      eventsApi.endpoints.listEventsByEnd.select({ endTimes: [endsAt] })(store.getState()).data,
     restartApp: (isOnline: boolean) => {
       stopStore();
       return startTestStore(member, { calendar, storage, isOnline });
@@ -54,6 +62,28 @@ test.each([true, false])(
   },
 );
 
+test('a reconnection reads no tracked event, an RSVP rewrites no entry, and an edit applies at once', async () => {
+  await deleteAllEvents();
+  const event = await createTestEvent({ updatedAt: Date.now() - DAY_MS });
+  const { calendar, memberId, setOnline, addEvent, getFollowedEvents } = await startDevice();
+  const updateEntry = jest.spyOn(calendar, 'updateEntry');
+  await addEvent(event);
+  await waitUntil(() => getFollowedEvents(event)?.isStale === false);
+  setOnline(false);
+  await waitUntil(() => getFollowedEvents(event)?.isStale);
+
+  const readUsage = await startUsageMeter([memberId]);
+  setOnline(true);
+  await waitUntil(() => getFollowedEvents(event)?.isStale === false);
+  expect(await readUsage(['events'])).toMatchObject({ readCount: 2, lookupCount: 1 });
+
+  await storeRsvp(event.id, memberId);
+  await waitUntil(() => getFollowedEvents(event)?.value?.[0]?.rsvpCounts.going === 1);
+  await changeEvent(event, { location: 'Garden' });
+  await waitUntil(() => expect(calendar.listEntries()).toMatchObject([{ location: 'Garden' }]));
+  expect(updateEntry).toHaveBeenCalledTimes(1);
+});
+
 test('an entry that the member deleted returns only when they add it again', async () => {
   const event = await createTestEvent();
   const { calendar, addEvent, syncEntries } = await startDevice();
@@ -83,10 +113,11 @@ test('the entry of an event that the member can no longer see is removed, and no
 
 test('a revoked permission postpones the synchronization', async () => {
   const event = await createTestEvent();
-  const { calendar, services, addEvent, syncEntries } = await startDevice();
+  const { calendar, services, addEvent, syncEntries, getFollowedEvents } = await startDevice();
   await addEvent(event);
-  await changeEvent(event, { cancelledAt: Date.now() });
+  await waitUntil(() => getFollowedEvents(event)?.isStale === false);
   const getStatus = jest.spyOn(services.permissions, 'getStatus').mockResolvedValue('denied');
+  await changeEvent(event, { cancelledAt: Date.now() });
   await syncEntries();
   expect(calendar.listEntries()).toHaveLength(1);
   getStatus.mockRestore();
@@ -95,9 +126,9 @@ test('a revoked permission postpones the synchronization', async () => {
 });
 
 test('an event that ended long ago stays in the calendar and is no longer read', async () => {
-  const { calendar, addEvent, syncEntries, readTrackedIds } = await startDevice();
+  const { calendar, addEvent, syncEntries, getRecords } = await startDevice();
   await addEvent(await createTestEvent({ startsAt: Date.now() - 40 * DAY_MS }));
   await syncEntries();
-  expect(await readTrackedIds()).toEqual([]);
+  await waitUntil(() => expect(getRecords()).toEqual({}));
   expect(calendar.listEntries()).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
 import { DEFAULT_PROFILE_FIELDS, HOUR_MS } from '@clubroom/domain';
 import { storeProfileValues } from '../../../dev/seed/storeProfileValues';
 import { membersApi } from '../../../src/api/members.api';
-import { profilesApi } from '../../../src/api/profiles.api';
+import { settingsChangesApi } from '../../../src/api/settingsChanges.api';
 import { createLiveSelector } from '../../../src/store/liveQueries';
 import { selectDirectory } from '../../../src/store/members/directorySelectors';
 import { adminFirestore, createTestMembers } from '../../support/admin';
@@ -13,7 +13,7 @@ import { waitUntil } from '../../support/waitUntil';
 
 const { getFieldShards } = membersApi.endpoints;
 const selectFieldShards = createLiveSelector(getFieldShards);
-const selectDefinitions = createLiveSelector(profilesApi.endpoints.getProfileFields);
+const selectChanges = createLiveSelector(settingsChangesApi.endpoints.getSettingsChanges);
 const cityField = DEFAULT_PROFILE_FIELDS.find(({ id }) => id === 'city');
 
 const getState = ({ store }) => selectFieldShards(store.getState());
@@ -35,14 +35,6 @@ async function openList(options?) {
   void device.store.dispatch(getFieldShards.initiate(undefined));
   await waitUntil(() => getState(device).value !== undefined);
   return device;
-}
-
-function waitForDefinitions({ store, storage }) {
-  return waitUntil(
-    () =>
-      !selectDefinitions(store.getState()).isStale &&
-      [...storage.entries.keys()].some((key) => key.includes('profileSettings')),
-  );
 }
 
 /** Returns the storage of a closed app that has cached `city`. */
@@ -114,15 +106,13 @@ it.each([
 it.each(['before', 'after'])(
   'removes the values of a field retired %s launch from a device that opens no list',
   async (retirementTime) => {
-    const firstLaunch = await openList();
-    const { storage } = firstLaunch;
-    await waitUntil(() => findStorageKey(firstLaunch, city));
-    await waitForDefinitions(firstLaunch);
-    firstLaunch.stopStore();
+    const storage = await createSynchronizedStorage();
     const adminClient = await createTestClient(member);
 
-    if (retirementTime === 'after')
-      await waitForDefinitions(await startTestStore(viewer, { storage }));
+    if (retirementTime === 'after') {
+      const { store } = await startTestStore(viewer, { storage });
+      await waitUntil(() => !selectChanges(store.getState()).isStale);
+    }
     await adminClient.call('setProfileFieldRetired', { fieldId: 'city', isRetired: true });
     if (retirementTime === 'before') await startTestStore(viewer, { storage });
 

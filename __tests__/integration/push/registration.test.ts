@@ -1,6 +1,9 @@
+import { accountSchema } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { signInAsMember } from '../../../dev/testLogins/signInAsMember';
+import { parseDocument } from '../../../functions/src/core/documents';
 import { syncDeviceTokens } from '../../../functions/src/push/syncDeviceTokens';
+import { MAX_REGISTRATION_AGE_MS, registerDevice } from '../../../src/api/push.api';
 import { channelHidden, channelShown } from '../../../src/reducers/chats.reducer';
 import { appStopped, selectAccount } from '../../../src/reducers/session.reducer';
 import { signOut } from '../../../src/store/signOut';
@@ -117,6 +120,40 @@ test('a reinstated member registers again', async () => {
 
   await waitForOwner(member.id);
 });
+
+test.each([
+  ['nothing has changed', { ageMs: 0, isTokenDeleted: false, expectedCallCount: 0 }],
+  [
+    'the registration is old',
+    { ageMs: MAX_REGISTRATION_AGE_MS, isTokenDeleted: false, expectedCallCount: 1 },
+  ],
+  ['the server has deleted the token', { ageMs: 0, isTokenDeleted: true, expectedCallCount: 1 }],
+])(
+  'a later registration calls the server as needed if %s',
+  async (_condition, { ageMs, isTokenDeleted, expectedCallCount }) => {
+    const member = await createTestMember();
+    const firebase = await createTestClient(member);
+    const services = buildServices({ firebase });
+    const device = { ...(await services.push.register()), isPermissionMissing: false };
+    const readAccount = async () =>
+      parseDocument(await adminFirestore.doc(`accounts/${member.id}`).get(), accountSchema)!;
+    await registerDevice(services, await readAccount(), device);
+    if (isTokenDeleted)
+      await firebase.call('unregisterDeviceToken', { memberId: member.id, token: device.token });
+    const account = await readAccount();
+    const getRealNowMs = Date.now;
+    jest.spyOn(Date, 'now').mockImplementation(() => getRealNowMs() + ageMs);
+    const fetchSpy = jest.spyOn(globalThis, 'fetch');
+
+    await registerDevice(services, account, device);
+
+    const calls = fetchSpy.mock.calls.filter(([url]) =>
+      String(url).endsWith('/registerDeviceToken'),
+    );
+    expect(calls).toHaveLength(expectedCallCount);
+    expect(await readTokenOwnerId(device.token)).toBe(member.id);
+  },
+);
 
 test('only the pushes of the visible chat are suppressed', async () => {
   const { store, push } = await startRegisteredDevice();

@@ -10,13 +10,14 @@ import {
   type TimeField,
 } from './pagination/ListDefinition';
 import { EMPTY_LIST_PAGE, type ListPage } from './pagination/ListPage';
+import { skipWhileUnchanged } from './skipWhileUnchanged';
 import { isTransientError } from './toAppError';
 
 /** Selects the first `maxCount` documents by `field`. The queries then have no order or limit. */
 interface ListOrder<TFields, TArgument> {
   field: TimeField<TFields>;
   direction: PageDirection;
-  maxCount: number;
+  maxCount: number | ((argument: TArgument) => number);
   /** The older direction includes this time, and the newer one starts after it. */
   getStartMs?: (argument: TArgument) => number;
 }
@@ -28,22 +29,31 @@ export function createListSubscription<
 >(
   definition: ListDefinition<TFields, TArgument> & {
     order?: ListOrder<NoInfer<TFields>, NoInfer<TArgument>>;
+    /** Returns the time of the last change that matters, if another document reports it. */
+    getChangeTime?: (argument: NoInfer<TArgument>) => number | undefined;
   },
 ): LiveEndpoint<TFields[], TArgument> {
-  const { field = null, direction = 'newer', maxCount = Infinity } = definition.order ?? {};
+  const { field = null, direction = 'newer', maxCount: limit = Infinity } = definition.order ?? {};
   /** Converts between a page's order, newest first, and the order of the value. */
   const reorderItems = (items: WithId<TFields>[]): WithId<TFields>[] =>
     direction === 'older' ? items : [...items].reverse();
-  const selectItems = ({ items }: ListPage<WithId<TFields>>): WithId<TFields>[] =>
-    reorderItems(items).slice(0, maxCount);
 
   return createLiveEndpoint(
     (services, argument, account): LiveSource<WithId<TFields>[], TFields> => {
       const binding = bindListDefinition(definition, field, services, argument, account);
       const startMs = definition.order?.getStartMs?.(argument);
       const listStart = direction === 'older' ? FULL_RANGE.newer : FULL_RANGE.older;
-      return {
+      const maxCount = typeof limit === 'number' ? limit : limit(argument);
+      const selectItems = ({ items }: ListPage<WithId<TFields>>): WithId<TFields>[] =>
+        reorderItems(items).slice(0, maxCount);
+      const { resultKey } = binding.cache;
+      return skipWhileUnchanged(definition.getChangeTime?.(argument), {
         ...binding,
+        // Lists of one key share their ranges, but each order has a result of its own.
+        cache: {
+          ...binding.cache,
+          resultKey: resultKey && field ? `${resultKey}/${direction}/${maxCount}` : resultKey,
+        },
         readCache: (view) => view.readResult()?.filter(binding.list.matches),
         resolveValue: (view, items) => view.holdDocuments(items),
         open: (view, cachedItems, publishState) =>
@@ -61,9 +71,9 @@ export function createListSubscription<
                 // A cached value shows with a spinner while the server is slow.
                 error: value && error && isTransientError(error) ? null : error,
               }),
-            storePage: (page) => view.storeResult(selectItems(page)),
+            storePage: (page) => view.storeResult(selectItems(page), view.readMetadata()),
           }),
-      };
+      });
     },
   );
 }

@@ -4,7 +4,9 @@ import {
   type DirectoryEntries,
   type MemberDocument,
 } from '@clubroom/domain';
+import { noop } from 'es-toolkit/function/noop';
 import type { FirebaseClients } from '../../services/AppServices';
+import { getTokenIssuedAt } from '../core/getTokenIssuedAt';
 import {
   createInitialLiveState,
   type LiveController,
@@ -41,6 +43,8 @@ export class DirectoryController implements LiveController {
   /** Defined from when a load is scheduled until it settles. */
   private loadTimer: ReturnType<typeof setTimeout> | undefined;
   private lastLoadAt = -Infinity;
+  /** Moves the cursor past the last changes, which the overlap would otherwise reread. */
+  private tokenIssuedAt = 0;
   private isClosed = false;
 
   constructor(private readonly options: DirectoryOptions) {
@@ -56,6 +60,14 @@ export class DirectoryController implements LiveController {
     this.synchronize();
   }
 
+  reconnect(): void {
+    if (this.unsubscribe === undefined) return;
+    this.unsubscribe();
+    this.unsubscribe = undefined;
+    this.setState({ isStale: true });
+    this.synchronize();
+  }
+
   close(): void {
     this.isClosed = true;
     this.stopSynchronizing();
@@ -68,6 +80,7 @@ export class DirectoryController implements LiveController {
       this.scheduleLoad();
       return;
     }
+    getTokenIssuedAt(this.options.firebase.auth).then((time) => (this.tokenIssuedAt = time), noop);
     this.unsubscribe ??= watchMemberChanges(
       this.options.firebase.firestore,
       cursor - CURSOR_OVERLAP_MS,
@@ -98,7 +111,8 @@ export class DirectoryController implements LiveController {
     this.changedMembers = members;
     this.options.storeMembers(members);
     const shards = applyMemberChanges(this.state.value ?? [], members);
-    this.commitSnapshot({ shards, cursor: hasGap ? cursor : Math.max(cursor, newestAt) }, hasGap);
+    const nextCursor = hasGap ? cursor : Math.max(cursor, newestAt, this.tokenIssuedAt);
+    this.commitSnapshot({ shards, cursor: nextCursor }, hasGap);
     if (hasGap) this.scheduleLoad();
   }
 

@@ -30,9 +30,13 @@ export class ShardCache<TShard> {
     private readonly shardSchema: z.ZodType<TShard>,
   ) {}
 
+  readManifest(): Promise<z.infer<typeof manifestSchema> | undefined> {
+    return this.readRow('manifest', manifestSchema);
+  }
+
   /** A shard whose row is missing is undefined. */
   async read(): Promise<(TShard | undefined)[] | undefined> {
-    const manifest = await this.readRow('manifest', manifestSchema);
+    const manifest = await this.readManifest();
     if (manifest === undefined) return undefined;
     const rowSchema = z.object({ revision: z.string(), entries: this.shardSchema });
     this.storedShards = await Promise.all(

@@ -1,12 +1,12 @@
 import { collections, fieldShardSchema, type FieldShard } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { noop } from 'es-toolkit/function/noop';
+import { getTokenIssuedAt } from '../core/getTokenIssuedAt';
 import type { LiveSource } from '../core/LiveQuery';
 import type { Observable } from '../core/observe';
 import { openSubscription } from '../core/openSubscription';
 import type { StoreServices } from '../StoreServices';
-import { getTokenIssuedAt } from '../core/getTokenIssuedAt';
-import { observeFieldShards } from './directoryQueries';
+import { CURSOR_OVERLAP_MS, observeFieldShards } from './directoryQueries';
 import { ShardCache } from './ShardCache';
 
 /** A shard keeps its index, so that its new version overwrites its cached row. */
@@ -16,6 +16,20 @@ function mergeShards(shards: FieldShard[], changedShards: FieldShard[]): FieldSh
     if (shard.entries !== shardsById.get(shard.id)?.entries) shardsById.set(shard.id, shard);
   }
   return [...shardsById.values()];
+}
+
+function createCache(services: StoreServices, memberId: string): ShardCache<FieldShard> {
+  return new ShardCache(services, memberId, 'directoryFields', fieldShardSchema);
+}
+
+/** Returns true if the device has cached shards that may lack a change made at `changedAt`. */
+export async function hasFieldShardsBefore(
+  services: StoreServices,
+  memberId: string,
+  changedAt: number,
+): Promise<boolean> {
+  const manifest = await createCache(services, memberId).readManifest();
+  return manifest !== undefined && (manifest.cursor ?? 0) - CURSOR_OVERLAP_MS < changedAt;
 }
 
 /**
@@ -28,7 +42,7 @@ export function createFieldShardSource(
 ): LiveSource<FieldShard[], FieldShard> {
   const { auth, firestore } = services.firebase;
   const path = collections.fieldShards.getPath();
-  const cache = new ShardCache(services, memberId, 'directoryFields', fieldShardSchema);
+  const cache = createCache(services, memberId);
   let storedShards: FieldShard[] = [];
   // Moves the cursor past an earlier burst of changes, which the overlap would otherwise reread.
   let tokenIssuedAt = 0;
@@ -54,14 +68,17 @@ export function createFieldShardSource(
     resolveValue: (_view, shards) => shards,
     open: (_view, cachedShards, publishState) => {
       storedShards = cachedShards ?? [];
-      getTokenIssuedAt(auth).then((issuedAt) => (tokenIssuedAt = issuedAt), noop);
-      return openSubscription({
+      const controller = openSubscription({
         // The shards exceed one cache entry, so they bypass the table.
         view: { storeDocuments: noop, storeResult },
         cachedDocuments: cachedShards,
-        createObservable: () => observeShards,
+        createObservable: () => {
+          getTokenIssuedAt(auth).then((issuedAt) => (tokenIssuedAt = issuedAt), noop);
+          return observeShards;
+        },
         publishState,
       });
+      return { ...controller, reconnect: controller.refresh };
     },
   };
 }

@@ -5,8 +5,6 @@ import {
   eventsApi,
   MAX_UPCOMING_EVENT_COUNT,
   NEXT_EVENT_COUNT,
-  PREFETCHED_EVENT_COUNT,
-  takeEarliestEvents,
   type EventFilter,
 } from '../../api/events.api';
 import { useSubscription, type Subscription } from '../useSubscription';
@@ -21,11 +19,10 @@ interface UpcomingEvents extends Subscription<OrganizationEvent[]> {
 
 export function useUpcomingEvents(filter: EventFilter, nowMs: number): UpcomingEvents {
   const subscription = useSubscription(eventsApi.endpoints.getUpcomingEvents, filter);
-  const loadedEvents = takeEarliestEvents(subscription.value ?? [], MAX_UPCOMING_EVENT_COUNT);
+  const loadedEvents = subscription.value ?? [];
   const remainingEvents = loadedEvents.filter(({ endsAt }) => endsAt > nowMs);
-  // A cached list may have been written by the prefetch, whose limit is lower.
-  const maxCount =
-    subscription.isStale && !filter ? PREFETCHED_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
+  // The device may hold only the session's list, whose limit is lower.
+  const maxCount = subscription.isStale && !filter ? NEXT_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
   return {
     ...subscription,
     value: subscription.value && sortBy(remainingEvents, ['startsAt']),

@@ -1,6 +1,7 @@
 import { MINUTE_MS, MUTED_FOREVER } from '@clubroom/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { getTokenIssuedAt } from '../../api/core/getTokenIssuedAt';
 import { readWriteStatus } from '../../api/network.api';
 import { mutesChecked } from '../../reducers/chats.reducer';
 import {
@@ -26,10 +27,17 @@ const selectMuteEndTimes = createSelector(
 
 /** Measures the device clock's offset whenever the timed mutes change. Only they depend on it. */
 export async function measureServerClock(api: AppListenerApi): Promise<never> {
+  const tokenIssuedAt = await api.pause(getTokenIssuedAt(api.extra.firebase.auth).catch(() => 0));
+  // A mute stays stored after its end. One that has ended by both clocks needs no offset.
+  const pastTimeMs = Math.min(tokenIssuedAt, Date.now());
   let measuredEndTimes: number[] = [];
   const isMeasurementDue = (): boolean => {
     const endTimes = selectMuteEndTimes(api.getState());
-    return endTimes.length > 0 && endTimes !== measuredEndTimes && selectIsOnline(api.getState());
+    return (
+      endTimes.some((endMs) => endMs > pastTimeMs) &&
+      endTimes !== measuredEndTimes &&
+      selectIsOnline(api.getState())
+    );
   };
   for (;;) {
     if (!isMeasurementDue()) await api.condition(isMeasurementDue);

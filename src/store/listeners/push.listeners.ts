@@ -1,8 +1,7 @@
-import type { PushDevice } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { withTimeout } from '../../api/core/withTimeout';
 import { pushApi, readRegistration, registerDevice, unregisterDevice } from '../../api/push.api';
+import type { RootState } from '../../reducers';
 import { connectivityChanged, selectIsOnline } from '../../reducers/connectivity.reducer';
 import {
   appStopped,
@@ -18,15 +17,21 @@ import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
 const pushTokenChanged = createAction('push/tokenChanged');
 
-interface RegistrationState {
-  /** Orders the removal for one member before the registration for the next. */
-  runExclusively: SerialQueue;
-  /** What the server confirmed since the member was last activated. */
-  registeredDevice: PushDevice | null;
+const isRegistrationTrigger = isAnyOf(
+  memberChanged,
+  memberActivated,
+  connectivityChanged,
+  pushTokenChanged,
+  pushApi.endpoints.getNotificationPermission.matchFulfilled,
+  appStopped,
+);
+
+function isAccountConfirmed(state: RootState): boolean {
+  return selectSession(state).account?.isStale === false;
 }
 
 /** Makes this device's token belong to the active member, and to nobody once they signed out. */
-async function reconcileRegistration(api: AppListenerApi, state: RegistrationState): Promise<void> {
+async function reconcileRegistration(api: AppListenerApi): Promise<void> {
   const services = api.extra;
   const registration = await readRegistration(services);
   const { isRestoring, memberId } = selectSession(api.getState());
@@ -42,15 +47,16 @@ async function reconcileRegistration(api: AppListenerApi, state: RegistrationSta
     ...(await api.pause(withTimeout(services.push.register()))),
     isPermissionMissing: permissionStatus !== 'granted',
   };
-  if (isEqual(device, state.registeredDevice)) return;
-  await registerDevice(services, account.id, device);
-  if (selectAccount(api.getState())?.id === account.id) state.registeredDevice = device;
+  await registerDevice(services, account, device);
 }
 
-async function reconcileWithBackoff(api: AppListenerApi, state: RegistrationState): Promise<void> {
+async function reconcileWithBackoff(
+  api: AppListenerApi,
+  runExclusively: SerialQueue,
+): Promise<void> {
   await retryWithBackoff(api, async () => {
     try {
-      await state.runExclusively(() => reconcileRegistration(api, state));
+      await runExclusively(() => reconcileRegistration(api));
       return 'reconciled';
     } catch (error) {
       // Reconnecting starts another attempt.
@@ -77,7 +83,8 @@ async function listenForPushes(api: AppListenerApi): Promise<void> {
 }
 
 export function registerPushListeners(startListening: AppStartListening): void {
-  const state: RegistrationState = { runExclusively: createSerialQueue(), registeredDevice: null };
+  // Orders the removal for one member before the registration for the next.
+  const runExclusively = createSerialQueue();
 
   startListening({
     actionCreator: memberActivated,
@@ -95,19 +102,13 @@ export function registerPushListeners(startListening: AppStartListening): void {
   });
 
   startListening({
-    matcher: isAnyOf(
-      memberChanged,
-      memberActivated,
-      connectivityChanged,
-      pushTokenChanged,
-      pushApi.endpoints.getNotificationPermission.matchFulfilled,
-      appStopped,
-    ),
-    effect: async (action, api) => {
+    // The cached account may predate a deletion of the token.
+    predicate: (action, state, previousState) =>
+      isRegistrationTrigger(action) ||
+      (isAccountConfirmed(state) && !isAccountConfirmed(previousState)),
+    effect: async (_action, api) => {
       api.cancelActiveListeners();
-      // The server deletes the tokens of a suspended member.
-      if (memberActivated.match(action)) state.registeredDevice = null;
-      await reconcileWithBackoff(api, state);
+      await reconcileWithBackoff(api, runExclusively);
     },
   });
 }

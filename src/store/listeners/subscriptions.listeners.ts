@@ -1,10 +1,10 @@
-import { appearanceApi } from '../../api/appearance.api';
 import { blocksApi } from '../../api/blocks.api';
 import { chatsApi } from '../../api/chats.api';
 import { groupsApi } from '../../api/groups.api';
+import { eventsApi } from '../../api/events.api';
 import { membersApi } from '../../api/members.api';
 import { membershipsApi } from '../../api/memberships.api';
-import { profilesApi } from '../../api/profiles.api';
+import { settingsChangesApi } from '../../api/settingsChanges.api';
 import { memberActivated } from '../../reducers/session.reducer';
 import { subscribeToLiveQuery, type LiveEndpointActions } from '../liveQueries';
 import type { AppStartListening } from '../storeTypes';
@@ -18,9 +18,9 @@ const SESSION_ENDPOINTS: LiveEndpointActions<undefined>[] = [
   blocksApi.endpoints.getBlocks,
   groupsApi.endpoints.getJoinedGroups,
   membersApi.endpoints.getDirectory,
-  appearanceApi.endpoints.getAppearance,
-  // Reports a private or retired field, whose cached values must leave the device.
-  profilesApi.endpoints.getProfileFields,
+  settingsChangesApi.endpoints.getSettingsChanges,
+  // Keeps the next events available offline, also if the Feed is not shown.
+  eventsApi.endpoints.getNextEvents,
 ];
 
 /** The subscriptions end with the reset of the API state that follows `memberDeactivated`. */

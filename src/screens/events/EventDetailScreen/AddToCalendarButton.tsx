@@ -16,9 +16,7 @@ export function AddToCalendarButton({ event }: { event: OrganizationEvent }): Re
   const memberId = useMemberId();
   const requestPermission = usePermissionRequest();
   const [addToCalendar, { isLoading }] = calendarApi.useAddToCalendarMutation();
-  const isInCalendar = calendarApi
-    .useGetCalendarEventIdsQuery({ memberId })
-    .data?.includes(event.id);
+  const isInCalendar = !!calendarApi.useGetCalendarRecordsQuery({ memberId }).data?.[event.id];
 
   async function addEvent(): Promise<void> {
     if (!(await requestPermission('calendar'))) return;

@@ -1,14 +1,12 @@
 import { collections, getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { calendarApi } from '../../../api/calendar.api';
 import { CoverScrollView } from '../../../components/common/coverHeader/CoverScrollView';
 import { LinkedText } from '../../../components/common/LinkedText';
 import { Notice } from '../../../components/common/Notice';
 import { AttachmentList } from '../../../components/media/AttachmentList';
 import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
-import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
@@ -18,15 +16,6 @@ import { AttendeesRow } from './rsvp/AttendeesRow';
 import { EventMessages } from './rsvp/EventMessages';
 import { ScheduleRow } from './ScheduleRow';
 
-/** Updates the calendar entry of `event`. A notification can open it without a new launch. */
-function useCalendarEntrySync(event: OrganizationEvent): void {
-  const memberId = useMemberId();
-  const [syncCalendarEntry] = calendarApi.useSyncCalendarEntryMutation();
-  useEffect(() => {
-    void syncCalendarEntry({ memberId, event });
-  }, [syncCalendarEntry, memberId, event]);
-}
-
 export function EventDetails({ event }: { event: OrganizationEvent }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -34,7 +23,6 @@ export function EventDetails({ event }: { event: OrganizationEvent }): ReactElem
   const phase = getEventPhase(event, useNow());
   const isPublicPageAllowed = useIsPublicPageAllowed(event.groupId);
   const isOpen = isEventOpen(phase);
-  useCalendarEntrySync(event);
   return (
     <CoverScrollView tabIndex={0}>
       <View style={styles.column}>

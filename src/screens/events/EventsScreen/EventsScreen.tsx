@@ -54,7 +54,7 @@ export function EventsScreen(): ReactElement {
         ref={listRef}
         data={calendar.list.value}
         renderItem={({ item }) => <EventCard event={item} nowMs={nowMs} isGroupNamed />}
-        // Each mounted card listens to the member's own RSVP.
+        // Each mounted card holds a live query for the member's RSVPs.
         windowSize={3}
         ListHeaderComponent={<EventListHeader calendar={calendar} />}
         ListFooterComponent={

@@ -5,6 +5,7 @@ import {
   toIsoMonth,
   type OrganizationEvent,
 } from '@clubroom/domain';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { mapValues } from 'es-toolkit/object/mapValues';
@@ -42,7 +43,11 @@ export function useEventCalendar(nowMs: number): EventCalendar {
     selectedFilter && canSeeEvent(account, selectedFilter, null) ? selectedFilter : undefined;
   const upcomingEvents = useUpcomingEvents(filter, nowMs);
   const { loadedEvents, boundaryEvent } = upcomingEvents;
-  const monthEvents = useSubscription(eventsApi.endpoints.getMonthEvents, { month });
+  const isMonthInUpcomingRange = month > currentMonth && boundaryEvent === undefined;
+  const monthEvents = useSubscription(
+    eventsApi.endpoints.getMonthEvents,
+    isMonthInUpcomingRange ? skipToken : { month },
+  );
 
   // The upcoming events also cover later months that are still loading or were never cached.
   const knownEvents = unionBy(loadedEvents, monthEvents.value ?? [], ({ id }) => id).filter(

@@ -8,10 +8,10 @@ import {
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import { commentsApi } from '../../../api/comments.api';
-import { eventsApi } from '../../../api/events.api';
 import { feedApi } from '../../../api/feed.api';
 import { messagesApi } from '../../../api/messages.api';
 import { useChannelRowTitle } from '../../../hooks/chats/useChannelTitle';
+import { useEvent } from '../../../hooks/events/useEvent';
 import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -68,9 +68,8 @@ export function useEntrySubject(entry: InboxEntry): EntrySubject {
   const quote =
     content && resolveMentions(getContentSummary(content), (id) => getMember(id).displayName);
   const group = useGroup(groupId).value ?? null;
-  const { value: event = null } = useSubscription(
-    eventsApi.endpoints.getEvent,
-    target.type === 'event' || target.type === 'eventComments' ? { eventId: target.id } : skipToken,
+  const { value: event = null } = useEvent(
+    target.type === 'event' || target.type === 'eventComments' ? target.id : null,
   );
   const chatTitle = useChannelRowTitle(target.id, group?.name);
   return {

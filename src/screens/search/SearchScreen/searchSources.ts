@@ -10,8 +10,6 @@ import {
   type OrganizationEvent,
   type Post,
 } from '@clubroom/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
-import { orderBy } from 'es-toolkit/array/orderBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo, useState } from 'react';
 import { eventsApi } from '../../../api/events.api';
@@ -25,7 +23,6 @@ import { useVisibleGroups } from '../../../hooks/groups/useVisibleGroups';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useListScan, type ListScan } from '../../../hooks/search/useListScan';
 import { useAccount } from '../../../hooks/useAccount';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLastDefined } from '../../../hooks/useLastDefined';
 import { useNow } from '../../../hooks/useNow';
 import { usePaginatedList } from '../../../hooks/usePaginatedList';
@@ -61,26 +58,19 @@ export function useEventMatches(query: string): SearchSource<OrganizationEvent> 
   const account = useAccount();
   const nowMs = useNow(HOUR_MS);
   const [maxCount, setMaxCount] = useState(SEARCH_PAGE_SIZE);
-  const future = useSubscription(searchApi.endpoints.listFutureEvents, undefined);
-  const past = useSubscription(searchApi.endpoints.listPastEvents, { maxCount });
-  const cached = useSubscription(
-    eventsApi.endpoints.getUpcomingEvents,
-    useIsOnline() ? skipToken : undefined,
-  );
-  const futureEvents = future.value ?? cached.value;
-  const loadedPastEvents = useLastDefined(past.value);
+  const future = useSubscription(eventsApi.endpoints.listFutureEvents, undefined);
+  const past = useSubscription(eventsApi.endpoints.listPastEvents, { maxCount });
+  const pastEvents = useLastDefined(past.value);
 
   const { searchEvents, scannedUntil } = useMemo(() => {
-    // Each query has the limit `maxCount`, so only that many of the merged events have no gap.
-    const pastEvents = orderBy(loadedPastEvents ?? [], ['endsAt'], ['desc']).slice(0, maxCount);
-    const events = unionBy(futureEvents ?? [], pastEvents, ({ id }) => id).filter((event) =>
+    const events = unionBy(future.value ?? [], pastEvents ?? [], ({ id }) => id).filter((event) =>
       isInFeed(account, event),
     );
     return {
       searchEvents: createEventSearch(events, nowMs),
-      scannedUntil: pastEvents[maxCount - 1]?.endsAt ?? null,
+      scannedUntil: pastEvents?.[maxCount - 1]?.endsAt ?? null,
     };
-  }, [account, futureEvents, loadedPastEvents, maxCount, nowMs]);
+  }, [account, future.value, pastEvents, maxCount, nowMs]);
 
   return {
     ...combineSubscriptions({ future, past }),

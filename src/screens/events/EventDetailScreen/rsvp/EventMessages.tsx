@@ -24,7 +24,8 @@ function useEventMessages(
   { id: eventId, groupId }: OrganizationEvent,
   isOrganizer: boolean,
 ): EventMessage[] {
-  const rsvp = useSubscription(rsvpsApi.endpoints.getOwnRsvp, { eventId }).value;
+  const rsvps = useSubscription(rsvpsApi.endpoints.listOwnRsvps, undefined).value;
+  const rsvp = rsvps?.find((candidate) => candidate.eventId === eventId);
   const isRsvpQueued = useAppSelector((state) =>
     selectPendingPayloads(state, 'setRsvp').some((payload) => payload.eventId === eventId),
   );

@@ -41,7 +41,7 @@ export function useRsvpControls(event: OrganizationEvent): RsvpControls {
   const { confirm, showActionSheet } = useDialogs();
   const enqueueOperation = useEnqueueOperation();
   const restriction = useRestriction(event);
-  const rsvp = useOwnRsvp(event);
+  const rsvp = useOwnRsvp(event, { isLive: true });
   const deadline = getRsvpDeadline(event);
   const isPastDeadline = useNow() >= (deadline ?? Infinity);
   const selectedStatus =

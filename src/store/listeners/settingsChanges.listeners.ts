@@ -1,0 +1,50 @@
+import type { SettingsChanges } from '@clubroom/domain';
+import { appearanceApi } from '../../api/appearance.api';
+import { hasFieldShardsBefore } from '../../api/directory/createFieldShardSource';
+import { membersApi } from '../../api/members.api';
+import { settingsChangesApi } from '../../api/settingsChanges.api';
+import type { RootState } from '../../reducers';
+import { memberDeactivated, selectAccount } from '../../reducers/session.reducer';
+import { createLiveSelector, subscribeToLiveQuery } from '../liveQueries';
+import type { AppStartListening } from '../storeTypes';
+
+const selectChanges = createLiveSelector(settingsChangesApi.endpoints.getSettingsChanges);
+const selectFieldShards = createLiveSelector(membersApi.endpoints.getFieldShards);
+
+/** Returns undefined until the document has loaded, and 0 for a setting that never changed. */
+function selectChangeTime(state: RootState, field: keyof SettingsChanges): number | undefined {
+  const { value } = selectChanges(state);
+  return value === null ? 0 : value?.[field];
+}
+
+export function registerSettingsChangeListeners(startListening: AppStartListening): void {
+  // The subscription lasts for the session, because the CDN may still serve the earlier brand.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      (selectChangeTime(state, 'appearanceChangedAt') ?? 0) >
+      (selectChangeTime(previousState, 'appearanceChangedAt') ?? Infinity),
+    effect: (_action, { dispatch }) => {
+      dispatch(subscribeToLiveQuery(appearanceApi.endpoints.getAppearance, undefined));
+    },
+  });
+
+  // A withdrawn field's values would otherwise stay cached until a screen subscribes to the shards.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectChangeTime(state, 'fieldWithdrawnAt') !==
+      selectChangeTime(previousState, 'fieldWithdrawnAt'),
+    effect: async (_action, api) => {
+      const account = selectAccount(api.getState());
+      const withdrawnAt = selectChangeTime(api.getState(), 'fieldWithdrawnAt');
+      if (!account || !withdrawnAt) return;
+      if (!(await hasFieldShardsBefore(api.extra, account.id, withdrawnAt))) return;
+      const unsubscribe = api.dispatch(
+        subscribeToLiveQuery(membersApi.endpoints.getFieldShards, undefined),
+      );
+      await api.condition(
+        (action, state) => memberDeactivated.match(action) || !selectFieldShards(state).isStale,
+      );
+      unsubscribe();
+    },
+  });
+}
