@@ -75,13 +75,26 @@ test('a later import adds nobody to a hidden group that its importer does not ad
   const chair = await completeSetup(await addEntry());
   await admin.call('importRoster', createFile(['tom@example.org,Leeds'], { adminIds: [chair.id] }));
 
-  await importRows('tom@example.org,Leeds', `${admin.email},Leeds`);
+  const file = createFile(['tom@example.org,Leeds', `${admin.email},Leeds`]);
+  await admin.call('importRoster', { ...file, groupOptions: null });
   expect(await readGroupIds(admin)).toEqual([]);
   const entries = await admin.call('listRosterEntries', {});
   const entryId = entries.find(({ email }) => email === 'tom@example.org')!.id;
   const fields = buildRosterFields();
   await admin.call('saveRosterEntry', { ...fields, entryId });
   expect(await readGroupIds(await completeSetup(fields))).toEqual([]);
+});
+
+test('a preview is the same for a hidden imported group as for a deleted one', async () => {
+  const chair = await completeSetup(await addEntry());
+  await admin.call('importRoster', createFile(['tom@example.org,Leeds'], { adminIds: [chair.id] }));
+  const file = { ...createFile(['eve@example.org,Leeds']), groupOptions: null };
+  const preview = await admin.call('previewRosterImport', file);
+  expect(preview.groups).toMatchObject([{ status: 'new', isSkipped: true }]);
+
+  const [groupId] = await readGroupIds(chair);
+  await chair.call('deleteGroup', { groupId, typedName: 'Leeds' });
+  expect(await admin.call('previewRosterImport', file)).toEqual(preview);
 });
 
 test('an import adds a member at once, but never to a group that they left', async () => {

@@ -87,3 +87,18 @@ test("a message before the caller's history start cannot be pinned", async () =>
   await setPinned(members[1], message);
   expect(await readPinnedIds(fields.channelId)).toEqual([message.id]);
 });
+
+test("a late joiner's pin replaces only a pin within their history", async () => {
+  const [admin, lateJoiner] = await Promise.all([createTestMember(), createTestMember()]);
+  const { id: channelId } = await createTestGroup({ admins: [admin, lateJoiner] });
+  await adminFirestore
+    .doc(collections.accounts.getDocumentPath(lateJoiner.id))
+    .update({ chatHistoryStarts: { [channelId]: new Date(1) } });
+  const messageIds: string[] = [];
+  for (const createdAt of range(MAX_PIN_COUNT + 2)) {
+    const message = await storeMessage({ channelId, senderId: admin.id, createdAt });
+    await setPinned(createdAt === 0 ? admin : lateJoiner, message);
+    messageIds.push(message.id);
+  }
+  expect(await readPinnedIds(channelId)).toEqual(messageIds.toSpliced(1, 1).reverse());
+});

@@ -12,10 +12,10 @@ import { storeObject } from '../../../dev/media/storeObject';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { postType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
-import { deriveDocumentId } from '../../../functions/src/core/deriveDocumentId';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { sweepUploads } from '../../../functions/src/media/sweepUploads';
 import { publishDueNews } from '../../../functions/src/news/publishNews';
+import { retryNotifications } from '../../../functions/src/notifications/notificationQueue';
 import { buildAccount } from '../../builders/account';
 import { buildAttachment, buildMediaUrl } from '../../builders/attachment';
 import { buildPost } from '../../builders/post';
@@ -50,7 +50,8 @@ async function createScenario() {
     };
     const input = { postId: null, idempotencyKey: randomUUID(), fields, ...inputOverrides };
     await call('saveScheduledNews', input, caller);
-    return deriveDocumentId(caller.id, input.idempotencyKey);
+    const newestQuery = firestore.collection('scheduledNews').orderBy('updatedAt', 'desc').limit(1);
+    return (await newestQuery.get()).docs[0].id;
   }
 
   async function storeCover() {
@@ -129,6 +130,13 @@ test('due news is published once and in order, and its cover is signed for membe
   await expectErrorCode(scheduleNews({}, { idempotencyKey }), 'news_not_scheduled');
 });
 
+test('a draft that is rewritten after a lost response does not replace its scheduled news', async () => {
+  const { publishAt, scheduleNews, readScheduled } = await createScenario();
+  for (const fields of [{}, { publishAt: publishAt + 1 }, { text: 'Other news' }])
+    await scheduleNews(fields, { idempotencyKey: 'draft_id' });
+  expect((await readScheduled('text')).sort()).toEqual(['Other news', 'Save the date']);
+});
+
 test('scheduling rejects a bad time, a foreign upload, another author and a full list', async () => {
   const { firestore, otherAdmin, scheduleNews } = await createScenario();
   for (const publishAt of [Date.now() - 1, Date.now() + 400 * DAY_MS])
@@ -154,7 +162,7 @@ test.each([
   ['authorNotAdmin', { status: 'suspended' }, {}],
   ['mailDisabled', { status: 'active' }, { isOfficialNotice: true }],
 ])(
-  'holds news with %s for the author %j until an admin publishes it',
+  'holds news with %s for the author %j and notifies the admins, until one publishes it',
   async (holdReason, accountChanges, fields) => {
     const {
       context,
@@ -179,6 +187,11 @@ test.each([
     );
     await publishDueNews(context, publishAt);
     expect(await readScheduled('holdReason')).toEqual([holdReason]);
+    await retryNotifications(context);
+    const { docs } = await firestore.collection('inboxEntries').get();
+    expect(new Set(docs.map((entry) => `${entry.get('type')} ${entry.get('memberId')}`))).toEqual(
+      new Set([author, otherAdmin].map(({ id }) => `scheduledNewsHeld ${id}`)),
+    );
 
     const resolveNews = (resolution: string) =>
       call('resolveScheduledNews', { postId, resolution }, otherAdmin);

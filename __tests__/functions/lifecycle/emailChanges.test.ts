@@ -1,6 +1,6 @@
 import { collections, EMAIL_UNDO_PERIOD_MS } from '@clubroom/domain';
 import { signInWithCustomToken } from 'firebase/auth';
-import { collection, doc, getDoc, getDocs, orderBy, query, where } from 'firebase/firestore';
+import { collection, doc, getDoc, getDocs, orderBy, query, setDoc, where } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import {
   adminFirestore,
@@ -199,6 +199,12 @@ test('an account that an admin moves loses its sessions and all private content'
     where('memberIds', 'array-contains', member.id),
     orderBy('updatedAt', 'desc'),
   );
+  await adminFirestore.doc(`memberSettings/${peer.id}`).set({ newChatPolicy: 'sharedGroups' });
+  await callAs(peer, 'leaveGroup', { groupId: publicGroup.id });
+  expect(await call('getDirectChatPermission', { memberId: peer.id })).toEqual({ isAllowed: false });
+  const ownState = doc(firestore, `channels/${channelId}/participantStates/${member.id}`);
+  await expect(setDoc(ownState, {})).rejects.toMatchObject(denial);
+
   await call('repairChannel', { channelId });
   expect((await getDocs(chatQuery)).size).toBe(0);
   expect((await readChannel(channelId))?.memberIds).toEqual([peer.id]);

@@ -8,10 +8,10 @@ import { readData } from '../admin/adminHelpers';
 import { callAs, readAuditLog, readGroupDocuments, registerDevice } from '../groups/groupHelpers';
 import { createModeratedGroup } from './createModeratedGroup';
 
-/** The reported message is by the group's admin, who must not learn of the report. */
-async function createReportableMessage() {
+/** By default the message is by the group's admin, who must not learn of the report. */
+async function createReportableMessage(authorKey: 'admin' | 'otherMember' = 'admin') {
   const scenario = await createModeratedGroup();
-  const { admin: author, member: reporter, group, groupId } = scenario;
+  const { [authorKey]: author, member: reporter, group, groupId } = scenario;
   const attachments = [buildAttachment({ url: buildMediaUrl(author.id) })];
   const message = await storeMessage({ channelId: groupId, senderId: author.id, attachments });
   const documentPath = collections.messages.getDocumentPath(groupId, message.id);
@@ -78,6 +78,13 @@ test("a dismissal is for the group's other moderators, and leaves the organizati
 
   expect(await readCopies()).toEqual([]);
   expect(await readData(`reports/${input.reportId}`)).toMatchObject({ resolvedAt: null });
+  expect(await readAuditLog(group)).toEqual([]);
+});
+
+test('a dismissal is logged if the reported member cannot read the log', async () => {
+  const { moderator, group, groupId, fileReport } = await createReportableMessage('otherMember');
+  const input = { groupId, reportId: await fileReport(), shouldRemoveContent: false };
+  await callAs(moderator, 'resolveGroupReport', input);
   expect(await readAuditLog(group)).toEqual([[moderator.id, 'report_dismissed', null]]);
 });
 

@@ -26,7 +26,7 @@ test.each<[Partial<Group>, string]>([
   [{ visibility: 'public', archivedAt: 1 }, 'unavailable'],
   [{ visibility: 'request' }, 'unavailable'],
   [{ visibility: 'hidden', id: 'joined' }, 'unavailable'],
-  [{ visibility: 'hidden', importedName: 'Leeds', createdBy: importer.id }, 'unavailable'],
+  [{ visibility: 'hidden', importedName: 'Leeds', createdBy: importer.id }, 'new'],
   [{ visibility: 'hidden', importedName: 'Leeds', id: 'joined' }, 'unavailable'],
   [{ visibility: 'hidden', importedName: 'York' }, 'new'],
   [{ visibility: 'hidden' }, 'new'],
