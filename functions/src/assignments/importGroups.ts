@@ -19,7 +19,7 @@ import { storeNewGroup } from '../groups/createGroup';
 import { readAllGroups } from '../groups/groupQueries';
 import { getGroupKey } from '../roster/parseListCells';
 import type { RosterRow } from '../roster/parseRosterRow';
-import { readSavedMapping, wasGroupSkipped } from '../roster/savedRosterMapping';
+import { isGroupSkippedByDefault, readSavedMapping } from '../roster/savedRosterMapping';
 import type { ImportTargets } from './mergeAssignments';
 
 type GroupMatch = Omit<ImportGroup, 'isSkipped'>;
@@ -31,7 +31,7 @@ function getImportHash(importerId: string, people: ImportGroup['people']): strin
 /**
  * Of several groups with one name, an imported one wins, then the one with the widest audience. A
  * hidden group matches only for its admins, and for a repetition of the import that created it.
- * Otherwise it counts as missing, unless it was imported under `name` and would be duplicated.
+ * For other non-members it counts as missing.
  */
 function matchGroup(
   { name, people }: Pick<ImportGroup, 'name' | 'people'>,
@@ -49,11 +49,8 @@ function matchGroup(
       (group.importHash === importHash && !isGroupArchived(group)),
   );
   if (!match) {
-    const isKnown = candidates.some(
-      (group) =>
-        canSeeGroup(importer, group) || getGroupKey(group.importedName ?? '') === getGroupKey(name),
-    );
-    return { status: isKnown ? 'unavailable' : 'new', existingGroup: null };
+    const isVisible = candidates.some((group) => canSeeGroup(importer, group));
+    return { status: isVisible ? 'unavailable' : 'new', existingGroup: null };
   }
   const existingGroup = {
     ...pick(match, ['id', 'name', 'visibility', 'cover']),
@@ -120,7 +117,7 @@ export async function readImportGroups(
   ]);
   return matchImportGroups(rows, groups, importer).map((group) => ({
     ...group,
-    isSkipped: options?.skippedNames.includes(group.name) ?? wasGroupSkipped(saved, group.name),
+    isSkipped: options?.skippedNames.includes(group.name) ?? isGroupSkippedByDefault(saved, group),
   }));
 }
 

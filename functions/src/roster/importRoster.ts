@@ -32,7 +32,6 @@ export async function importRoster(
   return runWithImportLock(firestore, async (reportProgress) => {
     const options = input.groupOptions;
     const { additions, changes, groups } = await readImportPlan(firestore, rows, caller, options);
-    if (input.mapping) await saveRosterMapping(firestore, table, input.mapping, groups);
     const targets = await resolveImportTargets(
       groups,
       { actorId: caller.id, options },
@@ -42,6 +41,8 @@ export async function importRoster(
         return createImportedGroup(context, caller.id, group, options);
       },
     );
+    // After the creations, because a resumed import skips a saved group that does not exist.
+    if (input.mapping) await saveRosterMapping(firestore, table, input.mapping, groups);
     // Address changes come first: each releases an address.
     const plannedRows = [
       ...partition(changes, ({ before, after }) => before.email !== after.email).flat(),

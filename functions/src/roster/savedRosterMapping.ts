@@ -39,9 +39,13 @@ function hashGroupName(name: string): string {
   return hashToDocumentId(getGroupKey(name));
 }
 
-export function wasGroupSkipped({ groups = [] }: SavedRosterMapping, name: string): boolean {
+/** A group of an earlier import that now counts as new is deleted or hidden, and is not recreated. */
+export function isGroupSkippedByDefault(
+  { groups = [] }: SavedRosterMapping,
+  { name, status }: Pick<ImportGroup, 'name' | 'status'>,
+): boolean {
   const nameHash = hashGroupName(name);
-  return groups.some(({ hash, isSkipped }) => isSkipped && hash === nameHash);
+  return groups.some(({ hash, isSkipped }) => hash === nameHash && (isSkipped || status === 'new'));
 }
 
 export async function readSavedMapping(firestore: Firestore): Promise<SavedRosterMapping> {
