@@ -411,12 +411,17 @@ service cloud.firestore {
           || getData('memberSettings', recipientId).get('newChatPolicy', 'everyone') == 'everyone';
       }
 
+      // To a moved account, an earlier chat counts as new.
+      function isExistingChat() {
+        return exists(/databases/$(database)/documents/channels/$(channelId))
+          && (getMoveTime() == null || request.auth.uid in getData('channels', channelId).memberIds);
+      }
+
       function canWriteDirect() {
         let parts = channelId.split('_');
         let recipientId = isCaller(parts[1]) ? parts[2] : parts[1];
         return getData('accounts', recipientId).status == 'active' && !isBlockedBy(recipientId)
-          && (exists(/databases/$(database)/documents/channels/$(channelId))
-            || acceptsNewChat(recipientId));
+          && (isExistingChat() || acceptsNewChat(recipientId));
       }
 
       function canWrite(policyKey) {

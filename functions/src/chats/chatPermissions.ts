@@ -75,5 +75,7 @@ export const getDirectChatPermission: CallableHandler<'getDirectChatPermission'>
     readRecipient(firestore, firestore, caller, memberId),
     readChannel(firestore, getDirectChannelId(caller.id, memberId)),
   ]);
-  return { isAllowed: channel !== null || (recipient?.acceptsSender ?? true) };
+  // To a moved account, an earlier chat counts as new.
+  const isExistingChat = channel?.memberIds?.includes(caller.id) ?? false;
+  return { isAllowed: isExistingChat || (recipient?.acceptsSender ?? true) };
 };
