@@ -1,10 +1,12 @@
 import {
+  canModerateGroup,
   collections,
   DomainError,
   getReportedContentType,
   groupReportSchema,
 } from '@clubroom/domain';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { readAccounts } from '../auth/findAccounts';
 import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import { readContent } from '../content/readContent';
 import { commitRemoval } from '../content/removeContent';
@@ -34,8 +36,10 @@ export const resolveGroupReport: CallableHandler<'resolveGroupReport'> = async (
         throw new DomainError('report_resolved', `no open report: reportId=${reportId}`);
       }
       if (!shouldRemoveContent) {
+        const [author] = await readAccounts(context.firestore, transaction, [report.authorId]);
         transaction.delete(reference);
-        // No `targetId`: the author may be a moderator, who reads this log.
+        // An author who reads this log would infer a report that their queue did not show.
+        if (author && canModerateGroup(author, groupId)) return report;
         const action = 'report_dismissed';
         writeAuditEntry(context, transaction, { groupId, actorId, action, targetId: null });
       }

@@ -9,6 +9,7 @@ import { compact, pick } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { readAccounts } from '../auth/findAccounts';
 import { createNameRemovalFields } from '../chats/writeChatChanges';
 import { readContent } from '../content/readContent';
 import { commitRemoval } from '../content/removeContent';
@@ -106,6 +107,7 @@ export async function resolveReport(
         .where('documentPath', '==', report.documentPath)
         .where('authorId', '==', report.authorId)
     : reports.where(FieldPath.documentId(), '==', reportId);
+  const [author] = await readAccounts(context.firestore, context.firestore, [report.authorId]);
   await drainQuery(affectedReports.where('resolvedAt', '==', null), (batch, { ref }) => {
     batch.update(ref, {
       resolvedAt: FieldValue.serverTimestamp(),
@@ -113,8 +115,8 @@ export async function resolveReport(
       isContentRemoved: shouldRemoveContent,
       isAuthorSuspended: shouldSuspendAuthor,
     });
-    if (shouldRemoveContent || shouldSuspendAuthor) return;
-    // No `targetId`: the author may be an admin, who reads this log and must not learn of the report.
+    // An author who reads this log would infer a report that their queue did not show.
+    if (shouldRemoveContent || shouldSuspendAuthor || author?.isOrganizationAdmin) return;
     const action = 'report_dismissed';
     writeAuditEntry(context, batch, { groupId: null, actorId, action, targetId: null });
   });
