@@ -106,9 +106,11 @@ function enqueueSeatNotifications(
 }
 
 function isAllocationCurrent(
-  { rsvpSettings, occupancy }: OrganizationEvent,
+  { rsvpSettings, occupancy, endsAt }: OrganizationEvent,
   change?: RsvpChange,
 ): boolean {
+  // The deletion of a member must not change who had a seat at an ended event.
+  if (change?.committedAt === Infinity && endsAt <= Date.now()) return true;
   if (occupancy === null) return rsvpSettings.capacity === null;
   return (
     occupancy.capacity === rsvpSettings.capacity &&

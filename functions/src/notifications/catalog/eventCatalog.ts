@@ -116,5 +116,5 @@ export const eventCatalog = {
   rsvpReminder: { ...OFFICIAL_POLICY, kind: 'events', render: renderRsvpReminder },
   seatGranted: defineEventNotification('seatGranted'),
   rsvpWaitlisted: defineEventNotification('rsvpWaitlisted'),
-  eventMessage: { ...OFFICIAL_POLICY, kind: 'events', render: renderEventMessage },
+  eventMessage: { kind: 'events', maxCountPerHour: null, render: renderEventMessage },
 } satisfies Partial<NotificationCatalog>;

@@ -100,7 +100,7 @@ export function useEventActions(eventId: string): IconAction[] {
   const shareEvent = (): void => {
     if (!isPublicPageAllowed) {
       showContentChoice('group');
-    } else if (isOrganizer && !event.isPublicPreviewEnabled) {
+    } else if (canEdit && !event.isPublicPreviewEnabled) {
       showAudienceChoice({
         description: t('events.form.publicPreviewHint'),
         enablePublicPreview: () => setPublicPreview(true),
