@@ -16,6 +16,7 @@ const TARGET_ROUTES: Record<PushTarget['type'], (id: string) => TargetRoute> = {
   eventComments: (eventId) => ['EventsTab', 'EventComments', { eventId }],
   reports: () => ['ProfileTab', 'Reports'],
   deletionRequests: () => ['ProfileTab', 'DeletionRequests'],
+  scheduledNews: () => ['FeedTab', 'ScheduledNews'],
 };
 
 /** Returns the screen that a push or an inbox entry opens. */

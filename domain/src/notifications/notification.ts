@@ -56,6 +56,7 @@ export const notificationParametersSchema = z.object({
   contentRemoved: reportParameters,
   groupReportFiled: reportParameters,
   reportFiled: reportParameters,
+  scheduledNewsHeld: postParameters,
   deletionRequested: noParameters,
   deletionReminder: z.object({ requestCount: z.number(), dayCount: z.number() }),
 });

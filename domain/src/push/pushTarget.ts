@@ -13,8 +13,9 @@ export const pushTargetSchema = z.object({
     'eventComments',
     'reports',
     'deletionRequests',
+    'scheduledNews',
   ]),
-  /** Empty for `groups`, `reports` and `deletionRequests`. */
+  /** Empty for `groups`, `reports`, `deletionRequests` and `scheduledNews`. */
   id: z.string(),
 });
 

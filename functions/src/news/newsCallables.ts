@@ -46,7 +46,9 @@ export const saveScheduledNews: CallableHandler<'saveScheduledNews'> = async (
   if (urls.some((url) => getOwnedObjectKey(url, 'uploads', authorId) === null))
     throw new DomainError('invalid_input', `every url must be under uploads/${authorId}/`);
 
-  const id = postId ?? deriveDocumentId(authorId, idempotencyKey);
+  // A draft that is rewritten after a lost response is other news. Another time is not.
+  const creationKey = JSON.stringify([idempotencyKey, fields.headline, fields.text, urls]);
+  const id = postId ?? deriveDocumentId(authorId, creationKey);
   await firestore.runTransaction(async (transaction) => {
     const { reference, news, isPublished } = await readNewsState(firestore, transaction, id);
     if (isPublished || (news === null && postId !== null))

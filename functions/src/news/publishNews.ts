@@ -10,6 +10,7 @@ import { readAccounts } from '../auth/findAccounts';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { isMailEnabled } from '../mail/mailSettings';
+import { enqueueNotification } from '../notifications/notificationQueue';
 
 /** Moves `news` to the posts, whose trigger then notifies and mails as for any other news. */
 export function publishNews(
@@ -62,6 +63,7 @@ export async function publishDueNews(
 ): Promise<void> {
   const { docs } = await firestore
     .collection(collections.scheduledNews.getPath())
+    .where('holdReason', '==', null)
     .where('publishAt', '<=', toTimestamp(nowMs))
     .orderBy('publishAt')
     .get();
@@ -70,8 +72,18 @@ export async function publishDueNews(
       const news = parseDocument(await transaction.get(ref), scheduledNewsSchema);
       if (news?.holdReason !== null || news.publishAt > nowMs) return;
       const holdReason = await readHoldReason(firestore, transaction, news);
-      if (holdReason === null) publishNews(firestore, transaction, news);
-      else transaction.update(ref, { holdReason, updatedAt: FieldValue.serverTimestamp() });
+      if (holdReason === null) {
+        publishNews(firestore, transaction, news);
+        return;
+      }
+      transaction.update(ref, { holdReason, updatedAt: FieldValue.serverTimestamp() });
+      enqueueNotification({ firestore }, transaction, {
+        type: 'scheduledNewsHeld',
+        parameters: { postId: news.id },
+        audience: { type: 'organizationAdmins' },
+        actorId: null,
+        groupId: null,
+      });
     });
   }
 }

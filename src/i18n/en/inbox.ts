@@ -48,6 +48,7 @@ const sentences = {
   contentRemoved_message: 'A moderator removed your message in <group>',
   groupReportFiled: 'There is a new report in <group>',
   reportFiled: 'There is a new report for the admins',
+  scheduledNewsHeld: 'Scheduled news wasn’t published and needs an admin',
   deletionRequested: 'A member asked for their data to be deleted',
 } as const;
 

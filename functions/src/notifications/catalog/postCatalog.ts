@@ -1,4 +1,4 @@
-import type { Content, NotificationParameters } from '@clubroom/domain';
+import { collections, type Content, type NotificationParameters } from '@clubroom/domain';
 import { readBrand } from '../../brand/readBrand';
 import { readResolvedPost } from '../../content/readPost';
 import {
@@ -46,7 +46,21 @@ function definePostMention(
   };
 }
 
+async function renderHeldNews(
+  { postId }: NotificationParameters['scheduledNewsHeld'],
+  { firestore }: RenderScope,
+): Promise<NotificationContent | null> {
+  const news = await firestore.doc(collections.scheduledNews.getDocumentPath(postId)).get();
+  if (!news.get('holdReason')) return null;
+  return {
+    title: 'Scheduled news wasn’t published',
+    body: 'It is waiting for an admin.',
+    target: { type: 'scheduledNews', id: '' },
+  };
+}
+
 export const postCatalog = {
+  scheduledNewsHeld: { ...OFFICIAL_POLICY, kind: 'administration', render: renderHeldNews },
   news: { ...OFFICIAL_POLICY, kind: 'news', render: renderPost },
   post: { kind: 'posts', maxCountPerHour: 5, render: renderPost },
   postMention: definePostMention('you'),
