@@ -22,6 +22,8 @@ export const contentSchema = z.object({
   /** Never in a comment or a direct message. */
   poll: pollSchema.optional().catch(undefined),
   pollTally: pollTallySchema.optional(),
+  /** The event that was created from `poll`. */
+  pollEventId: z.string().optional(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   editedAt: timestampSchema.nullable(),

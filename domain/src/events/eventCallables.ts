@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { editBaselineSchema, type CallableContracts } from '../callableContract';
+import { contentPathSchema } from '../content';
 import { idSchema } from '../id';
 import { eventFieldsSchema } from './eventFields';
 import { seriesScopeSchema } from './recurrence';
@@ -11,6 +12,7 @@ export const EVENT_ERROR_CODES = [
   'event_cancelled',
   'group_events_disabled',
   'no_calendar',
+  'poll_event_exists',
   ...SERIES_ERROR_CODES,
 ] as const;
 
@@ -30,6 +32,8 @@ export const eventCallables = {
       eventId: idSchema,
       /** The group of a new event. An event never changes its group. */
       groupId: idSchema.nullable().default(null),
+      /** The post or message from whose poll a new event is created. */
+      pollPath: contentPathSchema.nullish(),
       fields: eventFieldsSchema,
       baseline: editBaselineSchema,
       scope: seriesScopeSchema.default('single'),

@@ -13,6 +13,7 @@ import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { mergeEdit } from '../core/mergeEdit';
+import { planPollEventLink } from '../polls/planPollEventLink';
 import { updateAllocations } from '../rsvps/updateAllocations';
 import { assertCanSaveEvent } from './assertCanSaveEvent';
 import { hasSameContent } from './eventContent';
@@ -84,11 +85,13 @@ export async function saveEvent(
     const plan = await planSeries({ id: eventId, stored, fields }, scope, siblings);
     if (stored && plan.saves.some((save) => save.stored === null))
       await assertCanSaveEvent(context, caller, { groupId, isNew: true });
+    const writePollLink = stored ? null : await planPollEventLink(context, transaction, caller, input);
 
     const origin = { actorId: caller.id, groupId };
     const cancelledEvents = await removeOccurrences(firestore, transaction, plan.removals);
     writeEvents(firestore, transaction, plan.saves, origin);
     writeSeriesLinks(firestore, transaction, plan.links);
+    writePollLink?.();
     await enqueueSaveNotifications(context, transaction, {
       ...origin,
       saves: plan.saves,

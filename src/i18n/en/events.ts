@@ -106,6 +106,7 @@ export const events = {
     skipped_local_time: 'The clocks go forward on this day and skip this time. Choose another.',
     event_cancelled: 'This event has been cancelled and can’t be changed.',
     group_events_disabled: 'Your organization has turned off new events in groups.',
+    poll_event_exists: 'This poll already has an event. Go back to the poll to open it.',
     no_calendar: 'This device has no calendar to add to. Set one up in your calendar app first.',
   },
 } as const;

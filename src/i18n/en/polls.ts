@@ -26,6 +26,7 @@ export const polls = {
   event: {
     create: 'Create event on {{date}}',
     chooseDate: 'Create event',
+    open: 'Open event',
     tie: 'These dates have the most votes',
   },
   editor: {

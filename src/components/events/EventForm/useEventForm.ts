@@ -24,6 +24,8 @@ export interface EventFormOptions {
   groupId: string | null;
   /** The event that a new one duplicates. */
   templateId?: string;
+  /** The post or message from whose poll a new one is created. */
+  pollPath?: string;
   /** Set for an occurrence of a series. */
   scope?: SeriesScope;
   initialFields: EventFields;
@@ -37,7 +39,7 @@ interface EventFormState {
 }
 
 export function useEventForm(
-  { eventId, groupId, scope = 'following', initialFields }: EventFormOptions,
+  { eventId, groupId, pollPath, scope = 'following', initialFields }: EventFormOptions,
   isUploading: boolean,
 ): EventFormState {
   const { t } = useTranslation();
@@ -69,7 +71,7 @@ export function useEventForm(
     storedValues: isNew ? newEventFields : initialFields,
     save: async (fields, baseline) => {
       if (!(await confirmPastDate(fields, baseline))) return null;
-      const target = isNew ? { eventId: newEventId, groupId } : { eventId, baseline };
+      const target = isNew ? { eventId: newEventId, groupId, pollPath } : { eventId, baseline };
       await saveEvent({ ...target, fields, scope }).unwrap();
       showToast(t(isNew ? 'events.form.published' : 'events.form.saved'));
       return fields;

@@ -11,7 +11,7 @@ import {
 } from '../../../utils/pollDates';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
-import { CreateEventButton } from './CreateEventButton';
+import { PollEventButton } from './PollEventButton';
 import { PollOption } from './PollOption';
 import { PollVoters } from './PollVoters';
 import { usePoll, type PollSource } from './usePoll';
@@ -82,7 +82,7 @@ export function PollView({ onLongPress, style, ...source }: PollViewProps): Reac
           {note}
         </AppText>
       )}
-      {poll.timezone !== null && leadingOptions.length > 0 && <CreateEventButton {...source} />}
+      {poll.timezone !== null && leadingOptions.length > 0 && <PollEventButton {...source} />}
     </View>
   );
 }

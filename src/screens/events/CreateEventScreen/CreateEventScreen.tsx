@@ -14,13 +14,14 @@ export function CreateEventScreen({
   date: string | null;
   groupId?: string | null;
   fields?: EventFields;
+  pollPath?: string;
 }>): ReactElement {
   const { t } = useTranslation();
-  const { date, groupId = null, fields = createDefaultEventFields(date) } = route.params;
+  const { date, pollPath, groupId = null, fields = createDefaultEventFields(date) } = route.params;
   const group = useGroup(groupId).value;
   return (
     <Screen title={t('events.form.createTitle')} subtitle={group?.name}>
-      <EventForm eventId={null} groupId={groupId} initialFields={fields} />
+      <EventForm eventId={null} groupId={groupId} pollPath={pollPath} initialFields={fields} />
     </Screen>
   );
 }

@@ -11,21 +11,27 @@ import { createPollEventFields, formatPollOption } from '../../../utils/pollDate
 import { Button } from '../../common/Button';
 import type { PollSource } from './usePoll';
 
-/** Opens the event form, filled in from the winning date. In a tie, the organizer chooses. */
-export function CreateEventButton({ poll, content, groupId }: PollSource): ReactElement | null {
+/** Opens the poll's event, or else the event form with the winning date. In a tie, the organizer chooses. */
+export function PollEventButton({ poll, content, documentPath: pollPath, groupId }: PollSource): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showActionSheet } = useDialogs();
   const question = useDisplayText(content.text);
   const today = toIsoDate(useNow());
   const canCreateEvent = useEventPermissions(groupId).canCreate;
+  const { pollEventId: eventId } = content;
+  if (eventId !== undefined) {
+    return (
+      <Button isCompact variant="secondary" icon="calendar-outline" label={t('polls.event.open')} onPress={() => navigation.navigate('EventDetail', { eventId })} />
+    );
+  }
 
   const actions = listLeadingOptions({ ...content, poll }).flatMap((option): SheetAction[] => {
     const dateOption = parseDateOption(option);
     if (dateOption === undefined || dateOption.date < today) return [];
     const onPress = (): void => {
       const fields = createPollEventFields(question, dateOption, poll.timezone);
-      navigation.navigate('CreateEvent', { date: dateOption.date, groupId, fields });
+      navigation.navigate('CreateEvent', { date: dateOption.date, groupId, fields, pollPath });
     };
     return [{ label: formatPollOption(poll, option, true), icon: 'calendar-outline', onPress }];
   });
