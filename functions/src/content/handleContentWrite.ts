@@ -5,6 +5,7 @@ import { parseDocument, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { markUploadsPublished } from '../media/pendingUploads';
 import { deleteInboxEntries } from '../notifications/inboxEntries';
+import { sendAddedMentions } from '../notifications/sendAddedMentions';
 import { closeGroupReports } from '../reports/resolveGroupReport';
 import type { ContentType } from './contentTypes';
 import { repairAttachments } from './repairAttachments';
@@ -53,4 +54,5 @@ export async function handleContentWrite<TContent extends Content & NewsFields>(
   ]);
   // Last, so that a retry after a failure above does not repeat it.
   if (before === null) await type.sendNotification(context, after);
+  else await sendAddedMentions(context, change);
 }
