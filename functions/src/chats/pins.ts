@@ -10,10 +10,11 @@ import {
   MAX_PIN_CHANGES_PER_HOUR,
   MAX_PIN_COUNT,
   messageSchema,
+  type Account,
   type Message,
   type Pin,
 } from '@clubroom/domain';
-import { isEqual, uniqBy } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
@@ -23,22 +24,30 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { assertCanWrite } from '../moderation/assertCanWrite';
 import { updateChannel } from './updateChannel';
 
-/** A pin beyond `MAX_PIN_COUNT` replaces the oldest one. Returns true if the pins change. */
+/** Each late joiner can add `MAX_PIN_COUNT` pins to those before their history start. */
+const MAX_STORED_PIN_COUNT = 10 * MAX_PIN_COUNT;
+
+/** If `caller` sees `MAX_PIN_COUNT` of `pins`, the new one replaces the oldest of those. */
+function addPin(pins: Pin[], { id: messageId, channelId, createdAt }: Message, caller: Account): Pin[] {
+  if (pins.some((pin) => pin.messageId === messageId)) return pins;
+  const visiblePins = pins.filter((pin) => canReadMessage(caller, { ...pin, channelId }));
+  const replacedPins = visiblePins.length < MAX_PIN_COUNT ? [] : visiblePins.slice(-1);
+  return [{ messageId, createdAt }, ...difference(pins, replacedPins)].slice(0, MAX_STORED_PIN_COUNT);
+}
+
+/** Pins `message` as `pinningAccount`, or unpins it for null. Returns true if the pins change. */
 async function writePin(
   firestore: Firestore,
   transaction: Transaction,
-  { id: messageId, channelId, createdAt }: Message,
-  isPinned: boolean,
+  message: Message,
+  pinningAccount: Account | null,
 ): Promise<boolean> {
-  const reference = firestore.doc(collections.channels.getDocumentPath(channelId));
+  const reference = firestore.doc(collections.channels.getDocumentPath(message.channelId));
   const storedPins = parseDocument(await transaction.get(reference), channelSchema)?.pins ?? [];
-  const pins: Pin[] = isPinned
-    ? uniqBy([{ messageId, createdAt }, ...storedPins], (pin) => pin.messageId)
-    : storedPins.filter((pin) => pin.messageId !== messageId);
+  const pins = pinningAccount ? addPin(storedPins, message, pinningAccount) : storedPins.filter((pin) => pin.messageId !== message.id);
   if (isEqual(pins, storedPins)) return false;
   transaction.update(reference, {
     pins: pins
-      .slice(0, MAX_PIN_COUNT)
       .map((pin) => ({ ...pin, createdAt: toTimestamp(pin.createdAt) })),
   });
   return true;
@@ -84,7 +93,7 @@ export async function setMessagePinned(
     // A deletion that commits after this read finds the pin, and its trigger removes it.
     const isDeleted = (await transaction.get(reference)).get('deletedAt') !== null;
     const shouldPin = isPinned && !isDeleted;
-    const hasChanged = await writePin(firestore, transaction, message, shouldPin);
+    const hasChanged = await writePin(firestore, transaction, message, shouldPin ? caller : null);
     if (!hasChanged || !isGroupChat) return;
     writeAuditEntry(context, transaction, {
       groupId: channelId,
@@ -102,6 +111,6 @@ export async function unpinDeletedMessage(firestore: Firestore, message: Message
   // Most deleted messages have no pin, and a transaction for each would contend on the channel.
   if (parseDocument(channel, channelSchema)?.pins?.some((pin) => pin.messageId === message.id))
     await firestore.runTransaction((transaction) =>
-      writePin(firestore, transaction, message, false),
+      writePin(firestore, transaction, message, null),
     );
 }
