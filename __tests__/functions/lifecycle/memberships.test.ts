@@ -35,7 +35,7 @@ const endMemberships = (people: { id: string }[], endReason: EndReason) =>
   callAs(admin, 'endMemberships', { entryIds: people.map(({ id }) => id), endReason });
 
 const setMemberUntil = ({ id }: TestMember, memberUntil: string) =>
-  adminFirestore.doc(`rosterEntries/${id}`).update({ memberUntil });
+  adminFirestore.doc(`rosterEntries/${id}`).update({ memberUntil, endReason: null });
 
 async function readAccess(members: { id: string | null }[]) {
   const accounts = await Promise.all(members.map(({ id }) => readData(`accounts/${id}`)));

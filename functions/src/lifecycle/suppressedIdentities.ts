@@ -6,7 +6,7 @@ import {
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocument, parseDocuments, type AtomicWriter } from '../core/documents';
+import { parseDocument, parseDocuments, readSnapshots, type AtomicWriter } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { getIdentityKey } from '../roster/planRosterImport';
 
@@ -31,10 +31,20 @@ export function suppressIdentity(
   }
 }
 
+/** Reads the documents of `identities`, or the whole collection if that is smaller. */
 export async function readSuppressionReasons(
   firestore: Firestore,
+  identities: Identity[],
 ): Promise<Map<string, SuppressionReason>> {
-  const { docs } = await firestore.collection(collections.suppressedIdentities.getPath()).get();
+  const collection = firestore.collection(collections.suppressedIdentities.getPath());
+  const { count } = (await collection.count().get()).data();
+  const docs =
+    count < identities.length
+      ? (await collection.get()).docs
+      : await readSnapshots(
+          firestore,
+          identities.flatMap(listIdentityHashes).map((hash) => collection.doc(hash).path),
+        );
   return new Map(
     parseDocuments(docs, suppressedIdentitySchema).map(({ id, reason }) => [id, reason]),
   );

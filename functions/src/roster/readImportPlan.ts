@@ -9,6 +9,7 @@ import {
   type RosterListEntry,
   type RosterNotice,
 } from '@clubroom/domain';
+import { differenceBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readImportGroups, resolveImportTargets } from '../assignments/importGroups';
 import { mergeAssignments } from '../assignments/mergeAssignments';
@@ -46,10 +47,9 @@ export async function readImportPlan(
   importer: Account,
   options: RosterFile['groupOptions'],
 ): Promise<ImportPlan> {
-  const [entries, reasons] = await Promise.all([
-    readRoster(firestore),
-    readSuppressionReasons(firestore),
-  ]);
+  const entries = await readRoster(firestore);
+  const unlistedRows = differenceBy(fileRows, entries, ({ email }) => email);
+  const reasons = await readSuppressionReasons(firestore, unlistedRows);
   const { acceptedRows: rows, notices } = prepareRosterRows(fileRows, entries, reasons, Date.now());
   const [groups, assignmentsByEntryId] = await Promise.all([
     readImportGroups(firestore, rows, importer, options),

@@ -42,6 +42,8 @@ export async function writeRosterEntries(
       firestore.doc(collections.rosterEntries.getDocumentPath(entry.id)),
       {
         ...pick(entry, [...ROSTER_FIELD_NAMES, 'memberId']),
+        // The query for overdue memberships cannot match an absent field.
+        ...(!snapshots[index]?.get('endReason') && { endReason: null }),
         ...(entry.isExistingMember && { isExistingMember: true }),
         ...(snapshots[index]?.get('email') !== entry.email && MAIL_STATUS_RESET),
         updatedAt: FieldValue.serverTimestamp(),
