@@ -144,6 +144,7 @@ export async function createInteractionScenario() {
     pollPath: await publishPost({ poll: buildPoll() }, [subject, peer]),
     call,
     runOperation,
+    drainQueue,
     createFullEvent,
     publishPost,
     publishNotice,

@@ -52,7 +52,11 @@ test('a multi-person chat loses them, with the pin and the preview of their mess
 });
 
 test('their queued mail is skipped, and their mail link is invalid', async () => {
-  expect(await scenario.listMailedNames()).toEqual(['Admin', 'Peer']);
+  const mails = await scenario.drainQueue();
+  expect(mails).toHaveLength(3);
+  expect(mails.filter(({ to }) => to === scenario.subject.email)).toMatchObject([
+    { subject: 'Your Clubroom data has been deleted' },
+  ]);
   expect(await requestNoticeLink()).toBe(410);
 });
 
