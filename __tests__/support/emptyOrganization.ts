@@ -6,9 +6,9 @@ import {
   type FieldValues,
 } from '@clubroom/domain';
 import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 import { randomUUID } from 'node:crypto';
+import { createToolingFirestore } from '../../dev/emulators/adminContext';
 import { ensureAccount } from '../../functions/src/auth/ensureAccount';
 import { callableHandlers } from '../../functions/src/callableHandlers';
 import { dispatchCallable } from '../../functions/src/core/dispatchCallable';
@@ -23,7 +23,7 @@ export async function createEmptyOrganization() {
   const projectId = `demo-${randomUUID()}`;
   const app = initializeApp({ projectId }, projectId);
   apps.push(app);
-  const firestore = getFirestore(app);
+  const firestore = createToolingFirestore(app);
   const mailedAddresses: string[] = [];
   const mailSender = { send: async ({ to }: { to: string }) => void mailedAddresses.push(to) };
   const context = { ...functionsContext, firestore, mailSender };

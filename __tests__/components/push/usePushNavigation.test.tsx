@@ -34,6 +34,7 @@ test.each([
   ['post', 'id', ['FeedTab', 'PostDetail', { postId: 'id' }]],
   ['event', 'id', ['EventsTab', 'EventDetail', { eventId: 'id' }]],
   ['reports', '', ['ProfileTab', 'Reports', undefined]],
+  ['scheduledNews', '', ['FeedTab', 'ScheduledNews', undefined]],
   ['deletionRequests', '', ['ProfileTab', 'DeletionRequests', undefined]],
 ] as const)('a push for %s %s opens its screen', (type, id, expectedRoute) => {
   expect(launchWithPush({ type, id })).toEqual([expectedRoute]);
