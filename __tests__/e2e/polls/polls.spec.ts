@@ -41,6 +41,7 @@ test('a date poll becomes an event, and a secret poll that was sent offline show
   await getButton(page, 'Publish event').click();
   await expect(page.getByText(/^\w+day 14 \w+ \d{4}$/).filter({ visible: true })).toBeVisible();
   await getButton(page, 'Back').click();
+  await expect(post.getByRole('button', { name: 'Open event' })).toBeVisible();
 
   await getButton(page, /^Group chat/).click();
   await getButton(page, 'Add attachment').click();

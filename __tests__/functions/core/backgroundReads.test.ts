@@ -42,7 +42,6 @@ test('the schedule rereads neither held news nor ended memberships', async () =>
 
   expect(await countRunReads(mondayMs + 2 * DAY_MS)).toBe(dailyReadCount);
   const idleReadCount = await countRunReads(mondayMs + 2 * DAY_MS + 10 * MINUTE_MS);
-  process.stderr.write(`READS ${dailyReadCount} ${idleReadCount} ${await countRunReads(mondayMs + 2 * DAY_MS + 60 * MINUTE_MS)}\n`);
   expect(idleReadCount).toBeGreaterThan(0);
   expect(idleReadCount).toBeLessThanOrEqual(30);
 });

@@ -127,7 +127,7 @@ test('due news is published once and in order, and its cover is signed for membe
   expect(await readScheduled('headline')).toEqual(['Later']);
   expect(await listSignedUrls(`posts/${postId}`, member)).toEqual([cover.url]);
   await expectErrorCode(scheduleNews({}, { postId }), 'news_not_scheduled');
-  await expectErrorCode(scheduleNews({}, { idempotencyKey }), 'news_not_scheduled');
+  await expectErrorCode(scheduleNews({ cover }, { idempotencyKey }), 'news_not_scheduled');
 });
 
 test('a draft that is rewritten after a lost response does not replace its scheduled news', async () => {

@@ -15,7 +15,9 @@ beforeAll(async () => {
   await call(peer, 'setMessagePinned', { ...message, isPinned: true });
   requestNoticeLink = await scenario.createNoticeLink();
   await scenario.publishNotice();
-  await scenario.runOperation(() => call(subject, 'requestDeletion', { shouldDeleteContent: true }));
+  await scenario.runOperation(() =>
+    call(subject, 'requestDeletion', { shouldDeleteContent: true }),
+  );
 
   pushedNames = await scenario.listPushedNames(() =>
     scenario.runOperation(() => call(admin, 'completeDeletion', { memberId: subject.id })),

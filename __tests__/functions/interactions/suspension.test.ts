@@ -3,8 +3,15 @@ import { expectErrorCode } from '../../support/expectErrorCode';
 import { createInteractionScenario, type InteractionScenario } from './createInteractionScenario';
 
 describe.each<[string, (scenario: InteractionScenario) => Promise<unknown>]>([
-  ['Suspended', ({ admin, subject, call }) => call(admin, 'suspendMembers', { memberIds: [subject.id] })],
-  ['Lapsed', ({ admin, subject, call }) => call(admin, 'endMemberships', { entryIds: [subject.id], endReason: 'lapsed' })],
+  [
+    'Suspended',
+    ({ admin, subject, call }) => call(admin, 'suspendMembers', { memberIds: [subject.id] }),
+  ],
+  [
+    'Lapsed',
+    ({ admin, subject, call }) =>
+      call(admin, 'endMemberships', { entryIds: [subject.id], endReason: 'lapsed' }),
+  ],
 ])('a member with the roster status %s', (rosterStatus, endAccess) => {
   let scenario: InteractionScenario;
   let pushedNames: string[];

@@ -1,6 +1,15 @@
 import { collections, EMAIL_UNDO_PERIOD_MS } from '@clubroom/domain';
 import { signInWithCustomToken } from 'firebase/auth';
-import { collection, doc, getDoc, getDocs, orderBy, query, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getDoc,
+  getDocs,
+  orderBy,
+  query,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import {
   adminFirestore,
@@ -201,7 +210,9 @@ test('an account that an admin moves loses its sessions and all private content'
   );
   await adminFirestore.doc(`memberSettings/${peer.id}`).set({ newChatPolicy: 'sharedGroups' });
   await callAs(peer, 'leaveGroup', { groupId: publicGroup.id });
-  expect(await call('getDirectChatPermission', { memberId: peer.id })).toEqual({ isAllowed: false });
+  expect(await call('getDirectChatPermission', { memberId: peer.id })).toEqual({
+    isAllowed: false,
+  });
   const ownState = doc(firestore, `channels/${channelId}/participantStates/${member.id}`);
   await expect(setDoc(ownState, {})).rejects.toMatchObject(denial);
 

@@ -285,8 +285,11 @@ test('a moved account replaces its earlier vote without reading it', async () =>
   await assertSucceeds(getDoc(getVote(member, path)));
 });
 
-test.each(LOCATIONS)('a block by its author excludes nobody from a poll in a %s', async (_name, channelId) => {
-  const member = await createParticipant();
-  await seedDocuments({ [`blocks/${author.id}_${member.id}`]: {} });
-  await assertSucceeds(castVote(member, await seedPoll(channelId)));
-});
+test.each(LOCATIONS)(
+  'a block by its author excludes nobody from a poll in a %s',
+  async (_name, channelId) => {
+    const member = await createParticipant();
+    await seedDocuments({ [`blocks/${author.id}_${member.id}`]: {} });
+    await assertSucceeds(castVote(member, await seedPoll(channelId)));
+  },
+);

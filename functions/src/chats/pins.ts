@@ -28,11 +28,18 @@ import { updateChannel } from './updateChannel';
 const MAX_STORED_PIN_COUNT = 10 * MAX_PIN_COUNT;
 
 /** If `caller` sees `MAX_PIN_COUNT` of `pins`, the new one replaces the oldest of those. */
-function addPin(pins: Pin[], { id: messageId, channelId, createdAt }: Message, caller: Account): Pin[] {
+function addPin(
+  pins: Pin[],
+  { id: messageId, channelId, createdAt }: Message,
+  caller: Account,
+): Pin[] {
   if (pins.some((pin) => pin.messageId === messageId)) return pins;
   const visiblePins = pins.filter((pin) => canReadMessage(caller, { ...pin, channelId }));
   const replacedPins = visiblePins.length < MAX_PIN_COUNT ? [] : visiblePins.slice(-1);
-  return [{ messageId, createdAt }, ...difference(pins, replacedPins)].slice(0, MAX_STORED_PIN_COUNT);
+  return [{ messageId, createdAt }, ...difference(pins, replacedPins)].slice(
+    0,
+    MAX_STORED_PIN_COUNT,
+  );
 }
 
 /** Pins `message` as `pinningAccount`, or unpins it for null. Returns true if the pins change. */
@@ -44,11 +51,12 @@ async function writePin(
 ): Promise<boolean> {
   const reference = firestore.doc(collections.channels.getDocumentPath(message.channelId));
   const storedPins = parseDocument(await transaction.get(reference), channelSchema)?.pins ?? [];
-  const pins = pinningAccount ? addPin(storedPins, message, pinningAccount) : storedPins.filter((pin) => pin.messageId !== message.id);
+  const pins = pinningAccount
+    ? addPin(storedPins, message, pinningAccount)
+    : storedPins.filter((pin) => pin.messageId !== message.id);
   if (isEqual(pins, storedPins)) return false;
   transaction.update(reference, {
-    pins: pins
-      .map((pin) => ({ ...pin, createdAt: toTimestamp(pin.createdAt) })),
+    pins: pins.map((pin) => ({ ...pin, createdAt: toTimestamp(pin.createdAt) })),
   });
   return true;
 }

@@ -85,7 +85,9 @@ export async function saveEvent(
     const plan = await planSeries({ id: eventId, stored, fields }, scope, siblings);
     if (stored && plan.saves.some((save) => save.stored === null))
       await assertCanSaveEvent(context, caller, { groupId, isNew: true });
-    const writePollLink = stored ? null : await planPollEventLink(context, transaction, caller, input);
+    const writePollLink = stored
+      ? null
+      : await planPollEventLink(context, transaction, caller, input);
 
     const origin = { actorId: caller.id, groupId };
     const cancelledEvents = await removeOccurrences(firestore, transaction, plan.removals);

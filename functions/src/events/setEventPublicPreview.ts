@@ -15,7 +15,8 @@ export async function setEventPublicPreview(
 ): Promise<void> {
   const { firestore } = context;
   const { groupId } = await readManagedEvent(firestore, caller, eventId);
-  if (isPublicPreviewEnabled && groupId !== null) await assertCanWrite(context, caller, groupId, 'post');
+  if (isPublicPreviewEnabled && groupId !== null)
+    await assertCanWrite(context, caller, groupId, 'post');
   await firestore
     .doc(collections.events.getDocumentPath(eventId))
     .update({ isPublicPreviewEnabled, updatedAt: FieldValue.serverTimestamp() });

@@ -43,7 +43,10 @@ async function endOverdueMemberships(context: FunctionsContext, cutoffDate: stri
   const { firestore } = context;
   const admins = await queryOrganizationAdmins(firestore).get();
   const selection = await selectEntries(
-    firestore.collection(collections.rosterEntries.getPath()).where('endReason', '==', null).where('memberUntil', '<', cutoffDate),
+    firestore
+      .collection(collections.rosterEntries.getPath())
+      .where('endReason', '==', null)
+      .where('memberUntil', '<', cutoffDate),
     (entry) =>
       shouldLapse(entry, cutoffDate) && !admins.docs.some(({ id }) => id === entry.memberId),
   );

@@ -8,5 +8,6 @@ import type { MigrationStep } from './runMigration';
 export const MIGRATION_STEPS: readonly MigrationStep[] = [
   cutOffChatHistories,
   ...GROUP_STEPS,
-  markCurrentMemberships, ...CONTENT_STEPS,
+  markCurrentMemberships,
+  ...CONTENT_STEPS,
 ];

@@ -38,7 +38,8 @@ function createMemberMention(
   const envelope = { actorId, groupId, audience: { type: 'members', memberIds } } as const;
   const { id } = content;
   if (kind === 'post') return { ...envelope, type: 'postMention', parameters: { postId: id } };
-  if (kind === 'comment') return { ...envelope, type: 'commentMention', parameters: { commentId: id } };
+  if (kind === 'comment')
+    return { ...envelope, type: 'commentMention', parameters: { commentId: id } };
   const { channelId } = content;
   if (getChannelKind(channelId) === 'direct') return null;
   return {
@@ -55,14 +56,22 @@ function createEveryoneMention(
   excludedMemberIds: string[],
 ): NotificationRequest | null {
   if (groupId === null || !mentionIds?.includes(EVERYONE_MENTION_ID)) return null;
-  const envelope = { actorId, groupId, audience: { type: 'group', groupId }, excludedMemberIds } as const;
+  const envelope = {
+    actorId,
+    groupId,
+    audience: { type: 'group', groupId },
+    excludedMemberIds,
+  } as const;
   return kind === 'post'
     ? { ...envelope, type: 'postEveryoneMention', parameters: { postId: id } }
     : { ...envelope, type: 'everyoneMention', parameters: { channelId: groupId, messageId: id } };
 }
 
 /** Notifies those whom `change`, the edit of a post, comment or message, mentions for the first time. */
-export async function sendAddedMentions(context: FunctionsContext, change: DocumentChange): Promise<void> {
+export async function sendAddedMentions(
+  context: FunctionsContext,
+  change: DocumentChange,
+): Promise<void> {
   const addedIds = await readAddedMentionIds(change);
   const record = addedIds.length > 0 && (await readContent(context, change.after.ref.path));
   if (!record) return;

@@ -21,5 +21,8 @@ export async function planPollEventLink(
   if ((await transaction.get(reference)).get('pollEventId') !== undefined)
     throw new DomainError('poll_event_exists', `pollPath=${pollPath}`);
   return () =>
-    transaction.update(reference, { pollEventId: eventId, updatedAt: FieldValue.serverTimestamp() });
+    transaction.update(reference, {
+      pollEventId: eventId,
+      updatedAt: FieldValue.serverTimestamp(),
+    });
 }

@@ -12,7 +12,12 @@ import { Button } from '../../common/Button';
 import type { PollSource } from './usePoll';
 
 /** Opens the poll's event, or else the event form with the winning date. In a tie, the organizer chooses. */
-export function PollEventButton({ poll, content, documentPath: pollPath, groupId }: PollSource): ReactElement | null {
+export function PollEventButton({
+  poll,
+  content,
+  documentPath: pollPath,
+  groupId,
+}: PollSource): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { showActionSheet } = useDialogs();
@@ -22,7 +27,13 @@ export function PollEventButton({ poll, content, documentPath: pollPath, groupId
   const { pollEventId: eventId } = content;
   if (eventId !== undefined) {
     return (
-      <Button isCompact variant="secondary" icon="calendar-outline" label={t('polls.event.open')} onPress={() => navigation.navigate('EventDetail', { eventId })} />
+      <Button
+        isCompact
+        variant="secondary"
+        icon="calendar-outline"
+        label={t('polls.event.open')}
+        onPress={() => navigation.navigate('EventDetail', { eventId })}
+      />
     );
   }
 
