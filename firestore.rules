@@ -558,14 +558,24 @@ service cloud.firestore {
           && cursor.createdAt is timestamp && isUuid(cursor.messageId));
       }
 
+      // A group's pushes find a changed mute by `muteChangedAt`.
+      function isValidMute(chatPref) {
+        let stored = resource == null ? {} : resource.data;
+        let mutedUntil = chatPref.get('mutedUntil', null);
+        let changedAt = chatPref.get('muteChangedAt', timestamp.value(0));
+        return isTimestampOrNull(mutedUntil) && (changedAt == request.time
+          || (changedAt == stored.get('muteChangedAt', timestamp.value(0))
+            && mutedUntil == stored.get('mutedUntil', null)));
+      }
+
       function isValidChatPref(chatPref) {
         return chatPref.keys().hasOnly(
-            ['memberId', 'channelId', 'archived', 'archivedAt', 'mutedUntil', 'isPinned',
-              'isMarkedUnread', 'lastReadCursor', 'postsReadAt', 'updatedAt'])
+            ['memberId', 'channelId', 'archived', 'archivedAt', 'mutedUntil', 'muteChangedAt',
+              'isPinned', 'isMarkedUnread', 'lastReadCursor', 'postsReadAt', 'updatedAt'])
           && chatPref.updatedAt == request.time
           && isCaller(chatPref.memberId) && chatPrefId == chatPref.memberId + '_' + chatPref.channelId
           && chatPref.get('archived', false) is bool && isServerTimeOrUnchanged('archivedAt')
-          && isTimestampOrNull(chatPref.get('mutedUntil', null))
+          && isValidMute(chatPref)
           && chatPref.get('isPinned', false) is bool && chatPref.get('isMarkedUnread', false) is bool
           && chatPref.get('postsReadAt', request.time) is timestamp
           && isValidCursor(chatPref.get('lastReadCursor', null));

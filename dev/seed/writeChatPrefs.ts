@@ -15,6 +15,7 @@ export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> 
         channelId,
         archivedAt = null,
         mutedUntil = null,
+        muteChangedAt,
         lastReadCursor = null,
         ...flags
       }) => [
@@ -27,6 +28,9 @@ export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> 
           archived: archivedAt !== null,
           archivedAt: archivedAt === null ? null : toTimestamp(archivedAt),
           mutedUntil: mutedUntil === null ? null : toTimestamp(mutedUntil),
+          ...(mutedUntil !== null && {
+            muteChangedAt: muteChangedAt === undefined ? FieldValue.serverTimestamp() : toTimestamp(muteChangedAt),
+          }),
           lastReadCursor: lastReadCursor && {
             ...lastReadCursor,
             createdAt: toTimestamp(lastReadCursor.createdAt),

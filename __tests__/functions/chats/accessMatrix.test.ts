@@ -188,6 +188,7 @@ const OPERATIONS: Record<string, Operation> = {
         memberId: subject.id,
         channelId,
         mutedUntil: new Date(),
+        muteChangedAt: serverTimestamp(),
         updatedAt: serverTimestamp(),
       }),
   ],

@@ -34,7 +34,7 @@ async function createAudience(memberCount: number) {
     const batch = firestore.batch();
     for (const memberId of batchIds) {
       const device = { token: memberId, memberId, platform: 'ios', groupIds: [groupId] };
-      batch.set(getDeviceTokenReference(firestore, memberId), device);
+      batch.set(getDeviceTokenReference(firestore, memberId), { ...device, updatedAt: new Date(0) });
     }
     await batch.commit();
   }
@@ -136,6 +136,8 @@ test('a named audience above the filter limit gets one push per device', async (
 
 test('an invalid token is deleted and not retried', async () => {
   const { memberIds, notification } = await createAudience(2);
+  const account = firestore.doc(collections.accounts.getDocumentPath(memberIds[0]));
+  await account.set({});
   send.mockResolvedValue({ ...SUCCESS, invalidTokens: memberIds.slice(0, 1) });
 
   await sendNotification(context, notification);
@@ -145,6 +147,7 @@ test('an invalid token is deleted and not retried', async () => {
     false,
     true,
   ]);
+  expect((await account.get()).get('deletionTimes.deviceTokens')).toBeDefined();
   expect((await queue.get()).size).toBe(0);
 });
 

@@ -8,6 +8,7 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import {
   collection,
   deleteDoc,
+  deleteField,
   doc,
   getDoc,
   getDocs,
@@ -31,6 +32,7 @@ const OWNED_DOCUMENTS = [
       archived: true,
       archivedAt: serverTimestamp(),
       mutedUntil: new Date(MUTED_FOREVER),
+      muteChangedAt: serverTimestamp(),
       isPinned: true,
       isMarkedUnread: true,
       postsReadAt: new Date(),
@@ -43,6 +45,8 @@ const OWNED_DOCUMENTS = [
       { archived: 'yes' },
       { archivedAt: new Date(0) },
       { mutedUntil: 1 },
+      { muteChangedAt: new Date() },
+      { mutedUntil: null, muteChangedAt: null },
       { isPinned: 1 },
       { isMarkedUnread: null },
       { postsReadAt: 1 },
@@ -142,6 +146,23 @@ test('the owner lists chat preferences and changes single fields, each with `upd
   await assertFails(updateDoc(reference, { isPinned: true }));
   await assertSucceeds(updateDoc(reference, { isPinned: true, updatedAt }));
   await assertSucceeds(getDocs(query(reference.parent, where('memberId', '==', memberId))));
+});
+
+test('a mute changes only together with `muteChangedAt`', async () => {
+  const channelId = randomUUID();
+  const { id: memberId, firestore } = await createRulesMember({ groupIds: [channelId] });
+  const reference = doc(firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
+  const mergeFields = (fields: object) =>
+    setDoc(reference, { memberId, channelId, updatedAt: serverTimestamp(), ...fields }, { merge: true });
+  const mutedUntil = new Date(MUTED_FOREVER);
+
+  await assertFails(mergeFields({ mutedUntil }));
+  await assertSucceeds(mergeFields({ archived: true, mutedUntil: null }));
+  await assertSucceeds(mergeFields({ mutedUntil, muteChangedAt: serverTimestamp() }));
+  await assertSucceeds(mergeFields({ isPinned: true }));
+  await assertFails(mergeFields({ mutedUntil: null }));
+  await assertFails(mergeFields({ muteChangedAt: deleteField() }));
+  await assertSucceeds(mergeFields({ mutedUntil: null, muteChangedAt: serverTimestamp() }));
 });
 
 test('the blocker lists and removes a block, and the blocked member cannot find it', async () => {

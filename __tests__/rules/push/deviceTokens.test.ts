@@ -12,9 +12,9 @@ import {
 import { randomUUID } from 'node:crypto';
 import { createRulesMember, seedDocuments } from '../../support/rules';
 
-test('no client reads or writes a device token, not even an admin their own', async () => {
+test.each(['deviceTokens', 'recipientCaches'])('no client reads or writes %s, not even an admin their own', async (collectionId) => {
   const { id: memberId, firestore } = await createRulesMember({ isOrganizationAdmin: true });
-  const reference = doc(firestore, 'deviceTokens', randomUUID());
+  const reference = doc(firestore, collectionId, randomUUID());
   const data = { memberId, token: 'token', platform: 'ios', groupIds: [] };
 
   await assertFails(setDoc(reference, data));

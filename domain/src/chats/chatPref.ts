@@ -20,6 +20,8 @@ export const chatPrefSchema = z.object({
   archived: z.boolean().default(false),
   archivedAt: timestampSchema.nullable().default(null),
   mutedUntil: timestampSchema.nullable().default(null),
+  /** Advances only with `mutedUntil`, so that a push finds the changed mutes of its group. */
+  muteChangedAt: timestampSchema.optional(),
   isPinned: z.boolean().default(false),
   /** Shows the chat as unread without moving `lastReadCursor`, and so without changing a receipt. */
   isMarkedUnread: z.boolean().default(false),

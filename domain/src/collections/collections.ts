@@ -58,6 +58,7 @@ import { profileFieldsSchema } from '../profiles/profileField';
 import { profileValuesSchema } from '../profiles/profileValues';
 import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
+import { RECIPIENT_CACHE_RETENTION_MS, recipientCacheShardSchema } from '../push/recipientCache';
 import { rateLimitSchema } from '../rateLimit';
 import { reactionSchema } from '../reaction';
 import { REVISION_RETENTION_DAYS, revisionSchema } from '../revision';
@@ -116,7 +117,7 @@ export const collections = {
   }),
   deviceTokens: defineCollection('deviceTokens/{tokenHash}', deviceTokenSchema, {
     memberFields: { memberId: 'delete' },
-    dataExport: { ownerField: 'memberId', fields: ['platform', 'updatedAt'] },
+    dataExport: { ownerField: 'memberId', fields: ['platform', 'updatedAt', 'registeredAt'] },
     groupFields: { groupIds: 'keep' },
   }),
   blocks: defineCollection('blocks/{memberId}_{blockedMemberId}', blockSchema, {
@@ -382,6 +383,13 @@ export const collections = {
     memberFields: { id: 'custom' },
     dataExport: { ownerField: 'id' },
     groupFields: { groupIds: 'keep', adminGroupIds: 'keep', moderatorGroupIds: 'keep' },
+  }),
+
+  // Copies `deviceTokens` and `chatPrefs`, so its deletion follows theirs.
+  recipientCaches: defineCollection('recipientCaches/{cacheKey}_{shardIndex}', recipientCacheShardSchema, {
+    memberFields: { bytes: 'custom' },
+    groupFields: { groupId: 'delete' },
+    retention: { startField: 'updatedAt', durationMs: RECIPIENT_CACHE_RETENTION_MS },
   }),
 
   // Each of these marks an unfinished deletion, which removes it after its last step.

@@ -2,3 +2,4 @@ export * from './deviceToken';
 export * from './memberSettings';
 export * from './pushCallables';
 export * from './pushTarget';
+export * from './recipientCache';

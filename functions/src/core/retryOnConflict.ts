@@ -14,11 +14,15 @@ const conflictErrorSchema = z.object({
   ]),
 });
 
+export function isConflictError(error: unknown): boolean {
+  return conflictErrorSchema.safeParse(error).success;
+}
+
 /** Repeats `readAndWrite` while a concurrent write invalidates its precondition. */
 export function retryOnConflict<TResult>(readAndWrite: () => Promise<TResult>): Promise<TResult> {
   return retry(readAndWrite, {
     retries: MAX_RETRY_COUNT,
     delay: (attemptIndex) => randomInt((attemptIndex + 1) * RETRY_JITTER_STEP_MS),
-    shouldRetry: (error) => conflictErrorSchema.safeParse(error).success,
+    shouldRetry: isConflictError,
   });
 }

@@ -27,6 +27,7 @@ import { writeMember } from '../members/writeMember';
 import { removeInboxActor } from '../notifications/inboxEntries';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
 import { planValuesWrite } from '../profiles/planValuesWrite';
+import { removeMemberFromCaches } from '../push/recipientCaches';
 import { deleteRosterIdentity } from '../roster/rosterIdentities';
 
 export interface DeletionSubject extends DeletionRequest {
@@ -135,6 +136,7 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   posts: disablePublicPreviews,
   profileValues: deleteProfileValues,
   queuedNotifications: (context, { id }) => removeMemberFromQueue(context, id),
+  recipientCaches: ({ firestore }, { id }) => removeMemberFromCaches(firestore, id),
   reports: deleteReportCopies,
   rosterEntries: deleteRosterIdentity,
 } satisfies Record<CustomCollectionName, DeletionStep> &

@@ -159,7 +159,7 @@ export async function writeMembershipChanges(
         recordDeletion(transaction, firestore, collections.chatPrefs, memberId);
     }
     for (const { ref } of deviceTokens.filter((token) => token.get('memberId') === memberId)) {
-      transaction.update(ref, { groupIds: toggleId(groupId, isMember) });
+      transaction.update(ref, { groupIds: toggleId(groupId, isMember), updatedAt: FieldValue.serverTimestamp() });
     }
   }
 }

@@ -33,6 +33,8 @@ export interface MailingDefinition<TType extends MailingType> {
   expectedCodeCount?: number;
   /** Runs once per candidate, when the recipients are listed. */
   isRecipient: (entry: RosterEntry, mailing: Mailing) => boolean;
+  /** Runs once for all pages of recipients. */
+  readExcludedMemberIds?: (firestore: Firestore) => Promise<ReadonlySet<string | null>>;
   /** Narrows a page of recipients, for a condition that needs a query. */
   filterRecipients?: (
     firestore: Firestore,

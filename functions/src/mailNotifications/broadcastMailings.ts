@@ -1,23 +1,21 @@
 import {
-  collections,
   createZonedMoment,
-  deviceTokenSchema,
   getShareUrl,
-  MAX_IN_FILTER_SIZE,
   type OrganizationEvent,
   type RosterEntry,
 } from '@clubroom/domain';
-import { chunk, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { MailBlock } from '../brand/renderMail';
 import { readPost, readResolvedPost } from '../content/readPost';
-import { ignoreAlreadyExists, parseDocuments } from '../core/documents';
+import { ignoreAlreadyExists } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readEvent } from '../events/readEvent';
 import { enqueueMailing } from '../mail/enqueueMailing';
 import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
 import { isMailEnabled } from '../mail/mailSettings';
 import type { Delivery } from '../notifications/deliverNotification';
+import { readAudienceDevices } from '../push/readDevices';
 import { createEventCalendar } from '../sharing/createEventCalendar';
 import { formatEventTime } from '../sharing/sharePages';
 import {
@@ -32,27 +30,16 @@ function hasJoinedOrInvitation({ memberId, invitedAt }: RosterEntry): boolean {
   return memberId !== null || invitedAt !== undefined;
 }
 
-/** Omits the members who have a device that shows pushes of `kind`. */
-async function omitPushRecipients(
+/** Returns the members who have a device that shows pushes of `kind`. */
+async function readPushRecipientIds(
   firestore: Firestore,
-  entries: RosterEntry[],
   kind: 'news' | 'events',
-): Promise<RosterEntry[]> {
-  const tokens = firestore.collection(collections.deviceTokens.getPath());
-  const results = await Promise.all(
-    chunk(compact(entries.map(({ memberId }) => memberId)), MAX_IN_FILTER_SIZE).map((memberIds) =>
-      tokens.where('memberId', 'in', memberIds).get(),
-    ),
-  );
-  const pushRecipientIds = new Set<string | null>(
-    parseDocuments(
-      results.flatMap(({ docs }) => docs),
-      deviceTokenSchema,
-    )
+): Promise<Set<string>> {
+  return new Set(
+    (await readAudienceDevices(firestore, null))
       .filter((device) => !device.isPermissionMissing && device.notificationPreferences[kind])
       .map(({ memberId }) => memberId),
   );
-  return entries.filter(({ memberId }) => !pushRecipientIds.has(memberId));
 }
 
 /** Describes the occurrences after the first, or returns null if there are none. */
@@ -79,7 +66,7 @@ function createContentButton(
 
 export const newsMailing: MailingDefinition<'news'> = {
   isRecipient: hasJoinedOrInvitation,
-  filterRecipients: (firestore, entries) => omitPushRecipients(firestore, entries, 'news'),
+  readExcludedMemberIds: (firestore) => readPushRecipientIds(firestore, 'news'),
   createContent: async (input) => {
     const { context, brand, entry, parameters } = input;
     const post = await readResolvedPost(context, parameters.postId);
@@ -98,7 +85,7 @@ export const newsMailing: MailingDefinition<'news'> = {
 
 export const eventCreatedMailing: MailingDefinition<'eventCreated'> = {
   isRecipient: hasJoinedOrInvitation,
-  filterRecipients: (firestore, entries) => omitPushRecipients(firestore, entries, 'events'),
+  readExcludedMemberIds: (firestore) => readPushRecipientIds(firestore, 'events'),
   createContent: async (input) => {
     const { context, entry, parameters } = input;
     const [event, ...laterEvents] = await readMailableEvents(context.firestore, parameters.eventId);

@@ -1,4 +1,5 @@
 import type {
+  Channel,
   Group,
   Message,
   NotificationKind,
@@ -18,6 +19,8 @@ export interface NotificationContent {
   occurredAt?: number;
   /** The chat message that `body` quotes. Mutes, previews and read state apply to it. */
   message?: Message;
+  /** The group or multi-person chat of the notification, from which its recipients follow. */
+  channel?: Channel | null;
   /** The switch of the notification that this one replaces. Either switch allows the delivery. */
   replacedKind?: NotificationKind;
 }

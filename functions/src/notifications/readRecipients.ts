@@ -1,9 +1,9 @@
 import {
   canReadMessage,
   collections,
-  getChannelKind,
   LEADER_ROLES,
   MAX_MEMBER_COUNT,
+  type Channel,
   type Message,
   type NotificationAudience,
   type NotificationRecord,
@@ -12,7 +12,6 @@ import { compact, difference, intersection, uniq } from 'es-toolkit';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
 import { readAccounts } from '../auth/findAccounts';
-import { readChannel } from '../chats/readChannel';
 import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { queryMemberships } from '../groups/membershipQueries';
@@ -34,9 +33,11 @@ export async function readMemberIds(query: Query): Promise<string[]> {
   return docs.map((snapshot) => String(snapshot.get('memberId')));
 }
 
+/** Returns null for an audience that is not listed. A `chat` audience requires its `channel`. */
 export async function listAudience(
   context: FunctionsContext,
   audience: NotificationAudience,
+  channel?: Channel | null,
 ): Promise<string[] | null> {
   const { firestore } = context;
   switch (audience.type) {
@@ -55,7 +56,7 @@ export async function listAudience(
       return intersection(leaderIds, audience.memberIds ?? leaderIds);
     }
     case 'chat': {
-      const participantIds = (await readChannel(firestore, audience.channelId))?.memberIds ?? [];
+      const participantIds = channel?.memberIds ?? [];
       return intersection(participantIds, audience.memberIds ?? participantIds);
     }
     case 'followers':
@@ -85,33 +86,19 @@ export async function listAudience(
   }
 }
 
-/** Lists the participants who may have joined after `message`. */
-async function readLateJoinerIds(
-  context: FunctionsContext,
-  { channelId, createdAt }: Message,
-): Promise<string[]> {
-  switch (getChannelKind(channelId)) {
-    case 'direct':
-      return [];
-    case 'multi': {
-      const channel = await readChannel(context.firestore, channelId);
-      return (channel?.previewCutoff?.startAt ?? 0) > createdAt ? (channel?.memberIds ?? []) : [];
-    }
-    case 'group':
-      return readMemberIds(
-        queryMemberships(context, channelId, 'active').where(
-          'joinedAt',
-          '>',
-          toTimestamp(createdAt),
-        ),
-      );
-  }
-}
-
 /** Lists the participants whose chat history excludes `message`. */
-async function readCutOffMemberIds(context: FunctionsContext, message: Message): Promise<string[]> {
+async function readCutOffMemberIds(
+  context: FunctionsContext,
+  message: Message,
+  channel: Channel,
+): Promise<string[]> {
   const { firestore } = context;
-  const memberIds = await readLateJoinerIds(context, message);
+  // `previewCutoff` is the latest history start among the participants.
+  if ((channel.previewCutoff?.startAt ?? 0) <= message.createdAt) return [];
+  const memberships = queryMemberships(context, channel.id, 'active');
+  const memberIds =
+    channel.memberIds ??
+    (await readMemberIds(memberships.where('joinedAt', '>', toTimestamp(message.createdAt))));
   return (await readAccounts(firestore, firestore, memberIds))
     .filter((account) => !canReadMessage(account, message))
     .map(({ id }) => id);
@@ -121,15 +108,15 @@ async function readCutOffMemberIds(context: FunctionsContext, message: Message):
 export async function readRecipients(
   context: FunctionsContext,
   { audience, actorId, groupId, excludedMemberIds = [] }: NotificationRecord,
-  { ignoresBlocks, reachesNonMembers, message }: RenderedNotification,
+  { ignoresBlocks, reachesNonMembers, message, channel }: RenderedNotification,
 ): Promise<Recipients> {
   const blocks = context.firestore.collection(collections.blocks.getPath());
   const [memberIds, blockerIds, cutOffMemberIds, answeredIds] = await Promise.all([
-    listAudience(context, audience),
+    listAudience(context, audience, channel),
     actorId === null || ignoresBlocks
       ? []
       : readMemberIds(blocks.where('blockedMemberId', '==', actorId)),
-    message ? readCutOffMemberIds(context, message) : [],
+    message && channel ? readCutOffMemberIds(context, message, channel) : [],
     audience.type === 'unanswered'
       ? readMemberIds(queryByEvent(context.firestore, collections.rsvps, audience.eventId))
       : [],

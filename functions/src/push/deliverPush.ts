@@ -1,48 +1,27 @@
-import { collections, pushDeviceSchema, truncateText } from '@clubroom/domain';
+import { pushDeviceSchema, truncateText } from '@clubroom/domain';
 import { chunk, partition } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { inspect } from 'node:util';
-import { toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { Delivery } from '../notifications/deliverNotification';
 import type { RenderedNotification } from '../notifications/NotificationDefinition';
-import { readMemberIds } from '../notifications/readRecipients';
 import { getGenericBody } from '../notifications/renderNotification';
 import type { PushNotification, PushResult } from '../services/PushSender';
-import { getDeviceTokenReference } from './deviceTokens';
+import { deleteDeviceToken, getDeviceTokenReference } from './deviceTokens';
 import { isAllowedByLevel } from './isAllowedByLevel';
 import { acquirePushQuota, getRateLimitKey, isMessageSuperseded } from './pushRateLimit';
+import { readChatExclusions } from './readChatExclusions';
 import { readDevices, type Device } from './readDevices';
 
 /** In code points. Title and body together stay below the 4 KB payload limit. */
 const MAX_TEXT_LENGTH = 180;
-const DELETION_BATCH_SIZE = 500;
+const DELETION_BATCH_SIZE = 250;
 
 export type PushOutcome =
   | { status: 'complete' }
   | { status: 'rateLimited'; coalescingKey: string }
   | { status: 'failed'; deviceIds: string[] };
-
-/** Lists the members who muted the message's chat and, at a retry, those who have read it since. */
-async function readChatExclusions(
-  firestore: Firestore,
-  { content: { message }, attemptCount }: Delivery,
-): Promise<string[]> {
-  if (message === undefined) return [];
-  const prefs = firestore
-    .collection(collections.chatPrefs.getPath())
-    .where('channelId', '==', message.channelId);
-  const exclusions = await Promise.all([
-    readMemberIds(prefs.where('mutedUntil', '>', toTimestamp(Date.now()))),
-    attemptCount === 0
-      ? []
-      : readMemberIds(
-          prefs.where('lastReadCursor.createdAt', '>=', toTimestamp(message.createdAt)),
-        ),
-  ]);
-  return exclusions.flat();
-}
 
 async function selectDevices(firestore: Firestore, delivery: Delivery): Promise<Device[]> {
   const { content, recipients, deviceIds, attemptCount } = delivery;
@@ -103,12 +82,18 @@ async function sendPushes(
   }
 }
 
-async function deleteTokens(firestore: Firestore, tokens: string[]): Promise<void> {
-  for (const batchTokens of chunk(tokens, DELETION_BATCH_SIZE)) {
+async function deleteDevices(firestore: Firestore, devices: Device[]): Promise<void> {
+  for (const batchDevices of chunk(devices, DELETION_BATCH_SIZE)) {
     const batch = firestore.batch();
-    for (const token of batchTokens) batch.delete(getDeviceTokenReference(firestore, token));
+    for (const { token, memberId } of batchDevices)
+      deleteDeviceToken(batch, getDeviceTokenReference(firestore, token), memberId);
     await batch.commit();
   }
+}
+
+function filterByTokens(devices: Device[], tokens: string[]): Device[] {
+  const includedTokens = new Set(tokens);
+  return devices.filter(({ token }) => includedTokens.has(token));
 }
 
 /** Defers the latest of the pushes that exceed one rate limit. */
@@ -139,12 +124,12 @@ export async function deliverPush(
     return deferPush(context.firestore, delivery);
   }
   const result = await sendPushes(context, devices, delivery.content);
+  const invalidDevices = filterByTokens(devices, result.invalidTokens);
   // A rejection would repeat the push, and the next push reports the same tokens again.
-  await deleteTokens(context.firestore, result.invalidTokens).catch((error: unknown) => {
-    logError(`deleting ${result.invalidTokens.length} invalid device tokens failed`, error);
+  await deleteDevices(context.firestore, invalidDevices).catch((error: unknown) => {
+    logError(`deleting ${invalidDevices.length} invalid device tokens failed`, error);
   });
-  const failedTokens = new Set(result.failedTokens);
-  const deviceIds = devices.filter(({ token }) => failedTokens.has(token)).map(({ id }) => id);
+  const deviceIds = filterByTokens(devices, result.failedTokens).map(({ id }) => id);
   if (deviceIds.length === 0) return { status: 'complete' };
   logError(`push will be retried: deviceCount=${deviceIds.length}`, {
     reasons: result.failureReasons,

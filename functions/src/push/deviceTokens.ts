@@ -5,8 +5,9 @@ import {
   memberSettingsSchema,
   tokenSettingsSchema,
 } from '@clubroom/domain';
-import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Precondition, Transaction, WriteBatch } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { recordDeletion } from '../collections/recordDeletion';
 import { parseDocument } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 
@@ -15,6 +16,17 @@ type TokenSettings = z.infer<typeof tokenSettingsSchema>;
 /** The id derives from `token`, so a device belongs to one member at a time. */
 export function getDeviceTokenReference(firestore: Firestore, token: string): DocumentReference {
   return firestore.doc(collections.deviceTokens.getDocumentPath(hashToDocumentId(token)));
+}
+
+/** Records the deletion on the account, so that a device that still has the token registers it again. */
+export function deleteDeviceToken(
+  writer: Transaction | WriteBatch,
+  reference: DocumentReference,
+  memberId: string,
+  precondition?: Precondition,
+): void {
+  writer.delete(reference, precondition);
+  recordDeletion(writer, reference.firestore, collections.deviceTokens, memberId);
 }
 
 /** Returns null unless the account of `memberId` is active. */

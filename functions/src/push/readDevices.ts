@@ -1,42 +1,63 @@
 import { collections, deviceTokenSchema, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
-import { chunk, difference, omit } from 'es-toolkit';
-import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
+import { chunk, difference, intersectionBy } from 'es-toolkit';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { parseDocuments } from '../core/documents';
+import { parseDocuments, readSnapshots } from '../core/documents';
 import type { Recipients } from '../notifications/readRecipients';
+import { MIN_CACHED_CHANGE_COUNT, readCachedQuery } from './readCachedQuery';
 
-const PAGE_SIZE = 2000;
+const storedDeviceSchema = deviceTokenSchema
+  .omit({ updatedAt: true, registeredAt: true })
+  .extend({ id: z.string() });
+const deviceSchema = storedDeviceSchema.omit({ groupIds: true });
 
-const deviceSchema = deviceTokenSchema.omit({ updatedAt: true }).extend({ id: z.string() });
+export type Device = z.infer<typeof deviceSchema>;
 
-export type Device = Omit<z.infer<typeof deviceSchema>, 'groupIds'>;
-
-function createQueries(
+/** Returns the devices of the members of `groupId`, or of all members if it is null. */
+export function readAudienceDevices(
   firestore: Firestore,
-  { memberIds, groupIds: [groupId], excludedMemberIds }: Recipients,
-): Query[] {
+  groupId: string | null,
+): Promise<Device[]> {
   const tokens = firestore.collection(collections.deviceTokens.getPath());
-  if (memberIds !== null) {
-    return chunk(difference(memberIds, excludedMemberIds), MAX_IN_FILTER_SIZE).map((ids) =>
-      tokens.where('memberId', 'in', ids),
-    );
-  }
-  return [groupId === undefined ? tokens : tokens.where('groupIds', 'array-contains', groupId)];
+  return readCachedQuery({
+    cacheKey: `devices_${groupId ?? 'everyone'}`,
+    groupId,
+    query: groupId === null ? tokens : tokens.where('groupIds', 'array-contains', groupId),
+    changeTimeField: 'updatedAt',
+    schema: deviceSchema,
+  });
 }
 
-/** A snapshot takes far more memory than a `Device`, so a large audience is read in pages. */
-async function readPages(
-  query: Query,
-  parsePage: (snapshots: DocumentSnapshot[]) => Device[],
+async function readMemberTokens(
+  firestore: Firestore,
+  memberIds: string[],
+): Promise<DocumentSnapshot[]> {
+  const tokens = firestore.collection(collections.deviceTokens.getPath());
+  const results = await Promise.all(
+    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) => tokens.where('memberId', 'in', ids).get()),
+  );
+  return results.flatMap(({ docs }) => docs);
+}
+
+/** Returns a superset of `readDevices` in which each device has all of `groupIds`. */
+async function readCandidates(
+  firestore: Firestore,
+  { memberIds, groupIds, excludedMemberIds }: Recipients,
+  deviceIds: string[] | null,
 ): Promise<Device[]> {
-  const devices: Device[] = [];
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await pageQuery.get();
-    devices.push(...parsePage(docs));
-    if (docs.length < PAGE_SIZE) return devices;
-    pageQuery = pageQuery.startAfter(docs.at(-1));
+  if (memberIds === null && (deviceIds?.length ?? Infinity) >= MIN_CACHED_CHANGE_COUNT) {
+    const audiences = await Promise.all(
+      (groupIds.length > 0 ? groupIds : [null]).map((id) => readAudienceDevices(firestore, id)),
+    );
+    return audiences.reduce((devices, others) => intersectionBy(devices, others, ({ id }) => id));
   }
+  const paths = deviceIds?.map((id) => collections.deviceTokens.getDocumentPath(id));
+  const snapshots = paths
+    ? await readSnapshots(firestore, paths)
+    : await readMemberTokens(firestore, difference(memberIds ?? [], excludedMemberIds));
+  return parseDocuments(snapshots, storedDeviceSchema).filter((device) =>
+    groupIds.every((groupId) => device.groupIds.includes(groupId)),
+  );
 }
 
 /** Returns the devices of `recipients`, among `deviceIds` unless that is null. */
@@ -45,26 +66,13 @@ export async function readDevices(
   recipients: Recipients,
   deviceIds: string[] | null,
 ): Promise<Device[]> {
-  const includedIds = recipients.memberIds && new Set(recipients.memberIds);
-  const excludedIds = new Set(recipients.excludedMemberIds);
-  const parseRecipientDevices = (snapshots: DocumentSnapshot[]): Device[] =>
-    parseDocuments(snapshots, deviceSchema)
-      .filter(
-        ({ memberId, groupIds }) =>
-          (includedIds?.has(memberId) ?? true) &&
-          !excludedIds.has(memberId) &&
-          recipients.groupIds.every((groupId) => groupIds.includes(groupId)),
-      )
-      .map((device) => omit(device, ['groupIds']));
-
-  if (deviceIds !== null) {
-    const references = deviceIds.map((id) =>
-      firestore.doc(collections.deviceTokens.getDocumentPath(id)),
-    );
-    return parseRecipientDevices(await firestore.getAll(...references));
-  }
-  const queries = createQueries(firestore, recipients);
-  return (
-    await Promise.all(queries.map((query) => readPages(query, parseRecipientDevices)))
-  ).flat();
+  const includedDeviceIds = deviceIds && new Set(deviceIds);
+  const includedMemberIds = recipients.memberIds && new Set(recipients.memberIds);
+  const excludedMemberIds = new Set(recipients.excludedMemberIds);
+  return (await readCandidates(firestore, recipients, deviceIds)).filter(
+    ({ id, memberId }) =>
+      (includedDeviceIds?.has(id) ?? true) &&
+      (includedMemberIds?.has(memberId) ?? true) &&
+      !excludedMemberIds.has(memberId),
+  );
 }

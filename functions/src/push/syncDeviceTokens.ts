@@ -1,8 +1,9 @@
 import { collections, tokenSettingsSchema } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { readTokenSettings } from './deviceTokens';
+import { deleteDeviceToken, readTokenSettings } from './deviceTokens';
 
 /**
  * Copies the current groups and settings of `memberId` to their tokens, or deletes the tokens if
@@ -23,9 +24,9 @@ export async function syncDeviceTokens(
     const snapshots = await transaction.getAll(...references);
     for (const snapshot of snapshots.filter((token) => token.get('memberId') === memberId)) {
       if (settings === null) {
-        transaction.delete(snapshot.ref);
+        deleteDeviceToken(transaction, snapshot.ref, memberId);
       } else if (!isEqual(parseDocument(snapshot, tokenSettingsSchema), settings)) {
-        transaction.update(snapshot.ref, settings);
+        transaction.update(snapshot.ref, { ...settings, updatedAt: FieldValue.serverTimestamp() });
       }
     }
   });

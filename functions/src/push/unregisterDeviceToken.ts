@@ -1,6 +1,6 @@
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { getDeviceTokenReference } from './deviceTokens';
+import { deleteDeviceToken, getDeviceTokenReference } from './deviceTokens';
 
 /** Deletes the token unless another member has registered it since. */
 export async function unregisterDeviceToken(
@@ -10,6 +10,6 @@ export async function unregisterDeviceToken(
   const reference = getDeviceTokenReference(firestore, input.token);
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
-    if (snapshot.get('memberId') === input.memberId) transaction.delete(reference);
+    if (snapshot.get('memberId') === input.memberId) deleteDeviceToken(transaction, reference, input.memberId);
   });
 }

@@ -7,9 +7,10 @@ import {
   type MemberSettingsChanges,
 } from '@clubroom/domain';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
-import { deleteDoc, doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { deleteDoc, doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
 import { z } from 'zod';
 import { toTimestamp } from '../core/documents';
+import { withTimeout } from '../core/withTimeout';
 import { mergeChatPref } from '../mergeChatPref';
 import { readWriteStatus } from '../network.api';
 import { defineOperation, readStoredDocument } from './defineOperation';
@@ -79,9 +80,16 @@ export const preferenceOperations = {
         message && message.senderId !== memberId && message.createdAt > lastMessageAt;
       return { ...change, archived: !hasNewMessage };
     },
-    write: ({ firestore }, { channelId, archived }, memberId) => {
-      const archivedAt = archived ? serverTimestamp() : null;
-      return mergeChatPref(firestore, memberId, { channelId, archived, archivedAt });
+    write: async (reference, { channelId, archived }, memberId) => {
+      // The server's query for chats to un-archive omits a document without `mutedUntil`.
+      const isMuteFieldMissing =
+        archived && (await withTimeout(getDocFromServer(reference))).get('mutedUntil') === undefined;
+      await mergeChatPref(reference.firestore, memberId, {
+        channelId,
+        archived,
+        archivedAt: archived ? serverTimestamp() : null,
+        ...(isMuteFieldMissing && { mutedUntil: null }),
+      });
     },
   }),
 
@@ -100,7 +108,7 @@ export const preferenceOperations = {
     },
     write: ({ firestore }, { channelId, mutedUntil }, memberId) => {
       const timestamp = mutedUntil === null ? null : toTimestamp(mutedUntil);
-      return mergeChatPref(firestore, memberId, { channelId, mutedUntil: timestamp });
+      return mergeChatPref(firestore, memberId, { channelId, mutedUntil: timestamp, muteChangedAt: serverTimestamp() });
     },
   }),
 

@@ -3,6 +3,7 @@ import {
   getChannelKind,
   messageSchema,
   summarizeMessage,
+  type Channel,
   type NotificationParameters,
 } from '@clubroom/domain';
 import { readChannel } from '../../chats/readChannel';
@@ -15,14 +16,8 @@ import type {
   RenderScope,
 } from '../NotificationDefinition';
 
-/** Returns null unless `channelId` is an existing multi-person chat. */
-async function readMultiChatTitle(
-  { firestore }: RenderScope,
-  channelId: string,
-): Promise<string | null> {
-  const channel =
-    getChannelKind(channelId) === 'multi' ? await readChannel(firestore, channelId) : null;
-  return channel && (channel.name ?? `Chat of ${channel.memberIds?.length ?? 0} people`);
+function getMultiChatTitle({ name, memberIds }: Channel): string {
+  return name ?? `Chat of ${memberIds?.length ?? 0} people`;
 }
 
 async function renderMessage(
@@ -40,13 +35,15 @@ async function renderMessage(
           attachment.kind
         ]
       : await resolveMentionNames(scope, text);
-  const chatTitle = scope.group?.name ?? (await readMultiChatTitle(scope, channelId));
+  const channel = getChannelKind(channelId) === 'direct' ? null : await readChannel(scope.firestore, channelId);
+  const chatTitle = scope.group?.name ?? (channel && getMultiChatTitle(channel));
   return {
     title: chatTitle ?? scope.actorName,
     body: chatTitle ? `${attribution}: ${preview}` : preview,
     target: { type: 'channel', id: channelId },
     collapseId: messageId,
     message,
+    channel,
   };
 }
 
@@ -81,10 +78,11 @@ export const chatCatalog = {
   chatParticipantAdded: {
     kind: 'directMessages',
     render: async ({ channelId }, scope) => {
-      const title = await readMultiChatTitle(scope, channelId);
-      if (title === null) return null;
+      const channel = await readChannel(scope.firestore, channelId);
+      if (channel === null) return null;
+      const title = getMultiChatTitle(channel);
       const body = `${scope.actorName} added you to this chat.`;
-      return { title, body, target: { type: 'channel', id: channelId } };
+      return { title, body, channel, target: { type: 'channel', id: channelId } };
     },
   },
 } satisfies Partial<NotificationCatalog>;
