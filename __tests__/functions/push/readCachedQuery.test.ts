@@ -15,6 +15,8 @@ import { triggerlessContext } from '../../support/triggerlessContext';
 const { firestore } = triggerlessContext;
 const schema = z.object({ id: z.string(), value: z.number() });
 
+jest.mock('firebase-functions/logger');
+
 function createFixture() {
   const identity = { cacheKey: randomUUID(), groupId: null };
   const collection = firestore.collection(identity.cacheKey);

@@ -80,7 +80,7 @@ test('a rejected message does not block the queue, survives a restart, and can b
   expect(await readStoredTexts(channelId)).toEqual(['Later', 'Retried']);
 });
 
-test('a message that arrives while Archive is queued keeps the chat in the list', async () => {
+test('a message that arrives while Archive is queued, or after it, leaves the chat in the list', async () => {
   const { createdAt } = await storeMessage({ channelId, senderId: recipient.id });
   await waitUntil(() => readChannel(channelId));
   const { store, waitForDelivery } = await startDevice(sender);
@@ -94,6 +94,9 @@ test('a message that arrives while Archive is queued keeps the chat in the list'
     await waitForDelivery();
     expect(await readChatPref(sender.id, channelId)).toMatchObject({ archived });
   }
+
+  await storeMessage({ channelId, senderId: recipient.id });
+  await waitUntil(async () => expect((await readChatPref(sender.id, channelId))?.archived).toBe(false));
 });
 
 test('a chat shows as muted on a device whose clock is past the end of the mute', async () => {
