@@ -29,7 +29,10 @@ export function writeChatPrefs(prefs: readonly ChatPrefFields[]): Promise<void> 
           archivedAt: archivedAt === null ? null : toTimestamp(archivedAt),
           mutedUntil: mutedUntil === null ? null : toTimestamp(mutedUntil),
           ...(mutedUntil !== null && {
-            muteChangedAt: muteChangedAt === undefined ? FieldValue.serverTimestamp() : toTimestamp(muteChangedAt),
+            muteChangedAt:
+              muteChangedAt === undefined
+                ? FieldValue.serverTimestamp()
+                : toTimestamp(muteChangedAt),
           }),
           lastReadCursor: lastReadCursor && {
             ...lastReadCursor,

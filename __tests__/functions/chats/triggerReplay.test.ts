@@ -63,7 +63,13 @@ test('replaying events twice and shuffled gives the same channel state', async (
     const prefReference = firestore.doc(
       collections.chatPrefs.getDocumentPath(recipientId, channelId),
     );
-    await prefReference.set({ memberId: recipientId, channelId, archived: true, archivedAt: 1, mutedUntil: null });
+    await prefReference.set({
+      memberId: recipientId,
+      channelId,
+      archived: true,
+      archivedAt: 1,
+      mutedUntil: null,
+    });
     const { writes, newestMessage } = planWrites(operations, channelId, senderId);
     const deliveries = writes.flatMap((_, index) =>
       (operations[index]?.deliveryDelays ?? []).map((delay) => ({

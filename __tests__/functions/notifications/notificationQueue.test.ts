@@ -34,7 +34,10 @@ async function createAudience(memberCount: number) {
     const batch = firestore.batch();
     for (const memberId of batchIds) {
       const device = { token: memberId, memberId, platform: 'ios', groupIds: [groupId] };
-      batch.set(getDeviceTokenReference(firestore, memberId), { ...device, updatedAt: new Date(0) });
+      batch.set(getDeviceTokenReference(firestore, memberId), {
+        ...device,
+        updatedAt: new Date(0),
+      });
     }
     await batch.commit();
   }

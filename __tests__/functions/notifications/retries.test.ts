@@ -62,7 +62,9 @@ test.each<[string, (fixture: Fixture, message: Message) => Promise<unknown>, str
   [
     'rejoining without the chat history sends nothing',
     async ({ group, member }) => {
-      await adminFirestore.doc(collections.groups.getDocumentPath(group.id)).update({ isEarlierChatHidden: true });
+      await adminFirestore
+        .doc(collections.groups.getDocumentPath(group.id))
+        .update({ isEarlierChatHidden: true });
       await callAs(member, 'leaveGroup', { groupId: group.id });
       await callAs(member, 'joinGroup', { groupId: group.id });
     },

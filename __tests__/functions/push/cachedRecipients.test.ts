@@ -14,19 +14,26 @@ import { readCache } from '../../../functions/src/push/recipientCaches';
 import { syncDeviceTokens } from '../../../functions/src/push/syncDeviceTokens';
 import type { PushNotification } from '../../../functions/src/services/PushSender';
 import { buildMessage } from '../../builders/message';
-import { createTestGroup } from '../../support/admin';
+import { buildRosterFields } from '../../builders/rosterEntry';
+import { createTestGroup, startUsageMeter, TOOLING_CALLER } from '../../support/admin';
 import { createEmptyOrganization } from '../../support/emptyOrganization';
 import { readCreationChange } from '../../support/recordChange';
 
 const CACHEABLE_TIME = new Date(1000);
 const mutedUntil = new Date(MUTED_FOREVER);
 
+let organization: Awaited<ReturnType<typeof createEmptyOrganization>>;
+
+beforeAll(async () => {
+  organization = await createEmptyOrganization();
+});
+
 /** Creates a group without triggers, whose caches hold `member` and others who have muted it. */
 async function createCachedGroup() {
-  const { context, admin, signIn } = await createEmptyOrganization();
+  const { context, admin, signIn } = organization;
   const { firestore } = context;
-  await admin.call('importRoster', { text: `E-mail\n${admin.email}\nben@example.org`, dateOrder: null });
-  const member = await signIn('ben@example.org');
+  const { email } = await admin.call('saveRosterEntry', { ...buildRosterFields(), entryId: null });
+  const member = await signIn(email);
   await member.saveProfile();
   const { id: groupId } = await createTestGroup(
     { admins: [await admin.readAccount()], members: [await member.readAccount()] },
@@ -38,7 +45,13 @@ async function createCachedGroup() {
     otherIds.flatMap((memberId) => [
       [
         getDeviceTokenReference(firestore, memberId).path,
-        { memberId, token: memberId, platform: 'ios', groupIds: [groupId], updatedAt: CACHEABLE_TIME },
+        {
+          memberId,
+          token: memberId,
+          platform: 'ios',
+          groupIds: [groupId],
+          updatedAt: CACHEABLE_TIME,
+        },
       ],
       [
         collections.chatPrefs.getDocumentPath(memberId, groupId),
@@ -55,7 +68,11 @@ async function createCachedGroup() {
 
   /** Returns the tokens that the message was pushed to. */
   async function sendMessage() {
-    const message = buildMessage({ channelId: groupId, senderId: admin.id, createdAt: Date.now() + 1 });
+    const message = buildMessage({
+      channelId: groupId,
+      senderId: admin.id,
+      createdAt: Date.now() + 1,
+    });
     await writeMessages([message], firestore);
     const pushedTokens: string[] = [];
     const send = async (pushes: PushNotification[]) => {
@@ -63,7 +80,11 @@ async function createCachedGroup() {
       return { failedTokens: [], invalidTokens: [] };
     };
     const reference = firestore.doc(collections.messages.getDocumentPath(groupId, message.id));
-    await handleContentWrite({ ...context, pushSender: { send } }, messageType, await readCreationChange(reference));
+    await handleContentWrite(
+      { ...context, pushSender: { send } },
+      messageType,
+      await readCreationChange(reference),
+    );
     return pushedTokens;
   }
   async function readCacheText(kind: 'devices' | 'mutes') {
@@ -76,13 +97,28 @@ async function createCachedGroup() {
   expect(await sendMessage()).toEqual([device.token]);
   expect(await readCacheText('devices')).toContain(device.token);
   expect(await readCacheText('mutes')).toContain(member.id);
-  return { context, admin, member, groupId, otherIds, device, tokenReference, prefReference, writePref, sendMessage, readCacheText };
+  return {
+    context,
+    admin,
+    member,
+    groupId,
+    otherIds,
+    device,
+    tokenReference,
+    prefReference,
+    writePref,
+    sendMessage,
+    readCacheText,
+  };
 }
 
 type CachedGroup = Awaited<ReturnType<typeof createCachedGroup>>;
 
 test.each<[string, (group: CachedGroup) => Promise<unknown>]>([
-  ['a mute', ({ writePref }) => writePref({ mutedUntil, muteChangedAt: FieldValue.serverTimestamp() })],
+  [
+    'a mute',
+    ({ writePref }) => writePref({ mutedUntil, muteChangedAt: FieldValue.serverTimestamp() }),
+  ],
   [
     'a block',
     ({ context, member, admin }) =>
@@ -98,9 +134,13 @@ test.each<[string, (group: CachedGroup) => Promise<unknown>]>([
   ['a suspension', ({ admin, member }) => admin.call('suspendMembers', { memberIds: [member.id] })],
   [
     'a sign-out',
-    ({ member, device }) => member.call('unregisterDeviceToken', { token: device.token, memberId: member.id }),
+    ({ member, device }) =>
+      member.call('unregisterDeviceToken', { token: device.token, memberId: member.id }),
   ],
-  ["the sender's sign-in on the device", ({ admin, device }) => admin.call('registerDeviceToken', device)],
+  [
+    "the sender's sign-in on the device",
+    ({ admin, device }) => admin.call('registerDeviceToken', device),
+  ],
   [
     'a synced notification level',
     async ({ context, member, groupId }) => {
@@ -115,6 +155,19 @@ test.each<[string, (group: CachedGroup) => Promise<unknown>]>([
   await applyChange(group);
 
   expect(await group.sendMessage()).toEqual([]);
+});
+
+test('a message reads no cached token and no muted, archived chat', async () => {
+  const { sendMessage } = await createCachedGroup();
+  const readUsage = await startUsageMeter([TOOLING_CALLER]);
+
+  await sendMessage();
+
+  // Each cache costs a shard, a query for changes and a count. Un-archiving costs one query.
+  expect(await readUsage(['deviceTokens', 'chatPrefs', 'recipientCaches'])).toMatchObject({
+    readCount: 7,
+    writeCount: 0,
+  });
 });
 
 test('a member who muted, left and joined again gets the next message', async () => {

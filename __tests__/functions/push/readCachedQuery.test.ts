@@ -9,13 +9,19 @@ import {
   MIN_CACHED_CHANGE_COUNT,
   readCachedQuery,
 } from '../../../functions/src/push/readCachedQuery';
-import { MAX_SHARD_COUNT, readCache, writeCache } from '../../../functions/src/push/recipientCaches';
+import {
+  MAX_SHARD_ENTRY_COUNT,
+  readCache,
+  writeCache,
+} from '../../../functions/src/push/recipientCaches';
 import { triggerlessContext } from '../../support/triggerlessContext';
 
 const { firestore } = triggerlessContext;
 const schema = z.object({ id: z.string(), value: z.number() });
 
-jest.mock('firebase-functions/logger');
+beforeEach(() => {
+  jest.spyOn(jest.requireActual('firebase-functions/logger'), 'warn').mockImplementation();
+});
 
 function createFixture() {
   const identity = { cacheKey: randomUUID(), groupId: null };
@@ -35,7 +41,12 @@ function createFixture() {
     },
     readStoredCache: () => readCache(firestore, identity),
     expectCurrentResult: async () => {
-      const result = await readCachedQuery({ ...identity, query, changeTimeField: 'changedAt', schema });
+      const result = await readCachedQuery({
+        ...identity,
+        query,
+        changeTimeField: 'changedAt',
+        schema,
+      });
       const expected = (await query.get()).docs.flatMap(
         (snapshot) => schema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? [],
       );
@@ -81,7 +92,12 @@ test('the cache is rewritten after a deletion or enough changes', async () => {
     entryCounts.push((await readStoredCache()).entries.length);
   }
 
-  expect(entryCounts).toEqual([0, MIN_CACHED_CHANGE_COUNT, MIN_CACHED_CHANGE_COUNT, MIN_CACHED_CHANGE_COUNT + 1]);
+  expect(entryCounts).toEqual([
+    0,
+    MIN_CACHED_CHANGE_COUNT,
+    MIN_CACHED_CHANGE_COUNT,
+    MIN_CACHED_CHANGE_COUNT + 1,
+  ]);
 });
 
 test('a write that commits after one with a later timestamp is not missed', async () => {
@@ -106,27 +122,42 @@ test('a restored document, a mass deletion and a truncated shard each rebuild th
   await expectCurrentResult();
   await writeDocuments(deletedIds, null);
   await expectCurrentResult();
-  const shard = firestore.doc(collections.recipientCaches.getDocumentPath((await readStoredCache()).cacheKey, '0'));
+  const shard = firestore.doc(
+    collections.recipientCaches.getDocumentPath((await readStoredCache()).cacheKey, '0'),
+  );
   await shard.update({ bytes: ((await shard.get()).get('bytes') as Buffer).subarray(0, 50) });
   await expectCurrentResult();
 
   expect((await readStoredCache()).entries).toHaveLength(MIN_CACHED_CHANGE_COUNT + 1);
 });
 
-test('a cache keeps the prefix that fits into one commit, and deletes unused shards', async () => {
+function buildEntries(count: number, createData: () => unknown = () => null) {
+  return range(count).map((index) => ({ id: String(index), changedAt: index, data: createData() }));
+}
+
+test('entries above the size limit of a document are split, and unused shards are deleted', async () => {
   const { readStoredCache } = createFixture();
-  const entries = range(100).map((index) => ({
-    id: String(index),
-    changedAt: index,
-    data: randomBytes(100_000).toString('base64'),
-  }));
+  const entries = buildEntries(12, () => randomBytes(100_000).toString('base64'));
 
   await writeCache(firestore, await readStoredCache(), entries);
-  const fullCache = await readStoredCache();
-  await writeCache(firestore, fullCache, entries.slice(0, 1));
+  const cache = await readStoredCache();
+  await writeCache(firestore, cache, entries.slice(0, 1));
 
-  expect(fullCache.shardUpdateTimes.size).toBe(MAX_SHARD_COUNT);
-  expect(fullCache.entries.map(({ changedAt }) => changedAt)).toEqual(range(fullCache.entries.length));
-  expect(fullCache.entries.length).toBeGreaterThan(80);
-  expect((await readStoredCache()).shardUpdateTimes.size).toBe(1);
+  expect(cache.entries).toEqual(entries);
+  expect((await readStoredCache()).shardsByPath.size).toBe(1);
+});
+
+test('an interrupted write loses no entry, and a missing shard ends the entries', async () => {
+  const { readStoredCache } = createFixture();
+  const entries = buildEntries(2 * MAX_SHARD_ENTRY_COUNT + 100);
+  await writeCache(firestore, await readStoredCache(), entries);
+  const cache = await readStoredCache();
+  const secondShard = firestore.doc([...cache.shardsByPath.keys()][1]);
+  await secondShard.update({ updatedAt: FieldValue.serverTimestamp() });
+
+  await expect(writeCache(firestore, cache, entries.slice(10))).rejects.toThrow();
+  expect((await readStoredCache()).entries).toEqual(entries.slice(10));
+
+  await secondShard.delete();
+  expect((await readStoredCache()).entries).toHaveLength(MAX_SHARD_ENTRY_COUNT);
 });

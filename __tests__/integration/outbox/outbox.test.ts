@@ -95,8 +95,10 @@ test('a message that arrives while Archive is queued, or after it, leaves the ch
     expect(await readChatPref(sender.id, channelId)).toMatchObject({ archived });
   }
 
-  await storeMessage({ channelId, senderId: recipient.id });
-  await waitUntil(async () => expect((await readChatPref(sender.id, channelId))?.archived).toBe(false));
+  await storeMessage({ channelId, senderId: recipient.id, createdAt: Date.now() + 1 });
+  await waitUntil(async () =>
+    expect((await readChatPref(sender.id, channelId))?.archived).toBe(false),
+  );
 });
 
 test('a chat shows as muted on a device whose clock is past the end of the mute', async () => {

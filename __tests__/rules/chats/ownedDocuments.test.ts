@@ -153,7 +153,11 @@ test('a mute changes only together with `muteChangedAt`', async () => {
   const { id: memberId, firestore } = await createRulesMember({ groupIds: [channelId] });
   const reference = doc(firestore, collections.chatPrefs.getDocumentPath(memberId, channelId));
   const mergeFields = (fields: object) =>
-    setDoc(reference, { memberId, channelId, updatedAt: serverTimestamp(), ...fields }, { merge: true });
+    setDoc(
+      reference,
+      { memberId, channelId, updatedAt: serverTimestamp(), ...fields },
+      { merge: true },
+    );
   const mutedUntil = new Date(MUTED_FOREVER);
 
   await assertFails(mergeFields({ mutedUntil }));

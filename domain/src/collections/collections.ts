@@ -386,11 +386,15 @@ export const collections = {
   }),
 
   // Copies `deviceTokens` and `chatPrefs`, so its deletion follows theirs.
-  recipientCaches: defineCollection('recipientCaches/{cacheKey}_{shardIndex}', recipientCacheShardSchema, {
-    memberFields: { bytes: 'custom' },
-    groupFields: { groupId: 'delete' },
-    retention: { startField: 'updatedAt', durationMs: RECIPIENT_CACHE_RETENTION_MS },
-  }),
+  recipientCaches: defineCollection(
+    'recipientCaches/{cacheKey}_{shardIndex}',
+    recipientCacheShardSchema,
+    {
+      memberFields: { bytes: 'custom' },
+      groupFields: { groupId: 'delete' },
+      retention: { startField: 'updatedAt', durationMs: RECIPIENT_CACHE_RETENTION_MS },
+    },
+  ),
 
   // Each of these marks an unfinished deletion, which removes it after its last step.
   deletionRequests: defineCollection('deletionRequests/{memberId}', deletionRequestSchema, {

@@ -159,7 +159,10 @@ export async function writeMembershipChanges(
         recordDeletion(transaction, firestore, collections.chatPrefs, memberId);
     }
     for (const { ref } of deviceTokens.filter((token) => token.get('memberId') === memberId)) {
-      transaction.update(ref, { groupIds: toggleId(groupId, isMember), updatedAt: FieldValue.serverTimestamp() });
+      transaction.update(ref, {
+        groupIds: toggleId(groupId, isMember),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
     }
   }
 }

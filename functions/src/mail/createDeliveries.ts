@@ -32,7 +32,11 @@ async function readCandidatePage(
 }
 
 /** Returns true once the mailing needs no further page. */
-function createDeliveryPage(firestore: Firestore, mailingId: string, readExcludedMemberIds: (type: MailingType) => Promise<ReadonlySet<string | null>> | undefined): Promise<boolean> {
+function createDeliveryPage(
+  firestore: Firestore,
+  mailingId: string,
+  readExcludedMemberIds: (type: MailingType) => Promise<ReadonlySet<string | null>> | undefined,
+): Promise<boolean> {
   const reference = firestore.doc(collections.mailings.getDocumentPath(mailingId));
   return firestore.runTransaction(async (transaction) => {
     const mailing = parseDocument(await transaction.get(reference), mailingSchema);
@@ -41,7 +45,10 @@ function createDeliveryPage(firestore: Firestore, mailingId: string, readExclude
     const excludedIds = await readExcludedMemberIds(mailing.type);
     const candidates = await readCandidatePage(firestore, transaction, mailing);
     const entries = parseDocuments(candidates, rosterEntrySchema).filter(
-      (entry) => entry.endReason === null && !excludedIds?.has(entry.memberId) && isRecipient(entry, mailing),
+      (entry) =>
+        entry.endReason === null &&
+        !excludedIds?.has(entry.memberId) &&
+        isRecipient(entry, mailing),
     );
     const recipients = (await filterRecipients?.(firestore, entries, mailing)) ?? entries;
     // An admin's mail to named people does not wait for one to the whole roster.
@@ -76,7 +83,10 @@ function createDeliveryPage(firestore: Firestore, mailingId: string, readExclude
 
 /** Gives each recipient of `mailingId` one delivery, also after a crash or in concurrent calls. */
 export async function createDeliveries(firestore: Firestore, mailingId: string): Promise<void> {
-  const readExcludedMemberIds = memoize((type: MailingType) => mailingCatalog[type].readExcludedMemberIds?.(firestore));
+  const readExcludedMemberIds = memoize((type: MailingType) =>
+    mailingCatalog[type].readExcludedMemberIds?.(firestore),
+  );
   let isListed = false;
-  while (!isListed) isListed = await createDeliveryPage(firestore, mailingId, readExcludedMemberIds);
+  while (!isListed)
+    isListed = await createDeliveryPage(firestore, mailingId, readExcludedMemberIds);
 }

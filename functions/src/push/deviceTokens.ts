@@ -5,7 +5,13 @@ import {
   memberSettingsSchema,
   tokenSettingsSchema,
 } from '@clubroom/domain';
-import type { DocumentReference, Firestore, Precondition, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  Firestore,
+  Precondition,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { recordDeletion } from '../collections/recordDeletion';
 import { parseDocument } from '../core/documents';

@@ -5,13 +5,7 @@ import { error as logError } from 'firebase-functions/logger';
 import type { z } from 'zod';
 import { parseDocument, toTimestamp } from '../core/documents';
 import { isConflictError } from '../core/retryOnConflict';
-import {
-  MAX_SHARD_COUNT,
-  readCache,
-  writeCache,
-  type CacheEntry,
-  type CacheIdentity,
-} from './recipientCaches';
+import { readCache, writeCache, type CacheEntry, type CacheIdentity } from './recipientCaches';
 
 /** Fewer changes are read again at each call, so a smaller result is never cached. */
 export const MIN_CACHED_CHANGE_COUNT = 20;
@@ -68,7 +62,9 @@ async function countMatches(
   endEntry: CacheEntry | undefined,
 ): Promise<number> {
   if (endEntry === undefined) return 0;
-  const range = (startEntry ? query.startAt(...toCursor(startEntry)) : query).endAt(...toCursor(endEntry));
+  const range = (startEntry ? query.startAt(...toCursor(startEntry)) : query).endAt(
+    ...toCursor(endEntry),
+  );
   return (await transaction.get(range.count())).data().count;
 }
 
@@ -82,7 +78,8 @@ async function omitDeletions(
   if (deletionCount >= entries.length) return [];
   const middleIndex = Math.floor(entries.length / 2);
   const firstHalf = entries.slice(0, middleIndex);
-  const firstHalfDeletionCount = middleIndex - (await countMatches(reader, firstHalf[0], firstHalf.at(-1)));
+  const firstHalfDeletionCount =
+    middleIndex - (await countMatches(reader, firstHalf[0], firstHalf.at(-1)));
   const halves = await Promise.all([
     omitDeletions(reader, firstHalf, firstHalfDeletionCount),
     omitDeletions(reader, entries.slice(middleIndex), deletionCount - firstHalfDeletionCount),
@@ -98,7 +95,8 @@ async function refreshEntries(
   const { entries: changedEntries, readAt } = await readEntriesAfter(reader, lastEntry);
   const unchangedEntries = differenceBy(cachedEntries, changedEntries, ({ id }) => id);
   // A write moves its document past `lastEntry`, so the cached range can only lose documents.
-  const deletionCount = unchangedEntries.length - (await countMatches(reader, undefined, lastEntry));
+  const deletionCount =
+    unchangedEntries.length - (await countMatches(reader, undefined, lastEntry));
   // A negative count means that documents were restored with their earlier timestamps.
   if (deletionCount < 0 || deletionCount > MAX_BISECTED_DELETION_COUNT)
     return { ...(await readEntriesAfter(reader, undefined)), hasDeletions: true };
@@ -131,8 +129,7 @@ export async function readCachedQuery<TData>(cachedQuery: CachedQuery<TData>): P
   );
   const cachedUntil = cache.entries.at(-1)?.changedAt ?? -Infinity;
   const changeCount = cacheableEntries.filter(({ changedAt }) => changedAt > cachedUntil).length;
-  const hasCapacity = cache.shardUpdateTimes.size < MAX_SHARD_COUNT;
-  if (hasDeletions || (changeCount >= MIN_CACHED_CHANGE_COUNT && hasCapacity)) {
+  if (hasDeletions || changeCount >= MIN_CACHED_CHANGE_COUNT) {
     // The result is correct without the write, and a conflict means that another call made it.
     await writeCache(query.firestore, cache, cacheableEntries).catch((error: unknown) => {
       if (!isConflictError(error)) logError(`writing a cache failed: cacheKey=${cacheKey}`, error);

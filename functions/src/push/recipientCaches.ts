@@ -2,14 +2,13 @@ import { collections } from '@clubroom/domain';
 import { uniqBy } from 'es-toolkit';
 import { FieldValue, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 import { warn } from 'firebase-functions/logger';
-import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
 import { retryOnConflict } from '../core/retryOnConflict';
 
-/** A document holds 1 MiB and a commit 10 MiB. One digit keeps the shard ids in order. */
-const SHARD_SIZE_BYTES = 900_000;
-export const MAX_SHARD_COUNT = 10;
+export const MAX_SHARD_ENTRY_COUNT = 3000;
+/** A document holds 1 MiB. */
+const MAX_SHARD_SIZE_BYTES = 900_000;
 
 const entrySchema = z.object({ id: z.string(), changedAt: z.number(), data: z.unknown() });
 
@@ -20,33 +19,57 @@ export interface CacheIdentity {
   groupId: string | null;
 }
 
-export interface StoredCache extends CacheIdentity {
-  /** A prefix of the query's result at the time of writing, ordered by `changedAt` and `id`. */
+/**
+ * Includes every match between its first and last entry, since no document enters a past range.
+ * Shards of different writes therefore combine wherever they overlap.
+ */
+interface Shard {
   entries: CacheEntry[];
-  /** By shard id. */
-  shardUpdateTimes: Map<string, Timestamp>;
+  updateTime: Timestamp;
 }
 
-/** Omits entries from the end until the rest fits into `MAX_SHARD_COUNT` shards. */
-async function encodeEntries(entries: CacheEntry[]): Promise<Buffer> {
-  const bytes = await promisify(gzip)(JSON.stringify(entries));
-  if (bytes.length <= MAX_SHARD_COUNT * SHARD_SIZE_BYTES) return bytes;
-  const fraction = ((MAX_SHARD_COUNT - 0.5) * SHARD_SIZE_BYTES) / bytes.length;
-  return encodeEntries(entries.slice(0, Math.floor(entries.length * fraction)));
+interface StoredCache extends CacheIdentity {
+  /** Ordered by `changedAt` and `id`. Includes every match up to the last entry. */
+  entries: CacheEntry[];
+  shardsByPath: Map<string, Shard>;
 }
 
-async function decodeEntries(cacheKey: string, bytes: Buffer): Promise<CacheEntry[]> {
-  if (bytes.length === 0) return [];
+function getShardPath(cacheKey: string, index: number): string {
+  return collections.recipientCaches.getDocumentPath(cacheKey, String(index));
+}
+
+function decodeShard(path: string, bytes: Buffer): CacheEntry[] {
   try {
-    return z.array(entrySchema).parse(JSON.parse((await promisify(gunzip)(bytes)).toString()));
+    return z.array(entrySchema).parse(JSON.parse(gunzipSync(bytes).toString()));
   } catch (error) {
-    // Retention can delete the shards of one cache in separate commits.
-    warn(`Skipped incomplete recipient cache: cacheKey=${cacheKey}`, error);
+    warn(`Skipped malformed document ${path}`, error);
     return [];
   }
 }
 
-/** A missing or incomplete cache has no entries. */
+/** Each shard after the first starts with the last entry of its predecessor. */
+function encodeShards(entries: CacheEntry[], entryCount = MAX_SHARD_ENTRY_COUNT): Buffer[] {
+  const bytes = gzipSync(JSON.stringify(entries.slice(0, entryCount)));
+  if (bytes.length > MAX_SHARD_SIZE_BYTES) return encodeShards(entries, Math.ceil(entryCount / 2));
+  if (entries.length <= entryCount) return [bytes];
+  return [bytes, ...encodeShards(entries.slice(entryCount - 1))];
+}
+
+/** Stops at the first gap, which an interrupted write or deletion can leave. */
+function joinShards(cacheKey: string, shardsByPath: Map<string, Shard>): CacheEntry[] {
+  const entries: CacheEntry[] = [];
+  for (let index = 0; ; index++) {
+    const shardEntries = shardsByPath.get(getShardPath(cacheKey, index))?.entries ?? [];
+    const last = entries.at(-1);
+    const laterEntries = shardEntries.filter(
+      ({ changedAt, id }) =>
+        !last || changedAt > last.changedAt || (changedAt === last.changedAt && id > last.id),
+    );
+    if (index > 0 && laterEntries.length === shardEntries.length) return entries;
+    entries.push(...laterEntries);
+  }
+}
+
 export async function readCache(
   firestore: Firestore,
   { cacheKey, groupId }: CacheIdentity,
@@ -55,38 +78,36 @@ export async function readCache(
     .collection(collections.recipientCaches.getPath())
     .where('cacheKey', '==', cacheKey)
     .get();
-  const bytes = Buffer.concat(docs.map((shard) => shard.get('bytes') as Buffer));
-  return {
-    cacheKey,
-    groupId,
-    entries: await decodeEntries(cacheKey, bytes),
-    shardUpdateTimes: new Map(docs.map(({ id, updateTime }) => [id, updateTime])),
-  };
+  const shardsByPath = new Map(
+    docs.map((shard) => {
+      const entries = decodeShard(shard.ref.path, shard.get('bytes') as Buffer);
+      return [shard.ref.path, { entries, updateTime: shard.updateTime }];
+    }),
+  );
+  return { cacheKey, groupId, entries: joinShards(cacheKey, shardsByPath), shardsByPath };
 }
 
-/** Replaces every shard in one commit, which fails if the cache has changed since it was read. */
+/**
+ * Commits each shard separately, because together they can exceed a commit's size limit. Rejects at
+ * the first shard that has changed since it was read.
+ */
 export async function writeCache(
   firestore: Firestore,
-  { cacheKey, groupId, shardUpdateTimes }: StoredCache,
+  { cacheKey, groupId, shardsByPath }: StoredCache,
   entries: CacheEntry[],
 ): Promise<void> {
-  const allBytes = await encodeEntries(entries);
-  const batch = firestore.batch();
-  for (let index = 0; index < MAX_SHARD_COUNT; index++) {
-    const path = collections.recipientCaches.getDocumentPath(cacheKey, String(index));
-    const reference = firestore.doc(path);
-    const bytes = allBytes.subarray(index * SHARD_SIZE_BYTES, (index + 1) * SHARD_SIZE_BYTES);
+  const unusedShards = new Map(shardsByPath);
+  for (const [index, bytes] of encodeShards(entries).entries()) {
+    const reference = firestore.doc(getShardPath(cacheKey, index));
     const fields = { cacheKey, groupId, bytes, updatedAt: FieldValue.serverTimestamp() };
-    const lastUpdateTime = shardUpdateTimes.get(reference.id);
-    if (lastUpdateTime === undefined) {
-      if (bytes.length > 0) batch.create(reference, fields);
-    } else if (bytes.length > 0) {
-      batch.update(reference, fields, { lastUpdateTime });
-    } else {
-      batch.delete(reference, { lastUpdateTime });
-    }
+    const lastUpdateTime = shardsByPath.get(reference.path)?.updateTime;
+    await (lastUpdateTime
+      ? reference.update(fields, { lastUpdateTime })
+      : reference.create(fields));
+    unusedShards.delete(reference.path);
   }
-  await batch.commit();
+  for (const [path, { updateTime }] of unusedShards)
+    await firestore.doc(path).delete({ lastUpdateTime: updateTime });
 }
 
 /** Call it once the tokens and chat preferences of `memberId` are deleted. */
@@ -99,11 +120,14 @@ export async function removeMemberFromCaches(
     .select('cacheKey', 'groupId')
     .get();
   const identities = docs.map((shard) => shard.data() as CacheIdentity);
+  const hasMemberId = (entry: CacheEntry): boolean => JSON.stringify(entry).includes(memberId);
   for (const identity of uniqBy(identities, ({ cacheKey }) => cacheKey)) {
     await retryOnConflict(async () => {
       const cache = await readCache(firestore, identity);
-      const entries = cache.entries.filter((entry) => !JSON.stringify(entry).includes(memberId));
-      if (entries.length < cache.entries.length) await writeCache(firestore, cache, entries);
+      if (![...cache.shardsByPath.values()].some(({ entries }) => entries.some(hasMemberId)))
+        return;
+      const otherEntries = cache.entries.filter((entry) => !hasMemberId(entry));
+      await writeCache(firestore, cache, otherEntries);
     });
   }
 }

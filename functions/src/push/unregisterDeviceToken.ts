@@ -10,6 +10,7 @@ export async function unregisterDeviceToken(
   const reference = getDeviceTokenReference(firestore, input.token);
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
-    if (snapshot.get('memberId') === input.memberId) deleteDeviceToken(transaction, reference, input.memberId);
+    if (snapshot.get('memberId') === input.memberId)
+      deleteDeviceToken(transaction, reference, input.memberId);
   });
 }

@@ -83,7 +83,8 @@ export const preferenceOperations = {
     write: async (reference, { channelId, archived }, memberId) => {
       // The server's query for chats to un-archive omits a document without `mutedUntil`.
       const isMuteFieldMissing =
-        archived && (await withTimeout(getDocFromServer(reference))).get('mutedUntil') === undefined;
+        archived &&
+        (await withTimeout(getDocFromServer(reference))).get('mutedUntil') === undefined;
       await mergeChatPref(reference.firestore, memberId, {
         channelId,
         archived,
@@ -108,7 +109,11 @@ export const preferenceOperations = {
     },
     write: ({ firestore }, { channelId, mutedUntil }, memberId) => {
       const timestamp = mutedUntil === null ? null : toTimestamp(mutedUntil);
-      return mergeChatPref(firestore, memberId, { channelId, mutedUntil: timestamp, muteChangedAt: serverTimestamp() });
+      return mergeChatPref(firestore, memberId, {
+        channelId,
+        mutedUntil: timestamp,
+        muteChangedAt: serverTimestamp(),
+      });
     },
   }),
 

@@ -35,7 +35,8 @@ async function renderMessage(
           attachment.kind
         ]
       : await resolveMentionNames(scope, text);
-  const channel = getChannelKind(channelId) === 'direct' ? null : await readChannel(scope.firestore, channelId);
+  const channel =
+    getChannelKind(channelId) === 'direct' ? null : await readChannel(scope.firestore, channelId);
   const chatTitle = scope.group?.name ?? (channel && getMultiChatTitle(channel));
   return {
     title: chatTitle ?? scope.actorName,
