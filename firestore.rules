@@ -492,7 +492,9 @@ service cloud.firestore {
         function isValidState(state) {
           return state.keys().hasOnly(['readAt', 'typingAt']) && isServerTimeOrUnchanged('typingAt')
             && (state.get('readAt', null) == null
-              || (state.readAt is timestamp && state.readAt <= request.time));
+              || (state.readAt is timestamp && state.readAt <= request.time))
+            && (resource == null || resource.data.get('readAt', null) == null
+              || state.readAt >= resource.data.readAt);
         }
 
         allow read: if isActive() && isDirectParticipant(channelId);

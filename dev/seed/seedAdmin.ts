@@ -81,7 +81,7 @@ async function seedReports(author: TestMember, reporter: TestMember): Promise<vo
     createdAt: Date.now() - 6 * HOUR_MS,
   });
   await writeMessages([message]);
-  await updateChannel(adminFirestore, message.channelId, message.createdAt);
+  await updateChannel(adminFirestore, message.channelId, Date.now());
   const inputs = [
     {
       documentPath: collections.messages.getDocumentPath(message.channelId, message.id),

@@ -8,6 +8,7 @@ import {
   type Message,
 } from '@clubroom/domain';
 import { countBy, difference, identity, invariant, uniq, without } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { updateChannel } from '../../functions/src/chats/updateChannel';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { adminFirestore } from '../emulators/adminContext';
@@ -109,12 +110,12 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
   if (chat.multiChat) {
     await writeMultiChat(chat.multiChat, participantIds, (messages[0]?.createdAt ?? 0) - MINUTE_MS);
   }
-  await updateChannel(adminFirestore, channelId, messages.at(-1)?.createdAt ?? 0);
+  await updateChannel(adminFirestore, channelId, Date.now());
   const pins = messages
     .filter((_message, index) => chat.messages[index]?.[3]?.isPinned)
     .map(({ id, createdAt }) => ({ messageId: id, createdAt: toTimestamp(createdAt) }));
   if (pins.length > 0)
-    await adminFirestore.doc(collections.channels.getDocumentPath(channelId)).update({ pins });
+    await adminFirestore.doc(collections.channels.getDocumentPath(channelId)).update({ pins, updatedAt: FieldValue.serverTimestamp() });
 
   const readers = (chat.groupId === undefined ? seedData.members : LOGINS).filter(({ id }) =>
     participantIds.includes(id),

@@ -1,5 +1,6 @@
 import { collections } from '@clubroom/domain';
 import { omit } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { adminFirestore } from '../emulators/adminContext';
 import { buildMessage } from './buildMessage';
@@ -30,7 +31,8 @@ export async function writeMultiChat(
         lastMessage: null,
         name,
         namedBy: name && senderId,
-        ...times,
+        createdAt,
+        updatedAt: FieldValue.serverTimestamp(),
       },
     ],
     [

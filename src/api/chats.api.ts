@@ -3,17 +3,21 @@ import {
   chatPrefSchema,
   collections,
   EVERYONE_MENTION_ID,
+  listMultiChannelIds,
   MAX_IN_FILTER_SIZE,
   MAX_UNREAD_COUNT,
+  WEEK_MS,
   type Account,
+  type Channel,
   type Cursor,
   type UnreadRange,
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
+import { omit } from 'es-toolkit/object/omit';
 import {
   documentId,
   endAt,
-  limit,
+  or,
   orderBy,
   query,
   startAfter,
@@ -23,16 +27,20 @@ import {
 import type { AppServices } from '../services/AppServices';
 import { baseApi } from './baseApi';
 import { countDocuments } from './core/countDocuments';
+import { createListSubscription } from './core/createListSubscription';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
-import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
-import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
+import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import { createMessagesQuery } from './createMessagesQuery';
 import { mergeChatPref } from './mergeChatPref';
 import type { MemberArgument } from './StoreServices';
 
-export const CHAT_PAGE_SIZE = 50;
 const MAX_OWN_MESSAGE_COUNT = 5000;
+
+/** An idle chat has been counted. Without its recent messages, over 1,000 fit into a cache entry. */
+const cachedChannelSchema = channelSchema.transform((channel): Channel =>
+  channel.updatedAt > Date.now() - WEEK_MS ? channel : omit(channel, ['recentMessages']),
+);
 
 interface ChatArgument extends MemberArgument {
   channelId: string;
@@ -93,52 +101,47 @@ export function saveReadCursor(
   return withTimeout(mergeChatPref(firebase.firestore, memberId, { channelId, lastReadCursor }));
 }
 
+/** One query serves the chats without a group, and those of the first 29 groups. */
+function createChannelQueries(channels: Query, { id, groupIds }: Account): Query[] {
+  const filters = [
+    where('memberIds', 'array-contains', id),
+    ...groupIds.map((groupId) => where('groupId', '==', groupId)),
+  ];
+  return chunk(filters, MAX_IN_FILTER_SIZE).map((disjuncts) => query(channels, or(...disjuncts)));
+}
+
+function createPrefQueries(prefs: Query, { id }: Account): Query[] {
+  return [query(prefs, where('memberId', '==', id))];
+}
+
 export const chatsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listDirectChannels: build.query(
-      createQuerySubscription({
-        schema: channelSchema,
-        pageSize: CHAT_PAGE_SIZE,
+    listChannels: build.query(
+      createListSubscription({
+        schema: cachedChannelSchema,
         getPath: () => collections.channels.getPath(),
-        getQueries: (channels, _argument: undefined, account) => [
-          query(
-            channels,
-            where('memberIds', 'array-contains', account.id),
-            orderBy('updatedAt', 'desc'),
-          ),
-        ],
-        getCacheKey: () => 'direct',
-      }),
-    ),
-
-    listGroupChannels: build.query(
-      createQuerySubscription({
-        schema: channelSchema,
-        getPath: () => collections.channels.getPath(),
-        getQueries: (channels, _argument: undefined, { groupIds }) =>
-          chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) =>
-            query(channels, where('groupId', 'in', ids), limit(ids.length)),
-          ),
-        getCacheKey: () => 'groups',
-      }),
-    ),
-
-    getChannel: build.query(
-      createDocumentSubscription({
-        schema: channelSchema,
-        getPath: ({ channelId }: { channelId: string }) =>
-          collections.channels.getDocumentPath(channelId),
-        isPersisted: true,
+        getQueries: (channels, _argument: undefined, account) =>
+          createChannelQueries(channels, account),
+        getScope: (channels, _argument, account) => ({
+          name: 'own',
+          // A departure or an account move removes the member from `memberIds`.
+          version: [account.groupIds, listMultiChannelIds(account).sort(), account.movedAt].join(),
+          queries: createChannelQueries(channels, account),
+        }),
+        getCacheKey: () => 'own',
       }),
     ),
 
     listChatPrefs: build.query(
-      createQuerySubscription({
+      createListSubscription({
         schema: chatPrefSchema,
         getPath: () => collections.chatPrefs.getPath(),
-        getQueries: (prefs, _argument: undefined, account) => [
-          query(prefs, where('memberId', '==', account.id), limit(MAX_QUERY_LIMIT)),
-        ],
+        getQueries: (prefs, _argument: undefined, account) => createPrefQueries(prefs, account),
+        getScope: (prefs, _argument, account) => ({
+          name: 'own',
+          version: String(account.deletionTimes[collections.chatPrefs.id]),
+          queries: createPrefQueries(prefs, account),
+        }),
         getCacheKey: () => 'own',
       }),
     ),

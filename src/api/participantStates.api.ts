@@ -1,10 +1,11 @@
-import { collections, participantStateSchema } from '@clubroom/domain';
+import { collections, getOtherMemberId, participantStateSchema } from '@clubroom/domain';
 import {
   doc,
-  limit,
+  documentId,
   query,
   serverTimestamp,
   setDoc,
+  where,
   type DocumentData,
   type Firestore,
 } from 'firebase/firestore';
@@ -14,8 +15,6 @@ import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import type { MemberArgument } from './StoreServices';
-
-const PARTICIPANT_COUNT = 2;
 
 type ParticipantArgument = MemberArgument & { channelId: string };
 
@@ -33,12 +32,13 @@ function mergeOwnState(
 
 export const participantStatesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    listParticipantStates: build.query(
+    /** Omits the member's own state, each write of which would return as a read. */
+    listOtherParticipantStates: build.query(
       createQuerySubscription({
         schema: participantStateSchema,
         getPath: ({ channelId }: { channelId: string }) =>
           collections.participantStates.getPath(channelId),
-        getQueries: (states) => [query(states, limit(PARTICIPANT_COUNT))],
+        getQueries: (states, { channelId }, { id }) => [query(states, where(documentId(), '==', getOtherMemberId(channelId, id)))],
       }),
     ),
 

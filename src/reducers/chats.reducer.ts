@@ -1,10 +1,7 @@
 import { isCursorAfter, type CountedRange, type Cursor, type ReadState } from '@clubroom/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { union } from 'es-toolkit/array/union';
 import { omit } from 'es-toolkit/object/omit';
 import { groupAccessRevoked, memberDeactivated } from './session.reducer';
-
-const MAX_RECENT_CHANNEL_COUNT = 10;
 
 interface ChatsState {
   readState: ReadState;
@@ -12,27 +9,20 @@ interface ChatsState {
   mutesCheckedAt: number;
   /** A list, because two tabs can show the same channel during a transition. */
   visibleChannelIds: string[];
-  /** The last shown first. They stay loaded for a covered conversation and its Chat info. */
-  recentChannelIds: string[];
 }
 
 const initialState: ChatsState = {
-  // No older chat is loaded until the cached `unreadSince` is known.
-  readState: { localCursors: {}, countedRanges: {}, unreadSince: Infinity },
+  readState: { localCursors: {}, countedRanges: {}, receiptTimes: {} },
   mutesCheckedAt: 0,
   visibleChannelIds: [],
-  recentChannelIds: [],
 };
 
 const chatsSlice = createSlice({
   name: 'chats',
   initialState,
   reducers: {
-    unreadSinceChanged: ({ readState }, { payload }: PayloadAction<number>) => {
-      readState.unreadSince = payload;
-    },
     readStateRestored: (state, { payload }: PayloadAction<ReadState | undefined>) => {
-      state.readState = payload ?? { ...state.readState, unreadSince: 0 };
+      state.readState = payload ?? state.readState;
     },
     chatRead: (
       { readState },
@@ -48,13 +38,14 @@ const chatsSlice = createSlice({
     ) => {
       readState.countedRanges[channelId] = counted;
     },
+    receiptSent: ({ readState }, { payload }: PayloadAction<{ channelId: string; readAt: number }>) => {
+      readState.receiptTimes[payload.channelId] = payload.readAt;
+    },
     mutesChecked: (state, { payload: nowMs }: PayloadAction<number>) => {
       state.mutesCheckedAt = nowMs;
     },
     channelShown: (state, { payload: channelId }: PayloadAction<string>) => {
       state.visibleChannelIds.push(channelId);
-      const channelIds = union([channelId], state.recentChannelIds);
-      state.recentChannelIds = channelIds.slice(0, MAX_RECENT_CHANNEL_COUNT);
     },
     channelHidden: ({ visibleChannelIds }, { payload: channelId }: PayloadAction<string>) => {
       const index = visibleChannelIds.indexOf(channelId);
@@ -77,6 +68,6 @@ export const {
   chatRead,
   mutesChecked,
   readStateRestored,
+  receiptSent,
   unreadMessagesCounted,
-  unreadSinceChanged,
 } = chatsSlice.actions;

@@ -3,7 +3,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { once } from 'es-toolkit';
 import { Text } from 'react-native';
 import { chatsApi } from '../../../src/api/chats.api';
-import { membershipsApi } from '../../../src/api/memberships.api';
 import { ChatList } from '../../../src/components/chats/ChatList/ChatList';
 import { ChatRow } from '../../../src/components/chats/ChatList/ChatRow';
 import { mutesChecked } from '../../../src/reducers/chats.reducer';
@@ -28,12 +27,12 @@ const [oldChannelId, newChannelId] = [getDirectChannelId('a', 'b'), getDirectCha
 
 function createChannelsAction(...ids: string[]) {
   const value = ids.map((id) => buildChannel({ id }));
-  return buildLiveDataAction(chatsApi.endpoints.listDirectChannels, { value });
+  return buildLiveDataAction(chatsApi.endpoints.listChannels, { value });
 }
 
 test('lists a new chat although the store changes while its row renders', async () => {
   const { store } = renderWithProviders(<ChatList isArchived={false} empty={null} />, {
-    account: { id: 'a', groupIds: [] } as unknown as Account,
+    account: { id: 'a', groupIds: [], groupJoinTimes: {}, chatHistoryStarts: {} } as unknown as Account,
   });
   const interruptRender = once(() => {
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, SLOW_RENDER_MS);
@@ -43,14 +42,8 @@ test('lists a new chat although the store changes while its row renders', async 
     if (chat.channelId === newChannelId) interruptRender();
     return <Text>{chat.channelId}</Text>;
   });
-  const { listGroupChannels, listChatPrefs } = chatsApi.endpoints;
   await act(async () => {
-    for (const endpoint of [
-      listGroupChannels,
-      listChatPrefs,
-      membershipsApi.endpoints.getOwnMemberships,
-    ])
-      store.dispatch(buildLiveDataAction(endpoint, { value: [] }));
+    store.dispatch(buildLiveDataAction(chatsApi.endpoints.listChatPrefs, { value: [] }));
     store.dispatch(createChannelsAction(oldChannelId));
   });
   await screen.findByText(oldChannelId);

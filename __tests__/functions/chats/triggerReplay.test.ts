@@ -11,7 +11,7 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { messageType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
-import { parseDocument, type DocumentChange } from '../../../functions/src/core/documents';
+import { parseDocument, toTimestamp, type DocumentChange } from '../../../functions/src/core/documents';
 import { buildMessage } from '../../builders/message';
 import { recordChange } from '../../support/recordChange';
 import { triggerlessContext } from '../../support/triggerlessContext';
@@ -53,7 +53,7 @@ function planWrites(operations: Operations, channelId: string, senderId: string)
     else liveMessages.delete(after.id);
     return after;
   });
-  return { writes, newestMessage: [...liveMessages.values()].sort(compareCursors).at(-1) };
+  return { writes, newestMessages: [...liveMessages.values()].sort(compareCursors).reverse() };
 }
 
 test('replaying events twice and shuffled gives the same channel state', async () => {
@@ -70,7 +70,8 @@ test('replaying events twice and shuffled gives the same channel state', async (
       archivedAt: 1,
       mutedUntil: null,
     });
-    const { writes, newestMessage } = planWrites(operations, channelId, senderId);
+    const { writes, newestMessages } = planWrites(operations, channelId, senderId);
+    const [newestMessage] = newestMessages;
     const deliveries = writes.flatMap((_, index) =>
       (operations[index]?.deliveryDelays ?? []).map((delay) => ({
         writeIndex: index,
@@ -81,7 +82,8 @@ test('replaying events twice and shuffled gives the same channel state', async (
     const changes: DocumentChange[] = [];
     for (const [index, message] of writes.entries()) {
       const reference = firestore.doc(collections.messages.getDocumentPath(channelId, message.id));
-      changes.push(await recordChange(reference, () => reference.set(message)));
+      const data = { ...message, createdAt: toTimestamp(message.createdAt) };
+      changes.push(await recordChange(reference, () => reference.set(data)));
       for (const { writeIndex } of deliveries
         .filter(({ dueIndex }) => dueIndex === index)
         .reverse()) {
@@ -89,9 +91,8 @@ test('replaying events twice and shuffled gives the same channel state', async (
       }
     }
 
-    expect(
-      parseDocument(await firestore.doc(`channels/${channelId}`).get(), channelSchema),
-    ).toEqual({
+    const channel = parseDocument(await firestore.doc(`channels/${channelId}`).get(), channelSchema);
+    expect(channel).toMatchObject({
       id: channelId,
       kind: 'direct',
       memberIds: [senderId, recipientId].sort(),
@@ -99,8 +100,9 @@ test('replaying events twice and shuffled gives the same channel state', async (
       lastMessage: newestMessage
         ? { ...pick(newestMessage, ['id', 'senderId', 'text', 'createdAt']), attachment: null }
         : null,
-      updatedAt: timestampSchema.parse(changes.at(-1)?.after.updateTime),
+      recentMessages: newestMessages.map((message) => pick(message, ['id', 'senderId', 'createdAt'])),
     });
+    expect(channel?.updatedAt).toBeGreaterThan(timestampSchema.parse(changes.at(-1)?.after.updateTime));
     expect((await prefReference.get()).get('archived')).toBe(false);
   });
 

@@ -59,6 +59,13 @@ test('a state holds only a past readAt and the server time as typingAt', async (
   }
 });
 
+test('a receipt never moves back', async () => {
+  const chat = await createRulesChat('direct');
+  for (const changes of [RECEIPT, RECEIPT, { readAt: new Date(2021, 0, 1) }])
+    await assertSucceeds(mergeState(chat, chat.sender, changes));
+  await assertFails(mergeState(chat, chat.sender, RECEIPT));
+});
+
 test('a blocked member sends no typing signal', async () => {
   const chat = await createRulesChat('direct');
   await chat.blockSender();

@@ -24,10 +24,10 @@ test.each([
 });
 
 test.each([
-  ['a later channel without it', { lastMessage: firstPreview, updatedAt: 3000 }, true],
-  ['a later channel without any message', { lastMessage: null, updatedAt: 3000 }, true],
-  ['a channel whose trigger has not run', { lastMessage: firstPreview, updatedAt: 1000 }, false],
-  ['a channel that previews it', { lastMessage: secondPreview, updatedAt: 3000 }, false],
+  ['a later revision without it', { lastMessage: firstPreview, revisedAt: 3000 }, true],
+  ['a later revision without any message', { lastMessage: null, revisedAt: 3000 }, true],
+  ['a pin before its trigger', { lastMessage: firstPreview, revisedAt: 1000, updatedAt: 3000 }, false],
+  ['a channel that previews it', { lastMessage: secondPreview, revisedAt: 3000 }, false],
 ])('isCachedMessageDeleted for %s', (_name, overrides, expected) => {
   expect(isCachedMessageDeleted(second, buildChannel(overrides))).toBe(expected);
 });

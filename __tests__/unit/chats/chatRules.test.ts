@@ -3,24 +3,14 @@ import {
   getJoinCursor,
   getMutedUntil,
   getOtherMemberId,
-  getUnreadCount,
   getUnreadRange,
   HOUR_MS,
   isChannelMuted,
-  MAX_UNREAD_COUNT,
   MUTED_FOREVER,
   summarizeMessage,
 } from '@clubroom/domain';
 import { buildAttachment } from '../../builders/attachment';
 import { buildChannel, buildLastMessage } from '../../builders/channel';
-
-function buildRange(startMs: number, endMs: number, channelUpdatedAt = endMs) {
-  return {
-    start: { createdAt: startMs, id: 'a' },
-    end: { createdAt: endMs, id: 'a' },
-    channelUpdatedAt,
-  };
-}
 
 test('both members derive the same direct channel id', () => {
   expect([getDirectChannelId('b', 'a'), getDirectChannelId('a', 'b')]).toEqual([
@@ -71,23 +61,4 @@ test.each([
   const channel = buildChannel({ lastMessage: buildLastMessage({ id: 'b', createdAt: 1000 }) });
 
   expect(getUnreadRange(channel, cursor) !== null).toBe(hasRange);
-});
-
-test.each([
-  ['the counted range', buildRange(10, 20), false, 5],
-  ['a new message', buildRange(10, 30), false, 6],
-  ['a new own message', buildRange(10, 30), true, 5],
-  ['an edit', buildRange(10, 20, 25), false, 5],
-  ['a new message after everything was read', buildRange(20, 30), false, 1],
-  ['no range', null, false, 0],
-])('getUnreadCount for %s', (_name, range, isLastMessageOwn, expectedCount) => {
-  expect(getUnreadCount(range, { range: buildRange(10, 20), count: 5 }, isLastMessageOwn)).toBe(
-    expectedCount,
-  );
-});
-
-test('an extrapolated count stops at the maximum', () => {
-  const counted = { range: buildRange(10, 20), count: MAX_UNREAD_COUNT };
-
-  expect(getUnreadCount(buildRange(10, 30), counted, false)).toBe(MAX_UNREAD_COUNT);
 });

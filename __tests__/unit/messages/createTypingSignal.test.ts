@@ -4,11 +4,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Reports one state every 100 ms, and returns the signals that were sent. */
-function listSignals(states: boolean[]) {
+function listSignals(states: (boolean | 'send')[]) {
   const signals: boolean[] = [];
-  const reportTyping = createTypingSignal((isTyping) => signals.push(isTyping));
-  for (const isTyping of states) {
-    reportTyping(isTyping);
+  const { reportTyping, reportSend } = createTypingSignal((isTyping) => signals.push(isTyping));
+  for (const state of states) {
+    if (state === 'send') reportSend();
+    reportTyping(state === true);
     jest.advanceTimersByTime(100);
   }
   jest.runAllTimers();
@@ -24,8 +25,12 @@ test('100 keystrokes in 10 seconds send three signals, and clearing the text one
   ]);
 });
 
-test('typing on right after a send needs no further signal', () => {
+test('typing on right after clearing the text needs no further signal', () => {
   expect(listSignals([true, false, true])).toEqual([true]);
+});
+
+test('a send needs no stop signal, and the next keystroke signals at once', () => {
+  expect(listSignals([true, 'send', true, 'send'])).toEqual([true, true]);
 });
 
 test('a message without typing sends no signal', () => {

@@ -15,6 +15,13 @@ const lastMessageSchema = z.object({
   isJoinNotice: z.literal(true).optional(),
 });
 
+const recentMessageSchema = z.object({
+  id: z.string(),
+  senderId: z.string(),
+  createdAt: timestampSchema,
+  mentionIds: z.array(z.string()).optional(),
+});
+
 /** The latest history start of any participant, and a member who joined with it. */
 const previewCutoffSchema = z.object({ startAt: timestampSchema, memberId: z.string() });
 
@@ -29,6 +36,10 @@ export const channelSchema = z.object({
   memberIds: z.array(z.string()).nullable(),
   groupId: z.string().nullable(),
   lastMessage: lastMessageSchema.nullable(),
+  /** The newest undeleted messages from `previewCutoff` on, newest first. Absent means unknown. */
+  recentMessages: z.array(recentMessageSchema).optional(),
+  /** The commit time of the latest message write that was not an append, such as a deletion. */
+  revisedAt: timestampSchema.optional(),
   previewCutoff: previewCutoffSchema.optional(),
   /** The most recently pinned first. */
   pins: z.array(pinSchema).optional(),
@@ -44,6 +55,7 @@ export const channelSchema = z.object({
 });
 
 export type LastMessage = z.infer<typeof lastMessageSchema>;
+export type RecentMessage = z.infer<typeof recentMessageSchema>;
 export type PreviewCutoff = z.infer<typeof previewCutoffSchema>;
 export type Channel = z.infer<typeof channelSchema>;
 type ChannelKind = Channel['kind'];

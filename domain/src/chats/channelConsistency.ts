@@ -1,15 +1,15 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isCursorAfter } from '../cursor';
 import { hasMessageContent, type Message } from '../messages/message';
 import type { Channel, LastMessage } from './channel';
 import { summarizeMessage } from './summarizeMessage';
-import { isCursorAfter } from './unreadCount';
 
-/** Returns true if `channel` was derived after the cached `message` was written, and omits it. */
+/** Returns true if `channel` was revised after the cached `message` was written, and omits it. */
 export function isCachedMessageDeleted(message: Message, channel: Channel | undefined): boolean {
   return (
     channel !== undefined &&
     hasMessageContent(message) &&
-    channel.updatedAt > message.updatedAt &&
+    (channel.revisedAt ?? 0) > message.updatedAt &&
     isCursorAfter(message, channel.lastMessage)
   );
 }

@@ -5,6 +5,7 @@ export * from './chatHistory';
 export * from './chatPref';
 export * from './multiChat';
 export * from './newChatPolicy';
+export * from './recentMessages';
 export * from './sharedContent';
 export * from './summarizeMessage';
 export * from './unreadCount';

@@ -15,13 +15,14 @@ import {
   type Pin,
 } from '@clubroom/domain';
 import { difference, isEqual } from 'es-toolkit';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { assertCanWrite } from '../moderation/assertCanWrite';
+import { readChannel } from './readChannel';
 import { updateChannel } from './updateChannel';
 
 /** Each late joiner can add `MAX_PIN_COUNT` pins to those before their history start. */
@@ -57,6 +58,7 @@ async function writePin(
   if (isEqual(pins, storedPins)) return false;
   transaction.update(reference, {
     pins: pins.map((pin) => ({ ...pin, createdAt: toTimestamp(pin.createdAt) })),
+    updatedAt: FieldValue.serverTimestamp(),
   });
   return true;
 }
@@ -96,7 +98,8 @@ export async function setMessagePinned(
   if (!message || !canReadMessage(caller, message) || (isPinned && !hasMessageContent(message)))
     throw new DomainError('not_found', `message not found: messageId=${messageId}`);
   // The trigger of a direct chat's first message may not have created the channel yet.
-  await updateChannel(firestore, channelId, message.createdAt);
+  if ((await readChannel(firestore, channelId)) === null)
+    await updateChannel(firestore, channelId, message.createdAt);
   await firestore.runTransaction(async (transaction) => {
     // A deletion that commits after this read finds the pin, and its trigger removes it.
     const isDeleted = (await transaction.get(reference)).get('deletedAt') !== null;

@@ -2,7 +2,6 @@ import {
   channelSchema,
   collections,
   type Channel,
-  type LastMessage,
   type PreviewCutoff,
 } from '@clubroom/domain';
 import {
@@ -14,29 +13,39 @@ import {
 } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../core/documents';
 
+/** What a channel discloses about its messages. */
+export type Preview = Pick<Channel, 'lastMessage' | 'recentMessages'>;
+
 /**
- * Returns a join notice in place of a `lastMessage` that precedes `cutoff`, because rules cannot
- * hide one field. The notice keeps `id` and `createdAt`, which end the earlier members' unread range.
+ * Omits the messages that precede `cutoff`, because rules cannot hide one field. A join notice
+ * replaces `lastMessage`, whose `id` and `createdAt` end the earlier members' unread range.
  */
-export function applyPreviewCutoff(
-  lastMessage: LastMessage | null,
-  cutoff: Channel['previewCutoff'],
-): LastMessage | null {
-  if (lastMessage === null || !cutoff || lastMessage.createdAt >= cutoff.startAt)
-    return lastMessage;
+export function applyPreviewCutoff(preview: Preview, cutoff: Channel['previewCutoff']): Preview {
+  const { lastMessage } = preview;
+  if (lastMessage === null || !cutoff) return preview;
+  const { startAt, memberId: senderId } = cutoff;
   const { id, createdAt } = lastMessage;
   return {
-    id,
-    createdAt,
-    senderId: cutoff.memberId,
-    text: '',
-    attachment: null,
-    isJoinNotice: true,
+    lastMessage:
+      createdAt >= startAt
+        ? lastMessage
+        : { id, createdAt, senderId, text: '', attachment: null, isJoinNotice: true },
+    recentMessages: preview.recentMessages?.filter((message) => message.createdAt >= startAt),
   };
 }
 
-export function toLastMessageData(lastMessage: LastMessage | null): DocumentData | null {
-  return lastMessage && { ...lastMessage, createdAt: toTimestamp(lastMessage.createdAt) };
+export function toPreviewData({ lastMessage, recentMessages }: Preview): DocumentData {
+  return {
+    lastMessage: lastMessage && { ...lastMessage, createdAt: toTimestamp(lastMessage.createdAt) },
+    ...(recentMessages && {
+      recentMessages: recentMessages.map(({ id, senderId, createdAt, mentionIds }) => ({
+        id,
+        senderId,
+        createdAt: toTimestamp(createdAt),
+        ...(mentionIds && { mentionIds }),
+      })),
+    }),
+  };
 }
 
 /** Returns the fields that advance the channel `snapshot` to `cutoff`, or null if it is there. */
@@ -46,19 +55,19 @@ export function createCutoffUpdate(
 ): DocumentData | null {
   const channel = parseDocument(snapshot, channelSchema);
   if (channel === null || (channel.previewCutoff?.startAt ?? 0) >= cutoff.startAt) return null;
-  const lastMessage = applyPreviewCutoff(channel.lastMessage, cutoff);
   return {
     previewCutoff: { ...cutoff, startAt: toTimestamp(cutoff.startAt) },
-    lastMessage: toLastMessageData(lastMessage),
+    ...toPreviewData(applyPreviewCutoff(channel, cutoff)),
+    updatedAt: FieldValue.serverTimestamp(),
   };
 }
 
 /** Returns the fields that advance `channel` to the time of the commit in which `memberId` joins. */
 export function createCommitCutoffUpdate(channel: Channel, memberId: string): DocumentData {
-  const lastMessage = applyPreviewCutoff(channel.lastMessage, { memberId, startAt: Infinity });
   return {
     previewCutoff: { memberId, startAt: FieldValue.serverTimestamp() },
-    lastMessage: toLastMessageData(lastMessage),
+    ...toPreviewData(applyPreviewCutoff(channel, { memberId, startAt: Infinity })),
+    updatedAt: FieldValue.serverTimestamp(),
   };
 }
 

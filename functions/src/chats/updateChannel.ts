@@ -2,39 +2,83 @@ import {
   channelSchema,
   collections,
   getDirectMemberIds,
+  MAX_RECENT_MESSAGE_COUNT,
   messageSchema,
   summarizeMessage,
-  type LastMessage,
+  type Channel,
+  type Cursor,
+  type Message,
 } from '@clubroom/domain';
-import { isEqual, pick } from 'es-toolkit';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { parseDocument, toTimestamp } from '../core/documents';
+import { pick } from 'es-toolkit';
+import {
+  FieldPath,
+  FieldValue,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase-admin/firestore';
+import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
-import { applyPreviewCutoff, toLastMessageData } from './previewCutoff';
+import { applyPreviewCutoff, toPreviewData, type Preview } from './previewCutoff';
 
-/** Firestore breaks a `createdAt` tie by id. */
-async function readLastMessage(channelReference: DocumentReference): Promise<LastMessage | null> {
-  const { docs } = await channelReference
+/** Returns the newest undeleted messages after `start`, newest first. */
+async function readNewestMessages(
+  channelReference: DocumentReference,
+  start: Cursor | null,
+): Promise<Message[]> {
+  const query = channelReference
     .collection(collections.messages.id)
     .where('deletedAt', '==', null)
     .orderBy('createdAt', 'desc')
-    .limit(1)
-    .get();
-  const message = parseDocument(docs[0], messageSchema);
-  return (
-    message && { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) }
-  );
+    .orderBy(FieldPath.documentId(), 'desc')
+    .limit(MAX_RECENT_MESSAGE_COUNT);
+  const boundedQuery = start ? query.endBefore(toTimestamp(start.createdAt), start.id) : query;
+  return parseDocuments((await boundedQuery.get()).docs, messageSchema);
+}
+
+/** `messages` are newest first, and follow those of `preview` without a gap. */
+export function extendPreview(
+  messages: Message[],
+  preview: Preview = { lastMessage: null },
+): Preview {
+  const [message] = messages;
+  const recentMessages = [...messages, ...(preview.recentMessages ?? [])];
+  return {
+    lastMessage: message
+      ? { ...pick(message, ['id', 'senderId', 'createdAt']), ...summarizeMessage(message) }
+      : preview.lastMessage,
+    recentMessages: recentMessages.slice(0, MAX_RECENT_MESSAGE_COUNT),
+  };
+}
+
+/** Returns null if `channel` already reflects the message write. */
+async function readChanges(
+  reference: DocumentReference,
+  channel: Channel | null,
+  committedAt: number,
+  createdId: string | undefined,
+): Promise<{ preview: Preview; isRevision: boolean } | null> {
+  const isCreated = ({ id }: Cursor): boolean => id === createdId;
+  if (committedAt <= (channel?.revisedAt ?? -1) || channel?.recentMessages?.some(isCreated))
+    return null;
+  if (createdId !== undefined && channel?.recentMessages) {
+    const messages = await readNewestMessages(reference, channel.lastMessage);
+    if (messages.some(isCreated))
+      return { preview: extendPreview(messages, channel), isRevision: false };
+  }
+  return { preview: extendPreview(await readNewestMessages(reference, null)), isRevision: true };
 }
 
 /**
- * Derives `lastMessage` from the current messages and advances `updatedAt` to `committedAt`, the
- * commit time of a message write. The result is independent of the order and number of calls.
+ * Derives the channel from the current messages, after a message write at `committedAt`. For the
+ * creation of `createdId` it reads only the new ones. The order and number of calls do not matter.
  * A precondition guards the write: a transaction per message aborts under a burst.
  */
 export function updateChannel(
   firestore: Firestore,
   channelId: string,
   committedAt: number,
+  createdId?: string,
 ): Promise<void> {
   const reference = firestore.doc(collections.channels.getDocumentPath(channelId));
   const memberIds = getDirectMemberIds(channelId);
@@ -42,19 +86,18 @@ export function updateChannel(
     // The channel is read first, so that its precondition also covers the message query.
     const snapshot = await reference.get();
     const channel = parseDocument(snapshot, channelSchema);
-    const lastMessage = applyPreviewCutoff(
-      await readLastMessage(reference),
-      channel?.previewCutoff,
-    );
-    const updatedAt = Math.max(committedAt, channel?.updatedAt ?? 0);
-    if (channel?.updatedAt === updatedAt && isEqual(channel.lastMessage, lastMessage)) return;
+    const changes = await readChanges(reference, channel, committedAt, createdId);
+    if (changes === null) return;
 
+    const preview = applyPreviewCutoff(changes.preview, channel?.previewCutoff);
     const fields = {
-      lastMessage: toLastMessageData(lastMessage),
-      updatedAt: toTimestamp(updatedAt),
+      ...toPreviewData(preview),
+      ...(changes.isRevision && { revisedAt: toTimestamp(committedAt) }),
+      updatedAt: FieldValue.serverTimestamp(),
     };
     if (snapshot.exists) {
       // A later message lists a direct chat again for a member whose account was moved.
+      const { lastMessage } = preview;
       const isListed = memberIds !== null && lastMessage !== null && !lastMessage.isJoinNotice;
       await reference.update(
         { ...fields, ...(isListed && { memberIds }) },

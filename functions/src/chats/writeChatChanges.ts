@@ -7,6 +7,7 @@ import {
   type DocumentData,
   type Transaction,
 } from 'firebase-admin/firestore';
+import { recordDeletion } from '../collections/recordDeletion';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueNotification } from '../notifications/notificationQueue';
 
@@ -79,6 +80,7 @@ export function writeDeparture(change: ChatChange, channel: Channel, memberId: s
   transaction.delete(
     context.firestore.doc(collections.chatPrefs.getDocumentPath(memberId, channelId)),
   );
+  recordDeletion(transaction, context.firestore, collections.chatPrefs, memberId);
 }
 
 /** Returns the update that removes the name of a chat without a notice. */

@@ -7,6 +7,7 @@ import {
   inboxTypeSchema,
   isChannelMuted,
   isCursorAfter,
+  listReceivedMessages,
   listVisibleInboxEntries,
   messageSchema,
   type Account,
@@ -67,10 +68,16 @@ function queryMentions(firestore: Firestore, sinceMs: number): Query {
     .where('createdAt', '>', toTimestamp(sinceMs));
 }
 
-/** Lists the last message once for each participant. A group's channel has no `memberIds`. */
-function listLastMessages({ id: channelId, memberIds, lastMessage }: Channel): ReceivedMessage[] {
+/** Lists the last message that each participant received. A group's channel has no `memberIds`. */
+function listLastMessages(channel: Channel): ReceivedMessage[] {
+  const { id: channelId, memberIds, lastMessage } = channel;
   if (lastMessage === null || memberIds === null) return [];
-  return memberIds.map((memberId) => ({ ...lastMessage, channelId, memberId }));
+  return memberIds.map((memberId) => ({
+    // A read cursor is not saved for the member's own messages.
+    ...(listReceivedMessages(channel, memberId, null)[0] ?? lastMessage),
+    channelId,
+    memberId,
+  }));
 }
 
 /** Lists the members who may have unread items. Its reads grow with the activity, not the roster. */

@@ -1,27 +1,23 @@
 import {
   chatPrefSchema,
   compareCursors,
+  estimateUnreadCount,
   getChannelKind,
-  getChatHistoryStart,
   getJoinCursor,
-  getUnreadCount,
+  getJoinTime,
   getUnreadRange,
-  hasUnreadMention,
   isChannelMuted,
   isChannelParticipant,
   type Account,
-  type Channel,
   type ChatPref,
   type Cursor,
-  type UnreadRange,
+  type UnreadEstimate,
 } from '@clubroom/domain';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { compact } from 'es-toolkit/array/compact';
 import { keyBy } from 'es-toolkit/array/keyBy';
-import { union } from 'es-toolkit/array/union';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { CHAT_PAGE_SIZE, chatsApi } from '../../api/chats.api';
-import { membershipsApi } from '../../api/memberships.api';
+import { chatsApi } from '../../api/chats.api';
 import type { RootState } from '../../reducers';
 import { selectAccount } from '../../reducers/session.reducer';
 import { createLiveSelector } from '../liveQueries';
@@ -29,39 +25,19 @@ import { selectPendingPayloads } from '../outbox/pendingPayloads';
 
 export const selectChatSources = createSelector(
   [
-    createLiveSelector(chatsApi.endpoints.listDirectChannels),
-    createLiveSelector(chatsApi.endpoints.listGroupChannels),
-    createLiveSelector(membershipsApi.endpoints.getOwnMemberships),
+    createLiveSelector(chatsApi.endpoints.listChannels),
     createLiveSelector(chatsApi.endpoints.listChatPrefs),
   ],
-  (directChannels, groupChannels, memberships, prefs) => ({
-    directChannels,
-    groupChannels,
-    memberships,
-    prefs,
-  }),
+  (channels, prefs) => ({ channels, prefs }),
 );
 
-/** Returns true if the channels, the preferences and the read state are unchanged. */
+/** Returns true if the account, the channels, the preferences and the read state are unchanged. */
 export function isChatStateEqual(left: RootState, right: RootState): boolean {
   return (
     left.chats === right.chats &&
-    selectChatSources(left) === selectChatSources(right) &&
-    selectOffPageChannels(left) === selectOffPageChannels(right)
+    selectAccount(left) === selectAccount(right) &&
+    selectChatSources(left) === selectChatSources(right)
   );
-}
-
-export function selectMaxDirectChannelCount(state: RootState): number {
-  return selectChatSources(state).directChannels.maxCount ?? CHAT_PAGE_SIZE;
-}
-
-/** Selects the last direct channel of the loaded pages, or undefined if no page follows. */
-export function selectPageEndChannel(state: RootState): Channel | undefined {
-  return selectChatSources(state).directChannels.value?.[selectMaxDirectChannelCount(state) - 1];
-}
-
-export function selectHasOlderChats(state: RootState): boolean {
-  return selectPageEndChannel(state) !== undefined;
 }
 
 /** Nobody leaves a direct chat, so it does not wait for the account. */
@@ -107,63 +83,14 @@ export const selectDraftChannelIds = createSelector(
   { memoizeOptions: { resultEqualityCheck: isEqual } },
 );
 
-/** Selects the chats that are listed regardless of their age, but are not on a loaded page. */
-export const selectOffPageChannelIds = createSelector(
-  [
-    (state: RootState) => selectChatSources(state).directChannels.value,
-    selectPrefsByChannelId,
-    selectDraftChannelIds,
-    (state: RootState) => state.chats.recentChannelIds,
-    selectAccount,
-  ],
-  (directChannels = [], prefsByChannelId, draftChannelIds, recentChannelIds, account) => {
-    if (directChannels.length < CHAT_PAGE_SIZE) return [];
-    const loadedIds = new Set(directChannels.map(({ id }) => id));
-    const flaggedIds = Object.values(prefsByChannelId)
-      .filter(({ isPinned, isMarkedUnread }) => isPinned || isMarkedUnread)
-      .map(({ channelId }) => channelId);
-    return union(flaggedIds, [...draftChannelIds, ...recentChannelIds]).filter(
-      (id) => getChannelKind(id) !== 'group' && !loadedIds.has(id) && isParticipant(account, id),
-    );
-  },
-  { memoizeOptions: { resultEqualityCheck: isEqual } },
-);
-
-const getChannelSelector = weakMapMemoize((channelId: string) =>
-  chatsApi.endpoints.getChannel.select({ channelId }),
-);
-
-const selectOffPageChannels = weakMapMemoize(
-  (state: RootState): Channel[] =>
-    compact(selectOffPageChannelIds(state).map((id) => getChannelSelector(id)(state).data?.value)),
-  { resultEqualityCheck: isEqual },
-);
-
-/** Selects the loaded channels, without those that the account has left. */
+/** Omits the cached channels that the account has left. */
 export const selectChannels = createSelector(
-  [
-    (state: RootState) => selectChatSources(state).directChannels.value,
-    (state: RootState) => selectChatSources(state).groupChannels.value,
-    selectOffPageChannels,
-    selectAccount,
-  ],
-  (directChannels = [], groupChannels = [], offPageChannels, account) =>
-    [...directChannels, ...groupChannels, ...offPageChannels].filter(({ id }) =>
-      isParticipant(account, id),
-    ),
+  [(state: RootState) => selectChatSources(state).channels.value, selectAccount],
+  (channels = [], account) => channels.filter(({ id }) => isParticipant(account, id)),
 );
 
 export const selectChannelsById = createSelector([selectChannels], (channels) =>
   keyBy(channels, ({ id }) => id),
-);
-
-const selectMembershipsByGroupId = createSelector(
-  [(state: RootState) => selectChatSources(state).memberships.value],
-  (memberships = []) =>
-    keyBy(
-      memberships.filter(({ status }) => status === 'active'),
-      ({ groupId }) => groupId,
-    ),
 );
 
 function selectChatPref(state: RootState, channelId: string): ChatPref | undefined {
@@ -190,9 +117,7 @@ export function selectMutedUntil(state: RootState, channelId: string): number | 
 
 export function selectJoinedAt(state: RootState, channelId: string): number | null {
   const account = selectAccount(state);
-  return account && getChannelKind(channelId) !== 'group'
-    ? getChatHistoryStart(account, channelId)
-    : (selectMembershipsByGroupId(state)[channelId]?.joinedAt ?? null);
+  return account && getJoinTime(account, channelId);
 }
 
 export function selectSavedCursor(state: RootState, channelId: string): Cursor | null {
@@ -216,24 +141,16 @@ export function selectReadCursor(state: RootState, channelId: string): Cursor | 
   return cursors.sort(compareCursors).at(-1) ?? null;
 }
 
-export function selectUnreadRange(state: RootState, channelId: string): UnreadRange | null {
+/** Selects null if no message follows the read cursor, or that has not loaded. */
+export function selectUnreadEstimate(state: RootState, channelId: string): UnreadEstimate | null {
   const channel = selectChannelsById(state)[channelId];
   const readCursor = selectReadCursor(state, channelId);
-  return channel && readCursor !== undefined ? getUnreadRange(channel, readCursor) : null;
+  if (channel === undefined || readCursor === undefined) return null;
+  const range = getUnreadRange(channel, readCursor);
+  const counted = state.chats.readState.countedRanges[channelId];
+  return range && estimateUnreadCount(channel, state.session.memberId ?? '', range, counted);
 }
 
 export function selectUnreadCount(state: RootState, channelId: string): number {
-  const lastSenderId = selectChannelsById(state)[channelId]?.lastMessage?.senderId;
-  return getUnreadCount(
-    selectUnreadRange(state, channelId),
-    state.chats.readState.countedRanges[channelId],
-    lastSenderId === state.session.memberId,
-  );
-}
-
-export function selectHasUnreadMention(state: RootState, channelId: string): boolean {
-  return hasUnreadMention(
-    selectUnreadRange(state, channelId),
-    state.chats.readState.countedRanges[channelId],
-  );
+  return selectUnreadEstimate(state, channelId)?.count ?? 0;
 }

@@ -21,17 +21,13 @@ import {
   selectChannelsById,
   selectChatSources,
   selectDraftChannelIds,
-  selectHasOlderChats,
-  selectHasUnreadMention,
   selectIsChatArchived,
   selectIsChatMarkedUnread,
   selectIsChatPinned,
   selectIsParticipant,
   selectJoinedAt,
   selectMutedUntil,
-  selectPageEndChannel,
-  selectPrefsByChannelId,
-  selectUnreadCount,
+  selectUnreadEstimate,
 } from './channelSelectors';
 
 const OUTBOX_STATUSES_BY_PRIORITY = ['failed', 'pending'] as const;
@@ -72,6 +68,7 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
   const lastMessage = getLastMessage(channel, outbox);
   const joinedAt = selectJoinedAt(state, channelId);
   const isArchived = selectIsChatArchived(state, channelId);
+  const unreadEstimate = selectUnreadEstimate(state, channelId);
   const outboxStatuses = outbox.map(({ status }) => status);
   return {
     channelId,
@@ -82,10 +79,10 @@ function buildChat(state: RootState, channelId: string, outbox: OutboxMessage[] 
       : (lastMessage?.createdAt ?? joinedAt ?? channel?.updatedAt ?? Infinity),
     outboxStatus:
       OUTBOX_STATUSES_BY_PRIORITY.find((status) => outboxStatuses.includes(status)) ?? null,
-    unreadCount: selectUnreadCount(state, channelId),
+    unreadCount: unreadEstimate?.count ?? 0,
     isMarkedUnread: selectIsChatMarkedUnread(state, channelId),
     isPinned: !isArchived && selectIsChatPinned(state, channelId),
-    hasUnreadMention: selectHasUnreadMention(state, channelId),
+    hasUnreadMention: unreadEstimate?.hasMention ?? false,
     isArchived,
     isMuted: selectMutedUntil(state, channelId) !== null,
   };
@@ -148,26 +145,9 @@ export function selectUnreadDirectChannelIds(state: RootState): string[] {
     .filter((channelId) => getChannelKind(channelId) !== 'group');
 }
 
-/**
- * Includes the direct chats on pages that are not loaded. A preference can exist without a channel,
- * but a read cursor cannot, and a chat with unread messages is always loaded.
- */
-export const selectArchivedChatCount = createSelector(
-  [(state: RootState) => selectChats(state), selectHasOlderChats, selectPrefsByChannelId],
-  (chats, hasOlderChats, prefsByChannelId) => {
-    const loadedCount = chats.filter(({ isArchived }) => isArchived).length;
-    if (!hasOlderChats) return loadedCount;
-    const loadedIds = new Set(chats.map(({ channelId }) => channelId));
-    const unloadedPrefs = Object.values(prefsByChannelId).filter(
-      ({ archived, channelId, lastReadCursor }) =>
-        archived &&
-        lastReadCursor &&
-        getChannelKind(channelId) !== 'group' &&
-        !loadedIds.has(channelId),
-    );
-    return loadedCount + unloadedPrefs.length;
-  },
-);
+export function selectArchivedChatCount(state: RootState): number {
+  return selectChats(state).filter(({ isArchived }) => isArchived).length;
+}
 
 export const selectChatListStatus = createSelector([selectChatSources], (sources) => {
   const states = Object.values(sources);
@@ -184,9 +164,6 @@ export function selectIsChannelOutdated(
   channelId: string,
   messages: readonly Message[],
 ): boolean | null {
-  const channel = selectChannelsById(state)[channelId];
-  const pageEndAt = selectPageEndChannel(state)?.updatedAt ?? -Infinity;
-  const mayBeOnOlderPage = channel === undefined && (messages[0]?.updatedAt ?? 0) <= pageEndAt;
-  if (mayBeOnOlderPage || selectChatListStatus(state).isStale) return null;
-  return isLastMessageOutdated(channel?.lastMessage ?? null, messages);
+  if (selectChatListStatus(state).isStale) return null;
+  return isLastMessageOutdated(selectChannelsById(state)[channelId]?.lastMessage ?? null, messages);
 }

@@ -1,9 +1,11 @@
 import {
-  isCursorAfter,
+  mayHaveReceivedMessages,
   readStateSchema,
   SECOND_MS,
+  type Account,
+  type CountedRange,
   type Cursor,
-  type UnreadRange,
+  type UnreadEstimate,
 } from '@clubroom/domain';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { countUnreadMessages, hasMentionInRange, saveReadCursor } from '../../api/chats.api';
@@ -16,9 +18,8 @@ import type { AppListenerApi } from '../storeTypes';
 import {
   isChatStateEqual,
   selectChannels,
-  selectIsParticipant,
   selectSavedCursor,
-  selectUnreadRange,
+  selectUnreadEstimate,
 } from './channelSelectors';
 import { selectChatListStatus } from './chatListSelectors';
 
@@ -57,37 +58,62 @@ async function runChannelTasks<TInput>(
   }
 }
 
-function selectUncountedRanges(state: RootState): ChannelTask<UnreadRange>[] {
+function selectUncountedRanges(state: RootState): ChannelTask<UnreadEstimate>[] {
   const { countedRanges } = state.chats.readState;
   return selectChannels(state).flatMap(({ id }) => {
-    const range = selectUnreadRange(state, id);
-    return range === null || isEqual(range, countedRanges[id]?.range) ? [] : [[id, range]];
+    const estimate = selectUnreadEstimate(state, id);
+    return !estimate || isEqual(estimate.range, countedRanges[id]?.range) ? [] : [[id, estimate]];
   });
 }
 
-/** Skips a cursor that another device has passed, so that it never moves back. */
-function selectUnsavedCursors(state: RootState): ChannelTask<Cursor>[] {
-  return Object.entries(state.chats.readState.localCursors).filter(
-    ([channelId, cursor]) =>
-      selectIsParticipant(state, channelId) &&
-      isCursorAfter(cursor, selectSavedCursor(state, channelId)),
-  );
+/**
+ * Skips a cursor that another device has passed, so that it never moves back, and one that has
+ * passed only the member's own messages, which no device counts.
+ */
+function selectUnsavedCursors(state: RootState, memberId: string): ChannelTask<Cursor>[] {
+  return selectChannels(state).flatMap((channel) => {
+    const start = selectSavedCursor(state, channel.id);
+    const end = state.chats.readState.localCursors[channel.id];
+    return end && mayHaveReceivedMessages(channel, memberId, { start, end })
+      ? [[channel.id, end]]
+      : [];
+  });
 }
 
+async function countRange(
+  { extra }: AppListenerApi,
+  account: Account,
+  channelId: string,
+  { isExact, ...estimate }: UnreadEstimate,
+): Promise<CountedRange> {
+  if (isExact) return estimate;
+  const { range } = estimate;
+  const count = await countUnreadMessages(extra, account, channelId, range);
+  const hasMention = count > 0 && (await hasMentionInRange(extra, account, channelId, range));
+  return { range, count, hasMention };
+}
+
+/** Also stores an exact estimate, which later ones extend once its messages are no longer recent. */
 export function syncUnreadCounts(api: AppListenerApi): Promise<never> {
-  return runChannelTasks(api, selectUncountedRanges, async (channelId, range) => {
+  return runChannelTasks(api, selectUncountedRanges, async (channelId, estimate) => {
     const account = selectAccount(api.getState());
     if (account === null) return;
-    const count = await countUnreadMessages(api.extra, account, channelId, range);
-    const hasMention = count > 0 && (await hasMentionInRange(api.extra, account, channelId, range));
-    api.throwIfCancelled();
-    api.dispatch(unreadMessagesCounted({ channelId, range, count, hasMention }));
+    const countedRange = await api.pause(countRange(api, account, channelId, estimate));
+    api.dispatch(unreadMessagesCounted({ channelId, ...countedRange }));
   });
 }
 
 export function syncReadCursors(api: AppListenerApi, memberId: string): Promise<never> {
-  return runChannelTasks(api, selectUnsavedCursors, (channelId, cursor) =>
-    saveReadCursor(api.extra, { memberId, channelId }, cursor),
+  // The replica shows a cursor only some time after its acknowledgement.
+  const acknowledgedCursors = new WeakSet<Cursor>();
+  return runChannelTasks(
+    api,
+    (state) =>
+      selectUnsavedCursors(state, memberId).filter(([, cursor]) => !acknowledgedCursors.has(cursor)),
+    async (channelId, cursor) => {
+      await saveReadCursor(api.extra, { memberId, channelId }, cursor);
+      acknowledgedCursors.add(cursor);
+    },
   );
 }
 

@@ -1,5 +1,3 @@
-import { followOffPageChats } from '../chats/followOffPageChats';
-import { loadUnreadChats } from '../chats/loadUnreadChats';
 import { expireMutes, measureServerClock } from '../chats/muteExpiry';
 import { cacheReadState, syncReadCursors, syncUnreadCounts } from '../chats/syncReadState';
 import type { AppStartListening } from '../storeTypes';
@@ -8,8 +6,6 @@ import { registerSessionTask, type SessionTask } from './registerSessionTask';
 const SESSION_TASKS: SessionTask[] = [
   cacheReadState,
   expireMutes,
-  followOffPageChats,
-  loadUnreadChats,
   measureServerClock,
   syncReadCursors,
   syncUnreadCounts,

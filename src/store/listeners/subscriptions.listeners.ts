@@ -3,7 +3,6 @@ import { chatsApi } from '../../api/chats.api';
 import { groupsApi } from '../../api/groups.api';
 import { eventsApi } from '../../api/events.api';
 import { membersApi } from '../../api/members.api';
-import { membershipsApi } from '../../api/memberships.api';
 import { settingsChangesApi } from '../../api/settingsChanges.api';
 import { memberActivated } from '../../reducers/session.reducer';
 import { subscribeToLiveQuery, type LiveEndpointActions } from '../liveQueries';
@@ -11,10 +10,8 @@ import type { AppStartListening } from '../storeTypes';
 
 /** Every screen needs these: for the chat badge, for names, for the brand, and to collapse blocked members. */
 const SESSION_ENDPOINTS: LiveEndpointActions<undefined>[] = [
-  chatsApi.endpoints.listDirectChannels,
-  chatsApi.endpoints.listGroupChannels,
+  chatsApi.endpoints.listChannels,
   chatsApi.endpoints.listChatPrefs,
-  membershipsApi.endpoints.getOwnMemberships,
   blocksApi.endpoints.getBlocks,
   groupsApi.endpoints.getJoinedGroups,
   membersApi.endpoints.getDirectory,

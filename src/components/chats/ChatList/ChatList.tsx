@@ -1,6 +1,5 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useChatListResult } from '../../../hooks/chats/useChatListResult';
-import { useOlderChats } from '../../../hooks/chats/useOlderChats';
 import { usePrefetchUnreadChats } from '../../../hooks/chats/usePrefetchUnreadChats';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -14,14 +13,11 @@ const UPDATE_DELAY_MS = 50;
 interface ChatListProps extends Pick<ChatRowsProps, 'header' | 'empty'> {
   isArchived: boolean;
   filter?: ChatFilter;
-  /** The number of chats in this list, if it is known. Paging stops there. */
-  totalCount?: number;
 }
 
 export function ChatList({
   isArchived,
   filter = 'all',
-  totalCount = Infinity,
   ...rowsProps
 }: ChatListProps): ReactElement {
   const selectedChannelId = useSelectedRouteParams('Conversation')?.channelId;
@@ -41,14 +37,7 @@ export function ChatList({
     () => ({ ...debouncedChats, value: debouncedChats.value?.filter(isListed) }),
     [debouncedChats, isListed],
   );
-
-  // A page holds archived chats and others alike, so one page may add no row to this list.
-  const [minRowCount, setMinRowCount] = useState(1);
-  const rowCount = chats.value?.filter(isListed).length ?? Infinity;
-  // Unread chats and those of groups are always loaded.
-  const isPaginated = filter === 'all' || filter === 'direct';
-  useOlderChats(isPaginated && rowCount < Math.min(minRowCount, totalCount));
   usePrefetchUnreadChats();
 
-  return <ChatRows {...rowsProps} result={result} onMinRowCountChange={setMinRowCount} />;
+  return <ChatRows {...rowsProps} result={result} />;
 }

@@ -18,15 +18,12 @@ export interface ChatRowsProps {
   result: Subscription<Chat[]>;
   header?: ReactElement;
   empty: ReactNode;
-  /** Receives the number of rows that the list needs once its end is near. */
-  onMinRowCountChange: (minRowCount: number) => void;
 }
 
 export const ChatRows = memo(function ChatRows({
   result,
   header,
   empty,
-  onMinRowCountChange,
 }: ChatRowsProps): ReactElement {
   const styles = useStyles();
   const nowMs = useNow();
@@ -57,8 +54,6 @@ export const ChatRows = memo(function ChatRows({
           contentContainerStyle={styles.content}
           maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
           onScrollBeginDrag={() => setSwipedChannelId(null)}
-          onEndReached={() => onMinRowCountChange(chats.length + 1)}
-          onEndReachedThreshold={1}
         />
       )}
     </AsyncContent>

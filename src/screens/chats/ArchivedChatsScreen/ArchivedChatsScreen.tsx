@@ -4,16 +4,13 @@ import { ChatList } from '../../../components/chats/ChatList/ChatList';
 import { ListCaption } from '../../../components/chats/ListCaption';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { useArchivedChatCount } from '../../../hooks/chats/useArchivedChatCount';
 
 export function ArchivedChatsScreen(): ReactElement {
   const { t } = useTranslation();
-  const archivedCount = useArchivedChatCount();
   return (
     <Screen title={t('chats.archive.title')} background="surface">
       <ChatList
         isArchived
-        totalCount={archivedCount}
         header={<ListCaption text={t('chats.archive.explanation')} />}
         empty={
           <EmptyState

@@ -1,14 +1,16 @@
 import { compareCursors, type Cursor, type Message } from '@clubroom/domain';
-import { memo, useEffect, useEffectEvent } from 'react';
-import { shallowEqual, useStore } from 'react-redux';
+import { noop } from 'es-toolkit/function/noop';
+import { memo, useEffect } from 'react';
+import { useStore } from 'react-redux';
 import { participantStatesApi } from '../../../../api/participantStates.api';
 import { useMemberId } from '../../../../hooks/useAccount';
-import { useAppDispatch } from '../../../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../../../hooks/useAppStore';
 import { useIsScreenPreloaded } from '../../../../hooks/useIsScreenPreloaded';
 import type { RootState } from '../../../../reducers';
-import { selectDraft } from '../../../../reducers/drafts.reducer';
+import { receiptSent } from '../../../../reducers/chats.reducer';
+import { selectDraft, selectSubmittedDrafts } from '../../../../reducers/drafts.reducer';
 import { createTypingSignal } from './createTypingSignal';
-import { useParticipantStates, type ParticipantStates } from './useParticipantStates';
+import { useParticipantStates } from './useParticipantStates';
 
 export interface PresenceProps {
   channelId: string;
@@ -19,7 +21,7 @@ export interface PresenceProps {
   onSeenUntilChange: (seenUntil: number | null) => void;
 }
 
-const { sendTypingSignal } = participantStatesApi.endpoints;
+const { sendReadReceipt, sendTypingSignal } = participantStatesApi.endpoints;
 
 /** While `isSharing`, reports each change of the draft's text to the other participant. */
 function useTypingSignal(channelId: string, isSharing: boolean): void {
@@ -29,12 +31,13 @@ function useTypingSignal(channelId: string, isSharing: boolean): void {
 
   useEffect(() => {
     if (!isSharing) return undefined;
-    const reportTyping = createTypingSignal((isTyping) => {
+    const { reportTyping, reportSend } = createTypingSignal((isTyping) => {
       // A denial is not shown: it would disclose that the other member has blocked this one.
       void dispatch(sendTypingSignal.initiate({ memberId, channelId, isTyping }, { track: false }));
     });
     let previousText = selectDraft(store.getState(), channelId).text;
     return store.subscribe(() => {
+      if (channelId in selectSubmittedDrafts(store.getState())) reportSend();
       const { text } = selectDraft(store.getState(), channelId);
       if (text === previousText) return;
       previousText = text;
@@ -46,7 +49,7 @@ function useTypingSignal(channelId: string, isSharing: boolean): void {
 /** Keeps the member's receipt equal to `lastReadCursor`, which also repairs one lost offline. */
 function useReadReceipts(
   channelId: string,
-  { ownState, isSharing }: ParticipantStates,
+  isSharing: boolean,
   messages: readonly Message[],
   lastReadCursor: Cursor | null,
 ): void {
@@ -60,23 +63,19 @@ function useReadReceipts(
             message.senderId !== memberId && compareCursors(message, lastReadCursor) <= 0,
         )?.createdAt
       : undefined;
+  const isDue = useAppSelector(
+    ({ chats }) => readAt !== undefined && readAt > (chats.readState.receiptTimes[channelId] ?? 0),
+  );
 
-  // `ownState` is no dependency: a denied write reverts it, which would repeat the write forever.
-  const sendReceipt = useEffectEvent((nextReadAt: number) => {
-    if (nextReadAt <= (ownState?.readAt ?? 0)) return;
-    void dispatch(
-      participantStatesApi.endpoints.sendReadReceipt.initiate(
-        { memberId, channelId, readAt: nextReadAt },
-        { track: false },
-      ),
-    );
-  });
   useEffect(() => {
-    if (readAt !== undefined) sendReceipt(readAt);
-  }, [readAt]);
+    if (readAt === undefined || !isDue) return;
+    // The rules deny a receipt that another device has passed.
+    dispatch(sendReadReceipt.initiate({ memberId, channelId, readAt }, { track: false }))
+      .unwrap()
+      .then(() => dispatch(receiptSent({ channelId, readAt })), noop);
+  }, [dispatch, memberId, channelId, readAt, isDue]);
 }
 
-// Without a comparator, `memo` freezes the component's effect events in React 19.2.
 /** Exchanges receipts and sends typing signals in an open direct chat. It renders nothing. */
 export const Presence = memo(function Presence({
   channelId,
@@ -85,7 +84,7 @@ export const Presence = memo(function Presence({
   onSeenUntilChange,
 }: PresenceProps): null {
   const states = useParticipantStates(channelId);
-  useReadReceipts(channelId, states, messages, lastReadCursor);
+  useReadReceipts(channelId, states.isSharing, messages, lastReadCursor);
   useTypingSignal(channelId, states.isSharing);
 
   const seenUntil = states.otherState?.readAt ?? null;
@@ -94,4 +93,4 @@ export const Presence = memo(function Presence({
     return () => onSeenUntilChange(null);
   }, [seenUntil, onSeenUntilChange]);
   return null;
-}, shallowEqual);
+});

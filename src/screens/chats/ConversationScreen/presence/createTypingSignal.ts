@@ -1,20 +1,27 @@
 import { TYPING_THROTTLE_MS } from '@clubroom/domain';
 import { debounce } from 'es-toolkit/function/debounce';
 
-/** Keeps this write from competing with a sent message, and skips it if typing continues. */
+/** Skips this write if typing continues. */
 const STOP_DELAY_MS = 300;
 
-/** Returns the function to call at each change of the composer. It throttles `sendSignal`. */
+interface TypingSignal {
+  /** To be called at each change of the composer. */
+  reportTyping: (isTyping: boolean) => void;
+  /** Ends the signal without a write: the message itself hides the indicator. */
+  reportSend: () => void;
+}
+
+/** Throttles `sendSignal`. */
 export function createTypingSignal(
   sendSignal: (isTyping: boolean) => void,
-): (isTyping: boolean) => void {
+): TypingSignal {
   let lastSignalMs: number | null = null;
   const scheduleStop = debounce(() => {
     lastSignalMs = null;
     sendSignal(false);
   }, STOP_DELAY_MS);
 
-  return (isTyping) => {
+  return { reportTyping: (isTyping) => {
     if (!isTyping) {
       if (lastSignalMs !== null) scheduleStop();
       return;
@@ -23,5 +30,9 @@ export function createTypingSignal(
     if (lastSignalMs !== null && performance.now() - lastSignalMs < TYPING_THROTTLE_MS) return;
     lastSignalMs = performance.now();
     sendSignal(true);
-  };
+  },
+ reportSend: () => {
+ lastSignalMs = null;
+ },
+ };
 }
