@@ -47,7 +47,9 @@ const initialState = adapter.getInitialState<{
   /** When delivery resumes after the server paused writing, in epoch ms on the device's clock. */
   pausedUntil: number | null;
   unreadableRecords: UnreadableRecord[];
-}>({ isRestored: false, pausedUntil: null, unreadableRecords: [] });
+  /** The sent entries whose result the replicas of their collection still lack. */
+  unreplicatedIds: string[];
+}>({ isRestored: false, pausedUntil: null, unreadableRecords: [], unreplicatedIds: [] });
 
 interface OutboxRootState {
   outbox: typeof initialState;
@@ -64,7 +66,13 @@ const outboxSlice = createSlice({
     outboxEntrySaved: {
       // The selectors then run once for the entry and the clearing of its draft.
       prepare: prepareAutoBatched<OutboxEntry>(),
-      reducer: (state, { payload }: PayloadAction<OutboxEntry>) => adapter.setOne(state, payload),
+      reducer: (state, { payload }: PayloadAction<OutboxEntry>) => {
+ adapter.setOne(state, payload);
+ if (payload.status === 'sent') state.unreplicatedIds.push(payload.id);
+ },
+    },
+    outboxEntryReplicated: (state, { payload: entryId }: PayloadAction<string>) => {
+      state.unreplicatedIds = state.unreplicatedIds.filter((id) => id !== entryId);
     },
     outboxEntryRemoved: (state, action: PayloadAction<string>) => adapter.removeOne(state, action),
     unreadableRecordsChanged: (state, { payload }: PayloadAction<UnreadableRecord[]>) => {
@@ -93,6 +101,7 @@ export const {
   outboxRestored,
   outboxEntrySaved,
   outboxEntryRemoved,
+  outboxEntryReplicated,
   outboxPauseChanged,
   unreadableRecordsChanged,
 } = outboxSlice.actions;
@@ -104,8 +113,11 @@ export const { selectAll: selectOutboxEntries } = adapter.getSelectors(
   (state: OutboxRootState) => state.outbox,
 );
 
-export const selectPendingEntries = createSelector([selectOutboxEntries], (entries) =>
-  entries.filter(({ status }) => status === 'pending'),
+/** Includes a sent entry until the device's copy of its document shows the result. */
+export const selectPendingEntries = createSelector(
+  [selectOutboxEntries, (state: OutboxRootState) => state.outbox.unreplicatedIds],
+  (entries, unreplicatedIds) =>
+    entries.filter(({ id, status }) => status === 'pending' || unreplicatedIds.includes(id)),
 );
 
 export const selectFailedEntries = createSelector([selectOutboxEntries], (entries) =>

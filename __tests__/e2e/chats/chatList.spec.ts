@@ -140,7 +140,7 @@ test('a new chat is listed only once it has a draft or a message, and its row sh
   await expect(row).toContainText('Draft: One more thing');
 });
 
-test('in landscape the list pages, and the open chat is read, muted and archived from its menu', async ({
+test('in landscape the list scrolls, and the open chat is read, muted and archived from its menu', async ({
   openApp,
 }) => {
   const member = await createTestMember();

@@ -3,6 +3,8 @@ import {
   getDirectChannelId,
   getDirectMemberIds,
   HOUR_MS,
+  MAX_IN_FILTER_SIZE,
+  MAX_RECENT_MESSAGE_COUNT,
   MAX_UNREAD_COUNT,
   MUTED_FOREVER,
   SECOND_MS,
@@ -11,16 +13,15 @@ import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import { updateChannel } from '../../../functions/src/chats/updateChannel';
-import { CHAT_PAGE_SIZE } from '../../../src/api/chats.api';
 import { channelShown, chatRead } from '../../../src/reducers/chats.reducer';
 import { draftChanged } from '../../../src/reducers/drafts.reducer';
-import { selectHasOlderChats, selectSavedCursor } from '../../../src/store/chats/channelSelectors';
+import { selectPendingEntries } from '../../../src/reducers/outbox.reducer';
+import { selectIsChatArchived, selectSavedCursor } from '../../../src/store/chats/channelSelectors';
 import {
   selectChatListStatus,
   selectChats,
   selectUnreadChatCount,
 } from '../../../src/store/chats/chatListSelectors';
-import { loadOlderChats } from '../../../src/store/chats/loadUnreadChats';
 import type { AppStore } from '../../../src/store/createAppStore';
 import { sendDraft } from '../../../src/store/outbox/contentDrafts';
 import { enqueueOperation } from '../../../src/store/outbox/outboxActions';
@@ -31,6 +32,7 @@ import {
   createTestGroup,
   createTestMember,
   runWithoutTriggers,
+  startUsageMeter,
   writeDocuments,
 } from '../../support/admin';
 import { createDirectChat, deleteMessage, storeMessage, writeChatPrefs } from '../../support/chats';
@@ -236,84 +238,71 @@ test("a group's history is not unread on joining, and leaving removes its chat f
   );
 });
 
-test('the tab counts an unread chat on a later page, and a relaunch loads only that far', async () => {
-  const { member, sendMessage } = await createChat();
-  const chatCount = 2 * CHAT_PAGE_SIZE + 10;
-  await sendMessage('Unread');
-  await writeDocuments(
-    range(1, chatCount).map((index) => {
-      const otherId = randomUUID();
-      const channel = {
-        kind: 'direct',
-        memberIds: [member.id, otherId],
-        groupId: null,
-        lastMessage: null,
-        updatedAt: new Date(Date.now() + (CHAT_PAGE_SIZE + 5 - index) * HOUR_MS),
-      };
-      return [`channels/${getDirectChannelId(member.id, otherId)}`, channel];
-    }),
-  );
-  const waitForCounts = (store: AppStore, expectedChatCount: number) =>
-    waitUntil(() => {
-      expect(selectChatListStatus(store.getState()).isStale).toBe(false);
-      expect(selectChats(store.getState())).toHaveLength(expectedChatCount);
-      expect(selectUnreadChatCount(store.getState())).toBe(1);
-    });
-  const firstLaunch = await startTestStore(member);
-  await waitForCounts(firstLaunch.store, chatCount);
-  const { unreadSince } = firstLaunch.store.getState().chats.readState;
-  await waitUntil(() =>
-    [...firstLaunch.storage.entries.values()].join().includes(`"unreadSince":${unreadSince}`),
-  );
-  firstLaunch.stopStore();
-
-  const { store } = await startTestStore(member, { storage: firstLaunch.storage });
-  await waitForCounts(store, 2 * CHAT_PAGE_SIZE);
-
-  store.dispatch(loadOlderChats());
-
-  expect(selectChats(store.getState())).toHaveLength(2 * CHAT_PAGE_SIZE);
-  await waitForCounts(store, chatCount);
-  expect(selectHasOlderChats(store.getState())).toBe(false);
-});
-
-test('a pin, an unread mark or a draft lists a chat beyond the first page without loading that page', async () => {
-  const member = await createTestMember();
-  const channelIds = range(CHAT_PAGE_SIZE + 5).map(() =>
-    getDirectChannelId(member.id, randomUUID()),
-  );
-  await writeDocuments(
-    channelIds.map((channelId, index) => {
-      const memberIds = getDirectMemberIds(channelId);
-      const updatedAt = new Date((channelIds.length - index) * HOUR_MS);
-      const channel = { kind: 'direct', memberIds, groupId: null, lastMessage: null, updatedAt };
-      return [collections.channels.getDocumentPath(channelId), channel];
-    }),
-  );
-  const [draftId, markedId, pinnedId] = channelIds.slice(-3) as [string, string, string];
-  // A new device loads every page once, to find the oldest unread chat.
-  const { storage, stopStore } = await startTestStore(member);
-  const unreadSince = channelIds.length * HOUR_MS;
-  await waitUntil(() =>
-    [...storage.entries.values()].join().includes(`"unreadSince":${unreadSince}`),
-  );
+test('one listener delivers the counts and mentions of direct and group chats after a restart', async () => {
+  const { member, sender, channelId, sendMessage } = await createChat();
+  const { id: groupId } = await createTestGroup({ admins: [sender], members: [member] });
+  const { store: firstStore, storage, stopStore } = await startTestStore(member);
+  await waitForSync(firstStore);
   stopStore();
-  const { store } = await startTestStore(member, { storage });
-  await waitUntil(() => expect(selectChats(store.getState())).toHaveLength(CHAT_PAGE_SIZE));
+  for (const text of ['First', 'Second']) await sendMessage(text);
+  await storeMessage({ channelId: groupId, senderId: sender.id, mentionIds: [member.id] });
+  const readUsage = await startUsageMeter([member.id]);
 
-  const otherDevice = await startTestStore(member);
-  for (const operation of [
-    { type: 'setChatPinned', payload: { channelId: pinnedId, isPinned: true } },
-    { type: 'setChatMarkedUnread', payload: { channelId: markedId, isMarkedUnread: true } },
-  ] as const)
-    await otherDevice.store.dispatch(enqueueOperation(operation));
-  store.dispatch(draftChanged({ key: draftId, changes: { text: 'Draft' } }));
+  const { store } = await startTestStore(member, { storage });
 
   await waitForChats(store, [
-    { channelId: pinnedId, isPinned: true },
-    ...channelIds.slice(0, CHAT_PAGE_SIZE).map((channelId) => ({ channelId })),
-    { channelId: draftId },
-    { channelId: markedId, isMarkedUnread: true },
+    { channelId: groupId, unreadCount: 1, hasUnreadMention: true },
+    { channelId, unreadCount: 2, hasUnreadMention: false },
   ]);
-  expect(selectUnreadChatCount(store.getState())).toBe(1);
+  await waitUntil(() => store.getState().chats.readState.countedRanges[channelId]?.count === 2);
+  expect((await readUsage(['messages'])).readCount).toBe(0);
+});
+
+test('a relaunch reads none of 400 idle direct chats and 30 group chats again', async () => {
+  const member = await createTestMember();
+  const updatedAt = new Date(HOUR_MS);
+  const groupIds = range(MAX_IN_FILTER_SIZE).map(() => randomUUID());
+  const directIds = range(400).map(() => getDirectChannelId(member.id, randomUUID()));
+  const recentMessages = range(MAX_RECENT_MESSAGE_COUNT).map(() => ({ id: randomUUID(), senderId: member.id, createdAt: updatedAt }));
+  await writeDocuments(
+    [...groupIds, ...directIds].map((id) => {
+      const memberIds = getDirectMemberIds(id);
+      const fields = memberIds ? { kind: 'direct', groupId: null } : { kind: 'group', groupId: id };
+      const channel = { ...fields, memberIds, lastMessage: null, recentMessages, updatedAt };
+      return [collections.channels.getDocumentPath(id), channel];
+    }),
+  );
+  await adminFirestore.doc(collections.accounts.getDocumentPath(member.id)).update({ groupIds });
+  const { store: firstStore, storage, stopStore } = await startTestStore(member);
+  await waitForSync(firstStore);
+  await waitUntil(() => [...storage.entries.values()].some((json) => json.includes(directIds[0])));
+  stopStore();
+  const readUsage = await startUsageMeter([member.id]);
+
+  const { store } = await startTestStore(member, { storage });
+
+  await waitForSync(store);
+  expect(selectChats(store.getState())).toHaveLength(groupIds.length + directIds.length);
+  expect((await readUsage(['channels'])).readCount).toBeLessThan(10);
+});
+
+test('archiving never reverts after its acknowledgement, and a later un-archiving shows at once', async () => {
+  const { member, channelId, sendMessage } = await createChat();
+  const { store } = await startTestStore(member);
+  await waitForSync(store);
+  const shownValues = [false];
+  store.subscribe(() => {
+    const isArchived = selectIsChatArchived(store.getState(), channelId);
+    if (isArchived !== shownValues.at(-1)) shownValues.push(isArchived);
+  });
+
+  for (const archived of [true, false, true]) {
+    await store.dispatch(enqueueOperation({ type: 'setChatArchived', payload: { channelId, archived } }));
+    await waitUntil(() => shownValues.at(-1) === archived);
+  }
+  await waitUntil(() => selectPendingEntries(store.getState()).length === 0);
+  await sendMessage('Hello');
+
+  await waitUntil(() => expect(shownValues).toEqual([false, true, false, true, false]));
+  expect(store.getState().outbox.ids).toHaveLength(3);
 });

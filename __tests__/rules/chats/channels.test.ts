@@ -5,6 +5,7 @@ import {
   doc,
   getDoc,
   getDocs,
+  or,
   query,
   setDoc,
   updateDoc,
@@ -48,6 +49,14 @@ describe.each(['direct', 'group'] as const)('a %s channel', (kind) => {
       await assertFails(getDoc(doc(firestore, path)));
       await assertFails(listChannels(firestore));
     }
+  });
+
+  test('a disjunction of own chats and a group needs membership of that group', async () => {
+    const { recipient, channelId } = await createChannel();
+    const filter = or(where('memberIds', 'array-contains', recipient.id), where('groupId', '==', channelId));
+    const assertResult = kind === 'group' ? assertSucceeds : assertFails;
+
+    await assertResult(getDocs(query(collection(recipient.firestore, 'channels'), filter)));
   });
 
   test('no participant writes it', async () => {

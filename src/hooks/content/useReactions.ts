@@ -7,12 +7,13 @@ import {
   type ReactionEmoji,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { reactionsApi } from '../../api/reactions.api';
 import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
 import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 import { useAppSelector } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
+import { useLastDefined } from '../useLastDefined';
 import { usePageLoader } from '../usePageLoader';
 import { useServices } from '../useServices';
 import { useSubscription, type Subscription } from '../useSubscription';
@@ -50,15 +51,20 @@ export function useOwnReaction(content: ReactableContent): OwnReaction {
       (change) => change.documentPath === documentPath,
     ),
   );
-  // Bridges the time between the acknowledgement and the first value of a new listener.
-  const [lastChange, setLastChange] = useState(pendingReaction);
-  if (pendingReaction && pendingReaction !== lastChange) setLastChange(pendingReaction);
-  const isChanged = lastChange?.documentPath === documentPath;
-  const { value = isChanged ? lastChange : undefined } = useSubscription(
+  const isChanged = useLastDefined(pendingReaction)?.documentPath === documentPath;
+  const { value } = useSubscription(
     reactionsApi.endpoints.getOwnReaction,
-    hasReactions || isChanged ? { documentPath } : skipToken,
+    hasReactions || isChanged ? { documentPath, contentUpdatedAt: content.updatedAt, isChanged } : skipToken,
   );
-  const reaction = pendingReaction ?? value;
+  const currentReaction = pendingReaction ?? value;
+  // Bridges the time until the subscription for a new argument has a value.
+  const lastKnown = useLastDefined(
+    useMemo(
+      () => (currentReaction === undefined ? undefined : { documentPath, reaction: currentReaction }),
+      [documentPath, currentReaction],
+    ),
+  );
+  const reaction = lastKnown?.documentPath === documentPath ? lastKnown.reaction : undefined;
   const isKnown = reaction !== undefined || !hasReactions;
   return { ownEmoji: reaction?.emoji ?? null, canReact: isOnline && isKnown, isChanged };
 }

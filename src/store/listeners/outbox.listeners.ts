@@ -3,11 +3,13 @@ import { createAction, isAnyOf } from '@reduxjs/toolkit';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/withTimeout';
 import { messagesApi } from '../../api/messages.api';
 import { resetConnection } from '../../api/network.api';
+import { getOperationPath } from '../../api/operations/operations';
 import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { draftChanged } from '../../reducers/drafts.reducer';
 import {
   outboxEntryRemoved,
+  outboxEntryReplicated,
   outboxEntrySaved,
   outboxRestored,
   selectEntriesByTarget,
@@ -22,7 +24,7 @@ import { restoreOutbox } from '../outbox/outboxStorage';
 import { getRetryDelayMs } from '../retryWithBackoff';
 import type { AppListenerApi, AppStartListening } from '../storeTypes';
 
-/** The acknowledgement can precede the listener's copy; the row must stay visible in between. */
+/** A sent entry stands in for what a trigger derives from it, such as a count or a chat's preview. */
 const SENT_RETENTION_MS = 30 * SECOND_MS;
 
 const drainStarted = createAction<string>('outbox/drainStarted');
@@ -44,6 +46,11 @@ function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi):
     subscribeToLiveQuery(messagesApi.endpoints.listMessages, { channelId, anchor: null }),
   );
   unsubscribe();
+}
+
+async function reportReplication({ id, operation, memberId }: OutboxEntry, api: AppListenerApi): Promise<void> {
+  await api.extra.replicas.waitForOwnWrites(getOperationPath(operation, memberId));
+  api.dispatch(outboxEntryReplicated(id));
 }
 
 /** A member's action also restores the outbox, which ends the backoff. */
@@ -120,7 +127,7 @@ export function registerOutboxListeners(startListening: AppStartListening): void
     effect: async ({ payload: entry }, api) => {
       if (entry.status !== 'sent') return;
       cacheDeliveredMessage(entry, api);
-      await api.take(memberDeactivated.match, SENT_RETENTION_MS);
+      await Promise.all([reportReplication(entry, api), api.take(memberDeactivated.match, SENT_RETENTION_MS)]);
       api.dispatch(outboxEntryRemoved(entry.id));
     },
   });

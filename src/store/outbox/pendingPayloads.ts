@@ -15,7 +15,7 @@ const getPayloadSelector = weakMapMemoize((type: OperationType) =>
 
 /**
  * Selects the pending operations of `type`, oldest first, to show on top of the server's data.
- * The listeners show an acknowledged one. The result keeps its identity while it is unchanged.
+ * The result keeps its identity while it is unchanged.
  */
 export function selectPendingPayloads<TType extends OperationType>(
   state: RootState,
