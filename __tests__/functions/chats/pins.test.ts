@@ -36,7 +36,9 @@ test('any participant pins and unpins, and a pin beyond the limit replaces the o
   await setPinned(sender, messages.at(-1)!);
   expect(await readPinnedIds(channelId)).toEqual(expectedIds);
 
+  const unpinnedAt = Date.now();
   await setPinned(sender, messages.at(-1)!, false);
+  expect((await readChannel(channelId))?.updatedAt).toBeGreaterThanOrEqual(unpinnedAt);
   expect(await readPinnedIds(channelId)).toEqual(expectedIds.slice(1));
 });
 

@@ -8,7 +8,7 @@ import { selectChats } from '../../../src/store/chats/chatListSelectors';
 import { loadListPage } from '../../../src/store/liveQueries';
 import { createRemovalFields } from '../../../functions/src/content/removeContent';
 import { callAs, createMembers } from '../../functions/groups/groupHelpers';
-import { createTestChat, storeCurrentMessage } from '../../support/chats';
+import { createTestChat, storeCurrentMessage, writeChatPrefs } from '../../support/chats';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -55,6 +55,30 @@ it('counts and searches only the messages since joining, and purges them at the 
   await waitUntil(() => {
     expect(selectChats(store.getState())).toEqual([]);
     expect(JSON.stringify(store.getState()) + readStorage()).not.toContain('Confidential');
+  });
+});
+
+it('applies a removal, and a later addition, that happen while the app is closed', async () => {
+  const { store, storage, stopStore, creator, member, channelId, sendMessage } = await joinChatLate();
+  const readStorage = () => [...storage.entries.values()].join();
+  await sendMessage('Confidential');
+  await writeChatPrefs([{ memberId: member.id, channelId, isPinned: true }]);
+  await waitUntil(() => {
+    expect(selectChats(store.getState())).toMatchObject([{ isPinned: true, unreadCount: 1 }]);
+    expect(readStorage()).toContain('Confidential');
+  });
+  stopStore();
+
+  await callAs(creator, 'removeChatParticipant', { channelId, memberId: member.id });
+  await callAs(creator, 'addChatParticipants', { channelId, memberIds: [member.id] });
+
+  const relaunch = await startTestStore(member, { storage });
+  await waitUntil(() => {
+    expect(selectChats(relaunch.store.getState())).toMatchObject([
+      { isPinned: false, unreadCount: 0, lastMessage: { isJoinNotice: true } },
+    ]);
+    expect(selectChannels(relaunch.store.getState())).toMatchObject([{ recentMessages: [] }]);
+    expect(readStorage()).not.toContain('Confidential');
   });
 });
 

@@ -1,4 +1,4 @@
-import { isCachedMessageDeleted, isLastMessageOutdated } from '@clubroom/domain';
+import { isCachedMessageDeleted, isChannelOutdated } from '@clubroom/domain';
 import { buildChannel, buildLastMessage } from '../../builders/channel';
 import { buildMessage } from '../../builders/message';
 
@@ -19,8 +19,14 @@ test.each([
   ['a lost later message', firstPreview, [second, first], true],
   ['a lost edit', secondPreview, [{ ...second, text: 'Edited' }], true],
   ['a lost deletion', secondPreview, [deletedSecond, first], true],
-])('isLastMessageOutdated for %s', (_name, lastMessage, messages, expected) => {
-  expect(isLastMessageOutdated(lastMessage, messages)).toBe(expected);
+])('isChannelOutdated for %s', (_name, lastMessage, messages, expected) => {
+  expect(isChannelOutdated(buildChannel({ lastMessage }), messages)).toBe(expected);
+});
+
+test('isChannelOutdated for the lost deletion of an earlier message', () => {
+  const channel = buildChannel({ lastMessage: secondPreview, recentMessages: [second, first] });
+
+  expect(isChannelOutdated(channel, [second, { ...first, deletedAt: 3000 }])).toBe(true);
 });
 
 test.each([

@@ -16,8 +16,8 @@ function listSignals(states: (boolean | 'send')[]) {
   return signals;
 }
 
-test('100 keystrokes in 10 seconds send three signals, and clearing the text one more', () => {
-  expect(listSignals([...Array<boolean>(100).fill(true), false])).toEqual([
+test('200 keystrokes in 20 seconds send three signals, and clearing the text one more', () => {
+  expect(listSignals([...Array<boolean>(200).fill(true), false])).toEqual([
     true,
     true,
     true,

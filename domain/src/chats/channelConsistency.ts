@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isCursorAfter } from '../cursor';
 import { hasMessageContent, type Message } from '../messages/message';
-import type { Channel, LastMessage } from './channel';
+import type { Channel } from './channel';
 import { summarizeMessage } from './summarizeMessage';
 
 /** Returns true if `channel` was revised after the cached `message` was written, and omits it. */
@@ -14,12 +14,14 @@ export function isCachedMessageDeleted(message: Message, channel: Channel | unde
   );
 }
 
-/** Returns true if `lastMessage` contradicts `messages`, which the server has confirmed. */
-export function isLastMessageOutdated(
-  lastMessage: LastMessage | null,
+/** Returns true if `channel` contradicts `messages`, which the server has confirmed. */
+export function isChannelOutdated(
+  channel: Channel | undefined,
   messages: readonly Message[],
 ): boolean {
+  const { lastMessage = null, recentMessages = [] } = channel ?? {};
   return messages.some((message) => {
+    if (message.deletedAt !== null && recentMessages.some(({ id }) => id === message.id)) return true;
     if (message.id !== lastMessage?.id)
       return hasMessageContent(message) && isCursorAfter(message, lastMessage);
     if (message.deletedAt !== null) return true;

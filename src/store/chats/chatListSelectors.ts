@@ -1,6 +1,6 @@
 import {
   getChannelKind,
-  isLastMessageOutdated,
+  isChannelOutdated,
   summarizeMessage,
   type Channel,
   type LastMessage,
@@ -165,5 +165,5 @@ export function selectIsChannelOutdated(
   messages: readonly Message[],
 ): boolean | null {
   if (selectChatListStatus(state).isStale) return null;
-  return isLastMessageOutdated(selectChannelsById(state)[channelId]?.lastMessage ?? null, messages);
+  return isChannelOutdated(selectChannelsById(state)[channelId], messages);
 }
