@@ -25,7 +25,6 @@ import { MAX_QUERY_LIMIT, readQuery } from './core/documents';
 import { getAdminGrant } from './core/grants';
 import type { StoreServices } from './StoreServices';
 
-const MAX_OWN_MEMBERSHIP_COUNT = 1000;
 /** Per chunk of groups. Badges show "99+" long before this. */
 const MAX_COUNTED_REQUEST_COUNT = 500;
 const CONCURRENT_SEARCH_QUERY_COUNT = 5;
@@ -125,23 +124,6 @@ async function readAllRequests(
 
 export const membershipsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    /** The member's active memberships and pending requests. */
-    getOwnMemberships: build.query(
-      createQuerySubscription({
-        schema: groupMembershipSchema,
-        getPath: getMembershipsPath,
-        getQueries: ({ firestore }, _argument: undefined, account) => [
-          queryMemberships(
-            firestore,
-            { memberId: account.id },
-            where('status', 'in', ['active', 'pending']),
-            limit(MAX_OWN_MEMBERSHIP_COUNT),
-          ),
-        ],
-        getCacheKey: () => 'own',
-      }),
-    ),
-
     /** A query, because the rules deny reading a membership document that does not exist. */
     getOwnMembershipInGroup: build.query(
       createQuerySubscription({

@@ -1,5 +1,6 @@
 import { collections, SECOND_MS } from '@clubroom/domain';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { waitForOwnWrites } from '../../api/core/replica/waitForOwnWrites';
 import { REQUEST_TIMEOUT_MS } from '../../api/core/withTimeout';
 import { messagesApi } from '../../api/messages.api';
 import { resetConnection } from '../../api/network.api';
@@ -49,7 +50,9 @@ function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi):
 }
 
 async function reportReplication({ id, operation, memberId }: OutboxEntry, api: AppListenerApi): Promise<void> {
-  await api.extra.replicas.waitForOwnWrites(getOperationPath(operation, memberId));
+  const documentPath = getOperationPath(operation, memberId);
+  const collectionPath = documentPath.slice(0, documentPath.lastIndexOf('/'));
+  await Promise.all(api.extra.replicas.listReplicas(memberId, collectionPath).map(waitForOwnWrites));
   api.dispatch(outboxEntryReplicated(id));
 }
 
