@@ -115,7 +115,9 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
     .filter((_message, index) => chat.messages[index]?.[3]?.isPinned)
     .map(({ id, createdAt }) => ({ messageId: id, createdAt: toTimestamp(createdAt) }));
   if (pins.length > 0)
-    await adminFirestore.doc(collections.channels.getDocumentPath(channelId)).update({ pins, updatedAt: FieldValue.serverTimestamp() });
+    await adminFirestore
+      .doc(collections.channels.getDocumentPath(channelId))
+      .update({ pins, updatedAt: FieldValue.serverTimestamp() });
 
   const readers = (chat.groupId === undefined ? seedData.members : LOGINS).filter(({ id }) =>
     participantIds.includes(id),

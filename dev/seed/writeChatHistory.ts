@@ -22,7 +22,12 @@ export async function writeChannel(messages: readonly Message[]): Promise<void> 
   await writeDocuments([
     [
       collections.channels.getDocumentPath(id),
-      { ...fields, ...toPreviewData(extendPreview(newestMessages)), revisedAt: updatedAt, updatedAt },
+      {
+        ...fields,
+        ...toPreviewData(extendPreview(newestMessages)),
+        revisedAt: updatedAt,
+        updatedAt,
+      },
     ],
   ]);
 }
@@ -31,6 +36,8 @@ export async function writeChannel(messages: readonly Message[]): Promise<void> 
 export function writeChatHistory(messages: readonly Message[]): Promise<void> {
   return runWithoutTriggers(async () => {
     await writeMessages(messages);
-    await Promise.all(Object.values(groupBy(messages, ({ channelId }) => channelId)).map(writeChannel));
+    await Promise.all(
+      Object.values(groupBy(messages, ({ channelId }) => channelId)).map(writeChannel),
+    );
   });
 }

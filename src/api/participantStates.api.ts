@@ -38,7 +38,9 @@ export const participantStatesApi = baseApi.injectEndpoints({
         schema: participantStateSchema,
         getPath: ({ channelId }: { channelId: string }) =>
           collections.participantStates.getPath(channelId),
-        getQueries: (states, { channelId }, { id }) => [query(states, where(documentId(), '==', getOtherMemberId(channelId, id)))],
+        getQueries: (states, { channelId }, { id }) => [
+          query(states, where(documentId(), '==', getOtherMemberId(channelId, id))),
+        ],
       }),
     ),
 

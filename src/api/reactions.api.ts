@@ -29,13 +29,17 @@ function createOwnReactionSource(
   { id }: Account,
 ): LiveSource<WithId<Reaction> | null, Reaction> {
   const path = getReactionScope(documentPath).getDocumentPath(id);
-  const source = createDocumentSource(services, id, path, { schema: reactionSchema, isPersisted: true });
+  const source = createDocumentSource(services, id, path, {
+    schema: reactionSchema,
+    isPersisted: true,
+  });
   const metadata = { contentUpdatedAt };
   return {
     ...source,
     open: (view, reaction, publishState) => {
       if (isChanged || !isEqual(view.readMetadata(), metadata)) {
-        const storeResult = (reactions: WithId<Reaction>[]): void => view.storeResult(reactions, metadata);
+        const storeResult = (reactions: WithId<Reaction>[]): void =>
+          view.storeResult(reactions, metadata);
         return source.open({ ...view, storeResult }, reaction, publishState);
       }
       publishState({ value: reaction, isStale: false, error: null });

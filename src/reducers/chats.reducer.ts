@@ -38,7 +38,10 @@ const chatsSlice = createSlice({
     ) => {
       readState.countedRanges[channelId] = counted;
     },
-    receiptSent: ({ readState }, { payload }: PayloadAction<{ channelId: string; readAt: number }>) => {
+    receiptSent: (
+      { readState },
+      { payload }: PayloadAction<{ channelId: string; readAt: number }>,
+    ) => {
       readState.receiptTimes[payload.channelId] = payload.readAt;
     },
     mutesChecked: (state, { payload: nowMs }: PayloadAction<number>) => {

@@ -67,9 +67,9 @@ const outboxSlice = createSlice({
       // The selectors then run once for the entry and the clearing of its draft.
       prepare: prepareAutoBatched<OutboxEntry>(),
       reducer: (state, { payload }: PayloadAction<OutboxEntry>) => {
- adapter.setOne(state, payload);
- if (payload.status === 'sent') state.unreplicatedIds.push(payload.id);
- },
+        adapter.setOne(state, payload);
+        if (payload.status === 'sent') state.unreplicatedIds.push(payload.id);
+      },
     },
     outboxEntryReplicated: (state, { payload: entryId }: PayloadAction<string>) => {
       state.unreplicatedIds = state.unreplicatedIds.filter((id) => id !== entryId);

@@ -32,7 +32,12 @@ function createChannelsAction(...ids: string[]) {
 
 test('lists a new chat although the store changes while its row renders', async () => {
   const { store } = renderWithProviders(<ChatList isArchived={false} empty={null} />, {
-    account: { id: 'a', groupIds: [], groupJoinTimes: {}, chatHistoryStarts: {} } as unknown as Account,
+    account: {
+      id: 'a',
+      groupIds: [],
+      groupJoinTimes: {},
+      chatHistoryStarts: {},
+    } as unknown as Account,
   });
   const interruptRender = once(() => {
     Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, SLOW_RENDER_MS);

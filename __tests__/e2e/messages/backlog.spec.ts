@@ -84,7 +84,9 @@ test('a backlog stays unread after a link and a reply, until the jump to its end
     .where('senderId', '==', mei.id)
     .get();
   // The cursor is not saved again for the member's own message.
-  await expect.poll(() => readLastReadMessageId(mei.id, channelId)).toMatch(new RegExp(`${getNote(310).id}|${docs[0].id}`));
+  await expect
+    .poll(() => readLastReadMessageId(mei.id, channelId))
+    .toMatch(new RegExp(`${getNote(310).id}|${docs[0].id}`));
 });
 
 test('scrolling from a linked message up to the first unread one marks the range read', async ({

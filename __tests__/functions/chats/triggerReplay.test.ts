@@ -11,7 +11,11 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { messageType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
-import { parseDocument, toTimestamp, type DocumentChange } from '../../../functions/src/core/documents';
+import {
+  parseDocument,
+  toTimestamp,
+  type DocumentChange,
+} from '../../../functions/src/core/documents';
 import { buildMessage } from '../../builders/message';
 import { recordChange } from '../../support/recordChange';
 import { triggerlessContext } from '../../support/triggerlessContext';
@@ -91,7 +95,10 @@ test('replaying events twice and shuffled gives the same channel state', async (
       }
     }
 
-    const channel = parseDocument(await firestore.doc(`channels/${channelId}`).get(), channelSchema);
+    const channel = parseDocument(
+      await firestore.doc(`channels/${channelId}`).get(),
+      channelSchema,
+    );
     expect(channel).toMatchObject({
       id: channelId,
       kind: 'direct',
@@ -100,9 +107,13 @@ test('replaying events twice and shuffled gives the same channel state', async (
       lastMessage: newestMessage
         ? { ...pick(newestMessage, ['id', 'senderId', 'text', 'createdAt']), attachment: null }
         : null,
-      recentMessages: newestMessages.map((message) => pick(message, ['id', 'senderId', 'createdAt'])),
+      recentMessages: newestMessages.map((message) =>
+        pick(message, ['id', 'senderId', 'createdAt']),
+      ),
     });
-    expect(channel?.updatedAt).toBeGreaterThan(timestampSchema.parse(changes.at(-1)?.after.updateTime));
+    expect(channel?.updatedAt).toBeGreaterThan(
+      timestampSchema.parse(changes.at(-1)?.after.updateTime),
+    );
     expect((await prefReference.get()).get('archived')).toBe(false);
   });
 

@@ -263,7 +263,11 @@ test('a relaunch reads none of 400 idle direct chats and 30 group chats again', 
   const updatedAt = new Date(HOUR_MS);
   const groupIds = range(MAX_IN_FILTER_SIZE).map(() => randomUUID());
   const directIds = range(400).map(() => getDirectChannelId(member.id, randomUUID()));
-  const recentMessages = range(MAX_RECENT_MESSAGE_COUNT).map(() => ({ id: randomUUID(), senderId: member.id, createdAt: updatedAt }));
+  const recentMessages = range(MAX_RECENT_MESSAGE_COUNT).map(() => ({
+    id: randomUUID(),
+    senderId: member.id,
+    createdAt: updatedAt,
+  }));
   await writeDocuments(
     [...groupIds, ...directIds].map((id) => {
       const memberIds = getDirectMemberIds(id);
@@ -297,7 +301,9 @@ test('archiving never reverts after its acknowledgement, and a later un-archivin
   });
 
   for (const archived of [true, false, true]) {
-    await store.dispatch(enqueueOperation({ type: 'setChatArchived', payload: { channelId, archived } }));
+    await store.dispatch(
+      enqueueOperation({ type: 'setChatArchived', payload: { channelId, archived } }),
+    );
     await waitUntil(() => shownValues.at(-1) === archived);
   }
   await waitUntil(() => selectPendingEntries(store.getState()).length === 0);

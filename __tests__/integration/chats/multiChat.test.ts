@@ -59,7 +59,8 @@ it('counts and searches only the messages since joining, and purges them at the 
 });
 
 it('applies a removal, and a later addition, that happen while the app is closed', async () => {
-  const { store, storage, stopStore, creator, member, channelId, sendMessage } = await joinChatLate();
+  const { store, storage, stopStore, creator, member, channelId, sendMessage } =
+    await joinChatLate();
   const readStorage = () => [...storage.entries.values()].join();
   await sendMessage('Confidential');
   await writeChatPrefs([{ memberId: member.id, channelId, isPinned: true }]);

@@ -53,7 +53,10 @@ describe.each(['direct', 'group'] as const)('a %s channel', (kind) => {
 
   test('a disjunction of own chats and a group needs membership of that group', async () => {
     const { recipient, channelId } = await createChannel();
-    const filter = or(where('memberIds', 'array-contains', recipient.id), where('groupId', '==', channelId));
+    const filter = or(
+      where('memberIds', 'array-contains', recipient.id),
+      where('groupId', '==', channelId),
+    );
     const assertResult = kind === 'group' ? assertSucceeds : assertFails;
 
     await assertResult(getDocs(query(collection(recipient.firestore, 'channels'), filter)));

@@ -32,7 +32,11 @@ test('isChannelOutdated for the lost deletion of an earlier message', () => {
 test.each([
   ['a later revision without it', { lastMessage: firstPreview, revisedAt: 3000 }, true],
   ['a later revision without any message', { lastMessage: null, revisedAt: 3000 }, true],
-  ['a pin before its trigger', { lastMessage: firstPreview, revisedAt: 1000, updatedAt: 3000 }, false],
+  [
+    'a pin before its trigger',
+    { lastMessage: firstPreview, revisedAt: 1000, updatedAt: 3000 },
+    false,
+  ],
   ['a channel that previews it', { lastMessage: secondPreview, revisedAt: 3000 }, false],
 ])('isCachedMessageDeleted for %s', (_name, overrides, expected) => {
   expect(isCachedMessageDeleted(second, buildChannel(overrides))).toBe(expected);

@@ -55,7 +55,9 @@ test('an exact estimate equals the true count after any sends, deletions, reads 
     for (const { type, targetIndex, isSynchronized, newMessages } of steps) {
       const target = messages[targetIndex % messages.length];
       if (type === 'send')
-        messages.push(...newMessages.map((fields) => buildMessage({ ...fields, createdAt: ++nowMs })));
+        messages.push(
+          ...newMessages.map((fields) => buildMessage({ ...fields, createdAt: ++nowMs })),
+        );
       if (type === 'join') cutoff = { startAt: ++nowMs, memberId: 'other' };
       if (type === 'read' && target && isCursorAfter(target, readCursor))
         readCursor = pick(target, ['createdAt', 'id']);
@@ -70,7 +72,12 @@ test('an exact estimate equals the true count after any sends, deletions, reads 
       const unreadMessages = messages.filter(
         (message) => message.senderId !== MEMBER_ID && isCursorAfter(message, unreadRange.start),
       );
-      const { isExact, ...estimate } = estimateUnreadCount(channel, MEMBER_ID, unreadRange, counted);
+      const { isExact, ...estimate } = estimateUnreadCount(
+        channel,
+        MEMBER_ID,
+        unreadRange,
+        counted,
+      );
       counted = {
         range: unreadRange,
         count: Math.min(unreadMessages.length, MAX_UNREAD_COUNT),
@@ -95,19 +102,27 @@ test.each([
   const channel = deriveChannel(messages);
   const counted = { range: backlogRange, count: 50, hasMention: true };
 
-  expect(estimateUnreadCount(channel, MEMBER_ID, getUnreadRange(channel, null)!, counted)).toMatchObject({ count: 50 + newCount, hasMention: true, isExact });
+  expect(
+    estimateUnreadCount(channel, MEMBER_ID, getUnreadRange(channel, null)!, counted),
+  ).toMatchObject({ count: 50 + newCount, hasMention: true, isExact });
 });
 
 test('a channel without recentMessages is estimated from its last message', () => {
   const channel = buildChannel();
 
-  expect(estimateUnreadCount(channel, MEMBER_ID, getUnreadRange(channel, null)!, undefined)).toMatchObject({ count: 1, isExact: false });
+  expect(
+    estimateUnreadCount(channel, MEMBER_ID, getUnreadRange(channel, null)!, undefined),
+  ).toMatchObject({ count: 1, isExact: false });
 });
 
 test.each([
   ['only own messages', [MEMBER_ID, MEMBER_ID], false],
   ['a received message', ['other', MEMBER_ID], true],
-  ['more messages than the channel names', range(MAX_RECENT_MESSAGE_COUNT).map(() => MEMBER_ID), true],
+  [
+    'more messages than the channel names',
+    range(MAX_RECENT_MESSAGE_COUNT).map(() => MEMBER_ID),
+    true,
+  ],
   ['no message', [], false],
 ])('mayHaveReceivedMessages for a range with %s', (_name, senderIds, expected) => {
   const messages = buildMessages(['other', ...senderIds, 'other']);

@@ -65,6 +65,8 @@ export function createOutboxApp(
     ...services,
     firebase: { firestore: connection, functions: connection },
     durableStorage: new DurableStorage(storage, services.files),
+    liveQueries: { reconnectQueries: noop },
+    replicas: { listReplicas: () => [] },
   };
   const listeners = createListenerMiddleware({ extra });
   registerOutboxListeners(listeners.startListening as AppStartListening);

@@ -21,7 +21,8 @@ export function isChannelOutdated(
 ): boolean {
   const { lastMessage = null, recentMessages = [] } = channel ?? {};
   return messages.some((message) => {
-    if (message.deletedAt !== null && recentMessages.some(({ id }) => id === message.id)) return true;
+    if (message.deletedAt !== null && recentMessages.some(({ id }) => id === message.id))
+      return true;
     if (message.id !== lastMessage?.id)
       return hasMessageContent(message) && isCursorAfter(message, lastMessage);
     if (message.deletedAt !== null) return true;

@@ -43,6 +43,8 @@ export function mayHaveReceivedMessages(
   return (
     isCursorAfter(end, start) &&
     (!hasAllMessagesAfter(channel, start) ||
-      listReceivedMessages(channel, memberId, start).some((message) => !isCursorAfter(message, end)))
+      listReceivedMessages(channel, memberId, start).some(
+        (message) => !isCursorAfter(message, end),
+      ))
   );
 }

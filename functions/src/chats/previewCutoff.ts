@@ -1,9 +1,4 @@
-import {
-  channelSchema,
-  collections,
-  type Channel,
-  type PreviewCutoff,
-} from '@clubroom/domain';
+import { channelSchema, collections, type Channel, type PreviewCutoff } from '@clubroom/domain';
 import {
   FieldValue,
   type DocumentData,

@@ -76,7 +76,12 @@ export const messageType: ContentType<Message> = {
   getAuthorId: ({ senderId }) => senderId,
   updateDerivedData: ({ firestore }, message, { before, after }) =>
     Promise.all([
-      updateChannel(firestore, message.channelId, timestampSchema.parse(after.updateTime), before.exists ? undefined : message.id),
+      updateChannel(
+        firestore,
+        message.channelId,
+        timestampSchema.parse(after.updateTime),
+        before.exists ? undefined : message.id,
+      ),
       !before.exists && unarchiveChats(firestore, message),
       message.deletedAt !== null && unpinDeletedMessage(firestore, message),
       updateSharedKinds(after),

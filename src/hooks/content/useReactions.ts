@@ -54,13 +54,16 @@ export function useOwnReaction(content: ReactableContent): OwnReaction {
   const isChanged = useLastDefined(pendingReaction)?.documentPath === documentPath;
   const { value } = useSubscription(
     reactionsApi.endpoints.getOwnReaction,
-    hasReactions || isChanged ? { documentPath, contentUpdatedAt: content.updatedAt, isChanged } : skipToken,
+    hasReactions || isChanged
+      ? { documentPath, contentUpdatedAt: content.updatedAt, isChanged }
+      : skipToken,
   );
   const currentReaction = pendingReaction ?? value;
   // Bridges the time until the subscription for a new argument has a value.
   const lastKnown = useLastDefined(
     useMemo(
-      () => (currentReaction === undefined ? undefined : { documentPath, reaction: currentReaction }),
+      () =>
+        currentReaction === undefined ? undefined : { documentPath, reaction: currentReaction },
       [documentPath, currentReaction],
     ),
   );

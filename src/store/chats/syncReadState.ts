@@ -109,7 +109,9 @@ export function syncReadCursors(api: AppListenerApi, memberId: string): Promise<
   return runChannelTasks(
     api,
     (state) =>
-      selectUnsavedCursors(state, memberId).filter(([, cursor]) => !acknowledgedCursors.has(cursor)),
+      selectUnsavedCursors(state, memberId).filter(
+        ([, cursor]) => !acknowledgedCursors.has(cursor),
+      ),
     async (channelId, cursor) => {
       await saveReadCursor(api.extra, { memberId, channelId }, cursor);
       acknowledgedCursors.add(cursor);

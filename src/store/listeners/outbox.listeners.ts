@@ -49,10 +49,15 @@ function cacheDeliveredMessage({ operation }: OutboxEntry, api: AppListenerApi):
   unsubscribe();
 }
 
-async function reportReplication({ id, operation, memberId }: OutboxEntry, api: AppListenerApi): Promise<void> {
+async function reportReplication(
+  { id, operation, memberId }: OutboxEntry,
+  api: AppListenerApi,
+): Promise<void> {
   const documentPath = getOperationPath(operation, memberId);
   const collectionPath = documentPath.slice(0, documentPath.lastIndexOf('/'));
-  await Promise.all(api.extra.replicas.listReplicas(memberId, collectionPath).map(waitForOwnWrites));
+  await Promise.all(
+    api.extra.replicas.listReplicas(memberId, collectionPath).map(waitForOwnWrites),
+  );
   api.dispatch(outboxEntryReplicated(id));
 }
 
@@ -130,7 +135,10 @@ export function registerOutboxListeners(startListening: AppStartListening): void
     effect: async ({ payload: entry }, api) => {
       if (entry.status !== 'sent') return;
       cacheDeliveredMessage(entry, api);
-      await Promise.all([reportReplication(entry, api), api.take(memberDeactivated.match, SENT_RETENTION_MS)]);
+      await Promise.all([
+        reportReplication(entry, api),
+        api.take(memberDeactivated.match, SENT_RETENTION_MS),
+      ]);
       api.dispatch(outboxEntryRemoved(entry.id));
     },
   });

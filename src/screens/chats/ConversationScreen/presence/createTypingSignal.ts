@@ -12,27 +12,26 @@ interface TypingSignal {
 }
 
 /** Throttles `sendSignal`. */
-export function createTypingSignal(
-  sendSignal: (isTyping: boolean) => void,
-): TypingSignal {
+export function createTypingSignal(sendSignal: (isTyping: boolean) => void): TypingSignal {
   let lastSignalMs: number | null = null;
   const scheduleStop = debounce(() => {
     lastSignalMs = null;
     sendSignal(false);
   }, STOP_DELAY_MS);
 
-  return { reportTyping: (isTyping) => {
-    if (!isTyping) {
-      if (lastSignalMs !== null) scheduleStop();
-      return;
-    }
-    scheduleStop.cancel();
-    if (lastSignalMs !== null && performance.now() - lastSignalMs < TYPING_THROTTLE_MS) return;
-    lastSignalMs = performance.now();
-    sendSignal(true);
-  },
- reportSend: () => {
- lastSignalMs = null;
- },
- };
+  return {
+    reportTyping: (isTyping) => {
+      if (!isTyping) {
+        if (lastSignalMs !== null) scheduleStop();
+        return;
+      }
+      scheduleStop.cancel();
+      if (lastSignalMs !== null && performance.now() - lastSignalMs < TYPING_THROTTLE_MS) return;
+      lastSignalMs = performance.now();
+      sendSignal(true);
+    },
+    reportSend: () => {
+      lastSignalMs = null;
+    },
+  };
 }

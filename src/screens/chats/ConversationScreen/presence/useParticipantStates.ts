@@ -18,7 +18,5 @@ export function useParticipantStates(channelId: string): ParticipantStates {
     participantStatesApi.endpoints.listOtherParticipantStates,
     isEnabled ? { channelId } : skipToken,
   );
-  return { otherState: value?.[0],
-    isSharing: isEnabled && !isStale,
-  };
+  return { otherState: value?.[0], isSharing: isEnabled && !isStale };
 }
