@@ -2,10 +2,7 @@ import { collections, postSchema } from '@clubroom/domain';
 import { baseApi } from './baseApi';
 import { createGroupQueries } from './core/createGroupQueries';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
-import { createRequest } from './core/createRequest';
-import { readCachedMessages } from './messages.api';
 import { createPostScope } from './postScope';
-import type { MemberArgument } from './StoreServices';
 
 export const SEARCH_PAGE_SIZE = 100;
 
@@ -19,19 +16,8 @@ export const searchApi = baseApi.injectEndpoints({
         getQueries: (posts, _argument: ListArgument, account) =>
           createGroupQueries(posts, [null, ...account.groupIds]),
         getScope: (posts, _argument, account) => createPostScope(posts, { groupId: null }, account),
-        getCacheKey: () => 'feed',
+        getCacheKey: () => 'search',
       }),
     ),
-
-    /** Returns one batch per channel. */
-    listCachedMessages: build.query({
-      ...createRequest(
-        (services, { memberId, channelIds }: MemberArgument & { channelIds: string[] }) =>
-          Promise.all(
-            channelIds.map((channelId) => readCachedMessages(services, memberId, channelId)),
-          ),
-      ),
-      keepUnusedDataFor: 0,
-    }),
   }),
 });

@@ -1,51 +1,55 @@
 import type { Account, Channel, Message, MessageSearchScope } from '@clubroom/domain';
-import { unionBy } from 'es-toolkit/array/unionBy';
-import type { Firestore, Query } from 'firebase/firestore';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { union } from 'es-toolkit/array/union';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { delay } from 'es-toolkit/promise/delay';
 import type { AppError } from '../../types/AppError';
 import { toAppError } from '../core/toAppError';
-import { createMessagesQuery } from '../createMessagesQuery';
-import { MessageScanner } from './MessageScanner';
-import { readChangedMessages } from './searchQueries';
+import type { StoreServices } from '../StoreServices';
+import { ChannelScan } from './ChannelScan';
 
-/** The scan pauses after about this many messages, until the member requests older ones. */
-const READ_BUDGET = 2000;
+/** The scan uses the server until it has this many of the newest messages, and again on request. */
+const MESSAGE_BUDGET = 2000;
+const MAX_PARALLEL_READ_COUNT = 5;
+const MAX_OPEN_REPLICA_COUNT = 8;
+/** A channel is read along with the limiting one, unless it is this many messages ahead of it. */
+const PREFETCH_MESSAGE_COUNT = 10;
+const RETRY_DELAY_MS = 250;
 
 export interface MessageScanState {
-  /** Appended to and never changed, so that each batch is indexed once. */
   batches: Message[][];
-  /** Written since the scan began. They replace their copies in `batches`, and may be out of scope. */
-  changedMessages: Message[];
   isScanning: boolean;
-  /** How far back the scan has looked, in epoch ms. Null once nothing is left. */
+  /** Every message after this time, in epoch ms, is in `batches`. Null once nothing is left. */
   scannedUntil: number | null;
+  /** Older messages are withheld, so that the results only extend downwards. It never increases. */
+  resultStartMs: number;
   error: AppError | null;
 }
 
-type ScannedChannel = Channel & { messagesQuery: Query };
-
-/** Reads the messages within one scope. It stops reading when its subscriber leaves. */
+/**
+ * Merges the channels within one scope, newest first. A channel is read only when the merge nears
+ * its last message. The scan stops reading when its subscriber leaves.
+ */
 export class MessageScan {
   private state: MessageScanState = {
     batches: [],
-    changedMessages: [],
     isScanning: true,
     scannedUntil: null,
+    resultStartMs: Infinity,
     error: null,
   };
-  private readonly scanner: MessageScanner;
-  private channels: ScannedChannel[] = [];
-  /** Channel id → the channel's `updatedAt` up to which changes have been read. */
-  private readonly changeCursors = new Map<string, number>();
-  private maxReadCount = READ_BUDGET;
+  private scans: ChannelScan[] = [];
+  /** Most recently read first. */
+  private openScans: ChannelScan[] = [];
+  private maxMessageCount = MESSAGE_BUDGET;
+  private isOnline = true;
   private isRunning = false;
   private onChange: (() => void) | null = null;
 
   constructor(
-    private readonly firestore: Firestore,
-    scope: MessageSearchScope,
-  ) {
-    this.scanner = new MessageScanner(scope);
-  }
+    private readonly services: StoreServices,
+    private readonly scope: MessageSearchScope,
+  ) {}
 
   getState = (): MessageScanState => this.state;
 
@@ -56,72 +60,89 @@ export class MessageScan {
     };
   };
 
-  /** Scans the `channels` that are new, and reads the changes of those that were updated. */
-  setChannels(channels: Channel[], account: Account): void {
-    this.channels = channels.map((channel) => ({
-      ...channel,
-      messagesQuery: createMessagesQuery(this.firestore, account, channel.id),
-    }));
-    for (const channel of this.channels.filter(({ id }) => !this.changeCursors.has(id))) {
-      this.changeCursors.set(channel.id, channel.updatedAt);
-      this.scanner.addChannel(channel, channel.messagesQuery);
-    }
-    void this.runQueries();
+  /** Scans the `channels` that are new or have changed. Offline, it reads only stored messages. */
+  setChannels(channels: Channel[], account: Account, isOnline: boolean): void {
+    const scansById = new Map(this.scans.map((scan) => [scan.input.channel.id, scan]));
+    this.isOnline = isOnline;
+    this.scans = channels.map((channel) => {
+      const input = { channel, account, isOnline };
+      const scan = scansById.get(channel.id) ?? new ChannelScan(this.services, this.scope, input);
+      scan.input = input;
+      return scan;
+    });
+    void this.runScan();
   }
 
   /** Continues after a pause or an error. */
   resumeScan = (): void => {
-    this.maxReadCount = this.scanner.readCount + READ_BUDGET;
-    void this.runQueries();
+    this.maxMessageCount = this.countMessages(this.state.scannedUntil ?? 0) + MESSAGE_BUDGET;
+    void this.runScan();
   };
 
-  private async runQueries(): Promise<void> {
+  private async runScan(): Promise<void> {
     if (this.isRunning) return;
     this.isRunning = true;
     let error: AppError | null = null;
-    try {
-      while (this.onChange !== null) {
-        const updatedChannel = this.channels.find(
-          ({ id, updatedAt }) => updatedAt !== this.changeCursors.get(id),
-        );
-        if (updatedChannel) await this.readChanges(updatedChannel);
-        if (this.canReadOlder()) await this.readOlder();
-        else if (!updatedChannel) break;
-      }
-    } catch (cause) {
-      error = toAppError(cause);
+    for (let scans = this.selectNextScans(); scans.length > 0; scans = this.selectNextScans()) {
+      const isRetry = error !== null;
+      if (!scans.some(({ isOutdated }) => isOutdated)) this.setState({ isScanning: true, error: null });
+      error = await this.readBatches(scans);
+      if (error === null) continue;
+      // A reconnection, or a reset of the replica, aborts the running read.
+      if (isRetry || error.code !== 'unavailable') break;
+      await delay(RETRY_DELAY_MS);
     }
+    void this.releaseReplicas(0);
     this.isRunning = false;
-    this.setState({ isScanning: false, error });
+    this.setState({ isScanning: false, error: this.selectNextScans().length > 0 ? error : null });
   }
 
-  private canReadOlder(): boolean {
-    return (
-      this.onChange !== null &&
-      this.scanner.scannedUntil !== null &&
-      this.scanner.readCount < this.maxReadCount
+  private selectNextScans(): ChannelScan[] {
+    if (this.onChange === null) return [];
+    const outdatedScans = this.scans.filter(({ isOutdated }) => isOutdated);
+    if (outdatedScans.length > 0) return outdatedScans.slice(0, MAX_PARALLEL_READ_COUNT);
+
+    const scans = orderBy(
+      this.scans.filter(({ scannedUntil, needsServer }) => scannedUntil !== null && (this.isOnline || !needsServer)),
+      ['scannedUntil', 'needsServer'],
+      ['desc', 'asc'],
+    ).slice(0, MAX_PARALLEL_READ_COUNT);
+    const limitMs = scans[0]?.scannedUntil ?? 0;
+    const needsServer = scans[0]?.needsServer ?? false;
+    // The budget depends on no page boundary, so that a repeated search pauses at the same message.
+    if (needsServer && this.countMessages(limitMs) >= this.maxMessageCount) return [];
+    return scans.filter(
+      (scan) =>
+        (needsServer || !scan.needsServer) &&
+        scan.countMessages() - scan.countMessages(limitMs) < PREFETCH_MESSAGE_COUNT,
     );
   }
 
-  private async readOlder(): Promise<void> {
-    this.setState({ isScanning: true, error: null });
-    const batch = await this.scanner.readBatch();
-    this.setState({ batches: [...this.state.batches, batch] });
+  /** Waits for every read, so that a retry overlaps none. Returns the first error. */
+  private async readBatches(scans: ChannelScan[]): Promise<AppError | null> {
+    this.openScans = union(scans, this.openScans);
+    await this.releaseReplicas(MAX_OPEN_REPLICA_COUNT);
+    const results = await Promise.allSettled(scans.map((scan) => scan.readBatch()));
+    const failure = results.find((result) => result.status === 'rejected');
+    return failure ? toAppError(failure.reason) : null;
   }
 
-  private async readChanges({ id, updatedAt, messagesQuery }: ScannedChannel): Promise<void> {
-    const messages = await readChangedMessages(
-      messagesQuery,
-      this.changeCursors.get(id) ?? updatedAt,
-    );
-    this.changeCursors.set(id, updatedAt);
-    this.setState({
-      changedMessages: unionBy(messages, this.state.changedMessages, (message) => message.id),
-    });
+  private releaseReplicas(keptCount: number): Promise<unknown> {
+    return Promise.all(this.openScans.splice(keptCount).map((scan) => scan.releaseReplica()));
   }
 
-  private setState(changes: Partial<MessageScanState>): void {
-    this.state = { ...this.state, ...changes, scannedUntil: this.scanner.scannedUntil };
+  private countMessages(sinceMs: number): number {
+    return sumBy(this.scans, (scan) => scan.countMessages(sinceMs));
+  }
+
+  private setState(status: Pick<MessageScanState, 'isScanning' | 'error'>): void {
+    const limitMs = Math.max(...this.scans.map(({ scannedUntil }) => scannedUntil ?? -Infinity));
+    this.state = {
+      ...status,
+      batches: this.scans.flatMap(({ batches }) => batches),
+      scannedUntil: limitMs === -Infinity ? null : limitMs,
+      resultStartMs: this.isOnline ? Math.min(this.state.resultStartMs, limitMs) : -Infinity,
+    };
     this.onChange?.();
   }
 }

@@ -1,4 +1,5 @@
 import {
+  canReadMessage,
   getDayRangeBounds,
   getDirectMemberIds,
   hasSearchCriteria,
@@ -9,18 +10,16 @@ import {
   type MessageSearchFilter,
   type MessageSearchScope,
 } from '@clubroom/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
-import { searchApi } from '../../api/search.api';
 import { findMatches } from '../../api/search/findMatches';
 import { MessageScan, type MessageScanState } from '../../api/search/MessageScan';
 import { useBlockedMemberIds } from '../chats/useBlockedMemberIds';
 import { useChannels } from '../chats/useChannels';
 import { useMemberLookup } from '../members/useMemberLookup';
-import { useAccount, useMemberId } from '../useAccount';
+import { useAccount } from '../useAccount';
+import { useAppDispatch } from '../useAppStore';
 import { useIsOnline } from '../useIsOnline';
 import type { AppError } from '../../types/AppError';
-import { useServices } from '../useServices';
 
 export interface MessageSearch {
   /** Newest first. */
@@ -34,48 +33,31 @@ export interface MessageSearch {
   resumeSearch: () => void;
 }
 
-function useCachedScanState(channels: Channel[] | undefined): MessageScanState {
-  const memberId = useMemberId();
-  const { currentData: batches } = searchApi.useListCachedMessagesQuery(
-    channels ? { memberId, channelIds: channels.map(({ id }) => id) } : skipToken,
-  );
-  return useMemo(
-    () => ({
-      batches: batches ?? [],
-      changedMessages: [],
-      isScanning: !batches,
-      scannedUntil: null,
-      error: null,
-    }),
-    [batches],
-  );
-}
-
-/**
- * Reads the messages of `channels` from the server, or from the cache while offline. It waits while
- * `channels` is undefined. Another `scope` object cancels the scan and starts a new one.
- */
+/** Waits while `channels` is undefined. Another `scope` object starts a new scan. */
 function useMessageScan(
   scope: MessageSearchScope,
   channels: Channel[] | undefined,
 ): MessageScanState & { resumeScan: () => void } {
-  const { firestore } = useServices().firebase;
+  const dispatch = useAppDispatch();
   const account = useAccount();
   const isOnline = useIsOnline();
-  const scan = useMemo(() => new MessageScan(firestore, scope), [firestore, scope]);
-  const serverState = useSyncExternalStore(scan.subscribe, scan.getState);
-  const cachedState = useCachedScanState(isOnline ? undefined : channels);
+  const scan = useMemo(
+    () => dispatch((_dispatch, _getState, services) => new MessageScan(services, scope)),
+    [dispatch, scope],
+  );
+  const state = useSyncExternalStore(scan.subscribe, scan.getState);
 
   useEffect(() => {
-    if (isOnline && channels) scan.setChannels(channels, account);
+    if (channels) scan.setChannels(channels, account, isOnline);
   }, [scan, channels, account, isOnline]);
 
-  return { ...(isOnline ? serverState : cachedState), resumeScan: scan.resumeScan };
+  return { ...state, resumeScan: scan.resumeScan };
 }
 
 export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
   const { text, senderId, channelId, firstDay, lastDay, hasAttachment } = filter;
   const isOnline = useIsOnline();
+  const account = useAccount();
   const blockedIds = useBlockedMemberIds();
   const getMember = useMemberLookup();
   const getName = useCallback((id: string) => getMember(id).displayName, [getMember]);
@@ -93,7 +75,7 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
   // A partial chat list would end the search early with "No messages found".
   const isWaiting = isIdle || (isStale && isOnline);
   const scan = useMessageScan(scope, isWaiting ? undefined : channels);
-  const { batches, changedMessages } = scan;
+  const { batches, resultStartMs } = scan;
 
   const matches = useMemo(() => {
     if (isIdle) return [];
@@ -102,19 +84,20 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
     const isDirectChatSelected =
       scope.channelId !== null && getDirectMemberIds(scope.channelId) !== null;
     const shouldIncludeBlocked = isDirectChatSelected || scope.senderId !== null;
-    return findMatches({ batches, changedMessages }, scope, text, getName).filter(
+    return findMatches({ batches, resultStartMs }, scope, text, getName).filter(
       (message) =>
         channelsById.has(message.channelId) &&
-        (isOnline || !isCachedMessageDeleted(message, channelsById.get(message.channelId))) &&
+        canReadMessage(account, message) &&
+ !isCachedMessageDeleted(message, channelsById.get(message.channelId)) &&
         (!hasAttachment || message.attachments.length > 0) &&
         (shouldIncludeBlocked || !blockedIds.has(message.senderId)),
     );
   }, [
     isIdle,
-    isOnline,
+    account,
     channels,
     batches,
-    changedMessages,
+    resultStartMs,
     scope,
     text,
     hasAttachment,

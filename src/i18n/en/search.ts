@@ -7,7 +7,8 @@ export const search = {
   noMatches: 'No messages found',
   noMatchesHint: 'Try other words, or remove a filter.',
   noSavedMatches: 'Nothing in your saved messages',
-  noSavedMatchesHint: 'Connect to search your whole history.',
+  searchedSavedBackTo:
+    'Searched back to {{date}}, and what is saved from before then. Connect to search the rest.',
   noRecentMatches: {
     messages: 'Nothing in your recent messages',
     posts: 'Nothing in the recent posts',

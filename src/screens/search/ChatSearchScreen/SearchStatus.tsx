@@ -7,6 +7,7 @@ import { PausedSearchStatus } from '../../../components/search/PausedSearchStatu
 import { StatusLine } from '../../../components/search/StatusLine';
 import type { MessageSearch } from '../../../hooks/search/useMessageSearch';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { formatDate } from '../../../utils/formatDate';
 import { formatCount } from '../../../utils/formatNumber';
 import { useStyles } from './styles';
 
@@ -28,6 +29,10 @@ export function SearchStatus({ search }: { search: MessageSearch }): ReactElemen
     );
   }
   if (error) return <InlineError error={error} onRetry={resumeSearch} style={styles.error} />;
+  if (scannedUntil !== null && !isOnline) {
+    const extent = t('search.searchedSavedBackTo', { date: formatDate(scannedUntil) });
+    return count > 0 ? <StatusLine text={extent} /> : <EmptyState icon="search" title={t('search.noSavedMatches')} message={extent} />;
+  }
   if (scannedUntil !== null) {
     return (
       <PausedSearchStatus
@@ -42,6 +47,5 @@ export function SearchStatus({ search }: { search: MessageSearch }): ReactElemen
     return (
       <StatusLine text={t('search.matchCount', { count, formattedCount: formatCount(count) })} />
     );
-  const key = isOnline ? 'noMatches' : 'noSavedMatches';
-  return <EmptyState icon="search" title={t(`search.${key}`)} message={t(`search.${key}Hint`)} />;
+  return <EmptyState icon="search" title={t('search.noMatches')} message={t('search.noMatchesHint')} />;
 }
