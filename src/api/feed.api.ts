@@ -1,8 +1,9 @@
 import { collections, listFeedGroupIds, postSchema, type FeedScope } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createGroupQueries } from './core/createGroupQueries';
+import { createListSubscription } from './core/createListSubscription';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
@@ -13,6 +14,14 @@ const PAGE_SIZE = 20;
 export const RECENT_POST_COUNT = 3;
 /** The rules read each group that the member is not in, and a query may cause 10 such reads. */
 const MAX_PUBLIC_GROUPS_PER_QUERY = 8;
+
+interface AuthorArgument {
+  authorId: string;
+}
+
+function createAuthorQuery(posts: Query, authorId: string): Query {
+  return query(posts, where('authorId', '==', authorId), where('deletedAt', '==', null));
+}
 
 export const feedApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -30,30 +39,30 @@ export const feedApi = baseApi.injectEndpoints({
       }),
     ),
 
-    /** The author's newest posts in `publicGroupIds`, or for null in the member's Feed. */
+    /** The author's newest posts in the member's Feed. */
     getRecentPosts: build.query(
+      createListSubscription({
+        schema: postSchema,
+        getPath: () => collections.posts.getPath(),
+        getQueries: (posts, { authorId }: AuthorArgument, account) =>
+          createGroupQueries(createAuthorQuery(posts, authorId), [null, ...account.groupIds]),
+        getScope: (posts, _argument, account) => createPostScope(posts, { groupId: null }, account),
+        matches: (post, { authorId }) => post.authorId === authorId && post.deletedAt === null,
+        order: { field: 'createdAt', direction: 'older', maxCount: RECENT_POST_COUNT },
+        getCacheKey: ({ authorId }) => `author/${authorId}/feed`,
+      }),
+    ),
+
+    /** The author's newest posts in `groupIds`, which the member has not joined. */
+    getRecentPublicPosts: build.query(
       createQuerySubscription({
         schema: postSchema,
         getPath: () => collections.posts.getPath(),
-        getQueries: (
-          posts,
-          { authorId, publicGroupIds }: { authorId: string; publicGroupIds: string[] | null },
-          account,
-        ) => {
-          const newestPosts = query(
-            posts,
-            where('authorId', '==', authorId),
-            where('deletedAt', '==', null),
-            orderBy('createdAt', 'desc'),
-            limit(RECENT_POST_COUNT),
-          );
-          const groupIdChunks = publicGroupIds
-            ? chunk(publicGroupIds, MAX_PUBLIC_GROUPS_PER_QUERY)
-            : [[null, ...account.groupIds]];
-          return groupIdChunks.flatMap((groupIds) => createGroupQueries(newestPosts, groupIds));
+        getQueries: (posts, { authorId, groupIds }: AuthorArgument & { groupIds: string[] }) => {
+          const newestPosts = query(createAuthorQuery(posts, authorId), orderBy('createdAt', 'desc'), limit(RECENT_POST_COUNT));
+          return chunk(groupIds, MAX_PUBLIC_GROUPS_PER_QUERY).flatMap((chunkIds) => createGroupQueries(newestPosts, chunkIds));
         },
-        getCacheKey: ({ authorId, publicGroupIds }) =>
-          `author/${authorId}/${publicGroupIds ? 'public' : 'feed'}`,
+        getCacheKey: ({ authorId }) => `author/${authorId}/public`,
       }),
     ),
 

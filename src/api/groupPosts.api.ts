@@ -7,13 +7,13 @@ import {
   type Post,
   type SharedKind,
 } from '@clubroom/domain';
-import { limit, orderBy, query, where } from 'firebase/firestore';
+import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createGroupQueries } from './core/createGroupQueries';
+import { createListSubscription } from './core/createListSubscription';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
 import { createPaginatedList, type ListArgument } from './core/createPaginatedList';
 import { createCallableMutation, createRequest } from './core/createRequest';
-import { createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import { mergeChatPref } from './mergeChatPref';
@@ -30,7 +30,7 @@ function createNewestPostsSubscription(
   timeField: 'createdAt' | 'pinnedAt',
   maxCount: number,
 ): LiveEndpoint<Post[], GroupArgument> {
-  return createQuerySubscription({
+  return createListSubscription({
     schema: postSchema,
     getPath: () => collections.posts.getPath(),
     getQueries: (posts, { groupId }: GroupArgument) => [
@@ -38,10 +38,11 @@ function createNewestPostsSubscription(
         posts,
         where('groupId', '==', groupId),
         where('deletedAt', '==', null),
-        orderBy(timeField, 'desc'),
-        limit(maxCount),
       ),
     ],
+    getScope: createPostScope,
+    matches: (post, { groupId }) => post.groupId === groupId && post.deletedAt === null && post[timeField] !== undefined,
+    order: { field: timeField, direction: 'older', maxCount },
     getCacheKey: ({ groupId }) => `${groupId ?? 'news'}/${timeField}`,
   });
 }

@@ -8,10 +8,12 @@ import {
 } from '@clubroom/domain';
 import { orderBy, query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
+import { createListSubscription } from './core/createListSubscription';
 import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { getAdminGrant } from './core/grants';
+import { createPostScope } from './postScope';
 
 export interface NoticeArgument {
   postId: string;
@@ -22,11 +24,11 @@ export interface NoticeArgument {
 export const noticesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listNoticePosts: build.query(
-      createQuerySubscription({
+      createListSubscription({
         schema: postSchema,
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, _argument: undefined) => {
-          // Rounded, so that a change of the account reopens the query at most once a day.
+          // Rounded, so that a change of the account restarts the list at most once a day.
           const dayStartMs = Math.floor(Date.now() / DAY_MS) * DAY_MS;
           return [
             query(
@@ -39,6 +41,9 @@ export const noticesApi = baseApi.injectEndpoints({
             ),
           ];
         },
+        getScope: (posts, _argument, account) => createPostScope(posts, { groupId: null }, account),
+        matches: ({ isOfficialNotice = false, deletedAt, createdAt }) =>
+          isOfficialNotice && deletedAt === null && createdAt > Date.now() - NOTICE_RETENTION_MS,
         getCacheKey: () => 'notices',
       }),
     ),

@@ -202,7 +202,7 @@ test('searches whole local days in any script, in three device time zones', asyn
   }
 });
 
-test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openApp }) => {
+test('jumps to a match 5,000 messages back in at most 150 reads, and again from the cache', async ({ openApp, expectedErrors }) => {
   const { member, channelId, buildDirectMessage } = await createDirectChat();
   await writeChatHistory(
     range(5200).map((index) =>
@@ -253,4 +253,17 @@ test('jumps to a match 5,000 messages back in at most 150 reads', async ({ openA
   await page.getByRole('button', { name: 'Back' }).click();
   await getSearchField(page).fill('lighthouse');
   await expect(page.getByText('No messages found')).toBeVisible();
+
+  await page.goto('/');
+  await openChatSearch(page);
+  const readRepeatUsage = await startUsageMeter([member.id]);
+  await getSearchField(page).fill('boathouse');
+  await expect(page.getByText('1 message found')).toBeVisible();
+  expect((await readRepeatUsage(['messages'])).rows).toEqual([]);
+  expectedErrors.push(OFFLINE_ERROR_PATTERN);
+  await page.context().setOffline(true);
+  await expect(page.getByText('Only messages saved on this device are searched')).toBeVisible();
+  await getResults(page).click();
+  await expect(markedMessage).toContainText('The boathouse key');
+  await expect(markedMessage).toBeInViewport();
 });

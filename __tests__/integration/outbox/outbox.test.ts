@@ -1,5 +1,4 @@
-import { collections, DAY_MS, getDirectChannelId, HOUR_MS } from '@clubroom/domain';
-import { readCachedMessages } from '../../../src/api/messages.api';
+import { collections, DAY_MS, getDirectChannelId, HOUR_MS, messageSchema } from '@clubroom/domain';
 import { selectMutedUntil } from '../../../src/store/chats/channelSelectors';
 import {
   discardEntry,
@@ -42,9 +41,11 @@ test('A, B and C, queued offline, arrive once each after a restart and a reconne
   expect(await readStoredTexts(channelId)).toEqual(['A', 'B', 'C']);
   expect(secondLaunch.listUnsent()).toEqual([]);
   // The chat was never opened, but offline it must show what has left the outbox.
+  const tableKey = collections.messages.getPath(channelId);
+  const location = { schema: messageSchema, tableKey, resultKey: 'newest' };
   await waitUntil(async () => {
     const cachedMessages = await secondLaunch.store.dispatch((_dispatch, _getState, services) =>
-      readCachedMessages(services, sender.id, channelId),
+      services.offlineCache.withView(sender.id, location, (view) => view.readResult() ?? []),
     );
     expect(cachedMessages.map(({ text }) => text)).toEqual(['C', 'B', 'A']);
   });

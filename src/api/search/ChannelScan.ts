@@ -101,11 +101,14 @@ export class ChannelScan {
 
     const { replica } = this.reference;
     await (isOnline ? replica.catchUp(channel.updatedAt) : replica.store.loaded);
-    // Any stored message could be the one that a missed revision has deleted.
-    if (!isOnline && !replica.store.isCurrentAt((channel.revisedAt ?? 0) - CHANGE_OVERLAP_MS))
-      return { messages: [], position: start, needsServer: true };
-
     const reader = new ListReader(replica, list, 'older', start);
+    const hasMissed = (timeMs: number): boolean => !isOnline && !replica.store.isCurrentAt(timeMs);
+    // A missed revision could have deleted any of the stored messages.
+    if (hasMissed((channel.revisedAt ?? 0) - CHANGE_OVERLAP_MS))
+      return { messages: [], position: start, needsServer: true };
+    if (start === this.start && hasMissed(Math.min(start[0], channel.lastMessage?.createdAt ?? 0)))
+      return { messages: await reader.readStoredItems(Infinity), position: start, needsServer: true };
+
     const messages = await (isServerRead ? reader.readItems(pageSize) : reader.readStoredItems(pageSize));
     return {
       // A reader includes the message at its start, which ended the previous batch.

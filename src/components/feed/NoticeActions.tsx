@@ -18,7 +18,7 @@ export function NoticeActions({ post }: { post: Post }): ReactElement {
   const navigation = useAppNavigation();
   const { isOrganizationAdmin } = useAccount();
   const enqueueOperation = useEnqueueOperation();
-  const state = useNoticeState()(post);
+  const state = useNoticeState([post])(post);
   const postId = post.id;
 
   return (

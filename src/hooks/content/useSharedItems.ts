@@ -11,7 +11,6 @@ import {
   type SharedKind,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo } from 'react';
 import { groupPostsApi } from '../../api/groupPosts.api';
 import { messagesApi, SHARED_PAGE_SIZE } from '../../api/messages.api';
@@ -75,13 +74,12 @@ function getSearchText({ content, source }: SharedItem<Attachment | string>): st
 
 /**
  * Lists what was shared in `scope` and matches `query`, newest first. Outside a direct chat and
- * news, it omits what blocked members shared. `newestPosts` of `scope` are listed even offline.
+ * news, it omits what blocked members shared.
  */
 export function useSharedItems<TKind extends SharedKind>(
   scope: SharedScope,
   kind: TKind,
   query = '',
-  newestPosts?: readonly Post[],
 ): PaginatedList<SharedItemOfKind<TKind>> & ListScan {
   const isChat = 'channelId' in scope;
   const messages = usePaginatedList(
@@ -97,14 +95,14 @@ export function useSharedItems<TKind extends SharedKind>(
   const blockedMemberIds = useBlockedMemberIds();
   const isDirect = isChat && getChannelKind(scope.channelId) === 'direct';
   const searchIndex = useMemo(() => {
-    const visibleItems = unionBy<Message | Post, string>(newestPosts ?? [], sources, ({ id }) => id)
+    const visibleItems = sources
       .flatMap((source) => listItems(source, kind))
       .filter(
         ({ source, authorId }) =>
           isDirect || ('isNews' in source && source.isNews) || !blockedMemberIds.has(authorId),
       );
     return createSearchIndex(visibleItems, getSearchText);
-  }, [isDirect, kind, newestPosts, sources, blockedMemberIds]);
+  }, [isDirect, kind, sources, blockedMemberIds]);
   const items = useMemo(() => searchIndex.filter(query), [searchIndex, query]);
 
   // Deletions and `query` shorten a page, and a list that is too short cannot scroll to its end.

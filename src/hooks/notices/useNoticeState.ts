@@ -12,24 +12,30 @@ import { useSubscription } from '../useSubscription';
 /** Null if a post needs no confirmation, and until the member's confirmations have loaded. */
 type NoticeState = 'unconfirmed' | 'confirmed' | null;
 
-/** Returns a function that gives the member's state for a post. It changes when a state does. */
-export function useNoticeState(isEnabled = true): (post: Post) => NoticeState {
+function isConfirmed(post: Post, confirmations: { postId: string }[]): boolean {
+  return confirmations.some(({ postId }) => postId === post.id);
+}
+
+/** Returns a function that gives the member's state for one of `notices`. It changes when a state does. */
+export function useNoticeState(notices: Post[]): (post: Post) => NoticeState {
   const { id, joinedAt } = useMemberSummary(useMemberId());
   const nowMs = useNow(HOUR_MS);
-  const storedConfirmations = useSubscription(
-    noticesApi.endpoints.listOwnConfirmations,
-    isEnabled ? undefined : skipToken,
-  ).value;
+  const endpoint = noticesApi.endpoints.listOwnConfirmations;
+  const storedConfirmations = useSubscription(endpoint, undefined, { isCacheOnly: true }).value;
+  // A confirmation is final, so only a missing one needs the server.
+  const needsServer = notices.some(
+    (post) =>
+      storedConfirmations === undefined ||
+      (!isConfirmed(post, storedConfirmations) && isConfirmationRequested(post, { id, joinedAt }, nowMs)),
+  );
+  useSubscription(endpoint, needsServer ? undefined : skipToken);
   const pendingConfirmations = useAppSelector((state) =>
     selectPendingPayloads(state, 'confirmNotice'),
   );
   return useCallback(
     (post) => {
-      if (!post.isOfficialNotice || storedConfirmations === undefined) return null;
-      if (
-        [...storedConfirmations, ...pendingConfirmations].some(({ postId }) => postId === post.id)
-      )
-        return 'confirmed';
+      if (storedConfirmations === undefined) return null;
+      if (isConfirmed(post, [...storedConfirmations, ...pendingConfirmations])) return 'confirmed';
       return isConfirmationRequested(post, { id, joinedAt }, nowMs) ? 'unconfirmed' : null;
     },
     [storedConfirmations, pendingConfirmations, id, joinedAt, nowMs],

@@ -8,16 +8,20 @@ import { useNoticeState } from './useNoticeState';
 
 /** Returns the notices that await the member's confirmation, also those older than `loadedPosts`. */
 export function useUnconfirmedNotices(loadedPosts: Post[], isEnabled: boolean): Post[] {
-  const getNoticeState = useNoticeState(isEnabled);
   const noticePosts = useSubscription(
     noticesApi.endpoints.listNoticePosts,
     isEnabled ? undefined : skipToken,
   ).value;
-  return useMemo(
+  const notices = useMemo(
     () =>
       unionBy(loadedPosts, noticePosts ?? [], ({ id }) => id)
-        .filter((post) => getNoticeState(post) === 'unconfirmed')
+        .filter(({ isOfficialNotice }) => isOfficialNotice)
         .sort((first, second) => compareCursors(second, first)),
-    [loadedPosts, noticePosts, getNoticeState],
+    [loadedPosts, noticePosts],
+  );
+  const getNoticeState = useNoticeState(notices);
+  return useMemo(
+    () => notices.filter((post) => getNoticeState(post) === 'unconfirmed'),
+    [notices, getNoticeState],
   );
 }

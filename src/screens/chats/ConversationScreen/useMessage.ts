@@ -2,6 +2,7 @@ import type { Message } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { use } from 'react';
 import { messagesApi } from '../../../api/messages.api';
+import { useStoredMessage } from '../../../hooks/chats/useStoredMessage';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { LoadedMessagesContext } from './ConversationContext';
 
@@ -17,8 +18,9 @@ export function useMessage(
     messagesApi.endpoints.getMessage,
     loadedMessage || messageId === null ? skipToken : { channelId, messageId },
   );
+  const storedMessage = useStoredMessage(channelId, error?.code === 'offline' ? messageId : null);
   return {
-    message: loadedMessage ?? value ?? null,
+    message: loadedMessage ?? value ?? storedMessage ?? null,
     isDenied: error?.code === 'permission_denied',
     isUnconfirmed: !loadedMessage && isStale && error === null,
   };

@@ -66,11 +66,10 @@ interface RecentPostsProps {
 export function RecentPosts({ authorId, groupIds }: RecentPostsProps): ReactElement | null {
   const { t } = useTranslation();
   const publicGroupIds = difference(groupIds, useAccount().groupIds);
-  const endpoint = feedApi.endpoints.getRecentPosts;
-  const feedPosts = useSubscription(endpoint, { authorId, publicGroupIds: null });
+  const feedPosts = useSubscription(feedApi.endpoints.getRecentPosts, { authorId });
   const publicPosts = useSubscription(
-    endpoint,
-    publicGroupIds.length > 0 ? { authorId, publicGroupIds } : skipToken,
+    feedApi.endpoints.getRecentPublicPosts,
+    publicGroupIds.length > 0 ? { authorId, groupIds: publicGroupIds } : skipToken,
   );
   const posts = unionBy(feedPosts.value ?? [], publicPosts.value ?? [], ({ id }) => id).filter(
     ({ deletedAt }) => deletedAt === null,

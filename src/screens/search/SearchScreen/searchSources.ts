@@ -13,7 +13,6 @@ import {
 import { unionBy } from 'es-toolkit/array/unionBy';
 import { useMemo, useState } from 'react';
 import { eventsApi } from '../../../api/events.api';
-import { feedApi } from '../../../api/feed.api';
 import { SEARCH_PAGE_SIZE, searchApi } from '../../../api/search.api';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
 import { combineSubscriptions } from '../../../hooks/combineSubscriptions';
@@ -80,14 +79,12 @@ export function useEventMatches(query: string): SearchSource<OrganizationEvent> 
   };
 }
 
-/** Until its own list has loaded, and offline, it searches the posts that the Feed holds. */
 export function usePostMatches(query: string): SearchSource<Post> {
   const account = useAccount();
   const getMember = useMemberLookup();
   const blockedMemberIds = useBlockedMemberIds();
-  const feed = usePaginatedList(feedApi.endpoints.getPosts, { groupId: null });
   const list = usePaginatedList(searchApi.endpoints.listSearchedPosts, {});
-  const posts = list.value ?? feed.items;
+  const posts = list.items;
 
   const searchPosts = useMemo(() => {
     const visiblePosts = posts.filter(
@@ -105,8 +102,7 @@ export function usePostMatches(query: string): SearchSource<Post> {
 
 export function useFileMatches(query: string): SearchSource<SharedItemOfKind<'file'>> {
   const account = useAccount();
-  const feed = usePaginatedList(feedApi.endpoints.getPosts, { groupId: null });
-  const files = useSharedItems({ groupId: null }, 'file', query, feed.items);
+  const files = useSharedItems({ groupId: null }, 'file', query);
   return {
     ...files,
     items: files.items.filter(({ source }) => 'isNews' in source && isInFeed(account, source)),

@@ -2,6 +2,7 @@ import { isCursorAfter, type Cursor, type Message } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useState } from 'react';
 import { messagesApi } from '../../../../api/messages.api';
+import { useStoredMessage } from '../../../../hooks/chats/useStoredMessage';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
 import { usePaginatedList, type PaginatedList } from '../../../../hooks/usePaginatedList';
 import { useSubscription } from '../../../../hooks/useSubscription';
@@ -56,21 +57,29 @@ export function useMessageWindow({
   const [isSeekingUnread, setIsSeekingUnread] = useState(true);
   const [targetError, setTargetError] = useState<AppError | null>(null);
 
-  const list = usePaginatedList(
+  const loadedList = usePaginatedList(
     messagesApi.endpoints.listMessages,
     isReadable && anchor !== undefined ? { channelId, anchor } : skipToken,
   );
   const messageId = target?.messageId;
   const isTargetMissing =
-    isReadable && !!messageId && !list.items.some(({ id }) => id === messageId);
+    isReadable && !!messageId && !loadedList.items.some(({ id }) => id === messageId);
   const lookup = useSubscription(
     messagesApi.endpoints.getMessage,
-    isTargetMissing ? { channelId, messageId } : skipToken,
+    isTargetMissing && isOnline ? { channelId, messageId } : skipToken,
   );
+  const storedMessage = useStoredMessage(channelId, isTargetMissing ? messageId : null);
+  const targetMessage = isOnline ? lookup.value : storedMessage;
+  const isTargetLoading = isOnline ? lookup.isLoading : storedMessage === undefined;
+  // Offline, a list has an error for as long as it has no value, also while it reads stored history.
+  const list =
+    storedMessage && storedMessage.id === anchor?.id && loadedList.value === undefined
+      ? { ...loadedList, error: null, isLoading: true }
+      : loadedList;
 
-  if (isTargetMissing && anchor?.id !== messageId && !lookup.isLoading && !list.isLoading) {
-    if (lookup.value && isOnline) {
-      setAnchor({ createdAt: lookup.value.createdAt, id: messageId });
+  if (isTargetMissing && anchor?.id !== messageId && !isTargetLoading && !list.isLoading) {
+    if (targetMessage) {
+      setAnchor({ createdAt: targetMessage.createdAt, id: messageId });
     } else if (anchor === undefined) {
       // Offline, the message may be among the cached newest ones.
       setAnchor(null);
