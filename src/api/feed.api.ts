@@ -59,8 +59,14 @@ export const feedApi = baseApi.injectEndpoints({
         schema: postSchema,
         getPath: () => collections.posts.getPath(),
         getQueries: (posts, { authorId, groupIds }: AuthorArgument & { groupIds: string[] }) => {
-          const newestPosts = query(createAuthorQuery(posts, authorId), orderBy('createdAt', 'desc'), limit(RECENT_POST_COUNT));
-          return chunk(groupIds, MAX_PUBLIC_GROUPS_PER_QUERY).flatMap((chunkIds) => createGroupQueries(newestPosts, chunkIds));
+          const newestPosts = query(
+            createAuthorQuery(posts, authorId),
+            orderBy('createdAt', 'desc'),
+            limit(RECENT_POST_COUNT),
+          );
+          return chunk(groupIds, MAX_PUBLIC_GROUPS_PER_QUERY).flatMap((chunkIds) =>
+            createGroupQueries(newestPosts, chunkIds),
+          );
         },
         getCacheKey: ({ authorId }) => `author/${authorId}/public`,
       }),

@@ -34,14 +34,11 @@ function createNewestPostsSubscription(
     schema: postSchema,
     getPath: () => collections.posts.getPath(),
     getQueries: (posts, { groupId }: GroupArgument) => [
-      query(
-        posts,
-        where('groupId', '==', groupId),
-        where('deletedAt', '==', null),
-      ),
+      query(posts, where('groupId', '==', groupId), where('deletedAt', '==', null)),
     ],
     getScope: createPostScope,
-    matches: (post, { groupId }) => post.groupId === groupId && post.deletedAt === null && post[timeField] !== undefined,
+    matches: (post, { groupId }) =>
+      post.groupId === groupId && post.deletedAt === null && post[timeField] !== undefined,
     order: { field: timeField, direction: 'older', maxCount },
     getCacheKey: ({ groupId }) => `${groupId ?? 'news'}/${timeField}`,
   });

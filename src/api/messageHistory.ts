@@ -11,7 +11,11 @@ import { compact } from 'es-toolkit/array/compact';
 import { query, where } from 'firebase/firestore';
 import { FULL_RANGE, getPosition } from '../services/storage/positions';
 import { toTimestamp } from './core/documents';
-import { bindListDefinition, type ListBinding, type ListDefinition } from './core/pagination/ListDefinition';
+import {
+  bindListDefinition,
+  type ListBinding,
+  type ListDefinition,
+} from './core/pagination/ListDefinition';
 import { createMessagesQuery } from './createMessagesQuery';
 import type { StoreServices } from './StoreServices';
 
@@ -45,7 +49,9 @@ export function bindMessageList(
   ]);
   const definition: typeof MESSAGE_LIST = {
     ...MESSAGE_LIST,
-    getQueries: ({ firestore }) => [query(createMessagesQuery(firestore, account, channelId), ...filters)],
+    getQueries: ({ firestore }) => [
+      query(createMessagesQuery(firestore, account, channelId), ...filters),
+    ],
     matches: (message) => isMessageInScope(message, { channelId, senderId, startMs, endMs: null }),
     getCacheKey: () => `search/${senderId}/${startMs}`,
   };
@@ -63,7 +69,8 @@ export async function findStoredMessage(
   const findMessage = (): Message | undefined => store.documents.find(({ id }) => id === messageId);
   try {
     await store.loaded;
-    while (!findMessage() && !store.isHistoryLoaded(FULL_RANGE.older)) await store.loadOlderHistory();
+    while (!findMessage() && !store.isHistoryLoaded(FULL_RANGE.older))
+      await store.loadOlderHistory();
     const message = findMessage();
     return message && store.findRange([key], getPosition(message, timeField)) ? message : null;
   } finally {

@@ -202,7 +202,10 @@ test('searches whole local days in any script, in three device time zones', asyn
   }
 });
 
-test('jumps to a match 5,000 messages back in at most 150 reads, and again from the cache', async ({ openApp, expectedErrors }) => {
+test('jumps to a match 5,000 messages back in at most 150 reads, and again from the cache', async ({
+  openApp,
+  expectedErrors,
+}) => {
   const { member, channelId, buildDirectMessage } = await createDirectChat();
   await writeChatHistory(
     range(5200).map((index) =>

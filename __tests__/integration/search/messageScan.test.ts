@@ -1,5 +1,5 @@
 import { compareCursors, DAY_MS, getDirectChannelId, MINUTE_MS } from '@clubroom/domain';
-import { noop, range, uniqBy } from 'es-toolkit';
+import { asyncNoop, noop, range, uniqBy } from 'es-toolkit';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
@@ -18,7 +18,8 @@ import { waitUntil } from '../../support/waitUntil';
 const OPEN_SCOPE = { senderId: null, channelId: null, startMs: null, endMs: null };
 const NEWEST_AT = Date.UTC(2026, 5, 1);
 
-const AUTH = { currentUser: { getIdTokenResult: async () => ({ issuedAtTime: new Date(0).toUTCString() }) } };
+/** Without a token's time, only the channels and messages advance a replica's cursor. */
+const AUTH = { authStateReady: asyncNoop, currentUser: null };
 
 let member, account, messages, channels;
 
@@ -47,7 +48,11 @@ async function startDevice(storage = createMemoryStorage()) {
   const firestore = getFirestoreAs(member.id);
   const offlineCache = new OfflineCache(storage);
   await offlineCache.open(member.id);
-  const services = { firebase: { firestore }, offlineCache, replicas: new ReplicaRegistry(offlineCache, AUTH) };
+  const services = {
+    firebase: { firestore },
+    offlineCache,
+    replicas: new ReplicaRegistry(offlineCache, AUTH),
+  };
 
   function startScan(scannedChannels, { scope = {}, isOnline = true } = {}) {
     const scan = new MessageScan(services, { ...OPEN_SCOPE, ...scope });
@@ -73,6 +78,7 @@ async function startDevice(storage = createMemoryStorage()) {
 
 beforeAll(async () => {
   member = await createRulesMember();
+  account = { id: member.id, chatHistoryStarts: {}, movedAt: null };
   // Three busy chats, whose timestamps tie within and across pages, and 30 dormant ones.
   messages = [
     ...range(3).flatMap(() =>
@@ -116,10 +122,15 @@ it('reads only the sender’s messages within the dates, and none that an unfilt
   const expectedIds = getIds(
     messages.filter(
       ({ channelId, senderId, createdAt }) =>
-        channelId === channel.id && senderId === member.id && createdAt >= startMs && createdAt < endMs,
+        channelId === channel.id &&
+        senderId === member.id &&
+        createdAt >= startMs &&
+        createdAt < endMs,
     ),
   );
-  expect(getScannedIds(await (await startDevice()).runScan([channel], { scope }))).toEqual(expectedIds);
+  expect(getScannedIds(await (await startDevice()).runScan([channel], { scope }))).toEqual(
+    expectedIds,
+  );
 
   const firstDevice = await startDevice();
   await firstDevice.runScan([channel]);
@@ -149,7 +160,8 @@ describe('a stored chat', () => {
     await waitUntil(() => scan.getState().scannedUntil === createdAt);
     expect(getScannedIds(scan)).toEqual(getIds(chatMessages));
 
-    const findMessage = (messageId) => findStoredMessage(device.services, { account, channelId: channel.id, messageId });
+    const findMessage = (messageId) =>
+      findStoredMessage(device.services, { account, channelId: channel.id, messageId });
     expect(await findMessage(chatMessages[119].id)).toEqual(chatMessages[119]);
     expect(await findMessage(randomUUID())).toBeNull();
   });
@@ -157,8 +169,13 @@ describe('a stored chat', () => {
   it('never yields a message that was deleted since, and catches up once', async () => {
     const deletedAt = NEWEST_AT + DAY_MS;
     const [deletedMessage] = chatMessages.splice(110, 1);
-    await writeMessages([{ ...deletedMessage, text: '', deletedAt, updatedAt: deletedAt }], triggerlessContext.firestore);
-    const revisedChannels = [{ ...channel, revisedAt: deletedAt, updatedAt: deletedAt + MINUTE_MS }];
+    await writeMessages(
+      [{ ...deletedMessage, text: '', deletedAt, updatedAt: deletedAt }],
+      triggerlessContext.firestore,
+    );
+    const revisedChannels = [
+      { ...channel, revisedAt: deletedAt, updatedAt: deletedAt + MINUTE_MS },
+    ];
 
     expect(getScannedIds(await device.runScan(revisedChannels, { isOnline: false }))).toEqual([]);
     await enableNetwork(device.firestore);

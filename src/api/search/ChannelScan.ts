@@ -63,7 +63,10 @@ export class ChannelScan {
   }
 
   countMessages(sinceMs = -Infinity): number {
-    return sumBy(this.batches, (batch) => batch.findLastIndex(({ createdAt }) => createdAt >= sinceMs) + 1);
+    return sumBy(
+      this.batches,
+      (batch) => batch.findLastIndex(({ createdAt }) => createdAt >= sinceMs) + 1,
+    );
   }
 
   /** Adds a batch, or replaces outdated ones. The replica stays open until `releaseReplica`. */
@@ -107,9 +110,15 @@ export class ChannelScan {
     if (hasMissed((channel.revisedAt ?? 0) - CHANGE_OVERLAP_MS))
       return { messages: [], position: start, needsServer: true };
     if (start === this.start && hasMissed(Math.min(start[0], channel.lastMessage?.createdAt ?? 0)))
-      return { messages: await reader.readStoredItems(Infinity), position: start, needsServer: true };
+      return {
+        messages: await reader.readStoredItems(Infinity),
+        position: start,
+        needsServer: true,
+      };
 
-    const messages = await (isServerRead ? reader.readItems(pageSize) : reader.readStoredItems(pageSize));
+    const messages = await (isServerRead
+      ? reader.readItems(pageSize)
+      : reader.readStoredItems(pageSize));
     return {
       // A reader includes the message at its start, which ended the previous batch.
       messages: messages.filter(({ id }) => id !== start[1]),

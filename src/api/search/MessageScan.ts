@@ -85,7 +85,8 @@ export class MessageScan {
     let error: AppError | null = null;
     for (let scans = this.selectNextScans(); scans.length > 0; scans = this.selectNextScans()) {
       const isRetry = error !== null;
-      if (!scans.some(({ isOutdated }) => isOutdated)) this.setState({ isScanning: true, error: null });
+      if (!scans.some(({ isOutdated }) => isOutdated))
+        this.setState({ isScanning: true, error: null });
       error = await this.readBatches(scans);
       if (error === null) continue;
       // A reconnection, or a reset of the replica, aborts the running read.
@@ -103,7 +104,9 @@ export class MessageScan {
     if (outdatedScans.length > 0) return outdatedScans.slice(0, MAX_PARALLEL_READ_COUNT);
 
     const scans = orderBy(
-      this.scans.filter(({ scannedUntil, needsServer }) => scannedUntil !== null && (this.isOnline || !needsServer)),
+      this.scans.filter(
+        ({ scannedUntil, needsServer }) => scannedUntil !== null && (this.isOnline || !needsServer),
+      ),
       ['scannedUntil', 'needsServer'],
       ['desc', 'asc'],
     ).slice(0, MAX_PARALLEL_READ_COUNT);

@@ -26,7 +26,8 @@ export function useNoticeState(notices: Post[]): (post: Post) => NoticeState {
   const needsServer = notices.some(
     (post) =>
       storedConfirmations === undefined ||
-      (!isConfirmed(post, storedConfirmations) && isConfirmationRequested(post, { id, joinedAt }, nowMs)),
+      (!isConfirmed(post, storedConfirmations) &&
+        isConfirmationRequested(post, { id, joinedAt }, nowMs)),
   );
   useSubscription(endpoint, needsServer ? undefined : skipToken);
   const pendingConfirmations = useAppSelector((state) =>

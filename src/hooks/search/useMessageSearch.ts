@@ -88,7 +88,7 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
       (message) =>
         channelsById.has(message.channelId) &&
         canReadMessage(account, message) &&
- !isCachedMessageDeleted(message, channelsById.get(message.channelId)) &&
+        !isCachedMessageDeleted(message, channelsById.get(message.channelId)) &&
         (!hasAttachment || message.attachments.length > 0) &&
         (shouldIncludeBlocked || !blockedIds.has(message.senderId)),
     );

@@ -31,7 +31,11 @@ export function SearchStatus({ search }: { search: MessageSearch }): ReactElemen
   if (error) return <InlineError error={error} onRetry={resumeSearch} style={styles.error} />;
   if (scannedUntil !== null && !isOnline) {
     const extent = t('search.searchedSavedBackTo', { date: formatDate(scannedUntil) });
-    return count > 0 ? <StatusLine text={extent} /> : <EmptyState icon="search" title={t('search.noSavedMatches')} message={extent} />;
+    return count > 0 ? (
+      <StatusLine text={extent} />
+    ) : (
+      <EmptyState icon="search" title={t('search.noSavedMatches')} message={extent} />
+    );
   }
   if (scannedUntil !== null) {
     return (
@@ -47,5 +51,7 @@ export function SearchStatus({ search }: { search: MessageSearch }): ReactElemen
     return (
       <StatusLine text={t('search.matchCount', { count, formattedCount: formatCount(count) })} />
     );
-  return <EmptyState icon="search" title={t('search.noMatches')} message={t('search.noMatchesHint')} />;
+  return (
+    <EmptyState icon="search" title={t('search.noMatches')} message={t('search.noMatchesHint')} />
+  );
 }
