@@ -1,9 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@clubroom/domain';
 import { difference } from 'es-toolkit/array/difference';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { queryEqual, type Query } from 'firebase/firestore';
+import type { Query } from 'firebase/firestore';
 import type { CachedDocument, TableView } from '../../services/storage/DocumentTable';
 import type { CacheLocation, OfflineCache } from '../../services/storage/OfflineCache';
+import { areQueriesEqual } from './documents';
 import type { Grant } from './grants';
 import {
   createInitialLiveState,
@@ -161,10 +162,7 @@ export class LiveQuery<TValue, TFields extends object> {
     return (
       source.memberId !== nextSource.memberId ||
       source.accessKey !== nextSource.accessKey ||
-      source.queries.length !== nextSource.queries.length ||
-      source.queries.some(
-        (query, index) => !queryEqual(query, nextSource.queries[index] as Query),
-      ) ||
+      !areQueriesEqual(source.queries, nextSource.queries) ||
       revokedGrants.some((grant) => source.accessKey.includes(grant) || fieldValues.includes(grant))
     );
   }

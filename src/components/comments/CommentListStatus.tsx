@@ -60,7 +60,6 @@ export function CommentListStatus({
             <Button
               variant="text"
               isCompact
-              requiresConnection
               label={t('feed.comment.showEarlier')}
               isLoading={comments.isLoadingOlder}
               onPress={comments.loadOlder}
