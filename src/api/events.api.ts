@@ -40,15 +40,12 @@ function createOwnerQueries(events: Query, account: Account, filter?: EventFilte
   return createGroupQueries(events, filter ? [filter.groupId] : [null, ...account.groupIds]);
 }
 
-/** The member's calendar. The lists that keep its key share the ranges that any of them has read. */
+/** The member's calendar. Its ordered lists share the ranges that any of them has read. */
 const CALENDAR_LIST: ListDefinition<OrganizationEvent, unknown> = {
   schema: eventSchema,
   getPath: () => collections.events.getPath(),
   getScope: (events, _argument, account) => createGroupScope(events, null, account),
-  // A tombstone ends at the epoch.
-  getQueries: (events, _argument, account) =>
-    createOwnerQueries(query(events, where('endsAt', '>', toTimestamp(0))), account),
-  matches: ({ endsAt }) => endsAt > 0,
+  getQueries: (events, _argument, account) => createOwnerQueries(events, account),
   getCacheKey: () => 'calendar',
 };
 
@@ -75,7 +72,7 @@ export const eventsApi = baseApi.injectEndpoints({
         getQueries: (events, filter, account) => createOwnerQueries(events, account, filter),
         matches: ({ groupId }, filter) => !filter || groupId === filter.groupId,
         getCacheKey: (filter) =>
-          filter ? (filter.groupId ?? 'organization') : CALENDAR_LIST.getCacheKey(filter),
+          filter ? (filter.groupId ?? 'organization') : 'upcoming',
         order: { ...FROM_TODAY, maxCount: MAX_UPCOMING_EVENT_COUNT },
       }),
     ),
@@ -90,6 +87,11 @@ export const eventsApi = baseApi.injectEndpoints({
     listPastEvents: build.query(
       createListSubscription<OrganizationEvent, { maxCount: number }>({
         ...CALENDAR_LIST,
+        // A tombstone ends at the epoch.
+        getQueries: (events, _argument, account) =>
+          createOwnerQueries(query(events, where('endsAt', '>', toTimestamp(0))), account),
+        matches: ({ endsAt }) => endsAt > 0,
+        getCacheKey: () => 'past',
         order: { ...FROM_TODAY, direction: 'older', maxCount: ({ maxCount }) => maxCount },
       }),
     ),

@@ -53,19 +53,21 @@ const createOldEvent = (dayOffset: number) =>
 
 test('a launch stores the next events, which the upcoming list shows offline and never rereads', async () => {
   const member = await createTestMember();
-  const events = await Promise.all(range(1, NEXT_EVENT_COUNT + 3).map(createOldEvent));
+  const events = await Promise.all(range(1, NEXT_EVENT_COUNT + 5).map(createOldEvent));
+  // A first page in the newer direction reads one item more than it shows.
+  const storedCount = NEXT_EVENT_COUNT + 1;
   const { storage, stopStore, waitForStoredText } = await startDevice(member);
-  await waitForStoredText('events', /"ranges":\{"calendar"/);
+  await waitForStoredText('events', /"ranges":\{"/);
   stopStore();
 
   const { openList, setOnline } = await startDevice(member, { storage, isOnline: false });
   const readUsage = await startUsageMeter([member.id]);
   const waitForUpcoming = openList(getUpcomingEvents);
-  await waitForUpcoming(events.slice(0, NEXT_EVENT_COUNT), true);
+  await waitForUpcoming(events.slice(0, storedCount), true);
   setOnline(true);
   await waitForUpcoming(events);
 
-  const pageReadCount = events.length - NEXT_EVENT_COUNT + 1;
+  const pageReadCount = events.length - storedCount + 1;
   expect((await readUsage(['events'])).readCount).toBe(LISTENER_READ_COUNT + pageReadCount);
 });
 
@@ -122,7 +124,7 @@ test('a card reads the own RSVPs only after its event has changed', async () => 
 
 test('a withdrawn RSVP and its allocation leave the device', async () => {
   const member = await createTestMember();
-  const { id: groupId } = await createTestGroup({ admins: [await createTestMember()] });
+  const { id: groupId } = await createTestGroup({ admins: [member] });
   const rsvpSettings = { ...DEFAULT_RSVP_SETTINGS, capacity: 1 };
   const { id: eventId } = await createTestEvent({ groupId, rsvpSettings });
   const { openList } = await startDevice(member);
@@ -130,6 +132,7 @@ test('a withdrawn RSVP and its allocation leave the device', async () => {
   await storeRsvp(eventId, member.id);
   await Promise.all([waitForRsvps([{ eventId }]), waitForAllocations([{ seatCount: 1 }])]);
 
+  await adminFirestore.doc(`accounts/${member.id}`).update({ groupIds: [], adminGroupIds: [] });
   await withdrawRsvps(adminFirestore, [member.id]);
 
   await Promise.all([waitForRsvps([]), waitForAllocations([])]);

@@ -14,7 +14,7 @@ import {
   selectMemberSearchIndex,
 } from '../../../src/store/members/directorySelectors';
 import { buildMember } from '../../builders/member';
-import { adminFirestore, createTestMember } from '../../support/admin';
+import { adminFirestore, createTestMember, startUsageMeter } from '../../support/admin';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
@@ -109,6 +109,24 @@ it('moves its cursor past an earlier burst of changes, so that no launch reads t
     device.storage.entries.get(findStorageKey(device, 'directory/manifest')),
   );
   expect(cursor).toBeGreaterThan(burstAt + MINUTE_MS);
+});
+
+it('reconnects from its cursor, not from the start of its first listener', async () => {
+  const device = await startDevice(viewer);
+  const readStoredCursor = () =>
+    JSON.parse(device.storage.entries.get(findStorageKey(device, 'directory/manifest'))).cursor;
+  const issuedAt = new Date(Date.now() + HOUR_MS);
+  jest
+    .spyOn(device.services.firebase.auth.currentUser!, 'getIdTokenResult')
+    .mockResolvedValue({ issuedAtTime: issuedAt.toISOString() } as never);
+  device.setOnline(true);
+  await waitUntil(() => readStoredCursor() === issuedAt.getTime());
+
+  const readUsage = await startUsageMeter([viewer.id]);
+  device.setOnline(true);
+  await waitUntil(() => !selectDirectory(device.store.getState()).isStale);
+
+  expect(await readUsage(['members'])).toMatchObject({ readCount: 2, lookupCount: 1 });
 });
 
 it('searches the cached directory after a restart without a connection', async () => {
