@@ -71,8 +71,7 @@ export const eventsApi = baseApi.injectEndpoints({
           createGroupScope(events, filter?.groupId ?? null, account),
         getQueries: (events, filter, account) => createOwnerQueries(events, account, filter),
         matches: ({ groupId }, filter) => !filter || groupId === filter.groupId,
-        getCacheKey: (filter) =>
-          filter ? (filter.groupId ?? 'organization') : 'upcoming',
+        getCacheKey: (filter) => (filter ? (filter.groupId ?? 'organization') : 'upcoming'),
         order: { ...FROM_TODAY, maxCount: MAX_UPCOMING_EVENT_COUNT },
       }),
     ),

@@ -88,6 +88,14 @@ export function useSubscription<TValue, TArgument>(
     const value = currentData?.value;
     const error = getVisibleError(currentData, isOnline);
     const isLoading = !isSkipped && value === undefined && error === null;
-    return { value, isLoading, isStale: currentData?.isStale ?? true, error, retry, queryId };
+    return {
+      value,
+      isLoading,
+      isStale: currentData?.isStale ?? true,
+      isPartial: currentData?.isPartial,
+      error,
+      retry,
+      queryId,
+    };
   }, [currentData, isOnline, isSkipped, retry, queryId]);
 }

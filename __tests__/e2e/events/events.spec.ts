@@ -118,7 +118,7 @@ test('upcoming events show offline although the tab was never opened', async ({
     ),
   );
   const page = await openApp(await createTestMember(), { preparePage: setClock });
-  await waitForCacheEntry(page, '/events', 'upcoming');
+  await waitForCacheEntry(page, '/events', '"ranges":{"');
 
   await page.context().setOffline(true);
   await openEventsTab(page);

@@ -9,6 +9,8 @@ export interface LiveState<TValue> {
   error: AppError | null;
   /** The current limit of a subscription that has a `pageSize`. */
   maxCount?: number;
+  /** True while `value` is only the start of a list, because the device lacks the rest. */
+  isPartial?: boolean;
 }
 
 export type PageDirection = 'older' | 'newer';

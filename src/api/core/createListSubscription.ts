@@ -46,6 +46,8 @@ export function createListSubscription<
       const maxCount = typeof limit === 'number' ? limit : limit(argument);
       const selectItems = ({ items }: ListPage<WithId<TFields>>): WithId<TFields>[] =>
         reorderItems(items).slice(0, maxCount);
+      const isPartial = ({ items, hasOlder, hasNewer }: ListPage<unknown>): boolean =>
+        (hasOlder || hasNewer) && items.length < maxCount;
       const { resultKey } = binding.cache;
       return skipWhileUnchanged(definition.getChangeTime?.(argument), {
         ...binding,
@@ -68,6 +70,7 @@ export function createListSubscription<
               publishState({
                 value: value && selectItems(value),
                 isStale,
+                ...(value && isPartial(value) && { isPartial: true }),
                 // A cached value shows with a spinner while the server is slow.
                 error: value && error && isTransientError(error) ? null : error,
               }),

@@ -21,13 +21,12 @@ export function useUpcomingEvents(filter: EventFilter, nowMs: number): UpcomingE
   const subscription = useSubscription(eventsApi.endpoints.getUpcomingEvents, filter);
   const loadedEvents = subscription.value ?? [];
   const remainingEvents = loadedEvents.filter(({ endsAt }) => endsAt > nowMs);
-  // The device may hold only the session's list, whose limit is lower.
-  const maxCount = subscription.isStale && !filter ? NEXT_EVENT_COUNT : MAX_UPCOMING_EVENT_COUNT;
+  const hasMore = !!subscription.isPartial || loadedEvents.length >= MAX_UPCOMING_EVENT_COUNT;
   return {
     ...subscription,
     value: subscription.value && sortBy(remainingEvents, ['startsAt']),
     loadedEvents,
-    boundaryEvent: loadedEvents.length >= maxCount ? loadedEvents.at(-1) : undefined,
+    boundaryEvent: hasMore ? loadedEvents.at(-1) : undefined,
   };
 }
 
