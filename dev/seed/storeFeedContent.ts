@@ -4,7 +4,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
-/** Stores posts and comments, bypassing the rules. */
+/**
+ * Stores posts and comments, bypassing the rules. A device that has read their list receives only
+ * those whose `updatedAt` is the present time.
+ */
 export function storeFeedContent(
   items: readonly (Post | Comment)[],
   firestore?: Firestore,

@@ -3,7 +3,10 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { writeDocuments } from './writeDocuments';
 
-/** Stores `messages` in batches, bypassing the rules. */
+/**
+ * Stores `messages` in batches, bypassing the rules. A device that has read their chat receives only
+ * those whose `updatedAt` is the present time.
+ */
 export function writeMessages(messages: readonly Message[], firestore?: Firestore): Promise<void> {
   return writeDocuments(
     messages.map(({ id, createdAt, updatedAt, editedAt, deletedAt, ...fields }) => [

@@ -9,7 +9,7 @@ import {
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { doc, serverTimestamp, setLogLevel, updateDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc, setLogLevel, updateDoc } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { writeMessages } from '../../../dev/seed/writeMessages';
 import type { PageDirection } from '../../../src/api/core/LiveController';
@@ -132,12 +132,37 @@ test('a page that is read during unconfirmed edits omits them once they are reje
   expect(getIds(getList().value?.items)).toEqual(getIds(history));
 });
 
+test('a page that is read while stored messages are sent again does not end the list', async () => {
+  const { getList, loadAllPages, services } = await openList();
+  await waitUntil(() => !getList().isStale);
+  const writes = history.slice(MESSAGE_PAGE_SIZE, MESSAGE_PAGE_SIZE + 30).map(({ id, ...fields }) =>
+    setDoc(doc(services.firebase.firestore, collections.messages.getDocumentPath(channelId, id)), {
+      ...fields,
+      createdAt: serverTimestamp(),
+      updatedAt: serverTimestamp(),
+    }),
+  );
+  await Promise.all([Promise.allSettled(writes), loadAllPages('older')]);
+  expect(getIds(getList().value?.items)).toEqual(getIds(history));
+});
+
+test('a listener that the SDK resumes with an empty result reports no error', async () => {
+  const { getList, setOnline, store } = await openList();
+  const errors: unknown[] = [];
+  store.subscribe(() => getList()?.error && errors.push(getList().error));
+  for (let reconnectCount = 0; reconnectCount < 3; reconnectCount++) {
+    await waitUntil(() => !getList().isStale);
+    setOnline(true);
+  }
+  expect(errors).toEqual([]);
+});
+
 test('applies more changes than one listener window holds, without a gap', async () => {
   const { getList, setOnline } = await openList();
   const { items } = await waitUntil(() => getList().value ?? null);
   setOnline(false);
   const newMessages = buildHistory(260, Date.now() - DAY_MS);
-  await writeMessages(newMessages);
+  await writeMessages(newMessages.map((message) => ({ ...message, updatedAt: Date.now() })));
   setOnline(true);
   await waitUntil(() =>
     expect(getIds(getList().value?.items)).toEqual(getIds([...newMessages, ...items])),

@@ -4,10 +4,14 @@ import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createGroupQueries } from '../../../src/api/core/createGroupQueries';
 import type { LiveState } from '../../../src/api/core/LiveController';
+import { ListController } from '../../../src/api/core/pagination/ListController';
 import type { ListPage } from '../../../src/api/core/pagination/ListPage';
 import { PageReader } from '../../../src/api/core/pagination/PageReader';
-import { PaginatedListController } from '../../../src/api/core/pagination/PaginatedListController';
+import { ReplicaRegistry } from '../../../src/api/core/replica/ReplicaRegistry';
+import { OfflineCache } from '../../../src/services/storage/OfflineCache';
+import { FULL_RANGE } from '../../../src/services/storage/positions';
 import { buildPost } from '../../builders/post';
+import { createMemoryStorage } from '../../builders/services';
 import { createRulesMember } from '../../support/rules';
 import { triggerlessContext } from '../../support/triggerlessContext';
 import { waitUntil } from '../../support/waitUntil';
@@ -17,7 +21,13 @@ import { waitUntil } from '../../support/waitUntil';
 const PAGE_SIZE = 500;
 const TIMEOUT_MS = 3 * MINUTE_MS;
 
-let controller: PaginatedListController<Post> | undefined;
+/** The rules project has no Auth emulator. */
+const auth = {
+  authStateReady: async () => undefined,
+  currentUser: { getIdTokenResult: async () => ({ issuedAtTime: new Date().toUTCString() }) },
+};
+
+let controller: ListController<Post> | undefined;
 
 /** Writes to the rules project, where the posts fire no trigger and reach no other test's feed. */
 function storePosts(posts: Post[]) {
@@ -59,16 +69,26 @@ test(
       }),
     );
     await storePosts(posts);
-    const { firestore } = await createRulesMember({ groupIds });
+    const { id: memberId, firestore } = await createRulesMember({ groupIds });
     const states: LiveState<ListPage<Post>>[] = [];
-    controller = new PaginatedListController({
-      sources: createGroupQueries(collection(firestore, 'posts'), [null, ...groupIds]),
-      schema: postSchema,
+    const postCollection = collection(firestore, 'posts');
+    const queries = createGroupQueries(postCollection, [null, ...groupIds]);
+    const location = { memberId, tableKey: 'posts', resultKey: null, version: '' };
+    controller = new ListController({
+      replicas: new ReplicaRegistry(new OfflineCache(createMemoryStorage()), auth),
+      list: {
+        key: 'feed',
+        scope: { ...location, schema: postSchema, collection: postCollection, queries },
+        sources: queries,
+        timeField: 'createdAt',
+        matches: () => true,
+      },
+      start: FULL_RANGE.newer,
+      directions: ['older'],
       pageSize: PAGE_SIZE,
-      anchor: null,
       cachedPage: undefined,
       publishState: (state) => states.push(state),
-      storeItems: noop,
+      storePage: noop,
     });
     const waitForPage = () =>
       waitUntil(() => {
@@ -85,14 +105,14 @@ test(
 
     // Posts arrive before each query of a loading page. A commit during the query itself could
     // corrupt the emulator's stream; see docs/testing.md.
-    const { readLimitingSource } = PageReader.prototype;
-    jest.spyOn(PageReader.prototype, 'readLimitingSource').mockImplementation(async function () {
+    const { readBatches } = PageReader.prototype;
+    jest.spyOn(PageReader.prototype, 'readBatches').mockImplementation(async function (...args) {
       const newPosts = [0, 30, 59].map((index) => buildPost({ groupId: groupIds[index] }));
       posts.push(...newPosts);
       await storePosts(newPosts);
       // The first arrival is published during the load. Later ones race the query.
       await waitUntil(() => expect(findFirstArrivalState()).toBeDefined());
-      return readLimitingSource.call(this);
+      return readBatches.apply(this, args);
     });
 
     for (let page = await waitForPage(); page.hasOlder; page = await waitForPage()) {

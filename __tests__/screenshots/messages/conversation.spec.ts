@@ -22,6 +22,7 @@ function createMessageBuilder(channelId: string) {
       senderId: sender.id,
       text,
       createdAt: Date.now() - ageMs,
+      updatedAt: Date.now(),
       ...overrides,
     });
 }

@@ -46,7 +46,7 @@ export function createDocumentSource<TFields extends object>(
       followDocument(
         replicas.listReplicas(memberId, reference.parent.path),
         id,
-        (isStale) => publishState({ value: view.readDocument(id), isStale, error: null }),
+        (isStale) => publishState({ value: view.readDocument(id) ?? null, isStale, error: null }),
         () =>
           openSubscription({
             view,

@@ -4,7 +4,7 @@ import { unionBy } from 'es-toolkit/array/unionBy';
 import { noop } from 'es-toolkit/function/noop';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
-import type { CachedDocument, TableView } from './DocumentTable';
+import { areItemsIdentical, type CachedDocument, type TableView } from './DocumentTable';
 import { HISTORY_TIME_FIELD, HistorySegments, segmentSchema } from './HistorySegments';
 import type { CacheLocation, OfflineCache } from './OfflineCache';
 import {
@@ -102,9 +102,14 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
 
   /** Stores the result of a query. `initialCursors` precede its read, and apply to a first page. */
   storePage(documents: TDocument[], initialCursors: number[]): Promise<void> {
-    return this.update(documents, (state) =>
-      state.cursors ? {} : { cursors: initialCursors, startedAt: initialCursors[0] ?? 0 },
-    );
+    return this.update(documents, () => {
+      const updateTimes = new Map(this.documents.map(({ id, updatedAt }) => [id, updatedAt]));
+      // A listener may have delivered a later version since the query was read.
+      this.addDocuments(
+        documents.filter(({ id, updatedAt }) => updatedAt > (updateTimes.get(id) ?? -Infinity)),
+      );
+      return this.cursors ? {} : { cursors: initialCursors, startedAt: initialCursors[0] ?? 0 };
+    });
   }
 
   storeRange(listKey: string, range: Range): Promise<void> {
@@ -113,11 +118,24 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     }));
   }
 
-  /** `documents` are all that changed in the scope's query `queryIndex` up to `cursor`. */
-  storeChanges(documents: TDocument[], queryIndex: number, cursor: number): Promise<void> {
-    return this.update(documents, ({ cursors }) => ({
-      cursors: cursors && cursors.map((value, index) => (index === queryIndex ? cursor : value)),
-    }));
+  /**
+   * `documents` are all that changed in the scope's query `queryIndex` up to `cursor`. They replace
+   * versions with a later `updatedAt` too, because that is request time and not commit time. What
+   * `onStored` stores in the table shares one write with them.
+   */
+  storeChanges(
+    documents: TDocument[],
+    queryIndex: number,
+    cursor: number,
+    onStored?: () => void,
+  ): Promise<void> {
+    const applyChanges = ({ cursors }: ReplicaState): Partial<ReplicaState> => {
+      this.addDocuments(documents);
+      return {
+        cursors: cursors && cursors.map((value, index) => (index === queryIndex ? cursor : value)),
+      };
+    };
+    return this.update(documents, applyChanges, onStored);
   }
 
   /** Resolves once the operations that were started have reached the table. `close` aborts them. */
@@ -159,26 +177,41 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     else if (this.documents !== previousDocuments) this.handlers.onChange();
   }
 
+  /** Calls `applyChanges` once the segments to which `documents` belong are loaded. */
   private update(
     documents: TDocument[],
-    getStateChanges: (state: ReplicaState) => Partial<ReplicaState>,
+    applyChanges: (state: ReplicaState) => Partial<ReplicaState>,
+    onStored?: () => void,
   ): Promise<void> {
+    const { history } = this;
     const isUnloaded = (document: TDocument): boolean =>
       this.isHistory(document) && !this.isHistoryLoaded(getPosition(document, HISTORY_TIME_FIELD));
-    const updated = this.enqueue(async () => {
+    return this.enqueue(async () => {
+      const previousSegments = history.segments;
       while (documents.some(isUnloaded)) await this.loadSegment();
-      this.addDocuments(documents);
-      this.state = { ...this.state, ...getStateChanges(this.state) };
+      this.state = { ...this.state, ...applyChanges(this.state) };
+      const [historyDocuments, others] = partition(this.documents, (item) => this.isHistory(item));
+      const newestDocuments = history.assignDocuments(historyDocuments);
+      // The segments are written first, so that a stored cursor is never ahead of one.
+      const isWritten = !history.hasUnwrittenSegments || (await history.writeSegments());
+      this.assertOpen();
+      const { segments } = history;
+      if (isWritten)
+        this.view.storeResult([...others, ...newestDocuments], { state: this.state, segments });
+      // As an operation of its own, the removal follows the write of the table.
+      if (!areItemsIdentical(segments, previousSegments))
+        this.enqueue(() => history.removeUnusedEntries()).catch(noop);
+      onStored?.();
     });
-    this.enqueue(() => this.writeState()).catch(noop);
-    return updated;
   }
 
   private async loadSegment(): Promise<void> {
     const { loadedStart } = this.history;
     const documents = await this.history.loadSegment();
     this.assertOpen();
-    if (documents) return this.addDocuments(documents);
+    // Every version in a segment has passed through the table, so the table's is no older.
+    if (documents)
+      return this.addDocuments(documents.map((item) => this.view.readDocument(item.id) ?? item));
     const ranges = mapValues(this.state.ranges, (value) => truncateRanges(value, loadedStart));
     this.state = { ...this.state, ranges };
   }
@@ -186,31 +219,15 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
   private addDocuments(documents: TDocument[]): void {
     if (documents.length === 0) return;
     const { view } = this;
-    const latestDocuments = documents.map((document) => {
-      const cachedDocument = view.readDocument(document.id);
-      return cachedDocument && cachedDocument.updatedAt > document.updatedAt
-        ? cachedDocument
-        : document;
-    });
     // Storing notifies other views. One that closes would delete every document that is not held.
-    this.documents = view.holdDocuments(unionBy(this.documents, latestDocuments, ({ id }) => id));
-    view.storeDocuments(latestDocuments);
+    this.documents = view.holdDocuments(unionBy(this.documents, documents, ({ id }) => id));
+    view.storeDocuments(documents);
     this.documents = view.holdDocuments(this.documents);
   }
 
-  /** The segments are written first, so that a stored cursor is never ahead of one. */
-  private async writeState(): Promise<void> {
-    const [history, others] = partition(this.documents, (document) => this.isHistory(document));
-    const newestHistory = await this.history.writeSegments(history);
-    this.assertOpen();
-    if (newestHistory === null) return;
-    const { segments } = this.history;
-    this.view.storeResult([...others, ...newestHistory], { state: this.state, segments });
-    this.history.removeUnusedEntries();
-  }
-
   private isHistory(document: TDocument): boolean {
-    return this.location.isHistory?.(document) ?? false;
+    const { resultKey, isHistory } = this.location;
+    return resultKey !== null && isHistory !== undefined && isHistory(document);
   }
 
   private assertOpen(): void {
@@ -218,7 +235,7 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
       throw new DomainError('unavailable', `replica is closed: tableKey=${this.location.tableKey}`);
   }
 
-  private enqueue(operation: () => Promise<void>): Promise<void> {
+  private enqueue(operation: () => Promise<void> | void): Promise<void> {
     const result = this.lastOperation.then(() => {
       this.assertOpen();
       return operation();

@@ -2,7 +2,13 @@ import { SECOND_MS } from '@clubroom/domain';
 import type { Position } from '../../../services/storage/positions';
 import type { ReplicatedDocument } from '../../../services/storage/ReplicaStore';
 import type { AppError } from '../../../types/AppError';
-import type { LiveController, LiveState, PageDirection } from '../LiveController';
+import {
+  isDenied,
+  type LiveController,
+  type LiveState,
+  type PageDirection,
+} from '../LiveController';
+import type { Replica } from '../replica/Replica';
 import type { ReplicaReference, ReplicaRegistry } from '../replica/ReplicaRegistry';
 import { isTransientError, toAppError } from '../toAppError';
 import type { ListBinding } from './ListDefinition';
@@ -27,8 +33,6 @@ interface ListOptions<TItem> {
 
 interface Session<TItem extends ReplicatedDocument> extends ReplicaReference<TItem> {
   window: ListWindow<TItem>;
-  /** Equals `window` once that has its first page. */
-  filledWindow?: ListWindow<TItem>;
   unsubscribe?: () => void;
 }
 
@@ -55,8 +59,9 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     const hasMore = direction === 'older' ? this.page?.hasOlder : this.page?.hasNewer;
     if (!hasMore || this.requestedDirections.has(direction)) return;
     this.requestedDirections.add(direction);
+    this.session?.window.requestItems(direction, this.options.pageSize);
     this.publishState();
-    if (this.error === null) void this.readPages();
+    void this.readPages();
   }
 
   retry(): void {
@@ -85,19 +90,25 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
   }
 
   private startSession(): void {
-    const { replicas, list, start } = this.options;
+    const { replicas, list } = this.options;
     const { replica, release } = replicas.acquireReplica(list.scope);
-    this.session = { replica, release, window: new ListWindow(replica, list, start) };
+    this.session = { replica, release, window: this.createWindow(replica) };
     this.followReplica(this.session);
+  }
+
+  private createWindow(replica: Replica<TItem>): ListWindow<TItem> {
+    const { list, start, directions, pageSize } = this.options;
+    const window = new ListWindow(replica, list, start);
+    for (const direction of [...directions, ...this.requestedDirections])
+      window.requestItems(direction, pageSize);
+    return window;
   }
 
   /** A paused list receives the changes for which another list keeps the listeners open. */
   private followReplica(session: Session<TItem>): void {
-    const { list, start } = this.options;
     const { replica, unsubscribe } = session;
     const handleChange = (): void => {
-      if (session.window.store !== replica.store)
-        session.window = new ListWindow(replica, list, start);
+      if (session.window.store !== replica.store) session.window = this.createWindow(replica);
       this.publishState();
       if (this.error === null) void this.readPages();
     };
@@ -113,8 +124,8 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     this.isReading = true;
     clearTimeout(this.timer);
     try {
-      for (let read = this.startNextRead(); read !== null; read = this.startNextRead()) {
-        await read;
+      for (let window = this.findUnreadWindow(); window; window = this.findUnreadWindow()) {
+        await this.readWindow(window);
         this.error = null;
         this.retryDelayMs = MIN_RETRY_DELAY_MS;
         this.publishState();
@@ -126,33 +137,32 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     }
   }
 
-  /** Returns null if the window has every item that is needed. */
-  private startNextRead(): Promise<unknown> | null {
-    const { session } = this;
-    if (session === null) return null;
-    const { window } = session;
+  /** Returns the window if it lacks a requested item, or fewer than `pageSize` items remain. */
+  private findUnreadWindow(): ListWindow<TItem> | undefined {
+    if (this.session === null || this.isPaused) return undefined;
+    const { window } = this.session;
     const { directions, pageSize } = this.options;
-    const publishState = (): void => this.publishState();
-    if (session.filledWindow !== window) {
-      return window
-        .extend(directions, pageSize, publishState)
-        .then(() => (session.filledWindow = window));
-    }
-    const [direction] = this.requestedDirections;
-    if (direction) {
-      return window
-        .extend([direction], pageSize, publishState)
-        .then(() => this.requestedDirections.delete(direction));
-    }
+    if (directions.some((direction) => window.hasMissingItems(direction))) return window;
     const missingCount = pageSize - (this.page?.items.length ?? 0);
-    return missingCount > 0 && window.hasMore(directions[0])
-      ? window.extend([directions[0]], missingCount, publishState)
-      : null;
+    if (missingCount <= 0 || !window.hasMore(directions[0])) return undefined;
+    window.requestItems(directions[0], missingCount);
+    return window;
+  }
+
+  private async readWindow(window: ListWindow<TItem>): Promise<void> {
+    try {
+      await window.readItems(() => this.publishState());
+    } catch (error) {
+      // A reset of the replica fails the reads of the window that it replaces.
+      if (window === this.session?.window) throw error;
+    }
   }
 
   private handleError(cause: unknown): void {
     if (this.session === null) return;
     this.error = toAppError(cause);
+    // The denial closes this list, possibly before the replica's listener is denied too.
+    if (isDenied({ error: this.error })) return this.session.replica.reset();
     if (isTransientError(this.error)) {
       // A reconnection aborts the running read, so a first failure is retried without showing.
       if (this.error.code === 'unavailable' && this.retryDelayMs === MIN_RETRY_DELAY_MS) {
@@ -166,7 +176,9 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
 
   private publishState(): void {
     if (this.session === null) return;
-    const { replica, window, filledWindow } = this.session;
+    const { replica, window } = this.session;
+    for (const direction of this.requestedDirections)
+      if (!window.hasMissingItems(direction)) this.requestedDirections.delete(direction);
     const error = replica.error ?? this.error;
     const hasMore = (direction: PageDirection): boolean =>
       this.options.directions.includes(direction) && window.hasMore(direction);
@@ -186,7 +198,7 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     }
     this.options.publishState({
       value: this.page && { ...this.page, ...loadingFlags },
-      isStale: filledWindow !== window || !replica.isSynchronized,
+      isStale: !window.hasFirstPage || !replica.isSynchronized,
       error,
     });
   }

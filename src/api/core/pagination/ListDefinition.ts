@@ -4,7 +4,7 @@ import type { z } from 'zod';
 import type { StoreServices } from '../../StoreServices';
 import { areQueriesEqual, type WithId } from '../documents';
 import { bindQueryDefinition, type QueryDefinition } from '../QueryDefinition';
-import type { ReplicaBinding } from '../replica/Replica';
+import type { ReplicaBinding } from '../replica/watchScope';
 
 /**
  * The documents that one replica follows. Every write to one of them must set `updatedAt` to the
@@ -81,6 +81,7 @@ export function bindListDefinition<TFields extends object, TArgument>(
         : definition.getCacheKey(argument),
       scope: {
         ...scope,
+        collection: documents,
         memberId: account.id,
         schema: cache.schema as z.ZodType<WithId<TFields>>,
         tableKey: cache.tableKey,

@@ -5,11 +5,16 @@ import type { Replica } from '../replica/Replica';
 import type { ListBinding } from './ListDefinition';
 import { ListReader } from './ListReader';
 
+const DIRECTIONS: PageDirection[] = ['older', 'newer'];
+
 /** The gapless part of a list that has been read around `start`, for one store of a replica. */
 export class ListWindow<TItem extends ReplicatedDocument> {
   readonly store: ReplicaStore<TItem>;
+  /** True once `readItems` has succeeded. */
+  hasFirstPage = false;
+  private hasStoredItems = false;
   private readonly readers: Record<PageDirection, ListReader<TItem>>;
-  private isOpen = false;
+  private readonly missingCounts: Record<PageDirection, number> = { older: 0, newer: 0 };
 
   constructor(
     replica: Replica<TItem>,
@@ -27,38 +32,46 @@ export class ListWindow<TItem extends ReplicatedDocument> {
     return this.readers[direction].hasMore;
   }
 
+  hasMissingItems(direction: PageDirection): boolean {
+    return this.missingCounts[direction] > 0 && this.hasMore(direction);
+  }
+
   /** Returns the items newest first, or undefined until the replica or the server has had some. */
   selectItems(): TItem[] | undefined {
-    if (!this.isOpen) return undefined;
+    if (!this.hasFirstPage && !this.hasStoredItems) return undefined;
     const { matches, timeField } = this.list;
     const range = { older: this.readers.older.position, newer: this.readers.newer.position };
     return selectRange(this.store.documents.filter(matches), timeField, range);
   }
 
-  /** Adds `itemCount` items in each direction. `onStoredItems` precedes a wait for the server. */
-  async extend(
-    directions: PageDirection[],
-    itemCount: number,
-    onStoredItems: () => void,
-  ): Promise<void> {
-    const requests = await Promise.all(
-      directions.map(async (direction) => {
-        const reader = this.readers[direction];
-        return { reader, storedCount: (await reader.readStoredItems(itemCount)).length };
-      }),
-    );
-    const serverRequests = requests.filter(
-      ({ reader, storedCount }) => reader.hasMore && storedCount < itemCount,
-    );
-    if (serverRequests.length > 0 && requests.some(({ storedCount }) => storedCount > 0)) {
-      this.isOpen = true;
+  requestItems(direction: PageDirection, itemCount: number): void {
+    this.missingCounts[direction] += itemCount;
+  }
+
+  /** Reads the requested items that are missing. `onStoredItems` precedes a wait for the server. */
+  async readItems(onStoredItems: () => void): Promise<void> {
+    const storedCount = await this.readMissingItems('readStoredItems');
+    if (storedCount > 0 && DIRECTIONS.some((direction) => this.hasMissingItems(direction))) {
+      this.hasStoredItems = true;
       onStoredItems();
     }
+    await this.readMissingItems('readItems');
+    this.hasFirstPage = true;
+  }
+
+  /** Returns the number of items that were read. */
+  private async readMissingItems(method: 'readItems' | 'readStoredItems'): Promise<number> {
+    const directions = DIRECTIONS.filter((direction) => this.hasMissingItems(direction));
+    let itemCount = 0;
     // A retry must not overlap a read that is still running.
     const results = await Promise.allSettled(
-      serverRequests.map(({ reader, storedCount }) => reader.readItems(itemCount - storedCount)),
+      directions.map(async (direction) => {
+        const { length } = await this.readers[direction][method](this.missingCounts[direction]);
+        this.missingCounts[direction] -= length;
+        itemCount += length;
+      }),
     );
     for (const result of results) if (result.status === 'rejected') throw result.reason;
-    this.isOpen = true;
+    return itemCount;
   }
 }

@@ -22,6 +22,7 @@ import {
 import type { ReplicatedDocument } from '../../../services/storage/ReplicaStore';
 import { parseWithId, toTimestamp } from '../documents';
 import type { PageDirection } from '../LiveController';
+import { watchPendingWrites } from '../replica/watchPendingWrites';
 import { withTimeout } from '../withTimeout';
 import type { ListBinding } from './ListDefinition';
 
@@ -34,12 +35,20 @@ interface SourceProgress {
   start: QueryConstraint[];
 }
 
-/** The SDK applies this device's unconfirmed writes to every result, and one may yet be rejected. */
-async function readConfirmedDocs(pageQuery: Query): Promise<QueryDocumentSnapshot[]> {
-  const { docs } = await withTimeout(getDocsFromServer(pageQuery));
-  if (docs.every(({ metadata }) => !metadata.hasPendingWrites)) return docs;
+/**
+ * The SDK applies this device's unconfirmed writes to every result, and one may yet be rejected. One
+ * that removes a document would make a page of `batchSize` look like the end of its list.
+ */
+async function readConfirmedDocs(
+  collection: Query,
+  pageQuery: Query,
+  batchSize: number,
+): Promise<QueryDocumentSnapshot[]> {
+  const { hasPendingWrites, unsubscribe } = watchPendingWrites(collection);
+  const { docs, metadata } = await withTimeout(getDocsFromServer(pageQuery)).finally(unsubscribe);
+  if (!metadata.hasPendingWrites && (docs.length === batchSize || !hasPendingWrites())) return docs;
   await withTimeout(waitForPendingWrites(pageQuery.firestore));
-  return readConfirmedDocs(pageQuery);
+  return readConfirmedDocs(collection, pageQuery, batchSize);
 }
 
 function createStart(
@@ -96,7 +105,8 @@ export class PageReader<TItem extends ReplicatedDocument> {
     storeItems: (items: TItem[]) => Promise<void>,
   ): Promise<void> {
     const { scope, timeField } = this.list;
-    const docs = await readConfirmedDocs(this.createQuery(progress, batchSize));
+    const pageQuery = this.createQuery(progress, batchSize);
+    const docs = await readConfirmedDocs(scope.collection, pageQuery, batchSize);
     const items = docs.map((doc) => parseWithId(doc, scope.schema)).filter((item) => item !== null);
     await storeItems(items);
     const lastItem = items.at(-1);

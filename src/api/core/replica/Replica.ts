@@ -1,25 +1,18 @@
-import { DomainError, SECOND_MS } from '@clubroom/domain';
+import { DomainError, MINUTE_MS, SECOND_MS } from '@clubroom/domain';
 import { noop } from 'es-toolkit/function/noop';
 import type { Auth } from 'firebase/auth';
-import type { Query } from 'firebase/firestore';
 import type { OfflineCache } from '../../../services/storage/OfflineCache';
-import {
-  ReplicaStore,
-  type ReplicaLocation,
-  type ReplicatedDocument,
-} from '../../../services/storage/ReplicaStore';
+import { ReplicaStore, type ReplicatedDocument } from '../../../services/storage/ReplicaStore';
 import type { AppError } from '../../../types/AppError';
 import { getTokenIssuedAt } from '../getTokenIssuedAt';
 import { isDenied } from '../LiveController';
 import { isTransientError, toAppError } from '../toAppError';
 import { REQUEST_TIMEOUT_MS } from '../withTimeout';
-import { watchChanges } from './watchChanges';
+import { watchScope, type ReplicaBinding } from './watchScope';
 
-const RETRY_DELAY_MS = 5 * SECOND_MS;
-
-export interface ReplicaBinding<TDocument> extends ReplicaLocation<TDocument> {
-  queries: Query[];
-}
+const MIN_RETRY_DELAY_MS = 5 * SECOND_MS;
+/** Each attempt can read a whole window of changes. */
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** The device's copy of a scope. While it has a subscriber, one listener per query updates it. */
 export class Replica<TDocument extends ReplicatedDocument> {
@@ -31,7 +24,8 @@ export class Replica<TDocument extends ReplicatedDocument> {
   private knownServerTime = 0;
   private readonly observers = new Set<() => void>();
   /** Null while no listener is open or opening. */
-  private unsubscribers: (() => void)[] | null = null;
+  private listeners: { unsubscribe?: () => void } | null = null;
+  private retryDelayMs = MIN_RETRY_DELAY_MS;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -100,8 +94,7 @@ export class Replica<TDocument extends ReplicatedDocument> {
         documents,
         binding.queries.map(() => cursor),
       );
-      if (!isFirstPage || store !== this.store || !this.hasSubscriber) return;
-      this.stopListeners();
+      if (!isFirstPage || store !== this.store || this.listeners || !this.hasSubscriber) return;
       void this.startListeners({ isNewStore: true });
       this.setStatus(true, null);
     };
@@ -135,57 +128,51 @@ export class Replica<TDocument extends ReplicatedDocument> {
   }
 
   private async startListeners({ isNewStore = false } = {}): Promise<void> {
-    if (this.unsubscribers !== null || !this.hasSubscriber) return;
+    if (this.listeners !== null || !this.hasSubscriber) return;
     const { store, binding } = this;
-    const unsubscribers: (() => void)[] = [];
-    this.unsubscribers = unsubscribers;
+    const listeners: { unsubscribe?: () => void } = {};
+    this.listeners = listeners;
+    clearTimeout(this.timer);
     await store.loaded;
-    const { cursors } = store;
-    if (cursors === null || unsubscribers !== this.unsubscribers) return;
+    if (listeners !== this.listeners) return;
+    if (store.cursors === null) return this.stopListeners();
     this.timer = setTimeout(() => this.setStatus(false, { code: 'timeout' }), REQUEST_TIMEOUT_MS);
     const openedAt = await this.getPastServerTime().catch(() => 0);
-    if (unsubscribers !== this.unsubscribers) return;
+    if (listeners !== this.listeners) return;
 
-    const staleSources = new Set(isNewStore ? [] : binding.queries);
-    const publishStatus = (error = this.error): void => {
-      if (unsubscribers !== this.unsubscribers) return;
-      if (staleSources.size === 0) clearTimeout(this.timer);
-      this.setStatus(staleSources.size === 0, staleSources.size === 0 ? null : error);
-    };
-    const watchSource = (source: Query, index: number): (() => void) =>
-      watchChanges({
-        source,
-        schema: binding.schema,
-        cursor: cursors[index] ?? 0,
-        openedAt,
-        onChanges: (documents, cursor) =>
-          void store.storeChanges(documents, index, cursor).then(() => {
-            staleSources.delete(source);
-            publishStatus();
-          }, noop),
-        onStale: (isUnreachable) => {
-          staleSources.add(source);
-          publishStatus(isUnreachable ? { code: 'unavailable' } : this.error);
-        },
-        // A new store would start from the same cursor again.
-        onOverflow: isNewStore ? undefined : () => this.reset(),
-        onError: (cause) => this.handleError(toAppError(cause)),
-      });
-    unsubscribers.push(...binding.queries.map(watchSource));
-    publishStatus();
+    listeners.unsubscribe = watchScope({
+      binding,
+      store,
+      openedAt,
+      isNewStore,
+      onStatus: (isSynchronized) => this.handleStatus(isSynchronized),
+      onUnreachable: () => this.setStatus(false, { code: 'unavailable' }),
+      onOverflow: () => this.reset(),
+      onError: (cause) => this.handleError(toAppError(cause)),
+    });
+    if (isNewStore || binding.queries.length === 0) this.handleStatus(true);
   }
 
   private stopListeners(): void {
     clearTimeout(this.timer);
-    for (const unsubscribe of this.unsubscribers ?? []) unsubscribe();
-    this.unsubscribers = null;
+    this.listeners?.unsubscribe?.();
+    this.listeners = null;
+  }
+
+  private handleStatus(isSynchronized: boolean): void {
+    if (!isSynchronized) return this.setStatus(false, this.error);
+    clearTimeout(this.timer);
+    this.retryDelayMs = MIN_RETRY_DELAY_MS;
+    this.setStatus(true, null);
   }
 
   private handleError(error: AppError): void {
     if (isDenied({ error })) return this.reset(this.binding, error);
     this.stopListeners();
-    if (isTransientError(error))
-      this.timer = setTimeout(() => void this.startListeners(), RETRY_DELAY_MS);
+    if (isTransientError(error)) {
+      this.timer = setTimeout(() => void this.startListeners(), this.retryDelayMs);
+      this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+    }
     this.setStatus(false, error);
   }
 

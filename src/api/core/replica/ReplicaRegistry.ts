@@ -2,7 +2,8 @@ import type { Auth } from 'firebase/auth';
 import type { OfflineCache } from '../../../services/storage/OfflineCache';
 import type { ReplicatedDocument } from '../../../services/storage/ReplicaStore';
 import type { Grant } from '../grants';
-import { Replica, type ReplicaBinding } from './Replica';
+import { Replica } from './Replica';
+import type { ReplicaBinding } from './watchScope';
 
 interface OpenReplica {
   replica: Replica<ReplicatedDocument>;

@@ -26,6 +26,7 @@ export function followDocument(
     if (isFollowing(replica, documentId)) return publishDocument(!replica.isSynchronized);
     stopObserving();
     listener = openListener();
+    publishDocument(true);
   });
   publishDocument(!replica.isSynchronized);
   return {

@@ -1,11 +1,13 @@
+import { timestampSchema } from '@clubroom/domain';
 import {
+  getDocsFromServer,
   limit,
   onSnapshot,
   orderBy,
   query,
   startAfter,
   type Query,
-  type QueryConstraint,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
 } from 'firebase/firestore';
 import type { z } from 'zod';
@@ -13,10 +15,11 @@ import type { ReplicatedDocument } from '../../../services/storage/ReplicaStore'
 import { countDocuments } from '../countDocuments';
 import { CHANGE_OVERLAP_MS, parseWithId, toTimestamp } from '../documents';
 import { INCLUDE_METADATA } from '../observe';
+import { toAppError } from '../toAppError';
 
 const WINDOW_SIZE = 100;
-/** A reopened window repeats up to this many documents, in case an earlier write commits late. */
-const OVERLAP_COUNT = 20;
+/** Bounds the overlap of two windows after a bulk write. */
+const MAX_OVERLAP_COUNT = 2000;
 /** Past this many changes, reading the visible pages again costs less. */
 const MAX_CHANGE_COUNT = 500;
 
@@ -27,17 +30,25 @@ interface ChangeOptions<TDocument> {
   cursor: number;
   /** A server time that precedes this call. */
   openedAt: number;
+  /** Returns true while this device has an unconfirmed write to the collection. */
+  hasPendingWrites: () => boolean;
   /** Receives all changes up to the present at once, so that no list has a gap in between. */
   onChanges: (documents: TDocument[], cursor: number) => void;
-  onStale: (isUnreachable: boolean) => void;
+  onStale: () => void;
+  /** Called if the listener opens while the SDK has no connection. */
+  onUnreachable: () => void;
   /** If given, it is called in place of reading more than `MAX_CHANGE_COUNT` changes at once. */
   onOverflow?: () => void;
   onError: (error: unknown) => void;
 }
 
+function getUpdatedAt(doc: QueryDocumentSnapshot): number {
+  return timestampSchema.catch(0).parse(doc.get('updatedAt'));
+}
+
 /**
- * Reports every document of `source` that is written after `cursor`. The listener is bounded:
- * when its window fills, it reopens near the end of that window. Returns the unsubscribe function.
+ * Reports every document of `source` that is written after `cursor`. The listener is bounded: a full
+ * window reopens `CHANGE_OVERLAP_MS` before its end. Returns the unsubscribe function.
  */
 export function watchChanges<TDocument extends ReplicatedDocument>(
   options: ChangeOptions<TDocument>,
@@ -47,64 +58,74 @@ export function watchChanges<TDocument extends ReplicatedDocument>(
   const changedIds = new Set<string>();
   const bufferedDocuments = new Map<string, TDocument>();
   let { cursor } = options;
+  let start = startAfter(toTimestamp(Math.max(0, cursor - CHANGE_OVERLAP_MS)));
+  let windowSize = WINDOW_SIZE;
   let isFirstSnapshot = true;
   let isClosed = false;
 
-  const openWindow = (start: QueryConstraint): (() => void) =>
-    onSnapshot(
-      query(changeQuery, start, limit(WINDOW_SIZE)),
-      INCLUDE_METADATA,
-      handleSnapshot,
-      onError,
-    );
+  const createWindowQuery = (): Query => query(changeQuery, start, limit(windowSize));
+  const openWindow = (): (() => void) =>
+    onSnapshot(createWindowQuery(), INCLUDE_METADATA, handleSnapshot, onError);
 
-  async function reopenWindow(start: QueryConstraint): Promise<void> {
+  async function reopenWindow(docs: QueryDocumentSnapshot[]): Promise<void> {
     unsubscribe();
-    const maxCount = Math.max(MAX_CHANGE_COUNT - bufferedDocuments.size, 1);
+    const updateTimes = docs.map(getUpdatedAt);
+    const overlapStart = Math.max(openedAt, ...updateTimes) - CHANGE_OVERLAP_MS;
+    const overlapCount = Math.min(
+      updateTimes.filter((updatedAt) => updatedAt >= overlapStart).length,
+      MAX_OVERLAP_COUNT,
+    );
+    if (overlapCount < docs.length) start = startAfter(docs.at(-1 - overlapCount));
+    // Doubling keeps the repeated reads linear in the size of a bulk write.
+    windowSize = WINDOW_SIZE + 2 * overlapCount;
+    const maxCount = overlapCount + Math.max(MAX_CHANGE_COUNT - bufferedDocuments.size, 1);
     const count = onOverflow ? await countDocuments(query(changeQuery, start), maxCount) : 0;
     if (isClosed) return;
     if (count === maxCount) onOverflow?.();
-    else unsubscribe = openWindow(start);
+    else unsubscribe = openWindow();
+  }
+
+  /**
+   * A snapshot from the SDK's cache does not tell a missing connection from a response that is on
+   * its way. This read does. It shares the listener's target, so the server does not receive it.
+   */
+  function checkConnection(): void {
+    getDocsFromServer(createWindowQuery()).catch((error: unknown) => {
+      if (!isClosed && toAppError(error).code === 'unavailable') options.onUnreachable();
+    });
   }
 
   function handleSnapshot(snapshot: QuerySnapshot): void {
     const { fromCache, hasPendingWrites } = snapshot.metadata;
-    // The SDK emits an empty first result from its cache only while it has no connection.
-    const isUnreachable = isFirstSnapshot && fromCache && snapshot.empty;
+    if (isFirstSnapshot && fromCache) checkConnection();
     isFirstSnapshot = false;
     for (const { doc } of snapshot.docChanges(INCLUDE_METADATA)) changedIds.add(doc.id);
     // After a merging write, the SDK's cache can hold only the written fields of a document.
-    if (fromCache) return onStale(isUnreachable);
+    if (fromCache) return onStale();
 
-    const storedDocs = snapshot.docs.filter(({ metadata }) => !metadata.hasPendingWrites);
-    for (const doc of storedDocs) {
-      const document = changedIds.delete(doc.id) && parseWithId(doc, schema);
+    const { docs } = snapshot;
+    for (const doc of docs) {
+      const isChanged = !doc.metadata.hasPendingWrites && changedIds.delete(doc.id);
+      const document = isChanged && parseWithId(doc, schema);
       if (document) bufferedDocuments.set(doc.id, document);
     }
 
-    if (snapshot.size === WINDOW_SIZE) {
-      const lastSettledDoc = storedDocs.findLast(
-        ({ id }, index) =>
-          index < storedDocs.length - OVERLAP_COUNT ||
-          (bufferedDocuments.get(id)?.updatedAt ?? Infinity) < openedAt - CHANGE_OVERLAP_MS,
-      );
-      onStale(false);
-      if (lastSettledDoc === undefined) return;
-      reopenWindow(startAfter(lastSettledDoc)).catch((error: unknown) => {
-        if (!isClosed) onError(error);
-      });
-      return;
+    // A pending write hides the server's version of its document, so no position may pass it.
+    if (docs.length === windowSize) {
+      if (!hasPendingWrites)
+        reopenWindow(docs).catch((error: unknown) => {
+          if (!isClosed) onError(error);
+        });
+      return onStale();
     }
-
     const documents = [...bufferedDocuments.values()];
     bufferedDocuments.clear();
-    // A pending write hides the server's version of its document.
-    if (!hasPendingWrites)
-      cursor = Math.max(cursor, openedAt, ...documents.map(({ updatedAt }) => updatedAt));
+    if (!hasPendingWrites && !options.hasPendingWrites())
+      cursor = Math.max(cursor, openedAt, ...docs.slice(-1).map(getUpdatedAt));
     onChanges(documents, cursor);
   }
 
-  let unsubscribe = openWindow(startAfter(toTimestamp(Math.max(0, cursor - CHANGE_OVERLAP_MS))));
+  let unsubscribe = openWindow();
   return () => {
     isClosed = true;
     unsubscribe();
