@@ -5,6 +5,7 @@ import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { baseApi } from '../../src/api/baseApi';
+import { SubscriberTracker } from '../../src/api/core/SubscriberTracker';
 import { UiProviders } from '../../src/components/common/UiProviders';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { rootReducer } from '../../src/reducers';
@@ -21,7 +22,7 @@ const stores: Store[] = [];
 afterEach(() => stores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState())));
 
 /** A live endpoint opens nothing. A test sets its data with `buildLiveDataAction`. */
-const INERT_LIVE_QUERIES = { openQuery: () => () => undefined, getQuery: () => undefined };
+const INERT_LIVE_QUERIES = { openQuery: () => () => undefined, getQuery: () => undefined, markCacheOnly: () => undefined, subscribers: new SubscriberTracker(new Map()) };
 
 interface RenderOptions {
   account?: Account;
