@@ -22,7 +22,12 @@ const stores: Store[] = [];
 afterEach(() => stores.splice(0).forEach((store) => store.dispatch(baseApi.util.resetApiState())));
 
 /** A live endpoint opens nothing. A test sets its data with `buildLiveDataAction`. */
-const INERT_LIVE_QUERIES = { openQuery: () => () => undefined, getQuery: () => undefined, markCacheOnly: () => undefined, subscribers: new SubscriberTracker(new Map()) };
+const INERT_LIVE_QUERIES = {
+  openQuery: () => () => undefined,
+  getQuery: () => undefined,
+  markCacheOnly: () => undefined,
+  subscribers: new SubscriberTracker(new Map()),
+};
 
 interface RenderOptions {
   account?: Account;

@@ -23,7 +23,6 @@ export const auditApi = baseApi.injectEndpoints({
         getQueries: createAuditQueries,
         getScope: (entries, argument) => ({
           name: null,
-          version: '',
           queries: createAuditQueries(entries, argument),
         }),
         getPartitionKey: ({ groupId }) => getAdminGrant(groupId),

@@ -139,7 +139,6 @@ export const chatsApi = baseApi.injectEndpoints({
         getQueries: (prefs, _argument: undefined, account) => createPrefQueries(prefs, account),
         getScope: (prefs, _argument, account) => ({
           name: 'own',
-          version: String(account.deletionTimes[collections.chatPrefs.id]),
           queries: createPrefQueries(prefs, account),
         }),
         getCacheKey: () => 'own',

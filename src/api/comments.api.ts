@@ -25,7 +25,6 @@ export const commentsApi = baseApi.injectEndpoints({
         getQueries: createThreadQueries,
         getScope: (comments, thread) => ({
           name: 'thread',
-          version: '',
           queries: createThreadQueries(comments, thread),
           isHistory: () => true,
         }),

@@ -17,7 +17,6 @@ function createInboxScope(
 ): Scope<InboxEntry> {
   return {
     name: 'own',
-    version: String(account.deletionTimes[collections.inboxEntries.id] ?? 0),
     queries: [queryInboxEntries(entries, account.id)],
   };
 }

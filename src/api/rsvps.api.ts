@@ -53,9 +53,8 @@ function createOwnList<TFields extends { updatedAt: number }>(
     schema,
     getPath: () => collectionId,
     getQueries: (source, _argument, { id }) => createQueries(source, id),
-    getScope: (source, _argument, { id, deletionTimes }) => ({
+    getScope: (source, _argument, { id }) => ({
       name: 'own',
-      version: String(deletionTimes[collectionId] ?? 0),
       queries: createQueries(source, id),
     }),
     getCacheKey: () => 'own',

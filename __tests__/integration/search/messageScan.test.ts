@@ -78,7 +78,7 @@ async function startDevice(storage = createMemoryStorage()) {
 
 beforeAll(async () => {
   member = await createRulesMember();
-  account = { id: member.id, chatHistoryStarts: {}, movedAt: null };
+  account = { id: member.id, chatHistoryStarts: {}, deletionTimes: {}, movedAt: null };
   // Three busy chats, whose timestamps tie within and across pages, and 30 dormant ones.
   messages = [
     ...range(3).flatMap(() =>

@@ -8,13 +8,14 @@ import type { ReplicaBinding } from '../replica/watchScope';
 
 /**
  * The documents that one replica follows. Every write to one of them must set `updatedAt` to the
- * server's time, and none may be hard-deleted or leave `queries` unless `version` changes.
+ * server's time. None may be hard-deleted or leave `queries`, unless `version` or the account's
+ * `deletionTimes` entry of the collection changes.
  */
 export interface Scope<TFields> {
   /** Lists of one collection share the replica of this name. Null keeps it in memory only. */
   name: string | null;
   /** Contains every value on which `queries` depend. A change discards the replica. */
-  version: string;
+  version?: string;
   /** Without order or limit. */
   queries: Query[];
   /**
@@ -71,16 +72,18 @@ export function bindListDefinition<TFields extends object, TArgument>(
   );
   const documents = collection(services.firebase.firestore, definition.getPath(argument));
   const { name, ...scope } = definition.getScope(documents, argument, account);
+  const version = [scope.version, account.deletionTimes[documents.id]].join();
   return {
     ...binding,
     cache: name === null ? { ...cache, resultKey: null } : cache,
-    accessKey: [accessKey, name, scope.version].join(),
+    accessKey: [accessKey, name, version].join(),
     list: {
       key: areQueriesEqual(binding.queries, scope.queries)
         ? getScopeListKey(timeField)
         : definition.getCacheKey(argument),
       scope: {
         ...scope,
+        version,
         collection: documents,
         memberId: account.id,
         schema: cache.schema as z.ZodType<WithId<TFields>>,
