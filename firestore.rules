@@ -832,7 +832,7 @@ service cloud.firestore {
 
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
-      allow get: if isActive() && settingsId in ['appearance', 'mail', 'events', 'groups'];
+      allow get: if isActive() && settingsId in ['appearance', 'mail', 'events'];
     }
 
     match /groupReports/{reportId} {

@@ -1,6 +1,5 @@
 import {
   collections,
-  groupListingSchema,
   groupSchema,
   MAX_IN_FILTER_SIZE,
   type Account,
@@ -16,22 +15,20 @@ import { callFunction, createCallableMutation, createRequest } from './core/crea
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import type { Grant } from './core/grants';
 
+/** Part of the cache key of every list that a hidden or deleted group must leave. */
+export const VISIBLE_GROUPS_KEY = 'visibleGroups';
+
 const MAX_COUNTED_GROUP_COUNT = 2000;
 const DISCOVER_PAGE_SIZE = 20;
 const SUGGESTION_CANDIDATE_COUNT = 12;
 
 /** Every member may read the posts and the member list of a public group. */
-function listGroupGrants(group: Group | null): Grant[] {
-  return group?.visibility === 'public' ? [group.id] : [];
+function listGroupGrants({ id, visibility }: Group): Grant[] {
+  return visibility === 'public' ? [id] : [];
 }
 
 function createVisibleGroupsQuery(groups: Query): Query {
   return query(groups, where('visibility', 'in', ['public', 'request']));
-}
-
-/** The next unlisting revokes it, which removes the stored list of visible groups. */
-function getListingGrant(unlistedAt = 0): Grant {
-  return `groupListing:${unlistedAt}`;
 }
 
 function createJoinedGroupQueries(groups: Query, { groupIds }: Account): Query[] {
@@ -54,7 +51,7 @@ function createLargestGroupsSubscription(
         orderBy('memberCount', 'desc'),
       ),
     ],
-    getCacheKey: () => cacheKey,
+    getCacheKey: () => `${VISIBLE_GROUPS_KEY}/${cacheKey}`,
     listGrants: listGroupGrants,
   });
 }
@@ -85,30 +82,21 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
       }),
     ),
 
-    getGroupListing: build.query(
-      createDocumentSubscription({
-        schema: groupListingSchema,
-        getPath: (_argument: undefined) => collections.groupListing.getDocumentPath(),
-        isPersisted: true,
-        listGrants: (listing) => [getListingGrant(listing?.unlistedAt)],
-      }),
-    ),
-
-    /** Every group that is not hidden. `unlistedAt` is that of `getGroupListing`. */
+    /** Every group that is not hidden. `unlistedAt` is the organization's `groupUnlistedAt`. */
     getVisibleGroups: build.query({
       ...createListSubscription({
         schema: groupSchema,
         getPath: (_argument: { unlistedAt: number }) => collections.groups.getPath(),
         getQueries: (groups) => [createVisibleGroupsQuery(groups)],
-        getCacheKey: ({ unlistedAt }) => getListingGrant(unlistedAt),
+        getCacheKey: () => VISIBLE_GROUPS_KEY,
         getScope: (groups, { unlistedAt }) => ({
-          name: 'visible',
-          version: getListingGrant(unlistedAt),
+          name: VISIBLE_GROUPS_KEY,
+          version: String(unlistedAt),
           queries: [createVisibleGroupsQuery(groups)],
         }),
         matches: ({ visibility }) => visibility !== 'hidden',
       }),
-      // An entry for an earlier `unlistedAt` would store a list that no revocation removes.
+      // An entry for an earlier `unlistedAt` would read the groups a second time.
       keepUnusedDataFor: 0,
     }),
 

@@ -36,12 +36,6 @@ export interface Subscription<TValue> extends LiveState<TValue> {
   retry: () => void;
 }
 
-interface SubscriptionOptions {
-  /** True to open no listener, as on a preloaded screen. Another subscriber may still open one. */
-  isCacheOnly?: boolean;
-  isLiveWhileHidden?: boolean;
-}
-
 /** Offline, a cached value shows without an error: the banner already explains it. */
 export function getVisibleError(
   state: LiveState<unknown> | undefined,
@@ -56,7 +50,7 @@ export function getVisibleError(
 export function useSubscription<TValue, TArgument>(
   endpoint: LiveEndpointHooks<TValue, TArgument>,
   argument: NoInfer<TArgument> | SkipToken,
-  options: SubscriptionOptions = {},
+  { isLiveWhileHidden = false } = {},
 ): Subscription<TValue> & { queryId: string | undefined } {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
@@ -66,17 +60,17 @@ export function useSubscription<TValue, TArgument>(
   const queryId = currentData?.queryId;
   const isSkipped = argument === skipToken;
 
-  const isCacheOnly = useIsScreenPreloaded() || options.isCacheOnly;
+  const isPreloaded = useIsScreenPreloaded();
   const ownScreenId = useContext(ScreenIdContext);
-  const screenId = options.isLiveWhileHidden ? null : ownScreenId;
+  const screenId = isLiveWhileHidden ? null : ownScreenId;
   // A layout effect precedes the one in which `useQuery` initiates the query.
   useLayoutEffect(() => {
-    if (isCacheOnly && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
+    if (isPreloaded && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
   });
   useEffect(() => {
-    if (isCacheOnly || queryId === undefined) return undefined;
+    if (isPreloaded || queryId === undefined) return undefined;
     return dispatch(addLiveSubscriber(queryId, screenId));
-  }, [dispatch, isCacheOnly, queryId, screenId]);
+  }, [dispatch, isPreloaded, queryId, screenId]);
 
   const retry = useCallback(() => {
     if (queryId !== undefined) dispatch(retryLiveQuery(queryId));

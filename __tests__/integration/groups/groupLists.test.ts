@@ -1,6 +1,7 @@
 import { collections, type Group } from '@clubroom/domain';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
 import { groupsApi } from '../../../src/api/groups.api';
+import { settingsChangesApi } from '../../../src/api/settingsChanges.api';
 import {
   callAs,
   changeVisibility,
@@ -17,7 +18,8 @@ import { openLiveQuery } from '../../support/openLiveQuery';
 import { startTestStore } from '../../support/testStore';
 import { waitUntil } from '../../support/waitUntil';
 
-const { getGroupListing, getJoinedGroups, getVisibleGroups } = groupsApi.endpoints;
+const { getDiscoverableGroups, getJoinedGroups, getVisibleGroups } = groupsApi.endpoints;
+const { getSettingsChanges } = settingsChangesApi.endpoints;
 
 type Device = Awaited<ReturnType<typeof startTestStore>>;
 
@@ -73,11 +75,12 @@ test.each<[string, (admin: TestMember, group: Group) => Promise<unknown>]>([
     const [admin, member] = await createMembers(2);
     const group = await createTestGroup({ admins: [admin], visibility: 'request' });
     async function listVisibleNames({ store }: Device) {
-      const listing = (await openLiveQuery(store, getGroupListing)).getState().value;
-      const argument = { unlistedAt: listing?.unlistedAt ?? 0 };
+      const changes = (await openLiveQuery(store, getSettingsChanges)).getState().value;
+      const argument = { unlistedAt: changes?.groupUnlistedAt ?? 0 };
       return listNames((await openLiveQuery(store, getVisibleGroups, argument)).getState().value);
     }
     const device = await startTestStore(member);
+    await openLiveQuery(device.store, getDiscoverableGroups);
     expect(await listVisibleNames(device)).toContain(group.name);
     await waitUntil(() => isStored(device, group.name));
     device.stopStore();
@@ -85,7 +88,6 @@ test.each<[string, (admin: TestMember, group: Group) => Promise<unknown>]>([
     await unlistGroup(admin, group);
 
     const restartedDevice = await startTestStore(member, { storage: device.storage });
-    await openLiveQuery(restartedDevice.store, getGroupListing);
     await waitUntil(() => !isStored(device, group.name));
     expect(await listVisibleNames(restartedDevice)).not.toContain(group.name);
   },

@@ -11,6 +11,8 @@ export const settingsChangesSchema = z.object({
   appearanceChangedAt: timestampSchema.default(0),
   /** When a published profile field last became private or was retired. */
   fieldWithdrawnAt: timestampSchema.default(0),
+  /** When a visible group was last hidden or deleted. */
+  groupUnlistedAt: timestampSchema.default(0),
 });
 
 export type SettingsChanges = z.infer<typeof settingsChangesSchema>;

@@ -28,7 +28,7 @@ import { commentSchema, postSchema } from '../feed/post';
 import { threadFollowSchema } from '../feed/thread';
 import { groupWelcomeSchema } from '../groups/admission';
 import { auditEntrySchema } from '../groups/auditEntry';
-import { groupListingSchema, groupSchema } from '../groups/group';
+import { groupSchema } from '../groups/group';
 import { groupInvitationSchema } from '../groups/groupInvitation';
 import { groupMembershipSchema } from '../groups/membership';
 import {
@@ -151,7 +151,6 @@ export const collections = {
     groupFields: { id: 'delete' },
     uploads: { fields: ['cover'], namespace: 'uploads', uploaderField: 'coverUploaderId' },
   }),
-  groupListing: defineCollection('organizationSettings/groups', groupListingSchema),
   groupWelcomes: defineCollection('groupWelcomes/{groupId}', groupWelcomeSchema, {
     groupFields: { id: 'delete' },
   }),

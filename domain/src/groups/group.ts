@@ -47,9 +47,6 @@ export const groupSchema = z.object({
   joinQuestions: z.array(z.string()).default([]),
 });
 
-/** `unlistedAt` is when a visible group was last hidden or deleted. It names no group. */
-export const groupListingSchema = z.object({ unlistedAt: timestampSchema });
-
 /** The fields that an admin edits, shared by the forms and the callables. */
 export const groupDetailsSchema = z.object({
   name: createNameSchema(MAX_TITLE_LENGTH),

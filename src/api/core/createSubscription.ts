@@ -1,4 +1,4 @@
-import type { Account } from '@clubroom/domain';
+import { COLLECTION_DEFINITIONS, type Account } from '@clubroom/domain';
 import { doc, limit, query } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { StoreServices } from '../StoreServices';
@@ -16,7 +16,7 @@ interface DocumentOptions<TFields> {
   schema: z.ZodType<TFields>;
   /** False for a document that is kept in memory only. */
   isPersisted: boolean;
-  listGrants?: (document: NoInfer<TFields> | null) => Grant[];
+  listGrants?: (document: NoInfer<TFields>) => Grant[];
 }
 
 interface QuerySubscriptionOptions<TFields> {
@@ -33,18 +33,21 @@ export function createDocumentSource<TFields extends object>(
   { schema, isPersisted, listGrants }: DocumentOptions<TFields>,
 ): LiveSource<WithId<TFields> | null, TFields> {
   const reference = doc(firebase.firestore, path);
-  const { id } = reference;
+  const { id, parent } = reference;
+  // A table has one schema, and each document of a settings collection has its own.
+  const isSettings = COLLECTION_DEFINITIONS.filter((other) => other.id === parent.id).length > 1;
+  const tableKey = isSettings ? path : parent.path;
   return {
     memberId,
-    cache: { schema, tableKey: reference.parent.path, resultKey: isPersisted ? `id:${id}` : null },
+    cache: { schema, tableKey, resultKey: isPersisted ? `id:${id}` : null },
     queries: [],
     accessKey: path,
-    listGrants,
+    listGrants: (document) => (document && listGrants?.(document)) ?? [],
     readCache: (view) => view.readDocument(id) ?? (view.readResult() && null),
     resolveValue: (view, document) => view.holdDocuments(document ? [document] : [])[0] ?? null,
     open: (view, cachedDocument, publishState) =>
       followDocument(
-        replicas.listReplicas(memberId, reference.parent.path),
+        replicas.listReplicas(memberId, tableKey),
         id,
         (isStale) => publishState({ value: view.readDocument(id) ?? null, isStale, error: null }),
         () =>

@@ -1,6 +1,7 @@
 import type { SettingsChanges } from '@clubroom/domain';
 import { appearanceApi } from '../../api/appearance.api';
 import { hasFieldShardsBefore } from '../../api/directory/createFieldShardSource';
+import { VISIBLE_GROUPS_KEY } from '../../api/groups.api';
 import { membersApi } from '../../api/members.api';
 import { settingsChangesApi } from '../../api/settingsChanges.api';
 import type { RootState } from '../../reducers';
@@ -17,14 +18,32 @@ function selectChangeTime(state: RootState, field: keyof SettingsChanges): numbe
   return value === null ? 0 : value?.[field];
 }
 
+function isTimeAdvanced(
+  state: RootState,
+  previousState: RootState,
+  field: keyof SettingsChanges,
+): boolean {
+  return (
+    (selectChangeTime(state, field) ?? 0) > (selectChangeTime(previousState, field) ?? Infinity)
+  );
+}
+
 export function registerSettingsChangeListeners(startListening: AppStartListening): void {
   // The subscription lasts for the session, because the CDN may still serve the earlier brand.
   startListening({
     predicate: (_action, state, previousState) =>
-      (selectChangeTime(state, 'appearanceChangedAt') ?? 0) >
-      (selectChangeTime(previousState, 'appearanceChangedAt') ?? Infinity),
+      isTimeAdvanced(state, previousState, 'appearanceChangedAt'),
     effect: (_action, { dispatch }) => {
       dispatch(subscribeToLiveQuery(appearanceApi.endpoints.getAppearance, undefined));
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      isTimeAdvanced(state, previousState, 'groupUnlistedAt'),
+    effect: async (_action, { getState, extra }) => {
+      const account = selectAccount(getState());
+      if (account) await extra.offlineCache.removeReferences(account.id, [VISIBLE_GROUPS_KEY]);
     },
   });
 

@@ -44,7 +44,7 @@ export function useGroupList(tab: GroupListTab, query: string): GroupList {
   const isSearching = query.trim() !== '';
   const myGroups = useMyGroups();
   const pages = useDiscoverPages(tab === 'mine');
-  const visibleGroups = useVisibleGroups({ isSkipped: tab === 'mine', isCacheOnly: !isSearching });
+  const visibleGroups = useVisibleGroups(tab === 'mine' || !isSearching);
   const source = tab === 'mine' ? myGroups : visibleGroups;
   // The loaded pages are searched until the complete list is known.
   const groups = source.value ?? pages.value;
