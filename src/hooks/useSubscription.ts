@@ -36,6 +36,12 @@ export interface Subscription<TValue> extends LiveState<TValue> {
   retry: () => void;
 }
 
+interface SubscriptionOptions {
+  /** True to open no listener, as on a preloaded screen. Another subscriber may still open one. */
+  isCacheOnly?: boolean;
+  isLiveWhileHidden?: boolean;
+}
+
 /** Offline, a cached value shows without an error: the banner already explains it. */
 export function getVisibleError(
   state: LiveState<unknown> | undefined,
@@ -50,7 +56,7 @@ export function getVisibleError(
 export function useSubscription<TValue, TArgument>(
   endpoint: LiveEndpointHooks<TValue, TArgument>,
   argument: NoInfer<TArgument> | SkipToken,
-  { isLiveWhileHidden = false } = {},
+  options: SubscriptionOptions = {},
 ): Subscription<TValue> & { queryId: string | undefined } {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
@@ -60,17 +66,17 @@ export function useSubscription<TValue, TArgument>(
   const queryId = currentData?.queryId;
   const isSkipped = argument === skipToken;
 
-  const isPreloaded = useIsScreenPreloaded();
+  const isCacheOnly = useIsScreenPreloaded() || options.isCacheOnly;
   const ownScreenId = useContext(ScreenIdContext);
-  const screenId = isLiveWhileHidden ? null : ownScreenId;
+  const screenId = options.isLiveWhileHidden ? null : ownScreenId;
   // A layout effect precedes the one in which `useQuery` initiates the query.
   useLayoutEffect(() => {
-    if (isPreloaded && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
+    if (isCacheOnly && argument !== skipToken) dispatch(preloadLiveQuery(endpoint, argument));
   });
   useEffect(() => {
-    if (isPreloaded || queryId === undefined) return undefined;
+    if (isCacheOnly || queryId === undefined) return undefined;
     return dispatch(addLiveSubscriber(queryId, screenId));
-  }, [dispatch, isPreloaded, queryId, screenId]);
+  }, [dispatch, isCacheOnly, queryId, screenId]);
 
   const retry = useCallback(() => {
     if (queryId !== undefined) dispatch(retryLiveQuery(queryId));
