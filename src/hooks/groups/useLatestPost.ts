@@ -1,6 +1,6 @@
 import { isGroupMember, isNewPost, type Post } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { groupPostsApi } from '../../api/groupPosts.api';
 import {
   selectChatSources,
@@ -53,11 +53,7 @@ export function useMarkPostsRead(groupId: string, isPostListShown: boolean): voi
   const readAt =
     latestPost?.isNew && isVisible && !arePrefsStale ? latestPost.post.createdAt : null;
 
-  // The SDK reverts a denied write, which would otherwise start the next attempt at once.
-  const attemptedReadAtRef = useRef<number>(null);
   useEffect(() => {
-    if (readAt === null || readAt === attemptedReadAtRef.current) return;
-    attemptedReadAtRef.current = readAt;
-    void savePostsReadAt({ memberId, groupId, readAt });
+    if (readAt !== null) void savePostsReadAt({ memberId, groupId, readAt });
   }, [savePostsReadAt, memberId, groupId, readAt]);
 }

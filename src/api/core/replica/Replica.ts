@@ -19,6 +19,8 @@ export class Replica<TDocument extends ReplicatedDocument> {
   /** Replaced by an empty one when the copy can no longer be trusted. */
   store: ReplicaStore<TDocument>;
   isSynchronized = false;
+  /** True while `store` includes every write of this device. */
+  hasOwnWrites = false;
   error: AppError | null = null;
   private subscriberCount = 0;
   private knownServerTime = 0;
@@ -145,7 +147,10 @@ export class Replica<TDocument extends ReplicatedDocument> {
       store,
       openedAt,
       isNewStore,
-      onStatus: (isSynchronized) => this.handleStatus(isSynchronized),
+      onStatus: (isSynchronized, hasOwnWrites) => {
+        this.hasOwnWrites = hasOwnWrites;
+        this.handleStatus(isSynchronized);
+      },
       onUnreachable: () => this.setStatus(false, { code: 'unavailable' }),
       onOverflow: () => this.reset(),
       onError: (cause) => this.handleError(toAppError(cause)),
@@ -157,6 +162,7 @@ export class Replica<TDocument extends ReplicatedDocument> {
     clearTimeout(this.timer);
     this.listeners?.unsubscribe?.();
     this.listeners = null;
+    this.hasOwnWrites = false;
   }
 
   private handleStatus(isSynchronized: boolean): void {

@@ -6,7 +6,7 @@ export function waitForOwnWrites(replica: Replica<ReplicatedDocument>): Promise<
   return new Promise((resolve) => {
     const stopObserving = replica.observe(checkReplica);
     function checkReplica(): void {
-      if (replica.hasSubscriber && !replica.isSynchronized) return;
+      if (replica.hasSubscriber && !replica.hasOwnWrites) return;
       stopObserving();
       resolve();
     }

@@ -33,7 +33,7 @@ interface ChangeOptions<TDocument> {
   /** Returns true while this device has an unconfirmed write to the collection. */
   hasPendingWrites: () => boolean;
   /** Receives all changes up to the present at once, so that no list has a gap in between. */
-  onChanges: (documents: TDocument[], cursor: number) => void;
+  onChanges: (documents: TDocument[], cursor: number, hasPendingWrites: boolean) => void;
   onStale: () => void;
   /** Called if the listener opens while the SDK has no connection. */
   onUnreachable: () => void;
@@ -122,7 +122,7 @@ export function watchChanges<TDocument extends ReplicatedDocument>(
     bufferedDocuments.clear();
     if (!hasPendingWrites && !options.hasPendingWrites())
       cursor = Math.max(cursor, openedAt, ...docs.slice(-1).map(getUpdatedAt));
-    onChanges(documents, cursor);
+    onChanges(documents, cursor, hasPendingWrites);
   }
 
   let unsubscribe = openWindow();

@@ -21,7 +21,7 @@ interface ScopeOptions<TDocument extends ReplicatedDocument> {
   /** True if `store` has just received its first page, and so starts as synchronized. */
   isNewStore: boolean;
   /** Also called after each change of `store`. */
-  onStatus: (isSynchronized: boolean) => void;
+  onStatus: (isSynchronized: boolean, hasOwnWrites: boolean) => void;
   onUnreachable: () => void;
   onOverflow: () => void;
   onError: (error: unknown) => void;
@@ -34,10 +34,12 @@ export function watchScope<TDocument extends ReplicatedDocument>(
   const { binding, store, openedAt, isNewStore, onUnreachable, onOverflow, onError } = options;
   const pendingWrites = watchPendingWrites(binding.collection);
   const staleSources = new Set(isNewStore ? [] : binding.queries);
+  // The SDK marks a write as pending beyond its acknowledgement, until the listener receives it.
+  const pendingSources = new Set(binding.queries);
   let isClosed = false;
 
   function publishStatus(): void {
-    if (!isClosed) options.onStatus(staleSources.size === 0);
+    if (!isClosed) options.onStatus(staleSources.size === 0, pendingSources.size === 0);
   }
 
   const unsubscribers = binding.queries.map((source, index) => {
@@ -48,17 +50,21 @@ export function watchScope<TDocument extends ReplicatedDocument>(
       cursor: store.cursors?.[index] ?? 0,
       openedAt,
       hasPendingWrites: pendingWrites.hasPendingWrites,
-      onChanges: (documents, cursor) => {
+      onChanges: (documents, cursor, hasPendingWrites) => {
         const eventId = ++lastEventId;
+        pendingSources.add(source);
         const handleStored = (): void => {
           if (eventId === lastEventId) staleSources.delete(source);
+          if (eventId === lastEventId && !hasPendingWrites) pendingSources.delete(source);
           publishStatus();
         };
         store.storeChanges(documents, index, cursor, handleStored).catch(noop);
+        if (hasPendingWrites) publishStatus();
       },
       onStale: () => {
         lastEventId++;
         staleSources.add(source);
+        pendingSources.add(source);
         publishStatus();
       },
       onUnreachable,
