@@ -27,6 +27,7 @@ import type { StoreServices } from './StoreServices';
 
 /** Per chunk of groups. Badges show "99+" long before this. */
 const MAX_COUNTED_REQUEST_COUNT = 500;
+const RECENT_MEMBER_COUNT = 3;
 const CONCURRENT_SEARCH_QUERY_COUNT = 5;
 
 export type MembershipFilter = Pick<GroupMembership, 'groupId' | 'status'> &
@@ -156,6 +157,24 @@ export const membershipsApi = baseApi.injectEndpoints({
           [filter.groupId, filter.status, filter.role, maxCount].join('/'),
         getRequiredGrant: ({ filter }) =>
           filter.status === 'active' ? null : getAdminGrant(filter.groupId),
+      }),
+    ),
+
+    /** A change of the member count advances `groupUpdatedAt`. */
+    getRecentMemberships: build.query(
+      createQuerySubscription({
+        schema: groupMembershipSchema,
+        getPath: getMembershipsPath,
+        getQueries: ({ firestore }, { groupId }: { groupId: string; groupUpdatedAt: number }) => [
+          queryMemberships(
+            firestore,
+            { groupId, status: 'active' },
+            orderBy('joinedAt', 'desc'),
+            limit(RECENT_MEMBER_COUNT),
+          ),
+        ],
+        getCacheKey: ({ groupId, groupUpdatedAt }) => `${groupId}/recent/${groupUpdatedAt}`,
+        isReadOnce: true,
       }),
     ),
 

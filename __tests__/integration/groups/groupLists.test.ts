@@ -1,6 +1,7 @@
 import { collections, type Group } from '@clubroom/domain';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
 import { groupsApi } from '../../../src/api/groups.api';
+import { membershipsApi } from '../../../src/api/memberships.api';
 import { settingsChangesApi } from '../../../src/api/settingsChanges.api';
 import {
   callAs,
@@ -61,6 +62,34 @@ test('a restart reads only the joined groups that changed, and a removal purges 
   await manageMembersAs(admin, groups[1], 'remove', member);
   await waitUntil(() => expect(listNames(getState().value)).toEqual(['Angling', 'Curling']));
   await waitUntil(() => !isStored(device, 'Bowling'));
+});
+
+test('the newest members are read again only after the group has changed', async () => {
+  const [admin, newMember] = await createMembers(2);
+  const { id: groupId } = await createTestGroup({ admins: [admin] });
+  async function countRecentMembers({ store }: Device, memberCount: number) {
+    const joinedGroups = await openLiveQuery(store, getJoinedGroups);
+    await joinedGroups.waitForState({ value: [{ memberCount }] });
+    const argument = { groupId, groupUpdatedAt: joinedGroups.getState().value[0].updatedAt };
+    const { getState } = await openLiveQuery(
+      store,
+      membershipsApi.endpoints.getRecentMemberships,
+      argument,
+    );
+    return getState().value.length;
+  }
+  const device = await startTestStore(admin);
+  await countRecentMembers(device, 1);
+  await waitUntil(() => isStored(device, `${groupId}_${admin.id}`));
+  device.stopStore();
+
+  const readUsage = await startUsageMeter([admin.id]);
+  const restartedDevice = await startTestStore(admin, { storage: device.storage });
+  expect(await countRecentMembers(restartedDevice, 1)).toBe(1);
+  expect((await readUsage(['groupMemberships'])).rows).toEqual([]);
+
+  await callAs(newMember, 'joinGroup', { groupId });
+  expect(await countRecentMembers(restartedDevice, 2)).toBe(2);
 });
 
 test.each<[string, (admin: TestMember, group: Group) => Promise<unknown>]>([

@@ -8,7 +8,7 @@ import type { Grant } from './grants';
 import { isDenied } from './LiveController';
 import type { LiveSource } from './LiveQuery';
 import { combineObservables, observeDocument, observeQuery } from './observe';
-import { openSubscription } from './openSubscription';
+import { openSingleRead, openSubscription } from './openSubscription';
 import { bindQueryDefinition, type QueryDefinition } from './QueryDefinition';
 import { followDocument } from './replica/followDocument';
 
@@ -22,6 +22,8 @@ interface DocumentOptions<TFields> {
 interface QuerySubscriptionOptions<TFields> {
   /** The first limit of queries that have none. Each further page doubles it. */
   pageSize?: number;
+  /** True if the cache key changes whenever the result does, so that no listener need stay open. */
+  isReadOnce?: boolean;
   listGrants?: (document: NoInfer<TFields>) => Grant[];
 }
 
@@ -82,6 +84,7 @@ export function createQuerySubscription<TFields extends object, TArgument = unde
   definition: QueryDefinition<TFields, TArgument> & QuerySubscriptionOptions<TFields>,
 ): LiveEndpoint<TFields[], TArgument> {
   const { schema, pageSize, listGrants } = definition;
+  const openController = definition.isReadOnce ? openSingleRead : openSubscription;
   return createLiveEndpoint(
     (services, argument, account): LiveSource<WithId<TFields>[], TFields> => {
       const binding = bindQueryDefinition(definition, services, argument, account);
@@ -91,7 +94,7 @@ export function createQuerySubscription<TFields extends object, TArgument = unde
         readCache: (view) => view.readResult(),
         resolveValue: (view, documents) => view.holdDocuments(documents),
         open: (view, cachedDocuments, publishState) =>
-          openSubscription({
+          openController({
             view,
             cachedDocuments,
             pageSize,

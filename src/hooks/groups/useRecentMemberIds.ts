@@ -2,16 +2,18 @@ import { canReadGroupPosts, type Group } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { membershipsApi } from '../../api/memberships.api';
 import { useAccount } from '../useAccount';
+import { useLastDefined } from '../useLastDefined';
 import { useSubscription } from '../useSubscription';
-
-const MAX_MEMBER_COUNT = 3;
 
 /** Returns the newest members of `group`, or none if the member may not read its member list. */
 export function useRecentMemberIds(group: Group): string[] {
-  const filter = { groupId: group.id, status: 'active' } as const;
-  const { value = [] } = useSubscription(
-    membershipsApi.endpoints.getMemberships,
-    canReadGroupPosts(useAccount(), group) ? { filter, maxCount: MAX_MEMBER_COUNT } : skipToken,
+  const canRead = canReadGroupPosts(useAccount(), group);
+  const { value } = useSubscription(
+    membershipsApi.endpoints.getRecentMemberships,
+    canRead ? { groupId: group.id, groupUpdatedAt: group.updatedAt } : skipToken,
   );
-  return value.map(({ memberId }) => memberId);
+  // In a recycled row, the last value is that of another group.
+  return (useLastDefined(value) ?? [])
+    .filter(({ groupId }) => canRead && groupId === group.id)
+    .map(({ memberId }) => memberId);
 }
