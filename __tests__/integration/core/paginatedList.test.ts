@@ -4,6 +4,7 @@ import {
   DAY_MS,
   getDirectChannelId,
   MINUTE_MS,
+  SECOND_MS,
   type Cursor,
   type Message,
 } from '@clubroom/domain';
@@ -157,14 +158,23 @@ test('a listener that the SDK resumes with an empty result reports no error', as
   expect(errors).toEqual([]);
 });
 
-test('applies more changes than one listener window holds, without a gap', async () => {
-  const { getList, setOnline } = await openList();
-  const { items } = await waitUntil(() => getList().value ?? null);
-  setOnline(false);
-  const newMessages = buildHistory(260, Date.now() - DAY_MS);
-  await writeMessages(newMessages.map((message) => ({ ...message, updatedAt: Date.now() })));
-  setOnline(true);
-  await waitUntil(() =>
-    expect(getIds(getList().value?.items)).toEqual(getIds([...newMessages, ...items])),
-  );
-});
+// A history start adds an inequality filter, and with it a field to the order of the changes.
+test.each([null, new Date(Date.UTC(2020, 0))])(
+  'applies more changes than one listener window holds, without a gap (history start: %p)',
+  async (movedAt) => {
+    await adminFirestore.doc(collections.accounts.getDocumentPath(member.id)).update({ movedAt });
+    const { getList, setOnline } = await openList();
+    const { items } = await waitUntil(() => getList().value ?? null);
+    setOnline(false);
+    // Each window spans more time than the overlap of two windows.
+    const newMessages = buildHistory(260, Date.now() - DAY_MS).map((message, index) => ({
+      ...message,
+      updatedAt: Date.now() + index * SECOND_MS,
+    }));
+    await writeMessages(newMessages);
+    setOnline(true);
+    await waitUntil(() =>
+      expect(getIds(getList().value?.items)).toEqual(getIds([...newMessages, ...items])),
+    );
+  },
+);

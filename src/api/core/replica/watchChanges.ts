@@ -6,6 +6,7 @@ import {
   orderBy,
   query,
   startAfter,
+  startAt,
   type Query,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
@@ -70,16 +71,19 @@ export function watchChanges<TDocument extends ReplicatedDocument>(
   async function reopenWindow(docs: QueryDocumentSnapshot[]): Promise<void> {
     unsubscribe();
     const updateTimes = docs.map(getUpdatedAt);
-    const overlapStart = Math.max(openedAt, ...updateTimes) - CHANGE_OVERLAP_MS;
-    const overlapCount = Math.min(
-      updateTimes.filter((updatedAt) => updatedAt >= overlapStart).length,
-      MAX_OVERLAP_COUNT,
-    );
+    const countFrom = (timeMs: number): number =>
+      updateTimes.filter((updatedAt) => updatedAt >= timeMs).length;
+    const lastUpdatedAt = Math.max(...updateTimes);
+    const overlapStart = Math.max(openedAt, lastUpdatedAt) - CHANGE_OVERLAP_MS;
+    const overlapCount = Math.min(countFrom(overlapStart), MAX_OVERLAP_COUNT);
     if (overlapCount < docs.length) start = startAfter(docs.at(-1 - overlapCount));
     // Doubling keeps the repeated reads linear in the size of a bulk write.
     windowSize = WINDOW_SIZE + 2 * overlapCount;
-    const maxCount = overlapCount + Math.max(MAX_CHANGE_COUNT - bufferedDocuments.size, 1);
-    const count = onOverflow ? await countDocuments(query(changeQuery, start), maxCount) : 0;
+    // A count has no implicit order by id, so the server rejects a document as its start.
+    const remainingChanges = query(changeQuery, startAt(toTimestamp(lastUpdatedAt)));
+    const maxCount =
+      countFrom(lastUpdatedAt) + Math.max(MAX_CHANGE_COUNT - bufferedDocuments.size, 1);
+    const count = onOverflow ? await countDocuments(remainingChanges, maxCount) : 0;
     if (isClosed) return;
     if (count === maxCount) onOverflow?.();
     else unsubscribe = openWindow();
