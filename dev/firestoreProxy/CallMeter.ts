@@ -36,17 +36,21 @@ function parseMemberId(authorization: string): string | undefined {
 
 /** Applies https://firebase.google.com/docs/firestore/pricing to the messages of one call or stream. */
 export class CallMeter {
-  private readonly memberId: string | undefined;
+  private readonly caller: string;
+  private readonly hasRules: boolean;
   private readonly targets = new Map<number, ListenTarget>();
+  private readonly reusedTargetIds = new Set<number>();
   private query: DocumentAccess | undefined;
   private documentCount = 0;
 
   constructor(
     private readonly ledger: UsageLedger,
     authorization = '',
-    private readonly adminCaller = FUNCTIONS_CALLER,
+    adminCaller = FUNCTIONS_CALLER,
   ) {
-    this.memberId = parseMemberId(authorization);
+    const memberId = parseMemberId(authorization);
+    this.caller = memberId ?? adminCaller;
+    this.hasRules = memberId !== undefined;
   }
 
   /** Bills a query's minimum of one read here, and further documents as they arrive. */
@@ -59,7 +63,11 @@ export class CallMeter {
       const [access] = parseReadRequest(addTarget.query ?? addTarget.documents);
       if (!access) return;
       const target = { access, versions: new Map(), billedVersions: null, isCurrent: false };
-      this.targets.set(addTarget.targetId ?? 0, target);
+      const { targetId = 0 } = addTarget;
+      if (this.targets.has(targetId)) this.reusedTargetIds.add(targetId);
+      this.releaseListeners([targetId]);
+      this.targets.set(targetId, target);
+      this.ledger.loadingListeners.set(target, this.caller);
       this.billRequest('listen', [access], { readCount: 1 });
     } else {
       const accesses = parseReadRequest(structuredAggregationQuery ?? request);
@@ -82,6 +90,12 @@ export class CallMeter {
     }
   }
 
+  /** Call it when no further response can arrive. */
+  releaseListeners(targetIds = [...this.targets.keys()]): void {
+    for (const target of this.getTargets(targetIds)) this.ledger.loadingListeners.delete(target);
+    for (const targetId of targetIds) this.targets.delete(targetId);
+  }
+
   private getTargets(targetIds: number[] = []): ListenTarget[] {
     return targetIds.flatMap((targetId) => this.targets.get(targetId) ?? []);
   }
@@ -102,7 +116,9 @@ export class CallMeter {
       if (targetChangeType === 'RESET') target.versions.clear();
       if (targetChangeType !== 'NO_CHANGE') target.isCurrent = targetChangeType === 'CURRENT';
     }
-    if (targetChangeType === 'REMOVE') for (const id of targetIds) this.targets.delete(id);
+    // The SDK may have reused the id of a removed target before the emulator confirms the removal.
+    if (targetChangeType === 'REMOVE')
+      this.releaseListeners(targetIds.filter((targetId) => !this.reusedTargetIds.delete(targetId)));
     if (targetChangeType !== 'NO_CHANGE') return;
     for (const target of this.targets.values()) if (target.isCurrent) this.billSnapshot(target);
   }
@@ -112,6 +128,7 @@ export class CallMeter {
     const { access, versions, billedVersions } = target;
     target.billedVersions = new Map(versions);
     if (!billedVersions) {
+      this.ledger.loadingListeners.delete(target);
       this.addCounts('listen', access, { readCount: Math.max(versions.size - 1, 0) });
       return;
     }
@@ -131,7 +148,7 @@ export class CallMeter {
     counts: Partial<UsageCounts>,
   ): void {
     for (const access of accesses) this.addCounts(kind, access, { ...counts, requestCount: 1 });
-    if (this.memberId === undefined || !accesses[0]) return;
+    if (!this.hasRules || !accesses[0]) return;
     const lookupCount = countRuleLookups(kind === 'write' ? 'write' : 'read', accesses);
     this.addCounts(kind, accesses[0], { readCount: lookupCount, lookupCount });
   }
@@ -141,7 +158,7 @@ export class CallMeter {
     { collectionId, fields }: DocumentAccess,
     counts: Partial<UsageCounts>,
   ): void {
-    const caller = this.memberId ?? this.adminCaller;
+    const { caller } = this;
     this.ledger.addCounts({ caller, collectionId, kind, fields: fields.join(', ') }, counts);
   }
 }

@@ -35,6 +35,7 @@ export class ChannelSession {
 
   /** Sends the removals as the client's next POST request. */
   async removeTargets(): Promise<void> {
+    this.meter.releaseListeners();
     const requests = this.tracker.createRemovalRequests();
     if (requests.length === 0) return;
     const body = new URLSearchParams({
@@ -48,9 +49,9 @@ export class ChannelSession {
   }
 
   private async terminateSession(): Promise<void> {
-    if (this.tracker.createRemovalRequests().length === 0) return;
+    const hasTargets = this.tracker.createRemovalRequests().length > 0;
     await this.removeTargets();
-    await this.sendRequest({ TYPE: 'terminate' });
+    if (hasTargets) await this.sendRequest({ TYPE: 'terminate' });
   }
 
   private async sendRequest(query: Record<string, string>, body?: URLSearchParams): Promise<void> {

@@ -23,9 +23,20 @@ export interface UsageKey {
 
 export type UsageRow = UsageKey & UsageCounts;
 
+export interface UsageReport {
+  rows: Record<string, UsageRow>;
+  loadingCallers: string[];
+}
+
 /** The billable operations since the proxy started. */
 export class UsageLedger {
-  readonly rows: Record<string, UsageRow> = {};
+  /** The caller of each listener that awaits its first result. */
+  readonly loadingListeners = new Map<object, string>();
+  private readonly rows: UsageReport['rows'] = {};
+
+  getReport(): UsageReport {
+    return { rows: this.rows, loadingCallers: [...this.loadingListeners.values()] };
+  }
 
   addCounts(key: UsageKey, counts: Partial<UsageCounts>): void {
     const row = (this.rows[Object.values(key).join('/')] ??= {

@@ -140,7 +140,7 @@ export function createGrpcProxy(
         tracker?.handleResponse(response);
       };
       client.on('data', createFrameSplitter(handleRequestFrame));
-      upstream.on('data', createFrameSplitter(handleResponseFrame));
+      upstream.on('data', createFrameSplitter(handleResponseFrame)).on('close', () => meter.releaseListeners());
       if (tracker) forwardTrackedRequests(client, upstream, tracker, method);
       else client.on('close', () => upstream.end()).pipe(upstream);
     });

@@ -124,7 +124,7 @@ export function createHttpProxy(
 
   // An idle timeout would race with clients that reuse the connection.
   return createServer({ keepAliveTimeout: 0 }, (request, response) => {
-    if (request.url === USAGE_PATH) response.end(JSON.stringify(ledger.rows));
+    if (request.url === USAGE_PATH) response.end(JSON.stringify(ledger.getReport()));
     else forwardRequest(request, response).catch(() => response.destroy());
   });
 }

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { fetchJson } from '../server/sendRequest';
-import { COUNT_NAMES, USAGE_PATH, type UsageCounts, type UsageRow } from './UsageLedger';
+import { COUNT_NAMES, USAGE_PATH, type UsageCounts, type UsageReport, type UsageRow } from './UsageLedger';
 
 export { FUNCTIONS_CALLER, TOOLING_CALLER } from './UsageLedger';
 
@@ -10,9 +10,9 @@ export interface Usage extends UsageCounts {
 }
 
 /** Returns the usage since its meter started, optionally that of `collectionIds` only. */
-export type ReadUsage = (collectionIds?: string[]) => Promise<Usage>;
+export type ReadUsage = (collectionIds?: string[]) => Promise<Usage & { isLoading: boolean }>;
 
-function fetchRows(): Promise<Record<string, UsageRow>> {
+function fetchReport(): Promise<UsageReport> {
   return fetchJson(endpoints.firestoreUrl + USAGE_PATH);
 }
 
@@ -26,18 +26,20 @@ export function sumUsage(rows: UsageRow[]): Usage {
 
 /** Counts what Firestore would bill to `callers`: member ids, `FUNCTIONS_CALLER` or `TOOLING_CALLER`. */
 export async function startUsageMeter(callers: string[]): Promise<ReadUsage> {
-  const initialRows = await fetchRows();
-  return async (collectionIds) =>
-    sumUsage(
-      Object.entries(await fetchRows())
-        .filter(([, row]) => callers.includes(row.caller) && row.collectionId !== 'triggerMarkers')
-        .filter(([, row]) => collectionIds?.includes(row.collectionId) ?? true)
-        .map(([key, row]) => ({
-          ...row,
-          ...mapCounts((name) => row[name] - (initialRows[key]?.[name] ?? 0)),
-        }))
-        .filter(({ readCount, writeCount }) => readCount + writeCount > 0),
-    );
+  const { rows: initialRows } = await fetchReport();
+  return async (collectionIds) => {
+    const { rows, loadingCallers } = await fetchReport();
+    const addedRows = Object.entries(rows)
+      .filter(([, row]) => callers.includes(row.caller) && row.collectionId !== 'triggerMarkers')
+      .filter(([, row]) => collectionIds?.includes(row.collectionId) ?? true)
+      .map(([key, row]) => ({
+        ...row,
+        ...mapCounts((name) => row[name] - (initialRows[key]?.[name] ?? 0)),
+      }))
+      .filter(({ readCount, writeCount }) => readCount + writeCount > 0);
+    const isLoading = callers.some((caller) => loadingCallers.includes(caller));
+    return { ...sumUsage(addedRows), isLoading };
+  };
 }
 
 /** To include triggers, `operation` must end with `waitForTriggers`. */
