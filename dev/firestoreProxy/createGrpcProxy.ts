@@ -140,7 +140,9 @@ export function createGrpcProxy(
         tracker?.handleResponse(response);
       };
       client.on('data', createFrameSplitter(handleRequestFrame));
-      upstream.on('data', createFrameSplitter(handleResponseFrame)).on('close', () => meter.releaseListeners());
+      upstream
+        .on('data', createFrameSplitter(handleResponseFrame))
+        .on('close', () => meter.releaseListeners());
       if (tracker) forwardTrackedRequests(client, upstream, tracker, method);
       else client.on('close', () => upstream.end()).pipe(upstream);
     });

@@ -1,7 +1,13 @@
 import { sumBy } from 'es-toolkit';
 import { endpoints } from '../endpoints/nodeEndpoints';
 import { fetchJson } from '../server/sendRequest';
-import { COUNT_NAMES, USAGE_PATH, type UsageCounts, type UsageReport, type UsageRow } from './UsageLedger';
+import {
+  COUNT_NAMES,
+  USAGE_PATH,
+  type UsageCounts,
+  type UsageReport,
+  type UsageRow,
+} from './UsageLedger';
 
 export { FUNCTIONS_CALLER, TOOLING_CALLER } from './UsageLedger';
 
