@@ -142,10 +142,11 @@ test.each([
       await firebase.call('unregisterDeviceToken', { memberId: member.id, token: device.token });
     const account = await readAccount();
     const getRealNowMs = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealNowMs() + ageMs);
+    const nowSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealNowMs() + ageMs);
     const fetchSpy = jest.spyOn(globalThis, 'fetch');
 
     await registerDevice(services, account, device);
+    nowSpy.mockRestore();
 
     const calls = fetchSpy.mock.calls.filter(([url]) =>
       String(url).endsWith('/registerDeviceToken'),
