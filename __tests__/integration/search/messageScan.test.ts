@@ -98,9 +98,9 @@ it('pauses after about 2,000 messages, repeats that from the cache, then reaches
 
   const firstIds = getScannedIds(firstScan);
   expect(firstIds.length).toBeGreaterThanOrEqual(2000);
-  expect(firstScan.getState().batches.flat().length).toBeLessThan(2800);
+  expect(firstScan.getState().batches.flat().length).toBeLessThan(2500);
   expect(firstIds).toEqual(getIds(messages.slice(0, firstIds.length)));
-  expect(firstScan.getState().scannedUntil).toBe(messages[firstIds.length - 1].createdAt);
+  expect(firstScan.getState().scannedUntil).toBe(messages[firstIds.length].createdAt);
   expect(buildChannels(firstScan.getState().batches.flat())).toHaveLength(5);
 
   const device = await firstDevice.restartWithoutNetwork();

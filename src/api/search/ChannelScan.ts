@@ -62,18 +62,18 @@ export class ChannelScan {
     return this.scannedVersion !== null && this.scannedVersion !== this.getVersion();
   }
 
-  countMessages(sinceMs = -Infinity): number {
+  countMessages(afterMs = -Infinity): number {
     return sumBy(
       this.batches,
-      (batch) => batch.findLastIndex(({ createdAt }) => createdAt >= sinceMs) + 1,
+      (batch) => batch.findLastIndex(({ createdAt }) => createdAt > afterMs) + 1,
     );
   }
 
   /** Adds a batch, or replaces outdated ones. The replica stays open until `releaseReplica`. */
-  async readBatch(): Promise<void> {
+  async readBatch(remainingBudget: number): Promise<void> {
     const version = this.getVersion();
     let batches = this.isOutdated ? [] : this.batches;
-    const page = await this.readPage().catch((cause: unknown): MessagePage => {
+    const page = await this.readPage(remainingBudget).catch((cause: unknown): MessagePage => {
       if (!isDenied({ error: toAppError(cause) })) throw cause;
       // Access was revoked during the search. The other channels are still searched.
       batches = [];
@@ -92,11 +92,11 @@ export class ChannelScan {
     reference?.release();
   }
 
-  private async readPage(): Promise<MessagePage> {
+  private async readPage(remainingBudget: number): Promise<MessagePage> {
     const { channel, account, isOnline } = this.input;
     const start = this.isOutdated ? this.start : this.position;
     const isServerRead = this.needsServer && !this.isOutdated;
-    const pageSize = this.getPageSize();
+    const pageSize = this.getPageSize(remainingBudget);
     const list = bindMessageList(this.services, account, channel.id, this.scope);
     const previousReference = this.reference;
     this.reference = this.services.replicas.acquireReplica(list.scope);
@@ -128,11 +128,11 @@ export class ChannelScan {
   }
 
   /** Most channels contribute few messages, so billed pages start small and grow slowly. */
-  private getPageSize(): number {
+  private getPageSize(remainingBudget: number): number {
     if (this.isOutdated) return Infinity;
     const messageCount = this.countMessages();
     return this.needsServer
-      ? clamp(Math.ceil(messageCount / 2), MIN_PAGE_SIZE, MAX_PAGE_SIZE)
+      ? clamp(Math.min(Math.ceil(messageCount / 2), remainingBudget), MIN_PAGE_SIZE, MAX_PAGE_SIZE)
       : Math.max(messageCount, MAX_PAGE_SIZE);
   }
 

@@ -75,7 +75,7 @@ export class MessageScan {
 
   /** Continues after a pause or an error. */
   resumeScan = (): void => {
-    this.maxMessageCount = this.countMessages(this.state.scannedUntil ?? 0) + MESSAGE_BUDGET;
+    this.maxMessageCount = this.countScannedMessages() + MESSAGE_BUDGET;
     void this.runScan();
   };
 
@@ -113,19 +113,19 @@ export class MessageScan {
     const limitMs = scans[0]?.scannedUntil ?? 0;
     const needsServer = scans[0]?.needsServer ?? false;
     // The budget depends on no page boundary, so that a repeated search pauses at the same message.
-    if (needsServer && this.countMessages(limitMs) >= this.maxMessageCount) return [];
-    return scans.filter(
-      (scan) =>
-        (needsServer || !scan.needsServer) &&
-        scan.countMessages() - scan.countMessages(limitMs) < PREFETCH_MESSAGE_COUNT,
-    );
+    if (needsServer && this.countScannedMessages() >= this.maxMessageCount) return [];
+    const isPrefetched = (scan: ChannelScan): boolean =>
+      (needsServer || !scan.needsServer) &&
+      scan.countMessages() - scan.countMessages(limitMs) < PREFETCH_MESSAGE_COUNT;
+    return scans.filter((scan, index) => index === 0 || isPrefetched(scan));
   }
 
   /** Waits for every read, so that a retry overlaps none. Returns the first error. */
   private async readBatches(scans: ChannelScan[]): Promise<AppError | null> {
     this.openScans = union(scans, this.openScans);
     await this.releaseReplicas(MAX_OPEN_REPLICA_COUNT);
-    const results = await Promise.allSettled(scans.map((scan) => scan.readBatch()));
+    const remainingBudget = this.maxMessageCount - this.countScannedMessages();
+    const results = await Promise.allSettled(scans.map((scan) => scan.readBatch(remainingBudget)));
     const failure = results.find((result) => result.status === 'rejected');
     return failure ? toAppError(failure.reason) : null;
   }
@@ -134,12 +134,18 @@ export class MessageScan {
     return Promise.all(this.openScans.splice(keptCount).map((scan) => scan.releaseReplica()));
   }
 
-  private countMessages(sinceMs: number): number {
-    return sumBy(this.scans, (scan) => scan.countMessages(sinceMs));
+  /** Returns the time after which every channel is scanned. */
+  private getLimitMs(): number {
+    return Math.max(...this.scans.map(({ scannedUntil }) => scannedUntil ?? -Infinity));
+  }
+
+  private countScannedMessages(): number {
+    const limitMs = this.getLimitMs();
+    return sumBy(this.scans, (scan) => scan.countMessages(limitMs));
   }
 
   private setState(status: Pick<MessageScanState, 'isScanning' | 'error'>): void {
-    const limitMs = Math.max(...this.scans.map(({ scannedUntil }) => scannedUntil ?? -Infinity));
+    const limitMs = this.getLimitMs();
     this.state = {
       ...status,
       batches: this.scans.flatMap(({ batches }) => batches),

@@ -20,6 +20,6 @@ export function findMatches(
 ): Message[] {
   return batches
     .flatMap((batch) => getMessageIndex(batch, getName).filter(text))
-    .filter((message) => message.createdAt >= resultStartMs && isMessageInScope(message, scope))
+    .filter((message) => message.createdAt > resultStartMs && isMessageInScope(message, scope))
     .sort((left, right) => compareCursors(right, left));
 }
