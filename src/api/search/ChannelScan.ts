@@ -85,11 +85,9 @@ export class ChannelScan {
     this.scannedVersion = version;
   }
 
-  async releaseReplica(): Promise<void> {
-    const { reference } = this;
+  releaseReplica(): void {
+    this.reference?.release();
     this.reference = null;
-    await reference?.replica.store.flush();
-    reference?.release();
   }
 
   private async readPage(remainingBudget: number): Promise<MessagePage> {

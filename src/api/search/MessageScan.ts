@@ -93,7 +93,7 @@ export class MessageScan {
       if (isRetry || error.code !== 'unavailable') break;
       await delay(RETRY_DELAY_MS);
     }
-    void this.releaseReplicas(0);
+    this.releaseReplicas(0);
     this.isRunning = false;
     this.setState({ isScanning: false, error: this.selectNextScans().length > 0 ? error : null });
   }
@@ -123,15 +123,15 @@ export class MessageScan {
   /** Waits for every read, so that a retry overlaps none. Returns the first error. */
   private async readBatches(scans: ChannelScan[]): Promise<AppError | null> {
     this.openScans = union(scans, this.openScans);
-    await this.releaseReplicas(MAX_OPEN_REPLICA_COUNT);
+    this.releaseReplicas(MAX_OPEN_REPLICA_COUNT);
     const remainingBudget = this.maxMessageCount - this.countScannedMessages();
     const results = await Promise.allSettled(scans.map((scan) => scan.readBatch(remainingBudget)));
     const failure = results.find((result) => result.status === 'rejected');
     return failure ? toAppError(failure.reason) : null;
   }
 
-  private releaseReplicas(keptCount: number): Promise<unknown> {
-    return Promise.all(this.openScans.splice(keptCount).map((scan) => scan.releaseReplica()));
+  private releaseReplicas(keptCount: number): void {
+    for (const scan of this.openScans.splice(keptCount)) scan.releaseReplica();
   }
 
   /** Returns the time after which every channel is scanned. */

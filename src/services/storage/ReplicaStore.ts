@@ -138,11 +138,6 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     return this.update(documents, applyChanges, onStored);
   }
 
-  /** Resolves once the operations that were started have reached the table. `close` aborts them. */
-  flush(): Promise<void> {
-    return this.lastOperation;
-  }
-
   /** The next store of this location starts empty. */
   clear(): void {
     this.view.deleteResult();
