@@ -1,4 +1,4 @@
-import { collections, getPollId, pollVoteSchema } from '@clubroom/domain';
+import { collections, getPollId, pollVoteSchema, type PollTally } from '@clubroom/domain';
 import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -10,14 +10,20 @@ interface PollArgument {
   documentPath: string;
 }
 
+interface OwnVoteArgument extends PollArgument {
+  /** The result of a closed poll, after which the vote needs no listener. */
+  finalTally?: PollTally;
+}
+
 export const pollsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     getOwnVote: build.query(
       createDocumentSubscription({
         schema: pollVoteSchema,
-        getPath: ({ documentPath }: PollArgument, account) =>
+        getPath: ({ documentPath }: OwnVoteArgument, account) =>
           collections.pollVotes.getDocumentPath(account.id, getPollId(documentPath)),
         isPersisted: true,
+        getVersion: ({ finalTally }) => (finalTally ? JSON.stringify(finalTally) : null),
       }),
     ),
 

@@ -1,14 +1,8 @@
-import { reactionSchema, type Account, type Reaction } from '@clubroom/domain';
-import { noop } from 'es-toolkit/function/noop';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { reactionSchema } from '@clubroom/domain';
 import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
-import { createLiveEndpoint } from './core/createLiveEndpoint';
-import { createDocumentSource, createQuerySubscription } from './core/createSubscription';
-import type { WithId } from './core/documents';
-import type { LiveSource } from './core/LiveQuery';
+import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { getReactionScope } from './reactionPaths';
-import type { StoreServices } from './StoreServices';
 
 export const REACTION_PAGE_SIZE = 30;
 
@@ -22,35 +16,18 @@ interface OwnReactionArgument extends ContentArgument {
   isChanged: boolean;
 }
 
-/** A reaction changes its content's counts, so one that was read at this version needs no listener. */
-function createOwnReactionSource(
-  services: StoreServices,
-  { documentPath, contentUpdatedAt, isChanged }: OwnReactionArgument,
-  { id }: Account,
-): LiveSource<WithId<Reaction> | null, Reaction> {
-  const path = getReactionScope(documentPath).getDocumentPath(id);
-  const source = createDocumentSource(services, id, path, {
-    schema: reactionSchema,
-    isPersisted: true,
-  });
-  const metadata = { contentUpdatedAt };
-  return {
-    ...source,
-    open: (view, reaction, publishState) => {
-      if (isChanged || !isEqual(view.readMetadata(), metadata)) {
-        const storeResult = (reactions: WithId<Reaction>[]): void =>
-          view.storeResult(reactions, metadata);
-        return source.open({ ...view, storeResult }, reaction, publishState);
-      }
-      publishState({ value: reaction, isStale: false, error: null });
-      return { retry: noop, close: noop };
-    },
-  };
-}
-
 export const reactionsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    getOwnReaction: build.query(createLiveEndpoint(createOwnReactionSource)),
+    getOwnReaction: build.query(
+      createDocumentSubscription({
+        schema: reactionSchema,
+        getPath: ({ documentPath }: OwnReactionArgument, account) =>
+          getReactionScope(documentPath).getDocumentPath(account.id),
+        isPersisted: true,
+        // A reaction changes its content's counts.
+        getVersion: ({ contentUpdatedAt, isChanged }) => (isChanged ? null : contentUpdatedAt),
+      }),
+    ),
 
     listReactions: build.query(
       createQuerySubscription({

@@ -36,7 +36,7 @@ test('one search finds what the member may read, offline too, and leads into cha
 
   const page = await openApp(member);
   await expect(getArticle(page, word)).toBeAttached();
-  await waitForCacheEntry(page, '/events', 'upcoming');
+  await waitForCacheEntry(page, '/events', `Upcoming ${word}`);
   expectedErrors.push(OFFLINE_ERROR_PATTERN);
   await page.context().setOffline(true);
   await getButton(page, 'Search').click();

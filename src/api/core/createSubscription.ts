@@ -1,4 +1,6 @@
 import { COLLECTION_DEFINITIONS, type Account } from '@clubroom/domain';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { doc, limit, query } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { StoreServices } from '../StoreServices';
@@ -70,12 +72,36 @@ export function createDocumentSource<TFields extends object>(
 /** Defines a live document. It shows at once if any cached query has returned it. */
 export function createDocumentSubscription<TFields extends object, TArgument = undefined>({
   getPath,
+  getVersion,
   ...options
 }: DocumentOptions<TFields> & {
   getPath: (argument: TArgument, account: Account) => string;
+  /** A document that was cached at this version needs no listener. For null, it always does. */
+  getVersion?: (argument: NoInfer<TArgument>) => string | number | null;
 }): LiveEndpoint<TFields | null, TArgument> {
-  return createLiveEndpoint((services, argument, account) =>
-    createDocumentSource(services, account.id, getPath(argument, account), options),
+  return createLiveEndpoint(
+    (services, argument, account): LiveSource<WithId<TFields> | null, TFields> => {
+      const source = createDocumentSource(
+        services,
+        account.id,
+        getPath(argument, account),
+        options,
+      );
+      const version = getVersion?.(argument) ?? null;
+      if (version === null) return source;
+      return {
+        ...source,
+        open: (view, cachedDocument, publishState) => {
+          if (isEqual(view.readMetadata(), { version })) {
+            publishState({ value: cachedDocument, isStale: false, error: null });
+            return { retry: noop, close: noop };
+          }
+          const storeResult = (documents: WithId<TFields>[]): void =>
+            view.storeResult(documents, { version });
+          return source.open({ ...view, storeResult }, cachedDocument, publishState);
+        },
+      };
+    },
   );
 }
 

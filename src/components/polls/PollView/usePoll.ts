@@ -53,10 +53,14 @@ function useIsClosed({ poll, content: { pollTally } }: PollSource): boolean {
 }
 
 /** Returns the member's chosen options, or undefined until they are known. */
-function useOwnVote({ content, documentPath }: PollSource): number[] | undefined {
+function useOwnVote(
+  { content, documentPath }: PollSource,
+  isClosed: boolean,
+): number[] | undefined {
+  const finalTally = isClosed ? content.pollTally : undefined;
   const subscription = useSubscription(
     pollsApi.endpoints.getOwnVote,
-    isPublished(content) ? { documentPath } : skipToken,
+    isPublished(content) ? { documentPath, finalTally } : skipToken,
   );
   const pendingVote = useAppSelector((state) =>
     selectPendingPayloads(state, 'setVote').findLast((vote) => vote.documentPath === documentPath),
@@ -76,7 +80,7 @@ export function usePoll(source: PollSource): PollState {
   const { haptics } = useServices();
   const enqueueOperation = useEnqueueOperation();
   const isClosed = useIsClosed(source);
-  const ownVote = useOwnVote(source);
+  const ownVote = useOwnVote(source, isClosed);
   const ownIndexes = ownVote ?? [];
   const isMember = groupId === null || isGroupMember(account, groupId);
   const group = useMyGroups().value?.find(({ id }) => id === groupId);
