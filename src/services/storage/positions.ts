@@ -14,7 +14,9 @@ export const MAX_ID = '\uffff';
 
 /** A null `timeField` orders by id alone. */
 export function getPosition(document: { id: string }, timeField: string | null): Position {
-  return [timeField === null ? 0 : Number(Reflect.get(document, timeField)), document.id];
+  const fields: Record<string, unknown> = document;
+  const timeMs = timeField && fields[timeField];
+  return [typeof timeMs === 'number' ? timeMs : 0, document.id];
 }
 
 /** Orders `left` and `right` oldest first, as Firestore does. */
