@@ -1,6 +1,12 @@
 import { delay, difference } from 'es-toolkit';
 import { areItemsIdentical } from '../../../../src/services/storage/DocumentTable';
-import { PENDING_TIMESTAMP, queryBuilders, runQuery, type FakeDocument, type FakeQuery } from './fakeQueries';
+import {
+  PENDING_TIMESTAMP,
+  queryBuilders,
+  runQuery,
+  type FakeDocument,
+  type FakeQuery,
+} from './fakeQueries';
 import type { FakeServer } from './FakeServer';
 
 interface Listener {

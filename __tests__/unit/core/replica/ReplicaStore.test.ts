@@ -106,13 +106,16 @@ test.each([
 test.each([
   ['another version', { version: '2' }, noop],
   ['an evicted table', {}, (storage) => storage.entries.delete(findKey(storage, 'note-299'))],
-])('%s starts an empty store and removes the segments', async (_name, overrides, prepareStorage) => {
-  const { storage } = await storeNotes();
-  prepareStorage(storage);
-  expect(await openStore(storage, overrides)).toMatchObject({ cursors: null, documents: [] });
-  await flushWrites();
-  expect([...storage.entries.values()].join()).not.toContain('note-');
-});
+])(
+  '%s starts an empty store and removes the segments',
+  async (_name, overrides, prepareStorage) => {
+    const { storage } = await storeNotes();
+    prepareStorage(storage);
+    expect(await openStore(storage, overrides)).toMatchObject({ cursors: null, documents: [] });
+    await flushWrites();
+    expect([...storage.entries.values()].join()).not.toContain('note-');
+  },
+);
 
 test.each([
   { overrides: {}, cursors: [31 * DAY_MS] },
@@ -161,7 +164,10 @@ test.each([
     for (const copy of copies) {
       const { cursor, storedRange, notes } = await readAfterRestart(copy);
       // A note may be ahead of the cursor.
-      const allNotes = cursor === 1 ? range(300).map((createdAt) => ({ id: `note-${createdAt}`, createdAt })) : changedNotes;
+      const allNotes =
+        cursor === 1
+          ? range(300).map((createdAt) => ({ id: `note-${createdAt}`, createdAt }))
+          : changedNotes;
       expect(notes).toMatchObject(selectRange(allNotes, 'createdAt', storedRange!).reverse());
       expect(notes.length).toBeGreaterThanOrEqual(minNoteCount);
     }

@@ -41,7 +41,9 @@ test('selectRange includes both ends and returns the newest document first', () 
 test('addRange covers each added position once, and no other', () => {
   fc.assert(
     fc.property(rangesArbitrary, (ranges) => {
-      expect(countCoverage(ranges.reduce(addRange, []))).toEqual(countCoverage(ranges).map(Math.sign));
+      expect(countCoverage(ranges.reduce(addRange, []))).toEqual(
+        countCoverage(ranges).map(Math.sign),
+      );
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -35,7 +35,8 @@ function restartDevice() {
 
 function listExpectedItems({ name, argument: { groupId } }: OpenList) {
   const items = [...server.items.values()].filter(
-    (item) => server.account.groupIds.includes(item.groupId) && item.groupId === (groupId ?? item.groupId),
+    (item) =>
+      server.account.groupIds.includes(item.groupId) && item.groupId === (groupId ?? item.groupId),
   );
   if (name === 'listItems') return items.sort((left, right) => compareCursors(right, left));
   const pins = items.filter(({ isPinned }) => isPinned);
@@ -174,14 +175,18 @@ async function runSimulation(steps: [string, number, number][], latenciesMs: num
   expect([device.firestore.listeners.size, jest.getTimerCount()]).toEqual([0, 0]);
 }
 
-test('after random writes, faults and terminations, every list equals the server’s', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(noop);
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
-      fc.array(fc.integer({ min: 1, max: 80 }), { minLength: 3, maxLength: 7 }).noShrink(),
-      runSimulation,
-    ),
-    { seed: SEED, numRuns: RUN_COUNT, unbiased: true },
-  );
-}, 5 * MINUTE_MS);
+test(
+  'after random writes, faults and terminations, every list equals the server’s',
+  async () => {
+    jest.spyOn(console, 'warn').mockImplementation(noop);
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(stepArbitrary, { maxLength: 40, size: 'max' }),
+        fc.array(fc.integer({ min: 1, max: 80 }), { minLength: 3, maxLength: 7 }).noShrink(),
+        runSimulation,
+      ),
+      { seed: SEED, numRuns: RUN_COUNT, unbiased: true },
+    );
+  },
+  5 * MINUTE_MS,
+);

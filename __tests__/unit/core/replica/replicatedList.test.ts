@@ -95,7 +95,9 @@ describe('gaps', () => {
   });
 
   test('a page from which a pending write removes an item does not end the list', async () => {
-    const rejectWrite = device.firestore.startWrite(server.getItem(-1), { createdAt: PENDING_TIMESTAMP });
+    const rejectWrite = device.firestore.startWrite(server.getItem(-1), {
+      createdAt: PENDING_TIMESTAMP,
+    });
     const list = await openList();
     rejectWrite();
     expect(getItems(await loadPages(list))).toEqual(listServerItems());
