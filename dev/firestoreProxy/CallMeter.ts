@@ -62,7 +62,12 @@ export class CallMeter {
     } else if (addTarget) {
       const [access] = parseReadRequest(addTarget.query ?? addTarget.documents);
       if (!access) return;
-      const target = { access, versions: new Map(), billedVersions: null, isCurrent: false };
+      const target: ListenTarget = {
+        access,
+        versions: new Map(),
+        billedVersions: null,
+        isCurrent: false,
+      };
       const { targetId = 0 } = addTarget;
       if (this.targets.has(targetId)) this.reusedTargetIds.add(targetId);
       this.releaseListeners([targetId]);

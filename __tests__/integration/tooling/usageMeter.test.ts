@@ -24,11 +24,20 @@ import {
 import { createTestClient } from '../../support/client';
 import { waitUntil } from '../../support/waitUntil';
 
+const collectionPaths: string[] = [];
+
+afterAll(() =>
+  Promise.all(
+    collectionPaths.map((path) => adminFirestore.recursiveDelete(adminFirestore.collection(path))),
+  ),
+);
+
 /** Stores three documents that only a new member reads, in a collection without a trigger. */
 async function createDocuments() {
   const member = await createTestMember();
   const { firestore } = await createTestClient(member);
   const path = `channels/dm_${member.id}_z/participantStates`;
+  collectionPaths.push(path);
   const references = range(3).map(() => adminFirestore.collection(path).doc());
   await Promise.all(references.map((reference) => reference.set({ version: 1 })));
   return { member, firestore, path, references };
