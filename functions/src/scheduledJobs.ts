@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, SECOND_MS, type ScheduledJobName } from '@clubroom/domain';
+import { resumeAccessChanges } from './admin/accountAccess';
 import { applyDueAssignments } from './assignments/applyAssignments';
 import { deleteExpiredDocuments } from './collections/deleteDocuments';
 import type { ScheduledJob } from './core/runDueJobs';
 import { completeDueDeletions, sendDeletionReminder } from './deletion/deletionJobs';
-import { resumeAdminSuccessions } from './groups/adminSuccession';
 import { resumeGroupDeletions } from './groups/deleteGroupContent';
 import { resumeRequestResolutions } from './groups/pendingRequests';
 import { checkStorage } from './health/checkStorage';
@@ -32,7 +32,7 @@ export const scheduledJobs: Record<ScheduledJobName, ScheduledJob> = {
   updateMemberships: { intervalMs: DAY_MS, run: updateMemberships },
   resumeGroupDeletions: { intervalMs: HOUR_MS, run: resumeGroupDeletions },
   resumeRequestResolutions: { intervalMs: HOUR_MS, run: resumeRequestResolutions },
-  resumeAdminSuccessions: { intervalMs: DAY_MS, run: resumeAdminSuccessions },
+  resumeAccessChanges: { intervalMs: HOUR_MS, run: resumeAccessChanges },
   applyDueAssignments: { intervalMs: SECOND_MS, run: applyDueAssignments },
   resumeFieldPublishing: { intervalMs: SECOND_MS, run: resumeFieldPublishing },
   deleteExpiredDocuments: { intervalMs: HOUR_MS, run: deleteExpiredDocuments },

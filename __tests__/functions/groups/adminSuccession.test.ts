@@ -1,8 +1,4 @@
-import {
-  ensureGroupAdmins,
-  leaveAllGroups,
-  resumeAdminSuccessions,
-} from '../../../functions/src/groups/adminSuccession';
+import { ensureGroupAdmins, leaveAllGroups } from '../../../functions/src/groups/adminSuccession';
 import {
   adminFirestore,
   createTestGroup,
@@ -135,14 +131,6 @@ it.each(['pending', 'declined', 'banned'] as const)(
     await expectConsistentGroup(group, [admin, member]);
   },
 );
-
-it('assigns a successor on schedule after an interrupted suspension', async () => {
-  const [admin, member] = await createMembers(2);
-  const group = await createTestGroup({ admins: [admin], members: [member] });
-  await setAccountStatus(admin, 'suspended');
-  await resumeAdminSuccessions(functionsContext);
-  await expectConsistentGroup(group, [admin, member]);
-});
 
 describe('an organization admin who suspends group admins', () => {
   it('receives the visible groups that would have no admin, with their candidates', async () => {

@@ -1,4 +1,9 @@
-import { collections, toIsoDate, type EndReason } from '@clubroom/domain';
+import { collections, DEFAULT_RSVP_SETTINGS, toIsoDate, type EndReason } from '@clubroom/domain';
+import {
+  deactivateAccounts,
+  resumeAccessChanges,
+} from '../../../functions/src/admin/accountAccess';
+import { readAccounts } from '../../../functions/src/auth/findAccounts';
 import { deleteMember } from '../../../functions/src/deletion/deleteMember';
 import { completeDueDeletions } from '../../../functions/src/deletion/deletionJobs';
 import { updateMemberships } from '../../../functions/src/lifecycle/renewals';
@@ -13,6 +18,8 @@ import {
 } from '../../support/admin';
 import { readMails } from '../../support/devServer';
 import { readEmailCode } from '../../support/emailCode';
+import { createTestEvent } from '../../support/events';
+import { storeRsvp } from '../../support/rsvps';
 import { waitUntil } from '../../support/waitUntil';
 import { readAuditActions, readData } from '../admin/adminHelpers';
 import { requestCode, verifyCode } from '../auth/signInHelpers';
@@ -110,6 +117,27 @@ test('the schedule ends a membership only when enabled, only once, and not for a
   await callAs(admin, 'restoreMemberships', { entryIds: [overdue.id] });
   await runJob();
   expect(await readAccess([overdue])).toEqual(['active']);
+});
+
+test('the schedule frees the seat and assigns a successor after an interrupted lapse', async () => {
+  const [lapsed, successor] = await createMembers(2);
+  const group = await createTestGroup({ admins: [lapsed], members: [successor] });
+  const event = await createTestEvent({ rsvpSettings: { ...DEFAULT_RSVP_SETTINGS, capacity: 1 } });
+  await storeRsvp(event.id, lapsed.id);
+  await adminFirestore.runTransaction(async (transaction) => {
+    const accounts = await readAccounts(adminFirestore, transaction, [lapsed.id]);
+    await deactivateAccounts(functionsContext, transaction, accounts, {
+      actorId: null,
+      endReason: 'lapsed',
+      successors: [],
+    });
+  });
+
+  await resumeAccessChanges(functionsContext);
+
+  expect(await readData(collections.rsvps.getDocumentPath(event.id, lapsed.id))).toBeUndefined();
+  expect(await readData(`accounts/${successor.id}`)).toMatchObject({ adminGroupIds: [group.id] });
+  expect(await readData(`accounts/${lapsed.id}`)).not.toHaveProperty('isAccessChangePending');
 });
 
 test('a repeated reminder mails each due member once, and nobody else', async () => {

@@ -14,7 +14,7 @@ const SCHEDULED_JOB_NAMES = [
   'updateMemberships',
   'resumeGroupDeletions',
   'resumeRequestResolutions',
-  'resumeAdminSuccessions',
+  'resumeAccessChanges',
   'applyDueAssignments',
   'resumeFieldPublishing',
   'deleteExpiredDocuments',

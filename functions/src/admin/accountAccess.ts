@@ -1,7 +1,16 @@
-import { collections, type Account, type EndReason, type SuccessorChoice } from '@clubroom/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import {
+  accountSchema,
+  collections,
+  MAX_BULK_MEMBER_COUNT,
+  type Account,
+  type EndReason,
+  type SuccessorChoice,
+} from '@clubroom/domain';
+import { chunk, partition } from 'es-toolkit';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { applyMemberAssignments } from '../assignments/applyAssignments';
 import { planSessionRevocation, revokeRefreshTokens } from '../auth/sessions';
+import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { ensureGroupAdmins } from '../groups/adminSuccession';
 import { planSuccessorChoices } from '../groups/successorChoices';
@@ -44,7 +53,7 @@ export async function deactivateAccounts(
   }
   for (const { id } of accounts) {
     const reference = firestore.doc(collections.accounts.getDocumentPath(id));
-    transaction.update(reference, { status: 'suspended', endReason });
+    transaction.update(reference, { status: 'suspended', endReason, isAccessChangePending: true });
   }
   writeMembers(
     firestore,
@@ -70,6 +79,7 @@ export async function reactivateAccounts(
     transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
       status: members.some(({ id }) => id === memberId) ? 'active' : 'onboarding',
       endReason: null,
+      isAccessChangePending: true,
     });
   }
   writeMembers(
@@ -84,10 +94,18 @@ export async function completeAccessChange(
   context: FunctionsContext,
   accounts: Account[],
 ): Promise<void> {
+  const { firestore } = context;
   const memberIds = accounts.map(({ id }) => id);
+  if (memberIds.length === 0) return;
   await Promise.all(memberIds.map((id) => revokeRefreshTokens(context, id)));
   await ensureGroupAdmins(context, memberIds);
-  await withdrawRsvps(context.firestore, memberIds);
+  await withdrawRsvps(firestore, memberIds);
+  const batch = firestore.batch();
+  for (const memberId of memberIds) {
+    const reference = firestore.doc(collections.accounts.getDocumentPath(memberId));
+    batch.update(reference, { isAccessChangePending: FieldValue.delete() });
+  }
+  await batch.commit();
 }
 
 /** Also applies the groups and profile values that were assigned while `accounts` had no access. */
@@ -95,6 +113,19 @@ export async function completeReactivation(
   context: FunctionsContext,
   accounts: Account[],
 ): Promise<void> {
-  await completeAccessChange(context, accounts);
   for (const { id } of accounts) await applyMemberAssignments(context, id);
+  await completeAccessChange(context, accounts);
+}
+
+/** Completes every deactivation and reactivation that was interrupted after its commit. */
+export async function resumeAccessChanges(context: FunctionsContext): Promise<void> {
+  const { docs } = await context.firestore
+    .collection(collections.accounts.getPath())
+    .where('isAccessChangePending', '==', true)
+    .get();
+  for (const accounts of chunk(parseDocuments(docs, accountSchema), MAX_BULK_MEMBER_COUNT)) {
+    const [deactivated, reactivated] = partition(accounts, ({ status }) => status === 'suspended');
+    await completeAccessChange(context, deactivated);
+    await completeReactivation(context, reactivated);
+  }
 }

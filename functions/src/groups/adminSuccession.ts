@@ -1,5 +1,5 @@
 import { collections, groupMembershipSchema } from '@clubroom/domain';
-import { chunk, compact, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
 import { readAccounts } from '../auth/findAccounts';
 import { parseDocument } from '../core/documents';
@@ -9,8 +9,6 @@ import { runServerGroupTransaction, type GroupTransaction } from './groupTransac
 import { findActiveMemberId, hasOtherMember } from './membershipQueries';
 import { planMembershipChanges, type MembershipChange } from './planMembershipChanges';
 import { writeMembershipChanges } from './writeMembershipChanges';
-
-const CONCURRENT_GROUP_COUNT = 10;
 
 /** Returns null if the group has another active admin, or no successor is eligible. */
 async function findSuccessorId(
@@ -72,14 +70,6 @@ export async function ensureGroupAdmins(
     account.status === 'active' ? account.groupIds : account.adminGroupIds,
   );
   for (const groupId of uniq(groupIds)) await runAdminSuccession(context, groupId, null);
-}
-
-/** Completes every interrupted `ensureGroupAdmins` by checking each group. */
-export async function resumeAdminSuccessions(context: FunctionsContext): Promise<void> {
-  const { docs } = await context.firestore.collection(collections.groups.getPath()).select().get();
-  for (const groups of chunk(docs, CONCURRENT_GROUP_COUNT)) {
-    await Promise.all(groups.map(({ id }) => runAdminSuccession(context, id, null)));
-  }
 }
 
 /** Deletes every membership, request and ban of `memberId`, assigning successors. Idempotent. */

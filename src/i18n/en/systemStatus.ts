@@ -23,7 +23,7 @@ export const systemStatus = {
     updateMemberships: 'Checking “Member until” dates',
     resumeGroupDeletions: 'Clearing deleted groups',
     resumeRequestResolutions: 'Closing leftover requests to join',
-    resumeAdminSuccessions: 'Checking that each group has an admin',
+    resumeAccessChanges: 'Finishing changes to members’ access',
     applyDueAssignments: 'Adding new members to their groups',
     resumeFieldPublishing: 'Updating profile fields in the directory',
     deleteExpiredDocuments: 'Clearing deleted content and old reports',
