@@ -94,6 +94,13 @@ test('updateEntry keeps the id, and passes back the alarms that iOS would reset'
   expect(getSavedEvent().alarms).toEqual(isIos ? alarms : undefined);
 });
 
+test('updateEntry repeats the times on iOS once an entry is no longer all-day', async () => {
+  nativeCalendar.getEventByIdAsync.mockResolvedValue({ id: '7', allDay: true });
+  await calendar.updateEntry('7', entry);
+  expect(nativeCalendar.saveEventAsync).toHaveBeenCalledTimes(isIos ? 2 : 1);
+  expect(getSavedEvent()).toMatchObject({ allDay: false, startDate: '2027-03-28T17:00:00.000Z' });
+});
+
 test('removeEntry deletes the entry', async () => {
   await calendar.removeEntry('7');
   expect(nativeCalendar.deleteEventAsync.mock.lastCall[0]).toMatchObject({ id: '7' });

@@ -58,6 +58,15 @@ it('hashes a small square of a panorama, whose aspect ratio would crash iOS', as
   expect(Image.generateThumbhashAsync).toHaveBeenLastCalledWith(ENCODED_URI);
 });
 
+it('rejects if the native hash never settles, so that the upload continues', async () => {
+  mockDecodedImage(100, 100);
+  jest.mocked(Image.generateThumbhashAsync).mockReturnValueOnce(new Promise(() => undefined));
+  await Promise.all([
+    expect(deviceMediaProcessor.createThumbhash(HEIC_FILE)).rejects.toThrow('timed out'),
+    jest.advanceTimersByTimeAsync(5000),
+  ]);
+});
+
 describe('encodePhoto', () => {
   beforeEach(() => new File(HEIC_FILE.uri).write('photo'));
 

@@ -86,7 +86,11 @@ export function createCalendarService(): CalendarService {
       if (event === null) return false;
       // iOS resets these fields when an update omits them.
       const memberFields = Platform.OS === 'ios' ? pick(event, ['alarms', 'availability']) : {};
-      await Calendar.updateEventAsync(entryId, { ...memberFields, ...toEventDetails(entry) });
+      const details = { ...memberFields, ...toEventDetails(entry) };
+      await Calendar.updateEventAsync(entryId, details);
+      // The iOS module assigns `allDay` last, so the times above went to an all-day event.
+      if (Platform.OS === 'ios' && event.allDay && !entry.isAllDay)
+        await Calendar.updateEventAsync(entryId, details);
       return true;
     },
 

@@ -12,6 +12,8 @@ import { encodeImage, encodePhoto } from './encodeImage';
 import { getExistingFile } from './getExistingFile';
 
 const VIDEO_LOAD_TIMEOUT_MS = 10 * SECOND_MS;
+/** On iOS, `generateThumbhashAsync` never settles if it cannot load the image. */
+const THUMBHASH_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** On iOS a player returns no thumbnails until its source has loaded. */
 function loadVideo(player: VideoPlayer, uri: string): Promise<void> {
@@ -52,8 +54,10 @@ export const deviceMediaProcessor: MediaProcessor = {
   encodePhoto: async ({ uri, mime }, variant) =>
     encodePhoto({ uri: getExistingFile(uri).uri, mime }, variant),
 
-  createThumbhash: async (file) =>
-    Image.generateThumbhashAsync((await encodePhoto(file, THUMBHASH_VARIANT)).uri),
+  async createThumbhash(file) {
+    const { uri } = await encodePhoto(file, THUMBHASH_VARIANT);
+    return withTimeout(() => Image.generateThumbhashAsync(uri), THUMBHASH_TIMEOUT_MS);
+  },
 
   readAnimationInfo: ({ uri }) => Promise.resolve(withOpenFile(uri, readAnimationInfo)),
 
