@@ -1,6 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
-import { Text, View } from 'react-native';
+import { ScrollView, Text, View } from 'react-native';
 import { AppList } from '../../../src/components/common/AppList';
+
+jest.useFakeTimers();
 
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 68 } } };
 
@@ -21,4 +23,9 @@ test('ignores the layout event of a row that a search has removed since', () => 
   screen.rerender(createList(['Ben']));
 
   expect(() => onLayout(LAYOUT_EVENT)).not.toThrow();
+});
+
+test('passes a tap to a row’s button while the keyboard is open', () => {
+  render(createList(['Ada']));
+  expect(screen.UNSAFE_getByType(ScrollView).props.keyboardShouldPersistTaps).toBe('handled');
 });

@@ -36,6 +36,8 @@ export function AppList<TItem>(props: AppListProps<TItem>): ReactElement {
   return (
     <FlashList
       renderScrollComponent={scrollComponent}
+      // A list also captures the first tap in a row's sheet, although that is a window of its own.
+      keyboardShouldPersistTaps="handled"
       {...props}
       CellRendererComponent={ListCell}
     />

@@ -102,7 +102,7 @@ export function PostList({
         </>
       }
       empty={
-        <ScrollView contentContainerStyle={styles.empty}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
           {header}
           {noticeCards}
           {renderEmptyState()}

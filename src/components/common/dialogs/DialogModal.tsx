@@ -4,6 +4,7 @@ import { Modal, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CoverHeaderContext } from '../../../context/CoverHeaderContext';
 import { createStyles } from '../../../theme';
+import { ModalPresence } from './ModalPresence';
 
 export interface DialogModalProps {
   isVisible: boolean;
@@ -34,6 +35,7 @@ export function DialogModal({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
+      <ModalPresence />
       {/* On Android a modal lies outside the app's gesture root. */}
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <CoverHeaderContext value={null}>{children}</CoverHeaderContext>

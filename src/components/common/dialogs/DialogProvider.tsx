@@ -1,4 +1,11 @@
-import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { AppState, Keyboard, Platform } from 'react-native';
 import {
   DialogContext,
@@ -12,6 +19,7 @@ import { ActionList, type ActionHandlers } from './ActionList';
 import { AnchoredMenu } from './AnchoredMenu';
 import { Confirmation } from './Confirmation';
 import { DialogModal } from './DialogModal';
+import { ModalPresenceContext } from './ModalPresence';
 import { SHEET_EXIT_DURATION_MS } from './SheetPanel';
 
 interface Dialog {
@@ -43,6 +51,18 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
   const onDismissRef = useRef<(() => void) | null>(null);
   const onReplaceRef = useRef<(() => void) | null>(null);
+  const openModalCountRef = useRef(0);
+  const isDeferredRef = useRef(false);
+
+  const registerModal = useCallback(() => {
+    openModalCountRef.current++;
+    return () => {
+      openModalCountRef.current--;
+      if (openModalCountRef.current > 0 || !isDeferredRef.current) return;
+      isDeferredRef.current = false;
+      setIsVisible(true);
+    };
+  }, []);
 
   const dialogs = useMemo<Dialogs>(() => {
     /** Resolves with the value passed to `close`, or with undefined after a cancellation. */
@@ -64,14 +84,18 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
           // Until the modal closes, no picker can open and no field can take the focus. Android has
           // no `onDismiss`.
           if (Platform.OS === 'android') runAfterWindowFocus(settleDialog);
+          else if (isDeferredRef.current) settleDialog();
           else onDismissRef.current = settleDialog;
+          isDeferredRef.current = false;
         }
         signal?.addEventListener('abort', cancelDialog);
         onReplaceRef.current?.();
         onReplaceRef.current = settleDialog;
         Keyboard.dismiss();
         setDialog({ Container, title, content: renderContent(closeDialog), cancel: cancelDialog });
-        setIsVisible(true);
+        // iOS refuses a second modal, which React Native then treats as presented for good.
+        isDeferredRef.current = Platform.OS === 'ios' && openModalCountRef.current > 0;
+        setIsVisible(!isDeferredRef.current);
       });
     }
 
@@ -103,7 +127,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <DialogContext value={dialogs}>
-      {children}
+      <ModalPresenceContext value={registerModal}>{children}</ModalPresenceContext>
       {dialog && (
         <dialog.Container
           isVisible={isVisible}

@@ -6,6 +6,7 @@ import { useServices } from '../../../hooks/useServices';
 import type { PickedFile } from '../../../services/media/LocalFile';
 import { createStyles } from '../../../theme';
 import { Button } from '../../common/Button';
+import { ModalPresence } from '../../common/dialogs/ModalPresence';
 import { IconButton } from '../../common/IconButton';
 import { MediaFailure } from '../MediaFailure';
 import { VideoPlayer } from '../VideoPlayer';
@@ -43,6 +44,7 @@ export function VideoRecorder({ onClose }: VideoRecorderProps): ReactElement {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={handleBack}
     >
+      <ModalPresence />
       <View style={styles.screen}>
         {isCameraOpen && (
           <CameraPreview

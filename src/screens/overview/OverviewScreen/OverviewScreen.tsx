@@ -40,7 +40,7 @@ export function OverviewScreen({ sectionNames, empty }: OverviewScreenProps): Re
   const rowCount = Math.ceil(TOTAL_ROW_COUNT / sectionNames.length);
   return (
     <Screen title={formatFullDate(useNow())}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View onLayout={(event) => setLayout(event.nativeEvent.layout)} style={styles.sections}>
           {layout &&
             sectionNames.map((name) => {
