@@ -7,10 +7,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { SheetAction } from '../../context/DialogContext';
+import { voicePaused } from '../../reducers/voice.reducer';
 import type { PickedFile } from '../../services/media/LocalFile';
 import type { PermissionKind } from '../../services/media/PermissionService';
 import type { IconName } from '../../types/icon';
 import { showErrorToast } from '../../utils/toast';
+import { useAppDispatch } from '../useAppStore';
 import { useServices } from '../useServices';
 import type { AttachmentUploads } from './useAttachmentUploads';
 import { usePermissionRequest } from './usePermissionRequest';
@@ -39,12 +41,15 @@ export interface AttachmentSources {
 export function useAttachmentSources(uploads: AttachmentUploads): AttachmentSources {
   const { t } = useTranslation();
   const { files, mediaPicker } = useServices();
+  const dispatch = useAppDispatch();
   const requestPermission = usePermissionRequest();
   const openPicker = useRecoverablePicker(uploads.draftKey, uploads.addFiles, uploads.setIsPicking);
   const [recorder, setRecorder] = useState<Recorder | null>(null);
 
   async function recordVideo(): Promise<PickedFile[]> {
     Keyboard.dismiss();
+    // On iOS the end of a playback deactivates the audio session, which the camera shares.
+    dispatch(voicePaused());
     const video = await new Promise<PickedFile | null>((onClose) => setRecorder({ onClose }));
     setRecorder(null);
     return video ? [video] : [];
