@@ -1,5 +1,3 @@
-import { MAX_FORWARD_CHAT_COUNT } from '@clubroom/domain';
-import { xorBy } from 'es-toolkit/array/xorBy';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,6 +22,7 @@ import { forwardMessage, type ForwardedMessage } from '../../../store/outbox/for
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { showErrorToast, showToast } from '../../../utils/toast';
+import { useChatSelection } from './useChatSelection';
 import { useForwardOptions } from './useForwardOptions';
 
 interface DeletionObserverProps {
@@ -52,7 +51,7 @@ export function ForwardScreen({
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const [query, setQuery] = useState('');
-  const [selectedChats, setSelectedChats] = useState<ChatOption[]>([]);
+  const { selectedChats, isChecking, toggleChat } = useChatSelection();
   const [isQueuing, setIsQueuing] = useState(false);
   // If the device's storage fails midway, Send again queues only the remainder.
   const queuedKeysRef = useRef(new Set<string>());
@@ -70,12 +69,6 @@ export function ForwardScreen({
     showErrorToast({ code: 'forward_unavailable' });
     navigation.goBack();
   }, [navigation, shouldClose]);
-
-  function toggleChat(chat: ChatOption): void {
-    const chats = xorBy(selectedChats, [chat], ({ id }) => id);
-    if (chats.length <= MAX_FORWARD_CHAT_COUNT) setSelectedChats(chats);
-    else showToast(t('messages.forward.limit', { count: MAX_FORWARD_CHAT_COUNT }));
-  }
 
   async function queueForwards(): Promise<void> {
     setIsQueuing(true);
@@ -133,7 +126,12 @@ export function ForwardScreen({
               >
                 {names}
               </AppText>
-              <Button label={t('common.send')} disabled={isQueuing} onPress={queueForwards} />
+              <Button
+                label={t('common.send')}
+                disabled={isQueuing}
+                isLoading={isChecking}
+                onPress={queueForwards}
+              />
             </View>
           </ActionBar>
         )
