@@ -47,6 +47,10 @@ function getUpdatedAt(doc: QueryDocumentSnapshot): number {
   return timestampSchema.catch(0).parse(doc.get('updatedAt'));
 }
 
+function countTimesFrom(times: number[], startMs: number): number {
+  return times.filter((timeMs) => timeMs >= startMs).length;
+}
+
 /**
  * Reports every document of `source` that is written after `cursor`. The listener is bounded: a full
  * window reopens `CHANGE_OVERLAP_MS` before its end. Returns the unsubscribe function.
@@ -71,18 +75,20 @@ export function watchChanges<TDocument extends ReplicatedDocument>(
   async function reopenWindow(docs: QueryDocumentSnapshot[]): Promise<void> {
     unsubscribe();
     const updateTimes = docs.map(getUpdatedAt);
-    const countFrom = (timeMs: number): number =>
-      updateTimes.filter((updatedAt) => updatedAt >= timeMs).length;
     const lastUpdatedAt = Math.max(...updateTimes);
     const overlapStart = Math.max(openedAt, lastUpdatedAt) - CHANGE_OVERLAP_MS;
-    const overlapCount = Math.min(countFrom(overlapStart), MAX_OVERLAP_COUNT);
+    const overlapCount = Math.min(countTimesFrom(updateTimes, overlapStart), MAX_OVERLAP_COUNT);
     if (overlapCount < docs.length) start = startAfter(docs.at(-1 - overlapCount));
     // Doubling keeps the repeated reads linear in the size of a bulk write.
     windowSize = WINDOW_SIZE + 2 * overlapCount;
     // A count has no implicit order by id, so the server rejects a document as its start.
     const remainingChanges = query(changeQuery, startAt(toTimestamp(lastUpdatedAt)));
-    const maxCount =
-      countFrom(lastUpdatedAt) + Math.max(MAX_CHANGE_COUNT - bufferedDocuments.size, 1);
+    const bufferedTimes = [...bufferedDocuments.values()].map(({ updatedAt }) => updatedAt);
+    const receivedCount = Math.max(
+      countTimesFrom(updateTimes, lastUpdatedAt),
+      countTimesFrom(bufferedTimes, lastUpdatedAt),
+    );
+    const maxCount = receivedCount + Math.max(MAX_CHANGE_COUNT - bufferedDocuments.size, 1);
     const count = onOverflow ? await countDocuments(remainingChanges, maxCount) : 0;
     if (isClosed) return;
     if (count === maxCount) onOverflow?.();
