@@ -5,30 +5,30 @@ type Fields = Record<string, unknown>;
 export type NetworkFault = 'none' | 'dropRequest' | 'dropAcknowledgement';
 
 interface Reference {
-  connection: ReturnType<typeof connectToBackend>;
+  firestore: ReturnType<typeof connectToBackend>;
   path: string;
 }
 
 const LATENCY_MS = 20;
 
-const commitWrite = ({ connection, path }: Reference, fields: Fields | null = null) =>
-  connection.commitWrite(path, fields);
+const commitWrite = ({ firestore, path }: Reference, fields: Fields | null = null) =>
+  firestore.commitWrite(path, fields);
 
 // Import this module first: unit tests do not hoist `jest.mock`.
 jest.mock('firebase/firestore', () => ({
   ...jest.requireActual<object>('firebase/firestore'),
-  doc: (connection: Reference['connection'], path: string) => ({ connection, path }),
+  doc: (firestore: Reference['firestore'], path: string) => ({ firestore, path }),
   serverTimestamp: () => 'serverTimestamp',
   setDoc: commitWrite,
   updateDoc: commitWrite,
   deleteDoc: commitWrite,
-  getDocFromServer: ({ connection, path }: Reference) => connection.readDocument(path),
+  getDocFromServer: ({ firestore, path }: Reference) => firestore.readDocument(path),
   disableNetwork: async () => undefined,
-  enableNetwork: async (connection: Reference['connection']) => connection.resetConnection(),
+  enableNetwork: async (firestore: Reference['firestore']) => firestore.resetConnection(),
 }));
 jest.mock('../../../src/services/firebase/invokeCallable', () => ({
-  invokeCallable: (connection: Reference['connection'], name: CallableName, input: unknown) =>
-    connection.callFunction(name, input),
+  invokeCallable: (functions: Reference['firestore'], name: CallableName, input: unknown) =>
+    functions.callFunction(name, input),
 }));
 
 /** The server's state. Like the rules, it denies a second creation and a change of deleted content. */
