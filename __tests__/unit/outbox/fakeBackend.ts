@@ -89,7 +89,11 @@ export function connectToBackend(backend: FakeBackend, isTerminated: () => boole
     async readDocument(path: string) {
       await waitForNetwork();
       if (backend.isConnectionHalfOpen) await waitForReset();
-      return { metadata: { hasPendingWrites: false }, data: () => backend.documents.get(path) };
+      return {
+        metadata: { hasPendingWrites: false },
+        data: () => backend.documents.get(path),
+        get: (field: string) => backend.documents.get(path)?.[field],
+      };
     },
     async callFunction(name: CallableName, input: unknown) {
       await waitForNetwork();
