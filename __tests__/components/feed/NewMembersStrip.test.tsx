@@ -43,7 +43,7 @@ it('lists the other listed new members, newest first, until it is dismissed', as
   const { write } = await renderStrip(0);
   expect(listNames()).toEqual(['Lena Latest', 'Earl Earlier']);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Hide newcomers' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Hide new members' }));
 
   await waitFor(() => expect(listNames()).toEqual([]));
   expect(write).toHaveBeenCalledWith(account.id, 'dismissals', 'newMembers', {

@@ -68,7 +68,7 @@ test('greets a new member from the Feed without losing a draft, then dismisses t
   await expect(composer).toHaveValue('Do you play on Sundays?');
 
   await page.goto('/');
-  await getButton(page, 'Hide newcomers').click();
+  await getButton(page, 'Hide new members').click();
   await expect(stripLink).toHaveCount(0);
   await getButton(page, 'Undo').click();
   await expect(stripLink).toBeVisible();

@@ -15,9 +15,12 @@ test('directory lists and filters', async ({ openApp }) => {
   await searchField.fill('');
   await captureScreen(page, 'directory-all');
 
-  await getButton(page, 'Sorted by name').click();
+  await getButton(page, 'Sort members').click();
   await getButton(page, 'Longest-standing first').click();
-  await getButton(page, 'Sorted by longest-standing').waitFor();
+  await page
+    .getByRole('heading', { name: /^\d{4}$/ })
+    .first()
+    .waitFor();
   await captureScreen(page, 'directory-longest-standing');
 
   await getButton(page, 'Job title').click();

@@ -63,7 +63,7 @@ function FieldRow({
                 key={label}
                 label={label}
                 icon={isCommon ? 'sparkles' : undefined}
-                isSelected={isCommon}
+                isTinted={isCommon}
                 onPress={() => listMembers(label)}
               />
             );

@@ -51,7 +51,7 @@ function ChoiceInput({ field, value, hint, error, onChange }: InputProps): React
   }));
   return (
     <PickerField
-      icon="chevron-down"
+      icon="list-outline"
       label={field.label}
       value={getValueLabels(field, value)[0] ?? noOption.label}
       isInvalid={!!error}

@@ -1,10 +1,12 @@
 import type { FilledField } from '@clubroom/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { createStyles } from '../../theme';
 import { ProfileHeader } from './ProfileHeader';
 
-interface ProfileLayoutProps {
+const SCROLL_THROTTLE_MS = 50;
+
+interface ProfileLayoutProps extends Pick<ScrollViewProps, 'onScroll'> {
   memberId: string;
   filledFields: FilledField[];
   /** The control below the name. */
@@ -16,12 +18,13 @@ export function ProfileLayout({
   memberId,
   filledFields,
   action,
+  onScroll,
   children,
 }: ProfileLayoutProps): ReactElement {
   const styles = useStyles();
   // A bounce would separate the banner from the screen header.
   return (
-    <ScrollView bounces={false}>
+    <ScrollView bounces={false} onScroll={onScroll} scrollEventThrottle={SCROLL_THROTTLE_MS}>
       <ProfileHeader memberId={memberId} filledFields={filledFields}>
         {action}
       </ProfileHeader>

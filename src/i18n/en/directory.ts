@@ -5,7 +5,6 @@ export const directory = {
   messageMember: 'Message {{name}}',
   ownPrefix: 'You · ',
   fieldPrefix: '{{label}}: ',
-  myCode: 'My code',
   searchPlaceholders: { default: 'Name, job, city or interest', custom: 'Name or profile details' },
   filter: {
     severalValues: '{{value}} +{{otherCount}}',
@@ -21,7 +20,7 @@ export const directory = {
   sort: {
     title: 'Sort members',
     options: { name: 'By name', joinDate: 'Longest-standing first' },
-    current: { name: 'Sorted by name', joinDate: 'Sorted by longest-standing' },
+    current: 'Current order',
   },
   inCommon: {
     jobTitle: 'Same job as you',
@@ -35,11 +34,10 @@ export const directory = {
   sayHello: '👋 Say hello',
   sayHelloTo: 'Say hello to {{name}}',
   greeting: 'Hello {{name}}, and welcome! It’s good to have you with us.',
-  editOwnProfile: 'Edit my profile',
   strip: {
     title: 'New members',
     openDirectory: 'See all',
-    dismiss: 'Hide newcomers',
+    dismiss: 'Hide new members',
     dismissed: 'Hidden for now',
   },
   letterIndex: 'Jump to letter',
@@ -54,6 +52,6 @@ export const directory = {
   noFilterMatchesHint: 'Nobody matches all of the filters.',
   clearFilters: 'Clear filters',
   namesOnly: 'Search covers only names until you open this list online.',
-  emptyDetail: 'Select a member',
+  emptyDetail: 'Choose a member',
   emptyDetailHint: 'Their profile opens here.',
 } as const;

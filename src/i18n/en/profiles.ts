@@ -21,7 +21,7 @@ export const profiles = {
     save: 'Save contact',
     phone: { share: 'Share a phone number', label: 'Phone number', action: 'Call' },
     email: { share: 'Share an e-mail address', label: 'E-mail address', action: 'E-mail' },
-    website: { share: 'Share a web site', label: 'Web address', action: 'Web site' },
+    website: { share: 'Share a website', label: 'Website', action: 'Website' },
   },
   suggestions: {
     title: 'Help others get to know you',
@@ -31,7 +31,7 @@ export const profiles = {
   },
   form: {
     noChoice: 'None',
-    tagPlaceholder: 'Add some, with commas between',
+    tagPlaceholder: 'Separate with commas',
     removeTag: 'Remove {{tag}}',
     tagTooLong: 'Use at most {{maxLength}} characters for each.',
     suggestion: 'Use {{label}}',

@@ -3,10 +3,8 @@ import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Button } from '../../../components/common/Button';
 import { Chip } from '../../../components/common/Chip';
-import { useDialogs } from '../../../hooks/useDialogs';
-import { listFilteredFields, SORT_ORDERS, type DirectoryFilter } from './directoryFilter';
+import { listFilteredFields, type DirectoryFilter } from './directoryFilter';
 import { useStyles } from './styles';
 
 interface DirectoryFilterBarProps {
@@ -24,7 +22,6 @@ export function DirectoryFilterBar({
 }: DirectoryFilterBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { showActionSheet } = useDialogs();
   // A field with a selection moves to the start, so that no filter applies out of sight.
   const filteredFields = listFilteredFields(fields, filter);
   const orderedFields = partition(fields, (field) => filteredFields.includes(field)).flat();
@@ -57,48 +54,25 @@ export function DirectoryFilterBar({
     );
   }
 
-  function chooseSortOrder(): void {
-    showActionSheet({
-      title: t('directory.sort.title'),
-      actions: SORT_ORDERS.map((sortOrder) => ({
-        icon: sortOrder === filter.sortOrder ? 'radio-button-on' : 'radio-button-off',
-        label: t(`directory.sort.options.${sortOrder}`),
-        onPress: () => onChange({ sortOrder }),
-      })),
-    });
-  }
-
   return (
-    <>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        {orderedFields.map(renderFieldChip)}
-        {badgeSchema.options.map((badge) => (
-          <Chip
-            key={badge}
-            role="checkbox"
-            label={t(`directory.badgeFilters.${badge}`)}
-            icon={badge === filter.badge ? 'checkmark' : undefined}
-            isSelected={badge === filter.badge}
-            onPress={() => onChange({ badge: badge === filter.badge ? null : badge })}
-          />
-        ))}
-      </ScrollView>
-      {filter.tab === 'all' && filter.query.trim() === '' && (
-        <Button
-          variant="text"
-          isCompact
-          icon="swap-vertical"
-          label={t(`directory.sort.current.${filter.sortOrder}`)}
-          onPress={chooseSortOrder}
-          style={styles.sortButton}
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.chips}
+    >
+      {orderedFields.map(renderFieldChip)}
+      {badgeSchema.options.map((badge) => (
+        <Chip
+          key={badge}
+          role="checkbox"
+          label={t(`directory.badgeFilters.${badge}`)}
+          icon={badge === filter.badge ? 'checkmark' : undefined}
+          isSelected={badge === filter.badge}
+          onPress={() => onChange({ badge: badge === filter.badge ? null : badge })}
         />
-      )}
-    </>
+      ))}
+    </ScrollView>
   );
 }

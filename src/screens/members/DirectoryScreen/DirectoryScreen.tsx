@@ -12,7 +12,6 @@ import { TopTabs } from '../../../components/common/TopTabs';
 import { useDirectoryStatus } from '../../../hooks/members/useDirectoryStatus';
 import { useFieldIndex } from '../../../hooks/members/useFieldIndex';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { i18n } from '../../../i18n';
 import type { ScreenProps } from '../../../types/navigation';
@@ -30,6 +29,7 @@ import { DirectoryList } from './DirectoryList';
 import { FieldFilterSheet } from './FieldFilterSheet';
 import { listFilterOptions, type FilterOption } from './filterOptions';
 import { useStyles } from './styles';
+import { useDirectoryActions } from './useDirectoryActions';
 import { useDirectoryListing } from './useDirectoryListing';
 
 /** Lists everyone who has the label `value` in the field `fieldId`. */
@@ -59,7 +59,6 @@ function getSearchPlaceholder(fields: ProfileField[]): string {
 export function DirectoryScreen({ route: { params } }: ScreenProps<DirectoryParams>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useAppNavigation();
   const nowMs = useNow(HOUR_MS);
   const [filter, setFilter] = useState(() => createFilter(params));
   const [appliedParams, setAppliedParams] = useState(params);
@@ -73,6 +72,7 @@ export function DirectoryScreen({ route: { params } }: ScreenProps<DirectoryPara
   const { fields } = index;
   const { listing, counts, queryMatches } = useDirectoryListing(index, filter, nowMs);
   const listProps = useSearchListProps<DirectoryItem>(filter);
+  const actions = useDirectoryActions(filter, changeFilter);
 
   // Names show without the values, unless the list is filtered by one.
   const status =
@@ -131,13 +131,7 @@ export function DirectoryScreen({ route: { params } }: ScreenProps<DirectoryPara
     <Screen
       title={t('directory.title')}
       background={filter.tab === 'new' ? 'background' : 'surface'}
-      actions={[
-        {
-          icon: 'qr-code-outline',
-          label: t('directory.myCode'),
-          onPress: () => navigation.navigate('MyCode'),
-        },
-      ]}
+      actions={actions}
     >
       <View style={styles.searchBar}>
         <SearchField

@@ -100,7 +100,7 @@ export const NewMemberCard = memo(function NewMemberCard({
         <Button
           variant="text"
           isCompact
-          label={t('directory.editOwnProfile')}
+          label={t('members.form.editTitle')}
           onPress={() => navigation.navigate('EditProfile')}
           style={styles.cardButton}
         />

@@ -4,7 +4,6 @@ export const useStyles = createStyles(
   ({ colors, fontScale, radii, shadows, sizes, spacing, typography }) => ({
     searchBar: { backgroundColor: colors.surface },
     chips: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.lg },
-    sortButton: { alignSelf: 'flex-start', marginLeft: spacing.xs, marginRight: sizes.touchTarget },
     fieldError: { marginTop: spacing.sm, marginLeft: spacing.lg, marginRight: sizes.touchTarget },
     footer: { margin: spacing.sm },
     cardRow: { flexDirection: 'row', paddingHorizontal: spacing.sm },

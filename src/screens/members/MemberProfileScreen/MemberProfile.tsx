@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
 import { InlineError } from '../../../components/common/InlineError';
 import { Notice } from '../../../components/common/Notice';
 import { AboutSection } from '../../../components/profiles/AboutSection';
@@ -14,7 +15,11 @@ import { MemberActions } from './MemberActions';
 import { RecentPosts } from './RecentPosts';
 import { useProfileContent } from './useProfileContent';
 
-export function MemberProfile({ member }: { member: MemberSummary }): ReactElement {
+interface MemberProfileProps extends Pick<ScrollViewProps, 'onScroll'> {
+  member: MemberSummary;
+}
+
+export function MemberProfile({ member, onScroll }: MemberProfileProps): ReactElement {
   const { t } = useTranslation();
   const { filledFields, commonValues, contacts, groupIds, commonGroupIds, failedPart } =
     useProfileContent(member);
@@ -31,6 +36,7 @@ export function MemberProfile({ member }: { member: MemberSummary }): ReactEleme
       memberId={member.id}
       filledFields={filledFields}
       action={<MemberActions member={member} filledFields={filledFields} contacts={contacts} />}
+      onScroll={onScroll}
     >
       <InlineError error={failedPart?.error} onRetry={failedPart?.retry} />
       {!isCompany && commonItems.length > 0 && (

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useTheme } from '../../../theme';
 import type { ScreenProps } from '../../../types/navigation';
 import { MemberProfile } from './MemberProfile';
 import { useProfileMenu } from './useProfileMenu';
@@ -13,6 +14,10 @@ export function MemberProfileScreen({ route }: ScreenProps<{ memberId: string }>
   const { t } = useTranslation();
   const member = useMemberSummary(route.params.memberId);
   const menuAction = useProfileMenu(member);
+  const { avatarSizes, spacing } = useTheme();
+  const nameOffset = avatarSizes.xl + spacing.xl;
+  // The member whose name has scrolled under the header, which then shows it.
+  const [scrolledMemberId, setScrolledMemberId] = useState<string | null>(null);
 
   if (member.status === 'deleted') {
     return (
@@ -30,8 +35,17 @@ export function MemberProfileScreen({ route }: ScreenProps<{ memberId: string }>
     );
   }
   return (
-    <Screen actions={[menuAction]}>
-      <MemberProfile key={member.id} member={member} />
+    <Screen
+      title={scrolledMemberId === member.id ? member.displayName : undefined}
+      actions={[menuAction]}
+    >
+      <MemberProfile
+        key={member.id}
+        member={member}
+        onScroll={({ nativeEvent }) =>
+          setScrolledMemberId(nativeEvent.contentOffset.y > nameOffset ? member.id : null)
+        }
+      />
     </Screen>
   );
 }

@@ -34,12 +34,12 @@ export function MyCodeScreen(): ReactElement {
             >
               {member.displayName}
             </AppText>
-            <AppText variant="small" color="textSecondary" isCentered style={styles.text}>
-              {t('profiles.code.hint')}
-            </AppText>
           </View>
           <QrCode text={url} label={t('profiles.code.imageLabel')} />
         </Card>
+        <AppText variant="small" color="textSecondary" isCentered>
+          {t('profiles.code.hint')}
+        </AppText>
         <Button
           label={t('members.profile.share')}
           icon="share-outline"
@@ -52,7 +52,7 @@ export function MyCodeScreen(): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl },
+  card: { alignItems: 'center', gap: spacing.md },
   wideCard: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

@@ -63,10 +63,10 @@ export function OwnProfileScreen(): ReactElement {
           <RouteRow routeName="CalendarSubscription" icon="calendar-outline" />
           <RouteRow routeName="PrivacySettings" icon="lock-closed-outline" />
           <RouteRow routeName="BlockedMembers" icon="ban-outline" />
-          <RouteRow routeName="Passkeys" icon="key-outline" />
         </CardSection>
         <CardSection title={t('members.ownProfile.account')} isPadded={false}>
           <RouteRow routeName="ChangeEmail" icon="mail-outline" />
+          <RouteRow routeName="Passkeys" icon="key-outline" />
           <ListRow
             icon="help-circle-outline"
             title={t('members.ownProfile.support')}
