@@ -151,7 +151,7 @@ export const routeDefinitions = {
     link: { path: 'groups/:groupId', tab: 'GroupsTab' },
   },
   GroupSettings: { component: GroupSettingsScreen, pane: 'detail' },
-  GroupDetails: { component: GroupDetailsScreen, pane: 'detail' },
+  GroupDetails: { ...FORM, component: GroupDetailsScreen },
   GroupAdmission: { ...FORM, component: GroupAdmissionScreen },
   GroupInvitations: { component: GroupInvitationsScreen, pane: 'detail' },
   AcceptInvitation: {

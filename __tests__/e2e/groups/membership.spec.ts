@@ -116,7 +116,7 @@ test('a request is sent, withdrawn and approved; removal and refusal apply live'
   await expect(getTab(adminPage, 'Groups')).toHaveAccessibleName('Groups');
 
   await sendRequest();
-  await getButton(adminPage, 'Review').click();
+  await getRow(adminPage, '1 person asks to join').click();
   await expect(getTab(adminPage, 'Requests')).toContainText('1');
   await expect(adminPage.getByText('I read a lot')).toBeVisible();
   await getButton(adminPage, `Approve ${member.displayName}`).click();

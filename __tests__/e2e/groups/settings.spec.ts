@@ -138,7 +138,7 @@ test('an admin approves 210 requests, then finds, bans and unbans a member beyon
     inactiveMemberships: applicants.map(({ id }) => ({ memberId: id, status: 'pending' })),
   });
   const page = await openApp(admin, { path: `/groups/${group.id}` });
-  await getButton(page, 'Review').click();
+  await getButton(page, /^\d+ people ask to join/).click();
   await getButton(page, 'Approve all').click();
   await getButton(getDialog(page, 'Approve 210 requests?'), 'Approve all').click();
   await expect(page.getByText('210 requests approved')).toBeVisible();

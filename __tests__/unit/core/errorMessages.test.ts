@@ -12,7 +12,7 @@ test.each([
   };
   for (const error of [callableError, new RateLimitError(retryAfterMs)]) {
     expect(getErrorMessage(toAppError(error))).toBe(
-      `That was too many in a short time. ${expectedText}`,
+      `You’ve done this too often in a short time. ${expectedText}`,
     );
   }
 });

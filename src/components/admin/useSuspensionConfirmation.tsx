@@ -10,7 +10,6 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
-import { GroupAvatar } from '../groups/GroupAvatar';
 import { MemberRow } from '../members/MemberRow';
 
 /** The sheet scrolls as a whole, so the list is not virtualized. The search reaches the others. */
@@ -51,7 +50,6 @@ function CandidateList({ candidateIds, selectedId, onSelect }: CandidateListProp
 }
 
 function SuccessionCard({
-  groupId: id,
   groupName: name,
   candidateIds,
   onSelect,
@@ -79,7 +77,6 @@ function SuccessionCard({
   return (
     <Card isPadded={false}>
       <ListRow
-        leading={<GroupAvatar group={{ id, name }} />}
         title={<AppText weight="semibold">{name}</AppText>}
         subtitle={isChoosing ? t('groups.departure.chooseSuccessor') : outcome}
         button={candidateIds.length > 1 && !isChoosing ? changeButton : undefined}

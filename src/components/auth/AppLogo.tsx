@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBrand } from '../../hooks/useBrand';
+import { useIsPictureCompact } from '../../hooks/useIsCompactHeight';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
 import { BrandLogo } from '../brand/BrandLogo';
 import { AppText } from '../common/AppText';
@@ -14,13 +15,14 @@ export function AppLogo(): ReactElement {
   const { t } = useTranslation();
   const brand = useBrand();
   const styles = useStyles();
+  const isCompact = useIsPictureCompact();
   return (
     <View style={styles.logo}>
       <View aria-hidden style={styles.mark}>
-        <BrandLogo brand={brand} size="xl" />
+        <BrandLogo brand={brand} size={isCompact ? 'lg' : 'xl'} />
       </View>
       <AppText
-        variant={brand.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+        variant={isCompact || brand.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
         color="onHeader"
         isCentered
       >

@@ -5,7 +5,7 @@ import { useAddPasskey } from '../../hooks/auth/useAddPasskey';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { passkeyOfferDismissed, selectSession } from '../../reducers/session.reducer';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -15,6 +15,7 @@ import { Icon } from '../common/Icon';
 export function PasskeyOffer(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const dispatch = useAppDispatch();
   const { passkeys } = useServices();
   const isOffered = useAppSelector((state) => selectSession(state).isPasskeyOffered);
@@ -28,7 +29,7 @@ export function PasskeyOffer(): ReactElement | null {
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <Icon name="key-outline" size="md" color="primaryText" />
+        {!isLargeText && <Icon name="key-outline" size="md" color="primaryText" />}
         <AppText weight="semibold" style={styles.title}>
           {t('auth.passkeys.offerTitle')}
         </AppText>

@@ -75,7 +75,7 @@ export const common = {
     unauthenticated: 'Your sign-in has expired. Please sign in again.',
     permission_denied: 'You don’t have access to this.',
     not_found: 'This is no longer available.',
-    rate_limited: 'That was too many in a short time.',
+    rate_limited: 'You’ve done this too often in a short time.',
     invalid_input: 'Check what you entered and try again.',
     invalid_email: 'Enter an e-mail address such as name@example.org.',
     too_long: 'This text is too long.',

@@ -28,8 +28,8 @@ export const groupSettings = {
       },
     },
     pendingRequests: {
-      public: 'All pending requests will be approved.',
-      hidden: 'All pending requests will be declined.',
+      public: 'Waiting requests will be approved.',
+      hidden: 'Waiting requests will be declined.',
     },
   },
   deletion: {

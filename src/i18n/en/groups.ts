@@ -18,8 +18,8 @@ export const groups = {
   roles: groupRoles,
   administration: groupAdministration,
   archived: 'Archived',
-  summary_one: '{{visibility}} · {{count}} member',
-  summary_other: '{{visibility}} · {{count, number}} members',
+  summary_one: '{{visibility}} · {{count}}\u00a0member',
+  summary_other: '{{visibility}} · {{count, number}}\u00a0members',
   nameList: {
     pair: '{{first}} and {{last}}',
     remainder_one: '{{count}} other',
@@ -83,9 +83,6 @@ export const groups = {
     admins_one: 'Run by {{name}}',
     admins_other: 'Run by {{name}} and others',
     newPost: 'New post',
-    requestsWaiting_one: '{{count}} request to join is waiting.',
-    requestsWaiting_other: '{{count}} requests to join are waiting.',
-    reviewRequests: 'Review',
     widened: {
       public:
         'This group is now public. Everyone in the organization can read its posts and join. New members don’t see the earlier chat.',

@@ -14,7 +14,7 @@ export const moderation = {
     labels: { everyone: 'Everyone in the group', moderators: 'Admins and moderators' },
     postPolicy: {
       label: 'Who can post',
-      everyone: 'Any member can start a topic.',
+      everyone: 'Any member can write posts.',
       moderators: 'For announcements. Everyone can still comment.',
     },
     chatPolicy: {
@@ -83,7 +83,6 @@ export const moderation = {
     count_one: '{{count}} report to review',
     count_other: '{{count}} reports to review',
     summary: '{{contentType}} · {{reason}} · {{time}}',
-    open: 'Open',
     anonymousReporter: 'a member',
     dismissMessage: 'The content stays. The organization’s admins keep their copy of the report.',
     emptyHint:

@@ -16,7 +16,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { CoverHeaderContext } from '../../../context/CoverHeaderContext';
-import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { useIsPictureCompact } from '../../../hooks/useIsCompactHeight';
 import { createStyles, useTheme } from '../../../theme';
 import type { IconAction } from '../IconButton';
 import { ScreenHeader, type ScreenHeaderProps } from '../ScreenHeader';
@@ -34,6 +34,8 @@ export interface CoverOptions {
   renderSummary: (isCollapsed: boolean) => ReactNode;
   /** Stand in for the summary's controls while it is out of view. */
   collapsedActions?: readonly IconAction[];
+  /** Shown only over the picture, so that the collapsed bar has room for the title. */
+  expandedActions?: readonly IconAction[];
   /** Stays below the bar, such as tabs. */
   pinned?: ReactNode;
   /** Collapses the header at any scroll offset, as for a search. */
@@ -51,6 +53,7 @@ export function CoverHeader({
   picture,
   renderSummary,
   collapsedActions = [],
+  expandedActions = [],
   pinned,
   isCollapseForced = false,
   bar: { title, subtitle, actions = [], ...barProps },
@@ -61,7 +64,7 @@ export function CoverHeader({
   const { sizes } = useTheme();
   const { top: statusBarHeight } = useSafeAreaInsets();
   const barHeight = statusBarHeight + sizes.header;
-  const pictureOverhang = useIsCompactHeight() ? FADE_DISTANCE / 2 : sizes.cover - sizes.header;
+  const pictureOverhang = useIsPictureCompact() ? FADE_DISTANCE / 2 : sizes.cover - sizes.header;
   const summaryRef = useRef<View>(null);
   const [summaryHeight, setSummaryHeight] = useState(0);
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -99,7 +102,7 @@ export function CoverHeader({
         <ScreenHeader
           {...barProps}
           {...(isCollapsed && { title, subtitle })}
-          actions={isCollapsed ? [...collapsedActions, ...actions] : actions}
+          actions={[...(isCollapsed ? collapsedActions : expandedActions), ...actions]}
           isOverPicture={!isCollapsed}
         />
       </View>

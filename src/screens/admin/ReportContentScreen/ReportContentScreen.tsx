@@ -36,14 +36,6 @@ export function ReportContentScreen({
   return (
     <Screen title={t(`admin.reports.form.titles.${contentType}`)} background="surface">
       <FormScrollView>
-        <Notice
-          icon="shield-checkmark-outline"
-          message={
-            ['profile', 'chat', 'event'].includes(contentType)
-              ? notice
-              : `${notice} ${revisionNotice}`
-          }
-        />
         <SoleAdminNotice authorId={authorId} />
         <Controller
           control={control}
@@ -83,6 +75,14 @@ export function ReportContentScreen({
             )}
           />
         )}
+        <Notice
+          icon="shield-checkmark-outline"
+          message={
+            ['profile', 'chat', 'event'].includes(contentType)
+              ? notice
+              : `${notice} ${revisionNotice}`
+          }
+        />
         <InlineError error={error} />
         <Button
           label={t('admin.reports.form.submit')}

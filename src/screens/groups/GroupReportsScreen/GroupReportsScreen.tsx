@@ -12,7 +12,12 @@ export function GroupReportsScreen({ route }: ScreenProps<{ groupId: string }>):
   const { groupId } = route.params;
   const reports = useGroupReports(groupId);
   return (
-    <GroupAdminScreen groupId={groupId} title={t('admin.reports.title')} requiredRole="moderator">
+    <GroupAdminScreen
+      groupId={groupId}
+      title={t('admin.reports.title')}
+      requiredRole="moderator"
+      background="background"
+    >
       {() => (
         <QueueList
           result={reports}

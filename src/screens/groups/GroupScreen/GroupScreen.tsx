@@ -2,6 +2,7 @@ import { isRecentlyWidened, type Group } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
@@ -13,15 +14,13 @@ import { PinnedPosts } from '../../../components/feed/PinnedPosts';
 import { PostList } from '../../../components/feed/PostList';
 import { GroupCover } from '../../../components/groups/GroupCover';
 import { GroupMemberResults } from '../../../components/groups/GroupMemberList';
+import { PendingTasksCard } from '../../../components/groups/PendingTasksCard';
 import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { usePendingRequestCount } from '../../../hooks/groups/usePendingRequestCount';
-import { useGroupReports } from '../../../hooks/moderation/useGroupReports';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import type { ScreenProps } from '../../../types/navigation';
-import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { AboutTab } from './AboutTab';
 import { AppointmentNotice } from './AppointmentNotice';
 import { EventsTab } from './EventsTab';
@@ -38,37 +37,18 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const count = usePendingRequestCount(group.id);
-  const reportCount = useGroupReports(group.id).value?.length ?? 0;
   const restriction = useWriteRestriction(group, 'post');
   const isWidened = isRecentlyWidened(group, useNow());
   return (
-    <>
+    <View style={styles.column}>
       <NewMemberWelcome group={group} style={styles.notice} />
-      {count > 0 && (
-        <Notice
-          icon="person-add-outline"
-          message={t('groups.page.requestsWaiting', { count })}
-          action={{
-            label: t('groups.page.reviewRequests'),
-            onPress: () =>
-              navigation.navigate('GroupSettings', { groupId: group.id, tab: 'requests' }),
-          }}
-          style={styles.notice}
-        />
-      )}
-      {reportCount > 0 && (
-        <Notice
-          icon="flag-outline"
-          tint="red"
-          message={t('moderation.reports.count', { count: reportCount })}
-          action={{
-            label: t('moderation.reports.open'),
-            onPress: () => navigation.navigate('GroupReports', { groupId: group.id }),
-          }}
-          style={styles.notice}
-        />
-      )}
+      <PendingTasksCard
+        groupId={group.id}
+        onOpenRequests={() =>
+          navigation.navigate('GroupSettings', { groupId: group.id, tab: 'requests' })
+        }
+        style={styles.notice}
+      />
       <WriteRestrictionNotice restriction={restriction} style={styles.notice} />
       <AppointmentNotice group={group} />
       {isWidened && group.visibility !== 'hidden' && (
@@ -79,15 +59,23 @@ function GroupNotices({ group }: { group: Group }): ReactElement {
           style={styles.notice}
         />
       )}
-    </>
+    </View>
   );
 }
 
 function GroupPage({ group }: { group: Group }): ReactElement {
   const { t } = useTranslation();
   const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
-  const { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction } =
-    useGroupPage(group, () => setIsLevelSheetVisible(true));
+  const {
+    isMember,
+    hasTabs,
+    tab,
+    selectTab,
+    shortcuts,
+    headerActions,
+    coverActions,
+    primaryAction,
+  } = useGroupPage(group, () => setIsLevelSheetVisible(true));
   const [query, setQuery] = useState('');
   const [fileFilter, setFileFilter] = useState<FileFilter>({ kind: 'file', query: '' });
   const tabQuery = {
@@ -118,7 +106,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
   return (
     <Screen
       title={group.name}
-      subtitle={formatGroupSummary(group)}
+      subtitle={t('groups.about.memberCount', { count: group.memberCount })}
       actions={headerActions}
       primaryAction={primaryAction}
       cover={{
@@ -127,6 +115,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
           <GroupSummary group={group} isCollapsed={isCollapsed} {...shortcuts} />
         ),
         collapsedActions: compact([shortcuts.chat, shortcuts.settings]),
+        expandedActions: coverActions,
         pinned,
         isCollapseForced: tabQuery !== null && (isKeyboardVisible || tabQuery !== ''),
       }}

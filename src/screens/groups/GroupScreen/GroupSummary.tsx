@@ -11,6 +11,7 @@ import { useRecentMemberIds } from '../../../hooks/groups/useRecentMemberIds';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectUnreadCount } from '../../../store/chats/channelSelectors';
+import { useTheme } from '../../../theme';
 import { formatGroupSummary, formatLeaderName } from '../../../utils/groups/groupTexts';
 import { useStyles } from './styles';
 import type { GroupShortcuts } from './useGroupPage';
@@ -30,6 +31,7 @@ export function GroupSummary({
 }: GroupSummaryProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const memberIds = useRecentMemberIds(group);
   const getMember = useMemberLookup();
   const leaders = useGroupLeaders(group.id).value ?? [];
@@ -44,7 +46,7 @@ export function GroupSummary({
           {group.name}
         </AppText>
         <View style={styles.members}>
-          <AvatarStack memberIds={memberIds} />
+          {!isLargeText && <AvatarStack memberIds={memberIds} />}
           <View style={styles.fill}>
             <AppText variant="small" color="textSecondary">
               {formatGroupSummary(group)}

@@ -3,6 +3,8 @@ import { createStyles } from '../../../theme';
 export const useStyles = createStyles(({ colors, sizes, spacing, typography }) => ({
   fill: { flex: 1 },
   summary: {
+    alignSelf: 'center',
+    width: '100%',
     maxWidth: sizes.formMaxWidth,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

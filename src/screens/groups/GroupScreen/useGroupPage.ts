@@ -39,6 +39,8 @@ interface GroupPageState {
   /** Buttons below the group's name. On a low screen they are among `headerActions` instead. */
   shortcuts: GroupShortcuts;
   headerActions: IconAction[];
+  /** Shown until the cover collapses. The menu in `headerActions` has them too. */
+  coverActions: IconAction[];
   primaryAction: IconAction | undefined;
 }
 
@@ -92,17 +94,17 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
     : { ...roleShortcuts, ...(hasInviteShortcut && { invite }) };
   const headerActions = compact<IconAction | false>([
     ...(isCompactHeight ? Object.values(roleShortcuts) : []),
-    isMember && !isCompactHeight && notifications,
     isMember && {
       icon: 'ellipsis-horizontal',
       label: t('common.moreOptions'),
       onPress: () =>
         showActionSheet({
           title: group.name,
-          actions: compact([isCompactHeight && notifications, canInvite && invite, leave]),
+          actions: compact([notifications, canInvite && invite, leave]),
         }),
     },
   ]);
+  const coverActions = isMember && !isCompactHeight ? [notifications] : [];
   const composeAction: IconAction = {
     icon: 'create-outline',
     label: t('groups.page.newPost'),
@@ -114,5 +116,14 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
   };
   const primaryAction = primaryActions[tab];
 
-  return { isMember, hasTabs, tab, selectTab, shortcuts, headerActions, primaryAction };
+  return {
+    isMember,
+    hasTabs,
+    tab,
+    selectTab,
+    shortcuts,
+    headerActions,
+    coverActions,
+    primaryAction,
+  };
 }

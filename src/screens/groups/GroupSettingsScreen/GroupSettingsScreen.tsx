@@ -49,7 +49,9 @@ export function GroupSettingsScreen({
           {tab === 'members' && <MembersTab group={group} />}
           {tab === 'requests' && (
             <View style={styles.cards}>
-              <RequestsTab group={group} />
+              <View style={styles.column}>
+                <RequestsTab group={group} />
+              </View>
             </View>
           )}
           {tab === 'activity' && <AuditLog groupId={groupId} />}

@@ -81,7 +81,7 @@ export function MembersTab({ group }: { group: Group }): ReactElement {
               value={criteria.state}
               onChange={(state) => setCriteria({ ...criteria, state })}
             />
-            {selectedIds === null && (
+            {selectedIds === null && criteria.state !== 'banned' && (
               <Button
                 label={t('groups.members.selection.start')}
                 variant="text"

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { CardSection } from '../../../components/common/CardSection';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { NavigationRow } from '../../../components/common/NavigationRow';
+import { PendingTasksCard } from '../../../components/groups/PendingTasksCard';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { AdmissionSettingsRow, InvitationsRow } from './AdmissionRows';
 import { ArchiveCard } from './ArchiveCard';
 import { LeadersRow } from './LeadersRow';
-import { PendingTasksCard } from './PendingTasksCard';
 import { StatisticsCard } from './StatisticsCard';
 
 export function OverviewTab({ group }: { group: Group }): ReactElement {
@@ -17,11 +17,17 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
   const navigation = useAppNavigation();
   const groupId = group.id;
   const isAdmin = isGroupAdmin(useAccount(), groupId);
+  const isArchived = isGroupArchived(group);
   return (
     <FormScrollView>
-      <PendingTasksCard groupId={groupId} />
+      {isAdmin && isArchived && <ArchiveCard group={group} />}
+      <PendingTasksCard
+        groupId={groupId}
+        onOpenRequests={() => navigation.setParams({ tab: 'requests' })}
+        hasEmptyState
+      />
       <StatisticsCard group={group} />
-      {isAdmin && !isGroupArchived(group) && (
+      {isAdmin && !isArchived && (
         <CardSection title={t('groups.overview.settings')} isPadded={false}>
           <NavigationRow
             icon="image-outline"
@@ -43,7 +49,7 @@ export function OverviewTab({ group }: { group: Group }): ReactElement {
           <InvitationsRow groupId={groupId} />
         </CardSection>
       )}
-      {isAdmin && <ArchiveCard group={group} />}
+      {isAdmin && !isArchived && <ArchiveCard group={group} />}
     </FormScrollView>
   );
 }

@@ -13,10 +13,10 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   selectionCount: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   shrinkable: { flexShrink: 1 },
   cards: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: sizes.formMaxWidth },
   bulkActions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   request: { marginHorizontal: spacing.md, marginTop: spacing.sm, marginBottom: spacing.xs },
   requestBody: {
-    maxWidth: sizes.formMaxWidth,
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,

@@ -17,6 +17,7 @@ import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
+import { useTheme } from '../../../theme';
 import { getContentSummary } from '../../../utils/getContentSummary';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { getShortName } from '../../../utils/members/getShortName';
@@ -54,6 +55,7 @@ export function GroupCard({ group, query }: { group: Group; query: string }): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { isLargeText } = useTheme();
   const memberIds = useRecentMemberIds(group);
   const isDescriptionShort = isGroupMember(useAccount(), group.id) && query === '';
   const latestPost = useLatestPost(group.id);
@@ -85,7 +87,7 @@ export function GroupCard({ group, query }: { group: Group; query: string }): Re
           </AppText>
         )}
         <View style={styles.members}>
-          <AvatarStack memberIds={memberIds} />
+          {!isLargeText && <AvatarStack memberIds={memberIds} />}
           <AppText variant="caption" color="textSecondary" style={styles.fill}>
             {formatGroupSummary(group)}
           </AppText>

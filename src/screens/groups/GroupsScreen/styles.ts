@@ -28,13 +28,13 @@ export const useStyles = createStyles(
     texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: spacing.xxs },
     titleRow: {
       flexDirection: 'row',
-      flexWrap: isLargeText ? 'wrap' : 'nowrap',
+      flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
     },
     name: { flexShrink: 1 },
-    tags: { alignItems: 'flex-end', gap: spacing.xxs },
+    tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, maxWidth: '100%' },
     members: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -1,18 +1,32 @@
 import { getReportedContentType } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/common/Card';
-import { InlineError } from '../../../components/common/InlineError';
-import { NavigationRow } from '../../../components/common/NavigationRow';
-import { AvatarStack } from '../../../components/members/AvatarStack';
-import { usePendingRequests } from '../../../hooks/groups/usePendingRequestCount';
-import { useGroupReports } from '../../../hooks/moderation/useGroupReports';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useNow } from '../../../hooks/useNow';
-import { countCalendarDaysSince, formatRelativeTime } from '../../../utils/formatDate';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { usePendingRequests } from '../../hooks/groups/usePendingRequestCount';
+import { useGroupReports } from '../../hooks/moderation/useGroupReports';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
+import { countCalendarDaysSince, formatRelativeTime } from '../../utils/formatDate';
+import { Card } from '../common/Card';
+import { InlineError } from '../common/InlineError';
+import { NavigationRow } from '../common/NavigationRow';
+import { AvatarStack } from '../members/AvatarStack';
+
+interface PendingTasksCardProps {
+  groupId: string;
+  onOpenRequests: () => void;
+  /** Without tasks, renders the empty state or the load error instead of nothing. */
+  hasEmptyState?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
 
 /** What awaits a decision of the group's admins and moderators. */
-export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement {
+export function PendingTasksCard({
+  groupId,
+  onOpenRequests,
+  hasEmptyState = false,
+  style,
+}: PendingTasksCardProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow();
@@ -23,11 +37,12 @@ export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement
   const [oldestRequest] = requests;
   const [oldestReport] = reports;
   const isEmpty = !oldestRequest && !oldestReport;
+  if (isEmpty && !hasEmptyState) return null;
   const unresolvedResult = [requestResult, reportResult].find(({ value }) => value === undefined);
   if (isEmpty && unresolvedResult)
     return <InlineError error={unresolvedResult.error} onRetry={unresolvedResult.retry} />;
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} style={style}>
       {oldestRequest && (
         <NavigationRow
           leading={<AvatarStack memberIds={requests.map(({ memberId }) => memberId)} />}
@@ -35,7 +50,7 @@ export function PendingTasksCard({ groupId }: { groupId: string }): ReactElement
           subtitle={t('groups.overview.oldestRequest', {
             count: Math.max(countCalendarDaysSince(oldestRequest.joinedAt, nowMs), 0),
           })}
-          onPress={() => navigation.setParams({ tab: 'requests' })}
+          onPress={onOpenRequests}
         />
       )}
       {oldestReport && (
