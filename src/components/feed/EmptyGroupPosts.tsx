@@ -18,6 +18,7 @@ export function EmptyGroupPosts({
   const prompt = t(isMember ? 'feed.emptyGroup.memberMessage' : 'feed.emptyGroup.visitorMessage');
   const action = {
     label: t('feed.emptyGroup.action'),
+    variant: 'secondary' as const,
     onPress: () => navigation.navigate('PostComposer', { groupId }),
   };
   return (

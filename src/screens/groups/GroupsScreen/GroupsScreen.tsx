@@ -9,6 +9,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { SearchField } from '../../../components/common/SearchField';
+import { Skeleton } from '../../../components/common/Skeleton';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useAccount } from '../../../hooks/useAccount';
@@ -101,6 +102,7 @@ export function GroupsScreen({
       )}
       <AsyncContent
         result={groups}
+        skeleton={<Skeleton variant="tiles" />}
         empty={
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.empty}>
             <EmptyGroupList tab={tab} isSearching={isSearching} onSelectTab={selectTab} />
