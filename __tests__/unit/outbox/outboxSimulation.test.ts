@@ -1,7 +1,7 @@
 import { createFakeBackend } from './fakeBackend';
 import { DomainError } from '@clubroom/domain';
 import { SimpleFaker } from '@faker-js/faker';
-import { delay, groupBy, isEqual, noop, range } from 'es-toolkit';
+import { delay, groupBy, isEqual, noop, omit, range } from 'es-toolkit';
 import {
   getOperationContent,
   getOperationPath,
@@ -190,6 +190,11 @@ async function runSimulation(plan: FaultPlan) {
     // An immediate repeat after a lost acknowledgement changes nothing. Any later one is a fault.
     const effectiveWrites = backend.writes
       .filter(({ path }) => targetWrites.some((write) => write.path === path))
+      // Only the first attempt to archive adds a missing `mutedUntil`.
+      .map(({ path, fields }) => ({
+        path,
+        fields: fields?.archived ? omit(fields, ['mutedUntil']) : fields,
+      }))
       .filter((write, index, writes) => !isEqual(write, writes[index - 1]));
     expect(effectiveWrites).toMatchObject(
       targetWrites.map(({ path, fields }) => ({ path, fields })),
