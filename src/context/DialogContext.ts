@@ -23,6 +23,8 @@ export interface SheetAction {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Defined for each option of a single choice, which then shows a radio mark. */
+  isSelected?: boolean;
   isDestructive?: boolean;
   disabled?: boolean;
   /** Disables the action offline and shows the reason. */

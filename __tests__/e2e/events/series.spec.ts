@@ -29,8 +29,8 @@ test('an admin creates, edits and cancels a series, and the subscription follows
   await pressButtons('Back', 'Create event');
   await page.getByRole('textbox', { name: 'Title' }).fill('Choir practice');
   await page.getByRole('textbox', { name: 'Location' }).fill('Chapel');
-  await getButton(page, 'Repeats: Does not repeat').click();
-  await page.getByRole('radio', { name: 'Every second week' }).click();
+  await pressButtons('Repeats: Does not repeat', 'Every second week');
+  await expect(getButton(page, 'Repeats: Every second week')).toBeVisible();
   await getButton(page, 'Publish event').click();
   await expect(page.getByText(/^Every second week until/)).toBeVisible();
   await getButton(page, 'Back').click();

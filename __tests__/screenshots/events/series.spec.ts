@@ -28,7 +28,7 @@ test('a series', async ({ openApp }) => {
   await captureScreen(page, 'series-form');
 
   await getButton(page, /^Repeats/).click();
-  await expect(page.getByRole('radio', { name: 'Monthly on the last Tuesday' })).toBeVisible();
+  await expect(getButton(page, 'Monthly on the last Tuesday')).toBeVisible();
   await captureScreen(page, 'series-frequency');
 });
 

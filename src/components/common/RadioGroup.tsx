@@ -16,6 +16,15 @@ interface RadioGroupProps<TValue extends string> {
   disabled?: boolean;
 }
 
+export function RadioMark({ isChecked }: { isChecked: boolean }): ReactElement {
+  return (
+    <Icon
+      name={isChecked ? 'radio-button-on' : 'radio-button-off'}
+      color={isChecked ? 'primaryText' : 'borderStrong'}
+    />
+  );
+}
+
 export function RadioGroup<TValue extends string>({
   label,
   hint,
@@ -44,12 +53,7 @@ export function RadioGroup<TValue extends string>({
               disabled={disabled}
               onPress={() => onChange(option.value)}
               style={isChecked && styles.checked}
-              trailing={
-                <Icon
-                  name={isChecked ? 'radio-button-on' : 'radio-button-off'}
-                  color={isChecked ? 'primaryText' : 'borderStrong'}
-                />
-              }
+              trailing={<RadioMark isChecked={isChecked} />}
             />
           );
         })}

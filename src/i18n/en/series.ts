@@ -1,6 +1,5 @@
 export const series = {
   repeats: 'Repeats',
-  howOften: 'How often?',
   once: 'Does not repeat',
   until: 'Until',
   frequencies: {

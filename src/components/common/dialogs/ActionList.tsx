@@ -5,6 +5,7 @@ import type { ActionSheetOptions, SheetAction } from '../../../context/DialogCon
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../theme';
 import { ListRow } from '../ListRow';
+import { RadioMark } from '../RadioGroup';
 
 export interface ActionHandlers {
   onSelect: (action: SheetAction) => void;
@@ -35,6 +36,10 @@ export function ActionList({
             title={action.label}
             subtitle={isBlockedOffline ? t('common.requiresConnection') : action.description}
             icon={action.icon}
+            isSelected={action.isSelected}
+            trailing={
+              action.isSelected !== undefined && <RadioMark isChecked={action.isSelected} />
+            }
             isDestructive={action.isDestructive}
             disabled={isBlockedOffline || action.disabled}
             onPress={() => onSelect(action)}

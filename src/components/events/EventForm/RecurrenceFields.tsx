@@ -5,18 +5,16 @@ import {
   listFrequencies,
   resolveFrequency,
   type EventFields,
-  type RecurrenceFrequency,
 } from '@clubroom/domain';
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDialogs } from '../../../hooks/useDialogs';
 import { formatFrequency, formatFrequencyHint } from '../../../utils/events/formatRecurrence';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { AlertText } from '../../common/AlertText';
 import { AppText } from '../../common/AppText';
-import { BottomSheet } from '../../common/BottomSheet';
-import { RadioGroup } from '../../common/RadioGroup';
 import { DatePickerSheet } from '../DatePickerSheet';
 import { PickerField } from '../PickerField';
 
@@ -31,8 +29,8 @@ export function RecurrenceFields({
   isHidden,
 }: RecurrenceFieldsProps): ReactElement | null {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'frequency' | 'untilDate' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { showActionSheet } = useDialogs();
+  const [isDatePickerVisible, setIsDatePickerVisible] = useState(false);
   const [start, end] = useWatch({ control, name: ['start', 'end'] });
   const { field, formState } = useController({ control, name: 'recurrence' });
   if (isHidden) return null;
@@ -41,10 +39,20 @@ export function RecurrenceFields({
   const frequency = recurrence && resolveFrequency(recurrence.frequency, start.date);
   const errorCode = isEdited ? getRecurrenceError({ start, end, recurrence }) : null;
 
-  function selectFrequency(value: RecurrenceFrequency | 'once'): void {
+  function chooseFrequency(): void {
     const untilDate = recurrence?.untilDate ?? getDefaultUntilDate(start.date);
-    onChange(value === 'once' ? null : { frequency: value, untilDate });
-    closeSheet();
+    showActionSheet({
+      title: t('series.repeats'),
+      actions: [
+        { label: t('series.once'), isSelected: !frequency, onPress: () => onChange(null) },
+        ...listFrequencies(start.date).map((option) => ({
+          label: formatFrequency(option, start.date),
+          description: formatFrequencyHint(option, start.date),
+          isSelected: option === frequency,
+          onPress: () => onChange({ frequency: option, untilDate }),
+        })),
+      ],
+    });
   }
 
   return (
@@ -53,36 +61,15 @@ export function RecurrenceFields({
         icon="repeat-outline"
         label={t('series.repeats')}
         value={frequency ? formatFrequency(frequency, start.date) : t('series.once')}
-        onPress={() => setOpenSheet('frequency')}
-      >
-        <BottomSheet
-          isVisible={openSheet === 'frequency'}
-          title={t('series.repeats')}
-          isPadded
-          onClose={closeSheet}
-        >
-          <RadioGroup<RecurrenceFrequency | 'once'>
-            label={t('series.howOften')}
-            value={frequency ?? 'once'}
-            options={[
-              { value: 'once', label: t('series.once') },
-              ...listFrequencies(start.date).map((value) => ({
-                value,
-                label: formatFrequency(value, start.date),
-                description: formatFrequencyHint(value, start.date),
-              })),
-            ]}
-            onChange={selectFrequency}
-          />
-        </BottomSheet>
-      </PickerField>
+        onPress={chooseFrequency}
+      />
       {recurrence && (
         <PickerField
           icon="calendar-outline"
           label={t('series.until')}
           value={moment(recurrence.untilDate).format('ddd D MMM YYYY')}
           isInvalid={errorCode !== null}
-          onPress={() => setOpenSheet('untilDate')}
+          onPress={() => setIsDatePickerVisible(true)}
         >
           {errorCode ? (
             <AlertText variant="small" color="danger">
@@ -94,13 +81,13 @@ export function RecurrenceFields({
             </AppText>
           )}
           <DatePickerSheet
-            isVisible={openSheet === 'untilDate'}
+            isVisible={isDatePickerVisible}
             title={t('series.until')}
             value={recurrence.untilDate}
             minDate={start.date}
             maxDate={getMaxUntilDate(start.date)}
             onSelect={(untilDate) => onChange({ ...recurrence, untilDate })}
-            onClose={closeSheet}
+            onClose={() => setIsDatePickerVisible(false)}
           />
         </PickerField>
       )}

@@ -65,6 +65,7 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
       title: t('guests'),
       actions: range(MAX_GUEST_COUNT + 1).map((count) => ({
         label: t('maxGuests', { count }),
+        isSelected: count === settings.maxGuestCount,
         onPress: () => updateSettings({ maxGuestCount: count }),
       })),
     });
@@ -78,6 +79,7 @@ export function RsvpSettingsFields({ form }: { form: UseFormReturn<EventFields> 
         return {
           label: formatDeadline(deadlineHours),
           description: deadline === null ? undefined : formatDateTime(deadline),
+          isSelected: deadlineHours === settings.deadlineHours,
           disabled: deadline !== null && deadline <= nowMs,
           onPress: () => updateSettings({ deadlineHours }),
         };

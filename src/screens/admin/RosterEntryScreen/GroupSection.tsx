@@ -74,12 +74,11 @@ export function GroupSection({ entryId }: { entryId: string }): ReactElement {
   function chooseRole(group: AssignableGroup & { role: GroupRole }): void {
     const roleActions = group.roles.map((role): SheetAction => ({
       label: t(`assignments.roles.${role}`),
-      icon: role === group.role ? 'radio-button-on' : 'radio-button-off',
+      isSelected: role === group.role,
       onPress: () => setRole(group.id, role),
     }));
     const removal: SheetAction = {
       label: t('assignments.entry.remove'),
-      icon: 'person-remove-outline',
       isDestructive: true,
       onPress: () => setRole(group.id, null),
     };

@@ -23,7 +23,7 @@ export function EventFilterChip({
       title: t('events.list.filter.title'),
       actions: owners.map(({ id, name }) => ({
         label: name,
-        icon: id === selectedOwner.id ? 'radio-button-on' : 'radio-button-off',
+        isSelected: id === selectedOwner.id,
         onPress: () => setFilter(id === undefined ? undefined : { groupId: id }),
       })),
     });

@@ -35,7 +35,7 @@ export function FilterChip<TOption extends FilterOption>({
         showActionSheet({
           title: label,
           actions: [undefined, ...options].map((option) => ({
-            icon: option === value ? 'radio-button-on' : 'radio-button-off',
+            isSelected: option === value,
             label: getLabel(option),
             onPress: () => onChange(option),
           })),

@@ -67,7 +67,7 @@ export function useRsvpControls(event: OrganizationEvent): RsvpControls {
       actions: range(maxGuestCount + 1).map((count) => ({
         label: t('guests.option', { count }),
         description: 1 + count > heldCount + countFreeSeats(event) ? waitlistHint : undefined,
-        icon: count === 0 ? 'person-outline' : 'people-outline',
+        isSelected: selectedStatus === 'going' && count === rsvp?.guestCount,
         onPress: () => setRsvp('going', count),
       })),
     });
