@@ -44,12 +44,12 @@ test('an imported member signs in for the first time', async ({ openApp }) => {
   await getButton(page, 'Elected: Leave out').click();
   await page.getByRole('radio', { name: 'Member since' }).click();
   await getButton(page, 'Check 4 rows').click();
-  await expect(page.getByRole('radio', { name: 'Day first' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Day first' })).toBeVisible();
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Elected: Member since')).toBeVisible();
   await page.getByRole('switch', { name: 'Guest' }).click();
   await getButton(page, 'Check 4 rows').click();
-  await page.getByRole('radio', { name: 'Day first' }).click();
+  await page.getByRole('button', { name: 'Day first' }).click();
   await page.getByRole('button', { name: 'Yes, an existing member' }).click();
   await expect(page.getByText('since 3 April 1998')).toBeVisible();
   await page.getByRole('tab', { name: 'Rejected · 1' }).click();

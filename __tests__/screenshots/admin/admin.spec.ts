@@ -21,6 +21,7 @@ test('administration and the member list', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.organizationAdmin);
   await openAdministration(page);
   await expect(page.getByRole('switch', { name: 'Open sign-up' })).toBeChecked();
+  await page.getByRole('switch', { name: 'Open sign-up' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'administration');
   await page.getByRole('button', { name: 'Member list' }).click();
   await expect(page.getByText('Abel Brandt')).toBeVisible();
@@ -48,10 +49,10 @@ test('import', async ({ openApp }) => {
   await page.getByRole('switch', { name: 'Resigned' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'import-statuses');
   await getButton(page, 'Check 7 rows').click();
-  await expect(page.getByRole('radio', { name: 'Day first' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Day first' })).toBeVisible();
   await captureScreen(page, 'import-date-order');
-  await page.getByRole('radio', { name: 'Day first' }).click();
-  await expect(page.getByText('without a join date')).toBeVisible();
+  await page.getByRole('button', { name: 'Day first' }).click();
+  await expect(page.getByText('without a “Member since” date')).toBeVisible();
   await captureScreen(page, 'import-existing-members');
   await page.getByRole('button', { name: 'Yes, an existing member' }).click();
   for (const tabName of ['New', 'Changed', 'Rejected', 'Left out', 'Absent']) {

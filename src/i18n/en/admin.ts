@@ -45,7 +45,7 @@ export const admin = {
   reports,
   systemStatus,
   errors: {
-    invalid_color: 'Enter a colour code such as #0B6B4F, or pick a colour above.',
+    invalid_color: 'Enter a colour code such as #0B6B4F, or choose a colour above.',
     invalid_date: 'Enter a real date between 1900 and next year.',
     email_in_use: 'This e-mail address is already on the member list.',
     email_locked: 'This member has signed in, so they change their address themselves.',

@@ -85,6 +85,7 @@ export const invitations = {
   },
   checklist: {
     title: 'Set up {{organizationName}}',
+    completedTitle: 'Everything is set up',
     progress: '{{doneCount}} of {{stepCount}}',
     done: 'Done',
     hide: 'Hide the checklist',
@@ -93,7 +94,7 @@ export const invitations = {
       brand: 'Add your logo and colour',
       roster: 'Import your members',
       invitations: 'Send the invitations',
-      mail: 'Turn on news by e-mail',
+      mail: 'Turn on e-mail to members',
       welcome: 'Publish a welcome',
       secondAdmin: 'Name a second admin',
     },

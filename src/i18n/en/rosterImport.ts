@@ -8,7 +8,7 @@ export const rosterImport = {
     example: 'For example',
     exampleColumns: [
       ['E-mail', 'ada@example.org', 'tom@example.org'],
-      ['Name', 'Ada Sample', 'Tom Tester'],
+      ['Name', 'Ada Lee', 'Tom Fox'],
       ['Member since', '2019-03-25', '2024-11-02'],
     ],
     matching:
@@ -68,8 +68,8 @@ export const rosterImport = {
   undated: {
     title_one: 'Is this person a member already?',
     title_other: 'Are these people members already?',
-    message_one: 'The file adds 1 person without a join date.',
-    message_other: 'The file adds {{count, number}} people without a join date.',
+    message_one: 'The file adds 1 person without a “Member since” date.',
+    message_other: 'The file adds {{count, number}} people without a “Member since” date.',
     existing_one: 'Yes, an existing member',
     existing_other: 'Yes, existing members',
     existingHint: 'They won’t be shown as New',

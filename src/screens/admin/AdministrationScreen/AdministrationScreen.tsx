@@ -39,7 +39,6 @@ export function AdministrationScreen(): ReactElement {
           <SectionHeading title={t('admin.sections.members')} isPadded={false} />
           <JoinedCard summary={summary} />
         </View>
-        <NoticesCard />
         <CardSection title={t('admin.sections.review')} isPadded={false}>
           <NavigationRow
             icon="flag-outline"
@@ -54,6 +53,7 @@ export function AdministrationScreen(): ReactElement {
             onPress={() => navigation.navigate('DeletionRequests')}
           />
         </CardSection>
+        <NoticesCard />
         <CardSection title={t('admin.sections.roster')} isPadded={false}>
           <NavigationRow
             icon="people-outline"

@@ -21,6 +21,7 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
   const organizationName = useBrand().name;
   const steps = useSetupSteps(summary);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const visibleSteps = steps.some(({ isDone }) => isDone === false) ? steps : [];
   const { dismissedAt, storeDismissal } = useDismissal('setupChecklist');
   if (dismissedAt !== 0) return null;
 
@@ -34,7 +35,7 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
       <View style={styles.header}>
         <View style={styles.titles}>
           <AppText role="heading" aria-level={2} weight="bold" style={styles.title}>
-            {t('title', { organizationName })}
+            {t(doneCount === steps.length ? 'completedTitle' : 'title', { organizationName })}
           </AppText>
           <AppText variant="small" color="textSecondary">
             {t('progress', { doneCount, stepCount: steps.length })}
@@ -47,7 +48,7 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
           onPress={() => void hideChecklist().catch(showErrorToast)}
         />
       </View>
-      {steps.map(({ name, routeName, isDone }) =>
+      {visibleSteps.map(({ name, routeName, isDone }) =>
         isDone ? (
           <View key={name} accessible style={styles.row}>
             <Icon name="checkmark-circle" color="primaryText" label={t('done')} />

@@ -8,21 +8,23 @@ import { useSubscription } from '../../../hooks/useSubscription';
 interface SetupStep {
   name: 'brand' | 'roster' | 'invitations' | 'mail' | 'welcome' | 'secondAdmin';
   routeName: 'Appearance' | 'RosterImport' | 'Invitations' | 'MailSettings' | 'Roster';
-  isDone: boolean;
+  /** Undefined while the step's data is loading. */
+  isDone: boolean | undefined;
 }
 
-/** Derives the steps from the organization's data. A step is open while its data is loading. */
+/** Derives the steps from the organization's data. */
 export function useSetupSteps(summary: InvitationSummary | undefined): SetupStep[] {
   const appearance = useSubscription(appearanceApi.endpoints.getAppearance, undefined).value;
   const members = useMemberSearch('', { shouldIncludeUnlisted: true });
-  const isMailEnabled = useIsMailEnabled().value ?? false;
-  const hasRoster = summary !== undefined && sum(Object.values(summary.counts)) > 1;
+  const isMailEnabled = useIsMailEnabled().value;
+  const hasRoster = summary && sum(Object.values(summary.counts)) > 1;
   const hasInvited = hasRoster && (summary.lastMessage !== null || summary.counts.uninvited === 0);
+  const isAppearanceLoading = appearance === undefined;
   const hasBrand =
     !!appearance && (appearance.logoUrl !== null || appearance.color !== DEFAULT_BRAND_COLOR);
   const adminCount = members.filter(({ badges }) => badges.includes('admin')).length;
   return [
-    { name: 'brand', routeName: 'Appearance', isDone: hasBrand },
+    { name: 'brand', routeName: 'Appearance', isDone: isAppearanceLoading ? undefined : hasBrand },
     { name: 'roster', routeName: 'RosterImport', isDone: hasRoster },
     {
       name: 'invitations',
@@ -30,7 +32,7 @@ export function useSetupSteps(summary: InvitationSummary | undefined): SetupStep
       isDone: hasInvited,
     },
     { name: 'mail', routeName: 'MailSettings', isDone: isMailEnabled },
-    { name: 'welcome', routeName: 'Appearance', isDone: !!appearance?.welcomeText },
-    { name: 'secondAdmin', routeName: 'Roster', isDone: adminCount > 1 },
+    { name: 'welcome', routeName: 'Appearance', isDone: isAppearanceLoading ? undefined : !!appearance?.welcomeText },
+    { name: 'secondAdmin', routeName: 'Roster', isDone: members.length > 0 ? adminCount > 1 : undefined },
   ];
 }

@@ -1,9 +1,10 @@
 import { dateOrderSchema, type DateOrder, type RosterError } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/common/Card';
 import { FormScrollView } from '../../../components/common/FormScrollView';
-import { Notice } from '../../../components/common/Notice';
-import { RadioGroup } from '../../../components/common/RadioGroup';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
+import { NavigationRow } from '../../../components/common/NavigationRow';
 import { Skeleton } from '../../../components/common/Skeleton';
 import { formatRosterError } from '../../../utils/admin/formatRosterFields';
 import { WizardStep } from './WizardStep';
@@ -25,17 +26,21 @@ export function DateOrderStep({
     <WizardStep step="columns" onBack={onBack}>
       {ambiguousDate ? (
         <FormScrollView>
-          <Notice tint="amber" icon="calendar-outline" message={formatRosterError(ambiguousDate)} />
-          <RadioGroup
-            label={t('admin.rosterImport.dateOrder.question')}
-            options={dateOrderSchema.options.map((dateOrder) => ({
-              value: dateOrder,
-              label: t(`admin.rosterImport.dateOrder.${dateOrder}.label`),
-              description: t(`admin.rosterImport.dateOrder.${dateOrder}.description`),
-            }))}
-            value={null}
-            onChange={onSelect}
+          <HeadingBlock
+            title={t('admin.rosterImport.dateOrder.question')}
+            message={formatRosterError(ambiguousDate)}
           />
+          <Card isPadded={false}>
+            {dateOrderSchema.options.map((dateOrder) => (
+              <NavigationRow
+                key={dateOrder}
+                icon="calendar-outline"
+                title={t(`admin.rosterImport.dateOrder.${dateOrder}.label`)}
+                subtitle={t(`admin.rosterImport.dateOrder.${dateOrder}.description`)}
+                onPress={() => onSelect(dateOrder)}
+              />
+            ))}
+          </Card>
         </FormScrollView>
       ) : (
         <Skeleton />

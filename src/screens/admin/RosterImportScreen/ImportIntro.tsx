@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { CardSection } from '../../../components/common/CardSection';
+import { HeadingBlock } from '../../../components/common/HeadingBlock';
 import { Icon } from '../../../components/common/Icon';
 import { useStyles } from './styles';
 
@@ -14,10 +15,7 @@ export function ImportIntro(): ReactElement {
   const exampleColumns = t('admin.rosterImport.intro.exampleColumns', { returnObjects: true });
   return (
     <>
-      <View style={styles.stack}>
-        <AppText variant="title">{t('admin.rosterImport.intro.title')}</AppText>
-        <AppText color="textSecondary">{t('admin.rosterImport.intro.message')}</AppText>
-      </View>
+      <HeadingBlock title={t('admin.rosterImport.intro.title')} message={t('admin.rosterImport.intro.message')} />
       <CardSection title={t('admin.rosterImport.intro.example')} isPadded={false}>
         <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
           {exampleColumns.map(([heading, ...cells]) => (
@@ -25,7 +23,6 @@ export function ImportIntro(): ReactElement {
               <AppText
                 variant="caption"
                 weight="semibold"
-
                 style={[styles.cell, styles.headingCell]}
               >
                 {heading}

@@ -40,8 +40,8 @@ function NumberedRow({ rowNumber, title, lines, isRejected }: NumberedRowProps):
   const styles = useStyles();
   return (
     <View accessible style={styles.numberedRow}>
-      <View style={styles.line}>
-        <AppText weight="semibold" numberOfLines={2} style={styles.fill}>
+      <View style={styles.rowHeading}>
+        <AppText weight="semibold" numberOfLines={2} style={styles.rowTitle}>
           {title}
         </AppText>
         <Tag

@@ -15,8 +15,9 @@ export function AccountErrorScreen({ error }: { error: AppError }): ReactElement
   const signOut = useSignOut();
   return (
     <AuthLayout title={t('auth.accountUnavailable')}>
-      <InlineError error={error} onRetry={() => dispatch(retryLiveQuery(ACCOUNT_QUERY_ID))} />
-      <Button variant="secondary" label={t('auth.signOut')} onPress={signOut} />
+      <InlineError error={error} />
+      <Button label={t('common.retry')} onPress={() => dispatch(retryLiveQuery(ACCOUNT_QUERY_ID))} />
+      <Button variant="text" isCompact label={t('auth.signOut')} onPress={signOut} />
     </AuthLayout>
   );
 }
