@@ -57,7 +57,7 @@ export function createEmailPage(email: string, error: DomainError | null): Page 
       <dt>What is deleted</dt>
       <dd>
         Your sign-in, profile and photo, your entry in the member list, and your group memberships,
-        event replies, reactions, blocks and settings.
+        answers to events, reactions, blocks and settings.
       </dd>
       <dt>What stays</dt>
       <dd>

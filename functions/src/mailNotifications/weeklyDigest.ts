@@ -155,7 +155,7 @@ export const weeklyDigestMailing: MailingDefinition<'weeklyDigest'> = {
     ]);
     const sections = [
       ...createSection('News', newsRows),
-      ...createSection('Coming up', eventRows),
+      ...createSection('Upcoming events', eventRows),
       ...createSection('In your groups', groupRows),
     ];
     if (sections.length === 0) return null;

@@ -6,7 +6,7 @@ export const deletion = {
     title: 'What is deleted',
     profile: 'Your profile and photo',
     signIn: 'Your sign-in, passkeys and entry in the member list',
-    activity: 'Your group memberships, event replies and reactions',
+    activity: 'Your group memberships, answers to events and reactions',
     settings: 'Your settings, blocks and notifications',
   },
   kept: {

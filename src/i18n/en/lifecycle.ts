@@ -21,13 +21,13 @@ export const lifecycle = {
     sent: `We’ve sent an ${EMAIL_CODE_LENGTH}-digit code to {{email}}. Enter it within ${EMAIL_CODE_LIFETIME_MINUTES} minutes. If it doesn’t arrive, check the address and your spam folder.`,
     submit: 'Change address',
     back: 'Use another address',
-    done: `Your address is changed. We’ve told your old one, which can undo this for ${EMAIL_UNDO_PERIOD_DAYS} days.`,
+    done: `Your address is changed. To undo this within ${EMAIL_UNDO_PERIOD_DAYS} days, use the link that we sent to your old address.`,
   },
   move: {
     action: 'Move to a new e-mail address',
-    hint: 'If they can neither sign in nor read their mail',
+    hint: 'If they can neither sign in nor read their e-mail',
     introduction:
-      'Do this only if {{name}} can neither open the app nor read their mail. Otherwise they can change the address under Profile, and keep everything.',
+      'Do this only if {{name}} can neither open the app nor read their e-mail. Otherwise they can change the address under Profile, and keep everything.',
     effectsTitle: 'What happens',
     effects: {
       kept: 'They keep their profile, posts and public groups',
@@ -58,11 +58,11 @@ export const lifecycle = {
       hint: 'They have resigned',
       title: 'Record that {{name}} has left?',
       message:
-        'They are signed out, get no more mail and no longer appear in the directory. What they wrote stays. You can restore the membership later.',
+        'They are signed out, get no more e-mails and no longer appear in the directory. What they wrote stays. You can restore the membership later.',
       confirm: 'End membership',
     },
     deceased: {
-      hint: 'No more mail is sent to their address',
+      hint: 'No more e-mails are sent to their address',
       title: 'Record that {{name}} has died?',
       message:
         'Their account is closed and they no longer appear in the directory. What they wrote stays, under their name. No import adds them again.',

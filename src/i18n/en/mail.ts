@@ -14,7 +14,7 @@ export const mail = {
     },
     broadcasts: {
       title: 'News and new events',
-      recipients: 'Invited people who haven’t joined, and members whom no push reaches',
+      recipients: 'Invited people who haven’t joined, and members without notifications on their phone',
     },
     unreadDigest: {
       title: 'Unread messages',

@@ -1,6 +1,6 @@
 export const systemStatus = {
   title: 'System status',
-  hint: 'Whether mail, notifications and files work',
+  hint: 'Whether e-mail, notifications and files work',
   noProblems: 'No problems found.',
   problems_one: 'One part needs attention. Please tell the person who set up the app.',
   problems_other: '{{count}} parts need attention. Please tell the person who set up the app.',
