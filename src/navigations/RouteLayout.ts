@@ -9,6 +9,8 @@ export interface RouteLayout {
   emptyDetail?: ComponentType;
   /** For a `list` route: replaces `emptyDetail` on a tablet. */
   overview?: readonly OverviewSectionName[];
+  /** Shows `overview` on a phone too, for a list whose header fills a low screen. */
+  hasPhoneOverview?: boolean;
   /** Hides the bottom tab bar. The landscape rail stays, unless `pane` is `full`. */
   isTabBarHidden?: boolean;
   /** Keeps the back button beside a list, for a task that the member may abandon. */

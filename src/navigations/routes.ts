@@ -199,6 +199,7 @@ export const routeDefinitions = {
   Events: {
     component: EventsScreen,
     overview: ['nextEvents'],
+    hasPhoneOverview: true,
     pane: 'list',
     emptyDetail: EventSelectionPrompt,
   },

@@ -18,8 +18,8 @@ test.each([
   ['Pacific/Auckland', 'Monday 29 March 2027', '6:00 AM – 8:00 AM', BERLIN_TIMES, '6:00 AM'],
   [
     'Asia/Kolkata',
-    '28 Mar 2027 – 29 Mar 2027',
-    'Sun 28, 10:30 PM – Mon 29, 12:30 AM',
+    '28 – 29 March 2027',
+    'Sun 10:30 PM – Mon 12:30 AM',
     BERLIN_TIMES,
     '10:30 PM until 29 Mar',
   ],
@@ -27,6 +27,16 @@ test.each([
   moment.tz.setDefault(timezone);
   expect(formatEventPeriod(event)).toEqual({ dates, times, zonedTimes });
   expect(formatEventStart(event)).toBe(startText);
+});
+
+test.each([
+  ['2027-03-28T17:00Z', 'Sunday 28 March 2027', '7:00 PM'],
+  ['2027-04-04T17:00Z', '28 March – 4 April 2027', 'Sun 7:00 PM – Sun 7:00 PM'],
+  ['2028-01-01T17:00Z', '28 March 2027 – 1 January 2028', 'Sun 7:00 PM – Sat 6:00 PM'],
+])('an event that ends at %s shows %s, %s', (endTime, dates, times) => {
+  moment.tz.setDefault(event.timezone);
+  const endsAt = Date.parse(endTime);
+  expect(formatEventPeriod({ ...event, endsAt })).toEqual({ dates, times, zonedTimes: null });
 });
 
 test.each(['Pacific/Honolulu', 'Pacific/Auckland'])(

@@ -16,8 +16,9 @@ test('an admin creates, edits and cancels a series, and the subscription follows
   }
 
   await page.getByRole('tab', { name: 'Events' }).click();
-  await pressButtons('Calendar subscription', 'Connect my calendar', 'Copy address');
-  await expect(page.getByText('Address copied')).toBeVisible();
+  await expect(page.getByText('No upcoming events')).toBeVisible();
+  await pressButtons('Calendar subscription', 'Connect my calendar', 'Copy link');
+  await expect(page.getByText('Link copied')).toBeVisible();
   const { pathname } = new URL(await page.evaluate<string>('navigator.clipboard.readText()'));
   async function fetchLocations() {
     const text = await (await page.request.get(endpoints.devServerUrl + pathname)).text();
@@ -54,7 +55,8 @@ test('an admin creates, edits and cancels a series, and the subscription follows
   await expect(cards).toHaveText([/Chapel/, /Garden/, /Garden/, /Cancelled/]);
   expect(await fetchLocations()).toEqual(['Chapel', 'Garden', 'Garden']);
 
-  await pressButtons('Calendar subscription', 'Turn off this address', 'Turn off');
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await pressButtons('Calendar subscription', 'Turn off this link', 'Turn off');
   await expect(getButton(page, 'Connect my calendar')).toBeVisible();
   expect(await fetchLocations()).toEqual([]);
 });

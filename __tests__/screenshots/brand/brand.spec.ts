@@ -16,14 +16,16 @@ test('appearance', async ({ openApp }) => {
 test('the unselected panes of a tablet', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.member, { viewport: VIEWPORTS.tablet });
   for (const [tabName, sectionTitle] of [
-    ['Feed', 'Coming up'],
-    ['Groups', 'Groups you could join'],
-    ['Chats', 'Recently joined'],
-    ['Events', 'Coming up'],
+    ['Feed', 'Upcoming'],
+    ['Groups', 'You might like'],
+    ['Chats', 'New members'],
+    ['Events', 'Upcoming'],
     ['Profile', 'Who to ask'],
   ] as const) {
     await page.getByRole('tab', { name: new RegExp(`^${tabName}`) }).click();
-    await expect(page.getByRole('heading', { name: sectionTitle })).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: sectionTitle, exact: true }).last(),
+    ).toBeVisible();
     await captureViewport(page, `tablet-${tabName.toLowerCase()}`);
   }
 });

@@ -12,7 +12,7 @@ test('a member on the waitlist', async ({ openApp }) => {
   await captureScreen(page, 'waitlisted');
 
   await getButton(page, 'Add guests').click();
-  await expect(page.getByText('Who is coming?')).toBeVisible();
+  await expect(page.getByText('Are you bringing guests?')).toBeVisible();
   await captureScreen(page, 'guests');
   await getButton(page, /^Just me/).click();
 

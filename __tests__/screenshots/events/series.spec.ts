@@ -35,16 +35,16 @@ test('a series', async ({ openApp }) => {
 test('the calendar subscription', async ({ openApp }) => {
   await adminFirestore.doc(`calendarSubscriptions/${TEST_LOGINS.member.id}`).delete();
   const page = await openApp(TEST_LOGINS.member);
-  await page.getByRole('tab', { name: 'Events' }).click();
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await getButton(page, 'Calendar subscription').click();
   await expect(getButton(page, 'Connect my calendar')).toBeVisible();
   await captureScreen(page, 'subscription-offer');
 
   await getButton(page, 'Connect my calendar').click();
-  await expect(getButton(page, 'Copy address')).toBeVisible();
+  await expect(getButton(page, 'Copy link')).toBeVisible();
   await captureScreen(page, 'subscription');
 
   await getButton(page, /Google Calendar/).click();
-  await expect(getButton(page, 'Send the address')).toBeVisible();
+  await expect(getButton(page, 'Send the link')).toBeVisible();
   await captureScreen(page, 'subscription-steps');
 });

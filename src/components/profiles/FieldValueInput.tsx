@@ -46,7 +46,7 @@ function ChoiceInput({ field, value, hint, error, onChange }: InputProps): React
   const noOption = { id: '', label: t('profiles.form.noChoice') };
   const actions = [...field.options, noOption].map(({ id, label }) => ({
     label,
-    icon: value.includes(id) ? ('radio-button-on' as const) : ('radio-button-off' as const),
+    isSelected: value.includes(id),
     onPress: () => onChange([id]),
   }));
   return (

@@ -47,13 +47,7 @@ export const common = {
     days: '{{count}} d',
   },
   fileSize: { bytes: '{{size}} B', kilobytes: '{{size}} KB', megabytes: '{{size}} MB' },
-  overview: {
-    admins: 'Who to ask',
-    myGroups: 'Your groups',
-    newMembers: 'Recently joined',
-    nextEvents: 'Coming up',
-    suggestedGroups: 'Groups you could join',
-  },
+  whoToAsk: 'Who to ask',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here hasn’t been saved.',

@@ -25,7 +25,7 @@ export const events = {
     emptyDayTitle: 'No events on this day',
     emptyDayMessage: 'Days with a dot have events.',
     laterEvents: 'Use the calendar to see later events.',
-    selectTitle: 'Select an event',
+    selectTitle: 'Choose an event',
     selectMessage: 'See the details, answer, and add it to your calendar.',
   },
   groupSwitch: {

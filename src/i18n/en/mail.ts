@@ -14,7 +14,8 @@ export const mail = {
     },
     broadcasts: {
       title: 'News and new events',
-      recipients: 'Invited people who haven’t joined, and members without notifications on their phone',
+      recipients:
+        'Invited people who haven’t joined, and members without notifications on their phone',
     },
     unreadDigest: {
       title: 'Unread messages',

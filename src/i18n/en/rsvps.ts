@@ -27,7 +27,7 @@ export const rsvps = {
     archived: 'This group is archived, so answers are closed.',
   },
   guests: {
-    title: 'Who is coming?',
+    title: 'Are you bringing guests?',
     add: 'Add guests',
     change: '{{guests}}, change',
     count_one: '{{count}} guest',
@@ -96,7 +96,7 @@ export const rsvps = {
     capacity: 'Number of places',
     noCapacity: 'No limit',
     capacityHint:
-      'Guests count too. Those who answered last wait for a free place, also if you lower the number.',
+      'Guests count too. If you lower it, those who answered last move to the waiting list.',
     capacityError: 'Enter a number from 1 to {{max}}, or leave it empty.',
     guests: 'Guests per member',
     maxGuests_zero: 'No guests',

@@ -102,11 +102,12 @@ export function SplitStackView({
   });
 
   const detailDescriptors = mapValues(screenDescriptors, (descriptor) => {
-    const { pane, overview, emptyDetail: EmptyDetail } = getRouteLayout(descriptor.route.name);
+    const layout = getRouteLayout(descriptor.route.name);
+    const { pane, overview, hasPhoneOverview, emptyDetail: EmptyDetail } = layout;
     if (pane !== 'list') return descriptor;
     const empty = EmptyDetail && <EmptyDetail />;
     const prompt =
-      isTablet && overview ? (
+      overview && (hasPhoneOverview ? isSplit : isTablet) ? (
         <OverviewScreen sectionNames={overview} empty={empty} />
       ) : (
         isSplit && <Screen>{empty}</Screen>

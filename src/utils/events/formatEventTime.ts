@@ -22,10 +22,8 @@ function getDays(event: EventSchedule): [first: Moment, last: Moment] {
 }
 
 function formatRange(start: Moment, end: Moment, format: string): string {
-  const [startText, endText] = [start.format(format), end.format(format)];
-  return startText === endText
-    ? startText
-    : i18n.t('events.time.range', { start: startText, end: endText });
+  if (start.isSame(end, 'minute')) return start.format(format);
+  return i18n.t('events.time.range', { start: start.format(format), end: end.format(format) });
 }
 
 /** An event that ends at midnight counts as a single day. */
@@ -54,6 +52,17 @@ export function formatFullDate(date: string | number): string {
   return moment(date).format(FULL_DATE_FORMAT);
 }
 
+/** "29 – 31 January 2027": a month or year that both days share is written once. */
+function formatDateRange(firstDay: Moment, lastDay: Moment): string {
+  if (firstDay.isSame(lastDay, 'day')) return firstDay.format(FULL_DATE_FORMAT);
+  const month = firstDay.isSame(lastDay, 'month') ? '' : ' MMMM';
+  const year = firstDay.isSame(lastDay, 'year') ? '' : ' YYYY';
+  return i18n.t('events.time.range', {
+    start: firstDay.format(`D${month}${year}`),
+    end: lastDay.format('D MMMM YYYY'),
+  });
+}
+
 /** "09:00", "All day", or "17:00 until 7 Feb" for an event of several days. */
 export function formatEventStart(event: EventSchedule): string {
   const { firstDate, lastDate } = getEventDateRange(event);
@@ -78,10 +87,8 @@ export function formatEventPeriod(event: EventSchedule): {
   zonedTimes: string | null;
 } {
   if (event.isAllDay) {
-    const [firstDay, lastDay] = getDays(event);
-    const format = firstDay.isSame(lastDay) ? FULL_DATE_FORMAT : 'D MMM YYYY';
     const times = i18n.t('events.time.allDay');
-    return { dates: formatRange(firstDay, lastDay, format), times, zonedTimes: null };
+    return { dates: formatDateRange(...getDays(event)), times, zonedTimes: null };
   }
   const { startsAt, endsAt, timezone } = event;
   const [start, end] = [moment(startsAt), moment(endsAt)];
@@ -93,10 +100,8 @@ export function formatEventPeriod(event: EventSchedule): {
     start.utcOffset() === zonedStart.utcOffset() && end.utcOffset() === zonedEnd.utcOffset();
   const hasOneDate = isSingleDay(start, end);
   return {
-    dates: hasOneDate ? formatFullDate(startsAt) : formatRange(start, end, 'D MMM YYYY'),
-    times: hasOneDate
-      ? formatRange(start, end, getTimeFormat())
-      : formatDatesAndTimes(start, end, 'ddd D'),
+    dates: formatDateRange(start, hasOneDate ? start : end),
+    times: formatRange(start, end, hasOneDate ? getTimeFormat() : `ddd ${getTimeFormat()}`),
     zonedTimes: hasSameOffsets
       ? null
       : formatZonedRange(zonedStart, zonedEnd, SHORT_DATE_FORMAT, timezone),

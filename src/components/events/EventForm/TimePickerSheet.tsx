@@ -4,6 +4,7 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { useIsSplitLayout } from '../../../hooks/useIsSplitLayout';
 import { is24HourClock } from '../../../utils/deviceCalendar';
 import { BottomSheet } from '../../common/BottomSheet';
@@ -29,6 +30,8 @@ export function TimePickerSheet({
 }: TimePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsSplitLayout();
+  const isCompactHeight = useIsCompactHeight();
+  const doneAction = { label: t('common.done'), onPress: sheetProps.onClose };
   const time = moment.utc(value, ISO_TIME_FORMAT);
   const units = [
     {
@@ -45,7 +48,7 @@ export function TimePickerSheet({
     },
   ] as const;
   return (
-    <BottomSheet {...sheetProps} isPadded>
+    <BottomSheet {...sheetProps} headerAction={isCompactHeight ? doneAction : undefined} isPadded>
       {units.map(({ unit, options, columnCount, format }) => (
         <View key={unit}>
           <SectionHeading title={t(`events.form.${unit}`)} isPadded={false} />
@@ -59,7 +62,7 @@ export function TimePickerSheet({
           />
         </View>
       ))}
-      <Button label={t('common.done')} onPress={sheetProps.onClose} />
+      {!isCompactHeight && <Button {...doneAction} />}
     </BottomSheet>
   );
 }

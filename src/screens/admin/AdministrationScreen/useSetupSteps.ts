@@ -32,7 +32,15 @@ export function useSetupSteps(summary: InvitationSummary | undefined): SetupStep
       isDone: hasInvited,
     },
     { name: 'mail', routeName: 'MailSettings', isDone: isMailEnabled },
-    { name: 'welcome', routeName: 'Appearance', isDone: isAppearanceLoading ? undefined : !!appearance?.welcomeText },
-    { name: 'secondAdmin', routeName: 'Roster', isDone: members.length > 0 ? adminCount > 1 : undefined },
+    {
+      name: 'welcome',
+      routeName: 'Appearance',
+      isDone: isAppearanceLoading ? undefined : !!appearance?.welcomeText,
+    },
+    {
+      name: 'secondAdmin',
+      routeName: 'Roster',
+      isDone: members.length > 0 ? adminCount > 1 : undefined,
+    },
   ];
 }

@@ -15,7 +15,10 @@ export function ImportIntro(): ReactElement {
   const exampleColumns = t('admin.rosterImport.intro.exampleColumns', { returnObjects: true });
   return (
     <>
-      <HeadingBlock title={t('admin.rosterImport.intro.title')} message={t('admin.rosterImport.intro.message')} />
+      <HeadingBlock
+        title={t('admin.rosterImport.intro.title')}
+        message={t('admin.rosterImport.intro.message')}
+      />
       <CardSection title={t('admin.rosterImport.intro.example')} isPadded={false}>
         <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
           {exampleColumns.map(([heading, ...cells]) => (

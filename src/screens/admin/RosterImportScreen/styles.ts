@@ -23,7 +23,12 @@ export const useStyles = createStyles(({ borderWidths, colors, isLargeText, spac
     borderBottomWidth: borderWidths.thin,
     borderColor: colors.border,
   },
-  rowHeading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  rowHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   rowTitle: { flexGrow: 1, flexShrink: 1 },
   footer: {
     gap: spacing.sm,

@@ -16,7 +16,10 @@ export function AccountErrorScreen({ error }: { error: AppError }): ReactElement
   return (
     <AuthLayout title={t('auth.accountUnavailable')}>
       <InlineError error={error} />
-      <Button label={t('common.retry')} onPress={() => dispatch(retryLiveQuery(ACCOUNT_QUERY_ID))} />
+      <Button
+        label={t('common.retry')}
+        onPress={() => dispatch(retryLiveQuery(ACCOUNT_QUERY_ID))}
+      />
       <Button variant="text" isCompact label={t('auth.signOut')} onPress={signOut} />
     </AuthLayout>
   );

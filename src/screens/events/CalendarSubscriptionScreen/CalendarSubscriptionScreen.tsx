@@ -91,7 +91,7 @@ export function CalendarSubscriptionScreen(): ReactElement {
             <AppText variant="small" color="textSecondary">
               {t('calendarSubscription.updateHint')}
             </AppText>
-            <CardSection title={t('calendarSubscription.address')} style={styles.card}>
+            <CardSection title={t('calendarSubscription.link')} style={styles.card}>
               <AppText variant="small" selectable numberOfLines={1} style={styles.url}>
                 {value}
               </AppText>

@@ -1,4 +1,10 @@
-import { collections, getEventPhase, isEventOpen, type OrganizationEvent } from '@clubroom/domain';
+import {
+  canManageEvent,
+  collections,
+  getEventPhase,
+  isEventOpen,
+  type OrganizationEvent,
+} from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +13,7 @@ import { LinkedText } from '../../../components/common/LinkedText';
 import { Notice } from '../../../components/common/Notice';
 import { AttachmentList } from '../../../components/media/AttachmentList';
 import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
+import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
@@ -22,6 +29,7 @@ export function EventDetails({ event }: { event: OrganizationEvent }): ReactElem
   const navigation = useAppNavigation();
   const phase = getEventPhase(event, useNow());
   const isPublicPageAllowed = useIsPublicPageAllowed(event.groupId);
+  const isOrganizer = canManageEvent(useAccount(), event);
   const isOpen = isEventOpen(phase);
   return (
     <CoverScrollView tabIndex={0}>
@@ -49,7 +57,7 @@ export function EventDetails({ event }: { event: OrganizationEvent }): ReactElem
           subtitle={event.commentLock && t('comments.lock.closed')}
           onPress={() => navigation.navigate('EventComments', { eventId: event.id })}
         />
-        {event.isPublicPreviewEnabled && isPublicPageAllowed && (
+        {isOrganizer && event.isPublicPreviewEnabled && isPublicPageAllowed && (
           <Notice message={t('events.detail.publicLink')} icon="globe-outline" />
         )}
       </View>

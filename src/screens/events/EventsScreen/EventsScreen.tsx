@@ -3,6 +3,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { Button } from '../../../components/common/Button';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
 import { EventCard } from '../../../components/events/EventCard';
@@ -32,21 +33,12 @@ export function EventsScreen(): ReactElement {
     label: t('events.list.goToToday'),
     onPress: () => calendar.showMonth(calendar.currentMonth),
   } as const;
-  const subscriptionAction = {
-    icon: 'link-outline',
-    label: t('calendarSubscription.title'),
-    onPress: () => navigation.navigate('CalendarSubscription'),
-  } as const;
 
   return (
     <Screen
       title={t('events.list.title')}
       hasLargeTitle
-      actions={
-        calendar.month === calendar.currentMonth
-          ? [subscriptionAction]
-          : [todayAction, subscriptionAction]
-      }
+      actions={calendar.month === calendar.currentMonth ? [] : [todayAction]}
       primaryAction={createAction}
     >
       <UnsentNotice />
@@ -58,9 +50,18 @@ export function EventsScreen(): ReactElement {
         windowSize={3}
         ListHeaderComponent={<EventListHeader calendar={calendar} />}
         ListFooterComponent={
-          calendar.hasLaterEvents ? (
-            <Notice message={t('events.list.laterEvents')} style={styles.inset} />
-          ) : null
+          <>
+            {calendar.hasLaterEvents && (
+              <Notice message={t('events.list.laterEvents')} style={styles.inset} />
+            )}
+            <Button
+              variant="text"
+              icon="calendar-outline"
+              label={t('calendarSubscription.title')}
+              isCompact
+              onPress={() => navigation.navigate('CalendarSubscription')}
+            />
+          </>
         }
         contentContainerStyle={styles.list}
       />

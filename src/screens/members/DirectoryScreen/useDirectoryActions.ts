@@ -19,7 +19,7 @@ export function useDirectoryActions(
       showActionSheet({
         title: t('directory.sort.title'),
         actions: SORT_ORDERS.map((sortOrder) => ({
-          icon: sortOrder === filter.sortOrder ? 'radio-button-on' : 'radio-button-off',
+          isSelected: sortOrder === filter.sortOrder,
           label: t(`directory.sort.options.${sortOrder}`),
           description: sortOrder === filter.sortOrder ? t('directory.sort.current') : undefined,
           onPress: () => changeFilter({ sortOrder }),

@@ -28,14 +28,14 @@ interface OverviewScreenProps {
   empty: ReactNode;
 }
 
-/** Fills a tablet's detail pane while nothing is selected. */
+/** Fills the detail pane while nothing is selected. */
 export function OverviewScreen({ sectionNames, empty }: OverviewScreenProps): ReactElement {
   const styles = useStyles();
   const { fontScale, sizes } = useTheme();
   const [layout, setLayout] = useState<LayoutRectangle>();
   const columnCount = Math.max(
     1,
-    Math.floor((layout?.width ?? 0) / (sizes.overviewCard * fontScale)),
+    Math.round((layout?.width ?? 0) / (sizes.overviewCard * fontScale)),
   );
   const rowCount = Math.ceil(TOTAL_ROW_COUNT / sectionNames.length);
   return (

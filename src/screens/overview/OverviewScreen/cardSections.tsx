@@ -53,7 +53,7 @@ export function NextEvents(props: SectionProps): ReactElement {
   const events = value.filter((event) => isEventOpen(getEventPhase(event, nowMs)));
   return (
     <OverviewSection
-      title={t('common.overview.nextEvents')}
+      title={t('events.list.upcoming')}
       items={sortBy(events, ['startsAt'])}
       {...props}
       renderItem={(event) => (
@@ -96,11 +96,11 @@ function GroupSection(props: GroupSectionProps): ReactElement {
 export function MyGroups(props: SectionProps): ReactElement {
   const { t } = useTranslation();
   const { value = [] } = useMyGroups();
-  return <GroupSection {...props} title={t('common.overview.myGroups')} items={value} />;
+  return <GroupSection {...props} title={t('groups.list.tabs.mine')} items={value} />;
 }
 
 export function SuggestedGroups(props: SectionProps): ReactElement {
   const { t } = useTranslation();
   const groups = useSuggestedGroups();
-  return <GroupSection {...props} title={t('common.overview.suggestedGroups')} items={groups} />;
+  return <GroupSection {...props} title={t('groups.list.suggestions')} items={groups} />;
 }

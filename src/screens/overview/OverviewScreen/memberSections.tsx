@@ -51,13 +51,11 @@ function MemberSection({ columnCount, ...props }: MemberSectionProps): ReactElem
 
 export function NewMembers(props: SectionProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <MemberSection {...props} title={t('common.overview.newMembers')} items={useNewMembers()} />
-  );
+  return <MemberSection {...props} title={t('directory.strip.title')} items={useNewMembers()} />;
 }
 
 export function Admins(props: SectionProps): ReactElement {
   const { t } = useTranslation();
   const admins = useAppSelector(selectAdmins);
-  return <MemberSection {...props} title={t('common.overview.admins')} items={admins} />;
+  return <MemberSection {...props} title={t('common.whoToAsk')} items={admins} />;
 }
