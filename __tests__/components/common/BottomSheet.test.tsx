@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { cloneElement } from 'react';
 import { Modal, Text } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BottomSheet } from '../../../src/components/common/BottomSheet';
@@ -42,4 +43,11 @@ it('leaves at once with Reduce Motion', () => {
   jest.mocked(useReducedMotion).mockReturnValue(true);
   screen.rerender(createSheet(null));
   expect(screen.queryByText('Filter')).toBeNull();
+});
+
+it('shows a Close button only in the fill layout', () => {
+  expect(screen.queryByText('Close')).toBeNull();
+  screen.rerender(cloneElement(createSheet('Sender'), { layout: 'fill' }));
+  fireEvent.press(screen.getByText('Close'));
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

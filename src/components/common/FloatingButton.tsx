@@ -1,13 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../theme';
 import { IconButton, type IconAction } from './IconButton';
 
+/** In a narrower window the label would cover half of a row. */
+const MIN_LABELLED_WINDOW_WIDTH = 360;
+
 export function FloatingButton(action: IconAction): ReactElement {
   const styles = useStyles();
+  const isLabelVisible = useWindowDimensions().width >= MIN_LABELLED_WINDOW_WIDTH;
   return (
     <View style={styles.backdrop}>
-      <IconButton {...action} color="onPrimary" style={styles.button} />
+      <IconButton
+        {...action}
+        color="onPrimary"
+        isLabelVisible={isLabelVisible}
+        style={styles.button}
+      />
     </View>
   );
 }
@@ -23,7 +32,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     boxShadow: shadows.floating,
   },
   button: {
-    width: sizes.floatingButton,
+    minWidth: sizes.floatingButton,
     height: sizes.floatingButton,
     backgroundColor: colors.primary,
   },

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createStyles, type ColorName, type IconSize } from '../../theme';
+import { createStyles, MAX_BAR_FONT_SCALE, type ColorName, type IconSize } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { showToast } from '../../utils/toast';
 import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export interface IconAction {
@@ -20,6 +21,7 @@ export interface IconAction {
 interface IconButtonProps extends IconAction {
   color?: ColorName;
   size?: IconSize;
+  isLabelVisible?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function IconButton({
   requiresConnection = false,
   color = 'textSecondary',
   size,
+  isLabelVisible,
   style,
 }: IconButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -43,14 +46,30 @@ export function IconButton({
       onPress={() =>
         isBlockedOffline ? showToast(t('common.requiresConnection')) : void onPress()
       }
-      style={[styles.button, style, (disabled || isBlockedOffline) && styles.disabled]}
+      style={[
+        styles.button,
+        isLabelVisible && styles.labelled,
+        style,
+        (disabled || isBlockedOffline) && styles.disabled,
+      ]}
     >
       <Icon name={icon} color={color} size={size} />
+      {isLabelVisible && (
+        <AppText
+          variant="small"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {label}
+        </AppText>
+      )}
     </AppPressable>
   );
 }
 
-const useStyles = createStyles(({ opacities, radii }) => ({
+const useStyles = createStyles(({ opacities, radii, spacing }) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  labelled: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
   disabled: { opacity: opacities.disabled },
 }));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppSwitch } from './AppSwitch';
 import { ListRow } from './ListRow';
@@ -10,6 +10,7 @@ interface SwitchRowProps {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Omitted with large text, like `icon`. */
   leading?: ReactNode;
   value: boolean;
   onValueChange: (value: boolean) => void;
@@ -29,6 +30,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const isBlockedOffline = !useIsOnline() && requiresConnection;
   const isDisabled = disabled || isBlockedOffline;
   return (
@@ -36,7 +38,7 @@ export function SwitchRow({
       title={label}
       subtitle={isBlockedOffline ? t('common.requiresConnection') : description}
       icon={icon}
-      leading={leading}
+      leading={!isLargeText && leading}
       role={undefined}
       accessible={false}
       tabIndex={-1}

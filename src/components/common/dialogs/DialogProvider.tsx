@@ -3,6 +3,7 @@ import {
   useMemo,
   useRef,
   useState,
+  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -43,6 +44,10 @@ function runAfterWindowFocus(callback: () => void): void {
     clearTimeout(timer);
     callback();
   }
+}
+
+function ClosableSheet(props: ComponentProps<typeof BottomSheet>): ReactElement {
+  return <BottomSheet {...props} hasCloseButton />;
 }
 
 /** Hosts every confirmation, action sheet and menu, one at a time. */
@@ -117,7 +122,11 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
           <Confirmation {...options} onResult={closeDialog} />
         ))) ?? false,
       showActionSheet: (options) =>
-        openActions(BottomSheet, options, (handlers) => <ActionList {...options} {...handlers} />),
+        openActions(
+          options.actions.length > 0 ? BottomSheet : ClosableSheet,
+          options,
+          (handlers) => <ActionList {...options} {...handlers} />,
+        ),
       showMenu: (options) =>
         openActions(DialogModal, options, (handlers) => (
           <AnchoredMenu {...options} {...handlers} />

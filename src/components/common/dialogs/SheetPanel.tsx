@@ -10,6 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -36,6 +37,8 @@ export interface SheetContentProps {
   titleLeading?: ReactNode;
   /** A text button beside the title. */
   headerAction?: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>;
+  /** Makes Close the default `headerAction`, for a sheet that can cover the scrim. */
+  hasCloseButton?: boolean;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -71,9 +74,11 @@ export function SheetPanel({
   isPadded,
   titleLeading,
   headerAction,
+  hasCloseButton = layout === 'fill',
   footer,
   children,
 }: DialogModalProps & SheetContentProps): ReactElement {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { isLargeText, spacing } = useTheme();
   const insets = useSafeAreaInsets();
@@ -99,6 +104,7 @@ export function SheetPanel({
   const bottomHeight = insets.bottom + (footer ? footerHeight : 0);
   // A long title in large text could fill the sheet and leave the buttons out of reach.
   const isHeadingScrollable = isLargeText && isScrollLayout;
+  const action = headerAction ?? (hasCloseButton && { label: t('common.close'), onPress: onClose });
   const heading = (
     <Freeze isFrozen={!isVisible}>
       {!!title && (
@@ -109,7 +115,7 @@ export function SheetPanel({
           <AppText role="heading" variant="headline" style={styles.title}>
             {title}
           </AppText>
-          {headerAction && <Button variant="text" isCompact {...headerAction} />}
+          {action && <Button variant="text" isCompact {...action} />}
         </View>
       )}
     </Freeze>
