@@ -14,9 +14,9 @@ import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../../src/components/common/Button';
 import { AttachmentTray } from '../../../src/components/media/AttachmentTray';
-import { AttachToolbar } from '../../../src/components/media/AttachToolbar';
 import { MediaImage } from '../../../src/components/media/MediaImage';
 import { useContentComposer } from '../../../src/hooks/content/useContentComposer';
+import { useAttachmentSources } from '../../../src/hooks/media/useAttachmentSources';
 import {
   useAttachmentUploads,
   type AttachmentUploads,
@@ -61,6 +61,12 @@ function createServices() {
   return { ...createTestMediaServices(), durableStorage, generateId: randomUUID };
 }
 
+function SourceButtons({ uploads }: { uploads: AttachmentUploads }) {
+  return useAttachmentSources(uploads).actions.map((action) => (
+    <Button key={action.name} {...action} />
+  ));
+}
+
 function renderComposer(
   ownerType: AttachmentOwnerType,
   initialAttachments: DraftAttachment[],
@@ -75,7 +81,7 @@ function renderComposer(
     return (
       <>
         <AttachmentTray uploads={uploads} />
-        <AttachToolbar uploads={uploads} />
+        <SourceButtons uploads={uploads} />
       </>
     );
   }
@@ -102,7 +108,7 @@ it('disables Send until every picker has settled', async () => {
     return (
       <>
         <AttachmentTray uploads={uploads} />
-        <AttachToolbar uploads={uploads} />
+        <SourceButtons uploads={uploads} />
         <Button label="Send" disabled={!canSend} onPress={jest.fn()} />
       </>
     );

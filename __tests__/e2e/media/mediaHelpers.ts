@@ -9,13 +9,9 @@ import type {
 type SourceLabel =
   'Choose photos' | 'Take a photo' | 'Choose a video' | 'Record a video' | 'Choose files';
 
-/** Presses a source in the composer's toolbar, or in the sheet of a comment or chat bar. */
 export async function openAttachmentSource(page: Page, label: SourceLabel) {
-  const source = page.getByRole('button', { name: label });
-  const sheetButton = page.getByRole('button', { name: 'Add attachment' });
-  await source.or(sheetButton).first().waitFor();
-  if (!(await source.isVisible())) await sheetButton.click();
-  await source.click();
+  await page.getByRole('button', { name: 'Add attachment' }).click();
+  await page.getByRole('button', { name: label }).click();
 }
 
 export async function chooseFiles(

@@ -13,7 +13,9 @@ test('a date poll becomes an event, and a secret poll that was sent offline show
   const dialog = page.getByRole('dialog');
 
   await getButton(page, 'New post').first().click();
+  await getButton(page, 'Add attachment').click();
   await getButton(page, 'Add a poll').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('textbox', { name: 'Question' }).fill('Quiz night');
   await page.getByRole('radio', { name: 'Dates' }).click();
   for (const day of [12, 14]) {

@@ -48,7 +48,9 @@ test('the editors and a sent poll', async ({ openApp }) => {
   });
   const page = await openApp(member, { path: `/groups/${group.id}` });
   await getButton(page, 'New post').first().click();
+  await getButton(page, 'Add attachment').click();
   await getButton(page, 'Add a poll').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('textbox', { name: 'Question' }).fill('When shall we practise?');
   await page.getByRole('radio', { name: 'Dates' }).click();
   for (const day of ['12', '14']) {

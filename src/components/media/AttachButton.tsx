@@ -10,6 +10,7 @@ interface AttachButtonProps {
   sources: AttachmentSources;
   extraActions?: readonly SheetAction[];
   isDisabled?: boolean;
+  isLabelVisible?: boolean;
 }
 
 /** Offers the attachment sources in a sheet. */
@@ -17,6 +18,7 @@ export function AttachButton({
   sources,
   extraActions = [],
   isDisabled,
+  isLabelVisible,
 }: AttachButtonProps): ReactElement {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
@@ -30,6 +32,7 @@ export function AttachButton({
         label={t('media.attach')}
         color="primaryText"
         disabled={isDisabled}
+        isLabelVisible={isLabelVisible}
         onPress={() => showActionSheet({ title: t('media.attach'), actions })}
       />
       {recorder && <VideoRecorder {...recorder} />}

@@ -6,16 +6,17 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { CharacterCounter } from '../../../components/common/CharacterCounter';
 import { FormScrollView } from '../../../components/common/FormScrollView';
-import { IconButton } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { TextField } from '../../../components/common/TextField';
 import { MentionSuggestions } from '../../../components/content/MentionSuggestions';
+import { AttachButton } from '../../../components/media/AttachButton';
 import { AttachmentTray } from '../../../components/media/AttachmentTray';
-import { AttachToolbar } from '../../../components/media/AttachToolbar';
 import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
 import { PollEditor } from '../../../components/polls/PollEditor/PollEditor';
+import type { SheetAction } from '../../../context/DialogContext';
 import { useMentionInput } from '../../../hooks/content/useMentions';
+import { useAttachmentSources } from '../../../hooks/media/useAttachmentSources';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { NewsFields } from './NewsFields';
 import { PostDestination } from './PostDestination';
@@ -37,6 +38,13 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
   const { inputProps, suggestionProps } = useMentionInput(draft.text, (text) =>
     updateDraft({ text }),
   );
+  const sources = useAttachmentSources(uploads);
+  const canAddPoll = !isEdit && draft.publishAt === null && draft.poll === null;
+  const pollAction: SheetAction = {
+    icon: 'stats-chart-outline',
+    label: t('polls.editor.add'),
+    onPress: () => updateDraft({ poll: EMPTY_POLL }),
+  };
   const canDiscard =
     !isEdit &&
     (draft.text !== '' ||
@@ -82,17 +90,11 @@ export function PostForm({ original, presetGroupId }: PostFormProps): ReactEleme
             />
           )}
           <View style={styles.toolbar}>
-            <AttachToolbar uploads={uploads}>
-              {!isEdit && draft.publishAt === null && (
-                <IconButton
-                  icon="stats-chart-outline"
-                  label={t('polls.editor.add')}
-                  color="primaryText"
-                  disabled={draft.poll !== null}
-                  onPress={() => updateDraft({ poll: EMPTY_POLL })}
-                />
-              )}
-            </AttachToolbar>
+            <AttachButton
+              sources={sources}
+              extraActions={canAddPoll ? [pollAction] : []}
+              isLabelVisible
+            />
             <CharacterCounter text={inputProps.value} />
           </View>
         </>
