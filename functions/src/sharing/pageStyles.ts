@@ -22,6 +22,7 @@ const PAGE_STYLES = html`<style>
     padding: 32px 16px 72px;
     background: var(--header);
     color: #fff;
+    font-size: min(1rem, 21px);
     text-align: center;
   }
   header img {
@@ -34,7 +35,18 @@ const PAGE_STYLES = html`<style>
   }
   header strong {
     display: block;
-    font-size: 1.375rem;
+    font-size: 1.375em;
+  }
+  @media (max-height: 600px) {
+    header {
+      padding-block: 12px 60px;
+    }
+    header img {
+      width: 44px;
+      height: 44px;
+      padding: 4px;
+      border-radius: 12px;
+    }
   }
   main {
     width: min(560px, 100% - 32px);
