@@ -22,7 +22,7 @@ export const sizes = {
   cover: 168,
   coverThumbnail: 84,
   newsCover: 112,
-  /** The cover of news without a picture, or on a low screen. */
+  /** The cover of news without a picture, on a low screen, or with large text. */
   newsBanner: 64,
   barChart: 56,
   calendarDay: 40,

@@ -15,7 +15,7 @@ export function getContentSummary({
     return i18n.t(isRemovedByAdmin ? 'messages.row.removedByAdmin' : 'messages.row.deleted');
   if (headline) return headline;
   if (text === '' && attachment && attachment.kind !== 'file')
-    return i18n.t(`messages.quote.${attachment.kind}`);
+    return i18n.t(`media.kinds.${attachment.kind}`);
   return truncateContent(
     (text || (attachment?.fileName ?? '')).replace(/\s+/g, ' '),
     MAX_SUMMARY_LENGTH,

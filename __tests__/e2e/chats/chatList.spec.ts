@@ -130,9 +130,9 @@ test('a new chat is listed only once it has a draft or a message, and its row sh
   await page.getByRole('button', { name: 'Send' }).click();
   await backButton.click();
   await expect(row).toContainText('You: Welcome aboard!');
-  await expect(row.getByRole('img', { name: 'Waiting to send' })).toBeVisible();
+  await expect(row.getByRole('img', { name: 'Pending' })).toBeVisible();
   await page.context().setOffline(false);
-  await expect(row.getByRole('img', { name: 'Waiting to send' })).toBeHidden();
+  await expect(row.getByRole('img', { name: 'Pending' })).toBeHidden();
 
   await row.click();
   await composer.fill('One more thing');

@@ -85,7 +85,7 @@ test('the Feed pages, buffers new posts without scrolling, and is readable offli
   await expect(getButton(page, '1 new post')).toBeVisible();
   expect(await oldestPost.boundingBox()).toEqual(position);
   await page.setViewportSize(VIEWPORTS.landscape);
-  await expect(page.getByText('Select a post')).toBeVisible();
+  await expect(page.getByText('Choose a post')).toBeVisible();
   await expect(getArticle(page, 'Run 20.'), 'rotation keeps the scroll position').toBeInViewport();
   await page.setViewportSize(VIEWPORTS.portrait);
   await getButton(page, '1 new post').click();

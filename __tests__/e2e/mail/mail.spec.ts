@@ -62,7 +62,7 @@ test('an admin turns mail on, gets an event by mail, unsubscribes and subscribes
   await linkPage.close();
 
   await page.goto('/');
-  await openProfileRow(page, /^Notifications$/);
+  await openProfileRow(page, 'Notification settings');
   await expect(page.getByRole('switch', { checked: false })).toHaveAccessibleName(
     'Events by e-mail',
   );

@@ -53,7 +53,7 @@ test('notification switches and blocks decide what is pushed', async ({ openApp 
   const readPushBodies = await waitForRegistration(page, member);
   const tokensQuery = adminFirestore.collection('deviceTokens').where('memberId', '==', member.id);
 
-  await openProfileRow(page, 'Notifications');
+  await openProfileRow(page, 'Notification settings');
   await page.getByRole('switch', { name: 'Group messages' }).click();
   await page.getByRole('switch', { name: 'Message previews' }).click();
   await expect(page.getByRole('switch', { checked: false })).toHaveCount(2);
@@ -72,7 +72,7 @@ test('notification switches and blocks decide what is pushed', async ({ openApp 
     .getByRole('button', { name: 'Block' })
     .click();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(getChatRow(page, group.name)).toContainText('Message from a blocked member');
+  await expect(getChatRow(page, group.name)).toContainText('Message from a member you blocked');
 
   await openProfileRow(page, 'Blocked members');
   await page.getByRole('button', { name: 'Unblock Ada Sample' }).click();

@@ -13,7 +13,7 @@ test('chat list', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Not now' }).click();
   await expect(page.getByRole('button', { name: 'Turn on' })).toBeHidden();
-  await swipeRow(getChatRow(page, 'Book Circle'));
+  await swipeRow(getChatRow(page, 'Kofi, Ada'));
   await captureScreen(page, 'chats');
 
   await page.getByRole('button', { name: 'Mute', exact: true }).click();
@@ -91,7 +91,7 @@ test('empty list, failed message and settings', async ({ openApp }) => {
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   for (const [rowName, text, name] of [
-    ['Notifications', 'Direct messages', 'notification-settings'],
+    ['Notification settings', 'Direct messages', 'notification-settings'],
     ['Privacy', 'Read receipts and typing', 'privacy-settings'],
     ['Blocked members', 'Example Print', 'blocked-members'],
   ] as const) {

@@ -81,7 +81,9 @@ export const unsubscribeHandler: MailLinkHandler = {
     const title = 'You’re unsubscribed';
     const body = html`<h1>${title}</h1>
       <p>${brand.name} will no longer send you ${SUBSCRIPTIONS[type].name}.</p>
-      <p class="secondary">To change this, open the app and go to Profile, then Notifications.</p>`;
+      <p class="secondary">
+        To change this, open the app and go to Profile, then Notification settings.
+      </p>`;
     return { title, body };
   },
 };

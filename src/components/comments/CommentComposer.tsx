@@ -10,6 +10,7 @@ import { useMemberLookup } from '../../hooks/members/useMemberLookup';
 import { useMemberId } from '../../hooks/useAccount';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectDraft } from '../../reducers/drafts.reducer';
+import { useTheme } from '../../theme';
 import { getContentSummary } from '../../utils/getContentSummary';
 import { ComposerBar } from '../common/ComposerBar';
 import { Notice } from '../common/Notice';
@@ -69,6 +70,7 @@ export function CommentComposer({
 }: CommentComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const memberId = useMemberId();
   const inputRef = useRef<TextInput>(null);
   const isEdit = original !== null;
@@ -112,7 +114,8 @@ export function CommentComposer({
   return (
     <ComposerBar
       ref={inputRef}
-      label={t('feed.comment.placeholder')}
+      label={t('feed.comment.label')}
+      placeholder={t(isLargeText ? 'feed.comment.shortLabel' : 'feed.comment.label')}
       {...inputProps}
       autoFocus={isEdit}
       isEditing={isEdit}

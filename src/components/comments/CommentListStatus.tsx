@@ -14,6 +14,7 @@ import { useStyles } from './styles';
 
 function FollowButton({ thread }: { thread: Thread }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { isFollowing, toggleFollow } = useThreadFollow(thread);
   if (isFollowing === undefined) return null;
   return (
@@ -24,6 +25,7 @@ function FollowButton({ thread }: { thread: Thread }): ReactElement | null {
       icon={isFollowing ? 'notifications-off-outline' : 'notifications-outline'}
       label={t(isFollowing ? 'comments.follow.stop' : 'comments.follow.start')}
       onPress={toggleFollow}
+      style={styles.followButton}
     />
   );
 }

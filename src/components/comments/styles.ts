@@ -13,11 +13,14 @@ export const useStyles = createStyles(({ borderWidths, colors, isLargeText, size
     minHeight: sizes.row,
     paddingLeft: spacing.md,
   },
+  // Aligns the label with the heading when it wraps below it.
+  followButton: { marginLeft: -spacing.md },
   emptyComments: { padding: spacing.xl },
   comment: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   // The line continues below the centre of the parent's avatar.
   reply: {
-    marginLeft: spacing.lg + (isLargeText ? 0 : sizes.touchTarget / 2 - borderWidths.thin),
+    marginLeft:
+      spacing.lg + (isLargeText ? 0 : sizes.touchTarget / 2 - spacing.xs - borderWidths.thin),
     paddingLeft: spacing.sm,
     borderLeftWidth: borderWidths.thick,
     borderColor: colors.border,
@@ -25,7 +28,7 @@ export const useStyles = createStyles(({ borderWidths, colors, isLargeText, size
   marked: { backgroundColor: colors.primarySoft },
   commentBody: {
     gap: spacing.sm,
-    marginLeft: sizes.touchTarget + spacing.md,
+    marginLeft: isLargeText ? 0 : sizes.touchTarget,
     paddingTop: spacing.xxs,
   },
   commentActions: {
@@ -33,7 +36,7 @@ export const useStyles = createStyles(({ borderWidths, colors, isLargeText, size
     flexWrap: 'wrap',
     columnGap: spacing.xs,
     minHeight: spacing.md,
-    marginLeft: sizes.touchTarget + spacing.sm,
+    marginLeft: (isLargeText ? 0 : sizes.touchTarget) - spacing.xs,
     marginRight: -spacing.md,
   },
   collapsed: { paddingBottom: spacing.sm },

@@ -45,7 +45,7 @@ export function ContentHeader({
         aria-label={t('feed.viewProfile', { name: displayName })}
         disabled={status === 'deleted'}
         onPress={() => navigation.navigate('MemberProfile', { memberId: authorId })}
-        style={styles.avatar}
+        style={[styles.avatar, avatarSize !== 'md' && styles.smallAvatar]}
       >
         <MemberAvatar memberId={authorId} size={avatarSize} />
       </AppPressable>
@@ -75,6 +75,8 @@ export function ContentHeader({
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   avatar: { alignItems: 'center', justifyContent: 'center', marginRight: spacing.md },
+  // Takes back the space by which the touch target exceeds the avatar.
+  smallAvatar: { marginLeft: -spacing.xs, marginRight: spacing.xs },
   texts: { flex: 1, alignSelf: 'center', gap: spacing.xxs },
   menuButton: { marginRight: -spacing.md },
 }));

@@ -45,6 +45,7 @@ export function PostContent({
   const { isLinkPublic, sharePost, disablePublicPreview } = usePostSharing(post, group);
   const pinAction = usePostPinAction(post, group);
   const lockAction = useCommentLockAction(toThread(post), group);
+  const isOwn = post.authorId === account.id;
 
   const menuActions = compact<SheetAction | false>([
     canEditPost(account, post) &&
@@ -54,10 +55,10 @@ export function PostContent({
         requiresConnection: true,
         onPress: () => navigation.navigate('PostComposer', { postId: post.id }),
       },
-    post.authorId === account.id &&
+    isOwn &&
       post.isPublicPreviewEnabled && {
         label: t('sharing.disablePreview'),
-        icon: 'lock-closed-outline',
+        icon: 'link-outline',
         requiresConnection: true,
         onPress: disablePublicPreview,
       },
@@ -77,7 +78,7 @@ export function PostContent({
       {post.isNews && (
         <NewsHeading
           news={post}
-          documentPath={post.authorId === account.id ? undefined : documentPath}
+          documentPath={isOwn ? undefined : documentPath}
           isLarge={hasFullText}
         />
       )}
@@ -85,7 +86,7 @@ export function PostContent({
         content={post}
         avatarSize={post.isNews ? 'sm' : 'md'}
         groupName={group?.name}
-        isLinkPublic={isLinkPublic}
+        isLinkPublic={isLinkPublic && (isOwn || hasFullText)}
         menuLabel={t('feed.post.options')}
         onOpenMenu={openMenu}
       />

@@ -28,7 +28,7 @@ export function VideoPlayer({ uri, onError }: VideoPlayerProps): ReactElement {
   return (
     <VideoView
       player={player}
-      accessibilityLabel={t('media.video')}
+      accessibilityLabel={t('media.kinds.video')}
       nativeControls
       playsInline
       contentFit="contain"

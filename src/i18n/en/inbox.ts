@@ -69,7 +69,6 @@ export const inbox = {
   empty: {
     title: 'No notifications yet',
     message: 'Mentions, replies and changes that concern you stay here for {{count}} days.',
-    action: 'Notification settings',
   },
   emptyDetail: { title: 'Choose a notification', message: 'Its chat, post or event opens here.' },
   levels: {

@@ -26,14 +26,13 @@ export const media = {
   photoPosition: 'Photo {{position}} of {{count}}',
   photoPositionWithMore: 'Photo {{position}} of {{count}}, +{{hiddenCount}} more',
   morePhotos: '+{{count}}',
-  video: 'Video',
+  kinds: { photo: 'Photo', video: 'Video', voice: 'Voice message' },
   playVideo: 'Play video',
   open: 'Open',
   download: 'Download',
   downloading: 'Downloading {{fileName}}',
   cancelDownload: 'Cancel download',
   viewer: {
-    photo: 'Photo',
     previous: 'Previous photo',
     next: 'Next photo',
     save: 'Save or share',
@@ -46,7 +45,6 @@ export const media = {
   },
   camera: 'Camera',
   voice: {
-    label: 'Voice message',
     play: 'Play voice message',
     pause: 'Pause voice message',
     position: 'Position',

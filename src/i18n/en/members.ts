@@ -47,7 +47,7 @@ export const members = {
     account: 'Account',
     routes: {
       Administration: 'Administration',
-      NotificationSettings: 'Notifications',
+      NotificationSettings: 'Notification settings',
       CalendarSubscription: 'Calendar subscription',
       PrivacySettings: 'Privacy',
       BlockedMembers: 'Blocked members',

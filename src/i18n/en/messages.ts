@@ -25,7 +25,6 @@ export const messages = {
     blocked: 'You blocked {{name}}. They can’t message you.',
     restricted:
       '{{name}} only accepts new chats from admins and people who share a group with them.',
-    unblock: 'Unblock',
   },
   list: {
     label: 'Messages',
@@ -51,9 +50,6 @@ export const messages = {
     hint: 'Goes to the quoted message',
     unavailable: 'Earlier message',
     cutOff: 'From before you joined',
-    photo: 'Photo',
-    video: 'Video',
-    voice: 'Voice message',
   },
   reactions: {
     react: 'React with {{emoji}}',

@@ -19,12 +19,12 @@ export const news = {
     summary: '{{count}} waiting · Next on {{time}}',
     heldSummary: '{{count}} not published',
     emptyTitle: 'Nothing is scheduled',
-    emptyMessage: 'To publish news at a later time, write it and switch on “Publish later”.',
+    emptyMessage: 'To publish news at a later time, write it and turn on “Publish later”.',
     options: 'Scheduled news options',
     author: 'By {{name}}',
     holdReasons: {
       authorNotAdmin: 'Not published, because its author was no longer an admin.',
-      mailDisabled: 'Not published, because an official notice needs e-mails switched on.',
+      mailDisabled: 'Not published, because an official notice needs e-mails turned on.',
     },
     published: {
       label: 'Publish now',
@@ -43,6 +43,6 @@ export const news = {
     invalid_publish_time: 'Choose a time in the future, at most a year from now.',
     too_many_scheduled_news: `Up to ${MAX_SCHEDULED_NEWS_COUNT} news posts can be scheduled. Publish or delete one first.`,
     news_not_scheduled: 'This news has already been published or deleted.',
-    mail_disabled: 'An official notice needs e-mails. Switch them on in Administration first.',
+    mail_disabled: 'An official notice needs e-mails. Turn them on in Administration first.',
   },
 } as const;

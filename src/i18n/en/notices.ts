@@ -5,7 +5,7 @@ export const notices = {
   confirmed: 'You’ve confirmed this',
   showReport: 'See who confirmed',
   composer: {
-    hint: 'E-mailed to everyone on the list, and on top of each member’s Feed until they confirm it.',
+    hint: 'Also goes by e-mail, and asks everyone to confirm it',
     mailRequired: 'To send an official notice, turn e-mail on first.',
     confirmTitle: 'Send this notice to everyone?',
     confirmMessage:

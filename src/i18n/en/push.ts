@@ -1,7 +1,7 @@
 export const push = {
   androidChannelName: 'Messages and updates',
   androidFallbackChannelName: 'Not in use',
-  title: 'Notifications',
+  title: 'Notification settings',
   prompt: {
     message: 'Get notified about new messages.',
     notNow: 'Not now',

@@ -12,9 +12,11 @@ import { useDisplayText } from '../../../hooks/content/useMentions';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useServices } from '../../../hooks/useServices';
 import { EMPTY_DRAFT, selectDraft } from '../../../reducers/drafts.reducer';
 import type { Chat } from '../../../types/Chat';
 import type { IconName } from '../../../types/icon';
+import { extractShareTargets } from '../../../utils/extractShareTargets';
 import { getShortName } from '../../../utils/members/getShortName';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
@@ -26,18 +28,30 @@ const ATTACHMENT_ICONS: Record<Attachment['kind'], IconName> = {
   file: 'document-text',
 };
 
+function IconText({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <>
+      <Icon name={icon} size="xs" color="textSecondary" /> {text}
+    </>
+  );
+}
+
 function SummaryText({ summary }: { summary: MessageSummary }): ReactNode {
   const { t } = useTranslation();
   const { attachment } = summary;
-  const text = useDisplayText(summary.text);
-  if (attachment === null) return text;
-  const { kind, fileName } = attachment;
-  return (
-    <>
-      <Icon name={ATTACHMENT_ICONS[kind]} size="xs" color="textSecondary" />{' '}
-      {text || (kind === 'file' ? fileName : t(`chats.preview.${kind}`))}
-    </>
-  );
+  const { linkBaseUrl } = useServices().config;
+  const {
+    targets: [target],
+    remainingText,
+  } = extractShareTargets(summary.text, linkBaseUrl);
+  const text = useDisplayText(remainingText);
+  if (attachment) {
+    const { kind, fileName } = attachment;
+    const name = kind === 'file' ? fileName : t(`media.kinds.${kind}`);
+    return <IconText icon={ATTACHMENT_ICONS[kind]} text={text || name} />;
+  }
+  if (!target) return text;
+  return <IconText icon="link" text={text || t(`messages.links.kinds.${target.collection}`)} />;
 }
 
 function MessageText({
@@ -58,7 +72,7 @@ function MessageText({
       ? t('chats.preview.ownJoin')
       : t('chats.preview.join', { name: sender.displayName });
   }
-  if (isGroup && isSenderBlocked) return t('chats.preview.blocked');
+  if (isGroup && isSenderBlocked) return t('messages.row.blocked');
   return (
     <>
       {isOwn && t('chats.preview.own')}

@@ -26,11 +26,11 @@ export function ChatStatus({ chat, nowMs }: { chat: Chat; nowMs: number }): Reac
             name="time-outline"
             size="sm"
             color="textSecondary"
-            label={t('chats.preview.pending')}
+            label={t('messages.status.pending')}
           />
         )}
         {outboxStatus === 'failed' && (
-          <Icon name="warning" size="md" color="danger" label={t('chats.preview.failed')} />
+          <Icon name="warning" size="md" color="danger" label={t('messages.status.failed')} />
         )}
         {chat.isPinned && (
           <Icon name="pin" size="sm" color="textSecondary" label={t('chats.pin.pinned')} />

@@ -54,7 +54,7 @@ export function VoicePlayer({
     <View style={variant !== 'card' && styles.inBubble}>
       {variant === 'card' && !isDraft && (
         <AppText variant="small" weight="semibold">
-          {t('media.voice.label')}
+          {t('media.kinds.voice')}
         </AppText>
       )}
       <View style={styles.controls}>

@@ -81,19 +81,24 @@ export function PollOption({
   );
 }
 
-const useStyles = createStyles(({ borderWidths, colors, opacities, radii, spacing }) => ({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    overflow: 'hidden',
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderWidth: borderWidths.thin,
-    borderColor: colors.border,
-    borderRadius: radii.card,
-  },
-  bar: { height: '100%', backgroundColor: colors.field },
-  emphasizedBar: { backgroundColor: colors.primaryBorder, opacity: opacities.disabled },
-  label: { flex: 1 },
-}));
+const useStyles = createStyles(
+  ({ borderWidths, colors, isLargeText, opacities, radii, spacing }) => ({
+    option: {
+      flexDirection: 'row',
+      flexWrap: isLargeText ? 'wrap' : 'nowrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      columnGap: spacing.sm,
+      overflow: 'hidden',
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
+      borderWidth: borderWidths.thin,
+      borderColor: colors.border,
+      borderRadius: radii.card,
+    },
+    bar: { height: '100%', backgroundColor: colors.field },
+    emphasizedBar: { backgroundColor: colors.primaryBorder, opacity: opacities.disabled },
+    // With large text, the result wraps below the label.
+    label: { flex: 1, minWidth: isLargeText ? '80%' : 0 },
+  }),
+);

@@ -28,7 +28,7 @@ export function BlockedMembersScreen(): ReactElement {
             data={members}
             keyExtractor={({ id }) => id}
             renderItem={({ item: member }) => <BlockedMemberRow member={member} />}
-            ListHeaderComponent={<ListCaption text={t('chats.blocks.explanation')} />}
+            ListHeaderComponent={<ListCaption text={t('chats.blocks.summary')} />}
           />
         )}
       </AsyncContent>

@@ -38,14 +38,18 @@ export function ChatsScreen(): ReactElement {
         icon="chatbubbles-outline"
         title={t(archivedCount > 0 ? 'chats.empty.allArchivedTitle' : 'chats.empty.title')}
         message={t('chats.empty.message')}
-        action={{ label: t('chats.empty.action'), onPress: openNewMessage }}
+        action={{ variant: 'secondary', label: t('chats.empty.action'), onPress: openNewMessage }}
       />
     ) : (
       <EmptyState
         icon={EMPTY_FILTER_ICONS[filter]}
         title={t(`chats.filters.empty.${filter}.title`)}
         message={t(`chats.filters.empty.${filter}.message`)}
-        action={{ label: t('chats.filters.showAll'), onPress: () => setFilter('all') }}
+        action={{
+          variant: 'secondary',
+          label: t('chats.filters.showAll'),
+          onPress: () => setFilter('all'),
+        }}
       />
     );
   }
@@ -55,7 +59,11 @@ export function ChatsScreen(): ReactElement {
       title={t('chats.title')}
       hasLargeTitle
       background="surface"
-      primaryAction={{ icon: 'add', label: t('chats.newMessage'), onPress: openNewMessage }}
+      primaryAction={{
+        icon: 'create-outline',
+        label: t('chats.newMessage'),
+        onPress: openNewMessage,
+      }}
     >
       <UnsentNotice />
       <SearchButton

@@ -1,8 +1,10 @@
+import { canPublishAnywhere } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { ChipGroup } from '../../../components/common/ChipGroup';
+import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
 import { ScheduledNewsCell } from '../../../components/feed/ScheduledNewsRow';
@@ -29,21 +31,27 @@ export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isOrganizationAdmin } = useAccount();
+  const account = useAccount();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const brand = useBrand();
   const isCompactHeight = useIsCompactHeight();
   const isTablet = useIsTabletLayout();
   const { width } = useWindowDimensions();
-  const { isLargeText, sizes } = useTheme();
+  const { isLargeText } = useTheme();
   const isWelcomeShown = useAppSelector((state) => selectSession(state).isWelcomeShown);
+  const composeAction: IconAction = {
+    icon: 'create-outline',
+    label: t('feed.newPost'),
+    onPress: () => navigation.navigate('PostComposer', {}),
+  };
   return (
     <Screen
       title={brand.name}
       accessibleTitle={t('feed.title')}
       leading={<BrandLogo brand={brand} size="sm" />}
       hasLargeTitle={
-        brand.name.length * LARGE_TITLE_WIDTH_PER_CHARACTER <= Math.min(width, sizes.maxListPane) &&
+        brand.name.length * LARGE_TITLE_WIDTH_PER_CHARACTER <= width &&
+        !isTablet &&
         !isCompactHeight &&
         !isLargeText
       }
@@ -57,11 +65,7 @@ export function FeedScreen(): ReactElement {
         },
       ]}
       trailing={<InboxButton />}
-      primaryAction={{
-        icon: 'create-outline',
-        label: t('feed.newPost'),
-        onPress: () => navigation.navigate('PostComposer', {}),
-      }}
+      primaryAction={canPublishAnywhere(account) ? composeAction : undefined}
     >
       <UnsentNotice />
       <ChipGroup
@@ -91,7 +95,7 @@ export function FeedScreen(): ReactElement {
           key={filter}
           groupId={null}
           filter={filter}
-          header={filter === 'news' && isOrganizationAdmin && <ScheduledNewsCell />}
+          header={filter === 'news' && account.isOrganizationAdmin && <ScheduledNewsCell />}
         />
       )}
     </Screen>

@@ -66,7 +66,8 @@ export function InboxScreen(): ReactElement {
             title={t('inbox.empty.title')}
             message={t('inbox.empty.message', { count: INBOX_RETENTION_DAYS })}
             action={{
-              label: t('inbox.empty.action'),
+              variant: 'secondary',
+              label: t('push.title'),
               onPress: () => navigation.navigate('NotificationSettings'),
             }}
           />

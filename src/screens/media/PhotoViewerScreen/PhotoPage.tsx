@@ -43,7 +43,7 @@ export function PhotoPage({
         {...imageProps}
         url={photo.url}
         localUri={attachment?.localUri}
-        label={t('media.viewer.photo')}
+        label={t('media.kinds.photo')}
         // The default decodes at the fitted size, which blurs when zoomed. A local original is too large.
         allowDownscaling={Boolean(attachment?.localUri)}
         onLoad={() => setIsLoaded(true)}

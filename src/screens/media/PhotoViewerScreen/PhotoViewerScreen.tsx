@@ -42,7 +42,7 @@ export function PhotoViewerScreen({ route }: ScreenProps<PhotoViewerParams>): Re
         title ??
         (count > 1
           ? t('media.photoPosition', { position: index + 1, count })
-          : t('media.viewer.photo'))
+          : t('media.kinds.photo'))
       }
       trailing={
         photo && 'id' in photo && <SaveFileButton attachment={photo} documentPath={documentPath} />

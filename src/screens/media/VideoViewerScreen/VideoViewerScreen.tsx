@@ -8,7 +8,7 @@ import type { AttachmentParams } from '../../../types/viewers';
 export function VideoViewerScreen({ route }: ScreenProps<AttachmentParams>): ReactElement {
   const { t } = useTranslation();
   return (
-    <AttachmentViewer {...route.params} title={t('media.video')}>
+    <AttachmentViewer {...route.params} title={t('media.kinds.video')}>
       {(downloadUrl, reportFailure) => (
         <VideoPlayer
           uri={downloadUrl}

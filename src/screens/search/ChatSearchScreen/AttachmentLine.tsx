@@ -21,7 +21,7 @@ export function AttachmentLine({ attachments, query }: AttachmentLineProps): Rea
   const attachment = match ?? attachments[0];
   if (!attachment) return null;
   const { kind, mime, fileName } = attachment;
-  const name = kind === 'file' || (match && kind !== 'voice') ? fileName : t(`search.${kind}`);
+  const name = kind === 'file' || (match && kind !== 'voice') ? fileName : t(`media.kinds.${kind}`);
 
   return (
     <View style={styles.resultLine}>

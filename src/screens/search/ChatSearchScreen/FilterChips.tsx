@@ -2,14 +2,12 @@ import { getDirectMemberIds, type MessageSearchFilter } from '@clubroom/domain';
 import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { FilterPickers, type FilterProps, type PickerField } from './FilterPickers';
 import { useStyles } from './styles';
-
-const PICKER_FIELDS: PickerField[] = ['senderId', 'channelId', 'firstDay', 'lastDay'];
 
 /** Formats `day` (`YYYY-MM-DD`) as "18 Dec 2026". */
 function formatDay(day: string): string {
@@ -48,7 +46,6 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
     const label = valueLabels[field];
     return label === null ? (
       <Chip
-        key={field}
         label={t(`search.filters.${field}`)}
         trailingIcon="chevron-down"
         onPress={() => {
@@ -58,7 +55,6 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
       />
     ) : (
       <Chip
-        key={field}
         label={label}
         aria-label={t('search.filters.remove', { label })}
         trailingIcon="close"
@@ -69,22 +65,32 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
   }
 
   return (
-    <View style={styles.chips}>
-      {PICKER_FIELDS.map(renderChip)}
-      <Chip
-        role="checkbox"
-        label={t('search.filters.hasAttachment')}
-        icon="attach"
-        trailingIcon={filter.hasAttachment ? 'close' : undefined}
-        isSelected={filter.hasAttachment}
-        onPress={() => onChange({ hasAttachment: !filter.hasAttachment })}
-      />
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {renderChip('senderId')}
+        {renderChip('channelId')}
+        <Chip
+          role="checkbox"
+          label={t('search.filters.hasAttachment')}
+          icon="attach"
+          trailingIcon={filter.hasAttachment ? 'close' : undefined}
+          isSelected={filter.hasAttachment}
+          onPress={() => onChange({ hasAttachment: !filter.hasAttachment })}
+        />
+        {renderChip('firstDay')}
+        {renderChip('lastDay')}
+      </ScrollView>
       <FilterPickers
         filter={filter}
         onChange={onChange}
         openField={openField}
         onClose={() => setOpenField(null)}
       />
-    </View>
+    </>
   );
 }

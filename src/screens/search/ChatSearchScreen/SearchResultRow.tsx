@@ -1,4 +1,4 @@
-import { createExcerpt, type Message } from '@clubroom/domain';
+import { createExcerpt, getChannelKind, type Message } from '@clubroom/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +33,10 @@ export const SearchResultRow = memo(function SearchResultRow({
   const navigation = useAppNavigation();
   const channelTitle = useChannelTitle(message.channelId);
   const sender = useMemberSummary(message.senderId);
-  const name = useMemberId() === sender.id ? t('search.you') : sender.displayName;
+  const isOwn = useMemberId() === sender.id;
+  const name = isOwn ? t('messages.you') : sender.displayName;
+  // A direct chat's title already names the other member.
+  const hasSenderName = isOwn || getChannelKind(message.channelId) !== 'direct';
   const text = useDisplayText(message.text);
   const target = { channelId: message.channelId, messageId: message.id };
   const isSelected = useIsRouteSelected('Conversation', target);
@@ -58,12 +61,16 @@ export const SearchResultRow = memo(function SearchResultRow({
       }
       subtitle={
         <>
-          <AppText variant="small" color="textSecondary" numberOfLines={3}>
-            <AppText variant="small">
-              {message.text === '' ? name : t('search.senderPrefix', { name })}
+          {(hasSenderName || text !== '') && (
+            <AppText variant="small" color="textSecondary" numberOfLines={3}>
+              {hasSenderName && (
+                <AppText variant="small">
+                  {text === '' ? name : t('chats.preview.sender', { name })}
+                </AppText>
+              )}
+              <HighlightedText text={createExcerpt(text, query)} query={query} />
             </AppText>
-            <HighlightedText text={createExcerpt(text, query)} query={query} />
-          </AppText>
+          )}
           <AttachmentLine attachments={message.attachments} query={query} />
         </>
       }

@@ -2,8 +2,6 @@ import { createStyles } from '../../../theme';
 
 export const useStyles = createStyles(({ spacing }) => ({
   chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,

@@ -27,6 +27,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   const posts = usePostMatches(query);
   const files = useFileMatches(query);
   const sources = [groups, events, posts, files];
+  const hasMatches = people.length > 0 || sources.some(({ items }) => items.length > 0);
 
   const scrollRef = useRef<ScrollView>(null);
   useLayoutEffect(() => {
@@ -71,10 +72,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         items={files.items}
         renderItem={(file) => <SharedFileRow key={file.key} item={file} query={query} />}
       />
-      <SearchExtent
-        sources={[names, profileValues, ...sources]}
-        hasMatches={people.length > 0 || sources.some(({ items }) => items.length > 0)}
-      />
+      <SearchExtent sources={[names, profileValues, ...sources]} hasMatches={hasMatches} />
       <Card isPadded={false} style={styles.footer}>
         <NavigationRow
           icon="chatbubbles-outline"
@@ -82,9 +80,11 @@ export function SearchResults({ query }: { query: string }): ReactElement {
           onPress={() => navigation.navigate('ChatSearch', { text: query })}
         />
       </Card>
-      <AppText variant="small" color="textSecondary" isCentered style={styles.footer}>
-        {t('search.all.scope')}
-      </AppText>
+      {!hasMatches && (
+        <AppText variant="small" color="textSecondary" isCentered style={styles.footer}>
+          {t('search.all.scope')}
+        </AppText>
+      )}
     </ScrollView>
   );
 }

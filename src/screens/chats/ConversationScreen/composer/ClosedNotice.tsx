@@ -43,9 +43,7 @@ export function ClosedNotice({ channelId, reason, restriction }: ClosedNoticePro
               ? t('multiChats.notParticipant')
               : t(`messages.closed.${reason}`, { name: displayName })
           }
-          action={
-            reason === 'blocked' ? { label: t('messages.closed.unblock'), onPress } : undefined
-          }
+          action={reason === 'blocked' ? { label: t('chats.blocks.unblock'), onPress } : undefined}
         />
       )}
     </View>
