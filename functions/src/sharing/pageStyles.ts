@@ -51,7 +51,7 @@ const PAGE_STYLES = html`<style>
   main {
     width: min(560px, 100% - 32px);
     margin: -48px auto 0;
-    padding: 24px;
+    padding: 24px clamp(16px, 40px - 1rem, 24px);
     border: 1px solid var(--border);
     border-radius: 20px;
     background: var(--surface);
@@ -70,7 +70,7 @@ const PAGE_STYLES = html`<style>
   }
   h1 {
     margin: 0 0 12px;
-    font-size: 1.375rem;
+    font-size: calc(1rem + 6px);
     line-height: 1.3;
   }
   h2 {

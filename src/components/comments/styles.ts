@@ -16,7 +16,7 @@ export const useStyles = createStyles(({ borderWidths, colors, isLargeText, size
   // Aligns the label with the heading when it wraps below it.
   followButton: { marginLeft: -spacing.md },
   emptyComments: { padding: spacing.xl },
-  comment: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  comment: { paddingHorizontal: spacing.lg, paddingTop: isLargeText ? spacing.md : spacing.xs },
   // The line continues below the centre of the parent's avatar.
   reply: {
     marginLeft:

@@ -13,7 +13,7 @@ import { useGroupMemberList } from '../../hooks/groups/useGroupMemberList';
 import { useMemberSearch } from '../../hooks/members/useMemberSearch';
 import { useAccount, useMemberId } from '../../hooks/useAccount';
 import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
-import { createStyles } from '../../theme';
+import { createStyles, useTheme } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -34,6 +34,7 @@ interface SuggestionProps {
 function EveryoneSuggestion({ onSelect }: Pick<SuggestionProps, 'onSelect'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   return (
     <AppPressable
       feedback="highlight"
@@ -44,9 +45,11 @@ function EveryoneSuggestion({ onSelect }: Pick<SuggestionProps, 'onSelect'>): Re
         <Icon name="megaphone" size="md" color="primaryText" />
       </View>
       <AppText weight="semibold">{t('messages.mentions.everyoneLabel')}</AppText>
-      <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.hint}>
-        {t('messages.mentions.everyoneHint')}
-      </AppText>
+      {!isLargeText && (
+        <AppText variant="small" color="textSecondary" numberOfLines={1} style={styles.hint}>
+          {t('messages.mentions.everyoneHint')}
+        </AppText>
+      )}
     </AppPressable>
   );
 }
