@@ -1,3 +1,4 @@
+import { readStateSchema } from '@clubroom/domain';
 import { range, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import {
@@ -75,6 +76,15 @@ test('logs a failed write and accepts later ones', async () => {
   await cache.write('ada', 'feed', 'stored');
   expect(warn).toHaveBeenCalledTimes(1);
   expect(await readEntry('feed')).toBe('stored');
+});
+
+test('keeps the read cursors of format version 1, also for a read during the opening', async () => {
+  const readState = { localCursors: { chat: { createdAt: 1, id: 'message' } }, countedRanges: {} };
+  const cache = new OfflineCache(
+    createMemoryStorage({ 'cache/v1/ada/chats/readState': JSON.stringify(readState) }),
+  );
+  void cache.open('ada');
+  expect(await cache.read('ada', 'chats/readState', readStateSchema)).toMatchObject(readState);
 });
 
 test('removes the entries of an earlier format when it first opens', async () => {

@@ -13,6 +13,8 @@ import { readStoredJson } from './readStoredJson';
 const ROOT_PREFIX = 'cache/';
 const FORMAT_PREFIX = `${ROOT_PREFIX}v2/`;
 const INDEX_KEY = '#index';
+/** Holds read cursors that the server may lack, so the entry of format version 1 is kept. */
+export const READ_STATE_CACHE_KEY = 'chats/readState';
 /** In UTF-16 units. At up to 3 bytes each, an entry stays under Android's 2 MB row limit. */
 export const MAX_CACHE_ENTRY_LENGTH = 600_000;
 export const MAX_CACHE_LENGTH = 16_000_000;
@@ -47,28 +49,30 @@ export class OfflineCache {
   private readonly tables = new Map<string, DocumentTable>();
   private readonly dirtyTables = new Set<DocumentTable>();
   private lastOperation: Promise<void> = Promise.resolve();
-  private lastRevocation: Promise<void> = Promise.resolve();
+  /** The last opening or revocation, which every read waits for. */
+  private readBarrier: Promise<void> = Promise.resolve();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Accepts writes for `memberId` only, so that a late response cannot outlive a sign-out. */
   open(memberId: string): Promise<void> {
-    return this.enqueue(async () => {
+    this.readBarrier = this.enqueue(async () => {
       const indexKey = getStorageKey(memberId, INDEX_KEY);
       this.index = new Map(await readStoredJson(this.storage, indexKey, indexSchema));
       this.openMemberId = memberId;
-      if (this.index.size === 0) await this.removeEarlierFormats();
+      if (this.index.size === 0) await this.replaceEarlierFormats(memberId);
     });
+    return this.readBarrier;
   }
 
   /** Stops accepting writes and removes every entry of `memberId`. Reads wait for it. */
   clear(memberId: string): Promise<void> {
     for (const table of this.tables.values()) table.clear();
-    this.lastRevocation = this.enqueue(async () => {
+    this.readBarrier = this.enqueue(async () => {
       this.openMemberId = null;
       await this.removeEntries(memberId, await this.listKeys(memberId));
     });
-    return this.lastRevocation;
+    return this.readBarrier;
   }
 
   /** The view is usable once `loaded` has resolved. */
@@ -101,7 +105,7 @@ export class OfflineCache {
 
   /** Reads an entry that is not a table. Returns undefined if it is missing or corrupt. */
   async read<T>(memberId: string, key: string, schema: z.ZodType<T>): Promise<T | undefined> {
-    await this.lastRevocation;
+    await this.readBarrier;
     const value = await readStoredJson(this.storage, getStorageKey(memberId, key), schema);
     const length = this.index.get(key);
     if (length !== undefined && this.index.delete(key)) this.index.set(key, length);
@@ -137,7 +141,7 @@ export class OfflineCache {
       if (hasReference(storageKey)) table.clear();
       else table.removeReferences(ids);
     }
-    this.lastRevocation = this.enqueue(async () => {
+    this.readBarrier = this.enqueue(async () => {
       for (const key of await this.listKeys(memberId)) {
         if (key === INDEX_KEY) continue;
         const storageKey = getStorageKey(memberId, key);
@@ -147,7 +151,7 @@ export class OfflineCache {
         if (table) this.scheduleTableWrite(memberId, key, table);
       }
     });
-    return this.lastRevocation;
+    return this.readBarrier;
   }
 
   private loadTable(memberId: string, key: string, schema: z.ZodType<object>): DocumentTable {
@@ -215,11 +219,16 @@ export class OfflineCache {
     await this.storage.multiRemove(keys.map((key) => getStorageKey(memberId, key)));
   }
 
-  private async removeEarlierFormats(): Promise<void> {
+  private async replaceEarlierFormats(memberId: string): Promise<void> {
     const storageKeys = (await this.storage.getAllKeys()).filter(
       (key) => key.startsWith(ROOT_PREFIX) && !key.startsWith(FORMAT_PREFIX),
     );
-    if (storageKeys.length > 0) await this.storage.multiRemove(storageKeys);
+    if (storageKeys.length === 0) return;
+    const readStateJson = await this.storage
+      .getItem(`${ROOT_PREFIX}v1/${memberId}/${READ_STATE_CACHE_KEY}`)
+      .catch(() => null);
+    await this.storage.multiRemove(storageKeys);
+    if (readStateJson) await this.writeEntry(memberId, READ_STATE_CACHE_KEY, readStateJson);
   }
 
   private enqueue(operation: () => Promise<void>): Promise<void> {

@@ -13,6 +13,7 @@ import type { RootState } from '../../reducers';
 import { readStateRestored, unreadMessagesCounted } from '../../reducers/chats.reducer';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
 import { selectAccount } from '../../reducers/session.reducer';
+import { READ_STATE_CACHE_KEY } from '../../services/storage/OfflineCache';
 import { getRetryDelayMs } from '../retryWithBackoff';
 import type { AppListenerApi } from '../storeTypes';
 import {
@@ -22,8 +23,6 @@ import {
   selectUnreadEstimate,
 } from './channelSelectors';
 import { selectChatListStatus } from './chatListSelectors';
-
-const READ_STATE_CACHE_KEY = 'chats/readState';
 
 /** Coalesces a burst of messages into few requests. */
 const MIN_BATCH_INTERVAL_MS = SECOND_MS / 2;
