@@ -1,3 +1,4 @@
+import { Timestamp } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { sweepUploads } from '../../../functions/src/media/sweepUploads';
 import { CONTENT_STEPS } from '../../../functions/src/migrations/contentSteps';
@@ -46,7 +47,11 @@ test('deletes the comments of deleted posts, repairs and indexes attachments and
   expect(await listObjectKeys(keyPrefix)).toEqual([]);
   expect((await readData(messagePath))?.attachments).toEqual(comment.attachments);
   expect((await readData(messagePath))?.sharedKinds).toEqual(['media']);
-  expect((await readData(`posts/${post.id}`))?.sharedKinds).toEqual(['media']);
+  expect(await readData(`posts/${post.id}`)).toEqual({
+    ...post,
+    sharedKinds: ['media'],
+    updatedAt: expect.any(Timestamp),
+  });
   expect(await readData(reportPath)).toEqual({ resolvedAt: null });
   expect(await runMigration(firestore, CONTENT_STEPS)).toBe(0);
 });

@@ -6,6 +6,7 @@ import {
   type AuditAction,
   type Group,
 } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { parseDocument, toTimestamp } from '../../../functions/src/core/documents';
 import { cutOffChatHistories } from '../../../functions/src/migrations/cutOffChatHistories';
 import { runMigration } from '../../../functions/src/migrations/runMigration';
@@ -140,7 +141,10 @@ describe('a group that 1.0.0 widened', () => {
     );
     await adminFirestore
       .doc(collections.groups.getDocumentPath(group.id))
-      .update({ visibilityWidenedAt: visibilityWidenedAt && toTimestamp(visibilityWidenedAt) });
+      .update({
+        cover: FieldValue.delete(),
+        visibilityWidenedAt: visibilityWidenedAt && toTimestamp(visibilityWidenedAt),
+      });
     return { group, members };
   }
 
@@ -160,6 +164,12 @@ describe('a group that 1.0.0 widened', () => {
 
     expect(await readHistoryStarts(group, ...members)).toEqual(expectedStarts);
     expect((await readGroup(group))?.chatHistoryStartAt ?? null).toBe(expectedStarts.at(-1));
+    expect(await migrateGroup(group)).toBe(0);
+  });
+
+  it('is distinguished from a public group that 2.0.0 narrowed twice, which keeps its history', async () => {
+    const { group } = await createLegacyGroup(['group_made_request', 'group_made_hidden'], null);
+    await adminFirestore.doc(collections.groups.getDocumentPath(group.id)).update({ cover: null });
     expect(await migrateGroup(group)).toBe(0);
   });
 

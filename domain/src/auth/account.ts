@@ -17,6 +17,8 @@ export const accountSchema = z.object({
   moderatorGroupIds: z.array(z.string()).default([]),
   /** By group id, the `joinedAt` of the active membership. */
   groupJoinTimes: z.record(z.string(), timestampSchema).default({}),
+  /** The default of each group's `postsReadAt`: the migration from 1.0.0, which stored none. */
+  initialPostsReadAt: timestampSchema.optional(),
   /**
    * By channel id, the earliest `createdAt` of a readable message. A group without an entry has no
    * limit. For a multi-person chat, the entry is what makes the member a participant.

@@ -5,7 +5,9 @@ import { z } from 'zod';
 import { parseDocument } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 
-const indexedContentSchema = contentSchema.extend({ sharedKinds: z.array(z.string()).default([]) });
+const indexedContentSchema = contentSchema
+  .pick({ text: true, attachments: true })
+  .extend({ sharedKinds: z.array(z.string()).default([]) });
 
 function listMissingKinds(snapshot: DocumentSnapshot): string[] {
   const content = parseDocument(snapshot, indexedContentSchema);
@@ -15,12 +17,16 @@ function listMissingKinds(snapshot: DocumentSnapshot): string[] {
 /**
  * Adds the update to `batch` that lists a message in Chat info, or a post in Files and the search.
  * Returns false if `snapshot` needs none. The field serves only queries: a device derives the kinds
- * from the content, so this write leaves `updatedAt`, and a kind is never removed.
+ * from the content, so a trigger leaves `updatedAt`, and a kind is never removed.
  */
-export function addSharedKindsUpdate(snapshot: DocumentSnapshot, batch: WriteBatch): boolean {
+export function addSharedKindsUpdate(
+  snapshot: DocumentSnapshot,
+  batch: WriteBatch,
+  otherFields: object = {},
+): boolean {
   const kinds = listMissingKinds(snapshot);
   if (kinds.length > 0)
-    batch.update(snapshot.ref, { sharedKinds: FieldValue.arrayUnion(...kinds) });
+    batch.update(snapshot.ref, { ...otherFields, sharedKinds: FieldValue.arrayUnion(...kinds) });
   return kinds.length > 0;
 }
 

@@ -61,17 +61,15 @@ function createAttachmentRepairStep(collection: CollectionDefinition): Migration
   };
 }
 
-const sharedKindsStep: MigrationStep = {
-  description: 'Index the photos, files and links of messages',
-  createQuery: (firestore) => queryCollection(firestore, collections.messages),
-  migrateDocument: addSharedKindsUpdate,
-};
-
-const postFilesStep: MigrationStep = {
-  description: 'Index the photos and files of posts',
-  createQuery: (firestore) => queryCollection(firestore, collections.posts),
-  migrateDocument: addSharedKindsUpdate,
-};
+function createSharedKindsStep(collection: CollectionDefinition): MigrationStep {
+  return {
+    description: `Index the photos, files and links of ${collection.id}`,
+    createQuery: (firestore) => queryCollection(firestore, collection),
+    // A device that has already read such a list gets further items only by `updatedAt`.
+    migrateDocument: (snapshot, batch) =>
+      addSharedKindsUpdate(snapshot, batch, { updatedAt: FieldValue.serverTimestamp() }),
+  };
+}
 
 export const CONTENT_STEPS: readonly MigrationStep[] = [
   openReportsStep,
@@ -81,6 +79,5 @@ export const CONTENT_STEPS: readonly MigrationStep[] = [
   ...[collections.posts, collections.comments, collections.messages].map(
     createAttachmentRepairStep,
   ),
-  sharedKindsStep,
-  postFilesStep,
+  ...[collections.messages, collections.posts].map(createSharedKindsStep),
 ];

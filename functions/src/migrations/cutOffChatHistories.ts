@@ -12,7 +12,12 @@ import {
   type PreviewCutoff,
 } from '@clubroom/domain';
 import { compact } from 'es-toolkit';
-import { FieldPath, FieldValue, type Firestore } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  FieldValue,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import { createCutoffUpdate } from '../chats/previewCutoff';
 import { parseDocument, parseDocuments, toTimestamp } from '../core/documents';
 import { queryMemberships } from '../groups/membershipQueries';
@@ -22,14 +27,16 @@ import type { MigrationStep } from './runMigration';
  * Returns the times at which `group` was widened, in ascending order. The log omits the initial
  * visibility, so it counts as hidden unless a join or `visibilityWidenedAt` shows otherwise.
  */
-async function readWideningTimes(firestore: Firestore, group: Group): Promise<number[]> {
-  const { docs } = await firestore
+async function readWideningTimes(snapshot: DocumentSnapshot, group: Group): Promise<number[]> {
+  const { docs } = await snapshot.ref.firestore
     .collection(collections.auditEntries.getPath())
     .where('groupId', '==', group.id)
     .orderBy('createdAt', 'desc')
     .get();
   const changes: { createdAt: number; isWidened: boolean }[] = [];
-  let visibility: GroupVisibility = 'hidden';
+  // Only version 1.0.0 stores no `cover`. A later one applies its own widenings, so a first change
+  // to `request`, which may have narrowed the group, is not counted for it.
+  let visibility: GroupVisibility = snapshot.get('cover') === undefined ? 'hidden' : 'request';
   for (const { action, createdAt } of parseDocuments(docs, auditEntrySchema).reverse()) {
     if (action === 'member_joined' && changes.length === 0) visibility = 'public';
     const to = groupVisibilitySchema.options.find((option) => action === `group_made_${option}`);
@@ -66,7 +73,7 @@ export const cutOffChatHistories: MigrationStep = {
     const { firestore } = snapshot.ref;
     const group = parseDocument(snapshot, groupSchema);
     if (group === null) return false;
-    const wideningTimes = await readWideningTimes(firestore, group);
+    const wideningTimes = await readWideningTimes(snapshot, group);
     const lastWidenedAt = wideningTimes.at(-1);
     if (lastWidenedAt === undefined) return false;
 

@@ -19,7 +19,16 @@ const joinTimesStep: MigrationStep = {
     const fields = memberships.map(
       ({ groupId, joinedAt }) => [`groupJoinTimes.${groupId}`, toTimestamp(joinedAt)] as const,
     );
-    batch.update(snapshot.ref, Object.fromEntries(fields), { lastUpdateTime: snapshot.updateTime });
+    // Every change of a membership since version 1.0.0 writes `moderatorGroupIds`.
+    const isVersion1 = snapshot.get('moderatorGroupIds') === undefined;
+    batch.update(
+      snapshot.ref,
+      {
+        ...Object.fromEntries(fields),
+        ...(isVersion1 && { initialPostsReadAt: FieldValue.serverTimestamp() }),
+      },
+      { lastUpdateTime: snapshot.updateTime },
+    );
     return true;
   },
 };

@@ -31,7 +31,7 @@ export function useLatestPost(groupId: string): LatestPost | null {
   const joinedAt = useAppSelector((state) => selectJoinedAt(state, groupId));
   const hasPrefs = useAppSelector((state) => selectChatSources(state).prefs.value !== undefined);
   const postsReadAt = useAppSelector(
-    (state) => selectPrefsByChannelId(state)[groupId]?.postsReadAt,
+    (state) => selectPrefsByChannelId(state)[groupId]?.postsReadAt ?? account.initialPostsReadAt,
   );
 
   if (post?.deletedAt !== null || blockedMemberIds.has(post.authorId)) return null;
