@@ -1,11 +1,17 @@
-import { cloneDeepWith, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
+import { MIGRATION_STEPS } from '../../../functions/src/migrations/migrationSteps';
 import { runMigration, type MigrationStep } from '../../../functions/src/migrations/runMigration';
-import documentsByPath from '../../fixtures/v1/firestore.json';
+import {
+  decodeDocuments,
+  FORMAT_FIXTURES,
+  NEWEST_FIXTURE,
+  type FormatFixture,
+} from '../../fixtures/formatFixtures';
 // Points the Admin SDK, and the child processes, at the emulator.
 import '../../support/admin';
 
@@ -21,15 +27,25 @@ async function storeDocuments(entries: [string, object][]) {
   await batch.commit();
 }
 
+function storeFixture(fixture: FormatFixture) {
+  return storeDocuments(
+    decodeDocuments(fixture, ({ seconds, nanoseconds }) => new Timestamp(seconds, nanoseconds)),
+  );
+}
+
+function getAccountReference({ storageEntries }: FormatFixture) {
+  return firestore.doc(`accounts/${storageEntries['session/v1/memberId']}`);
+}
+
 async function runCommand(args: string[], GCLOUD_PROJECT = projectId) {
-  const { stdout } = await promisify(execFile)(
+  const { stdout, stderr } = await promisify(execFile)(
     'npm',
     ['run', '--silent', 'migrate', '--', ...args],
     {
       env: { ...process.env, GCLOUD_PROJECT },
     },
   );
-  return stdout;
+  return stdout + stderr;
 }
 
 test('an interrupted migration continues with the remaining documents', async () => {
@@ -69,15 +85,9 @@ test('a page is read again if a concurrent write fails its precondition', async 
 });
 
 test('the command migrates format version 1 once, and a dry run writes nothing', async () => {
-  await storeDocuments(
-    Object.entries(
-      cloneDeepWith(documentsByPath, (value) =>
-        value?.nanoseconds === undefined
-          ? undefined
-          : new Timestamp(value.seconds, value.nanoseconds),
-      ),
-    ),
-  );
+  const [fixture] = FORMAT_FIXTURES;
+  const { documentsByPath } = fixture;
+  await storeFixture(fixture);
   const readUpdateTimes = async () => {
     const snapshots = await firestore.getAll(
       ...Object.keys(documentsByPath).map((path) => firestore.doc(path)),
@@ -97,6 +107,22 @@ test('the command migrates format version 1 once, and a dry run writes nothing',
       .filter((path) => path.startsWith('events/'))
       .sort(),
   );
+  expect((await getAccountReference(fixture).get()).get('initialPostsReadAt')).toBeInstanceOf(
+    Timestamp,
+  );
+});
+
+test('the newest format needs no migration, and its unread posts stay unread', async () => {
+  await storeFixture(NEWEST_FIXTURE);
+  const output = await runCommand([]);
+  expect(output).toContain('Documents changed: 0\n');
+  expect(output).not.toContain('Skipped malformed document');
+
+  const reference = getAccountReference(NEWEST_FIXTURE);
+  const expectedFields = Object.keys((await reference.get()).data()!).sort();
+  await reference.update({ groupJoinTimes: FieldValue.delete() });
+  expect(await runMigration(firestore, MIGRATION_STEPS)).toBe(1);
+  expect(Object.keys((await reference.get()).data()!).sort()).toEqual(expectedFields);
 });
 
 test('the command refuses to run without a project or with an unknown option', async () => {

@@ -2,6 +2,7 @@ import { getDirectChannelId } from '@clubroom/domain';
 import { pushApi, readRegistration } from '../../../src/api/push.api';
 import { createTestCalendar } from '../../builders/calendarService';
 import { buildServices, createMemoryStorage } from '../../builders/services';
+import { readDeviceRecords } from '../../fixtures/formatFixtures';
 import storageEntries from '../../fixtures/v1/deviceStorage.json';
 import documentsByPath from '../../fixtures/v1/firestore.json';
 import { adminFirestore } from '../../support/admin';
@@ -10,15 +11,7 @@ import { readStoredTexts, startDevice } from '../messages/startDevice';
 
 const memberId = storageEntries['session/v1/memberId'];
 
-/** Returns the fixture's records of `collection` by id. */
-function readRecords(collection: string) {
-  const prefix = `data/v1/${memberId}/${collection}/`;
-  return Object.fromEntries(
-    Object.entries(storageEntries)
-      .filter(([key]) => key.startsWith(prefix))
-      .map(([key, json]) => [key.slice(prefix.length), JSON.parse(json)]),
-  );
-}
+const readRecords = (collection: string) => readDeviceRecords(storageEntries, collection);
 
 /** Stores the fixture's account of `email`. Its other documents would affect other tests. */
 async function restoreAccount(email: string) {

@@ -1,49 +1,73 @@
 import * as domain from '@clubroom/domain';
-import { cloneDeepWith, omit, uniq } from 'es-toolkit';
-import type { z } from 'zod';
-import documentsByPath from '../../fixtures/v1/firestore.json';
+import { difference, findKey, groupBy, omit } from 'es-toolkit';
+import {
+  decodeDocuments,
+  FORMAT_FIXTURES,
+  NEWEST_FIXTURE,
+  type FormatFixture,
+} from '../../fixtures/formatFixtures';
 
-const documents = Object.entries<Record<string, unknown>>(documentsByPath).map(([path, data]) => {
-  const [collectionId, id] = path.split('/').slice(-2);
-  return { collectionName: id === 'rosterImport' ? id : collectionId, id, data };
-});
+/** Stored fields that are not read through the collection's schema. */
+const UNPARSED_FIELDS: Record<string, string[]> = {
+  blocks: ['createdAt'],
+  events: ['aggregatedAt'],
+  groups: ['aggregatedAt'],
+  inboxEntries: ['parameters'],
+  messages: ['aggregatedAt'],
+  pollVotes: ['votedAt'],
+  posts: ['aggregatedAt', 'sharedKinds'],
+};
 
-const listDocuments = (name: string) =>
-  documents.filter(({ collectionName }) => collectionName === name);
-
-function parseDocuments<T>(name: string, schema: z.ZodType<T>) {
-  return listDocuments(name).map(({ id, data }) => schema.parse({ ...data, id }));
+function getCollectionName(path: string) {
+  const name =
+    findKey(domain.collections, ({ getDocumentPath }) => getDocumentPath() === path) ??
+    findKey(domain.collections, (collection) => domain.isDocumentOf(collection, path));
+  if (name === undefined) throw new Error(`no collection declares the path ${path}`);
+  return name;
 }
 
-/** Stored fields that the code only writes. */
-const UNPARSED_FIELDS: Record<string, string[]> = { blocks: ['createdAt'] };
-
-const collectionNames = uniq(documents.map(({ collectionName }) => collectionName));
-
-test.each(collectionNames)('%s of format version 1 parse without loss', (name) => {
-  const expectedDocuments = listDocuments(name).map(({ data }) =>
-    cloneDeepWith(
-      omit(data, UNPARSED_FIELDS[name] ?? []),
-      (value) => domain.timestampSchema.safeParse(value).data,
-    ),
+function groupDocuments(fixture: FormatFixture) {
+  const documents = decodeDocuments(fixture, (timestamp) =>
+    domain.timestampSchema.parse(timestamp),
   );
-  expect(parseDocuments(name, domain.collections[name].schema)).toMatchObject(expectedDocuments);
+  return groupBy(documents, ([path]) => getCollectionName(path));
+}
+
+test('the newest fixture has a document of every declared collection', () => {
+  const storedNames = Object.keys(groupDocuments(NEWEST_FIXTURE));
+  expect(difference(Object.keys(domain.collections), storedNames)).toEqual([]);
 });
 
-test('the directory entries of format version 1 decode to their members', () => {
-  const entries = parseDocuments('directoryShards', domain.directoryShardSchema)
-    .flatMap((shard) => Object.entries(shard.entries))
-    .map(([id, encodedEntry]) => domain.decodeDirectoryEntry(id, encodedEntry));
-  const members = parseDocuments('members', domain.memberDocumentSchema);
+describe.each(FORMAT_FIXTURES)('format version $version', (fixture) => {
+  const documentsByName = groupDocuments(fixture);
 
-  expect(entries).toHaveLength(members.filter(({ status }) => status !== 'deleted').length);
-  for (const entry of entries) {
-    expect(members.find(({ id }) => id === entry.id)).toMatchObject({
-      ...omit(entry, ['isJoinYearOnly', 'normalizedName']),
-      joinedAt: expect.closeTo(entry.joinedAt, -1),
-    });
+  function parseDocuments(name: string) {
+    return documentsByName[name].map(([path, data]) =>
+      domain.collections[name].schema.parse({ ...data, id: path.split('/').at(-1) }),
+    );
   }
-  expect(entries.filter(({ isJoinYearOnly }) => isJoinYearOnly)).toMatchObject([
-    { displayName: 'Søren Sample' },
-  ]);
+
+  test.each(Object.keys(documentsByName))('%s parse without loss', (name) => {
+    expect(parseDocuments(name)).toMatchObject(
+      documentsByName[name].map(([, data]) => omit(data, UNPARSED_FIELDS[name] ?? [])),
+    );
+  });
+
+  test('the directory entries decode to their members', () => {
+    const entries = parseDocuments('directoryShards')
+      .flatMap((shard) => Object.entries(shard.entries))
+      .map(([id, encodedEntry]) => domain.decodeDirectoryEntry(id, encodedEntry));
+    const members = parseDocuments('members');
+
+    expect(entries).toHaveLength(members.filter(({ status }) => status !== 'deleted').length);
+    for (const entry of entries) {
+      expect(members.find(({ id }) => id === entry.id)).toMatchObject({
+        ...omit(entry, ['isJoinYearOnly', 'normalizedName']),
+        joinedAt: expect.closeTo(entry.joinedAt, -1),
+      });
+    }
+    expect(entries.filter(({ isJoinYearOnly }) => isJoinYearOnly)).toMatchObject([
+      { displayName: 'Søren Sample' },
+    ]);
+  });
 });
