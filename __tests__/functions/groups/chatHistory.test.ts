@@ -139,12 +139,10 @@ describe('a group that 1.0.0 widened', () => {
         return [path, { ...entry, createdAt, updatedAt: createdAt }];
       }),
     );
-    await adminFirestore
-      .doc(collections.groups.getDocumentPath(group.id))
-      .update({
-        cover: FieldValue.delete(),
-        visibilityWidenedAt: visibilityWidenedAt && toTimestamp(visibilityWidenedAt),
-      });
+    await adminFirestore.doc(collections.groups.getDocumentPath(group.id)).update({
+      cover: FieldValue.delete(),
+      visibilityWidenedAt: visibilityWidenedAt && toTimestamp(visibilityWidenedAt),
+    });
     return { group, members };
   }
 
