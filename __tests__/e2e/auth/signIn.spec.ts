@@ -26,7 +26,7 @@ test('a new member finds another, and the two exchange messages live', async ({ 
   const page = await openApp(null);
   await signInByCode(page, await addRosterAddress());
   await completeProfileSetup(page, 'Tom Newcomer');
-  await page.getByRole('button', { name: 'Members' }).click();
+  await page.getByRole('button', { name: 'Members', exact: true }).click();
   await page
     .getByRole('searchbox', { name: 'Search members' })
     .fill(member.displayName.replace('é', 'e'));

@@ -62,7 +62,7 @@ test('filters and searches the directory, live and offline', async ({
     { displayName: 'Suspended Quillon', status: 'suspended' },
   ]);
   const page = await openApp(await createTestMember());
-  await page.getByRole('button', { name: 'Members' }).click();
+  await page.getByRole('button', { name: 'Members', exact: true }).click();
 
   await getSearchField(page).fill('quillon');
   await expect(page.getByRole('tab', { name: 'New · 1', selected: true })).toBeVisible();
