@@ -20,7 +20,6 @@ export const directory = {
   sort: {
     title: 'Sort members',
     options: { name: 'By name', joinDate: 'Longest-standing first' },
-    current: 'Current order',
   },
   inCommon: {
     jobTitle: 'Same job as you',

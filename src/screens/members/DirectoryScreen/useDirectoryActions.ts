@@ -21,7 +21,6 @@ export function useDirectoryActions(
         actions: SORT_ORDERS.map((sortOrder) => ({
           isSelected: sortOrder === filter.sortOrder,
           label: t(`directory.sort.options.${sortOrder}`),
-          description: sortOrder === filter.sortOrder ? t('directory.sort.current') : undefined,
           onPress: () => changeFilter({ sortOrder }),
         })),
       }),
