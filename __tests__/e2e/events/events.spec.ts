@@ -33,7 +33,7 @@ test('acceptance 10: an event is added to the calendar with the correct time', a
 
   for (const [timezoneId, expectedTimes] of Object.entries({
     'America/New_York': '13:00 – 15:00',
-    'Asia/Kolkata': 'Sat 10, 22:30 – Sun 11, 00:30',
+    'Asia/Kolkata': 'Sat 22:30 – Sun 00:30',
     'Pacific/Auckland': '05:00 – 07:00',
   })) {
     const page = await openApp(member, { path: `/events/${event.id}`, timezoneId });
