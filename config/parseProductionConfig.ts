@@ -11,7 +11,6 @@ const productionConfigSchema = sharedSettingsSchema.extend({
   appName: requiredSettingSchema.optional(),
   termsUrl: httpsUrlSchema,
   privacyUrl: httpsUrlSchema,
-  iosBundleIdentifier: requiredSettingSchema,
   firebase: z.object({
     apiKey: requiredSettingSchema,
     projectId: requiredSettingSchema,

@@ -29,7 +29,7 @@ export class RequestTracker {
     for (const request of requests) {
       this.database ??= request.database;
       if (request.addTarget?.targetId) this.activeTargetIds.add(request.addTarget.targetId);
-      // The emulator does not answer the removal of a target that it has denied.
+      // The emulator does not acknowledge the removal of a target that it has denied.
       if (request.removeTarget && !this.activeTargetIds.delete(request.removeTarget)) releaseLock();
       else this.pendingRequests.push({ request, releaseLock, isCurrent: false });
     }

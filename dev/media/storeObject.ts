@@ -1,3 +1,4 @@
+import { formatMediaUrl } from '@clubroom/domain';
 import { fakeObjectStorage } from './fakeObjectStorage';
 
 /** Uploads `content` to the dev server and returns its stable `fake://` reference. */
@@ -14,5 +15,5 @@ export async function storeObject(
     body: new Uint8Array(content),
   });
   if (!response.ok) throw new Error(`Upload of ${objectKey} returned ${response.status}`);
-  return `${fakeObjectStorage.urlScheme}://${objectKey}`;
+  return formatMediaUrl(fakeObjectStorage.urlScheme, objectKey);
 }

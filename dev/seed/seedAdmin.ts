@@ -104,7 +104,10 @@ function createDeletionRequest(
   shouldDeleteContent: boolean,
 ): DocumentEntry {
   const deletionRequestedAt = getPastDate(ageDays * DAY_MS);
-  return [`deletionRequests/${id}`, { deletionRequestedAt, shouldDeleteContent, startedAt: null }];
+  return [
+    collections.deletionRequests.getDocumentPath(id),
+    { deletionRequestedAt, shouldDeleteContent, startedAt: null },
+  ];
 }
 
 function createAuditEntry(

@@ -2,7 +2,7 @@ import {
   collections,
   getChannelKind,
   getDirectChannelId,
-  listMentionIds,
+  getMentionFields,
   MINUTE_MS,
   MUTED_FOREVER,
   type Message,
@@ -13,7 +13,7 @@ import { updateChannel } from '../../functions/src/chats/updateChannel';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { adminFirestore } from '../emulators/adminContext';
 import { storeSampleAttachments } from '../media/samples/storeSamples';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS, TEST_LOGINS } from '../testLogins/testLogins';
 import { buildMessage } from './buildMessage';
 import type { SampleChat, SampleMessage } from './SampleChat';
 import { SAMPLE_DIRECT_CHATS } from './sampleDirectChats';
@@ -38,10 +38,7 @@ function resolveChannel(
   { members, groups }: SeedData,
 ): SampleChannel {
   const groupMemberIds = groups.find(({ id }) => id === groupId)?.memberIds ?? [];
-  const otherMemberIds = difference(
-    groupMemberIds,
-    LOGINS.map(({ id }) => id),
-  );
+  const otherMemberIds = difference(groupMemberIds, TEST_LOGIN_IDS);
 
   function getSenderId([, sender]: SampleMessage): string {
     const senderId =
@@ -76,12 +73,11 @@ async function seedMessages(
       sample;
     const senderId = getSenderId(sample);
     const createdAt = Date.now() - ageMinutes * MINUTE_MS;
-    const mentionIds = listMentionIds(text);
     const message = buildMessage({
       channelId,
       senderId,
       text,
-      ...(mentionIds.length > 0 && { mentionIds }),
+      ...getMentionFields(text),
       ...(sample[3]?.isForwarded && { isForwarded: true }),
       createdAt,
       attachments: await storeSampleAttachments(senderId, attachments),
@@ -94,7 +90,7 @@ async function seedMessages(
       .slice(0, reactions.length)
       .entries()) {
       reactionEntries.push([
-        `channels/${channelId}/reactions/${message.id}_${memberId}`,
+        collections.reactions.getDocumentPath(channelId, message.id, memberId),
         { messageId: message.id, memberId, emoji: reactions[index] },
       ]);
     }
@@ -143,7 +139,7 @@ async function seedChat(chat: SampleChat, seedData: SeedData): Promise<void> {
     ]);
     if (getChannelKind(channelId) !== 'direct') continue;
     await adminFirestore
-      .doc(`channels/${channelId}/participantStates/${memberId}`)
+      .doc(collections.participantStates.getDocumentPath(channelId, memberId))
       .set({ readAt: toTimestamp(lastRead.createdAt), typingAt: null });
   }
 }

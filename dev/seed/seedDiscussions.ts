@@ -14,14 +14,13 @@ import { parseDocuments } from '../../functions/src/core/documents';
 import { sendReactionNotification } from '../../functions/src/notifications/contentNotifications';
 import { sendCommentNotification } from '../../functions/src/threads/sendCommentNotification';
 import { adminFirestore, functionsContext } from '../emulators/adminContext';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS, TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_EVENTS } from './sampleEvents';
 import { SAMPLE_GROUPS } from './sampleGroups';
 import type { SeedData } from './SeedData';
 import { storeFeedContent } from './storeFeedContent';
 import { writeDocuments } from './writeDocuments';
 
-const LOGIN_IDS = Object.values(TEST_LOGINS).map(({ id }) => id);
 /** For the newest posts, in that order. */
 const REACTION_COUNTS = [18, 12, 12, 5, 0, 3, 7, 2];
 
@@ -116,7 +115,7 @@ export async function seedDiscussions({ members, groups }: SeedData): Promise<vo
   const posts = parseDocuments(docs, postSchema).filter(({ deletedAt }) => deletedAt === null);
   const listReaderIds = ({ groupId, authorId }: Post): string[] =>
     difference(groups.find(({ id }) => id === groupId)?.memberIds ?? members.map(({ id }) => id), [
-      ...LOGIN_IDS,
+      ...TEST_LOGIN_IDS,
       authorId,
     ]);
   await Promise.all(

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { getDefaultUntilDate, ISO_DATE_FORMAT, resolveFrequency } from '@clubroom/domain';
+import {
+  collections,
+  getDefaultUntilDate,
+  ISO_DATE_FORMAT,
+  resolveFrequency,
+} from '@clubroom/domain';
 import { omit } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import moment from 'moment-timezone';
@@ -59,7 +64,8 @@ async function createDocuments(
     isPublicPreviewEnabled: sample.groupId === undefined,
     ...rsvps.eventFields,
   };
-  if (frequency === undefined) return [[`events/${eventId}`, event], ...rsvps.documents];
+  if (frequency === undefined)
+    return [[collections.events.getDocumentPath(eventId), event], ...rsvps.documents];
 
   const recurrence = {
     frequency: resolveFrequency(frequency, firstDate),
@@ -69,9 +75,9 @@ async function createDocuments(
   const { dates } = await expandRecurrence(recurrence, firstDate);
   const laterEvent = { ...event, rsvpCounts: { going: 0, maybe: 0, no: 0 }, occupancy: null };
   return [
-    [`events/${eventId}`, { ...event, series }],
+    [collections.events.getDocumentPath(eventId), { ...event, series }],
     ...dates.map((date): DocumentEntry => [
-      `events/${randomUUID()}`,
+      collections.events.getDocumentPath(randomUUID()),
       { ...laterEvent, ...getPeriod(date), series: { ...series, date } },
     ]),
     ...rsvps.documents,

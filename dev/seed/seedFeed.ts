@@ -10,7 +10,7 @@ import {
 import { difference } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { storeSampleAttachments, storeSampleCover } from '../media/samples/storeSamples';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS, TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_GROUPS } from './sampleGroups';
 import { SAMPLE_POSTS, type SampleContent, type SamplePost } from './samplePosts';
 import type { SeedData } from './SeedData';
@@ -19,7 +19,6 @@ import { writeDocuments } from './writeDocuments';
 
 const COMMENT_INTERVAL_MS = 25 * MINUTE_MS;
 const NEWS_AUTHOR_ID = TEST_LOGINS.organizationAdmin.id;
-const LOGIN_IDS = Object.values(TEST_LOGINS).map(({ id }) => id);
 
 async function createContent(
   { author, text, attachments = [] }: SampleContent,
@@ -27,7 +26,9 @@ async function createContent(
   createdAt: number,
 ): Promise<Omit<Comment, 'postId'>> {
   const authorId =
-    typeof author === 'number' ? difference(memberIds, LOGIN_IDS)[author] : TEST_LOGINS[author].id;
+    typeof author === 'number'
+      ? difference(memberIds, TEST_LOGIN_IDS)[author]
+      : TEST_LOGINS[author].id;
   if (authorId === undefined)
     throw new RangeError(`author index ${author} exceeds the group's members`);
   return {

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS, type AuditEntry } from '@clubroom/domain';
+import { collections, DAY_MS, HOUR_MS, type AuditEntry } from '@clubroom/domain';
 import { difference, partition, takeRight, zipObject } from 'es-toolkit';
 import { toTimestamp } from '../../functions/src/core/documents';
 import { storeSampleCover } from '../media/samples/storeSamples';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS, TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_GROUPS, type SampleGroup } from './sampleGroups';
 import type { SeededGroup } from './SeedData';
 import { createTestGroup } from './testGroups';
@@ -18,7 +18,10 @@ const MEMBER_OFFSET_PER_GROUP = 3;
 
 function createAuditEntry(entry: Omit<AuditEntry, 'id' | 'updatedAt'>): DocumentEntry {
   const createdAt = toTimestamp(entry.createdAt);
-  return [`auditEntries/${randomUUID()}`, { ...entry, createdAt, updatedAt: createdAt }];
+  return [
+    collections.auditEntries.getDocumentPath(randomUUID()),
+    { ...entry, createdAt, updatedAt: createdAt },
+  ];
 }
 
 async function seedGroup(
@@ -122,8 +125,7 @@ async function seedGroup(
 }
 
 export async function seedGroups(members: TestMember[]): Promise<SeededGroup[]> {
-  const loginIds = Object.values(TEST_LOGINS).map(({ id }) => id);
-  const [logins, others] = partition(members, ({ id }) => loginIds.includes(id));
+  const [logins, others] = partition(members, ({ id }) => TEST_LOGIN_IDS.includes(id));
   const latestJoinMs = Date.now() - MIN_CANDIDATE_AGE_MS;
   const candidates = others.filter(
     ({ status, joinedAt }) => status === 'active' && joinedAt < latestJoinMs,

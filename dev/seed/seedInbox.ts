@@ -13,11 +13,10 @@ import { parseDocuments, toTimestamp } from '../../functions/src/core/documents'
 import { queryMemberships } from '../../functions/src/groups/membershipQueries';
 import { deliverNotification } from '../../functions/src/notifications/deliverNotification';
 import { adminFirestore, functionsContext } from '../emulators/adminContext';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS, TEST_LOGINS } from '../testLogins/testLogins';
 import { SAMPLE_EVENTS } from './sampleEvents';
 import { SAMPLE_GROUPS } from './sampleGroups';
 
-const LOGIN_IDS = Object.values(TEST_LOGINS).map(({ id }) => id);
 const MAX_UNREAD_AGE_MS = 2 * DAY_MS;
 
 async function deliverAt(queuedAt: number, notification: NotificationRequest): Promise<void> {
@@ -28,7 +27,7 @@ async function deliverAt(queuedAt: number, notification: NotificationRequest): P
 async function seedMentions(groupId: string): Promise<void> {
   const { docs } = await adminFirestore
     .collection(collections.messages.getPath(groupId))
-    .where('mentionIds', 'array-contains-any', LOGIN_IDS)
+    .where('mentionIds', 'array-contains-any', TEST_LOGIN_IDS)
     .get();
   for (const { id, senderId, mentionIds = [], createdAt } of parseDocuments(docs, messageSchema)) {
     await deliverAt(createdAt, {
@@ -44,7 +43,7 @@ async function seedMentions(groupId: string): Promise<void> {
 async function seedComments(): Promise<void> {
   const { docs } = await adminFirestore
     .collection(collections.comments.getPath())
-    .where('authorId', 'in', LOGIN_IDS)
+    .where('authorId', 'in', TEST_LOGIN_IDS)
     .get();
   for (const { id, authorId, postId, createdAt } of parseDocuments(docs, commentSchema)) {
     const post = postId ? await readPost(functionsContext, postId) : null;
@@ -89,7 +88,7 @@ async function seedEventChanges(): Promise<void> {
     await deliverAt(Date.now() - ageMs, {
       type: 'eventChanged',
       parameters: { eventId, field },
-      audience: { type: 'members', memberIds: LOGIN_IDS },
+      audience: { type: 'members', memberIds: TEST_LOGIN_IDS },
       actorId: TEST_LOGINS.organizationAdmin.id,
       groupId: null,
     });

@@ -11,10 +11,8 @@ import { parseDocuments } from '../../functions/src/core/documents';
 import { getNewsTitle } from '../../functions/src/mailNotifications/mailedContent';
 import { readRoster } from '../../functions/src/roster/rosterQueries';
 import { adminFirestore } from '../emulators/adminContext';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS } from '../testLogins/testLogins';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
-
-const LOGIN_IDS: (string | null)[] = Object.values(TEST_LOGINS).map(({ id }) => id);
 
 function getMailStatus(entryIndex: number): MailStatus {
   return entryIndex % 15 === 3 ? 'refused' : 'sent';
@@ -59,7 +57,8 @@ async function storeNotice(post: Post): Promise<void> {
         updatedAt,
       },
     ]);
-    if (memberId !== authorId && (index % 3 === 0 || LOGIN_IDS.includes(memberId))) continue;
+    if (memberId !== authorId && (index % 3 === 0 || TEST_LOGIN_IDS.includes(memberId ?? '')))
+      continue;
     documents.push([
       collections.noticeConfirmations.getDocumentPath(postId, memberId ?? entryId),
       {

@@ -12,12 +12,10 @@ import { difference } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { countVotes } from '../../functions/src/polls/pollTally';
 import { adminFirestore } from '../emulators/adminContext';
-import { TEST_LOGINS } from '../testLogins/testLogins';
+import { TEST_LOGIN_IDS } from '../testLogins/testLogins';
 import { SAMPLE_GROUPS } from './sampleGroups';
 import type { SeedData } from './SeedData';
 import { writeDocuments, type DocumentEntry } from './writeDocuments';
-
-const LOGIN_IDS = Object.values(TEST_LOGINS).map(({ id }) => id);
 
 interface SamplePoll extends Partial<Poll> {
   kind: 'post' | 'message';
@@ -70,7 +68,10 @@ const SAMPLE_POLLS: SamplePoll[] = [
 async function storePoll(sample: SamplePoll, { groups }: SeedData): Promise<void> {
   const { kind, ageHours, text, votes, ...settings } = sample;
   const groupId = SAMPLE_GROUPS.bookCircle.id;
-  const memberIds = difference(groups.find(({ id }) => id === groupId)?.memberIds ?? [], LOGIN_IDS);
+  const memberIds = difference(
+    groups.find(({ id }) => id === groupId)?.memberIds ?? [],
+    TEST_LOGIN_IDS,
+  );
   const [authorId] = memberIds;
   const poll = { ...EMPTY_POLL, ...settings };
   const createdAt = new Date(Date.now() - ageHours * HOUR_MS);

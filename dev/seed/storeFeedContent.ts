@@ -1,4 +1,4 @@
-import { listSharedKinds, type Comment, type Post } from '@clubroom/domain';
+import { collections, listSharedKinds, type Comment, type Post } from '@clubroom/domain';
 import { mapValues, pick } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { toTimestamp } from '../../functions/src/core/documents';
@@ -18,13 +18,17 @@ export function storeFeedContent(
       const timestamps = mapValues(times, (epochMs) =>
         epochMs === null ? null : toTimestamp(epochMs),
       );
-      if (!('isNews' in fields)) return [`comments/${id}`, { ...fields, ...timestamps }];
+      if (!('isNews' in fields))
+        return [collections.comments.getDocumentPath(id), { ...fields, ...timestamps }];
       const sharedKinds = listSharedKinds(fields);
       const derivedFields = {
         ...(sharedKinds.length > 0 && { sharedKinds }),
         ...(fields.pinnedAt !== undefined && { pinnedAt: toTimestamp(fields.pinnedAt) }),
       };
-      return [`posts/${id}`, { ...fields, ...timestamps, ...derivedFields }];
+      return [
+        collections.posts.getDocumentPath(id),
+        { ...fields, ...timestamps, ...derivedFields },
+      ];
     }),
     firestore,
   );

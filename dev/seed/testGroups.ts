@@ -128,7 +128,7 @@ export async function createTestGroup(
   const updatedAt = toTimestamp(createdAt);
   const entries: DocumentEntry[] = [
     [
-      `groups/${id}`,
+      collections.groups.getDocumentPath(id),
       {
         ...group,
         createdAt: toTimestamp(createdAt),

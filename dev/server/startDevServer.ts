@@ -11,7 +11,7 @@ import { createPushRouter } from '../push/createPushRouter';
 import { startHttpServer, type StopFunction } from './listen';
 
 /**
- * Stands in for a phone's app links. Browsers send `sec-fetch-dest` over HTTP only to this machine,
+ * Stands in for a phone's app links. Browsers send `sec-fetch-dest` over HTTP only to loopback,
  * so a phone on the network still gets the public page.
  */
 const openInBrowserPreview: RequestHandler = (request, response, next) => {

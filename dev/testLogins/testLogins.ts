@@ -36,3 +36,5 @@ export const TEST_LOGINS = {
     email: 'company@example.org',
   },
 } satisfies Record<string, TestLogin>;
+
+export const TEST_LOGIN_IDS = Object.values(TEST_LOGINS).map(({ id }) => id);

@@ -3,6 +3,7 @@ import { collections } from './collections';
 import { contentTextSchema } from './content';
 import { threadFieldsSchema } from './feed/thread';
 import { draftAttachmentSchema, orderAttachments } from './media/attachment';
+import { listMentionIds } from './mentions';
 import { newsFieldsSchema } from './news/news';
 import { pollInputSchema } from './polls/pollInput';
 
@@ -44,8 +45,7 @@ export function getDestinationPath(destination: ContentDestination): string {
     : collections[`${destination.kind}s`].getPath();
 }
 
-/** Returns the stored fields of new content, apart from its text, attachments and timestamps. */
-export function getDestinationFields(
+function getDestinationFields(
   destination: ContentDestination,
   memberId: string,
 ): Record<string, unknown> {
@@ -63,4 +63,37 @@ export function getDestinationFields(
     case 'message':
       return { ...fields, senderId: memberId };
   }
+}
+
+/** Returns the stored fields of new content, apart from what its author entered. */
+export function getCreationFields(
+  destination: ContentDestination,
+  memberId: string,
+  createdAt: unknown,
+): Record<string, unknown> {
+  const times = { createdAt, updatedAt: createdAt, editedAt: null, deletedAt: null };
+  return { ...getDestinationFields(destination, memberId), ...times };
+}
+
+export function getMentionFields(text: string): { mentionIds?: string[] } {
+  const mentionIds = listMentionIds(text);
+  return mentionIds.length > 0 ? { mentionIds } : {};
+}
+
+/** Returns the update that soft-deletes content, from two sentinels of either Firebase SDK. */
+export function getRemovalFields<TSentinel>(
+  serverTimestamp: TSentinel,
+  fieldDeletion: TSentinel,
+): Record<string, TSentinel | string | never[]> {
+  return {
+    text: '',
+    mentionIds: fieldDeletion,
+    attachments: [],
+    headline: fieldDeletion,
+    cover: fieldDeletion,
+    poll: fieldDeletion,
+    pollTally: fieldDeletion,
+    deletedAt: serverTimestamp,
+    updatedAt: serverTimestamp,
+  };
 }

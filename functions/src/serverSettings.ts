@@ -29,7 +29,7 @@ const smtpSchema = z
       /** The defaults are within the limits of both Google Workspace and Microsoft 365. */
       dailyLimit: z.int().min(1).default(2000),
       minuteLimit: z.int().min(1).default(30),
-      /** Half, because each invitation causes a sign-in mail. */
+      /** The share of both limits that bulk mail leaves for sign-in mail. */
       reservedPercent: z.int().min(10).max(90).default(15),
       /** The client credentials grant, with the client secret in `SMTP_PASSWORD`. */
       oauth2: z

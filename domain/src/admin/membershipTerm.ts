@@ -41,7 +41,7 @@ export function getMembershipStatus(
   return memberUntil <= toIsoDate(nowMs + RENEWAL_PERIOD_DAYS * DAY_MS) ? 'due' : 'current';
 }
 
-/** Nobody is reminded twice in a day. */
+/** Returns false within a day of `remindedAt`. */
 export function isRenewalReminderDue(term: MembershipTerm, nowMs: number): boolean {
   const status = getMembershipStatus(term, nowMs);
   return (status === 'due' || status === 'overdue') && (term.remindedAt ?? 0) <= nowMs - DAY_MS;

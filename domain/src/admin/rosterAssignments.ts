@@ -4,7 +4,7 @@ import type { CallableContracts } from '../callableContract';
 import { groupSchema, isGroupArchived, type Group } from '../groups/group';
 import { newGroupSchema } from '../groups/groupCallables';
 import { isGroupAdmin } from '../groups/groupPermissions';
-import { groupMembershipSchema, type GroupRole } from '../groups/membership';
+import { groupRoleSchema, type GroupRole } from '../groups/membership';
 import { idSchema } from '../id';
 import { MAX_GROUPS_PER_MEMBER, MAX_MEMBER_COUNT } from '../limits';
 import { fieldValuesSchema } from '../profiles/profileValues';
@@ -16,7 +16,6 @@ export const MAX_IMPORT_GROUP_COUNT = MAX_GROUPS_PER_MEMBER;
 
 export const ASSIGNMENT_ERROR_CODES = ['too_many_import_groups', 'profile_exists'] as const;
 
-const roleSchema = groupMembershipSchema.shape.role;
 const groupSummarySchema = groupSchema.pick({
   id: true,
   name: true,
@@ -25,7 +24,7 @@ const groupSummarySchema = groupSchema.pick({
 });
 
 const groupAssignmentSchema = z.object({
-  role: roleSchema,
+  role: groupRoleSchema,
   source: z.enum(['import', 'entry', 'default']),
   /** Null for a default group. */
   actorId: z.string().nullable(),
@@ -86,7 +85,7 @@ export const assignmentChangesSchema = z.object({
 const assignableGroupSchema = groupSummarySchema.extend({
   isDefault: z.boolean(),
   /** The roles that the caller may assign. */
-  roles: z.array(roleSchema),
+  roles: z.array(groupRoleSchema),
 });
 
 export type AssignableGroup = z.infer<typeof assignableGroupSchema>;
@@ -122,12 +121,12 @@ export const assignmentCallables = {
   listEntryGroups: {
     access: 'organizationAdmin',
     input: z.object({ entryId: idSchema }),
-    output: z.array(assignableGroupSchema.extend({ role: roleSchema })),
+    output: z.array(assignableGroupSchema.extend({ role: groupRoleSchema })),
   },
   /** A null `role` withdraws the assignment. */
   setEntryGroupRole: {
     access: 'organizationAdmin',
-    input: z.object({ entryId: idSchema, groupId: idSchema, role: roleSchema.nullable() }),
+    input: z.object({ entryId: idSchema, groupId: idSchema, role: groupRoleSchema.nullable() }),
     output: z.null(),
   },
   setGroupDefault: {

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
-import { idSchema } from '../id';
+import { channelIdSchema, idSchema } from '../id';
 import { chatNameSchema, MAX_CHAT_PARTICIPANT_COUNT, multiChannelIdSchema } from './multiChat';
 
 export const CHAT_ERROR_CODES = [
@@ -55,7 +55,7 @@ export const chatCallables = {
   },
   repairChannel: {
     access: 'active',
-    input: z.object({ channelId: z.string().regex(/^[\w-]{36,76}$/) }),
+    input: z.object({ channelId: channelIdSchema }),
     output: z.null(),
   },
 } satisfies CallableContracts;

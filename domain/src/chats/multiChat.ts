@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_TITLE_LENGTH } from '../limits';
 import { createNameSchema } from '../text';
 
-/** Applies at the start only: a chat goes on when participants leave. */
+/** Applies only at creation, so departures may leave fewer participants. */
 export const MIN_CHAT_PARTICIPANT_COUNT = 3;
 export const MAX_CHAT_PARTICIPANT_COUNT = 20;
 /** Bounds the account, which holds an entry for each. */

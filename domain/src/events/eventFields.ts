@@ -119,11 +119,15 @@ export function toEventPeriod({ start, end, timezone, isAllDay }: EventFields): 
   };
 }
 
+export function getWallClockDurationMs(start: LocalDateTime, end: LocalDateTime): number {
+  return toInstant(end, 'UTC') - toInstant(start, 'UTC');
+}
+
 /** Returns the end that keeps the wall-clock duration when the start moves to `nextStart`. */
 export function shiftEventEnd(
   { start, end }: Pick<EventFields, 'start' | 'end'>,
   nextStart: LocalDateTime,
 ): LocalDateTime {
-  const durationMs = toInstant(end, 'UTC') - toInstant(start, 'UTC');
+  const durationMs = getWallClockDurationMs(start, end);
   return durationMs < 0 ? end : toLocalDateTime(toInstant(nextStart, 'UTC') + durationMs, 'UTC');
 }

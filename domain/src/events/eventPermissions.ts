@@ -19,7 +19,7 @@ export function canManageEvent(account: Account, { groupId }: EventScope): boole
   return groupId === null ? account.isOrganizationAdmin : isGroupAdmin(account, groupId);
 }
 
-/** Returns the member who answers for the event's content, and whom a report names. */
+/** Returns the last author of the event's content, whom a report names. */
 export function getEventAuthorId({ createdBy, editedBy }: OrganizationEvent): string {
   return editedBy ?? createdBy;
 }

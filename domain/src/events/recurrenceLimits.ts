@@ -1,7 +1,7 @@
 import moment from 'moment';
 import { DAY_MS } from '../time';
 import { ISO_DATE_FORMAT } from './eventDates';
-import { MAX_EVENT_DATE, toInstant, type EventFields } from './eventFields';
+import { getWallClockDurationMs, MAX_EVENT_DATE, type EventFields } from './eventFields';
 import type { RecurrenceFrequency } from './recurrence';
 
 /** At most 105 weekly occurrences, which one transaction writes. */
@@ -44,7 +44,7 @@ export function getRecurrenceError({
   if (recurrence === null) return null;
   if (recurrence.untilDate < start.date) return 'series_ends_before_start';
   if (recurrence.untilDate > getMaxUntilDate(start.date)) return 'series_too_long';
-  const durationMs = toInstant(end, 'UTC') - toInstant(start, 'UTC');
+  const durationMs = getWallClockDurationMs(start, end);
   return durationMs > MIN_INTERVAL_DAYS[recurrence.frequency] * DAY_MS
     ? 'occurrences_overlap'
     : null;

@@ -43,7 +43,7 @@ interface PostReadState {
   postsReadAt: number | undefined;
 }
 
-/** The age limit keeps a quiet group that the member never opens from being marked permanently. */
+/** The age limit keeps an inactive group that the member never opens from being marked permanently. */
 export function isNewPost(
   { authorId, createdAt }: Post,
   { memberId, joinedAt, postsReadAt = 0 }: PostReadState,

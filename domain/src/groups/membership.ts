@@ -4,7 +4,7 @@ import { isGroupArchived, type Group } from './group';
 
 export const REQUEST_COOLDOWN_DAYS = 7;
 
-const groupRoleSchema = z.enum(['member', 'moderator', 'admin']);
+export const groupRoleSchema = z.enum(['member', 'moderator', 'admin']);
 
 export const groupMembershipSchema = z.object({
   id: z.string(),

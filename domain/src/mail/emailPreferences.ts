@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const enabledByDefaultSchema = z.boolean().default(true);
+export const enabledByDefaultSchema = z.boolean().default(true);
 
 export const emailPreferencesSchema = z.object({
   directMessages: enabledByDefaultSchema,

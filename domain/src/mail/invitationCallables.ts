@@ -22,7 +22,7 @@ const invitationSummarySchema = z.object({
   remindableCount: z.number(),
   /** Of any mailing, so it includes people who have joined. */
   refusedAddressCount: z.number(),
-  /** The admin's words in the latest invitation. Null before the first one. */
+  /** The `message` of the latest invitation. Null before the first one. */
   lastMessage: z.string().nullable(),
 });
 

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array/uniq';
+
 export const OBJECT_NAMESPACES = ['uploads', 'avatars'] as const;
 
 export type ObjectNamespace = (typeof OBJECT_NAMESPACES)[number];
@@ -13,6 +15,10 @@ const MEDIA_URL_PATTERN = /^[a-z\d]{1,16}:\/\/((uploads|avatars)\/([\da-f-]{36})
 /** Returns the prefix of every object key of `memberId` in `namespace`, with its trailing slash. */
 export function getObjectKeyPrefix(namespace: ObjectNamespace, memberId: string): string {
   return `${namespace}/${memberId}/`;
+}
+
+export function formatMediaUrl(urlScheme: string, objectKey: string): string {
+  return `${urlScheme}://${objectKey}`;
 }
 
 /** Parses the stable reference `<scheme>://<namespace>/<memberId>/<uuid>`, or returns null. */
@@ -33,6 +39,10 @@ export function getOwnedObjectKey(
 ): string | null {
   const object = parseMediaUrl(url);
   return object?.namespace === namespace && object.memberId === memberId ? object.objectKey : null;
+}
+
+export function listUploaderIds(urls: readonly string[]): string[] {
+  return uniq(urls.flatMap((url) => parseMediaUrl(url)?.memberId ?? []));
 }
 
 /** Lists the object and thumbnail references of `attachments`. */

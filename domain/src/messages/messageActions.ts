@@ -42,7 +42,7 @@ export function isMessageSent(status: string | null): boolean {
   return status !== 'failed' && status !== 'pending';
 }
 
-/** Any participant pins, but in a group's chat only its admins. */
+/** Any participant pins, but in a group's chat only its admins and moderators. */
 export function canPinMessages(account: Account, channelId: string): boolean {
   return getChannelKind(channelId) === 'group'
     ? canModerateGroup(account, channelId)

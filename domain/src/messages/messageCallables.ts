@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { CallableContracts } from '../callableContract';
-import { idSchema } from '../id';
+import { channelIdSchema, idSchema } from '../id';
 
 export const MESSAGE_ERROR_CODES = ['forward_unavailable'] as const;
 
 export const messageReferenceSchema = z.object({
-  channelId: z.string().regex(/^[\w-]{36,76}$/),
+  channelId: channelIdSchema,
   messageId: idSchema,
 });
 

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { NEW_CHAT_POLICIES } from '../chats/newChatPolicy';
-import { emailPreferencesSchema } from '../mail/emailPreferences';
+import { emailPreferencesSchema, enabledByDefaultSchema } from '../mail/emailPreferences';
 import { NOTIFICATION_LEVELS } from '../notifications/notificationLevel';
-
-const enabledByDefaultSchema = z.boolean().default(true);
 
 const notificationPreferencesSchema = z.object({
   directMessages: enabledByDefaultSchema,

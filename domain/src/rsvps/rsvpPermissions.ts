@@ -4,7 +4,7 @@ import { canManageEvent } from '../events/eventPermissions';
 import { isGroupMember } from '../groups/groupPermissions';
 import { HOUR_MS } from '../time';
 
-/** Everyone sees a public group's events, but only its members answer. The rules repeat this. */
+/** Everyone sees a public group's events, but only its members RSVP. The rules repeat this. */
 export function isInvitedToEvent(account: Account, { groupId }: OrganizationEvent): boolean {
   return groupId === null || isGroupMember(account, groupId);
 }

@@ -10,7 +10,7 @@ export interface SearchIndex<T> {
   /** Returns the items whose text contains every word of `query`, in their original order. */
   filter: (query: string) => T[];
   /**
-   * Ranks the matches, and forgives other spellings and typing errors. Only the items that pass
+   * Ranks the matches, and tolerates other spellings and typing errors. Only the items that pass
    * `isIncluded` decide whether there are too few exact matches.
    */
   search: (query: string, options?: { isIncluded?: (item: T) => boolean }) => T[];

@@ -29,5 +29,8 @@ export async function assertOrganizationAdminRemains(
     );
     if (!deletionRequest.exists) return;
   }
-  throw new DomainError('last_admin', 'the organization needs another active admin');
+  throw new DomainError(
+    'last_admin',
+    `no active admin would remain: departingIds=${departingIds.join()}`,
+  );
 }

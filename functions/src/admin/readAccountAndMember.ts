@@ -20,6 +20,7 @@ export async function readAccountAndMember(
     readMembers(firestore, transaction, [memberId]),
   ]);
   const account = parseDocument(snapshot, accountSchema);
-  if (account === null) throw new DomainError('not_found', `memberId ${memberId} has no account`);
+  if (account === null)
+    throw new DomainError('not_found', `account not found: memberId=${memberId}`);
   return { account, member };
 }

@@ -26,7 +26,7 @@ export async function setMemberBadge(
   await firestore.runTransaction(async (transaction) => {
     const { account, member } = await readAccountAndMember(firestore, transaction, memberId);
     if (!member || (isAssigned && account.status !== 'active')) {
-      throw new DomainError('account_not_active', `account ${memberId} is ${account.status}`);
+      throw new DomainError('account_not_active', `memberId=${memberId}, status=${account.status}`);
     }
     if (badge === 'admin') {
       if (!isAssigned) await assertOrganizationAdminRemains(firestore, transaction, [account]);

@@ -3,7 +3,7 @@ import {
   canSeeGroup,
   collections,
   DomainError,
-  groupMembershipSchema,
+  groupRoleSchema,
   normalizeGroupName,
   rosterEntrySchema,
   type Account,
@@ -34,9 +34,7 @@ function toAssignableGroup(
   group: GroupTransaction['group'],
 ): AssignableGroup | null {
   const { id, name, visibility, cover, isDefault = false } = group;
-  const roles = groupMembershipSchema.shape.role.options.filter((role) =>
-    canAssignGroupRole(caller, group, role),
-  );
+  const roles = groupRoleSchema.options.filter((role) => canAssignGroupRole(caller, group, role));
   return canSeeGroup(caller, group) && roles.length > 0
     ? { id, name, visibility, cover, isDefault, roles }
     : null;

@@ -4,7 +4,6 @@ import {
   collections,
   groupSchema,
   isGroupArchived,
-  MAX_IN_FILTER_SIZE,
   type Account,
   type AuditAction,
   type Group,
@@ -12,9 +11,8 @@ import {
   type GroupRole,
   type RosterAssignments,
 } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocument, parseDocuments } from '../core/documents';
+import { parseDocument, parseDocuments, readByFieldValues } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { planMembershipChanges, type MembershipChange } from '../groups/planMembershipChanges';
 import { writeMembershipChanges } from '../groups/writeMembershipChanges';
@@ -43,13 +41,8 @@ async function readExcludedIds(
   const entries = firestore
     .collection(collections.auditEntries.getPath())
     .where('groupId', '==', groupId);
-  const results = await Promise.all(
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(entries.where('targetId', 'in', ids)),
-    ),
-  );
-  return results
-    .flatMap(({ docs }) => parseDocuments(docs, auditEntrySchema))
+  const snapshots = await readByFieldValues(entries, 'targetId', memberIds, transaction);
+  return parseDocuments(snapshots, auditEntrySchema)
     .filter(({ action }) => EXCLUDING_ACTIONS.includes(action))
     .map(({ targetId }) => targetId);
 }

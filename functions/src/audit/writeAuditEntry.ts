@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { collections, type AuditEntry } from '@clubroom/domain';
-import { FieldValue, type DocumentData, type DocumentReference } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { AtomicWriter } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-
-/** A `Transaction` or a `WriteBatch`. */
-interface AtomicWriter {
-  create: (reference: DocumentReference, data: DocumentData) => unknown;
-}
 
 /** Adds `entry` to `writer`, so that it commits together with the change that it records. */
 export function writeAuditEntry(

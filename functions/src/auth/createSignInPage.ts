@@ -1,8 +1,8 @@
-import { APP_URL_SCHEME, EMAIL_CODE_LIFETIME_MINUTES, SIGN_IN_PATH_PREFIX } from '@clubroom/domain';
+import { EMAIL_CODE_LIFETIME_MINUTES, SIGN_IN_PATH_PREFIX } from '@clubroom/domain';
 import { renderSVG } from 'uqr';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { html } from '../sharing/html';
-import type { Page } from '../sharing/renderPage';
+import { renderOpenButton, type Page } from '../sharing/renderPage';
 import { findLinkEmail } from './emailCodes/storedCodes';
 
 /** Shown where a sign-in link does not open the app. Mail scanners fetch it, so it redeems nothing. */
@@ -24,7 +24,7 @@ export async function createSignInPage(
   const qrCode = encodeURIComponent(renderSVG(getConfig().linkBaseUrl + path, { border: 4 }));
   const body = html`<h1>${title}</h1>
     <p class="secondary">If Clubroom is on this device, continue there.</p>
-    <a class="button" href="${APP_URL_SCHEME}:/${path}">Open in Clubroom</a>
+    ${renderOpenButton(path)}
     <p class="secondary">Reading this on a computer? Point your phone’s camera at this square.</p>
     <img class="qr-code" src="data:image/svg+xml,${qrCode}" alt="QR code of this sign-in link" />`;
   return { title, body };

@@ -1,7 +1,6 @@
-import { accountSchema, collections, MAX_IN_FILTER_SIZE, type Account } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
+import { accountSchema, collections, type Account } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocuments, readDocuments } from '../core/documents';
+import { parseDocuments, readByFieldValues, readDocuments } from '../core/documents';
 
 /** Returns the accounts of those `emails` that have one. */
 export async function findAccounts(
@@ -9,14 +8,11 @@ export async function findAccounts(
   transaction: Transaction,
   emails: string[],
 ): Promise<Account[]> {
-  const results = await Promise.all(
-    chunk(emails, MAX_IN_FILTER_SIZE).map((emailChunk) =>
-      transaction.get(
-        firestore.collection(collections.accounts.getPath()).where('email', 'in', emailChunk),
-      ),
-    ),
+  const accounts = firestore.collection(collections.accounts.getPath());
+  return parseDocuments(
+    await readByFieldValues(accounts, 'email', emails, transaction),
+    accountSchema,
   );
-  return results.flatMap(({ docs }) => parseDocuments(docs, accountSchema));
 }
 
 /** Returns the accounts of those `memberIds` that have one. */

@@ -1,17 +1,11 @@
-import {
-  accountSchema,
-  collections,
-  DomainError,
-  MAX_IN_FILTER_SIZE,
-  type Account,
-} from '@clubroom/domain';
-import { chunk, compact } from 'es-toolkit';
+import { accountSchema, collections, DomainError, type Account } from '@clubroom/domain';
+import { compact } from 'es-toolkit';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
-import { parseDocument } from '../core/documents';
+import { parseDocument, readByFieldValues } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 /** Returns a custom token for a session that starts at `verifiedAt` (epoch ms). */
@@ -43,14 +37,12 @@ export async function planSessionRevocation(
     deviceTokens,
     calendarSubscriptions,
     shouldRemovePasskeys && passkeys,
-  ]).flatMap((collection) =>
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      firestore.collection(collection.getPath()).where('memberId', 'in', ids).select(),
-    ),
+  ]).map((collection) => firestore.collection(collection.getPath()).select());
+  const snapshots = await Promise.all(
+    queries.map((query) => readByFieldValues(query, 'memberId', memberIds, transaction)),
   );
-  const results = await Promise.all(queries.map((query) => transaction.get(query)));
   return () => {
-    for (const { ref } of results.flatMap(({ docs }) => docs)) transaction.delete(ref);
+    for (const { ref } of snapshots.flat()) transaction.delete(ref);
     for (const memberId of memberIds) {
       transaction.update(firestore.doc(accounts.getDocumentPath(memberId)), {
         sessionsValidAfter: FieldValue.serverTimestamp(),

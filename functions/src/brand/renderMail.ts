@@ -4,7 +4,7 @@ import type { FunctionsConfig } from '../core/FunctionsContext';
 import type { Mail } from '../services/MailSender';
 import { html, type Html } from '../sharing/html';
 
-interface MailLink {
+interface MailButton {
   label: string;
   url: string;
 }
@@ -22,12 +22,12 @@ export type MailBlock =
   | { heading: string }
   | MailRow
   | { code: string }
-  | MailLink
-  | { links: MailLink[] };
+  | MailButton
+  | { links: MailButton[] };
 
 interface MailContent extends Pick<Mail, 'to' | 'subject'> {
   blocks: MailBlock[];
-  unsubscribeLink?: MailLink;
+  unsubscribeLink?: MailButton;
 }
 
 const BUTTON_STYLE =
@@ -42,7 +42,7 @@ function formatBlock(block: MailBlock): string {
   return 'code' in block ? block.code : block.url;
 }
 
-function renderButton({ label, url }: MailLink, style: string): Html {
+function renderButton({ label, url }: MailButton, style: string): Html {
   return html`<a href="${url}" target="_blank" style="${`${BUTTON_STYLE}; ${style}`}">${label}</a>`;
 }
 

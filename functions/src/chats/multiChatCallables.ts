@@ -1,5 +1,4 @@
 import {
-  accountSchema,
   channelSchema,
   collections,
   DomainError,
@@ -13,10 +12,11 @@ import {
 } from '@clubroom/domain';
 import { difference, union, without } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
+import { readAccounts } from '../auth/findAccounts';
 import type { CallableHandler } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { deriveDocumentId } from '../core/deriveDocumentId';
-import { parseDocument, parseDocuments } from '../core/documents';
+import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { isChatLimitReached, listRefusedMemberIds } from './chatPermissions';
 import { createCommitCutoffUpdate } from './previewCutoff';
@@ -52,7 +52,7 @@ function assertParticipant(
 }
 
 /** Departures are not counted, so that nobody is kept in a chat. */
-function countChatChange(context: FunctionsContext, memberId: string): Promise<void> {
+function consumeChatRateLimit(context: FunctionsContext, memberId: string): Promise<void> {
   return consumeRateLimit(context, `chatChanges_${memberId}`, MAX_CHAT_CHANGES_PER_HOUR);
 }
 
@@ -62,7 +62,7 @@ export const createChat: CallableHandler<'createChat'> = async (context, { input
   const memberIds = [caller.id, ...inviteeIds];
   if (memberIds.length < MIN_CHAT_PARTICIPANT_COUNT) throw new DomainError('too_few_participants');
   if (isChatLimitReached(caller)) throw new DomainError('chat_limit_reached');
-  await countChatChange(context, caller.id);
+  await consumeChatRateLimit(context, caller.id);
 
   // A repetition with other participants must not open the chat of the first attempt.
   const channelId = getMultiChannelId(deriveDocumentId(caller.id, JSON.stringify(input)));
@@ -103,7 +103,7 @@ export const addChatParticipants: CallableHandler<'addChatParticipants'> = async
   context,
   { input, caller },
 ) => {
-  await countChatChange(context, caller.id);
+  await consumeChatRateLimit(context, caller.id);
   return runChatTransaction(context, input.channelId, caller.id, async (change, channel) => {
     assertParticipant(change, channel);
     const inviteeIds = difference(input.memberIds, channel.memberIds);
@@ -134,12 +134,8 @@ export const removeChatParticipant: CallableHandler<'removeChatParticipant'> = (
 ) =>
   runChatTransaction(context, channelId, caller.id, async (change, channel) => {
     assertParticipant(change, channel);
-    const accounts = await change.transaction.getAll(
-      ...channel.memberIds.map((id) =>
-        context.firestore.doc(collections.accounts.getDocumentPath(id)),
-      ),
-    );
-    if (getChatOwnerId(parseDocuments(accounts, accountSchema)) !== caller.id) {
+    const accounts = await readAccounts(context.firestore, change.transaction, channel.memberIds);
+    if (getChatOwnerId(accounts) !== caller.id) {
       throw new DomainError('permission_denied', `caller is not the owner: channelId=${channelId}`);
     }
     if (channel.memberIds.includes(memberId)) writeDeparture(change, channel, memberId);
@@ -149,7 +145,7 @@ export const renameChat: CallableHandler<'renameChat'> = async (
   context,
   { input: { channelId, name }, caller },
 ) => {
-  await countChatChange(context, caller.id);
+  await consumeChatRateLimit(context, caller.id);
   await runChatTransaction(context, channelId, caller.id, (change, channel) => {
     assertParticipant(change, channel);
     if (name === channel.name) return;
@@ -173,10 +169,7 @@ export function leaveChat(
 }
 
 export async function leaveAllChats(context: FunctionsContext, memberId: string): Promise<void> {
-  const snapshot = await context.firestore
-    .doc(collections.accounts.getDocumentPath(memberId))
-    .get();
-  const account = parseDocument(snapshot, accountSchema);
+  const [account] = await readAccounts(context.firestore, context.firestore, [memberId]);
   for (const channelId of account ? listMultiChannelIds(account) : []) {
     await leaveChat(context, channelId, memberId);
   }

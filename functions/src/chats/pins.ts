@@ -116,11 +116,9 @@ export async function setMessagePinned(
 }
 
 export async function unpinDeletedMessage(firestore: Firestore, message: Message): Promise<void> {
-  const channel = await firestore
-    .doc(collections.channels.getDocumentPath(message.channelId))
-    .get();
+  const channel = await readChannel(firestore, message.channelId);
   // Most deleted messages have no pin, and a transaction for each would contend on the channel.
-  if (parseDocument(channel, channelSchema)?.pins?.some((pin) => pin.messageId === message.id))
+  if (channel?.pins?.some((pin) => pin.messageId === message.id))
     await firestore.runTransaction((transaction) =>
       writePin(firestore, transaction, message, null),
     );

@@ -1,6 +1,7 @@
 import {
   collections,
   DomainError,
+  formatMediaUrl,
   getObjectKeyPrefix,
   getOwnedObjectKey,
   hasMessageContent,
@@ -87,7 +88,7 @@ export const prepareForward: CallableHandler<'prepareForward'> = async (
     // With the source in the id, no call can overwrite a published copy with other content.
     const uploadId = deriveDocumentId(caller.id, `${forwardId}_${sourceKey}`);
     const objectKey = getObjectKeyPrefix('uploads', caller.id) + uploadId;
-    const url = `${objectStorage.urlScheme}://${objectKey}`;
+    const url = formatMediaUrl(objectStorage.urlScheme, objectKey);
     return { sourceUrl, sourceKey, uploadId, objectKey, url };
   });
   if (copies.length > 0) await registerCopies(context, caller.id, copies);

@@ -13,7 +13,6 @@ import { pick } from 'es-toolkit';
 import {
   FieldPath,
   FieldValue,
-  type DocumentData,
   type DocumentReference,
   type Firestore,
 } from 'firebase-admin/firestore';

@@ -1,5 +1,9 @@
-import { COLLECTION_DEFINITIONS, parseMediaUrl, type CollectionDefinition } from '@clubroom/domain';
-import { compact, omit, uniq } from 'es-toolkit';
+import {
+  COLLECTION_DEFINITIONS,
+  listUploaderIds,
+  type CollectionDefinition,
+} from '@clubroom/domain';
+import { omit } from 'es-toolkit';
 import type { DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
@@ -49,7 +53,7 @@ async function drainSelections(selections: Selection[]): Promise<string[]> {
 
 async function deleteSelections(context: FunctionsContext, selections: Selection[]): Promise<void> {
   const releasedUrls = await drainSelections(selections);
-  for (const uploaderId of uniq(compact(releasedUrls.map((url) => parseMediaUrl(url)?.memberId)))) {
+  for (const uploaderId of listUploaderIds(releasedUrls)) {
     await deleteReleasedUploads(context, uploaderId);
   }
 }

@@ -2,18 +2,12 @@ import { collections, type CollectionDefinition } from '@clubroom/domain';
 import { memoize } from 'es-toolkit';
 import {
   FieldValue,
-  type DocumentData,
-  type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
   type Precondition,
   type WriteBatch,
 } from 'firebase-admin/firestore';
-
-/** A `Transaction` or a `WriteBatch`. */
-interface AtomicUpdater {
-  update: (reference: DocumentReference, data: DocumentData) => unknown;
-}
+import type { AtomicWriter } from '../core/documents';
 
 type DocumentDeleter = (
   batch: WriteBatch,
@@ -26,7 +20,7 @@ type DocumentDeleter = (
  * `updatedAt` reports a hard deletion. Call it in the deleting commit. The account must exist.
  */
 export function recordDeletion(
-  writer: AtomicUpdater,
+  writer: AtomicWriter,
   firestore: Firestore,
   collection: CollectionDefinition,
   memberId: string,

@@ -1,4 +1,4 @@
-import { canReadMessage, type Account } from '@clubroom/domain';
+import { canReadMessage, isGroupMember, type Account } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { isVisibleToAllMembers } from './isVisibleToAllMembers';
 import { readContent, type ContentRecord } from './readContent';
@@ -14,7 +14,7 @@ async function canReadContent(
   if (record.kind === 'message') return canReadMessage(account, record.content);
   const { groupId } = record;
   if (record.kind === 'comment' && record.thread.isDeleted) return false;
-  if (groupId !== null && account.groupIds.includes(groupId)) return true;
+  if (groupId !== null && isGroupMember(account, groupId)) return true;
   return isVisibleToAllMembers(firestore, groupId);
 }
 

@@ -1,4 +1,9 @@
-import { canModerateContent, canModerateGroup, DomainError } from '@clubroom/domain';
+import {
+  canModerateContent,
+  canModerateGroup,
+  DomainError,
+  getRemovalFields,
+} from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
 import { FieldValue, type DocumentData, type Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
@@ -20,18 +25,7 @@ interface RemovedContent extends Pick<ContentRecord, 'authorId' | 'groupId'> {
 
 /** Returns the update that soft-deletes a post, comment or message. */
 export function createRemovalFields(): DocumentData {
-  const now = FieldValue.serverTimestamp();
-  return {
-    text: '',
-    mentionIds: FieldValue.delete(),
-    attachments: [],
-    headline: FieldValue.delete(),
-    cover: FieldValue.delete(),
-    poll: FieldValue.delete(),
-    pollTally: FieldValue.delete(),
-    deletedAt: now,
-    updatedAt: now,
-  };
+  return getRemovalFields(FieldValue.serverTimestamp(), FieldValue.delete());
 }
 
 /** Logs a removal and, in a group, notifies the author. */
@@ -78,8 +72,8 @@ export async function removeContent(
     throw new DomainError('not_found', `content not found: documentPath=${documentPath}`);
   }
   const { kind, groupId } = record;
-  const isDirectMessage = kind === 'message' && groupId === null;
-  if (isDirectMessage || !canModerateContent(caller, groupId)) {
+  const isPrivateMessage = kind === 'message' && groupId === null;
+  if (isPrivateMessage || !canModerateContent(caller, groupId)) {
     throw new DomainError(
       'permission_denied',
       `caller cannot moderate documentPath=${documentPath}`,

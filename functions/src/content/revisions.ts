@@ -42,16 +42,16 @@ function selectVersions(versions: ContentVersion[]): ContentVersion[] {
  * after a report and after a revision is stored, because either can come first.
  */
 export function copyRevisionsToReports(firestore: Firestore, documentPath: string): Promise<void> {
-  const readDocuments = async (collectionPath: string) =>
+  const readByDocumentPath = async (collectionPath: string) =>
     (await firestore.collection(collectionPath).where('documentPath', '==', documentPath).get())
       .docs;
 
   return retryOnConflict(async () => {
-    const reportSnapshots = await readDocuments(collections.reports.getPath());
+    const reportSnapshots = await readByDocumentPath(collections.reports.getPath());
     if (reportSnapshots.length === 0) return;
-    const groupReportSnapshots = await readDocuments(collections.groupReports.getPath());
+    const groupReportSnapshots = await readByDocumentPath(collections.groupReports.getPath());
     const revisions = parseDocuments(
-      await readDocuments(collections.revisions.getPath()),
+      await readByDocumentPath(collections.revisions.getPath()),
       revisionSchema,
     );
     const deletedVersion = revisions.find(({ isDeletion }) => isDeletion);

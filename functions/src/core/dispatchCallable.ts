@@ -46,7 +46,7 @@ async function authorizeCaller(
     accountSchema,
   );
   if (account && account.status !== 'suspended' && isSessionRevoked(account, auth.token)) {
-    throw new DomainError('unauthenticated', 'the session is revoked');
+    throw new DomainError('unauthenticated', `session revoked: memberId=${account.id}`);
   }
   const isActive = account?.status === 'active';
   const isAllowed = {

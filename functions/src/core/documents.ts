@@ -1,4 +1,4 @@
-import { toTimestampParts } from '@clubroom/domain';
+import { MAX_IN_FILTER_SIZE, toTimestampParts } from '@clubroom/domain';
 import { chunk, uniq } from 'es-toolkit';
 import {
   GrpcStatus,
@@ -7,6 +7,8 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
   type SetOptions,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -17,7 +19,9 @@ const READ_BATCH_SIZE = 500;
 
 /** A `Transaction` or a `WriteBatch`. */
 export interface AtomicWriter {
+  create: (reference: DocumentReference, data: DocumentData) => unknown;
   set: (reference: DocumentReference, data: DocumentData, options: SetOptions) => unknown;
+  update: (reference: DocumentReference, data: DocumentData) => unknown;
 }
 
 /** One write, as a trigger receives it. A creation's `before` and a deletion's `after` do not exist. */
@@ -62,6 +66,22 @@ export async function readDocuments<T>(
   reader: Firestore | Transaction = firestore,
 ): Promise<T[]> {
   return parseDocuments(await readSnapshots(firestore, paths, reader), schema);
+}
+
+/** Reads the matches of `query` whose `field` holds one of `values`, in any number of `in` filters. */
+export async function readByFieldValues(
+  query: Query,
+  field: string,
+  values: string[],
+  transaction?: Transaction,
+): Promise<QueryDocumentSnapshot[]> {
+  const results = await Promise.all(
+    chunk(values, MAX_IN_FILTER_SIZE).map((valueChunk) => {
+      const chunkQuery = query.where(field, 'in', valueChunk);
+      return transaction?.get(chunkQuery) ?? chunkQuery.get();
+    }),
+  );
+  return results.flatMap(({ docs }) => docs);
 }
 
 /** Rethrows `error` unless a `create` failed because its document exists. */

@@ -27,10 +27,7 @@ type RecordDescriber = (
 
 async function describeValues(firestore: Firestore, storedValues: unknown): Promise<ExportRecord> {
   const values = fieldValuesSchema.parse(storedValues);
-  const fields = await firestore.runTransaction(
-    (transaction) => readProfileFields(firestore, transaction),
-    { readOnly: true },
-  );
+  const fields = await readProfileFields(firestore);
   return {
     fields: fields
       .filter(({ id }) => id in values)

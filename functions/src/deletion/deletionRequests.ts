@@ -21,7 +21,7 @@ export async function readUnstartedDeletionRequest(
     firestore.doc(collections.deletionRequests.getDocumentPath(memberId)),
   );
   const request = parseDocument(snapshot, deletionRequestSchema);
-  if (request?.startedAt) throw new DomainError('deletion_started', `memberId ${memberId}`);
+  if (request?.startedAt) throw new DomainError('deletion_started', `memberId=${memberId}`);
   return request;
 }
 

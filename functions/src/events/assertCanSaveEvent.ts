@@ -3,7 +3,7 @@ import type { FunctionsContext } from '../core/FunctionsContext';
 import { assertCanWrite } from '../moderation/assertCanWrite';
 import { areGroupEventsEnabled } from './eventSettings';
 
-/** Turning group events off stops new ones only, so that the announced ones can be corrected. */
+/** Turning group events off stops new ones only, so that existing ones stay editable. */
 export async function assertCanSaveEvent(
   context: FunctionsContext,
   caller: Account,

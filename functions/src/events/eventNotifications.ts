@@ -54,8 +54,8 @@ function isNewEvent({ stored, fields }: EventSave, createdAt: number, nowMs: num
 }
 
 /**
- * Announces a new event or series once, by its first upcoming date, or notifies the attendees of a
- * change. An ended event notifies nobody. `createdAt` is that of the first of `saves`.
+ * Queues one `eventCreated` for a new event or series, by its first upcoming date, or otherwise
+ * `eventChanged`. An ended event notifies nobody. `createdAt` is that of the first of `saves`.
  */
 export async function enqueueSaveNotifications(
   context: FunctionsContext,

@@ -4,12 +4,12 @@ import {
   DomainError,
   eventSchema,
   getOwnedObjectKey,
-  listAttachmentUrls,
-  parseMediaUrl,
+  listContentUploadUrls,
+  listUploaderIds,
   type Account,
   type OrganizationEvent,
 } from '@clubroom/domain';
-import { compact, difference, uniq } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parseDocuments, type AtomicWriter } from '../core/documents';
 import { releaseUploads } from '../media/pendingUploads';
@@ -17,11 +17,7 @@ import { releaseUploads } from '../media/pendingUploads';
 type EventUploads = Pick<OrganizationEvent, 'cover' | 'attachments'>;
 
 export function listEventUploadUrls(event: EventUploads | null): string[] {
-  return event ? listAttachmentUrls(compact([event.cover, ...event.attachments])) : [];
-}
-
-function listUploaderIds(urls: string[]): string[] {
-  return uniq(compact(urls.map((url) => parseMediaUrl(url)?.memberId)));
+  return event ? listContentUploadUrls(event) : [];
 }
 
 /**

@@ -6,17 +6,22 @@ import {
   eventSchema,
   groupSchema,
   HOUR_MS,
-  MAX_IN_FILTER_SIZE,
   SECOND_MS,
   type Account,
   type Brand,
   type OrganizationEvent,
 } from '@clubroom/domain';
-import { chunk, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import type { Response } from 'express';
 import type { Firestore } from 'firebase-admin/firestore';
 import { reserveRateLimit } from '../core/consumeRateLimit';
-import { parseDocument, parseDocuments, readDocuments, toTimestamp } from '../core/documents';
+import {
+  parseDocument,
+  parseDocuments,
+  readByFieldValues,
+  readDocuments,
+  toTimestamp,
+} from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { createEventCalendar } from '../sharing/createEventCalendar';
 
@@ -53,11 +58,11 @@ async function readSubscribedEvents(
     .where('endsAt', '>=', toTimestamp(Date.now() - HISTORY_MS))
     .orderBy('endsAt')
     .limit(MAX_EVENT_COUNT);
-  const results = await Promise.all([
+  const [organizationEvents, groupEvents] = await Promise.all([
     query.where('groupId', '==', null).get(),
-    ...chunk(groupIds, MAX_IN_FILTER_SIZE).map((ids) => query.where('groupId', 'in', ids).get()),
+    readByFieldValues(query, 'groupId', groupIds),
   ]);
-  const events = results.flatMap(({ docs }) => parseDocuments(docs, eventSchema));
+  const events = parseDocuments([...organizationEvents.docs, ...groupEvents], eventSchema);
   return sortBy(events, ['endsAt']).slice(0, MAX_EVENT_COUNT);
 }
 

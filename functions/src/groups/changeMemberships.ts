@@ -76,7 +76,7 @@ function assertRoleTransferComplete(
 }
 
 /** Adds the promotion of `successorId` to `changes`, so that both commit or neither does. */
-export function addSuccessorChange(
+function addSuccessorChange(
   changes: MembershipChange[],
   successorId: string | null | undefined,
 ): MembershipChange[] {
@@ -103,15 +103,16 @@ export async function applyMembershipChanges(
 }
 
 /**
- * Changes memberships of one group in one transaction. `getChanges` runs inside it and returns at
- * most one change per member. Throws `last_admin` if no admin with an active account would remain.
+ * Applies `changes`, at most one per member, to one group in one transaction. Throws `last_admin`
+ * if no admin with an active account would remain.
  */
 export function changeMemberships(
   context: FunctionsContext,
   authorization: GroupAuthorization,
-  getChanges: (group: GroupTransaction['group']) => MembershipChange[],
+  changes: MembershipChange[],
+  successorId?: string | null,
 ): Promise<MembershipPlan> {
   return runGroupTransaction(context, authorization, (scope, actor) =>
-    applyMembershipChanges(context, scope, actor, getChanges(scope.group)),
+    applyMembershipChanges(context, scope, actor, addSuccessorChange(changes, successorId)),
   );
 }

@@ -1,12 +1,12 @@
 import { getRequiredRole } from '@clubroom/domain';
 import type { CallableHandler } from '../core/CallableHandler';
-import { addSuccessorChange, changeMemberships } from './changeMemberships';
+import { changeMemberships } from './changeMemberships';
 
 export const withdrawGroupRequest: CallableHandler<'withdrawGroupRequest'> = async (
   context,
   { input: { groupId }, caller },
 ) => {
-  await changeMemberships(context, { groupId, actorId: caller.id, requiredRole: null }, () => [
+  await changeMemberships(context, { groupId, actorId: caller.id, requiredRole: null }, [
     { memberId: caller.id, action: 'withdraw' },
   ]);
 };
@@ -19,8 +19,11 @@ export const leaveGroup: CallableHandler<'leaveGroup'> = async (context, { input
     requiredRole: successorId ? 'admin' : null,
     isAllowedWhenArchived: true,
   } as const;
-  await changeMemberships(context, authorization, () =>
-    addSuccessorChange([{ memberId: caller.id, action: 'leave' }], successorId),
+  await changeMemberships(
+    context,
+    authorization,
+    [{ memberId: caller.id, action: 'leave' }],
+    successorId,
   );
 };
 
@@ -44,7 +47,8 @@ export const manageGroupMembers: CallableHandler<'manageGroupMembers'> = async (
       requiredRole: successorId ? 'admin' : actionRole,
       isAllowedWhenArchived: action !== 'add' && action !== 'approve',
     },
-    () => addSuccessorChange(changes, successorId),
+    changes,
+    successorId,
   );
   return {
     changedMemberIds: accepted.map(({ memberId }) => memberId),

@@ -85,7 +85,7 @@ export const updateGroup: CallableHandler<'updateGroup'> = async (context, { inp
   const authorization = { groupId, actorId: caller.id, requiredRole: 'admin' } as const;
   await runGroupTransaction(context, authorization, async (scope) => {
     const { transaction, group } = scope;
-    // A link that was handed around for a visible group would disclose the hidden one.
+    // An invitation that was created for a visible group would disclose the hidden one.
     if (visibilityChange?.to === 'hidden' && group.visibility !== 'hidden') {
       const { docs } = await transaction.get(queryUsableInvitations(context, groupId));
       for (const { ref } of docs) transaction.delete(ref);

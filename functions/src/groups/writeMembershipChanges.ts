@@ -3,14 +3,12 @@ import {
   collections,
   isActiveMembershipState,
   isGroupArchived,
-  MAX_IN_FILTER_SIZE,
 } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
 import { FieldValue, type QueryDocumentSnapshot, type Timestamp } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { advancePreviewCutoff, createCommitCutoffUpdate } from '../chats/previewCutoff';
 import { recordDeletion } from '../collections/recordDeletion';
-import { parseDocument, toTimestamp } from '../core/documents';
+import { parseDocument, readByFieldValues, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueMembershipNotifications } from './enqueueMembershipNotifications';
 import type { GroupTransaction } from './groupTransaction';
@@ -56,20 +54,14 @@ async function writePreviewCutoff(
   }
 }
 
-async function readDeviceTokens(
+function readDeviceTokens(
   { firestore }: FunctionsContext,
   { transaction }: GroupTransaction,
   changes: AcceptedChange[],
 ): Promise<QueryDocumentSnapshot[]> {
   const memberIds = changes.filter(isAccessChanged).map(({ memberId }) => memberId);
-  const results = await Promise.all(
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(
-        firestore.collection(collections.deviceTokens.getPath()).where('memberId', 'in', ids),
-      ),
-    ),
-  );
-  return results.flatMap(({ docs }) => docs);
+  const tokens = firestore.collection(collections.deviceTokens.getPath());
+  return readByFieldValues(tokens, 'memberId', memberIds, transaction);
 }
 
 function writeMembership(

@@ -11,7 +11,7 @@ import { scheduledJobs } from '../scheduledJobs';
 /** Several runs of the schedule. */
 const OVERDUE_MARGIN_MS = HOUR_MS;
 
-function getState({
+function getServiceState({
   name,
   succeededAt,
   failedAt,
@@ -27,6 +27,6 @@ export const getSystemStatus: CallableHandler<'getSystemStatus'> = ({ firestore 
     serviceHealthSchema.shape.name.options.map(async (name) => {
       const snapshot = await firestore.doc(collections.serviceStatuses.getDocumentPath(name)).get();
       const status = { name, ...serviceStatusSchema.parse(snapshot.data() ?? {}) };
-      return { ...status, state: getState(status) };
+      return { ...status, state: getServiceState(status) };
     }),
   );

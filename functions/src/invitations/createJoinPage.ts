@@ -1,7 +1,7 @@
-import { APP_URL_SCHEME, formatEmail, getJoinPath } from '@clubroom/domain';
+import { formatEmail, getJoinPath } from '@clubroom/domain';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import { html } from '../sharing/html';
-import type { Page } from '../sharing/renderPage';
+import { renderOpenButton, type Page } from '../sharing/renderPage';
 import { renderStoreLinks } from '../sharing/storeLinks';
 
 /** Shown where an invitation's link does not open the app. It is the same for an unlisted `email`. */
@@ -15,7 +15,7 @@ export function createJoinPage(
     <h2>1. Install the Clubroom app on your phone</h2>
     ${renderStoreLinks(config)}
     <h2>2. Sign in with ${formatEmail(email)}</h2>
-    <a class="button" href="${APP_URL_SCHEME}:/${getJoinPath(email)}">Open in Clubroom</a>
+    ${renderOpenButton(getJoinPath(email))}
     <p class="secondary">We then e-mail you a code, so there is no password to remember.</p>`;
   return { title, body, hasStoreLinks: true };
 }

@@ -1,6 +1,7 @@
 import { collections, type MailingParameters, type MailingType } from '@clubroom/domain';
 import { uniq } from 'es-toolkit';
-import { FieldValue, type Transaction, type WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { AtomicWriter } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 
 interface MailingRequest<TType extends MailingType> {
@@ -16,7 +17,7 @@ interface MailingRequest<TType extends MailingType> {
 /** Queues a mailing in the transaction of its cause. Its trigger lists and mails the recipients. */
 export function enqueueMailing<TType extends MailingType>(
   { firestore }: Pick<FunctionsContext, 'firestore'>,
-  writer: Pick<Transaction | WriteBatch, 'create'>,
+  writer: AtomicWriter,
   { id, entryIds, ...fields }: MailingRequest<TType>,
 ): void {
   writer.create(firestore.doc(collections.mailings.getDocumentPath(id)), {

@@ -27,7 +27,7 @@ const RETRY_DELAYS_MS = {
   refused: [],
   // About 3.5 days in all.
   deferred: range(9).map((index) => 10 * MINUTE_MS * 2 ** index),
-  // The response may be an hourly or daily quota in unknown words.
+  // The response may be an unrecognized hourly or daily quota error.
   contentRejected: [HOUR_MS, DAY_MS],
 } satisfies Partial<Record<MailAttempt['outcome'], number[]>>;
 

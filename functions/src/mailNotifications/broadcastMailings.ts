@@ -10,6 +10,7 @@ import type { MailBlock } from '../brand/renderMail';
 import { readPost, readResolvedPost } from '../content/readPost';
 import { ignoreAlreadyExists } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { formatEventSchedule } from '../events/formatEventSchedule';
 import { readEvent } from '../events/readEvent';
 import { enqueueMailing } from '../mail/enqueueMailing';
 import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
@@ -17,7 +18,6 @@ import { isMailEnabled } from '../mail/mailSettings';
 import type { Delivery } from '../notifications/deliverNotification';
 import { readAudienceDevices } from '../push/readDevices';
 import { createEventCalendar } from '../sharing/createEventCalendar';
-import { formatEventTime } from '../sharing/sharePages';
 import {
   createNewsBlocks,
   createOpenAppButton,
@@ -26,7 +26,7 @@ import {
 } from './mailedContent';
 import { readMailableEvents } from './readMailableEvents';
 
-function hasJoinedOrInvitation({ memberId, invitedAt }: RosterEntry): boolean {
+function hasAccountOrInvitation({ memberId, invitedAt }: RosterEntry): boolean {
   return memberId !== null || invitedAt !== undefined;
 }
 
@@ -43,7 +43,7 @@ async function readPushRecipientIds(
 }
 
 /** Describes the occurrences after the first, or returns null if there are none. */
-function createRepeatsRow(laterEvents: OrganizationEvent[]): MailBlock | null {
+function createRecurrenceRow(laterEvents: OrganizationEvent[]): MailBlock | null {
   const lastEvent = laterEvents.at(-1);
   if (lastEvent === undefined) return null;
   const lastDate = createZonedMoment(lastEvent.startsAt, lastEvent.timezone).format('D MMMM YYYY');
@@ -65,14 +65,14 @@ function createContentButton(
 }
 
 export const newsMailing: MailingDefinition<'news'> = {
-  isRecipient: hasJoinedOrInvitation,
+  isRecipient: hasAccountOrInvitation,
   readExcludedMemberIds: (firestore) => readPushRecipientIds(firestore, 'news'),
   createContent: async (input) => {
     const { context, brand, entry, parameters } = input;
     const post = await readResolvedPost(context, parameters.postId);
     if (post?.deletedAt !== null || post.authorId === entry.memberId) return null;
     // A changed address has lost its invitation.
-    if (!hasJoinedOrInvitation(entry)) return null;
+    if (!hasAccountOrInvitation(entry)) return null;
     return {
       subject: `News from ${brand.name}: ${getNewsTitle(post)}`,
       blocks: [
@@ -84,19 +84,19 @@ export const newsMailing: MailingDefinition<'news'> = {
 };
 
 export const eventCreatedMailing: MailingDefinition<'eventCreated'> = {
-  isRecipient: hasJoinedOrInvitation,
+  isRecipient: hasAccountOrInvitation,
   readExcludedMemberIds: (firestore) => readPushRecipientIds(firestore, 'events'),
   createContent: async (input) => {
     const { context, entry, parameters } = input;
     const [event, ...laterEvents] = await readMailableEvents(context.firestore, parameters.eventId);
-    if (!event || event.createdBy === entry.memberId || !hasJoinedOrInvitation(entry)) return null;
+    if (!event || event.createdBy === entry.memberId || !hasAccountOrInvitation(entry)) return null;
     const calendar = createEventCalendar(context.getConfig(), [event, ...laterEvents]);
     return {
       subject: `New event: ${event.title}`,
       blocks: compact([
         { title: event.title },
-        { term: 'When', description: formatEventTime(event) },
-        createRepeatsRow(laterEvents),
+        { term: 'When', description: formatEventSchedule(event) },
+        createRecurrenceRow(laterEvents),
         event.location && { term: 'Where', description: event.location },
         event.description,
         createContentButton(input, 'events', event.id),

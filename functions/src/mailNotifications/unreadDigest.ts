@@ -92,10 +92,7 @@ export const unreadDigestMailing: MailingDefinition<typeof TYPE> = {
         .reverse()
         .map(({ senderId }) => senderId),
     );
-    const senders = await firestore.runTransaction(
-      (transaction) => readMembers(firestore, transaction, senderIds),
-      { readOnly: true },
-    );
+    const senders = await readMembers(firestore, firestore, senderIds);
     const items = unreadItems.filter(
       ({ kind, senderId }) =>
         settings.emailPreferences[kind] &&

@@ -16,9 +16,9 @@ import type { MailBlock } from '../brand/renderMail';
 import { readResolvedPost } from '../content/readPost';
 import { parseDocuments, readDocuments, toTimestamp } from '../core/documents';
 import { getIntervalStart, type ScheduledJob } from '../core/runDueJobs';
+import { formatEventSchedule } from '../events/formatEventSchedule';
 import type { MailingDefinition, MailingInput } from '../mail/MailingDefinition';
 import { isMailEnabled } from '../mail/mailSettings';
-import { formatEventTime } from '../sharing/sharePages';
 import { enqueueDigest } from './enqueueDigest';
 import { createOpenAppButton, getNewsTitle, isMailableEvent } from './mailedContent';
 
@@ -110,7 +110,7 @@ async function createEventRows({ context, parameters }: Input): Promise<MailBloc
     .filter(isMailableEvent)
     .map((event) => ({
       term: event.title,
-      description: formatEventTime(event),
+      description: formatEventSchedule(event),
       url: getShareUrl(context.getConfig().linkBaseUrl, 'events', event.id),
     }));
 }

@@ -9,7 +9,6 @@ import {
   isDocumentOf,
   listAttachmentUrls,
   listContentUploadUrls,
-  MAX_IN_FILTER_SIZE,
   parseMediaUrl,
   reportSchema,
   scheduledNewsSchema,
@@ -17,10 +16,10 @@ import {
   type GroupReport,
   type Report,
 } from '@clubroom/domain';
-import { chunk, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { readAccessibleContent } from '../content/readAccessibleContent';
 import type { CallableHandler } from '../core/CallableHandler';
-import { parseDocument } from '../core/documents';
+import { parseDocument, readByFieldValues, readSnapshots } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { listEventUploadUrls } from '../events/eventUploads';
 import { readVisibleEvent } from '../events/readEvent';
@@ -100,15 +99,10 @@ async function readReportedMemberPhotos(
 ): Promise<Map<string, unknown>> {
   const profilePaths = uniq(memberIds).map((id) => collections.members.getDocumentPath(id));
   const reports = firestore.collection(collections.reports.getPath()).select('documentPath');
-  const results = await Promise.all(
-    chunk(profilePaths, MAX_IN_FILTER_SIZE).map((paths) =>
-      reports.where('documentPath', 'in', paths).get(),
-    ),
+  const reportedPaths = (await readByFieldValues(reports, 'documentPath', profilePaths)).map(
+    (report) => String(report.get('documentPath')),
   );
-  const reportedPaths = results.flatMap(({ docs }) =>
-    docs.map((report) => String(report.get('documentPath'))),
-  );
-  const members = await Promise.all(uniq(reportedPaths).map((path) => firestore.doc(path).get()));
+  const members = await readSnapshots(firestore, reportedPaths);
   return new Map(members.map((member) => [member.id, member.get('photoUrl')]));
 }
 

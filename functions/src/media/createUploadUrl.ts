@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   collections,
   DomainError,
+  formatMediaUrl,
   getObjectKeyPrefix,
   MAX_UPLOAD_BYTES_PER_HOUR,
   MAX_UPLOAD_URLS_PER_HOUR,
@@ -59,7 +60,7 @@ export const createUploadUrl: CallableHandler<'createUploadUrl'> = async (
 
   const uploadId = randomUUID();
   const objectKey = `${getObjectKeyPrefix(namespace, caller.id)}${uploadId}`;
-  const url = `${objectStorage.urlScheme}://${objectKey}`;
+  const url = formatMediaUrl(objectStorage.urlScheme, objectKey);
   const signedUpload = await objectStorage.signUpload({ objectKey, mime, sizeBytes });
   await firestore
     .doc(collections.pendingUploads.getDocumentPath(uploadId))

@@ -1,16 +1,14 @@
 import { collections, memberDocumentSchema, type Member } from '@clubroom/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parseDocuments } from '../core/documents';
+import { readDocuments } from '../core/documents';
 
 /** Returns the profiles of `memberIds`. An onboarding or deleted member has none. */
 export async function readMembers(
   firestore: Firestore,
-  transaction: Transaction,
+  reader: Firestore | Transaction,
   memberIds: string[],
 ): Promise<Member[]> {
-  if (memberIds.length === 0) return [];
-  const references = memberIds.map((id) => firestore.doc(collections.members.getDocumentPath(id)));
-  return parseDocuments(await transaction.getAll(...references), memberDocumentSchema).filter(
-    (member) => member.status !== 'deleted',
-  );
+  const paths = memberIds.map((id) => collections.members.getDocumentPath(id));
+  const members = await readDocuments(firestore, paths, memberDocumentSchema, reader);
+  return members.filter((member) => member.status !== 'deleted');
 }

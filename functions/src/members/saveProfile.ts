@@ -2,6 +2,7 @@ import {
   accountSchema,
   collections,
   DomainError,
+  formatMediaUrl,
   getJoinedAt,
   getOwnedObjectKey,
   MAX_PROFILE_SAVES_PER_HOUR,
@@ -23,7 +24,10 @@ import { writeMember } from './writeMember';
 
 function assertOwnAvatar(context: FunctionsContext, memberId: string, photoUrl: string): void {
   const objectKey = getOwnedObjectKey(photoUrl, 'avatars', memberId);
-  if (objectKey === null || photoUrl !== `${context.objectStorage.urlScheme}://${objectKey}`) {
+  if (
+    objectKey === null ||
+    photoUrl !== formatMediaUrl(context.objectStorage.urlScheme, objectKey)
+  ) {
     throw new DomainError('invalid_profile_photo', `photoUrl must be under avatars/${memberId}/`);
   }
 }
@@ -50,7 +54,7 @@ export async function saveProfile(
     // Checked again, so that a save cannot undo a concurrent suspension or deletion.
     const account = parseDocument(accountSnapshot, accountSchema);
     if (!account || account.status === 'suspended' || memberSnapshot?.get('status') === 'deleted') {
-      throw new DomainError('permission_denied', `account ${id} is suspended or deleted`);
+      throw new DomainError('permission_denied', `account is suspended or deleted: memberId=${id}`);
     }
     const member = parseDocument(memberSnapshot, memberSchema);
     const isUnlisted = member?.isUnlisted ?? false;

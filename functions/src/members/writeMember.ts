@@ -24,7 +24,7 @@ function toDocumentData(member: MemberWrite): DocumentData {
 /** Replaces the documents of `members` and their directory entries, with one write per shard. */
 export function writeMembers(
   firestore: Firestore,
-  writer: AtomicWriter,
+  writer: Pick<AtomicWriter, 'set'>,
   members: MemberWrite[],
 ): void {
   const updatedAt = FieldValue.serverTimestamp();

@@ -1,7 +1,7 @@
 import {
   collections,
-  getDestinationFields,
-  listMentionIds,
+  getCreationFields,
+  getMentionFields,
   scheduledNewsSchema,
   type ScheduledNews,
 } from '@clubroom/domain';
@@ -19,21 +19,16 @@ export function publishNews(
   news: ScheduledNews,
 ): void {
   const { id, authorId, headline, cover, text, attachments, isPublicPreviewEnabled } = news;
-  const mentionIds = listMentionIds(text);
-  const now = FieldValue.serverTimestamp();
   transaction.create(firestore.doc(collections.posts.getDocumentPath(id)), {
-    ...getDestinationFields(
+    ...getCreationFields(
       { kind: 'post', groupId: null, headline, cover, isPublicPreviewEnabled },
       authorId,
+      FieldValue.serverTimestamp(),
     ),
     ...(news.isOfficialNotice && { isOfficialNotice: true }),
-    ...(mentionIds.length > 0 && { mentionIds }),
+    ...getMentionFields(text),
     text,
     attachments,
-    createdAt: now,
-    updatedAt: now,
-    editedAt: null,
-    deletedAt: null,
   });
   transaction.delete(firestore.doc(collections.scheduledNews.getDocumentPath(id)));
 }

@@ -47,7 +47,7 @@ export interface NotificationPolicy {
   maxCountPerHour?: number | null;
 }
 
-/** The organization speaks, so neither a block nor a rate limit applies. */
+/** For notifications from the organization, to which neither a block nor a rate limit applies. */
 export const OFFICIAL_POLICY = { ignoresBlocks: true, maxCountPerHour: null } as const;
 
 export interface NotificationDefinition<TParameters> extends NotificationPolicy {

@@ -7,6 +7,7 @@ import {
   messageSchema,
   type Message,
   type NotificationAudience,
+  type NotificationRequest,
   type Post,
 } from '@clubroom/domain';
 import { difference } from 'es-toolkit';
@@ -90,35 +91,33 @@ export async function sendPostNotification(
   await sendNotification(context, { ...envelope, type: 'postMention', audience });
 }
 
-export function sendReactionNotification(
-  context: FunctionsContext,
-  { kind, content, authorId, groupId }: ContentRecord,
+/** Returns the notification to `memberIds` about a mention in, or a reaction to, `record`. */
+export function createAddressedNotification(
+  cause: 'Mention' | 'Reaction',
+  { kind, content, groupId }: ContentRecord,
   actorId: string,
-): Promise<void> {
-  const memberIds = [authorId];
+  memberIds: string[],
+): NotificationRequest {
   const envelope = { actorId, groupId, audience: { type: 'members', memberIds } } as const;
   const { id } = content;
-  switch (kind) {
-    case 'post':
-      return sendNotification(context, {
-        ...envelope,
-        type: 'postReaction',
-        parameters: { postId: id },
-      });
-    case 'comment':
-      return sendNotification(context, {
-        ...envelope,
-        type: 'commentReaction',
-        parameters: { commentId: id },
-      });
-    case 'message': {
-      const { channelId } = content;
-      return sendNotification(context, {
-        ...envelope,
-        type: 'messageReaction',
-        parameters: { channelId, messageId: id },
-        ...(groupId === null && { audience: { type: 'chat', channelId, memberIds } }),
-      });
-    }
-  }
+  if (kind === 'post') return { ...envelope, type: `post${cause}`, parameters: { postId: id } };
+  if (kind === 'comment')
+    return { ...envelope, type: `comment${cause}`, parameters: { commentId: id } };
+
+  const { channelId } = content;
+  return {
+    ...envelope,
+    type: `message${cause}`,
+    parameters: { channelId, messageId: id },
+    ...(groupId === null && { audience: { type: 'chat', channelId, memberIds } }),
+  };
+}
+
+export function sendReactionNotification(
+  context: FunctionsContext,
+  record: ContentRecord,
+  actorId: string,
+): Promise<void> {
+  const notification = createAddressedNotification('Reaction', record, actorId, [record.authorId]);
+  return sendNotification(context, notification);
 }

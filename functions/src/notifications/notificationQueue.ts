@@ -13,10 +13,8 @@ import type {
   CollectionReference,
   DocumentData,
   DocumentReference,
-  Transaction,
-  WriteBatch,
 } from 'firebase-admin/firestore';
-import { parseDocument, toTimestamp } from '../core/documents';
+import { parseDocument, toTimestamp, type AtomicWriter } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import type { PushOutcome } from '../push/deliverPush';
@@ -77,7 +75,7 @@ function listRemainder(
 /** Queues `notification` in the transaction of its cause, so both commit or neither does. */
 export function enqueueNotification(
   context: Context,
-  writer: Pick<Transaction | WriteBatch, 'create'>,
+  writer: AtomicWriter,
   notification: NotificationRequest,
 ): void {
   writer.create(getQueue(context).doc(), createQueueDocument(notification));

@@ -78,10 +78,10 @@ export async function listAudience(
     }
     case 'attendees':
       return readMemberIds(
-        firestore
-          .collection(collections.rsvps.getPath())
-          .where('eventId', '==', audience.eventId)
-          .where('status', 'in', ['going', 'maybe']),
+        queryByEvent(firestore, collections.rsvps, audience.eventId).where('status', 'in', [
+          'going',
+          'maybe',
+        ]),
       );
   }
 }

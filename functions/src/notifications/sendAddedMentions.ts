@@ -11,6 +11,7 @@ import { difference, intersection, without } from 'es-toolkit';
 import { readContent, type ContentRecord } from '../content/readContent';
 import { parseDocuments, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { createAddressedNotification } from './contentNotifications';
 import { sendNotification } from './notificationQueue';
 
 /** Omits whom a revision mentions, so that removing and adding a mention does not repeat its push. */
@@ -32,22 +33,12 @@ async function readAddedMentionIds({ before, after }: DocumentChange): Promise<s
 
 /** Returns null for a direct chat, which has no mention notification. */
 function createMemberMention(
-  { kind, content, authorId: actorId, groupId }: ContentRecord,
+  record: ContentRecord,
   memberIds: string[],
 ): NotificationRequest | null {
-  const envelope = { actorId, groupId, audience: { type: 'members', memberIds } } as const;
-  const { id } = content;
-  if (kind === 'post') return { ...envelope, type: 'postMention', parameters: { postId: id } };
-  if (kind === 'comment')
-    return { ...envelope, type: 'commentMention', parameters: { commentId: id } };
-  const { channelId } = content;
-  if (getChannelKind(channelId) === 'direct') return null;
-  return {
-    ...envelope,
-    type: 'messageMention',
-    parameters: { channelId, messageId: id },
-    ...(groupId === null && { audience: { type: 'chat', channelId, memberIds } }),
-  };
+  if (record.kind === 'message' && getChannelKind(record.content.channelId) === 'direct')
+    return null;
+  return createAddressedNotification('Mention', record, record.authorId, memberIds);
 }
 
 /** The rules check the author's role for `mentionIds`, but not for a token in `text`. */

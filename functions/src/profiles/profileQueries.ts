@@ -19,11 +19,10 @@ import { parseDocument } from '../core/documents';
 /** Throws if the definitions are malformed, because the defaults could publish a private field. */
 export async function readProfileFields(
   firestore: Firestore,
-  transaction: Transaction,
+  transaction?: Transaction,
 ): Promise<ProfileField[]> {
-  const snapshot = await transaction.get(
-    firestore.doc(collections.profileFields.getDocumentPath()),
-  );
+  const reference = firestore.doc(collections.profileFields.getDocumentPath());
+  const snapshot = await (transaction?.get(reference) ?? reference.get());
   return snapshot.exists
     ? profileFieldsSchema.parse(snapshot.data()).fields
     : DEFAULT_PROFILE_FIELDS;

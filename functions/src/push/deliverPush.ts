@@ -15,7 +15,7 @@ import { readChatExclusions } from './readChatExclusions';
 import { readDevices, type Device } from './readDevices';
 
 /** In code points. Title and body together stay below the 4 KB payload limit. */
-const MAX_TEXT_LENGTH = 180;
+const MAX_PUSH_TEXT_LENGTH = 180;
 const DELETION_BATCH_SIZE = 250;
 
 export type PushOutcome =
@@ -51,8 +51,8 @@ function createPushes(devices: Device[], content: RenderedNotification): PushNot
     .map((platform) => ({
       tokens: devices.filter((device) => device.platform === platform).map(({ token }) => token),
       platform,
-      title: truncateText(content.title, MAX_TEXT_LENGTH),
-      body: truncateText(content.body, MAX_TEXT_LENGTH),
+      title: truncateText(content.title, MAX_PUSH_TEXT_LENGTH),
+      body: truncateText(content.body, MAX_PUSH_TEXT_LENGTH),
       target: content.target,
       collapseId: content.collapseId,
     }))

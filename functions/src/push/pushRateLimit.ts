@@ -1,6 +1,6 @@
 import {
   collections,
-  DomainError,
+  RateLimitError,
   SECOND_MS,
   type Message,
   type NotificationRecord,
@@ -68,7 +68,7 @@ export async function acquirePushQuota(
     await consumeRateLimit(context, getRateLimitKey(notification), maxCountPerHour);
     return true;
   } catch (error) {
-    if (error instanceof DomainError && error.code === 'rate_limited') return false;
+    if (error instanceof RateLimitError) return false;
     throw error;
   }
 }

@@ -30,7 +30,8 @@ export async function registerDeviceToken(
   );
   await firestore.runTransaction(async (transaction) => {
     const settings = await readTokenSettings(firestore, transaction, caller.id);
-    if (settings === null) throw new DomainError('permission_denied', 'the account is not active');
+    if (settings === null)
+      throw new DomainError('permission_denied', `account is not active: memberId=${caller.id}`);
     await assertNoRevocationSince(firestore, transaction, caller);
     const storedFields = parseDocument(await transaction.get(reference), tokenFieldsSchema);
     for (const { ref, updateTime } of evictedTokens)

@@ -17,11 +17,7 @@ import { applySavedMapping, readSavedMapping } from './savedRosterMapping';
 import { suggestColumnUses } from './suggestRosterMapping';
 
 async function readActiveFields(firestore: Firestore): Promise<ProfileField[]> {
-  return listActiveFields(
-    await firestore.runTransaction((transaction) => readProfileFields(firestore, transaction), {
-      readOnly: true,
-    }),
-  );
+  return listActiveFields(await readProfileFields(firestore));
 }
 
 function listAvailableUses(profileFields: ProfileField[]): ColumnUse[] {

@@ -68,13 +68,13 @@ export async function saveRosterMapping(
     hash: hashStatus(heading, key),
     isExcluded: excludedStatuses.includes(key),
   }));
-  const keepNewest = <TChoice extends { hash: string }>(choices: TChoice[]): TChoice[] =>
+  const limitChoices = <TChoice extends { hash: string }>(choices: TChoice[]): TChoice[] =>
     uniqBy(choices, ({ hash }) => hash).slice(0, MAX_SAVED_CHOICE_COUNT);
   const previous = await readSavedMapping(firestore);
   const next = {
-    columns: keepNewest([...columns, ...previous.columns]),
-    statuses: keepNewest([...statuses, ...previous.statuses]),
-    groups: keepNewest([
+    columns: limitChoices([...columns, ...previous.columns]),
+    statuses: limitChoices([...statuses, ...previous.statuses]),
+    groups: limitChoices([
       ...groups.map(({ name, isSkipped }) => ({ hash: hashGroupName(name), isSkipped })),
       ...(previous.groups ?? []),
     ]),

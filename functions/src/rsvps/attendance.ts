@@ -36,7 +36,7 @@ const STATUS_LABELS: Record<RsvpState['status'] | 'unanswered', string> = {
   unanswered: 'No answer',
 };
 
-/** Also accepts a member without an RSVP, who came unannounced. */
+/** Also accepts a member without an RSVP. */
 export const setCheckIn: CallableHandler<'setCheckIn'> = async (
   { firestore },
   { caller, input: { eventId, memberId, isCheckedIn } },
@@ -51,7 +51,7 @@ export const setCheckIn: CallableHandler<'setCheckIn'> = async (
   });
 };
 
-/** Lists those who answered or attended. It has no addresses, which a group's admins may not see. */
+/** Lists the RSVPs and check-ins. It has no addresses, which a group's admins may not see. */
 export const exportRsvps: CallableHandler<'exportRsvps'> = async (
   { firestore },
   { caller, input: { eventId } },

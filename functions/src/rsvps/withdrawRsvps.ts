@@ -1,5 +1,4 @@
 import {
-  accountSchema,
   collections,
   eventSchema,
   isInvitedToEvent,
@@ -10,8 +9,9 @@ import {
 } from '@clubroom/domain';
 import { chunk, keyBy } from 'es-toolkit';
 import type { Firestore, Query } from 'firebase-admin/firestore';
+import { readAccounts } from '../auth/findAccounts';
 import { recordDeletion } from '../collections/recordDeletion';
-import { parseDocuments, readSnapshots, type DocumentChange } from '../core/documents';
+import { parseDocuments, readDocuments, type DocumentChange } from '../core/documents';
 import { queryByEvent } from './queryByEvent';
 
 /** A suspended member's RSVP remains for their reinstatement, unless it competes for a seat. */
@@ -23,20 +23,16 @@ function shouldWithdraw(account: Account, event: OrganizationEvent): boolean {
 /** Deletes the matches of `rsvpQuery` whose member can no longer attend. Idempotent. */
 async function withdrawMatchingRsvps(firestore: Firestore, rsvpQuery: Query): Promise<void> {
   const rsvps = parseDocuments((await rsvpQuery.get()).docs, rsvpSchema);
-  const [eventSnapshots, accountSnapshots] = await Promise.all([
-    readSnapshots(
-      firestore,
-      rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId)),
-    ),
-    readSnapshots(
-      firestore,
-      rsvps.map(({ memberId }) => collections.accounts.getDocumentPath(memberId)),
-    ),
+  const eventPaths = rsvps.map(({ eventId }) => collections.events.getDocumentPath(eventId));
+  const memberIds = rsvps.map(({ memberId }) => memberId);
+  const [events, accounts] = await Promise.all([
+    readDocuments(firestore, eventPaths, eventSchema),
+    readAccounts(firestore, firestore, memberIds),
   ]);
-  const events = keyBy(parseDocuments(eventSnapshots, eventSchema), ({ id }) => id);
-  const accounts = keyBy(parseDocuments(accountSnapshots, accountSchema), ({ id }) => id);
+  const eventsById = keyBy(events, ({ id }) => id);
+  const accountsById = keyBy(accounts, ({ id }) => id);
   const withdrawn = rsvps.filter(({ eventId, memberId }) => {
-    const [account, event] = [accounts[memberId], events[eventId]];
+    const [account, event] = [accountsById[memberId], eventsById[eventId]];
     return !!account && !!event && shouldWithdraw(account, event);
   });
   await Promise.all(

@@ -1,4 +1,4 @@
-import type { Brand } from '@clubroom/domain';
+import { APP_URL_SCHEME, type Brand } from '@clubroom/domain';
 import type { FunctionsConfig } from '../core/FunctionsContext';
 import { html, type Html } from './html';
 import { renderPageStyles } from './pageStyles';
@@ -56,4 +56,9 @@ export function renderPage(
         <footer>Questions? Write to <a href="mailto:${supportEmail}">${supportEmail}</a>.</footer>
       </body>
     </html>`.markup;
+}
+
+/** Returns the button that opens `path` in the app. */
+export function renderOpenButton(path: string): Html {
+  return html`<a class="button" href="${APP_URL_SCHEME}:/${path}">Open in Clubroom</a>`;
 }

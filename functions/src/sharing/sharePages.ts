@@ -1,41 +1,15 @@
 import {
-  APP_URL_SCHEME,
-  createZonedMoment,
   EVERYONE_MENTION_ID,
   resolveMentions,
   truncateText,
   type OrganizationEvent,
   type Post,
 } from '@clubroom/domain';
-import { uniq } from 'es-toolkit';
-import { html, type Html } from './html';
-import type { Page } from './renderPage';
+import { formatEventSchedule } from '../events/formatEventSchedule';
+import { html } from './html';
+import { renderOpenButton, type Page } from './renderPage';
 
 const MAX_DESCRIPTION_LENGTH = 200;
-const DATE_FORMAT = 'dddd, D MMMM YYYY';
-const DATE_TIME_FORMAT = `${DATE_FORMAT}, HH:mm`;
-
-function renderOpenButton(path: string): Html {
-  return html`<a class="button" href="${APP_URL_SCHEME}:/${path}">Open in Clubroom</a>`;
-}
-
-export function formatEventTime({
-  startsAt,
-  endsAt,
-  timezone,
-  isAllDay,
-}: OrganizationEvent): string {
-  if (isAllDay) {
-    const dates = [startsAt, endsAt - 1].map((epochMs) =>
-      createZonedMoment(epochMs, timezone).format(DATE_FORMAT),
-    );
-    return `${uniq(dates).join(' – ')}, all day`;
-  }
-  const start = createZonedMoment(startsAt, timezone);
-  const end = createZonedMoment(endsAt, timezone);
-  const endText = end.format(end.isSame(start, 'day') ? 'HH:mm' : DATE_TIME_FORMAT);
-  return `${start.format(DATE_TIME_FORMAT)} – ${endText} (${timezone.replaceAll('_', ' ')})`;
-}
 
 /** The one page for private, removed and unknown content, so that a link reveals nothing. */
 export function createMembersOnlyPage(organizationName: string, path: string): Page {
@@ -79,7 +53,7 @@ export function createPostPage(organizationName: string, post: Post): Page {
 }
 
 export function createEventPage(event: OrganizationEvent): Page {
-  const time = formatEventTime(event);
+  const time = formatEventSchedule(event);
   const isCancelled = event.cancelledAt !== null;
   return {
     title: isCancelled ? `Cancelled: ${event.title}` : event.title,

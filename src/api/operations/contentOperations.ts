@@ -2,11 +2,12 @@ import {
   collections,
   contentDestinationSchema,
   draftAttachmentSchema,
-  getDestinationFields,
+  getCreationFields,
   getDestinationPath,
+  getMentionFields,
   getPollId,
+  getRemovalFields,
   headlineSchema,
-  listMentionIds,
   messageReferenceSchema,
   newsFieldsSchema,
   pollSchema,
@@ -128,11 +129,6 @@ async function copyForwardedFiles(
   };
 }
 
-function toMentionFields(text: string): { mentionIds?: string[] } {
-  const mentionIds = listMentionIds(text);
-  return mentionIds.length > 0 ? { mentionIds } : {};
-}
-
 function toStoredPoll(poll: Poll): object {
   return { ...poll, closesAt: poll.closesAt === null ? null : toTimestamp(poll.closesAt) };
 }
@@ -147,14 +143,10 @@ export const contentOperations = {
       copyForwardedFiles(services, await resolveAttemptedContent(services, creation)),
     write: (reference, creation, memberId) =>
       setDoc(reference, {
-        ...getDestinationFields(creation.destination, memberId),
+        ...getCreationFields(creation.destination, memberId, serverTimestamp()),
         ...toStoredFields(creation),
-        ...(!creation.forwardSource && toMentionFields(creation.text)),
+        ...(!creation.forwardSource && getMentionFields(creation.text)),
         ...(creation.poll && { poll: toStoredPoll(creation.poll) }),
-        createdAt: serverTimestamp(),
-        updatedAt: serverTimestamp(),
-        editedAt: null,
-        deletedAt: null,
       }),
     isApplied: () => true,
   }),
@@ -168,7 +160,7 @@ export const contentOperations = {
         ...toStoredFields(changes),
         ...(changes.text !== undefined && {
           mentionIds: deleteField(),
-          ...toMentionFields(changes.text),
+          ...getMentionFields(changes.text),
         }),
         ...(isVisibleEdit(changes) && { editedAt: serverTimestamp() }),
         updatedAt: serverTimestamp(),
@@ -199,18 +191,7 @@ export const contentOperations = {
     schema: z.object({ documentPath: z.string() }),
     getPath: ({ documentPath }) => documentPath,
     getTarget: getCollectionPath,
-    write: (reference) =>
-      updateDoc(reference, {
-        text: '',
-        mentionIds: deleteField(),
-        attachments: [],
-        headline: deleteField(),
-        cover: deleteField(),
-        poll: deleteField(),
-        pollTally: deleteField(),
-        deletedAt: serverTimestamp(),
-        updatedAt: serverTimestamp(),
-      }),
+    write: (reference) => updateDoc(reference, getRemovalFields(serverTimestamp(), deleteField())),
     isApplied: ({ deletedAt }) => deletedAt !== null,
   }),
 

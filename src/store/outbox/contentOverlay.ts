@@ -2,7 +2,7 @@ import {
   applyReactionChange,
   applyVoteChange,
   commentSchema,
-  getDestinationFields,
+  getCreationFields,
   messageSchema,
   postSchema,
   toDisplayAttachments,
@@ -62,15 +62,11 @@ const buildContent = weakMapMemoize(
     { id, destination, text, attachments, poll }: ContentCreation,
   ): AnyContent => {
     const content = SCHEMAS_BY_KIND[destination.kind].parse({
-      ...getDestinationFields(destination, entry.memberId),
+      ...getCreationFields(destination, entry.memberId, entry.queuedAt),
       id,
       text,
       attachments: [],
       ...(poll && { poll }),
-      createdAt: entry.queuedAt,
-      updatedAt: entry.queuedAt,
-      editedAt: null,
-      deletedAt: null,
     });
     return { ...content, attachments: toDisplayAttachments(attachments), outboxEntry: entry };
   },

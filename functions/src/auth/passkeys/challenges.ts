@@ -40,7 +40,7 @@ export async function consumeChallenge(
     if (storedChallenge?.memberId !== memberId || storedChallenge.expiresAt <= Date.now()) {
       throw new DomainError(
         'passkey_rejected',
-        `challengeId ${challengeId} is unknown, used or expired`,
+        `challenge is unknown, used or expired: challengeId=${challengeId}`,
       );
     }
     transaction.delete(reference);

@@ -5,7 +5,6 @@ import {
   DomainError,
   groupInvitationSchema,
   groupPreviewSchema,
-  groupSchema,
   isGroupArchived,
   isGroupInvitationUsable,
   isGroupMember,
@@ -18,6 +17,7 @@ import type { CallableHandler } from '../../core/CallableHandler';
 import { parseDocument, parseDocuments } from '../../core/documents';
 import type { FunctionsContext } from '../../core/FunctionsContext';
 import { retryOnConflict } from '../../core/retryOnConflict';
+import { readGroup } from '../groupQueries';
 import { runServerGroupTransaction } from '../groupTransaction';
 import { consumeJoinRateLimit, submitApplication } from '../joinGroup';
 
@@ -56,8 +56,7 @@ async function findInvitation(
     .get();
   const invitation = parseDocument(docs[0], groupInvitationSchema);
   if (invitation === null) return null;
-  const groupPath = collections.groups.getDocumentPath(invitation.groupId);
-  const group = parseDocument(await firestore.doc(groupPath).get(), groupSchema);
+  const group = await readGroup(firestore, invitation.groupId);
   if (group === null) return null;
   const isAdmissible =
     isGroupMember(caller, group.id) ||

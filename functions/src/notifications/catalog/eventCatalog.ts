@@ -29,7 +29,7 @@ const EVENT_HEADINGS = {
   rsvpWaitlisted: 'On the waiting list',
 };
 
-function formatEventTime({ timezone, isAllDay }: OrganizationEvent, epochMs: number): string {
+function formatZonedInstant({ timezone, isAllDay }: OrganizationEvent, epochMs: number): string {
   const time = createZonedMoment(epochMs, timezone);
   const isCurrentYear = time.year() === createZonedMoment(Date.now(), timezone).year();
   const dateFormat = isCurrentYear ? 'ddd D MMM' : 'ddd D MMM YYYY';
@@ -46,8 +46,8 @@ async function renderEvent(
   if (event.cancelledAt !== null && change !== 'cancelled') return null;
   const timeText =
     change === 'endsAt'
-      ? `Now ends ${formatEventTime(event, event.isAllDay ? event.endsAt - 1 : event.endsAt)}`
-      : formatEventTime(event, event.startsAt);
+      ? `Now ends ${formatZonedInstant(event, event.isAllDay ? event.endsAt - 1 : event.endsAt)}`
+      : formatZonedInstant(event, event.startsAt);
   const hasLaterDates = change === 'created' ? event.series !== null : seriesScope === 'following';
   return {
     title: `${EVENT_HEADINGS[change]}: ${event.title}`,
@@ -81,7 +81,7 @@ async function renderRsvpReminder(
   if (deadline === null || deadline <= Date.now()) return null;
   return {
     title: `Please answer: ${event.title}`,
-    body: `Answers close ${formatEventTime({ ...event, isAllDay: false }, deadline)}`,
+    body: `Answers close ${formatZonedInstant({ ...event, isAllDay: false }, deadline)}`,
     target: { type: 'event', id: eventId },
     collapseId: eventId,
   };
