@@ -564,10 +564,8 @@ service cloud.firestore {
       function isValidMute(chatPref) {
         let stored = resource == null ? {} : resource.data;
         let mutedUntil = chatPref.get('mutedUntil', null);
-        let changedAt = chatPref.get('muteChangedAt', timestamp.value(0));
-        return isTimestampOrNull(mutedUntil) && (changedAt == request.time
-          || (changedAt == stored.get('muteChangedAt', timestamp.value(0))
-            && mutedUntil == stored.get('mutedUntil', null)));
+        return isTimestampOrNull(mutedUntil) && ('muteChangedAt' in chatPref.diff(stored).affectedKeys()
+          ? chatPref.muteChangedAt == request.time : mutedUntil == stored.get('mutedUntil', null));
       }
 
       function isValidChatPref(chatPref) {
@@ -825,14 +823,9 @@ service cloud.firestore {
         && (resource == null || !(resource.data.type in ['unreadDigest', 'weeklyDigest']));
     }
 
-    // It holds only times, and every connection reads it, so it saves the look-up of the account.
-    match /organizationSettings/changes {
-      allow get: if request.auth != null;
-    }
-
     match /organizationSettings/{settingsId} {
       allow read: if isActive() && isOrganizationAdmin();
-      allow get: if isActive() && settingsId in ['appearance', 'mail', 'events'];
+      allow get: if isActive() && settingsId in ['appearance', 'changes', 'mail', 'events'];
     }
 
     match /groupReports/{reportId} {

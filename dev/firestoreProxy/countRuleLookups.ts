@@ -15,7 +15,10 @@ const getChannelLookups: GetLookups = ({ documentName }) => {
 };
 const getEventLookups: GetLookups = ({ fields }) => (fields.includes('eventId') ? ['event'] : []);
 
-/** The documents that firestore.rules looks up besides the account, for content of a joined group. */
+/**
+ * The documents that firestore.rules looks up besides the account, in a joined group or an existing
+ * chat. Where they depend on stored or written values, it lists the maximum.
+ */
 const LOOKUPS: Record<'read' | 'write', Record<string, GetLookups>> = {
   read: {
     allocations: getEventLookups,
@@ -25,11 +28,12 @@ const LOOKUPS: Record<'read' | 'write', Record<string, GetLookups>> = {
     eventMessages: () => ['event', 'rsvp'],
     feedReactions: ({ fields }) => (fields.length > 0 ? ['comment', 'thread'] : []),
     pollVotes: ({ fields }) => (fields.length > 0 ? ['poll'] : []),
+    reactions: () => ['message'],
     rsvps: getEventLookups,
   },
   write: {
-    comments: () => ['thread', 'group', 'block'],
-    feedReactions: () => ['thread', 'group', 'block'],
+    comments: () => ['comment', 'thread', 'group', 'block'],
+    feedReactions: () => ['comment', 'thread', 'group', 'block'],
     messages: getChannelLookups,
     noticeConfirmations: () => ['post'],
     participantStates: getChannelLookups,
@@ -44,8 +48,7 @@ const LOOKUPS: Record<'read' | 'write', Record<string, GetLookups>> = {
 /** Returns the distinct documents that the rules read for one request. The emulator reports none. */
 export function countRuleLookups(method: 'read' | 'write', accesses: DocumentAccess[]): number {
   const lookups = accesses.flatMap((access) =>
-    access.collectionId === 'accounts' ||
-    access.documentName.endsWith('organizationSettings/changes')
+    access.collectionId === 'accounts'
       ? []
       : ['account', ...(LOOKUPS[method][access.collectionId]?.(access) ?? [])],
   );

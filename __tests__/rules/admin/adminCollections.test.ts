@@ -106,10 +106,12 @@ test('only active members read the appearance, and no client writes it', async (
   await assertFails(updateDoc(doc(admin.firestore, path), { name: 'Other Society' }));
 });
 
-test('a signed-in member reads when the settings changed, and no client writes it', async () => {
+test('only active members read when the settings changed, and no client writes it', async () => {
   const path = 'organizationSettings/changes';
   const admin = await createRulesMember({ isOrganizationAdmin: true });
+  const suspendedMember = await createRulesMember({ status: 'suspended' });
   await assertSucceeds(getDoc(doc((await createRulesMember({})).firestore, path)));
+  await assertFails(getDoc(doc(suspendedMember.firestore, path)));
   await assertFails(getDoc(doc(getFirestoreAs(null), path)));
   await assertFails(setDoc(doc(admin.firestore, path), { fieldWithdrawnAt: new Date() }));
 });

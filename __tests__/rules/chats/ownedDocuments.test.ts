@@ -161,6 +161,7 @@ test('a mute changes only together with `muteChangedAt`', async () => {
   const mutedUntil = new Date(MUTED_FOREVER);
 
   await assertFails(mergeFields({ mutedUntil }));
+  await assertFails(mergeFields({ muteChangedAt: new Date(0) }));
   await assertSucceeds(mergeFields({ archived: true, mutedUntil: null }));
   await assertSucceeds(mergeFields({ mutedUntil, muteChangedAt: serverTimestamp() }));
   await assertSucceeds(mergeFields({ isPinned: true }));

@@ -40,6 +40,16 @@ test('a tombstone is denied like a missing event', async () => {
   await assertFails(getDoc(doc(firestore, 'events', await seedEvent({ deletedAt: new Date() }))));
 });
 
+test("only a hidden group's members list its tombstones", async () => {
+  const groupId = randomUUID();
+  await seedDocuments({ [`groups/${groupId}`]: { visibility: 'hidden' } });
+  await seedEvent({ groupId, deletedAt: new Date() });
+  const listEvents = ({ firestore }: { firestore: Firestore }) =>
+    getDocs(query(collection(firestore, 'events'), where('groupId', '==', groupId)));
+  expect((await listEvents(await createRulesMember({ groupIds: [groupId] }))).size).toBe(1);
+  await assertFails(listEvents(await createRulesMember()));
+});
+
 test('members read the event settings, and no client writes them', async () => {
   const getSettings = ({ firestore }: { firestore: Firestore }) =>
     doc(firestore, 'organizationSettings/events');
