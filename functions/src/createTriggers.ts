@@ -17,17 +17,14 @@ import { withdrawRsvpsOnDeparture } from './rsvps/withdrawRsvps';
 /** Cloud Functions by their deployed name. */
 export type FunctionExports = Record<string, { __endpoint: unknown }>;
 
+/** For a push to the organization or a group, whose first delivery reads every device. */
+const BROADCAST_OPTIONS = { timeoutSeconds: 300, memory: '1GiB' } as const;
+
 /** Each trigger is a Cloud Run service of its own. It may run twice and out of order. */
 export function createTriggers(context: FunctionsContext): FunctionExports {
   return {
-    // News is pushed to the whole organization.
     onPostWritten: onDocumentWritten(
-      {
-        document: collections.posts.triggerPattern,
-        retry: true,
-        timeoutSeconds: 300,
-        memory: '1GiB',
-      },
+      { document: collections.posts.triggerPattern, retry: true, ...BROADCAST_OPTIONS },
       ({ data }) => data && handleContentWrite(context, postType, data),
     ),
     onCommentWritten: onDocumentWritten(
@@ -35,7 +32,7 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
       ({ data }) => data && handleContentWrite(context, commentType, data),
     ),
     onMessageWritten: onDocumentWritten(
-      { document: collections.messages.triggerPattern, retry: true },
+      { document: collections.messages.triggerPattern, retry: true, ...BROADCAST_OPTIONS },
       ({ data }) => data && handleContentWrite(context, messageType, data),
     ),
     onFeedReactionWritten: onDocumentWritten(
@@ -64,11 +61,7 @@ export function createTriggers(context: FunctionsContext): FunctionExports {
         ]),
     ),
     onNotificationQueued: onDocumentCreated(
-      {
-        document: collections.queuedNotifications.triggerPattern,
-        timeoutSeconds: 300,
-        memory: '1GiB',
-      },
+      { document: collections.queuedNotifications.triggerPattern, ...BROADCAST_OPTIONS },
       async ({ data }) => {
         // Every later attempt is the schedule's.
         if (data?.get('attemptCount') === 0) await deliverQueuedNotification(context, data.id);
