@@ -12,5 +12,8 @@ export const MAX_ROLE_TITLE_LENGTH = 30;
 export const MAX_GROUPS_PER_MEMBER = 200;
 export const MAX_BULK_MEMBER_COUNT = 200;
 
-/** The number of values that Firestore accepts in one `in` filter. */
-export const MAX_IN_FILTER_SIZE = 30;
+/**
+ * Firestore accepts 30 values, but only 100 filters and sort orders once each value has its own copy
+ * of the other filters. 24 values leave room for three other filters and four sort orders.
+ */
+export const MAX_IN_FILTER_SIZE = 24;

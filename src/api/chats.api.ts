@@ -101,7 +101,7 @@ export function saveReadCursor(
   return withTimeout(mergeChatPref(firebase.firestore, memberId, { channelId, lastReadCursor }));
 }
 
-/** One query serves the chats without a group, and those of the first 29 groups. */
+/** The chats without a group share a query with those of the first groups. */
 function createChannelQueries(channels: Query, { id, groupIds }: Account): Query[] {
   const filters = [
     where('memberIds', 'array-contains', id),

@@ -258,7 +258,7 @@ test('one listener delivers the counts and mentions of direct and group chats af
   expect((await readUsage(['messages'])).readCount).toBe(0);
 });
 
-test('a relaunch reads none of 400 idle direct chats and 30 group chats again', async () => {
+test('a relaunch reads none of 400 idle direct chats and two queries of group chats again', async () => {
   const member = await createTestMember();
   const updatedAt = new Date(HOUR_MS);
   const groupIds = range(MAX_IN_FILTER_SIZE).map(() => randomUUID());

@@ -1,4 +1,9 @@
-import { compareCursors, MAX_GROUPS_PER_MEMBER, type Post } from '@clubroom/domain';
+import {
+  compareCursors,
+  MAX_GROUPS_PER_MEMBER,
+  MAX_IN_FILTER_SIZE,
+  type Post,
+} from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
@@ -41,7 +46,8 @@ test.each([0, 1, MAX_GROUPS_PER_MEMBER])(
   async (groupCount) => {
     const groupIds = createIds(groupCount);
     const authorId = randomUUID();
-    const activeGroupIds = groupIds.filter((_, index) => [0, 28, 29, 59, 199].includes(index));
+    const activeIndexes = [0, MAX_IN_FILTER_SIZE - 2, MAX_IN_FILTER_SIZE - 1, groupCount - 1];
+    const activeGroupIds = groupIds.filter((_, index) => activeIndexes.includes(index));
     const posts = [null, ...activeGroupIds].map((groupId) => buildPost({ authorId, groupId }));
     await storeFeedContent([...posts, buildPost({ authorId })]);
     const feed = await openFeed(groupIds, authorId);
