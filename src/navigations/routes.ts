@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { requireAdminRole } from '../components/admin/requireAdminRole';
 import { ChatPollScreen } from '../screens/chats/ChatPollScreen/ChatPollScreen';
-import { ChatSelectionPrompt } from '../components/chats/ChatSelectionPrompt';
 import { AdministrationScreen } from '../screens/admin/AdministrationScreen/AdministrationScreen';
 import { DefaultGroupsScreen } from '../screens/admin/DefaultGroupsScreen/DefaultGroupsScreen';
 import { InvitationFormScreen } from '../screens/admin/InvitationFormScreen/InvitationFormScreen';
@@ -47,10 +46,8 @@ import { EditEventScreen } from '../screens/events/EditEventScreen/EditEventScre
 import { RsvpListScreen } from '../screens/events/RsvpListScreen/RsvpListScreen';
 import { EventCommentsScreen } from '../screens/events/EventCommentsScreen/EventCommentsScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen/EventDetailScreen';
-import { EventSelectionPrompt } from '../screens/events/EventsScreen/EventSelectionPrompt';
 import { EventsScreen } from '../screens/events/EventsScreen/EventsScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen/FeedScreen';
-import { PostSelectionPrompt } from '../screens/feed/FeedScreen/PostSelectionPrompt';
 import { PostComposerScreen } from '../screens/feed/PostComposerScreen/PostComposerScreen';
 import { PostDetailScreen } from '../screens/feed/PostDetailScreen/PostDetailScreen';
 import { ScheduledNewsScreen } from '../screens/feed/ScheduledNewsScreen/ScheduledNewsScreen';
@@ -65,27 +62,34 @@ import { GroupReportsScreen } from '../screens/groups/GroupReportsScreen/GroupRe
 import { GroupLeadersScreen } from '../screens/groups/GroupLeadersScreen/GroupLeadersScreen';
 import { GroupScreen } from '../screens/groups/GroupScreen/GroupScreen';
 import { GroupSettingsScreen } from '../screens/groups/GroupSettingsScreen/GroupSettingsScreen';
-import { GroupSelectionPrompt } from '../screens/groups/GroupsScreen/GroupSelectionPrompt';
 import { GroupsScreen } from '../screens/groups/GroupsScreen/GroupsScreen';
 import { GroupSuccessorScreen } from '../screens/groups/GroupSuccessorScreen/GroupSuccessorScreen';
 import { GroupWritePolicyScreen } from '../screens/groups/GroupWritePolicyScreen/GroupWritePolicyScreen';
-import { InboxScreen, InboxSelectionPrompt } from '../screens/inbox/InboxScreen/InboxScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen/InboxScreen';
 import { PdfViewerScreen } from '../screens/media/PdfViewerScreen/PdfViewerScreen';
 import { PhotoViewerScreen } from '../screens/media/PhotoViewerScreen/PhotoViewerScreen';
 import { VideoViewerScreen } from '../screens/media/VideoViewerScreen/VideoViewerScreen';
 import { DirectoryScreen } from '../screens/members/DirectoryScreen/DirectoryScreen';
-import { MemberSelectionPrompt } from '../screens/members/DirectoryScreen/MemberSelectionPrompt';
 import { EditProfileScreen } from '../screens/members/EditProfileScreen/EditProfileScreen';
 import { MemberProfileScreen } from '../screens/members/MemberProfileScreen/MemberProfileScreen';
 import { MyCodeScreen } from '../screens/members/MyCodeScreen/MyCodeScreen';
 import { OwnProfileScreen } from '../screens/members/OwnProfileScreen/OwnProfileScreen';
-import { SettingSelectionPrompt } from '../screens/members/OwnProfileScreen/SettingSelectionPrompt';
 import { UnsentScreen } from '../screens/outbox/UnsentScreen/UnsentScreen';
 import { NotificationSettingsScreen } from '../screens/push/NotificationSettingsScreen/NotificationSettingsScreen';
 import { ChatSearchScreen } from '../screens/search/ChatSearchScreen/ChatSearchScreen';
-import { MessageSelectionPrompt } from '../screens/search/ChatSearchScreen/MessageSelectionPrompt';
-import { ResultSelectionPrompt, SearchScreen } from '../screens/search/SearchScreen/SearchScreen';
+import { SearchScreen } from '../screens/search/SearchScreen/SearchScreen';
 import type { RouteLayout } from './RouteLayout';
+import {
+  ChatSelectionPrompt,
+  EventSelectionPrompt,
+  GroupSelectionPrompt,
+  InboxSelectionPrompt,
+  MemberSelectionPrompt,
+  MessageSelectionPrompt,
+  PostSelectionPrompt,
+  ResultSelectionPrompt,
+  SettingSelectionPrompt,
+} from './selectionPrompts';
 
 const FULL_SCREEN = { pane: 'full', isTabBarHidden: true } as const;
 const FORM = { pane: 'detail', isTabBarHidden: true, isCancellable: true } as const;

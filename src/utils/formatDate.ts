@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@clubroom/domain';
+import { DAY_MS, HOUR_MS, ISO_TIME_FORMAT, MINUTE_MS } from '@clubroom/domain';
 import moment from 'moment';
 import { i18n } from '../i18n';
 import { getTimeFormat } from './deviceCalendar';
@@ -12,6 +12,21 @@ export function countCalendarDaysSince(epochMs: number, nowMs: number): number {
 /** "18:42" or "6:42 PM". */
 export function formatTime(epochMs: number): string {
   return moment(epochMs).format(getTimeFormat());
+}
+
+/** `time` is `HH:mm`. */
+export function formatTimeOfDay(time: string): string {
+  return moment.utc(time, ISO_TIME_FORMAT).format(getTimeFormat());
+}
+
+/** "Fri 18 Dec 2026", for a `date` in `YYYY-MM-DD`. */
+export function formatPickerDate(date: string): string {
+  return moment.utc(date).format('ddd D MMM YYYY');
+}
+
+/** "18 Dec 2026", for a `date` in `YYYY-MM-DD`. */
+export function formatFilterDate(date: string): string {
+  return moment.utc(date).format('D MMM YYYY');
 }
 
 /** "18 December 2026". */

@@ -1,6 +1,7 @@
 import { isErrorCode, toRetryMinutes } from '@clubroom/domain';
 import { z } from 'zod';
 import { i18n } from '../i18n';
+import { formatCount } from './formatNumber';
 
 const errorSchema = z.object({ code: z.unknown(), retryAfterMs: z.number().optional() });
 
@@ -10,4 +11,11 @@ export function getErrorMessage(error: unknown): string {
   const message = i18n.t(`errors.${isErrorCode(code) ? code : 'unknown'}`);
   if (retryAfterMs === undefined) return message;
   return i18n.t('common.retryAfter', { message, count: toRetryMinutes(retryAfterMs) });
+}
+
+/** `code` is the message of a form field's validation error. */
+export function getFieldErrorMessage(code: string | undefined, maxLength?: number): string {
+  return code === 'too_long' && maxLength !== undefined
+    ? i18n.t('common.tooLongForLimit', { maxLength: formatCount(maxLength) })
+    : getErrorMessage({ code: isErrorCode(code) ? code : 'invalid_input' });
 }

@@ -1,19 +1,8 @@
-import {
-  ISO_TIME_FORMAT,
-  MAX_TITLE_LENGTH,
-  parseDateOption,
-  shiftEventEnd,
-  timezoneDatabase,
-  truncateText,
-  type DateOption,
-  type EventFields,
-  type Poll,
-} from '@clubroom/domain';
+import { parseDateOption, timezoneDatabase, type Poll } from '@clubroom/domain';
 import moment from 'moment';
 import { getTimeFormat } from './deviceCalendar';
-import { createDefaultEventFields } from './events/eventFormValues';
 import { isInCurrentYear } from './events/formatEventTime';
-import { getTimezoneCity } from './events/timezones';
+import { getTimezoneCity, isKnownTimezone } from './events/timezones';
 
 const DEFAULT_POLL_DURATION_DAYS = 7;
 const DEFAULT_CLOSING_HOUR = 20;
@@ -42,16 +31,6 @@ export function formatClosingTime(closesAt: number): string {
   return formatDay(moment(closesAt), DATE_FORMATS.short, true);
 }
 
-/** `time` is `HH:mm`. */
-export function formatTimeOfDay(time: string): string {
-  return moment.utc(time, ISO_TIME_FORMAT).format(getTimeFormat());
-}
-
-/** The rules cannot check that a zone exists. */
-function isKnownTimezone(timezone: string | null): timezone is string {
-  return timezone !== null && timezoneDatabase.zone(timezone) !== null;
-}
-
 /** Returns the city of the poll's zone if one of its times means another instant on this device. */
 export function getForeignTimezoneCity({ options, timezone }: Poll): string | null {
   if (!isKnownTimezone(timezone)) return null;
@@ -59,22 +38,6 @@ export function getForeignTimezoneCity({ options, timezone }: Poll): string | nu
     parseDateOption(option)?.time !== undefined &&
     !timezoneDatabase(option, timezone).isSame(moment(option));
   return options.some(isForeign) ? getTimezoneCity(timezone) : null;
-}
-
-export function createPollEventFields(
-  question: string,
-  { date, time }: DateOption,
-  timezone: string | null,
-): EventFields {
-  const fields = createDefaultEventFields(date);
-  const start = { date, time: time ?? fields.start.time };
-  return {
-    ...fields,
-    ...(isKnownTimezone(timezone) && { timezone }),
-    title: truncateText(question.split('\n', 1).join(''), MAX_TITLE_LENGTH),
-    start,
-    end: shiftEventEnd(fields, start),
-  };
 }
 
 export function getDefaultClosingTime(): number {

@@ -1,10 +1,7 @@
 import { eventFieldsSchema } from '@clubroom/domain';
 import moment from 'moment-timezone';
-import {
-  createPollEventFields,
-  formatPollOption,
-  getForeignTimezoneCity,
-} from '../../../src/utils/pollDates';
+import { createPollEventFields } from '../../../src/utils/events/eventFormValues';
+import { formatPollOption, getForeignTimezoneCity } from '../../../src/utils/pollDates';
 import { buildPoll } from '../../builders/poll';
 
 jest.mock('expo-localization', () => ({

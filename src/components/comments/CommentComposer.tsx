@@ -14,7 +14,7 @@ import { useTheme } from '../../theme';
 import { getContentSummary } from '../../utils/getContentSummary';
 import { ComposerBar } from '../common/ComposerBar';
 import { Notice } from '../common/Notice';
-import { ComposerBanner } from '../content/ComposerBanner';
+import { ReplyBanner } from '../content/ComposerBanner';
 import { MentionSuggestions } from '../content/MentionSuggestions';
 import { AttachButton } from '../media/AttachButton';
 import { AttachmentTray } from '../media/AttachmentTray';
@@ -35,7 +35,7 @@ interface CommentComposerProps {
   onEditEnd: () => void;
 }
 
-function ReplyBanner({
+function CommentReplyBanner({
   comment,
   onCancel,
 }: {
@@ -44,17 +44,16 @@ function ReplyBanner({
 }): ReactElement {
   const { t } = useTranslation();
   const getMember = useMemberLookup();
-  const titleKey = comment?.authorId === useMemberId() ? 'replyingToSelf' : 'replyingTo';
+  const memberId = useMemberId();
   return (
-    <ComposerBanner
-      icon="arrow-undo-outline"
-      title={
-        comment
-          ? t(`messages.composer.${titleKey}`, { name: getMember(comment.authorId).displayName })
-          : t('messages.menu.reply')
+    <ReplyBanner
+      author={
+        comment && {
+          name: getMember(comment.authorId).displayName,
+          isOwn: comment.authorId === memberId,
+        }
       }
       text={comment?.deletedAt === null ? getContentSummary(comment) : t('comments.earlierComment')}
-      cancelLabel={t('messages.composer.cancelReply')}
       onCancel={onCancel}
     />
   );
@@ -135,7 +134,10 @@ export function CommentComposer({
         />
       )}
       {replyToId !== null && (
-        <ReplyBanner comment={replyTarget} onCancel={() => updateDraft({ replyToId: null })} />
+        <CommentReplyBanner
+          comment={replyTarget}
+          onCancel={() => updateDraft({ replyToId: null })}
+        />
       )}
       {(uploads.isPicking || draft.attachments.length > 0) && (
         <View style={styles.composerAccessory}>

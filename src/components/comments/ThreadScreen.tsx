@@ -150,7 +150,6 @@ export function ThreadScreen({
         data={rows}
         keyExtractor={({ id }) => id}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.listContent}
         onLoad={() => setIsListLoaded(true)}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { createStyles } from '../../theme';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { SelectionMark } from './SelectionMark';
 
 interface CheckboxProps {
   label: string;
@@ -20,8 +20,9 @@ export function Checkbox({ label, isChecked, isInvalid, onChange }: CheckboxProp
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
+      <SelectionMark
+        shape="square"
+        isChecked={isChecked}
         color={isInvalid ? 'danger' : 'primaryText'}
       />
       <AppText variant="small" style={styles.label}>

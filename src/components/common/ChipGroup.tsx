@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { createStyles } from '../../theme';
 import { Chip } from './Chip';
 
 interface ChipGroupProps<TOption> {
@@ -8,11 +9,12 @@ interface ChipGroupProps<TOption> {
   getOptionLabel: (option: TOption) => string;
   value: TOption;
   onChange: (option: TOption) => void;
-  style: StyleProp<ViewStyle>;
+  /** Replaces the default, a wrapping row. */
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Chips of which exactly one is selected. */
-export function ChipGroup<TOption extends string>({
+export function ChipGroup<TOption extends string | number | null>({
   label,
   options,
   getOptionLabel,
@@ -20,11 +22,12 @@ export function ChipGroup<TOption extends string>({
   onChange,
   style,
 }: ChipGroupProps<TOption>): ReactElement {
+  const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={style}>
+    <View role="radiogroup" aria-label={label} style={style ?? styles.row}>
       {options.map((option) => (
         <Chip
-          key={option}
+          key={String(option)}
           role="radio"
           label={getOptionLabel(option)}
           isSelected={option === value}
@@ -34,3 +37,12 @@ export function ChipGroup<TOption extends string>({
     </View>
   );
 }
+
+/** The chips' touch targets provide the gap between the lines. */
+export function ChipRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

@@ -4,8 +4,8 @@ import { createStyles } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Icon } from './Icon';
 import { ListRow } from './ListRow';
+import { SelectionMark } from './SelectionMark';
 
 interface RadioGroupProps<TValue extends string> {
   label: string;
@@ -14,15 +14,6 @@ interface RadioGroupProps<TValue extends string> {
   value: TValue | null | undefined;
   onChange: (value: NoInfer<TValue>) => void;
   disabled?: boolean;
-}
-
-export function RadioMark({ isChecked }: { isChecked: boolean }): ReactElement {
-  return (
-    <Icon
-      name={isChecked ? 'radio-button-on' : 'radio-button-off'}
-      color={isChecked ? 'primaryText' : 'borderStrong'}
-    />
-  );
 }
 
 export function RadioGroup<TValue extends string>({
@@ -53,7 +44,7 @@ export function RadioGroup<TValue extends string>({
               disabled={disabled}
               onPress={() => onChange(option.value)}
               style={isChecked && styles.checked}
-              trailing={<RadioMark isChecked={isChecked} />}
+              trailing={<SelectionMark shape="radio" isChecked={isChecked} />}
             />
           );
         })}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDisplayText } from '../../hooks/content/useMentions';
 import { createStyles, MAX_BAR_FONT_SCALE } from '../../theme';
@@ -43,6 +44,28 @@ export function ComposerBanner({
       </View>
       <IconButton icon="close" label={cancelLabel} onPress={onCancel} />
     </View>
+  );
+}
+
+interface ReplyBannerProps extends Pick<ComposerBannerProps, 'text' | 'onCancel'> {
+  /** Null if the quoted content is unknown or hidden. */
+  author: { name: string; isOwn: boolean } | null;
+}
+
+export function ReplyBanner({ author, ...bannerProps }: ReplyBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const titleKey = author?.isOwn ? 'replyingToSelf' : 'replyingTo';
+  return (
+    <ComposerBanner
+      {...bannerProps}
+      icon="arrow-undo-outline"
+      title={
+        author
+          ? t(`messages.composer.${titleKey}`, { name: author.name })
+          : t('messages.menu.reply')
+      }
+      cancelLabel={t('messages.composer.cancelReply')}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import { collections, isReportable, type Comment, type Post } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createReportAction } from '../../hooks/content/useContentActions';
 import { useMemberId } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
@@ -26,10 +27,7 @@ function RemovalNotice({
   const { id, authorId, isRemovedByAdmin } = content;
   const documentPath = collections[`${kind}s`].getDocumentPath(id);
   const canReport = !isRemovedByAdmin && authorId !== memberId && isReportable(content, nowMs);
-  const reportAction = {
-    label: t('common.report'),
-    onPress: () => navigation.navigate('ReportContent', { documentPath, authorId, groupId }),
-  };
+  const reportAction = createReportAction(navigation, { documentPath, authorId, groupId });
   return (
     <Notice
       tint="neutral"

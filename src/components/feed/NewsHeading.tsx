@@ -1,14 +1,12 @@
 import type { Post } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { createStyles, useTheme } from '../../theme';
+import { View } from 'react-native';
+import { useIsPictureCompact } from '../../hooks/useIsCompactHeight';
+import { createStyles } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Tag } from '../common/Tag';
 import { CoverPicture } from '../media/cover/CoverPicture';
-
-/** In dp at 100% text. In a lower window, a tall cover would push the text off the first screen. */
-const TALL_COVER_MIN_WINDOW_HEIGHT = 600;
 
 interface NewsHeadingProps {
   news: Pick<Post, 'id' | 'headline' | 'cover' | 'isOfficialNotice' | 'pinnedAt'>;
@@ -22,9 +20,7 @@ export function NewsHeading({ news, documentPath, isLarge }: NewsHeadingProps): 
   const { t } = useTranslation();
   const styles = useStyles();
   const { id, headline, cover = null } = news;
-  const { height } = useWindowDimensions();
-  const { fontScale } = useTheme();
-  const isTall = cover !== null && height >= TALL_COVER_MIN_WINDOW_HEIGHT * fontScale;
+  const isTall = !useIsPictureCompact() && cover !== null;
   const isPinned = news.pinnedAt !== undefined;
   const label = t(news.isOfficialNotice ? 'notices.label' : 'feed.news');
   return (

@@ -6,6 +6,7 @@ import { useMemberId } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatDate, formatMonthYear } from '../../utils/formatDate';
 import { Tag } from '../common/Tag';
+import { InactiveTag } from '../members/InactiveTag';
 import { MemberRow } from '../members/MemberRow';
 
 export interface GroupMemberRowProps extends Omit<ComponentProps<typeof MemberRow>, 'memberId'> {
@@ -34,7 +35,7 @@ export function GroupMemberRow({ membership, ...rowProps }: GroupMemberRowProps)
       tags={
         <>
           {role !== 'member' && <Tag label={t(`groups.roles.${role}.tag`)} />}
-          {isInactive && <Tag label={t('groups.members.inactiveTag')} tint="amber" />}
+          {isInactive && <InactiveTag />}
         </>
       }
       onPress={() => navigation.navigate('MemberProfile', { memberId })}

@@ -2,7 +2,7 @@ import { groupVisibilitySchema, type GroupDetails } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { GROUP_VISIBILITY_ICONS } from '../../constants/groupVisibilityIcons';
+import { GROUP_VISIBILITY_ICONS } from '../../constants/icons';
 import { InlineError } from '../common/InlineError';
 import { RadioGroup } from '../common/RadioGroup';
 

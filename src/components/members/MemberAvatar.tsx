@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { hasProfile } from '../../hooks/members/memberSummaries';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
 import type { AvatarSize } from '../../theme';
 import { Avatar } from '../common/Avatar';
@@ -12,10 +13,10 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ memberId, size, shape }: MemberAvatarProps): ReactElement {
-  const { displayName, photoUrl, status } = useMemberSummary(memberId);
-  const hasName = status === 'active' || status === 'inactive';
+  const member = useMemberSummary(memberId);
+  const { displayName, photoUrl } = member;
   return (
-    <Avatar id={memberId} name={hasName ? displayName : ''} size={size} shape={shape}>
+    <Avatar id={memberId} name={hasProfile(member) ? displayName : ''} size={size} shape={shape}>
       {photoUrl !== null && <MediaImage url={photoUrl} style={StyleSheet.absoluteFill} />}
     </Avatar>
   );

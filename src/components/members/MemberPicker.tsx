@@ -15,7 +15,7 @@ import { AsyncContent } from '../common/AsyncContent';
 import { Button, type ButtonProps } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { SearchField } from '../common/SearchField';
-import { Tag } from '../common/Tag';
+import { InactiveTag } from './InactiveTag';
 import { MemberRow } from './MemberRow';
 import { SelectedMemberChips } from './SelectedMemberChips';
 
@@ -78,11 +78,7 @@ export function MemberPicker({
         memberId={member.id}
         query={query}
         subtitle={formatJoinDate(member)}
-        tags={
-          member.status === 'inactive' && (
-            <Tag label={t('groups.members.inactiveTag')} tint="amber" />
-          )
-        }
+        tags={member.status === 'inactive' && <InactiveTag />}
         isChecked={selectedIds?.includes(member.id)}
         onPress={() => chooseMember(member.id)}
       />

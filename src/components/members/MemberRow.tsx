@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { SelectionMark } from '../common/SelectionMark';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberName } from './MemberName';
 
@@ -26,14 +26,7 @@ export function MemberRow({
     <ListRow
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      trailing={
-        isChecked !== undefined && (
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isChecked ? 'primaryText' : 'borderStrong'}
-          />
-        )
-      }
+      trailing={isChecked !== undefined && <SelectionMark shape="circle" isChecked={isChecked} />}
       {...rowProps}
       leading={<MemberAvatar memberId={memberId} />}
       title={

@@ -5,7 +5,6 @@ import {
 } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
 import { createStyles } from '../../theme';
@@ -15,11 +14,11 @@ import { BottomSheet } from '../common/BottomSheet';
 import { Button } from '../common/Button';
 import { Checkbox } from '../common/Checkbox';
 import { Chip } from '../common/Chip';
+import { ChipGroup, ChipRow } from '../common/ChipGroup';
 import { FormTextField } from '../common/FormTextField';
 import { InlineError } from '../common/InlineError';
 import { TopTabs } from '../common/TopTabs';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { ChipRow } from '../profiles/ChipRow';
 import { REASON_PRESETS, useSanctionForm, type SanctionFormOptions } from './useSanctionForm';
 
 export function SanctionSheet({
@@ -55,19 +54,13 @@ export function SanctionSheet({
         onSelect={(key) => form.setValue('type', key)}
       />
       {type === 'pause' && (
-        <View role="radiogroup" aria-label={t('moderation.sanction.durationLabel')}>
-          <ChipRow>
-            {pauseDurationSchema.options.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                label={t(`moderation.sanction.durations.${option}`)}
-                isSelected={option === duration}
-                onPress={() => form.setValue('duration', option)}
-              />
-            ))}
-          </ChipRow>
-        </View>
+        <ChipGroup
+          label={t('moderation.sanction.durationLabel')}
+          options={pauseDurationSchema.options}
+          getOptionLabel={(option) => t(`moderation.sanction.durations.${option}`)}
+          value={duration}
+          onChange={(option) => form.setValue('duration', option)}
+        />
       )}
       <FormTextField
         control={form.control}

@@ -7,8 +7,8 @@ import { createStyles } from '../../theme';
 import { AppPressable } from '../common/AppPressable';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipGroup';
 import { Icon } from '../common/Icon';
-import { ChipRow } from './ChipRow';
 
 export interface FieldListProps {
   filledFields: FilledField[];

@@ -1,7 +1,6 @@
 import {
   getValueKey,
   getValueLabels,
-  isErrorCode,
   MAX_FIELD_TEXT_LENGTH,
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
@@ -16,14 +15,14 @@ import { ScrollView, View, type TextInput } from 'react-native';
 import { useFieldValueCounts } from '../../hooks/members/useFieldValueCounts';
 import { useDialogs } from '../../hooks/useDialogs';
 import { createStyles } from '../../theme';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { getFieldErrorMessage } from '../../utils/getErrorMessage';
 import { adoptSpelling, listSuggestions } from '../../utils/members/valueSuggestions';
 import { AlertText } from '../common/AlertText';
 import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
+import { ChipRow } from '../common/ChipGroup';
 import { TextField } from '../common/TextField';
 import { PickerField } from '../events/PickerField';
-import { ChipRow } from './ChipRow';
 
 /** The Latin, Arabic and East Asian commas. */
 const TAG_SEPARATOR_PATTERN = /[,،、，]/;
@@ -187,11 +186,9 @@ export function FieldValueInput<TValues extends FieldValues, TOutput>({
   const Input = field.type === 'choice' ? ChoiceInput : FreeTextInput;
 
   function translateError(code: string | undefined): string {
-    if (code !== 'too_long')
-      return getErrorMessage({ code: isErrorCode(code) ? code : 'invalid_input' });
-    return field.type === 'tags'
+    return code === 'too_long' && field.type === 'tags'
       ? t('profiles.form.tagTooLong', { maxLength: MAX_TAG_LENGTH })
-      : t('common.tooLongForLimit', { maxLength: MAX_FIELD_TEXT_LENGTH });
+      : getFieldErrorMessage(code, MAX_FIELD_TEXT_LENGTH);
   }
 
   return (

@@ -6,6 +6,7 @@ import { feedApi } from '../../api/feed.api';
 import type { ConfirmOptions, SheetAction } from '../../context/DialogContext';
 import { i18n } from '../../i18n';
 import { enqueueOperation } from '../../store/outbox/outboxActions';
+import type { AppNavigationProp, StackParamList } from '../../types/navigation';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useAppNavigationRef } from '../useAppNavigation';
 import { useAppDispatch } from '../useAppStore';
@@ -27,6 +28,18 @@ export function createCopyAction(text: string): SheetAction {
     icon: 'copy-outline',
     onPress: () =>
       setStringAsync(text).then(() => showToast(i18n.t('messages.menu.copied')), showErrorToast),
+  };
+}
+
+export function createReportAction(
+  navigation: AppNavigationProp,
+  params: StackParamList['ReportContent'],
+): SheetAction {
+  return {
+    label: i18n.t('common.report'),
+    icon: 'flag-outline',
+    requiresConnection: true,
+    onPress: () => navigation.navigate('ReportContent', params),
   };
 }
 
@@ -69,13 +82,7 @@ export function useContentActions(): (
         remove: createRemovalAction('remove', () =>
           dispatch(feedApi.endpoints.removeContent.initiate({ documentPath })).unwrap(),
         ),
-        report: {
-          label: t('common.report'),
-          icon: 'flag-outline',
-          requiresConnection: true,
-          onPress: () =>
-            navigationRef.current.navigate('ReportContent', { documentPath, authorId, groupId }),
-        },
+        report: createReportAction(navigationRef.current, { documentPath, authorId, groupId }),
       };
     },
     [t, dispatch, navigationRef, confirm],

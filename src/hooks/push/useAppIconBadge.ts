@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useIsAppInForeground } from '../useIsScreenVisible';
 import { useServices } from '../useServices';
 
 export function useAppIconBadge(count: number): void {
   const { push } = useServices();
   // Leaving the app sets it again: a call before the permission was granted had no effect.
-  const isInForeground = useIsScreenVisible();
+  const isInForeground = useIsAppInForeground();
 
   useEffect(() => {
     push.setBadgeCount(count).catch((error: unknown) => {

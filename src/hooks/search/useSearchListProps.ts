@@ -3,7 +3,6 @@ import { useLayoutEffect, useRef, type RefObject } from 'react';
 import { Keyboard } from 'react-native';
 
 const SEARCH_LIST_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
   onScrollBeginDrag: (): void => Keyboard.dismiss(),
   // FlashList would otherwise follow the first visible row to its position in the next result.
   maintainVisibleContentPosition: { disabled: true },

@@ -4,8 +4,8 @@ import { i18n } from '../../i18n';
 import { formatDate } from '../formatDate';
 
 /** Formats a `YYYY-MM-DD` date, which has no time zone, as "25 March 2019". */
-export function formatMemberSince(memberSince: string): string {
-  return formatDate(moment(memberSince).valueOf());
+export function formatRosterDate(date: string): string {
+  return formatDate(moment(date).valueOf());
 }
 
 export function formatMembershipNumber(membershipNumber: string | null): string | null {
@@ -17,7 +17,7 @@ export function formatRosterField(fields: RosterFields, fieldName: keyof RosterF
   if (value === null) return i18n.t('admin.roster.notSet');
   if (fieldName === 'email') return formatEmail(value);
   return fieldName === 'memberSince' || fieldName === 'memberUntil'
-    ? formatMemberSince(value)
+    ? formatRosterDate(value)
     : value;
 }
 

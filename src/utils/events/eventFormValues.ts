@@ -1,12 +1,17 @@
 import {
   DEFAULT_RSVP_SETTINGS,
   ISO_DATE_FORMAT,
+  MAX_TITLE_LENGTH,
+  shiftEventEnd,
   timezoneDatabase,
   toEventFields,
+  truncateText,
+  type DateOption,
   type EventFields,
   type OrganizationEvent,
 } from '@clubroom/domain';
 import moment from 'moment';
+import { isKnownTimezone } from './timezones';
 
 /** Returns an evening on `presetDate`, or tomorrow, in the device's zone. */
 export function createDefaultEventFields(presetDate: string | null): EventFields {
@@ -31,4 +36,20 @@ export function createDefaultEventFields(presetDate: string | null): EventFields
 /** A duplicate is a new event, so it starts as members only and does not repeat. */
 export function createDuplicateEventFields(event: OrganizationEvent): EventFields {
   return { ...toEventFields(event), recurrence: null, isPublicPreviewEnabled: false };
+}
+
+export function createPollEventFields(
+  question: string,
+  { date, time }: DateOption,
+  timezone: string | null,
+): EventFields {
+  const fields = createDefaultEventFields(date);
+  const start = { date, time: time ?? fields.start.time };
+  return {
+    ...fields,
+    ...(isKnownTimezone(timezone) && { timezone }),
+    title: truncateText(question.split('\n', 1).join(''), MAX_TITLE_LENGTH),
+    start,
+    end: shiftEventEnd(fields, start),
+  };
 }

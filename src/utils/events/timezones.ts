@@ -68,3 +68,8 @@ export function searchTimezones(query: string, selectedTimezone: string): Timezo
     : [...[selectedTimezone, timezoneDatabase.guess()].map(createOption), ...listTimezones()];
   return uniqBy(options, ({ timezone }) => timezone);
 }
+
+/** The rules cannot check that a zone exists. */
+export function isKnownTimezone(timezone: string | null): timezone is string {
+  return timezone !== null && timezoneDatabase.zone(timezone) !== null;
+}

@@ -1,4 +1,4 @@
-import { DAY_MS, isNewMember, UNKNOWN_JOINED_AT } from '@clubroom/domain';
+import { DAY_MS, isNewMember, ISO_DATE_FORMAT, UNKNOWN_JOINED_AT } from '@clubroom/domain';
 import moment, { type Moment } from 'moment';
 import { i18n } from '../../i18n';
 import type { MemberSummary } from '../../types/MemberSummary';
@@ -21,7 +21,7 @@ export function getJoinYear(joinedAt: number): number {
 }
 
 function isFutureDay(day: Moment, nowMs: number): boolean {
-  return day.format('YYYY-MM-DD') > moment(nowMs).format('YYYY-MM-DD');
+  return day.format(ISO_DATE_FORMAT) > moment(nowMs).format(ISO_DATE_FORMAT);
 }
 
 /**

@@ -5,7 +5,7 @@ import type { ActionSheetOptions, SheetAction } from '../../../context/DialogCon
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { createStyles } from '../../../theme';
 import { ListRow } from '../ListRow';
-import { RadioMark } from '../RadioGroup';
+import { SelectionMark } from '../SelectionMark';
 
 export interface ActionHandlers {
   onSelect: (action: SheetAction) => void;
@@ -38,7 +38,9 @@ export function ActionList({
             icon={action.icon}
             isSelected={action.isSelected}
             trailing={
-              action.isSelected !== undefined && <RadioMark isChecked={action.isSelected} />
+              action.isSelected !== undefined && (
+                <SelectionMark shape="radio" isChecked={action.isSelected} />
+              )
             }
             isDestructive={action.isDestructive}
             disabled={isBlockedOffline || action.disabled}

@@ -37,7 +37,6 @@ function ShowSourceButton({ item: { source } }: ItemProps): ReactElement {
     <IconButton
       icon={isMessage ? 'chatbubble-outline' : 'newspaper-outline'}
       size="md"
-      color="textSecondary"
       label={t(isMessage ? 'chatInfo.shared.showInChat' : 'groups.files.showPost')}
       onPress={() =>
         isMessage

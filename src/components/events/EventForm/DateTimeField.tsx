@@ -1,9 +1,8 @@
-import { ISO_TIME_FORMAT, MIN_EVENT_DATE, type LocalDateTime } from '@clubroom/domain';
-import moment from 'moment';
+import { MIN_EVENT_DATE, type LocalDateTime } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getTimeFormat } from '../../../utils/deviceCalendar';
+import { formatPickerDate, formatTimeOfDay } from '../../../utils/formatDate';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { AlertText } from '../../common/AlertText';
 import { AppText } from '../../common/AppText';
@@ -38,9 +37,7 @@ export function DateTimeField({
   const closeSheet = () => setOpenSheet(null);
   const isInvalid = errorCode !== undefined;
 
-  // UTC has no daylight saving, so the device's zone cannot shift the displayed value.
-  const dateText = moment.utc(value.date).format('ddd D MMM YYYY');
-  const timeText = moment.utc(value.time, ISO_TIME_FORMAT).format(getTimeFormat());
+  const timeText = formatTimeOfDay(value.time);
 
   return (
     <View style={styles.field}>
@@ -51,7 +48,7 @@ export function DateTimeField({
         <PickerButton
           icon="calendar-outline"
           label={labels.date}
-          value={dateText}
+          value={formatPickerDate(value.date)}
           baseWidth={DATE_BUTTON_WIDTH}
           isInvalid={isInvalid}
           onPress={() => setOpenSheet('date')}

@@ -6,12 +6,12 @@ import {
   resolveFrequency,
   type EventFields,
 } from '@clubroom/domain';
-import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { formatFrequency, formatFrequencyHint } from '../../../utils/events/formatRecurrence';
+import { formatPickerDate } from '../../../utils/formatDate';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { AlertText } from '../../common/AlertText';
 import { AppText } from '../../common/AppText';
@@ -67,7 +67,7 @@ export function RecurrenceFields({
         <PickerField
           icon="calendar-outline"
           label={t('series.until')}
-          value={moment(recurrence.untilDate).format('ddd D MMM YYYY')}
+          value={formatPickerDate(recurrence.untilDate)}
           isInvalid={errorCode !== null}
           onPress={() => setIsDatePickerVisible(true)}
         >

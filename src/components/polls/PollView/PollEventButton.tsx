@@ -7,7 +7,8 @@ import { useEventPermissions } from '../../../hooks/events/useEventPermissions';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNow } from '../../../hooks/useNow';
-import { createPollEventFields, formatPollOption } from '../../../utils/pollDates';
+import { createPollEventFields } from '../../../utils/events/eventFormValues';
+import { formatPollOption } from '../../../utils/pollDates';
 import { Button } from '../../common/Button';
 import type { PollSource } from './usePoll';
 

@@ -7,16 +7,13 @@ import { formatCount } from '../../../utils/formatNumber';
 import { AppPressable, type AppPressableProps } from '../../common/AppPressable';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
+import { SelectionMark } from '../../common/SelectionMark';
 
 const BAR_TRANSITION = { transitionProperty: 'width', transitionDuration: 200 } as const;
-const ICONS = {
-  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
-  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
-} as const;
 
 interface PollOptionProps extends Pick<AppPressableProps, 'disabled' | 'onPress' | 'onLongPress'> {
   label: string;
-  role: keyof typeof ICONS;
+  role: 'radio' | 'checkbox';
   isChecked: boolean;
   isClosed: boolean;
   isLeading: boolean;
@@ -61,8 +58,9 @@ export function PollOption({
         />
       </View>
       {!isClosed && (
-        <Icon
-          name={ICONS[role][isChecked ? 'checked' : 'unchecked']}
+        <SelectionMark
+          shape={role === 'radio' ? 'circle' : 'square'}
+          isChecked={isChecked}
           size="md"
           color={isChecked ? 'primaryText' : 'textSecondary'}
         />

@@ -43,7 +43,6 @@ export function SetupChecklist({ summary }: { summary?: InvitationSummary }): Re
         </View>
         <IconButton
           icon="close"
-          color="textSecondary"
           label={t('hide')}
           onPress={() => void hideChecklist().catch(showErrorToast)}
         />

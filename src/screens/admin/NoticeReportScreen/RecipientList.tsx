@@ -90,7 +90,6 @@ export function RecipientList({ recipients, header, onRefresh }: RecipientListPr
       refreshing={false}
       onRefresh={onRefresh}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>

@@ -8,7 +8,7 @@ import { FormScrollView } from '../../../components/common/FormScrollView';
 import { FormTextField } from '../../../components/common/FormTextField';
 import { InlineError } from '../../../components/common/InlineError';
 import { RadioGroup } from '../../../components/common/RadioGroup';
-import { FIELD_TYPE_ICONS } from '../../../constants/fieldTypeIcons';
+import { FIELD_TYPE_ICONS } from '../../../constants/icons';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useDiscardPrompt } from '../../../hooks/useDiscardPrompt';

@@ -14,7 +14,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { ListRow } from '../../../components/common/ListRow';
 import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/common/Screen';
-import { FIELD_TYPE_ICONS } from '../../../constants/fieldTypeIcons';
+import { FIELD_TYPE_ICONS } from '../../../constants/icons';
 import { useProfileFields } from '../../../hooks/members/useProfileFields';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { showErrorToast } from '../../../utils/toast';

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { RosterEntryRow } from '../../../components/admin/RosterEntryRow';
 import { AppList } from '../../../components/common/AppList';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { Icon } from '../../../components/common/Icon';
 import { Notice } from '../../../components/common/Notice';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 import { createStyles } from '../../../theme';
 import type { RosterPerson } from '../../../types/RosterPerson';
 import { formatRosterField } from '../../../utils/admin/formatRosterFields';
@@ -49,12 +49,7 @@ export function RenewalList({
         ]).join('\n')}
         role="checkbox"
         aria-checked={isChecked}
-        trailing={
-          <Icon
-            name={isChecked ? 'checkbox' : 'square-outline'}
-            color={isChecked ? 'primaryText' : 'borderStrong'}
-          />
-        }
+        trailing={<SelectionMark shape="square" isChecked={isChecked} />}
         onPress={() => onSelectionChange(new Set(xor([...selectedIds], [id])))}
       />
     );

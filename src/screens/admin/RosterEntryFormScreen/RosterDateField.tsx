@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { DatePickerSheet } from '../../../components/events/DatePickerSheet';
 import { PickerField } from '../../../components/events/PickerField';
-import { formatMemberSince } from '../../../utils/admin/formatRosterFields';
+import { formatRosterDate } from '../../../utils/admin/formatRosterFields';
 
 interface RosterDateFieldProps {
   control: Control<RosterFields>;
@@ -21,7 +21,7 @@ export function RosterDateField({ control, name }: RosterDateFieldProps): ReactE
     <PickerField
       icon="calendar-outline"
       label={label}
-      value={value === null ? t('admin.roster.notSet') : formatMemberSince(value)}
+      value={value === null ? t('admin.roster.notSet') : formatRosterDate(value)}
       onPress={() => setIsPickerVisible(true)}
     >
       <AppText variant="caption" color="textSecondary">

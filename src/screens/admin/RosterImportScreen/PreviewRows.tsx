@@ -15,14 +15,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RosterEntryRow } from '../../../components/admin/RosterEntryRow';
 import { AppText } from '../../../components/common/AppText';
-import { Icon } from '../../../components/common/Icon';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 import { Tag } from '../../../components/common/Tag';
 import { useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import { useProfileFields } from '../../../hooks/members/useProfileFields';
 import { i18n } from '../../../i18n';
 import {
   formatMembershipNumber,
-  formatMemberSince,
+  formatRosterDate,
   formatRosterError,
   formatRosterField,
 } from '../../../utils/admin/formatRosterFields';
@@ -92,7 +92,7 @@ export function AcceptedRow({
   const email = formatRosterField(after, 'email');
   const membership = compact([
     formatMembershipNumber(membershipNumber),
-    memberSince && t('admin.roster.shortSince', { date: formatMemberSince(memberSince) }),
+    memberSince && t('admin.roster.shortSince', { date: formatRosterDate(memberSince) }),
     memberUntil && t('admin.roster.shortUntil', { date: formatRosterField(after, 'memberUntil') }),
   ]);
   const lines = before
@@ -145,9 +145,10 @@ export function AbsentEntryRow({ entry, isChecked, onToggle }: AbsentEntryRowPro
       role="checkbox"
       aria-checked={isChecked}
       trailing={
-        <Icon
-          name={isChecked ? 'checkbox' : 'square-outline'}
-          color={isChecked ? 'danger' : 'borderStrong'}
+        <SelectionMark
+          shape="square"
+          isChecked={isChecked}
+          color={isChecked ? 'danger' : undefined}
         />
       }
       onPress={onToggle}

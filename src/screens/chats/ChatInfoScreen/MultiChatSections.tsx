@@ -8,6 +8,7 @@ import { RowIcon } from '../../../components/common/RowIcon';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMultiChat } from '../../../hooks/chats/useMultiChat';
+import { createReportAction } from '../../../hooks/content/useContentActions';
 import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -57,15 +58,12 @@ export function MultiChatSections({ channelId }: { channelId: string }): ReactEl
   const isFull = participants.length >= MAX_CHAT_PARTICIPANT_COUNT;
   const isNameReportable = !!chat?.name && chat.namedBy !== memberId;
   const reportAction: SheetAction = {
+    ...createReportAction(navigation, {
+      documentPath: collections.channels.getDocumentPath(channelId),
+      authorId: chat?.namedBy ?? memberId,
+      groupId: null,
+    }),
     label: t('multiChats.name.report'),
-    icon: 'flag-outline',
-    requiresConnection: true,
-    onPress: () =>
-      navigation.navigate('ReportContent', {
-        documentPath: collections.channels.getDocumentPath(channelId),
-        authorId: chat?.namedBy ?? memberId,
-        groupId: null,
-      }),
   };
 
   return (

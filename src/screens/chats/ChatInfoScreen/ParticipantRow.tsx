@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { chatsApi } from '../../../api/chats.api';
 import { Icon } from '../../../components/common/Icon';
 import { Tag } from '../../../components/common/Tag';
+import { InactiveTag } from '../../../components/members/InactiveTag';
 import { MemberRow } from '../../../components/members/MemberRow';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
@@ -70,18 +71,14 @@ export function ParticipantRow({
 
   if (memberId === ownId) {
     return (
-      <MemberRow
-        memberId={memberId}
-        subtitle={subtitle}
-        tags={<Tag label={t('messages.you')} tint="neutral" />}
-      />
+      <MemberRow memberId={memberId} subtitle={subtitle} tags={<Tag label={t('messages.you')} />} />
     );
   }
   return (
     <MemberRow
       memberId={memberId}
       subtitle={subtitle}
-      tags={status === 'inactive' && <Tag label={t('groups.members.inactiveTag')} tint="amber" />}
+      tags={status === 'inactive' && <InactiveTag />}
       trailing={<Icon name="ellipsis-horizontal" size="md" color="textSecondary" />}
       disabled={isLoading}
       onPress={openMenu}

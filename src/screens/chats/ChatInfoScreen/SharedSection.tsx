@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { CardSection } from '../../../components/common/CardSection';
 import { ListRow } from '../../../components/common/ListRow';
 import { SharedMediaTile } from '../../../components/content/shared/SharedMediaTile';
-import { SHARED_KIND_ICONS } from '../../../constants/sharedKindIcons';
+import { SHARED_KIND_ICONS } from '../../../constants/icons';
 import { useSharedItems } from '../../../hooks/content/useSharedItems';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useStyles } from './styles';

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChatList } from '../../../components/chats/ChatList/ChatList';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { SearchButton } from '../../../components/common/SearchField';
@@ -10,9 +11,10 @@ import { useUnreadChatCount } from '../../../hooks/chats/useUnreadChatCount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ChatFilter } from '../../../types/Chat';
 import { ArchivedRow } from './ArchivedRow';
-import { ChatFilters } from './ChatFilters';
 import { NotificationPrompt } from './NotificationPrompt';
+import { useStyles } from './styles';
 
+const FILTERS: ChatFilter[] = ['all', 'unread', 'direct', 'groups'];
 const EMPTY_FILTER_ICONS = {
   unread: 'checkmark-done-outline',
   direct: 'chatbubbles-outline',
@@ -22,11 +24,21 @@ const EMPTY_FILTER_ICONS = {
 export function ChatsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
+  const styles = useStyles();
   const archivedCount = useArchivedChatCount();
   const hasUnreadArchivedChat = useUnreadChatCount('archived') > 0;
   const [filter, setFilter] = useState<ChatFilter>('all');
   const openNewMessage = (): void => navigation.navigate('NewMessage');
-  const filters = <ChatFilters selectedFilter={filter} onSelect={setFilter} />;
+  const filters = (
+    <ChipGroup
+      label={t('chats.filters.label')}
+      options={FILTERS}
+      getOptionLabel={(option) => t(`chats.filters.${option}`)}
+      value={filter}
+      onChange={setFilter}
+      style={styles.filters}
+    />
+  );
   const hasArchivedRow = filter === 'unread' ? hasUnreadArchivedChat : archivedCount > 0;
   const archivedRow = hasArchivedRow && (
     <ArchivedRow count={archivedCount} onPress={() => navigation.navigate('ArchivedChats')} />

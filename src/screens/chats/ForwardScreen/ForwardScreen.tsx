@@ -9,9 +9,9 @@ import { AppText } from '../../../components/common/AppText';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { Button } from '../../../components/common/Button';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { Icon } from '../../../components/common/Icon';
 import { Screen } from '../../../components/common/Screen';
 import { SearchField } from '../../../components/common/SearchField';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 import type { ChatOption } from '../../../hooks/chats/useChatOptions';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -98,12 +98,7 @@ export function ForwardScreen({
         aria-checked={isChecked}
         option={chat}
         query={query}
-        trailing={
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isChecked ? 'primaryText' : 'borderStrong'}
-          />
-        }
+        trailing={<SelectionMark shape="circle" isChecked={isChecked} />}
         onPress={() => toggleChat(chat)}
       />
     );

@@ -5,7 +5,7 @@ import { ParticipantScreen } from '../../../components/chats/ParticipantScreen';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { SharedContentList } from '../../../components/content/shared/SharedContentList';
-import { SHARED_KIND_ICONS } from '../../../constants/sharedKindIcons';
+import { SHARED_KIND_ICONS } from '../../../constants/icons';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import type { ScreenProps } from '../../../types/navigation';
 

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { eventsApi } from '../../../api/events.api';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
+import { createReportAction } from '../../../hooks/content/useContentActions';
 import { useEvent } from '../../../hooks/events/useEvent';
 import { useEventPermissions } from '../../../hooks/events/useEventPermissions';
 import { useIsPublicPageAllowed } from '../../../hooks/events/useIsPublicPageAllowed';
@@ -84,17 +85,12 @@ export function useEventActions(eventId: string): IconAction[] {
   const authorId = getEventAuthorId(event);
   const menuActions = compact<SheetAction | false>([
     ...(isOrganizer ? adminActions : []),
-    authorId !== account.id && {
-      label: t('common.report'),
-      icon: 'flag-outline',
-      requiresConnection: true,
-      onPress: () =>
-        navigation.navigate('ReportContent', {
-          documentPath: collections.events.getDocumentPath(eventId),
-          authorId,
-          groupId,
-        }),
-    },
+    authorId !== account.id &&
+      createReportAction(navigation, {
+        documentPath: collections.events.getDocumentPath(eventId),
+        authorId,
+        groupId,
+      }),
   ]);
 
   const shareEvent = (): void => {

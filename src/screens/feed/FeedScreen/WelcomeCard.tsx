@@ -78,7 +78,6 @@ export function WelcomeCard(): ReactElement {
           <IconButton
             icon="close"
             label={t('feed.welcome.close')}
-            color="textSecondary"
             onPress={() => dispatch(welcomeDismissed())}
             style={styles.closeButton}
           />

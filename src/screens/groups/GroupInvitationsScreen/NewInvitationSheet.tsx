@@ -6,11 +6,10 @@ import { admissionApi } from '../../../api/admission.api';
 import { AppText } from '../../../components/common/AppText';
 import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Button } from '../../../components/common/Button';
-import { Chip } from '../../../components/common/Chip';
+import { ChipGroup } from '../../../components/common/ChipGroup';
 import { InlineError } from '../../../components/common/InlineError';
 import { useServices } from '../../../hooks/useServices';
 import { describeJoinHistory } from '../../../utils/groups/groupTexts';
-import { useStyles } from './styles';
 
 const DEFAULT_OPTIONS: GroupInvitationOptions = { lifetimeDays: 7, maxUseCount: null };
 const OPTION_CHOICES = [
@@ -31,7 +30,6 @@ export function NewInvitationSheet({
   ...sheetProps
 }: NewInvitationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { generateId } = useServices();
   const [idempotencyKey, setIdempotencyKey] = useState(generateId);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
@@ -53,25 +51,21 @@ export function NewInvitationSheet({
       {OPTION_CHOICES.map(([name, values]) => {
         const label = t(`groups.admission.invitations.${name}.label`);
         return (
-          <View key={name} role="radiogroup" aria-label={label}>
+          <View key={name}>
             <AppText variant="small" weight="semibold">
               {label}
             </AppText>
-            <View style={styles.chips}>
-              {values.map((value) => (
-                <Chip
-                  key={String(value)}
-                  role="radio"
-                  label={
-                    value === null
-                      ? t('groups.admission.invitations.unlimited')
-                      : t(`groups.admission.invitations.${name}.value`, { count: value })
-                  }
-                  isSelected={options[name] === value}
-                  onPress={() => setOptions({ ...options, [name]: value })}
-                />
-              ))}
-            </View>
+            <ChipGroup<number | null>
+              label={label}
+              options={values}
+              getOptionLabel={(count) =>
+                count === null
+                  ? t('groups.admission.invitations.unlimited')
+                  : t(`groups.admission.invitations.${name}.value`, { count })
+              }
+              value={options[name]}
+              onChange={(value) => setOptions({ ...options, [name]: value })}
+            />
           </View>
         );
       })}

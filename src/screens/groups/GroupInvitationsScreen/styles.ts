@@ -11,5 +11,4 @@ export const useStyles = createStyles(({ spacing }) => ({
   },
   details: { flexGrow: 1, flexBasis: QR_CODE_SIZE, gap: spacing.xs },
   status: { alignItems: 'center', gap: spacing.xxs, marginBottom: spacing.md },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

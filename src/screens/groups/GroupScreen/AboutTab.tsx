@@ -8,7 +8,7 @@ import { CoverScrollView } from '../../../components/common/coverHeader/CoverScr
 import { LinkedText } from '../../../components/common/LinkedText';
 import { ListRow } from '../../../components/common/ListRow';
 import { GroupRules } from '../../../components/groups/GroupRules';
-import { GROUP_VISIBILITY_ICONS } from '../../../constants/groupVisibilityIcons';
+import { GROUP_VISIBILITY_ICONS } from '../../../constants/icons';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatMonthYear } from '../../../utils/formatDate';
 import { GroupWelcome } from './GroupWelcome';

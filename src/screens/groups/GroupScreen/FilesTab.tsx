@@ -5,7 +5,7 @@ import { ChipGroup } from '../../../components/common/ChipGroup';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { SearchField } from '../../../components/common/SearchField';
 import { SharedContentList } from '../../../components/content/shared/SharedContentList';
-import { SHARED_KIND_ICONS } from '../../../constants/sharedKindIcons';
+import { SHARED_KIND_ICONS } from '../../../constants/icons';
 import { useStyles } from './styles';
 
 const FILE_KINDS = ['file', 'media'] as const;

@@ -27,7 +27,7 @@ export function OwnRequestTag({ group }: { group: Group }): ReactElement | null 
   const { t } = useTranslation();
   const { type } = useJoinOption(group);
   if (type === 'pending') return <Tag label={t('groups.list.pending')} tint="amber" />;
-  return type === 'cooldown' ? <Tag label={t('groups.list.declined')} tint="neutral" /> : null;
+  return type === 'cooldown' ? <Tag label={t('groups.list.declined')} /> : null;
 }
 
 /** Shows the state of the member's own request, or counts those that await them as admin. */

@@ -93,14 +93,3 @@ export function InboxScreen(): ReactElement {
     </Screen>
   );
 }
-
-export function InboxSelectionPrompt(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="notifications-outline"
-      title={t('inbox.emptyDetail.title')}
-      message={t('inbox.emptyDetail.message')}
-    />
-  );
-}

@@ -5,9 +5,9 @@ import { AppList } from '../../../components/common/AppList';
 import { AppText } from '../../../components/common/AppText';
 import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Button } from '../../../components/common/Button';
-import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { SearchField } from '../../../components/common/SearchField';
+import { SelectionMark } from '../../../components/common/SelectionMark';
 import { HighlightedText } from '../../../components/search/HighlightedText';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { formatCount } from '../../../utils/formatNumber';
@@ -89,12 +89,7 @@ export function FieldFilterSheet({
         key={key}
         role="checkbox"
         aria-checked={isChecked}
-        leading={
-          <Icon
-            name={isChecked ? 'checkbox' : 'square-outline'}
-            color={isChecked ? 'primaryText' : 'borderStrong'}
-          />
-        }
+        leading={<SelectionMark shape="square" isChecked={isChecked} />}
         title={
           <AppText>
             <HighlightedText text={option.label} query={query} isFuzzy />

@@ -5,6 +5,7 @@ import { membershipsApi } from '../../../api/memberships.api';
 import type { IconAction } from '../../../components/common/IconButton';
 import type { SheetAction } from '../../../context/DialogContext';
 import { useBlockAction } from '../../../hooks/chats/useBlockAction';
+import { createReportAction } from '../../../hooks/content/useContentActions';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { hasProfile } from '../../../hooks/members/memberSummaries';
 import { useMemberDetails } from '../../../hooks/members/useMemberDetails';
@@ -76,16 +77,12 @@ export function useProfileMenu(member: MemberSummary): IconAction {
     onPress: shareLink,
   };
   const reportAction: SheetAction = {
-    label: t('common.report'),
-    icon: 'flag-outline',
+    ...createReportAction(navigation, {
+      documentPath: collections.members.getDocumentPath(member.id),
+      authorId: member.id,
+      groupId: null,
+    }),
     isDestructive: true,
-    requiresConnection: true,
-    onPress: () =>
-      navigation.navigate('ReportContent', {
-        documentPath: collections.members.getDocumentPath(member.id),
-        authorId: member.id,
-        groupId: null,
-      }),
   };
   const manageAction: SheetAction = {
     label: t('members.profile.manage'),

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { Chip } from '../../../components/common/Chip';
-import { ChipRow } from '../../../components/profiles/ChipRow';
+import { ChipRow } from '../../../components/common/ChipGroup';
 import { useMemberProfile } from '../../../hooks/members/useMemberProfile';
 import { useOwnValues, useProfileFields } from '../../../hooks/members/useProfileFields';
 import { useMemberId } from '../../../hooks/useAccount';

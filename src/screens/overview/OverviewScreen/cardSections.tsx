@@ -1,20 +1,18 @@
 import { getEventPhase, isEventOpen, type Group } from '@clubroom/domain';
 import { compact } from 'es-toolkit/array/compact';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { eventsApi } from '../../../api/events.api';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { EventCover } from '../../../components/events/EventCover';
 import { EventDateTile } from '../../../components/events/EventDateTile';
 import { GroupCover } from '../../../components/groups/GroupCover';
+import { useUpcomingEvents } from '../../../hooks/events/useUpcomingEvents';
 import { useMyGroups } from '../../../hooks/groups/useMyGroups';
 import { useSuggestedGroups } from '../../../hooks/groups/useSuggestedGroups';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { useSubscription } from '../../../hooks/useSubscription';
 import { formatEventStart } from '../../../utils/events/formatEventTime';
 import { formatGroupSummary } from '../../../utils/groups/groupTexts';
 import { OverviewSection, type SectionProps } from './OverviewSection';
@@ -49,12 +47,12 @@ export function NextEvents(props: SectionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow();
-  const { value = [] } = useSubscription(eventsApi.endpoints.getUpcomingEvents, undefined);
+  const { value = [] } = useUpcomingEvents(undefined, nowMs);
   const events = value.filter((event) => isEventOpen(getEventPhase(event, nowMs)));
   return (
     <OverviewSection
       title={t('events.list.upcoming')}
-      items={sortBy(events, ['startsAt'])}
+      items={events}
       {...props}
       renderItem={(event) => (
         <CoverCard

@@ -1,18 +1,13 @@
 import { getDirectMemberIds, type MessageSearchFilter } from '@clubroom/domain';
-import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
+import { formatFilterDate } from '../../../utils/formatDate';
 import { FilterPickers, type FilterProps, type PickerField } from './FilterPickers';
 import { useStyles } from './styles';
-
-/** Formats `day` (`YYYY-MM-DD`) as "18 Dec 2026". */
-function formatDay(day: string): string {
-  return moment(day).format('D MMM YYYY');
-}
 
 /** Returns the label of each field that is set, such as "From Ada Sample". */
 function useValueLabels({
@@ -31,8 +26,8 @@ function useValueLabels({
       t(getDirectMemberIds(channelId) ? 'search.filters.with' : 'search.filters.in', {
         name: channelTitle,
       }),
-    firstDay: firstDay && t('search.filters.since', { date: formatDay(firstDay) }),
-    lastDay: lastDay && t('search.filters.until', { date: formatDay(lastDay) }),
+    firstDay: firstDay && t('search.filters.since', { date: formatFilterDate(firstDay) }),
+    lastDay: lastDay && t('search.filters.until', { date: formatFilterDate(lastDay) }),
   };
 }
 

@@ -38,14 +38,3 @@ export function SearchScreen(): ReactElement {
     </Screen>
   );
 }
-
-export function ResultSelectionPrompt(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="albums-outline"
-      title={t('search.all.emptyDetail')}
-      message={t('search.all.emptyDetailHint')}
-    />
-  );
-}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/common/AppText';
 import { Icon } from '../../../../components/common/Icon';
 import { ListRow } from '../../../../components/common/ListRow';
+import { SelectionMark } from '../../../../components/common/SelectionMark';
 import { useRowAdmins } from './useGroupOptions';
 
 interface ImportGroupRowProps {
@@ -39,12 +40,7 @@ export function ImportGroupRow({ group, onChooseAdmins }: ImportGroupRowProps): 
     <ListRow
       role="checkbox"
       aria-checked={isIncluded}
-      leading={
-        <Icon
-          name={isIncluded ? 'checkbox' : 'square-outline'}
-          color={isIncluded ? 'primaryText' : 'borderStrong'}
-        />
-      }
+      leading={<SelectionMark shape="square" isChecked={isIncluded} />}
       title={<AppText weight="semibold">{existingGroup?.name ?? name}</AppText>}
       subtitle={[
         t('assignments.step.people', { count: personCount }),

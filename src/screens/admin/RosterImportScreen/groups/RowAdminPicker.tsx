@@ -3,10 +3,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppList } from '../../../../components/common/AppList';
 import { Avatar } from '../../../../components/common/Avatar';
-import { Icon } from '../../../../components/common/Icon';
 import { ListRow } from '../../../../components/common/ListRow';
 import { Notice } from '../../../../components/common/Notice';
 import { SearchField } from '../../../../components/common/SearchField';
+import { SelectionMark } from '../../../../components/common/SelectionMark';
 import { useSearchListProps } from '../../../../hooks/search/useSearchListProps';
 import { useStyles } from '../styles';
 import { useRowAdmins, type ImportedPerson } from './useGroupOptions';
@@ -33,12 +33,7 @@ export function RowAdminPicker({ group }: { group: ImportGroup }): ReactElement 
         leading={<Avatar id={email} name={person.name ?? ''} />}
         title={person.name ?? email}
         subtitle={person.name && email}
-        trailing={
-          <Icon
-            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-            color={isChecked ? 'primaryText' : 'borderStrong'}
-          />
-        }
+        trailing={<SelectionMark shape="circle" isChecked={isChecked} />}
         onPress={() => toggleAdmin(person)}
       />
     );

@@ -22,7 +22,7 @@ import { draftChanged } from '../../../../reducers/drafts.reducer';
 import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { useMessage } from '../useMessage';
-import { ReplyBanner } from './ReplyBanner';
+import { MessageReplyBanner } from './MessageReplyBanner';
 import { useStyles } from './styles';
 import { useVoiceRecorder } from './useVoiceRecorder';
 import { RecordingControls, ReviewControls } from './VoiceControls';
@@ -195,7 +195,7 @@ export const MessageComposer = memo(function MessageComposer({
       ) : (
         <>
           {draft.replyToId !== null && (
-            <ReplyBanner
+            <MessageReplyBanner
               channelId={channelId}
               messageId={draft.replyToId}
               onCancel={() => setReplyToId(null)}

@@ -157,7 +157,6 @@ export function MessageList({
         contentContainerStyle={
           measurementPhase === 'measuring' ? MEASURING_CONTENT_STYLE : styles.content
         }
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         onStartReached={list.loadOlder}
         onStartReachedThreshold={OLDER_PAGE_THRESHOLD}

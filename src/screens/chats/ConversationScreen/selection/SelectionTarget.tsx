@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AppPressable } from '../../../../components/common/AppPressable';
-import { Icon } from '../../../../components/common/Icon';
+import { SelectionMark } from '../../../../components/common/SelectionMark';
 import { useDisplayText } from '../../../../hooks/content/useMentions';
 import { createStyles } from '../../../../theme';
 import { useConversation } from '../ConversationContext';
@@ -26,10 +26,7 @@ export function SelectionTarget({ message, isSelected }: SelectionTargetProps): 
       onPress={() => toggleSelection(message)}
       style={styles.target}
     >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        color={isSelected ? 'primaryText' : 'borderStrong'}
-      />
+      <SelectionMark shape="circle" isChecked={isSelected} />
     </AppPressable>
   );
 }
