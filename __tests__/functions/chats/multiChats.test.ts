@@ -27,6 +27,7 @@ import {
   writeChatPrefs,
 } from '../../support/chats';
 import { listObjectKeys, storeObject } from '../../support/devServer';
+import { expectErrorCode } from '../../support/expectErrorCode';
 import { waitUntil } from '../../support/waitUntil';
 import { callAs, createMembers, registerDevice, setAccountStatus } from '../groups/groupHelpers';
 
@@ -34,8 +35,6 @@ type Entity = { id: string };
 
 const listIds = (...members: Entity[]) => members.map(({ id }) => id);
 const readMemberIds = async (channelId: string) => (await readChannel(channelId))?.memberIds;
-const expectErrorCode = (call: Promise<unknown>, code: string) =>
-  expect(call).rejects.toMatchObject({ details: { code } });
 
 function addParticipants(actor: Entity, channelId: string, ...members: Entity[]) {
   return callAs(actor, 'addChatParticipants', { channelId, memberIds: listIds(...members) });

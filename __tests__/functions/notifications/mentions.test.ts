@@ -1,6 +1,12 @@
-import { createMentionToken, EVERYONE_MENTION_ID, MUTED_FOREVER } from '@clubroom/domain';
+import {
+  collections,
+  createMentionToken,
+  EVERYONE_MENTION_ID,
+  MUTED_FOREVER,
+} from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
-import { createTestMember } from '../../support/admin';
+import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
+import { adminFirestore, createTestMember } from '../../support/admin';
 import { createTestChat, storeMessage, writeChatPrefs } from '../../support/chats';
 import { registerTestDevice } from '../../support/deviceTokens';
 import {
@@ -97,4 +103,18 @@ test.each(['mute', 'block'])('a %s stops the push of a mention', async (obstacle
     : writeChatPrefs([{ memberId: member.id, channelId: group.id, mutedUntil: MUTED_FOREVER }]));
   await sendMessage(createMentionToken(member.id));
   expect(await readPushBodies(token)).toEqual([]);
+});
+
+test('a mention in a post, also of everyone, passes the level "mentions" and shows the name', async () => {
+  const { member, group, token, publishPost } = await createNotifiedGroup();
+  await adminFirestore
+    .doc(collections.memberSettings.getDocumentPath(member.id))
+    .set({ groupNotificationLevels: { [group.id]: 'mentions' } });
+  await waitForTriggers();
+  await publishPost();
+  for (const id of [member.id, EVERYONE_MENTION_ID])
+    await publishPost({ text: createMentionToken(id), mentionIds: [id] });
+  expect((await readPushBodies(token)).sort()).toEqual(
+    [`@${member.displayName}`, '@everyone'].sort(),
+  );
 });
