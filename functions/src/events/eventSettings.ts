@@ -1,6 +1,6 @@
 import { collections, eventSettingsSchema } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { saveSettings } from '../admin/saveSettings';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 
@@ -13,10 +13,7 @@ export const setGroupEventsEnabled: CallableHandler<'setGroupEventsEnabled'> = a
   context,
   { input, caller },
 ) => {
-  const { firestore } = context;
-  const batch = firestore.batch();
-  batch.set(firestore.doc(collections.eventSettings.getDocumentPath()), input);
+  const path = collections.eventSettings.getDocumentPath();
   const action = input.areGroupEventsEnabled ? 'group_events_enabled' : 'group_events_disabled';
-  writeAuditEntry(context, batch, { groupId: null, actorId: caller.id, action, targetId: null });
-  await batch.commit();
+  await saveSettings(context, path, input, { actorId: caller.id, action });
 };

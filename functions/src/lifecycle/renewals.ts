@@ -10,7 +10,7 @@ import {
 } from '@clubroom/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { queryOrganizationAdmins } from '../admin/organizationAdmins';
-import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { saveSettings } from '../admin/saveSettings';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -69,13 +69,8 @@ export const saveRenewalSettings: CallableHandler<'saveRenewalSettings'> = async
   context,
   { input, caller },
 ) => {
-  const batch = context.firestore.batch();
-  batch.set(context.firestore.doc(collections.renewalSettings.getDocumentPath()), input);
-  writeAuditEntry(context, batch, {
-    groupId: null,
-    actorId: caller.id,
-    action: input.gracePeriodDays === null ? 'automatic_lapse_disabled' : 'automatic_lapse_enabled',
-    targetId: null,
-  });
-  await batch.commit();
+  const path = collections.renewalSettings.getDocumentPath();
+  const action =
+    input.gracePeriodDays === null ? 'automatic_lapse_disabled' : 'automatic_lapse_enabled';
+  await saveSettings(context, path, input, { actorId: caller.id, action });
 };

@@ -1,6 +1,6 @@
 import { collections, mailSettingsSchema } from '@clubroom/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { saveSettings } from '../admin/saveSettings';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 
@@ -14,10 +14,7 @@ export const setMailEnabled: CallableHandler<'setMailEnabled'> = async (
   context,
   { input, caller },
 ) => {
-  const { firestore } = context;
-  const batch = firestore.batch();
-  batch.set(firestore.doc(collections.mailSettings.getDocumentPath()), input);
+  const path = collections.mailSettings.getDocumentPath();
   const action = input.isEnabled ? 'mail_enabled' : 'mail_disabled';
-  writeAuditEntry(context, batch, { groupId: null, actorId: caller.id, action, targetId: null });
-  await batch.commit();
+  await saveSettings(context, path, input, { actorId: caller.id, action });
 };

@@ -9,7 +9,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { readAccounts } from '../auth/findAccounts';
 import { deleteDocumentsByField } from '../collections/deleteDocuments';
 import { readContent } from '../content/readContent';
-import { commitRemoval } from '../content/removeContent';
+import { commitRemoval, type Moderator } from '../content/removeContent';
 import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -19,6 +19,18 @@ import { runGroupTransaction } from '../groups/groupTransaction';
 /** Closes every group report on the content at `documentPath`, which an admin has removed. */
 export function closeGroupReports(context: FunctionsContext, documentPath: string): Promise<void> {
   return deleteDocumentsByField(context, collections.groupReports, 'documentPath', documentPath);
+}
+
+/** Removes the event, post, comment or message at `documentPath`, with no access check. */
+export async function removeEventOrContent(
+  context: FunctionsContext,
+  documentPath: string,
+  moderator: Moderator,
+): Promise<void> {
+  if (getReportedContentType(documentPath) === 'event')
+    return removeEvent(context, documentPath, moderator);
+  const record = await readContent(context, documentPath);
+  if (record) await commitRemoval(context, documentPath, record, moderator);
 }
 
 /** The organization's report stays open, so a group cannot suppress one. */
@@ -47,12 +59,6 @@ export const resolveGroupReport: CallableHandler<'resolveGroupReport'> = async (
     },
   );
   if (!shouldRemoveContent) return;
-  const moderator = { actorId, usesOrganizationRole: false };
-  if (getReportedContentType(documentPath) === 'event') {
-    await removeEvent(context, documentPath, moderator);
-  } else {
-    const record = await readContent(context, documentPath);
-    if (record) await commitRemoval(context, documentPath, record, moderator);
-  }
+  await removeEventOrContent(context, documentPath, { actorId, usesOrganizationRole: false });
   await closeGroupReports(context, documentPath);
 };

@@ -11,18 +11,15 @@ import { suspendMembers } from '../admin/suspendMembers';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import { readAccounts } from '../auth/findAccounts';
 import { createNameRemovalFields } from '../chats/writeChatChanges';
-import { readContent } from '../content/readContent';
-import { commitRemoval } from '../content/removeContent';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { removeEvent } from '../events/removeEvent';
 import { deleteReleasedUploads, releaseUploads } from '../media/pendingUploads';
 import { readMembers } from '../members/readMembers';
 import { writeMember } from '../members/writeMember';
 import { planValuesWrite } from '../profiles/planValuesWrite';
-import { closeGroupReports } from './resolveGroupReport';
+import { closeGroupReports, removeEventOrContent } from './resolveGroupReport';
 
 /** Removes what the member entered, except their name. Values that admins edit remain. */
 async function clearProfile(
@@ -69,21 +66,13 @@ async function removeReportedContent(
   actorId: string,
   { documentPath, authorId }: Report,
 ): Promise<void> {
-  if (getReportedContentType(documentPath) === 'profile') {
-    return clearProfile(context, actorId, authorId);
-  }
-  if (getReportedContentType(documentPath) === 'chat') {
-    return removeChatName(context, actorId, { documentPath, authorId });
-  }
-  const moderator = { actorId, usesOrganizationRole: true };
-  if (getReportedContentType(documentPath) === 'event') {
-    await removeEvent(context, documentPath, moderator);
-    // Other content has a trigger for this.
-    return closeGroupReports(context, documentPath);
-  }
-  const record = await readContent(context, documentPath);
-  if (record === null) return;
-  await commitRemoval(context, documentPath, record, moderator);
+  const contentType = getReportedContentType(documentPath);
+  if (contentType === 'profile') return clearProfile(context, actorId, authorId);
+  if (contentType === 'chat') return removeChatName(context, actorId, { documentPath, authorId });
+
+  await removeEventOrContent(context, documentPath, { actorId, usesOrganizationRole: true });
+  // The trigger of other content closes its group reports.
+  if (contentType === 'event') await closeGroupReports(context, documentPath);
 }
 
 /** Acts on an open report. Removing the content also resolves its other reports. */
