@@ -1,5 +1,6 @@
 import { collections, DAY_MS } from '@clubroom/domain';
 import { sortBy } from 'es-toolkit';
+import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { adminFirestore } from '../emulators/adminContext';
 import { TEST_LOGINS } from '../testLogins/testLogins';
@@ -17,10 +18,12 @@ export async function seedInvitations({ members }: SeedData): Promise<void> {
     UNINVITED_COUNT,
   );
   const sentAt = new Date(Date.now() - 20 * DAY_MS);
+  const updatedAt = FieldValue.serverTimestamp();
   const batch = adminFirestore.batch();
   for (const [index, { ref }] of invitedEntries.entries()) {
-    if (index === 0) batch.update(ref, { invitationStatus: 'refused', isAddressRefused: true });
-    else batch.update(ref, { invitationStatus: 'sent', invitedAt: sentAt });
+    if (index === 0)
+      batch.update(ref, { invitationStatus: 'refused', isAddressRefused: true, updatedAt });
+    else batch.update(ref, { invitationStatus: 'sent', invitedAt: sentAt, updatedAt });
   }
   batch.create(adminFirestore.doc(collections.mailings.getDocumentPath(randomUUID())), {
     type: 'invitation',

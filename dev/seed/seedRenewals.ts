@@ -1,4 +1,5 @@
 import { collections, DAY_MS, toIsoDate } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { endMemberships } from '../../functions/src/lifecycle/memberships';
 import { adminFirestore, functionsContext } from '../emulators/adminContext';
 import { TEST_LOGINS } from '../testLogins/testLogins';
@@ -15,9 +16,10 @@ const FORMER_MEMBERS = [
 ] as const;
 
 async function setMemberUntil(entryId: string, remainingDayCount: number): Promise<void> {
-  await adminFirestore
-    .doc(collections.rosterEntries.getDocumentPath(entryId))
-    .update({ memberUntil: toIsoDate(Date.now() + remainingDayCount * DAY_MS) });
+  await adminFirestore.doc(collections.rosterEntries.getDocumentPath(entryId)).update({
+    memberUntil: toIsoDate(Date.now() + remainingDayCount * DAY_MS),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
 }
 
 /** Runs after `seedAdmin`, which replaces the roster entries. */

@@ -56,6 +56,7 @@ function writeAccount(firestore: Firestore, batch: WriteBatch, member: TestMembe
       'moderatorGroupIds',
     ]),
     termsAcceptedAt: termsAcceptedAt === null ? null : toTimestamp(termsAcceptedAt),
+    accessChangedAt: FieldValue.serverTimestamp(),
   });
   batch.set(firestore.doc(collections.rosterEntries.getDocumentPath(id)), {
     email,

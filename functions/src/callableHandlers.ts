@@ -90,7 +90,12 @@ import {
   saveProfileField,
   setProfileFieldRetired,
 } from './profiles/fieldCallables';
-import { getMemberDetails, saveMemberValues, setUnlisted } from './profiles/valueCallables';
+import {
+  countSharedGroups,
+  getMemberDetails,
+  saveMemberValues,
+  setUnlisted,
+} from './profiles/valueCallables';
 import { registerDeviceToken } from './push/registerDeviceToken';
 import { unregisterDeviceToken } from './push/unregisterDeviceToken';
 import { reportContent } from './reports/reportContent';
@@ -139,6 +144,7 @@ export const callableHandlers: CallableHandlers = {
   saveMemberValues,
   setUnlisted,
   getMemberDetails,
+  countSharedGroups,
 
   // Groups
   createGroup,

@@ -23,26 +23,24 @@ import { createCallableMutation, createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, readQuery } from './core/documents';
 import { getAdminGrant } from './core/grants';
+import {
+  searchCandidates,
+  type CandidateResults,
+  type CandidateSearch,
+} from './core/searchCandidates';
 import type { StoreServices } from './StoreServices';
 
 /** Per chunk of groups. Badges show "99+" long before this. */
 const MAX_COUNTED_REQUEST_COUNT = 500;
 const RECENT_MEMBER_COUNT = 3;
-const CONCURRENT_SEARCH_QUERY_COUNT = 5;
 
 export type MembershipFilter = Pick<GroupMembership, 'groupId' | 'status'> &
   Partial<Pick<GroupMembership, 'role'>>;
 
-export interface MembershipSearch {
+interface MembershipSearch extends CandidateSearch {
   groupId: string;
-  /** The directory's matches, best first. */
-  candidateIds: string[];
   /** Without it, the search finds members and bans, which only admins and moderators may read. */
   status?: 'active' | 'banned';
-  /** The search stops reading once it has this many results. */
-  minCount: number;
-  /** Any text that changes with the group's memberships, which repeats the search. */
-  revision: string;
 }
 
 function getMembershipsPath(): string {
@@ -73,32 +71,16 @@ function queryMembershipsInGroups(
   );
 }
 
-async function searchMemberships(
+function searchMemberships(
   { firebase: { firestore } }: StoreServices,
-  { groupId, candidateIds, status, minCount }: MembershipSearch,
-): Promise<{ memberships: GroupMembership[]; hasMore: boolean }> {
-  const filter = { groupId, ...(status && { status }) };
-  const memberships: GroupMembership[] = [];
-  for (const idChunks of chunk(
-    chunk(candidateIds, MAX_IN_FILTER_SIZE),
-    CONCURRENT_SEARCH_QUERY_COUNT,
-  )) {
-    if (memberships.length >= minCount) return { memberships, hasMore: true };
-    const results = await Promise.all(
-      idChunks.map((ids) =>
-        readQuery(
-          queryMemberships(firestore, filter, where('memberId', 'in', ids), limit(ids.length)),
-          groupMembershipSchema,
-        ),
-      ),
-    );
-    memberships.push(
-      ...results
-        .flat()
-        .filter((result) => result.status === 'active' || result.status === 'banned'),
-    );
-  }
-  return { memberships, hasMore: false };
+  { groupId, status, ...search }: MembershipSearch,
+): Promise<CandidateResults<GroupMembership>> {
+  return searchCandidates(
+    queryMemberships(firestore, { groupId, ...(status && { status }) }),
+    groupMembershipSchema,
+    search,
+    (membership) => membership.status === 'active' || membership.status === 'banned',
+  );
 }
 
 async function readAllRequests(

@@ -41,6 +41,7 @@ export const profilesApi = baseApi
         providesTags: ['MemberDetails'],
         keepUnusedDataFor: 0,
       }),
+      countSharedGroups: build.query(createCallableMutation('countSharedGroups')),
 
       saveMemberValues: build.mutation({
         ...createCallableMutation('saveMemberValues'),

@@ -35,7 +35,7 @@ interface MutationLifecycle<TResult> {
   queryFulfilled: Promise<{ data: TResult }>;
 }
 
-/** Applies a successful mutation to the loaded entries, because a reload reads the whole roster. */
+/** Applies a successful mutation to the loaded entries, because a reload downloads the whole roster. */
 export async function patchRoster<TResult>(
   { dispatch, getState, queryFulfilled }: MutationLifecycle<TResult>,
   getEntries: (entries: RosterListEntry[], result: TResult) => RosterListEntry[],

@@ -5,18 +5,36 @@ import {
   collections,
   eventMessageSchema,
   MAX_EVENT_MESSAGE_COUNT,
-  RSVP_STATUSES,
   rsvpSchema,
+  type Allocation,
   type CollectionDefinition,
+  type Rsvp,
 } from '@clubroom/domain';
-import { limit, orderBy, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
+import {
+  collection,
+  getAggregateFromServer,
+  limit,
+  orderBy,
+  query,
+  sum,
+  where,
+  type Query,
+  type QueryConstraint,
+} from 'firebase/firestore';
 import type { z } from 'zod';
 import { baseApi } from './baseApi';
 import { createListSubscription } from './core/createListSubscription';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
-import { createCallableMutation } from './core/createRequest';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { createQuerySubscription } from './core/createSubscription';
 import { MAX_QUERY_LIMIT, toTimestamp } from './core/documents';
+import {
+  searchCandidates,
+  type CandidateResults,
+  type CandidateSearch,
+} from './core/searchCandidates';
+import { withTimeout } from './core/withTimeout';
+import type { StoreServices } from './StoreServices';
 
 /** Without an argument, the list is live. With one, it is only as current as that event. */
 type OwnListArgument = { eventUpdatedAt: number } | undefined;
@@ -26,6 +44,15 @@ interface EventListArgument {
   /** The event's. The query restarts when the access to this group ends. */
   groupId: string | null;
   maxCount?: number;
+}
+
+/** A `going` RSVP, or its allocation if the event has a capacity. */
+export type Attendee = Rsvp | Allocation;
+
+interface AttendeeSearch extends CandidateSearch {
+  eventId: string;
+  hasCapacity: boolean;
+  isOrganizer: boolean;
 }
 
 function queryByEvent(
@@ -39,6 +66,46 @@ function queryByEvent(
 /** The rules require this filter of everyone but organizers. It omits the RSVPs of version 1.0.0. */
 function createVisibilityFilter(field: 'answeredAt' | 'queuedAt'): QueryConstraint {
   return where(field, '>', toTimestamp(0));
+}
+
+function createGoingFilters(shouldIncludePrivate: boolean): QueryConstraint[] {
+  const statusFilter = where('status', '==', 'going');
+  return shouldIncludePrivate
+    ? [statusFilter]
+    : [statusFilter, createVisibilityFilter('answeredAt')];
+}
+
+function createQueueOrder(shouldIncludePrivate: boolean): QueryConstraint {
+  return shouldIncludePrivate ? orderBy('queuedAt') : createVisibilityFilter('queuedAt');
+}
+
+function searchAttendees(
+  { firebase: { firestore } }: StoreServices,
+  { eventId, hasCapacity, isOrganizer, ...search }: AttendeeSearch,
+): Promise<CandidateResults<Attendee>> {
+  const [path, schema, constraints] = hasCapacity
+    ? [collections.allocations.getPath(), allocationDocumentSchema, [createQueueOrder(isOrganizer)]]
+    : [collections.rsvps.getPath(), rsvpSchema, createGoingFilters(isOrganizer)];
+  const source = query(
+    collection(firestore, path),
+    where('eventId', '==', eventId),
+    ...constraints,
+  );
+  return searchCandidates<Attendee>(source, schema, search);
+}
+
+/** The RSVPs of version 1.0.0, which it omits, have no guests. */
+async function countGuests(
+  { firebase: { firestore } }: StoreServices,
+  { eventId }: { eventId: string; eventUpdatedAt: number },
+): Promise<number> {
+  const rsvps = query(
+    collection(firestore, collections.rsvps.getPath()),
+    where('eventId', '==', eventId),
+    ...createGoingFilters(false),
+  );
+  const snapshot = await withTimeout(getAggregateFromServer(rsvps, { total: sum('guestCount') }));
+  return snapshot.data().total;
 }
 
 /** Defines the list of the member's documents for all events. */
@@ -74,19 +141,16 @@ export const rsvpsApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: rsvpSchema,
         getPath: () => collections.rsvps.getPath(),
-        getQueries: (rsvps, argument: EventListArgument, account) =>
-          canManageEvent(account, argument)
-            ? RSVP_STATUSES.map((status) =>
-                queryByEvent(rsvps, argument, where('status', '==', status)),
-              )
-            : [
-                queryByEvent(
-                  rsvps,
-                  argument,
-                  where('status', '==', 'going'),
-                  createVisibilityFilter('answeredAt'),
-                ),
-              ],
+        getQueries: (rsvps, argument: EventListArgument & { isGoingOnly?: boolean }, account) => {
+          const isOrganizer = canManageEvent(account, argument);
+          const otherStatuses = isOrganizer && !argument.isGoingOnly ? ['maybe', 'no'] : [];
+          return [
+            queryByEvent(rsvps, argument, ...createGoingFilters(isOrganizer)),
+            ...otherStatuses.map((status) =>
+              queryByEvent(rsvps, argument, where('status', '==', status)),
+            ),
+          ];
+        },
       }),
     ),
     listAllocations: build.query(
@@ -94,16 +158,13 @@ export const rsvpsApi = baseApi.injectEndpoints({
         schema: allocationDocumentSchema,
         getPath: () => collections.allocations.getPath(),
         getQueries: (allocations, argument: EventListArgument, account) => [
-          queryByEvent(
-            allocations,
-            argument,
-            canManageEvent(account, argument)
-              ? orderBy('queuedAt')
-              : createVisibilityFilter('queuedAt'),
-          ),
+          queryByEvent(allocations, argument, createQueueOrder(canManageEvent(account, argument))),
         ],
       }),
     ),
+    searchAttendees: build.query({ ...createRequest(searchAttendees), keepUnusedDataFor: 0 }),
+    /** `eventUpdatedAt` is only part of the cache key. */
+    countGuests: build.query({ ...createRequest(countGuests), keepUnusedDataFor: 0 }),
     listCheckIns: build.query(
       createQuerySubscription({
         schema: checkInSchema,

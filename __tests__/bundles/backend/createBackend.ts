@@ -27,6 +27,7 @@ export function createBackend(): RequestHandler {
     '/requestSignInCode': { result: { hasCode: true } },
     '/verifySignInCode': { result: { token: 'custom-token' } },
     '/getMemberDetails': { result: { values: {}, groupIds: [] } },
+    '/countSharedGroups': { result: {} },
     '/previewGroupInvitation': { result: { group: invitingGroup } },
     '/registerDeviceToken': { result: null },
     '/createDownloadUrls': { result: { downloadUrls: {} } },

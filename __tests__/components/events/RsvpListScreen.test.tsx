@@ -5,7 +5,7 @@ import { Text } from 'react-native';
 import { eventsApi } from '../../../src/api/events.api';
 import { membersApi } from '../../../src/api/members.api';
 import { rsvpsApi } from '../../../src/api/rsvps.api';
-import { useFirstAttendeeIds } from '../../../src/hooks/rsvps/useFirstAttendeeIds';
+import { useFirstAttendeeIds } from '../../../src/hooks/rsvps/useFirstAttendees';
 import { RsvpListScreen } from '../../../src/screens/events/RsvpListScreen/RsvpListScreen';
 import { buildAccount } from '../../builders/account';
 import { buildEvent } from '../../builders/event';

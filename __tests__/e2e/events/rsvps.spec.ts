@@ -1,5 +1,7 @@
 import { DEFAULT_RSVP_SETTINGS } from '@clubroom/domain';
-import { createTestGroup, createTestMembers } from '../../support/admin';
+import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { createTestGroup, createTestMembers, startUsageMeter } from '../../support/admin';
 import { expect, getButton, test } from '../../support/browser';
 import { createTestEvent } from '../../support/events';
 import { storeRsvp } from '../../support/rsvps';
@@ -49,4 +51,39 @@ test('a waitlisted member gets a seat when the organizer adds some, then a messa
   await getButton(page, /2 going, plus 1 guest/).click();
   await expect(page.getByText(seated.displayName)).toBeVisible();
   await expect(page.getByRole('tab', { name: /^No answer/ })).toBeHidden();
+});
+
+test('a large event opens with a page, and a search and scrolling reach the rest', async ({
+  openApp,
+}) => {
+  const [organizer, member, ...attendees] = await createTestMembers(
+    range(57).map(() => ({ isUnlisted: true })),
+  );
+  const group = await createTestGroup({ admins: [organizer], members: [member] });
+  const eventId = randomUUID();
+  const [searched, last] = attendees.splice(-2);
+  await Promise.all(attendees.map(({ id }) => storeRsvp(eventId, id)));
+  await storeRsvp(eventId, searched.id, { guestCount: 2 });
+  await storeRsvp(eventId, last.id);
+  // The trigger keeps the counts of an event that is newer than its RSVPs.
+  const rsvpCounts = { going: 105, maybe: 0, no: 0 };
+  await createTestEvent({ id: eventId, groupId: group.id, rsvpCounts });
+  const page = await openApp(member, { path: `/events/${eventId}` });
+  const readUsage = await startUsageMeter([member.id]);
+
+  await getButton(page, /105 going/).click();
+  await expect(page.getByText('2 guests are coming too.')).toBeVisible();
+  await page.getByRole('searchbox').fill(searched.displayName);
+  await expect(getButton(page, RegExp(searched.displayName))).toContainText('With 2 guests');
+  const { rows } = await readUsage(['rsvps']);
+  // The event's page shows the first four attendees.
+  expect(Math.max(...rows.map((row) => row.readCount - row.lookupCount))).toBeLessThanOrEqual(54);
+
+  await page.getByRole('searchbox').clear();
+  await page.getByText('2 guests are coming too.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText(/^50 earlier answers/)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(page.getByText(last.displayName)).toBeVisible();
 });

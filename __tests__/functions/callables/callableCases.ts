@@ -108,6 +108,7 @@ export const CALLABLE_CASES: CallableCases = {
   exportOwnData: { role: 'active', input: { collectionName: 'posts', cursor: documentPath } },
   requestDeletion: { role: 'active', input: { shouldDeleteContent: true } },
   setUnlisted: { role: 'active', input: { isUnlisted: true } },
+  countSharedGroups: { role: 'active', input: { memberIds: [id] } },
   getMemberDetails: { role: 'active', input: { memberId: id } },
   cancelDeletion: { role: 'active', input: {} },
 

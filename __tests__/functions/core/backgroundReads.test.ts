@@ -5,6 +5,7 @@ import { updateMemberships } from '../../../functions/src/lifecycle/renewals';
 import { markCurrentMemberships } from '../../../functions/src/migrations/markCurrentMemberships';
 import { runMigration } from '../../../functions/src/migrations/runMigration';
 import { scheduledJobs } from '../../../functions/src/scheduledJobs';
+import { buildAccount } from '../../builders/account';
 import { buildRosterFields } from '../../builders/rosterEntry';
 import { measureUsage, TOOLING_CALLER, writeDocuments } from '../../support/admin';
 import { createEmptyOrganization } from '../../support/emptyOrganization';
@@ -68,4 +69,19 @@ test('an import preview reads only the suppressed identities of its unlisted row
     context.firestore,
   );
   expect(await countPreviewReads()).toBe(initialReadCount);
+});
+
+test('groups in common cost one read per member, at any number of groups', async () => {
+  const { context, admin } = await createEmptyOrganization();
+  const groupIds = range(60).map(String);
+  const account = buildAccount({ groupIds });
+  await context.firestore.doc(`accounts/${admin.id}`).update({ groupIds });
+  await context.firestore.doc(`accounts/${account.id}`).set(account);
+
+  const readCount = await countReads(async () =>
+    expect(await admin.call('countSharedGroups', { memberIds: [account.id] })).toEqual({
+      [account.id]: groupIds.length,
+    }),
+  );
+  expect(readCount).toBe(2);
 });

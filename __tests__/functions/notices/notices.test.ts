@@ -67,7 +67,9 @@ test('a repeated trigger mails everyone who has access once, also the uninvited 
   const { firestore, mails, addEntries, publishNotice, readStatuses, readSummary } =
     await createNoticeOrganization({ text: 'Annual <b>meeting</b>' });
   const memberId = randomUUID();
-  await firestore.doc(`accounts/${memberId}`).set(buildAccount({ status: 'suspended' }));
+  await firestore
+    .doc(`accounts/${memberId}`)
+    .set({ ...buildAccount({ status: 'suspended' }), accessChangedAt: new Date() });
   await addEntries(1, { memberId });
   await addEntries(1, { endReason: 'left' });
   const entries = [

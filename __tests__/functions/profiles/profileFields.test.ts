@@ -196,6 +196,10 @@ test('a profile has the viewer’s own groups and the public ones, also for an a
     publicGroup.id,
   ]);
   expect((await admin.call('getMemberDetails', input)).groupIds).toEqual([publicGroup.id]);
+  expect(await peer.call('countSharedGroups', { memberIds: [member.id, admin.id] })).toEqual({
+    [member.id]: 1,
+    [admin.id]: 0,
+  });
 });
 
 test('a report copies the visible fields, and clearing removes what the member entered', async () => {

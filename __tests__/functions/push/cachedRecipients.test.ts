@@ -9,8 +9,8 @@ import { handleContentWrite } from '../../../functions/src/content/handleContent
 import { indexChatMutes } from '../../../functions/src/migrations/indexChatMutes';
 import { runMigration } from '../../../functions/src/migrations/runMigration';
 import { getDeviceTokenReference } from '../../../functions/src/push/deviceTokens';
-import { MIN_CACHED_CHANGE_COUNT } from '../../../functions/src/push/readCachedQuery';
-import { readCache } from '../../../functions/src/push/recipientCaches';
+import { MIN_CACHED_CHANGE_COUNT } from '../../../functions/src/core/readCachedQuery';
+import { readCache } from '../../../functions/src/core/recipientCaches';
 import { syncDeviceTokens } from '../../../functions/src/push/syncDeviceTokens';
 import type { PushNotification } from '../../../functions/src/services/PushSender';
 import { buildMessage } from '../../builders/message';

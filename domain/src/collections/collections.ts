@@ -384,7 +384,7 @@ export const collections = {
     groupFields: { groupIds: 'keep', adminGroupIds: 'keep', moderatorGroupIds: 'keep' },
   }),
 
-  // Copies `deviceTokens` and `chatPrefs`, so its deletion follows theirs.
+  // Copies `deviceTokens`, `chatPrefs` and `rosterEntries`, so its deletion follows theirs.
   recipientCaches: defineCollection(
     'recipientCaches/{cacheKey}_{shardIndex}',
     recipientCacheShardSchema,

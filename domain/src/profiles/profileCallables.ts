@@ -8,6 +8,9 @@ import {
 } from './profileField';
 import { fieldValueChangesSchema, fieldValuesSchema } from './profileValues';
 
+/** Each member costs a read. */
+export const MAX_SHARED_GROUP_LOOKUP_COUNT = 16;
+
 export const PROFILE_ERROR_CODES = [
   'too_many_fields',
   'too_many_retired_fields',
@@ -60,5 +63,11 @@ export const profileCallables = {
     access: 'active',
     input: z.object({ memberId: idSchema }),
     output: z.object({ values: fieldValuesSchema, groupIds: z.array(z.string()) }),
+  },
+  /** By member id, the number of groups that the member shares with the caller. */
+  countSharedGroups: {
+    access: 'active',
+    input: z.object({ memberIds: z.array(idSchema).max(MAX_SHARED_GROUP_LOOKUP_COUNT) }),
+    output: z.record(z.string(), z.number()),
   },
 } satisfies CallableContracts;

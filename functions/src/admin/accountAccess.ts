@@ -53,7 +53,12 @@ export async function deactivateAccounts(
   }
   for (const { id } of accounts) {
     const reference = firestore.doc(collections.accounts.getDocumentPath(id));
-    transaction.update(reference, { status: 'suspended', endReason, isAccessChangePending: true });
+    transaction.update(reference, {
+      status: 'suspended',
+      endReason,
+      isAccessChangePending: true,
+      accessChangedAt: FieldValue.serverTimestamp(),
+    });
   }
   writeMembers(
     firestore,
@@ -80,6 +85,7 @@ export async function reactivateAccounts(
       status: members.some(({ id }) => id === memberId) ? 'active' : 'onboarding',
       endReason: null,
       isAccessChangePending: true,
+      accessChangedAt: FieldValue.serverTimestamp(),
     });
   }
   writeMembers(

@@ -1,4 +1,5 @@
 import { collections, DomainError, isSanctioned } from '@clubroom/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
@@ -26,7 +27,7 @@ export async function reinstateMember(
       await reactivateAccounts(firestore, transaction, [account]);
     } else if (isSanctioned(account)) {
       const reference = firestore.doc(collections.accounts.getDocumentPath(memberId));
-      transaction.update(reference, { endReason });
+      transaction.update(reference, { endReason, accessChangedAt: FieldValue.serverTimestamp() });
     } else {
       return [];
     }

@@ -65,6 +65,7 @@ function startDeletion(
     const { account } = await readAccountAndMember(firestore, transaction, memberId);
     transaction.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
       status: 'suspended',
+      accessChangedAt: FieldValue.serverTimestamp(),
     });
     transaction.update(requestReference, {
       startedAt: FieldValue.serverTimestamp(),

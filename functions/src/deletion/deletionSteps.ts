@@ -21,13 +21,13 @@ import { createRemovalFields } from '../content/removeContent';
 import { parseDocuments } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
+import { removeMemberFromCaches } from '../core/recipientCaches';
 import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
 import { removeInboxActor } from '../notifications/inboxEntries';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
 import { planValuesWrite } from '../profiles/planValuesWrite';
-import { removeMemberFromCaches } from '../push/recipientCaches';
 import { deleteRosterIdentity } from '../roster/rosterIdentities';
 
 export interface DeletionSubject extends DeletionRequest {

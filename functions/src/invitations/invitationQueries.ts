@@ -12,7 +12,7 @@ import {
 import { chunk } from 'es-toolkit';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import { parseDocuments, toTimestamp } from '../core/documents';
-import { readRoster } from '../roster/rosterQueries';
+import { readRosterEntries } from '../roster/rosterQueries';
 import { isReminderDue } from './invitationMailings';
 
 function queryUnjoined(firestore: Firestore, status?: RosterEntry['invitationStatus']): Query {
@@ -106,6 +106,6 @@ export function readInvitationSummary(firestore: Firestore): Promise<InvitationS
 export async function listRefusedEntries(firestore: Firestore): Promise<RosterListEntry[]> {
   const { docs } = await queryRefused(firestore).select().get();
   const entryIds = docs.map(({ id }) => id);
-  const entries = await readRoster(firestore, entryIds);
+  const entries = await readRosterEntries(firestore, entryIds);
   return entries.filter(({ endReason }) => endReason === null);
 }

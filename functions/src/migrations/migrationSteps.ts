@@ -2,6 +2,7 @@ import { CONTENT_STEPS } from './contentSteps';
 import { cutOffChatHistories } from './cutOffChatHistories';
 import { GROUP_STEPS } from './groupSteps';
 import { indexChatMutes } from './indexChatMutes';
+import { indexSuspendedAccounts } from './indexSuspendedAccounts';
 import { markCurrentMemberships } from './markCurrentMemberships';
 import type { MigrationStep } from './runMigration';
 
@@ -11,5 +12,6 @@ export const MIGRATION_STEPS: readonly MigrationStep[] = [
   cutOffChatHistories,
   ...GROUP_STEPS,
   markCurrentMemberships,
+  indexSuspendedAccounts,
   ...CONTENT_STEPS,
 ];

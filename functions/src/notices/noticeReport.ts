@@ -12,7 +12,7 @@ import type { CallableHandler } from '../core/CallableHandler';
 import { readSnapshots } from '../core/documents';
 import { formatCsv } from '../core/formatCsv';
 import { createDeliveries } from '../mail/createDeliveries';
-import { readRoster } from '../roster/rosterQueries';
+import { readRosterEntries } from '../roster/rosterQueries';
 import { readAllNoticeRecipients, readNotice, readNoticeRecipients } from './noticeRecipients';
 
 const HEADINGS = [
@@ -53,7 +53,7 @@ export const getNoticeSummary: CallableHandler<'getNoticeSummary'> = async (
       .get(),
   ]);
   const entryIds = uniq(failedDeliveries.docs.map((delivery) => String(delivery.get('entryId'))));
-  const entries = await readRoster(firestore, entryIds);
+  const entries = await readRosterEntries(firestore, entryIds);
   const recipients = await (entries.length === entryIds.length
     ? readNoticeRecipients(firestore, notice, entries)
     : readAllNoticeRecipients(firestore, notice));

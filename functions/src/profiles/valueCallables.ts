@@ -7,9 +7,10 @@ import {
   type Account,
   type Member,
 } from '@clubroom/domain';
-import { partition } from 'es-toolkit';
+import { intersection, partition } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { writeAuditEntry } from '../audit/writeAuditEntry';
+import { readAccounts } from '../auth/findAccounts';
 import type { CallableHandler } from '../core/CallableHandler';
 import { consumeRateLimit } from '../core/consumeRateLimit';
 import { parseDocument, readDocuments } from '../core/documents';
@@ -94,4 +95,14 @@ export const getMemberDetails: CallableHandler<'getMemberDetails'> = async (
     readVisibleGroupIds(firestore, caller, memberId),
   ]);
   return { values, groupIds };
+};
+
+export const countSharedGroups: CallableHandler<'countSharedGroups'> = async (
+  { firestore },
+  { input: { memberIds }, caller },
+) => {
+  const accounts = await readAccounts(firestore, firestore, memberIds);
+  return Object.fromEntries(
+    accounts.map(({ id, groupIds }) => [id, intersection(groupIds, caller.groupIds).length]),
+  );
 };

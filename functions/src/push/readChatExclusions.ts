@@ -1,9 +1,9 @@
 import { chatPrefSchema, collections, isChannelMuted, type Group } from '@clubroom/domain';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { toTimestamp } from '../core/documents';
+import { MIN_CACHED_CHANGE_COUNT, readCachedQuery } from '../core/readCachedQuery';
 import type { Delivery } from '../notifications/deliverNotification';
 import { readMemberIds } from '../notifications/readRecipients';
-import { MIN_CACHED_CHANGE_COUNT, readCachedQuery } from './readCachedQuery';
 
 const muteSchema = chatPrefSchema.pick({ memberId: true, mutedUntil: true });
 

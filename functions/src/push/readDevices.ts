@@ -3,8 +3,8 @@ import { chunk, difference, intersectionBy } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parseDocuments, readSnapshots } from '../core/documents';
+import { MIN_CACHED_CHANGE_COUNT, readCachedQuery } from '../core/readCachedQuery';
 import type { Recipients } from '../notifications/readRecipients';
-import { MIN_CACHED_CHANGE_COUNT, readCachedQuery } from './readCachedQuery';
 
 const storedDeviceSchema = deviceTokenSchema
   .omit({ updatedAt: true, registeredAt: true })

@@ -11,7 +11,7 @@ import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument, parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { suppressIdentity } from '../lifecycle/suppressedIdentities';
-import { findRosterEntry } from './rosterQueries';
+import { findRosterEntry, ROSTER_CACHE_KEY } from './rosterQueries';
 
 /** Returns the current entries, then the removed ones, whose `field` holds `value`. */
 async function findIdentities(
@@ -77,4 +77,6 @@ export async function deleteRosterIdentity(
     await deleteDocumentsByField(context, collection, 'email', email);
     await deleteDocumentsByField(context, collection, 'memberId', id);
   }
+  // A cached version of an entry can have neither the member's id nor their latest address.
+  await deleteDocumentsByField(context, collections.recipientCaches, 'cacheKey', ROSTER_CACHE_KEY);
 }

@@ -4,37 +4,68 @@ import {
   DomainError,
   MAX_MEMBER_COUNT,
   rosterEntrySchema,
-  type Account,
   type RosterEntry,
   type RosterEntryKey,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { keyBy, omit } from 'es-toolkit';
+import { compact, keyBy, omit } from 'es-toolkit';
 import { FieldPath, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { findAccounts } from '../auth/findAccounts';
-import { parseDocument, parseDocuments, readSnapshots } from '../core/documents';
+import type { z } from 'zod';
+import { findAccounts, readAccounts } from '../auth/findAccounts';
+import { parseDocument, readDocuments } from '../core/documents';
+import { readCachedQuery } from '../core/readCachedQuery';
+
+export const ROSTER_CACHE_KEY = 'roster';
+
+const accountAccessSchema = accountSchema.pick({ id: true, status: true, endReason: true });
+
+type AccountAccess = z.infer<typeof accountAccessSchema>;
 
 /** A former member whose entry was removed and added again counts as suspended, like any other. */
-function toRosterListEntry(entry: RosterEntry, account: Account | undefined): RosterListEntry {
+function toRosterListEntry(
+  entry: RosterEntry,
+  account: AccountAccess | undefined,
+): RosterListEntry {
   const isSuspended = account?.status === 'suspended' && !(account.endReason && entry.endReason);
   return { ...omit(entry, ['updatedAt']), isSuspended };
 }
 
-/** Without `entryIds`, reads every entry. */
-export async function readRoster(
-  firestore: Firestore,
-  entryIds?: string[],
-): Promise<RosterListEntry[]> {
-  const roster = firestore.collection(collections.rosterEntries.getPath());
-  const paths = entryIds?.map((id) => collections.rosterEntries.getDocumentPath(id));
+function joinAccounts(entries: RosterEntry[], accounts: AccountAccess[]): RosterListEntry[] {
+  const accountById = keyBy(accounts, ({ id }) => id);
+  return entries.map((entry) => toRosterListEntry(entry, accountById[entry.memberId ?? '']));
+}
+
+/** Returns every entry, in no defined order. Only the entries that changed cost a read each. */
+export async function readRoster(firestore: Firestore): Promise<RosterListEntry[]> {
   const [entries, suspendedAccounts] = await Promise.all([
-    paths ? readSnapshots(firestore, paths) : roster.get().then(({ docs }) => docs),
-    firestore.collection(collections.accounts.getPath()).where('status', '==', 'suspended').get(),
+    readCachedQuery({
+      cacheKey: ROSTER_CACHE_KEY,
+      groupId: null,
+      query: firestore.collection(collections.rosterEntries.getPath()),
+      changeTimeField: 'updatedAt',
+      schema: rosterEntrySchema,
+    }),
+    readCachedQuery({
+      cacheKey: 'suspendedAccounts',
+      groupId: null,
+      query: firestore
+        .collection(collections.accounts.getPath())
+        .where('status', '==', 'suspended'),
+      changeTimeField: 'accessChangedAt',
+      schema: accountAccessSchema,
+    }),
   ]);
-  const accountById = keyBy(parseDocuments(suspendedAccounts.docs, accountSchema), ({ id }) => id);
-  return parseDocuments(entries, rosterEntrySchema).map((entry) =>
-    toRosterListEntry(entry, accountById[entry.memberId ?? '']),
-  );
+  return joinAccounts(entries, suspendedAccounts);
+}
+
+export async function readRosterEntries(
+  firestore: Firestore,
+  entryIds: string[],
+): Promise<RosterListEntry[]> {
+  const paths = entryIds.map((id) => collections.rosterEntries.getDocumentPath(id));
+  const entries = await readDocuments(firestore, paths, rosterEntrySchema);
+  const memberIds = compact(entries.map(({ memberId }) => memberId));
+  return joinAccounts(entries, await readAccounts(firestore, firestore, memberIds));
 }
 
 export async function findRosterEntry(

@@ -31,7 +31,9 @@ export function useCurrentMailings(): Subscription<AdminMailing[]> {
 export function useInvitationSummary(): Subscription<InvitationSummary> {
   const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
-  const progressKey = (useCurrentMailings().value ?? [])
+  // The mailings' arrival changes the key, so an earlier request would be repeated.
+  const { value: mailings = [], isLoading: isSkipped } = useCurrentMailings();
+  const progressKey = mailings
     .map((mailing) => [
       mailing.id,
       mailing.isListed,
@@ -40,11 +42,13 @@ export function useInvitationSummary(): Subscription<InvitationSummary> {
     .join();
   const { data, refetch, ...query } = invitationsApi.useGetInvitationSummaryQuery(progressKey, {
     refetchOnMountOrArgChange: true,
+    skip: isSkipped,
   });
   useEffect(() => {
-    if (isOnline && isVisible) void refetch();
-  }, [isOnline, isVisible, refetch]);
-  const result = toAsyncResult({ ...query, refetch, currentData: data });
+    if (isOnline && isVisible && !isSkipped) void refetch();
+  }, [isOnline, isVisible, isSkipped, refetch]);
+  const isFetching = query.isFetching || isSkipped;
+  const result = toAsyncResult({ ...query, refetch, isFetching, currentData: data });
   return { ...result, error: getVisibleError(result, isOnline) };
 }
 

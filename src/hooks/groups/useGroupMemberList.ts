@@ -2,11 +2,12 @@ import type { Group, GroupRole } from '@clubroom/domain';
 import { union } from 'es-toolkit/array/union';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
+import { membershipsApi } from '../../api/memberships.api';
 import { buildMemberListItems, type MemberListItem } from '../../utils/groups/buildMemberListItems';
 import { useDirectoryStatus } from '../members/useDirectoryStatus';
 import { useMemberSearch } from '../members/useMemberSearch';
+import { useCandidateSearch } from '../search/useCandidateSearch';
 import { useMemberships, type MembershipList } from './useMemberships';
-import { useMembershipSearch } from './useMembershipSearch';
 
 export interface MemberListFilter {
   role?: GroupRole;
@@ -48,7 +49,8 @@ export function useGroupMemberList(
 
   const isServerSearch =
     isSearching && liveLists.some(({ hasMore, isTruncated }) => hasMore || isTruncated);
-  const search = useMembershipSearch(isServerSearch ? matchIds : null, {
+  const { searchMemberships } = membershipsApi.endpoints;
+  const search = useCandidateSearch(searchMemberships, isServerSearch ? matchIds : null, {
     groupId,
     status: status === 'any' ? undefined : status,
     revision: JSON.stringify([group.updatedAt, admins.value, moderators.value, bans.value]),

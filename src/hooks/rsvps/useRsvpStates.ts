@@ -11,13 +11,15 @@ import { combineSubscriptions } from '../combineSubscriptions';
 import { useAccount } from '../useAccount';
 import { useSubscription, type Subscription } from '../useSubscription';
 
-/** Follows the RSVPs that the member may see, by member id. */
+/** Follows all RSVPs that the member may see, by member id. */
 export function useRsvpStates(
   event: OrganizationEvent,
+  isEnabled: boolean,
 ): Subscription<ReadonlyMap<string, RsvpState>> {
-  const argument = canSeeAttendees(useAccount(), event)
-    ? { eventId: event.id, groupId: event.groupId }
-    : skipToken;
+  const argument =
+    canSeeAttendees(useAccount(), event) && isEnabled
+      ? { eventId: event.id, groupId: event.groupId }
+      : skipToken;
   const hasCapacity = event.rsvpSettings.capacity !== null;
   const rsvps = useSubscription(rsvpsApi.endpoints.listRsvps, argument);
   const allocations = useSubscription(

@@ -8,6 +8,7 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { SearchField } from '../../../components/common/SearchField';
+import { Skeleton } from '../../../components/common/Skeleton';
 import { Tag } from '../../../components/common/Tag';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { MemberRow } from '../../../components/members/MemberRow';
@@ -46,10 +47,17 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const [query, setQuery] = useState('');
-  const { tabs, selectedKey, selectTab, states, members, privateCount, guestCount } = useRsvpTabs(
-    event,
-    query,
-  );
+  const {
+    tabs,
+    selectedKey,
+    selectTab,
+    states,
+    members,
+    hasMore,
+    loadMore,
+    privateCount,
+    guestCount,
+  } = useRsvpTabs(event, query, checkIns !== null);
   const listProps = useSearchListProps<DirectoryEntry>(query);
   const privacyNotice =
     privateCount > 0 && selectedKey === 'going' ? (
@@ -122,7 +130,8 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
             keyExtractor={({ id }) => id}
             renderItem={renderMember}
             ListHeaderComponent={guestTotal}
-            ListFooterComponent={privacyNotice}
+            ListFooterComponent={hasMore && !members.error ? <Skeleton count={1} /> : privacyNotice}
+            onEndReached={loadMore}
           />
         )}
       </AsyncContent>

@@ -16,6 +16,7 @@ import { DirectoryRow } from './DirectoryRow';
 import { LetterIndex } from './LetterIndex';
 import { NewMemberCard } from './NewMemberCard';
 import { useStyles } from './styles';
+import { useSharedGroupCounts } from './useCommonText';
 
 /** The mean character width of Inter 600, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.53;
@@ -33,8 +34,6 @@ interface RowLayout {
 
 /** A shorter list is quicker to scroll than to jump through. */
 const MIN_INDEXED_ITEM_COUNT = 20;
-/** Bounds the queries for groups in common, which a new organization would need for everyone. */
-const MAX_GROUP_QUERY_ROW_COUNT = 8;
 
 interface DirectoryListProps {
   listProps: SearchListProps<DirectoryItem>;
@@ -100,13 +99,14 @@ export function DirectoryList({
     () => (hasCards ? arrangeCards(items, columnCount) : items),
     [hasCards, items, columnCount],
   );
+  const sharedGroupCounts = useSharedGroupCounts(items, hasCards && query === '');
   const headingIndices = useMemo(() => sections.map(({ itemIndex }) => itemIndex), [sections]);
   // A scrolled list keeps its rows in position through a live change or a new width, until the
   // filter changes.
   const [scrolledFilter, setScrolledFilter] = useState<DirectoryFilter | null>(null);
 
   const renderItem = useCallback(
-    ({ item, index }: { item: DirectoryItem; index: number }) => {
+    ({ item }: { item: DirectoryItem }) => {
       if (typeof item === 'string') {
         return (
           <View style={!hasCards && styles.heading}>
@@ -122,7 +122,7 @@ export function DirectoryList({
               <NewMemberCard
                 {...commonProps}
                 member={member}
-                shouldReadGroups={query === '' && index < MAX_GROUP_QUERY_ROW_COUNT}
+                sharedGroupCount={sharedGroupCounts?.[member.entry.id]}
               />
             </View>
           ))}
@@ -147,6 +147,7 @@ export function DirectoryList({
       columnCount,
       hasCards,
       hasLetterIndex,
+      sharedGroupCounts,
     ],
   );
 

@@ -28,7 +28,7 @@ interface NewMemberCardProps {
   fields: ProfileField[];
   query: string;
   nowMs: number;
-  shouldReadGroups: boolean;
+  sharedGroupCount: number | undefined;
 }
 
 export const NewMemberCard = memo(function NewMemberCard({
@@ -36,7 +36,7 @@ export const NewMemberCard = memo(function NewMemberCard({
   fields,
   query,
   nowMs,
-  shouldReadGroups,
+  sharedGroupCount,
 }: NewMemberCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,7 +48,7 @@ export const NewMemberCard = memo(function NewMemberCard({
   const memberId = entry.id;
   const isBlocked = useBlockedMemberIds().has(memberId);
   const isSelected = useIsRouteSelected('MemberProfile', { memberId });
-  const commonText = useCommonText(member, shouldReadGroups);
+  const commonText = useCommonText(member, sharedGroupCount);
   const { nameQuery, details } = describeMember(member, fields, query);
 
   function openChatWithGreeting(): void {

@@ -2,29 +2,48 @@ import {
   DEFAULT_FIELD_IDS,
   getValueKey,
   listFilledFields,
+  MAX_SHARED_GROUP_LOOKUP_COUNT,
   type CommonValue,
   type IndexedMember,
 } from '@clubroom/domain';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { membershipsApi } from '../../../api/memberships.api';
+import { profilesApi } from '../../../api/profiles.api';
 import { useFieldIndex } from '../../../hooks/members/useFieldIndex';
 import { useOwnValues } from '../../../hooks/members/useProfileFields';
-import { useMemberId } from '../../../hooks/useAccount';
-import { useSubscription } from '../../../hooks/useSubscription';
+import { useAccount, useMemberId } from '../../../hooks/useAccount';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
+import { useLastDefined } from '../../../hooks/useLastDefined';
 import { i18n } from '../../../i18n';
+import type { DirectoryListing } from './directoryItems';
 
 function formatCommonValue({ field, value }: CommonValue): string {
   const defaultId = Object.values(DEFAULT_FIELD_IDS).find((id) => id === field.id);
   return i18n.t(`directory.inCommon.${defaultId ?? 'otherField'}`, { value });
 }
 
-/**
- * Returns one thing that the signed-in member shares with another, or null. Groups cost a query,
- * so they are read only with `shouldReadGroups`, and only if no value is shared.
- */
+/** Returns, by id, how many groups the first members in `items` share with the signed-in member. */
+export function useSharedGroupCounts(
+  items: DirectoryListing['items'],
+  isEnabled: boolean,
+): Partial<Record<string, number>> | undefined {
+  const { id: ownId, groupIds } = useAccount();
+  const isOnline = useIsOnline();
+  const isVisible = useIsScreenVisible();
+  const memberIds = items
+    .slice(0, MAX_SHARED_GROUP_LOOKUP_COUNT)
+    .flatMap((item) => (typeof item === 'string' || item.entry.id === ownId ? [] : item.entry.id));
+  const canShareGroups = groupIds.length > 0 && memberIds.length > 0;
+  const { data } = profilesApi.useCountSharedGroupsQuery(
+    isEnabled && isOnline && isVisible && canShareGroups ? { memberIds } : skipToken,
+  );
+  return useLastDefined(data);
+}
+
+/** Returns one thing that the signed-in member shares with another, or null. */
 export function useCommonText(
   { entry: { id: memberId }, values }: IndexedMember,
-  shouldReadGroups: boolean,
+  groupCount: number | undefined,
 ): string | null {
   const isOtherMember = memberId !== useMemberId();
   const ownValues = useOwnValues().value;
@@ -36,12 +55,6 @@ export function useCommonText(
         .filter(({ fieldId, key }) => fieldId === field.id && labels.map(getValueKey).includes(key))
         .map(({ label }) => ({ field, value: label })),
     );
-  const groupCount = useSubscription(
-    membershipsApi.endpoints.getSharedMemberships,
-    isOtherMember && shouldReadGroups && hasValues && commonValues?.length === 0
-      ? { otherMemberId: memberId }
-      : skipToken,
-  ).value?.length;
 
   // A shared interest starts a conversation better than a shared city.
   const commonValue = commonValues?.find(({ field }) => field.type === 'tags') ?? commonValues?.[0];

@@ -2,7 +2,7 @@ import { canSeeAttendees, countFreeSeats, type OrganizationEvent } from '@clubro
 import { compact } from 'es-toolkit/array/compact';
 import type { ReactElement } from 'react';
 import { AvatarStack } from '../../../../components/members/AvatarStack';
-import { useFirstAttendeeIds } from '../../../../hooks/rsvps/useFirstAttendeeIds';
+import { useFirstAttendeeIds } from '../../../../hooks/rsvps/useFirstAttendees';
 import { useAccount } from '../../../../hooks/useAccount';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { i18n } from '../../../../i18n';

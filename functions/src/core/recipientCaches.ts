@@ -4,7 +4,7 @@ import { FieldValue, type Firestore, type Timestamp } from 'firebase-admin/fires
 import { warn } from 'firebase-functions/logger';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { z } from 'zod';
-import { retryOnConflict } from '../core/retryOnConflict';
+import { retryOnConflict } from './retryOnConflict';
 
 export const MAX_SHARD_ENTRY_COUNT = 3000;
 /** A document holds 1 MiB. */

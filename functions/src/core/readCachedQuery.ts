@@ -3,9 +3,9 @@ import { differenceBy } from 'es-toolkit';
 import { FieldPath, type Query, type Transaction } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import type { z } from 'zod';
-import { parseDocument, toTimestamp } from '../core/documents';
-import { isConflictError } from '../core/retryOnConflict';
+import { parseDocument, toTimestamp } from './documents';
 import { readCache, writeCache, type CacheEntry, type CacheIdentity } from './recipientCaches';
+import { isConflictError } from './retryOnConflict';
 
 /** Fewer changes are read again at each call, so a smaller result is never cached. */
 export const MIN_CACHED_CHANGE_COUNT = 20;

@@ -8,12 +8,12 @@ import {
   MAX_BISECTED_DELETION_COUNT,
   MIN_CACHED_CHANGE_COUNT,
   readCachedQuery,
-} from '../../../functions/src/push/readCachedQuery';
+} from '../../../functions/src/core/readCachedQuery';
 import {
   MAX_SHARD_ENTRY_COUNT,
   readCache,
   writeCache,
-} from '../../../functions/src/push/recipientCaches';
+} from '../../../functions/src/core/recipientCaches';
 import { triggerlessContext } from '../../support/triggerlessContext';
 
 const { firestore } = triggerlessContext;
