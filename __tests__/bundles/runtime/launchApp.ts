@@ -111,7 +111,9 @@ export function launchApp(device: Device, { backend, launchUrl, source }: Launch
 
     async waitForTexts(...texts: string[]) {
       for (const text of texts) {
-        await findNode(`text "${text}"`, ({ props }) => String(props.text).includes(text));
+        await findNode(`text "${text}"`, ({ props }) =>
+          String(props.text).replaceAll('\u00a0', ' ').includes(text),
+        );
       }
     },
 
