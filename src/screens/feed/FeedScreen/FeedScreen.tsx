@@ -1,10 +1,8 @@
-import { canPublishAnywhere } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { BrandLogo } from '../../../components/brand/BrandLogo';
 import { ChipGroup } from '../../../components/common/ChipGroup';
-import type { IconAction } from '../../../components/common/IconButton';
 import { Screen } from '../../../components/common/Screen';
 import { PostList } from '../../../components/feed/PostList';
 import { ScheduledNewsCell } from '../../../components/feed/ScheduledNewsRow';
@@ -31,7 +29,7 @@ export function FeedScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useTranslation();
   const styles = useStyles();
-  const account = useAccount();
+  const { isOrganizationAdmin } = useAccount();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
   const brand = useBrand();
   const isCompactHeight = useIsCompactHeight();
@@ -39,11 +37,6 @@ export function FeedScreen(): ReactElement {
   const { width } = useWindowDimensions();
   const { isLargeText } = useTheme();
   const isWelcomeShown = useAppSelector((state) => selectSession(state).isWelcomeShown);
-  const composeAction: IconAction = {
-    icon: 'create-outline',
-    label: t('feed.newPost'),
-    onPress: () => navigation.navigate('PostComposer', {}),
-  };
   return (
     <Screen
       title={brand.name}
@@ -65,7 +58,11 @@ export function FeedScreen(): ReactElement {
         },
       ]}
       trailing={<InboxButton />}
-      primaryAction={canPublishAnywhere(account) ? composeAction : undefined}
+      primaryAction={{
+        icon: 'create-outline',
+        label: t('feed.newPost'),
+        onPress: () => navigation.navigate('PostComposer', {}),
+      }}
     >
       <UnsentNotice />
       <ChipGroup
@@ -95,7 +92,7 @@ export function FeedScreen(): ReactElement {
           key={filter}
           groupId={null}
           filter={filter}
-          header={filter === 'news' && account.isOrganizationAdmin && <ScheduledNewsCell />}
+          header={filter === 'news' && isOrganizationAdmin && <ScheduledNewsCell />}
         />
       )}
     </Screen>
