@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Locator, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { VIEWPORTS } from '../../dev/browser/appPage';
@@ -77,10 +77,17 @@ export async function captureViewport(page: Page, name: string) {
   await writeFile(path.join(areaDirectory, `${name}.png`), await captureStableFrame(page));
 }
 
-/** Saves `screenshots/<area>/<name>.<variant>.png` for each variant, and checks accessibility. */
-export async function captureScreen(page: Page, name: string) {
+/**
+ * Saves `screenshots/<area>/<name>.<variant>.png` for each variant, and checks accessibility. Each
+ * capture waits for `expectedElement`, for a state that a change of layout interrupts.
+ */
+export async function captureScreen(page: Page, name: string, expectedElement?: Locator) {
   for (const variant of selectedVariants) {
     await applyVariant(page, variant);
+    if (expectedElement) {
+      await captureStableFrame(page);
+      await expect(expectedElement).toBeVisible();
+    }
     const fileName = `${name}.${getVariantName(variant)}`;
     await captureViewport(page, fileName);
     await expectTouchTargets(page, fileName);

@@ -60,7 +60,9 @@ for (const { state, timeoutMs, role } of [
     const page = await openApp(TEST_LOGINS.member);
     async function captureState(name: string) {
       await expect(page.getByRole(role)).toBeVisible();
-      await captureScreen(page, `${name}-${state}`);
+      // The overview of the split layout retries a failed query that it shares with the list.
+      const alert = state === 'error' ? page.getByRole(role).first() : undefined;
+      await captureScreen(page, `${name}-${state}`, alert);
     }
 
     await expect(getVisibleText(page, 'Our annual meeting')).toBeVisible();
