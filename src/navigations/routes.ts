@@ -144,7 +144,7 @@ export const routeDefinitions = {
   // Groups
   Groups: {
     component: GroupsScreen,
-    overview: ['suggestedGroups', 'myGroups'],
+    overview: ['nextEvents', 'newMembers'],
     pane: 'list',
     emptyDetail: GroupSelectionPrompt,
     link: { path: 'groups', tab: 'GroupsTab' },

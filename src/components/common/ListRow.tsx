@@ -23,6 +23,8 @@ interface ListRowProps extends Omit<AppPressableProps, 'children'> {
   hasChevron?: boolean;
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** Reduces the vertical padding. */
+  isDense?: boolean;
 }
 
 export function ListRow({
@@ -36,6 +38,7 @@ export function ListRow({
   hasChevron,
   isSelected,
   isDestructive,
+  isDense,
   style,
   ...pressableProps
 }: ListRowProps): ReactElement {
@@ -44,6 +47,7 @@ export function ListRow({
   const color = isDestructive ? 'danger' : 'text';
   const contentStyle = [
     styles.content,
+    isDense && styles.dense,
     !!(action || button) && styles.beforeAction,
     button && isLargeText && styles.stackedContent,
     pressableProps.disabled && styles.disabled,
@@ -130,6 +134,7 @@ const useStyles = createStyles(({ avatarSizes, colors, opacities, sizes, spacing
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  dense: { paddingVertical: spacing.xxs },
   beforeAction: { paddingRight: spacing.xs },
   disabled: { opacity: opacities.disabled },
   icon: { paddingHorizontal: spacing.xs },

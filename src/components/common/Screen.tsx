@@ -73,17 +73,7 @@ export function Screen({
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {cover ? (
-          <CoverHeader
-            {...cover}
-            bar={bar}
-            sideInsets={sideInsets}
-            pinned={
-              <>
-                {banner}
-                {cover.pinned}
-              </>
-            }
-          >
+          <CoverHeader {...cover} bar={bar} sideInsets={sideInsets} banner={banner}>
             {content}
           </CoverHeader>
         ) : (

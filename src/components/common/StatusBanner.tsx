@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@clubroom/domain';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { SelectedRouteContext } from '../../context/ScreenContext';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
@@ -36,7 +37,9 @@ export function StatusBanner({ message }: { message?: string }): ReactElement | 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const pausedUntil = useAppSelector(selectOutboxPausedUntil);
-  if (!useIsScreenVisible()) return null;
+  // In the split layout, an open detail shows the banner for both panes.
+  const isBesideDetail = useContext(SelectedRouteContext) !== null;
+  if (!useIsScreenVisible() || isBesideDetail) return null;
   if (isOnline) return pausedUntil === null ? null : <PauseBanner pausedUntil={pausedUntil} />;
   return <Banner icon="cloud-offline-outline" message={message ?? t('common.offlineBanner')} />;
 }
@@ -57,6 +60,7 @@ const useStyles = createStyles(({ spacing, tints }) => ({
     gap: spacing.xs,
     padding: spacing.sm,
     backgroundColor: tints.amber.background,
+    pointerEvents: 'none',
   },
   message: { flexShrink: 1, color: tints.amber.foreground },
 }));

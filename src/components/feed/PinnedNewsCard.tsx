@@ -11,11 +11,19 @@ import { formatRelativeTime } from '../../utils/formatDate';
 import { getContentSummary } from '../../utils/getContentSummary';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { MemberAvatar } from '../members/MemberAvatar';
+import { FeedCell } from './FeedCell';
 import { NewsHeading } from './NewsHeading';
 
+interface PinnedNewsCardProps {
+  post: Post;
+  /** Replaces the byline. */
+  actionLabel?: string;
+}
+
 /** A teaser of bounded height, so that a long pinned post cannot fill the first screen. */
-export function PinnedNewsCard({ post }: { post: Post }): ReactElement {
+export function PinnedNewsCard({ post, actionLabel }: PinnedNewsCardProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const nowMs = useNow();
@@ -23,21 +31,32 @@ export function PinnedNewsCard({ post }: { post: Post }): ReactElement {
   const { displayName } = useMemberSummary(post.authorId);
   const params = { postId: post.id };
   return (
-    <Card
-      isSelected={useIsRouteSelected('PostDetail', params)}
-      onPress={() => navigation.navigate('PostDetail', params)}
-    >
-      <NewsHeading news={post} documentPath={collections.posts.getDocumentPath(post.id)} />
-      <AppText variant="small" color={post.headline ? 'textSecondary' : 'text'} numberOfLines={2}>
-        {summary}
-      </AppText>
-      <View style={styles.byline}>
-        <MemberAvatar memberId={post.authorId} size="xs" />
-        <AppText variant="small" color="textSecondary" style={styles.bylineText}>
-          {[displayName, formatRelativeTime(post.createdAt, nowMs)].join(' · ')}
+    <FeedCell>
+      <Card
+        isSelected={useIsRouteSelected('PostDetail', params)}
+        onPress={() => navigation.navigate('PostDetail', params)}
+      >
+        <NewsHeading news={post} documentPath={collections.posts.getDocumentPath(post.id)} />
+        <AppText variant="small" color={post.headline ? 'textSecondary' : 'text'} numberOfLines={2}>
+          {summary}
         </AppText>
-      </View>
-    </Card>
+        {actionLabel ? (
+          <View style={styles.byline}>
+            <AppText weight="semibold" color="primaryText" style={styles.bylineText}>
+              {actionLabel}
+            </AppText>
+            <Icon name="chevron-forward" size="md" color="primaryText" />
+          </View>
+        ) : (
+          <View style={styles.byline}>
+            <MemberAvatar memberId={post.authorId} size="xs" />
+            <AppText variant="small" color="textSecondary" style={styles.bylineText}>
+              {[displayName, formatRelativeTime(post.createdAt, nowMs)].join(' · ')}
+            </AppText>
+          </View>
+        )}
+      </Card>
+    </FeedCell>
   );
 }
 

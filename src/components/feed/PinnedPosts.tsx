@@ -48,11 +48,7 @@ export function PinnedPosts({ groupId, excludedPosts = [] }: PinnedPostsProps): 
   const listedPosts = posts.filter((post) => post !== featuredPost);
   return (
     <>
-      {featuredPost && (
-        <FeedCell>
-          <PinnedNewsCard post={featuredPost} />
-        </FeedCell>
-      )}
+      {featuredPost && <PinnedNewsCard post={featuredPost} />}
       {listedPosts.length > 0 && (
         <FeedCell>
           <Card role="group" aria-label={t('groups.pins.heading')} isPadded={false}>

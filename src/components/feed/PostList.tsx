@@ -10,6 +10,7 @@ import { usePosts } from '../../hooks/feed/usePosts';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMyGroups } from '../../hooks/groups/useMyGroups';
 import { useAccount } from '../../hooks/useAccount';
+import { useIsPictureCompact } from '../../hooks/useIsCompactHeight';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createStyles, useTheme } from '../../theme';
 import { AppList } from '../common/AppList';
@@ -22,6 +23,7 @@ import { Skeleton } from '../common/Skeleton';
 import { Spinner } from '../common/Spinner';
 import { EmptyGroupPosts } from './EmptyGroupPosts';
 import { JoinGroupPrompt } from './JoinGroupPrompt';
+import { PinnedNewsCard } from './PinnedNewsCard';
 import { PinnedPosts } from './PinnedPosts';
 import { PostCard } from './PostCard';
 
@@ -50,6 +52,7 @@ export function PostList({
   const { colors } = useTheme();
   const account = useAccount();
   const isOnline = useIsOnline();
+  const isCompact = useIsPictureCompact();
   const posts = usePosts({ groupId, filter });
   const pageGroup = useGroup(groupId).value;
   const myGroups = useMyGroups().value;
@@ -64,9 +67,14 @@ export function PostList({
     posts.retry();
   }
 
-  const noticeCards = posts.unconfirmedNotices.map((post) => (
-    <PostCard key={post.id} post={post} group={null} isAuthorBlocked={false} />
-  ));
+  // In a compact window, a whole notice would fill the first screen.
+  const noticeCards = posts.unconfirmedNotices.map((post) =>
+    isCompact ? (
+      <PinnedNewsCard key={post.id} post={post} actionLabel={t('notices.open')} />
+    ) : (
+      <PostCard key={post.id} post={post} group={null} isAuthorBlocked={false} />
+    ),
+  );
   const needsGroup = groupId === null && filter !== 'news' && account.groupIds.length === 0;
   const introduction = welcome ?? (needsGroup && <JoinGroupPrompt />);
   // With more above it, the first post would start below the screen.

@@ -5,13 +5,15 @@ import {
 } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useGroup } from '../../hooks/groups/useGroup';
 import { useMemberSummary } from '../../hooks/members/useMemberSummary';
-import { createStyles } from '../../theme';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
+import { createStyles, useTheme } from '../../theme';
 import { formatNameList } from '../../utils/groups/formatNameList';
 import { getShortName } from '../../utils/members/getShortName';
 import { BottomSheet } from '../common/BottomSheet';
-import { Button } from '../common/Button';
+import { Button, type ButtonProps } from '../common/Button';
 import { Checkbox } from '../common/Checkbox';
 import { Chip } from '../common/Chip';
 import { ChipGroup, ChipRow } from '../common/ChipGroup';
@@ -36,6 +38,31 @@ export function SanctionSheet({
   const content = formatNameList(
     contentCounts.map(({ kind, count }) => t(`moderation.sanction.counts.${kind}`, { count })),
   );
+  const { isLargeText } = useTheme();
+  // The button is then beside the title, so the checkbox and the error must show without scrolling.
+  const isCompact = useIsCompactHeight() && !isLargeText;
+  const submitAction: ButtonProps = {
+    label: t(`moderation.sanction.submit.${type}`, {
+      duration: t(`moderation.sanction.durations.${duration}`),
+    }),
+    variant: type === 'ban' ? 'danger' : 'primary',
+    isLoading: form.formState.isSubmitting,
+    requiresConnection: true,
+    onPress: submit,
+  };
+  const removalCheckbox = (
+    <Checkbox
+      label={
+        content === ''
+          ? t('moderation.sanction.uncountedRemoval', { name })
+          : t('moderation.sanction.removal', { name, content })
+      }
+      isChecked={shouldRemoveContent}
+      onChange={(isChecked) =>
+        form.setValue('shouldRemoveContent', isChecked, { shouldTouch: true })
+      }
+    />
+  );
 
   return (
     <BottomSheet
@@ -43,8 +70,10 @@ export function SanctionSheet({
       onClose={onClose}
       title={t(`moderation.sanction.titles.${type}`, { name: member.displayName, groupName })}
       titleLeading={<MemberAvatar memberId={member.id} />}
+      headerAction={isCompact ? { ...submitAction, style: styles.headerButton } : undefined}
       isPadded
     >
+      {isCompact && <InlineError error={error} />}
       <TopTabs
         tabs={sanctionTypeSchema.options.map((key) => ({
           key,
@@ -53,14 +82,19 @@ export function SanctionSheet({
         selectedKey={type}
         onSelect={(key) => form.setValue('type', key)}
       />
-      {type === 'pause' && (
-        <ChipGroup
-          label={t('moderation.sanction.durationLabel')}
-          options={pauseDurationSchema.options}
-          getOptionLabel={(option) => t(`moderation.sanction.durations.${option}`)}
-          value={duration}
-          onChange={(option) => form.setValue('duration', option)}
-        />
+      {(type === 'pause' || isCompact) && (
+        <View style={isCompact && styles.options}>
+          {type === 'pause' && (
+            <ChipGroup
+              label={t('moderation.sanction.durationLabel')}
+              options={pauseDurationSchema.options}
+              getOptionLabel={(option) => t(`moderation.sanction.durations.${option}`)}
+              value={duration}
+              onChange={(option) => form.setValue('duration', option)}
+            />
+          )}
+          {isCompact && <View style={styles.fill}>{removalCheckbox}</View>}
+        </View>
       )}
       <FormTextField
         control={form.control}
@@ -84,29 +118,20 @@ export function SanctionSheet({
           </ChipRow>
         }
       />
-      <Checkbox
-        label={
-          content === ''
-            ? t('moderation.sanction.uncountedRemoval', { name })
-            : t('moderation.sanction.removal', { name, content })
-        }
-        isChecked={shouldRemoveContent}
-        onChange={(isChecked) =>
-          form.setValue('shouldRemoveContent', isChecked, { shouldTouch: true })
-        }
-      />
-      <InlineError error={error} />
-      <Button
-        label={t(`moderation.sanction.submit.${type}`, {
-          duration: t(`moderation.sanction.durations.${duration}`),
-        })}
-        variant={type === 'ban' ? 'danger' : 'primary'}
-        isLoading={form.formState.isSubmitting}
-        requiresConnection
-        onPress={submit}
-      />
+      {!isCompact && (
+        <>
+          {removalCheckbox}
+          <InlineError error={error} />
+          <Button {...submitAction} />
+        </>
+      )}
     </BottomSheet>
   );
 }
 
-const useStyles = createStyles(({ sizes }) => ({ reason: { minHeight: sizes.control } }));
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  headerButton: { marginRight: spacing.md },
+  options: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  fill: { flex: 1 },
+  reason: { minHeight: sizes.control },
+}));

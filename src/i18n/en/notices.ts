@@ -1,5 +1,6 @@
 export const notices = {
   label: 'Official notice',
+  open: 'Read and confirm',
   confirm: 'I’ve read this',
   thanks: 'Thank you for confirming',
   confirmed: 'You’ve confirmed this',

@@ -44,6 +44,8 @@ export interface CoverOptions {
 
 interface CoverHeaderProps extends CoverOptions {
   bar: ScreenHeaderProps;
+  /** Precedes `pinned`, or else the summary, so that it never separates the title from `children`. */
+  banner: ReactNode;
   sideInsets: ViewStyle;
   children: ReactNode;
 }
@@ -57,6 +59,7 @@ export function CoverHeader({
   pinned,
   isCollapseForced = false,
   bar: { title, subtitle, actions = [], ...barProps },
+  banner,
   sideInsets,
   children,
 }: CoverHeaderProps): ReactElement {
@@ -121,9 +124,15 @@ export function CoverHeader({
           }
           style={[styles.summary, sideInsets]}
         >
+          {!pinned && banner}
           {renderSummary(isCollapsed)}
         </View>
-        <View style={[styles.pinned, sideInsets]}>{pinned}</View>
+        {!!pinned && (
+          <View style={[styles.pinned, sideInsets]}>
+            {banner}
+            {pinned}
+          </View>
+        )}
       </Animated.View>
       <CoverHeaderContext value={layout}>{children}</CoverHeaderContext>
     </View>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ConfirmOptions } from '../../../context/DialogContext';
-import { createStyles } from '../../../theme';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
+import { createStyles, useTheme } from '../../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
@@ -20,28 +21,37 @@ export function Confirmation({
 }: ConfirmationProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  // Below `content`, the buttons would be outside a window of compact height.
+  const hasColumns = useIsCompactHeight() && !isLargeText && !!content;
   return (
-    <View style={styles.content}>
-      {!!message && <AppText color="textSecondary">{message}</AppText>}
-      {content}
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
-        onPress={() => onResult(true)}
-        style={styles.confirmButton}
-      />
-      {cancelLabel !== null && (
+    <View style={[styles.container, hasColumns && styles.columns]}>
+      <View style={[styles.stack, hasColumns && styles.contentColumn]}>
+        {!!message && <AppText color="textSecondary">{message}</AppText>}
+        {content}
+      </View>
+      <View style={[styles.stack, hasColumns && styles.buttonColumn]}>
         <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          onPress={() => onResult(false)}
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => onResult(true)}
         />
-      )}
+        {cancelLabel !== null && (
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => onResult(false)}
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  confirmButton: { marginTop: spacing.sm },
+  container: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  stack: { gap: spacing.md },
+  columns: { flexDirection: 'row' },
+  contentColumn: { flex: 5 },
+  buttonColumn: { flex: 3 },
 }));

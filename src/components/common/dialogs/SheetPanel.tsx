@@ -35,8 +35,8 @@ export interface SheetContentProps {
   isPadded?: boolean;
   /** An avatar before the title. Omitted with large text. */
   titleLeading?: ReactNode;
-  /** A text button beside the title. */
-  headerAction?: Pick<ButtonProps, 'label' | 'onPress' | 'disabled'>;
+  /** A compact button beside the title, by default of the `text` variant. */
+  headerAction?: ButtonProps;
   /** Makes Close the default `headerAction`, for a sheet that can cover the scrim. */
   hasCloseButton?: boolean;
   /** Stays below the scrolling content. */

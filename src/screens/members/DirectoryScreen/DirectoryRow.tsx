@@ -84,6 +84,7 @@ export const DirectoryRow = memo(function DirectoryRow({
         </View>
       }
       isSelected={isSelected}
+      isDense={isLargeText}
       onPress={() => navigation.navigate('MemberProfile', { memberId: entry.id })}
       action={
         !isOwnRow && (

@@ -32,7 +32,7 @@ export const useStyles = createStyles(
     largeTextRow: {
       alignItems: 'center',
       minHeight:
-        2 * (typography.body.lineHeight * fontScale + spacing.md) +
+        2 * (typography.body.lineHeight * fontScale + spacing.xxs) +
         typography.small.lineHeight * MAX_BAR_FONT_SCALE +
         spacing.xxs,
     },

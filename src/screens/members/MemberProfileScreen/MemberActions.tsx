@@ -84,7 +84,10 @@ export function MemberActions({
               channelId: getDirectChannelId(ownId, member.id),
             }),
         },
-        ...(websiteAction ? [{ ...websiteAction, variant: 'secondary' as const }] : []),
+        // Without its icon, it fits beside Message at 320 dp.
+        ...(websiteAction
+          ? [{ ...websiteAction, icon: undefined, variant: 'secondary' as const }]
+          : []),
       ]}
       iconActions={compact([
         getContactAction('phone'),
