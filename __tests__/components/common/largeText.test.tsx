@@ -32,6 +32,21 @@ test('display text grows by 16 dp at font scale 2, as body text does', () => {
   expect(screen.getByText('Clubroom')).toHaveProp('maxFontSizeMultiplier', 48 / 32);
 });
 
+test.each([
+  { fontScale: 2, selectable: false, expectedText: 'To ada|.sample|@example|.org. Thanks.' },
+  { fontScale: 2, selectable: true, expectedText: 'To ada.sample@example.org. Thanks.' },
+  { fontScale: 1, selectable: false, expectedText: 'To ada.sample@example.org. Thanks.' },
+])(
+  'a long e-mail address breaks as $expectedText at font scale $fontScale if selectable is $selectable',
+  ({ fontScale, selectable, expectedText }) => {
+    renderAtFontScale(
+      fontScale,
+      <AppText selectable={selectable}>To ada.sample@example.org. Thanks.</AppText>,
+    );
+    expect(screen.getByText(expectedText.replaceAll('|', '\u200B'))).toBeOnTheScreen();
+  },
+);
+
 test('the title of a sheet scrolls with its content at font scale 2', () => {
   renderAtFontScale(
     2,
