@@ -75,7 +75,7 @@ test('acceptance 09: "budget" with "has attachment" lists only matches with atta
     'First budget draft',
   ]);
   await page.getByRole('checkbox', { name: 'Has attachment' }).click();
-  await expectRowTexts(getResults(page), ['Finance Circle', 'Tilda Treasurer: First budget draft']);
+  await expectRowTexts(getResults(page), ['Finance Circle', 'First budget draft']);
   await expect(page.getByTestId('search-match')).toHaveText([/^budget$/i, /^budget$/i]);
 
   await getResults(page).filter({ hasText: 'First budget draft' }).click();
