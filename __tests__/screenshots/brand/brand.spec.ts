@@ -17,7 +17,7 @@ test('the unselected panes of a tablet', async ({ openApp }) => {
   const page = await openApp(TEST_LOGINS.member, { viewport: VIEWPORTS.tablet });
   for (const [tabName, sectionTitle] of [
     ['Feed', 'Upcoming'],
-    ['Groups', 'You might like'],
+    ['Groups', 'Upcoming'],
     ['Chats', 'New members'],
     ['Events', 'Upcoming'],
     ['Profile', 'Who to ask'],
