@@ -1,5 +1,6 @@
 import { truncateContent, type Content, type NewsFields } from '@clubroom/domain';
 import { i18n } from '../i18n';
+import { extractShareTargets } from './extractShareTargets';
 
 const MAX_SUMMARY_LENGTH = 100;
 
@@ -20,4 +21,14 @@ export function getContentSummary({
     (text || (attachment?.fileName ?? '')).replace(/\s+/g, ' '),
     MAX_SUMMARY_LENGTH,
   );
+}
+
+/** Omits the links that the message's bubble shows as cards. A link alone becomes its kind. */
+export function getMessageSummary(message: Content, linkBaseUrl: string): string {
+  const {
+    targets: [target],
+    remainingText,
+  } = extractShareTargets(message.text, linkBaseUrl);
+  const summary = getContentSummary({ ...message, text: remainingText });
+  return summary === '' && target ? i18n.t(`messages.links.kinds.${target.collection}`) : summary;
 }

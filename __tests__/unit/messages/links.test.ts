@@ -1,7 +1,10 @@
 import { getShareUrl, listWebUrls } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
+import { en } from '../../../src/i18n/en';
 import { extractShareTargets } from '../../../src/utils/extractShareTargets';
+import { getMessageSummary } from '../../../src/utils/getContentSummary';
 import { splitLinks } from '../../../src/utils/splitLinks';
+import { buildMessage } from '../../builders/message';
 
 test.each([
   ['Call +44 20 7946 0958.', '', ['tel:+442079460958']],
@@ -28,7 +31,7 @@ test('the links of Chat info omit a file name too', () => {
   expect(listWebUrls('see Agenda.zip at example.org')).toEqual(['https://example.org']);
 });
 
-describe('extractShareTargets', () => {
+describe('share links', () => {
   const baseUrl = 'https://club.example.org';
   const target = { collection: 'events', id: randomUUID() } as const;
   const url = getShareUrl(baseUrl, target.collection, target.id);
@@ -38,7 +41,7 @@ describe('extractShareTargets', () => {
     ['at the end', `Here is the next one.\n${url}?from=mail`, 'Here is the next one.'],
     ['twice', `${url} Come! ${url}`, 'Come!'],
     ['inside a sentence', `Is ${url} full?`, `Is ${url} full?`],
-  ])('finds a link that is %s', (_name, text, remainingText) => {
+  ])('extractShareTargets finds a link that is %s', (_name, text, remainingText) => {
     expect(extractShareTargets(text, baseUrl)).toEqual({ targets: [target], remainingText });
   });
 
@@ -46,7 +49,15 @@ describe('extractShareTargets', () => {
     ['another host', `${baseUrl}.example.com/events/${target.id}`],
     ['a redirect', `https://example.com/?to=${url}`],
     ['another path', `${baseUrl}/accounts/${target.id}`],
-  ])('ignores %s', (_name, text) => {
+  ])('extractShareTargets ignores %s', (_name, text) => {
     expect(extractShareTargets(text, baseUrl)).toEqual({ targets: [], remainingText: text });
+  });
+
+  test.each([
+    ['alone', url, en.messages.links.kinds.events],
+    ['after text', `Come along! ${url}`, 'Come along!'],
+    ['on another host', 'https://example.com/events', 'https://example.com/events'],
+  ])('getMessageSummary summarizes a link that is %s', (_name, text, expected) => {
+    expect(getMessageSummary(buildMessage({ text }), baseUrl)).toBe(expected);
   });
 });

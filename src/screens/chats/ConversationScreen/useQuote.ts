@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useServices } from '../../../hooks/useServices';
+import { getMessageSummary } from '../../../utils/getContentSummary';
 import { useConversation } from './ConversationContext';
-import { getContentSummary } from '../../../utils/getContentSummary';
 import { useMessage } from './useMessage';
 
 interface Quote {
@@ -20,6 +21,7 @@ export function useQuote(channelId: string, messageId: string): Quote {
   const { memberId, collapsedMemberIds } = useConversation();
   const getMember = useMemberLookup();
   const { message, isDenied, isUnconfirmed } = useMessage(channelId, messageId);
+  const { linkBaseUrl } = useServices().config;
   const isOnline = useIsOnline();
   const isHistoryCutOff = useIsHistoryCutOff(channelId);
 
@@ -34,6 +36,9 @@ export function useQuote(channelId: string, messageId: string): Quote {
     text:
       isOnline && isUnconfirmed
         ? '…'
-        : resolveMentions(getContentSummary(message), (id) => getMember(id).displayName),
+        : resolveMentions(
+            getMessageSummary(message, linkBaseUrl),
+            (id) => getMember(id).displayName,
+          ),
   };
 }
