@@ -6,7 +6,7 @@ import { AppPressable } from '../components/common/AppPressable';
 import { AppText } from '../components/common/AppText';
 import { CountBadge } from '../components/common/CountBadge';
 import { Icon } from '../components/common/Icon';
-import { useUnreadChatCount } from '../hooks/chats/useUnreadChatCount';
+import { useUnreadChatCount } from '../hooks/chats/useChatCounts';
 import { usePendingRequestCount } from '../hooks/groups/usePendingRequestCount';
 import { useAppIconBadge } from '../hooks/push/useAppIconBadge';
 import { useIsSplitLayout } from '../hooks/useIsSplitLayout';

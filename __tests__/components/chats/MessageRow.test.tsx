@@ -13,7 +13,7 @@ function renderRow(fields: Partial<Message>, overrides: Partial<Conversation> = 
   const message = buildMessage(fields);
   const conversation: Conversation = {
     memberId: 'me',
-    isGroup: false,
+    isDirect: true,
     isClosed: false,
     isReactionAllowed: true,
     collapsedMemberIds: new Set(),

@@ -67,6 +67,11 @@ export function getChannelKind(channelId: string): ChannelKind {
   return channelId.startsWith(MULTI_CHANNEL_PREFIX) ? 'multi' : 'group';
 }
 
+/** Returns null unless `channelId` is the chat of a group. */
+export function getChannelGroupId(channelId: string): string | null {
+  return getChannelKind(channelId) === 'group' ? channelId : null;
+}
+
 export function getMultiChannelId(uuid: string): string {
   return MULTI_CHANNEL_PREFIX + uuid;
 }

@@ -13,6 +13,7 @@ export const MAX_DECLINE_REASON_LENGTH = 200;
 
 /** A document of its own, because non-members can read the group's. */
 export const groupWelcomeSchema = z.object({ text: z.string() });
+export type GroupWelcome = z.infer<typeof groupWelcomeSchema>;
 
 /** Drops blank lines. */
 function createLineListSchema(maxCount: number, maxLength: number): z.ZodType<string[], string[]> {
@@ -51,7 +52,7 @@ export type JoinApplication = z.infer<typeof joinApplicationSchema>;
 
 export function getAdmissionSettings(
   { rules, joinQuestions, isEarlierChatHidden = false }: Group,
-  welcome: z.infer<typeof groupWelcomeSchema> | null,
+  welcome: GroupWelcome | null,
 ): AdmissionSettings {
   return { rules, joinQuestions, isEarlierChatHidden, welcomeText: welcome?.text ?? '' };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { useMemberSummaries } from '../../hooks/members/useMemberSummaries';
+import { useMemberSummaries } from '../../hooks/members/useMemberSummary';
 import { createStyles } from '../../theme';
 import { formatNameList } from '../../utils/groups/formatNameList';
 import { Notice } from '../common/Notice';

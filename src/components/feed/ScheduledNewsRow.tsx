@@ -1,23 +1,17 @@
-import type { ScheduledNews } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newsApi } from '../../api/news.api';
+import { useScheduledNews } from '../../hooks/feed/useScheduledNews';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSubscription } from '../../hooks/useSubscription';
 import { formatDateTime } from '../../utils/formatDate';
 import { Card } from '../common/Card';
 import { NavigationRow } from '../common/NavigationRow';
 import { FeedCell } from './FeedCell';
 
-function useScheduledNews(): ScheduledNews[] {
-  return useSubscription(newsApi.endpoints.listScheduledNews, undefined).value ?? [];
-}
-
 /** For organization admins. */
 export function ScheduledNewsRow(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const items = useScheduledNews();
+  const items = useScheduledNews().value ?? [];
   const [nextNews] = items;
   const heldCount = items.filter(({ holdReason }) => holdReason !== null).length;
   const summary =
@@ -36,7 +30,7 @@ export function ScheduledNewsRow(): ReactElement {
 
 /** Renders nothing while no news is scheduled. */
 export function ScheduledNewsCell(): ReactElement | null {
-  if (useScheduledNews().length === 0) return null;
+  if (!useScheduledNews().value?.length) return null;
   return (
     <FeedCell>
       <Card isPadded={false}>

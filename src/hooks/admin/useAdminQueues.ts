@@ -18,3 +18,8 @@ export function useReports(status: ReportStatus = 'open'): Subscription<Report[]
 export function useDeletionRequests(): Subscription<DeletionRequest[]> {
   return useSubscription(deletionApi.endpoints.listDeletionRequests, useAdminArgument(undefined));
 }
+
+/** Counts open reports and deletion requests. Returns 0 for a member who is not an admin. */
+export function usePendingAdminTaskCount(): number {
+  return (useReports().value?.length ?? 0) + (useDeletionRequests().value?.length ?? 0);
+}

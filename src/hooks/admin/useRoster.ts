@@ -1,9 +1,15 @@
-import { formatEmail, type RosterEntryKey, type RosterListEntry } from '@clubroom/domain';
+import {
+  formatEmail,
+  toIsoDate,
+  type RosterEntryKey,
+  type RosterListEntry,
+} from '@clubroom/domain';
 import { useCallback } from 'react';
 import { rosterApi } from '../../api/roster.api';
 import type { RosterPerson } from '../../types/RosterPerson';
 import { hasProfile } from '../members/memberSummaries';
 import { useMemberLookup } from '../members/useMemberLookup';
+import { useShareCsv } from '../sharing/useShareCsv';
 import { toAsyncResult } from '../toAsyncResult';
 import { useIsOnline } from '../useIsOnline';
 import { getVisibleError, type Subscription } from '../useSubscription';
@@ -46,4 +52,22 @@ export function useRosterPersonLookup(): (entry: RosterListEntry) => RosterPerso
     },
     [getMember],
   );
+}
+
+export function useRosterPerson(key: RosterEntryKey): Subscription<RosterPerson | null> {
+  const entry = useRosterEntry(key);
+  const getPerson = useRosterPersonLookup();
+  return { ...entry, value: entry.value && getPerson(entry.value) };
+}
+
+export function useRosterExport(): { exportRoster: () => void; isExporting: boolean } {
+  const shareCsv = useShareCsv();
+  const [requestExport, { isLoading }] = rosterApi.useExportRosterMutation();
+  return {
+    isExporting: isLoading,
+    exportRoster: () => {
+      const fileName = `members-${toIsoDate(Date.now())}.csv`;
+      void shareCsv(fileName, requestExport({}).unwrap());
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import { getChannelKind, getOtherMemberId } from '@clubroom/domain';
+import { getChannelGroupId, getOtherMemberId } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { formatCount } from '../../utils/formatNumber';
 import { formatJoinDate } from '../../utils/members/formatJoinDate';
@@ -14,8 +14,7 @@ export function useChannelSubtitle(channelId: string): string | undefined {
   const otherId = getOtherMemberId(channelId, memberId);
   const otherMember = useMemberSummary(otherId ?? memberId);
   const chat = useMultiChat(channelId);
-  const count = useGroup(getChannelKind(channelId) === 'group' ? channelId : null).value
-    ?.memberCount;
+  const count = useGroup(getChannelGroupId(channelId)).value?.memberCount;
   if (otherId !== null) return formatJoinDate(otherMember);
   if (chat) return t('multiChats.participantCount', { count: chat.memberIds.length });
   if (count === undefined) return undefined;

@@ -1,8 +1,8 @@
 import { getChannelKind } from '@clubroom/domain';
 import { useTranslation } from 'react-i18next';
 import { formatMultiChatTitle } from '../../utils/chats/formatMultiChatTitle';
-import { useMyGroups } from '../groups/useMyGroups';
-import { useMemberSummaries } from '../members/useMemberSummaries';
+import { useJoinedGroup } from '../groups/useMyGroups';
+import { useMemberSummaries } from '../members/useMemberSummary';
 import { useMemberId } from '../useAccount';
 import { useChannelParticipantIds } from './useChannelParticipantIds';
 import { useMultiChat } from './useMultiChat';
@@ -26,6 +26,6 @@ export function useChannelRowTitle(channelId: string, groupName: string | undefi
 
 /** Returns the name of the other member, the multi-person chat or the group. */
 export function useChannelTitle(channelId: string): string {
-  const group = useMyGroups().value?.find(({ id }) => id === channelId);
+  const group = useJoinedGroup(channelId);
   return useChannelRowTitle(channelId, group?.name);
 }

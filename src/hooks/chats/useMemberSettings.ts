@@ -1,7 +1,12 @@
-import { DEFAULT_MEMBER_SETTINGS, type MemberSettings } from '@clubroom/domain';
+import {
+  DEFAULT_MEMBER_SETTINGS,
+  type MemberSettings,
+  type MemberSettingsChanges,
+} from '@clubroom/domain';
 import { toMerged } from 'es-toolkit/object/toMerged';
 import { memberSettingsApi } from '../../api/memberSettings.api';
 import { selectPendingPayloads } from '../../store/outbox/pendingPayloads';
+import { useEnqueueOperation } from '../outbox/useEnqueueOperation';
 import { useAppSelector } from '../useAppStore';
 import { useSubscription, type Subscription } from '../useSubscription';
 
@@ -18,4 +23,9 @@ export function useMemberSettings(): Subscription<MemberSettings> {
       storedSettings,
     );
   return { ...result, value };
+}
+
+export function useUpdateMemberSettings(): (changes: MemberSettingsChanges) => void {
+  const enqueueOperation = useEnqueueOperation();
+  return (changes) => enqueueOperation({ type: 'updateMemberSettings', payload: changes });
 }

@@ -31,3 +31,8 @@ export function useMyGroups(): Subscription<Group[]> {
     isLoading: subscription.isLoading && value === undefined,
   };
 }
+
+/** Opens no listener of its own. Returns undefined unless the member is in `groupId`. */
+export function useJoinedGroup(groupId: string | null): Group | undefined {
+  return useMyGroups().value?.find(({ id }) => id === groupId);
+}

@@ -1,4 +1,11 @@
-import type { FieldIndex, FieldShard, ProfileField } from '@clubroom/domain';
+import {
+  countFieldValues,
+  type FieldIndex,
+  type FieldShard,
+  type IndexedValue,
+  type ProfileField,
+} from '@clubroom/domain';
+import { useMemo } from 'react';
 import { membersApi } from '../../api/members.api';
 import { getFieldIndex, selectListedMembers } from '../../store/members/directorySelectors';
 import { useAppSelector } from '../useAppStore';
@@ -30,4 +37,10 @@ export function useFieldIndex(): Omit<Subscription<never>, 'value'> & {
       shards.retry();
     },
   };
+}
+
+/** Returns the values of `fieldId` that listed members have, most frequent first. */
+export function useFieldValueCounts(fieldId: string): IndexedValue[] {
+  const { members } = useFieldIndex().index;
+  return useMemo(() => countFieldValues(members, fieldId), [members, fieldId]);
 }

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo } from 'react';
 import { selectShards } from '../../store/members/directorySelectors';
 import type { MemberSummary } from '../../types/MemberSummary';
@@ -14,4 +15,16 @@ export function useMemberSummary(memberId: string): MemberSummary {
     () => createMemberSummary(memberId, encodedEntry, isPending),
     [memberId, encodedEntry, isPending],
   );
+}
+
+/** `useMemberSummary` for a few members. */
+export function useMemberSummaries(memberIds: readonly string[]): MemberSummary[] {
+  const encodedEntries = useAppSelector(
+    (state) => memberIds.map((memberId) => findEncodedEntry(selectShards(state), memberId)),
+    isEqual,
+  );
+  const isPending = useAppSelector(
+    (state) => encodedEntries.includes(undefined) && selectIsDirectoryPending(state),
+  );
+  return memberIds.map((id, index) => createMemberSummary(id, encodedEntries[index], isPending));
 }

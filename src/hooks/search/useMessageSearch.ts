@@ -1,7 +1,7 @@
 import {
   canReadMessage,
+  getChannelKind,
   getDayRangeBounds,
-  getDirectMemberIds,
   hasSearchCriteria,
   isCachedMessageDeleted,
   isChannelInScope,
@@ -82,7 +82,7 @@ export function useMessageSearch(filter: MessageSearchFilter): MessageSearch {
     const channelsById = new Map(channels?.map((channel) => [channel.id, channel]));
     // The conversation collapses a blocked member's messages only in groups.
     const isDirectChatSelected =
-      scope.channelId !== null && getDirectMemberIds(scope.channelId) !== null;
+      scope.channelId !== null && getChannelKind(scope.channelId) === 'direct';
     const shouldIncludeBlocked = isDirectChatSelected || scope.senderId !== null;
     return findMatches({ batches, resultStartMs }, scope, text, getName).filter(
       (message) =>

@@ -2,6 +2,8 @@ import { createSearchIndex, normalizeSearchText, type SearchIndex } from '@clubr
 import { sortBy } from 'es-toolkit/array/sortBy';
 import type { RosterPerson } from '../../types/RosterPerson';
 
+export const ROSTER_SEARCH_DELAY_MS = 100;
+
 function getSearchText({ label, profile, email, membershipNumber }: RosterPerson): string {
   return [label, profile?.displayName, email, membershipNumber].join(' ');
 }

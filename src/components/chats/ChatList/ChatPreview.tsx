@@ -1,5 +1,5 @@
 import {
-  getDirectMemberIds,
+  getChannelKind,
   summarizeMessage,
   type Attachment,
   type LastMessage,
@@ -65,19 +65,19 @@ function MessageText({
   const isOwn = message.senderId === useMemberId();
   const sender = useMemberSummary(message.senderId);
   const isSenderBlocked = useBlockedMemberIds().has(message.senderId);
-  const isGroup = getDirectMemberIds(channelId) === null;
+  const isDirect = getChannelKind(channelId) === 'direct';
   if (message.isJoinNotice) {
-    if (!isGroup) return t('chats.preview.accountMoved');
+    if (isDirect) return t('chats.preview.accountMoved');
     return isOwn
       ? t('chats.preview.ownJoin')
       : t('chats.preview.join', { name: sender.displayName });
   }
-  if (isGroup && isSenderBlocked) return t('messages.row.blocked');
+  if (!isDirect && isSenderBlocked) return t('messages.row.blocked');
   return (
     <>
       {isOwn && t('chats.preview.own')}
       {!isOwn &&
-        isGroup &&
+        !isDirect &&
         sender.status !== 'loading' &&
         t('chats.preview.sender', { name: getShortName(sender) })}
       <SummaryText summary={message} />

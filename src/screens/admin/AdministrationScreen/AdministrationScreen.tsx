@@ -12,7 +12,7 @@ import { SectionHeading } from '../../../components/common/SectionHeading';
 import { Spinner } from '../../../components/common/Spinner';
 import { useDeletionRequests, useReports } from '../../../hooks/admin/useAdminQueues';
 import { useInvitationSummary } from '../../../hooks/admin/useInvitations';
-import { useRosterExport } from '../../../hooks/admin/useRosterExport';
+import { useRosterExport } from '../../../hooks/admin/useRoster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { GroupEventsRow } from './GroupEventsRow';

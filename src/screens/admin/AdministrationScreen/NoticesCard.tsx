@@ -1,28 +1,17 @@
 import type { OfficialNotice } from '@clubroom/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { noticesApi } from '../../../api/notices.api';
 import { Card } from '../../../components/common/Card';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { ScheduledNewsRow } from '../../../components/feed/ScheduledNewsRow';
-import { useNoticeProgress } from '../../../hooks/notices/useNoticeProgress';
+import { useNotices, useNoticeSummary } from '../../../hooks/notices/useNotices';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useIsScreenVisible } from '../../../hooks/useIsScreenVisible';
-import { useLastDefined } from '../../../hooks/useLastDefined';
-import { useSubscription } from '../../../hooks/useSubscription';
 import { formatDate } from '../../../utils/formatDate';
 
 function NewestNoticeRow({ notice }: { notice: OfficialNotice }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  const isVisible = useIsScreenVisible();
-  const { queryArgument } = useNoticeProgress(notice);
-  const summary = useLastDefined(
-    noticesApi.useGetNoticeSummaryQuery(isOnline && isVisible ? queryArgument : skipToken).data,
-  );
+  const summary = useNoticeSummary(notice);
   return (
     <NavigationRow
       icon="mail-open-outline"
@@ -40,7 +29,7 @@ function NewestNoticeRow({ notice }: { notice: OfficialNotice }): ReactElement {
 export function NoticesCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const notices = useSubscription(noticesApi.endpoints.listNotices, undefined).value ?? [];
+  const notices = useNotices().value ?? [];
   const [newestNotice] = notices;
   return (
     <Card isPadded={false}>

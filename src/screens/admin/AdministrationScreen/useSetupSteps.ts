@@ -1,9 +1,8 @@
 import { DEFAULT_BRAND_COLOR, type InvitationSummary } from '@clubroom/domain';
 import { sum } from 'es-toolkit/math/sum';
-import { appearanceApi } from '../../../api/appearance.api';
 import { useMemberSearch } from '../../../hooks/members/useMemberSearch';
 import { useIsMailEnabled } from '../../../hooks/push/useIsMailEnabled';
-import { useSubscription } from '../../../hooks/useSubscription';
+import { useAppearance } from '../../../hooks/useAppearance';
 
 interface SetupStep {
   name: 'brand' | 'roster' | 'invitations' | 'mail' | 'welcome' | 'secondAdmin';
@@ -14,7 +13,7 @@ interface SetupStep {
 
 /** Derives the steps from the organization's data. */
 export function useSetupSteps(summary: InvitationSummary | undefined): SetupStep[] {
-  const appearance = useSubscription(appearanceApi.endpoints.getAppearance, undefined).value;
+  const appearance = useAppearance().value;
   const members = useMemberSearch('', { shouldIncludeUnlisted: true });
   const isMailEnabled = useIsMailEnabled().value;
   const hasRoster = summary && sum(Object.values(summary.counts)) > 1;

@@ -1,17 +1,16 @@
 import { createDefaultAppearance } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { appearanceApi } from '../../../api/appearance.api';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { Screen } from '../../../components/common/Screen';
+import { useAppearance } from '../../../hooks/useAppearance';
 import { useBrand } from '../../../hooks/useBrand';
-import { useSubscription } from '../../../hooks/useSubscription';
 import { AppearanceForm } from './AppearanceForm';
 
 export function AppearanceScreen(): ReactElement {
   const { t } = useTranslation();
   const { name } = useBrand();
-  const subscription = useSubscription(appearanceApi.endpoints.getAppearance, undefined);
+  const subscription = useAppearance();
   const stored = subscription.value;
   const value = stored === null ? createDefaultAppearance(name) : stored;
   return (

@@ -1,26 +1,17 @@
 import type { OfficialNotice } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { noticesApi } from '../../../api/notices.api';
 import { MailingCard } from '../../../components/admin/invitations/MailingProgress';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
-import { useNoticeProgress } from '../../../hooks/notices/useNoticeProgress';
-import { toAsyncResult } from '../../../hooks/toAsyncResult';
-import { useSubscription } from '../../../hooks/useSubscription';
+import { useNotice, useNoticeReport } from '../../../hooks/notices/useNotices';
 import type { ScreenProps } from '../../../types/navigation';
 import { RecipientList } from './RecipientList';
 import { SummaryCard } from './SummaryCard';
 
 function NoticeReport({ notice }: { notice: OfficialNotice }): ReactElement {
-  const { runningMailings, queryArgument } = useNoticeProgress(notice);
-  const { data, ...query } = noticesApi.useGetNoticeReportQuery(queryArgument);
-  const result = toAsyncResult({
-    ...query,
-    currentData: data,
-    isFetching: query.isFetching || query.isUninitialized,
-  });
+  const { runningMailings, ...result } = useNoticeReport(notice);
   return (
     <AsyncContent result={result}>
       {(report) => (
@@ -43,7 +34,7 @@ function NoticeReport({ notice }: { notice: OfficialNotice }): ReactElement {
 
 export function NoticeReportScreen({ route }: ScreenProps<{ postId: string }>): ReactElement {
   const { t } = useTranslation();
-  const result = useSubscription(noticesApi.endpoints.getNotice, { postId: route.params.postId });
+  const result = useNotice(route.params.postId);
   return (
     <Screen title={t('notices.label')} background="surface">
       <AsyncContent

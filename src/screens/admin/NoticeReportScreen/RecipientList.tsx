@@ -2,7 +2,7 @@ import type { NoticeEntry, NoticeRecipient, NoticeStatus } from '@clubroom/domai
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { union } from 'es-toolkit/array/union';
 import { uniq } from 'es-toolkit/array/uniq';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RosterEntryRow } from '../../../components/admin/RosterEntryRow';
@@ -12,9 +12,13 @@ import { SearchField } from '../../../components/common/SearchField';
 import { TopTabs } from '../../../components/common/TopTabs';
 import { useRosterPersonLookup } from '../../../hooks/admin/useRoster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { i18n } from '../../../i18n';
 import type { RosterPerson } from '../../../types/RosterPerson';
-import { createRosterSearchIndex } from '../../../utils/admin/createRosterSearchIndex';
+import {
+  createRosterSearchIndex,
+  ROSTER_SEARCH_DELAY_MS,
+} from '../../../utils/admin/createRosterSearchIndex';
 import { formatDateTime } from '../../../utils/formatDate';
 import { useStyles } from './styles';
 
@@ -45,7 +49,7 @@ export function RecipientList({ recipients, header, onRefresh }: RecipientListPr
   const navigation = useAppNavigation();
   const getPerson = useRosterPersonLookup();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
+  const debouncedQuery = useDebouncedValue(query, ROSTER_SEARCH_DELAY_MS);
   const index = useMemo(
     () =>
       createRosterSearchIndex(
@@ -54,8 +58,8 @@ export function RecipientList({ recipients, header, onRefresh }: RecipientListPr
     [recipients, getPerson],
   );
   const rowsByStatus: Partial<Record<NoticeStatus, RecipientRow[]>> = useMemo(
-    () => groupBy(index.search(deferredQuery), ({ status }) => status),
-    [index, deferredQuery],
+    () => groupBy(index.search(debouncedQuery), ({ status }) => status),
+    [index, debouncedQuery],
   );
   const statuses = useMemo(() => uniq(recipients.map(({ status }) => status)).sort(), [recipients]);
   const tabStatuses = union<NoticeStatus>(PERMANENT_TABS, statuses);
@@ -72,7 +76,7 @@ export function RecipientList({ recipients, header, onRefresh }: RecipientListPr
       renderItem={({ item }) => (
         <RosterEntryRow
           person={item}
-          query={deferredQuery}
+          query={debouncedQuery}
           hasStatusTag={false}
           subtitle={
             item.isRemoved

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { noticesApi } from '../../../api/notices.api';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { Card } from '../../../components/common/Card';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { NavigationRow } from '../../../components/common/NavigationRow';
 import { Screen } from '../../../components/common/Screen';
+import { useNotices } from '../../../hooks/notices/useNotices';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useSubscription } from '../../../hooks/useSubscription';
 import { formatDate } from '../../../utils/formatDate';
 
 export function NoticesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const result = useSubscription(noticesApi.endpoints.listNotices, undefined);
+  const result = useNotices();
   return (
     <Screen title={t('notices.list.title')}>
       <AsyncContent

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
 import { GroupAvatar } from '../../../components/groups/GroupAvatar';
-import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
+import { useMemberSummaries } from '../../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';
 import { useNow } from '../../../hooks/useNow';

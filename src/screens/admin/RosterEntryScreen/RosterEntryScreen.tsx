@@ -4,6 +4,7 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { FormScrollView } from '../../../components/common/FormScrollView';
 import { Screen } from '../../../components/common/Screen';
+import { useRosterPerson } from '../../../hooks/admin/useRoster';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { ScreenProps } from '../../../types/navigation';
 import { AccessSection } from './AccessSection';
@@ -12,7 +13,6 @@ import { EntryDetails } from './EntryDetails';
 import { FieldSection } from './FieldSection';
 import { GroupSection } from './GroupSection';
 import { InvitationSection } from './InvitationSection';
-import { useRosterPerson } from './useRosterPerson';
 
 export function RosterEntryScreen({
   route,

@@ -1,11 +1,22 @@
 import type { DateOrder, RosterMapping } from '@clubroom/domain';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { rosterApi } from '../../../api/roster.api';
 import { DateOrderStep } from './DateOrderStep';
 import { ExistingMembersStep } from './ExistingMembersStep';
+import { GroupsStep } from './groups/GroupsStep';
+import { useGroupOptions } from './groups/useGroupOptions';
+import { ImportReview } from './ImportReview';
 import { MappingStep } from './MappingStep';
-import { ReviewSteps } from './ReviewSteps';
 import type { RosterSource } from './useRosterFile';
+
+/** The review of an import, after the choices for its groups if the file names any. */
+function ReviewSteps(props: ComponentProps<typeof ImportReview>): ReactElement {
+  const { groups } = props.preview;
+  const { result, submit, clearResult, ...formState } = useGroupOptions(props);
+  if (groups.length === 0) return <ImportReview {...props} />;
+  if (result) return <ImportReview {...result} onBack={clearResult} />;
+  return <GroupsStep {...formState} groups={groups} onContinue={submit} onBack={props.onBack} />;
+}
 
 interface SourceStepsProps {
   source: RosterSource;

@@ -3,9 +3,10 @@ import { useRoster, useRosterPersonLookup } from '../../../hooks/admin/useRoster
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { Subscription } from '../../../hooks/useSubscription';
 import type { RosterPerson } from '../../../types/RosterPerson';
-import { createRosterSearchIndex } from '../../../utils/admin/createRosterSearchIndex';
-
-const SEARCH_DELAY_MS = 100;
+import {
+  createRosterSearchIndex,
+  ROSTER_SEARCH_DELAY_MS,
+} from '../../../utils/admin/createRosterSearchIndex';
 
 export const ROSTER_FILTERS = ['all', 'neverSignedIn', 'suspended', 'former'] as const;
 
@@ -15,7 +16,7 @@ export type RosterFilter = (typeof ROSTER_FILTERS)[number];
 export function useRosterSearch(query: string): Subscription<Record<RosterFilter, RosterPerson[]>> {
   const roster = useRoster();
   const getPerson = useRosterPersonLookup();
-  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
+  const debouncedQuery = useDebouncedValue(query, ROSTER_SEARCH_DELAY_MS);
 
   const index = useMemo(
     () => roster.value && createRosterSearchIndex(roster.value.map(getPerson)),

@@ -9,7 +9,7 @@ import type { SheetAction } from '../../../context/DialogContext';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMultiChat } from '../../../hooks/chats/useMultiChat';
 import { createReportAction } from '../../../hooks/content/useContentActions';
-import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
+import { useMemberSummaries } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useDialogs } from '../../../hooks/useDialogs';

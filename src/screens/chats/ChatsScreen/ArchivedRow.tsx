@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { CountBadge } from '../../../components/common/CountBadge';
 import { Icon } from '../../../components/common/Icon';
 import { ListRow } from '../../../components/common/ListRow';
-import { useUnreadChatCount } from '../../../hooks/chats/useUnreadChatCount';
+import { useUnreadChatCount } from '../../../hooks/chats/useChatCounts';
 import { formatCount } from '../../../utils/formatNumber';
 import { useStyles } from './styles';
 

@@ -1,14 +1,11 @@
-import { getDirectMemberIds, type ClosedReason, type Message } from '@clubroom/domain';
+import { getChannelKind, type ClosedReason, type Message } from '@clubroom/domain';
 import { pick } from 'es-toolkit/object/pick';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { AsyncContent } from '../../../components/common/AsyncContent';
-import { EmptyState } from '../../../components/common/EmptyState';
 import { InboxReadMarker } from '../../../components/inbox/InboxReadMarker';
 import { useBlockedMemberIds } from '../../../hooks/chats/useBlockedMemberIds';
-import { useIsHistoryCutOff } from '../../../hooks/chats/useIsHistoryCutOff';
 import { useToggleReaction } from '../../../hooks/content/useReactions';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigationRef } from '../../../hooks/useAppNavigation';
@@ -18,6 +15,7 @@ import { MessageComposer, type ComposerHandle } from './composer/MessageComposer
 import { ConversationContext, LoadedMessagesContext } from './ConversationContext';
 import { Deferred } from './Deferred';
 import { ConversationSkeleton } from './list/ConversationSkeleton';
+import { EmptyConversation } from './list/EmptyConversation';
 import { MessageList } from './list/MessageList';
 import { useConversationRows } from './list/useConversationRows';
 import type { ScrollTarget } from './list/useMessageWindow';
@@ -51,34 +49,6 @@ function useForwardMessages(): (messages: readonly Message[]) => void {
   );
 }
 
-function EmptyConversation({
-  channelId,
-  isClosed,
-}: {
-  channelId: string;
-  isClosed: boolean;
-}): ReactElement {
-  const { t } = useTranslation();
-  const isHistoryCutOff = useIsHistoryCutOff(channelId);
-  if (isClosed) return <EmptyState icon="lock-closed-outline" title={t('messages.empty.closed')} />;
-  if (isHistoryCutOff) {
-    return (
-      <EmptyState
-        icon="eye-off-outline"
-        title={t('messages.cutOffHistory.title')}
-        message={t('messages.cutOffHistory.message')}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="chatbubbles-outline"
-      title={t('messages.empty.title')}
-      message={t(`messages.empty.${getDirectMemberIds(channelId) ? 'direct' : 'group'}`)}
-    />
-  );
-}
-
 /** Holds the messages below the header, so that neither renders again for the other's changes. */
 export const ConversationBody = memo(function ConversationBody({
   channelId,
@@ -89,7 +59,7 @@ export const ConversationBody = memo(function ConversationBody({
   const memberId = useMemberId();
   const blockedMemberIds = useBlockedMemberIds();
   const composerRef = useRef<ComposerHandle>(null);
-  const isGroup = getDirectMemberIds(channelId) === null;
+  const isDirect = getChannelKind(channelId) === 'direct';
   const { viewer, restriction } = useMessageViewer(channelId, closedReason);
   const isClosed = !viewer.canWrite;
 
@@ -119,10 +89,10 @@ export const ConversationBody = memo(function ConversationBody({
     onForward,
   });
   const conversation = useMemo(() => {
-    const collapsedMemberIds = isGroup ? blockedMemberIds : new Set<string>();
+    const collapsedMemberIds = isDirect ? new Set<string>() : blockedMemberIds;
     return {
       memberId,
-      isGroup,
+      isDirect,
       isClosed,
       isReactionAllowed: viewer.canReact,
       collapsedMemberIds,
@@ -136,7 +106,7 @@ export const ConversationBody = memo(function ConversationBody({
     };
   }, [
     memberId,
-    isGroup,
+    isDirect,
     isClosed,
     viewer.canReact,
     blockedMemberIds,
@@ -208,12 +178,12 @@ export const ConversationBody = memo(function ConversationBody({
             onSent={handleSent}
           />
         )}
-        {!isGroup && !isClosed && (
+        {isDirect && !isClosed && (
           <Deferred>
             <Presence {...presenceProps} />
           </Deferred>
         )}
-        {isGroup && (
+        {!isDirect && (
           <Deferred>
             <InboxReadMarker type="channel" id={channelId} />
           </Deferred>

@@ -9,7 +9,7 @@ import type { SwipeableRow } from './useReplySwipe';
 /** Every row reads this value, so it must not change when a message arrives. */
 export interface Conversation {
   memberId: string;
-  isGroup: boolean;
+  isDirect: boolean;
   isClosed: boolean;
   isReactionAllowed: boolean;
   /** The senders whose messages are collapsed. */

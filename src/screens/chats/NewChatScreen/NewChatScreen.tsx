@@ -7,7 +7,7 @@ import { RefusalNotice } from '../../../components/chats/RefusalNotice';
 import { Screen } from '../../../components/common/Screen';
 import { MemberPicker } from '../../../components/members/MemberPicker';
 import { useInviteeSelection } from '../../../hooks/chats/useInviteeSelection';
-import { useMemberSummaries } from '../../../hooks/members/useMemberSummaries';
+import { useMemberSummaries } from '../../../hooks/members/useMemberSummary';
 import { useMemberId } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';

@@ -8,8 +8,7 @@ import { Notice } from '../../../components/common/Notice';
 import { RadioGroup } from '../../../components/common/RadioGroup';
 import { Screen } from '../../../components/common/Screen';
 import { SwitchRow } from '../../../components/common/SwitchRow';
-import { useMemberSettings } from '../../../hooks/chats/useMemberSettings';
-import { useUpdateMemberSettings } from '../../../hooks/chats/useUpdateMemberSettings';
+import { useMemberSettings, useUpdateMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { DirectoryListingRow } from './DirectoryListingRow';
 

@@ -3,7 +3,6 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { appearanceApi } from '../../../api/appearance.api';
 import { groupsApi } from '../../../api/groups.api';
 import { AppText } from '../../../components/common/AppText';
 import { Button } from '../../../components/common/Button';
@@ -14,6 +13,7 @@ import { Tag } from '../../../components/common/Tag';
 import { GroupAvatar } from '../../../components/groups/GroupAvatar';
 import { GroupJoinButton } from '../../../components/groups/GroupJoinButton';
 import { useAccount } from '../../../hooks/useAccount';
+import { useAppearance } from '../../../hooks/useAppearance';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../hooks/useAppStore';
 import { useBrand } from '../../../hooks/useBrand';
@@ -59,7 +59,7 @@ export function WelcomeCard(): ReactElement {
   const navigation = useAppNavigation();
   const organizationName = useBrand().name;
   const hasGroups = useAccount().groupIds.length > 0;
-  const appearance = useSubscription(appearanceApi.endpoints.getAppearance, undefined).value;
+  const appearance = useAppearance().value;
   const largestGroups = useSubscription(groupsApi.endpoints.getLargestGroups, undefined);
   const publicGroups = (useLastDefined(largestGroups.value) ?? []).filter(
     ({ visibility }) => visibility === 'public',

@@ -1,14 +1,13 @@
 import { canPublishAnywhere } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newsApi } from '../../../api/news.api';
 import { Screen } from '../../../components/common/Screen';
 import { JoinGroupPrompt } from '../../../components/feed/JoinGroupPrompt';
 import { PostPlaceholderScreen } from '../../../components/feed/PostPlaceholderScreen';
 import { usePost } from '../../../hooks/feed/usePost';
+import { useScheduledNews } from '../../../hooks/feed/useScheduledNews';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLastDefined } from '../../../hooks/useLastDefined';
-import { useSubscription } from '../../../hooks/useSubscription';
 import type { ScreenProps } from '../../../types/navigation';
 import { PostForm } from './PostForm';
 
@@ -23,7 +22,7 @@ function PostEditor({ postId }: { postId: string }): ReactElement {
 
 /** The form stays open if the news is published meanwhile, so that the typed text is not lost. */
 function ScheduledNewsEditor({ postId }: { postId: string }): ReactElement {
-  const { value } = useSubscription(newsApi.endpoints.listScheduledNews, undefined);
+  const { value } = useScheduledNews();
   const news = useLastDefined(value?.find(({ id }) => id === postId));
   return news ? <PostForm original={news} presetGroupId={null} /> : <PostEditor postId={postId} />;
 }

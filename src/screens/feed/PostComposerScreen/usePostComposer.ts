@@ -22,7 +22,7 @@ import {
   type ContentComposer,
 } from '../../../hooks/content/useContentComposer';
 import { useDisplayText } from '../../../hooks/content/useMentions';
-import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useJoinedGroup } from '../../../hooks/groups/useMyGroups';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useIsMailEnabled } from '../../../hooks/push/useIsMailEnabled';
 import { useAccount } from '../../../hooks/useAccount';
@@ -76,7 +76,6 @@ export function usePostComposer(
   const account = useAccount();
   const navigation = useAppNavigation();
   const { confirm } = useDialogs();
-  const myGroups = useMyGroups().value;
   const nowMs = useNow();
   const [isCoverPending, setIsCoverPending] = useState(false);
   const isEdit = original !== null;
@@ -125,7 +124,7 @@ export function usePostComposer(
   const { draft } = composer;
   const isMailEnabled = useIsMailEnabled(canPublishNews).value;
   const isMailRequired = draft.isOfficialNotice && !isMailEnabled;
-  const group = myGroups?.find(({ id }) => id === getGroupId(draft));
+  const group = useJoinedGroup(getGroupId(draft));
   const restriction = useWriteRestriction(group, 'post');
   const isPublishTimeValid = draft.publishAt === null || isValidPublishTime(draft.publishAt, nowMs);
   const isNewsReady =

@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { newsApi } from '../../../api/news.api';
 import { AppList } from '../../../components/common/AppList';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
 import { Screen } from '../../../components/common/Screen';
 import { Skeleton } from '../../../components/common/Skeleton';
-import { useSubscription } from '../../../hooks/useSubscription';
+import { useScheduledNews } from '../../../hooks/feed/useScheduledNews';
 import { ScheduledNewsCard } from './ScheduledNewsCard';
 import { useStyles } from './styles';
 
 export function ScheduledNewsScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const result = useSubscription(newsApi.endpoints.listScheduledNews, undefined);
+  const result = useScheduledNews();
   return (
     <Screen title={t('news.scheduled.title')}>
       <AsyncContent

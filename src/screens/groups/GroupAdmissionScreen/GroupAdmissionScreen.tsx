@@ -1,11 +1,10 @@
 import { getAdmissionSettings } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { admissionApi } from '../../../api/admission.api';
 import { AsyncContent } from '../../../components/common/AsyncContent';
 import { GroupAdminScreen } from '../../../components/groups/GroupAdminScreen';
 import { combineSubscriptions } from '../../../hooks/combineSubscriptions';
-import { useSubscription } from '../../../hooks/useSubscription';
+import { useGroupWelcome } from '../../../hooks/groups/useGroupWelcome';
 import type { ScreenProps } from '../../../types/navigation';
 import { AdmissionForm } from './AdmissionForm';
 
@@ -13,7 +12,7 @@ export function GroupAdmissionScreen({ route }: ScreenProps<{ groupId: string }>
   const { t } = useTranslation();
   const { groupId } = route.params;
   const result = combineSubscriptions({
-    welcome: useSubscription(admissionApi.endpoints.getGroupWelcome, { groupId }),
+    welcome: useGroupWelcome(groupId),
   });
   return (
     <GroupAdminScreen groupId={groupId} title={t('groups.admission.title')}>

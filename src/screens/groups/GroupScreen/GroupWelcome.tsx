@@ -2,15 +2,14 @@ import { DAY_MS, HOUR_MS, type Group } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { admissionApi } from '../../../api/admission.api';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
 import { LinkedText } from '../../../components/common/LinkedText';
+import { useGroupWelcome } from '../../../hooks/groups/useGroupWelcome';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDismissal } from '../../../hooks/useDismissal';
 import { useNow } from '../../../hooks/useNow';
-import { useSubscription } from '../../../hooks/useSubscription';
 import { createStyles } from '../../../theme';
 import { showErrorToast } from '../../../utils/toast';
 
@@ -29,7 +28,7 @@ export function GroupWelcome({
 }: GroupWelcomeProps & { onClose?: () => unknown }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const welcome = useSubscription(admissionApi.endpoints.getGroupWelcome, { groupId }).value;
+  const welcome = useGroupWelcome(groupId).value;
   if (!welcome?.text) return null;
   return (
     <Card style={[styles.card, style]}>

@@ -5,8 +5,7 @@ import { AsyncContent } from '../../../components/common/AsyncContent';
 import { BottomSheet } from '../../../components/common/BottomSheet';
 import { Notice } from '../../../components/common/Notice';
 import { RadioGroup } from '../../../components/common/RadioGroup';
-import { useMemberSettings } from '../../../hooks/chats/useMemberSettings';
-import { useUpdateMemberSettings } from '../../../hooks/chats/useUpdateMemberSettings';
+import { useMemberSettings, useUpdateMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { selectMutedUntil } from '../../../store/chats/channelSelectors';
 

@@ -1,8 +1,9 @@
 import type { Group } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppList } from '../../../components/common/AppList';
+import { AsyncContent } from '../../../components/common/AsyncContent';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { MembershipFlatList } from '../../../components/groups/MembershipFlatList';
 import { useMemberMenu } from '../../../components/groups/useMemberMenu';
 import { useMemberActions } from '../../../hooks/groups/useMemberActions';
 import { useMemberships } from '../../../hooks/groups/useMemberships';
@@ -25,8 +26,8 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
 
   return (
     <>
-      <MembershipFlatList
-        list={requests}
+      <AsyncContent
+        result={requests}
         empty={
           <EmptyState
             icon="checkmark-done-outline"
@@ -34,24 +35,33 @@ export function RequestsTab({ group }: { group: Group }): ReactElement {
             message={t(`groups.settings.requests.emptyMessages.${group.visibility}`)}
           />
         }
-        header={
-          requests.value?.length === 1 ? null : (
-            <BulkRequestActions group={group} onDecline={openDeclineSheet} />
-          )
-        }
-        renderRow={(request) => (
-          <RequestRow
-            request={request}
-            isBusy={actions.busyMemberIds.includes(request.memberId)}
-            onDecide={(decision) =>
-              decision === 'approve'
-                ? actions.runAction(decision, request.memberId)
-                : openDeclineSheet([request.memberId])
+      >
+        {(memberships) => (
+          <AppList
+            data={memberships}
+            keyExtractor={({ id }) => id}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={requests.loadMore}
+            ListHeaderComponent={
+              memberships.length === 1 ? null : (
+                <BulkRequestActions group={group} onDecline={openDeclineSheet} />
+              )
             }
-            renderMenuButton={menu.renderButton}
+            renderItem={({ item: request }) => (
+              <RequestRow
+                request={request}
+                isBusy={actions.busyMemberIds.includes(request.memberId)}
+                onDecide={(decision) =>
+                  decision === 'approve'
+                    ? actions.runAction(decision, request.memberId)
+                    : openDeclineSheet([request.memberId])
+                }
+                renderMenuButton={menu.renderButton}
+              />
+            )}
           />
         )}
-      />
+      </AsyncContent>
       {/* The key keeps a typed reason for the same applicants only. */}
       <DeclineSheet
         key={declinedIds.join()}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/common/Card';
 import { ListRow } from '../../../components/common/ListRow';
-import { useFieldValueCounts } from '../../../hooks/members/useFieldValueCounts';
+import { useFieldValueCounts } from '../../../hooks/members/useFieldIndex';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 /** Opens the members whose Company field holds `companyName`. */

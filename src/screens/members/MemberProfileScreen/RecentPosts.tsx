@@ -1,22 +1,16 @@
 import { collections, type Post } from '@clubroom/domain';
-import { skipToken } from '@reduxjs/toolkit/query';
 import { compact } from 'es-toolkit/array/compact';
-import { difference } from 'es-toolkit/array/difference';
-import { orderBy } from 'es-toolkit/array/orderBy';
-import { unionBy } from 'es-toolkit/array/unionBy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { feedApi, RECENT_POST_COUNT } from '../../../api/feed.api';
 import { AppText } from '../../../components/common/AppText';
 import { CardSection } from '../../../components/common/CardSection';
 import { ListRow } from '../../../components/common/ListRow';
 import { MediaImage } from '../../../components/media/MediaImage';
 import { useDisplayText } from '../../../hooks/content/useMentions';
+import { useRecentPosts } from '../../../hooks/feed/useRecentPosts';
 import { useGroup } from '../../../hooks/groups/useGroup';
-import { useAccount } from '../../../hooks/useAccount';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
-import { useSubscription } from '../../../hooks/useSubscription';
 import { createStyles } from '../../../theme';
 import { formatRelativeTime } from '../../../utils/formatDate';
 
@@ -65,23 +59,13 @@ interface RecentPostsProps {
 
 export function RecentPosts({ authorId, groupIds }: RecentPostsProps): ReactElement | null {
   const { t } = useTranslation();
-  const publicGroupIds = difference(groupIds, useAccount().groupIds);
-  const feedPosts = useSubscription(feedApi.endpoints.getRecentPosts, { authorId });
-  const publicPosts = useSubscription(
-    feedApi.endpoints.getRecentPublicPosts,
-    publicGroupIds.length > 0 ? { authorId, groupIds: publicGroupIds } : skipToken,
-  );
-  const posts = unionBy(feedPosts.value ?? [], publicPosts.value ?? [], ({ id }) => id).filter(
-    ({ deletedAt }) => deletedAt === null,
-  );
+  const posts = useRecentPosts(authorId, groupIds);
   if (posts.length === 0) return null;
   return (
     <CardSection title={t('profiles.posts.title')} isPadded={false}>
-      {orderBy(posts, ['createdAt'], ['desc'])
-        .slice(0, RECENT_POST_COUNT)
-        .map((post) => (
-          <PostRow key={post.id} post={post} />
-        ))}
+      {posts.map((post) => (
+        <PostRow key={post.id} post={post} />
+      ))}
     </CardSection>
   );
 }

@@ -6,7 +6,7 @@ import { AppPressable } from '../../../components/common/AppPressable';
 import { AppSwitch } from '../../../components/common/AppSwitch';
 import { AppText } from '../../../components/common/AppText';
 import { ListRow } from '../../../components/common/ListRow';
-import { useUpdateMemberSettings } from '../../../hooks/chats/useUpdateMemberSettings';
+import { useUpdateMemberSettings } from '../../../hooks/chats/useMemberSettings';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useTheme } from '../../../theme';
 import { useStyles } from './styles';

@@ -1,4 +1,4 @@
-import { getDirectMemberIds, type MessageSearchFilter } from '@clubroom/domain';
+import { getChannelKind, type MessageSearchFilter } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView } from 'react-native';
@@ -23,7 +23,7 @@ function useValueLabels({
     senderId: senderId && t('search.filters.from', { name: sender.displayName }),
     channelId:
       channelId &&
-      t(getDirectMemberIds(channelId) ? 'search.filters.with' : 'search.filters.in', {
+      t(getChannelKind(channelId) === 'direct' ? 'search.filters.with' : 'search.filters.in', {
         name: channelTitle,
       }),
     firstDay: firstDay && t('search.filters.since', { date: formatFilterDate(firstDay) }),

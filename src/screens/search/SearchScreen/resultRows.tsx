@@ -20,7 +20,7 @@ import { MemberRow } from '../../../components/members/MemberRow';
 import { DetailText } from '../../../components/profiles/DetailText';
 import { HighlightedText } from '../../../components/search/HighlightedText';
 import { useDisplayText } from '../../../hooks/content/useMentions';
-import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useJoinedGroup } from '../../../hooks/groups/useMyGroups';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useIsRouteSelected } from '../../../hooks/useIsRouteSelected';
@@ -77,10 +77,6 @@ function ResultRow({
   );
 }
 
-function useJoinedGroupName(groupId: string | null): string | undefined {
-  return useMyGroups().value?.find(({ id }) => id === groupId)?.name;
-}
-
 export function PersonResultRow({
   item: member,
   fields,
@@ -127,7 +123,7 @@ export function EventResultRow({
 }: ResultProps<OrganizationEvent>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const groupName = useJoinedGroupName(event.groupId);
+  const groupName = useJoinedGroup(event.groupId)?.name;
   const params = { eventId: event.id };
   return (
     <ResultRow
@@ -150,7 +146,7 @@ export function EventResultRow({
 export function PostResultRow({ item: post, query }: ResultProps<Post>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const groupName = useJoinedGroupName(post.groupId);
+  const groupName = useJoinedGroup(post.groupId)?.name;
   const { displayName } = useMemberSummary(post.authorId);
   const { headline = '' } = post;
   const params = { postId: post.id };

@@ -4,8 +4,7 @@ import {
   createPostSearch,
   HOUR_MS,
   isGroupJoinable,
-  isGroupMember,
-  type Account,
+  isThreadParticipant,
   type Group,
   type OrganizationEvent,
   type Post,
@@ -37,11 +36,6 @@ export type SearchProgress = Pick<Subscription<unknown>, 'isLoading' | 'error' |
 
 type SearchSource<TItem> = SearchProgress & { items: TItem[] };
 
-/** A result that was loaded earlier may predate the loss of a group. */
-function isInFeed(account: Account, { groupId }: Post | OrganizationEvent): boolean {
-  return groupId === null || isGroupMember(account, groupId);
-}
-
 export function useGroupMatches(query: string): SearchSource<Group> {
   const account = useAccount();
   const joined = useMyGroups();
@@ -62,8 +56,9 @@ export function useEventMatches(query: string): SearchSource<OrganizationEvent> 
   const pastEvents = useLastDefined(past.value);
 
   const { searchEvents, scannedUntil } = useMemo(() => {
+    // Here and below, a result that was loaded earlier may predate the loss of a group.
     const events = unionBy(future.value ?? [], pastEvents ?? [], ({ id }) => id).filter((event) =>
-      isInFeed(account, event),
+      isThreadParticipant(account, event),
     );
     return {
       searchEvents: createEventSearch(events, nowMs),
@@ -88,7 +83,8 @@ export function usePostMatches(query: string): SearchSource<Post> {
 
   const searchPosts = useMemo(() => {
     const visiblePosts = posts.filter(
-      (post) => isInFeed(account, post) && (post.isNews || !blockedMemberIds.has(post.authorId)),
+      (post) =>
+        isThreadParticipant(account, post) && (post.isNews || !blockedMemberIds.has(post.authorId)),
     );
     return createPostSearch(visiblePosts, (id) => getMember(id).displayName);
   }, [account, posts, blockedMemberIds, getMember]);
@@ -105,6 +101,8 @@ export function useFileMatches(query: string): SearchSource<SharedItemOfKind<'fi
   const files = useSharedItems({ groupId: null }, 'file', query);
   return {
     ...files,
-    items: files.items.filter(({ source }) => 'isNews' in source && isInFeed(account, source)),
+    items: files.items.filter(
+      ({ source }) => 'isNews' in source && isThreadParticipant(account, source),
+    ),
   };
 }

@@ -1,6 +1,6 @@
 import {
   collections,
-  getChannelKind,
+  getChannelGroupId,
   listMessageActions,
   resolveMentions,
   type MessageAction,
@@ -75,7 +75,7 @@ export function useMessageMenu({
         ...createContentActions({
           documentPath: collections.messages.getDocumentPath(channelId, messageId),
           authorId: message.senderId,
-          groupId: getChannelKind(channelId) === 'group' ? channelId : null,
+          groupId: getChannelGroupId(channelId),
           getConfirmation: (name) => ({
             title: t(`messages.confirm.${name}.title`),
             message: t(`messages.confirm.${name}.message`, { text: summary }),

@@ -9,7 +9,7 @@ import {
   type WriteRestriction,
 } from '@clubroom/domain';
 import { useMemo } from 'react';
-import { useMyGroups } from '../../../../hooks/groups/useMyGroups';
+import { useJoinedGroup } from '../../../../hooks/groups/useMyGroups';
 import { useWriteRestriction } from '../../../../hooks/moderation/useWriteRestriction';
 import { useAccount } from '../../../../hooks/useAccount';
 
@@ -19,7 +19,7 @@ export function useMessageViewer(
   closedReason: ClosedReason | null,
 ): { viewer: MessageViewer; restriction: WriteRestriction | null } {
   const account = useAccount();
-  const group = useMyGroups().value?.find(({ id }) => id === channelId);
+  const group = useJoinedGroup(channelId);
   const restriction = useWriteRestriction(group, 'message');
   const memberId = account.id;
   const canWrite = restriction === null && closedReason === null;

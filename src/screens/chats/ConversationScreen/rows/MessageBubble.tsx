@@ -1,4 +1,4 @@
-import { collections, getChannelKind } from '@clubroom/domain';
+import { collections, getChannelGroupId } from '@clubroom/domain';
 import type { ReactElement, Ref } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 import { Icon } from '../../../../components/common/Icon';
@@ -148,7 +148,7 @@ export function MessageBubble({
             poll={poll}
             content={message}
             documentPath={collections.messages.getDocumentPath(channelId, id)}
-            groupId={getChannelKind(channelId) === 'group' ? channelId : null}
+            groupId={getChannelGroupId(channelId)}
             onLongPress={onOpenMenu}
             style={isOwn && styles.pollOnPrimary}
           />

@@ -31,7 +31,7 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps): ReactElement {
   const styles = useStyles();
   const conversation = useConversation();
-  const { isGroup, isClosed, collapsedMemberIds, selectedIds } = conversation;
+  const { isDirect, isClosed, collapsedMemberIds, selectedIds } = conversation;
   const rowRef = useRef<View>(null);
   const bubbleRef = useRef<View>(null);
   const hasSwipedRef = useRef(false);
@@ -39,7 +39,7 @@ export const MessageRow = memo(function MessageRow({
   // The list recycles this component for other messages, so the state names its message.
   const [expandedId, setExpandedId] = useState<string | null>(null);
   const isDeleted = message.deletedAt !== null;
-  const hasSender = isGroup && status === null;
+  const hasSender = !isDirect && status === null;
 
   if (collapsedMemberIds.has(message.senderId) && expandedId !== message.id) {
     return <CollapsedMessage onExpand={() => setExpandedId(message.id)} />;
