@@ -155,8 +155,8 @@ export const membershipsApi = baseApi.injectEndpoints({
             limit(RECENT_MEMBER_COUNT),
           ),
         ],
-        getCacheKey: ({ groupId, groupUpdatedAt }) => `${groupId}/recent/${groupUpdatedAt}`,
-        isReadOnce: true,
+        getCacheKey: ({ groupId }) => `${groupId}/recent`,
+        getChangeTime: ({ groupUpdatedAt }) => groupUpdatedAt,
       }),
     ),
 

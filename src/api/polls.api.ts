@@ -1,4 +1,4 @@
-import { collections, getPollId, pollVoteSchema, type PollTally } from '@clubroom/domain';
+import { collections, getPollId, pollVoteSchema } from '@clubroom/domain';
 import { query, where } from 'firebase/firestore';
 import { baseApi } from './baseApi';
 import { createCallableMutation } from './core/createRequest';
@@ -11,8 +11,8 @@ interface PollArgument {
 }
 
 interface OwnVoteArgument extends PollArgument {
-  /** The result of a closed poll, after which the vote needs no listener. */
-  finalTally?: PollTally;
+  /** For a closed poll, a server time after which no vote has changed. It needs no listener then. */
+  votesChangedAt?: number;
 }
 
 export const pollsApi = baseApi.injectEndpoints({
@@ -23,7 +23,7 @@ export const pollsApi = baseApi.injectEndpoints({
         getPath: ({ documentPath }: OwnVoteArgument, account) =>
           collections.pollVotes.getDocumentPath(account.id, getPollId(documentPath)),
         isPersisted: true,
-        getVersion: ({ finalTally }) => (finalTally ? JSON.stringify(finalTally) : null),
+        getChangeTime: ({ votesChangedAt }) => votesChangedAt,
       }),
     ),
 

@@ -25,7 +25,7 @@ export const reactionsApi = baseApi.injectEndpoints({
           getReactionScope(documentPath).getDocumentPath(account.id),
         isPersisted: true,
         // A reaction changes its content's counts.
-        getVersion: ({ contentUpdatedAt, isChanged }) => (isChanged ? null : contentUpdatedAt),
+        getChangeTime: ({ contentUpdatedAt, isChanged }) => (isChanged ? undefined : contentUpdatedAt),
       }),
     ),
 

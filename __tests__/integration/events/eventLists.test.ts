@@ -113,7 +113,8 @@ test('a card reads the own RSVPs only after its event has changed', async () => 
 
   const readUsage = await startUsageMeter([member.id]);
   const { openList } = await startDevice(member, { storage });
-  await openList(listOwnRsvps, { eventUpdatedAt: updatedAt })([]);
+  for (const eventUpdatedAt of [updatedAt, updatedAt - DAY_MS])
+    await openList(listOwnRsvps, { eventUpdatedAt })([]);
   await storeRsvp(eventId, member.id);
   await openList(getNextEvents)([{ rsvpCounts: { going: 1 } }]);
   expect((await readUsage(['rsvps'])).readCount).toBe(0);

@@ -10,7 +10,7 @@ import {
   type TimeField,
 } from './pagination/ListDefinition';
 import { EMPTY_LIST_PAGE, type ListPage } from './pagination/ListPage';
-import { skipWhileUnchanged } from './skipWhileUnchanged';
+import { skipWhileUnchanged, type ChangeTimeOption, type TableSource } from './skipWhileUnchanged';
 import { isTransientError } from './toAppError';
 
 /** Selects the first `maxCount` documents by `field`. The queries then have no order or limit. */
@@ -27,10 +27,8 @@ export function createListSubscription<
   TFields extends { updatedAt: number },
   TArgument = undefined,
 >(
-  definition: ListDefinition<TFields, TArgument> & {
+  definition: ListDefinition<TFields, TArgument> & ChangeTimeOption<TArgument> & {
     order?: ListOrder<NoInfer<TFields>, NoInfer<TArgument>>;
-    /** Returns the time of the last change that matters, if another document reports it. */
-    getChangeTime?: (argument: NoInfer<TArgument>) => number | undefined;
   },
 ): LiveEndpoint<TFields[], TArgument> {
   const { field = null, direction = 'newer', maxCount: limit = Infinity } = definition.order ?? {};
@@ -49,7 +47,7 @@ export function createListSubscription<
       const isPartial = ({ items, hasOlder, hasNewer }: ListPage<unknown>): boolean =>
         (hasOlder || hasNewer) && items.length < maxCount;
       const { resultKey } = binding.cache;
-      return skipWhileUnchanged(definition.getChangeTime?.(argument), {
+      const source: TableSource<WithId<TFields>[], TFields> = {
         ...binding,
         // Lists of one key share their ranges, but each order has a result of its own.
         cache: {
@@ -74,9 +72,11 @@ export function createListSubscription<
                 // A cached value shows with a spinner while the server is slow.
                 error: value && error && isTransientError(error) ? null : error,
               }),
-            storePage: (page) => view.storeResult(selectItems(page), view.readMetadata()),
+            storePage: (page) => view.storeResult(selectItems(page)),
           }),
-      });
+      };
+      const { version } = binding.list.scope;
+      return skipWhileUnchanged(source, definition.getChangeTime?.(argument), version);
     },
   );
 }

@@ -1,6 +1,4 @@
 import { COLLECTION_DEFINITIONS, type Account } from '@clubroom/domain';
-import { noop } from 'es-toolkit/function/noop';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { doc, limit, query } from 'firebase/firestore';
 import type { z } from 'zod';
 import type { StoreServices } from '../StoreServices';
@@ -10,9 +8,10 @@ import type { Grant } from './grants';
 import { isDenied } from './LiveController';
 import type { LiveSource } from './LiveQuery';
 import { combineObservables, observeDocument, observeQuery } from './observe';
-import { openSingleRead, openSubscription } from './openSubscription';
+import { openSubscription } from './openSubscription';
 import { bindQueryDefinition, type QueryDefinition } from './QueryDefinition';
 import { followDocument } from './replica/followDocument';
+import { skipWhileUnchanged, type ChangeTimeOption, type TableSource } from './skipWhileUnchanged';
 
 interface DocumentOptions<TFields> {
   schema: z.ZodType<TFields>;
@@ -24,8 +23,6 @@ interface DocumentOptions<TFields> {
 interface QuerySubscriptionOptions<TFields> {
   /** The first limit of queries that have none. Each further page doubles it. */
   pageSize?: number;
-  /** True if the cache key changes whenever the result does, so that no listener need stay open. */
-  isReadOnce?: boolean;
   listGrants?: (document: NoInfer<TFields>) => Grant[];
 }
 
@@ -35,7 +32,7 @@ export function createDocumentSource<TFields extends object>(
   memberId: string,
   path: string,
   { schema, isPersisted, listGrants }: DocumentOptions<TFields>,
-): LiveSource<WithId<TFields> | null, TFields> {
+): TableSource<WithId<TFields> | null, TFields> {
   const reference = doc(firebase.firestore, path);
   const { id, parent } = reference;
   // A table has one schema, and each document of a settings collection has its own.
@@ -72,67 +69,51 @@ export function createDocumentSource<TFields extends object>(
 /** Defines a live document. It shows at once if any cached query has returned it. */
 export function createDocumentSubscription<TFields extends object, TArgument = undefined>({
   getPath,
-  getVersion,
+  getChangeTime,
   ...options
-}: DocumentOptions<TFields> & {
-  getPath: (argument: TArgument, account: Account) => string;
-  /** A document that was cached at this version needs no listener. For null, it always does. */
-  getVersion?: (argument: NoInfer<TArgument>) => string | number | null;
-}): LiveEndpoint<TFields | null, TArgument> {
+}: DocumentOptions<TFields> &
+  ChangeTimeOption<TArgument> & {
+    getPath: (argument: TArgument, account: Account) => string;
+  }): LiveEndpoint<TFields | null, TArgument> {
   return createLiveEndpoint(
-    (services, argument, account): LiveSource<WithId<TFields> | null, TFields> => {
-      const source = createDocumentSource(
-        services,
-        account.id,
-        getPath(argument, account),
-        options,
-      );
-      const version = getVersion?.(argument) ?? null;
-      if (version === null) return source;
-      return {
-        ...source,
-        open: (view, cachedDocument, publishState) => {
-          if (isEqual(view.readMetadata(), { version })) {
-            publishState({ value: cachedDocument, isStale: false, error: null });
-            return { retry: noop, close: noop };
-          }
-          const storeResult = (documents: WithId<TFields>[]): void =>
-            view.storeResult(documents, { version });
-          return source.open({ ...view, storeResult }, cachedDocument, publishState);
-        },
-      };
-    },
+    (services, argument, account): LiveSource<WithId<TFields> | null, TFields> =>
+      skipWhileUnchanged(
+        createDocumentSource(services, account.id, getPath(argument, account), options),
+        getChangeTime?.(argument),
+      ),
   );
 }
 
 /** Defines the live, concatenated results of bounded queries. */
 export function createQuerySubscription<TFields extends object, TArgument = undefined>(
-  definition: QueryDefinition<TFields, TArgument> & QuerySubscriptionOptions<TFields>,
+  definition: QueryDefinition<TFields, TArgument> &
+    QuerySubscriptionOptions<TFields> &
+    ChangeTimeOption<TArgument>,
 ): LiveEndpoint<TFields[], TArgument> {
-  const { schema, pageSize, listGrants } = definition;
-  const openController = definition.isReadOnce ? openSingleRead : openSubscription;
+  const { schema, pageSize, listGrants, getChangeTime } = definition;
   return createLiveEndpoint(
     (services, argument, account): LiveSource<WithId<TFields>[], TFields> => {
       const binding = bindQueryDefinition(definition, services, argument, account);
-      return {
+      const source: TableSource<WithId<TFields>[], TFields> = {
         ...binding,
         listGrants: listGrants && ((documents) => documents.flatMap(listGrants)),
         readCache: (view) => view.readResult(),
         resolveValue: (view, documents) => view.holdDocuments(documents),
         open: (view, cachedDocuments, publishState) =>
-          openController({
+          openSubscription({
             view,
             cachedDocuments,
             pageSize,
             createObservable: (maxCount) => {
               const limits = maxCount ? [limit(Math.min(maxCount, MAX_QUERY_LIMIT))] : [];
               return combineObservables(
-                binding.queries.map((source) => observeQuery(query(source, ...limits), schema)),
+                binding.queries.map((baseQuery) => observeQuery(query(baseQuery, ...limits), schema)),
               );
             },
             publishState,
           }),
       };
+      return skipWhileUnchanged(source, getChangeTime?.(argument));
     },
   );
 }

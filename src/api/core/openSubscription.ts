@@ -94,20 +94,3 @@ export function openSubscription<TDocument>({
     close: () => stopListener(),
   };
 }
-
-/** Confirms the cached result without a read. Without one, it listens until the server's first. */
-export function openSingleRead<TDocument>(options: SubscriptionOptions<TDocument>): LiveController {
-  const { cachedDocuments, publishState } = options;
-  if (cachedDocuments) {
-    publishState({ value: cachedDocuments, isStale: false, error: null });
-    return { retry: noop, close: noop };
-  }
-  const { retry, close } = openSubscription({
-    ...options,
-    publishState: (state) => {
-      if (!state.isStale) close();
-      publishState(state);
-    },
-  });
-  return { retry, close };
-}

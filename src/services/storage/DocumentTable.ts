@@ -21,7 +21,7 @@ export interface TableView<TDocument> {
   readDocument: (id: string) => TDocument | undefined;
   /** Makes `documents`, which the server has confirmed, the current versions for every view. */
   storeDocuments: (documents: TDocument[]) => void;
-  /** A result with `metadata` is dropped as soon as one of its documents is. */
+  /** `metadata` defaults to the stored one. A result that has any is dropped once a document is. */
   storeResult: (documents: TDocument[], metadata?: object) => void;
   deleteDocument: (id: string) => void;
   deleteResult: () => void;
@@ -90,7 +90,7 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
       readMetadata: () => this.getResult(resultKey)?.metadata,
       readDocument: (id) => this.readDocument(id),
       storeDocuments: (documents) => this.storeDocuments(view, documents),
-      storeResult: (documents, metadata) => this.storeResult(view, documents, metadata),
+      storeResult: (documents, metadata = this.getResult(resultKey)?.metadata) => this.storeResult(view, documents, metadata),
       deleteDocument: (id) => {
         if (this.documents.delete(id)) this.publishChanges(view, new Set([id]));
       },

@@ -54,13 +54,14 @@ function useIsClosed({ poll, content: { pollTally } }: PollSource): boolean {
 
 /** Returns the member's chosen options, or undefined until they are known. */
 function useOwnVote(
-  { content, documentPath }: PollSource,
+  { poll, content, documentPath }: PollSource,
   isClosed: boolean,
 ): number[] | undefined {
-  const finalTally = isClosed ? content.pollTally : undefined;
+  // `isClosed` follows the device's clock. Only `updatedAt` shows that the server has passed `closesAt`.
+  const votesChangedAt = isClosed ? Math.min(content.updatedAt, poll.closesAt ?? Infinity) : undefined;
   const subscription = useSubscription(
     pollsApi.endpoints.getOwnVote,
-    isPublished(content) ? { documentPath, finalTally } : skipToken,
+    isPublished(content) ? { documentPath, votesChangedAt } : skipToken,
   );
   const pendingVote = useAppSelector((state) =>
     selectPendingPayloads(state, 'setVote').findLast((vote) => vote.documentPath === documentPath),
