@@ -16,17 +16,16 @@ function listMissingKinds(snapshot: DocumentSnapshot): string[] {
 
 /**
  * Adds the update to `batch` that lists a message in Chat info, or a post in Files and the search.
- * Returns false if `snapshot` needs none. The field serves only queries: a device derives the kinds
- * from the content, so a trigger leaves `updatedAt`, and a kind is never removed.
+ * Returns false if `snapshot` needs none. A kind is never removed, since a device derives the kinds
+ * from the content. `updatedAt` delivers it to a device whose query preceded this write.
  */
 export function addSharedKindsUpdate(
   snapshot: DocumentSnapshot,
   batch: WriteBatch,
-  otherFields: object = {},
 ): boolean {
   const kinds = listMissingKinds(snapshot);
   if (kinds.length > 0)
-    batch.update(snapshot.ref, { ...otherFields, sharedKinds: FieldValue.arrayUnion(...kinds) });
+    batch.update(snapshot.ref, { sharedKinds: FieldValue.arrayUnion(...kinds), updatedAt: FieldValue.serverTimestamp() });
   return kinds.length > 0;
 }
 

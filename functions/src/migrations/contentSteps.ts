@@ -65,9 +65,7 @@ function createSharedKindsStep(collection: CollectionDefinition): MigrationStep 
   return {
     description: `Index the photos, files and links of ${collection.id}`,
     createQuery: (firestore) => queryCollection(firestore, collection),
-    // A device that has already read such a list gets further items only by `updatedAt`.
-    migrateDocument: (snapshot, batch) =>
-      addSharedKindsUpdate(snapshot, batch, { updatedAt: FieldValue.serverTimestamp() }),
+    migrateDocument: addSharedKindsUpdate,
   };
 }
 
