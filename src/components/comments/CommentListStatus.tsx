@@ -62,6 +62,7 @@ export function CommentListStatus({
             <Button
               variant="text"
               isCompact
+              requiresConnection={comments.isPartial}
               label={t('feed.comment.showEarlier')}
               isLoading={comments.isLoadingOlder}
               onPress={comments.loadOlder}

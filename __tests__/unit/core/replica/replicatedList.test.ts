@@ -147,6 +147,19 @@ describe('errors', () => {
     expect(getItems(list)).toEqual(listServerItems().slice(0, 1 + 2 * PAGE_SIZE));
   });
 
+  test('offline, a list is partial once a requested page is not stored', async () => {
+    await loadPages(await openList(), 'older', 1);
+    device = device.restart({ isOnline: false });
+    const list = await loadPages(await openList(), 'older', 1);
+    expect(list.getState().isPartial).toBeUndefined();
+    await loadPages(list, 'older', 1);
+    expect(list.getState().isPartial).toBe(true);
+    device.setOnline(true);
+    await advanceTime(SECOND_MS);
+    expect(list.getState().isPartial).toBeUndefined();
+    expect(getItems(list)).toHaveLength(3 * PAGE_SIZE);
+  });
+
   test('offline, a direction that needs the server neither blocks nor extends the other', async () => {
     await loadPages(await openList(), 'older', 3);
     device = device.restart({ isOnline: false });

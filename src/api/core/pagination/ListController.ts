@@ -199,6 +199,7 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     this.options.publishState({
       value: this.page && { ...this.page, ...loadingFlags },
       isStale: !window.hasFirstPage || !replica.isSynchronized,
+      ...(this.page && this.error && { isPartial: true }),
       error,
     });
   }
