@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { setImmediate } from 'node:timers/promises';
 import { z } from 'zod';
 import { MAX_CACHE_ENTRY_LENGTH, OfflineCache } from '../../../src/services/storage/OfflineCache';
@@ -87,6 +87,21 @@ test('a full table keeps the results of open views, then the most recently used'
 
   expect(results.map((posts) => posts?.length)).toEqual([1, undefined, 1]);
 });
+
+test.each([0.95, 1.5])(
+  'an open result of %d times the entry limit does not displace a small one',
+  async (limitRatio) => {
+    const { openView, restart } = await openCache();
+    const text = 'x'.repeat((MAX_CACHE_ENTRY_LENGTH * limitRatio) / 10);
+    await openView('large', range(10).map((index) => ({ id: `post-${index}`, text })));
+    await openView('small', [{ id: 'a', text }]);
+
+    const { readResult } = await restart();
+
+    expect(await readResult('large')).toBeUndefined();
+    expect(await readResult('small')).toHaveLength(1);
+  },
+);
 
 test('removing the references to a group keeps the other documents of an open table', async () => {
   const { cache, openView, storeResult, restart, readStoredText } = await openCache();

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
@@ -134,11 +135,12 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
 
   /**
    * Returns the JSON of the results that fit into about `maxLength` with their documents, or null for
-   * none. Those of open views have priority, oldest view first, and then the recently used ones.
+   * none. Those of open views have priority, smallest first, and then the recently used ones.
    */
   serialize(maxLength: number): string | null {
     this.deleteUnreferencedDocuments();
-    const openKeys = [...this.views].flatMap(({ resultKey }) => resultKey ?? []);
+    const openViews = sortBy([...this.views], [({ documents }) => documents.length]);
+    const openKeys = openViews.flatMap(({ resultKey }) => resultKey ?? []);
     const documentJsonById = new Map<string, string>();
     const resultJsons: string[] = [];
     let totalLength = 0;

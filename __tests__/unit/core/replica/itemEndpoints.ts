@@ -23,6 +23,7 @@ const itemDefinition = {
   schema: z.object({
     groupId: z.string(),
     revision: z.number(),
+    text: z.string().optional(),
     isPinned: z.boolean(),
     pinnedAt: z.number().nullable(),
     createdAt: z.number(),

@@ -1,8 +1,9 @@
 import { compareCursors, HOUR_MS, SECOND_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
+import { MAX_CACHE_ENTRY_LENGTH } from '../../../../src/services/storage/OfflineCache';
 import { PENDING_TIMESTAMP } from './fakeQueries';
 import { FakeServer, GROUP_IDS } from './FakeServer';
-import { PAGE_SIZE } from './itemEndpoints';
+import { PAGE_SIZE, RECENT_PIN_COUNT } from './itemEndpoints';
 import { advanceTime, startDevice, type Device, type OpenList } from './startDevice';
 
 const ITEM_COUNT = 400;
@@ -73,6 +74,26 @@ describe('reads', () => {
     await reconnectAfter(() => createItems(200));
     await advanceTime(HOUR_MS);
     expect(device.firestore.readCount).toBeLessThan(20 * 100);
+  });
+
+  test('a replica over the entry limit leaves a small list offline, and costs it one reread', async () => {
+    const text = 'x'.repeat(MAX_CACHE_ENTRY_LENGTH / 10);
+    for (const index of range(20))
+      server.updateItem(server.getItem(index), { isPinned: true, pinnedAt: index, text }, HOUR_MS);
+    async function openRecentPins(isOnline: boolean) {
+      device = device.restart({ isOnline });
+      const list = device.openList('listRecentPins');
+      await advanceTime(SECOND_MS);
+      expect(list.getState().value).toHaveLength(RECENT_PIN_COUNT);
+      return device.firestore.readCount;
+    }
+    await openRecentPins(true);
+    device.openList('listPins');
+    await advanceTime(SECOND_MS);
+
+    expect(await openRecentPins(false)).toBe(0);
+    expect(await openRecentPins(true)).toBe(RECENT_PIN_COUNT);
+    expect(await openRecentPins(true)).toBe(0);
   });
 
   test('a new item costs one storage write, however many pages are loaded', async () => {
