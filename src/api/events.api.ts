@@ -111,7 +111,8 @@ export const eventsApi = baseApi.injectEndpoints({
           ),
         matches: ({ startsAt, endsAt }, { month }) =>
           endsAt >= getMonthPeriod(month).startsAt && startsAt < getMonthPeriod(month).endsAt,
-        getCacheKey: ({ month }) => month,
+        // The bounds of a month change with the device's time zone.
+        getCacheKey: ({ month }) => `month/${getMonthPeriod(month).startsAt}`,
       }),
     ),
 
