@@ -1,8 +1,11 @@
 import { collections, type Group } from '@clubroom/domain';
 import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
+import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
+import { feedApi } from '../../../src/api/feed.api';
 import { groupsApi } from '../../../src/api/groups.api';
 import { membershipsApi } from '../../../src/api/memberships.api';
 import { settingsChangesApi } from '../../../src/api/settingsChanges.api';
+import { buildPost } from '../../builders/post';
 import {
   callAs,
   changeVisibility,
@@ -119,3 +122,20 @@ test.each<[string, (admin: TestMember, group: Group) => Promise<unknown>]>([
     expect(await listVisibleNames(restartedDevice)).not.toContain(group.name);
   },
 );
+
+test('the posts of a group that stops being public leave a device that has not joined it', async () => {
+  const [admin, member] = await createMembers(2);
+  const group = await createTestGroup({ admins: [admin], visibility: 'public' });
+  const post = buildPost({ groupId: group.id, authorId: admin.id });
+  await storeFeedContent([post]);
+  const device = await startTestStore(member);
+  await openLiveQuery(device.store, getSettingsChanges);
+  await openLiveQuery(device.store, feedApi.endpoints.getPosts, { groupId: group.id });
+  await waitUntil(() => isStored(device, post.id));
+  device.stopStore();
+
+  await changeVisibility(admin, group, 'public', 'request');
+  await startTestStore(member, { storage: device.storage });
+
+  await waitUntil(() => expect(isStored(device, post.id)).toBe(false));
+});

@@ -11,7 +11,7 @@ export const settingsChangesSchema = z.object({
   appearanceChangedAt: timestampSchema.default(0),
   /** When a published profile field last became private or was retired. */
   fieldWithdrawnAt: timestampSchema.default(0),
-  /** When a visible group was last hidden or deleted. */
+  /** When a visible group last became less visible or was deleted. */
   groupUnlistedAt: timestampSchema.default(0),
 });
 

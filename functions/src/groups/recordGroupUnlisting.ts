@@ -3,8 +3,8 @@ import { recordSettingsChange } from '../core/recordSettingsChange';
 import type { GroupTransaction } from './groupTransaction';
 
 /**
- * Makes every device discard its lists of visible groups. Call it in the commit that hides or
- * deletes `group`. A group that was already hidden leaves no trace.
+ * Makes every device discard what it has cached of unjoined groups. Call it in the commit that
+ * narrows the visibility of `group` or deletes it. A group that was already hidden leaves no trace.
  */
 export function recordGroupUnlisting(
   firestore: Firestore,

@@ -20,6 +20,8 @@ export interface TableView<TDocument> {
   readResult: () => TDocument[] | undefined;
   readMetadata: () => object | undefined;
   readDocument: (id: string) => TDocument | undefined;
+  /** Returns the documents of every result of the table. */
+  readAllDocuments: () => TDocument[];
   /** Makes `documents`, which the server has confirmed, the current versions for every view. */
   storeDocuments: (documents: TDocument[]) => void;
   /** `metadata` defaults to the stored one. A result that has any is dropped once a document is. */
@@ -90,6 +92,7 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
       readResult: () => this.readResult(view),
       readMetadata: () => this.getResult(resultKey)?.metadata,
       readDocument: (id) => this.readDocument(id),
+      readAllDocuments: () => [...this.documents.keys()].flatMap((id) => this.readDocument(id) ?? []),
       storeDocuments: (documents) => this.storeDocuments(view, documents),
       storeResult: (documents, metadata = this.getResult(resultKey)?.metadata) => this.storeResult(view, documents, metadata),
       deleteDocument: (id) => {

@@ -1,4 +1,6 @@
-import type { SettingsChanges } from '@clubroom/domain';
+import { collections, postSchema, type Account, type SettingsChanges } from '@clubroom/domain';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
 import { appearanceApi } from '../../api/appearance.api';
 import { hasFieldShardsBefore } from '../../api/directory/createFieldShardSource';
 import { VISIBLE_GROUPS_KEY } from '../../api/groups.api';
@@ -6,6 +8,7 @@ import { membersApi } from '../../api/members.api';
 import { settingsChangesApi } from '../../api/settingsChanges.api';
 import type { RootState } from '../../reducers';
 import { memberDeactivated, selectAccount } from '../../reducers/session.reducer';
+import type { OfflineCache } from '../../services/storage/OfflineCache';
 import { createLiveSelector, subscribeToLiveQuery } from '../liveQueries';
 import type { AppStartListening } from '../storeTypes';
 
@@ -28,6 +31,15 @@ function isTimeAdvanced(
   );
 }
 
+/** The change names no group, so this removes each unjoined one whose posts the member has read. */
+async function removeUnjoinedGroups(offlineCache: OfflineCache, account: Account): Promise<void> {
+  await offlineCache.removeReferences(account.id, [VISIBLE_GROUPS_KEY]);
+  const location = { schema: postSchema, tableKey: collections.posts.getPath(), resultKey: null };
+  const posts = await offlineCache.withView(account.id, location, (view) => view.readAllDocuments());
+  const groupIds = difference(uniq(posts.flatMap(({ groupId }) => groupId ?? [])), account.groupIds);
+  if (groupIds.length > 0) await offlineCache.removeReferences(account.id, groupIds);
+}
+
 export function registerSettingsChangeListeners(startListening: AppStartListening): void {
   // The subscription lasts for the session, because the CDN may still serve the earlier brand.
   startListening({
@@ -43,7 +55,7 @@ export function registerSettingsChangeListeners(startListening: AppStartListenin
       isTimeAdvanced(state, previousState, 'groupUnlistedAt'),
     effect: async (_action, { getState, extra }) => {
       const account = selectAccount(getState());
-      if (account) await extra.offlineCache.removeReferences(account.id, [VISIBLE_GROUPS_KEY]);
+      if (account) await removeUnjoinedGroups(extra.offlineCache, account);
     },
   });
 
