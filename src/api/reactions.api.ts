@@ -25,7 +25,8 @@ export const reactionsApi = baseApi.injectEndpoints({
           getReactionScope(documentPath).getDocumentPath(account.id),
         isPersisted: true,
         // A reaction changes its content's counts.
-        getChangeTime: ({ contentUpdatedAt, isChanged }) => (isChanged ? undefined : contentUpdatedAt),
+        getChangeTime: ({ contentUpdatedAt, isChanged }) =>
+          isChanged ? undefined : contentUpdatedAt,
       }),
     ),
 

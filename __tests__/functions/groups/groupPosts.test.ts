@@ -138,7 +138,9 @@ test("a post's attachments are indexed for Files, also those that an edit adds",
 
   const post = await publishPost(author, group.id, { attachments: [photo] });
   await waitUntil(async () => expect(await readPostField(post, 'sharedKinds')).toEqual(['media']));
-  expect(await readPostField(post, 'updatedAt')).not.toEqual(await readPostField(post, 'createdAt'));
+  expect(await readPostField(post, 'updatedAt')).not.toEqual(
+    await readPostField(post, 'createdAt'),
+  );
   await post.editContent({ attachments: [photo, file] });
   await waitUntil(async () =>
     expect(await readPostField(post, 'sharedKinds')).toEqual(['media', 'file']),

@@ -39,7 +39,7 @@ it('counts and searches only the messages since joining, and purges them at the 
 
   const scan = new MessageScan(services.firebase.firestore, SEARCH_SCOPE);
   const unsubscribe = scan.subscribe(noop);
-  scan.setChannels(selectChannels(store.getState()), selectAccount(store.getState()));
+  scan.setChannels(selectChannels(store.getState()), selectAccount(store.getState()), true);
   await waitUntil(() =>
     expect(findMatches(scan.getState(), SEARCH_SCOPE, '')).toMatchObject([
       { text: 'Confidential 2' },

@@ -14,8 +14,11 @@ async function createPost() {
   const { id: groupId } = await createTestGroup({ admins: [member], visibility: 'hidden' });
   const post = buildPost({ groupId, authorId: member.id });
   await storeFeedContent([post]);
-  const reference = adminFirestore.doc(collections.feedReactions.getDocumentPath(post.id, member.id));
-  const storeReaction = (emoji: string) => reference.set({ postId: post.id, memberId: member.id, emoji });
+  const reference = adminFirestore.doc(
+    collections.feedReactions.getDocumentPath(post.id, member.id),
+  );
+  const storeReaction = (emoji: string) =>
+    reference.set({ postId: post.id, memberId: member.id, emoji });
   const openReaction = ({ store }, contentUpdatedAt: number, isChanged = false) =>
     openLiveQuery(store, reactionsApi.endpoints.getOwnReaction, {
       documentPath: collections.posts.getDocumentPath(post.id),
@@ -30,7 +33,9 @@ test('the own reaction is read again only after its content has changed', async 
   await storeReaction(FIRST_EMOJI);
   const { storage, ...firstLaunch } = await startTestStore(member);
   await openReaction(firstLaunch, 1);
-  await waitUntil(() => [...storage.entries.values()].some((json) => json.includes('"changedAt":1,')));
+  await waitUntil(() =>
+    [...storage.entries.values()].some((json) => json.includes('"changedAt":1,')),
+  );
   firstLaunch.stopStore();
   await storeReaction(SECOND_EMOJI);
 

@@ -93,7 +93,10 @@ test.each([0.95, 1.5])(
   async (limitRatio) => {
     const { openView, restart } = await openCache();
     const text = 'x'.repeat((MAX_CACHE_ENTRY_LENGTH * limitRatio) / 10);
-    await openView('large', range(10).map((index) => ({ id: `post-${index}`, text })));
+    await openView(
+      'large',
+      range(10).map((index) => ({ id: `post-${index}`, text })),
+    );
     await openView('small', [{ id: 'a', text }]);
 
     const { readResult } = await restart();

@@ -19,13 +19,13 @@ function listMissingKinds(snapshot: DocumentSnapshot): string[] {
  * Returns false if `snapshot` needs none. A kind is never removed, since a device derives the kinds
  * from the content. `updatedAt` delivers it to a device whose query preceded this write.
  */
-export function addSharedKindsUpdate(
-  snapshot: DocumentSnapshot,
-  batch: WriteBatch,
-): boolean {
+export function addSharedKindsUpdate(snapshot: DocumentSnapshot, batch: WriteBatch): boolean {
   const kinds = listMissingKinds(snapshot);
   if (kinds.length > 0)
-    batch.update(snapshot.ref, { sharedKinds: FieldValue.arrayUnion(...kinds), updatedAt: FieldValue.serverTimestamp() });
+    batch.update(snapshot.ref, {
+      sharedKinds: FieldValue.arrayUnion(...kinds),
+      updatedAt: FieldValue.serverTimestamp(),
+    });
   return kinds.length > 0;
 }
 

@@ -65,7 +65,8 @@ function writeDetails(
     ...(isVisibilityChanged && !isWidened && { isDefault: FieldValue.delete() }),
     ...(isWidened && { chatHistoryStartAt: now }),
   });
-  if (isVisibilityChanged && !isWidened) recordGroupUnlisting(context.firestore, { transaction, group });
+  if (isVisibilityChanged && !isWidened)
+    recordGroupUnlisting(context.firestore, { transaction, group });
   for (const action of actions) {
     writeAuditEntry(context, transaction, { groupId: group.id, actorId, action, targetId: null });
   }

@@ -27,9 +27,10 @@ export function createListSubscription<
   TFields extends { updatedAt: number },
   TArgument = undefined,
 >(
-  definition: ListDefinition<TFields, TArgument> & ChangeTimeOption<TArgument> & {
-    order?: ListOrder<NoInfer<TFields>, NoInfer<TArgument>>;
-  },
+  definition: ListDefinition<TFields, TArgument> &
+    ChangeTimeOption<TArgument> & {
+      order?: ListOrder<NoInfer<TFields>, NoInfer<TArgument>>;
+    },
 ): LiveEndpoint<TFields[], TArgument> {
   const { field = null, direction = 'newer', maxCount: limit = Infinity } = definition.order ?? {};
   /** Converts between a page's order, newest first, and the order of the value. */

@@ -107,7 +107,9 @@ export function createQuerySubscription<TFields extends object, TArgument = unde
             createObservable: (maxCount) => {
               const limits = maxCount ? [limit(Math.min(maxCount, MAX_QUERY_LIMIT))] : [];
               return combineObservables(
-                binding.queries.map((baseQuery) => observeQuery(query(baseQuery, ...limits), schema)),
+                binding.queries.map((baseQuery) =>
+                  observeQuery(query(baseQuery, ...limits), schema),
+                ),
               );
             },
             publishState,

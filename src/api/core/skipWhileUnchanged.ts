@@ -20,7 +20,10 @@ export interface TableSource<TValue, TFields> extends LiveSource<TValue, TFields
  * Opens `source` only if its cached result has another `version` or may lack a change made up to
  * `changedAt`, and then only for one connection. Without `changedAt`, it returns `source`.
  */
-export function skipWhileUnchanged<TValue extends WithId<TFields>[] | WithId<TFields> | null, TFields>(
+export function skipWhileUnchanged<
+  TValue extends WithId<TFields>[] | WithId<TFields> | null,
+  TFields,
+>(
   source: TableSource<TValue, TFields>,
   changedAt: number | undefined,
   version = '',

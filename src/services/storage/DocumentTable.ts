@@ -92,9 +92,11 @@ export class DocumentTable<TDocument extends CachedDocument = CachedDocument> {
       readResult: () => this.readResult(view),
       readMetadata: () => this.getResult(resultKey)?.metadata,
       readDocument: (id) => this.readDocument(id),
-      readAllDocuments: () => [...this.documents.keys()].flatMap((id) => this.readDocument(id) ?? []),
+      readAllDocuments: () =>
+        [...this.documents.keys()].flatMap((id) => this.readDocument(id) ?? []),
       storeDocuments: (documents) => this.storeDocuments(view, documents),
-      storeResult: (documents, metadata = this.getResult(resultKey)?.metadata) => this.storeResult(view, documents, metadata),
+      storeResult: (documents, metadata = this.getResult(resultKey)?.metadata) =>
+        this.storeResult(view, documents, metadata),
       deleteDocument: (id) => {
         if (this.documents.delete(id)) this.publishChanges(view, new Set([id]));
       },

@@ -35,8 +35,13 @@ function isTimeAdvanced(
 async function removeUnjoinedGroups(offlineCache: OfflineCache, account: Account): Promise<void> {
   await offlineCache.removeReferences(account.id, [VISIBLE_GROUPS_KEY]);
   const location = { schema: postSchema, tableKey: collections.posts.getPath(), resultKey: null };
-  const posts = await offlineCache.withView(account.id, location, (view) => view.readAllDocuments());
-  const groupIds = difference(uniq(posts.flatMap(({ groupId }) => groupId ?? [])), account.groupIds);
+  const posts = await offlineCache.withView(account.id, location, (view) =>
+    view.readAllDocuments(),
+  );
+  const groupIds = difference(
+    uniq(posts.flatMap(({ groupId }) => groupId ?? [])),
+    account.groupIds,
+  );
   if (groupIds.length > 0) await offlineCache.removeReferences(account.id, groupIds);
 }
 

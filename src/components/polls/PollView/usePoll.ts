@@ -58,7 +58,9 @@ function useOwnVote(
   isClosed: boolean,
 ): number[] | undefined {
   // `isClosed` follows the device's clock. Only `updatedAt` shows that the server has passed `closesAt`.
-  const votesChangedAt = isClosed ? Math.min(content.updatedAt, poll.closesAt ?? Infinity) : undefined;
+  const votesChangedAt = isClosed
+    ? Math.min(content.updatedAt, poll.closesAt ?? Infinity)
+    : undefined;
   const subscription = useSubscription(
     pollsApi.endpoints.getOwnVote,
     isPublished(content) ? { documentPath, votesChangedAt } : skipToken,
