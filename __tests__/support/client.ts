@@ -27,7 +27,7 @@ export async function createTestClient(member?: { id: string }) {
 
   /** A `DomainError` rejects with `{ details: { code } }`. */
   function call<TName extends CallableName>(name: TName, input: CallableInput<TName>) {
-    return invokeCallable(functions, name, input);
+    return invokeCallable({ functions }, name, input);
   }
 
   return { auth, firestore, functions, call };

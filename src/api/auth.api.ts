@@ -1,6 +1,7 @@
 import type { PasskeySummary } from '@clubroom/domain';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { baseApi } from './baseApi';
-import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { REQUEST_TIMEOUT_MS } from './core/withTimeout';
 
 const CALL_OPTIONS = { timeout: REQUEST_TIMEOUT_MS };
@@ -21,8 +22,7 @@ const authApi = baseApi.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).injectEn
     /** Returns false if the member cancels. */
     addPasskey: build.mutation({
       ...createRequest(async (services, platform: PasskeySummary['platform']) => {
-        const { challengeId, optionsJson } = await callFunction(
-          services,
+        const { challengeId, optionsJson } = await invokeCallable(services.firebase,
           'startPasskeyRegistration',
           {},
           CALL_OPTIONS,
@@ -30,7 +30,7 @@ const authApi = baseApi.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).injectEn
         const responseJson = await services.passkeys.createCredential(optionsJson);
         if (responseJson === null) return false;
         const input = { challengeId, responseJson, platform };
-        await callFunction(services, 'verifyPasskeyRegistration', input, CALL_OPTIONS);
+        await invokeCallable(services.firebase, 'verifyPasskeyRegistration', input, CALL_OPTIONS);
         return true;
       }),
       invalidatesTags: ['Passkeys'],

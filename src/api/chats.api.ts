@@ -25,10 +25,11 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { baseApi } from './baseApi';
 import { countDocuments } from './core/countDocuments';
 import { createListSubscription } from './core/createListSubscription';
-import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { toTimestamp } from './core/documents';
 import { withTimeout } from './core/withTimeout';
 import { createMessagesQuery } from './createMessagesQuery';
@@ -146,8 +147,8 @@ export const chatsApi = baseApi.injectEndpoints({
     ),
 
     getDirectChatPermission: build.query(
-      createRequest((services, input: { memberId: string }) =>
-        callFunction(services, 'getDirectChatPermission', input),
+      createRequest(({ firebase }, input: { memberId: string }) =>
+        invokeCallable(firebase, 'getDirectChatPermission', input),
       ),
     ),
 

@@ -3,8 +3,9 @@ import {
   type CallableOutput,
   type CollectionName,
 } from '@clubroom/domain';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { baseApi } from './baseApi';
-import { callFunction, createRequest } from './core/createRequest';
+import { createRequest } from './core/createRequest';
 import type { StoreServices } from './StoreServices';
 
 async function readOwnRecords(
@@ -12,7 +13,7 @@ async function readOwnRecords(
   collectionName: CollectionName,
   cursor: string | null,
 ): Promise<CallableOutput<'exportOwnData'>['records']> {
-  const page = await callFunction(services, 'exportOwnData', { collectionName, cursor });
+  const page = await invokeCallable(services.firebase, 'exportOwnData', { collectionName, cursor });
   if (page.nextCursor === null) return page.records;
   return page.records.concat(await readOwnRecords(services, collectionName, page.nextCursor));
 }

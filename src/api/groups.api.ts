@@ -7,11 +7,12 @@ import {
 } from '@clubroom/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { collection, orderBy, query, where, type Query } from 'firebase/firestore';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { baseApi } from './baseApi';
 import { countDocuments } from './core/countDocuments';
 import { createListSubscription } from './core/createListSubscription';
 import type { LiveEndpoint } from './core/createLiveEndpoint';
-import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import type { Grant } from './core/grants';
 
@@ -121,8 +122,8 @@ export const groupsApi = baseApi.enhanceEndpoints({ addTagTypes: ['GroupList'] }
 
     /** `memberCount` is only part of the cache key. */
     getGroupStatistics: build.query(
-      createRequest((services, group: { groupId: string; memberCount: number }) =>
-        callFunction(services, 'getGroupStatistics', { groupId: group.groupId }),
+      createRequest(({ firebase }, group: { groupId: string; memberCount: number }) =>
+        invokeCallable(firebase, 'getGroupStatistics', { groupId: group.groupId }),
       ),
     ),
 

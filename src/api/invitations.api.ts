@@ -1,6 +1,7 @@
 import { adminMailingSchema, collections, mailQueueStateSchema } from '@clubroom/domain';
 import { limit, orderBy, query, where } from 'firebase/firestore';
-import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { invokeCallable } from '../services/firebase/invokeCallable';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { getAdminGrant } from './core/grants';
 import { patchRoster, rosterApi } from './roster.api';
@@ -10,14 +11,14 @@ const RECENT_MAILING_COUNT = 20;
 export const invitationsApi = rosterApi.injectEndpoints({
   endpoints: (build) => ({
     getInvitationSummary: build.query({
-      ...createRequest((services, _progressKey: string) =>
-        callFunction(services, 'getInvitationSummary', {}),
+      ...createRequest(({ firebase }, _progressKey: string) =>
+        invokeCallable(firebase, 'getInvitationSummary', {}),
       ),
       keepUnusedDataFor: 0,
     }),
     listRefusedEntries: build.query({
-      ...createRequest((services, _refusedCount: number) =>
-        callFunction(services, 'listRefusedEntries', {}),
+      ...createRequest(({ firebase }, _refusedCount: number) =>
+        invokeCallable(firebase, 'listRefusedEntries', {}),
       ),
       keepUnusedDataFor: 0,
     }),

@@ -1,7 +1,7 @@
 import type { CallableOutput } from '@clubroom/domain';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import type { AppServices } from '../services/AppServices';
-import { callFunction } from './core/createRequest';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { withTimeout } from './core/withTimeout';
 import type { StoreServices } from './StoreServices';
 
@@ -18,5 +18,5 @@ export async function resetConnection(
 }
 
 export function readWriteStatus(services: AppServices): Promise<CallableOutput<'getWriteStatus'>> {
-  return withTimeout(callFunction(services, 'getWriteStatus', {}));
+  return withTimeout(invokeCallable(services.firebase, 'getWriteStatus', {}));
 }

@@ -7,9 +7,10 @@ import {
   postSchema,
 } from '@clubroom/domain';
 import { orderBy, query, where } from 'firebase/firestore';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { baseApi } from './baseApi';
 import { createListSubscription } from './core/createListSubscription';
-import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription, createQuerySubscription } from './core/createSubscription';
 import { toTimestamp } from './core/documents';
 import { getAdminGrant } from './core/grants';
@@ -77,14 +78,14 @@ export const noticesApi = baseApi.injectEndpoints({
       }),
     ),
     getNoticeSummary: build.query({
-      ...createRequest((services, { postId }: NoticeArgument) =>
-        callFunction(services, 'getNoticeSummary', { postId }),
+      ...createRequest(({ firebase }, { postId }: NoticeArgument) =>
+        invokeCallable(firebase, 'getNoticeSummary', { postId }),
       ),
       keepUnusedDataFor: 0,
     }),
     getNoticeReport: build.query({
-      ...createRequest((services, { postId }: NoticeArgument) =>
-        callFunction(services, 'getNoticeReport', { postId }),
+      ...createRequest(({ firebase }, { postId }: NoticeArgument) =>
+        invokeCallable(firebase, 'getNoticeReport', { postId }),
       ),
       keepUnusedDataFor: 0,
     }),

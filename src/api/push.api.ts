@@ -1,9 +1,10 @@
 import { collections, DAY_MS, type Account, type PushDevice } from '@clubroom/domain';
 import { z } from 'zod';
 import type { AppServices } from '../services/AppServices';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { readStoredJson } from '../services/storage/readStoredJson';
 import { baseApi } from './baseApi';
-import { callFunction, createRequest } from './core/createRequest';
+import { createRequest } from './core/createRequest';
 import { REQUEST_TIMEOUT_MS, withTimeout } from './core/withTimeout';
 
 /** Both keys belong to the device, so they outlive a sign-out. */
@@ -49,12 +50,12 @@ export async function registerDevice(
   const ageMs = Math.abs(Date.now() - (confirmation?.confirmedAt ?? 0));
   if (confirmation?.version === version && ageMs < MAX_REGISTRATION_AGE_MS) return;
   if (previousRegistration && previousRegistration.token !== device.token)
-    await callFunction(services, 'unregisterDeviceToken', previousRegistration, CALL_OPTIONS);
+    await invokeCallable(services.firebase, 'unregisterDeviceToken', previousRegistration, CALL_OPTIONS);
 
   const registration = { memberId: account.id, token: device.token };
   // Stored first: the call can succeed although its response is lost.
   await writeRegistration(services, registration);
-  await callFunction(services, 'registerDeviceToken', device, CALL_OPTIONS);
+  await invokeCallable(services.firebase, 'registerDeviceToken', device, CALL_OPTIONS);
   await writeRegistration(services, {
     ...registration,
     confirmation: { version, confirmedAt: Date.now() },
@@ -74,7 +75,7 @@ export async function unregisterDevice(
     withTimeout(services.push.unregister()).catch((error: unknown) => {
       console.warn('Cannot invalidate the push token on the device', error);
     }),
-    callFunction(services, 'unregisterDeviceToken', { memberId, token }, CALL_OPTIONS),
+    invokeCallable(services.firebase, 'unregisterDeviceToken', { memberId, token }, CALL_OPTIONS),
   ]);
   await services.storage.multiRemove([REGISTRATION_KEY]);
 }

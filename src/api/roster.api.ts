@@ -8,20 +8,21 @@ import {
 } from '@clubroom/domain';
 import { original } from '@reduxjs/toolkit';
 import { chunk } from 'es-toolkit/array/chunk';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { baseApi } from './baseApi';
-import { callFunction, createCallableMutation, createRequest } from './core/createRequest';
+import { createCallableMutation, createRequest } from './core/createRequest';
 import { createDocumentSubscription } from './core/createSubscription';
 
 /** The roster holds every address, so it stays in memory and never enters the offline cache. */
 const rosterListApi = baseApi.enhanceEndpoints({ addTagTypes: ['Roster'] }).injectEndpoints({
   endpoints: (build) => ({
     listRosterEntries: build.query<RosterListEntry[], undefined>({
-      ...createRequest((services) => callFunction(services, 'listRosterEntries', {})),
+      ...createRequest(({ firebase }) => invokeCallable(firebase, 'listRosterEntries', {})),
       providesTags: ['Roster'],
     }),
     getRosterEntry: build.query<RosterListEntry | null, RosterEntryKey>({
-      ...createRequest((services, key: RosterEntryKey) =>
-        callFunction(services, 'getRosterEntry', key),
+      ...createRequest(({ firebase }, key: RosterEntryKey) =>
+        invokeCallable(firebase, 'getRosterEntry', key),
       ),
       providesTags: ['Roster'],
       keepUnusedDataFor: 0,
@@ -74,7 +75,7 @@ export const rosterApi = rosterListApi.injectEndpoints({
     listRosterIdentities: build.query(
       createRequest(async (services, allKeys: RosterEntryKey[]) => {
         const requests = chunk(allKeys, MAX_BULK_MEMBER_COUNT).map((keys) =>
-          callFunction(services, 'listRosterIdentities', { keys }),
+          invokeCallable(services.firebase, 'listRosterIdentities', { keys }),
         );
         return (await Promise.all(requests)).flat();
       }),

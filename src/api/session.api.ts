@@ -1,8 +1,8 @@
 import { accountSchema, collections, isSessionRevoked, type Account } from '@clubroom/domain';
 import { getIdTokenResult, onAuthStateChanged, signOut } from 'firebase/auth';
 import type { AppServices } from '../services/AppServices';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { MEMBER_ID_KEY } from '../services/SessionStorage';
-import { callFunction } from './core/createRequest';
 import { createDocumentSource } from './core/createSubscription';
 import type { LiveState } from './core/LiveController';
 import { ACCOUNT_QUERY_ID } from './core/LiveQueryRegistry';
@@ -38,7 +38,7 @@ export function subscribeToAccount(
 }
 
 export async function isMemberDeleted(services: AppServices, memberId: string): Promise<boolean> {
-  return (await callFunction(services, 'getDeletionStatus', { memberId })).isDeleted;
+  return (await invokeCallable(services.firebase, 'getDeletionStatus', { memberId })).isDeleted;
 }
 
 function logStorageError(error: unknown): null {

@@ -3,9 +3,10 @@ import { inRange } from 'es-toolkit/math/inRange';
 import { signInWithCustomToken } from 'firebase/auth';
 import { z } from 'zod';
 import type { AppServices } from '../services/AppServices';
+import { invokeCallable } from '../services/firebase/invokeCallable';
 import { readStoredJson } from '../services/storage/readStoredJson';
 import { baseApi } from './baseApi';
-import { callFunction, createRequest } from './core/createRequest';
+import { createRequest } from './core/createRequest';
 import { withTimeout } from './core/withTimeout';
 
 /** The system may end the app while the member is in their mail app. */
@@ -40,7 +41,7 @@ async function requestSignInCode(services: AppServices, email: string): Promise<
   let request = await readCodeRequest(services);
   await storeCodeRequest(services, { email, sentAt: Date.now(), hasCode: true });
   try {
-    const { hasCode } = await withTimeout(callFunction(services, 'requestSignInCode', { email }));
+    const { hasCode } = await withTimeout(invokeCallable(services.firebase, 'requestSignInCode', { email }));
     request = { email, sentAt: Date.now(), hasCode };
     return request;
   } finally {
@@ -66,32 +67,32 @@ const signInApi = baseApi.injectEndpoints({
 
     signInWithCode: build.mutation(
       createRequest((services, input: CallableInput<'verifySignInCode'>) =>
-        completeSignIn(services, callFunction(services, 'verifySignInCode', input)),
+        completeSignIn(services, invokeCallable(services.firebase, 'verifySignInCode', input)),
       ),
     ),
 
     readSignInLink: build.query({
-      ...createRequest((services, secret: string) =>
-        withTimeout(callFunction(services, 'readSignInLink', { secret })),
+      ...createRequest(({ firebase }, secret: string) =>
+        withTimeout(invokeCallable(firebase, 'readSignInLink', { secret })),
       ),
       keepUnusedDataFor: 0,
     }),
 
     signInWithLink: build.mutation(
       createRequest((services, input: CallableInput<'verifySignInLink'>) =>
-        completeSignIn(services, callFunction(services, 'verifySignInLink', input)),
+        completeSignIn(services, invokeCallable(services.firebase, 'verifySignInLink', input)),
       ),
     ),
 
     signInWithPasskey: build.mutation(
       createRequest(async (services, input: CallableInput<'startPasskeySignIn'>) => {
         const { challengeId, optionsJson } = await withTimeout(
-          callFunction(services, 'startPasskeySignIn', input),
+          invokeCallable(services.firebase, 'startPasskeySignIn', input),
         );
         const responseJson = await services.passkeys.getCredential(optionsJson);
         if (responseJson === null) return;
         const response = { challengeId, responseJson };
-        await completeSignIn(services, callFunction(services, 'verifyPasskeySignIn', response));
+        await completeSignIn(services, invokeCallable(services.firebase, 'verifyPasskeySignIn', response));
       }),
     ),
   }),

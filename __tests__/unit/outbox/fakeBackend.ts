@@ -27,7 +27,7 @@ jest.mock('firebase/firestore', () => ({
   enableNetwork: async (firestore: Reference['firestore']) => firestore.resetConnection(),
 }));
 jest.mock('../../../src/services/firebase/invokeCallable', () => ({
-  invokeCallable: (functions: Reference['firestore'], name: CallableName, input: unknown) =>
+  invokeCallable: ({ functions }: { functions: Reference['firestore'] }, name: CallableName, input: unknown) =>
     functions.callFunction(name, input),
 }));
 

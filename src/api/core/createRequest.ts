@@ -1,6 +1,5 @@
 import type { CallableInput, CallableName, CallableOutput } from '@clubroom/domain';
 import type { HttpsCallableOptions } from 'firebase/functions';
-import type { AppServices } from '../../services/AppServices';
 import { invokeCallable } from '../../services/firebase/invokeCallable';
 import type { AppError } from '../../types/AppError';
 import type { StoreServices } from '../StoreServices';
@@ -29,19 +28,10 @@ export function createRequest<TResult, TArgument>(
   };
 }
 
-export function callFunction<TName extends CallableName>(
-  { firebase }: Pick<AppServices, 'firebase'>,
-  name: TName,
-  input: CallableInput<TName>,
-  options?: HttpsCallableOptions,
-): Promise<CallableOutput<TName>> {
-  return invokeCallable(firebase.functions, name, input, options);
-}
-
 /** Defines a mutation that calls the function `name`, typed by its contract. */
 export function createCallableMutation<TName extends CallableName>(
   name: TName,
   options?: HttpsCallableOptions,
 ): RequestEndpoint<CallableOutput<TName>, CallableInput<TName>> {
-  return createRequest((services, input) => callFunction(services, name, input, options));
+  return createRequest(({ firebase }, input) => invokeCallable(firebase, name, input, options));
 }

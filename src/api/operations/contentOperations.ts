@@ -31,7 +31,7 @@ import {
 } from 'firebase/firestore';
 import { z } from 'zod';
 import type { AppServices } from '../../services/AppServices';
-import { callFunction } from '../core/createRequest';
+import { invokeCallable } from '../../services/firebase/invokeCallable';
 import { toTimestamp } from '../core/documents';
 import { getReactionScope } from '../reactionPaths';
 import { defineOperation, readStoredDocument } from './defineOperation';
@@ -116,7 +116,7 @@ async function copyForwardedFiles(
   if (forwardSource === undefined) return creation;
   const { copiedAt, ...source } = forwardSource;
   if (copiedAt !== null && Date.now() - copiedAt < UPLOAD_LIFETIME_MS) return creation;
-  const { copiedUrls } = await callFunction(services, 'prepareForward', { ...source, forwardId });
+  const { copiedUrls } = await invokeCallable(services.firebase, 'prepareForward', { ...source, forwardId });
   const getCopy = (url: string | null): string | null => url && (copiedUrls[url] ?? url);
   return {
     ...creation,

@@ -10,7 +10,7 @@ import { httpsCallable, type Functions, type HttpsCallableOptions } from 'fireba
 
 /** Calls the callable `name` through its dispatcher, typed by its contract. */
 export async function invokeCallable<TName extends CallableName>(
-  functions: Functions,
+  { functions }: { functions: Functions },
   name: TName,
   input: CallableInput<TName>,
   options?: HttpsCallableOptions,

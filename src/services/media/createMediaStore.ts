@@ -40,7 +40,7 @@ function createUploader(functions: Functions, transport: UploadTransport): Media
     const sizeBytes = await transport.getSizeBytes(uri);
     const { url, uploadUrl, headers } = await runExclusively(() =>
       invokeCallable(
-        functions,
+        { functions },
         'createUploadUrl',
         { namespace, mime, sizeBytes },
         CALLABLE_OPTIONS,
@@ -78,7 +78,7 @@ function createUrlResolver(functions: Functions): MediaStore['resolveUrls'] {
       // A malformed reference would fail the validation of the whole batch.
       urls: uniq(references.map(({ url }) => url)).filter((url) => parseMediaUrl(url) !== null),
     };
-    return (await invokeCallable(functions, 'createDownloadUrls', input, CALLABLE_OPTIONS))
+    return (await invokeCallable({ functions }, 'createDownloadUrls', input, CALLABLE_OPTIONS))
       .downloadUrls;
   }
 

@@ -1,7 +1,6 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { Semaphore } from 'es-toolkit/promise/semaphore';
-import { callFunction } from '../../api/core/createRequest';
 import { toAppError } from '../../api/core/toAppError';
 import type { RootState } from '../../reducers';
 import { selectIsOnline } from '../../reducers/connectivity.reducer';
@@ -22,6 +21,7 @@ import {
   uploadsDiscarded,
   type UploadState,
 } from '../../reducers/uploads.reducer';
+import { invokeCallable } from '../../services/firebase/invokeCallable';
 import { uploadMedia } from '../../services/media/uploadMedia';
 import { listPickedFileIds } from '../clearDurableData';
 import type { AppStartListening } from '../storeTypes';
@@ -100,7 +100,7 @@ export function registerMediaListeners(startListening: AppStartListening): void 
       if (payload.urls.length === 0) return;
       if (!selectIsOnline(api.getState()))
         await api.condition((_action, state) => selectIsOnline(state));
-      await callFunction(api.extra, 'deleteUploads', payload).catch((error: unknown) =>
+      await invokeCallable(api.extra.firebase, 'deleteUploads', payload).catch((error: unknown) =>
         console.warn(`deleteUploads failed for ${payload.urls.join()}`, error),
       );
     },
