@@ -37,7 +37,7 @@ it('counts and searches only the messages since joining, and purges them at the 
     expect(store.getState().chats.readState.countedRanges[channelId]?.count).toBe(2),
   );
 
-  const scan = new MessageScan(services.firebase.firestore, SEARCH_SCOPE);
+  const scan = new MessageScan(services, SEARCH_SCOPE);
   const unsubscribe = scan.subscribe(noop);
   scan.setChannels(selectChannels(store.getState()), selectAccount(store.getState()), true);
   await waitUntil(() =>

@@ -40,11 +40,11 @@ it('lists, follows, counts and searches a chat from its history start', async ()
         expect([list?.isStale, getTexts(list?.value?.items)]).toEqual([false, expectedTexts]);
       }
     });
-  const scan = new MessageScan(services.firebase.firestore, SEARCH_SCOPE);
+  const scan = new MessageScan(services, SEARCH_SCOPE);
   const unsubscribe = scan.subscribe(noop);
   const waitForScan = (expectedTexts: string[]) =>
     waitUntil(() => {
-      scan.setChannels(selectChannels(store.getState()), selectAccount(store.getState()));
+      scan.setChannels(selectChannels(store.getState()), selectAccount(store.getState()), true);
       expect(getTexts(findMatches(scan.getState(), SEARCH_SCOPE, ''))).toEqual(expectedTexts);
     });
   for (const argument of listArguments) await store.dispatch(listMessages.initiate(argument));
