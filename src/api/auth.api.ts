@@ -22,7 +22,8 @@ const authApi = baseApi.enhanceEndpoints({ addTagTypes: ['Passkeys'] }).injectEn
     /** Returns false if the member cancels. */
     addPasskey: build.mutation({
       ...createRequest(async (services, platform: PasskeySummary['platform']) => {
-        const { challengeId, optionsJson } = await invokeCallable(services.firebase,
+        const { challengeId, optionsJson } = await invokeCallable(
+          services.firebase,
           'startPasskeyRegistration',
           {},
           CALL_OPTIONS,

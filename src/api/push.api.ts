@@ -50,7 +50,12 @@ export async function registerDevice(
   const ageMs = Math.abs(Date.now() - (confirmation?.confirmedAt ?? 0));
   if (confirmation?.version === version && ageMs < MAX_REGISTRATION_AGE_MS) return;
   if (previousRegistration && previousRegistration.token !== device.token)
-    await invokeCallable(services.firebase, 'unregisterDeviceToken', previousRegistration, CALL_OPTIONS);
+    await invokeCallable(
+      services.firebase,
+      'unregisterDeviceToken',
+      previousRegistration,
+      CALL_OPTIONS,
+    );
 
   const registration = { memberId: account.id, token: device.token };
   // Stored first: the call can succeed although its response is lost.

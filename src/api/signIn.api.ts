@@ -41,7 +41,9 @@ async function requestSignInCode(services: AppServices, email: string): Promise<
   let request = await readCodeRequest(services);
   await storeCodeRequest(services, { email, sentAt: Date.now(), hasCode: true });
   try {
-    const { hasCode } = await withTimeout(invokeCallable(services.firebase, 'requestSignInCode', { email }));
+    const { hasCode } = await withTimeout(
+      invokeCallable(services.firebase, 'requestSignInCode', { email }),
+    );
     request = { email, sentAt: Date.now(), hasCode };
     return request;
   } finally {
@@ -92,7 +94,10 @@ const signInApi = baseApi.injectEndpoints({
         const responseJson = await services.passkeys.getCredential(optionsJson);
         if (responseJson === null) return;
         const response = { challengeId, responseJson };
-        await completeSignIn(services, invokeCallable(services.firebase, 'verifyPasskeySignIn', response));
+        await completeSignIn(
+          services,
+          invokeCallable(services.firebase, 'verifyPasskeySignIn', response),
+        );
       }),
     ),
   }),

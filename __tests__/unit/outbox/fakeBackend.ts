@@ -27,8 +27,11 @@ jest.mock('firebase/firestore', () => ({
   enableNetwork: async (firestore: Reference['firestore']) => firestore.resetConnection(),
 }));
 jest.mock('../../../src/services/firebase/invokeCallable', () => ({
-  invokeCallable: ({ functions }: { functions: Reference['firestore'] }, name: CallableName, input: unknown) =>
-    functions.callFunction(name, input),
+  invokeCallable: (
+    { functions }: { functions: Reference['firestore'] },
+    name: CallableName,
+    input: unknown,
+  ) => functions.callFunction(name, input),
 }));
 
 /** The server's state. Like the rules, it denies a second creation and a change of deleted content. */

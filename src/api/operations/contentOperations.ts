@@ -116,7 +116,10 @@ async function copyForwardedFiles(
   if (forwardSource === undefined) return creation;
   const { copiedAt, ...source } = forwardSource;
   if (copiedAt !== null && Date.now() - copiedAt < UPLOAD_LIFETIME_MS) return creation;
-  const { copiedUrls } = await invokeCallable(services.firebase, 'prepareForward', { ...source, forwardId });
+  const { copiedUrls } = await invokeCallable(services.firebase, 'prepareForward', {
+    ...source,
+    forwardId,
+  });
   const getCopy = (url: string | null): string | null => url && (copiedUrls[url] ?? url);
   return {
     ...creation,

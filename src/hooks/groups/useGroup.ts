@@ -21,7 +21,7 @@ export function useGroup(groupId: string | null): Subscription<Group | null> {
   const subscription = useSubscription(
     groupsApi.endpoints.getGroup,
     groupId === null || isFromMyGroups ? skipToken : { groupId },
-    // Only this query reports that the group stopped being public, which purges its posts.
+    // When the group stops being public, this query empties the paused lists of its posts.
     { isLiveWhileHidden: true },
   );
 
