@@ -36,9 +36,8 @@ async function readOpenReportIds(documentPath: string) {
   const { docs } = await adminFirestore
     .collection('reports')
     .where('documentPath', '==', documentPath)
-    .where('resolvedAt', '==', null)
     .get();
-  return docs.map(({ id }) => id);
+  return docs.filter((report) => report.get('resolvedAt') === null).map(({ id }) => id);
 }
 
 test('a report copies the content once and notifies every admin but its author', async () => {
