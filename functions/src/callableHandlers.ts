@@ -34,8 +34,7 @@ import { removeContent } from './content/removeContent';
 import type { CallableHandlers } from './core/CallableHandler';
 import { exportOwnData } from './dataExport/exportOwnData';
 import { deleteMember } from './deletion/deleteMember';
-import { cancelDeletion, requestDeletion } from './deletion/deletionRequests';
-import { getDeletionStatus } from './deletion/getDeletionStatus';
+import { cancelDeletion, getDeletionStatus, requestDeletion } from './deletion/deletionRequests';
 import {
   createCalendarSubscription,
   revokeCalendarSubscription,

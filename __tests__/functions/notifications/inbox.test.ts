@@ -13,7 +13,7 @@ import { storeFeedContent } from '../../../dev/seed/storeFeedContent';
 import { deleteExpiredDocuments } from '../../../functions/src/collections/deleteDocuments';
 import { parseDocuments } from '../../../functions/src/core/documents';
 import { sendMessageNotification } from '../../../functions/src/notifications/contentNotifications';
-import { removeInboxActor } from '../../../functions/src/notifications/inboxEntries';
+import { removeInboxActor } from '../../../functions/src/notifications/inboxDeletions';
 import { sendNotification } from '../../../functions/src/notifications/notificationQueue';
 import { buildInboxEntry } from '../../builders/inboxEntry';
 import { buildComment } from '../../builders/post';

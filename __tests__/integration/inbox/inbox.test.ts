@@ -4,7 +4,7 @@ import { deleteDocumentsByField } from '../../../functions/src/collections/delet
 import {
   deleteInboxEntries,
   removeInboxActor,
-} from '../../../functions/src/notifications/inboxEntries';
+} from '../../../functions/src/notifications/inboxDeletions';
 import { inboxApi } from '../../../src/api/inbox.api';
 import { enqueueOperation } from '../../../src/store/outbox/outboxActions';
 import { buildInboxEntry } from '../../builders/inboxEntry';

@@ -20,7 +20,7 @@ export async function reinstateMember(
     await readUnstartedDeletionRequest(firestore, transaction, memberId);
     const entry = await findRosterEntry(firestore, transaction, 'memberId', memberId);
     if (entry === null) {
-      throw new DomainError('roster_entry_required', `memberId ${memberId} has no roster entry`);
+      throw new DomainError('roster_entry_required', `memberId=${memberId}`);
     }
     const { endReason } = entry;
     if (endReason === null) {

@@ -25,7 +25,7 @@ import {
   sendMessageNotification,
   sendPostNotification,
 } from '../notifications/contentNotifications';
-import { removeInboxComment } from '../notifications/inboxEntries';
+import { removeInboxComment } from '../notifications/inboxDeletions';
 import { sendCommentNotification } from '../threads/sendCommentNotification';
 import { updateSharedKinds } from './sharedKinds';
 

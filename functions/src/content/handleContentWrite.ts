@@ -4,7 +4,7 @@ import { deleteDependents } from '../collections/deleteDocuments';
 import { parseDocument, type DocumentChange } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { markUploadsPublished } from '../media/pendingUploads';
-import { deleteInboxEntries } from '../notifications/inboxEntries';
+import { deleteInboxEntries } from '../notifications/inboxDeletions';
 import { sendAddedMentions } from '../notifications/sendAddedMentions';
 import { closeGroupReports } from '../reports/resolveGroupReport';
 import type { ContentType } from './contentTypes';

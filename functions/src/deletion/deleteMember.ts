@@ -59,7 +59,7 @@ function startDeletion(
   return firestore.runTransaction(async (transaction) => {
     const request = parseDocument(await transaction.get(requestReference), deletionRequestSchema);
     if (!request)
-      throw new DomainError('not_found', `memberId ${memberId} has no deletion request`);
+      throw new DomainError('not_found', `deletion request not found: memberId=${memberId}`);
     if ((request.lockedUntil ?? 0) > Date.now())
       throw new DomainError('deletion_started', `deletion is running: memberId=${memberId}`);
     const { account } = await readAccountAndMember(firestore, transaction, memberId);

@@ -7,6 +7,7 @@ import {
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { assertOrganizationAdminRemains } from '../admin/organizationAdmins';
 import { readAccountAndMember } from '../admin/readAccountAndMember';
+import type { CallableHandler } from '../core/CallableHandler';
 import { parseDocument, toTimestamp } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { enqueueNotification } from '../notifications/notificationQueue';
@@ -63,3 +64,11 @@ export function cancelDeletion({ firestore }: FunctionsContext, memberId: string
     transaction.delete(firestore.doc(collections.deletionRequests.getDocumentPath(memberId)));
   });
 }
+
+export const getDeletionStatus: CallableHandler<'getDeletionStatus'> = async (
+  { firestore },
+  { input: { memberId } },
+) => {
+  const member = await firestore.doc(collections.members.getDocumentPath(memberId)).get();
+  return { isDeleted: member.get('status') === 'deleted' };
+};

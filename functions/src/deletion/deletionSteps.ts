@@ -25,7 +25,7 @@ import { removeMemberFromCaches } from '../core/recipientCaches';
 import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
-import { removeInboxActor } from '../notifications/inboxEntries';
+import { removeInboxActor } from '../notifications/inboxDeletions';
 import { removeMemberFromQueue } from '../notifications/notificationQueue';
 import { planValuesWrite } from '../profiles/planValuesWrite';
 import { deleteRosterIdentity } from '../roster/rosterIdentities';
@@ -104,7 +104,7 @@ const disablePublicPreviews: DeletionStep = ({ firestore }, { id }) =>
   );
 
 /** A direct chat keeps its two ids. The name of a chat is its author's content. */
-const withdrawFromChats: DeletionStep = async (context, { id, shouldDeleteContent }) => {
+const removeFromChats: DeletionStep = async (context, { id, shouldDeleteContent }) => {
   await leaveAllChats(context, id);
   if (!shouldDeleteContent) return;
   await drainQuery(
@@ -113,7 +113,7 @@ const withdrawFromChats: DeletionStep = async (context, { id, shouldDeleteConten
   );
 };
 
-const deleteUploads: DeletionStep = async (context, { id, shouldDeleteContent }) => {
+const deleteMemberUploads: DeletionStep = async (context, { id, shouldDeleteContent }) => {
   await deleteStoredObjects(context, 'avatars', id);
   if (shouldDeleteContent) await deleteStoredObjects(context, 'uploads', id);
   await sweepMemberUploads(context, id, Infinity);
@@ -128,11 +128,11 @@ const deleteCredentials: DeletionStep = async (context, { id, email }) => {
 /** Required for a collection with a `custom` member field, and optional for the others. */
 const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   accounts: deleteCredentials,
-  channels: withdrawFromChats,
+  channels: removeFromChats,
   groupMemberships: (context, { id }) => leaveAllGroups(context, id),
   inboxEntries: ({ firestore }, { id }) => removeInboxActor(firestore, id),
   members: deleteProfile,
-  pendingUploads: deleteUploads,
+  pendingUploads: deleteMemberUploads,
   posts: disablePublicPreviews,
   profileValues: deleteProfileValues,
   queuedNotifications: (context, { id }) => removeMemberFromQueue(context, id),

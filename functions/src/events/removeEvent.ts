@@ -9,7 +9,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 import { recordRemoval, type Moderator } from '../content/removeContent';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteInboxEntries } from '../notifications/inboxEntries';
+import { deleteInboxEntries } from '../notifications/inboxDeletions';
 import { queryByEvent } from '../rsvps/queryByEvent';
 import { createTombstone } from './createTombstone';
 import { hasSameContent, REMOVED_CONTENT } from './eventContent';

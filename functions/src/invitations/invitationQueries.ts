@@ -1,7 +1,6 @@
 import {
   collections,
   endReasonSchema,
-  MAX_IN_FILTER_SIZE,
   MIN_REMINDER_INTERVAL_MS,
   rosterEntrySchema,
   type Account,
@@ -9,9 +8,8 @@ import {
   type RosterEntry,
   type RosterListEntry,
 } from '@clubroom/domain';
-import { chunk } from 'es-toolkit';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-import { parseDocuments, toTimestamp } from '../core/documents';
+import { parseDocuments, readByFieldValues, toTimestamp } from '../core/documents';
 import { readRosterEntries } from '../roster/rosterQueries';
 import { isReminderDue } from './invitationMailings';
 
@@ -53,12 +51,8 @@ async function readOnboardingEntries(
   const accounts = await transaction.get(queryAccounts(firestore, 'onboarding').select());
   const roster = firestore.collection(collections.rosterEntries.getPath());
   const memberIds = accounts.docs.map(({ id }) => id);
-  const results = await Promise.all(
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      transaction.get(roster.where('memberId', 'in', ids)),
-    ),
-  );
-  return results.flatMap(({ docs }) => parseDocuments(docs, rosterEntrySchema));
+  const snapshots = await readByFieldValues(roster, 'memberId', memberIds, transaction);
+  return parseDocuments(snapshots, rosterEntrySchema);
 }
 
 /** Counts at one read time. An aggregation costs one read per 1,000 entries. */

@@ -2,7 +2,7 @@ import type { QueuedNotification, NotificationRecord } from '@clubroom/domain';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { deliverMail } from '../mailNotifications/broadcastMailings';
 import { deliverPush, type PushOutcome } from '../push/deliverPush';
-import { writeInboxEntries } from './inboxEntries';
+import { writeInboxEntries } from './writeInboxEntries';
 import type { RenderedNotification } from './NotificationDefinition';
 import { readRecipients, type Recipients } from './readRecipients';
 import { renderNotification } from './renderNotification';

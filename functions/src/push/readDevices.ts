@@ -1,8 +1,8 @@
-import { collections, deviceTokenSchema, MAX_IN_FILTER_SIZE } from '@clubroom/domain';
-import { chunk, difference, intersectionBy } from 'es-toolkit';
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { collections, deviceTokenSchema } from '@clubroom/domain';
+import { difference, intersectionBy } from 'es-toolkit';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { parseDocuments, readSnapshots } from '../core/documents';
+import { parseDocuments, readByFieldValues, readSnapshots } from '../core/documents';
 import { MIN_CACHED_CHANGE_COUNT, readCachedQuery } from '../core/readCachedQuery';
 import type { Recipients } from '../notifications/readRecipients';
 
@@ -28,17 +28,6 @@ export function readAudienceDevices(
   });
 }
 
-async function readMemberTokens(
-  firestore: Firestore,
-  memberIds: string[],
-): Promise<DocumentSnapshot[]> {
-  const tokens = firestore.collection(collections.deviceTokens.getPath());
-  const results = await Promise.all(
-    chunk(memberIds, MAX_IN_FILTER_SIZE).map((ids) => tokens.where('memberId', 'in', ids).get()),
-  );
-  return results.flatMap(({ docs }) => docs);
-}
-
 /** Returns a superset of `readDevices` in which each device has all of `groupIds`. */
 async function readCandidates(
   firestore: Firestore,
@@ -51,10 +40,11 @@ async function readCandidates(
     );
     return audiences.reduce((devices, others) => intersectionBy(devices, others, ({ id }) => id));
   }
+  const tokens = firestore.collection(collections.deviceTokens.getPath());
   const paths = deviceIds?.map((id) => collections.deviceTokens.getDocumentPath(id));
   const snapshots = paths
     ? await readSnapshots(firestore, paths)
-    : await readMemberTokens(firestore, difference(memberIds ?? [], excludedMemberIds));
+    : await readByFieldValues(tokens, 'memberId', difference(memberIds ?? [], excludedMemberIds));
   return parseDocuments(snapshots, storedDeviceSchema).filter((device) =>
     groupIds.every((groupId) => device.groupIds.includes(groupId)),
   );

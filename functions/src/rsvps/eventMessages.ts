@@ -7,7 +7,7 @@ import { ignoreAlreadyExists } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 import { readManagedEvent } from '../events/readEvent';
 import { assertCanWrite } from '../moderation/assertCanWrite';
-import { deleteInboxEntries } from '../notifications/inboxEntries';
+import { deleteInboxEntries } from '../notifications/inboxDeletions';
 import { enqueueNotification } from '../notifications/notificationQueue';
 
 export const sendEventMessage: CallableHandler<'sendEventMessage'> = async (
