@@ -25,7 +25,7 @@ function isHidden({ props }: ViewNode) {
   );
 }
 
-function listNodes(nodes: ViewNode[]): ViewNode[] {
+export function listNodes(nodes: ViewNode[]): ViewNode[] {
   return nodes.flatMap((node) => [node, ...listNodes(node.children)]);
 }
 

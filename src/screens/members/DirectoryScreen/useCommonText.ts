@@ -47,7 +47,7 @@ export function useCommonText(
 ): string | null {
   const isOtherMember = memberId !== useMemberId();
   const ownValues = useOwnValues().value;
-  const { index, hasValues } = useFieldIndex();
+  const { index } = useFieldIndex();
   const commonValues =
     ownValues &&
     listFilledFields(index.fields, ownValues).flatMap(({ field, labels }) =>
