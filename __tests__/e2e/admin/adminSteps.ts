@@ -10,7 +10,8 @@ export async function openAdministration(page: Page, rowName?: string) {
   // The rows move when the figures above them load, which could split a click.
   await page.getByText('In the app', { exact: true }).waitFor();
   await page.getByRole('img', { name: 'New members in each week' }).waitFor();
-  if (rowName) await page.getByRole('button', { name: rowName }).click();
+  // A pattern is case-sensitive, so it does not match a step of the checklist.
+  if (rowName) await page.getByRole('button', { name: new RegExp(rowName) }).click();
 }
 
 export async function chooseInDialog(page: Page, buttonName: string) {
