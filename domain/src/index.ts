@@ -11,6 +11,7 @@ export * from './limits';
 export * from './mentionInput';
 export * from './mentions';
 export * from './rateLimit';
+export * from './queryCache';
 export * from './reaction';
 export * from './revision';
 export * from './settings';

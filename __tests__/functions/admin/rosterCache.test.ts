@@ -1,7 +1,7 @@
 import { DAY_MS } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { readCache } from '../../../functions/src/core/recipientCaches';
+import { readCache } from '../../../functions/src/core/queryCaches';
 import { indexSuspendedAccounts } from '../../../functions/src/migrations/indexSuspendedAccounts';
 import { runMigration } from '../../../functions/src/migrations/runMigration';
 import { deleteRosterIdentity } from '../../../functions/src/roster/rosterIdentities';

@@ -13,7 +13,7 @@ import {
   MAX_SHARD_ENTRY_COUNT,
   readCache,
   writeCache,
-} from '../../../functions/src/core/recipientCaches';
+} from '../../../functions/src/core/queryCaches';
 import { triggerlessContext } from '../../support/triggerlessContext';
 
 const { firestore } = triggerlessContext;
@@ -123,7 +123,7 @@ test('a restored document, a mass deletion and a truncated shard each rebuild th
   await writeDocuments(deletedIds, null);
   await expectCurrentResult();
   const shard = firestore.doc(
-    collections.recipientCaches.getDocumentPath((await readStoredCache()).cacheKey, '0'),
+    collections.queryCaches.getDocumentPath((await readStoredCache()).cacheKey, '0'),
   );
   await shard.update({ bytes: ((await shard.get()).get('bytes') as Buffer).subarray(0, 50) });
   await expectCurrentResult();

@@ -10,7 +10,7 @@ import { indexChatMutes } from '../../../functions/src/migrations/indexChatMutes
 import { runMigration } from '../../../functions/src/migrations/runMigration';
 import { getDeviceTokenReference } from '../../../functions/src/push/deviceTokens';
 import { MIN_CACHED_CHANGE_COUNT } from '../../../functions/src/core/readCachedQuery';
-import { readCache } from '../../../functions/src/core/recipientCaches';
+import { readCache } from '../../../functions/src/core/queryCaches';
 import { syncDeviceTokens } from '../../../functions/src/push/syncDeviceTokens';
 import type { PushNotification } from '../../../functions/src/services/PushSender';
 import { buildMessage } from '../../builders/message';
@@ -164,7 +164,7 @@ test('a message reads no cached token and no muted, archived chat', async () => 
   await sendMessage();
 
   // Each cache costs a shard, a query for changes and a count. Un-archiving costs one query.
-  expect(await readUsage(['deviceTokens', 'chatPrefs', 'recipientCaches'])).toMatchObject({
+  expect(await readUsage(['deviceTokens', 'chatPrefs', 'queryCaches'])).toMatchObject({
     readCount: 7,
     writeCount: 0,
   });

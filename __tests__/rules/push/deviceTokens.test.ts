@@ -12,7 +12,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { createRulesMember, seedDocuments } from '../../support/rules';
 
-test.each(['deviceTokens', 'recipientCaches'])(
+test.each(['deviceTokens', 'queryCaches'])(
   'no client reads or writes %s, not even an admin their own',
   async (collectionId) => {
     const { id: memberId, firestore } = await createRulesMember({ isOrganizationAdmin: true });

@@ -71,7 +71,7 @@ test('the data export covers what a deletion removes, apart from secrets and evi
     'passkeyChallenges',
     'pendingUploads',
     'queuedNotifications',
-    'recipientCaches',
+    'queryCaches',
     'revisions',
   ]);
 });

@@ -58,7 +58,7 @@ import { profileFieldsSchema } from '../profiles/profileField';
 import { profileValuesSchema } from '../profiles/profileValues';
 import { deviceTokenSchema } from '../push/deviceToken';
 import { memberSettingsSchema } from '../push/memberSettings';
-import { RECIPIENT_CACHE_RETENTION_MS, recipientCacheShardSchema } from '../push/recipientCache';
+import { QUERY_CACHE_RETENTION_MS, queryCacheShardSchema } from '../queryCache';
 import { rateLimitSchema } from '../rateLimit';
 import { reactionSchema } from '../reaction';
 import { REVISION_RETENTION_DAYS, revisionSchema } from '../revision';
@@ -385,15 +385,11 @@ export const collections = {
   }),
 
   // Copies `deviceTokens`, `chatPrefs` and `rosterEntries`, so its deletion follows theirs.
-  recipientCaches: defineCollection(
-    'recipientCaches/{cacheKey}_{shardIndex}',
-    recipientCacheShardSchema,
-    {
-      memberFields: { bytes: 'custom' },
-      groupFields: { groupId: 'delete' },
-      retention: { startField: 'updatedAt', durationMs: RECIPIENT_CACHE_RETENTION_MS },
-    },
-  ),
+  queryCaches: defineCollection('queryCaches/{cacheKey}_{shardIndex}', queryCacheShardSchema, {
+    memberFields: { bytes: 'custom' },
+    groupFields: { groupId: 'delete' },
+    retention: { startField: 'updatedAt', durationMs: QUERY_CACHE_RETENTION_MS },
+  }),
 
   // Each of these marks an unfinished deletion, which removes it after its last step.
   deletionRequests: defineCollection('deletionRequests/{memberId}', deletionRequestSchema, {

@@ -15,7 +15,7 @@ export const tokenSettingsSchema = memberSettingsSchema
 export const deviceTokenSchema = tokenSettingsSchema.extend({
   ...pushDeviceSchema.shape,
   memberId: z.string(),
-  /** Advances at each change of a field above, which the recipient caches rely on. */
+  /** Advances at each change of a field above, which the query caches rely on. */
   updatedAt: timestampSchema,
   registeredAt: timestampSchema.optional(),
 });

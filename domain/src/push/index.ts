@@ -2,4 +2,3 @@ export * from './deviceToken';
 export * from './memberSettings';
 export * from './pushCallables';
 export * from './pushTarget';
-export * from './recipientCache';

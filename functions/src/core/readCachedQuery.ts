@@ -4,7 +4,7 @@ import { FieldPath, type Query, type Transaction } from 'firebase-admin/firestor
 import { error as logError } from 'firebase-functions/logger';
 import type { z } from 'zod';
 import { parseDocument, toTimestamp } from './documents';
-import { readCache, writeCache, type CacheEntry, type CacheIdentity } from './recipientCaches';
+import { readCache, writeCache, type CacheEntry, type CacheIdentity } from './queryCaches';
 import { isConflictError } from './retryOnConflict';
 
 /** Fewer changes are read again at each call, so a smaller result is never cached. */

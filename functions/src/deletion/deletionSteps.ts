@@ -21,7 +21,7 @@ import { createRemovalFields } from '../content/removeContent';
 import { parseDocuments } from '../core/documents';
 import { drainQuery } from '../core/drainQuery';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { removeMemberFromCaches } from '../core/recipientCaches';
+import { removeMemberFromCaches } from '../core/queryCaches';
 import { leaveAllGroups } from '../groups/adminSuccession';
 import { sweepMemberUploads } from '../media/sweepUploads';
 import { writeMember } from '../members/writeMember';
@@ -136,7 +136,7 @@ const CUSTOM_STEPS: Partial<Record<string, DeletionStep>> = {
   posts: disablePublicPreviews,
   profileValues: deleteProfileValues,
   queuedNotifications: (context, { id }) => removeMemberFromQueue(context, id),
-  recipientCaches: ({ firestore }, { id }) => removeMemberFromCaches(firestore, id),
+  queryCaches: ({ firestore }, { id }) => removeMemberFromCaches(firestore, id),
   reports: deleteReportCopies,
   rosterEntries: deleteRosterIdentity,
 } satisfies Record<CustomCollectionName, DeletionStep> &

@@ -78,5 +78,5 @@ export async function deleteRosterIdentity(
     await deleteDocumentsByField(context, collection, 'memberId', id);
   }
   // A cached version of an entry can have neither the member's id nor their latest address.
-  await deleteDocumentsByField(context, collections.recipientCaches, 'cacheKey', ROSTER_CACHE_KEY);
+  await deleteDocumentsByField(context, collections.queryCaches, 'cacheKey', ROSTER_CACHE_KEY);
 }

@@ -35,7 +35,7 @@ interface StoredCache extends CacheIdentity {
 }
 
 function getShardPath(cacheKey: string, index: number): string {
-  return collections.recipientCaches.getDocumentPath(cacheKey, String(index));
+  return collections.queryCaches.getDocumentPath(cacheKey, String(index));
 }
 
 function decodeShard(path: string, bytes: Buffer): CacheEntry[] {
@@ -75,7 +75,7 @@ export async function readCache(
   { cacheKey, groupId }: CacheIdentity,
 ): Promise<StoredCache> {
   const { docs } = await firestore
-    .collection(collections.recipientCaches.getPath())
+    .collection(collections.queryCaches.getPath())
     .where('cacheKey', '==', cacheKey)
     .get();
   const shardsByPath = new Map(
@@ -116,7 +116,7 @@ export async function removeMemberFromCaches(
   memberId: string,
 ): Promise<void> {
   const { docs } = await firestore
-    .collection(collections.recipientCaches.getPath())
+    .collection(collections.queryCaches.getPath())
     .select('cacheKey', 'groupId')
     .get();
   const identities = docs.map((shard) => shard.data() as CacheIdentity);

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { DAY_MS, timestampSchema } from '../time';
+import { DAY_MS, timestampSchema } from './time';
 
 /** Bounds how long an audience that gets no notifications keeps a deleted token. */
-export const RECIPIENT_CACHE_RETENTION_MS = 90 * DAY_MS;
+export const QUERY_CACHE_RETENTION_MS = 90 * DAY_MS;
 
 /** A range of the stored result of a query on an audience's devices or mutes, or on the roster. */
-export const recipientCacheShardSchema = z.object({
+export const queryCacheShardSchema = z.object({
   cacheKey: z.string(),
   /** Null for the whole organization. */
   groupId: z.string().nullable(),
