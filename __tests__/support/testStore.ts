@@ -22,8 +22,8 @@ export async function startTestStore(
 ) {
   const connectivity = createTestConnectivity(isOnline);
   const firebase = overrides.firebase ?? (await createTestClient(member));
-  const services = buildServices({ firebase, storage, connectivity, ...overrides });
-  const store = createAppStore(services);
+  const store = createAppStore(buildServices({ firebase, storage, connectivity, ...overrides }));
+  const services = store.dispatch((_dispatch, _getState, storeServices) => storeServices);
   runningStores.push(store);
   await waitUntil(() => selectAccount(store.getState())?.id === member.id);
   const stopStore = () => store.dispatch(appStopped());
