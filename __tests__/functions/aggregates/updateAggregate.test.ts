@@ -72,6 +72,18 @@ test('concurrent additions and removals end at the exact count', async () => {
   expect((await readMessage())?.reactionCounts).toEqual({ '👍': 40 });
 });
 
+test('changes that cancel out still advance updatedAt', async () => {
+  const { readMessage, writeReaction } = await createMessage();
+  await deliverEvent(await writeReaction('ada', '👍'));
+  const previousMessage = await readMessage();
+
+  await writeReaction('ada', null);
+  await deliverEvent(await writeReaction('mei', '👍'));
+  const message = await readMessage();
+  expect(message?.reactionCounts).toEqual(previousMessage?.reactionCounts);
+  expect(message?.updatedAt).toBeGreaterThan(previousMessage?.updatedAt ?? Infinity);
+});
+
 test('a late event neither changes a deleted message nor recreates a missing one', async () => {
   const { reference, readMessage, writeReaction } = await createMessage({ deletedAt: 1000 });
   const change = await writeReaction('ada', '👍');

@@ -1,5 +1,4 @@
 import { timestampSchema, toEpochMs, type CollectionDefinition } from '@clubroom/domain';
-import { isEqual } from 'es-toolkit';
 import {
   FieldValue,
   type DocumentReference,
@@ -54,13 +53,13 @@ export function recountField(
     const count = await recount(target);
     if (count === null) return;
     const aggregatedAt = Math.min(...count.results.map(({ readTime }) => toEpochMs(readTime)));
-    const isChanged = !isEqual(count.value, target.get(targetField));
-    // An unchanged value is written too: that fails the precondition of an older concurrent count.
+    // An unchanged value is written too. That fails the precondition of an older concurrent count,
+    // and devices read their member's own reaction or RSVP again only when `updatedAt` advances.
     await reference.update(
       {
         [targetField]: count.value,
         [`aggregatedAt.${targetField}`]: toTimestamp(aggregatedAt),
-        ...(isChanged && { updatedAt: FieldValue.serverTimestamp() }),
+        updatedAt: FieldValue.serverTimestamp(),
       },
       { lastUpdateTime: target.updateTime },
     );
