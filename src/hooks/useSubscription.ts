@@ -36,6 +36,11 @@ export interface Subscription<TValue> extends LiveState<TValue> {
   retry: () => void;
 }
 
+export interface IncrementalList<TItem> extends Subscription<TItem[]> {
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
 interface SubscriptionOptions {
   /** True to open no listener, as on a preloaded screen. Another subscriber may still open one. */
   isCacheOnly?: boolean;

@@ -5,7 +5,7 @@ import { formatCount } from './formatNumber';
 
 const errorSchema = z.object({ code: z.unknown(), retryAfterMs: z.number().optional() });
 
-/** Returns the member's words for an `AppError` or `DomainError`, and a general text otherwise. */
+/** Returns the user-facing text of an `AppError` or `DomainError`, and a general text otherwise. */
 export function getErrorMessage(error: unknown): string {
   const { code, retryAfterMs } = errorSchema.safeParse(error).data ?? {};
   const message = i18n.t(`errors.${isErrorCode(code) ? code : 'unknown'}`);

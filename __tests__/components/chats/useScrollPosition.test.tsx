@@ -134,7 +134,7 @@ describe('during a press', () => {
     expect(scrollToEnd).toHaveBeenCalled();
   });
 
-  test('a release without a new message does not scroll, so it cannot disturb a drag', () => {
+  test('a release without a new message does not scroll, so it cannot interrupt a drag', () => {
     const { rerender, scrollToEnd } = renderPressedList();
     rerender({ ...pressedState, isPressed: false });
     expect(scrollToEnd).not.toHaveBeenCalled();

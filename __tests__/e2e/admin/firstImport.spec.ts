@@ -9,7 +9,7 @@ import { chooseInDialog, chooseRosterFile, openAdministration } from './adminSte
 
 const MAX_TAP_COUNT = 30;
 
-test('a workbook becomes groups and invitations, and an invitee lands in their chapter', async ({
+test('a workbook becomes groups and invitations, and an invitee is added to their group', async ({
   openApp,
 }) => {
   const [leeds, york] = ['Leeds', 'York'].map(createUniqueName);

@@ -66,7 +66,7 @@ test('a member starts a chat of three, adds and removes a fourth, and leaves', a
   await expect(page.getByText('No chats yet')).toBeVisible();
 });
 
-test('a member restricts new chats, which a sender is told until that member writes first', async ({
+test('a member restricts new chats, and a sender sees that until that member writes first', async ({
   openApp,
 }) => {
   const [mei, ada] = await createNamedMembers('Mei', 'Ada');

@@ -17,12 +17,12 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     await getButton(page, 'More options').click();
     await expect(getButton(dialog, 'Leave group')).toBeInViewport({ ratio: 1 });
     await title.hover();
-    const restingTop = await getTitleTop();
+    const initialTop = await getTitleTop();
     await page.mouse.down();
     await page.mouse.move(VIEWPORTS.portrait.width / 2, VIEWPORTS.portrait.height - 1, {
       steps: 20,
     });
-    await expect.poll(getTitleTop).toBeGreaterThan(restingTop + 50);
+    await expect.poll(getTitleTop).toBeGreaterThan(initialTop + 50);
     await page.mouse.up();
     await expect(dialog).toBeHidden();
 

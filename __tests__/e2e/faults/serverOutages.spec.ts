@@ -25,7 +25,7 @@ test('push gateway down: a message still reaches the recipient and the chat list
   expect(await readPushes(token)).toEqual([]);
 });
 
-test('storage down: text stays readable, and a photo and a file say that they failed', async ({
+test('storage down: text stays readable, and a photo and a file show their errors', async ({
   openApp,
   expectedErrors,
 }) => {

@@ -12,7 +12,7 @@ import {
   waitForGroupOverview,
 } from './groupSteps';
 
-test('an admin assigns roles in bulk, takes a title, archives the group and hands it over', async ({
+test('an admin assigns roles in bulk, sets a title, archives the group and transfers the role', async ({
   openApp,
 }) => {
   const [admin, successor, moderator, member] = await createNamedMembers(

@@ -45,7 +45,7 @@ async function createGroup(name: string, visibility: GroupVisibility, ...admins:
   return (await admin.call('createGroup', { ...details, idempotencyKey: randomUUID() })).groupId;
 }
 
-test('a new group gets the chosen visibility and admins, and a skipped one is remembered', async () => {
+test('a new group gets the chosen visibility and admins, and a skipped one stays skipped', async () => {
   const chair = await completeSetup(await addEntry());
   const file = createFile(['tom@example.org,Leeds', 'eve@example.org,Other'], {
     adminIds: [chair.id],

@@ -42,7 +42,7 @@ test('any participant pins and unpins, and a pin beyond the limit replaces the o
   expect(await readPinnedIds(channelId)).toEqual(expectedIds.slice(1));
 });
 
-test('deleting a message removes its pin for good', async () => {
+test('deleting a message removes its pin permanently', async () => {
   const { member, channelId, sendMessage } = await createChat();
   const message = await sendMessage('Note');
   await setPinned(member, message);

@@ -44,7 +44,7 @@ async function createMessage(createdAt = Date.now()) {
     editMessage: (text: string, editedAt = Date.now()) =>
       writeFields(documentPath, { text, editedAt }),
     deleteMessage: () => writeFields(documentPath, createRemovalFields()),
-    fileReport: () =>
+    submitReport: () =>
       reportContent(context, {
         caller: recipient,
         input: { ...REPORT_FORM, documentPath },
@@ -80,9 +80,9 @@ test('deleting a message deletes its reactions, but not those to the same id in 
 
 describe('revisions', () => {
   test('late, repeated and reordered events complete a report that was filed first', async () => {
-    const { editMessage, deleteMessage, fileReport, readReports } = await createMessage();
+    const { editMessage, deleteMessage, submitReport, readReports } = await createMessage();
     const [edit, deletion] = [await editMessage('Second'), await deleteMessage()];
-    await fileReport();
+    await submitReport();
 
     for (const change of [deletion, edit, deletion, edit]) await deliverMessageEvent(change);
     expect(await readReports()).toMatchObject([
@@ -91,8 +91,8 @@ describe('revisions', () => {
   });
 
   test('a report does not show what was written after it', async () => {
-    const { editMessage, deleteMessage, fileReport, readReports } = await createMessage();
-    await fileReport();
+    const { editMessage, deleteMessage, submitReport, readReports } = await createMessage();
+    await submitReport();
     await deliverMessageEvent(await editMessage('Second'));
     await deliverMessageEvent(await editMessage('Third'));
     await deliverMessageEvent(await deleteMessage());
@@ -100,14 +100,14 @@ describe('revisions', () => {
   });
 
   test('a series of edits hides neither the first version nor the one shown longest', async () => {
-    const { editMessage, fileReport, readReports } = await createMessage();
+    const { editMessage, submitReport, readReports } = await createMessage();
     for (const index of range(2 * MAX_REPORTED_VERSION_COUNT + 2)) {
       const isAbuse = index === MAX_REPORTED_VERSION_COUNT;
       await deliverMessageEvent(
         await (isAbuse ? editMessage('Abuse', 1) : editMessage(`${index}`)),
       );
     }
-    await fileReport();
+    await submitReport();
 
     const texts = (await readReports())[0].earlierVersions.map(({ text }) => text);
     expect(texts).toHaveLength(MAX_REPORTED_VERSION_COUNT);

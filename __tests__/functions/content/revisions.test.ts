@@ -20,12 +20,12 @@ async function sendAbusiveMessage() {
   const photo = await uploadPhoto(sender);
   const message = await sendMessage(sender, recipient, { text: 'Abuse', attachments: [photo] });
   const { documentPath } = message;
-  async function fileReport() {
+  async function submitReport() {
     await recipient.call('reportContent', { ...REPORT_FORM, documentPath });
     await waitForTriggers();
     return (await readReports(documentPath))[0];
   }
-  return { ...message, sender, recipient, photo, fileReport };
+  return { ...message, sender, recipient, photo, submitReport };
 }
 
 async function readRevisions({ id }: { id: string }) {
@@ -35,11 +35,11 @@ async function readRevisions({ id }: { id: string }) {
 const getPastDate = (dayCount: number) => new Date(Date.now() - dayCount * DAY_MS);
 
 test('a report of an edited message holds each version, and admins alone get its files', async () => {
-  const { recipient, documentPath, photo, editContent, fileReport } = await sendAbusiveMessage();
+  const { recipient, documentPath, photo, editContent, submitReport } = await sendAbusiveMessage();
   await editContent({ text: 'More abuse', attachments: [] });
   await editContent({ text: 'Hello' });
 
-  const report = await fileReport();
+  const report = await submitReport();
   expect(report).toMatchObject({
     text: 'Hello',
     earlierVersions: [{ text: 'Abuse', attachments: [photo] }, { text: 'More abuse' }],
@@ -51,11 +51,11 @@ test('a report of an edited message holds each version, and admins alone get its
 });
 
 test('a report of a deleted message holds what was sent, until 90 days after its resolution', async () => {
-  const { sender, documentPath, photo, deleteContent, fileReport } = await sendAbusiveMessage();
+  const { sender, documentPath, photo, deleteContent, submitReport } = await sendAbusiveMessage();
   await waitForTriggers();
   await deleteContent();
   await sender.call('deleteUploads', { urls: [photo.url] });
-  const { id: reportId, ...report } = await fileReport();
+  const { id: reportId, ...report } = await submitReport();
   expect(report).toMatchObject({ text: 'Abuse', attachments: [photo], isContentDeleted: true });
 
   const dismissal = { reportId, shouldRemoveContent: false, shouldSuspendAuthor: false };
@@ -103,10 +103,10 @@ test('what an edit or deletion replaced is deleted with its files after 7 days',
 });
 
 test('a message that was deleted more than 7 days ago cannot be reported', async () => {
-  const { documentPath, deleteContent, fileReport } = await sendAbusiveMessage();
+  const { documentPath, deleteContent, submitReport } = await sendAbusiveMessage();
   await deleteContent();
   await adminFirestore.doc(documentPath).update({ deletedAt: getPastDate(8) });
-  await expectErrorCode(fileReport(), 'not_found');
+  await expectErrorCode(submitReport(), 'not_found');
 });
 
 test.each([false, true])(

@@ -37,7 +37,7 @@ test('stores a request only after the e-mailed code, also for a suspended member
   expect(await readData(`deletionRequests/${id}`)).toMatchObject({ shouldDeleteContent: true });
 });
 
-test('responds alike for a known, an undeliverable and an unknown address', async () => {
+test('responds identically for a known, an undeliverable and an unknown address', async () => {
   const members = await Promise.all([createTestMember(), createTestMember()]);
   await setMailFailure(members[1].email, true);
   const emails = [...members.map(({ email }) => email), `${randomUUID()}@example.org`];

@@ -74,7 +74,7 @@ async function createAnsweredSeries() {
   return { events, tokens };
 }
 
-test('a repeated creation stores one series and announces it once', async () => {
+test('a repeated creation stores one series and sends one notification', async () => {
   const token = await registerTestDevice(members[0]!);
   const [first] = await createSeries();
   const events = await createSeries({ description: 'Corrected' }, first!.id);
@@ -113,7 +113,7 @@ test('an edit of the following notifies each of their attendees once', async () 
   ]);
 });
 
-test('cancelling the following keeps the answered dates and deletes the others', async () => {
+test('cancelling the following keeps occurrences with RSVPs and deletes the others', async () => {
   const { events, tokens } = await createAnsweredSeries();
   const input = { eventId: events[1]!.id, scope: 'following' } as const;
   await expectErrorCode(callAs(members[0]!, 'cancelEvent', input), 'permission_denied');

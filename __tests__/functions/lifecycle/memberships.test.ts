@@ -49,7 +49,7 @@ async function readAccess(members: { id: string | null }[]) {
   return accounts.map((account) => [account?.status, account?.endReason].join(' ').trim());
 }
 
-test('a renewal by import restores a lapsed member whole, and lifts no suspension', async () => {
+test('a renewal by import fully restores a lapsed member, and keeps a suspension', async () => {
   const people = await createMembers(3);
   const [lapsed, suspended, resigned] = people;
   const group = await createTestGroup({ admins: [lapsed], visibility: 'hidden' });

@@ -76,7 +76,7 @@ export function createMailOrganization(limits: Partial<MailLimits> = {}) {
   }
 
   /** Moves the queue's times back, because gRPC computes its deadlines from the real clock. */
-  async function ageQueue(durationMs: number) {
+  async function backdateQueue(durationMs: number) {
     const shiftTime = (time: Timestamp) => new Date(time.toMillis() - durationMs);
     const state = await firestore.doc('organizationSettings/mailQueue').get();
     const { lease, hourlyCounts } = state.data()!;
@@ -104,6 +104,6 @@ export function createMailOrganization(limits: Partial<MailLimits> = {}) {
     addEntries,
     enqueueInvitations,
     readCounts,
-    ageQueue,
+    backdateQueue,
   };
 }

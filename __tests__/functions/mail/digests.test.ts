@@ -64,7 +64,7 @@ async function createScenario() {
     });
   }
   /** Renames and backdates the earlier runs' documents, as if `elapsedMs` had started a new interval. */
-  async function ageDeliveries(elapsedMs: number) {
+  async function backdateDeliveries(elapsedMs: number) {
     await firestore.recursiveDelete(firestore.collection('mailings'));
     for (const delivery of (await firestore.collection('mailDeliveries').get()).docs) {
       const updatedAt = new Date(delivery.get('updatedAt').toMillis() - elapsedMs);
@@ -84,7 +84,7 @@ async function createScenario() {
     receiveMention,
     storeChatPref,
     markRead,
-    ageDeliveries,
+    backdateDeliveries,
     sendUnreadDigest,
   };
 }
@@ -116,21 +116,21 @@ describe('the unread digest', () => {
   });
 
   test('goes out at most once a day, and only for a newer message that is an hour old', async () => {
-    const { receiveMessage, ageDeliveries, sendUnreadDigest } = await createScenario();
+    const { receiveMessage, backdateDeliveries, sendUnreadDigest } = await createScenario();
     await receiveMessage('Ada Sample', { createdAt: Date.now() - 40 * HOUR_MS });
     expect(await sendUnreadDigest()).toHaveLength(1);
 
-    await ageDeliveries(DAY_MS);
+    await backdateDeliveries(DAY_MS);
     await receiveMessage('Mei Sample', { createdAt: Date.now() });
     expect(await sendUnreadDigest()).toEqual([]);
 
-    await ageDeliveries(0);
+    await backdateDeliveries(0);
     await receiveMessage('Tom Tester');
     expect(await sendUnreadDigest()).toMatchObject([
       { subject: 'Mei Sample, Tom Tester and Ada Sample wrote to you' },
     ]);
 
-    await ageDeliveries(12 * HOUR_MS);
+    await backdateDeliveries(12 * HOUR_MS);
     expect(await sendUnreadDigest()).toEqual([]);
   });
 

@@ -35,7 +35,7 @@ test('every recipient is mailed despite the daily limit, an outage and a crash',
   await expect(sendQueuedMail(context)).rejects.toThrow('crash');
   await sendQueuedMail(context);
   expect(mails).toHaveLength(MAX_MAILS_IN_FLIGHT);
-  await organization.ageQueue(MAIL_LEASE_MS);
+  await organization.backdateQueue(MAIL_LEASE_MS);
 
   for (let dayIndex = 0; (await organization.readCounts(mailingId)).pending > 0; dayIndex++) {
     expect(dayIndex).toBeLessThan(6);
@@ -48,7 +48,7 @@ test('every recipient is mailed despite the daily limit, an outage and a crash',
     // Invitations leave more than `reservedPercent`. The queue has not counted the crashed batch.
     const uncountedCount = dayIndex === 0 ? MAX_MAILS_IN_FLIGHT : 0;
     expect(dailyCount - uncountedCount).toBeLessThanOrEqual(0.65 * dailyLimit);
-    await organization.ageQueue(DAY_MS + HOUR_MS);
+    await organization.backdateQueue(DAY_MS + HOUR_MS);
   }
 
   const recipients = mails.filter(({ subject }) => /invitation/.test(subject)).map(({ to }) => to);
@@ -83,11 +83,11 @@ test('a deferred address delays no other, is retried, and finally counts as refu
   expect(await readCounts(mailingId)).toMatchObject({ pending: 2, sent: 1 });
 
   deferredEmails.delete(greylisted!.email);
-  await organization.ageQueue(11 * MINUTE_MS);
+  await organization.backdateQueue(11 * MINUTE_MS);
   await sendQueuedMail(context);
   expect(await readCounts(mailingId)).toMatchObject({ pending: 1, sent: 2 });
   for (let runIndex = 0; runIndex < 8; runIndex++) {
-    await organization.ageQueue(2 * DAY_MS);
+    await organization.backdateQueue(2 * DAY_MS);
     await sendQueuedMail(context);
   }
   expect(await readCounts(mailingId)).toMatchObject({ pending: 0, sent: 2, refused: 1 });
@@ -110,7 +110,7 @@ test('rejected content delays no other mailing, ends as refused and marks no add
 
   for (const delayMs of [HOUR_MS, DAY_MS]) {
     expect(await readCounts(rejectedMailingId)).toMatchObject({ pending: 1 });
-    await organization.ageQueue(delayMs);
+    await organization.backdateQueue(delayMs);
     await sendQueuedMail(context);
   }
   expect(await readCounts(rejectedMailingId)).toMatchObject({ pending: 0, refused: 1 });
@@ -165,7 +165,7 @@ test('stopping counts the mail in flight, and leaves the rest to the next invita
     skipped: 1,
   });
 
-  await organization.ageQueue(2 * DAY_MS);
+  await organization.backdateQueue(2 * DAY_MS);
   const nextMailingId = await organization.enqueueInvitations();
   await sendQueuedMail(context);
   expect(await organization.readCounts(nextMailingId)).toMatchObject({ pending: 0, sent: 1 });

@@ -19,7 +19,7 @@ async function createReportableMessage(authorKey: 'admin' | 'otherMember' = 'adm
     (await readGroupDocuments('groupReports', group)).map((snapshot) => snapshot.data());
 
   /** Returns the id of the organization's report. */
-  async function fileReport(overrides: Partial<CallableInput<'reportContent'>> = {}) {
+  async function submitReport(overrides: Partial<CallableInput<'reportContent'>> = {}) {
     await callAs(reporter, 'reportContent', {
       documentPath,
       reason: 'spam',
@@ -30,15 +30,15 @@ async function createReportableMessage(authorKey: 'admin' | 'otherMember' = 'adm
     return (await reports.get()).docs[0].id;
   }
 
-  return { ...scenario, author, reporter, message, documentPath, fileReport, readCopies };
+  return { ...scenario, author, reporter, message, documentPath, submitReport, readCopies };
 }
 
 test('a report reaches the moderators without its reporter, and never its subject', async () => {
-  const { author, moderator, reporter, groupId, message, fileReport, readCopies } =
+  const { author, moderator, reporter, groupId, message, submitReport, readCopies } =
     await createReportableMessage();
   const devices = await Promise.all([moderator, author].map(registerDevice));
-  await fileReport();
-  const reportId = await fileReport({ details: 'Daily' });
+  await submitReport();
+  const reportId = await submitReport({ details: 'Daily' });
 
   const copies = await readCopies();
   expect(copies).toMatchObject([{ text: message.text, authorId: author.id, details: 'Daily' }]);
@@ -56,19 +56,19 @@ test('a report reaches the moderators without its reporter, and never its subjec
 });
 
 test('what is sent to the organization only never reaches the group', async () => {
-  const { fileReport, readCopies } = await createReportableMessage();
-  await fileReport({ isOrganizationOnly: true, details: 'Private' });
+  const { submitReport, readCopies } = await createReportableMessage();
+  await submitReport({ isOrganizationOnly: true, details: 'Private' });
   expect(await readCopies()).toEqual([]);
-  await fileReport({ details: 'Shared' });
-  await fileReport({ isOrganizationOnly: true, details: 'Private again' });
+  await submitReport({ details: 'Shared' });
+  await submitReport({ isOrganizationOnly: true, details: 'Private again' });
   expect(await readCopies()).toMatchObject([{ details: 'Shared' }]);
 });
 
 test("a dismissal is for the group's other moderators, and leaves the organization's report open", async () => {
-  const { author, moderator, nonMember, group, groupId, fileReport, readCopies } =
+  const { author, moderator, nonMember, group, groupId, submitReport, readCopies } =
     await createReportableMessage();
   const otherGroup = await createTestGroup({ admins: [nonMember] });
-  const input = { groupId, reportId: await fileReport(), shouldRemoveContent: false };
+  const input = { groupId, reportId: await submitReport(), shouldRemoveContent: false };
   await expectErrorCode(callAs(author, 'resolveGroupReport', input), 'report_resolved');
   await expectErrorCode(
     callAs(nonMember, 'resolveGroupReport', { ...input, groupId: otherGroup.id }),
@@ -82,8 +82,8 @@ test("a dismissal is for the group's other moderators, and leaves the organizati
 });
 
 test('a dismissal is logged if the reported member cannot read the log', async () => {
-  const { moderator, group, groupId, fileReport } = await createReportableMessage('otherMember');
-  const input = { groupId, reportId: await fileReport(), shouldRemoveContent: false };
+  const { moderator, group, groupId, submitReport } = await createReportableMessage('otherMember');
+  const input = { groupId, reportId: await submitReport(), shouldRemoveContent: false };
   await callAs(moderator, 'resolveGroupReport', input);
   expect(await readAuditLog(group)).toEqual([[moderator.id, 'report_dismissed', null]]);
 });
@@ -91,9 +91,9 @@ test('a dismissal is logged if the reported member cannot read the log', async (
 test.each(['group', 'organization'])(
   "a removal by the %s closes the group's report",
   async (remover) => {
-    const { moderator, groupId, documentPath, fileReport, readCopies } =
+    const { moderator, groupId, documentPath, submitReport, readCopies } =
       await createReportableMessage();
-    const input = { reportId: await fileReport(), shouldRemoveContent: true };
+    const input = { reportId: await submitReport(), shouldRemoveContent: true };
     if (remover === 'group') {
       await callAs(moderator, 'resolveGroupReport', { ...input, groupId });
     } else {
@@ -107,9 +107,9 @@ test.each(['group', 'organization'])(
 );
 
 test("the group's report shows what the author deleted", async () => {
-  const { message, fileReport, readCopies } = await createReportableMessage();
+  const { message, submitReport, readCopies } = await createReportableMessage();
   await deleteMessage(message);
-  await fileReport();
+  await submitReport();
   await waitUntil(async () =>
     expect(await readCopies()).toMatchObject([{ text: message.text, isContentDeleted: true }]),
   );

@@ -137,7 +137,7 @@ test('manageGroupMembers stores the reason of a restored ban', async () => {
   ).toMatchObject({ status: 'banned', banReason: 'Spam' });
 });
 
-test('a non-member can only be banned, and is not told of a hidden group', async () => {
+test('a non-member can only be banned, and is not notified by a hidden group', async () => {
   const { moderator, nonMember, groupId, buildSanction } = await createModeratedGroup('hidden');
   const memberId = nonMember.id;
   for (const type of ['warning', 'pause'] as const) {

@@ -73,7 +73,7 @@ describe('entries', () => {
     expect(await readEntries(member)).toMatchObject([{ type: 'contentRemoved', actorIds: [] }]);
   });
 
-  test('simultaneous actors share one entry, which starts anew once it is read', async () => {
+  test('simultaneous actors share one entry, which is reset once it is read', async () => {
     const { actor: member, group } = await createNotifiedGroup();
 
     for (const actorCount of [12, 3]) {

@@ -71,7 +71,7 @@ test('300 simultaneous votes, some changed or withdrawn, give exact counts', asy
   expect(await readTally()).toMatchObject({ voteCounts: [150, 140], voterCount: 290 });
 }, 120_000);
 
-test('a voter with several answers counts once, also if an old event is repeated', async () => {
+test('a voter with several options counts once, also if an old event is repeated', async () => {
   const { castVote, readTally } = await createPoll('message', { isMultipleChoice: true });
   const oldChange = await castVote('ada', [1]);
   await castVote('ada', [0, 2]);

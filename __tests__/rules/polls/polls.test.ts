@@ -271,9 +271,9 @@ test.each([
 
 test('a poll from before a member’s history start is neither voted in nor listed', async () => {
   const path = await seedPoll(groupId);
-  const newcomer = await createParticipant({ chatHistoryStarts: { [groupId]: getTime(-1) } });
-  await assertFails(castVote(newcomer, path));
-  await assertFails(getDocs(queryVotes(newcomer, path)));
+  const newParticipant = await createParticipant({ chatHistoryStarts: { [groupId]: getTime(-1) } });
+  await assertFails(castVote(newParticipant, path));
+  await assertFails(getDocs(queryVotes(newParticipant, path)));
 });
 
 test('a moved account replaces its earlier vote without reading it', async () => {

@@ -22,17 +22,22 @@ test('message actions', async ({ openApp }) => {
   await createTestGroup({ admins: [mei], name: 'Rowing Crew', visibility: 'hidden' });
   const channelId = await createTestChat([mei, ada, daniel]);
   const [event] = await adminFirestore.collection(collections.events.getPath()).listDocuments();
-  const send = ({ id }: { id: string }, text: string, overrides = {}) =>
+  const sendText = ({ id }: { id: string }, text: string, overrides = {}) =>
     storeMessage({ channelId, senderId: id, text, ...overrides });
 
-  const pinned = await send(ada, 'Boathouse, Sunday at 8. Bring gloves.', { isForwarded: true });
-  await send(mei, `${createMentionToken(daniel.id)}, meet Ada. She has just joined and rows too.`);
-  await send(daniel, 'This was last week.', {
+  const pinned = await sendText(ada, 'Boathouse, Sunday at 8. Bring gloves.', {
+    isForwarded: true,
+  });
+  await sendText(
+    mei,
+    `${createMentionToken(daniel.id)}, meet Ada. She has just joined and rows too.`,
+  );
+  await sendText(daniel, 'This was last week.', {
     attachments: await storeSampleAttachments(daniel.id, ['sunrise']),
   });
-  await send(daniel, 'Welcome! Call me on +44 20 7946 0958 if you need a lift.');
+  await sendText(daniel, 'Welcome! Call me on +44 20 7946 0958 if you need a lift.');
   const url = getShareUrl(endpoints.devServerUrl, 'events', event!.id);
-  await writeReadCursor(mei.id, await send(mei, `Here is the next one. ${url}`));
+  await writeReadCursor(mei.id, await sendText(mei, `Here is the next one. ${url}`));
   await adminFirestore
     .doc(collections.channels.getDocumentPath(channelId))
     .update({ pins: [{ messageId: pinned.id, createdAt: new Date(pinned.createdAt) }] });

@@ -57,7 +57,7 @@ describe('prepareRosterRows', () => {
     endedMemberUntil: '2027-06-30',
   } as const;
 
-  function screenRows(
+  function prepareRows(
     rows: Partial<RosterFields>[],
     entries: Partial<RosterListEntry>[],
     reasons = new Map<string, SuppressionReason>(),
@@ -83,7 +83,7 @@ describe('prepareRosterRows', () => {
     [{ endReason: 'left' }, '2027-12-31', ['left']],
     [{ ...lapsed, isSuspended: true }, '2027-12-31', ['suspended']],
   ])('for the entry %j, memberUntil %s yields %j', (entry, memberUntil, types) => {
-    expect(screenRows([{ ...person, memberUntil }], [{ ...person, ...entry }])).toEqual({
+    expect(prepareRows([{ ...person, memberUntil }], [{ ...person, ...entry }])).toEqual({
       emails: [person.email],
       types,
     });
@@ -93,21 +93,21 @@ describe('prepareRosterRows', () => {
     'drops the row %j of a deceased or deleted person',
     (row) => {
       const reasons = new Map(listIdentityHashes(person).map((hash) => [hash, 'deleted' as const]));
-      expect(screenRows([row], [], reasons)).toEqual({ emails: [], types: ['deleted'] });
-      expect(screenRows([row], [{ ...person, endReason: 'deceased' }])).toEqual({
+      expect(prepareRows([row], [], reasons)).toEqual({ emails: [], types: ['deleted'] });
+      expect(prepareRows([row], [{ ...person, endReason: 'deceased' }])).toEqual({
         emails: [],
         types: ['deceased'],
       });
       // An admin has added the deleted person again.
-      expect(screenRows([row], [person], reasons)).toEqual({ emails: [row.email], types: [] });
+      expect(prepareRows([row], [person], reasons)).toEqual({ emails: [row.email], types: [] });
     },
   );
 
   test('replaces a former address, unless another row or entry holds it', () => {
     const entry = { ...person, formerEmails: [otherEmail] };
     const row = { email: otherEmail };
-    expect(screenRows([row], [entry]).emails).toEqual([person.email]);
-    expect(screenRows([row, person], [entry]).emails).toEqual([otherEmail, person.email]);
-    expect(screenRows([row], [entry, row]).emails).toEqual([otherEmail]);
+    expect(prepareRows([row], [entry]).emails).toEqual([person.email]);
+    expect(prepareRows([row, person], [entry]).emails).toEqual([otherEmail, person.email]);
+    expect(prepareRows([row], [entry, row]).emails).toEqual([otherEmail]);
   });
 });

@@ -55,9 +55,9 @@ describe.each([null, 'member'])('with memberId %j', (memberId) => {
 
 test('two rows with one name and number are matched by address', () => {
   const entry = buildRosterEntry(ADA);
-  const namesake = buildRosterFields(ADA);
-  expect(planRosterImport([namesake, entry], [entry])).toMatchObject({
-    additions: [namesake],
+  const sameNameFields = buildRosterFields(ADA);
+  expect(planRosterImport([sameNameFields, entry], [entry])).toMatchObject({
+    additions: [sameNameFields],
     unchangedCount: 1,
   });
 });

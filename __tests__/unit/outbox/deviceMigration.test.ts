@@ -98,7 +98,7 @@ describe('a draft whose Send had an unknown result', () => {
     deletedAt: null,
   };
 
-  async function sendAgain(text: string, isPublished: boolean) {
+  async function resendDraft(text: string, isPublished: boolean) {
     const { backend, dispatch, getState } = await launchVersion1({ 'post/feed': draft });
     if (isPublished) backend.documents.set(`posts/${contentId}`, publishedPost);
     dispatch(draftChanged({ key: 'post/feed', changes: { text } }));
@@ -111,11 +111,11 @@ describe('a draft whose Send had an unknown result', () => {
   }
 
   test.each([true, false])('is published once if unchanged (arrived: %s)', async (isPublished) => {
-    expect(await sendAgain(draft.text, isPublished)).toMatchObject([publishedPost]);
+    expect(await resendDraft(draft.text, isPublished)).toMatchObject([publishedPost]);
   });
 
   test('becomes a second post with objects of its own if changed', async () => {
-    expect(await sendAgain('Another topic', true)).toMatchObject([
+    expect(await resendDraft('Another topic', true)).toMatchObject([
       publishedPost,
       { text: 'Another topic', attachments: [{ url: expect.not.stringContaining(PHOTO.url) }] },
     ]);

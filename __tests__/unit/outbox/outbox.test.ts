@@ -308,7 +308,7 @@ describe('an unreadable entry', () => {
     expect(listUnreadableIds()).toHaveLength(1);
   });
 
-  test('is sent only after Retry if it becomes readable after it was overtaken', async () => {
+  test('is sent only after Retry if it becomes readable after a later entry was sent', async () => {
     await advanceMinutes(3);
     read.mockRestore();
     await restartApp();

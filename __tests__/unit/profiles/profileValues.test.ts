@@ -18,7 +18,7 @@ import {
 } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import { adoptSpelling, listSuggestions } from '../../../src/utils/members/valueSuggestions';
+import { getCanonicalSpelling, listSuggestions } from '../../../src/utils/members/valueSuggestions';
 import { buildMember } from '../../builders/member';
 import { buildProfileField } from '../../builders/profileField';
 
@@ -127,7 +127,7 @@ describe('the form of values', () => {
     ['IBM', 'IBM'],
     ['york', 'york'],
   ])('spells %j as %j', (typedText, expected) => {
-    expect(adoptSpelling(['London', 'Zürich', 'Mckay', 'ibm'], typedText)).toBe(expected);
+    expect(getCanonicalSpelling(['London', 'Zürich', 'Mckay', 'ibm'], typedText)).toBe(expected);
   });
 });
 

@@ -68,7 +68,7 @@ describe('findMatches', () => {
     expect(findTexts([buildMessage({ text: '', deletedAt: 1 })], '')).toEqual([]);
   });
 
-  it('applies the sender, and withholds the messages up to resultStartMs', () => {
+  it('applies the sender, and omits the messages up to resultStartMs', () => {
     const messages = [
       buildMessage({ senderId: 'ben', text: 'other budget', createdAt: 3 }),
       buildMessage({ senderId: 'ada', text: 'new budget', createdAt: 2 }),

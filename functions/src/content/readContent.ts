@@ -1,7 +1,7 @@
 import {
   collections,
   commentSchema,
-  getChannelKind,
+  getChannelGroupId,
   getThreadKey,
   messageSchema,
   postSchema,
@@ -51,7 +51,7 @@ export async function readContent(
     case collections.messages.id: {
       const content = parseDocument(snapshot, messageSchema);
       if (content === null || content.notice) return null;
-      const groupId = getChannelKind(content.channelId) === 'group' ? content.channelId : null;
+      const groupId = getChannelGroupId(content.channelId);
       return { kind: 'message', content, authorId: content.senderId, groupId };
     }
     default:

@@ -1,7 +1,7 @@
 import {
   collections,
   EVERYONE_MENTION_ID,
-  getChannelKind,
+  getChannelGroupId,
   getOtherMemberId,
   listMentionedMemberIds,
   messageSchema,
@@ -34,7 +34,7 @@ export async function sendMessageNotification(
 ): Promise<void> {
   const { id, channelId, senderId, text, mentionIds, isForwarded } = message;
   const recipientId = getOtherMemberId(channelId, senderId);
-  const groupId = getChannelKind(channelId) === 'group' ? channelId : null;
+  const groupId = getChannelGroupId(channelId);
   const envelope = { parameters: { channelId, messageId: id }, actorId: senderId, groupId };
   if (recipientId !== null) {
     const audience: NotificationAudience = { type: 'members', memberIds: [recipientId] };

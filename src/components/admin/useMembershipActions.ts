@@ -31,8 +31,8 @@ export function useMembershipActions(): MembershipActions {
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
   const dialog = useSuspensionConfirmation();
-  const [sendEnd, ending] = lifecycleApi.useEndMembershipsMutation();
-  const [sendRestoration, restoration] = lifecycleApi.useRestoreMembershipsMutation();
+  const [requestEnd, ending] = lifecycleApi.useEndMembershipsMutation();
+  const [requestRestore, restoration] = lifecycleApi.useRestoreMembershipsMutation();
 
   async function endMemberships(people: RosterPerson[], endReason: EndReason): Promise<void> {
     const memberIds = people.map(
@@ -45,7 +45,7 @@ export function useMembershipActions(): MembershipActions {
       isDestructive: true,
     });
     if (successors === null) return;
-    await sendEnd({ entryIds: people.map(({ id }) => id), endReason, successors }).unwrap();
+    await requestEnd({ entryIds: people.map(({ id }) => id), endReason, successors }).unwrap();
     showToast(t('lifecycle.end.done', getTextValues(people)));
   }
 
@@ -65,7 +65,7 @@ export function useMembershipActions(): MembershipActions {
           })),
       }),
     restoreMemberships: async (people) => {
-      await sendRestoration({ entryIds: people.map(({ id }) => id) }).unwrap();
+      await requestRestore({ entryIds: people.map(({ id }) => id) }).unwrap();
       showToast(t('lifecycle.restore.done', getTextValues(people)));
     },
     isEnding: dialog.isLoading || ending.isLoading,

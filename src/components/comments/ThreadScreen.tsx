@@ -122,13 +122,13 @@ export function ThreadScreen({
   }
 
   function renderRow({ item: { id, comment } }: { item: CommentRowData }): ReactElement {
-    const isComposerFree = canComment && editedComment === null;
+    const canStartDraft = canComment && editedComment === null;
     const rowProps = {
       groupId: thread.groupId,
       group,
       isMarked: id === markedCommentId,
-      onEdit: isComposerFree ? setEditedCommentId : undefined,
-      onReply: isComposerFree ? startReply : undefined,
+      onEdit: canStartDraft ? setEditedCommentId : undefined,
+      onReply: canStartDraft ? startReply : undefined,
     };
     return comment ? (
       <CommentRow comment={comment} {...rowProps} />

@@ -52,7 +52,7 @@ function DelayedFailure({
   return hasTimedOut ? failure : skeleton;
 }
 
-/** A paused screen usually catches up within `RESUME_TIMEOUT_MS` of being shown again. */
+/** A paused screen is usually current within `RESUME_TIMEOUT_MS` of being shown again. */
 function StaleSpinner(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -75,7 +75,7 @@ export function ContentHeader({
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   avatar: { alignItems: 'center', justifyContent: 'center', marginRight: spacing.md },
-  // Takes back the space by which the touch target exceeds the avatar.
+  // Offsets the space by which the touch target exceeds the avatar.
   smallAvatar: { marginLeft: -spacing.xs, marginRight: spacing.xs },
   texts: { flex: 1, alignSelf: 'center', gap: spacing.xxs },
   menuButton: { marginRight: -spacing.md },

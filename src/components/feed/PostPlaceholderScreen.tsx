@@ -7,7 +7,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { Skeleton } from '../common/Skeleton';
 
-/** Stands in for a post that is loading, unavailable or removed. */
+/** The placeholder of a post that is loading, unavailable or removed. */
 export function PostPlaceholderScreen({
   result,
 }: {

@@ -11,7 +11,7 @@ interface GroupCoverProps {
 
 /**
  * Fills its parent. Only a member's device keeps the picture on disk, and clears it with the loss
- * of the group. Nothing tells another device that the group has become hidden.
+ * of the group. Other devices are not notified when the group becomes hidden.
  */
 export function GroupCover({
   group: { id, cover = null },

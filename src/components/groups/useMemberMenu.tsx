@@ -54,7 +54,7 @@ export function useMemberMenu(group: Group, pausedIds: string[] = []): MemberMen
 
   function listOwnActions(membership: GroupMembership): SheetAction[] {
     const transferAdminRole: SheetAction = {
-      label: t('groups.departure.handOver'),
+      label: t('groups.departure.transferAdminRole'),
       icon: 'swap-horizontal-outline',
       requiresConnection: true,
       onPress: () => navigation.navigate('GroupSuccessor', { groupId, departure: 'stepDown' }),

@@ -25,7 +25,7 @@ function FieldRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const text = labels.join(', ');
-  const listMembers = (value: string): void =>
+  const openDirectory = (value: string): void =>
     navigation.navigate('Directory', { fieldId: field.id, value });
   const fieldLabel = (
     <AppText variant="small" color="textSecondary" style={styles.text}>
@@ -64,7 +64,7 @@ function FieldRow({
                 label={label}
                 icon={isCommon ? 'sparkles' : undefined}
                 isTinted={isCommon}
-                onPress={() => listMembers(label)}
+                onPress={() => openDirectory(label)}
               />
             );
           })}
@@ -76,7 +76,7 @@ function FieldRow({
     <AppPressable
       feedback="highlight"
       accessibilityHint={t('profiles.valueHint')}
-      onPress={() => listMembers(text)}
+      onPress={() => openDirectory(text)}
       style={styles.row}
     >
       {fieldLabel}

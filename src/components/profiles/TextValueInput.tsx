@@ -5,7 +5,7 @@ import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type TextInput } from 'react-native';
 import { createStyles } from '../../theme';
-import { adoptSpelling, listSuggestions } from '../../utils/members/valueSuggestions';
+import { getCanonicalSpelling, listSuggestions } from '../../utils/members/valueSuggestions';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipGroup';
 import { TextField } from '../common/TextField';
@@ -45,7 +45,9 @@ export function TextValueInput({
   const suggestions = wasFocused && !isComplete ? listSuggestions(labelsInUse, text, tags) : [];
 
   function addTags(labels: string[], remainingText = ''): void {
-    const addedTags = compact(labels.map((label) => adoptSpelling(labelsInUse, label.trim())));
+    const addedTags = compact(
+      labels.map((label) => getCanonicalSpelling(labelsInUse, label.trim())),
+    );
     onChange([...uniqBy([...tags, ...addedTags], getValueKey), remainingText]);
     // Marks the field as touched, so that a tag past a limit is reported at once.
     onBlur();
@@ -70,7 +72,7 @@ export function TextValueInput({
         onSubmitEditing={hasTags ? () => addTags([text]) : undefined}
         onFocus={() => setWasFocused(true)}
         onBlur={() => {
-          onChange([...tags, adoptSpelling(labelsInUse, text)]);
+          onChange([...tags, getCanonicalSpelling(labelsInUse, text)]);
           onBlur();
         }}
         aboveInput={

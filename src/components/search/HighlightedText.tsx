@@ -6,7 +6,7 @@ import { createStyles } from '../../theme';
 interface HighlightedTextProps {
   text: string;
   query: string;
-  /** True for a result of the ranked search, which forgives spellings and typing errors. */
+  /** True for a result of the ranked search, which tolerates spelling variants and typos. */
   isFuzzy?: boolean;
 }
 

@@ -8,7 +8,7 @@ interface InviteeSelection {
   /** Those whom the server refused at the last attempt. They are no longer selected. */
   refusedIds: string[];
   selectMembers: (memberIds: string[]) => void;
-  /** Applies the server's answer. Returns true if it refused nobody, and the screen may close. */
+  /** Applies the response. Returns true if `refusedMemberIds` is empty, so that the screen may close. */
   applyResult: (result: { refusedMemberIds: string[] }) => boolean;
 }
 

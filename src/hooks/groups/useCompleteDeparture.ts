@@ -12,7 +12,7 @@ interface DepartureCompletion {
   completeDeparture: (departure: GroupDeparture, successorId?: string) => Promise<void>;
 }
 
-/** Leaves `group` or steps down as its admin, without asking. */
+/** Leaves `group` or steps down as its admin, without confirmation. */
 export function useCompleteDeparture({
   id: groupId,
   name,

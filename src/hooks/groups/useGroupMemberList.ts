@@ -7,7 +7,8 @@ import { buildMemberListItems, type MemberListItem } from '../../utils/groups/bu
 import { useDirectoryStatus } from '../members/useDirectoryStatus';
 import { useMemberSearch } from '../members/useMemberSearch';
 import { useCandidateSearch } from '../search/useCandidateSearch';
-import { useMemberships, type MembershipList } from './useMemberships';
+import type { IncrementalList } from '../useSubscription';
+import { useMemberships } from './useMemberships';
 
 export interface MemberListFilter {
   role?: GroupRole;
@@ -25,7 +26,7 @@ export function useGroupMemberList(
   group: Group,
   query: string,
   { role, status = 'active', memberIds }: MemberListFilter = {},
-): MembershipList<MemberListItem> & { isTruncated: boolean } {
+): IncrementalList<MemberListItem> & { isTruncated: boolean } {
   const groupId = group.id;
   const isSearching = query.trim() !== '' || memberIds !== undefined;
   const admins = useMemberships({ groupId, status: 'active', role: 'admin' });

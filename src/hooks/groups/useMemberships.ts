@@ -5,16 +5,11 @@ import { MAX_QUERY_LIMIT } from '../../api/core/documents';
 import { isDenied } from '../../api/core/LiveController';
 import { membershipsApi, type MembershipFilter } from '../../api/memberships.api';
 import { useLastDefined } from '../useLastDefined';
-import { useSubscription, type Subscription } from '../useSubscription';
+import { useSubscription, type IncrementalList } from '../useSubscription';
 
 const FIRST_PAGE_SIZE = 50;
 
-export interface MembershipList<TItem = GroupMembership> extends Subscription<TItem[]> {
-  hasMore: boolean;
-  loadMore: () => void;
-}
-
-interface LiveMembershipList extends MembershipList {
+interface LiveMembershipList extends IncrementalList<GroupMembership> {
   isPaginated: boolean;
   /** True if `value` has `MAX_QUERY_LIMIT` items, so that only a search reaches the others. */
   isTruncated: boolean;

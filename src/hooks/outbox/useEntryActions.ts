@@ -38,7 +38,7 @@ export function useEntryActions(): (
         });
       }
 
-      async function discardOrExplain(): Promise<void> {
+      async function discardUnlessSent(): Promise<void> {
         await dispatch(discardEntry(id));
         // The last upload may have completed while the confirmation was open.
         if (dispatch((_dispatch, getState) => id in getState().outbox.entities))
@@ -57,7 +57,7 @@ export function useEntryActions(): (
           isDestructive: true,
           onPress: async () => {
             if (sourceDraft === undefined || (await confirmDiscard()))
-              await discardOrExplain().catch(showErrorToast);
+              await discardUnlessSent().catch(showErrorToast);
           },
         },
       };

@@ -2,9 +2,9 @@ import { skipToken, type TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import { useState } from 'react';
 import type { BaseQuery } from '../../api/baseApi';
 import type { CandidateResults, CandidateSearch } from '../../api/core/searchCandidates';
-import type { MembershipList } from '../groups/useMemberships';
 import { toAsyncResult } from '../toAsyncResult';
 import { useDebouncedValue } from '../useDebouncedValue';
+import type { IncrementalList } from '../useSubscription';
 
 const DEBOUNCE_DELAY_MS = 200;
 const FIRST_RESULT_COUNT = 20;
@@ -17,7 +17,7 @@ export function useCandidateSearch<TItem, TSearch extends CandidateSearch>(
   endpoint: { useQuery: TypedUseQuery<CandidateResults<TItem>, TSearch, BaseQuery> },
   candidateIds: string[] | null,
   options: Omit<NoInfer<TSearch>, 'candidateIds' | 'minCount'>,
-): MembershipList<TItem> {
+): IncrementalList<TItem> {
   const debouncedIds = useDebouncedValue(candidateIds, DEBOUNCE_DELAY_MS);
   const [search, setSearch] = useState({ candidateIds, minCount: FIRST_RESULT_COUNT });
   if (search.candidateIds !== debouncedIds)

@@ -233,8 +233,8 @@ export const groups = {
     lastAdminMessage: 'You are the only admin of {{name}}. Choose who takes over.',
     soleMemberMessage:
       'You are the only member of {{name}}. Add someone who can take over, or delete the group in its settings.',
-    handOver: 'Hand over',
-    handOverHint: 'Choose who takes your place, and step down',
+    transferAdminRole: 'Hand over',
+    transferAdminRoleHint: 'Choose who takes your place, and step down',
     titleTransfer: 'Your title, {{title}}, goes to them. {{message}}',
     chooseSuccessor: 'Choose a new admin',
     successorTitle: 'Make {{memberName}} admin of {{name}}?',

@@ -89,7 +89,7 @@ export function SplitStackView({
   const screenDescriptors = mapValues(descriptors, addFrame);
 
   // The list pane cannot show a detail. A transition over one would reveal the wrong screen, and a
-  // swipe beside one would close the list alone, without asking the detail.
+  // swipe beside one would close the list alone, bypassing the detail's discard prompt.
   const listDescriptors = mapValues(screenDescriptors, (descriptor) => {
     const index = getRouteIndex(descriptor.route.key);
     const isAboveDetail = !isSplit && index > 0 && panes[index - 1] !== 'list';

@@ -1,7 +1,7 @@
 import type { ObjectNamespace } from '@clubroom/domain';
 import type { LocalFile } from './LocalFile';
 
-export interface UploadedFile {
+interface UploadedFile {
   /** The stable reference `<scheme>://<objectKey>`. */
   url: string;
   mime: string;

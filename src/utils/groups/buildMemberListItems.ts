@@ -1,6 +1,6 @@
 import { getMembershipState, type GroupMembership, type MembershipState } from '@clubroom/domain';
 
-export type MemberListSection = 'admins' | 'moderators' | 'members' | 'newestMembers' | 'banned';
+type MemberListSection = 'admins' | 'moderators' | 'members' | 'newestMembers' | 'banned';
 
 /** A string is the heading of the memberships that follow it. */
 export type MemberListItem = MemberListSection | GroupMembership;

@@ -16,7 +16,7 @@ export function listSuggestions(labelsInUse: string[], text: string, tags: strin
 }
 
 /** Turns "london" into the "London" that is in use. Mixed case stays, so a spelling can be corrected. */
-export function adoptSpelling(labelsInUse: string[], text: string): string {
+export function getCanonicalSpelling(labelsInUse: string[], text: string): string {
   if (text !== text.toLowerCase() && text !== text.toUpperCase()) return text;
   const key = getValueKey(text);
   const label = labelsInUse.find((other) => getValueKey(other) === key) ?? text;

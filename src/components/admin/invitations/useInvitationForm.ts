@@ -13,7 +13,7 @@ import { showErrorToast, showToast } from '../../../utils/toast';
 export interface InvitationFormOptions {
   type: InvitationMailType;
   entryIds?: string[];
-  /** The words of the latest invitation, with which the next one starts. */
+  /** The text of the latest invitation, which is the default of the next one. */
   lastMessage: string | null;
   onSent: () => void;
 }

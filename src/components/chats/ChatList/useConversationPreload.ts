@@ -3,7 +3,7 @@ import { debounce } from 'es-toolkit/function/debounce';
 import { useEffect, useMemo } from 'react';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
-/** `onPressOut` can precede `onPress`, and does not tell a release from a cancellation. */
+/** `onPressOut` can precede `onPress`, and does not distinguish a release from a cancellation. */
 const PRESS_TIMEOUT_MS = 150;
 
 export interface ConversationPreload {

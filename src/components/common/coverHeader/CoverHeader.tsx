@@ -32,7 +32,7 @@ export interface CoverOptions {
    * `pointerEvents`, so that a drag reaches the list beneath.
    */
   renderSummary: (isCollapsed: boolean) => ReactNode;
-  /** Stand in for the summary's controls while it is out of view. */
+  /** Replace the summary's controls while it is out of view. */
   collapsedActions?: readonly IconAction[];
   /** Shown only over the picture, so that the collapsed bar has room for the title. */
   expandedActions?: readonly IconAction[];

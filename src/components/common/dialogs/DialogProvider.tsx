@@ -98,7 +98,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
         onReplaceRef.current = settleDialog;
         Keyboard.dismiss();
         setDialog({ Container, title, content: renderContent(closeDialog), cancel: cancelDialog });
-        // iOS refuses a second modal, which React Native then treats as presented for good.
+        // iOS refuses a second modal, which React Native then treats as permanently presented.
         isDeferredRef.current = Platform.OS === 'ios' && openModalCountRef.current > 0;
         setIsVisible(!isDeferredRef.current);
       });

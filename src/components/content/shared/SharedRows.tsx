@@ -19,7 +19,7 @@ interface ItemProps<TContent = unknown> {
   item: SharedItem<TContent>;
 }
 
-function Origin({ item: { authorId, source } }: ItemProps): ReactElement {
+function SourceCaption({ item: { authorId, source } }: ItemProps): ReactElement {
   const { t } = useTranslation();
   const name = useMemberSummary(authorId).displayName;
   return (
@@ -63,7 +63,7 @@ export function SharedFileRow({
   const styles = useStyles();
   return (
     <View style={styles.fileItem}>
-      <Origin item={item} />
+      <SourceCaption item={item} />
       <View style={styles.fileLine}>
         <View style={styles.fill}>
           {/* The key keeps a recycled row from showing another file's download. */}
@@ -90,7 +90,7 @@ export function SharedLinkRow({ item }: ItemProps<string>): ReactElement {
           {item.content.replace(/^https:\/\//, '')}
         </AppText>
       }
-      subtitle={<Origin item={item} />}
+      subtitle={<SourceCaption item={item} />}
       action={<ShowSourceButton item={item} />}
       onPress={() => openUrl(item.content)}
     />

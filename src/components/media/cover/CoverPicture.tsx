@@ -10,7 +10,7 @@ interface CoverPictureProps extends Pick<
   ComponentProps<typeof MediaImage>,
   'documentPath' | 'localUri' | 'cachePolicy'
 > {
-  /** Selects the pattern that stands in for a missing `cover`. */
+  /** Selects the pattern that replaces a missing `cover`. */
   id: string;
   cover: Cover | null;
   isFullSize?: boolean;

@@ -1,6 +1,6 @@
 import {
-  isGroupMember,
   isPollClosed,
+  isThreadParticipant,
   MINUTE_MS,
   SECOND_MS,
   toggleVoteOption,
@@ -12,7 +12,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isDenied } from '../../../api/core/LiveController';
 import { pollsApi } from '../../../api/polls.api';
-import { useMyGroups } from '../../../hooks/groups/useMyGroups';
+import { useJoinedGroup } from '../../../hooks/groups/useMyGroups';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useEnqueueOperation } from '../../../hooks/outbox/useEnqueueOperation';
 import { useAccount } from '../../../hooks/useAccount';
@@ -85,8 +85,8 @@ export function usePoll(source: PollSource): PollState {
   const isClosed = useIsClosed(source);
   const ownVote = useOwnVote(source, isClosed);
   const ownIndexes = ownVote ?? [];
-  const isMember = groupId === null || isGroupMember(account, groupId);
-  const group = useMyGroups().value?.find(({ id }) => id === groupId);
+  const isMember = isThreadParticipant(account, { groupId });
+  const group = useJoinedGroup(groupId);
   const isRestricted = useWriteRestriction(group, 'reaction') !== null;
 
   const isResultDue = poll.isAnonymous && isClosed && !content.pollTally && isPublished(content);

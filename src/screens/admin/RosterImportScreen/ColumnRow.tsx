@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Chip } from '../../../components/common/Chip';
 import { createStyles } from '../../../theme';
-import { formatColumnHeading, formatColumnSamples, type UseOption } from './columnLabels';
+import { formatColumnHeading, formatColumnSamples, type ColumnUseOption } from './columnLabels';
 
 interface ColumnRowProps {
   column: RosterColumn;
   columnIndex: number;
   /** Undefined for a profile field whose definition is not loaded. */
-  option: UseOption | undefined;
+  option: ColumnUseOption | undefined;
   onPress: () => void;
 }
 

@@ -21,7 +21,7 @@ import { RadioGroup } from '../../../components/common/RadioGroup';
 import { SwitchRow } from '../../../components/common/SwitchRow';
 import { useProfileFields } from '../../../hooks/members/useProfileFields';
 import { ColumnRow } from './ColumnRow';
-import { formatColumnHeading, formatColumnSamples, listUseOptions } from './columnLabels';
+import { formatColumnHeading, formatColumnSamples, listColumnUseOptions } from './columnLabels';
 import { WizardStep } from './WizardStep';
 
 interface MappingStepProps extends RosterDescription {
@@ -71,7 +71,7 @@ function StatusValues({ columns, mapping, onChange }: MappingStepProps): ReactEl
 export function MappingStep(props: MappingStepProps): ReactElement {
   const { columns, rowCount, mapping, error, isLoading, onChange, onContinue, onBack } = props;
   const { t } = useTranslation();
-  const options = listUseOptions(useProfileFields().value ?? []);
+  const options = listColumnUseOptions(useProfileFields().value ?? []);
   const [editedIndex, setEditedIndex] = useState(-1);
   const editedColumn = columns[editedIndex];
   const hasEmailColumn = mapping.columnUses.includes('email');

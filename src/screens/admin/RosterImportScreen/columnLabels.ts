@@ -11,13 +11,13 @@ import { i18n } from '../../../i18n';
 const SAMPLE_COUNT = 3;
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-export interface UseOption {
+export interface ColumnUseOption {
   value: ColumnUse;
   label: string;
   description?: string;
 }
 
-export function listUseOptions(profileFields: ProfileField[]): UseOption[] {
+export function listColumnUseOptions(profileFields: ProfileField[]): ColumnUseOption[] {
   return [
     ...BUILT_IN_COLUMN_USES.map((use) => ({
       value: use,

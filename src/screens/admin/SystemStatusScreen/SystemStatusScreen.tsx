@@ -10,10 +10,10 @@ import { Screen } from '../../../components/common/Screen';
 import { toAsyncResult } from '../../../hooks/toAsyncResult';
 import { ServiceRow } from './ServiceRow';
 
-const OUTSIDE_SERVICE_NAMES = ['mail', 'push', 'checkStorage'] as const;
+const EXTERNAL_SERVICE_NAMES = ['mail', 'push', 'checkStorage'] as const;
 
-function isOutsideService(name: string): name is (typeof OUTSIDE_SERVICE_NAMES)[number] {
-  return OUTSIDE_SERVICE_NAMES.some((serviceName) => serviceName === name);
+function isExternalService(name: string): name is (typeof EXTERNAL_SERVICE_NAMES)[number] {
+  return EXTERNAL_SERVICE_NAMES.some((serviceName) => serviceName === name);
 }
 
 export function SystemStatusScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function SystemStatusScreen(): ReactElement {
   const result = toAsyncResult(
     systemStatusApi.useGetSystemStatusQuery({}, { pollingInterval: MINUTE_MS }),
   );
-  const problemCount = (result.value ?? []).filter(
+  const unhealthyCount = (result.value ?? []).filter(
     ({ state }) => state === 'failing' || state === 'overdue',
   ).length;
 
@@ -30,7 +30,7 @@ export function SystemStatusScreen(): ReactElement {
       <AsyncContent result={result}>
         {(services) => (
           <FormScrollView>
-            {problemCount === 0 ? (
+            {unhealthyCount === 0 ? (
               <Notice
                 tint="green"
                 icon="checkmark-circle-outline"
@@ -40,13 +40,13 @@ export function SystemStatusScreen(): ReactElement {
               <Notice
                 tint="red"
                 icon="alert-circle-outline"
-                message={t('admin.systemStatus.problems', { count: problemCount })}
+                message={t('admin.systemStatus.problems', { count: unhealthyCount })}
               />
             )}
             <CardSection title={t('admin.systemStatus.sections.services')} isPadded={false}>
               {services.map(
                 (service) =>
-                  isOutsideService(service.name) && (
+                  isExternalService(service.name) && (
                     <ServiceRow
                       key={service.name}
                       service={service}
@@ -58,7 +58,7 @@ export function SystemStatusScreen(): ReactElement {
             <CardSection title={t('admin.systemStatus.sections.jobs')} isPadded={false}>
               {services.map(
                 (service) =>
-                  !isOutsideService(service.name) && (
+                  !isExternalService(service.name) && (
                     <ServiceRow key={service.name} service={service} />
                   ),
               )}

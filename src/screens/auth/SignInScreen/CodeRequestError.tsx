@@ -8,7 +8,7 @@ interface CodeRequestErrorProps {
   onRetry: () => unknown;
 }
 
-/** Someone else may have used up the limit, in which case the member's mailbox holds a valid link. */
+/** Someone else may have exhausted the rate limit, in which case the member's mailbox holds a valid link. */
 export function CodeRequestError({ error, onRetry }: CodeRequestErrorProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -4,7 +4,7 @@ import { createContext, useContext } from 'react';
 import type { View } from 'react-native';
 import type { ToggleReaction } from '../../../hooks/content/useReactions';
 import type { DeliveryStatus, DisplayMessage } from './rows/ConversationRow';
-import type { SwipeableRow } from './useReplySwipe';
+import type { ReplySwipeTarget } from './useReplySwipe';
 
 /** Every row reads this value, so it must not change when a message arrives. */
 export interface Conversation {
@@ -17,7 +17,7 @@ export interface Conversation {
   showMessage: (messageId: string) => void;
   openMenu: (message: DisplayMessage, status: DeliveryStatus | null, bubble: View | null) => void;
   startReply: (messageId: string) => void;
-  setTouchedRow: (row: SwipeableRow) => void;
+  setTouchedRow: (row: ReplySwipeTarget) => void;
   /** Empty unless the member is selecting messages. */
   selectedIds: readonly string[];
   toggleSelection: (message: DisplayMessage) => void;

@@ -29,7 +29,7 @@ function useIsNewChatRestricted(channelId: string, otherId: string | null): bool
   const [readPermission, { currentData, originalArgs }] =
     chatsApi.useLazyGetDirectChatPermissionQuery();
   const checkedId = isConfirmedNew && isVisible && isOnline ? otherId : null;
-  // A new group or role changes the answer, and a failed message suggests that the policy has changed.
+  // A new group or role changes the result, and a failed message suggests that the policy has changed.
   useEffect(() => {
     if (checkedId !== null) void readPermission({ memberId: checkedId });
   }, [readPermission, checkedId, account, hasFailedMessage]);

@@ -20,7 +20,7 @@ const MAX_OFFSET = 72;
 const EDGE_WIDTH = 24;
 const RETURN_TIMING = { duration: 150 };
 
-export interface SwipeableRow {
+export interface ReplySwipeTarget {
   view: View;
   onSwipingChange: (isSwiping: boolean) => void;
   onReply: () => void;
@@ -29,7 +29,7 @@ export interface SwipeableRow {
 interface ReplySwipe {
   gesture: PanGesture;
   /** Names the row under a touch that starts, or null if there is none to reply to. */
-  setTouchedRow: (row: SwipeableRow | null) => void;
+  setTouchedRow: (row: ReplySwipeTarget | null) => void;
 }
 
 /**
@@ -38,7 +38,7 @@ interface ReplySwipe {
  */
 export function useReplySwipe(): ReplySwipe {
   const { haptics } = useServices();
-  const rowRef = useRef<SwipeableRow | null>(null);
+  const rowRef = useRef<ReplySwipeTarget | null>(null);
   const viewRef = useAnimatedRef<View>();
   const hasRow = useSharedValue(false);
   const offset = useSharedValue(0);
@@ -83,7 +83,7 @@ export function useReplySwipe(): ReplySwipe {
   /* eslint-enable react-hooks/refs */
 
   const setTouchedRow = useCallback(
-    (row: SwipeableRow | null) => {
+    (row: ReplySwipeTarget | null) => {
       // A row that is still displaced keeps `viewRef` until it is back.
       const canSwipe = row !== null && offset.get() === 0;
       hasRow.set(canSwipe);

@@ -33,7 +33,7 @@ export function useChatSelection(): ChatSelection {
     setSelectedChats((chats) => chats.filter(({ id }) => id !== chat.id));
   }
 
-  /** Without an answer, `chat` stays selected and the rules decide at delivery. */
+  /** Without a response, `chat` stays selected and the rules decide at delivery. */
   async function checkPermission(chat: ChatOption, memberId: string): Promise<void> {
     setPendingCheckCount((count) => count + 1);
     const request = dispatch(

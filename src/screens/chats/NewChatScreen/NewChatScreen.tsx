@@ -32,7 +32,7 @@ export function NewChatScreen(): ReactElement {
   const participantCount = selectedIds.length + 1;
   const hasEnoughParticipants = participantCount >= MIN_CHAT_PARTICIPANT_COUNT;
 
-  // The answer can precede the change of the account, without which the chat would open as closed.
+  // The response can precede the change of the account, without which the chat would open as closed.
   const isChannelLoaded = useAppSelector(
     (state) => channelId !== null && channelId in selectChannelsById(state),
   );

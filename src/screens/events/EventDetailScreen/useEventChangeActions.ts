@@ -13,7 +13,7 @@ import { showToast } from '../../../utils/toast';
 
 const SCOPE_ICONS = { single: 'today-outline', following: 'repeat-outline' } as const;
 
-/** For an occurrence of a series, each action first asks which dates it applies to. */
+/** For an occurrence of a series, each action first prompts for its `SeriesScope`. */
 export function useEventChangeActions(): Record<
   'editEvent' | 'cancelEvent',
   (event: OrganizationEvent) => unknown

@@ -13,9 +13,9 @@ export function EventFilterChip({
   const { t } = useTranslation();
   const { showActionSheet } = useDialogs();
   const { value: groups = [] } = useMyGroups();
-  const everyOwner = { id: undefined, name: t('events.list.filter.all') };
-  const owners = [everyOwner, { id: null, name: useBrand().name }, ...groups];
-  const selectedOwner = owners.find(({ id }) => id === filter?.groupId) ?? everyOwner;
+  const allOwnersOption = { id: undefined, name: t('events.list.filter.all') };
+  const owners = [allOwnersOption, { id: null, name: useBrand().name }, ...groups];
+  const selectedOwner = owners.find(({ id }) => id === filter?.groupId) ?? allOwnersOption;
   if (groups.length === 0) return null;
 
   const showOwners = (): void =>

@@ -9,8 +9,8 @@ import { EmptyState } from '../../../components/common/EmptyState';
 import { Notice } from '../../../components/common/Notice';
 import { SearchField } from '../../../components/common/SearchField';
 import { Skeleton } from '../../../components/common/Skeleton';
-import { Tag } from '../../../components/common/Tag';
 import { TopTabs } from '../../../components/common/TopTabs';
+import { InactiveTag } from '../../../components/members/InactiveTag';
 import { MemberRow } from '../../../components/members/MemberRow';
 import { useSearchListProps } from '../../../hooks/search/useSearchListProps';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -85,7 +85,7 @@ export function RsvpList({ event, checkIns }: RsvpListProps): ReactElement {
         memberId={memberId}
         query={query}
         subtitle={state && formatRsvpDetails(state)}
-        tags={status === 'inactive' && <Tag label={t('groups.members.inactiveTag')} tint="amber" />}
+        tags={status === 'inactive' && <InactiveTag />}
         isChecked={checkIns?.memberIds.has(memberId)}
         onPress={() =>
           checkIns

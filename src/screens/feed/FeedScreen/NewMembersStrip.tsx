@@ -18,13 +18,13 @@ const MAX_MEMBER_COUNT = 12;
 /** In a large organization, the next new member would otherwise restore the strip within hours. */
 const DISMISSAL_DURATION_MS = 7 * DAY_MS;
 
-interface StripProps {
+interface MemberStripProps {
   /** Lists the members who joined after this time (epoch ms). */
   sinceMs: number;
   onDismiss: () => void;
 }
 
-function Strip({ sinceMs, onDismiss }: StripProps): ReactElement | null {
+function MemberStrip({ sinceMs, onDismiss }: MemberStripProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -113,7 +113,7 @@ export function NewMembersStrip(): ReactElement | null {
     );
   }
 
-  return <Strip sinceMs={dismissedAt} onDismiss={dismissStrip} />;
+  return <MemberStrip sinceMs={dismissedAt} onDismiss={dismissStrip} />;
 }
 
 const useStyles = createStyles(({ avatarSizes, sizes, spacing }) => ({

@@ -9,14 +9,18 @@ import { useOwnRsvp } from '../../../hooks/rsvps/useOwnRsvp';
 import { useNow } from '../../../hooks/useNow';
 import { createStyles } from '../../../theme';
 
-interface CandidateProps {
+interface CandidateEventCardProps {
   event: OrganizationEvent;
   nowMs: number;
   /** Shown instead if the member has declined `event`. */
   fallback: ReactElement | null;
 }
 
-function Candidate({ event, nowMs, fallback }: CandidateProps): ReactElement | null {
+function CandidateEventCard({
+  event,
+  nowMs,
+  fallback,
+}: CandidateEventCardProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   if (useOwnRsvp(event)?.status === 'no') return fallback;
@@ -37,7 +41,7 @@ export function NextEventCard({
   const nowMs = useNow();
   const { events, hasMore } = useNextEvents(nowMs, isExtended);
   return events.reduceRight<ReactElement | null>(
-    (fallback, event) => <Candidate event={event} nowMs={nowMs} fallback={fallback} />,
+    (fallback, event) => <CandidateEventCard event={event} nowMs={nowMs} fallback={fallback} />,
     hasMore ? <NextEventCard isExtended /> : null,
   );
 }

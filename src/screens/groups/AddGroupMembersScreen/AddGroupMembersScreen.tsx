@@ -16,7 +16,7 @@ function AddMembersForm({ group }: { group: Group }): ReactElement {
   if (isLoading) return <Skeleton />;
   return (
     <MemberPicker
-      // Nobody can join a hidden group unaided, and these admins already read the whole roster.
+      // A hidden group accepts no join request, and organization admins can read the whole roster.
       shouldIncludeUnlisted={isOrganizationAdmin}
       selectedIds={selectedIds}
       onSelectionChange={setSelectedIds}

@@ -12,7 +12,7 @@ import { showToast } from '../../../utils/toast';
 
 type NewGroupValues = Omit<NewGroup, 'visibility'> & Partial<Pick<NewGroup, 'visibility'>>;
 
-/** `visibility` has no default, so that no group becomes public by oversight. */
+/** `visibility` has no default, so that no group becomes public unintentionally. */
 const INITIAL_VALUES: NewGroupValues = {
   name: '',
   description: '',

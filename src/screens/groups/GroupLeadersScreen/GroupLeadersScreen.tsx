@@ -52,8 +52,8 @@ function LeaderSections({ group }: { group: Group }): ReactElement {
             <Card isPadded={false}>
               <NavigationRow
                 leading={<RowIcon name="swap-horizontal" />}
-                title={t('groups.departure.handOver')}
-                subtitle={t('groups.departure.handOverHint')}
+                title={t('groups.departure.transferAdminRole')}
+                subtitle={t('groups.departure.transferAdminRoleHint')}
                 onPress={() =>
                   navigation.navigate('GroupSuccessor', { groupId, departure: 'stepDown' })
                 }

@@ -58,7 +58,8 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
   const isMember = isGroupMember(account, groupId);
   const canPost = useWriteRestriction(group, 'post') === null && isMember;
   const canInvite = isGroupAdmin(account, groupId) && !isGroupArchived(group);
-  const isSilenced = useMemberSettings().value?.groupNotificationLevels[groupId] === 'nothing';
+  const areNotificationsDisabled =
+    useMemberSettings().value?.groupNotificationLevels[groupId] === 'nothing';
   const hasTabs = canReadGroupPosts(account, group);
   const tab = hasTabs ? selectedTab : 'about';
   const createEventAction = useCreateEventAction(groupId);
@@ -80,7 +81,7 @@ export function useGroupPage(group: Group, openLevelSheet: () => void): GroupPag
     onPress: () => navigation.navigate('GroupInvitations', { groupId }),
   };
   const notifications: IconAction = {
-    icon: isSilenced ? 'notifications-off-outline' : 'notifications-outline',
+    icon: areNotificationsDisabled ? 'notifications-off-outline' : 'notifications-outline',
     label: t('inbox.levels.title'),
     onPress: openLevelSheet,
   };

@@ -18,7 +18,7 @@ interface GroupList extends Subscription<Group[]> {
   loadMore?: () => void;
 }
 
-/** Returns the joinable groups, largest first. Pages of joined groups are passed over. */
+/** Returns the joinable groups, largest first. Pages of joined groups are skipped. */
 function useDiscoverPages(isSkipped: boolean): GroupList {
   const account = useAccount();
   const pages = useSubscription(

@@ -16,7 +16,7 @@ import { InboxRow } from './InboxRow';
 
 type SectionName = 'unread' | 'read';
 
-/** An opened entry stays in its section, so that no row moves under the member's finger. */
+/** An opened entry stays in its section, so that a press moves no row. */
 function buildItems(entries: InboxEntry[], openedIds: string[]): (SectionName | InboxEntry)[] {
   const [unread, read] = partition(entries, ({ id, isRead }) => !isRead || openedIds.includes(id));
   const sections = { unread, read };

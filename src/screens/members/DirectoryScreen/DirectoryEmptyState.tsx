@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/common/EmptyState';
 
 interface DirectoryEmptyStateProps {
   /** True if a query or a chip excludes members. */
-  isNarrowed: boolean;
+  isFiltered: boolean;
   /** Defined if All has matches. */
   showAllAction: ButtonProps | undefined;
   /** Defined if a chip is selected. */
@@ -15,16 +15,16 @@ interface DirectoryEmptyStateProps {
 
 /** Offers to clear the filter that excludes every member. */
 export function DirectoryEmptyState({
-  isNarrowed,
+  isFiltered,
   showAllAction,
   onClearChips,
 }: DirectoryEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   if (showAllAction) {
-    const key = isNarrowed ? 'noNewMatches' : 'noNewMembers';
+    const key = isFiltered ? 'noNewMatches' : 'noNewMembers';
     return (
       <EmptyState
-        icon={isNarrowed ? 'search' : 'people-outline'}
+        icon={isFiltered ? 'search' : 'people-outline'}
         title={t(`directory.${key}`)}
         message={t(`directory.${key}Hint`, { dayCount: NEW_MEMBER_PERIOD_DAYS })}
         action={showAllAction}

@@ -38,7 +38,7 @@ type DirectoryParams = { fieldId: string; value: string } | undefined;
 interface FieldSheetState {
   isVisible: boolean;
   field: ProfileField;
-  /** Fixed when the sheet opens, so that no option moves under a finger. */
+  /** Fixed when the sheet opens, so that a selection moves no option. */
   options: FilterOption[];
 }
 
@@ -80,7 +80,7 @@ export function DirectoryScreen({ route: { params } }: ScreenProps<DirectoryPara
       ? { ...fieldStatus, value: undefined }
       : { ...nameStatus, isStale: nameStatus.isStale || fieldStatus.isLoading };
   const hasSelectedChip = filter.badge !== null || listFilteredFields(fields, filter).length > 0;
-  const isNarrowed = hasSelectedChip || filter.query.trim() !== '';
+  const isFiltered = hasSelectedChip || filter.query.trim() !== '';
 
   function changeFilter(changes: Partial<DirectoryFilter>): void {
     // FlashList caches positions by index, so they would reflect the previous listing's headings
@@ -98,7 +98,7 @@ export function DirectoryScreen({ route: { params } }: ScreenProps<DirectoryPara
   const clearChips = (): void => changeFilter({ badge: null, labelsByFieldId: {} });
   const hasMoreInAll = counts.all > counts[filter.tab];
   const showAllAction = {
-    label: isNarrowed
+    label: isFiltered
       ? t('directory.showMatchesInAll', {
           count: counts.all,
           formattedCount: formatCount(counts.all),
@@ -166,7 +166,7 @@ export function DirectoryScreen({ route: { params } }: ScreenProps<DirectoryPara
             }
             empty={
               <DirectoryEmptyState
-                isNarrowed={isNarrowed}
+                isFiltered={isFiltered}
                 showAllAction={hasMoreInAll ? showAllAction : undefined}
                 onClearChips={hasSelectedChip ? clearChips : undefined}
               />

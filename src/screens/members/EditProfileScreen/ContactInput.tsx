@@ -29,7 +29,7 @@ export function ContactInput({
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name: `contacts.${kind}` });
-  const [textWhileOff, setTextWhileOff] = useState(kind === 'email' ? formatEmail(email) : '');
+  const [retainedText, setRetainedText] = useState(kind === 'email' ? formatEmail(email) : '');
 
   return (
     <View>
@@ -38,8 +38,8 @@ export function ContactInput({
         label={t(`profiles.contacts.${kind}.share`)}
         value={value !== null}
         onValueChange={(isShared) => {
-          if (value !== null) setTextWhileOff(value);
-          onChange(isShared ? textWhileOff : null);
+          if (value !== null) setRetainedText(value);
+          onChange(isShared ? retainedText : null);
         }}
       />
       {value !== null && (

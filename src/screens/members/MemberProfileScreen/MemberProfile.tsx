@@ -21,7 +21,7 @@ interface MemberProfileProps extends Pick<ScrollViewProps, 'onScroll'> {
 
 export function MemberProfile({ member, onScroll }: MemberProfileProps): ReactElement {
   const { t } = useTranslation();
-  const { filledFields, commonValues, contacts, groupIds, commonGroupIds, failedPart } =
+  const { filledFields, commonValues, contacts, groupIds, commonGroupIds, failedSubscription } =
     useProfileContent(member);
   const isBlocked = useBlockedMemberIds().has(member.id);
   const isCompany = member.badges.includes('company');
@@ -38,7 +38,7 @@ export function MemberProfile({ member, onScroll }: MemberProfileProps): ReactEl
       action={<MemberActions member={member} filledFields={filledFields} contacts={contacts} />}
       onScroll={onScroll}
     >
-      <InlineError error={failedPart?.error} onRetry={failedPart?.retry} />
+      <InlineError error={failedSubscription?.error} onRetry={failedSubscription?.retry} />
       {!isCompany && commonItems.length > 0 && (
         <Notice
           icon="sparkles"

@@ -26,7 +26,7 @@ interface ProfileContent extends Required<FieldListProps> {
   groupIds: string[];
   commonGroupIds: string[];
   /** The first part that failed to load although the device is online. */
-  failedPart: Subscription<unknown> | undefined;
+  failedSubscription: Subscription<unknown> | undefined;
 }
 
 /** Returns what the viewer may see of `member`. Offline, it is what the device already holds. */
@@ -73,7 +73,7 @@ export function useProfileContent(member: MemberSummary): ProfileContent {
     contacts: contacts.value ?? NO_CONTACT_DETAILS,
     groupIds,
     commonGroupIds: isOwnProfile ? [] : intersection(groupIds, viewer.groupIds),
-    failedPart: [definitions, details, contacts].find(
+    failedSubscription: [definitions, details, contacts].find(
       ({ error }) => error && error.code !== 'offline',
     ),
   };

@@ -17,7 +17,7 @@ import { useDialogs } from '../../../hooks/useDialogs';
 import { useSubscription } from '../../../hooks/useSubscription';
 import type { MemberSummary } from '../../../types/MemberSummary';
 
-/** Returns null unless the viewer moderates `member` in a group. Among several groups, it asks. */
+/** Returns null unless the viewer moderates `member` in a group. With several, it prompts for one. */
 function useSanctionAction(member: MemberSummary): SheetAction | null {
   const { t } = useTranslation();
   const account = useAccount();

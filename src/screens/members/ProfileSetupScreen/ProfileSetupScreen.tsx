@@ -24,7 +24,7 @@ import { useSetupForm } from './useSetupForm';
 /** In a shorter window, a fixed footer would leave too little height for the fields. */
 const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 640;
 
-/** Returns a function that signs out, and asks first if the form `isDirty`. */
+/** Returns a function that signs out, after a confirmation if the form `isDirty`. */
 function useSetupSignOut(isDirty: boolean): () => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -6,7 +6,7 @@ import { Chip } from '../../../components/common/Chip';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { formatFilterDate } from '../../../utils/formatDate';
-import { FilterPickers, type FilterProps, type PickerField } from './FilterPickers';
+import { FilterPickers, type FilterProps, type FilterFieldName } from './FilterPickers';
 import { useStyles } from './styles';
 
 /** Returns the label of each field that is set, such as "From Ada Sample". */
@@ -15,7 +15,7 @@ function useValueLabels({
   channelId,
   firstDay,
   lastDay,
-}: MessageSearchFilter): Record<PickerField, string | null> {
+}: MessageSearchFilter): Record<FilterFieldName, string | null> {
   const { t } = useTranslation();
   const sender = useMemberSummary(senderId ?? '');
   const channelTitle = useChannelTitle(channelId ?? '');
@@ -34,10 +34,10 @@ function useValueLabels({
 export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [openField, setOpenField] = useState<PickerField | null>(null);
+  const [openField, setOpenField] = useState<FilterFieldName | null>(null);
   const valueLabels = useValueLabels(filter);
 
-  function renderChip(field: PickerField): ReactElement {
+  function renderChip(field: FilterFieldName): ReactElement {
     const label = valueLabels[field];
     return label === null ? (
       <Chip

@@ -6,7 +6,7 @@ import { DatePickerSheet } from '../../../components/events/DatePickerSheet';
 import { MemberPicker } from '../../../components/members/MemberPicker';
 import { ChatPicker } from './ChatPicker';
 
-export type PickerField = 'senderId' | 'channelId' | 'firstDay' | 'lastDay';
+export type FilterFieldName = 'senderId' | 'channelId' | 'firstDay' | 'lastDay';
 
 export interface FilterProps {
   filter: MessageSearchFilter;
@@ -14,7 +14,7 @@ export interface FilterProps {
 }
 
 interface FilterPickersProps extends FilterProps {
-  openField: PickerField | null;
+  openField: FilterFieldName | null;
   onClose: () => void;
 }
 

@@ -56,7 +56,7 @@ export function useEventMatches(query: string): SearchSource<OrganizationEvent> 
   const pastEvents = useLastDefined(past.value);
 
   const { searchEvents, scannedUntil } = useMemo(() => {
-    // Here and below, a result that was loaded earlier may predate the loss of a group.
+    // A result that was loaded earlier may predate the loss of a group.
     const events = unionBy(future.value ?? [], pastEvents ?? [], ({ id }) => id).filter((event) =>
       isThreadParticipant(account, event),
     );

@@ -19,7 +19,7 @@ import { discardUploads } from '../../../../store/discardUploads';
 import type { AppThunk } from '../../../../store/storeTypes';
 import { showToast } from '../../../../utils/toast';
 
-/** `interrupt` keeps the recording like `keep`, and tells the member so. */
+/** `interrupt` keeps the recording like `keep`, and shows a toast. */
 type StopReason = 'keep' | 'interrupt' | 'send' | 'discard';
 
 export interface VoiceRecorder {

@@ -24,7 +24,7 @@ import type { DisplayMessage } from '../rows/ConversationRow';
 import { MessageMenuHeader } from './MessageMenuHeader';
 import { MessagePreview } from './MessagePreview';
 
-interface MenuOptions extends Pick<Conversation, 'toggleReaction' | 'toggleSelection'> {
+interface MessageMenuOptions extends Pick<Conversation, 'toggleReaction' | 'toggleSelection'> {
   channelId: string;
   messages: readonly DisplayMessage[];
   viewer: MessageViewer;
@@ -43,7 +43,7 @@ export function useMessageMenu({
   toggleReaction,
   toggleSelection,
   onForward,
-}: MenuOptions): Conversation['openMenu'] {
+}: MessageMenuOptions): Conversation['openMenu'] {
   const { t } = useTranslation();
   const { showMenu } = useDialogs();
   const createContentActions = useContentActions();

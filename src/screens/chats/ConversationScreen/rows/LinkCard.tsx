@@ -74,7 +74,7 @@ function CardFrame({ target, content, isOnPrimary, onLongPress }: CardFrameProps
   );
 }
 
-function PostCard(props: LinkCardProps): ReactElement {
+function PostLinkCard(props: LinkCardProps): ReactElement {
   const { t } = useTranslation();
   const post = usePost(props.target.id).value;
   const blockedMemberIds = useBlockedMemberIds();
@@ -87,7 +87,7 @@ function PostCard(props: LinkCardProps): ReactElement {
   return <CardFrame {...props} content={isShown ? { picture, title, subtitle } : null} />;
 }
 
-function EventCard(props: LinkCardProps): ReactElement {
+function EventLinkCard(props: LinkCardProps): ReactElement {
   const { t } = useTranslation();
   const event = useEvent(props.target.id).value;
   const content = event && {
@@ -104,7 +104,7 @@ function EventCard(props: LinkCardProps): ReactElement {
   return <CardFrame {...props} content={content} />;
 }
 
-function GroupCard(props: LinkCardProps): ReactElement {
+function GroupLinkCard(props: LinkCardProps): ReactElement {
   const { t } = useTranslation();
   const group = useGroup(props.target.id).value;
   const content = group && {
@@ -118,7 +118,7 @@ function GroupCard(props: LinkCardProps): ReactElement {
   return <CardFrame {...props} content={content} />;
 }
 
-function MemberCard(props: LinkCardProps): ReactElement {
+function MemberLinkCard(props: LinkCardProps): ReactElement {
   const member = useMemberSummary(props.target.id);
   if (!hasProfile(member))
     return <CardFrame {...props} content={member.status === 'loading' ? undefined : null} />;
@@ -131,16 +131,16 @@ function MemberCard(props: LinkCardProps): ReactElement {
 }
 
 /** Loads nothing, because a preview would cost a call for each reader. */
-function InvitationCard(props: LinkCardProps): ReactElement {
+function InvitationLinkCard(props: LinkCardProps): ReactElement {
   return <CardFrame {...props} content={undefined} />;
 }
 
 const CARDS = {
-  posts: PostCard,
-  events: EventCard,
-  groups: GroupCard,
-  members: MemberCard,
-  invitations: InvitationCard,
+  posts: PostLinkCard,
+  events: EventLinkCard,
+  groups: GroupLinkCard,
+  members: MemberLinkCard,
+  invitations: InvitationLinkCard,
 };
 
 /** Each reader loads the target with their own access, so the message discloses nothing about it. */

@@ -20,7 +20,7 @@ export interface RsvpControls {
   rsvp: RsvpState | null;
   /** What the member chose, whatever its allocation. */
   selectedStatus: RsvpStatus | undefined;
-  /** Why the member cannot answer at all. */
+  /** Why the member cannot set any RSVP. */
   restriction: 'membersOnly' | 'archived' | null;
   deadline: number | null;
   isPastDeadline: boolean;
@@ -57,23 +57,24 @@ export function useRsvpControls(event: OrganizationEvent): RsvpControls {
   }
 
   function chooseGuestCount(): void {
-    const heldCount = rsvp?.status === 'going' ? 1 + rsvp.guestCount - rsvp.waitingGuestCount : 0;
+    const ownSeatCount =
+      rsvp?.status === 'going' ? 1 + rsvp.guestCount - rsvp.waitingGuestCount : 0;
     const waitlistHint =
       rsvp?.status === 'waitlisted'
         ? undefined
-        : t(heldCount > 0 ? 'guests.guestsWait' : 'guests.partyWaits');
+        : t(ownSeatCount > 0 ? 'guests.guestsWait' : 'guests.partyWaits');
     showActionSheet({
       title: t('guests.title'),
       actions: range(maxGuestCount + 1).map((count) => ({
         label: t('guests.option', { count }),
-        description: 1 + count > heldCount + countFreeSeats(event) ? waitlistHint : undefined,
+        description: 1 + count > ownSeatCount + countFreeSeats(event) ? waitlistHint : undefined,
         isSelected: selectedStatus === 'going' && count === rsvp?.guestCount,
         onPress: () => setRsvp('going', count),
       })),
     });
   }
 
-  /** Asks only if answering `going` again would not restore the member's seat or position. */
+  /** Prompts only if a new `going` RSVP would not restore the member's seat or position. */
   async function confirmRelease(): Promise<boolean> {
     if (selectedStatus !== 'going' || (!isPastDeadline && !event.occupancy?.waitlistCount))
       return true;
