@@ -1,31 +1,5 @@
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
-import { parseArgs } from 'node:util';
 import { MIGRATION_STEPS } from '../src/migrations/migrationSteps';
-import { runMigration } from '../src/migrations/runMigration';
+import { migrateProject } from './migrateProject';
 import { runOperatorCommand } from './runOperatorCommand';
 
-runOperatorCommand(async () => {
-  const { values } = parseArgs({ options: { 'dry-run': { type: 'boolean', default: false } } });
-  // Without `--` before it, npm consumes the option and passes it in the environment.
-  const isDryRun = values['dry-run'] || process.env.npm_config_dry_run === 'true';
-  const projectId = process.env.GCLOUD_PROJECT;
-  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
-  // The credentials' default project may be another one than the operator intends.
-  if (!projectId) throw new Error('GCLOUD_PROJECT is required: set it to the project to migrate.');
-
-  const changeLabel = isDryRun ? 'to change' : 'changed';
-  console.log(
-    `${isDryRun ? 'Dry run on' : 'Migrating'} ${projectId} (${emulatorHost ?? 'Firestore'})`,
-  );
-  const firestore = getFirestore(initializeApp({ projectId }));
-  const totalChangedCount = await runMigration(firestore, MIGRATION_STEPS, {
-    isDryRun,
-    onProgress: ({ description, examinedCount, totalCount, changedCount }) => {
-      console.log(
-        `${description}: ${examinedCount} of ${totalCount} examined, ${changedCount} ${changeLabel}`,
-      );
-    },
-  });
-  console.log(`Done. Documents ${changeLabel}: ${totalChangedCount}`);
-});
+runOperatorCommand(() => migrateProject(MIGRATION_STEPS));

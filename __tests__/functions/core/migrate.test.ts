@@ -1,3 +1,4 @@
+import { accountSchema, isSessionRevoked } from '@clubroom/domain';
 import { range } from 'es-toolkit';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
@@ -37,10 +38,10 @@ function getAccountReference({ storageEntries }: FormatFixture) {
   return firestore.doc(`accounts/${storageEntries['session/v1/memberId']}`);
 }
 
-async function runCommand(args: string[], GCLOUD_PROJECT = projectId) {
+async function runCommand(script: string, args: string[] = [], GCLOUD_PROJECT = projectId) {
   const { stdout, stderr } = await promisify(execFile)(
     'npm',
-    ['run', '--silent', 'migrate', '--', ...args],
+    ['run', '--silent', script, '--', ...args],
     {
       env: { ...process.env, GCLOUD_PROJECT },
     },
@@ -96,10 +97,10 @@ test('the command migrates format version 1 once, and a dry run writes nothing',
   };
   const initialUpdateTimes = await readUpdateTimes();
 
-  const [, expectedCount] = /Documents to change: (\d+)/.exec(await runCommand(['--dry-run']))!;
+  const [, expectedCount] = /Documents to change: (\d+)/.exec(await runCommand('migrate', ['--dry-run']))!;
   expect(await readUpdateTimes()).toEqual(initialUpdateTimes);
-  expect(await runCommand([])).toContain(`Documents changed: ${expectedCount}\n`);
-  expect(await runCommand([])).toContain('Documents changed: 0\n');
+  expect(await runCommand('migrate')).toContain(`Documents changed: ${expectedCount}\n`);
+  expect(await runCommand('migrate')).toContain('Documents changed: 0\n');
 
   const { docs } = await firestore.collection('events').where('groupId', '==', null).get();
   expect(docs.map(({ ref }) => ref.path)).toEqual(
@@ -114,7 +115,7 @@ test('the command migrates format version 1 once, and a dry run writes nothing',
 
 test('the newest format needs no migration, and its unread posts stay unread', async () => {
   await storeFixture(NEWEST_FIXTURE);
-  const output = await runCommand([]);
+  const output = await runCommand('migrate');
   expect(output).toContain('Documents changed: 0\n');
   expect(output).not.toContain('Skipped malformed document');
 
@@ -125,7 +126,31 @@ test('the newest format needs no migration, and its unread posts stay unread', a
   expect(Object.keys((await reference.get()).data()!).sort()).toEqual(expectedFields);
 });
 
+test('finish:restore revokes every session and deletes the tokens and server caches', async () => {
+  await storeFixture(NEWEST_FIXTURE);
+  const countDocuments = () =>
+    Promise.all(
+      ['deviceTokens', 'calendarSubscriptions', 'recipientCaches'].map(
+        async (path) => (await firestore.collection(path).get()).size,
+      ),
+    );
+  const verifiedAt = Date.now();
+
+  await runCommand('finish:restore', ['--dry-run']);
+  expect(await countDocuments()).not.toContain(0);
+
+  await runCommand('finish:restore');
+  expect(await countDocuments()).toEqual([0, 0, 0]);
+  const { docs } = await firestore.collection('accounts').get();
+  expect(docs.length).toBeGreaterThan(1);
+  for (const snapshot of docs) {
+    const account = accountSchema.parse({ id: snapshot.id, ...snapshot.data() });
+    expect(isSessionRevoked(account, { verifiedAt })).toBe(true);
+    expect(isSessionRevoked(account, { verifiedAt: Date.now() })).toBe(false);
+  }
+});
+
 test('the command refuses to run without a project or with an unknown option', async () => {
-  await expect(runCommand([], '')).rejects.toThrow('GCLOUD_PROJECT is required');
-  await expect(runCommand(['--dryrun'])).rejects.toThrow("Unknown option '--dryrun'");
+  await expect(runCommand('migrate', [], '')).rejects.toThrow('GCLOUD_PROJECT is required');
+  await expect(runCommand('migrate', ['--dryrun'])).rejects.toThrow("Unknown option '--dryrun'");
 });
