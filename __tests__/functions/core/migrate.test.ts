@@ -97,7 +97,9 @@ test('the command migrates format version 1 once, and a dry run writes nothing',
   };
   const initialUpdateTimes = await readUpdateTimes();
 
-  const [, expectedCount] = /Documents to change: (\d+)/.exec(await runCommand('migrate', ['--dry-run']))!;
+  const [, expectedCount] = /Documents to change: (\d+)/.exec(
+    await runCommand('migrate', ['--dry-run']),
+  )!;
   expect(await readUpdateTimes()).toEqual(initialUpdateTimes);
   expect(await runCommand('migrate')).toContain(`Documents changed: ${expectedCount}\n`);
   expect(await runCommand('migrate')).toContain('Documents changed: 0\n');
@@ -130,11 +132,12 @@ test('finish:restore revokes every session and deletes the tokens and server cac
   await storeFixture(NEWEST_FIXTURE);
   const countDocuments = () =>
     Promise.all(
-      ['deviceTokens', 'calendarSubscriptions', 'recipientCaches'].map(
+      ['deviceTokens', 'calendarSubscriptions', 'queryCaches'].map(
         async (path) => (await firestore.collection(path).get()).size,
       ),
     );
-  const verifiedAt = Date.now();
+  const createClaims = () => ({ auth_time: 0, verifiedAt: Date.now() });
+  const earlierClaims = createClaims();
 
   await runCommand('finish:restore', ['--dry-run']);
   expect(await countDocuments()).not.toContain(0);
@@ -145,8 +148,8 @@ test('finish:restore revokes every session and deletes the tokens and server cac
   expect(docs.length).toBeGreaterThan(1);
   for (const snapshot of docs) {
     const account = accountSchema.parse({ id: snapshot.id, ...snapshot.data() });
-    expect(isSessionRevoked(account, { verifiedAt })).toBe(true);
-    expect(isSessionRevoked(account, { verifiedAt: Date.now() })).toBe(false);
+    expect(isSessionRevoked(account, earlierClaims)).toBe(true);
+    expect(isSessionRevoked(account, createClaims())).toBe(false);
   }
 });
 

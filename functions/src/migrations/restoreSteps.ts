@@ -22,7 +22,7 @@ function createDeletionStep(collection: CollectionDefinition): MigrationStep {
 export const RESTORE_STEPS: readonly MigrationStep[] = [
   createDeletionStep(collections.deviceTokens),
   createDeletionStep(collections.calendarSubscriptions),
-  createDeletionStep(collections.recipientCaches),
+  createDeletionStep(collections.queryCaches),
   // Last, so that a token that is registered after the next sign-in remains.
   {
     description: 'Revoke every session',
