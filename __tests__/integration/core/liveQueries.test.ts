@@ -91,6 +91,20 @@ test('removal from a group closes and purges its open post, and being added reop
   await waitForPost({ ...CONFIRMED_STATE, value: { text: 'Post text' } });
 });
 
+test('a denied list loads without its denial once the account has the group', async () => {
+  const { admin, reader, group, post } = await createThread('request', false);
+  const { store, openQuery } = await startDevice(reader);
+  const argument = { groupId: group.id };
+  const waitForPosts = await openQuery(getPosts, argument, DENIED_STATE);
+  const states: unknown[] = [];
+  store.subscribe(() => states.push(getPosts.select(argument)(store.getState()).data));
+
+  await manageMembersAs(admin, group, 'add', reader);
+
+  await waitForPosts({ ...CONFIRMED_STATE, value: { items: [{ id: post.id }] } });
+  expect(states).toContainEqual(expect.objectContaining({ isStale: true, error: null }));
+});
+
 test.each(['hidden', 'request'] as const)(
   'changing a public group to %s closes and purges the open post of a non-member',
   async (visibility) => {

@@ -141,6 +141,16 @@ export class LiveQuery<TValue, TFields extends object> {
     this.start(true);
   }
 
+  /** Restarts a denied query that depends on `addedGrants` as loading, without its denial. */
+  applyGrants(addedGrants: Grant[]): void {
+    const accessKey = this.connection?.source.accessKey;
+    const isGranted = addedGrants.some((grant) => accessKey?.includes(grant));
+    if (!isGranted || !this.state || !isDenied(this.state)) return;
+    this.stop();
+    this.start();
+    this.publishState(createInitialLiveState());
+  }
+
   refresh(): void {
     this.connection?.controller?.refresh?.();
   }

@@ -70,10 +70,15 @@ export class LiveQueryRegistry {
     const previousAccount = this.account;
     if (account === previousAccount) return;
     this.account = account;
-    this.applyAccessChange(
-      previousAccount && account ? listRevokedGrants(previousAccount, account) : [],
-    );
-    for (const query of this.queries.values()) query.checkAccess();
+    const isUpdate = previousAccount !== null && account !== null;
+    this.applyAccessChange(isUpdate ? listRevokedGrants(previousAccount, account) : []);
+    const addedGrants = isUpdate
+      ? difference(listAccountGrants(account), listAccountGrants(previousAccount))
+      : [];
+    for (const query of this.queries.values()) {
+      query.applyGrants(addedGrants);
+      query.checkAccess();
+    }
   }
 
   /** Revokes those of `grants` that the account does not hold. `sourceQuery` reported them. */
