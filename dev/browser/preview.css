@@ -21,6 +21,11 @@ div:has(+ input[role='switch']) {
   visibility: hidden;
 }
 
+/* A phone has no CSS scroll anchoring, which moves this list by several rows in a resize. */
+[data-testid='cover-scroll-view'] {
+  overflow-anchor: none;
+}
+
 /* Text shrinks only where its style says so, and a word wider than its container breaks. */
 :where([dir='auto']) {
   flex-shrink: 0;

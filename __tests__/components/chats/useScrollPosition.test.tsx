@@ -34,7 +34,7 @@ function renderScrollPosition(initialProps: ListState) {
     getNativeScrollRef: () => ({ scrollToEnd }),
     getAbsoluteLastScrollOffset: () => 0,
     getWindowSize: () => ({ height: VIEWPORT_HEIGHT }),
-    getChildContainerDimensions: () => ({ height: CONTENT_HEIGHT }),
+    getChildContainerDimensions: () => ({ width: 390, height: CONTENT_HEIGHT }),
   };
   const listRef = { current: list as unknown as MessageListRef };
   const { result, rerender } = renderHook(
@@ -57,7 +57,13 @@ function renderScrollPosition(initialProps: ListState) {
     { initialProps, wrapper: ThemeProvider },
   );
   result.current.onCommitLayoutEffect?.();
-  return { listProps: result.current, rerender, scrollToEnd, scrollToIndex: list.scrollToIndex };
+  return {
+    list,
+    listProps: result.current,
+    rerender,
+    scrollToEnd,
+    scrollToIndex: list.scrollToIndex,
+  };
 }
 
 const flushPromises = () => act(() => Promise.resolve());
@@ -90,6 +96,21 @@ test('does not skip the last page when it arrives at the end of the loaded range
 
   listProps.onScroll?.(END_SCROLL_EVENT);
   rerender({ rowKeys: ['divider', 'a', 'b', 'c', 'd', 'e'], hasNewer: false });
+  expect(scrollToEnd).toHaveBeenCalled();
+});
+
+test('returns to the end after a change of width that keeps the total height', () => {
+  const { list, listProps, scrollToEnd } = renderScrollPosition({
+    rowKeys: ['a'],
+    hasNewer: false,
+  });
+  scrollToEnd.mockClear();
+  listProps.onCommitLayoutEffect?.();
+  expect(scrollToEnd).not.toHaveBeenCalled();
+
+  list.getChildContainerDimensions = () => ({ width: 320, height: CONTENT_HEIGHT });
+  listProps.onCommitLayoutEffect?.();
+
   expect(scrollToEnd).toHaveBeenCalled();
 });
 

@@ -28,6 +28,7 @@ export function CoverScrollView({
 
   return (
     <Animated.ScrollView
+      testID="cover-scroll-view"
       {...scrollViewProps}
       ref={animatedRef}
       contentContainerStyle={[contentContainerStyle, { paddingTop: overlapHeight }]}

@@ -1,10 +1,13 @@
 import type { FlashListProps } from '@shopify/flash-list';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useTheme } from '../../../../theme';
 import type { ConversationRow } from '../rows/ConversationRow';
 import { findRowIndex, getDistanceToEnd, scrollToRow, type MessageListRef } from './listPosition';
 import type { ScrollTarget } from './useMessageWindow';
+
+const EMPTY_SIZE = { width: 0, height: 0 };
 
 interface ScrollOptions {
   listRef: RefObject<MessageListRef | null>;
@@ -55,7 +58,7 @@ export function useScrollPosition({
     isVisible,
     offset: 0,
     viewportHeight: 0,
-    contentHeight: 0,
+    contentSize: EMPTY_SIZE,
     handledTarget: initialScrollIndex === undefined ? null : target,
     handledDividerKey: dividerKey,
   });
@@ -112,11 +115,12 @@ export function useScrollPosition({
         followEnd();
       },
       onCommitLayoutEffect: () => {
-        const contentHeight = listRef.current?.getChildContainerDimensions().height ?? 0;
-        if (listRef.current && stateRef.current.contentHeight === 0)
+        const contentSize = listRef.current?.getChildContainerDimensions() ?? EMPTY_SIZE;
+        if (listRef.current && stateRef.current.contentSize.height === 0)
           fillFirstFrame(listRef.current);
-        if (contentHeight !== stateRef.current.contentHeight) followEnd();
-        stateRef.current.contentHeight = contentHeight;
+        // At another width, FlashList corrects the offset even if the total height is unchanged.
+        if (!isEqual(contentSize, stateRef.current.contentSize)) followEnd();
+        stateRef.current.contentSize = contentSize;
         onViewportChange();
       },
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
