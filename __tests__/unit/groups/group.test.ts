@@ -60,6 +60,7 @@ describe('getJoinOption', () => {
     ['request', null, 'request'],
     ['request', 'declined', 'cooldown'],
     ['request', 'pending', 'pending'],
+    ['request', 'active', 'admitted'],
     ['request', 'banned', 'banned'],
   ] as const)('in a %s group with status %s is %s', (visibility, status, expectedType) => {
     const membership = status && buildMembership({ status, declinedAt: NOW_MS });

@@ -44,7 +44,7 @@ export function getRequestCooldownEnd(
 }
 
 export type JoinOption =
-  | { type: 'join' | 'request' | 'pending' | 'archived' }
+  | { type: 'join' | 'request' | 'pending' | 'admitted' | 'archived' }
   | { type: 'banned'; banReason?: string }
   | { type: 'cooldown'; endsAt: number; declineReason?: string };
 
@@ -58,6 +58,8 @@ export function getJoinOption(
   if (isGroupArchived(group)) return { type: 'archived' };
   if (group.visibility === 'public') return { type: 'join' };
   if (membership?.status === 'pending') return { type: 'pending' };
+  // An approval can reach the device before the account that lists the group.
+  if (membership?.status === 'active') return { type: 'admitted' };
   const endsAt = getRequestCooldownEnd(membership, nowMs);
   if (endsAt === null) return { type: 'request' };
   return { type: 'cooldown', endsAt, declineReason: membership?.declineReason };

@@ -12,7 +12,7 @@ import { formatDateTime } from '../../../utils/formatDate';
 import { showErrorToast } from '../../../utils/toast';
 
 /** Shows a non-member the join option of `group`, or why there is none. */
-export function JoinBar({ group }: { group: Group }): ReactElement {
+export function JoinBar({ group }: { group: Group }): ReactElement | null {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const option = useJoinOption(group);
@@ -28,6 +28,7 @@ export function JoinBar({ group }: { group: Group }): ReactElement {
     if (isConfirmed) await sendWithdrawal({ groupId }).unwrap();
   }
 
+  if (option.type === 'admitted') return null;
   return (
     <ActionBar>
       {(option.type === 'join' || option.type === 'request') && <GroupJoinButton group={group} />}
