@@ -273,7 +273,10 @@ test('a default group takes in each new member, until its visibility is narrowed
   await admin.call('setGroupDefault', { groupId, isDefault: true });
   await earlierMember.saveProfile();
   expect(await readGroupIds(earlierMember)).toEqual([]);
-  expect(await readGroupIds(await completeSetup(await addEntry()))).toEqual([groupId]);
+  const newMember = await signIn((await addEntry()).email);
+  expect((await newMember.call('getProfileDefaults', {})).prefill?.groupNames).toEqual(['Lounge']);
+  await newMember.saveProfile();
+  expect(await readGroupIds(newMember)).toEqual([groupId]);
 
   await admin.call('updateGroup', { groupId, visibilityChange: { from: 'public', to: 'request' } });
   expect(await readGroupIds(await completeSetup(await addEntry()))).toEqual([]);

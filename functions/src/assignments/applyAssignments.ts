@@ -12,7 +12,7 @@ import { parseDocuments } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
 import { readMembers } from '../members/readMembers';
 import { planValuesWrites } from '../profiles/planValuesWrite';
-import { applyGroupAssignments } from './groupAssignments';
+import { applyGroupAssignments, readDefaultGroups } from './groupAssignments';
 import { getApplicableValues } from './mergeAssignments';
 import {
   createEmptyAssignments,
@@ -34,9 +34,9 @@ export async function planSetupAssignments(
 ): Promise<() => void> {
   const [[stored], defaultGroups] = await Promise.all([
     readAssignments(firestore, transaction, [id]),
-    firestore.collection(collections.groups.getPath()).where('isDefault', '==', true).get(),
+    readDefaultGroups(firestore),
   ]);
-  if (!stored && defaultGroups.empty) return () => undefined;
+  if (!stored && defaultGroups.length === 0) return () => undefined;
   const assignments = stored ?? createEmptyAssignments(id);
   const assignment = { role: 'member', source: 'default', actorId: null, email, isPending: true };
   return () =>
@@ -44,7 +44,7 @@ export async function planSetupAssignments(
       ...assignments,
       memberId,
       groups: {
-        ...Object.fromEntries(defaultGroups.docs.map((group) => [group.id, assignment])),
+        ...Object.fromEntries(defaultGroups.map((group) => [group.id, assignment])),
         ...assignments.groups,
       },
       appliedValues: pickBy(assignments.profileValues, (values, fieldId) =>

@@ -76,6 +76,11 @@ function isAssignmentValid(
   return canAssignGroupRole(actor ?? null, group, assignment.role);
 }
 
+export async function readDefaultGroups(firestore: Firestore): Promise<Group[]> {
+  const groups = firestore.collection(collections.groups.getPath());
+  return parseDocuments((await groups.where('isDefault', '==', true).get()).docs, groupSchema);
+}
+
 /** Returns the groups that `assignments` would now give the person with the address `email`. */
 export async function readAssignedGroups(
   firestore: Firestore,

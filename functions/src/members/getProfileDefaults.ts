@@ -1,8 +1,8 @@
 import { listFilledFields, type ProfilePrefill, type RosterEntry } from '@clubroom/domain';
-import { pick } from 'es-toolkit';
+import { pick, uniqBy } from 'es-toolkit';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { readAssignedGroups } from '../assignments/groupAssignments';
-import { readAssignments } from '../assignments/storedAssignments';
+import { readAssignedGroups, readDefaultGroups } from '../assignments/groupAssignments';
+import { createEmptyAssignments, readAssignments } from '../assignments/storedAssignments';
 import type { CallableHandler } from '../core/CallableHandler';
 import { readProfileFields } from '../profiles/profileQueries';
 import { findRosterEntry } from '../roster/rosterQueries';
@@ -12,18 +12,23 @@ async function readPrefill(
   transaction: Transaction,
   entry: RosterEntry,
 ): Promise<ProfilePrefill | null> {
-  const [assignments] = await readAssignments(firestore, transaction, [entry.id]);
-  if (!assignments) return null;
+  const [[storedAssignments], defaultGroups] = await Promise.all([
+    readAssignments(firestore, transaction, [entry.id]),
+    readDefaultGroups(firestore),
+  ]);
+  if (!storedAssignments && defaultGroups.length === 0) return null;
+  const assignments = storedAssignments ?? createEmptyAssignments(entry.id);
   const [allFields, assignedGroups] = await Promise.all([
     readProfileFields(firestore, transaction),
     readAssignedGroups(firestore, transaction, assignments, entry.email),
   ]);
   const fields = listFilledFields(allFields, assignments.profileValues).map(({ field }) => field);
   const fieldIds = fields.map(({ id }) => id);
+  const groups = [...assignedGroups.map(({ group }) => group), ...defaultGroups];
   return {
     fields,
     values: pick(assignments.profileValues, fieldIds),
-    groupNames: assignedGroups.map(({ group }) => group.name),
+    groupNames: uniqBy(groups, ({ id }) => id).map(({ name }) => name),
   };
 }
 
