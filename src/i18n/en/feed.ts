@@ -23,6 +23,7 @@ export const feed = {
     defaultText: 'We’re glad you’re here. This is where we share what’s on and keep in touch.',
     groups: 'Groups to start with',
     joined: 'Joined',
+    setUp: 'Set up your organization',
     close: 'Close the welcome',
   },
   joinPrompt: {

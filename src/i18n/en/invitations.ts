@@ -95,7 +95,7 @@ export const invitations = {
       roster: 'Import your members',
       invitations: 'Send the invitations',
       mail: 'Turn on e-mail to members',
-      welcome: 'Publish a welcome',
+      welcome: 'Write a welcome',
       secondAdmin: 'Name a second admin',
     },
   },

@@ -130,6 +130,7 @@ export function MappingStep(props: MappingStepProps): ReactElement {
         <StatusValues {...props} />
       </FormScrollView>
       <BottomSheet
+        hasCloseButton
         isVisible={editedColumn !== undefined}
         title={editedColumn && formatColumnHeading(editedColumn, editedIndex)}
         isPadded

@@ -51,21 +51,47 @@ function WelcomeGroupRow({ group }: { group: Group }): ReactElement {
   );
 }
 
-/** The organization's welcome with its largest public groups, which one tap joins. */
-export function WelcomeCard(): ReactElement {
+/** The largest public groups, which one tap joins. */
+function WelcomeGroups(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const organizationName = useBrand().name;
   const hasGroups = useAccount().groupIds.length > 0;
-  const appearance = useAppearance().value;
   const largestGroups = useSubscription(groupsApi.endpoints.getLargestGroups, undefined);
   const publicGroups = (useLastDefined(largestGroups.value) ?? []).filter(
     ({ visibility }) => visibility === 'public',
   );
   // By name, so that joining a group does not move the rows.
   const groups = sortBy(publicGroups.slice(0, MAX_GROUP_COUNT), ['name']);
+
+  return (
+    <View style={styles.groups}>
+      <AppText variant="headline">
+        {t(hasGroups ? 'feed.welcome.groups' : 'feed.joinPrompt.title')}
+      </AppText>
+      {groups.map((group) => (
+        <WelcomeGroupRow key={group.id} group={group} />
+      ))}
+      <Button
+        isCompact
+        variant="text"
+        label={t('feed.joinPrompt.action')}
+        onPress={() =>
+          navigation.navigate('GroupsTab', { screen: 'Groups', params: { tab: 'discover' } })
+        }
+      />
+    </View>
+  );
+}
+
+export function WelcomeCard(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const organizationName = useBrand().name;
+  const { isOrganizationAdmin } = useAccount();
+  const appearance = useAppearance().value;
 
   return (
     <View style={styles.welcome}>
@@ -82,22 +108,17 @@ export function WelcomeCard(): ReactElement {
             style={styles.closeButton}
           />
         </View>
-        <View style={styles.groups}>
-          <AppText variant="headline">
-            {t(hasGroups ? 'feed.welcome.groups' : 'feed.joinPrompt.title')}
-          </AppText>
-          {groups.map((group) => (
-            <WelcomeGroupRow key={group.id} group={group} />
-          ))}
+        {isOrganizationAdmin ? (
           <Button
-            isCompact
-            variant="text"
-            label={t('feed.joinPrompt.action')}
+            label={t('feed.welcome.setUp')}
             onPress={() =>
-              navigation.navigate('GroupsTab', { screen: 'Groups', params: { tab: 'discover' } })
+              navigation.navigate('ProfileTab', { screen: 'Administration', initial: false })
             }
+            style={styles.setupButton}
           />
-        </View>
+        ) : (
+          <WelcomeGroups />
+        )}
       </Card>
     </View>
   );

@@ -22,6 +22,7 @@ export const useStyles = createStyles(({ colors, isLargeText, sizes, spacing }) 
   greetingTitle: { marginRight: spacing.xxl },
   closeButton: { position: 'absolute', top: spacing.sm, right: spacing.xs },
   groups: { gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xs },
+  setupButton: { margin: spacing.lg },
   groupRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
