@@ -126,6 +126,7 @@ export function usePoll(source: PollSource): PollState {
     });
   }
 
-  const canVote = ownVote !== undefined && !isClosed && isMember && !isRestricted;
+  // Offline, `ownVote` may never load, and a press only says that voting needs a connection.
+  const canVote = (ownVote !== undefined || !isOnline) && !isClosed && isMember && !isRestricted;
   return { ownIndexes, isClosed, canVote, note: getNote(), toggleOption };
 }
