@@ -41,3 +41,16 @@ test.each([
 ])('isCachedMessageDeleted for %s', (_name, overrides, expected) => {
   expect(isCachedMessageDeleted(second, buildChannel(overrides))).toBe(expected);
 });
+
+const third = buildMessage({ createdAt: 2500 });
+
+test.each([
+  ['skip it', [third, first], true],
+  ['include it', [third, second, first], false],
+  ['start after it', [third], false],
+])('isCachedMessageDeleted for recentMessages that %s', (_name, recentMessages, expected) => {
+  const lastMessage = buildLastMessage({ id: third.id, createdAt: third.createdAt });
+  const channel = buildChannel({ lastMessage, recentMessages, revisedAt: 3000 });
+
+  expect(isCachedMessageDeleted(second, channel)).toBe(expected);
+});

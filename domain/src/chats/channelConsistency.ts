@@ -6,11 +6,12 @@ import { summarizeMessage } from './summarizeMessage';
 
 /** Returns true if `channel` was revised after the cached `message` was written, and omits it. */
 export function isCachedMessageDeleted(message: Message, channel: Channel | undefined): boolean {
+  const { lastMessage = null, recentMessages = [], revisedAt = 0 } = channel ?? {};
   return (
-    channel !== undefined &&
     hasMessageContent(message) &&
-    (channel.revisedAt ?? 0) > message.updatedAt &&
-    isCursorAfter(message, channel.lastMessage)
+    revisedAt > message.updatedAt &&
+    isCursorAfter(message, recentMessages.at(-1) ?? lastMessage) &&
+    !recentMessages.some(({ id }) => id === message.id)
   );
 }
 
