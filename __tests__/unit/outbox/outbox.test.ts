@@ -172,6 +172,17 @@ describe('delivery', () => {
     expect(backend.requestCount).toBe(3);
   });
 
+  test('a write that times out stays pending without an error until it succeeds', async () => {
+    backend.getNetworkFault = () => 'dropRequest';
+    await sendText('Post', GROUP);
+    await advanceMinutes(1);
+    expect(listUnsent()).toMatchObject([{ status: 'pending', errorCode: undefined }]);
+
+    backend.getNetworkFault = () => 'none';
+    await advanceMinutes(1);
+    expect([listUnsent(), listStoredTexts()]).toEqual([[], ['Post']]);
+  });
+
   test('a half-open connection is reset while the oldest entry waits for a read', async () => {
     backend.isConnectionHalfOpen = true;
     const payload = { channelId: CHANNEL_ID, archived: true, lastMessageAt: 0 };

@@ -155,6 +155,16 @@ describe('errors', () => {
     expect(list.getState()).toMatchObject({ isStale: true, error: { code: 'unavailable' } });
   });
 
+  test('a response after the timeout clears the error', async () => {
+    const list = await openList();
+    jest.spyOn(server, 'getLatencyMs').mockReturnValueOnce(30 * SECOND_MS);
+    device.setOnline(true);
+    await advanceTime(25 * SECOND_MS);
+    expect(list.getState()).toMatchObject({ isStale: true, error: { code: 'timeout' } });
+    await advanceTime(10 * SECOND_MS);
+    expect(list.getState()).toMatchObject({ isStale: false, error: null });
+  });
+
   test('Retry reopens a listener that failed while a page was loading', async () => {
     const list = await openList();
     const listener = [...device.firestore.listeners].find(({ source }) => source === undefined)!;
