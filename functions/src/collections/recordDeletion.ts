@@ -1,5 +1,5 @@
 import { collections, type CollectionDefinition } from '@clubroom/domain';
-import { memoize } from 'es-toolkit';
+import { memoize, uniq } from 'es-toolkit';
 import {
   FieldValue,
   type DocumentSnapshot,
@@ -7,7 +7,7 @@ import {
   type Precondition,
   type WriteBatch,
 } from 'firebase-admin/firestore';
-import type { AtomicWriter } from '../core/documents';
+import { readSnapshots, type AtomicWriter } from '../core/documents';
 
 type DocumentDeleter = (
   batch: WriteBatch,
@@ -28,6 +28,18 @@ export function recordDeletion(
   writer.update(firestore.doc(collections.accounts.getDocumentPath(memberId)), {
     [`deletionTimes.${collection.id}`]: FieldValue.serverTimestamp(),
   });
+}
+
+/** Like `recordDeletion`, for those of `memberIds` who still have an account. */
+export async function recordDeletions(
+  writer: AtomicWriter,
+  firestore: Firestore,
+  collection: CollectionDefinition,
+  memberIds: string[],
+): Promise<void> {
+  const accountPaths = uniq(memberIds).map((id) => collections.accounts.getDocumentPath(id));
+  for (const { id, exists } of await readSnapshots(firestore, accountPaths))
+    if (exists) recordDeletion(writer, firestore, collection, id);
 }
 
 /** Returns a function that deletes a document and records that for its `replicaOwnerField`. */

@@ -8,7 +8,7 @@ import type { Delivery } from '../notifications/deliverNotification';
 import type { RenderedNotification } from '../notifications/NotificationDefinition';
 import { getGenericBody } from '../notifications/renderNotification';
 import type { PushNotification, PushResult } from '../services/PushSender';
-import { deleteDeviceToken, getDeviceTokenReference } from './deviceTokens';
+import { deleteDeviceTokens, getDeviceTokenReference } from './deviceTokens';
 import { isAllowedByLevel } from './isAllowedByLevel';
 import { acquirePushQuota, getRateLimitKey, isMessageSuperseded } from './pushRateLimit';
 import { readChatExclusions } from './readChatExclusions';
@@ -85,8 +85,8 @@ async function sendPushes(
 async function deleteDevices(firestore: Firestore, devices: Device[]): Promise<void> {
   for (const batchDevices of chunk(devices, DELETION_BATCH_SIZE)) {
     const batch = firestore.batch();
-    for (const { token, memberId } of batchDevices)
-      deleteDeviceToken(batch, getDeviceTokenReference(firestore, token), memberId);
+    const references = batchDevices.map(({ token }) => getDeviceTokenReference(firestore, token));
+    await deleteDeviceTokens(firestore, batch, await firestore.getAll(...references));
     await batch.commit();
   }
 }

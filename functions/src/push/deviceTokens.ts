@@ -7,13 +7,13 @@ import {
 } from '@clubroom/domain';
 import type {
   DocumentReference,
+  DocumentSnapshot,
   Firestore,
-  Precondition,
   Transaction,
   WriteBatch,
 } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { recordDeletion } from '../collections/recordDeletion';
+import { recordDeletions } from '../collections/recordDeletion';
 import { parseDocument } from '../core/documents';
 import { hashToDocumentId } from '../core/hashToDocumentId';
 
@@ -24,15 +24,16 @@ export function getDeviceTokenReference(firestore: Firestore, token: string): Do
   return firestore.doc(collections.deviceTokens.getDocumentPath(hashToDocumentId(token)));
 }
 
-/** Records the deletion on the account, so that a device that still has the token registers it again. */
-export function deleteDeviceToken(
+/** Records the deletion on the accounts, so that a device that still has its token registers it again. */
+export async function deleteDeviceTokens(
+  firestore: Firestore,
   writer: Transaction | WriteBatch,
-  reference: DocumentReference,
-  memberId: string,
-  precondition?: Precondition,
-): void {
-  writer.delete(reference, precondition);
-  recordDeletion(writer, reference.firestore, collections.deviceTokens, memberId);
+  tokens: DocumentSnapshot[],
+): Promise<void> {
+  const storedTokens = tokens.filter(({ exists }) => exists);
+  for (const { ref, updateTime } of storedTokens) writer.delete(ref, { lastUpdateTime: updateTime });
+  const memberIds = storedTokens.map((token) => String(token.get('memberId')));
+  await recordDeletions(writer, firestore, collections.deviceTokens, memberIds);
 }
 
 /** Returns null unless the account of `memberId` is active. */

@@ -5,7 +5,7 @@ import { assertNoRevocationSince } from '../auth/sessions';
 import type { CallableInvocation } from '../core/CallableHandler';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteDeviceToken, getDeviceTokenReference, readTokenSettings } from './deviceTokens';
+import { deleteDeviceTokens, getDeviceTokenReference, readTokenSettings } from './deviceTokens';
 
 /** Bounds what one member adds to a group's push. Reinstalls leave stale tokens. */
 export const MAX_TOKENS_PER_MEMBER = 10;
@@ -34,8 +34,7 @@ export async function registerDeviceToken(
       throw new DomainError('permission_denied', `account is not active: memberId=${caller.id}`);
     await assertNoRevocationSince(firestore, transaction, caller);
     const storedFields = parseDocument(await transaction.get(reference), tokenFieldsSchema);
-    for (const { ref, updateTime } of evictedTokens)
-      deleteDeviceToken(transaction, ref, caller.id, { lastUpdateTime: updateTime });
+    await deleteDeviceTokens(firestore, transaction, evictedTokens);
     const fields = { ...input, ...settings, memberId: caller.id };
     const now = FieldValue.serverTimestamp();
     // A new `updatedAt` costs a read in the next pushes to each of the member's groups.

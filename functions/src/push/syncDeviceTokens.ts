@@ -3,7 +3,7 @@ import { isEqual } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { parseDocument } from '../core/documents';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteDeviceToken, readTokenSettings } from './deviceTokens';
+import { deleteDeviceTokens, readTokenSettings } from './deviceTokens';
 
 /**
  * Copies the current groups and settings of `memberId` to their tokens, or deletes the tokens if
@@ -22,12 +22,11 @@ export async function syncDeviceTokens(
   await firestore.runTransaction(async (transaction) => {
     const settings = await readTokenSettings(firestore, transaction, memberId);
     const snapshots = await transaction.getAll(...references);
-    for (const snapshot of snapshots.filter((token) => token.get('memberId') === memberId)) {
-      if (settings === null) {
-        deleteDeviceToken(transaction, snapshot.ref, memberId);
-      } else if (!isEqual(parseDocument(snapshot, tokenSettingsSchema), settings)) {
-        transaction.update(snapshot.ref, { ...settings, updatedAt: FieldValue.serverTimestamp() });
-      }
+    const tokens = snapshots.filter((token) => token.get('memberId') === memberId);
+    if (settings === null) return deleteDeviceTokens(firestore, transaction, tokens);
+    for (const token of tokens) {
+      if (!isEqual(parseDocument(token, tokenSettingsSchema), settings))
+        transaction.update(token.ref, { ...settings, updatedAt: FieldValue.serverTimestamp() });
     }
   });
 }

@@ -1,6 +1,6 @@
 import type { CallableInvocation } from '../core/CallableHandler';
 import type { FunctionsContext } from '../core/FunctionsContext';
-import { deleteDeviceToken, getDeviceTokenReference } from './deviceTokens';
+import { deleteDeviceTokens, getDeviceTokenReference } from './deviceTokens';
 
 /** Deletes the token unless another member has registered it since. */
 export async function unregisterDeviceToken(
@@ -11,6 +11,6 @@ export async function unregisterDeviceToken(
   await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(reference);
     if (snapshot.get('memberId') === input.memberId)
-      deleteDeviceToken(transaction, reference, input.memberId);
+      await deleteDeviceTokens(firestore, transaction, [snapshot]);
   });
 }

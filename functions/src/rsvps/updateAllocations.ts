@@ -8,8 +8,8 @@ import {
 } from '@clubroom/domain';
 import { chunk, differenceBy, isEqual, keyBy, sumBy } from 'es-toolkit';
 import { FieldValue, type Firestore, type WriteBatch } from 'firebase-admin/firestore';
-import { recordDeletion } from '../collections/recordDeletion';
-import { parseDocument, readSnapshots, toTimestamp } from '../core/documents';
+import { recordDeletions } from '../collections/recordDeletion';
+import { parseDocument, toTimestamp } from '../core/documents';
 import { retryOnConflict } from '../core/retryOnConflict';
 import { enqueueNotification } from '../notifications/notificationQueue';
 import { readAllocationInput, type AllocationInput } from './readAllocationInput';
@@ -68,11 +68,9 @@ async function recordWithdrawals(
   before: Allocation[],
   after: Allocation[],
 ): Promise<void> {
-  const accountPaths = differenceBy(before, after, ({ memberId }) => memberId).map(({ memberId }) =>
-    collections.accounts.getDocumentPath(memberId),
-  );
-  for (const { id, exists } of await readSnapshots(firestore, accountPaths))
-    if (exists) recordDeletion(batch, firestore, collections.allocations, id);
+  const withdrawals = differenceBy(before, after, ({ memberId }) => memberId);
+  const memberIds = withdrawals.map(({ memberId }) => memberId);
+  await recordDeletions(batch, firestore, collections.allocations, memberIds);
 }
 
 function enqueueSeatNotifications(
