@@ -147,10 +147,10 @@ export const membershipsApi = baseApi.injectEndpoints({
       createQuerySubscription({
         schema: groupMembershipSchema,
         getPath: getMembershipsPath,
-        getQueries: ({ firestore }, { groupId }: { groupId: string; groupUpdatedAt: number }) => [
+        getQueries: ({ firestore }, group: { groupId: string; groupUpdatedAt: number }) => [
           queryMemberships(
             firestore,
-            { groupId, status: 'active' },
+            { groupId: group.groupId, status: 'active' },
             orderBy('joinedAt', 'desc'),
             limit(RECENT_MEMBER_COUNT),
           ),

@@ -53,7 +53,7 @@ export function bindMessageList(
       query(createMessagesQuery(firestore, account, channelId), ...filters),
     ],
     matches: (message) => isMessageInScope(message, { channelId, senderId, startMs, endMs: null }),
-    getCacheKey: () => `search/${senderId}/${startMs}`,
+    getCacheKey: () => ['search', senderId, startMs].join('/'),
   };
   return bindListDefinition(definition, 'createdAt', services, { channelId }, account).list;
 }

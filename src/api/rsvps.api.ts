@@ -97,11 +97,11 @@ function searchAttendees(
 /** The RSVPs of version 1.0.0, which it omits, have no guests. */
 async function countGuests(
   { firebase: { firestore } }: StoreServices,
-  { eventId }: { eventId: string; eventUpdatedAt: number },
+  event: { eventId: string; eventUpdatedAt: number },
 ): Promise<number> {
   const rsvps = query(
     collection(firestore, collections.rsvps.getPath()),
-    where('eventId', '==', eventId),
+    where('eventId', '==', event.eventId),
     ...createGoingFilters(false),
   );
   const snapshot = await withTimeout(getAggregateFromServer(rsvps, { total: sum('guestCount') }));

@@ -14,6 +14,15 @@ function createDeletionStep(collection: CollectionDefinition): MigrationStep {
   };
 }
 
+const sessionRevocationStep: MigrationStep = {
+  description: 'Revoke every session',
+  createQuery: (firestore) => queryCollection(firestore, collections.accounts).select(),
+  migrateDocument: ({ ref }, batch) => {
+    batch.update(ref, { sessionsValidAfter: FieldValue.serverTimestamp() });
+    return true;
+  },
+};
+
 /**
  * A restored document is older than every replica's cursor, so no listener reports it. A device
  * clears its offline cache when its session is revoked. The backup can also hold tokens and
@@ -24,12 +33,5 @@ export const RESTORE_STEPS: readonly MigrationStep[] = [
   createDeletionStep(collections.calendarSubscriptions),
   createDeletionStep(collections.queryCaches),
   // Last, so that a token that is registered after the next sign-in remains.
-  {
-    description: 'Revoke every session',
-    createQuery: (firestore) => queryCollection(firestore, collections.accounts).select(),
-    migrateDocument: ({ ref }, batch) => {
-      batch.update(ref, { sessionsValidAfter: FieldValue.serverTimestamp() });
-      return true;
-    },
-  },
+  sessionRevocationStep,
 ];

@@ -31,7 +31,8 @@ export async function deleteDeviceTokens(
   tokens: DocumentSnapshot[],
 ): Promise<void> {
   const storedTokens = tokens.filter(({ exists }) => exists);
-  for (const { ref, updateTime } of storedTokens) writer.delete(ref, { lastUpdateTime: updateTime });
+  for (const { ref, updateTime } of storedTokens)
+    writer.delete(ref, { lastUpdateTime: updateTime });
   const memberIds = storedTokens.map((token) => String(token.get('memberId')));
   await recordDeletions(writer, firestore, collections.deviceTokens, memberIds);
 }

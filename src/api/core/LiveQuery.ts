@@ -116,8 +116,10 @@ export class LiveQuery<TValue, TFields extends object> {
     this.isCacheOnly = true;
     const { connection } = this;
     if (!connection?.controller) return;
-    if (connection.sourceState && connection.controller.setPaused)
-      return connection.controller.setPaused(true);
+    if (connection.sourceState && connection.controller.setPaused) {
+      connection.controller.setPaused(true);
+      return;
+    }
     connection.controller.close();
     connection.controller = undefined;
     if (connection.sourceState)

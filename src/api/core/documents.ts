@@ -20,7 +20,7 @@ export const CHANGE_OVERLAP_MS = 5 * SECOND_MS;
 export type WithId<TFields> = TFields & { id: string };
 
 /** Returns the data of `snapshot` with its id, or null if it is missing or malformed. */
-export function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T | null {
+function parseDocument<T>(snapshot: DocumentSnapshot, schema: z.ZodType<T>): T | null {
   const data = snapshot.data({ serverTimestamps: 'estimate' });
   if (data === undefined) return null;
   const result = schema.safeParse({ ...data, id: snapshot.id });

@@ -70,7 +70,12 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     );
     this.view = view;
     this.state = { version, startedAt: 0, cursors: null, ranges: {} };
-    this.history = new HistorySegments(offlineCache, memberId, `${tableKey}#${resultKey}#`, schema);
+    this.history = new HistorySegments(
+      offlineCache,
+      memberId,
+      `${tableKey}#${resultKey ?? ''}#`,
+      schema,
+    );
     this.loaded = this.lastOperation = loaded.then(() => this.restoreState());
   }
 
@@ -205,8 +210,10 @@ export class ReplicaStore<TDocument extends ReplicatedDocument> {
     const documents = await this.history.loadSegment();
     this.assertOpen();
     // Every version in a segment has passed through the table, so the table's is no older.
-    if (documents)
-      return this.addDocuments(documents.map((item) => this.view.readDocument(item.id) ?? item));
+    if (documents) {
+      this.addDocuments(documents.map((item) => this.view.readDocument(item.id) ?? item));
+      return;
+    }
     const ranges = mapValues(this.state.ranges, (value) => truncateRanges(value, loadedStart));
     this.state = { ...this.state, ranges };
   }

@@ -58,9 +58,9 @@ export function registerSettingsChangeListeners(startListening: AppStartListenin
   startListening({
     predicate: (_action, state, previousState) =>
       isTimeAdvanced(state, previousState, 'groupUnlistedAt'),
-    effect: async (_action, { getState, extra }) => {
-      const account = selectAccount(getState());
-      if (account) await removeUnjoinedGroups(extra.offlineCache, account);
+    effect: async (_action, api) => {
+      const account = selectAccount(api.getState());
+      if (account) await removeUnjoinedGroups(api.extra.offlineCache, account);
     },
   });
 

@@ -162,7 +162,10 @@ export class ListController<TItem extends ReplicatedDocument> implements LiveCon
     if (this.session === null) return;
     this.error = toAppError(cause);
     // The denial closes this list, possibly before the replica's listener is denied too.
-    if (isDenied({ error: this.error })) return this.session.replica.reset();
+    if (isDenied({ error: this.error })) {
+      this.session.replica.reset();
+      return;
+    }
     if (isTransientError(this.error)) {
       // A reconnection aborts the running read, so a first failure is retried without showing.
       if (this.error.code === 'unavailable' && this.retryDelayMs === MIN_RETRY_DELAY_MS) {

@@ -52,7 +52,7 @@ export interface ListBinding<TItem> {
 
 /** The key of every list whose queries are those of its scope. */
 export function getScopeListKey(timeField: string | null): string {
-  return `scope/${timeField}`;
+  return `scope/${timeField ?? 'unordered'}`;
 }
 
 export function bindListDefinition<TFields extends object, TArgument>(

@@ -137,7 +137,10 @@ export class Replica<TDocument extends ReplicatedDocument> {
     clearTimeout(this.timer);
     await store.loaded;
     if (listeners !== this.listeners) return;
-    if (store.cursors === null) return this.stopListeners();
+    if (store.cursors === null) {
+      this.stopListeners();
+      return;
+    }
     this.timer = setTimeout(() => this.setStatus(false, { code: 'timeout' }), REQUEST_TIMEOUT_MS);
     const openedAt = await this.getPastServerTime().catch(() => 0);
     if (listeners !== this.listeners) return;
@@ -166,14 +169,20 @@ export class Replica<TDocument extends ReplicatedDocument> {
   }
 
   private handleStatus(isSynchronized: boolean): void {
-    if (!isSynchronized) return this.setStatus(false, this.error);
+    if (!isSynchronized) {
+      this.setStatus(false, this.error);
+      return;
+    }
     clearTimeout(this.timer);
     this.retryDelayMs = MIN_RETRY_DELAY_MS;
     this.setStatus(true, null);
   }
 
   private handleError(error: AppError): void {
-    if (isDenied({ error })) return this.reset(this.binding, error);
+    if (isDenied({ error })) {
+      this.reset(this.binding, error);
+      return;
+    }
     this.stopListeners();
     if (isTransientError(error)) {
       this.timer = setTimeout(() => void this.startListeners(), this.retryDelayMs);

@@ -23,7 +23,10 @@ export function followDocument(
 
   let listener: LiveController | undefined;
   const stopObserving = replica.observe(() => {
-    if (isFollowing(replica, documentId)) return publishDocument(!replica.isSynchronized);
+    if (isFollowing(replica, documentId)) {
+      publishDocument(!replica.isSynchronized);
+      return;
+    }
     stopObserving();
     listener = openListener();
     publishDocument(true);

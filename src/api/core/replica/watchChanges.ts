@@ -111,7 +111,10 @@ export function watchChanges<TDocument extends ReplicatedDocument>(
     isFirstSnapshot = false;
     for (const { doc } of snapshot.docChanges(INCLUDE_METADATA)) changedIds.add(doc.id);
     // After a merging write, the SDK's cache can hold only the written fields of a document.
-    if (fromCache) return onStale();
+    if (fromCache) {
+      onStale();
+      return;
+    }
 
     const { docs } = snapshot;
     for (const doc of docs) {
@@ -126,7 +129,8 @@ export function watchChanges<TDocument extends ReplicatedDocument>(
         reopenWindow(docs).catch((error: unknown) => {
           if (!isClosed) onError(error);
         });
-      return onStale();
+      onStale();
+      return;
     }
     const documents = [...bufferedDocuments.values()];
     bufferedDocuments.clear();

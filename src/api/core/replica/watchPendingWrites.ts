@@ -4,7 +4,7 @@ import { toTimestamp } from '../documents';
 
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0);
 
-export interface PendingWriteWatcher {
+interface PendingWriteWatcher {
   hasPendingWrites: () => boolean;
   unsubscribe: () => void;
 }
