@@ -15,6 +15,7 @@ import {
 import { expect, OFFLINE_ERROR_PATTERN, test, VIEWPORTS } from '../../support/browser';
 import { createUniqueName } from '../../support/createUniqueName';
 import { expectRowTexts } from '../../support/expectRowTexts';
+import { writeReadCursor } from '../messages/conversationHelpers';
 import { getResults, getSearchField, openChatSearch, pickFilter } from './searchPage';
 
 /** `buildDirectMessage` creates a message from `other`, `hoursAgo` in the past. */
@@ -207,14 +208,15 @@ test('jumps to a match 5,000 messages back in at most 150 reads, and again from 
   expectedErrors,
 }) => {
   const { member, channelId, buildDirectMessage } = await createDirectChat();
-  await writeChatHistory(
-    range(5200).map((index) =>
-      buildDirectMessage(
-        index + 1,
-        index === 5000 ? 'The boathouse key is under the mat' : `Note ${index}.`,
-      ),
+  const messages = range(5200).map((index) =>
+    buildDirectMessage(
+      index + 1,
+      index === 5000 ? 'The boathouse key is under the mat' : `Note ${index}.`,
     ),
   );
+  await writeChatHistory(messages);
+  // An unread chat is counted and prefetched in the background, which the meters would include.
+  await writeReadCursor(member.id, messages[0]);
   const page = await openApp(member, { path: `/chats/${channelId}` });
   await page.getByRole('button', { name: 'Search this chat' }).click();
   await expect(

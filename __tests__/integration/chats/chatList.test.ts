@@ -277,10 +277,11 @@ test('a relaunch reads none of 400 idle direct chats and two queries of group ch
     }),
   );
   await adminFirestore.doc(collections.accounts.getDocumentPath(member.id)).update({ groupIds });
-  const { store: firstStore, storage, stopStore } = await startTestStore(member);
+  const { store: firstStore, storage, stopStore, flushListeners } = await startTestStore(member);
   await waitForSync(firstStore);
   await waitUntil(() => [...storage.entries.values()].some((json) => json.includes(directIds[0])));
   stopStore();
+  await flushListeners();
   const readUsage = await startUsageMeter([member.id]);
 
   const { store } = await startTestStore(member, { storage });

@@ -13,14 +13,11 @@ const { addToCalendar, getCalendarRecords, syncCalendar } = calendarApi.endpoint
 async function startDevice(calendar = createTestCalendar()) {
   const member = await createTestMember();
   const memberId = member.id;
-  const { store, storage, services, setOnline, stopStore } = await startTestStore(member, {
-    calendar,
-  });
+  const { store, storage, stopStore, ...device } = await startTestStore(member, { calendar });
   return {
+    ...device,
     calendar,
-    services,
     memberId,
-    setOnline,
     addEvent: (event: OrganizationEvent) =>
       store.dispatch(addToCalendar.initiate({ memberId, event })).unwrap(),
     syncEntries: () => store.dispatch(syncCalendar.initiate({ memberId, events: [] })).unwrap(),
@@ -65,10 +62,12 @@ test.each([true, false])(
 test('a reconnection reads no tracked event, an RSVP rewrites no entry, and an edit applies at once', async () => {
   await deleteAllEvents();
   const event = await createTestEvent({ updatedAt: Date.now() - DAY_MS });
-  const { calendar, memberId, setOnline, addEvent, getFollowedEvents } = await startDevice();
+  const { calendar, memberId, setOnline, flushListeners, addEvent, getFollowedEvents } =
+    await startDevice();
   const updateEntry = jest.spyOn(calendar, 'updateEntry');
   await addEvent(event);
   await waitUntil(() => getFollowedEvents(event)?.isStale === false);
+  await flushListeners();
   setOnline(false);
   await waitUntil(() => getFollowedEvents(event)?.isStale);
 

@@ -56,9 +56,10 @@ test('a launch stores the next events, which the upcoming list shows offline and
   const events = await Promise.all(range(1, NEXT_EVENT_COUNT + 5).map(createOldEvent));
   // A first page in the newer direction reads one item more than it shows.
   const storedCount = NEXT_EVENT_COUNT + 1;
-  const { storage, stopStore, waitForStoredText } = await startDevice(member);
+  const { storage, stopStore, flushListeners, waitForStoredText } = await startDevice(member);
   await waitForStoredText('events', /"ranges":\{"/);
   stopStore();
+  await flushListeners();
 
   const { openList, setOnline } = await startDevice(member, { storage, isOnline: false });
   const readUsage = await startUsageMeter([member.id]);
@@ -110,6 +111,7 @@ test('a card reads the own RSVPs only after its event has changed', async () => 
   await firstLaunch.openList(listOwnRsvps, { eventUpdatedAt: updatedAt })([]);
   await firstLaunch.waitForStoredText('rsvps', /changedAt/);
   firstLaunch.stopStore();
+  await firstLaunch.flushListeners();
 
   const readUsage = await startUsageMeter([member.id]);
   const { openList } = await startDevice(member, { storage });

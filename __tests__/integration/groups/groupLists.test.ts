@@ -50,6 +50,7 @@ test('a restart reads only the joined groups that changed, and a removal purges 
   await openLiveQuery(device.store, getJoinedGroups);
   await waitUntil(() => isStored(device, 'Archery'));
   device.stopStore();
+  await device.flushListeners();
   await callAs(admin, 'updateGroup', { groupId: groups[0].id, name: 'Angling' });
 
   const readUsage = await startUsageMeter([member.id]);
@@ -57,8 +58,10 @@ test('a restart reads only the joined groups that changed, and a removal purges 
   const { getState } = await openLiveQuery(store, getJoinedGroups);
 
   expect(listNames(getState().value)).toEqual(['Angling', 'Bowling', 'Curling']);
-  // A listener costs 2 reads, and that of the stopped store may be billed late.
-  expect((await readUsage(['groups', 'groupMemberships'])).readCount).toBeLessThanOrEqual(4);
+  expect(await readUsage(['groups', 'groupMemberships'])).toMatchObject({
+    readCount: 2,
+    lookupCount: 1,
+  });
 
   await manageMembersAs(admin, groups[1], 'remove', member);
   await waitUntil(() => expect(listNames(getState().value)).toEqual(['Angling', 'Curling']));

@@ -45,17 +45,17 @@ async function cacheEntries(overrides: Partial<InboxEntry>[]) {
       { ...entry, createdAt: new Date(entry.createdAt), updatedAt: new Date(entry.createdAt) },
     ]),
   );
-  const { storage, stopStore } = await openInbox(member);
+  const { storage, stopStore, flushListeners } = await openInbox(member);
   await waitUntil(() => entries.every(({ id }) => [...storage.entries].join().includes(id)));
   stopStore();
+  await flushListeners();
   return () => openInbox(member, { storage });
 }
 
 test('a restart reads no entry again, and a read mark reaches the bell and the list', async () => {
   const restartDevice = await cacheEntries([{}, {}, { isRead: true }]);
   const { store, bell, list, readUsage } = await restartDevice();
-  // A listener costs 2 reads, and that of the stopped store may be billed late.
-  expect((await readUsage(['inboxEntries'])).readCount).toBeLessThanOrEqual(4);
+  expect(await readUsage(['inboxEntries'])).toMatchObject({ readCount: 2, lookupCount: 1 });
   const [{ id: entryId, createdAt }] = bell.getState().value;
 
   await store.dispatch(

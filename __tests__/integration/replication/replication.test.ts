@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '@clubroom/domain';
 import { zip } from 'es-toolkit';
 import fc from 'fast-check';
-import { runWithoutTriggers } from '../../support/admin';
+import { waitForTriggers } from '../../../dev/emulators/waitForTriggers';
+import { adminFirestore, runWithoutTriggers } from '../../support/admin';
 import { deleteAllEvents } from '../../support/events';
 import { waitUntil } from '../../support/waitUntil';
 import { createScenario, type Scenario } from './createScenario';
@@ -12,14 +14,23 @@ import { TestDevice } from './TestDevice';
 const SEEDS = (process.env.SIMULATION_SEED ?? '1,2').split(',').map(Number);
 const STEPS_PER_COMPARISON = 12;
 
+jest.setTimeout(5 * MINUTE_MS);
+
 let scenarios: Scenario[];
 let device: TestDevice;
 
+/** The Feed includes the news of earlier files, which need not be well-formed. */
+async function deleteAllNews() {
+  const { docs } = await adminFirestore.collection('posts').where('groupId', '==', null).get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+}
+
 beforeAll(async () => {
   scenarios = await runWithoutTriggers(async () => {
-    await deleteAllEvents();
+    await Promise.all([deleteAllEvents(), deleteAllNews()]);
     return Promise.all(SEEDS.map(createScenario));
   });
+  await waitForTriggers();
 });
 
 afterEach(() => device.stopApp());
