@@ -111,6 +111,27 @@ test('an import adds a member at once, but never to a group that they left', asy
   expect(await readGroupIds(member)).toEqual([]);
 });
 
+test('profile setup notifies only of an admin role, and a later import of every addition', async () => {
+  async function readNotificationTypes({ id }: Caller) {
+    const queue = context.firestore.collection('queuedNotifications');
+    const { docs } = await queue.where('memberIds', 'array-contains', id).get();
+    return docs.map((notification): unknown => notification.get('type'));
+  }
+  const file = createFile(['tom@example.org,Leeds', 'eve@example.org,Leeds'], {
+    rowAdmins: [{ groupName: 'Leeds', rowNumber: 2 }],
+  });
+  await admin.call('importRoster', file);
+
+  const chair = await completeSetup({ email: 'tom@example.org' });
+  const member = await completeSetup({ email: 'eve@example.org' });
+  expect(await readNotificationTypes(chair)).toEqual(['adminAssigned']);
+  expect(await readGroupIds(member)).toHaveLength(1);
+  expect(await readNotificationTypes(member)).toEqual([]);
+
+  await importRows('eve@example.org,Leeds|York');
+  expect(await readNotificationTypes(member)).toEqual(['memberAdded']);
+});
+
 test('a suspended member joins when they are reinstated', async () => {
   const member = await completeSetup(await addEntry());
   await admin.call('suspendMembers', { memberIds: [member.id] });

@@ -99,7 +99,7 @@ async function completeAssignments(
 }
 
 /** Returns false if `query` has no match. */
-async function applyAssignments(context: FunctionsContext, query: Query): Promise<boolean> {
+async function applyAssignments(context: FunctionsContext, query: Query, isProfileSetup = false): Promise<boolean> {
   const { firestore } = context;
   const documents = parseDocuments((await query.get()).docs, rosterAssignmentsSchema);
   if (documents.length === 0) return false;
@@ -114,7 +114,7 @@ async function applyAssignments(context: FunctionsContext, query: Query): Promis
   // Sequential, because the batches write the same account documents.
   for (const batch of Object.values(batches)) {
     const batchEntryIds = batch.map(({ entryId }) => entryId);
-    if (batch[0]) await applyGroupAssignments(context, batch[0], batchEntryIds);
+    if (batch[0]) await applyGroupAssignments(context, batch[0], batchEntryIds, isProfileSetup);
   }
   const entryIds = documents.map(({ entryId }) => entryId);
   await firestore.runTransaction((transaction) =>
@@ -127,9 +127,10 @@ async function applyAssignments(context: FunctionsContext, query: Query): Promis
 export async function applyMemberAssignments(
   context: FunctionsContext,
   memberId: string,
+  { isProfileSetup = false } = {},
 ): Promise<void> {
   const documents = context.firestore.collection(collections.rosterAssignments.getPath());
-  await applyAssignments(context, documents.where('memberId', '==', memberId));
+  await applyAssignments(context, documents.where('memberId', '==', memberId), isProfileSetup);
 }
 
 /** Applies what an import has changed, and completes whatever an interruption left due. */

@@ -113,6 +113,7 @@ export function applyGroupAssignments(
   context: FunctionsContext,
   { groupId, actorId }: { groupId: string; actorId: string | null },
   entryIds: string[],
+  isProfileSetup: boolean,
 ): Promise<void> {
   const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {
@@ -140,6 +141,8 @@ export function applyGroupAssignments(
         .map(({ assignment: { source, role }, account }): MembershipChange => ({
           memberId: account.id,
           action: source === 'default' ? 'join' : ACTION_BY_ROLE[role],
+          // Profile setup has just listed the groups, but not an admin role.
+          isSilent: isProfileSetup && role !== 'admin',
         }));
       const validIds = validChanges.map(({ memberId }) => memberId);
       const excludedIds = await readExcludedIds(firestore, transaction, groupId, validIds);

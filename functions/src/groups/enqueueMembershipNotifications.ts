@@ -45,8 +45,9 @@ export function enqueueMembershipNotifications(
   scope: GroupTransaction,
   changes: AcceptedChange[],
 ): void {
-  for (const action of uniq(changes.map((change) => change.action))) {
-    const memberIds = changes
+  const notifiedChanges = changes.filter(({ isSilent }) => !isSilent);
+  for (const action of uniq(notifiedChanges.map((change) => change.action))) {
+    const memberIds = notifiedChanges
       .filter((change) => change.action === action)
       .map(({ memberId }) => memberId);
     const notification = createNotification(scope, action, memberIds);

@@ -27,6 +27,8 @@ export interface MembershipChange {
   application?: JoinApplication;
   declineReason?: string | null;
   banReason?: string;
+  /** True to queue no notification. */
+  isSilent?: boolean;
 }
 
 export interface AcceptedChange extends MembershipChange {

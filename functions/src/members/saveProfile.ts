@@ -105,6 +105,6 @@ export async function saveProfile(
     return true;
   });
 
-  if (status === 'onboarding') await applyMemberAssignments(context, id);
+  if (status === 'onboarding') await applyMemberAssignments(context, id, { isProfileSetup: true });
   if (isPhotoReplaced) await deleteReleasedUploads(context, id);
 }
