@@ -33,7 +33,7 @@ test('an admin removes a reported post of a group that they cannot read', async 
 
   await expect(card).toHaveCount(0);
   await expect(
-    reporterPage.getByText('Post removed by an admin').filter({ visible: true }),
+    reporterPage.getByText('Post removed by an admin or moderator').filter({ visible: true }),
   ).toBeVisible();
 });
 

@@ -49,7 +49,7 @@ test('a group chat names senders, collapses a blocked one, lets admins remove, a
   await expect(getMessage(page, 'The butler did it')).toHaveCount(0);
   await page.getByRole('button', { name: 'Message from a member you blocked Show' }).click();
   await chooseMessageAction(page, 'The butler did it', 'Remove', 'Remove');
-  await expect(getMessage(page, 'Message removed by an admin')).toBeVisible();
+  await expect(getMessage(page, 'Message removed by an admin or moderator')).toBeVisible();
 
   await chooseMessageAction(page, 'Chapter nine', 'Report');
   await expect(page.getByRole('heading', { name: /^Report/ })).toBeVisible();

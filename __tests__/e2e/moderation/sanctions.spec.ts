@@ -27,7 +27,7 @@ test('a moderator stops a spammer in four taps, who sees why and keeps a queued 
   await getButton(sheet, 'Spam').click();
   await expect(sheet.getByRole('checkbox', { name: 'Remove Sam’s 6 messages' })).toBeChecked();
   await getButton(sheet, 'Pause for 1 day').click();
-  await expect(getMessage(page, 'removed by an admin')).toHaveCount(6);
+  await expect(getMessage(page, 'removed by an admin or moderator')).toHaveCount(6);
 
   await spammerPage.context().setOffline(false);
   const notice = getDialog(spammerPage, 'Your writing in Reading Room was paused');

@@ -81,7 +81,7 @@ test('deleted and removed comments', async ({ openApp }) => {
     buildComment({ ...fields, isRemovedByAdmin: true }),
   ]);
   const page = await openApp(mei, { path: `/posts/${post.id}` });
-  await expect(page.getByText('Comment removed by an admin')).toBeVisible();
+  await expect(page.getByText('Comment removed by an admin or moderator')).toBeVisible();
   await captureScreen(page, 'removed-comments');
 });
 

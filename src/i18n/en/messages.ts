@@ -36,7 +36,7 @@ export const messages = {
   },
   row: {
     deleted: 'Message deleted',
-    removedByAdmin: 'Message removed by an admin',
+    removedByAdmin: 'Message removed by an admin or moderator',
     editedTime: 'edited · {{time}}',
     blocked: 'Message from a member you blocked',
     forwarded: 'Forwarded',

@@ -106,7 +106,7 @@ export const groupCatalog = {
       },
   },
   contentRemoved: {
-    ...defineGroupActivity(() => 'A moderator removed something that you wrote.'),
+    ...defineGroupActivity(() => 'An admin or moderator removed something that you wrote.'),
     ignoresBlocks: true,
   },
 } satisfies Partial<NotificationCatalog>;
