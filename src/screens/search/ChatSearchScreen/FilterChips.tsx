@@ -1,8 +1,9 @@
 import { getChannelKind, type MessageSearchFilter } from '@clubroom/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Chip } from '../../../components/common/Chip';
+import { ChipRow } from '../../../components/common/ChipGroup';
 import { useChannelTitle } from '../../../hooks/chats/useChannelTitle';
 import { useMemberSummary } from '../../../hooks/members/useMemberSummary';
 import { formatFilterDate } from '../../../utils/formatDate';
@@ -61,14 +62,11 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <View style={styles.chips}><ChipRow>
         {renderChip('senderId')}
         {renderChip('channelId')}
+        {renderChip('firstDay')}
+        {renderChip('lastDay')}
         <Chip
           role="checkbox"
           label={t('search.filters.hasAttachment')}
@@ -77,9 +75,7 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
           isSelected={filter.hasAttachment}
           onPress={() => onChange({ hasAttachment: !filter.hasAttachment })}
         />
-        {renderChip('firstDay')}
-        {renderChip('lastDay')}
-      </ScrollView>
+      </ChipRow></View>
       <FilterPickers
         filter={filter}
         onChange={onChange}
