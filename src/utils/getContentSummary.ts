@@ -1,6 +1,5 @@
-import { truncateContent, type Content, type NewsFields } from '@clubroom/domain';
+import { extractShareTargets, truncateContent, type Content, type NewsFields } from '@clubroom/domain';
 import { i18n } from '../i18n';
-import { extractShareTargets } from './extractShareTargets';
 
 const MAX_SUMMARY_LENGTH = 100;
 

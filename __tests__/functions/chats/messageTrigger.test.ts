@@ -1,5 +1,6 @@
-import { collections, HOUR_MS, MUTED_FOREVER, type Message } from '@clubroom/domain';
+import { collections, getShareUrl, HOUR_MS, MUTED_FOREVER, type Message } from '@clubroom/domain';
 import { range } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
 import { messageType } from '../../../functions/src/content/contentTypes';
 import { handleContentWrite } from '../../../functions/src/content/handleContentWrite';
 import { buildAttachment, VOICE_FIELDS } from '../../builders/attachment';
@@ -192,5 +193,15 @@ test.each([
 ])('an attachment is pushed as "%s"', async (body, fields) => {
   const { sendMessage, token } = await createChat();
   await sendMessage('', { attachments: [buildAttachment(fields)] });
+  await waitUntil(async () => expect(await readPushes(token)).toMatchObject([{ body }]));
+});
+
+test.each([
+  ['Event', ''],
+  ['Are you coming?', 'Are you coming? '],
+])('a shared event is pushed as "%s", without its URL', async (body, prefix) => {
+  const { sendMessage, token } = await createChat();
+  const url = getShareUrl(functionsContext.getConfig().linkBaseUrl, 'events', randomUUID());
+  await sendMessage(prefix + url);
   await waitUntil(async () => expect(await readPushes(token)).toMatchObject([{ body }]));
 });

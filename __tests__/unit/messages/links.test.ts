@@ -1,7 +1,6 @@
-import { getShareUrl, listWebUrls } from '@clubroom/domain';
+import { extractShareTargets, getShareUrl, listWebUrls } from '@clubroom/domain';
 import { randomUUID } from 'node:crypto';
 import { en } from '../../../src/i18n/en';
-import { extractShareTargets } from '../../../src/utils/extractShareTargets';
 import { getMessageSummary } from '../../../src/utils/getContentSummary';
 import { splitLinks } from '../../../src/utils/splitLinks';
 import { buildMessage } from '../../builders/message';

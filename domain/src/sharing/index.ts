@@ -1,2 +1,3 @@
+export * from './extractShareTargets';
 export * from './publicSettings';
 export * from './shareUrl';

@@ -1,10 +1,13 @@
 import {
   collections,
+  extractShareTargets,
   getChannelKind,
   messageSchema,
   summarizeMessage,
   type Channel,
+  type Message,
   type NotificationParameters,
+  type ShareTarget,
 } from '@clubroom/domain';
 import { readChannel } from '../../chats/readChannel';
 import { resolveMentionNames } from '../../content/resolveMentionNames';
@@ -16,8 +19,29 @@ import type {
   RenderScope,
 } from '../NotificationDefinition';
 
+const SHARE_TARGET_LABELS: Record<ShareTarget['collection'], string> = {
+  posts: 'Post',
+  events: 'Event',
+  groups: 'Group',
+  members: 'Member',
+  invitations: 'Invitation to a group',
+};
+
 function getMultiChatTitle({ name, memberIds }: Channel): string {
   return name ?? `Chat of ${memberIds?.length ?? 0} people`;
+}
+
+/** Returns the line that the chat list shows for `message`. */
+async function renderPreview(message: Message, scope: RenderScope): Promise<string> {
+  const {
+    targets: [target],
+    remainingText,
+  } = extractShareTargets(message.text, scope.getConfig().linkBaseUrl);
+  const { text, attachment } = summarizeMessage({ ...message, text: remainingText });
+  if (text !== '') return resolveMentionNames(scope, text);
+  if (attachment === null) return target ? SHARE_TARGET_LABELS[target.collection] : '';
+  const { kind, fileName } = attachment;
+  return { voice: 'Voice message', photo: 'Photo', video: 'Video', file: fileName }[kind];
 }
 
 async function renderMessage(
@@ -28,13 +52,7 @@ async function renderMessage(
   const documentPath = collections.messages.getDocumentPath(channelId, messageId);
   const message = parseDocument(await scope.firestore.doc(documentPath).get(), messageSchema);
   if (message?.deletedAt !== null) return null;
-  const { text, attachment } = summarizeMessage(message);
-  const preview =
-    text === '' && attachment !== null
-      ? { voice: 'Voice message', photo: 'Photo', video: 'Video', file: attachment.fileName }[
-          attachment.kind
-        ]
-      : await resolveMentionNames(scope, text);
+  const preview = await renderPreview(message, scope);
   const channel =
     getChannelKind(channelId) === 'direct' ? null : await readChannel(scope.firestore, channelId);
   const chatTitle = scope.group?.name ?? (channel && getMultiChatTitle(channel));

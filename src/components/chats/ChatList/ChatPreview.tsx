@@ -1,4 +1,5 @@
 import {
+  extractShareTargets,
   getChannelKind,
   summarizeMessage,
   type Attachment,
@@ -16,7 +17,6 @@ import { useServices } from '../../../hooks/useServices';
 import { EMPTY_DRAFT, selectDraft } from '../../../reducers/drafts.reducer';
 import type { Chat } from '../../../types/Chat';
 import type { IconName } from '../../../types/icon';
-import { extractShareTargets } from '../../../utils/extractShareTargets';
 import { getShortName } from '../../../utils/members/getShortName';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';

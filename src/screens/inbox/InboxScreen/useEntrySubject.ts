@@ -16,10 +16,11 @@ import { useGroup } from '../../../hooks/groups/useGroup';
 import { useMemberLookup } from '../../../hooks/members/useMemberLookup';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLastDefined } from '../../../hooks/useLastDefined';
+import { useServices } from '../../../hooks/useServices';
 import { useSubscription } from '../../../hooks/useSubscription';
 import { formatZonedPeriod } from '../../../utils/events/formatEventTime';
 import { formatDateTime } from '../../../utils/formatDate';
-import { getContentSummary } from '../../../utils/getContentSummary';
+import { getMessageSummary } from '../../../utils/getContentSummary';
 
 /** Each is null while it is unknown, and if the member may not read it. */
 interface EntrySubject {
@@ -64,9 +65,10 @@ export function useEntrySubject(entry: InboxEntry): EntrySubject {
   const { groupId, target } = entry;
   const { t } = useTranslation();
   const getMember = useMemberLookup();
+  const { linkBaseUrl } = useServices().config;
   const content = useQuotedContent(entry);
   const quote =
-    content && resolveMentions(getContentSummary(content), (id) => getMember(id).displayName);
+    content && resolveMentions(getMessageSummary(content, linkBaseUrl), (id) => getMember(id).displayName);
   const group = useGroup(groupId).value ?? null;
   const { value: event = null } = useEvent(
     target.type === 'event' || target.type === 'eventComments' ? target.id : null,

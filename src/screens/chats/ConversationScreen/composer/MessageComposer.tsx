@@ -18,8 +18,9 @@ import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../../../hooks/useAppStore';
 import { useDialogs } from '../../../../hooks/useDialogs';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useServices } from '../../../../hooks/useServices';
 import { draftChanged } from '../../../../reducers/drafts.reducer';
-import { getContentSummary } from '../../../../utils/getContentSummary';
+import { getMessageSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { useMessage } from '../useMessage';
 import { MessageReplyBanner } from './MessageReplyBanner';
@@ -74,6 +75,7 @@ export const MessageComposer = memo(function MessageComposer({
   onSent,
 }: MessageComposerProps): ReactElement {
   const { t } = useTranslation();
+  const { linkBaseUrl } = useServices().config;
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   const dispatch = useAppDispatch();
@@ -188,7 +190,7 @@ export const MessageComposer = memo(function MessageComposer({
         <ComposerBanner
           icon="create-outline"
           title={t('messages.composer.editing')}
-          text={isOnline ? getContentSummary(editedMessage) : t('common.requiresConnection')}
+          text={isOnline ? getMessageSummary(editedMessage, linkBaseUrl) : t('common.requiresConnection')}
           cancelLabel={t('messages.composer.cancelEdit')}
           onCancel={() => setEditedMessage(null)}
         />

@@ -1,6 +1,8 @@
+import { extractShareTargets } from '@clubroom/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getContentSummary } from '../../../../utils/getContentSummary';
+import { useServices } from '../../../../hooks/useServices';
+import { getMessageSummary } from '../../../../utils/getContentSummary';
 import type { MessageRowData } from '../rows/ConversationRow';
 import { getTimeLabel } from '../rows/MessageBubble';
 import { MessageText } from '../rows/MessageText';
@@ -13,13 +15,15 @@ interface MessagePreviewProps extends Pick<MessageRowData, 'message' | 'status'>
   bubbleWidth: number;
 }
 
-/** The bubble that the menu draws over the original: its text, or the name of its attachment. */
+/** The bubble that the menu draws over the original: its text, or the name of its attachment or link. */
 export function MessagePreview({
   message,
   status,
   bubbleWidth,
 }: MessagePreviewProps): ReactElement {
   const styles = useStyles();
+  const { linkBaseUrl } = useServices().config;
+  const { remainingText } = extractShareTargets(message.text, linkBaseUrl);
   const isDeleted = message.deletedAt !== null;
   return (
     <View
@@ -29,7 +33,7 @@ export function MessagePreview({
       ]}
     >
       <MessageText
-        text={message.text || getContentSummary(message)}
+        text={remainingText || getMessageSummary(message, linkBaseUrl)}
         isDeleted={isDeleted}
         timeLabel={getTimeLabel(message)}
         status={status}

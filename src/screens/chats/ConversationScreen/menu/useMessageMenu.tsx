@@ -16,9 +16,10 @@ import { useReadMemberName } from '../../../../hooks/members/useMemberNames';
 import { useSanctionActions } from '../../../../hooks/moderation/useSanctionActions';
 import { useEntryActions } from '../../../../hooks/outbox/useEntryActions';
 import { useDialogs } from '../../../../hooks/useDialogs';
+import { useServices } from '../../../../hooks/useServices';
 import type { ComposerHandle } from '../composer/MessageComposer';
 import type { Conversation } from '../ConversationContext';
-import { getContentSummary } from '../../../../utils/getContentSummary';
+import { getMessageSummary } from '../../../../utils/getContentSummary';
 import { usePinActions } from '../pins/usePinActions';
 import type { DisplayMessage } from '../rows/ConversationRow';
 import { MessageMenuHeader } from './MessageMenuHeader';
@@ -51,6 +52,7 @@ export function useMessageMenu({
   const createPinActions = usePinActions(pins.length);
   const { createSanctionAction } = useSanctionActions();
   const readMemberName = useReadMemberName();
+  const { linkBaseUrl } = useServices().config;
 
   const menuRef = useRef<{ message: DisplayMessage; controller: AbortController } | null>(null);
   useEffect(() => () => menuRef.current?.controller.abort(), [viewer.canWrite]);
@@ -69,7 +71,7 @@ export function useMessageMenu({
       const messageId = message.id;
       menuRef.current = { message, controller: new AbortController() };
       const { signal } = menuRef.current.controller;
-      const summary = resolveMentions(getContentSummary(message), readMemberName);
+      const summary = resolveMentions(getMessageSummary(message, linkBaseUrl), readMemberName);
 
       const actions: Partial<Record<MessageAction, SheetAction>> = {
         ...createContentActions({
@@ -142,6 +144,7 @@ export function useMessageMenu({
       createPinActions,
       createSanctionAction,
       readMemberName,
+      linkBaseUrl,
       channelId,
       viewer,
       pins,

@@ -1,4 +1,4 @@
-import { collections, getChannelGroupId } from '@clubroom/domain';
+import { collections, extractShareTargets, getChannelGroupId } from '@clubroom/domain';
 import type { ReactElement, Ref } from 'react';
 import { Text, View, type ViewProps } from 'react-native';
 import { Icon } from '../../../../components/common/Icon';
@@ -8,7 +8,6 @@ import { PollView } from '../../../../components/polls/PollView/PollView';
 import { useMemberSummary } from '../../../../hooks/members/useMemberSummary';
 import { useServices } from '../../../../hooks/useServices';
 import { i18n } from '../../../../i18n';
-import { extractShareTargets } from '../../../../utils/extractShareTargets';
 import { formatTime } from '../../../../utils/formatDate';
 import { getContentSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage, MessageRowData } from './ConversationRow';

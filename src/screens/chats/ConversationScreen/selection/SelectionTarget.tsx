@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { AppPressable } from '../../../../components/common/AppPressable';
 import { SelectionMark } from '../../../../components/common/SelectionMark';
 import { useDisplayText } from '../../../../hooks/content/useMentions';
+import { useServices } from '../../../../hooks/useServices';
 import { createStyles } from '../../../../theme';
 import { useConversation } from '../ConversationContext';
-import { getContentSummary } from '../../../../utils/getContentSummary';
+import { getMessageSummary } from '../../../../utils/getContentSummary';
 import type { DisplayMessage } from '../rows/ConversationRow';
 
 interface SelectionTargetProps {
@@ -16,7 +17,8 @@ interface SelectionTargetProps {
 export function SelectionTarget({ message, isSelected }: SelectionTargetProps): ReactElement {
   const styles = useStyles();
   const { toggleSelection } = useConversation();
-  const summary = useDisplayText(getContentSummary(message));
+  const { linkBaseUrl } = useServices().config;
+  const summary = useDisplayText(getMessageSummary(message, linkBaseUrl));
   return (
     <AppPressable
       feedback="highlight"

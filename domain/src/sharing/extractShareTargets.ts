@@ -1,8 +1,8 @@
-import { parseShareUrl, type ShareTarget } from '@clubroom/domain';
 import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
 import { dropWhile } from 'es-toolkit/array/dropWhile';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { splitLinks } from './splitLinks';
+import { splitAddresses } from '../addresses';
+import { parseShareUrl, type ShareTarget } from './shareUrl';
 
 const MAX_TARGET_COUNT = 3;
 
@@ -15,7 +15,7 @@ export function extractShareTargets(
   linkBaseUrl: string,
 ): { targets: ShareTarget[]; remainingText: string } {
   if (!text.includes(linkBaseUrl)) return { targets: [], remainingText: text };
-  const segments = splitLinks(text, '').map((segment) => ({
+  const segments = splitAddresses(text).map((segment) => ({
     text: segment.text,
     target: segment.kind === 'web' ? parseShareUrl(linkBaseUrl, segment.href) : null,
   }));
