@@ -16,7 +16,6 @@ import { GroupCover } from '../../../components/groups/GroupCover';
 import { GroupMemberResults } from '../../../components/groups/GroupMemberList';
 import { PendingTasksCard } from '../../../components/groups/PendingTasksCard';
 import { WriteRestrictionNotice } from '../../../components/moderation/WriteRestrictionNotice';
-import { useGroup } from '../../../hooks/groups/useGroup';
 import { useWriteRestriction } from '../../../hooks/moderation/useWriteRestriction';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
@@ -31,6 +30,7 @@ import { JoinBar } from './JoinBar';
 import { NotificationLevelSheet } from './NotificationLevelSheet';
 import { useStyles } from './styles';
 import { GROUP_PAGE_TABS, useGroupPage } from './useGroupPage';
+import { useRetainedGroup } from './useRetainedGroup';
 
 /** Shows requests and reports to moderators, and to members what has changed for them. */
 function GroupNotices({ group }: { group: Group }): ReactElement {
@@ -149,7 +149,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
 export function GroupScreen({ route }: ScreenProps<{ groupId: string }>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const group = useGroup(route.params.groupId);
+  const group = useRetainedGroup(route.params.groupId);
   if (group.value) return <GroupPage group={group.value} />;
   return (
     <Screen title={t('groups.page.title')}>
