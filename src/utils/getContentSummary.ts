@@ -1,4 +1,9 @@
-import { extractShareTargets, truncateContent, type Content, type NewsFields } from '@clubroom/domain';
+import {
+  extractShareTargets,
+  truncateContent,
+  type Content,
+  type NewsFields,
+} from '@clubroom/domain';
 import { i18n } from '../i18n';
 
 const MAX_SUMMARY_LENGTH = 100;

@@ -29,7 +29,12 @@ test.each([
   ['deleted by its author', {}, 'Comment removed', true],
   ['deleted 8 days ago', { deletedAt: Date.now() - 8 * DAY_MS }, 'Comment removed', false],
   ['deleted by the reader', { authorId: 'me' }, 'Comment removed', false],
-  ['removed by an admin', { isRemovedByAdmin: true }, 'Comment removed by an admin or moderator', false],
+  [
+    'removed by an admin',
+    { isRemovedByAdmin: true },
+    'Comment removed by an admin or moderator',
+    false,
+  ],
 ])(
   'the notice and Report action of a comment %s',
   (_, overrides, expectedText, hasReportAction) => {

@@ -1,5 +1,5 @@
 import { createTestGroup, createTestMember } from '../../support/admin';
-import { expect, getButton, test } from '../../support/browser';
+import { expect, getButton, test, VIEWPORTS } from '../../support/browser';
 import { createDirectChat, storeMessage } from '../../support/chats';
 import { createUniqueName } from '../../support/createUniqueName';
 import { getResults, getSearchField, openChatSearch } from './searchPage';
@@ -28,4 +28,10 @@ test('search finds chats and people by name as well as messages', async ({ openA
   await getButton(page, 'Back').click();
   await page.getByRole('checkbox', { name: 'Has attachment' }).click();
   await expect(getNameRow(group.name)).toHaveCount(0);
+
+  await test.step('every filter is visible at 320 dp', async () => {
+    await page.setViewportSize(VIEWPORTS.narrow);
+    for (const label of ['Sender', 'Chat', 'Start date', 'End date'])
+      await expect(getButton(page, label)).toBeInViewport({ ratio: 0.99 });
+  });
 });

@@ -99,7 +99,11 @@ async function completeAssignments(
 }
 
 /** Returns false if `query` has no match. */
-async function applyAssignments(context: FunctionsContext, query: Query, isProfileSetup = false): Promise<boolean> {
+async function applyAssignments(
+  context: FunctionsContext,
+  query: Query,
+  isProfileSetup = false,
+): Promise<boolean> {
   const { firestore } = context;
   const documents = parseDocuments((await query.get()).docs, rosterAssignmentsSchema);
   if (documents.length === 0) return false;

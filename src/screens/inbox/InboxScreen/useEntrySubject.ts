@@ -68,7 +68,8 @@ export function useEntrySubject(entry: InboxEntry): EntrySubject {
   const { linkBaseUrl } = useServices().config;
   const content = useQuotedContent(entry);
   const quote =
-    content && resolveMentions(getMessageSummary(content, linkBaseUrl), (id) => getMember(id).displayName);
+    content &&
+    resolveMentions(getMessageSummary(content, linkBaseUrl), (id) => getMember(id).displayName);
   const group = useGroup(groupId).value ?? null;
   const { value: event = null } = useEvent(
     target.type === 'event' || target.type === 'eventComments' ? target.id : null,

@@ -62,20 +62,22 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactElement {
 
   return (
     <>
-      <View style={styles.chips}><ChipRow>
-        {renderChip('senderId')}
-        {renderChip('channelId')}
-        {renderChip('firstDay')}
-        {renderChip('lastDay')}
-        <Chip
-          role="checkbox"
-          label={t('search.filters.hasAttachment')}
-          icon="attach"
-          trailingIcon={filter.hasAttachment ? 'close' : undefined}
-          isSelected={filter.hasAttachment}
-          onPress={() => onChange({ hasAttachment: !filter.hasAttachment })}
-        />
-      </ChipRow></View>
+      <View style={styles.chips}>
+        <ChipRow>
+          {renderChip('senderId')}
+          {renderChip('channelId')}
+          {renderChip('firstDay')}
+          {renderChip('lastDay')}
+          <Chip
+            role="checkbox"
+            label={t('search.filters.hasAttachment')}
+            icon="attach"
+            trailingIcon={filter.hasAttachment ? 'close' : undefined}
+            isSelected={filter.hasAttachment}
+            onPress={() => onChange({ hasAttachment: !filter.hasAttachment })}
+          />
+        </ChipRow>
+      </View>
       <FilterPickers
         filter={filter}
         onChange={onChange}

@@ -190,7 +190,11 @@ export const MessageComposer = memo(function MessageComposer({
         <ComposerBanner
           icon="create-outline"
           title={t('messages.composer.editing')}
-          text={isOnline ? getMessageSummary(editedMessage, linkBaseUrl) : t('common.requiresConnection')}
+          text={
+            isOnline
+              ? getMessageSummary(editedMessage, linkBaseUrl)
+              : t('common.requiresConnection')
+          }
           cancelLabel={t('messages.composer.cancelEdit')}
           onCancel={() => setEditedMessage(null)}
         />
