@@ -70,8 +70,8 @@ test('the data export covers what a deletion removes, apart from secrets and evi
     'participantStates',
     'passkeyChallenges',
     'pendingUploads',
-    'queuedNotifications',
     'queryCaches',
+    'queuedNotifications',
     'revisions',
   ]);
 });
