@@ -183,7 +183,10 @@ test('limits reject a file before its upload, and Send waits for failed and runn
 
 test('a chat explains denied permissions, then records, retakes and sends a video', async ({
   openApp,
+  expectedErrors,
 }) => {
+  // expo-video's web player does not handle this rejection if the preview closes before it plays.
+  expectedErrors.push(/The play\(\) request was interrupted/);
   const [sender, recipient] = await Promise.all([createTestMember(), createTestMember()]);
   const channelId = getDirectChannelId(sender.id, recipient.id);
   const page = await openApp(sender, {
