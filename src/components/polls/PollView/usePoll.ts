@@ -127,6 +127,7 @@ export function usePoll(source: PollSource): PollState {
   }
 
   // Offline, `ownVote` may never load, and a press only says that voting needs a connection.
-  const canVote = (ownVote !== undefined || !isOnline) && !isClosed && isMember && !isRestricted;
+  const isPressable = ownVote !== undefined || (!isOnline && isPublished(content));
+  const canVote = isPressable && !isClosed && isMember && !isRestricted;
   return { ownIndexes, isClosed, canVote, note: getNote(), toggleOption };
 }
